@@ -1,0 +1,79 @@
+/** Library entities. Every `...At` field is in milliseconds since the Unix epoch. */
+import type { Size } from './geometry';
+import type { PageGeometry } from './pageGeometry';
+import type { InkPath } from './ink/inkPath';
+
+export interface Folder {
+  readonly id: string;
+  readonly name: string;
+  /** Null at the library root. */
+  readonly parentId: string | null;
+  readonly createdAt: number;
+  readonly deletedAt: number | null;
+}
+
+export interface ReadingPosition {
+  readonly pageId: string;
+  /** The top left of the view, as fractions of the page's displayed width and height. */
+  readonly xFraction: number;
+  readonly yFraction: number;
+  /** 1 is fit to width. */
+  readonly zoom: number;
+}
+
+export interface Document {
+  readonly id: string;
+  readonly kind: 'pdf' | 'notebook';
+  /** A PDF's name ends in ".pdf"; a notebook's has no extension. */
+  readonly name: string;
+  readonly folderId: string | null;
+  /** Null for a notebook. Changes when a page plan replaces the file. */
+  readonly fileId: string | null;
+  readonly sizeBytes: number;
+  readonly createdAt: number;
+  readonly modifiedAt: number;
+  readonly lastOpenedAt: number | null;
+  readonly readingPosition: ReadingPosition | null;
+  /** 0 for an encrypted PDF that has never been unlocked. */
+  readonly pageCount: number;
+  /** True when opening needs a password. An owner password alone does not count. */
+  readonly encrypted: boolean;
+  readonly deletedAt: number | null;
+}
+
+export type PaperStyle = 'blank' | 'lined' | 'grid';
+
+/** A page's index is its position in the document's page list. */
+export interface Page {
+  readonly id: string;
+  /** Null for a PDF page that the engine has not measured yet. */
+  readonly geometry: PageGeometry | null;
+  /** Null for a PDF page. */
+  readonly paperStyle: PaperStyle | null;
+}
+
+export interface AudioClip {
+  /** Unique within a document; a copy of the document keeps it. */
+  readonly id: string;
+  readonly documentId: string;
+  readonly fileId: string;
+  /** Null while recording, and after a kill until the clip is recovered. */
+  readonly durationMs: number | null;
+  readonly startedAt: number;
+}
+
+export interface Bookmark {
+  readonly pageId: string;
+  readonly label: string;
+}
+
+/** Ink in its own coordinate space, from (0, 0) to `size`. */
+export interface SignatureDrawing {
+  readonly strokes: readonly InkPath[];
+  readonly size: Size;
+}
+
+export interface Signature extends SignatureDrawing {
+  readonly id: string;
+  readonly createdAt: number;
+}

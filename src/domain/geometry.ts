@@ -1,0 +1,107 @@
+export interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface Rect extends Point, Size {}
+
+export interface Segment {
+  readonly start: Point;
+  readonly end: Point;
+}
+
+export function clampValue(value: number, minimum: number, maximum: number): number {
+  'worklet';
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+export function getDistance(first: Point, second: Point): number {
+  'worklet';
+  return Math.sqrt((second.x - first.x) ** 2 + (second.y - first.y) ** 2);
+}
+
+/** Returns the bounding box of `points`, which must not be empty. */
+export function getPointBounds(points: readonly Point[]): Rect {
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  for (const { x, y } of points) {
+    if (x < minX) minX = x;
+    if (x > maxX) maxX = x;
+    if (y < minY) minY = y;
+    if (y > maxY) maxY = y;
+  }
+  return { x: minX, y: minY, width: maxX - minX, height: maxY - minY };
+}
+
+/** Returns the corners clockwise from the top left. */
+export function getRectCorners({ x, y, width, height }: Rect): [Point, Point, Point, Point] {
+  return [
+    { x, y },
+    { x: x + width, y },
+    { x: x + width, y: y + height },
+    { x, y: y + height },
+  ];
+}
+
+export function getRectCenter({ x, y, width, height }: Rect): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Returns the bounding box of `rects`, which must not be empty. */
+export function getRectUnion(rects: readonly Rect[]): Rect {
+  return getPointBounds(rects.flatMap(getRectCorners));
+}
+
+export function inflateRect({ x, y, width, height }: Rect, margin: number): Rect {
+  'worklet';
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
+export function containsPoint(rect: Rect, { x, y }: Point): boolean {
+  'worklet';
+  return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
+}
+
+export function intersectsRect(first: Rect, second: Rect): boolean {
+  return (
+    first.x <= second.x + second.width &&
+    second.x <= first.x + first.width &&
+    first.y <= second.y + second.height &&
+    second.y <= first.y + first.height
+  );
+}
+
+export function getDistanceToSegment(point: Point, start: Point, end: Point): number {
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const lengthSquared = deltaX * deltaX + deltaY * deltaY;
+  const projection = (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
+  const fraction = lengthSquared === 0 ? 0 : clampValue(projection / lengthSquared, 0, 1);
+  const offsetX = start.x + fraction * deltaX - point.x;
+  const offsetY = start.y + fraction * deltaY - point.y;
+  return Math.sqrt(offsetX * offsetX + offsetY * offsetY);
+}
+
+function getCrossProduct({ start, end }: Segment, point: Point): number {
+  return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
+}
+
+export function getSegmentDistance(first: Segment, second: Segment): number {
+  const isCrossing =
+    getCrossProduct(first, second.start) * getCrossProduct(first, second.end) < 0 &&
+    getCrossProduct(second, first.start) * getCrossProduct(second, first.end) < 0;
+  if (isCrossing) return 0;
+  return Math.min(
+    getDistanceToSegment(first.start, second.start, second.end),
+    getDistanceToSegment(first.end, second.start, second.end),
+    getDistanceToSegment(second.start, first.start, first.end),
+    getDistanceToSegment(second.end, first.start, first.end),
+  );
+}

@@ -1,0 +1,25 @@
+import type { Point } from '../geometry';
+
+export interface InkPoint extends Point {
+  /** In [0, 1]. 0.5 draws the nominal width. */
+  readonly pressure: number;
+  /** Time since the stroke's first point. */
+  readonly timeMs: number;
+}
+
+export interface InkStyle {
+  readonly tool: 'pen' | 'marker';
+  /** "#rrggbb", lower case. */
+  readonly color: string;
+  readonly widthPt: number;
+}
+
+export interface InkPath extends InkStyle {
+  /** The output of `encodePoints`. */
+  readonly encodedPoints: string;
+}
+
+/** Marker strokes and text highlights are filled once, at this opacity, in multiply blend mode. */
+export const MARKER_OPACITY = 0.45;
+
+export const NOMINAL_PRESSURE = 0.5;

@@ -1,0 +1,57 @@
+import type { Page, PaperStyle } from './entities';
+import type { Segment } from './geometry';
+import { createId } from './id';
+import type { PageGeometry } from './pageGeometry';
+
+export interface PaperFormat {
+  readonly style: PaperStyle;
+  readonly size: 'a4' | 'letter';
+  readonly orientation: 'portrait' | 'landscape';
+}
+
+export const DEFAULT_PAPER_FORMAT: PaperFormat = {
+  style: 'lined',
+  size: 'a4',
+  orientation: 'portrait',
+};
+
+export const PAPER_LINE_COLOR = '#c9d3d9';
+export const PAPER_LINE_WIDTH_PT = 0.6;
+
+const PAPER_SIDES_PT = { a4: [595.28, 841.89], letter: [612, 792] };
+const LINE_SPACING_PT = 24;
+const LINED_TOP_MARGIN_PT = 72;
+const GRID_SPACING_PT = (5 * 72) / 25.4;
+
+export function createPaperPage({ style, size, orientation }: PaperFormat): Page {
+  const [shortPt, longPt] = PAPER_SIDES_PT[size];
+  const [widthPt, heightPt] = orientation === 'portrait' ? [shortPt, longPt] : [longPt, shortPt];
+  return { id: createId(), geometry: { widthPt, heightPt, rotation: 0 }, paperStyle: style };
+}
+
+function listOffsets(startPt: number, endPt: number, spacingPt: number): number[] {
+  const length = Math.max(0, Math.ceil((endPt - startPt) / spacingPt));
+  return Array.from({ length }, (_, index) => startPt + index * spacingPt);
+}
+
+/** Returns the ruling in page points, for the screen and for export. */
+export function getPaperLines(
+  style: PaperStyle,
+  { widthPt, heightPt }: Omit<PageGeometry, 'rotation'>,
+): Segment[] {
+  const createRow = (y: number): Segment => ({ start: { x: 0, y }, end: { x: widthPt, y } });
+  const createColumn = (x: number): Segment => ({ start: { x, y: 0 }, end: { x, y: heightPt } });
+  switch (style) {
+    case 'blank':
+      return [];
+    case 'lined':
+      return listOffsets(LINED_TOP_MARGIN_PT, heightPt - LINE_SPACING_PT, LINE_SPACING_PT).map(
+        createRow,
+      );
+    case 'grid':
+      return [
+        ...listOffsets(GRID_SPACING_PT, heightPt - 1, GRID_SPACING_PT).map(createRow),
+        ...listOffsets(GRID_SPACING_PT, widthPt - 1, GRID_SPACING_PT).map(createColumn),
+      ];
+  }
+}

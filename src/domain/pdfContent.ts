@@ -1,0 +1,35 @@
+/** What the engine reads from a PDF. All geometry is in page points. */
+import type { Point, Rect } from './geometry';
+import type { OrientedRect } from './pageGeometry';
+import type { TextMarkupType } from './pageItems';
+
+export interface Destination {
+  readonly pageIndex: number;
+  /** Null when the destination is the whole page. */
+  readonly point: Point | null;
+}
+
+/** The outline is a flat list in document order; `depth` starts at 0. */
+export interface OutlineItem {
+  readonly title: string;
+  readonly depth: number;
+  readonly destination: Destination | null;
+}
+
+export interface PdfLink {
+  readonly rect: Rect;
+  readonly target:
+    | { readonly type: 'internal'; readonly destination: Destination }
+    | { readonly type: 'external'; readonly uri: string };
+}
+
+/** A comment or mark that is part of the file's bytes. Tiles already show it. */
+export interface EmbeddedAnnotation {
+  readonly pageIndex: number;
+  readonly type: TextMarkupType | 'sticky' | 'ink' | 'freeText' | 'other';
+  readonly color: string | null;
+  readonly rects: readonly OrientedRect[];
+  readonly quotedText: string | null;
+  readonly noteText: string | null;
+  readonly author: string | null;
+}

@@ -1,0 +1,21 @@
+/** What the writing worker provides to a job. Node tests provide the same. */
+export interface WriteContext {
+  /** Reads a file that the job names by `FileSystem` path. */
+  readFile(path: string): Promise<Uint8Array>;
+  readFont(script: 'latin' | 'arabic' | 'hebrew' | 'jp' | 'kr' | 'sc' | 'tc'): Promise<Uint8Array>;
+  /** Saves `bytes` through PDFium, which repairs most files that libpdf rejects. */
+  rewriteWithPdfium(
+    bytes: Uint8Array,
+    options: { password: string | null; shouldDecrypt: boolean },
+  ): Promise<Uint8Array>;
+  reportProgress(fraction: number): void;
+}
+
+export interface WriteOutput {
+  /** The complete file. */
+  readonly bytes: Uint8Array;
+  /** After an incremental save: the source whose bytes are a prefix of `bytes`. */
+  readonly prefix: { readonly path: string; readonly sizeBytes: number } | null;
+  /** What PDFium must find when it reopens `bytes`. A password must be both needed and accepted. */
+  readonly expected: { readonly pageCount: number; readonly password: string | null };
+}

@@ -1,0 +1,48 @@
+import type { Rect } from '../../domain/geometry';
+
+export interface PdfSource {
+  /** A `FileSystem` path. */
+  readonly path: string;
+  readonly password: string | null;
+}
+
+/** Tiles show the unrotated page; the canvas applies the rotation. */
+export interface TileRequest {
+  readonly pageIndex: number;
+  readonly pixelsPerPoint: number;
+  /** Integer pixels from the top left of the page at `pixelsPerPoint`. */
+  readonly pixelRect: Rect;
+}
+
+export interface EncodedImage {
+  readonly mimeType: string;
+  readonly base64: string;
+}
+
+/** In descending order of urgency. */
+export type RequestPriority = 'visible' | 'prefetch' | 'thumbnail' | 'index';
+
+export type PdfErrorCode =
+  | 'EMPTY_FILE'
+  | 'NOT_PDF'
+  | 'DAMAGED'
+  /** The password is missing or wrong. */
+  | 'PASSWORD_REQUIRED'
+  | 'UNSUPPORTED_SECURITY'
+  | 'PAGE_FAILED'
+  | 'FILE_TOO_LARGE'
+  | 'TOO_MANY_PAGES'
+  | 'PAGE_TOO_LARGE'
+  | 'VERIFICATION_FAILED'
+  | 'ENGINE_FAILED';
+
+export class PdfError extends Error {
+  override readonly name = 'PdfError';
+
+  constructor(
+    readonly code: PdfErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,13 @@
+/** The recipient sees the last segment of `path` as the file's name. */
+export interface OutgoingFile {
+  readonly path: string;
+  readonly mimeType: string;
+}
+
+/** Cancelling in the system's UI is not an error. The system may read the file after a call resolves. */
+export interface DocumentOutput {
+  printFile(file: OutgoingFile): Promise<void>;
+  shareFile(file: OutgoingFile): Promise<void>;
+  canSendEmail(): Promise<boolean>;
+  emailFile(file: OutgoingFile, subject: string): Promise<void>;
+}

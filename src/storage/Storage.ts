@@ -1,0 +1,169 @@
+/** The storage interfaces that features use. Each writing method is one transaction. */
+import type { ChangeSet } from '../domain/changeSet';
+import type {
+  AudioClip,
+  Bookmark,
+  Document,
+  Folder,
+  Page,
+  ReadingPosition,
+  Signature,
+} from '../domain/entities';
+import type { PageGeometry } from '../domain/pageGeometry';
+import type { PageItem } from '../domain/pageItems';
+import type { PagePlan } from '../domain/pages/pagePlan';
+import type { Unsubscribe } from '../domain/task';
+
+export interface StoredFile {
+  readonly id: string;
+  /** A `FileSystem` path. */
+  readonly path: string;
+}
+
+export interface FileStore {
+  /**
+   * Reserves a path for the caller to write. The file becomes permanent when a transaction refers
+   * to it; otherwise the next start deletes it.
+   */
+  createTemporaryFile(extension: string): Promise<StoredFile>;
+  /** Reserves a temporary path whose last segment is a safe form of `displayName`. */
+  createOutgoingFile(displayName: string): Promise<StoredFile>;
+  /** Does nothing to a file that has become permanent. */
+  discardTemporaryFile(file: StoredFile): Promise<void>;
+  getFilePath(fileId: string): Promise<string>;
+}
+
+export interface NewPdf {
+  readonly name: string;
+  readonly folderId: string | null;
+  readonly file: StoredFile;
+  readonly pageCount: number;
+  readonly encrypted: boolean;
+}
+
+export interface EntryRef {
+  readonly type: 'folder' | 'document';
+  readonly id: string;
+}
+
+export interface DocumentQuery {
+  readonly sortKey: 'name' | 'date' | 'size';
+  readonly isDescending: boolean;
+  readonly limit: number;
+  readonly offset: number;
+}
+
+/** Every method that takes a name resolves a conflict by adding " (2)". */
+export interface LibraryRepository {
+  /** Notifies after each committed change that a library listing can show. */
+  subscribe(listener: () => void): Unsubscribe;
+  /** Also returns a document that is in the trash. */
+  getDocument(documentId: string): Promise<Document | null>;
+  listDocuments(folderId: string | null, query: DocumentQuery): Promise<Document[]>;
+  listRecentDocuments(limit: number): Promise<Document[]>;
+  /** `fileCount` counts direct files only. */
+  listFolders(parentId: string | null): Promise<(Folder & { fileCount: number })[]>;
+  /** From the outermost ancestor to the folder itself. */
+  getFolderPath(folderId: string): Promise<Folder[]>;
+  countDescendantFiles(folderId: string): Promise<number>;
+  getDocumentStatistics(
+    documentId: string,
+  ): Promise<{ currentPageIndex: number; annotationCount: number }>;
+  /** Returns a document outside the trash whose bytes equal those of `file`. */
+  findDuplicatePdf(file: StoredFile): Promise<Document | null>;
+  createFolder(name: string, parentId: string | null): Promise<Folder>;
+  createNotebook(name: string, folderId: string | null, pages: readonly Page[]): Promise<Document>;
+  createPdf(pdf: NewPdf): Promise<Document>;
+  /** Returns the stored name. */
+  renameEntry(entry: EntryRef, name: string): Promise<string>;
+  moveEntries(entries: readonly EntryRef[], folderId: string | null): Promise<void>;
+  copyEntries(entries: readonly EntryRef[], folderId: string | null): Promise<void>;
+  /** Sets `lastOpenedAt`, and the reading position unless it is null. */
+  saveReadingPosition(documentId: string, position: ReadingPosition | null): Promise<void>;
+}
+
+export interface TrashEntry extends EntryRef {
+  readonly name: string;
+  readonly kind: Document['kind'] | 'folder';
+  readonly deletedAt: number;
+}
+
+export interface TrashRepository {
+  listEntries(): Promise<TrashEntry[]>;
+  trashEntries(entries: readonly EntryRef[]): Promise<void>;
+  restoreEntries(entries: readonly EntryRef[]): Promise<void>;
+  purgeEntries(entries: readonly EntryRef[]): Promise<void>;
+}
+
+export interface PageRepository {
+  listPages(documentId: string): Promise<Page[]>;
+  getFirstPage(documentId: string): Promise<Page | null>;
+  /** Creates the page rows of an encrypted PDF when it is first unlocked. Idempotent. */
+  ensurePdfPages(documentId: string, pageCount: number): Promise<void>;
+  /** Does nothing for an encrypted document. */
+  savePageGeometries(
+    documentId: string,
+    pages: readonly { id: string; geometry: PageGeometry }[],
+  ): Promise<void>;
+  /**
+   * Applies `plan` to the database. `file` is the verified output, or null for a notebook.
+   * A replaced document keeps its ID and the IDs of its remaining pages.
+   */
+  applyPagePlan(plan: PagePlan, file: StoredFile | null): Promise<Document>;
+}
+
+export interface ItemRepository {
+  /** Ascending by `zIndex`. */
+  listPageItems(pageId: string): Promise<PageItem[]>;
+  /** In page order, then ascending by `zIndex`. Without `kinds`, returns every kind. */
+  listDocumentItems<Kind extends PageItem['kind']>(
+    documentId: string,
+    kinds?: readonly Kind[],
+  ): Promise<Extract<PageItem, { kind: Kind }>[]>;
+  /** Also updates the document's `modifiedAt`, `sizeBytes` and `pageCount`. */
+  commitChange(documentId: string, change: ChangeSet): Promise<void>;
+}
+
+export interface BookmarkRepository {
+  /** In page order. */
+  listBookmarks(documentId: string): Promise<Bookmark[]>;
+  saveBookmark(bookmark: Bookmark): Promise<void>;
+  deleteBookmark(pageId: string): Promise<void>;
+}
+
+export interface ClipRepository {
+  /** Ascending by `startedAt`. */
+  listClips(documentId: string): Promise<AudioClip[]>;
+  /** Clips of any document whose `durationMs` is null. */
+  listUnfinishedClips(): Promise<AudioClip[]>;
+  /** Inserts or replaces the clip, and releases the file that it referred to before. */
+  saveClip(clip: AudioClip): Promise<void>;
+  deleteClip(clip: AudioClip): Promise<void>;
+  /** The start time and page of each stroke written during `clip`, ascending by time. */
+  listStrokeTimes(clip: AudioClip): Promise<{ audioOffsetMs: number; pageId: string }[]>;
+}
+
+export interface SignatureRepository {
+  listSignatures(): Promise<Signature[]>;
+  saveSignature(signature: Signature): Promise<void>;
+  deleteSignature(signatureId: string): Promise<void>;
+}
+
+/** Values are JSON. */
+export interface SettingsRepository {
+  /** Settings are loaded when the storage opens. */
+  getSetting<Value>(key: string, defaultValue: Value): Value;
+  saveSetting(key: string, value: unknown): Promise<void>;
+}
+
+export interface Storage {
+  readonly files: FileStore;
+  readonly library: LibraryRepository;
+  readonly trash: TrashRepository;
+  readonly pages: PageRepository;
+  readonly items: ItemRepository;
+  readonly bookmarks: BookmarkRepository;
+  readonly clips: ClipRepository;
+  readonly signatures: SignatureRepository;
+  readonly settings: SettingsRepository;
+}
