@@ -1,0 +1,17 @@
+import { createContext, use } from 'react';
+import type { PdfEngine } from '../../pdf/PdfEngine';
+import type { PlatformServices } from '../../platform/PlatformServices';
+import type { Storage } from '../../storage/Storage';
+
+export interface Services extends PlatformServices {
+  readonly storage: Storage;
+  readonly pdfEngine: PdfEngine;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

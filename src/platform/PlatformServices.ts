@@ -1,0 +1,15 @@
+import type { FilePicker, IncomingFiles } from './DocumentInput';
+import type { DocumentOutput } from './DocumentOutput';
+import type { FileSystem } from './FileSystem';
+import type { AppLifecycle, Clipboard, LinkOpener } from './system';
+
+/** The device adapters that an entry point supplies. */
+export interface PlatformServices {
+  readonly fileSystem: FileSystem;
+  readonly filePicker: FilePicker;
+  readonly incomingFiles: IncomingFiles;
+  readonly documentOutput: DocumentOutput;
+  readonly lifecycle: AppLifecycle;
+  readonly clipboard: Clipboard;
+  readonly linkOpener: LinkOpener;
+}
