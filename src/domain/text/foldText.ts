@@ -27,7 +27,7 @@ const INVISIBLE = /[\u00ad\u0640\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069]/g
 const COMBINING_ACCENT =
   /[\u0300-\u0337\u0339-\u036f\u0591-\u05bd\u05bf\u05c1-\u05c2\u05c4-\u05c5\u05c7\u0610-\u061a\u064b-\u065f\u0670](?<!\u0438\u0306)/g;
 /** A non-ASCII or deleted character with the code points that can compose with it. */
-const CLUSTER = /[\0\u0080-\u{10ffff}][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
+const CLUSTER = /(?:[\0\u0080-\u{10ffff}]|[<=>])[\p{M}\u1160-\u11ff\u314f-\u3163\uff9e\uff9f]*/gu;
 
 /** Variants that have no Unicode decomposition. */
 const VARIANTS_BY_FOLDED_FORM: Record<string, string> = {

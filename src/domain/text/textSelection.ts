@@ -1,0 +1,88 @@
+import type { Point, Rect, Segment } from '../geometry';
+import { transformPoint } from '../matrix';
+import { getContentSize, getContentToPageMatrix } from '../pageGeometry';
+import type { TextRange } from './foldText';
+import { findCoveredRanges, findGlyphOffset, getGlyphRect } from './textGeometry';
+import type { TextLayout } from './textLayout';
+import { unwrapLines } from './textSearch';
+
+/**
+ * Hermes has no `Intl.Segmenter`. A word is a run of one CJK script, a run of other letters and
+ * digits that may contain an apostrophe, a decimal separator or a line-end hyphen, or one symbol.
+ * Ideographs are taken four at a time, since only a dictionary can split them.
+ */
+const WORD =
+  /[\u3041-\u309f]+|[\u30a1-\u30ff]+|[\u3005\u3400-\u9fff]{1,4}|(?:(?![\u3005-\u9fff])[\p{L}\p{M}\p{N}_\u00a8\u00b4]|(?<=\p{L})(?:['’]|-\n)(?=\p{L})|(?<=\d)[.,](?=\d))+|\S/gu;
+const CONTINUATION_UNIT = /^[\p{M}\udc00-\udfff]$/u;
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u065f\u066e-\u06ef\u06fa-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const PRESENTATION_FORMS = /[\ufb00-\ufdff\ufe70-\ufefc]+/g;
+
+/** Returns the word nearest to `point`, or null if no glyph is within `maxDistancePt`. */
+export function findWordAtPoint(
+  layout: TextLayout,
+  point: Point,
+  maxDistancePt: number,
+): TextRange | null {
+  const offset = findGlyphOffset(layout, point, maxDistancePt);
+  if (offset === null) return null;
+  const searchStart = layout.text.lastIndexOf(' ', offset) + 1;
+  for (const match of layout.text.slice(searchStart).matchAll(WORD)) {
+    const start = searchStart + match.index;
+    const end = start + match[0].length;
+    if (end > offset) return { start, end };
+  }
+  return null;
+}
+
+/** Returns the character nearest to `point`, with its combining marks and both surrogates. */
+export function findCharacterAtPoint(
+  layout: TextLayout,
+  point: Point,
+  maxDistancePt: number,
+): TextRange | null {
+  let start = findGlyphOffset(layout, point, maxDistancePt);
+  if (start === null) return null;
+  let end = start + 1;
+  while (start > 0 && CONTINUATION_UNIT.test(layout.text[start])) start--;
+  while (CONTINUATION_UNIT.test(layout.text.charAt(end))) end++;
+  return { start, end };
+}
+
+/** Returns the smallest range that holds `anchor` and the character nearest to `point`. */
+export function extendRangeToPoint(layout: TextLayout, anchor: TextRange, point: Point): TextRange {
+  const focus = findCharacterAtPoint(layout, point, Infinity) ?? anchor;
+  return { start: Math.min(anchor.start, focus.start), end: Math.max(anchor.end, focus.end) };
+}
+
+/** Returns the caret at one edge of `range`, from the top of its glyph to the bottom. */
+export function getRangeCaret(
+  layout: TextLayout,
+  range: TextRange,
+  edge: keyof TextRange,
+): Segment | null {
+  const step = edge === 'start' ? 1 : -1;
+  const firstOffset = edge === 'start' ? range.start : range.end - 1;
+  for (let offset = firstOffset; offset >= range.start && offset < range.end; offset += step) {
+    const glyphRect = getGlyphRect(layout, offset);
+    if (glyphRect === null) continue;
+    const { width, height } = getContentSize(glyphRect);
+    const x = (edge === 'start') === RIGHT_TO_LEFT_LETTER.test(layout.text[offset]) ? width : 0;
+    const matrix = getContentToPageMatrix(glyphRect);
+    return {
+      start: transformPoint(matrix, { x, y: 0 }),
+      end: transformPoint(matrix, { x, y: height }),
+    };
+  }
+  return null;
+}
+
+/** Returns the text of `range` with its line breaks, and with ligatures as separate letters. */
+export function getRangeText({ text }: TextLayout, { start, end }: TextRange): string {
+  return text.slice(start, end).replace(PRESENTATION_FORMS, (forms) => forms.normalize('NFKC'));
+}
+
+/** Returns the text under `rects` on one line, which is the `quotedText` of a text markup. */
+export function getQuotedText(layout: TextLayout, rects: readonly Rect[]): string {
+  const texts = findCoveredRanges(layout, rects).map((range) => getRangeText(layout, range));
+  return unwrapLines(texts.join(' ')).trim();
+}
