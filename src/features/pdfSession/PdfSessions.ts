@@ -1,0 +1,113 @@
+import { makeObservable, observableShallow, runInAction } from 'mobx';
+import type { Document } from '../../domain/entities';
+import type { PdfEngine } from '../../pdf/PdfEngine';
+import type { Storage } from '../../storage/Storage';
+import { openWithPasswords, PasswordRequest, type OpenedPdf } from './PasswordRequest';
+
+interface SharedPdf extends OpenedPdf {
+  /** Aborts when the last session of this file is released. */
+  readonly closeSignal: AbortSignal;
+}
+
+export interface PdfSession extends SharedPdf {
+  /** Idempotent. The last release closes the file and discards its password. */
+  release(): void;
+}
+
+interface SessionEntry {
+  readonly documentId: string;
+  readonly fileId: string;
+  readonly sharedPdf: Promise<SharedPdf | null>;
+  readonly closeController: AbortController;
+  password: string | null;
+  referenceCount: number;
+}
+
+/** Shares one open file, and its password, among the screens and jobs that use a document. */
+export class PdfSessions {
+  /** The prompt shows the first. */
+  readonly passwordRequests = new Set<PasswordRequest>();
+  private readonly entries = new Set<SessionEntry>();
+
+  constructor(
+    private readonly storage: Storage,
+    private readonly pdfEngine: Pick<PdfEngine, 'openDocument'>,
+  ) {
+    makeObservable(this, { passwordRequests: observableShallow });
+  }
+
+  /** Asks for the password if `document` needs one, and resolves to null if the user cancels. */
+  async open(document: Document): Promise<PdfSession | null> {
+    const entry = this.acquireEntry(document);
+    let isReleased = false;
+    const release = (): void => {
+      if (!isReleased) this.releaseEntry(entry);
+      isReleased = true;
+    };
+    let sharedPdf: SharedPdf | null = null;
+    try {
+      sharedPdf = await entry.sharedPdf;
+      entry.password = sharedPdf?.source.password ?? null;
+      return sharedPdf && { ...sharedPdf, release };
+    } finally {
+      if (sharedPdf === null) release();
+    }
+  }
+
+  private acquireEntry(document: Document): SessionEntry {
+    const { id: documentId, fileId } = document;
+    if (fileId === null) throw new TypeError(`document ${documentId} has no fileId`);
+    const documentEntries = [...this.entries].filter((entry) => entry.documentId === documentId);
+    let entry = documentEntries.find((candidate) => candidate.fileId === fileId);
+    if (entry === undefined) {
+      // A page edit replaces the file and keeps its password.
+      const knownPasswords = documentEntries.flatMap(({ password }) => password ?? []);
+      const closeController = new AbortController();
+      const sharedPdf = this.openSharedPdf(
+        document,
+        fileId,
+        knownPasswords,
+        closeController.signal,
+      );
+      entry = { documentId, fileId, sharedPdf, closeController, password: null, referenceCount: 0 };
+      this.entries.add(entry);
+    }
+    entry.referenceCount++;
+    return entry;
+  }
+
+  private releaseEntry(entry: SessionEntry): void {
+    if (--entry.referenceCount > 0) return;
+    this.entries.delete(entry);
+    entry.closeController.abort();
+  }
+
+  private async openSharedPdf(
+    document: Document,
+    fileId: string,
+    knownPasswords: readonly string[],
+    closeSignal: AbortSignal,
+  ): Promise<SharedPdf | null> {
+    const source = { path: await this.storage.files.getFilePath(fileId), password: null };
+    const openedPdf = document.encrypted
+      ? ((await openWithPasswords(this.pdfEngine, source.path, knownPasswords)) ??
+        (await this.requestPassword(document, source.path)))
+      : { pdf: await this.pdfEngine.openDocument(source), source };
+    if (openedPdf === null) return null;
+    const { pdf } = openedPdf;
+    closeSignal.addEventListener('abort', () => pdf.close());
+    if (document.pageCount === 0)
+      await this.storage.pages.ensurePdfPages(document.id, pdf.pageCount);
+    return { ...openedPdf, closeSignal };
+  }
+
+  private async requestPassword(document: Document, path: string): Promise<OpenedPdf | null> {
+    const request = new PasswordRequest(this.pdfEngine, path, document);
+    runInAction(() => this.passwordRequests.add(request));
+    try {
+      return await request.result;
+    } finally {
+      runInAction(() => this.passwordRequests.delete(request));
+    }
+  }
+}
