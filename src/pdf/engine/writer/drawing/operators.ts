@@ -1,0 +1,40 @@
+/** Formats content stream operations. Each result ends with a line feed. */
+import type { Point, Rect } from '../../../../domain/geometry';
+import type { Matrix } from '../../../../domain/matrix';
+
+/** Six decimals never print in exponent notation, which PDF lacks. */
+export function roundNumber(value: number, decimalCount = 3): number {
+  return Number(value.toFixed(decimalCount));
+}
+
+export function formatOperation(operator: string, ...operands: number[]): string {
+  return `${operands.map((operand) => roundNumber(operand)).join(' ')} ${operator}\n`;
+}
+
+export function formatTransform(matrix: Matrix): string {
+  return `${matrix.map((value) => roundNumber(value, 6)).join(' ')} cm\n`;
+}
+
+/** Returns the red, green and blue components of "#rrggbb", each in [0, 1]. */
+export function parseColor(color: string): number[] {
+  return [1, 3, 5].map((offset) =>
+    roundNumber(parseInt(color.slice(offset, offset + 2), 16) / 255),
+  );
+}
+
+export function formatFillColor(color: string): string {
+  return formatOperation('rg', ...parseColor(color));
+}
+
+/** Sets the stroke colour and width, with round caps and joins. */
+export function formatStrokeStyle(color: string, widthPt: number): string {
+  return `${formatOperation('RG', ...parseColor(color))}${formatOperation('w', widthPt)}1 J 1 j\n`;
+}
+
+export function formatRect({ x, y, width, height }: Rect): string {
+  return formatOperation('re', x, y, width, height);
+}
+
+export function formatPolyline(points: readonly Point[]): string {
+  return points.map(({ x, y }, index) => formatOperation(index === 0 ? 'm' : 'l', x, y)).join('');
+}

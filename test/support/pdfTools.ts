@@ -1,0 +1,54 @@
+/** Runs Poppler and qpdf. Only corpus tests may use this: `npm test` needs neither program. */
+import { execFileSync, spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { PNG } from 'pngjs';
+import type { Bitmap } from './bitmap';
+
+const MAX_OUTPUT_BYTES = 256_000_000;
+
+function withTemporaryPdf<Result>(bytes: Uint8Array, run: (filePath: string) => Result): Result {
+  const directory = mkdtempSync(path.join(tmpdir(), 'pdf-tools-'));
+  try {
+    const filePath = path.join(directory, 'input.pdf');
+    writeFileSync(filePath, bytes);
+    return run(filePath);
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
+}
+
+/** Renders a page's crop box as displayed, with its annotations. Poppler ignores UserUnit. */
+export function renderWithPoppler(
+  bytes: Uint8Array,
+  options: { pageIndex?: number; pixelsPerPoint?: number; password?: string | null } = {},
+): Bitmap {
+  const { pageIndex = 0, pixelsPerPoint = 1, password } = options;
+  const flags = ['-q', '-png', '-singlefile', '-cropbox', ...(password ? ['-upw', password] : [])];
+  flags.push('-f', `${pageIndex + 1}`, '-r', `${72 * pixelsPerPoint}`);
+  return withTemporaryPdf(bytes, (filePath) =>
+    PNG.sync.read(execFileSync('pdftoppm', [...flags, filePath], { maxBuffer: MAX_OUTPUT_BYTES })),
+  );
+}
+
+/** Returns the warnings and errors of `qpdf --check`, without the file's path. */
+export function listQpdfProblems(bytes: Uint8Array, password?: string | null): string[] {
+  return withTemporaryPdf(bytes, (filePath) => {
+    const result = spawnSync('qpdf', ['--check', `--password=${password ?? ''}`, filePath], {
+      encoding: 'utf8',
+      maxBuffer: MAX_OUTPUT_BYTES,
+    });
+    if (result.error) throw result.error;
+    return result.stderr.replaceAll(filePath, '').split('\n').filter(Boolean);
+  });
+}
+
+/** Returns `pdfsig`'s verdict on each digital signature, such as "Signature is Valid." */
+export function listSignatureVerdicts(bytes: Uint8Array): string[] {
+  return withTemporaryPdf(bytes, (filePath) => {
+    const result = spawnSync('pdfsig', ['-nocert', filePath], { encoding: 'utf8' });
+    if (result.error) throw result.error;
+    return [...result.stdout.matchAll(/Signature Validation: (.*)/g)].map((match) => match[1]);
+  });
+}
