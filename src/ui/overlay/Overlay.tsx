@@ -1,0 +1,93 @@
+/**
+ * Sheets and dialogs are views stacked above the app, not native modals: iOS cannot present
+ * sibling modals, nor a system sheet while a modal is closing.
+ */
+import { observable, runInAction } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme';
+import { useBackHandler } from '../useBackHandler';
+
+/** In opening order; the last is on top. */
+const overlays = observable.map<string, ReactNode>([], { deep: false });
+
+interface OverlayProps {
+  readonly onClose: () => void;
+  readonly isDimmed?: boolean;
+  readonly closesOnBackdropPress?: boolean;
+  /** Rendered inside `OverlayHost`, so only contexts above `UiProvider` reach them. */
+  readonly children: ReactNode;
+}
+
+/** Shows its children in the part of the window that the keyboard leaves free. */
+export function Overlay({
+  onClose,
+  isDimmed = true,
+  closesOnBackdropPress = true,
+  children,
+}: OverlayProps): null {
+  const id = useId();
+  const { colors } = useTheme();
+  useBackHandler(true, onClose);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => void runInAction(() => overlays.delete(id));
+  }, [id]);
+
+  useLayoutEffect(() => {
+    const element = (
+      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.fill}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={closesOnBackdropPress ? () => onClose() : undefined}
+          style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: colors.backdrop }]}
+        />
+        <View style={styles.content}>{children}</View>
+      </KeyboardAvoidingView>
+    );
+    runInAction(() => overlays.set(id, element));
+  });
+
+  return null;
+}
+
+function Layer({ isCovered, children }: { isCovered: boolean; children: ReactNode }): ReactNode {
+  // `inert` removes a covered layer from the browser's tab order.
+  return (
+    <View
+      aria-hidden={isCovered}
+      {...{ inert: isCovered }}
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Exposes only the topmost layer to assistive technology. */
+export const OverlayHost = observer(function OverlayHost({
+  children,
+}: {
+  readonly children: ReactNode;
+}): ReactNode {
+  return (
+    <View style={styles.host}>
+      <Layer isCovered={overlays.size > 0}>{children}</Layer>
+      {[...overlays].map(([id, element], index) => (
+        <Layer key={id} isCovered={index < overlays.size - 1}>
+          {element}
+        </Layer>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  host: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});

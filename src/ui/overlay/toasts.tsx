@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { isAbortError } from '../../domain/task';
+import { Banner, type BannerProps } from '../Banner';
+import { describeError } from '../describeError';
+import { shadows, spacing } from '../tokens';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
+/** Clears a bottom toolbar. */
+const BOTTOM_OFFSET = 84;
+
+export function showToast(
+  message: string,
+  { tone, action }: Pick<BannerProps, 'tone' | 'action'> = {},
+): void {
+  const props: BannerProps = {
+    message,
+    tone,
+    action: action && {
+      label: action.label,
+      onPress: () => {
+        Toast.hide();
+        action.onPress();
+      },
+    },
+  };
+  const visibilityTime = action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  Toast.show({ type: 'banner', props, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** `summary` says what failed, such as "Couldn’t save the page". A cancellation shows nothing. */
+export function showError(error: unknown, summary?: string): void {
+  if (isAbortError(error)) return;
+  const description = describeError(error);
+  showToast(summary ? `${summary}. ${description}` : description, { tone: 'error' });
+}
+
+const toastConfig: ToastConfig = {
+  banner: ({ isVisible, props }: ToastConfigParams<BannerProps>) =>
+    isVisible && (
+      <Banner {...props} style={[styles.toast, !props.action && styles.nonInteractive]} />
+    ),
+};
+
+export function ToastHost(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={toastConfig} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+}
+
+const styles = StyleSheet.create({
+  toast: { maxWidth: 560, marginHorizontal: spacing.lg, boxShadow: shadows.floating },
+  nonInteractive: { pointerEvents: 'none' },
+});

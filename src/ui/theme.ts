@@ -1,0 +1,47 @@
+import { action, observable } from 'mobx';
+import { createContext, useContext } from 'react';
+import { Appearance, Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { darkColors, lightColors, spacing, TABLET_MIN_WIDTH, type Colors } from './tokens';
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+const themePreference = observable.box<ThemePreference>('system');
+
+/** Observable. */
+export function getThemePreference(): ThemePreference {
+  return themePreference.get();
+}
+
+export const setThemePreference = action((preference: ThemePreference): void => {
+  themePreference.set(preference);
+  // Makes the keyboard and system pickers match. A browser has no such override.
+  if (Platform.OS !== 'web') {
+    Appearance.setColorScheme(preference === 'system' ? 'auto' : preference);
+  }
+});
+
+export const IsDarkContext = createContext(false);
+
+export function useTheme(): { colors: Colors; isDark: boolean } {
+  const isDark = useContext(IsDarkContext);
+  return { colors: isDark ? darkColors : lightColors, isDark };
+}
+
+/** Builds both themes' style sheets once, and returns a hook that selects the current one. */
+export function createThemedStyles<const Styles extends Parameters<typeof StyleSheet.create>[0]>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  return function useStyles(): Styles {
+    return useContext(IsDarkContext) ? darkStyles : lightStyles;
+  };
+}
+
+export function useIsTablet(): boolean {
+  return useWindowDimensions().width >= TABLET_MIN_WIDTH;
+}
+
+export function useScreenMargin(): number {
+  return useIsTablet() ? spacing.xxl : spacing.lg;
+}
