@@ -1,8 +1,12 @@
-import { makeObservable, observableShallow, runInAction } from 'mobx';
 import type { Document } from '../../domain/entities';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { Storage } from '../../storage/Storage';
-import { openWithPasswords, PasswordRequest, type OpenedPdf } from './PasswordRequest';
+import {
+  openWithPasswords,
+  openWithPrompt,
+  type OpenedPdf,
+  type PasswordPrompt,
+} from './unlockPdf';
 
 interface SharedPdf extends OpenedPdf {
   /** Aborts when the last session of this file is released. */
@@ -25,16 +29,13 @@ interface SessionEntry {
 
 /** Shares one open file, and its password, among the screens and jobs that use a document. */
 export class PdfSessions {
-  /** The prompt shows the first. */
-  readonly passwordRequests = new Set<PasswordRequest>();
   private readonly entries = new Set<SessionEntry>();
 
   constructor(
     private readonly storage: Storage,
     private readonly pdfEngine: Pick<PdfEngine, 'openDocument'>,
-  ) {
-    makeObservable(this, { passwordRequests: observableShallow });
-  }
+    private readonly showPasswordPrompt: PasswordPrompt,
+  ) {}
 
   /** Asks for the password if `document` needs one, and resolves to null if the user cancels. */
   async open(document: Document): Promise<PdfSession | null> {
@@ -91,7 +92,7 @@ export class PdfSessions {
     const source = { path: await this.storage.files.getFilePath(fileId), password: null };
     const openedPdf = document.encrypted
       ? ((await openWithPasswords(this.pdfEngine, source.path, knownPasswords)) ??
-        (await this.requestPassword(document, source.path)))
+        (await openWithPrompt(this.pdfEngine, source.path, document.name, this.showPasswordPrompt)))
       : { pdf: await this.pdfEngine.openDocument(source), source };
     if (openedPdf === null) return null;
     const { pdf } = openedPdf;
@@ -99,15 +100,5 @@ export class PdfSessions {
     if (document.pageCount === 0)
       await this.storage.pages.ensurePdfPages(document.id, pdf.pageCount);
     return { ...openedPdf, closeSignal };
-  }
-
-  private async requestPassword(document: Document, path: string): Promise<OpenedPdf | null> {
-    const request = new PasswordRequest(this.pdfEngine, path, document);
-    runInAction(() => this.passwordRequests.add(request));
-    try {
-      return await request.result;
-    } finally {
-      runInAction(() => this.passwordRequests.delete(request));
-    }
   }
 }
