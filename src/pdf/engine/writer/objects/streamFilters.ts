@@ -1,0 +1,60 @@
+import { PdfDict, PdfName, PdfNumber, PdfStream } from '@libpdf/core';
+import { Unzlib } from 'fflate';
+import { CosStream, resolveDict, resolveValue, type CosDict } from './model';
+
+const DECODE_PARAMETER_KEYS = ['Predictor', 'Colors', 'BitsPerComponent', 'Columns', 'EarlyChange'];
+
+export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Accepts truncated data, as viewers do. Throws on corrupt data, which libpdf would discard. */
+function inflateBytes(data: Uint8Array): Uint8Array {
+  const chunks: Uint8Array[] = [];
+  new Unzlib((chunk) => chunks.push(chunk)).push(data);
+  return chunks.length === 1 ? chunks[0] : concatenateBytes(chunks);
+}
+
+function applyFilter(data: Uint8Array, filter: string, parameters: CosDict | null): Uint8Array {
+  if (filter === '/FlateDecode' && !parameters) return inflateBytes(data);
+  const decodeParameters = new PdfDict();
+  for (const key of DECODE_PARAMETER_KEYS) {
+    const value = parameters?.getNumber(key) ?? null;
+    if (value !== null) decodeParameters.set(key, PdfNumber.of(value));
+  }
+  const entries = { Filter: PdfName.of(filter.slice(1)), DecodeParms: decodeParameters };
+  return PdfStream.fromDict(entries, data).getDecodedData();
+}
+
+/** Returns null when the data is corrupt or its filter is unknown. */
+export function decodeStream(stream: CosStream): Uint8Array | null {
+  const parameters = stream.getList('DecodeParms').map(resolveDict);
+  let data = stream.readData();
+  try {
+    for (const [index, filter] of stream.getList('Filter').map(resolveValue).entries()) {
+      if (typeof filter === 'string') data = applyFilter(data, filter, parameters[index] ?? null);
+    }
+    return data;
+  } catch {
+    return null;
+  }
+}
+
+export async function createFlateStream(dict: CosDict, data: Uint8Array): Promise<CosStream> {
+  const input = new ReadableStream({
+    start(controller) {
+      controller.enqueue(data);
+      controller.close();
+    },
+  });
+  const output = input.pipeThrough(new CompressionStream('deflate'));
+  const encodedData = new Uint8Array(await new Response(output).arrayBuffer());
+  dict.set('Filter', '/FlateDecode');
+  return new CosStream(dict, () => encodedData);
+}

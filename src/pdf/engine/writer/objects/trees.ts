@@ -1,0 +1,101 @@
+/** Name trees and number trees. */
+import {
+  CosString,
+  createDict,
+  resolveNumber,
+  resolveValue,
+  toReferences,
+  type CosDict,
+  type CosValue,
+} from './model';
+
+const MAX_NODE_SIZE = 64;
+
+/** Lists `roots` and their descendants once each, parents before children. */
+export function listDescendants(
+  roots: Iterable<CosDict>,
+  listChildren: (node: CosDict) => CosDict[],
+): CosDict[] {
+  const nodes = new Set(roots);
+  for (const node of nodes) for (const child of listChildren(node)) nodes.add(child);
+  return [...nodes];
+}
+
+function splitIntoNodes<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / MAX_NODE_SIZE) }, (_, index) =>
+    items.slice(index * MAX_NODE_SIZE, (index + 1) * MAX_NODE_SIZE),
+  );
+}
+
+/** Returns the root of a balanced tree over `leaves`, which must not be empty. */
+export function buildBalancedTree(
+  leaves: readonly CosDict[],
+  createParent: (children: CosDict[]) => CosDict,
+): CosDict {
+  const parents = splitIntoNodes(leaves).map(createParent);
+  return parents.length === 1 ? parents[0] : buildBalancedTree(parents, createParent);
+}
+
+function readTree<Key>(
+  root: CosDict | null,
+  arrayKey: string,
+  parseKey: (value: CosValue) => Key | null,
+): Map<Key, CosValue> {
+  const entries = new Map<Key, CosValue>();
+  for (const node of listDescendants(root ? [root] : [], (parent) => parent.getDicts('Kids'))) {
+    const items = node.getArray(arrayKey);
+    for (let index = 0; index + 1 < items.length; index += 2) {
+      const key = parseKey(items[index]);
+      if (key !== null && !entries.has(key)) entries.set(key, items[index + 1]);
+    }
+  }
+  return entries;
+}
+
+function buildTree(sortedEntries: [CosValue, CosValue][], arrayKey: string): CosValue {
+  const entries = sortedEntries.filter(([, value]) => resolveValue(value) !== null);
+  if (entries.length === 0) return null;
+  const leaves = splitIntoNodes(entries).map((items) =>
+    createDict({ [arrayKey]: items.flat(), Limits: [items[0][0], items[items.length - 1][0]] }),
+  );
+  const createParent = (children: CosDict[]): CosDict =>
+    createDict({
+      Kids: toReferences(children),
+      Limits: [
+        children[0].getArray('Limits')[0],
+        children[children.length - 1].getArray('Limits')[1],
+      ],
+    });
+  const root = leaves.length === 1 ? leaves[0] : buildBalancedTree(leaves, createParent);
+  root.deleteKeys('Limits');
+  return root.toReference();
+}
+
+export function readNameTree(root: CosDict | null): Map<string, CosValue> {
+  return readTree(root, 'Names', (value) => {
+    const key = resolveValue(value);
+    return key instanceof CosString ? key.value : null;
+  });
+}
+
+export function readNumberTree(root: CosDict | null): Map<number, CosValue> {
+  return readTree(root, 'Nums', resolveNumber);
+}
+
+/** Omits entries whose value was removed. Returns null for an empty tree. */
+export function buildNameTree(entries: ReadonlyMap<string, CosValue>): CosValue {
+  const names = [...entries.keys()].sort();
+  return buildTree(
+    names.map((name) => [new CosString(name), entries.get(name) ?? null]),
+    'Names',
+  );
+}
+
+/** Omits entries whose value was removed. Returns null for an empty tree. */
+export function buildNumberTree(entries: ReadonlyMap<number, CosValue>): CosValue {
+  const sortedEntries = [...entries].sort(([first], [second]) => first - second);
+  return buildTree(
+    sortedEntries.map(([key, value]) => [String(key), value]),
+    'Nums',
+  );
+}
