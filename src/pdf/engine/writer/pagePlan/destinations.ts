@@ -1,0 +1,111 @@
+/** Named destinations, and the links, outline items and actions that lead to a destination. */
+import { listActions } from './actions';
+import {
+  CosDict,
+  CosString,
+  resolveDict,
+  resolveNumber,
+  resolveValue,
+  type CosValue,
+} from '../objects/model';
+import { decodeName } from '../objects/Parser';
+import { buildNameTree, readNameTree } from '../objects/trees';
+import { reserveNames } from './renaming';
+import { listAnnotations, type PlanSource } from './planSource';
+
+/** Returns whether an explicit destination is on a kept page. A page index becomes a reference. */
+function bindToKeptPage(value: CosValue, source: PlanSource): boolean {
+  const destination = resolveDict(value)?.get('D') ?? resolveValue(value);
+  if (!Array.isArray(destination) || destination.length === 0) return false;
+  const page = resolveDict(destination[0]) ?? source.pages[resolveNumber(destination[0]) ?? -1];
+  if (!source.keptPages.has(page)) return false;
+  destination[0] = page.toReference();
+  return true;
+}
+
+function isVisibleLink(link: CosDict): boolean {
+  const borderWidth =
+    link.getDict('BS')?.getNumber('W') ?? resolveNumber(link.getArray('Border')[2] ?? null) ?? 1;
+  return borderWidth > 0 || link.getDict('AP') !== null;
+}
+
+/** Collects the named destinations of all sources in one namespace. */
+export class DestinationTable {
+  private readonly treeEntries = new Map<string, CosValue>();
+  /** The catalog's /Dests, whose keys are names rather than strings. */
+  private readonly dictEntries = new Map<string, CosValue>();
+  private readonly usedNames = new Set<string>();
+
+  /**
+   * Adds the kept destinations of `source` and updates everything that refers to one. Returns the
+   * annotations and `outlineItems` whose destination is not kept.
+   */
+  addSource(source: PlanSource, outlineItems: readonly CosDict[]): Set<CosDict> {
+    const mapDestination = this.addNamedDestinations(source);
+    const { catalog } = source;
+    const annotations = listAnnotations(source.keptPages);
+    const owners = [...annotations, ...outlineItems];
+    const targetOwners = owners.filter((owner) => owner.get('A') ?? owner.get('Dest'));
+
+    for (const action of listActions([...owners, ...source.keptPages, catalog])) {
+      if (action.get('S') !== '/GoTo') continue;
+      action.set('D', mapDestination(action.getUnresolved('D')));
+      action.isRemoved = action.get('D') === null;
+    }
+    if (!catalog.getDict('OpenAction')) {
+      catalog.set('OpenAction', mapDestination(catalog.getUnresolved('OpenAction')));
+    }
+    for (const owner of targetOwners)
+      owner.set('Dest', mapDestination(owner.getUnresolved('Dest')));
+
+    const danglingOwners = targetOwners.filter((owner) => !owner.get('A') && !owner.get('Dest'));
+    for (const link of danglingOwners.filter((owner) => owner.get('Subtype') === '/Link')) {
+      // A drawn border is part of the page's appearance, so it stays without its target.
+      link.isRemoved = !isVisibleLink(link);
+      link.deleteKeys('Contents');
+    }
+    return new Set(danglingOwners);
+  }
+
+  buildNameTree(): CosValue {
+    return buildNameTree(this.treeEntries);
+  }
+
+  buildDict(): CosValue {
+    return this.dictEntries.size > 0 ? new CosDict(this.dictEntries).toReference() : null;
+  }
+
+  /** Returns a function from a destination of `source` to its output form, or to null. */
+  private addNamedDestinations(source: PlanSource): (value: CosValue) => CosValue {
+    const { catalog } = source;
+    const filterKept = (entries: Iterable<[string, CosValue]>): [string, CosValue][] =>
+      [...entries].filter(([, value]) => bindToKeptPage(value, source));
+    const treeEntries = filterKept(
+      readNameTree(catalog.getDict('Names')?.getDict('Dests') ?? null),
+    );
+    const dictEntries = filterKept(catalog.getDict('Dests')?.entries ?? []);
+    const names = new Set([
+      ...treeEntries.map(([name]) => name),
+      ...dictEntries.map(([key]) => decodeName(key)),
+    ]);
+    const newNames = reserveNames(names, this.usedNames);
+    const getSuffix = (name: string): string => newNames.get(name)?.slice(name.length) ?? '';
+    for (const [name, value] of treeEntries)
+      this.treeEntries.set(newNames.get(name) ?? name, value);
+    for (const [key, value] of dictEntries)
+      this.dictEntries.set(key + getSuffix(decodeName(key)), value);
+
+    return (value) => {
+      const destination = resolveValue(value);
+      if (destination instanceof CosString) {
+        const name = destination.value;
+        return names.has(name) ? new CosString(newNames.get(name) ?? name) : null;
+      }
+      if (typeof destination === 'string') {
+        const name = decodeName(destination.slice(1));
+        return names.has(name) ? destination + getSuffix(name) : null;
+      }
+      return bindToKeptPage(destination, source) ? value : null;
+    };
+  }
+}

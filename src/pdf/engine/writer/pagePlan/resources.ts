@@ -1,0 +1,123 @@
+/** A resource dictionary can list the images and forms of other pages, including removed ones. */
+import { CosStream, listDictValues, type CosDict } from '../objects/model';
+import { Parser } from '../objects/Parser';
+import { concatenateBytes, decodeStream } from '../objects/streamFilters';
+import { listAnnotations, type PlanSource } from './planSource';
+
+/** ColorSpace is absent: it holds no content, and its Default entries apply without being named. */
+const CATEGORIES = ['XObject', 'Pattern', 'Shading', 'ExtGState', 'Properties', 'Font'];
+const SLASH = 0x2f;
+const STREAM_SEPARATOR = Uint8Array.of(0x0a);
+
+/** A name in a content stream: "/Im1 Do" for an XObject, and "/F1" for any other use. */
+type Operand = string;
+
+function toOperand(category: string, name: string): Operand {
+  return category === 'XObject' ? `/${name} Do` : `/${name}`;
+}
+
+/** `owner` is a page, form, tiling pattern or Type 3 font. Returns null if its content is corrupt. */
+function scanOperands(owner: CosDict): Set<Operand> | null {
+  const streams = [
+    owner,
+    ...owner.getDicts('Contents'),
+    ...listDictValues(owner.getDict('CharProcs')),
+  ];
+  const chunks: Uint8Array[] = [];
+  for (const stream of streams.filter((dict) => dict instanceof CosStream)) {
+    const data = decodeStream(stream);
+    if (!data) return null;
+    chunks.push(data, STREAM_SEPARATOR);
+  }
+  const content = concatenateBytes(chunks);
+  const parser = new Parser(content, 0);
+  const operands = new Set<Operand>();
+  for (let offset = -1; (offset = content.indexOf(SLASH, offset + 1)) >= 0;) {
+    parser.offset = offset;
+    const name = parser.readValue() as string;
+    operands.add(parser.acceptKeyword('Do') ? `${name} Do` : name);
+  }
+  return operands;
+}
+
+function listOperands(resources: CosDict | null, categories: readonly string[]): Set<Operand> {
+  return new Set(
+    categories.flatMap((category) =>
+      Array.from(resources?.getDict(category)?.entries.keys() ?? [], (name) =>
+        toOperand(category, name),
+      ),
+    ),
+  );
+}
+
+/** Returns the owner of the content that `resource` draws, if it draws any. */
+function getContentOwner(category: string, resource: CosDict | null): CosDict | null {
+  if (category === 'ExtGState') return resource?.getDict('SMask')?.getDict('G') ?? null;
+  const subtype = resource?.get('Subtype');
+  return category === 'Pattern' || subtype === '/Form' || subtype === '/Type3' ? resource : null;
+}
+
+class ResourceUsage {
+  /** The names in use in each Font, XObject or other category dictionary. */
+  private readonly usedNames = new Map<CosDict, Set<string>>();
+  private readonly unresolvedOperands = new Map<CosDict, Operand[]>();
+
+  /** Returns the operands that `owner` does not define, which viewers look up in its caller. */
+  addContent(owner: CosDict): Operand[] {
+    let unresolved = this.unresolvedOperands.get(owner);
+    if (unresolved) return unresolved;
+    // The placeholder ends the recursion of a form that draws itself.
+    this.unresolvedOperands.set(owner, []);
+    const resources = owner.getDict('Resources');
+    unresolved = this.addOperands(
+      resources,
+      scanOperands(owner) ?? listOperands(resources, CATEGORIES),
+    );
+    this.unresolvedOperands.set(owner, unresolved);
+    return unresolved;
+  }
+
+  addOperands(resources: CosDict | null, operands: Set<Operand>): Operand[] {
+    const tables = CATEGORIES.flatMap((category) => {
+      const dict = resources?.getDict(category);
+      if (!dict) return [];
+      const usedNames = this.usedNames.get(dict) ?? new Set();
+      this.usedNames.set(dict, usedNames);
+      return { category, dict, usedNames };
+    });
+    const unresolved: Operand[] = [];
+    for (const operand of operands) {
+      const [name] = operand.slice(1).split(' ');
+      const matches = tables.filter(
+        ({ category, dict }) => dict.entries.has(name) && toOperand(category, name) === operand,
+      );
+      if (matches.length === 0) unresolved.push(operand);
+      for (const { category, dict, usedNames } of matches) {
+        usedNames.add(name);
+        const owner = getContentOwner(category, dict.getDict(name));
+        for (const nestedOperand of owner ? this.addContent(owner) : [])
+          operands.add(nestedOperand);
+      }
+    }
+    return unresolved;
+  }
+
+  deleteUnusedEntries(): void {
+    for (const [dict, usedNames] of this.usedNames) {
+      for (const name of dict.entries.keys()) if (!usedNames.has(name)) dict.deleteKeys(name);
+    }
+  }
+}
+
+/** Deletes the resources that no kept page, annotation or form field uses. */
+export function pruneResources({ catalog, keptPages }: PlanSource): void {
+  const appearances = listAnnotations(keptPages)
+    .flatMap((annotation) => [annotation.getDict('AP'), annotation.getDict('MK')])
+    .flatMap(listDictValues)
+    .flatMap((value) => (value instanceof CosStream ? value : listDictValues(value)));
+  const usage = new ResourceUsage();
+  for (const owner of [...keptPages, ...appearances]) usage.addContent(owner);
+  const formResources = catalog.getDict('AcroForm')?.getDict('DR') ?? null;
+  usage.addOperands(formResources, listOperands(formResources, ['Font']));
+  usage.deleteUnusedEntries();
+}
