@@ -2,10 +2,12 @@ import { createContext, use } from 'react';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { Storage } from '../../storage/Storage';
+import type { PdfSessions } from '../pdfSession/PdfSessions';
 
 export interface Services extends PlatformServices {
   readonly storage: Storage;
   readonly pdfEngine: PdfEngine;
+  readonly pdfSessions: PdfSessions;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

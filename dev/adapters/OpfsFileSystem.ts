@@ -1,0 +1,145 @@
+import type {
+  DigestAlgorithm,
+  FileReader,
+  FileSystem,
+  FileWriter,
+} from '../../src/platform/FileSystem';
+
+const DATA_DIRECTORY = 'library';
+const MAX_DIGEST_SIZE_BYTES = 256 * 1024 * 1024;
+
+function splitPath(path: string): string[] {
+  return [DATA_DIRECTORY, ...path.split('/').filter(Boolean)];
+}
+
+async function getDirectoryHandle(
+  segments: string[],
+  create = false,
+): Promise<FileSystemDirectoryHandle> {
+  let directory = await navigator.storage.getDirectory();
+  for (const segment of segments)
+    directory = await directory.getDirectoryHandle(segment, { create });
+  return directory;
+}
+
+async function getFileHandle(path: string, create = false): Promise<FileSystemFileHandle> {
+  const segments = splitPath(path);
+  const parent = await getDirectoryHandle(segments.slice(0, -1), create);
+  return parent.getFileHandle(segments.at(-1)!, { create });
+}
+
+function ignoreNotFound(error: unknown): null {
+  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+  throw error;
+}
+
+async function* walkFiles(
+  directory: FileSystemDirectoryHandle,
+  segments: string[],
+): AsyncGenerator<string> {
+  for await (const entry of directory.values()) {
+    if (entry.kind === 'directory') yield* walkFiles(entry, [...segments, entry.name]);
+    else yield [...segments, entry.name].join('/');
+  }
+}
+
+/** Stores files in the origin private file system, so the library survives a reload. */
+export class OpfsFileSystem implements FileSystem {
+  private readonly urlsByPath = new Map<string, string>();
+
+  async getFile(path: string): Promise<File> {
+    return (await getFileHandle(path)).getFile();
+  }
+
+  async importFile(sourceUri: string, path: string): Promise<void> {
+    await this.writeBlob(path, await (await fetch(sourceUri)).blob());
+  }
+
+  async openReader(path: string): Promise<FileReader> {
+    const file = await this.getFile(path);
+    return {
+      sizeBytes: file.size,
+      readBytes: async (offset, length) =>
+        new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+      close: async () => {},
+    };
+  }
+
+  /** The browser commits the appended bytes on `close`. */
+  async openWriter(path: string): Promise<FileWriter> {
+    const handle = await getFileHandle(path, true);
+    const stream = await handle.createWritable({ keepExistingData: true });
+    await stream.seek((await handle.getFile()).size);
+    let isOpen = true;
+    const appendBytes = async (bytes: Uint8Array): Promise<void> => {
+      try {
+        await stream.write(bytes as Uint8Array<ArrayBuffer>);
+      } catch (error) {
+        // Closing an errored stream throws a TypeError, which would mask this error.
+        isOpen = false;
+        throw error;
+      }
+    };
+    return {
+      appendBytes,
+      appendBase64: async (base64) => appendBytes(Uint8Array.fromBase64(base64)),
+      close: async () => {
+        if (!isOpen) return;
+        isOpen = false;
+        await stream.close();
+        this.revokeUrls(path);
+      },
+    };
+  }
+
+  async copyFile(sourcePath: string, targetPath: string): Promise<void> {
+    await this.writeBlob(targetPath, await this.getFile(sourcePath));
+  }
+
+  async deletePath(path: string): Promise<void> {
+    const segments = splitPath(path);
+    const parent = await getDirectoryHandle(segments.slice(0, -1)).catch(ignoreNotFound);
+    await parent?.removeEntry(segments.at(-1)!, { recursive: true }).catch(ignoreNotFound);
+    this.revokeUrls(path);
+  }
+
+  async getFileSize(path: string): Promise<number | null> {
+    return (await this.getFile(path).catch(ignoreNotFound))?.size ?? null;
+  }
+
+  async listFiles(directory: string): Promise<string[]> {
+    const segments = splitPath(directory);
+    const handle = await getDirectoryHandle(segments).catch(ignoreNotFound);
+    return handle ? Array.fromAsync(walkFiles(handle, segments.slice(1))) : [];
+  }
+
+  async getFileUrl(path: string): Promise<string> {
+    const file = await this.getFile(path);
+    const url = this.urlsByPath.get(path) ?? URL.createObjectURL(file);
+    this.urlsByPath.set(path, url);
+    return url;
+  }
+
+  /** Web Crypto has no MD5 and does not stream. */
+  async computeDigest(path: string, algorithm: DigestAlgorithm): Promise<string | null> {
+    const file = await this.getFile(path);
+    if (algorithm === 'MD5' || file.size > MAX_DIGEST_SIZE_BYTES) return null;
+    return new Uint8Array(await crypto.subtle.digest(algorithm, await file.arrayBuffer())).toHex();
+  }
+
+  private async writeBlob(path: string, blob: Blob): Promise<void> {
+    const stream = await (await getFileHandle(path, true)).createWritable();
+    await stream.write(blob);
+    await stream.close();
+    this.revokeUrls(path);
+  }
+
+  /** A blob URL refers to one version of a file, so any change at or below `path` invalidates it. */
+  private revokeUrls(path: string): void {
+    for (const [filePath, url] of this.urlsByPath) {
+      if (filePath !== path && !filePath.startsWith(`${path}/`)) continue;
+      URL.revokeObjectURL(url);
+      this.urlsByPath.delete(filePath);
+    }
+  }
+}

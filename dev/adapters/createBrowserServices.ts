@@ -1,0 +1,18 @@
+import type { PlatformServices } from '../../src/platform/PlatformServices';
+import { BrowserDocumentOutput } from './BrowserDocumentOutput';
+import { browserFilePicker, createDroppedFiles } from './browserDocumentInput';
+import { browserClipboard, browserLifecycle, browserLinkOpener } from './browserSystem';
+import { OpfsFileSystem } from './OpfsFileSystem';
+
+export function createBrowserServices(): PlatformServices {
+  const fileSystem = new OpfsFileSystem();
+  return {
+    fileSystem,
+    filePicker: browserFilePicker,
+    incomingFiles: createDroppedFiles(),
+    documentOutput: new BrowserDocumentOutput(fileSystem),
+    lifecycle: browserLifecycle,
+    clipboard: browserClipboard,
+    linkOpener: browserLinkOpener,
+  };
+}

@@ -1,0 +1,8 @@
+const { createMetroConfig } = require('../scripts/createMetroConfig');
+const path = require('node:path');
+
+const config = createMetroConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

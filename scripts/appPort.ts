@@ -1,0 +1,1 @@
+export const APP_PORT = Number(process.env.PORT || 8081);
