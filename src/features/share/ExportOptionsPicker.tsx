@@ -1,0 +1,89 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Document } from '../../domain/entities';
+import { Checkbox, formatCount, SegmentedControl, showError, spacing, Text } from '../../ui';
+import { useServices } from '../shell/ServicesContext';
+import {
+  isNotebookIncluded,
+  listLinkedNotebooks,
+  type ExportContent,
+  type ExportOptions,
+  type LinkedNotebook,
+} from './exportOptions';
+
+const CONTENT_OPTIONS: readonly { value: ExportContent; label: string }[] = [
+  { value: 'notes', label: 'With notes' },
+  { value: 'flattened', label: 'Flattened' },
+  { value: 'original', label: 'Without notes' },
+];
+
+const CONTENT_DESCRIPTIONS: Record<ExportContent, string> = {
+  notes: 'Any PDF reader can show and edit your marks and notes.',
+  flattened: 'Marks become part of the page. Note texts appear only in print.',
+  original: 'The original file, with nothing that you added here.',
+};
+
+interface ExportOptionsPickerProps {
+  readonly document: Document;
+  readonly value: ExportOptions;
+  readonly onChange: (value: ExportOptions) => void;
+}
+
+function LinkedNotebookList({ document, value, onChange }: ExportOptionsPickerProps): ReactNode {
+  const { storage } = useServices();
+  const [links, setLinks] = useState<readonly LinkedNotebook[]>([]);
+  useEffect(() => {
+    listLinkedNotebooks(storage, document.id).then(setLinks, (error: unknown) =>
+      showError(error, 'Couldn’t list the linked notebooks'),
+    );
+  }, [storage, document.id]);
+
+  if (links.length === 0 || value.content === 'original') return null;
+  return (
+    <View style={styles.notebooks}>
+      <Text variant="label">Include handwritten pages</Text>
+      {links.map((link) => {
+        const { id, name, pageCount } = link.notebook;
+        return (
+          <Checkbox
+            key={id}
+            label={name}
+            description={formatCount(pageCount, 'page')}
+            isChecked={isNotebookIncluded(link, value)}
+            onChange={(isChecked) =>
+              onChange({ ...value, notebookChoices: { ...value.notebookChoices, [id]: isChecked } })
+            }
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+/** Chooses what the export of a PDF holds. Renders nothing for a notebook. */
+export function ExportOptionsPicker(props: ExportOptionsPickerProps): ReactNode {
+  const { document, value, onChange } = props;
+  if (document.kind === 'notebook') return null;
+  return (
+    <View style={styles.picker}>
+      <SegmentedControl
+        label="Content"
+        options={CONTENT_OPTIONS}
+        value={value.content}
+        onChange={(content) => onChange({ ...value, content })}
+      />
+      <Text variant="caption" color="textMuted" style={styles.description}>
+        {CONTENT_DESCRIPTIONS[value.content]}
+        {document.encrypted && ' The file keeps its password.'}
+      </Text>
+      <LinkedNotebookList key={document.id} {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: spacing.sm },
+  // Two lines, so that the controls stay still when the description changes.
+  description: { minHeight: 36 },
+  notebooks: { gap: spacing.xs },
+});

@@ -1,0 +1,118 @@
+import type { Document } from '../../domain/entities';
+import { MAX_EDIT_SIZE_BYTES } from '../../domain/limits';
+import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task';
+import type { PdfEngine } from '../../pdf/PdfEngine';
+import type { WriteJob } from '../../pdf/rpc/writeJob';
+import type { FileSystem } from '../../platform/FileSystem';
+import type { Storage, StoredFile } from '../../storage/Storage';
+import type { PdfSession, PdfSessions } from '../pdfSession/PdfSessions';
+import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
+import type { ExportOptions } from './exportOptions';
+
+export interface ExportServices {
+  readonly storage: Storage;
+  readonly fileSystem: FileSystem;
+  readonly pdfEngine: Pick<PdfEngine, 'writePdf'>;
+  readonly pdfSessions: Pick<PdfSessions, 'open'>;
+}
+
+interface ExportRequest extends ExportOptions {
+  /** Appends the note texts and removes the password. */
+  readonly isForPrint?: boolean;
+}
+
+/** A temporary file. Its receiver passes it to `discardTemporaryFile`. */
+export interface ExportedFile extends StoredFile {
+  readonly name: string;
+}
+
+/** Rejects with `AbortError` when the user cancels the password prompt. */
+export async function openSession(
+  { pdfSessions }: Pick<ExportServices, 'pdfSessions'>,
+  document: Document,
+): Promise<PdfSession> {
+  const session = await pdfSessions.open(document);
+  if (!session) throw new AbortError();
+  return session;
+}
+
+/** A screen's copy of `document` may predate a rename or a page edit. */
+export async function reloadDocument(storage: Storage, document: Document): Promise<Document> {
+  const current = await storage.library.getDocument(document.id);
+  if (!current) throw new RangeError(`document ${document.id} does not exist`);
+  return current;
+}
+
+export async function discardOnFailure<Result>(
+  storage: Storage,
+  file: StoredFile,
+  writeFile: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await writeFile();
+  } catch (error) {
+    await storage.files.discardTemporaryFile(file);
+    throw error;
+  }
+}
+
+/** Returns null when the export is the original bytes. */
+async function buildExportJob(
+  services: ExportServices,
+  document: Document,
+  { isForPrint, ...options }: ExportRequest,
+): Promise<WriteJob | null> {
+  const { storage } = services;
+  if (document.kind === 'notebook') return buildNotebookJob(storage, document);
+  const needsDecryption = isForPrint && document.encrypted;
+  if (options.content === 'original' && !needsDecryption) return null;
+  const { source, release } = await openSession(services, document);
+  release();
+  if (options.content === 'original') return { type: 'decrypted', source };
+  const mode = isForPrint ? 'print' : options.content;
+  const job = await buildAnnotatedJob(storage, document.id, { source, mode }, options);
+  const canFlattenEmbeddedMarks = mode !== 'notes' && document.sizeBytes <= MAX_EDIT_SIZE_BYTES;
+  return job.pages.length > 0 || canFlattenEmbeddedMarks || needsDecryption ? job : null;
+}
+
+function getPdfName({ kind, name }: Document): string {
+  return kind === 'pdf' ? name : `${name}.pdf`;
+}
+
+/** Writes the file that printing, email, sharing and upload send. Asks for a password if needed. */
+export async function exportDocument(
+  services: ExportServices,
+  requestedDocument: Document,
+  request: ExportRequest,
+  taskOptions: TaskOptions = {},
+): Promise<ExportedFile> {
+  const { storage, fileSystem, pdfEngine } = services;
+  const document = await reloadDocument(storage, requestedDocument);
+  const job = await buildExportJob(services, document, request);
+  const name = getPdfName(document);
+  const file = await storage.files.createOutgoingFile(name);
+  return discardOnFailure(storage, file, async () => {
+    if (job) await pdfEngine.writePdf(job, file.path, taskOptions);
+    else await fileSystem.copyFile(await storage.files.getFilePath(document.fileId!), file.path);
+    throwIfAborted(taskOptions.signal);
+    return { ...file, name };
+  });
+}
+
+/** Saves a notebook as a new PDF in its folder. */
+export async function exportNotebookToLibrary(
+  { storage, pdfEngine }: Pick<ExportServices, 'storage' | 'pdfEngine'>,
+  requestedNotebook: Document,
+  taskOptions: TaskOptions = {},
+): Promise<Document> {
+  const notebook = await reloadDocument(storage, requestedNotebook);
+  const job = await buildNotebookJob(storage, notebook);
+  const file = await storage.files.createTemporaryFile('pdf');
+  return discardOnFailure(storage, file, async () => {
+    const { pageCount } = await pdfEngine.writePdf(job, file.path, taskOptions);
+    throwIfAborted(taskOptions.signal);
+    const { folderId } = notebook;
+    const name = getPdfName(notebook);
+    return storage.library.createPdf({ name, folderId, file, pageCount, encrypted: false });
+  });
+}
