@@ -4,6 +4,7 @@ import type { NotebookJob, WriteJob } from '../../rpc/writeJob';
 import { getPaperContent } from './drawing/drawPaper';
 import { formatInk } from './drawing/formatInk';
 import { formatTransform } from './drawing/operators';
+import { writePagePlan } from './pagePlan/writePagePlan';
 import type { WriteContext, WriteOutput } from './writeContext';
 
 async function writeNotebook(job: NotebookJob, context: WriteContext): Promise<WriteOutput> {
@@ -27,5 +28,6 @@ async function writeNotebook(job: NotebookJob, context: WriteContext): Promise<W
 
 export function runWriteJob(job: WriteJob, context: WriteContext): Promise<WriteOutput> {
   if (job.type === 'notebook') return writeNotebook(job, context);
+  if (job.type === 'pagePlan') return writePagePlan(job, context);
   throw new RangeError(`job.type "${job.type}" has no writer`);
 }
