@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+
+export interface FakeItem {
+  readonly id: string;
+  readonly parentId: string;
+  readonly name: string;
+  /** Null for a folder. */
+  readonly content: Buffer | null;
+  /** In the provider's own format. Undefined for a folder. */
+  readonly contentHash: string | undefined;
+  readonly modifiedAt: string;
+}
+
+export interface FakeUploadSession {
+  readonly id: string;
+  readonly parentId: string;
+  readonly name: string;
+  readonly totalBytes: number;
+  readonly conflictMode: ConflictMode;
+  readonly chunks: Buffer[];
+  receivedBytes: number;
+  committedItem: FakeItem | null;
+}
+
+export type ConflictMode = 'fail' | 'replace' | 'rename' | 'duplicate';
+
+/** The refusals that all providers have. Each reports them in its own format. */
+export type Refusal =
+  'unauthorized' | 'notFound' | 'conflict' | 'quota' | 'invalidName' | 'badRequest' | 'throttled';
+
+export class RefusalError extends Error {
+  constructor(
+    readonly refusal: Refusal,
+    message: string = refusal,
+  ) {
+    super(message);
+  }
+}
+
+export function assertRequest(condition: unknown, message: string): asserts condition {
+  if (!condition) throw new RefusalError('badRequest', message);
+}
+
+export interface DriveRules {
+  readonly rootId: string;
+  readonly idPrefix: string;
+  readonly invalidNamePattern: RegExp;
+  computeHash(content: Buffer): string;
+}
+
+/** One account's files, independent of the wire protocol. */
+export class FakeDrive {
+  readonly rootId: string;
+  freeBytes = Infinity;
+  private readonly items = new Map<string, FakeItem>();
+  private readonly sessions = new Map<string, FakeUploadSession>();
+  private nextItemNumber = 1000;
+
+  constructor(private readonly rules: DriveRules) {
+    this.rootId = rules.rootId;
+  }
+
+  /** Adds an item without any check, as test data. */
+  addItem(parentId: string, name: string, content: Buffer | null): FakeItem {
+    const id = `${this.rules.idPrefix}${this.nextItemNumber++}`;
+    const contentHash = content ? this.rules.computeHash(content) : undefined;
+    const modifiedAt = new Date().toISOString().replace(/\.\d+/, '');
+    const item = { id, parentId, name, content, contentHash, modifiedAt };
+    this.items.set(id, item);
+    return item;
+  }
+
+  getFile(id: string): FakeItem & { content: Buffer } {
+    const item = this.items.get(id);
+    if (!item?.content) throw new RefusalError('notFound');
+    return { ...item, content: item.content };
+  }
+
+  listChildren(parentId: string): FakeItem[] {
+    if (parentId !== this.rootId && this.items.get(parentId)?.content !== null) {
+      throw new RefusalError('notFound');
+    }
+    return [...this.items.values()].filter((item) => item.parentId === parentId);
+  }
+
+  /** Throws the refusal that storing this file would meet. */
+  checkUpload(parentId: string, name: string, sizeBytes: number, mode: ConflictMode): void {
+    if (this.rules.invalidNamePattern.test(name)) throw new RefusalError('invalidName');
+    if (this.findChild(parentId, name) && mode === 'fail') throw new RefusalError('conflict');
+    if (sizeBytes > this.freeBytes) throw new RefusalError('quota');
+  }
+
+  storeFile(parentId: string, name: string, content: Buffer, mode: ConflictMode): FakeItem {
+    this.checkUpload(parentId, name, content.length, mode);
+    const existingItem = this.findChild(parentId, name);
+    if (existingItem && mode === 'rename') {
+      return this.storeFile(parentId, name.replace(/(\.\w+)?$/, ' (1)$1'), content, mode);
+    }
+    if (existingItem && mode === 'replace') this.items.delete(existingItem.id);
+    this.freeBytes -= content.length;
+    return this.addItem(parentId, name, content);
+  }
+
+  createSession(
+    target: Partial<Pick<FakeUploadSession, 'parentId' | 'name' | 'totalBytes' | 'conflictMode'>>,
+  ): FakeUploadSession {
+    const session: FakeUploadSession = {
+      id: randomUUID(),
+      parentId: this.rootId,
+      name: '',
+      totalBytes: 0,
+      conflictMode: 'fail',
+      ...target,
+      chunks: [],
+      receivedBytes: 0,
+      committedItem: null,
+    };
+    this.sessions.set(session.id, session);
+    return session;
+  }
+
+  getSession(id: string): FakeUploadSession {
+    const session = this.sessions.get(id);
+    if (!session) throw new RefusalError('notFound');
+    return session;
+  }
+
+  deleteSession(id: string): void {
+    this.sessions.delete(id);
+  }
+
+  appendChunk(session: FakeUploadSession, chunk: Buffer): void {
+    session.chunks.push(chunk);
+    session.receivedBytes += chunk.length;
+  }
+
+  commitSession(session: FakeUploadSession): FakeItem {
+    const { parentId, name, chunks, conflictMode } = session;
+    session.committedItem = this.storeFile(parentId, name, Buffer.concat(chunks), conflictMode);
+    chunks.length = 0;
+    return session.committedItem;
+  }
+
+  private findChild(parentId: string, name: string): FakeItem | undefined {
+    const foldedName = name.normalize().toLowerCase();
+    return this.listChildren(parentId).find(
+      (item) => item.name.normalize().toLowerCase() === foldedName,
+    );
+  }
+}

@@ -1,0 +1,166 @@
+import type { drive_v3 } from '@googleapis/drive';
+import type { Context } from 'hono';
+import { hash } from 'node:crypto';
+import { assertRequest, type FakeDrive, type FakeItem } from './FakeDrive';
+import {
+  readBody,
+  readChunk,
+  readJson,
+  sendContent,
+  slicePage,
+  type FakeProvider,
+  type RefusalCodes,
+} from './FakeProvider';
+
+const FILES_PATH = '/www.googleapis.com/drive/v3/files';
+const UPLOAD_PATH = '/www.googleapis.com/upload/drive/v3/files';
+const CHUNK_UNIT_BYTES = 256 * 1024;
+const DEFAULT_FIELDS = 'nextPageToken,kind,id,name,mimeType';
+/** The service returns short pages whatever `pageSize` asks for. */
+const MAX_PAGE_LENGTH = 460;
+
+const REFUSAL_CODES: RefusalCodes = {
+  unauthorized: [401, 'authError'],
+  notFound: [404, 'notFound'],
+  conflict: [409, 'duplicate'],
+  quota: [403, 'storageQuotaExceeded'],
+  invalidName: [400, 'invalid'],
+  badRequest: [400, 'badRequest'],
+  throttled: [403, 'userRateLimitExceeded'],
+};
+
+function listRequestedFields(context: Context): string[] {
+  return (context.req.query('fields') ?? DEFAULT_FIELDS).split(/\W+/);
+}
+
+function formatItem(item: FakeItem, fields: string[]): drive_v3.Schema$File {
+  const fileType = /\.pdf$/i.test(item.name) ? 'application/pdf' : 'text/plain';
+  const file: drive_v3.Schema$File = {
+    kind: 'drive#file',
+    id: item.id,
+    name: item.name,
+    mimeType: item.content ? fileType : 'application/vnd.google-apps.folder',
+    size: item.content?.length.toString(),
+    modifiedTime: item.modifiedAt,
+    md5Checksum: item.contentHash,
+  };
+  return Object.fromEntries(Object.entries(file).filter(([field]) => fields.includes(field)));
+}
+
+function listFiles(context: Context, drive: FakeDrive): drive_v3.Schema$FileList {
+  const { q: query = '', pageSize = '100', pageToken = '0' } = context.req.query();
+  const parentId = /^'([^']+)' in parents and trashed ?= ?false$/.exec(query)?.[1];
+  assertRequest(parentId, `q "${query}" is not supported`);
+  assertRequest(Number(pageSize) <= 1000, `pageSize ${pageSize} is greater than 1000`);
+  const fields = listRequestedFields(context);
+  const { items, nextOffset } = slicePage(
+    drive.listChildren(parentId),
+    Number(pageToken),
+    Math.min(Number(pageSize), MAX_PAGE_LENGTH),
+  );
+  return {
+    files: items.map((item) => formatItem(item, fields)),
+    nextPageToken: fields.includes('nextPageToken') ? nextOffset?.toString() : undefined,
+  };
+}
+
+async function handleMultipartUpload(context: Context, drive: FakeDrive): Promise<Response> {
+  const boundary = /^multipart\/related; boundary=(.+)$/.exec(
+    context.req.header('Content-Type') ?? '',
+  )?.[1];
+  assertRequest(boundary, 'Content-Type is not multipart/related');
+  const [metadata, content] = (await readBody(context))
+    .toString('latin1')
+    .split(`--${boundary}`)
+    .slice(1, 3)
+    .map((part) => Buffer.from(part.slice(part.indexOf('\r\n\r\n') + 4, -2), 'latin1'));
+  const { name, parents } = JSON.parse(metadata.toString()) as drive_v3.Schema$File;
+  const item = drive.storeFile(
+    parents?.[0] ?? drive.rootId,
+    name ?? 'Untitled',
+    content,
+    'duplicate',
+  );
+  return context.json(formatItem(item, listRequestedFields(context)));
+}
+
+async function handleSessionStart(context: Context, drive: FakeDrive): Promise<Response> {
+  const metadata = await readJson<drive_v3.Schema$File>(context);
+  const parentId = metadata.parents?.[0] ?? drive.rootId;
+  const name = metadata.name ?? 'Untitled';
+  drive.checkUpload(
+    parentId,
+    name,
+    Number(context.req.header('X-Upload-Content-Length') ?? 0),
+    'duplicate',
+  );
+  const { id } = drive.createSession({ parentId, name, conflictMode: 'duplicate' });
+  context.header('Location', `https:/${UPLOAD_PATH}?uploadType=resumable&upload_id=${id}`);
+  return context.body(null, 200);
+}
+
+async function handleSessionChunk(context: Context, drive: FakeDrive): Promise<Response> {
+  const session = drive.getSession(context.req.query('upload_id') ?? '');
+  if (!session.committedItem && !context.req.header('Content-Range')?.startsWith('bytes */')) {
+    const { chunk, offset, isLast } = await readChunk(context);
+    assertRequest(
+      offset === session.receivedBytes,
+      `offset ${offset} is not ${session.receivedBytes}`,
+    );
+    assertRequest(
+      isLast || chunk.length % CHUNK_UNIT_BYTES === 0,
+      `chunk length ${chunk.length} is not a multiple of 256 KiB`,
+    );
+    // The service may keep only a prefix of a chunk, so a client must follow `Range`.
+    const isTruncated = !isLast && chunk.length > CHUNK_UNIT_BYTES && session.chunks.length === 1;
+    drive.appendChunk(session, isTruncated ? chunk.subarray(0, -CHUNK_UNIT_BYTES) : chunk);
+    if (isLast) drive.commitSession(session);
+  }
+  if (session.committedItem)
+    return context.json(formatItem(session.committedItem, listRequestedFields(context)));
+  if (session.receivedBytes > 0) context.header('Range', `bytes=0-${session.receivedBytes - 1}`);
+  return context.body(null, 308);
+}
+
+export const fakeGoogleDrive: FakeProvider = {
+  driveRules: {
+    rootId: 'root',
+    idPrefix: '1Ab-',
+    invalidNamePattern: /^$/,
+    computeHash: (content) => hash('md5', content),
+  },
+
+  oauthRules: {
+    displayName: 'Google Drive',
+    authorizationPath: '/accounts.google.com/o/oauth2/v2/auth',
+    tokenPath: '/oauth2.googleapis.com/token',
+    revocationPath: '/oauth2.googleapis.com/revoke',
+    requiredScopes: ['https://www.googleapis.com/auth/drive'],
+    refreshRotation: 'none',
+    isRefreshTokenRequested: () => true,
+  },
+
+  formatRefusal(context, { refusal, message }) {
+    const [code, reason] = REFUSAL_CODES[refusal];
+    return context.json(
+      { error: { code, message, errors: [{ domain: 'global', reason, message }] } },
+      code,
+    );
+  },
+
+  addRoutes(app, drive, oauth) {
+    app.use('/www.googleapis.com/*', oauth.requireBearer);
+    app.get(FILES_PATH, (context) => context.json(listFiles(context, drive)));
+    app.get(`${FILES_PATH}/:id`, (context) => {
+      const file = drive.getFile(context.req.param('id'));
+      if (context.req.query('alt') === 'media') return sendContent(context, file.content);
+      return context.json(formatItem(file, listRequestedFields(context)));
+    });
+    app.post(UPLOAD_PATH, (context) =>
+      context.req.query('uploadType') === 'resumable'
+        ? handleSessionStart(context, drive)
+        : handleMultipartUpload(context, drive),
+    );
+    app.put(UPLOAD_PATH, (context) => handleSessionChunk(context, drive));
+  },
+};
