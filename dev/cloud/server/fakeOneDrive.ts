@@ -29,7 +29,7 @@ const REFUSAL_CODES: RefusalCodes = {
   quota: [507, 'quotaLimitReached'],
   invalidName: [400, 'invalidRequest'],
   badRequest: [400, 'invalidRequest'],
-  throttled: [509, 'activityLimitReached'],
+  throttled: [503, 'activityLimitReached'],
 };
 
 function formatItem({ id, name, content, contentHash, modifiedAt, parentId }: FakeItem): DriveItem {
