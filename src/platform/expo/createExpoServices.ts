@@ -1,0 +1,18 @@
+import type { PlatformServices } from '../PlatformServices';
+import { expoDocumentOutput } from './expoDocumentOutput';
+import { expoFilePicker } from './expoFilePicker';
+import { expoFileSystem } from './expoFileSystem';
+import { ExpoIncomingFiles } from './ExpoIncomingFiles';
+import { expoClipboard, expoLifecycle, expoLinkOpener } from './expoSystem';
+
+export function createExpoServices(): PlatformServices {
+  return {
+    fileSystem: expoFileSystem,
+    filePicker: expoFilePicker,
+    incomingFiles: new ExpoIncomingFiles(),
+    documentOutput: expoDocumentOutput,
+    lifecycle: expoLifecycle,
+    clipboard: expoClipboard,
+    linkOpener: expoLinkOpener,
+  };
+}

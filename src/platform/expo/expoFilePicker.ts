@@ -1,0 +1,51 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+import type { ExternalFile, FilePicker } from '../DocumentInput';
+
+/** A picker returns either a `file:` copy made for the app, or the user's own `content:` document. */
+function createPickedFile(uri: string, name: string, sizeBytes: number | undefined): ExternalFile {
+  return {
+    uri,
+    name,
+    sizeBytes: sizeBytes ?? null,
+    async release() {
+      if (!uri.startsWith('file:')) return;
+      const copy = new File(uri);
+      if (copy.exists) copy.delete();
+    },
+  };
+}
+
+async function pickFiles(mimeType: string, isMultiple: boolean): Promise<ExternalFile[]> {
+  // The module would copy on the main thread, and fail the whole selection for one bad file.
+  const { assets } = await getDocumentAsync({
+    type: mimeType,
+    multiple: isMultiple,
+    copyToCacheDirectory: false,
+  });
+  return (assets ?? []).map((asset) => createPickedFile(asset.uri, asset.name, asset.size));
+}
+
+/** The system's photo picker runs outside the app, so it needs no permission. */
+async function pickPhotos(): Promise<ExternalFile[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    // Makes iOS convert HEIC, which Skia cannot decode.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  return (assets ?? []).map((asset) =>
+    createPickedFile(asset.uri, asset.fileName ?? '', asset.fileSize),
+  );
+}
+
+export const expoFilePicker: FilePicker = {
+  // Import decides by content, so a PDF without an extension must be selectable.
+  pickDocuments: () => pickFiles('*/*', true),
+  pickBackup: async () => (await pickFiles('*/*', false)).at(0) ?? null,
+  pickImage: async (source) =>
+    (await (source === 'photos' ? pickPhotos() : pickFiles('image/*', false))).at(0) ?? null,
+};
