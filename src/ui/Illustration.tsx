@@ -6,8 +6,6 @@ import type { IconName } from './icons';
 import { createThemedStyles, useTheme } from './theme';
 import { lightColors, radii, TOUCH_TARGET_SIZE } from './tokens';
 
-const HIGHLIGHT_COLOR = '#ffe27a';
-
 /** A highlighted page behind a handwritten one. `icon` adds a badge that names the subject. */
 export function Illustration({ icon }: { readonly icon?: IconName }): ReactNode {
   const styles = useStyles();
@@ -18,7 +16,7 @@ export function Illustration({ icon }: { readonly icon?: IconName }): ReactNode 
         <Circle cx={88} cy={72} r={70} fill={colors.accentSoft} />
         <G transform="rotate(9 112 68)">
           <Rect x={78} y={22} width={68} height={90} rx={4} fill={lightColors.surface} />
-          <Rect x={102} y={46} width={36} height={9} rx={2} fill={HIGHLIGHT_COLOR} />
+          <Rect x={102} y={46} width={36} height={9} rx={2} fill={colors.highlight} />
           <Path
             d="M90 38h44M90 50.5h44M90 63h44M90 75h36"
             stroke={lightColors.textMuted}

@@ -14,6 +14,7 @@ export const lightColors = {
   danger: '#b3261e',
   dangerSoft: '#f9dedb',
   paper: '#ffffff',
+  highlight: '#ffe27a',
   notebookSpine: '#14523c',
   backdrop: 'rgba(12, 24, 18, 0.4)',
 };
@@ -34,6 +35,7 @@ export const darkColors: Colors = {
   danger: '#ff9c92',
   dangerSoft: '#4a1d19',
   paper: '#ffffff',
+  highlight: '#ffe27a',
   notebookSpine: '#2c7a5b',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };

@@ -1,0 +1,76 @@
+/** Writes the notices that Settings shows, from the installed production dependencies. */
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+const OUTPUT_PATH = 'src/features/settings/licences.json';
+/** Dependencies of Expo and React Native that run only on the developer's computer. */
+const BUILD_TOOL_PATTERN =
+  /^(@types\/|@babel\/(?!runtime)|@jest\/|@testing-library\/|@react-native\/(codegen|community-cli|gradle)|@expo\/(cli|config|env|fingerprint|image-utils|local-build|metro$|metro-config|plist|prebuild|require-utils|schema-utils)|babel-|metro-(?!runtime)|hermes-|jest-|expo-modules-(autolinking|cli)|flow-parser|react-devtools|yargs|glob$|tinyglobby|commander|ws$)/;
+
+/** Libraries compiled into the PDFium binary, whose package carries no notice for them. */
+const PDFIUM_CREDITS = `PDFium includes FreeType, libjpeg-turbo, OpenJPEG, Little CMS, libpng, zlib and Anti-Grain Geometry.
+
+Portions of this software are copyright © The FreeType Project (www.freetype.org). All rights reserved.
+
+This software is based in part on the work of the Independent JPEG Group.`;
+
+interface Manifest {
+  name: string;
+  license?: string;
+  dependencies?: Record<string, string>;
+}
+
+function readManifest(directory: string): Manifest {
+  return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8')) as Manifest;
+}
+
+function resolvePackageDirectory(name: string, fromDirectory: string): string {
+  const candidate = path.join(fromDirectory, 'node_modules', name);
+  if (existsSync(candidate)) return candidate;
+  const parentDirectory = path.dirname(fromDirectory);
+  if (parentDirectory === fromDirectory) throw new Error(`package ${name} is not installed`);
+  return resolvePackageDirectory(name, parentDirectory);
+}
+
+function collectPackageDirectories(directory: string, directories: Map<string, string>): void {
+  for (const name of Object.keys(readManifest(directory).dependencies ?? {})) {
+    if (directories.has(name) || BUILD_TOOL_PATTERN.test(name)) continue;
+    const packageDirectory = resolvePackageDirectory(name, directory);
+    directories.set(name, packageDirectory);
+    collectPackageDirectories(packageDirectory, directories);
+  }
+}
+
+/** Joins hard-wrapped lines, so that paragraphs reflow on a narrow screen. */
+function readLicenceParagraphs(name: string, directory: string): string[] {
+  const texts = readdirSync(directory)
+    .filter((fileName) => /^(licen[cs]e|notice|copying)/i.test(fileName))
+    .map((fileName) => readFileSync(path.join(directory, fileName), 'utf8'));
+  if (name === '@embedpdf/pdfium') texts.push(PDFIUM_CREDITS);
+  return texts
+    .flatMap((text) => text.replace(/^\/\/ ?/gm, '').split(/\n\s*\n/))
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .filter(Boolean);
+}
+
+const directories = new Map<string, string>();
+collectPackageDirectories(process.cwd(), directories);
+const packages = [...directories]
+  .sort(([firstName], [secondName]) => (firstName < secondName ? -1 : 1))
+  .map(([name, directory]) => ({
+    name,
+    licence: readManifest(directory).license ?? 'See the notice',
+    paragraphs: readLicenceParagraphs(name, directory),
+  }));
+
+// Most licences repeat the same paragraphs, so each is stored once.
+const paragraphs = [...new Set(packages.flatMap((entry) => entry.paragraphs))];
+const output = {
+  packages: packages.map((entry) => ({
+    name: entry.name,
+    licence: entry.licence,
+    paragraphIndexes: entry.paragraphs.map((paragraph) => paragraphs.indexOf(paragraph)),
+  })),
+  paragraphs,
+};
+writeFileSync(OUTPUT_PATH, JSON.stringify(output));

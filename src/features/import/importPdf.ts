@@ -1,0 +1,44 @@
+import type { Document } from '../../domain/entities';
+import { throwIfAborted } from '../../domain/task';
+import type { PdfEngine } from '../../pdf/PdfEngine';
+import { PdfError } from '../../pdf/rpc/types';
+import type { NewPdf, Storage } from '../../storage/Storage';
+
+export interface ImportServices {
+  readonly storage: Pick<Storage, 'files' | 'library'>;
+  readonly pdfEngine: Pick<PdfEngine, 'openDocument'>;
+}
+
+async function inspectPdf(
+  pdfEngine: ImportServices['pdfEngine'],
+  path: string,
+): Promise<Pick<NewPdf, 'pageCount' | 'encrypted'>> {
+  try {
+    const pdf = await pdfEngine.openDocument({ path, password: null });
+    pdf.close();
+    return { pageCount: pdf.pageCount, encrypted: false };
+  } catch (error) {
+    if (error instanceof PdfError && error.code === 'PASSWORD_REQUIRED')
+      return { pageCount: 0, encrypted: true };
+    throw error;
+  }
+}
+
+/**
+ * Adds the temporary `file` to the library if its content is a PDF, whatever its `name`. On failure
+ * or cancellation the file is discarded.
+ */
+export async function importPdf(
+  { storage, pdfEngine }: ImportServices,
+  pdf: Pick<NewPdf, 'file' | 'name' | 'folderId'>,
+  signal?: AbortSignal,
+): Promise<Document> {
+  try {
+    const properties = await inspectPdf(pdfEngine, pdf.file.path);
+    throwIfAborted(signal);
+    return await storage.library.createPdf({ ...pdf, ...properties });
+  } catch (error) {
+    await storage.files.discardTemporaryFile(pdf.file);
+    throw error;
+  }
+}
