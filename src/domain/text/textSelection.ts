@@ -34,18 +34,23 @@ export function findWordAtPoint(
   return null;
 }
 
-/** Returns the character nearest to `point`, with its combining marks and both surrogates. */
+/** Returns the character at `offset`, with its combining marks and both of its surrogates. */
+export function getCharacterRange({ text }: TextLayout, offset: number): TextRange {
+  let start = offset;
+  let end = offset + 1;
+  while (start > 0 && CONTINUATION_UNIT.test(text[start])) start--;
+  while (CONTINUATION_UNIT.test(text.charAt(end))) end++;
+  return { start, end };
+}
+
+/** Returns the character nearest to `point`, or null if no glyph is within `maxDistancePt`. */
 export function findCharacterAtPoint(
   layout: TextLayout,
   point: Point,
   maxDistancePt: number,
 ): TextRange | null {
-  let start = findGlyphOffset(layout, point, maxDistancePt);
-  if (start === null) return null;
-  let end = start + 1;
-  while (start > 0 && CONTINUATION_UNIT.test(layout.text[start])) start--;
-  while (CONTINUATION_UNIT.test(layout.text.charAt(end))) end++;
-  return { start, end };
+  const offset = findGlyphOffset(layout, point, maxDistancePt);
+  return offset === null ? null : getCharacterRange(layout, offset);
 }
 
 /** Returns the smallest range that holds `anchor` and the character nearest to `point`. */

@@ -1,4 +1,7 @@
+import type { Document } from '../../domain/entities';
+import { AbortError } from '../../domain/task';
 import { foldText } from '../../domain/text/foldText';
+import type { Storage } from '../../storage/Storage';
 
 export interface PageHitCount {
   readonly pageIndex: number;
@@ -43,5 +46,37 @@ export function createMemoryPageTextStore(pageCount: number): PageTextStore {
         }))
         .filter(({ hitCount }) => hitCount > 0),
     hasText: async () => foldedTexts.some((text) => text.trim() !== ''),
+  };
+}
+
+/** Rejects with `AbortError` if a page edit has replaced the file, whose indexes then differ. */
+async function listPageIds(storage: Storage, { id, fileId }: Document): Promise<string[]> {
+  const pages = await storage.pages.listPages(id);
+  if ((await storage.library.getDocument(id))?.fileId !== fileId) throw new AbortError();
+  return pages.map((page) => page.id);
+}
+
+export function createDiskPageTextStore(storage: Storage, document: Document): PageTextStore {
+  const { pageTexts } = storage;
+  let pageIds: Promise<string[]> | undefined;
+  const loadPageIds = (): Promise<string[]> => (pageIds ??= listPageIds(storage, document));
+  return {
+    async listMissingPageIndexes() {
+      const pages = await pageTexts.listUnindexedPages(document.id);
+      const missingIds = new Set(pages.map(({ pageId }) => pageId));
+      return (await loadPageIds()).flatMap((id, pageIndex) =>
+        missingIds.has(id) ? pageIndex : [],
+      );
+    },
+    async savePageTexts(startIndex, texts) {
+      const ids = await loadPageIds();
+      const pages = texts.map((text, offset) => ({ pageId: ids[startIndex + offset], text }));
+      await pageTexts.savePageTexts(document.id, pages);
+    },
+    getPageText: async (pageIndex) =>
+      (await pageTexts.getPageText((await loadPageIds())[pageIndex])) ?? '',
+    countOccurrences: (substring, startIndex, endIndex) =>
+      pageTexts.countOccurrences(document.id, substring, startIndex, endIndex),
+    hasText: () => pageTexts.hasText(document.id),
   };
 }

@@ -1,6 +1,9 @@
+import { action, makeObservable, observable } from 'mobx';
 import type { Document } from '../../domain/entities';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { Storage } from '../../storage/Storage';
+import { createDiskPageTextStore, createMemoryPageTextStore } from './PageTextStore';
+import { TextIndex } from './TextIndex';
 import {
   openWithPasswords,
   openWithPrompt,
@@ -9,6 +12,7 @@ import {
 } from './unlockPdf';
 
 interface SharedPdf extends OpenedPdf {
+  readonly textIndex: TextIndex;
   /** Aborts when the last session of this file is released. */
   readonly closeSignal: AbortSignal;
 }
@@ -29,13 +33,28 @@ interface SessionEntry {
 
 /** Shares one open file, and its password, among the screens and jobs that use a document. */
 export class PdfSessions {
+  sessionCount = 0;
   private readonly entries = new Set<SessionEntry>();
 
   constructor(
     private readonly storage: Storage,
     private readonly pdfEngine: Pick<PdfEngine, 'openDocument'>,
     private readonly showPasswordPrompt: PasswordPrompt,
-  ) {}
+  ) {
+    makeObservable<this, 'acquireEntry' | 'releaseEntry'>(this, {
+      sessionCount: observable,
+      acquireEntry: action,
+      releaseEntry: action,
+    });
+  }
+
+  /** Whether `open` would ask for a password. */
+  isLocked({ id, encrypted }: Document): boolean {
+    return (
+      encrypted &&
+      ![...this.entries].some((entry) => entry.documentId === id && entry.password !== null)
+    );
+  }
 
   /** Asks for the password if `document` needs one, and resolves to null if the user cancels. */
   async open(document: Document): Promise<PdfSession | null> {
@@ -74,10 +93,12 @@ export class PdfSessions {
       this.entries.add(entry);
     }
     entry.referenceCount++;
+    this.sessionCount++;
     return entry;
   }
 
   private releaseEntry(entry: SessionEntry): void {
+    this.sessionCount--;
     if (--entry.referenceCount > 0) return;
     this.entries.delete(entry);
     entry.closeController.abort();
@@ -99,6 +120,9 @@ export class PdfSessions {
     closeSignal.addEventListener('abort', () => pdf.close());
     if (document.pageCount === 0)
       await this.storage.pages.ensurePdfPages(document.id, pdf.pageCount);
-    return { ...openedPdf, closeSignal };
+    const textStore = document.encrypted
+      ? createMemoryPageTextStore(pdf.pageCount)
+      : createDiskPageTextStore(this.storage, document);
+    return { ...openedPdf, textIndex: new TextIndex(pdf, textStore), closeSignal };
   }
 }
