@@ -53,7 +53,10 @@ export interface DocumentQuery {
   readonly offset: number;
 }
 
-/** Every method that takes a name resolves a conflict by adding " (2)". */
+/**
+ * Every method that takes a name resolves a conflict by adding " (2)". `createFolder` and
+ * `renameEntry` throw `NameError` for an invalid name; the others repair it.
+ */
 export interface LibraryRepository {
   /** Notifies after each committed change that a library listing can show. */
   subscribe(listener: () => void): Unsubscribe;
@@ -82,6 +85,8 @@ export interface LibraryRepository {
   saveReadingPosition(documentId: string, position: ReadingPosition | null): Promise<void>;
 }
 
+export const TRASH_RETENTION_DAYS = 30;
+
 export interface TrashEntry extends EntryRef {
   readonly name: string;
   readonly kind: Document['kind'] | 'folder';
@@ -89,10 +94,21 @@ export interface TrashEntry extends EntryRef {
 }
 
 export interface TrashRepository {
+  /** Most recently deleted first. */
   listEntries(): Promise<TrashEntry[]>;
+  /**
+   * Returns the documents, outside `entries` and outside the trash, that have a handwritten insert
+   * linked to a notebook within `entries`.
+   */
+  listLinkingDocuments(entries: readonly EntryRef[]): Promise<Document[]>;
+  /** A handwritten insert still opens its notebook while that is in the trash. */
   trashEntries(entries: readonly EntryRef[]): Promise<void>;
+  /** An entry whose folder is no longer in the library returns to the root. */
   restoreEntries(entries: readonly EntryRef[]): Promise<void>;
+  /** Also removes the handwritten inserts that link to a purged notebook. */
   purgeEntries(entries: readonly EntryRef[]): Promise<void>;
+  /** Runs at start-up. A notebook that another document links to does not expire. */
+  purgeExpiredEntries(): Promise<void>;
 }
 
 export interface PageRepository {
@@ -149,11 +165,86 @@ export interface SignatureRepository {
   deleteSignature(signatureId: string): Promise<void>;
 }
 
-/** Values are JSON. */
+/** Values are JSON. Keys that start with "cloud." stay out of backups and snapshots. */
 export interface SettingsRepository {
   /** Settings are loaded when the storage opens. */
   getSetting<Value>(key: string, defaultValue: Value): Value;
   saveSetting(key: string, value: unknown): Promise<void>;
+}
+
+export interface PageRef {
+  readonly pageId: string;
+  readonly pageIndex: number;
+}
+
+/** Stores nothing for an encrypted document. */
+export interface PageTextCache {
+  /** Skips pages that no longer exist. */
+  savePageTexts(
+    documentId: string,
+    pages: readonly { pageId: string; text: string }[],
+  ): Promise<void>;
+  getPageText(pageId: string): Promise<string | null>;
+  /** In page order. */
+  listUnindexedPages(documentId: string): Promise<PageRef[]>;
+  /** Unencrypted PDFs outside the trash that have pages without cached text, newest first. */
+  listUnindexedDocuments(limit: number): Promise<Document[]>;
+  /** Counts within [startPageIndex, endPageIndex). Returns the pages with a hit, in page order. */
+  countOccurrences(
+    documentId: string,
+    foldedQuery: string,
+    startPageIndex: number,
+    endPageIndex: number,
+  ): Promise<(PageRef & { hitCount: number })[]>;
+  /** True when a cached page has text other than white space. */
+  hasText(documentId: string): Promise<boolean>;
+}
+
+export interface ThumbnailKey {
+  /** An entry is valid for this `fileId` of a PDF, or this `modifiedAt` of a notebook. */
+  readonly document: Pick<Document, 'id' | 'fileId' | 'modifiedAt'>;
+  readonly pageIndex: number;
+  readonly sizePx: number;
+}
+
+/** `image` is an opaque string, such as a data URI. Stores nothing for an encrypted document. */
+export interface ThumbnailCache {
+  getThumbnail(key: ThumbnailKey): Promise<string | null>;
+  saveThumbnail(key: ThumbnailKey, image: string): Promise<void>;
+}
+
+export interface ItemHit extends PageRef {
+  readonly document: Document;
+  readonly item: PageItem;
+  /** The note, quoted text or text box content that matches. */
+  readonly text: string;
+}
+
+export interface PageTextHit extends PageRef {
+  readonly document: Document;
+  /** The whole text of the page. */
+  readonly text: string;
+}
+
+/** Matches as `foldText` does, outside the trash. Hits in recently changed documents come first. */
+export interface LibrarySearch {
+  searchNames(
+    query: string,
+    limit: number,
+  ): Promise<{ folders: (Folder & { fileCount: number })[]; documents: Document[] }>;
+  searchItems(query: string, limit: number): Promise<ItemHit[]>;
+  searchPageTexts(query: string, limit: number, limitPerDocument: number): Promise<PageTextHit[]>;
+}
+
+/** The parts do not overlap, and a file that several copies share counts once. */
+export interface StorageUsage {
+  readonly pdfBytes: number;
+  readonly audioBytes: number;
+  /** Images and the database: ink, notes, cached text and thumbnails. */
+  readonly noteBytes: number;
+  /** Files that only the trash refers to. */
+  readonly trashBytes: number;
+  readonly totalBytes: number;
 }
 
 export interface Storage {
@@ -166,4 +257,9 @@ export interface Storage {
   readonly clips: ClipRepository;
   readonly signatures: SignatureRepository;
   readonly settings: SettingsRepository;
+  readonly pageTexts: PageTextCache;
+  readonly thumbnails: ThumbnailCache;
+  readonly search: LibrarySearch;
+  getUsage(): Promise<StorageUsage>;
+  close(): Promise<void>;
 }

@@ -1,0 +1,17 @@
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. The caller awaits each call before it makes the next. */
+export interface SqlConnection {
+  /** Runs any number of statements that have no parameters. */
+  executeScript(script: string): Promise<void>;
+  /** Returns the number of changed rows. */
+  runStatement(statement: string, parameters: readonly SqlValue[]): Promise<number>;
+  /** Returns the first column of the first row, or null when there is no row. */
+  selectValue(statement: string, parameters: readonly SqlValue[]): Promise<SqlValue>;
+  close(): Promise<void>;
+}
+
+export interface SqlDriver {
+  /** Creates the database if it does not exist. */
+  openConnection(databaseName: string): Promise<SqlConnection>;
+}

@@ -1,0 +1,87 @@
+import PQueue from 'p-queue';
+import type { Unsubscribe } from '../../domain/task';
+import type { SqlConnection } from '../../platform/SqlDriver';
+import { StorageError } from '../StorageError';
+import { Session } from './Session';
+import type { Query } from './sql';
+
+type Task<Result> = (session: Session) => Promise<Result>;
+type DatabaseEvent = 'libraryChange' | 'damage';
+
+/** Serialises all use of the one connection, so no task sees another's open transaction. */
+export class Database {
+  private readonly queue = new PQueue({ concurrency: 1 });
+  private readonly listeners = {
+    libraryChange: new Set<() => void>(),
+    damage: new Set<() => void>(),
+  };
+  private readonly session: Session;
+
+  constructor(private readonly connection: SqlConnection) {
+    this.session = new Session(connection);
+  }
+
+  subscribe(event: DatabaseEvent, listener: () => void): Unsubscribe {
+    this.listeners[event].add(listener);
+    return () => this.listeners[event].delete(listener);
+  }
+
+  /** `task` must use only its `session`: a nested call to this database would deadlock. */
+  async runTask<Result>(task: Task<Result>): Promise<Result> {
+    try {
+      return await this.queue.add(() => task(this.session));
+    } catch (error) {
+      if (error instanceof StorageError && error.code === 'DATABASE_DAMAGED') {
+        this.emitEvent('damage');
+      }
+      throw error;
+    }
+  }
+
+  runTransaction<Result>(task: Task<Result>): Promise<Result> {
+    return this.runTask(async (session) => {
+      try {
+        await session.executeScript('BEGIN IMMEDIATE');
+        const result = await task(session);
+        await session.executeScript('COMMIT');
+        return result;
+      } catch (error) {
+        // After some errors SQLite has rolled back already, and ROLLBACK then fails.
+        await Promise.allSettled([session.executeScript('ROLLBACK')]);
+        throw error;
+      }
+    });
+  }
+
+  /** Runs a transaction whose result a library listing can show. */
+  async changeLibrary<Result>(task: Task<Result>): Promise<Result> {
+    const result = await this.runTransaction(task);
+    this.emitEvent('libraryChange');
+    return result;
+  }
+
+  async runStatement(query: Query): Promise<void> {
+    await this.runTask((session) => session.runStatement(query));
+  }
+
+  selectRows<Row>(query: Query): Promise<Row[]> {
+    return this.runTask((session) => session.selectRows<Row>(query));
+  }
+
+  selectRow<Row>(query: Query): Promise<Row | null> {
+    return this.runTask((session) => session.selectRow<Row>(query));
+  }
+
+  selectNumber(query: Query): Promise<number> {
+    return this.runTask((session) => session.selectNumber(query));
+  }
+
+  close(): Promise<void> {
+    return this.queue.add(() => this.connection.close());
+  }
+
+  /** Each listener has its own microtask, so its exception cannot fail a committed write. */
+  private emitEvent(event: DatabaseEvent): void {
+    for (const listener of this.listeners[event]) void Promise.resolve().then(listener);
+  }
+}

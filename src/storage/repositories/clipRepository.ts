@@ -1,0 +1,55 @@
+import type { Session } from '../database/Session';
+import { sql } from '../database/sql';
+import { SELECT_CLIPS, upsertClip } from '../rows/clipRows';
+import { recomputeTotals } from '../rows/documentRows';
+import { IS_PAGE_STROKE } from '../rows/strokeRows';
+import type { ClipRepository } from '../Storage';
+import type { StorageContext } from './StorageContext';
+
+export function createClipRepository({ database, files }: StorageContext): ClipRepository {
+  async function changeClips(
+    documentId: string,
+    applyChange: (session: Session) => Promise<unknown>,
+  ): Promise<void> {
+    await database.changeLibrary(async (session) => {
+      await applyChange(session);
+      await session.runStatement(
+        sql`UPDATE documents SET modified_at = ${Date.now()} WHERE id = ${documentId}`,
+      );
+      await recomputeTotals(session, documentId);
+    });
+    await files.deleteReleasedFiles();
+  }
+
+  return {
+    listClips: (documentId) =>
+      database.selectRows(
+        sql`${SELECT_CLIPS} WHERE document_id = ${documentId} ORDER BY started_at`,
+      ),
+
+    listUnfinishedClips: () =>
+      database.selectRows(sql`${SELECT_CLIPS} WHERE duration_ms IS NULL ORDER BY started_at`),
+
+    saveClip: (clip) =>
+      changeClips(clip.documentId, async (session) => {
+        await files.recordFileSize(session, clip.fileId);
+        await upsertClip(session, clip);
+      }),
+
+    deleteClip: ({ documentId, id }) =>
+      changeClips(documentId, (session) =>
+        session.runStatement(
+          sql`DELETE FROM clips WHERE document_id = ${documentId} AND id = ${id}`,
+        ),
+      ),
+
+    listStrokeTimes: ({ documentId, id }) =>
+      database.selectRows(sql`
+        SELECT json_object('audioOffsetMs', audio_offset_ms, 'pageId', pages.id)
+        FROM pages CROSS JOIN strokes ON ${IS_PAGE_STROKE}
+        CROSS JOIN stroke_styles USING (page_key, style_index)
+        WHERE document_id = ${documentId} AND audio_offset_ms IS NOT NULL
+          AND style ->> 'audioClipId' = ${id}
+        ORDER BY audio_offset_ms`),
+  };
+}

@@ -1,0 +1,152 @@
+import type { IndexedPage } from '../../domain/changeSet';
+import type { Document } from '../../domain/entities';
+import { findNameError, type EntryKind } from '../../domain/names';
+import type { Session } from '../database/Session';
+import { sql } from '../database/sql';
+import { haveEqualContent } from '../fileContent';
+import { copyEntries } from '../operations/copyEntries';
+import {
+  buildDocument,
+  findDocument,
+  insertDocument,
+  recomputeTotals,
+  SELECT_DOCUMENTS,
+} from '../rows/documentRows';
+import { readEntry, updateEntry } from '../rows/entryRows';
+import {
+  assertValidTarget,
+  buildFolder,
+  insertFolder,
+  readFolderPath,
+  SELECT_COUNTED_FOLDERS,
+  selectSubtreeIds,
+} from '../rows/folderRows';
+import { buildPdfPages, upsertPages } from '../rows/pageRows';
+import type { LibraryRepository } from '../Storage';
+import { requireRow } from '../StorageError';
+import type { StorageContext } from './StorageContext';
+
+const SORT_COLUMNS = { name: sql`sort_key`, date: sql`modified_at`, size: sql`size_bytes` };
+
+function assertValidName(name: string, kind: EntryKind): void {
+  const error = findNameError(name, kind);
+  if (error) throw error;
+}
+
+async function createDocument(
+  session: Session,
+  document: Document,
+  pages: readonly IndexedPage[],
+): Promise<Document> {
+  await insertDocument(session, document);
+  await upsertPages(session, document.id, pages);
+  return recomputeTotals(session, document.id);
+}
+
+export function createLibraryRepository({
+  database,
+  files,
+  fileSystem,
+}: StorageContext): LibraryRepository {
+  return {
+    subscribe: (listener) => database.subscribe('libraryChange', listener),
+
+    getDocument: (documentId) => database.runTask((session) => findDocument(session, documentId)),
+
+    listDocuments(folderId, { sortKey, isDescending, limit, offset }) {
+      const direction = isDescending ? sql`DESC` : sql`ASC`;
+      return database.selectRows(sql`
+        ${SELECT_DOCUMENTS} WHERE parent_id IS ${folderId} AND deleted_at IS NULL
+        ORDER BY ${SORT_COLUMNS[sortKey]} ${direction}, rowid ${direction}
+        LIMIT ${limit} OFFSET ${offset}`);
+    },
+
+    listRecentDocuments: (limit) =>
+      database.selectRows(sql`
+        ${SELECT_DOCUMENTS} WHERE deleted_at IS NULL AND last_opened_at IS NOT NULL
+        ORDER BY last_opened_at DESC LIMIT ${limit}`),
+
+    listFolders: (parentId) =>
+      database.selectRows(sql`
+        ${SELECT_COUNTED_FOLDERS} WHERE parent_id IS ${parentId} AND deleted_at IS NULL
+        ORDER BY sort_key`),
+
+    getFolderPath: (folderId) => database.runTask((session) => readFolderPath(session, folderId)),
+
+    countDescendantFiles: (folderId) =>
+      database.selectNumber(
+        sql`SELECT sum(file_count) FROM folders WHERE id IN (${selectSubtreeIds([folderId])})`,
+      ),
+
+    async getDocumentStatistics(documentId) {
+      const currentPageIndex = await database.selectNumber(sql`
+        SELECT page_index FROM documents JOIN pages ON pages.id = reading_position ->> 'pageId'
+        WHERE documents.id = ${documentId}`);
+      const annotationCount = await database.selectNumber(sql`
+        SELECT count(*) FROM pages JOIN items USING (page_key)
+        WHERE document_id = ${documentId} AND kind = 'annotation'`);
+      return { currentPageIndex, annotationCount };
+    },
+
+    async findDuplicatePdf(file) {
+      const sizeBytes = await fileSystem.getFileSize(file.path);
+      const candidates = await database.selectRows<Document & { fileId: string }>(sql`
+        ${SELECT_DOCUMENTS} WHERE trash_root_id IS NULL AND file_id IN (
+          SELECT id FROM files WHERE state = 'stored' AND files.size_bytes = ${sizeBytes})
+        GROUP BY file_id`);
+      for (const candidate of candidates) {
+        const candidatePath = await files.getFilePath(candidate.fileId);
+        if (await haveEqualContent(fileSystem, file.path, candidatePath)) return candidate;
+      }
+      return null;
+    },
+
+    createFolder: (name, parentId) =>
+      database.changeLibrary(async (session) => {
+        assertValidName(name, 'folder');
+        await assertValidTarget(session, [], parentId);
+        return insertFolder(session, buildFolder(name, parentId));
+      }),
+
+    createNotebook(name, folderId, pages) {
+      const document = buildDocument({ name, folderId, fileId: null, encrypted: false });
+      const indexedPages = pages.map((page, pageIndex) => ({ page, pageIndex }));
+      return database.changeLibrary((session) => createDocument(session, document, indexedPages));
+    },
+
+    createPdf: ({ name, folderId, file, pageCount, encrypted }) =>
+      database.changeLibrary(async (session) => {
+        requireRow(await files.recordFileSize(session, file.id), `path ${file.path}`);
+        const document = buildDocument({ name, folderId, fileId: file.id, encrypted });
+        return createDocument(session, document, buildPdfPages(pageCount));
+      }),
+
+    renameEntry: (entryRef, name) =>
+      database.changeLibrary(async (session) => {
+        const entry = await readEntry(session, entryRef);
+        assertValidName(name, entry.kind);
+        return updateEntry(session, { ...entry, name });
+      }),
+
+    moveEntries: (entryRefs, parentId) =>
+      database.changeLibrary(async (session) => {
+        await assertValidTarget(session, entryRefs, parentId);
+        for (const entryRef of entryRefs) {
+          await updateEntry(session, { ...(await readEntry(session, entryRef)), parentId });
+        }
+      }),
+
+    copyEntries: (entryRefs, folderId) =>
+      database.changeLibrary((session) => copyEntries(session, entryRefs, folderId)),
+
+    saveReadingPosition: (documentId, position) =>
+      database.changeLibrary(async (session) => {
+        const hasPage = sql`EXISTS (
+          SELECT 1 FROM pages WHERE id = ${position?.pageId ?? null} AND document_id = ${documentId})`;
+        await session.runStatement(sql`
+          UPDATE documents SET last_opened_at = ${Date.now()},
+            reading_position = iif(${hasPage}, ${position}, reading_position)
+          WHERE id = ${documentId}`);
+      }),
+  };
+}

@@ -1,0 +1,44 @@
+import { sql } from '../database/sql';
+import { applyPagePlan } from '../operations/applyPagePlan';
+import { readDocument, recomputeTotals } from '../rows/documentRows';
+import { buildPdfPages, PAGE_FIELDS, readPages, upsertPages } from '../rows/pageRows';
+import type { PageRepository } from '../Storage';
+import { requireRow } from '../StorageError';
+import type { StorageContext } from './StorageContext';
+
+export function createPageRepository({ database, files }: StorageContext): PageRepository {
+  return {
+    listPages: (documentId) => database.runTask((session) => readPages(session, documentId)),
+
+    getFirstPage: (documentId) =>
+      database.selectRow(sql`
+        SELECT json_object(${PAGE_FIELDS}) FROM pages
+        WHERE document_id = ${documentId} AND page_index = 0`),
+
+    ensurePdfPages: (documentId, pageCount) =>
+      database.changeLibrary(async (session) => {
+        if ((await readDocument(session, documentId)).pageCount > 0) return;
+        await upsertPages(session, documentId, buildPdfPages(pageCount));
+        await recomputeTotals(session, documentId);
+      }),
+
+    savePageGeometries: (documentId, pages) =>
+      database.runStatement(sql`
+        WITH measured (page_key, geometry) AS MATERIALIZED (
+          SELECT page_key, value ->> 'geometry'
+          FROM json_each(${pages}) CROSS JOIN pages ON pages.id = value ->> 'id'
+          CROSS JOIN documents ON documents.id = document_id
+          WHERE documents.id = ${documentId} AND NOT is_encrypted)
+        UPDATE pages SET geometry = measured.geometry FROM measured
+        WHERE pages.page_key = measured.page_key`),
+
+    async applyPagePlan(plan, file) {
+      const document = await database.changeLibrary(async (session) => {
+        if (file) requireRow(await files.recordFileSize(session, file.id), `path ${file.path}`);
+        return applyPagePlan(session, plan, file?.id ?? null);
+      });
+      await files.deleteReleasedFiles();
+      return document;
+    },
+  };
+}

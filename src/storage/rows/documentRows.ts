@@ -1,0 +1,112 @@
+import type { Document } from '../../domain/entities';
+import { createId } from '../../domain/id';
+import type { PageItem } from '../../domain/pageItems';
+import type { Session } from '../database/Session';
+import { sql, type Query } from '../database/sql';
+import { requireRow } from '../StorageError';
+import { findAvailableName, getNameValues, NAME_COLUMNS } from './entryRows';
+import { resolveParentId } from './folderRows';
+import { listItemFileIds } from './itemRows';
+import { IS_PAGE_STROKE } from './strokeRows';
+
+/** Typical stored sizes: a stroke's row without its points, and the row of any other item. */
+const STROKE_OVERHEAD_BYTES = 38;
+const ITEM_SIZE_BYTES = 400;
+
+export const DOCUMENT_FIELDS = sql`
+  'id', documents.id, 'kind', documents.kind, 'name', documents.name,
+  'folderId', documents.parent_id, 'fileId', documents.file_id, 'sizeBytes', documents.size_bytes,
+  'createdAt', documents.created_at, 'modifiedAt', modified_at, 'lastOpenedAt', last_opened_at,
+  'readingPosition', json(reading_position), 'pageCount', page_count,
+  'encrypted', json(iif(is_encrypted, 'true', 'false')), 'deletedAt', documents.deleted_at`;
+
+export const SELECT_DOCUMENTS = sql`SELECT json_object(${DOCUMENT_FIELDS}) FROM documents`;
+
+export function findDocument(session: Session, documentId: string): Promise<Document | null> {
+  return session.selectRow(sql`${SELECT_DOCUMENTS} WHERE id = ${documentId}`);
+}
+
+export async function readDocument(session: Session, documentId: string): Promise<Document> {
+  return requireRow(await findDocument(session, documentId), `documentId ${documentId}`);
+}
+
+export function buildDocument(
+  fields: Pick<Document, 'name' | 'folderId' | 'fileId' | 'encrypted'>,
+): Document {
+  const now = Date.now();
+  return {
+    ...fields,
+    id: createId(),
+    kind: fields.fileId === null ? 'notebook' : 'pdf',
+    sizeBytes: 0,
+    createdAt: now,
+    modifiedAt: now,
+    lastOpenedAt: null,
+    readingPosition: null,
+    pageCount: 0,
+    deletedAt: null,
+  };
+}
+
+/** A document whose folder was deleted meanwhile, as during a download, goes to the root. */
+export async function insertDocument(
+  session: Session,
+  document: Document,
+  trashRootId: string | null = null,
+): Promise<void> {
+  let { name, folderId: parentId } = document;
+  if (trashRootId === null) {
+    parentId = await resolveParentId(session, parentId);
+    name = await findAvailableName(session, { ...document, parentId });
+  }
+  await session.runStatement(sql`
+    INSERT INTO documents (id, parent_id, ${NAME_COLUMNS}, created_at, deleted_at, trash_root_id,
+      kind, file_id, size_bytes, modified_at, last_opened_at, page_count, is_encrypted,
+      reading_position)
+    VALUES (${document.id}, ${parentId}, ${getNameValues(name, document.kind)},
+      ${document.createdAt}, ${document.deletedAt}, ${trashRootId}, ${document.kind},
+      ${document.fileId}, ${document.sizeBytes}, ${document.modifiedAt}, ${document.lastOpenedAt},
+      ${document.pageCount}, ${document.encrypted}, ${document.readingPosition})`);
+}
+
+/** Returns an expression for what `items` add to a notebook's size. */
+export function sumItemSizes(items: readonly PageItem[]): Query {
+  let rowSizeBytes = 0;
+  for (const item of items) {
+    rowSizeBytes +=
+      item.kind === 'stroke'
+        ? STROKE_OVERHEAD_BYTES + item.encodedPoints.length / 2
+        : ITEM_SIZE_BYTES;
+  }
+  return sql`(
+    SELECT ${rowSizeBytes} + total(files.size_bytes)
+    FROM json_each(${listItemFileIds(items)}) CROSS JOIN files ON files.id = value)`;
+}
+
+/** A PDF's size is that of its file. A notebook's is that of its items and its audio. */
+export const COMPUTED_SIZE_BYTES = sql`iif(documents.kind = 'pdf',
+  (SELECT files.size_bytes FROM files WHERE files.id = documents.file_id),
+  (SELECT total(length(points) + ${STROKE_OVERHEAD_BYTES})
+    FROM pages CROSS JOIN strokes ON ${IS_PAGE_STROKE} WHERE document_id = documents.id)
+  + (SELECT total(${ITEM_SIZE_BYTES} + coalesce(files.size_bytes, 0))
+    FROM pages JOIN items USING (page_key) LEFT JOIN files ON files.id = items.file_id
+    WHERE document_id = documents.id)
+  + (SELECT total(files.size_bytes) FROM clips JOIN files ON files.id = clips.file_id
+    WHERE document_id = documents.id))`;
+
+export const COMPUTED_PAGE_COUNT = sql`(SELECT count(*) FROM pages WHERE document_id = documents.id)`;
+
+/** Text is indexed from the first page on, so a search from the last page ends at once. */
+export const COMPUTED_IS_INDEXED = sql`(NOT is_encrypted AND (
+  SELECT page_index FROM pages
+  WHERE document_id = documents.id AND page_key NOT IN (SELECT page_key FROM folded_page_texts)
+  ORDER BY page_index DESC LIMIT 1) IS NULL)`;
+
+/** Recomputes the derived columns from all of the document's rows. */
+export async function recomputeTotals(session: Session, documentId: string): Promise<Document> {
+  await session.runStatement(sql`
+    UPDATE documents SET size_bytes = ${COMPUTED_SIZE_BYTES}, page_count = ${COMPUTED_PAGE_COUNT},
+      is_indexed = ${COMPUTED_IS_INDEXED}, revision = revision + 1
+    WHERE id = ${documentId}`);
+  return readDocument(session, documentId);
+}

@@ -1,0 +1,67 @@
+/** What folders and documents share: a name, a parent and a trash state. */
+import {
+  getBaseName,
+  getNameKey,
+  getSortKey,
+  repairName,
+  resolveNameConflict,
+  type EntryKind,
+} from '../../domain/names';
+import { foldText } from '../../domain/text/foldText';
+import type { Session } from '../database/Session';
+import { sql, type Query } from '../database/sql';
+import type { EntryRef } from '../Storage';
+import { requireRow } from '../StorageError';
+
+export interface Entry {
+  readonly id: string;
+  readonly kind: EntryKind;
+  readonly name: string;
+  readonly parentId: string | null;
+}
+
+export const ENTRY_TABLES = { folder: sql`folders`, document: sql`documents` };
+export const NAME_COLUMNS = sql`name, name_key, sort_key, folded_name`;
+
+/** Adding a counter to a long name never truncates it below this many code points. */
+const STABLE_PREFIX_LENGTH = 80;
+
+export function getNameValues(name: string, kind: EntryKind): Query {
+  return sql`${name}, ${getNameKey(name)}, ${getSortKey(name, kind)}, ${foldText(name)}`;
+}
+
+export async function readEntry(
+  session: Session,
+  { type, id }: EntryRef,
+): Promise<Entry & { trashRootId: string | null }> {
+  const entry = await session.selectRow<Entry & { trashRootId: string | null }>(sql`
+    SELECT json_object('id', id, 'kind', ${type === 'folder' ? type : sql`kind`}, 'name', name,
+      'parentId', parent_id, 'trashRootId', trash_root_id)
+    FROM ${ENTRY_TABLES[type]} WHERE id = ${id}`);
+  return requireRow(entry, `${type} ${id}`);
+}
+
+/** Returns the repaired name of `entry`, with a counter if a sibling outside the trash has it. */
+export async function findAvailableName(session: Session, entry: Entry): Promise<string> {
+  const name = repairName(entry.name, entry.kind);
+  const baseName = Array.from(getBaseName(name, entry.kind));
+  const prefix = getNameKey(baseName.slice(0, STABLE_PREFIX_LENGTH).join('').trimEnd());
+  const selectNames = (table: Query): Query => sql`
+    SELECT json_quote(name) FROM ${table}
+    WHERE parent_id IS ${entry.parentId} AND name_key BETWEEN ${prefix} AND ${`${prefix}\u{10ffff}`}
+      AND trash_root_id IS NULL AND id != ${entry.id}`;
+  const siblingNames = await session.selectRows<string>(
+    sql`${selectNames(ENTRY_TABLES.folder)} UNION ALL ${selectNames(ENTRY_TABLES.document)}`,
+  );
+  return resolveNameConflict(name, entry.kind, siblingNames);
+}
+
+/** Stores the parent and name of `entry`, and returns the name after resolving any conflict. */
+export async function updateEntry(session: Session, entry: Entry): Promise<string> {
+  const name = await findAvailableName(session, entry);
+  await session.runStatement(sql`
+    UPDATE ${ENTRY_TABLES[entry.kind === 'folder' ? 'folder' : 'document']}
+    SET parent_id = ${entry.parentId}, (${NAME_COLUMNS}) = (${getNameValues(name, entry.kind)})
+    WHERE id = ${entry.id}`);
+  return name;
+}

@@ -1,0 +1,112 @@
+import type { PageItem } from '../../domain/pageItems';
+import { foldText } from '../../domain/text/foldText';
+import type { Session } from '../database/Session';
+import { sql, type Query } from '../database/sql';
+import { requireRow } from '../StorageError';
+import { packStrokes, unpackStrokes, type PackedStrokes } from './packedStrokes';
+import { deleteStrokes, insertStrokes, PACKED_STROKE_FIELDS } from './strokeRows';
+
+interface PageTarget {
+  readonly pageKey: number;
+  readonly isEncrypted: boolean;
+}
+
+interface PageContent extends Partial<PackedStrokes> {
+  readonly pageId: string;
+  readonly items: PageItem[];
+}
+
+/** The current row of `items`, joined with `pages`, as a `PageItem`. */
+export const ITEM_JSON = sql`json_set(items.data, '$.pageId', pages.id)`;
+
+export async function readPageTarget(
+  session: Session,
+  documentId: string,
+  pageId: string,
+): Promise<PageTarget> {
+  const target = await session.selectRow<PageTarget>(sql`
+    SELECT json_object('pageKey', page_key, 'isEncrypted', json(iif(is_encrypted, 'true', 'false')))
+    FROM pages JOIN documents ON documents.id = document_id
+    WHERE pages.id = ${pageId} AND document_id = ${documentId}`);
+  return requireRow(target, `pageId ${pageId} of documentId ${documentId}`);
+}
+
+export function listItemFileIds(items: readonly PageItem[]): string[] {
+  return items.filter((item) => 'fileId' in item).map((item) => item.fileId);
+}
+
+function getSearchableText(item: PageItem): string | null {
+  if (item.kind === 'annotation') return item.noteText;
+  return item.kind === 'textBox' ? item.text : null;
+}
+
+function buildItemRow(sourceItem: PageItem, isEncrypted: boolean): object {
+  const item =
+    isEncrypted && 'quotedText' in sourceItem ? { ...sourceItem, quotedText: null } : sourceItem;
+  const text = getSearchableText(item);
+  return {
+    data: { ...item, pageId: undefined },
+    foldedText: text && foldText(text),
+    foldedQuote: 'quotedText' in item && item.quotedText ? foldText(item.quotedText) : null,
+  };
+}
+
+/** Skips a handwritten insert whose notebook has been purged, as an undo can supply. */
+export async function insertItems(
+  session: Session,
+  { pageKey, isEncrypted }: PageTarget,
+  items: readonly PageItem[],
+): Promise<void> {
+  const strokes = items.filter((item) => item.kind === 'stroke');
+  await insertStrokes(session, pageKey, packStrokes(strokes));
+  if (strokes.length === items.length) return;
+  const rows = items
+    .filter((item) => item.kind !== 'stroke')
+    .map((item) => buildItemRow(item, isEncrypted));
+  await session.runStatement(sql`
+    INSERT INTO items (page_key, id, kind, file_id, linked_notebook_id, folded_text, folded_quote, data)
+    SELECT ${pageKey}, value ->> '$.data.id', value ->> '$.data.kind', value ->> '$.data.fileId',
+      value ->> '$.data.linkedNotebookId' AS notebook_id,
+      value ->> 'foldedText', value ->> 'foldedQuote', value ->> 'data'
+    FROM json_each(${rows})
+    WHERE notebook_id IS NULL OR notebook_id IN (SELECT id FROM documents)
+    ON CONFLICT DO UPDATE SET (kind, file_id, linked_notebook_id, folded_text, folded_quote, data) =
+      (excluded.kind, excluded.file_id, excluded.linked_notebook_id, excluded.folded_text,
+        excluded.folded_quote, excluded.data)`);
+}
+
+export async function deleteItems(
+  session: Session,
+  pageKey: number,
+  items: readonly PageItem[],
+): Promise<void> {
+  const strokeIds = items.filter((item) => item.kind === 'stroke').map((item) => item.id);
+  const otherIds = items.filter((item) => item.kind !== 'stroke').map((item) => item.id);
+  await deleteStrokes(session, pageKey, strokeIds);
+  if (otherIds.length === 0) return;
+  await session.runStatement(sql`
+    DELETE FROM items WHERE page_key = ${pageKey} AND id IN (SELECT value FROM json_each(${otherIds}))`);
+}
+
+/** Returns the items of the pages that match `pageCondition`, in page order, then by `zIndex`. */
+export async function readItems(
+  session: Session,
+  pageCondition: Query,
+  kinds?: readonly PageItem['kind'][],
+): Promise<PageItem[]> {
+  const strokeFields = !kinds || kinds.includes('stroke') ? sql`${PACKED_STROKE_FIELDS},` : sql``;
+  const kindCondition = kinds ? sql`AND kind IN (SELECT value FROM json_each(${kinds}))` : sql``;
+  const pages = await session.selectRows<PageContent>(sql`
+    SELECT json_object('pageId', pages.id, ${strokeFields} 'items', json((
+      SELECT json_group_array(${ITEM_JSON} ORDER BY items.rowid) FROM items
+      WHERE items.page_key = pages.page_key AND json_valid(data) ${kindCondition})))
+    FROM pages
+    WHERE ${pageCondition} AND (EXISTS (SELECT 1 FROM items WHERE page_key = pages.page_key)
+      OR EXISTS (SELECT 1 FROM stroke_styles WHERE page_key = pages.page_key))
+    ORDER BY page_index`);
+  return pages.flatMap(({ pageId, items, styles = [], strokes = [] }) =>
+    items
+      .concat(unpackStrokes(pageId, { styles, strokes }))
+      .sort((first, second) => first.zIndex - second.zIndex),
+  );
+}

@@ -1,0 +1,86 @@
+import type { IndexedPage } from '../../domain/changeSet';
+import type { Page, ReadingPosition } from '../../domain/entities';
+import { createId } from '../../domain/id';
+import type { Session } from '../database/Session';
+import { sql } from '../database/sql';
+import { readDocument } from './documentRows';
+
+const PAGE_COUNTER_DIGITS = 5;
+
+export const PAGE_FIELDS = sql`'id', pages.id, 'geometry', json(geometry), 'paperStyle', paper_style`;
+
+export const PAGE_REF_FIELDS = sql`'pageId', pages.id, 'pageIndex', page_index`;
+
+/** The IDs share one random prefix, which saves a native call per page and keeps the index dense. */
+export function createPageIds(pageCount: number): string[] {
+  const prefix = createId().slice(0, -PAGE_COUNTER_DIGITS);
+  return Array.from(
+    { length: pageCount },
+    (_, index) => prefix + index.toString(16).padStart(PAGE_COUNTER_DIGITS, '0'),
+  );
+}
+
+export function buildPdfPages(pageCount: number): IndexedPage[] {
+  return createPageIds(pageCount).map((id, pageIndex) => ({
+    page: { id, geometry: null, paperStyle: null },
+    pageIndex,
+  }));
+}
+
+export function readPages(session: Session, documentId: string): Promise<Page[]> {
+  return session.selectRows(sql`
+    SELECT json_object(${PAGE_FIELDS}) FROM pages WHERE document_id = ${documentId}
+    ORDER BY page_index`);
+}
+
+/** An existing page keeps its items and its bookmark. */
+export async function upsertPages(
+  session: Session,
+  documentId: string,
+  pages: readonly IndexedPage[],
+): Promise<void> {
+  await session.runStatement(sql`
+    INSERT INTO pages (id, document_id, page_index, geometry, paper_style)
+    SELECT value ->> '$.page.id', ${documentId}, value ->> 'pageIndex',
+      value ->> '$.page.geometry', value ->> '$.page.paperStyle'
+    FROM json_each(${pages}) WHERE true
+    ON CONFLICT (id) DO UPDATE SET (page_index, geometry, paper_style) =
+      (excluded.page_index, excluded.geometry, excluded.paper_style)
+      WHERE document_id = excluded.document_id`);
+}
+
+/** A position on a deleted page moves to the top of the next remaining page, or else the last. */
+function mapReadingPosition(
+  position: ReadingPosition | null,
+  oldPages: readonly Page[],
+  remainingIds: ReadonlySet<string>,
+): ReadingPosition | null {
+  if (position === null || remainingIds.has(position.pageId)) return position;
+  const isRemaining = (page: Page): boolean => remainingIds.has(page.id);
+  const oldIndex = oldPages.findIndex((page) => page.id === position.pageId);
+  const page = oldPages.slice(oldIndex).find(isRemaining) ?? oldPages.findLast(isRemaining);
+  return page ? { ...position, pageId: page.id, yFraction: 0 } : null;
+}
+
+/** Changes the document's page list from `oldPages` to `newPages`, writing only the differences. */
+export async function replacePages(
+  session: Session,
+  documentId: string,
+  oldPages: readonly Page[],
+  newPages: readonly Page[],
+): Promise<void> {
+  const remainingIds = new Set(newPages.map((page) => page.id));
+  const deletedIds = oldPages.map((page) => page.id).filter((id) => !remainingIds.has(id));
+  const changedPages = newPages
+    .map((page, pageIndex) => ({ page, pageIndex }))
+    .filter(({ page, pageIndex }) => page !== oldPages[pageIndex]);
+  const { readingPosition } = await readDocument(session, documentId);
+  await session.runStatement(
+    sql`DELETE FROM pages WHERE id IN (SELECT value FROM json_each(${deletedIds}))`,
+  );
+  await upsertPages(session, documentId, changedPages);
+  await session.runStatement(sql`
+    UPDATE documents SET page_count = ${newPages.length},
+      reading_position = ${mapReadingPosition(readingPosition, oldPages, remainingIds)}
+    WHERE id = ${documentId}`);
+}

@@ -1,0 +1,69 @@
+import type { Session } from '../database/Session';
+import { sql, type Query } from '../database/sql';
+import type { PackedStrokes } from './packedStrokes';
+
+/** The low bits of `stroke_key` that number the strokes of one page. */
+export const SEQUENCE_BIT_COUNT = sql`28`;
+
+function matchPageStrokes(pageKey: Query | number): Query {
+  return sql`stroke_key >= ${pageKey} << ${SEQUENCE_BIT_COUNT}
+    AND stroke_key < (${pageKey} + 1) << ${SEQUENCE_BIT_COUNT}`;
+}
+
+/** The join condition between `pages` and `strokes`. */
+export const IS_PAGE_STROKE = matchPageStrokes(sql`pages.page_key`);
+
+/** The fields of `PackedStrokes` for the current row of `pages`. */
+export const PACKED_STROKE_FIELDS = sql`
+  'styles', json((
+    SELECT json_group_array(json_array(style_index, base_time, json(style))) FROM stroke_styles
+    WHERE stroke_styles.page_key = pages.page_key AND json_valid(style))),
+  'strokes', json((
+    SELECT json_group_array(json_array(
+      iif(typeof(strokes.id) = 'blob', lower(hex(strokes.id)), strokes.id),
+      style_index, z_index, time_offset_ms, audio_offset_ms, hex(points)))
+    FROM strokes WHERE ${IS_PAGE_STROKE}))`;
+
+/** An ID of lower-case hexadecimal is stored as a BLOB of half its length, and any other as text. */
+function encodeStrokeId(id: Query): Query {
+  return sql`coalesce(iif(${id} = lower(${id}), unhex(${id}), NULL), ${id})`;
+}
+
+export async function insertStrokes(
+  session: Session,
+  pageKey: number,
+  { styles, strokes }: PackedStrokes,
+): Promise<void> {
+  if (strokes.length === 0) return;
+  await session.runStatement(sql`
+    INSERT INTO stroke_styles (page_key, style_index, base_time, style)
+    SELECT ${pageKey},
+      key + (SELECT coalesce(max(style_index) + 1, 0) FROM stroke_styles WHERE page_key = ${pageKey}),
+      value ->> 1, value ->> 2
+    FROM json_each(${styles}) WHERE true
+    ON CONFLICT (page_key, style) DO NOTHING`);
+  await session.runStatement(sql`
+    WITH style_map (packed_index, style_index, time_shift_ms) AS MATERIALIZED (
+      SELECT value ->> 0, style_index, (value ->> 1) - base_time
+      FROM json_each(${styles})
+      CROSS JOIN stroke_styles ON page_key = ${pageKey} AND style = value ->> 2
+    )
+    INSERT INTO strokes (stroke_key, id, style_index, z_index, time_offset_ms, audio_offset_ms, points)
+    SELECT
+      key + (SELECT coalesce(max(stroke_key) + 1, ${pageKey} << ${SEQUENCE_BIT_COUNT})
+        FROM strokes WHERE ${matchPageStrokes(pageKey)}),
+      ${encodeStrokeId(sql`value ->> 0`)}, style_index, value ->> 2,
+      (value ->> 3) + time_shift_ms, value ->> 4, unhex(value ->> 5)
+    FROM json_each(${strokes}) LEFT JOIN style_map ON packed_index = value ->> 1`);
+}
+
+export async function deleteStrokes(
+  session: Session,
+  pageKey: number,
+  strokeIds: readonly string[],
+): Promise<void> {
+  if (strokeIds.length === 0) return;
+  await session.runStatement(sql`
+    DELETE FROM strokes WHERE ${matchPageStrokes(pageKey)}
+      AND id IN (SELECT ${encodeStrokeId(sql`value`)} FROM json_each(${strokeIds}))`);
+}

@@ -1,0 +1,33 @@
+import { join } from 'node:path';
+import { DatabaseSync } from 'node:sqlite';
+import type { SqlConnection, SqlDriver, SqlValue } from '../../src/platform/SqlDriver';
+
+/** `SqlDriver` on node:sqlite, with the defaults of expo-sqlite. */
+export class NodeSqlDriver implements SqlDriver {
+  /** The most recent connection to each database, by name. */
+  readonly databases = new Map<string, DatabaseSync>();
+
+  /** Without a `directory`, databases are in memory and outlive their connections. */
+  constructor(private readonly directory?: string) {}
+
+  async openConnection(databaseName: string): Promise<SqlConnection> {
+    const options = { enableForeignKeyConstraints: false };
+    const database = this.directory
+      ? new DatabaseSync(join(this.directory, databaseName), options)
+      : (this.databases.get(databaseName) ?? new DatabaseSync(':memory:', options));
+    this.databases.set(databaseName, database);
+    return {
+      executeScript: async (script) => database.exec(script),
+      runStatement: async (statement, parameters) =>
+        Number(database.prepare(statement).run(...parameters).changes),
+      selectValue: async (statement, parameters) => {
+        const row = database.prepare(statement).get(...parameters);
+        return row ? (Object.values(row)[0] as SqlValue) : null;
+      },
+      close: async () => {
+        if (this.directory) database.close();
+        else if (database.isTransaction) database.exec('ROLLBACK');
+      },
+    };
+  }
+}
