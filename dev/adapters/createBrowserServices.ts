@@ -1,3 +1,4 @@
+import { expoSqlDriver } from '../../src/platform/expo/expoSqlDriver';
 import type { PlatformServices } from '../../src/platform/PlatformServices';
 import { BrowserDocumentOutput } from './BrowserDocumentOutput';
 import { browserFilePicker, createDroppedFiles } from './browserDocumentInput';
@@ -8,6 +9,7 @@ export function createBrowserServices(): PlatformServices {
   const fileSystem = new OpfsFileSystem();
   return {
     fileSystem,
+    sqlDriver: expoSqlDriver,
     filePicker: browserFilePicker,
     incomingFiles: createDroppedFiles(),
     documentOutput: new BrowserDocumentOutput(fileSystem),

@@ -1,11 +1,13 @@
 import type { FilePicker, IncomingFiles } from './DocumentInput';
 import type { DocumentOutput } from './DocumentOutput';
 import type { FileSystem } from './FileSystem';
+import type { SqlDriver } from './SqlDriver';
 import type { AppLifecycle, Clipboard, LinkOpener } from './system';
 
 /** The device adapters that an entry point supplies. */
 export interface PlatformServices {
   readonly fileSystem: FileSystem;
+  readonly sqlDriver: SqlDriver;
   readonly filePicker: FilePicker;
   readonly incomingFiles: IncomingFiles;
   readonly documentOutput: DocumentOutput;

@@ -3,11 +3,13 @@ import { expoDocumentOutput } from './expoDocumentOutput';
 import { expoFilePicker } from './expoFilePicker';
 import { expoFileSystem } from './expoFileSystem';
 import { ExpoIncomingFiles } from './ExpoIncomingFiles';
+import { expoSqlDriver } from './expoSqlDriver';
 import { expoClipboard, expoLifecycle, expoLinkOpener } from './expoSystem';
 
 export function createExpoServices(): PlatformServices {
   return {
     fileSystem: expoFileSystem,
+    sqlDriver: expoSqlDriver,
     filePicker: expoFilePicker,
     incomingFiles: new ExpoIncomingFiles(),
     documentOutput: expoDocumentOutput,
