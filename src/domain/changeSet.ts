@@ -33,3 +33,29 @@ export function isEmptyChangeSet(change: ChangeSet): boolean {
   const { added, removed, insertedPages = [], removedPages = [] } = change;
   return added.length + removed.length + insertedPages.length + removedPages.length === 0;
 }
+
+function getItemKey(item: PageItem): string {
+  return item.pageId + item.id;
+}
+
+/** Returns one change with the effect of `changes` in order. None may insert or remove pages. */
+export function composeChangeSets(changes: readonly ChangeSet[]): ChangeSet {
+  const addedByKey = new Map<string, PageItem>();
+  const removed: PageItem[] = [];
+  for (const change of changes) {
+    for (const item of change.removed) {
+      if (!addedByKey.delete(getItemKey(item))) removed.push(item);
+    }
+    for (const item of change.added) addedByKey.set(getItemKey(item), item);
+  }
+  return { added: [...addedByKey.values()], removed };
+}
+
+export function applyPageChanges(pages: readonly Page[], change: ChangeSet): readonly Page[] {
+  const { insertedPages = [], removedPages = [] } = change;
+  if (insertedPages.length + removedPages.length === 0) return pages;
+  const removedIds = new Set(removedPages.map(({ page }) => page.id));
+  const result = pages.filter((page) => !removedIds.has(page.id));
+  for (const { page, pageIndex } of insertedPages) result.splice(pageIndex, 0, page);
+  return result;
+}

@@ -15,6 +15,8 @@ export interface Segment {
   readonly end: Point;
 }
 
+const EPSILON = 1e-6;
+
 export function clampValue(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(Math.max(value, minimum), maximum);
@@ -104,4 +106,27 @@ export function getSegmentDistance(first: Segment, second: Segment): number {
     getDistanceToSegment(second.start, first.start, first.end),
     getDistanceToSegment(second.end, first.start, first.end),
   );
+}
+
+/** Returns null when the rectangles share no area. */
+export function getRectIntersection(first: Rect, second: Rect): Rect | null {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const width = Math.min(first.x + first.width, second.x + second.width) - x;
+  const height = Math.min(first.y + first.height, second.y + second.height) - y;
+  return width > EPSILON && height > EPSILON ? { x, y, width, height } : null;
+}
+
+/** Returns up to four rectangles that cover `rect` outside `hole`. */
+export function subtractRect(rect: Rect, hole: Rect): Rect[] {
+  const overlap = getRectIntersection(rect, hole);
+  if (!overlap) return [rect];
+  const right = overlap.x + overlap.width;
+  const bottom = overlap.y + overlap.height;
+  return [
+    { ...rect, height: overlap.y - rect.y },
+    { ...overlap, x: rect.x, width: overlap.x - rect.x },
+    { ...overlap, x: right, width: rect.x + rect.width - right },
+    { ...rect, y: bottom, height: rect.y + rect.height - bottom },
+  ].filter(({ width, height }) => width > EPSILON && height > EPSILON);
 }

@@ -18,6 +18,7 @@ export function transformRect(matrix: Matrix, rect: Rect): Rect {
 
 /** Returns the transform that applies `first`, then `second`. */
 export function multiplyMatrices(first: Matrix, second: Matrix): Matrix {
+  'worklet';
   const [a, b, c, d, e, f] = second;
   return [
     first[0] * a + first[1] * c,
@@ -30,6 +31,7 @@ export function multiplyMatrices(first: Matrix, second: Matrix): Matrix {
 }
 
 export function invertMatrix([a, b, c, d, e, f]: Matrix): Matrix {
+  'worklet';
   const determinant = a * d - b * c;
   return [
     d / determinant,

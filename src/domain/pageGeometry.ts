@@ -54,12 +54,14 @@ export function getPageToUserMatrix(frame: PdfPageFrame): Matrix {
 }
 
 export function getDisplayedSize({ widthPt, heightPt, rotation }: PageGeometry): Size {
+  'worklet';
   return rotation % 180 === 0
     ? { width: widthPt, height: heightPt }
     : { width: heightPt, height: widthPt };
 }
 
 export function getPageToDisplayMatrix({ widthPt, heightPt, rotation }: PageGeometry): Matrix {
+  'worklet';
   switch (rotation) {
     case 0:
       return [1, 0, 0, 1, 0, 0];
@@ -83,4 +85,9 @@ export function getContentSize(rect: OrientedRect): Size {
 export function getContentToPageMatrix(rect: OrientedRect): Matrix {
   const contentToRect = invertMatrix(getPageToDisplayMatrix(getRectGeometry(rect)));
   return multiplyMatrices(contentToRect, [1, 0, 0, 1, rect.x, rect.y]);
+}
+
+export function getPageRect({ widthPt, heightPt }: PageGeometry): Rect {
+  'worklet';
+  return { x: 0, y: 0, width: widthPt, height: heightPt };
 }

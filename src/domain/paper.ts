@@ -55,3 +55,14 @@ export function getPaperLines(
       ];
   }
 }
+
+/** Returns the format that is nearest to the unrotated `page`. */
+export function getPaperFormat({ paperStyle, geometry }: Page): PaperFormat {
+  if (!paperStyle || !geometry) return DEFAULT_PAPER_FORMAT;
+  const { widthPt, heightPt } = geometry;
+  return {
+    style: paperStyle,
+    size: Math.min(widthPt, heightPt) === PAPER_SIDES_PT.letter[0] ? 'letter' : 'a4',
+    orientation: widthPt > heightPt ? 'landscape' : 'portrait',
+  };
+}

@@ -84,7 +84,14 @@ export function appendOutlinePoint(builder: OutlineBuilder, point: InkPoint): vo
   const radius = tip ? targetRadius + RADIUS_SMOOTHING * (tip.radius - targetRadius) : targetRadius;
   const node = { x: point.x, y: point.y, radius };
   builder.tip = node;
-  if (!tip || (tip.x === node.x && tip.y === node.y)) return;
+  if (!tip) return;
+  if (tip.x === node.x && tip.y === node.y) {
+    // A repeated point is a corner at any angle: the stroke restarts there.
+    if (beforeTip) finishContour(builder, tip);
+    builder.nodes = [];
+    builder.beforeTip = null;
+    return;
+  }
   if (beforeTip) appendNode(builder, beforeTip, tip, node);
   else builder.nodes.push(tip);
   builder.beforeTip = tip;

@@ -1,0 +1,32 @@
+import type { Point } from '../geometry';
+
+export type PointerType = 'touch' | 'stylus' | 'mouse';
+
+/** One pointer's event, in dp from the top left of the canvas. */
+export interface PointerSample extends Point {
+  readonly pointerId: number;
+  /** Read from the `down` sample only. */
+  readonly pointerType: PointerType;
+  /** A `hold` sample repeats the `down` sample once the long-press delay has elapsed. */
+  readonly phase: 'down' | 'move' | 'up' | 'cancel' | 'hold';
+  readonly pressure: number;
+  /** Milliseconds since the Unix epoch. */
+  readonly timeMs: number;
+}
+
+/** What the active tool does with a pointer that operates it. */
+export type ToolInput = 'ink' | 'drag' | 'none';
+
+/** `target` is a drag that began on a handle or a selection, whatever the active tool. */
+export type CaptureKind = 'ink' | 'drag' | 'target' | 'longPress';
+
+export type InputAction =
+  | { readonly type: 'capture'; readonly kind: CaptureKind; readonly sample: PointerSample }
+  | { readonly type: 'tap'; readonly sample: PointerSample }
+  | { readonly type: 'multiFingerTap'; readonly fingerCount: number }
+  /** Scales the view around `from`, then moves that point to `to`. */
+  | { readonly type: 'moveView'; readonly from: Point; readonly to: Point; readonly scale: number }
+  /** `velocity` is in dp per second. */
+  | { readonly type: 'fling'; readonly velocity: Point }
+  /** `beginNavigation` stops a fling and saves the view that `revertNavigation` restores. */
+  | { readonly type: 'beginNavigation' | 'revertNavigation' | 'stylusDetected' };

@@ -1,0 +1,203 @@
+/**
+ * Decides what each pointer does. At most one pointer is captured by a tool; other pointers either
+ * navigate or are palms. A palm is not tracked, so its later samples match nothing.
+ */
+import { getDistance } from '../geometry';
+import {
+  addNavigationPointer,
+  createNavigation,
+  moveNavigationPointer,
+  removeNavigationPointer,
+  type Navigation,
+} from './navigation';
+import type { CaptureKind, InputAction, PointerSample, ToolInput } from './pointerEvent';
+
+export interface RoutingOptions {
+  readonly toolInput: ToolInput;
+  readonly canFingerUseTool: boolean;
+  /** Whether a `down` sample is on a drag target. */
+  readonly isOnTarget: boolean;
+}
+
+interface Capture {
+  readonly kind: CaptureKind;
+  readonly first: PointerSample;
+  latest: PointerSample;
+  travelDp: number;
+}
+
+export interface PointerRouter {
+  capture: Capture | null;
+  navigation: Navigation | null;
+  lastStylusMs: number;
+}
+
+export const LONG_PRESS_DELAY_MS = 450;
+const SLOP_DP = 8;
+const MOUSE_SLOP_DP = 3;
+/** A hand that settles on the screen before writing shifts further than a tapping finger. */
+const PALM_SLOP_DP = 18;
+/** A touch this soon after a stylus stroke is the writing hand. */
+const PALM_TIMEOUT_MS = 500;
+/** A navigation that is briefer or shorter than this when the stylus lands was the palm. */
+const MAX_PALM_TRAVEL_DP = 90;
+/** A finger stroke that is briefer or shorter than this yields to a second finger. */
+const SECOND_FINGER_TIMEOUT_MS = 200;
+const SECOND_FINGER_TRAVEL_DP = 24;
+
+export function createPointerRouter(): PointerRouter {
+  return { capture: null, navigation: null, lastStylusMs: -PALM_TIMEOUT_MS };
+}
+
+function beginCapture(
+  router: PointerRouter,
+  kind: CaptureKind,
+  sample: PointerSample,
+): InputAction {
+  'worklet';
+  router.navigation = null;
+  router.capture = { kind, first: sample, latest: sample, travelDp: 0 };
+  return { type: 'capture', kind, sample };
+}
+
+function continueCapture(
+  router: PointerRouter,
+  capture: Capture,
+  input: PointerSample,
+): InputAction[] {
+  'worklet';
+  const sample = { ...input, pointerType: capture.first.pointerType };
+  capture.latest = sample;
+  capture.travelDp = Math.max(capture.travelDp, getDistance(capture.first, sample));
+  if (sample.pointerType === 'stylus') router.lastStylusMs = sample.timeMs;
+  if (sample.phase !== 'move') router.capture = null;
+  const actions: InputAction[] = [{ type: 'capture', kind: capture.kind, sample }];
+  const canTap = capture.kind === 'drag' || capture.kind === 'target';
+  if (canTap && sample.phase === 'up' && capture.travelDp <= SLOP_DP) {
+    actions.push({ type: 'tap', sample: capture.first });
+  }
+  return actions;
+}
+
+function cancelCapture(router: PointerRouter, capture: Capture): InputAction[] {
+  'worklet';
+  return continueCapture(router, capture, { ...capture.latest, phase: 'cancel' });
+}
+
+/** Reverts what a palm did before the stylus landed. */
+function rejectTouches(router: PointerRouter, timeMs: number): InputAction[] {
+  'worklet';
+  const { capture, navigation } = router;
+  if (capture) return cancelCapture(router, capture);
+  router.navigation = null;
+  if (!navigation?.isMoving) return [];
+  const wasPalm =
+    navigation.travelDp < MAX_PALM_TRAVEL_DP || timeMs - navigation.first.timeMs < PALM_TIMEOUT_MS;
+  return wasPalm ? [{ type: 'revertNavigation' }] : [];
+}
+
+function routeFirstPointer(
+  router: PointerRouter,
+  sample: PointerSample,
+  options: RoutingOptions,
+): InputAction {
+  'worklet';
+  if (options.isOnTarget) return beginCapture(router, 'target', sample);
+  if (
+    options.toolInput !== 'none' &&
+    (sample.pointerType !== 'touch' || options.canFingerUseTool)
+  ) {
+    return beginCapture(router, options.toolInput, sample);
+  }
+  router.navigation = createNavigation(sample);
+  return { type: 'beginNavigation' };
+}
+
+function routeDown(
+  router: PointerRouter,
+  sample: PointerSample,
+  options: RoutingOptions,
+): InputAction[] {
+  'worklet';
+  const { capture, navigation } = router;
+  if (capture && capture.first.pointerType !== 'touch') return [];
+  if (sample.pointerType === 'stylus') {
+    const rejections = rejectTouches(router, sample.timeMs);
+    return [{ type: 'stylusDetected' }, ...rejections, routeFirstPointer(router, sample, options)];
+  }
+  if (sample.pointerType === 'touch') {
+    const isStylusDown = navigation?.first.pointerType === 'stylus';
+    if (isStylusDown || sample.timeMs - router.lastStylusMs < PALM_TIMEOUT_MS) return [];
+  }
+  if (navigation) {
+    addNavigationPointer(navigation, sample);
+    return [];
+  }
+  if (!capture) return [routeFirstPointer(router, sample, options)];
+  const isEstablished =
+    sample.timeMs - capture.first.timeMs > SECOND_FINGER_TIMEOUT_MS &&
+    capture.travelDp > SECOND_FINGER_TRAVEL_DP;
+  if (isEstablished) return [];
+  router.navigation = createNavigation(capture.latest);
+  addNavigationPointer(router.navigation, sample);
+  return [...cancelCapture(router, capture), { type: 'beginNavigation' }];
+}
+
+function routeHold(
+  router: PointerRouter,
+  sample: PointerSample,
+  options: RoutingOptions,
+): InputAction[] {
+  'worklet';
+  const { navigation } = router;
+  if (!navigation || navigation.isMoving || navigation.maxPointerCount > 1) return [];
+  if (navigation.first.timeMs !== sample.timeMs) return [];
+  // While a tool is active, a motionless touch is a resting palm.
+  return options.toolInput === 'none' ? [beginCapture(router, 'longPress', navigation.first)] : [];
+}
+
+function routeNavigation(
+  router: PointerRouter,
+  navigation: Navigation,
+  sample: PointerSample,
+  options: RoutingOptions,
+): InputAction[] {
+  'worklet';
+  if (sample.phase !== 'move') {
+    const actions = removeNavigationPointer(navigation, sample);
+    if (navigation.pointers.length === 0) router.navigation = null;
+    return actions;
+  }
+  const { first } = navigation;
+  if (first.pointerType === 'mouse') {
+    if (getDistance(first, sample) <= MOUSE_SLOP_DP) return [];
+    const action = beginCapture(router, 'drag', first);
+    router.capture = { kind: 'drag', first, latest: first, travelDp: Infinity };
+    return [action, ...continueCapture(router, router.capture, sample)];
+  }
+  const expectsPalm = options.toolInput !== 'none' && !options.canFingerUseTool;
+  return moveNavigationPointer(navigation, sample, expectsPalm ? PALM_SLOP_DP : SLOP_DP);
+}
+
+/** Advances `router` by one sample, and returns what the canvas must do. */
+export function routePointerSample(
+  router: PointerRouter,
+  sample: PointerSample,
+  options: RoutingOptions,
+): InputAction[] {
+  'worklet';
+  if (sample.phase === 'down') return routeDown(router, sample, options);
+  if (sample.phase === 'hold') return routeHold(router, sample, options);
+  const { capture, navigation } = router;
+  if (navigation) return routeNavigation(router, navigation, sample, options);
+  if (capture?.first.pointerId !== sample.pointerId) return [];
+  // Ink survives an interruption by the system, unless it is a touch that may have been a palm.
+  const isDeliberate =
+    capture.first.pointerType !== 'touch' || capture.travelDp > SECOND_FINGER_TRAVEL_DP;
+  const shouldKeepInk = sample.phase === 'cancel' && capture.kind === 'ink' && isDeliberate;
+  return continueCapture(
+    router,
+    capture,
+    shouldKeepInk ? { ...capture.latest, phase: 'up' } : sample,
+  );
+}
