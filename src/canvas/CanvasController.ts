@@ -1,0 +1,115 @@
+import { action, compareStructural, makeObservable, observableRef, reaction, when } from 'mobx';
+import { scheduleOnUI } from 'react-native-worklets';
+import type { Unsubscribe } from '../domain/task';
+import { createShapePoints, recogniseShape } from '../domain/tools/shapeRecognition';
+import type { CanvasExtension } from './CanvasExtension';
+import { waitForPresentation } from './drawing/picture';
+import type { DrawnStroke, Editor } from './Editor';
+import { EraserExtension } from './EraserExtension';
+import { removeActiveStroke } from './input/activeInk';
+import { ExtensionInput } from './input/ExtensionInput';
+import { snapActiveStroke } from './input/inkCapture';
+import {
+  createInputContext,
+  type CanvasEvent,
+  type InputConfig,
+  type InputContext,
+} from './input/inputContext';
+import { Scene } from './scene/Scene';
+import type { Viewport } from './viewport/Viewport';
+
+/** The JavaScript thread's half of one canvas: it configures the UI thread and acts on its events. */
+export class CanvasController {
+  readonly scene: Scene;
+  readonly inputContext: InputContext;
+  extensions: readonly CanvasExtension[];
+  private readonly eraser: EraserExtension;
+  private readonly extensionInput: ExtensionInput;
+
+  constructor(
+    private readonly editor: Editor,
+    private readonly viewport: Viewport,
+  ) {
+    this.scene = new Scene(editor, viewport);
+    this.eraser = new EraserExtension(editor);
+    this.extensions = [this.eraser];
+    this.extensionInput = new ExtensionInput(editor.model, viewport, () => this.extensions);
+    this.inputContext = createInputContext(viewport.live, this.getInputConfig(), (event) =>
+      this.handleEvent(event),
+    );
+    makeObservable<this, 'handleEvent'>(this, {
+      extensions: observableRef,
+      setExtensions: action,
+      handleEvent: action,
+    });
+  }
+
+  setExtensions(extensions: readonly CanvasExtension[]): void {
+    const allExtensions = [this.eraser, ...extensions];
+    const isUnchanged =
+      allExtensions.length === this.extensions.length &&
+      allExtensions.every((extension, index) => extension === this.extensions[index]);
+    if (!isUnchanged) this.extensions = allExtensions;
+  }
+
+  start(): Unsubscribe {
+    const stopScene = this.scene.start();
+    const stopConfigUpdates = reaction(
+      () => this.getInputConfig(),
+      (config) => this.inputContext.config.set(config),
+      { equals: compareStructural, fireImmediately: true },
+    );
+    return () => {
+      this.extensionInput.cancelDrag();
+      stopConfigUpdates();
+      stopScene();
+    };
+  }
+
+  private getInputConfig(): InputConfig {
+    const { toolInput, canFingerUseTool, inkStyle } = this.editor.tools;
+    const dragTargets = this.extensionInput
+      .listDragTargets()
+      .map(({ pageIndex, rect }) => ({ pageIndex, rect: { ...rect } }));
+    return { toolInput, canFingerUseTool, inkStyle, dragTargets };
+  }
+
+  private handleEvent(event: CanvasEvent): void {
+    switch (event.type) {
+      case 'strokeFinished':
+        return void this.commitStroke(event.sequenceNumber, event.stroke).catch(
+          this.editor.reportError,
+        );
+      case 'strokeHeld':
+        return this.snapStroke(event.sequenceNumber, event.stroke);
+      case 'capture':
+        return this.extensionInput.handleCapture(event.kind, event.sample, event.camera);
+      case 'tap':
+        return this.extensionInput.handleTap(event.sample, event.camera);
+      case 'secondaryClick':
+        return this.extensionInput.handleSecondaryClick(event.sample, event.camera);
+      case 'multiFingerTap':
+        if (event.fingerCount === 2) this.editor.undo();
+        if (event.fingerCount === 3) this.editor.redo();
+        return;
+      case 'stylusDetected':
+        return this.editor.tools.updateSetting('hasDetectedStylus', true);
+    }
+  }
+
+  /** The UI thread keeps drawing the stroke until its tiles are on screen. */
+  private async commitStroke(sequenceNumber: number, stroke: DrawnStroke): Promise<void> {
+    await this.editor.addStroke(stroke);
+    await when(() => this.scene.pageViews.every((view) => view.isInkDrawn));
+    await waitForPresentation();
+    scheduleOnUI(removeActiveStroke, this.inputContext.ink, sequenceNumber);
+  }
+
+  private snapStroke(sequenceNumber: number, { points, pageIndex }: DrawnStroke): void {
+    if (!this.editor.tools.settings.isShapeSnapEnabled) return;
+    const shape = recogniseShape(points, this.viewport.getPageScale(pageIndex));
+    if (!shape) return;
+    const shapePoints = createShapePoints(shape, points[points.length - 1].timeMs);
+    scheduleOnUI(snapActiveStroke, this.inputContext, sequenceNumber, shapePoints);
+  }
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import type { Point, Rect } from '../domain/geometry';
+import type { PointerType } from '../domain/input/pointerEvent';
+import type { PageGeometry } from '../domain/pageGeometry';
+import type { PageContent } from './model/PageContent';
+
+/** A pointer's position on the nearest page. `point` may lie outside that page. */
+export interface PagePointer {
+  readonly pageId: string;
+  readonly pageIndex: number;
+  readonly point: Point;
+  /** In dp from the top left of the canvas. */
+  readonly screenPoint: Point;
+  readonly pointerType: PointerType;
+  /** The dp per page point. */
+  readonly scale: number;
+  /** Returns the position in another page's points, such as the page on which a drag began. */
+  mapToPage(pageIndex: number): Point;
+}
+
+export interface Drag {
+  move(pointer: PagePointer): void;
+  end?(): void;
+  /** A second finger or the system took over. */
+  cancel?(): void;
+}
+
+/** An area that any pointer drags instead of scrolling or writing, such as a handle. */
+export interface DragTarget {
+  readonly pageIndex: number;
+  readonly rect: Rect;
+  beginDrag(pointer: PagePointer): Drag;
+}
+
+/** From bottom to top: background, `images`, `markup`, ink, `objects`, `selection`, active stroke. */
+export type PageLayerName = 'images' | 'markup' | 'objects' | 'selection';
+
+export interface RenderedPage {
+  readonly pageId: string;
+  readonly pageIndex: number;
+  readonly geometry: PageGeometry;
+  readonly content: PageContent;
+  /** The dp per page point when the view was last at rest. */
+  readonly scale: number;
+}
+
+/**
+ * Adds drawing and input to a canvas. Every member may read MobX observables. Input goes to
+ * extensions in list order until one handles it.
+ */
+export interface CanvasExtension {
+  /** Returns Skia elements in page points. React context is not available in them. */
+  renderPageLayer?(layer: PageLayerName, page: RenderedPage): ReactNode;
+  /** Returns React Native views, placed absolutely over the canvas. */
+  renderOverlay?(): ReactNode;
+  readonly dragTargets?: readonly DragTarget[];
+  /** Returns true when it handled the tap. A drag that does not move is followed by a tap. */
+  handleTap?(pointer: PagePointer): boolean;
+  /** Also receives a right click and a double click. The drag follows the held pointer. */
+  handleLongPress?(pointer: PagePointer): Drag | null;
+  /** Receives the pointer of a dragging tool, and a mouse drag in reading mode. */
+  beginDrag?(pointer: PagePointer): Drag | null;
+}

@@ -1,0 +1,111 @@
+import { Canvas } from '@shopify/react-native-skia';
+import { Observer, observer } from 'mobx-react-lite';
+import { useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { AppLifecycle } from '../platform/system';
+import { useTheme } from '../ui';
+import { darkColors } from '../ui/tokens';
+import { CanvasController } from './CanvasController';
+import type { CanvasExtension } from './CanvasExtension';
+import type { Editor } from './Editor';
+import { useCanvasGesture } from './input/useCanvasGesture';
+import { PageFrames } from './PageFrames';
+import { ActiveInkNode } from './scene/ActiveInkNode';
+import { SceneNode } from './scene/SceneNode';
+import { readCamera } from './viewport/liveCamera';
+import type { Viewport } from './viewport/Viewport';
+
+interface DocumentCanvasProps {
+  readonly editor: Editor;
+  /** A second view of the document has its own viewport, and no page elements. */
+  readonly viewport?: Viewport;
+  readonly extensions: readonly CanvasExtension[];
+  readonly lifecycle: AppLifecycle;
+  readonly isNightMode?: boolean;
+}
+
+// A browser scrolls an `overflow: hidden` box to reveal a child, which would shift the canvas.
+const CLIPPED_OVERFLOW = (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden';
+
+function useCameraReports({ live, handleCameraChange }: Viewport): void {
+  useAnimatedReaction(
+    () => readCamera(live),
+    (camera, previous) => {
+      if (previous) scheduleOnRN(handleCameraChange, camera);
+    },
+    [live, handleCameraChange],
+  );
+}
+
+/** The scrolling, zooming column of pages that notebooks and PDFs share. */
+export const DocumentCanvas = observer(function DocumentCanvas({
+  editor,
+  viewport = editor.viewport,
+  extensions,
+  lifecycle,
+  isNightMode = false,
+}: DocumentCanvasProps): ReactNode {
+  const { colors } = useTheme();
+  const { model } = editor;
+  const controller = useMemo(() => new CanvasController(editor, viewport), [editor, viewport]);
+  const { scene, inputContext } = controller;
+  const gesture = useCanvasGesture(inputContext);
+  useCameraReports(viewport);
+  useLayoutEffect(() => controller.setExtensions(extensions), [controller, extensions]);
+  useLayoutEffect(() => controller.start(), [controller]);
+  useEffect(
+    () => lifecycle.subscribe('memoryWarning', () => scene.releaseMemory()),
+    [lifecycle, scene],
+  );
+
+  // Skia draws a frame whenever its children change identity.
+  const skiaElements = useMemo(
+    () => (
+      <Observer>
+        {() => (
+          <SceneNode
+            {...{ scene, model, viewport, isNightMode }}
+            extensions={controller.extensions}
+          >
+            <ActiveInkNode ink={inputContext.ink} live={viewport.live} />
+          </SceneNode>
+        )}
+      </Observer>
+    ),
+    [controller, scene, inputContext, model, viewport, isNightMode],
+  );
+
+  return (
+    <View
+      style={[
+        styles.container,
+        { backgroundColor: isNightMode ? darkColors.canvas : colors.canvas },
+      ]}
+      onLayout={({ nativeEvent }) => viewport.setViewSize(nativeEvent.layout)}
+    >
+      <Canvas style={styles.canvas} colorSpace="srgb">
+        {skiaElements}
+      </Canvas>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.inputArea}>
+          {viewport === editor.viewport && <PageFrames {...{ model, viewport, scene }} />}
+        </View>
+      </GestureDetector>
+      {controller.extensions.map(
+        (extension, index) =>
+          extension.renderOverlay && (
+            <Observer key={index}>{() => <>{extension.renderOverlay?.()}</>}</Observer>
+          ),
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: CLIPPED_OVERFLOW },
+  canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  inputArea: { flex: 1 },
+});

@@ -1,0 +1,109 @@
+import type { ChangeSet } from '../domain/changeSet';
+import type { Document, Page } from '../domain/entities';
+import { intersectsRect } from '../domain/geometry';
+import { createId } from '../domain/id';
+import type { InkPoint, InkStyle } from '../domain/ink/inkPath';
+import { encodePoints } from '../domain/ink/pointCodec';
+import { getItemBounds } from '../domain/itemGeometry';
+import { getPageRect } from '../domain/pageGeometry';
+import type { Stroke } from '../domain/pageItems';
+import type { PdfDocument } from '../pdf/PdfEngine';
+import type { Storage } from '../storage/Storage';
+import { DocumentModel } from './model/DocumentModel';
+import { PageMeasurer } from './model/PageMeasurer';
+import { ToolStore } from './ToolStore';
+import { Viewport } from './viewport/Viewport';
+
+/** Returns the recording position at `epochMs`, or null when nothing was being recorded. */
+export type AudioClock = (epochMs: number) => { clipId: string; offsetMs: number } | null;
+
+export interface DrawnStroke {
+  readonly pageIndex: number;
+  readonly style: InkStyle;
+  readonly points: readonly InkPoint[];
+  readonly startedAt: number;
+}
+
+export interface EditorOptions {
+  readonly document: Document;
+  readonly pages: readonly Page[];
+  /** Null for a notebook. */
+  readonly pdf: PdfDocument | null;
+  readonly storage: Pick<Storage, 'items' | 'pages' | 'settings'>;
+  readonly reportError: (error: unknown) => void;
+}
+
+const MAX_ZOOM = { notebook: 5, pdf: 8 };
+
+/** Everything that a canvas and its toolbars share for one open document. */
+export class Editor {
+  readonly model: DocumentModel;
+  readonly tools: ToolStore;
+  readonly viewport: Viewport;
+  readonly pdf: PdfDocument | null;
+  readonly pageMeasurer: PageMeasurer | null;
+  readonly reportError: (error: unknown) => void;
+  private audioClock: AudioClock | null = null;
+
+  constructor({ document, pages, pdf, storage, reportError }: EditorOptions) {
+    this.pdf = pdf;
+    this.reportError = reportError;
+    this.model = new DocumentModel(document.id, pages, storage.items);
+    this.pageMeasurer = pdf && new PageMeasurer(this.model, pdf, storage.pages);
+    this.tools = new ToolStore(pdf ? 'read' : 'pen', {
+      getSetting: (key, defaultValue) => storage.settings.getSetting(key, defaultValue),
+      saveSetting: (key, value) => void storage.settings.saveSetting(key, value).catch(reportError),
+    });
+    this.viewport = new Viewport(this.model, MAX_ZOOM[document.kind]);
+    if (document.readingPosition) this.viewport.setPosition(document.readingPosition);
+  }
+
+  setAudioClock(clock: AudioClock | null): void {
+    this.audioClock = clock;
+  }
+
+  /** Stores a stroke, unless all of it lies beside the page. */
+  async addStroke({ pageIndex, style, points, startedAt }: DrawnStroke): Promise<void> {
+    const page = this.model.pages.at(pageIndex);
+    if (!page) return;
+    const audioPosition = this.audioClock?.(startedAt);
+    const content = await this.model.contents.loadContent(page.id);
+    const stroke: Stroke = {
+      ...style,
+      kind: 'stroke',
+      id: createId(),
+      pageId: page.id,
+      zIndex: content.nextZIndex,
+      createdAt: startedAt,
+      encodedPoints: encodePoints(points),
+      audioClipId: audioPosition?.clipId ?? null,
+      audioOffsetMs: audioPosition?.offsetMs ?? null,
+      annotationId: null,
+    };
+    const pageRect = getPageRect(this.viewport.getPageGeometry(pageIndex));
+    if (intersectsRect(getItemBounds(stroke), pageRect))
+      this.model.applyChange({ added: [stroke], removed: [] });
+  }
+
+  undo(): void {
+    this.revealChange(this.model.undo());
+  }
+
+  redo(): void {
+    this.revealChange(this.model.redo());
+  }
+
+  dispose(): void {
+    this.viewport.dispose();
+  }
+
+  /** Scrolls to a change on a page that is out of view, so that no undo goes unnoticed. */
+  private revealChange(change: ChangeSet | null): void {
+    const item = change?.added.at(0) ?? change?.removed.at(0);
+    const pageId = change?.insertedPages?.at(0)?.page.id ?? item?.pageId;
+    const pageIndex = pageId === undefined ? -1 : this.model.getPageIndex(pageId);
+    if (pageIndex < 0 || this.viewport.listPageIndexes().includes(pageIndex)) return;
+    if (item) this.viewport.revealRect(pageIndex, getItemBounds(item));
+    else this.viewport.scrollToPage(pageIndex);
+  }
+}

@@ -1,0 +1,48 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Banner, spacing } from '../ui';
+import type { DocumentModel } from './model/DocumentModel';
+import type { Scene } from './scene/Scene';
+import { getPageScreenRect } from './viewport/pageLayout';
+import type { Viewport } from './viewport/Viewport';
+
+interface PageFramesProps {
+  readonly model: DocumentModel;
+  readonly viewport: Viewport;
+  readonly scene: Scene;
+}
+
+const PAGE_ERROR_MESSAGE = 'This page can’t be shown. The other pages are not affected.';
+
+/** Covers each visible page with an element for screen readers, and shows a page's error. */
+export const PageFrames = observer(function PageFrames({
+  model,
+  viewport,
+  scene,
+}: PageFramesProps): ReactNode {
+  if (!viewport.isMeasured) return null;
+  const { restCamera } = viewport;
+  return viewport.listPageIndexes(viewport.screenRect, restCamera).map((pageIndex) => {
+    const pageId = model.pages[pageIndex].id;
+    const view = scene.getPageView(pageId);
+    const hasFailed = view?.hasFailed ?? scene.unmeasurablePageIds.has(pageId);
+    const strokeCount = model.contents.getContent(pageId)?.strokeCount ?? 0;
+    const { x, y, width, height } = getPageScreenRect(viewport.layout, restCamera, pageIndex);
+    return (
+      <View
+        key={pageId}
+        testID={`page-${pageIndex}`}
+        accessible={!hasFailed}
+        role={hasFailed ? 'group' : 'img'}
+        aria-label={`Page ${pageIndex + 1} of ${model.pages.length}, ${strokeCount} ${strokeCount === 1 ? 'stroke' : 'strokes'}`}
+        aria-busy={!viewport.isAtRest || !(hasFailed || view?.isDrawn)}
+        style={{ position: 'absolute', left: x, top: y, width, height, justifyContent: 'center' }}
+      >
+        {hasFailed && (
+          <Banner tone="error" message={PAGE_ERROR_MESSAGE} style={{ margin: spacing.xl }} />
+        )}
+      </View>
+    );
+  });
+});

@@ -1,0 +1,77 @@
+import {
+  BlendMode,
+  Skia,
+  type SkCanvas,
+  type SkColor,
+  type SkPaint,
+  type SkPath,
+} from '@shopify/react-native-skia';
+import type { Contour } from '../../domain/ink/contour';
+import { MARKER_OPACITY, type InkPath, type InkStyle } from '../../domain/ink/inkPath';
+import { buildStrokeOutline } from '../../domain/ink/outline';
+
+/** The caller disposes the path. */
+export function createOutlinePath(contours: readonly Contour[]): SkPath {
+  'worklet';
+  const builder = Skia.PathBuilder.Make();
+  for (const contour of contours) {
+    builder.moveTo(contour[0], contour[1]);
+    for (let index = 2; index < contour.length; index += 4) {
+      builder.quadTo(contour[index], contour[index + 1], contour[index + 2], contour[index + 3]);
+    }
+  }
+  const path = builder.detach();
+  builder.dispose();
+  return path;
+}
+
+export function drawOutline(canvas: SkCanvas, contours: readonly Contour[], paint: SkPaint): void {
+  'worklet';
+  const path = createOutlinePath(contours);
+  canvas.drawPath(path, paint);
+  path.dispose();
+}
+
+/** Returns the opaque colour that `color` at `opacity` leaves on white paper. */
+export function getTintColor(color: string, opacity: number): SkColor {
+  'worklet';
+  const tint = Skia.Color(color);
+  for (let channel = 0; channel < 3; channel++) tint[channel] = 1 - opacity * (1 - tint[channel]);
+  return tint;
+}
+
+/** Draws strokes with one reused paint, which it changes only when the style does. */
+export class InkPainter {
+  private readonly paint = Skia.Paint();
+  private style: InkStyle | null = null;
+  private opacity = 1;
+
+  constructor(private readonly canvas: SkCanvas) {}
+
+  drawStroke(path: InkPath, opacity = 1): void {
+    if (
+      path.color !== this.style?.color ||
+      path.tool !== this.style.tool ||
+      opacity !== this.opacity
+    ) {
+      const isMarker = path.tool === 'marker';
+      this.paint.setColor(Skia.Color(path.color));
+      this.paint.setAlphaf(isMarker ? opacity * MARKER_OPACITY : opacity);
+      this.paint.setBlendMode(isMarker ? BlendMode.Multiply : BlendMode.SrcOver);
+      this.style = path;
+      this.opacity = opacity;
+    }
+    drawOutline(this.canvas, buildStrokeOutline(path), this.paint);
+  }
+
+  dispose(): void {
+    this.paint.dispose();
+  }
+}
+
+/** Draws a few strokes at once. Page ink goes through tiles instead. */
+export function drawStrokes(canvas: SkCanvas, paths: readonly InkPath[]): void {
+  const painter = new InkPainter(canvas);
+  for (const path of paths) painter.drawStroke(path);
+  painter.dispose();
+}

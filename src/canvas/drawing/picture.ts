@@ -1,0 +1,24 @@
+import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
+import type { Matrix } from '../../domain/matrix';
+
+/** Returns the row-major 3 x 3 form. */
+export function toSkiaMatrix([a, b, c, d, e, f]: Matrix): number[] {
+  'worklet';
+  return [a, c, e, b, d, f, 0, 0, 1];
+}
+
+export function recordPicture(draw: (canvas: SkCanvas) => void): SkPicture {
+  'worklet';
+  const recorder = Skia.PictureRecorder();
+  draw(recorder.beginRecording());
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
+
+/** Resolves once a change that React has committed is on screen. */
+export function waitForPresentation(): Promise<void> {
+  return new Promise((resolve) =>
+    requestAnimationFrame(() => requestAnimationFrame(() => resolve())),
+  );
+}

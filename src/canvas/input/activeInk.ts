@@ -1,0 +1,128 @@
+/** The stroke under the pen, and finished strokes whose tiles are not drawn yet. UI thread only. */
+import {
+  BlendMode,
+  ClipOp,
+  Skia,
+  type SkCanvas,
+  type SkPaint,
+  type SkPath,
+  type SkPathBuilder,
+} from '@shopify/react-native-skia';
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import { MARKER_OPACITY, type InkPoint, type InkStyle } from '../../domain/ink/inkPath';
+import {
+  appendOutlinePoint,
+  buildTipContours,
+  createOutlineBuilder,
+  type OutlineBuilder,
+} from '../../domain/ink/outline';
+import { getPageRect } from '../../domain/pageGeometry';
+import { createOutlinePath, drawOutline, getTintColor } from '../drawing/inkDrawing';
+import { getPageDrawMatrix, type LiveCamera } from '../viewport/liveCamera';
+import { getLayoutGeometry } from '../viewport/pageLayout';
+
+export interface ActiveStroke {
+  readonly sequenceNumber: number;
+  readonly pageIndex: number;
+  readonly style: InkStyle;
+  readonly paint: SkPaint;
+  readonly finishedBuilder: SkPathBuilder;
+  finishedPath: SkPath | null;
+  outline: OutlineBuilder;
+}
+
+export interface ActiveInk {
+  /** Mutated in place; `revision` signals each change. */
+  readonly strokes: SharedValue<ActiveStroke[]>;
+  readonly revision: SharedValue<number>;
+}
+
+export function createActiveInk(): ActiveInk {
+  return { strokes: makeMutable<ActiveStroke[]>([]), revision: makeMutable(0) };
+}
+
+function incrementRevision(ink: ActiveInk): number {
+  'worklet';
+  ink.revision.set(ink.revision.get() + 1);
+  return ink.revision.get();
+}
+
+export function addActiveStroke(ink: ActiveInk, pageIndex: number, style: InkStyle): ActiveStroke {
+  'worklet';
+  const paint = Skia.Paint();
+  if (style.tool === 'marker') {
+    // Darken equals multiply on white paper and black ink, and drawing twice changes nothing: the
+    // stroke stays uniform where its paths overlap, and while its tile replaces it.
+    paint.setColor(getTintColor(style.color, MARKER_OPACITY));
+    paint.setBlendMode(BlendMode.Darken);
+  } else {
+    paint.setColor(Skia.Color(style.color));
+  }
+  const stroke = {
+    sequenceNumber: incrementRevision(ink),
+    pageIndex,
+    style,
+    paint,
+    finishedBuilder: Skia.PathBuilder.Make(),
+    finishedPath: null,
+    outline: createOutlineBuilder(style),
+  };
+  ink.strokes.set(ink.strokes.get().concat(stroke));
+  return stroke;
+}
+
+export function extendActiveStroke(
+  ink: ActiveInk,
+  stroke: ActiveStroke,
+  points: readonly InkPoint[],
+): void {
+  'worklet';
+  for (const point of points) appendOutlinePoint(stroke.outline, point);
+  if (stroke.outline.finishedContours.length > 0) {
+    const path = createOutlinePath(stroke.outline.finishedContours.splice(0));
+    stroke.finishedBuilder.addPath(path);
+    path.dispose();
+    stroke.finishedPath?.dispose();
+    stroke.finishedPath = stroke.finishedBuilder.build();
+  }
+  incrementRevision(ink);
+}
+
+export function replaceActivePoints(
+  ink: ActiveInk,
+  stroke: ActiveStroke,
+  points: readonly InkPoint[],
+): void {
+  'worklet';
+  stroke.finishedBuilder.reset();
+  stroke.finishedPath?.dispose();
+  stroke.finishedPath = null;
+  stroke.outline = createOutlineBuilder(stroke.style);
+  extendActiveStroke(ink, stroke, points);
+}
+
+export function removeActiveStroke(ink: ActiveInk, sequenceNumber: number): void {
+  'worklet';
+  const stroke = ink.strokes.get().find((candidate) => candidate.sequenceNumber === sequenceNumber);
+  if (!stroke) return;
+  ink.strokes.set(ink.strokes.get().filter((candidate) => candidate !== stroke));
+  stroke.paint.dispose();
+  stroke.finishedBuilder.dispose();
+  stroke.finishedPath?.dispose();
+}
+
+export function drawActiveInk(canvas: SkCanvas, ink: ActiveInk, live: LiveCamera): void {
+  'worklet';
+  for (const { pageIndex, finishedPath, outline, paint } of ink.strokes.get()) {
+    canvas.save();
+    canvas.concat(getPageDrawMatrix(live, pageIndex));
+    canvas.clipRect(
+      getPageRect(getLayoutGeometry(live.layout.get(), pageIndex)),
+      ClipOp.Intersect,
+      false,
+    );
+    if (finishedPath) canvas.drawPath(finishedPath, paint);
+    drawOutline(canvas, buildTipContours(outline), paint);
+    canvas.restore();
+  }
+}

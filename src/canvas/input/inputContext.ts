@@ -1,0 +1,81 @@
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import type { Rect } from '../../domain/geometry';
+import type { InkPoint, InkStyle } from '../../domain/ink/inkPath';
+import type { StrokeSampler } from '../../domain/ink/strokeSampler';
+import type { CaptureKind, PointerSample, ToolInput } from '../../domain/input/pointerEvent';
+import { createPointerRouter, type PointerRouter } from '../../domain/input/pointerRouter';
+import type { DrawnStroke } from '../Editor';
+import type { LiveCamera } from '../viewport/liveCamera';
+import type { Camera } from '../viewport/pageLayout';
+import { createActiveInk, type ActiveInk, type ActiveStroke } from './activeInk';
+
+/** What the UI thread needs in order to route a pointer without asking the JavaScript thread. */
+export interface InputConfig {
+  readonly toolInput: ToolInput;
+  readonly canFingerUseTool: boolean;
+  readonly inkStyle: InkStyle;
+  readonly dragTargets: readonly { readonly pageIndex: number; readonly rect: Rect }[];
+}
+
+/** What the UI thread reports to the JavaScript thread. `camera` is the one that the sample saw. */
+export type CanvasEvent =
+  | {
+      readonly type: 'strokeHeld' | 'strokeFinished';
+      readonly sequenceNumber: number;
+      readonly stroke: DrawnStroke;
+    }
+  | {
+      readonly type: 'capture';
+      readonly kind: CaptureKind;
+      readonly sample: PointerSample;
+      readonly camera: Camera;
+    }
+  | {
+      readonly type: 'tap' | 'secondaryClick';
+      readonly sample: PointerSample;
+      readonly camera: Camera;
+    }
+  | { readonly type: 'multiFingerTap'; readonly fingerCount: number }
+  | { readonly type: 'stylusDetected' };
+
+export interface InkCapture {
+  readonly stroke: ActiveStroke;
+  readonly sampler: StrokeSampler;
+  /** The first sample of the pen's current pause. */
+  holdSample: PointerSample;
+  shapePoints: readonly InkPoint[] | null;
+}
+
+interface InputState {
+  readonly router: PointerRouter;
+  inkCapture: InkCapture | null;
+  cameraBeforeNavigation: Camera | null;
+}
+
+export interface InputContext {
+  readonly live: LiveCamera;
+  readonly ink: ActiveInk;
+  readonly config: SharedValue<InputConfig>;
+  /** Read and mutated in place on the UI thread only. */
+  readonly state: SharedValue<InputState>;
+  readonly sendEvent: (event: CanvasEvent) => void;
+}
+
+export function createInputContext(
+  live: LiveCamera,
+  config: InputConfig,
+  sendEvent: (event: CanvasEvent) => void,
+): InputContext {
+  const state: InputState = {
+    router: createPointerRouter(),
+    inkCapture: null,
+    cameraBeforeNavigation: null,
+  };
+  return {
+    live,
+    ink: createActiveInk(),
+    config: makeMutable(config),
+    state: makeMutable(state),
+    sendEvent,
+  };
+}

@@ -1,0 +1,36 @@
+import type { PdfDocument } from '../../pdf/PdfEngine';
+import type { PageRepository } from '../../storage/Storage';
+import type { DocumentModel } from './DocumentModel';
+
+const BLOCK_PAGE_COUNT = 32;
+
+/** Measures PDF pages in blocks as they come into view, so opening costs the same at any length. */
+export class PageMeasurer {
+  private readonly measurementsByBlock = new Map<number, Promise<void>>();
+
+  constructor(
+    private readonly model: DocumentModel,
+    private readonly pdf: Pick<PdfDocument, 'getPageGeometries'>,
+    private readonly repository: Pick<PageRepository, 'savePageGeometries'>,
+  ) {}
+
+  /** Resolves once the model has the page's geometry. */
+  async measurePage(pageIndex: number): Promise<void> {
+    if (this.model.pages[pageIndex].geometry) return;
+    const startIndex = pageIndex - (pageIndex % BLOCK_PAGE_COUNT);
+    const measurement =
+      this.measurementsByBlock.get(startIndex) ??
+      this.measureBlock(startIndex).finally(() => this.measurementsByBlock.delete(startIndex));
+    this.measurementsByBlock.set(startIndex, measurement);
+    await measurement;
+  }
+
+  private async measureBlock(startIndex: number): Promise<void> {
+    const pages = this.model.pages.slice(startIndex, startIndex + BLOCK_PAGE_COUNT);
+    const geometries = await this.pdf.getPageGeometries(startIndex, pages.length);
+    this.model.setPageGeometries(startIndex, geometries);
+    const measuredPages = pages.map(({ id }, index) => ({ id, geometry: geometries[index] }));
+    // The stored sizes are a cache: after a failed write, the next opening measures again.
+    this.repository.savePageGeometries(this.model.documentId, measuredPages).catch(() => undefined);
+  }
+}

@@ -1,0 +1,58 @@
+import { makeAutoObservable, observableRef, when } from 'mobx';
+import type { ChangeSet } from '../../domain/changeSet';
+import type { ItemRepository } from '../../storage/Storage';
+
+type ChangeStore = Pick<ItemRepository, 'commitChange'>;
+
+const RETRY_INTERVAL_MS = 2000;
+
+/** Stores one document's changes in order. A change that fails stays queued and is retried. */
+export class SaveQueue {
+  unsavedChanges: readonly ChangeSet[] = [];
+  /** The cause of the latest failure, until a retry succeeds. */
+  failure: { readonly error: unknown } | null = null;
+
+  constructor(private readonly commitChange: (change: ChangeSet) => Promise<void>) {
+    makeAutoObservable(this, { unsavedChanges: observableRef, failure: observableRef });
+  }
+
+  enqueueChange(change: ChangeSet): void {
+    this.unsavedChanges = [...this.unsavedChanges, change];
+    if (this.unsavedChanges.length === 1) this.saveNextChange();
+  }
+
+  /** Resolves when every change is stored, and rejects while saving fails. */
+  async flush(): Promise<void> {
+    await when(() => this.unsavedChanges.length === 0 || this.failure !== null);
+    if (this.failure) throw this.failure.error;
+  }
+
+  private saveNextChange(): void {
+    this.commitChange(this.unsavedChanges[0]).then(
+      () => this.handleSuccess(),
+      (error: unknown) => this.handleFailure(error),
+    );
+  }
+
+  private handleSuccess(): void {
+    this.failure = null;
+    this.unsavedChanges = this.unsavedChanges.slice(1);
+    if (this.unsavedChanges.length > 0) this.saveNextChange();
+  }
+
+  private handleFailure(error: unknown): void {
+    this.failure = { error };
+    setTimeout(() => this.saveNextChange(), RETRY_INTERVAL_MS);
+  }
+}
+
+const queuesByStore = new WeakMap<ChangeStore, Map<string, SaveQueue>>();
+
+/** A queue outlives its screen, so ink that could not be stored survives closing the document. */
+export function getSaveQueue(store: ChangeStore, documentId: string): SaveQueue {
+  const queues = queuesByStore.get(store) ?? new Map<string, SaveQueue>();
+  const queue =
+    queues.get(documentId) ?? new SaveQueue((change) => store.commitChange(documentId, change));
+  queuesByStore.set(store, queues.set(documentId, queue));
+  return queue;
+}

@@ -1,0 +1,64 @@
+import { BlendMode, Group, type SkCanvas } from '@shopify/react-native-skia';
+import { Observer, observer } from 'mobx-react-lite';
+import { useCallback, type ReactNode } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
+import type { PaperStyle } from '../../domain/entities';
+import type { CanvasExtension, PageLayerName } from '../CanvasExtension';
+import { Drawing } from '../drawing/Drawing';
+import { drawPaper } from '../drawing/paperDrawing';
+import { drawTilePatches } from '../tiles/tileDrawing';
+import { getPageDrawMatrix, type LiveCamera } from '../viewport/liveCamera';
+import type { PageView } from './PageView';
+
+interface PageNodeProps {
+  readonly view: PageView;
+  readonly pageIndex: number;
+  readonly paperStyle: PaperStyle;
+  readonly scale: number;
+  readonly live: LiveCamera;
+  readonly extensions: readonly CanvasExtension[];
+}
+
+/** Draws one page's layers. Scrolling and zooming change only `matrix`, on the UI thread. */
+export const PageNode = observer(function PageNode(props: PageNodeProps): ReactNode {
+  const { view, pageIndex, paperStyle, scale, live, extensions } = props;
+  const { pageId, geometry, background, ink } = view;
+  const matrix = useDerivedValue(() => getPageDrawMatrix(live, pageIndex), [live, pageIndex]);
+
+  const drawBackground = useCallback(
+    (canvas: SkCanvas) => {
+      drawPaper(canvas, geometry, paperStyle);
+      if (background) drawTilePatches(canvas, background.listPatches(), BlendMode.SrcOver);
+    },
+    [geometry, paperStyle, background],
+  );
+  const drawInk = useCallback(
+    (canvas: SkCanvas) => {
+      if (!ink) return;
+      drawTilePatches(canvas, ink.marker.listPatches(), BlendMode.Modulate);
+      drawTilePatches(canvas, ink.pen.listPatches(), BlendMode.SrcOver);
+    },
+    [ink],
+  );
+
+  const page = ink && { pageId, pageIndex, geometry, content: ink.content, scale };
+  const renderLayer = (layer: PageLayerName): ReactNode =>
+    page &&
+    extensions.map(
+      (extension, index) =>
+        extension.renderPageLayer && (
+          <Observer key={index}>{() => <>{extension.renderPageLayer?.(layer, page)}</>}</Observer>
+        ),
+    );
+
+  return (
+    <Group matrix={matrix}>
+      <Drawing draw={drawBackground} />
+      {renderLayer('images')}
+      {renderLayer('markup')}
+      <Drawing draw={drawInk} />
+      {renderLayer('objects')}
+      {renderLayer('selection')}
+    </Group>
+  );
+});

@@ -1,0 +1,114 @@
+import { action, makeObservable, observable, observableRef, reaction } from 'mobx';
+import type { Rect } from '../../domain/geometry';
+import type { Unsubscribe } from '../../domain/task';
+import type { Editor } from '../Editor';
+import { createPdfTileSource } from '../tiles/pdfTileSource';
+import { getPageScale } from '../viewport/pageLayout';
+import type { Viewport } from '../viewport/Viewport';
+import { PageView } from './PageView';
+
+/** Fractions of the view's size that are drawn ahead on each side. */
+const PREFETCH_WIDTH_FRACTION = 0.2;
+const PREFETCH_HEIGHT_FRACTION = 0.5;
+/** Zooming out further than this redraws during the pinch, which bounds the tile count. */
+const MIN_ZOOM_PER_TILE_ZOOM = 0.7;
+
+/** Keeps a `PageView` for each page in or near a viewport, and tells it which tiles to hold. */
+export class Scene {
+  /** In page order. */
+  pageViews: readonly PageView[] = [];
+  /** The zoom at which tiles are drawn. */
+  tileZoom = 1;
+  readonly unmeasurablePageIds = observable.set<string>();
+  /** Off until the first view is drawn, and after a memory warning until the view moves. */
+  private isPrefetching = false;
+
+  constructor(
+    private readonly editor: Pick<Editor, 'model' | 'pdf' | 'pageMeasurer'>,
+    private readonly viewport: Viewport,
+  ) {
+    makeObservable<this, 'updateViews' | 'replaceViews'>(this, {
+      pageViews: observableRef,
+      tileZoom: observable,
+      updateViews: action,
+      replaceViews: action,
+    });
+  }
+
+  getPageView(pageId: string): PageView | undefined {
+    return this.pageViews.find((view) => view.pageId === pageId);
+  }
+
+  start(): Unsubscribe {
+    const { viewport } = this;
+    const stopViewUpdates = reaction(
+      () => [viewport.layout, viewport.camera, viewport.isAtRest],
+      () => this.updateViews(this.isPrefetching || !viewport.isAtRest),
+      { fireImmediately: true },
+    );
+    const stopPrefetchStart = reaction(
+      () => this.pageViews.length > 0 && this.pageViews.every((view) => view.isDrawn),
+      (isDrawn) => isDrawn && !this.isPrefetching && this.updateViews(true),
+      { delay: 100 },
+    );
+    return () => {
+      stopViewUpdates();
+      stopPrefetchStart();
+      this.replaceViews([]);
+    };
+  }
+
+  releaseMemory(): void {
+    this.updateViews(false);
+    this.editor.model.contents.evictPages(0);
+  }
+
+  private updateViews(isPrefetching: boolean): void {
+    const { viewport } = this;
+    if (!viewport.isMeasured) return;
+    this.isPrefetching = isPrefetching;
+    const { zoom } = viewport.camera;
+    if (viewport.isAtRest) this.tileZoom = zoom;
+    else if (zoom < this.tileZoom * MIN_ZOOM_PER_TILE_ZOOM)
+      this.tileZoom = Math.max(1, zoom * MIN_ZOOM_PER_TILE_ZOOM);
+    const prefetchRect = this.getPrefetchRect();
+    const views = viewport.listPageIndexes(prefetchRect).flatMap((pageIndex) => {
+      const view = this.ensurePageView(pageIndex);
+      view?.setTileView({
+        pixelsPerPoint:
+          getPageScale(viewport.layout, this.tileZoom, pageIndex) * viewport.live.pixelRatio,
+        visibleRect: viewport.mapRectToPage(pageIndex, viewport.screenRect),
+        prefetchRect: viewport.mapRectToPage(pageIndex, prefetchRect),
+        isBaseScale: this.tileZoom === 1,
+      });
+      return view ?? [];
+    });
+    this.replaceViews(views);
+  }
+
+  private getPrefetchRect(): Rect {
+    const { width, height } = this.viewport.layout.viewSize;
+    const marginX = this.isPrefetching ? width * PREFETCH_WIDTH_FRACTION : 0;
+    const marginY = this.isPrefetching ? height * PREFETCH_HEIGHT_FRACTION : 0;
+    return { x: -marginX, y: -marginY, width: width + 2 * marginX, height: height + 2 * marginY };
+  }
+
+  /** Returns null for a page that must be measured first, which then changes the layout. */
+  private ensurePageView(pageIndex: number): PageView | null {
+    const { model, pdf, pageMeasurer } = this.editor;
+    const { id, geometry } = model.pages[pageIndex];
+    if (!geometry) {
+      pageMeasurer?.measurePage(pageIndex).catch(action(() => this.unmeasurablePageIds.add(id)));
+      return null;
+    }
+    const view = this.getPageView(id);
+    if (view?.geometry === geometry) return view;
+    return new PageView(id, geometry, model.contents, pdf && createPdfTileSource(pdf, pageIndex));
+  }
+
+  private replaceViews(views: readonly PageView[]): void {
+    const removedViews = this.pageViews.filter((view) => !views.includes(view));
+    if (removedViews.length > 0 || views.length !== this.pageViews.length) this.pageViews = views;
+    for (const view of removedViews) view.dispose();
+  }
+}

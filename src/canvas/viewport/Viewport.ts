@@ -1,0 +1,233 @@
+import { makeAutoObservable, observableRef, reaction } from 'mobx';
+import { PixelRatio } from 'react-native';
+import { scheduleOnUI } from 'react-native-worklets';
+import type { Page, ReadingPosition } from '../../domain/entities';
+import { clampValue, getRectCenter, type Point, type Rect, type Size } from '../../domain/geometry';
+import { invertMatrix, transformPoint, transformRect, type Matrix } from '../../domain/matrix';
+import type { PageGeometry } from '../../domain/pageGeometry';
+import type { Unsubscribe } from '../../domain/task';
+import type { DocumentModel } from '../model/DocumentModel';
+import {
+  createLiveCamera,
+  moveCamera,
+  replaceLayout,
+  writeCamera,
+  type LiveCamera,
+} from './liveCamera';
+import * as pageLayout from './pageLayout';
+import type { Camera, PageLayout } from './pageLayout';
+
+const REST_DELAY_MS = 90;
+const PUBLISH_DISTANCE_DP = 120;
+const DOUBLE_TAP_ZOOM = 2.5;
+const REVEAL_MARGIN_DP = 48;
+/** Lets positions be set before the canvas is measured. */
+const INITIAL_VIEW_SIZE = { width: 400, height: 1 };
+
+/** One view of a document: its layout, and a copy of the UI thread's camera. All of it is observable. */
+export class Viewport {
+  readonly live: LiveCamera;
+  readonly dispose: Unsubscribe;
+  layout: PageLayout;
+  /** Exact while `isAtRest`; during movement it is updated in steps. */
+  camera: Camera = { x: 0, y: 0, zoom: 1 };
+  /** Where the view last stopped. */
+  restCamera = this.camera;
+  isAtRest = true;
+  private latestCamera = this.camera;
+  private restTimer: ReturnType<typeof setTimeout> | undefined;
+  /** The target of the last jump, which is the current page until the view moves. */
+  private jumpPageId: string | null = null;
+  private pendingJump: (() => void) | null = null;
+
+  constructor(
+    private readonly model: Pick<DocumentModel, 'pages' | 'getPageIndex'>,
+    maxZoom: number,
+  ) {
+    this.layout = pageLayout.createPageLayout(model.pages, INITIAL_VIEW_SIZE);
+    this.live = createLiveCamera(this.layout, maxZoom, PixelRatio.get());
+    this.dispose = reaction(
+      () => model.pages,
+      (_pages, previousPages) => this.updateLayout(this.layout.viewSize, previousPages),
+    );
+    makeAutoObservable<this, 'model' | 'latestCamera' | 'restTimer' | 'pendingJump'>(
+      this,
+      {
+        layout: observableRef,
+        camera: observableRef,
+        restCamera: observableRef,
+        live: false,
+        dispose: false,
+        model: false,
+        latestCamera: false,
+        restTimer: false,
+        pendingJump: false,
+      },
+      { autoBind: true },
+    );
+  }
+
+  get isMeasured(): boolean {
+    return this.layout.viewSize !== INITIAL_VIEW_SIZE;
+  }
+
+  get currentPageIndex(): number {
+    const jumpIndex = this.jumpPageId === null ? -1 : this.model.getPageIndex(this.jumpPageId);
+    if (jumpIndex >= 0) return jumpIndex;
+    return Math.min(
+      pageLayout.findCurrentPageIndex(this.layout, this.camera),
+      this.model.pages.length - 1,
+    );
+  }
+
+  get position(): ReadingPosition {
+    const anchor = pageLayout.getViewAnchor(this.layout, this.camera, this.currentPageIndex);
+    return { pageId: this.model.pages[this.currentPageIndex].id, ...anchor };
+  }
+
+  get screenRect(): Rect {
+    return { x: 0, y: 0, ...this.layout.viewSize };
+  }
+
+  /** Returns the pages that `screenRect` spans vertically; by default, the visible ones. */
+  listPageIndexes({ y, height }: Rect = this.screenRect, camera = this.camera): number[] {
+    const firstIndex = pageLayout.findPageIndex(this.layout, camera, y);
+    const lastIndex = pageLayout.findPageIndex(this.layout, camera, y + height);
+    const length = Math.min(lastIndex + 1, this.model.pages.length) - firstIndex;
+    return Array.from({ length }, (_, offset) => firstIndex + offset);
+  }
+
+  /** An estimate for a PDF page that is not measured yet. */
+  getPageGeometry(pageIndex: number): PageGeometry {
+    return pageLayout.getLayoutGeometry(this.layout, pageIndex);
+  }
+
+  /** Returns the dp per page point. */
+  getPageScale(pageIndex: number): number {
+    return pageLayout.getPageScale(this.layout, this.zoom, pageIndex);
+  }
+
+  getPageToScreenMatrix(pageIndex: number): Matrix {
+    return pageLayout.getPageToScreenMatrix(this.layout, this.camera, pageIndex);
+  }
+
+  mapRectToScreen(pageIndex: number, pageRect: Rect): Rect {
+    return transformRect(this.getPageToScreenMatrix(pageIndex), pageRect);
+  }
+
+  mapRectToPage(pageIndex: number, screenRect: Rect): Rect {
+    return transformRect(invertMatrix(this.getPageToScreenMatrix(pageIndex)), screenRect);
+  }
+
+  /** Places the top of the page, or `point` in page points, at the top of the view. */
+  scrollToPage(pageIndex: number, point: Point | null = null): void {
+    this.jumpTo(pageIndex, ({ layout, camera }) => {
+      const pageRect = pageLayout.getPageScreenRect(layout, camera, pageIndex);
+      const target = point
+        ? transformPoint(this.getPageToScreenMatrix(pageIndex), point)
+        : pageRect;
+      const y = clampValue(target.y, pageRect.y, pageRect.y + pageRect.height);
+      const x = point ? camera.x + target.x - layout.marginDp : camera.x;
+      return { x, y: camera.y + y - layout.marginDp, zoom: camera.zoom };
+    });
+  }
+
+  /** Scrolls `pageRect` to the middle of the view, along each axis on which it is not fully visible. */
+  revealRect(pageIndex: number, pageRect: Rect): void {
+    this.jumpTo(pageIndex, ({ layout: { viewSize }, camera }) => {
+      const rect = this.mapRectToScreen(pageIndex, pageRect);
+      const center = getRectCenter(rect);
+      const fitsX = rect.x >= 0 && rect.x + rect.width <= viewSize.width;
+      const fitsY =
+        rect.y >= REVEAL_MARGIN_DP && rect.y + rect.height <= viewSize.height - REVEAL_MARGIN_DP;
+      return {
+        x: camera.x + (fitsX ? 0 : center.x - viewSize.width / 2),
+        y: camera.y + (fitsY ? 0 : center.y - viewSize.height / 2),
+        zoom: camera.zoom,
+      };
+    });
+  }
+
+  /** Ignores a position whose page is no longer in the document. */
+  setPosition(position: ReadingPosition): void {
+    const pageIndex = this.model.getPageIndex(position.pageId);
+    const anchor = { ...position, zoom: clampValue(position.zoom, 1, this.live.maxZoom) };
+    this.jumpTo(pageIndex, ({ layout }) => pageLayout.getAnchoredCamera(layout, anchor, pageIndex));
+  }
+
+  scrollBy(offset: Point): void {
+    scheduleOnUI(moveCamera, this.live, offset, { x: 0, y: 0 }, 1);
+  }
+
+  zoomBy(scale: number, focus: Point): void {
+    scheduleOnUI(moveCamera, this.live, focus, focus, scale);
+  }
+
+  toggleZoom(focus: Point): void {
+    const zoom = this.latestCamera.zoom > 1.05 ? 1 : DOUBLE_TAP_ZOOM;
+    scheduleOnUI(
+      writeCamera,
+      this.live,
+      pageLayout.zoomCamera(this.latestCamera, zoom, focus, focus),
+      true,
+    );
+  }
+
+  /** Ignores the empty size of a screen that is hidden behind another. */
+  setViewSize({ width, height }: Size): void {
+    const { viewSize } = this.layout;
+    if (width < 50 || height < 1 || (width === viewSize.width && height === viewSize.height))
+      return;
+    const wasMeasured = this.isMeasured;
+    this.updateLayout({ width, height }, this.model.pages);
+    if (!wasMeasured) (this.pendingJump ?? (() => this.scrollToPage(0)))();
+  }
+
+  /** Receives each frame's camera from the UI thread. Most frames change nothing observable. */
+  handleCameraChange(camera: Camera): void {
+    const { x, y, zoom } = this.latestCamera;
+    if (Math.abs(camera.x - x) + Math.abs(camera.y - y) + Math.abs(camera.zoom - zoom) < 1e-4)
+      return;
+    this.latestCamera = camera;
+    this.isAtRest = false;
+    this.jumpPageId = null;
+    const distanceDp = Math.abs(camera.x - this.camera.x) + Math.abs(camera.y - this.camera.y);
+    if (distanceDp > PUBLISH_DISTANCE_DP) this.camera = camera;
+    clearTimeout(this.restTimer);
+    this.restTimer = setTimeout(() => this.publishCamera(camera), REST_DELAY_MS);
+  }
+
+  private get zoom(): number {
+    return this.camera.zoom;
+  }
+
+  private publishCamera(camera: Camera): void {
+    clearTimeout(this.restTimer);
+    this.camera = this.restCamera = this.latestCamera = camera;
+    this.isAtRest = true;
+  }
+
+  private jumpTo(pageIndex: number, getCamera: (viewport: Viewport) => Camera): void {
+    if (!(pageIndex in this.model.pages)) return;
+    this.jumpPageId = this.model.pages[pageIndex].id;
+    if (!this.isMeasured) {
+      this.pendingJump = () => this.jumpTo(pageIndex, getCamera);
+      return;
+    }
+    this.camera = this.latestCamera;
+    this.publishCamera(pageLayout.clampCamera(this.layout, getCamera(this)));
+    scheduleOnUI(writeCamera, this.live, this.camera, false);
+  }
+
+  private updateLayout(viewSize: Size, previousPages: readonly Page[]): void {
+    const jumpIndex = previousPages.findIndex((page) => page.id === this.jumpPageId);
+    const oldIndex =
+      jumpIndex >= 0 ? jumpIndex : pageLayout.findCurrentPageIndex(this.layout, this.latestCamera);
+    const movedIndex = this.model.getPageIndex(previousPages[oldIndex].id);
+    const newIndex = movedIndex >= 0 ? movedIndex : Math.min(oldIndex, this.model.pages.length - 1);
+    const anchor = pageLayout.getViewAnchor(this.layout, this.latestCamera, oldIndex);
+    this.layout = pageLayout.createPageLayout(this.model.pages, viewSize);
+    this.publishCamera(pageLayout.getAnchoredCamera(this.layout, anchor, newIndex));
+    scheduleOnUI(replaceLayout, this.live, this.layout, oldIndex, newIndex);
+  }
+}
