@@ -1,0 +1,98 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DocumentCanvas } from '../../canvas/DocumentCanvas';
+import type { Editor } from '../../canvas/Editor';
+import { PageScrubber } from '../../canvas/PageScrubber';
+import { clampValue } from '../../domain/geometry';
+import { Banner, describeError, spacing, useIsTablet } from '../../ui';
+import { useServices } from '../shell/ServicesContext';
+import type { EditorFeature } from './EditorFeature';
+import { FeatureSlot } from './FeatureSlot';
+import { Toolbar } from './Toolbar';
+import { useShortcut } from './useShortcut';
+
+interface EditorBodyProps {
+  readonly editor: Editor;
+  /** Their extensions receive input in this order. */
+  readonly features: readonly EditorFeature[];
+  readonly isNightMode?: boolean;
+  readonly getPageLabel?: (pageIndex: number) => string;
+  /** To the left of the canvas. */
+  readonly sidePanel?: ReactNode;
+  /** Placed absolutely over the canvas. */
+  readonly children?: ReactNode;
+}
+
+const ZOOM_PER_WHEEL_DP = 0.005;
+
+const SaveFailureBanner = observer(function SaveFailureBanner({
+  editor,
+}: {
+  editor: Editor;
+}): ReactNode {
+  const { failure } = editor.model.saveQueue;
+  if (!failure) return null;
+  const message = `Your latest changes are not saved yet. ${describeError(failure.error)} They will be saved as soon as possible, so don’t quit the app.`;
+  return <Banner tone="error" message={message} style={styles.banner} />;
+});
+
+/** Everything below the top bar of a notebook or reader screen. */
+export function EditorBody({
+  editor,
+  features,
+  isNightMode,
+  getPageLabel,
+  sidePanel,
+  children,
+}: EditorBodyProps): ReactNode {
+  const { lifecycle, desktopInput } = useServices();
+  const { viewport } = editor;
+  const windowSize = useWindowDimensions();
+  const [widthDp, setWidthDp] = useState(0);
+  const canvasRef = useRef<ComponentRef<typeof View>>(null);
+  useShortcut('undo', () => editor.undo());
+  useShortcut('redo', () => editor.redo());
+  useEffect(() => {
+    if (!canvasRef.current) return undefined;
+    return desktopInput?.subscribeToWheel(canvasRef.current, ({ position, delta, isZooming }) => {
+      if (isZooming)
+        viewport.zoomBy(Math.exp(clampValue(-delta.y * ZOOM_PER_WHEEL_DP, -2, 2)), position);
+      else viewport.scrollBy(delta);
+    });
+  }, [desktopInput, viewport]);
+
+  // On a phone the tools are under the thumb. On a tablet the writing hand rests there.
+  const isToolbarOnTop = useIsTablet();
+  const toolbar = (
+    <Toolbar editor={editor} features={features} widthDp={widthDp || windowSize.width} />
+  );
+  return (
+    <View style={styles.fill} onLayout={({ nativeEvent }) => setWidthDp(nativeEvent.layout.width)}>
+      {isToolbarOnTop && toolbar}
+      <SaveFailureBanner editor={editor} />
+      <FeatureSlot features={features} slot="header" />
+      <View style={styles.row}>
+        {sidePanel}
+        <View ref={canvasRef} style={styles.fill}>
+          <DocumentCanvas
+            editor={editor}
+            extensions={features.flatMap(({ extension }) => extension ?? [])}
+            lifecycle={lifecycle}
+            isNightMode={isNightMode}
+          />
+          <PageScrubber viewport={viewport} getPageLabel={getPageLabel} />
+          {children}
+        </View>
+      </View>
+      <FeatureSlot features={features} slot="footer" />
+      {!isToolbarOnTop && toolbar}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row' },
+  banner: { margin: spacing.sm },
+});

@@ -1,0 +1,65 @@
+import { useFocusEffect } from 'expo-router';
+import { reaction } from 'mobx';
+import { useCallback, useEffect, useState } from 'react';
+import { Editor } from '../../canvas/Editor';
+import type { Page } from '../../domain/entities';
+import type { PdfDocument } from '../../pdf/PdfEngine';
+import { showError } from '../../ui';
+import { useServices } from '../shell/ServicesContext';
+import type { StoredDocument } from './useStoredDocument';
+
+function hasSamePages(first: readonly Page[], second: readonly Page[]): boolean {
+  const getKey = ({ id, paperStyle, geometry }: Page): string =>
+    paperStyle ? id + geometry?.rotation : id;
+  return (
+    first.length === second.length &&
+    first.every((page, index) => getKey(page) === getKey(second[index]))
+  );
+}
+
+/** Saves the position on opening, whenever the view stops, on backgrounding and on leaving. */
+function usePositionSaving({ model, viewport }: Editor): void {
+  const { storage, lifecycle } = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      // The position is a convenience: on a full disk, reading goes on without a message per scroll.
+      const savePosition = (): void =>
+        void storage.library
+          .saveReadingPosition(model.documentId, viewport.position)
+          .catch(() => undefined);
+      const stopReaction = reaction(() => viewport.restCamera, savePosition, {
+        fireImmediately: true,
+      });
+      const unsubscribe = lifecycle.subscribe('background', savePosition);
+      return () => {
+        stopReaction();
+        unsubscribe();
+        savePosition();
+      };
+    }, [storage, lifecycle, model, viewport]),
+  );
+}
+
+/**
+ * Returns the editor of a document. It is replaced, with an empty undo history, when `pdf` changes
+ * or another screen has changed the pages. `pdf` must belong to `stored.document.fileId`.
+ */
+export function useEditor(stored: StoredDocument, pdf: PdfDocument | null): Editor {
+  const { storage } = useServices();
+  const createEditor = (): Editor =>
+    new Editor({
+      ...stored,
+      pdf,
+      storage,
+      reportError: (error) => showError(error, 'Couldn’t save'),
+    });
+  const [state, setState] = useState(() => ({ pages: stored.pages, editor: createEditor() }));
+  const { editor } = state;
+  if (state.pages !== stored.pages || editor.pdf !== pdf) {
+    const isCurrent = editor.pdf === pdf && hasSamePages(editor.model.pages, stored.pages);
+    setState({ pages: stored.pages, editor: isCurrent ? editor : createEditor() });
+  }
+  useEffect(() => () => editor.dispose(), [editor]);
+  usePositionSaving(editor);
+  return editor;
+}

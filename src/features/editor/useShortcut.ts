@@ -1,0 +1,16 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import type { Shortcut } from '../../platform/DesktopInput';
+import { useServices } from '../shell/ServicesContext';
+
+/** Listens while the screen has the focus and `isEnabled`. */
+export function useShortcut(shortcut: Shortcut, onShortcut: () => void, isEnabled = true): void {
+  const { desktopInput } = useServices();
+  const isListening = useIsFocused() && isEnabled;
+  const handleShortcut = useEffectEvent(onShortcut);
+  useEffect(
+    () =>
+      isListening ? desktopInput?.subscribeToShortcut(shortcut, () => handleShortcut()) : undefined,
+    [desktopInput, shortcut, isListening],
+  );
+}

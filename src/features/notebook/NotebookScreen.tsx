@@ -1,0 +1,27 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { describeError, EmptyState, LoadingState, Screen, TopBar } from '../../ui';
+import { useStoredDocument } from '../editor/useStoredDocument';
+import { NotebookEditor } from './NotebookEditor';
+
+export function NotebookScreen(): ReactNode {
+  const { documentId } = useLocalSearchParams<{ documentId: string }>();
+  const state = useStoredDocument(documentId);
+  return (
+    <Screen>
+      {state.status === 'ready' ? (
+        <NotebookEditor key={state.document.id} stored={state} />
+      ) : (
+        <TopBar />
+      )}
+      {state.status === 'loading' && <LoadingState label="Opening notebook" />}
+      {state.status === 'failed' && (
+        <EmptyState
+          icon="alert"
+          title="Couldn’t open the notebook"
+          message={describeError(state.error)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+/** Undoable edits of a notebook's page list. */
+import type { DocumentModel } from '../../canvas/model/DocumentModel';
+import type { Page } from '../../domain/entities';
+import { createId } from '../../domain/id';
+import type { PageItem } from '../../domain/pageItems';
+
+async function loadPageItems(model: DocumentModel, page: Page): Promise<PageItem[]> {
+  const content = await model.contents.loadContent(page.id);
+  return [...content.strokeIndex.listStrokes(), ...content.objects];
+}
+
+/** Inserts a page with the paper of `template`, and copies of `items`. */
+export function insertPage(
+  model: DocumentModel,
+  pageIndex: number,
+  template: Page,
+  items: readonly PageItem[] = [],
+): void {
+  const page = { ...template, id: createId() };
+  model.applyChange({
+    insertedPages: [{ page, pageIndex }],
+    added: items.map((item) => ({ ...item, pageId: page.id })),
+    removed: [],
+  });
+}
+
+export async function duplicatePage(model: DocumentModel, page: Page): Promise<void> {
+  const items = await loadPageItems(model, page);
+  insertPage(model, model.getPageIndex(page.id) + 1, page, items);
+}
+
+export async function deletePage(model: DocumentModel, page: Page): Promise<void> {
+  const removed = await loadPageItems(model, page);
+  const pageIndex = model.getPageIndex(page.id);
+  if (pageIndex < 0 || model.pages.length === 1) return;
+  model.applyChange({ removedPages: [{ page, pageIndex }], removed, added: [] });
+}
+
+/** Gives `page` the paper of `template`, and keeps its items. */
+export function replacePaper(model: DocumentModel, page: Page, template: Page): void {
+  const pageIndex = model.getPageIndex(page.id);
+  model.applyChange({
+    removedPages: [{ page, pageIndex }],
+    insertedPages: [{ page: { ...template, id: page.id }, pageIndex }],
+    added: [],
+    removed: [],
+  });
+}
