@@ -14,6 +14,11 @@ export interface RequestOptions {
 /** An open file. It stays valid across engine restarts. Methods reject with `PdfError` or `AbortError`. */
 export interface PdfDocument {
   readonly pageCount: number;
+  /** The number of signature fields that are digitally signed. */
+  readonly signatureCount: number;
+  /** For write jobs: has the password in the Unicode form that the file accepts, or null if it needs none. */
+  readonly source: PdfSource;
+  /** Ranges are cut at the last page. A page that cannot be loaded has the size of US Letter. */
   getPageGeometries(
     startIndex: number,
     count: number,

@@ -2,15 +2,16 @@ import type { ComponentType } from 'react';
 
 export interface EngineConnection {
   postMessage(message: string): void;
-  /** URLs that the engine page can read, by font file name. */
+  /** URLs of the fallback fonts that the engine page can read, by script. */
   readonly fontUrls: Readonly<Record<string, string>>;
 }
 
 export interface EngineHostProps {
+  /** Called before the page's first message. */
   onConnect(connection: EngineConnection): void;
   onMessage(message: string): void;
   /** The system ended the page's process, or the page failed to load. */
-  onTerminate(): void;
+  onTerminate(reason: string): void;
 }
 
 /** Hosts the engine page invisibly. Remounting it restarts the engine. */

@@ -1,0 +1,68 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { build } from 'esbuild';
+import { FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from './engineInputs';
+import { ROOT_DIRECTORY } from './expoCli';
+
+export const ENGINE_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/generated');
+
+async function bundleScript(entryName: string): Promise<string> {
+  const { outputFiles } = await build({
+    entryPoints: [path.join(ROOT_DIRECTORY, `src/pdf/engine/${entryName}.entry.ts`)],
+    bundle: true,
+    minify: true,
+    write: false,
+    format: 'iife',
+    target: ['safari16.4', 'chrome111'],
+    define: { 'import.meta.url': 'location.href' },
+  });
+  return outputFiles[0].text;
+}
+
+/** Base64 cannot contain markup that would end the element. */
+function formatDataBlock(id: string, content: string | Uint8Array): string {
+  const base64 = Buffer.from(content).toString('base64');
+  return `<script type="application/octet-stream" id="${id}">${base64}</script>`;
+}
+
+async function createEnginePage(): Promise<string> {
+  const [pageScript, readingWorker, writingWorker] = await Promise.all(
+    ['page', 'readingWorker', 'writingWorker'].map(bundleScript),
+  );
+  const scriptHash = createHash('sha256').update(pageScript).digest('base64');
+  // Workers inherit the policy. 'self' serves the fonts in the browser; on a phone it is `file:`.
+  const policy = [
+    "default-src 'none'",
+    `script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'`,
+    'worker-src blob:',
+    "connect-src 'self' blob: file:",
+  ].join('; ');
+  return [
+    '<!doctype html>',
+    '<meta charset="utf-8">',
+    `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
+    '<title>PDF engine</title>',
+    formatDataBlock('pdfium', await readFile(PDFIUM_WASM_PATH)),
+    formatDataBlock('readingWorker', readingWorker),
+    formatDataBlock('writingWorker', writingWorker),
+    `<script>${pageScript}</script>`,
+  ].join('\n');
+}
+
+/** Leaves an identical file untouched, so that Metro does not reload the app. */
+async function writeAsset(fileName: string, content: Buffer): Promise<void> {
+  const filePath = path.join(ENGINE_OUTPUT_DIRECTORY, fileName);
+  if (existsSync(filePath) && content.equals(await readFile(filePath))) return;
+  await writeFile(filePath, content);
+}
+
+/** Writes the engine page and its fallback fonts to `ENGINE_OUTPUT_DIRECTORY`. */
+export async function buildEngine(): Promise<void> {
+  await mkdir(ENGINE_OUTPUT_DIRECTORY, { recursive: true });
+  await writeAsset('engine.html', Buffer.from(await createEnginePage()));
+  for (const [script, fontPath] of Object.entries(FALLBACK_FONT_PATHS)) {
+    await writeAsset(`fallback_${script}${path.extname(fontPath)}`, await readFile(fontPath));
+  }
+}

@@ -1,0 +1,12 @@
+declare module '*.html' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.otf' {
+  export { default } from '*.html';
+}
+
+declare module '*.ttf' {
+  export { default } from '*.html';
+}

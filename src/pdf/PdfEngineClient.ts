@@ -1,0 +1,142 @@
+import { observable, runInAction } from 'mobx';
+import { MAX_EDIT_SIZE_BYTES, MAX_IMPORT_SIZE_BYTES } from '../domain/limits';
+import { AbortError, throwIfAborted, type TaskOptions } from '../domain/task';
+import type { FileSystem } from '../platform/FileSystem';
+import { EngineChannel } from './EngineChannel';
+import { openRemoteDocument } from './openRemoteDocument';
+import { OutputFile, type OutputFileSystem } from './OutputFile';
+import type { PdfDocument, PdfEngine } from './PdfEngine';
+import type { Rpc } from './rpc/createRpc';
+import type { EngineApi, FileLocation, WriteCallbacks } from './rpc/protocol';
+import { PdfError, type PdfSource } from './rpc/types';
+import type { WriteJob } from './rpc/writeJob';
+
+export type EngineFileSystem = OutputFileSystem & Pick<FileSystem, 'getFileSize' | 'getFileUrl'>;
+
+interface ActiveWrite extends TaskOptions {
+  readonly output: OutputFile;
+  /** The ID of the current attempt. */
+  requestId?: number;
+}
+
+function getJobSources(job: WriteJob): readonly PdfSource[] {
+  if ('sources' in job) return job.sources;
+  return 'source' in job ? [job.source] : [];
+}
+
+function checkSizeLimit(sizeBytes: number, maxSizeBytes: number): void {
+  if (sizeBytes > maxSizeBytes) {
+    throw new PdfError('FILE_TOO_LARGE', `sizeBytes ${sizeBytes} exceeds ${maxSizeBytes}`);
+  }
+}
+
+/** The app's side of the engine. `PdfEngineMount` hosts the page that serves its requests. */
+export class PdfEngineClient implements PdfEngine {
+  private nextId = 1;
+  private readonly activeWrites = new Set<ActiveWrite>();
+  private readonly callbacks: WriteCallbacks = {
+    locateFile: (path) => this.locateFile(path),
+    reportProgress: (requestId, fraction) => this.getWrite(requestId).onProgress?.(fraction),
+    startOutput: (requestId, prefixPath) => this.getWrite(requestId).output.start(prefixPath),
+    appendOutput: (requestId, base64) => this.getWrite(requestId).output.appendBase64(base64),
+  };
+  private readonly currentChannel = observable.box(this.createChannel(), { deep: false });
+
+  constructor(private readonly fileSystem: EngineFileSystem) {}
+
+  /** Observable. The first request after a termination replaces it. */
+  get channel(): EngineChannel {
+    return this.currentChannel.get();
+  }
+
+  async openDocument({ path, password }: PdfSource): Promise<PdfDocument> {
+    const location = await this.locateFile(path);
+    checkSizeLimit(location.sizeBytes, MAX_IMPORT_SIZE_BYTES);
+    const document = { ...location, documentId: this.nextId++, password };
+    let isClosed = false;
+    return openRemoteDocument(path, {
+      sendCall: (call, { priority = 'visible', signal } = {}) =>
+        this.sendRequest(signal, (rpc, requestId) => {
+          if (isClosed) throw new AbortError();
+          return rpc.readDocument(requestId, { document, call, priority });
+        }).catch((error: unknown) => {
+          throw isClosed ? new AbortError() : error;
+        }),
+      close: () => {
+        isClosed = true;
+        const { channel } = this;
+        if (!channel.isClosed) void channel.rpc.closeDocument.asEvent(document.documentId);
+      },
+    });
+  }
+
+  async writePdf(
+    job: WriteJob,
+    outputPath: string,
+    options: TaskOptions = {},
+  ): Promise<{ pageCount: number }> {
+    const inputs = await Promise.all(getJobSources(job).map(({ path }) => this.locateFile(path)));
+    const inputSizeBytes = inputs.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+    checkSizeLimit(inputSizeBytes, MAX_EDIT_SIZE_BYTES);
+
+    const request = { jobJson: JSON.stringify(job), inputSizeBytes };
+    const write: ActiveWrite = { ...options, output: new OutputFile(this.fileSystem, outputPath) };
+    this.activeWrites.add(write);
+    try {
+      const result = await this.sendRequest(options.signal, (rpc, requestId) => {
+        write.requestId = requestId;
+        return rpc.writePdf(requestId, request);
+      }).finally(() => this.activeWrites.delete(write));
+      await write.output.finish();
+      return result;
+    } catch (error) {
+      await write.output.discard();
+      throw error;
+    }
+  }
+
+  private createChannel(): EngineChannel {
+    return new EngineChannel(this.nextId++, this.callbacks);
+  }
+
+  private getWrite(requestId: number): ActiveWrite {
+    const write = [...this.activeWrites].find((candidate) => candidate.requestId === requestId);
+    if (!write) throw new AbortError();
+    return write;
+  }
+
+  private async locateFile(path: string): Promise<FileLocation> {
+    const sizeBytes = await this.fileSystem.getFileSize(path);
+    if (sizeBytes === null) throw new PdfError('DAMAGED', `path ${path} does not exist`);
+    if (sizeBytes === 0) throw new PdfError('EMPTY_FILE', `path ${path} has 0 bytes`);
+    return { url: await this.fileSystem.getFileUrl(path), sizeBytes };
+  }
+
+  /** Repeats the request once, on a new engine page, if the page terminates before it replies. */
+  private async sendRequest<Result>(
+    signal: AbortSignal | undefined,
+    startCall: (rpc: Rpc<EngineApi>, requestId: number) => Promise<Result>,
+    canRetry = true,
+  ): Promise<Result> {
+    throwIfAborted(signal);
+    if (this.channel.isClosed) runInAction(() => this.currentChannel.set(this.createChannel()));
+    const { channel } = this;
+    const requestId = this.nextId++;
+    try {
+      return await new Promise<Result>((resolve, reject) => {
+        const handleAbort = (): void => {
+          if (!channel.isClosed) void channel.rpc.cancelRequest.asEvent(requestId);
+          reject(new AbortError());
+        };
+        void channel
+          .monitorCall(startCall(channel.rpc, requestId))
+          .then(resolve, reject)
+          .finally(() => signal?.removeEventListener('abort', handleAbort));
+        signal?.addEventListener('abort', handleAbort);
+      });
+    } catch (error) {
+      if (!canRetry || !channel.isClosed) throw error;
+      return this.sendRequest(signal, startCall, false);
+    }
+  }
+}

@@ -1,0 +1,14 @@
+import type { FileLocation, FontScript } from '../rpc/protocol';
+import type { ByteSource } from './pdfium/ByteSource';
+import type { Pdfium } from './pdfium/Pdfium';
+import type { ImageEncoder } from './reader/createReadMethods';
+
+/** What a worker's service needs from its runtime: a browser worker, or Node in tests. */
+export interface WorkerEnvironment {
+  readonly pdfium: Pdfium;
+  readonly encodeImage: ImageEncoder;
+  openSource(location: FileLocation): ByteSource;
+  readFile(location: FileLocation): Uint8Array;
+  readFont(script: FontScript): Uint8Array;
+  encodeBase64(bytes: Uint8Array): string;
+}

@@ -1,0 +1,66 @@
+import { LRUCache } from 'lru-cache';
+import type { FileLocation } from '../../rpc/protocol';
+import type { ByteSource } from '../pdfium/ByteSource';
+
+/** Up to this size, one request for the whole file is faster than many range requests. */
+const MAX_PRELOADED_SIZE_BYTES = 16_000_000;
+const BLOCK_SIZE_BYTES = 64 * 1024;
+/** Blocks overlap by this much, so that no parser read spans two of them. */
+const BLOCK_OVERLAP_BYTES = 4096;
+const MAX_CACHED_BLOCK_COUNT = 64;
+
+/** Synchronous, because PDFium's read callback cannot wait. */
+export function requestBytes(url: string, range?: { start: number; end: number }): Uint8Array {
+  const request = new XMLHttpRequest();
+  request.open('GET', url, false);
+  request.responseType = 'arraybuffer';
+  if (range) request.setRequestHeader('Range', `bytes=${range.start}-${range.end - 1}`);
+  request.send();
+  // A `file:` response has status 0 in WebKit.
+  if (request.status >= 400) throw new Error(`GET ${url} returned status ${request.status}`);
+  return new Uint8Array(request.response as ArrayBuffer);
+}
+
+function checkLength(bytes: Uint8Array, expectedLength: number): Uint8Array {
+  if (bytes.length === expectedLength) return bytes;
+  throw new Error(`the response has ${bytes.length} bytes, expected ${expectedLength}`);
+}
+
+export function readWholeFile({ url, sizeBytes }: FileLocation): Uint8Array {
+  return checkLength(requestBytes(url), sizeBytes);
+}
+
+/** Reads ranges of a `file:` or `blob:` URL. */
+export class UrlSource implements ByteSource {
+  readonly sizeBytes: number;
+  private wholeFile: Uint8Array | null;
+  private readonly blocks = new LRUCache<number, Uint8Array>({ max: MAX_CACHED_BLOCK_COUNT });
+
+  constructor(private readonly location: FileLocation) {
+    this.sizeBytes = location.sizeBytes;
+    this.wholeFile = this.sizeBytes <= MAX_PRELOADED_SIZE_BYTES ? readWholeFile(location) : null;
+  }
+
+  get bufferedSizeBytes(): number {
+    return this.wholeFile?.length ?? 0;
+  }
+
+  readRange(offset: number, length: number): Uint8Array {
+    const end = offset + length;
+    if (this.wholeFile) return this.wholeFile.subarray(offset, end);
+    const blockStart = offset - (offset % BLOCK_SIZE_BYTES);
+    const blockEnd = Math.min(blockStart + BLOCK_SIZE_BYTES + BLOCK_OVERLAP_BYTES, this.sizeBytes);
+    if (end > blockEnd) return this.requestRange(offset, end);
+    const block = this.blocks.get(blockStart) ?? this.requestRange(blockStart, blockEnd);
+    this.blocks.set(blockStart, block);
+    return block.subarray(offset - blockStart, end - blockStart);
+  }
+
+  private requestRange(start: number, end: number): Uint8Array {
+    const bytes = requestBytes(this.location.url, { start, end });
+    if (bytes.length !== this.sizeBytes) return checkLength(bytes, end - start);
+    // WebKit ignores the Range header of a `file:` request.
+    this.wholeFile = bytes;
+    return bytes.subarray(start, end);
+  }
+}

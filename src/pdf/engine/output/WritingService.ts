@@ -1,0 +1,76 @@
+import { createRpc, type Rpc, type RpcPort } from '../../rpc/createRpc';
+import type { WriteCallbacks } from '../../rpc/protocol';
+import type { WriteJob } from '../../rpc/writeJob';
+import type { WorkerEnvironment } from '../WorkerEnvironment';
+import { runWriteJob } from '../writer/runWriteJob';
+import type { WriteOutput } from '../writer/writeContext';
+import { rewriteWithPdfium } from './rewriteWithPdfium';
+import { verifyOutput } from './verifyOutput';
+
+/** One MiB of base64: small enough to parse and append without blocking the app's thread. */
+const CHUNK_SIZE_BYTES = 3 * 256 * 1024;
+const PROGRESS_AFTER_JOB = 0.7;
+const PROGRESS_AFTER_VERIFICATION = 0.8;
+const MIN_PROGRESS_STEP = 0.02;
+
+/** The API of the writing worker: runs a job, verifies its output and sends that to the app. */
+export class WritingService {
+  private readonly app: Rpc<WriteCallbacks>;
+
+  constructor(
+    port: RpcPort,
+    private readonly environment: Promise<WorkerEnvironment>,
+  ) {
+    this.app = createRpc(port, this);
+  }
+
+  async writePdf(requestId: number, jobJson: string): Promise<{ pageCount: number }> {
+    const reportProgress = this.createProgressReporter(requestId);
+    const job = JSON.parse(jobJson) as WriteJob;
+    const { bytes, prefix, expected } = await this.createOutput(job, reportProgress);
+
+    const startOffset = prefix?.sizeBytes ?? 0;
+    const environment = await this.environment;
+    await this.app.startOutput(requestId, prefix?.path ?? null);
+    for (let offset = startOffset; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
+      const fraction = (offset - startOffset) / (bytes.length - startOffset);
+      reportProgress(PROGRESS_AFTER_VERIFICATION + fraction * (1 - PROGRESS_AFTER_VERIFICATION));
+      const chunk = bytes.subarray(offset, offset + CHUNK_SIZE_BYTES);
+      await this.app.appendOutput(requestId, environment.encodeBase64(chunk));
+    }
+    reportProgress(1);
+    return { pageCount: expected.pageCount };
+  }
+
+  private async createOutput(
+    job: WriteJob,
+    reportProgress: (fraction: number) => void,
+  ): Promise<WriteOutput> {
+    const environment = await this.environment;
+    const { pdfium } = environment;
+    // Verification reads the sources again, and must not hold a second copy of them.
+    const files = new Map<string, Uint8Array>();
+    const readFile = async (path: string): Promise<Uint8Array> => {
+      const bytes = files.get(path) ?? environment.readFile(await this.app.locateFile(path));
+      files.set(path, bytes);
+      return bytes;
+    };
+    const output = await runWriteJob(job, {
+      readFile,
+      readFont: async (script) => environment.readFont(script),
+      rewriteWithPdfium: async (bytes, options) => rewriteWithPdfium(pdfium, bytes, options),
+      reportProgress: (fraction) => reportProgress(fraction * PROGRESS_AFTER_JOB),
+    });
+    await verifyOutput(pdfium, job, output, readFile);
+    return output;
+  }
+
+  private createProgressReporter(requestId: number): (fraction: number) => void {
+    let reportedFraction = 0;
+    return (fraction) => {
+      if (fraction < Math.min(reportedFraction + MIN_PROGRESS_STEP, 1)) return;
+      reportedFraction = fraction;
+      void this.app.reportProgress.asEvent(requestId, fraction);
+    };
+  }
+}

@@ -1,0 +1,117 @@
+import { MAX_PAGE_COUNT } from '../../../domain/limits';
+import { PdfError, type PdfSource } from '../../rpc/types';
+import type { WriteJob } from '../../rpc/writeJob';
+import { createMemorySource } from '../pdfium/ByteSource';
+import type { Pdfium } from '../pdfium/Pdfium';
+import { PdfiumFile } from '../pdfium/PdfiumFile';
+import type { WriteOutput } from '../writer/writeContext';
+import { preservesContent, readPageFingerprint } from './pageFingerprint';
+
+const MAX_SAMPLED_PAGE_COUNT = 12;
+
+interface PageOrigin {
+  readonly source: PdfSource;
+  readonly pageIndex: number;
+}
+
+type SourceOpener = (source: PdfSource) => Promise<PdfiumFile>;
+
+function failVerification(message: string): never {
+  throw new PdfError('VERIFICATION_FAILED', message);
+}
+
+/** Lists the source page of each output page. A generated page has none. */
+async function listPageOrigins(
+  job: WriteJob,
+  openSource: SourceOpener,
+): Promise<(PageOrigin | undefined)[]> {
+  if (job.type === 'notebook') return [];
+  if (job.type === 'pagePlan') {
+    return job.pages.map((page) =>
+      page.type === 'source'
+        ? { source: job.sources[page.sourceIndex], pageIndex: page.pageIndex }
+        : undefined,
+    );
+  }
+  const { source } = job;
+  const annotatedPages = job.type === 'annotated' ? job.pages : [];
+  const insertedPages = new Map(annotatedPages.map((page) => [page.pageIndex, page.insertedPages]));
+  const { pageCount } = await openSource(source);
+  return Array.from({ length: pageCount }, (_, pageIndex) => [
+    { source, pageIndex },
+    ...(insertedPages.get(pageIndex) ?? []).map(() => undefined),
+  ]).flat();
+}
+
+/** Selects evenly spaced pages, and every page whose dictionary is missing. */
+function selectPageIndexes({ pdfium, handle, pageCount }: PdfiumFile): Set<number> {
+  const step = (pageCount - 1) / (MAX_SAMPLED_PAGE_COUNT - 1);
+  const pageIndexes = new Set(
+    Array.from({ length: MAX_SAMPLED_PAGE_COUNT }, (_, index) => Math.round(index * step)),
+  );
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    if (!pdfium.api.EPDF_GetPageSizeByIndexNormalized(handle, pageIndex, pdfium.scratch)) {
+      pageIndexes.add(pageIndex);
+    }
+  }
+  return pageIndexes;
+}
+
+function openOutput(pdfium: Pdfium, { bytes, expected }: WriteOutput): PdfiumFile {
+  try {
+    return new PdfiumFile(pdfium, createMemorySource(bytes), expected.password);
+  } catch (error) {
+    if (error instanceof PdfError) failVerification(`the output does not open: ${error.message}`);
+    throw error;
+  }
+}
+
+function checkDocument(file: PdfiumFile, expected: WriteOutput['expected']): void {
+  if (file.pageCount !== expected.pageCount) {
+    failVerification(`pageCount is ${file.pageCount}, expected ${expected.pageCount}`);
+  }
+  if (file.pageCount > MAX_PAGE_COUNT) {
+    throw new PdfError('TOO_MANY_PAGES', `pageCount ${file.pageCount} exceeds ${MAX_PAGE_COUNT}`);
+  }
+  if (expected.password && file.acceptedPassword === null) {
+    failVerification('the output opens without the expected password');
+  }
+}
+
+/** Reopens `output` with PDFium and compares it with the job's sources. Throws `PdfError`. */
+export async function verifyOutput(
+  pdfium: Pdfium,
+  job: WriteJob,
+  output: WriteOutput,
+  readFile: (path: string) => Promise<Uint8Array>,
+): Promise<void> {
+  const sourceFiles = new Map<string, PdfiumFile>();
+  const openSource: SourceOpener = async ({ path, password }) => {
+    const file =
+      sourceFiles.get(path) ??
+      new PdfiumFile(pdfium, createMemorySource(await readFile(path)), password);
+    sourceFiles.set(path, file);
+    return file;
+  };
+
+  const outputFile = openOutput(pdfium, output);
+  try {
+    checkDocument(outputFile, output.expected);
+    const origins = await listPageOrigins(job, openSource);
+    for (const pageIndex of selectPageIndexes(outputFile)) {
+      const origin = origins[pageIndex];
+      const expected = origin
+        ? readPageFingerprint(await openSource(origin.source), origin.pageIndex)
+        : { objectCount: 0, objects: [] };
+      // A page that was unreadable in its source may stay so.
+      if (!expected) continue;
+      const actual = readPageFingerprint(outputFile, pageIndex);
+      if (!actual) failVerification(`pageIndex ${pageIndex} does not load`);
+      if (!preservesContent(expected, actual)) {
+        failVerification(`the content of pageIndex ${pageIndex} differs from its source`);
+      }
+    }
+  } finally {
+    for (const file of [outputFile, ...sourceFiles.values()]) file.close();
+  }
+}

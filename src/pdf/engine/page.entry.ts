@@ -1,0 +1,70 @@
+/** The engine page's script. The build embeds PDFium and both workers as data blocks. */
+import { clampValue } from '../../domain/geometry';
+import type { RpcPort } from '../rpc/createRpc';
+import type { WorkerSetup } from './browser/serveWorker';
+import { serveEngine } from './scheduler/serveEngine';
+import type { WorkerFactory } from './scheduler/WorkerQueue';
+
+declare global {
+  interface Window {
+    ReactNativeWebView?: { postMessage(message: string): void };
+  }
+}
+
+const MAX_BACKGROUND_WORKER_COUNT = 3;
+
+/** Decodes a base64 data block and removes it, so that the page does not keep its text. */
+function takeDataBlock(id: string): Uint8Array<ArrayBuffer> {
+  const element = document.getElementById(id);
+  if (!element) throw new Error(`the engine page has no element with id ${id}`);
+  element.remove();
+  const binary = atob(element.textContent);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);
+  return bytes;
+}
+
+function createWorkerFactory(id: string, setup: Promise<WorkerSetup>): WorkerFactory {
+  const scriptUrl = URL.createObjectURL(new Blob([takeDataBlock(id)], { type: 'text/javascript' }));
+  return (onError) => {
+    const worker = new Worker(scriptUrl, { name: id });
+    worker.onerror = (event) => onError(event.message);
+    setup
+      .then((message) => worker.postMessage(message))
+      .catch((error: unknown) => onError(String(error)));
+    return {
+      postMessage: (message) => worker.postMessage(message),
+      setListener: (listener) => (worker.onmessage = ({ data }) => listener(data)),
+      terminate: () => worker.terminate(),
+    };
+  };
+}
+
+const hostPort: RpcPort<string> = {
+  postMessage: (message) => (window.ReactNativeWebView ?? window.parent).postMessage(message),
+  setListener: (listener) => {
+    const handleMessage = ({ data, source }: MessageEvent<unknown>): void => {
+      // A WebView's message has no source.
+      if (typeof data === 'string' && (source === null || source === window.parent)) listener(data);
+    };
+    // Android dispatches on `document` and iOS on `window`; the capture phase receives both.
+    window.addEventListener('message', handleMessage, { capture: true });
+  },
+};
+
+let receiveFontUrls: (fontUrls: WorkerSetup['fontUrls']) => void;
+const workerSetup = Promise.all([
+  WebAssembly.compile(takeDataBlock('pdfium')),
+  new Promise<WorkerSetup['fontUrls']>((resolve) => (receiveFontUrls = resolve)),
+]).then(([wasmModule, fontUrls]) => ({ wasmModule, fontUrls }));
+
+serveEngine(hostPort, {
+  createReadingWorker: createWorkerFactory('readingWorker', workerSetup),
+  createWritingWorker: createWorkerFactory('writingWorker', workerSetup),
+  backgroundWorkerCount: clampValue(
+    navigator.hardwareConcurrency - 1,
+    1,
+    MAX_BACKGROUND_WORKER_COUNT,
+  ),
+  configure: (fontUrls) => receiveFontUrls(fontUrls),
+});

@@ -1,0 +1,138 @@
+import { PdfError } from '../../rpc/types';
+import type { ByteSource } from './ByteSource';
+import type { Pdfium } from './Pdfium';
+
+const HEADER_SEARCH_SIZE_BYTES = 8192;
+const ZIP_SIGNATURE = 'PK\x03\x04';
+const FPDF_ERR_PASSWORD = 4;
+const FPDF_ERR_SECURITY = 5;
+const FPDF_INCREMENTAL = 1;
+const FPDF_NO_INCREMENTAL = 2;
+
+/** Receives a view that is valid only during the call. */
+type ChunkConsumer = (chunk: Uint8Array) => void;
+
+function findHeaderOffset(source: ByteSource): number {
+  const head = source.readRange(0, Math.min(source.sizeBytes, HEADER_SEARCH_SIZE_BYTES));
+  const text = String.fromCharCode(...head);
+  const offset = text.indexOf('%PDF-');
+  // An archive can store a PDF uncompressed as its first entry.
+  if (offset < 0 || text.startsWith(ZIP_SIGNATURE)) {
+    throw new PdfError('NOT_PDF', `no PDF header in the first ${head.length} bytes`);
+  }
+  return offset;
+}
+
+/** Keyboards and PDF producers disagree on the normal form of accented characters. */
+function listPasswordCandidates(password: string | null): Set<string> {
+  if (password === null) return new Set(['']);
+  const forms = ['NFC', 'NFKC', 'NFD'].map((form) => password.normalize(form));
+  return new Set(['', password, ...forms]);
+}
+
+/** An FPDF_DOCUMENT that reads from a `ByteSource`. The constructor throws `PdfError`. */
+export class PdfiumFile {
+  readonly handle: number;
+  readonly pageCount: number;
+  readonly acceptedPassword: string | null;
+  /** Bytes read since opening. PDFium retains every stream that it reads. */
+  readSizeBytes = 0;
+
+  private readonly headerOffset: number;
+  private readonly sizeBytes: number;
+  private readonly readCallback: number;
+  private readonly fileAccess: number;
+  /** During `writeLoadedObjects`: where PDFium's sequential copy of the file continues. */
+  private skippedCopyOffset: number | null = null;
+
+  constructor(
+    readonly pdfium: Pdfium,
+    private readonly source: ByteSource,
+    password: string | null,
+  ) {
+    this.headerOffset = findHeaderOffset(source);
+    this.sizeBytes = source.sizeBytes - this.headerOffset;
+    this.readCallback = pdfium.runtime.addFunction((_parameter, offset, pointer, length) => {
+      return this.readBlock(offset, pointer, length) ? 1 : 0;
+    }, 'iiiii');
+    this.fileAccess = pdfium.allocateStruct([this.sizeBytes, this.readCallback, 0]);
+
+    this.handle = 0;
+    this.acceptedPassword = null;
+    let errorCode = 0;
+    for (const candidate of listPasswordCandidates(password)) {
+      this.handle = pdfium.api.FPDF_LoadCustomDocument(this.fileAccess, candidate);
+      this.acceptedPassword = candidate || null;
+      errorCode = this.handle === 0 ? pdfium.api.FPDF_GetLastError() : 0;
+      if (errorCode !== FPDF_ERR_PASSWORD) break;
+    }
+    this.pageCount = pdfium.api.FPDF_GetPageCount(this.handle);
+    this.readSizeBytes = 0;
+    if (this.pageCount <= 0) {
+      this.close();
+      throw this.createLoadError(errorCode);
+    }
+  }
+
+  /** Serialises the whole document. */
+  writeCopy(consumeChunk: ChunkConsumer): void {
+    this.saveDocument(FPDF_NO_INCREMENTAL, consumeChunk);
+  }
+
+  /**
+   * Serialises the objects that PDFium has parsed so far. They are the tail of an incremental
+   * save, whose leading copy of the file is neither read nor passed on.
+   */
+  writeLoadedObjects(consumeChunk: ChunkConsumer): void {
+    let writtenSizeBytes = 0;
+    this.skippedCopyOffset = 0;
+    try {
+      this.saveDocument(FPDF_INCREMENTAL, (chunk) => {
+        const copiedLength = Math.max((this.skippedCopyOffset ?? 0) - writtenSizeBytes, 0);
+        writtenSizeBytes += chunk.length;
+        if (copiedLength < chunk.length) consumeChunk(chunk.subarray(copiedLength));
+      });
+    } finally {
+      this.skippedCopyOffset = null;
+    }
+  }
+
+  close(): void {
+    this.pdfium.api.FPDF_CloseDocument(this.handle);
+    this.pdfium.freePointer(this.fileAccess);
+    this.pdfium.runtime.removeFunction(this.readCallback);
+  }
+
+  private readBlock(offset: number, pointer: number, length: number): boolean {
+    if (offset < 0 || offset + length > this.sizeBytes) return false;
+    if (offset === this.skippedCopyOffset) {
+      this.skippedCopyOffset += length;
+    } else {
+      const bytes = this.source.readRange(this.headerOffset + offset, length);
+      this.pdfium.viewBytes(pointer, length).set(bytes);
+      this.readSizeBytes += length;
+    }
+    return true;
+  }
+
+  private saveDocument(flags: number, consumeChunk: ChunkConsumer): void {
+    const { pdfium } = this;
+    const writeCallback = pdfium.runtime.addFunction((_fileWrite, pointer, length) => {
+      consumeChunk(pdfium.viewBytes(pointer, length));
+      return 1;
+    }, 'iiii');
+    const fileWrite = pdfium.allocateStruct([1, writeCallback]);
+    const isSaved = pdfium.api.FPDF_SaveAsCopy(this.handle, fileWrite, flags);
+    pdfium.freePointer(fileWrite);
+    pdfium.runtime.removeFunction(writeCallback);
+    if (!isSaved) throw new PdfError('DAMAGED', `FPDF_SaveAsCopy failed with flags ${flags}`);
+  }
+
+  private createLoadError(errorCode: number): PdfError {
+    const message = `FPDF_LoadCustomDocument gave error ${errorCode} and pageCount ${this.pageCount}`;
+    if (errorCode === FPDF_ERR_PASSWORD) return new PdfError('PASSWORD_REQUIRED', message);
+    if (errorCode === FPDF_ERR_SECURITY) return new PdfError('UNSUPPORTED_SECURITY', message);
+    // A file of another type can mention the header in its text.
+    return new PdfError(this.headerOffset === 0 ? 'DAMAGED' : 'NOT_PDF', message);
+  }
+}

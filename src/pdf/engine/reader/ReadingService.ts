@@ -1,0 +1,40 @@
+import { LRUCache } from 'lru-cache';
+import { createRpc, type RpcPort } from '../../rpc/createRpc';
+import type { DocumentDescriptor, ReadCall } from '../../rpc/protocol';
+import type { WorkerEnvironment } from '../WorkerEnvironment';
+import { createReadMethods } from './createReadMethods';
+import { PageLoader } from './PageLoader';
+
+const MAX_OPEN_DOCUMENT_COUNT = 4;
+
+/** The API of a reading worker. It opens a document at the first call that names it. */
+export class ReadingService {
+  private readonly loaders = new LRUCache<number, PageLoader>({
+    max: MAX_OPEN_DOCUMENT_COUNT,
+    dispose: (loader) => loader.close(),
+  });
+
+  constructor(
+    port: RpcPort,
+    private readonly environment: Promise<WorkerEnvironment>,
+  ) {
+    createRpc(port, this);
+  }
+
+  async readDocument(document: DocumentDescriptor, call: ReadCall): Promise<unknown> {
+    const environment = await this.environment;
+    const loader =
+      this.loaders.get(document.documentId) ??
+      new PageLoader(environment.pdfium, environment.openSource(document), document.password);
+    this.loaders.set(document.documentId, loader);
+    const methods = createReadMethods(loader, environment.encodeImage);
+    return methods[call.method](call.parameters as never);
+  }
+
+  /** Returns the size of the WebAssembly heap, which never shrinks, if no document remains open. */
+  async closeDocument(documentId: number): Promise<{ unusedHeapSizeBytes: number }> {
+    const { pdfium } = await this.environment;
+    this.loaders.delete(documentId);
+    return { unusedHeapSizeBytes: this.loaders.size === 0 ? pdfium.runtime.HEAPU8.length : 0 };
+  }
+}

@@ -1,0 +1,64 @@
+import { MAX_PAGE_COUNT } from '../../../domain/limits';
+import { getFrameGeometry } from '../../../domain/pageGeometry';
+import type { DocumentInfo, ReadMethods } from '../../rpc/protocol';
+import { PdfError, type EncodedImage } from '../../rpc/types';
+import { listPageIndexes } from '../listPageIndexes';
+import type { PdfiumFile } from '../pdfium/PdfiumFile';
+import { readEmbeddedAnnotations } from './embeddedAnnotations';
+import { readLinks, readOutline, readPageLabels } from './navigation';
+import { DEFAULT_FRAME } from './PageFrames';
+import { checkPageSize, exceedsPageSizeLimit, type PageLoader } from './PageLoader';
+import { readPageText, readTextLayout } from './pageText';
+import { renderThumbnail, renderTile, type Bitmap } from './renderPage';
+
+export type ImageEncoder = (bitmap: Bitmap) => Promise<EncodedImage>;
+
+function countSignatures({ pdfium: { api }, handle }: PdfiumFile): number {
+  const fields = Array.from({ length: api.FPDF_GetSignatureCount(handle) }, (_, index) =>
+    api.FPDF_GetSignatureObject(handle, index),
+  );
+  return fields.filter((field) => api.FPDFSignatureObj_GetContents(field, 0, 0) > 0).length;
+}
+
+function readInfo({ file, frames, source }: PageLoader): DocumentInfo {
+  const { pageCount, acceptedPassword } = file;
+  if (pageCount > MAX_PAGE_COUNT) {
+    throw new PdfError('TOO_MANY_PAGES', `pageCount ${pageCount} exceeds ${MAX_PAGE_COUNT}`);
+  }
+  const firstFrame = frames.getFrame(0);
+  if (firstFrame) {
+    checkPageSize(firstFrame, 0);
+  } else {
+    const pageIndexes = listPageIndexes({ startIndex: 0, count: pageCount }, pageCount);
+    if (!pageIndexes.some((pageIndex) => frames.getFrame(pageIndex))) {
+      throw new PdfError('DAMAGED', `none of pageCount ${pageCount} pages has a dictionary`);
+    }
+  }
+  const { bufferedSizeBytes } = source;
+  return { pageCount, signatureCount: countSignatures(file), acceptedPassword, bufferedSizeBytes };
+}
+
+export function createReadMethods(loader: PageLoader, encodeImage: ImageEncoder): ReadMethods {
+  const { pageCount } = loader.file;
+  return {
+    getInfo: () => readInfo(loader),
+    getPageGeometries: (range) =>
+      // Starting at the last page reads the whole range as one batch.
+      listPageIndexes(range, pageCount)
+        .reverse()
+        .map((pageIndex) => loader.frames.getFrame(pageIndex) ?? DEFAULT_FRAME)
+        .map((frame) => getFrameGeometry(exceedsPageSizeLimit(frame) ? DEFAULT_FRAME : frame))
+        .reverse(),
+    renderTile: (request) => encodeImage(renderTile(loader.getPage(request.pageIndex), request)),
+    renderThumbnail: ({ pageIndex, maxSidePx }) =>
+      encodeImage(loader.visitPage(pageIndex, (page) => renderThumbnail(page, maxSidePx))),
+    getPageTexts: (range) =>
+      listPageIndexes(range, pageCount).map((index) => loader.visitPage(index, readPageText)),
+    getTextLayout: ({ pageIndex }) => loader.visitPage(pageIndex, readTextLayout),
+    getOutline: () => readOutline(loader),
+    getPageLabels: () => readPageLabels(loader.file),
+    getLinks: ({ pageIndex }) => readLinks(loader, pageIndex),
+    getEmbeddedAnnotations: (range) =>
+      listPageIndexes(range, pageCount).flatMap((index) => readEmbeddedAnnotations(loader, index)),
+  };
+}

@@ -1,0 +1,55 @@
+import type { Rect, Size } from '../../../domain/geometry';
+import { getDisplayedSize, getFrameGeometry } from '../../../domain/pageGeometry';
+import { PdfError, type TileRequest } from '../../rpc/types';
+import type { LoadedPage } from './PageLoader';
+
+const FPDF_ANNOT = 0x01;
+const FPDF_REVERSE_BYTE_ORDER = 0x10;
+const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
+const OPAQUE_WHITE = 0xffffffff;
+
+/** Opaque RGBA pixels. */
+export interface Bitmap extends Size {
+  readonly pixels: Uint8Array<ArrayBuffer>;
+}
+
+function scaleSize({ width, height }: Size, scale: number): Size {
+  return {
+    width: Math.max(Math.round(width * scale), 1),
+    height: Math.max(Math.round(height * scale), 1),
+  };
+}
+
+/** Renders `pixelRect` of the displayed page, turned by `quarterTurns` and scaled to `pageSizePx`. */
+function renderRegion(
+  { pdfium, handle, formHandle }: LoadedPage,
+  pageSizePx: Size,
+  quarterTurns: number,
+  { x, y, width, height }: Rect,
+): Bitmap {
+  const { api } = pdfium;
+  const bitmap = api.FPDFBitmap_Create(width, height, 1);
+  if (bitmap === 0) {
+    throw new PdfError('PAGE_FAILED', `FPDFBitmap_Create failed for ${width} x ${height} px`);
+  }
+  api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+  const placement = [-x, -y, pageSizePx.width, pageSizePx.height, quarterTurns] as const;
+  if (formHandle !== 0) api.FORM_OnAfterLoadPage(handle, formHandle);
+  api.FPDF_RenderPageBitmap(bitmap, handle, ...placement, RENDER_FLAGS);
+  if (formHandle !== 0) api.FPDF_FFLDraw(formHandle, bitmap, handle, ...placement, RENDER_FLAGS);
+  const pixels = pdfium.viewBytes(api.FPDFBitmap_GetBuffer(bitmap), width * height * 4).slice();
+  api.FPDFBitmap_Destroy(bitmap);
+  return { width, height, pixels };
+}
+
+export function renderTile(page: LoadedPage, { pixelsPerPoint, pixelRect }: TileRequest): Bitmap {
+  const { widthPt, heightPt, rotation } = getFrameGeometry(page.frame);
+  const pageSizePx = scaleSize({ width: widthPt, height: heightPt }, pixelsPerPoint);
+  return renderRegion(page, pageSizePx, ((360 - rotation) / 90) % 4, pixelRect);
+}
+
+export function renderThumbnail(page: LoadedPage, maxSidePx: number): Bitmap {
+  const sizePt = getDisplayedSize(getFrameGeometry(page.frame));
+  const sizePx = scaleSize(sizePt, maxSidePx / Math.max(sizePt.width, sizePt.height));
+  return renderRegion(page, sizePx, 0, { x: 0, y: 0, ...sizePx });
+}

@@ -1,0 +1,173 @@
+import { isEngineFailure } from '../../rpc/createRpc';
+import type { DocumentInfo, PageRange, ReadCall, ReadRequest } from '../../rpc/protocol';
+import { PdfError, type RequestPriority } from '../../rpc/types';
+import { listPageIndexes } from '../listPageIndexes';
+import type { ReadingService } from '../reader/ReadingService';
+import { WorkerQueue, type WorkerFactory } from './WorkerQueue';
+
+const PRIORITIES: Record<RequestPriority, number> = {
+  visible: 3,
+  prefetch: 2,
+  thumbnail: 1,
+  index: 0,
+};
+const BASE_TIMEOUT_MS = 20_000;
+/** Any call may have to open the file, and WebKit then reads all of it. */
+const MIN_READ_RATE_BYTES_PER_MS = 10_000;
+const BACKGROUND_IDLE_TIMEOUT_MS = 5000;
+/** A larger file that cannot be read in ranges is held by the render worker only. */
+const MAX_DUPLICATED_BUFFER_SIZE_BYTES = 32_000_000;
+/** Up to this many page dictionaries take less time to read than a worker takes to start. */
+const MAX_FOREGROUND_PAGE_COUNT = 128;
+const MAX_UNUSED_HEAP_SIZE_BYTES = 64_000_000;
+const INFO_CALL: ReadCall = { method: 'getInfo', parameters: null };
+
+type ContentCall = Extract<ReadCall, { method: 'getPageTexts' | 'getEmbeddedAnnotations' }>;
+
+interface DocumentState {
+  info?: DocumentInfo;
+  /** Consecutive crashes and timeouts by method and page. After two, further calls fail at once. */
+  readonly failureCounts: Map<string, number>;
+}
+
+function isContentCall(call: ReadCall): call is ContentCall {
+  return call.method === 'getPageTexts' || call.method === 'getEmbeddedAnnotations';
+}
+
+function isBackgroundCall(call: ReadCall, { pageCount, bufferedSizeBytes }: DocumentInfo): boolean {
+  if (bufferedSizeBytes > MAX_DUPLICATED_BUFFER_SIZE_BYTES) return false;
+  if (call.method === 'getPageGeometries') return call.parameters.count > MAX_FOREGROUND_PAGE_COUNT;
+  if (call.method === 'getOutline') return pageCount > MAX_FOREGROUND_PAGE_COUNT;
+  return isContentCall(call);
+}
+
+/** Sends single-page calls to the render worker and whole-document work to background workers. */
+export class ReadScheduler {
+  private readonly renderQueue: WorkerQueue<ReadingService>;
+  private readonly backgroundQueues: WorkerQueue<ReadingService>[];
+  private readonly documents = new Map<number, DocumentState>();
+
+  constructor(createWorker: WorkerFactory, backgroundWorkerCount: number) {
+    this.renderQueue = new WorkerQueue({ createWorker });
+    this.backgroundQueues = Array.from(
+      { length: backgroundWorkerCount },
+      () => new WorkerQueue({ createWorker, idleTimeoutMs: BACKGROUND_IDLE_TIMEOUT_MS }),
+    );
+    this.renderQueue.startWorker();
+  }
+
+  private get queues(): WorkerQueue<ReadingService>[] {
+    return [this.renderQueue, ...this.backgroundQueues];
+  }
+
+  async readDocument(request: ReadRequest, signal: AbortSignal): Promise<unknown> {
+    const { document, call } = request;
+    const state: DocumentState = this.documents.get(document.documentId) ?? {
+      failureCounts: new Map(),
+    };
+    this.documents.set(document.documentId, state);
+    if (call.parameters && 'pageIndex' in call.parameters) {
+      const callKey = `${call.method} of pageIndex ${call.parameters.pageIndex}`;
+      return this.readPage(request, signal, state, callKey);
+    }
+
+    const infoRequest = { ...request, call: INFO_CALL };
+    state.info ??= (await this.runRequest(this.renderQueue, infoRequest, signal)) as DocumentInfo;
+    if (call.method === 'getInfo') return state.info;
+    const queue = isBackgroundCall(call, state.info)
+      ? this.selectBackgroundQueue()
+      : this.renderQueue;
+    return isContentCall(call)
+      ? this.readContent(queue, { ...request, call }, signal, state.info.pageCount)
+      : this.runRequest(queue, request, signal);
+  }
+
+  async closeDocument(documentId: number): Promise<void> {
+    this.documents.delete(documentId);
+    const options = { timeoutMs: BASE_TIMEOUT_MS, priority: PRIORITIES.visible };
+    const closeInWorker = (queue: WorkerQueue<ReadingService>): Promise<void> =>
+      queue.runCall(async (rpc) => {
+        const { unusedHeapSizeBytes } = await rpc.closeDocument(documentId);
+        if (unusedHeapSizeBytes > MAX_UNUSED_HEAP_SIZE_BYTES) queue.stopWorker();
+      }, options);
+    await Promise.all(this.queues.filter((queue) => queue.hasWorker).map(closeInWorker));
+  }
+
+  /** Resolves once all reading workers have stopped. Requests wait until `resumption` resolves. */
+  async suspendUntil(resumption: Promise<void>): Promise<void> {
+    await Promise.all(this.queues.map((queue) => queue.suspendUntil(resumption)));
+  }
+
+  private selectBackgroundQueue(): WorkerQueue<ReadingService> {
+    return this.backgroundQueues.reduce((shortest, queue) =>
+      queue.callCount < shortest.callCount ? queue : shortest,
+    );
+  }
+
+  private runRequest(
+    queue: WorkerQueue<ReadingService>,
+    { document, call, priority }: ReadRequest,
+    signal: AbortSignal,
+    wrapCall = (sendCall: () => Promise<unknown>): Promise<unknown> => sendCall(),
+  ): Promise<unknown> {
+    return queue.runCall((rpc) => wrapCall(() => rpc.readDocument(document, call)), {
+      timeoutMs: BASE_TIMEOUT_MS + Math.round(document.sizeBytes / MIN_READ_RATE_BYTES_PER_MS),
+      priority: PRIORITIES[priority],
+      signal,
+    });
+  }
+
+  private async readPage(
+    request: ReadRequest,
+    signal: AbortSignal,
+    { failureCounts }: DocumentState,
+    callKey: string,
+  ): Promise<unknown> {
+    const countFailures = async (sendCall: () => Promise<unknown>): Promise<unknown> => {
+      const failureCount = failureCounts.get(callKey) ?? 0;
+      if (failureCount >= 2) throw new PdfError('PAGE_FAILED', `${callKey} failed twice`);
+      try {
+        const result = await sendCall();
+        failureCounts.delete(callKey);
+        return result;
+      } catch (error) {
+        if (isEngineFailure(error)) failureCounts.set(callKey, failureCount + 1);
+        throw error;
+      }
+    };
+    try {
+      return await this.runRequest(this.renderQueue, request, signal, countFailures);
+    } catch (error) {
+      if (!isEngineFailure(error)) throw error;
+      throw new PdfError('PAGE_FAILED', `${callKey} failed twice: ${error.message}`);
+    }
+  }
+
+  /** Reads page by page where tiles share the worker, and to isolate a page that fails. */
+  private async readContent(
+    queue: WorkerQueue<ReadingService>,
+    request: ReadRequest & { call: ContentCall },
+    signal: AbortSignal,
+    pageCount: number,
+  ): Promise<unknown> {
+    const { method, parameters } = request.call;
+    const readRange = (range: PageRange): Promise<unknown> =>
+      this.runRequest(queue, { ...request, call: { method, parameters: range } }, signal).catch(
+        (error: unknown) => {
+          if (error instanceof PdfError) return null;
+          throw error;
+        },
+      );
+    const batchResult = queue === this.renderQueue ? null : await readRange(parameters);
+    if (batchResult) return batchResult;
+
+    // Throws if the file itself is unreadable, which must not be reported as empty pages.
+    await this.runRequest(queue, { ...request, call: INFO_CALL }, signal);
+    const pageResults = await Promise.all(
+      listPageIndexes(parameters, pageCount).map((startIndex) =>
+        readRange({ startIndex, count: 1 }),
+      ),
+    );
+    return pageResults.flatMap((result) => result ?? (method === 'getPageTexts' ? [''] : []));
+  }
+}

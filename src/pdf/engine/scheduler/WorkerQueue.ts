@@ -1,0 +1,112 @@
+import PQueue from 'p-queue';
+import { AbortError, throwIfAborted } from '../../../domain/task';
+import { createRpc, isEngineFailure, type Rpc, type RpcPort } from '../../rpc/createRpc';
+import { PdfError } from '../../rpc/types';
+
+export interface EngineWorker extends RpcPort {
+  terminate(): void;
+}
+
+/** `onError` receives an exception that the worker did not catch. */
+export type WorkerFactory = (onError: (message: string) => void) => EngineWorker;
+
+interface WorkerQueueOptions {
+  readonly createWorker: WorkerFactory;
+  /** The functions that the worker may call. */
+  readonly handlers?: object;
+  /** Without it, an idle worker keeps running. */
+  readonly idleTimeoutMs?: number;
+}
+
+interface CallOptions {
+  readonly timeoutMs: number;
+  /** Higher values run first. */
+  readonly priority?: number;
+  /** Removes a waiting call. */
+  readonly signal?: AbortSignal;
+  /** Whether `signal` also ends a running call, by terminating the worker. */
+  readonly isInterruptible?: boolean;
+}
+
+/** Runs calls on one worker in priority order, and replaces the worker after a crash or timeout. */
+export class WorkerQueue<Api extends object> {
+  private readonly queue = new PQueue({ concurrency: 1 });
+  private instance: { worker: EngineWorker; rpc: Rpc<Api> } | null = null;
+  private idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly options: WorkerQueueOptions) {}
+
+  get callCount(): number {
+    return this.queue.size + this.queue.pending;
+  }
+
+  get hasWorker(): boolean {
+    return this.instance !== null;
+  }
+
+  /** A call that crashes or times out runs once more, on a new worker. */
+  runCall<Result>(call: (rpc: Rpc<Api>) => Promise<Result>, options: CallOptions): Promise<Result> {
+    const runWithRetry = (): Promise<Result> =>
+      this.runAttempt(call, options).catch((error: unknown) => {
+        if (!isEngineFailure(error)) throw error;
+        return this.runAttempt(call, options);
+      });
+    return this.queue.add(runWithRetry, { priority: options.priority ?? 0 });
+  }
+
+  /** Resolves once the worker has stopped. Calls then wait until `resumption` resolves. */
+  suspendUntil(resumption: Promise<void>): Promise<void> {
+    return new Promise((resolve) => {
+      const holdQueue = (): Promise<void> => {
+        this.stopWorker();
+        resolve();
+        return resumption;
+      };
+      void this.queue.add(holdQueue, { priority: Number.MAX_SAFE_INTEGER });
+    });
+  }
+
+  /** Returns the running worker's API, after starting one if needed. */
+  startWorker(): Rpc<Api> {
+    if (!this.instance) {
+      const worker = this.options.createWorker((message) => {
+        if (this.instance?.worker !== worker) return;
+        this.stopWorker(new PdfError('ENGINE_FAILED', `uncaught worker error: ${message}`));
+      });
+      this.instance = { worker, rpc: createRpc<Api>(worker, this.options.handlers ?? {}) };
+    }
+    return this.instance.rpc;
+  }
+
+  /** Rejects the running call with `reason`. */
+  stopWorker(reason: Error = new AbortError()): void {
+    this.instance?.worker.terminate();
+    this.instance?.rpc.$close(reason);
+    this.instance = null;
+  }
+
+  private async runAttempt<Result>(
+    call: (rpc: Rpc<Api>) => Promise<Result>,
+    { timeoutMs, signal, isInterruptible }: CallOptions,
+  ): Promise<Result> {
+    throwIfAborted(signal);
+    clearTimeout(this.idleTimer);
+    const timer = setTimeout(() => {
+      this.stopWorker(new PdfError('ENGINE_FAILED', `call exceeded timeoutMs ${timeoutMs}`));
+    }, timeoutMs);
+    const handleAbort = (): void => this.stopWorker();
+    if (isInterruptible) signal?.addEventListener('abort', handleAbort);
+    try {
+      return await call(this.startWorker());
+    } catch (error) {
+      // An exception that unwinds through WebAssembly leaves PDFium's state undefined.
+      if (isEngineFailure(error)) this.stopWorker();
+      throw error;
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', handleAbort);
+      const { idleTimeoutMs } = this.options;
+      if (idleTimeoutMs) this.idleTimer = setTimeout(() => this.stopWorker(), idleTimeoutMs);
+    }
+  }
+}

@@ -1,0 +1,87 @@
+import { createJsonPort, createRpc, type RpcPort } from '../../rpc/createRpc';
+import {
+  READY_MESSAGE,
+  type EngineApi,
+  type WriteCallbacks,
+  type WriteRequest,
+} from '../../rpc/protocol';
+import type { WritingService } from '../output/WritingService';
+import { ReadScheduler } from './ReadScheduler';
+import { WorkerQueue, type WorkerFactory } from './WorkerQueue';
+
+const WRITE_TIMEOUT_MS = 300_000;
+const WRITER_IDLE_TIMEOUT_MS = 30_000;
+/** From this input size, a write gets the memory of the reading workers. */
+const LARGE_WRITE_SIZE_BYTES = 32_000_000;
+
+export interface EngineRuntime {
+  readonly createReadingWorker: WorkerFactory;
+  readonly createWritingWorker: WorkerFactory;
+  readonly backgroundWorkerCount: number;
+  readonly configure: EngineApi['configure'];
+}
+
+/** Answers the app's `EngineApi` calls on `port`. */
+export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void {
+  const requests = new Map<number, { controller: AbortController; documentId: number | null }>();
+  const readScheduler = new ReadScheduler(
+    runtime.createReadingWorker,
+    runtime.backgroundWorkerCount,
+  );
+
+  const api: EngineApi = {
+    configure: runtime.configure,
+    checkLiveness: () => undefined,
+    readDocument: (requestId, request) =>
+      trackRequest(requestId, request.document.documentId, (signal) =>
+        readScheduler.readDocument(request, signal),
+      ),
+    writePdf: (requestId, request) =>
+      trackRequest(requestId, null, (signal) => runWrite(requestId, request, signal)),
+    cancelRequest: (requestId) => requests.get(requestId)?.controller.abort(),
+    closeDocument: (documentId) => {
+      for (const request of requests.values()) {
+        if (request.documentId === documentId) request.controller.abort();
+      }
+      return readScheduler.closeDocument(documentId);
+    },
+  };
+  const app = createRpc<WriteCallbacks>(createJsonPort(port), api);
+  const writeQueue = new WorkerQueue<WritingService>({
+    createWorker: runtime.createWritingWorker,
+    handlers: app,
+    idleTimeoutMs: WRITER_IDLE_TIMEOUT_MS,
+  });
+  port.postMessage(READY_MESSAGE);
+
+  function trackRequest<Result>(
+    requestId: number,
+    documentId: number | null,
+    runRequest: (signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
+    const controller = new AbortController();
+    requests.set(requestId, { controller, documentId });
+    return runRequest(controller.signal).finally(() => requests.delete(requestId));
+  }
+
+  function runWrite(
+    requestId: number,
+    { jobJson, inputSizeBytes }: WriteRequest,
+    signal: AbortSignal,
+  ): Promise<{ pageCount: number }> {
+    return writeQueue.runCall(
+      async (rpc) => {
+        if (inputSizeBytes < LARGE_WRITE_SIZE_BYTES) return rpc.writePdf(requestId, jobJson);
+        let resumeReading = (): void => undefined;
+        await readScheduler.suspendUntil(new Promise((resolve) => (resumeReading = resolve)));
+        try {
+          return await rpc.writePdf(requestId, jobJson);
+        } finally {
+          writeQueue.stopWorker();
+          resumeReading();
+        }
+      },
+      { timeoutMs: WRITE_TIMEOUT_MS, signal, isInterruptible: true },
+    );
+  }
+}

@@ -1,0 +1,4 @@
+import { serveWorker } from './browser/serveWorker';
+import { WritingService } from './output/WritingService';
+
+serveWorker(WritingService);

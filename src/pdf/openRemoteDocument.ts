@@ -1,0 +1,46 @@
+import type { PdfDocument, RequestOptions } from './PdfEngine';
+import type { ReadCall, ReadMethod, ReadMethods, ReadResult } from './rpc/protocol';
+
+interface DocumentTransport {
+  sendCall(call: ReadCall, options?: RequestOptions): Promise<unknown>;
+  close(): void;
+}
+
+/** Opens the file at `path` and maps each `PdfDocument` method to a call on `transport`. */
+export async function openRemoteDocument(
+  path: string,
+  transport: DocumentTransport,
+): Promise<PdfDocument> {
+  function callMethod<Method extends ReadMethod>(
+    method: Method,
+    parameters: Parameters<ReadMethods[Method]>[0],
+    options?: RequestOptions,
+  ): Promise<ReadResult<Method>> {
+    const call = { method, parameters } as ReadCall;
+    return transport.sendCall(call, options) as Promise<ReadResult<Method>>;
+  }
+
+  const info = await callMethod('getInfo', null).catch((error: unknown) => {
+    transport.close();
+    throw error;
+  });
+  return {
+    pageCount: info.pageCount,
+    signatureCount: info.signatureCount,
+    source: { path, password: info.acceptedPassword },
+    getPageGeometries: (startIndex, count, options) =>
+      callMethod('getPageGeometries', { startIndex, count }, options),
+    renderTile: (request, options) => callMethod('renderTile', request, options),
+    renderThumbnail: (pageIndex, maxSidePx, options) =>
+      callMethod('renderThumbnail', { pageIndex, maxSidePx }, options),
+    getPageTexts: (startIndex, count, options) =>
+      callMethod('getPageTexts', { startIndex, count }, options),
+    getTextLayout: (pageIndex, options) => callMethod('getTextLayout', { pageIndex }, options),
+    getOutline: () => callMethod('getOutline', null, { priority: 'prefetch' }),
+    getPageLabels: () => callMethod('getPageLabels', null, { priority: 'prefetch' }),
+    getLinks: (pageIndex, options) => callMethod('getLinks', { pageIndex }, options),
+    getEmbeddedAnnotations: (startIndex, count, options) =>
+      callMethod('getEmbeddedAnnotations', { startIndex, count }, options),
+    close: () => transport.close(),
+  };
+}

@@ -1,0 +1,85 @@
+/** The calls between the app and the engine page. All arguments and results are JSON values. */
+import type { PageGeometry } from '../../domain/pageGeometry';
+import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../../domain/pdfContent';
+import type { TextLayout } from '../../domain/text/textLayout';
+import type { EncodedImage, RequestPriority, TileRequest } from './types';
+
+/** The page's first message, sent once it listens for calls. */
+export const READY_MESSAGE = 'ready';
+
+export type FontScript = 'latin' | 'arabic' | 'hebrew' | 'jp' | 'kr' | 'sc' | 'tc';
+
+export interface FileLocation {
+  readonly url: string;
+  readonly sizeBytes: number;
+}
+
+/** Accompanies every request, so that any worker, also a restarted one, can open the file. */
+export interface DocumentDescriptor extends FileLocation {
+  readonly documentId: number;
+  readonly password: string | null;
+}
+
+export interface DocumentInfo {
+  readonly pageCount: number;
+  readonly signatureCount: number;
+  /** The Unicode form of the password that opened the file, or null if it needs none. */
+  readonly acceptedPassword: string | null;
+  /** How much of the file each worker that opens it keeps in memory. */
+  readonly bufferedSizeBytes: number;
+}
+
+export interface PageRange {
+  readonly startIndex: number;
+  readonly count: number;
+}
+
+export interface ReadMethods {
+  getInfo(parameters: null): DocumentInfo;
+  getPageGeometries(parameters: PageRange): PageGeometry[];
+  renderTile(parameters: TileRequest): Promise<EncodedImage>;
+  renderThumbnail(parameters: { pageIndex: number; maxSidePx: number }): Promise<EncodedImage>;
+  getPageTexts(parameters: PageRange): string[];
+  getTextLayout(parameters: { pageIndex: number }): TextLayout;
+  getOutline(parameters: null): OutlineItem[];
+  getPageLabels(parameters: null): string[] | null;
+  getLinks(parameters: { pageIndex: number }): PdfLink[];
+  getEmbeddedAnnotations(parameters: PageRange): EmbeddedAnnotation[];
+}
+
+export type ReadMethod = keyof ReadMethods;
+export type ReadResult<Method extends ReadMethod> = Awaited<ReturnType<ReadMethods[Method]>>;
+export type ReadCall = {
+  [Method in ReadMethod]: { method: Method; parameters: Parameters<ReadMethods[Method]>[0] };
+}[ReadMethod];
+
+export interface ReadRequest {
+  readonly document: DocumentDescriptor;
+  readonly call: ReadCall;
+  readonly priority: RequestPriority;
+}
+
+export interface WriteRequest {
+  /** A serialised `WriteJob`. Only the writing worker parses it. */
+  readonly jobJson: string;
+  readonly inputSizeBytes: number;
+}
+
+/** What the engine page offers to the app. */
+export interface EngineApi {
+  configure(fontUrls: Readonly<Record<string, string>>): void;
+  checkLiveness(): void;
+  readDocument(requestId: number, request: ReadRequest): Promise<unknown>;
+  closeDocument(documentId: number): Promise<void>;
+  writePdf(requestId: number, request: WriteRequest): Promise<{ pageCount: number }>;
+  cancelRequest(requestId: number): void;
+}
+
+/** What the app offers to a running write. */
+export interface WriteCallbacks {
+  locateFile(path: string): Promise<FileLocation>;
+  reportProgress(requestId: number, fraction: number): void;
+  /** Starts the output as an empty file, or as a copy of `prefixPath`. */
+  startOutput(requestId: number, prefixPath: string | null): Promise<void>;
+  appendOutput(requestId: number, base64: string): Promise<void>;
+}

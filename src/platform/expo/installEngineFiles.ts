@@ -1,0 +1,40 @@
+import { Asset } from 'expo-asset';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ENGINE_PAGE_ASSET_ID, FONT_ASSET_IDS } from '../engineAssets';
+
+export interface EngineFiles {
+  readonly pageUrl: string;
+  readonly fontUrls: Readonly<Record<string, string>>;
+}
+
+/** Names the copy by content hash, so that each version is copied once. */
+async function installAsset(assetId: number, directory: Directory): Promise<File> {
+  const asset = Asset.fromModule(assetId);
+  const file = new File(directory, `${asset.name}-${asset.hash}.${asset.type}`);
+  if (file.exists) return file;
+  const { localUri } = await asset.downloadAsync();
+  if (!localUri) throw new Error(`asset ${asset.name} has no localUri after downloadAsync`);
+  const partialFile = new File(directory, `${file.name}.partial`);
+  await new File(localUri).copy(partialFile, { overwrite: true });
+  await partialFile.move(file, { overwrite: true });
+  return file;
+}
+
+/**
+ * Copies the engine page and its fonts to the cache directory. A WKWebView can read below only
+ * one directory, and the app bundle is outside the data container that holds the library.
+ */
+export async function installEngineFiles(): Promise<EngineFiles> {
+  const directory = new Directory(Paths.cache, 'engine');
+  directory.create({ idempotent: true, intermediates: true });
+  const page = await installAsset(ENGINE_PAGE_ASSET_ID, directory);
+  const currentNames = new Set([page.name]);
+  const fontUrls: Record<string, string> = {};
+  for (const [script, assetId] of Object.entries(FONT_ASSET_IDS)) {
+    const font = await installAsset(assetId, directory);
+    currentNames.add(font.name);
+    fontUrls[script] = font.uri;
+  }
+  for (const entry of directory.list()) if (!currentNames.has(entry.name)) entry.delete();
+  return { pageUrl: page.uri, fontUrls };
+}

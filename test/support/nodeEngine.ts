@@ -1,0 +1,141 @@
+/** Runs the real client, scheduler, PDFium and writer in one Node thread. */
+import { readFileSync } from 'node:fs';
+import { autorun } from 'mobx';
+import { PNG } from 'pngjs';
+import { FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from '../../scripts/engineInputs';
+import { rewriteWithPdfium } from '../../src/pdf/engine/output/rewriteWithPdfium';
+import { verifyOutput } from '../../src/pdf/engine/output/verifyOutput';
+import { WritingService } from '../../src/pdf/engine/output/WritingService';
+import { createMemorySource } from '../../src/pdf/engine/pdfium/ByteSource';
+import { installFallbackFonts } from '../../src/pdf/engine/pdfium/fallbackFonts';
+import { Pdfium } from '../../src/pdf/engine/pdfium/Pdfium';
+import { ReadingService } from '../../src/pdf/engine/reader/ReadingService';
+import { serveEngine } from '../../src/pdf/engine/scheduler/serveEngine';
+import type { EngineWorker } from '../../src/pdf/engine/scheduler/WorkerQueue';
+import type { WorkerEnvironment } from '../../src/pdf/engine/WorkerEnvironment';
+import { runWriteJob } from '../../src/pdf/engine/writer/runWriteJob';
+import type { WriteContext } from '../../src/pdf/engine/writer/writeContext';
+import { PdfEngineClient } from '../../src/pdf/PdfEngineClient';
+import type { FileLocation, FontScript } from '../../src/pdf/rpc/protocol';
+import type { EncodedImage } from '../../src/pdf/rpc/types';
+import type { WriteJob } from '../../src/pdf/rpc/writeJob';
+import type { FileSystem } from '../../src/platform/FileSystem';
+import type { Bitmap } from './bitmap';
+
+type FilesByPath = Readonly<Record<string, Uint8Array>>;
+
+let pdfiumPromise: Promise<Pdfium> | undefined;
+
+function readFont(script: FontScript) {
+  return new Uint8Array(readFileSync(FALLBACK_FONT_PATHS[script]));
+}
+
+function getPdfium() {
+  pdfiumPromise ??= WebAssembly.compile(readFileSync(PDFIUM_WASM_PATH)).then(async (wasmModule) => {
+    const pdfium = await Pdfium.instantiate(wasmModule);
+    installFallbackFonts(pdfium, readFont);
+    return pdfium;
+  });
+  return pdfiumPromise;
+}
+
+async function createEnvironment(
+  readFile: (location: FileLocation) => Uint8Array,
+): Promise<WorkerEnvironment> {
+  return {
+    pdfium: await getPdfium(),
+    encodeImage: async ({ width, height, pixels }) => {
+      const png = Object.assign(new PNG(), { width, height, data: Buffer.from(pixels.buffer) });
+      const base64 = PNG.sync.write(png, { filterType: 0, deflateLevel: 1 }).toString('base64');
+      return { mimeType: 'image/png', base64 };
+    },
+    openSource: (location) => createMemorySource(readFile(location)),
+    readFile,
+    readFont,
+    encodeBase64: (bytes) => Buffer.from(bytes).toString('base64'),
+  };
+}
+
+function startWorker(
+  Service: typeof ReadingService | typeof WritingService,
+  environment: Promise<WorkerEnvironment>,
+): EngineWorker {
+  const listeners: ((message: unknown) => void)[] = [];
+  const createPort = (side: number) => ({
+    postMessage: (message: unknown) => queueMicrotask(() => listeners[1 - side]?.(message)),
+    setListener: (listener: (message: unknown) => void) => (listeners[side] = listener),
+  });
+  new Service(createPort(0), environment);
+  return { ...createPort(1), terminate: () => listeners.splice(0) };
+}
+
+/** `overrideEnvironment` runs for each new worker, and lets a test inject faults. */
+export function createNodeEngine(
+  fileSystem: FileSystem,
+  overrideEnvironment = (environment: WorkerEnvironment) => environment,
+): PdfEngineClient {
+  const filesByUrl = new Map<string, Uint8Array>();
+  const client = new PdfEngineClient({
+    copyFile: (sourcePath, targetPath) => fileSystem.copyFile(sourcePath, targetPath),
+    deletePath: (path) => fileSystem.deletePath(path),
+    openWriter: (path) => fileSystem.openWriter(path),
+    getFileSize: (path) => fileSystem.getFileSize(path),
+    getFileUrl: async (path) => {
+      const reader = await fileSystem.openReader(path);
+      filesByUrl.set(path, await reader.readBytes(0, reader.sizeBytes));
+      await reader.close();
+      return path;
+    },
+  });
+  const getEnvironment = () =>
+    createEnvironment(({ url }) => filesByUrl.get(url)!).then(overrideEnvironment);
+
+  autorun(() => {
+    const { onConnect, onMessage } = client.channel.hostProps;
+    serveEngine(
+      {
+        postMessage: (message) => queueMicrotask(() => onMessage(message)),
+        setListener: (postMessage) => onConnect({ postMessage, fontUrls: {} }),
+      },
+      {
+        createReadingWorker: () => startWorker(ReadingService, getEnvironment()),
+        createWritingWorker: () => startWorker(WritingService, getEnvironment()),
+        backgroundWorkerCount: 2,
+        configure: () => undefined,
+      },
+    );
+  });
+  return client;
+}
+
+/** Opens `bytes` in an engine of its own. */
+export function openPdfBytes(bytes: Uint8Array, password: string | null = null) {
+  const reader = { sizeBytes: bytes.length, readBytes: async () => bytes, close: async () => {} };
+  const fileSystem: Partial<FileSystem> = {
+    getFileSize: async () => bytes.length,
+    openReader: async () => reader,
+  };
+  return createNodeEngine(fileSystem as FileSystem).openDocument({ path: 'input.pdf', password });
+}
+
+export function decodeImage({ base64 }: EncodedImage): Bitmap {
+  return PNG.sync.read(Buffer.from(base64, 'base64'));
+}
+
+export function createWriteContext(files: FilesByPath = {}): WriteContext {
+  return {
+    readFile: async (path) => files[path],
+    readFont: async (script) => readFont(script),
+    rewriteWithPdfium: async (bytes, options) =>
+      rewriteWithPdfium(await getPdfium(), bytes, options),
+    reportProgress: () => undefined,
+  };
+}
+
+/** Runs `job` and verifies its output with PDFium, as the writing worker does. */
+export async function runVerifiedJob(job: WriteJob, files: FilesByPath = {}) {
+  const context = createWriteContext(files);
+  const output = await runWriteJob(job, context);
+  await verifyOutput(await getPdfium(), job, output, context.readFile);
+  return output;
+}
