@@ -2,6 +2,7 @@ import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import path from 'node:path';
+import { publishFakeCloud } from '../dev/cloud/server/publishFakeCloud';
 import { APP_PORT } from './appPort';
 import { DEV_DIRECTORY, OFFLINE_ENVIRONMENT, runExpo } from './expoCli';
 import { runScript } from './runScript';
@@ -27,6 +28,7 @@ runScript(async () => {
   if (!process.argv.includes('--no-build')) {
     await runExpo(['export', '--platform', 'web'], DEV_DIRECTORY, OFFLINE_ENVIRONMENT);
   }
+  await publishFakeCloud(OUTPUT_DIRECTORY, APP_PORT);
   serve({ fetch: createPreviewApp().fetch, port: APP_PORT, hostname: '127.0.0.1' }, () =>
     console.log(`Serving the app on http://localhost:${APP_PORT}`),
   );

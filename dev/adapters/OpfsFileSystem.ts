@@ -1,3 +1,5 @@
+import { md5, sha1 } from '@noble/hashes/legacy.js';
+import { sha256 } from '@noble/hashes/sha2.js';
 import type {
   DigestAlgorithm,
   FileReader,
@@ -6,7 +8,8 @@ import type {
 } from '../../src/platform/FileSystem';
 
 const DATA_DIRECTORY = 'library';
-const MAX_DIGEST_SIZE_BYTES = 256 * 1024 * 1024;
+const STREAMING_HASHES = { MD5: md5, 'SHA-1': sha1, 'SHA-256': sha256 };
+const MAX_BUFFERED_SIZE_BYTES = 256 * 1024 * 1024;
 
 function splitPath(path: string): string[] {
   return [DATA_DIRECTORY, ...path.split('/').filter(Boolean)];
@@ -120,11 +123,17 @@ export class OpfsFileSystem implements FileSystem {
     return url;
   }
 
-  /** Web Crypto has no MD5 and does not stream. */
-  async computeDigest(path: string, algorithm: DigestAlgorithm): Promise<string | null> {
+  async computeDigest(path: string, algorithm: DigestAlgorithm): Promise<string> {
     const file = await this.getFile(path);
-    if (algorithm === 'MD5' || file.size > MAX_DIGEST_SIZE_BYTES) return null;
-    return new Uint8Array(await crypto.subtle.digest(algorithm, await file.arrayBuffer())).toHex();
+    // Web Crypto is much faster, but it has no MD5 and does not stream.
+    if (algorithm !== 'MD5' && file.size <= MAX_BUFFERED_SIZE_BYTES) {
+      return new Uint8Array(
+        await crypto.subtle.digest(algorithm, await file.arrayBuffer()),
+      ).toHex();
+    }
+    const hash = STREAMING_HASHES[algorithm].create();
+    for await (const chunk of file.stream()) hash.update(chunk);
+    return hash.digest().toHex();
   }
 
   private async writeBlob(path: string, blob: Blob): Promise<void> {

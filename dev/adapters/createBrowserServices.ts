@@ -1,5 +1,7 @@
 import { expoSqlDriver } from '../../src/platform/expo/expoSqlDriver';
 import type { PlatformServices } from '../../src/platform/PlatformServices';
+import { createBrowserCloudPlatform } from '../cloud/createBrowserCloudPlatform';
+import { browserDesktopInput } from './browserDesktopInput';
 import { BrowserDocumentOutput } from './BrowserDocumentOutput';
 import { browserFilePicker, createDroppedFiles } from './browserDocumentInput';
 import { browserClipboard, browserLifecycle, browserLinkOpener } from './browserSystem';
@@ -16,5 +18,7 @@ export function createBrowserServices(): PlatformServices {
     lifecycle: browserLifecycle,
     clipboard: browserClipboard,
     linkOpener: browserLinkOpener,
+    cloudPlatform: createBrowserCloudPlatform(),
+    desktopInput: browserDesktopInput,
   };
 }

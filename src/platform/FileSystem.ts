@@ -30,6 +30,6 @@ export interface FileSystem {
   listFiles(directory: string): Promise<string[]>;
   /** A `file:` URL on a phone and a `blob:` URL in the browser. */
   getFileUrl(path: string): Promise<string>;
-  /** Lower-case hexadecimal, or null when the platform cannot compute it natively in bounded memory. */
-  computeDigest(path: string, algorithm: DigestAlgorithm): Promise<string | null>;
+  /** Lower-case hexadecimal, computed in bounded memory. */
+  computeDigest(path: string, algorithm: DigestAlgorithm): Promise<string>;
 }

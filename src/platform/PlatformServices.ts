@@ -1,3 +1,5 @@
+import type { CloudPlatform } from './CloudPlatform';
+import type { DesktopInput } from './DesktopInput';
 import type { FilePicker, IncomingFiles } from './DocumentInput';
 import type { DocumentOutput } from './DocumentOutput';
 import type { FileSystem } from './FileSystem';
@@ -14,4 +16,7 @@ export interface PlatformServices {
   readonly lifecycle: AppLifecycle;
   readonly clipboard: Clipboard;
   readonly linkOpener: LinkOpener;
+  readonly cloudPlatform: CloudPlatform;
+  /** Absent on a phone. */
+  readonly desktopInput?: DesktopInput;
 }

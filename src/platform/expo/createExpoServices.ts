@@ -1,4 +1,5 @@
 import type { PlatformServices } from '../PlatformServices';
+import { createExpoCloudPlatform } from './cloud/createExpoCloudPlatform';
 import { expoDocumentOutput } from './expoDocumentOutput';
 import { expoFilePicker } from './expoFilePicker';
 import { expoFileSystem } from './expoFileSystem';
@@ -16,5 +17,6 @@ export function createExpoServices(): PlatformServices {
     lifecycle: expoLifecycle,
     clipboard: expoClipboard,
     linkOpener: expoLinkOpener,
+    cloudPlatform: createExpoCloudPlatform(),
   };
 }

@@ -1,9 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import type { AppLifecycle, Clipboard, LinkOpener } from '../system';
 
 export const expoLifecycle: AppLifecycle = {
   subscribe(event, listener) {
+    // React Native forwards no memory warning on Android, which reclaims memory from background apps.
+    if (event === 'memoryWarning' && Platform.OS === 'android') {
+      return expoLifecycle.subscribe('background', listener);
+    }
     let isInBackground = AppState.currentState === 'background';
     const subscription =
       event === 'memoryWarning'
