@@ -1,0 +1,85 @@
+import { useIsFocused } from 'expo-router';
+import { computed } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { Fragment, useEffect, useState, type ReactNode } from 'react';
+import { useBackHandler, useIsTablet } from '../../ui';
+import { EditorBody } from '../editor/EditorBody';
+import { useEditor } from '../editor/useEditor';
+import { useSharedFeatures } from '../editor/useSharedFeatures';
+import { useShortcut } from '../editor/useShortcut';
+import { useServices } from '../shell/ServicesContext';
+import { ReturnButton } from './navigation/ReturnButton';
+import { PanelSheet } from './panels/PanelSheet';
+import { SidePanel } from './panels/SidePanel';
+import type { ReaderFeature } from './ReaderFeature';
+import { ReaderStore } from './ReaderStore';
+import { ReaderTopBar } from './ReaderTopBar';
+import { PhoneSearchBar, PhoneSearchResults } from './search/PhoneSearch';
+import { TextSelectionMenu } from './selection/TextSelectionMenu';
+import { useNightMode } from './useNightMode';
+import type { OpenPdf } from './useOpenPdf';
+import { useReaderActions } from './useReaderActions';
+import { useRouteTarget } from './useRouteTarget';
+
+/** Back and Escape leave the most recently entered of these modes. */
+function useModeExits(reader: ReaderStore, isPanelInline: boolean): void {
+  const { tools } = reader.editor;
+  const isFocused = useIsFocused();
+  const hasSelection = computed(() => reader.selection.current !== null).get();
+  useBackHandler(isFocused && tools.activeTool !== 'read', () => tools.selectTool('read'));
+  useBackHandler(isFocused && isPanelInline, () => reader.showPanel(null));
+  useBackHandler(isFocused && hasSelection, () => reader.selection.clearSelection());
+}
+
+/** Composes the reader from features. It is mounted once for each file. */
+export const PdfReader = observer(function PdfReader({ stored, session }: OpenPdf): ReactNode {
+  const { document } = stored;
+  const services = useServices();
+  const isTablet = useIsTablet();
+  const editor = useEditor(stored, session.pdf);
+  const [reader] = useState(() => new ReaderStore(editor, document, session, services));
+  const isPhoneSearch = !isTablet && reader.activePanel === 'search';
+  useEffect(() => reader.startBackgroundWork(), [reader]);
+  useRouteTarget(reader);
+  useShortcut('find', () => reader.focusSearch());
+  useModeExits(reader, isTablet ? reader.activePanel !== null : isPhoneSearch);
+
+  const nightMode = useNightMode();
+  // Extensions receive input in this order: a tap clears a selection before it does anything else.
+  const features: ReaderFeature[] = [
+    { extension: reader.extensions.selection },
+    useReaderActions(reader, document),
+    ...useSharedFeatures(editor, document),
+    { extension: reader.extensions.links },
+    { extension: reader.extensions.search },
+    { extension: reader.extensions.bookmarks },
+    nightMode,
+  ];
+  const panels = features.flatMap((feature) => feature.panels ?? []);
+
+  return (
+    <>
+      {isPhoneSearch ? (
+        <PhoneSearchBar reader={reader} />
+      ) : (
+        <ReaderTopBar reader={reader} title={document.name} features={features} panels={panels} />
+      )}
+      <EditorBody
+        editor={editor}
+        features={features}
+        isNightMode={nightMode.isEnabled}
+        getPageLabel={(pageIndex) => reader.navigation.getPageLabel(pageIndex)}
+        sidePanel={isTablet && <SidePanel reader={reader} panels={panels} />}
+      >
+        <ReturnButton reader={reader} />
+        <TextSelectionMenu reader={reader}>
+          {features.map(({ selectionActions }, index) => (
+            <Fragment key={index}>{selectionActions}</Fragment>
+          ))}
+        </TextSelectionMenu>
+        {isPhoneSearch && <PhoneSearchResults reader={reader} />}
+      </EditorBody>
+      {!isTablet && <PanelSheet reader={reader} panels={panels} />}
+    </>
+  );
+});

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import type { IconName } from '../../ui';
+import type { EditorFeature } from '../editor/EditorFeature';
+
+export type PanelName = 'outline' | 'thumbnails' | 'bookmarks' | 'notes' | 'search';
+
+/** A side panel on a tablet and a sheet on a phone. The top bar offers each one. */
+export interface ReaderPanel {
+  readonly name: PanelName;
+  readonly label: string;
+  readonly icon: IconName;
+  /** Fills a box of fixed size. It has the services, but no React context of the screen. */
+  readonly content: ReactNode;
+}
+
+/** What one feature adds to the reader. */
+export interface ReaderFeature extends EditorFeature {
+  readonly panels?: readonly ReaderPanel[];
+  /** Buttons in the menu of a text selection. */
+  readonly selectionActions?: ReactNode;
+}

@@ -1,0 +1,160 @@
+import { action, makeObservable, observable, reaction, when } from 'mobx';
+import type { CanvasExtension } from '../../canvas/CanvasExtension';
+import type { Editor } from '../../canvas/Editor';
+import type { Document } from '../../domain/entities';
+import type { PdfLink } from '../../domain/pdfContent';
+import type { Unsubscribe } from '../../domain/task';
+import type { TextLayout } from '../../domain/text/textLayout';
+import { showError } from '../../ui';
+import type { PdfSession } from '../pdfSession/PdfSessions';
+import type { Services } from '../shell/ServicesContext';
+import { createBookmarkExtension } from './navigation/bookmarkExtension';
+import { BookmarkStore } from './navigation/BookmarkStore';
+import { LinkExtension } from './navigation/LinkExtension';
+import { NavigationStore } from './navigation/NavigationStore';
+import { OutlineStore } from './navigation/OutlineStore';
+import { PageCache } from './PageCache';
+import type { PanelName } from './ReaderFeature';
+import { createSearchExtension } from './search/searchExtension';
+import { SearchStore } from './search/SearchStore';
+import { SelectionExtension } from './selection/SelectionExtension';
+import { SelectionStore } from './selection/SelectionStore';
+
+const CACHED_PAGE_COUNT = 12;
+/** These delays let the tiles of a new view reach the engine first. */
+const PREFETCH_DELAY_MS = 250;
+const INDEXING_DELAY_MS = 1000;
+
+export interface ReaderProps {
+  readonly reader: ReaderStore;
+}
+
+function reportError(error: unknown): void {
+  showError(error, 'Couldn’t read the PDF');
+}
+
+/** The state of one open PDF, apart from its canvas. */
+export class ReaderStore {
+  readonly textLayouts: PageCache<TextLayout>;
+  readonly navigation: NavigationStore;
+  readonly outline: OutlineStore;
+  readonly bookmarks: BookmarkStore;
+  readonly search: SearchStore;
+  readonly selection: SelectionStore;
+  readonly extensions: Record<'selection' | 'links' | 'search' | 'bookmarks', CanvasExtension>;
+  activePanel: PanelName | null = null;
+  /** Set by a jump. A phone then hides the panel, which would cover the jump's target. */
+  hasJumpedFromPanel = false;
+  /** Increases each time that the search field must take the focus. */
+  searchFocusCount = 0;
+  private readonly links: PageCache<PdfLink[]>;
+
+  constructor(
+    readonly editor: Editor,
+    readonly document: Document,
+    readonly session: Pick<PdfSession, 'pdf' | 'textIndex'>,
+    { storage, linkOpener }: Pick<Services, 'storage' | 'linkOpener'>,
+  ) {
+    const { pdf, textIndex } = session;
+    const options = { priority: 'prefetch' } as const;
+    this.textLayouts = new PageCache(CACHED_PAGE_COUNT, (index) =>
+      pdf.getTextLayout(index, options),
+    );
+    this.links = new PageCache(CACHED_PAGE_COUNT, (index) => pdf.getLinks(index, options));
+    this.navigation = new NavigationStore(
+      editor,
+      action(() => (this.hasJumpedFromPanel = true)),
+    );
+    this.outline = new OutlineStore(pdf, this.navigation);
+    this.bookmarks = new BookmarkStore(storage.bookmarks);
+    this.search = new SearchStore(textIndex, this.textLayouts, this.navigation, reportError);
+    this.selection = new SelectionStore(this.textLayouts, reportError);
+    this.extensions = {
+      selection: new SelectionExtension(editor, this.selection, this.textLayouts),
+      links: new LinkExtension(editor, this.links, this.navigation, linkOpener, reportError),
+      search: createSearchExtension(this.search),
+      bookmarks: createBookmarkExtension(this.bookmarks),
+    };
+    makeObservable(this, {
+      activePanel: observable,
+      hasJumpedFromPanel: observable,
+      searchFocusCount: observable,
+      showPanel: action,
+      focusSearch: action,
+      findText: action,
+    });
+  }
+
+  /** Starts the work that the first page does not wait for. */
+  startBackgroundWork(): Unsubscribe {
+    const { viewport, tools } = this.editor;
+    const controller = new AbortController();
+    const { signal } = controller;
+    this.bookmarks.loadBookmarks(this.document.id).catch(reportError);
+    const timers = [
+      setTimeout(() => {
+        this.navigation.loadPageLabels(this.session.pdf).catch(reportError);
+        this.prefetchVisiblePages();
+      }, PREFETCH_DELAY_MS),
+      // A search extracts the pages that this leaves missing, and reports their failure.
+      setTimeout(
+        () => void Promise.allSettled([this.session.textIndex.indexMissingPages(signal)]),
+        INDEXING_DELAY_MS,
+      ),
+    ];
+    reaction(
+      () => viewport.restCamera,
+      () => this.prefetchVisiblePages(),
+      { delay: PREFETCH_DELAY_MS, signal },
+    );
+    reaction(
+      () => tools.activeTool,
+      () => this.selection.clearSelection(),
+      { signal },
+    );
+    return () => {
+      timers.forEach(clearTimeout);
+      controller.abort();
+      this.showPanel(null);
+    };
+  }
+
+  /** Leaving the search panel ends its search. */
+  showPanel(panel: PanelName | null): void {
+    this.activePanel = panel;
+    this.hasJumpedFromPanel = false;
+    if (panel === 'search') return;
+    this.search.setQuery('');
+    this.searchFocusCount = 0;
+  }
+
+  focusSearch(): void {
+    this.showPanel('search');
+    this.searchFocusCount++;
+  }
+
+  findText(query: string): void {
+    this.showPanel('search');
+    this.search.setQuery(query);
+    this.selection.clearSelection();
+  }
+
+  /** Searches for `query`, and reveals its first hit on the page once the search reaches it. */
+  findTextOnPage(query: string, pageIndex: number): void {
+    this.findText(query);
+    const { results } = this.search;
+    when(
+      () => results === this.search.results && results?.hasHitsOnPage(pageIndex) === true,
+      () => results && this.search.activateHit(results.countHitsBeforePage(pageIndex)),
+    );
+  }
+
+  /** A tap or a drag must know at once whether it is on a link or on text. */
+  private prefetchVisiblePages(): void {
+    if (!this.editor.viewport.isAtRest) return;
+    for (const pageIndex of this.editor.viewport.listPageIndexes()) {
+      void this.links.loadValue(pageIndex);
+      void this.textLayouts.loadValue(pageIndex);
+    }
+  }
+}

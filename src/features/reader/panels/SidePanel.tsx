@@ -1,0 +1,54 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, IconButton, spacing, Text } from '../../../ui';
+import type { ReaderPanel } from '../ReaderFeature';
+import type { ReaderProps } from '../ReaderStore';
+import { SearchField, SearchResultsView, SearchStatusBar } from '../search/SearchPanel';
+
+const PANEL_WIDTH = 320;
+
+export const SidePanel = observer(function SidePanel({
+  reader,
+  panels,
+}: ReaderProps & { readonly panels: readonly ReaderPanel[] }): ReactNode {
+  const styles = useStyles();
+  if (reader.activePanel === null) return null;
+  const panel = panels.find(({ name }) => name === reader.activePanel);
+  return (
+    <View style={styles.panel}>
+      <View style={styles.header}>
+        <Text variant="title" role="heading" style={styles.title}>
+          {panel?.label ?? 'Search'}
+        </Text>
+        <IconButton
+          icon="close"
+          label="Close panel"
+          color="textMuted"
+          onPress={() => reader.showPanel(null)}
+        />
+      </View>
+      {panel?.content ?? (
+        <>
+          <View style={styles.searchRow}>
+            <SearchField reader={reader} />
+          </View>
+          <SearchStatusBar reader={reader} />
+          <SearchResultsView reader={reader} />
+        </>
+      )}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { width: PANEL_WIDTH, maxWidth: '38%', backgroundColor: colors.surface },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.xs,
+    paddingLeft: spacing.lg,
+  },
+  title: { flex: 1 },
+  searchRow: { flexDirection: 'row', paddingHorizontal: spacing.md },
+}));

@@ -1,0 +1,100 @@
+import { observer } from 'mobx-react-lite';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, VirtualizedList } from 'react-native';
+import { createThemedStyles, describeError, radii, spacing, Text, Touchable } from '../../../ui';
+import { useAsyncValue } from '../../pdfSession/useAsyncValue';
+import type { ReaderStore } from '../ReaderStore';
+import type { SearchResults } from './SearchResults';
+
+/** One caption line and two snippet lines at the default font size. */
+const ROW_TEXT_HEIGHT = 58;
+const MAX_FONT_SCALE = 2;
+
+interface SearchHitListProps {
+  readonly reader: ReaderStore;
+  readonly results: SearchResults;
+}
+
+interface SearchHitRowProps extends SearchHitListProps {
+  readonly hitIndex: number;
+  readonly height: number;
+}
+
+const SearchHitRow = observer(function SearchHitRow({
+  reader,
+  results,
+  hitIndex,
+  height,
+}: SearchHitRowProps): ReactNode {
+  const styles = useStyles();
+  const { pageIndex } = results.getHit(hitIndex);
+  const { value: snippet, error } = useAsyncValue(
+    useCallback(() => results.loadSnippet(results.getHit(hitIndex)), [results, hitIndex]),
+  );
+  const isActive = reader.search.activeHitIndex === hitIndex;
+  return (
+    <Touchable
+      testID={`search-hit-${pageIndex}`}
+      isActive={isActive}
+      onPress={() => {
+        Keyboard.dismiss();
+        reader.search.activateHit(hitIndex);
+      }}
+      style={[styles.row, { height }, isActive && styles.activeRow]}
+    >
+      <Text variant="caption" color="textMuted" isTabular numberOfLines={1}>
+        Page {reader.navigation.getPageLabel(pageIndex)}
+      </Text>
+      <Text numberOfLines={2} style={styles.snippet}>
+        {error === undefined ? snippet?.before : describeError(error)}
+        <Text variant="label" color="accent" style={styles.match}>
+          {snippet?.match}
+        </Text>
+        {snippet?.after}
+      </Text>
+    </Touchable>
+  );
+});
+
+/** Rows have one height and no backing array, so the list's cost is independent of `hitCount`. */
+export const SearchHitList = observer(function SearchHitList({
+  reader,
+  results,
+}: SearchHitListProps): ReactNode {
+  const styles = useStyles();
+  const listRef = useRef<VirtualizedList<number>>(null);
+  const { fontScale } = useWindowDimensions();
+  const rowHeight =
+    Math.ceil(ROW_TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * spacing.sm;
+  const { activeHitIndex } = reader.search;
+  useEffect(() => {
+    if (activeHitIndex === null) return;
+    listRef.current?.scrollToIndex({ index: activeHitIndex, viewPosition: 0.5 });
+  }, [activeHitIndex]);
+  return (
+    <VirtualizedList<number>
+      ref={listRef}
+      data={results.hitCount}
+      getItemCount={(hitCount: number) => hitCount}
+      getItem={(_, hitIndex) => hitIndex}
+      getItemLayout={(_, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
+      keyExtractor={String}
+      renderItem={({ item }) => (
+        <SearchHitRow reader={reader} results={results} hitIndex={item} height={rowHeight} />
+      )}
+      initialNumToRender={14}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={styles.list}
+    />
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  list: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
+  row: { padding: spacing.sm, borderRadius: radii.control },
+  activeRow: { backgroundColor: colors.surfaceMuted },
+  snippet: { fontSize: 15, lineHeight: 20 },
+  match: { backgroundColor: colors.accentSoft },
+}));

@@ -1,0 +1,169 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_QUERY_LENGTH } from '../../../domain/text/textSearch';
+import {
+  Button,
+  describeError,
+  formatCount,
+  IconButton,
+  ProgressBar,
+  spacing,
+  Text,
+  TextField,
+} from '../../../ui';
+import type { ReaderProps } from '../ReaderStore';
+import { SearchHitList } from './SearchHitList';
+import type { SearchResults } from './SearchResults';
+
+const MAX_QUERY_LENGTH = 1000;
+
+function getStatusText(results: SearchResults | null): string {
+  if (results === null) return `Type at least ${MIN_QUERY_LENGTH} characters`;
+  switch (results.status) {
+    case 'searching':
+      return results.hitCount === 0 ? 'Searching…' : `Searching… ${results.hitCount} so far`;
+    case 'complete':
+      return results.hitCount === 0 ? 'No results' : formatCount(results.hitCount, 'result');
+    case 'noText':
+      return 'No searchable text';
+    case 'failed':
+      return 'Search stopped';
+  }
+}
+
+function getAdviceText(results: SearchResults | null): string | null {
+  switch (results?.status) {
+    case 'complete':
+      return results.hitCount === 0 ? 'Check the spelling, or try a shorter phrase.' : null;
+    case 'noText':
+      return 'The pages of this PDF are pictures, as in a scan. You can still write on them.';
+    case 'failed':
+      return describeError(results.error);
+    default:
+      return null;
+  }
+}
+
+export const SearchField = observer(function SearchField({ reader }: ReaderProps): ReactNode {
+  const { search } = reader;
+  return (
+    <TextField
+      key={reader.searchFocusCount}
+      testID="search-input"
+      label="Find in this PDF"
+      placeholder="Find in this PDF"
+      isLabelHidden
+      icon="search"
+      value={search.query}
+      maxLength={MAX_QUERY_LENGTH}
+      autoFocus={reader.searchFocusCount > 0}
+      selectTextOnFocus
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+      onChangeText={(query) => reader.findText(query)}
+      onSubmitEditing={() => search.activateAdjacentHit(1)}
+      trailing={
+        search.query !== '' && (
+          <IconButton
+            icon="close"
+            label="Clear"
+            color="textMuted"
+            onPress={() => {
+              search.setQuery('');
+              reader.focusSearch();
+            }}
+          />
+        )
+      }
+      style={styles.fill}
+    />
+  );
+});
+
+/** The hit count and progress, with previous and next. `children` are further buttons. */
+export const SearchStatusBar = observer(function SearchStatusBar({
+  reader,
+  children,
+}: ReaderProps & { readonly children?: ReactNode }): ReactNode {
+  const { search } = reader;
+  const { results, activeHitIndex } = search;
+  return (
+    <View style={styles.statusBar}>
+      <View style={styles.status}>
+        <Text
+          testID="search-status"
+          variant="caption"
+          color="textMuted"
+          isTabular
+          aria-live={results?.status === 'searching' ? 'off' : 'polite'}
+        >
+          {getStatusText(results)}
+        </Text>
+        {results?.status === 'searching' && results.fraction > 0 && (
+          <ProgressBar label="Search progress" fraction={results.fraction} />
+        )}
+      </View>
+      <IconButton
+        icon="chevronUp"
+        label="Previous result"
+        isDisabled={!results?.hitCount}
+        onPress={() => search.activateAdjacentHit(-1)}
+      />
+      {activeHitIndex !== null && (
+        <Text testID="search-position" variant="label" isTabular>
+          {activeHitIndex + 1}
+        </Text>
+      )}
+      <IconButton
+        icon="chevronDown"
+        label="Next result"
+        isDisabled={!results?.hitCount}
+        onPress={() => search.activateAdjacentHit(1)}
+      />
+      {children}
+    </View>
+  );
+});
+
+export const SearchResultsView = observer(function SearchResultsView({
+  reader,
+}: ReaderProps): ReactNode {
+  const { results } = reader.search;
+  const adviceText = getAdviceText(results);
+  return (
+    <View style={styles.fill}>
+      {adviceText !== null && (
+        <View style={styles.advice}>
+          <Text color="textMuted" isCentered>
+            {adviceText}
+          </Text>
+          {results?.status === 'failed' && (
+            <Button
+              label="Try again"
+              variant="secondary"
+              onPress={() => reader.search.restartSearch()}
+            />
+          )}
+        </View>
+      )}
+      {results !== null && results.hitCount > 0 && (
+        <SearchHitList key={results.foldedQuery} reader={reader} results={results} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  statusBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    padding: spacing.xs,
+  },
+  status: { flex: 1, gap: spacing.xs, paddingRight: spacing.sm },
+  advice: { alignItems: 'center', gap: spacing.lg, padding: spacing.xl },
+});
