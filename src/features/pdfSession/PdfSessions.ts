@@ -1,17 +1,15 @@
 import { action, makeObservable, observable } from 'mobx';
 import type { Document } from '../../domain/entities';
-import type { PdfEngine } from '../../pdf/PdfEngine';
+import type { PdfDocument, PdfEngine } from '../../pdf/PdfEngine';
+import type { PdfSource } from '../../pdf/rpc/types';
 import type { Storage } from '../../storage/Storage';
 import { createDiskPageTextStore, createMemoryPageTextStore } from './PageTextStore';
 import { TextIndex } from './TextIndex';
-import {
-  openWithPasswords,
-  openWithPrompt,
-  type OpenedPdf,
-  type PasswordPrompt,
-} from './unlockPdf';
+import { openWithPassword, openWithPrompt, type PasswordPrompt } from './unlockPdf';
 
-interface SharedPdf extends OpenedPdf {
+interface SharedPdf {
+  readonly pdf: PdfDocument;
+  readonly source: PdfSource;
   readonly textIndex: TextIndex;
   /** Aborts when the last session of this file is released. */
   readonly closeSignal: AbortSignal;
@@ -50,10 +48,7 @@ export class PdfSessions {
 
   /** Whether `open` would ask for a password. */
   isLocked({ id, encrypted }: Document): boolean {
-    return (
-      encrypted &&
-      ![...this.entries].some((entry) => entry.documentId === id && entry.password !== null)
-    );
+    return encrypted && this.findPassword(id) === null;
   }
 
   /** Asks for the password if `document` needs one, and resolves to null if the user cancels. */
@@ -77,18 +72,14 @@ export class PdfSessions {
   private acquireEntry(document: Document): SessionEntry {
     const { id: documentId, fileId } = document;
     if (fileId === null) throw new TypeError(`document ${documentId} has no fileId`);
-    const documentEntries = [...this.entries].filter((entry) => entry.documentId === documentId);
-    let entry = documentEntries.find((candidate) => candidate.fileId === fileId);
+    let entry = [...this.entries].find(
+      (candidate) => candidate.documentId === documentId && candidate.fileId === fileId,
+    );
     if (entry === undefined) {
       // A page edit replaces the file and keeps its password.
-      const knownPasswords = documentEntries.flatMap(({ password }) => password ?? []);
+      const knownPassword = this.findPassword(documentId);
       const closeController = new AbortController();
-      const sharedPdf = this.openSharedPdf(
-        document,
-        fileId,
-        knownPasswords,
-        closeController.signal,
-      );
+      const sharedPdf = this.openSharedPdf(document, fileId, knownPassword, closeController.signal);
       entry = { documentId, fileId, sharedPdf, closeController, password: null, referenceCount: 0 };
       this.entries.add(entry);
     }
@@ -107,22 +98,35 @@ export class PdfSessions {
   private async openSharedPdf(
     document: Document,
     fileId: string,
-    knownPasswords: readonly string[],
+    knownPassword: string | null,
     closeSignal: AbortSignal,
   ): Promise<SharedPdf | null> {
-    const source = { path: await this.storage.files.getFilePath(fileId), password: null };
-    const openedPdf = document.encrypted
-      ? ((await openWithPasswords(this.pdfEngine, source.path, knownPasswords)) ??
-        (await openWithPrompt(this.pdfEngine, source.path, document.name, this.showPasswordPrompt)))
-      : { pdf: await this.pdfEngine.openDocument(source), source };
-    if (openedPdf === null) return null;
-    const { pdf } = openedPdf;
+    const path = await this.storage.files.getFilePath(fileId);
+    const pdf = await this.openFile(document, path, knownPassword);
+    if (pdf === null) return null;
     closeSignal.addEventListener('abort', () => pdf.close());
     if (document.pageCount === 0)
       await this.storage.pages.ensurePdfPages(document.id, pdf.pageCount);
     const textStore = document.encrypted
       ? createMemoryPageTextStore(pdf.pageCount)
       : createDiskPageTextStore(this.storage, document);
-    return { ...openedPdf, textIndex: new TextIndex(pdf, textStore), closeSignal };
+    return { pdf, source: pdf.source, textIndex: new TextIndex(pdf, textStore), closeSignal };
+  }
+
+  private async openFile(
+    document: Document,
+    path: string,
+    knownPassword: string | null,
+  ): Promise<PdfDocument | null> {
+    if (!document.encrypted) return this.pdfEngine.openDocument({ path, password: null });
+    const pdf =
+      knownPassword === null ? null : await openWithPassword(this.pdfEngine, path, knownPassword);
+    return pdf ?? openWithPrompt(this.pdfEngine, path, document.name, this.showPasswordPrompt);
+  }
+
+  private findPassword(documentId: string): string | null {
+    const isUnlocked = (entry: SessionEntry): boolean =>
+      entry.documentId === documentId && entry.password !== null;
+    return [...this.entries].find(isUnlocked)?.password ?? null;
   }
 }

@@ -1,10 +1,5 @@
 import type { PdfDocument, PdfEngine } from '../../pdf/PdfEngine';
-import { PdfError, type PdfSource } from '../../pdf/rpc/types';
-
-export interface OpenedPdf {
-  readonly pdf: PdfDocument;
-  readonly source: PdfSource;
-}
+import { PdfError } from '../../pdf/rpc/types';
 
 /** Resolves once `verifyPassword` has accepted a password or the user has cancelled. */
 export type PasswordPrompt = (
@@ -12,21 +7,18 @@ export type PasswordPrompt = (
   verifyPassword: (password: string) => Promise<boolean>,
 ) => Promise<unknown>;
 
-/** Opens `path` with the first of `passwords` that it accepts. Returns null if it accepts none. */
-export async function openWithPasswords(
+/** Returns null if `password` is wrong. */
+export async function openWithPassword(
   pdfEngine: Pick<PdfEngine, 'openDocument'>,
   path: string,
-  passwords: readonly string[],
-): Promise<OpenedPdf | null> {
-  for (const password of new Set(passwords)) {
-    const source = { path, password };
-    try {
-      return { pdf: await pdfEngine.openDocument(source), source };
-    } catch (error) {
-      if (!(error instanceof PdfError && error.code === 'PASSWORD_REQUIRED')) throw error;
-    }
+  password: string,
+): Promise<PdfDocument | null> {
+  try {
+    return await pdfEngine.openDocument({ path, password });
+  } catch (error) {
+    if (error instanceof PdfError && error.code === 'PASSWORD_REQUIRED') return null;
+    throw error;
   }
-  return null;
 }
 
 /** Returns null when the user cancels the prompt. */
@@ -35,16 +27,14 @@ export async function openWithPrompt(
   path: string,
   documentName: string,
   showPrompt: PasswordPrompt,
-): Promise<OpenedPdf | null> {
-  let openedPdf: OpenedPdf | null = null;
+): Promise<PdfDocument | null> {
+  let pdf: PdfDocument | null = null;
   let isPromptClosed = false;
   await showPrompt(documentName, async (password) => {
-    // Keyboards and PDF writers differ in how they compose accents; AES-256 prescribes NFKC.
-    const forms = [password, ...['NFC', 'NFKC', 'NFD'].map((form) => password.normalize(form))];
-    openedPdf = await openWithPasswords(pdfEngine, path, forms);
-    if (isPromptClosed) openedPdf?.pdf.close();
-    return openedPdf !== null;
+    pdf = await openWithPassword(pdfEngine, path, password);
+    if (isPromptClosed) pdf?.close();
+    return pdf !== null;
   });
   isPromptClosed = true;
-  return openedPdf;
+  return pdf;
 }

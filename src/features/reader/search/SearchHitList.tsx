@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, VirtualizedList } from 'react-native';
 import { createThemedStyles, describeError, radii, spacing, Text, Touchable } from '../../../ui';
 import { useAsyncValue } from '../../pdfSession/useAsyncValue';
@@ -62,7 +62,7 @@ export const SearchHitList = observer(function SearchHitList({
   results,
 }: SearchHitListProps): ReactNode {
   const styles = useStyles();
-  const listRef = useRef<VirtualizedList<number>>(null);
+  const listRef = useRef<ComponentRef<typeof VirtualizedList>>(null);
   const { fontScale } = useWindowDimensions();
   const rowHeight =
     Math.ceil(ROW_TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * spacing.sm;
@@ -72,7 +72,7 @@ export const SearchHitList = observer(function SearchHitList({
     listRef.current?.scrollToIndex({ index: activeHitIndex, viewPosition: 0.5 });
   }, [activeHitIndex]);
   return (
-    <VirtualizedList<number>
+    <VirtualizedList
       ref={listRef}
       data={results.hitCount}
       getItemCount={(hitCount: number) => hitCount}
