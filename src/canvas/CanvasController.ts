@@ -1,10 +1,17 @@
-import { action, compareStructural, makeObservable, observableRef, reaction, when } from 'mobx';
+import {
+  action,
+  compareStructural,
+  makeObservable,
+  observableRef,
+  reaction,
+  runInAction,
+} from 'mobx';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { Unsubscribe } from '../domain/task';
 import { createShapePoints, recogniseShape } from '../domain/tools/shapeRecognition';
-import type { CanvasExtension } from './CanvasExtension';
+import type { CanvasExtension, DrawnStroke } from './CanvasExtension';
 import { waitForPresentation } from './drawing/picture';
-import type { DrawnStroke, Editor } from './Editor';
+import type { Editor } from './Editor';
 import { EraserExtension } from './EraserExtension';
 import { removeActiveStroke } from './input/activeInk';
 import { ExtensionInput } from './input/ExtensionInput';
@@ -16,14 +23,16 @@ import {
   type InputContext,
 } from './input/inputContext';
 import { Scene } from './scene/Scene';
+import { SelectionExtension } from './selection/SelectionExtension';
 import type { Viewport } from './viewport/Viewport';
 
 /** The JavaScript thread's half of one canvas: it configures the UI thread and acts on its events. */
 export class CanvasController {
   readonly scene: Scene;
   readonly inputContext: InputContext;
-  extensions: readonly CanvasExtension[];
+  extensions: readonly CanvasExtension[] = [];
   private readonly eraser: EraserExtension;
+  private readonly selectionExtension: SelectionExtension;
   private readonly extensionInput: ExtensionInput;
 
   constructor(
@@ -32,7 +41,7 @@ export class CanvasController {
   ) {
     this.scene = new Scene(editor, viewport);
     this.eraser = new EraserExtension(editor);
-    this.extensions = [this.eraser];
+    this.selectionExtension = new SelectionExtension(editor);
     this.extensionInput = new ExtensionInput(editor.model, viewport, () => this.extensions);
     this.inputContext = createInputContext(viewport.live, this.getInputConfig(), (event) =>
       this.handleEvent(event),
@@ -45,7 +54,7 @@ export class CanvasController {
   }
 
   setExtensions(extensions: readonly CanvasExtension[]): void {
-    const allExtensions = [this.eraser, ...extensions];
+    const allExtensions = [this.eraser, this.selectionExtension, ...extensions];
     const isUnchanged =
       allExtensions.length === this.extensions.length &&
       allExtensions.every((extension, index) => extension === this.extensions[index]);
@@ -54,6 +63,8 @@ export class CanvasController {
 
   start(): Unsubscribe {
     const stopScene = this.scene.start();
+    const stopSelection = this.selectionExtension.start();
+    runInAction(() => this.editor.scenes.add(this.scene));
     const stopConfigUpdates = reaction(
       () => this.getInputConfig(),
       (config) => this.inputContext.config.set(config),
@@ -61,7 +72,9 @@ export class CanvasController {
     );
     return () => {
       this.extensionInput.cancelDrag();
+      runInAction(() => this.editor.scenes.delete(this.scene));
       stopConfigUpdates();
+      stopSelection();
       stopScene();
     };
   }
@@ -76,6 +89,9 @@ export class CanvasController {
 
   private handleEvent(event: CanvasEvent): void {
     switch (event.type) {
+      case 'strokeBegan':
+        this.editor.selection.clear();
+        return this.extensions.forEach((extension) => extension.handleStrokeStart?.());
       case 'strokeFinished':
         return void this.commitStroke(event.sequenceNumber, event.stroke).catch(
           this.editor.reportError,
@@ -99,8 +115,9 @@ export class CanvasController {
 
   /** The UI thread keeps drawing the stroke until its tiles are on screen. */
   private async commitStroke(sequenceNumber: number, stroke: DrawnStroke): Promise<void> {
+    for (const extension of this.extensions) extension.handleStrokeEnd?.(stroke);
     await this.editor.addStroke(stroke);
-    await when(() => this.scene.pageViews.every((view) => view.isInkDrawn));
+    await this.editor.waitUntilInkDrawn();
     await waitForPresentation();
     scheduleOnUI(removeActiveStroke, this.inputContext.ink, sequenceNumber);
   }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Point, Rect } from '../domain/geometry';
+import type { InkPoint, InkStyle } from '../domain/ink/inkPath';
 import type { PointerType } from '../domain/input/pointerEvent';
 import type { PageGeometry } from '../domain/pageGeometry';
 import type { PageContent } from './model/PageContent';
@@ -16,6 +17,13 @@ export interface PagePointer {
   readonly scale: number;
   /** Returns the position in another page's points, such as the page on which a drag began. */
   mapToPage(pageIndex: number): Point;
+}
+
+export interface DrawnStroke {
+  readonly pageIndex: number;
+  readonly style: InkStyle;
+  readonly points: readonly InkPoint[];
+  readonly startedAt: number;
 }
 
 export interface Drag {
@@ -60,4 +68,7 @@ export interface CanvasExtension {
   handleLongPress?(pointer: PagePointer): Drag | null;
   /** Receives the pointer of a dragging tool, and a mouse drag in reading mode. */
   beginDrag?(pointer: PagePointer): Drag | null;
+  /** Every extension is told of each stroke written on its canvas. */
+  handleStrokeStart?(): void;
+  handleStrokeEnd?(stroke: DrawnStroke): void;
 }

@@ -67,7 +67,7 @@ export const DocumentCanvas = observer(function DocumentCanvas({
       <Observer>
         {() => (
           <SceneNode
-            {...{ scene, model, viewport, isNightMode }}
+            {...{ scene, editor, viewport, isNightMode }}
             extensions={controller.extensions}
           >
             <ActiveInkNode ink={inputContext.ink} live={viewport.live} />
@@ -75,7 +75,7 @@ export const DocumentCanvas = observer(function DocumentCanvas({
         )}
       </Observer>
     ),
-    [controller, scene, inputContext, model, viewport, isNightMode],
+    [controller, scene, inputContext, editor, viewport, isNightMode],
   );
 
   return (

@@ -1,28 +1,24 @@
+import { observable, observe, when } from 'mobx';
 import type { ChangeSet } from '../domain/changeSet';
 import type { Document, Page } from '../domain/entities';
 import { intersectsRect } from '../domain/geometry';
 import { createId } from '../domain/id';
-import type { InkPoint, InkStyle } from '../domain/ink/inkPath';
+
 import { encodePoints } from '../domain/ink/pointCodec';
 import { getItemBounds } from '../domain/itemGeometry';
 import { getPageRect } from '../domain/pageGeometry';
 import type { Stroke } from '../domain/pageItems';
 import type { PdfDocument } from '../pdf/PdfEngine';
 import type { Storage } from '../storage/Storage';
+import type { DrawnStroke } from './CanvasExtension';
 import { DocumentModel } from './model/DocumentModel';
 import { PageMeasurer } from './model/PageMeasurer';
+import { ItemSelection } from './selection/ItemSelection';
 import { ToolStore } from './ToolStore';
 import { Viewport } from './viewport/Viewport';
 
 /** Returns the recording position at `epochMs`, or null when nothing was being recorded. */
 export type AudioClock = (epochMs: number) => { clipId: string; offsetMs: number } | null;
-
-export interface DrawnStroke {
-  readonly pageIndex: number;
-  readonly style: InkStyle;
-  readonly points: readonly InkPoint[];
-  readonly startedAt: number;
-}
 
 export interface EditorOptions {
   readonly document: Document;
@@ -40,6 +36,9 @@ export class Editor {
   readonly model: DocumentModel;
   readonly tools: ToolStore;
   readonly viewport: Viewport;
+  readonly selection: ItemSelection;
+  /** The scenes of the mounted canvases. */
+  readonly scenes = observable.set<{ readonly isInkDrawn: boolean }>([], { deep: false });
   readonly pdf: PdfDocument | null;
   readonly pageMeasurer: PageMeasurer | null;
   readonly reportError: (error: unknown) => void;
@@ -54,6 +53,9 @@ export class Editor {
       getSetting: (key, defaultValue) => storage.settings.getSetting(key, defaultValue),
       saveSetting: (key, value) => void storage.settings.saveSetting(key, value).catch(reportError),
     });
+    this.selection = new ItemSelection(this.model);
+    // Synchronous, so that one action can change the tool and then select items.
+    observe(this.tools, 'activeTool', () => this.selection.clear());
     this.viewport = new Viewport(this.model, MAX_ZOOM[document.kind]);
     if (document.readingPosition) this.viewport.setPosition(document.readingPosition);
   }
@@ -83,6 +85,10 @@ export class Editor {
     const pageRect = getPageRect(this.viewport.getPageGeometry(pageIndex));
     if (intersectsRect(getItemBounds(stroke), pageRect))
       this.model.applyChange({ added: [stroke], removed: [] });
+  }
+
+  waitUntilInkDrawn(): Promise<void> {
+    return when(() => [...this.scenes].every((scene) => scene.isInkDrawn));
   }
 
   undo(): void {

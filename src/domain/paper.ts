@@ -29,6 +29,11 @@ export function createPaperPage({ style, size, orientation }: PaperFormat): Page
   return { id: createId(), geometry: { widthPt, heightPt, rotation: 0 }, paperStyle: style };
 }
 
+/** Returns the distance from one line of handwriting to the next. */
+export function getLineSpacing(style: PaperStyle | null): number {
+  return style === 'grid' ? 2 * GRID_SPACING_PT : LINE_SPACING_PT;
+}
+
 function listOffsets(startPt: number, endPt: number, spacingPt: number): number[] {
   const length = Math.max(0, Math.ceil((endPt - startPt) / spacingPt));
   return Array.from({ length }, (_, index) => startPt + index * spacingPt);

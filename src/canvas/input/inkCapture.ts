@@ -61,6 +61,7 @@ function beginInkCapture(context: InputContext, sample: PointerSample): InkCaptu
     shapePoints: null,
   };
   watchForHold(context, capture);
+  scheduleOnRN(context.sendEvent, { type: 'strokeBegan' });
   return capture;
 }
 

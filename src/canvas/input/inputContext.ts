@@ -4,7 +4,7 @@ import type { InkPoint, InkStyle } from '../../domain/ink/inkPath';
 import type { StrokeSampler } from '../../domain/ink/strokeSampler';
 import type { CaptureKind, PointerSample, ToolInput } from '../../domain/input/pointerEvent';
 import { createPointerRouter, type PointerRouter } from '../../domain/input/pointerRouter';
-import type { DrawnStroke } from '../Editor';
+import type { DrawnStroke } from '../CanvasExtension';
 import type { LiveCamera } from '../viewport/liveCamera';
 import type { Camera } from '../viewport/pageLayout';
 import { createActiveInk, type ActiveInk, type ActiveStroke } from './activeInk';
@@ -36,7 +36,7 @@ export type CanvasEvent =
       readonly camera: Camera;
     }
   | { readonly type: 'multiFingerTap'; readonly fingerCount: number }
-  | { readonly type: 'stylusDetected' };
+  | { readonly type: 'stylusDetected' | 'strokeBegan' };
 
 export interface InkCapture {
   readonly stroke: ActiveStroke;

@@ -49,6 +49,10 @@ export class PageContent {
     for (const item of added) this.nextZIndex = Math.max(this.nextZIndex, item.zIndex + 1);
   }
 
+  getItem(itemId: string): PageItem | undefined {
+    return this.strokeIndex.getStroke(itemId) ?? this.objects.find(({ id }) => id === itemId);
+  }
+
   isStrokeFaint(stroke: Stroke): boolean {
     return this.faintStrokeIds.has(stroke.id);
   }

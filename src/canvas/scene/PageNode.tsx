@@ -32,14 +32,6 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
     },
     [geometry, paperStyle, background],
   );
-  const drawInk = useCallback(
-    (canvas: SkCanvas) => {
-      if (!ink) return;
-      drawTilePatches(canvas, ink.marker.listPatches(), BlendMode.Modulate);
-      drawTilePatches(canvas, ink.pen.listPatches(), BlendMode.SrcOver);
-    },
-    [ink],
-  );
 
   const page = ink && { pageId, pageIndex, geometry, content: ink.content, scale };
   const renderLayer = (layer: PageLayerName): ReactNode =>
@@ -56,7 +48,7 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
       <Drawing draw={drawBackground} />
       {renderLayer('images')}
       {renderLayer('markup')}
-      <Drawing draw={drawInk} />
+      {ink && <Drawing draw={ink.drawTiles} />}
       {renderLayer('objects')}
       {renderLayer('selection')}
     </Group>

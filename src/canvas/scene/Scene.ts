@@ -35,6 +35,10 @@ export class Scene {
     });
   }
 
+  get isInkDrawn(): boolean {
+    return this.pageViews.every((view) => view.isInkDrawn);
+  }
+
   getPageView(pageId: string): PageView | undefined {
     return this.pageViews.find((view) => view.pageId === pageId);
   }

@@ -2,15 +2,16 @@ import { ColorMatrix, Group, Paint } from '@shopify/react-native-skia';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import type { CanvasExtension } from '../CanvasExtension';
-import type { DocumentModel } from '../model/DocumentModel';
+import type { Editor } from '../Editor';
 import { getPageScale } from '../viewport/pageLayout';
 import type { Viewport } from '../viewport/Viewport';
 import { PageNode } from './PageNode';
+import type { PageView } from './PageView';
 import type { Scene } from './Scene';
 
 interface SceneNodeProps {
   readonly scene: Scene;
-  readonly model: DocumentModel;
+  readonly editor: Pick<Editor, 'model' | 'selection'>;
   readonly viewport: Viewport;
   readonly extensions: readonly CanvasExtension[];
   readonly isNightMode: boolean;
@@ -34,10 +35,14 @@ const nightLayer = (
 );
 
 export const SceneNode = observer(function SceneNode(props: SceneNodeProps): ReactNode {
-  const { scene, model, viewport, extensions, isNightMode, children } = props;
+  const { scene, editor, viewport, extensions, isNightMode, children } = props;
+  const { model, selection } = editor;
+  // A selection can be dragged over other pages, so its page is drawn last.
+  const getOrder = ({ pageId }: PageView): number => Number(pageId === selection.frame?.pageId);
+  const views = [...scene.pageViews].sort((first, second) => getOrder(first) - getOrder(second));
   return (
     <Group layer={isNightMode ? nightLayer : undefined}>
-      {scene.pageViews.map((view) => {
+      {views.map((view) => {
         const pageIndex = model.getPageIndex(view.pageId);
         if (pageIndex < 0) return null;
         return (

@@ -2,9 +2,16 @@ import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { PixelRatio } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { Page, ReadingPosition } from '../../domain/entities';
-import { clampValue, getRectCenter, type Point, type Rect, type Size } from '../../domain/geometry';
+import {
+  clampValue,
+  getRectCenter,
+  getRectIntersection,
+  type Point,
+  type Rect,
+  type Size,
+} from '../../domain/geometry';
 import { invertMatrix, transformPoint, transformRect, type Matrix } from '../../domain/matrix';
-import type { PageGeometry } from '../../domain/pageGeometry';
+import { getPageRect, type PageGeometry } from '../../domain/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
 import type { DocumentModel } from '../model/DocumentModel';
 import {
@@ -97,6 +104,14 @@ export class Viewport {
     return Array.from({ length }, (_, offset) => firstIndex + offset);
   }
 
+  /** Returns the middle of the part of the page that is in view, in page points. */
+  getVisibleCenter(pageIndex: number): Point {
+    const pageRect = getPageRect(this.getPageGeometry(pageIndex));
+    return getRectCenter(
+      getRectIntersection(pageRect, this.mapRectToPage(pageIndex, this.screenRect)) ?? pageRect,
+    );
+  }
+
   /** An estimate for a PDF page that is not measured yet. */
   getPageGeometry(pageIndex: number): PageGeometry {
     return pageLayout.getLayoutGeometry(this.layout, pageIndex);
@@ -155,8 +170,18 @@ export class Viewport {
     this.jumpTo(pageIndex, ({ layout }) => pageLayout.getAnchoredCamera(layout, anchor, pageIndex));
   }
 
+  setCamera(camera: Camera): void {
+    this.publishCamera(pageLayout.clampCamera(this.layout, camera));
+    scheduleOnUI(writeCamera, this.live, this.camera, false);
+  }
+
   scrollBy(offset: Point): void {
     scheduleOnUI(moveCamera, this.live, offset, { x: 0, y: 0 }, 1);
+  }
+
+  animateScrollBy(offset: Point): void {
+    const { x, y, zoom } = this.latestCamera;
+    scheduleOnUI(writeCamera, this.live, { x: x + offset.x, y: y + offset.y, zoom }, true);
   }
 
   zoomBy(scale: number, focus: Point): void {
@@ -215,8 +240,7 @@ export class Viewport {
       return;
     }
     this.camera = this.latestCamera;
-    this.publishCamera(pageLayout.clampCamera(this.layout, getCamera(this)));
-    scheduleOnUI(writeCamera, this.live, this.camera, false);
+    this.setCamera(getCamera(this));
   }
 
   private updateLayout(viewSize: Size, previousPages: readonly Page[]): void {

@@ -1,0 +1,174 @@
+import { Circle, DashPathEffect, Group, Rect as RectShape } from '@shopify/react-native-skia';
+import { action, makeObservable, observableRef, reaction } from 'mobx';
+import type { ReactNode } from 'react';
+import {
+  containsPoint,
+  getRectCorners,
+  inflateRect,
+  type Point,
+  type Rect,
+} from '../../domain/geometry';
+import type { PageItem } from '../../domain/pageItems';
+import type { Unsubscribe } from '../../domain/task';
+import { lightColors, TOUCH_TARGET_SIZE } from '../../ui/tokens';
+import type {
+  CanvasExtension,
+  Drag,
+  DragTarget,
+  PageLayerName,
+  PagePointer,
+  RenderedPage,
+} from '../CanvasExtension';
+import { Drawing } from '../drawing/Drawing';
+import type { Editor } from '../Editor';
+import { PageContent } from '../model/PageContent';
+import { InkLayers } from '../tiles/InkLayers';
+import { SelectionDrag } from './SelectionDrag';
+
+const FRAME_MARGIN_DP = 6;
+const HANDLE_RADIUS_DP = 6;
+const MAX_PREVIEW_SIDE_PX = 2048;
+
+function isResizable(item: PageItem): boolean {
+  return item.kind !== 'annotation' || item.type === 'signature';
+}
+
+function renderFrame(bounds: Rect, scale: number, hasHandles: boolean): ReactNode {
+  const rect = inflateRect(bounds, FRAME_MARGIN_DP / scale);
+  return (
+    <>
+      <RectShape rect={rect} style="stroke" strokeWidth={1.5 / scale} color={lightColors.accent}>
+        <DashPathEffect intervals={[5 / scale, 4 / scale]} />
+      </RectShape>
+      {(hasHandles ? getRectCorners(rect) : []).map((corner, index) => (
+        <Group key={index}>
+          <Circle c={corner} r={(HANDLE_RADIUS_DP + 1.5) / scale} color={lightColors.paper} />
+          <Circle c={corner} r={HANDLE_RADIUS_DP / scale} color={lightColors.accent} />
+        </Group>
+      ))}
+    </>
+  );
+}
+
+/** Draws the frame of `editor.selection`, and drags it by its inside or by a corner. */
+export class SelectionExtension implements CanvasExtension {
+  /** The selected strokes, drawn in advance so that a drag starts without a gap. */
+  private previewInk: InkLayers | null = null;
+  private activeDrag: { readonly drag: SelectionDrag; readonly pageId: string } | null = null;
+
+  constructor(private readonly editor: Editor) {
+    makeObservable<this, 'activeDrag' | 'finishDrag'>(this, {
+      activeDrag: observableRef,
+      finishDrag: action,
+    });
+  }
+
+  start(): Unsubscribe {
+    const { selection } = this.editor;
+    const stopReaction = reaction(
+      () => !selection.isDragging && selection.items,
+      (items) => items && this.preparePreview(items),
+      { fireImmediately: true },
+    );
+    return () => {
+      stopReaction();
+      this.previewInk?.dispose();
+    };
+  }
+
+  get dragTargets(): DragTarget[] {
+    const { frame, items } = this.editor.selection;
+    if (!frame) return [];
+    const scale = this.editor.viewport.getPageScale(frame.pageIndex);
+    const createTarget = (rect: Rect, marginDp: number, fixedCorner: Point | null): DragTarget => ({
+      pageIndex: frame.pageIndex,
+      rect: inflateRect(rect, marginDp / scale),
+      beginDrag: (pointer) => this.beginSelectionDrag(pointer, frame.rect, fixedCorner),
+    });
+    const handles = items.some(isResizable)
+      ? getRectCorners(inflateRect(frame.rect, FRAME_MARGIN_DP / scale))
+      : [];
+    const insetDp =
+      Math.min(frame.rect.width * scale, frame.rect.height * scale, TOUCH_TARGET_SIZE) / 4;
+    return [
+      // The middle comes first, so that the handles of a small selection do not cover it.
+      createTarget(frame.rect, -insetDp, null),
+      ...handles.map((handle, index) =>
+        createTarget(
+          { ...handle, width: 0, height: 0 },
+          TOUCH_TARGET_SIZE / 2,
+          getRectCorners(frame.rect)[(index + 2) % 4],
+        ),
+      ),
+      createTarget(frame.rect, 2 * FRAME_MARGIN_DP, null),
+    ];
+  }
+
+  /** A tap outside the selection clears it, and is still offered to the other extensions. */
+  handleTap(pointer: PagePointer): boolean {
+    const isInside = this.dragTargets.some(({ pageIndex, rect }) =>
+      containsPoint(rect, pointer.mapToPage(pageIndex)),
+    );
+    if (!isInside) this.editor.selection.clear();
+    return false;
+  }
+
+  renderPageLayer(layer: PageLayerName, { pageId, scale }: RenderedPage): ReactNode {
+    if (layer !== 'selection') return null;
+    const { frame, items, isDragging } = this.editor.selection;
+    if (!isDragging)
+      return frame?.pageId === pageId && renderFrame(frame.rect, scale, items.some(isResizable));
+    return (
+      this.activeDrag?.pageId === pageId && (
+        <Group matrix={this.activeDrag.drag.previewMatrix}>
+          {this.previewInk && <Drawing draw={this.previewInk.drawTiles} />}
+          {renderFrame(this.activeDrag.drag.bounds, scale, false)}
+        </Group>
+      )
+    );
+  }
+
+  private preparePreview(items: readonly PageItem[]): void {
+    const { viewport, selection } = this.editor;
+    this.previewInk?.dispose();
+    this.previewInk = null;
+    if (!selection.frame) return;
+    const { pageId, pageIndex, rect } = selection.frame;
+    const content = new PageContent(pageId);
+    content.applyChange({ added: items, removed: [] });
+    const pixelsPerPoint = Math.min(
+      viewport.getPageScale(pageIndex) * viewport.live.pixelRatio,
+      MAX_PREVIEW_SIDE_PX / Math.max(rect.width, rect.height),
+    );
+    this.previewInk = new InkLayers(viewport.getPageGeometry(pageIndex), content);
+    this.previewInk.setView({
+      pixelsPerPoint,
+      visibleRect: rect,
+      prefetchRect: rect,
+      isBaseScale: false,
+    });
+  }
+
+  private beginSelectionDrag(start: PagePointer, bounds: Rect, fixedCorner: Point | null): Drag {
+    const drag = new SelectionDrag(this.editor, start, bounds, fixedCorner);
+    if (this.editor.selection.isDragging) this.preparePreview(this.editor.selection.items);
+    this.activeDrag = { drag, pageId: start.pageId };
+    return {
+      move: (pointer) => drag.move(pointer),
+      end: () => {
+        drag.end();
+        void this.editor.waitUntilInkDrawn().then(() => this.finishDrag(drag));
+      },
+      cancel: () => {
+        drag.cancel();
+        this.finishDrag(drag);
+      },
+    };
+  }
+
+  private finishDrag(drag: SelectionDrag): void {
+    if (this.activeDrag?.drag !== drag) return;
+    this.activeDrag = null;
+    this.editor.selection.setDragging(false);
+  }
+}

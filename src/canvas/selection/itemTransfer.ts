@@ -1,0 +1,54 @@
+/** Takes items from one page and places them on another, for dragging, pasting and duplicating. */
+import type { Point } from '../../domain/geometry';
+import type { PageItem } from '../../domain/pageItems';
+import { copyItems, type ItemGroup } from '../../domain/tools/itemTransform';
+import type { Editor } from '../Editor';
+import type { PageContent } from '../model/PageContent';
+
+export interface TransferredItems extends ItemGroup {
+  readonly documentId: string;
+}
+
+export function isInkAnnotation(item: PageItem): boolean {
+  return item.kind === 'annotation' && item.type === 'ink';
+}
+
+/** Includes the ink annotations of the strokes, so that their notes travel with them. */
+export function collectItems(
+  { model, viewport }: Editor,
+  items: readonly PageItem[],
+): TransferredItems {
+  const { pageId } = items[0];
+  const annotationIds = new Set(items.map((item) => item.kind === 'stroke' && item.annotationId));
+  const annotations = model.contents
+    .getContent(pageId)
+    ?.objects.filter(({ id }) => annotationIds.has(id));
+  return {
+    documentId: model.documentId,
+    items: [...items, ...(annotations ?? [])],
+    rotation: viewport.getPageGeometry(model.getPageIndex(pageId)).rotation,
+  };
+}
+
+/** Returns the items to add to `content`. Audio links hold only within their own document. */
+export function placeItems(
+  editor: Editor,
+  source: TransferredItems,
+  content: PageContent,
+  center: Point,
+): PageItem[] {
+  const { model, viewport, pdf } = editor;
+  const isSameDocument = source.documentId === model.documentId;
+  const items = source.items
+    .filter((item) => pdf !== null || !isInkAnnotation(item))
+    .map((item) =>
+      item.kind === 'stroke' && !isSameDocument
+        ? { ...item, audioClipId: null, audioOffsetMs: null }
+        : item,
+    );
+  const geometry = viewport.getPageGeometry(model.getPageIndex(content.pageId));
+  return copyItems(
+    { ...source, items },
+    { pageId: content.pageId, geometry, center, firstZIndex: content.nextZIndex },
+  );
+}

@@ -1,0 +1,71 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import type { Editor } from '../../canvas/Editor';
+import { ColorPicker, IconButton, Sheet, useAnchorRef } from '../../ui';
+import { INK_COLORS } from '../editor/inkColors';
+import { SelectionMenu } from '../editor/SelectionMenu';
+import { copySelection, cutSelection, duplicateSelection } from './itemClipboard';
+
+/** The actions on selected strokes, text boxes and images. An annotation has a menu of its own. */
+export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Editor }): ReactNode {
+  const anchorRef = useAnchorRef();
+  const [isPickingColor, setIsPickingColor] = useState(false);
+  const { selection, model, viewport } = editor;
+  const { frame, items, isDragging } = selection;
+  if (!frame || isDragging || items[0].kind === 'annotation') return null;
+  const coloredItems = items.filter((item) => 'color' in item);
+  const isMarkerOnly = coloredItems.every(
+    (item) => item.kind === 'stroke' && item.tool === 'marker',
+  );
+  const recolorItems = (color: string): void =>
+    model.applyChange({
+      removed: coloredItems,
+      added: coloredItems.map((item) => ({ ...item, color })),
+    });
+  return (
+    <SelectionMenu
+      viewport={viewport}
+      pageIndex={frame.pageIndex}
+      rect={frame.rect}
+      label="Selection"
+    >
+      <IconButton icon="cut" label="Cut" onPress={() => cutSelection(editor)} />
+      <IconButton
+        icon="copy"
+        label="Copy"
+        onPress={() => {
+          copySelection(editor);
+          selection.clear();
+        }}
+      />
+      <IconButton icon="duplicate" label="Duplicate" onPress={() => duplicateSelection(editor)} />
+      {coloredItems.length > 0 && (
+        <IconButton
+          ref={anchorRef}
+          icon="palette"
+          label="Change colour"
+          onPress={() => setIsPickingColor(true)}
+        />
+      )}
+      <IconButton
+        icon="trash"
+        label="Delete"
+        color="danger"
+        onPress={() => selection.deleteItems()}
+      />
+      <Sheet
+        isVisible={isPickingColor}
+        onClose={() => setIsPickingColor(false)}
+        closeLabel="Done"
+        title="Colour"
+        anchorRef={anchorRef}
+      >
+        <ColorPicker
+          presets={INK_COLORS[isMarkerOnly ? 'marker' : 'pen']}
+          value={coloredItems.at(0)?.color ?? INK_COLORS.pen[0].color}
+          onChange={recolorItems}
+        />
+      </Sheet>
+    </SelectionMenu>
+  );
+});

@@ -1,0 +1,66 @@
+import { action, observable, runInAction } from 'mobx';
+import type { Editor } from '../../canvas/Editor';
+import {
+  collectItems,
+  isInkAnnotation,
+  placeItems,
+  type TransferredItems,
+} from '../../canvas/selection/itemTransfer';
+import { getRectCenter, type Point } from '../../domain/geometry';
+
+const DUPLICATE_OFFSET_PT = 16;
+
+/** One clipboard for all documents. It lasts until the app quits. */
+const clipboard = observable.box<TransferredItems | null>(null, { deep: false });
+
+export function canPasteItems(): boolean {
+  return clipboard.get() !== null;
+}
+
+export const copySelection = action((editor: Editor): void => {
+  clipboard.set(collectItems(editor, editor.selection.items));
+});
+
+export function cutSelection(editor: Editor): void {
+  copySelection(editor);
+  editor.selection.deleteItems();
+}
+
+function insertItems(
+  editor: Editor,
+  source: TransferredItems,
+  pageIndex: number,
+  center: Point,
+): void {
+  const { model, selection } = editor;
+  model.contents
+    .loadContent(model.pages[pageIndex].id)
+    .then((content) =>
+      runInAction(() => {
+        const added = placeItems(editor, source, content, center);
+        selection.selectItems(added.filter((item) => !isInkAnnotation(item)));
+        model.applyChange({ added, removed: [] });
+      }),
+    )
+    .catch(editor.reportError);
+}
+
+/** Pastes in the middle of the view by default. */
+export function pasteItems(
+  editor: Editor,
+  pageIndex = editor.viewport.currentPageIndex,
+  center = editor.viewport.getVisibleCenter(pageIndex),
+): void {
+  const source = clipboard.get();
+  if (source) insertItems(editor, source, pageIndex, center);
+}
+
+export function duplicateSelection(editor: Editor): void {
+  const { frame, items } = editor.selection;
+  if (!frame) return;
+  const { x, y } = getRectCenter(frame.rect);
+  insertItems(editor, collectItems(editor, items), frame.pageIndex, {
+    x: x + DUPLICATE_OFFSET_PT,
+    y: y + DUPLICATE_OFFSET_PT,
+  });
+}

@@ -1,0 +1,71 @@
+import { useEffect, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { DocumentCanvas } from '../../canvas/DocumentCanvas';
+import type { Editor } from '../../canvas/Editor';
+import { clampValue } from '../../domain/geometry';
+import { createThemedStyles, IconButton, spacing, Text } from '../../ui';
+import { useServices } from '../shell/ServicesContext';
+import { ADVANCE_ZONE_START, type ZoomWindow } from './ZoomWindow';
+
+interface ZoomStripProps {
+  readonly editor: Editor;
+  readonly zoomWindow: ZoomWindow;
+  readonly onClose: () => void;
+}
+
+export function ZoomStrip({ editor, zoomWindow, onClose }: ZoomStripProps): ReactNode {
+  const styles = useStyles();
+  const { lifecycle } = useServices();
+  const height = Math.round(clampValue(useWindowDimensions().height / 5, 100, 220));
+  useEffect(() => zoomWindow.start(), [zoomWindow]);
+  return (
+    <View>
+      <View style={styles.header}>
+        <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.hint}>
+          Write here. Drag the frame to move.
+        </Text>
+        <IconButton
+          icon="chevronLeft"
+          label="Move left"
+          onPress={() => zoomWindow.moveAlongLine(-0.5)}
+        />
+        <IconButton
+          icon="chevronRight"
+          label="Move right"
+          onPress={() => zoomWindow.moveAlongLine(0.5)}
+        />
+        <IconButton icon="newLine" label="Next line" onPress={() => zoomWindow.moveToNextLine()} />
+        <IconButton icon="close" label="Close zoom window" onPress={onClose} />
+      </View>
+      <View testID="zoom-window" style={{ height }}>
+        <DocumentCanvas
+          editor={editor}
+          viewport={zoomWindow.viewport}
+          extensions={[zoomWindow.stripExtension]}
+          lifecycle={lifecycle}
+        />
+        <View style={styles.advanceZone} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  hint: { flex: 1 },
+  advanceZone: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: `${100 * ADVANCE_ZONE_START}%`,
+    backgroundColor: colors.notebookSpine,
+    opacity: 0.08,
+    pointerEvents: 'none',
+  },
+}));
