@@ -56,6 +56,23 @@ function continuesLine(line: OrientedRect, next: OrientedRect, followsLineBreak:
   );
 }
 
+/** The box of an italic or substituted glyph can reach into the next glyph, which is not covered. */
+function trimOverhang(rect: OrientedRect, next: OrientedRect | null): OrientedRect {
+  const [axis, size] =
+    rect.rotation % 180 === 0 ? (['x', 'width'] as const) : (['y', 'height'] as const);
+  if (next === null || !isAdjacentAlong(axis, rect, next, 0)) return rect;
+  const isForward = next[axis] > rect[axis];
+  const overhang = isForward
+    ? rect[axis] + rect[size] - next[axis]
+    : next[axis] + next[size] - rect[axis];
+  if (overhang >= rect[size] / 2) return rect;
+  return {
+    ...rect,
+    [axis]: rect[axis] + (isForward ? 0 : overhang),
+    [size]: rect[size] - overhang,
+  };
+}
+
 /** Returns one rectangle for each line that `range` covers, in reading order. */
 export function getRangeRects(layout: TextLayout, { start, end }: TextRange): OrientedRect[] {
   const runs: { rect: OrientedRect; followsLineBreak: boolean }[] = [];
@@ -64,6 +81,7 @@ export function getRangeRects(layout: TextLayout, { start, end }: TextRange): Or
     followsLineBreak ||= layout.text[offset] === '\n';
     let rect = getGlyphRect(layout, offset);
     if (rect === null || layout.text[offset].trim() === '') continue;
+    if (offset === end - 1) rect = trimOverhang(rect, getGlyphRect(layout, end));
     // In mixed-direction text a run can grow until it reaches the run before it.
     for (
       let run = runs.at(-1);

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useCallback, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, VirtualizedList } from 'react-native';
 import { createThemedStyles, describeError, radii, spacing, Text, Touchable } from '../../../ui';
 import { useAsyncValue } from '../../pdfSession/useAsyncValue';
@@ -62,7 +62,7 @@ export const SearchHitList = observer(function SearchHitList({
   results,
 }: SearchHitListProps): ReactNode {
   const styles = useStyles();
-  const listRef = useRef<ComponentRef<typeof VirtualizedList>>(null);
+  const listRef = useRef<VirtualizedList>(null);
   const { fontScale } = useWindowDimensions();
   const rowHeight =
     Math.ceil(ROW_TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * spacing.sm;
