@@ -33,13 +33,14 @@ function appendSimplified(
   samples: readonly number[],
   startOffset: number,
   endOffset: number,
+  tolerancePt: number,
 ): void {
   const startX = samples[startOffset];
   const startY = samples[startOffset + 1];
   const chordX = samples[endOffset] - startX;
   const chordY = samples[endOffset + 1] - startY;
   const inverseLengthSquared = 1 / (chordX * chordX + chordY * chordY || Infinity);
-  let maxDistanceSquared = SIMPLIFICATION_TOLERANCE_PT ** 2;
+  let maxDistanceSquared = tolerancePt * tolerancePt;
   let splitOffset = -1;
   for (let offset = startOffset + 2; offset < endOffset; offset += 2) {
     const x = samples[offset] - startX;
@@ -58,14 +59,20 @@ function appendSimplified(
     vertices.push(startX, startY);
     return;
   }
-  appendSimplified(vertices, samples, startOffset, splitOffset);
-  appendSimplified(vertices, samples, splitOffset, endOffset);
+  appendSimplified(vertices, samples, startOffset, splitOffset, tolerancePt);
+  appendSimplified(vertices, samples, splitOffset, endOffset, tolerancePt);
 }
 
-/** Returns the `x, y` pairs of a polygon within 0.063 pt of `contour`. */
-export function flattenContour(contour: Contour): number[] {
-  const samples = sampleContour(contour);
+/** Takes and returns `x, y` pairs. Both ends are kept, and a single point is returned twice. */
+export function simplifyPolyline(samples: readonly number[], tolerancePt: number): number[] {
   const vertices: number[] = [];
-  appendSimplified(vertices, samples, 0, samples.length - 2);
+  const endOffset = samples.length - 2;
+  appendSimplified(vertices, samples, 0, endOffset, tolerancePt);
+  vertices.push(samples[endOffset], samples[endOffset + 1]);
   return vertices;
+}
+
+/** Returns the `x, y` pairs of a polygon within 0.063 pt of `contour`. The last repeats the first. */
+export function flattenContour(contour: Contour): number[] {
+  return simplifyPolyline(sampleContour(contour), SIMPLIFICATION_TOLERANCE_PT);
 }

@@ -1,8 +1,8 @@
-/** Formats content stream operations. Each result ends with a line feed. */
+/** Formats numbers and content stream operations. Each operation ends with a line feed. */
 import type { Point, Rect } from '../../../../domain/geometry';
 import type { Matrix } from '../../../../domain/matrix';
 
-/** Six decimals never print in exponent notation, which PDF lacks. */
+/** With at most six decimals a number never prints in exponent notation, which PDF lacks. */
 export function roundNumber(value: number, decimalCount = 3): number {
   return Number(value.toFixed(decimalCount));
 }
@@ -37,4 +37,12 @@ export function formatRect({ x, y, width, height }: Rect): string {
 
 export function formatPolyline(points: readonly Point[]): string {
   return points.map(({ x, y }, index) => formatOperation(index === 0 ? 'm' : 'l', x, y)).join('');
+}
+
+export function toNumberArray(values: readonly number[], decimalCount?: number): string[] {
+  return values.map((value) => String(roundNumber(value, decimalCount)));
+}
+
+export function toBoxArray({ x, y, width, height }: Rect): string[] {
+  return toNumberArray([x, y, x + width, y + height]);
 }

@@ -1,32 +1,15 @@
+import { ByteBuffer } from './ByteBuffer';
 import { CosDict, CosReference, CosString, resolveValue, type CosValue } from './model';
 
 const STRING_SPECIAL_CHARACTERS = /[\\()\r]/g;
 
-/** Writes objects in PDF syntax to a growing buffer. */
-export class Serialiser {
-  length = 0;
+/** Writes objects in PDF syntax. */
+export class Serialiser extends ByteBuffer {
   encryptString: ((value: string) => string) | null = null;
-  private buffer = new Uint8Array(1 << 16);
 
-  constructor(private readonly getObjectNumber: (reference: CosReference) => number) {}
-
-  /** Returns what was written, and empties the buffer. */
-  takeBytes(): Uint8Array {
-    const bytes = this.buffer.slice(0, this.length);
-    this.length = 0;
-    return bytes;
-  }
-
-  writeText(text: string): void {
-    if (this.length + text.length > this.buffer.length) {
-      const grownBuffer = new Uint8Array(2 * (this.length + text.length));
-      grownBuffer.set(this.buffer);
-      this.buffer = grownBuffer;
-    }
-    const { buffer, length } = this;
-    for (let index = 0; index < text.length; index++)
-      buffer[length + index] = text.charCodeAt(index);
-    this.length += text.length;
+  /** `formatReference` returns the reference's syntax, such as " 12 0 R". */
+  constructor(private readonly formatReference: (reference: CosReference) => string) {
+    super();
   }
 
   writeValue(value: CosValue): void {
@@ -36,9 +19,7 @@ export class Serialiser {
     } else if (resolveValue(value) === null) {
       this.writeText(' null');
     } else if (value instanceof CosReference) {
-      this.writeText(' ');
-      this.writeText(String(this.getObjectNumber(value)));
-      this.writeText(' 0 R');
+      this.writeText(this.formatReference(value));
     } else if (value instanceof CosString) {
       this.writeString(this.encryptString ? this.encryptString(value.value) : value.value);
     } else if (value instanceof CosDict) {

@@ -1,0 +1,57 @@
+import type { Rect } from '../../../../domain/geometry';
+import { MARKER_OPACITY } from '../../../../domain/ink/inkPath';
+import { ByteBuffer } from '../objects/ByteBuffer';
+import { CosStream, createDict, type CosDict } from '../objects/model';
+import { createFlateStream } from '../objects/streamFilters';
+import { toBoxArray } from './operators';
+
+/** Compressing less than this saves almost nothing, and each compression has a fixed cost. */
+const MIN_COMPRESSED_SIZE_BYTES = 400;
+
+/** Drawing operations and the resources that they name. */
+export class ContentStream extends ByteBuffer {
+  readonly resources = createDict();
+  private readonly resourceNames = new Map<CosDict, string>();
+
+  /** Returns the name, with its slash, by which operations refer to `resource`. */
+  addResource(category: 'XObject' | 'Font' | 'ExtGState', resource: CosDict): string {
+    let name = this.resourceNames.get(resource);
+    if (!name) {
+      name = `R${this.resourceNames.size}`;
+      this.resourceNames.set(resource, name);
+      getOrCreateDict(this.resources, category).set(name, resource.toReference());
+    }
+    return `/${name}`;
+  }
+
+  writeXObject(xObject: CosDict): void {
+    this.writeText(`${this.addResource('XObject', xObject)} Do\n`);
+  }
+
+  /** Makes later fills translucent, and multiplies them with what lies beneath. */
+  writeMarkerState(): void {
+    const state = createDict({ ca: String(MARKER_OPACITY), BM: '/Multiply' });
+    getOrCreateDict(this.resources, 'ExtGState').set('Marker', state);
+    this.writeText('/Marker gs\n');
+  }
+
+  async takeStream(dict = createDict()): Promise<CosStream> {
+    const data = this.takeBytes();
+    if (data.length < MIN_COMPRESSED_SIZE_BYTES) return new CosStream(dict, () => data);
+    return createFlateStream(dict, data);
+  }
+
+  takeFormXObject(bounds: Rect): Promise<CosStream> {
+    const entries = { BBox: toBoxArray(bounds), Resources: this.resources };
+    return this.takeStream(createDict({ Type: '/XObject', Subtype: '/Form', ...entries }));
+  }
+}
+
+export function getOrCreateDict(parent: CosDict, key: string): CosDict {
+  let dict = parent.getDict(key);
+  if (!dict) {
+    dict = createDict();
+    parent.set(key, dict);
+  }
+  return dict;
+}

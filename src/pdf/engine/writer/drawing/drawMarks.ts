@@ -1,0 +1,79 @@
+/** One drawing function per kind of mark. All draw in page points. */
+import { getMarkupLine } from '../../../../domain/markupGeometry';
+import { getNoteIcon, NOTE_ICON_LINE_COLOR } from '../../../../domain/noteIcon';
+import { getContentSize, getContentToPageMatrix } from '../../../../domain/pageGeometry';
+import type {
+  HandwrittenInsertAnnotation,
+  ImageItem,
+  SignatureAnnotation,
+  StickyAnnotation,
+  TextMarkupAnnotation,
+} from '../../../../domain/pageItems';
+import type { CosStream } from '../objects/model';
+import type { ContentStream } from './ContentStream';
+import type { DrawingAssets } from './DrawingAssets';
+import { drawInk } from './drawInk';
+import type { Mark } from './marks';
+import {
+  formatFillColor,
+  formatPolyline,
+  formatRect,
+  formatStrokeStyle,
+  formatTransform,
+} from './operators';
+
+function drawTextMarkup(
+  content: ContentStream,
+  { type, color, rects }: TextMarkupAnnotation,
+): void {
+  if (type === 'highlight') {
+    // One fill for all lines, so that overlapping lines are not darker.
+    content.writeMarkerState();
+    content.writeText(`${formatFillColor(color)}${rects.map(formatRect).join('')}f\n`);
+    return;
+  }
+  for (const rect of rects) {
+    const { points, widthPt } = getMarkupLine(type, rect);
+    content.writeText(`${formatStrokeStyle(color, widthPt)}${formatPolyline(points)}S\n`);
+  }
+}
+
+function drawNoteIcon(
+  content: ContentStream,
+  { type, color, rects }: StickyAnnotation | HandwrittenInsertAnnotation,
+): void {
+  const { outline, details, lineWidthPt } = getNoteIcon(type, rects[0]);
+  content.writeText(formatFillColor(color) + formatStrokeStyle(NOTE_ICON_LINE_COLOR, lineWidthPt));
+  content.writeText(`${formatPolyline(outline)}B\n${details.map(formatPolyline).join('')}S\n`);
+}
+
+function drawSignature(content: ContentStream, { rects, drawing }: SignatureAnnotation): void {
+  const { width, height } = getContentSize(rects[0]);
+  const scale = width / drawing.size.width;
+  content.writeText(formatTransform(getContentToPageMatrix(rects[0])));
+  content.writeText(formatTransform([1, 0, 0, height / drawing.size.height / scale, 0, 0]));
+  drawInk(content, drawing.strokes, scale);
+}
+
+function drawImage(content: ContentStream, { rect }: ImageItem, image: CosStream): void {
+  const { width, height } = getContentSize(rect);
+  content.writeText(formatTransform(getContentToPageMatrix(rect)));
+  content.writeText(formatTransform([width, 0, 0, -height, 0, height]));
+  content.writeXObject(image);
+}
+
+export async function drawMarks(
+  content: ContentStream,
+  marks: readonly Mark[],
+  assets: DrawingAssets,
+): Promise<void> {
+  for (const mark of marks) {
+    content.writeText('q\n');
+    if (mark.kind === 'strokeGroup') drawInk(content, mark.strokes);
+    else if (mark.kind === 'image') drawImage(content, mark, await assets.loadImage(mark.fileId));
+    else if (mark.type === 'signature') drawSignature(content, mark);
+    else if ('quotedText' in mark) drawTextMarkup(content, mark);
+    else drawNoteIcon(content, mark);
+    content.writeText('Q\n');
+  }
+}

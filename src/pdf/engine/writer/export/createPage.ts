@@ -1,0 +1,34 @@
+import type { PageGeometry } from '../../../../domain/pageGeometry';
+import type { NotebookExportPage } from '../../../rpc/writeJob';
+import { ContentStream } from '../drawing/ContentStream';
+import type { DrawingAssets } from '../drawing/DrawingAssets';
+import { drawMarks } from '../drawing/drawMarks';
+import { getPaperContent } from '../drawing/drawPaper';
+import { listMarks } from '../drawing/marks';
+import { formatTransform, toNumberArray } from '../drawing/operators';
+import { createDict, type CosDict } from '../objects/model';
+
+/** Sets every inheritable attribute, so the page can join any page tree. */
+export async function createPage(geometry: PageGeometry, content: ContentStream): Promise<CosDict> {
+  const box = toNumberArray([0, 0, geometry.widthPt, geometry.heightPt]);
+  return createDict({
+    Type: '/Page',
+    MediaBox: box,
+    CropBox: box,
+    Rotate: String(geometry.rotation),
+    Resources: content.resources,
+    Contents: (await content.takeStream()).toReference(),
+  });
+}
+
+export async function createNotebookPage(
+  { geometry, paperStyle, items }: NotebookExportPage,
+  assets: DrawingAssets,
+): Promise<CosDict> {
+  const content = new ContentStream();
+  content.writeText(getPaperContent(paperStyle, geometry));
+  content.writeText(`q\n${formatTransform([1, 0, 0, -1, 0, geometry.heightPt])}`);
+  await drawMarks(content, listMarks(items, 'tool'), assets);
+  content.writeText('Q\n');
+  return createPage(geometry, content);
+}

@@ -1,0 +1,34 @@
+import { getPointBounds, type Rect } from '../../../../domain/geometry';
+import { normaliseRotation, type PdfPageFrame } from '../../../../domain/pageGeometry';
+import { resolveNumber, type CosDict } from '../objects/model';
+
+const US_LETTER_BOX: Rect = { x: 0, y: 0, width: 612, height: 792 };
+
+export function readNumbers(dict: CosDict, key: string): number[] {
+  return dict.getArray(key).map((value) => resolveNumber(value) ?? 0);
+}
+
+/** Returns null for a missing or empty box. */
+export function readBox(dict: CosDict, key: string): Rect | null {
+  const numbers = readNumbers(dict, key);
+  if (numbers.length !== 4) return null;
+  const box = getPointBounds([0, 2].map((index) => ({ x: numbers[index], y: numbers[index + 1] })));
+  return box.width > 0 && box.height > 0 ? box : null;
+}
+
+/** Resolves invalid entries as PDFium does, since marks were placed on PDFium's page. */
+export function readPageFrame(page: CosDict): PdfPageFrame {
+  const media = readBox(page, 'MediaBox') ?? US_LETTER_BOX;
+  const crop = readBox(page, 'CropBox') ?? media;
+  const userUnit = page.getNumber('UserUnit') ?? 1;
+  return {
+    cropBox: {
+      left: Math.max(media.x, crop.x),
+      bottom: Math.max(media.y, crop.y),
+      right: Math.min(media.x + media.width, crop.x + crop.width),
+      top: Math.min(media.y + media.height, crop.y + crop.height),
+    },
+    userUnit: userUnit > 0 ? userUnit : 1,
+    rotation: normaliseRotation(Math.trunc((page.getNumber('Rotate') ?? 0) / 90) * 90),
+  };
+}
