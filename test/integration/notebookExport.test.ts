@@ -1,0 +1,61 @@
+import { expect, it } from 'vitest';
+import { MARKER_OPACITY } from '../../src/domain/ink/inkPath';
+import type { NotebookExportPage } from '../../src/pdf/rpc/writeJob';
+import { createPolylineStroke } from '../fixtures/marks';
+import { createPdf } from '../fixtures/pdf';
+import { exportAnnotated } from '../support/annotatedExport';
+import { getColorDistance, getPixel, type Rgb } from '../support/bitmap';
+import { runVerifiedJob } from '../support/nodeEngine';
+import { readPdfPages, renderWithPdfJs, withPdfJs } from '../support/pdfReader';
+
+const GEOMETRY = { widthPt: 200, heightPt: 150, rotation: 0 } as const;
+
+async function exportNotebook(pages: Partial<NotebookExportPage>[], title = 'Notes') {
+  const { bytes } = await runVerifiedJob({
+    type: 'notebook',
+    title,
+    pages: pages.map((page) => ({ geometry: GEOMETRY, paperStyle: 'blank', items: [], ...page })),
+    imagePathsByFileId: {},
+  });
+  return bytes;
+}
+
+it('writes one page per notebook page, with its size and paper', async () => {
+  const output = await exportNotebook(
+    [{ paperStyle: 'lined' }, { geometry: { ...GEOMETRY, rotation: 90 } }],
+    'Wykład (1)',
+  );
+  expect(await readPdfPages(output)).toMatchObject([
+    { widthPt: 200, heightPt: 150 },
+    { widthPt: 150, heightPt: 200 },
+  ]);
+  const bitmap = await renderWithPdfJs(output, { pixelsPerPoint: 4 });
+  expect(getPixel(bitmap, { x: 400, y: 4 * 72 })).toEqual([0xc9, 0xd3, 0xd9]);
+  expect(getPixel(bitmap, { x: 400, y: 4 * 84 })).toEqual([255, 255, 255]);
+  const { info } = await withPdfJs(output, (pdf) => pdf.getMetadata());
+  expect(info).toMatchObject({ Title: 'Wykład (1)' });
+});
+
+it.each(['notebook', 'notes', 'flattened'] as const)(
+  'gives a self-crossing marker one colour and keeps ink under it black (%s)',
+  async (mode) => {
+    const toPoints = (pairs: number[][]) => pairs.map(([x, y]) => ({ x, y }));
+    const penPoints = toPoints([[30, 10], [30, 140]]);
+    const markerPoints = toPoints([[20, 20], [120, 120], [120, 20], [20, 120]]);
+    const items = [
+      createPolylineStroke(penPoints, { color: '#000000', widthPt: 4 }),
+      createPolylineStroke(markerPoints, { tool: 'marker', color: '#ffff00', widthPt: 16, zIndex: 1 }),
+    ];
+    const printedRect = { x: 115, y: 60, width: 10, height: 10 };
+    const original = await createPdf({ pages: [{ ...GEOMETRY, lines: [], filledRects: [printedRect] }] });
+    const bitmap = await renderWithPdfJs(
+      await (mode === 'notebook' ? exportNotebook([{ items }]) : exportAnnotated(original, mode, [{ items }])),
+    );
+    const markerColor: Rgb = [255, 255, 255 * (1 - MARKER_OPACITY)];
+    for (const point of toPoints([[50, 50], [70, 70], [120, 120]])) {
+      expect(getColorDistance(getPixel(bitmap, point), markerColor)).toBeLessThan(2);
+    }
+    expect(getPixel(bitmap, { x: 30, y: 30 })).toEqual([0, 0, 0]);
+    if (mode !== 'notebook') expect(getPixel(bitmap, { x: 120, y: 65 })).toEqual([0, 0, 0]);
+  },
+);

@@ -1,0 +1,56 @@
+import { getPointBounds, inflateRect, type Rect } from '../../src/domain/geometry';
+import { getMarkupLine } from '../../src/domain/markupGeometry';
+import { multiplyMatrices, transformRect } from '../../src/domain/matrix';
+import { getPageToDisplayMatrix, type OrientedRect, type PageGeometry } from '../../src/domain/pageGeometry';
+import type { AnnotatedExportPage, AnnotatedJob } from '../../src/pdf/rpc/writeJob';
+import { createQuarterImage, IMAGE_FILE_ID, type MarkType } from '../fixtures/marks';
+import { findChangedBounds, type Bitmap } from './bitmap';
+import { runVerifiedJob } from './nodeEngine';
+
+const SEARCH_MARGIN_PT = 5;
+
+/** Exports `original` with marks. A page's `pageIndex` defaults to 0. */
+export async function exportAnnotated(
+  original: Uint8Array,
+  mode: AnnotatedJob['mode'],
+  pages: readonly Partial<AnnotatedExportPage>[],
+  password: string | null = null,
+): Promise<Uint8Array> {
+  const job: AnnotatedJob = {
+    type: 'annotated',
+    mode,
+    source: { path: 'input.pdf', password },
+    pages: pages.map((page) => ({ pageIndex: 0, items: [], insertedPages: [], ...page })),
+    imagePathsByFileId: { [IMAGE_FILE_ID]: 'image.png' },
+  };
+  const files = { 'input.pdf': original, 'image.png': createQuarterImage() };
+  return (await runVerifiedJob(job, files)).bytes;
+}
+
+function getScreenBounds(type: MarkType, rect: OrientedRect): Rect {
+  if (type !== 'underline' && type !== 'squiggly' && type !== 'strikeout') return rect;
+  const { points, widthPt } = getMarkupLine(type, rect);
+  return inflateRect(getPointBounds(points), widthPt / 2);
+}
+
+/**
+ * Returns the largest distance between an edge of the mark on screen and the same edge of the
+ * pixels that it changed. A mark that changed no pixel is infinitely far.
+ */
+export function measureMarkErrorPt(
+  { type, rect }: { type: MarkType; rect: OrientedRect },
+  page: { geometry: PageGeometry; pixelsPerPoint: number; before: Bitmap; after: Bitmap },
+): number {
+  const scale = page.pixelsPerPoint;
+  const matrix = multiplyMatrices(getPageToDisplayMatrix(page.geometry), [scale, 0, 0, scale, 0, 0]);
+  const region = transformRect(matrix, inflateRect(rect, SEARCH_MARGIN_PT + rect.height / 10));
+  const actual = findChangedBounds(page.before, page.after, region);
+  if (!actual) return Infinity;
+  const listEdges = ({ x, y, width, height }: Rect) => [x, y, x + width, y + height];
+  const expectedEdges = listEdges(transformRect(matrix, getScreenBounds(type, rect)));
+  return Math.max(...listEdges(actual).map((edge, index) => Math.abs(edge - expectedEdges[index]))) / scale;
+}
+
+export function startsWithBytes(bytes: Uint8Array, prefix: Uint8Array): boolean {
+  return Buffer.compare(bytes.subarray(0, prefix.length), prefix) === 0;
+}
