@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { getDisplayedSize } from '../../src/domain/pageGeometry';
 import type { NotebookExportPage } from '../../src/pdf/rpc/writeJob';
 import { createAllMarks } from '../fixtures/marks';
 import { exportAnnotated, measureMarkErrorPt } from '../support/annotatedExport';
@@ -8,7 +7,7 @@ import { readAnnotations, renderWithPdfJs, withPdfJs } from '../support/pdfReade
 import { listQpdfProblems, listSignatureVerdicts, renderWithPoppler } from '../support/pdfTools';
 import { CORPUS, readCorpusFile } from './manifest';
 
-const BITMAP_WIDTH_PX = 240;
+const MAX_SIDE_PX = 360;
 const TOLERANCE_PX = 2;
 const NOTEBOOK_PAGE: NotebookExportPage = {
   geometry: { widthPt: 595, heightPt: 842, rotation: 0 },
@@ -37,15 +36,15 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
     const originalProblems = problems.length > 0 ? listProblemKinds(original, password) : [];
     expect(problems.filter((problem) => !originalProblems.includes(problem))).toEqual([]);
 
-    const pixelsPerPoint = BITMAP_WIDTH_PX / getDisplayedSize(geometry).width;
+    const pixelsPerPoint = MAX_SIDE_PX / Math.max(geometry.widthPt, geometry.heightPt);
     const comparisons = [
       { render: renderWithPoppler, outputs: [annotated, printed] },
       { render: renderWithPdfJs, outputs: [annotated] },
     ];
     for (const { render, outputs } of comparisons) {
-      const before = await render(original, { widthPx: BITMAP_WIDTH_PX, password });
+      const before = await render(original, { maxSidePx: MAX_SIDE_PX, password });
       for (const output of outputs) {
-        const after = await render(output, { widthPx: BITMAP_WIDTH_PX, password });
+        const after = await render(output, { maxSidePx: MAX_SIDE_PX, password });
         // A printed mark has a line to its number, so only its presence is checked.
         const maxErrorPt = output === printed ? Infinity : TOLERANCE_PX / pixelsPerPoint;
         for (const mark of marks) {

@@ -56,7 +56,8 @@ describe.each([0, 90, 180, 270] as const)('on a cropped page rotated by %i degre
 
 describe('export with notes', () => {
   it('writes standard annotations with colour, quads, note, appearance and print flag', async () => {
-    const output = await exportAnnotated(await createPdf({ pages: 1 }), 'notes', [{ items: ALL_ITEMS }]);
+    const items = [...ALL_ITEMS, ...createMark('signature', RECT, { noteText: 'signature note' })];
+    const output = await exportAnnotated(await createPdf({ pages: 1 }), 'notes', [{ items }]);
     const [{ annotations }] = await readPdfPages(output);
     expect(annotations.map(({ subtype, contents }) => [subtype, contents])).toEqual([
       ['Stamp', ''],
@@ -66,8 +67,8 @@ describe('export with notes', () => {
       ['StrikeOut', 'strikeout note'],
       ['Ink', 'ink note'],
       ['Text', 'sticky note'],
-      ['Text', 'signature note'],
       ['Text', 'handwrittenInsert note'],
+      ['Text', 'signature note'],
     ]);
     expect(annotations[1].quadPoints).toEqual([10, 782, 50, 782, 10, 762, 50, 762]);
     expect(annotations[5].inkLists).toEqual([[131, 731, 131, 713, 169, 713]]);
@@ -159,7 +160,7 @@ describe('flattened export', () => {
       before: await renderWithPdfJs(original, { pixelsPerPoint: 2 }),
       after: await renderWithPdfJs(output, { pixelsPerPoint: 2 }),
     };
-    for (const mark of createAllMarks().filter(({ type }) => type !== 'signature')) {
+    for (const mark of createAllMarks()) {
       expect(measureMarkErrorPt(mark, page), mark.type).toBeLessThan(1);
     }
   });

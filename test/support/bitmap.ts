@@ -7,6 +7,14 @@ export interface Bitmap {
   readonly data: Uint8Array | Uint8ClampedArray;
 }
 
+export interface RenderOptions {
+  readonly pageIndex?: number;
+  readonly pixelsPerPoint?: number;
+  /** Scales the page so that its longer side has this length. Overrides `pixelsPerPoint`. */
+  readonly maxSidePx?: number;
+  readonly password?: string | null;
+}
+
 export type Rgb = [red: number, green: number, blue: number];
 
 export function getPixel({ width, data }: Bitmap, { x, y }: Point): Rgb {

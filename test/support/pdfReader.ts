@@ -8,7 +8,7 @@ import {
   type PDFDocumentProxy,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { Bitmap } from './bitmap';
+import type { Bitmap, RenderOptions } from './bitmap';
 
 const PDFJS_DIRECTORY = path.dirname(
   createRequire(path.resolve('package.json')).resolve('pdfjs-dist/package.json'),
@@ -95,12 +95,14 @@ export function readPdfPages(bytes: Uint8Array, password?: string | null): Promi
 /** Renders a page as displayed, with its annotations. */
 export function renderWithPdfJs(
   bytes: Uint8Array,
-  options: { pageIndex?: number; pixelsPerPoint?: number; password?: string | null } = {},
+  options: RenderOptions = {},
 ): Promise<Bitmap> {
-  const { pageIndex = 0, pixelsPerPoint = 1, password } = options;
+  const { pageIndex = 0, pixelsPerPoint = 1, maxSidePx, password } = options;
   const renderPage = async (document: PDFDocumentProxy): Promise<Bitmap> => {
     const page = await document.getPage(pageIndex + 1);
-    const viewport = page.getViewport({ scale: pixelsPerPoint });
+    const size = page.getViewport({ scale: 1 });
+    const scale = maxSidePx ? maxSidePx / Math.max(size.width, size.height) : pixelsPerPoint;
+    const viewport = page.getViewport({ scale });
     const [width, height] = [viewport.width, viewport.height].map(Math.ceil);
     const canvas = createCanvas(width, height);
     await page.render({ canvas: canvas as unknown as HTMLCanvasElement, viewport }).promise;

@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PNG } from 'pngjs';
-import type { Bitmap } from './bitmap';
+import type { Bitmap, RenderOptions } from './bitmap';
 
 const MAX_OUTPUT_BYTES = 256_000_000;
 
@@ -22,11 +22,12 @@ function withTemporaryPdf<Result>(bytes: Uint8Array, run: (filePath: string) => 
 /** Renders a page's crop box as displayed, with its annotations. Poppler ignores UserUnit. */
 export function renderWithPoppler(
   bytes: Uint8Array,
-  options: { pageIndex?: number; pixelsPerPoint?: number; password?: string | null } = {},
+  options: RenderOptions = {},
 ): Bitmap {
-  const { pageIndex = 0, pixelsPerPoint = 1, password } = options;
+  const { pageIndex = 0, pixelsPerPoint = 1, maxSidePx, password } = options;
   const flags = ['-q', '-png', '-singlefile', '-cropbox', ...(password ? ['-upw', password] : [])];
   flags.push('-f', `${pageIndex + 1}`, '-r', `${72 * pixelsPerPoint}`);
+  if (maxSidePx) flags.push('-scale-to', `${maxSidePx}`);
   return withTemporaryPdf(bytes, (filePath) =>
     PNG.sync.read(execFileSync('pdftoppm', [...flags, filePath], { maxBuffer: MAX_OUTPUT_BYTES })),
   );

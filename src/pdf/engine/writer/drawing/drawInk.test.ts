@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { getDistanceToSegment, type Point } from '../../../../domain/geometry';
 import type { Contour } from '../../../../domain/ink/contour';

@@ -1,4 +1,4 @@
-import { getPointBounds, type Rect } from '../../../../domain/geometry';
+import { getPointBounds, getRectIntersection, type Rect } from '../../../../domain/geometry';
 import { normaliseRotation, type PdfPageFrame } from '../../../../domain/pageGeometry';
 import { resolveNumber, type CosDict } from '../objects/model';
 
@@ -19,15 +19,10 @@ export function readBox(dict: CosDict, key: string): Rect | null {
 /** Resolves invalid entries as PDFium does, since marks were placed on PDFium's page. */
 export function readPageFrame(page: CosDict): PdfPageFrame {
   const media = readBox(page, 'MediaBox') ?? US_LETTER_BOX;
-  const crop = readBox(page, 'CropBox') ?? media;
+  const crop = getRectIntersection(media, readBox(page, 'CropBox') ?? media) ?? US_LETTER_BOX;
   const userUnit = page.getNumber('UserUnit') ?? 1;
   return {
-    cropBox: {
-      left: Math.max(media.x, crop.x),
-      bottom: Math.max(media.y, crop.y),
-      right: Math.min(media.x + media.width, crop.x + crop.width),
-      top: Math.min(media.y + media.height, crop.y + crop.height),
-    },
+    cropBox: { left: crop.x, bottom: crop.y, right: crop.x + crop.width, top: crop.y + crop.height },
     userUnit: userUnit > 0 ? userUnit : 1,
     rotation: normaliseRotation(Math.trunc((page.getNumber('Rotate') ?? 0) / 90) * 90),
   };
