@@ -27,7 +27,10 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
     const pdf = await openPdfBytes(original, password);
     const [geometry] = await pdf.getPageGeometries(0, 1);
     pdf.close();
-    const marks = createAllMarks(geometry.rotation, Math.min(geometry.widthPt, geometry.heightPt) / 180);
+    const marks = createAllMarks(
+      geometry.rotation,
+      Math.min(geometry.widthPt, geometry.heightPt) / 180,
+    );
     const pages = [{ items: marks.flatMap((mark) => mark.items), insertedPages: [NOTEBOOK_PAGE] }];
     const annotated = await exportAnnotated(original, 'notes', pages, password);
     const printed = await exportAnnotated(original, 'print', pages, password);

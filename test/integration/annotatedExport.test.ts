@@ -11,7 +11,16 @@ import { readPdfPages, renderWithPdfJs, withPdfJs } from '../support/pdfReader';
 const RECT = { x: 100, y: 200, width: 80, height: 20, rotation: 0 } as const;
 const ALL_ITEMS = createAllMarks().flatMap((mark) => mark.items);
 const PRINT_FLAG = 4;
-const NON_LATIN_NOTES = ['Zażółć gęślą jaźń', 'Привет, мир', 'مرحبا', 'שלום', '你好世界', 'こんにちは', '안녕', '👍'];
+const NON_LATIN_NOTES = [
+  'Zażółć gęślą jaźń',
+  'Привет, мир',
+  'مرحبا',
+  'שלום',
+  '你好世界',
+  'こんにちは',
+  '안녕',
+  '👍',
+];
 
 function createStickyNotes(noteTexts: readonly string[]) {
   return noteTexts.flatMap((noteText, index) =>
@@ -48,7 +57,9 @@ describe.each([0, 90, 180, 270] as const)('on a cropped page rotated by %i degre
   it('keeps an image upright and translucent', async () => {
     const original = await createPdf({ pages: [{ lines: [], cropBox, rotation }] });
     const image = createMark('image', { ...cropBox, x: 0, y: 0, rotation });
-    const bitmap = await renderWithPdfJs(await exportAnnotated(original, 'notes', [{ items: image }]));
+    const bitmap = await renderWithPdfJs(
+      await exportAnnotated(original, 'notes', [{ items: image }]),
+    );
     expect(getPixel(bitmap, { x: 20, y: 20 })).toEqual([255, 0, 0]);
     expect(getColorDistance(getPixel(bitmap, { x: 180, y: 180 }), [127, 127, 255])).toBeLessThan(3);
   });
@@ -97,17 +108,27 @@ describe('export with notes', () => {
     ]);
   });
 
-  it.each([true, false])('appends only the marks (useObjectStreams %s)', async (useObjectStreams) => {
-    const original = await (await buildPdfDocument({ pages: 100 })).save({ useObjectStreams });
-    const output = await exportAnnotated(original, 'notes', [{ pageIndex: 70, items: createMark('highlight', RECT) }]);
-    expect(startsWithBytes(output, original)).toBe(true);
-    expect(output.length - original.length).toBeLessThan(1500);
-    expect((await readPdfPages(output))[70]).toMatchObject({ text: 'Page 71', annotations: [{ subtype: 'Highlight' }] });
-  });
+  it.each([true, false])(
+    'appends only the marks (useObjectStreams %s)',
+    async (useObjectStreams) => {
+      const original = await (await buildPdfDocument({ pages: 100 })).save({ useObjectStreams });
+      const output = await exportAnnotated(original, 'notes', [
+        { pageIndex: 70, items: createMark('highlight', RECT) },
+      ]);
+      expect(startsWithBytes(output, original)).toBe(true);
+      expect(output.length - original.length).toBeLessThan(1500);
+      expect((await readPdfPages(output))[70]).toMatchObject({
+        text: 'Page 71',
+        annotations: [{ subtype: 'Highlight' }],
+      });
+    },
+  );
 
   it('keeps each note once, in any script, through a second export and import', async () => {
     const noteTexts = [...NON_LATIN_NOTES, 'a) >> /JS (\\ \n endobj', 'þÿ', 'ï»¿x'];
-    const first = await exportAnnotated(await createPdf({ pages: 1 }), 'notes', [{ items: createStickyNotes(noteTexts) }]);
+    const first = await exportAnnotated(await createPdf({ pages: 1 }), 'notes', [
+      { items: createStickyNotes(noteTexts) },
+    ]);
     const second = await exportAnnotated(first, 'notes', [{ items: createStickyNotes(['new']) }]);
     const [{ annotations }] = await readPdfPages(second);
     const imported = await (await openPdfBytes(second)).getEmbeddedAnnotations(0, 1);
@@ -134,16 +155,30 @@ describe('export with notes', () => {
     ]);
     const texts = (await readPdfPages(output)).map((page) => page.text);
     expect(texts).toEqual(['Page 1', '', '', 'Page 2', 'Page 3', 'Page 4', '']);
-    expect(await withPdfJs(output, (pdf) => pdf.getPageLabels())).toEqual(['i', '', '', 'ii', '1', '2', '']);
+    expect(await withPdfJs(output, (pdf) => pdf.getPageLabels())).toEqual([
+      'i',
+      '',
+      '',
+      'ii',
+      '1',
+      '2',
+      '',
+    ]);
     expect(getPixel(await renderWithPdfJs(output, { pageIndex: 2 }), RECT)).toEqual([224, 32, 128]);
     expect(startsWithBytes(output, original)).toBe(true);
   });
 
   it('exports a file whose cross-reference offset is wrong', async () => {
-    const text = Buffer.from(await (await buildPdfDocument({ pages: 1 })).save({ useObjectStreams: false })).toString('latin1');
+    const text = Buffer.from(
+      await (await buildPdfDocument({ pages: 1 })).save({ useObjectStreams: false }),
+    ).toString('latin1');
     const damaged = Buffer.from(text.replace(/startxref\s+\d+/, 'startxref\n7'), 'latin1');
-    const output = await exportAnnotated(damaged, 'notes', [{ items: createStickyNotes(['kept']) }]);
-    expect(await readPdfPages(output)).toMatchObject([{ text: 'Page 1', annotations: [{ contents: 'kept' }] }]);
+    const output = await exportAnnotated(damaged, 'notes', [
+      { items: createStickyNotes(['kept']) },
+    ]);
+    expect(await readPdfPages(output)).toMatchObject([
+      { text: 'Page 1', annotations: [{ contents: 'kept' }] },
+    ]);
   });
 });
 
@@ -153,7 +188,9 @@ describe('flattened export', () => {
     const original = await createPdf({ pages: [{ links, rotation: 90 }] });
     const annotated = await exportAnnotated(original, 'notes', [{ items: ALL_ITEMS }]);
     const output = await exportAnnotated(annotated, 'flattened', []);
-    expect(await readPdfPages(output)).toMatchObject([{ text: 'Page 1', annotations: [{ subtype: 'Link' }] }]);
+    expect(await readPdfPages(output)).toMatchObject([
+      { text: 'Page 1', annotations: [{ subtype: 'Link' }] },
+    ]);
     const page = {
       geometry: { widthPt: 612, heightPt: 792, rotation: 90 as const },
       pixelsPerPoint: 2,
@@ -177,10 +214,24 @@ describe('flattened export', () => {
 
 describe('export for print', () => {
   it('numbers own and embedded notes from the top, and appends their texts', async () => {
-    const original = await exportAnnotated(await createPdf({ pages: 2 }), 'notes', [{ items: createStickyNotes(['embedded']) }]);
+    const original = await exportAnnotated(await createPdf({ pages: 2 }), 'notes', [
+      { items: createStickyNotes(['embedded']) },
+    ]);
     const output = await exportAnnotated(original, 'print', [
-      { items: createMark('highlight', { ...RECT, y: 90 }, { noteText: 'check', quotedText: 'Page' }) },
-      { pageIndex: 1, items: [...createMark('underline', RECT), ...createMark('ink', RECT, { noteText: 'drawn' })] },
+      {
+        items: createMark(
+          'highlight',
+          { ...RECT, y: 90 },
+          { noteText: 'check', quotedText: 'Page' },
+        ),
+      },
+      {
+        pageIndex: 1,
+        items: [
+          ...createMark('underline', RECT),
+          ...createMark('ink', RECT, { noteText: 'drawn' }),
+        ],
+      },
     ]);
     const pages = await readPdfPages(output);
     expect(pages.map((page) => page.text.replace(/\s+/g, ' '))).toEqual([
@@ -202,7 +253,9 @@ describe('export for print', () => {
   it('continues a long note on further pages', async () => {
     const words = Array.from({ length: 900 }, (_, index) => `word${index}`);
     const items = createStickyNotes([words.join(' ')]);
-    const pages = await readPdfPages(await exportAnnotated(await createPdf({ pages: 1 }), 'print', [{ items }]));
+    const pages = await readPdfPages(
+      await exportAnnotated(await createPdf({ pages: 1 }), 'print', [{ items }]),
+    );
     expect(pages.length).toBeGreaterThan(2);
     expect(pages.flatMap((page) => page.text.match(/word\d+/g) ?? [])).toEqual(words);
   });

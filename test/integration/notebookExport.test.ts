@@ -40,19 +40,40 @@ it.each(['notebook', 'notes', 'flattened'] as const)(
   'gives a self-crossing marker one colour and keeps ink under it black (%s)',
   async (mode) => {
     const toPoints = (pairs: number[][]) => pairs.map(([x, y]) => ({ x, y }));
-    const penPoints = toPoints([[30, 10], [30, 140]]);
-    const markerPoints = toPoints([[20, 20], [120, 120], [120, 20], [20, 120]]);
+    const penPoints = toPoints([
+      [30, 10],
+      [30, 140],
+    ]);
+    const markerPoints = toPoints([
+      [20, 20],
+      [120, 120],
+      [120, 20],
+      [20, 120],
+    ]);
     const items = [
       createPolylineStroke(penPoints, { color: '#000000', widthPt: 4 }),
-      createPolylineStroke(markerPoints, { tool: 'marker', color: '#ffff00', widthPt: 16, zIndex: 1 }),
+      createPolylineStroke(markerPoints, {
+        tool: 'marker',
+        color: '#ffff00',
+        widthPt: 16,
+        zIndex: 1,
+      }),
     ];
     const printedRect = { x: 115, y: 60, width: 10, height: 10 };
-    const original = await createPdf({ pages: [{ ...GEOMETRY, lines: [], filledRects: [printedRect] }] });
+    const original = await createPdf({
+      pages: [{ ...GEOMETRY, lines: [], filledRects: [printedRect] }],
+    });
     const bitmap = await renderWithPdfJs(
-      await (mode === 'notebook' ? exportNotebook([{ items }]) : exportAnnotated(original, mode, [{ items }])),
+      await (mode === 'notebook'
+        ? exportNotebook([{ items }])
+        : exportAnnotated(original, mode, [{ items }])),
     );
     const markerColor: Rgb = [255, 255, 255 * (1 - MARKER_OPACITY)];
-    for (const point of toPoints([[50, 50], [70, 70], [120, 120]])) {
+    for (const point of toPoints([
+      [50, 50],
+      [70, 70],
+      [120, 120],
+    ])) {
       expect(getColorDistance(getPixel(bitmap, point), markerColor)).toBeLessThan(2);
     }
     expect(getPixel(bitmap, { x: 30, y: 30 })).toEqual([0, 0, 0]);

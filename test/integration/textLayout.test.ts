@@ -16,7 +16,12 @@ async function listGlyphIds(text: string) {
 }
 
 it('breaks at spaces, at line breaks, between ideographs and inside an overlong word', async () => {
-  expect(await listLineTexts('one two three\r\n\nfour', 45)).toEqual(['one two', 'three', '', 'four']);
+  expect(await listLineTexts('one two three\r\n\nfour', 45)).toEqual([
+    'one two',
+    'three',
+    '',
+    'four',
+  ]);
   expect(await listLineTexts('你好世。界', 30)).toEqual(['你好', '世。界']);
   expect(await listLineTexts('0123456789', 30)).toEqual(['01234', '56789']);
 });
@@ -25,7 +30,12 @@ it('orders right-to-left words, and keeps embedded Latin words left to right', a
   const [first, second] = ['שלום', 'עולם'];
   const [line] = await layoutText(`${first} PDF 2 ${second}`, fonts, { fontSizePt: 10 });
   expect(line.isRightToLeft).toBe(true);
-  expect(line.spans.map((span) => span.text.trim()).filter(Boolean)).toEqual([second, 'PDF', '2', first]);
+  expect(line.spans.map((span) => span.text.trim()).filter(Boolean)).toEqual([
+    second,
+    'PDF',
+    '2',
+    first,
+  ]);
 });
 
 it('mirrors brackets in right-to-left text', async () => {

@@ -1,7 +1,11 @@
 import { getPointBounds, inflateRect, type Rect } from '../../src/domain/geometry';
 import { getMarkupLine } from '../../src/domain/markupGeometry';
 import { multiplyMatrices, transformRect } from '../../src/domain/matrix';
-import { getPageToDisplayMatrix, type OrientedRect, type PageGeometry } from '../../src/domain/pageGeometry';
+import {
+  getPageToDisplayMatrix,
+  type OrientedRect,
+  type PageGeometry,
+} from '../../src/domain/pageGeometry';
 import type { AnnotatedExportPage, AnnotatedJob } from '../../src/pdf/rpc/writeJob';
 import { createQuarterImage, IMAGE_FILE_ID, type MarkType } from '../fixtures/marks';
 import { findChangedBounds, type Bitmap } from './bitmap';
@@ -42,13 +46,23 @@ export function measureMarkErrorPt(
   page: { geometry: PageGeometry; pixelsPerPoint: number; before: Bitmap; after: Bitmap },
 ): number {
   const scale = page.pixelsPerPoint;
-  const matrix = multiplyMatrices(getPageToDisplayMatrix(page.geometry), [scale, 0, 0, scale, 0, 0]);
+  const matrix = multiplyMatrices(getPageToDisplayMatrix(page.geometry), [
+    scale,
+    0,
+    0,
+    scale,
+    0,
+    0,
+  ]);
   const region = transformRect(matrix, inflateRect(rect, SEARCH_MARGIN_PT + rect.height / 10));
   const actual = findChangedBounds(page.before, page.after, region);
   if (!actual) return Infinity;
   const listEdges = ({ x, y, width, height }: Rect) => [x, y, x + width, y + height];
   const expectedEdges = listEdges(transformRect(matrix, getScreenBounds(type, rect)));
-  return Math.max(...listEdges(actual).map((edge, index) => Math.abs(edge - expectedEdges[index]))) / scale;
+  return (
+    Math.max(...listEdges(actual).map((edge, index) => Math.abs(edge - expectedEdges[index]))) /
+    scale
+  );
 }
 
 export function startsWithBytes(bytes: Uint8Array, prefix: Uint8Array): boolean {

@@ -93,10 +93,7 @@ export function readPdfPages(bytes: Uint8Array, password?: string | null): Promi
 }
 
 /** Renders a page as displayed, with its annotations. */
-export function renderWithPdfJs(
-  bytes: Uint8Array,
-  options: RenderOptions = {},
-): Promise<Bitmap> {
+export function renderWithPdfJs(bytes: Uint8Array, options: RenderOptions = {}): Promise<Bitmap> {
   const { pageIndex = 0, pixelsPerPoint = 1, maxSidePx, password } = options;
   const renderPage = async (document: PDFDocumentProxy): Promise<Bitmap> => {
     const page = await document.getPage(pageIndex + 1);

@@ -20,10 +20,7 @@ function withTemporaryPdf<Result>(bytes: Uint8Array, run: (filePath: string) => 
 }
 
 /** Renders a page's crop box as displayed, with its annotations. Poppler ignores UserUnit. */
-export function renderWithPoppler(
-  bytes: Uint8Array,
-  options: RenderOptions = {},
-): Bitmap {
+export function renderWithPoppler(bytes: Uint8Array, options: RenderOptions = {}): Bitmap {
   const { pageIndex = 0, pixelsPerPoint = 1, maxSidePx, password } = options;
   const flags = ['-q', '-png', '-singlefile', '-cropbox', ...(password ? ['-upw', password] : [])];
   flags.push('-f', `${pageIndex + 1}`, '-r', `${72 * pixelsPerPoint}`);

@@ -27,7 +27,10 @@ function* sampleCurves(contour: Contour): Generator<Point> {
   for (let offset = 0; offset + 5 < contour.length; offset += 4) {
     for (let t = 0; t < 1; t += 0.125) {
       const [x, y] = [offset, offset + 1].map(
-        (index) => (1 - t) ** 2 * contour[index] + 2 * t * (1 - t) * contour[index + 2] + t * t * contour[index + 4],
+        (index) =>
+          (1 - t) ** 2 * contour[index] +
+          2 * t * (1 - t) * contour[index + 2] +
+          t * t * contour[index + 4],
       );
       yield { x, y };
     }
@@ -51,7 +54,9 @@ it('stays within 0.1 pt of the outline that the screen fills', () => {
     buildStrokeOutline(inkPath).forEach((contour, contourIndex) => {
       const polygon = polygons[contourIndex];
       const getError = (sample: Point) =>
-        Math.min(...polygon.map((end, index) => getDistanceToSegment(sample, polygon.at(index - 1)!, end)));
+        Math.min(
+          ...polygon.map((end, index) => getDistanceToSegment(sample, polygon.at(index - 1)!, end)),
+        );
       expect(Math.max(...Array.from(sampleCurves(contour), getError))).toBeLessThan(0.1);
     });
   });

@@ -22,7 +22,12 @@ export function readPageFrame(page: CosDict): PdfPageFrame {
   const crop = getRectIntersection(media, readBox(page, 'CropBox') ?? media) ?? US_LETTER_BOX;
   const userUnit = page.getNumber('UserUnit') ?? 1;
   return {
-    cropBox: { left: crop.x, bottom: crop.y, right: crop.x + crop.width, top: crop.y + crop.height },
+    cropBox: {
+      left: crop.x,
+      bottom: crop.y,
+      right: crop.x + crop.width,
+      top: crop.y + crop.height,
+    },
     userUnit: userUnit > 0 ? userUnit : 1,
     rotation: normaliseRotation(Math.trunc((page.getNumber('Rotate') ?? 0) / 90) * 90),
   };

@@ -1,0 +1,79 @@
+import type { Page } from '@playwright/test';
+import { createPdf } from '../fixtures/pdf';
+import {
+  captureDownload,
+  expect,
+  expectAccessible,
+  getButton,
+  readPrintPreview,
+  test,
+} from '../support/app';
+import { getPixel } from '../support/bitmap';
+import { dragOnPage, expectStrokeCount } from '../support/canvas';
+import { createNotebook, importPdf, openLibraryItem } from '../support/library';
+import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
+
+async function openShareSheet(page: Page, content?: string) {
+  if (await getButton(page, 'Share').isVisible()) {
+    await getButton(page, 'Share').click();
+  } else {
+    await getButton(page, 'More').click();
+    await page.getByText('Share', { exact: true }).click();
+  }
+  if (content) await page.getByRole('radio', { name: content, exact: true }).click();
+}
+
+async function drawThroughCentre(page: Page) {
+  await dragOnPage(page, [
+    [0.3, 0.5],
+    [0.7, 0.5],
+  ]);
+  await expectStrokeCount(page, 1);
+}
+
+async function expectInkAtCentre(bytes: Uint8Array) {
+  const bitmap = await renderWithPdfJs(bytes, { pixelsPerPoint: 2 });
+  const [red] = getPixel(bitmap, { x: bitmap.width / 2, y: bitmap.height / 2 });
+  expect(red).toBeLessThan(128);
+}
+
+test('a PDF is shared with its ink, and printed without notes as its original bytes', async ({
+  page,
+}) => {
+  const original = await createPdf({ pages: 2 });
+  await page.goto('/');
+  await importPdf(page, 'Paper.pdf', original);
+  await openLibraryItem(page, 'Paper.pdf');
+  await getButton(page, 'Pen').click();
+  await drawThroughCentre(page);
+
+  await openShareSheet(page);
+  await expect(page.getByRole('radio', { name: 'With notes' })).toBeChecked();
+  await expectAccessible(page);
+  const shared = await captureDownload(page, () => getButton(page, 'Open in another app').click());
+  await expect(getButton(page, 'Print')).toBeHidden();
+  expect(shared.name).toBe('Paper.pdf');
+  expect((await readPdfPages(shared.bytes))[0].annotations).toMatchObject([{ subtype: 'Ink' }]);
+  await expectInkAtCentre(shared.bytes);
+
+  await openShareSheet(page, 'Flattened');
+  const flattened = await captureDownload(page, () => getButton(page, 'Email').click());
+  expect((await readPdfPages(flattened.bytes))[0].annotations).toEqual([]);
+  await expectInkAtCentre(flattened.bytes);
+
+  await openShareSheet(page, 'Without notes');
+  await getButton(page, 'Print').click();
+  expect(await readPrintPreview(page)).toEqual(original);
+});
+
+test('a notebook is shared as a PDF', async ({ page }) => {
+  await page.goto('/');
+  await createNotebook(page);
+  await drawThroughCentre(page);
+  await openShareSheet(page);
+  const shared = await captureDownload(page, () =>
+    getButton(page, 'Send to nearby device').click(),
+  );
+  expect(shared.name).toBe('Notebook.pdf');
+  await expectInkAtCentre(shared.bytes);
+});

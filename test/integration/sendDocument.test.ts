@@ -1,0 +1,241 @@
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import type { Document } from '../../src/domain/entities';
+import type { OrientedRect } from '../../src/domain/pageGeometry';
+import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
+import { PdfSessions } from '../../src/features/pdfSession/PdfSessions';
+import { exportNotebookToLibrary } from '../../src/features/share/exportDocument';
+import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../src/features/share/exportOptions';
+import {
+  sendDocument,
+  sendSummary,
+  type Destination,
+  type SendServices,
+} from '../../src/features/share/sendDocument';
+import { PdfError } from '../../src/pdf/rpc/types';
+import type { OutgoingFile } from '../../src/platform/DocumentOutput';
+import type { LifecycleEvent } from '../../src/platform/system';
+import { createMark, type MarkType } from '../fixtures/marks';
+import { createPdf } from '../fixtures/pdf';
+import { exportAnnotated } from '../support/annotatedExport';
+import { createNodeEngine } from '../support/nodeEngine';
+import { readPdfPages } from '../support/pdfReader';
+import { createTestStorage, restartTestStorage } from '../support/testStorage';
+
+const PASSWORD = 'secret';
+const FIRST_LINE: OrientedRect = { x: 70, y: 84, width: 300, height: 20, rotation: 0 };
+
+async function createHarness() {
+  const testStorage = await createTestStorage();
+  const { storage, fileSystem } = testStorage;
+  const pdfEngine = createNodeEngine(fileSystem);
+  const lifecycleEvents = new EventTarget();
+  const sentFiles: OutgoingFile[] = [];
+  const recordFile = async (file: OutgoingFile) => void sentFiles.push(file);
+  const services: SendServices = {
+    storage,
+    fileSystem,
+    pdfEngine,
+    pdfSessions: new PdfSessions(storage, pdfEngine, (_, verifyPassword) =>
+      verifyPassword(PASSWORD),
+    ),
+    documentOutput: {
+      printFile: recordFile,
+      shareFile: recordFile,
+      emailFile: recordFile,
+      canSendEmail: async () => true,
+    },
+    lifecycle: {
+      subscribe: (event, listener) => {
+        lifecycleEvents.addEventListener(event, listener);
+        return () => lifecycleEvents.removeEventListener(event, listener);
+      },
+    },
+    runTask: (task) => task({}),
+  };
+  const readSentFile = () => {
+    const { path } = sentFiles.at(-1)!;
+    return { path, bytes: fileSystem.readFile(path) };
+  };
+  return {
+    ...testStorage,
+    services,
+    sentFiles,
+    readSentFile,
+    emitEvent: (event: LifecycleEvent) => lifecycleEvents.dispatchEvent(new Event(event)),
+    addNotebook: (name: string, pageCount: number, folderId: string | null = null) =>
+      storage.library.createNotebook(
+        name,
+        folderId,
+        Array.from({ length: pageCount }, () => createPaperPage(DEFAULT_PAPER_FORMAT)),
+      ),
+    async addMark(
+      document: Document,
+      pageIndex: number,
+      type: MarkType,
+      options: Parameters<typeof createMark>[2],
+      rect = FIRST_LINE,
+    ) {
+      const pageId = (await storage.pages.listPages(document.id))[pageIndex].id;
+      const added = createMark(type, rect, { ...options, pageId });
+      await storage.items.commitChange(document.id, { added, removed: [] });
+    },
+    async sendFile(document: Document, destination: Destination, options?: Partial<ExportOptions>) {
+      await sendDocument(
+        services,
+        document,
+        { ...DEFAULT_EXPORT_OPTIONS, ...options },
+        destination,
+      );
+      return readSentFile();
+    },
+  };
+}
+
+afterEach(() => vi.useRealTimers());
+
+describe('sendDocument', () => {
+  it('exports a document that was never opened, under its current name', async () => {
+    const { storage, addPdf, addMark, sendFile } = await createHarness();
+    const document = await addPdf(await createPdf({ pages: 30 }), { pageCount: 30 });
+    await addMark(document, 29, 'ink', { noteText: 'last page' });
+    await storage.library.renameEntry({ type: 'document', id: document.id }, 'Wykład 1');
+    const { path, bytes } = await sendFile(document, 'email');
+    expect(path).toMatch(/\/Wykład 1\.pdf$/);
+    expect((await readPdfPages(bytes))[29]).toMatchObject({
+      text: 'Page 30',
+      annotations: [{ subtype: 'Ink', contents: 'last page' }],
+    });
+  });
+
+  it('includes a notebook that existed before its link only when it is ticked', async () => {
+    const { storage, addPdf, addNotebook, addMark, sendFile } = await createHarness();
+    const document = await addPdf(await createPdf({ pages: 1 }));
+    const [created, existing] = [await addNotebook('Created', 1), await addNotebook('Diary', 2)];
+    for (const notebook of [created, existing]) {
+      await addMark(document, 0, 'handwrittenInsert', {
+        linkedNotebookId: notebook.id,
+        hasCreatedNotebook: notebook === created,
+      });
+    }
+    const countPagesAndMarkers = async (notebookChoices: Record<string, boolean>) => {
+      const pages = await readPdfPages(
+        (await sendFile(document, 'share', { notebookChoices })).bytes,
+      );
+      return [pages.length, pages[0].annotations.length];
+    };
+    expect(await countPagesAndMarkers({})).toEqual([2, 1]);
+    expect(await countPagesAndMarkers({ [existing.id]: true })).toEqual([4, 2]);
+    expect(await countPagesAndMarkers({ [created.id]: false })).toEqual([1, 0]);
+    await storage.trash.trashEntries([{ type: 'document', id: created.id }]);
+    expect(await countPagesAndMarkers({})).toEqual([1, 0]);
+  });
+
+  it('sends nothing and leaves no file when verification fails', async () => {
+    const { services, fileSystem, addNotebook, sendFile, sentFiles } = await createHarness();
+    const notebook = await addNotebook('Notes', 1);
+    const paths = [...fileSystem.files.keys()];
+    vi.spyOn(services.pdfEngine, 'writePdf').mockImplementation(async (_, outputPath) => {
+      fileSystem.files.set(outputPath, new Uint8Array(1));
+      throw new PdfError('VERIFICATION_FAILED', 'pageCount is 0');
+    });
+    await expect(sendFile(notebook, 'share')).rejects.toMatchObject({
+      code: 'VERIFICATION_FAILED',
+    });
+    expect([sentFiles, [...fileSystem.files.keys()]]).toEqual([[], paths]);
+  });
+
+  it('deletes a shared copy only after the app has long been back in the foreground', async () => {
+    const { fileSystem, addPdf, sendFile, emitEvent } = await createHarness();
+    const document = await addPdf(await createPdf({ pages: 1 }));
+    vi.useFakeTimers({ shouldAdvanceTime: true });
+    const { path } = await sendFile(document, 'share', { content: 'original' });
+    emitEvent('background');
+    await vi.advanceTimersByTimeAsync(3_600_000);
+    expect(fileSystem.files.has(path)).toBe(true);
+    emitEvent('foreground');
+    await vi.advanceTimersByTimeAsync(3_600_000);
+    await vi.waitFor(() => expect(fileSystem.files.has(path)).toBe(false));
+  });
+});
+
+describe('the decrypted print copy', () => {
+  async function printProtectedPdf() {
+    const harness = await createHarness();
+    const document = await harness.addPdf(await createPdf({ pages: 1, password: PASSWORD }), {
+      encrypted: true,
+    });
+    const readerSession = (await harness.services.pdfSessions.open(document))!;
+    vi.useFakeTimers({ shouldAdvanceTime: true });
+    const file = await harness.sendFile(document, 'print', { content: 'original' });
+    return { harness, readerSession, file, hasCopy: () => harness.fileSystem.files.has(file.path) };
+  }
+
+  it('is deleted once the document and the print dialog are closed', async () => {
+    const { harness, readerSession, file, hasCopy } = await printProtectedPdf();
+    harness.emitEvent('background');
+    expect(await readPdfPages(file.bytes)).toMatchObject([{ text: 'Page 1' }]);
+    readerSession.release();
+    await vi.advanceTimersByTimeAsync(60_000);
+    expect(hasCopy()).toBe(true);
+    harness.emitEvent('foreground');
+    await vi.advanceTimersByTimeAsync(5000);
+    await vi.waitFor(() => expect(hasCopy()).toBe(false));
+  });
+
+  it('is deleted at start-up', async () => {
+    const { harness, hasCopy } = await printProtectedPdf();
+    expect(hasCopy()).toBe(true);
+    await restartTestStorage(harness);
+    await vi.waitFor(() => expect(hasCopy()).toBe(false));
+  });
+});
+
+describe('sendSummary', () => {
+  it('lists own and embedded marks in reading order, and escapes their text', async () => {
+    const { services, addPdf, addMark, readSentFile } = await createHarness();
+    const original = await createPdf({
+      pages: [{}, { lines: ['a *starred* line', 'second line'] }],
+      pageLabels: [{ startIndex: 0, style: 'r' }],
+      password: PASSWORD,
+    });
+    const items = createMark('strikeout', { ...FIRST_LINE, y: 108 });
+    const bytes = await exportAnnotated(original, 'notes', [{ pageIndex: 1, items }], PASSWORD);
+    const document = await addPdf(bytes, { name: 'My_paper.pdf', pageCount: 2, encrypted: true });
+    const noteText = '# ![x](y) <b>\n1. one\n- two';
+    await addMark(document, 1, 'sticky', { noteText }, { ...FIRST_LINE, x: 200, y: 400 });
+    await addMark(document, 1, 'highlight', { noteText: 'check' });
+    await addMark(document, 0, 'ink', {});
+    await sendSummary(services, document);
+    const file = readSentFile();
+    expect(file.path).toMatch(/\/My_paper\.md$/);
+    expect(new TextDecoder().decode(file.bytes).trim().split('\n\n')).toEqual([
+      '# My\\_paper',
+      '## Page 2 (ii)',
+      '**Highlight**',
+      '> a \\*starred\\* line',
+      'check',
+      '**Strikeout**',
+      '> second line',
+      '**Sticky note**',
+      '\\# !\\[x\\](y) \\<b\\>  \n1\\. one  \n\\- two',
+    ]);
+  });
+
+  it('sends nothing for a PDF without marks', async () => {
+    const { services, addPdf, sentFiles } = await createHarness();
+    expect(await sendSummary(services, await addPdf(await createPdf({ pages: 1 })))).toBe(false);
+    expect(sentFiles).toEqual([]);
+  });
+});
+
+it('exportNotebookToLibrary saves a PDF beside the notebook, and overwrites nothing', async () => {
+  const { services, storage, addNotebook } = await createHarness();
+  const folder = await storage.library.createFolder('Work', null);
+  const notebook = await addNotebook('Lecture', 2, folder.id);
+  await exportNotebookToLibrary(services, notebook);
+  expect(await exportNotebookToLibrary(services, notebook)).toMatchObject({
+    name: 'Lecture (2).pdf',
+    folderId: folder.id,
+    pageCount: 2,
+  });
+});
