@@ -51,6 +51,8 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
         // A printed mark has a line to its number, so only its presence is checked.
         const maxErrorPt = output === printed ? Infinity : TOLERANCE_PX / pixelsPerPoint;
         for (const mark of marks) {
+          // pdf.js applies the NoRotate flag only in its viewer, not when it renders to one canvas.
+          if (mark.isIcon && geometry.rotation !== 0 && render === renderWithPdfJs) continue;
           const errorPt = measureMarkErrorPt(mark, { geometry, pixelsPerPoint, before, after });
           expect.soft(errorPt, `${mark.type} in ${render.name}`).toBeLessThan(maxErrorPt);
         }

@@ -74,7 +74,9 @@ async function shapeUnits(
     for (const { 0: text, index } of word[0].matchAll(CLUSTER)) {
       if (/^\p{Default_Ignorable_Code_Point}/u.test(text)) continue;
       const font = await fonts.findFont(text.codePointAt(0) ?? 0, fallbackOrder);
-      clusters.push({ font, level: levels[word.index + index], text });
+      const level = levels[word.index + index];
+      const mirroredText = level % 2 === 1 ? bidi.getMirroredCharacter(text) : null;
+      clusters.push({ font, level, text: mirroredText ?? text });
     }
     const spans = shapeWord(clusters);
     if (sumWidthsEm(spans) <= maxWidthEm) units.push(spans);
