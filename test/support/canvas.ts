@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import type { Point } from '../../src/domain/geometry';
+import { parseCoordinates } from '../fixtures/ink';
 import type { Bitmap } from './bitmap';
 
 export interface PenPoint extends Point {
@@ -14,10 +15,14 @@ export async function waitForPage(page: Page, pageIndex = 0) {
   return (await element.boundingBox())!;
 }
 
-/** Converts fractions of a page's displayed width and height to window coordinates. */
-export async function mapFractions(page: Page, fractions: [number, number][], pageIndex = 0) {
+/** Points as fractions of a page's displayed width and height: pairs, or "x,y x,y". */
+type Fractions = string | number[][];
+
+/** Converts `fractions` to window coordinates. */
+export async function mapFractions(page: Page, fractions: Fractions, pageIndex = 0) {
+  const pairs = typeof fractions === 'string' ? parseCoordinates(fractions) : fractions;
   const box = await waitForPage(page, pageIndex);
-  return fractions.map(([x, y]) => ({ x: box.x + x * box.width, y: box.y + y * box.height }));
+  return pairs.map(([x, y]) => ({ x: box.x + x * box.width, y: box.y + y * box.height }));
 }
 
 export async function expectStrokeCount(page: Page, count: number, pageIndex = 0) {
@@ -25,12 +30,16 @@ export async function expectStrokeCount(page: Page, count: number, pageIndex = 0
   await expect(element).toHaveAccessibleName(new RegExp(`, ${count} strokes?$`));
 }
 
-/** Drags the mouse, which always operates the active tool, through fractions of a page. */
-export async function dragOnPage(page: Page, fractions: [number, number][], pageIndex = 0) {
+/** Presses the mouse, which always operates the active tool, and moves it without releasing. */
+export async function pressAlongPage(page: Page, fractions: Fractions, pageIndex = 0) {
   const [start, ...points] = await mapFractions(page, fractions, pageIndex);
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
   for (const { x, y } of points) await page.mouse.move(x, y, { steps: 2 });
+}
+
+export async function dragOnPage(page: Page, fractions: Fractions, pageIndex = 0) {
+  await pressAlongPage(page, fractions, pageIndex);
   await page.mouse.up();
 }
 

@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { DocumentCanvas } from '../../canvas/DocumentCanvas';
@@ -13,7 +14,11 @@ interface ZoomStripProps {
   readonly onClose: () => void;
 }
 
-export function ZoomStrip({ editor, zoomWindow, onClose }: ZoomStripProps): ReactNode {
+export const ZoomStrip = observer(function ZoomStrip({
+  editor,
+  zoomWindow,
+  onClose,
+}: ZoomStripProps): ReactNode {
   const styles = useStyles();
   const { lifecycle } = useServices();
   const height = Math.round(clampValue(useWindowDimensions().height / 5, 100, 220));
@@ -37,7 +42,13 @@ export function ZoomStrip({ editor, zoomWindow, onClose }: ZoomStripProps): Reac
         <IconButton icon="newLine" label="Next line" onPress={() => zoomWindow.moveToNextLine()} />
         <IconButton icon="close" label="Close zoom window" onPress={onClose} />
       </View>
-      <View testID="zoom-window" style={{ height }}>
+      <View
+        testID="zoom-window"
+        accessible
+        role="img"
+        aria-label={`Zoom window, ${zoomWindow.linePercent}% along the line`}
+        style={{ height }}
+      >
         <DocumentCanvas
           editor={editor}
           viewport={zoomWindow.viewport}
@@ -48,7 +59,7 @@ export function ZoomStrip({ editor, zoomWindow, onClose }: ZoomStripProps): Reac
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   header: {

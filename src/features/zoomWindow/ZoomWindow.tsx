@@ -2,7 +2,12 @@ import { RoundedRect } from '@shopify/react-native-skia';
 import { reaction } from 'mobx';
 import type { CanvasExtension, Drag, DrawnStroke, PagePointer } from '../../canvas/CanvasExtension';
 import type { Editor } from '../../canvas/Editor';
-import { findPageIndex, getMaxOffset, getPageScale } from '../../canvas/viewport/pageLayout';
+import {
+  findPageIndex,
+  getMaxOffset,
+  getPageScale,
+  getViewAnchor,
+} from '../../canvas/viewport/pageLayout';
 import { Viewport } from '../../canvas/viewport/Viewport';
 import { getPointBounds, type Rect } from '../../domain/geometry';
 import { getLineSpacing } from '../../domain/paper';
@@ -46,6 +51,12 @@ export class ZoomWindow {
     const { layout, camera, screenRect } = this.viewport;
     const pageIndex = findPageIndex(layout, camera, screenRect.height / 2);
     return { pageIndex, rect: this.viewport.mapRectToPage(pageIndex, screenRect) };
+  }
+
+  /** How far along the line the strip last stopped. */
+  get linePercent(): number {
+    const { layout, restCamera } = this.viewport;
+    return Math.max(0, Math.round(100 * getViewAnchor(layout, restCamera, 0).xFraction));
   }
 
   /** For the strip's canvas. */

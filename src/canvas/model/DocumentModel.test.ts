@@ -1,0 +1,92 @@
+import * as fc from 'fast-check';
+import { afterEach, expect, it, vi } from 'vitest';
+import { buildPaperPages, buildStroke } from '../../../test/fixtures/sampleLibrary';
+import { createTestStorage } from '../../../test/support/testStorage';
+import { DocumentModel } from './DocumentModel';
+
+async function openNotebook(pageCount = 1) {
+  const { storage } = await createTestStorage();
+  const pages = buildPaperPages(pageCount);
+  const { id } = await storage.library.createNotebook('Notes', null, pages);
+  const openModel = () => new DocumentModel(id, pages, storage.items);
+  return { storage, pages, pageId: pages[0].id, model: openModel(), openModel };
+}
+
+const listIds = (items: { id: string }[]) => items.map(({ id }) => id).sort();
+
+afterEach(() => vi.useRealTimers());
+
+it('shows and stores what a list of snapshots expects after random edits, undo and redo', async () => {
+  const step = fc.tuple(fc.constantFrom('add', 'add', 'erase', 'undo', 'redo'), fc.nat(7));
+  const property = fc.asyncProperty(
+    fc.array(step, { minLength: 10, maxLength: 40 }),
+    async (steps) => {
+      const { storage, pages, model } = await openNotebook(8);
+      const snapshots: ReturnType<typeof buildStroke>[][] = [[]];
+      let snapshotIndex = 0;
+      for (const [operation, pageIndex] of steps) {
+        const strokes = snapshots[snapshotIndex];
+        // Not awaited, so that changes race with the load.
+        void model.contents.loadContent(pages[pageIndex].id);
+        if (operation === 'undo') snapshotIndex -= Number(model.undo() !== null);
+        else if (operation === 'redo') snapshotIndex += Number(model.redo() !== null);
+        else {
+          const added = [buildStroke(pages[pageIndex].id)];
+          const removed = strokes.slice(0, operation === 'erase' ? 2 : 0);
+          model.applyChange({ added, removed });
+          snapshots.splice(++snapshotIndex, Infinity, [...strokes.slice(removed.length), ...added]);
+        }
+        if (pageIndex % 3 === 0) await model.saveQueue.flush();
+      }
+      for (const { id } of pages) {
+        const expectedIds = listIds(snapshots[snapshotIndex].filter(({ pageId }) => pageId === id));
+        expect(listIds((await model.contents.loadContent(id)).strokeIndex.listStrokes())).toEqual(
+          expectedIds,
+        );
+        await model.saveQueue.flush();
+        expect(listIds(await storage.items.listPageItems(id))).toEqual(expectedIds);
+      }
+      await storage.close();
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 15 });
+});
+
+it('keeps an unsaved stroke across reopening, and stores it when writes succeed again', async () => {
+  const { storage, pageId, model, openModel } = await openNotebook();
+  vi.useFakeTimers({ toFake: ['setTimeout'], shouldAdvanceTime: true });
+  const commitSpy = vi
+    .spyOn(storage.items, 'commitChange')
+    .mockRejectedValue(new Error('disk full'));
+  model.applyChange({ added: [buildStroke(pageId)], removed: [] });
+  await expect(model.saveQueue.flush()).rejects.toThrow('disk full');
+  expect((await openModel().contents.loadContent(pageId)).strokeCount).toBe(1);
+
+  commitSpy.mockRestore();
+  await vi.runOnlyPendingTimersAsync();
+  await vi.waitFor(() => expect(model.saveQueue.failure).toBeNull());
+  expect(await storage.items.listPageItems(pageId)).toHaveLength(1);
+});
+
+it('stores a pending edit as one undo step, and nothing of a cancelled one', async () => {
+  const { pageId, model } = await openNotebook();
+  const content = await model.contents.loadContent(pageId);
+  for (const outcome of ['commit', 'cancel'] as const) {
+    const edit = model.beginEdit();
+    edit.applyChange({ added: [buildStroke(pageId)], removed: [] });
+    edit.applyChange({ added: [buildStroke(pageId)], removed: [] });
+    edit[outcome]();
+    expect(content.strokeCount).toBe(2);
+  }
+  model.undo();
+  expect([content.strokeCount, model.canUndo]).toEqual([0, false]);
+});
+
+it('loads a page that has an undecodable stroke', async () => {
+  const { storage, pageId, model } = await openNotebook();
+  const stroke = buildStroke(pageId);
+  const added = [buildStroke(pageId, { encodedPoints: 'FFFFFF' }), stroke];
+  await storage.items.commitChange(model.documentId, { added, removed: [] });
+  const { strokeIndex } = await model.contents.loadContent(pageId);
+  expect(strokeIndex.findInRect({ x: 1, y: 1, width: 600, height: 800 })).toEqual([stroke]);
+});

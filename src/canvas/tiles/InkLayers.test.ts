@@ -1,0 +1,110 @@
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { when } from 'mobx';
+import { expect, it, vi } from 'vitest';
+import { buildStrokeThrough } from '../../../test/fixtures/ink';
+import { getColorDistance, getPixel } from '../../../test/support/bitmap';
+import { getPageRect } from '../../domain/pageGeometry';
+import type { Stroke } from '../../domain/pageItems';
+import { InkPainter } from '../drawing/inkDrawing';
+import { PageContent } from '../model/PageContent';
+import { InkLayers } from './InkLayers';
+
+vi.mock('@shopify/react-native-skia', async () =>
+  (await import('../../../test/support/headlessSkia')).loadHeadlessSkia(),
+);
+
+const geometry = { widthPt: 600, heightPt: 600, rotation: 0 } as const;
+const pageRect = getPageRect(geometry);
+
+async function drawPage(strokes: Stroke[]) {
+  const content = new PageContent('page');
+  content.applyChange({ added: strokes, removed: [] });
+  const layers = new InkLayers(geometry, content);
+  layers.setView({
+    pixelsPerPoint: 1,
+    visibleRect: pageRect,
+    prefetchRect: pageRect,
+    isBaseScale: true,
+  });
+  await when(() => layers.isComplete);
+  return layers;
+}
+
+function readBitmap(layers: InkLayers) {
+  const surface = Skia.Surface.Make(600, 600)!;
+  surface.getCanvas().clear(Skia.Color('white'));
+  layers.drawTiles(surface.getCanvas());
+  const format = {
+    width: 600,
+    height: 600,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  };
+  return { ...format, data: surface.makeImageSnapshot().readPixels(0, 0, format) as Uint8Array };
+}
+
+function buildStrokeGrid(length: number) {
+  return Array.from({ length }, (_, zIndex) => {
+    const [x, y] = [(zIndex * 37) % 590, (zIndex * 101) % 587];
+    return buildStrokeThrough('page', `${x},${y} ${x + 9},${y + 12}`, {
+      zIndex,
+      color: zIndex % 2 ? '#ff0000' : '#0000ff',
+    });
+  });
+}
+
+it.each([10, 10_000])(
+  'draws one path for a new stroke on a page of %i strokes',
+  async (strokeCount) => {
+    const layers = await drawPage(buildStrokeGrid(strokeCount));
+    const drawSpy = vi.spyOn(InkPainter.prototype, 'drawStroke');
+    const stroke = buildStrokeThrough('page', '20,20 400,400', {
+      zIndex: layers.content.nextZIndex,
+    });
+    layers.content.applyChange({ added: [stroke], removed: [] });
+    await when(() => layers.isComplete);
+    expect(drawSpy).toHaveBeenCalledTimes(1);
+    drawSpy.mockRestore();
+  },
+);
+
+it('gives the pixels of a full redraw after removing and restoring strokes', async () => {
+  const strokes = buildStrokeGrid(1500);
+  const layers = await drawPage(strokes);
+  for (const change of [
+    { added: [], removed: strokes.slice(0, 200) },
+    { added: strokes.slice(100, 200), removed: [] },
+  ]) {
+    layers.content.applyChange(change);
+    await when(() => layers.isComplete);
+  }
+  const expectedData = readBitmap(await drawPage(strokes.slice(100))).data;
+  const differences = readBitmap(layers).data.filter(
+    (value, index) => Math.abs(value - expectedData[index]) > 80,
+  );
+  expect(differences).toHaveLength(0);
+});
+
+it('draws a self-crossing marker stroke in one colour, and keeps earlier black ink black', async () => {
+  const pen = buildStrokeThrough('page', '150,50 150,150', { color: '#000000', widthPt: 6 });
+  const markerStyle = { tool: 'marker', color: '#ffd60a', widthPt: 16, zIndex: 1 } as const;
+  const marker = buildStrokeThrough('page', '100,100 400,100 300,20 300,200', markerStyle);
+  const bitmap = readBitmap(await drawPage([pen, marker]));
+  expect(getColorDistance(getPixel(bitmap, { x: 200, y: 100 }), [255, 237, 145])).toBeLessThan(3);
+  expect(getPixel(bitmap, { x: 300, y: 100 })).toEqual(getPixel(bitmap, { x: 200, y: 100 }));
+  expect(getPixel(bitmap, { x: 150, y: 100 })).toEqual([0, 0, 0]);
+});
+
+it('shows the old tiles until those of a new scale are drawn', async () => {
+  const layers = await drawPage([
+    buildStrokeThrough('page', '0,50 100,50', { color: '#000000', widthPt: 6 }),
+  ]);
+  layers.setView({
+    pixelsPerPoint: 2,
+    visibleRect: pageRect,
+    prefetchRect: pageRect,
+    isBaseScale: false,
+  });
+  expect(layers.isComplete).toBe(false);
+  expect(getPixel(readBitmap(layers), { x: 50, y: 50 })).toEqual([0, 0, 0]);
+});

@@ -1,0 +1,175 @@
+import { describe, expect, it } from 'vitest';
+import type { PointerSample } from './pointerEvent';
+import { createPointerRouter, routePointerSample, type RoutingOptions } from './pointerRouter';
+
+const POINTERS = {
+  stylus: { pointerId: 0, pointerType: 'stylus' },
+  finger: { pointerId: 1, pointerType: 'touch' },
+  secondFinger: { pointerId: 2, pointerType: 'touch' },
+  mouse: { pointerId: 3, pointerType: 'mouse' },
+} as const;
+
+type Step = [
+  pointer: keyof typeof POINTERS,
+  phase: PointerSample['phase'],
+  x: number,
+  timeMs: number,
+];
+
+const FINGER_WRITES = { toolInput: 'ink', canFingerUseTool: true, isOnTarget: false } as const;
+const STYLUS_WRITES = { ...FINGER_WRITES, canFingerUseTool: false };
+const READING = { ...FINGER_WRITES, toolInput: 'none' } as const;
+
+function routeSteps(options: RoutingOptions, ...steps: Step[]) {
+  const router = createPointerRouter();
+  return steps.flatMap(([pointer, phase, x, timeMs]) =>
+    routePointerSample(
+      router,
+      { ...POINTERS[pointer], phase, x, y: 0, pressure: 0.5, timeMs },
+      options,
+    ),
+  );
+}
+
+function describeSteps(options: RoutingOptions, ...steps: Step[]) {
+  return routeSteps(options, ...steps)
+    .filter(({ type }) => type !== 'stylusDetected' && type !== 'beginNavigation')
+    .map((action) =>
+      action.type === 'capture'
+        ? `${action.kind} ${action.sample.phase} ${action.sample.x}`
+        : action.type,
+    );
+}
+
+describe('without a stylus', () => {
+  it('cancels the stroke and pinches when a second finger lands', () => {
+    const actions = routeSteps(
+      FINGER_WRITES,
+      ['finger', 'down', 0, 0],
+      ['secondFinger', 'down', 100, 40],
+      ['secondFinger', 'move', 200, 60],
+    );
+    expect(actions[1]).toMatchObject({ kind: 'ink', sample: { phase: 'cancel' } });
+    expect(actions.at(-1)).toEqual({
+      type: 'moveView',
+      from: { x: 50, y: 0 },
+      to: { x: 100, y: 0 },
+      scale: 2,
+    });
+  });
+
+  it('keeps an established stroke when a second finger lands', () => {
+    expect(
+      describeSteps(
+        FINGER_WRITES,
+        ['finger', 'down', 0, 0],
+        ['finger', 'move', 90, 400],
+        ['secondFinger', 'down', 300, 500],
+        ['finger', 'up', 95, 600],
+      ),
+    ).toEqual(['ink down 0', 'ink move 90', 'ink up 95']);
+  });
+
+  it('reports a two-finger tap', () => {
+    const actions = routeSteps(
+      FINGER_WRITES,
+      ['finger', 'down', 0, 0],
+      ['secondFinger', 'down', 60, 20],
+      ['finger', 'up', 0, 90],
+      ['secondFinger', 'up', 60, 100],
+    );
+    expect(actions.at(-1)).toEqual({ type: 'multiFingerTap', fingerCount: 2 });
+  });
+});
+
+describe('with a stylus', () => {
+  it('ignores touches before, during and just after a stroke', () => {
+    expect(
+      describeSteps(
+        STYLUS_WRITES,
+        ['finger', 'down', 300, 0],
+        ['finger', 'move', 310, 50],
+        ['finger', 'hold', 300, 0],
+        ['stylus', 'down', 10, 1000],
+        ['finger', 'move', 400, 1010],
+        ['secondFinger', 'down', 500, 1020],
+        ['finger', 'cancel', 400, 1025],
+        ['stylus', 'move', 20, 1030],
+        ['stylus', 'up', 30, 1040],
+        ['secondFinger', 'move', 600, 1050],
+        ['finger', 'down', 300, 1200],
+        ['finger', 'move', 500, 2000],
+      ),
+    ).toEqual(['ink down 10', 'ink move 20', 'ink up 30']);
+  });
+
+  it('reverts the pan of a palm that slid just before the stylus landed', () => {
+    expect(
+      describeSteps(
+        STYLUS_WRITES,
+        ['finger', 'down', 300, 0],
+        ['finger', 'move', 340, 50],
+        ['stylus', 'down', 10, 100],
+      ),
+    ).toEqual(['moveView', 'revertNavigation', 'ink down 10']);
+  });
+
+  it('cancels the stroke of a palm when the stylus is first detected', () => {
+    expect(
+      describeSteps(FINGER_WRITES, ['finger', 'down', 300, 0], ['stylus', 'down', 10, 900]),
+    ).toEqual(['ink down 300', 'ink cancel 300', 'ink down 10']);
+  });
+
+  it('finishes a stroke that the system cancels', () => {
+    expect(
+      describeSteps(STYLUS_WRITES, ['stylus', 'down', 10, 0], ['stylus', 'cancel', 0, 50]),
+    ).toEqual(['ink down 10', 'ink up 10']);
+  });
+
+  it('pans and flings with one finger', () => {
+    const actions = routeSteps(
+      STYLUS_WRITES,
+      ['finger', 'down', 0, 0],
+      ['finger', 'move', 50, 25],
+      ['finger', 'move', 100, 50],
+      ['finger', 'up', 100, 60],
+    );
+    expect(actions.at(-1)).toEqual({ type: 'fling', velocity: { x: 2000, y: 0 } });
+  });
+});
+
+describe('in reading mode', () => {
+  it('captures a long press and follows it', () => {
+    expect(
+      describeSteps(
+        READING,
+        ['finger', 'down', 5, 0],
+        ['finger', 'hold', 5, 0],
+        ['finger', 'move', 80, 600],
+      ),
+    ).toEqual(['longPress down 5', 'longPress move 80']);
+  });
+
+  it('ignores the hold timer of an earlier tap', () => {
+    expect(
+      describeSteps(
+        READING,
+        ['finger', 'down', 5, 0],
+        ['finger', 'up', 5, 50],
+        ['finger', 'down', 5, 400],
+        ['finger', 'hold', 5, 0],
+      ),
+    ).toEqual(['tap']);
+  });
+
+  it('captures a mouse drag from where it began', () => {
+    expect(
+      describeSteps(
+        READING,
+        ['mouse', 'down', 5, 0],
+        ['mouse', 'move', 10, 20],
+        ['mouse', 'up', 10, 40],
+      ),
+    ).toEqual(['drag down 5', 'drag move 10', 'drag up 10']);
+  });
+});

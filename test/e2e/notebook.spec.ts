@@ -1,0 +1,86 @@
+import { expect, expectAccessible, getButton, test } from '../support/app';
+import { capturePage, dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
+import { expectExportToMatchScreen, pressAction } from '../support/editor';
+import {
+  createNotebook,
+  getLibraryItem,
+  openLibraryItem,
+  submitDialogText,
+} from '../support/library';
+import { getColorDistance, getPixel } from '../support/bitmap';
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await createNotebook(page);
+});
+
+test('acceptance check 2: undo restores an erased stroke, and ink survives a reload', async ({
+  page,
+}) => {
+  for (const y of [0.2, 0.4, 0.6]) await dragOnPage(page, `0.2,${y} 0.8,${y}`);
+  await expectStrokeCount(page, 3);
+  await getButton(page, 'Eraser').click();
+  await dragOnPage(page, '0.5,0.33 0.5,0.55');
+  await expectStrokeCount(page, 2);
+  await getButton(page, 'Undo').click();
+  await expectStrokeCount(page, 3);
+  await page.keyboard.press('Control+Shift+z');
+  await expectStrokeCount(page, 2);
+  await page.keyboard.press('Control+z');
+  await expectAccessible(page);
+  await page.reload();
+  await expectStrokeCount(page, 3);
+});
+
+test('acceptance check 12: a two-page notebook exports to a two-page PDF beside it', async ({
+  page,
+}) => {
+  await dragOnPage(page, '0.2,0.2 0.8,0.4');
+  await pressAction(page, 'Add page');
+  await pressAction(page, 'Export to PDF');
+  await expect(page.getByText(/Saved “Notebook\.pdf”/)).toBeVisible();
+  await getButton(page, 'Open').click();
+  await expect(page.getByRole('img', { name: 'Page 1 of 2, 0 strokes' })).toBeVisible();
+  await page.goto('/');
+  await expect(getLibraryItem(page, 'Notebook.pdf')).toContainText(/\d\s?(kB|KB|bytes)/);
+});
+
+test('each tool remembers its colour, and the export matches the screen', async ({ page }) => {
+  await getButton(page, 'Colour and width').click();
+  await page.getByRole('radio', { name: 'Blue' }).click();
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Highlighter pen').click();
+  await dragOnPage(page, '0.1,0.3 0.8,0.3 0.3,0.1 0.3,0.5');
+  await expectExportToMatchScreen(page);
+  await page.reload();
+  await dragOnPage(page, '0.5,0.2 0.5,0.8 0.502,0.2 0.498,0.8');
+  const bitmap = await capturePage(page);
+  const inkColor = getPixel(bitmap, { x: bitmap.width / 2, y: bitmap.height * 0.6 });
+  expect(getColorDistance(inkColor, [0x1d, 0x4e, 0xd8])).toBeLessThan(60);
+  await expectExportToMatchScreen(page);
+});
+
+test('page edits are undoable, and the notebook reopens under its new name where it was left', async ({
+  page,
+}) => {
+  await dragOnPage(page, '0.2,0.2 0.8,0.4');
+  await pressAction(page, 'Duplicate page');
+  await expect(page.getByTestId('page-1')).toHaveAccessibleName('Page 2 of 2, 1 stroke');
+  await pressAction(page, 'Delete page');
+  await expect(page.getByTestId('page-1')).toBeHidden();
+  await getButton(page, 'Undo').click();
+  await expectStrokeCount(page, 1, 1);
+
+  await pressAction(page, 'Add page');
+  await pressAction(page, 'Paper');
+  for (const name of ['Grid', 'Letter', 'Landscape'])
+    await page.getByRole('radio', { name }).click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Rename Notebook').click();
+  await submitDialogText(page, 'Biology');
+  await getButton(page, 'Back').click();
+  await openLibraryItem(page, 'Biology');
+  const { width, height } = await waitForPage(page, 2);
+  expect(width / height).toBeCloseTo(792 / 612, 2);
+  await expect(page.getByTestId('page-0')).toBeHidden();
+});

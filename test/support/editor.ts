@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test';
+import { captureDownload, expect, getButton } from './app';
+import { getColorDistance, getPixel, type Bitmap, type Rgb } from './bitmap';
+import { capturePage } from './canvas';
+import { readPdfPages, renderWithPdfJs } from './pdfReader';
+import { renderWithPoppler } from './pdfTools';
+
+const SUPERSAMPLING = 4;
+const BLOCK_SIZE_PX = 6;
+const MAX_BLOCK_DISTANCE = 40;
+
+/** Presses an action that is on screen or under "More". */
+export async function pressAction(page: Page, name: string) {
+  await expect(getButton(page, 'More')).toBeVisible();
+  if (!(await getButton(page, name).isVisible())) await getButton(page, 'More').click();
+  await getButton(page, name).click();
+}
+
+/** Shares the open document with the default options, and returns the bytes sent. */
+export async function shareDocument(page: Page) {
+  await pressAction(page, 'Share');
+  return (await captureDownload(page, () => getButton(page, 'Open in another app').click())).bytes;
+}
+
+function getMeanColor(bitmap: Bitmap, left: number, top: number, size: number) {
+  const mean: Rgb = [0, 0, 0];
+  for (let index = 0; index < size * size; index++) {
+    const pixel = getPixel(bitmap, { x: left + (index % size), y: top + index / size });
+    pixel.forEach((value, channel) => (mean[channel] += value / (size * size)));
+  }
+  return mean;
+}
+
+/**
+ * Shares the open document and compares one page with the screen, block by block. The page must be
+ * entirely in view. The reader is pdf.js, or Poppler when PDF_RENDERER is "poppler".
+ */
+export async function expectExportToMatchScreen(page: Page, pageIndex = 0) {
+  const screen = await capturePage(page, pageIndex);
+  const bytes = await shareDocument(page);
+  const { widthPt } = (await readPdfPages(bytes))[pageIndex];
+  const renderPage = process.env.PDF_RENDERER === 'poppler' ? renderWithPoppler : renderWithPdfJs;
+  const exported = await renderPage(bytes, {
+    pageIndex,
+    pixelsPerPoint: (SUPERSAMPLING * screen.width) / widthPt,
+  });
+  const mismatches = [];
+  for (let y = 2; y < screen.height - BLOCK_SIZE_PX - 2; y += BLOCK_SIZE_PX / 2) {
+    for (let x = 2; x < screen.width - BLOCK_SIZE_PX - 2; x += BLOCK_SIZE_PX) {
+      const distance = getColorDistance(
+        getMeanColor(screen, x, y, BLOCK_SIZE_PX),
+        getMeanColor(exported, SUPERSAMPLING * x, SUPERSAMPLING * y, SUPERSAMPLING * BLOCK_SIZE_PX),
+      );
+      if (distance > MAX_BLOCK_DISTANCE) mismatches.push({ x, y, distance });
+    }
+  }
+  expect(mismatches.slice(0, 5)).toEqual([]);
+  return bytes;
+}
