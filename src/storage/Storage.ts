@@ -12,7 +12,17 @@ import type {
 import type { PageGeometry } from '../domain/pageGeometry';
 import type { PageItem } from '../domain/pageItems';
 import type { PagePlan } from '../domain/pages/pagePlan';
-import type { Unsubscribe } from '../domain/task';
+import type { TaskOptions, Unsubscribe } from '../domain/task';
+import type { FileSystem } from '../platform/FileSystem';
+import type { SqlDriver } from '../platform/SqlDriver';
+import type { AppLifecycle } from '../platform/system';
+
+export interface StorageServices {
+  readonly sqlDriver: SqlDriver;
+  readonly fileSystem: FileSystem;
+  /** Without it, no snapshot is scheduled. */
+  readonly lifecycle?: AppLifecycle;
+}
 
 export interface StoredFile {
   readonly id: string;
@@ -247,6 +257,26 @@ export interface StorageUsage {
   readonly totalBytes: number;
 }
 
+export interface BackupSummary {
+  /** Files that the library refers to but the disk lacks. The backup has everything else. */
+  readonly missingFileCount: number;
+}
+
+/** Counts of the backup's documents. */
+export interface RestoreSummary {
+  readonly addedCount: number;
+  /** Left out, because the library has the same version. */
+  readonly unchangedCount: number;
+  /** Left out, because their PDF file was already missing when the backup was written. */
+  readonly missingCount: number;
+}
+
+export interface BackupService {
+  writeBackup(path: string, options?: TaskOptions): Promise<BackupSummary>;
+  /** Adds the backup's content in one transaction, or nothing. It overwrites nothing. */
+  restoreBackup(path: string, options?: TaskOptions): Promise<RestoreSummary>;
+}
+
 export interface Storage {
   readonly files: FileStore;
   readonly library: LibraryRepository;
@@ -260,6 +290,10 @@ export interface Storage {
   readonly pageTexts: PageTextCache;
   readonly thumbnails: ThumbnailCache;
   readonly search: LibrarySearch;
+  readonly backups: BackupService;
   getUsage(): Promise<StorageUsage>;
+  /** Describes each inconsistent row or file. Rejects with DATABASE_DAMAGED for structural damage. */
+  checkIntegrity(): Promise<string[]>;
+  updateSnapshot(): Promise<void>;
   close(): Promise<void>;
 }

@@ -9,8 +9,7 @@ export type StorageErrorCode =
   /** Another browser tab has the database open. */
   | 'DATABASE_LOCKED'
   | 'BACKUP_INVALID'
-  | 'BACKUP_TOO_NEW'
-  | 'BACKUP_TOO_LARGE';
+  | 'BACKUP_TOO_NEW';
 
 export class StorageError extends Error {
   override readonly name = 'StorageError';

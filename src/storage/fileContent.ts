@@ -1,37 +1,47 @@
+import { DecodeUTF8, strToU8 } from 'fflate';
 import type { FileSystem } from '../platform/FileSystem';
 
-const CHUNK_SIZE_BYTES = 1 << 20;
+export type ChunkConsumer = (chunk: Uint8Array) => Promise<void> | void;
+/** Passes a stream's chunks to `handleChunk` in order, and awaits each call. */
+export type ChunkProducer<Result = void> = (handleChunk: ChunkConsumer) => Promise<Result>;
 
-async function haveEqualBytes(
-  fileSystem: FileSystem,
-  firstPath: string,
-  secondPath: string,
-): Promise<boolean> {
-  const first = await fileSystem.openReader(firstPath);
-  const second = await fileSystem.openReader(secondPath);
-  try {
-    for (let offset = 0; offset < first.sizeBytes; offset += CHUNK_SIZE_BYTES) {
-      const firstChunk = await first.readBytes(offset, CHUNK_SIZE_BYTES);
-      const secondChunk = await second.readBytes(offset, CHUNK_SIZE_BYTES);
-      for (let index = 0; index < firstChunk.length; index++) {
-        if (firstChunk[index] !== secondChunk[index]) return false;
-      }
-    }
-    return true;
-  } finally {
-    await Promise.all([first.close(), second.close()]);
-  }
+export const CHUNK_SIZE_BYTES = 1 << 20;
+
+export function streamText(text: string): ChunkProducer {
+  return async (handleChunk) => handleChunk(strToU8(text));
 }
 
-export async function haveEqualContent(
+export function streamFile(fileSystem: FileSystem, path: string): ChunkProducer {
+  return async (handleChunk) => {
+    const reader = await fileSystem.openReader(path);
+    try {
+      for (let offset = 0; offset < reader.sizeBytes; offset += CHUNK_SIZE_BYTES) {
+        await handleChunk(await reader.readBytes(offset, CHUNK_SIZE_BYTES));
+      }
+    } finally {
+      await reader.close();
+    }
+  };
+}
+
+export async function readText(produceChunks: ChunkProducer): Promise<string> {
+  const parts: string[] = [];
+  const decoder = new DecodeUTF8((text) => parts.push(text));
+  await produceChunks((chunk) => decoder.push(chunk));
+  return parts.join('');
+}
+
+/** Replaces any file at `path`. The write is not atomic. */
+export async function writeFile<Result>(
   fileSystem: FileSystem,
-  firstPath: string,
-  secondPath: string,
-): Promise<boolean> {
-  const paths = [firstPath, secondPath];
-  const sizes = await Promise.all(paths.map((path) => fileSystem.getFileSize(path)));
-  if (sizes[0] !== sizes[1]) return false;
-  const digests = await Promise.all(paths.map((path) => fileSystem.computeDigest(path, 'SHA-256')));
-  if (digests.includes(null)) return haveEqualBytes(fileSystem, firstPath, secondPath);
-  return digests[0] === digests[1];
+  path: string,
+  produceChunks: ChunkProducer<Result>,
+): Promise<Result> {
+  await fileSystem.deletePath(path);
+  const writer = await fileSystem.openWriter(path);
+  try {
+    return await produceChunks((chunk) => writer.appendBytes(chunk));
+  } finally {
+    await writer.close();
+  }
 }

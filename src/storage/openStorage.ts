@@ -1,7 +1,11 @@
-import type { FileSystem } from '../platform/FileSystem';
-import type { SqlDriver } from '../platform/SqlDriver';
-import { openDatabase } from './database/openDatabase';
+import { restoreBackup } from './backup/restoreBackup';
+import { writeBackup } from './backup/writeBackup';
+import type { Database } from './database/Database';
+import { checkIntegrity } from './operations/checkIntegrity';
 import { measureUsage } from './operations/measureUsage';
+import { openCurrentDatabase } from './recovery/currentDatabase';
+import { scheduleSnapshots } from './recovery/scheduleSnapshots';
+import { SnapshotWriter } from './recovery/snapshots';
 import { createBookmarkRepository } from './repositories/bookmarkRepository';
 import { createClipRepository } from './repositories/clipRepository';
 import { createItemRepository } from './repositories/itemRepository';
@@ -16,23 +20,27 @@ import {
 import { SqlFileStore } from './repositories/SqlFileStore';
 import { createThumbnailCache } from './repositories/thumbnailCache';
 import { createTrashRepository } from './repositories/trashRepository';
-import { runCleanup } from './runCleanup';
-import type { Storage } from './Storage';
+import { runMaintenance } from './runMaintenance';
+import type { Storage, StorageServices } from './Storage';
 
-export interface StorageServices {
-  readonly sqlDriver: SqlDriver;
-  readonly fileSystem: FileSystem;
-}
-
-export async function openStorage({ sqlDriver, fileSystem }: StorageServices): Promise<Storage> {
-  const database = await openDatabase(sqlDriver, 'library.db');
+async function createStorage(
+  database: Database,
+  { fileSystem, lifecycle }: StorageServices,
+): Promise<Storage> {
   const files = new SqlFileStore(database, fileSystem);
   const context = { database, fileSystem, files };
   const settings = new SqlSettingsRepository(database);
-  const trash = createTrashRepository(context, () => files.deleteReleasedFiles());
+  const snapshotWriter = new SnapshotWriter(database, fileSystem);
+  const trash = createTrashRepository(database, async () => {
+    // Files go first, because the later steps need free space.
+    await files.deleteReleasedFiles();
+    await runMaintenance(() => database.eraseDeletedContent());
+    await runMaintenance(() => snapshotWriter.updateSnapshot());
+  });
   await settings.loadSettings();
   await files.deleteUnreferencedFiles();
-  await runCleanup(() => trash.purgeExpiredEntries());
+  await runMaintenance(() => trash.purgeExpiredEntries());
+  const stopSnapshots = lifecycle && scheduleSnapshots(database, snapshotWriter, lifecycle);
   return {
     files,
     settings,
@@ -46,7 +54,32 @@ export async function openStorage({ sqlDriver, fileSystem }: StorageServices): P
     pageTexts: createPageTextCache(database),
     thumbnails: createThumbnailCache(database),
     search: createLibrarySearch(database),
+    backups: {
+      writeBackup: (path, options) => writeBackup(context, path, options),
+      async restoreBackup(path, options) {
+        const summary = await restoreBackup(context, path, options);
+        await settings.loadSettings();
+        return summary;
+      },
+    },
     getUsage: () => database.runTask(measureUsage),
-    close: () => database.close(),
+    checkIntegrity: () => database.runTask((session) => checkIntegrity(session, fileSystem)),
+    updateSnapshot: () => snapshotWriter.updateSnapshot(),
+    async close() {
+      stopSnapshots?.();
+      await snapshotWriter.waitUntilIdle();
+      await database.close();
+    },
   };
+}
+
+/** Rejects with DATABASE_DAMAGED, DATABASE_TOO_NEW or DATABASE_LOCKED without changing any data. */
+export async function openStorage(services: StorageServices): Promise<Storage> {
+  const database = await openCurrentDatabase(services);
+  try {
+    return await createStorage(database, services);
+  } catch (error) {
+    await Promise.allSettled([database.close()]);
+    throw error;
+  }
 }

@@ -68,7 +68,7 @@ export class MemoryFileSystem implements FileSystem {
     return URL.createObjectURL(new Blob([new Uint8Array(this.readFile(path))]));
   }
 
-  async computeDigest(path: string, algorithm: DigestAlgorithm): Promise<string | null> {
+  async computeDigest(path: string, algorithm: DigestAlgorithm): Promise<string> {
     return createHash(algorithm.replace('-', '')).update(this.readFile(path)).digest('hex');
   }
 }

@@ -6,13 +6,15 @@ import { Session } from './Session';
 import type { Query } from './sql';
 
 type Task<Result> = (session: Session) => Promise<Result>;
-type DatabaseEvent = 'libraryChange' | 'damage';
+type DatabaseEvent = 'commit' | 'libraryChange' | 'fileRelease' | 'damage';
 
 /** Serialises all use of the one connection, so no task sees another's open transaction. */
 export class Database {
   private readonly queue = new PQueue({ concurrency: 1 });
   private readonly listeners = {
     libraryChange: new Set<() => void>(),
+    commit: new Set<() => void>(),
+    fileRelease: new Set<() => void>(),
     damage: new Set<() => void>(),
   };
   private readonly session: Session;
@@ -44,6 +46,7 @@ export class Database {
         await session.executeScript('BEGIN IMMEDIATE');
         const result = await task(session);
         await session.executeScript('COMMIT');
+        this.emitEvent('commit');
         return result;
       } catch (error) {
         // After some errors SQLite has rolled back already, and ROLLBACK then fails.
@@ -62,6 +65,7 @@ export class Database {
 
   async runStatement(query: Query): Promise<void> {
     await this.runTask((session) => session.runStatement(query));
+    this.emitEvent('commit');
   }
 
   selectRows<Row>(query: Query): Promise<Row[]> {
@@ -76,12 +80,17 @@ export class Database {
     return this.runTask((session) => session.selectNumber(query));
   }
 
+  /** `secure_delete` has overwritten deleted rows, but the log still holds older page images. */
+  eraseDeletedContent(): Promise<void> {
+    return this.runTask((session) => session.executeScript('PRAGMA wal_checkpoint(TRUNCATE)'));
+  }
+
   close(): Promise<void> {
     return this.queue.add(() => this.connection.close());
   }
 
   /** Each listener has its own microtask, so its exception cannot fail a committed write. */
-  private emitEvent(event: DatabaseEvent): void {
+  emitEvent(event: DatabaseEvent): void {
     for (const listener of this.listeners[event]) void Promise.resolve().then(listener);
   }
 }

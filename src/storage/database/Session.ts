@@ -1,6 +1,6 @@
 import type { SqlConnection } from '../../platform/SqlDriver';
 import { getStorageErrorCode, StorageError } from '../StorageError';
-import type { Query } from './sql';
+import { sql, type Query } from './sql';
 
 export function throwStorageError(error: unknown): never {
   const code = getStorageErrorCode(error);
@@ -20,14 +20,17 @@ export class Session {
     return this.connection.runStatement(text, parameters).catch(throwStorageError);
   }
 
-  /**
-   * The query selects one column of JSON. SQLite joins the rows, because one string crosses the
-   * native boundary much faster than many rows do.
-   */
-  async selectRows<Row>({ text, parameters }: Query): Promise<Row[]> {
-    const statement = `WITH result (row) AS (${text}) SELECT group_concat(row) FROM result`;
-    const rows = await this.connection.selectValue(statement, parameters).catch(throwStorageError);
-    return JSON.parse(`[${rows ?? ''}]`) as Row[];
+  /** Joins the rows of a one-column query: one string crosses the native boundary much faster. */
+  async selectJoinedText(query: Query, separator: string): Promise<string> {
+    const { text, parameters } = sql`
+      WITH result (row) AS (${query}) SELECT group_concat(row, ${separator}) FROM result`;
+    const value = await this.connection.selectValue(text, parameters).catch(throwStorageError);
+    return String(value ?? '');
+  }
+
+  /** The query selects one column of JSON. */
+  async selectRows<Row>(query: Query): Promise<Row[]> {
+    return JSON.parse(`[${await this.selectJoinedText(query, ',')}]`) as Row[];
   }
 
   async selectRow<Row>(query: Query): Promise<Row | null> {

@@ -87,6 +87,8 @@ const VERSION_1 = `
     bookmark_label TEXT
   );
   CREATE INDEX pages_by_document ON pages (document_id, page_index);
+  CREATE INDEX pages_with_bookmark ON pages (document_id, page_index)
+    WHERE bookmark_label IS NOT NULL;
 
   -- The fields that strokes of one page share, as JSON: tool, colour, width, clip and annotation.
   CREATE TABLE stroke_styles (

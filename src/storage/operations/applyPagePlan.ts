@@ -62,7 +62,7 @@ async function replaceDocument(
   return recomputeTotals(session, document.id);
 }
 
-async function createDocument(
+async function createFromSources(
   session: Session,
   sources: readonly Source[],
   pages: readonly Page[],
@@ -98,5 +98,5 @@ export async function applyPagePlan(
   const { name, folderId } = plan.target;
   const encrypted = sources.some((source) => source.document.encrypted);
   const document = buildDocument({ name, folderId, fileId, encrypted });
-  return createDocument(session, sources, pages, document);
+  return createFromSources(session, sources, pages, document);
 }

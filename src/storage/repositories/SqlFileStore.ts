@@ -4,12 +4,10 @@ import type { FileSystem } from '../../platform/FileSystem';
 import type { Database } from '../database/Database';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
-import { runCleanup } from '../runCleanup';
+import { FILES_DIRECTORY, OUTGOING_DIRECTORY, SELECT_FILES } from '../rows/fileRows';
+import { runMaintenance } from '../runMaintenance';
 import type { FileStore, StoredFile } from '../Storage';
 import { requireRow } from '../StorageError';
-
-export const FILES_DIRECTORY = 'files';
-export const OUTGOING_DIRECTORY = 'outgoing';
 
 async function readFilePath(session: Session, fileId: string): Promise<string> {
   const query = sql`SELECT json_quote(path) FROM files WHERE id = ${fileId}`;
@@ -54,7 +52,7 @@ export class SqlFileStore implements FileStore {
   }
 
   deleteReleasedFiles(): Promise<void> {
-    return this.deleteFiles(sql`state = 'released'`);
+    return this.deleteFiles(sql`state = 'released'`, () => this.database.emitEvent('fileRelease'));
   }
 
   /** Safe only at start-up, when no task, undo history or clipboard can refer to such a file. */
@@ -70,16 +68,18 @@ export class SqlFileStore implements FileStore {
   }
 
   /** Holds the queue throughout, so no transaction can refer to a file that is being deleted. */
-  private deleteFiles(condition: Query): Promise<void> {
-    return runCleanup(() =>
+  private deleteFiles(condition: Query, onDelete?: () => void): Promise<void> {
+    return runMaintenance(() =>
       this.database.runTask(async (session) => {
-        const files = await session.selectRows<StoredFile>(
-          sql`SELECT json_object('id', id, 'path', path) FROM files WHERE ${condition}`,
-        );
+        const files = await session.selectRows<StoredFile>(sql`${SELECT_FILES} WHERE ${condition}`);
         if (files.length === 0) return;
-        for (const { id, path } of files) {
-          const directory = `${OUTGOING_DIRECTORY}/${id}`;
-          await this.fileSystem.deletePath(path.startsWith(directory) ? directory : path);
+        onDelete?.();
+        for (const { path } of files) {
+          // For an outgoing file, the child is the directory that holds only that file.
+          const [directory, child] = path.split('/');
+          await this.fileSystem.deletePath(
+            directory === OUTGOING_DIRECTORY ? `${directory}/${child}` : path,
+          );
         }
         await session.runStatement(sql`DELETE FROM files WHERE ${condition}`);
       }),

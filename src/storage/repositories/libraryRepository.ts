@@ -1,17 +1,9 @@
-import type { IndexedPage } from '../../domain/changeSet';
 import type { Document } from '../../domain/entities';
 import { findNameError, type EntryKind } from '../../domain/names';
-import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
-import { haveEqualContent } from '../fileContent';
 import { copyEntries } from '../operations/copyEntries';
-import {
-  buildDocument,
-  findDocument,
-  insertDocument,
-  recomputeTotals,
-  SELECT_DOCUMENTS,
-} from '../rows/documentRows';
+import { createDocument } from '../operations/createDocument';
+import { buildDocument, findDocument, SELECT_DOCUMENTS } from '../rows/documentRows';
 import { readEntry, updateEntry } from '../rows/entryRows';
 import {
   assertValidTarget,
@@ -21,7 +13,7 @@ import {
   SELECT_COUNTED_FOLDERS,
   selectSubtreeIds,
 } from '../rows/folderRows';
-import { buildPdfPages, upsertPages } from '../rows/pageRows';
+import { buildPdfPages } from '../rows/pageRows';
 import type { LibraryRepository } from '../Storage';
 import { requireRow } from '../StorageError';
 import type { StorageContext } from './StorageContext';
@@ -31,16 +23,6 @@ const SORT_COLUMNS = { name: sql`sort_key`, date: sql`modified_at`, size: sql`si
 function assertValidName(name: string, kind: EntryKind): void {
   const error = findNameError(name, kind);
   if (error) throw error;
-}
-
-async function createDocument(
-  session: Session,
-  document: Document,
-  pages: readonly IndexedPage[],
-): Promise<Document> {
-  await insertDocument(session, document);
-  await upsertPages(session, document.id, pages);
-  return recomputeTotals(session, document.id);
 }
 
 export function createLibraryRepository({
@@ -94,9 +76,11 @@ export function createLibraryRepository({
         ${SELECT_DOCUMENTS} WHERE trash_root_id IS NULL AND file_id IN (
           SELECT id FROM files WHERE state = 'stored' AND files.size_bytes = ${sizeBytes})
         GROUP BY file_id`);
+      if (candidates.length === 0) return null;
+      const digest = await fileSystem.computeDigest(file.path, 'SHA-256');
       for (const candidate of candidates) {
         const candidatePath = await files.getFilePath(candidate.fileId);
-        if (await haveEqualContent(fileSystem, file.path, candidatePath)) return candidate;
+        if ((await fileSystem.computeDigest(candidatePath, 'SHA-256')) === digest) return candidate;
       }
       return null;
     },

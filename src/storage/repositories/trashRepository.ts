@@ -1,3 +1,4 @@
+import type { Database } from '../database/Database';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
 import { SELECT_DOCUMENTS } from '../rows/documentRows';
@@ -9,7 +10,6 @@ import {
   type TrashEntry,
   type TrashRepository,
 } from '../Storage';
-import type { StorageContext } from './StorageContext';
 
 const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
@@ -77,6 +77,11 @@ async function retainLinkedNotebooks(
 }
 
 async function deleteEntries(session: Session, entries: readonly EntryRef[]): Promise<void> {
+  // The deletion cascades to the handwritten inserts of these documents.
+  await session.runStatement(sql`
+    UPDATE documents SET revision = revision + 1 WHERE id IN (
+      SELECT document_id FROM items JOIN pages USING (page_key) WHERE linked_notebook_id IN (
+        SELECT id FROM documents WHERE trash_root_id IN (${selectEntryIds(entries)})))`);
   for (const table of [ENTRY_TABLES.document, ENTRY_TABLES.folder]) {
     await session.runStatement(
       sql`DELETE FROM ${table} WHERE trash_root_id IN (${selectEntryIds(entries)})`,
@@ -86,7 +91,7 @@ async function deleteEntries(session: Session, entries: readonly EntryRef[]): Pr
 
 /** `erasePurgedContent` runs after each purge has committed. */
 export function createTrashRepository(
-  { database }: StorageContext,
+  database: Database,
   erasePurgedContent: () => Promise<void>,
 ): TrashRepository {
   return {

@@ -4,7 +4,7 @@ import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
 import { requireRow } from '../StorageError';
 import { packStrokes, unpackStrokes, type PackedStrokes } from './packedStrokes';
-import { deleteStrokes, insertStrokes, PACKED_STROKE_FIELDS } from './strokeRows';
+import { deleteStrokes, insertStrokes, IS_PAGE_STROKE, PACKED_STROKE_FIELDS } from './strokeRows';
 
 interface PageTarget {
   readonly pageKey: number;
@@ -18,6 +18,18 @@ interface PageContent extends Partial<PackedStrokes> {
 
 /** The current row of `items`, joined with `pages`, as a `PageItem`. */
 export const ITEM_JSON = sql`json_set(items.data, '$.pageId', pages.id)`;
+
+/** False only when the current row of `pages` has no stroke and no other item. */
+export const HAS_ITEMS = sql`(EXISTS (SELECT 1 FROM items WHERE page_key = pages.page_key)
+  OR EXISTS (SELECT 1 FROM strokes WHERE ${IS_PAGE_STROKE}))`;
+
+/** A JSON field with the items, other than strokes, of the current row of `pages`. */
+export function selectItemsField(kinds?: readonly PageItem['kind'][]): Query {
+  const kindCondition = kinds ? sql`AND kind IN (SELECT value FROM json_each(${kinds}))` : sql``;
+  return sql`'items', json((
+    SELECT json_group_array(${ITEM_JSON} ORDER BY items.rowid) FROM items
+    WHERE items.page_key = pages.page_key AND json_valid(data) ${kindCondition}))`;
+}
 
 export async function readPageTarget(
   session: Session,
@@ -95,15 +107,9 @@ export async function readItems(
   kinds?: readonly PageItem['kind'][],
 ): Promise<PageItem[]> {
   const strokeFields = !kinds || kinds.includes('stroke') ? sql`${PACKED_STROKE_FIELDS},` : sql``;
-  const kindCondition = kinds ? sql`AND kind IN (SELECT value FROM json_each(${kinds}))` : sql``;
   const pages = await session.selectRows<PageContent>(sql`
-    SELECT json_object('pageId', pages.id, ${strokeFields} 'items', json((
-      SELECT json_group_array(${ITEM_JSON} ORDER BY items.rowid) FROM items
-      WHERE items.page_key = pages.page_key AND json_valid(data) ${kindCondition})))
-    FROM pages
-    WHERE ${pageCondition} AND (EXISTS (SELECT 1 FROM items WHERE page_key = pages.page_key)
-      OR EXISTS (SELECT 1 FROM stroke_styles WHERE page_key = pages.page_key))
-    ORDER BY page_index`);
+    SELECT json_object('pageId', pages.id, ${strokeFields} ${selectItemsField(kinds)})
+    FROM pages WHERE ${pageCondition} AND ${HAS_ITEMS} ORDER BY page_index`);
   return pages.flatMap(({ pageId, items, styles = [], strokes = [] }) =>
     items
       .concat(unpackStrokes(pageId, { styles, strokes }))

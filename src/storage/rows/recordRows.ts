@@ -6,8 +6,14 @@ export const SELECT_SIGNATURES = sql`SELECT data FROM signatures WHERE json_vali
 export const SELECT_SETTING_ENTRIES = sql`
   SELECT json_array(id, json(data)) FROM settings WHERE json_valid(data)`;
 
+function insertRecord(table: Query, id: string, value: unknown): Query {
+  return sql`INSERT INTO ${table} (id, data) VALUES (${id}, ${JSON.stringify(value ?? null)})`;
+}
+
 export function upsertRecord(table: Query, id: string, value: unknown): Query {
-  return sql`
-    INSERT INTO ${table} (id, data) VALUES (${id}, ${JSON.stringify(value ?? null)})
-    ON CONFLICT DO UPDATE SET data = excluded.data`;
+  return sql`${insertRecord(table, id, value)} ON CONFLICT DO UPDATE SET data = excluded.data`;
+}
+
+export function insertMissingRecord(table: Query, id: string, value: unknown): Query {
+  return sql`${insertRecord(table, id, value)} ON CONFLICT DO NOTHING`;
 }

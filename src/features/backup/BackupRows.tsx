@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { ListRow, showError } from '../../ui';
+import { useServices } from '../shell/ServicesContext';
+import { backUpLibrary, checkLibrary, restoreFromBackup } from './backupActions';
+
+const ROWS = [
+  {
+    icon: 'backup',
+    title: 'Back up library',
+    subtitle: 'Save all documents, notes and recordings as one file.',
+    errorTitle: 'Couldn’t back up',
+    runAction: backUpLibrary,
+  },
+  {
+    icon: 'restore',
+    title: 'Restore from backup',
+    subtitle: 'Adds to your library. Nothing is replaced.',
+    errorTitle: 'Couldn’t restore',
+    runAction: restoreFromBackup,
+  },
+  {
+    icon: 'checkCircle',
+    title: 'Check library',
+    subtitle: 'Look for missing files and damaged notes.',
+    errorTitle: 'The library didn’t pass its check',
+    runAction: checkLibrary,
+  },
+] as const;
+
+/** The rows of the Backup section in Settings. */
+export function BackupRows(): ReactNode {
+  const services = useServices();
+  const [isBusy, setIsBusy] = useState(false);
+
+  function startAction({ runAction, errorTitle }: (typeof ROWS)[number]): void {
+    if (isBusy) return;
+    setIsBusy(true);
+    void runAction(services)
+      .catch((error: unknown) => showError(error, errorTitle))
+      .finally(() => setIsBusy(false));
+  }
+
+  return ROWS.map((row) => (
+    <ListRow
+      key={row.title}
+      icon={row.icon}
+      title={row.title}
+      subtitle={row.subtitle}
+      aria-label={row.title}
+      accessibilityHint={row.subtitle}
+      onPress={() => startAction(row)}
+    />
+  ));
+}

@@ -1,0 +1,104 @@
+import type { TaskOptions } from '../../domain/task';
+import type { ExternalFile } from '../../platform/DocumentInput';
+import type { PlatformServices } from '../../platform/PlatformServices';
+import type { RestoreSummary, Storage } from '../../storage/Storage';
+import { formatCount, runWithProgress, showChoiceDialog, showToast } from '../../ui';
+import { runSystemUi } from '../share/runSystemUi';
+
+interface BackupServices extends Pick<
+  PlatformServices,
+  'documentOutput' | 'filePicker' | 'fileSystem' | 'lifecycle'
+> {
+  readonly storage: Pick<Storage, 'backups' | 'checkIntegrity' | 'files'>;
+}
+
+/** Another app can take this long to upload a large backup. The next start deletes it in any case. */
+const SHARED_FILE_LIFETIME_MS = 60 * 60 * 1000;
+const MAX_LISTED_PROBLEM_COUNT = 3;
+
+async function showNotice(title: string, message: string): Promise<void> {
+  await showChoiceDialog({
+    title,
+    message,
+    choices: [{ value: true, label: 'OK' }],
+    cancelLabel: null,
+  });
+}
+
+function getBackupFileName(date: Date): string {
+  const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
+  return `Notes backup ${parts.map((part) => String(part).padStart(2, '0')).join('-')}.zip`;
+}
+
+export async function backUpLibrary({
+  storage,
+  documentOutput,
+  lifecycle,
+}: BackupServices): Promise<void> {
+  const file = await storage.files.createOutgoingFile(getBackupFileName(new Date()));
+  const discardFile = (): Promise<void> => storage.files.discardTemporaryFile(file);
+  try {
+    const { missingFileCount } = await runWithProgress('Backing up', (options) =>
+      storage.backups.writeBackup(file.path, options),
+    );
+    if (missingFileCount > 0) {
+      await showNotice(
+        'Some files are missing',
+        `${formatCount(missingFileCount, 'file')} could not be found on this device. The backup has everything else, so keep your older backups too.`,
+      );
+    }
+    await runSystemUi(
+      lifecycle,
+      () => documentOutput.shareFile({ path: file.path, mimeType: 'application/zip' }),
+      { delayMs: SHARED_FILE_LIFETIME_MS, onIdle: () => void discardFile() },
+    );
+  } catch (error) {
+    await discardFile();
+    throw error;
+  }
+}
+
+async function restoreExternalFile(
+  { storage, fileSystem }: BackupServices,
+  externalFile: ExternalFile,
+  options: TaskOptions,
+): Promise<RestoreSummary> {
+  const file = await storage.files.createOutgoingFile('Restore.zip');
+  try {
+    await fileSystem.importFile(externalFile.uri, file.path).finally(() => externalFile.release());
+    return await storage.backups.restoreBackup(file.path, options);
+  } finally {
+    await storage.files.discardTemporaryFile(file);
+  }
+}
+
+function describeRestore({ addedCount, unchangedCount }: RestoreSummary): string {
+  const added = `Restored ${formatCount(addedCount, 'document')}.`;
+  if (unchangedCount === 0) return added;
+  return addedCount === 0
+    ? 'Your library already has every document in this backup.'
+    : `${added} Your library already had the rest.`;
+}
+
+export async function restoreFromBackup(services: BackupServices): Promise<void> {
+  const externalFile = await services.filePicker.pickBackup();
+  if (!externalFile) return;
+  const summary = await runWithProgress('Restoring', (options) =>
+    restoreExternalFile(services, externalFile, options),
+  );
+  if (summary.missingCount === 0) return showToast(describeRestore(summary));
+  await showNotice(
+    'Some PDFs are missing',
+    `Restored ${formatCount(summary.addedCount, 'document')}. This backup lacks ${formatCount(summary.missingCount, 'PDF')}, which an older backup may have.`,
+  );
+}
+
+export async function checkLibrary({ storage }: BackupServices): Promise<void> {
+  const problems = await runWithProgress('Checking the library', () => storage.checkIntegrity());
+  if (problems.length === 0) return showToast('No problems found.');
+  const details = problems.slice(0, MAX_LISTED_PROBLEM_COUNT).join('\n');
+  await showNotice(
+    `${formatCount(problems.length, 'problem')} found`,
+    `Back up your library now. If a document won’t open, delete it and restore an earlier backup.\n\nDetails:\n${details}`,
+  );
+}

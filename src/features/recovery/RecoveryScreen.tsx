@@ -1,0 +1,126 @@
+import { useState, type ReactNode } from 'react';
+import { Image } from 'react-native';
+import type { PdfEngine } from '../../pdf/PdfEngine';
+import { recoverLibrary } from '../../storage/recovery/recoverLibrary';
+import type { StorageServices } from '../../storage/Storage';
+import { getStorageErrorCode, type StorageErrorCode } from '../../storage/StorageError';
+import {
+  Button,
+  describeError,
+  EmptyState,
+  formatDateTime,
+  Screen,
+  showChoiceDialog,
+  showError,
+  type IconName,
+} from '../../ui';
+import { inspectPdf } from '../import/importPdf';
+
+interface RecoveryScreenProps {
+  /** The rejection of `openStorage`. */
+  readonly error: unknown;
+  readonly services: StorageServices;
+  /** Its host must be mounted. */
+  readonly pdfEngine: Pick<PdfEngine, 'openDocument'>;
+  readonly onRetry: () => void;
+}
+
+interface Explanation {
+  readonly icon: IconName;
+  readonly title: string;
+  readonly message: string;
+}
+
+const MAX_LISTED_NAME_COUNT = 5;
+
+const EXPLANATIONS: Partial<Record<StorageErrorCode, Explanation>> = {
+  DATABASE_DAMAGED: {
+    icon: 'restore',
+    title: 'Your library needs repair',
+    message:
+      'The file that holds your notes is damaged. The app can rebuild the library from its last automatic copy. Nothing will be deleted, and the damaged file is kept as it is.',
+  },
+  DATABASE_TOO_NEW: {
+    icon: 'download',
+    title: 'Update the app',
+    message:
+      'A newer version of the app saved this library. Install the latest version to open it. Nothing has been changed.',
+  },
+  DATABASE_LOCKED: {
+    icon: 'layers',
+    title: 'Open in another tab',
+    message: 'Your library can be open in one tab at a time. Close the other tab, then try again.',
+  },
+};
+
+function explainError(error: unknown): Explanation {
+  const code = getStorageErrorCode(error);
+  return (
+    (code && EXPLANATIONS[code]) ?? {
+      icon: 'warning',
+      title: 'Couldn’t open your library',
+      message: describeError(error),
+    }
+  );
+}
+
+function describeRecovery(snapshotTime: number | null, incompleteNames: readonly string[]): string {
+  if (snapshotTime === null) {
+    return 'There was no automatic copy of your notes. Any PDFs, recordings and images are in the Recovered folder. If you have a backup, restore it in Settings.';
+  }
+  const summary = `Your notes are as they were on ${formatDateTime(snapshotTime)}. Any PDFs, recordings and images added since are in the Recovered folder.`;
+  if (incompleteNames.length === 0) return summary;
+  const names = incompleteNames.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const otherCount = incompleteNames.length - MAX_LISTED_NAME_COUNT;
+  const others = otherCount > 0 ? ` and ${otherCount} more` : '';
+  return `${summary}\n\nNot fully recovered: ${names}${others}.`;
+}
+
+async function runRecovery({ services, pdfEngine }: RecoveryScreenProps): Promise<void> {
+  const { snapshotTime, incompleteNames } = await recoverLibrary(services, {
+    inspectPdf: (path) => inspectPdf(pdfEngine, path),
+    async measureImage(path) {
+      const url = await services.fileSystem.getFileUrl(path);
+      // react-native-web has only the callback form.
+      return new Promise((resolve, reject) =>
+        Image.getSize(url, (width, height) => resolve({ width, height }), reject),
+      );
+    },
+  });
+  await showChoiceDialog({
+    title: 'Library recovered',
+    message: describeRecovery(snapshotTime, incompleteNames),
+    choices: [{ value: true, label: 'Open library' }],
+    cancelLabel: null,
+  });
+}
+
+/** Replaces the app while the library cannot be opened. */
+export function RecoveryScreen(props: RecoveryScreenProps): ReactNode {
+  const { error, onRetry } = props;
+  const [isRecovering, setIsRecovering] = useState(false);
+
+  function startRecovery(): void {
+    setIsRecovering(true);
+    void runRecovery(props)
+      .then(onRetry, (cause: unknown) => showError(cause, 'Couldn’t recover the library'))
+      .finally(() => setIsRecovering(false));
+  }
+
+  return (
+    <Screen hasBottomInset>
+      <EmptyState {...explainError(error)}>
+        {getStorageErrorCode(error) === 'DATABASE_DAMAGED' ? (
+          <Button
+            variant="primary"
+            label="Recover library"
+            isBusy={isRecovering}
+            onPress={startRecovery}
+          />
+        ) : (
+          <Button variant="primary" label="Try again" onPress={onRetry} />
+        )}
+      </EmptyState>
+    </Screen>
+  );
+}

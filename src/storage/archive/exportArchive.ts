@@ -1,0 +1,83 @@
+import { strToU8 } from 'fflate';
+import type { Session } from '../database/Session';
+import { sql } from '../database/sql';
+import type { ChunkConsumer } from '../fileContent';
+import { SELECT_CLIPS } from '../rows/clipRows';
+import { DOCUMENT_FIELDS } from '../rows/documentRows';
+import { SELECT_FILES } from '../rows/fileRows';
+import { FOLDER_FIELDS } from '../rows/folderRows';
+import { HAS_ITEMS, selectItemsField } from '../rows/itemRows';
+import { SELECT_SETTING_ENTRIES, SELECT_SIGNATURES } from '../rows/recordRows';
+import { PACKED_STROKE_FIELDS } from '../rows/strokeRows';
+import {
+  ARCHIVE_FORMAT,
+  ARCHIVE_VERSION,
+  DEVICE_SETTING_PREFIX,
+  type ArchivedDocument,
+  type Manifest,
+} from './archiveFormat';
+
+const PAGES_PER_QUERY = 8;
+const STROKE_TUPLE_OVERHEAD_BYTES = 60;
+
+const SELECT_ARCHIVED_FOLDERS = sql`
+  WITH RECURSIVE tree (id, depth) AS (
+    SELECT id, 0 FROM folders WHERE parent_id IS NULL
+    UNION ALL SELECT folders.id, depth + 1 FROM tree JOIN folders ON parent_id = tree.id)
+  SELECT json_object(${FOLDER_FIELDS}, 'trashRootId', trash_root_id)
+  FROM tree CROSS JOIN folders USING (id) ORDER BY depth`;
+
+const SELECT_ARCHIVED_DOCUMENTS = sql`
+  WITH marked (id) AS (
+    SELECT document_id FROM pages WHERE bookmark_label IS NOT NULL
+    UNION SELECT document_id FROM pages
+    WHERE page_key IN (SELECT page_key FROM items UNION SELECT page_key FROM stroke_styles))
+  SELECT json_set(json_object(${DOCUMENT_FIELDS}),
+    '$.trashRootId', trash_root_id, '$.revision', revision,
+    '$.hasPagesFile', json(iif(kind = 'notebook' OR documents.id IN marked, 'true', 'false')),
+    '$.readingPosition', json_set(json_remove(reading_position, '$.pageId'), '$.pageIndex', page_index))
+  FROM documents LEFT JOIN pages ON pages.id = reading_position ->> 'pageId'`;
+
+export async function readManifest(session: Session): Promise<Manifest> {
+  const settings = await session.selectRows<[string, unknown]>(SELECT_SETTING_ENTRIES);
+  return {
+    format: ARCHIVE_FORMAT,
+    version: ARCHIVE_VERSION,
+    createdAt: Date.now(),
+    folders: await session.selectRows(SELECT_ARCHIVED_FOLDERS),
+    documents: await session.selectRows(SELECT_ARCHIVED_DOCUMENTS),
+    clips: await session.selectRows(SELECT_CLIPS),
+    files: await session.selectRows(sql`${SELECT_FILES} WHERE state = 'stored'`),
+    signatures: await session.selectRows(SELECT_SIGNATURES),
+    settings: Object.fromEntries(
+      settings.filter(([key]) => !key.startsWith(DEVICE_SETTING_PREFIX)),
+    ),
+  };
+}
+
+/** Writes one line of JSON per page, but none for a PDF page without an item or a bookmark. */
+export async function writePagesFile(
+  session: Session,
+  document: ArchivedDocument,
+  writeChunk: ChunkConsumer,
+): Promise<void> {
+  const pageKeys = await session.selectRows<number>(sql`
+    SELECT page_key FROM pages WHERE document_id = ${document.id}
+      AND (${document.kind === 'notebook'} OR bookmark_label IS NOT NULL OR ${HAS_ITEMS})
+    ORDER BY page_index`);
+  for (let start = 0; start < pageKeys.length; start += PAGES_PER_QUERY) {
+    const batch = pageKeys.slice(start, start + PAGES_PER_QUERY);
+    const query = sql`
+      SELECT json_object('pageIndex', page_index, 'geometry', json(geometry),
+        'paperStyle', paper_style, 'bookmarkLabel', bookmark_label,
+        ${PACKED_STROKE_FIELDS}, ${selectItemsField()})
+      FROM json_each(${batch}) CROSS JOIN pages ON page_key = value`;
+    await writeChunk(strToU8(`${await session.selectJoinedText(query, '\n')}\n`));
+  }
+}
+
+export function estimatePagesSizeBytes(session: Session): Promise<number> {
+  return session.selectNumber(sql`
+    SELECT (SELECT total(2 * length(points) + ${STROKE_TUPLE_OVERHEAD_BYTES}) FROM strokes)
+      + (SELECT total(octet_length(data)) FROM items)`);
+}

@@ -1,0 +1,98 @@
+/** Makes files that no row refers to visible, as documents in a "Recovered" folder. */
+import type { Size } from '../../domain/geometry';
+import { createId } from '../../domain/id';
+import type { ImageItem } from '../../domain/pageItems';
+import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
+import type { Session } from '../database/Session';
+import { commitChange } from '../operations/commitChange';
+import { createDocument } from '../operations/createDocument';
+import { upsertClip } from '../rows/clipRows';
+import { buildDocument, recomputeTotals } from '../rows/documentRows';
+import { buildFolder, insertFolder } from '../rows/folderRows';
+import { buildPdfPages } from '../rows/pageRows';
+import type { NewPdf, StoredFile } from '../Storage';
+
+/** Each method rejects for a file that it cannot read. Such a file is kept too. */
+export interface FileInspector {
+  inspectPdf(path: string): Promise<Pick<NewPdf, 'pageCount' | 'encrypted'>>;
+  measureImage(path: string): Promise<Size>;
+}
+
+interface UnknownFile {
+  readonly file: StoredFile;
+  readonly folderId: string;
+  readonly ordinal: number;
+}
+
+const IMAGE_MARGIN_PT = 48;
+const IMAGE_SIDE_PT = 500;
+const AUDIO_PATH_PATTERN = /\.(aac|caf|m4a|mp4|ogg|wav|webm)$/;
+const IMAGE_PATH_PATTERN = /\.(jpe?g|png)$/;
+
+function buildImageItem(pageId: string, fileId: string, { width, height }: Size): ImageItem {
+  const scale = IMAGE_SIDE_PT / Math.max(width, height);
+  const size = { width: width * scale, height: height * scale };
+  const rect = { x: IMAGE_MARGIN_PT, y: IMAGE_MARGIN_PT, ...size, rotation: 0 } as const;
+  return { kind: 'image', id: createId(), pageId, zIndex: 0, createdAt: Date.now(), rect, fileId };
+}
+
+async function createBlankNotebook(
+  session: Session,
+  name: string,
+  folderId: string,
+): Promise<{ documentId: string; pageId: string }> {
+  const page = createPaperPage({ ...DEFAULT_PAPER_FORMAT, style: 'blank' });
+  const document = buildDocument({ name, folderId, fileId: null, encrypted: false });
+  await createDocument(session, document, [{ page, pageIndex: 0 }]);
+  return { documentId: document.id, pageId: page.id };
+}
+
+/** The clip is unfinished, so clip recovery measures it as it does after a kill. */
+async function adoptAudio(
+  session: Session,
+  { file, folderId, ordinal }: UnknownFile,
+): Promise<void> {
+  const { documentId } = await createBlankNotebook(session, `Recording ${ordinal}`, folderId);
+  const timing = { durationMs: null, startedAt: Date.now() };
+  await upsertClip(session, { id: createId(), documentId, fileId: file.id, ...timing });
+  await recomputeTotals(session, documentId);
+}
+
+async function adoptImage(
+  session: Session,
+  { file, folderId, ordinal }: UnknownFile,
+  inspector: FileInspector,
+): Promise<void> {
+  const { documentId, pageId } = await createBlankNotebook(session, `Image ${ordinal}`, folderId);
+  const size = await inspector.measureImage(file.path).catch(() => ({ width: 1, height: 1 }));
+  const added = [buildImageItem(pageId, file.id, size)];
+  await commitChange(session, documentId, { added, removed: [] });
+}
+
+async function adoptPdf(
+  session: Session,
+  { file, folderId, ordinal }: UnknownFile,
+  inspector: FileInspector,
+): Promise<void> {
+  const { pageCount, encrypted } = await inspector
+    .inspectPdf(file.path)
+    .catch(() => ({ pageCount: 0, encrypted: false }));
+  const name = `Document ${ordinal}`;
+  const document = buildDocument({ name, folderId, fileId: file.id, encrypted });
+  await createDocument(session, document, buildPdfPages(pageCount));
+}
+
+export async function adoptFiles(
+  session: Session,
+  files: readonly StoredFile[],
+  inspector: FileInspector,
+): Promise<void> {
+  if (files.length === 0) return;
+  const folder = await insertFolder(session, buildFolder('Recovered', null));
+  for (const [index, file] of files.entries()) {
+    const unknownFile = { file, folderId: folder.id, ordinal: index + 1 };
+    if (AUDIO_PATH_PATTERN.test(file.path)) await adoptAudio(session, unknownFile);
+    else if (IMAGE_PATH_PATTERN.test(file.path)) await adoptImage(session, unknownFile, inspector);
+    else await adoptPdf(session, unknownFile, inspector);
+  }
+}

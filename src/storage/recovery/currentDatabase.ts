@@ -1,0 +1,66 @@
+/**
+ * A damaged database is never moved or changed. Recovery builds the next generation beside it, and
+ * an empty marker file then makes that generation the current one.
+ */
+import type { FileSystem } from '../../platform/FileSystem';
+import type { Database } from '../database/Database';
+import { openDatabase } from '../database/openDatabase';
+import { writeFile } from '../fileContent';
+import { assertDatabaseIntact } from '../operations/checkIntegrity';
+import { FILES_DIRECTORY } from '../rows/fileRows';
+import { runMaintenance } from '../runMaintenance';
+import type { StorageServices } from '../Storage';
+import { StorageError } from '../StorageError';
+import { SNAPSHOT_DIRECTORY } from './snapshots';
+
+const MARKER_DIRECTORY = 'database';
+
+function writeMarker(fileSystem: FileSystem, path: string): Promise<void> {
+  return writeFile(fileSystem, path, () => Promise.resolve());
+}
+
+export function getDatabaseName(generation: number): string {
+  return `library-${generation}.db`;
+}
+
+export async function readGeneration(fileSystem: FileSystem): Promise<number> {
+  const paths = await fileSystem.listFiles(MARKER_DIRECTORY);
+  return Math.max(0, ...paths.map((path) => Number(/generation-(\d+)$/.exec(path)?.[1] ?? 0)));
+}
+
+export function saveGeneration(fileSystem: FileSystem, generation: number): Promise<void> {
+  return writeMarker(fileSystem, `${MARKER_DIRECTORY}/generation-${generation}`);
+}
+
+async function assertNoLibraryFiles(fileSystem: FileSystem): Promise<void> {
+  for (const directory of [SNAPSHOT_DIRECTORY, FILES_DIRECTORY]) {
+    if ((await fileSystem.listFiles(directory)).length === 0) continue;
+    throw new StorageError('DATABASE_DAMAGED', `the database is empty but ${directory}/ is not`);
+  }
+}
+
+/** Checks the whole database only after a query has met damage, so start-up time stays constant. */
+export async function openCurrentDatabase({
+  sqlDriver,
+  fileSystem,
+}: StorageServices): Promise<Database> {
+  const suspectMarkerPath = `${MARKER_DIRECTORY}/check-required`;
+  const [generation, markerSize] = await Promise.all([
+    readGeneration(fileSystem),
+    fileSystem.getFileSize(suspectMarkerPath),
+  ]);
+  const database = await openDatabase(
+    sqlDriver,
+    getDatabaseName(generation),
+    async (unverifiedDatabase, storedVersion) => {
+      if (storedVersion === 0) await assertNoLibraryFiles(fileSystem);
+      if (markerSize === null) return;
+      await unverifiedDatabase.runTask(assertDatabaseIntact);
+      await fileSystem.deletePath(suspectMarkerPath);
+    },
+  );
+  database.subscribe('damage', () => {
+    void runMaintenance(() => writeMarker(fileSystem, suspectMarkerPath));
+  });
+  return database;
+}
