@@ -4,7 +4,7 @@ import type { SqlConnection, SqlDriver, SqlValue } from '../../src/platform/SqlD
 
 /** `SqlDriver` on node:sqlite, with the defaults of expo-sqlite. */
 export class NodeSqlDriver implements SqlDriver {
-  /** The most recent connection to each database, by name. */
+  /** The most recent connection to each database, by name, in order of opening. */
   readonly databases = new Map<string, DatabaseSync>();
 
   /** Without a `directory`, databases are in memory and outlive their connections. */
@@ -15,6 +15,7 @@ export class NodeSqlDriver implements SqlDriver {
     const database = this.directory
       ? new DatabaseSync(join(this.directory, databaseName), options)
       : (this.databases.get(databaseName) ?? new DatabaseSync(':memory:', options));
+    this.databases.delete(databaseName);
     this.databases.set(databaseName, database);
     return {
       executeScript: async (script) => database.exec(script),

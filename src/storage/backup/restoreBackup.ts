@@ -72,11 +72,13 @@ async function importBackup(
       extractedFiles.set(id, file);
       await writeFile(fileSystem, file.path, openEntry(path));
     }
-    const addedCount = await database.changeLibrary((session) =>
-      new ArchiveImporter(session, plan, extractedFiles, (document) =>
+    const addedCount = await database.changeLibrary(async (session) => {
+      for (const file of extractedFiles.values()) await files.recordFileSize(session, file.id);
+      const importer = new ArchiveImporter(session, plan, extractedFiles, (document) =>
         openEntry(getPagesEntryName(document)),
-      ).importArchive(manifest),
-    );
+      );
+      return importer.importArchive(manifest);
+    });
     return {
       addedCount,
       unchangedCount: manifest.documents.length - plan.documents.length,

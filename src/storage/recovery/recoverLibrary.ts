@@ -114,7 +114,7 @@ export async function recoverLibrary(
       const names =
         snapshot && (await importSnapshot(session, fileSystem, snapshot.manifest, filesByPath));
       const unknownFiles = await session.selectRows<StoredFile>(
-        sql`${SELECT_FILES} WHERE state = 'temporary' AND path GLOB ${`${FILES_DIRECTORY}/*`}`,
+        sql`${SELECT_FILES} WHERE state = 'temporary' AND path GLOB ${`${FILES_DIRECTORY}/*`} ORDER BY rowid`,
       );
       await adoptFiles(session, unknownFiles, inspector);
       return names ?? [];
