@@ -146,7 +146,9 @@ export class CosFileReader {
   private getObjectStream(streamNumber: number): ObjectStream {
     let objectStream = this.objectStreams.get(streamNumber);
     if (objectStream) return objectStream;
-    const { stream, data } = this.decodeRequiredStream(this.getReference(streamNumber).getTarget());
+    const { stream, data } = this.decodeRequiredStream(
+      this.getReference(streamNumber, 0).getTarget(),
+    );
     const parser = new Parser(data, 0);
     const firstOffset = stream.getNumber('First') ?? 0;
     objectStream = { data, offsetsByNumber: new Map() };

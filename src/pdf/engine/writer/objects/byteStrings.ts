@@ -14,6 +14,10 @@ export function decodeText(byteString: string): string {
   return PdfString.fromBytes(toBytes(byteString)).asString();
 }
 
+/** Anything but ASCII becomes UTF-16, because PDFDocEncoding text can resemble a byte order mark. */
 export function encodeText(text: string): string {
-  return toByteString(PdfString.fromString(text).bytes);
+  if (/^[ -~\n]*$/.test(text)) return text;
+  return `\ufeff${text}`.replace(/./gs, (unit) =>
+    String.fromCharCode(unit.charCodeAt(0) >> 8, unit.charCodeAt(0) & 0xff),
+  );
 }

@@ -17,7 +17,7 @@ function inlineReferences(value: CosValue): CosValue {
 /** libpdf creates a handler only by loading a file, so it loads this one, which has no content. */
 function buildEmptyEncryptedFile(trailer: CosDict): Uint8Array {
   const body = '%PDF-1.7\n1 0 obj\n<</Type/Catalog>>\nendobj\n';
-  const serialiser = new Serialiser(() => 0);
+  const serialiser = new Serialiser(() => 'null');
   serialiser.writeText(`${body}xref\n0 2\n0000000000 65535 f \n0000000009 00000 n \n`);
   serialiser.writeText('trailer\n<</Size 2/Root 1 0 R/Encrypt');
   serialiser.writeValue(inlineReferences(trailer.get('Encrypt')));

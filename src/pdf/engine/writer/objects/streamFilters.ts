@@ -1,5 +1,5 @@
 import { PdfDict, PdfName, PdfNumber, PdfStream } from '@libpdf/core';
-import { Unzlib } from 'fflate';
+import { Unzlib, unzlibSync } from 'fflate';
 import { CosStream, resolveDict, resolveValue, type CosDict } from './model';
 
 const DECODE_PARAMETER_KEYS = ['Predictor', 'Colors', 'BitsPerComponent', 'Columns', 'EarlyChange'];
@@ -14,11 +14,20 @@ export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
   return bytes;
 }
 
+/** Reused, because fflate otherwise allocates 128 KB for each stream, however small. */
+const inflateBuffer = new Uint8Array(1 << 20);
+
 /** Accepts truncated data, as viewers do. Throws on corrupt data, which libpdf would discard. */
 function inflateBytes(data: Uint8Array): Uint8Array {
+  try {
+    const bytes = unzlibSync(data, { out: inflateBuffer });
+    if (bytes.length < inflateBuffer.length) return bytes.slice();
+  } catch {
+    // The streaming decoder tells truncated data from corrupt data.
+  }
   const chunks: Uint8Array[] = [];
   new Unzlib((chunk) => chunks.push(chunk)).push(data);
-  return chunks.length === 1 ? chunks[0] : concatenateBytes(chunks);
+  return concatenateBytes(chunks);
 }
 
 function applyFilter(data: Uint8Array, filter: string, parameters: CosDict | null): Uint8Array {

@@ -89,7 +89,8 @@ export class DestinationTable {
       ...dictEntries.map(([key]) => decodeName(key)),
     ]);
     const newNames = reserveNames(names, this.usedNames);
-    const getSuffix = (name: string): string => newNames.get(name)?.slice(name.length) ?? '';
+    const getSuffix = (name: string): string =>
+      newNames.get(name)?.slice(name.length).replaceAll('\0', '#00') ?? '';
     for (const [name, value] of treeEntries)
       this.treeEntries.set(newNames.get(name) ?? name, value);
     for (const [key, value] of dictEntries)

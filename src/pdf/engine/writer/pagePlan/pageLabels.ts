@@ -1,7 +1,10 @@
-import type { PlannedPage } from '../../../../domain/pages/pagePlan';
 import { createDict, resolveDict, type CosDict, type CosValue } from '../objects/model';
 import { buildNumberTree, readNumberTree } from '../objects/trees';
-import type { SourceFile } from './planSource';
+import type { SourceFile } from '../objects/sourceFile';
+
+type PageOrigin =
+  | { readonly type: 'paper' }
+  | { readonly type: 'source'; readonly sourceIndex: number; readonly pageIndex: number };
 
 interface PageLabel {
   /** The label dictionary that gives the numbering style and the prefix. */
@@ -32,7 +35,7 @@ function readPageLabels({ catalog, pages }: SourceFile): PageLabel[] | null {
  */
 export function buildPageLabels(
   sources: readonly SourceFile[],
-  plannedPages: readonly PlannedPage[],
+  plannedPages: readonly PageOrigin[],
 ): CosValue {
   const sourceLabels = sources.map(readPageLabels);
   if (sourceLabels.every((labels) => labels === null)) return null;
@@ -41,11 +44,11 @@ export function buildPageLabels(
   for (const [index, page] of plannedPages.entries()) {
     const isPaper = page.type === 'paper';
     const ownLabel = isPaper ? null : sourceLabels[page.sourceIndex]?.[page.pageIndex];
-    const { range, number } = ownLabel ?? {
+    const { range, number }: PageLabel = ownLabel ?? {
       range: isPaper ? EMPTY_RANGE : DECIMAL_RANGE,
       number: index + 1,
     };
-    if (range !== previous?.range || number !== previous.number + 1) {
+    if (!previous || range !== previous.range || number !== previous.number + 1) {
       ranges.set(index, createDict({ S: range.get('S'), P: range.get('P'), St: String(number) }));
     }
     previous = { range, number };

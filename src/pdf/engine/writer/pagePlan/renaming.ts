@@ -1,3 +1,10 @@
+const UTF16_BYTE_ORDER_MARK = '\xfe\xff';
+
+function appendCounter(name: string, counter: number): string {
+  const suffix = `_${counter}`;
+  return name + (name.startsWith(UTF16_BYTE_ORDER_MARK) ? suffix.replace(/./g, '\0$&') : suffix);
+}
+
 /**
  * Returns a new name for each of `names` that is already in `usedNames`, and adds the final names
  * to `usedNames`. A new name collides with neither set.
@@ -8,9 +15,9 @@ export function reserveNames(names: Iterable<string>, usedNames: Set<string>): M
   for (const name of ownNames) usedNames.add(name);
   const newNames = new Map<string, string>();
   for (const name of collidingNames) {
-    let suffix = 2;
-    while (usedNames.has(`${name}_${suffix}`)) suffix++;
-    const newName = `${name}_${suffix}`;
+    let counter = 2;
+    while (usedNames.has(appendCounter(name, counter))) counter++;
+    const newName = appendCounter(name, counter);
     usedNames.add(newName);
     newNames.set(name, newName);
   }

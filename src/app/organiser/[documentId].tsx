@@ -1,0 +1,1 @@
+export { OrganiserScreen as default } from '../../features/organiser/OrganiserScreen';

@@ -1,0 +1,65 @@
+import type { Document } from '../entities';
+import { MAX_NAME_LENGTH, repairName } from '../names';
+import { formatPageRanges } from './pageRanges';
+import type { PagePlan, PlannedPage } from './pagePlan';
+
+const MAX_RANGE_LIST_LENGTH = 24;
+
+function getStem({ name, kind }: Document): string {
+  return kind === 'pdf' ? name.replace(/\.pdf$/i, '') : name;
+}
+
+/** If the result is too long, the stem is shortened first, but to no less than half of the limit. */
+function appendToName(document: Document, suffix: string): string {
+  const stem = Array.from(getStem(document));
+  const excessLength = Array.from(document.name + suffix).length - MAX_NAME_LENGTH;
+  const stemLength = Math.max(MAX_NAME_LENGTH / 2, stem.length - excessLength);
+  return repairName(stem.slice(0, stemLength).join('').trimEnd() + suffix, document.kind);
+}
+
+export function getMergedName(first: Document, second: Document): string {
+  return appendToName(first, ` + ${getStem(second)}`);
+}
+
+/** Returns the unchanged pages of one source. */
+export function listSourcePages(pageCount: number, sourceIndex = 0): PlannedPage[] {
+  return Array.from({ length: pageCount }, (_, pageIndex) => ({
+    type: 'source',
+    sourceIndex,
+    pageIndex,
+    addedRotation: 0,
+  }));
+}
+
+export function buildReplacePlan(document: Document, pages: readonly PlannedPage[]): PagePlan {
+  return { sourceDocumentIds: [document.id], pages, target: { type: 'replace' } };
+}
+
+/** Copies `pages[index]` for each of the ascending `indexes` to a new document in the same folder. */
+export function buildExtractPlan(
+  document: Document,
+  pages: readonly PlannedPage[],
+  indexes: readonly number[],
+): PagePlan {
+  if (indexes.length === 0) throw new RangeError('indexes is empty');
+  const ranges = `${indexes.length === 1 ? 'page' : 'pages'} ${formatPageRanges(indexes)}`;
+  const suffix = ` (${ranges.length > MAX_RANGE_LIST_LENGTH ? `${indexes.length} pages` : ranges})`;
+  return {
+    sourceDocumentIds: [document.id],
+    pages: indexes.map((index) => pages[index]),
+    target: { type: 'create', name: appendToName(document, suffix), folderId: document.folderId },
+  };
+}
+
+/** Appends `second` to `first` as "<first> + <second>.pdf", in the folder of `first`. */
+export function buildMergePlan(first: Document, second: Document): PagePlan {
+  for (const { id, kind, pageCount } of [first, second]) {
+    if (kind !== 'pdf' || pageCount === 0)
+      throw new TypeError(`document ${id} is not an unlocked PDF`);
+  }
+  return {
+    sourceDocumentIds: [first.id, second.id],
+    pages: [...listSourcePages(first.pageCount, 0), ...listSourcePages(second.pageCount, 1)],
+    target: { type: 'create', name: getMergedName(first, second), folderId: first.folderId },
+  };
+}

@@ -1,0 +1,168 @@
+/** The organiser's unsaved page list. A draft is immutable; each edit returns a new one. */
+import type { PaperStyle } from '../entities';
+import { normaliseRotation, type PageGeometry } from '../pageGeometry';
+import { listSourcePages } from './buildPlans';
+import type { PlannedPage } from './pagePlan';
+
+const MAX_UNDO_DEPTH = 200;
+
+export interface DraftPage {
+  /** Identifies the page across edits. For a page of the document, it is the original index. */
+  readonly key: number;
+  readonly content: PlannedPage;
+}
+
+interface Snapshot {
+  readonly pages: readonly DraftPage[];
+  readonly selectedKeys: ReadonlySet<number>;
+}
+
+export interface PageDraft extends Snapshot {
+  readonly sourcePageCount: number;
+  readonly nextKey: number;
+  readonly undoStack: readonly Snapshot[];
+  readonly redoStack: readonly Snapshot[];
+}
+
+export function createDraft(pageCount: number): PageDraft {
+  return {
+    pages: listSourcePages(pageCount).map((content, key) => ({ key, content })),
+    selectedKeys: new Set(),
+    sourcePageCount: pageCount,
+    nextKey: pageCount,
+    undoStack: [],
+    redoStack: [],
+  };
+}
+
+function pushSnapshot(stack: readonly Snapshot[], { pages, selectedKeys }: Snapshot): Snapshot[] {
+  return [...stack, { pages, selectedKeys }].slice(-MAX_UNDO_DEPTH);
+}
+
+function commitEdit(draft: PageDraft, change: Partial<PageDraft>): PageDraft {
+  return { ...draft, ...change, undoStack: pushSnapshot(draft.undoStack, draft), redoStack: [] };
+}
+
+export function undoEdit(draft: PageDraft): PageDraft {
+  const { undoStack, redoStack } = draft;
+  if (undoStack.length === 0) return draft;
+  return {
+    ...draft,
+    ...undoStack.at(-1),
+    undoStack: undoStack.slice(0, -1),
+    redoStack: pushSnapshot(redoStack, draft),
+  };
+}
+
+export function redoEdit(draft: PageDraft): PageDraft {
+  const { undoStack, redoStack } = draft;
+  if (redoStack.length === 0) return draft;
+  return {
+    ...draft,
+    ...redoStack.at(-1),
+    undoStack: pushSnapshot(undoStack, draft),
+    redoStack: redoStack.slice(0, -1),
+  };
+}
+
+/** Compares with the document, so edits that cancel out are not changes. */
+export function hasChanges({ pages, sourcePageCount }: PageDraft): boolean {
+  const isOriginal = ({ content }: DraftPage, index: number): boolean =>
+    content.type === 'source' && content.pageIndex === index && content.addedRotation === 0;
+  return pages.length !== sourcePageCount || !pages.every(isOriginal);
+}
+
+export function hasDeletedPages({ pages, sourcePageCount }: PageDraft): boolean {
+  return pages.filter(({ content }) => content.type === 'source').length < sourcePageCount;
+}
+
+export function listPlannedPages(draft: PageDraft): PlannedPage[] {
+  return draft.pages.map((page) => page.content);
+}
+
+export function listSelectedIndexes({ pages, selectedKeys }: PageDraft): number[] {
+  return pages.flatMap(({ key }, index) => (selectedKeys.has(key) ? index : []));
+}
+
+export function selectPages(draft: PageDraft, indexes: Iterable<number>): PageDraft {
+  return {
+    ...draft,
+    selectedKeys: new Set(Array.from(indexes, (index) => draft.pages[index].key)),
+  };
+}
+
+export function toggleSelection(draft: PageDraft, key: number): PageDraft {
+  const selectedKeys = new Set(draft.selectedKeys);
+  if (!selectedKeys.delete(key)) selectedKeys.add(key);
+  return { ...draft, selectedKeys };
+}
+
+/** Moves the pages as one block that starts at `targetIndex`, or as near to it as fits. */
+export function movePages(
+  draft: PageDraft,
+  keys: ReadonlySet<number>,
+  targetIndex: number,
+): PageDraft {
+  const movedPages = draft.pages.filter(({ key }) => keys.has(key));
+  const otherPages = draft.pages.filter(({ key }) => !keys.has(key));
+  const pages = [
+    ...otherPages.slice(0, targetIndex),
+    ...movedPages,
+    ...otherPages.slice(targetIndex),
+  ];
+  return pages.every((page, index) => page === draft.pages[index])
+    ? draft
+    : commitEdit(draft, { pages });
+}
+
+/** At least one page must stay. */
+export function canDeleteSelection({ pages, selectedKeys }: PageDraft): boolean {
+  return selectedKeys.size > 0 && selectedKeys.size < pages.length;
+}
+
+export function deleteSelection(draft: PageDraft): PageDraft {
+  const { pages, selectedKeys } = draft;
+  if (!canDeleteSelection(draft)) {
+    throw new RangeError(`selectedKeys.size ${selectedKeys.size} is outside [1, ${pages.length})`);
+  }
+  return commitEdit(draft, {
+    pages: pages.filter(({ key }) => !selectedKeys.has(key)),
+    selectedKeys: new Set(),
+  });
+}
+
+function rotatePage(page: PlannedPage, degrees: number): PlannedPage {
+  if (page.type === 'source') {
+    return { ...page, addedRotation: normaliseRotation(page.addedRotation + degrees) };
+  }
+  const rotation = normaliseRotation(page.geometry.rotation + degrees);
+  return { ...page, geometry: { ...page.geometry, rotation } };
+}
+
+/** Positive `degrees` are clockwise. */
+export function rotateSelection(draft: PageDraft, degrees: number): PageDraft {
+  const pages = draft.pages.map((page) =>
+    draft.selectedKeys.has(page.key)
+      ? { ...page, content: rotatePage(page.content, degrees) }
+      : page,
+  );
+  return commitEdit(draft, { pages });
+}
+
+/** New paper follows the last selected page, or the last page. */
+export function getInsertionIndex(draft: PageDraft): number {
+  return (listSelectedIndexes(draft).at(-1) ?? draft.pages.length - 1) + 1;
+}
+
+export function insertPaper(
+  draft: PageDraft,
+  paperStyle: PaperStyle,
+  geometry: PageGeometry,
+): PageDraft {
+  const pages = [...draft.pages];
+  pages.splice(getInsertionIndex(draft), 0, {
+    key: draft.nextKey,
+    content: { type: 'paper', paperStyle, geometry },
+  });
+  return commitEdit(draft, { pages, nextKey: draft.nextKey + 1 });
+}
