@@ -123,8 +123,7 @@ async function applyOperation(
     store.updateDraft(deleteSelection);
     model = others;
   }
-  await store.saveDraft();
-  return { document: state.document, model };
+  return { document: await store.saveDraft(), model };
 }
 
 async function expectState({ storage, readBytes }: Library, { document, model }: State) {

@@ -95,8 +95,8 @@ export class OrganiserStore {
   }
 
   /** The draft refers to the old page order, so the store must not be used after this resolves. */
-  async saveDraft(options?: TaskOptions): Promise<void> {
-    await this.executePlan(buildReplacePlan(this.document, listPlannedPages(this.draft)), options);
+  saveDraft(options?: TaskOptions): Promise<Document> {
+    return this.executePlan(buildReplacePlan(this.document, listPlannedPages(this.draft)), options);
   }
 
   private async executePlan(plan: PagePlan, options?: TaskOptions): Promise<Document> {

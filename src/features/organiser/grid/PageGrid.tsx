@@ -130,6 +130,7 @@ export const PageGrid = observer(function PageGrid({ store, viewport }: PageGrid
         </Animated.ScrollView>
         {drag && (
           <Animated.View
+            testID="dragged-page"
             style={[
               styles.draggedCell,
               { width: layout.cellWidth, height: layout.cellHeight },

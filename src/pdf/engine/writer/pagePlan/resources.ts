@@ -2,6 +2,7 @@
 import { CosStream, listDictValues, type CosDict } from '../objects/model';
 import { Parser } from '../objects/Parser';
 import { concatenateBytes, decodeStream } from '../objects/streamFilters';
+import { listFields } from './formFields';
 import { listAnnotations, type PlanSource } from './planSource';
 
 /** ColorSpace is absent: it holds no content, and its Default entries apply without being named. */
@@ -110,14 +111,18 @@ class ResourceUsage {
 }
 
 /** Deletes the resources that no kept page, annotation or form field uses. */
-export function pruneResources({ catalog, keptPages }: PlanSource): void {
+export function pruneResources(source: PlanSource): void {
+  const { catalog, keptPages } = source;
   const appearances = listAnnotations(keptPages)
     .flatMap((annotation) => [annotation.getDict('AP'), annotation.getDict('MK')])
     .flatMap(listDictValues)
     .flatMap((value) => (value instanceof CosStream ? value : listDictValues(value)));
   const usage = new ResourceUsage();
   for (const owner of [...keptPages, ...appearances]) usage.addContent(owner);
-  const formResources = catalog.getDict('AcroForm')?.getDict('DR') ?? null;
-  usage.addOperands(formResources, listOperands(formResources, ['Font']));
+  // A viewer draws new field values with the fonts in /DR, of the form or of the field itself.
+  const formNodes = [...catalog.getDicts('AcroForm'), ...listFields(source)];
+  for (const resources of new Set(formNodes.flatMap((node) => node.getDicts('DR')))) {
+    usage.addOperands(resources, listOperands(resources, ['Font']));
+  }
   usage.deleteUnusedEntries();
 }

@@ -1,0 +1,148 @@
+import type { Page } from '@playwright/test';
+import { createPdf } from '../fixtures/pdf';
+import { captureDownload, expect, expectAccessible, getButton, test } from '../support/app';
+import { connectPointers, dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
+import {
+  createNotebook,
+  getLibraryItem,
+  importPdf,
+  openLibraryItem,
+  selectLibraryItems,
+  submitDialogText,
+} from '../support/library';
+import { readPdfPages } from '../support/pdfReader';
+
+const getThumbnail = (page: Page, index: number) => page.getByTestId(`page-thumbnail-${index}`);
+
+async function getThumbnailCenter(page: Page, index: number) {
+  const box = (await getThumbnail(page, index).boundingBox())!;
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+async function pressAction(page: Page, name: string) {
+  await expect(page.getByTestId(/^page-\d+$/).first()).toBeVisible();
+  if (!(await getButton(page, name).isVisible())) await getButton(page, 'More').click();
+  await getButton(page, name).click();
+}
+
+async function openOrganiser(page: Page, pageCount: number) {
+  await importPdf(page, 'Report.pdf', await createPdf({ pages: pageCount }));
+  await openLibraryItem(page, 'Report.pdf');
+  await pressAction(page, 'Organise pages');
+}
+
+/** Returns the text of each page of the open PDF, from the bytes that the app shares. */
+async function readSharedTexts(page: Page, password?: string) {
+  await pressAction(page, 'Share');
+  const { bytes } = await captureDownload(page, () =>
+    getButton(page, 'Open in another app').click(),
+  );
+  return (await readPdfPages(bytes, password)).map(({ text }) => text);
+}
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('acceptance 7: drags page 5 to the front, deletes page 2 and saves', async ({ page }) => {
+  await openOrganiser(page, 5);
+  const [start, end] = [await getThumbnailCenter(page, 4), await getThumbnailCenter(page, 0)];
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, { steps: 6 });
+  await page.mouse.up();
+  await expect(getThumbnail(page, 0)).toHaveAccessibleName('Page 1, was page 5');
+  await getThumbnail(page, 1).click();
+  await expectAccessible(page);
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Save').click();
+
+  await expect(page).toHaveURL(/\/reader\//);
+  await expect(page.getByTestId(/^page-\d+$/).first()).toHaveAccessibleName(/ of 4/);
+  expect(await readSharedTexts(page)).toEqual(['Page 5', 'Page 2', 'Page 3', 'Page 4']);
+});
+
+test('acceptance 8: merges a 2-page and a 3-page PDF in the chosen order', async ({ page }) => {
+  const texts = { A: ['A1', 'A2'], B: ['B1', 'B2', 'B3'] };
+  for (const [name, lines] of Object.entries(texts)) {
+    await importPdf(
+      page,
+      `${name}.pdf`,
+      await createPdf({ pages: lines.map((line) => ({ lines: [line] })) }),
+    );
+  }
+  await selectLibraryItems(page, ['B.pdf', 'A.pdf']);
+  await getButton(page, 'Merge').click();
+  await expect(page.getByTestId('merge-item')).toContainText(['B.pdf', 'A.pdf']);
+  await getButton(page, 'Swap order').click();
+  await page.getByTestId('dialog-confirm').click();
+
+  await openLibraryItem(page, 'A + B.pdf');
+  expect(await readSharedTexts(page)).toEqual([...texts.A, ...texts.B]);
+});
+
+test('extracts without changing the document, and asks before discarding a draft', async ({
+  page,
+}) => {
+  await openOrganiser(page, 4);
+  await getButton(page, 'Select all').click();
+  await getButton(page, 'Delete').click();
+  await expect(page.getByText('At least one page must stay.')).toBeVisible();
+  for (const index of [0, 3]) await getThumbnail(page, index).click();
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Undo').click();
+  await getButton(page, 'Rotate').click();
+  await getButton(page, 'Extract').click();
+  await expect(page.getByText('Saved “Report (pages 2-3).pdf”')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Cancel').click();
+  await expect(getThumbnail(page, 1)).toHaveAccessibleName('Page 2, rotated 90°');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+  await expect(page.getByTestId('page-0')).toHaveAccessibleName(/Page 1 of 4/);
+  await getButton(page, 'Back').click();
+  await getLibraryItem(page, 'Report (pages 2-3).pdf').click();
+  const { width, height } = await waitForPage(page);
+  expect(width).toBeGreaterThan(height);
+  expect(await readSharedTexts(page)).toEqual(['Page 2', 'Page 3']);
+});
+
+test('a long press drags with auto-scroll, and only nearby thumbnails are mounted', async ({
+  page,
+}) => {
+  await openOrganiser(page, 600);
+  const { touch } = await connectPointers(page);
+  const start = await getThumbnailCenter(page, 0);
+  const grid = (await page.getByTestId('page-grid').boundingBox())!;
+  await touch.down(start);
+  await expect(page.getByTestId('dragged-page')).toBeVisible();
+  for (const fraction of [0.5, 0.99])
+    await touch.move({ x: start.x, y: grid.y + fraction * grid.height });
+  await expect
+    .poll(() => page.getByTestId('page-grid').evaluate((node) => node.scrollTop))
+    .toBeGreaterThan(1500);
+  await touch.move({ x: start.x, y: grid.y + grid.height / 2 });
+  await touch.up();
+
+  await expect(page.getByRole('checkbox', { name: /^Page \d{2,}, was page 1$/ })).toBeInViewport();
+  expect(await page.getByTestId(/^page-thumbnail-/).count()).toBeLessThan(30);
+});
+
+test('arranges the pages of a notebook without dragging', async ({ page }) => {
+  await createNotebook(page);
+  await dragOnPage(page, [
+    [0.2, 0.2],
+    [0.6, 0.3],
+  ]);
+  await pressAction(page, 'Organise pages');
+  await getButton(page, 'Insert').click();
+  await getButton(page, 'Grid page').click();
+  await getThumbnail(page, 1).click();
+  await getButton(page, 'Move to position').click();
+  await submitDialogText(page, '3');
+  await expect(page.getByText('Enter a number from 1 to 2.')).toBeVisible();
+  await submitDialogText(page, '1');
+  await getButton(page, 'Save').click();
+
+  await expectStrokeCount(page, 1, 1);
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+});
