@@ -14,7 +14,11 @@ async function readUri(uri: string): Promise<Uint8Array> {
 
 export class MemoryFileSystem implements FileSystem {
   /** File contents by path. Tests may read and replace entries. */
-  readonly files = new Map<string, Uint8Array>();
+  readonly files: Map<string, Uint8Array>;
+
+  constructor(initialFiles: Iterable<[string, Uint8Array]> = []) {
+    this.files = new Map(initialFiles);
+  }
 
   readFile(path: string): Uint8Array {
     const bytes = this.files.get(path);

@@ -80,9 +80,19 @@ export class Database {
     return this.runTask((session) => session.selectNumber(query));
   }
 
-  /** `secure_delete` has overwritten deleted rows, but the log still holds older page images. */
+  /**
+   * `secure_delete` overwrites deleted rows, but neither the copies that b-tree rebalancing left in
+   * free space nor the older page images in the log.
+   */
   eraseDeletedContent(): Promise<void> {
-    return this.runTask((session) => session.executeScript('PRAGMA wal_checkpoint(TRUNCATE)'));
+    return this.runTask(async (session) => {
+      try {
+        // VACUUM makes a temporary copy of the whole database, which might not fit in memory.
+        await session.executeScript('PRAGMA temp_store = FILE; VACUUM');
+      } finally {
+        await session.executeScript('PRAGMA temp_store = MEMORY; PRAGMA wal_checkpoint(TRUNCATE)');
+      }
+    });
   }
 
   close(): Promise<void> {

@@ -76,7 +76,7 @@ async function createFromSources(
   await insertDocument(session, document);
   await upsertPages(session, document.id, newPages);
   const pageIdPairs = pages.map((page, index): PageIdPair => [page.id, pageIds[index]]);
-  await copyPageContent(session, pageIdPairs, document.encrypted);
+  await copyPageContent(session, pageIdPairs, document);
   for (const source of sources) {
     await copyClips(session, source.document.id, document.id, source.isComplete ? 'all' : 'linked');
   }

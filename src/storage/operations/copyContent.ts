@@ -12,7 +12,7 @@ export type PageIdPair = readonly [sourcePageId: string, targetPageId: string];
 export async function copyPageContent(
   session: Session,
   pageIdPairs: readonly PageIdPair[],
-  isTargetEncrypted: boolean,
+  target: Pick<Document, 'encrypted' | 'deletedAt'>,
 ): Promise<void> {
   const pagePairs = sql`json_each(${pageIdPairs}) AS pair
     CROSS JOIN pages ON pages.id = pair.value ->> 0
@@ -38,11 +38,12 @@ export async function copyPageContent(
   await copyRows(
     sql`items`,
     sql`id, ${itemColumns}, folded_quote, data`,
-    isTargetEncrypted
+    target.encrypted
       ? sql`items.id, ${itemColumns}, NULL, json_replace(data, '$.quotedText', NULL)`
       : sql`items.id, ${itemColumns}, folded_quote, data`,
   );
-  if (isTargetEncrypted) return;
+  // A document in the trash is not searched, and is indexed again if it is restored.
+  if (target.encrypted || target.deletedAt !== null) return;
   await copyRows(sql`page_texts`, sql`text`);
   await copyRows(sql`folded_page_texts`, sql`text`);
 }
@@ -83,7 +84,7 @@ export async function copyDocument(
     copy.id,
     pages.map((page, pageIndex) => ({ page: { ...page, id: pageIds[pageIndex] }, pageIndex })),
   );
-  await copyPageContent(session, pageIdPairs, copy.encrypted);
+  await copyPageContent(session, pageIdPairs, copy);
   await copyClips(session, sourceId, copy.id, 'all');
   await recomputeTotals(session, copy.id);
 }

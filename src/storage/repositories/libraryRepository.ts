@@ -10,6 +10,7 @@ import {
   buildFolder,
   insertFolder,
   readFolderPath,
+  resolveParentId,
   SELECT_COUNTED_FOLDERS,
   selectSubtreeIds,
 } from '../rows/folderRows';
@@ -88,8 +89,7 @@ export function createLibraryRepository({
     createFolder: (name, parentId) =>
       database.changeLibrary(async (session) => {
         assertValidName(name, 'folder');
-        await assertValidTarget(session, [], parentId);
-        return insertFolder(session, buildFolder(name, parentId));
+        return insertFolder(session, buildFolder(name, await resolveParentId(session, parentId)));
       }),
 
     createNotebook(name, folderId, pages) {

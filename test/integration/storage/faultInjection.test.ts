@@ -111,9 +111,7 @@ function createEmptyDevice(): Device {
 }
 
 function cloneTemplateFiles(): Device {
-  const device = createEmptyDevice();
-  for (const [path, bytes] of template.fileSystem.files) device.fileSystem.files.set(path, bytes);
-  return device;
+  return { ...createEmptyDevice(), fileSystem: new MemoryFileSystem(template.fileSystem.files) };
 }
 
 function cloneTemplate(): Device {

@@ -1,0 +1,57 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { strFromU8, unzipSync } from 'fflate';
+import { describe, expect, it } from 'vitest';
+import { MIGRATIONS } from '../../../src/storage/database/schema';
+import { recoverLibrary } from '../../../src/storage/recovery/recoverLibrary';
+import { MemoryFileSystem } from '../../fakes/MemoryFileSystem';
+import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
+import { sampleFileInspector } from '../../fixtures/sampleLibrary';
+import { describeLibrary } from '../../support/libraryState';
+import { createTestStorage, type TestStorage } from '../../support/testStorage';
+import { createTemporaryDirectory } from './createTemporaryDirectory';
+
+describe.each(MIGRATIONS.map((_, index) => index + 1))(
+  'the stored library of format %i',
+  (version) => {
+    const fixturePath = join(__dirname, `../../fixtures/storedLibraries/format-${version}.zip`);
+    const {
+      'library-0.db': databaseBytes,
+      'expected.json': expectedBytes,
+      'backup.zip': backupBytes,
+      ...files
+    } = unzipSync(readFileSync(fixturePath));
+
+    function createDevice() {
+      const directory = createTemporaryDirectory();
+      const databasePath = join(directory, 'library-0.db');
+      writeFileSync(databasePath, databaseBytes);
+      const fileSystem = new MemoryFileSystem(Object.entries(files));
+      return { sqlDriver: new NodeSqlDriver(directory), fileSystem, databasePath };
+    }
+
+    async function expectWholeLibrary(testStorage: TestStorage) {
+      expect(await describeLibrary(testStorage)).toEqual(JSON.parse(strFromU8(expectedBytes)));
+      expect(await testStorage.storage.checkIntegrity()).toEqual([]);
+    }
+
+    it('opens whole', async () => {
+      await expectWholeLibrary(await createTestStorage(createDevice()));
+    });
+
+    it('recovers whole from its snapshot', async () => {
+      const device = createDevice();
+      rmSync(device.databasePath);
+      await recoverLibrary(device, sampleFileInspector);
+      await expectWholeLibrary(await createTestStorage(device));
+    });
+
+    it('restores whole from its backup', async () => {
+      const target = await createTestStorage({
+        fileSystem: new MemoryFileSystem([['backup.zip', backupBytes]]),
+      });
+      await target.storage.backups.restoreBackup('backup.zip');
+      await expectWholeLibrary(target);
+    });
+  },
+);
