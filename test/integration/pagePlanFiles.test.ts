@@ -45,6 +45,37 @@ describe('removed pages', () => {
   });
 });
 
+it('appends a reorder, and keeps what each page inherited from its old parent', async () => {
+  const document = await buildPdfDocument({ pages: 4 });
+  const { context, catalog } = document;
+  const pages = document.getPages();
+  const nodeRefs = [{ Rotate: 90, CropBox: [0, 292, 300, 792] }, {}].map((attributes, index) => {
+    const children = pages.slice(2 * index, 2 * index + 2);
+    const entries = {
+      Type: 'Pages',
+      Parent: catalog.get(PDFName.of('Pages')),
+      Kids: children.map(({ ref }) => ref),
+      Count: 2,
+    };
+    const nodeRef = context.register(context.obj({ ...entries, ...attributes }));
+    for (const { node } of children) node.setParent(nodeRef);
+    return nodeRef;
+  });
+  catalog.Pages().set(PDFName.of('Kids'), context.obj(nodeRefs));
+  context.register(context.stream(' '.repeat(20_000)));
+  const bytes = await document.save();
+  const originalPages = await readPdfPages(bytes);
+  for (const order of [
+    [0, 2, 1, 3],
+    [2, 0, 3, 1],
+    [3, 1],
+  ]) {
+    const output = await writePages([bytes], pickPages(order));
+    expect(await readPdfPages(output)).toEqual(order.map((index) => originalPages[index]));
+    expect(Buffer.from(output).indexOf(bytes)).toBe(order.length === 4 ? 0 : -1);
+  }
+});
+
 describe('merge', () => {
   it('keeps both outlines, link sets, label sets and forms when names collide', async () => {
     const output = await writePages([fileA, fileB], MERGED_PAGES);
@@ -179,7 +210,7 @@ describe('source files', () => {
 
   it.each([[[]], [[0, 0]], [[3]]])('rejects the page indexes %j', async (pageIndexes) => {
     await expect(writePages([fileA], pickPages(pageIndexes))).rejects.toThrow(
-      /pages is empty|pageIndex/,
+      /leaves is empty|pageIndex/,
     );
   });
 });

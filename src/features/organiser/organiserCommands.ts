@@ -92,10 +92,10 @@ export async function saveChanges(store: OrganiserStore): Promise<boolean> {
   if (!hasChanges(store.draft)) return true;
   if (store.session?.pdf.signatureCount) {
     const isConfirmed = await showConfirmDialog({
-      title: 'Remove the digital signature?',
+      title: 'Change a signed PDF?',
       message:
-        'This PDF is digitally signed, and changing its pages removes the signature. To keep the signed original, select the pages and choose Extract instead.',
-      confirmLabel: 'Remove and save',
+        'This PDF is digitally signed, and changing its pages invalidates the signature. To keep the signed original, select the pages and choose Extract instead.',
+      confirmLabel: 'Save anyway',
       isDestructive: true,
     });
     if (!isConfirmed) return false;

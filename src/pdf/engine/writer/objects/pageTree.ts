@@ -12,6 +12,8 @@ const INHERITED_KEYS = ['Resources', 'MediaBox', 'CropBox', 'Rotate'];
 /** What viewers assume for a page that has no MediaBox. */
 const US_LETTER_BOX = ['0', '0', '612', '792'];
 
+const isTreeNode = (node: CosDict): boolean => Array.isArray(node.get('Kids'));
+
 /** Numbers the pages as PDFium does: a node without /Kids is a page, and so is a missing node. */
 export function readPageTree(root: CosDict): PageTree {
   const pages = new Set<CosDict>();
@@ -22,7 +24,7 @@ export function readPageTree(root: CosDict): PageTree {
       if (node.entries.has(key)) continue;
       node.set(key, parent.getDict(key)?.toReference() ?? parent.getUnresolved(key));
     }
-    if (!Array.isArray(node.get('Kids'))) {
+    if (!isTreeNode(node)) {
       // A page object that occurs twice is copied, so that each occurrence can change separately.
       pages.add(pages.has(node) ? new CosDict(new Map(node.entries)) : node);
       return;
@@ -35,16 +37,18 @@ export function readPageTree(root: CosDict): PageTree {
   return { pages: [...pages], pageTreeNodes: [...treeNodes] };
 }
 
-/** Returns a reference to the root of a new tree over `pages`, and sets each page's /Parent. */
-export function buildPageTree(pages: readonly CosDict[]): CosValue {
-  if (pages.length === 0) throw new RangeError('pages is empty');
-  for (const page of pages) page.set('Type', '/Page');
-  const pageCounts = new Map<CosDict, number>();
-  return buildBalancedTree(pages, (children) => {
-    const count = children.reduce((sum, child) => sum + (pageCounts.get(child) ?? 1), 0);
+/** Builds a tree over `leaves`, which are pages or counted subtrees, and returns its root. */
+export function buildPageTree(leaves: readonly CosDict[]): CosValue {
+  if (leaves.length === 0) throw new RangeError('leaves is empty');
+  const countPages = (node: CosDict): number =>
+    isTreeNode(node) ? (node.getNumber('Count') ?? 0) : 1;
+  return buildBalancedTree(leaves, (children) => {
+    const count = children.reduce((sum, child) => sum + countPages(child), 0);
     const node = createDict({ Type: '/Pages', Kids: toReferences(children), Count: String(count) });
-    for (const child of children) child.set('Parent', node.toReference());
-    pageCounts.set(node, count);
+    for (const child of children) {
+      child.set('Type', isTreeNode(child) ? '/Pages' : '/Page');
+      child.set('Parent', node.toReference());
+    }
     return node;
   }).toReference();
 }

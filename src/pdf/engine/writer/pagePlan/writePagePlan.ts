@@ -3,14 +3,16 @@ import { normaliseRotation } from '../../../../domain/pageGeometry';
 import type { PlannedPage } from '../../../../domain/pages/pagePlan';
 import { PdfError } from '../../../rpc/types';
 import type { PagePlanJob } from '../../../rpc/writeJob';
+import { ContentStream } from '../drawing/ContentStream';
 import { getPaperContent } from '../drawing/drawPaper';
-import { toBytes } from '../objects/byteStrings';
-import { createDict, type CosDict } from '../objects/model';
+import { createPage } from '../export/createPage';
+import { readPageFrame } from '../export/pageFrame';
+import type { CosDict } from '../objects/model';
 import { buildPageTree } from '../objects/pageTree';
 import { runWithSourceFiles, type SourceFile } from '../objects/sourceFile';
-import { createFlateStream } from '../objects/streamFilters';
 import { writeCompactFile } from '../objects/writeCompactFile';
 import type { WriteContext, WriteOutput } from '../writeContext';
+import { appendPageOrder } from './appendPageOrder';
 import { buildCatalog } from './catalog';
 import { removeSignatureValues } from './formFields';
 import type { PlanSource } from './planSource';
@@ -20,22 +22,6 @@ import { removePages } from './removePages';
 const EDIT_PROGRESS = 0.5;
 const PROGRESS_STEP = 0.05;
 
-async function createPaperPage({
-  paperStyle,
-  geometry,
-}: Extract<PlannedPage, { type: 'paper' }>): Promise<CosDict> {
-  const content = await createFlateStream(
-    createDict(),
-    toBytes(getPaperContent(paperStyle, geometry)),
-  );
-  return createDict({
-    MediaBox: ['0', '0', geometry.widthPt.toFixed(3), geometry.heightPt.toFixed(3)],
-    Rotate: String(geometry.rotation),
-    Resources: createDict(),
-    Contents: content.toReference(),
-  });
-}
-
 async function collectPages(
   files: readonly SourceFile[],
   plannedPages: readonly PlannedPage[],
@@ -43,7 +29,9 @@ async function collectPages(
   const pages = new Set<CosDict>();
   for (const plannedPage of plannedPages) {
     if (plannedPage.type === 'paper') {
-      pages.add(await createPaperPage(plannedPage));
+      const content = new ContentStream();
+      content.writeText(getPaperContent(plannedPage.paperStyle, plannedPage.geometry));
+      pages.add(await createPage(plannedPage.geometry, content));
       continue;
     }
     const { sourceIndex, pageIndex, addedRotation } = plannedPage;
@@ -52,8 +40,7 @@ async function collectPages(
     if (!page) throw new PdfError('DAMAGED', `${description} is not in the page tree`);
     if (pages.has(page)) throw new RangeError(`${description} occurs twice in the plan`);
     if (addedRotation !== 0) {
-      // PDFium truncates a /Rotate that is not a multiple of 90.
-      const rotation = Math.trunc((page.getNumber('Rotate') ?? 0) / 90) * 90;
+      const { rotation } = readPageFrame(page);
       page.set('Rotate', String(normaliseRotation(rotation + addedRotation)));
     }
     pages.add(page);
@@ -87,34 +74,56 @@ function createProgressReporter(
   };
 }
 
+function findProtectedSource(files: readonly SourceFile[]): SourceFile | null {
+  const encryptedFiles = files.filter((file) => file.reader.securityHandler);
+  return encryptedFiles.find((file) => file.password) ?? encryptedFiles.at(0) ?? null;
+}
+
+function getExpectedResult(
+  files: readonly SourceFile[],
+  job: PagePlanJob,
+): WriteOutput['expected'] {
+  return { pageCount: job.pages.length, password: findProtectedSource(files)?.password || null };
+}
+
+/** An incremental update keeps the old bytes, so it is never used when a page is removed. */
+async function saveIncrementally(file: SourceFile, job: PagePlanJob): Promise<WriteOutput | null> {
+  const pages = await collectPages([file], job.pages);
+  if (!file.pages.every((page) => pages.has(page))) return null;
+  const bytes = await appendPageOrder(file, [...pages], job.pages);
+  const prefix = { path: job.sources[0].path, sizeBytes: file.bytes.length };
+  return bytes && { bytes, prefix, expected: getExpectedResult([file], job) };
+}
+
+async function saveInFull(
+  files: readonly SourceFile[],
+  job: PagePlanJob,
+  context: WriteContext,
+): Promise<WriteOutput> {
+  const pages = await collectPages(files, job.pages);
+  const sources = files.map((file) => prepareSource(file, pages));
+  const catalog = buildCatalog(sources, job.pages);
+  catalog.set('Pages', buildPageTree([...pages]));
+  const bytes = await writeCompactFile({
+    catalog,
+    info: files[0].reader.trailer.getDict('Info'),
+    version: Math.max(...files.map((file) => file.reader.version)),
+    protectedSource: findProtectedSource(files),
+    onProgress: createProgressReporter(files, context),
+  });
+  return { bytes, prefix: null, expected: getExpectedResult(files, job) };
+}
+
 /** Writes the result of a reorder, delete, rotate, insert, extract or merge as a new file. */
 export async function writePagePlan(job: PagePlanJob, context: WriteContext): Promise<WriteOutput> {
-  const pageCount = job.pages.length;
-  if (pageCount > MAX_PAGE_COUNT) {
-    throw new PdfError('TOO_MANY_PAGES', `pageCount ${pageCount} exceeds ${MAX_PAGE_COUNT}`);
+  const { sources, pages } = job;
+  if (pages.length > MAX_PAGE_COUNT) {
+    throw new PdfError('TOO_MANY_PAGES', `pages.length ${pages.length} exceeds ${MAX_PAGE_COUNT}`);
   }
-  return runWithSourceFiles(job.sources, context, async (files) => {
-    const pages = await collectPages(files, job.pages);
-    const catalog = buildCatalog(
-      files.map((file) => prepareSource(file, pages)),
-      job.pages,
-    );
-    catalog.set('Pages', buildPageTree([...pages]));
-
-    const encryptedFiles = files.filter((file) => file.reader.securityHandler);
-    const protectedSource =
-      encryptedFiles.find((file) => file.password) ?? encryptedFiles.at(0) ?? null;
-    const bytes = await writeCompactFile({
-      catalog,
-      info: files[0].reader.trailer.getDict('Info'),
-      version: Math.max(...files.map((file) => file.reader.version)),
-      protectedSource,
-      onProgress: createProgressReporter(files, context),
-    });
-    return {
-      bytes,
-      prefix: null,
-      expected: { pageCount, password: protectedSource?.password || null },
-    };
-  });
+  // Each attempt opens the sources anew, because it modifies their objects.
+  const output =
+    sources.length === 1
+      ? await runWithSourceFiles(sources, context, ([file]) => saveIncrementally(file, job))
+      : null;
+  return output ?? runWithSourceFiles(sources, context, (files) => saveInFull(files, job, context));
 }
