@@ -126,16 +126,22 @@ export function useGridDrag(options: GridDragOptions): GridDragResult {
     },
   };
   // The margins are excluded, so that dragging the scroll bar moves no page.
-  const config = { ...handlers, maxPointers: 1, hitSlop: { horizontal: -layout.left } };
-  const longPressPan = usePanGesture({ ...config, activateAfterLongPress: LONG_PRESS_MS });
-  const mousePan = usePanGesture({
-    ...config,
-    minDistance: MIN_DRAG_DISTANCE,
-    onBegin({ pointerType, handlerTag }) {
-      'worklet';
-      if (pointerType !== PointerType.MOUSE) GestureStateManager.fail(handlerTag);
-    },
+  const createConfig = (overrides: PanGestureConfig): PanGestureConfig => ({
+    ...handlers,
+    maxPointers: 1,
+    hitSlop: { horizontal: -layout.left },
+    ...overrides,
   });
+  const longPressPan = usePanGesture(createConfig({ activateAfterLongPress: LONG_PRESS_MS }));
+  const mousePan = usePanGesture(
+    createConfig({
+      minDistance: MIN_DRAG_DISTANCE,
+      onBegin({ pointerType, handlerTag }) {
+        'worklet';
+        if (pointerType !== PointerType.MOUSE) GestureStateManager.fail(handlerTag);
+      },
+    }),
+  );
 
   const draggedCellStyle = useAnimatedStyle(() => ({
     transform: [
