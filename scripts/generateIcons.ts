@@ -8,7 +8,7 @@ const { accent, accentSoft, paper, highlight } = lightColors;
 const PAGE_PATH =
   'M300 172h300l176 176v452a52 52 0 0 1-52 52H300a52 52 0 0 1-52-52V224a52 52 0 0 1 52-52z';
 const FOLD_PATH = 'M600 172l176 176H652a52 52 0 0 1-52-52z';
-const TEXT_PATH = 'M344 330h150M344 438h290';
+const TEXT_PATH = 'M344 330h150M344 438h336';
 const INK_PATH =
   'M336 716c70-26 128-112 104-146s-66 60-52 172c22-70 72-104 86-48s44 44 66 4s44-34 48 2s44 36 98-10';
 /** Android masks an adaptive icon to a circle of 66/108 of its side. */
@@ -27,7 +27,7 @@ function scaleAboutCenter(markup: string, scale: number): string {
 }
 
 const colorPage = `<path d="${PAGE_PATH}" fill="${paper}"/><path d="${FOLD_PATH}" fill="${accentSoft}"/>
-  <rect x="312" y="394" width="372" height="88" rx="18" fill="${highlight}"/>${drawMarks(accent)}`;
+  <rect x="302" y="394" width="420" height="88" rx="18" fill="${highlight}"/>${drawMarks(accent)}`;
 const monochromePage = `<mask id="marks"><path d="${PAGE_PATH}" fill="white"/>${drawMarks('black')}</mask>
   <path d="${PAGE_PATH}" fill="white" mask="url(#marks)"/>`;
 

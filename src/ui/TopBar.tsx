@@ -4,11 +4,14 @@ import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 import { Text } from './Text';
 import { useIsTablet } from './theme';
-import { spacing } from './tokens';
+import { spacing, TOUCH_TARGET_SIZE } from './tokens';
+import { Touchable } from './Touchable';
 
 interface TopBarProps {
   readonly title?: string;
   readonly subtitle?: string;
+  /** Makes the title and subtitle one button, named `label`. */
+  readonly titleAction?: { readonly label: string; readonly onPress: () => void };
   /** Defaults to `navigateBack`. Null hides the Back button. */
   readonly onBack?: (() => void) | null;
   /** Trailing actions. */
@@ -18,14 +21,19 @@ interface TopBarProps {
 export function TopBar({
   title,
   subtitle,
+  titleAction,
   onBack = navigateBack,
   children,
 }: TopBarProps): ReactNode {
   const isTablet = useIsTablet();
+  const TitleContainer = titleAction ? Touchable : View;
   return (
     <View style={[styles.bar, isTablet && styles.tabletBar]}>
       {onBack && <IconButton icon="arrowLeft" label="Back" onPress={onBack} />}
-      <View style={[styles.titles, !onBack && styles.leadingTitles]}>
+      <TitleContainer
+        {...(titleAction && { 'aria-label': titleAction.label, onPress: titleAction.onPress })}
+        style={[styles.titles, !onBack && styles.leadingTitles]}
+      >
         {title ? (
           <Text variant="barTitle" role="heading" numberOfLines={1}>
             {title}
@@ -36,7 +44,7 @@ export function TopBar({
             {subtitle}
           </Text>
         ) : null}
-      </View>
+      </TitleContainer>
       {children}
     </View>
   );
@@ -45,6 +53,11 @@ export function TopBar({
 const styles = StyleSheet.create({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   tabletBar: { minHeight: 56, gap: spacing.xs, paddingHorizontal: spacing.md },
-  titles: { flex: 1, paddingHorizontal: spacing.xs },
+  titles: {
+    flex: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
   leadingTitles: { paddingLeft: spacing.md },
 });

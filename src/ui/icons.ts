@@ -34,6 +34,7 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eraser from 'lucide-react-native/icons/eraser';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
@@ -176,6 +177,7 @@ export const icons = {
   minus: Minus,
   moon: Moon,
   more: Ellipsis,
+  moreVertical: EllipsisVertical,
   move: FolderInput,
   nearby: Radio,
   newLine: CornerDownLeft,

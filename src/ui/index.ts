@@ -1,4 +1,6 @@
+export { ActionBar, ActionButton } from './ActionBar';
 export { Banner } from './Banner';
+export { Breadcrumb } from './Breadcrumb';
 export { Button } from './Button';
 export { Checkbox, CheckIndicator } from './Checkbox';
 export { ColorPicker, ColorSwatch } from './ColorPicker';
@@ -22,7 +24,9 @@ export { Menu, MenuButton, useAnchorRef, type MenuItem } from './overlay/Menu';
 export { Sheet } from './overlay/Sheet';
 export { showError, showToast } from './overlay/toasts';
 export { LoadingState, ProgressBar } from './Progress';
+export { PropertyList, type Property } from './PropertyList';
 export { Screen } from './Screen';
+export { SectionHeading } from './SectionHeading';
 export { SegmentedControl } from './SegmentedControl';
 export { Slider } from './Slider';
 export { Text } from './Text';
@@ -31,6 +35,7 @@ export {
   createThemedStyles,
   getThemePreference,
   setThemePreference,
+  useColumnStyle,
   useIsTablet,
   useScreenMargin,
   useTheme,

@@ -5,6 +5,8 @@ import { darkColors, lightColors, spacing, TABLET_MIN_WIDTH, type Colors } from 
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
+const COLUMN_MAX_WIDTH = 680;
+
 const themePreference = observable.box<ThemePreference>('system');
 
 /** Observable. */
@@ -44,4 +46,13 @@ export function useIsTablet(): boolean {
 
 export function useScreenMargin(): number {
   return useIsTablet() ? spacing.xxl : spacing.lg;
+}
+
+/** The content style of a scrolling screen whose single column is centred on a wide window. */
+export function useColumnStyle(): { paddingHorizontal: number; paddingBottom: number } {
+  const centeringMargin = (useWindowDimensions().width - COLUMN_MAX_WIDTH) / 2;
+  return {
+    paddingHorizontal: Math.max(useScreenMargin(), centeringMargin),
+    paddingBottom: spacing.xl,
+  };
 }

@@ -9,7 +9,8 @@ export interface ImportServices {
   readonly pdfEngine: Pick<PdfEngine, 'openDocument'>;
 }
 
-async function inspectPdf(
+/** Rejects with `PdfError` unless the file opens, or needs only a password to open. */
+export async function inspectPdf(
   pdfEngine: ImportServices['pdfEngine'],
   path: string,
 ): Promise<Pick<NewPdf, 'pageCount' | 'encrypted'>> {

@@ -1,0 +1,38 @@
+import PQueue from 'p-queue';
+import { useEffect } from 'react';
+import type { ExternalFile } from '../../platform/DocumentInput';
+import { showConfirmDialog, showError } from '../../ui';
+import { openDocument } from '../library/libraryRoutes';
+import { useServices } from '../shell/ServicesContext';
+import type { FileImportServices } from './importFiles';
+import { runImport } from './runImport';
+
+/** Sequential, so that a file delivered twice is recognised as a duplicate. */
+const deliveryQueue = new PQueue({ concurrency: 1 });
+
+async function receiveFiles(services: FileImportServices, files: ExternalFile[]): Promise<void> {
+  const { documents, failureMessage } = await runImport(services, files, null);
+  if (failureMessage !== null) {
+    await showConfirmDialog({
+      title: 'Not imported',
+      message: failureMessage,
+      confirmLabel: 'OK',
+      cancelLabel: null,
+    });
+  } else if (files.length === 1 && documents.length === 1) {
+    openDocument(documents[0]);
+  }
+}
+
+/** Imports files from other apps into the library root, and opens a file that arrives alone. */
+export function IncomingFilesListener(): null {
+  const services = useServices();
+  useEffect(
+    () =>
+      services.incomingFiles.subscribe((files) => {
+        deliveryQueue.add(() => receiveFiles(services, files)).catch(showError);
+      }),
+    [services],
+  );
+  return null;
+}

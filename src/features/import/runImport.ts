@@ -1,0 +1,60 @@
+import type { Document } from '../../domain/entities';
+import type { ExternalFile } from '../../platform/DocumentInput';
+import { describeError, formatCount, runWithProgress, showChoiceDialog, showToast } from '../../ui';
+import { openDocument } from '../library/libraryRoutes';
+import { importFiles, type FileImportServices, type ImportResult } from './importFiles';
+
+function promptForDuplicates(
+  duplicates: ImportResult['duplicates'],
+): Promise<'open' | 'keep' | null> {
+  const keepChoice = { value: 'keep', label: 'Keep both' } as const;
+  return showChoiceDialog({
+    title: 'Already in your library',
+    ...(duplicates.length === 1
+      ? {
+          message: `You already have this file as “${duplicates[0].existing.name}”.`,
+          choices: [{ value: 'open', label: 'Open it' }, keepChoice],
+        }
+      : {
+          message: `You already have ${duplicates.length} of these files:\n${duplicates.map(({ existing }) => existing.name).join('\n')}`,
+          choices: [keepChoice],
+          cancelLabel: 'Skip them',
+        }),
+  });
+}
+
+/** Imports `files` with progress, asks once about duplicates, and releases the files. */
+export async function runImport(
+  services: FileImportServices,
+  files: readonly ExternalFile[],
+  folderId: string | null,
+): Promise<{ documents: Document[]; failureMessage: string | null }> {
+  const importBatch = (
+    batch: readonly ExternalFile[],
+    allowsDuplicates: boolean,
+  ): Promise<ImportResult> =>
+    runWithProgress(`Importing ${formatCount(batch.length, 'file')}…`, (taskOptions) =>
+      importFiles(services, batch, { ...taskOptions, folderId, allowsDuplicates }),
+    );
+  try {
+    const { documents, duplicates, failures } = await importBatch(files, false);
+    const choice = duplicates.length > 0 ? await promptForDuplicates(duplicates) : null;
+    if (choice === 'open') openDocument(duplicates[0].existing);
+    if (choice === 'keep') {
+      const copies = await importBatch(
+        duplicates.map(({ file }) => file),
+        true,
+      );
+      documents.push(...copies.documents);
+      failures.push(...copies.failures);
+    }
+    if (documents.length > 0) showToast(`Imported ${formatCount(documents.length, 'file')}`);
+    const messages = failures.map(
+      ({ file, error }) =>
+        `Couldn’t import ${file.name ? `“${file.name}”` : 'a file'}. ${describeError(error)}`,
+    );
+    return { documents, failureMessage: messages.join('\n\n') || null };
+  } finally {
+    await Promise.all(files.map((file) => file.release()));
+  }
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
+import { Button, createThemedStyles, IconButton, showError, spacing, useIsTablet } from '../../ui';
+import { runImport } from '../import/runImport';
+import { useServices } from '../shell/ServicesContext';
+import { promptForNewFolder } from './entryPrompts';
+import { openDocument } from './libraryRoutes';
+
+interface CreateActionsProps {
+  readonly folderId: string | null;
+  /** Receives null when every file was imported. */
+  readonly onImportFinished: (failureMessage: string | null) => void;
+}
+
+export function CreateActions({ folderId, onImportFinished }: CreateActionsProps): ReactNode {
+  const styles = useStyles();
+  const isTablet = useIsTablet();
+  const services = useServices();
+  const { storage, filePicker } = services;
+  const [isCreating, setIsCreating] = useState(false);
+
+  async function createNotebook(): Promise<void> {
+    if (isCreating) return;
+    setIsCreating(true);
+    try {
+      const page = createPaperPage(
+        storage.settings.getSetting('paperFormat', DEFAULT_PAPER_FORMAT),
+      );
+      openDocument(await storage.library.createNotebook('Notebook', folderId, [page]));
+    } catch (error) {
+      showError(error, 'Couldn’t create a notebook');
+    } finally {
+      setIsCreating(false);
+    }
+  }
+
+  async function importPickedFiles(): Promise<void> {
+    const files = await filePicker.pickDocuments();
+    const { failureMessage } = await runImport(services, files, folderId);
+    onImportFinished(failureMessage);
+  }
+
+  const folderProps = {
+    icon: 'folderAdd',
+    label: 'New folder',
+    onPress: () => void promptForNewFolder(storage, folderId),
+  } as const;
+  return (
+    <View style={[styles.row, !isTablet && styles.dock]}>
+      {isTablet ? (
+        <Button variant="secondary" {...folderProps} />
+      ) : (
+        <IconButton color="accent" style={styles.folderButton} {...folderProps} />
+      )}
+      <Button
+        variant="secondary"
+        icon="import"
+        label="Import"
+        onPress={() => void importPickedFiles().catch(showError)}
+        style={!isTablet && styles.dockButton}
+      />
+      <Button
+        icon="notebook"
+        label="New notebook"
+        onPress={() => void createNotebook()}
+        style={!isTablet && styles.dockButton}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  dock: { flexShrink: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  dockButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  folderButton: { backgroundColor: colors.accentSoft },
+}));

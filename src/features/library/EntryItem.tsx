@@ -1,0 +1,124 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  CheckIndicator,
+  createThemedStyles,
+  IconButton,
+  radii,
+  spacing,
+  Text,
+  TOUCH_TARGET_SIZE,
+  Touchable,
+} from '../../ui';
+import { EntryCover } from './EntryCover';
+import { formatEntryDetails, formatEntryKind, type LibraryEntry } from './libraryEntry';
+import { openDocument, openFolder } from './libraryRoutes';
+import type { LibraryStore } from './LibraryStore';
+
+export const ROW_COVER_SIZE = 52;
+
+interface EntryItemProps {
+  readonly store: LibraryStore;
+  readonly entry: LibraryEntry;
+  /** The side of a grid tile's cover. Null draws a list row. */
+  readonly tileCoverSize: number | null;
+  readonly testID: string | undefined;
+  readonly onShowInfo: (entry: LibraryEntry) => void;
+}
+
+export const EntryItem = observer(function EntryItem({
+  store,
+  entry,
+  tileCoverSize,
+  testID,
+  onShowInfo,
+}: EntryItemProps): ReactNode {
+  const styles = useStyles();
+  const { isSelecting } = store;
+  const isSelected = store.selectedIds.has(entry.id);
+  const isTile = tileCoverSize !== null;
+  const details = formatEntryDetails(entry);
+  const accessoryStyle = [
+    styles.accessory,
+    isTile && { top: tileCoverSize + spacing.md, right: -spacing.xs },
+  ];
+
+  function handlePress(): void {
+    if (isSelecting) store.toggleSelection(entry.id);
+    else if (entry.type === 'folder') openFolder(entry.id);
+    else openDocument(entry);
+  }
+
+  return (
+    <View style={styles.item}>
+      <Touchable
+        testID={testID}
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelecting ? isSelected : undefined}
+        aria-label={[entry.name, formatEntryKind(entry), ...details].join(', ')}
+        onPress={handlePress}
+        onLongPress={isSelecting ? undefined : () => onShowInfo(entry)}
+        style={[isTile ? styles.tile : styles.row, isSelected && styles.selected]}
+      >
+        <View style={isTile && [styles.tileCover, { height: tileCoverSize }]}>
+          <EntryCover entry={entry} size={tileCoverSize ?? ROW_COVER_SIZE} />
+        </View>
+        <View style={!isTile && styles.rowTexts}>
+          <Text
+            variant="label"
+            numberOfLines={2}
+            isCentered={isTile}
+            style={isTile && styles.tileName}
+          >
+            {entry.name}
+          </Text>
+          <Text variant="caption" color="textMuted" isCentered={isTile}>
+            {details.join(isTile ? '\n' : ' · ')}
+          </Text>
+        </View>
+        {isSelecting && (
+          <View style={accessoryStyle}>
+            <CheckIndicator isChecked={isSelected} />
+          </View>
+        )}
+      </Touchable>
+      {!isSelecting && (
+        <IconButton
+          icon="moreVertical"
+          color="textMuted"
+          label={`Details of ${entry.name}`}
+          onPress={() => onShowInfo(entry)}
+          style={accessoryStyle}
+        />
+      )}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  item: { justifyContent: 'center', margin: spacing.xs },
+  row: {
+    minHeight: ROW_COVER_SIZE + 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: TOUCH_TARGET_SIZE,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  rowTexts: { flex: 1, gap: 2 },
+  tile: { gap: spacing.md, paddingVertical: spacing.md, borderRadius: radii.control },
+  tileCover: { alignItems: 'center', justifyContent: 'flex-end' },
+  tileName: { paddingHorizontal: 30, paddingBottom: 2 },
+  selected: { backgroundColor: colors.surfaceMuted },
+  accessory: {
+    position: 'absolute',
+    right: 0,
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

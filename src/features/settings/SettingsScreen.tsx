@@ -1,0 +1,139 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { StylusMode } from '../../canvas/ToolStore';
+import type { Storage } from '../../storage/Storage';
+import {
+  Banner,
+  Checkbox,
+  createThemedStyles,
+  formatSize,
+  Icon,
+  ListRow,
+  LoadingState,
+  PropertyList,
+  radii,
+  Screen,
+  SectionHeading,
+  SegmentedControl,
+  setThemePreference,
+  spacing,
+  Text,
+  TopBar,
+  useColumnStyle,
+  type Property,
+  type ThemePreference,
+} from '../../ui';
+import { BackupRows } from '../backup/BackupRows';
+import { useLibraryQuery } from '../library/useLibraryQuery';
+import { useSetting } from './useSetting';
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+const STYLUS_OPTIONS = [
+  {
+    value: 'automatic',
+    label: 'Automatic',
+    description: 'A finger writes until you use a stylus. Then fingers only scroll and zoom.',
+  },
+  { value: 'stylusOnly', label: 'Stylus only', description: 'Fingers never write.' },
+  {
+    value: 'fingerAndStylus',
+    label: 'Finger and stylus',
+    description: 'Both write. Scroll with two fingers.',
+  },
+] as const;
+
+const PRIVACY_PARAGRAPHS = [
+  'Your documents, notes and recordings are stored on this device. There is no account, no advertising and no analytics, and the developer collects nothing.',
+  'A file leaves the app only when you share, print, upload or back it up. The app contacts a cloud drive only after you connect it. PDF passwords are never stored.',
+  'On iPhone and iPad, your iCloud or computer backup includes the library. You can turn that off for this app in the iCloud settings. On Android, the library is left out of Google’s cloud backup, but comes along in a direct transfer to a new device.',
+];
+
+async function loadUsage(storage: Storage): Promise<Property[]> {
+  const usage = await storage.getUsage();
+  return [
+    ['PDFs', formatSize(usage.pdfBytes)],
+    ['Recordings', formatSize(usage.audioBytes)],
+    ['Notes and search data', formatSize(usage.noteBytes)],
+    ['Trash', formatSize(usage.trashBytes)],
+    ['Total', formatSize(usage.totalBytes)],
+  ];
+}
+
+function StorageUsage(): ReactNode {
+  const { result, errorMessage } = useLibraryQuery(loadUsage);
+  if (errorMessage) return <Banner tone="error" message={errorMessage} />;
+  return result ? <PropertyList properties={result} /> : <LoadingState />;
+}
+
+export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
+  const styles = useStyles();
+  const columnStyle = useColumnStyle();
+  const [theme, saveTheme] = useSetting<ThemePreference>('theme', 'system');
+  const [stylusMode, saveStylusMode] = useSetting<StylusMode>('stylusMode', 'automatic');
+  const [, saveHasDetectedStylus] = useSetting('hasDetectedStylus', false);
+  return (
+    <Screen>
+      <TopBar title="Settings" />
+      <ScrollView contentContainerStyle={columnStyle}>
+        <SectionHeading title="Theme" />
+        <SegmentedControl
+          label="Theme"
+          options={THEME_OPTIONS}
+          value={theme}
+          onChange={(preference) => {
+            setThemePreference(preference);
+            saveTheme(preference);
+          }}
+        />
+        <SectionHeading title="Stylus" />
+        <View role="radiogroup" aria-label="Stylus mode" style={styles.card}>
+          {STYLUS_OPTIONS.map(({ value, ...option }) => (
+            <Checkbox
+              key={value}
+              role="radio"
+              {...option}
+              isChecked={value === stylusMode}
+              onChange={() => {
+                saveStylusMode(value);
+                saveHasDetectedStylus(false);
+              }}
+            />
+          ))}
+        </View>
+        <SectionHeading title="Storage used" />
+        <View style={styles.card}>
+          <StorageUsage />
+        </View>
+        <SectionHeading title="Backup" />
+        <View style={styles.card}>
+          <BackupRows />
+        </View>
+        <SectionHeading title="Privacy" />
+        <View style={[styles.card, styles.paragraphs]}>
+          {PRIVACY_PARAGRAPHS.map((paragraph) => (
+            <Text key={paragraph}>{paragraph}</Text>
+          ))}
+        </View>
+        <SectionHeading title="About" />
+        <ListRow
+          icon="licence"
+          title="Third-party licences"
+          trailing={<Icon name="chevronRight" color="textMuted" />}
+          onPress={() => router.navigate('/licences')}
+        />
+      </ScrollView>
+    </Screen>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { borderRadius: radii.control, backgroundColor: colors.surface },
+  paragraphs: { gap: spacing.md, padding: spacing.md },
+}));

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { Text } from './Text';
+import { spacing } from './tokens';
+
+export function SectionHeading({ title }: { readonly title: string }): ReactNode {
+  return (
+    <Text
+      variant="barTitle"
+      role="heading"
+      {...{ 'aria-level': 2 }}
+      style={{ paddingTop: spacing.md, paddingBottom: spacing.sm }}
+    >
+      {title}
+    </Text>
+  );
+}
