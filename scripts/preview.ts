@@ -4,6 +4,7 @@ import { Hono } from 'hono';
 import path from 'node:path';
 import { publishFakeCloud } from '../dev/cloud/server/publishFakeCloud';
 import { APP_PORT } from './appPort';
+import { buildEngine } from './buildEngine';
 import { DEV_DIRECTORY, OFFLINE_ENVIRONMENT, runExpo } from './expoCli';
 import { runScript } from './runScript';
 
@@ -26,6 +27,7 @@ function createPreviewApp(): Hono {
 
 runScript(async () => {
   if (!process.argv.includes('--no-build')) {
+    await buildEngine();
     await runExpo(['export', '--platform', 'web'], DEV_DIRECTORY, OFFLINE_ENVIRONMENT);
   }
   await publishFakeCloud(OUTPUT_DIRECTORY, APP_PORT);

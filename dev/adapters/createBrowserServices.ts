@@ -5,6 +5,7 @@ import { browserDesktopInput } from './browserDesktopInput';
 import { BrowserDocumentOutput } from './BrowserDocumentOutput';
 import { browserFilePicker, createDroppedFiles } from './browserDocumentInput';
 import { browserClipboard, browserLifecycle, browserLinkOpener } from './browserSystem';
+import { IframeEngineHost } from './IframeEngineHost';
 import { OpfsFileSystem } from './OpfsFileSystem';
 
 export function createBrowserServices(): PlatformServices {
@@ -12,6 +13,7 @@ export function createBrowserServices(): PlatformServices {
   return {
     fileSystem,
     sqlDriver: expoSqlDriver,
+    EngineHost: IframeEngineHost,
     filePicker: browserFilePicker,
     incomingFiles: createDroppedFiles(),
     documentOutput: new BrowserDocumentOutput(fileSystem),

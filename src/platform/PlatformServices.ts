@@ -2,6 +2,7 @@ import type { CloudPlatform } from './CloudPlatform';
 import type { DesktopInput } from './DesktopInput';
 import type { FilePicker, IncomingFiles } from './DocumentInput';
 import type { DocumentOutput } from './DocumentOutput';
+import type { EngineHost } from './EngineHost';
 import type { FileSystem } from './FileSystem';
 import type { SqlDriver } from './SqlDriver';
 import type { AppLifecycle, Clipboard, LinkOpener } from './system';
@@ -10,6 +11,7 @@ import type { AppLifecycle, Clipboard, LinkOpener } from './system';
 export interface PlatformServices {
   readonly fileSystem: FileSystem;
   readonly sqlDriver: SqlDriver;
+  readonly EngineHost: EngineHost;
   readonly filePicker: FilePicker;
   readonly incomingFiles: IncomingFiles;
   readonly documentOutput: DocumentOutput;

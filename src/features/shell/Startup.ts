@@ -1,6 +1,8 @@
 import { observable, runInAction } from 'mobx';
 import { createContext } from 'react';
+import { PdfEngineClient } from '../../pdf/PdfEngineClient';
 import type { PlatformServices } from '../../platform/PlatformServices';
+import { openServices } from './openServices';
 import type { Services } from './ServicesContext';
 
 type StartupState =
@@ -10,16 +12,26 @@ type StartupState =
 
 /** Owns the services. It outlives the React tree, which Android remounts with its activity. */
 export class Startup {
+  /** Exists before the library opens, so that the engine page loads in parallel with it. */
+  readonly pdfEngine: PdfEngineClient;
   private readonly stateBox = observable.box<StartupState>({ status: 'opening' }, { deep: false });
 
-  constructor(readonly platformServices: PlatformServices) {}
+  constructor(readonly platformServices: PlatformServices) {
+    this.pdfEngine = new PdfEngineClient(platformServices.fileSystem);
+  }
 
   get state(): StartupState {
     return this.stateBox.get();
   }
 
   async openLibrary(): Promise<void> {
-    this.setState({ status: 'ready', services: this.platformServices as Services });
+    this.setState({ status: 'opening' });
+    try {
+      const services = await openServices(this.platformServices, this.pdfEngine);
+      this.setState({ status: 'ready', services });
+    } catch (error) {
+      this.setState({ status: 'failed', error });
+    }
   }
 
   private setState(state: StartupState): void {

@@ -6,11 +6,13 @@ import { expoFileSystem } from './expoFileSystem';
 import { ExpoIncomingFiles } from './ExpoIncomingFiles';
 import { expoSqlDriver } from './expoSqlDriver';
 import { expoClipboard, expoLifecycle, expoLinkOpener } from './expoSystem';
+import { WebViewEngineHost } from './WebViewEngineHost';
 
 export function createExpoServices(): PlatformServices {
   return {
     fileSystem: expoFileSystem,
     sqlDriver: expoSqlDriver,
+    EngineHost: WebViewEngineHost,
     filePicker: expoFilePicker,
     incomingFiles: new ExpoIncomingFiles(),
     documentOutput: expoDocumentOutput,

@@ -1,0 +1,4 @@
+import { buildEngine } from './buildEngine';
+import { runScript } from './runScript';
+
+runScript(buildEngine);

@@ -1,0 +1,21 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTheme } from '../../ui';
+import { RouteErrorScreen } from './errorScreens';
+
+/** On these routes, iOS's back swipe would take over a stroke or a page drag. */
+const DRAG_ROUTE_PATTERN = /^(notebook|reader|organiser)\//;
+
+export function AppStack(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Stack
+      unstable_screenErrorBoundary={RouteErrorScreen}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        gestureEnabled: !DRAG_ROUTE_PATTERN.test(route.name),
+        contentStyle: { backgroundColor: colors.background },
+      })}
+    />
+  );
+}

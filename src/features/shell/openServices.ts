@@ -1,0 +1,21 @@
+import type { PdfEngine } from '../../pdf/PdfEngine';
+import type { PlatformServices } from '../../platform/PlatformServices';
+import { openStorage } from '../../storage/openStorage';
+import { setThemePreference, type ThemePreference } from '../../ui';
+import { PdfSessions } from '../pdfSession/PdfSessions';
+import { showPasswordPrompt } from '../pdfSession/showPasswordPrompt';
+import { startLibraryIndexing } from '../pdfSession/startLibraryIndexing';
+import type { Services } from './ServicesContext';
+
+/** Opens the library and starts the work that runs for the life of the process. */
+export async function openServices(
+  platformServices: PlatformServices,
+  pdfEngine: PdfEngine,
+): Promise<Services> {
+  const storage = await openStorage(platformServices);
+  const pdfSessions = new PdfSessions(storage, pdfEngine, showPasswordPrompt);
+  const services = { ...platformServices, storage, pdfEngine, pdfSessions };
+  setThemePreference(storage.settings.getSetting<ThemePreference>('theme', 'system'));
+  startLibraryIndexing(services);
+  return services;
+}
