@@ -211,6 +211,30 @@ describe('flattened export', () => {
   });
 });
 
+it.each([
+  ['notes', undefined],
+  ['flattened', 'Name'],
+] as const)(
+  'mode %s shows a signature on an opaque form field with value %s',
+  async (mode, value) => {
+    const document = await buildPdfDocument({ pages: 1 });
+    const field = document.getForm().createTextField('signer');
+    field.setText(value);
+    field.addToPage(document.getPage(0), { x: 0, y: 560, width: 300, height: 40 });
+    const original = await document.save();
+    const output = await exportAnnotated(original, mode, [
+      { items: createMark('signature', RECT) },
+    ]);
+    const page = {
+      geometry: { widthPt: 612, heightPt: 792, rotation: 0 as const },
+      pixelsPerPoint: 1,
+      before: await renderWithPdfJs(original),
+      after: await renderWithPdfJs(output),
+    };
+    expect(measureMarkErrorPt({ type: 'signature', rect: RECT }, page)).toBeLessThan(1);
+  },
+);
+
 describe('export for print', () => {
   it('numbers own and embedded notes from the top, and appends their texts', async () => {
     const original = await exportAnnotated(

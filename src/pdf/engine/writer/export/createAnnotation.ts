@@ -1,6 +1,5 @@
 /** Converts marks to standard PDF annotations, each with an appearance stream. */
 import {
-  getPointBounds,
   getRectCorners,
   getRectUnion,
   inflateRect,
@@ -9,6 +8,7 @@ import {
 } from '../../../../domain/geometry';
 import { MARKER_OPACITY } from '../../../../domain/ink/inkPath';
 import { decodePoints } from '../../../../domain/ink/pointCodec';
+import { getStrokeBounds } from '../../../../domain/ink/strokeGeometry';
 import { getMarkupLine } from '../../../../domain/markupGeometry';
 import { transformPoint, transformRect } from '../../../../domain/matrix';
 import {
@@ -86,18 +86,14 @@ function describeMarkup(
 }
 
 function describeInk({ strokes }: StrokeGroup, frame: PdfPageFrame): AnnotationShape {
-  const paths = strokes
-    .map(({ encodedPoints, widthPt }) => ({ points: decodePoints(encodedPoints), widthPt }))
-    .filter(({ points }) => points.length > 0);
-  const inkList = paths.map(({ points }) =>
-    simplifyPolyline(toUserCoordinates(points, frame), INK_LIST_TOLERANCE_PT / frame.userUnit),
-  );
+  const visibleStrokes = strokes.filter((stroke) => getStrokeBounds(stroke).width > 0);
+  const inkList = visibleStrokes.map(({ encodedPoints }) => {
+    const coordinates = toUserCoordinates(decodePoints(encodedPoints), frame);
+    return simplifyPolyline(coordinates, INK_LIST_TOLERANCE_PT / frame.userUnit);
+  });
   const [width] = toNumberArray([strokes[0].widthPt / frame.userUnit]);
   return {
-    // At full pressure and in a sharp turn, ink extends up to one width from its points.
-    bounds: getRectUnion(
-      paths.map((path) => inflateRect(getPointBounds(path.points), path.widthPt)),
-    ),
+    bounds: getRectUnion(visibleStrokes.map(getStrokeBounds)),
     entries: {
       Subtype: '/Ink',
       InkList: inkList.map((coordinates) => toNumberArray(coordinates, 2)),

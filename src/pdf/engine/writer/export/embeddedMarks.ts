@@ -1,15 +1,17 @@
-/** Handles the marks that are already in a file, from another app or an earlier export. */
-import type { Rect } from '../../../../domain/geometry';
+/** Handles the annotations that are already in a file, from another app or an earlier export. */
+import { intersectsRect, type Rect } from '../../../../domain/geometry';
+import { getItemBounds } from '../../../../domain/itemGeometry';
 import { multiplyMatrices, transformRect, type Matrix } from '../../../../domain/matrix';
 import { getUserToPageMatrix, type PdfPageFrame } from '../../../../domain/pageGeometry';
+import type { PageItem } from '../../../../domain/pageItems';
 import type { ContentStream } from '../drawing/ContentStream';
 import { formatTransform } from '../drawing/operators';
 import { decodeText } from '../objects/byteStrings';
-import { CosStream, createDict, resolveDict, type CosDict } from '../objects/model';
+import { CosDict, CosStream, createDict, resolveDict } from '../objects/model';
 import { ANNOTATION_FLAGS } from './createAnnotation';
 import type { FileEditor } from './FileEditor';
 import type { PageNote } from './noteNumbers';
-import { readBox, readNumbers } from './pageFrame';
+import { readBox, readNumbers, readPageFrame } from './pageFrame';
 
 const MARK_SUBTYPE =
   /^\/(Text|FreeText|Line|Square|Circle|Poly(gon|Line)|Highlight|Underline|Squiggly|StrikeOut|Caret|Stamp|Ink)$/;
@@ -18,12 +20,15 @@ function hasFlag(annotation: CosDict, mask: number): boolean {
   return ((annotation.getNumber('F') ?? 0) & mask) !== 0;
 }
 
+function isHidden(annotation: CosDict): boolean {
+  return hasFlag(annotation, ANNOTATION_FLAGS.hidden | ANNOTATION_FLAGS.noView);
+}
+
 /** Excludes links, form fields, attachments and anything hidden. */
 function listVisibleMarks(page: CosDict): CosDict[] {
   return page.getDicts('Annots').filter((annotation) => {
     const subtype = annotation.get('Subtype');
-    const isHidden = hasFlag(annotation, ANNOTATION_FLAGS.hidden | ANNOTATION_FLAGS.noView);
-    return typeof subtype === 'string' && MARK_SUBTYPE.test(subtype) && !isHidden;
+    return typeof subtype === 'string' && MARK_SUBTYPE.test(subtype) && !isHidden(annotation);
   });
 }
 
@@ -108,4 +113,31 @@ export function flattenEmbeddedMarks(
   });
   page.set('Annots', remainingAnnotations);
   editor.markModified(page);
+}
+
+/**
+ * Readers draw form fields over page content, so a field with a background colour would hide
+ * `items`. Its appearance moves into `content`, beneath them. An empty field stays fillable.
+ */
+export function flattenCoveringFields(
+  editor: FileEditor,
+  page: CosDict,
+  items: readonly PageItem[],
+  content: ContentStream,
+): void {
+  const frame = readPageFrame(page);
+  for (const widget of page.getDicts('Annots')) {
+    const characteristics = widget.getDict('MK');
+    const rect = characteristics?.getArray('BG').length && readBox(widget, 'Rect');
+    if (!rect || isHidden(widget)) continue;
+    const bounds = transformRect(getUserToPageMatrix(frame), rect);
+    if (!items.some((item) => intersectsRect(bounds, getItemBounds(item)))) continue;
+    const entries = [...characteristics.entries].filter(([key]) => key !== 'BG');
+    widget.set('MK', new CosDict(new Map(entries)));
+    editor.markModified(widget);
+    if (!drawAppearance(content, widget, frame)) continue;
+    const hasValue = widget.get('AS') ?? widget.get('V') ?? widget.getDict('Parent')?.get('V');
+    if (hasValue) widget.set('F', String(ANNOTATION_FLAGS.hidden));
+    else widget.deleteKeys('AP');
+  }
 }

@@ -1,5 +1,11 @@
 /** Numbers the notes of a printed page. Numbers stand in the margin, where they hide no text. */
-import { clampValue, type Point, type Rect, type Size } from '../../../../domain/geometry';
+import {
+  clampValue,
+  getRectCenter,
+  type Point,
+  type Rect,
+  type Size,
+} from '../../../../domain/geometry';
 import { invertMatrix, multiplyMatrices, transformRect } from '../../../../domain/matrix';
 import {
   getDisplayedSize,
@@ -27,8 +33,9 @@ const BADGE_FONT_SIZE_PT = 8;
 const BADGE_SPACING_PT = 15;
 /** Clear of the edge that printers cannot reach. */
 const BADGE_INSET_PT = 26;
-/** A larger page is reduced to about this width on paper, so its numbers are enlarged. */
+/** Printing scales a page to about this width. The sizes above are those on paper. */
 const PAPER_WIDTH_PT = 612;
+const MAX_PAPER_SCALE = 2;
 
 export function listItemNotes(items: readonly PageItem[]): PageNote[] {
   return items.flatMap((item) => {
@@ -55,26 +62,37 @@ export async function drawNumberBadge(
 
 /**
  * Returns, for each of `rects` in top-to-bottom order, a line along its top edge to a free
- * position in the nearer margin. A full margin continues in a second column.
+ * position in the nearer margin. A margin with too many numbers gets further columns.
  */
 function routeLeaders(rects: readonly Rect[], page: Size): Point[][] {
-  const margins = [0, 1].map(() => ({ insetPt: BADGE_INSET_PT, nextY: BADGE_INSET_PT }));
-  return rects.map(({ x, y, width }) => {
-    const isLeft = x < page.width - x - width;
-    const margin = margins[isLeft ? 0 : 1];
-    if (margin.nextY > page.height - BADGE_INSET_PT) {
-      margin.insetPt += BADGE_INSET_PT;
-      margin.nextY = BADGE_INSET_PT;
-    }
-    const badgeX = isLeft ? margin.insetPt : page.width - margin.insetPt;
-    const badgeY = clampValue(y, margin.nextY, page.height - BADGE_INSET_PT);
-    margin.nextY = badgeY + BADGE_SPACING_PT;
-    return [
-      { x: isLeft ? x : x + width, y },
-      { x: badgeX + (isLeft ? BADGE_SPACING_PT : -BADGE_SPACING_PT), y },
-      { x: badgeX, y: badgeY },
-    ];
-  });
+  const leaders = new Map<Rect, Point[]>();
+  const maxY = page.height - BADGE_INSET_PT;
+  const rowCount = Math.max(1, Math.floor((maxY - BADGE_INSET_PT) / BADGE_SPACING_PT));
+  for (const isLeft of [true, false]) {
+    const sideRects = rects.filter((rect) => isLeft === getRectCenter(rect).x < page.width / 2);
+    const columnCount = Math.ceil(sideRects.length / rowCount);
+    const stepPt = BADGE_SPACING_PT / columnCount;
+    const toPageX = (insetPt: number): number => (isLeft ? insetPt : page.width - insetPt);
+    let minY = BADGE_INSET_PT;
+    sideRects.forEach((rect, index) => {
+      const insetPt = BADGE_INSET_PT * (1 + (index % columnCount));
+      const badgeY = clampValue(rect.y, minY, maxY - stepPt * (sideRects.length - 1 - index));
+      minY = badgeY + stepPt;
+      leaders.set(rect, [
+        { x: isLeft ? rect.x : rect.x + rect.width, y: rect.y },
+        { x: toPageX(insetPt + BADGE_SPACING_PT), y: rect.y },
+        { x: toPageX(insetPt), y: badgeY },
+      ]);
+    });
+  }
+  return rects.map((rect) => leaders.get(rect) ?? []);
+}
+
+/** Leaders are dotted, so that none is mistaken for an underline or a strikeout. */
+function drawLeaders(content: ContentStream, leaders: readonly Point[][]): void {
+  const anchorDots = leaders.map(([anchor]) => formatPolyline([anchor, anchor]));
+  content.writeText(`q\n${formatStrokeStyle(BADGE_COLOR, 2.4)}${anchorDots.join('')}S\n`);
+  content.writeText(`0.6 w [0 2] 0 d\n${leaders.map(formatPolyline).join('')}S\nQ\n`);
 }
 
 /** Draws in page points, from `firstNumber` upwards. Returns `notes` in the order of their numbers. */
@@ -88,7 +106,7 @@ export async function drawNoteNumbers(
   }: { notes: PageNote[]; geometry: PageGeometry; firstNumber: number },
 ): Promise<PageNote[]> {
   const { width, height } = getDisplayedSize(geometry);
-  const scale = Math.min(1, PAPER_WIDTH_PT / Math.min(width, height));
+  const scale = Math.min(MAX_PAPER_SCALE, PAPER_WIDTH_PT / Math.min(width, height));
   const pageToPaper = multiplyMatrices(getPageToDisplayMatrix(geometry), [
     scale,
     0,
@@ -106,9 +124,7 @@ export async function drawNoteNumbers(
     paperSize,
   );
   content.writeText(`q\n${formatTransform(invertMatrix(pageToPaper))}`);
-  content.writeText(
-    `${formatStrokeStyle(BADGE_COLOR, 0.3)}${leaders.map(formatPolyline).join('')}S\n`,
-  );
+  drawLeaders(content, leaders);
   for (const [index, leader] of leaders.entries()) {
     await drawNumberBadge(content, fonts, firstNumber + index, leader[2]);
   }

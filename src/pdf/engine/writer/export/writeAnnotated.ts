@@ -12,7 +12,7 @@ import type { SourceFile } from '../objects/sourceFile';
 import type { WriteContext, WriteOutput } from '../writeContext';
 import { createAnnotation } from './createAnnotation';
 import { createNotebookPage } from './createPage';
-import { flattenEmbeddedMarks, listEmbeddedNotes } from './embeddedMarks';
+import { flattenCoveringFields, flattenEmbeddedMarks, listEmbeddedNotes } from './embeddedMarks';
 import { FileEditor } from './FileEditor';
 import { drawNoteNumbers, listItemNotes } from './noteNumbers';
 import { createNotesAppendix, type PrintedNote } from './notesAppendix';
@@ -53,6 +53,7 @@ async function annotatePage(state: ExportState, { dict, items }: SourcePage): Pr
   const signatures = marks.filter(isSignature);
   if (signatures.length > 0) {
     const content = new ContentStream();
+    flattenCoveringFields(editor, dict, signatures, content);
     content.writeText(formatTransform(getPageToUserMatrix(frame)));
     await drawMarks(content, signatures, assets);
     await editor.appendContent(dict, content);
@@ -74,6 +75,7 @@ async function flattenPage(
   const frame = readPageFrame(dict);
   const notes = printedNotes ? [...listEmbeddedNotes(dict, frame), ...listItemNotes(items)] : [];
   const content = new ContentStream();
+  flattenCoveringFields(editor, dict, items, content);
   flattenEmbeddedMarks(editor, dict, frame, content);
   if (content.length + items.length + notes.length === 0) return;
   content.writeText(formatTransform(getPageToUserMatrix(frame)));
