@@ -124,7 +124,7 @@ describe('export with notes', () => {
   );
 
   it('keeps each note once, in any script, through a second export and import', async () => {
-    const noteTexts = [...NON_LATIN_NOTES, 'a) >> /JS (\\ \n endobj', '👍'];
+    const noteTexts = [...NON_LATIN_NOTES, 'a) >> /JS (\\ \n endobj', '👍', 'þÿ'];
     const first = await exportAnnotated(await createPdf({ pages: 1 }), 'notes', [
       { items: createStickyNotes(noteTexts) },
     ]);

@@ -1,8 +1,8 @@
+import { zlibSync } from 'fflate';
 import type { Rect } from '../../../../domain/geometry';
 import { MARKER_OPACITY } from '../../../../domain/ink/inkPath';
 import { ByteBuffer } from '../objects/ByteBuffer';
 import { CosStream, createDict, type CosDict } from '../objects/model';
-import { createFlateStream } from '../objects/streamFilters';
 import { toBoxArray } from './operators';
 
 /** Compressing less than this saves almost nothing, and each compression has a fixed cost. */
@@ -35,13 +35,16 @@ export class ContentStream extends ByteBuffer {
     this.writeText('/Marker gs\n');
   }
 
-  async takeStream(dict = createDict()): Promise<CosStream> {
+  takeStream(dict = createDict()): CosStream {
     const data = this.takeBytes();
     if (data.length < MIN_COMPRESSED_SIZE_BYTES) return new CosStream(dict, () => data);
-    return createFlateStream(dict, data);
+    // On coordinates, CompressionStream's fixed level 6 takes three times as long to save 14%.
+    const encodedData = zlibSync(data, { level: 1 }).slice();
+    dict.set('Filter', '/FlateDecode');
+    return new CosStream(dict, () => encodedData);
   }
 
-  takeFormXObject(bounds: Rect): Promise<CosStream> {
+  takeFormXObject(bounds: Rect): CosStream {
     const entries = { BBox: toBoxArray(bounds), Resources: this.resources };
     return this.takeStream(createDict({ Type: '/XObject', Subtype: '/Form', ...entries }));
   }

@@ -12,7 +12,7 @@ import { drawInk } from './drawInk';
 function parsePolygons(content: string): Point[][] {
   const polygons: Point[][] = [];
   let [scale, originX, originY] = [1, 0, 0];
-  for (const [, operandText, operator] of content.matchAll(/((?:[-\d.]+ )+)(cm|m|l)\n/g)) {
+  for (const [, operandText, operator] of content.matchAll(/((?:[-\d.]+ )+)(cm|m|l)\s/g)) {
     const operands = operandText.trim().split(' ').map(Number);
     const [x, y] = operands.slice(-2);
     const point = { x: originX + scale * x, y: originY + scale * y };
@@ -37,7 +37,7 @@ function* sampleCurves(contour: Contour): Generator<Point> {
   }
 }
 
-it('stays within 0.1 pt of the outline that the screen fills', () => {
+it('stays within 0.1 pt of the outline that the screen fills', async () => {
   const coordinate = fc.integer({ min: -200, max: 600 }).map((value) => value / 10);
   const pressure = fc.nat(10).map((value) => value / 10);
   const point = fc.record({ x: coordinate, y: coordinate, pressure, timeMs: fc.constant(0) });
@@ -60,5 +60,5 @@ it('stays within 0.1 pt of the outline that the screen fills', () => {
       expect(Math.max(...Array.from(sampleCurves(contour), getError))).toBeLessThan(0.1);
     });
   });
-  fc.assert(property, { seed: 1, numRuns: 60 });
+  await fc.assert(property, { seed: 1, numRuns: 60 });
 });

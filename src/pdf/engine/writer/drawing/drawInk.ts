@@ -4,21 +4,24 @@ import { buildStrokeOutline } from '../../../../domain/ink/outline';
 import type { ContentStream } from './ContentStream';
 import { flattenContour } from './flattenContour';
 import { formatFillColor, formatTransform } from './operators';
+import { simplifyPolyline } from './simplifyPolyline';
 
-/** Rounding moves a vertex by at most 0.036 pt, which keeps the total error below 0.1 pt. */
-const UNITS_PER_POINT = 20;
+/** Vertices are integers in this unit. */
+const UNIT_PT = 0.08;
+/** In units. Together the two stay below 0.1 pt. */
+const FLATTENING_TOLERANCE = 0.01 / UNIT_PT;
+const SIMPLIFICATION_TOLERANCE = 0.089 / UNIT_PT;
 
 function writePolygon(content: ContentStream, vertices: readonly number[], origin: Point): void {
   // Filling closes the subpath, so the repeated first vertex is omitted.
   for (let offset = 0; offset < vertices.length - 2; offset += 2) {
-    content.writeInteger(Math.round(vertices[offset] * UNITS_PER_POINT) - origin.x);
-    content.writeText(' ');
-    content.writeInteger(Math.round(vertices[offset + 1] * UNITS_PER_POINT) - origin.y);
-    content.writeText(offset === 0 ? ' m\n' : ' l\n');
+    content.writeOperand(vertices[offset] - origin.x);
+    content.writeOperand(vertices[offset + 1] - origin.y);
+    content.writeText(offset === 0 ? 'm ' : 'l ');
   }
 }
 
-/** Returns the top left of `polygons`, in units. Relative to it, no coordinate needs a sign. */
+/** Returns the top left of `polygons`. Relative to it, coordinates are short and have no sign. */
 function findOrigin(polygons: readonly number[][]): Point {
   let x = Infinity;
   let y = Infinity;
@@ -28,7 +31,7 @@ function findOrigin(polygons: readonly number[][]): Point {
       if (vertices[offset + 1] < y) y = vertices[offset + 1];
     }
   }
-  return { x: Math.round(x * UNITS_PER_POINT), y: Math.round(y * UNITS_PER_POINT) };
+  return { x, y };
 }
 
 /**
@@ -36,14 +39,13 @@ function findOrigin(polygons: readonly number[][]): Point {
  * `scale` is applied before flattening, which keeps an enlarged drawing within the tolerance.
  */
 export function drawInk(content: ContentStream, paths: readonly InkPath[], scale = 1): void {
-  content.writeText(
-    `q\n${formatTransform([1 / UNITS_PER_POINT, 0, 0, 1 / UNITS_PER_POINT, 0, 0])}`,
-  );
+  content.writeText(`q\n${formatTransform([UNIT_PT, 0, 0, UNIT_PT, 0, 0])}`);
   let fillColor: string | null = null;
   for (const path of paths) {
-    const polygons = buildStrokeOutline(path).map((contour) =>
-      flattenContour(scale === 1 ? contour : contour.map((coordinate) => coordinate * scale)),
-    );
+    const polygons = buildStrokeOutline(path).map((contour) => {
+      const samples = flattenContour(contour, scale / UNIT_PT, FLATTENING_TOLERANCE);
+      return simplifyPolyline(samples, SIMPLIFICATION_TOLERANCE);
+    });
     if (polygons.length === 0) continue;
     if (path.color !== fillColor) content.writeText(formatFillColor(path.color));
     fillColor = path.color;

@@ -1,5 +1,3 @@
-import type { PlannedPage } from '../../../../domain/pages/pagePlan';
-import { getFrameGeometry } from '../../../../domain/pageGeometry';
 import { getOrCreateDict, type ContentStream } from '../drawing/ContentStream';
 import { toBytes } from '../objects/byteStrings';
 import {
@@ -38,10 +36,10 @@ export class FileEditor {
   }
 
   /** Draws `content`, which is in user space, over the page. The page's own streams are not read. */
-  async appendContent(page: CosDict, content: ContentStream): Promise<void> {
+  appendContent(page: CosDict, content: ContentStream): void {
     const { left, bottom, right, top } = readPageFrame(page).cropBox;
     const bounds = { x: left, y: bottom, width: right - left, height: top - bottom };
-    const form = await content.takeFormXObject(bounds);
+    const form = content.takeFormXObject(bounds);
     const resources = getOrCreateDict(page, 'Resources');
     const xObjects = getOrCreateDict(resources, 'XObject');
     let nameIndex = xObjects.entries.size;
@@ -121,13 +119,9 @@ export class FileEditor {
   }
 
   private updatePageLabels(): void {
-    const plan = this.file.pages.flatMap((page, pageIndex): PlannedPage[] => [
-      { type: 'source', sourceIndex: 0, pageIndex, addedRotation: 0 },
-      ...(this.insertedPages.get(page) ?? []).map((insertedPage) => ({
-        type: 'paper' as const,
-        paperStyle: 'blank' as const,
-        geometry: getFrameGeometry(readPageFrame(insertedPage)),
-      })),
+    const plan = this.file.pages.flatMap((page, pageIndex) => [
+      { type: 'source' as const, sourceIndex: 0, pageIndex },
+      ...(this.insertedPages.get(page) ?? []).map(() => ({ type: 'paper' as const })),
     ]);
     const labels = buildPageLabels([this.file], plan);
     if (labels === null) return;

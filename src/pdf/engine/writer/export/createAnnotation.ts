@@ -24,7 +24,7 @@ import type { TextMarkupAnnotation, TextMarkupType } from '../../../../domain/pa
 import { ContentStream } from '../drawing/ContentStream';
 import type { DrawingAssets } from '../drawing/DrawingAssets';
 import { drawMarks } from '../drawing/drawMarks';
-import { simplifyPolyline } from '../drawing/flattenContour';
+import { simplifyPolyline } from '../drawing/simplifyPolyline';
 import type { Mark, StrokeGroup } from '../drawing/marks';
 import { formatTransform, parseColor, toBoxArray, toNumberArray } from '../drawing/operators';
 import { encodeText } from '../objects/byteStrings';
@@ -42,6 +42,7 @@ const MARKUP_SUBTYPES: Record<TextMarkupType, string> = {
 const MARKER_ENTRIES = { CA: String(MARKER_OPACITY), BM: '/Multiply' };
 /** Readers use the ink list to hit-test and edit; they draw the exact appearance stream. */
 const INK_LIST_TOLERANCE_PT = 0.2;
+const INK_LIST_UNIT_PT = 0.1;
 
 interface AnnotationShape {
   /** In page points. */
@@ -87,9 +88,16 @@ function describeMarkup(
 
 function describeInk({ strokes }: StrokeGroup, frame: PdfPageFrame): AnnotationShape {
   const visibleStrokes = strokes.filter((stroke) => getStrokeBounds(stroke).width > 0);
+  const unit = INK_LIST_UNIT_PT / frame.userUnit;
   const inkList = visibleStrokes.map(({ encodedPoints }) => {
-    const coordinates = toUserCoordinates(decodePoints(encodedPoints), frame);
-    return simplifyPolyline(coordinates, INK_LIST_TOLERANCE_PT / frame.userUnit);
+    const samples = toUserCoordinates(decodePoints(encodedPoints), frame).map(
+      (value) => value / unit,
+    );
+    const vertices = simplifyPolyline(samples, INK_LIST_TOLERANCE_PT / INK_LIST_UNIT_PT);
+    // Readers need two points to draw a dot.
+    return (vertices.length > 2 ? vertices : [...vertices, ...vertices]).map(
+      (value) => value * unit,
+    );
   });
   const [width] = toNumberArray([strokes[0].widthPt / frame.userUnit]);
   return {
@@ -151,7 +159,7 @@ export async function createAnnotation(
   const content = new ContentStream();
   content.writeText(formatTransform(pageToUser));
   await drawMarks(content, [drawnMark], assets);
-  const appearance = await content.takeFormXObject(userBounds);
+  const appearance = content.takeFormXObject(userBounds);
   return createDict({
     Type: '/Annot',
     Rect: toBoxArray(userBounds),

@@ -9,7 +9,7 @@ import { formatTransform, toNumberArray } from '../drawing/operators';
 import { createDict, type CosDict } from '../objects/model';
 
 /** Sets every inheritable attribute, so the page can join any page tree. */
-export async function createPage(geometry: PageGeometry, content: ContentStream): Promise<CosDict> {
+export function createPage(geometry: PageGeometry, content: ContentStream): CosDict {
   const box = toNumberArray([0, 0, geometry.widthPt, geometry.heightPt]);
   return createDict({
     Type: '/Page',
@@ -17,7 +17,7 @@ export async function createPage(geometry: PageGeometry, content: ContentStream)
     CropBox: box,
     Rotate: String(geometry.rotation),
     Resources: content.resources,
-    Contents: (await content.takeStream()).toReference(),
+    Contents: content.takeStream().toReference(),
   });
 }
 

@@ -72,5 +72,5 @@ export async function createNotesAppendix(
     await flow.addText(noteText, BODY);
     flow.y += NOTE_GAP_PT;
   }
-  return Promise.all(flow.pages.map((content) => createPage(geometry, content)));
+  return flow.pages.map((content) => createPage(geometry, content));
 }

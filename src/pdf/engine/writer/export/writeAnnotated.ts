@@ -56,7 +56,7 @@ async function annotatePage(state: ExportState, { dict, items }: SourcePage): Pr
     flattenCoveringFields(editor, dict, signatures, content);
     content.writeText(formatTransform(getPageToUserMatrix(frame)));
     await drawMarks(content, signatures, assets);
-    await editor.appendContent(dict, content);
+    editor.appendContent(dict, content);
   }
   const comments = marks.flatMap((mark) => (isSignature(mark) ? extractSignatureNote(mark) : mark));
   const annotations: CosDict[] = [];
@@ -90,7 +90,7 @@ async function flattenPage(
       printedNotes.push({ ...note, pageIndex });
     }
   }
-  await editor.appendContent(dict, content);
+  editor.appendContent(dict, content);
 }
 
 export async function writeAnnotated(

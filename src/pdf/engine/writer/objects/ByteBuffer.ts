@@ -1,6 +1,6 @@
-const MINUS_SIGN = 0x2d;
+const SPACE = 0x20;
 const DIGIT_ZERO = 0x30;
-const MAX_INTEGER_LENGTH = 11;
+const MAX_OPERAND_LENGTH = 11;
 
 export class ByteBuffer {
   length = 0;
@@ -23,15 +23,17 @@ export class ByteBuffer {
     this.length += text.length;
   }
 
-  /** Writes a 32-bit integer in decimal, without allocating a string. */
-  writeInteger(value: number): void {
-    const buffer = this.reserveBytes(MAX_INTEGER_LENGTH);
-    if (value < 0) buffer[this.length++] = MINUS_SIGN;
-    const startOffset = this.length++;
-    let remainder = Math.abs(value) | 0;
-    for (let limit = 10; limit <= remainder; limit *= 10) this.length++;
-    for (let offset = this.length - 1; offset >= startOffset; offset--) {
-      buffer[offset] = DIGIT_ZERO + (remainder % 10);
+  /** Writes an integer in [0, 2³¹) and a space, without allocating a string. */
+  writeOperand(value: number): void {
+    const buffer = this.reserveBytes(MAX_OPERAND_LENGTH);
+    const startOffset = this.length;
+    let remainder = value | 0;
+    let offset = startOffset + 1;
+    for (let limit = 10; limit <= remainder; limit *= 10) offset++;
+    buffer[offset] = SPACE;
+    this.length = offset + 1;
+    while (offset > startOffset) {
+      buffer[--offset] = DIGIT_ZERO + (remainder % 10);
       remainder = (remainder / 10) | 0;
     }
   }
