@@ -10,34 +10,22 @@ import {
   selectLibraryItems,
   submitDialogText,
 } from '../support/library';
+import { downloadOpenPdf, getThumbnail, pressDocumentAction } from '../support/organiser';
 import { readPdfPages } from '../support/pdfReader';
-
-const getThumbnail = (page: Page, index: number) => page.getByTestId(`page-thumbnail-${index}`);
 
 async function getThumbnailCenter(page: Page, index: number) {
   const box = (await getThumbnail(page, index).boundingBox())!;
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-async function pressAction(page: Page, name: string) {
-  await expect(page.getByTestId(/^page-\d+$/).first()).toBeVisible();
-  if (!(await getButton(page, name).isVisible())) await getButton(page, 'More').click();
-  await getButton(page, name).click();
-}
-
 async function openOrganiser(page: Page, pageCount: number) {
   await importPdf(page, 'Report.pdf', await createPdf({ pages: pageCount }));
   await openLibraryItem(page, 'Report.pdf');
-  await pressAction(page, 'Organise pages');
+  await pressDocumentAction(page, 'Organise pages');
 }
 
-/** Returns the text of each page of the open PDF, from the bytes that the app shares. */
-async function readSharedTexts(page: Page, password?: string) {
-  await pressAction(page, 'Share');
-  const { bytes } = await captureDownload(page, () =>
-    getButton(page, 'Open in another app').click(),
-  );
-  return (await readPdfPages(bytes, password)).map(({ text }) => text);
+async function readSharedTexts(page: Page) {
+  return (await readPdfPages(await downloadOpenPdf(page))).map(({ text }) => text);
 }
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -133,7 +121,7 @@ test('arranges the pages of a notebook without dragging', async ({ page }) => {
     [0.2, 0.2],
     [0.6, 0.3],
   ]);
-  await pressAction(page, 'Organise pages');
+  await pressDocumentAction(page, 'Organise pages');
   await getButton(page, 'Insert').click();
   await getButton(page, 'Grid page').click();
   await getThumbnail(page, 1).click();
