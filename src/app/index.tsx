@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function Index() {
-  return <Text>Pdf Note Taking</Text>;
-}
+export { LibraryScreen as default } from '../features/library/LibraryScreen';

@@ -3,8 +3,9 @@ import { use, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PdfEngineMount } from '../../pdf/PdfEngineMount';
 import { UiProvider } from '../../ui';
+import { IncomingFilesListener } from '../import/IncomingFilesListener';
+import { RecoveryScreen } from '../recovery/RecoveryScreen';
 import { AppStack } from './AppStack';
-import { RootErrorScreen } from './errorScreens';
 import { ServicesContext } from './ServicesContext';
 import { StartupContext } from './Startup';
 import { SystemAppearance } from './SystemAppearance';
@@ -13,15 +14,26 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
   const startup = use(StartupContext);
   if (!startup) throw new Error('RootLayout was rendered outside StartupContext');
   const { state, platformServices, pdfEngine } = startup;
-  if (state.status === 'failed')
-    return <RootErrorScreen error={state.error as Error} retry={() => startup.openLibrary()} />;
   return (
     <GestureHandlerRootView>
       <PdfEngineMount client={pdfEngine} Host={platformServices.EngineHost} />
       <ServicesContext value={state.status === 'ready' ? state.services : null}>
         <UiProvider>
           {state.status !== 'opening' && <SystemAppearance />}
-          {state.status === 'ready' && <AppStack />}
+          {state.status === 'ready' && (
+            <>
+              <AppStack />
+              <IncomingFilesListener />
+            </>
+          )}
+          {state.status === 'failed' && (
+            <RecoveryScreen
+              error={state.error}
+              services={platformServices}
+              pdfEngine={pdfEngine}
+              onRetry={() => void startup.openLibrary()}
+            />
+          )}
         </UiProvider>
       </ServicesContext>
     </GestureHandlerRootView>
