@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { DatabaseSync } from 'node:sqlite';
+import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import type { SqlConnection, SqlDriver, SqlValue } from '../../src/platform/SqlDriver';
 
 /** `SqlDriver` on node:sqlite, with the defaults of expo-sqlite. */
@@ -17,12 +17,17 @@ export class NodeSqlDriver implements SqlDriver {
       : (this.databases.get(databaseName) ?? new DatabaseSync(':memory:', options));
     this.databases.delete(databaseName);
     this.databases.set(databaseName, database);
+    const statements = new Map<string, StatementSync>();
+    const prepareStatement = (text: string) => {
+      if (!statements.has(text)) statements.set(text, database.prepare(text));
+      return statements.get(text)!;
+    };
     return {
       executeScript: async (script) => database.exec(script),
       runStatement: async (statement, parameters) =>
-        Number(database.prepare(statement).run(...parameters).changes),
+        Number(prepareStatement(statement).run(...parameters).changes),
       selectValue: async (statement, parameters) => {
-        const row = database.prepare(statement).get(...parameters);
+        const row = prepareStatement(statement).get(...parameters);
         return row ? (Object.values(row)[0] as SqlValue) : null;
       },
       close: async () => {
