@@ -1,0 +1,90 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = process.env.APPLICATION_ID || 'app.pdfnotetaking';
+const BOX_CLIENT_ID = process.env.EXPO_PUBLIC_BOX_CLIENT_ID;
+const URL_SCHEME = 'pdfnotetaking';
+/** Mail and chat apps often label a PDF as octet-stream. */
+const INCOMING_MIME_TYPES = ['application/pdf', 'application/x-pdf', 'application/octet-stream'];
+
+const config: ExpoConfig = {
+  name: 'Pdf Note Taking',
+  slug: 'pdf-note-taking',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  scheme: BOX_CLIENT_ID ? [URL_SCHEME, `boxsdk-${BOX_CLIENT_ID}`] : URL_SCHEME,
+  icon: './assets/icon.png',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: {
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'PDF document',
+          CFBundleTypeRole: 'Editor',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['com.adobe.pdf'],
+        },
+      ],
+      // iOS then delivers a copy, which the app may delete, instead of the user's original.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#14523c',
+    },
+    blockedPermissions: [
+      'ACCESS_WIFI_STATE',
+      'READ_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: INCOMING_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-audio',
+      {
+        microphonePermission: 'Record audio while you write. Recordings are kept with your notes.',
+        enableBackgroundPlayback: false,
+      },
+    ],
+    ['expo-image-picker', { photosPermission: false, cameraPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-sharing',
+      {
+        android: {
+          enabled: true,
+          singleShareMimeTypes: INCOMING_MIME_TYPES,
+          multipleShareMimeTypes: INCOMING_MIME_TYPES,
+        },
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 128,
+        backgroundColor: '#eef2ec',
+        dark: { backgroundColor: '#111815' },
+      },
+    ],
+    './plugins/withAndroidBackupRules',
+  ],
+};
+
+export default config;
