@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { IconButton, MenuButton, TopBar, useIsTablet } from '../../ui';
 import { FeatureSlot } from '../editor/FeatureSlot';
 import type { NavigationStore } from './navigation/NavigationStore';
+import { showGoToPageDialog } from './navigation/showGoToPageDialog';
 import type { ReaderFeature, ReaderPanel } from './ReaderFeature';
 import type { ReaderProps } from './ReaderStore';
 
@@ -30,6 +31,7 @@ export const ReaderTopBar = observer(function ReaderTopBar({
 }: ReaderTopBarProps): ReactNode {
   const isTablet = useIsTablet();
   const activePanel = isTablet ? reader.activePanel : null;
+  const pageText = formatCurrentPage(reader.navigation);
   const buttonCount = isTablet ? panels.length : PHONE_PANEL_BUTTON_COUNT;
   const panelActions = panels.map(({ name, label, icon }) => ({
     label,
@@ -38,7 +40,14 @@ export const ReaderTopBar = observer(function ReaderTopBar({
     onPress: () => reader.showPanel(name === activePanel ? null : name),
   }));
   return (
-    <TopBar title={title} subtitle={formatCurrentPage(reader.navigation)}>
+    <TopBar
+      title={title}
+      subtitle={pageText}
+      titleAction={{
+        label: `${title}, ${pageText}`,
+        onPress: () => void showGoToPageDialog(reader.navigation),
+      }}
+    >
       <IconButton
         icon="search"
         label="Search"
