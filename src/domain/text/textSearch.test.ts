@@ -73,12 +73,12 @@ describe('foldQuery', () => {
 });
 
 describe('mapFoldedRanges', () => {
-  it('locates a marker after any prefix', () => {
+  it('locates a marker after any prefix', async () => {
     const fragment = fc.constantFrom(
       ...Array.from('aZ1 \n\t-=éßﬃİΣ“—´\u00ad\u00a0\u3000漢が한ﻻשй😀𝐀½…\0'),
       ...['-\n', 'e\u0301', 'и\u0306', '=\u0338', 'か\u3099', 'ｶﾞ', '\u1112\u1161\u11ab'],
     );
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(fragment, { maxLength: 30 }), (fragments) => {
         const text = `${fragments.join('')}#marker#`;
         const start = foldText(text).indexOf('marker');

@@ -13,20 +13,28 @@ const LOOKAHEAD_FRACTION = 0.03;
 /** A heading within a page's top margin is reached as soon as that page is current. */
 const TOP_MARGIN_FRACTION = 0.15;
 const MAX_PAGE_FRACTION = 0.999;
+/** Further than this from a jump's target, the user is reading on and no return is offered. */
+const MAX_RETURN_DISTANCE_PAGES = 3;
+
+interface Jump {
+  readonly origin: ReadingPosition;
+  readonly targetPageIndex: number;
+}
 
 /** The current page, page labels, and jumps that can be retraced. */
 export class NavigationStore {
   pageLabels: PageLabels = null;
-  private returnPositions: readonly ReadingPosition[] = [];
+  private jumps: readonly Jump[] = [];
 
   constructor(
     private readonly editor: Pick<Editor, 'model' | 'viewport' | 'pageMeasurer'>,
     private readonly onJump: () => void,
   ) {
-    makeObservable<this, 'returnPositions'>(this, {
+    makeObservable<this, 'jumps'>(this, {
       pageLabels: observableRef,
-      returnPositions: observableRef,
+      jumps: observableRef,
       currentPosition: computed,
+      returnPageIndex: computed,
       returnFromJump: action,
       clearHistory: action,
     });
@@ -52,8 +60,10 @@ export class NavigationStore {
 
   /** The page from which the last jump began. */
   get returnPageIndex(): number | null {
-    const position = this.returnPositions.at(-1);
-    return position ? this.editor.model.getPageIndex(position.pageId) : null;
+    const jump = this.jumps.at(-1);
+    if (!jump || Math.abs(jump.targetPageIndex - this.currentPageIndex) > MAX_RETURN_DISTANCE_PAGES)
+      return null;
+    return this.editor.model.getPageIndex(jump.origin.pageId);
   }
 
   async loadPageLabels(pdf: Pick<PdfDocument, 'getPageLabels'>): Promise<void> {
@@ -77,7 +87,7 @@ export class NavigationStore {
     const { viewport } = this.editor;
     await this.prepareJump(pageIndex);
     runInAction(() => {
-      this.returnPositions = [...this.returnPositions, viewport.position];
+      this.jumps = [...this.jumps, { origin: viewport.position, targetPageIndex: pageIndex }];
       viewport.scrollToPage(pageIndex, point);
     });
   }
@@ -89,13 +99,13 @@ export class NavigationStore {
   }
 
   returnFromJump(): void {
-    const position = this.returnPositions.at(-1);
-    this.returnPositions = this.returnPositions.slice(0, -1);
+    const position = this.jumps.at(-1)?.origin;
+    this.jumps = this.jumps.slice(0, -1);
     if (position) this.editor.viewport.setPosition(position);
   }
 
   clearHistory(): void {
-    this.returnPositions = [];
+    this.jumps = [];
   }
 
   /** A position within a page depends on that page's own size and rotation. */

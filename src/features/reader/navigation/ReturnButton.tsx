@@ -5,11 +5,11 @@ import { Button, createThemedStyles, IconButton, radii, shadows, spacing } from 
 import type { ReaderProps } from '../ReaderStore';
 
 export const ReturnButton = observer(function ReturnButton({
-  reader: { navigation },
+  reader: { navigation, editor },
 }: ReaderProps): ReactNode {
   const styles = useStyles();
   const { returnPageIndex } = navigation;
-  if (returnPageIndex === null) return null;
+  if (returnPageIndex === null || editor.tools.activeTool !== 'read') return null;
   return (
     <View style={styles.container}>
       <Button
