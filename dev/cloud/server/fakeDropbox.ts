@@ -183,6 +183,10 @@ export const fakeDropbox: FakeProvider = {
         listPage(drive, ...(JSON.parse(atob(cursor)) as [string, number, number])),
       );
     });
+    app.post(`${API_PATH}/files/get_metadata`, async (context) => {
+      const { path } = await readJson<files.GetMetadataArg>(context);
+      return context.json(formatItem(drive.getFile(path)));
+    });
     app.post(`${CONTENT_PATH}/files/download`, (context) => {
       const file = drive.getFile(readArgument<files.DownloadArg>(context).path);
       const result = JSON.stringify(formatItem(file)).replace(

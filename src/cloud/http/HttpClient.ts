@@ -1,0 +1,99 @@
+import pRetry from 'p-retry';
+import { AbortError } from '../../domain/task';
+import type { FetchFunction } from '../../platform/CloudPlatform';
+import { CloudError, hasErrorCode, type CloudErrorCode } from '../CloudError';
+import { fetchWithIdleTimeout, type HttpRequest } from './fetchWithIdleTimeout';
+import { createReplyError, type HttpReply } from './reply';
+
+const MAX_RETRY_COUNT = 3;
+const FIRST_BACKOFF_MS = 1000;
+/** A longer `Retry-After` fails the request, so that the user sees why nothing moves. */
+const MAX_RETRY_AFTER_MS = 300_000;
+const SUCCESS_STATUSES = [200, 201, 204, 206];
+
+export interface HttpTiming {
+  readonly idleTimeoutMs: number;
+  waitForDelay(delayMs: number, signal?: AbortSignal): Promise<void>;
+}
+
+export const DEFAULT_HTTP_TIMING: HttpTiming = {
+  idleTimeoutMs: 30_000,
+  waitForDelay: (delayMs, signal) =>
+    new Promise((resolve, reject) => {
+      const timer = setTimeout(resolve, delayMs);
+      signal?.addEventListener('abort', () => {
+        clearTimeout(timer);
+        reject(new AbortError());
+      });
+    }),
+};
+
+export interface AccessTokenSource {
+  /** Returns a token other than `rejectedToken`. */
+  getAccessToken(rejectedToken?: string): Promise<string>;
+}
+
+/** Errors whose retries are spent. An enclosing retry loop must not multiply them. */
+const exhaustedErrors = new WeakSet<Error>();
+
+/** Adds the bearer token, one refresh after a 401, the idle timeout and retries to `fetch`. */
+export class HttpClient {
+  constructor(
+    private readonly fetch: FetchFunction,
+    private readonly timing: HttpTiming,
+    private readonly tokenSource?: AccessTokenSource,
+  ) {}
+
+  sendRequest(request: HttpRequest): Promise<HttpReply> {
+    return this.runWithRetries(() => this.sendRequestOnce(request), request.signal);
+  }
+
+  async sendRequestOnce(request: HttpRequest): Promise<HttpReply> {
+    const reply = await this.fetchAuthorized(request);
+    if (SUCCESS_STATUSES.includes(reply.status) || reply.status === request.acceptedStatus) {
+      return reply;
+    }
+    if (reply.status === 401 && request.isPreauthenticated) {
+      throw new CloudError('UNAVAILABLE', 'pre-authenticated URL has expired');
+    }
+    throw createReplyError(reply);
+  }
+
+  /** Retries lost connections, throttling, server errors and `extraCodes`. */
+  runWithRetries<Result>(
+    operation: (isRetry: boolean) => Promise<Result>,
+    signal: AbortSignal | undefined,
+    extraCodes: CloudErrorCode[] = [],
+  ): Promise<Result> {
+    const isRetryable = (error: Error): error is CloudError =>
+      error instanceof CloudError &&
+      hasErrorCode(error, 'NETWORK', 'UNAVAILABLE', ...extraCodes) &&
+      error.retryAfterMs <= MAX_RETRY_AFTER_MS &&
+      !exhaustedErrors.has(error);
+    return pRetry((attemptNumber) => operation(attemptNumber > 1), {
+      retries: MAX_RETRY_COUNT,
+      minTimeout: 0,
+      shouldRetry: ({ error }) => isRetryable(error),
+      onFailedAttempt: async ({ error, retriesLeft, retriesConsumed }) => {
+        if (!isRetryable(error)) return;
+        const delayMs = Math.max(error.retryAfterMs, FIRST_BACKOFF_MS * 2 ** retriesConsumed);
+        if (retriesLeft === 0) exhaustedErrors.add(error);
+        else await this.timing.waitForDelay(delayMs, signal);
+      },
+    });
+  }
+
+  private async fetchAuthorized(request: HttpRequest): Promise<HttpReply> {
+    const { fetch, timing, tokenSource } = this;
+    if (!tokenSource || request.isPreauthenticated) {
+      return fetchWithIdleTimeout(fetch, request, timing.idleTimeoutMs);
+    }
+    const fetchWithToken = (token: string): Promise<HttpReply> => {
+      const headers = { ...request.headers, Authorization: `Bearer ${token}` };
+      return fetchWithIdleTimeout(fetch, { ...request, headers }, timing.idleTimeoutMs);
+    };
+    const token = await tokenSource.getAccessToken();
+    const reply = await fetchWithToken(token);
+    return reply.status === 401 ? fetchWithToken(await tokenSource.getAccessToken(token)) : reply;
+  }
+}

@@ -1,0 +1,118 @@
+import { strToU8 } from 'fflate';
+import * as z from 'zod/mini';
+import { decodeHex, encodeBase64 } from '../encoding';
+import type { HttpRequest } from '../http/fetchWithIdleTimeout';
+import { parseReply } from '../http/reply';
+import type { ProtocolContext, Upload } from './DriveProtocol';
+import { visitBlocks } from './fileBlocks';
+import { discardSession, formatContentRange } from './sendChunks';
+
+const UPLOAD_URL = 'https://upload.box.com/api/2.0/files';
+/** Box refuses an upload session for a smaller file. */
+const MIN_SESSION_SIZE_BYTES = 20_000_000;
+const READ_BLOCK_SIZE_BYTES = 256 * 1024;
+/** Box dictates request sizes, so a request gets one idle timeout for each of these. */
+const BYTES_PER_IDLE_TIMEOUT = 1024 * 1024;
+
+const sessionSchema = z.object({
+  part_size: z.number().check(z.positive()),
+  session_endpoints: z.object({
+    upload_part: z.string(),
+    list_parts: z.string(),
+    commit: z.string(),
+    abort: z.string(),
+  }),
+});
+const partListSchema = z.object({ entries: z.array(z.unknown()) });
+
+function describeBody(body: Uint8Array): Pick<HttpRequest, 'body' | 'timeoutFactor'> {
+  return { body, timeoutFactor: Math.ceil(body.length / BYTES_PER_IDLE_TIMEOUT) };
+}
+
+/** Builds the form in one buffer: React Native's `FormData` cannot hold bytes. */
+async function uploadWholeFile({ http }: ProtocolContext, upload: Upload): Promise<void> {
+  const { reader, name, folderId, contentHash, signal } = upload;
+  // A file cannot contain its own hash.
+  const boundary = contentHash;
+  const head = strToU8(
+    [
+      `--${boundary}`,
+      'Content-Disposition: form-data; name="attributes"',
+      '',
+      JSON.stringify({ name, parent: { id: folderId } }),
+      `--${boundary}`,
+      'Content-Disposition: form-data; name="file"; filename="upload.pdf"',
+      'Content-Type: application/pdf',
+      '\r\n',
+    ].join('\r\n'),
+  );
+  const tail = strToU8(`\r\n--${boundary}--\r\n`);
+  const body = new Uint8Array(head.length + reader.sizeBytes + tail.length);
+  body.set(head);
+  await visitBlocks(reader, READ_BLOCK_SIZE_BYTES, (block, offset) =>
+    body.set(block, head.length + offset),
+  );
+  body.set(tail, body.length - tail.length);
+  await http.sendRequest({
+    url: `${UPLOAD_URL}/content`,
+    method: 'POST',
+    // Despite its name, Box's `Content-MD5` holds a SHA-1.
+    headers: {
+      'Content-Type': `multipart/form-data; boundary=${boundary}`,
+      'Content-MD5': contentHash,
+    },
+    ...describeBody(body),
+    signal,
+  });
+}
+
+async function uploadInParts(
+  { http, digestBytes }: ProtocolContext,
+  { reader, contentHash, signal, onProgress }: Upload,
+  { part_size: partSizeBytes, session_endpoints: endpoints }: z.infer<typeof sessionSchema>,
+): Promise<void> {
+  await visitBlocks(reader, partSizeBytes, async (part, offset) => {
+    await http.sendRequest({
+      url: endpoints.upload_part,
+      method: 'PUT',
+      headers: {
+        'Content-Range': formatContentRange(part, offset, reader.sizeBytes),
+        Digest: `sha=${encodeBase64(await digestBytes('SHA-1', part))}`,
+      },
+      ...describeBody(part),
+      signal,
+      // The part arrived earlier, but its reply was lost.
+      acceptedStatus: 416,
+    });
+    onProgress?.((offset + part.length) / reader.sizeBytes);
+  });
+  const partListReply = await http.sendRequest({
+    url: `${endpoints.list_parts}?limit=1000`,
+    signal,
+  });
+  await http.sendRequest({
+    url: endpoints.commit,
+    method: 'POST',
+    headers: { Digest: `sha=${encodeBase64(decodeHex(contentHash))}` },
+    json: { parts: parseReply(partListReply, partListSchema).entries },
+    signal,
+  });
+}
+
+export async function uploadToBox(context: ProtocolContext, upload: Upload): Promise<void> {
+  const { reader, name, folderId, signal } = upload;
+  if (reader.sizeBytes < MIN_SESSION_SIZE_BYTES) return uploadWholeFile(context, upload);
+  const reply = await context.http.sendRequest({
+    url: `${UPLOAD_URL}/upload_sessions`,
+    method: 'POST',
+    json: { folder_id: folderId, file_size: reader.sizeBytes, file_name: name },
+    signal,
+  });
+  const session = parseReply(reply, sessionSchema);
+  try {
+    await uploadInParts(context, upload, session);
+  } catch (error) {
+    discardSession(context.http, { url: session.session_endpoints.abort });
+    throw error;
+  }
+}

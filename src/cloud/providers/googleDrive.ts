@@ -1,0 +1,130 @@
+import * as z from 'zod/mini';
+import type { CloudEntry } from '../CloudDrive';
+import { CloudError } from '../CloudError';
+import { encodeParameters } from '../encoding';
+import type { HttpClient } from '../http/HttpClient';
+import { parseReply } from '../http/reply';
+import { getFileKind, type DriveProtocol, type Upload } from './DriveProtocol';
+import { formatContentRange, sendChunks } from './sendChunks';
+
+const FILES_URL = 'https://www.googleapis.com/drive/v3/files';
+const UPLOAD_URL = 'https://www.googleapis.com/upload/drive/v3/files';
+const GOOGLE_TYPE_PREFIX = 'application/vnd.google-apps.';
+
+const fileSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  mimeType: z.string(),
+  size: z.optional(z.string()),
+  modifiedTime: z.optional(z.string()),
+  md5Checksum: z.optional(z.string()),
+  shortcutDetails: z.optional(
+    z.object({ targetId: z.string(), targetMimeType: z.optional(z.string()) }),
+  ),
+});
+const listingSchema = z.object({
+  files: z.array(fileSchema),
+  nextPageToken: z.optional(z.string()),
+});
+const FILE_FIELDS = Object.keys(fileSchema.shape).join();
+
+function toEntry(file: z.infer<typeof fileSchema>): CloudEntry {
+  const { name, shortcutDetails } = file;
+  const id = shortcutDetails?.targetId ?? file.id;
+  const mimeType = shortcutDetails?.targetMimeType ?? file.mimeType;
+  if (mimeType.startsWith(GOOGLE_TYPE_PREFIX)) {
+    return { id, name, kind: mimeType === `${GOOGLE_TYPE_PREFIX}folder` ? 'folder' : 'other' };
+  }
+  return {
+    id,
+    name,
+    kind: getFileKind(name, mimeType),
+    sizeBytes: file.size === undefined ? undefined : Number(file.size),
+    modifiedTime: file.modifiedTime,
+    contentHash: file.md5Checksum,
+  };
+}
+
+async function createSessionUrl(
+  http: HttpClient,
+  { reader, name, folderId, signal }: Upload,
+): Promise<string> {
+  const reply = await http.sendRequest({
+    url: `${UPLOAD_URL}?uploadType=resumable&supportsAllDrives=true`,
+    method: 'POST',
+    headers: {
+      'X-Upload-Content-Type': 'application/pdf',
+      'X-Upload-Content-Length': String(reader.sizeBytes),
+    },
+    json: { name, parents: [folderId], mimeType: 'application/pdf' },
+    signal,
+  });
+  const url = reply.headers.get('Location');
+  if (!url) throw new CloudError('UNEXPECTED_REPLY', 'upload session reply has no Location header');
+  return url;
+}
+
+export const googleDriveProtocol: DriveProtocol = {
+  oauth: {
+    authorizationUrl: 'https://accounts.google.com/o/oauth2/v2/auth',
+    tokenUrl: 'https://oauth2.googleapis.com/token',
+    revocation: { url: 'https://oauth2.googleapis.com/revoke', style: 'form' },
+    scopes: ['https://www.googleapis.com/auth/drive'],
+    usesPkce: true,
+    hasOptionalScopes: true,
+  },
+  rootFolderId: 'root',
+  forbiddenNamePattern: null,
+
+  async listPage(http, folderId, cursor, signal) {
+    const query = encodeParameters({
+      q: `'${folderId.replace(/[\\']/g, '\\$&')}' in parents and trashed=false`,
+      fields: `nextPageToken,files(${FILE_FIELDS})`,
+      pageSize: '1000',
+      pageToken: cursor,
+      supportsAllDrives: 'true',
+      includeItemsFromAllDrives: 'true',
+    });
+    const page = parseReply(
+      await http.sendRequest({ url: `${FILES_URL}?${query}`, signal }),
+      listingSchema,
+    );
+    return { entries: page.files.map(toEntry), nextCursor: page.nextPageToken };
+  },
+
+  async getFile(http, fileId, signal) {
+    const url = `${FILES_URL}/${encodeURIComponent(fileId)}?supportsAllDrives=true`;
+    const reply = await http.sendRequest({ url: `${url}&fields=${FILE_FIELDS}`, signal });
+    return {
+      ...toEntry(parseReply(reply, fileSchema)),
+      contentRequest: { url: `${url}&alt=media` },
+    };
+  },
+
+  computeContentHash: ({ fileSystem }, path) => fileSystem.computeDigest(path, 'MD5'),
+
+  async uploadFile({ http }, upload) {
+    const { sizeBytes } = upload.reader;
+    const url = await createSessionUrl(http, upload);
+    async function putRange(contentRange: string, body?: Uint8Array): Promise<number> {
+      const headers = { 'Content-Range': contentRange };
+      // Here 308 means "continue", and `Range` says how much the server has kept.
+      const reply = await http.sendRequestOnce({
+        url,
+        method: 'PUT',
+        headers,
+        body,
+        signal: upload.signal,
+        acceptedStatus: 308,
+      });
+      if (reply.status !== 308) return sizeBytes;
+      const lastOffset = reply.headers.get('Range')?.split('-')[1];
+      return lastOffset ? Number(lastOffset) + 1 : 0;
+    }
+    await sendChunks(http, upload, {
+      chunkUnitBytes: 256 * 1024,
+      sendChunk: (chunk, offset) => putRange(formatContentRange(chunk, offset, sizeBytes), chunk),
+      queryOffset: () => putRange(`bytes */${sizeBytes}`),
+    });
+  },
+};

@@ -1,0 +1,132 @@
+import * as z from 'zod/mini';
+import type { CloudEntry } from '../CloudDrive';
+import { parseReply, type HttpReply } from '../http/reply';
+import { getFileKind, type DriveProtocol } from './DriveProtocol';
+import { runWithReader } from './fileBlocks';
+import { computeQuickXorHash } from './quickXorHash';
+import { discardSession, formatContentRange, sendChunks } from './sendChunks';
+
+const API_URL = 'https://graph.microsoft.com/v1.0';
+
+const facetsShape = {
+  id: z.string(),
+  size: z.optional(z.number()),
+  folder: z.optional(z.object({})),
+  /** A OneNote notebook. */
+  package: z.optional(z.object({})),
+  file: z.optional(
+    z.object({
+      mimeType: z.nullish(z.string()),
+      hashes: z.nullish(z.object({ quickXorHash: z.optional(z.string()) })),
+    }),
+  ),
+};
+const itemSchema = z.object({
+  ...facetsShape,
+  name: z.string(),
+  lastModifiedDateTime: z.optional(z.string()),
+  remoteItem: z.optional(
+    z.object({
+      ...facetsShape,
+      parentReference: z.optional(z.object({ driveId: z.optional(z.string()) })),
+    }),
+  ),
+});
+const downloadSchema = z.extend(itemSchema, { '@microsoft.graph.downloadUrl': z.string() });
+const listingSchema = z.object({
+  value: z.array(itemSchema),
+  '@odata.nextLink': z.optional(z.string()),
+});
+const sessionSchema = z.object({ uploadUrl: z.string() });
+const progressSchema = z.object({ nextExpectedRanges: z.array(z.string()).check(z.minLength(1)) });
+
+/** An entry's ID is its Graph path, because a shared item lives in another drive. */
+function toEntry(item: z.infer<typeof itemSchema>): CloudEntry {
+  const { name, remoteItem } = item;
+  const facets = remoteItem ?? item;
+  const driveId = remoteItem?.parentReference?.driveId;
+  const drivePath = driveId ? `drives/${encodeURIComponent(driveId)}` : 'me/drive';
+  const id = `${drivePath}/items/${encodeURIComponent(facets.id)}`;
+  if (!facets.file)
+    return { id, name, kind: facets.folder && !facets.package ? 'folder' : 'other' };
+  return {
+    id,
+    name,
+    kind: getFileKind(name, facets.file.mimeType),
+    sizeBytes: facets.size,
+    modifiedTime: item.lastModifiedDateTime,
+    contentHash: facets.file.hashes?.quickXorHash,
+  };
+}
+
+function parseNextOffset(reply: HttpReply): number {
+  return parseInt(parseReply(reply, progressSchema).nextExpectedRanges[0], 10);
+}
+
+export const oneDriveProtocol: DriveProtocol = {
+  oauth: {
+    authorizationUrl: 'https://login.microsoftonline.com/common/oauth2/v2.0/authorize',
+    tokenUrl: 'https://login.microsoftonline.com/common/oauth2/v2.0/token',
+    scopes: ['Files.ReadWrite', 'offline_access'],
+    usesPkce: true,
+    extraParameters: { prompt: 'select_account' },
+  },
+  rootFolderId: 'me/drive/root',
+  forbiddenNamePattern: /["*:<>?/\\|\p{Cc}]|^~/gu,
+
+  async listPage(http, folderId, cursor, signal) {
+    const url = cursor ?? `${API_URL}/${folderId}/children?$top=1000`;
+    const page = parseReply(await http.sendRequest({ url, signal }), listingSchema);
+    return { entries: page.value.map(toEntry), nextCursor: page['@odata.nextLink'] };
+  },
+
+  async getFile(http, fileId, signal) {
+    const item = parseReply(
+      await http.sendRequest({ url: `${API_URL}/${fileId}`, signal }),
+      downloadSchema,
+    );
+    // `/content` redirects to this URL, which answers 401 if the bearer token is forwarded.
+    return {
+      ...toEntry(item),
+      contentRequest: { url: item['@microsoft.graph.downloadUrl'], isPreauthenticated: true },
+    };
+  },
+
+  computeContentHash: ({ fileSystem }, path) =>
+    runWithReader(fileSystem, path, computeQuickXorHash),
+
+  async uploadFile({ http }, upload) {
+    const { reader, folderId, name, signal } = upload;
+    const sessionReply = await http.sendRequest({
+      url: `${API_URL}/${folderId}:/${encodeURIComponent(name)}:/createUploadSession`,
+      method: 'POST',
+      json: { item: { '@microsoft.graph.conflictBehavior': 'fail' } },
+      signal,
+    });
+    const target = {
+      url: parseReply(sessionReply, sessionSchema).uploadUrl,
+      isPreauthenticated: true,
+    };
+    try {
+      await sendChunks(http, upload, {
+        chunkUnitBytes: 320 * 1024,
+        async sendChunk(body, offset) {
+          const headers = { 'Content-Range': formatContentRange(body, offset, reader.sizeBytes) };
+          const reply = await http.sendRequestOnce({
+            ...target,
+            method: 'PUT',
+            headers,
+            body,
+            signal,
+            acceptedStatus: 202,
+          });
+          return reply.status === 202 ? parseNextOffset(reply) : reader.sizeBytes;
+        },
+        queryOffset: async () => parseNextOffset(await http.sendRequestOnce({ ...target, signal })),
+      });
+    } catch (error) {
+      discardSession(http, target);
+      throw error;
+    }
+  },
+};
