@@ -1,0 +1,72 @@
+import { makeObservable, observable, runInAction } from 'mobx';
+import type { CloudDrive } from '../../cloud/CloudDrive';
+import { CloudError, hasErrorCode } from '../../cloud/CloudError';
+import type { CloudProvider } from '../../platform/CloudPlatform';
+import type { SettingsRepository } from '../../storage/Storage';
+import { PROVIDER_NAMES } from './cloudMessages';
+
+/** `unconfigured` means that the build has no client ID for the provider. */
+export type AccountStatus = 'unconfigured' | 'disconnected' | 'connected' | 'expired';
+
+/** The status is a setting, not derived from the token: the iOS keychain outlives an uninstall. */
+export class CloudAccount {
+  readonly displayName: string;
+  status: AccountStatus = 'unconfigured';
+  /** True while connecting or disconnecting. */
+  isBusy = false;
+  private readonly settingKey: string;
+
+  constructor(
+    readonly provider: CloudProvider,
+    private readonly drive: CloudDrive | null,
+    private readonly settings: SettingsRepository,
+  ) {
+    this.displayName = PROVIDER_NAMES[provider];
+    this.settingKey = `cloud.${provider}.status`;
+    if (drive) this.status = settings.getSetting<AccountStatus>(this.settingKey, 'disconnected');
+    makeObservable(this, { status: observable, isBusy: observable });
+  }
+
+  /** False when the user cancels. */
+  connectDrive(): Promise<boolean> {
+    return this.runWhileBusy(async (drive) => {
+      const isSignedIn = await drive.signIn();
+      if (isSignedIn) await this.saveStatus('connected');
+      return isSignedIn;
+    });
+  }
+
+  /** False when the provider could not be told to revoke the deleted tokens. */
+  disconnectDrive(): Promise<boolean> {
+    return this.runWhileBusy(async (drive) => {
+      const isRevoked = await drive.signOut();
+      await this.saveStatus('disconnected');
+      return isRevoked;
+    });
+  }
+
+  /** Marks the account as expired when `operation` finds that it is. */
+  async runOnDrive<Result>(operation: (drive: CloudDrive) => Promise<Result>): Promise<Result> {
+    if (!this.drive)
+      throw new CloudError('SIGN_IN_FAILED', `provider ${this.provider} has no client ID`);
+    try {
+      return await operation(this.drive);
+    } catch (error) {
+      if (hasErrorCode(error, 'SIGN_IN_EXPIRED') && this.status === 'connected')
+        await this.saveStatus('expired');
+      throw error;
+    }
+  }
+
+  private async runWhileBusy(operation: (drive: CloudDrive) => Promise<boolean>): Promise<boolean> {
+    runInAction(() => (this.isBusy = true));
+    return this.runOnDrive(operation).finally(() => runInAction(() => (this.isBusy = false)));
+  }
+
+  /** Shows the status only once it is stored, or has failed to be, so that a restart agrees. */
+  private saveStatus(status: AccountStatus): Promise<void> {
+    return this.settings
+      .saveSetting(this.settingKey, status)
+      .finally(() => runInAction(() => (this.status = status)));
+  }
+}

@@ -1,0 +1,72 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button, spacing, Text, TOUCH_TARGET_SIZE } from '../../ui';
+import type { CloudAccount } from './CloudAccount';
+import { DriveRow } from './DriveRow';
+import type { CloudTransfer } from './transferJobs';
+import { TransferRow } from './TransferRow';
+import { useCloudStore } from './useCloudStore';
+
+interface DriveOverviewProps {
+  readonly openAccount: CloudAccount | null;
+  readonly onBrowse: (account: CloudAccount) => void;
+}
+
+function isCompleted({ state }: CloudTransfer): boolean {
+  return state.status === 'completed';
+}
+
+/** The four drives, then the transfers. */
+export const DriveOverview = observer(function DriveOverview({
+  openAccount,
+  onBrowse,
+}: DriveOverviewProps): ReactNode {
+  const { accounts, queue } = useCloudStore();
+  return (
+    <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+      {Object.values(accounts).map((account) => (
+        <DriveRow
+          key={account.provider}
+          account={account}
+          isSelected={account === openAccount}
+          onBrowse={() => onBrowse(account)}
+        />
+      ))}
+      {queue.transfers.length === 0 ? (
+        <Text variant="caption" color="textMuted" style={styles.note}>
+          Nothing syncs by itself. A file moves only when you download or upload it, directly
+          between this device and your drive.
+        </Text>
+      ) : (
+        <View style={styles.heading}>
+          <Text variant="barTitle" role="heading">
+            Transfers
+          </Text>
+          {queue.transfers.some(isCompleted) && (
+            <Button
+              variant="plain"
+              label="Clear finished"
+              onPress={() => queue.removeTransfers(isCompleted)}
+            />
+          )}
+        </View>
+      )}
+      {queue.transfers
+        .map((transfer) => <TransferRow key={transfer.id} transfer={transfer} />)
+        .reverse()}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingBottom: spacing.lg },
+  note: { padding: spacing.sm },
+  heading: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.xs,
+  },
+});

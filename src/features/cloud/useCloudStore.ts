@@ -1,0 +1,39 @@
+import { isTransferActive } from '../../cloud/transfers/TransferQueue';
+import { showError, showToast } from '../../ui';
+import { openDocument } from '../library/libraryRoutes';
+import { useServices, type Services } from '../shell/ServicesContext';
+import { describeCloudError, PROVIDER_NAMES } from './cloudMessages';
+import { CloudStore } from './CloudStore';
+import type { CloudTransfer } from './transferJobs';
+
+const storesByServices = new WeakMap<Services, CloudStore>();
+
+/** Reports each failure, but only the last success of a batch: the user may be writing. */
+function announceTransfer({ job, state }: CloudTransfer, store: CloudStore): void {
+  if (state.status === 'failed') {
+    const reason = describeCloudError(state.error, job.provider);
+    showToast(`Couldn’t ${job.direction} “${job.name}”. ${reason}`, { tone: 'error' });
+  }
+  if (state.status !== 'completed' || store.queue.transfers.some(isTransferActive)) return;
+  const { name, document } = state.result;
+  if (document) {
+    showToast(`Downloaded “${name}”`, {
+      action: { label: 'Open', onPress: () => openDocument(document) },
+    });
+  } else {
+    showToast(`Uploaded “${name}” to ${PROVIDER_NAMES[job.provider]}`);
+  }
+}
+
+/** The first call creates the store, so start-up does no cloud work. */
+export function useCloudStore(): CloudStore {
+  const services = useServices();
+  const existingStore = storesByServices.get(services);
+  if (existingStore) return existingStore;
+  const store: CloudStore = new CloudStore(services, {
+    onSettled: (transfer) => announceTransfer(transfer, store),
+    onSaveError: (error) => showError(error, 'Couldn’t save the list of transfers'),
+  });
+  storesByServices.set(services, store);
+  return store;
+}
