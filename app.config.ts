@@ -2,7 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = process.env.APPLICATION_ID || 'app.pdfnotetaking';
 const BOX_CLIENT_ID = process.env.EXPO_PUBLIC_BOX_CLIENT_ID;
-const URL_SCHEME = 'pdfnotetaking';
+/** Set per platform, because expo-sharing's plugin needs the top-level scheme to be one string. */
+const BOX_SCHEME = BOX_CLIENT_ID ? `boxsdk-${BOX_CLIENT_ID}` : undefined;
 /** Mail and chat apps often label a PDF as octet-stream. */
 const INCOMING_MIME_TYPES = ['application/pdf', 'application/x-pdf', 'application/octet-stream'];
 
@@ -11,12 +12,13 @@ const config: ExpoConfig = {
   slug: 'pdf-note-taking',
   version: '1.0.0',
   platforms: ['ios', 'android'],
-  scheme: BOX_CLIENT_ID ? [URL_SCHEME, `boxsdk-${BOX_CLIENT_ID}`] : URL_SCHEME,
+  scheme: 'pdfnotetaking',
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    scheme: BOX_SCHEME,
     supportsTablet: true,
     infoPlist: {
       CFBundleDocumentTypes: [
@@ -33,6 +35,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    scheme: BOX_SCHEME,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

@@ -1,0 +1,47 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
+import { OFFLINE_ENVIRONMENT, ROOT_DIRECTORY, runExpo } from '../../scripts/expoCli';
+
+const HERMES_MAGIC_HEX = 'c61fbc03c103191f';
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'phone-export-'));
+const readOutput = (filePath: string) => readFileSync(path.join(outputDirectory, filePath));
+
+beforeAll(async () => {
+  const args = [
+    'export',
+    '-p',
+    'ios',
+    '-p',
+    'android',
+    '--output-dir',
+    outputDirectory,
+    '--source-maps',
+  ];
+  await runExpo(args, ROOT_DIRECTORY, { ...OFFLINE_ENVIRONMENT, NODE_ENV: 'production' });
+  return () => rmSync(outputDirectory, { recursive: true });
+}, 900_000);
+
+describe.each(['ios', 'android'])('the %s export', (platform) => {
+  const readMetadata = () => JSON.parse(String(readOutput('metadata.json'))).fileMetadata[platform];
+
+  it('is Hermes bytecode', () => {
+    expect(readOutput(readMetadata().bundle).toString('hex', 0, 8)).toBe(HERMES_MAGIC_HEX);
+  });
+
+  it('contains no tooling and no code that belongs in the engine page', () => {
+    const { sources } = JSON.parse(String(readOutput(`${readMetadata().bundle}.map`)));
+    expect(sources).toContain('/src/registerApp.tsx');
+    const forbiddenPattern =
+      /^\/(dev|test|bench|scripts|src\/pdf\/engine|node_modules\/(@libpdf|@embedpdf|canvaskit-wasm))\//;
+    expect(sources.filter((source) => forbiddenPattern.test(source))).toEqual([]);
+  });
+
+  it('has the current engine page as an asset', () => {
+    const expected = readFileSync(path.join(ENGINE_OUTPUT_DIRECTORY, 'engine.html'));
+    const pages = readMetadata().assets.filter((asset) => asset.ext === 'html');
+    expect(pages.map((asset) => readOutput(asset.path).equals(expected))).toEqual([true]);
+  });
+});

@@ -1,0 +1,134 @@
+import plist from '@expo/plist';
+import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { OFFLINE_ENVIRONMENT, ROOT_DIRECTORY, runExpo } from '../../scripts/expoCli';
+
+const { XML } = createRequire(import.meta.url)('expo/config-plugins');
+const projectDirectory = mkdtempSync(path.join(tmpdir(), 'phone-prebuild-'));
+const readAndroidXml = (filePath: string) =>
+  XML.readXMLAsync({ path: path.join(projectDirectory, 'android/app/src/main', filePath) });
+const listAttribute = (elements, name: string): string[] =>
+  elements.map((element) => element.$[`android:${name}`]);
+
+beforeAll(async () => {
+  for (const name of ['package.json', 'app.config.ts', 'plugins', 'assets']) {
+    cpSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
+  }
+  symlinkSync(
+    path.join(ROOT_DIRECTORY, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+    'junction',
+  );
+  await runExpo(['prebuild', '--no-install'], projectDirectory, {
+    ...OFFLINE_ENVIRONMENT,
+    EXPO_PUBLIC_BOX_CLIENT_ID: 'example',
+  });
+  return () => rmSync(projectDirectory, { recursive: true });
+}, 300_000);
+
+describe('the iOS project', () => {
+  const readInfo = () =>
+    plist.parse(readFileSync(path.join(projectDirectory, 'ios/PdfNoteTaking/Info.plist'), 'utf8'));
+
+  it('asks only for the microphone in a release build', () => {
+    const usageKeys = Object.keys(readInfo()).filter((key) => key.endsWith('UsageDescription'));
+    expect(usageKeys.sort()).toEqual([
+      'NSLocalNetworkUsageDescription',
+      'NSMicrophoneUsageDescription',
+    ]);
+    // The first key belongs to the development client, and a build phase removes it.
+    const projectPath = path.join(projectDirectory, 'ios/PdfNoteTaking.xcodeproj/project.pbxproj');
+    expect(readFileSync(projectPath, 'utf8')).toContain('Strip Local Network Keys for Release');
+    expect(readInfo().UIBackgroundModes).toBeUndefined();
+  });
+
+  it('receives copies of PDFs', () => {
+    expect(readInfo()).toMatchObject({
+      CFBundleDocumentTypes: [{ LSItemContentTypes: ['com.adobe.pdf'] }],
+      LSSupportsOpeningDocumentsInPlace: false,
+    });
+  });
+
+  it('registers the sign-in schemes', () => {
+    const schemes = readInfo().CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes);
+    expect(schemes).toEqual(expect.arrayContaining(['pdfnotetaking', 'boxsdk-example']));
+  });
+
+  it('allows rotation and split screen', () => {
+    expect(readInfo().UISupportedInterfaceOrientations).toHaveLength(4);
+    expect(readInfo().UIRequiresFullScreen).toBeFalsy();
+  });
+});
+
+describe('the Android project', () => {
+  let manifest;
+  beforeAll(async () => {
+    ({ manifest } = await readAndroidXml('AndroidManifest.xml'));
+  });
+  const listFilterData = (action: string) =>
+    manifest.application[0].activity[0]['intent-filter']
+      .filter((filter) =>
+        listAttribute(filter.action, 'name').includes(`android.intent.action.${action}`),
+      )
+      .flatMap((filter) => filter.data);
+
+  it('has the microphone as its only runtime permission, after merging library manifests', () => {
+    const libraryPermissions = globSync(
+      'node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml',
+    ).flatMap(
+      (filePath) =>
+        readFileSync(filePath, 'utf8').match(/(?<=<uses-permission[^>]*name=")[^"]+/g) ?? [],
+    );
+    const elements = manifest['uses-permission'];
+    const requested = new Set([...libraryPermissions, ...listAttribute(elements, 'name')]);
+    const removed = new Set(
+      listAttribute(
+        elements.filter((element) => element.$['tools:node'] === 'remove'),
+        'name',
+      ),
+    );
+    expect([...requested.difference(removed)].sort()).toEqual([
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.INTERNET',
+      'android.permission.MODIFY_AUDIO_SETTINGS',
+      'android.permission.RECORD_AUDIO',
+    ]);
+  });
+
+  it.each(['VIEW', 'SEND', 'SEND_MULTIPLE'])('accepts PDFs through %s', (action) => {
+    expect(listAttribute(listFilterData(action), 'mimeType')).toContain('application/pdf');
+  });
+
+  it('registers the content, sign-in and share schemes', async () => {
+    expect(listAttribute(listFilterData('VIEW'), 'scheme')).toEqual(
+      expect.arrayContaining(['content', 'pdfnotetaking', 'boxsdk-example']),
+    );
+    const { resources } = await readAndroidXml('res/values/strings.xml');
+    expect(resources.string.find((entry) => entry.$.name === 'share_into_scheme')._).toBe(
+      'pdfnotetaking',
+    );
+  });
+
+  it('includes the library in device transfer and excludes it from cloud backup', async () => {
+    expect(manifest.application[0].$).toMatchObject({
+      'android:allowBackup': 'true',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+      'android:fullBackupContent': '@xml/backup_rules',
+    });
+    const allFiles = { domain: 'file', path: '.' };
+    const rules = (await readAndroidXml('res/xml/data_extraction_rules.xml'))[
+      'data-extraction-rules'
+    ];
+    expect(rules['device-transfer'][0].include).toEqual([{ $: allFiles }]);
+    expect(rules['cloud-backup'][0].exclude).toContainEqual({ $: allFiles });
+    const { include } = (await readAndroidXml('res/xml-v28/backup_rules.xml'))[
+      'full-backup-content'
+    ];
+    expect(include.filter((rule) => rule.$.domain === 'file')).toEqual([
+      { $: { ...allFiles, requireFlags: 'deviceToDeviceTransfer' } },
+    ]);
+  });
+});
