@@ -34,7 +34,7 @@ describe('repairName', () => {
     expect(repairName(name, 'pdf')).toBe(expected);
   });
 
-  it('yields a valid name for any input, also after a conflict', () => {
+  it('yields a valid name for any input, also after a conflict', async () => {
     const names = fc.string({ unit: 'binary', maxLength: 130, size: 'max' });
     const property = fc.property(names, fc.constantFrom('pdf', 'folder'), (input, kind) => {
       const name = repairName(input, kind);
@@ -42,7 +42,7 @@ describe('repairName', () => {
       expect([findNameError(name, kind), findNameError(resolvedName, kind)]).toEqual([null, null]);
       expect(getNameKey(resolvedName)).not.toBe(getNameKey(name));
     });
-    fc.assert(property, { seed: 1, numRuns: 300 });
+    await fc.assert(property, { seed: 1, numRuns: 300 });
   });
 });
 

@@ -262,13 +262,13 @@ export interface BackupSummary {
   readonly missingFileCount: number;
 }
 
-/** Counts of the backup's documents. */
+/** What became of the backup's documents. */
 export interface RestoreSummary {
   readonly addedCount: number;
   /** Left out, because the library has the same version. */
   readonly unchangedCount: number;
-  /** Left out, because their PDF file was already missing when the backup was written. */
-  readonly missingCount: number;
+  /** Documents with a file that the backup lacks, or with an invalid item. */
+  readonly incompleteNames: readonly string[];
 }
 
 export interface BackupService {

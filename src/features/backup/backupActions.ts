@@ -2,8 +2,9 @@ import type { TaskOptions } from '../../domain/task';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { RestoreSummary, Storage } from '../../storage/Storage';
-import { formatCount, runWithProgress, showChoiceDialog, showToast } from '../../ui';
+import { formatCount, runWithProgress, showToast } from '../../ui';
 import { runSystemUi } from '../share/runSystemUi';
+import { formatShortList, showNotice } from './notices';
 
 interface BackupServices extends Pick<
   PlatformServices,
@@ -14,16 +15,6 @@ interface BackupServices extends Pick<
 
 /** Another app can take this long to upload a large backup. The next start deletes it in any case. */
 const SHARED_FILE_LIFETIME_MS = 60 * 60 * 1000;
-const MAX_LISTED_PROBLEM_COUNT = 3;
-
-async function showNotice(title: string, message: string): Promise<void> {
-  await showChoiceDialog({
-    title,
-    message,
-    choices: [{ value: true, label: 'OK' }],
-    cancelLabel: null,
-  });
-}
 
 function getBackupFileName(date: Date): string {
   const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
@@ -86,19 +77,18 @@ export async function restoreFromBackup(services: BackupServices): Promise<void>
   const summary = await runWithProgress('Restoring', (options) =>
     restoreExternalFile(services, externalFile, options),
   );
-  if (summary.missingCount === 0) return showToast(describeRestore(summary));
+  if (summary.incompleteNames.length === 0) return showToast(describeRestore(summary));
   await showNotice(
-    'Some PDFs are missing',
-    `Restored ${formatCount(summary.addedCount, 'document')}. This backup lacks ${formatCount(summary.missingCount, 'PDF')}, which an older backup may have.`,
+    'Some content is missing',
+    `Restored ${formatCount(summary.addedCount, 'document')}. This backup lacks part or all of: ${formatShortList(summary.incompleteNames)}. An older backup may have the rest.`,
   );
 }
 
 export async function checkLibrary({ storage }: BackupServices): Promise<void> {
   const problems = await runWithProgress('Checking the library', () => storage.checkIntegrity());
   if (problems.length === 0) return showToast('No problems found.');
-  const details = problems.slice(0, MAX_LISTED_PROBLEM_COUNT).join('\n');
   await showNotice(
     `${formatCount(problems.length, 'problem')} found`,
-    `Back up your library now. If a document won’t open, delete it and restore an earlier backup.\n\nDetails:\n${details}`,
+    `Back up your library now. If a document won’t open, delete it and restore an earlier backup.\n\nDetails: ${formatShortList(problems)}`,
   );
 }

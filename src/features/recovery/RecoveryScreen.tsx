@@ -10,10 +10,10 @@ import {
   EmptyState,
   formatDateTime,
   Screen,
-  showChoiceDialog,
   showError,
   type IconName,
 } from '../../ui';
+import { formatShortList, showNotice } from '../backup/notices';
 import { inspectPdf } from '../import/importPdf';
 
 interface RecoveryScreenProps {
@@ -30,8 +30,6 @@ interface Explanation {
   readonly title: string;
   readonly message: string;
 }
-
-const MAX_LISTED_NAME_COUNT = 5;
 
 const EXPLANATIONS: Partial<Record<StorageErrorCode, Explanation>> = {
   DATABASE_DAMAGED: {
@@ -70,10 +68,7 @@ function describeRecovery(snapshotTime: number | null, incompleteNames: readonly
   }
   const summary = `Your notes are as they were on ${formatDateTime(snapshotTime)}. Any PDFs, recordings and images added since are in the Recovered folder.`;
   if (incompleteNames.length === 0) return summary;
-  const names = incompleteNames.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-  const otherCount = incompleteNames.length - MAX_LISTED_NAME_COUNT;
-  const others = otherCount > 0 ? ` and ${otherCount} more` : '';
-  return `${summary}\n\nNot fully recovered: ${names}${others}.`;
+  return `${summary}\n\nNot fully recovered: ${formatShortList(incompleteNames)}.`;
 }
 
 async function runRecovery({ services, pdfEngine }: RecoveryScreenProps): Promise<void> {
@@ -87,12 +82,11 @@ async function runRecovery({ services, pdfEngine }: RecoveryScreenProps): Promis
       );
     },
   });
-  await showChoiceDialog({
-    title: 'Library recovered',
-    message: describeRecovery(snapshotTime, incompleteNames),
-    choices: [{ value: true, label: 'Open library' }],
-    cancelLabel: null,
-  });
+  await showNotice(
+    'Library recovered',
+    describeRecovery(snapshotTime, incompleteNames),
+    'Open library',
+  );
 }
 
 /** Replaces the app while the library cannot be opened. */

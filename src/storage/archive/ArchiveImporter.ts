@@ -11,7 +11,7 @@ import { insertItems, readPageTarget } from '../rows/itemRows';
 import { unpackStrokes } from '../rows/packedStrokes';
 import { buildPdfPages, upsertPages } from '../rows/pageRows';
 import { insertMissingRecord } from '../rows/recordRows';
-import type { StoredFile } from '../Storage';
+import type { RestoreSummary, StoredFile } from '../Storage';
 import {
   DEVICE_SETTING_PREFIX,
   type ArchivedDocument,
@@ -33,6 +33,7 @@ function convertReadingPosition(
 /** Adds an archive's rows within one transaction. It changes no existing row. */
 export class ArchiveImporter {
   private readonly importedDocuments = new Map<string, ArchivedDocument>();
+  private readonly incompleteIds = new Set<string>();
 
   /** `files` is keyed by the archive's file IDs. A PDF, clip or image without its file is skipped. */
   constructor(
@@ -42,8 +43,7 @@ export class ArchiveImporter {
     private readonly openPagesFile: (document: ArchivedDocument) => ChunkProducer,
   ) {}
 
-  /** Returns the number of imported documents. */
-  async importArchive(manifest: Manifest): Promise<number> {
+  async importArchive(manifest: Manifest): Promise<Omit<RestoreSummary, 'unchangedCount'>> {
     for (const folder of this.plan.folders) {
       const name = repairName(folder.name, 'folder');
       const ids = { id: this.mapId(folder.id), parentId: this.mapId(folder.parentId) };
@@ -63,7 +63,10 @@ export class ArchiveImporter {
         sql`UPDATE documents SET revision = ${revision} WHERE id = ${this.mapId(id)}`,
       );
     }
-    return this.importedDocuments.size;
+    const incompleteNames = this.plan.documents
+      .filter(({ id }) => this.incompleteIds.has(id) || !this.importedDocuments.has(id))
+      .map(({ name, kind }) => repairName(name, kind));
+    return { addedCount: this.importedDocuments.size, incompleteNames };
   }
 
   private mapId<Id extends string | null>(id: Id): string | Id {
@@ -87,18 +90,19 @@ export class ArchiveImporter {
     await insertDocument(this.session, document, this.mapId(archived.trashRootId));
     await upsertPages(this.session, document.id, pages);
     await readPages(archived, this.openPagesFile(archived), (page) =>
-      this.importPage(document.id, pageIds[page.pageIndex], page),
+      this.importPage(archived.id, pageIds[page.pageIndex], page),
     );
     this.importedDocuments.set(archived.id, archived);
   }
 
-  private async importPage(documentId: string, pageId: string, page: ArchivedPage): Promise<void> {
+  private async importPage(archivedId: string, pageId: string, page: ArchivedPage): Promise<void> {
     await this.session.runStatement(sql`
       UPDATE pages SET geometry = ${page.geometry}, paper_style = ${page.paperStyle},
         bookmark_label = ${page.bookmarkLabel}
       WHERE id = ${pageId}`);
-    const items = page.items.flatMap((item) => this.mapItem({ ...item, pageId }) ?? []);
-    const target = await readPageTarget(this.session, documentId, pageId);
+    const items = page.items.flatMap((item) => (item && this.mapItem({ ...item, pageId })) ?? []);
+    if (items.length < page.items.length) this.incompleteIds.add(archivedId);
+    const target = await readPageTarget(this.session, this.mapId(archivedId), pageId);
     await insertItems(this.session, target, items.concat(unpackStrokes(pageId, page)));
   }
 
@@ -114,6 +118,7 @@ export class ArchiveImporter {
   private async importClips({ clips }: Manifest): Promise<void> {
     for (const clip of clips) {
       const fileId = this.files.get(clip.fileId)?.id;
+      if (!fileId) this.incompleteIds.add(clip.documentId);
       if (!fileId || !this.importedDocuments.has(clip.documentId)) continue;
       await upsertClip(this.session, { ...clip, documentId: this.mapId(clip.documentId), fileId });
     }

@@ -1,7 +1,8 @@
 /** The form of a library outside its database, shared by backups and snapshots: see docs/backup.md. */
 import { z } from 'zod';
 import { MAX_PAGE_COUNT, MAX_PAGE_SIDE_PT } from '../../domain/limits';
-import type { PageItem, Stroke } from '../../domain/pageItems';
+import type { Annotation, PageItem, Stroke } from '../../domain/pageItems';
+import { FALLBACK_STROKE_STYLE } from '../rows/packedStrokes';
 import { StorageError } from '../StorageError';
 
 export const ARCHIVE_FORMAT = 'pdf-note-taking-library';
@@ -33,26 +34,27 @@ const annotationBase = itemBase.extend({
   updatedAt: time,
 });
 
-type ItemSchemas = {
-  [Kind in Exclude<PageItem, Stroke>['kind']]: z.ZodType<
-    Omit<Extract<PageItem, { kind: Kind }>, 'pageId'>
-  >;
-};
+const textMarkup = annotationBase.extend({ quotedText: z.string().nullable() });
+
+/** A new kind of item or type of annotation does not compile until it has a schema. */
+type ItemSchemas = Record<
+  Annotation['type'] | Exclude<PageItem, Stroke | Annotation>['kind'],
+  z.ZodType
+>;
 
 const itemSchemas = {
-  annotation: z.discriminatedUnion('type', [
-    annotationBase.extend({
-      type: z.enum(['highlight', 'underline', 'squiggly', 'strikeout']),
-      quotedText: z.string().nullable(),
-    }),
-    annotationBase.extend({ type: z.enum(['sticky', 'ink']) }),
-    annotationBase.extend({ type: z.literal('signature'), drawing }),
-    annotationBase.extend({
-      type: z.literal('handwrittenInsert'),
-      linkedNotebookId: id,
-      hasCreatedNotebook: z.boolean(),
-    }),
-  ]),
+  highlight: textMarkup.extend({ type: z.literal('highlight') }),
+  underline: textMarkup.extend({ type: z.literal('underline') }),
+  squiggly: textMarkup.extend({ type: z.literal('squiggly') }),
+  strikeout: textMarkup.extend({ type: z.literal('strikeout') }),
+  sticky: annotationBase.extend({ type: z.literal('sticky') }),
+  ink: annotationBase.extend({ type: z.literal('ink') }),
+  signature: annotationBase.extend({ type: z.literal('signature'), drawing }),
+  handwrittenInsert: annotationBase.extend({
+    type: z.literal('handwrittenInsert'),
+    linkedNotebookId: id,
+    hasCreatedNotebook: z.boolean(),
+  }),
   textBox: itemBase.extend({
     kind: z.literal('textBox'),
     rect,
@@ -74,9 +76,10 @@ const pageSchema = z.object({
   geometry: z.object({ widthPt: pageSidePt, heightPt: pageSidePt, rotation }).nullable(),
   paperStyle: z.enum(['blank', 'lined', 'grid']).nullable(),
   bookmarkLabel: z.string().nullable(),
-  styles: z.array(z.tuple([index, time, strokeStyle])),
+  styles: z.array(z.tuple([index, time, strokeStyle.catch(FALLBACK_STROKE_STYLE)])),
   strokes: z.array(z.tuple([z.string(), index, z.number(), time, time.nullable(), encodedPoints])),
-  items: z.array(z.union(Object.values(itemSchemas))),
+  // An invalid item becomes null, because one bad item must not make a whole backup useless.
+  items: z.array(z.union(Object.values(itemSchemas)).nullable().catch(null)),
 });
 
 const entry = z.object({

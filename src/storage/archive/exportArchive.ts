@@ -68,7 +68,8 @@ export async function writePagesFile(
   for (let start = 0; start < pageKeys.length; start += PAGES_PER_QUERY) {
     const batch = pageKeys.slice(start, start + PAGES_PER_QUERY);
     const query = sql`
-      SELECT json_object('pageIndex', page_index, 'geometry', json(geometry),
+      SELECT json_object('pageIndex', page_index,
+        'geometry', json(iif(paper_style IS NULL, NULL, geometry)),
         'paperStyle', paper_style, 'bookmarkLabel', bookmark_label,
         ${PACKED_STROKE_FIELDS}, ${selectItemsField()})
       FROM json_each(${batch}) CROSS JOIN pages ON page_key = value`;

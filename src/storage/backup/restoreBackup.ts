@@ -52,7 +52,7 @@ async function listRequiredFiles(
   const fileIds = new Set<unknown>([...documents, ...clips].map(({ fileId }) => fileId));
   for (const document of documents) {
     await readPages(document, openEntry(getPagesEntryName(document)), (page) => {
-      for (const item of page.items) fileIds.add(item.fileId);
+      for (const item of page.items) fileIds.add(item?.fileId);
     });
   }
   return manifest.files.filter((file) => fileIds.has(file.id));
@@ -72,7 +72,7 @@ async function importBackup(
       extractedFiles.set(id, file);
       await writeFile(fileSystem, file.path, openEntry(path));
     }
-    const addedCount = await database.changeLibrary(async (session) => {
+    const summary = await database.changeLibrary(async (session) => {
       for (const file of extractedFiles.values()) await files.recordFileSize(session, file.id);
       const importer = new ArchiveImporter(session, plan, extractedFiles, (document) =>
         openEntry(getPagesEntryName(document)),
@@ -80,9 +80,8 @@ async function importBackup(
       return importer.importArchive(manifest);
     });
     return {
-      addedCount,
+      ...summary,
       unchangedCount: manifest.documents.length - plan.documents.length,
-      missingCount: plan.documents.length - addedCount,
     };
   } catch (error) {
     for (const file of extractedFiles.values()) await files.discardTemporaryFile(file);

@@ -1,5 +1,6 @@
-import type { SqlDriver } from '../../platform/SqlDriver';
-import { StorageError } from '../StorageError';
+import pRetry from 'p-retry';
+import type { SqlConnection, SqlDriver } from '../../platform/SqlDriver';
+import { getStorageErrorCode, StorageError } from '../StorageError';
 import { Database } from './Database';
 import { MIGRATIONS } from './schema';
 import { throwStorageError } from './Session';
@@ -13,6 +14,15 @@ const CONNECTION_PRAGMAS = `
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -16000;`;
+
+/** After a browser reload, the previous page's worker can hold the files for two more seconds. */
+function openConnection(sqlDriver: SqlDriver, databaseName: string): Promise<SqlConnection> {
+  return pRetry(() => sqlDriver.openConnection(databaseName), {
+    retries: 6,
+    minTimeout: 40,
+    shouldRetry: ({ error }) => getStorageErrorCode(error) === 'DATABASE_LOCKED',
+  }).catch(throwStorageError);
+}
 
 async function migrateDatabase(database: Database, storedVersion: number): Promise<void> {
   for (let version = storedVersion; version < MIGRATIONS.length; version++) {
@@ -28,9 +38,7 @@ export async function openDatabase(
   databaseName: string,
   verifyDatabase?: (database: Database, storedVersion: number) => Promise<void>,
 ): Promise<Database> {
-  const database = new Database(
-    await sqlDriver.openConnection(databaseName).catch(throwStorageError),
-  );
+  const database = new Database(await openConnection(sqlDriver, databaseName));
   const executeScript = (script: string): Promise<void> =>
     database.runTask((session) => session.executeScript(script));
   try {

@@ -19,7 +19,7 @@ import { getSnapshotPagesPath, readSnapshot } from './snapshots';
 interface RecoverySummary {
   /** Null when there was no snapshot. */
   readonly snapshotTime: number | null;
-  /** The snapshot's documents whose PDF file or pages file could not be read. */
+  /** The snapshot's documents that could not be restored whole. */
   readonly incompleteNames: readonly string[];
 }
 
@@ -88,15 +88,14 @@ async function importSnapshot(
   const incompleteNames: string[] = [];
   for (const document of manifest.documents) {
     const hasPagesFile = await hasReadablePages(fileSystem, document);
-    const lacksFile = document.fileId !== null && !files.has(document.fileId);
-    if (lacksFile || hasPagesFile !== document.hasPagesFile) incompleteNames.push(document.name);
+    if (hasPagesFile !== document.hasPagesFile) incompleteNames.push(document.name);
     if (hasPagesFile || document.kind === 'pdf') documents.push({ ...document, hasPagesFile });
   }
   const plan = { folders: manifest.folders, documents, replacementIds: new Map<string, string>() };
-  await new ArchiveImporter(session, plan, files, (document) =>
+  const summary = await new ArchiveImporter(session, plan, files, (document) =>
     streamFile(fileSystem, getSnapshotPagesPath(document)),
   ).importArchive(manifest);
-  return incompleteNames;
+  return [...new Set([...incompleteNames, ...summary.incompleteNames])];
 }
 
 /** Builds a new database from the last snapshot and the files on disk, for `openStorage` to open. */

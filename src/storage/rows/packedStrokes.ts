@@ -24,11 +24,13 @@ export interface PackedStrokes {
 }
 
 /** Keeps a stroke visible when its style row is damaged. */
-const FALLBACK_STYLE: StyleTuple = [
-  0,
-  0,
-  { tool: 'pen', color: '#000000', widthPt: 2, audioClipId: null, annotationId: null },
-];
+export const FALLBACK_STROKE_STYLE: StrokeStyle = {
+  tool: 'pen',
+  color: '#000000',
+  widthPt: 2,
+  audioClipId: null,
+  annotationId: null,
+};
 
 export function packStrokes(pageStrokes: readonly Stroke[]): PackedStrokes {
   const stylesByKey = new Map<string, StyleTuple>();
@@ -48,7 +50,8 @@ export function unpackStrokes(pageId: string, { styles, strokes }: PackedStrokes
   const stylesByIndex = new Map(styles.map((styleTuple) => [styleTuple[0], styleTuple]));
   // Indexing avoids the iterator that array destructuring allocates on Hermes.
   return strokes.map((tuple) => {
-    const { 1: baseTime, 2: style } = stylesByIndex.get(tuple[1]) ?? FALLBACK_STYLE;
+    const { 1: baseTime, 2: style } =
+      stylesByIndex.get(tuple[1]) ?? ([0, 0, FALLBACK_STROKE_STYLE] as const);
     return {
       kind: 'stroke',
       pageId,

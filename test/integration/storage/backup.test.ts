@@ -44,7 +44,7 @@ describe('backup and restore', () => {
   it('gives an equal library in an empty app', async () => {
     const target = await createTestStorage();
     const summary = await restoreBytes(target, zipBytes);
-    expect(summary).toEqual({ addedCount: 5, unchangedCount: 0, missingCount: 0 });
+    expect(summary).toEqual({ addedCount: 5, unchangedCount: 0, incompleteNames: [] });
     expect(await describeLibrary(target)).toEqual(await describeLibrary(source));
     expect(await target.storage.checkIntegrity()).toEqual([]);
     expect(await target.storage.search.searchItems('resume', 10)).toHaveLength(1);
@@ -102,7 +102,18 @@ describe('backup and restore', () => {
       await createTestStorage(),
       source.fileSystem.readFile(BACKUP_PATH),
     );
-    expect(summary).toEqual({ addedCount: 4, unchangedCount: 0, missingCount: 1 });
+    expect(summary).toEqual({ addedCount: 4, unchangedCount: 0, incompleteNames: ['Locked.pdf'] });
+  });
+
+  it('restores everything else when one item is invalid, and names its document', async () => {
+    const target = await createTestStorage();
+    const summary = await restoreBytes(
+      target,
+      replaceInEntries(zipBytes, '"value":"Ada"', '"value":1'),
+    );
+    expect(summary).toMatchObject({ addedCount: 5, incompleteNames: ['Paper.pdf'] });
+    const { documents } = await describeLibrary(target);
+    expect(documents['/Work/Paper.pdf'].pages.map(({ items }) => items.length)).toEqual([4, 3, 2]);
   });
 
   it('adds nothing when it is cancelled during the import', async () => {
@@ -136,7 +147,6 @@ describe('backup and restore', () => {
       replaceInEntries(zipBytes, /files\//g, 'files/../../'),
       /files\[0\].path/,
     ],
-    ['an invalid item', replaceInEntries(zipBytes, '"rects":', '"shapes":'), /items\[0\]/],
     [
       'a page past the end',
       replaceInEntries(zipBytes, '"pageIndex":2', '"pageIndex":7'),

@@ -1,0 +1,143 @@
+import type { Page } from '@playwright/test';
+import { createPdf } from '../fixtures/pdf';
+import { captureDownload, expect, expectAccessible, getButton, test } from '../support/app';
+import { dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
+import { createNotebook, getLibraryItem, importPdf, openLibraryItem } from '../support/library';
+
+/** expo-sqlite's files in the origin private file system start with a header of this size. */
+const POOL_HEADER_SIZE_BYTES = 4096;
+
+async function createNotebookWithStroke(page: Page) {
+  await createNotebook(page);
+  await dragOnPage(page, '0.2,0.2 0.6,0.3');
+  await expectStrokeCount(page, 0, 1);
+  await getButton(page, 'Back').click();
+}
+
+/** Ends the app and stays on its origin, where its files are accessible. */
+async function closeApp(page: Page) {
+  await page.route('**/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/closed');
+}
+
+async function restoreBackup(page: Page, bytes: Uint8Array) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Restore from backup').click(),
+  ]);
+  await fileChooser.setFiles({
+    name: 'Backup.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(bytes),
+  });
+}
+
+async function openSettings(page: Page) {
+  await page.goto('/');
+  await getButton(page, 'More').first().click();
+  await page.getByRole('menuitem', { name: 'Settings' }).or(getButton(page, 'Settings')).click();
+}
+
+async function sendToBackground(page: Page) {
+  await page.evaluate(() => {
+    for (const isHidden of [true, false]) {
+      Object.defineProperty(document, 'hidden', { value: isHidden, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+}
+
+test('restores a backup into an empty app, after refusing a truncated copy', async ({ page }) => {
+  await page.goto('/');
+  await createNotebookWithStroke(page);
+  await importPdf(page, 'Paper.pdf', await createPdf({ pages: 2 }));
+  await openSettings(page);
+  const backup = await captureDownload(page, () => getButton(page, 'Back up library').click());
+  expect(backup.name).toMatch(/^Notes backup \d{4}-\d\d-\d\d\.zip$/);
+
+  await closeApp(page);
+  // The files stay locked until the app's worker has ended.
+  await expect(() =>
+    page.evaluate(async () => {
+      const root = await navigator.storage.getDirectory();
+      for await (const name of root.keys()) await root.removeEntry(name, { recursive: true });
+    }),
+  ).toPass();
+  await openSettings(page);
+  await restoreBackup(page, backup.bytes.subarray(0, -100));
+  await expect(page.getByText('Couldn’t restore')).toBeVisible();
+  await restoreBackup(page, backup.bytes);
+  await expect(page.getByText('Restored 2 documents.')).toBeVisible();
+  await getButton(page, 'Check library').click();
+  await expect(page.getByText('No problems found.')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await openLibraryItem(page, 'Notebook');
+  await expectStrokeCount(page, 0, 1);
+  await getButton(page, 'Back').click();
+  await openLibraryItem(page, 'Paper.pdf');
+  await waitForPage(page, 0);
+});
+
+test('recovers a damaged database from the snapshot, with a newer PDF in Recovered', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await createNotebookWithStroke(page);
+  await sendToBackground(page);
+  await expect
+    .poll(() =>
+      page.evaluate(async () => {
+        let directory = await navigator.storage.getDirectory();
+        for (const name of ['library', 'snapshot']) {
+          directory = await directory.getDirectoryHandle(name, { create: true });
+        }
+        const handle = await directory.getFileHandle('manifest-a.json').catch(() => null);
+        return (await handle?.getFile())?.size ?? 0;
+      }),
+    )
+    .toBeGreaterThan(0);
+  await importPdf(page, 'Later.pdf', await createPdf({ pages: 2 }));
+
+  await closeApp(page);
+  await expect(() =>
+    page.evaluate(async (headerSizeBytes) => {
+      const directory = await (
+        await navigator.storage.getDirectory()
+      ).getDirectoryHandle('expo-sqlite');
+      for (const name of await Array.fromAsync(directory.keys())) {
+        const stream = await (
+          await directory.getFileHandle(name)
+        ).createWritable({ keepExistingData: true });
+        await stream.write({ type: 'write', position: headerSizeBytes, data: 'x'.repeat(4096) });
+        await stream.close();
+      }
+    }, POOL_HEADER_SIZE_BYTES),
+  ).toPass();
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Your library needs repair' })).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'Recover library').click();
+  await getButton(page, 'Open library').click();
+
+  await openLibraryItem(page, 'Notebook');
+  await expectStrokeCount(page, 0, 1);
+  await getButton(page, 'Back').click();
+  await openLibraryItem(page, 'Recovered');
+  await openLibraryItem(page, 'Document 1.pdf');
+  await expect(page.getByTestId('page-0')).toHaveAccessibleName(/^Page 1 of 2/);
+});
+
+test('asks a second tab to wait until the first is closed', async ({ page, context }) => {
+  await page.goto('/');
+  await createNotebook(page);
+  const secondTab = await context.newPage();
+  await secondTab.goto('/');
+  await expect(secondTab.getByRole('heading', { name: 'Open in another tab' })).toBeVisible();
+  await page.close();
+  await expect(async () => {
+    if (await getButton(secondTab, 'Try again').isVisible())
+      await getButton(secondTab, 'Try again').click();
+    await expect(getLibraryItem(secondTab, 'Notebook')).toBeVisible({ timeout: 2000 });
+  }).toPass();
+});
