@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createPdf } from '../fixtures/pdf';
 import { captureDownload, expect, expectAccessible, getButton, test } from '../support/app';
 import { dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
+import { pressAction } from '../support/editor';
 import { createNotebook, getLibraryItem, importPdf, openLibraryItem } from '../support/library';
 
 /** expo-sqlite's files in the origin private file system start with a header of this size. */
@@ -10,7 +11,7 @@ const POOL_HEADER_SIZE_BYTES = 4096;
 async function createNotebookWithStroke(page: Page) {
   await createNotebook(page);
   await dragOnPage(page, '0.2,0.2 0.6,0.3');
-  await expectStrokeCount(page, 0, 1);
+  await expectStrokeCount(page, 1);
   await getButton(page, 'Back').click();
 }
 
@@ -34,8 +35,7 @@ async function restoreBackup(page: Page, bytes: Uint8Array) {
 
 async function openSettings(page: Page) {
   await page.goto('/');
-  await getButton(page, 'More').first().click();
-  await page.getByRole('menuitem', { name: 'Settings' }).or(getButton(page, 'Settings')).click();
+  await pressAction(page, 'Settings');
 }
 
 async function sendToBackground(page: Page) {
@@ -73,7 +73,7 @@ test('restores a backup into an empty app, after refusing a truncated copy', asy
 
   await getButton(page, 'Back').click();
   await openLibraryItem(page, 'Notebook');
-  await expectStrokeCount(page, 0, 1);
+  await expectStrokeCount(page, 1);
   await getButton(page, 'Back').click();
   await openLibraryItem(page, 'Paper.pdf');
   await waitForPage(page, 0);
@@ -121,7 +121,7 @@ test('recovers a damaged database from the snapshot, with a newer PDF in Recover
   await getButton(page, 'Open library').click();
 
   await openLibraryItem(page, 'Notebook');
-  await expectStrokeCount(page, 0, 1);
+  await expectStrokeCount(page, 1);
   await getButton(page, 'Back').click();
   await openLibraryItem(page, 'Recovered');
   await openLibraryItem(page, 'Document 1.pdf');
