@@ -12,6 +12,7 @@ export const PDFIUM_WASM_PATH = resolveModule('@embedpdf/pdfium/pdfium.wasm');
 
 export const FALLBACK_FONT_PATHS: Record<FontScript, string> = {
   arabic: locateFont('arabic', 'NotoNaskhArabic-Regular.ttf'),
+  emoji: resolveModule('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf'),
   hebrew: locateFont('hebrew', 'NotoSansHebrew-Regular.ttf'),
   jp: locateFont('jp', 'NotoSansJP-Regular.otf'),
   kr: locateFont('kr', 'NotoSansKR-Regular.otf'),

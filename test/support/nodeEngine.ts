@@ -9,6 +9,7 @@ import { WritingService } from '../../src/pdf/engine/output/WritingService';
 import { createMemorySource } from '../../src/pdf/engine/pdfium/ByteSource';
 import { installFallbackFonts } from '../../src/pdf/engine/pdfium/fallbackFonts';
 import { Pdfium } from '../../src/pdf/engine/pdfium/Pdfium';
+import { encodePng } from '../../src/pdf/engine/reader/encodePng';
 import { ReadingService } from '../../src/pdf/engine/reader/ReadingService';
 import { serveEngine } from '../../src/pdf/engine/scheduler/serveEngine';
 import type { EngineWorker } from '../../src/pdf/engine/scheduler/WorkerQueue';
@@ -44,11 +45,10 @@ async function createEnvironment(
 ): Promise<WorkerEnvironment> {
   return {
     pdfium: await getPdfium(),
-    encodeImage: async ({ width, height, pixels }) => {
-      const png = Object.assign(new PNG(), { width, height, data: Buffer.from(pixels.buffer) });
-      const base64 = PNG.sync.write(png, { filterType: 0, deflateLevel: 1 }).toString('base64');
-      return { mimeType: 'image/png', base64 };
-    },
+    encodeImage: async (bitmap) => ({
+      mimeType: 'image/png',
+      base64: Buffer.from(await encodePng(bitmap)).toString('base64'),
+    }),
     openSource: (location) => createMemorySource(readFile(location)),
     readFile,
     readFont,

@@ -7,7 +7,7 @@ import type { EncodedImage, RequestPriority, TileRequest } from './types';
 /** The page's first message, sent once it listens for calls. */
 export const READY_MESSAGE = 'ready';
 
-export type FontScript = 'latin' | 'arabic' | 'hebrew' | 'jp' | 'kr' | 'sc' | 'tc';
+export type FontScript = 'latin' | 'arabic' | 'hebrew' | 'jp' | 'kr' | 'sc' | 'tc' | 'emoji';
 
 export interface FileLocation {
   readonly url: string;
@@ -36,6 +36,8 @@ export interface PageRange {
 
 export interface ReadMethods {
   getInfo(parameters: null): DocumentInfo;
+  /** Works for one time slice, and returns true once the whole tree is loaded. */
+  preloadPageTree(parameters: null): boolean;
   getPageGeometries(parameters: PageRange): PageGeometry[];
   renderTile(parameters: TileRequest): Promise<EncodedImage>;
   renderThumbnail(parameters: { pageIndex: number; maxSidePx: number }): Promise<EncodedImage>;

@@ -3,7 +3,8 @@ import type { FontScript } from '../../rpc/protocol';
 import { installFallbackFonts } from '../pdfium/fallbackFonts';
 import { Pdfium } from '../pdfium/Pdfium';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
-import { encodeBlobAsBase64, encodeImage } from './encodeImage';
+import { encodeBase64 } from './encodeBase64';
+import { encodeImage } from './encodeImage';
 import { readWholeFile, requestBytes, UrlSource } from './UrlSource';
 
 /** Sent once to each worker. All other messages are RPC messages. */
@@ -25,7 +26,7 @@ async function createEnvironment({
     openSource: (location) => new UrlSource(location),
     readFile: readWholeFile,
     readFont,
-    encodeBase64: (bytes) => encodeBlobAsBase64(new Blob([bytes as Uint8Array<ArrayBuffer>])),
+    encodeBase64,
   };
 }
 

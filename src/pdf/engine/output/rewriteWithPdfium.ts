@@ -1,26 +1,20 @@
+import { concatenateBytes } from '../concatenateBytes';
 import { createMemorySource } from '../pdfium/ByteSource';
 import type { Pdfium } from '../pdfium/Pdfium';
 import { PdfiumFile } from '../pdfium/PdfiumFile';
 
-/** Implements `WriteContext.rewriteWithPdfium`. */
+/** Implements `WriteContext.rewriteWithPdfium`. The result keeps its encryption. */
 export function rewriteWithPdfium(
   pdfium: Pdfium,
   bytes: Uint8Array,
-  { password, shouldDecrypt }: { password: string | null; shouldDecrypt: boolean },
+  { password }: { password: string | null },
 ): Uint8Array {
   const file = new PdfiumFile(pdfium, createMemorySource(bytes), password);
   const chunks: Uint8Array[] = [];
   try {
-    if (shouldDecrypt) pdfium.api.EPDF_RemoveEncryption(file.handle);
     file.writeCopy((chunk) => chunks.push(chunk.slice()));
   } finally {
     file.close();
   }
-  const output = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    output.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return output;
+  return concatenateBytes(chunks);
 }

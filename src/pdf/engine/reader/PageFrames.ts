@@ -1,10 +1,13 @@
 import type { Rect } from '../../../domain/geometry';
 import type { PdfPageFrame, Rotation } from '../../../domain/pageGeometry';
+import type { PageRange } from '../../rpc/protocol';
+import { listPageIndexes } from '../listPageIndexes';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';
 
 const MEDIA_BOX = 0;
 const CROP_BOX = 1;
 const MIN_BATCH_PAGE_COUNT = 8;
+const PRELOAD_SLICE_MS = 15;
 
 /** What PDFium substitutes for a missing or empty page box. */
 export const DEFAULT_FRAME: PdfPageFrame = {
@@ -51,35 +54,60 @@ function readUserUnits(file: PdfiumFile): Map<number, number> {
   return userUnits;
 }
 
-/** Reads page frames from the page dictionaries, without parsing any content. */
+/** A batch may revisit all earlier pages; doubling keeps the total cost linear. */
+function getNextBatch(readPageCount: number, pageIndex: number): PageRange {
+  const endIndex = Math.max(pageIndex + MIN_BATCH_PAGE_COUNT, 2 * readPageCount);
+  return { startIndex: readPageCount, count: endIndex - readPageCount };
+}
+
+/** Reads the page dictionaries on demand, without parsing any content. */
 export class PageFrames {
+  private readonly objectNumbers: number[] = [];
   private readonly frames: (PdfPageFrame | null)[] = [];
 
   constructor(private readonly getFile: () => PdfiumFile) {}
 
   /** Null when the page tree has no such page. */
   getFrame(pageIndex: number): PdfPageFrame | null {
-    if (pageIndex >= this.frames.length) this.readBatch(pageIndex + 1);
+    const { length } = this.frames;
+    if (pageIndex >= length) this.readFrames(getNextBatch(length, pageIndex));
     return this.frames[pageIndex] ?? null;
   }
 
-  /** Each batch serialises all earlier pages again; doubling keeps the total cost linear. */
-  private readBatch(minPageCount: number): void {
+  /** 0 when the page is missing or is a direct object. */
+  getObjectNumber(pageIndex: number): number {
+    const { length } = this.objectNumbers;
+    if (pageIndex >= length) this.readObjectNumbers(getNextBatch(length, pageIndex));
+    return this.objectNumbers[pageIndex] ?? 0;
+  }
+
+  /** Reads ahead for one time slice. Returns true once all frames are known. */
+  preloadFrames(): boolean {
+    const { pageCount } = this.getFile();
+    const deadlineMs = performance.now() + PRELOAD_SLICE_MS;
+    while (this.objectNumbers.length < pageCount) {
+      this.readObjectNumbers({ startIndex: this.objectNumbers.length, count: 1 });
+      if (performance.now() > deadlineMs) return false;
+    }
+    this.getFrame(pageCount - 1);
+    return true;
+  }
+
+  private readObjectNumbers(range: PageRange): void {
+    const { pdfium, handle, pageCount } = this.getFile();
+    for (const pageIndex of listPageIndexes(range, pageCount)) {
+      this.objectNumbers.push(pdfium.api.EPDFDoc_GetPageObjectNumberByIndex(handle, pageIndex));
+    }
+  }
+
+  private readFrames(range: PageRange): void {
     const file = this.getFile();
-    const startIndex = this.frames.length;
-    const endIndex = Math.min(
-      Math.max(minPageCount + MIN_BATCH_PAGE_COUNT, 2 * startIndex),
-      file.pageCount,
-    );
-    if (endIndex <= startIndex) return;
-    const batch = Array.from({ length: endIndex - startIndex }, (_, offset) =>
-      readFrame(file, startIndex + offset),
-    );
+    const batch = listPageIndexes(range, file.pageCount).map((index) => readFrame(file, index));
+    if (batch.length === 0) return;
     const userUnits = readUserUnits(file);
-    const { api } = file.pdfium;
-    batch.forEach((frame, offset) => {
-      const objectNumber = api.EPDFDoc_GetPageObjectNumberByIndex(file.handle, startIndex + offset);
-      this.frames.push(frame && { ...frame, userUnit: userUnits.get(objectNumber) ?? 1 });
-    });
+    for (const frame of batch) {
+      const userUnit = userUnits.get(this.getObjectNumber(this.frames.length)) ?? 1;
+      this.frames.push(frame && { ...frame, userUnit });
+    }
   }
 }

@@ -5,7 +5,7 @@ import { PdfError } from '../../rpc/types';
 import type { ByteSource } from '../pdfium/ByteSource';
 import type { Pdfium } from '../pdfium/Pdfium';
 import { PdfiumFile } from '../pdfium/PdfiumFile';
-import { PageFrames } from './PageFrames';
+import { DEFAULT_FRAME, PageFrames } from './PageFrames';
 
 /** A loaded page keeps its decoded images: about 25 MB for an A4 colour scan at 300 dpi. */
 const MAX_CACHED_PAGE_COUNT = 3;
@@ -17,7 +17,8 @@ export interface LoadedPage {
   readonly handle: number;
   /** 0 for a document without a form. */
   readonly formHandle: number;
-  readonly frame: PdfPageFrame;
+  /** Lazy, because text extraction does not need it. Throws for a page past the size limit. */
+  readonly getFrame: () => PdfPageFrame;
 }
 
 export function exceedsPageSizeLimit(frame: PdfPageFrame): boolean {
@@ -89,13 +90,21 @@ export class PageLoader {
       this.close();
       this.file = reopenedFile;
     }
-    const frame = this.frames.getFrame(pageIndex);
-    if (frame) checkPageSize(frame, pageIndex);
-    const handle = this.pdfium.api.FPDF_LoadPage(this.file.handle, pageIndex);
-    if (!frame || handle === 0) {
+    const { api } = this.pdfium;
+    // By index, a reopened file would read the dictionaries of all preceding pages again.
+    const objectNumber = this.frames.getObjectNumber(pageIndex);
+    const handle =
+      api.EPDFDoc_LoadPageByObjectNumber(this.file.handle, objectNumber) ||
+      api.FPDF_LoadPage(this.file.handle, pageIndex);
+    if (handle === 0) {
       throw new PdfError('PAGE_FAILED', `FPDF_LoadPage failed for pageIndex ${pageIndex}`);
     }
-    return { pdfium: this.pdfium, handle, formHandle: this.getFormHandle(), frame };
+    const getFrame = (): PdfPageFrame => {
+      const frame = this.frames.getFrame(pageIndex) ?? DEFAULT_FRAME;
+      checkPageSize(frame, pageIndex);
+      return frame;
+    };
+    return { pdfium: this.pdfium, handle, formHandle: this.getFormHandle(), getFrame };
   }
 
   /** The form environment draws field values. This build of PDFium has no JavaScript engine. */

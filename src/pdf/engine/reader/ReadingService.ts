@@ -4,6 +4,7 @@ import type { DocumentDescriptor, ReadCall } from '../../rpc/protocol';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
 import { createReadMethods } from './createReadMethods';
 import { PageLoader } from './PageLoader';
+import { warmUpReader } from './warmUpReader';
 
 const MAX_OPEN_DOCUMENT_COUNT = 4;
 
@@ -19,6 +20,10 @@ export class ReadingService {
     private readonly environment: Promise<WorkerEnvironment>,
   ) {
     createRpc(port, this);
+  }
+
+  async warmUp(): Promise<void> {
+    await warmUpReader(await this.environment);
   }
 
   async readDocument(document: DocumentDescriptor, call: ReadCall): Promise<unknown> {

@@ -3,6 +3,18 @@ import { normaliseRotation, type Rotation } from '../../../domain/pageGeometry';
 import type { Pdfium } from '../pdfium/Pdfium';
 import type { LoadedPage } from './PageLoader';
 
+export const NO_GLYPH = -1;
+
+export interface PageCharacter {
+  /** One code point. */
+  readonly text: string;
+  readonly glyphIndex: number;
+}
+
+export function joinCharacters(characters: readonly PageCharacter[]): string {
+  return characters.map(({ text }) => text).join('');
+}
+
 /** An FPDF_TEXTPAGE: the page's glyphs, with the spaces and line breaks that PDFium infers. */
 export class TextPage {
   readonly glyphCount: number;
@@ -21,7 +33,9 @@ export class TextPage {
   }
 
   isGenerated(glyphIndex: number): boolean {
-    return this.pdfium.api.FPDFText_IsGenerated(this.handle, glyphIndex) === 1;
+    return (
+      glyphIndex === NO_GLYPH || this.pdfium.api.FPDFText_IsGenerated(this.handle, glyphIndex) === 1
+    );
   }
 
   isLineEndHyphen(glyphIndex: number): boolean {

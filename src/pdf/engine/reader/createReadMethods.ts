@@ -42,6 +42,7 @@ export function createReadMethods(loader: PageLoader, encodeImage: ImageEncoder)
   const { pageCount } = loader.file;
   return {
     getInfo: () => readInfo(loader),
+    preloadPageTree: () => loader.frames.preloadFrames(),
     getPageGeometries: (range) =>
       // Starting at the last page reads the whole range as one batch.
       listPageIndexes(range, pageCount)

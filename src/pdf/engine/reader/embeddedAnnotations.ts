@@ -1,6 +1,10 @@
 import { containsPoint, getPointBounds, type Rect } from '../../../domain/geometry';
-import { transformRect } from '../../../domain/matrix';
-import { getUserToPageMatrix, type OrientedRect } from '../../../domain/pageGeometry';
+import { invertMatrix, transformRect } from '../../../domain/matrix';
+import {
+  getPageToDisplayMatrix,
+  getUserToPageMatrix,
+  type OrientedRect,
+} from '../../../domain/pageGeometry';
 import type { EmbeddedAnnotation } from '../../../domain/pdfContent';
 import type { TextLayout } from '../../../domain/text/textLayout';
 import type { Pdfium } from '../pdfium/Pdfium';
@@ -25,6 +29,7 @@ const ANNOTATION_TYPES: TypesBySubtype = {
   3: 'freeText',
   15: 'ink',
 };
+const NO_ROTATE_FLAG = 0x10;
 const HIDDEN_OR_NO_VIEW_FLAGS = 0x02 | 0x20;
 
 function readText(pdfium: Pdfium, annotation: number, key: string): string | null {
@@ -55,6 +60,12 @@ function readRects(pdfium: Pdfium, annotation: number): Rect[] {
   if (rects.length > 0) return rects;
   api.FPDFAnnot_GetRect(annotation, scratch);
   return [pdfium.getScratchRect()];
+}
+
+/** A NoRotate annotation stays upright by turning against the page about its top left corner. */
+function counterRotateRect({ x, y, width, height, rotation }: OrientedRect): OrientedRect {
+  const [a, b, c, d] = invertMatrix(getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation }));
+  return { ...transformRect([a, b, c, d, x, y], { x: 0, y: 0, width, height }), rotation };
 }
 
 /** Returns the text under `rects`, and gives each rectangle the rotation of its text. */
@@ -90,15 +101,18 @@ export function readEmbeddedAnnotations(
   for (let index = 0; index < annotationCount; index++) {
     const annotation = api.EPDFPage_GetAnnotRaw(handle, pageIndex, index);
     const type = ANNOTATION_TYPES[api.FPDFAnnot_GetSubtype(annotation)];
-    if (type && (api.FPDFAnnot_GetFlags(annotation) & HIDDEN_OR_NO_VIEW_FLAGS) === 0) {
+    const flags = api.FPDFAnnot_GetFlags(annotation);
+    if (type && (flags & HIDDEN_OR_NO_VIEW_FLAGS) === 0) {
       annotations.push({
         pageIndex,
         type,
         color: readColor(pdfium, annotation),
-        rects: readRects(pdfium, annotation).map((rect) => ({
-          ...transformRect(userToPage, rect),
-          rotation: frame.rotation,
-        })),
+        rects: readRects(pdfium, annotation)
+          .map((rect) => ({
+            ...transformRect(userToPage, rect),
+            rotation: frame.rotation,
+          }))
+          .map((rect) => (flags & NO_ROTATE_FLAG ? counterRotateRect(rect) : rect)),
         quotedText: null,
         noteText: readText(pdfium, annotation, 'Contents'),
         author: readText(pdfium, annotation, 'T'),

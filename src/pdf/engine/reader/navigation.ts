@@ -83,8 +83,8 @@ function readLinkTarget(loader: PageLoader, link: number): PdfLink['target'] | n
 
 /** Omits links that run a script, launch a file or have no valid destination. */
 export function readLinks(loader: PageLoader, pageIndex: number): PdfLink[] {
-  const { pdfium, handle, frame } = loader.getPage(pageIndex);
-  const userToPage = getUserToPageMatrix(frame);
+  const { pdfium, handle, getFrame } = loader.getPage(pageIndex);
+  const userToPage = getUserToPageMatrix(getFrame());
   const links: PdfLink[] = [];
   const cursor = pdfium.allocateStruct([0]);
   while (pdfium.api.FPDFLink_Enumerate(handle, cursor, pdfium.scratch)) {

@@ -2,12 +2,8 @@ import { transformRect } from '../../../domain/matrix';
 import { getUserToPageMatrix, type Rotation } from '../../../domain/pageGeometry';
 import type { TextLayout } from '../../../domain/text/textLayout';
 import type { LoadedPage } from './PageLoader';
-import { NO_GLYPH, readCharacters, type PageCharacter } from './readCharacters';
-import { TextPage } from './TextPage';
-
-function joinCharacters(characters: readonly PageCharacter[]): string {
-  return characters.map(({ text }) => text).join('');
-}
+import { readCharacters } from './readCharacters';
+import { joinCharacters, TextPage } from './TextPage';
 
 /** Hundredths of a point keep the JSON short. */
 function roundCoordinate(valuePt: number): number {
@@ -23,14 +19,14 @@ export function readPageText(page: LoadedPage): string {
 
 export function readTextLayout(page: LoadedPage): TextLayout {
   const textPage = new TextPage(page);
-  const userToPage = getUserToPageMatrix(page.frame);
+  const userToPage = getUserToPageMatrix(page.getFrame());
   const characters = readCharacters(textPage);
   const boxes: number[] = [];
   const rotations: Rotation[] = [];
   let rotation: Rotation = 0;
   for (const { text, glyphIndex } of characters) {
     let box = [0, 0, 0, 0];
-    if (glyphIndex !== NO_GLYPH && !textPage.isGenerated(glyphIndex)) {
+    if (!textPage.isGenerated(glyphIndex)) {
       const { x, y, width, height } = transformRect(userToPage, textPage.getBox(glyphIndex));
       box = [x, y, width, height].map(roundCoordinate);
       rotation = textPage.getRotation(glyphIndex);

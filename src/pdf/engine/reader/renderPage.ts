@@ -43,13 +43,13 @@ function renderRegion(
 }
 
 export function renderTile(page: LoadedPage, { pixelsPerPoint, pixelRect }: TileRequest): Bitmap {
-  const { widthPt, heightPt, rotation } = getFrameGeometry(page.frame);
+  const { widthPt, heightPt, rotation } = getFrameGeometry(page.getFrame());
   const pageSizePx = scaleSize({ width: widthPt, height: heightPt }, pixelsPerPoint);
   return renderRegion(page, pageSizePx, ((360 - rotation) / 90) % 4, pixelRect);
 }
 
 export function renderThumbnail(page: LoadedPage, maxSidePx: number): Bitmap {
-  const sizePt = getDisplayedSize(getFrameGeometry(page.frame));
+  const sizePt = getDisplayedSize(getFrameGeometry(page.getFrame()));
   const sizePx = scaleSize(sizePt, maxSidePx / Math.max(sizePt.width, sizePt.height));
   return renderRegion(page, sizePx, 0, { x: 0, y: 0, ...sizePx });
 }

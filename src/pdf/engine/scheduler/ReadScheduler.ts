@@ -1,4 +1,5 @@
-import { isEngineFailure } from '../../rpc/createRpc';
+import { AbortError } from '../../../domain/task';
+import { isEngineFailure, type Rpc } from '../../rpc/createRpc';
 import type { DocumentInfo, PageRange, ReadCall, ReadRequest } from '../../rpc/protocol';
 import { PdfError, type RequestPriority } from '../../rpc/types';
 import { listPageIndexes } from '../listPageIndexes';
@@ -26,6 +27,8 @@ type ContentCall = Extract<ReadCall, { method: 'getPageTexts' | 'getEmbeddedAnno
 
 interface DocumentState {
   info?: DocumentInfo;
+  isPageTreeLoaded?: boolean;
+  hasRenderedTile?: boolean;
   /** Consecutive crashes and timeouts by method and page. After two, further calls fail at once. */
   readonly failureCounts: Map<string, number>;
 }
@@ -36,9 +39,18 @@ function isContentCall(call: ReadCall): call is ContentCall {
 
 function isBackgroundCall(call: ReadCall, { pageCount, bufferedSizeBytes }: DocumentInfo): boolean {
   if (bufferedSizeBytes > MAX_DUPLICATED_BUFFER_SIZE_BYTES) return false;
-  if (call.method === 'getPageGeometries') return call.parameters.count > MAX_FOREGROUND_PAGE_COUNT;
   if (call.method === 'getOutline') return pageCount > MAX_FOREGROUND_PAGE_COUNT;
   return isContentCall(call);
+}
+
+function needsPageTree(call: ReadCall): boolean {
+  if (call.method !== 'getPageGeometries') return call.method === 'getLinks';
+  return call.parameters.startIndex + call.parameters.count > MAX_FOREGROUND_PAGE_COUNT;
+}
+
+/** Work done in advance may fail silently: the request that needs it repeats it and reports. */
+function runSpeculatively(work: Promise<void>): void {
+  work.catch(() => undefined);
 }
 
 /** Sends single-page calls to the render worker and whole-document work to background workers. */
@@ -53,7 +65,9 @@ export class ReadScheduler {
       { length: backgroundWorkerCount },
       () => new WorkerQueue({ createWorker, idleTimeoutMs: BACKGROUND_IDLE_TIMEOUT_MS }),
     );
-    this.renderQueue.startWorker();
+    runSpeculatively(
+      this.renderQueue.runCall((rpc) => rpc.warmUp(), { timeoutMs: BASE_TIMEOUT_MS }),
+    );
   }
 
   private get queues(): WorkerQueue<ReadingService>[] {
@@ -66,9 +80,16 @@ export class ReadScheduler {
       failureCounts: new Map(),
     };
     this.documents.set(document.documentId, state);
+    if (needsPageTree(call)) await this.loadPageTree(request, signal, state);
     if (call.parameters && 'pageIndex' in call.parameters) {
       const callKey = `${call.method} of pageIndex ${call.parameters.pageIndex}`;
-      return this.readPage(request, signal, state, callKey);
+      const result = await this.readPage(request, signal, state, callKey);
+      if (call.method === 'renderTile' && !state.hasRenderedTile) {
+        // The document is being read, so a jump to a distant page may follow.
+        state.hasRenderedTile = true;
+        runSpeculatively(this.loadPageTree({ ...request, priority: 'index' }, signal, state));
+      }
+      return result;
     }
 
     const infoRequest = { ...request, call: INFO_CALL };
@@ -110,11 +131,32 @@ export class ReadScheduler {
     signal: AbortSignal,
     wrapCall = (sendCall: () => Promise<unknown>): Promise<unknown> => sendCall(),
   ): Promise<unknown> {
-    return queue.runCall((rpc) => wrapCall(() => rpc.readDocument(document, call)), {
+    const sendCall = (rpc: Rpc<ReadingService>): Promise<unknown> => {
+      // A worker would open a closed document again and never release it.
+      if (!this.documents.has(document.documentId)) throw new AbortError();
+      return wrapCall(() => rpc.readDocument(document, call));
+    };
+    return queue.runCall(sendCall, {
       timeoutMs: BASE_TIMEOUT_MS + Math.round(document.sizeBytes / MIN_READ_RATE_BYTES_PER_MS),
       priority: PRIORITIES[priority],
       signal,
     });
+  }
+
+  /** Loads in slices, between which tiles render. */
+  private async loadPageTree(
+    request: ReadRequest,
+    signal: AbortSignal,
+    state: DocumentState,
+  ): Promise<void> {
+    const call: ReadCall = { method: 'preloadPageTree', parameters: null };
+    while (!state.isPageTreeLoaded) {
+      state.isPageTreeLoaded = (await this.runRequest(
+        this.renderQueue,
+        { ...request, call },
+        signal,
+      )) as boolean;
+    }
   }
 
   private async readPage(

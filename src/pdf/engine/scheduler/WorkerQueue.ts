@@ -67,7 +67,7 @@ export class WorkerQueue<Api extends object> {
   }
 
   /** Returns the running worker's API, after starting one if needed. */
-  startWorker(): Rpc<Api> {
+  private startWorker(): Rpc<Api> {
     if (!this.instance) {
       const worker = this.options.createWorker((message) => {
         if (this.instance?.worker !== worker) return;

@@ -23,7 +23,7 @@ export interface EngineRuntime {
 
 /** Answers the app's `EngineApi` calls on `port`. */
 export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void {
-  const requests = new Map<number, { controller: AbortController; documentId: number | null }>();
+  const abortControllers = new Map<number, AbortController>();
   const readScheduler = new ReadScheduler(
     runtime.createReadingWorker,
     runtime.backgroundWorkerCount,
@@ -33,18 +33,11 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
     configure: runtime.configure,
     checkLiveness: () => undefined,
     readDocument: (requestId, request) =>
-      trackRequest(requestId, request.document.documentId, (signal) =>
-        readScheduler.readDocument(request, signal),
-      ),
+      trackRequest(requestId, (signal) => readScheduler.readDocument(request, signal)),
     writePdf: (requestId, request) =>
-      trackRequest(requestId, null, (signal) => runWrite(requestId, request, signal)),
-    cancelRequest: (requestId) => requests.get(requestId)?.controller.abort(),
-    closeDocument: (documentId) => {
-      for (const request of requests.values()) {
-        if (request.documentId === documentId) request.controller.abort();
-      }
-      return readScheduler.closeDocument(documentId);
-    },
+      trackRequest(requestId, (signal) => runWrite(requestId, request, signal)),
+    cancelRequest: (requestId) => abortControllers.get(requestId)?.abort(),
+    closeDocument: (documentId) => readScheduler.closeDocument(documentId),
   };
   const app = createRpc<WriteCallbacks>(createJsonPort(port), api);
   const writeQueue = new WorkerQueue<WritingService>({
@@ -56,12 +49,11 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
 
   function trackRequest<Result>(
     requestId: number,
-    documentId: number | null,
     runRequest: (signal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {
     const controller = new AbortController();
-    requests.set(requestId, { controller, documentId });
-    return runRequest(controller.signal).finally(() => requests.delete(requestId));
+    abortControllers.set(requestId, controller);
+    return runRequest(controller.signal).finally(() => abortControllers.delete(requestId));
   }
 
   function runWrite(
