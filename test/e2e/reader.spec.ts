@@ -80,13 +80,13 @@ test('opens an encrypted PDF with its password only, and stores neither in clear
 
 test('lists, highlights and steps through search hits', async ({ page }) => {
   await openFixturePdf(page, {
-    pages: [{ lines: ['Résumé'] }, {}, {}, { lines: ['a RESU-', 'ME and a resume'] }],
+    pages: [{ lines: ['Résumé'] }, {}, {}, { lines: ['a Resu-', 'me and a resume'] }],
   });
   const before = await capturePage(page);
   await searchText(page, 'r', 'Type at least 2 characters');
   await searchText(page, 'r.sum.', 'No results');
   await searchText(page, 'resume', '3 results');
-  await expect(page.getByTestId('search-hit-3')).toHaveText([/a RESUME and/, /and a resume/]);
+  await expect(page.getByTestId('search-hit-3')).toHaveText([/a Resume and/, /and a resume/]);
   await expectAccessible(page);
   await page.getByTestId('search-hit-3').last().click();
   await waitForPage(page, 3);

@@ -62,7 +62,7 @@ export const SearchHitList = observer(function SearchHitList({
   results,
 }: SearchHitListProps): ReactNode {
   const styles = useStyles();
-  const listRef = useRef<VirtualizedList>(null);
+  const listRef = useRef<InstanceType<typeof VirtualizedList>>(null);
   const { fontScale } = useWindowDimensions();
   const rowHeight =
     Math.ceil(ROW_TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * spacing.sm;
