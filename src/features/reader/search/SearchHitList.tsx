@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, VirtualizedList } from 'react-native';
 import { createThemedStyles, describeError, radii, spacing, Text, Touchable } from '../../../ui';
 import { useAsyncValue } from '../../pdfSession/useAsyncValue';
@@ -67,10 +67,14 @@ export const SearchHitList = observer(function SearchHitList({
   const rowHeight =
     Math.ceil(ROW_TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * spacing.sm;
   const { activeHitIndex } = reader.search;
+  const [listHeight, setListHeight] = useState(0);
+  const scrollOffset = useRef(0);
   useEffect(() => {
-    if (activeHitIndex === null) return;
-    listRef.current?.scrollToIndex({ index: activeHitIndex, viewPosition: 0.5 });
-  }, [activeHitIndex]);
+    if (activeHitIndex === null || listHeight === 0) return;
+    const rowTop = activeHitIndex * rowHeight - scrollOffset.current;
+    if (rowTop >= 0 && rowTop + rowHeight <= listHeight) return;
+    listRef.current?.scrollToIndex({ index: activeHitIndex, viewPosition: 0.5, animated: false });
+  }, [activeHitIndex, listHeight, rowHeight]);
   return (
     <VirtualizedList
       ref={listRef}
@@ -82,6 +86,10 @@ export const SearchHitList = observer(function SearchHitList({
       renderItem={({ item }) => (
         <SearchHitRow reader={reader} results={results} hitIndex={item} height={rowHeight} />
       )}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      onScroll={({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }}
       initialNumToRender={14}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { MIN_QUERY_LENGTH } from '../../../domain/text/textSearch';
 import {
   Button,
@@ -64,7 +64,12 @@ export const SearchField = observer(function SearchField({ reader }: ReaderProps
       autoCorrect={false}
       enterKeyHint="search"
       onChangeText={(query) => reader.findText(query)}
-      onSubmitEditing={() => search.activateAdjacentHit(1)}
+      // With a hardware keyboard the field keeps the focus, so that Enter steps through the hits.
+      blurOnSubmit={false}
+      onSubmitEditing={() => {
+        if (Keyboard.isVisible()) Keyboard.dismiss();
+        search.activateAdjacentHit(1);
+      }}
       trailing={
         search.query !== '' && (
           <IconButton
