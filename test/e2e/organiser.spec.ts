@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createPdf } from '../fixtures/pdf';
-import { captureDownload, expect, expectAccessible, getButton, test } from '../support/app';
+import { expect, expectAccessible, getButton, test } from '../support/app';
 import { connectPointers, dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import {
   createNotebook,
@@ -10,8 +10,10 @@ import {
   selectLibraryItems,
   submitDialogText,
 } from '../support/library';
-import { downloadOpenPdf, getThumbnail, pressDocumentAction } from '../support/organiser';
+import { pressAction, shareDocument } from '../support/editor';
 import { readPdfPages } from '../support/pdfReader';
+
+const getThumbnail = (page: Page, index: number) => page.getByTestId(`page-thumbnail-${index}`);
 
 async function getThumbnailCenter(page: Page, index: number) {
   const box = (await getThumbnail(page, index).boundingBox())!;
@@ -21,11 +23,11 @@ async function getThumbnailCenter(page: Page, index: number) {
 async function openOrganiser(page: Page, pageCount: number) {
   await importPdf(page, 'Report.pdf', await createPdf({ pages: pageCount }));
   await openLibraryItem(page, 'Report.pdf');
-  await pressDocumentAction(page, 'Organise pages');
+  await pressAction(page, 'Organise pages');
 }
 
 async function readSharedTexts(page: Page) {
-  return (await readPdfPages(await downloadOpenPdf(page))).map(({ text }) => text);
+  return (await readPdfPages(await shareDocument(page))).map(({ text }) => text);
 }
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -121,7 +123,7 @@ test('arranges the pages of a notebook without dragging', async ({ page }) => {
     [0.2, 0.2],
     [0.6, 0.3],
   ]);
-  await pressDocumentAction(page, 'Organise pages');
+  await pressAction(page, 'Organise pages');
   await getButton(page, 'Insert').click();
   await getButton(page, 'Grid page').click();
   await getThumbnail(page, 1).click();
