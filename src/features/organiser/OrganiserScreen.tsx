@@ -31,7 +31,7 @@ export function OrganiserScreen(): ReactNode {
 
   if (store) {
     return (
-      <Screen>
+      <Screen hasBottomInset={false}>
         <OrganiserView store={store} />
       </Screen>
     );

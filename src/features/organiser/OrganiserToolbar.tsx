@@ -1,8 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { rotateSelection } from '../../domain/pages/pageDraft';
-import { Menu, showError, useAnchorRef } from '../../ui';
-import { ActionBar, ActionButton } from '../../ui/ActionBar';
+import { ActionBar, ActionButton, Menu, showError, useAnchorRef } from '../../ui';
 import {
   deleteSelectedPages,
   extractSelectedPages,

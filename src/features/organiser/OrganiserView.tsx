@@ -2,6 +2,7 @@ import { usePreventRemove } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Size } from '../../domain/geometry';
 import {
   hasChanges,
@@ -22,6 +23,7 @@ import {
   TopBar,
   useBackHandler,
   useScreenMargin,
+  useTheme,
 } from '../../ui';
 import { useShortcut } from '../editor/useShortcut';
 import { PageGrid } from './grid/PageGrid';
@@ -74,6 +76,8 @@ const SelectionBar = observer(function SelectionBar({ store }: StoreProps): Reac
 
 export const OrganiserView = observer(function OrganiserView({ store }: StoreProps): ReactNode {
   const { draft } = store;
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const [viewport, setViewport] = useState<Size | null>(null);
   const [isClosing, setIsClosing] = useState(false);
   const closeIfAllowed = async (
@@ -143,7 +147,9 @@ export const OrganiserView = observer(function OrganiserView({ store }: StorePro
       <View style={styles.fill} onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
         {viewport && viewport.width > 0 && <PageGrid store={store} viewport={viewport} />}
       </View>
-      <OrganiserToolbar store={store} />
+      <View style={{ backgroundColor: colors.surface, paddingBottom: insets.bottom }}>
+        <OrganiserToolbar store={store} />
+      </View>
     </>
   );
 });
