@@ -101,7 +101,6 @@ function ShareSheetContent({ document, onClose }: Omit<ShareSheetProps, 'isVisib
       </View>
       {document.kind === 'pdf' && (
         <ListRow
-          aria-label="Export summary"
           title="Export summary"
           subtitle="Highlights and notes as a Markdown file"
           icon="notes"
