@@ -12,14 +12,10 @@ import { getPixel } from '../support/bitmap';
 import { dragOnPage, expectStrokeCount } from '../support/canvas';
 import { createNotebook, importPdf, openLibraryItem } from '../support/library';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
+import { pressAction } from '../support/reader';
 
 async function openShareSheet(page: Page, content?: string) {
-  if (await getButton(page, 'Share').isVisible()) {
-    await getButton(page, 'Share').click();
-  } else {
-    await getButton(page, 'More').click();
-    await page.getByText('Share', { exact: true }).click();
-  }
+  await pressAction(page, 'Share');
   if (content) await page.getByRole('radio', { name: content, exact: true }).click();
 }
 
