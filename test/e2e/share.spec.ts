@@ -12,7 +12,7 @@ import { getPixel } from '../support/bitmap';
 import { dragOnPage, expectStrokeCount } from '../support/canvas';
 import { createNotebook, importPdf, openLibraryItem } from '../support/library';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
-import { pressAction } from '../support/reader';
+import { pressAction } from '../support/editor';
 
 async function openShareSheet(page: Page, content?: string) {
   await pressAction(page, 'Share');

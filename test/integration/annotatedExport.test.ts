@@ -19,6 +19,7 @@ const NON_LATIN_NOTES = [
   '你好世界',
   'こんにちは',
   '안녕',
+  '👍',
 ];
 
 function createStickyNotes(noteTexts: readonly string[]) {
@@ -124,7 +125,7 @@ describe('export with notes', () => {
   );
 
   it('keeps each note once, in any script, through a second export and import', async () => {
-    const noteTexts = [...NON_LATIN_NOTES, 'a) >> /JS (\\ \n endobj', '👍', 'þÿ'];
+    const noteTexts = [...NON_LATIN_NOTES, 'a) >> /JS (\\ \n endobj', 'þÿ'];
     const first = await exportAnnotated(await createPdf({ pages: 1 }), 'notes', [
       { items: createStickyNotes(noteTexts) },
     ]);

@@ -1,9 +1,11 @@
+import type { FontScript } from '../../rpc/protocol';
+
 /** What the writing worker provides to a job. Node tests provide the same. */
 export interface WriteContext {
   /** Reads a file that the job names by `FileSystem` path. */
   readFile(path: string): Promise<Uint8Array>;
-  readFont(script: 'latin' | 'arabic' | 'hebrew' | 'jp' | 'kr' | 'sc' | 'tc'): Promise<Uint8Array>;
-  /** Saves `bytes` through PDFium, which repairs most files that libpdf rejects. */
+  readFont(script: FontScript): Promise<Uint8Array>;
+  /** Saves `bytes` through PDFium, which repairs most damaged files. */
   rewriteWithPdfium(
     bytes: Uint8Array,
     options: { password: string | null; shouldDecrypt: boolean },

@@ -1,10 +1,11 @@
+import { concatenateBytes } from '../../concatenateBytes';
 import { toBytes } from './byteStrings';
 import { ENTRY_TYPE } from './CosFileReader';
 import type { SecurityHandler } from './encryption';
 import { CosStream, createDict, type CosDict, type CosObject, type CosReference } from './model';
 import { SectionWriter } from './SectionWriter';
 import { Serialiser } from './Serialiser';
-import { concatenateBytes, createFlateStream } from './streamFilters';
+import { createFlateStream } from './streamFilters';
 
 /** Larger streams compress better, but a reader inflates a whole stream to reach one object. */
 const OBJECT_STREAM_SIZE_BYTES = 64 * 1024;

@@ -1,8 +1,8 @@
+import { concatenateBytes } from '../../concatenateBytes';
 import { toBytes } from './byteStrings';
 import { CosStream, createDict, type CosDict, type CosReference } from './model';
 import { SectionWriter } from './SectionWriter';
 import type { SourceFile } from './sourceFile';
-import { concatenateBytes } from './streamFilters';
 
 const RETAINED_TRAILER_KEYS = ['Root', 'Info', 'ID', 'Encrypt'];
 

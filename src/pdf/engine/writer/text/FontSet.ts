@@ -3,6 +3,7 @@ import { TTFFont } from 'fontkit/formats/TTFFont';
 import { ArabicShaper } from 'fontkit/shapers/ArabicShaper';
 import { HebrewShaper } from 'fontkit/shapers/HebrewShaper';
 import { IndicShaper } from 'fontkit/shapers/IndicShaper';
+import type { FontScript } from '../../../rpc/protocol';
 import { toByteString } from '../objects/byteStrings';
 import type { WriteContext } from '../writeContext';
 import { SubsetFont } from './SubsetFont';
@@ -11,9 +12,7 @@ registerFormat(TTFFont);
 // The Latin font also covers Devanagari.
 for (const shaper of [ArabicShaper, HebrewShaper, IndicShaper]) registerShaper(shaper);
 
-type FontScript = Parameters<WriteContext['readFont']>[0];
-
-const SMALL_FONTS: readonly FontScript[] = ['latin', 'arabic', 'hebrew'];
+const SMALL_FONTS: readonly FontScript[] = ['latin', 'arabic', 'hebrew', 'emoji'];
 
 /** Returns the fonts to try, in order. Kana or Hangul in `text` selects the forms of its ideographs. */
 export function getFallbackOrder(text: string): FontScript[] {
