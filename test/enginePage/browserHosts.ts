@@ -11,7 +11,7 @@ import { CHROMIUM_LAUNCH_OPTIONS } from '../support/chromium';
 export type BrowserHost = (
   files: EngineFiles,
   props: EngineHostProps,
-) => Promise<() => Promise<unknown>>;
+) => Promise<() => Promise<void>>;
 
 export const startChromiumHost: BrowserHost = async ({ pageUrl, fontUrls }, props) => {
   const browser = await chromium.launch({

@@ -15,13 +15,13 @@ import { serveEngine } from '../../src/pdf/engine/scheduler/serveEngine';
 import type { EngineWorker } from '../../src/pdf/engine/scheduler/WorkerQueue';
 import type { WorkerEnvironment } from '../../src/pdf/engine/WorkerEnvironment';
 import { runWriteJob } from '../../src/pdf/engine/writer/runWriteJob';
-import type { WriteContext } from '../../src/pdf/engine/writer/writeContext';
+import type { WriteContext, WriteOutput } from '../../src/pdf/engine/writer/writeContext';
 import { PdfEngineClient } from '../../src/pdf/PdfEngineClient';
 import type { FileLocation, FontScript } from '../../src/pdf/rpc/protocol';
 import type { EncodedImage } from '../../src/pdf/rpc/types';
 import type { WriteJob } from '../../src/pdf/rpc/writeJob';
 import type { FileSystem } from '../../src/platform/FileSystem';
-import type { Bitmap } from './bitmap';
+import { findChangedBounds, type Bitmap } from './bitmap';
 
 type FilesByPath = Readonly<Record<string, Uint8Array>>;
 
@@ -122,6 +122,13 @@ export function decodeImage({ base64 }: EncodedImage): Bitmap {
   return PNG.sync.read(Buffer.from(base64, 'base64'));
 }
 
+/** Returns the bounding box of the pixels that are not white. */
+export function findInkBounds(bitmap: Bitmap) {
+  const { width, height, data } = bitmap;
+  const blankBitmap = { width, height, data: new Uint8Array(data.length).fill(255) };
+  return findChangedBounds(blankBitmap, bitmap, { x: 0, y: 0, width, height });
+}
+
 export function createWriteContext(files: FilesByPath = {}): WriteContext {
   return {
     readFile: async (path) => files[path],
@@ -132,10 +139,13 @@ export function createWriteContext(files: FilesByPath = {}): WriteContext {
   };
 }
 
+export async function verifyWithPdfium(job: WriteJob, output: WriteOutput, files: FilesByPath) {
+  await verifyOutput(await getPdfium(), job, output, async (path) => files[path]);
+}
+
 /** Runs `job` and verifies its output with PDFium, as the writing worker does. */
 export async function runVerifiedJob(job: WriteJob, files: FilesByPath = {}) {
-  const context = createWriteContext(files);
-  const output = await runWriteJob(job, context);
-  await verifyOutput(await getPdfium(), job, output, context.readFile);
+  const output = await runWriteJob(job, createWriteContext(files));
+  await verifyWithPdfium(job, output, files);
   return output;
 }

@@ -14,7 +14,7 @@ const PRIORITIES: Record<RequestPriority, number> = {
 };
 const BASE_TIMEOUT_MS = 20_000;
 /** Any call may have to open the file, and WebKit then reads all of it. */
-const MIN_READ_RATE_BYTES_PER_MS = 10_000;
+const MIN_READ_RATE_BYTES_PER_MS = 4000;
 const BACKGROUND_IDLE_TIMEOUT_MS = 5000;
 /** A larger file that cannot be read in ranges is held by the render worker only. */
 const MAX_DUPLICATED_BUFFER_SIZE_BYTES = 32_000_000;

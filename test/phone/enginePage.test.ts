@@ -1,0 +1,119 @@
+/** Runs the engine page from `file:`. bundles.test.ts checks that phones get these same bytes. */
+import { once } from 'node:events';
+import fs from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
+import { PdfEngineClient } from '../../src/pdf/PdfEngineClient';
+import { startChromiumHost, startWebKitHost } from '../enginePage/browserHosts';
+import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
+import { createJapanesePdf, createPdf } from '../fixtures/pdf';
+import { createNoisePdf } from '../fixtures/pdfScan';
+import { decodeImage, findInkBounds } from '../support/nodeEngine';
+import { readPdfPages } from '../support/pdfReader';
+
+const directory = fs.mkdtempSync(path.join(tmpdir(), 'engine page é-'));
+const pageHtml = fs.readFileSync(path.join(ENGINE_OUTPUT_DIRECTORY, 'engine.html'), 'utf8');
+const fontUrls = { jp: pathToFileURL(path.join(ENGINE_OUTPUT_DIRECTORY, 'fallback_jp.otf')).href };
+const SOURCE = { path: 'input.pdf', password: null };
+let fileCount = 0;
+
+function writeTemporaryFile(extension: string, content: string | Uint8Array) {
+  const filePath = path.join(directory, `${fileCount++}.${extension}`);
+  fs.writeFileSync(filePath, content);
+  return pathToFileURL(filePath).href;
+}
+
+afterAll(() => fs.rmSync(directory, { recursive: true }));
+
+describe.each([
+  ['Chromium', startChromiumHost],
+  ['WebKitGTK', startWebKitHost],
+])('the engine page in %s', (_name, startHost) => {
+  async function startEngine(html: string) {
+    const fileSystem = new MemoryFileSystem();
+    fileSystem.getFileUrl = async (filePath) =>
+      writeTemporaryFile('pdf', fileSystem.readFile(filePath));
+    const client = new PdfEngineClient(fileSystem);
+    const pageUrl = writeTemporaryFile('html', html);
+    const stopHost = await startHost({ pageUrl, fontUrls }, client.channel.hostProps);
+    const openBytes = (bytes: Uint8Array, password: string | null = null) => {
+      fileSystem.files.set(SOURCE.path, bytes);
+      return client.openDocument({ ...SOURCE, password });
+    };
+    return { fileSystem, client, openBytes, stopHost };
+  }
+
+  /** Asks the page to open a file from a local server, and returns how often it connected. */
+  async function countNetworkRequests(html: string) {
+    let requestCount = 0;
+    const server = createServer((_request, response) => response.end(String(++requestCount)));
+    await once(server.listen(0, '127.0.0.1'), 'listening');
+    const { fileSystem, openBytes, stopHost } = await startEngine(html);
+    onTestFinished(() => stopHost().finally(() => server.close()));
+    fileSystem.getFileUrl = async () =>
+      `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+    await expect(openBytes(await createPdf({ pages: 1 }))).rejects.toMatchObject({
+      code: 'ENGINE_FAILED',
+    });
+    return requestCount;
+  }
+
+  let engine: Awaited<ReturnType<typeof startEngine>>;
+  beforeAll(async () => {
+    engine = await startEngine(pageHtml);
+    return engine.stopHost;
+  }, 60_000);
+
+  it('renders a tile and reads text', async () => {
+    const filledRects = [{ x: 20, y: 10, width: 30, height: 40 }];
+    const pdf = await engine.openBytes(await createPdf({ pages: [{ filledRects }] }));
+    const pixelRect = { x: 0, y: 0, width: 128, height: 128 };
+    const tile = await pdf.renderTile({ pageIndex: 0, pixelsPerPoint: 2, pixelRect });
+    expect(findInkBounds(decodeImage(tile))).toEqual({ x: 40, y: 20, width: 60, height: 80 });
+    expect(await pdf.getPageTexts(0, 1)).toEqual(['Page 1']);
+  });
+
+  it('loads a fallback font', async () => {
+    const pdf = await engine.openBytes(await createJapanesePdf('日本語'));
+    expect(await pdf.getPageTexts(0, 1)).toEqual(['日本語']);
+    expect(findInkBounds(decodeImage(await pdf.renderThumbnail(0, 400)))).not.toBeNull();
+  });
+
+  it('reads a file that is too large to preload, and reopens it', async () => {
+    const pdf = await engine.openBytes(await createNoisePdf(20));
+    const images = await Promise.all(
+      Array.from({ length: 21 }, (_, index) => pdf.renderThumbnail(index % 20, 100)),
+    );
+    expect(images[0].mimeType).toBe('image/jpeg');
+    expect(new Set(images.map(({ base64 }) => base64)).size).toBe(20);
+    expect(images[20]).toEqual(images[0]);
+  });
+
+  it('writes a file', async () => {
+    const password = 'pässword';
+    const { source } = await engine.openBytes(await createPdf({ pages: 2, password }), password);
+    await engine.client.writePdf({ type: 'decrypted', source }, 'output.pdf');
+    const pages = await readPdfPages(engine.fileSystem.readFile('output.pdf'));
+    expect(pages.map(({ text }) => text)).toEqual(['Page 1', 'Page 2']);
+  });
+
+  it('makes no network request, unless its policy is removed', async () => {
+    expect(await countNetworkRequests(pageHtml)).toBe(0);
+    expect(await countNetworkRequests(pageHtml.replace(/<meta http-equiv.*/, ''))).toBeGreaterThan(
+      0,
+    );
+  });
+
+  it('fails with ENGINE_FAILED when the WebAssembly binary is corrupt', async () => {
+    const { openBytes, stopHost } = await startEngine(pageHtml.replace('id="pdfium">', '$&AAAA'));
+    onTestFinished(stopHost);
+    await expect(openBytes(await createPdf({ pages: 1 }))).rejects.toMatchObject({
+      code: 'ENGINE_FAILED',
+    });
+  });
+});
