@@ -4,10 +4,11 @@ import type { ByteSource } from '../pdfium/ByteSource';
 
 /** Up to this size, one request for the whole file is faster than many range requests. */
 const MAX_PRELOADED_SIZE_BYTES = 16_000_000;
-const BLOCK_SIZE_BYTES = 64 * 1024;
+const BLOCK_SIZE_BYTES = 32 * 1024;
 /** Blocks overlap by this much, so that no parser read spans two of them. */
 const BLOCK_OVERLAP_BYTES = 4096;
-const MAX_CACHED_BLOCK_COUNT = 64;
+/** A scan has each page dictionary in a different block. */
+const MAX_CACHED_BLOCK_COUNT = 384;
 
 /** Synchronous, because PDFium's read callback cannot wait. */
 export function requestBytes(url: string, range?: { start: number; end: number }): Uint8Array {
