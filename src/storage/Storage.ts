@@ -182,7 +182,7 @@ export interface SettingsRepository {
   saveSetting(key: string, value: unknown): Promise<void>;
 }
 
-export interface PageRef {
+interface PageRef {
   readonly pageId: string;
   readonly pageIndex: number;
 }
@@ -223,7 +223,7 @@ export interface ThumbnailCache {
   saveThumbnail(key: ThumbnailKey, image: string): Promise<void>;
 }
 
-export interface ItemHit extends PageRef {
+interface ItemHit extends PageRef {
   readonly document: Document;
   readonly item: PageItem;
   /** The note, quoted text or text box content that matches. */
@@ -271,7 +271,7 @@ export interface RestoreSummary {
   readonly incompleteNames: readonly string[];
 }
 
-export interface BackupService {
+interface BackupService {
   writeBackup(path: string, options?: TaskOptions): Promise<BackupSummary>;
   /** Adds the backup's content in one transaction, or nothing. It overwrites nothing. */
   restoreBackup(path: string, options?: TaskOptions): Promise<RestoreSummary>;

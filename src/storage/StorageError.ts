@@ -25,7 +25,7 @@ export class StorageError extends Error {
 
 /** expo-sqlite and expo-file-system report the cause of a failure only in the message. */
 const MESSAGE_PATTERNS: readonly [StorageErrorCode, RegExp][] = [
-  ['DISK_FULL', /disk is full|ENOSPC|no space left|out of space|enough space|QuotaExceeded/i],
+  ['DISK_FULL', /disk is full|ENOSPC|no space|out of space|enough space|QuotaExceeded/i],
   [
     'DATABASE_DAMAGED',
     /image is malformed|malformed database|not a database|unsupported file format/,
