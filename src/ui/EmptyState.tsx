@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { spacing } from './tokens';
 
 const ILLUSTRATION_MIN_WINDOW_HEIGHT = 520;
+const TITLE_MAX_WIDTH = 270;
 
 interface EmptyStateProps {
   readonly icon?: IconName;
@@ -16,7 +17,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollView
       contentContainerStyle={styles.container}
@@ -25,7 +26,12 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
     >
       {height >= ILLUSTRATION_MIN_WINDOW_HEIGHT && <Illustration icon={icon} />}
       <View style={styles.texts}>
-        <Text variant="title" role="heading" isCentered>
+        <Text
+          variant="title"
+          role="heading"
+          isCentered
+          style={{ maxWidth: TITLE_MAX_WIDTH * fontScale }}
+        >
           {title}
         </Text>
         {message ? (
@@ -47,6 +53,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xl,
   },
-  texts: { width: '100%', maxWidth: 380, gap: spacing.sm },
+  texts: { width: '100%', maxWidth: 380, alignItems: 'center', gap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 });

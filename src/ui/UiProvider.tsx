@@ -3,12 +3,15 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme, View, type ViewStyle } from 'react-native';
 import { DialogHost } from './overlay/dialogs';
 import { OverlayHost } from './overlay/Overlay';
 import { ToastHost } from './overlay/toasts';
 import { getThemePreference, IsDarkContext } from './theme';
 import { TITLE_FONT_FAMILY } from './tokens';
+
+// A browser can still scroll `hidden` overflow, which would shift the app as a sheet or toast enters.
+const ROOT_STYLE = { flex: 1, overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
 
 /** Mount it inside the gesture root, the safe-area provider and every context that sheets use. */
 export const UiProvider = observer(function UiProvider({
@@ -25,9 +28,11 @@ export const UiProvider = observer(function UiProvider({
   return (
     <IsDarkContext value={isDark}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <OverlayHost>{children}</OverlayHost>
-      <DialogHost />
-      <ToastHost />
+      <View style={ROOT_STYLE}>
+        <OverlayHost>{children}</OverlayHost>
+        <DialogHost />
+        <ToastHost />
+      </View>
     </IsDarkContext>
   );
 });

@@ -47,7 +47,8 @@ export const radii = { page: 4, control: 14, sheet: 22 } as const;
 /** Values for the `boxShadow` style. */
 export const shadows = {
   page: '0 1px 4px rgba(10, 30, 20, 0.22)',
-  floating: '0 6px 24px rgba(4, 14, 9, 0.26)',
+  // The second shadow separates a floating layer from a dark surface beneath it.
+  floating: '0 6px 24px rgba(4, 14, 9, 0.26), 0 0 0 1px rgba(255, 255, 255, 0.12)',
 } as const;
 
 export const TOUCH_TARGET_SIZE = 44;

@@ -9,7 +9,7 @@ import { useServices } from '../shell/ServicesContext';
 import type { LibraryEntry } from './libraryEntry';
 
 /** An A4 page and the spine. */
-const NOTEBOOK_ASPECT_RATIO = 0.77;
+const COVER_ASPECT_RATIO = 0.77;
 
 function FolderCover({ width, hasFiles }: { width: number; hasFiles: boolean }): ReactNode {
   const { colors } = useTheme();
@@ -20,7 +20,8 @@ function FolderCover({ width, hasFiles }: { width: number; hasFiles: boolean }):
         fill={colors.notebookSpine}
       />
       {hasFiles && <Rect x={8} y={17} width={84} height={30} rx={3} fill={colors.paper} />}
-      <Rect y={23} width={100} height={57} rx={9} fill={colors.accentSoft} />
+      <Rect y={23} width={100} height={57} rx={9} fill={colors.notebookSpine} />
+      <Rect y={23} width={100} height={57} rx={9} fill={colors.paper} opacity={0.22} />
     </Svg>
   );
 }
@@ -28,11 +29,18 @@ function FolderCover({ width, hasFiles }: { width: number; hasFiles: boolean }):
 function DocumentCover({ document, height }: { document: Document; height: number }): ReactNode {
   const styles = useStyles();
   const { storage } = useServices();
+  if (document.encrypted) {
+    return (
+      <View style={[styles.page, styles.locked, { height }]}>
+        <Icon name="lock" color="notebookSpine" size={Math.max(18, height / 4)} />
+      </View>
+    );
+  }
   if (document.kind === 'pdf') {
     return <PdfThumbnail document={document} pageIndex={0} style={{ width: height, height }} />;
   }
   return (
-    <View style={[styles.notebook, { height }]}>
+    <View style={[styles.page, { height }]}>
       <NotebookThumbnail storage={storage} document={document} style={styles.firstPage} />
       <View style={styles.spine} />
     </View>
@@ -51,7 +59,7 @@ export function EntryCover({
   return (
     <View aria-hidden style={[styles.frame, { width: size }]}>
       {entry.type === 'folder' ? (
-        <FolderCover width={size * 0.86} hasFiles={entry.fileCount > 0} />
+        <FolderCover width={size * 0.76} hasFiles={entry.fileCount > 0} />
       ) : (
         <DocumentCover document={entry} height={size} />
       )}
@@ -61,13 +69,14 @@ export function EntryCover({
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { alignItems: 'center' },
-  notebook: {
-    aspectRatio: NOTEBOOK_ASPECT_RATIO,
+  page: {
+    aspectRatio: COVER_ASPECT_RATIO,
     overflow: 'hidden',
     borderRadius: radii.page,
     backgroundColor: colors.paper,
     boxShadow: shadows.page,
   },
+  locked: { alignItems: 'center', justifyContent: 'center' },
   firstPage: { flex: 1, marginLeft: '8%' },
   spine: {
     position: 'absolute',

@@ -39,10 +39,7 @@ export const EntryItem = observer(function EntryItem({
   const isSelected = store.selectedIds.has(entry.id);
   const isTile = tileCoverSize !== null;
   const details = formatEntryDetails(entry);
-  const accessoryStyle = [
-    styles.accessory,
-    isTile && { top: tileCoverSize + spacing.md, right: -spacing.xs },
-  ];
+  const accessoryStyle = [styles.accessory, isTile && styles.tileAccessory];
 
   function handlePress(): void {
     if (isSelecting) store.toggleSelection(entry.id);
@@ -61,19 +58,22 @@ export const EntryItem = observer(function EntryItem({
         onLongPress={isSelecting ? undefined : () => onShowInfo(entry)}
         style={[isTile ? styles.tile : styles.row, isSelected && styles.selected]}
       >
-        <View style={isTile && [styles.tileCover, { height: tileCoverSize }]}>
+        <View
+          style={
+            isTile && [
+              styles.tileCover,
+              { height: tileCoverSize + 2 * spacing.lg },
+              entry.type === 'folder' && styles.folderCover,
+            ]
+          }
+        >
           <EntryCover entry={entry} size={tileCoverSize ?? ROW_COVER_SIZE} />
         </View>
-        <View style={!isTile && styles.rowTexts}>
-          <Text
-            variant="label"
-            numberOfLines={2}
-            isCentered={isTile}
-            style={isTile && styles.tileName}
-          >
+        <View style={isTile ? styles.tileTexts : styles.rowTexts}>
+          <Text variant="label" numberOfLines={2}>
             {entry.name}
           </Text>
-          <Text variant="caption" color="textMuted" isCentered={isTile}>
+          <Text variant="caption" color="textMuted" style={isTile && styles.tileDetails}>
             {details.join(isTile ? '\n' : ' · ')}
           </Text>
         </View>
@@ -97,7 +97,7 @@ export const EntryItem = observer(function EntryItem({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  item: { justifyContent: 'center', margin: spacing.xs },
+  item: { flexGrow: 1, justifyContent: 'center', margin: spacing.xs },
   row: {
     minHeight: ROW_COVER_SIZE + 20,
     flexDirection: 'row',
@@ -109,10 +109,28 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   rowTexts: { flex: 1, gap: 2 },
-  tile: { gap: spacing.md, paddingVertical: spacing.md, borderRadius: radii.control },
-  tileCover: { alignItems: 'center', justifyContent: 'flex-end' },
-  tileName: { paddingHorizontal: 30, paddingBottom: 2 },
-  selected: { backgroundColor: colors.surfaceMuted },
+  tile: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  tileCover: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceMuted,
+  },
+  folderCover: { backgroundColor: colors.accentSoft },
+  tileTexts: {
+    flexGrow: 1,
+    minHeight: 80,
+    justifyContent: 'space-between',
+    gap: 2,
+    padding: spacing.md,
+  },
+  tileDetails: { paddingRight: spacing.lg },
+  tileAccessory: { right: -spacing.xs, bottom: -spacing.xs },
+  selected: { backgroundColor: colors.accentSoft },
   accessory: {
     position: 'absolute',
     right: 0,

@@ -18,8 +18,8 @@ import type { LibraryEntry } from './libraryEntry';
 import type { LibraryStore } from './LibraryStore';
 import { RecentDocuments } from './RecentDocuments';
 
-const PHONE_TILE = { minWidth: 156, coverSize: 132 };
-const TABLET_TILE = { minWidth: 188, coverSize: 160 };
+const PHONE_TILE = { minWidth: 156, coverSize: 124 };
+const TABLET_TILE = { minWidth: 188, coverSize: 156 };
 
 interface EntryListProps {
   readonly store: LibraryStore;

@@ -55,6 +55,8 @@ export function BottomPanel({
           animationConfigs={ANIMATION_CONFIG}
           backgroundComponent={null}
           handleComponent={DragHandle}
+          // An attached sheet extends below its clipping view, which a browser scrolls on focus.
+          detached
           enablePanDownToClose
           enableContentPanningGesture={false}
           enableOverDrag={false}

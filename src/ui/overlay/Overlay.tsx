@@ -75,19 +75,18 @@ export const OverlayHost = observer(function OverlayHost({
   readonly children: ReactNode;
 }): ReactNode {
   return (
-    <View style={styles.host}>
+    <>
       <Layer isCovered={overlays.size > 0}>{children}</Layer>
       {[...overlays].map(([id, element], index) => (
         <Layer key={id} isCovered={index < overlays.size - 1}>
           {element}
         </Layer>
       ))}
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  host: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
   content: { flex: 1, pointerEvents: 'box-none' },
 });
