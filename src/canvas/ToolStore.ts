@@ -35,7 +35,7 @@ export interface ToolSettings {
 }
 
 const DEFAULT_SETTINGS: ToolSettings = {
-  pen: { tool: 'pen', color: '#000000', widthPt: 2 },
+  pen: { tool: 'pen', color: '#000000', widthPt: 1.5 },
   marker: { tool: 'marker', color: '#ffd60a', widthPt: 14 },
   eraser: { mode: 'stroke', isMarkerOnly: false, radiusDp: 8 },
   stylusMode: 'automatic',

@@ -76,7 +76,7 @@ test('page edits are undoable, and the notebook reopens under its new name where
   for (const name of ['Grid', 'Letter', 'Landscape'])
     await page.getByRole('radio', { name }).click();
   await getButton(page, 'Done').click();
-  await getButton(page, 'Rename Notebook').click();
+  await getButton(page, 'Rename Notebook, 3 of 3').click();
   await submitDialogText(page, 'Biology');
   await getButton(page, 'Back').click();
   await openLibraryItem(page, 'Biology');

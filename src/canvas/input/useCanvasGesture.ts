@@ -17,7 +17,7 @@ import { handlePointerSample } from './pointerInput';
 const SECONDARY_BUTTON = 2;
 
 /** The type, pressure and buttons of a touch come from this project's gesture-handler patch. */
-function createSample(touch: TouchData, phase: PointerSample['phase']): PointerSample {
+export function createSample(touch: TouchData, phase: PointerSample['phase']): PointerSample {
   'worklet';
   const deviceType = touch.pointerType === PointerType.MOUSE ? 'mouse' : 'touch';
   return {

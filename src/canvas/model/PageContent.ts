@@ -20,6 +20,12 @@ function isPageObject(item: PageItem): item is PageObject {
   return item.kind !== 'stroke';
 }
 
+const APPEARANCE_KEYS = ['encodedPoints', 'tool', 'color', 'widthPt', 'zIndex'] as const;
+
+function hasSameAppearance(stroke: Stroke, other: Stroke | undefined): boolean {
+  return APPEARANCE_KEYS.every((key) => stroke[key] === other?.[key]);
+}
+
 /** The loaded items of one page. Change them through `DocumentModel`. */
 export class PageContent {
   readonly strokeIndex = new StrokeIndex();
@@ -79,10 +85,14 @@ export class PageContent {
     for (const { id } of removed) this.strokeIndex.removeStroke(id);
     this.strokeIndex.addStrokes(added);
     this.strokeCount = this.strokeIndex.size;
-    this.publishInk([
-      ...removed.map((stroke) => ({ stroke, isAppended: false })),
-      ...added.map((stroke) => ({ stroke, isAppended: stroke.zIndex >= this.nextZIndex })),
-    ]);
+    const removedById = new Map(removed.map((stroke) => [stroke.id, stroke]));
+    const updates: InkUpdate[] = [];
+    for (const stroke of added) {
+      if (hasSameAppearance(stroke, removedById.get(stroke.id))) removedById.delete(stroke.id);
+      else updates.push({ stroke, isAppended: stroke.zIndex >= this.nextZIndex });
+    }
+    for (const stroke of removedById.values()) updates.push({ stroke, isAppended: false });
+    this.publishInk(updates);
   }
 
   private publishInk(updates: readonly InkUpdate[]): void {

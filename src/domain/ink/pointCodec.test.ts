@@ -10,13 +10,13 @@ const point = fc.record({
   timeMs: fc.nat(10_000_000),
 });
 
-it('decodes any points to their quantised values', () => {
+it('decodes any points to their quantised values', async () => {
   const property = fc.property(fc.array(point), (points) => {
     expect(JSON.stringify(decodePoints(encodePoints(points)))).toBe(
       JSON.stringify(points.map(quantisePoint)),
     );
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });
 
 it('encodes the stored format, at four bytes for a nearby point', () => {

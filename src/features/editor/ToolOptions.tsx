@@ -120,7 +120,8 @@ const EraserOptions = observer(function EraserOptions({ tools }: ToolProps): Rea
 /** Shows the active colour, and opens the active tool's options. */
 export const ToolOptionsButton = observer(function ToolOptionsButton({
   tools,
-}: ToolProps): ReactNode {
+  isColorHidden,
+}: ToolProps & { readonly isColorHidden?: boolean }): ReactNode {
   const styles = useStyles();
   const anchorRef = useAnchorRef();
   const [isVisible, setIsVisible] = useState(false);
@@ -134,7 +135,7 @@ export const ToolOptionsButton = observer(function ToolOptionsButton({
         onPress={() => setIsVisible(true)}
         style={styles.button}
       >
-        {isEraser ? (
+        {isEraser || isColorHidden ? (
           <Icon name="sliders" />
         ) : (
           <ColorSwatch color={tools.inkStyle.color} size={28} icon="chevronDown" />

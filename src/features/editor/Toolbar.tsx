@@ -42,17 +42,27 @@ const QuickColors = observer(function QuickColors({ tools }: { tools: ToolStore 
     tools.updateSetting(inkStyle.tool, { ...inkStyle, color });
     tools.selectTool(inkStyle.tool);
   };
-  return INK_COLORS[inkStyle.tool].slice(0, QUICK_COLOR_COUNT).map(({ name, color }) => (
+  const presets = INK_COLORS[inkStyle.tool].slice(0, QUICK_COLOR_COUNT);
+  const swatches = presets.map(({ name, color }) => (
     <Touchable
       key={color}
       aria-label={`${name} ink`}
       isActive={color === inkStyle.color}
       onPress={() => selectColor(color)}
-      style={styles.swatch}
+      style={[styles.swatch, color === inkStyle.color && styles.activeSwatch]}
     >
-      <ColorSwatch color={color} size={18} />
+      <ColorSwatch color={color} size={color === inkStyle.color ? 26 : 18} />
     </Touchable>
   ));
+  return (
+    <>
+      {swatches}
+      <ToolOptionsButton
+        tools={tools}
+        isColorHidden={presets.some(({ color }) => color === inkStyle.color)}
+      />
+    </>
+  );
 });
 
 /** One row. Where it is narrow it has eight slots, two of which change with a PDF's active tool. */
@@ -130,7 +140,6 @@ export const Toolbar = observer(function Toolbar({
         {insertButton}
       </View>
       <View style={styles.tray}>
-        {optionsButton}
         <QuickColors tools={tools} />
       </View>
       <View style={styles.tray}>{historyButtons}</View>
@@ -152,6 +161,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
+  activeSwatch: { borderRadius: radii.control, backgroundColor: colors.accentSoft },
   swatch: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

@@ -1,40 +1,59 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { IconButton, MenuButton, navigateBack, spacing, useIsTablet } from '../../ui';
+import type { Document } from '../../domain/entities';
+import type { LibraryRepository } from '../../storage/Storage';
+import { describeError, MenuButton, showTextDialog, TopBar, useIsTablet } from '../../ui';
 import { EditorBody } from '../editor/EditorBody';
 import { FeatureSlot } from '../editor/FeatureSlot';
 import { useEditor } from '../editor/useEditor';
 import { useSharedFeatures } from '../editor/useSharedFeatures';
 import type { StoredDocument } from '../editor/useStoredDocument';
-import { NotebookTitle } from './NotebookTitle';
+import { useServices } from '../shell/ServicesContext';
 import { useNotebookActions } from './useNotebookActions';
+
+function showRenameDialog(
+  library: LibraryRepository,
+  { id, name }: Document,
+  onRename: (name: string) => void,
+): void {
+  const submitName = (newName: string): Promise<string | null> =>
+    library
+      .renameEntry({ type: 'document', id }, newName)
+      .then(onRename)
+      .then(() => null, describeError);
+  void showTextDialog({
+    title: 'Rename notebook',
+    label: 'Name',
+    initialValue: name,
+    confirmLabel: 'Rename',
+    onSubmit: submitName,
+  });
+}
 
 export const NotebookEditor = observer(function NotebookEditor({
   stored,
 }: {
   stored: StoredDocument;
 }): ReactNode {
+  const { storage } = useServices();
   const isTablet = useIsTablet();
   const editor = useEditor(stored, null);
   const [name, setName] = useState(stored.document.name);
   const notebook = { ...stored.document, name };
   const sharedFeatures = useSharedFeatures(editor, notebook);
   const features = [useNotebookActions(editor, notebook, !isTablet), ...sharedFeatures];
+  const subtitle = `${editor.viewport.currentPageIndex + 1} of ${editor.model.pages.length}`;
+  const titleAction = {
+    label: `Rename ${name}, ${subtitle}`,
+    onPress: () => showRenameDialog(storage.library, notebook, setName),
+  };
   return (
     <>
-      <View style={[styles.bar, isTablet && styles.tabletBar]}>
-        <IconButton icon="arrowLeft" label="Back" onPress={navigateBack} />
-        <NotebookTitle editor={editor} name={name} onRename={setName} />
+      <TopBar title={name} subtitle={subtitle} titleAction={titleAction}>
         <FeatureSlot features={features} slot="barActions" />
         <MenuButton items={features.flatMap(({ menuItems }) => menuItems ?? [])} />
-      </View>
+      </TopBar>
       <EditorBody editor={editor} features={features} />
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
-  tabletBar: { minHeight: 56, gap: spacing.xs, paddingHorizontal: spacing.md },
 });
