@@ -3,6 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 /** No bundle reads these, and they hold half of the files that Metro would crawl and watch. */
 const UNWATCHED_PATH_PATTERNS = [
+  'bench',
   'dist',
   'dev/dist',
   'test-results',

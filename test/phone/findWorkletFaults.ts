@@ -1,8 +1,6 @@
 import ts from 'typescript';
+import { WORKLET_HOST_PATTERN } from './workletHosts';
 
-/** The Babel plugin makes worklets of the callbacks of these functions, without a directive. */
-const WORKLET_HOST_PATTERN =
-  /^(useAnimated(Style|Props|Reaction|ScrollHandler)|useDerivedValue|useFrameCallback|use\w+Gesture|with(Timing|Spring|Decay|Repeat)|scheduleOnUI|runOnUI\w*)$/;
 /** Declaration files of functions that exist on the UI runtime. */
 const UI_RUNTIME_API_PATTERN =
   /node_modules\/(typescript\/lib|@shopify\/react-native-skia|react-native-(reanimated|worklets|gesture-handler)|react-native\/.*globals)/;

@@ -1,0 +1,42 @@
+const path = require('node:path');
+
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+/** Name prefixes of the packages that ship ES modules, Flow or JSX. */
+const TRANSFORMED_PACKAGES =
+  '@?react-native|@?expo|@shopify|@gorhom|standard-navigation|reanimated|lucide|mobx|uuid|birpc|rbush|quickselect|p-|is-network-error|mediabunny';
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  // Jest accepts these only at the top level.
+  delete preset.watchPlugins;
+  delete preset.passWithNoTests;
+  const [babelJest, babelOptions] = preset.transform[SCRIPT_PATTERN];
+  const transformer = [
+    babelJest,
+    { ...babelOptions, plugins: [require.resolve('./requireContextPlugin')] },
+  ];
+  return {
+    ...preset,
+    rootDir: path.join(__dirname, '../../..'),
+    roots: [__dirname],
+    testMatch: ['**/*.test.js'],
+    moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs'],
+    testEnvironment: require.resolve('./environment'),
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { ...preset.transform, [SCRIPT_PATTERN]: transformer, '\\.mjs$': transformer },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/flash-list/jestSetup.js',
+      '@shopify/react-native-skia/jestSetup.js',
+      '<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js',
+      require.resolve('./mockNativeModules'),
+    ],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 300_000 };
