@@ -7,21 +7,18 @@ const ROWS = [
   {
     icon: 'backup',
     title: 'Back up library',
-    subtitle: 'Save all documents, notes and recordings as one file.',
     errorTitle: 'Couldn’t back up',
     runAction: backUpLibrary,
   },
   {
     icon: 'restore',
     title: 'Restore from backup',
-    subtitle: 'Adds to your library. Nothing is replaced.',
     errorTitle: 'Couldn’t restore',
     runAction: restoreFromBackup,
   },
   {
     icon: 'checkCircle',
     title: 'Check library',
-    subtitle: 'Look for missing files and damaged notes.',
     errorTitle: 'The library didn’t pass its check',
     runAction: checkLibrary,
   },
@@ -41,14 +38,6 @@ export function BackupRows(): ReactNode {
   }
 
   return ROWS.map((row) => (
-    <ListRow
-      key={row.title}
-      icon={row.icon}
-      title={row.title}
-      subtitle={row.subtitle}
-      aria-label={row.title}
-      accessibilityHint={row.subtitle}
-      onPress={() => startAction(row)}
-    />
+    <ListRow key={row.title} icon={row.icon} title={row.title} onPress={() => startAction(row)} />
   ));
 }
