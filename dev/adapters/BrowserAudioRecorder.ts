@@ -1,0 +1,106 @@
+import {
+  RECORDING_BITS_PER_SECOND,
+  type AudioRecorder,
+  type Recording,
+} from '../../src/platform/audio';
+import type { FileSystem } from '../../src/platform/FileSystem';
+import { streamFile, writeFile } from '../../src/storage/fileContent';
+
+const CHUNK_DURATION_MS = 1000;
+const MICROPHONE_CONSTRAINTS = { audio: { channelCount: 1, echoCancellation: false } };
+
+function getStagingDirectory(path: string): string {
+  return `recording/${path}`;
+}
+
+function stopTracks(stream: MediaStream): void {
+  for (const track of stream.getTracks()) track.stop();
+}
+
+function createLevelMeter(stream: MediaStream): { readLevelDb(): number; close(): Promise<void> } {
+  const context = new AudioContext();
+  const analyser = new AnalyserNode(context, { fftSize: 4096 });
+  const samples = new Float32Array(analyser.fftSize);
+  context.createMediaStreamSource(stream).connect(analyser);
+  return {
+    readLevelDb() {
+      analyser.getFloatTimeDomainData(samples);
+      return 20 * Math.log10(Math.min(1, Math.max(0, ...samples)));
+    },
+    close: () => context.close(),
+  };
+}
+
+/** Stages each second as a file of its own, because the browser commits a file only on closing it. */
+export class BrowserAudioRecorder implements AudioRecorder {
+  readonly fileExtension = 'webm';
+
+  constructor(private readonly fileSystem: FileSystem) {}
+
+  async requestPermission(): Promise<boolean> {
+    if ((await navigator.permissions.query({ name: 'microphone' })).state === 'granted')
+      return true;
+    try {
+      stopTracks(await navigator.mediaDevices.getUserMedia(MICROPHONE_CONSTRAINTS));
+      return true;
+    } catch (error) {
+      if (error instanceof DOMException && error.name === 'NotAllowedError') return false;
+      throw error;
+    }
+  }
+
+  async startRecording(path: string): Promise<Recording> {
+    const stream = await navigator.mediaDevices.getUserMedia(MICROPHONE_CONSTRAINTS);
+    const meter = createLevelMeter(stream);
+    const recorder = new MediaRecorder(stream, {
+      mimeType: 'audio/webm;codecs=opus',
+      audioBitsPerSecond: RECORDING_BITS_PER_SECOND,
+    });
+    let chunkCount = 0;
+    let writing = Promise.resolve();
+    let failure: { error: unknown } | null = null;
+    recorder.ondataavailable = ({ data }) => {
+      writing = writing.then(() => this.writeChunk(path, chunkCount++, data));
+      writing.catch((error: unknown) => (failure = { error }));
+    };
+    const stopping = new Promise((resolve) => (recorder.onstop = resolve));
+    recorder.start(CHUNK_DURATION_MS);
+    const startMs = performance.now();
+    return {
+      readStatus() {
+        if (failure) throw failure.error;
+        return {
+          positionMs: performance.now() - startMs,
+          levelDb: meter.readLevelDb(),
+          isInterrupted: recorder.state !== 'recording' || stream.getTracks()[0].muted,
+        };
+      },
+      async stop() {
+        recorder.stop();
+        stopTracks(stream);
+        await Promise.all([stopping, meter.close()]);
+        await writing;
+      },
+    };
+  }
+
+  async collectRecording(path: string): Promise<void> {
+    const chunkPaths = await this.fileSystem.listFiles(getStagingDirectory(path));
+    if (chunkPaths.length === 0) return;
+    // A file with content is complete: a kill interrupted the deletion of its chunks.
+    if (!(await this.fileSystem.getFileSize(path))) {
+      await writeFile(this.fileSystem, path, async (appendChunk) => {
+        for (const chunkPath of chunkPaths.sort())
+          await streamFile(this.fileSystem, chunkPath)(appendChunk);
+      });
+    }
+    await this.fileSystem.deletePath(getStagingDirectory(path));
+  }
+
+  private writeChunk(path: string, chunkIndex: number, data: Blob): Promise<void> {
+    const chunkPath = `${getStagingDirectory(path)}/${String(chunkIndex).padStart(6, '0')}`;
+    return writeFile(this.fileSystem, chunkPath, async (appendChunk) =>
+      appendChunk(await data.bytes()),
+    );
+  }
+}

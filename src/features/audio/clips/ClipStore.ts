@@ -1,0 +1,74 @@
+import { observable, runInAction } from 'mobx';
+import PQueue from 'p-queue';
+import type { AudioClip } from '../../../domain/entities';
+import { createId } from '../../../domain/id';
+import type { Unsubscribe } from '../../../domain/task';
+import { finishRecording, type FinishServices } from './finishRecording';
+
+/** Creates, finishes and deletes the clips of all documents. It outlives every screen. */
+export class ClipStore {
+  /** Why the latest attempt to finish a recording failed. */
+  readonly errorsByFileId = observable.map<string, unknown>([], { deep: false });
+  private readonly openFileIds = new Set<string>();
+  private readonly listeners = new Set<() => void>();
+  private readonly finishQueue = new PQueue({ concurrency: 1 });
+
+  constructor(private readonly services: FinishServices) {}
+
+  /** Notifies after a clip is closed, finished or deleted. */
+  subscribe(listener: () => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Leaves out the clip that is being recorded. */
+  async listClips(documentId: string): Promise<AudioClip[]> {
+    const clips = await this.services.storage.clips.listClips(documentId);
+    return clips.filter(({ fileId }) => !this.openFileIds.has(fileId));
+  }
+
+  /** Stores the clip before any audio exists, so that the next start finds it after a kill. */
+  async openClip(
+    documentId: string,
+    extension: string,
+  ): Promise<{ clip: AudioClip; path: string }> {
+    const { clips, files } = this.services.storage;
+    const { id: fileId, path } = await files.createTemporaryFile(extension);
+    const clip = { id: createId(), documentId, fileId, durationMs: null, startedAt: Date.now() };
+    this.openFileIds.add(fileId);
+    await clips.saveClip(clip);
+    return { clip, path };
+  }
+
+  /** Call it when the recorder has stopped. Rejects if the clip could not be finished. */
+  async closeClip({ fileId }: AudioClip): Promise<void> {
+    this.openFileIds.delete(fileId);
+    this.notifyListeners();
+    await this.finishClips();
+    if (this.errorsByFileId.has(fileId)) throw this.errorsByFileId.get(fileId);
+  }
+
+  /** Finishes every clip that is not being recorded, and retries those that failed before. */
+  finishClips(): Promise<void> {
+    return this.finishQueue.add(async () => {
+      const clips = await this.services.storage.clips.listUnfinishedClips();
+      for (const fileId of new Set(clips.map((clip) => clip.fileId))) {
+        if (this.openFileIds.has(fileId)) continue;
+        runInAction(() => this.errorsByFileId.delete(fileId));
+        await finishRecording(this.services, fileId).catch((error: unknown) =>
+          runInAction(() => this.errorsByFileId.set(fileId, error)),
+        );
+        this.notifyListeners();
+      }
+    });
+  }
+
+  async deleteClip(clip: AudioClip): Promise<void> {
+    await this.services.storage.clips.deleteClip(clip);
+    this.notifyListeners();
+  }
+
+  private notifyListeners(): void {
+    for (const listener of this.listeners) listener();
+  }
+}
