@@ -3,11 +3,14 @@ import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { Fragment, useEffect, useState, type ReactNode } from 'react';
 import { useBackHandler, useIsTablet } from '../../ui';
+import { useAnnotationFeatures, useAnnotationStore } from '../annotations/useAnnotationFeatures';
 import { EditorBody } from '../editor/EditorBody';
 import { useEditor } from '../editor/useEditor';
 import { useSharedFeatures } from '../editor/useSharedFeatures';
 import { useShortcut } from '../editor/useShortcut';
+import { useNotesFeature } from '../notes/useNotesFeature';
 import { useServices } from '../shell/ServicesContext';
+import { useSignatureFeature } from '../signatures/useSignatureFeature';
 import { ReturnButton } from './navigation/ReturnButton';
 import { PanelSheet } from './panels/PanelSheet';
 import { SidePanel } from './panels/SidePanel';
@@ -44,11 +47,15 @@ export const PdfReader = observer(function PdfReader({ stored, session }: OpenPd
   useShortcut('find', () => reader.focusSearch());
   useModeExits(reader, isTablet ? reader.activePanel !== null : isPhoneSearch);
 
+  const annotations = useAnnotationStore(reader);
   const nightMode = useNightMode();
   // Extensions receive input in this order: a tap clears a selection before it does anything else.
   const features: ReaderFeature[] = [
     { extension: reader.extensions.selection },
     useReaderActions(reader, document),
+    ...useAnnotationFeatures(reader, annotations),
+    useSignatureFeature(annotations),
+    useNotesFeature(reader, annotations),
     ...useSharedFeatures(editor, document),
     { extension: reader.extensions.links },
     { extension: reader.extensions.search },
@@ -56,11 +63,15 @@ export const PdfReader = observer(function PdfReader({ stored, session }: OpenPd
     nightMode,
   ];
   const panels = features.flatMap((feature) => feature.panels ?? []);
+  const searchProps = {
+    reader,
+    searchTab: features.find((feature) => feature.searchTab)?.searchTab,
+  };
 
   return (
     <>
       {isPhoneSearch ? (
-        <PhoneSearchBar reader={reader} />
+        <PhoneSearchBar {...searchProps} />
       ) : (
         <ReaderTopBar reader={reader} title={document.name} features={features} panels={panels} />
       )}
@@ -69,7 +80,7 @@ export const PdfReader = observer(function PdfReader({ stored, session }: OpenPd
         features={features}
         isNightMode={nightMode.isEnabled}
         getPageLabel={(pageIndex) => reader.navigation.getPageLabel(pageIndex)}
-        sidePanel={isTablet && <SidePanel reader={reader} panels={panels} />}
+        sidePanel={isTablet && <SidePanel {...searchProps} panels={panels} />}
       >
         <ReturnButton reader={reader} />
         <TextSelectionMenu reader={reader}>
@@ -77,7 +88,7 @@ export const PdfReader = observer(function PdfReader({ stored, session }: OpenPd
             <Fragment key={index}>{selectionActions}</Fragment>
           ))}
         </TextSelectionMenu>
-        {isPhoneSearch && <PhoneSearchResults reader={reader} />}
+        {isPhoneSearch && <PhoneSearchResults {...searchProps} />}
       </EditorBody>
       {!isTablet && <PanelSheet reader={reader} panels={panels} />}
     </>

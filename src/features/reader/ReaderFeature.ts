@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { IconName } from '../../ui';
 import type { EditorFeature } from '../editor/EditorFeature';
+import type { SearchResults } from './search/SearchResults';
 
 export type PanelName = 'outline' | 'thumbnails' | 'bookmarks' | 'notes' | 'search';
 
@@ -13,8 +14,17 @@ export interface ReaderPanel {
   readonly content: ReactNode;
 }
 
+/** A second tab of search. It reads the query from `ReaderStore.search`. */
+export interface SearchTab {
+  readonly label: string;
+  readonly content: ReactNode;
+  /** May read observables. */
+  getProgress(): Pick<SearchResults, 'status' | 'hitCount'>;
+}
+
 /** What one feature adds to the reader. */
 export interface ReaderFeature extends EditorFeature {
+  readonly searchTab?: SearchTab;
   readonly panels?: readonly ReaderPanel[];
   /** Buttons in the menu of a text selection. */
   readonly selectionActions?: ReactNode;

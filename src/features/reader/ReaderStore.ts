@@ -125,6 +125,7 @@ export class ReaderStore {
     this.hasJumpedFromPanel = false;
     if (panel === 'search') return;
     this.search.setQuery('');
+    this.search.setScope('pageText');
     this.searchFocusCount = 0;
   }
 

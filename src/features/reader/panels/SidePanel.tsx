@@ -3,15 +3,21 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, IconButton, spacing, Text } from '../../../ui';
 import type { ReaderPanel } from '../ReaderFeature';
-import type { ReaderProps } from '../ReaderStore';
-import { SearchField, SearchResultsView, SearchStatusBar } from '../search/SearchPanel';
+import {
+  SearchField,
+  SearchResultsView,
+  SearchStatusBar,
+  SearchTabs,
+  type SearchProps,
+} from '../search/SearchPanel';
 
 const PANEL_WIDTH = 320;
 
 export const SidePanel = observer(function SidePanel({
   reader,
   panels,
-}: ReaderProps & { readonly panels: readonly ReaderPanel[] }): ReactNode {
+  searchTab,
+}: SearchProps & { readonly panels: readonly ReaderPanel[] }): ReactNode {
   const styles = useStyles();
   if (reader.activePanel === null) return null;
   const panel = panels.find(({ name }) => name === reader.activePanel);
@@ -33,8 +39,9 @@ export const SidePanel = observer(function SidePanel({
           <View style={styles.searchRow}>
             <SearchField reader={reader} />
           </View>
-          <SearchStatusBar reader={reader} />
-          <SearchResultsView reader={reader} />
+          <SearchTabs reader={reader} searchTab={searchTab} />
+          <SearchStatusBar reader={reader} searchTab={searchTab} />
+          <SearchResultsView reader={reader} searchTab={searchTab} />
         </>
       )}
     </View>

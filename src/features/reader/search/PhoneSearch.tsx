@@ -2,48 +2,48 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, IconButton, spacing } from '../../../ui';
-import type { ReaderProps } from '../ReaderStore';
-import { SearchField, SearchResultsView, SearchStatusBar } from './SearchPanel';
+import {
+  SearchField,
+  SearchResultsView,
+  SearchStatusBar,
+  SearchTabs,
+  type SearchProps,
+} from './SearchPanel';
 
 /** Replaces the top bar while searching. */
-export const PhoneSearchBar = observer(function PhoneSearchBar({ reader }: ReaderProps): ReactNode {
+export const PhoneSearchBar = observer(function PhoneSearchBar(props: SearchProps): ReactNode {
   const styles = useStyles();
-  const { search, hasJumpedFromPanel } = reader;
-
-  function toggleResults(): void {
-    if (hasJumpedFromPanel) reader.showPanel('search');
-    else if (search.activeHitIndex === null) search.activateAdjacentHit(1);
-    else search.activateHit(search.activeHitIndex);
-  }
-
+  const { reader } = props;
   return (
     <View>
       <View style={styles.fieldRow}>
         <IconButton icon="arrowLeft" label="Back" onPress={() => reader.showPanel(null)} />
         <SearchField reader={reader} />
       </View>
-      <SearchStatusBar reader={reader}>
-        <IconButton
-          icon="list"
-          label="List of results"
-          isActive={!!search.results?.hitCount && !hasJumpedFromPanel}
-          isDisabled={!search.results?.hitCount}
-          onPress={toggleResults}
-        />
+      {!reader.hasJumpedFromPanel && <SearchTabs {...props} />}
+      <SearchStatusBar {...props}>
+        {reader.hasJumpedFromPanel && (
+          <IconButton
+            icon="list"
+            label="List of results"
+            onPress={() => reader.showPanel('search')}
+          />
+        )}
       </SearchStatusBar>
     </View>
   );
 });
 
 /** Covers the page until a hit is chosen. */
-export const PhoneSearchResults = observer(function PhoneSearchResults({
-  reader,
-}: ReaderProps): ReactNode {
+export const PhoneSearchResults = observer(function PhoneSearchResults(
+  props: SearchProps,
+): ReactNode {
   const styles = useStyles();
+  const { reader } = props;
   if (reader.search.results === null || reader.hasJumpedFromPanel) return null;
   return (
     <View style={styles.results}>
-      <SearchResultsView reader={reader} />
+      <SearchResultsView {...props} />
     </View>
   );
 });
@@ -54,6 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.xs,
     padding: spacing.xs,
+    paddingRight: spacing.md,
     paddingBottom: 0,
   },
   results: {

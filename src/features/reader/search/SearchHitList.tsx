@@ -5,6 +5,7 @@ import { createThemedStyles, describeError, radii, spacing, Text, Touchable } fr
 import { useAsyncValue } from '../../pdfSession/useAsyncValue';
 import type { ReaderStore } from '../ReaderStore';
 import type { SearchResults } from './SearchResults';
+import { SnippetText } from './SnippetText';
 
 /** One caption line and two snippet lines at the default font size. */
 const ROW_TEXT_HEIGHT = 58;
@@ -46,11 +47,8 @@ const SearchHitRow = observer(function SearchHitRow({
         Page {reader.navigation.getPageLabel(pageIndex)}
       </Text>
       <Text numberOfLines={2} style={styles.snippet}>
-        {error === undefined ? snippet?.before : describeError(error)}
-        <Text variant="label" color="accent" style={styles.match}>
-          {snippet?.match}
-        </Text>
-        {snippet?.after}
+        {snippet && <SnippetText snippet={snippet} />}
+        {error !== undefined && describeError(error)}
       </Text>
     </Touchable>
   );
@@ -104,5 +102,4 @@ const useStyles = createThemedStyles((colors) => ({
   row: { padding: spacing.sm, borderRadius: radii.control },
   activeRow: { backgroundColor: colors.surfaceMuted },
   snippet: { fontSize: 15, lineHeight: 20 },
-  match: { backgroundColor: colors.accentSoft },
 }));

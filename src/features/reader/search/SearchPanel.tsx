@@ -8,17 +8,23 @@ import {
   formatCount,
   IconButton,
   ProgressBar,
+  SegmentedControl,
   spacing,
   Text,
   TextField,
 } from '../../../ui';
+import type { SearchTab } from '../ReaderFeature';
 import type { ReaderProps } from '../ReaderStore';
 import { SearchHitList } from './SearchHitList';
 import type { SearchResults } from './SearchResults';
 
 const MAX_QUERY_LENGTH = 1000;
 
-function getStatusText(results: SearchResults | null): string {
+export interface SearchProps extends ReaderProps {
+  readonly searchTab: SearchTab | undefined;
+}
+
+function getStatusText(results: Pick<SearchResults, 'status' | 'hitCount'> | null): string {
   if (results === null) return `Type at least ${MIN_QUERY_LENGTH} characters`;
   switch (results.status) {
     case 'searching':
@@ -68,7 +74,7 @@ export const SearchField = observer(function SearchField({ reader }: ReaderProps
       blurOnSubmit={false}
       onSubmitEditing={() => {
         if (Keyboard.isVisible()) Keyboard.dismiss();
-        search.activateAdjacentHit(1);
+        if (search.scope === 'pageText') search.activateAdjacentHit(1);
       }}
       trailing={
         search.query !== '' && (
@@ -88,29 +94,31 @@ export const SearchField = observer(function SearchField({ reader }: ReaderProps
   );
 });
 
-/** The hit count and progress, with previous and next. `children` are further buttons. */
-export const SearchStatusBar = observer(function SearchStatusBar({
-  reader,
-  children,
-}: ReaderProps & { readonly children?: ReactNode }): ReactNode {
-  const { search } = reader;
+export const SearchTabs = observer(function SearchTabs({
+  reader: { search },
+  searchTab,
+}: SearchProps): ReactNode {
+  if (searchTab === undefined) return null;
+  const options = [
+    { value: 'pageText', label: 'Text' },
+    { value: 'featureTab', label: searchTab.label },
+  ] as const;
+  return (
+    <SegmentedControl
+      label="Search in"
+      optionRole="tab"
+      options={options}
+      value={search.scope}
+      onChange={(scope) => search.setScope(scope)}
+      style={styles.tabs}
+    />
+  );
+});
+
+const HitStepper = observer(function HitStepper({ reader: { search } }: ReaderProps): ReactNode {
   const { results, activeHitIndex } = search;
   return (
-    <View style={styles.statusBar}>
-      <View style={styles.status}>
-        <Text
-          testID="search-status"
-          variant="caption"
-          color="textMuted"
-          isTabular
-          aria-live={results?.status === 'searching' ? 'off' : 'polite'}
-        >
-          {getStatusText(results)}
-        </Text>
-        {results?.status === 'searching' && results.fraction > 0 && (
-          <ProgressBar label="Search progress" fraction={results.fraction} />
-        )}
-      </View>
+    <>
       <IconButton
         icon="chevronUp"
         label="Previous result"
@@ -128,6 +136,37 @@ export const SearchStatusBar = observer(function SearchStatusBar({
         isDisabled={!results?.hitCount}
         onPress={() => search.activateAdjacentHit(1)}
       />
+    </>
+  );
+});
+
+/** The hit count and progress, with previous and next. `children` are further buttons. */
+export const SearchStatusBar = observer(function SearchStatusBar({
+  reader,
+  searchTab,
+  children,
+}: SearchProps & { readonly children?: ReactNode }): ReactNode {
+  const { results, scope } = reader.search;
+  const progress =
+    results && searchTab && scope === 'featureTab' ? searchTab.getProgress() : results;
+  const isSearching = progress?.status === 'searching';
+  return (
+    <View style={styles.statusBar}>
+      <View style={styles.status}>
+        <Text
+          testID="search-status"
+          variant="caption"
+          color="textMuted"
+          isTabular
+          aria-live={isSearching ? 'off' : 'polite'}
+        >
+          {getStatusText(progress)}
+        </Text>
+        {isSearching && scope === 'pageText' && !!results?.fraction && (
+          <ProgressBar label="Search progress" fraction={results.fraction} />
+        )}
+      </View>
+      {scope === 'pageText' && <HitStepper reader={reader} />}
       {children}
     </View>
   );
@@ -135,7 +174,9 @@ export const SearchStatusBar = observer(function SearchStatusBar({
 
 export const SearchResultsView = observer(function SearchResultsView({
   reader,
-}: ReaderProps): ReactNode {
+  searchTab,
+}: SearchProps): ReactNode {
+  if (reader.search.scope === 'featureTab') return searchTab?.content;
   const { results } = reader.search;
   const adviceText = getAdviceText(results);
   return (
@@ -163,7 +204,9 @@ export const SearchResultsView = observer(function SearchResultsView({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  tabs: { marginHorizontal: spacing.md, marginTop: spacing.sm },
   statusBar: {
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.lg,

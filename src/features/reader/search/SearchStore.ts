@@ -13,6 +13,7 @@ const PAGE_ORIGIN_RECT = { x: 0, y: 0, width: 0, height: 0 };
 
 export class SearchStore {
   query = '';
+  scope: 'pageText' | 'featureTab' = 'pageText';
   /** Null while `query` is too short. */
   results: SearchResults | null = null;
   activeHitIndex: number | null = null;
@@ -26,6 +27,8 @@ export class SearchStore {
   ) {
     makeObservable(this, {
       query: observable,
+      scope: observable,
+      setScope: action,
       results: observableRef,
       activeHitIndex: observable,
       setQuery: action,
@@ -37,6 +40,10 @@ export class SearchStore {
   setQuery(query: string): void {
     this.query = query;
     if (foldQuery(query) !== this.results?.foldedQuery) this.restartSearch();
+  }
+
+  setScope(scope: SearchStore['scope']): void {
+    this.scope = scope;
   }
 
   restartSearch(): void {

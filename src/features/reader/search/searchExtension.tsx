@@ -39,6 +39,7 @@ export function createSearchExtension(search: SearchStore): CanvasExtension {
   return {
     renderPageLayer: (layer, { pageIndex }) =>
       layer === 'selection' &&
+      search.scope === 'pageText' &&
       search.results?.hasHitsOnPage(pageIndex) && (
         <PageHighlights search={search} results={search.results} pageIndex={pageIndex} />
       ),

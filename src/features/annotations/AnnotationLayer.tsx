@@ -1,0 +1,43 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { compareShallow, computed } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useMemo, type ReactNode } from 'react';
+import { Drawing } from '../../canvas/drawing/Drawing';
+import type { PageContent } from '../../canvas/model/PageContent';
+import type { Annotation } from '../../domain/pageItems';
+import { drawAnnotationObject, drawTextMarkup } from './annotationDrawing';
+import { isAnnotation, isTextMarkupType } from './annotationTypes';
+
+interface AnnotationLayerProps {
+  readonly content: PageContent;
+  readonly layer: 'markup' | 'objects';
+}
+
+function isInLayer({ type, noteText }: Annotation, layer: AnnotationLayerProps['layer']): boolean {
+  if (layer === 'markup') return isTextMarkupType(type);
+  return noteText !== null || (type !== 'ink' && !isTextMarkupType(type));
+}
+
+/** One picture per page and layer, which a new stroke on the page does not record again. */
+export const AnnotationLayer = observer(function AnnotationLayer({
+  content,
+  layer,
+}: AnnotationLayerProps): ReactNode {
+  const annotations = useMemo(
+    () =>
+      computed(
+        () => content.objects.filter(isAnnotation).filter((item) => isInLayer(item, layer)),
+        { equals: compareShallow },
+      ),
+    [content, layer],
+  ).get();
+
+  function drawAnnotations(canvas: SkCanvas): void {
+    for (const annotation of annotations) {
+      if (layer === 'objects') drawAnnotationObject(canvas, annotation);
+      else if ('quotedText' in annotation) drawTextMarkup(canvas, annotation);
+    }
+  }
+
+  return annotations.length > 0 && <Drawing draw={drawAnnotations} />;
+});

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getRectUnion } from '../../domain/geometry';
+import type { Annotation } from '../../domain/pageItems';
+import { Button, IconButton, showToast, spacing, Text } from '../../ui';
+import { SelectionMenu } from '../editor/SelectionMenu';
+import { useShortcut } from '../editor/useShortcut';
+import { useServices } from '../shell/ServicesContext';
+import type { AnnotationStore } from './AnnotationStore';
+import { MARK_TYPES } from './annotationTypes';
+import { ColorButton } from './ColorButton';
+import { openLinkedNotebook } from './linkedNotebook';
+
+/** As many as fit beside the note and delete buttons at 360 dp. */
+const MENU_COLOR_COUNT = 5;
+
+interface AnnotationMenuProps {
+  readonly annotations: AnnotationStore;
+  readonly annotation: Annotation;
+}
+
+export function AnnotationMenu({ annotations, annotation }: AnnotationMenuProps): ReactNode {
+  const { storage } = useServices();
+  const { editor } = annotations;
+  const { type, pageId, rects, noteText } = annotation;
+
+  function deleteAnnotation(): void {
+    annotations.deleteAnnotation(annotation);
+    if (type === 'handwrittenInsert')
+      showToast('Marker removed. Its notebook is still in your library.');
+  }
+
+  // The lasso's shortcut deletes an annotation that is in `editor.selection`.
+  useShortcut('delete', deleteAnnotation, editor.selection.frame === null);
+  return (
+    <SelectionMenu
+      viewport={editor.viewport}
+      pageIndex={editor.model.getPageIndex(pageId)}
+      rect={getRectUnion(rects)}
+      label={`${MARK_TYPES[type].label} options`}
+    >
+      <View style={styles.column}>
+        {noteText !== null && (
+          <Text numberOfLines={4} style={styles.note}>
+            {noteText}
+          </Text>
+        )}
+        {type === 'handwrittenInsert' && (
+          <Button
+            icon="notebook"
+            label="Open notebook"
+            onPress={() => openLinkedNotebook(editor, storage, annotation.linkedNotebookId)}
+            style={styles.openButton}
+          />
+        )}
+        <View style={styles.row}>
+          {annotations
+            .getPalette(annotation)
+            .slice(0, MENU_COLOR_COUNT)
+            .map(({ name, color }) => (
+              <ColorButton
+                key={color}
+                name={name}
+                color={color}
+                isActive={color === annotation.color}
+                onPress={() => annotations.recolorAnnotation(annotation, color)}
+              />
+            ))}
+          <Button
+            variant="plain"
+            label={noteText === null ? 'Add note' : 'Edit note'}
+            onPress={() => annotations.beginNoteEdit(annotation)}
+            style={styles.noteButton}
+          />
+          <IconButton icon="trash" label="Delete" color="danger" onPress={deleteAnnotation} />
+        </View>
+      </View>
+    </SelectionMenu>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  note: { maxWidth: 340, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  openButton: { margin: spacing.xs },
+  noteButton: { paddingHorizontal: spacing.sm },
+});

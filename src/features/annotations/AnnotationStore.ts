@@ -1,0 +1,176 @@
+import { makeAutoObservable, observableRef } from 'mobx';
+import type { Editor } from '../../canvas/Editor';
+import type { InkPath } from '../../domain/ink/inkPath';
+import type { OrientedRect } from '../../domain/pageGeometry';
+import type { Annotation, Stroke, TextMarkupType } from '../../domain/pageItems';
+import type { Unsubscribe } from '../../domain/task';
+import { unwrapLines } from '../../domain/text/textSearch';
+import type { SettingsRepository } from '../../storage/Storage';
+import { INK_COLORS } from '../editor/inkColors';
+import type { SelectionStore } from '../reader/selection/SelectionStore';
+import { createAnnotationFields } from './annotationFactory';
+import { isTextMarkupType } from './annotationTypes';
+import { deriveInkGrouping, listInkStrokes } from './inkGrouping';
+
+type AnnotationType = Annotation['type'];
+type AnnotationRef = Pick<Annotation, 'id' | 'pageId'>;
+type Palette = typeof INK_COLORS.pen;
+/** The fields that depend on the type. */
+type TypeFields<Item = Annotation> = Item extends Annotation
+  ? Omit<Item, Exclude<keyof Annotation, 'type'>>
+  : never;
+
+const COLORS_SETTING_KEY = 'annotationColors';
+const [BLACK, BLUE, RED] = INK_COLORS.pen;
+const [YELLOW, GREEN] = INK_COLORS.marker;
+const DEFAULT_COLORS: Record<AnnotationType, Palette[number]> = {
+  highlight: YELLOW,
+  underline: BLUE,
+  squiggly: RED,
+  strikeout: RED,
+  sticky: YELLOW,
+  ink: BLACK,
+  signature: BLACK,
+  handwrittenInsert: GREEN,
+};
+
+/** Creates and edits the annotations of one PDF. Every edit is one undoable change. */
+export class AnnotationStore {
+  private lastColors: Partial<Record<AnnotationType, string>>;
+  /** An annotation that cannot be moved. A movable one is active by being `editor.selection`. */
+  private activeRef: AnnotationRef | null = null;
+  private noteEdit: (AnnotationRef & { readonly mergeKey: string }) | null = null;
+
+  constructor(
+    readonly editor: Editor,
+    private readonly settings: SettingsRepository,
+  ) {
+    this.lastColors = settings.getSetting(COLORS_SETTING_KEY, {});
+    makeAutoObservable<this, 'settings' | 'lastColors' | 'activeRef' | 'noteEdit'>(this, {
+      editor: false,
+      settings: false,
+      lastColors: observableRef,
+      activeRef: observableRef,
+      noteEdit: observableRef,
+    });
+  }
+
+  /** The annotation whose menu is shown. */
+  get activeAnnotation(): Annotation | null {
+    return this.findAnnotation(this.editor.selection.items.at(0) ?? this.activeRef);
+  }
+
+  get noteEditAnnotation(): Annotation | null {
+    return this.findAnnotation(this.noteEdit);
+  }
+
+  startInkGrouping(): Unsubscribe {
+    const { model } = this.editor;
+    return model.addChangeRule((change) => deriveInkGrouping(model, change));
+  }
+
+  getLastColor(type: AnnotationType): string {
+    return this.lastColors[type] ?? DEFAULT_COLORS[type].color;
+  }
+
+  setLastColor(type: AnnotationType, color: string): void {
+    this.lastColors = { ...this.lastColors, [type]: color };
+    this.settings.saveSetting(COLORS_SETTING_KEY, this.lastColors).catch(this.editor.reportError);
+  }
+
+  getTypePalette(type: AnnotationType): Palette {
+    return INK_COLORS.marker.includes(DEFAULT_COLORS[type]) ? INK_COLORS.marker : INK_COLORS.pen;
+  }
+
+  getPalette(annotation: Annotation): Palette {
+    const tool = this.listStrokes(annotation).at(0)?.tool;
+    return tool ? INK_COLORS[tool] : this.getTypePalette(annotation.type);
+  }
+
+  activateAnnotation(annotation: Annotation | null): void {
+    const isMovable =
+      annotation !== null && annotation.type !== 'ink' && !isTextMarkupType(annotation.type);
+    this.activeRef = isMovable ? null : annotation;
+    if (isMovable) this.editor.selection.selectItems([annotation]);
+    else if (this.editor.selection.items.at(0)?.kind === 'annotation')
+      this.editor.selection.clear();
+  }
+
+  /** Adds an annotation in its type's last colour, and activates it. */
+  async addAnnotation(
+    pageId: string,
+    rects: readonly OrientedRect[],
+    fields: TypeFields,
+  ): Promise<Annotation> {
+    const { model } = this.editor;
+    const content = await model.contents.loadContent(pageId);
+    const annotation = {
+      ...createAnnotationFields(content, rects, this.getLastColor(fields.type)),
+      ...fields,
+    };
+    model.applyChange({ added: [annotation], removed: [] });
+    this.activateAnnotation(annotation);
+    return annotation;
+  }
+
+  /** Turns the text of `selection` into markup, and clears it. */
+  markSelection(type: TextMarkupType, selection: SelectionStore): void {
+    const { current, rects, text } = selection;
+    selection.clearSelection();
+    if (current === null || rects.length === 0) return;
+    this.addAnnotation(current.pageId, rects, { type, quotedText: unwrapLines(text).trim() }).catch(
+      this.editor.reportError,
+    );
+  }
+
+  recolorAnnotation(annotation: Annotation, color: string): void {
+    const strokes = this.listStrokes(annotation);
+    const recolorPath = <Path extends InkPath>(path: Path): Path => ({ ...path, color });
+    const updated = { ...annotation, color, updatedAt: Date.now() };
+    if (updated.type === 'signature')
+      updated.drawing = { ...updated.drawing, strokes: updated.drawing.strokes.map(recolorPath) };
+    const added = [updated, ...strokes.map(recolorPath)];
+    this.editor.model.applyChange({ removed: [annotation, ...strokes], added });
+    this.setLastColor(annotation.type, color);
+  }
+
+  deleteAnnotation(annotation: Annotation): void {
+    this.activateAnnotation(null);
+    this.editor.model.applyChange({
+      removed: [annotation, ...this.listStrokes(annotation)],
+      added: [],
+    });
+  }
+
+  /** Everything typed until `endNoteEdit` is one undo step. */
+  beginNoteEdit({ id, pageId }: AnnotationRef): void {
+    this.noteEdit = { id, pageId, mergeKey: `note/${id}/${Date.now()}` };
+  }
+
+  setNoteText(text: string): void {
+    const annotation = this.noteEditAnnotation;
+    if (annotation === null) return;
+    const updated = { ...annotation, noteText: text.trim() || null, updatedAt: Date.now() };
+    if (updated.noteText === annotation.noteText) return;
+    this.editor.model.applyChange(
+      { removed: [annotation], added: [updated] },
+      this.noteEdit?.mergeKey,
+    );
+  }
+
+  endNoteEdit(): void {
+    this.noteEdit = null;
+    this.activateAnnotation(null);
+  }
+
+  private findAnnotation(reference: AnnotationRef | null): Annotation | null {
+    const item =
+      reference && this.editor.model.contents.getContent(reference.pageId)?.getItem(reference.id);
+    return item?.kind === 'annotation' ? item : null;
+  }
+
+  private listStrokes(annotation: Annotation): Stroke[] {
+    const content = this.editor.model.contents.getContent(annotation.pageId);
+    return content && annotation.type === 'ink' ? listInkStrokes(content, annotation) : [];
+  }
+}

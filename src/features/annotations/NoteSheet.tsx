@@ -1,0 +1,57 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import type { Annotation } from '../../domain/pageItems';
+import { Button, Sheet, Text, TextField } from '../../ui';
+import type { AnnotationStore } from './AnnotationStore';
+
+function NoteField({
+  annotations,
+  annotation,
+}: {
+  readonly annotations: AnnotationStore;
+  readonly annotation: Annotation;
+}): ReactNode {
+  const [text, setText] = useState(annotation.noteText ?? '');
+  return (
+    <TextField
+      testID="dialog-input"
+      label="Note text"
+      isLabelHidden
+      placeholder="Write a note"
+      multiline
+      autoFocus
+      value={text}
+      onChangeText={(value) => {
+        setText(value);
+        annotations.setNoteText(value);
+      }}
+    />
+  );
+}
+
+/** Each keystroke is stored, so no way of closing the sheet loses text. */
+export const NoteSheet = observer(function NoteSheet({
+  annotations,
+}: {
+  readonly annotations: AnnotationStore;
+}): ReactNode {
+  const annotation = annotations.noteEditAnnotation;
+  if (annotation === null) return null;
+  const closeSheet = (): void => annotations.endNoteEdit();
+  return (
+    <Sheet
+      isVisible
+      title="Note"
+      closeLabel="Close"
+      onClose={closeSheet}
+      footer={<Button testID="dialog-confirm" label="Done" onPress={closeSheet} />}
+    >
+      {'quotedText' in annotation && annotation.quotedText !== null && (
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
+          “{annotation.quotedText}”
+        </Text>
+      )}
+      <NoteField annotations={annotations} annotation={annotation} />
+    </Sheet>
+  );
+});

@@ -1,0 +1,51 @@
+import type { PageContent } from '../../canvas/model/PageContent';
+import type { Point, Size } from '../../domain/geometry';
+import { createId } from '../../domain/id';
+import { transformRect } from '../../domain/matrix';
+import { getDisplayedSize, type OrientedRect, type PageGeometry } from '../../domain/pageGeometry';
+import type { Annotation } from '../../domain/pageItems';
+import { confineToPage } from '../../domain/tools/itemTransform';
+
+const LETTER_WIDTH_PT = 612;
+
+export function createAnnotationFields(
+  content: Pick<PageContent, 'pageId' | 'nextZIndex'>,
+  rects: readonly OrientedRect[],
+  color: string,
+): Omit<Annotation, 'type'> {
+  const createdAt = Date.now();
+  return {
+    kind: 'annotation',
+    id: createId(),
+    pageId: content.pageId,
+    zIndex: content.nextZIndex,
+    color,
+    rects,
+    noteText: null,
+    createdAt,
+    updatedAt: createdAt,
+  };
+}
+
+/**
+ * Returns an upright rectangle on the page, as near to `center` as fits. `letterSize` is its size on
+ * US Letter, and is scaled to the page, since a scan can measure thousands of points.
+ */
+export function createStampRect(
+  geometry: PageGeometry,
+  center: Point,
+  letterSize: Size,
+): OrientedRect {
+  const { widthPt, heightPt, rotation } = geometry;
+  const scale = Math.min(widthPt, heightPt) / LETTER_WIDTH_PT;
+  const size = getDisplayedSize({
+    widthPt: letterSize.width * scale,
+    heightPt: letterSize.height * scale,
+    rotation,
+  });
+  const rect = { x: -size.width / 2, y: -size.height / 2, ...size };
+  return {
+    ...transformRect(confineToPage([1, 0, 0, 1, center.x, center.y], rect, geometry), rect),
+    rotation,
+  };
+}

@@ -1,0 +1,110 @@
+import { useCallback, useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { DocumentModel } from '../../canvas/model/DocumentModel';
+import type { InkAnnotation } from '../../domain/pageItems';
+import { createSnippet, findMatches } from '../../domain/text/textSearch';
+import { ColorSwatch, radii, showError, spacing, Text, Touchable, useTheme } from '../../ui';
+import type { AnnotationStore } from '../annotations/AnnotationStore';
+import { MARK_TYPES } from '../annotations/annotationTypes';
+import { listInkStrokes } from '../annotations/inkGrouping';
+import { InkPreview } from '../annotations/InkPreview';
+import { useAsyncValue } from '../pdfSession/useAsyncValue';
+import type { ReaderProps } from '../reader/ReaderStore';
+import { SnippetText } from '../reader/search/SnippetText';
+import type { NoteEntry } from './noteEntry';
+import type { NoteList } from './NoteList';
+
+const PREVIEW_HEIGHT = 56;
+
+export interface NotesProps extends ReaderProps {
+  readonly notes: NoteList;
+  readonly annotations: AnnotationStore;
+}
+
+interface NoteRowProps extends NotesProps {
+  readonly entry: NoteEntry;
+  readonly foldedQuery?: string;
+}
+
+function DrawingPreview({
+  model,
+  annotation,
+}: {
+  readonly model: DocumentModel;
+  readonly annotation: InkAnnotation;
+}): ReactNode {
+  const { value: strokes = [] } = useAsyncValue(
+    useCallback(
+      async () => listInkStrokes(await model.contents.loadContent(annotation.pageId), annotation),
+      [model, annotation],
+    ),
+  );
+  return (
+    <InkPreview strokes={strokes} rotation={annotation.rects[0].rotation} height={PREVIEW_HEIGHT} />
+  );
+}
+
+function renderMatch(text: string, foldedQuery: string | undefined): ReactNode {
+  const range = foldedQuery && findMatches(text, foldedQuery).at(0);
+  return range ? <SnippetText snippet={createSnippet(text, range)} /> : text;
+}
+
+export function NoteRow({
+  reader,
+  notes,
+  annotations,
+  entry,
+  foldedQuery,
+}: NoteRowProps): ReactNode {
+  const { colors } = useTheme();
+  const { pageIndex, type, color, rects, quotedText, noteText, author, annotation } = entry;
+  const { label, icon } = MARK_TYPES[type];
+  // Without a layout, a page's entries stay in top-to-bottom order.
+  useEffect(() => void Promise.allSettled([notes.locateEntries(entry.pageIndex)]), [notes, entry]);
+
+  async function revealEntry(): Promise<void> {
+    Keyboard.dismiss();
+    await reader.navigation.revealRect(pageIndex, rects[0]);
+    reader.editor.tools.selectTool('read');
+    annotations.activateAnnotation(annotation);
+  }
+
+  return (
+    <Touchable
+      testID={`${foldedQuery ? 'search-hit' : 'note-item'}-${pageIndex}`}
+      onPress={() => void revealEntry().catch(showError)}
+      style={styles.row}
+    >
+      <ColorSwatch color={color ?? colors.surfaceMuted} icon={icon} />
+      <View style={styles.texts}>
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {[`Page ${reader.navigation.getPageLabel(pageIndex)}`, label, author]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+        {!!quotedText && (
+          <Text color="textMuted" numberOfLines={3} style={styles.text}>
+            “{renderMatch(quotedText, foldedQuery)}”
+          </Text>
+        )}
+        {annotation?.type === 'ink' && (
+          <DrawingPreview model={reader.editor.model} annotation={annotation} />
+        )}
+        {annotation?.type === 'signature' && (
+          <InkPreview strokes={annotation.drawing.strokes} height={PREVIEW_HEIGHT} />
+        )}
+        {!!noteText && (
+          <Text numberOfLines={6} style={styles.text}>
+            {renderMatch(noteText, foldedQuery)}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, padding: spacing.sm, borderRadius: radii.control },
+  texts: { flex: 1, justifyContent: 'center', gap: spacing.xs },
+  text: { fontSize: 15, lineHeight: 20 },
+});

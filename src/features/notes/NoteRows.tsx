@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import { observer } from 'mobx-react-lite';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner, describeError, ProgressBar, spacing } from '../../ui';
+import type { NoteEntry } from './noteEntry';
+import { NoteRow, type NotesProps } from './NoteRow';
+
+interface NoteRowsProps extends NotesProps {
+  readonly entries: readonly NoteEntry[];
+  readonly foldedQuery?: string;
+  /** Shown when loading has ended without an entry. */
+  readonly emptyState?: ReactNode;
+}
+
+/** Loads the notes, and lists `entries` under the progress or the failure. */
+export const NoteRows = observer(function NoteRows({
+  entries,
+  emptyState,
+  ...rowProps
+}: NoteRowsProps): ReactNode {
+  const { notes } = rowProps;
+  useEffect(() => notes.ensureLoading(), [notes]);
+  if (entries.length === 0 && notes.fraction === 1) return emptyState;
+  return (
+    <>
+      <FlashList
+        data={entries}
+        keyExtractor={(entry) => entry.key}
+        renderItem={({ item }) => <NoteRow {...rowProps} entry={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+      {notes.fraction < 1 && (
+        <View style={styles.status}>
+          {notes.failure ? (
+            <Banner
+              tone="error"
+              message={`Some notes couldn’t be read. ${describeError(notes.failure.error)}`}
+              action={{ label: 'Try again', onPress: () => notes.ensureLoading() }}
+            />
+          ) : (
+            <ProgressBar label="Reading notes" fraction={notes.fraction} />
+          )}
+        </View>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
+  status: { padding: spacing.md },
+});

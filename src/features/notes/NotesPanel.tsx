@@ -1,0 +1,103 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { EmptyState, formatCount, MenuButton, spacing, Text } from '../../ui';
+import { MARK_TYPES, type MarkType } from '../annotations/annotationTypes';
+import { ColorButton } from '../annotations/ColorButton';
+import { INK_COLORS } from '../editor/inkColors';
+import type { NotesProps } from './NoteRow';
+import { NoteRows } from './NoteRows';
+
+const MAX_COLOR_FILTER_COUNT = 32;
+
+function getColorName(color: string): string {
+  const preset = [...INK_COLORS.marker, ...INK_COLORS.pen].find(
+    (candidate) => candidate.color === color,
+  );
+  return preset?.name.toLowerCase() ?? color;
+}
+
+export const NotesPanel = observer(function NotesPanel(props: NotesProps): ReactNode {
+  const [chosenType, setChosenType] = useState<MarkType | null>(null);
+  const [chosenColor, setChosenColor] = useState<string | null>(null);
+  const { entries } = props.notes;
+  // A filter lapses with its last entry, so the list is never empty for a reason that is not shown.
+  const types = [...new Set(entries.map((entry) => entry.type))];
+  const activeType = types.find((type) => type === chosenType);
+  const typeEntries = entries.filter(({ type }) => !activeType || type === activeType);
+  const colors = [...new Set(typeEntries.flatMap((entry) => entry.color ?? []))].slice(
+    0,
+    MAX_COLOR_FILTER_COUNT,
+  );
+  const activeColor = colors.find((color) => color === chosenColor);
+  const shownEntries = typeEntries.filter(({ color }) => !activeColor || color === activeColor);
+  const typeItems = [
+    {
+      label: 'All types',
+      icon: 'notes' as const,
+      isChecked: !activeType,
+      onPress: () => setChosenType(null),
+    },
+    ...types.map((type) => ({
+      ...MARK_TYPES[type],
+      isChecked: type === activeType,
+      onPress: () => setChosenType(type),
+    })),
+  ];
+  return (
+    <>
+      {entries.length > 0 && (
+        <View style={styles.filters}>
+          <Text testID="note-count" variant="caption" color="textMuted" isTabular>
+            {activeType || activeColor
+              ? `${shownEntries.length} of ${entries.length}`
+              : formatCount(entries.length, 'note')}
+          </Text>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.colors}
+          >
+            {colors.map((color) => (
+              <ColorButton
+                key={color}
+                name={`Only ${getColorName(color)}`}
+                color={color}
+                isActive={color === activeColor}
+                onPress={() => setChosenColor(color === activeColor ? null : color)}
+              />
+            ))}
+          </ScrollView>
+          <MenuButton
+            label="Filter by type"
+            title="Show"
+            icon={activeType ? MARK_TYPES[activeType].icon : 'filter'}
+            items={typeItems}
+          />
+        </View>
+      )}
+      <NoteRows
+        {...props}
+        entries={shownEntries}
+        emptyState={
+          <EmptyState
+            icon="notes"
+            title="No notes yet"
+            message="Touch and hold a word to highlight it, or write on the page with the pen."
+          />
+        }
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  filters: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  colors: { flexGrow: 1, justifyContent: 'flex-end' },
+});

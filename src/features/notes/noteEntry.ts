@@ -1,0 +1,79 @@
+import { getRectCenter } from '../../domain/geometry';
+import { transformRect } from '../../domain/matrix';
+import { getPageToDisplayMatrix } from '../../domain/pageGeometry';
+import type { Annotation } from '../../domain/pageItems';
+import type { EmbeddedAnnotation } from '../../domain/pdfContent';
+import { foldText } from '../../domain/text/foldText';
+import { findGlyphOffset } from '../../domain/text/textGeometry';
+import type { TextLayout } from '../../domain/text/textLayout';
+import { getQuotedText } from '../../domain/text/textSelection';
+import { isTextMarkupType, type MarkType } from '../annotations/annotationTypes';
+
+interface NoteFields extends Omit<EmbeddedAnnotation, 'type'> {
+  readonly key: string;
+  readonly type: MarkType;
+  /** Null for a mark that another app left in the file. */
+  readonly annotation: Annotation | null;
+}
+
+export interface NoteEntry extends NoteFields {
+  /** The quoted text and the note, as searches compare them. */
+  readonly foldedText: string;
+  /** The nearest character of the page, or null until its layout has been read. */
+  readonly textOffset: number | null;
+  /** The position along the direction in which lines follow each other. */
+  readonly topPt: number;
+}
+
+function createEntry(fields: NoteFields): NoteEntry {
+  const {
+    quotedText,
+    noteText,
+    rects: [rect],
+  } = fields;
+  const matrix = getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation: rect.rotation });
+  // No folded query contains a line break, so a match cannot span both texts.
+  const foldedText = [quotedText, noteText].map((text) => text && foldText(text)).join('\n');
+  return { ...fields, foldedText, textOffset: null, topPt: transformRect(matrix, rect).y };
+}
+
+export function createAnnotationEntry(annotation: Annotation, pageIndex: number): NoteEntry {
+  const { id, type, color, rects, noteText } = annotation;
+  const quotedText = 'quotedText' in annotation ? annotation.quotedText : null;
+  return createEntry({
+    key: `${pageIndex}/${id}`,
+    pageIndex,
+    type,
+    color,
+    rects,
+    quotedText,
+    noteText,
+    author: null,
+    annotation,
+  });
+}
+
+export function createEmbeddedEntry(embedded: EmbeddedAnnotation, index: number): NoteEntry {
+  return createEntry({ ...embedded, key: `${embedded.pageIndex}/${index}`, annotation: null });
+}
+
+/** The quoted text of an encrypted PDF is never stored. */
+export function lacksQuotedText({ annotation, type, quotedText }: NoteEntry): boolean {
+  return annotation !== null && isTextMarkupType(type) && quotedText === null;
+}
+
+export function locateEntry(entry: NoteEntry, layout: TextLayout): NoteEntry {
+  if (entry.textOffset !== null) return entry;
+  const quoted = lacksQuotedText(entry)
+    ? createEntry({ ...entry, quotedText: getQuotedText(layout, entry.rects) })
+    : entry;
+  return { ...quoted, textOffset: findGlyphOffset(layout, getRectCenter(entry.rects[0])) ?? 0 };
+}
+
+/** Sorts one page's located entries by text offset, which follows columns. */
+export function sortEntries(entries: NoteEntry[]): NoteEntry[] {
+  return entries.sort(
+    (first, second) =>
+      (first.textOffset ?? 0) - (second.textOffset ?? 0) || first.topPt - second.topPt,
+  );
+}

@@ -1,0 +1,94 @@
+import { observer } from 'mobx-react-lite';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  type GestureTouchEvent,
+} from 'react-native-gesture-handler';
+import Svg, { Path } from 'react-native-svg';
+import { createSample } from '../../canvas/input/useCanvasGesture';
+import type { Contour } from '../../domain/ink/contour';
+import type { PointerSample } from '../../domain/input/pointerEvent';
+import { PAPER_LINE_COLOR } from '../../domain/paper';
+import { createThemedStyles, radii, shadows, spacing } from '../../ui';
+import { formatOutline, StrokePath } from '../annotations/InkPreview';
+import { SIGNATURE_STYLE, type SignatureDraft } from './SignatureDraft';
+
+/** A finished contour keeps its identity, so a sample redraws only the tip. */
+const ContourPath = memo(function ContourPath({
+  contour,
+}: {
+  readonly contour: Contour;
+}): ReactNode {
+  return <Path d={formatOutline([contour])} fill={SIGNATURE_STYLE.color} />;
+});
+
+const DraftInk = observer(function DraftInk({
+  draft,
+}: {
+  readonly draft: SignatureDraft;
+}): ReactNode {
+  return (
+    <Svg width="100%" height="100%">
+      {draft.strokes.map((stroke, index) => (
+        <StrokePath key={index} stroke={stroke} />
+      ))}
+      {draft.activeContours.map((contour, index) => (
+        <ContourPath key={index} contour={contour} />
+      ))}
+    </Svg>
+  );
+});
+
+export function SignaturePad({ draft }: { readonly draft: SignatureDraft }): ReactNode {
+  const styles = useStyles();
+  const createHandler =
+    (phase: PointerSample['phase']) =>
+    (event: GestureTouchEvent): void => {
+      for (const touch of event.changedTouches) draft.handleSample(createSample(touch, phase));
+    };
+  // Activating at once keeps the sheet from scrolling under the pen.
+  const gesture = usePanGesture({
+    disableReanimated: true,
+    minDistance: 0,
+    onTouchesDown: createHandler('down'),
+    onTouchesMove: createHandler('move'),
+    onTouchesUp: createHandler('up'),
+    onTouchesCancel: createHandler('cancel'),
+  });
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="signature-pad"
+        role="img"
+        aria-label="Signature pad"
+        collapsable={false}
+        style={styles.pad}
+      >
+        <View style={styles.baseline} />
+        <DraftInk draft={draft} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  pad: {
+    height: 180,
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    backgroundColor: colors.paper,
+    boxShadow: shadows.page,
+    pointerEvents: 'box-only',
+  },
+  baseline: {
+    position: 'absolute',
+    left: spacing.xl,
+    right: spacing.xl,
+    bottom: 48,
+    height: 1,
+    backgroundColor: PAPER_LINE_COLOR,
+    zIndex: -1,
+  },
+}));
