@@ -14,6 +14,7 @@ export async function openFixturePdf(page: Page, options: FixtureOptions, name =
 
 /** Presses an action that is on screen or under More. */
 export async function pressAction(page: Page, name: string) {
+  await expect(getButton(page, 'More')).toBeVisible();
   if (!(await getButton(page, name).isVisible())) await getButton(page, 'More').click();
   await getButton(page, name).click();
 }

@@ -1,0 +1,226 @@
+import type { Page } from '@playwright/test';
+import { getRectCenter, type Point } from '../../src/domain/geometry';
+import { invertMatrix, transformPoint, transformRect } from '../../src/domain/matrix';
+import { getDisplayedSize, getPageToDisplayMatrix } from '../../src/domain/pageGeometry';
+import { expect, expectAccessible, getButton, test } from '../support/app';
+import { findChangedBounds, type Bitmap } from '../support/bitmap';
+import { capturePage, dragOnPage, mapFractions, waitForPage } from '../support/canvas';
+import { expectExportToMatchScreen, shareDocument } from '../support/editor';
+import { createNotebook, submitDialogText } from '../support/library';
+import { readPdfPages } from '../support/pdfReader';
+import { openFixturePdf, pressAction, searchText, selectFirstWord } from '../support/reader';
+
+const CROP_BOX = { x: 31, y: 57, width: 344, height: 300 };
+const GEOMETRIES = ([90, 180, 270, 0] as const).map((rotation) => ({
+  widthPt: CROP_BOX.width,
+  heightPt: CROP_BOX.height,
+  rotation,
+}));
+/** The word "Target" on the first fixture line, in page points. */
+const WORD = { x: 72, y: 85, width: 46.2, height: 19 };
+const TARGET = getRectCenter(WORD);
+
+function getFractions(pageIndex: number, point: Point): [number, number] {
+  const { x, y } = transformPoint(getPageToDisplayMatrix(GEOMETRIES[pageIndex]), point);
+  const { width, height } = getDisplayedSize(GEOMETRIES[pageIndex]);
+  return [x / width, y / height];
+}
+
+/** Returns the bounds, in page points, of what has changed on screen since `before`. */
+async function measureMark(page: Page, pageIndex: number, before: Bitmap) {
+  const { width, height } = before;
+  const bounds = findChangedBounds(before, await capturePage(page, pageIndex), {
+    x: 2,
+    y: 2,
+    width: width - 4,
+    height: height - 4,
+  });
+  const scale = getDisplayedSize(GEOMETRIES[pageIndex]).width / width;
+  return transformRect(
+    invertMatrix(getPageToDisplayMatrix(GEOMETRIES[pageIndex])),
+    transformRect([scale, 0, 0, scale, 0, 0], bounds!),
+  );
+}
+
+async function clickOnPage(page: Page, fractions: [number, number], pageIndex = 0) {
+  const [{ x, y }] = await mapFractions(page, [fractions], pageIndex);
+  await page.mouse.click(x, y);
+}
+
+async function pressButtons(page: Page, ...names: string[]) {
+  for (const name of names) await getButton(page, name).click();
+}
+
+function dragOverWord(page: Page, pageIndex: number) {
+  const points = [WORD.x + 1, WORD.x + WORD.width - 1].map((x) =>
+    getFractions(pageIndex, { x, y: TARGET.y }),
+  );
+  return dragOnPage(page, points, pageIndex);
+}
+
+async function drawSignature(page: Page) {
+  const pad = page.getByTestId('signature-pad');
+  await pad.hover({ position: { x: 40, y: 60 } });
+  await page.mouse.down();
+  await pad.hover({ position: { x: 40, y: 120 } });
+  await pad.hover({ position: { x: 240, y: 120 } });
+  await page.mouse.up();
+  await getButton(page, 'Save').click();
+}
+
+interface TypeCase {
+  name: string;
+  /** Null for a mark that is exported as page content. */
+  subtype: string | null;
+  addMark(page: Page, pageIndex: number): Promise<void>;
+  /** Without it, the mark must span `WORD`. */
+  center?: Point;
+}
+
+const MARKUP_SUBTYPES = {
+  Highlight: 'Highlight',
+  Underline: 'Underline',
+  'Squiggly underline': 'Squiggly',
+  Strikeout: 'StrikeOut',
+};
+
+const TYPE_CASES: TypeCase[] = [
+  ...Object.entries(MARKUP_SUBTYPES).map(([name, subtype]): TypeCase => ({
+    name,
+    subtype,
+    async addMark(page, pageIndex) {
+      if (pageIndex === 0) await pressButtons(page, 'Mark text', name);
+      await dragOverWord(page, pageIndex);
+    },
+  })),
+  {
+    name: 'Drawing',
+    subtype: 'Ink',
+    center: TARGET,
+    async addMark(page, pageIndex) {
+      await pressButtons(page, 'Pen');
+      await dragOverWord(page, pageIndex);
+      await pressButtons(page, 'Read');
+      await clickOnPage(page, getFractions(pageIndex, TARGET), pageIndex);
+    },
+  },
+  {
+    name: 'Sticky note',
+    subtype: 'Text',
+    center: TARGET,
+    async addMark(page, pageIndex) {
+      await pressButtons(page, 'Insert', 'Sticky note');
+      await clickOnPage(page, [0.5, 0.5], pageIndex);
+      await submitDialogText(page, 'Moved');
+      await expect(page.getByRole('dialog')).toBeHidden();
+      await dragOnPage(page, [[0.5, 0.5], getFractions(pageIndex, TARGET)], pageIndex);
+    },
+  },
+  {
+    name: 'Handwritten pages',
+    subtype: 'Text',
+    center: TARGET,
+    async addMark(page, pageIndex) {
+      await pressButtons(page, 'Insert', 'Handwritten pages');
+      await clickOnPage(page, getFractions(pageIndex, TARGET), pageIndex);
+      if (pageIndex > 0) return page.getByText('Notes on Report').click();
+      await createNotebook(page);
+      await expect(getButton(page, 'Search')).toBeHidden();
+      await waitForPage(page);
+      await pressButtons(page, 'Back');
+      await expect(getButton(page, 'Search')).toBeVisible();
+      await clickOnPage(page, getFractions(pageIndex, TARGET), pageIndex);
+    },
+  },
+  {
+    name: 'Signature',
+    subtype: null,
+    center: { x: CROP_BOX.width / 2, y: CROP_BOX.height / 2 },
+    async addMark(page, pageIndex) {
+      await page.getByRole('button', { name: 'Report.pdf' }).click();
+      await submitDialogText(page, String(pageIndex + 1));
+      await pressButtons(page, 'Insert', 'Signature');
+      await (pageIndex === 0 ? drawSignature(page) : pressButtons(page, 'Place signature 1'));
+    },
+  },
+];
+
+for (const { name, subtype, addMark, center } of TYPE_CASES) {
+  test(`${name} is within 1 pt of its target on cropped pages at each rotation`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 360, height: 1660 });
+    await openFixturePdf(page, {
+      pages: GEOMETRIES.map(({ rotation }) => ({ lines: ['Target'], cropBox: CROP_BOX, rotation })),
+    });
+    for (const pageIndex of GEOMETRIES.keys()) {
+      const before = await capturePage(page, pageIndex);
+      await addMark(page, pageIndex);
+      await expect(page.getByRole('toolbar', { name: `${name} options` })).toBeVisible();
+      await page.keyboard.press('Escape');
+      await expect(async () => {
+        const bounds = await measureMark(page, pageIndex, before);
+        const { x, y } = getRectCenter(bounds);
+        expect(Math.abs(x - (center ?? TARGET).x)).toBeLessThan(1);
+        expect(Math.abs(y - (center ?? TARGET).y)).toBeLessThan(center ? 1 : WORD.height / 2);
+        // A line's round caps and the pixel grid add to its width.
+        if (!center) expect(Math.abs(bounds.width - WORD.width)).toBeLessThan(4);
+      }).toPass({ timeout: 20_000 });
+    }
+    const [{ annotations }] = await readPdfPages(await expectExportToMatchScreen(page));
+    expect(
+      annotations.map((annotation) => annotation.subtype).filter((value) => value !== 'Popup'),
+    ).toEqual(subtype ? [subtype] : []);
+  });
+}
+
+test('lists, filters and finds a yellow highlight with a note', async ({ page }) => {
+  await openFixturePdf(page, { pages: [{ lines: ['Alpha', '', '', '', 'Beta'] }, {}, {}] });
+  await selectFirstWord(page);
+  await pressButtons(page, 'Highlight');
+  await expect(getButton(page, 'Yellow')).toHaveAttribute('aria-pressed', 'true');
+  await pressButtons(page, 'Add note');
+  await page.getByTestId('dialog-input').pressSequentially('check');
+  await page.keyboard.press('Escape');
+  await selectFirstWord(page, 4);
+  await pressButtons(page, 'Underline', 'Green', 'Delete', 'Undo');
+  const [{ annotations }] = await readPdfPages(await shareDocument(page));
+  expect(annotations.filter(({ subtype }) => subtype !== 'Popup')).toMatchObject([
+    { subtype: 'Highlight', color: '#ffd60a', contents: 'check' },
+    { subtype: 'Underline', color: '#15803d' },
+  ]);
+
+  await page.reload();
+  await waitForPage(page);
+  await pressAction(page, 'Notes');
+  await expect(page.getByTestId('note-item-0')).toHaveText([
+    /Page 1.*Alpha.*check/,
+    /Page 1.*Beta/,
+  ]);
+  await expectAccessible(page);
+  await pressButtons(page, 'Only green');
+  await expect(page.getByTestId('note-item-0')).toHaveText([/Beta/]);
+  await pressButtons(page, 'Filter by type', 'Highlight');
+  await expect(page.getByTestId('note-item-0')).toHaveText([/Alpha/]);
+  await pressButtons(page, 'Cancel');
+  await searchText(page, 'CHECK', 'No results');
+  await page.getByRole('tab', { name: 'Notes' }).click();
+  await expect(page.getByTestId('search-status')).toHaveText('1 result');
+  await page.getByTestId('search-hit-0').click();
+  await expect(getButton(page, 'Edit note')).toBeVisible();
+});
+
+test('keeps a placed signature when the saved one is deleted', async ({ page }) => {
+  await openFixturePdf(page, { pages: 1 });
+  await pressButtons(page, 'Insert', 'Signature');
+  await drawSignature(page);
+  await pressButtons(page, 'Insert', 'Signature', 'Delete signature 1');
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('signature-pad')).toBeVisible();
+  await page.reload();
+  await waitForPage(page);
+  await pressAction(page, 'Notes');
+  await expect(
+    page.getByTestId('note-item-0').getByTestId('ink-preview').locator('path'),
+  ).toHaveCount(1);
+});
