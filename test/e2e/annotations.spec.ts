@@ -5,10 +5,10 @@ import { getDisplayedSize, getPageToDisplayMatrix } from '../../src/domain/pageG
 import { expect, expectAccessible, getButton, test } from '../support/app';
 import { findChangedBounds, type Bitmap } from '../support/bitmap';
 import { capturePage, dragOnPage, mapFractions, waitForPage } from '../support/canvas';
-import { expectExportToMatchScreen, shareDocument } from '../support/editor';
+import { expectExportToMatchScreen, pressAction, shareDocument } from '../support/editor';
 import { createNotebook, submitDialogText } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
-import { openFixturePdf, pressAction, searchText, selectFirstWord } from '../support/reader';
+import { openFixturePdf, searchText, selectFirstWord } from '../support/reader';
 
 const CROP_BOX = { x: 31, y: 57, width: 344, height: 300 };
 const GEOMETRIES = ([90, 180, 270, 0] as const).map((rotation) => ({

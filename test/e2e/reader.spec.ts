@@ -3,14 +3,9 @@ import { createPdf } from '../fixtures/pdf';
 import { expect, expectAccessible, getButton, TABLET, test } from '../support/app';
 import { findChangedBounds } from '../support/bitmap';
 import { capturePage, connectPointers, waitForPage } from '../support/canvas';
+import { pressAction } from '../support/editor';
 import { getLibraryItem, importPdf, openLibraryItem, submitDialogText } from '../support/library';
-import {
-  locateFixtureText,
-  openFixturePdf,
-  pressAction,
-  searchText,
-  selectFirstWord,
-} from '../support/reader';
+import { locateFixtureText, openFixturePdf, searchText, selectFirstWord } from '../support/reader';
 
 /** The pixels of a phone-sized fixture page that hold its text. */
 const TEXT_REGION = { x: 4, y: 4, width: 250, height: 200 };

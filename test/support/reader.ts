@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createPdf, FIXTURE_TEXT, type FixtureOptions } from '../fixtures/pdf';
 import { expect, getButton } from './app';
 import { connectPointers, mapFractions, waitForPage } from './canvas';
+import { pressAction } from './editor';
 import { importPdf, openLibraryItem } from './library';
 
 /** Starts the app, imports a generated PDF and waits for its first page. */
@@ -10,13 +11,6 @@ export async function openFixturePdf(page: Page, options: FixtureOptions, name =
   await importPdf(page, name, await createPdf(options));
   await openLibraryItem(page, name);
   await waitForPage(page);
-}
-
-/** Presses an action that is on screen or under More. */
-export async function pressAction(page: Page, name: string) {
-  await expect(getButton(page, 'More')).toBeVisible();
-  if (!(await getButton(page, name).isVisible())) await getButton(page, 'More').click();
-  await getButton(page, name).click();
 }
 
 /** Returns the window position of a line of an unrotated fixture page, `offsetPt` along it. */
