@@ -69,13 +69,9 @@ export class AnnotationExtension implements CanvasExtension {
   }
 
   renderOverlay(): ReactNode {
-    const { activeAnnotation, editor } = this.annotations;
-    return (
-      activeAnnotation &&
-      !editor.selection.isDragging && (
-        <AnnotationMenu annotations={this.annotations} annotation={activeAnnotation} />
-      )
-    );
+    const { activeAnnotation, noteEditAnnotation, editor } = this.annotations;
+    if (!activeAnnotation || noteEditAnnotation || editor.selection.isDragging) return null;
+    return <AnnotationMenu annotations={this.annotations} annotation={activeAnnotation} />;
   }
 
   private beginIconDrag(annotation: Annotation, start: PagePointer): Drag {
