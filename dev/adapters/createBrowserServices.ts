@@ -5,6 +5,7 @@ import { browserDesktopInput } from './browserDesktopInput';
 import { BrowserDocumentOutput } from './BrowserDocumentOutput';
 import { browserFilePicker, createDroppedFiles } from './browserDocumentInput';
 import { browserClipboard, browserLifecycle, browserLinkOpener } from './browserSystem';
+import { createBrowserAudioPlatform } from './createBrowserAudioPlatform';
 import { IframeEngineHost } from './IframeEngineHost';
 import { OpfsFileSystem } from './OpfsFileSystem';
 
@@ -20,6 +21,7 @@ export function createBrowserServices(): PlatformServices {
     lifecycle: browserLifecycle,
     clipboard: browserClipboard,
     linkOpener: browserLinkOpener,
+    audioPlatform: createBrowserAudioPlatform(fileSystem),
     cloudPlatform: createBrowserCloudPlatform(),
     desktopInput: browserDesktopInput,
   };

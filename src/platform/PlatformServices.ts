@@ -1,3 +1,4 @@
+import type { AudioPlatform } from './audio';
 import type { CloudPlatform } from './CloudPlatform';
 import type { DesktopInput } from './DesktopInput';
 import type { FilePicker, IncomingFiles } from './DocumentInput';
@@ -18,6 +19,7 @@ export interface PlatformServices {
   readonly lifecycle: AppLifecycle;
   readonly clipboard: Clipboard;
   readonly linkOpener: LinkOpener;
+  readonly audioPlatform: AudioPlatform;
   readonly cloudPlatform: CloudPlatform;
   /** Absent on a phone. */
   readonly desktopInput?: DesktopInput;

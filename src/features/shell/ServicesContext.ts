@@ -2,9 +2,10 @@ import { createContext, use } from 'react';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { Storage } from '../../storage/Storage';
+import type { AudioServices } from '../audio/startAudioServices';
 import type { PdfSessions } from '../pdfSession/PdfSessions';
 
-export interface Services extends PlatformServices {
+export interface Services extends PlatformServices, AudioServices {
   readonly storage: Storage;
   readonly pdfEngine: PdfEngine;
   readonly pdfSessions: PdfSessions;

@@ -2,6 +2,7 @@ import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import { openStorage } from '../../storage/openStorage';
 import { setThemePreference, type ThemePreference } from '../../ui';
+import { startAudioServices } from '../audio/startAudioServices';
 import { PdfSessions } from '../pdfSession/PdfSessions';
 import { showPasswordPrompt } from '../pdfSession/showPasswordPrompt';
 import { startLibraryIndexing } from '../pdfSession/startLibraryIndexing';
@@ -17,5 +18,5 @@ export async function openServices(
   const services = { ...platformServices, storage, pdfEngine, pdfSessions };
   setThemePreference(storage.settings.getSetting<ThemePreference>('theme', 'system'));
   startLibraryIndexing(services);
-  return services;
+  return { ...services, ...startAudioServices(services) };
 }

@@ -1,4 +1,5 @@
 import type { PlatformServices } from '../PlatformServices';
+import { expoAudioPlatform } from './audio/expoAudioPlatform';
 import { createExpoCloudPlatform } from './cloud/createExpoCloudPlatform';
 import { expoDocumentOutput } from './expoDocumentOutput';
 import { expoFilePicker } from './expoFilePicker';
@@ -19,6 +20,7 @@ export function createExpoServices(): PlatformServices {
     lifecycle: expoLifecycle,
     clipboard: expoClipboard,
     linkOpener: expoLinkOpener,
+    audioPlatform: expoAudioPlatform,
     cloudPlatform: createExpoCloudPlatform(),
   };
 }

@@ -2,6 +2,7 @@
 delete globalThis.crypto;
 delete globalThis.WebAssembly;
 
+jest.mock('expo-audio', () => ({}));
 jest.mock('expo-file-system', () => require('../../fakes/expoFileSystem'));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
