@@ -13,6 +13,7 @@ import {
   openLibraryItem,
 } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
+import { searchText } from '../support/reader';
 
 const OFFLINE_MESSAGE = 'Offline – cloud drives unavailable';
 
@@ -86,8 +87,7 @@ test('offline, Cloud says so and a PDF that was never opened still opens', async
   await pressBack(page, 1);
   await openLibraryItem(page, 'Local.pdf');
   await waitForPage(page);
-  await getButton(page, 'Search').click();
-  await page.getByTestId('search-input').fill('Page 1');
+  await searchText(page, 'Page 1');
   await expect(page.getByTestId('search-hit-0')).toBeVisible();
 });
 

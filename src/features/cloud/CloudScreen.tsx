@@ -17,22 +17,12 @@ import {
 import type { CloudAccount } from './CloudAccount';
 import { DriveBrowser } from './DriveBrowser';
 import { DriveOverview } from './DriveOverview';
-import { TransferRow } from './TransferRow';
 import { useCloudStore } from './useCloudStore';
 
 interface DriveLocation {
   readonly account: CloudAccount;
   readonly folderPath: readonly CloudEntry[];
 }
-
-/** Stands in for the transfer list, which a phone cannot show beside a drive. */
-const CurrentTransfer = observer(function CurrentTransfer(): ReactNode {
-  const { transfers } = useCloudStore().queue;
-  const transfer =
-    transfers.find(({ state }) => state.status === 'running') ??
-    transfers.find(({ state }) => state.status !== 'completed');
-  return transfer && <TransferRow transfer={transfer} />;
-});
 
 export const CloudScreen = observer(function CloudScreen(): ReactNode {
   const { folderId } = useLocalSearchParams<{ folderId?: string }>();
@@ -55,7 +45,6 @@ export const CloudScreen = observer(function CloudScreen(): ReactNode {
       <TopBar title="Cloud" onBack={handleBack} />
       <View style={[styles.body, { paddingHorizontal: screenMargin }]}>
         {!isOnline && <Banner icon="offline" message="Offline – cloud drives unavailable" />}
-        {location && !isTablet && <CurrentTransfer />}
         <View style={styles.panes}>
           {(isTablet || !location) && (
             <View style={isTablet ? styles.sidePane : styles.mainPane}>

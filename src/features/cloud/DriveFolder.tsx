@@ -3,13 +3,22 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CloudEntry } from '../../cloud/CloudDrive';
 import type { Document } from '../../domain/entities';
-import { Button, EmptyState, formatCount, LoadingState, spacing, Text } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  formatCount,
+  LoadingState,
+  spacing,
+  Text,
+  useIsTablet,
+} from '../../ui';
 import { useAsyncValue } from '../pdfSession/useAsyncValue';
 import type { ExportOptions } from '../share/exportOptions';
 import { useServices } from '../shell/ServicesContext';
 import type { CloudAccount } from './CloudAccount';
 import { describeCloudError } from './cloudMessages';
 import { DriveListing } from './DriveListing';
+import { TransferRow } from './TransferRow';
 import { UploadSheet } from './UploadSheet';
 import { useCloudStore } from './useCloudStore';
 import { useDriveListing } from './useDriveListing';
@@ -36,6 +45,15 @@ function useLibraryFolderName(folderId: string | null): string {
   return folder ? `“${folder.name}”` : 'your library';
 }
 
+/** Replaces the transfer list, which a phone cannot show beside a drive. */
+const CurrentTransfer = observer(function CurrentTransfer(): ReactNode {
+  const { transfers } = useCloudStore().queue;
+  const transfer =
+    transfers.find(({ state }) => state.status === 'running') ??
+    transfers.find(({ state }) => state.status !== 'completed');
+  return transfer && <TransferRow transfer={transfer} />;
+});
+
 /** One remote folder, with its selection and its Download and Upload actions. */
 export const DriveFolder = observer(function DriveFolder({
   account,
@@ -46,6 +64,7 @@ export const DriveFolder = observer(function DriveFolder({
   onOpenFolder,
 }: DriveFolderProps): ReactNode {
   const { queue } = useCloudStore();
+  const isTablet = useIsTablet();
   const { provider } = account;
   const { value: entries, error } = useDriveListing(account, remoteFolderId, refreshCount);
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
@@ -102,6 +121,7 @@ export const DriveFolder = observer(function DriveFolder({
           </EmptyState>
         )}
       </View>
+      {!isTablet && <CurrentTransfer />}
       <Text variant="caption" color="textMuted" numberOfLines={1} isCentered>
         {selectedFiles.length > 0
           ? `${formatCount(selectedFiles.length, 'PDF')} will be saved in ${destinationName}`

@@ -61,10 +61,12 @@ export function LibraryDocumentPicker({
 
   return (
     <View style={styles.picker}>
-      <Breadcrumb
-        names={[ROOT_FOLDER_NAME, ...path.map(({ name }) => name)]}
-        onSelect={(index) => setFolderId(path[index - 1]?.id ?? null)}
-      />
+      <View style={styles.breadcrumb}>
+        <Breadcrumb
+          names={[ROOT_FOLDER_NAME, ...path.map(({ name }) => name)]}
+          onSelect={(index) => setFolderId(path[index - 1]?.id ?? null)}
+        />
+      </View>
       {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
       {result?.entries.length === 0 ? (
         <EmptyState
@@ -85,4 +87,7 @@ export function LibraryDocumentPicker({
   );
 }
 
-const styles = StyleSheet.create({ picker: { flex: 1, paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  picker: { flex: 1, paddingHorizontal: spacing.xs },
+  breadcrumb: { paddingHorizontal: spacing.md },
+});

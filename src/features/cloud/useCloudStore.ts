@@ -12,7 +12,7 @@ const storesByServices = new WeakMap<Services, CloudStore>();
 function announceTransfer({ job, state }: CloudTransfer, store: CloudStore): void {
   if (state.status === 'failed') {
     const reason = describeCloudError(state.error, job.provider);
-    showToast(`Couldn’t ${job.direction} “${job.name}”. ${reason}`, { tone: 'error' });
+    showToast(`The ${job.direction} failed. ${reason}`, { tone: 'error' });
   }
   if (state.status !== 'completed' || store.queue.transfers.some(isTransferActive)) return;
   const { name, document } = state.result;
