@@ -23,7 +23,7 @@ export interface NetworkMonitor {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
-export interface AuthorizationRequest {
+interface AuthorizationRequest {
   readonly authorizationUrl: string;
   readonly clientId: string;
   readonly redirectUri: string;
@@ -32,7 +32,7 @@ export interface AuthorizationRequest {
   readonly extraParameters?: Readonly<Record<string, string>>;
 }
 
-export interface AuthorizationGrant {
+interface AuthorizationGrant {
   readonly code: string;
   readonly codeVerifier?: string;
 }
@@ -53,7 +53,7 @@ export interface NativeGoogleSignIn {
   signOut(scopes: readonly string[]): Promise<void>;
 }
 
-export interface FetchResponse {
+interface FetchResponse {
   readonly status: number;
   readonly headers: { get(name: string): string | null };
   readonly body: { getReader(): { read(): Promise<{ value?: Uint8Array }> } } | null;

@@ -87,7 +87,7 @@ test('offline, Cloud says so and a PDF that was never opened still opens', async
   await pressBack(page, 1);
   await openLibraryItem(page, 'Local.pdf');
   await waitForPage(page);
-  await searchText(page, 'Page 1');
+  await searchText(page, 'Page 1', '1 result');
   await expect(page.getByTestId('search-hit-0')).toBeVisible();
 });
 

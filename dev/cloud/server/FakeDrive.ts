@@ -25,7 +25,7 @@ export interface FakeUploadSession {
 export type ConflictMode = 'fail' | 'replace' | 'rename' | 'duplicate';
 
 /** The refusals that all providers have. Each reports them in its own format. */
-export type Refusal =
+type Refusal =
   'unauthorized' | 'notFound' | 'conflict' | 'quota' | 'invalidName' | 'badRequest' | 'throttled';
 
 export class RefusalError extends Error {

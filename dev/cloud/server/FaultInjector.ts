@@ -2,7 +2,7 @@ import type { HttpBindings } from '@hono/node-server';
 import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import type { MiddlewareHandler } from 'hono';
 
-export type FaultEffect =
+type FaultEffect =
   /** Answers instead of the provider. */
   | {
       readonly type: 'reply';

@@ -14,12 +14,12 @@ export interface ProtocolContext {
   readonly digestBytes: DigestFunction;
 }
 
-export interface ListingPage {
+interface ListingPage {
   readonly entries: CloudEntry[];
   readonly nextCursor?: string | null;
 }
 
-export interface RemoteFile extends Pick<CloudEntry, 'sizeBytes' | 'contentHash'> {
+interface RemoteFile extends Pick<CloudEntry, 'sizeBytes' | 'contentHash'> {
   /** Fetches the content, and accepts a `Range` header. It may expire within minutes. */
   readonly contentRequest: HttpRequest;
 }

@@ -8,7 +8,7 @@ import { hasErrorCode } from '../CloudError';
 const SETTING_KEY = 'cloud.transfers';
 const CONCURRENCY = 2;
 
-export type TransferState<Result> =
+type TransferState<Result> =
   /** `interrupted` means that the app ended before the transfer succeeded. */
   | { readonly status: 'queued' | 'interrupted' }
   | { readonly status: 'running'; readonly percent: number }
