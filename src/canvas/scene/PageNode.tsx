@@ -1,6 +1,6 @@
 import { BlendMode, Group, type SkCanvas } from '@shopify/react-native-skia';
 import { Observer, observer } from 'mobx-react-lite';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, type ReactNode } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import type { PaperStyle } from '../../domain/entities';
 import type { CanvasExtension, PageLayerName } from '../CanvasExtension';
@@ -24,6 +24,9 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
   const { view, pageIndex, paperStyle, scale, live, extensions } = props;
   const { pageId, geometry, background, ink } = view;
   const matrix = useDerivedValue(() => getPageDrawMatrix(live, pageIndex), [live, pageIndex]);
+
+  // Skia draws a committed tree in the next animation frame.
+  useLayoutEffect(() => void requestAnimationFrame(() => view.markPresented()), [view]);
 
   const drawBackground = useCallback(
     (canvas: SkCanvas) => {

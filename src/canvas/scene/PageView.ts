@@ -15,6 +15,7 @@ export class PageView {
   /** Null until the page's items are loaded. */
   ink: InkLayers | null = null;
   private hasLoadFailed = false;
+  private isPresented = false;
   private tileView: TileView | null = null;
   private readonly releasePage: Unsubscribe;
 
@@ -44,7 +45,7 @@ export class PageView {
   }
 
   get isDrawn(): boolean {
-    return this.isInkDrawn && (this.background?.isComplete ?? true);
+    return this.isPresented && this.isInkDrawn && (this.background?.isComplete ?? true);
   }
 
   get hasFailed(): boolean {
@@ -55,6 +56,10 @@ export class PageView {
     this.tileView = view;
     this.background?.setView(view);
     this.ink?.setView(view);
+  }
+
+  markPresented(): void {
+    this.isPresented = true;
   }
 
   dispose(): void {
