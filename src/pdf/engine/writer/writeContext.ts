@@ -6,10 +6,7 @@ export interface WriteContext {
   readFile(path: string): Promise<Uint8Array>;
   readFont(script: FontScript): Promise<Uint8Array>;
   /** Saves `bytes` through PDFium, which repairs most damaged files. */
-  rewriteWithPdfium(
-    bytes: Uint8Array,
-    options: { password: string | null; shouldDecrypt: boolean },
-  ): Promise<Uint8Array>;
+  rewriteWithPdfium(bytes: Uint8Array, options: { password: string | null }): Promise<Uint8Array>;
   reportProgress(fraction: number): void;
 }
 

@@ -20,8 +20,7 @@ async function openSourceFile(
   isRepaired: boolean,
 ): Promise<SourceFile> {
   let bytes = await context.readFile(path);
-  if (isRepaired)
-    bytes = await context.rewriteWithPdfium(bytes, { password, shouldDecrypt: false });
+  if (isRepaired) bytes = await context.rewriteWithPdfium(bytes, { password });
   const reader = new CosFileReader(bytes);
   const { trailer } = reader;
   if (trailer.getDict('Encrypt'))

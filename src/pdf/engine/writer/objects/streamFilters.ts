@@ -1,18 +1,9 @@
 import { PdfDict, PdfName, PdfNumber, PdfStream } from '@libpdf/core';
 import { Unzlib, unzlibSync } from 'fflate';
+import { concatenateBytes } from '../../concatenateBytes';
 import { CosStream, resolveDict, resolveValue, type CosDict } from './model';
 
 const DECODE_PARAMETER_KEYS = ['Predictor', 'Colors', 'BitsPerComponent', 'Columns', 'EarlyChange'];
-
-export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 /** Reused, because fflate otherwise allocates 128 KB for each stream, however small. */
 const inflateBuffer = new Uint8Array(1 << 20);

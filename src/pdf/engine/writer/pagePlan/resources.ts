@@ -1,7 +1,8 @@
 /** A resource dictionary can list the images and forms of other pages, including removed ones. */
+import { concatenateBytes } from '../../concatenateBytes';
 import { CosStream, listDictValues, type CosDict } from '../objects/model';
 import { Parser } from '../objects/Parser';
-import { concatenateBytes, decodeStream } from '../objects/streamFilters';
+import { decodeStream } from '../objects/streamFilters';
 import { listFields } from './formFields';
 import { listAnnotations, type PlanSource } from './planSource';
 
