@@ -34,4 +34,17 @@ export default defineConfig(
       '@typescript-eslint/no-misused-promises': 'error',
     },
   },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/pdf/engine/**', '**/*.test.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Some Hermes releases lack it.' },
+        ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+          (property) => ({ object: 'Intl', property, message: 'Hermes lacks it.' }),
+        ),
+      ],
+    },
+  },
 );
