@@ -22,16 +22,16 @@ import { removePages } from './removePages';
 const EDIT_PROGRESS = 0.5;
 const PROGRESS_STEP = 0.05;
 
-async function collectPages(
+function collectPages(
   files: readonly SourceFile[],
   plannedPages: readonly PlannedPage[],
-): Promise<Set<CosDict>> {
+): Set<CosDict> {
   const pages = new Set<CosDict>();
   for (const plannedPage of plannedPages) {
     if (plannedPage.type === 'paper') {
       const content = new ContentStream();
       content.writeText(getPaperContent(plannedPage.paperStyle, plannedPage.geometry));
-      pages.add(await createPage(plannedPage.geometry, content));
+      pages.add(createPage(plannedPage.geometry, content));
       continue;
     }
     const { sourceIndex, pageIndex, addedRotation } = plannedPage;
@@ -88,7 +88,7 @@ function getExpectedResult(
 
 /** An incremental update keeps the old bytes, so it is never used when a page is removed. */
 async function saveIncrementally(file: SourceFile, job: PagePlanJob): Promise<WriteOutput | null> {
-  const pages = await collectPages([file], job.pages);
+  const pages = collectPages([file], job.pages);
   if (!file.pages.every((page) => pages.has(page))) return null;
   const bytes = await appendPageOrder(file, [...pages], job.pages);
   const prefix = { path: job.sources[0].path, sizeBytes: file.bytes.length };
@@ -100,7 +100,7 @@ async function saveInFull(
   job: PagePlanJob,
   context: WriteContext,
 ): Promise<WriteOutput> {
-  const pages = await collectPages(files, job.pages);
+  const pages = collectPages(files, job.pages);
   const sources = files.map((file) => prepareSource(file, pages));
   const catalog = buildCatalog(sources, job.pages);
   catalog.set('Pages', buildPageTree([...pages]));
