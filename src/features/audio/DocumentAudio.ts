@@ -1,0 +1,164 @@
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import type { Editor } from '../../canvas/Editor';
+import type { ToolName } from '../../canvas/ToolStore';
+import type { AudioClip } from '../../domain/entities';
+import type { Unsubscribe } from '../../domain/task';
+import { showError, showToast } from '../../ui';
+import type { Services } from '../shell/ServicesContext';
+import { isFinishedClip } from './review/ClipTimeline';
+import { loadReview, type Review } from './review/Review';
+
+type DocumentAudioServices = Pick<
+  Services,
+  'storage' | 'audioPlatform' | 'lifecycle' | 'clipStore' | 'recordingStore'
+>;
+
+export interface DocumentAudioProps {
+  readonly audio: DocumentAudio;
+}
+
+function reportLoadError(error: unknown): void {
+  showError(error, 'Couldn’t load the recordings');
+}
+
+/** The recordings of one open document, and its review mode. */
+export class DocumentAudio {
+  clips: readonly AudioClip[] = [];
+  /** Null outside review mode, and in it until a finished clip is loaded. */
+  review: Review | null = null;
+  isClipListVisible = false;
+  private previousTool: ToolName;
+  /** Where to play from once the review is loaded. */
+  private playRequest: { clipId: string; offsetMs: number } | null = null;
+
+  constructor(
+    private readonly services: DocumentAudioServices,
+    private readonly editor: Editor,
+  ) {
+    this.previousTool = editor.tools.activeTool;
+    makeAutoObservable<this, 'services'>(
+      this,
+      { services: false, clips: observableRef, review: observableRef },
+      { autoBind: true },
+    );
+  }
+
+  get isReviewing(): boolean {
+    return this.editor.tools.activeTool === 'review';
+  }
+
+  /** Also true for a recording of the document beneath this one, such as an insert's PDF. */
+  get isRecording(): boolean {
+    return this.services.recordingStore.progress !== null;
+  }
+
+  get isFinishing(): boolean {
+    return this.clips.some(
+      (clip) => !isFinishedClip(clip) && !this.services.clipStore.errorsByFileId.has(clip.fileId),
+    );
+  }
+
+  start(): Unsubscribe {
+    const { clipStore, recordingStore, lifecycle } = this.services;
+    this.editor.setAudioClock(recordingStore.createAudioClock(this.editor.model.documentId));
+    this.reloadClips();
+    // A restore adds unfinished clips, and one that failed for lack of space may succeed now.
+    clipStore.finishClips().catch(reportLoadError);
+    let closeReview: Unsubscribe | null = null;
+    const disposers = [
+      clipStore.subscribe(this.reloadClips),
+      lifecycle.subscribe('background', this.pausePlayback),
+      reaction(
+        () => this.isReviewing && recordingStore.documentId !== null,
+        (hasConflict) => hasConflict && this.exitReview(),
+      ),
+      reaction(
+        () =>
+          this.isReviewing &&
+          this.clips
+            .filter(isFinishedClip)
+            .map(({ id }) => id)
+            .join(),
+        (clipIds) => {
+          // Playback continues when another clip is finished or deleted.
+          const player = this.review?.player;
+          if (clipIds && player?.isPlaying)
+            this.playRequest = { clipId: player.clip.id, offsetMs: player.offsetMs };
+          closeReview?.();
+          closeReview = clipIds ? this.openReview() : null;
+        },
+        { fireImmediately: true },
+      ),
+    ];
+    return () => {
+      for (const dispose of disposers) dispose();
+      closeReview?.();
+    };
+  }
+
+  startRecording(): void {
+    void this.services.recordingStore.startRecording(this.editor.model.documentId);
+  }
+
+  enterReview(): void {
+    if (this.clips.length === 0)
+      return showToast('No recordings yet. Tap Record and write as you listen.');
+    if (!this.isReviewing) this.previousTool = this.editor.tools.activeTool;
+    this.editor.tools.selectTool('review');
+  }
+
+  exitReview(): void {
+    if (this.isReviewing) this.editor.tools.selectTool(this.previousTool);
+  }
+
+  playClip(clipId: string): void {
+    this.playRequest = { clipId, offsetMs: 0 };
+    this.isClipListVisible = false;
+    this.enterReview();
+    this.playRequestedClip();
+  }
+
+  pausePlayback(): void {
+    this.review?.player.pause();
+  }
+
+  setClipListVisible(isVisible: boolean): void {
+    this.isClipListVisible = isVisible;
+  }
+
+  private playRequestedClip(): void {
+    if (!this.review || !this.playRequest) return;
+    const { player } = this.review;
+    const { clipId, offsetMs } = this.playRequest;
+    const clipIndex = player.timeline.clips.findIndex(({ id }) => id === clipId);
+    this.playRequest = null;
+    if (clipIndex >= 0) player.play({ clipIndex, offsetMs });
+  }
+
+  private openReview(): Unsubscribe {
+    let isClosed = false;
+    let stopReview: Unsubscribe | undefined;
+    loadReview(this.services, this.editor, this.clips.filter(isFinishedClip)).then((review) => {
+      if (isClosed) return;
+      stopReview = review.start();
+      runInAction(() => (this.review = review));
+      this.playRequestedClip();
+    }, reportLoadError);
+    return () => {
+      isClosed = true;
+      stopReview?.();
+      runInAction(() => (this.review = null));
+    };
+  }
+
+  private reloadClips(): void {
+    this.services.clipStore
+      .listClips(this.editor.model.documentId)
+      .then(this.setClips, reportLoadError);
+  }
+
+  private setClips(clips: readonly AudioClip[]): void {
+    this.clips = clips;
+    if (clips.length === 0) this.exitReview();
+  }
+}

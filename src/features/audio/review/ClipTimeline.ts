@@ -1,0 +1,57 @@
+import type { AudioClip } from '../../../domain/entities';
+import { clampValue } from '../../../domain/geometry';
+import type { Stroke } from '../../../domain/pageItems';
+
+export type FinishedClip = AudioClip & { readonly durationMs: number };
+
+export interface ClipPosition {
+  readonly clipIndex: number;
+  readonly offsetMs: number;
+}
+
+export function isFinishedClip(clip: AudioClip): clip is FinishedClip {
+  return clip.durationMs !== null;
+}
+
+/** Returns how many of `entries`, which ascend by `startMs`, start at or before `timeMs`. */
+export function countStarted(entries: readonly { startMs: number }[], timeMs: number): number {
+  let [low, high] = [0, entries.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (entries[middle].startMs <= timeMs) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Places one or more clips end to end. A `timeMs` counts from the start of the first. */
+export class ClipTimeline {
+  private readonly spans: { startMs: number }[] = [];
+  private readonly clipIndexesById: Map<string | null, number>;
+
+  constructor(readonly clips: readonly FinishedClip[]) {
+    this.clipIndexesById = new Map(clips.map(({ id }, index) => [id, index]));
+    let startMs = 0;
+    for (const { durationMs } of clips) {
+      this.spans.push({ startMs });
+      startMs += durationMs;
+    }
+  }
+
+  getTimeMs({ clipIndex, offsetMs }: ClipPosition): number {
+    return this.spans[clipIndex].startMs + Math.min(offsetMs, this.clips[clipIndex].durationMs);
+  }
+
+  /** Clamps `timeMs` to the timeline. */
+  getPosition(timeMs: number): ClipPosition {
+    const clipIndex = Math.max(0, countStarted(this.spans, timeMs) - 1);
+    const offsetMs = timeMs - this.spans[clipIndex].startMs;
+    return { clipIndex, offsetMs: clampValue(offsetMs, 0, this.clips[clipIndex].durationMs) };
+  }
+
+  /** Returns null for a stroke that was written without a recording, or whose clip is deleted. */
+  getStrokePosition({ audioClipId, audioOffsetMs: offsetMs }: Stroke): ClipPosition | null {
+    const clipIndex = this.clipIndexesById.get(audioClipId);
+    return clipIndex === undefined || offsetMs === null ? null : { clipIndex, offsetMs };
+  }
+}

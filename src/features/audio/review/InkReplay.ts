@@ -1,0 +1,96 @@
+import { action, compareShallow, makeObservable, observable, reaction } from 'mobx';
+import type { DocumentModel } from '../../../canvas/model/DocumentModel';
+import type { PageContent } from '../../../canvas/model/PageContent';
+import type { InkPath } from '../../../domain/ink/inkPath';
+import type { Stroke } from '../../../domain/pageItems';
+import type { Unsubscribe } from '../../../domain/task';
+import { PageReplay } from './PageReplay';
+import type { PlayerStore } from './PlayerStore';
+
+interface ReplayEditor {
+  readonly model: DocumentModel;
+  readonly viewport: { listPageIndexes(): number[] };
+  waitUntilInkDrawn(): Promise<void>;
+}
+
+/** More strokes than this at once come from a seek, and were not being drawn above the tiles. */
+const MAX_PENDING_STROKE_COUNT = 4;
+
+/** Keeps the pages in and beside the view at the player's time. Other pages cost nothing. */
+export class InkReplay {
+  private readonly replaysByPageId = observable.map<string, PageReplay>([], { deep: false });
+  /** Complete strokes that their tiles still show as faint. */
+  private readonly pendingStrokes = observable.set<Stroke>([], { deep: false });
+
+  constructor(
+    private readonly editor: ReplayEditor,
+    private readonly player: Pick<PlayerStore, 'timeline' | 'timeMs'>,
+  ) {
+    makeObservable<this, 'setPages'>(this, { setPages: action });
+  }
+
+  start(): Unsubscribe {
+    const disposers = [
+      reaction(
+        () => this.listNearbyPages(),
+        (contents) => this.setPages(contents),
+        { equals: compareShallow, fireImmediately: true },
+      ),
+      reaction(
+        () => this.player.timeMs,
+        (timeMs) => this.setTime(timeMs),
+      ),
+      // Undo and redo can change the strokes during a review.
+      this.editor.model.subscribe(() => {
+        this.setPages([]);
+        this.setPages(this.listNearbyPages());
+      }),
+    ];
+    return () => {
+      for (const dispose of disposers) dispose();
+      this.setPages([]);
+    };
+  }
+
+  /** Null for a page that is not near the view. */
+  getLatestStroke(pageId: string): Stroke | null {
+    return this.replaysByPageId.get(pageId)?.latestStroke ?? null;
+  }
+
+  /** Returns the ink to draw above the page's tiles. */
+  listOverlayPaths(pageId: string): InkPath[] {
+    const paths: InkPath[] = [...this.pendingStrokes].filter((stroke) => stroke.pageId === pageId);
+    return paths.concat(this.replaysByPageId.get(pageId)?.partialPath ?? []);
+  }
+
+  private listNearbyPages(): PageContent[] {
+    const { model, viewport } = this.editor;
+    const visibleIndexes = viewport.listPageIndexes();
+    return model.pages
+      .slice(Math.max(0, visibleIndexes[0] - 1), visibleIndexes[0] + visibleIndexes.length + 1)
+      .flatMap(({ id }) => model.contents.getContent(id) ?? []);
+  }
+
+  private setPages(contents: readonly PageContent[]): void {
+    for (const [pageId, replay] of [...this.replaysByPageId]) {
+      if (contents.includes(replay.content)) continue;
+      replay.dispose();
+      this.replaysByPageId.delete(pageId);
+    }
+    for (const content of contents) {
+      if (this.replaysByPageId.has(content.pageId)) continue;
+      const replay = new PageReplay(content, this.player.timeline);
+      replay.setTime(this.player.timeMs);
+      this.replaysByPageId.set(content.pageId, replay);
+    }
+  }
+
+  private setTime(timeMs: number): void {
+    const strokes = [...this.replaysByPageId.values()].flatMap((replay) => replay.setTime(timeMs));
+    if (strokes.length > MAX_PENDING_STROKE_COUNT) return;
+    for (const stroke of strokes) {
+      this.pendingStrokes.add(stroke);
+      void this.editor.waitUntilInkDrawn().then(action(() => this.pendingStrokes.delete(stroke)));
+    }
+  }
+}

@@ -1,0 +1,120 @@
+import { observer } from 'mobx-react-lite';
+import { useRef, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import {
+  createThemedStyles,
+  formatDuration,
+  IconButton,
+  radii,
+  Slider,
+  spacing,
+  Text,
+  TOUCH_TARGET_SIZE,
+  useIsTablet,
+  useTheme,
+} from '../../../ui';
+import type { DocumentAudioProps } from '../DocumentAudio';
+import { PlayButton, SkipButton, SpeedButton, type PlayerProps } from './playerButtons';
+
+const Scrubber = observer(function Scrubber({ player }: PlayerProps): ReactNode {
+  const styles = useStyles();
+  const { clip, clipIndex, displayOffsetMs, timeline } = player;
+  const position = formatDuration(displayOffsetMs);
+  const duration = formatDuration(clip.durationMs);
+  // Paused during a drag, because reaching the end would start the next clip under the finger.
+  const shouldResume = useRef(false);
+  const handleChange = (offsetMs: number): void => {
+    shouldResume.current ||= player.isPlaying;
+    player.pause();
+    player.seekTo({ clipIndex, offsetMs });
+  };
+  const handleChangeEnd = (offsetMs: number): void => {
+    if (shouldResume.current) player.play({ clipIndex, offsetMs });
+    else player.seekTo({ clipIndex, offsetMs });
+    shouldResume.current = false;
+  };
+  return (
+    <View style={styles.scrubber}>
+      <Text testID="playback-position" variant="caption" isTabular>
+        {position}
+      </Text>
+      <Slider
+        label="Playback position"
+        value={displayOffsetMs}
+        min={0}
+        max={clip.durationMs}
+        valueText={`${position} of ${duration}`}
+        onChange={handleChange}
+        onChangeEnd={handleChangeEnd}
+        style={styles.fill}
+      />
+      <Text variant="caption" color="textMuted" isTabular>
+        {timeline.clips.length > 1
+          ? `${duration} · ${clipIndex + 1} of ${timeline.clips.length}`
+          : duration}
+      </Text>
+    </View>
+  );
+});
+
+export const PlayerBar = observer(function PlayerBar({ audio }: DocumentAudioProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isTablet = useIsTablet();
+  const player = audio.review?.player;
+  const listButton = (
+    <IconButton icon="list" label="Recordings" onPress={() => audio.setClipListVisible(true)} />
+  );
+  const isLoading = audio.isFinishing || audio.clips.some(({ durationMs }) => durationMs !== null);
+  return (
+    <View role="group" aria-label="Audio player" style={styles.container}>
+      {(!player || audio.isFinishing) && (
+        <View style={styles.status}>
+          {isLoading && <ActivityIndicator aria-label="Preparing" color={colors.accent} />}
+          <Text role="status" color="textMuted" style={styles.fill}>
+            {isLoading ? 'Preparing the recording…' : 'This recording can’t be played.'}
+          </Text>
+          {!player && listButton}
+        </View>
+      )}
+      {player && !isTablet && <Scrubber player={player} />}
+      {player && (
+        <View style={styles.controls}>
+          {!isTablet && <SpeedButton player={player} />}
+          <SkipButton player={player} direction={-1} />
+          <PlayButton player={player} />
+          <SkipButton player={player} direction={1} />
+          {isTablet && <Scrubber player={player} />}
+          {isTablet && <SpeedButton player={player} />}
+          {listButton}
+        </View>
+      )}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    margin: spacing.sm,
+    marginBottom: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingLeft: spacing.md,
+  },
+  controls: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
+  scrubber: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import type {
+  CanvasExtension,
+  PageLayerName,
+  PagePointer,
+  RenderedPage,
+} from '../../../canvas/CanvasExtension';
+import { Drawing } from '../../../canvas/drawing/Drawing';
+import { drawStrokes } from '../../../canvas/drawing/inkDrawing';
+import type { Editor } from '../../../canvas/Editor';
+import { getDistanceToStroke } from '../../../domain/ink/strokeGeometry';
+import type { Unsubscribe } from '../../../domain/task';
+import { showError } from '../../../ui';
+import type { Services } from '../../shell/ServicesContext';
+import { ClipTimeline, type FinishedClip } from './ClipTimeline';
+import { followPlayback, type PageSpan } from './followPlayback';
+import { InkReplay } from './InkReplay';
+import { PlayerStore } from './PlayerStore';
+
+const TAP_RADIUS_DP = 22;
+
+/** Connects a player to the canvas: ink follows the audio, and a tap on ink seeks the audio. */
+export class Review implements CanvasExtension {
+  private readonly replay: InkReplay;
+
+  constructor(
+    private readonly editor: Editor,
+    readonly player: PlayerStore,
+    private readonly pageSpans: readonly PageSpan[],
+  ) {
+    this.replay = new InkReplay(editor, player);
+  }
+
+  start(): Unsubscribe {
+    const stopReplay = this.replay.start();
+    const stopFollowing = followPlayback(this.editor, this.player, this.replay, this.pageSpans);
+    return () => {
+      stopFollowing();
+      stopReplay();
+      this.player.release();
+    };
+  }
+
+  renderPageLayer(layer: PageLayerName, { pageId }: RenderedPage): ReactNode {
+    const paths = layer === 'objects' ? this.replay.listOverlayPaths(pageId) : [];
+    return paths.length > 0 && <Drawing draw={(canvas) => drawStrokes(canvas, paths)} />;
+  }
+
+  handleTap({ pageId, point, scale }: PagePointer): boolean {
+    const segment = { start: point, end: point };
+    const content = this.editor.model.contents.getContent(pageId);
+    const nearest = content?.strokeIndex
+      .findIntersecting(segment, TAP_RADIUS_DP / scale)
+      .flatMap((stroke) => {
+        const position = this.player.timeline.getStrokePosition(stroke);
+        // Measured to the centre line, so that a wide highlight does not mask the word under it.
+        const distancePt = getDistanceToStroke(stroke, segment) + stroke.widthPt / 2;
+        return position ? { position, distancePt } : [];
+      })
+      .sort((first, second) => first.distancePt - second.distancePt)
+      .at(0);
+    if (nearest) this.player.play(nearest.position);
+    return nearest !== undefined;
+  }
+}
+
+/** The review is paused at the first clip with ink on the current page, or else at the last clip. */
+export async function loadReview(
+  { storage, audioPlatform }: Pick<Services, 'storage' | 'audioPlatform'>,
+  editor: Editor,
+  clips: readonly FinishedClip[],
+): Promise<Review> {
+  const timeline = new ClipTimeline(clips);
+  const timesByClip = await Promise.all(clips.map((clip) => storage.clips.listStrokeTimes(clip)));
+  const spansByClip = timesByClip.map((times, clipIndex) =>
+    times
+      .filter(({ pageId }, index) => index === 0 || pageId !== times[index - 1].pageId)
+      .map(({ pageId, audioOffsetMs }, index) => ({
+        pageId,
+        startMs: timeline.getTimeMs({ clipIndex, offsetMs: index === 0 ? 0 : audioOffsetMs }),
+      })),
+  );
+  const currentPageId = editor.viewport.position.pageId;
+  const clipIndex = spansByClip.findIndex((spans) =>
+    spans.some(({ pageId }) => pageId === currentPageId),
+  );
+  const player = new PlayerStore(
+    timeline,
+    clipIndex < 0 ? clips.length - 1 : clipIndex,
+    async ({ fileId }, listener) =>
+      audioPlatform.player.openPlayback(await storage.files.getFilePath(fileId), listener),
+    (error) => showError(error, 'Couldn’t play the recording'),
+  );
+  return new Review(editor, player, spansByClip.flat());
+}

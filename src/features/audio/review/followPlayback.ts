@@ -1,0 +1,60 @@
+import { compareShallow, reaction } from 'mobx';
+import type { Editor } from '../../../canvas/Editor';
+import { containsPoint, getRectCorners, intersectsRect } from '../../../domain/geometry';
+import { getStrokeBounds } from '../../../domain/ink/strokeGeometry';
+import type { Stroke } from '../../../domain/pageItems';
+import type { Unsubscribe } from '../../../domain/task';
+import { countStarted } from './ClipTimeline';
+import type { InkReplay } from './InkReplay';
+import type { PlayerStore } from './PlayerStore';
+
+/** From `startMs` on the timeline until the next span, the writing is on this page. */
+export interface PageSpan {
+  readonly startMs: number;
+  readonly pageId: string;
+}
+
+/** Keeps the replayed stroke in view. Scrolling away suspends this until a seek or a scroll back. */
+export function followPlayback(
+  { model, viewport }: Editor,
+  player: PlayerStore,
+  replay: InkReplay,
+  pageSpans: readonly PageSpan[],
+): Unsubscribe {
+  let isFollowing = true;
+
+  function revealStroke(pageIndex: number, stroke: Stroke): void {
+    const bounds = getStrokeBounds(stroke);
+    const rect = viewport.mapRectToScreen(pageIndex, bounds);
+    isFollowing ||= intersectsRect(viewport.screenRect, rect);
+    const isVisible = getRectCorners(rect).every((corner) =>
+      containsPoint(viewport.screenRect, corner),
+    );
+    if (isFollowing && !isVisible) viewport.revealRect(pageIndex, bounds);
+  }
+
+  const stopScrollDetection = reaction(
+    () => viewport.isAtRest,
+    (isAtRest) => (isFollowing &&= isAtRest),
+  );
+  const stopFollowing = reaction(
+    () => {
+      const spanCount = countStarted(pageSpans, player.timeMs);
+      const pageId = spanCount > 0 ? pageSpans[spanCount - 1].pageId : '';
+      return { pageId, stroke: replay.getLatestStroke(pageId), seekCount: player.seekCount };
+    },
+    ({ pageId, stroke, seekCount }, previous) => {
+      isFollowing ||= seekCount !== previous.seekCount;
+      const pageIndex = model.getPageIndex(pageId);
+      if (pageIndex < 0 || !viewport.isAtRest) return;
+      if (stroke) revealStroke(pageIndex, stroke);
+      else if (isFollowing && pageIndex !== viewport.currentPageIndex)
+        viewport.scrollToPage(pageIndex);
+    },
+    { equals: compareShallow },
+  );
+  return () => {
+    stopScrollDetection();
+    stopFollowing();
+  };
+}

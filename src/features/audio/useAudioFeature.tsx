@@ -1,0 +1,89 @@
+import { useIsFocused } from 'expo-router';
+import { untracked } from 'mobx';
+import { useEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Editor } from '../../canvas/Editor';
+import type { Document } from '../../domain/entities';
+import {
+  IconButton,
+  showToast,
+  spacing,
+  useBackHandler,
+  useIsTablet,
+  type MenuItem,
+} from '../../ui';
+import type { EditorFeature } from '../editor/EditorFeature';
+import { useServices } from '../shell/ServicesContext';
+import { ClipListSheet } from './clips/ClipListSheet';
+import { DocumentAudio } from './DocumentAudio';
+import { RecordingBanner } from './recording/RecordingBanner';
+import { RecordingIndicator } from './recording/RecordingIndicator';
+import { PlayerBar } from './review/PlayerBar';
+
+/** A screen opened on top, such as a handwritten insert, leaves the recording running. */
+function useStopOnClose(documentId: string): void {
+  const { recordingStore } = useServices();
+  useEffect(
+    () => () => {
+      if (recordingStore.documentId !== documentId) return;
+      void recordingStore.stopRecording();
+      showToast('Recording stopped and saved.');
+    },
+    [recordingStore, documentId],
+  );
+}
+
+/** Recording and review. Call it from an observer. */
+export function useAudioFeature(editor: Editor, document: Document): EditorFeature {
+  const services = useServices();
+  const isFocused = useIsFocused();
+  const hasBarSpace = useIsTablet() || document.kind === 'notebook';
+  const audio = useMemo(
+    () => untracked(() => new DocumentAudio(services, editor)),
+    [services, editor],
+  );
+  const { isRecording, isReviewing } = audio;
+  useEffect(() => audio.start(), [audio]);
+  useEffect(() => (isFocused ? audio.pausePlayback : undefined), [audio, isFocused]);
+  useStopOnClose(document.id);
+  useBackHandler(isFocused && isReviewing, audio.exitReview);
+
+  const recordItem = { label: 'Record', icon: 'mic', onPress: audio.startRecording } as const;
+  const reviewItem = {
+    label: 'Review',
+    icon: 'audio',
+    onPress: isReviewing ? audio.exitReview : audio.enterReview,
+  } as const;
+  const menuItems: MenuItem[] = hasBarSpace || isRecording ? [] : [recordItem, reviewItem];
+  if (audio.clips.length > 0 && !isReviewing) {
+    menuItems.push({
+      label: 'Recordings',
+      icon: 'list',
+      onPress: () => audio.setClipListVisible(true),
+    });
+  }
+  const barActions = isRecording ? (
+    <RecordingIndicator />
+  ) : (
+    <>
+      <IconButton {...recordItem} />
+      <IconButton {...reviewItem} isActive={isReviewing} />
+    </>
+  );
+  return {
+    extension: audio.review ?? undefined,
+    barActions: hasBarSpace && barActions,
+    menuItems,
+    // Below the canvas, so that nothing here moves the page under the pen when it appears.
+    footer: (
+      <>
+        <RecordingBanner audio={audio} style={styles.strip} />
+        {isRecording && !hasBarSpace && <RecordingIndicator style={styles.strip} />}
+        {isReviewing && <PlayerBar audio={audio} />}
+        <ClipListSheet audio={audio} documentName={document.name} />
+      </>
+    ),
+  };
+}
+
+const styles = StyleSheet.create({ strip: { margin: spacing.sm, marginBottom: spacing.xs } });
