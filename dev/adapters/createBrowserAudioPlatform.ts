@@ -1,5 +1,4 @@
 import type { AudioPlatform, Playback, PlaybackListener } from '../../src/platform/audio';
-import { expoWakeLock } from '../../src/platform/expo/audio/expoWakeLock';
 import type { FileSystem } from '../../src/platform/FileSystem';
 import { isAbortError } from '../../src/domain/task';
 import { BrowserAudioRecorder } from './BrowserAudioRecorder';
@@ -53,6 +52,11 @@ export function createBrowserAudioPlatform(fileSystem: FileSystem): AudioPlatfor
       openPlayback: async (path, listener) =>
         openPlayback(await fileSystem.getFileUrl(path), listener),
     },
-    wakeLock: expoWakeLock,
+    wakeLock: {
+      acquireLock() {
+        const request = navigator.wakeLock.request().catch(console.warn);
+        return () => void request.then((sentinel) => sentinel?.release());
+      },
+    },
   };
 }

@@ -3,6 +3,7 @@ import type { ExternalFile } from '../../platform/DocumentInput';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { RestoreSummary, Storage } from '../../storage/Storage';
 import { formatCount, runWithProgress, showToast } from '../../ui';
+import type { ClipStore } from '../audio/clips/ClipStore';
 import { runSystemUi } from '../share/runSystemUi';
 import { formatShortList, showNotice } from './notices';
 
@@ -10,6 +11,7 @@ interface BackupServices extends Pick<
   PlatformServices,
   'documentOutput' | 'filePicker' | 'fileSystem' | 'lifecycle'
 > {
+  readonly clipStore: Pick<ClipStore, 'finishClips'>;
   readonly storage: Pick<Storage, 'backups' | 'checkIntegrity' | 'files'>;
 }
 
@@ -23,15 +25,18 @@ function getBackupFileName(date: Date): string {
 
 export async function backUpLibrary({
   storage,
+  clipStore,
   documentOutput,
   lifecycle,
 }: BackupServices): Promise<void> {
   const file = await storage.files.createOutgoingFile(getBackupFileName(new Date()));
   const discardFile = (): Promise<void> => storage.files.discardTemporaryFile(file);
   try {
-    const { missingFileCount } = await runWithProgress('Backing up', (options) =>
-      storage.backups.writeBackup(file.path, options),
-    );
+    const { missingFileCount } = await runWithProgress('Backing up', async (options) => {
+      // Finishing replaces a clip's file, which the backup would then miss.
+      await clipStore.finishClips();
+      return storage.backups.writeBackup(file.path, options);
+    });
     if (missingFileCount > 0) {
       await showNotice(
         'Some files are missing',

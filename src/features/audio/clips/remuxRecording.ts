@@ -1,18 +1,7 @@
-import {
-  ADTS,
-  CustomSource,
-  EncodedAudioPacketSource,
-  EncodedPacketSink,
-  Input,
-  MP4,
-  Mp4OutputFormat,
-  NullTarget,
-  Output,
-  WEBM,
-  type InputAudioTrack,
-} from 'mediabunny';
+import { EncodedAudioPacketSource, Mp4OutputFormat, NullTarget, Output } from 'mediabunny';
 import type { FileReader } from '../../../platform/FileSystem';
 import type { ChunkConsumer } from '../../../storage/fileContent';
+import { PacketReader } from './PacketReader';
 import { encodeSegmentIndex, type Fragment } from './segmentIndex';
 
 interface RemuxResult {
@@ -21,17 +10,17 @@ interface RemuxResult {
   readonly durationMs: number;
 }
 
+interface FragmentMuxer {
+  readonly output: Output;
+  readonly headerBoxes: Uint8Array[];
+  readonly unwrittenBoxes: Uint8Array[];
+  readonly fragments: Fragment[];
+}
+
 const FRAGMENT_DURATION_SECONDS = 10;
-const READ_CACHE_SIZE_BYTES = 1 << 20;
 const SLICE_DURATION_MS = 12;
 
-async function remuxTrack(track: InputAudioTrack, writeChunk: ChunkConsumer): Promise<RemuxResult> {
-  const [codec, decoderConfig] = await Promise.all([track.getCodec(), track.getDecoderConfig()]);
-  const sink = new EncodedPacketSink(track);
-  let packet = await sink.getFirstPacket();
-  if (!codec || !decoderConfig || !packet)
-    throw new Error(`the ${codec} track has no usable packet`);
-
+function createFragmentMuxer(): FragmentMuxer {
   const headerBoxes: Uint8Array[] = [];
   const unwrittenBoxes: Uint8Array[] = [];
   const fragments: Fragment[] = [];
@@ -45,19 +34,29 @@ async function remuxTrack(track: InputAudioTrack, writeChunk: ChunkConsumer): Pr
     onFtyp: (box) => headerBoxes.push(box),
     onMoov: (box) => headerBoxes.push(box),
     onMoof(box, _position, startSeconds) {
-      fragments.push({ startMs: Math.round(1000 * startSeconds), sizeBytes: 0 });
+      fragments.push({ startSeconds, sizeBytes: 0 });
       addFragmentBox(box);
     },
     onMdat: addFragmentBox,
   });
   const output = new Output({ format, target: new NullTarget() });
+  return { output, headerBoxes, unwrittenBoxes, fragments };
+}
+
+async function remuxPackets(reader: PacketReader, writeChunk: ChunkConsumer): Promise<RemuxResult> {
+  const codec = await reader.track.getCodec();
+  const decoderConfig = await reader.track.getDecoderConfig();
+  let packet = await reader.readPacket();
+  if (!codec || !decoderConfig || !packet)
+    throw new Error(`the ${codec} track has no usable packet`);
+  const { output, headerBoxes, unwrittenBoxes, fragments } = createFragmentMuxer();
   const source = new EncodedAudioPacketSource(codec);
   output.addAudioTrack(source);
   await output.start();
 
   let endSeconds = 0;
   let sliceEndMs = 0;
-  for (; packet; packet = await sink.getNextPacket(packet)) {
+  for (; packet; packet = await reader.readPacket()) {
     await source.add(packet, endSeconds === 0 ? { decoderConfig } : undefined);
     endSeconds = packet.timestamp + packet.duration;
     if (Date.now() < sliceEndMs) continue;
@@ -67,30 +66,18 @@ async function remuxTrack(track: InputAudioTrack, writeChunk: ChunkConsumer): Pr
   }
   await output.finalize();
   for (const box of unwrittenBoxes) await writeChunk(box);
-  const durationMs = Math.round(1000 * endSeconds);
-  return { headerBoxes: [...headerBoxes, encodeSegmentIndex(fragments, durationMs)], durationMs };
+  headerBoxes.push(encodeSegmentIndex(fragments, endSeconds, decoderConfig.sampleRate));
+  return { headerBoxes, durationMs: Math.round(1000 * endSeconds) };
 }
 
 /**
- * Passes every complete packet of a recording, which may be truncated, to `writeChunk` as MP4
- * fragments. An unfragmented file needs a table of all packets, which is built in one long task.
+ * Passes a recording's packets to `writeChunk` as MP4 fragments. An unfragmented file would need a
+ * table of all packets, which mediabunny holds in memory and encodes in one long task.
  */
 export async function remuxRecording(
-  reader: FileReader,
+  file: FileReader,
   writeChunk: ChunkConsumer,
 ): Promise<RemuxResult> {
-  const source = new CustomSource({
-    getSize: () => reader.sizeBytes,
-    read: (start, end) => reader.readBytes(start, end - start),
-    maxCacheSize: READ_CACHE_SIZE_BYTES,
-    prefetchProfile: 'fileSystem',
-  });
-  const input = new Input({ source, formats: [MP4, WEBM, ADTS] });
-  try {
-    const track = await input.getPrimaryAudioTrack();
-    if (!track) throw new Error('the recording has no audio track');
-    return await remuxTrack(track, writeChunk);
-  } finally {
-    input.dispose();
-  }
+  const reader = await PacketReader.open(file);
+  return remuxPackets(reader, writeChunk).finally(() => reader.close());
 }

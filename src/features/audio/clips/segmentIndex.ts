@@ -1,32 +1,39 @@
 export interface Fragment {
-  readonly startMs: number;
+  readonly startSeconds: number;
   /** Of the `moof` and `mdat` boxes together. */
   sizeBytes: number;
 }
 
 const BOX_TYPE = 0x73696478; // "sidx"
 const TRACK_ID = 1;
-const TICKS_PER_SECOND = 1000;
 /** starts_with_SAP = 1 and SAP_type = 1: decoding can begin at the fragment's first sample. */
 const ACCESS_POINT_FLAGS = 0x90000000;
 
 /**
  * Returns the `sidx` box (ISO/IEC 14496-12) for `fragments`, which must directly follow it.
  * Android's player cannot seek a fragmented file without one, and mediabunny writes none for MP4.
+ * `timescale` must be the track's, or FFmpeg-based players compute a wrong duration.
  */
-export function encodeSegmentIndex(fragments: readonly Fragment[], endMs: number): Uint8Array {
+export function encodeSegmentIndex(
+  fragments: readonly Fragment[],
+  endSeconds: number,
+  timescale: number,
+): Uint8Array {
   const [versionAndFlags, firstOffset] = [0, 0];
+  const boundaryTicks = [...fragments.map(({ startSeconds }) => startSeconds), endSeconds].map(
+    (seconds) => Math.max(0, Math.round(seconds * timescale)),
+  );
   const words = [
     BOX_TYPE,
     versionAndFlags,
     TRACK_ID,
-    TICKS_PER_SECOND,
-    fragments[0].startMs,
+    timescale,
+    boundaryTicks[0],
     firstOffset,
     fragments.length,
-    ...fragments.flatMap(({ startMs, sizeBytes }, index) => [
+    ...fragments.flatMap(({ sizeBytes }, index) => [
       sizeBytes,
-      (fragments.at(index + 1)?.startMs ?? endMs) - startMs,
+      boundaryTicks[index + 1] - boundaryTicks[index],
       ACCESS_POINT_FLAGS,
     ]),
   ];

@@ -1,0 +1,139 @@
+import { observable, runInAction } from 'mobx';
+import { setImmediate as flushPromises } from 'node:timers/promises';
+import { afterEach, expect, it, vi } from 'vitest';
+import { DocumentModel } from '../../src/canvas/model/DocumentModel';
+import { decodePoints } from '../../src/domain/ink/pointCodec';
+import { ClipTimeline } from '../../src/features/audio/review/ClipTimeline';
+import { InkReplay } from '../../src/features/audio/review/InkReplay';
+import { PlayerStore } from '../../src/features/audio/review/PlayerStore';
+import type { PlaybackListener } from '../../src/platform/audio';
+import { buildStrokeThrough } from '../fixtures/ink';
+import { buildPaperPages } from '../fixtures/sampleLibrary';
+
+const timeline = new ClipTimeline(
+  ['first', 'second', 'third'].map((id) => ({
+    id,
+    documentId: 'notebook',
+    fileId: id,
+    durationMs: 60_000,
+    startedAt: 0,
+  })),
+);
+
+afterEach(() => void vi.unstubAllGlobals());
+
+function createPlayer() {
+  const frameCallbacks = new Set<unknown>();
+  vi.stubGlobal(
+    'requestAnimationFrame',
+    (callback: unknown) => frameCallbacks.add(callback) && callback,
+  );
+  vi.stubGlobal('cancelAnimationFrame', (callback: unknown) => frameCallbacks.delete(callback));
+  const calls: string[] = [];
+  const listeners: PlaybackListener[] = [];
+  const reportError = vi.fn();
+  const player = new PlayerStore(
+    timeline,
+    0,
+    async ({ id }, listener) => {
+      listeners.unshift(listener);
+      let rate = 1;
+      return {
+        getPositionMs: () => 0,
+        seekTo: async (positionMs) => void calls.push(`seek ${id} ${positionMs}`),
+        setRate: (newRate) => (rate = newRate),
+        play: () => calls.push(`play ${rate}`),
+        pause() {},
+        close: () => calls.push(`close ${id}`),
+      };
+    },
+    reportError,
+  );
+  const takeCalls = () => flushPromises().then(() => calls.splice(0));
+  return { player, listeners, frameCallbacks, reportError, takeCalls };
+}
+
+it('plays on from clip to clip at the same rate, and requests no frame after the end', async () => {
+  const { player, listeners, frameCallbacks, takeCalls } = createPlayer();
+  player.setRate(1.5);
+  player.play({ clipIndex: 1, offsetMs: 5000 });
+  expect(await takeCalls()).toEqual(['seek second 5000', 'play 1.5']);
+  listeners[0].handleEnd();
+  expect(await takeCalls()).toEqual(['close second', 'seek third 0', 'play 1.5']);
+  expect(frameCallbacks.size).toBe(1);
+  listeners[0].handleEnd();
+  expect([player.isPlaying, frameCallbacks.size]).toEqual([false, 0]);
+  player.play();
+  expect(await takeCalls()).toEqual(['close third', 'seek first 0', 'play 1.5']);
+});
+
+it('skips across clips, and stops at either end of the timeline', () => {
+  const { player } = createPlayer();
+  const positions = [-10_000, 65_000, -10_000, 500_000].map((deltaMs) => {
+    player.skipBy(deltaMs);
+    return `${player.clip.id} ${player.offsetMs}`;
+  });
+  expect(positions).toEqual(['first 0', 'second 5000', 'first 55000', 'third 60000']);
+});
+
+it('does not play a clip that finishes loading after release', async () => {
+  const { player, takeCalls } = createPlayer();
+  player.play();
+  player.release();
+  expect(await takeCalls()).toEqual(['seek first 0', 'close first']);
+});
+
+it('pauses with the system, and reports a playback error', async () => {
+  const { player, listeners, reportError, takeCalls } = createPlayer();
+  player.play();
+  await takeCalls();
+  listeners[0].handlePlayingChange(false);
+  expect(player.isPlaying).toBe(false);
+  listeners[0].handleError('decoder error');
+  expect(reportError).toHaveBeenCalledWith('decoder error');
+  expect(await takeCalls()).toEqual(['close first']);
+});
+
+it('draws a stroke along its length, redraws only what changed, and restores the page', async () => {
+  const pages = buildPaperPages(1);
+  const pageId = pages[0].id;
+  const buildTimedStroke = (audioClipId: string | null, audioOffsetMs: number) =>
+    buildStrokeThrough(pageId, '0,0 10,0 20,0 30,0', { audioClipId, audioOffsetMs });
+  const timedStrokes = Array.from({ length: 500 }, (_, index) =>
+    buildTimedStroke('second', 100 * index),
+  );
+  const strokes = [
+    ...timedStrokes,
+    buildTimedStroke('first', 900),
+    buildTimedStroke('deleted', 900),
+    buildTimedStroke(null, 900),
+  ];
+  const model = new DocumentModel('notebook', pages, {
+    listPageItems: async () => strokes,
+    commitChange: async () => {},
+  });
+  const player = observable({ timeline, timeMs: 30_000 });
+  const replay = new InkReplay(
+    { model, viewport: { listPageIndexes: () => [0] }, waitUntilInkDrawn: async () => {} },
+    player,
+  );
+  const stopReplay = replay.start();
+  const content = await model.contents.loadContent(pageId);
+  const listFaintStrokes = () => strokes.filter((stroke) => content.isStrokeFaint(stroke));
+  const setTime = (timeMs: number) => {
+    runInAction(() => (player.timeMs = timeMs));
+    return replay
+      .listOverlayPaths(pageId)
+      .map(({ encodedPoints }) => decodePoints(encodedPoints).length);
+  };
+  expect(listFaintStrokes()).toEqual(timedStrokes);
+
+  const handleInkUpdate = vi.fn();
+  content.subscribeToInk(handleInkUpdate);
+  expect([60_000, 60_020, 60_050].map(setTime)).toEqual([[1], [2], [4]]);
+  expect(handleInkUpdate.mock.calls).toEqual([[[{ stroke: timedStrokes[0], isAppended: false }]]]);
+  await flushPromises();
+  expect(replay.listOverlayPaths(pageId)).toEqual([]);
+  stopReplay();
+  expect(listFaintStrokes()).toEqual([]);
+});

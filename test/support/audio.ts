@@ -1,0 +1,25 @@
+import { createId } from '../../src/domain/id';
+import { ClipStore } from '../../src/features/audio/clips/ClipStore';
+import type { FinishServices } from '../../src/features/audio/clips/finishRecording';
+import type { TestStorage } from './testStorage';
+
+/** Returns a store for recordings that are already in the library's directory. */
+export function createClipStore(services: Pick<FinishServices, 'storage' | 'fileSystem'>) {
+  return new ClipStore({
+    ...services,
+    audioPlatform: { recorder: { collectRecording: async () => {} } },
+  });
+}
+
+/** Stores `bytes` as a kill leaves a recording. */
+export async function addUnfinishedClip(
+  { storage, writeTemporaryFile }: TestStorage,
+  documentId: string,
+  bytes: Uint8Array,
+  extension = 'aac',
+) {
+  const { id: fileId } = await writeTemporaryFile(extension, bytes);
+  const clip = { id: createId(), documentId, fileId, durationMs: null, startedAt: Date.now() };
+  await storage.clips.saveClip(clip);
+  return clip;
+}
