@@ -2,6 +2,7 @@ import type { PageGeometry } from '../domain/pageGeometry';
 import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../domain/pdfContent';
 import type { TaskOptions } from '../domain/task';
 import type { TextLayout } from '../domain/text/textLayout';
+import type { TextBoxLayout, TextBoxLayoutRequest } from '../domain/textBox';
 import type { EncodedImage, PdfSource, RequestPriority, TileRequest } from './rpc/types';
 import type { WriteJob } from './rpc/writeJob';
 
@@ -48,6 +49,8 @@ export interface PdfDocument {
 
 export interface PdfEngine {
   openDocument(source: PdfSource): Promise<PdfDocument>;
+  /** Uses the fonts and line breaks of an export. */
+  layoutTextBox(request: TextBoxLayoutRequest, signal?: AbortSignal): Promise<TextBoxLayout>;
   /** Resolves once `outputPath` holds the complete file and PDFium has verified it. */
   writePdf(
     job: WriteJob,

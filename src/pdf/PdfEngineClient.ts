@@ -1,6 +1,7 @@
 import { observable, runInAction } from 'mobx';
 import { MAX_EDIT_SIZE_BYTES, MAX_IMPORT_SIZE_BYTES } from '../domain/limits';
 import { AbortError, throwIfAborted, type TaskOptions } from '../domain/task';
+import type { TextBoxLayout, TextBoxLayoutRequest } from '../domain/textBox';
 import type { FileSystem } from '../platform/FileSystem';
 import { EngineChannel } from './EngineChannel';
 import { openRemoteDocument } from './openRemoteDocument';
@@ -68,6 +69,10 @@ export class PdfEngineClient implements PdfEngine {
         if (!channel.isClosed) void channel.rpc.closeDocument.asEvent(document.documentId);
       },
     });
+  }
+
+  layoutTextBox(request: TextBoxLayoutRequest, signal?: AbortSignal): Promise<TextBoxLayout> {
+    return this.sendRequest(signal, (rpc, requestId) => rpc.layoutTextBox(requestId, request));
   }
 
   async writePdf(

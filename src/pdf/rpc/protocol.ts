@@ -2,6 +2,7 @@
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../../domain/pdfContent';
 import type { TextLayout } from '../../domain/text/textLayout';
+import type { TextBoxLayout, TextBoxLayoutRequest } from '../../domain/textBox';
 import type { EncodedImage, RequestPriority, TileRequest } from './types';
 
 /** The page's first message, sent once it listens for calls. */
@@ -74,6 +75,7 @@ export interface EngineApi {
   readDocument(requestId: number, request: ReadRequest): Promise<unknown>;
   closeDocument(documentId: number): Promise<void>;
   writePdf(requestId: number, request: WriteRequest): Promise<{ pageCount: number }>;
+  layoutTextBox(requestId: number, request: TextBoxLayoutRequest): Promise<TextBoxLayout>;
   cancelRequest(requestId: number): void;
 }
 

@@ -1,8 +1,11 @@
+import type { TextBoxLayout, TextBoxLayoutRequest } from '../../../domain/textBox';
 import { createRpc, type Rpc, type RpcPort } from '../../rpc/createRpc';
 import type { WriteCallbacks } from '../../rpc/protocol';
 import type { WriteJob } from '../../rpc/writeJob';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
 import { runWriteJob } from '../writer/runWriteJob';
+import { FontSet } from '../writer/text/FontSet';
+import { layoutTextBox } from '../writer/text/textBoxLayout';
 import type { WriteOutput } from '../writer/writeContext';
 import { rewriteWithPdfium } from './rewriteWithPdfium';
 import { verifyOutput } from './verifyOutput';
@@ -16,12 +19,19 @@ const MIN_PROGRESS_STEP = 0.02;
 /** The API of the writing worker: runs a job, verifies its output and sends that to the app. */
 export class WritingService {
   private readonly app: Rpc<WriteCallbacks>;
+  private readonly layoutFonts = new FontSet({
+    readFont: async (script) => (await this.environment).readFont(script),
+  });
 
   constructor(
     port: RpcPort,
     private readonly environment: Promise<WorkerEnvironment>,
   ) {
     this.app = createRpc(port, this);
+  }
+
+  layoutTextBox(request: TextBoxLayoutRequest): Promise<TextBoxLayout> {
+    return layoutTextBox(request, this.layoutFonts);
   }
 
   async writePdf(requestId: number, jobJson: string): Promise<{ pageCount: number }> {

@@ -10,6 +10,7 @@ import { ReadScheduler } from './ReadScheduler';
 import { WorkerQueue, type WorkerFactory } from './WorkerQueue';
 
 const WRITE_TIMEOUT_MS = 300_000;
+const LAYOUT_TIMEOUT_MS = 30_000;
 const WRITER_IDLE_TIMEOUT_MS = 30_000;
 /** From this input size, a write gets the memory of the reading workers. */
 const LARGE_WRITE_SIZE_BYTES = 32_000_000;
@@ -36,6 +37,14 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
       trackRequest(requestId, (signal) => readScheduler.readDocument(request, signal)),
     writePdf: (requestId, request) =>
       trackRequest(requestId, (signal) => runWrite(requestId, request, signal)),
+    layoutTextBox: (requestId, request) =>
+      trackRequest(requestId, (signal) =>
+        writeQueue.runCall((rpc) => rpc.layoutTextBox(request), {
+          timeoutMs: LAYOUT_TIMEOUT_MS,
+          priority: 1,
+          signal,
+        }),
+      ),
     cancelRequest: (requestId) => abortControllers.get(requestId)?.abort(),
     closeDocument: (documentId) => readScheduler.closeDocument(documentId),
   };
