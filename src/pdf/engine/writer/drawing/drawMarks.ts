@@ -10,6 +10,7 @@ import type {
   TextMarkupAnnotation,
 } from '../../../../domain/pageItems';
 import type { CosStream } from '../objects/model';
+import { drawTextBox } from '../text/textBoxLayout';
 import type { ContentStream } from './ContentStream';
 import type { DrawingAssets } from './DrawingAssets';
 import { drawInk } from './drawInk';
@@ -71,6 +72,7 @@ export async function drawMarks(
     content.writeText('q\n');
     if (mark.kind === 'strokeGroup') drawInk(content, mark.strokes);
     else if (mark.kind === 'image') drawImage(content, mark, await assets.loadImage(mark.fileId));
+    else if (mark.kind === 'textBox') await drawTextBox(content, mark, assets.fonts);
     else if (mark.type === 'signature') drawSignature(content, mark);
     else if ('quotedText' in mark) drawTextMarkup(content, mark);
     else drawNoteIcon(content, mark);

@@ -4,6 +4,7 @@ import type {
   InkAnnotation,
   PageItem,
   Stroke,
+  TextBox,
 } from '../../../../domain/pageItems';
 
 /** Strokes of one tool. */
@@ -14,7 +15,7 @@ export interface StrokeGroup {
 }
 
 /** What is drawn in one step, or written as one PDF annotation. */
-export type Mark = StrokeGroup | ImageItem | Exclude<Annotation, InkAnnotation>;
+export type Mark = StrokeGroup | ImageItem | TextBox | Exclude<Annotation, InkAnnotation>;
 
 /** As on screen, from the bottom: images, text markup, marker, pen, everything else. */
 function getLayerIndex(item: PageItem): number {
@@ -35,7 +36,7 @@ export function listMarks(items: readonly PageItem[], groupBy: 'tool' | 'annotat
     (first, second) => getLayerIndex(first) - getLayerIndex(second) || first.zIndex - second.zIndex,
   );
   for (const item of sortedItems) {
-    if (item.kind === 'textBox' || item.kind === 'formValue') {
+    if (item.kind === 'formValue') {
       throw new RangeError(`item.kind "${item.kind}" cannot be exported`);
     } else if (item.kind === 'stroke') {
       const key = groupBy === 'annotation' ? item.annotationId : null;

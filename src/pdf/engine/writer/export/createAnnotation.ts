@@ -20,15 +20,23 @@ import {
   type PdfPageFrame,
   type Rotation,
 } from '../../../../domain/pageGeometry';
-import type { TextMarkupAnnotation, TextMarkupType } from '../../../../domain/pageItems';
+import type { TextBox, TextMarkupAnnotation, TextMarkupType } from '../../../../domain/pageItems';
 import { ContentStream } from '../drawing/ContentStream';
 import type { DrawingAssets } from '../drawing/DrawingAssets';
 import { drawMarks } from '../drawing/drawMarks';
 import { simplifyPolyline } from '../drawing/simplifyPolyline';
 import type { Mark, StrokeGroup } from '../drawing/marks';
-import { formatTransform, parseColor, toBoxArray, toNumberArray } from '../drawing/operators';
+import {
+  formatFillColor,
+  formatOperation,
+  formatTransform,
+  parseColor,
+  toBoxArray,
+  toNumberArray,
+} from '../drawing/operators';
 import { encodeText } from '../objects/byteStrings';
 import { CosString, createDict, type CosDict, type CosValue } from '../objects/model';
+import { fitTextBox } from '../text/textBoxLayout';
 
 export const ANNOTATION_FLAGS = { hidden: 2, print: 4, noRotate: 16, noView: 32 };
 
@@ -119,9 +127,28 @@ function getUnrotatedRect(rect: OrientedRect, pageRotation: Rotation): OrientedR
   return { ...topLeft, ...getContentSize(displayedRect), rotation };
 }
 
+function describeTextBox(
+  { rect, text, fontSizePt, color }: TextBox,
+  frame: PdfPageFrame,
+): AnnotationShape {
+  const font = `/Helv ${formatOperation('Tf', fontSizePt / frame.userUnit)}`;
+  const entries = {
+    Subtype: '/FreeText',
+    IT: '/FreeTextTypeWriter',
+    Contents: new CosString(encodeText(text)),
+    DA: new CosString(font + formatFillColor(color)),
+    BS: createDict({ W: '0' }),
+    Rotate: String(rect.rotation),
+    // Readers fill a free text annotation with this colour.
+    C: null,
+  };
+  return { bounds: rect, entries };
+}
+
 function describeShape(mark: Mark, frame: PdfPageFrame): AnnotationShape {
   if (mark.kind === 'strokeGroup') return describeInk(mark, frame);
   if (mark.kind === 'image') return { bounds: mark.rect, entries: { Subtype: '/Stamp' } };
+  if (mark.kind === 'textBox') return describeTextBox(mark, frame);
   if ('quotedText' in mark) return describeMarkup(mark, frame);
   const bounds = getUnrotatedRect(mark.rects[0], frame.rotation);
   const flags = ANNOTATION_FLAGS.print | ANNOTATION_FLAGS.noRotate;
@@ -152,7 +179,8 @@ export async function createAnnotation(
   frame: PdfPageFrame,
   assets: DrawingAssets,
 ): Promise<CosDict | null> {
-  const { bounds, entries, drawnMark = mark } = describeShape(mark, frame);
+  const fittedMark = mark.kind === 'textBox' ? await fitTextBox(mark, assets.fonts) : mark;
+  const { bounds, entries, drawnMark = mark } = describeShape(fittedMark, frame);
   if (!(bounds.width > 0)) return null;
   const pageToUser = getPageToUserMatrix(frame);
   const userBounds = transformRect(pageToUser, bounds);
