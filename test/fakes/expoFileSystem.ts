@@ -27,7 +27,7 @@ class Entry {
   get key() {
     if (/[ [\]|^]/.test(this.uri))
       throw new Error(`java.net.URI: illegal character in ${this.uri}`);
-    return decodeURIComponent(this.uri).replace(/\/$/, '');
+    return decodeURIComponent(this.uri.replace(/[?#].*/, '')).replace(/\/$/, '');
   }
 
   get name() {

@@ -34,6 +34,8 @@ async function pickFiles(mimeType: string, isMultiple: boolean): Promise<Externa
 async function pickPhotos(): Promise<ExternalFile[]> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
+    // Below 1, Android re-encodes the photo, which converts HEIC to JPEG.
+    quality: 0.95,
     // Makes iOS convert HEIC, which Skia cannot decode.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });

@@ -78,7 +78,7 @@ beforeAll(async () => {
 });
 
 afterEach(() => {
-  const errors = consoleError.mock.calls.splice(0);
+  const errors = consoleError.mock.calls.splice(0).map((args) => args.slice(0, 2).map(String));
   expect(errors).toEqual([]);
 });
 afterAll(cleanup);
