@@ -1,6 +1,7 @@
 import {
   action,
   compareStructural,
+  computed,
   makeObservable,
   observableRef,
   reaction,
@@ -36,8 +37,8 @@ export class CanvasController {
   private readonly extensionInput: ExtensionInput;
 
   constructor(
-    private readonly editor: Editor,
-    private readonly viewport: Viewport,
+    readonly editor: Editor,
+    readonly viewport: Viewport,
   ) {
     this.scene = new Scene(editor, viewport);
     this.eraser = new EraserExtension(editor);
@@ -48,9 +49,14 @@ export class CanvasController {
     );
     makeObservable<this, 'handleEvent'>(this, {
       extensions: observableRef,
+      hasPenSurface: computed,
       setExtensions: action,
       handleEvent: action,
     });
+  }
+
+  get hasPenSurface(): boolean {
+    return this.editor.tools.activeTool === 'pen' && this.scene.isPrefetching;
   }
 
   setExtensions(extensions: readonly CanvasExtension[]): void {

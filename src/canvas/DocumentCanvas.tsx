@@ -1,4 +1,3 @@
-import { Canvas } from '@shopify/react-native-skia';
 import { Observer, observer } from 'mobx-react-lite';
 import { useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -13,8 +12,7 @@ import type { CanvasExtension } from './CanvasExtension';
 import type { Editor } from './Editor';
 import { useCanvasGesture } from './input/useCanvasGesture';
 import { PageFrames } from './PageFrames';
-import { ActiveInkNode } from './scene/ActiveInkNode';
-import { SceneNode } from './scene/SceneNode';
+import { SceneCanvas } from './scene/SceneCanvas';
 import { readCamera } from './viewport/liveCamera';
 import type { Viewport } from './viewport/Viewport';
 
@@ -61,23 +59,6 @@ export const DocumentCanvas = observer(function DocumentCanvas({
     [lifecycle, scene],
   );
 
-  // Skia draws a frame whenever its children change identity.
-  const skiaElements = useMemo(
-    () => (
-      <Observer>
-        {() => (
-          <SceneNode
-            {...{ scene, editor, viewport, isNightMode }}
-            extensions={controller.extensions}
-          >
-            <ActiveInkNode ink={inputContext.ink} live={viewport.live} />
-          </SceneNode>
-        )}
-      </Observer>
-    ),
-    [controller, scene, inputContext, editor, viewport, isNightMode],
-  );
-
   return (
     <View
       style={[
@@ -86,9 +67,7 @@ export const DocumentCanvas = observer(function DocumentCanvas({
       ]}
       onLayout={({ nativeEvent }) => viewport.setViewSize(nativeEvent.layout)}
     >
-      <Canvas style={styles.canvas} colorSpace="srgb">
-        {skiaElements}
-      </Canvas>
+      <SceneCanvas controller={controller} isNightMode={isNightMode} />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.inputArea}>
           {viewport === editor.viewport && <PageFrames {...{ model, viewport, scene }} />}
@@ -106,6 +85,6 @@ export const DocumentCanvas = observer(function DocumentCanvas({
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: CLIPPED_OVERFLOW },
-  canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+
   inputArea: { flex: 1 },
 });

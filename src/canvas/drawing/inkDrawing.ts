@@ -1,5 +1,6 @@
 import {
   BlendMode,
+  PathVerb,
   Skia,
   type SkCanvas,
   type SkColor,
@@ -10,18 +11,27 @@ import type { Contour } from '../../domain/ink/contour';
 import { MARKER_OPACITY, type InkPath, type InkStyle } from '../../domain/ink/inkPath';
 import { buildStrokeOutline } from '../../domain/ink/outline';
 
+const { Move: MOVE_VERB, Quad: QUAD_VERB } = PathVerb;
+
 /** The caller disposes the path. */
 export function createOutlinePath(contours: readonly Contour[]): SkPath {
   'worklet';
-  const builder = Skia.PathBuilder.Make();
+  // One call for the whole path: a call into Skia costs more than the segment that it adds.
+  const commands: number[][] = [];
   for (const contour of contours) {
-    builder.moveTo(contour[0], contour[1]);
+    commands.push([MOVE_VERB, contour[0], contour[1]]);
     for (let index = 2; index < contour.length; index += 4) {
-      builder.quadTo(contour[index], contour[index + 1], contour[index + 2], contour[index + 3]);
+      commands.push([
+        QUAD_VERB,
+        contour[index],
+        contour[index + 1],
+        contour[index + 2],
+        contour[index + 3],
+      ]);
     }
   }
-  const path = builder.detach();
-  builder.dispose();
+  const path = Skia.Path.MakeFromCmds(commands);
+  if (!path) throw new Error(`MakeFromCmds rejected ${commands.length} commands`);
   return path;
 }
 

@@ -111,9 +111,15 @@ export function removeActiveStroke(ink: ActiveInk, sequenceNumber: number): void
   stroke.finishedPath?.dispose();
 }
 
-export function drawActiveInk(canvas: SkCanvas, ink: ActiveInk, live: LiveCamera): void {
+export function drawActiveInk(
+  canvas: SkCanvas,
+  ink: ActiveInk,
+  live: LiveCamera,
+  tool: InkStyle['tool'],
+): void {
   'worklet';
-  for (const { pageIndex, finishedPath, outline, paint } of ink.strokes.get()) {
+  for (const { pageIndex, finishedPath, outline, paint, style } of ink.strokes.get()) {
+    if (style.tool !== tool) continue;
     canvas.save();
     canvas.concat(getPageDrawMatrix(live, pageIndex));
     canvas.clipRect(

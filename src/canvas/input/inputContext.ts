@@ -50,6 +50,8 @@ interface InputState {
   readonly router: PointerRouter;
   inkCapture: InkCapture | null;
   cameraBeforeNavigation: Camera | null;
+  /** The zoom that the fingers ask for. Clamping each step instead would make the zoom drift. */
+  unclampedZoom: number;
 }
 
 export interface InputContext {
@@ -70,6 +72,7 @@ export function createInputContext(
     router: createPointerRouter(),
     inkCapture: null,
     cameraBeforeNavigation: null,
+    unclampedZoom: 1,
   };
   return {
     live,

@@ -57,11 +57,13 @@ function performAction(context: InputContext, action: InputAction): void {
       return scheduleOnRN(sendEvent, { type: 'stylusDetected' });
     case 'beginNavigation':
       state.cameraBeforeNavigation = readCamera(live);
+      state.unclampedZoom = live.zoom.get();
       return stopCamera(live);
     case 'revertNavigation':
       return writeCamera(live, state.cameraBeforeNavigation ?? readCamera(live), false);
     case 'moveView':
-      return moveCamera(live, action.from, action.to, action.scale);
+      state.unclampedZoom *= action.scale;
+      return moveCamera(live, action.from, action.to, state.unclampedZoom / live.zoom.get());
     case 'fling':
       return flingCamera(live, action.velocity);
   }

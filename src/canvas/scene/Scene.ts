@@ -21,7 +21,7 @@ export class Scene {
   tileZoom = 1;
   readonly unmeasurablePageIds = observable.set<string>();
   /** Off until the first view is drawn, and after a memory warning until the view moves. */
-  private isPrefetching = false;
+  isPrefetching = false;
 
   constructor(
     private readonly editor: Pick<Editor, 'model' | 'pdf' | 'pageMeasurer'>,
@@ -30,6 +30,7 @@ export class Scene {
     makeObservable<this, 'updateViews' | 'replaceViews'>(this, {
       pageViews: observableRef,
       tileZoom: observable,
+      isPrefetching: observable,
       updateViews: action,
       replaceViews: action,
     });

@@ -17,11 +17,10 @@ export interface TileJob<Image, Update> {
   readonly frame: TileFrame;
   readonly isVisible: boolean;
   readonly signal: AbortSignal;
-  /**
-   * Call when drawing starts. Returns the tile's image and the updates that it lacks, or null for a
-   * tile that was never drawn.
-   */
-  takePrevious(): { readonly image: Image | null; readonly updates: readonly Update[] } | null;
+  /** The tile's current image: null when it is empty or was never drawn. */
+  readonly image: Image | null;
+  /** Call when drawing starts. Returns the updates that `image` lacks. */
+  takeUpdates(): Update[];
 }
 
 export interface TileSource<Image, Update = never> {
@@ -164,14 +163,13 @@ export class TileLayer<Image extends TileImage, Update = never> {
   private requestTile(tile: Tile<Image, Update>, isVisible: boolean): void {
     tile.request = new AbortController();
     const { signal } = tile.request;
-    const takePrevious: TileJob<Image, Update>['takePrevious'] = () => {
-      const updates = tile.updates.splice(0);
-      return tile.isDrawn ? { image: tile.image, updates } : null;
-    };
-    this.source.renderTile({ frame: tile.frame, isVisible, signal, takePrevious }).then(
-      (image) => (signal.aborted ? image?.dispose() : this.finishTile(tile, image, false)),
-      () => signal.aborted || this.finishTile(tile, null, true),
-    );
+    const takeUpdates = (): Update[] => tile.updates.splice(0);
+    this.source
+      .renderTile({ frame: tile.frame, image: tile.image, isVisible, signal, takeUpdates })
+      .then(
+        (image) => (signal.aborted ? image?.dispose() : this.finishTile(tile, image, false)),
+        () => signal.aborted || this.finishTile(tile, null, true),
+      );
   }
 
   private finishTile(tile: Tile<Image, Update>, image: Image | null, hasFailed: boolean): void {

@@ -1,7 +1,7 @@
-import { BlendMode, ClipOp, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
-import { inflateRect, type Rect } from '../../domain/geometry';
+import { ClipOp, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { inflateRect, intersectsRect, type Rect } from '../../domain/geometry';
 import type { InkStyle } from '../../domain/ink/inkPath';
-import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
+import { getStrokeCover } from '../../domain/ink/strokeGeometry';
 import type { Stroke } from '../../domain/pageItems';
 import { throwIfAborted } from '../../domain/task';
 import { visitInTimeSlices } from '../../domain/timeSlices';
@@ -18,12 +18,9 @@ const FAINT_OPACITY = 0.18;
 /** A marker tile is opaque, so that the GPU's fixed-function modulate blend multiplies it. */
 const TILE_COLORS = { pen: 'transparent', marker: 'white' };
 
-/** Returns the whole pixels that `stroke` can touch, in page points. */
-function getDamageRect(stroke: Stroke, pixelsPerPoint: number): Rect {
-  const { x, y, width, height } = inflateRect(
-    scaleRect(getStrokeBounds(stroke), pixelsPerPoint),
-    1,
-  );
+/** Returns the whole pixels that ink inside `rect` can touch, in page points. */
+function getDamageRect(rect: Rect, pixelsPerPoint: number): Rect {
+  const { x, y, width, height } = inflateRect(scaleRect(rect, pixelsPerPoint), 1);
   const pixelRect = {
     x: Math.floor(x),
     y: Math.floor(y),
@@ -42,13 +39,6 @@ function clipToRects(canvas: SkCanvas, rects: readonly Rect[]): void {
   builder.dispose();
 }
 
-function copyImage(canvas: SkCanvas, image: SkImage): void {
-  const paint = Skia.Paint();
-  paint.setBlendMode(BlendMode.Src);
-  canvas.drawImage(image, 0, 0, paint);
-  paint.dispose();
-}
-
 /**
  * Draws one tool's strokes. A new stroke is drawn over the previous image, and any other update
  * redraws only the strokes under its bounds, so neither cost grows with the page.
@@ -63,14 +53,19 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
 
   renderTile(job: InkTileJob): Promise<SkImage | null> {
     const priority = job.isVisible ? 'visible' : 'prefetch';
-    return rasteriseImage(job.frame.pixelRect, priority, (canvas) => this.drawTile(canvas, job));
+    return rasteriseImage(
+      job.frame.pixelRect,
+      priority,
+      (canvas) => this.drawTile(canvas, job),
+      job.image,
+    );
   }
 
   private async drawTile(canvas: SkCanvas, job: InkTileJob): Promise<boolean> {
     throwIfAborted(job.signal);
     const { pixelRect, pixelsPerPoint, rect } = job.frame;
-    const { image, updates } = job.takePrevious() ?? { image: null, updates: [] };
-    if (image) copyImage(canvas, image);
+    const { image } = job;
+    const updates = job.takeUpdates();
     canvas.translate(-pixelRect.x, -pixelRect.y);
     canvas.clipRect(pixelRect, ClipOp.Intersect, false);
     canvas.scale(pixelsPerPoint, pixelsPerPoint);
@@ -78,7 +73,9 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     const damageRects = image
       ? updates
           .filter((update) => !update.isAppended)
-          .map(({ stroke }) => getDamageRect(stroke, pixelsPerPoint))
+          .flatMap(({ stroke }) => getStrokeCover(stroke))
+          .map((box) => getDamageRect(box, pixelsPerPoint))
+          .filter((box) => intersectsRect(box, rect))
       : [rect];
     // Queried before the first await: later changes arrive as updates of the next job.
     const damagedStrokes = this.findStrokes(damageRects);
@@ -97,8 +94,14 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
   }
 
   private findStrokes(rects: readonly Rect[]): Stroke[] {
-    const strokes = new Set(rects.flatMap((rect) => this.content.strokeIndex.findInRect(rect)));
-    return [...strokes].filter((stroke) => stroke.tool === this.tool);
+    const strokes = new Set<Stroke>();
+    for (const rect of rects) {
+      for (const stroke of this.content.strokeIndex.findInRect(rect)) {
+        if (stroke.tool !== this.tool || strokes.has(stroke)) continue;
+        if (getStrokeCover(stroke).some((box) => intersectsRect(box, rect))) strokes.add(stroke);
+      }
+    }
+    return [...strokes];
   }
 
   private async drawStrokes(

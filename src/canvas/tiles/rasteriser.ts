@@ -1,4 +1,10 @@
-import { Skia, type SkCanvas, type SkImage, type SkSurface } from '@shopify/react-native-skia';
+import {
+  BlendMode,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+  type SkSurface,
+} from '@shopify/react-native-skia';
 import PQueue from 'p-queue';
 import type { Size } from '../../domain/geometry';
 
@@ -10,15 +16,25 @@ const PRIORITIES = { visible: 2, prefetch: 1, thumbnail: 0 };
 // belongs to one thread on a phone.
 const jobQueue = new PQueue({ concurrency: 1 });
 let surface: SkSurface | null = null;
+/** The image whose pixels the surface still holds, which saves a copy when its tile changes again. */
+let surfaceImage: SkImage | null = null;
+
+function copyImage(canvas: SkCanvas, image: SkImage): void {
+  const paint = Skia.Paint();
+  paint.setBlendMode(BlendMode.Src);
+  canvas.drawImage(image, 0, 0, paint);
+  paint.dispose();
+}
 
 /**
  * Returns what `draw` drew, or null if it resolves to false. `size` is at most `RASTER_SIZE_PX`
- * square. The canvas holds the previous job's pixels, so `draw` clears it first.
+ * square. The canvas starts as `baseImage`; without one, `draw` must clear it.
  */
 export function rasteriseImage(
   size: Size,
   priority: keyof typeof PRIORITIES,
   draw: (canvas: SkCanvas) => Promise<boolean>,
+  baseImage: SkImage | null = null,
 ): Promise<SkImage | null> {
   const runJob = async (): Promise<SkImage | null> => {
     surface ??= Skia.Surface.Make(RASTER_SIZE_PX, RASTER_SIZE_PX);
@@ -27,7 +43,10 @@ export function rasteriseImage(
     const saveCount = canvas.save();
     try {
       const bounds = { x: 0, y: 0, width: size.width, height: size.height };
-      return (await draw(canvas)) ? surface.makeImageSnapshot(bounds) : null;
+      if (baseImage && baseImage !== surfaceImage) copyImage(canvas, baseImage);
+      surfaceImage = null;
+      if (await draw(canvas)) surfaceImage = surface.makeImageSnapshot(bounds);
+      return surfaceImage;
     } finally {
       canvas.restoreToCount(saveCount);
     }

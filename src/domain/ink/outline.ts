@@ -2,6 +2,7 @@
  * Turns points into a filled outline, incrementally: a point changes only the last contour, whose
  * size is bounded. The active stroke, the tiles and the PDF export all use this one builder.
  */
+import { getDistance } from '../geometry';
 import { buildContour, getMidpointNode, type CentrelineNode, type Contour } from './contour';
 import { NOMINAL_PRESSURE, type InkPath, type InkPoint, type InkStyle } from './inkPath';
 import { decodePoints } from './pointCodec';
@@ -24,6 +25,8 @@ const RADIUS_SMOOTHING = 0.45;
 const CORNER_COSINE = 0.17;
 /** Enough to remove digitiser quantisation, and too little to shrink a letter. */
 const MAX_SMOOTHING_PT = 0.3;
+const NODE_SPACING_PER_RADIUS = 1.4;
+export const MAX_NODE_SPACING_PT = 1.2;
 const MAX_CONTOUR_NODE_COUNT = 32;
 
 export function createOutlineBuilder(style: InkStyle): OutlineBuilder {
@@ -92,6 +95,9 @@ export function appendOutlinePoint(builder: OutlineBuilder, point: InkPoint): vo
     builder.beforeTip = null;
     return;
   }
+  // Detail smaller than the ink's radius is invisible, so such a tip moves instead of becoming a node.
+  const minSpacingPt = Math.min(MAX_NODE_SPACING_PT, NODE_SPACING_PER_RADIUS * tip.radius);
+  if (beforeTip && getDistance(beforeTip, tip) < minSpacingPt) return;
   if (beforeTip) appendNode(builder, beforeTip, tip, node);
   else builder.nodes.push(tip);
   builder.beforeTip = tip;

@@ -17,6 +17,8 @@ export interface Navigation {
   maxPointerCount: number;
   /** False until a pointer leaves the slop. */
   isMoving: boolean;
+  /** False until the spread leaves its slop, so that a two-finger pan keeps the zoom. */
+  isPinching: boolean;
   /** The furthest that any pointer has been from where it landed. */
   travelDp: number;
   /** The centre and spread of the pointers that the view currently reflects. */
@@ -25,6 +27,7 @@ export interface Navigation {
   recentCenters: TimedPoint[];
 }
 
+const PINCH_SLOP_DP = 14;
 const VELOCITY_WINDOW_MS = 100;
 const MAX_MULTI_FINGER_TAP_MS = 450;
 
@@ -48,6 +51,7 @@ export function createNavigation(sample: PointerSample): Navigation {
     pointers: [{ first: sample, latest: sample }],
     maxPointerCount: 1,
     isMoving: false,
+    isPinching: false,
     travelDp: 0,
     center: sample,
     spreadDp: 0,
@@ -78,6 +82,8 @@ export function moveNavigationPointer(
   const { center: from, spreadDp } = navigation;
   measurePointers(navigation);
   const to = navigation.center;
+  if (Math.abs(navigation.spreadDp - spreadDp) > PINCH_SLOP_DP) navigation.isPinching = true;
+  if (!navigation.isPinching) navigation.spreadDp = spreadDp;
   navigation.recentCenters = navigation.recentCenters
     .filter(({ timeMs }) => sample.timeMs - timeMs <= VELOCITY_WINDOW_MS)
     .concat({ x: to.x, y: to.y, timeMs: sample.timeMs });
