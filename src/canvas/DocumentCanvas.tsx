@@ -30,9 +30,9 @@ const CLIPPED_OVERFLOW = (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden'
 
 function useCameraReports({ live, handleCameraChange }: Viewport): void {
   useAnimatedReaction(
-    () => readCamera(live),
-    (camera, previous) => {
-      if (previous) scheduleOnRN(handleCameraChange, camera);
+    () => ({ camera: readCamera(live), isHeld: live.isHeld.get() }),
+    ({ camera, isHeld }, previous) => {
+      if (previous) scheduleOnRN(handleCameraChange, camera, isHeld);
     },
     [live, handleCameraChange],
   );

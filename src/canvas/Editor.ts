@@ -33,6 +33,8 @@ const MAX_ZOOM = { notebook: 5, pdf: 8 };
 
 /** Everything that a canvas and its toolbars share for one open document. */
 export class Editor {
+  /** Distinguishes this editor from one that it replaces. */
+  readonly instanceId = createId();
   readonly model: DocumentModel;
   readonly tools: ToolStore;
   readonly viewport: Viewport;

@@ -11,23 +11,32 @@ import type { Contour } from '../../domain/ink/contour';
 import { MARKER_OPACITY, type InkPath, type InkStyle } from '../../domain/ink/inkPath';
 import { buildStrokeOutline } from '../../domain/ink/outline';
 
-const { Move: MOVE_VERB, Quad: QUAD_VERB } = PathVerb;
+const FLATNESS_TOLERANCE_PX = 0.15;
+const { Move: MOVE_VERB, Line: LINE_VERB, Quad: QUAD_VERB } = PathVerb;
+
+/** A curve within `tolerancePt` of its chord becomes a line, which fills faster. */
+function getSegmentCommand(contour: Contour, index: number, tolerancePt: number): number[] {
+  'worklet';
+  const endX = contour[index + 2];
+  const endY = contour[index + 3];
+  const chordX = endX - contour[index - 2];
+  const chordY = endY - contour[index - 1];
+  const crossProduct = (endX - contour[index]) * chordY - (endY - contour[index + 1]) * chordX;
+  return crossProduct * crossProduct <
+    4 * tolerancePt * tolerancePt * (chordX * chordX + chordY * chordY)
+    ? [LINE_VERB, endX, endY]
+    : [QUAD_VERB, contour[index], contour[index + 1], endX, endY];
+}
 
 /** The caller disposes the path. */
-export function createOutlinePath(contours: readonly Contour[]): SkPath {
+export function createOutlinePath(contours: readonly Contour[], tolerancePt = 0): SkPath {
   'worklet';
   // One call for the whole path: a call into Skia costs more than the segment that it adds.
   const commands: number[][] = [];
   for (const contour of contours) {
     commands.push([MOVE_VERB, contour[0], contour[1]]);
     for (let index = 2; index < contour.length; index += 4) {
-      commands.push([
-        QUAD_VERB,
-        contour[index],
-        contour[index + 1],
-        contour[index + 2],
-        contour[index + 3],
-      ]);
+      commands.push(getSegmentCommand(contour, index, tolerancePt));
     }
   }
   const path = Skia.Path.MakeFromCmds(commands);
@@ -35,9 +44,14 @@ export function createOutlinePath(contours: readonly Contour[]): SkPath {
   return path;
 }
 
-export function drawOutline(canvas: SkCanvas, contours: readonly Contour[], paint: SkPaint): void {
+export function drawOutline(
+  canvas: SkCanvas,
+  contours: readonly Contour[],
+  paint: SkPaint,
+  tolerancePt = 0,
+): void {
   'worklet';
-  const path = createOutlinePath(contours);
+  const path = createOutlinePath(contours, tolerancePt);
   canvas.drawPath(path, paint);
   path.dispose();
 }
@@ -56,7 +70,11 @@ export class InkPainter {
   private style: InkStyle | null = null;
   private opacity = 1;
 
-  constructor(private readonly canvas: SkCanvas) {}
+  /** Pass `pixelsPerPoint` when drawing to pixels, and omit it when recording a scalable picture. */
+  constructor(
+    private readonly canvas: SkCanvas,
+    private readonly pixelsPerPoint = Infinity,
+  ) {}
 
   drawStroke(path: InkPath, opacity = 1): void {
     if (
@@ -71,7 +89,12 @@ export class InkPainter {
       this.style = path;
       this.opacity = opacity;
     }
-    drawOutline(this.canvas, buildStrokeOutline(path), this.paint);
+    drawOutline(
+      this.canvas,
+      buildStrokeOutline(path),
+      this.paint,
+      FLATNESS_TOLERANCE_PX / this.pixelsPerPoint,
+    );
   }
 
   dispose(): void {

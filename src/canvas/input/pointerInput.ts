@@ -77,6 +77,7 @@ export function handlePointerSample(context: InputContext, sample: PointerSample
     sample.phase === 'down' &&
     findDragTarget(dragTargets, live.layout.get(), readCamera(live), sample) !== undefined;
   const options = { toolInput, canFingerUseTool, isOnTarget };
-  for (const action of routePointerSample(context.state.get().router, sample, options))
-    performAction(context, action);
+  const { router } = context.state.get();
+  for (const action of routePointerSample(router, sample, options)) performAction(context, action);
+  live.isHeld.set(router.navigation?.isMoving ?? false);
 }

@@ -83,13 +83,13 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
       const appendedStrokes = updates
         .filter((update) => update.isAppended)
         .map(({ stroke }) => stroke);
-      await this.drawStrokes(canvas, appendedStrokes, job.signal);
+      await this.drawStrokes(canvas, appendedStrokes, job);
       clipToRects(canvas, damageRects);
     } else if (damagedStrokes.length === 0) {
       return false;
     }
     canvas.clear(Skia.Color(TILE_COLORS[this.tool]));
-    await this.drawStrokes(canvas, damagedStrokes, job.signal);
+    await this.drawStrokes(canvas, damagedStrokes, job);
     return true;
   }
 
@@ -107,9 +107,9 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
   private async drawStrokes(
     canvas: SkCanvas,
     strokes: Stroke[],
-    signal: AbortSignal,
+    { signal, frame }: InkTileJob,
   ): Promise<void> {
-    const painter = new InkPainter(canvas);
+    const painter = new InkPainter(canvas, frame.pixelsPerPoint);
     strokes.sort((first, second) => first.zIndex - second.zIndex);
     await visitInTimeSlices(strokes, (stroke) => {
       throwIfAborted(signal);

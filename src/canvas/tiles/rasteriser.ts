@@ -8,22 +8,42 @@ import {
 import PQueue from 'p-queue';
 import type { Size } from '../../domain/geometry';
 
+interface RasterTarget {
+  readonly surface: SkSurface;
+  /** The image whose pixels the surface still holds. */
+  image: SkImage | null;
+}
+
 export const RASTER_SIZE_PX = 512;
 
 const PRIORITIES = { visible: 2, prefetch: 1, thumbnail: 0 };
+/** A stroke at a tile corner changes four tiles. */
+const MAX_TARGET_COUNT = 4;
 
-// Jobs take turns on one CPU surface: a GPU surface costs a WebGL context in the browser, and
+// Jobs take turns on a few CPU surfaces: a GPU surface costs a WebGL context in the browser, and
 // belongs to one thread on a phone.
 const jobQueue = new PQueue({ concurrency: 1 });
-let surface: SkSurface | null = null;
-/** The image whose pixels the surface still holds, which saves a copy when its tile changes again. */
-let surfaceImage: SkImage | null = null;
+/** Those without an image first, then in order of use. */
+const targets: RasterTarget[] = [];
 
-function copyImage(canvas: SkCanvas, image: SkImage): void {
-  const paint = Skia.Paint();
-  paint.setBlendMode(BlendMode.Src);
-  canvas.drawImage(image, 0, 0, paint);
-  paint.dispose();
+function createTarget(): RasterTarget {
+  const surface = Skia.Surface.Make(RASTER_SIZE_PX, RASTER_SIZE_PX);
+  if (!surface) throw new Error(`Skia.Surface.Make failed for size ${RASTER_SIZE_PX} px`);
+  return { surface, image: null };
+}
+
+/** Prefers a surface that still holds `baseImage`, which saves copying it. */
+function takeTarget(baseImage: SkImage | null): RasterTarget {
+  const index = targets.findIndex(({ image }) => image === baseImage);
+  if (index >= 0) return targets.splice(index, 1)[0];
+  const target = targets.length < MAX_TARGET_COUNT ? createTarget() : targets.splice(0, 1)[0];
+  if (baseImage) {
+    const paint = Skia.Paint();
+    paint.setBlendMode(BlendMode.Src);
+    target.surface.getCanvas().drawImage(baseImage, 0, 0, paint);
+    paint.dispose();
+  }
+  return target;
 }
 
 /**
@@ -37,18 +57,17 @@ export function rasteriseImage(
   baseImage: SkImage | null = null,
 ): Promise<SkImage | null> {
   const runJob = async (): Promise<SkImage | null> => {
-    surface ??= Skia.Surface.Make(RASTER_SIZE_PX, RASTER_SIZE_PX);
-    if (!surface) throw new Error(`Skia.Surface.Make failed for size ${RASTER_SIZE_PX} px`);
-    const canvas = surface.getCanvas();
+    const target = takeTarget(baseImage);
+    const canvas = target.surface.getCanvas();
     const saveCount = canvas.save();
+    target.image = null;
     try {
       const bounds = { x: 0, y: 0, width: size.width, height: size.height };
-      if (baseImage && baseImage !== surfaceImage) copyImage(canvas, baseImage);
-      surfaceImage = null;
-      if (await draw(canvas)) surfaceImage = surface.makeImageSnapshot(bounds);
-      return surfaceImage;
+      if (await draw(canvas)) target.image = target.surface.makeImageSnapshot(bounds);
+      return target.image;
     } finally {
       canvas.restoreToCount(saveCount);
+      targets.splice(target.image ? targets.length : 0, 0, target);
     }
   };
   return jobQueue.add(runJob, { priority: PRIORITIES[priority] });

@@ -209,17 +209,18 @@ export class Viewport {
   }
 
   /** Receives each frame's camera from the UI thread. Most frames change nothing observable. */
-  handleCameraChange(camera: Camera): void {
+  handleCameraChange(camera: Camera, isHeld: boolean): void {
     const { x, y, zoom } = this.latestCamera;
-    if (Math.abs(camera.x - x) + Math.abs(camera.y - y) + Math.abs(camera.zoom - zoom) < 1e-4)
-      return;
+    const difference =
+      Math.abs(camera.x - x) + Math.abs(camera.y - y) + Math.abs(camera.zoom - zoom);
+    if (this.isAtRest && difference < 1e-4) return;
     this.latestCamera = camera;
     this.isAtRest = false;
     this.jumpPageId = null;
     const distanceDp = Math.abs(camera.x - this.camera.x) + Math.abs(camera.y - this.camera.y);
     if (distanceDp > PUBLISH_DISTANCE_DP) this.camera = camera;
     clearTimeout(this.restTimer);
-    this.restTimer = setTimeout(() => this.publishCamera(camera), REST_DELAY_MS);
+    if (!isHeld) this.restTimer = setTimeout(() => this.publishCamera(camera), REST_DELAY_MS);
   }
 
   private get zoom(): number {

@@ -25,6 +25,8 @@ export interface LiveCamera {
   readonly y: SharedValue<number>;
   readonly zoom: SharedValue<number>;
   readonly layout: SharedValue<PageLayout>;
+  /** Whether fingers are moving the view. */
+  readonly isHeld: SharedValue<boolean>;
   readonly maxZoom: number;
   readonly pixelRatio: number;
 }
@@ -41,6 +43,7 @@ export function createLiveCamera(
     y: makeMutable(0),
     zoom: makeMutable(1),
     layout: makeMutable(layout),
+    isHeld: makeMutable(false),
     maxZoom,
     pixelRatio,
   };

@@ -76,6 +76,7 @@ export function EditorBody({
         {sidePanel}
         <View ref={canvasRef} style={styles.fill}>
           <DocumentCanvas
+            key={editor.instanceId}
             editor={editor}
             extensions={features.flatMap(({ extension }) => extension ?? [])}
             lifecycle={lifecycle}

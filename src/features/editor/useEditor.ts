@@ -8,6 +8,8 @@ import { showError } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
 import type { StoredDocument } from './useStoredDocument';
 
+const POSITION_SAVE_INTERVAL_MS = 200;
+
 function hasSamePages(first: readonly Page[], second: readonly Page[]): boolean {
   const getKey = ({ id, paperStyle, geometry }: Page): string =>
     paperStyle ? id + geometry?.rotation : id;
@@ -29,6 +31,7 @@ function usePositionSaving({ model, viewport }: Editor): void {
           .catch(() => undefined);
       const stopReaction = reaction(() => viewport.restCamera, savePosition, {
         fireImmediately: true,
+        delay: POSITION_SAVE_INTERVAL_MS,
       });
       const unsubscribe = lifecycle.subscribe('background', savePosition);
       return () => {

@@ -1,10 +1,11 @@
 import type { Editor } from '../../canvas/Editor';
 import type { Document } from '../../domain/entities';
+import { useAudioFeature } from '../audio/useAudioFeature';
 import { useLassoFeature } from '../lasso/useLassoFeature';
 import { useZoomWindowFeature } from '../zoomWindow/useZoomWindowFeature';
 import type { EditorFeature } from './EditorFeature';
 
 /** The features that notebooks and PDFs both have. Call it from an observer. */
-export function useSharedFeatures(editor: Editor, _document: Document): EditorFeature[] {
-  return [useLassoFeature(editor), useZoomWindowFeature(editor)];
+export function useSharedFeatures(editor: Editor, document: Document): EditorFeature[] {
+  return [useAudioFeature(editor, document), useLassoFeature(editor), useZoomWindowFeature(editor)];
 }

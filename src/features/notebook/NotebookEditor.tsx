@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import type { Document } from '../../domain/entities';
 import type { LibraryRepository } from '../../storage/Storage';
 import { describeError, MenuButton, showTextDialog, TopBar, useIsTablet } from '../../ui';
@@ -10,6 +10,12 @@ import { useSharedFeatures } from '../editor/useSharedFeatures';
 import type { StoredDocument } from '../editor/useStoredDocument';
 import { useServices } from '../shell/ServicesContext';
 import { useNotebookActions } from './useNotebookActions';
+
+interface NotebookEditorProps {
+  readonly stored: StoredDocument;
+  /** The page to open at, instead of the reading position. */
+  readonly targetPageIndex?: number;
+}
 
 function showRenameDialog(
   library: LibraryRepository,
@@ -32,12 +38,14 @@ function showRenameDialog(
 
 export const NotebookEditor = observer(function NotebookEditor({
   stored,
-}: {
-  stored: StoredDocument;
-}): ReactNode {
+  targetPageIndex,
+}: NotebookEditorProps): ReactNode {
   const { storage } = useServices();
   const isTablet = useIsTablet();
   const editor = useEditor(stored, null);
+  useLayoutEffect(() => {
+    if (targetPageIndex !== undefined) editor.viewport.scrollToPage(targetPageIndex);
+  }, [editor, targetPageIndex]);
   const [name, setName] = useState(stored.document.name);
   const notebook = { ...stored.document, name };
   const sharedFeatures = useSharedFeatures(editor, notebook);

@@ -5,12 +5,19 @@ import { useStoredDocument } from '../editor/useStoredDocument';
 import { NotebookEditor } from './NotebookEditor';
 
 export function NotebookScreen(): ReactNode {
-  const { documentId } = useLocalSearchParams<{ documentId: string }>();
+  const { documentId, pageIndex } = useLocalSearchParams<{
+    documentId: string;
+    pageIndex?: string;
+  }>();
   const state = useStoredDocument(documentId);
   return (
     <Screen>
       {state.status === 'ready' ? (
-        <NotebookEditor key={state.document.id} stored={state} />
+        <NotebookEditor
+          key={state.document.id}
+          stored={state}
+          targetPageIndex={pageIndex === undefined ? undefined : Number(pageIndex)}
+        />
       ) : (
         <TopBar />
       )}
