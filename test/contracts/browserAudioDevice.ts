@@ -15,7 +15,7 @@ export async function runAudioContract() {
     interruptRecording: () =>
       Object.defineProperty(stream.getTracks()[0], 'muted', { value: true }),
   };
-  const results = [];
+  const results: unknown[] = [];
   for (const { runCase } of AUDIO_CONTRACT) results.push(await runCase(device));
   return results;
 }

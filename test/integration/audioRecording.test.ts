@@ -63,7 +63,7 @@ it('saves the clip on a call and on backgrounding, and times strokes within each
     () => events.emit('background'),
     () => store.stopRecording(),
   ];
-  const results = [];
+  const results: unknown[] = [];
   for (const [index, stopRecording] of stopActions.entries()) {
     await store.startRecording(id);
     recordFor(1000 * (index + 1));

@@ -21,7 +21,7 @@ async function createLibrary(bytes: Uint8Array, extension?: string) {
 
 /** Splits an MP4 file into its top-level boxes, without mediabunny. */
 function listBoxes(bytes: Uint8Array) {
-  const boxes = [];
+  const boxes: Buffer[] = [];
   for (let rest = Buffer.from(bytes); rest.length > 0; rest = rest.subarray(rest.readUInt32BE())) {
     boxes.push(rest.subarray(0, rest.readUInt32BE()));
   }

@@ -1,4 +1,11 @@
 import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import type { ReactNode } from 'react';
+import type {
+  CanvasExtension,
+  PageLayerName,
+  PagePointer,
+  RenderedPage,
+} from '../../canvas/CanvasExtension';
 import type { Editor } from '../../canvas/Editor';
 import type { ToolName } from '../../canvas/ToolStore';
 import type { AudioClip } from '../../domain/entities';
@@ -6,6 +13,7 @@ import type { Unsubscribe } from '../../domain/task';
 import { showError, showToast } from '../../ui';
 import type { Services } from '../shell/ServicesContext';
 import { isFinishedClip } from './review/ClipTimeline';
+import { findTappedStroke } from './review/findTappedStroke';
 import { loadReview, type Review } from './review/Review';
 
 type DocumentAudioServices = Pick<
@@ -22,13 +30,13 @@ function reportLoadError(error: unknown): void {
 }
 
 /** The recordings of one open document, and its review mode. */
-export class DocumentAudio {
+export class DocumentAudio implements CanvasExtension {
   clips: readonly AudioClip[] = [];
   /** Null outside review mode, and in it until a finished clip is loaded. */
   review: Review | null = null;
   isClipListVisible = false;
   private previousTool: ToolName;
-  /** Where to play from once the review is loaded. */
+  /** Where to play from once that clip is finished and loaded. */
   private playRequest: { clipId: string; offsetMs: number } | null = null;
 
   constructor(
@@ -61,12 +69,12 @@ export class DocumentAudio {
   start(): Unsubscribe {
     const { clipStore, recordingStore, lifecycle } = this.services;
     this.editor.setAudioClock(recordingStore.createAudioClock(this.editor.model.documentId));
-    this.reloadClips();
+    void this.reloadClips();
     // A restore adds unfinished clips, and one that failed for lack of space may succeed now.
     clipStore.finishClips().catch(reportLoadError);
     let closeReview: Unsubscribe | null = null;
     const disposers = [
-      clipStore.subscribe(this.reloadClips),
+      clipStore.subscribe(() => void this.reloadClips()),
       lifecycle.subscribe('background', this.pausePlayback),
       reaction(
         () => this.isReviewing && recordingStore.documentId !== null,
@@ -80,10 +88,11 @@ export class DocumentAudio {
             .map(({ id }) => id)
             .join(),
         (clipIds) => {
+          if (!this.isReviewing) this.playRequest = null;
           // Playback continues when another clip is finished or deleted.
           const player = this.review?.player;
           if (clipIds && player?.isPlaying)
-            this.playRequest = { clipId: player.clip.id, offsetMs: player.offsetMs };
+            this.playRequest ??= { clipId: player.clip.id, offsetMs: player.offsetMs };
           closeReview?.();
           closeReview = clipIds ? this.openReview() : null;
         },
@@ -101,24 +110,27 @@ export class DocumentAudio {
   }
 
   enterReview(): void {
-    if (this.clips.length === 0)
-      return showToast('No recordings yet. Tap Record and write as you listen.');
-    if (!this.isReviewing) this.previousTool = this.editor.tools.activeTool;
-    this.editor.tools.selectTool('review');
+    // Reloaded first, because a recording may have stopped a moment ago.
+    void this.reloadClips().then(() =>
+      this.clips.length > 0
+        ? this.selectReviewTool()
+        : showToast('No recordings yet. Tap Record and write as you listen.'),
+    );
   }
 
   exitReview(): void {
     if (this.isReviewing) this.editor.tools.selectTool(this.previousTool);
   }
 
-  playClip(clipId: string): void {
-    this.playRequest = { clipId, offsetMs: 0 };
+  playClip(clipId: string, offsetMs = 0): void {
+    this.playRequest = { clipId, offsetMs };
     this.isClipListVisible = false;
-    this.enterReview();
+    this.selectReviewTool();
     this.playRequestedClip();
   }
 
   pausePlayback(): void {
+    this.playRequest = null;
     this.review?.player.pause();
   }
 
@@ -126,13 +138,32 @@ export class DocumentAudio {
     this.isClipListVisible = isVisible;
   }
 
+  renderPageLayer(layer: PageLayerName, { pageId }: RenderedPage): ReactNode {
+    return layer === 'objects' && this.review?.renderInk(pageId);
+  }
+
+  handleTap(pointer: PagePointer): boolean {
+    const content = this.editor.model.contents.getContent(pointer.pageId);
+    if (!this.isReviewing || !content) return false;
+    const stroke = findTappedStroke(content, pointer, this.clips);
+    if (!stroke?.audioClipId) return false;
+    this.playClip(stroke.audioClipId, stroke.audioOffsetMs ?? 0);
+    return true;
+  }
+
+  private selectReviewTool(): void {
+    if (!this.isReviewing) this.previousTool = this.editor.tools.activeTool;
+    this.editor.tools.selectTool('review');
+  }
+
   private playRequestedClip(): void {
     if (!this.review || !this.playRequest) return;
     const { player } = this.review;
     const { clipId, offsetMs } = this.playRequest;
     const clipIndex = player.timeline.clips.findIndex(({ id }) => id === clipId);
+    if (clipIndex < 0) return;
     this.playRequest = null;
-    if (clipIndex >= 0) player.play({ clipIndex, offsetMs });
+    player.play({ clipIndex, offsetMs });
   }
 
   private openReview(): Unsubscribe {
@@ -151,8 +182,8 @@ export class DocumentAudio {
     };
   }
 
-  private reloadClips(): void {
-    this.services.clipStore
+  private reloadClips(): Promise<void> {
+    return this.services.clipStore
       .listClips(this.editor.model.documentId)
       .then(this.setClips, reportLoadError);
   }

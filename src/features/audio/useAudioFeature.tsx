@@ -25,9 +25,10 @@ function useStopOnClose(documentId: string): void {
   const { recordingStore } = useServices();
   useEffect(
     () => () => {
+      recordingStore.setNotice(null);
       if (recordingStore.documentId !== documentId) return;
       void recordingStore.stopRecording();
-      showToast('Recording stopped and saved.');
+      if (recordingStore.progress) showToast('Recording stopped and saved.');
     },
     [recordingStore, documentId],
   );
@@ -71,7 +72,7 @@ export function useAudioFeature(editor: Editor, document: Document): EditorFeatu
     </>
   );
   return {
-    extension: audio.review ?? undefined,
+    extension: audio,
     barActions: hasBarSpace && barActions,
     menuItems,
     // Below the canvas, so that nothing here moves the page under the pen when it appears.

@@ -77,6 +77,11 @@ export const PlayerBar = observer(function PlayerBar({ audio }: DocumentAudioPro
           {!player && listButton}
         </View>
       )}
+      {player?.seekCount === 0 && (
+        <Text variant="caption" color="textMuted" isCentered style={styles.hint}>
+          Tap your writing to hear that moment.
+        </Text>
+      )}
       {player && !isTablet && <Scrubber player={player} />}
       {player && (
         <View style={styles.controls}>
@@ -116,5 +121,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
+  hint: { marginTop: spacing.xs, marginBottom: -spacing.sm },
   fill: { flex: 1 },
 }));

@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react';
-import type {
-  CanvasExtension,
-  PageLayerName,
-  PagePointer,
-  RenderedPage,
-} from '../../../canvas/CanvasExtension';
 import { Drawing } from '../../../canvas/drawing/Drawing';
 import { drawStrokes } from '../../../canvas/drawing/inkDrawing';
 import type { Editor } from '../../../canvas/Editor';
-import { getDistanceToStroke } from '../../../domain/ink/strokeGeometry';
 import type { Unsubscribe } from '../../../domain/task';
 import { showError } from '../../../ui';
 import type { Services } from '../../shell/ServicesContext';
@@ -17,10 +10,8 @@ import { followPlayback, type PageSpan } from './followPlayback';
 import { InkReplay } from './InkReplay';
 import { PlayerStore } from './PlayerStore';
 
-const TAP_RADIUS_DP = 22;
-
-/** Connects a player to the canvas: ink follows the audio, and a tap on ink seeks the audio. */
-export class Review implements CanvasExtension {
+/** Makes the ink and the view follow a player. */
+export class Review {
   private readonly replay: InkReplay;
 
   constructor(
@@ -41,26 +32,9 @@ export class Review implements CanvasExtension {
     };
   }
 
-  renderPageLayer(layer: PageLayerName, { pageId }: RenderedPage): ReactNode {
-    const paths = layer === 'objects' ? this.replay.listOverlayPaths(pageId) : [];
+  renderInk(pageId: string): ReactNode {
+    const paths = this.replay.listOverlayPaths(pageId);
     return paths.length > 0 && <Drawing draw={(canvas) => drawStrokes(canvas, paths)} />;
-  }
-
-  handleTap({ pageId, point, scale }: PagePointer): boolean {
-    const segment = { start: point, end: point };
-    const content = this.editor.model.contents.getContent(pageId);
-    const nearest = content?.strokeIndex
-      .findIntersecting(segment, TAP_RADIUS_DP / scale)
-      .flatMap((stroke) => {
-        const position = this.player.timeline.getStrokePosition(stroke);
-        // Measured to the centre line, so that a wide highlight does not mask the word under it.
-        const distancePt = getDistanceToStroke(stroke, segment) + stroke.widthPt / 2;
-        return position ? { position, distancePt } : [];
-      })
-      .sort((first, second) => first.distancePt - second.distancePt)
-      .at(0);
-    if (nearest) this.player.play(nearest.position);
-    return nearest !== undefined;
   }
 }
 

@@ -90,5 +90,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
   },
   playButton: { width: 64, backgroundColor: colors.accent },
-  skipText: { position: 'absolute', fontSize: 10, lineHeight: 12, fontWeight: '700' },
+  skipText: { position: 'absolute', top: 18, fontSize: 10, lineHeight: 12, fontWeight: '700' },
 }));

@@ -36,7 +36,8 @@ function createPlayback(player: NativePlayer, listener: PlaybackListener): Playb
     sample = null;
     if (status.error) listener.handleError(createPlayerError(status.error));
     else if (status.didJustFinish) listener.handleEnd();
-    else if (!status.isBuffering) listener.handlePlayingChange(status.playing);
+    // `status.playing` may predate the latest `play` or `pause`.
+    else if (!player.isBuffering) listener.handlePlayingChange(player.playing);
   });
   return {
     getPositionMs() {
