@@ -176,6 +176,8 @@ test('on a PDF, each stroke seeks into its own clip and the view follows playbac
   const urls = new Set();
   for (const [index, { y, offsetMs }] of lines.entries()) {
     await getButton(page, 'Pen').click();
+    await page.mouse.move(PHONE.width / 2, PHONE.height / 2);
+    await page.mouse.wheel(0, -10_000);
     await pressAction(page, 'Review');
     await expect(page.getByRole('dialog')).toBeHidden();
     urls.add(await expectTapToSeek(page, log, y, offsetMs));
