@@ -2,10 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
 export { expect };
-export { PHONE, TABLET, TABLET_LANDSCAPE } from './viewports';
+export { PHONE, TABLET } from './viewports';
 
 /** Returns a live list of the uncaught errors in `context`, and of its requests to other origins. */
-export function collectViolations(context: BrowserContext, allowedUrls: string[]) {
+function collectViolations(context: BrowserContext, allowedUrls: string[]) {
   const allowedOrigins = allowedUrls.map((url) => new URL(url).origin);
   const violations: string[] = [];
   context.on('weberror', (webError) => {
