@@ -1,6 +1,12 @@
 /** The geometry of text boxes. Layout is in ems, so moving or scaling a box never changes it. */
 import { clampValue, type Point, type Size } from './geometry';
-import { invertMatrix, transformPoint, transformRect } from './matrix';
+import {
+  invertMatrix,
+  multiplyMatrices,
+  transformPoint,
+  transformRect,
+  type Matrix,
+} from './matrix';
 import {
   getContentSize,
   getContentToPageMatrix,
@@ -11,6 +17,7 @@ import {
   type PageGeometry,
 } from './pageGeometry';
 import type { TextBox } from './pageItems';
+import { confineToPage } from './tools/itemTransform';
 
 export const LINE_HEIGHT_EM = 1.35;
 /** Holds the parts of glyphs that extend beyond their line. */
@@ -35,33 +42,50 @@ export interface TextBoxLayout {
   readonly glyphs: readonly (readonly [outlineIndex: number, xEm: number, yEm: number])[];
 }
 
-export function getLayoutRequest({ text, rect, fontSizePt }: TextBox): TextBoxLayoutRequest {
+export function getLayoutRequest(box: TextBox): TextBoxLayoutRequest {
   // Rounding removes the floating-point error of a resize.
-  return { text, maxWidthEm: Math.round((100 * getContentSize(rect).width) / fontSizePt) / 100 };
+  return { text: box.text, maxWidthEm: Math.round(100 * getSizeEm(box).width) / 100 };
+}
+
+export function getEmToPageMatrix({ rect, fontSizePt }: TextBox): Matrix {
+  return multiplyMatrices([fontSizePt, 0, 0, fontSizePt, 0, 0], getContentToPageMatrix(rect));
 }
 
 /** Keeps the top left corner of the upright content. */
-export function resizeTextBox(box: TextBox, { width, height }: Size): TextBox {
-  const { rect, fontSizePt } = box;
-  const contentRect = { x: 0, y: 0, width: width * fontSizePt, height: height * fontSizePt };
-  return { ...box, rect: { ...rect, ...transformRect(getContentToPageMatrix(rect), contentRect) } };
+export function resizeTextBox(box: TextBox, sizeEm: Size): TextBox {
+  const rect = transformRect(getEmToPageMatrix(box), { x: 0, y: 0, ...sizeEm });
+  return { ...box, rect: { ...box.rect, ...rect } };
 }
 
-/** Returns the space, in ems, from the top left of `box` to the right and bottom of the page. */
-export function getAvailableSizeEm({ rect, fontSizePt }: TextBox, geometry: PageGeometry): Size {
-  const page = transformRect(invertMatrix(getContentToPageMatrix(rect)), getPageRect(geometry));
-  return {
-    width: (page.x + page.width * (1 - PAGE_MARGIN_FRACTION)) / fontSizePt,
-    height: (page.y + page.height) / fontSizePt,
-  };
+export function getSizeEm({ rect, fontSizePt }: TextBox): Size {
+  const { width, height } = getContentSize(rect);
+  return { width: width / fontSizePt, height: height / fontSizePt };
 }
 
-/** Makes the text of `box` wrap at the page's margin. */
-export function extendToMargin(box: TextBox, geometry: PageGeometry): TextBox {
-  return resizeTextBox(box, {
-    width: Math.max(MIN_WRAP_WIDTH_EM, getAvailableSizeEm(box, geometry).width),
-    height: getContentSize(box.rect).height / box.fontSizePt,
-  });
+/** Whether a box of `heightEm` has more lines than `text` has paragraphs. */
+export function hasWrappedLines(text: string, heightEm: number): boolean {
+  return Math.round((heightEm - 2 * PADDING_EM) / LINE_HEIGHT_EM) > text.split('\n').length;
+}
+
+/** Limits `widthEm` to the page's margin. */
+export function setWrapWidth(box: TextBox, widthEm: number, geometry: PageGeometry): TextBox {
+  const page = transformRect(invertMatrix(getEmToPageMatrix(box)), getPageRect(geometry));
+  const maxWidthEm = page.x + page.width * (1 - PAGE_MARGIN_FRACTION);
+  const width = Math.max(MIN_WRAP_WIDTH_EM, Math.min(widthEm, maxWidthEm));
+  return resizeTextBox(box, { ...getSizeEm(box), width });
+}
+
+/**
+ * Gives `box` the height of its text. A box that would leave the page moves up, and one taller
+ * than the page gets a smaller font, after which it needs another layout.
+ */
+export function setTextHeight(box: TextBox, heightEm: number, geometry: PageGeometry): TextBox {
+  const pageHeightPt = getDisplayedSize({ ...geometry, rotation: box.rect.rotation }).height;
+  const fontScale = Math.sqrt(pageHeightPt / (heightEm * box.fontSizePt));
+  if (fontScale < 1) return { ...box, fontSizePt: box.fontSizePt * Math.min(fontScale, 0.95) };
+  const { rect } = resizeTextBox(box, { ...getSizeEm(box), height: heightEm });
+  const confinedRect = transformRect(confineToPage([1, 0, 0, 1, 0, 0], rect, geometry), rect);
+  return { ...box, rect: { ...rect, ...confinedRect } };
 }
 
 /** Returns an upright one-line rectangle whose text starts as near to `point` as the page allows. */

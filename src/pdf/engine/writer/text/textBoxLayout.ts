@@ -21,7 +21,7 @@ const BASELINE_EM = 1.04;
 /** Exceeds the rounding of `maxWidthEm`, so that a fitted box keeps its line breaks. */
 const WIDTH_TOLERANCE_EM = 0.02;
 
-interface PositionedLines {
+export interface PositionedLines {
   readonly sizeEm: Size;
   /** At a font size of 1. */
   readonly lines: readonly { readonly line: TextLine; readonly origin: Point }[];
@@ -60,8 +60,17 @@ export async function drawTextBox(
   fonts: FontSet,
 ): Promise<void> {
   const { rect, fontSizePt, color } = box;
-  const { lines } = await positionLines(getLayoutRequest(box), fonts);
+  const lines = await positionLines(getLayoutRequest(box), fonts);
   content.writeText(formatTransform(getContentToPageMatrix(rect)));
+  drawPositionedLines(content, lines, fontSizePt, color);
+}
+
+export function drawPositionedLines(
+  content: ContentStream,
+  { lines }: PositionedLines,
+  fontSizePt: number,
+  color: string,
+): void {
   for (const { line, origin } of lines) {
     const originPt = { x: origin.x * fontSizePt, y: origin.y * fontSizePt };
     drawTextLine(content, { ...line, fontSizePt }, originPt, color);
@@ -72,7 +81,10 @@ export async function layoutTextBox(
   request: TextBoxLayoutRequest,
   fonts: FontSet,
 ): Promise<TextBoxLayout> {
-  const { sizeEm, lines } = await positionLines(request, fonts);
+  return convertToOutlines(await positionLines(request, fonts));
+}
+
+export function convertToOutlines({ sizeEm, lines }: PositionedLines): TextBoxLayout {
   const outlines: TextBoxLayout['outlines'][number][] = [];
   const glyphs: TextBoxLayout['glyphs'][number][] = [];
   const outlineIndexes = new Map<Glyph, number>();

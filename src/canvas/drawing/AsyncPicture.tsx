@@ -1,0 +1,44 @@
+import { Group, Picture, type SkPicture } from '@shopify/react-native-skia';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { Matrix } from '../../domain/matrix';
+import { toSkiaMatrix, waitForPresentation } from './picture';
+
+interface AsyncPictureProps {
+  /** Must be memoised. The component disposes the result. */
+  readonly loadPicture: () => Promise<SkPicture>;
+  readonly matrix: Matrix;
+  readonly onError: (error: unknown) => void;
+}
+
+/** Shows the previous picture until the next has loaded. A change of `matrix` loads nothing. */
+export function AsyncPicture({ loadPicture, matrix, onError }: AsyncPictureProps): ReactNode {
+  const [picture, setPicture] = useState<SkPicture | null>(null);
+  const lastLoad = useRef(Promise.resolve());
+  const isMounted = useRef(false);
+  useEffect(() => {
+    let isSuperseded = false;
+    isMounted.current = true;
+    // Loads run singly and skip superseded loaders, so fast typing builds no backlog.
+    lastLoad.current = lastLoad.current
+      .then(async () => {
+        if (isSuperseded) return;
+        const loadedPicture = await loadPicture();
+        if (isMounted.current) setPicture(loadedPicture);
+        else loadedPicture.dispose();
+      })
+      .catch(onError);
+    return () => {
+      isSuperseded = true;
+      isMounted.current = false;
+    };
+  }, [loadPicture, onError]);
+  // A frame that is already scheduled may still draw the replaced picture.
+  useEffect(() => () => void waitForPresentation().then(() => picture?.dispose()), [picture]);
+  return (
+    picture && (
+      <Group matrix={toSkiaMatrix(matrix)}>
+        <Picture picture={picture} />
+      </Group>
+    )
+  );
+}

@@ -1,0 +1,79 @@
+import { memo, useCallback, type ReactNode } from 'react';
+import type {
+  CanvasExtension,
+  PageLayerName,
+  PagePointer,
+  RenderedPage,
+} from '../../canvas/CanvasExtension';
+import { AsyncPicture } from '../../canvas/drawing/AsyncPicture';
+import type { Editor } from '../../canvas/Editor';
+import { containsPoint } from '../../domain/geometry';
+import type { ImageItem } from '../../domain/pageItems';
+import { getDecodedSidePx, getUnitSquareToPageMatrix } from './imageGeometry';
+import type { ImageRenderer } from './ImageRenderer';
+
+const STROKE_TAP_RADIUS_DP = 4;
+
+interface ImageNodeProps {
+  readonly image: ImageItem;
+  readonly maxSidePx: number;
+  readonly renderer: ImageRenderer;
+  readonly onError: (error: unknown) => void;
+}
+
+const ImageNode = memo(function ImageNode({
+  image: { fileId, rect },
+  maxSidePx,
+  renderer,
+  onError,
+}: ImageNodeProps): ReactNode {
+  const loadPicture = useCallback(
+    () => renderer.loadPicture(fileId, maxSidePx),
+    [renderer, fileId, maxSidePx],
+  );
+  return (
+    <AsyncPicture
+      loadPicture={loadPicture}
+      matrix={getUnitSquareToPageMatrix(rect)}
+      onError={onError}
+    />
+  );
+});
+
+/** Draws images beneath the ink, and selects one on a tap while reading or with the lasso. */
+export class ImageExtension implements CanvasExtension {
+  constructor(
+    private readonly editor: Editor,
+    private readonly renderer: ImageRenderer,
+  ) {}
+
+  handleTap({ pageId, point, scale }: PagePointer): boolean {
+    const { model, tools, selection } = this.editor;
+    if (tools.activeTool !== 'read' && tools.activeTool !== 'lasso') return false;
+    const content = model.contents.getContent(pageId);
+    const image = content?.objects.findLast(
+      (item) => item.kind === 'image' && containsPoint(item.rect, point),
+    );
+    if (!content || !image) return false;
+    const segment = { start: point, end: point };
+    if (content.strokeIndex.findIntersecting(segment, STROKE_TAP_RADIUS_DP / scale).length > 0)
+      return false;
+    if (!selection.frame) selection.selectItems([image]);
+    return true;
+  }
+
+  renderPageLayer(layer: PageLayerName, { content, scale }: RenderedPage): ReactNode {
+    if (layer !== 'images') return null;
+    const pixelsPerPoint = scale * this.editor.viewport.live.pixelRatio;
+    const images = content.objects.filter((item) => item.kind === 'image');
+    return images.map((image) => (
+      <ImageNode
+        key={image.id}
+        image={image}
+        maxSidePx={getDecodedSidePx(image.rect, pixelsPerPoint, images.length)}
+        renderer={this.renderer}
+        onError={this.editor.reportError}
+      />
+    ));
+  }
+}

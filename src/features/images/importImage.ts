@@ -1,0 +1,95 @@
+import { AlphaType, ColorType, ImageFormat, type SkImage } from '@shopify/react-native-skia';
+import type { Size } from '../../domain/geometry';
+import type { ExternalFile } from '../../platform/DocumentInput';
+import type { FileSystem } from '../../platform/FileSystem';
+import { writeFile } from '../../storage/fileContent';
+import type { Storage } from '../../storage/Storage';
+import { UserFacingError } from '../../ui/describeError';
+import { formatSize } from '../../ui/format';
+import { decodeImage, openImageFile } from './imageCodec';
+
+const MAX_SOURCE_SIZE_BYTES = 50_000_000;
+const MAX_SOURCE_MEGAPIXELS = 65;
+/** About 200 dpi on a whole A4 page. */
+const MAX_STORED_SIDE_PX = 2400;
+const JPEG_QUALITY = 90;
+const UNREADABLE_MESSAGE =
+  'The file is damaged or isn’t a JPEG, PNG, WebP or GIF image. For a HEIC photo, choose Insert, then Photo.';
+
+export interface ImageServices {
+  readonly storage: Pick<Storage, 'files'>;
+  readonly fileSystem: FileSystem;
+}
+
+export interface ImportedImage {
+  /** A temporary file until an item refers to it. */
+  readonly fileId: string;
+  readonly sizePx: Size;
+}
+
+function checkFileSize(sizeBytes: number | null): void {
+  if (sizeBytes === null || sizeBytes <= MAX_SOURCE_SIZE_BYTES) return;
+  throw new UserFacingError(
+    `An image can be up to ${formatSize(MAX_SOURCE_SIZE_BYTES)}. Choose a smaller copy.`,
+  );
+}
+
+async function openExternalImage(
+  { storage, fileSystem }: ImageServices,
+  source: ExternalFile,
+): Promise<SkImage | null> {
+  checkFileSize(source.sizeBytes);
+  const copy = await storage.files.createTemporaryFile('tmp');
+  try {
+    await fileSystem.importFile(source.uri, copy.path);
+    checkFileSize(await fileSystem.getFileSize(copy.path));
+    return await openImageFile(fileSystem, copy.path);
+  } finally {
+    await storage.files.discardTemporaryFile(copy);
+  }
+}
+
+function checkPixels(image: SkImage): void {
+  if (image.width() * image.height() > MAX_SOURCE_MEGAPIXELS * 1e6) {
+    throw new UserFacingError(
+      `An image can have up to ${MAX_SOURCE_MEGAPIXELS} megapixels. Choose a smaller copy.`,
+    );
+  }
+  // Drawing ignores a decoding failure; reading reports it.
+  const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+  if (!image.readPixels(0, 0, { width: 1, height: 1, ...format }))
+    throw new UserFacingError(UNREADABLE_MESSAGE);
+}
+
+/** Encodes the pixels alone, which leaves all metadata behind. */
+function reencodeImage(original: SkImage): { bytes: Uint8Array; extension: string; sizePx: Size } {
+  const isOpaque = original.getImageInfo().alphaType === AlphaType.Opaque;
+  const image = decodeImage(original, MAX_STORED_SIDE_PX);
+  try {
+    return {
+      bytes: image.encodeToBytes(isOpaque ? ImageFormat.JPEG : ImageFormat.PNG, JPEG_QUALITY),
+      extension: isOpaque ? 'jpg' : 'png',
+      sizePx: { width: image.width(), height: image.height() },
+    };
+  } finally {
+    image.dispose();
+  }
+}
+
+/** Stores an upright, reduced copy of `source` without metadata, and releases `source`. */
+export async function importImage(
+  services: ImageServices,
+  source: ExternalFile,
+): Promise<ImportedImage> {
+  const original = await openExternalImage(services, source).finally(() => source.release());
+  if (!original) throw new UserFacingError(UNREADABLE_MESSAGE);
+  try {
+    checkPixels(original);
+    const { bytes, extension, sizePx } = reencodeImage(original);
+    const file = await services.storage.files.createTemporaryFile(extension);
+    await writeFile(services.fileSystem, file.path, async (writeChunk) => writeChunk(bytes));
+    return { fileId: file.id, sizePx };
+  } finally {
+    original.dispose();
+  }
+}

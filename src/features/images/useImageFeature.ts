@@ -1,0 +1,75 @@
+import { useEffect, useMemo } from 'react';
+import type { Editor } from '../../canvas/Editor';
+import { createId } from '../../domain/id';
+import type { ImageItem } from '../../domain/pageItems';
+import { throwIfAborted } from '../../domain/task';
+import { runWithProgress, showError } from '../../ui';
+import { createStampRect } from '../annotations/annotationFactory';
+import type { EditorFeature } from '../editor/EditorFeature';
+import { useServices } from '../shell/ServicesContext';
+import { ImageExtension } from './ImageExtension';
+import { ImageRenderer } from './ImageRenderer';
+import { importImage, type ImportedImage } from './importImage';
+
+/** The longer side of a new image on US Letter at a zoom of 1. */
+const INITIAL_SIDE_PT = 340;
+
+async function addImage(editor: Editor, { fileId, sizePx }: ImportedImage): Promise<void> {
+  const { model, viewport, selection } = editor;
+  const pageIndex = viewport.currentPageIndex;
+  const scale = INITIAL_SIDE_PT / viewport.camera.zoom / Math.max(sizePx.width, sizePx.height);
+  const rect = createStampRect(
+    viewport.getPageGeometry(pageIndex),
+    viewport.getVisibleCenter(pageIndex),
+    { width: sizePx.width * scale, height: sizePx.height * scale },
+  );
+  const { pageId, nextZIndex: zIndex } = await model.contents.loadContent(
+    model.pages[pageIndex].id,
+  );
+  const image: ImageItem = {
+    kind: 'image',
+    id: createId(),
+    pageId,
+    zIndex,
+    createdAt: Date.now(),
+    rect,
+    fileId,
+  };
+  model.applyChange({ added: [image], removed: [] });
+  selection.selectItems([image]);
+}
+
+/** Must precede the lasso feature, which would take its taps. */
+export function useImageFeature(editor: Editor): EditorFeature {
+  const services = useServices();
+  const { filePicker, lifecycle } = services;
+  const renderer = useMemo(() => new ImageRenderer(services), [services]);
+  const extension = useMemo(() => new ImageExtension(editor, renderer), [editor, renderer]);
+  useEffect(
+    () => lifecycle.subscribe('memoryWarning', () => renderer.releaseMemory()),
+    [lifecycle, renderer],
+  );
+  useEffect(() => () => renderer.releaseMemory(), [renderer]);
+
+  async function insertImage(source: 'photos' | 'files'): Promise<void> {
+    try {
+      const file = await filePicker.pickImage(source);
+      if (!file) return;
+      await runWithProgress('Adding image', async ({ signal }) => {
+        const image = await importImage(services, file);
+        throwIfAborted(signal);
+        await addImage(editor, image);
+      });
+    } catch (error) {
+      showError(error, 'Couldn’t add the image');
+    }
+  }
+
+  return {
+    extension,
+    insertItems: [
+      { label: 'Photo', icon: 'image', onPress: () => void insertImage('photos') },
+      { label: 'Image file', icon: 'folder', onPress: () => void insertImage('files') },
+    ],
+  };
+}

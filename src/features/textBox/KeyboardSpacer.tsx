@@ -1,0 +1,25 @@
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+/**
+ * Grows until the views above it clear the keyboard. `KeyboardAvoidingView` cannot do that here,
+ * because it measures itself against its parent and not the window.
+ */
+export function KeyboardSpacer(): ReactNode {
+  const bottomRef = useRef<ComponentRef<typeof View>>(null);
+  const [heightDp, setHeightDp] = useState(0);
+  useEffect(() => {
+    const avoidKeyboard = (keyboardTopDp = Infinity): void =>
+      bottomRef.current?.measureInWindow((_x, y) => setHeightDp(Math.max(0, y - keyboardTopDp)));
+    if (Keyboard.isVisible()) avoidKeyboard(Keyboard.metrics()?.screenY);
+    const subscriptions = [
+      // Android sends only the second event.
+      ...(['keyboardWillShow', 'keyboardDidShow'] as const).map((eventName) =>
+        Keyboard.addListener(eventName, (event) => avoidKeyboard(event.endCoordinates.screenY)),
+      ),
+      Keyboard.addListener('keyboardDidHide', () => setHeightDp(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return <View ref={bottomRef} collapsable={false} style={{ marginTop: heightDp }} />;
+}

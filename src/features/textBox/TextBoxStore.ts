@@ -1,0 +1,101 @@
+import { action, makeObservable, observableRef, observe } from 'mobx';
+import type { PagePointer } from '../../canvas/CanvasExtension';
+import type { Editor } from '../../canvas/Editor';
+import type { ToolName } from '../../canvas/ToolStore';
+import { createId } from '../../domain/id';
+import type { TextBox } from '../../domain/pageItems';
+import type { Unsubscribe } from '../../domain/task';
+import { createTextRect } from '../../domain/textBox';
+import type { Storage } from '../../storage/Storage';
+import { TextBoxDraft, type TextStyle } from './TextBoxDraft';
+import type { TextBoxRenderer } from './TextBoxRenderer';
+
+const STYLE_SETTING_KEY = 'textStyle';
+const DEFAULT_STYLE: TextStyle = { fontSizePt: 16, color: '#000000' };
+/** The shorter side of A3. */
+const MAX_PAPER_WIDTH_PT = 842;
+
+/** The text tool, and the box that is being edited. */
+export class TextBoxStore {
+  draft: TextBoxDraft | null = null;
+  private previousTool: ToolName = 'read';
+
+  constructor(
+    readonly editor: Editor,
+    readonly renderer: TextBoxRenderer,
+    private readonly settings: Storage['settings'],
+  ) {
+    makeObservable(this, {
+      draft: observableRef,
+      editBox: action,
+      finishEditing: action,
+      closeDraft: action,
+    });
+  }
+
+  /** Closes the draft when the tool changes, or when its box or page is changed from outside. */
+  start(): Unsubscribe {
+    const { model, tools } = this.editor;
+    const stopObservingTool = observe(tools, 'activeTool', () => this.closeDraft());
+    const unsubscribe = model.subscribe(() => {
+      const { draft } = this;
+      if (draft && (draft.isStale || model.getPageIndex(draft.box.pageId) < 0)) this.closeDraft();
+    });
+    return () => {
+      stopObservingTool();
+      unsubscribe();
+    };
+  }
+
+  /** Returns the page points per displayed font size unit: 1, except on an oversized page. */
+  getFontScale(pageId: string): number {
+    const { viewport, model } = this.editor;
+    const { widthPt, heightPt } = viewport.getPageGeometry(model.getPageIndex(pageId));
+    return Math.max(1, Math.min(widthPt, heightPt) / MAX_PAPER_WIDTH_PT);
+  }
+
+  activateTool(): void {
+    const { tools } = this.editor;
+    this.closeDraft();
+    if (tools.activeTool !== 'text') this.previousTool = tools.activeTool;
+    tools.selectTool('text');
+  }
+
+  createBox({ pageId, pageIndex, point }: PagePointer, zIndex: number): void {
+    const style = this.settings.getSetting(STYLE_SETTING_KEY, DEFAULT_STYLE);
+    const fontSizePt = style.fontSizePt * this.getFontScale(pageId);
+    const rect = createTextRect(this.editor.viewport.getPageGeometry(pageIndex), point, fontSizePt);
+    const identity = { id: createId(), pageId, zIndex, createdAt: Date.now() };
+    this.editBox({ kind: 'textBox', ...identity, ...style, fontSizePt, rect, text: '' });
+  }
+
+  editBox(box: TextBox): void {
+    const { model, viewport, selection, reportError } = this.editor;
+    const geometry = viewport.getPageGeometry(model.getPageIndex(box.pageId));
+    this.closeDraft();
+    selection.clear();
+    this.draft = new TextBoxDraft(box, { model, renderer: this.renderer, geometry, reportError });
+  }
+
+  /** The result is also the style of the next new box. */
+  updateStyle(fields: Partial<TextStyle>): void {
+    if (!this.draft) return;
+    this.draft.updateBox(fields);
+    const { color, fontSizePt, pageId } = this.draft.box;
+    this.settings
+      .saveSetting(STYLE_SETTING_KEY, { color, fontSizePt: fontSizePt / this.getFontScale(pageId) })
+      .catch(this.editor.reportError);
+  }
+
+  /** Returns to the previous tool with the box selected, ready to be moved. */
+  finishEditing(): void {
+    const { tools, selection } = this.editor;
+    this.closeDraft((box) => this.draft ?? selection.selectItems([box]));
+    if (tools.activeTool === 'text') tools.selectTool(this.previousTool);
+  }
+
+  closeDraft(onStored?: (box: TextBox) => unknown): void {
+    this.draft?.finishEditing().then((box) => box && onStored?.(box), this.editor.reportError);
+    this.draft = null;
+  }
+}

@@ -1,0 +1,134 @@
+import type { Page } from '@playwright/test';
+import { createRotatedPhoto, GPS_MARKER } from '../fixtures/photo';
+import { expect, expectAccessible, getButton, test } from '../support/app';
+import {
+  findChangedBounds,
+  getColorDistance,
+  getPixel,
+  type Bitmap,
+  type Rgb,
+} from '../support/bitmap';
+import {
+  capturePage,
+  dragOnPage,
+  expectStrokeCount,
+  mapFractions,
+  waitForPage,
+} from '../support/canvas';
+import { expectExportToMatchScreen } from '../support/editor';
+import { createNotebook } from '../support/library';
+import { readPdfPages } from '../support/pdfReader';
+import { openFixturePdf } from '../support/reader';
+
+const SENTENCE = 'Zażółć gęślą jaźń, and a sentence that is long enough to wrap at the margin.';
+
+async function openNewNotebook(page: Page) {
+  await page.goto('/');
+  await createNotebook(page);
+  await waitForPage(page);
+}
+
+async function pressButtons(page: Page, ...names: string[]) {
+  for (const name of names) await getButton(page, name).click();
+}
+
+async function clickOnPage(page: Page, fractions: [number, number]) {
+  const [{ x, y }] = await mapFractions(page, [fractions]);
+  await page.mouse.click(x, y);
+}
+
+async function typeInNewBox(page: Page, fractions: [number, number], text: string) {
+  await pressButtons(page, 'Insert', 'Text box');
+  await clickOnPage(page, fractions);
+  await expect(page.getByTestId('text-box-input')).toBeFocused();
+  await page.keyboard.type(text);
+}
+
+async function insertImage(page: Page, buffer: Buffer) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButtons(page, 'Insert', 'Photo'),
+  ]);
+  await fileChooser.setFiles({ name: 'IMG_0001.JPG', mimeType: 'image/jpeg', buffer });
+}
+
+async function expectColorAt(page: Page, [x, y]: number[], expected: Rgb) {
+  await expect(async () => {
+    const bitmap = await capturePage(page);
+    const actual = getPixel(bitmap, { x: x * bitmap.width, y: y * bitmap.height });
+    expect(getColorDistance(actual, expected)).toBeLessThan(60);
+  }).toPass({ timeout: 20_000 });
+}
+
+async function hasPageChanged(page: Page, before: Bitmap) {
+  const region = { x: 2, y: 2, width: before.width - 4, height: before.height - 4 };
+  return findChangedBounds(before, await capturePage(page), region) !== null;
+}
+
+test('a text box is stored as typed, found by search and exported as text', async ({ page }) => {
+  await openNewNotebook(page);
+  const blankPage = await capturePage(page);
+  await typeInNewBox(page, [0.3, 0.2], `${SENTENCE}\nПривет 你好 👍\nمرحبا بالعالم`);
+  await pressButtons(page, 'Larger text', 'Text colour', 'Blue');
+  await expectAccessible(page);
+  await pressButtons(page, 'Done');
+  await expect(getButton(page, 'Duplicate')).toBeVisible();
+  await pressButtons(page, 'Undo');
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+  await expect.poll(() => hasPageChanged(page, blankPage)).toBe(false);
+  await pressButtons(page, 'Redo');
+  await expect.poll(() => hasPageChanged(page, blankPage)).toBe(true);
+
+  const [{ text }] = await readPdfPages(await expectExportToMatchScreen(page));
+  expect(text.replace(/\s+/g, ' ')).toContain(`${SENTENCE} Привет 你好`);
+
+  await pressButtons(page, 'Back');
+  await page.getByPlaceholder(/Search/).fill('gesla');
+  await expect(page.getByText(/gęślą/).first()).toBeVisible();
+});
+
+test('a text box on a rotated PDF page is edited by a tap, and disappears when emptied', async ({
+  page,
+}) => {
+  await openFixturePdf(page, { pages: [{ lines: [], rotation: 90 }] });
+  const blankPage = await capturePage(page);
+  const input = page.getByTestId('text-box-input');
+  await typeInNewBox(page, [0.2, 0.5], 'Approved');
+  await pressButtons(page, 'Done');
+  await expect(getButton(page, 'Duplicate')).toBeVisible();
+  await clickOnPage(page, [0.24, 0.5]);
+  await expect(input).toHaveValue('Approved');
+  await input.fill('');
+  await pressButtons(page, 'Done');
+  await expect.poll(() => hasPageChanged(page, blankPage)).toBe(false);
+  await pressButtons(page, 'Undo');
+  await expect.poll(() => hasPageChanged(page, blankPage)).toBe(true);
+
+  const [{ annotations }] = await readPdfPages(await expectExportToMatchScreen(page));
+  expect(annotations).toMatchObject([{ subtype: 'FreeText', contents: 'Approved' }]);
+});
+
+test('a photo is upright, can be written over, and is exported without GPS data', async ({
+  page,
+}) => {
+  await openFixturePdf(page, { pages: [{ lines: [], rotation: 270 }] });
+  await insertImage(page, createRotatedPhoto());
+  await expectColorAt(page, [0.5, 0.4], [255, 0, 0]);
+  await dragOnPage(page, '0.5,0.5 0.25,0.5');
+  await pressButtons(page, 'Undo', 'Undo', 'Redo', 'Redo', 'Pen');
+  await expectColorAt(page, [0.25, 0.6], [0, 0, 255]);
+  const before = await capturePage(page);
+  await dragOnPage(page, '0.2,0.3 0.3,0.45');
+  await expectStrokeCount(page, 1);
+  expect(await hasPageChanged(page, before)).toBe(true);
+
+  const bytes = Buffer.from(await expectExportToMatchScreen(page));
+  expect(['DCTDecode', 'Exif', GPS_MARKER].filter((text) => bytes.includes(text))).toEqual([
+    'DCTDecode',
+  ]);
+
+  await page.reload();
+  await expectColorAt(page, [0.25, 0.6], [0, 0, 255]);
+  await insertImage(page, Buffer.from('plain text'));
+  await expect(page.getByText(/isn’t a JPEG, PNG/)).toBeVisible();
+});

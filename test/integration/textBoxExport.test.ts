@@ -1,0 +1,61 @@
+import * as fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { transformRect } from '../../src/domain/matrix';
+import { getPageToDisplayMatrix } from '../../src/domain/pageGeometry';
+import type { TextBox } from '../../src/domain/pageItems';
+import { getLayoutRequest, resizeTextBox } from '../../src/domain/textBox';
+import { transformItem } from '../../src/domain/tools/itemTransform';
+import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
+import { createPdf } from '../fixtures/pdf';
+import { buildTextBox } from '../fixtures/textBox';
+import { exportAnnotated } from '../support/annotatedExport';
+import { createNodeEngine, findInkBounds } from '../support/nodeEngine';
+import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
+
+const TEXT = 'Zażółć\n(a) \\ Tj\n你好';
+
+it.each([
+  ['notes', 0],
+  ['notes', 90],
+  ['flattened', 180],
+  ['print', 270],
+] as const)(
+  'mode %s exports upright text at rotation %i, although the stored height is stale',
+  async (mode, rotation) => {
+    const geometry = { widthPt: 200, heightPt: 260, rotation };
+    const cropBox = { x: 37, y: 91, width: 200, height: 260 };
+    const box = buildTextBox(geometry, { text: TEXT });
+    const original = await createPdf({ pages: [{ lines: [], cropBox, rotation }] });
+    const output = await exportAnnotated(original, mode, [{ items: [box] }]);
+
+    const [{ text, annotations }] = await readPdfPages(output);
+    const exportedText = mode === 'notes' ? annotations[0].contents : text;
+    expect(exportedText.trim().split(/\s+/)).toEqual(TEXT.split(/\s+/));
+    const { x, y } = transformRect(getPageToDisplayMatrix(geometry), box.rect);
+    const bounds = findInkBounds(await renderWithPdfJs(output))!;
+    expect(Math.hypot(bounds.x - x, bounds.y - y)).toBeLessThan(10);
+    expect(bounds.height).toBeGreaterThan(54);
+  },
+);
+
+it('keeps every glyph position when a box is fitted to its text and then scaled', async () => {
+  const engine = createNodeEngine(new MemoryFileSystem());
+  const geometry = { widthPt: 600, heightPt: 800, rotation: 90 } as const;
+  const unit = fc.constantFrom('office', 'W', 'i', ' ', ' ', '\n', 'مرحبا', 'שלום', '12');
+  const property = fc.asyncProperty(
+    fc.string({ unit, minLength: 5, maxLength: 30 }),
+    fc.integer({ min: 400, max: 2000 }),
+    fc.double({ min: 0.1, max: 10, noNaN: true }),
+    async (text, widthPercent, scale) => {
+      const box = resizeTextBox(buildTextBox(geometry, { text }), {
+        width: widthPercent / 100,
+        height: 1,
+      });
+      const { sizeEm, glyphs } = await engine.layoutTextBox(getLayoutRequest(box));
+      const scaledBox = transformItem(resizeTextBox(box, sizeEm), [scale, 0, 0, scale, 3, 7]);
+      const actual = await engine.layoutTextBox(getLayoutRequest(scaledBox as TextBox));
+      expect(actual.glyphs).toEqual(glyphs);
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 60 });
+});
