@@ -11,7 +11,7 @@ import { readPdfPages } from '../support/pdfReader';
 import { openFixturePdf, searchText, selectFirstWord } from '../support/reader';
 
 const CROP_BOX = { x: 31, y: 57, width: 344, height: 300 };
-const GEOMETRIES = ([90, 180, 270, 0] as const).map((rotation) => ({
+const GEOMETRIES = ([0, 90, 180, 270] as const).map((rotation) => ({
   widthPt: CROP_BOX.width,
   heightPt: CROP_BOX.height,
   rotation,
@@ -167,7 +167,9 @@ for (const { name, subtype, addMark, center } of TYPE_CASES) {
         if (!center) expect(Math.abs(bounds.width - WORD.width)).toBeLessThan(4);
       }).toPass({ timeout: 20_000 });
     }
-    const [{ annotations }] = await readPdfPages(await expectExportToMatchScreen(page));
+    // On a single canvas, pdf.js ignores the NoRotate flag of a Text annotation.
+    const bytes = await expectExportToMatchScreen(page, subtype === 'Text' ? 0 : 1);
+    const [{ annotations }] = await readPdfPages(bytes);
     expect(
       annotations.map((annotation) => annotation.subtype).filter((value) => value !== 'Popup'),
     ).toEqual(subtype ? [subtype] : []);

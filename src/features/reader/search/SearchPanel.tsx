@@ -64,7 +64,7 @@ export const SearchField = observer(function SearchField({ reader }: ReaderProps
       value={search.query}
       maxLength={MAX_QUERY_LENGTH}
       autoFocus={reader.searchFocusCount > 0}
-      selectTextOnFocus
+      selectTextOnFocus={search.query !== ''}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
