@@ -2,11 +2,13 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import type { Shortcut } from '../../platform/DesktopInput';
 import { useServices } from '../shell/ServicesContext';
+import { usePane } from './usePane';
 
-/** Listens while the screen has the focus and `isEnabled`. */
+/** Listens while the screen and pane have the focus and `isEnabled`. */
 export function useShortcut(shortcut: Shortcut, onShortcut: () => void, isEnabled = true): void {
   const { desktopInput } = useServices();
-  const isListening = useIsFocused() && isEnabled;
+  const { isActive } = usePane();
+  const isListening = useIsFocused() && isActive && isEnabled;
   const handleShortcut = useEffectEvent(onShortcut);
   useEffect(
     () =>

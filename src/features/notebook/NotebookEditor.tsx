@@ -2,19 +2,21 @@ import { observer } from 'mobx-react-lite';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import type { Document } from '../../domain/entities';
 import type { LibraryRepository } from '../../storage/Storage';
-import { describeError, MenuButton, showTextDialog, TopBar, useIsTablet } from '../../ui';
+import { describeError, IconButton, MenuButton, showTextDialog, TopBar } from '../../ui';
 import { EditorBody } from '../editor/EditorBody';
 import { FeatureSlot } from '../editor/FeatureSlot';
 import { useEditor } from '../editor/useEditor';
+import { usePane } from '../editor/usePane';
 import { useSharedFeatures } from '../editor/useSharedFeatures';
 import type { StoredDocument } from '../editor/useStoredDocument';
 import { useServices } from '../shell/ServicesContext';
 import { useNotebookActions } from './useNotebookActions';
 
-interface NotebookEditorProps {
-  readonly stored: StoredDocument;
+export interface NotebookOptions {
   /** The page to open at, instead of the reading position. */
   readonly targetPageIndex?: number;
+  /** Replaces the Back button by a close button. */
+  readonly onClose?: () => void;
 }
 
 function showRenameDialog(
@@ -39,9 +41,10 @@ function showRenameDialog(
 export const NotebookEditor = observer(function NotebookEditor({
   stored,
   targetPageIndex,
-}: NotebookEditorProps): ReactNode {
+  onClose,
+}: NotebookOptions & { readonly stored: StoredDocument }): ReactNode {
   const { storage } = useServices();
-  const isTablet = useIsTablet();
+  const { isWide } = usePane();
   const editor = useEditor(stored, null);
   useLayoutEffect(() => {
     if (targetPageIndex !== undefined) editor.viewport.scrollToPage(targetPageIndex);
@@ -49,7 +52,7 @@ export const NotebookEditor = observer(function NotebookEditor({
   const [name, setName] = useState(stored.document.name);
   const notebook = { ...stored.document, name };
   const sharedFeatures = useSharedFeatures(editor, notebook);
-  const features = [useNotebookActions(editor, notebook, !isTablet), ...sharedFeatures];
+  const features = [useNotebookActions(editor, notebook, !isWide), ...sharedFeatures];
   const subtitle = `${editor.viewport.currentPageIndex + 1} of ${editor.model.pages.length}`;
   const titleAction = {
     label: `Rename ${name}, ${subtitle}`,
@@ -57,9 +60,10 @@ export const NotebookEditor = observer(function NotebookEditor({
   };
   return (
     <>
-      <TopBar title={name} subtitle={subtitle} titleAction={titleAction}>
+      <TopBar title={name} subtitle={subtitle} titleAction={titleAction} onBack={onClose && null}>
         <FeatureSlot features={features} slot="barActions" />
         <MenuButton items={features.flatMap(({ menuItems }) => menuItems ?? [])} />
+        {onClose && <IconButton icon="close" label="Close notebook" onPress={onClose} />}
       </TopBar>
       <EditorBody editor={editor} features={features} />
     </>

@@ -1,0 +1,20 @@
+import type { Document } from '../../domain/entities';
+import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
+import type { Storage } from '../../storage/Storage';
+
+type NotebookStorage = Pick<Storage, 'library' | 'settings'>;
+
+/** Creates a notebook of one page, on the paper that was chosen last. */
+export function createNotebook(
+  { library, settings }: NotebookStorage,
+  name: string,
+  folderId: string | null,
+): Promise<Document> {
+  return library.createNotebook(name, folderId, [
+    createPaperPage(settings.getSetting('paperFormat', DEFAULT_PAPER_FORMAT)),
+  ]);
+}
+
+export function createNotebookForPdf(storage: NotebookStorage, pdf: Document): Promise<Document> {
+  return createNotebook(storage, `${pdf.name.replace(/\.pdf$/i, '')} notes`, pdf.folderId);
+}

@@ -1,0 +1,38 @@
+import { expect, expectAccessible, getButton, TABLET, test } from '../support/app';
+import { waitForPage } from '../support/canvas';
+import { pressAction } from '../support/editor';
+import { openFixturePdf } from '../support/reader';
+
+test.use({ viewport: TABLET });
+
+test('a PDF and a notebook side by side each keep their own position and undo history', async ({
+  page,
+}) => {
+  await openFixturePdf(page, { pages: 12 });
+  await waitForPage(page);
+  await pressAction(page, 'Split view');
+  await getButton(page, 'New notebook').click();
+  const notebookPage = page.getByTestId('pane-1').getByTestId('page-0');
+  const pdfPage = page.getByTestId('pane-0').getByTestId('page-8');
+  await expect(notebookPage).toHaveAttribute('aria-busy', 'false');
+  const notebookBox = await notebookPage.boundingBox();
+
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 4000);
+  await expect(pdfPage).toHaveAttribute('aria-busy', 'false');
+  expect(await notebookPage.boundingBox()).toEqual(notebookBox);
+
+  for (const x of [500, 600, 700]) await page.mouse.click(x, 300);
+  await expect(notebookPage).toHaveAccessibleName('Page 1 of 1, 3 strokes');
+  await page.keyboard.press('Control+z');
+  await page.mouse.click(200, 900);
+  await page.keyboard.press('Control+z');
+  await expectAccessible(page);
+
+  await page.reload();
+  await expect(notebookPage).toHaveAccessibleName('Page 1 of 1, 2 strokes');
+  await expect(pdfPage).toBeVisible();
+  await getButton(page, 'Close notebook').click();
+  await expect(notebookPage).toBeHidden();
+  await expect(pdfPage).toBeVisible();
+});
