@@ -8,7 +8,7 @@ export function SectionHeading({ title }: { readonly title: string }): ReactNode
       variant="barTitle"
       role="heading"
       {...{ 'aria-level': 2 }}
-      style={{ paddingTop: spacing.md, paddingBottom: spacing.sm }}
+      style={{ paddingTop: spacing.lg, paddingBottom: spacing.sm }}
     >
       {title}
     </Text>

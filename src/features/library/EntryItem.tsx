@@ -53,7 +53,7 @@ export const EntryItem = observer(function EntryItem({
         testID={testID}
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelecting ? isSelected : undefined}
-        aria-label={[entry.name, formatEntryKind(entry), ...details].join(', ')}
+        aria-label={[entry.name, ...details, formatEntryKind(entry)].join(', ')}
         onPress={handlePress}
         onLongPress={isSelecting ? undefined : () => onShowInfo(entry)}
         style={[isTile ? styles.tile : styles.row, isSelected && styles.selected]}

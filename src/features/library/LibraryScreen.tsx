@@ -1,7 +1,7 @@
 import { useFocusEffect, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { foldQuery } from '../../domain/text/textSearch';
 import {
   Banner,
@@ -31,16 +31,23 @@ import { DEFAULT_SORT_ORDER, LibraryStore } from './LibraryStore';
 import { SearchResults } from './SearchResults';
 import { SortButton } from './SortButton';
 
+/** A phone in landscape is as wide as a tablet, but too short to default to the grid. */
+const GRID_MIN_WINDOW_HEIGHT = 520;
+
 export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
   const { folderId = null } = useLocalSearchParams<{ folderId?: string }>();
   const { storage } = useServices();
   const styles = useStyles();
   const isFocused = useIsFocused();
   const isTablet = useIsTablet();
+  const { height } = useWindowDimensions();
   const marginStyle = { marginHorizontal: useScreenMargin() };
   const store = useMemo(() => new LibraryStore(storage.library, folderId), [storage, folderId]);
   const [sortOrder, saveSortOrder] = useSetting('library.sortOrder', DEFAULT_SORT_ORDER);
-  const [isGrid, saveIsGrid] = useSetting('library.isGrid', isTablet);
+  const [isGrid, saveIsGrid] = useSetting(
+    'library.isGrid',
+    isTablet && height >= GRID_MIN_WINDOW_HEIGHT,
+  );
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<LibrarySheet | null>(null);
   const [importFailure, setImportFailure] = useState<string | null>(null);

@@ -37,7 +37,7 @@ export function RecentDocuments({ documents, isDisabled }: RecentDocumentsProps)
         {documents.map((document) => (
           <Touchable
             key={document.id}
-            aria-label={`Reopen ${document.name}`}
+            testID="recent-item"
             isDisabled={isDisabled}
             onPress={() => openDocument(document)}
             style={styles.card}

@@ -115,6 +115,10 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
         <View style={styles.card}>
           <BackupRows />
         </View>
+        <Text variant="caption" color="textMuted" style={styles.footnote}>
+          A backup is one file with all your documents, notes and recordings. Restoring adds to your
+          library and overwrites nothing.
+        </Text>
         <SectionHeading title="Privacy" />
         <View style={[styles.card, styles.paragraphs]}>
           {PRIVACY_PARAGRAPHS.map((paragraph) => (
@@ -135,5 +139,6 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderRadius: radii.control, backgroundColor: colors.surface },
+  footnote: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   paragraphs: { gap: spacing.md, padding: spacing.md },
 }));

@@ -19,6 +19,7 @@ export function Dialog({ title, message, onClose, buttons, children }: DialogPro
     <Overlay onClose={onClose} closesOnBackdropPress={false}>
       <FloatingPanel label={title} width={400}>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.body}

@@ -57,6 +57,8 @@ export function Sheet({
         <View style={styles.fill}>{children}</View>
       ) : (
         <ScrollView
+          // Lets a keyboard scroll content that has no control of its own.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={isHeaderHidden ? styles.compactBody : styles.body}
