@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
@@ -66,27 +65,30 @@ export const EntryList = observer(function EntryList({
       />
     );
   }
+  // Not FlashList: its recycled rows leave the reading order unlike the visible one after a sort.
   return (
-    <FlashList
+    <FlatList
       key={columnCount}
       data={listing.entries}
       numColumns={columnCount}
       keyExtractor={(entry) => entry.id}
-      getItemType={(entry) => entry.type}
+      initialNumToRender={isGrid ? 4 : 12}
+      windowSize={7}
       renderItem={({ item }) => (
-        <EntryItem
-          store={store}
-          entry={item}
-          tileCoverSize={isGrid ? tile.coverSize : null}
-          // The screens of ancestor folders stay mounted beneath the current one.
-          testID={isFocused ? 'library-item' : undefined}
-          onShowInfo={onShowInfo}
-        />
+        <View style={{ width: `${100 / columnCount}%` }}>
+          <EntryItem
+            store={store}
+            entry={item}
+            tileCoverSize={isGrid ? tile.coverSize : null}
+            // The screens of ancestor folders stay mounted beneath the current one.
+            testID={isFocused ? 'library-item' : undefined}
+            onShowInfo={onShowInfo}
+          />
+        </View>
       )}
       ListHeaderComponent={
         <RecentDocuments documents={listing.recentDocuments} isDisabled={store.isSelecting} />
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => void store.loadMoreDocuments()}
       contentContainerStyle={{ paddingHorizontal, paddingBottom: spacing.lg }}
     />

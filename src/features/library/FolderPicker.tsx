@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import {
   Banner,
   Button,
@@ -144,7 +143,7 @@ export function FolderPicker({
         </>
       }
     >
-      <FlashList
+      <FlatList
         data={rows}
         keyExtractor={(row) => row.id ?? 'root'}
         renderItem={renderRow}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import {
   Banner,
   EmptyState,
@@ -102,9 +101,9 @@ export function SearchResults({ query, onShowInfo }: SearchResultsProps): ReactN
     ...hits,
   ]);
   return (
-    <FlashList
+    <FlatList
       data={rows}
-      getItemType={(row) => typeof row}
+      windowSize={5}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
           <SectionHeading title={item} />
@@ -120,7 +119,6 @@ export function SearchResults({ query, onShowInfo }: SearchResultsProps): ReactN
           />
         ) : null
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: spacing.lg }}
