@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { NotebookThumbnail } from '../../canvas/NotebookThumbnail';
 import type { Document } from '../../domain/entities';
 import { createThemedStyles, Icon, radii, shadows, useTheme } from '../../ui';
 import { PdfThumbnail } from '../pdfSession/PdfThumbnail';
-import { useServices } from '../shell/ServicesContext';
+import { NotebookThumbnail } from '../thumbnails/NotebookThumbnail';
 import type { LibraryEntry } from './libraryEntry';
 
 /** An A4 page and the spine. */
@@ -28,7 +27,6 @@ function FolderCover({ width, hasFiles }: { width: number; hasFiles: boolean }):
 
 function DocumentCover({ document, height }: { document: Document; height: number }): ReactNode {
   const styles = useStyles();
-  const { storage } = useServices();
   if (document.encrypted) {
     return (
       <View style={[styles.page, styles.locked, { height }]}>
@@ -41,7 +39,7 @@ function DocumentCover({ document, height }: { document: Document; height: numbe
   }
   return (
     <View style={[styles.page, { height }]}>
-      <NotebookThumbnail storage={storage} document={document} style={styles.firstPage} />
+      <NotebookThumbnail document={document} style={styles.firstPage} />
       <View style={styles.spine} />
     </View>
   );
