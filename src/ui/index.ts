@@ -12,14 +12,12 @@ export { IconButton } from './IconButton';
 export type { IconName } from './icons';
 export { ListRow } from './ListRow';
 export { navigateBack } from './navigateBack';
-export { Dialog } from './overlay/Dialog';
 export {
   runWithProgress,
   showChoiceDialog,
   showConfirmDialog,
   showTextDialog,
 } from './overlay/dialogs';
-export type { AnchorRef } from './overlay/FloatingPanel';
 export { Menu, MenuButton, useAnchorRef, type MenuItem } from './overlay/Menu';
 export { Sheet } from './overlay/Sheet';
 export { showError, showToast } from './overlay/toasts';
@@ -33,7 +31,6 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export {
   createThemedStyles,
-  getThemePreference,
   setThemePreference,
   useColumnStyle,
   useIsTablet,

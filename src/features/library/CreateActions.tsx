@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
 import { Button, createThemedStyles, IconButton, showError, spacing, useIsTablet } from '../../ui';
 import { runImport } from '../import/runImport';
+import { createNotebook } from '../notebook/createNotebook';
 import { useServices } from '../shell/ServicesContext';
 import { promptForNewFolder } from './entryPrompts';
 import { openDocument } from './libraryRoutes';
@@ -20,14 +20,11 @@ export function CreateActions({ folderId, onImportFinished }: CreateActionsProps
   const { storage, filePicker } = services;
   const [isCreating, setIsCreating] = useState(false);
 
-  async function createNotebook(): Promise<void> {
+  async function openNewNotebook(): Promise<void> {
     if (isCreating) return;
     setIsCreating(true);
     try {
-      const page = createPaperPage(
-        storage.settings.getSetting('paperFormat', DEFAULT_PAPER_FORMAT),
-      );
-      openDocument(await storage.library.createNotebook('Notebook', folderId, [page]));
+      openDocument(await createNotebook(storage, 'Notebook', folderId));
     } catch (error) {
       showError(error, 'Couldn’t create a notebook');
     } finally {
@@ -63,7 +60,7 @@ export function CreateActions({ folderId, onImportFinished }: CreateActionsProps
       <Button
         icon="notebook"
         label="New notebook"
-        onPress={() => void createNotebook()}
+        onPress={() => void openNewNotebook()}
         style={!isTablet && styles.dockButton}
       />
     </View>

@@ -117,7 +117,7 @@ export function SearchResults({ query, onShowInfo }: SearchResultsProps): ReactN
             icon="clock"
             message="The text of some PDFs hasn’t been read yet, so results may be missing."
           />
-        ) : null
+        ) : undefined
       }
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
