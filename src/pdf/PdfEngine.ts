@@ -1,3 +1,5 @@
+import type { FormField } from '../domain/forms/formField';
+import type { FieldTextRequest } from '../domain/forms/widgetAppearance';
 import type { PageGeometry } from '../domain/pageGeometry';
 import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../domain/pdfContent';
 import type { TaskOptions } from '../domain/task';
@@ -17,6 +19,7 @@ export interface PdfDocument {
   readonly pageCount: number;
   /** The number of signature fields that are digitally signed. */
   readonly signatureCount: number;
+  readonly hasForm: boolean;
   /** For write jobs: has the password in the Unicode form that the file accepts, or null if it needs none. */
   readonly source: PdfSource;
   /** Ranges are cut at the last page. A page that cannot be loaded has the size of US Letter. */
@@ -51,6 +54,10 @@ export interface PdfEngine {
   openDocument(source: PdfSource): Promise<PdfDocument>;
   /** Uses the fonts and line breaks of an export. */
   layoutTextBox(request: TextBoxLayoutRequest, signal?: AbortSignal): Promise<TextBoxLayout>;
+  /** The layout's `sizeEm` corresponds to `request.size`. */
+  layoutFieldText(request: FieldTextRequest): Promise<TextBoxLayout>;
+  /** Loads the whole file. Rejects with `FILE_TOO_LARGE` for a file that cannot be exported. */
+  readFormFields(source: PdfSource): Promise<FormField[]>;
   /** Resolves once `outputPath` holds the complete file and PDFium has verified it. */
   writePdf(
     job: WriteJob,

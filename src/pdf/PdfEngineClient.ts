@@ -1,4 +1,6 @@
 import { observable, runInAction } from 'mobx';
+import type { FormField } from '../domain/forms/formField';
+import type { FieldTextRequest } from '../domain/forms/widgetAppearance';
 import { MAX_EDIT_SIZE_BYTES, MAX_IMPORT_SIZE_BYTES } from '../domain/limits';
 import { AbortError, throwIfAborted, type TaskOptions } from '../domain/task';
 import type { TextBoxLayout, TextBoxLayoutRequest } from '../domain/textBox';
@@ -73,6 +75,15 @@ export class PdfEngineClient implements PdfEngine {
 
   layoutTextBox(request: TextBoxLayoutRequest, signal?: AbortSignal): Promise<TextBoxLayout> {
     return this.sendRequest(signal, (rpc, requestId) => rpc.layoutTextBox(requestId, request));
+  }
+
+  layoutFieldText(request: FieldTextRequest): Promise<TextBoxLayout> {
+    return this.sendRequest(undefined, (rpc, requestId) => rpc.layoutFieldText(requestId, request));
+  }
+
+  async readFormFields(source: PdfSource): Promise<FormField[]> {
+    checkSizeLimit((await this.locateFile(source.path)).sizeBytes, MAX_EDIT_SIZE_BYTES);
+    return this.sendRequest(undefined, (rpc, requestId) => rpc.readFormFields(requestId, source));
   }
 
   async writePdf(

@@ -27,6 +27,7 @@ export async function openRemoteDocument(
   return {
     pageCount: info.pageCount,
     signatureCount: info.signatureCount,
+    hasForm: info.hasForm,
     source: { path, password: info.acceptedPassword },
     getPageGeometries: (startIndex, count, options) =>
       callMethod('getPageGeometries', { startIndex, count }, options),

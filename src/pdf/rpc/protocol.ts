@@ -1,9 +1,11 @@
 /** The calls between the app and the engine page. All arguments and results are JSON values. */
+import type { FormField } from '../../domain/forms/formField';
+import type { FieldTextRequest } from '../../domain/forms/widgetAppearance';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../../domain/pdfContent';
 import type { TextLayout } from '../../domain/text/textLayout';
 import type { TextBoxLayout, TextBoxLayoutRequest } from '../../domain/textBox';
-import type { EncodedImage, RequestPriority, TileRequest } from './types';
+import type { EncodedImage, PdfSource, RequestPriority, TileRequest } from './types';
 
 /** The page's first message, sent once it listens for calls. */
 export const READY_MESSAGE = 'ready';
@@ -24,6 +26,7 @@ export interface DocumentDescriptor extends FileLocation {
 export interface DocumentInfo {
   readonly pageCount: number;
   readonly signatureCount: number;
+  readonly hasForm: boolean;
   /** The Unicode form of the password that opened the file, or null if it needs none. */
   readonly acceptedPassword: string | null;
   /** How much of the file each worker that opens it keeps in memory. */
@@ -76,6 +79,8 @@ export interface EngineApi {
   closeDocument(documentId: number): Promise<void>;
   writePdf(requestId: number, request: WriteRequest): Promise<{ pageCount: number }>;
   layoutTextBox(requestId: number, request: TextBoxLayoutRequest): Promise<TextBoxLayout>;
+  layoutFieldText(requestId: number, request: FieldTextRequest): Promise<TextBoxLayout>;
+  readFormFields(requestId: number, source: PdfSource): Promise<FormField[]>;
   cancelRequest(requestId: number): void;
 }
 

@@ -6,12 +6,19 @@ export interface PdfSource {
   readonly password: string | null;
 }
 
+export interface WidgetOverride {
+  readonly annotationIndex: number;
+  /** The state in which to draw a button, or null to omit the widget. */
+  readonly appearanceState: string | null;
+}
+
 /** Tiles show the unrotated page; the canvas applies the rotation. */
 export interface TileRequest {
   readonly pageIndex: number;
   readonly pixelsPerPoint: number;
   /** Integer pixels from the top left of the page at `pixelsPerPoint`. */
   readonly pixelRect: Rect;
+  readonly widgetOverride?: WidgetOverride;
 }
 
 export interface EncodedImage {

@@ -1,12 +1,18 @@
+import type { FormField } from '../../../domain/forms/formField';
+import type { FieldTextRequest } from '../../../domain/forms/widgetAppearance';
 import type { TextBoxLayout, TextBoxLayoutRequest } from '../../../domain/textBox';
 import { createRpc, type Rpc, type RpcPort } from '../../rpc/createRpc';
 import type { WriteCallbacks } from '../../rpc/protocol';
+import type { PdfSource } from '../../rpc/types';
 import type { WriteJob } from '../../rpc/writeJob';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
+import { positionFieldText } from '../writer/forms/fieldTextLayout';
+import { readForm } from '../writer/forms/readForm';
+import { runWithSourceFiles } from '../writer/objects/sourceFile';
 import { runWriteJob } from '../writer/runWriteJob';
 import { FontSet } from '../writer/text/FontSet';
-import { layoutTextBox } from '../writer/text/textBoxLayout';
-import type { WriteOutput } from '../writer/writeContext';
+import { convertToOutlines, layoutTextBox } from '../writer/text/textBoxLayout';
+import type { WriteContext, WriteOutput } from '../writer/writeContext';
 import { rewriteWithPdfium } from './rewriteWithPdfium';
 import { verifyOutput } from './verifyOutput';
 
@@ -34,6 +40,17 @@ export class WritingService {
     return layoutTextBox(request, this.layoutFonts);
   }
 
+  async layoutFieldText(request: FieldTextRequest): Promise<TextBoxLayout> {
+    return convertToOutlines(await positionFieldText(request, this.layoutFonts));
+  }
+
+  async readFormFields(source: PdfSource): Promise<FormField[]> {
+    const context = await this.createContext(() => undefined);
+    return runWithSourceFiles([source], context, async ([file]) =>
+      readForm(file).map(({ field }) => field),
+    );
+  }
+
   async writePdf(requestId: number, jobJson: string): Promise<{ pageCount: number }> {
     const reportProgress = this.createProgressReporter(requestId);
     const job = JSON.parse(jobJson) as WriteJob;
@@ -56,6 +73,14 @@ export class WritingService {
     job: WriteJob,
     reportProgress: (fraction: number) => void,
   ): Promise<WriteOutput> {
+    const context = await this.createContext(reportProgress);
+    const output = await runWriteJob(job, context);
+    const { pdfium } = await this.environment;
+    await verifyOutput(pdfium, job, output, (path) => context.readFile(path));
+    return output;
+  }
+
+  private async createContext(reportProgress: (fraction: number) => void): Promise<WriteContext> {
     const environment = await this.environment;
     const { pdfium } = environment;
     // Verification reads the sources again, and must not hold a second copy of them.
@@ -65,14 +90,12 @@ export class WritingService {
       files.set(path, bytes);
       return bytes;
     };
-    const output = await runWriteJob(job, {
+    return {
       readFile,
       readFont: async (script) => environment.readFont(script),
       rewriteWithPdfium: async (bytes, options) => rewriteWithPdfium(pdfium, bytes, options),
       reportProgress: (fraction) => reportProgress(fraction * PROGRESS_AFTER_JOB),
-    });
-    await verifyOutput(pdfium, job, output, readFile);
-    return output;
+    };
   }
 
   private createProgressReporter(requestId: number): (fraction: number) => void {

@@ -35,7 +35,9 @@ function readInfo({ file, frames, source }: PageLoader): DocumentInfo {
     }
   }
   const { bufferedSizeBytes } = source;
-  return { pageCount, signatureCount: countSignatures(file), acceptedPassword, bufferedSizeBytes };
+  const signatureCount = countSignatures(file);
+  const hasForm = file.pdfium.api.FPDF_GetFormType(file.handle) !== 0;
+  return { pageCount, signatureCount, hasForm, acceptedPassword, bufferedSizeBytes };
 }
 
 export function createReadMethods(loader: PageLoader, encodeImage: ImageEncoder): ReadMethods {

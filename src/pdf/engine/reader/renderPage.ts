@@ -2,6 +2,7 @@ import type { Rect, Size } from '../../../domain/geometry';
 import { getDisplayedSize, getFrameGeometry } from '../../../domain/pageGeometry';
 import { PdfError, type TileRequest } from '../../rpc/types';
 import type { LoadedPage } from './PageLoader';
+import { runWithWidgetOverride } from './widgetOverride';
 
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
@@ -42,10 +43,15 @@ function renderRegion(
   return { width, height, pixels };
 }
 
-export function renderTile(page: LoadedPage, { pixelsPerPoint, pixelRect }: TileRequest): Bitmap {
+export function renderTile(
+  page: LoadedPage,
+  { pixelsPerPoint, pixelRect, widgetOverride }: TileRequest,
+): Bitmap {
   const { widthPt, heightPt, rotation } = getFrameGeometry(page.getFrame());
   const pageSizePx = scaleSize({ width: widthPt, height: heightPt }, pixelsPerPoint);
-  return renderRegion(page, pageSizePx, ((360 - rotation) / 90) % 4, pixelRect);
+  const render = (): Bitmap =>
+    renderRegion(page, pageSizePx, ((360 - rotation) / 90) % 4, pixelRect);
+  return widgetOverride ? runWithWidgetOverride(page, widgetOverride, render) : render();
 }
 
 export function renderThumbnail(page: LoadedPage, maxSidePx: number): Bitmap {

@@ -1,4 +1,4 @@
-import { createJsonPort, createRpc, type RpcPort } from '../../rpc/createRpc';
+import { createJsonPort, createRpc, type Rpc, type RpcPort } from '../../rpc/createRpc';
 import {
   READY_MESSAGE,
   type EngineApi,
@@ -10,7 +10,7 @@ import { ReadScheduler } from './ReadScheduler';
 import { WorkerQueue, type WorkerFactory } from './WorkerQueue';
 
 const WRITE_TIMEOUT_MS = 300_000;
-const LAYOUT_TIMEOUT_MS = 30_000;
+const QUERY_TIMEOUT_MS = 30_000;
 const WRITER_IDLE_TIMEOUT_MS = 30_000;
 /** From this input size, a write gets the memory of the reading workers. */
 const LARGE_WRITE_SIZE_BYTES = 32_000_000;
@@ -38,13 +38,11 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
     writePdf: (requestId, request) =>
       trackRequest(requestId, (signal) => runWrite(requestId, request, signal)),
     layoutTextBox: (requestId, request) =>
-      trackRequest(requestId, (signal) =>
-        writeQueue.runCall((rpc) => rpc.layoutTextBox(request), {
-          timeoutMs: LAYOUT_TIMEOUT_MS,
-          priority: 1,
-          signal,
-        }),
-      ),
+      queryWriter(requestId, (rpc) => rpc.layoutTextBox(request)),
+    layoutFieldText: (requestId, request) =>
+      queryWriter(requestId, (rpc) => rpc.layoutFieldText(request)),
+    readFormFields: (requestId, source) =>
+      queryWriter(requestId, (rpc) => rpc.readFormFields(source)),
     cancelRequest: (requestId) => abortControllers.get(requestId)?.abort(),
     closeDocument: (documentId) => readScheduler.closeDocument(documentId),
   };
@@ -63,6 +61,15 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
     const controller = new AbortController();
     abortControllers.set(requestId, controller);
     return runRequest(controller.signal).finally(() => abortControllers.delete(requestId));
+  }
+
+  function queryWriter<Result>(
+    requestId: number,
+    startCall: (rpc: Rpc<WritingService>) => Promise<Result>,
+  ): Promise<Result> {
+    return trackRequest(requestId, (signal) =>
+      writeQueue.runCall(startCall, { timeoutMs: QUERY_TIMEOUT_MS, priority: 1, signal }),
+    );
   }
 
   function runWrite(

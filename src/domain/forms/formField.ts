@@ -1,0 +1,80 @@
+/** The fillable fields of a PDF form. All geometry is in page points. */
+import type { Rect } from '../geometry';
+import type { OrientedRect } from '../pageGeometry';
+
+export const MAX_FIELD_LENGTH = 10_000;
+/** Separates the selected options in the value of a multiple-selection list. */
+const OPTION_SEPARATOR = '\u001f';
+
+/** One occurrence of a field on a page. */
+export interface FormWidget {
+  readonly pageIndex: number;
+  /** The index in the page's /Annots. */
+  readonly annotationIndex: number;
+  readonly rect: OrientedRect;
+  /** The field value at which a check box or radio button is on. Null for other types. */
+  readonly onValue: string | null;
+  /** The largest font size. Text that does not fit is drawn smaller. */
+  readonly fontSizePt: number;
+  /** 0 for left, 0.5 for centred and 1 for right. */
+  readonly alignment: number;
+  readonly textColor: string;
+  readonly backgroundColor: string | null;
+  readonly borderColor: string | null;
+  readonly borderWidthPt: number;
+  /** True when only the bottom border is drawn. */
+  readonly isUnderlined: boolean;
+}
+
+export interface FormOption {
+  readonly value: string;
+  readonly label: string;
+}
+
+export interface FormField {
+  readonly type: 'text' | 'checkBox' | 'radio' | 'comboBox' | 'listBox';
+  /** The fully qualified name. */
+  readonly name: string;
+  readonly label: string;
+  /** The value in the file. "" is empty, off or unselected. */
+  readonly fileValue: string;
+  readonly options: readonly FormOption[];
+  readonly maxLength: number | null;
+  /** True for a text field and for an editable combo box. */
+  readonly acceptsText: boolean;
+  readonly isMultiline: boolean;
+  /** Shows one character in each of `maxLength` cells. */
+  readonly isComb: boolean;
+  readonly isPassword: boolean;
+  readonly isMultiSelect: boolean;
+  readonly isRequired: boolean;
+  readonly isReadOnly: boolean;
+  /** The visible widgets. */
+  readonly widgets: readonly FormWidget[];
+}
+
+/** Identifies a widget within its page. Unlike a field name, it survives page edits and merging. */
+export function getWidgetKey({ x, y, width, height }: Rect): string {
+  return [x, y, width, height].map((valuePt) => Math.round(10 * valuePt)).join(' ');
+}
+
+export function isButtonField({ type }: Pick<FormField, 'type'>): boolean {
+  return type === 'checkBox' || type === 'radio';
+}
+
+export function splitOptionValues(value: string): string[] {
+  return value ? value.split(OPTION_SEPARATOR) : [];
+}
+
+export function joinOptionValues(values: readonly string[]): string {
+  return values.join(OPTION_SEPARATOR);
+}
+
+/** Returns the field's value after a press on an option. A selected option is deselected. */
+export function toggleOption(field: FormField, value: string, optionValue: string): string {
+  if (!field.isMultiSelect) return value === optionValue ? '' : optionValue;
+  const selectedValues = new Set(splitOptionValues(value));
+  if (!selectedValues.delete(optionValue)) selectedValues.add(optionValue);
+  const optionValues = new Set(field.options.map((option) => option.value));
+  return joinOptionValues([...optionValues].filter((candidate) => selectedValues.has(candidate)));
+}

@@ -1,0 +1,69 @@
+import { action, makeObservable, observable } from 'mobx';
+import type { DocumentModel } from '../../canvas/model/DocumentModel';
+import type { ChangeSet } from '../../domain/changeSet';
+import { getWidgetKey, type FormField } from '../../domain/forms/formField';
+import { createId } from '../../domain/id';
+import type { FormValue } from '../../domain/pageItems';
+import type { ItemRepository } from '../../storage/Storage';
+
+type WidgetLocation = Pick<FormValue, 'pageId' | 'rect'>;
+
+function getLocationKey({ pageId, rect }: WidgetLocation): string {
+  return `${pageId} ${getWidgetKey(rect)}`;
+}
+
+/**
+ * The entered values of a document's fields, observable per widget. Each widget of a field has its
+ * own item, so the value survives for as long as any of their pages does.
+ */
+export class FormValues {
+  private readonly itemsByLocation = observable.map<string, FormValue>([], { deep: false });
+
+  constructor(private readonly model: DocumentModel) {
+    makeObservable<this, 'trackChange'>(this, { trackChange: action });
+  }
+
+  /** Must resolve before any other method is called. Tracks `model` for the rest of its life. */
+  async loadValues(items: Pick<ItemRepository, 'listDocumentItems'>): Promise<void> {
+    const { unsavedChanges } = this.model.saveQueue;
+    const added = await items.listDocumentItems(this.model.documentId, ['formValue']);
+    for (const change of [{ added, removed: [] }, ...unsavedChanges]) this.trackChange(change);
+    this.model.subscribe((change) => this.trackChange(change));
+  }
+
+  getValue(field: FormField): string {
+    return this.listItems(field).at(0)?.value ?? field.fileValue;
+  }
+
+  /** Consecutive calls with one `mergeKey` are one undo step. The file's own value has no item. */
+  setValue(field: FormField, value: string, mergeKey?: string): void {
+    if (value === this.getValue(field)) return;
+    const locations = value === field.fileValue ? [] : [...this.getLocations(field)];
+    const added = locations.map(([key, location]): FormValue => {
+      const { id = createId(), createdAt = Date.now() } = this.itemsByLocation.get(key) ?? {};
+      return { kind: 'formValue', id, zIndex: 0, createdAt, ...location, value };
+    });
+    this.model.applyChange({ added, removed: this.listItems(field) }, mergeKey);
+  }
+
+  private getLocations({ widgets }: FormField): Map<string, WidgetLocation> {
+    const { pages } = this.model;
+    const locations = widgets.map(({ pageIndex, rect }) => ({ pageId: pages[pageIndex].id, rect }));
+    return new Map(locations.map((location) => [getLocationKey(location), location]));
+  }
+
+  private listItems(field: FormField): FormValue[] {
+    return [...this.getLocations(field).keys()].flatMap(
+      (key) => this.itemsByLocation.get(key) ?? [],
+    );
+  }
+
+  private trackChange({ added, removed }: ChangeSet): void {
+    for (const item of removed) {
+      if (item.kind === 'formValue') this.itemsByLocation.delete(getLocationKey(item));
+    }
+    for (const item of added) {
+      if (item.kind === 'formValue') this.itemsByLocation.set(getLocationKey(item), item);
+    }
+  }
+}

@@ -1,0 +1,97 @@
+import { Rect } from '@shopify/react-native-skia';
+import { observer } from 'mobx-react-lite';
+import { useCallback, type ReactNode } from 'react';
+import { PixelRatio } from 'react-native';
+import type { CanvasExtension } from '../../canvas/CanvasExtension';
+import { AsyncPicture } from '../../canvas/drawing/AsyncPicture';
+import { getWidgetAppearance } from '../../domain/forms/widgetAppearance';
+import { inflateRect } from '../../domain/geometry';
+import type { Matrix } from '../../domain/matrix';
+import { getContentToPageMatrix } from '../../domain/pageGeometry';
+import { lightColors } from '../../ui/tokens';
+import type { FieldWidget, FormStore } from './FormStore';
+import { loadPatchPicture, loadValuePicture } from './widgetPictures';
+
+const TINT_COLOR = '#1f9d63';
+const TINT_OPACITY = { empty: 0.15, filled: 0.06 };
+const FOCUS_RING_WIDTH_DP = 2;
+const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];
+
+interface WidgetProps extends FieldWidget {
+  readonly store: FormStore;
+  readonly pixelsPerPoint: number;
+}
+
+function ChangedWidget(props: WidgetProps & { readonly value: string }): ReactNode {
+  const { store, field, widget, value, pixelsPerPoint } = props;
+  const { pdf, engine, editor } = store;
+  const buttonState = widget.onValue && (widget.onValue === value ? value : 'Off');
+  const loadPatch = useCallback(
+    () => loadPatchPicture(pdf, widget, buttonState, pixelsPerPoint),
+    [pdf, widget, buttonState, pixelsPerPoint],
+  );
+  const loadValue = useCallback(
+    () => loadValuePicture(engine, getWidgetAppearance(field, widget, value), widget.textColor),
+    [engine, field, widget, value],
+  );
+  return (
+    <>
+      <AsyncPicture loadPicture={loadPatch} matrix={IDENTITY_MATRIX} onError={editor.reportError} />
+      {buttonState === null && (
+        <AsyncPicture
+          loadPicture={loadValue}
+          matrix={getContentToPageMatrix(widget.rect)}
+          onError={editor.reportError}
+        />
+      )}
+    </>
+  );
+}
+
+const WidgetNode = observer(function WidgetNode(props: WidgetProps): ReactNode {
+  const { store, field, widget } = props;
+  const value = store.values.getValue(field);
+  const opacity = value ? TINT_OPACITY.filled : TINT_OPACITY.empty;
+  return (
+    <>
+      {value !== field.fileValue && <ChangedWidget {...props} value={value} />}
+      <Rect rect={widget.rect} color={TINT_COLOR} opacity={opacity} />
+    </>
+  );
+});
+
+/** Draws the fields under the user's marks. It consumes no tap, but any tap clears the focus. */
+export function createDrawingExtension(store: FormStore): CanvasExtension {
+  return {
+    handleTap() {
+      store.clearFocus();
+      return false;
+    },
+    handleStrokeStart: () => store.clearFocus(),
+    renderPageLayer(layer, { pageIndex, scale }) {
+      if (layer === 'images') {
+        const sharedProps = { store, pixelsPerPoint: scale * PixelRatio.get() };
+        return store
+          .listWidgets(pageIndex)
+          .map((props) => (
+            <WidgetNode key={props.widget.annotationIndex} {...sharedProps} {...props} />
+          ));
+      }
+      const widget = layer === 'selection' ? store.focus?.widget : undefined;
+      if (widget?.pageIndex !== pageIndex) return null;
+      const widthPt = FOCUS_RING_WIDTH_DP / scale;
+      const rect = inflateRect(widget.rect, widthPt / 2);
+      return <Rect rect={rect} style="stroke" strokeWidth={widthPt} color={lightColors.accent} />;
+    },
+  };
+}
+
+export function createInputExtension(store: FormStore): CanvasExtension {
+  return {
+    handleTap(pointer) {
+      const target = store.editor.tools.activeTool === 'read' && store.findWidget(pointer);
+      if (target) store.activateWidget(target);
+      return Boolean(target);
+    },
+  };
+}
