@@ -16,5 +16,5 @@ export function createNotebook(
 }
 
 export function createNotebookForPdf(storage: NotebookStorage, pdf: Document): Promise<Document> {
-  return createNotebook(storage, `${pdf.name.replace(/\.pdf$/i, '')} notes`, pdf.folderId);
+  return createNotebook(storage, `Notes on ${pdf.name.replace(/\.pdf$/i, '')}`, pdf.folderId);
 }
