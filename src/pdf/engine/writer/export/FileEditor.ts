@@ -24,6 +24,8 @@ function createOperationStream(operations: string): CosReference {
 
 /** Adds content, annotations and pages to a file, and records which of its objects changed. */
 export class FileEditor {
+  /** Set when the output must not contain the file's earlier revisions. */
+  requiresFullSave = false;
   private readonly modifiedDicts = new Set<CosDict>();
   private readonly insertedPages = new Map<CosDict, CosDict[]>();
   private readonly saveStateStream = createOperationStream('q\n'.repeat(ISOLATION_DEPTH));
@@ -85,7 +87,12 @@ export class FileEditor {
       if (hasValidTree) this.updatePageTree();
       this.updatePageLabels();
     }
-    if (hasValidTree && !file.isRepaired && !(isEncrypted && shouldDecrypt)) {
+    if (
+      hasValidTree &&
+      !file.isRepaired &&
+      !(isEncrypted && shouldDecrypt) &&
+      !this.requiresFullSave
+    ) {
       const bytes = await writeIncrementalUpdate(file, this.modifiedDicts);
       return { bytes, prefix: { path: sourcePath, sizeBytes: file.bytes.length }, expected };
     }

@@ -7,6 +7,7 @@ import { DrawingAssets } from '../drawing/DrawingAssets';
 import { drawMarks } from '../drawing/drawMarks';
 import { listMarks, type Mark } from '../drawing/marks';
 import { formatTransform } from '../drawing/operators';
+import { fillForm } from '../forms/fillForm';
 import type { CosDict } from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
 import type { WriteContext, WriteOutput } from '../writeContext';
@@ -106,9 +107,11 @@ export async function writeAnnotated(
   const assets = new DrawingAssets(context, job.imagePathsByFileId);
   const state: ExportState = { editor, assets, printedNotes: job.mode === 'print' ? [] : null };
   const jobPages = new Map(job.pages.map((page) => [page.pageIndex, page]));
+  await fillForm(job, file, editor, assets.fonts);
 
   for (const [pageIndex, dict] of file.pages.entries()) {
-    const { items = [], insertedPages = [] } = jobPages.get(pageIndex) ?? {};
+    const { items: allItems = [], insertedPages = [] } = jobPages.get(pageIndex) ?? {};
+    const items = allItems.filter((item) => item.kind !== 'formValue');
     if (job.mode !== 'notes') await flattenPage(state, { dict, pageIndex, items });
     else if (items.length > 0) await annotatePage(state, { dict, pageIndex, items });
     const notebookPages: CosDict[] = [];
