@@ -165,8 +165,13 @@ export interface ClipRepository {
   /** Inserts or replaces the clip, and releases the file that it referred to before. */
   saveClip(clip: AudioClip): Promise<void>;
   deleteClip(clip: AudioClip): Promise<void>;
-  /** The start time and page of each stroke written during `clip`, ascending by time. */
-  listStrokeTimes(clip: AudioClip): Promise<{ audioOffsetMs: number; pageId: string }[]>;
+  /**
+   * The first stroke of each clip, and each stroke on another page than the one before it in its
+   * clip. Ascending by `offsetMs`.
+   */
+  listPageTransitions(
+    documentId: string,
+  ): Promise<{ clipId: string; offsetMs: number; pageId: string }[]>;
 }
 
 export interface SignatureRepository {

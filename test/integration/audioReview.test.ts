@@ -9,6 +9,7 @@ import { PlayerStore } from '../../src/features/audio/review/PlayerStore';
 import type { PlaybackListener } from '../../src/platform/audio';
 import { buildStrokeThrough } from '../fixtures/ink';
 import { buildPaperPages } from '../fixtures/sampleLibrary';
+import { createTestStorage } from '../support/testStorage';
 
 const timeline = new ClipTimeline(
   ['first', 'second', 'third'].map((id) => ({
@@ -92,6 +93,27 @@ it('pauses with the system, and reports a playback error', async () => {
   listeners[0].handleError('decoder error');
   expect(reportError).toHaveBeenCalledWith('decoder error');
   expect(await takeCalls()).toEqual(['close first']);
+});
+
+it('lists only the strokes at which the writing of a clip moves to another page', async () => {
+  const { storage } = await createTestStorage();
+  const pages = buildPaperPages(2);
+  const { id } = await storage.library.createNotebook('Lecture', null, pages);
+  const added = [0, 0, 1, 1, 0, 0, 0].map((pageIndex, index) =>
+    buildStrokeThrough(pages[pageIndex].id, '0,0', {
+      zIndex: index,
+      audioClipId: index < 5 ? 'first' : 'second',
+      audioOffsetMs: index,
+    }),
+  );
+  await storage.items.commitChange(id, { added, removed: [] });
+  expect(await storage.clips.listPageTransitions(id)).toEqual(
+    [0, 2, 4, 5].map((index) => ({
+      clipId: added[index].audioClipId,
+      offsetMs: index,
+      pageId: added[index].pageId,
+    })),
+  );
 });
 
 it('draws a stroke along its length, redraws only what changed, and restores the page', async () => {

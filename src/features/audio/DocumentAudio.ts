@@ -18,7 +18,7 @@ import { loadReview, type Review } from './review/Review';
 
 type DocumentAudioServices = Pick<
   Services,
-  'storage' | 'audioPlatform' | 'lifecycle' | 'clipStore' | 'recordingStore'
+  'storage' | 'audioPlatform' | 'lifecycle' | 'clipStore' | 'recordingStore' | 'playbackOwner'
 >;
 
 export interface DocumentAudioProps {
@@ -55,9 +55,16 @@ export class DocumentAudio implements CanvasExtension {
     return this.editor.tools.activeTool === 'review';
   }
 
-  /** Also true for a recording of the document beneath this one, such as an insert's PDF. */
+  /** True for a recording of any document. */
   get isRecording(): boolean {
     return this.services.recordingStore.progress !== null;
+  }
+
+  /** The recording belongs to the other pane, or to the screen beneath this one. */
+  get isRecordingElsewhere(): boolean {
+    return (
+      this.isRecording && this.services.recordingStore.documentId !== this.editor.model.documentId
+    );
   }
 
   get isFinishing(): boolean {
@@ -67,7 +74,7 @@ export class DocumentAudio implements CanvasExtension {
   }
 
   start(): Unsubscribe {
-    const { clipStore, recordingStore, lifecycle } = this.services;
+    const { clipStore, recordingStore, playbackOwner, lifecycle } = this.services;
     this.editor.setAudioClock(recordingStore.createAudioClock(this.editor.model.documentId));
     void this.reloadClips();
     // A restore adds unfinished clips, and one that failed for lack of space may succeed now.
@@ -76,6 +83,14 @@ export class DocumentAudio implements CanvasExtension {
     const disposers = [
       clipStore.subscribe(() => void this.reloadClips()),
       lifecycle.subscribe('background', this.pausePlayback),
+      reaction(
+        () => this.review?.player.isPlaying,
+        (isPlaying) => isPlaying && playbackOwner.set(this),
+      ),
+      reaction(
+        () => playbackOwner.get(),
+        (owner) => owner === this || this.pausePlayback(),
+      ),
       reaction(
         () => this.isReviewing && recordingStore.documentId !== null,
         (hasConflict) => hasConflict && this.exitReview(),
@@ -106,6 +121,7 @@ export class DocumentAudio implements CanvasExtension {
   }
 
   startRecording(): void {
+    if (this.isRecordingElsewhere) void this.services.recordingStore.stopRecording();
     void this.services.recordingStore.startRecording(this.editor.model.documentId);
   }
 

@@ -1,3 +1,4 @@
+import { observable, type IObservableValue } from 'mobx';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { AudioPlatform } from '../../platform/audio';
 import { runMaintenance } from '../../storage/runMaintenance';
@@ -8,6 +9,8 @@ import { RecordingStore } from './recording/RecordingStore';
 export interface AudioServices {
   readonly clipStore: ClipStore;
   readonly recordingStore: RecordingStore;
+  /** Identifies the open document that began to play last. Any other pauses. */
+  readonly playbackOwner: IObservableValue<object | null>;
 }
 
 interface Dependencies extends Pick<PlatformServices, 'fileSystem' | 'lifecycle'> {
@@ -19,5 +22,9 @@ interface Dependencies extends Pick<PlatformServices, 'fileSystem' | 'lifecycle'
 export function startAudioServices(dependencies: Dependencies): AudioServices {
   const clipStore = new ClipStore(dependencies);
   void runMaintenance(() => clipStore.finishClips());
-  return { clipStore, recordingStore: new RecordingStore(dependencies, clipStore) };
+  return {
+    clipStore,
+    recordingStore: new RecordingStore(dependencies, clipStore),
+    playbackOwner: observable.box(null, { deep: false }),
+  };
 }

@@ -4,15 +4,9 @@ import { useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Editor } from '../../canvas/Editor';
 import type { Document } from '../../domain/entities';
-import {
-  IconButton,
-  showToast,
-  spacing,
-  useBackHandler,
-  useIsTablet,
-  type MenuItem,
-} from '../../ui';
+import { Banner, IconButton, showToast, spacing, useBackHandler, type MenuItem } from '../../ui';
 import type { EditorFeature } from '../editor/EditorFeature';
+import { usePane } from '../editor/usePane';
 import { useServices } from '../shell/ServicesContext';
 import { ClipListSheet } from './clips/ClipListSheet';
 import { DocumentAudio } from './DocumentAudio';
@@ -38,16 +32,17 @@ function useStopOnClose(documentId: string): void {
 export function useAudioFeature(editor: Editor, document: Document): EditorFeature {
   const services = useServices();
   const isFocused = useIsFocused();
-  const hasBarSpace = useIsTablet() || document.kind === 'notebook';
+  const pane = usePane();
+  const hasBarSpace = pane.isWide || document.kind === 'notebook';
   const audio = useMemo(
     () => untracked(() => new DocumentAudio(services, editor)),
     [services, editor],
   );
-  const { isRecording, isReviewing } = audio;
+  const { isRecording, isRecordingElsewhere, isReviewing } = audio;
   useEffect(() => audio.start(), [audio]);
   useEffect(() => (isFocused ? audio.pausePlayback : undefined), [audio, isFocused]);
   useStopOnClose(document.id);
-  useBackHandler(isFocused && isReviewing, audio.exitReview);
+  useBackHandler(isFocused && pane.isActive && isReviewing, audio.exitReview);
 
   const recordItem = { label: 'Record', icon: 'mic', onPress: audio.startRecording } as const;
   const reviewItem = {
@@ -64,7 +59,7 @@ export function useAudioFeature(editor: Editor, document: Document): EditorFeatu
     });
   }
   const barActions = isRecording ? (
-    <RecordingIndicator />
+    !isRecordingElsewhere && <RecordingIndicator />
   ) : (
     <>
       <IconButton {...recordItem} />
@@ -78,8 +73,18 @@ export function useAudioFeature(editor: Editor, document: Document): EditorFeatu
     // Below the canvas, so that nothing here moves the page under the pen when it appears.
     footer: (
       <>
-        <RecordingBanner audio={audio} style={styles.strip} />
-        {isRecording && !hasBarSpace && <RecordingIndicator style={styles.strip} />}
+        {pane.isActive && <RecordingBanner audio={audio} style={styles.strip} />}
+        {isRecordingElsewhere && editor.tools.activeTool !== 'read' && (
+          <Banner
+            icon="mic"
+            message="Recording in the other document."
+            action={{ label: 'Record here', onPress: audio.startRecording }}
+            style={styles.strip}
+          />
+        )}
+        {isRecording && !isRecordingElsewhere && !hasBarSpace && (
+          <RecordingIndicator style={styles.strip} />
+        )}
         {isReviewing && <PlayerBar audio={audio} />}
         <ClipListSheet audio={audio} documentName={document.name} />
       </>

@@ -43,13 +43,18 @@ export function createClipRepository({ database, files }: StorageContext): ClipR
         ),
       ),
 
-    listStrokeTimes: ({ documentId, id }) =>
+    listPageTransitions: (documentId) =>
       database.selectRows(sql`
-        SELECT json_object('audioOffsetMs', audio_offset_ms, 'pageId', pages.id)
-        FROM pages CROSS JOIN strokes ON ${IS_PAGE_STROKE}
-        CROSS JOIN stroke_styles USING (page_key, style_index)
-        WHERE document_id = ${documentId} AND audio_offset_ms IS NOT NULL
-          AND style ->> 'audioClipId' = ${id}
+        WITH timed_strokes AS (
+          SELECT style ->> 'audioClipId' AS clip_id, audio_offset_ms, pages.id AS page_id
+          FROM pages CROSS JOIN strokes ON ${IS_PAGE_STROKE}
+          CROSS JOIN stroke_styles USING (page_key, style_index)
+          WHERE document_id = ${documentId} AND audio_offset_ms IS NOT NULL)
+        SELECT json_object('clipId', clip_id, 'offsetMs', audio_offset_ms, 'pageId', page_id)
+        FROM (
+          SELECT *, lag(page_id) OVER (PARTITION BY clip_id ORDER BY audio_offset_ms) AS previous_id
+          FROM timed_strokes)
+        WHERE page_id IS NOT previous_id
         ORDER BY audio_offset_ms`),
   };
 }

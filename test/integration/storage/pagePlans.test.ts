@@ -51,7 +51,9 @@ describe('applyPagePlan', () => {
     const extractPage = (pageIndex: number) =>
       storage.pages.applyPagePlan(buildPagePlan([notebook], [[pageIndex]], 'Extract'), null);
     const [clip] = await storage.clips.listClips((await extractPage(0)).id);
-    expect(await storage.clips.listStrokeTimes(clip)).toMatchObject([{ audioOffsetMs: 5000 }]);
+    expect(await storage.clips.listPageTransitions(clip.documentId)).toMatchObject([
+      { clipId: clip.id, offsetMs: 5000 },
+    ]);
     expect(await storage.clips.listClips((await extractPage(1)).id)).toEqual([]);
   });
 

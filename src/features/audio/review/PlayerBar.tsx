@@ -10,9 +10,9 @@ import {
   spacing,
   Text,
   TOUCH_TARGET_SIZE,
-  useIsTablet,
   useTheme,
 } from '../../../ui';
+import { usePane } from '../../editor/usePane';
 import type { DocumentAudioProps } from '../DocumentAudio';
 import { PlayButton, SkipButton, SpeedButton, type PlayerProps } from './playerButtons';
 
@@ -60,7 +60,7 @@ const Scrubber = observer(function Scrubber({ player }: PlayerProps): ReactNode 
 export const PlayerBar = observer(function PlayerBar({ audio }: DocumentAudioProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isTablet = useIsTablet();
+  const { isWide } = usePane();
   const player = audio.review?.player;
   const listButton = (
     <IconButton icon="list" label="Recordings" onPress={() => audio.setClipListVisible(true)} />
@@ -82,15 +82,15 @@ export const PlayerBar = observer(function PlayerBar({ audio }: DocumentAudioPro
           Tap your writing to hear that moment.
         </Text>
       )}
-      {player && !isTablet && <Scrubber player={player} />}
+      {player && !isWide && <Scrubber player={player} />}
       {player && (
         <View style={styles.controls}>
-          {!isTablet && <SpeedButton player={player} />}
+          {!isWide && <SpeedButton player={player} />}
           <SkipButton player={player} direction={-1} />
           <PlayButton player={player} />
           <SkipButton player={player} direction={1} />
-          {isTablet && <Scrubber player={player} />}
-          {isTablet && <SpeedButton player={player} />}
+          {isWide && <Scrubber player={player} />}
+          {isWide && <SpeedButton player={player} />}
           {listButton}
         </View>
       )}

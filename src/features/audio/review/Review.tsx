@@ -45,15 +45,20 @@ export async function loadReview(
   clips: readonly FinishedClip[],
 ): Promise<Review> {
   const timeline = new ClipTimeline(clips);
-  const timesByClip = await Promise.all(clips.map((clip) => storage.clips.listStrokeTimes(clip)));
-  const spansByClip = timesByClip.map((times, clipIndex) =>
-    times
-      .filter(({ pageId }, index) => index === 0 || pageId !== times[index - 1].pageId)
-      .map(({ pageId, audioOffsetMs }, index) => ({
-        pageId,
-        startMs: timeline.getTimeMs({ clipIndex, offsetMs: index === 0 ? 0 : audioOffsetMs }),
-      })),
+  const transitions = await storage.clips.listPageTransitions(editor.model.documentId);
+  const spansByClipId = new Map(
+    clips.map(({ id }, clipIndex) => [id, { clipIndex, spans: [] as PageSpan[] }]),
   );
+  for (const { clipId, offsetMs, pageId } of transitions) {
+    const entry = spansByClipId.get(clipId);
+    if (!entry) continue;
+    const position = {
+      clipIndex: entry.clipIndex,
+      offsetMs: entry.spans.length > 0 ? offsetMs : 0,
+    };
+    entry.spans.push({ pageId, startMs: timeline.getTimeMs(position) });
+  }
+  const spansByClip = Array.from(spansByClipId.values(), ({ spans }) => spans);
   const currentPageId = editor.viewport.position.pageId;
   const clipIndex = spansByClip.findIndex((spans) =>
     spans.some(({ pageId }) => pageId === currentPageId),
