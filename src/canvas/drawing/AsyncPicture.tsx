@@ -1,5 +1,6 @@
 import { Group, Picture, type SkPicture } from '@shopify/react-native-skia';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { observable, runInAction } from 'mobx';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import type { Matrix } from '../../domain/matrix';
 import { toSkiaMatrix, waitForPresentation } from './picture';
 
@@ -10,23 +11,32 @@ interface AsyncPictureProps {
   readonly onError: (error: unknown) => void;
 }
 
+const pendingLoads = observable.set<Promise<void>>([], { deep: false });
+
+export function isLoadingPictures(): boolean {
+  return pendingLoads.size > 0;
+}
+
 /** Shows the previous picture until the next has loaded. A change of `matrix` loads nothing. */
 export function AsyncPicture({ loadPicture, matrix, onError }: AsyncPictureProps): ReactNode {
   const [picture, setPicture] = useState<SkPicture | null>(null);
   const lastLoad = useRef(Promise.resolve());
   const isMounted = useRef(false);
-  useEffect(() => {
+  useLayoutEffect(() => {
     let isSuperseded = false;
     isMounted.current = true;
     // Loads run singly and skip superseded loaders, so fast typing builds no backlog.
-    lastLoad.current = lastLoad.current
+    const load: Promise<void> = lastLoad.current
       .then(async () => {
         if (isSuperseded) return;
         const loadedPicture = await loadPicture();
         if (isMounted.current) setPicture(loadedPicture);
         else loadedPicture.dispose();
       })
-      .catch(onError);
+      .catch(onError)
+      .finally(() => runInAction(() => pendingLoads.delete(load)));
+    lastLoad.current = load;
+    runInAction(() => pendingLoads.add(load));
     return () => {
       isSuperseded = true;
       isMounted.current = false;

@@ -11,13 +11,15 @@ import { ImageExtension } from './ImageExtension';
 import { ImageRenderer } from './ImageRenderer';
 import { importImage, type ImportedImage } from './importImage';
 
-/** The longer side of a new image on US Letter at a zoom of 1. */
+/** The longer side of a new image on US Letter, in a portrait view at a zoom of 1. */
 const INITIAL_SIDE_PT = 340;
 
 async function addImage(editor: Editor, { fileId, sizePx }: ImportedImage): Promise<void> {
   const { model, viewport, selection } = editor;
   const pageIndex = viewport.currentPageIndex;
-  const scale = INITIAL_SIDE_PT / viewport.camera.zoom / Math.max(sizePx.width, sizePx.height);
+  const { width, height } = viewport.screenRect;
+  const visibleFraction = Math.min(1, height / width) / viewport.camera.zoom;
+  const scale = (INITIAL_SIDE_PT * visibleFraction) / Math.max(sizePx.width, sizePx.height);
   const rect = createStampRect(
     viewport.getPageGeometry(pageIndex),
     viewport.getVisibleCenter(pageIndex),

@@ -38,6 +38,10 @@ async function listPageMarks(
     const mark = { quotedText: null, ...annotation, author: null, needsQuotedText };
     marksByPageId.get(annotation.pageId)?.push(mark);
   }
+  for (const box of await storage.items.listDocumentItems(documentId, ['textBox'])) {
+    const fields = { rects: [box.rect], noteText: box.text, quotedText: null, author: null };
+    marksByPageId.get(box.pageId)?.push({ type: 'freeText', ...fields });
+  }
   const pageMarks = [...marksByPageId.values()];
   for (let startIndex = 0; startIndex < pdf.pageCount; startIndex += PAGE_BATCH_SIZE) {
     const count = Math.min(PAGE_BATCH_SIZE, pdf.pageCount - startIndex);

@@ -1,8 +1,7 @@
-import type { Annotation } from '../../domain/pageItems';
-import type { EmbeddedAnnotation } from '../../domain/pdfContent';
+import { MARK_TYPES, type MarkType } from '../annotations/annotationTypes';
 
 export interface SummaryEntry {
-  readonly type: Annotation['type'] | EmbeddedAnnotation['type'];
+  readonly type: MarkType;
   readonly quotedText: string | null;
   readonly noteText: string | null;
   readonly author: string | null;
@@ -13,19 +12,6 @@ export interface SummaryPage {
   readonly pageLabel: string | undefined;
   readonly entries: readonly SummaryEntry[];
 }
-
-const TYPE_NAMES: Record<SummaryEntry['type'], string> = {
-  highlight: 'Highlight',
-  underline: 'Underline',
-  squiggly: 'Squiggly underline',
-  strikeout: 'Strikeout',
-  sticky: 'Sticky note',
-  ink: 'Drawing',
-  signature: 'Signature',
-  handwrittenInsert: 'Handwritten pages',
-  freeText: 'Text',
-  other: 'Comment',
-};
 
 /** Returns lines that CommonMark renders as `text`, never as markup, a link, an image or HTML. */
 function escapeLines(text: string): string[] {
@@ -45,7 +31,7 @@ function formatInline(text: string): string {
 }
 
 function formatEntry({ type, quotedText, noteText, author }: SummaryEntry): string[] {
-  const blocks = [`**${TYPE_NAMES[type]}**${author ? ` by ${formatInline(author)}` : ''}`];
+  const blocks = [`**${MARK_TYPES[type].label}**${author ? ` by ${formatInline(author)}` : ''}`];
   if (quotedText) blocks.push(`> ${formatInline(quotedText)}`);
   if (noteText) blocks.push(escapeLines(noteText).join('  \n'));
   return blocks;

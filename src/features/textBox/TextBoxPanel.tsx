@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View, type TextInputProps } from 'react-native';
 import { MAX_TEXT_BOX_LENGTH } from '../../domain/textBox';
 import {
   Button,
@@ -87,6 +87,11 @@ export const TextBoxPanel = observer(function TextBoxPanel({
   const { viewport, model } = store.editor;
   const { viewSize } = viewport.layout;
   const { box } = draft;
+  // Only the initial caret position is controlled.
+  const [selection, setSelection] = useState<TextInputProps['selection']>({
+    start: box.text.length,
+    end: box.text.length,
+  });
   useEffect(
     () => viewport.revealRect(model.getPageIndex(box.pageId), box.rect),
     [viewport, model, box, viewSize],
@@ -106,6 +111,8 @@ export const TextBoxPanel = observer(function TextBoxPanel({
           autoFocus
           maxLength={MAX_TEXT_BOX_LENGTH}
           value={box.text}
+          selection={selection}
+          onSelectionChange={() => setSelection(undefined)}
           onChangeText={(text) => draft.updateBox({ text })}
           onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && store.finishEditing()}
           style={styles.input}
@@ -148,13 +155,14 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.xs,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
     padding: spacing.sm,
   },
   input: {
     flexGrow: 100,
     flexBasis: 280,
-    height: 64,
+    height: 76,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
@@ -164,7 +172,13 @@ const useStyles = createThemedStyles((colors) => ({
     textAlignVertical: 'top',
     outlineColor: colors.accent,
   },
-  toolbar: { flexGrow: 1, flexBasis: 300, flexDirection: 'row', alignItems: 'center' },
+  toolbar: {
+    flexGrow: 1,
+    flexBasis: 300,
+    gap: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   controls: { alignItems: 'center' },
   fontSize: { minWidth: 44, textAlign: 'center' },
 }));
