@@ -19,7 +19,7 @@ function stopTracks(stream: MediaStream): void {
 
 function createLevelMeter(stream: MediaStream): { readLevelDb(): number; close(): Promise<void> } {
   const context = new AudioContext();
-  const analyser = new AnalyserNode(context, { fftSize: 4096 });
+  const analyser = new AnalyserNode(context, { fftSize: 8192 });
   const samples = new Float32Array(analyser.fftSize);
   context.createMediaStreamSource(stream).connect(analyser);
   return {

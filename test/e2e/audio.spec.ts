@@ -95,7 +95,10 @@ test('acceptance check 3: a tap on a stroke drawn at 5 s plays from there', asyn
   const log = await logMediaTimes(page);
   const pageBox = await waitForPage(page);
   await getButton(page, 'Record').click();
-  await expect(page.getByRole('meter')).toHaveAttribute('aria-valuenow', /^[1-9]/);
+  // Checked on every frame, because the fake microphone only beeps.
+  await page.waitForFunction(
+    () => Number(document.querySelector('[role=meter]')?.ariaValueNow) > 0,
+  );
   await waitForTimer(page, 5);
   const strokeOffsetMs = await drawLine(page, log, 0.3);
   expect(await waitForPage(page)).toEqual(pageBox);
