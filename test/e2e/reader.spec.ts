@@ -62,6 +62,7 @@ test('opens an encrypted PDF with its password only, and stores neither in clear
   await searchText(page, 'confidential', '1 result');
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
+  await expect(page).toHaveURL('/');
 
   await openLibraryItem(page, 'Locked.pdf');
   await getButton(page, 'Cancel').click();

@@ -6,6 +6,7 @@ import { buildPdfDocument } from '../../../test/fixtures/pdf';
 import { openPdfBytes } from '../../../test/support/nodeEngine';
 import { createTestStorage } from '../../../test/support/testStorage';
 import { DocumentModel } from '../../canvas/model/DocumentModel';
+import { createId } from '../../domain/id';
 import { PageCache } from '../reader/PageCache';
 import { NoteList } from './NoteList';
 
@@ -69,4 +70,24 @@ it('follows changes made before, during and after loading', async () => {
   expect(listQuotes()).toEqual(['first', 'second']);
   model.undo();
   expect(listQuotes()).toEqual(['first']);
+});
+
+it('lists a text box once, with its latest text', async () => {
+  const { model, notes } = await openNotes(false);
+  const rect = { x: 0, y: 0, width: 80, height: 18, rotation: 0 } as const;
+  const fields = { id: createId(), pageId: model.pages[0].id, zIndex: 0, createdAt: 0, rect };
+  const textBox = {
+    ...fields,
+    kind: 'textBox',
+    text: 'Draft',
+    fontSizePt: 12,
+    color: '#000000',
+  } as const;
+  model.applyChange({ added: [textBox], removed: [] });
+  await model.saveQueue.flush();
+  notes.ensureLoading();
+  await when(() => notes.fraction === 1);
+  expect(notes.entries[0].noteText).toBe('Draft');
+  model.applyChange({ added: [{ ...textBox, text: 'Final' }], removed: [textBox] });
+  expect(notes.entries.map(({ foldedText }) => foldedText.trim())).toEqual(['final', 'deja vu']);
 });

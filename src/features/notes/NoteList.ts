@@ -6,11 +6,12 @@ import type { TextLayout } from '../../domain/text/textLayout';
 import { visitInTimeSlices } from '../../domain/timeSlices';
 import type { PdfDocument } from '../../pdf/PdfEngine';
 import type { ItemRepository } from '../../storage/Storage';
-import { isAnnotation } from '../annotations/annotationTypes';
 import type { PageCache } from '../reader/PageCache';
 import {
-  createAnnotationEntry,
   createEmbeddedEntry,
+  createItemEntry,
+  getItemKey,
+  isListedItem,
   lacksQuotedText,
   locateEntry,
   sortEntries,
@@ -61,7 +62,7 @@ export class NoteList {
     this.fraction = 0;
     this.entriesByPage = this.sources.model.pages.map(() => []);
     const { signal } = this.controller;
-    this.loadAnnotations(signal)
+    this.loadItems(signal)
       .then(() => this.loadEmbeddedAnnotations(signal))
       .catch(action((error: unknown) => signal.aborted || (this.failure = { error })));
   }
@@ -85,7 +86,7 @@ export class NoteList {
     this.publishEntries();
   }
 
-  private async loadAnnotations(signal: AbortSignal): Promise<void> {
+  private async loadItems(signal: AbortSignal): Promise<void> {
     const { model, items } = this.sources;
     // The query may miss these changes, so they are replayed over its result.
     let concurrentChanges: ChangeSet[] | null = [...model.saveQueue.unsavedChanges];
@@ -95,10 +96,10 @@ export class NoteList {
       this.publishEntries();
     });
     signal.addEventListener('abort', unsubscribe);
-    const annotations = await items.listDocumentItems(model.documentId, ['annotation']);
-    await visitInTimeSlices(annotations, (annotation) => {
+    const storedItems = await items.listDocumentItems(model.documentId, ['annotation', 'textBox']);
+    await visitInTimeSlices(storedItems, (item) => {
       throwIfAborted(signal);
-      this.addEntry(createAnnotationEntry(annotation, model.getPageIndex(annotation.pageId)));
+      this.addEntry(createItemEntry(item, model.getPageIndex(item.pageId)));
     });
     for (const change of concurrentChanges) this.applyChange(change);
     concurrentChanges = null;
@@ -130,14 +131,15 @@ export class NoteList {
 
   private applyChange({ added, removed }: ChangeSet): void {
     const { model } = this.sources;
-    for (const { id, pageId } of [...removed, ...added].filter(isAnnotation)) {
-      const pageIndex = model.getPageIndex(pageId);
+    for (const item of [...removed, ...added].filter(isListedItem)) {
+      const pageIndex = model.getPageIndex(item.pageId);
+      const itemKey = getItemKey(item);
       this.entriesByPage[pageIndex] = this.entriesByPage[pageIndex].filter(
-        ({ annotation }) => annotation?.id !== id,
+        ({ key }) => key !== itemKey,
       );
     }
-    for (const annotation of added.filter(isAnnotation)) {
-      this.addEntry(createAnnotationEntry(annotation, model.getPageIndex(annotation.pageId)));
+    for (const item of added.filter(isListedItem)) {
+      this.addEntry(createItemEntry(item, model.getPageIndex(item.pageId)));
     }
   }
 

@@ -1,7 +1,7 @@
 import { getRectCenter } from '../../domain/geometry';
 import { transformRect } from '../../domain/matrix';
 import { getPageToDisplayMatrix } from '../../domain/pageGeometry';
-import type { Annotation } from '../../domain/pageItems';
+import type { Annotation, PageItem, TextBox } from '../../domain/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { foldText } from '../../domain/text/foldText';
 import { findGlyphOffset } from '../../domain/text/textGeometry';
@@ -12,7 +12,7 @@ import { isTextMarkupType, type MarkType } from '../annotations/annotationTypes'
 interface NoteFields extends Omit<EmbeddedAnnotation, 'type'> {
   readonly key: string;
   readonly type: MarkType;
-  /** Null for a mark that another app left in the file. */
+  /** Null for a text box, and for a mark that another app left in the file. */
   readonly annotation: Annotation | null;
 }
 
@@ -37,20 +37,30 @@ function createEntry(fields: NoteFields): NoteEntry {
   return { ...fields, foldedText, textOffset: null, topPt: transformRect(matrix, rect).y };
 }
 
-export function createAnnotationEntry(annotation: Annotation, pageIndex: number): NoteEntry {
-  const { id, type, color, rects, noteText } = annotation;
-  const quotedText = 'quotedText' in annotation ? annotation.quotedText : null;
-  return createEntry({
-    key: `${pageIndex}/${id}`,
-    pageIndex,
-    type,
-    color,
-    rects,
-    quotedText,
-    noteText,
-    author: null,
-    annotation,
-  });
+type ListedItem = Annotation | TextBox;
+
+export function isListedItem(item: PageItem): item is ListedItem {
+  return item.kind === 'annotation' || item.kind === 'textBox';
+}
+
+export function getItemKey({ pageId, id }: ListedItem): string {
+  return `${pageId}/${id}`;
+}
+
+export function createItemEntry(item: ListedItem, pageIndex: number): NoteEntry {
+  const quotedText = 'quotedText' in item ? item.quotedText : null;
+  const fields = { key: getItemKey(item), pageIndex, color: item.color, quotedText, author: null };
+  if (item.kind === 'textBox') {
+    return createEntry({
+      ...fields,
+      type: 'freeText',
+      rects: [item.rect],
+      noteText: item.text,
+      annotation: null,
+    });
+  }
+  const { type, rects, noteText } = item;
+  return createEntry({ ...fields, type, rects, noteText, annotation: item });
 }
 
 export function createEmbeddedEntry(embedded: EmbeddedAnnotation, index: number): NoteEntry {

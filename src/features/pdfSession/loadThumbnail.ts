@@ -3,13 +3,8 @@ import type { Document } from '../../domain/entities';
 import { getDisplayedSize } from '../../domain/pageGeometry';
 import { throwIfAborted } from '../../domain/task';
 import type { Storage } from '../../storage/Storage';
+import { loadCachedThumbnail, type Thumbnail } from '../thumbnails/loadCachedThumbnail';
 import type { PdfSessions } from './PdfSessions';
-
-export interface Thumbnail {
-  readonly uri: string;
-  /** Width over height, as displayed. */
-  readonly aspectRatio: number;
-}
 
 interface ThumbnailRequest {
   readonly document: Document;
@@ -42,17 +37,12 @@ async function renderThumbnail(
 }
 
 /** Never asks for a password: it returns null for a locked document. */
-export async function loadThumbnail(
+export function loadThumbnail(
   { storage, pdfSessions }: { storage: Pick<Storage, 'thumbnails'>; pdfSessions: PdfSessions },
   request: ThumbnailRequest,
   signal: AbortSignal,
 ): Promise<Thumbnail | null> {
-  const cachedJson = await storage.thumbnails.getThumbnail(request);
-  if (cachedJson !== null) return JSON.parse(cachedJson) as Thumbnail;
-  const thumbnail = await renderQueue.add(() => renderThumbnail(pdfSessions, request, signal));
-  if (thumbnail !== null && !request.document.encrypted) {
-    // A full disk must not hide a thumbnail; it is rendered again next time.
-    storage.thumbnails.saveThumbnail(request, JSON.stringify(thumbnail)).catch(console.warn);
-  }
-  return thumbnail;
+  return loadCachedThumbnail(storage.thumbnails, request, () =>
+    renderQueue.add(() => renderThumbnail(pdfSessions, request, signal)),
+  );
 }

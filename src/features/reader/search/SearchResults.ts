@@ -9,7 +9,7 @@ import { PageCache } from '../PageCache';
 
 const CACHED_PAGE_COUNT = 64;
 
-export interface SearchHit {
+interface SearchHit {
   readonly pageIndex: number;
   readonly indexInPage: number;
 }
