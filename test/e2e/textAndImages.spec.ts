@@ -22,6 +22,8 @@ import { openFixturePdf } from '../support/reader';
 
 const SENTENCE = 'Zażółć gęślą jaźń, and a sentence that is long enough to wrap at the margin.';
 
+test.use({ hasTouch: true });
+
 async function openNewNotebook(page: Page) {
   await page.goto('/');
   await createNotebook(page);
@@ -32,14 +34,14 @@ async function pressButtons(page: Page, ...names: string[]) {
   for (const name of names) await getButton(page, name).click();
 }
 
-async function clickOnPage(page: Page, fractions: [number, number]) {
+async function tapOnPage(page: Page, fractions: [number, number]) {
   const [{ x, y }] = await mapFractions(page, [fractions]);
-  await page.mouse.click(x, y);
+  await page.touchscreen.tap(x, y);
 }
 
 async function typeInNewBox(page: Page, fractions: [number, number], text: string) {
   await pressButtons(page, 'Insert', 'Text box');
-  await clickOnPage(page, fractions);
+  await tapOnPage(page, fractions);
   await expect(page.getByTestId('text-box-input')).toBeFocused();
   await page.keyboard.type(text);
 }
@@ -96,8 +98,10 @@ test('a text box on a rotated PDF page is edited by a tap, and disappears when e
   await typeInNewBox(page, [0.2, 0.5], 'Approved');
   await pressButtons(page, 'Done');
   await expect(getButton(page, 'Duplicate')).toBeVisible();
-  await clickOnPage(page, [0.24, 0.5]);
-  await expect(input).toHaveValue('Approved');
+  await tapOnPage(page, [0.24, 0.5]);
+  await expect(input).toBeFocused();
+  await page.keyboard.type(' twice');
+  await expect(input).toHaveValue('Approved twice');
   await input.fill('');
   await pressButtons(page, 'Done');
   await expect.poll(() => hasPageChanged(page, blankPage)).toBe(false);

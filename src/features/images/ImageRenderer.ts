@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import { recordPicture } from '../../canvas/drawing/picture';
 import { UserFacingError } from '../../ui/describeError';
-import { decodeImage, drawScaledImage, openImageFile } from './imageCodec';
+import { decodeImage, drawScaledImage, readImageFile, reduceImage } from './imageCodec';
 import { BYTES_PER_PIXEL } from './imageGeometry';
 import type { ImageServices } from './importImage';
 
@@ -38,10 +38,11 @@ export class ImageRenderer {
 
   private async decodeFile(fileId: string, maxSidePx: number): Promise<SkImage> {
     const { storage, fileSystem } = this.services;
-    const image = await openImageFile(fileSystem, await storage.files.getFilePath(fileId));
+    const path = await storage.files.getFilePath(fileId);
+    const image = decodeImage(await readImageFile(fileSystem, path));
     if (!image) throw new UserFacingError('An image on this page is damaged. Insert it again.');
     try {
-      return decodeImage(image, maxSidePx);
+      return reduceImage(image, maxSidePx);
     } finally {
       image.dispose();
     }

@@ -8,16 +8,16 @@ import {
 import type { Size } from '../../domain/geometry';
 import type { FileSystem } from '../../platform/FileSystem';
 
-/**
- * Reads only the header; pixels are decoded when the image is drawn. Skia applies the EXIF
- * orientation. Returns null for an unknown format.
- */
-export async function openImageFile(
+export async function readImageFile(
   fileSystem: Pick<FileSystem, 'openReader'>,
   path: string,
-): Promise<SkImage | null> {
+): Promise<Uint8Array> {
   const reader = await fileSystem.openReader(path);
-  const bytes = await reader.readBytes(0, reader.sizeBytes).finally(() => reader.close());
+  return reader.readBytes(0, reader.sizeBytes).finally(() => reader.close());
+}
+
+/** Applies the EXIF orientation. Returns null for an unknown format. */
+export function decodeImage(bytes: Uint8Array): SkImage | null {
   const data = Skia.Data.fromBytes(bytes);
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
@@ -39,7 +39,7 @@ export function drawScaledImage(canvas: SkCanvas, image: SkImage, size: Size): v
 }
 
 /** Returns the pixels of `image`, reduced to at most `maxSidePx`. The caller disposes both. */
-export function decodeImage(image: SkImage, maxSidePx: number): SkImage {
+export function reduceImage(image: SkImage, maxSidePx: number): SkImage {
   const scale = Math.min(1, maxSidePx / Math.max(image.width(), image.height()));
   const [width, height] = [image.width(), image.height()].map((sidePx) =>
     Math.max(1, Math.round(sidePx * scale)),

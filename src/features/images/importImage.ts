@@ -1,4 +1,5 @@
 import { AlphaType, ColorType, ImageFormat, type SkImage } from '@shopify/react-native-skia';
+import { imageDimensionsFromData } from 'image-dimensions';
 import type { Size } from '../../domain/geometry';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import type { FileSystem } from '../../platform/FileSystem';
@@ -6,7 +7,7 @@ import { writeFile } from '../../storage/fileContent';
 import type { Storage } from '../../storage/Storage';
 import { UserFacingError } from '../../ui/describeError';
 import { formatSize } from '../../ui/format';
-import { decodeImage, openImageFile } from './imageCodec';
+import { decodeImage, readImageFile, reduceImage } from './imageCodec';
 
 const MAX_SOURCE_SIZE_BYTES = 50_000_000;
 const MAX_SOURCE_MEGAPIXELS = 65;
@@ -14,7 +15,7 @@ const MAX_SOURCE_MEGAPIXELS = 65;
 const MAX_STORED_SIDE_PX = 2400;
 const JPEG_QUALITY = 90;
 const UNREADABLE_MESSAGE =
-  'The file is damaged or isn’t a JPEG, PNG, WebP or GIF image. For a HEIC photo, choose Insert, then Photo.';
+  'The file is damaged or isn’t a JPEG, PNG, WebP or GIF image. Choose another.';
 
 export interface ImageServices {
   readonly storage: Pick<Storage, 'files'>;
@@ -34,27 +35,38 @@ function checkFileSize(sizeBytes: number | null): void {
   );
 }
 
-async function openExternalImage(
+async function readExternalImage(
   { storage, fileSystem }: ImageServices,
   source: ExternalFile,
-): Promise<SkImage | null> {
+): Promise<Uint8Array> {
   checkFileSize(source.sizeBytes);
   const copy = await storage.files.createTemporaryFile('tmp');
   try {
     await fileSystem.importFile(source.uri, copy.path);
     checkFileSize(await fileSystem.getFileSize(copy.path));
-    return await openImageFile(fileSystem, copy.path);
+    return await readImageFile(fileSystem, copy.path);
   } finally {
     await storage.files.discardTemporaryFile(copy);
   }
 }
 
-function checkPixels(image: SkImage): void {
-  if (image.width() * image.height() > MAX_SOURCE_MEGAPIXELS * 1e6) {
+/** Precedes decoding, which allocates every pixel that the header declares. */
+function checkHeader(bytes: Uint8Array): void {
+  const header = imageDimensionsFromData(bytes);
+  if (!header) throw new UserFacingError(UNREADABLE_MESSAGE);
+  if (header.type === 'heic') {
+    throw new UserFacingError(
+      'A HEIC file can’t be read directly. Add it from your phone’s photo library, or save it as a JPEG.',
+    );
+  }
+  if (header.width * header.height > MAX_SOURCE_MEGAPIXELS * 1e6) {
     throw new UserFacingError(
       `An image can have up to ${MAX_SOURCE_MEGAPIXELS} megapixels. Choose a smaller copy.`,
     );
   }
+}
+
+function checkPixels(image: SkImage): void {
   // Drawing ignores a decoding failure; reading reports it.
   const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
   if (!image.readPixels(0, 0, { width: 1, height: 1, ...format }))
@@ -64,7 +76,7 @@ function checkPixels(image: SkImage): void {
 /** Encodes the pixels alone, which leaves all metadata behind. */
 function reencodeImage(original: SkImage): { bytes: Uint8Array; extension: string; sizePx: Size } {
   const isOpaque = original.getImageInfo().alphaType === AlphaType.Opaque;
-  const image = decodeImage(original, MAX_STORED_SIDE_PX);
+  const image = reduceImage(original, MAX_STORED_SIDE_PX);
   try {
     return {
       bytes: image.encodeToBytes(isOpaque ? ImageFormat.JPEG : ImageFormat.PNG, JPEG_QUALITY),
@@ -81,7 +93,9 @@ export async function importImage(
   services: ImageServices,
   source: ExternalFile,
 ): Promise<ImportedImage> {
-  const original = await openExternalImage(services, source).finally(() => source.release());
+  const sourceBytes = await readExternalImage(services, source).finally(() => source.release());
+  checkHeader(sourceBytes);
+  const original = decodeImage(sourceBytes);
   if (!original) throw new UserFacingError(UNREADABLE_MESSAGE);
   try {
     checkPixels(original);
