@@ -16,6 +16,7 @@ import { KeyboardSpacer } from '../textBox/KeyboardSpacer';
 import type { FieldWidget, FormStore } from './FormStore';
 
 const MAX_UNFILTERED_OPTION_COUNT = 12;
+const MAX_INPUT_LINE_COUNT = 4;
 
 interface FieldProps {
   readonly store: FormStore;
@@ -26,6 +27,7 @@ interface FieldProps {
 
 /** Stays mounted from one text field to the next, so that the keyboard stays open. */
 function FieldInput({ store, field, label, value }: FieldProps): ReactNode {
+  const styles = useStyles();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   useEffect(() => {
     if (field.type === 'text') inputRef.current?.focus();
@@ -38,6 +40,7 @@ function FieldInput({ store, field, label, value }: FieldProps): ReactNode {
       isLabelHidden
       value={value}
       multiline={field.isMultiline}
+      numberOfLines={field.isMultiline ? MAX_INPUT_LINE_COUNT : 1}
       secureTextEntry={field.isPassword}
       autoCorrect={field.isMultiline}
       autoCapitalize={field.isPassword || /e-?mail/i.test(label) ? 'none' : 'sentences'}
@@ -49,7 +52,7 @@ function FieldInput({ store, field, label, value }: FieldProps): ReactNode {
         blurOnSubmit: false,
         onSubmitEditing: () => store.moveFocus(1),
       })}
-      style={useStyles().input}
+      style={styles.input}
     />
   );
 }
@@ -59,10 +62,11 @@ function OptionList({ store, field, label, value }: FieldProps): ReactNode {
   const [query, setQuery] = useState('');
   const selectedValues = splitOptionValues(value);
   const foldedQuery = foldText(query);
+  const hasFilter = !field.acceptsText && field.options.length > MAX_UNFILTERED_OPTION_COUNT;
   const isSingleCheckBox = field.type === 'checkBox' && field.options.length === 1;
   return (
     <>
-      {!field.acceptsText && field.options.length > MAX_UNFILTERED_OPTION_COUNT && (
+      {hasFilter && (
         <TextField
           label="Find an option"
           placeholder="Find an option"
@@ -79,7 +83,7 @@ function OptionList({ store, field, label, value }: FieldProps): ReactNode {
         )}
         extraData={value}
         keyboardShouldPersistTaps="always"
-        style={styles.options}
+        style={[styles.options, (hasFilter || field.acceptsText) && styles.optionsAboveKeyboard]}
         ListEmptyComponent={
           <Text color="textMuted" style={styles.emptyList}>
             No options to choose from
@@ -166,5 +170,6 @@ const useStyles = createThemedStyles((colors) => ({
   titles: { flex: 1, paddingHorizontal: spacing.xs },
   input: { marginHorizontal: spacing.sm, marginBottom: spacing.sm },
   options: { maxHeight: 184, flexGrow: 0 },
+  optionsAboveKeyboard: { maxHeight: 128 },
   emptyList: { padding: spacing.md },
 }));

@@ -24,7 +24,7 @@ export interface FieldWidget {
 /** The fillable fields of an open PDF, and the one that has the focus. */
 export class FormStore {
   readonly values: FormValues;
-  /** In the order of the pages' annotations, which is the form's tab order. */
+  /** In reading order. */
   fields: readonly FormField[] = [];
   focus: FieldWidget | null = null;
   private widgetsByPageIndex = new Map<number, FieldWidget[]>();

@@ -67,7 +67,7 @@ export async function createTextAppearance(
   });
 }
 
-/** For a check box or radio button that has no appearance in the file. */
+/** For a check box or radio button that has no usable appearance in the file. */
 export function createButtonAppearance(target: AppearanceTarget, isOn: boolean): CosStream {
   const { field, widget } = target;
   const { width, height } = getContentSize(widget.rect);

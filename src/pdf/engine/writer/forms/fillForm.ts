@@ -12,7 +12,13 @@ import { ANNOTATION_FLAGS } from '../export/createAnnotation';
 import type { FileEditor } from '../export/FileEditor';
 import { readBox } from '../export/pageFrame';
 import { encodeText } from '../objects/byteStrings';
-import { CosString, createDict, type CosDict, type CosValue } from '../objects/model';
+import {
+  CosString,
+  createDict,
+  listDictValues,
+  type CosDict,
+  type CosValue,
+} from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
 import { removeSignatureValues } from '../pagePlan/formFields';
 import type { FontSet } from '../text/FontSet';
@@ -32,6 +38,7 @@ import {
 import { FIELD_FLAGS, readFieldFlags, readForm, type SourceField } from './readForm';
 
 const SIZE_TOLERANCE = 0.01;
+const TICK_CAPTION = '4';
 
 /** Returns the entered values that differ from the file's. */
 function findChangedValues(
@@ -110,14 +117,31 @@ function writeValue(
   }
 }
 
+/** Such a tick is invisible in a reader whose system lacks ZapfDingbats. */
+function isTickInSystemFont(
+  dict: CosDict,
+  { field }: AppearanceTarget,
+  appearance: CosDict,
+): boolean {
+  const caption = dict.getDict('MK')?.getString('CA') ?? TICK_CAPTION;
+  const fonts = listDictValues(appearance.getDict('Resources')?.getDict('Font') ?? null);
+  return (
+    field.type === 'checkBox' &&
+    caption === TICK_CAPTION &&
+    fonts.some((font) => font.get('BaseFont') === '/ZapfDingbats' && !font.get('FontDescriptor'))
+  );
+}
+
 function writeButtonAppearance(
   dict: CosDict,
   target: AppearanceTarget | null,
   value: string,
 ): void {
   const onState = readOnState(dict);
-  dict.set('AS', `/${readText(onState) === value ? onState : OFF_STATE}`);
-  if (!target || findStateAppearances(dict)?.getDict(onState)) return;
+  const isOn = readText(onState) === value;
+  dict.set('AS', `/${isOn ? onState : OFF_STATE}`);
+  const appearance = findStateAppearances(dict)?.getDict(onState);
+  if (!target || (appearance && !(isOn && isTickInSystemFont(dict, target, appearance)))) return;
   const states = createDict({
     [onState]: createButtonAppearance(target, true).toReference(),
     [OFF_STATE]: createButtonAppearance(target, false).toReference(),

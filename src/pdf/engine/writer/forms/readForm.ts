@@ -7,8 +7,7 @@ import {
   type FormOption,
   type FormWidget,
 } from '../../../../domain/forms/formField';
-import { readPageFrame } from '../export/pageFrame';
-import { createDict, resolveDict, resolveValue, type CosDict } from '../objects/model';
+import { createDict, resolveValue, type CosDict } from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
 import {
   findEntryOwner,
@@ -17,7 +16,8 @@ import {
   readQualifiedName,
   readText,
 } from './fieldEntries';
-import { readWidget, type WidgetSource } from './readWidget';
+import { readWidget } from './readWidget';
+import { listWidgetSources, type WidgetSource } from './widgetSources';
 
 export const FIELD_FLAGS = {
   readOnly: 1 << 0,
@@ -32,7 +32,7 @@ export const FIELD_FLAGS = {
   comb: 1 << 24,
 };
 
-export interface SourceWidget extends WidgetSource {
+interface SourceWidget extends WidgetSource {
   /** Null when the widget is not visible. */
   readonly widget: FormWidget | null;
 }
@@ -112,15 +112,6 @@ function readField(sources: readonly SourceWidget[], type: FormField['type']): F
     isReadOnly: hasFlag('readOnly'),
     widgets: sources.flatMap(({ widget }) => widget ?? []),
   };
-}
-
-function listWidgetSources(page: CosDict, pageIndex: number): WidgetSource[] {
-  const frame = readPageFrame(page);
-  return page.getArray('Annots').flatMap((value, annotationIndex) => {
-    const dict = resolveDict(value);
-    if (dict?.get('Subtype') !== '/Widget') return [];
-    return { dict, page, frame, pageIndex, annotationIndex };
-  });
 }
 
 /** A stored value names a rectangle, so of several fields in one only the last can be filled. */

@@ -1,5 +1,4 @@
-import type { FormField, FormWidget } from '../../../../domain/forms/formField';
-import { isButtonField } from '../../../../domain/forms/formField';
+import { isButtonField, type FormField, type FormWidget } from '../../../../domain/forms/formField';
 import { FIELD_LINE_HEIGHT_EM } from '../../../../domain/forms/widgetAppearance';
 import { clampValue } from '../../../../domain/geometry';
 import { transformRect } from '../../../../domain/matrix';
@@ -9,26 +8,18 @@ import {
   getUserToPageMatrix,
   normaliseRotation,
   type OrientedRect,
-  type PdfPageFrame,
 } from '../../../../domain/pageGeometry';
 import { ANNOTATION_FLAGS } from '../export/createAnnotation';
 import { readBox, readNumbers } from '../export/pageFrame';
 import { createDict, type CosDict } from '../objects/model';
 import { findEntryOwner, readOnState, readText } from './fieldEntries';
+import type { WidgetSource } from './widgetSources';
 
 /** Replaces the font size 0, which means "automatic". */
 const AUTOMATIC_FONT_SIZE = 12;
-const MIN_HEIGHT_EM = 0.8;
+const LEGIBLE_FONT_SIZE = 7;
 const FONT_SIZE_OPERATION = /\s([\d.]+)\s+Tf/;
 const COLOR_OPERATION = /(?:^|\s)((?:[\d.]+\s+){1,4})(?:g|rg|k)\b/;
-
-export interface WidgetSource {
-  readonly dict: CosDict;
-  readonly page: CosDict;
-  readonly frame: PdfPageFrame;
-  readonly pageIndex: number;
-  readonly annotationIndex: number;
-}
 
 /** Converts grey, RGB or CMYK components to "#rrggbb". No components mean transparent. */
 function formatColor(components: readonly number[]): string | null {
@@ -43,8 +34,8 @@ function formatColor(components: readonly number[]): string | null {
 /** Some producers write rectangles far lower than their own font, in which no text is legible. */
 function ensureLineHeight(rect: OrientedRect, fontSizePt: number): OrientedRect {
   const size = getContentSize(rect);
-  if (size.height >= MIN_HEIGHT_EM * fontSizePt) return rect;
   const height = FIELD_LINE_HEIGHT_EM * fontSizePt;
+  if (size.height >= fontSizePt) return rect;
   const contentRect = { x: 0, y: (size.height - height) / 2, width: size.width, height };
   return { ...rect, ...transformRect(getContentToPageMatrix(rect), contentRect) };
 }
@@ -72,7 +63,7 @@ export function readWidget(
   };
   const isButton = isButtonField({ type });
   const canGrow = !isButton && !backgroundColor && !borderColor;
-  const minFontSizePt = Math.min(fontSize, AUTOMATIC_FONT_SIZE) * frame.userUnit;
+  const minFontSizePt = Math.min(fontSize, LEGIBLE_FONT_SIZE) * frame.userUnit;
   return {
     pageIndex,
     annotationIndex,
