@@ -69,7 +69,12 @@ export const DocumentCanvas = observer(function DocumentCanvas({
     >
       <SceneCanvas controller={controller} isNightMode={isNightMode} />
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.inputArea}>
+        <View
+          collapsable={false}
+          style={styles.inputArea}
+          // A browser follows a tap with mouse events, which would blur a field that the tap opened.
+          onTouchEnd={(event) => event.cancelable && event.preventDefault()}
+        >
           {viewport === editor.viewport && <PageFrames {...{ model, viewport, scene }} />}
         </View>
       </GestureDetector>

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner, spacing } from '../ui';
+import { isLoadingPictures } from './drawing/AsyncPicture';
 import type { DocumentModel } from './model/DocumentModel';
 import type { Scene } from './scene/Scene';
 import { getPageScreenRect } from './viewport/pageLayout';
@@ -36,7 +37,7 @@ export const PageFrames = observer(function PageFrames({
         accessible={!hasFailed}
         role={hasFailed ? 'group' : 'img'}
         aria-label={`Page ${pageIndex + 1} of ${model.pages.length}, ${strokeCount} ${strokeCount === 1 ? 'stroke' : 'strokes'}`}
-        aria-busy={!viewport.isAtRest || !(hasFailed || view?.isDrawn)}
+        aria-busy={!viewport.isAtRest || isLoadingPictures() || !(hasFailed || view?.isDrawn)}
         style={{ position: 'absolute', left: x, top: y, width, height, justifyContent: 'center' }}
       >
         {hasFailed && (
