@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { NotebookThumbnail } from '../../../canvas/NotebookThumbnail';
 import type { PaperStyle } from '../../../domain/entities';
 import type { Size } from '../../../domain/geometry';
 import { getDisplayedSize, type PageGeometry } from '../../../domain/pageGeometry';
@@ -9,7 +8,7 @@ import type { PlannedPage } from '../../../domain/pages/pagePlan';
 import { getPaperLines, PAPER_LINE_COLOR } from '../../../domain/paper';
 import { createThemedStyles, radii, shadows } from '../../../ui';
 import { PdfThumbnail } from '../../pdfSession/PdfThumbnail';
-import { useServices } from '../../shell/ServicesContext';
+import { NotebookThumbnail } from '../../thumbnails/NotebookThumbnail';
 import type { OrganiserStore } from '../OrganiserStore';
 
 /** The ruling is drawn wider than on the page, where it would be invisible at this scale. */
@@ -69,7 +68,6 @@ export const PagePreview = memo(function PagePreview({
   page,
   ...frame
 }: PagePreviewProps): ReactNode {
-  const { storage } = useServices();
   const { document } = store;
   if (page.type === 'paper') {
     return (
@@ -89,9 +87,9 @@ export const PagePreview = memo(function PagePreview({
   return (
     <FittedSheet frame={frame} geometry={{ widthPt: width, heightPt: height, rotation }}>
       <NotebookThumbnail
-        storage={storage}
         document={document}
         page={storedPage}
+        pageIndex={pageIndex}
         style={StyleSheet.absoluteFill}
       />
     </FittedSheet>
