@@ -58,6 +58,8 @@ export interface PdfEngine {
   layoutFieldText(request: FieldTextRequest): Promise<TextBoxLayout>;
   /** Loads the whole file. Rejects with `FILE_TOO_LARGE` for a file that cannot be exported. */
   readFormFields(source: PdfSource): Promise<FormField[]>;
+  /** Starts the writing worker while the user is still choosing what to write. */
+  prepareWriter(): void;
   /** Resolves once `outputPath` holds the complete file and PDFium has verified it. */
   writePdf(
     job: WriteJob,

@@ -11,7 +11,7 @@ import { OutputFile, type OutputFileSystem } from './OutputFile';
 import type { PdfDocument, PdfEngine } from './PdfEngine';
 import type { Rpc } from './rpc/createRpc';
 import type { EngineApi, FileLocation, WriteCallbacks } from './rpc/protocol';
-import { PdfError, type PdfSource } from './rpc/types';
+import { PdfError, type PdfSource, type RequestPriority } from './rpc/types';
 import type { WriteJob } from './rpc/writeJob';
 
 export type EngineFileSystem = OutputFileSystem & Pick<FileSystem, 'getFileSize' | 'getFileUrl'>;
@@ -31,6 +31,14 @@ function checkSizeLimit(sizeBytes: number, maxSizeBytes: number): void {
   if (sizeBytes > maxSizeBytes) {
     throw new PdfError('FILE_TOO_LARGE', `sizeBytes ${sizeBytes} exceeds ${maxSizeBytes}`);
   }
+}
+
+/**
+ * An idle worker starts the first request that it receives. Of the requests that one task makes,
+ * these microtasks send the visible ones first, and none that the task has aborted again.
+ */
+async function deferRequest(priority: RequestPriority): Promise<void> {
+  if (priority !== 'visible') await Promise.resolve();
 }
 
 /** The app's side of the engine. `PdfEngineMount` hosts the page that serves its requests. */
@@ -58,13 +66,15 @@ export class PdfEngineClient implements PdfEngine {
     const document = { ...location, documentId: this.nextId++, password };
     let isClosed = false;
     return openRemoteDocument(path, {
-      sendCall: (call, { priority = 'visible', signal } = {}) =>
-        this.sendRequest(signal, (rpc, requestId) => {
+      sendCall: async (call, { priority = 'visible', signal } = {}) => {
+        await deferRequest(priority);
+        return this.sendRequest(signal, (rpc, requestId) => {
           if (isClosed) throw new AbortError();
           return rpc.readDocument(requestId, { document, call, priority });
         }).catch((error: unknown) => {
           throw isClosed ? new AbortError() : error;
-        }),
+        });
+      },
       close: () => {
         isClosed = true;
         const { channel } = this;
@@ -84,6 +94,10 @@ export class PdfEngineClient implements PdfEngine {
   async readFormFields(source: PdfSource): Promise<FormField[]> {
     checkSizeLimit((await this.locateFile(source.path)).sizeBytes, MAX_EDIT_SIZE_BYTES);
     return this.sendRequest(undefined, (rpc, requestId) => rpc.readFormFields(requestId, source));
+  }
+
+  prepareWriter(): void {
+    if (!this.channel.isClosed) void this.channel.rpc.prepareWriter.asEvent();
   }
 
   async writePdf(

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Document } from '../../domain/entities';
 import { getMergedName } from '../../domain/pages/buildPlans';
@@ -64,6 +64,7 @@ function MergeForm({
   const styles = useStyles();
   const [pair, setPair] = useState(documents);
   const [isMerging, setIsMerging] = useState(false);
+  useEffect(() => services.pdfEngine.prepareWriter(), [services]);
   const sizeError = findEditSizeError(pair);
   const protectedDocument = pair.find((document) => document.encrypted);
   const passwordNotice =

@@ -1,6 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Size } from '../../domain/geometry';
@@ -26,6 +26,7 @@ import {
   useTheme,
 } from '../../ui';
 import { useShortcut } from '../editor/useShortcut';
+import { useServices } from '../shell/ServicesContext';
 import { PageGrid } from './grid/PageGrid';
 import { deleteSelectedPages, goToPage, saveChanges, selectPageRanges } from './organiserCommands';
 import type { OrganiserStore } from './OrganiserStore';
@@ -80,6 +81,11 @@ export const OrganiserView = observer(function OrganiserView({ store }: StorePro
   const insets = useSafeAreaInsets();
   const [viewport, setViewport] = useState<Size | null>(null);
   const [isClosing, setIsClosing] = useState(false);
+  const { pdfEngine } = useServices();
+  // An idle writing worker stops, so each change of the draft renews it.
+  useEffect(() => {
+    if (store.session) pdfEngine.prepareWriter();
+  }, [pdfEngine, store, draft]);
   const closeIfAllowed = async (
     isAllowed: Promise<boolean>,
     closeScreen: () => void,

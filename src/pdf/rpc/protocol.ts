@@ -75,6 +75,7 @@ export interface WriteRequest {
 export interface EngineApi {
   configure(fontUrls: Readonly<Record<string, string>>): void;
   checkLiveness(): void;
+  prepareWriter(): void;
   readDocument(requestId: number, request: ReadRequest): Promise<unknown>;
   closeDocument(documentId: number): Promise<void>;
   writePdf(requestId: number, request: WriteRequest): Promise<{ pageCount: number }>;

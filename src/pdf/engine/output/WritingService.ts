@@ -20,7 +20,7 @@ import { verifyOutput } from './verifyOutput';
 const CHUNK_SIZE_BYTES = 3 * 256 * 1024;
 const PROGRESS_AFTER_JOB = 0.7;
 const PROGRESS_AFTER_VERIFICATION = 0.8;
-const MIN_PROGRESS_STEP = 0.02;
+const MIN_PROGRESS_STEP = 0.05;
 
 /** The API of the writing worker: runs a job, verifies its output and sends that to the app. */
 export class WritingService {
@@ -34,6 +34,10 @@ export class WritingService {
     private readonly environment: Promise<WorkerEnvironment>,
   ) {
     this.app = createRpc(port, this);
+  }
+
+  async warmUp(): Promise<void> {
+    await this.environment;
   }
 
   layoutTextBox(request: TextBoxLayoutRequest): Promise<TextBoxLayout> {
@@ -58,13 +62,16 @@ export class WritingService {
 
     const startOffset = prefix?.sizeBytes ?? 0;
     const environment = await this.environment;
-    await this.app.startOutput(requestId, prefix?.path ?? null);
+    // Each chunk is encoded while the app writes the previous one.
+    let previousCall = this.app.startOutput(requestId, prefix?.path ?? null);
     for (let offset = startOffset; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
       const fraction = (offset - startOffset) / (bytes.length - startOffset);
       reportProgress(PROGRESS_AFTER_VERIFICATION + fraction * (1 - PROGRESS_AFTER_VERIFICATION));
-      const chunk = bytes.subarray(offset, offset + CHUNK_SIZE_BYTES);
-      await this.app.appendOutput(requestId, environment.encodeBase64(chunk));
+      const base64 = environment.encodeBase64(bytes.subarray(offset, offset + CHUNK_SIZE_BYTES));
+      await previousCall;
+      previousCall = this.app.appendOutput(requestId, base64);
     }
+    await previousCall;
     reportProgress(1);
     return { pageCount: expected.pageCount };
   }

@@ -4,7 +4,7 @@ import type { DocumentInfo, PageRange, ReadCall, ReadRequest } from '../../rpc/p
 import { PdfError, type RequestPriority } from '../../rpc/types';
 import { listPageIndexes } from '../listPageIndexes';
 import type { ReadingService } from '../reader/ReadingService';
-import { WorkerQueue, type WorkerFactory } from './WorkerQueue';
+import { runSpeculatively, WorkerQueue, type WorkerFactory } from './WorkerQueue';
 
 const PRIORITIES: Record<RequestPriority, number> = {
   visible: 3,
@@ -39,18 +39,15 @@ function isContentCall(call: ReadCall): call is ContentCall {
 
 function isBackgroundCall(call: ReadCall, { pageCount, bufferedSizeBytes }: DocumentInfo): boolean {
   if (bufferedSizeBytes > MAX_DUPLICATED_BUFFER_SIZE_BYTES) return false;
-  if (call.method === 'getOutline') return pageCount > MAX_FOREGROUND_PAGE_COUNT;
+  if (call.method === 'getOutline' || call.method === 'getPageLabels') {
+    return pageCount > MAX_FOREGROUND_PAGE_COUNT;
+  }
   return isContentCall(call);
 }
 
 function needsPageTree(call: ReadCall): boolean {
   if (call.method !== 'getPageGeometries') return call.method === 'getLinks';
   return call.parameters.startIndex + call.parameters.count > MAX_FOREGROUND_PAGE_COUNT;
-}
-
-/** Work done in advance may fail silently: the request that needs it repeats it and reports. */
-function runSpeculatively(work: Promise<void>): void {
-  work.catch(() => undefined);
 }
 
 /** Sends single-page calls to the render worker and whole-document work to background workers. */
@@ -117,6 +114,11 @@ export class ReadScheduler {
   /** Resolves once all reading workers have stopped. Requests wait until `resumption` resolves. */
   async suspendUntil(resumption: Promise<void>): Promise<void> {
     await Promise.all(this.queues.map((queue) => queue.suspendUntil(resumption)));
+  }
+
+  /** Tiles still render meanwhile. */
+  pauseBackgroundWork(resumption: Promise<unknown>): void {
+    for (const queue of this.backgroundQueues) queue.pauseUntil(resumption);
   }
 
   private selectBackgroundQueue(): WorkerQueue<ReadingService> {

@@ -28,6 +28,11 @@ interface CallOptions {
   readonly isInterruptible?: boolean;
 }
 
+/** Work done in advance may fail silently: the request that needs it repeats it and reports. */
+export function runSpeculatively(work: Promise<void>): void {
+  work.catch(() => undefined);
+}
+
 /** Runs calls on one worker in priority order, and replaces the worker after a crash or timeout. */
 export class WorkerQueue<Api extends object> {
   private readonly queue = new PQueue({ concurrency: 1 });
@@ -54,15 +59,22 @@ export class WorkerQueue<Api extends object> {
     return this.queue.add(runWithRetry, { priority: options.priority ?? 0 });
   }
 
+  /** Lets the running call finish. Other calls wait until `resumption` resolves. */
+  pauseUntil(resumption: Promise<unknown>, onPause?: () => void): void {
+    const holdQueue = (): Promise<unknown> => {
+      onPause?.();
+      return resumption;
+    };
+    void this.queue.add(holdQueue, { priority: Number.MAX_SAFE_INTEGER });
+  }
+
   /** Resolves once the worker has stopped. Calls then wait until `resumption` resolves. */
   suspendUntil(resumption: Promise<void>): Promise<void> {
     return new Promise((resolve) => {
-      const holdQueue = (): Promise<void> => {
+      this.pauseUntil(resumption, () => {
         this.stopWorker();
         resolve();
-        return resumption;
-      };
-      void this.queue.add(holdQueue, { priority: Number.MAX_SAFE_INTEGER });
+      });
     });
   }
 

@@ -7,7 +7,7 @@ import {
 } from '../../rpc/protocol';
 import type { WritingService } from '../output/WritingService';
 import { ReadScheduler } from './ReadScheduler';
-import { WorkerQueue, type WorkerFactory } from './WorkerQueue';
+import { runSpeculatively, WorkerQueue, type WorkerFactory } from './WorkerQueue';
 
 const WRITE_TIMEOUT_MS = 300_000;
 const QUERY_TIMEOUT_MS = 30_000;
@@ -35,6 +35,8 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
     checkLiveness: () => undefined,
     readDocument: (requestId, request) =>
       trackRequest(requestId, (signal) => readScheduler.readDocument(request, signal)),
+    prepareWriter: () =>
+      runSpeculatively(writeQueue.runCall((rpc) => rpc.warmUp(), { timeoutMs: QUERY_TIMEOUT_MS })),
     writePdf: (requestId, request) =>
       trackRequest(requestId, (signal) => runWrite(requestId, request, signal)),
     layoutTextBox: (requestId, request) =>
@@ -79,7 +81,12 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
   ): Promise<{ pageCount: number }> {
     return writeQueue.runCall(
       async (rpc) => {
-        if (inputSizeBytes < LARGE_WRITE_SIZE_BYTES) return rpc.writePdf(requestId, jobJson);
+        if (inputSizeBytes < LARGE_WRITE_SIZE_BYTES) {
+          const write = rpc.writePdf(requestId, jobJson);
+          // The user waits for the write, with which indexing competes for cores and the bridge.
+          readScheduler.pauseBackgroundWork(Promise.allSettled([write]));
+          return write;
+        }
         let resumeReading = (): void => undefined;
         await readScheduler.suspendUntil(new Promise((resolve) => (resumeReading = resolve)));
         try {
