@@ -1,0 +1,56 @@
+import { appendFileSync } from 'node:fs';
+import { expect, getButton, PHONE, TABLET } from '../support/app';
+import { testWithOwnCloud as test } from '../support/cloudFixture';
+import { RandomWalk } from '../support/walk/RandomWalk';
+import { observeErrorMessages } from '../support/walk/screenState';
+
+const ACTION_COUNT = Number(process.env.WALK_ACTION_COUNT ?? 100);
+const SEED = process.env.WALK_SEED ?? '1';
+const TIMEOUT_MS = 180_000 + 2000 * ACTION_COUNT;
+
+const HEADLESS_WARNING_PATTERN = /GL Driver Message|Wake Lock permission request denied/;
+
+/** The right answers to the invalid input that the walk gives on purpose. */
+const EXPECTED_MESSAGE_PATTERNS = [
+  /^Enter a (name|page|position|number)/,
+  /^A name (can’t contain|can have up to)/,
+  /^Incorrect password/,
+  /^(Couldn’t import “Invalid [^\n]*\n*)+$/,
+  /^Couldn’t restore\. The file is damaged/,
+  /^A folder can’t be moved or copied into itself/,
+];
+
+for (const [sizeName, viewport] of Object.entries({ phone: PHONE, tablet: TABLET })) {
+  test.describe(sizeName, () => {
+    test.use({ viewport, hasTouch: true });
+
+    test(`${ACTION_COUNT} random actions of seed ${SEED} raise no error`, async ({
+      page,
+      violations,
+    }, testInfo) => {
+      test.setTimeout(TIMEOUT_MS);
+      const writeLog = (line: string) =>
+        appendFileSync(testInfo.outputPath('actions.log'), `${line}\n`);
+      const walk = await RandomWalk.create(page, `${SEED}:${sizeName}`, writeLog);
+      const reportViolation = (description: string) => {
+        writeLog(`ERROR ${description}`);
+        violations.push(`after action ${walk.actionCount}: ${description}`);
+      };
+      page.on('pageerror', (error) => writeLog(`ERROR ${error.stack}`));
+      page.on('console', (message) => {
+        const isError = ['error', 'warning'].includes(message.type());
+        if (isError && !HEADLESS_WARNING_PATTERN.test(message.text()))
+          reportViolation(message.text());
+      });
+      await observeErrorMessages(page, (text) => {
+        if (!EXPECTED_MESSAGE_PATTERNS.some((pattern) => pattern.test(text))) reportViolation(text);
+      });
+
+      await walk.runActions(ACTION_COUNT);
+
+      await page.goto('/settings');
+      await getButton(page, 'Check library').click();
+      await expect(page.getByText('No problems found.')).toBeVisible();
+    });
+  });
+}

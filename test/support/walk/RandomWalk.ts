@@ -1,0 +1,149 @@
+import type { Download, FileChooser, Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import { expect, getButton } from '../app';
+import { connectPointers, waitForPage } from '../canvas';
+import { pressAction } from '../editor';
+import { createNotebook, submitDialogText } from '../library';
+import { ACTIONS, dropFile, type ActionContext } from './actions';
+import { buildInputFile, createInputFiles, type InputFile } from './inputs';
+import { Random } from './Random';
+import { readScreenState } from './screenState';
+
+const MAX_ROUND_ACTION_COUNT = 400;
+
+interface Stage {
+  readonly route: string;
+  /** The stage's fraction of a round's actions. */
+  readonly share: number;
+  /** Starts in the library. */
+  readonly openScreen: (page: Page, openPdf: () => Promise<void>) => Promise<unknown>;
+}
+
+async function openNewFolder(page: Page) {
+  const name = `Folder ${Date.now()}`;
+  await getButton(page, 'New folder').click();
+  await submitDialogText(page, name);
+  await page.getByRole('textbox', { name: /^Search/ }).fill(name);
+  await page.getByRole('button', { name }).click();
+}
+
+const STAGES: readonly Stage[] = [
+  {
+    route: 'notebook',
+    share: 0.25,
+    openScreen: (page) => createNotebook(page).then(() => waitForPage(page)),
+  },
+  { route: 'reader', share: 0.35, openScreen: (_, openPdf) => openPdf() },
+  {
+    route: 'organiser',
+    share: 0.1,
+    openScreen: (page, openPdf) => openPdf().then(() => pressAction(page, 'Organise pages')),
+  },
+  { route: 'folder', share: 0.04, openScreen: openNewFolder },
+  { route: '', share: 0.14, openScreen: (page) => getButton(page, 'Select').click() },
+  { route: 'cloud', share: 0.06, openScreen: (page) => pressAction(page, 'Cloud') },
+  { route: 'trash', share: 0.02, openScreen: (page) => pressAction(page, 'Trash') },
+  { route: 'settings', share: 0.03, openScreen: (page) => pressAction(page, 'Settings') },
+  {
+    route: 'licences',
+    share: 0.01,
+    openScreen: (page) =>
+      pressAction(page, 'Settings').then(() => getButton(page, 'Third-party licences').click()),
+  },
+];
+
+/**
+ * Runs random actions in rounds. Each round restarts the app once per screen and goes on from that
+ * screen, so that a short walk covers every route too.
+ */
+export class RandomWalk {
+  actionCount = 0;
+  private readonly backups: InputFile[] = [buildInputFile('Invalid.zip', new Uint8Array(100))];
+
+  private constructor(
+    private readonly context: ActionContext,
+    private readonly files: Awaited<ReturnType<typeof createInputFiles>>,
+    private readonly writeLog: (line: string) => void,
+  ) {}
+
+  static async create(page: Page, seed: string, writeLog: (line: string) => void) {
+    const files = await createInputFiles();
+    const walk = new RandomWalk(
+      {
+        page,
+        pointers: await connectPointers(page),
+        random: new Random(seed),
+        viewportSize: page.viewportSize()!,
+        documents: files.documents,
+        pressCounts: new Map(),
+      },
+      files,
+      writeLog,
+    );
+    walk.answerSystemPrompts(new Random(`${seed}:files`));
+    return walk;
+  }
+
+  async runActions(totalActionCount: number) {
+    while (this.actionCount < totalActionCount) {
+      const roundActionCount = Math.min(
+        totalActionCount - this.actionCount,
+        MAX_ROUND_ACTION_COUNT,
+      );
+      let endCount = this.actionCount;
+      for (const stage of STAGES) {
+        await this.startStage(stage);
+        endCount += stage.share * roundActionCount;
+        while (this.actionCount < Math.round(endCount)) await this.runAction();
+      }
+    }
+  }
+
+  private async startStage({ route, openScreen }: Stage) {
+    const { page, viewportSize } = this.context;
+    this.writeLog(`start at /${route}`);
+    await page.setViewportSize(viewportSize);
+    await page.goto('/');
+    await getButton(page, 'Import').waitFor();
+    await openScreen(page, () => this.openNewPdf());
+    await expect(page).toHaveURL(({ pathname }) => pathname.split('/')[1] === route);
+  }
+
+  private async openNewPdf() {
+    const { page, random } = this.context;
+    const { name, buffer } = random.pickItem(this.files.unprotectedPdfs);
+    // The trailing comment keeps the file from being recognised as a duplicate.
+    const comment = Buffer.from(`\n%${random.drawNumber()}\n`);
+    await dropFile(page, buildInputFile(name, Buffer.concat([buffer, comment])));
+    await waitForPage(page);
+  }
+
+  private async runAction() {
+    const state = await readScreenState(this.context.page);
+    const action = this.context.random.pickItem(ACTIONS, ({ getWeight }) => getWeight(state));
+    const description = await action.runAction(this.context, state);
+    this.writeLog(`${++this.actionCount} /${state.route} ${description}`);
+  }
+
+  /** A later action can close a prompt before its answer, so a failure to answer is no fault. */
+  private answerSystemPrompts(random: Random) {
+    const { page } = this.context;
+    const logFailure = (error: Error) => this.writeLog(`unanswered prompt: ${error.message}`);
+    page.on('filechooser', (chooser) => void this.chooseFile(chooser, random).catch(logFailure));
+    page.on('popup', (popup) => void getButton(popup, 'Allow').click().catch(logFailure));
+    page.on('download', (download) => void this.keepBackup(download).catch(logFailure));
+  }
+
+  private async chooseFile(chooser: FileChooser, random: Random) {
+    const { documents, images } = this.files;
+    if (chooser.isMultiple())
+      return chooser.setFiles([random.pickItem(documents), random.pickItem(documents)]);
+    const acceptsImages = await chooser.element().getAttribute('accept');
+    await chooser.setFiles(random.pickItem(acceptsImages ? images : this.backups));
+  }
+
+  private async keepBackup(download: Download) {
+    if (!download.suggestedFilename().endsWith('.zip')) return;
+    this.backups.push(buildInputFile('Backup.zip', await readFile(await download.path())));
+  }
+}

@@ -1,0 +1,209 @@
+import type { Page } from '@playwright/test';
+import { getRectCenter, type Point, type Size } from '../../../src/domain/geometry';
+import type { connectPointers } from '../canvas';
+import { PASSWORD, TEXT_INPUTS, type InputFile } from './inputs';
+import type { Random } from './Random';
+import type { Control, ScreenState } from './screenState';
+
+export interface ActionContext {
+  readonly page: Page;
+  readonly pointers: Awaited<ReturnType<typeof connectPointers>>;
+  readonly random: Random;
+  readonly viewportSize: Size;
+  readonly documents: readonly InputFile[];
+  /** By route and `Control.kind`. */
+  readonly pressCounts: Map<string, number>;
+}
+
+interface Action {
+  readonly getWeight: (state: ScreenState) => number;
+  /** Resolves to a description for the log. */
+  readonly runAction: (context: ActionContext, state: ScreenState) => Promise<string>;
+}
+
+const LONG_PRESS_MS = 700;
+const KEYS = [
+  ...['z', 'z', 'z', 'y', 'Shift+z', 'f', 'c', 'x', 'v'].map((key) => `Control+${key}`),
+  ...['Escape', 'Escape', 'Delete', 'Enter', 'Tab'],
+];
+
+function pickPoint(random: Random, { areas }: ScreenState) {
+  const { x, y, width, height } = random.pickItem(areas, (area) => area.width * area.height);
+  return { x: x + width * random.drawNumber(), y: y + height * random.drawNumber() };
+}
+
+function formatPoints(points: Point[]) {
+  return points.map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`).join(' ');
+}
+
+/** Presses a mouse, finger or stylus on `points[0]`, and releases it on the last point. */
+async function tracePath({ page, pointers, random }: ActionContext, points: Point[], holdMs = 0) {
+  const end = points[points.length - 1];
+  const devices = {
+    mouse: {
+      down: ({ x, y }: Point) => page.mouse.move(x, y).then(() => page.mouse.down()),
+      move: ({ x, y }: Point) => page.mouse.move(x, y),
+      up: () => page.mouse.up(),
+    },
+    touch: pointers.touch,
+    pen: { ...pointers.pen, up: () => pointers.pen.up(end) },
+  };
+  const deviceName = random.pickItem(['mouse', 'mouse', 'touch', 'touch', 'pen'] as const);
+  await devices[deviceName].down(points[0]);
+  if (holdMs > 0) await page.waitForTimeout(holdMs);
+  for (const point of points.slice(1)) await devices[deviceName].move(point);
+  await devices[deviceName].up();
+  return `${deviceName} ${formatPoints(points)}`;
+}
+
+/** Prefers the controls pressed least, so that the walk does not stay among the commonest. */
+async function pressControl(context: ActionContext, { route, controls }: ScreenState) {
+  const { page, random, pressCounts } = context;
+  const getPressCount = ({ kind }: Control) => pressCounts.get(`${route}/${kind}`) ?? 0;
+  const control = random.pickItem(
+    controls,
+    (item) => (item.name === 'Back' ? 0.2 : 1) / (1 + getPressCount(item)) ** 2,
+  );
+  pressCounts.set(`${route}/${control.kind}`, getPressCount(control) + 1);
+  const point = getRectCenter(control.rect);
+  if (random.drawNumber() > 0.1)
+    return `press "${control.name}" ${await tracePath(context, [point])}`;
+  await page.mouse.dblclick(point.x, point.y);
+  return `double-click "${control.name}"`;
+}
+
+async function typeText({ page, random }: ActionContext, { controls }: ScreenState) {
+  const field = random.pickItem(controls.filter(({ isTextField }) => isTextField));
+  const text = random.pickItem(
+    field.name === 'Password' ? [PASSWORD, PASSWORD, 'wrong'] : TEXT_INPUTS,
+  );
+  const { x, y } = getRectCenter(field.rect);
+  await page.mouse.click(x, y, { clickCount: 3 });
+  await (text ? page.keyboard.insertText(text) : page.keyboard.press('Backspace'));
+  const isSubmitted = random.drawNumber() < 0.6;
+  if (isSubmitted) await page.keyboard.press('Enter');
+  return `${isSubmitted ? 'submit' : 'type'} ${JSON.stringify(text.slice(0, 30))} in "${field.name}"`;
+}
+
+async function dragPointer(context: ActionContext, state: ScreenState) {
+  const { random } = context;
+  const [start, ...vertices] = Array.from({ length: random.pickItem([2, 3, 5]) }, () =>
+    pickPoint(random, state),
+  );
+  const holdMs = random.drawNumber() < 0.1 ? LONG_PRESS_MS : 0;
+  const points = [start, { x: start.x + 12, y: start.y + 4 }, ...vertices];
+  return `drag after ${holdMs} ms ${await tracePath(context, points, holdMs)}`;
+}
+
+async function pressPoint(context: ActionContext, state: ScreenState) {
+  const point = pickPoint(context.random, state);
+  const kind = context.random.pickItem(['tap', 'tap', 'long press', 'double-click', 'right-click']);
+  if (kind === 'double-click') await context.page.mouse.dblclick(point.x, point.y);
+  else if (kind === 'right-click')
+    await context.page.mouse.click(point.x, point.y, { button: 'right' });
+  else return `${kind} ${await tracePath(context, [point], kind === 'tap' ? 0 : LONG_PRESS_MS)}`;
+  return `${kind} ${formatPoints([point])}`;
+}
+
+/** A scale of 1 is a two-finger tap. */
+async function pinchArea({ pointers: { touch }, random }: ActionContext, state: ScreenState) {
+  const { x, y } = pickPoint(random, state);
+  const scale = random.pickItem([0, 0.3, 1, 2, 6]);
+  const getFingers = (factor: number) => [-30, 30].map((offset) => ({ x: x + offset * factor, y }));
+  await touch.down(...getFingers(1));
+  for (const factor of [(1 + scale) / 2, scale]) await touch.move(...getFingers(factor));
+  await touch.up();
+  return `pinch ${scale}x ${formatPoints([{ x, y }])}`;
+}
+
+async function turnWheel({ page, random }: ActionContext, state: ScreenState) {
+  const point = pickPoint(random, state);
+  const deltaY = random.pickItem([-5000, -300, 300, 300, 5000]);
+  const isZooming = isCanvasExposed(state) && random.drawNumber() < 0.3;
+  await page.mouse.move(point.x, point.y);
+  if (isZooming) await page.keyboard.down('Control');
+  await page.mouse.wheel(0, deltaY);
+  if (isZooming) await page.keyboard.up('Control');
+  return `${isZooming ? 'Control+' : ''}wheel ${deltaY} ${formatPoints([point])}`;
+}
+
+async function pressKey({ page, random }: ActionContext) {
+  const key = random.pickItem(KEYS);
+  await page.keyboard.press(key);
+  return `key ${key}`;
+}
+
+async function resizeWindow({ page, random, viewportSize }: ActionContext) {
+  const rotatedSize = { width: viewportSize.height, height: viewportSize.width };
+  const splitScreenSize = { ...viewportSize, width: 360 };
+  const size = random.pickItem([viewportSize, viewportSize, rotatedSize, splitScreenSize]);
+  await page.setViewportSize(size);
+  return `resize ${size.width}x${size.height}`;
+}
+
+export async function dropFile(page: Page, { name, buffer }: InputFile) {
+  await page.evaluate(
+    ([fileName, base64]) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([Uint8Array.fromBase64(base64)], fileName));
+      dispatchEvent(new DragEvent('drop', { dataTransfer }));
+    },
+    [name, buffer.toString('base64')],
+  );
+}
+
+async function receiveFile({ page, random, documents }: ActionContext) {
+  const file = random.pickItem(documents);
+  await dropFile(page, file);
+  return `drop "${file.name.slice(0, 30)}"`;
+}
+
+async function switchApps({ page }: ActionContext) {
+  await page.evaluate(() => {
+    for (const isHidden of [true, false]) {
+      Object.defineProperty(document, 'hidden', { value: isHidden, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+  return 'background and foreground';
+}
+
+async function navigateBack({ page }: ActionContext) {
+  if (await page.evaluate('navigation.canGoBack')) await page.goBack();
+  await waitForStartup(page);
+  return 'history back';
+}
+
+async function reloadApp({ page }: ActionContext) {
+  await page.reload();
+  await waitForStartup(page);
+  return 'reload';
+}
+
+function waitForStartup(page: Page) {
+  return page.getByRole('button').first().waitFor();
+}
+
+function isCanvasExposed({ route, hasDialog }: ScreenState) {
+  return !hasDialog && ['notebook', 'reader', 'organiser'].includes(route);
+}
+
+function getTypingWeight({ controls, hasDialog }: ScreenState) {
+  if (!controls.some(({ isTextField }) => isTextField)) return 0;
+  return hasDialog ? 80 : 10;
+}
+
+export const ACTIONS: readonly Action[] = [
+  { runAction: pressControl, getWeight: ({ controls }) => (controls.length > 0 ? 50 : 0) },
+  { runAction: typeText, getWeight: getTypingWeight },
+  { runAction: dragPointer, getWeight: (state) => (isCanvasExposed(state) ? 35 : 5) },
+  { runAction: pressPoint, getWeight: (state) => (isCanvasExposed(state) ? 25 : 5) },
+  { runAction: pinchArea, getWeight: (state) => (isCanvasExposed(state) ? 5 : 0.5) },
+  { runAction: turnWheel, getWeight: () => 5 },
+  { runAction: pressKey, getWeight: (state) => (isCanvasExposed(state) ? 10 : 3) },
+  { runAction: resizeWindow, getWeight: () => 1.5 },
+  { runAction: receiveFile, getWeight: () => 0.4 },
+  { runAction: switchApps, getWeight: () => 0.6 },
+  { runAction: navigateBack, getWeight: () => 0.5 },
+  { runAction: reloadApp, getWeight: () => 0.4 },
+];

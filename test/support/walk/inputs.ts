@@ -1,0 +1,79 @@
+import { createLinkedPdf } from '../../fixtures/linkedPdf';
+import { createPdf } from '../../fixtures/pdf';
+import { createRotatedPhoto } from '../../fixtures/photo';
+
+export const PASSWORD = 'sécret';
+
+export const TEXT_INPUTS = [
+  '',
+  '   ',
+  'Page',
+  'Work',
+  'work',
+  '1',
+  '2',
+  '0',
+  '-1',
+  '99999999999999999999',
+  '..',
+  'a/b',
+  '.pdf',
+  'Cafe\u0301',
+  '%_*?[(\\',
+  `<b>"it's"</b> & $1`,
+  '__proto__',
+  'two\nlines\tand a tab',
+  'Zażółć Привет 日本語 👩‍👩‍👧',
+  'مرحبا (שלום) 12',
+  '\u200b\u202e',
+  'W'.repeat(100),
+  'long text '.repeat(200),
+];
+
+export interface InputFile {
+  readonly name: string;
+  readonly mimeType: string;
+  readonly buffer: Buffer;
+}
+
+export function buildInputFile(name: string, bytes: Uint8Array): InputFile {
+  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) };
+}
+
+/** The name of each file that the app must refuse starts with "Invalid". */
+export async function createInputFiles() {
+  const lines = Array.from(
+    { length: 26 },
+    (_, index) => `Page text, line ${index}: the work of a café is never quite finished`,
+  );
+  const link = { rect: { x: 72, y: 300, width: 200, height: 60 }, target: { pageIndex: 3 } };
+  const report = await createPdf({
+    pages: [
+      { lines, links: [link] },
+      { lines, rotation: 90, cropBox: { x: 30, y: 50, width: 500, height: 700 } },
+      { lines: [], widthPt: 200, heightPt: 100 },
+      { lines, rotation: 180, userUnit: 2 },
+      { lines },
+    ],
+    outline: [{ title: 'Start', pageIndex: 0, children: [{ title: 'End', pageIndex: 4 }] }],
+    pageLabels: [{ startIndex: 0, style: 'r' }],
+  });
+  const unprotectedPdfs = [
+    buildInputFile('Report.pdf', report),
+    buildInputFile('Form', await createLinkedPdf('Form', 3)),
+  ];
+  return {
+    unprotectedPdfs,
+    documents: [
+      ...unprotectedPdfs,
+      buildInputFile('Locked.PDF', await createPdf({ pages: [{ lines }, {}], password: PASSWORD })),
+      buildInputFile(`Re\u0301sume\u0301 ${'long '.repeat(30)}.pdf`, await createPdf({ pages: 1 })),
+      buildInputFile('Invalid (empty).pdf', new Uint8Array()),
+      buildInputFile('Invalid (truncated).pdf', report.subarray(0, 200)),
+    ],
+    images: [
+      buildInputFile('Photo.jpg', createRotatedPhoto()),
+      buildInputFile('Small.jpg', createRotatedPhoto(4)),
+    ],
+  };
+}

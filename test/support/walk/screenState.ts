@@ -1,0 +1,96 @@
+import type { Page } from '@playwright/test';
+import type { Rect } from '../../../src/domain/geometry';
+
+export interface Control {
+  readonly name: string;
+  /** Equal for the controls of one kind, such as the rows of a list. */
+  readonly kind: string;
+  readonly isTextField: boolean;
+  readonly rect: Rect;
+}
+
+export interface ScreenState {
+  /** The first segment of the route, which is empty for the library. */
+  readonly route: string;
+  readonly hasDialog: boolean;
+  /** The enabled controls that a pointer can reach. */
+  readonly controls: readonly Control[];
+  /** The visible parts of the topmost dialog, or else of the pages, or else the window. */
+  readonly areas: readonly Rect[];
+}
+
+/** Runs in the page, so it captures nothing. */
+async function collectScreenState(): Promise<ScreenState> {
+  const listElements = (selector: string) =>
+    [...document.querySelectorAll<HTMLElement>(selector)].filter(
+      (element) => element.checkVisibility() && !element.closest('[inert], [aria-hidden=true]'),
+    );
+  const getVisibleRect = (element: Element) => {
+    const { left, top, right, bottom } = element.getBoundingClientRect();
+    const [x, y] = [Math.max(left, 0), Math.max(top, 0)];
+    return {
+      x,
+      y,
+      width: Math.min(right, innerWidth) - x,
+      height: Math.min(bottom, innerHeight) - y,
+    };
+  };
+  const findDialog = () => listElements('dialog, [role=dialog]').at(-1);
+
+  // A sheet's controls move until it has finished opening.
+  for (let frameCount = 0, previousTop; frameCount < 30; frameCount++) {
+    await new Promise(requestAnimationFrame);
+    const top = findDialog()?.getBoundingClientRect().top ?? 0;
+    if (top === previousTop && top < innerHeight) break;
+    previousTop = top;
+  }
+
+  const roles = ['button', 'link', 'radio', 'tab', 'checkbox', 'switch', 'slider', 'treeitem'];
+  const controls = listElements(
+    ['input', 'textarea', 'form button', ...roles.map((role) => `[role=${role}]`)].join(),
+  ).flatMap((element) => {
+    const rect = getVisibleRect(element);
+    const target = document.elementFromPoint(rect.x + rect.width / 2, rect.y + rect.height / 2);
+    if (!element.contains(target) || element.ariaDisabled === 'true') return [];
+    const name = (element.ariaLabel ?? element.textContent).slice(0, 60);
+    const testId = element.dataset.testid?.replace('dialog-confirm', name);
+    const kind = (testId ?? name).replace(/\d+/g, '').slice(0, 20);
+    return { name, kind, isTextField: element.matches('input, textarea'), rect };
+  });
+  const dialog = findDialog();
+  const areas = (dialog ? [dialog] : listElements('[data-testid^=page-]'))
+    .map(getVisibleRect)
+    .filter(({ width, height }) => width > 0 && height > 0);
+  return {
+    route: location.pathname.split('/')[1],
+    hasDialog: dialog !== undefined,
+    controls,
+    areas: areas.length > 0 ? areas : [getVisibleRect(document.body)],
+  };
+}
+
+export function readScreenState(page: Page) {
+  return page.evaluate(collectScreenState);
+}
+
+/** Reports the text of each error message and error screen as it appears, however briefly. */
+export async function observeErrorMessages(page: Page, onMessage: (text: string) => void) {
+  await page.exposeFunction('reportErrorMessage', onMessage);
+  await page.addInitScript(() => {
+    const reportedTexts = new WeakMap<Element, string>();
+    new MutationObserver(() => {
+      for (const element of document.querySelectorAll('[role=alert], [role=heading]')) {
+        const text = element.textContent;
+        const isError =
+          element.role === 'alert' ||
+          /^(Couldn’t|Can’t|Something went wrong|Nothing here|Your library needs)/.test(text);
+        if (!isError || reportedTexts.get(element) === text) continue;
+        reportedTexts.set(element, text);
+        Reflect.get(
+          window,
+          'reportErrorMessage',
+        )(element.role === 'alert' ? text : element.parentElement!.textContent);
+      }
+    }).observe(document, { subtree: true, childList: true, characterData: true });
+  });
+}
