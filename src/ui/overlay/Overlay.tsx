@@ -43,7 +43,7 @@ export function Overlay({
           aria-hidden
           tabIndex={-1}
           onPress={closesOnBackdropPress ? () => onClose() : undefined}
-          style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: colors.backdrop }]}
+          style={[styles.backdrop, isDimmed && { backgroundColor: colors.backdrop }]}
         />
         <View style={styles.content}>{children}</View>
       </KeyboardAvoidingView>
@@ -88,5 +88,7 @@ export const OverlayHost = observer(function OverlayHost({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // On Android, gesture-handler passes touches through a view that has no background.
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: '#00000001' },
   content: { flex: 1, pointerEvents: 'box-none' },
 });
