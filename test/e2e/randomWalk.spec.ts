@@ -8,7 +8,8 @@ const ACTION_COUNT = Number(process.env.WALK_ACTION_COUNT ?? 100);
 const SEED = process.env.WALK_SEED ?? '1';
 const TIMEOUT_MS = 180_000 + 2000 * ACTION_COUNT;
 
-const HEADLESS_WARNING_PATTERN = /GL Driver Message|Wake Lock permission request denied/;
+/** From headless Chromium, and from react-native-web for a release without a press. */
+const HARMLESS_WARNING_PATTERN = /GL Driver Message|Wake Lock permission|Cannot record touch/;
 
 /** The right answers to the invalid input that the walk gives on purpose. */
 const EXPECTED_MESSAGE_PATTERNS = [
@@ -22,7 +23,7 @@ const EXPECTED_MESSAGE_PATTERNS = [
 
 for (const [sizeName, viewport] of Object.entries({ phone: PHONE, tablet: TABLET })) {
   test.describe(sizeName, () => {
-    test.use({ viewport, hasTouch: true });
+    test.use({ viewport, hasTouch: true, permissions: ['microphone', 'clipboard-write'] });
 
     test(`${ACTION_COUNT} random actions of seed ${SEED} raise no error`, async ({
       page,
@@ -39,7 +40,7 @@ for (const [sizeName, viewport] of Object.entries({ phone: PHONE, tablet: TABLET
       page.on('pageerror', (error) => writeLog(`ERROR ${error.stack}`));
       page.on('console', (message) => {
         const isError = ['error', 'warning'].includes(message.type());
-        if (isError && !HEADLESS_WARNING_PATTERN.test(message.text()))
+        if (isError && !HARMLESS_WARNING_PATTERN.test(message.text()))
           reportViolation(message.text());
       });
       await observeErrorMessages(page, (text) => {
