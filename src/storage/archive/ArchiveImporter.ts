@@ -1,15 +1,16 @@
 import type { ReadingPosition } from '../../domain/entities';
 import { repairName } from '../../domain/names';
 import type { PageItem } from '../../domain/pageItems';
+import { BATCH_ROW_COUNT, splitIntoBatches } from '../database/batches';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import type { ChunkProducer } from '../fileContent';
 import { upsertClip } from '../rows/clipRows';
-import { insertDocument, recomputeTotals } from '../rows/documentRows';
+import { ASSIGN_TOTALS, insertDocuments, type NewDocument } from '../rows/documentRows';
 import { insertFolder } from '../rows/folderRows';
-import { insertItems, readPageTarget } from '../rows/itemRows';
+import { insertItems } from '../rows/itemRows';
 import { unpackStrokes } from '../rows/packedStrokes';
-import { buildPdfPages, upsertPages } from '../rows/pageRows';
+import { createPageIds, upsertPageRows, type PageRow } from '../rows/pageRows';
 import { insertMissingRecord } from '../rows/recordRows';
 import type { RestoreSummary, StoredFile } from '../Storage';
 import {
@@ -32,8 +33,10 @@ function convertReadingPosition(
 
 /** Adds an archive's rows within one transaction. It changes no existing row. */
 export class ArchiveImporter {
-  private readonly importedDocuments = new Map<string, ArchivedDocument>();
+  private readonly importedIds = new Set<string>();
   private readonly incompleteIds = new Set<string>();
+  private readonly pendingPages: PageRow[] = [];
+  private readonly pendingItems: PageItem[] = [];
 
   /** `files` is keyed by the archive's file IDs. A PDF, clip or image without its file is skipped. */
   constructor(
@@ -50,60 +53,86 @@ export class ArchiveImporter {
       await insertFolder(this.session, { ...folder, ...ids, name }, this.mapId(folder.trashRootId));
     }
     // Notebooks come first, because the items of PDFs link to them.
-    for (const kind of ['notebook', 'pdf']) {
-      for (const document of this.plan.documents) {
-        if (document.kind === kind) await this.importDocument(document);
-      }
+    const documents = [
+      ...this.plan.documents.filter(({ kind }) => kind === 'notebook'),
+      ...this.plan.documents.filter(({ fileId }) => fileId && this.files.has(fileId)),
+    ];
+    for (const batch of splitIntoBatches(documents, ({ pageCount }) => 1 + pageCount)) {
+      await this.importDocuments(batch);
     }
+    await this.flushRows();
     await this.importClips(manifest);
     await this.importRecords(manifest);
-    for (const { id, revision } of this.importedDocuments.values()) {
-      await recomputeTotals(this.session, this.mapId(id));
-      await this.session.runStatement(
-        sql`UPDATE documents SET revision = ${revision} WHERE id = ${this.mapId(id)}`,
-      );
-    }
+    const revisions = documents.map(({ id, revision }) => [this.mapId(id), revision]);
+    await this.session.runStatement(sql`
+      WITH imported (imported_id, imported_revision) AS MATERIALIZED (
+        SELECT value ->> 0, value ->> 1 FROM json_each(${revisions}))
+      UPDATE documents SET ${ASSIGN_TOTALS}, revision = imported_revision
+      FROM imported WHERE id = imported_id`);
     const incompleteNames = this.plan.documents
-      .filter(({ id }) => this.incompleteIds.has(id) || !this.importedDocuments.has(id))
+      .filter(({ id }) => this.incompleteIds.has(id) || !this.importedIds.has(id))
       .map(({ name, kind }) => repairName(name, kind));
-    return { addedCount: this.importedDocuments.size, incompleteNames };
+    return { addedCount: this.importedIds.size, incompleteNames };
   }
 
   private mapId<Id extends string | null>(id: Id): string | Id {
     return id === null ? id : (this.plan.replacementIds.get(id) ?? id);
   }
 
-  private async importDocument(archived: ArchivedDocument): Promise<void> {
-    const fileId = archived.fileId && this.files.get(archived.fileId)?.id;
-    if (fileId === undefined) return;
-    const pages = buildPdfPages(archived.pageCount);
-    const pageIds = pages.map(({ page }) => page.id);
-    const document = {
+  private async importDocuments(documents: readonly ArchivedDocument[]): Promise<void> {
+    const pageIdLists = documents.map(({ pageCount }) => createPageIds(pageCount));
+    await insertDocuments(
+      this.session,
+      documents.map((document, index) => this.mapDocument(document, pageIdLists[index])),
+    );
+    for (const [index, document] of documents.entries()) {
+      await this.importPages(document, pageIdLists[index]);
+      this.importedIds.add(document.id);
+    }
+  }
+
+  private mapDocument(archived: ArchivedDocument, pageIds: readonly string[]): NewDocument {
+    return {
       ...archived,
       id: this.mapId(archived.id),
-      name: repairName(archived.name, archived.kind),
       folderId: this.mapId(archived.folderId),
-      fileId,
+      trashRootId: this.mapId(archived.trashRootId),
+      fileId: (archived.fileId && this.files.get(archived.fileId)?.id) ?? null,
       sizeBytes: 0,
       readingPosition: convertReadingPosition(archived, pageIds),
     };
-    await insertDocument(this.session, document, this.mapId(archived.trashRootId));
-    await upsertPages(this.session, document.id, pages);
-    await readPages(archived, this.openPagesFile(archived), (page) =>
-      this.importPage(archived.id, pageIds[page.pageIndex], page),
-    );
-    this.importedDocuments.set(archived.id, archived);
   }
 
-  private async importPage(archivedId: string, pageId: string, page: ArchivedPage): Promise<void> {
-    await this.session.runStatement(sql`
-      UPDATE pages SET geometry = ${page.geometry}, paper_style = ${page.paperStyle},
-        bookmark_label = ${page.bookmarkLabel}
-      WHERE id = ${pageId}`);
-    const items = page.items.flatMap((item) => (item && this.mapItem({ ...item, pageId })) ?? []);
-    if (items.length < page.items.length) this.incompleteIds.add(archivedId);
-    const target = await readPageTarget(this.session, this.mapId(archivedId), pageId);
-    await insertItems(this.session, target, items.concat(unpackStrokes(pageId, page)));
+  private async importPages(archived: ArchivedDocument, pageIds: readonly string[]): Promise<void> {
+    const documentId = this.mapId(archived.id);
+    const unlistedIndexes = new Set(pageIds.keys());
+    const addPage = (pageIndex: number, page?: ArchivedPage): void => {
+      const { geometry = null, paperStyle = null, bookmarkLabel } = page ?? {};
+      const id = pageIds[pageIndex];
+      this.pendingPages.push({
+        documentId,
+        pageIndex,
+        bookmarkLabel,
+        page: { id, geometry, paperStyle },
+      });
+    };
+    await readPages(archived, this.openPagesFile(archived), (page) => {
+      const pageId = pageIds[page.pageIndex];
+      unlistedIndexes.delete(page.pageIndex);
+      addPage(page.pageIndex, page);
+      const items = page.items.flatMap((item) => (item && this.mapItem({ ...item, pageId })) ?? []);
+      if (items.length < page.items.length) this.incompleteIds.add(archived.id);
+      for (const item of items.concat(unpackStrokes(pageId, page))) this.pendingItems.push(item);
+      return this.flushRows(BATCH_ROW_COUNT);
+    });
+    for (const pageIndex of unlistedIndexes) addPage(pageIndex);
+    await this.flushRows(BATCH_ROW_COUNT);
+  }
+
+  private async flushRows(minRowCount = 1): Promise<void> {
+    if (this.pendingPages.length + this.pendingItems.length < minRowCount) return;
+    await upsertPageRows(this.session, this.pendingPages.splice(0));
+    await insertItems(this.session, this.pendingItems.splice(0));
   }
 
   private mapItem(item: PageItem): PageItem | null {
@@ -119,7 +148,7 @@ export class ArchiveImporter {
     for (const clip of clips) {
       const fileId = this.files.get(clip.fileId)?.id;
       if (!fileId) this.incompleteIds.add(clip.documentId);
-      if (!fileId || !this.importedDocuments.has(clip.documentId)) continue;
+      if (!fileId || !this.importedIds.has(clip.documentId)) continue;
       await upsertClip(this.session, { ...clip, documentId: this.mapId(clip.documentId), fileId });
     }
   }

@@ -1,14 +1,15 @@
 import { strToU8 } from 'fflate';
+import { splitIntoBatches } from '../database/batches';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
-import type { ChunkConsumer } from '../fileContent';
+import type { ChunkProducer } from '../fileContent';
 import { SELECT_CLIPS } from '../rows/clipRows';
 import { DOCUMENT_FIELDS } from '../rows/documentRows';
 import { SELECT_FILES } from '../rows/fileRows';
 import { FOLDER_FIELDS } from '../rows/folderRows';
 import { HAS_ITEMS, selectItemsField } from '../rows/itemRows';
 import { SELECT_SETTING_ENTRIES, SELECT_SIGNATURES } from '../rows/recordRows';
-import { PACKED_STROKE_FIELDS } from '../rows/strokeRows';
+import { IS_PAGE_STROKE, PACKED_STROKE_FIELDS } from '../rows/strokeRows';
 import {
   ARCHIVE_FORMAT,
   ARCHIVE_VERSION,
@@ -17,7 +18,8 @@ import {
   type Manifest,
 } from './archiveFormat';
 
-const PAGES_PER_QUERY = 8;
+type PageSummary = readonly [pageKey: number, documentIndex: number, rowCount: number];
+
 const STROKE_TUPLE_OVERHEAD_BYTES = 60;
 
 const SELECT_ARCHIVED_FOLDERS = sql`
@@ -55,26 +57,55 @@ export async function readManifest(session: Session): Promise<Manifest> {
   };
 }
 
-/** Writes one line of JSON per page, but none for a PDF page without an item or a bookmark. */
-export async function writePagesFile(
+/** Leaves out the PDF pages without an item or a bookmark. */
+function listArchivedPages(
   session: Session,
-  document: ArchivedDocument,
-  writeChunk: ChunkConsumer,
-): Promise<void> {
-  const pageKeys = await session.selectRows<number>(sql`
-    SELECT page_key FROM pages WHERE document_id = ${document.id}
-      AND (${document.kind === 'notebook'} OR bookmark_label IS NOT NULL OR ${HAS_ITEMS})
-    ORDER BY page_index`);
-  for (let start = 0; start < pageKeys.length; start += PAGES_PER_QUERY) {
-    const batch = pageKeys.slice(start, start + PAGES_PER_QUERY);
-    const query = sql`
-      SELECT json_object('pageIndex', page_index,
-        'geometry', json(iif(paper_style IS NULL, NULL, geometry)),
-        'paperStyle', paper_style, 'bookmarkLabel', bookmark_label,
-        ${PACKED_STROKE_FIELDS}, ${selectItemsField()})
-      FROM json_each(${batch}) CROSS JOIN pages ON page_key = value`;
-    await writeChunk(strToU8(`${await session.selectJoinedText(query, '\n')}\n`));
-  }
+  documents: readonly ArchivedDocument[],
+): Promise<PageSummary[]> {
+  return session.selectRows(sql`
+    SELECT json_array(page_key, key, 1 + (SELECT count(*) FROM strokes WHERE ${IS_PAGE_STROKE})
+      + (SELECT count(*) FROM items WHERE page_key = pages.page_key))
+    FROM json_each(${documents.map(({ id }) => id)}) CROSS JOIN pages ON document_id = value
+    WHERE paper_style IS NOT NULL OR bookmark_label IS NOT NULL OR ${HAS_ITEMS}
+    ORDER BY key, page_index`);
+}
+
+/** Returns one line of JSON per page, joined by document index. */
+async function readPageLines(
+  session: Session,
+  pages: readonly PageSummary[],
+): Promise<Map<number, string>> {
+  const query = sql`
+    SELECT json_object('pageIndex', page_index,
+      'geometry', json(iif(paper_style IS NULL, NULL, geometry)),
+      'paperStyle', paper_style, 'bookmarkLabel', bookmark_label,
+      ${PACKED_STROKE_FIELDS}, ${selectItemsField()})
+    FROM json_each(${pages}) CROSS JOIN pages ON page_key = value ->> 0`;
+  const lines = (await session.selectJoinedText(query, '\n')).split('\n');
+  const texts = new Map<number, string>();
+  pages.forEach(([, documentIndex], index) =>
+    texts.set(documentIndex, `${texts.get(documentIndex) ?? ''}${lines[index]}\n`),
+  );
+  return texts;
+}
+
+/** Returns each document's pages file. Read each once and in order: a query can span several. */
+export async function openPagesFiles(
+  session: Session,
+  documents: readonly ArchivedDocument[],
+): Promise<ChunkProducer[]> {
+  const batches = splitIntoBatches(await listArchivedPages(session, documents), (page) => page[2]);
+  const firstDocumentIndexes = batches.map(([[, documentIndex]]) => documentIndex);
+  let nextBatchIndex = 0;
+  let texts = new Map<number, string>();
+  return documents.map((_, documentIndex) => async (writeChunk) => {
+    for (;;) {
+      const text = texts.get(documentIndex);
+      if (text) await writeChunk(strToU8(text));
+      if (firstDocumentIndexes[nextBatchIndex] !== documentIndex) return;
+      texts = await readPageLines(session, batches[nextBatchIndex++]);
+    }
+  });
 }
 
 export function estimatePagesSizeBytes(session: Session): Promise<number> {

@@ -28,6 +28,7 @@ const MAX_COMMENT_SIZE_BYTES = 0xffff;
 const MAX_DIRECTORY_SIZE_BYTES = 64_000_000;
 /** Deflate expands at most 1,032 times, so one chunk yields at most 17 MB. */
 const DEFLATED_CHUNK_SIZE_BYTES = 1 << 14;
+const READ_AHEAD_SIZE_BYTES = 1 << 15;
 
 function readUint(bytes: Uint8Array, offset: number, byteCount: number): number {
   assertValidArchive(offset + byteCount <= bytes.length, 'a zip record is truncated');
@@ -39,6 +40,22 @@ function readUint(bytes: Uint8Array, offset: number, byteCount: number): number 
 function readRange(file: FileReader, offset: number, length: number): Promise<Uint8Array> {
   assertValidArchive(offset + length <= file.sizeBytes, `offset ${offset} is outside the zip`);
   return file.readBytes(offset, length);
+}
+
+/** Each read is a native call, and a small entry needs two. */
+function addReadAhead(file: FileReader): FileReader {
+  let block: { offset: number; bytes: Uint8Array } = { offset: 0, bytes: new Uint8Array() };
+  return {
+    sizeBytes: file.sizeBytes,
+    async readBytes(offset, length) {
+      if (offset < block.offset || offset + length > block.offset + block.bytes.length) {
+        const bytes = await file.readBytes(offset, Math.max(length, READ_AHEAD_SIZE_BYTES));
+        block = { offset, bytes };
+      }
+      return block.bytes.subarray(offset - block.offset, offset - block.offset + length);
+    },
+    close: () => file.close(),
+  };
 }
 
 async function readDirectory(file: FileReader): Promise<Uint8Array> {
@@ -112,7 +129,7 @@ function createInflater(name: string): (chunk: Uint8Array, isFinal: boolean) => 
 
 export class ZipReader {
   static async open(file: FileReader): Promise<ZipReader> {
-    return new ZipReader(file, parseDirectory(await readDirectory(file)));
+    return new ZipReader(addReadAhead(file), parseDirectory(await readDirectory(file)));
   }
 
   private constructor(

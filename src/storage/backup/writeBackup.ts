@@ -1,5 +1,5 @@
 import type { TaskOptions } from '../../domain/task';
-import { estimatePagesSizeBytes, readManifest, writePagesFile } from '../archive/exportArchive';
+import { estimatePagesSizeBytes, openPagesFiles, readManifest } from '../archive/exportArchive';
 import { streamFile, streamText, writeFile } from '../fileContent';
 import type { StorageContext } from '../repositories/StorageContext';
 import type { BackupSummary, StoredFile } from '../Storage';
@@ -27,9 +27,13 @@ export function writeBackup(
       const trackProgress = createProgressTracker(totalBytes, options);
       const manifestText = JSON.stringify({ ...manifest, files });
       await zip.addEntry(MANIFEST_ENTRY_NAME, 'deflate', streamText(manifestText));
-      for (const document of manifest.documents.filter(({ hasPagesFile }) => hasPagesFile)) {
-        const produceChunks = trackProgress((write) => writePagesFile(session, document, write));
-        await zip.addEntry(getPagesEntryName(document), 'deflate', produceChunks);
+      const documents = manifest.documents.filter(({ hasPagesFile }) => hasPagesFile);
+      for (const [index, pagesFile] of (await openPagesFiles(session, documents)).entries()) {
+        await zip.addEntry(
+          getPagesEntryName(documents[index]),
+          'deflate',
+          trackProgress(pagesFile),
+        );
       }
       return { files, trackProgress, missingFileCount: manifest.files.length - files.length };
     });

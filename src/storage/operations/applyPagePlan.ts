@@ -4,10 +4,15 @@ import { normaliseRotation } from '../../domain/pageGeometry';
 import type { PagePlan, PlannedPage } from '../../domain/pages/pagePlan';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
-import { buildDocument, insertDocument, readDocument, recomputeTotals } from '../rows/documentRows';
+import {
+  buildDocument,
+  insertDocuments,
+  readDocument,
+  recomputeTotals,
+} from '../rows/documentRows';
 import { createPageIds, readPages, replacePages, upsertPages } from '../rows/pageRows';
 import { requireRow } from '../StorageError';
-import { copyClips, copyDocument, copyPageContent, type PageIdPair } from './copyContent';
+import { copyClips, copyDocuments, copyPageContent, type IdPair } from './copyContent';
 
 interface Source {
   readonly document: Document;
@@ -32,8 +37,10 @@ async function readSources(session: Session, plan: PagePlan): Promise<Source[]> 
 /** A page of a source keeps its ID. */
 function resolvePage(planned: PlannedPage, sources: readonly Source[]): Page {
   if (planned.type === 'paper') {
-    const paperStyle = sources[0].document.kind === 'notebook' ? planned.paperStyle : null;
-    return { id: createId(), geometry: planned.geometry, paperStyle };
+    const { kind, encrypted } = sources[0].document;
+    const paperStyle = kind === 'notebook' ? planned.paperStyle : null;
+    // An inserted page has the measured size of its neighbour.
+    return { id: createId(), geometry: encrypted ? null : planned.geometry, paperStyle };
   }
   const { sourceIndex, pageIndex, addedRotation } = planned;
   const page = requireRow(
@@ -53,7 +60,9 @@ async function replaceDocument(
 ): Promise<Document> {
   const now = Date.now();
   if (!isComplete) {
-    await copyDocument(session, document.id, { ...document, id: createId(), deletedAt: now });
+    await copyDocuments(session, [
+      { ...document, sourceId: document.id, id: createId(), deletedAt: now },
+    ]);
   }
   await replacePages(session, document.id, oldPages, pages);
   await session.runStatement(
@@ -73,12 +82,16 @@ async function createFromSources(
     page: { id: pageIds[pageIndex], geometry: document.encrypted ? null : geometry, paperStyle },
     pageIndex,
   }));
-  await insertDocument(session, document);
+  await insertDocuments(session, [document]);
   await upsertPages(session, document.id, newPages);
-  const pageIdPairs = pages.map((page, index): PageIdPair => [page.id, pageIds[index]]);
-  await copyPageContent(session, pageIdPairs, document);
+  const pageIdPairs = pages.map((page, index): IdPair => [page.id, pageIds[index]]);
+  await copyPageContent(session, pageIdPairs);
   for (const source of sources) {
-    await copyClips(session, source.document.id, document.id, source.isComplete ? 'all' : 'linked');
+    await copyClips(
+      session,
+      [[source.document.id, document.id]],
+      source.isComplete ? 'all' : 'linked',
+    );
   }
   return recomputeTotals(session, document.id);
 }

@@ -3,7 +3,7 @@ import type { PageItem } from '../../domain/pageItems';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import { sumItemSizes } from '../rows/documentRows';
-import { deleteItems, insertItems, readPageTarget } from '../rows/itemRows';
+import { deleteItems, insertItems, readPageKey } from '../rows/itemRows';
 import { readPages, replacePages } from '../rows/pageRows';
 
 function groupByPageId(items: readonly PageItem[]): Map<string, PageItem[]> {
@@ -35,13 +35,14 @@ export async function commitChange(
   change: ChangeSet,
 ): Promise<void> {
   for (const [pageId, items] of groupByPageId(change.removed)) {
-    const { pageKey } = await readPageTarget(session, documentId, pageId);
-    await deleteItems(session, pageKey, items);
+    await deleteItems(session, await readPageKey(session, documentId, pageId), items);
   }
   await applyPageChanges(session, documentId, change);
-  for (const [pageId, items] of groupByPageId(change.added)) {
-    await insertItems(session, await readPageTarget(session, documentId, pageId), items);
+  // Rejects for a missing page, whose items `insertItems` would skip.
+  for (const pageId of groupByPageId(change.added).keys()) {
+    await readPageKey(session, documentId, pageId);
   }
+  await insertItems(session, change.added);
   const sizeChange = sql`${sumItemSizes(change.added)} - ${sumItemSizes(change.removed)}`;
   await session.runStatement(sql`
     UPDATE documents SET modified_at = ${Date.now()}, revision = revision + 1,

@@ -1,90 +1,110 @@
 /** Copies rows between documents. Files are immutable, so a copy shares them. */
-import type { Document } from '../../domain/entities';
+import type { Document, Page } from '../../domain/entities';
+import { splitIntoBatches } from '../database/batches';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
-import { insertDocument, recomputeTotals } from '../rows/documentRows';
-import { createPageIds, readPages, upsertPages } from '../rows/pageRows';
+import { ASSIGN_TOTALS, insertDocuments, type NewDocument } from '../rows/documentRows';
+import { createPageIds, PAGE_FIELDS, upsertPageRows, type PageRow } from '../rows/pageRows';
 import { IS_PAGE_STROKE, SEQUENCE_BIT_COUNT } from '../rows/strokeRows';
 
-export type PageIdPair = readonly [sourcePageId: string, targetPageId: string];
+export type IdPair = readonly [sourceId: string, targetId: string];
+
+export type DocumentCopy = Document & { readonly sourceId: string };
 
 /** Copies items, bookmarks and cached text onto existing, empty pages. */
 export async function copyPageContent(
   session: Session,
-  pageIdPairs: readonly PageIdPair[],
-  target: Pick<Document, 'encrypted' | 'deletedAt'>,
+  pageIdPairs: readonly IdPair[],
 ): Promise<void> {
   const pagePairs = sql`json_each(${pageIdPairs}) AS pair
     CROSS JOIN pages ON pages.id = pair.value ->> 0
     CROSS JOIN pages AS target ON target.id = pair.value ->> 1`;
-  const copyRows = (table: Query, columns: Query, values = columns): Promise<number> =>
-    session.runStatement(sql`
-      INSERT INTO ${table} (page_key, ${columns}) SELECT target.page_key, ${values}
-      FROM ${pagePairs} CROSS JOIN ${table} ON ${table}.page_key = pages.page_key`);
+  const joinRows = (table: Query): Query => sql`${pagePairs}
+    CROSS JOIN ${table} ON ${table}.page_key = pages.page_key
+    CROSS JOIN documents ON documents.id = target.document_id`;
 
   await session.runStatement(sql`
     WITH bookmarks (page_key, label) AS MATERIALIZED (
       SELECT target.page_key, pages.bookmark_label FROM ${pagePairs}
       WHERE pages.bookmark_label IS NOT NULL)
     UPDATE pages SET bookmark_label = label FROM bookmarks WHERE pages.page_key = bookmarks.page_key`);
-  await copyRows(sql`stroke_styles`, sql`style_index, style, base_time`);
+  await session.runStatement(sql`
+    INSERT INTO stroke_styles (page_key, style_index, style, base_time)
+    SELECT target.page_key, style_index, style, base_time FROM ${joinRows(sql`stroke_styles`)}`);
   const strokeColumns = sql`style_index, z_index, time_offset_ms, audio_offset_ms, points`;
   await session.runStatement(sql`
     INSERT INTO strokes (stroke_key, id, ${strokeColumns})
     SELECT stroke_key + ((target.page_key - pages.page_key) << ${SEQUENCE_BIT_COUNT}), strokes.id,
       ${strokeColumns}
     FROM ${pagePairs} CROSS JOIN strokes ON ${IS_PAGE_STROKE}`);
-  const itemColumns = sql`kind, file_id, linked_notebook_id, folded_text`;
-  await copyRows(
-    sql`items`,
-    sql`id, ${itemColumns}, folded_quote, data`,
-    target.encrypted
-      ? sql`items.id, ${itemColumns}, NULL, json_replace(data, '$.quotedText', NULL)`
-      : sql`items.id, ${itemColumns}, folded_quote, data`,
-  );
+  await session.runStatement(sql`
+    INSERT INTO items (page_key, id, kind, file_id, linked_notebook_id, folded_text, folded_quote, data)
+    SELECT target.page_key, items.id, items.kind, items.file_id, linked_notebook_id, folded_text,
+      iif(is_encrypted, NULL, folded_quote),
+      iif(is_encrypted, json_replace(data, '$.quotedText', NULL), data)
+    FROM ${joinRows(sql`items`)} ORDER BY items.rowid`);
   // A document in the trash is not searched, and is indexed again if it is restored.
-  if (target.encrypted || target.deletedAt !== null) return;
-  await copyRows(sql`page_texts`, sql`text`);
-  await copyRows(sql`folded_page_texts`, sql`text`);
+  for (const table of [sql`page_texts`, sql`folded_page_texts`]) {
+    await session.runStatement(sql`
+      INSERT INTO ${table} (page_key, text) SELECT target.page_key, text FROM ${joinRows(table)}
+      WHERE NOT is_encrypted AND trash_root_id IS NULL`);
+  }
 }
 
 /** With `scope` "linked", copies only the clips that a stroke of the target refers to. */
 export async function copyClips(
   session: Session,
-  sourceId: string,
-  targetId: string,
+  documentIdPairs: readonly IdPair[],
   scope: 'all' | 'linked',
 ): Promise<void> {
   await session.runStatement(sql`
     INSERT INTO clips (document_id, id, file_id, duration_ms, started_at)
-    SELECT ${targetId}, id, file_id, duration_ms, started_at FROM clips
-    WHERE document_id = ${sourceId} AND (${scope === 'all'} OR id IN (
-      SELECT style ->> 'audioClipId'
-      FROM pages CROSS JOIN strokes ON ${IS_PAGE_STROKE}
-      CROSS JOIN stroke_styles USING (page_key, style_index) WHERE pages.document_id = ${targetId}))
+    SELECT value ->> 1, clips.id, file_id, duration_ms, started_at
+    FROM json_each(${documentIdPairs}) CROSS JOIN clips ON document_id = value ->> 0
+    WHERE ${scope === 'all'} OR EXISTS (
+      SELECT 1 FROM pages CROSS JOIN stroke_styles USING (page_key)
+      WHERE pages.document_id = value ->> 1 AND style ->> 'audioClipId' = clips.id AND EXISTS (
+        SELECT 1 FROM strokes
+        WHERE ${IS_PAGE_STROKE} AND strokes.style_index = stroke_styles.style_index))
     ON CONFLICT DO NOTHING`);
 }
 
-/** Inserts `copy` with all the content of `sourceId`. A copy with `deletedAt` is a trash entry. */
-export async function copyDocument(
+async function copyBatch(session: Session, copies: readonly DocumentCopy[]): Promise<void> {
+  const documentIdPairs = copies.map(({ sourceId, id }): IdPair => [sourceId, id]);
+  const sourcePageLists = await session.selectRows<Page[]>(sql`
+    SELECT (
+      SELECT json_group_array(json_object(${PAGE_FIELDS}) ORDER BY page_index) FROM pages
+      WHERE document_id = value ->> 0)
+    FROM json_each(${documentIdPairs})`);
+  const pageRows: PageRow[] = [];
+  const pageIdPairs: IdPair[] = [];
+  const documents = copies.map((copy, copyIndex): NewDocument => {
+    const pages = sourcePageLists[copyIndex];
+    const pageIds = createPageIds(pages.length);
+    pages.forEach((page, pageIndex) => {
+      pageRows.push({ documentId: copy.id, page: { ...page, id: pageIds[pageIndex] }, pageIndex });
+      pageIdPairs.push([page.id, pageIds[pageIndex]]);
+    });
+    const position = copy.readingPosition;
+    const pageId = position && pageIds[pages.findIndex(({ id }) => id === position.pageId)];
+    const readingPosition = pageId ? { ...position, pageId } : null;
+    return { ...copy, readingPosition, trashRootId: copy.deletedAt === null ? null : copy.id };
+  });
+  await insertDocuments(session, documents);
+  await upsertPageRows(session, pageRows);
+  await copyPageContent(session, pageIdPairs);
+  await copyClips(session, documentIdPairs, 'all');
+  await session.runStatement(sql`
+    UPDATE documents SET ${ASSIGN_TOTALS}
+    WHERE id IN (SELECT value ->> 1 FROM json_each(${documentIdPairs}))`);
+}
+
+/** Inserts each copy with all the content of its source. A copy with `deletedAt` is a trash entry. */
+export async function copyDocuments(
   session: Session,
-  sourceId: string,
-  copy: Document,
+  copies: readonly DocumentCopy[],
 ): Promise<void> {
-  const pages = await readPages(session, sourceId);
-  const pageIds = createPageIds(pages.length);
-  const pageIdPairs = pages.map((page, index): PageIdPair => [page.id, pageIds[index]]);
-  const position = copy.readingPosition;
-  const pageId = position && new Map(pageIdPairs).get(position.pageId);
-  const readingPosition = pageId ? { ...position, pageId } : null;
-  const trashRootId = copy.deletedAt === null ? null : copy.id;
-  await insertDocument(session, { ...copy, readingPosition }, trashRootId);
-  await upsertPages(
-    session,
-    copy.id,
-    pages.map((page, pageIndex) => ({ page: { ...page, id: pageIds[pageIndex] }, pageIndex })),
-  );
-  await copyPageContent(session, pageIdPairs, copy);
-  await copyClips(session, sourceId, copy.id, 'all');
-  await recomputeTotals(session, copy.id);
+  for (const batch of splitIntoBatches(copies, ({ pageCount }) => 1 + pageCount)) {
+    await copyBatch(session, batch);
+  }
 }

@@ -1,51 +1,61 @@
+import type { Document } from '../../domain/entities';
 import { createId } from '../../domain/id';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
-import { readDocument } from '../rows/documentRows';
+import { readDocument, SELECT_DOCUMENTS } from '../rows/documentRows';
 import { readEntry } from '../rows/entryRows';
 import { assertValidTarget, buildFolder, insertFolder } from '../rows/folderRows';
 import type { EntryRef } from '../Storage';
-import { copyDocument } from './copyContent';
+import { copyDocuments, type DocumentCopy } from './copyContent';
 
-/** The copies made so far, by the ID of their source. */
-type DocumentCopies = Map<string, { readonly id: string; readonly folderId: string | null }>;
-
-async function addDocumentCopy(
-  session: Session,
-  copies: DocumentCopies,
-  sourceId: string,
-  folderId: string | null,
-): Promise<string> {
-  const source = await readDocument(session, sourceId);
-  const copy = { ...source, id: createId(), folderId, createdAt: Date.now(), lastOpenedAt: null };
-  await copyDocument(session, sourceId, copy);
-  copies.set(sourceId, copy);
-  return copy.id;
+function buildCopy(source: Document, folderId: string | null): DocumentCopy {
+  const times = { createdAt: Date.now(), lastOpenedAt: null };
+  return { ...source, ...times, sourceId: source.id, id: createId(), folderId };
 }
 
-function listChildren(session: Session, folderId: string): Promise<EntryRef[]> {
-  const isChild = sql`parent_id = ${folderId} AND deleted_at IS NULL`;
-  return session.selectRows(sql`
-    SELECT json_object('type', 'folder', 'id', id) FROM folders WHERE ${isChild}
-    UNION ALL SELECT json_object('type', 'document', 'id', id) FROM documents WHERE ${isChild}`);
+/** Inserts copies of a folder and its subfolders, and returns the copies to make of their documents. */
+async function copyFolderTree(
+  session: Session,
+  folderId: string,
+  parentId: string | null,
+): Promise<DocumentCopy[]> {
+  const copies: DocumentCopy[] = [];
+  // A breadth-first queue: the loop also visits the folders that it appends.
+  const queue = [{ id: folderId, parentId }];
+  for (const { id, parentId } of queue) {
+    const { name } = await readEntry(session, { type: 'folder', id });
+    const folder = await insertFolder(session, buildFolder(name, parentId));
+    const isChild = sql`parent_id = ${id} AND deleted_at IS NULL`;
+    const documents = await session.selectRows<Document>(sql`${SELECT_DOCUMENTS} WHERE ${isChild}`);
+    for (const document of documents) copies.push(buildCopy(document, folder.id));
+    const childIds = await session.selectRows<string>(
+      sql`SELECT json_quote(id) FROM folders WHERE ${isChild}`,
+    );
+    for (const childId of childIds) queue.push({ id: childId, parentId: folder.id });
+  }
+  return copies;
 }
 
 /** Points each copied insert at a copy of its notebook, made beside the PDF if there is none yet. */
-async function relinkNotebooks(session: Session, copies: DocumentCopies): Promise<void> {
-  for (const copy of copies.values()) {
-    const isInCopy = sql`page_key IN (SELECT page_key FROM pages WHERE document_id = ${copy.id})`;
-    const notebookIds = await session.selectRows<string>(sql`
-      SELECT DISTINCT json_quote(linked_notebook_id) FROM items
-      WHERE ${isInCopy} AND linked_notebook_id IS NOT NULL`);
-    for (const notebookId of notebookIds) {
-      const notebookCopyId =
-        copies.get(notebookId)?.id ??
-        (await addDocumentCopy(session, copies, notebookId, copy.folderId));
-      await session.runStatement(sql`
-        UPDATE items SET linked_notebook_id = ${notebookCopyId},
-          data = json_set(data, '$.linkedNotebookId', ${notebookCopyId})
-        WHERE ${isInCopy} AND linked_notebook_id = ${notebookId}`);
+async function relinkNotebooks(session: Session, copies: readonly DocumentCopy[]): Promise<void> {
+  const copiesBySourceId = new Map(copies.map((copy) => [copy.sourceId, copy]));
+  const links = await session.selectRows<[copyIndex: number, notebookId: string]>(sql`
+    SELECT DISTINCT json_array(key, linked_notebook_id)
+    FROM json_each(${copies.map(({ id }) => id)}) CROSS JOIN pages ON document_id = value
+    CROSS JOIN items USING (page_key) WHERE linked_notebook_id IS NOT NULL`);
+  for (const [copyIndex, notebookId] of links) {
+    const { id: documentId, folderId } = copies[copyIndex];
+    let notebookCopy = copiesBySourceId.get(notebookId);
+    if (!notebookCopy) {
+      notebookCopy = buildCopy(await readDocument(session, notebookId), folderId);
+      copiesBySourceId.set(notebookId, notebookCopy);
+      await copyDocuments(session, [notebookCopy]);
     }
+    await session.runStatement(sql`
+      UPDATE items SET linked_notebook_id = ${notebookCopy.id},
+        data = json_set(data, '$.linkedNotebookId', ${notebookCopy.id})
+      WHERE page_key IN (SELECT page_key FROM pages WHERE document_id = ${documentId})
+        AND linked_notebook_id = ${notebookId}`);
   }
 }
 
@@ -55,19 +65,15 @@ export async function copyEntries(
   folderId: string | null,
 ): Promise<void> {
   await assertValidTarget(session, entries, folderId);
-  const copies: DocumentCopies = new Map();
-  // A breadth-first queue: the loop also visits the entries that it appends.
-  const queue = entries.map((entry) => ({ entry, parentId: folderId }));
-  for (const { entry, parentId } of queue) {
-    if (entry.type === 'document') {
-      await addDocumentCopy(session, copies, entry.id, parentId);
-      continue;
-    }
-    const { name } = await readEntry(session, entry);
-    const folder = await insertFolder(session, buildFolder(name, parentId));
-    for (const child of await listChildren(session, entry.id)) {
-      queue.push({ entry: child, parentId: folder.id });
-    }
+  const copyLists: DocumentCopy[][] = [];
+  for (const { type, id } of entries) {
+    copyLists.push(
+      type === 'folder'
+        ? await copyFolderTree(session, id, folderId)
+        : [buildCopy(await readDocument(session, id), folderId)],
+    );
   }
+  const copies = copyLists.flat();
+  await copyDocuments(session, copies);
   await relinkNotebooks(session, copies);
 }

@@ -1,7 +1,7 @@
 import type { IndexedPage } from '../../domain/changeSet';
 import type { Document } from '../../domain/entities';
 import type { Session } from '../database/Session';
-import { insertDocument, recomputeTotals } from '../rows/documentRows';
+import { insertDocuments, recomputeTotals } from '../rows/documentRows';
 import { upsertPages } from '../rows/pageRows';
 
 export async function createDocument(
@@ -9,7 +9,7 @@ export async function createDocument(
   document: Document,
   pages: readonly IndexedPage[],
 ): Promise<Document> {
-  await insertDocument(session, document);
+  await insertDocuments(session, [document]);
   await upsertPages(session, document.id, pages);
   return recomputeTotals(session, document.id);
 }

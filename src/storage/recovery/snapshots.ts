@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import type { FileSystem } from '../../platform/FileSystem';
 import { parseManifest, type ArchivedDocument, type Manifest } from '../archive/archiveFormat';
-import { readManifest, writePagesFile } from '../archive/exportArchive';
+import { openPagesFiles, readManifest } from '../archive/exportArchive';
 import type { Database } from '../database/Database';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
@@ -85,7 +85,8 @@ export class SnapshotWriter {
       const query = sql`SELECT revision FROM documents WHERE id = ${document.id}`;
       if ((await session.selectRow(query)) !== document.revision) return;
       const path = getSnapshotPagesPath(document);
-      await writeFile(this.fileSystem, path, (write) => writePagesFile(session, document, write));
+      const [pagesFile] = await openPagesFiles(session, [document]);
+      await writeFile(this.fileSystem, path, pagesFile);
       completePaths.add(path);
     };
     // One task per document lets strokes commit in between.

@@ -1,13 +1,23 @@
 import type { Document } from '../../domain/entities';
 import { createId } from '../../domain/id';
+import { repairName } from '../../domain/names';
 import type { PageItem } from '../../domain/pageItems';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
 import { requireRow } from '../StorageError';
-import { findAvailableName, getNameValues, NAME_COLUMNS } from './entryRows';
-import { resolveParentId } from './folderRows';
+import {
+  findAvailableName,
+  findTakenSiblingKeys,
+  getSiblingKey,
+  listNameValues,
+  NAME_COLUMNS,
+  type Entry,
+} from './entryRows';
+import { findLiveFolderIds } from './folderRows';
 import { listItemFileIds } from './itemRows';
 import { IS_PAGE_STROKE } from './strokeRows';
+
+export type NewDocument = Document & { readonly trashRootId?: string | null };
 
 /** Typical stored sizes: a stroke's row without its points, and the row of any other item. */
 const STROKE_OVERHEAD_BYTES = 38;
@@ -48,25 +58,57 @@ export function buildDocument(
   };
 }
 
-/** A document whose folder was deleted meanwhile, as during a download, goes to the root. */
-export async function insertDocument(
+async function insertDocumentRows(
   session: Session,
-  document: Document,
-  trashRootId: string | null = null,
+  entries: readonly (NewDocument & Entry)[],
 ): Promise<void> {
-  let { name, folderId: parentId } = document;
-  if (trashRootId === null) {
-    parentId = await resolveParentId(session, parentId);
-    name = await findAvailableName(session, { ...document, parentId });
-  }
+  if (entries.length === 0) return;
+  const rows = entries.map((entry) => ({
+    ...entry,
+    names: listNameValues(entry.name, entry.kind),
+  }));
   await session.runStatement(sql`
     INSERT INTO documents (id, parent_id, ${NAME_COLUMNS}, created_at, deleted_at, trash_root_id,
       kind, file_id, size_bytes, modified_at, last_opened_at, page_count, is_encrypted,
       reading_position)
-    VALUES (${document.id}, ${parentId}, ${getNameValues(name, document.kind)},
-      ${document.createdAt}, ${document.deletedAt}, ${trashRootId}, ${document.kind},
-      ${document.fileId}, ${document.sizeBytes}, ${document.modifiedAt}, ${document.lastOpenedAt},
-      ${document.pageCount}, ${document.encrypted}, ${document.readingPosition})`);
+    SELECT value ->> 'id', value ->> 'parentId', value ->> '$.names[0]', value ->> '$.names[1]',
+      value ->> '$.names[2]', value ->> '$.names[3]', value ->> 'createdAt', value ->> 'deletedAt',
+      value ->> 'trashRootId', value ->> 'kind', value ->> 'fileId', value ->> 'sizeBytes',
+      value ->> 'modifiedAt', value ->> 'lastOpenedAt', value ->> 'pageCount',
+      value ->> 'encrypted', value ->> 'readingPosition'
+    FROM json_each(${rows})`);
+}
+
+/**
+ * Repairs the names and resolves their conflicts in order. A document whose folder was deleted
+ * meanwhile, as during a download, goes to the root.
+ */
+export async function insertDocuments(
+  session: Session,
+  documents: readonly NewDocument[],
+): Promise<void> {
+  const folderIds = await findLiveFolderIds(
+    session,
+    documents.map(({ folderId }) => folderId),
+  );
+  const entries = documents.map((document) => ({
+    ...document,
+    name: repairName(document.name, document.kind),
+    parentId: document.trashRootId || folderIds.has(document.folderId) ? document.folderId : null,
+  }));
+  const takenKeys = await findTakenSiblingKeys(session, entries);
+  let insertedCount = 0;
+  for (const [index, entry] of entries.entries()) {
+    if (entry.trashRootId) continue;
+    if (takenKeys.has(getSiblingKey(entry))) {
+      // `findAvailableName` must see the preceding entries.
+      await insertDocumentRows(session, entries.slice(insertedCount, index));
+      insertedCount = index;
+      entry.name = await findAvailableName(session, entry);
+    }
+    takenKeys.add(getSiblingKey(entry));
+  }
+  await insertDocumentRows(session, entries.slice(insertedCount));
 }
 
 /** Returns an expression for what `items` add to a notebook's size. */
@@ -102,11 +144,13 @@ export const COMPUTED_IS_INDEXED = sql`(NOT is_encrypted AND (
   WHERE document_id = documents.id AND page_key NOT IN (SELECT page_key FROM folded_page_texts)
   ORDER BY page_index DESC LIMIT 1) IS NULL)`;
 
-/** Recomputes the derived columns from all of the document's rows. */
+/** Assigns the derived columns of `documents` from all of the document's rows. */
+export const ASSIGN_TOTALS = sql`size_bytes = ${COMPUTED_SIZE_BYTES},
+  page_count = ${COMPUTED_PAGE_COUNT}, is_indexed = ${COMPUTED_IS_INDEXED}`;
+
 export async function recomputeTotals(session: Session, documentId: string): Promise<Document> {
-  await session.runStatement(sql`
-    UPDATE documents SET size_bytes = ${COMPUTED_SIZE_BYTES}, page_count = ${COMPUTED_PAGE_COUNT},
-      is_indexed = ${COMPUTED_IS_INDEXED}, revision = revision + 1
-    WHERE id = ${documentId}`);
+  await session.runStatement(
+    sql`UPDATE documents SET ${ASSIGN_TOTALS}, revision = revision + 1 WHERE id = ${documentId}`,
+  );
   return readDocument(session, documentId);
 }

@@ -26,8 +26,35 @@ export const NAME_COLUMNS = sql`name, name_key, sort_key, folded_name`;
 /** Adding a counter to a long name never truncates it below this many code points. */
 const STABLE_PREFIX_LENGTH = 80;
 
+/** Returns the values of `NAME_COLUMNS`. */
+export function listNameValues(name: string, kind: EntryKind): string[] {
+  return [name, getNameKey(name), getSortKey(name, kind), foldText(name)];
+}
+
 export function getNameValues(name: string, kind: EntryKind): Query {
-  return sql`${name}, ${getNameKey(name)}, ${getSortKey(name, kind)}, ${foldText(name)}`;
+  const [, nameKey, sortKey, foldedName] = listNameValues(name, kind);
+  return sql`${name}, ${nameKey}, ${sortKey}, ${foldedName}`;
+}
+
+/** Equal for two entries exactly when their names conflict. */
+export function getSiblingKey({ parentId, name }: Pick<Entry, 'parentId' | 'name'>): string {
+  return `${parentId ?? ''}/${getNameKey(name)}`;
+}
+
+/** Returns those sibling keys of `entries` that a stored entry outside the trash has. */
+export async function findTakenSiblingKeys(
+  session: Session,
+  entries: readonly Entry[],
+): Promise<Set<string>> {
+  const keys = entries.map(({ parentId, name }) => [parentId, getNameKey(name)]);
+  const selectMatches = (table: Query): Query => sql`
+    SELECT json_object('parentId', parent_id, 'name', name)
+    FROM json_each(${keys}) CROSS JOIN ${table} ON parent_id IS value ->> 0 AND name_key = value ->> 1
+    WHERE trash_root_id IS NULL`;
+  const matches = await session.selectRows<Pick<Entry, 'parentId' | 'name'>>(
+    sql`${selectMatches(ENTRY_TABLES.folder)} UNION ALL ${selectMatches(ENTRY_TABLES.document)}`,
+  );
+  return new Set(matches.map(getSiblingKey));
 }
 
 export async function readEntry(

@@ -33,15 +33,25 @@ export function readFolderPath(session: Session, folderId: string): Promise<Fold
     ORDER BY distance DESC`);
 }
 
+/** Returns those of `folderIds` that exist outside the trash. */
+export async function findLiveFolderIds(
+  session: Session,
+  folderIds: readonly (string | null)[],
+): Promise<Set<string | null>> {
+  if (folderIds.every((id) => id === null)) return new Set();
+  return new Set(
+    await session.selectRows<string>(sql`
+      SELECT json_quote(id) FROM folders
+      WHERE id IN (SELECT value FROM json_each(${folderIds})) AND trash_root_id IS NULL`),
+  );
+}
+
 /** Returns `folderId`, or null (the root) if that folder is in the trash or no longer exists. */
 export async function resolveParentId(
   session: Session,
   folderId: string | null,
 ): Promise<string | null> {
-  if (folderId === null) return null;
-  return session.selectRow(
-    sql`SELECT json_quote(id) FROM folders WHERE id = ${folderId} AND deleted_at IS NULL`,
-  );
+  return (await findLiveFolderIds(session, [folderId])).has(folderId) ? folderId : null;
 }
 
 /** Throws unless `entries` can be moved or copied into `folderId`. */

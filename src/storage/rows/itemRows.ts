@@ -6,11 +6,6 @@ import { requireRow } from '../StorageError';
 import { packStrokes, unpackStrokes, type PackedStrokes } from './packedStrokes';
 import { deleteStrokes, insertStrokes, IS_PAGE_STROKE, PACKED_STROKE_FIELDS } from './strokeRows';
 
-interface PageTarget {
-  readonly pageKey: number;
-  readonly isEncrypted: boolean;
-}
-
 interface PageContent extends Partial<PackedStrokes> {
   readonly pageId: string;
   readonly items: PageItem[];
@@ -31,16 +26,15 @@ export function selectItemsField(kinds?: readonly PageItem['kind'][]): Query {
     WHERE items.page_key = pages.page_key AND json_valid(data) ${kindCondition}))`;
 }
 
-export async function readPageTarget(
+export async function readPageKey(
   session: Session,
   documentId: string,
   pageId: string,
-): Promise<PageTarget> {
-  const target = await session.selectRow<PageTarget>(sql`
-    SELECT json_object('pageKey', page_key, 'isEncrypted', json(iif(is_encrypted, 'true', 'false')))
-    FROM pages JOIN documents ON documents.id = document_id
-    WHERE pages.id = ${pageId} AND document_id = ${documentId}`);
-  return requireRow(target, `pageId ${pageId} of documentId ${documentId}`);
+): Promise<number> {
+  const pageKey = await session.selectRow<number>(
+    sql`SELECT page_key FROM pages WHERE id = ${pageId} AND document_id = ${documentId}`,
+  );
+  return requireRow(pageKey, `pageId ${pageId} of documentId ${documentId}`);
 }
 
 export function listItemFileIds(items: readonly PageItem[]): string[] {
@@ -52,35 +46,33 @@ function getSearchableText(item: PageItem): string | null {
   return item.kind === 'textBox' ? item.text : null;
 }
 
-function buildItemRow(sourceItem: PageItem, isEncrypted: boolean): object {
-  const item =
-    isEncrypted && 'quotedText' in sourceItem ? { ...sourceItem, quotedText: null } : sourceItem;
+function buildItemRow(item: PageItem): object {
   const text = getSearchableText(item);
   return {
+    pageId: item.pageId,
     data: { ...item, pageId: undefined },
     foldedText: text && foldText(text),
     foldedQuote: 'quotedText' in item && item.quotedText ? foldText(item.quotedText) : null,
   };
 }
 
-/** Skips a handwritten insert whose notebook has been purged, as an undo can supply. */
-export async function insertItems(
-  session: Session,
-  { pageKey, isEncrypted }: PageTarget,
-  items: readonly PageItem[],
-): Promise<void> {
+/**
+ * Inserts items on existing pages, without the quoted text of an encrypted document. Skips a
+ * handwritten insert whose notebook has been purged, as an undo can supply.
+ */
+export async function insertItems(session: Session, items: readonly PageItem[]): Promise<void> {
   const strokes = items.filter((item) => item.kind === 'stroke');
-  await insertStrokes(session, pageKey, packStrokes(strokes));
+  await insertStrokes(session, packStrokes(strokes));
   if (strokes.length === items.length) return;
-  const rows = items
-    .filter((item) => item.kind !== 'stroke')
-    .map((item) => buildItemRow(item, isEncrypted));
+  const rows = items.filter((item) => item.kind !== 'stroke').map(buildItemRow);
   await session.runStatement(sql`
     INSERT INTO items (page_key, id, kind, file_id, linked_notebook_id, folded_text, folded_quote, data)
-    SELECT ${pageKey}, value ->> '$.data.id', value ->> '$.data.kind', value ->> '$.data.fileId',
-      value ->> '$.data.linkedNotebookId' AS notebook_id,
-      value ->> 'foldedText', value ->> 'foldedQuote', value ->> 'data'
-    FROM json_each(${rows})
+    SELECT page_key, value ->> '$.data.id', value ->> '$.data.kind', value ->> '$.data.fileId',
+      value ->> '$.data.linkedNotebookId' AS notebook_id, value ->> 'foldedText',
+      iif(is_encrypted, NULL, value ->> 'foldedQuote'),
+      iif(is_encrypted, json_replace(value ->> 'data', '$.quotedText', NULL), value ->> 'data')
+    FROM json_each(${rows}) CROSS JOIN pages ON pages.id = value ->> 'pageId'
+    CROSS JOIN documents ON documents.id = document_id
     WHERE notebook_id IS NULL OR notebook_id IN (SELECT id FROM documents)
     ON CONFLICT DO UPDATE SET (kind, file_id, linked_notebook_id, folded_text, folded_quote, data) =
       (excluded.kind, excluded.file_id, excluded.linked_notebook_id, excluded.folded_text,

@@ -23,6 +23,13 @@ export interface PackedStrokes {
   readonly strokes: readonly StrokeTuple[];
 }
 
+type PageStyleTuple = readonly [...StyleTuple, pageId: string];
+
+/** Strokes of any number of pages. A stroke is on the page of its style. */
+export interface PackedPageStrokes extends Pick<PackedStrokes, 'strokes'> {
+  readonly styles: readonly PageStyleTuple[];
+}
+
 /** Keeps a stroke visible when its style row is damaged. */
 export const FALLBACK_STROKE_STYLE: StrokeStyle = {
   tool: 'pen',
@@ -32,13 +39,13 @@ export const FALLBACK_STROKE_STYLE: StrokeStyle = {
   annotationId: null,
 };
 
-export function packStrokes(pageStrokes: readonly Stroke[]): PackedStrokes {
-  const stylesByKey = new Map<string, StyleTuple>();
+export function packStrokes(pageStrokes: readonly Stroke[]): PackedPageStrokes {
+  const stylesByKey = new Map<string, PageStyleTuple>();
   const strokes = pageStrokes.map((stroke): StrokeTuple => {
-    const { tool, color, widthPt, audioClipId, annotationId, createdAt } = stroke;
+    const { tool, color, widthPt, audioClipId, annotationId, createdAt, pageId } = stroke;
     const style: StrokeStyle = { tool, color, widthPt, audioClipId, annotationId };
-    const styleKey = Object.values(style).join();
-    const styleTuple = stylesByKey.get(styleKey) ?? [stylesByKey.size, createdAt, style];
+    const styleKey = pageId + Object.values(style).join();
+    const styleTuple = stylesByKey.get(styleKey) ?? [stylesByKey.size, createdAt, style, pageId];
     stylesByKey.set(styleKey, styleTuple);
     const { id, zIndex, audioOffsetMs, encodedPoints } = stroke;
     return [id, styleTuple[0], zIndex, createdAt - styleTuple[1], audioOffsetMs, encodedPoints];

@@ -5,6 +5,11 @@ import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import { readDocument } from './documentRows';
 
+export interface PageRow extends IndexedPage {
+  readonly documentId: string;
+  readonly bookmarkLabel?: string | null;
+}
+
 const PAGE_COUNTER_DIGITS = 5;
 
 export const PAGE_FIELDS = sql`'id', pages.id, 'geometry', json(geometry), 'paperStyle', paper_style`;
@@ -34,19 +39,26 @@ export function readPages(session: Session, documentId: string): Promise<Page[]>
 }
 
 /** An existing page keeps its items and its bookmark. */
-export async function upsertPages(
+export async function upsertPageRows(session: Session, rows: readonly PageRow[]): Promise<void> {
+  await session.runStatement(sql`
+    INSERT INTO pages (id, document_id, page_index, geometry, paper_style, bookmark_label)
+    SELECT value ->> '$.page.id', value ->> 'documentId', value ->> 'pageIndex',
+      value ->> '$.page.geometry', value ->> '$.page.paperStyle', value ->> 'bookmarkLabel'
+    FROM json_each(${rows}) WHERE true
+    ON CONFLICT (id) DO UPDATE SET (page_index, geometry, paper_style) =
+      (excluded.page_index, excluded.geometry, excluded.paper_style)
+      WHERE document_id = excluded.document_id`);
+}
+
+export function upsertPages(
   session: Session,
   documentId: string,
   pages: readonly IndexedPage[],
 ): Promise<void> {
-  await session.runStatement(sql`
-    INSERT INTO pages (id, document_id, page_index, geometry, paper_style)
-    SELECT value ->> '$.page.id', ${documentId}, value ->> 'pageIndex',
-      value ->> '$.page.geometry', value ->> '$.page.paperStyle'
-    FROM json_each(${pages}) WHERE true
-    ON CONFLICT (id) DO UPDATE SET (page_index, geometry, paper_style) =
-      (excluded.page_index, excluded.geometry, excluded.paper_style)
-      WHERE document_id = excluded.document_id`);
+  return upsertPageRows(
+    session,
+    pages.map((page) => ({ ...page, documentId })),
+  );
 }
 
 /** A position on a deleted page moves to the top of the next remaining page, or else the last. */

@@ -1,6 +1,6 @@
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
-import type { PackedStrokes } from './packedStrokes';
+import type { PackedPageStrokes } from './packedStrokes';
 
 /** The low bits of `stroke_key` that number the strokes of one page. */
 export const SEQUENCE_BIT_COUNT = sql`28`;
@@ -31,30 +31,30 @@ function encodeStrokeId(id: Query): Query {
 
 export async function insertStrokes(
   session: Session,
-  pageKey: number,
-  { styles, strokes }: PackedStrokes,
+  { styles, strokes }: PackedPageStrokes,
 ): Promise<void> {
   if (strokes.length === 0) return;
+  const pageStyles = sql`json_each(${styles}) CROSS JOIN pages ON pages.id = value ->> 3`;
   await session.runStatement(sql`
     INSERT INTO stroke_styles (page_key, style_index, base_time, style)
-    SELECT ${pageKey},
-      key + (SELECT coalesce(max(style_index) + 1, 0) FROM stroke_styles WHERE page_key = ${pageKey}),
+    SELECT page_key,
+      row_number() OVER (PARTITION BY page_key ORDER BY key) + (
+        SELECT coalesce(max(style_index), -1) FROM stroke_styles WHERE page_key = pages.page_key),
       value ->> 1, value ->> 2
-    FROM json_each(${styles}) WHERE true
+    FROM ${pageStyles} WHERE true
     ON CONFLICT (page_key, style) DO NOTHING`);
   await session.runStatement(sql`
-    WITH style_map (packed_index, style_index, time_shift_ms) AS MATERIALIZED (
-      SELECT value ->> 0, style_index, (value ->> 1) - base_time
-      FROM json_each(${styles})
-      CROSS JOIN stroke_styles ON page_key = ${pageKey} AND style = value ->> 2
+    WITH style_map (packed_index, style_index, time_shift_ms, first_stroke_key) AS MATERIALIZED (
+      SELECT value ->> 0, style_index, (value ->> 1) - base_time, coalesce(
+        (SELECT max(stroke_key) + 1 FROM strokes WHERE ${IS_PAGE_STROKE}),
+        pages.page_key << ${SEQUENCE_BIT_COUNT})
+      FROM ${pageStyles}
+      CROSS JOIN stroke_styles ON stroke_styles.page_key = pages.page_key AND style = value ->> 2
     )
     INSERT INTO strokes (stroke_key, id, style_index, z_index, time_offset_ms, audio_offset_ms, points)
-    SELECT
-      key + (SELECT coalesce(max(stroke_key) + 1, ${pageKey} << ${SEQUENCE_BIT_COUNT})
-        FROM strokes WHERE ${matchPageStrokes(pageKey)}),
-      ${encodeStrokeId(sql`value ->> 0`)}, style_index, value ->> 2,
+    SELECT first_stroke_key + key, ${encodeStrokeId(sql`value ->> 0`)}, style_index, value ->> 2,
       (value ->> 3) + time_shift_ms, value ->> 4, unhex(value ->> 5)
-    FROM json_each(${strokes}) LEFT JOIN style_map ON packed_index = value ->> 1`);
+    FROM json_each(${strokes}) CROSS JOIN style_map ON packed_index = value ->> 1`);
 }
 
 export async function deleteStrokes(

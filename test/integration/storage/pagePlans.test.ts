@@ -73,4 +73,17 @@ describe('applyPagePlan', () => {
     expect(await storage.pageTexts.hasText(merged.id)).toBe(false);
     expect(await storage.checkIntegrity()).toEqual([]);
   });
+
+  it('stores no size for a page inserted into an encrypted PDF', async () => {
+    const { storage, lockedPdf, writeTemporaryFile } = await openSampleLibrary();
+    await storage.pages.ensurePdfPages(lockedPdf.id, 1);
+    const plan = buildPagePlan([lockedPdf], [[0]]);
+    const geometry = { widthPt: 300, heightPt: 400, rotation: 0 } as const;
+    await storage.pages.applyPagePlan(
+      { ...plan, pages: [...plan.pages, { type: 'paper', geometry, paperStyle: 'blank' }] },
+      await writeTemporaryFile('pdf', Buffer.from('edited')),
+    );
+    const pages = await storage.pages.listPages(lockedPdf.id);
+    expect(pages.map((page) => page.geometry)).toEqual([null, null]);
+  });
 });
