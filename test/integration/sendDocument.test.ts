@@ -16,6 +16,7 @@ import type { OutgoingFile } from '../../src/platform/DocumentOutput';
 import type { LifecycleEvent } from '../../src/platform/system';
 import { createMark, type MarkType } from '../fixtures/marks';
 import { createPdf } from '../fixtures/pdf';
+import { buildTextBox } from '../fixtures/textBox';
 import { exportAnnotated } from '../support/annotatedExport';
 import { createNodeEngine } from '../support/nodeEngine';
 import { readPdfPages } from '../support/pdfReader';
@@ -219,6 +220,16 @@ describe('sendSummary', () => {
       '**Sticky note**',
       '\\# !\\[x\\](y) \\<b\\>  \n1\\. one  \n\\- two',
     ]);
+  });
+
+  it('lists text boxes', async () => {
+    const { services, storage, addPdf, readSentFile } = await createHarness();
+    const document = await addPdf(await createPdf({ pages: 1 }));
+    const [{ id: pageId }] = await storage.pages.listPages(document.id);
+    const box = buildTextBox({ widthPt: 612, heightPt: 792, rotation: 0 }, { pageId, text: 'Yes' });
+    await storage.items.commitChange(document.id, { added: [box], removed: [] });
+    await sendSummary(services, document);
+    expect(new TextDecoder().decode(readSentFile().bytes)).toContain('**Text**\n\nYes');
   });
 
   it('sends nothing for a PDF without marks', async () => {
