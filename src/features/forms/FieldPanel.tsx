@@ -8,6 +8,7 @@ import {
   Checkbox,
   createThemedStyles,
   IconButton,
+  radii,
   spacing,
   Text,
   TextField,
@@ -169,7 +170,14 @@ const useStyles = createThemedStyles((colors) => ({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   titles: { flex: 1, paddingHorizontal: spacing.xs },
   input: { marginHorizontal: spacing.sm, marginBottom: spacing.sm },
-  options: { maxHeight: 184, flexGrow: 0 },
+  options: {
+    maxHeight: 196,
+    flexGrow: 0,
+    marginHorizontal: spacing.sm,
+    marginBottom: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
   optionsAboveKeyboard: { maxHeight: 128 },
   emptyList: { padding: spacing.md },
 }));

@@ -1,4 +1,4 @@
-import { Rect } from '@shopify/react-native-skia';
+import { Oval, Rect } from '@shopify/react-native-skia';
 import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
@@ -52,10 +52,11 @@ const WidgetNode = observer(function WidgetNode(props: WidgetProps): ReactNode {
   const { store, field, widget } = props;
   const value = store.values.getValue(field);
   const opacity = value ? TINT_OPACITY.filled : TINT_OPACITY.empty;
+  const Tint = field.type === 'radio' ? Oval : Rect;
   return (
     <>
       {value !== field.fileValue && <ChangedWidget {...props} value={value} />}
-      <Rect rect={widget.rect} color={TINT_COLOR} opacity={opacity} />
+      <Tint rect={widget.rect} color={TINT_COLOR} opacity={opacity} />
     </>
   );
 });
