@@ -18,7 +18,7 @@ import {
 import { expectExportToMatchScreen } from '../support/editor';
 import { createNotebook } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
-import { openFixturePdf } from '../support/reader';
+import { openFixturePdf, searchText } from '../support/reader';
 
 const SENTENCE = 'Zażółć gęślą jaźń, and a sentence that is long enough to wrap at the margin.';
 
@@ -92,7 +92,7 @@ test('a text box is stored as typed, found by search and exported as text', asyn
 test('a text box on a rotated PDF page is edited by a tap, and disappears when emptied', async ({
   page,
 }) => {
-  await openFixturePdf(page, { pages: [{ lines: [], rotation: 90 }] });
+  await openFixturePdf(page, { pages: [{ rotation: 90 }] });
   const blankPage = await capturePage(page);
   const input = page.getByTestId('text-box-input');
   await typeInNewBox(page, [0.2, 0.5], 'Approved');
@@ -110,6 +110,10 @@ test('a text box on a rotated PDF page is edited by a tap, and disappears when e
 
   const [{ annotations }] = await readPdfPages(await expectExportToMatchScreen(page));
   expect(annotations).toMatchObject([{ subtype: 'FreeText', contents: 'Approved' }]);
+
+  await searchText(page, 'approved', 'No results');
+  await page.getByRole('tab', { name: 'Notes' }).click();
+  await expect(page.getByTestId('search-status')).toHaveText('1 result');
 });
 
 test('a photo is upright, can be written over, and is exported without GPS data', async ({
