@@ -9,3 +9,12 @@ export const MAX_PAGE_COUNT = 20_000;
 export const MAX_PAGE_SIDE_PT = 72_000;
 export const MAX_OUTLINE_DEPTH = 64;
 export const MAX_RECORDING_DURATION_MS = 8 * 60 * 60 * 1000;
+
+export class PageLimitError extends RangeError {
+  override readonly name = 'PageLimitError';
+}
+
+export function assertPageCount(pageCount: number): void {
+  if (pageCount > MAX_PAGE_COUNT)
+    throw new PageLimitError(`pageCount ${pageCount} exceeds ${MAX_PAGE_COUNT}`);
+}

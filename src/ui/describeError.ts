@@ -1,4 +1,4 @@
-import { MAX_EDIT_SIZE_BYTES, MAX_PAGE_COUNT } from '../domain/limits';
+import { MAX_EDIT_SIZE_BYTES, MAX_PAGE_COUNT, PageLimitError } from '../domain/limits';
 import { MAX_NAME_LENGTH, NameError, type NameErrorCode } from '../domain/names';
 import { PdfError, type PdfErrorCode } from '../pdf/rpc/types';
 import { getStorageErrorCode, type StorageErrorCode } from '../storage/StorageError';
@@ -50,6 +50,8 @@ export function describeError(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
   if (error instanceof PdfError) return PDF_ERROR_MESSAGES[error.code];
   if (error instanceof NameError) return NAME_ERROR_MESSAGES[error.code];
+  if (error instanceof PageLimitError)
+    return `A document can have up to ${formatCount(MAX_PAGE_COUNT, 'page')}. Continue in a new one.`;
   const storageErrorCode = getStorageErrorCode(error);
   if (storageErrorCode !== null) return STORAGE_ERROR_MESSAGES[storageErrorCode];
   // The device log is the only record of an unexpected error, because nothing is reported.

@@ -1,5 +1,5 @@
 export { ActionBar, ActionButton } from './ActionBar';
-export { Banner } from './Banner';
+export { Banner, type BannerProps } from './Banner';
 export { Breadcrumb } from './Breadcrumb';
 export { Button } from './Button';
 export { Checkbox, CheckIndicator } from './Checkbox';

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, when } from 'mobx';
+import { createAtom, makeAutoObservable, observableRef, when } from 'mobx';
 import type { ChangeSet } from '../../domain/changeSet';
 import type { ItemRepository } from '../../storage/Storage';
 
@@ -6,10 +6,13 @@ type ChangeStore = Pick<ItemRepository, 'commitChange'>;
 
 const RETRY_INTERVAL_MS = 2000;
 
+/** Notifies observers of a failure in a queue that was created after they last ran. */
+const failureAtom = createAtom('saveFailure');
+
 /** Stores one document's changes in order. A change that fails stays queued and is retried. */
 export class SaveQueue {
   unsavedChanges: readonly ChangeSet[] = [];
-  /** The cause of the latest failure, until a retry succeeds. */
+  /** The cause of the latest failure, until every queued change is stored. */
   failure: { readonly error: unknown } | null = null;
 
   constructor(private readonly commitChange: (change: ChangeSet) => Promise<void>) {
@@ -35,13 +38,14 @@ export class SaveQueue {
   }
 
   private handleSuccess(): void {
-    this.failure = null;
     this.unsavedChanges = this.unsavedChanges.slice(1);
     if (this.unsavedChanges.length > 0) this.saveNextChange();
+    else this.failure = null;
   }
 
   private handleFailure(error: unknown): void {
     this.failure = { error };
+    failureAtom.reportChanged();
     setTimeout(() => this.saveNextChange(), RETRY_INTERVAL_MS);
   }
 }
@@ -55,4 +59,12 @@ export function getSaveQueue(store: ChangeStore, documentId: string): SaveQueue 
     queues.get(documentId) ?? new SaveQueue((change) => store.commitChange(documentId, change));
   queuesByStore.set(store, queues.set(documentId, queue));
   return queue;
+}
+
+/** Observable. */
+export function listSaveErrors(store: ChangeStore): { documentId: string; error: unknown }[] {
+  failureAtom.reportObserved();
+  return [...(queuesByStore.get(store) ?? [])].flatMap(([documentId, { failure }]) =>
+    failure ? [{ documentId, ...failure }] : [],
+  );
 }

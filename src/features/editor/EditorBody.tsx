@@ -1,14 +1,14 @@
-import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DocumentCanvas } from '../../canvas/DocumentCanvas';
 import type { Editor } from '../../canvas/Editor';
 import { PageScrubber } from '../../canvas/PageScrubber';
 import { clampValue } from '../../domain/geometry';
-import { Banner, describeError, spacing, useIsTablet } from '../../ui';
+import { shadows, spacing, useIsTablet } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
 import type { EditorFeature } from './EditorFeature';
 import { FeatureSlot } from './FeatureSlot';
+import { SaveFailureBanner } from './SaveFailureBanner';
 import { Toolbar } from './Toolbar';
 import { useShortcut } from './useShortcut';
 
@@ -25,17 +25,6 @@ interface EditorBodyProps {
 }
 
 const ZOOM_PER_WHEEL_DP = 0.005;
-
-const SaveFailureBanner = observer(function SaveFailureBanner({
-  editor,
-}: {
-  editor: Editor;
-}): ReactNode {
-  const { failure } = editor.model.saveQueue;
-  if (!failure) return null;
-  const message = `Your latest changes are not saved yet. ${describeError(failure.error)} They will be saved as soon as possible, so don’t quit the app.`;
-  return <Banner tone="error" message={message} style={styles.banner} />;
-});
 
 /** Everything below the top bar of a notebook or reader screen. */
 export function EditorBody({
@@ -70,7 +59,6 @@ export function EditorBody({
   return (
     <View style={styles.fill} onLayout={({ nativeEvent }) => setWidthDp(nativeEvent.layout.width)}>
       {isToolbarOnTop && toolbar}
-      <SaveFailureBanner editor={editor} />
       <FeatureSlot features={features} slot="header" />
       <View style={styles.row}>
         {sidePanel}
@@ -84,6 +72,7 @@ export function EditorBody({
           />
           <PageScrubber viewport={viewport} getPageLabel={getPageLabel} />
           {children}
+          <SaveFailureBanner openDocumentId={editor.model.documentId} style={styles.banner} />
         </View>
       </View>
       <FeatureSlot features={features} slot="footer" />
@@ -95,5 +84,12 @@ export function EditorBody({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
-  banner: { margin: spacing.sm },
+  // Floats, so that the page does not move under the pen.
+  banner: {
+    position: 'absolute',
+    alignSelf: 'center',
+    margin: spacing.sm,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
 });

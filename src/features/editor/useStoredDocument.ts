@@ -1,5 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { getSaveQueue } from '../../canvas/model/SaveQueue';
+import { applyPageChanges } from '../../domain/changeSet';
 import type { Document, Page } from '../../domain/entities';
 import { UserFacingError } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
@@ -21,11 +23,13 @@ export function useStoredDocument(documentId: string): StoredDocumentState {
   useFocusEffect(
     useCallback(() => {
       const readDocument = async (): Promise<void> => {
-        const [document, pages] = await Promise.all([
+        const [document, storedPages] = await Promise.all([
           storage.library.getDocument(documentId),
           storage.pages.listPages(documentId),
         ]);
         if (!document) throw new UserFacingError('This document is no longer in your library.');
+        const { unsavedChanges } = getSaveQueue(storage.items, documentId);
+        const pages = unsavedChanges.reduce<readonly Page[]>(applyPageChanges, storedPages);
         setState({ status: 'ready', document, pages });
       };
       readDocument().catch((error: unknown) => setState({ status: 'failed', error }));

@@ -18,6 +18,7 @@ import {
   useIsTablet,
   useScreenMargin,
 } from '../../ui';
+import { SaveFailureBanner } from '../editor/SaveFailureBanner';
 import { useSetting } from '../settings/useSetting';
 import { useServices } from '../shell/ServicesContext';
 import { CreateActions } from './CreateActions';
@@ -118,6 +119,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
           />
         </View>
       )}
+      <SaveFailureBanner style={[styles.saveFailure, marginStyle]} />
       {importFailure !== null && (
         <ScrollView style={[styles.importFailure, marginStyle]}>
           <Banner tone="error" message={importFailure} onDismiss={() => setImportFailure(null)} />
@@ -159,6 +161,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: spacing.sm,
   },
   searchField: { flexGrow: 1, flexBasis: 200 },
+  saveFailure: { marginBottom: spacing.sm },
   importFailure: {
     flexGrow: 0,
     maxHeight: '36%',

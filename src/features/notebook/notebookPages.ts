@@ -2,6 +2,7 @@
 import type { DocumentModel } from '../../canvas/model/DocumentModel';
 import type { Page } from '../../domain/entities';
 import { createId } from '../../domain/id';
+import { assertPageCount } from '../../domain/limits';
 import type { PageItem } from '../../domain/pageItems';
 
 async function loadPageItems(model: DocumentModel, page: Page): Promise<PageItem[]> {
@@ -16,6 +17,7 @@ export function insertPage(
   template: Page,
   items: readonly PageItem[] = [],
 ): void {
+  assertPageCount(model.pages.length + 1);
   const page = { ...template, id: createId() };
   model.applyChange({
     insertedPages: [{ page, pageIndex }],

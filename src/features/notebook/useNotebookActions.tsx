@@ -2,7 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import type { Editor } from '../../canvas/Editor';
 import type { Document, Page } from '../../domain/entities';
-import { formatSize, IconButton, runWithProgress, showToast, type MenuItem } from '../../ui';
+import {
+  formatSize,
+  IconButton,
+  runWithProgress,
+  showError,
+  showToast,
+  type MenuItem,
+} from '../../ui';
 import type { EditorFeature } from '../editor/EditorFeature';
 import { runAfterSaving } from '../editor/runAfterSaving';
 import { exportNotebookToLibrary } from '../share/exportDocument';
@@ -20,25 +27,35 @@ async function exportToPdf(services: Services, notebook: Document): Promise<void
   });
 }
 
-function createPageItems({ model, viewport, reportError }: Editor): MenuItem[] {
+/** Scrolls to the page that `insertNewPage` inserts at `pageIndex`. */
+async function addPage(
+  { viewport }: Editor,
+  pageIndex: number,
+  insertNewPage: (pageIndex: number) => unknown,
+): Promise<void> {
+  try {
+    await insertNewPage(pageIndex);
+    viewport.scrollToPage(pageIndex);
+  } catch (error) {
+    showError(error, 'Couldn’t add the page');
+  }
+}
+
+function createPageItems(editor: Editor): MenuItem[] {
+  const { model, viewport, reportError } = editor;
   const getCurrentPage = (): Page => model.pages[viewport.currentPageIndex];
-  const addAfterCurrent = async (
-    addPage: (page: Page, newIndex: number) => unknown,
-  ): Promise<void> => {
-    const newIndex = viewport.currentPageIndex + 1;
-    await addPage(getCurrentPage(), newIndex);
-    viewport.scrollToPage(newIndex);
-  };
+  const addAfterCurrent = (insertNewPage: (pageIndex: number) => unknown): void =>
+    void addPage(editor, viewport.currentPageIndex + 1, insertNewPage);
   return [
     {
       label: 'Insert page after this one',
       icon: 'add',
-      onPress: () => void addAfterCurrent((page, newIndex) => insertPage(model, newIndex, page)),
+      onPress: () => addAfterCurrent((index) => insertPage(model, index, getCurrentPage())),
     },
     {
       label: 'Duplicate page',
       icon: 'duplicate',
-      onPress: () => void addAfterCurrent((page) => duplicatePage(model, page)).catch(reportError),
+      onPress: () => addAfterCurrent(() => duplicatePage(model, getCurrentPage())),
     },
     {
       label: 'Delete page',
@@ -58,11 +75,11 @@ export function useNotebookActions(
   const services = useServices();
   const [sheet, setSheet] = useState<'share' | 'paper' | null>(null);
   const closeSheet = (): void => setSheet(null);
-  const { model, viewport } = editor;
-  const appendPage = (): void => {
-    insertPage(model, model.pages.length, model.pages[model.pages.length - 1]);
-    viewport.scrollToPage(model.pages.length - 1);
-  };
+  const { model } = editor;
+  const appendPage = (): void =>
+    void addPage(editor, model.pages.length, (index) =>
+      insertPage(model, index, model.pages[index - 1]),
+    );
   const shareItem = {
     label: 'Share',
     icon: 'share',

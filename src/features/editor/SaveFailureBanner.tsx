@@ -1,0 +1,32 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { listSaveErrors } from '../../canvas/model/SaveQueue';
+import { getStorageErrorCode } from '../../storage/StorageError';
+import { Banner, describeError, type BannerProps } from '../../ui';
+import { useServices } from '../shell/ServicesContext';
+
+function describeSaveError(error: unknown): string {
+  switch (getStorageErrorCode(error)) {
+    case 'DISK_FULL':
+      return 'Not saved yet: this device is out of storage space. Free some space, and don’t quit the app.';
+    case 'DATABASE_DAMAGED':
+      return `Your latest changes can’t be saved. ${describeError(error)}`;
+    default:
+      return 'Your latest changes aren’t saved yet. The app keeps trying, so don’t quit it.';
+  }
+}
+
+/** Shown while any document, open or closed, has changes that could not be stored. */
+export const SaveFailureBanner = observer(function SaveFailureBanner({
+  openDocumentId,
+  style,
+}: Pick<BannerProps, 'style'> & { readonly openDocumentId?: string }): ReactNode {
+  // A closed document may have been deleted for good, and its changes with it.
+  const failure = listSaveErrors(useServices().storage.items).find(
+    ({ documentId, error }) =>
+      documentId === openDocumentId || getStorageErrorCode(error) !== 'NOT_FOUND',
+  );
+  return (
+    failure && <Banner tone="error" message={describeSaveError(failure.error)} style={style} />
+  );
+});
