@@ -34,7 +34,6 @@ function useCameraReports({ live, handleCameraChange }: Viewport): void {
     ({ camera, isHeld }, previous) => {
       if (previous) scheduleOnRN(handleCameraChange, camera, isHeld);
     },
-    [live, handleCameraChange],
   );
 }
 

@@ -40,7 +40,9 @@ export class Editor {
   readonly viewport: Viewport;
   readonly selection: ItemSelection;
   /** The scenes of the mounted canvases. */
-  readonly scenes = observable.set<{ readonly isInkDrawn: boolean }>([], { deep: false });
+  readonly scenes = observable.set<Record<'isInkDrawn' | 'isPrefetching', boolean>>([], {
+    deep: false,
+  });
   readonly pdf: PdfDocument | null;
   readonly pageMeasurer: PageMeasurer | null;
   readonly reportError: (error: unknown) => void;
@@ -60,6 +62,13 @@ export class Editor {
     observe(this.tools, 'activeTool', () => this.selection.clear());
     this.viewport = new Viewport(this.model, MAX_ZOOM[document.kind]);
     if (document.readingPosition) this.viewport.setPosition(document.readingPosition);
+    // Saves a round trip before the first tile. After a failure, the scene retries and reports it.
+    this.pageMeasurer?.measurePage(this.viewport.currentPageIndex).catch(() => undefined);
+  }
+
+  /** Background work waits for this, so that it never delays the first view. */
+  get hasDrawnView(): boolean {
+    return [...this.scenes].some((scene) => scene.isPrefetching);
   }
 
   setAudioClock(clock: AudioClock | null): void {

@@ -62,10 +62,9 @@ export const PageScrubber = observer(function PageScrubber({
       scheduleOnRN(setIsHeld, false);
     },
   });
-  const thumbStyle = useAnimatedStyle(
-    () => ({ transform: [{ translateY: live.y.get() / getScrollRatio(live) }] }),
-    [live],
-  );
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: live.y.get() / getScrollRatio(live) }],
+  }));
 
   if (!isVisible || layout.pageCount < MIN_PAGE_COUNT) return null;
   const label = getPageLabel?.(currentPageIndex) ?? String(currentPageIndex + 1);

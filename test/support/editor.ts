@@ -44,7 +44,7 @@ export async function expectExportToMatchScreen(page: Page, pageIndex = 0) {
     pageIndex,
     pixelsPerPoint: (SUPERSAMPLING * screen.width) / widthPt,
   });
-  const mismatches = [];
+  const mismatches: object[] = [];
   for (let y = 2; y < screen.height - BLOCK_SIZE_PX - 2; y += BLOCK_SIZE_PX / 2) {
     for (let x = 2; x < screen.width - BLOCK_SIZE_PX - 2; x += BLOCK_SIZE_PX) {
       const distance = getColorDistance(

@@ -31,7 +31,6 @@ export function ActiveInkNode({ ink, live, tool = 'pen' }: ActiveInkNodeProps): 
       recordedPictures.set(pictures);
       picture.set(latestPicture);
     },
-    [ink, live, tool],
   );
   return <Picture picture={picture} />;
 }

@@ -23,7 +23,7 @@ interface PageNodeProps {
 export const PageNode = observer(function PageNode(props: PageNodeProps): ReactNode {
   const { view, pageIndex, paperStyle, scale, live, extensions } = props;
   const { pageId, geometry, background, ink } = view;
-  const matrix = useDerivedValue(() => getPageDrawMatrix(live, pageIndex), [live, pageIndex]);
+  const matrix = useDerivedValue(() => getPageDrawMatrix(live, pageIndex));
 
   // Skia draws a committed tree in the next animation frame.
   useLayoutEffect(() => void requestAnimationFrame(() => view.markPresented()), [view]);
