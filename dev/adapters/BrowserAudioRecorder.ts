@@ -1,12 +1,14 @@
+import PQueue from 'p-queue';
 import {
   RECORDING_BITS_PER_SECOND,
   type AudioRecorder,
   type Recording,
 } from '../../src/platform/audio';
 import type { FileSystem } from '../../src/platform/FileSystem';
-import { streamFile, writeFile } from '../../src/storage/fileContent';
+import { writeFile } from '../../src/storage/fileContent';
 
 const CHUNK_DURATION_MS = 1000;
+const CONCURRENT_READ_COUNT = 16;
 const MICROPHONE_CONSTRAINTS = { audio: { channelCount: 1, echoCancellation: false } };
 
 function getStagingDirectory(path: string): string {
@@ -89,12 +91,19 @@ export class BrowserAudioRecorder implements AudioRecorder {
     if (chunkPaths.length === 0) return;
     // A file with content is complete: a kill interrupted the deletion of its chunks.
     if (!(await this.fileSystem.getFileSize(path))) {
+      const chunks = await new PQueue({ concurrency: CONCURRENT_READ_COUNT }).addAll(
+        chunkPaths.sort().map((chunkPath) => () => this.readChunk(chunkPath)),
+      );
       await writeFile(this.fileSystem, path, async (appendChunk) => {
-        for (const chunkPath of chunkPaths.sort())
-          await streamFile(this.fileSystem, chunkPath)(appendChunk);
+        for (const chunk of chunks) await appendChunk(chunk);
       });
     }
     await this.fileSystem.deletePath(getStagingDirectory(path));
+  }
+
+  private async readChunk(chunkPath: string): Promise<Uint8Array> {
+    const reader = await this.fileSystem.openReader(chunkPath);
+    return reader.readBytes(0, reader.sizeBytes).finally(() => reader.close());
   }
 
   private writeChunk(path: string, chunkIndex: number, data: Blob): Promise<void> {

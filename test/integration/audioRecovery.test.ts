@@ -70,6 +70,7 @@ it('writes an index of every fragment, and under 30 MB an hour', async () => {
 
 it.each([
   ['intact', 4500, 0],
+  ['too large to buffer in memory', 15_000, 0],
   ['cut one frame after the demuxer is replaced', 2049, 0],
   ['damaged in the middle', 4500, 1000],
 ])('keeps each frame once in a long recording that is %s', async (_, frameCount, junkSize) => {

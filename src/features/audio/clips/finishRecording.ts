@@ -1,8 +1,9 @@
 import type { AudioClip } from '../../../domain/entities';
 import type { AudioRecorder } from '../../../platform/audio';
-import type { FileSystem } from '../../../platform/FileSystem';
-import { streamFile, writeFile } from '../../../storage/fileContent';
+import type { FileReader, FileSystem } from '../../../platform/FileSystem';
+import { streamFile, writeFile, type ChunkConsumer } from '../../../storage/fileContent';
 import type { Storage } from '../../../storage/Storage';
+import type * as Remuxer from './remuxRecording';
 
 export interface FinishServices {
   readonly storage: Pick<Storage, 'clips' | 'files'>;
@@ -10,29 +11,38 @@ export interface FinishServices {
   readonly audioPlatform: { readonly recorder: Pick<AudioRecorder, 'collectRecording'> };
 }
 
-/** Returns the duration in ms. The index precedes the fragments, so they are written twice. */
-async function writeSeekableFile(
+const MAX_BUFFERED_SIZE_BYTES = 4_000_000;
+
+/** Imported on demand, so that start-up does not evaluate mediabunny. */
+export function loadRemuxer(): Promise<typeof Remuxer> {
+  return import('./remuxRecording');
+}
+
+/**
+ * Returns the duration in ms. The index precedes the fragments, so they are buffered: in memory, or
+ * past `MAX_BUFFERED_SIZE_BYTES` in a temporary file.
+ */
+async function streamSeekableFile(
   { storage, fileSystem }: FinishServices,
-  sourcePath: string,
-  targetPath: string,
+  reader: FileReader,
+  writeChunk: ChunkConsumer,
 ): Promise<number> {
-  // Imported here, so that start-up does not evaluate mediabunny.
-  const { remuxRecording } = await import('./remuxRecording');
+  const { remuxRecording } = await loadRemuxer();
+  if (reader.sizeBytes <= MAX_BUFFERED_SIZE_BYTES) {
+    const boxes: Uint8Array[] = [];
+    const { headerBoxes, durationMs } = await remuxRecording(reader, (box) => void boxes.push(box));
+    for (const box of [...headerBoxes, ...boxes]) await writeChunk(box);
+    return durationMs;
+  }
   const fragmentsFile = await storage.files.createOutgoingFile('fragments');
-  const reader = await fileSystem.openReader(sourcePath);
   try {
-    const { headerBoxes, durationMs } = await writeFile(
-      fileSystem,
-      fragmentsFile.path,
-      (writeChunk) => remuxRecording(reader, writeChunk),
+    const { headerBoxes, durationMs } = await writeFile(fileSystem, fragmentsFile.path, (write) =>
+      remuxRecording(reader, write),
     );
-    await writeFile(fileSystem, targetPath, async (writeChunk) => {
-      for (const box of headerBoxes) await writeChunk(box);
-      await streamFile(fileSystem, fragmentsFile.path)(writeChunk);
-    });
+    for (const box of headerBoxes) await writeChunk(box);
+    await streamFile(fileSystem, fragmentsFile.path)(writeChunk);
     return durationMs;
   } finally {
-    await reader.close();
     await storage.files.discardTemporaryFile(fragmentsFile);
   }
 }
@@ -55,7 +65,10 @@ export async function finishRecording(services: FinishServices, fileId: string):
   }
   const file = await files.createTemporaryFile('m4a');
   try {
-    const durationMs = await writeSeekableFile(services, sourcePath, file.path);
+    const reader = await services.fileSystem.openReader(sourcePath);
+    const durationMs = await writeFile(services.fileSystem, file.path, (writeChunk) =>
+      streamSeekableFile(services, reader, writeChunk),
+    ).finally(() => reader.close());
     for (const clip of await listClips())
       await clips.saveClip({ ...clip, fileId: file.id, durationMs });
   } finally {

@@ -7,6 +7,7 @@ import type { Unsubscribe } from '../../../domain/task';
 import type { AudioPlatform, Recording } from '../../../platform/audio';
 import type { AppLifecycle } from '../../../platform/system';
 import type { ClipStore } from '../clips/ClipStore';
+import { loadRemuxer } from '../clips/finishRecording';
 
 /** Why a recording did not start, ended without the user's request, or cannot be played yet. */
 export interface RecordingNotice {
@@ -72,6 +73,8 @@ export class RecordingStore {
       try {
         if (await this.services.audioPlatform.recorder.requestPermission()) {
           this.session = await this.openSession(documentId);
+          // Loaded early, so that Stop does not wait for it. Finishing reports any failure.
+          void Promise.allSettled([loadRemuxer()]);
           return this.pollStatus();
         }
         this.setNotice({ reason: 'denied' });
