@@ -25,7 +25,11 @@ export class StorageError extends Error {
 
 /** expo-sqlite and expo-file-system report the cause of a failure only in the message. */
 const MESSAGE_PATTERNS: readonly [StorageErrorCode, RegExp][] = [
-  ['DISK_FULL', /disk is full|ENOSPC|no space|out of space|enough space|QuotaExceeded/i],
+  // SQLite reports a lack of space as an I/O error when a sync, or any write in a browser, fails.
+  [
+    'DISK_FULL',
+    /disk is full|disk I\/O error|ENOSPC|no space|out of space|enough space|QuotaExceeded/i,
+  ],
   [
     'DATABASE_DAMAGED',
     /image is malformed|malformed database|not a database|unsupported file format/,
