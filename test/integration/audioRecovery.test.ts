@@ -106,10 +106,14 @@ it('keeps a recording that does not parse, and deletes only an empty one', async
   expect(await empty.readClips()).toEqual([]);
 });
 
-it.each(['outgoing', 'files'])(
+it.each([
+  ['outgoing', 15_000],
+  ['files', 22],
+])(
   'keeps the recording when a write to %s fails, and finishes it on retry',
-  async (directory) => {
-    const bytes = createAdtsRecording(1000);
+  async (directory, frameCount) => {
+    const durationMs = Math.round(frameCount * ADTS_FRAME_DURATION_MS);
+    const bytes = createAdtsRecording(durationMs);
     const { clipStore, readClips, clip, storage, fileSystem } = await createLibrary(bytes);
     const openWriter = fileSystem.openWriter.bind(fileSystem);
     const spy = vi.spyOn(fileSystem, 'openWriter').mockImplementation(async (path) => {
@@ -119,10 +123,12 @@ it.each(['outgoing', 'files'])(
         : writer;
     });
     await clipStore.finishClips();
-    expect(await readClips()).toEqual([{ ...clip, bytes }]);
+    const [{ bytes: storedBytes, ...storedClip }] = await readClips();
+    expect(storedClip).toEqual(clip);
+    expect(Buffer.compare(storedBytes, bytes)).toBe(0);
     spy.mockRestore();
     await clipStore.finishClips();
-    expect(await readClips()).toMatchObject([{ durationMs: 1022 }]);
+    expect(await readClips()).toMatchObject([{ durationMs }]);
     expect(await storage.checkIntegrity()).toEqual([]);
   },
 );
