@@ -38,10 +38,10 @@ export function NotebookPicker({ onSelect, onClose }: NotebookPickerProps): Reac
     }, [storage, query]),
   );
   return (
-    <Sheet isVisible title="Handwritten pages" onClose={onClose}>
+    <Sheet isVisible title="Choose a notebook" onClose={onClose}>
       <Button icon="notebook" label="New notebook" onPress={() => onSelect(null)} />
       <TextField
-        label="Or link a notebook that you have"
+        label="Or one that you have"
         placeholder="Find by name"
         icon="search"
         autoCorrect={false}

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import type { CanvasExtension, PagePointer } from '../../canvas/CanvasExtension';
 import type { Document } from '../../domain/entities';
 import type { OrientedRect } from '../../domain/pageGeometry';
-import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
 import type { Storage } from '../../storage/Storage';
 import { Button, spacing, Text } from '../../ui';
+import { createNotebookForPdf } from '../notebook/createNotebook';
 import { createStampRect } from './annotationFactory';
 import type { AnnotationStore } from './AnnotationStore';
 import { openLinkedNotebook } from './linkedNotebook';
@@ -80,7 +80,8 @@ export class PlacementExtension implements CanvasExtension {
     existingNotebook: Document | null,
   ): Promise<void> {
     this.setPendingInsert(null);
-    const { id: linkedNotebookId } = existingNotebook ?? (await this.createNotebook());
+    const { id: linkedNotebookId } =
+      existingNotebook ?? (await createNotebookForPdf(this.storage, this.document));
     const hasCreatedNotebook = existingNotebook === null;
     await this.annotations.addAnnotation(pageId, [rect], {
       type: 'handwrittenInsert',
@@ -89,15 +90,5 @@ export class PlacementExtension implements CanvasExtension {
     });
     if (hasCreatedNotebook)
       openLinkedNotebook(this.annotations.editor, this.storage, linkedNotebookId);
-  }
-
-  private createNotebook(): Promise<Document> {
-    const { library, settings } = this.storage;
-    const page = createPaperPage(settings.getSetting('paperFormat', DEFAULT_PAPER_FORMAT));
-    return library.createNotebook(
-      `Notes on ${this.document.name.replace(/\.pdf$/i, '')}`,
-      this.document.folderId,
-      [page],
-    );
   }
 }

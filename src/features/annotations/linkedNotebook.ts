@@ -2,9 +2,9 @@ import type { Editor } from '../../canvas/Editor';
 import type { Storage } from '../../storage/Storage';
 import { UserFacingError } from '../../ui';
 import { runAfterSaving } from '../editor/runAfterSaving';
-import { openDocument } from '../library/libraryRoutes';
+import { openNotebookBeside } from '../splitView/openNotebookBeside';
 
-/** Pushes the notebook over the reader, which therefore keeps its position. */
+/** Opens the notebook beside or over the reader, which keeps its position. */
 export function openLinkedNotebook(
   editor: Editor,
   { library }: Pick<Storage, 'library'>,
@@ -14,6 +14,6 @@ export function openLinkedNotebook(
     const notebook = await library.getDocument(notebookId);
     if (notebook === null) throw new UserFacingError('It is no longer in your library.');
     editor.selection.clear();
-    openDocument(notebook);
+    openNotebookBeside(notebook);
   });
 }

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Banner, describeError, ProgressBar, spacing } from '../../ui';
 import type { NoteEntry } from './noteEntry';
 import { NoteRow, type NotesProps } from './NoteRow';
@@ -30,6 +30,7 @@ export const NoteRows = observer(function NoteRows({
         renderItem={({ item }) => <NoteRow {...rowProps} entry={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         contentContainerStyle={styles.list}
       />
       {notes.fraction < 1 && (

@@ -2,15 +2,18 @@ import { useIsFocused } from 'expo-router';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { Fragment, useEffect, useState, type ReactNode } from 'react';
-import { useBackHandler, useIsTablet } from '../../ui';
+import { useBackHandler } from '../../ui';
+import { usePane } from '../editor/usePane';
 import { useAnnotationFeatures, useAnnotationStore } from '../annotations/useAnnotationFeatures';
 import { EditorBody } from '../editor/EditorBody';
 import { useEditor } from '../editor/useEditor';
 import { useSharedFeatures } from '../editor/useSharedFeatures';
 import { useShortcut } from '../editor/useShortcut';
+import { useFormFeatures } from '../forms/useFormFeatures';
 import { useNotesFeature } from '../notes/useNotesFeature';
 import { useServices } from '../shell/ServicesContext';
 import { useSignatureFeature } from '../signatures/useSignatureFeature';
+import { useSplitViewFeature } from '../splitView/useSplitViewFeature';
 import { ReturnButton } from './navigation/ReturnButton';
 import { PanelSheet } from './panels/PanelSheet';
 import { SidePanel } from './panels/SidePanel';
@@ -38,19 +41,21 @@ function useModeExits(reader: ReaderStore, isPanelInline: boolean): void {
 export const PdfReader = observer(function PdfReader({ stored, session }: OpenPdf): ReactNode {
   const { document } = stored;
   const services = useServices();
-  const isTablet = useIsTablet();
+  const { isWide } = usePane();
   const editor = useEditor(stored, session.pdf);
   const [reader] = useState(() => new ReaderStore(editor, document, session, services));
-  const isPhoneSearch = !isTablet && reader.activePanel === 'search';
+  const isPhoneSearch = !isWide && reader.activePanel === 'search';
   useEffect(() => reader.startBackgroundWork(), [reader]);
   useRouteTarget(reader);
   useShortcut('find', () => reader.focusSearch());
-  useModeExits(reader, isTablet ? reader.activePanel !== null : isPhoneSearch);
+  useModeExits(reader, isWide ? reader.activePanel !== null : isPhoneSearch);
 
   const annotations = useAnnotationStore(reader);
+  const forms = useFormFeatures(reader);
   const nightMode = useNightMode();
   // Extensions receive input in this order: a tap clears a selection before it does anything else.
   const features: ReaderFeature[] = [
+    forms.drawing,
     { extension: reader.extensions.selection },
     useReaderActions(reader, document),
     ...useAnnotationFeatures(reader, annotations),
@@ -58,8 +63,10 @@ export const PdfReader = observer(function PdfReader({ stored, session }: OpenPd
     useNotesFeature(reader, annotations),
     ...useSharedFeatures(editor, document),
     { extension: reader.extensions.links },
+    forms.input,
     { extension: reader.extensions.search },
     { extension: reader.extensions.bookmarks },
+    useSplitViewFeature(document),
     nightMode,
   ];
   const panels = features.flatMap((feature) => feature.panels ?? []);
@@ -80,7 +87,7 @@ export const PdfReader = observer(function PdfReader({ stored, session }: OpenPd
         features={features}
         isNightMode={nightMode.isEnabled}
         getPageLabel={(pageIndex) => reader.navigation.getPageLabel(pageIndex)}
-        sidePanel={isTablet && <SidePanel {...searchProps} panels={panels} />}
+        sidePanel={isWide && <SidePanel {...searchProps} panels={panels} />}
       >
         <ReturnButton reader={reader} />
         <TextSelectionMenu reader={reader}>
@@ -90,7 +97,7 @@ export const PdfReader = observer(function PdfReader({ stored, session }: OpenPd
         </TextSelectionMenu>
         {isPhoneSearch && <PhoneSearchResults {...searchProps} />}
       </EditorBody>
-      {!isTablet && <PanelSheet reader={reader} panels={panels} />}
+      {!isWide && <PanelSheet reader={reader} panels={panels} />}
     </>
   );
 });

@@ -10,6 +10,7 @@ import {
   TopBar,
 } from '../../ui';
 import { useStoredDocument, type StoredDocument } from '../editor/useStoredDocument';
+import { SplitView } from '../splitView/SplitView';
 import { PdfReader } from './PdfReader';
 import { useOpenPdf } from './useOpenPdf';
 
@@ -70,11 +71,13 @@ export function ReaderScreen(): ReactNode {
   const [retryCount, setRetryCount] = useState(0);
   return (
     <Screen>
-      <DocumentLoader
-        key={`${documentId}/${retryCount}`}
-        documentId={documentId}
-        onRetry={() => setRetryCount(retryCount + 1)}
-      />
+      <SplitView>
+        <DocumentLoader
+          key={`${documentId}/${retryCount}`}
+          documentId={documentId}
+          onRetry={() => setRetryCount(retryCount + 1)}
+        />
+      </SplitView>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { IconButton, MenuButton, TopBar, useIsTablet } from '../../ui';
+import { IconButton, MenuButton, TopBar } from '../../ui';
+import { usePane } from '../editor/usePane';
 import { FeatureSlot } from '../editor/FeatureSlot';
 import type { NavigationStore } from './navigation/NavigationStore';
 import { showGoToPageDialog } from './navigation/showGoToPageDialog';
@@ -29,10 +30,10 @@ export const ReaderTopBar = observer(function ReaderTopBar({
   features,
   panels,
 }: ReaderTopBarProps): ReactNode {
-  const isTablet = useIsTablet();
-  const activePanel = isTablet ? reader.activePanel : null;
+  const { isWide } = usePane();
+  const activePanel = isWide ? reader.activePanel : null;
   const pageText = formatCurrentPage(reader.navigation);
-  const buttonCount = isTablet ? panels.length : PHONE_PANEL_BUTTON_COUNT;
+  const buttonCount = isWide ? panels.length : PHONE_PANEL_BUTTON_COUNT;
   const panelActions = panels.map(({ name, label, icon }) => ({
     label,
     icon,

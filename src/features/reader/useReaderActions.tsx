@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { computed } from 'mobx';
 import { useState } from 'react';
 import type { Document } from '../../domain/entities';
-import { IconButton, useIsTablet, type MenuItem } from '../../ui';
+import { IconButton, type MenuItem } from '../../ui';
+import { usePane } from '../editor/usePane';
 import { runAfterSaving } from '../editor/runAfterSaving';
 import { ShareSheet } from '../share/ShareSheet';
 import { toggleBookmark } from './navigation/bookmarkActions';
@@ -16,7 +17,7 @@ import type { ReaderStore } from './ReaderStore';
 /** The reader's own panels and commands. Call it from an observer. */
 export function useReaderActions(reader: ReaderStore, document: Document): ReaderFeature {
   const { editor, navigation, bookmarks } = reader;
-  const isTablet = useIsTablet();
+  const { isWide } = usePane();
   const [isSharing, setIsSharing] = useState(false);
   const isBookmarked = computed(() =>
     bookmarks.labelsByPageId.has(navigation.currentPage.id),
@@ -52,7 +53,7 @@ export function useReaderActions(reader: ReaderStore, document: Document): Reade
         content: <BookmarksPanel reader={reader} />,
       },
     ],
-    barActions: isTablet && (
+    barActions: isWide && (
       <>
         <IconButton
           {...bookmark}
@@ -63,7 +64,7 @@ export function useReaderActions(reader: ReaderStore, document: Document): Reade
       </>
     ),
     menuItems: [
-      ...(isTablet ? [] : [bookmark, share]),
+      ...(isWide ? [] : [bookmark, share]),
       {
         label: 'Go to page',
         icon: 'arrowRight',

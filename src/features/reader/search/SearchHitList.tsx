@@ -91,7 +91,7 @@ export const SearchHitList = observer(function SearchHitList({
       initialNumToRender={14}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={styles.list}
     />
   );
