@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Document } from '../../domain/entities';
 import {
@@ -56,6 +56,8 @@ function ShareSheetContent({ document, onClose }: Omit<ShareSheetProps, 'isVisib
     ...useServices(),
     runTask: (task) => runWithProgress('Preparing the file…', task),
   };
+  const { pdfEngine } = useServices();
+  useEffect(() => pdfEngine.prepareWriter(), [pdfEngine]);
 
   const handleSend = async (requestedDestination: Destination): Promise<void> => {
     try {
