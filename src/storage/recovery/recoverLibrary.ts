@@ -42,11 +42,14 @@ async function openEmptyDatabase(sqlDriver: SqlDriver, name: string): Promise<Da
 async function recordFiles(
   session: Session,
   fileSystem: FileSystem,
+  snapshotFiles: readonly StoredFile[],
 ): Promise<Map<string, StoredFile>> {
+  // Later snapshots reuse the unchanged pages files, which refer to images by these IDs.
+  const idsByPath = new Map(snapshotFiles.map(({ id, path }) => [path, id]));
   const filesByPath = new Map<string, StoredFile>();
   for (const directory of [FILES_DIRECTORY, OUTGOING_DIRECTORY]) {
     for (const path of await fileSystem.listFiles(directory)) {
-      const id = createId();
+      const id = idsByPath.get(path) ?? createId();
       const sizeBytes = await fileSystem.getFileSize(path);
       await session.runStatement(
         sql`INSERT INTO files (id, path, size_bytes) VALUES (${id}, ${path}, ${sizeBytes})`,
@@ -109,7 +112,7 @@ export async function recoverLibrary(
   while (!database) database = await openEmptyDatabase(sqlDriver, getDatabaseName(++generation));
   try {
     const incompleteNames = await database.runTransaction(async (session) => {
-      const filesByPath = await recordFiles(session, fileSystem);
+      const filesByPath = await recordFiles(session, fileSystem, snapshot?.manifest.files ?? []);
       const names =
         snapshot && (await importSnapshot(session, fileSystem, snapshot.manifest, filesByPath));
       const unknownFiles = await session.selectRows<StoredFile>(
