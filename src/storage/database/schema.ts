@@ -39,9 +39,11 @@ const VERSION_1 = `
     path TEXT NOT NULL,
     state TEXT NOT NULL DEFAULT 'temporary'
       CHECK (state IN ('temporary', 'stored', 'detached', 'released')),
-    size_bytes INTEGER NOT NULL DEFAULT 0
+    size_bytes INTEGER NOT NULL DEFAULT 0,
+    -- Computed when a PDF of the same size is imported.
+    sha256 TEXT
   );
-  CREATE INDEX files_by_state ON files (state, size_bytes);
+  CREATE INDEX files_by_state ON files (state, size_bytes, sha256);
 
   CREATE TABLE folders (${ENTRY_COLUMNS}, file_count INTEGER NOT NULL DEFAULT 0);
   ${defineEntryIndexes('folders')}

@@ -1,8 +1,8 @@
-import type { Document } from '../../domain/entities';
 import { findNameError, type EntryKind } from '../../domain/names';
 import { sql } from '../database/sql';
 import { copyEntries } from '../operations/copyEntries';
 import { createDocument } from '../operations/createDocument';
+import { findDuplicatePdf } from '../operations/findDuplicatePdf';
 import { buildDocument, findDocument, SELECT_DOCUMENTS } from '../rows/documentRows';
 import { readEntry, updateEntry } from '../rows/entryRows';
 import {
@@ -71,20 +71,7 @@ export function createLibraryRepository({
       return { currentPageIndex, annotationCount };
     },
 
-    async findDuplicatePdf(file) {
-      const sizeBytes = await fileSystem.getFileSize(file.path);
-      const candidates = await database.selectRows<Document & { fileId: string }>(sql`
-        ${SELECT_DOCUMENTS} WHERE trash_root_id IS NULL AND file_id IN (
-          SELECT id FROM files WHERE state = 'stored' AND files.size_bytes = ${sizeBytes})
-        GROUP BY file_id`);
-      if (candidates.length === 0) return null;
-      const digest = await fileSystem.computeDigest(file.path, 'SHA-256');
-      for (const candidate of candidates) {
-        const candidatePath = await files.getFilePath(candidate.fileId);
-        if ((await fileSystem.computeDigest(candidatePath, 'SHA-256')) === digest) return candidate;
-      }
-      return null;
-    },
+    findDuplicatePdf: (file) => findDuplicatePdf(database, fileSystem, file),
 
     createFolder: (name, parentId) =>
       database.changeLibrary(async (session) => {

@@ -71,3 +71,17 @@ it('resolves name conflicts between the documents of one batch', async () => {
   await storage.library.copyEntries(sources.map(getEntryRef), folder.id);
   expect(await listDocumentNames(storage, folder.id)).toEqual(['a', 'A (2)', 'A (3)']);
 });
+
+it('hashes each of many PDFs of equal size at most twice', async () => {
+  const { storage, fileSystem, addPdf, writeTemporaryFile } = await createTestStorage();
+  const digestSpy = vi.spyOn(fileSystem, 'computeDigest');
+  const findDuplicate = async (bytes: Buffer) =>
+    storage.library.findDuplicatePdf(await writeTemporaryFile('pdf', bytes));
+  const contents = Array.from({ length: 10 }, (_, index) => Buffer.from(`%PDF ${index}`));
+  for (const [index, bytes] of contents.entries()) {
+    expect(await findDuplicate(bytes)).toBeNull();
+    await addPdf(bytes, { name: `Invoice ${index}` });
+  }
+  expect(await findDuplicate(contents[3])).toMatchObject({ name: 'Invoice 3.pdf' });
+  expect(digestSpy).toHaveBeenCalledTimes(2 * contents.length);
+});
