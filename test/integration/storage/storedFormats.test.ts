@@ -14,13 +14,13 @@ import { createTemporaryDirectory } from './createTemporaryDirectory';
 describe.each(MIGRATIONS.map((_, index) => index + 1))(
   'the stored library of format %i',
   (version) => {
-    const fixturePath = join(__dirname, `../../fixtures/storedLibraries/format-${version}.zip`);
+    const readFixture = (baseName: string) =>
+      readFileSync(join(__dirname, `../../fixtures/storedLibraries/${baseName}-${version}.zip`));
     const {
       'library-0.db': databaseBytes,
       'expected.json': expectedBytes,
-      'backup.zip': backupBytes,
       ...files
-    } = unzipSync(readFileSync(fixturePath));
+    } = unzipSync(readFixture('format'));
 
     function createDevice() {
       const directory = createTemporaryDirectory();
@@ -46,11 +46,22 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))(
       await expectWholeLibrary(await createTestStorage(device));
     });
 
+    it('recovers whole again from the snapshot taken after a recovery', async () => {
+      const device = createDevice();
+      await recoverLibrary(device, sampleFileInspector);
+      const { storage } = await createTestStorage(device);
+      await storage.updateSnapshot();
+      await storage.close();
+      await recoverLibrary(device, sampleFileInspector);
+      await expectWholeLibrary(await createTestStorage(device));
+    });
+
     it('restores whole from its backup', async () => {
       const target = await createTestStorage({
-        fileSystem: new MemoryFileSystem([['backup.zip', backupBytes]]),
+        fileSystem: new MemoryFileSystem([['backup.zip', readFixture('backup')]]),
       });
-      await target.storage.backups.restoreBackup('backup.zip');
+      const summary = await target.storage.backups.restoreBackup('backup.zip');
+      expect(summary).toMatchObject({ unchangedCount: 0, incompleteNames: [] });
       await expectWholeLibrary(target);
     });
   },
