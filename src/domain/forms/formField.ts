@@ -78,3 +78,7 @@ export function toggleOption(field: FormField, value: string, optionValue: strin
   const optionValues = new Set(field.options.map((option) => option.value));
   return joinOptionValues([...optionValues].filter((candidate) => selectedValues.has(candidate)));
 }
+
+export function maskPassword(password: string): string {
+  return '•'.repeat([...password].length);
+}

@@ -1,7 +1,7 @@
 /** The one appearance of a text or choice widget, for screen and export, in content points. */
 import { inflateRect, subtractRect, type Rect, type Size } from '../geometry';
 import { getContentSize } from '../pageGeometry';
-import { splitOptionValues, type FormField, type FormWidget } from './formField';
+import { splitOptionValues, maskPassword, type FormField, type FormWidget } from './formField';
 
 export const FIELD_LINE_HEIGHT_EM = 1.2;
 const PADDING_PT = 1.5;
@@ -71,7 +71,7 @@ function layoutListRows(
 }
 
 function getDisplayedText(field: FormField, value: string): string {
-  if (field.isPassword) return '•'.repeat([...value].length);
+  if (field.isPassword) return maskPassword(value);
   const text = field.options.find((option) => option.value === value)?.label ?? value;
   return field.isMultiline ? text : text.replace(/\s/g, ' ');
 }

@@ -1,7 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { FlatList, View, type TextInput } from 'react-native';
-import { MAX_FIELD_LENGTH, splitOptionValues, type FormField } from '../../domain/forms/formField';
+import {
+  MAX_FIELD_LENGTH,
+  splitOptionValues,
+  maskPassword,
+  type FormField,
+} from '../../domain/forms/formField';
 import { foldText } from '../../domain/text/foldText';
 import {
   Button,
@@ -29,6 +34,8 @@ interface FieldProps {
 /** Stays mounted from one text field to the next, so that the keyboard stays open. */
 function FieldInput({ store, field, label, value }: FieldProps): ReactNode {
   const styles = useStyles();
+  // The stored value is masked, and replacing a native input's text would disturb typing.
+  const [typedText, setTypedText] = useState('');
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   useEffect(() => {
     if (field.type === 'text') inputRef.current?.focus();
@@ -39,14 +46,17 @@ function FieldInput({ store, field, label, value }: FieldProps): ReactNode {
       testID="form-field-input"
       label={label}
       isLabelHidden
-      value={value}
+      value={field.isPassword && maskPassword(typedText) === value ? typedText : value}
       multiline={field.isMultiline}
       numberOfLines={field.isMultiline ? MAX_INPUT_LINE_COUNT : 1}
       secureTextEntry={field.isPassword}
       autoCorrect={field.isMultiline}
       autoCapitalize={field.isPassword || /e-?mail/i.test(label) ? 'none' : 'sentences'}
       maxLength={field.maxLength ?? MAX_FIELD_LENGTH}
-      onChangeText={(text) => store.typeText(field, text)}
+      onChangeText={(text) => {
+        if (field.isPassword) setTypedText(text);
+        store.typeText(field, text);
+      }}
       onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && store.finishEditing()}
       {...(!field.isMultiline && {
         enterKeyHint: field === store.fields.at(-1) ? 'done' : 'next',

@@ -50,3 +50,9 @@ it('removes the items when the value returns to that of the file', async () => {
   for (const text of ['Ada', OLD_NAME]) values.setValue(nameField, text);
   expect(await listStoredValues()).toEqual([]);
 });
+
+it('stores only the length of a password', async () => {
+  const { values, listStoredValues } = await openForm();
+  values.setValue({ ...nameField, isPassword: true }, '1234');
+  expect(await listStoredValues()).toEqual(['••••', '••••']);
+});

@@ -1,7 +1,7 @@
 import { action, makeObservable, observable } from 'mobx';
 import type { DocumentModel } from '../../canvas/model/DocumentModel';
 import type { ChangeSet } from '../../domain/changeSet';
-import { getWidgetKey, type FormField } from '../../domain/forms/formField';
+import { getWidgetKey, maskPassword, type FormField } from '../../domain/forms/formField';
 import { createId } from '../../domain/id';
 import type { FormValue } from '../../domain/pageItems';
 import type { ItemRepository } from '../../storage/Storage';
@@ -36,7 +36,9 @@ export class FormValues {
   }
 
   /** Consecutive calls with one `mergeKey` are one undo step. The file's own value has no item. */
-  setValue(field: FormField, value: string, mergeKey?: string): void {
+  setValue(field: FormField, enteredValue: string, mergeKey?: string): void {
+    // Only a password's length is ever shown or exported, and the library is not encrypted.
+    const value = field.isPassword ? maskPassword(enteredValue) : enteredValue;
     if (value === this.getValue(field)) return;
     const locations = value === field.fileValue ? [] : [...this.getLocations(field)];
     const added = locations.map(([key, location]): FormValue => {
