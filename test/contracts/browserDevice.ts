@@ -50,6 +50,7 @@ function createBrowserDevice(): Device {
       const { download, href } = clickedLinks.pop()!;
       return { name: download, text: await (await fetch(href)).text() };
     },
+    readPrintedText: async () => (await fetch(document.querySelector('iframe')!.src)).text(),
     readClipboard: () => navigator.clipboard.readText(),
     getOpenedUrl: () => openedUrl,
   };

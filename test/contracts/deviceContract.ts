@@ -24,6 +24,7 @@ export interface Device extends Pick<
   sendFileToApp(file: TextFile): Promise<void>;
   setInBackground(isInBackground: boolean): void;
   takeOutgoingFile(): Promise<TextFile>;
+  readPrintedText(): Promise<string>;
   readClipboard(): Promise<string>;
   getOpenedUrl(): string;
 }
@@ -183,6 +184,16 @@ export const DEVICE_CONTRACT: {
       return takeOutgoingFile();
     },
   })),
+  {
+    title: 'DocumentOutput.printFile sends the exact bytes',
+    expected: FILES[0].text,
+    async runCase({ fileSystem, documentOutput, readPrintedText }) {
+      const path = `printFile/${FILES[0].name}`;
+      await appendText(fileSystem, path, FILES[0].text);
+      await documentOutput.printFile({ path, mimeType: 'application/pdf' });
+      return readPrintedText();
+    },
+  },
   {
     title: 'AppLifecycle reports each transition until unsubscribed',
     expected: ['background', 'foreground', 'foreground'],

@@ -60,6 +60,10 @@ function createDevice() {
       const uri = shareAsync.mock.lastCall?.[0] ?? composeAsync.mock.lastCall[0].attachments[0];
       return importText(services.fileSystem, { uri, name: new File(uri).name, release() {} });
     },
+    async readPrintedText() {
+      const file = { uri: printAsync.mock.lastCall[0].uri, name: 'printed', release() {} };
+      return (await importText(services.fileSystem, file)).text;
+    },
     readClipboard: async () => setStringAsync.mock.lastCall[0],
     getOpenedUrl: () => Linking.openURL.mock.lastCall[0],
   };

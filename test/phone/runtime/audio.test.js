@@ -6,12 +6,6 @@ import '../../../src/platform/expo/installPolyfills';
 import { AUDIO_CONTRACT } from '../../contracts/audioContract';
 import { nativeObjects } from '../../fakes/expoAudio';
 
-jest.mock('expo-audio', () => require('../../fakes/expoAudio'));
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: jest.fn(),
-}));
-
 const device = {
   ...expoAudioPlatform,
   fileSystem: expoFileSystem,

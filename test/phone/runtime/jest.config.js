@@ -3,7 +3,7 @@ const path = require('node:path');
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 /** Name prefixes of the packages that ship ES modules, Flow or JSX. */
 const TRANSFORMED_PACKAGES =
-  '@?react-native|@?expo|@shopify|@gorhom|standard-navigation|reanimated|lucide|mobx|uuid|birpc|rbush|quickselect|p-|is-network-error|mediabunny';
+  '@?react-native|@?expo|@shopify|@gorhom|standard-navigation|reanimated|lucide|mobx|uuid|birpc|rbush|quickselect|p-|is-network-error|mediabunny|image-dimensions';
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -13,7 +13,12 @@ function createProject(platform) {
   const [babelJest, babelOptions] = preset.transform[SCRIPT_PATTERN];
   const transformer = [
     babelJest,
-    { ...babelOptions, plugins: [require.resolve('./requireContextPlugin')] },
+    {
+      ...babelOptions,
+      // Selects the Babel transforms of a phone build.
+      caller: { ...babelOptions.caller, engine: 'hermes' },
+      plugins: [require.resolve('./requireContextPlugin')],
+    },
   ];
   return {
     ...preset,
@@ -34,6 +39,7 @@ function createProject(platform) {
       '@shopify/flash-list/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',
       '<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js',
+      require.resolve('./restrictGlobals'),
       require.resolve('./mockNativeModules'),
     ],
   };

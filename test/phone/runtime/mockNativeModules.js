@@ -1,11 +1,17 @@
-// Hermes has neither.
-delete globalThis.crypto;
-delete globalThis.WebAssembly;
-
-jest.mock('expo-audio', () => ({}));
+jest.mock('expo-audio', () => require('../../fakes/expoAudio'));
+jest.mock('expo-sqlite', () => require('../../fakes/expoSqlite'));
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake() {},
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('expo-file-system', () => require('../../fakes/expoFileSystem'));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  CryptoEncoding: { BASE64: 'base64' },
+  digestStringAsync: async (algorithm, text, { encoding }) =>
+    require('node:crypto').hash(algorithm, text, encoding),
 }));
 jest.mock('expo-sharing', () => ({
   shareAsync: jest.fn(),
@@ -29,11 +35,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// The browser tests run the real SQL adapter and engine transport.
-jest.mock('../../../src/platform/expo/expoSqlDriver', () => {
-  const { NodeSqlDriver } = require('../../fakes/NodeSqlDriver');
-  return { expoSqlDriver: new NodeSqlDriver() };
-});
+// The engine runs in this process. Its WebView host and its page have their own tests.
 jest.mock('../../../src/pdf/PdfEngineClient', () => ({
   PdfEngineClient: jest.fn((fileSystem) => globalThis.hostModules.createNodeEngine(fileSystem)),
 }));

@@ -13,10 +13,13 @@ const uiContext = vm.createContext({
   performance,
   console,
 });
-/** The arguments of the latest call of each worklet host, as the UI runtime received them. */
-const uiArgumentsByHost = new Map();
+/** The arguments of the last two calls of each worklet host, as the UI runtime received them. */
+const uiCallsByHost = new Map();
+/** Has an entry for every worklet that was copied to the UI runtime. */
+const workletCallCounts = new Map();
 /** Under Jest, the libraries export ordinary functions for what a phone provides on both runtimes. */
 const libraryExports = new Set();
+const compiledWorklets = new Map();
 
 function isAppWorklet(value) {
   return value?.__workletHash !== undefined && !value.__initData.location.includes('node_modules');
@@ -37,7 +40,15 @@ function copyFunction(original, copies) {
   }
   if (!isAppWorklet(original)) return original;
   const receiver = {};
-  const worklet = vm.runInContext(original.__initData.code, uiContext).bind(receiver);
+  const { code } = original.__initData;
+  if (!compiledWorklets.has(code)) compiledWorklets.set(code, vm.runInContext(code, uiContext));
+  const compiledWorklet = compiledWorklets.get(code);
+  const { name } = compiledWorklet;
+  workletCallCounts.set(name, workletCallCounts.get(name) ?? 0);
+  const worklet = (...args) => {
+    workletCallCounts.set(name, workletCallCounts.get(name) + 1);
+    return compiledWorklet.apply(receiver, args);
+  };
   copies.set(original, worklet);
   receiver.__closure = copyValue(original.__closure, copies);
   receiver._recur = worklet;
@@ -62,6 +73,8 @@ function copyValue(value, copies) {
   const copy = Array.isArray(value) ? [] : {};
   copies.set(value, copy);
   for (const [key, property] of Object.entries(value)) copy[key] = copyValue(property, copies);
+  // A phone caches the copy, so a later change to the original would not reach the UI runtime.
+  Object.freeze(value);
   return copy;
 }
 
@@ -76,12 +89,15 @@ function copyCallbacks(argument) {
 
 function wrapExport(name, value) {
   if (name === 'scheduleOnRN')
-    return (callback, ...args) => value(callback.original ?? callback, ...args);
+    return (callback, ...args) =>
+      callback.original
+        ? value(callback.original, ...structuredClone(args))
+        : value(callback, ...args);
   if (!WORKLET_HOST_PATTERN.test(String(name))) return value;
   const callHost = (...args) => {
     const hasCopiedArguments = name === 'scheduleOnUI' && isAppWorklet(args[0]);
     const uiArguments = hasCopiedArguments ? copyValue(args, new Map()) : args.map(copyCallbacks);
-    uiArgumentsByHost.set(name, uiArguments);
+    uiCallsByHost.set(name, [...(uiCallsByHost.get(name)?.slice(-1) ?? []), uiArguments]);
     return value(...uiArguments);
   };
   return value && Object.assign(callHost, value);
@@ -98,4 +114,4 @@ function routeWorkletsToUiRuntime(library, overrides = {}) {
   });
 }
 
-module.exports = { routeWorkletsToUiRuntime, uiArgumentsByHost };
+module.exports = { routeWorkletsToUiRuntime, uiCallsByHost, workletCallCounts };

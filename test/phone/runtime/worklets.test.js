@@ -1,0 +1,112 @@
+/** Drives each gesture through its serialised worklets, in the order in which a phone sends events. */
+import { act, screen, waitFor } from '@testing-library/react-native/pure';
+import { PointerType, State } from 'react-native-gesture-handler';
+import { TABLET } from '../../support/viewports';
+import { app, findElement, openRoute, pressElement, resizeWindow } from './runningApp';
+import { uiCallsByHost, workletCallCounts } from './uiRuntime';
+
+const createPen = (x, y) => ({ id: 0, x, y, pointerType: PointerType.STYLUS, pressure: 0.5 });
+const createFinger = (id, x, y) => ({ id, x, y, pointerType: PointerType.TOUCH });
+const getPageWidth = () => screen.getByTestId('page-0').props.style.width;
+
+function sendTouches(callbackName, touches) {
+  const [gesture] = uiCallsByHost.get('useManualGesture').at(-1);
+  const event = { changedTouches: touches, allTouches: touches, state: State.ACTIVE };
+  return act(async () => gesture[callbackName](event));
+}
+
+/** `getTouches` maps a fraction of the drag to the touches. */
+async function dragTouches(getTouches, beforeRelease) {
+  await sendTouches('onTouchesDown', getTouches(0));
+  for (let step = 1; step <= 80; step++) await sendTouches('onTouchesMove', getTouches(step / 80));
+  await beforeRelease?.();
+  await sendTouches('onTouchesUp', getTouches(1));
+}
+
+function drawCircle(radiusDp, beforeRelease) {
+  const getPen = (angle) =>
+    createPen(300 + radiusDp * Math.cos(angle), 300 + radiusDp * Math.sin(angle));
+  return dragTouches((fraction) => [getPen(2 * Math.PI * fraction)], beforeRelease);
+}
+
+function waitForWorkletCall(functionName) {
+  const getCallCount = () =>
+    [...workletCallCounts].find(([name]) => name.startsWith(`${functionName}_`))?.[1];
+  return waitFor(() => expect(getCallCount()).toBeGreaterThan(0));
+}
+
+beforeAll(() => resizeWindow(TABLET));
+
+describe('a notebook', () => {
+  beforeEach(() => openRoute('/notebook/[documentId]'));
+
+  it('rejects a palm that lands first, and stores the stroke of the pen', async () => {
+    await sendTouches('onTouchesDown', [createFinger(1, 500, 600)]);
+    await dragTouches((fraction) => [
+      createPen(260 + 80 * fraction, 260 + 80 * Math.abs(((8 * fraction) % 2) - 1)),
+    ]);
+    await sendTouches('onTouchesCancel', [createFinger(1, 500, 600)]);
+    await findElement('Page 1 of 1, 1 stroke');
+    await waitFor(async () => {
+      const { sizeBytes } = await app.services.storage.library.getDocument(app.notebook.id);
+      expect(sizeBytes).toBeGreaterThan(app.notebook.sizeBytes);
+    });
+  });
+
+  it('snaps a held marker stroke to a shape', async () => {
+    await pressElement('Highlighter pen');
+    await drawCircle(60, () => waitForWorkletCall('snapActiveStroke'));
+    await findElement('Page 1 of 1, 2 strokes');
+  });
+
+  it('selects, drags and deletes strokes with the lasso', async () => {
+    await pressElement('Lasso');
+    await drawCircle(120);
+    await findElement('Duplicate');
+    await dragTouches((fraction) => [createPen(300 + 100 * fraction, 300)]);
+    await pressElement('Delete');
+    await findElement('Page 1 of 1, 0 strokes');
+  });
+
+  it('zooms with a pinch', async () => {
+    const widthDp = getPageWidth();
+    await dragTouches((fraction) =>
+      [-1, 1].map((sign, id) => createFinger(id, 400 + sign * 100 * (1 + fraction), 400)),
+    );
+    await waitFor(() => expect(getPageWidth() / widthDp).toBeCloseTo(2, 1));
+  });
+});
+
+it('scrolls a PDF with a finger and with the scrubber', async () => {
+  await openRoute('/reader/[documentId]');
+  await dragTouches((fraction) => [createFinger(0, 400, 600 - 200 * fraction)]);
+  const [scrubber] = uiCallsByHost.get('usePanGesture').at(-1);
+  await act(async () => {
+    scrubber.onBegin({ absoluteY: 0 });
+    scrubber.onUpdate({ absoluteY: TABLET.height });
+    scrubber.onFinalize();
+  });
+  await findElement('3 of 3');
+});
+
+it('reorders pages with a drag', async () => {
+  await openRoute('/organiser/[documentId]');
+  const [[longPressPan], [mousePan]] = uiCallsByHost.get('usePanGesture').slice(-2);
+  await act(async () => {
+    uiCallsByHost
+      .get('useAnimatedScrollHandler')
+      .at(-1)[0]({ contentOffset: { y: 0 } });
+    mousePan.onBegin({ pointerType: PointerType.MOUSE });
+    longPressPan.onBegin({ x: 100, y: 150 });
+    longPressPan.onActivate({ x: 100, y: 150 });
+    longPressPan.onUpdate({ x: 300, y: 150 });
+  });
+  await waitForWorkletCall('getAutoScrollVelocity');
+  await act(async () => longPressPan.onDeactivate({ canceled: false }));
+  await findElement('Page 2, was page 1');
+});
+
+it('has called every worklet that reached the UI runtime', () => {
+  expect([...workletCallCounts].filter(([, callCount]) => callCount === 0)).toEqual([]);
+  expect(workletCallCounts.size).toBeGreaterThan(100);
+});
