@@ -139,9 +139,7 @@ export class File extends Entry {
 export const FileMode = { ReadOnly: 'r', Append: 'wa' };
 
 export const Paths = {
-  document: Object.assign(new Directory('file:///app/files'), {
-    parentDirectory: new Directory('file:///app'),
-  }),
+  document: new Directory('file:///app/files'),
   cache: new Directory('file:///app/cache'),
   availableDiskSpace: 2 ** 32,
 };

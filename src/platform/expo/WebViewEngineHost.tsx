@@ -39,7 +39,7 @@ export function WebViewEngineHost({
         originWhitelist={['file://*']}
         allowFileAccess
         allowFileAccessFromFileURLs
-        allowingReadAccessToURL={Paths.document.parentDirectory.uri}
+        allowingReadAccessToURL={Paths.document.uri}
         onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
         onError={({ nativeEvent }) => handleFailure(`load failed: ${nativeEvent.description}`)}
         onContentProcessDidTerminate={() => handleFailure('the content process terminated')}

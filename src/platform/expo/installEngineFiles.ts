@@ -21,11 +21,11 @@ async function installAsset(assetId: number, directory: Directory): Promise<File
 }
 
 /**
- * Copies the engine page and its fonts to the cache directory. A WKWebView can read below only
- * one directory, and the app bundle is outside the data container that holds the library.
+ * Copies the engine page and its fonts beside the library. A WKWebView can read below only one
+ * directory, and on a device it is reported not to read both Caches and Documents (rdar://47312604).
  */
 export async function installEngineFiles(): Promise<EngineFiles> {
-  const directory = new Directory(Paths.cache, 'engine');
+  const directory = new Directory(Paths.document, 'engine');
   directory.create({ idempotent: true, intermediates: true });
   const page = await installAsset(ENGINE_PAGE_ASSET_ID, directory);
   const currentNames = new Set([page.name]);

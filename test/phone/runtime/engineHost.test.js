@@ -2,7 +2,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { Asset } from 'expo-asset';
 import { createElement } from 'react';
 import { WebViewEngineHost } from '../../../src/platform/expo/WebViewEngineHost';
-import { addExternalFile, File } from '../../fakes/expoFileSystem';
+import { addExternalFile, File, Paths } from '../../fakes/expoFileSystem';
 
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('../../../src/platform/engineAssets', () => ({
@@ -27,6 +27,7 @@ async function mountHost(hash) {
 
 it('loads the page and fonts from below the directory that the WebView may read', async () => {
   const { webView, onConnect } = await mountHost('first');
+  expect(webView.props.allowingReadAccessToURL).toBe(Paths.document.uri);
   for (const url of [webView.props.source.uri, onConnect.mock.lastCall[0].fontUrls.latin]) {
     expect(new File(url).exists).toBe(true);
     expect(url.startsWith(webView.props.allowingReadAccessToURL)).toBe(true);
