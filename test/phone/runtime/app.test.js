@@ -30,13 +30,13 @@ const SHEETS = [
   [NOTEBOOK, ['Share'], 'Print'],
   [NOTEBOOK, ['Zoom window'], 'Next line'],
   [READER, ['Outline'], 'Introduction'],
-  [READER, ['Thumbnails'], /^Page 3$/],
+  [READER, ['Thumbnails'], 'Go to page 3'],
   [READER, ['Bookmarks'], /^No bookmarks/],
   [READER, ['Notes'], /^No notes/],
   [READER, ['Go to page'], 'Cancel'],
   [READER, ['Share'], 'Flattened'],
   [READER, ['Insert', 'Signature'], 'Signature pad'],
-  [ORGANISER, ['Insert', 'Grid page'], /new grid page$/],
+  [ORGANISER, ['Insert'], 'Grid page'],
 ];
 
 describe.each([

@@ -5,6 +5,14 @@ const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const TRANSFORMED_PACKAGES =
   '@?react-native|@?expo|@shopify|@gorhom|standard-navigation|reanimated|lucide|mobx|uuid|birpc|rbush|quickselect|p-|is-network-error|mediabunny|image-dimensions';
 
+/** Metro prefers the `react-native` field. The worklets of a CommonJS build capture whole modules. */
+const SOURCE_ENTRIES = Object.fromEntries(
+  ['@gorhom/bottom-sheet', 'reanimated-color-picker'].map((name) => [
+    `^${name}$`,
+    `<rootDir>/node_modules/${name}/${require(`${name}/package.json`)['react-native']}`,
+  ]),
+);
+
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   // Jest accepts these only at the top level.
@@ -17,7 +25,7 @@ function createProject(platform) {
       ...babelOptions,
       // Selects the Babel transforms of a phone build.
       caller: { ...babelOptions.caller, engine: 'hermes' },
-      plugins: [require.resolve('./requireContextPlugin')],
+      plugins: [require.resolve('./metroImportsPlugin')],
     },
   ];
   return {
@@ -26,6 +34,7 @@ function createProject(platform) {
     roots: [__dirname],
     testMatch: ['**/*.test.js'],
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs'],
+    moduleNameMapper: { ...preset.moduleNameMapper, ...SOURCE_ENTRIES },
     testEnvironment: require.resolve('./environment'),
     resolver: 'react-native-reanimated/jest/resolver',
     transform: { ...preset.transform, [SCRIPT_PATTERN]: transformer, '\\.mjs$': transformer },
