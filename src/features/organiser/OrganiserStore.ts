@@ -1,5 +1,6 @@
 import { action, makeObservable, observableRef, runInAction } from 'mobx';
 import type { Document, Page, PaperStyle } from '../../domain/entities';
+import { assertPageCount } from '../../domain/limits';
 import { buildExtractPlan, buildReplacePlan } from '../../domain/pages/buildPlans';
 import {
   createDraft,
@@ -78,6 +79,7 @@ export class OrganiserStore {
 
   /** The new page is upright, and as large as the page before it appears. */
   async insertPaper(paperStyle: PaperStyle): Promise<void> {
+    assertPageCount(this.draft.pages.length + 1);
     const previousPage = this.draft.pages[getInsertionIndex(this.draft) - 1];
     const { width, height } = getDisplayedSize(await this.getGeometry(previousPage.content));
     const geometry: PageGeometry = { widthPt: width, heightPt: height, rotation: 0 };
