@@ -6,6 +6,8 @@ import type { PageHitCount, PageTextStore } from './PageTextStore';
 const BATCH_PAGE_COUNT = 16;
 /** Keeps the engine busy while a finished batch is being stored and searched. */
 const SEARCH_CONCURRENT_BATCH_COUNT = 8;
+/** Each report costs a query and a render, behind which the storing of batches waits. */
+const REPORT_INTERVAL_MS = 250;
 
 export interface SearchProgress {
   /** The next pages that have hits, in page order. */
@@ -41,20 +43,23 @@ export class TextIndex {
     onProgress: (progress: SearchProgress) => void,
   ): Promise<void> {
     const missingBatches = await this.getMissingBatches();
-    for (let startBatch = 0; startBatch < this.batchCount;) {
+    let nextReportTimeMs = 0;
+    for (let startBatch = 0, endBatch = 0; endBatch < this.batchCount;) {
       throwIfAborted(signal);
       const batches = Array.from({ length: SEARCH_CONCURRENT_BATCH_COUNT }, (_, offset) =>
-        this.indexBatch(startBatch + offset),
+        this.indexBatch(endBatch + offset),
       );
       // A later batch that fails stays missing, so the loop retries it and then throws.
       void Promise.allSettled(batches);
       await batches[0];
-      let endBatch = startBatch + 1;
+      endBatch++;
       while (endBatch < this.batchCount && !missingBatches.has(endBatch)) endBatch++;
+      if (endBatch < this.batchCount && Date.now() < nextReportTimeMs) continue;
       const pages = await this.countHits(foldedQuery, startBatch, endBatch, signal);
       throwIfAborted(signal);
       onProgress({ pages, fraction: endBatch / this.batchCount });
       startBatch = endBatch;
+      nextReportTimeMs = Date.now() + REPORT_INTERVAL_MS;
     }
   }
 
