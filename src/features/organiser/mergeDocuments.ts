@@ -1,6 +1,7 @@
 import type { Document } from '../../domain/entities';
 import { buildMergePlan } from '../../domain/pages/buildPlans';
 import { AbortError, type TaskOptions } from '../../domain/task';
+import type { PdfSource } from '../../pdf/rpc/types';
 import type { PdfSession, PdfSessions } from '../pdfSession/PdfSessions';
 import { executePagePlan, type PagePlanServices } from './executePagePlan';
 
@@ -10,6 +11,11 @@ export interface OrganiserServices extends PagePlanServices {
 
 export type DocumentPair = readonly [Document, Document];
 
+interface MergeInput {
+  readonly document: Document;
+  readonly source: PdfSource;
+}
+
 /** Asks for the password of each locked file. Rejects with `AbortError` if the user declines. */
 export async function mergeDocuments(
   services: OrganiserServices,
@@ -17,19 +23,22 @@ export async function mergeDocuments(
   options?: TaskOptions,
 ): Promise<Document> {
   const sessions: PdfSession[] = [];
-  try {
-    for (const document of documents) {
-      const session = await services.pdfSessions.open(document);
-      if (!session) throw new AbortError();
-      sessions.push(session);
+  /** Opens only an encrypted file, whose stored page count is 0 until it is first unlocked. */
+  const resolveInput = async (document: Document): Promise<MergeInput> => {
+    if (!document.encrypted && document.fileId !== null) {
+      const path = await services.storage.files.getFilePath(document.fileId);
+      return { document, source: { path, password: null } };
     }
-    // The stored page count of a file that was locked until now is 0.
-    const [first, second] = documents.map((document, index) => ({
-      ...document,
-      pageCount: sessions[index].pdf.pageCount,
-    }));
-    const sources = sessions.map((session) => session.source);
-    return await executePagePlan(services, buildMergePlan(first, second), sources, options);
+    const session = await services.pdfSessions.open(document);
+    if (!session) throw new AbortError();
+    sessions.push(session);
+    return { document: { ...document, pageCount: session.pdf.pageCount }, source: session.source };
+  };
+  try {
+    const first = await resolveInput(documents[0]);
+    const second = await resolveInput(documents[1]);
+    const plan = buildMergePlan(first.document, second.document);
+    return await executePagePlan(services, plan, [first.source, second.source], options);
   } finally {
     for (const session of sessions) session.release();
   }
