@@ -1,6 +1,7 @@
 import type { FormField } from '../domain/forms/formField';
 import type { FieldTextRequest } from '../domain/forms/widgetAppearance';
 import type { PageGeometry } from '../domain/pageGeometry';
+import type { PageItem } from '../domain/pageItems';
 import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../domain/pdfContent';
 import type { TaskOptions } from '../domain/task';
 import type { TextLayout } from '../domain/text/textLayout';
@@ -12,6 +13,11 @@ export interface RequestOptions {
   /** Defaults to `visible`. */
   readonly priority?: RequestPriority;
   readonly signal?: AbortSignal;
+}
+
+export interface WriteOptions extends TaskOptions {
+  /** Needed for a job with a `StoredNotebookPage`. */
+  readonly readPageItems?: (pageId: string) => Promise<PageItem[]>;
 }
 
 /** An open file. It stays valid across engine restarts. Methods reject with `PdfError` or `AbortError`. */
@@ -64,6 +70,6 @@ export interface PdfEngine {
   writePdf(
     job: WriteJob,
     outputPath: string,
-    options?: TaskOptions,
+    options?: WriteOptions,
   ): Promise<{ pageCount: number }>;
 }

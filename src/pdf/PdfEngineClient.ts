@@ -2,13 +2,14 @@ import { observable, runInAction } from 'mobx';
 import type { FormField } from '../domain/forms/formField';
 import type { FieldTextRequest } from '../domain/forms/widgetAppearance';
 import { MAX_EDIT_SIZE_BYTES, MAX_IMPORT_SIZE_BYTES } from '../domain/limits';
-import { AbortError, throwIfAborted, type TaskOptions } from '../domain/task';
+import type { PageItem } from '../domain/pageItems';
+import { AbortError, throwIfAborted } from '../domain/task';
 import type { TextBoxLayout, TextBoxLayoutRequest } from '../domain/textBox';
 import type { FileSystem } from '../platform/FileSystem';
 import { EngineChannel } from './EngineChannel';
 import { openRemoteDocument } from './openRemoteDocument';
 import { OutputFile, type OutputFileSystem } from './OutputFile';
-import type { PdfDocument, PdfEngine } from './PdfEngine';
+import type { PdfDocument, PdfEngine, WriteOptions } from './PdfEngine';
 import type { Rpc } from './rpc/createRpc';
 import type { EngineApi, FileLocation, WriteCallbacks } from './rpc/protocol';
 import { PdfError, type PdfSource, type RequestPriority } from './rpc/types';
@@ -16,10 +17,22 @@ import type { WriteJob } from './rpc/writeJob';
 
 export type EngineFileSystem = OutputFileSystem & Pick<FileSystem, 'getFileSize' | 'getFileUrl'>;
 
-interface ActiveWrite extends TaskOptions {
+interface ActiveWrite extends WriteOptions {
   readonly output: OutputFile;
   /** The ID of the current attempt. */
   requestId?: number;
+  /** The error of `readPageItems`, whose type is lost on its way through the engine. */
+  readError?: unknown;
+}
+
+async function readPageItems(write: ActiveWrite, pageId: string): Promise<PageItem[]> {
+  try {
+    if (!write.readPageItems) throw new TypeError(`pageId ${pageId} needs options.readPageItems`);
+    return await write.readPageItems(pageId);
+  } catch (error) {
+    write.readError = error;
+    throw error;
+  }
 }
 
 function getJobSources(job: WriteJob): readonly PdfSource[] {
@@ -47,6 +60,7 @@ export class PdfEngineClient implements PdfEngine {
   private readonly activeWrites = new Set<ActiveWrite>();
   private readonly callbacks: WriteCallbacks = {
     locateFile: (path) => this.locateFile(path),
+    readPageItems: (requestId, pageId) => readPageItems(this.getWrite(requestId), pageId),
     reportProgress: (requestId, fraction) => this.getWrite(requestId).onProgress?.(fraction),
     startOutput: (requestId, prefixPath) => this.getWrite(requestId).output.start(prefixPath),
     appendOutput: (requestId, base64) => this.getWrite(requestId).output.appendBase64(base64),
@@ -103,7 +117,7 @@ export class PdfEngineClient implements PdfEngine {
   async writePdf(
     job: WriteJob,
     outputPath: string,
-    options: TaskOptions = {},
+    options: WriteOptions = {},
   ): Promise<{ pageCount: number }> {
     const inputs = await Promise.all(getJobSources(job).map(({ path }) => this.locateFile(path)));
     const inputSizeBytes = inputs.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
@@ -121,7 +135,7 @@ export class PdfEngineClient implements PdfEngine {
       return result;
     } catch (error) {
       await write.output.discard();
-      throw error;
+      throw write.readError ?? error;
     }
   }
 

@@ -75,6 +75,18 @@ async function buildExportJob(
   return job.pages.length > 0 || canFlattenEmbeddedMarks || needsDecryption ? job : null;
 }
 
+function writePdf(
+  { storage, pdfEngine }: Pick<ExportServices, 'storage' | 'pdfEngine'>,
+  job: WriteJob,
+  outputPath: string,
+  taskOptions: TaskOptions,
+): Promise<{ pageCount: number }> {
+  return pdfEngine.writePdf(job, outputPath, {
+    ...taskOptions,
+    readPageItems: (pageId) => storage.items.listPageItems(pageId),
+  });
+}
+
 function getPdfName({ kind, name }: Document): string {
   return kind === 'pdf' ? name : `${name}.pdf`;
 }
@@ -86,13 +98,13 @@ export async function exportDocument(
   request: ExportRequest,
   taskOptions: TaskOptions = {},
 ): Promise<ExportedFile> {
-  const { storage, fileSystem, pdfEngine } = services;
+  const { storage, fileSystem } = services;
   const document = await reloadDocument(storage, requestedDocument);
   const job = await buildExportJob(services, document, request);
   const name = getPdfName(document);
   const file = await storage.files.createOutgoingFile(name);
   return discardOnFailure(storage, file, async () => {
-    if (job) await pdfEngine.writePdf(job, file.path, taskOptions);
+    if (job) await writePdf(services, job, file.path, taskOptions);
     else await fileSystem.copyFile(await storage.files.getFilePath(document.fileId!), file.path);
     throwIfAborted(taskOptions.signal);
     return { ...file, name };
@@ -109,7 +121,7 @@ export async function exportNotebookToLibrary(
   const job = await buildNotebookJob(storage, notebook);
   const file = await storage.files.createTemporaryFile('pdf');
   return discardOnFailure(storage, file, async () => {
-    const { pageCount } = await pdfEngine.writePdf(job, file.path, taskOptions);
+    const { pageCount } = await writePdf({ storage, pdfEngine }, job, file.path, taskOptions);
     throwIfAborted(taskOptions.signal);
     const { folderId } = notebook;
     const name = getPdfName(notebook);

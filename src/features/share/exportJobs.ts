@@ -23,14 +23,17 @@ async function readPages(
   return [...pagesById.values()];
 }
 
+function getPaper({ id, geometry, paperStyle }: Page): Omit<NotebookExportPage, 'items'> {
+  if (!geometry || !paperStyle) throw new TypeError(`page ${id} has no geometry or paperStyle`);
+  return { geometry, paperStyle };
+}
+
 async function readNotebookPages(
   storage: Storage,
   notebookId: string,
 ): Promise<NotebookExportPage[]> {
-  return (await readPages(storage, notebookId)).map(({ id, geometry, paperStyle, items }) => {
-    if (!geometry || !paperStyle) throw new TypeError(`page ${id} has no geometry or paperStyle`);
-    return { geometry, paperStyle, items };
-  });
+  const pages = await readPages(storage, notebookId);
+  return pages.map((page) => ({ ...getPaper(page), items: page.items }));
 }
 
 async function getImagePaths(
@@ -45,8 +48,10 @@ async function getImagePaths(
 }
 
 export async function buildNotebookJob(storage: Storage, notebook: Document): Promise<NotebookJob> {
-  const pages = await readNotebookPages(storage, notebook.id);
-  const imagePathsByFileId = await getImagePaths(storage, pages);
+  const storedPages = await storage.pages.listPages(notebook.id);
+  const pages = storedPages.map((page) => ({ ...getPaper(page), pageId: page.id }));
+  const items = await storage.items.listDocumentItems(notebook.id, ['image']);
+  const imagePathsByFileId = await getImagePaths(storage, [{ items }]);
   return { type: 'notebook', title: notebook.name, pages, imagePathsByFileId };
 }
 

@@ -2,6 +2,7 @@
 import type { FormField } from '../../domain/forms/formField';
 import type { FieldTextRequest } from '../../domain/forms/widgetAppearance';
 import type { PageGeometry } from '../../domain/pageGeometry';
+import type { PageItem } from '../../domain/pageItems';
 import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../../domain/pdfContent';
 import type { TextLayout } from '../../domain/text/textLayout';
 import type { TextBoxLayout, TextBoxLayoutRequest } from '../../domain/textBox';
@@ -88,6 +89,7 @@ export interface EngineApi {
 /** What the app offers to a running write. */
 export interface WriteCallbacks {
   locateFile(path: string): Promise<FileLocation>;
+  readPageItems(requestId: number, pageId: string): Promise<PageItem[]>;
   reportProgress(requestId: number, fraction: number): void;
   /** Starts the output as an empty file, or as a copy of `prefixPath`. */
   startOutput(requestId: number, prefixPath: string | null): Promise<void>;

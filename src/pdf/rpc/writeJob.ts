@@ -10,6 +10,11 @@ export interface NotebookExportPage {
   readonly items: readonly PageItem[];
 }
 
+/** The writer requests the items when it needs them, so no message holds a whole notebook. */
+interface StoredNotebookPage extends Omit<NotebookExportPage, 'items'> {
+  readonly pageId: string;
+}
+
 export interface AnnotatedExportPage {
   readonly pageIndex: number;
   readonly items: readonly PageItem[];
@@ -20,7 +25,7 @@ export interface AnnotatedExportPage {
 export interface NotebookJob {
   readonly type: 'notebook';
   readonly title: string;
-  readonly pages: readonly NotebookExportPage[];
+  readonly pages: readonly (NotebookExportPage | StoredNotebookPage)[];
   readonly imagePathsByFileId: Readonly<Record<string, string>>;
 }
 

@@ -58,12 +58,12 @@ export class WritingService {
   async writePdf(requestId: number, jobJson: string): Promise<{ pageCount: number }> {
     const reportProgress = this.createProgressReporter(requestId);
     const job = JSON.parse(jobJson) as WriteJob;
-    const { bytes, prefix, expected } = await this.createOutput(job, reportProgress);
+    const { bytes, prefix, expected } = await this.createOutput(requestId, job, reportProgress);
 
     const startOffset = prefix?.sizeBytes ?? 0;
     const environment = await this.environment;
     // Each chunk is encoded while the app writes the previous one.
-    let previousCall = this.app.startOutput(requestId, prefix?.path ?? null);
+    let previousCall = Promise.resolve();
     for (let offset = startOffset; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
       const fraction = (offset - startOffset) / (bytes.length - startOffset);
       reportProgress(PROGRESS_AFTER_VERIFICATION + fraction * (1 - PROGRESS_AFTER_VERIFICATION));
@@ -77,13 +77,21 @@ export class WritingService {
   }
 
   private async createOutput(
+    requestId: number,
     job: WriteJob,
     reportProgress: (fraction: number) => void,
   ): Promise<WriteOutput> {
     const context = await this.createContext(reportProgress);
-    const output = await runWriteJob(job, context);
+    const output = await runWriteJob(job, {
+      ...context,
+      readPageItems: (pageId) => this.app.readPageItems(requestId, pageId),
+    });
     const { pdfium } = await this.environment;
-    await verifyOutput(pdfium, job, output, (path) => context.readFile(path));
+    // The app copies the unchanged prefix meanwhile. New bytes follow only after verification.
+    await Promise.all([
+      this.app.startOutput(requestId, output.prefix?.path ?? null),
+      verifyOutput(pdfium, job, output, (path) => context.readFile(path)),
+    ]);
     return output;
   }
 

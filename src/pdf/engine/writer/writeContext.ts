@@ -1,3 +1,4 @@
+import type { PageItem } from '../../../domain/pageItems';
 import type { FontScript } from '../../rpc/protocol';
 
 /** What the writing worker provides to a job. Node tests provide the same. */
@@ -5,6 +6,8 @@ export interface WriteContext {
   /** Reads a file that the job names by `FileSystem` path. */
   readFile(path: string): Promise<Uint8Array>;
   readFont(script: FontScript): Promise<Uint8Array>;
+  /** Needed for a `StoredNotebookPage`. */
+  readPageItems?(pageId: string): Promise<PageItem[]>;
   /** Saves `bytes` through PDFium, which repairs most damaged files. */
   rewriteWithPdfium(bytes: Uint8Array, options: { password: string | null }): Promise<Uint8Array>;
   reportProgress(fraction: number): void;
