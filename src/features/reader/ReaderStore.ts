@@ -91,17 +91,20 @@ export class ReaderStore {
     const controller = new AbortController();
     const { signal } = controller;
     this.bookmarks.loadBookmarks(this.document.id).catch(reportError);
-    const timers = [
-      setTimeout(() => {
+    let indexingTimer: ReturnType<typeof setTimeout> | undefined;
+    when(
+      () => this.editor.hasDrawnView,
+      () => {
         this.navigation.loadPageLabels(this.session.pdf).catch(reportError);
         this.prefetchVisiblePages();
-      }, PREFETCH_DELAY_MS),
-      // A search extracts the pages that this leaves missing, and reports their failure.
-      setTimeout(
-        () => void Promise.allSettled([this.session.textIndex.indexMissingPages(signal)]),
-        INDEXING_DELAY_MS,
-      ),
-    ];
+        // A search extracts the pages that this leaves missing, and reports their failure.
+        indexingTimer = setTimeout(
+          () => void Promise.allSettled([this.session.textIndex.indexMissingPages(signal)]),
+          INDEXING_DELAY_MS,
+        );
+      },
+      { signal },
+    );
     reaction(
       () => viewport.restCamera,
       () => this.prefetchVisiblePages(),
@@ -113,7 +116,7 @@ export class ReaderStore {
       { signal },
     );
     return () => {
-      timers.forEach(clearTimeout);
+      clearTimeout(indexingTimer);
       controller.abort();
       this.showPanel(null);
     };
