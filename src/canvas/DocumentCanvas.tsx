@@ -1,5 +1,5 @@
 import { Observer, observer } from 'mobx-react-lite';
-import { useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction } from 'react-native-reanimated';
@@ -30,9 +30,13 @@ const CLIPPED_OVERFLOW = (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden'
 
 function useCameraReports({ live, handleCameraChange }: Viewport): void {
   useAnimatedReaction(
-    () => ({ camera: readCamera(live), isHeld: live.isHeld.get() }),
-    ({ camera, isHeld }, previous) => {
-      if (previous) scheduleOnRN(handleCameraChange, camera, isHeld);
+    () => ({
+      camera: readCamera(live),
+      isHeld: live.isHeld.get(),
+      jumpCount: live.jumpCount.get(),
+    }),
+    ({ camera, isHeld, jumpCount }, previous) => {
+      if (previous) scheduleOnRN(handleCameraChange, camera, isHeld, jumpCount);
     },
   );
 }
@@ -51,6 +55,8 @@ export const DocumentCanvas = observer(function DocumentCanvas({
   const { scene, inputContext } = controller;
   const gesture = useCanvasGesture(inputContext);
   useCameraReports(viewport);
+  // Creating the surface is slow, so it follows the first tile requests and overlaps their rendering.
+  const hasSurface = useDeferredValue(viewport.isMeasured);
   useLayoutEffect(() => controller.setExtensions(extensions), [controller, extensions]);
   useLayoutEffect(() => controller.start(), [controller]);
   useEffect(
@@ -66,7 +72,7 @@ export const DocumentCanvas = observer(function DocumentCanvas({
       ]}
       onLayout={({ nativeEvent }) => viewport.setViewSize(nativeEvent.layout)}
     >
-      <SceneCanvas controller={controller} isNightMode={isNightMode} />
+      {hasSurface && <SceneCanvas controller={controller} isNightMode={isNightMode} />}
       <GestureDetector gesture={gesture}>
         <View
           collapsable={false}

@@ -139,8 +139,10 @@ export class TileLayer<Image extends TileImage, Update = never> {
   private refreshTiles(): void {
     const { view } = this;
     if (!view) return;
+    // A tile is rounded up to whole pixels, so it can touch the view although its page does not.
+    const visibleRect = inflateRect(view.visibleRect, -1 / view.pixelsPerPoint);
     const isVisible = ({ frame }: Tile<Image, Update>): boolean =>
-      frame.pixelsPerPoint === view.pixelsPerPoint && intersectsRect(frame.rect, view.visibleRect);
+      frame.pixelsPerPoint === view.pixelsPerPoint && intersectsRect(frame.rect, visibleRect);
     const isStale = (tile: Tile<Image, Update>): boolean =>
       !tile.isDrawn || tile.updates.length > 0;
     const visibleTiles = [...this.tiles.values()].filter(isVisible);

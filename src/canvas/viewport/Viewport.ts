@@ -16,6 +16,7 @@ import type { Unsubscribe } from '../../domain/task';
 import type { DocumentModel } from '../model/DocumentModel';
 import {
   createLiveCamera,
+  jumpCamera,
   moveCamera,
   replaceLayout,
   writeCamera,
@@ -42,6 +43,7 @@ export class Viewport {
   restCamera = this.camera;
   isAtRest = true;
   private latestCamera = this.camera;
+  private jumpCount = 0;
   private restTimer: ReturnType<typeof setTimeout> | undefined;
   /** The target of the last jump, which is the current page until the view moves. */
   private jumpPageId: string | null = null;
@@ -172,7 +174,7 @@ export class Viewport {
 
   setCamera(camera: Camera): void {
     this.publishCamera(pageLayout.clampCamera(this.layout, camera));
-    scheduleOnUI(writeCamera, this.live, this.camera, false);
+    scheduleOnUI(jumpCamera, this.live, this.camera, ++this.jumpCount);
   }
 
   scrollBy(offset: Point): void {
@@ -209,7 +211,9 @@ export class Viewport {
   }
 
   /** Receives each frame's camera from the UI thread. Most frames change nothing observable. */
-  handleCameraChange(camera: Camera, isHeld: boolean): void {
+  handleCameraChange(camera: Camera, isHeld: boolean, jumpCount: number): void {
+    // A report from before the latest jump would move the view back.
+    if (jumpCount < this.jumpCount) return;
     const { x, y, zoom } = this.latestCamera;
     const difference =
       Math.abs(camera.x - x) + Math.abs(camera.y - y) + Math.abs(camera.zoom - zoom);

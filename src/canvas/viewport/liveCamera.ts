@@ -27,6 +27,8 @@ export interface LiveCamera {
   readonly layout: SharedValue<PageLayout>;
   /** Whether fingers are moving the view. */
   readonly isHeld: SharedValue<boolean>;
+  /** The number of jumps from the JavaScript thread that the camera reflects. */
+  readonly jumpCount: SharedValue<number>;
   readonly maxZoom: number;
   readonly pixelRatio: number;
 }
@@ -44,6 +46,7 @@ export function createLiveCamera(
     zoom: makeMutable(1),
     layout: makeMutable(layout),
     isHeld: makeMutable(false),
+    jumpCount: makeMutable(0),
     maxZoom,
     pixelRatio,
   };
@@ -62,6 +65,12 @@ export function writeCamera(live: LiveCamera, camera: Camera, isAnimated: boolea
       isAnimated ? withTiming(clamped[key], { duration: ANIMATION_DURATION_MS }) : clamped[key],
     );
   }
+}
+
+export function jumpCamera(live: LiveCamera, camera: Camera, jumpCount: number): void {
+  'worklet';
+  writeCamera(live, camera, false);
+  live.jumpCount.set(jumpCount);
 }
 
 export function moveCamera(live: LiveCamera, from: Point, to: Point, scale: number): void {
