@@ -1,4 +1,4 @@
-import { observable, observe, when } from 'mobx';
+import { observable, observe, reaction, when } from 'mobx';
 import type { ChangeSet } from '../domain/changeSet';
 import type { Document, Page } from '../domain/entities';
 import { intersectsRect } from '../domain/geometry';
@@ -8,6 +8,7 @@ import { encodePoints } from '../domain/ink/pointCodec';
 import { getItemBounds } from '../domain/itemGeometry';
 import { getPageRect } from '../domain/pageGeometry';
 import type { Stroke } from '../domain/pageItems';
+import type { Unsubscribe } from '../domain/task';
 import type { PdfDocument } from '../pdf/PdfEngine';
 import type { Storage } from '../storage/Storage';
 import type { DrawnStroke } from './CanvasExtension';
@@ -46,12 +47,17 @@ export class Editor {
   readonly pdf: PdfDocument | null;
   readonly pageMeasurer: PageMeasurer | null;
   readonly reportError: (error: unknown) => void;
+  private readonly stopErrorReporting: Unsubscribe;
   private audioClock: AudioClock | null = null;
 
   constructor({ document, pages, pdf, storage, reportError }: EditorOptions) {
     this.pdf = pdf;
     this.reportError = reportError;
     this.model = new DocumentModel(document.id, pages, storage.items);
+    this.stopErrorReporting = reaction(
+      () => this.model.saveQueue.discardError,
+      (error) => reportError(error),
+    );
     this.pageMeasurer = pdf && new PageMeasurer(this.model, pdf, storage.pages);
     this.tools = new ToolStore(pdf ? 'read' : 'pen', {
       getSetting: (key, defaultValue) => storage.settings.getSetting(key, defaultValue),
@@ -111,6 +117,7 @@ export class Editor {
   }
 
   dispose(): void {
+    this.stopErrorReporting();
     this.viewport.dispose();
   }
 

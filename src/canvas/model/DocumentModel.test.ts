@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { afterEach, expect, it, vi } from 'vitest';
 import { buildPaperPages, buildStroke } from '../../../test/fixtures/sampleLibrary';
+import { buildPagePlan } from '../../../test/support/libraryState';
 import { createTestStorage } from '../../../test/support/testStorage';
 import { DocumentModel } from './DocumentModel';
 
@@ -66,6 +67,48 @@ it('keeps an unsaved stroke across reopening, and stores it when writes succeed 
   await vi.runOnlyPendingTimersAsync();
   await vi.waitFor(() => expect(model.saveQueue.failure).toBeNull());
   expect(await storage.items.listPageItems(pageId)).toHaveLength(1);
+});
+
+it('keeps an unsaved page across reopening', async () => {
+  const { storage, model, openModel } = await openNotebook();
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  vi.spyOn(storage.items, 'commitChange').mockRejectedValue(new Error('disk full'));
+  const [page] = buildPaperPages(1);
+  model.applyChange({ added: [], removed: [], insertedPages: [{ page, pageIndex: 1 }] });
+  await expect(model.saveQueue.flush()).rejects.toThrow('disk full');
+  expect(openModel().getPageIndex(page.id)).toBe(1);
+});
+
+it('stores the strokes that follow a change to a deleted page', async () => {
+  const { storage, pages, model } = await openNotebook(2);
+  await storage.pages.applyPagePlan(buildPagePlan([{ id: model.documentId }], [[1]]), null);
+  for (const { id } of pages) model.applyChange({ added: [buildStroke(id)], removed: [] });
+  await model.saveQueue.flush();
+  expect(await storage.items.listPageItems(pages[1].id)).toHaveLength(1);
+  expect(model.saveQueue.discardError).toMatchObject({ code: 'NOT_FOUND' });
+});
+
+it('stores a change to a trashed document, and discards one to a purged document', async () => {
+  const { storage, pageId, model } = await openNotebook();
+  const entries = [{ type: 'document', id: model.documentId }] as const;
+  await storage.trash.trashEntries(entries);
+  model.applyChange({ added: [buildStroke(pageId)], removed: [] });
+  await model.saveQueue.flush();
+  expect(await storage.items.listPageItems(pageId)).toHaveLength(1);
+
+  await storage.trash.purgeEntries(entries);
+  model.applyChange({ added: [buildStroke(pageId)], removed: [] });
+  await model.saveQueue.flush();
+  expect(model.saveQueue.unsavedChanges).toEqual([]);
+});
+
+it('is stale only after another model has changed the document', async () => {
+  const { pageId, model, openModel } = await openNotebook();
+  model.applyChange({ added: [buildStroke(pageId)], removed: [] });
+  const otherModel = openModel();
+  expect(model.isStale).toBe(false);
+  otherModel.applyChange({ added: [buildStroke(pageId)], removed: [] });
+  expect([model.isStale, otherModel.isStale]).toEqual([true, false]);
 });
 
 it('stores a pending edit as one undo step, and nothing of a cancelled one', async () => {

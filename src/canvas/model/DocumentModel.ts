@@ -34,6 +34,7 @@ export class DocumentModel {
   private readonly listeners = new Set<(change: ChangeSet) => void>();
   private readonly changeRules = new Set<ChangeRule>();
   private pendingEditCount = 0;
+  private knownChangeCount: number;
 
   constructor(
     readonly documentId: string,
@@ -41,6 +42,8 @@ export class DocumentModel {
     items: Pick<ItemRepository, 'listPageItems' | 'commitChange'>,
   ) {
     this.saveQueue = getSaveQueue(items, documentId);
+    this.pages = this.saveQueue.unsavedChanges.reduce(applyPageChanges, pages);
+    this.knownChangeCount = this.saveQueue.enqueuedCount;
     this.contents = new PageContentCache(items, this.saveQueue);
     makeObservable<this, 'pageIndexesById' | 'showChange' | 'storeChange'>(this, {
       pages: observableRef,
@@ -54,6 +57,11 @@ export class DocumentModel {
       showChange: action,
       storeChange: action,
     });
+  }
+
+  /** True once another model of the same document has changed it. */
+  get isStale(): boolean {
+    return this.knownChangeCount !== this.saveQueue.enqueuedCount;
   }
 
   /** Returns -1 for a page that is not in the document. */
@@ -145,6 +153,7 @@ export class DocumentModel {
   }
 
   private storeChange(change: ChangeSet): void {
+    this.knownChangeCount++;
     this.saveQueue.enqueueChange(change);
     this.canUndo = this.history.canUndo;
     this.canRedo = this.history.canRedo;

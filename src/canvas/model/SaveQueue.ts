@@ -1,6 +1,7 @@
 import { createAtom, makeAutoObservable, observableRef, when } from 'mobx';
 import type { ChangeSet } from '../../domain/changeSet';
 import type { ItemRepository } from '../../storage/Storage';
+import { getStorageErrorCode } from '../../storage/StorageError';
 
 type ChangeStore = Pick<ItemRepository, 'commitChange'>;
 
@@ -12,14 +13,22 @@ const failureAtom = createAtom('saveFailure');
 /** Stores one document's changes in order. A change that fails stays queued and is retried. */
 export class SaveQueue {
   unsavedChanges: readonly ChangeSet[] = [];
+  enqueuedCount = 0;
   /** The cause of the latest failure, until every queued change is stored. */
   failure: { readonly error: unknown } | null = null;
+  /** The cause of the latest discarded change, whose page or document had been deleted. */
+  discardError: unknown = null;
 
   constructor(private readonly commitChange: (change: ChangeSet) => Promise<void>) {
-    makeAutoObservable(this, { unsavedChanges: observableRef, failure: observableRef });
+    makeAutoObservable(this, {
+      unsavedChanges: observableRef,
+      failure: observableRef,
+      discardError: observableRef,
+    });
   }
 
   enqueueChange(change: ChangeSet): void {
+    this.enqueuedCount++;
     this.unsavedChanges = [...this.unsavedChanges, change];
     if (this.unsavedChanges.length === 1) this.saveNextChange();
   }
@@ -32,18 +41,23 @@ export class SaveQueue {
 
   private saveNextChange(): void {
     this.commitChange(this.unsavedChanges[0]).then(
-      () => this.handleSuccess(),
+      () => this.advanceQueue(),
       (error: unknown) => this.handleFailure(error),
     );
   }
 
-  private handleSuccess(): void {
+  private advanceQueue(): void {
     this.unsavedChanges = this.unsavedChanges.slice(1);
     if (this.unsavedChanges.length > 0) this.saveNextChange();
     else this.failure = null;
   }
 
   private handleFailure(error: unknown): void {
+    // No retry can succeed, and retrying would block every later change.
+    if (getStorageErrorCode(error) === 'NOT_FOUND') {
+      this.discardError = error;
+      return this.advanceQueue();
+    }
     this.failure = { error };
     failureAtom.reportChanged();
     setTimeout(() => this.saveNextChange(), RETRY_INTERVAL_MS);

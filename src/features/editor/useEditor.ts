@@ -45,7 +45,7 @@ function usePositionSaving({ model, viewport }: Editor): void {
 
 /**
  * Returns the editor of a document. It is replaced, with an empty undo history, when `pdf` changes
- * or another screen has changed the pages. `pdf` must belong to `stored.document.fileId`.
+ * or another screen has changed the document. `pdf` must belong to `stored.document.fileId`.
  */
 export function useEditor(stored: StoredDocument, pdf: PdfDocument | null): Editor {
   const { storage } = useServices();
@@ -59,7 +59,8 @@ export function useEditor(stored: StoredDocument, pdf: PdfDocument | null): Edit
   const [state, setState] = useState(() => ({ pages: stored.pages, editor: createEditor() }));
   const { editor } = state;
   if (state.pages !== stored.pages || editor.pdf !== pdf) {
-    const isCurrent = editor.pdf === pdf && hasSamePages(editor.model.pages, stored.pages);
+    const isCurrent =
+      editor.pdf === pdf && !editor.model.isStale && hasSamePages(editor.model.pages, stored.pages);
     setState({ pages: stored.pages, editor: isCurrent ? editor : createEditor() });
   }
   useEffect(() => () => editor.dispose(), [editor]);
