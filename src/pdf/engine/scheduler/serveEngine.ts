@@ -1,3 +1,4 @@
+import { throwIfAborted } from '../../../domain/task';
 import { createJsonPort, createRpc, type Rpc, type RpcPort } from '../../rpc/createRpc';
 import {
   READY_MESSAGE,
@@ -34,7 +35,12 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
     configure: runtime.configure,
     checkLiveness: () => undefined,
     readDocument: (requestId, request) =>
-      trackRequest(requestId, (signal) => readScheduler.readDocument(request, signal)),
+      trackRequest(requestId, async (signal) => {
+        const result = await readScheduler.readDocument(request, signal);
+        // A fast scroll cancels tiles while they render. Their images need not cross the bridge.
+        throwIfAborted(signal);
+        return result;
+      }),
     prepareWriter: () =>
       runSpeculatively(writeQueue.runCall((rpc) => rpc.warmUp(), { timeoutMs: QUERY_TIMEOUT_MS })),
     writePdf: (requestId, request) =>
