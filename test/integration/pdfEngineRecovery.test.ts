@@ -73,6 +73,31 @@ describe('reading', () => {
     expect(handleRender.mock.calls.flat()).toEqual([10, 50, 30, 20]);
   });
 
+  it('starts a visible request before an earlier prefetch of the same task', async () => {
+    const { pdf, handleRender } = await startEngine();
+    await flushMessages();
+    await Promise.all([
+      pdf.renderThumbnail(0, 10, { priority: 'prefetch' }),
+      pdf.renderThumbnail(0, 20),
+    ]);
+    expect(handleRender.mock.calls.flat()).toEqual([20, 10]);
+  });
+
+  it('pauses text extraction during a write, and still renders', async () => {
+    const { fileSystem, client, pdf, handleText } = await startEngine();
+    const writer = Promise.withResolvers<never>();
+    const openWriter = vi.spyOn(fileSystem, 'openWriter').mockReturnValue(writer.promise);
+    client.prepareWriter();
+    const write = client.writePdf(EXTRACT_JOB, 'output.pdf');
+    await vi.waitFor(() => expect(openWriter).toHaveBeenCalled(), { timeout: 20_000 });
+    const texts = pdf.getPageTexts(0, 3);
+    expect(await pdf.renderThumbnail(0, 10)).toMatchObject(IMAGE);
+    expect(handleText).not.toHaveBeenCalled();
+    writer.reject(new Error('ENOSPC'));
+    await expect(write).rejects.toThrow('ENOSPC');
+    expect(await texts).toHaveLength(3);
+  });
+
   it('repeats a request after a crash', async () => {
     const { pdf, handleRender } = await startEngine();
     handleRender.mockRejectedValueOnce(new WebAssembly.RuntimeError('unreachable'));
