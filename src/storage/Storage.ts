@@ -70,6 +70,8 @@ export interface DocumentQuery {
 export interface LibraryRepository {
   /** Notifies after each committed change that a library listing can show. */
   subscribe(listener: () => void): Unsubscribe;
+  /** Notifies once when `task` settles, instead of after each of its changes. */
+  deferNotifications<Result>(task: () => Promise<Result>): Promise<Result>;
   /** Also returns a document that is in the trash. */
   getDocument(documentId: string): Promise<Document | null>;
   listDocuments(folderId: string | null, query: DocumentQuery): Promise<Document[]>;

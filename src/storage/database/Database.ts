@@ -18,6 +18,7 @@ export class Database {
     damage: new Set<() => void>(),
   };
   private readonly session: Session;
+  private deferralCount = 0;
 
   constructor(private readonly connection: SqlConnection) {
     this.session = new Session(connection);
@@ -59,8 +60,18 @@ export class Database {
   /** Runs a transaction whose result a library listing can show. */
   async changeLibrary<Result>(task: Task<Result>): Promise<Result> {
     const result = await this.runTransaction(task);
-    this.emitEvent('libraryChange');
+    if (this.deferralCount === 0) this.emitEvent('libraryChange');
     return result;
+  }
+
+  async deferLibraryEvents<Result>(task: () => Promise<Result>): Promise<Result> {
+    this.deferralCount++;
+    try {
+      return await task();
+    } finally {
+      this.deferralCount--;
+      this.emitEvent('libraryChange');
+    }
   }
 
   async runStatement(query: Query): Promise<void> {

@@ -34,6 +34,8 @@ export function createLibraryRepository({
   return {
     subscribe: (listener) => database.subscribe('libraryChange', listener),
 
+    deferNotifications: (task) => database.deferLibraryEvents(task),
+
     getDocument: (documentId) => database.runTask((session) => findDocument(session, documentId)),
 
     listDocuments(folderId, { sortKey, isDescending, limit, offset }) {

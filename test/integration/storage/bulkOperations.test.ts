@@ -85,3 +85,16 @@ it('hashes each of many PDFs of equal size at most twice', async () => {
   expect(await findDuplicate(contents[3])).toMatchObject({ name: 'Invoice 3.pdf' });
   expect(digestSpy).toHaveBeenCalledTimes(2 * contents.length);
 });
+
+it('notifies once after a deferring task, also when it fails', async () => {
+  const { library } = (await createTestStorage()).storage;
+  const listener = vi.fn();
+  library.subscribe(listener);
+  const task = library.deferNotifications(async () => {
+    for (const name of ['A', 'B', '']) await library.createFolder(name, null);
+  });
+  await expect(task).rejects.toThrow('NAME_EMPTY');
+  expect(listener).toHaveBeenCalledTimes(1);
+  await library.createFolder('C', null);
+  expect(listener).toHaveBeenCalledTimes(2);
+});
