@@ -19,6 +19,7 @@ export {
   showTextDialog,
 } from './overlay/dialogs';
 export { Menu, MenuButton, useAnchorRef, type MenuItem } from './overlay/Menu';
+export { closeSheets } from './overlay/Overlay';
 export { Sheet } from './overlay/Sheet';
 export { showError, showToast } from './overlay/toasts';
 export { LoadingState, ProgressBar } from './Progress';

@@ -12,6 +12,13 @@ import { useBackHandler } from '../useBackHandler';
 /** In opening order; the last is on top. */
 const overlays = observable.map<string, ReactNode>([], { deep: false });
 
+const sheetCloseHandlers = new Set<() => void>();
+
+/** Closes every sheet and menu. A dialog stays, because it can hold typed text. */
+export function closeSheets(): void {
+  for (const closeSheet of [...sheetCloseHandlers]) closeSheet();
+}
+
 interface OverlayProps {
   readonly onClose: () => void;
   readonly isDimmed?: boolean;
@@ -35,6 +42,11 @@ export function Overlay({
     Keyboard.dismiss();
     return () => void runInAction(() => overlays.delete(id));
   }, [id]);
+
+  useLayoutEffect(() => {
+    if (closesOnBackdropPress) sheetCloseHandlers.add(onClose);
+    return () => void sheetCloseHandlers.delete(onClose);
+  }, [closesOnBackdropPress, onClose]);
 
   useLayoutEffect(() => {
     const element = (
