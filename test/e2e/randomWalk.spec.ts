@@ -13,7 +13,7 @@ const HARMLESS_WARNING_PATTERN = /GL Driver Message|Wake Lock permission|Cannot 
 
 /** The right answers to the invalid input that the walk gives on purpose. */
 const EXPECTED_MESSAGE_PATTERNS = [
-  /^Enter a (name|page|position|number)/,
+  /^Enter (a name|a page|a number|pages)/,
   /^A name (can’t contain|can have up to)/,
   /^Incorrect password/,
   /^(Couldn’t import “Invalid [^\n]*\n*)+$/,

@@ -27,6 +27,27 @@ async function openNewFolder(page: Page) {
   await page.getByRole('button', { name }).click();
 }
 
+/** The new folder ensures that there is something to select. */
+async function startSelection(page: Page) {
+  await getButton(page, 'New folder').click();
+  await submitDialogText(page, 'Work');
+  await getButton(page, 'Select').click();
+}
+
+async function selectTwoPdfs(page: Page) {
+  await startSelection(page);
+  const entries = await page.getByTestId('library-item').filter({ hasText: '.pdf' }).all();
+  for (const entry of entries.slice(0, 2)) await entry.click();
+}
+
+async function openFilledTrash(page: Page) {
+  await startSelection(page);
+  await getButton(page, 'Select all').click();
+  await getButton(page, 'Delete').click();
+  await page.getByTestId('dialog-confirm').click();
+  await pressAction(page, 'Trash');
+}
+
 const STAGES: readonly Stage[] = [
   {
     route: 'notebook',
@@ -40,9 +61,9 @@ const STAGES: readonly Stage[] = [
     openScreen: (page, openPdf) => openPdf().then(() => pressAction(page, 'Organise pages')),
   },
   { route: 'folder', share: 0.04, openScreen: openNewFolder },
-  { route: '', share: 0.14, openScreen: (page) => getButton(page, 'Select').click() },
-  { route: 'cloud', share: 0.06, openScreen: (page) => pressAction(page, 'Cloud') },
-  { route: 'trash', share: 0.02, openScreen: (page) => pressAction(page, 'Trash') },
+  { route: '', share: 0.14, openScreen: selectTwoPdfs },
+  { route: 'cloud', share: 0.05, openScreen: (page) => pressAction(page, 'Cloud') },
+  { route: 'trash', share: 0.03, openScreen: openFilledTrash },
   { route: 'settings', share: 0.03, openScreen: (page) => pressAction(page, 'Settings') },
   {
     route: 'licences',
@@ -76,6 +97,7 @@ export class RandomWalk {
         viewportSize: page.viewportSize()!,
         documents: files.documents,
         pressCounts: new Map(),
+        recentPoints: [],
       },
       files,
       writeLog,
@@ -120,7 +142,9 @@ export class RandomWalk {
 
   private async runAction() {
     const state = await readScreenState(this.context.page);
-    const action = this.context.random.pickItem(ACTIONS, ({ getWeight }) => getWeight(state));
+    const action = this.context.random.pickItem(ACTIONS, ({ getWeight }) =>
+      getWeight(state, this.context),
+    );
     const description = await action.runAction(this.context, state);
     this.writeLog(`${++this.actionCount} /${state.route} ${description}`);
   }

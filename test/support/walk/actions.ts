@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getRectCenter, type Point, type Size } from '../../../src/domain/geometry';
+import { parseCoordinates } from '../../fixtures/ink';
 import type { connectPointers } from '../canvas';
 import { PASSWORD, TEXT_INPUTS, type InputFile } from './inputs';
 import type { Random } from './Random';
@@ -13,23 +14,29 @@ export interface ActionContext {
   readonly documents: readonly InputFile[];
   /** By route and `Control.kind`. */
   readonly pressCounts: Map<string, number>;
+  /** The latest pointer positions, where marks are likely to be. */
+  readonly recentPoints: Point[];
 }
 
 interface Action {
-  readonly getWeight: (state: ScreenState) => number;
+  readonly getWeight: (state: ScreenState, context: ActionContext) => number;
   /** Resolves to a description for the log. */
   readonly runAction: (context: ActionContext, state: ScreenState) => Promise<string>;
 }
 
 const LONG_PRESS_MS = 700;
+const RECENT_POINT_COUNT = 5;
 const KEYS = [
   ...['z', 'z', 'z', 'y', 'Shift+z', 'f', 'c', 'x', 'v'].map((key) => `Control+${key}`),
   ...['Escape', 'Escape', 'Delete', 'Enter', 'Tab'],
 ];
 
-function pickPoint(random: Random, { areas }: ScreenState) {
+function pickPoint({ random, recentPoints }: ActionContext, { areas }: ScreenState) {
+  if (recentPoints.length > 0 && random.drawNumber() < 0.45) return random.pickItem(recentPoints);
   const { x, y, width, height } = random.pickItem(areas, (area) => area.width * area.height);
-  return { x: x + width * random.drawNumber(), y: y + height * random.drawNumber() };
+  const point = { x: x + width * random.drawNumber(), y: y + height * random.drawNumber() };
+  if (recentPoints.push(point) > RECENT_POINT_COUNT) recentPoints.shift();
+  return point;
 }
 
 function formatPoints(points: Point[]) {
@@ -88,15 +95,25 @@ async function typeText({ page, random }: ActionContext, { controls }: ScreenSta
 async function dragPointer(context: ActionContext, state: ScreenState) {
   const { random } = context;
   const [start, ...vertices] = Array.from({ length: random.pickItem([2, 3, 5]) }, () =>
-    pickPoint(random, state),
+    pickPoint(context, state),
   );
   const holdMs = random.drawNumber() < 0.1 ? LONG_PRESS_MS : 0;
   const points = [start, { x: start.x + 12, y: start.y + 4 }, ...vertices];
   return `drag after ${holdMs} ms ${await tracePath(context, points, holdMs)}`;
 }
 
+/** Encloses most of a page, which gives the lasso something to select. */
+async function dragLoop(context: ActionContext, { areas }: ScreenState) {
+  const { x, y, width, height } = context.random.pickItem(areas);
+  const points = parseCoordinates('0.1,0.1 0.9,0.1 0.9,0.9 0.1,0.9 0.1,0.1').map(([left, top]) => ({
+    x: x + left * width,
+    y: y + top * height,
+  }));
+  return `loop ${await tracePath(context, points)}`;
+}
+
 async function pressPoint(context: ActionContext, state: ScreenState) {
-  const point = pickPoint(context.random, state);
+  const point = pickPoint(context, state);
   const kind = context.random.pickItem(['tap', 'tap', 'long press', 'double-click', 'right-click']);
   if (kind === 'double-click') await context.page.mouse.dblclick(point.x, point.y);
   else if (kind === 'right-click')
@@ -106,9 +123,10 @@ async function pressPoint(context: ActionContext, state: ScreenState) {
 }
 
 /** A scale of 1 is a two-finger tap. */
-async function pinchArea({ pointers: { touch }, random }: ActionContext, state: ScreenState) {
-  const { x, y } = pickPoint(random, state);
-  const scale = random.pickItem([0, 0.3, 1, 2, 6]);
+async function pinchArea(context: ActionContext, state: ScreenState) {
+  const { touch } = context.pointers;
+  const { x, y } = pickPoint(context, state);
+  const scale = context.random.pickItem([0, 0.3, 1, 2, 6]);
   const getFingers = (factor: number) => [-30, 30].map((offset) => ({ x: x + offset * factor, y }));
   await touch.down(...getFingers(1));
   for (const factor of [(1 + scale) / 2, scale]) await touch.move(...getFingers(factor));
@@ -116,8 +134,9 @@ async function pinchArea({ pointers: { touch }, random }: ActionContext, state: 
   return `pinch ${scale}x ${formatPoints([{ x, y }])}`;
 }
 
-async function turnWheel({ page, random }: ActionContext, state: ScreenState) {
-  const point = pickPoint(random, state);
+async function turnWheel(context: ActionContext, state: ScreenState) {
+  const { page, random } = context;
+  const point = pickPoint(context, state);
   const deltaY = random.pickItem([-5000, -300, 300, 300, 5000]);
   const isZooming = isCanvasExposed(state) && random.drawNumber() < 0.3;
   await page.mouse.move(point.x, point.y);
@@ -127,8 +146,8 @@ async function turnWheel({ page, random }: ActionContext, state: ScreenState) {
   return `${isZooming ? 'Control+' : ''}wheel ${deltaY} ${formatPoints([point])}`;
 }
 
-async function pressKey({ page, random }: ActionContext) {
-  const key = random.pickItem(KEYS);
+async function pressKey({ page, random }: ActionContext, { hasDialog }: ScreenState) {
+  const key = random.pickItem(KEYS, (item) => (hasDialog && item === 'Escape' ? 8 : 1));
   await page.keyboard.press(key);
   return `key ${key}`;
 }
@@ -190,17 +209,26 @@ function isCanvasExposed({ route, hasDialog }: ScreenState) {
 
 function getTypingWeight({ controls, hasDialog }: ScreenState) {
   if (!controls.some(({ isTextField }) => isTextField)) return 0;
-  return hasDialog ? 80 : 10;
+  return hasDialog ? 60 : 10;
+}
+
+function getPressWeight({ route, controls }: ScreenState, { pressCounts }: ActionContext) {
+  if (controls.length === 0) return 0;
+  return controls.every(({ kind }) => pressCounts.has(`${route}/${kind}`)) ? 50 : 100;
 }
 
 export const ACTIONS: readonly Action[] = [
-  { runAction: pressControl, getWeight: ({ controls }) => (controls.length > 0 ? 50 : 0) },
+  { runAction: pressControl, getWeight: getPressWeight },
   { runAction: typeText, getWeight: getTypingWeight },
-  { runAction: dragPointer, getWeight: (state) => (isCanvasExposed(state) ? 35 : 5) },
+  { runAction: dragPointer, getWeight: (state) => (isCanvasExposed(state) ? 28 : 5) },
+  { runAction: dragLoop, getWeight: (state) => (isCanvasExposed(state) ? 8 : 0) },
   { runAction: pressPoint, getWeight: (state) => (isCanvasExposed(state) ? 25 : 5) },
   { runAction: pinchArea, getWeight: (state) => (isCanvasExposed(state) ? 5 : 0.5) },
   { runAction: turnWheel, getWeight: () => 5 },
-  { runAction: pressKey, getWeight: (state) => (isCanvasExposed(state) ? 10 : 3) },
+  {
+    runAction: pressKey,
+    getWeight: (state) => (isCanvasExposed(state) || state.hasDialog ? 10 : 3),
+  },
   { runAction: resizeWindow, getWeight: () => 1.5 },
   { runAction: receiveFile, getWeight: () => 0.4 },
   { runAction: switchApps, getWeight: () => 0.6 },

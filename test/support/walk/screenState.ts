@@ -54,7 +54,10 @@ async function collectScreenState(): Promise<ScreenState> {
     if (!element.contains(target) || element.ariaDisabled === 'true') return [];
     const name = (element.ariaLabel ?? element.textContent).slice(0, 60);
     const testId = element.dataset.testid?.replace('dialog-confirm', name);
-    const kind = (testId ?? name).replace(/\d+/g, '').slice(0, 20);
+    const sharedPart = /^(Details of|Expand|Collapse)|\d+ of \d+|\d+ (pages?|files?)| \d{4}$/.exec(
+      name,
+    )?.[0];
+    const kind = (testId ?? sharedPart ?? name).replace(/\d+/g, '');
     return { name, kind, isTextField: element.matches('input, textarea'), rect };
   });
   const dialog = findDialog();
