@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -7,6 +7,7 @@ import { spacing } from '../tokens';
 import { BottomPanel } from './BottomPanel';
 import { FloatingPanel, type AnchorRef } from './FloatingPanel';
 import { Overlay } from './Overlay';
+import { hideToast } from './toasts';
 
 const FULL_PANEL_HEIGHT = 680;
 
@@ -41,6 +42,10 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const isTablet = useIsTablet();
+  useEffect(() => {
+    // An earlier toast would cover the sheet's rows.
+    if (isVisible) hideToast();
+  }, [isVisible]);
   if (!isVisible) return null;
   const isFullHeight = layout === 'fill';
   const content = (

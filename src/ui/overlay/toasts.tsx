@@ -32,6 +32,10 @@ export function showToast(
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** `summary` says what failed, such as "Couldn’t save the page". A cancellation shows nothing. */
 export function showError(error: unknown, summary?: string): void {
   if (isAbortError(error)) return;
