@@ -113,7 +113,9 @@ test('renames, copies, deletes, restores and purges', async ({ page }) => {
 test.describe('on a tablet', () => {
   test.use({ viewport: TABLET });
 
-  test('opens a dropped file, and opens a search hit at its page', async ({ page }) => {
+  test('opens a dropped file in place of a menu, and opens a search hit at its page', async ({
+    page,
+  }) => {
     const pages = Array.from({ length: 9 }, (_, index) => ({
       lines: [index === 6 ? 'The mitochondria divide' : 'Other text'],
     }));
@@ -125,8 +127,10 @@ test.describe('on a tablet', () => {
       },
       Array.from(await createPdf({ pages })),
     );
+    await getButton(page, 'More').click();
     await page.dispatchEvent('body', 'drop', { dataTransfer });
     await waitForPage(page);
+    await expect(page.getByRole('dialog')).toBeHidden();
     await getButton(page, 'Back').click();
     await expect(page.getByTestId('recent-item')).toContainText('Cells.pdf');
 
