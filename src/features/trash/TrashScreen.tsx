@@ -1,14 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TRASH_RETENTION_DAYS, type Storage, type TrashEntry } from '../../storage/Storage';
 import {
   Button,
   EmptyState,
   formatDate,
+  hideToast,
   IconButton,
   ListRow,
   LoadingState,
+  ProgressBar,
   Screen,
   showConfirmDialog,
   showError,
@@ -33,22 +35,26 @@ async function restoreEntry({ trash }: Storage, entry: TrashEntry): Promise<void
   showToast(`Restored “${entry.name}”`);
 }
 
-async function promptForPurge({ trash }: Storage, entries: readonly TrashEntry[]): Promise<void> {
+async function confirmPurge({ trash }: Storage, entries: readonly TrashEntry[]): Promise<boolean> {
   const linkingDocuments = await trash.listLinkingDocuments(entries);
   const linkWarning =
     linkingDocuments.length > 0
       ? `Handwritten pages will disappear from ${formatEntryNames(linkingDocuments)}. `
       : '';
-  const isConfirmed = await showConfirmDialog({
+  return showConfirmDialog({
     title: `Delete ${formatEntryNames(entries)} forever?`,
     message: `${linkWarning}Notes and recordings are deleted too. This can’t be undone.`,
     confirmLabel: 'Delete forever',
     isDestructive: true,
   });
-  if (isConfirmed) await trash.purgeEntries(entries);
 }
 
-function TrashList({ entries }: { readonly entries: readonly TrashEntry[] | null }): ReactNode {
+interface TrashListProps {
+  readonly entries: readonly TrashEntry[] | undefined;
+  readonly onPurge: (entry: TrashEntry) => void;
+}
+
+function TrashList({ entries, onPurge }: TrashListProps): ReactNode {
   const { storage } = useServices();
   const columnStyle = useColumnStyle();
   if (!entries) return <LoadingState />;
@@ -75,7 +81,7 @@ function TrashList({ entries }: { readonly entries: readonly TrashEntry[] | null
             icon="trash"
             color="danger"
             label={`Delete forever: ${entry.name}`}
-            onPress={() => void promptForPurge(storage, [entry]).catch(showError)}
+            onPress={() => onPurge(entry)}
           />
         </>
       }
@@ -98,22 +104,38 @@ function TrashList({ entries }: { readonly entries: readonly TrashEntry[] | null
 
 export function TrashScreen(): ReactNode {
   const { storage } = useServices();
-  const { result: entries, errorMessage } = useLibraryQuery(listTrashEntries);
+  const { result, errorMessage } = useLibraryQuery(listTrashEntries);
+  // Erasing rewrites the database, which delays the next listing by seconds.
+  const [purgedIds, setPurgedIds] = useState<ReadonlySet<string>>(new Set());
+  const [isPurging, setIsPurging] = useState(false);
+  const entries = result?.filter(({ id }) => !purgedIds.has(id));
+
+  async function purgeEntries(targets: readonly TrashEntry[]): Promise<void> {
+    try {
+      if (!(await confirmPurge(storage, targets))) return;
+      // A toast can still offer to restore these entries.
+      hideToast();
+      setPurgedIds((ids) => new Set([...ids, ...targets.map(({ id }) => id)]));
+      setIsPurging(true);
+      await storage.trash.purgeEntries(targets).finally(() => setIsPurging(false));
+    } catch (error) {
+      setPurgedIds(new Set());
+      showError(error, 'Couldn’t finish deleting');
+    }
+  }
+
   return (
     <Screen>
       <TopBar title="Trash">
+        {isPurging && <ProgressBar label="Deleting" fraction={null} />}
         {entries && entries.length > 0 && (
-          <Button
-            variant="plain"
-            label="Empty trash"
-            onPress={() => void promptForPurge(storage, entries).catch(showError)}
-          />
+          <Button variant="plain" label="Empty trash" onPress={() => void purgeEntries(entries)} />
         )}
       </TopBar>
       {errorMessage ? (
         <EmptyState icon="warning" title="Couldn’t show the trash" message={errorMessage} />
       ) : (
-        <TrashList entries={entries} />
+        <TrashList entries={entries} onPurge={(entry) => void purgeEntries([entry])} />
       )}
     </Screen>
   );
