@@ -1,4 +1,4 @@
-import type { ComponentRef, ReactNode, Ref } from 'react';
+import { useRef, type ComponentRef, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -37,8 +37,19 @@ export function Touchable({
   onLongPress,
   ...props
 }: TouchableProps): ReactNode {
+  const wasLongPressed = useRef(false);
   const longPressProps = onLongPress && {
-    onLongPress: () => onLongPress(),
+    onTouchStart: () => {
+      wasLongPressed.current = false;
+    },
+    onLongPress: () => {
+      wasLongPressed.current = true;
+      onLongPress();
+    },
+    // A browser follows the release with a click on whatever the long press has opened.
+    onTouchEnd: (event: { preventDefault(): void }) => {
+      if (wasLongPressed.current) event.preventDefault();
+    },
     onContextMenu: (event: { preventDefault(): void }) => {
       event.preventDefault();
       onLongPress();

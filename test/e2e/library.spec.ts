@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createPdf } from '../fixtures/pdf';
 import { expect, expectAccessible, getButton, TABLET, test } from '../support/app';
-import { waitForPage } from '../support/canvas';
+import { connectPointers, waitForPage } from '../support/canvas';
 import {
   createFolder,
   getLibraryItem,
@@ -111,7 +111,18 @@ test('renames, copies, deletes, restores and purges', async ({ page }) => {
 });
 
 test.describe('on a tablet', () => {
-  test.use({ viewport: TABLET });
+  test.use({ viewport: TABLET, hasTouch: true });
+
+  test('keeps the details open when a long press is released', async ({ page }) => {
+    await createFolder(page, 'Work');
+    const { x, y } = (await getLibraryItem(page, 'Work').boundingBox())!;
+    const { touch } = await connectPointers(page);
+    await touch.down({ x: x + 20, y: y + 20 });
+    await expect(page.getByText('Files with subfolders')).toBeVisible();
+    await touch.up();
+    await getButton(page, 'Rename').click();
+    await expect(page.getByTestId('dialog-input')).toHaveValue('Work');
+  });
 
   test('opens a dropped file in place of a menu, and opens a search hit at its page', async ({
     page,
