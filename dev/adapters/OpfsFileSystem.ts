@@ -12,14 +12,20 @@ const STREAMING_HASHES = { MD5: md5, 'SHA-1': sha1, 'SHA-256': sha256 };
 const MAX_BUFFERED_SIZE_BYTES = 256 * 1024 * 1024;
 
 function splitPath(path: string): string[] {
-  return [DATA_DIRECTORY, ...path.split('/').filter(Boolean)];
+  return path.split('/').filter(Boolean);
 }
+
+/** Each handle costs a round trip to the browser process. */
+let dataDirectory: FileSystemDirectoryHandle | undefined;
 
 async function getDirectoryHandle(
   segments: string[],
   create = false,
 ): Promise<FileSystemDirectoryHandle> {
-  let directory = await navigator.storage.getDirectory();
+  dataDirectory ??= await (
+    await navigator.storage.getDirectory()
+  ).getDirectoryHandle(DATA_DIRECTORY, { create: true });
+  let directory = dataDirectory;
   for (const segment of segments)
     directory = await directory.getDirectoryHandle(segment, { create });
   return directory;
@@ -113,7 +119,7 @@ export class OpfsFileSystem implements FileSystem {
   async listFiles(directory: string): Promise<string[]> {
     const segments = splitPath(directory);
     const handle = await getDirectoryHandle(segments).catch(ignoreNotFound);
-    return handle ? Array.fromAsync(walkFiles(handle, segments.slice(1))) : [];
+    return handle ? Array.fromAsync(walkFiles(handle, segments)) : [];
   }
 
   async getFileUrl(path: string): Promise<string> {
