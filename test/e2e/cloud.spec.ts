@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 import { getAddressFileName } from '../../dev/cloud/fakeCloudAddress';
-import { FakeCloudServer } from '../../dev/cloud/server/FakeCloudServer';
-import { addSampleFiles } from '../../dev/cloud/server/sampleFiles';
 import { createPdf } from '../fixtures/pdf';
 import { expect, expectAccessible, getButton, TABLET, test } from '../support/app';
 import { dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
+import { testWithOwnCloud } from '../support/cloudFixture';
 import {
   createFolder,
   createNotebook,
@@ -23,20 +22,6 @@ const testWithSharedCloud = test.extend({
     const response = await request.get(`/${getAddressFileName(new URL(baseURL!).port)}`);
     await provideOrigins([(await response.json()).origin]);
   },
-});
-
-/** Uses a fake cloud of its own, which the test can inspect and make fail. */
-const testWithOwnCloud = test.extend<{ cloud: FakeCloudServer }>({
-  cloud: async ({ context }, provideCloud) => {
-    const cloud = await FakeCloudServer.start();
-    await addSampleFiles(Object.values(cloud.drives));
-    await context.route(`**/${getAddressFileName('*')}`, (route) =>
-      route.fulfill({ json: { origin: cloud.origin } }),
-    );
-    await provideCloud(cloud);
-    await cloud.close();
-  },
-  allowedOrigins: ({ cloud }, provideOrigins) => provideOrigins([cloud.origin]),
 });
 
 function getCloudItem(page: Page, name: string) {
