@@ -9,10 +9,10 @@
       body,
       #root {
         height: 100%;
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;
-        overscroll-behavior: none;
         background: #eef2ec;
       }
       #root {
