@@ -79,7 +79,12 @@ export async function pressAction(name) {
 export async function openRoute(route) {
   const document = route.startsWith('/notebook') ? app.notebook : app.pdf;
   const path = route.replace('[documentId]', document.id).replace('[folderId]', app.folder.id);
+  const previousPage = screen.queryAllByTestId(/^page-\d/).at(0);
   await act(() => router.replace(path));
+  // Navigation is a React transition, so the previous screen can outlast `act`.
+  await waitFor(() =>
+    expect(screen.container.queryAll((node) => node === previousPage).length).toBe(0),
+  );
   await findElement(route.includes('[documentId]') ? /^Page \d\b/ : /^(Back|Import)\b/);
 }
 
