@@ -59,16 +59,19 @@ export async function importFiles(
   options: ImportOptions,
 ): Promise<ImportResult> {
   const result: ImportResult = { documents: [], duplicates: [], failures: [] };
-  for (const [index, file] of files.entries()) {
-    if (options.signal?.aborted) break;
-    try {
-      const { document, isDuplicate } = await importFile(services, file, options);
-      if (isDuplicate) result.duplicates.push({ file, existing: document });
-      else result.documents.push(document);
-    } catch (error) {
-      if (!isAbortError(error)) result.failures.push({ file, error });
+  // Redrawing the listing after each file would take longer than importing it.
+  await services.storage.library.deferNotifications(async () => {
+    for (const [index, file] of files.entries()) {
+      if (options.signal?.aborted) break;
+      try {
+        const { document, isDuplicate } = await importFile(services, file, options);
+        if (isDuplicate) result.duplicates.push({ file, existing: document });
+        else result.documents.push(document);
+      } catch (error) {
+        if (!isAbortError(error)) result.failures.push({ file, error });
+      }
+      options.onProgress?.((index + 1) / files.length);
     }
-    options.onProgress?.((index + 1) / files.length);
-  }
+  });
   return result;
 }
