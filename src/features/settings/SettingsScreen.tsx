@@ -11,7 +11,6 @@ import {
   formatSize,
   Icon,
   ListRow,
-  LoadingState,
   PropertyList,
   radii,
   Screen,
@@ -55,21 +54,27 @@ const PRIVACY_PARAGRAPHS = [
   'On iPhone and iPad, your iCloud or computer backup includes the library. You can turn that off for this app in the iCloud settings. On Android, the library is left out of Google’s cloud backup, but comes along in a direct transfer to a new device.',
 ];
 
-async function loadUsage(storage: Storage): Promise<Property[]> {
-  const usage = await storage.getUsage();
-  return [
-    ['PDFs', formatSize(usage.pdfBytes)],
-    ['Recordings', formatSize(usage.audioBytes)],
-    ['Notes and search data', formatSize(usage.noteBytes)],
-    ['Trash', formatSize(usage.trashBytes)],
-    ['Total', formatSize(usage.totalBytes)],
-  ];
+const USAGE_ROWS = [
+  ['PDFs', 'pdfBytes'],
+  ['Recordings', 'audioBytes'],
+  ['Notes and search data', 'noteBytes'],
+  ['Trash', 'trashBytes'],
+  ['Total', 'totalBytes'],
+] as const;
+
+function loadUsage(storage: Storage): ReturnType<Storage['getUsage']> {
+  return storage.getUsage();
 }
 
 function StorageUsage(): ReactNode {
   const { result, errorMessage } = useLibraryQuery(loadUsage);
   if (errorMessage) return <Banner tone="error" message={errorMessage} />;
-  return result ? <PropertyList properties={result} /> : <LoadingState />;
+  // The rows precede their values, so that the buttons below do not move under a finger.
+  const properties = USAGE_ROWS.map(([label, key]): Property => [
+    label,
+    result ? formatSize(result[key]) : '…',
+  ]);
+  return <PropertyList properties={properties} />;
 }
 
 export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
