@@ -10,6 +10,7 @@ import { Random } from './Random';
 import { readScreenState } from './screenState';
 
 const MAX_ROUND_ACTION_COUNT = 400;
+const STAGE_START_TIMEOUT_MS = 90_000;
 
 interface Stage {
   readonly route: string;
@@ -114,7 +115,8 @@ export class RandomWalk {
       );
       let endCount = this.actionCount;
       for (const stage of STAGES) {
-        await this.startStage(stage);
+        // A click can miss a screen that is still loading. Errors are reported independently.
+        await expect(() => this.startStage(stage)).toPass({ timeout: STAGE_START_TIMEOUT_MS });
         endCount += stage.share * roundActionCount;
         while (this.actionCount < Math.round(endCount)) await this.runAction();
       }
