@@ -12,6 +12,7 @@ import {
 describe('findNameError', () => {
   it.each([
     [' \t\n', 'folder', 'NAME_EMPTY'],
+    ['\u200b \u200d', 'folder', 'NAME_EMPTY'],
     [' .PDF', 'pdf', 'NAME_EMPTY'],
     ['a/b', 'notebook', 'NAME_HAS_SLASH'],
     ['a'.repeat(101), 'folder', 'NAME_TOO_LONG'],

@@ -30,6 +30,8 @@ function splitName(name: string, kind: EntryKind): { stem: string; extension: st
     .replace(/[\p{Cc}\u2028\u2029]+/gu, ' ')
     // Unpaired surrogates have no UTF-8 form, and bidirectional overrides can disguise an extension.
     .replace(/[\ud800-\udfff\u202a-\u202e]/gu, '')
+    // A name of only invisible characters is empty.
+    .replace(/^[\s\p{Cf}]+(?=(\.pdf)?$)/iu, '')
     .trim();
   if (kind !== 'pdf') return { stem: text, extension: '' };
   return { stem: text.replace(/\.pdf$/i, '').trimEnd(), extension: PDF_EXTENSION };
