@@ -9,24 +9,24 @@ const MAX_CACHED_LAYOUT_COUNT = 200;
 
 /** Returns a picture in ems, which the caller disposes. */
 export function recordTextPicture({ outlines, glyphs }: TextBoxLayout, color: string): SkPicture {
-    const paths = outlines.map(({ pathData }) =>
-      pathData ? Skia.Path.MakeFromSVGString(pathData) : null,
-    );
-    const paint = Skia.Paint();
-    paint.setColor(Skia.Color(color));
-    const picture = recordPicture((canvas) => {
-      for (const [outlineIndex, xEm, yEm] of glyphs) {
-        const path = paths[outlineIndex];
-        if (!path) continue;
-        const scale = 1 / outlines[outlineIndex].unitsPerEm;
-        canvas.save();
-        canvas.concat(toSkiaMatrix([scale, 0, 0, -scale, xEm, yEm]));
-        canvas.drawPath(path, paint);
-        canvas.restore();
-      }
-    });
-    for (const resource of [paint, ...paths]) resource?.dispose();
-    return picture;
+  const paths = outlines.map(({ pathData }) =>
+    pathData ? Skia.Path.MakeFromSVGString(pathData) : null,
+  );
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(color));
+  const picture = recordPicture((canvas) => {
+    for (const [outlineIndex, xEm, yEm] of glyphs) {
+      const path = paths[outlineIndex];
+      if (!path) continue;
+      const scale = 1 / outlines[outlineIndex].unitsPerEm;
+      canvas.save();
+      canvas.concat(toSkiaMatrix([scale, 0, 0, -scale, xEm, yEm]));
+      canvas.drawPath(path, paint);
+      canvas.restore();
+    }
+  });
+  for (const resource of [paint, ...paths]) resource?.dispose();
+  return picture;
 }
 
 /** Draws text boxes from the glyph outlines that the PDF engine lays out. */
