@@ -8,8 +8,12 @@ const ACTION_COUNT = Number(process.env.WALK_ACTION_COUNT ?? 70);
 const SEED = process.env.WALK_SEED ?? '1';
 const TIMEOUT_MS = 180_000 + 2000 * ACTION_COUNT;
 
-/** From headless Chromium, and from react-native-web for a release without a press. */
-const HARMLESS_WARNING_PATTERN = /GL Driver Message|Wake Lock permission|Cannot record touch/;
+/**
+ * From headless Chromium, from react-native-web for a release without a press, and from the fake
+ * cloud for a token that was revoked just before a restart.
+ */
+const HARMLESS_WARNING_PATTERN =
+  /GL Driver Message|Wake Lock permission|Cannot record touch|status of 400.*\/token$/;
 
 /** The right answers to the invalid input that the walk gives on purpose. */
 const EXPECTED_MESSAGE_PATTERNS = [
@@ -18,6 +22,7 @@ const EXPECTED_MESSAGE_PATTERNS = [
   /^Incorrect password/,
   /^(Couldn’t import “Invalid [^\n]*\n*)+$/,
   /^Couldn’t restore\. The file is damaged/,
+  /^Couldn’t share the recording\. It is no longer in the library/,
   /^A folder can’t be moved or copied into itself/,
 ];
 
@@ -40,7 +45,10 @@ for (const [sizeName, viewport] of Object.entries({ phone: PHONE, tablet: TABLET
       page.on('pageerror', (error) => writeLog(`ERROR ${error.stack}`));
       page.on('console', (message) => {
         const isError = ['error', 'warning'].includes(message.type());
-        if (isError && !HARMLESS_WARNING_PATTERN.test(message.text()))
+        if (
+          isError &&
+          !HARMLESS_WARNING_PATTERN.test(`${message.text()} ${message.location().url}`)
+        )
           reportViolation(message.text());
       });
       await observeErrorMessages(page, (text) => {
