@@ -14,18 +14,50 @@ import { buildStrokeOutline } from '../../domain/ink/outline';
 const FLATNESS_TOLERANCE_PX = 0.15;
 const { Move: MOVE_VERB, Line: LINE_VERB, Quad: QUAD_VERB } = PathVerb;
 
-/** A curve within `tolerancePt` of its chord becomes a line, which fills faster. */
-function getSegmentCommand(contour: Contour, index: number, tolerancePt: number): number[] {
+/** Whether the point at `index` is within `distancePt` of the line through two other points. */
+function isNearChord(
+  contour: Contour,
+  index: number,
+  startIndex: number,
+  endIndex: number,
+  distancePt: number,
+): boolean {
   'worklet';
-  const endX = contour[index + 2];
-  const endY = contour[index + 3];
-  const chordX = endX - contour[index - 2];
-  const chordY = endY - contour[index - 1];
-  const crossProduct = (endX - contour[index]) * chordY - (endY - contour[index + 1]) * chordX;
-  return crossProduct * crossProduct <
-    4 * tolerancePt * tolerancePt * (chordX * chordX + chordY * chordY)
-    ? [LINE_VERB, endX, endY]
-    : [QUAD_VERB, contour[index], contour[index + 1], endX, endY];
+  const chordX = contour[endIndex] - contour[startIndex];
+  const chordY = contour[endIndex + 1] - contour[startIndex + 1];
+  const crossProduct =
+    (contour[endIndex] - contour[index]) * chordY -
+    (contour[endIndex + 1] - contour[index + 1]) * chordX;
+  return (
+    crossProduct * crossProduct < distancePt * distancePt * (chordX * chordX + chordY * chordY)
+  );
+}
+
+/** One or two curves within `tolerancePt` of their chord become a line, which fills faster. */
+function appendContourCommands(commands: number[][], contour: Contour, tolerancePt: number): void {
+  'worklet';
+  // A curve deviates from its chord half as far as its control point does.
+  const controlTolerancePt = 2 * tolerancePt;
+  commands.push([MOVE_VERB, contour[0], contour[1]]);
+  for (let start = 0; start + 4 < contour.length; start += 4) {
+    const isFlatPair =
+      start + 8 < contour.length &&
+      isNearChord(contour, start + 4, start, start + 8, tolerancePt) &&
+      isNearChord(contour, start + 2, start, start + 8, controlTolerancePt) &&
+      isNearChord(contour, start + 6, start, start + 8, controlTolerancePt);
+    if (isFlatPair) start += 4;
+    commands.push(
+      isFlatPair || isNearChord(contour, start + 2, start, start + 4, controlTolerancePt)
+        ? [LINE_VERB, contour[start + 4], contour[start + 5]]
+        : [
+            QUAD_VERB,
+            contour[start + 2],
+            contour[start + 3],
+            contour[start + 4],
+            contour[start + 5],
+          ],
+    );
+  }
 }
 
 /** The caller disposes the path. */
@@ -33,12 +65,7 @@ export function createOutlinePath(contours: readonly Contour[], tolerancePt = 0)
   'worklet';
   // One call for the whole path: a call into Skia costs more than the segment that it adds.
   const commands: number[][] = [];
-  for (const contour of contours) {
-    commands.push([MOVE_VERB, contour[0], contour[1]]);
-    for (let index = 2; index < contour.length; index += 4) {
-      commands.push(getSegmentCommand(contour, index, tolerancePt));
-    }
-  }
+  for (const contour of contours) appendContourCommands(commands, contour, tolerancePt);
   const path = Skia.Path.MakeFromCmds(commands);
   if (!path) throw new Error(`MakeFromCmds rejected ${commands.length} commands`);
   return path;
@@ -89,12 +116,9 @@ export class InkPainter {
       this.style = path;
       this.opacity = opacity;
     }
-    drawOutline(
-      this.canvas,
-      buildStrokeOutline(path),
-      this.paint,
-      FLATNESS_TOLERANCE_PX / this.pixelsPerPoint,
-    );
+    // The width bounds the tolerance, so that a thumbnail's dots do not collapse.
+    const tolerancePt = Math.min(FLATNESS_TOLERANCE_PX / this.pixelsPerPoint, path.widthPt / 10);
+    drawOutline(this.canvas, buildStrokeOutline(path), this.paint, tolerancePt);
   }
 
   dispose(): void {

@@ -1,5 +1,6 @@
 import { action, makeObservable, observable, observableRef } from 'mobx';
 import type { ChangeSet } from '../../domain/changeSet';
+import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
 import { StrokeIndex } from '../../domain/ink/StrokeIndex';
 import type { PageItem, Stroke } from '../../domain/pageItems';
 import type { Unsubscribe } from '../../domain/task';
@@ -8,7 +9,7 @@ export type PageObject = Exclude<PageItem, Stroke>;
 
 export interface InkUpdate {
   readonly stroke: Stroke;
-  /** True when the stroke is new and above all others, so nothing beneath it needs redrawing. */
+  /** True when drawing the stroke over the existing ink gives the right result. */
   readonly isAppended: boolean;
 }
 
@@ -89,10 +90,21 @@ export class PageContent {
     const updates: InkUpdate[] = [];
     for (const stroke of added) {
       if (hasSameAppearance(stroke, removedById.get(stroke.id))) removedById.delete(stroke.id);
-      else updates.push({ stroke, isAppended: stroke.zIndex >= this.nextZIndex });
+      else updates.push({ stroke, isAppended: this.canDrawOnTop(stroke) });
     }
     for (const stroke of removedById.values()) updates.push({ stroke, isAppended: false });
     this.publishInk(updates);
+  }
+
+  /** Order matters only between pen strokes of different colours: multiplying is commutative. */
+  private canDrawOnTop(stroke: Stroke): boolean {
+    if (stroke.zIndex >= this.nextZIndex || stroke.tool === 'marker') return true;
+    return this.strokeIndex
+      .findInRect(getStrokeBounds(stroke))
+      .every(
+        ({ zIndex, tool, color }) =>
+          zIndex < stroke.zIndex || tool === 'marker' || color === stroke.color,
+      );
   }
 
   private publishInk(updates: readonly InkUpdate[]): void {
