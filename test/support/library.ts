@@ -34,6 +34,10 @@ export async function importPdf(page: Page, name: string, bytes: Uint8Array) {
 
 /** Opens a folder or a document, without waiting for a page to be drawn. */
 export async function openLibraryItem(page: Page, name: string) {
+  // After Back, the URL changes later than the screen does.
+  await expect(page).toHaveURL(
+    ({ pathname }) => pathname === '/' || pathname.startsWith('/folder/'),
+  );
   const previousUrl = page.url();
   await getLibraryItem(page, name).click();
   await expect(page).not.toHaveURL(previousUrl);
