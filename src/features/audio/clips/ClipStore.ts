@@ -10,6 +10,7 @@ export class ClipStore {
   /** Why the latest attempt to finish a recording failed. */
   readonly errorsByFileId = observable.map<string, unknown>([], { deep: false });
   private readonly openFileIds = new Set<string>();
+  private readonly deletingClipIds = new Set<string>();
   private readonly listeners = new Set<() => void>();
   private readonly finishQueue = new PQueue({ concurrency: 1 });
 
@@ -21,10 +22,12 @@ export class ClipStore {
     return () => this.listeners.delete(listener);
   }
 
-  /** Leaves out the clip that is being recorded. */
+  /** Leaves out a clip that is being recorded or deleted. */
   async listClips(documentId: string): Promise<AudioClip[]> {
     const clips = await this.services.storage.clips.listClips(documentId);
-    return clips.filter(({ fileId }) => !this.openFileIds.has(fileId));
+    return clips.filter(
+      ({ id, fileId }) => !this.openFileIds.has(fileId) && !this.deletingClipIds.has(id),
+    );
   }
 
   /** Stores the clip before any audio exists, so that the next start finds it after a kill. */
@@ -63,9 +66,16 @@ export class ClipStore {
     });
   }
 
+  /** Lists and players drop the clip before its file goes, and get it back if the deletion fails. */
   async deleteClip(clip: AudioClip): Promise<void> {
-    await this.services.storage.clips.deleteClip(clip);
+    this.deletingClipIds.add(clip.id);
     this.notifyListeners();
+    try {
+      await this.services.storage.clips.deleteClip(clip);
+    } finally {
+      this.deletingClipIds.delete(clip.id);
+      this.notifyListeners();
+    }
   }
 
   private notifyListeners(): void {
