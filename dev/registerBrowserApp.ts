@@ -1,6 +1,7 @@
-import type { PlatformServices } from '../src/platform/PlatformServices';
+import { Skia } from '@shopify/react-native-skia';
 import { registerApp } from '../src/registerApp';
 import { dispatchBack } from '../src/ui';
+import type { BrowserServices } from './adapters/createBrowserServices';
 import { installScrollLock } from './adapters/installScrollLock';
 
 function handleKeyDown(event: KeyboardEvent): void {
@@ -9,9 +10,13 @@ function handleKeyDown(event: KeyboardEvent): void {
   if (dispatchBack()) event.stopPropagation();
 }
 
-export function registerBrowserApp(platformServices: PlatformServices): void {
+export function registerBrowserApp(browserServices: BrowserServices): void {
   // Capture phase, because react-native-web's TextInput stops propagation.
   document.addEventListener('keydown', handleKeyDown, { capture: true });
   installScrollLock();
-  registerApp(platformServices);
+  registerApp({
+    ...browserServices,
+    // In the browser, `Skia.Data.fromBase64` runs a callback for each byte.
+    decodeBase64: (base64) => Skia.Data.fromBytes(Uint8Array.fromBase64(base64)),
+  });
 }

@@ -7,6 +7,7 @@ import { FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from './engineInputs';
 import { ROOT_DIRECTORY } from './expoCli';
 
 export const ENGINE_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/generated');
+const WORKER_NAMES = ['readingWorker', 'writingWorker', 'inkWorker'];
 
 async function bundleScript(entryName: string): Promise<string> {
   const { outputFiles } = await build({
@@ -28,8 +29,8 @@ function formatDataBlock(id: string, content: string | Uint8Array): string {
 }
 
 async function createEnginePage(): Promise<string> {
-  const [pageScript, readingWorker, writingWorker] = await Promise.all(
-    ['page', 'readingWorker', 'writingWorker'].map(bundleScript),
+  const [pageScript, ...workerScripts] = await Promise.all(
+    ['page', ...WORKER_NAMES].map(bundleScript),
   );
   const scriptHash = createHash('sha256').update(pageScript).digest('base64');
   // Workers inherit the policy. 'self' serves the fonts in the browser; on a phone it is `file:`.
@@ -45,8 +46,7 @@ async function createEnginePage(): Promise<string> {
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
     '<title>PDF engine</title>',
     formatDataBlock('pdfium', await readFile(PDFIUM_WASM_PATH)),
-    formatDataBlock('readingWorker', readingWorker),
-    formatDataBlock('writingWorker', writingWorker),
+    ...WORKER_NAMES.map((name, index) => formatDataBlock(name, workerScripts[index])),
     `<script>${pageScript}</script>`,
   ].join('\n');
 }

@@ -8,7 +8,8 @@ function getAssetUrl(assetId: number): string {
   return new URL(Asset.fromModule(assetId).uri, location.href).href;
 }
 
-export function IframeEngineHost({ onConnect, onMessage }: EngineHostProps): null {
+/** Exchanges strings with the page as react-native-webview does. */
+export function IframeEngineHost({ onConnect, onMessage, onTerminate }: EngineHostProps): null {
   useEffect(() => {
     const iframe = document.createElement('iframe');
     Object.assign(iframe, {
@@ -16,21 +17,22 @@ export function IframeEngineHost({ onConnect, onMessage }: EngineHostProps): nul
       hidden: true,
       src: getAssetUrl(ENGINE_PAGE_ASSET_ID),
     });
-    const handleMessage = ({ source, data }: MessageEvent<unknown>): void => {
-      if (source === iframe.contentWindow && typeof data === 'string') onMessage(data);
-    };
-    window.addEventListener('message', handleMessage);
+    document.body.append(iframe);
+    // The page inherits this window from the initial blank document, which has the same origin.
+    const engineWindow = Object.assign(iframe.contentWindow!, {
+      ReactNativeWebView: {
+        postMessage: (message: string) => queueMicrotask(() => onMessage(message)),
+      },
+    });
+    iframe.onload = () => (iframe.onload = () => onTerminate('the engine page reloaded'));
     onConnect({
-      postMessage: (message) => iframe.contentWindow?.postMessage(message),
+      postMessage: (data) =>
+        queueMicrotask(() => engineWindow.dispatchEvent(new MessageEvent('message', { data }))),
       fontUrls: Object.fromEntries(
         Object.entries(FONT_ASSET_IDS).map(([script, assetId]) => [script, getAssetUrl(assetId)]),
       ),
     });
-    document.body.append(iframe);
-    return () => {
-      window.removeEventListener('message', handleMessage);
-      iframe.remove();
-    };
-  }, [onConnect, onMessage]);
+    return () => iframe.remove();
+  }, [onConnect, onMessage, onTerminate]);
   return null;
 }

@@ -9,7 +9,10 @@ import { createBrowserAudioPlatform } from './createBrowserAudioPlatform';
 import { IframeEngineHost } from './IframeEngineHost';
 import { OpfsFileSystem } from './OpfsFileSystem';
 
-export function createBrowserServices(): PlatformServices {
+/** The services that can be created before Skia has loaded. */
+export type BrowserServices = Omit<PlatformServices, 'decodeBase64'>;
+
+export function createBrowserServices(): BrowserServices {
   const fileSystem = new OpfsFileSystem();
   return {
     fileSystem,

@@ -1,5 +1,13 @@
 import { Observer, observer } from 'mobx-react-lite';
-import { useDeferredValue, useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction } from 'react-native-reanimated';
@@ -53,12 +61,21 @@ export const DocumentCanvas = observer(function DocumentCanvas({
   const { model } = editor;
   const controller = useMemo(() => new CanvasController(editor, viewport), [editor, viewport]);
   const { scene, inputContext } = controller;
+  const containerRef = useRef<ComponentRef<typeof View>>(null);
   const gesture = useCanvasGesture(inputContext);
   useCameraReports(viewport);
   // Creating the surface is slow, so it follows the first tile requests and overlaps their rendering.
-  const hasSurface = useDeferredValue(viewport.isMeasured);
+  const [hasSurface, setHasSurface] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasSurface(true), 0);
+    return () => clearTimeout(timer);
+  }, []);
   useLayoutEffect(() => controller.setExtensions(extensions), [controller, extensions]);
   useLayoutEffect(() => controller.start(), [controller]);
+  // `onLayout` would delay the first tile requests by a frame.
+  useLayoutEffect(() => {
+    if (containerRef.current) viewport.setViewSize(containerRef.current.getBoundingClientRect());
+  }, [viewport]);
   useEffect(
     () => lifecycle.subscribe('memoryWarning', () => scene.releaseMemory()),
     [lifecycle, scene],
@@ -66,13 +83,16 @@ export const DocumentCanvas = observer(function DocumentCanvas({
 
   return (
     <View
+      ref={containerRef}
       style={[
         styles.container,
         { backgroundColor: isNightMode ? darkColors.canvas : colors.canvas },
       ]}
       onLayout={({ nativeEvent }) => viewport.setViewSize(nativeEvent.layout)}
     >
-      {hasSurface && <SceneCanvas controller={controller} isNightMode={isNightMode} />}
+      {hasSurface && viewport.isMeasured && (
+        <SceneCanvas controller={controller} isNightMode={isNightMode} />
+      )}
       <GestureDetector gesture={gesture}>
         <View
           collapsable={false}

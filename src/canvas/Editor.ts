@@ -15,6 +15,7 @@ import type { DrawnStroke } from './CanvasExtension';
 import { DocumentModel } from './model/DocumentModel';
 import { PageMeasurer } from './model/PageMeasurer';
 import { ItemSelection } from './selection/ItemSelection';
+import type { TileServices } from './tiles/tileServices';
 import { ToolStore } from './ToolStore';
 import { Viewport } from './viewport/Viewport';
 
@@ -27,6 +28,7 @@ export interface EditorOptions {
   /** Null for a notebook. */
   readonly pdf: PdfDocument | null;
   readonly storage: Pick<Storage, 'items' | 'pages' | 'settings'>;
+  readonly tileServices: TileServices;
   readonly reportError: (error: unknown) => void;
 }
 
@@ -46,12 +48,14 @@ export class Editor {
   });
   readonly pdf: PdfDocument | null;
   readonly pageMeasurer: PageMeasurer | null;
+  readonly tileServices: TileServices;
   readonly reportError: (error: unknown) => void;
   private readonly stopErrorReporting: Unsubscribe;
   private audioClock: AudioClock | null = null;
 
-  constructor({ document, pages, pdf, storage, reportError }: EditorOptions) {
+  constructor({ document, pages, pdf, storage, tileServices, reportError }: EditorOptions) {
     this.pdf = pdf;
+    this.tileServices = tileServices;
     this.reportError = reportError;
     this.model = new DocumentModel(document.id, pages, storage.items);
     this.stopErrorReporting = reaction(
@@ -68,8 +72,12 @@ export class Editor {
     observe(this.tools, 'activeTool', () => this.selection.clear());
     this.viewport = new Viewport(this.model, MAX_ZOOM[document.kind]);
     if (document.readingPosition) this.viewport.setPosition(document.readingPosition);
-    // Saves a round trip before the first tile. After a failure, the scene retries and reports it.
-    this.pageMeasurer?.measurePage(this.viewport.currentPageIndex).catch(() => undefined);
+    // These loads overlap the mount. After a failure, the scene retries and reports it.
+    const pageIndex = this.viewport.currentPageIndex;
+    void Promise.allSettled([
+      this.pageMeasurer?.measurePage(pageIndex),
+      this.model.contents.loadContent(this.model.pages[pageIndex].id),
+    ]);
   }
 
   /** Background work waits for this, so that it never delays the first view. */

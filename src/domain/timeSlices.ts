@@ -8,14 +8,28 @@ function beginSlice(): number {
   return Date.now() + SLICE_DURATION_MS;
 }
 
+function isSliceUsedUp(): boolean {
+  sliceEndMs ??= beginSlice();
+  return Date.now() > sliceEndMs;
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Runs `work` at once if the current time slice is not used up, and otherwise in a later one. */
+export async function runInTimeSlice<Result>(work: () => Result): Promise<Awaited<Result>> {
+  while (isSliceUsedUp()) await yieldToEventLoop();
+  return await work();
+}
+
 /** Visits each value, and yields to the event loop whenever a time slice is used up. */
 export async function visitInTimeSlices<Value>(
   values: Iterable<Value>,
   visitValue: (value: Value) => void,
 ): Promise<void> {
   for (const value of values) {
-    sliceEndMs ??= beginSlice();
+    if (isSliceUsedUp()) await yieldToEventLoop();
     visitValue(value);
-    if (Date.now() > sliceEndMs) await new Promise<void>((resolve) => setTimeout(resolve, 0));
   }
 }

@@ -6,7 +6,14 @@ import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../domain/pdfCont
 import type { TaskOptions } from '../domain/task';
 import type { TextLayout } from '../domain/text/textLayout';
 import type { TextBoxLayout, TextBoxLayoutRequest } from '../domain/textBox';
-import type { EncodedImage, PdfSource, RequestPriority, TileRequest } from './rpc/types';
+import type {
+  EncodedImage,
+  FormInfo,
+  InkTileRequest,
+  PdfSource,
+  RequestPriority,
+  TileRequest,
+} from './rpc/types';
 import type { WriteJob } from './rpc/writeJob';
 
 export interface RequestOptions {
@@ -23,11 +30,11 @@ export interface WriteOptions extends TaskOptions {
 /** An open file. It stays valid across engine restarts. Methods reject with `PdfError` or `AbortError`. */
 export interface PdfDocument {
   readonly pageCount: number;
-  /** The number of signature fields that are digitally signed. */
-  readonly signatureCount: number;
-  readonly hasForm: boolean;
+
   /** For write jobs: has the password in the Unicode form that the file accepts, or null if it needs none. */
   readonly source: PdfSource;
+  /** Rejects if the file does not open. */
+  getFormInfo(): Promise<FormInfo>;
   /** Ranges are cut at the last page. A page that cannot be loaded has the size of US Letter. */
   getPageGeometries(
     startIndex: number,
@@ -57,7 +64,12 @@ export interface PdfDocument {
 }
 
 export interface PdfEngine {
-  openDocument(source: PdfSource): Promise<PdfDocument>;
+  /**
+   * With the `knownPageCount` of an unencrypted file that has opened before, it resolves while the
+   * engine is still opening the file, and the document's methods report a failure.
+   */
+  openDocument(source: PdfSource, knownPageCount?: number): Promise<PdfDocument>;
+  renderInkTile(request: InkTileRequest, options?: RequestOptions): Promise<EncodedImage>;
   /** Uses the fonts and line breaks of an export. */
   layoutTextBox(request: TextBoxLayoutRequest, signal?: AbortSignal): Promise<TextBoxLayout>;
   /** The layout's `sizeEm` corresponds to `request.size`. */

@@ -9,10 +9,16 @@ import type { FileSystem } from '../platform/FileSystem';
 import { EngineChannel } from './EngineChannel';
 import { openRemoteDocument } from './openRemoteDocument';
 import { OutputFile, type OutputFileSystem } from './OutputFile';
-import type { PdfDocument, PdfEngine, WriteOptions } from './PdfEngine';
+import type { PdfDocument, PdfEngine, RequestOptions, WriteOptions } from './PdfEngine';
 import type { Rpc } from './rpc/createRpc';
 import type { EngineApi, FileLocation, WriteCallbacks } from './rpc/protocol';
-import { PdfError, type PdfSource, type RequestPriority } from './rpc/types';
+import {
+  PdfError,
+  type EncodedImage,
+  type InkTileRequest,
+  type PdfSource,
+  type RequestPriority,
+} from './rpc/types';
 import type { WriteJob } from './rpc/writeJob';
 
 export type EngineFileSystem = OutputFileSystem & Pick<FileSystem, 'getFileSize' | 'getFileUrl'>;
@@ -74,12 +80,12 @@ export class PdfEngineClient implements PdfEngine {
     return this.currentChannel.get();
   }
 
-  async openDocument({ path, password }: PdfSource): Promise<PdfDocument> {
+  async openDocument({ path, password }: PdfSource, knownPageCount?: number): Promise<PdfDocument> {
     const location = await this.locateFile(path);
     checkSizeLimit(location.sizeBytes, MAX_IMPORT_SIZE_BYTES);
     const document = { ...location, documentId: this.nextId++, password };
     let isClosed = false;
-    return openRemoteDocument(path, {
+    return openRemoteDocument(path, knownPageCount, {
       sendCall: async (call, { priority = 'visible', signal } = {}) => {
         await deferRequest(priority);
         return this.sendRequest(signal, (rpc, requestId) => {
@@ -95,6 +101,15 @@ export class PdfEngineClient implements PdfEngine {
         if (!channel.isClosed) void channel.rpc.closeDocument.asEvent(document.documentId);
       },
     });
+  }
+
+  renderInkTile(
+    request: InkTileRequest,
+    { priority = 'visible', signal }: RequestOptions = {},
+  ): Promise<EncodedImage> {
+    return this.sendRequest(signal, (rpc, requestId) =>
+      rpc.renderInkTile(requestId, JSON.stringify(request), priority),
+    );
   }
 
   layoutTextBox(request: TextBoxLayoutRequest, signal?: AbortSignal): Promise<TextBoxLayout> {

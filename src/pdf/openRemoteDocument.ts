@@ -9,6 +9,7 @@ interface DocumentTransport {
 /** Opens the file at `path` and maps each `PdfDocument` method to a call on `transport`. */
 export async function openRemoteDocument(
   path: string,
+  knownPageCount: number | undefined,
   transport: DocumentTransport,
 ): Promise<PdfDocument> {
   function callMethod<Method extends ReadMethod>(
@@ -20,15 +21,17 @@ export async function openRemoteDocument(
     return transport.sendCall(call, options) as Promise<ReadResult<Method>>;
   }
 
-  const info = await callMethod('getInfo', null).catch((error: unknown) => {
-    transport.close();
-    throw error;
-  });
+  const infoRequest = callMethod('getInfo', null);
+  // When `infoRequest` is not awaited, each later call reports the same failure.
+  infoRequest.catch(() => knownPageCount === undefined && transport.close());
+  const info =
+    knownPageCount === undefined
+      ? await infoRequest
+      : { pageCount: knownPageCount, acceptedPassword: null };
   return {
     pageCount: info.pageCount,
-    signatureCount: info.signatureCount,
-    hasForm: info.hasForm,
     source: { path, password: info.acceptedPassword },
+    getFormInfo: () => callMethod('getInfo', null),
     getPageGeometries: (startIndex, count, options) =>
       callMethod('getPageGeometries', { startIndex, count }, options),
     renderTile: (request, options) => callMethod('renderTile', request, options),

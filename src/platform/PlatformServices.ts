@@ -1,4 +1,5 @@
 import type { AudioPlatform } from './audio';
+import type { Base64Decoder } from './Base64Decoder';
 import type { CloudPlatform } from './CloudPlatform';
 import type { DesktopInput } from './DesktopInput';
 import type { FilePicker, IncomingFiles } from './DocumentInput';
@@ -13,6 +14,7 @@ export interface PlatformServices {
   readonly fileSystem: FileSystem;
   readonly sqlDriver: SqlDriver;
   readonly EngineHost: EngineHost;
+  readonly decodeBase64: Base64Decoder;
   readonly filePicker: FilePicker;
   readonly incomingFiles: IncomingFiles;
   readonly documentOutput: DocumentOutput;

@@ -48,6 +48,8 @@ export interface NewPdf {
   readonly folderId: string | null;
   readonly file: StoredFile;
   readonly pageCount: number;
+  /** The geometries of the first pages, which the first view then need not wait for. */
+  readonly leadingGeometries?: readonly PageGeometry[];
   readonly encrypted: boolean;
 }
 

@@ -1,8 +1,10 @@
 /** Runs the real client, scheduler, PDFium and writer in one Node thread. */
 import { readFileSync } from 'node:fs';
+import { createCanvas } from '@napi-rs/canvas';
 import { autorun } from 'mobx';
 import { PNG } from 'pngjs';
 import { FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from '../../scripts/engineInputs';
+import { InkService, type CanvasRenderer } from '../../src/pdf/engine/ink/InkService';
 import { rewriteWithPdfium } from '../../src/pdf/engine/output/rewriteWithPdfium';
 import { verifyOutput } from '../../src/pdf/engine/output/verifyOutput';
 import { WritingService } from '../../src/pdf/engine/output/WritingService';
@@ -18,6 +20,7 @@ import { runWriteJob } from '../../src/pdf/engine/writer/runWriteJob';
 import type { WriteContext, WriteOutput } from '../../src/pdf/engine/writer/writeContext';
 import { PdfEngineClient } from '../../src/pdf/PdfEngineClient';
 import type { FileLocation, FontScript } from '../../src/pdf/rpc/protocol';
+import type { RpcPort } from '../../src/pdf/rpc/createRpc';
 import type { EncodedImage } from '../../src/pdf/rpc/types';
 import type { WriteJob } from '../../src/pdf/rpc/writeJob';
 import type { FileSystem } from '../../src/platform/FileSystem';
@@ -56,9 +59,15 @@ async function createEnvironment(
   };
 }
 
-function startWorker(
-  Service: typeof ReadingService | typeof WritingService,
-  environment: Promise<WorkerEnvironment>,
+const renderCanvas: CanvasRenderer = async ({ width, height }, draw) => {
+  const canvas = createCanvas(width, height);
+  draw(canvas.getContext('2d') as unknown as OffscreenCanvasRenderingContext2D);
+  return { mimeType: 'image/png', base64: canvas.toBuffer('image/png').toString('base64') };
+};
+
+function startWorker<Environment>(
+  Service: new (port: RpcPort, environment: Environment) => unknown,
+  environment: Environment,
 ): EngineWorker {
   const listeners: ((message: unknown) => void)[] = [];
   const createPort = (side: number) => ({
@@ -100,6 +109,7 @@ export function createNodeEngine(
       {
         createReadingWorker: () => startWorker(ReadingService, getEnvironment()),
         createWritingWorker: () => startWorker(WritingService, getEnvironment()),
+        createInkWorker: () => startWorker(InkService, renderCanvas),
         backgroundWorkerCount: 2,
         configure: () => undefined,
       },

@@ -8,7 +8,7 @@ import {
   type SkPath,
 } from '@shopify/react-native-skia';
 import type { Contour } from '../../domain/ink/contour';
-import { MARKER_OPACITY, type InkPath, type InkStyle } from '../../domain/ink/inkPath';
+import { getInkOpacity, type InkPath, type InkStyle } from '../../domain/ink/inkPath';
 import { buildStrokeOutline } from '../../domain/ink/outline';
 
 const FLATNESS_TOLERANCE_PX = 0.15;
@@ -109,10 +109,9 @@ export class InkPainter {
       path.tool !== this.style.tool ||
       opacity !== this.opacity
     ) {
-      const isMarker = path.tool === 'marker';
       this.paint.setColor(Skia.Color(path.color));
-      this.paint.setAlphaf(isMarker ? opacity * MARKER_OPACITY : opacity);
-      this.paint.setBlendMode(isMarker ? BlendMode.Multiply : BlendMode.SrcOver);
+      this.paint.setAlphaf(opacity * getInkOpacity(path));
+      this.paint.setBlendMode(path.tool === 'marker' ? BlendMode.Multiply : BlendMode.SrcOver);
       this.style = path;
       this.opacity = opacity;
     }

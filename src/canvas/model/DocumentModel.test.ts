@@ -4,6 +4,7 @@ import { buildPaperPages, buildStroke } from '../../../test/fixtures/sampleLibra
 import { buildPagePlan } from '../../../test/support/libraryState';
 import { createTestStorage } from '../../../test/support/testStorage';
 import { DocumentModel } from './DocumentModel';
+import { getSaveQueue } from './SaveQueue';
 
 async function openNotebook(pageCount = 1) {
   const { storage } = await createTestStorage();
@@ -70,13 +71,14 @@ it('keeps an unsaved stroke across reopening, and stores it when writes succeed 
 });
 
 it('keeps an unsaved page across reopening', async () => {
-  const { storage, model, openModel } = await openNotebook();
+  const { storage, pages, model } = await openNotebook();
   vi.useFakeTimers({ toFake: ['setTimeout'] });
   vi.spyOn(storage.items, 'commitChange').mockRejectedValue(new Error('disk full'));
   const [page] = buildPaperPages(1);
   model.applyChange({ added: [], removed: [], insertedPages: [{ page, pageIndex: 1 }] });
   await expect(model.saveQueue.flush()).rejects.toThrow('disk full');
-  expect(openModel().getPageIndex(page.id)).toBe(1);
+  const saveQueue = getSaveQueue(storage.items, model.documentId);
+  expect(saveQueue.applyUnsavedPageChanges(pages)).toEqual([...pages, page]);
 });
 
 it('stores the strokes that follow a change to a deleted page', async () => {

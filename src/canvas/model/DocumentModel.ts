@@ -38,11 +38,12 @@ export class DocumentModel {
 
   constructor(
     readonly documentId: string,
+    /** The result of `SaveQueue.applyUnsavedPageChanges`. */
     public pages: readonly Page[],
     items: Pick<ItemRepository, 'listPageItems' | 'commitChange'>,
   ) {
     this.saveQueue = getSaveQueue(items, documentId);
-    this.pages = this.saveQueue.unsavedChanges.reduce(applyPageChanges, pages);
+
     this.knownChangeCount = this.saveQueue.enqueuedCount;
     this.contents = new PageContentCache(items, this.saveQueue);
     makeObservable<this, 'pageIndexesById' | 'showChange' | 'storeChange'>(this, {

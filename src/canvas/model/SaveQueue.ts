@@ -1,5 +1,6 @@
 import { createAtom, makeAutoObservable, observableRef, when } from 'mobx';
-import type { ChangeSet } from '../../domain/changeSet';
+import { applyPageChanges, type ChangeSet } from '../../domain/changeSet';
+import type { Page } from '../../domain/entities';
 import type { ItemRepository } from '../../storage/Storage';
 import { getStorageErrorCode } from '../../storage/StorageError';
 
@@ -31,6 +32,10 @@ export class SaveQueue {
     this.enqueuedCount++;
     this.unsavedChanges = [...this.unsavedChanges, change];
     if (this.unsavedChanges.length === 1) this.saveNextChange();
+  }
+
+  applyUnsavedPageChanges(storedPages: readonly Page[]): readonly Page[] {
+    return this.unsavedChanges.reduce(applyPageChanges, storedPages);
   }
 
   /** Resolves when every change is stored, and rejects while saving fails. */

@@ -5,7 +5,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import type { PaperStyle } from '../../domain/entities';
 import type { CanvasExtension, PageLayerName } from '../CanvasExtension';
 import { Drawing } from '../drawing/Drawing';
-import { drawPaper } from '../drawing/paperDrawing';
+import { drawBlankPaper, drawPaper } from '../drawing/paperDrawing';
 import { drawTilePatches } from '../tiles/tileDrawing';
 import { getPageDrawMatrix, type LiveCamera } from '../viewport/liveCamera';
 import type { PageView } from './PageView';
@@ -30,8 +30,10 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
 
   const drawBackground = useCallback(
     (canvas: SkCanvas) => {
-      drawPaper(canvas, geometry, paperStyle);
-      if (background) drawTilePatches(canvas, background.listPatches(), BlendMode.SrcOver);
+      if (!background) return drawPaper(canvas, geometry, paperStyle);
+      const { patches, gaps } = background.getCoverage();
+      drawBlankPaper(canvas, gaps);
+      drawTilePatches(canvas, patches, BlendMode.SrcOver);
     },
     [geometry, paperStyle, background],
   );

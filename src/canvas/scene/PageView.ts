@@ -7,6 +7,9 @@ import type { PageContent } from '../model/PageContent';
 import type { PageContentCache } from '../model/PageContentCache';
 import { InkLayers } from '../tiles/InkLayers';
 import { TileLayer, type TileSource, type TileView } from '../tiles/TileLayer';
+import type { TileServices } from '../tiles/tileServices';
+
+const DRAFT_RESOLUTION_FRACTION = 0.4;
 
 /** The tile layers of a page that is in or near the view. */
 export class PageView {
@@ -16,10 +19,12 @@ export class PageView {
   ink: InkLayers | null = null;
   private hasLoadFailed = false;
   private isPresented = false;
+  private isDraft = true;
   private tileView: TileView | null = null;
   private readonly releasePage: Unsubscribe;
 
   constructor(
+    private readonly services: TileServices,
     readonly pageId: string,
     readonly geometry: PageGeometry,
     contents: PageContentCache,
@@ -27,8 +32,9 @@ export class PageView {
   ) {
     this.background = backgroundSource && new TileLayer(geometry, backgroundSource);
     this.releasePage = contents.retainPage(pageId);
-    makeAutoObservable<this, 'tileView' | 'releasePage'>(this, {
+    makeAutoObservable<this, 'services' | 'tileView' | 'releasePage'>(this, {
       ink: observableRef,
+      services: false,
       geometry: false,
       background: false,
       tileView: false,
@@ -52,9 +58,12 @@ export class PageView {
     return this.hasLoadFailed || [this.background, this.ink].some((layer) => layer?.hasFailed);
   }
 
-  setTileView(view: TileView): void {
+  /** A page that arrives during a fast scroll has a draft background until the scroll slows. */
+  setTileView(view: TileView, isScrollingFast: boolean): void {
     this.tileView = view;
-    this.background?.setView(view);
+    this.isDraft &&= isScrollingFast;
+    const pixelsPerPoint = view.pixelsPerPoint * DRAFT_RESOLUTION_FRACTION;
+    this.background?.setView(this.isDraft ? { ...view, pixelsPerPoint, isBaseScale: false } : view);
     this.ink?.setView(view);
   }
 
@@ -71,8 +80,8 @@ export class PageView {
 
   private attachContent(content: PageContent): void {
     if (!this.tileView) return;
-    this.ink = new InkLayers(this.geometry, content);
-    this.setTileView(this.tileView);
+    this.ink = new InkLayers(this.services, this.geometry, content);
+    this.ink.setView(this.tileView);
   }
 
   private handleLoadFailure(): void {

@@ -24,7 +24,7 @@ export class Scene {
   isPrefetching = false;
 
   constructor(
-    private readonly editor: Pick<Editor, 'model' | 'pdf' | 'pageMeasurer'>,
+    private readonly editor: Pick<Editor, 'model' | 'pdf' | 'pageMeasurer' | 'tileServices'>,
     private readonly viewport: Viewport,
   ) {
     makeObservable<this, 'updateViews' | 'replaceViews'>(this, {
@@ -79,13 +79,14 @@ export class Scene {
     const prefetchRect = this.getPrefetchRect();
     const views = viewport.listPageIndexes(prefetchRect).flatMap((pageIndex) => {
       const view = this.ensurePageView(pageIndex);
-      view?.setTileView({
+      const tileView = {
         pixelsPerPoint:
           getPageScale(viewport.layout, this.tileZoom, pageIndex) * viewport.live.pixelRatio,
         visibleRect: viewport.mapRectToPage(pageIndex, viewport.screenRect),
         prefetchRect: viewport.mapRectToPage(pageIndex, prefetchRect),
         isBaseScale: this.tileZoom === 1,
-      });
+      };
+      view?.setTileView(tileView, viewport.isScrollingFast);
       return view ?? [];
     });
     this.replaceViews(views);
@@ -100,7 +101,7 @@ export class Scene {
 
   /** Returns null for a page that must be measured first, which then changes the layout. */
   private ensurePageView(pageIndex: number): PageView | null {
-    const { model, pdf, pageMeasurer } = this.editor;
+    const { model, pdf, pageMeasurer, tileServices } = this.editor;
     const { id, geometry } = model.pages[pageIndex];
     if (!geometry) {
       pageMeasurer?.measurePage(pageIndex).catch(action(() => this.unmeasurablePageIds.add(id)));
@@ -108,7 +109,8 @@ export class Scene {
     }
     const view = this.getPageView(id);
     if (view?.geometry === geometry) return view;
-    return new PageView(id, geometry, model.contents, pdf && createPdfTileSource(pdf, pageIndex));
+    const backgroundSource = pdf && createPdfTileSource(tileServices, pdf, pageIndex);
+    return new PageView(tileServices, id, geometry, model.contents, backgroundSource);
   }
 
   private replaceViews(views: readonly PageView[]): void {

@@ -140,7 +140,11 @@ export class SelectionExtension implements CanvasExtension {
       viewport.getPageScale(pageIndex) * viewport.live.pixelRatio,
       MAX_PREVIEW_SIDE_PX / Math.max(rect.width, rect.height),
     );
-    this.previewInk = new InkLayers(viewport.getPageGeometry(pageIndex), content);
+    this.previewInk = new InkLayers(
+      this.editor.tileServices,
+      viewport.getPageGeometry(pageIndex),
+      content,
+    );
     this.previewInk.setView({
       pixelsPerPoint,
       visibleRect: rect,

@@ -1,13 +1,17 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { when } from 'mobx';
 import { expect, it, vi } from 'vitest';
+import { MemoryFileSystem } from '../../../test/fakes/MemoryFileSystem';
 import { buildStrokeThrough } from '../../../test/fixtures/ink';
 import { getColorDistance, getPixel } from '../../../test/support/bitmap';
+import { createNodeEngine } from '../../../test/support/nodeEngine';
 import { getPageRect } from '../../domain/pageGeometry';
 import type { Stroke } from '../../domain/pageItems';
+import { PdfEngineClient } from '../../pdf/PdfEngineClient';
 import { InkPainter } from '../drawing/inkDrawing';
 import { PageContent } from '../model/PageContent';
 import { InkLayers } from './InkLayers';
+import type { TileServices } from './tileServices';
 
 vi.mock('@shopify/react-native-skia', async () =>
   (await import('../../../test/support/headlessSkia')).loadHeadlessSkia(),
@@ -16,10 +20,17 @@ vi.mock('@shopify/react-native-skia', async () =>
 const geometry = { widthPt: 600, heightPt: 600, rotation: 0 } as const;
 const pageRect = getPageRect(geometry);
 
-async function drawPage(strokes: Stroke[]) {
+const workingEngine = createNodeEngine(new MemoryFileSystem());
+const failingEngine = { renderInkTile: () => Promise.reject(new Error('the worker crashed')) };
+
+function decodeBase64(base64: string) {
+  return Skia.Data.fromBase64(base64);
+}
+
+async function drawPage(strokes: Stroke[], pdfEngine: TileServices['pdfEngine'] = workingEngine) {
   const content = new PageContent('page');
   content.applyChange({ added: strokes, removed: [] });
-  const layers = new InkLayers(geometry, content);
+  const layers = new InkLayers({ pdfEngine, decodeBase64 }, geometry, content);
   layers.setView({
     pixelsPerPoint: 1,
     visibleRect: pageRect,
@@ -83,6 +94,34 @@ it('gives the pixels of a full redraw after removing and restoring strokes', asy
     (value, index) => Math.abs(value - expectedData[index]) > 80,
   );
   expect(differences).toHaveLength(0);
+});
+
+it('draws dense tiles in the engine, with the colours and order that Skia gives them', async () => {
+  const markerStyle = { tool: 'marker', color: '#ffd60a', widthPt: 8 } as const;
+  const strokes = buildStrokeGrid(4000).map((stroke, index) =>
+    index % 3 ? { ...stroke, widthPt: 5 } : { ...stroke, ...markerStyle },
+  );
+  const drawSpy = vi.spyOn(InkPainter.prototype, 'drawStroke');
+  const readFaintPage = async (engine: TileServices['pdfEngine']) => {
+    const layers = await drawPage(strokes, engine);
+    layers.content.setStrokesFaint(strokes.slice(3000), true);
+    await when(() => layers.isComplete);
+    return readBitmap(layers).data;
+  };
+  const engineData = await readFaintPage(workingEngine);
+  // Only the narrow tiles at the edges have few strokes.
+  expect(drawSpy.mock.calls.length).toBeLessThan(strokes.length / 4);
+  drawSpy.mockRestore();
+  const skiaData = await readFaintPage(failingEngine);
+  const errors = engineData.map((value, index) => Math.abs(value - skiaData[index]));
+  expect(errors.reduce((sum, error) => sum + error) / errors.length).toBeLessThan(2);
+  expect(errors.filter((error) => error > 100)).toHaveLength(0);
+});
+
+it('draws dense tiles itself when the engine does not reply', async () => {
+  const layers = await drawPage(buildStrokeGrid(1000), new PdfEngineClient(new MemoryFileSystem()));
+  expect(layers.hasFailed).toBe(false);
+  expect(readBitmap(layers).data.filter((value) => value === 0).length).toBeGreaterThan(10_000);
 });
 
 it('draws a self-crossing marker stroke in one colour, and keeps earlier black ink black', async () => {

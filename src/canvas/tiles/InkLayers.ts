@@ -6,6 +6,7 @@ import type { InkUpdate, PageContent } from '../model/PageContent';
 import { InkTileSource } from './inkTileSource';
 import { drawTilePatches } from './tileDrawing';
 import { TileLayer, type TileView } from './TileLayer';
+import type { TileServices } from './tileServices';
 
 const TOOLS = ['marker', 'pen'] as const;
 
@@ -16,10 +17,13 @@ export class InkLayers {
   private readonly unsubscribe: Unsubscribe;
 
   constructor(
+    services: TileServices,
     geometry: PageGeometry,
     readonly content: PageContent,
   ) {
-    this.layers = TOOLS.map((tool) => new TileLayer(geometry, new InkTileSource(content, tool)));
+    this.layers = TOOLS.map(
+      (tool) => new TileLayer(geometry, new InkTileSource(services, content, tool)),
+    );
     this.unsubscribe = content.subscribeToInk((updates) => {
       this.layers.forEach((layer, index) => {
         const layerUpdates = updates.filter(({ stroke }) => stroke.tool === TOOLS[index]);
@@ -42,8 +46,8 @@ export class InkLayers {
 
   readonly drawTiles = (canvas: SkCanvas): void => {
     const [marker, pen] = this.layers;
-    drawTilePatches(canvas, marker.listPatches(), BlendMode.Modulate);
-    drawTilePatches(canvas, pen.listPatches(), BlendMode.SrcOver);
+    drawTilePatches(canvas, marker.getCoverage().patches, BlendMode.Modulate);
+    drawTilePatches(canvas, pen.getCoverage().patches, BlendMode.SrcOver);
   };
 
   dispose(): void {

@@ -15,7 +15,7 @@ interface TileImage {
 
 export interface TileJob<Image, Update> {
   readonly frame: TileFrame;
-  readonly isVisible: boolean;
+  readonly priority: 'visible' | 'prefetch';
   readonly signal: AbortSignal;
   /** The tile's current image: null when it is empty or was never drawn. */
   readonly image: Image | null;
@@ -111,8 +111,8 @@ export class TileLayer<Image extends TileImage, Update = never> {
     this.refreshTiles();
   }
 
-  /** Observable. Patches never overlap: tiles of other scales fill only the gaps. */
-  listPatches(): TilePatch<Image>[] {
+  /** Observable. Patches never overlap, and `gaps` are the parts of the page that no tile covers. */
+  getCoverage(): { patches: TilePatch<Image>[]; gaps: Rect[] } {
     this.imagesAtom.reportObserved();
     const getRank = ({ frame }: Tile<Image, Update>): number =>
       frame.pixelsPerPoint === this.view?.pixelsPerPoint ? Number.MAX_VALUE : frame.pixelsPerPoint;
@@ -128,7 +128,7 @@ export class TileLayer<Image extends TileImage, Update = never> {
       }
       gaps = gaps.flatMap((gap) => subtractRect(gap, frame.rect));
     }
-    return patches;
+    return { patches, gaps };
   }
 
   dispose(): void {
@@ -165,9 +165,10 @@ export class TileLayer<Image extends TileImage, Update = never> {
   private requestTile(tile: Tile<Image, Update>, isVisible: boolean): void {
     tile.request = new AbortController();
     const { signal } = tile.request;
+    const priority = isVisible ? 'visible' : 'prefetch';
     const takeUpdates = (): Update[] => tile.updates.splice(0);
     this.source
-      .renderTile({ frame: tile.frame, image: tile.image, isVisible, signal, takeUpdates })
+      .renderTile({ frame: tile.frame, image: tile.image, priority, signal, takeUpdates })
       .then(
         (image) => (signal.aborted ? image?.dispose() : this.finishTile(tile, image, false)),
         () => signal.aborted || this.finishTile(tile, null, true),

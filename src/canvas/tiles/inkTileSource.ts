@@ -4,15 +4,27 @@ import type { InkStyle } from '../../domain/ink/inkPath';
 import { getStrokeCover } from '../../domain/ink/strokeGeometry';
 import type { Stroke } from '../../domain/pageItems';
 import { throwIfAborted } from '../../domain/task';
-import { visitInTimeSlices } from '../../domain/timeSlices';
+import { runInTimeSlice, visitInTimeSlices } from '../../domain/timeSlices';
 import { InkPainter } from '../drawing/inkDrawing';
 import type { InkUpdate, PageContent } from '../model/PageContent';
 import { RASTER_SIZE_PX, rasteriseImage } from './rasteriser';
 import { scaleRect } from './tileGrid';
 import type { TileJob, TileSource } from './TileLayer';
+import { decodeTile, type TileServices } from './tileServices';
 
 type InkTileJob = TileJob<SkImage, InkUpdate>;
 
+interface DrawingPlan {
+  /** Drawn over the previous image. */
+  readonly appendedStrokes: Stroke[];
+  /** Cleared after that, and filled with `damagedStrokes`. */
+  readonly damageRects: readonly Rect[];
+  readonly damagedStrokes: Stroke[];
+}
+
+/** Fewer strokes take less time to draw than an image takes to cross the bridge. */
+const MIN_ENGINE_STROKE_COUNT = 200;
+const ENGINE_TIMEOUT_MS = 2000;
 const FAINT_OPACITY = 0.18;
 
 /** A marker tile is opaque, so that the GPU's fixed-function modulate blend multiplies it. */
@@ -39,58 +51,56 @@ function clipToRects(canvas: SkCanvas, rects: readonly Rect[]): void {
   builder.dispose();
 }
 
+function sortByZIndex(strokes: Stroke[]): Stroke[] {
+  return strokes.sort((first, second) => first.zIndex - second.zIndex);
+}
+
 /**
  * Draws one tool's strokes. A new stroke is drawn over the previous image, and any other update
- * redraws only the strokes under its bounds, so neither cost grows with the page.
+ * redraws only the strokes under its bounds, so neither cost grows with the page. When many strokes
+ * must be drawn, the engine's workers render the whole tile instead.
  */
 export class InkTileSource implements TileSource<SkImage, InkUpdate> {
   readonly tileSizePx = RASTER_SIZE_PX;
 
   constructor(
+    private readonly services: TileServices,
     private readonly content: PageContent,
     private readonly tool: InkStyle['tool'],
   ) {}
 
   renderTile(job: InkTileJob): Promise<SkImage | null> {
-    const priority = job.isVisible ? 'visible' : 'prefetch';
-    return rasteriseImage(
-      job.frame.pixelRect,
-      priority,
-      (canvas) => this.drawTile(canvas, job),
-      job.image,
-    );
+    // All strokes are queried in one task: later changes arrive as updates of the next job.
+    return runInTimeSlice(() => {
+      throwIfAborted(job.signal);
+      const plan = this.planDrawing(job);
+      const strokeCount = plan.appendedStrokes.length + plan.damagedStrokes.length;
+      if (strokeCount === 0 && !job.image) return null;
+      const renderWithSkia = (): Promise<SkImage> =>
+        rasteriseImage(job.frame.pixelRect, (canvas) => this.drawPlan(canvas, plan, job), {
+          ...job,
+          baseImage: job.image,
+        });
+      if (strokeCount < MIN_ENGINE_STROKE_COUNT) return renderWithSkia();
+      const strokes = job.image ? this.findStrokes([job.frame.rect]) : plan.damagedStrokes;
+      // Ink must show even when the engine has failed.
+      return this.renderInEngine(strokes, job).catch(renderWithSkia);
+    });
   }
 
-  private async drawTile(canvas: SkCanvas, job: InkTileJob): Promise<boolean> {
-    throwIfAborted(job.signal);
-    const { pixelRect, pixelsPerPoint, rect } = job.frame;
-    const { image } = job;
-    const updates = job.takeUpdates();
-    canvas.translate(-pixelRect.x, -pixelRect.y);
-    canvas.clipRect(pixelRect, ClipOp.Intersect, false);
-    canvas.scale(pixelsPerPoint, pixelsPerPoint);
-
+  private planDrawing({ frame, image, takeUpdates }: InkTileJob): DrawingPlan {
+    const updates = takeUpdates();
     const damageRects = image
       ? updates
           .filter((update) => !update.isAppended)
           .flatMap(({ stroke }) => getStrokeCover(stroke))
-          .map((box) => getDamageRect(box, pixelsPerPoint))
-          .filter((box) => intersectsRect(box, rect))
-      : [rect];
-    // Queried before the first await: later changes arrive as updates of the next job.
-    const damagedStrokes = this.findStrokes(damageRects);
-    if (image) {
-      const appendedStrokes = updates
-        .filter((update) => update.isAppended)
-        .map(({ stroke }) => stroke);
-      await this.drawStrokes(canvas, appendedStrokes, job);
-      clipToRects(canvas, damageRects);
-    } else if (damagedStrokes.length === 0) {
-      return false;
-    }
-    canvas.clear(Skia.Color(TILE_COLORS[this.tool]));
-    await this.drawStrokes(canvas, damagedStrokes, job);
-    return true;
+          .map((box) => getDamageRect(box, frame.pixelsPerPoint))
+          .filter((box) => intersectsRect(box, frame.rect))
+      : [frame.rect];
+    const appendedStrokes = image
+      ? updates.filter((update) => update.isAppended).map(({ stroke }) => stroke)
+      : [];
+    return { appendedStrokes, damageRects, damagedStrokes: this.findStrokes(damageRects) };
   }
 
   private findStrokes(rects: readonly Rect[]): Stroke[] {
@@ -104,16 +114,46 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     return [...strokes];
   }
 
+  private getOpacity(stroke: Stroke): number {
+    return this.content.isStrokeFaint(stroke) ? FAINT_OPACITY : 1;
+  }
+
+  private async renderInEngine(strokes: Stroke[], job: InkTileJob): Promise<SkImage> {
+    const { pixelRect, pixelsPerPoint } = job.frame;
+    const paths = sortByZIndex(strokes).map((stroke) => {
+      const { tool, color, widthPt, encodedPoints } = stroke;
+      return { tool, color, widthPt, encodedPoints, opacity: this.getOpacity(stroke) };
+    });
+    const request = { pixelRect, pixelsPerPoint, backgroundColor: TILE_COLORS[this.tool], paths };
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), ENGINE_TIMEOUT_MS);
+    job.signal.addEventListener('abort', () => controller.abort());
+    const tile = await this.services.pdfEngine
+      .renderInkTile(request, { priority: job.priority, signal: controller.signal })
+      .finally(() => clearTimeout(timer));
+    return decodeTile(this.services, tile);
+  }
+
+  private async drawPlan(canvas: SkCanvas, plan: DrawingPlan, job: InkTileJob): Promise<void> {
+    const { pixelRect, pixelsPerPoint } = job.frame;
+    canvas.translate(-pixelRect.x, -pixelRect.y);
+    canvas.clipRect(pixelRect, ClipOp.Intersect, false);
+    canvas.scale(pixelsPerPoint, pixelsPerPoint);
+    await this.drawStrokes(canvas, plan.appendedStrokes, job);
+    if (job.image) clipToRects(canvas, plan.damageRects);
+    canvas.clear(Skia.Color(TILE_COLORS[this.tool]));
+    await this.drawStrokes(canvas, plan.damagedStrokes, job);
+  }
+
   private async drawStrokes(
     canvas: SkCanvas,
     strokes: Stroke[],
     { signal, frame }: InkTileJob,
   ): Promise<void> {
     const painter = new InkPainter(canvas, frame.pixelsPerPoint);
-    strokes.sort((first, second) => first.zIndex - second.zIndex);
-    await visitInTimeSlices(strokes, (stroke) => {
+    await visitInTimeSlices(sortByZIndex(strokes), (stroke) => {
       throwIfAborted(signal);
-      painter.drawStroke(stroke, this.content.isStrokeFaint(stroke) ? FAINT_OPACITY : 1);
+      painter.drawStroke(stroke, this.getOpacity(stroke));
     }).finally(() => painter.dispose());
   }
 }

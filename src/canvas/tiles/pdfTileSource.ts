@@ -1,23 +1,21 @@
-import { Skia, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import type { PdfDocument } from '../../pdf/PdfEngine';
 import type { TileSource } from './TileLayer';
+import { decodeTile, type TileServices } from './tileServices';
 
 export function createPdfTileSource(
+  services: TileServices,
   pdf: Pick<PdfDocument, 'renderTile'>,
   pageIndex: number,
 ): TileSource<SkImage> {
   return {
     tileSizePx: 1024,
-    async renderTile({ frame: { pixelsPerPoint, pixelRect }, isVisible, signal }) {
-      const { base64, mimeType } = await pdf.renderTile(
+    async renderTile({ frame: { pixelsPerPoint, pixelRect }, priority, signal }) {
+      const tile = await pdf.renderTile(
         { pageIndex, pixelsPerPoint, pixelRect },
-        { priority: isVisible ? 'visible' : 'prefetch', signal },
+        { priority, signal },
       );
-      const data = Skia.Data.fromBase64(base64);
-      const image = Skia.Image.MakeImageFromEncoded(data);
-      data.dispose();
-      if (!image) throw new Error(`tile of pageIndex ${pageIndex} is not valid ${mimeType}`);
-      return image;
+      return decodeTile(services, tile);
     },
   };
 }

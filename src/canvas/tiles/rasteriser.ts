@@ -7,11 +7,18 @@ import {
 } from '@shopify/react-native-skia';
 import PQueue from 'p-queue';
 import type { Size } from '../../domain/geometry';
+import { throwIfAborted } from '../../domain/task';
 
 interface RasterTarget {
   readonly surface: SkSurface;
   /** The image whose pixels the surface still holds. */
   image: SkImage | null;
+}
+
+interface RasterOptions {
+  readonly priority: keyof typeof PRIORITIES;
+  readonly signal: AbortSignal;
+  readonly baseImage?: SkImage | null;
 }
 
 export const RASTER_SIZE_PX = 512;
@@ -47,23 +54,24 @@ function takeTarget(baseImage: SkImage | null): RasterTarget {
 }
 
 /**
- * Returns what `draw` drew, or null if it resolves to false. `size` is at most `RASTER_SIZE_PX`
- * square. The canvas starts as `baseImage`; without one, `draw` must clear it.
+ * Returns what `draw` drew. `size` is at most `RASTER_SIZE_PX` square. The canvas starts as
+ * `baseImage`; without one, `draw` must clear it.
  */
 export function rasteriseImage(
   size: Size,
-  priority: keyof typeof PRIORITIES,
-  draw: (canvas: SkCanvas) => Promise<boolean>,
-  baseImage: SkImage | null = null,
-): Promise<SkImage | null> {
-  const runJob = async (): Promise<SkImage | null> => {
+  draw: (canvas: SkCanvas) => Promise<void>,
+  { priority, signal, baseImage = null }: RasterOptions,
+): Promise<SkImage> {
+  const runJob = async (): Promise<SkImage> => {
+    throwIfAborted(signal);
     const target = takeTarget(baseImage);
     const canvas = target.surface.getCanvas();
     const saveCount = canvas.save();
     target.image = null;
     try {
       const bounds = { x: 0, y: 0, width: size.width, height: size.height };
-      if (await draw(canvas)) target.image = target.surface.makeImageSnapshot(bounds);
+      await draw(canvas);
+      target.image = target.surface.makeImageSnapshot(bounds);
       return target.image;
     } finally {
       canvas.restoreToCount(saveCount);

@@ -1,4 +1,5 @@
 import {
+  ClipOp,
   FilterMode,
   MipmapMode,
   Skia,
@@ -6,7 +7,7 @@ import {
   type SkCanvas,
   type SkImage,
 } from '@shopify/react-native-skia';
-import { scaleRect } from './tileGrid';
+
 import type { TilePatch } from './TileLayer';
 
 export function drawTilePatches(
@@ -19,9 +20,19 @@ export function drawTilePatches(
   paint.setAntiAlias(false);
   paint.setBlendMode(blendMode);
   for (const { image, frame, rect } of patches) {
-    const localRect = { ...rect, x: rect.x - frame.rect.x, y: rect.y - frame.rect.y };
-    const sourceRect = scaleRect(localRect, frame.pixelsPerPoint);
-    canvas.drawImageRectOptions(image, sourceRect, rect, FilterMode.Linear, MipmapMode.None, paint);
+    // Drawing part of an image needs a slower shader than clipping all of it.
+    const sourceRect = { ...frame.pixelRect, x: 0, y: 0 };
+    canvas.save();
+    canvas.clipRect(rect, ClipOp.Intersect, false);
+    canvas.drawImageRectOptions(
+      image,
+      sourceRect,
+      frame.rect,
+      FilterMode.Linear,
+      MipmapMode.None,
+      paint,
+    );
+    canvas.restore();
   }
   paint.dispose();
 }

@@ -27,6 +27,7 @@ import type { Camera, PageLayout } from './pageLayout';
 
 const REST_DELAY_MS = 90;
 const PUBLISH_DISTANCE_DP = 120;
+const FAST_SCROLL_DP_PER_MS = 4;
 const DOUBLE_TAP_ZOOM = 2.5;
 const REVEAL_MARGIN_DP = 48;
 /** Lets positions be set before the canvas is measured. */
@@ -42,6 +43,9 @@ export class Viewport {
   /** Where the view last stopped. */
   restCamera = this.camera;
   isAtRest = true;
+  /** Whether the last step of `camera` was too fast for the pages to be read. */
+  isScrollingFast = false;
+  private cameraTimeMs = 0;
   private latestCamera = this.camera;
   private jumpCount = 0;
   private restTimer: ReturnType<typeof setTimeout> | undefined;
@@ -218,11 +222,16 @@ export class Viewport {
     const difference =
       Math.abs(camera.x - x) + Math.abs(camera.y - y) + Math.abs(camera.zoom - zoom);
     if (this.isAtRest && difference < 1e-4) return;
+    if (this.isAtRest) this.cameraTimeMs = Date.now();
     this.latestCamera = camera;
     this.isAtRest = false;
     this.jumpPageId = null;
     const distanceDp = Math.abs(camera.x - this.camera.x) + Math.abs(camera.y - this.camera.y);
-    if (distanceDp > PUBLISH_DISTANCE_DP) this.camera = camera;
+    if (distanceDp > PUBLISH_DISTANCE_DP) {
+      this.isScrollingFast = distanceDp > FAST_SCROLL_DP_PER_MS * (Date.now() - this.cameraTimeMs);
+      this.cameraTimeMs = Date.now();
+      this.camera = camera;
+    }
     clearTimeout(this.restTimer);
     if (!isHeld) this.restTimer = setTimeout(() => this.publishCamera(camera), REST_DELAY_MS);
   }
@@ -235,6 +244,7 @@ export class Viewport {
     clearTimeout(this.restTimer);
     this.camera = this.restCamera = this.latestCamera = camera;
     this.isAtRest = true;
+    this.isScrollingFast = false;
   }
 
   private jumpTo(pageIndex: number, getCamera: (viewport: Viewport) => Camera): void {

@@ -23,3 +23,7 @@ export interface InkPath extends InkStyle {
 export const MARKER_OPACITY = 0.45;
 
 export const NOMINAL_PRESSURE = 0.5;
+
+export function getInkOpacity({ tool }: InkStyle): number {
+  return tool === 'marker' ? MARKER_OPACITY : 1;
+}

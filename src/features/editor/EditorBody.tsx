@@ -38,7 +38,7 @@ export function EditorBody({
   const { lifecycle, desktopInput } = useServices();
   const { viewport } = editor;
   const windowSize = useWindowDimensions();
-  const [widthDp, setWidthDp] = useState(0);
+  const [widthDp, setWidthDp] = useState(windowSize.width);
   const canvasRef = useRef<ComponentRef<typeof View>>(null);
   useShortcut('undo', () => editor.undo());
   useShortcut('redo', () => editor.redo());
@@ -53,9 +53,7 @@ export function EditorBody({
 
   // On a phone the tools are under the thumb. On a tablet the writing hand rests there.
   const isToolbarOnTop = useIsTablet();
-  const toolbar = (
-    <Toolbar editor={editor} features={features} widthDp={widthDp || windowSize.width} />
-  );
+  const toolbar = <Toolbar editor={editor} features={features} widthDp={widthDp} />;
   return (
     <View style={styles.fill} onLayout={({ nativeEvent }) => setWidthDp(nativeEvent.layout.width)}>
       {isToolbarOnTop && toolbar}

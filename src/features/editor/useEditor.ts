@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { reaction } from 'mobx';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Editor } from '../../canvas/Editor';
 import type { Page } from '../../domain/entities';
 import type { PdfDocument } from '../../pdf/PdfEngine';
@@ -22,25 +22,26 @@ function hasSamePages(first: readonly Page[], second: readonly Page[]): boolean 
 /** Saves the position on opening, whenever the view stops, on backgrounding and on leaving. */
 function usePositionSaving({ model, viewport }: Editor): void {
   const { storage, lifecycle } = useServices();
-  useFocusEffect(
-    useCallback(() => {
-      // The position is a convenience: on a full disk, reading goes on without a message per scroll.
-      const savePosition = (): void =>
-        void storage.library
-          .saveReadingPosition(model.documentId, viewport.position)
-          .catch(() => undefined);
-      const stopReaction = reaction(() => viewport.restCamera, savePosition, {
-        fireImmediately: true,
-        delay: POSITION_SAVE_INTERVAL_MS,
-      });
-      const unsubscribe = lifecycle.subscribe('background', savePosition);
-      return () => {
-        stopReaction();
-        unsubscribe();
-        savePosition();
-      };
-    }, [storage, lifecycle, model, viewport]),
-  );
+  const isFocused = useIsFocused();
+  // `useFocusEffect` would render the whole editor a second time.
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    // The position is a convenience: on a full disk, reading goes on without a message per scroll.
+    const savePosition = (): void =>
+      void storage.library
+        .saveReadingPosition(model.documentId, viewport.position)
+        .catch(() => undefined);
+    const stopReaction = reaction(() => viewport.restCamera, savePosition, {
+      fireImmediately: true,
+      delay: POSITION_SAVE_INTERVAL_MS,
+    });
+    const unsubscribe = lifecycle.subscribe('background', savePosition);
+    return () => {
+      stopReaction();
+      unsubscribe();
+      savePosition();
+    };
+  }, [isFocused, storage, lifecycle, model, viewport]);
 }
 
 /**
@@ -48,12 +49,13 @@ function usePositionSaving({ model, viewport }: Editor): void {
  * or another screen has changed the document. `pdf` must belong to `stored.document.fileId`.
  */
 export function useEditor(stored: StoredDocument, pdf: PdfDocument | null): Editor {
-  const { storage } = useServices();
+  const services = useServices();
   const createEditor = (): Editor =>
     new Editor({
       ...stored,
       pdf,
-      storage,
+      storage: services.storage,
+      tileServices: services,
       reportError: (error) => showError(error, 'Couldn’t save'),
     });
   const [state, setState] = useState(() => ({ pages: stored.pages, editor: createEditor() }));

@@ -1,7 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { getSaveQueue } from '../../canvas/model/SaveQueue';
-import { applyPageChanges } from '../../domain/changeSet';
+
 import type { Document, Page } from '../../domain/entities';
 import { UserFacingError } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
@@ -20,20 +20,18 @@ type StoredDocumentState =
 export function useStoredDocument(documentId: string): StoredDocumentState {
   const { storage } = useServices();
   const [state, setState] = useState<StoredDocumentState>({ status: 'loading' });
-  useFocusEffect(
-    useCallback(() => {
-      const readDocument = async (): Promise<void> => {
-        const [document, storedPages] = await Promise.all([
-          storage.library.getDocument(documentId),
-          storage.pages.listPages(documentId),
-        ]);
-        if (!document) throw new UserFacingError('This document is no longer in your library.');
-        const { unsavedChanges } = getSaveQueue(storage.items, documentId);
-        const pages = unsavedChanges.reduce<readonly Page[]>(applyPageChanges, storedPages);
-        setState({ status: 'ready', document, pages });
-      };
-      readDocument().catch((error: unknown) => setState({ status: 'failed', error }));
-    }, [storage, documentId]),
-  );
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    const readDocument = async (): Promise<void> => {
+      const document = await storage.library.getDocument(documentId);
+      if (!document) throw new UserFacingError('This document is no longer in your library.');
+
+      const storedPages = await storage.pages.listPages(documentId);
+      const pages = getSaveQueue(storage.items, documentId).applyUnsavedPageChanges(storedPages);
+      setState({ status: 'ready', document, pages });
+    };
+    readDocument().catch((error: unknown) => setState({ status: 'failed', error }));
+  }, [isFocused, storage, documentId]);
   return state;
 }

@@ -31,6 +31,7 @@ export class FormStore {
   private typingMergeKey = createId();
   /** Set while the view is zoomed in for typing. */
   private automaticZoom: { readonly from: number; readonly to: number } | null = null;
+  private isSigned = false;
   private canRemoveSignatures = false;
 
   constructor(
@@ -50,7 +51,10 @@ export class FormStore {
   }
 
   async loadFields(items: Pick<ItemRepository, 'listDocumentItems'>): Promise<void> {
-    if (!this.pdf.hasForm) return;
+    // The reader reports a file that does not open.
+    const info = await this.pdf.getFormInfo().catch(() => null);
+    if (!info?.hasForm) return;
+    this.isSigned = info.signatureCount > 0;
     const fields = await this.engine.readFormFields(this.pdf.source);
     await this.values.loadValues(items);
     this.setFields(fields.filter((field) => !field.isReadOnly && field.widgets.length > 0));
@@ -112,7 +116,7 @@ export class FormStore {
 
   private changeValue(field: FormField, value: string, mergeKey?: string): void {
     const isSignedValue =
-      this.pdf.signatureCount > 0 &&
+      this.isSigned &&
       field.fileValue.trim() !== '' &&
       this.values.getValue(field) === field.fileValue;
     if (!isSignedValue || this.canRemoveSignatures) {

@@ -27,8 +27,8 @@ function ChangedWidget(props: WidgetProps & { readonly value: string }): ReactNo
   const { pdf, engine, editor } = store;
   const buttonState = widget.onValue && (widget.onValue === value ? value : 'Off');
   const loadPatch = useCallback(
-    () => loadPatchPicture(pdf, widget, buttonState, pixelsPerPoint),
-    [pdf, widget, buttonState, pixelsPerPoint],
+    () => loadPatchPicture(editor.tileServices, pdf, widget, buttonState, pixelsPerPoint),
+    [editor, pdf, widget, buttonState, pixelsPerPoint],
   );
   const loadValue = useCallback(
     () => loadValuePicture(engine, getWidgetAppearance(field, widget, value), widget.textColor),

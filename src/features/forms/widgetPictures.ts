@@ -3,6 +3,7 @@ import { BlendMode, Skia, type SkPicture } from '@shopify/react-native-skia';
 import { recordPicture } from '../../canvas/drawing/picture';
 import { drawTilePatches } from '../../canvas/tiles/tileDrawing';
 import { scaleRect } from '../../canvas/tiles/tileGrid';
+import { decodeTile, type TileServices } from '../../canvas/tiles/tileServices';
 import type { FormWidget } from '../../domain/forms/formField';
 import type { WidgetAppearance } from '../../domain/forms/widgetAppearance';
 import type { PdfDocument, PdfEngine } from '../../pdf/PdfEngine';
@@ -15,6 +16,7 @@ const MAX_PATCH_SIDE_PX = 2048;
  * tiles. A button is drawn in `appearanceState`; null omits the widget.
  */
 export async function loadPatchPicture(
+  services: TileServices,
   pdf: Pick<PdfDocument, 'renderTile'>,
   { pageIndex, annotationIndex, rect }: FormWidget,
   appearanceState: string | null,
@@ -33,11 +35,7 @@ export async function loadPatchPicture(
   };
   const widgetOverride = { annotationIndex, appearanceState };
   const tile = await pdf.renderTile({ pageIndex, pixelsPerPoint, pixelRect, widgetOverride });
-  const data = Skia.Data.fromBase64(tile.base64);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  if (!image)
-    throw new Error(`patch of annotationIndex ${annotationIndex} is not ${tile.mimeType}`);
+  const image = decodeTile(services, tile);
   const frame = {
     key: '',
     pixelsPerPoint,

@@ -9,15 +9,19 @@ export interface ImportServices {
   readonly pdfEngine: Pick<PdfEngine, 'openDocument'>;
 }
 
+const MEASURED_PAGE_COUNT = 8;
+
 /** Rejects with `PdfError` unless the file opens, or needs only a password to open. */
 export async function inspectPdf(
   pdfEngine: ImportServices['pdfEngine'],
   path: string,
-): Promise<Pick<NewPdf, 'pageCount' | 'encrypted'>> {
+): Promise<Pick<NewPdf, 'pageCount' | 'leadingGeometries' | 'encrypted'>> {
   try {
     const pdf = await pdfEngine.openDocument({ path, password: null });
-    pdf.close();
-    return { pageCount: pdf.pageCount, encrypted: false };
+    const leadingGeometries = await pdf
+      .getPageGeometries(0, MEASURED_PAGE_COUNT)
+      .finally(() => pdf.close());
+    return { pageCount: pdf.pageCount, leadingGeometries, encrypted: false };
   } catch (error) {
     if (error instanceof PdfError && error.code === 'PASSWORD_REQUIRED')
       return { pageCount: 0, encrypted: true };

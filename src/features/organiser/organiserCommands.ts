@@ -87,20 +87,22 @@ export async function extractSelectedPages(store: OrganiserStore): Promise<void>
   }
 }
 
+async function confirmSignatureLoss({ session }: OrganiserStore): Promise<boolean> {
+  if (!(await session?.pdf.getFormInfo())?.signatureCount) return true;
+  return showConfirmDialog({
+    title: 'Change a signed PDF?',
+    message:
+      'This PDF is digitally signed, and changing its pages invalidates the signature. To keep the signed original, select the pages and choose Extract instead.',
+    confirmLabel: 'Save anyway',
+    isDestructive: true,
+  });
+}
+
 /** Resolves to whether the document now matches the draft. After a failure the draft is kept. */
 export async function saveChanges(store: OrganiserStore): Promise<boolean> {
   if (!hasChanges(store.draft)) return true;
-  if (store.session?.pdf.signatureCount) {
-    const isConfirmed = await showConfirmDialog({
-      title: 'Change a signed PDF?',
-      message:
-        'This PDF is digitally signed, and changing its pages invalidates the signature. To keep the signed original, select the pages and choose Extract instead.',
-      confirmLabel: 'Save anyway',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return false;
-  }
   try {
+    if (!(await confirmSignatureLoss(store))) return false;
     await runWithProgress('Saving pages', (options) => store.saveDraft(options));
     if (hasDeletedPages(store.draft)) showToast('Saved. The previous version is in Trash.');
     return true;

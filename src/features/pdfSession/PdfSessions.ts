@@ -118,7 +118,9 @@ export class PdfSessions {
     path: string,
     knownPassword: string | null,
   ): Promise<PdfDocument | null> {
-    if (!document.encrypted) return this.pdfEngine.openDocument({ path, password: null });
+    if (!document.encrypted) {
+      return this.pdfEngine.openDocument({ path, password: null }, document.pageCount || undefined);
+    }
     const pdf =
       knownPassword === null ? null : await openWithPassword(this.pdfEngine, path, knownPassword);
     return pdf ?? openWithPrompt(this.pdfEngine, path, document.name, this.showPasswordPrompt);

@@ -44,7 +44,12 @@ export function useOpenPdf({ document, pages }: StoredDocument): OpenPdfState {
     let isStale = false;
     void openPdf(services, document, pages).then((nextState) => {
       if (!isStale) setState(nextState);
-      else if (nextState.status === 'ready') nextState.session.release();
+      if (nextState.status !== 'ready') return;
+      if (isStale) return nextState.session.release();
+      // The reader mounts while the engine is still opening the file.
+      nextState.session.pdf.getFormInfo().catch((error: unknown) => {
+        if (!isStale) setState({ status: 'failed', error });
+      });
     });
     return () => {
       isStale = true;

@@ -6,6 +6,7 @@ import { UiProvider } from '../../ui';
 import { IncomingFilesListener } from '../import/IncomingFilesListener';
 import { RecoveryScreen } from '../recovery/RecoveryScreen';
 import { AppStack } from './AppStack';
+import { EditorPreloader } from './EditorPreloader';
 import { ServicesContext } from './ServicesContext';
 import { StartupContext } from './Startup';
 import { SystemAppearance } from './SystemAppearance';
@@ -22,6 +23,7 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
           {state.status !== 'opening' && <SystemAppearance />}
           {state.status === 'ready' && (
             <>
+              <EditorPreloader />
               <AppStack />
               <IncomingFilesListener />
             </>

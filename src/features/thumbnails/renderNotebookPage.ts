@@ -90,7 +90,7 @@ export async function renderNotebookPage(
       throwIfAborted(signal);
       await objects.loadItem(item, scale);
     }
-    const image = await rasteriseImage(size, 'thumbnail', async (canvas) => {
+    const drawPage = async (canvas: SkCanvas): Promise<void> => {
       canvas.clear(Skia.Color('white'));
       canvas.scale(scale, scale);
       canvas.concat(toSkiaMatrix(getPageToDisplayMatrix(geometry)));
@@ -98,9 +98,8 @@ export async function renderNotebookPage(
       objects.drawLayer(canvas, 'image');
       await drawStrokes(canvas, items, signal);
       objects.drawLayer(canvas, 'textBox');
-      return true;
-    });
-    if (!image) return null;
+    };
+    const image = await rasteriseImage(size, drawPage, { priority: 'thumbnail', signal });
     const base64 = image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
     image.dispose();
     return { uri: `data:image/jpeg;base64,${base64}`, aspectRatio: width / height };

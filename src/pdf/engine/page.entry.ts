@@ -1,4 +1,4 @@
-/** The engine page's script. The build embeds PDFium and both workers as data blocks. */
+/** The engine page's script. The build embeds PDFium and the workers as data blocks. */
 import { clampValue } from '../../domain/geometry';
 import type { RpcPort } from '../rpc/createRpc';
 import type { WorkerSetup } from './browser/serveWorker';
@@ -7,7 +7,7 @@ import type { WorkerFactory } from './scheduler/WorkerQueue';
 
 declare global {
   interface Window {
-    ReactNativeWebView?: { postMessage(message: string): void };
+    ReactNativeWebView: { postMessage(message: string): void };
   }
 }
 
@@ -24,13 +24,13 @@ function takeDataBlock(id: string): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
-function createWorkerFactory(id: string, setup: Promise<WorkerSetup>): WorkerFactory {
+function createWorkerFactory(id: string, setup?: Promise<WorkerSetup>): WorkerFactory {
   const scriptUrl = URL.createObjectURL(new Blob([takeDataBlock(id)], { type: 'text/javascript' }));
   return (onError) => {
     const worker = new Worker(scriptUrl, { name: id });
     worker.onerror = (event) => onError(event.message);
     setup
-      .then((message) => worker.postMessage(message))
+      ?.then((message) => worker.postMessage(message))
       .catch((error: unknown) => onError(String(error)));
     return {
       postMessage: (message) => worker.postMessage(message),
@@ -41,11 +41,11 @@ function createWorkerFactory(id: string, setup: Promise<WorkerSetup>): WorkerFac
 }
 
 const hostPort: RpcPort<string> = {
-  postMessage: (message) => (window.ReactNativeWebView ?? window.parent).postMessage(message),
+  postMessage: (message) => window.ReactNativeWebView.postMessage(message),
   setListener: (listener) => {
     const handleMessage = ({ data, source }: MessageEvent<unknown>): void => {
       // A WebView's message has no source.
-      if (typeof data === 'string' && (source === null || source === window.parent)) listener(data);
+      if (typeof data === 'string' && source === null) listener(data);
     };
     // Android dispatches on `document` and iOS on `window`; the capture phase receives both.
     window.addEventListener('message', handleMessage, { capture: true });
@@ -61,6 +61,7 @@ const workerSetup = Promise.all([
 serveEngine(hostPort, {
   createReadingWorker: createWorkerFactory('readingWorker', workerSetup),
   createWritingWorker: createWorkerFactory('writingWorker', workerSetup),
+  createInkWorker: createWorkerFactory('inkWorker'),
   backgroundWorkerCount: clampValue(
     navigator.hardwareConcurrency - 1,
     1,

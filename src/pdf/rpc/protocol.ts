@@ -6,7 +6,7 @@ import type { PageItem } from '../../domain/pageItems';
 import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../../domain/pdfContent';
 import type { TextLayout } from '../../domain/text/textLayout';
 import type { TextBoxLayout, TextBoxLayoutRequest } from '../../domain/textBox';
-import type { EncodedImage, PdfSource, RequestPriority, TileRequest } from './types';
+import type { EncodedImage, FormInfo, PdfSource, RequestPriority, TileRequest } from './types';
 
 /** The page's first message, sent once it listens for calls. */
 export const READY_MESSAGE = 'ready';
@@ -24,10 +24,8 @@ export interface DocumentDescriptor extends FileLocation {
   readonly password: string | null;
 }
 
-export interface DocumentInfo {
+export interface DocumentInfo extends FormInfo {
   readonly pageCount: number;
-  readonly signatureCount: number;
-  readonly hasForm: boolean;
   /** The Unicode form of the password that opened the file, or null if it needs none. */
   readonly acceptedPassword: string | null;
   /** How much of the file each worker that opens it keeps in memory. */
@@ -79,6 +77,12 @@ export interface EngineApi {
   prepareWriter(): void;
   readDocument(requestId: number, request: ReadRequest): Promise<unknown>;
   closeDocument(documentId: number): Promise<void>;
+  /** `requestJson` is a serialised `InkTileRequest`. Only an ink worker parses it. */
+  renderInkTile(
+    requestId: number,
+    requestJson: string,
+    priority: RequestPriority,
+  ): Promise<EncodedImage>;
   writePdf(requestId: number, request: WriteRequest): Promise<{ pageCount: number }>;
   layoutTextBox(requestId: number, request: TextBoxLayoutRequest): Promise<TextBoxLayout>;
   layoutFieldText(requestId: number, request: FieldTextRequest): Promise<TextBoxLayout>;

@@ -1,3 +1,4 @@
+import { Skia } from '@shopify/react-native-skia';
 import type { PlatformServices } from '../PlatformServices';
 import { expoAudioPlatform } from './audio/expoAudioPlatform';
 import { createExpoCloudPlatform } from './cloud/createExpoCloudPlatform';
@@ -14,6 +15,7 @@ export function createExpoServices(): PlatformServices {
     fileSystem: expoFileSystem,
     sqlDriver: expoSqlDriver,
     EngineHost: WebViewEngineHost,
+    decodeBase64: (base64) => Skia.Data.fromBase64(base64),
     filePicker: expoFilePicker,
     incomingFiles: new ExpoIncomingFiles(),
     documentOutput: expoDocumentOutput,

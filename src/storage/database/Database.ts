@@ -29,10 +29,13 @@ export class Database {
     return () => this.listeners[event].delete(listener);
   }
 
-  /** `task` must use only its `session`: a nested call to this database would deadlock. */
-  async runTask<Result>(task: Task<Result>): Promise<Result> {
+  /**
+   * `task` must use only its `session`: a nested call to this database would deadlock. A higher
+   * `priority` runs it before waiting tasks, whose writes it then does not see.
+   */
+  async runTask<Result>(task: Task<Result>, priority = 0): Promise<Result> {
     try {
-      return await this.queue.add(() => task(this.session));
+      return await this.queue.add(() => task(this.session), { priority });
     } catch (error) {
       if (error instanceof StorageError && error.code === 'DATABASE_DAMAGED') {
         this.emitEvent('damage');

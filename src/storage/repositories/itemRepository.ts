@@ -7,8 +7,9 @@ import type { StorageContext } from './StorageContext';
 
 export function createItemRepository({ database, files }: StorageContext): ItemRepository {
   return {
+    // A page in view must not wait behind indexing. Its reader replays the unsaved changes.
     listPageItems: (pageId) =>
-      database.runTask((session) => readItems(session, sql`pages.id = ${pageId}`)),
+      database.runTask((session) => readItems(session, sql`pages.id = ${pageId}`), 1),
 
     async listDocumentItems<Kind extends PageItem['kind']>(
       documentId: string,

@@ -1,6 +1,7 @@
 import type { IndexedPage } from '../../domain/changeSet';
 import type { Page, ReadingPosition } from '../../domain/entities';
 import { createId } from '../../domain/id';
+import type { PageGeometry } from '../../domain/pageGeometry';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import { readDocument } from './documentRows';
@@ -25,9 +26,12 @@ export function createPageIds(pageCount: number): string[] {
   );
 }
 
-export function buildPdfPages(pageCount: number): IndexedPage[] {
+export function buildPdfPages(
+  pageCount: number,
+  leadingGeometries: readonly PageGeometry[] = [],
+): IndexedPage[] {
   return createPageIds(pageCount).map((id, pageIndex) => ({
-    page: { id, geometry: null, paperStyle: null },
+    page: { id, geometry: leadingGeometries.at(pageIndex) ?? null, paperStyle: null },
     pageIndex,
   }));
 }

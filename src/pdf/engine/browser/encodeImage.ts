@@ -2,6 +2,7 @@ import type { EncodedImage } from '../../rpc/types';
 import { encodePng } from '../reader/encodePng';
 import type { Bitmap } from '../reader/renderPage';
 import { encodeBase64 } from './encodeBase64';
+import { renderCanvas } from './renderCanvas';
 
 const JPEG_QUALITY = 0.92;
 /** A prime, so that the samples do not fall into one column. */
@@ -19,21 +20,17 @@ function isContinuousTone({ pixels }: Bitmap): boolean {
   return flatCount * SAMPLE_STRIDE_PX < colors.length * MIN_FLAT_FRACTION;
 }
 
-async function encodeJpeg({ width, height, pixels }: Bitmap): Promise<Uint8Array> {
-  const canvas = new OffscreenCanvas(width, height);
-  // `willReadFrequently` keeps the canvas in main memory, which avoids a GPU round trip.
-  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
-  if (!context) throw new Error(`getContext failed for a canvas of ${width} x ${height} px`);
-  context.putImageData(new ImageData(new Uint8ClampedArray(pixels.buffer), width, height), 0, 0);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-  // WebKit counts a canvas against a fixed memory limit until it is collected or emptied.
-  canvas.width = 0;
-  return new Uint8Array(await blob.arrayBuffer());
+function encodeJpeg(bitmap: Bitmap): Promise<EncodedImage> {
+  const image = new ImageData(new Uint8ClampedArray(bitmap.pixels.buffer), bitmap.width);
+  return renderCanvas(bitmap, (context) => context.putImageData(image, 0, 0), {
+    type: 'image/jpeg',
+    quality: JPEG_QUALITY,
+  });
 }
 
 /** Encodes text and line art losslessly, and continuous tone as JPEG. */
 export async function encodeImage(bitmap: Bitmap): Promise<EncodedImage> {
   return isContinuousTone(bitmap)
-    ? { mimeType: 'image/jpeg', base64: encodeBase64(await encodeJpeg(bitmap)) }
+    ? encodeJpeg(bitmap)
     : { mimeType: 'image/png', base64: encodeBase64(await encodePng(bitmap)) };
 }

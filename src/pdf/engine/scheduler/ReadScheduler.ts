@@ -1,17 +1,17 @@
 import { AbortError } from '../../../domain/task';
 import { isEngineFailure, type Rpc } from '../../rpc/createRpc';
 import type { DocumentInfo, PageRange, ReadCall, ReadRequest } from '../../rpc/protocol';
-import { PdfError, type RequestPriority } from '../../rpc/types';
+import { PdfError } from '../../rpc/types';
 import { listPageIndexes } from '../listPageIndexes';
 import type { ReadingService } from '../reader/ReadingService';
-import { runSpeculatively, WorkerQueue, type WorkerFactory } from './WorkerQueue';
+import {
+  PRIORITIES,
+  runSpeculatively,
+  selectShortestQueue,
+  WorkerQueue,
+  type WorkerFactory,
+} from './WorkerQueue';
 
-const PRIORITIES: Record<RequestPriority, number> = {
-  visible: 3,
-  prefetch: 2,
-  thumbnail: 1,
-  index: 0,
-};
 const BASE_TIMEOUT_MS = 20_000;
 /** Any call may have to open the file, and WebKit then reads all of it. */
 const MIN_READ_RATE_BYTES_PER_MS = 4000;
@@ -93,7 +93,7 @@ export class ReadScheduler {
     state.info ??= (await this.runRequest(this.renderQueue, infoRequest, signal)) as DocumentInfo;
     if (call.method === 'getInfo') return state.info;
     const queue = isBackgroundCall(call, state.info)
-      ? this.selectBackgroundQueue()
+      ? selectShortestQueue(this.backgroundQueues)
       : this.renderQueue;
     return isContentCall(call)
       ? this.readContent(queue, { ...request, call }, signal, state.info.pageCount)
@@ -119,12 +119,6 @@ export class ReadScheduler {
   /** Tiles still render meanwhile. */
   pauseBackgroundWork(resumption: Promise<unknown>): void {
     for (const queue of this.backgroundQueues) queue.pauseUntil(resumption);
-  }
-
-  private selectBackgroundQueue(): WorkerQueue<ReadingService> {
-    return this.backgroundQueues.reduce((shortest, queue) =>
-      queue.callCount < shortest.callCount ? queue : shortest,
-    );
   }
 
   private runRequest(

@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import { AbortError, throwIfAborted } from '../../../domain/task';
 import { createRpc, isEngineFailure, type Rpc, type RpcPort } from '../../rpc/createRpc';
-import { PdfError } from '../../rpc/types';
+import { PdfError, type RequestPriority } from '../../rpc/types';
 
 export interface EngineWorker extends RpcPort {
   terminate(): void;
@@ -26,6 +26,22 @@ interface CallOptions {
   readonly signal?: AbortSignal;
   /** Whether `signal` also ends a running call, by terminating the worker. */
   readonly isInterruptible?: boolean;
+}
+
+export const PRIORITIES: Record<RequestPriority, number> = {
+  visible: 3,
+  prefetch: 2,
+  thumbnail: 1,
+  index: 0,
+};
+
+/** Prefers the first of equal queues, so that a light load starts one worker only. */
+export function selectShortestQueue<Api extends object>(
+  queues: readonly WorkerQueue<Api>[],
+): WorkerQueue<Api> {
+  return queues.reduce((shortest, queue) =>
+    queue.callCount < shortest.callCount ? queue : shortest,
+  );
 }
 
 /** Work done in advance may fail silently: the request that needs it repeats it and reports. */

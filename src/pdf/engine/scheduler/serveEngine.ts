@@ -6,19 +6,27 @@ import {
   type WriteCallbacks,
   type WriteRequest,
 } from '../../rpc/protocol';
+import type { InkService } from '../ink/InkService';
 import type { WritingService } from '../output/WritingService';
 import { ReadScheduler } from './ReadScheduler';
-import { runSpeculatively, WorkerQueue, type WorkerFactory } from './WorkerQueue';
+import {
+  PRIORITIES,
+  runSpeculatively,
+  selectShortestQueue,
+  WorkerQueue,
+  type WorkerFactory,
+} from './WorkerQueue';
 
 const WRITE_TIMEOUT_MS = 300_000;
 const QUERY_TIMEOUT_MS = 30_000;
-const WRITER_IDLE_TIMEOUT_MS = 30_000;
+const IDLE_TIMEOUT_MS = 30_000;
 /** From this input size, a write gets the memory of the reading workers. */
 const LARGE_WRITE_SIZE_BYTES = 32_000_000;
 
 export interface EngineRuntime {
   readonly createReadingWorker: WorkerFactory;
   readonly createWritingWorker: WorkerFactory;
+  readonly createInkWorker: WorkerFactory;
   readonly backgroundWorkerCount: number;
   readonly configure: EngineApi['configure'];
 }
@@ -31,6 +39,14 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
     runtime.backgroundWorkerCount,
   );
 
+  const inkQueues = Array.from(
+    { length: runtime.backgroundWorkerCount },
+    () =>
+      new WorkerQueue<InkService>({
+        createWorker: runtime.createInkWorker,
+        idleTimeoutMs: IDLE_TIMEOUT_MS,
+      }),
+  );
   const api: EngineApi = {
     configure: runtime.configure,
     checkLiveness: () => undefined,
@@ -41,6 +57,14 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
         throwIfAborted(signal);
         return result;
       }),
+    renderInkTile: (requestId, requestJson, priority) =>
+      trackRequest(requestId, (signal) =>
+        selectShortestQueue(inkQueues).runCall((rpc) => rpc.renderInkTile(requestJson), {
+          timeoutMs: QUERY_TIMEOUT_MS,
+          priority: PRIORITIES[priority],
+          signal,
+        }),
+      ),
     prepareWriter: () =>
       runSpeculatively(writeQueue.runCall((rpc) => rpc.warmUp(), { timeoutMs: QUERY_TIMEOUT_MS })),
     writePdf: (requestId, request) =>
@@ -58,7 +82,7 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
   const writeQueue = new WorkerQueue<WritingService>({
     createWorker: runtime.createWritingWorker,
     handlers: app,
-    idleTimeoutMs: WRITER_IDLE_TIMEOUT_MS,
+    idleTimeoutMs: IDLE_TIMEOUT_MS,
   });
   port.postMessage(READY_MESSAGE);
 

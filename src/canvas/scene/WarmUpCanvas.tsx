@@ -1,0 +1,35 @@
+import { BlendMode, Canvas, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { getPageRect } from '../../domain/pageGeometry';
+import { Drawing } from '../drawing/Drawing';
+import { drawPaper } from '../drawing/paperDrawing';
+import { drawTilePatches } from '../tiles/tileDrawing';
+import { listTileFrames } from '../tiles/tileGrid';
+
+const SIDE_PX = 2;
+const GEOMETRY = { widthPt: SIDE_PX, heightPt: SIDE_PX, rotation: 0 } as const;
+/** A white greyscale PNG of `SIDE_PX` square. */
+const TILE_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACCAAAAABX3VL4AAAADklEQVR4nGP4/5/h/38AC/oD/eAlihAAAAAASUVORK5CYII=';
+
+function drawSamplePage(canvas: SkCanvas): void {
+  drawPaper(canvas, GEOMETRY, 'blank');
+  const [frame] = listTileFrames(GEOMETRY, getPageRect(GEOMETRY), 1, SIDE_PX);
+  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(TILE_BASE64));
+  if (image) drawTilePatches(canvas, [{ image, frame, rect: frame.rect }], BlendMode.SrcOver);
+  image?.dispose();
+}
+
+/** Draws one invisible page, so that the first document waits for no GPU start-up or shader. */
+export function WarmUpCanvas(): ReactNode {
+  return (
+    <Canvas style={styles.canvas} colorSpace="srgb">
+      <Drawing draw={drawSamplePage} />
+    </Canvas>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { position: 'absolute', width: SIDE_PX, height: SIDE_PX, pointerEvents: 'none' },
+});

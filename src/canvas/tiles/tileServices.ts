@@ -1,0 +1,18 @@
+import { Skia, type SkImage } from '@shopify/react-native-skia';
+import type { PdfEngine } from '../../pdf/PdfEngine';
+import type { EncodedImage } from '../../pdf/rpc/types';
+import type { Base64Decoder } from '../../platform/Base64Decoder';
+
+export interface TileServices {
+  readonly pdfEngine: Pick<PdfEngine, 'renderInkTile'>;
+  readonly decodeBase64: Base64Decoder;
+}
+
+/** The caller disposes the image. */
+export function decodeTile(services: TileServices, { base64, mimeType }: EncodedImage): SkImage {
+  const data = services.decodeBase64(base64);
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (!image) throw new Error(`base64 of length ${base64.length} is not valid ${mimeType}`);
+  return image;
+}
