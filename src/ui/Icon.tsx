@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { icons, type IconName } from './icons';
 import { useTheme } from './theme';
@@ -13,7 +13,13 @@ interface IconProps {
   readonly isFilled?: boolean;
 }
 
-export function Icon({ name, color = 'text', tint, size = 22, isFilled }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  color = 'text',
+  tint,
+  size = 22,
+  isFilled,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   const Glyph = icons[name];
   const strokeColor = tint ?? colors[color];
@@ -27,4 +33,4 @@ export function Icon({ name, color = 'text', tint, size = 22, isFilled }: IconPr
       />
     </View>
   );
-}
+});

@@ -1,8 +1,9 @@
-import type { PdfDocument } from '../../pdf/PdfEngine';
+import type { PdfDocument, RequestOptions } from '../../pdf/PdfEngine';
 import type { PageRepository } from '../../storage/Storage';
 import type { DocumentModel } from './DocumentModel';
 
 const BLOCK_PAGE_COUNT = 32;
+const BACKGROUND_BLOCK_PAGE_COUNT = 512;
 
 /** Measures PDF pages in blocks as they come into view, so opening costs the same at any length. */
 export class PageMeasurer {
@@ -20,14 +21,31 @@ export class PageMeasurer {
     const startIndex = pageIndex - (pageIndex % BLOCK_PAGE_COUNT);
     const measurement =
       this.measurementsByBlock.get(startIndex) ??
-      this.measureBlock(startIndex).finally(() => this.measurementsByBlock.delete(startIndex));
+      this.measureBlock(startIndex, BLOCK_PAGE_COUNT).finally(() =>
+        this.measurementsByBlock.delete(startIndex),
+      );
     this.measurementsByBlock.set(startIndex, measurement);
     await measurement;
   }
 
-  private async measureBlock(startIndex: number): Promise<void> {
-    const pages = this.model.pages.slice(startIndex, startIndex + BLOCK_PAGE_COUNT);
-    const geometries = await this.pdf.getPageGeometries(startIndex, pages.length);
+  /** Afterwards no jump waits for a measurement, and no scroll changes the layout. */
+  async measureRemainingPages(signal: AbortSignal): Promise<void> {
+    const findStartIndex = (): number => this.model.pages.findIndex(({ geometry }) => !geometry);
+    for (let startIndex = findStartIndex(); startIndex >= 0; startIndex = findStartIndex()) {
+      await this.measureBlock(startIndex, BACKGROUND_BLOCK_PAGE_COUNT, {
+        priority: 'index',
+        signal,
+      });
+    }
+  }
+
+  private async measureBlock(
+    startIndex: number,
+    pageCount: number,
+    options?: RequestOptions,
+  ): Promise<void> {
+    const pages = this.model.pages.slice(startIndex, startIndex + pageCount);
+    const geometries = await this.pdf.getPageGeometries(startIndex, pages.length, options);
     this.model.setPageGeometries(startIndex, geometries);
     const measuredPages = pages.map(({ id }, index) => ({ id, geometry: geometries[index] }));
     // The stored sizes are a cache: after a failed write, the next opening measures again.

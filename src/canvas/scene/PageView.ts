@@ -51,7 +51,8 @@ export class PageView {
   }
 
   get isDrawn(): boolean {
-    return this.isPresented && this.isInkDrawn && (this.background?.isComplete ?? true);
+    const isBackgroundDrawn = !this.background || (this.background.isComplete && !this.isDraft);
+    return this.isPresented && this.isInkDrawn && isBackgroundDrawn;
   }
 
   get hasFailed(): boolean {

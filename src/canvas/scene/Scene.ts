@@ -47,7 +47,7 @@ export class Scene {
   start(): Unsubscribe {
     const { viewport } = this;
     const stopViewUpdates = reaction(
-      () => [viewport.layout, viewport.camera, viewport.isAtRest],
+      () => [viewport.layout, viewport.camera, viewport.isAtRest, viewport.scrollSpeed.isFast],
       () => this.updateViews(this.isPrefetching || !viewport.isAtRest),
       { fireImmediately: true },
     );
@@ -86,7 +86,7 @@ export class Scene {
         prefetchRect: viewport.mapRectToPage(pageIndex, prefetchRect),
         isBaseScale: this.tileZoom === 1,
       };
-      view?.setTileView(tileView, viewport.isScrollingFast);
+      view?.setTileView(tileView, viewport.scrollSpeed.isFast);
       return view ?? [];
     });
     this.replaceViews(views);

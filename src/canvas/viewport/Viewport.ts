@@ -24,10 +24,10 @@ import {
 } from './liveCamera';
 import * as pageLayout from './pageLayout';
 import type { Camera, PageLayout } from './pageLayout';
+import { ScrollSpeed } from './ScrollSpeed';
 
 const REST_DELAY_MS = 90;
 const PUBLISH_DISTANCE_DP = 120;
-const FAST_SCROLL_DP_PER_MS = 4;
 const DOUBLE_TAP_ZOOM = 2.5;
 const REVEAL_MARGIN_DP = 48;
 /** Lets positions be set before the canvas is measured. */
@@ -43,9 +43,7 @@ export class Viewport {
   /** Where the view last stopped. */
   restCamera = this.camera;
   isAtRest = true;
-  /** Whether the last step of `camera` was too fast for the pages to be read. */
-  isScrollingFast = false;
-  private cameraTimeMs = 0;
+  readonly scrollSpeed = new ScrollSpeed();
   private latestCamera = this.camera;
   private jumpCount = 0;
   private restTimer: ReturnType<typeof setTimeout> | undefined;
@@ -70,6 +68,7 @@ export class Viewport {
         camera: observableRef,
         restCamera: observableRef,
         live: false,
+        scrollSpeed: false,
         dispose: false,
         model: false,
         latestCamera: false,
@@ -222,18 +221,18 @@ export class Viewport {
     const difference =
       Math.abs(camera.x - x) + Math.abs(camera.y - y) + Math.abs(camera.zoom - zoom);
     if (this.isAtRest && difference < 1e-4) return;
-    if (this.isAtRest) this.cameraTimeMs = Date.now();
+
     this.latestCamera = camera;
     this.isAtRest = false;
     this.jumpPageId = null;
     const distanceDp = Math.abs(camera.x - this.camera.x) + Math.abs(camera.y - this.camera.y);
     if (distanceDp > PUBLISH_DISTANCE_DP) {
-      this.isScrollingFast = distanceDp > FAST_SCROLL_DP_PER_MS * (Date.now() - this.cameraTimeMs);
-      this.cameraTimeMs = Date.now();
+      this.scrollSpeed.recordStep(distanceDp);
       this.camera = camera;
     }
     clearTimeout(this.restTimer);
-    if (!isHeld) this.restTimer = setTimeout(() => this.publishCamera(camera), REST_DELAY_MS);
+    if (!isHeld)
+      this.restTimer = setTimeout(() => this.publishCamera(this.latestCamera), REST_DELAY_MS);
   }
 
   private get zoom(): number {
@@ -244,7 +243,6 @@ export class Viewport {
     clearTimeout(this.restTimer);
     this.camera = this.restCamera = this.latestCamera = camera;
     this.isAtRest = true;
-    this.isScrollingFast = false;
   }
 
   private jumpTo(pageIndex: number, getCamera: (viewport: Viewport) => Camera): void {
@@ -266,7 +264,8 @@ export class Viewport {
     const newIndex = movedIndex >= 0 ? movedIndex : Math.min(oldIndex, this.model.pages.length - 1);
     const anchor = pageLayout.getViewAnchor(this.layout, this.latestCamera, oldIndex);
     this.layout = pageLayout.createPageLayout(this.model.pages, viewSize);
-    this.publishCamera(pageLayout.getAnchoredCamera(this.layout, anchor, newIndex));
+    this.camera = this.latestCamera = pageLayout.getAnchoredCamera(this.layout, anchor, newIndex);
+    if (this.isAtRest) this.restCamera = this.camera;
     scheduleOnUI(replaceLayout, this.live, this.layout, oldIndex, newIndex);
   }
 }

@@ -29,8 +29,9 @@ export class TextIndex {
   }
 
   /** Extracts one batch at a time, so that other engine requests wait for one batch at most. */
-  async indexMissingPages(signal: AbortSignal): Promise<void> {
+  async indexMissingPages(signal: AbortSignal, waitUntilIdle?: () => Promise<void>): Promise<void> {
     for (const batchIndex of await this.getMissingBatches()) {
+      await waitUntilIdle?.();
       throwIfAborted(signal);
       await this.indexBatch(batchIndex);
     }

@@ -91,15 +91,21 @@ export class ReaderStore {
     const controller = new AbortController();
     const { signal } = controller;
     this.bookmarks.loadBookmarks(this.document.id).catch(reportError);
+    const waitUntilAtRest = (): Promise<void> => when(() => viewport.isAtRest, { signal });
     let indexingTimer: ReturnType<typeof setTimeout> | undefined;
     when(
       () => this.editor.hasDrawnView,
       () => {
         this.navigation.loadPageLabels(this.session.pdf).catch(reportError);
         this.prefetchVisiblePages();
+        // The scene measures a page that this leaves out, and shows its failure.
+        void Promise.allSettled([this.editor.pageMeasurer?.measureRemainingPages(signal)]);
         // A search extracts the pages that this leaves missing, and reports their failure.
         indexingTimer = setTimeout(
-          () => void Promise.allSettled([this.session.textIndex.indexMissingPages(signal)]),
+          () =>
+            void Promise.allSettled([
+              this.session.textIndex.indexMissingPages(signal, waitUntilAtRest),
+            ]),
           INDEXING_DELAY_MS,
         );
       },

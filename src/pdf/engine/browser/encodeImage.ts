@@ -1,6 +1,6 @@
 import type { EncodedImage } from '../../rpc/types';
 import { encodePng } from '../reader/encodePng';
-import type { Bitmap } from '../reader/renderPage';
+import { viewColors, type Bitmap } from '../reader/renderPage';
 import { encodeBase64 } from './encodeBase64';
 import { renderCanvas } from './renderCanvas';
 
@@ -11,8 +11,8 @@ const SAMPLE_STRIDE_PX = 13;
 const MIN_FLAT_FRACTION = 0.5;
 
 /** In a photograph or scan, most pixels differ from their neighbour. */
-function isContinuousTone({ pixels }: Bitmap): boolean {
-  const colors = new Uint32Array(pixels.buffer);
+function isContinuousTone(bitmap: Bitmap): boolean {
+  const colors = viewColors(bitmap);
   let flatCount = 0;
   for (let index = 1; index < colors.length; index += SAMPLE_STRIDE_PX) {
     if (colors[index] === colors[index - 1]) flatCount++;
@@ -21,7 +21,8 @@ function isContinuousTone({ pixels }: Bitmap): boolean {
 }
 
 function encodeJpeg(bitmap: Bitmap): Promise<EncodedImage> {
-  const image = new ImageData(new Uint8ClampedArray(bitmap.pixels.buffer), bitmap.width);
+  const { buffer, byteOffset, length } = bitmap.pixels;
+  const image = new ImageData(new Uint8ClampedArray(buffer, byteOffset, length), bitmap.width);
   return renderCanvas(bitmap, (context) => context.putImageData(image, 0, 0), {
     type: 'image/jpeg',
     quality: JPEG_QUALITY,

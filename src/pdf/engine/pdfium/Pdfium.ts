@@ -19,6 +19,8 @@ export class Pdfium {
   /** Receives the out-parameters of one call at a time. */
   readonly scratch: number;
 
+  private pixelBuffer = { pointer: 0, sizeBytes: 0 };
+
   private constructor(
     readonly api: Methods,
     readonly runtime: Runtime,
@@ -55,6 +57,16 @@ export class Pdfium {
     const pointer = this.allocateBytes(fields.length * 4);
     this.runtime.HEAP32.set(fields, pointer / 4);
     return pointer;
+  }
+
+  /** Returns the pointer of one reused buffer, which grows to `sizeBytes`. */
+  reservePixelBuffer(sizeBytes: number): number {
+    if (sizeBytes > this.pixelBuffer.sizeBytes) {
+      const pointer = this.allocateBytes(sizeBytes);
+      this.freePointer(this.pixelBuffer.pointer);
+      this.pixelBuffer = { pointer, sizeBytes };
+    }
+    return this.pixelBuffer.pointer;
   }
 
   freePointer(pointer: number): void {

@@ -3,6 +3,7 @@ import { createRpc, type RpcPort } from '../../rpc/createRpc';
 import type { DocumentDescriptor, ReadCall } from '../../rpc/protocol';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
 import { createReadMethods } from './createReadMethods';
+import { omitImageData } from './omitImageData';
 import { PageLoader } from './PageLoader';
 import { warmUpReader } from './warmUpReader';
 
@@ -26,12 +27,23 @@ export class ReadingService {
     await warmUpReader(await this.environment);
   }
 
-  async readDocument(document: DocumentDescriptor, call: ReadCall): Promise<unknown> {
+  /** `isBackground` is the same for all calls to one worker, and promises that none renders. */
+  async readDocument(
+    document: DocumentDescriptor,
+    call: ReadCall,
+    isBackground: boolean,
+  ): Promise<unknown> {
     const environment = await this.environment;
-    const loader =
-      this.loaders.get(document.documentId) ??
-      new PageLoader(environment.pdfium, environment.openSource(document), document.password);
-    this.loaders.set(document.documentId, loader);
+    let loader = this.loaders.get(document.documentId);
+    if (!loader) {
+      const source = environment.openSource(document);
+      loader = new PageLoader(
+        environment.pdfium,
+        isBackground ? omitImageData(source) : source,
+        document.password,
+      );
+      this.loaders.set(document.documentId, loader);
+    }
     const methods = createReadMethods(loader, environment.encodeImage);
     return methods[call.method](call.parameters as never);
   }

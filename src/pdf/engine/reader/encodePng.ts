@@ -3,7 +3,7 @@
  * pixel are about a third of the size, and Skia decodes them four times faster.
  */
 import { concatenateBytes } from '../concatenateBytes';
-import type { Bitmap } from './renderPage';
+import { viewColors, type Bitmap } from './renderPage';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const COLOR_TYPE_GREY = 0;
@@ -31,8 +31,9 @@ function createChunk(type: string, data: Uint8Array): Uint8Array<ArrayBuffer> {
 }
 
 /** Each row starts with filter type 0. Null if any pixel has a colour. */
-function packGreyRows({ width, height, pixels }: Bitmap): Uint8Array<ArrayBuffer> | null {
-  const colors = new Int32Array(pixels.buffer);
+function packGreyRows(bitmap: Bitmap): Uint8Array<ArrayBuffer> | null {
+  const { width, height } = bitmap;
+  const colors = viewColors(bitmap);
   const rows = new Uint8Array((width + 1) * height);
   for (let y = 0; y < height; y++) {
     for (let index = y * width, end = index + width; index < end; index++) {
@@ -44,8 +45,9 @@ function packGreyRows({ width, height, pixels }: Bitmap): Uint8Array<ArrayBuffer
   return rows;
 }
 
-function packRgbRows({ width, height, pixels }: Bitmap): Uint8Array<ArrayBuffer> {
-  const colors = new Int32Array(pixels.buffer);
+function packRgbRows(bitmap: Bitmap): Uint8Array<ArrayBuffer> {
+  const { width, height } = bitmap;
+  const colors = viewColors(bitmap);
   const rows = new Uint8Array((3 * width + 1) * height);
   for (let y = 0, offset = 1; y < height; y++, offset++) {
     for (let index = y * width, end = index + width; index < end; index++) {

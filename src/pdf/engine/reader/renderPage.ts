@@ -7,11 +7,17 @@ import { runWithWidgetOverride } from './widgetOverride';
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
+const FPDF_BITMAP_BGRA = 4;
 const OPAQUE_WHITE = 0xffffffff;
 
-/** Opaque RGBA pixels. */
+/** Opaque RGBA pixels in PDFium's heap, valid until the next call into PDFium. */
 export interface Bitmap extends Size {
   readonly pixels: Uint8Array<ArrayBuffer>;
+}
+
+/** Returns one integer per pixel. */
+export function viewColors({ pixels }: Bitmap): Int32Array {
+  return new Int32Array(pixels.buffer, pixels.byteOffset, pixels.length / 4);
 }
 
 function scaleSize({ width, height }: Size, scale: number): Size {
@@ -29,7 +35,9 @@ function renderRegion(
   { x, y, width, height }: Rect,
 ): Bitmap {
   const { api } = pdfium;
-  const bitmap = api.FPDFBitmap_Create(width, height, 1);
+  const sizeBytes = width * height * 4;
+  const pointer = pdfium.reservePixelBuffer(sizeBytes);
+  const bitmap = api.FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_BGRA, pointer, width * 4);
   if (bitmap === 0) {
     throw new PdfError('PAGE_FAILED', `FPDFBitmap_Create failed for ${width} x ${height} px`);
   }
@@ -38,9 +46,9 @@ function renderRegion(
   if (formHandle !== 0) api.FORM_OnAfterLoadPage(handle, formHandle);
   api.FPDF_RenderPageBitmap(bitmap, handle, ...placement, RENDER_FLAGS);
   if (formHandle !== 0) api.FPDF_FFLDraw(formHandle, bitmap, handle, ...placement, RENDER_FLAGS);
-  const pixels = pdfium.viewBytes(api.FPDFBitmap_GetBuffer(bitmap), width * height * 4).slice();
+
   api.FPDFBitmap_Destroy(bitmap);
-  return { width, height, pixels };
+  return { width, height, pixels: pdfium.viewBytes(pointer, sizeBytes) };
 }
 
 export function renderTile(

@@ -130,7 +130,7 @@ export class ReadScheduler {
     const sendCall = (rpc: Rpc<ReadingService>): Promise<unknown> => {
       // A worker would open a closed document again and never release it.
       if (!this.documents.has(document.documentId)) throw new AbortError();
-      return wrapCall(() => rpc.readDocument(document, call));
+      return wrapCall(() => rpc.readDocument(document, call, queue !== this.renderQueue));
     };
     return queue.runCall(sendCall, {
       timeoutMs: BASE_TIMEOUT_MS + Math.round(document.sizeBytes / MIN_READ_RATE_BYTES_PER_MS),
