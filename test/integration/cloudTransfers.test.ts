@@ -26,7 +26,12 @@ async function connectStore() {
         cloudPlatform: { ...cloudPlatform, ...overrides },
         httpTiming: { idleTimeoutMs: 30_000, waitForDelay: async () => {} },
         pdfEngine: {
-          openDocument: async () => ({ pageCount: 1, close() {} }) as PdfDocument,
+          openDocument: async () =>
+            ({
+              pageCount: 1,
+              getPageGeometries: async () => [],
+              close() {},
+            }) as unknown as PdfDocument,
           writePdf: vi.fn(),
         },
         pdfSessions: { open: vi.fn() },

@@ -37,7 +37,7 @@ export function createPageRepository({ database, files }: StorageContext): PageR
         if (file) requireRow(await files.recordFileSize(session, file.id), `path ${file.path}`);
         return applyPagePlan(session, plan, file?.id ?? null);
       });
-      await files.deleteReleasedFiles();
+      if (plan.target.type === 'replace') await files.deleteReleasedFiles();
       return document;
     },
   };

@@ -8,10 +8,13 @@ import type { WriteOutput } from '../writer/writeContext';
 import { preservesContent, readPageFingerprint } from './pageFingerprint';
 
 const MAX_SAMPLED_PAGE_COUNT = 12;
+const MIN_SAMPLED_PAGE_COUNT = 2;
 
 interface PageOrigin {
   readonly source: PdfSource;
   readonly pageIndex: number;
+  /** An incremental save extends the first source. */
+  readonly isFirstSource: boolean;
 }
 
 type SourceOpener = (source: PdfSource) => Promise<PdfiumFile>;
@@ -29,7 +32,11 @@ async function listPageOrigins(
   if (job.type === 'pagePlan') {
     return job.pages.map((page) =>
       page.type === 'source'
-        ? { source: job.sources[page.sourceIndex], pageIndex: page.pageIndex }
+        ? {
+            source: job.sources[page.sourceIndex],
+            pageIndex: page.pageIndex,
+            isFirstSource: page.sourceIndex === 0,
+          }
         : undefined,
     );
   }
@@ -38,23 +45,54 @@ async function listPageOrigins(
   const insertedPages = new Map(annotatedPages.map((page) => [page.pageIndex, page.insertedPages]));
   const { pageCount } = await openSource(source);
   return Array.from({ length: pageCount }, (_, pageIndex) => [
-    { source, pageIndex },
+    { source, pageIndex, isFirstSource: true },
     ...(insertedPages.get(pageIndex) ?? []).map(() => undefined),
   ]).flat();
 }
 
-/** Selects evenly spaced pages, and every page whose dictionary is missing. */
-function selectPageIndexes({ pdfium, handle, pageCount }: PdfiumFile): Set<number> {
-  const step = (pageCount - 1) / (MAX_SAMPLED_PAGE_COUNT - 1);
-  const pageIndexes = new Set(
-    Array.from({ length: MAX_SAMPLED_PAGE_COUNT }, (_, index) => Math.round(index * step)),
-  );
+function sampleEvenly(pageIndexes: readonly number[], sampleCount: number): number[] {
+  const length = Math.min(Math.max(sampleCount, MIN_SAMPLED_PAGE_COUNT), pageIndexes.length);
+  const step = (pageIndexes.length - 1) / Math.max(length - 1, 1);
+  return Array.from({ length }, (_, index) => pageIndexes[Math.round(index * step)]);
+}
+
+/**
+ * Selects the pages whose content is compared: evenly spaced ones, and each whose dictionary is
+ * missing. A page that an incremental save retains is identified by its object number instead, and
+ * is selected if that differs.
+ */
+async function selectPageIndexes(
+  { pdfium, handle, pageCount }: PdfiumFile,
+  { prefix }: WriteOutput,
+  origins: readonly (PageOrigin | undefined)[],
+  openSource: SourceOpener,
+): Promise<number[]> {
+  const { api } = pdfium;
+  const suspectIndexes: number[] = [];
+  const retainedIndexes: number[] = [];
+  const writtenIndexes: number[] = [];
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    if (!pdfium.api.EPDF_GetPageSizeByIndexNormalized(handle, pageIndex, pdfium.scratch)) {
-      pageIndexes.add(pageIndex);
+    const origin = origins[pageIndex];
+    if (!api.EPDF_GetPageSizeByIndexNormalized(handle, pageIndex, pdfium.scratch)) {
+      suspectIndexes.push(pageIndex);
+    } else if (prefix && origin?.isFirstSource) {
+      const sourceFile = await openSource(origin.source);
+      const isSameObject =
+        api.EPDFDoc_GetPageObjectNumberByIndex(handle, pageIndex) ===
+        api.EPDFDoc_GetPageObjectNumberByIndex(sourceFile.handle, origin.pageIndex);
+      (isSameObject ? retainedIndexes : suspectIndexes).push(pageIndex);
+    } else {
+      writtenIndexes.push(pageIndex);
     }
   }
-  return pageIndexes;
+  const writtenSampleCount = Math.ceil(
+    (MAX_SAMPLED_PAGE_COUNT * writtenIndexes.length) / pageCount,
+  );
+  return [
+    ...suspectIndexes,
+    ...sampleEvenly(retainedIndexes, MIN_SAMPLED_PAGE_COUNT),
+    ...sampleEvenly(writtenIndexes, writtenSampleCount),
+  ];
 }
 
 function openOutput(pdfium: Pdfium, { bytes, expected }: WriteOutput): PdfiumFile {
@@ -98,7 +136,7 @@ export async function verifyOutput(
   try {
     checkDocument(outputFile, output.expected);
     const origins = await listPageOrigins(job, openSource);
-    for (const pageIndex of selectPageIndexes(outputFile)) {
+    for (const pageIndex of await selectPageIndexes(outputFile, output, origins, openSource)) {
       const origin = origins[pageIndex];
       const expected = origin
         ? readPageFingerprint(await openSource(origin.source), origin.pageIndex)

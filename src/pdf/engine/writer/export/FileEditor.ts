@@ -93,7 +93,7 @@ export class FileEditor {
       !(isEncrypted && shouldDecrypt) &&
       !this.requiresFullSave
     ) {
-      const bytes = await writeIncrementalUpdate(file, this.modifiedDicts);
+      const bytes = await writeIncrementalUpdate(file, toReferences(this.modifiedDicts));
       return { bytes, prefix: { path: sourcePath, sizeBytes: file.bytes.length }, expected };
     }
     const bytes = await writeCompactFile({

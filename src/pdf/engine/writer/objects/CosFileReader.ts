@@ -53,6 +53,14 @@ export class CosFileReader {
     this.trailer = this.readSections(this.sectionOffset);
   }
 
+  ownsReference(reference: CosReference): boolean {
+    return this.references.get(reference.sourceNumber) === reference;
+  }
+
+  listLoadedReferences(): CosReference[] {
+    return [...this.references.values()].filter(({ isLoaded }) => isLoaded);
+  }
+
   private readonly getReference = (objectNumber: number, generation: number): CosReference => {
     let reference = this.references.get(objectNumber);
     if (!reference) {
@@ -129,7 +137,8 @@ export class CosFileReader {
     return stream;
   }
 
-  private readObject(objectNumber: number): CosValue {
+  /** Parses the object anew at each call. */
+  readObject(objectNumber: number): CosValue {
     const entry = this.entries.get(objectNumber);
     if (entry?.type === ENTRY_TYPE.uncompressed) {
       return this.readObjectAt(entry.location, objectNumber);

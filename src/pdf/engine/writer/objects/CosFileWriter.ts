@@ -1,14 +1,12 @@
 import { concatenateBytes } from '../../concatenateBytes';
 import { toBytes } from './byteStrings';
-import { ENTRY_TYPE } from './CosFileReader';
+
 import type { SecurityHandler } from './encryption';
-import { CosStream, createDict, type CosDict, type CosObject, type CosReference } from './model';
+import { CosStream, type CosDict, type CosObject, type CosReference } from './model';
+import { ObjectStreamWriter } from './ObjectStreamWriter';
 import { SectionWriter } from './SectionWriter';
 import { Serialiser } from './Serialiser';
-import { createFlateStream } from './streamFilters';
 
-/** Larger streams compress better, but a reader inflates a whole stream to reach one object. */
-const OBJECT_STREAM_SIZE_BYTES = 64 * 1024;
 const OBJECT_STREAM_MIN_VERSION = 1.5;
 
 /**
@@ -18,10 +16,6 @@ const OBJECT_STREAM_MIN_VERSION = 1.5;
 export class CosFileWriter {
   private readonly references: CosReference[] = [];
   private readonly section = new SectionWriter((reference) => this.enqueueReference(reference));
-  private readonly batchSerialiser = new Serialiser((reference) =>
-    this.enqueueReference(reference),
-  );
-  private batch: { objectNumber: number; offset: number }[] = [];
 
   constructor(
     private readonly trailer: CosDict,
@@ -29,12 +23,12 @@ export class CosFileWriter {
   ) {}
 
   async writeFile(version: number, onProgress?: (sizeBytes: number) => void): Promise<Uint8Array> {
-    const { section, batchSerialiser } = this;
+    const { section } = this;
+    const objectStreams = new ObjectStreamWriter(section, this.securityHandler);
     const headerVersion = Math.max(version, OBJECT_STREAM_MIN_VERSION).toFixed(1);
     section.appendChunk(toBytes(`%PDF-${headerVersion}\n%\xe2\xe3\xcf\xd3\n`));
     // Serialising a value enqueues its references, so the loop also visits what it discovers.
-    batchSerialiser.writeValue(this.trailer);
-    batchSerialiser.takeBytes();
+    new Serialiser(section.formatReference).writeValue(this.trailer);
     const encryptionDict = this.trailer.getDict('Encrypt');
     for (const reference of this.references) {
       const object = reference.getTarget();
@@ -43,12 +37,12 @@ export class CosFileWriter {
       } else if (object === encryptionDict) {
         section.writeObject(reference.outputNumber, object, null);
       } else {
-        this.addToBatch(reference.outputNumber, object);
+        objectStreams.addObject(reference.outputNumber, object);
       }
-      if (batchSerialiser.length >= OBJECT_STREAM_SIZE_BYTES) await this.flushBatch();
+      if (objectStreams.isFull) await objectStreams.flushObjects();
       onProgress?.(section.offset);
     }
-    if (this.batch.length > 0) await this.flushBatch();
+    await objectStreams.flushObjects();
     await section.writeCrossReferenceStream(this.trailer);
     return concatenateBytes(section.chunks);
   }
@@ -59,27 +53,5 @@ export class CosFileWriter {
       this.references.push(reference);
     }
     return ` ${reference.outputNumber} 0 R`;
-  }
-
-  private addToBatch(objectNumber: number, object: CosObject): void {
-    this.batch.push({ objectNumber, offset: this.batchSerialiser.length });
-    this.batchSerialiser.writeValue(object);
-    this.batchSerialiser.writeText('\n');
-  }
-
-  private async flushBatch(): Promise<void> {
-    const streamNumber = this.section.allocateObjectNumber();
-    const header = this.batch
-      .map(({ objectNumber, offset }) => `${objectNumber} ${offset} `)
-      .join('');
-    this.batch.forEach(({ objectNumber }, index) => {
-      this.section.entries[objectNumber] = [ENTRY_TYPE.compressed, streamNumber, index];
-    });
-    const stream = await createFlateStream(
-      createDict({ Type: '/ObjStm', N: String(this.batch.length), First: String(header.length) }),
-      concatenateBytes([toBytes(header), this.batchSerialiser.takeBytes()]),
-    );
-    this.section.writeObject(streamNumber, stream, this.securityHandler);
-    this.batch = [];
   }
 }

@@ -23,7 +23,7 @@ export class SectionWriter {
   private readonly serialiser: Serialiser;
 
   constructor(
-    formatReference: (reference: CosReference) => string,
+    readonly formatReference: (reference: CosReference) => string,
     /** Relative to the file's header. */
     public offset = 0,
     private nextObjectNumber = 1,

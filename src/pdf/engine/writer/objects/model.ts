@@ -25,6 +25,10 @@ export class CosReference {
     readonly sourceGeneration = 0,
   ) {}
 
+  get isLoaded(): boolean {
+    return this.target !== undefined;
+  }
+
   getTarget(): CosObject {
     if (this.target === undefined) {
       // An object that depends on itself resolves to null instead of recursing.

@@ -1,25 +1,27 @@
 import { concatenateBytes } from '../../concatenateBytes';
 import { toBytes } from './byteStrings';
-import { CosStream, createDict, type CosDict, type CosReference } from './model';
+import { CosStream, createDict, type CosReference } from './model';
+import { ObjectStreamWriter } from './ObjectStreamWriter';
 import { SectionWriter } from './SectionWriter';
 import type { SourceFile } from './sourceFile';
 
 const RETAINED_TRAILER_KEYS = ['Root', 'Info', 'ID', 'Encrypt'];
 
 /**
- * Returns the file's bytes, followed by the indirect objects among `modifiedDicts` and the new
+ * Returns the file's bytes, followed by its own objects among `modifiedReferences` and the new
  * objects that they reach. The original bytes are unchanged, so digital signatures still verify.
  */
 export async function writeIncrementalUpdate(
   { bytes, reader }: SourceFile,
-  modifiedDicts: Iterable<CosDict>,
+  modifiedReferences: readonly CosReference[],
+  { shouldPackObjects = false } = {},
 ): Promise<Uint8Array> {
-  const references = new Set<CosReference>();
-  for (const { reference } of modifiedDicts) if (reference?.sourceNumber) references.add(reference);
+  const references = new Set(modifiedReferences.filter((item) => reader.ownsReference(item)));
   if (references.size === 0) return bytes;
 
   const enqueueReference = (reference: CosReference): string => {
-    if (reference.sourceNumber) return ` ${reference.sourceNumber} ${reference.sourceGeneration} R`;
+    if (reader.ownsReference(reference))
+      return ` ${reference.sourceNumber} ${reference.sourceGeneration} R`;
     reference.outputNumber ||= section.allocateObjectNumber();
     references.add(reference);
     return ` ${reference.outputNumber} 0 R`;
@@ -27,16 +29,21 @@ export async function writeIncrementalUpdate(
   const startOffset = bytes.length - reader.headerOffset;
   const section = new SectionWriter(enqueueReference, startOffset, reader.maxObjectNumber + 1);
   section.appendChunk(toBytes('\n'));
+  const objectStreams = new ObjectStreamWriter(section, reader.securityHandler);
   for (const reference of references) {
     const { sourceNumber, outputNumber, sourceGeneration } = reference;
+    const [objectNumber, generation] = outputNumber
+      ? [outputNumber, 0]
+      : [sourceNumber, sourceGeneration];
     const object = reference.getTarget();
-    section.writeObject(
-      sourceNumber || outputNumber,
-      object,
-      reader.securityHandler,
-      sourceGeneration,
-    );
+    if (shouldPackObjects && generation === 0 && !(object instanceof CosStream)) {
+      objectStreams.addObject(objectNumber, object);
+      if (objectStreams.isFull) await objectStreams.flushObjects();
+    } else {
+      section.writeObject(objectNumber, object, reader.securityHandler, generation);
+    }
   }
+  await objectStreams.flushObjects();
 
   const trailer = createDict({ Prev: String(reader.sectionOffset) });
   for (const key of RETAINED_TRAILER_KEYS) trailer.set(key, reader.trailer.getUnresolved(key));

@@ -5,8 +5,6 @@ import type { SourceFile } from '../objects/sourceFile';
 import { writeIncrementalUpdate } from '../objects/writeIncrementalUpdate';
 import { buildPageLabels } from './pageLabels';
 
-const MAX_SIZE_RATIO = 1.1;
-
 /** Splits `pages` into consecutive groups, so that as many pages as possible keep their parent. */
 function groupByParent(file: SourceFile, pages: Iterable<CosDict>): Map<CosDict, CosDict[]> {
   const oldParents = new Map(
@@ -29,8 +27,7 @@ function groupByParent(file: SourceFile, pages: Iterable<CosDict>): Map<CosDict,
 
 /**
  * Saves a plan that keeps every page of `file` as an incremental update. Whatever refers to a page
- * stays valid, so only the page tree is parsed. Returns null when a full save is needed or is
- * markedly smaller.
+ * stays valid, so only the page tree is parsed. Returns null when a full save is needed .
  */
 export async function appendPageOrder(
   file: SourceFile,
@@ -57,6 +54,5 @@ export async function appendPageOrder(
   }
   catalog.set('PageLabels', buildPageLabels([file], plannedPages));
   catalog.set('Pages', buildPageTree([...groups.keys()]));
-  const bytes = await writeIncrementalUpdate(file, [catalog, ...groups.keys(), ...changedPages]);
-  return bytes.length <= file.bytes.length * MAX_SIZE_RATIO ? bytes : null;
+  return writeIncrementalUpdate(file, toReferences([catalog, ...groups.keys(), ...changedPages]));
 }

@@ -42,6 +42,7 @@ export class DestinationTable {
    */
   addSource(source: PlanSource, outlineItems: readonly CosDict[]): Set<CosDict> {
     const mapDestination = this.addNamedDestinations(source);
+    if (source.keepsLinks) return new Set();
     const { catalog } = source;
     const annotations = listAnnotations(source.keptPages);
     const owners = [...annotations, ...outlineItems];

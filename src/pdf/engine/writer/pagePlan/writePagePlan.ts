@@ -12,6 +12,7 @@ import { buildPageTree } from '../objects/pageTree';
 import { runWithSourceFiles, type SourceFile } from '../objects/sourceFile';
 import { writeCompactFile } from '../objects/writeCompactFile';
 import type { WriteContext, WriteOutput } from '../writeContext';
+import { appendMergedFiles, canAppendMergedFiles } from './appendMergedFiles';
 import { appendPageOrder } from './appendPageOrder';
 import { buildCatalog } from './catalog';
 import { removeSignatureValues } from './formFields';
@@ -21,6 +22,8 @@ import { removePages } from './removePages';
 /** The share of the progress that precedes writing. */
 const EDIT_PROGRESS = 0.5;
 const PROGRESS_STEP = 0.05;
+/** An incremental update that outgrows its inputs by more is replaced with a full save. */
+const MAX_INCREMENTAL_SIZE_RATIO = 1.1;
 
 function collectPages(
   files: readonly SourceFile[],
@@ -48,9 +51,14 @@ function collectPages(
   return pages;
 }
 
-function prepareSource(file: SourceFile, outputPages: ReadonlySet<CosDict>): PlanSource {
+function prepareSource(
+  file: SourceFile,
+  outputPages: ReadonlySet<CosDict>,
+  keepsLinks: boolean,
+): PlanSource {
   const source = {
     ...file,
+    keepsLinks,
     keptPages: new Set(file.pages.filter((page) => outputPages.has(page))),
     removedPages: file.pages.filter((page) => !outputPages.has(page)),
   };
@@ -60,11 +68,27 @@ function prepareSource(file: SourceFile, outputPages: ReadonlySet<CosDict>): Pla
   return source;
 }
 
+/** Makes the first file's catalog that of the output, and returns the output's PDF version. */
+function combineSources(
+  files: readonly SourceFile[],
+  pages: ReadonlySet<CosDict>,
+  job: PagePlanJob,
+  extendedFile: SourceFile | null,
+): number {
+  const sources = files.map((file) => prepareSource(file, pages, file === extendedFile));
+  buildCatalog(sources, job.pages).set('Pages', buildPageTree([...pages]));
+  return Math.max(...files.map((file) => file.reader.version));
+}
+
+function sumSizes(files: readonly SourceFile[]): number {
+  return files.reduce((sum, file) => sum + file.bytes.length, 0);
+}
+
 function createProgressReporter(
   files: readonly SourceFile[],
   context: WriteContext,
 ): (sizeBytes: number) => void {
-  const inputSizeBytes = files.reduce((sum, file) => sum + file.bytes.length, 0);
+  const inputSizeBytes = sumSizes(files);
   let reportedFraction = 0;
   return (sizeBytes) => {
     const fraction = EDIT_PROGRESS + (1 - EDIT_PROGRESS) * Math.min(1, sizeBytes / inputSizeBytes);
@@ -87,27 +111,40 @@ function getExpectedResult(
 }
 
 /** An incremental update keeps the old bytes, so it is never used when a page is removed. */
-async function saveIncrementally(file: SourceFile, job: PagePlanJob): Promise<WriteOutput | null> {
-  const pages = collectPages([file], job.pages);
-  if (!file.pages.every((page) => pages.has(page))) return null;
-  const bytes = await appendPageOrder(file, [...pages], job.pages);
-  const prefix = { path: job.sources[0].path, sizeBytes: file.bytes.length };
-  return bytes && { bytes, prefix, expected: getExpectedResult([file], job) };
+function canSaveIncrementally(files: readonly SourceFile[], pages: ReadonlySet<CosDict>): boolean {
+  if (files.length > 1) return canAppendMergedFiles(files, [...pages]);
+  return files[0].pages.every((page) => pages.has(page));
+}
+
+/** Returns null when a full save is needed after all, or is markedly smaller. */
+async function saveIncrementally(
+  files: readonly SourceFile[],
+  pages: ReadonlySet<CosDict>,
+  job: PagePlanJob,
+  context: WriteContext,
+): Promise<WriteOutput | null> {
+  const [first] = files;
+  context.reportProgress(EDIT_PROGRESS);
+  const bytes =
+    files.length > 1
+      ? await appendMergedFiles(first, combineSources(files, pages, job, first))
+      : await appendPageOrder(first, [...pages], job.pages);
+  if (!bytes || bytes.length > sumSizes(files) * MAX_INCREMENTAL_SIZE_RATIO) return null;
+  const prefix = { path: job.sources[0].path, sizeBytes: first.bytes.length };
+  return { bytes, prefix, expected: getExpectedResult(files, job) };
 }
 
 async function saveInFull(
   files: readonly SourceFile[],
+  pages: ReadonlySet<CosDict>,
   job: PagePlanJob,
   context: WriteContext,
 ): Promise<WriteOutput> {
-  const pages = collectPages(files, job.pages);
-  const sources = files.map((file) => prepareSource(file, pages));
-  const catalog = buildCatalog(sources, job.pages);
-  catalog.set('Pages', buildPageTree([...pages]));
+  const version = combineSources(files, pages, job, null);
   const bytes = await writeCompactFile({
-    catalog,
+    catalog: files[0].catalog,
     info: files[0].reader.trailer.getDict('Info'),
-    version: Math.max(...files.map((file) => file.reader.version)),
+    version,
     protectedSource: findProtectedSource(files),
     onProgress: createProgressReporter(files, context),
   });
@@ -120,10 +157,17 @@ export async function writePagePlan(job: PagePlanJob, context: WriteContext): Pr
   if (pages.length > MAX_PAGE_COUNT) {
     throw new PdfError('TOO_MANY_PAGES', `pages.length ${pages.length} exceeds ${MAX_PAGE_COUNT}`);
   }
-  // Each attempt opens the sources anew, because it modifies their objects.
-  const output =
-    sources.length === 1
-      ? await runWithSourceFiles(sources, context, ([file]) => saveIncrementally(file, job))
-      : null;
-  return output ?? runWithSourceFiles(sources, context, (files) => saveInFull(files, job, context));
+  const output = await runWithSourceFiles(sources, context, (files) => {
+    const outputPages = collectPages(files, pages);
+    return canSaveIncrementally(files, outputPages)
+      ? saveIncrementally(files, outputPages, job, context)
+      : saveInFull(files, outputPages, job, context);
+  });
+  // The second attempt opens the sources anew, because the first has modified their objects.
+  return (
+    output ??
+    runWithSourceFiles(sources, context, (files) =>
+      saveInFull(files, collectPages(files, pages), job, context),
+    )
+  );
 }
