@@ -1,4 +1,5 @@
 import { BlendMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { getRectIntersection, inflateRect } from '../../domain/geometry';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
@@ -9,10 +10,13 @@ import { TileLayer, type TileView } from './TileLayer';
 import type { TileServices } from './tileServices';
 
 const TOOLS = ['marker', 'pen'] as const;
+const BLEND_MODES = { marker: BlendMode.Modulate, pen: BlendMode.SrcOver };
+const ANTI_ALIASING_MARGIN_PX = 2;
 
 /** The tiles of a page's strokes: marker ink multiplied over what is beneath, then pen ink. */
 export class InkLayers {
-  /** In the order of `TOOLS`. */
+  /** Both are in the order of `TOOLS`. */
+  private readonly sources: InkTileSource[];
   private readonly layers: TileLayer<SkImage, InkUpdate>[];
   private readonly unsubscribe: Unsubscribe;
 
@@ -21,9 +25,8 @@ export class InkLayers {
     geometry: PageGeometry,
     readonly content: PageContent,
   ) {
-    this.layers = TOOLS.map(
-      (tool) => new TileLayer(geometry, new InkTileSource(services, content, tool)),
-    );
+    this.sources = TOOLS.map((tool) => new InkTileSource(services, content, tool));
+    this.layers = this.sources.map((source) => new TileLayer(geometry, source));
     this.unsubscribe = content.subscribeToInk((updates) => {
       this.layers.forEach((layer, index) => {
         const layerUpdates = updates.filter(({ stroke }) => stroke.tool === TOOLS[index]);
@@ -45,9 +48,15 @@ export class InkLayers {
   }
 
   readonly drawTiles = (canvas: SkCanvas): void => {
-    const [marker, pen] = this.layers;
-    drawTilePatches(canvas, marker.getCoverage().patches, BlendMode.Modulate);
-    drawTilePatches(canvas, pen.getCoverage().patches, BlendMode.SrcOver);
+    this.layers.forEach((layer, index) => {
+      const patches = layer.getCoverage().patches.flatMap((patch) => {
+        const inkBounds = this.sources[index].getInkBounds(patch.image);
+        const marginPt = ANTI_ALIASING_MARGIN_PX / patch.frame.pixelsPerPoint;
+        const rect = getRectIntersection(patch.rect, inflateRect(inkBounds, marginPt));
+        return rect ? { ...patch, rect } : [];
+      });
+      drawTilePatches(canvas, patches, BLEND_MODES[TOOLS[index]]);
+    });
   };
 
   dispose(): void {
