@@ -1,5 +1,12 @@
 import { ClipOp, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
-import { getRectUnion, inflateRect, intersectsRect, type Rect } from '../../domain/geometry';
+import {
+  containsPoint,
+  getRectCenter,
+  getRectUnion,
+  inflateRect,
+  intersectsRect,
+  type Rect,
+} from '../../domain/geometry';
 import type { InkStyle } from '../../domain/ink/inkPath';
 import { getStrokeBounds, getStrokeCover } from '../../domain/ink/strokeGeometry';
 import type { Stroke } from '../../domain/pageItems';
@@ -49,6 +56,14 @@ function clipToRects(canvas: SkCanvas, rects: readonly Rect[]): void {
   canvas.clipPath(path, ClipOp.Intersect, false);
   path.dispose();
   builder.dispose();
+}
+
+/** Decodes the points only of a stroke that is centred outside `rect`. */
+function canHaveInkInRect(stroke: Stroke, rect: Rect): boolean {
+  return (
+    containsPoint(rect, getRectCenter(getStrokeBounds(stroke))) ||
+    getStrokeCover(stroke).some((box) => intersectsRect(box, rect))
+  );
 }
 
 function sortByZIndex(strokes: Stroke[]): Stroke[] {
@@ -123,7 +138,7 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     for (const rect of rects) {
       for (const stroke of this.content.strokeIndex.findInRect(rect)) {
         if (stroke.tool !== this.tool || strokes.has(stroke)) continue;
-        if (getStrokeCover(stroke).some((box) => intersectsRect(box, rect))) strokes.add(stroke);
+        if (canHaveInkInRect(stroke, rect)) strokes.add(stroke);
       }
     }
     return [...strokes];

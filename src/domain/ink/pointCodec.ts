@@ -1,18 +1,19 @@
 /**
- * Encodes stroke points as zigzag varints of the deltas of x, y, pressure and time.
- * The bytes are held as upper-case hexadecimal, so a stroke is plain JSON in memory and SQLite's
- * `hex` and `unhex` convert it to and from a BLOB.
+ * Encodes a stroke's points; docs/storage.md describes both formats. The bytes are held as
+ * upper-case hexadecimal, so a stroke is plain JSON in memory and SQLite's `hex` and `unhex` convert
+ * it to and from a BLOB.
  */
+import { clampValue, getPointBounds, type Rect } from '../geometry';
+import { decodeVarints } from './decodeVarints';
+import { COLUMN_COUNT, decodeGolombRows, encodeGolombRows, MAX_MAGNITUDE } from './golombCodec';
 import type { InkPoint } from './inkPath';
 
 const STEPS_PER_POINT = 20;
 const PRESSURE_STEPS = 62;
-const VALUES_PER_POINT = 4;
-const MAX_VARINT_SHIFT = 28;
-
-const HEX_BY_BYTE = Array.from({ length: 256 }, (_, byte) =>
-  byte.toString(16).toUpperCase().padStart(2, '0'),
-);
+/** Over 400,000 pt, or two hours. A second difference can be four times as large. */
+const MAX_STEP_COUNT = MAX_MAGNITUDE / 4;
+/** An overlong varint, with which no stroke of format 1 starts. */
+const FORMAT_2_PREFIX = '8000';
 
 /** Rounds `point` to the stored precision, so an active stroke equals its stored form. */
 export function quantisePoint(point: InkPoint): InkPoint {
@@ -25,55 +26,75 @@ export function quantisePoint(point: InkPoint): InkPoint {
   };
 }
 
-export function encodePoints(points: readonly InkPoint[]): string {
-  const hexBytes: string[] = [];
-  const previousValues = [0, 0, 0, 0];
-  const appendValue = (channelIndex: number, value: number): void => {
-    const delta = Math.round(value) - previousValues[channelIndex];
-    previousValues[channelIndex] += delta;
-    let remainder = ((delta << 1) ^ (delta >> 31)) >>> 0;
-    for (; remainder > 0x7f; remainder >>>= 7)
-      hexBytes.push(HEX_BY_BYTE[(remainder & 0x7f) | 0x80]);
-    hexBytes.push(HEX_BY_BYTE[remainder]);
-  };
-  for (const point of points) {
-    appendValue(0, point.x * STEPS_PER_POINT);
-    appendValue(1, point.y * STEPS_PER_POINT);
-    appendValue(2, point.pressure * PRESSURE_STEPS);
-    appendValue(3, point.timeMs);
-  }
-  return hexBytes.join('');
+function roundSteps(stepCount: number): number {
+  return clampValue(Math.round(stepCount), -MAX_STEP_COUNT, MAX_STEP_COUNT);
 }
 
-/** Never throws: a damaged encoding yields the complete points before the damage, or none. */
+export function encodePoints(points: readonly InkPoint[]): string {
+  if (points.length === 0) return '';
+  const steps = points.map((point) => ({
+    x: roundSteps(point.x * STEPS_PER_POINT),
+    y: roundSteps(point.y * STEPS_PER_POINT),
+    pressure: roundSteps(point.pressure * PRESSURE_STEPS),
+    timeMs: roundSteps(point.timeMs),
+  }));
+  const { x, y, width, height } = getPointBounds(steps);
+  const values = [x, y, width, height];
+  steps.forEach((point, index) => {
+    const previous = steps[index - 1] ?? { x, y, pressure: 0, timeMs: 0 };
+    const beforePrevious = steps[index - 2] ?? previous;
+    values.push(
+      point.x - 2 * previous.x + beforePrevious.x,
+      point.y - 2 * previous.y + beforePrevious.y,
+      point.pressure - previous.pressure,
+      point.timeMs - 2 * previous.timeMs + beforePrevious.timeMs,
+    );
+  });
+  return FORMAT_2_PREFIX + encodeGolombRows(values);
+}
+
+/** Never throws: a truncated encoding yields the complete points before its end, or none. */
 export function decodePoints(encodedPoints: string): InkPoint[] {
+  const isFormat2 = encodedPoints.startsWith(FORMAT_2_PREFIX);
+  const values = isFormat2
+    ? decodeGolombRows(encodedPoints, FORMAT_2_PREFIX.length)
+    : [0, 0, 0, 0].concat(decodeVarints(encodedPoints));
   const points: InkPoint[] = [];
-  const values = [0, 0, 0, 0];
-  let channelIndex = 0;
-  let zigzag = 0;
-  let shift = 0;
-  for (let offset = 1; offset < encodedPoints.length && shift <= MAX_VARINT_SHIFT; offset += 2) {
-    const high = encodedPoints.charCodeAt(offset - 1);
-    const low = encodedPoints.charCodeAt(offset);
-    // Bit 6 of an ASCII code is set for the digits A to F, whose low nibble is their value minus 9.
-    const byte = (((high & 15) + 9 * (high >> 6)) << 4) | ((low & 15) + 9 * (low >> 6));
-    zigzag |= (byte & 0x7f) << shift;
-    if (byte > 0x7f) {
-      shift += 7;
-      continue;
-    }
-    values[channelIndex] += (zigzag >>> 1) ^ -(zigzag & 1);
-    zigzag = 0;
-    shift = 0;
-    channelIndex = (channelIndex + 1) % VALUES_PER_POINT;
-    if (channelIndex === 0) {
-      points.push({
-        x: values[0] / STEPS_PER_POINT,
-        y: values[1] / STEPS_PER_POINT,
-        pressure: values[2] / PRESSURE_STEPS,
-        timeMs: values[3],
-      });
-    }
+  let x = values[0];
+  let y = values[1];
+  let pressure = 0;
+  let timeMs = 0;
+  let deltaX = 0;
+  let deltaY = 0;
+  let deltaMs = 0;
+  for (let index = COLUMN_COUNT; index + COLUMN_COUNT <= values.length; index += COLUMN_COUNT) {
+    if (!isFormat2 || points.length === 1) deltaX = deltaY = deltaMs = 0;
+    x += deltaX += values[index];
+    y += deltaY += values[index + 1];
+    pressure += values[index + 2];
+    timeMs += deltaMs += values[index + 3];
+    points.push({
+      x: x / STEPS_PER_POINT,
+      y: y / STEPS_PER_POINT,
+      pressure: pressure / PRESSURE_STEPS,
+      timeMs,
+    });
   }
   return points;
+}
+
+/** Returns the bounding box of the points, which format 2 stores. Null when none can be decoded. */
+export function decodePointBounds(encodedPoints: string): Rect | null {
+  if (!encodedPoints.startsWith(FORMAT_2_PREFIX)) {
+    const points = decodePoints(encodedPoints);
+    return points.length > 0 ? getPointBounds(points) : null;
+  }
+  const header = decodeGolombRows(encodedPoints, FORMAT_2_PREFIX.length, COLUMN_COUNT);
+  if (header.length < COLUMN_COUNT) return null;
+  return {
+    x: header[0] / STEPS_PER_POINT,
+    y: header[1] / STEPS_PER_POINT,
+    width: header[2] / STEPS_PER_POINT,
+    height: header[3] / STEPS_PER_POINT,
+  };
 }

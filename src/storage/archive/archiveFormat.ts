@@ -6,7 +6,7 @@ import { FALLBACK_STROKE_STYLE } from '../rows/packedStrokes';
 import { StorageError } from '../StorageError';
 
 export const ARCHIVE_FORMAT = 'pdf-note-taking-library';
-export const ARCHIVE_VERSION = 1;
+export const ARCHIVE_VERSION = 2;
 /** Cloud accounts and transfers belong to one device. */
 export const DEVICE_SETTING_PREFIX = 'cloud.';
 

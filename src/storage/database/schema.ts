@@ -170,5 +170,8 @@ const VERSION_1 = `
   CREATE TABLE signatures (id TEXT NOT NULL PRIMARY KEY, data TEXT NOT NULL);
   CREATE TABLE settings (id TEXT NOT NULL PRIMARY KEY, data TEXT NOT NULL);`;
 
+/** Changes no table: new strokes have an encoding that an app of version 1 would misread. */
+const VERSION_2 = '';
+
 /** `MIGRATIONS[n]` upgrades a database whose `user_version` is n. Released entries never change. */
-export const MIGRATIONS: readonly string[] = [VERSION_1];
+export const MIGRATIONS: readonly string[] = [VERSION_1, VERSION_2];

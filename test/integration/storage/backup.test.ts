@@ -168,8 +168,8 @@ describe('backup and restore', () => {
     ],
     [
       'a newer version',
-      replaceInEntries(zipBytes, '"version":1', '"version":2'),
-      /version 2 exceeds 1/,
+      replaceInEntries(zipBytes, '"version":2', '"version":3'),
+      /version 3 exceeds 2/,
     ],
   ])('refuses %s and leaves nothing behind', async (name, bytes, expectedMessage) => {
     const target = await createTestStorage();
