@@ -16,6 +16,7 @@ import { ReadingService } from '../../src/pdf/engine/reader/ReadingService';
 import { serveEngine } from '../../src/pdf/engine/scheduler/serveEngine';
 import type { EngineWorker } from '../../src/pdf/engine/scheduler/WorkerQueue';
 import type { WorkerEnvironment } from '../../src/pdf/engine/WorkerEnvironment';
+import { encodeInk } from '../../src/pdf/engine/writer/drawing/drawInk';
 import { runWriteJob } from '../../src/pdf/engine/writer/runWriteJob';
 import type { WriteContext, WriteOutput } from '../../src/pdf/engine/writer/writeContext';
 import { PdfEngineClient } from '../../src/pdf/PdfEngineClient';
@@ -145,6 +146,7 @@ export function createWriteContext(files: FilesByPath = {}): WriteContext {
     readFont: async (script) => readFont(script),
     rewriteWithPdfium: async (bytes, options) =>
       rewriteWithPdfium(await getPdfium(), bytes, options),
+    encodeInk: async (paths) => encodeInk(paths),
     reportProgress: () => undefined,
   };
 }

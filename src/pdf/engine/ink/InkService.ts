@@ -1,8 +1,9 @@
 import type { Size } from '../../../domain/geometry';
-import { getInkOpacity } from '../../../domain/ink/inkPath';
+import { getInkOpacity, type InkPath } from '../../../domain/ink/inkPath';
 import { buildStrokeOutline } from '../../../domain/ink/outline';
 import { createRpc, type RpcPort } from '../../rpc/createRpc';
 import type { EncodedImage, InkTileRequest } from '../../rpc/types';
+import { encodeInk } from '../writer/drawing/drawInk';
 
 /** Runs `draw` on a transparent canvas, and encodes the result as PNG. */
 export type CanvasRenderer = (
@@ -39,6 +40,10 @@ export class InkService {
     private readonly renderCanvas: CanvasRenderer,
   ) {
     createRpc(port, this);
+  }
+
+  encodeInk(pathsJson: string): Uint8Array {
+    return encodeInk(JSON.parse(pathsJson) as InkPath[]);
   }
 
   renderInkTile(requestJson: string): Promise<EncodedImage> {

@@ -5,6 +5,7 @@ import { createRpc, type Rpc, type RpcPort } from '../../rpc/createRpc';
 import type { WriteCallbacks } from '../../rpc/protocol';
 import type { PdfSource } from '../../rpc/types';
 import type { WriteJob } from '../../rpc/writeJob';
+import type { InkService } from '../ink/InkService';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
 import { positionFieldText } from '../writer/forms/fieldTextLayout';
 import { readForm } from '../writer/forms/readForm';
@@ -24,7 +25,7 @@ const MIN_PROGRESS_STEP = 0.05;
 
 /** The API of the writing worker: runs a job, verifies its output and sends that to the app. */
 export class WritingService {
-  private readonly app: Rpc<WriteCallbacks>;
+  private readonly app: Rpc<WriteCallbacks & Pick<InkService, 'encodeInk'>>;
   private readonly layoutFonts = new FontSet({
     readFont: async (script) => (await this.environment).readFont(script),
   });
@@ -108,6 +109,7 @@ export class WritingService {
     return {
       readFile,
       readFont: async (script) => environment.readFont(script),
+      encodeInk: (paths) => this.app.encodeInk(JSON.stringify(paths)),
       rewriteWithPdfium: async (bytes, options) => rewriteWithPdfium(pdfium, bytes, options),
       reportProgress: (fraction) => reportProgress(fraction * PROGRESS_AFTER_JOB),
     };

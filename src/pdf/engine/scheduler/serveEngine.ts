@@ -79,9 +79,23 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
     closeDocument: (documentId) => readScheduler.closeDocument(documentId),
   };
   const app = createRpc<WriteCallbacks>(createJsonPort(port), api);
+  const { locateFile, readPageItems, reportProgress, startOutput, appendOutput } = app;
+  const writerHandlers = {
+    ...({
+      locateFile,
+      readPageItems,
+      reportProgress,
+      startOutput,
+      appendOutput,
+    } satisfies WriteCallbacks),
+    encodeInk: (pathsJson: string): Promise<Uint8Array> =>
+      selectShortestQueue(inkQueues).runCall((rpc) => rpc.encodeInk(pathsJson), {
+        timeoutMs: WRITE_TIMEOUT_MS,
+      }),
+  };
   const writeQueue = new WorkerQueue<WritingService>({
     createWorker: runtime.createWritingWorker,
-    handlers: app,
+    handlers: writerHandlers,
     idleTimeoutMs: IDLE_TIMEOUT_MS,
   });
   port.postMessage(READY_MESSAGE);

@@ -1,3 +1,4 @@
+import type { InkPath } from '../../../domain/ink/inkPath';
 import type { PageItem } from '../../../domain/pageItems';
 import type { FontScript } from '../../rpc/protocol';
 
@@ -10,6 +11,8 @@ export interface WriteContext {
   readPageItems?(pageId: string): Promise<PageItem[]>;
   /** Saves `bytes` through PDFium, which repairs most damaged files. */
   rewriteWithPdfium(bytes: Uint8Array, options: { password: string | null }): Promise<Uint8Array>;
+  /** Returns the deflated operations that `drawInk` writes for `paths`. */
+  encodeInk(paths: readonly InkPath[]): Promise<Uint8Array>;
   reportProgress(fraction: number): void;
 }
 

@@ -8,6 +8,11 @@ import { toBoxArray } from './operators';
 /** Compressing less than this saves almost nothing, and each compression has a fixed cost. */
 const MIN_COMPRESSED_SIZE_BYTES = 400;
 
+export function deflateContent(data: Uint8Array): Uint8Array {
+  // On coordinates, CompressionStream's fixed level 6 takes three times as long to save 14%.
+  return zlibSync(data, { level: 1 }).slice();
+}
+
 /** Drawing operations and the resources that they name. */
 export class ContentStream extends ByteBuffer {
   readonly resources = createDict();
@@ -38,8 +43,7 @@ export class ContentStream extends ByteBuffer {
   takeStream(dict = createDict()): CosStream {
     const data = this.takeBytes();
     if (data.length < MIN_COMPRESSED_SIZE_BYTES) return new CosStream(dict, () => data);
-    // On coordinates, CompressionStream's fixed level 6 takes three times as long to save 14%.
-    const encodedData = zlibSync(data, { level: 1 }).slice();
+    const encodedData = deflateContent(data);
     dict.set('Filter', '/FlateDecode');
     return new CosStream(dict, () => encodedData);
   }

@@ -2,6 +2,7 @@ import { PDF, PdfName, PdfNumber, PdfRef, PdfStream } from '@libpdf/core';
 import { CosStream, createDict } from '../objects/model';
 import { FontSet } from '../text/FontSet';
 import type { WriteContext } from '../writeContext';
+import { InkForms } from './InkForms';
 
 /** Copies an image, and its soft mask, out of libpdf's object model. */
 function copyImageStream(pdf: PDF, ref: PdfRef): CosStream {
@@ -17,9 +18,10 @@ function copyImageStream(pdf: PDF, ref: PdfRef): CosStream {
   return new CosStream(dict, () => stream.data);
 }
 
-/** The images and fonts of one output file. Each is loaded on first use and embedded once. */
+/** The images, fonts and ink forms of one output file. An image or font is embedded once. */
 export class DrawingAssets {
   readonly fonts: FontSet;
+  readonly inkForms: InkForms;
   private readonly imagesByFileId = new Map<string, CosStream>();
 
   constructor(
@@ -27,6 +29,13 @@ export class DrawingAssets {
     private readonly imagePathsByFileId: Readonly<Record<string, string>>,
   ) {
     this.fonts = new FontSet(context);
+    this.inkForms = new InkForms(context);
+  }
+
+  /** Call it after the last drawing, and before the file is written. */
+  async finishAssets(): Promise<void> {
+    await this.fonts.embedSubsets();
+    await this.inkForms.waitUntilEncoded();
   }
 
   async loadImage(fileId: string): Promise<CosStream> {

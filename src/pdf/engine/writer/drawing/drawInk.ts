@@ -1,7 +1,7 @@
 import type { Point } from '../../../../domain/geometry';
 import type { InkPath } from '../../../../domain/ink/inkPath';
 import { buildStrokeOutline } from '../../../../domain/ink/outline';
-import type { ContentStream } from './ContentStream';
+import { ContentStream, deflateContent } from './ContentStream';
 import { flattenContour } from './flattenContour';
 import { formatFillColor, formatTransform } from './operators';
 import { simplifyPolyline } from './simplifyPolyline';
@@ -56,4 +56,11 @@ export function drawInk(content: ContentStream, paths: readonly InkPath[], scale
     content.writeText('f Q\n');
   }
   content.writeText('Q\n');
+}
+
+/** Implements `WriteContext.encodeInk`. */
+export function encodeInk(paths: readonly InkPath[]): Uint8Array {
+  const content = new ContentStream();
+  drawInk(content, paths);
+  return deflateContent(content.takeBytes());
 }

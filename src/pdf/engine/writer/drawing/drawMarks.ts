@@ -14,7 +14,7 @@ import { drawTextBox } from '../text/textBoxLayout';
 import type { ContentStream } from './ContentStream';
 import type { DrawingAssets } from './DrawingAssets';
 import { drawInk } from './drawInk';
-import type { Mark } from './marks';
+import type { Mark, StrokeGroup } from './marks';
 import {
   formatFillColor,
   formatPolyline,
@@ -22,6 +22,9 @@ import {
   formatStrokeStyle,
   formatTransform,
 } from './operators';
+
+/** Fewer strokes take less time to draw than an ink worker takes to start. */
+const MIN_FORM_STROKE_COUNT = 200;
 
 function drawTextMarkup(
   content: ContentStream,
@@ -63,6 +66,15 @@ function drawImage(content: ContentStream, { rect }: ImageItem, image: CosStream
   content.writeXObject(image);
 }
 
+async function drawStrokeGroup(
+  content: ContentStream,
+  { strokes }: StrokeGroup,
+  assets: DrawingAssets,
+): Promise<void> {
+  if (strokes.length < MIN_FORM_STROKE_COUNT) drawInk(content, strokes);
+  else content.writeXObject(await assets.inkForms.createForm(strokes));
+}
+
 export async function drawMarks(
   content: ContentStream,
   marks: readonly Mark[],
@@ -70,7 +82,7 @@ export async function drawMarks(
 ): Promise<void> {
   for (const mark of marks) {
     content.writeText('q\n');
-    if (mark.kind === 'strokeGroup') drawInk(content, mark.strokes);
+    if (mark.kind === 'strokeGroup') await drawStrokeGroup(content, mark, assets);
     else if (mark.kind === 'image') drawImage(content, mark, await assets.loadImage(mark.fileId));
     else if (mark.kind === 'textBox') await drawTextBox(content, mark, assets.fonts);
     else if (mark.type === 'signature') drawSignature(content, mark);

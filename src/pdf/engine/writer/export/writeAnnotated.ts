@@ -128,6 +128,6 @@ export async function writeAnnotated(
       await createNotesAppendix(state.printedNotes, geometry, assets.fonts),
     );
   }
-  await assets.fonts.embedSubsets();
+  await assets.finishAssets();
   return editor.saveFile(job.source.path, { shouldDecrypt: job.mode === 'print' });
 }

@@ -39,7 +39,7 @@ export async function writeNotebook(job: NotebookJob, context: WriteContext): Pr
     pages.push(await createNotebookPage(page, assets));
     context.reportProgress(pages.length / job.pages.length);
   }
-  await assets.fonts.embedSubsets();
+  await assets.finishAssets();
   const bytes = await writeCompactFile({
     catalog: createDict({ Type: '/Catalog', Pages: buildPageTree(pages) }),
     info: createDict({ Title: new CosString(encodeText(job.title)) }),
