@@ -16,9 +16,15 @@ export async function copyPageContent(
   session: Session,
   pageIdPairs: readonly IdPair[],
 ): Promise<void> {
-  const pagePairs = sql`json_each(${pageIdPairs}) AS pair
+  // Looking up the IDs is the slow part, so the statements below share one lookup.
+  const targetKeysBySourceKey = await session.selectRow<Record<string, number>>(sql`
+    SELECT json_group_object(CAST(pages.page_key AS TEXT), target.page_key)
+    FROM json_each(${pageIdPairs}) AS pair
     CROSS JOIN pages ON pages.id = pair.value ->> 0
-    CROSS JOIN pages AS target ON target.id = pair.value ->> 1`;
+    CROSS JOIN pages AS target ON target.id = pair.value ->> 1`);
+  const pagePairs = sql`json_each(${targetKeysBySourceKey}) AS pair
+    CROSS JOIN pages ON pages.page_key = CAST(pair.key AS INTEGER)
+    CROSS JOIN pages AS target ON target.page_key = pair.value`;
   const joinRows = (table: Query): Query => sql`${pagePairs}
     CROSS JOIN ${table} ON ${table}.page_key = pages.page_key
     CROSS JOIN documents ON documents.id = target.document_id`;

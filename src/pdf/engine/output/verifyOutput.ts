@@ -59,7 +59,7 @@ function sampleEvenly(pageIndexes: readonly number[], sampleCount: number): numb
 /**
  * Selects the pages whose content is compared: evenly spaced ones, and each whose dictionary is
  * missing. A page that an incremental save retains is identified by its object number instead, and
- * is selected if that differs.
+ * is selected if that differs. A generated page has no source, and need only load.
  */
 async function selectPageIndexes(
   { pdfium, handle, pageCount }: PdfiumFile,
@@ -69,29 +69,31 @@ async function selectPageIndexes(
 ): Promise<number[]> {
   const { api } = pdfium;
   const suspectIndexes: number[] = [];
+  const generatedIndexes: number[] = [];
   const retainedIndexes: number[] = [];
-  const writtenIndexes: number[] = [];
+  const copiedIndexes: number[] = [];
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     const origin = origins[pageIndex];
     if (!api.EPDF_GetPageSizeByIndexNormalized(handle, pageIndex, pdfium.scratch)) {
       suspectIndexes.push(pageIndex);
-    } else if (prefix && origin?.isFirstSource) {
+    } else if (!origin) {
+      generatedIndexes.push(pageIndex);
+    } else if (prefix && origin.isFirstSource) {
       const sourceFile = await openSource(origin.source);
       const isSameObject =
         api.EPDFDoc_GetPageObjectNumberByIndex(handle, pageIndex) ===
         api.EPDFDoc_GetPageObjectNumberByIndex(sourceFile.handle, origin.pageIndex);
       (isSameObject ? retainedIndexes : suspectIndexes).push(pageIndex);
     } else {
-      writtenIndexes.push(pageIndex);
+      copiedIndexes.push(pageIndex);
     }
   }
-  const writtenSampleCount = Math.ceil(
-    (MAX_SAMPLED_PAGE_COUNT * writtenIndexes.length) / pageCount,
-  );
+  const copiedSampleCount = Math.ceil((MAX_SAMPLED_PAGE_COUNT * copiedIndexes.length) / pageCount);
   return [
     ...suspectIndexes,
+    ...sampleEvenly(generatedIndexes, MIN_SAMPLED_PAGE_COUNT),
     ...sampleEvenly(retainedIndexes, MIN_SAMPLED_PAGE_COUNT),
-    ...sampleEvenly(writtenIndexes, writtenSampleCount),
+    ...sampleEvenly(copiedIndexes, copiedSampleCount),
   ];
 }
 

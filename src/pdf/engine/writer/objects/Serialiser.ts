@@ -1,5 +1,5 @@
 import { ByteBuffer } from './ByteBuffer';
-import { CosDict, CosReference, CosString, resolveValue, type CosValue } from './model';
+import { CosDict, CosReference, CosString, isAbsent, type CosValue } from './model';
 
 const STRING_SPECIAL_CHARACTERS = /[\\()\r]/g;
 
@@ -16,7 +16,7 @@ export class Serialiser extends ByteBuffer {
     if (typeof value === 'string') {
       if (value[0] !== '/') this.writeText(' ');
       this.writeText(value);
-    } else if (resolveValue(value) === null) {
+    } else if (isAbsent(value)) {
       this.writeText(' null');
     } else if (value instanceof CosReference) {
       this.writeText(this.formatReference(value));
@@ -42,7 +42,7 @@ export class Serialiser extends ByteBuffer {
   private writeDict(dict: CosDict): void {
     this.writeText('<<');
     dict.entries.forEach((value, key) => {
-      if (resolveValue(value) === null) return;
+      if (isAbsent(value)) return;
       this.writeText('/');
       this.writeText(key);
       this.writeValue(value);

@@ -16,6 +16,8 @@ export class CosString {
 export class CosReference {
   /** Assigned by the writer; 0 until then. */
   outputNumber = 0;
+  /** The target stays in the file as it is, so writing this reference need not load it. */
+  isRetained = false;
   private target: CosObject | undefined;
 
   constructor(
@@ -115,6 +117,11 @@ export class CosStream extends CosDict {
 export function resolveValue(value: CosValue): CosObject {
   const target = value instanceof CosReference ? value.getTarget() : value;
   return target instanceof CosDict && target.isRemoved ? null : target;
+}
+
+/** Whether `value` is written as null. */
+export function isAbsent(value: CosValue): boolean {
+  return !(value instanceof CosReference && value.isRetained) && resolveValue(value) === null;
 }
 
 export function resolveDict(value: CosValue): CosDict | null {

@@ -2,6 +2,7 @@
 import {
   CosString,
   createDict,
+  isAbsent,
   resolveNumber,
   resolveValue,
   toReferences,
@@ -53,7 +54,7 @@ function readTree<Key>(
 }
 
 function buildTree(sortedEntries: [CosValue, CosValue][], arrayKey: string): CosValue {
-  const entries = sortedEntries.filter(([, value]) => resolveValue(value) !== null);
+  const entries = sortedEntries.filter(([, value]) => !isAbsent(value));
   if (entries.length === 0) return null;
   const leaves = splitIntoNodes(entries).map((items) =>
     createDict({ [arrayKey]: items.flat(), Limits: [items[0][0], items[items.length - 1][0]] }),

@@ -2,6 +2,7 @@
 import { listActions } from './actions';
 import {
   CosDict,
+  CosReference,
   CosString,
   resolveDict,
   resolveNumber,
@@ -20,6 +21,13 @@ function bindToKeptPage(value: CosValue, source: PlanSource): boolean {
   const page = resolveDict(destination[0]) ?? source.pages[resolveNumber(destination[0]) ?? -1];
   if (!source.keptPages.has(page)) return false;
   destination[0] = page.toReference();
+  return true;
+}
+
+/** Returns whether the output has the named destination `value`. */
+function keepDestination(value: CosValue, source: PlanSource): boolean {
+  if (!source.isExtended) return bindToKeptPage(value, source);
+  if (value instanceof CosReference) value.isRetained = true;
   return true;
 }
 
@@ -42,7 +50,7 @@ export class DestinationTable {
    */
   addSource(source: PlanSource, outlineItems: readonly CosDict[]): Set<CosDict> {
     const mapDestination = this.addNamedDestinations(source);
-    if (source.keepsLinks) return new Set();
+    if (source.isExtended) return new Set();
     const { catalog } = source;
     const annotations = listAnnotations(source.keptPages);
     const owners = [...annotations, ...outlineItems];
@@ -80,7 +88,7 @@ export class DestinationTable {
   private addNamedDestinations(source: PlanSource): (value: CosValue) => CosValue {
     const { catalog } = source;
     const filterKept = (entries: Iterable<[string, CosValue]>): [string, CosValue][] =>
-      [...entries].filter(([, value]) => bindToKeptPage(value, source));
+      [...entries].filter(([, value]) => keepDestination(value, source));
     const treeEntries = filterKept(
       readNameTree(catalog.getDict('Names')?.getDict('Dests') ?? null),
     );

@@ -5,8 +5,8 @@ import type { SourceFile } from '../objects/sourceFile';
 export interface PlanSource extends SourceFile {
   readonly keptPages: ReadonlySet<CosDict>;
   readonly removedPages: readonly CosDict[];
-  /** Its pages keep their indexes and its destinations their names, so its links stay as they are. */
-  readonly keepsLinks?: boolean;
+  /** An incremental update extends this file, whose pages and destinations stay as they are. */
+  readonly isExtended?: boolean;
 }
 
 export function listAnnotations(pages: Iterable<CosDict>): CosDict[] {

@@ -54,16 +54,16 @@ function collectPages(
 function prepareSource(
   file: SourceFile,
   outputPages: ReadonlySet<CosDict>,
-  keepsLinks: boolean,
+  isExtended: boolean,
 ): PlanSource {
   const source = {
     ...file,
-    keepsLinks,
+    isExtended,
     keptPages: new Set(file.pages.filter((page) => outputPages.has(page))),
     removedPages: file.pages.filter((page) => !outputPages.has(page)),
   };
   for (const node of file.pageTreeNodes) node.isRemoved = true;
-  removeSignatureValues(source);
+  if (!isExtended) removeSignatureValues(source);
   removePages(source);
   return source;
 }
