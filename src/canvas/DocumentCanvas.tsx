@@ -4,7 +4,6 @@ import {
   useLayoutEffect,
   useMemo,
   useRef,
-  useState,
   type ComponentRef,
   type ReactNode,
 } from 'react';
@@ -64,12 +63,7 @@ export const DocumentCanvas = observer(function DocumentCanvas({
   const containerRef = useRef<ComponentRef<typeof View>>(null);
   const gesture = useCanvasGesture(inputContext);
   useCameraReports(viewport);
-  // Creating the surface is slow, so it follows the first tile requests and overlaps their rendering.
-  const [hasSurface, setHasSurface] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasSurface(true), 0);
-    return () => clearTimeout(timer);
-  }, []);
+
   useLayoutEffect(() => controller.setExtensions(extensions), [controller, extensions]);
   useLayoutEffect(() => controller.start(), [controller]);
   // `onLayout` would delay the first tile requests by a frame.
@@ -90,9 +84,7 @@ export const DocumentCanvas = observer(function DocumentCanvas({
       ]}
       onLayout={({ nativeEvent }) => viewport.setViewSize(nativeEvent.layout)}
     >
-      {hasSurface && viewport.isMeasured && (
-        <SceneCanvas controller={controller} isNightMode={isNightMode} />
-      )}
+      {viewport.isMeasured && <SceneCanvas controller={controller} isNightMode={isNightMode} />}
       <GestureDetector gesture={gesture}>
         <View
           collapsable={false}

@@ -31,7 +31,7 @@ export async function openRemoteDocument(
   return {
     pageCount: info.pageCount,
     source: { path, password: info.acceptedPassword },
-    getFormInfo: () => callMethod('getInfo', null),
+    getFormInfo: () => infoRequest,
     getPageGeometries: (startIndex, count, options) =>
       callMethod('getPageGeometries', { startIndex, count }, options),
     renderTile: (request, options) => callMethod('renderTile', request, options),

@@ -7,11 +7,15 @@ import {
   type SkPaint,
   type SkPath,
 } from '@shopify/react-native-skia';
+import { LRUCache } from 'lru-cache';
+import { clampValue } from '../../domain/geometry';
 import type { Contour } from '../../domain/ink/contour';
 import { getInkOpacity, type InkPath, type InkStyle } from '../../domain/ink/inkPath';
 import { buildStrokeOutline } from '../../domain/ink/outline';
 
 const FLATNESS_TOLERANCE_PX = 0.15;
+/** About 3,000 strokes, whose paths take 3 MB. */
+const MAX_CACHED_ENCODING_LENGTH = 400_000;
 const { Move: MOVE_VERB, Line: LINE_VERB, Quad: QUAD_VERB } = PathVerb;
 
 /** Whether the point at `index` is within `distancePt` of the line through two other points. */
@@ -71,14 +75,9 @@ export function createOutlinePath(contours: readonly Contour[], tolerancePt = 0)
   return path;
 }
 
-export function drawOutline(
-  canvas: SkCanvas,
-  contours: readonly Contour[],
-  paint: SkPaint,
-  tolerancePt = 0,
-): void {
+export function drawOutline(canvas: SkCanvas, contours: readonly Contour[], paint: SkPaint): void {
   'worklet';
-  const path = createOutlinePath(contours, tolerancePt);
+  const path = createOutlinePath(contours);
   canvas.drawPath(path, paint);
   path.dispose();
 }
@@ -89,6 +88,23 @@ export function getTintColor(color: string, opacity: number): SkColor {
   const tint = Skia.Color(color);
   for (let channel = 0; channel < 3; channel++) tint[channel] = 1 - opacity * (1 - tint[channel]);
   return tint;
+}
+
+/** Each step of an eraser redraws mostly the same neighbouring strokes. */
+const outlineCache = new LRUCache<InkPath, { tolerancePt: number; outline: SkPath }>({
+  maxSize: MAX_CACHED_ENCODING_LENGTH,
+  sizeCalculation: (_, { encodedPoints }) =>
+    clampValue(encodedPoints.length, 1, MAX_CACHED_ENCODING_LENGTH),
+  dispose: ({ outline }) => outline.dispose(),
+});
+
+/** The result is valid until the next call. */
+function getCachedOutline(path: InkPath, tolerancePt: number): SkPath {
+  const entry = outlineCache.get(path);
+  if (entry?.tolerancePt === tolerancePt) return entry.outline;
+  const outline = createOutlinePath(buildStrokeOutline(path), tolerancePt);
+  outlineCache.set(path, { tolerancePt, outline });
+  return outline;
 }
 
 /** Draws strokes with one reused paint, which it changes only when the style does. */
@@ -117,7 +133,7 @@ export class InkPainter {
     }
     // The width bounds the tolerance, so that a thumbnail's dots do not collapse.
     const tolerancePt = Math.min(FLATNESS_TOLERANCE_PX / this.pixelsPerPoint, path.widthPt / 10);
-    drawOutline(this.canvas, buildStrokeOutline(path), this.paint, tolerancePt);
+    this.canvas.drawPath(getCachedOutline(path, tolerancePt), this.paint);
   }
 
   dispose(): void {

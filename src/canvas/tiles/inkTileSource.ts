@@ -29,8 +29,11 @@ interface DrawingPlan {
   readonly damagedStrokes: Stroke[];
 }
 
-/** Fewer strokes take less time to draw than an image takes to cross the bridge. */
-const MIN_ENGINE_STROKE_COUNT = 200;
+/**
+ * Fewer strokes take less time to draw than an image takes to cross the bridge. An update is usually
+ * followed by others, for which the engine's image must also be copied onto a surface.
+ */
+const MIN_ENGINE_STROKE_COUNTS = { firstImage: 200, update: 600 };
 const ENGINE_TIMEOUT_MS = 2000;
 const FAINT_OPACITY = 0.18;
 
@@ -112,7 +115,8 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     const renderWithSkia = (): Promise<SkImage> =>
       rasteriseImage(frame.pixelRect, drawTile, { priority, signal, baseImage });
     const strokeCount = plan.appendedStrokes.length + plan.damagedStrokes.length;
-    if (strokeCount < MIN_ENGINE_STROKE_COUNT) return renderWithSkia();
+    const minStrokeCount = MIN_ENGINE_STROKE_COUNTS[baseImage ? 'update' : 'firstImage'];
+    if (strokeCount < minStrokeCount) return renderWithSkia();
     const strokes = baseImage ? this.findStrokes([frame.rect]) : plan.damagedStrokes;
     // Ink must show even when the engine has failed.
     return this.renderInEngine(strokes, job).catch(renderWithSkia);
