@@ -22,7 +22,6 @@ const EXPECTED_MESSAGE_PATTERNS = [
   /^Incorrect password/,
   /^(Couldn’t import “Invalid [^\n]*\n*)+$/,
   /^Couldn’t restore\. The file is damaged/,
-  /^Couldn’t share the recording\. It is no longer in the library/,
   /^A folder can’t be moved or copied into itself/,
 ];
 

@@ -148,3 +148,14 @@ it('finishes a copy made during the remux, and does not restore a clip deleted d
   expect(await storage.clips.listClips(copy.id)).toMatchObject([{ durationMs: 1022 }]);
   expect(await readClips()).toEqual([]);
 });
+
+it('hides a clip during its deletion, and lists it again if that fails', async () => {
+  const { clipStore, clip, storage } = await createLibrary(createAdtsRecording(1000));
+  const { promise, reject } = Promise.withResolvers<void>();
+  vi.spyOn(storage.clips, 'deleteClip').mockReturnValue(promise);
+  const deletion = clipStore.deleteClip(clip);
+  expect(await clipStore.listClips(clip.documentId)).toEqual([]);
+  reject(new Error('disk full'));
+  await expect(deletion).rejects.toThrow('disk full');
+  expect(await clipStore.listClips(clip.documentId)).toMatchObject([{ id: clip.id }]);
+});

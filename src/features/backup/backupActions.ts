@@ -4,7 +4,7 @@ import type { PlatformServices } from '../../platform/PlatformServices';
 import type { RestoreSummary, Storage } from '../../storage/Storage';
 import { formatCount, runWithProgress, showToast } from '../../ui';
 import type { ClipStore } from '../audio/clips/ClipStore';
-import { runSystemUi } from '../share/runSystemUi';
+import { shareTemporaryFile } from '../share/shareTemporaryFile';
 import { formatShortList, showNotice } from './notices';
 
 interface BackupServices extends Pick<
@@ -15,27 +15,19 @@ interface BackupServices extends Pick<
   readonly storage: Pick<Storage, 'backups' | 'checkIntegrity' | 'files'>;
 }
 
-/** Another app can take this long to upload a large backup. The next start deletes it in any case. */
-const SHARED_FILE_LIFETIME_MS = 60 * 60 * 1000;
-
 function getBackupFileName(date: Date): string {
   const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
   return `Notes backup ${parts.map((part) => String(part).padStart(2, '0')).join('-')}.zip`;
 }
 
-export async function backUpLibrary({
-  storage,
-  clipStore,
-  documentOutput,
-  lifecycle,
-}: BackupServices): Promise<void> {
-  const file = await storage.files.createOutgoingFile(getBackupFileName(new Date()));
-  const discardFile = (): Promise<void> => storage.files.discardTemporaryFile(file);
-  try {
+export async function backUpLibrary(services: BackupServices): Promise<void> {
+  const { storage, clipStore } = services;
+  const name = getBackupFileName(new Date());
+  await shareTemporaryFile(services, { name, mimeType: 'application/zip' }, async (path) => {
     const { missingFileCount } = await runWithProgress('Backing up', async (options) => {
       // Finishing replaces a clip's file, which the backup would then miss.
       await clipStore.finishClips();
-      return storage.backups.writeBackup(file.path, options);
+      return storage.backups.writeBackup(path, options);
     });
     if (missingFileCount > 0) {
       await showNotice(
@@ -43,15 +35,7 @@ export async function backUpLibrary({
         `${formatCount(missingFileCount, 'file')} could not be found on this device. The backup has everything else, so keep your older backups too.`,
       );
     }
-    await runSystemUi(
-      lifecycle,
-      () => documentOutput.shareFile({ path: file.path, mimeType: 'application/zip' }),
-      { delayMs: SHARED_FILE_LIFETIME_MS, onIdle: () => void discardFile() },
-    );
-  } catch (error) {
-    await discardFile();
-    throw error;
-  }
+  });
 }
 
 async function restoreExternalFile(
