@@ -62,7 +62,7 @@ export class Editor {
       () => this.model.saveQueue.discardError,
       (error) => reportError(error),
     );
-    this.pageMeasurer = pdf && new PageMeasurer(this.model, pdf, storage.pages);
+    this.pageMeasurer = pdf && new PageMeasurer(this.model, document, pdf, storage.pages);
     this.tools = new ToolStore(pdf ? 'read' : 'pen', {
       getSetting: (key, defaultValue) => storage.settings.getSetting(key, defaultValue),
       saveSetting: (key, value) => void storage.settings.saveSetting(key, value).catch(reportError),

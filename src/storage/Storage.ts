@@ -130,9 +130,9 @@ export interface PageRepository {
   getFirstPage(documentId: string): Promise<Page | null>;
   /** Creates the page rows of an encrypted PDF when it is first unlocked. Idempotent. */
   ensurePdfPages(documentId: string, pageCount: number): Promise<void>;
-  /** Does nothing for an encrypted document. */
+  /** Does nothing for an encrypted document, or once a page edit has replaced the measured file. */
   savePageGeometries(
-    documentId: string,
+    document: Pick<Document, 'id' | 'fileId'>,
     pages: readonly { id: string; geometry: PageGeometry }[],
   ): Promise<void>;
   /**

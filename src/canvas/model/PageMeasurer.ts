@@ -1,3 +1,4 @@
+import type { Document } from '../../domain/entities';
 import type { PdfDocument, RequestOptions } from '../../pdf/PdfEngine';
 import type { PageRepository } from '../../storage/Storage';
 import type { DocumentModel } from './DocumentModel';
@@ -11,6 +12,7 @@ export class PageMeasurer {
 
   constructor(
     private readonly model: DocumentModel,
+    private readonly document: Pick<Document, 'id' | 'fileId'>,
     private readonly pdf: Pick<PdfDocument, 'getPageGeometries'>,
     private readonly repository: Pick<PageRepository, 'savePageGeometries'>,
   ) {}
@@ -49,6 +51,6 @@ export class PageMeasurer {
     this.model.setPageGeometries(startIndex, geometries);
     const measuredPages = pages.map(({ id }, index) => ({ id, geometry: geometries[index] }));
     // The stored sizes are a cache: after a failed write, the next opening measures again.
-    this.repository.savePageGeometries(this.model.documentId, measuredPages).catch(() => undefined);
+    this.repository.savePageGeometries(this.document, measuredPages).catch(() => undefined);
   }
 }

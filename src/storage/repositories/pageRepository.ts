@@ -22,13 +22,13 @@ export function createPageRepository({ database, files }: StorageContext): PageR
         await recomputeTotals(session, documentId);
       }),
 
-    savePageGeometries: (documentId, pages) =>
+    savePageGeometries: ({ id, fileId }, pages) =>
       database.runStatement(sql`
         WITH measured (page_key, geometry) AS MATERIALIZED (
           SELECT page_key, value ->> 'geometry'
           FROM json_each(${pages}) CROSS JOIN pages ON pages.id = value ->> 'id'
           CROSS JOIN documents ON documents.id = document_id
-          WHERE documents.id = ${documentId} AND NOT is_encrypted)
+          WHERE documents.id = ${id} AND file_id = ${fileId} AND NOT is_encrypted)
         UPDATE pages SET geometry = measured.geometry FROM measured
         WHERE pages.page_key = measured.page_key`),
 

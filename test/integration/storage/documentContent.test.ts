@@ -171,7 +171,7 @@ it('stores nothing derived from the content of an encrypted document', async () 
     { document: lockedPdf, pageIndex: 0, sizePx: 64 },
     'classified',
   );
-  await storage.pages.savePageGeometries(lockedPdf.id, [{ id: pages[0].id, geometry }]);
+  await storage.pages.savePageGeometries(lockedPdf, [{ id: pages[0].id, geometry }]);
 
   expect(await storage.pages.listPages(lockedPdf.id)).toMatchObject([
     { geometry: null },

@@ -3,6 +3,18 @@ import { openSampleLibrary } from '../../fixtures/sampleLibrary';
 import { buildPagePlan, describeLibrary } from '../../support/libraryState';
 
 describe('applyPagePlan', () => {
+  it('makes the storage ignore a late measurement of the replaced file', async () => {
+    const { storage, pdf, writeTemporaryFile } = await openSampleLibrary();
+    const file = await writeTemporaryFile('pdf', Buffer.from('reversed'));
+    const document = await storage.pages.applyPagePlan(buildPagePlan([pdf], [[2, 1, 0]]), file);
+    const [{ id }] = await storage.pages.listPages(pdf.id);
+    const geometry = { widthPt: 100, heightPt: 200, rotation: 0 } as const;
+    await storage.pages.savePageGeometries(pdf, [{ id, geometry }]);
+    expect(await storage.pages.getFirstPage(pdf.id)).toMatchObject({ geometry: null });
+    await storage.pages.savePageGeometries(document, [{ id, geometry }]);
+    expect(await storage.pages.getFirstPage(pdf.id)).toMatchObject({ geometry });
+  });
+
   it('moves notes, bookmarks, text and the reading position with their pages, and releases the old file', async () => {
     const library = await openSampleLibrary();
     const { storage, fileSystem, pdf } = library;
