@@ -16,22 +16,20 @@ export function IframeEngineHost({ onConnect, onMessage, onTerminate }: EngineHo
       name: 'pdf-engine',
       hidden: true,
       src: getAssetUrl(ENGINE_PAGE_ASSET_ID),
-    });
-    document.body.append(iframe);
-    // The page inherits this window from the initial blank document, which has the same origin.
-    const engineWindow = Object.assign(iframe.contentWindow!, {
       ReactNativeWebView: {
         postMessage: (message: string) => queueMicrotask(() => onMessage(message)),
       },
     });
-    iframe.onload = () => (iframe.onload = () => onTerminate('the engine page reloaded'));
     onConnect({
       postMessage: (data) =>
-        queueMicrotask(() => engineWindow.dispatchEvent(new MessageEvent('message', { data }))),
+        queueMicrotask(() =>
+          iframe.contentWindow?.dispatchEvent(new MessageEvent('message', { data })),
+        ),
       fontUrls: Object.fromEntries(
         Object.entries(FONT_ASSET_IDS).map(([script, assetId]) => [script, getAssetUrl(assetId)]),
       ),
     });
+    document.body.append(iframe);
     return () => iframe.remove();
   }, [onConnect, onMessage, onTerminate]);
   return null;

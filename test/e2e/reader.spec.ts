@@ -194,3 +194,21 @@ test('continues at the same position when the engine is killed while scrolling',
   await expect(page.getByText('This page can’t be shown')).toHaveCount(0);
   await searchText(page, 'page', '60 results');
 });
+
+test('reports a stored file that no longer opens', async ({ page }) => {
+  await openFixturePdf(page, { pages: 2 });
+  await page.evaluate(async () => {
+    const directories = [await navigator.storage.getDirectory()];
+    for (const directory of directories) {
+      for await (const handle of directory.values()) {
+        if (handle.kind === 'directory') directories.push(handle);
+        else if (handle.name.endsWith('.pdf'))
+          await new Blob(['%PDF-1.7']).stream().pipeTo(await handle.createWritable());
+      }
+    }
+  });
+  await page.reload();
+  await expect(page.getByText('Couldn’t open the PDF')).toBeVisible();
+  await expect(page.getByText(/damaged/)).toHaveCount(1);
+  await expect(getButton(page, 'Try again')).toBeVisible();
+});

@@ -36,9 +36,14 @@ it('writes one page per notebook page, with its size and paper', async () => {
   expect(info).toMatchObject({ Title: 'Wykład (1)' });
 });
 
-it.each(['notebook', 'notes', 'flattened'] as const)(
-  'gives a self-crossing marker one colour and keeps ink under it black (%s)',
-  async (mode) => {
+// From 200 strokes of one tool, the ink workers draw them.
+it.each(
+  (['notebook', 'notes', 'flattened'] as const).flatMap((mode) =>
+    [0, 400].map((dotCount) => [mode, dotCount] as const),
+  ),
+)(
+  'gives a self-crossing marker one colour and keeps ink under it black (%s, %i dots)',
+  async (mode, dotCount) => {
     const toPoints = (pairs: number[][]) => pairs.map(([x, y]) => ({ x, y }));
     const penPoints = toPoints([
       [30, 10],
@@ -58,6 +63,9 @@ it.each(['notebook', 'notes', 'flattened'] as const)(
         widthPt: 16,
         zIndex: 1,
       }),
+      ...Array.from({ length: dotCount }, (_, index) =>
+        createPolylineStroke([{ x: 180, y: index / 3 }], { tool: index % 2 ? 'pen' : 'marker' }),
+      ),
     ];
     const printedRect = { x: 115, y: 60, width: 10, height: 10 };
     const original = await createPdf({

@@ -14,6 +14,14 @@ async function readTexts(bytes: Uint8Array, password?: string) {
   return (await readPdfPages(bytes, password)).map(({ text }) => text.replace(/(?<=:text).*/s, ''));
 }
 
+/** Also pads the file, so that an incremental update adds little to its size. */
+async function removeForm(bytes: Uint8Array, useObjectStreams: boolean) {
+  const document = await PDFDocument.load(bytes);
+  document.catalog.delete(PDFName.of('AcroForm'));
+  document.context.register(document.context.stream('unreferenced marker'.padEnd(40_000)));
+  return document.save({ useObjectStreams });
+}
+
 describe('removed pages', () => {
   it.each([[[1, 2]], [[0, 2]], [[1, 0]], [[1]]])(
     'leave no marker when indexes %j are kept',
@@ -97,6 +105,33 @@ describe('merge', () => {
     const dump = await dumpPdfObjects(output);
     expect(dump.match(/"group_2\.field0"/g)).toHaveLength(3);
     expect(dump).toContain('(/F_2 12 Tf)');
+  });
+
+  it.each([true, false])(
+    'appends to a first file without a form, with useObjectStreams %s',
+    async (useObjectStreams) => {
+      const files = await Promise.all(
+        [fileA, fileB].map((file) => removeForm(file, useObjectStreams)),
+      );
+      const output = await writePages(files, MERGED_PAGES);
+      expect(Buffer.from(output).indexOf(files[0])).toBe(0);
+      const { labels, outline, pages } = await readPdfStructure(output);
+      const expected = await readPdfStructure(await writePages([fileA, fileB], MERGED_PAGES));
+      expect([labels, outline]).toEqual([expected.labels, expected.outline]);
+      expect(pages.flatMap((page) => page.linkTargets)).toEqual([1, 2, 0, 4, 5, 3]);
+      const structureTree = await withPdfJs(output, async (pdf) =>
+        (await pdf.getPage(4)).getStructTree(),
+      );
+      expect(structureTree?.children).toMatchObject([{ alt: 'B0:tag' }]);
+    },
+  );
+
+  it('carries over no earlier revision of the first file', async () => {
+    const original = await removeForm(fileA, false);
+    const revised = await writePages([original], pickPages([2, 1, 0]));
+    expect(await dumpPdfObjects(revised)).toContain('unreferenced marker');
+    const output = await writePages([revised, original], MERGED_PAGES);
+    expect(await dumpPdfObjects(output)).not.toContain('unreferenced marker');
   });
 
   it('gives each page its own structure elements', async () => {

@@ -1,10 +1,17 @@
+import { PDFDocument } from 'pdf-lib';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { MAX_EDIT_SIZE_BYTES } from '../../src/domain/limits';
 import { PdfEngineClient } from '../../src/pdf/PdfEngineClient';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { createPdf } from '../fixtures/pdf';
 import { createNoisePdf } from '../fixtures/pdfScan';
-import { createNodeEngine, verifyWithPdfium } from '../support/nodeEngine';
+import {
+  createNodeEngine,
+  decodeImage,
+  runVerifiedJob,
+  verifyWithPdfium,
+} from '../support/nodeEngine';
+import { pickPages } from '../support/pagePlanJobs';
 
 const SOURCE = { path: 'input.pdf', password: null };
 const DECRYPT_JOB = { type: 'decrypted', source: SOURCE } as const;
@@ -96,6 +103,37 @@ describe('reading', () => {
     writer.reject(new Error('ENOSPC'));
     await expect(write).rejects.toThrow('ENOSPC');
     expect(await texts).toHaveLength(3);
+  });
+
+  it('extracts the text of a scan without reading its images, and still renders them', async () => {
+    const document = await PDFDocument.load(await createNoisePdf(3));
+    for (const page of document.getPages()) page.drawText('Recognised');
+    // A content stream as large as an image must still be read.
+    const [{ node }] = document.getPages();
+    const [fontName] = node.normalizedEntries().Font.keys();
+    const content = `BT ${fontName.asString()} 9 Tf 9 400 Td (Caption) Tj ET`.padStart(40_000);
+    node.addContentStream(document.context.register(document.context.stream(content)));
+    let readSizeBytes = 0;
+    const fileSystem = new MemoryFileSystem([[SOURCE.path, await document.save()]]);
+    const client = createNodeEngine(fileSystem, (environment) => ({
+      ...environment,
+      openSource(location) {
+        const source = environment.openSource(location);
+        const readRange = (offset: number, length: number) => {
+          readSizeBytes += length;
+          return source.readRange(offset, length);
+        };
+        return { ...source, readRange };
+      },
+    }));
+    const pdf = await client.openDocument(SOURCE);
+    expect(await pdf.getPageTexts(0, 3)).toEqual([
+      'Recognised\nCaption',
+      'Recognised',
+      'Recognised',
+    ]);
+    expect(readSizeBytes).toBeLessThan(200_000);
+    expect(new Set(decodeImage(await pdf.renderThumbnail(1, 400)).data).size).toBeGreaterThan(100);
   });
 
   it('repeats a request after a crash', async () => {
@@ -213,5 +251,18 @@ describe('writing', () => {
     await expect(verifyWithPdfium(DECRYPT_JOB, output, files)).rejects.toMatchObject({
       code: 'VERIFICATION_FAILED',
     });
+  });
+
+  it('fails verification of an incremental save that swaps two pages', async () => {
+    const files = { [SOURCE.path]: await createNoisePdf(5) };
+    const createJob = (pageIndexes: number[]) => ({
+      ...EXTRACT_JOB,
+      pages: pickPages(pageIndexes),
+    });
+    const output = await runVerifiedJob(createJob([0, 2, 1, 3, 4]), files);
+    expect(output.prefix).not.toBeNull();
+    await expect(verifyWithPdfium(createJob([0, 1, 2, 3, 4]), output, files)).rejects.toMatchObject(
+      { code: 'VERIFICATION_FAILED' },
+    );
   });
 });

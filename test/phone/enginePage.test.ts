@@ -11,10 +11,12 @@ import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
 import { PdfEngineClient } from '../../src/pdf/PdfEngineClient';
 import { startChromiumHost, startWebKitHost } from '../enginePage/browserHosts';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
+import { buildStrokeThrough } from '../fixtures/ink';
 import { createJapanesePdf, createPdf } from '../fixtures/pdf';
 import { createNoisePdf } from '../fixtures/pdfScan';
+import { getPixel } from '../support/bitmap';
 import { decodeImage, findInkBounds } from '../support/nodeEngine';
-import { readPdfPages } from '../support/pdfReader';
+import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
 
 const directory = fs.mkdtempSync(path.join(tmpdir(), 'engine page é-'));
 const pageHtml = fs.readFileSync(path.join(ENGINE_OUTPUT_DIRECTORY, 'engine.html'), 'utf8');
@@ -100,6 +102,34 @@ describe.each([
     await engine.client.writePdf({ type: 'decrypted', source }, 'output.pdf');
     const pages = await readPdfPages(engine.fileSystem.readFile('output.pdf'));
     expect(pages.map(({ text }) => text)).toEqual(['Page 1', 'Page 2']);
+  });
+
+  it('renders an ink tile', async () => {
+    const stroke = buildStrokeThrough('page', '20,30 60,30', { color: '#ff0000', widthPt: 9.6 });
+    const bitmap = decodeImage(
+      await engine.client.renderInkTile({
+        pixelsPerPoint: 2,
+        pixelRect: { x: 10, y: 10, width: 128, height: 128 },
+        backgroundColor: 'white',
+        paths: [{ ...stroke, opacity: 1 }],
+      }),
+    );
+    expect(findInkBounds(bitmap)).toEqual({ x: 20, y: 40, width: 100, height: 20 });
+    expect(getPixel(bitmap, { x: 70, y: 50 })).toEqual([255, 0, 0]);
+  });
+
+  it('exports a dense page through its ink workers', async () => {
+    const items = Array.from({ length: 300 }, (_, y) =>
+      buildStrokeThrough('page', `20,${y} 60,${y}`, { color: '#ff0000', widthPt: 4 }),
+    );
+    const geometry = { widthPt: 100, heightPt: 300, rotation: 0 } as const;
+    const pages = [{ geometry, paperStyle: 'blank', items } as const];
+    await engine.client.writePdf(
+      { type: 'notebook', title: '', pages, imagePathsByFileId: {} },
+      'ink.pdf',
+    );
+    const bitmap = await renderWithPdfJs(engine.fileSystem.readFile('ink.pdf'));
+    expect(getPixel(bitmap, { x: 40, y: 290 })).toEqual([255, 0, 0]);
   });
 
   it('makes no network request, unless its policy is removed', async () => {

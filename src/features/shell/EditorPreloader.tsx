@@ -11,7 +11,8 @@ export function EditorPreloader(): ReactNode {
   useEffect(() => {
     let timer = setTimeout(() => {
       // The router evaluates a screen's modules only when it first shows the screen.
-      void import('../reader/ReaderScreen');
+      // eslint-disable-next-line @typescript-eslint/no-require-imports -- import() would split the bundle.
+      require('../reader/ReaderScreen');
       setIsWarmingUp(true);
       timer = setTimeout(() => setIsWarmingUp(false), WARM_UP_DURATION_MS);
     }, PRELOAD_DELAY_MS);

@@ -5,10 +5,9 @@ import type { WorkerSetup } from './browser/serveWorker';
 import { serveEngine } from './scheduler/serveEngine';
 import type { WorkerFactory } from './scheduler/WorkerQueue';
 
-declare global {
-  interface Window {
-    ReactNativeWebView: { postMessage(message: string): void };
-  }
+/** react-native-webview adds this to the window, and the browser's host to the iframe element. */
+interface BridgeOwner {
+  readonly ReactNativeWebView: { postMessage(message: string): void };
 }
 
 const MAX_BACKGROUND_WORKER_COUNT = 3;
@@ -40,8 +39,9 @@ function createWorkerFactory(id: string, setup?: Promise<WorkerSetup>): WorkerFa
   };
 }
 
+const bridgeOwner = (window.frameElement ?? window) as unknown as BridgeOwner;
 const hostPort: RpcPort<string> = {
-  postMessage: (message) => window.ReactNativeWebView.postMessage(message),
+  postMessage: (message) => bridgeOwner.ReactNativeWebView.postMessage(message),
   setListener: (listener) => {
     const handleMessage = ({ data, source }: MessageEvent<unknown>): void => {
       // A WebView's message has no source.

@@ -80,14 +80,12 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
   };
   const app = createRpc<WriteCallbacks>(createJsonPort(port), api);
   const { locateFile, readPageItems, reportProgress, startOutput, appendOutput } = app;
-  const writerHandlers = {
-    ...({
-      locateFile,
-      readPageItems,
-      reportProgress,
-      startOutput,
-      appendOutput,
-    } satisfies WriteCallbacks),
+  const writerHandlers: Record<keyof WriteCallbacks | 'encodeInk', unknown> = {
+    locateFile,
+    readPageItems,
+    reportProgress,
+    startOutput,
+    appendOutput,
     encodeInk: (pathsJson: string): Promise<Uint8Array> =>
       selectShortestQueue(inkQueues).runCall((rpc) => rpc.encodeInk(pathsJson), {
         timeoutMs: WRITE_TIMEOUT_MS,

@@ -2,7 +2,7 @@ import { concatenateBytes } from '../../concatenateBytes';
 import { toBytes } from './byteStrings';
 
 import type { SecurityHandler } from './encryption';
-import { CosStream, type CosDict, type CosObject, type CosReference } from './model';
+import { CosStream, type CosDict, type CosReference } from './model';
 import { ObjectStreamWriter } from './ObjectStreamWriter';
 import { SectionWriter } from './SectionWriter';
 import { Serialiser } from './Serialiser';

@@ -1,0 +1,40 @@
+import { when } from 'mobx';
+import { expect, it, vi } from 'vitest';
+import { getPageRect } from '../../domain/pageGeometry';
+import { PageContentCache } from '../model/PageContentCache';
+import { SaveQueue } from '../model/SaveQueue';
+import { PageView } from './PageView';
+
+vi.mock('@shopify/react-native-skia', async () =>
+  (await import('../../../test/support/headlessSkia')).loadHeadlessSkia(),
+);
+
+const geometry = { widthPt: 600, heightPt: 600, rotation: 0 } as const;
+const rect = getPageRect(geometry);
+const tileView = { pixelsPerPoint: 1, visibleRect: rect, prefetchRect: rect, isBaseScale: true };
+
+it('renders a draft only until the scroll first slows, and is not drawn before that', async () => {
+  const resolutions: number[] = [];
+  const view = new PageView(
+    { pdfEngine: { renderInkTile: vi.fn() }, decodeBase64: vi.fn() },
+    'page',
+    geometry,
+    new PageContentCache({ listPageItems: async () => [] }, new SaveQueue(vi.fn())),
+    {
+      tileSizePx: 1024,
+      async renderTile({ frame }) {
+        resolutions.push(frame.pixelsPerPoint);
+        return null;
+      },
+    },
+  );
+  view.markPresented();
+  const drawnStates: boolean[] = [];
+  for (const isScrollingFast of [true, false, true]) {
+    view.setTileView(tileView, isScrollingFast);
+    await when(() => view.isInkDrawn && view.background!.isComplete);
+    drawnStates.push(view.isDrawn);
+  }
+  expect(resolutions).toEqual([0.4, 1]);
+  expect(drawnStates).toEqual([false, true, true]);
+});

@@ -1,0 +1,27 @@
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { ScrollSpeed } from './ScrollSpeed';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+function recordSteps(speed: ScrollSpeed, intervalMs: number) {
+  for (let stepIndex = 0; stepIndex < 10; stepIndex++) {
+    vi.advanceTimersByTime(intervalMs);
+    speed.recordStep(130);
+  }
+}
+
+it('is fast during a fling, and no longer once it has slowed down', () => {
+  const speed = new ScrollSpeed();
+  recordSteps(speed, 16);
+  expect(speed.isFast).toBe(true);
+  recordSteps(speed, 64);
+  expect(speed.isFast).toBe(false);
+});
+
+it('is no longer fast when the scrubber is held still', () => {
+  const speed = new ScrollSpeed();
+  recordSteps(speed, 16);
+  vi.advanceTimersByTime(200);
+  expect(speed.isFast).toBe(false);
+});
