@@ -1,5 +1,5 @@
 /**
- * Encodes a stroke's points; docs/storage.md describes both formats. The bytes are held as
+ * Encodes a stroke's points; docs/backup.md describes both formats. The bytes are held as
  * upper-case hexadecimal, so a stroke is plain JSON in memory and SQLite's `hex` and `unhex` convert
  * it to and from a BLOB.
  */
