@@ -9,7 +9,7 @@ function getAssetUrl(assetId: number): string {
 }
 
 /** Exchanges strings with the page as react-native-webview does. */
-export function IframeEngineHost({ onConnect, onMessage, onTerminate }: EngineHostProps): null {
+export function IframeEngineHost({ onConnect, onMessage }: EngineHostProps): null {
   useEffect(() => {
     const iframe = document.createElement('iframe');
     Object.assign(iframe, {
@@ -31,6 +31,6 @@ export function IframeEngineHost({ onConnect, onMessage, onTerminate }: EngineHo
     });
     document.body.append(iframe);
     return () => iframe.remove();
-  }, [onConnect, onMessage, onTerminate]);
+  }, [onConnect, onMessage]);
   return null;
 }

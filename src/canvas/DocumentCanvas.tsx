@@ -63,7 +63,6 @@ export const DocumentCanvas = observer(function DocumentCanvas({
   const containerRef = useRef<ComponentRef<typeof View>>(null);
   const gesture = useCanvasGesture(inputContext);
   useCameraReports(viewport);
-
   useLayoutEffect(() => controller.setExtensions(extensions), [controller, extensions]);
   useLayoutEffect(() => controller.start(), [controller]);
   // `onLayout` would delay the first tile requests by a frame.

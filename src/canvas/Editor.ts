@@ -3,7 +3,6 @@ import type { ChangeSet } from '../domain/changeSet';
 import type { Document, Page } from '../domain/entities';
 import { intersectsRect } from '../domain/geometry';
 import { createId } from '../domain/id';
-
 import { encodePoints } from '../domain/ink/pointCodec';
 import { getItemBounds } from '../domain/itemGeometry';
 import { getPageRect } from '../domain/pageGeometry';

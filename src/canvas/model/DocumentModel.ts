@@ -43,7 +43,6 @@ export class DocumentModel {
     items: Pick<ItemRepository, 'listPageItems' | 'commitChange'>,
   ) {
     this.saveQueue = getSaveQueue(items, documentId);
-
     this.knownChangeCount = this.saveQueue.enqueuedCount;
     this.contents = new PageContentCache(items, this.saveQueue);
     makeObservable<this, 'pageIndexesById' | 'showChange' | 'storeChange'>(this, {

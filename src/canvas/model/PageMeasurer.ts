@@ -32,12 +32,10 @@ export class PageMeasurer {
 
   /** Afterwards no jump waits for a measurement, and no scroll changes the layout. */
   async measureRemainingPages(signal: AbortSignal): Promise<void> {
-    const findStartIndex = (): number => this.model.pages.findIndex(({ geometry }) => !geometry);
-    for (let startIndex = findStartIndex(); startIndex >= 0; startIndex = findStartIndex()) {
-      await this.measureBlock(startIndex, BACKGROUND_BLOCK_PAGE_COUNT, {
-        priority: 'index',
-        signal,
-      });
+    const options = { priority: 'index', signal } as const;
+    for (let pageIndex = 0; pageIndex < this.model.pages.length; pageIndex++) {
+      if (this.model.pages[pageIndex].geometry) continue;
+      await this.measureBlock(pageIndex, BACKGROUND_BLOCK_PAGE_COUNT, options);
     }
   }
 

@@ -1,6 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { makeAutoObservable, observableRef } from 'mobx';
-
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
 import type { PageContent } from '../model/PageContent';

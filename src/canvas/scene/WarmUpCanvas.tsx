@@ -16,9 +16,11 @@ const TILE_BASE64 =
 function drawSamplePage(canvas: SkCanvas): void {
   drawPaper(canvas, GEOMETRY, 'blank');
   const [frame] = listTileFrames(GEOMETRY, getPageRect(GEOMETRY), 1, SIDE_PX);
-  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(TILE_BASE64));
+  const data = Skia.Data.fromBase64(TILE_BASE64);
+  const image = Skia.Image.MakeImageFromEncoded(data);
   if (image) drawTilePatches(canvas, [{ image, frame, rect: frame.rect }], BlendMode.SrcOver);
   image?.dispose();
+  data.dispose();
 }
 
 /** Draws one invisible page, so that the first document waits for no GPU start-up or shader. */

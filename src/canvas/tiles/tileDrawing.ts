@@ -7,7 +7,6 @@ import {
   type SkCanvas,
   type SkImage,
 } from '@shopify/react-native-skia';
-
 import type { TilePatch } from './TileLayer';
 
 export function drawTilePatches(

@@ -221,7 +221,6 @@ export class Viewport {
     const difference =
       Math.abs(camera.x - x) + Math.abs(camera.y - y) + Math.abs(camera.zoom - zoom);
     if (this.isAtRest && difference < 1e-4) return;
-
     this.latestCamera = camera;
     this.isAtRest = false;
     this.jumpPageId = null;

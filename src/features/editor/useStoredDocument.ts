@@ -1,7 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { getSaveQueue } from '../../canvas/model/SaveQueue';
-
 import type { Document, Page } from '../../domain/entities';
 import { UserFacingError } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
@@ -26,7 +25,6 @@ export function useStoredDocument(documentId: string): StoredDocumentState {
     const readDocument = async (): Promise<void> => {
       const document = await storage.library.getDocument(documentId);
       if (!document) throw new UserFacingError('This document is no longer in your library.');
-
       const storedPages = await storage.pages.listPages(documentId);
       const pages = getSaveQueue(storage.items, documentId).applyUnsavedPageChanges(storedPages);
       setState({ status: 'ready', document, pages });

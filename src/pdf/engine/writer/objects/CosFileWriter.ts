@@ -1,6 +1,5 @@
 import { concatenateBytes } from '../../concatenateBytes';
 import { toBytes } from './byteStrings';
-
 import type { SecurityHandler } from './encryption';
 import { CosStream, type CosDict, type CosReference } from './model';
 import { ObjectStreamWriter } from './ObjectStreamWriter';

@@ -27,7 +27,7 @@ function groupByParent(file: SourceFile, pages: Iterable<CosDict>): Map<CosDict,
 
 /**
  * Saves a plan that keeps every page of `file` as an incremental update. Whatever refers to a page
- * stays valid, so only the page tree is parsed. Returns null when a full save is needed .
+ * stays valid, so only the page tree is parsed. Returns null when a full save is needed.
  */
 export async function appendPageOrder(
   file: SourceFile,
