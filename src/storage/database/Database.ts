@@ -44,7 +44,7 @@ export class Database {
     }
   }
 
-  runTransaction<Result>(task: Task<Result>): Promise<Result> {
+  runTransaction<Result>(task: Task<Result>, priority?: number): Promise<Result> {
     return this.runTask(async (session) => {
       try {
         await session.executeScript('BEGIN IMMEDIATE');
@@ -57,12 +57,12 @@ export class Database {
         await Promise.allSettled([session.executeScript('ROLLBACK')]);
         throw error;
       }
-    });
+    }, priority);
   }
 
   /** Runs a transaction whose result a library listing can show. */
-  async changeLibrary<Result>(task: Task<Result>): Promise<Result> {
-    const result = await this.runTransaction(task);
+  async changeLibrary<Result>(task: Task<Result>, priority?: number): Promise<Result> {
+    const result = await this.runTransaction(task, priority);
     if (this.deferralCount === 0) this.emitEvent('libraryChange');
     return result;
   }

@@ -5,11 +5,13 @@ import { listItemFileIds, readItems } from '../rows/itemRows';
 import type { ItemRepository } from '../Storage';
 import type { StorageContext } from './StorageContext';
 
+/** Neither a page in view nor a new stroke waits behind queued indexing or thumbnails. */
+const CANVAS_PRIORITY = 1;
+
 export function createItemRepository({ database, files }: StorageContext): ItemRepository {
   return {
-    // A page in view must not wait behind indexing. Its reader replays the unsaved changes.
     listPageItems: (pageId) =>
-      database.runTask((session) => readItems(session, sql`pages.id = ${pageId}`), 1),
+      database.runTask((session) => readItems(session, sql`pages.id = ${pageId}`), CANVAS_PRIORITY),
 
     async listDocumentItems<Kind extends PageItem['kind']>(
       documentId: string,
@@ -27,6 +29,6 @@ export function createItemRepository({ database, files }: StorageContext): ItemR
           await files.recordFileSize(session, fileId);
         }
         await commitChange(session, documentId, change);
-      }),
+      }, CANVAS_PRIORITY),
   };
 }

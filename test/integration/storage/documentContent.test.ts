@@ -182,3 +182,19 @@ it('stores nothing derived from the content of an encrypted document', async () 
   ]);
   expect(Buffer.from(getRawDatabase(library).serialize()).includes('classified')).toBe(false);
 });
+
+it('commits a stroke before waiting cache writes, and before a later read of its page', async () => {
+  const { storage, pdf } = await openSampleLibrary();
+  const [{ id: pageId }] = await storage.pages.listPages(pdf.id);
+  const stroke = buildStroke(pageId);
+  let savedTextCount = 0;
+  const textWrites = Array.from({ length: 5 }, () =>
+    storage.pageTexts.savePageTexts(pdf.id, [{ pageId, text: '' }]).then(() => savedTextCount++),
+  );
+  const commit = storage.items.commitChange(pdf.id, { added: [stroke], removed: [] });
+  const read = storage.items.listPageItems(pageId);
+  await commit;
+  expect(savedTextCount).toBeLessThan(2);
+  expect(await read).toContainEqual(stroke);
+  await Promise.all(textWrites);
+});
