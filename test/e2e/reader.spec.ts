@@ -26,7 +26,8 @@ function findStoredMarkers(page: Page, markers: string[]) {
 }
 
 async function clickFixtureLine(page: Page, lineIndex: number) {
-  const { x, y } = await locateFixtureText(page, lineIndex, 20);
+  // The offsets keep quick clicks on adjacent lines from counting as a double click.
+  const { x, y } = await locateFixtureText(page, lineIndex, 20 + 25 * lineIndex);
   await page.mouse.click(x, y);
 }
 

@@ -25,10 +25,13 @@ test('a PDF and a notebook side by side each keep their own position and undo hi
   for (const x of [500, 600, 700]) await page.mouse.click(x, 300);
   await expect(notebookPage).toHaveAccessibleName('Page 1 of 1, 3 strokes');
   await page.keyboard.press('Control+z');
+  await expect(notebookPage).toHaveAccessibleName('Page 1 of 1, 2 strokes');
   await page.mouse.click(200, 900);
   await page.keyboard.press('Control+z');
   await expectAccessible(page);
 
+  // The accessibility check blocks the main thread, and with it the undo's transaction.
+  await page.waitForTimeout(1000);
   await page.reload();
   await expect(notebookPage).toHaveAccessibleName('Page 1 of 1, 2 strokes');
   await expect(pdfPage).toBeVisible();
