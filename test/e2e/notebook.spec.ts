@@ -1,4 +1,4 @@
-import { expect, expectAccessible, getButton, test } from '../support/app';
+import { expect, expectAccessible, getButton, reloadAfterSaving, test } from '../support/app';
 import { capturePage, dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import { expectExportToMatchScreen, pressAction } from '../support/editor';
 import {
@@ -28,7 +28,7 @@ test('acceptance check 2: undo restores an erased stroke, and ink survives a rel
   await expectStrokeCount(page, 2);
   await page.keyboard.press('Control+z');
   await expectAccessible(page);
-  await page.reload();
+  await reloadAfterSaving(page);
   await expectStrokeCount(page, 3);
 });
 

@@ -1,4 +1,11 @@
-import { expect, expectAccessible, getButton, TABLET, test } from '../support/app';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  reloadAfterSaving,
+  TABLET,
+  test,
+} from '../support/app';
 import { waitForPage } from '../support/canvas';
 import { pressAction } from '../support/editor';
 import { openFixturePdf } from '../support/reader';
@@ -30,9 +37,7 @@ test('a PDF and a notebook side by side each keep their own position and undo hi
   await page.keyboard.press('Control+z');
   await expectAccessible(page);
 
-  // The accessibility check blocks the main thread, and with it the undo's transaction.
-  await page.waitForTimeout(1000);
-  await page.reload();
+  await reloadAfterSaving(page);
   await expect(notebookPage).toHaveAccessibleName('Page 1 of 1, 2 strokes');
   await expect(pdfPage).toBeVisible();
   await getButton(page, 'Close notebook').click();

@@ -76,3 +76,9 @@ export async function readPrintPreview(page: Page) {
     .click();
   return new Uint8Array(Buffer.from(base64, 'base64'));
 }
+
+/** Lets a transaction finish that a blocked main thread has delayed, as `expectAccessible` does. */
+export async function reloadAfterSaving(page: Page) {
+  await page.waitForTimeout(1000);
+  await page.reload();
+}
