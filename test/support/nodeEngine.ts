@@ -35,7 +35,7 @@ function readFont(script: FontScript) {
   return new Uint8Array(readFileSync(FALLBACK_FONT_PATHS[script]));
 }
 
-function getPdfium() {
+export function getPdfium() {
   pdfiumPromise ??= WebAssembly.compile(readFileSync(PDFIUM_WASM_PATH)).then(async (wasmModule) => {
     const pdfium = await Pdfium.instantiate(wasmModule);
     installFallbackFonts(pdfium, readFont);

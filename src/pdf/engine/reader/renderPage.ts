@@ -10,7 +10,7 @@ const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
 const FPDF_BITMAP_BGRA = 4;
 const OPAQUE_WHITE = 0xffffffff;
 
-/** Opaque RGBA pixels in PDFium's heap, valid until the next call into PDFium. */
+/** Opaque RGBA pixels in PDFium's heap, valid until the next render. */
 export interface Bitmap extends Size {
   readonly pixels: Uint8Array<ArrayBuffer>;
 }
@@ -39,16 +39,22 @@ function renderRegion(
   const pointer = pdfium.reservePixelBuffer(sizeBytes);
   const bitmap = api.FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_BGRA, pointer, width * 4);
   if (bitmap === 0) {
-    throw new PdfError('PAGE_FAILED', `FPDFBitmap_Create failed for ${width} x ${height} px`);
+    throw new PdfError('PAGE_FAILED', `FPDFBitmap_CreateEx failed for ${width} x ${height} px`);
   }
   api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
   const placement = [-x, -y, pageSizePx.width, pageSizePx.height, quarterTurns] as const;
   if (formHandle !== 0) api.FORM_OnAfterLoadPage(handle, formHandle);
   api.FPDF_RenderPageBitmap(bitmap, handle, ...placement, RENDER_FLAGS);
   if (formHandle !== 0) api.FPDF_FFLDraw(formHandle, bitmap, handle, ...placement, RENDER_FLAGS);
-
   api.FPDFBitmap_Destroy(bitmap);
-  return { width, height, pixels: pdfium.viewBytes(pointer, sizeBytes) };
+  return {
+    width,
+    height,
+    // Any later call into PDFium can grow the heap, which detaches existing views.
+    get pixels() {
+      return pdfium.viewBytes(pointer, sizeBytes);
+    },
+  };
 }
 
 export function renderTile(
