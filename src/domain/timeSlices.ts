@@ -8,7 +8,7 @@ function beginSlice(): number {
   return Date.now() + SLICE_DURATION_MS;
 }
 
-function isSliceUsedUp(): boolean {
+function isSliceExpired(): boolean {
   sliceEndMs ??= beginSlice();
   return Date.now() > sliceEndMs;
 }
@@ -17,19 +17,19 @@ function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Runs `work` at once if the current time slice is not used up, and otherwise in a later one. */
+/** Runs `work` at once if the current time slice has not expired, and otherwise in a later one. */
 export async function runInTimeSlice<Result>(work: () => Result): Promise<Awaited<Result>> {
-  while (isSliceUsedUp()) await yieldToEventLoop();
+  while (isSliceExpired()) await yieldToEventLoop();
   return await work();
 }
 
-/** Visits each value, and yields to the event loop whenever a time slice is used up. */
+/** Visits each value, and yields to the event loop whenever a time slice has expired. */
 export async function visitInTimeSlices<Value>(
   values: Iterable<Value>,
   visitValue: (value: Value) => void,
 ): Promise<void> {
   for (const value of values) {
-    if (isSliceUsedUp()) await yieldToEventLoop();
+    if (isSliceExpired()) await yieldToEventLoop();
     visitValue(value);
   }
 }

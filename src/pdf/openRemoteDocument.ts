@@ -22,8 +22,10 @@ export async function openRemoteDocument(
   }
 
   const infoRequest = callMethod('getInfo', null);
-  // When `infoRequest` is not awaited, each later call reports the same failure.
-  infoRequest.catch(() => knownPageCount === undefined && transport.close());
+  infoRequest.catch(() => {
+    // With `knownPageCount`, the caller closes the document, and each of its calls rejects too.
+    if (knownPageCount === undefined) transport.close();
+  });
   const info =
     knownPageCount === undefined
       ? await infoRequest

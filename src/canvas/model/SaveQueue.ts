@@ -81,9 +81,8 @@ export function getSaveQueue(store: ChangeStore, documentId: string): SaveQueue 
 }
 
 /** Observable. */
-export function listSaveErrors(store: ChangeStore): { documentId: string; error: unknown }[] {
+export function findSaveFailure(store: ChangeStore): SaveQueue['failure'] {
   failureAtom.reportObserved();
-  return [...(queuesByStore.get(store) ?? [])].flatMap(([documentId, { failure }]) =>
-    failure ? [{ documentId, ...failure }] : [],
-  );
+  const queues = [...(queuesByStore.get(store)?.values() ?? [])];
+  return queues.find((queue) => queue.failure)?.failure ?? null;
 }

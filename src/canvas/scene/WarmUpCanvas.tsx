@@ -1,11 +1,12 @@
-import { BlendMode, Canvas, Skia, type SkCanvas } from '@shopify/react-native-skia';
-import type { ReactNode } from 'react';
+import { BlendMode, Canvas, type SkCanvas } from '@shopify/react-native-skia';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { getPageRect } from '../../domain/pageGeometry';
 import { Drawing } from '../drawing/Drawing';
 import { drawPaper } from '../drawing/paperDrawing';
 import { drawTilePatches } from '../tiles/tileDrawing';
 import { listTileFrames } from '../tiles/tileGrid';
+import { decodeTile, type TileServices } from '../tiles/tileServices';
 
 const SIDE_PX = 2;
 const GEOMETRY = { widthPt: SIDE_PX, heightPt: SIDE_PX, rotation: 0 } as const;
@@ -13,21 +14,20 @@ const GEOMETRY = { widthPt: SIDE_PX, heightPt: SIDE_PX, rotation: 0 } as const;
 const TILE_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACCAAAAABX3VL4AAAADklEQVR4nGP4/5/h/38AC/oD/eAlihAAAAAASUVORK5CYII=';
 
-function drawSamplePage(canvas: SkCanvas): void {
+function drawSamplePage(canvas: SkCanvas, services: TileServices): void {
   drawPaper(canvas, GEOMETRY, 'blank');
   const [frame] = listTileFrames(GEOMETRY, getPageRect(GEOMETRY), 1, SIDE_PX);
-  const data = Skia.Data.fromBase64(TILE_BASE64);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  if (image) drawTilePatches(canvas, [{ image, frame, rect: frame.rect }], BlendMode.SrcOver);
-  image?.dispose();
-  data.dispose();
+  const image = decodeTile(services, { base64: TILE_BASE64, mimeType: 'image/png' });
+  drawTilePatches(canvas, [{ image, frame, rect: frame.rect }], BlendMode.SrcOver);
+  image.dispose();
 }
 
 /** Draws one invisible page, so that the first document waits for no GPU start-up or shader. */
-export function WarmUpCanvas(): ReactNode {
+export function WarmUpCanvas({ services }: { readonly services: TileServices }): ReactNode {
+  const drawPage = useCallback((canvas: SkCanvas) => drawSamplePage(canvas, services), [services]);
   return (
     <Canvas style={styles.canvas} colorSpace="srgb">
-      <Drawing draw={drawSamplePage} />
+      <Drawing draw={drawPage} />
     </Canvas>
   );
 }

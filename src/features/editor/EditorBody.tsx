@@ -70,7 +70,7 @@ export function EditorBody({
           />
           <PageScrubber viewport={viewport} getPageLabel={getPageLabel} />
           {children}
-          <SaveFailureBanner openDocumentId={editor.model.documentId} style={styles.banner} />
+          <SaveFailureBanner style={styles.banner} />
         </View>
       </View>
       <FeatureSlot features={features} slot="footer" />

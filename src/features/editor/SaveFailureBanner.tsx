@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { listSaveErrors } from '../../canvas/model/SaveQueue';
+import { findSaveFailure } from '../../canvas/model/SaveQueue';
 import { getStorageErrorCode } from '../../storage/StorageError';
 import { Banner, describeError, type BannerProps } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
@@ -18,14 +18,9 @@ function describeSaveError(error: unknown): string {
 
 /** Shown while any document, open or closed, has changes that could not be stored. */
 export const SaveFailureBanner = observer(function SaveFailureBanner({
-  openDocumentId,
   style,
-}: Pick<BannerProps, 'style'> & { readonly openDocumentId?: string }): ReactNode {
-  // A closed document may have been deleted for good, and its changes with it.
-  const failure = listSaveErrors(useServices().storage.items).find(
-    ({ documentId, error }) =>
-      documentId === openDocumentId || getStorageErrorCode(error) !== 'NOT_FOUND',
-  );
+}: Pick<BannerProps, 'style'>): ReactNode {
+  const failure = findSaveFailure(useServices().storage.items);
   return (
     failure && <Banner tone="error" message={describeSaveError(failure.error)} style={style} />
   );

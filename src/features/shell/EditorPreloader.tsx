@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { WarmUpCanvas } from '../../canvas/scene/WarmUpCanvas';
+import { useServices } from './ServicesContext';
 
 /** Lets the first screen load before this work starts. */
 const PRELOAD_DELAY_MS = 300;
@@ -7,6 +8,7 @@ const WARM_UP_DURATION_MS = 500;
 
 /** Does once, after start-up, the work that would otherwise delay the first document. */
 export function EditorPreloader(): ReactNode {
+  const services = useServices();
   const [isWarmingUp, setIsWarmingUp] = useState(false);
   useEffect(() => {
     let timer = setTimeout(() => {
@@ -18,5 +20,5 @@ export function EditorPreloader(): ReactNode {
     }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  return isWarmingUp && <WarmUpCanvas />;
+  return isWarmingUp && <WarmUpCanvas services={services} />;
 }

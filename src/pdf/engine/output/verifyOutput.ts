@@ -50,8 +50,8 @@ async function listPageOrigins(
   ]).flat();
 }
 
-function sampleEvenly(pageIndexes: readonly number[], sampleCount: number): number[] {
-  const length = Math.min(Math.max(sampleCount, MIN_SAMPLED_PAGE_COUNT), pageIndexes.length);
+function samplePageIndexes(pageIndexes: readonly number[], sampleCount: number): number[] {
+  const length = Math.min(sampleCount, pageIndexes.length);
   const step = (pageIndexes.length - 1) / Math.max(length - 1, 1);
   return Array.from({ length }, (_, index) => pageIndexes[Math.round(index * step)]);
 }
@@ -68,14 +68,14 @@ async function selectPageIndexes(
   openSource: SourceOpener,
 ): Promise<number[]> {
   const { api } = pdfium;
-  const suspectIndexes: number[] = [];
+  const mismatchedIndexes: number[] = [];
   const generatedIndexes: number[] = [];
   const retainedIndexes: number[] = [];
   const copiedIndexes: number[] = [];
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     const origin = origins[pageIndex];
     if (!api.EPDF_GetPageSizeByIndexNormalized(handle, pageIndex, pdfium.scratch)) {
-      suspectIndexes.push(pageIndex);
+      mismatchedIndexes.push(pageIndex);
     } else if (!origin) {
       generatedIndexes.push(pageIndex);
     } else if (prefix && origin.isFirstSource) {
@@ -83,17 +83,17 @@ async function selectPageIndexes(
       const isSameObject =
         api.EPDFDoc_GetPageObjectNumberByIndex(handle, pageIndex) ===
         api.EPDFDoc_GetPageObjectNumberByIndex(sourceFile.handle, origin.pageIndex);
-      (isSameObject ? retainedIndexes : suspectIndexes).push(pageIndex);
+      (isSameObject ? retainedIndexes : mismatchedIndexes).push(pageIndex);
     } else {
       copiedIndexes.push(pageIndex);
     }
   }
   const copiedSampleCount = Math.ceil((MAX_SAMPLED_PAGE_COUNT * copiedIndexes.length) / pageCount);
   return [
-    ...suspectIndexes,
-    ...sampleEvenly(generatedIndexes, MIN_SAMPLED_PAGE_COUNT),
-    ...sampleEvenly(retainedIndexes, MIN_SAMPLED_PAGE_COUNT),
-    ...sampleEvenly(copiedIndexes, copiedSampleCount),
+    ...mismatchedIndexes,
+    ...samplePageIndexes(generatedIndexes, MIN_SAMPLED_PAGE_COUNT),
+    ...samplePageIndexes(retainedIndexes, MIN_SAMPLED_PAGE_COUNT),
+    ...samplePageIndexes(copiedIndexes, Math.max(copiedSampleCount, MIN_SAMPLED_PAGE_COUNT)),
   ];
 }
 
