@@ -3,11 +3,12 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { WORKER_NAMES } from '../src/pdf/rpc/services';
 import { FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from './engineInputs';
 import { ROOT_DIRECTORY } from './expoCli';
 
 export const ENGINE_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/generated');
-const WORKER_NAMES = ['readingWorker', 'writingWorker', 'inkWorker'];
+const WORKER_ENTRY_NAMES = WORKER_NAMES.map((name) => `${name}Worker`);
 
 async function bundleScript(entryName: string): Promise<string> {
   const { outputFiles } = await build({
@@ -30,7 +31,7 @@ function formatDataBlock(id: string, content: string | Uint8Array): string {
 
 async function createEnginePage(): Promise<string> {
   const [pageScript, ...workerScripts] = await Promise.all(
-    ['page', ...WORKER_NAMES].map(bundleScript),
+    ['page', ...WORKER_ENTRY_NAMES].map(bundleScript),
   );
   const scriptHash = createHash('sha256').update(pageScript).digest('base64');
   // Workers inherit the policy. 'self' serves the fonts in the browser; on a phone it is `file:`.
@@ -46,7 +47,7 @@ async function createEnginePage(): Promise<string> {
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
     '<title>PDF engine</title>',
     formatDataBlock('pdfium', await readFile(PDFIUM_WASM_PATH)),
-    ...WORKER_NAMES.map((name, index) => formatDataBlock(name, workerScripts[index])),
+    ...WORKER_ENTRY_NAMES.map((name, index) => formatDataBlock(name, workerScripts[index])),
     `<script>${pageScript}</script>`,
   ].join('\n');
 }

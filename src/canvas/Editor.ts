@@ -8,7 +8,7 @@ import { getItemBounds } from '../domain/itemGeometry';
 import { getPageRect } from '../domain/pageGeometry';
 import type { Stroke } from '../domain/pageItems';
 import type { Unsubscribe } from '../domain/task';
-import type { PdfDocument } from '../pdf/PdfEngine';
+import type { PdfDocument } from '../pdf/PdfDocument';
 import type { Storage } from '../storage/Storage';
 import type { DrawnStroke } from './CanvasExtension';
 import { DocumentModel } from './model/DocumentModel';

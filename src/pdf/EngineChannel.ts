@@ -1,6 +1,11 @@
 import type { EngineConnection, EngineHostProps } from '../platform/EngineHost';
 import { createJsonPort, createRpc, type Rpc } from './rpc/createRpc';
-import { READY_MESSAGE, type EngineApi, type WriteCallbacks } from './rpc/protocol';
+import {
+  READY_MESSAGE,
+  type CallbackApi,
+  type EngineApi,
+  type WriteCallbacks,
+} from './rpc/protocol';
 import { PdfError } from './rpc/types';
 
 const HEARTBEAT_INTERVAL_MS = 5000;
@@ -31,7 +36,7 @@ export class EngineChannel {
 
   constructor(
     readonly channelId: number,
-    callbacks: WriteCallbacks,
+    callbacks: WriteCallbacks & CallbackApi,
   ) {
     const port = createJsonPort({
       postMessage: (message) => {

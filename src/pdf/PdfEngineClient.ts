@@ -1,25 +1,20 @@
 import { observable, runInAction } from 'mobx';
 import type { FormField } from '../domain/forms/formField';
-import type { FieldTextRequest } from '../domain/forms/widgetAppearance';
 import { MAX_EDIT_SIZE_BYTES, MAX_IMPORT_SIZE_BYTES } from '../domain/limits';
 import type { PageItem } from '../domain/pageItems';
 import { AbortError, throwIfAborted } from '../domain/task';
-import type { TextBoxLayout, TextBoxLayoutRequest } from '../domain/textBox';
 import type { FileSystem } from '../platform/FileSystem';
 import { EngineChannel } from './EngineChannel';
 import { openRemoteDocument } from './openRemoteDocument';
 import { OutputFile, type OutputFileSystem } from './OutputFile';
-import type { PdfDocument, PdfEngine, RequestOptions, WriteOptions } from './PdfEngine';
+import type { PdfDocument } from './PdfDocument';
+import type { PdfEngine, ServiceCallOptions, WriteOptions } from './PdfEngine';
 import type { Rpc } from './rpc/createRpc';
-import type { EngineApi, FileLocation, WriteCallbacks } from './rpc/protocol';
-import {
-  PdfError,
-  type EncodedImage,
-  type InkTileRequest,
-  type PdfSource,
-  type RequestPriority,
-} from './rpc/types';
+import type { CallbackApi, EngineApi, FileLocation, WriteCallbacks } from './rpc/protocol';
+import type { MethodName, MethodTypes, ServiceName } from './rpc/services';
+import { PdfError, type PdfSource, type RequestPriority } from './rpc/types';
 import type { WriteJob } from './rpc/writeJob';
+import { ServiceCallbacks } from './ServiceCallbacks';
 
 export type EngineFileSystem = OutputFileSystem & Pick<FileSystem, 'getFileSize' | 'getFileUrl'>;
 
@@ -64,7 +59,9 @@ async function deferRequest(priority: RequestPriority): Promise<void> {
 export class PdfEngineClient implements PdfEngine {
   private nextId = 1;
   private readonly activeWrites = new Set<ActiveWrite>();
-  private readonly callbacks: WriteCallbacks = {
+  private readonly serviceCallbacks = new ServiceCallbacks();
+  private readonly callbacks: WriteCallbacks & CallbackApi = {
+    invokeCallback: (...args) => this.serviceCallbacks.invokeCallback(...args),
     locateFile: (path) => this.locateFile(path),
     readPageItems: (requestId, pageId) => readPageItems(this.getWrite(requestId), pageId),
     reportProgress: (requestId, fraction) => this.getWrite(requestId).onProgress?.(fraction),
@@ -103,21 +100,20 @@ export class PdfEngineClient implements PdfEngine {
     });
   }
 
-  renderInkTile(
-    request: InkTileRequest,
-    { priority = 'visible', signal }: RequestOptions = {},
-  ): Promise<EncodedImage> {
-    return this.sendRequest(signal, (rpc, requestId) =>
-      rpc.renderInkTile(requestId, JSON.stringify(request), priority),
+  async callService<Service extends ServiceName, Method extends MethodName<Service>>(
+    service: Service,
+    method: Method,
+    parameters: MethodTypes<Service, Method>['parameters'],
+    options: ServiceCallOptions<MethodTypes<Service, Method>['callbacks']> = {},
+  ): Promise<MethodTypes<Service, Method>['result']> {
+    const { priority = 'visible', signal, callbacks } = options;
+    const call = { service, method, parametersJson: JSON.stringify(parameters), priority };
+    const result = await this.sendRequest(signal, (rpc, requestId) =>
+      this.serviceCallbacks.serveCallbacks(requestId, { callbacks, signal }, () =>
+        rpc.callService(requestId, call),
+      ),
     );
-  }
-
-  layoutTextBox(request: TextBoxLayoutRequest, signal?: AbortSignal): Promise<TextBoxLayout> {
-    return this.sendRequest(signal, (rpc, requestId) => rpc.layoutTextBox(requestId, request));
-  }
-
-  layoutFieldText(request: FieldTextRequest): Promise<TextBoxLayout> {
-    return this.sendRequest(undefined, (rpc, requestId) => rpc.layoutFieldText(requestId, request));
+    return result as MethodTypes<Service, Method>['result'];
   }
 
   async readFormFields(source: PdfSource): Promise<FormField[]> {

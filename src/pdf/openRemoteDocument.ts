@@ -1,5 +1,5 @@
-import type { PdfDocument, RequestOptions } from './PdfEngine';
-import type { ReadCall, ReadMethod, ReadMethods, ReadResult } from './rpc/protocol';
+import type { PdfDocument, RequestOptions } from './PdfDocument';
+import type { ReadCall, ReadMethod, ReadMethods, ReadResult } from './rpc/readMethods';
 
 interface DocumentTransport {
   sendCall(call: ReadCall, options?: RequestOptions): Promise<unknown>;

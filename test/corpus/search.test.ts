@@ -11,7 +11,7 @@ import {
   type PageHitCount,
 } from '../../src/features/pdfSession/PageTextStore';
 import { TextIndex } from '../../src/features/pdfSession/TextIndex';
-import type { PdfDocument } from '../../src/pdf/PdfEngine';
+import type { PdfDocument } from '../../src/pdf/PdfDocument';
 import { openPdfBytes } from '../support/nodeEngine';
 import { CORPUS, readCorpusFile } from './manifest';
 

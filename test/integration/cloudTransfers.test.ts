@@ -5,7 +5,7 @@ import { isTransferActive } from '../../src/cloud/transfers/TransferQueue';
 import { describeCloudError } from '../../src/features/cloud/cloudMessages';
 import { CloudStore } from '../../src/features/cloud/CloudStore';
 import type { TransferJob } from '../../src/features/cloud/transferJobs';
-import type { PdfDocument } from '../../src/pdf/PdfEngine';
+import type { PdfDocument } from '../../src/pdf/PdfDocument';
 import type { CloudPlatform } from '../../src/platform/CloudPlatform';
 import { createNodeCloudPlatform } from '../support/fakeCloud';
 import { createTestStorage } from '../support/testStorage';

@@ -51,9 +51,17 @@ it('keeps every glyph position when a box is fitted to its text and then scaled'
         width: widthPercent / 100,
         height: 1,
       });
-      const { sizeEm, glyphs } = await engine.layoutTextBox(getLayoutRequest(box));
+      const { sizeEm, glyphs } = await engine.callService(
+        'layout',
+        'layoutTextBox',
+        getLayoutRequest(box),
+      );
       const scaledBox = transformItem(resizeTextBox(box, sizeEm), [scale, 0, 0, scale, 3, 7]);
-      const actual = await engine.layoutTextBox(getLayoutRequest(scaledBox as TextBox));
+      const actual = await engine.callService(
+        'layout',
+        'layoutTextBox',
+        getLayoutRequest(scaledBox as TextBox),
+      );
       expect(actual.glyphs).toEqual(glyphs);
     },
   );

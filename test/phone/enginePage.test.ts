@@ -107,7 +107,7 @@ describe.each([
   it('renders an ink tile', async () => {
     const stroke = buildStrokeThrough('page', '20,30 60,30', { color: '#ff0000', widthPt: 9.6 });
     const bitmap = decodeImage(
-      await engine.client.renderInkTile({
+      await engine.client.callService('ink', 'renderInkTile', {
         pixelsPerPoint: 2,
         pixelRect: { x: 10, y: 10, width: 128, height: 128 },
         backgroundColor: 'white',

@@ -1,6 +1,7 @@
 import type { PageItem } from '../../src/domain/pageItems';
 import type { PagePlan } from '../../src/domain/pages/pagePlan';
-import type { EntryRef, Storage } from '../../src/storage/Storage';
+import type { Storage } from '../../src/storage/Storage';
+import type { EntryRef } from '../../src/storage/api/library';
 import type { TestStorage } from './testStorage';
 
 export const BY_NAME = { sortKey: 'name', isDescending: false, limit: 10_000, offset: 0 } as const;

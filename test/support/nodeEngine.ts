@@ -1,10 +1,8 @@
 /** Runs the real client, scheduler, PDFium and writer in one Node thread. */
 import { readFileSync } from 'node:fs';
-import { createCanvas } from '@napi-rs/canvas';
 import { autorun } from 'mobx';
 import { PNG } from 'pngjs';
-import { FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from '../../scripts/engineInputs';
-import { InkService, type CanvasRenderer } from '../../src/pdf/engine/ink/InkService';
+import { PDFIUM_WASM_PATH } from '../../scripts/engineInputs';
 import { rewriteWithPdfium } from '../../src/pdf/engine/output/rewriteWithPdfium';
 import { verifyOutput } from '../../src/pdf/engine/output/verifyOutput';
 import { WritingService } from '../../src/pdf/engine/output/WritingService';
@@ -15,25 +13,23 @@ import { encodePng } from '../../src/pdf/engine/reader/encodePng';
 import { ReadingService } from '../../src/pdf/engine/reader/ReadingService';
 import { serveEngine } from '../../src/pdf/engine/scheduler/serveEngine';
 import type { EngineWorker } from '../../src/pdf/engine/scheduler/WorkerQueue';
+import { serveMethods } from '../../src/pdf/engine/serveMethods';
 import type { WorkerEnvironment } from '../../src/pdf/engine/WorkerEnvironment';
 import { encodeInk } from '../../src/pdf/engine/writer/drawing/drawInk';
 import { runWriteJob } from '../../src/pdf/engine/writer/runWriteJob';
 import type { WriteContext, WriteOutput } from '../../src/pdf/engine/writer/writeContext';
 import { PdfEngineClient } from '../../src/pdf/PdfEngineClient';
-import type { FileLocation, FontScript } from '../../src/pdf/rpc/protocol';
+import type { FileLocation } from '../../src/pdf/rpc/protocol';
 import type { RpcPort } from '../../src/pdf/rpc/createRpc';
 import type { EncodedImage } from '../../src/pdf/rpc/types';
 import type { WriteJob } from '../../src/pdf/rpc/writeJob';
 import type { FileSystem } from '../../src/platform/FileSystem';
 import { findChangedBounds, type Bitmap } from './bitmap';
+import { NODE_SERVICES, readFont } from './nodeServices';
 
 type FilesByPath = Readonly<Record<string, Uint8Array>>;
 
 let pdfiumPromise: Promise<Pdfium> | undefined;
-
-function readFont(script: FontScript) {
-  return new Uint8Array(readFileSync(FALLBACK_FONT_PATHS[script]));
-}
 
 export function getPdfium() {
   pdfiumPromise ??= WebAssembly.compile(readFileSync(PDFIUM_WASM_PATH)).then(async (wasmModule) => {
@@ -60,22 +56,13 @@ async function createEnvironment(
   };
 }
 
-const renderCanvas: CanvasRenderer = async ({ width, height }, draw) => {
-  const canvas = createCanvas(width, height);
-  draw(canvas.getContext('2d') as unknown as OffscreenCanvasRenderingContext2D);
-  return { mimeType: 'image/png', base64: canvas.toBuffer('image/png').toString('base64') };
-};
-
-function startWorker<Environment>(
-  Service: new (port: RpcPort, environment: Environment) => unknown,
-  environment: Environment,
-): EngineWorker {
+function startWorker(serve: (port: RpcPort) => unknown): EngineWorker {
   const listeners: ((message: unknown) => void)[] = [];
   const createPort = (side: number) => ({
     postMessage: (message: unknown) => queueMicrotask(() => listeners[1 - side]?.(message)),
     setListener: (listener: (message: unknown) => void) => (listeners[side] = listener),
   });
-  new Service(createPort(0), environment);
+  serve(createPort(0));
   return { ...createPort(1), terminate: () => listeners.splice(0) };
 }
 
@@ -108,9 +95,12 @@ export function createNodeEngine(
         setListener: (postMessage) => onConnect({ postMessage, fontUrls: {} }),
       },
       {
-        createReadingWorker: () => startWorker(ReadingService, getEnvironment()),
-        createWritingWorker: () => startWorker(WritingService, getEnvironment()),
-        createInkWorker: () => startWorker(InkService, renderCanvas),
+        getWorkerFactory: (name) => () =>
+          startWorker((port) => {
+            if (name === 'reading') return new ReadingService(port, getEnvironment());
+            if (name === 'writing') return new WritingService(port, getEnvironment());
+            return serveMethods(port, NODE_SERVICES[name]());
+          }),
         backgroundWorkerCount: 2,
         configure: () => undefined,
       },

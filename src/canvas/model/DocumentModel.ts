@@ -10,7 +10,7 @@ import type { Page } from '../../domain/entities';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
 import { UndoHistory } from '../../domain/UndoHistory';
-import type { ItemRepository } from '../../storage/Storage';
+import type { ItemRepository } from '../../storage/api/items';
 import { PageContentCache } from './PageContentCache';
 import { getSaveQueue, type SaveQueue } from './SaveQueue';
 

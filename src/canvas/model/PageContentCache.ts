@@ -2,7 +2,7 @@ import { observable, runInAction } from 'mobx';
 import type { ChangeSet } from '../../domain/changeSet';
 import type { Unsubscribe } from '../../domain/task';
 import { visitInTimeSlices } from '../../domain/timeSlices';
-import type { ItemRepository } from '../../storage/Storage';
+import type { ItemRepository } from '../../storage/api/items';
 import { PageContent } from './PageContent';
 import type { SaveQueue } from './SaveQueue';
 

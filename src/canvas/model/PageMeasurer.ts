@@ -1,6 +1,6 @@
 import type { Document } from '../../domain/entities';
-import type { PdfDocument, RequestOptions } from '../../pdf/PdfEngine';
-import type { PageRepository } from '../../storage/Storage';
+import type { PdfDocument, RequestOptions } from '../../pdf/PdfDocument';
+import type { PageRepository } from '../../storage/api/pages';
 import type { DocumentModel } from './DocumentModel';
 
 const BLOCK_PAGE_COUNT = 32;

@@ -1,7 +1,7 @@
 import { createAtom, makeAutoObservable, observableRef, when } from 'mobx';
 import { applyPageChanges, type ChangeSet } from '../../domain/changeSet';
 import type { Page } from '../../domain/entities';
-import type { ItemRepository } from '../../storage/Storage';
+import type { ItemRepository } from '../../storage/api/items';
 import { getStorageErrorCode } from '../../storage/StorageError';
 
 type ChangeStore = Pick<ItemRepository, 'commitChange'>;

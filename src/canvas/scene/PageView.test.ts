@@ -16,7 +16,7 @@ const tileView = { pixelsPerPoint: 1, visibleRect: rect, prefetchRect: rect, isB
 it('renders a draft only until the scroll first slows, and is not drawn before that', async () => {
   const resolutions: number[] = [];
   const view = new PageView(
-    { pdfEngine: { renderInkTile: vi.fn() }, decodeBase64: vi.fn() },
+    { pdfEngine: { callService: vi.fn() }, decodeBase64: vi.fn() },
     'page',
     geometry,
     new PageContentCache({ listPageItems: async () => [] }, new SaveQueue(vi.fn())),

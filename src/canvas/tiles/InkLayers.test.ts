@@ -21,7 +21,7 @@ const geometry = { widthPt: 600, heightPt: 600, rotation: 0 } as const;
 const pageRect = getPageRect(geometry);
 
 const workingEngine = createNodeEngine(new MemoryFileSystem());
-const failingEngine = { renderInkTile: () => Promise.reject(new Error('the worker crashed')) };
+const failingEngine = { callService: () => Promise.reject(new Error('the worker crashed')) };
 
 function decodeBase64(base64: string) {
   return Skia.Data.fromBase64(base64);

@@ -163,7 +163,10 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     const timer = setTimeout(() => controller.abort(), ENGINE_TIMEOUT_MS);
     job.signal.addEventListener('abort', () => controller.abort());
     const tile = await this.services.pdfEngine
-      .renderInkTile(request, { priority: job.priority, signal: controller.signal })
+      .callService('ink', 'renderInkTile', request, {
+        priority: job.priority,
+        signal: controller.signal,
+      })
       .finally(() => clearTimeout(timer));
     return decodeTile(this.services, tile);
   }

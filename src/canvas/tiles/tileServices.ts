@@ -4,7 +4,7 @@ import type { EncodedImage } from '../../pdf/rpc/types';
 import type { Base64Decoder } from '../../platform/Base64Decoder';
 
 export interface TileServices {
-  readonly pdfEngine: Pick<PdfEngine, 'renderInkTile'>;
+  readonly pdfEngine: Pick<PdfEngine, 'callService'>;
   readonly decodeBase64: Base64Decoder;
 }
 

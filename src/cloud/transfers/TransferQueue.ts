@@ -2,7 +2,7 @@ import { makeAutoObservable, observable, runInAction } from 'mobx';
 import PQueue from 'p-queue';
 import { createId } from '../../domain/id';
 import { isAbortError, type TaskOptions } from '../../domain/task';
-import type { SettingsRepository } from '../../storage/Storage';
+import type { SettingsRepository } from '../../storage/api/records';
 import { hasErrorCode } from '../CloudError';
 
 const SETTING_KEY = 'cloud.transfers';

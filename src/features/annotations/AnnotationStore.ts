@@ -5,7 +5,7 @@ import type { OrientedRect } from '../../domain/pageGeometry';
 import type { Annotation, Stroke, TextMarkupType } from '../../domain/pageItems';
 import type { Unsubscribe } from '../../domain/task';
 import { unwrapLines } from '../../domain/text/textSearch';
-import type { SettingsRepository } from '../../storage/Storage';
+import type { SettingsRepository } from '../../storage/api/records';
 import { INK_COLORS } from '../editor/inkColors';
 import type { SelectionStore } from '../reader/selection/SelectionStore';
 import { createAnnotationFields } from './annotationFactory';

@@ -5,7 +5,7 @@ import type { CanvasExtension, PagePointer } from '../../canvas/CanvasExtension'
 import type { ToolStore } from '../../canvas/ToolStore';
 import { containsPoint, inflateRect } from '../../domain/geometry';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
-import type { PdfDocument } from '../../pdf/PdfEngine';
+import type { PdfDocument } from '../../pdf/PdfDocument';
 import { Sheet, showError, Text } from '../../ui';
 import { MARK_TYPES } from './annotationTypes';
 

@@ -1,7 +1,8 @@
 import type { TaskOptions } from '../../domain/task';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import type { PlatformServices } from '../../platform/PlatformServices';
-import type { RestoreSummary, Storage } from '../../storage/Storage';
+import type { Storage } from '../../storage/Storage';
+import type { RestoreSummary } from '../../storage/api/backups';
 import { formatCount, runWithProgress, showToast } from '../../ui';
 import type { ClipStore } from '../audio/clips/ClipStore';
 import { shareTemporaryFile } from '../share/shareTemporaryFile';

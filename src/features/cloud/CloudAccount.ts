@@ -2,7 +2,7 @@ import { makeObservable, observable, runInAction } from 'mobx';
 import type { CloudDrive } from '../../cloud/CloudDrive';
 import { CloudError, hasErrorCode } from '../../cloud/CloudError';
 import type { CloudProvider } from '../../platform/CloudPlatform';
-import type { SettingsRepository } from '../../storage/Storage';
+import type { SettingsRepository } from '../../storage/api/records';
 import { PROVIDER_NAMES } from './cloudMessages';
 
 /** `unconfigured` means that the build has no client ID for the provider. */

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Folder } from '../../domain/entities';
-import type { LibraryRepository } from '../../storage/Storage';
+import type { LibraryRepository } from '../../storage/api/library';
 import { Banner, Breadcrumb, EmptyState, ListRow, spacing } from '../../ui';
 import { EntryCover } from '../library/EntryCover';
 import {

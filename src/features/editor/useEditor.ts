@@ -3,7 +3,7 @@ import { reaction } from 'mobx';
 import { useEffect, useState } from 'react';
 import { Editor } from '../../canvas/Editor';
 import type { Page } from '../../domain/entities';
-import type { PdfDocument } from '../../pdf/PdfEngine';
+import type { PdfDocument } from '../../pdf/PdfDocument';
 import { showError } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
 import type { StoredDocument } from './useStoredDocument';

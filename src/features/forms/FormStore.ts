@@ -5,8 +5,9 @@ import { zoomCamera } from '../../canvas/viewport/pageLayout';
 import { toggleOption, type FormField, type FormWidget } from '../../domain/forms/formField';
 import { containsPoint, getRectCenter, inflateRect } from '../../domain/geometry';
 import { createId } from '../../domain/id';
-import type { PdfDocument, PdfEngine } from '../../pdf/PdfEngine';
-import type { ItemRepository } from '../../storage/Storage';
+import type { PdfEngine } from '../../pdf/PdfEngine';
+import type { PdfDocument } from '../../pdf/PdfDocument';
+import type { ItemRepository } from '../../storage/api/items';
 import { showConfirmDialog } from '../../ui';
 import { FormValues } from './FormValues';
 
@@ -37,7 +38,7 @@ export class FormStore {
   constructor(
     readonly editor: Editor,
     readonly pdf: PdfDocument,
-    readonly engine: Pick<PdfEngine, 'readFormFields' | 'layoutFieldText'>,
+    readonly engine: Pick<PdfEngine, 'readFormFields' | 'callService'>,
   ) {
     this.values = new FormValues(editor.model);
     makeObservable<this, 'widgetsByPageIndex' | 'setFields' | 'setFocus'>(this, {

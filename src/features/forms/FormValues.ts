@@ -4,7 +4,7 @@ import type { ChangeSet } from '../../domain/changeSet';
 import { getWidgetKey, maskPassword, type FormField } from '../../domain/forms/formField';
 import { createId } from '../../domain/id';
 import type { FormValue } from '../../domain/pageItems';
-import type { ItemRepository } from '../../storage/Storage';
+import type { ItemRepository } from '../../storage/api/items';
 
 type WidgetLocation = Pick<FormValue, 'pageId' | 'rect'>;
 

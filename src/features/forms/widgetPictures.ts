@@ -6,7 +6,8 @@ import { scaleRect } from '../../canvas/tiles/tileGrid';
 import { decodeTile, type TileServices } from '../../canvas/tiles/tileServices';
 import type { FormWidget } from '../../domain/forms/formField';
 import type { WidgetAppearance } from '../../domain/forms/widgetAppearance';
-import type { PdfDocument, PdfEngine } from '../../pdf/PdfEngine';
+import type { PdfEngine } from '../../pdf/PdfEngine';
+import type { PdfDocument } from '../../pdf/PdfDocument';
 import { recordTextPicture } from '../textBox/TextBoxRenderer';
 
 const MAX_PATCH_SIDE_PX = 2048;
@@ -51,11 +52,11 @@ export async function loadPatchPicture(
 
 /** Draws `appearance` in content points, with the glyphs and line breaks of an export. */
 export async function loadValuePicture(
-  engine: Pick<PdfEngine, 'layoutFieldText'>,
+  engine: Pick<PdfEngine, 'callService'>,
   { fills, textRect, textRequest }: WidgetAppearance,
   textColor: string,
 ): Promise<SkPicture> {
-  const layout = await engine.layoutFieldText(textRequest);
+  const layout = await engine.callService('layout', 'layoutFieldText', textRequest);
   const fontSizePt = textRect.width / layout.sizeEm.width;
   const textPicture = recordTextPicture(layout, textColor);
   const paint = Skia.Paint();

@@ -2,7 +2,8 @@ import type { Document } from '../../domain/entities';
 import { throwIfAborted } from '../../domain/task';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import { PdfError } from '../../pdf/rpc/types';
-import type { NewPdf, Storage } from '../../storage/Storage';
+import type { Storage } from '../../storage/Storage';
+import type { NewPdf } from '../../storage/api/library';
 
 export interface ImportServices {
   readonly storage: Pick<Storage, 'files' | 'library'>;

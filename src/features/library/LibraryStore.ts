@@ -1,7 +1,7 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { Document, Folder } from '../../domain/entities';
 import type { Unsubscribe } from '../../domain/task';
-import type { DocumentQuery, LibraryRepository } from '../../storage/Storage';
+import type { DocumentQuery, LibraryRepository } from '../../storage/api/library';
 import { createDocumentEntry, createFolderEntry, type LibraryEntry } from './libraryEntry';
 
 export type SortOrder = Pick<DocumentQuery, 'sortKey' | 'isDescending'>;

@@ -1,4 +1,5 @@
-import { TRASH_RETENTION_DAYS, type Storage } from '../../storage/Storage';
+import type { Storage } from '../../storage/Storage';
+import { TRASH_RETENTION_DAYS } from '../../storage/api/trash';
 import { formatCount, showConfirmDialog, showError, showTextDialog, showToast } from '../../ui';
 import { formatEntryNames, type LibraryEntry } from './libraryEntry';
 

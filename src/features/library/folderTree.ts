@@ -1,4 +1,4 @@
-import type { LibraryRepository } from '../../storage/Storage';
+import type { LibraryRepository } from '../../storage/api/library';
 import { ROOT_FOLDER_NAME } from './libraryEntry';
 
 export interface FolderTreeRow {

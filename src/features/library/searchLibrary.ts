@@ -1,5 +1,5 @@
 import { createSnippet, findMatches, foldQuery, type Snippet } from '../../domain/text/textSearch';
-import type { LibrarySearch, PageTextHit } from '../../storage/Storage';
+import type { LibrarySearch, PageTextHit } from '../../storage/api/search';
 import { createDocumentEntry, createFolderEntry, type LibraryEntry } from './libraryEntry';
 
 const MAX_SECTION_HIT_COUNT = 50;

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import type { Document } from '../../domain/entities';
-import type { LibraryRepository } from '../../storage/Storage';
+import type { LibraryRepository } from '../../storage/api/library';
 import { describeError, IconButton, MenuButton, showTextDialog, TopBar } from '../../ui';
 import { EditorBody } from '../editor/EditorBody';
 import { FeatureSlot } from '../editor/FeatureSlot';

@@ -4,8 +4,8 @@ import type { ChangeSet } from '../../domain/changeSet';
 import { throwIfAborted } from '../../domain/task';
 import type { TextLayout } from '../../domain/text/textLayout';
 import { visitInTimeSlices } from '../../domain/timeSlices';
-import type { PdfDocument } from '../../pdf/PdfEngine';
-import type { ItemRepository } from '../../storage/Storage';
+import type { PdfDocument } from '../../pdf/PdfDocument';
+import type { ItemRepository } from '../../storage/api/items';
 import type { PageCache } from '../reader/PageCache';
 import {
   createEmbeddedEntry,

@@ -1,6 +1,7 @@
 import { action, makeObservable, observable } from 'mobx';
 import type { Document } from '../../domain/entities';
-import type { PdfDocument, PdfEngine } from '../../pdf/PdfEngine';
+import type { PdfEngine } from '../../pdf/PdfEngine';
+import type { PdfDocument } from '../../pdf/PdfDocument';
 import type { PdfSource } from '../../pdf/rpc/types';
 import type { Storage } from '../../storage/Storage';
 import { createDiskPageTextStore, createMemoryPageTextStore } from './PageTextStore';

@@ -1,6 +1,6 @@
 import { throwIfAborted } from '../../domain/task';
 import { findMatches, getRequiredSubstring } from '../../domain/text/textSearch';
-import type { PdfDocument } from '../../pdf/PdfEngine';
+import type { PdfDocument } from '../../pdf/PdfDocument';
 import type { PageHitCount, PageTextStore } from './PageTextStore';
 
 const BATCH_PAGE_COUNT = 16;

@@ -1,4 +1,5 @@
-import type { PdfDocument, PdfEngine } from '../../pdf/PdfEngine';
+import type { PdfEngine } from '../../pdf/PdfEngine';
+import type { PdfDocument } from '../../pdf/PdfDocument';
 import { PdfError } from '../../pdf/rpc/types';
 
 /** Resolves once `verifyPassword` has accepted a password or the user has cancelled. */

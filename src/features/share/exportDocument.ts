@@ -4,7 +4,8 @@ import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task'
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { WriteJob } from '../../pdf/rpc/writeJob';
 import type { FileSystem } from '../../platform/FileSystem';
-import type { Storage, StoredFile } from '../../storage/Storage';
+import type { Storage } from '../../storage/Storage';
+import type { StoredFile } from '../../storage/api/files';
 import type { PdfSession, PdfSessions } from '../pdfSession/PdfSessions';
 import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
 import type { ExportOptions } from './exportOptions';

@@ -5,7 +5,7 @@ import type { TaskOptions } from '../../domain/task';
 import { findGlyphOffset } from '../../domain/text/textGeometry';
 import type { TextLayout } from '../../domain/text/textLayout';
 import { getQuotedText } from '../../domain/text/textSelection';
-import type { PdfDocument } from '../../pdf/PdfEngine';
+import type { PdfDocument } from '../../pdf/PdfDocument';
 import type { Storage } from '../../storage/Storage';
 import {
   discardOnFailure,

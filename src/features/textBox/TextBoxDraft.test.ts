@@ -19,7 +19,9 @@ async function openDraft(rotation: Rotation = 0) {
   const model = new DocumentModel(notebook.id, [page], storage.items);
   await model.contents.loadContent(page.id);
   const geometry = { widthPt: 400, heightPt: 300, rotation };
-  const renderer = { loadLayout: vi.fn(engine.layoutTextBox.bind(engine)) };
+  const renderer = {
+    loadLayout: vi.fn((request) => engine.callService('layout', 'layoutTextBox', request)),
+  };
   const context = { model, renderer, geometry, reportError: vi.fn() };
   const draft = new TextBoxDraft(buildTextBox(geometry, { pageId: page.id }), context);
   const listStoredItems = () =>

@@ -36,10 +36,11 @@ export class TextBoxRenderer {
     maxSize: MAX_CACHED_GLYPH_COUNT,
     sizeCalculation: ({ glyphs }) => glyphs.length + 1,
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _staleLayout, { context }) => this.engine.layoutTextBox(context),
+    fetchMethod: (_key, _staleLayout, { context }) =>
+      this.engine.callService('layout', 'layoutTextBox', context),
   });
 
-  constructor(private readonly engine: Pick<PdfEngine, 'layoutTextBox'>) {}
+  constructor(private readonly engine: Pick<PdfEngine, 'callService'>) {}
 
   loadLayout(request: TextBoxLayoutRequest): Promise<TextBoxLayout> {
     return this.layouts.forceFetch(`${request.maxWidthEm} ${request.text}`, { context: request });

@@ -1,4 +1,4 @@
-import type { ThumbnailCache, ThumbnailKey } from '../../storage/Storage';
+import type { ThumbnailCache, ThumbnailKey } from '../../storage/api/thumbnails';
 
 export interface Thumbnail {
   readonly uri: string;

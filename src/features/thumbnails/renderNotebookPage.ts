@@ -23,7 +23,7 @@ const JPEG_QUALITY = 85;
 
 interface ThumbnailServices extends ImageServices {
   readonly storage: Pick<Storage, 'files' | 'items'>;
-  readonly pdfEngine: Pick<PdfEngine, 'layoutTextBox'>;
+  readonly pdfEngine: Pick<PdfEngine, 'callService'>;
 }
 
 /** A page's images and text boxes. They load first, so that ink tiles never wait behind them. */

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TRASH_RETENTION_DAYS, type Storage, type TrashEntry } from '../../storage/Storage';
+import type { Storage } from '../../storage/Storage';
+import { TRASH_RETENTION_DAYS, type TrashEntry } from '../../storage/api/trash';
 import {
   Button,
   EmptyState,

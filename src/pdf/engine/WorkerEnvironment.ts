@@ -1,4 +1,5 @@
-import type { FileLocation, FontScript } from '../rpc/protocol';
+import type { FileLocation } from '../rpc/protocol';
+import type { FontScript } from '../rpc/fonts';
 import type { ByteSource } from './pdfium/ByteSource';
 import type { Pdfium } from './pdfium/Pdfium';
 import type { ImageEncoder } from './reader/createReadMethods';

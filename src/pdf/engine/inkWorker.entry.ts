@@ -1,10 +1,6 @@
+import { connectWorker } from './browser/connectWorker';
 import { renderCanvas } from './browser/renderCanvas';
 import { InkService } from './ink/InkService';
+import { serveMethods } from './serveMethods';
 
-new InkService(
-  {
-    postMessage: (message) => self.postMessage(message),
-    setListener: (listener) => (self.onmessage = ({ data }) => listener(data)),
-  },
-  renderCanvas,
-);
+serveMethods(connectWorker().port, new InkService(renderCanvas));

@@ -1,4 +1,4 @@
-import type { PageRange } from '../rpc/protocol';
+import type { PageRange } from '../rpc/readMethods';
 
 /** Lists the indexes of `range` that are below `pageCount`. */
 export function listPageIndexes({ startIndex, count }: PageRange, pageCount: number): number[] {

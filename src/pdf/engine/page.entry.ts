@@ -1,7 +1,8 @@
 /** The engine page's script. The build embeds PDFium and the workers as data blocks. */
 import { clampValue } from '../../domain/geometry';
 import type { RpcPort } from '../rpc/createRpc';
-import type { WorkerSetup } from './browser/serveWorker';
+import type { WorkerName } from '../rpc/services';
+import type { WorkerSetup } from './browser/connectWorker';
 import { serveEngine } from './scheduler/serveEngine';
 import type { WorkerFactory } from './scheduler/WorkerQueue';
 
@@ -23,13 +24,16 @@ function takeDataBlock(id: string): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
-function createWorkerFactory(id: string, setup?: Promise<WorkerSetup>): WorkerFactory {
-  const scriptUrl = URL.createObjectURL(new Blob([takeDataBlock(id)], { type: 'text/javascript' }));
+/** The script is decoded for the first worker, so an unused service costs nothing at start-up. */
+function createWorkerFactory(name: WorkerName, setup: Promise<WorkerSetup>): WorkerFactory {
+  const id = `${name}Worker`;
+  let scriptUrl: string | undefined;
   return (onError) => {
+    scriptUrl ??= URL.createObjectURL(new Blob([takeDataBlock(id)], { type: 'text/javascript' }));
     const worker = new Worker(scriptUrl, { name: id });
     worker.onerror = (event) => onError(event.message);
     setup
-      ?.then((message) => worker.postMessage(message))
+      .then((message) => worker.postMessage(message))
       .catch((error: unknown) => onError(String(error)));
     return {
       postMessage: (message) => worker.postMessage(message),
@@ -59,9 +63,7 @@ const workerSetup = Promise.all([
 ]).then(([wasmModule, fontUrls]) => ({ wasmModule, fontUrls }));
 
 serveEngine(hostPort, {
-  createReadingWorker: createWorkerFactory('readingWorker', workerSetup),
-  createWritingWorker: createWorkerFactory('writingWorker', workerSetup),
-  createInkWorker: createWorkerFactory('inkWorker'),
+  getWorkerFactory: (name) => createWorkerFactory(name, workerSetup),
   backgroundWorkerCount: clampValue(
     navigator.hardwareConcurrency - 1,
     1,

@@ -1,17 +1,12 @@
 /** The calls between the app and the engine page. All arguments and results are JSON values. */
 import type { FormField } from '../../domain/forms/formField';
-import type { FieldTextRequest } from '../../domain/forms/widgetAppearance';
-import type { PageGeometry } from '../../domain/pageGeometry';
 import type { PageItem } from '../../domain/pageItems';
-import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../../domain/pdfContent';
-import type { TextLayout } from '../../domain/text/textLayout';
-import type { TextBoxLayout, TextBoxLayoutRequest } from '../../domain/textBox';
-import type { EncodedImage, FormInfo, PdfSource, RequestPriority, TileRequest } from './types';
+import type { ReadCall } from './readMethods';
+import type { ServiceName } from './services';
+import type { PdfSource, RequestPriority } from './types';
 
 /** The page's first message, sent once it listens for calls. */
 export const READY_MESSAGE = 'ready';
-
-export type FontScript = 'latin' | 'arabic' | 'hebrew' | 'jp' | 'kr' | 'sc' | 'tc' | 'emoji';
 
 export interface FileLocation {
   readonly url: string;
@@ -23,40 +18,6 @@ export interface DocumentDescriptor extends FileLocation {
   readonly documentId: number;
   readonly password: string | null;
 }
-
-export interface DocumentInfo extends FormInfo {
-  readonly pageCount: number;
-  /** The Unicode form of the password that opened the file, or null if it needs none. */
-  readonly acceptedPassword: string | null;
-  /** How much of the file each worker that opens it keeps in memory. */
-  readonly bufferedSizeBytes: number;
-}
-
-export interface PageRange {
-  readonly startIndex: number;
-  readonly count: number;
-}
-
-export interface ReadMethods {
-  getInfo(parameters: null): DocumentInfo;
-  /** Works for one time slice, and returns true once the whole tree is loaded. */
-  preloadPageTree(parameters: null): boolean;
-  getPageGeometries(parameters: PageRange): PageGeometry[];
-  renderTile(parameters: TileRequest): Promise<EncodedImage>;
-  renderThumbnail(parameters: { pageIndex: number; maxSidePx: number }): Promise<EncodedImage>;
-  getPageTexts(parameters: PageRange): string[];
-  getTextLayout(parameters: { pageIndex: number }): TextLayout;
-  getOutline(parameters: null): OutlineItem[];
-  getPageLabels(parameters: null): string[] | null;
-  getLinks(parameters: { pageIndex: number }): PdfLink[];
-  getEmbeddedAnnotations(parameters: PageRange): EmbeddedAnnotation[];
-}
-
-export type ReadMethod = keyof ReadMethods;
-export type ReadResult<Method extends ReadMethod> = Awaited<ReturnType<ReadMethods[Method]>>;
-export type ReadCall = {
-  [Method in ReadMethod]: { method: Method; parameters: Parameters<ReadMethods[Method]>[0] };
-}[ReadMethod];
 
 export interface ReadRequest {
   readonly document: DocumentDescriptor;
@@ -70,6 +31,19 @@ export interface WriteRequest {
   readonly inputSizeBytes: number;
 }
 
+export interface ServiceCall {
+  readonly service: ServiceName;
+  readonly method: string;
+  /** Only the service's worker parses it. */
+  readonly parametersJson: string;
+  readonly priority: RequestPriority;
+}
+
+/** What the app offers to a running `ServiceCall`. */
+export interface CallbackApi {
+  invokeCallback(requestId: number, name: string, args: unknown[]): Promise<unknown>;
+}
+
 /** What the engine page offers to the app. */
 export interface EngineApi {
   configure(fontUrls: Readonly<Record<string, string>>): void;
@@ -77,15 +51,8 @@ export interface EngineApi {
   prepareWriter(): void;
   readDocument(requestId: number, request: ReadRequest): Promise<unknown>;
   closeDocument(documentId: number): Promise<void>;
-  /** `requestJson` is a serialised `InkTileRequest`. Only an ink worker parses it. */
-  renderInkTile(
-    requestId: number,
-    requestJson: string,
-    priority: RequestPriority,
-  ): Promise<EncodedImage>;
+  callService(requestId: number, call: ServiceCall): Promise<unknown>;
   writePdf(requestId: number, request: WriteRequest): Promise<{ pageCount: number }>;
-  layoutTextBox(requestId: number, request: TextBoxLayoutRequest): Promise<TextBoxLayout>;
-  layoutFieldText(requestId: number, request: FieldTextRequest): Promise<TextBoxLayout>;
   readFormFields(requestId: number, source: PdfSource): Promise<FormField[]>;
   cancelRequest(requestId: number): void;
 }

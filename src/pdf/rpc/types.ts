@@ -1,5 +1,4 @@
 import type { Rect } from '../../domain/geometry';
-import type { InkPath } from '../../domain/ink/inkPath';
 
 export interface PdfSource {
   /** A `FileSystem` path. */
@@ -26,13 +25,6 @@ export interface TileRequest {
   /** Integer pixels from the top left of the page at `pixelsPerPoint`. */
   readonly pixelRect: Rect;
   readonly widgetOverride?: WidgetOverride;
-}
-
-export interface InkTileRequest extends Pick<TileRequest, 'pixelsPerPoint' | 'pixelRect'> {
-  /** A CSS colour. */
-  readonly backgroundColor: string;
-  /** In drawing order. `opacity` multiplies that of the tool. */
-  readonly paths: readonly (InkPath & { readonly opacity: number })[];
 }
 
 export interface EncodedImage {

@@ -12,7 +12,8 @@ import { insertItems } from '../rows/itemRows';
 import { unpackStrokes } from '../rows/packedStrokes';
 import { createPageIds, upsertPageRows, type PageRow } from '../rows/pageRows';
 import { insertMissingRecord } from '../rows/recordRows';
-import type { RestoreSummary, StoredFile } from '../Storage';
+import type { RestoreSummary } from '../api/backups';
+import type { StoredFile } from '../api/files';
 import {
   DEVICE_SETTING_PREFIX,
   type ArchivedDocument,

@@ -5,7 +5,7 @@ import { sql } from '../database/sql';
 import { readDocument, SELECT_DOCUMENTS } from '../rows/documentRows';
 import { readEntry } from '../rows/entryRows';
 import { assertValidTarget, buildFolder, insertFolder } from '../rows/folderRows';
-import type { EntryRef } from '../Storage';
+import type { EntryRef } from '../api/library';
 import { copyDocuments, type DocumentCopy } from './copyContent';
 
 function buildCopy(source: Document, folderId: string | null): DocumentCopy {

@@ -4,7 +4,7 @@ import type { Database } from '../database/Database';
 import { sql } from '../database/sql';
 import { SELECT_DOCUMENTS } from '../rows/documentRows';
 import { SELECT_FILES } from '../rows/fileRows';
-import type { StoredFile } from '../Storage';
+import type { StoredFile } from '../api/files';
 
 /** Hashes only files of equal size, and each stored file only once. */
 export async function findDuplicatePdf(

@@ -10,7 +10,8 @@ import { upsertClip } from '../rows/clipRows';
 import { buildDocument, recomputeTotals } from '../rows/documentRows';
 import { buildFolder, insertFolder } from '../rows/folderRows';
 import { buildPdfPages } from '../rows/pageRows';
-import type { NewPdf, StoredFile } from '../Storage';
+import type { NewPdf } from '../api/library';
+import type { StoredFile } from '../api/files';
 
 /** Each method rejects for a file that it cannot read. Such a file is kept too. */
 export interface FileInspector {

@@ -6,7 +6,7 @@ import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
 import { FILES_DIRECTORY, OUTGOING_DIRECTORY, SELECT_FILES } from '../rows/fileRows';
 import { runMaintenance } from '../runMaintenance';
-import type { FileStore, StoredFile } from '../Storage';
+import type { FileStore, StoredFile } from '../api/files';
 import { requireRow } from '../StorageError';
 
 async function readFilePath(session: Session, fileId: string): Promise<string> {

@@ -1,6 +1,6 @@
 import type { Database } from '../database/Database';
 import { sql } from '../database/sql';
-import type { BookmarkRepository } from '../Storage';
+import type { BookmarkRepository } from '../api/bookmarks';
 import { StorageError } from '../StorageError';
 
 export function createBookmarkRepository(database: Database): BookmarkRepository {

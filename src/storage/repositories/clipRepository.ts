@@ -3,7 +3,7 @@ import { sql } from '../database/sql';
 import { SELECT_CLIPS, upsertClip } from '../rows/clipRows';
 import { recomputeTotals } from '../rows/documentRows';
 import { IS_PAGE_STROKE } from '../rows/strokeRows';
-import type { ClipRepository } from '../Storage';
+import type { ClipRepository } from '../api/clips';
 import type { StorageContext } from './StorageContext';
 
 export function createClipRepository({ database, files }: StorageContext): ClipRepository {

@@ -2,7 +2,7 @@ import type { PageItem } from '../../domain/pageItems';
 import { sql } from '../database/sql';
 import { commitChange } from '../operations/commitChange';
 import { listItemFileIds, readItems } from '../rows/itemRows';
-import type { ItemRepository } from '../Storage';
+import type { ItemRepository } from '../api/items';
 import type { StorageContext } from './StorageContext';
 
 /** Neither a page in view nor a new stroke waits behind queued indexing or thumbnails. */

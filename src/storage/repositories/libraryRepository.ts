@@ -15,7 +15,7 @@ import {
   selectSubtreeIds,
 } from '../rows/folderRows';
 import { buildPdfPages } from '../rows/pageRows';
-import type { LibraryRepository } from '../Storage';
+import type { LibraryRepository } from '../api/library';
 import { requireRow } from '../StorageError';
 import type { StorageContext } from './StorageContext';
 

@@ -5,7 +5,7 @@ import { DOCUMENT_FIELDS, SELECT_DOCUMENTS } from '../rows/documentRows';
 import { SELECT_COUNTED_FOLDERS } from '../rows/folderRows';
 import { ITEM_JSON } from '../rows/itemRows';
 import { PAGE_REF_FIELDS } from '../rows/pageRows';
-import type { LibrarySearch } from '../Storage';
+import type { LibrarySearch } from '../api/search';
 
 const HIT_FIELDS = sql`${PAGE_REF_FIELDS}, 'document', json_object(${DOCUMENT_FIELDS})`;
 

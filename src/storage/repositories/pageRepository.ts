@@ -2,7 +2,7 @@ import { sql } from '../database/sql';
 import { applyPagePlan } from '../operations/applyPagePlan';
 import { readDocument, recomputeTotals } from '../rows/documentRows';
 import { buildPdfPages, PAGE_FIELDS, readPages, upsertPages } from '../rows/pageRows';
-import type { PageRepository } from '../Storage';
+import type { PageRepository } from '../api/pages';
 import { requireRow } from '../StorageError';
 import type { StorageContext } from './StorageContext';
 

@@ -3,7 +3,7 @@ import type { Database } from '../database/Database';
 import { sql, type Query } from '../database/sql';
 import { COMPUTED_IS_INDEXED, SELECT_DOCUMENTS } from '../rows/documentRows';
 import { PAGE_REF_FIELDS } from '../rows/pageRows';
-import type { PageTextCache } from '../Storage';
+import type { PageTextCache } from '../api/search';
 
 function insertTexts(table: Query, documentId: string, rows: readonly string[][]): Query {
   return sql`

@@ -1,7 +1,7 @@
 import type { Database } from '../database/Database';
 import { sql } from '../database/sql';
 import { SELECT_SETTING_ENTRIES, SELECT_SIGNATURES, upsertRecord } from '../rows/recordRows';
-import type { SettingsRepository, SignatureRepository } from '../Storage';
+import type { SettingsRepository, SignatureRepository } from '../api/records';
 
 export function createSignatureRepository(database: Database): SignatureRepository {
   return {

@@ -1,6 +1,6 @@
 import type { Database } from '../database/Database';
 import { sql } from '../database/sql';
-import type { ThumbnailCache, ThumbnailKey } from '../Storage';
+import type { ThumbnailCache, ThumbnailKey } from '../api/thumbnails';
 
 /** About 30 MB. The oldest entries are evicted first. */
 const MAX_THUMBNAIL_COUNT = 1500;

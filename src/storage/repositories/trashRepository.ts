@@ -4,12 +4,8 @@ import { sql, type Query } from '../database/sql';
 import { SELECT_DOCUMENTS } from '../rows/documentRows';
 import { ENTRY_TABLES, readEntry, updateEntry, type Entry } from '../rows/entryRows';
 import { readFolderPath, resolveParentId, selectSubtreeIds } from '../rows/folderRows';
-import {
-  TRASH_RETENTION_DAYS,
-  type EntryRef,
-  type TrashEntry,
-  type TrashRepository,
-} from '../Storage';
+import { TRASH_RETENTION_DAYS, type TrashEntry, type TrashRepository } from '../api/trash';
+import type { EntryRef } from '../api/library';
 
 const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 

@@ -10,7 +10,7 @@ import {
 import { foldText } from '../../domain/text/foldText';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
-import type { EntryRef } from '../Storage';
+import type { EntryRef } from '../api/library';
 import { requireRow } from '../StorageError';
 
 export interface Entry {

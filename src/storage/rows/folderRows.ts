@@ -2,7 +2,7 @@ import type { Folder } from '../../domain/entities';
 import { createId } from '../../domain/id';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
-import type { EntryRef } from '../Storage';
+import type { EntryRef } from '../api/library';
 import { StorageError } from '../StorageError';
 import { findAvailableName, getNameValues, NAME_COLUMNS } from './entryRows';
 

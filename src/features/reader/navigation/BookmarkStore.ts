@@ -1,5 +1,5 @@
 import { observable, runInAction } from 'mobx';
-import type { BookmarkRepository } from '../../../storage/Storage';
+import type { BookmarkRepository } from '../../../storage/api/bookmarks';
 
 /** The list changes only after a write has committed, so it never shows an unsaved bookmark. */
 export class BookmarkStore {

@@ -5,7 +5,7 @@ import { clampValue, type Rect } from '../../../domain/geometry';
 import { transformPoint } from '../../../domain/matrix';
 import { getDisplayedSize, getPageToDisplayMatrix } from '../../../domain/pageGeometry';
 import type { Destination } from '../../../domain/pdfContent';
-import type { PdfDocument } from '../../../pdf/PdfEngine';
+import type { PdfDocument } from '../../../pdf/PdfDocument';
 import { getPageLabel, type PageLabels } from './pageLabels';
 
 /** A heading this far below the top of the view, as a fraction of the page, has been reached. */

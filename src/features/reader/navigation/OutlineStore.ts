@@ -1,6 +1,6 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { Destination, OutlineItem } from '../../../domain/pdfContent';
-import type { PdfDocument } from '../../../pdf/PdfEngine';
+import type { PdfDocument } from '../../../pdf/PdfDocument';
 import type { NavigationStore } from './NavigationStore';
 import {
   findSectionIndex,

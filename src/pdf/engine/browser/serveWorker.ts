@@ -1,17 +1,12 @@
 import type { RpcPort } from '../../rpc/createRpc';
-import type { FontScript } from '../../rpc/protocol';
+import type { FontScript } from '../../rpc/fonts';
 import { installFallbackFonts } from '../pdfium/fallbackFonts';
 import { Pdfium } from '../pdfium/Pdfium';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
+import { connectWorker, type WorkerSetup } from './connectWorker';
 import { encodeBase64 } from './encodeBase64';
 import { encodeImage } from './encodeImage';
 import { readWholeFile, requestBytes, UrlSource } from './UrlSource';
-
-/** Sent once to each worker. All other messages are RPC messages. */
-export interface WorkerSetup {
-  readonly wasmModule: WebAssembly.Module;
-  readonly fontUrls: Readonly<Record<string, string>>;
-}
 
 async function createEnvironment({
   wasmModule,
@@ -34,14 +29,6 @@ async function createEnvironment({
 export function serveWorker(
   Service: new (port: RpcPort, environment: Promise<WorkerEnvironment>) => unknown,
 ): void {
-  let receiveSetup: (setup: WorkerSetup) => void;
-  const setup = new Promise<WorkerSetup>((resolve) => (receiveSetup = resolve));
-  const port: RpcPort = {
-    postMessage: (message) => self.postMessage(message),
-    setListener: (listener) => {
-      self.onmessage = ({ data }: MessageEvent<object>) =>
-        'wasmModule' in data ? receiveSetup(data as WorkerSetup) : listener(data);
-    },
-  };
+  const { port, setup } = connectWorker();
   new Service(port, setup.then(createEnvironment));
 }

@@ -1,8 +1,8 @@
 import type { Size } from '../../../domain/geometry';
 import { getInkOpacity, type InkPath } from '../../../domain/ink/inkPath';
 import { buildStrokeOutline } from '../../../domain/ink/outline';
-import { createRpc, type RpcPort } from '../../rpc/createRpc';
-import type { EncodedImage, InkTileRequest } from '../../rpc/types';
+import type { InkMethods, InkTileRequest } from '../../rpc/inkMethods';
+import type { EncodedImage } from '../../rpc/types';
 import { encodeInk } from '../writer/drawing/drawInk';
 
 /** Runs `draw` on a transparent canvas, and encodes the result as PNG. */
@@ -34,22 +34,15 @@ function fillPath(
 }
 
 /** The API of an ink worker. Unlike the app's JavaScript thread on a phone, it has a JIT. */
-export class InkService {
-  constructor(
-    port: RpcPort,
-    private readonly renderCanvas: CanvasRenderer,
-  ) {
-    createRpc(port, this);
+export class InkService implements InkMethods {
+  constructor(private readonly renderCanvas: CanvasRenderer) {}
+
+  encodeInk(paths: readonly InkPath[]): Uint8Array {
+    return encodeInk(paths);
   }
 
-  encodeInk(pathsJson: string): Uint8Array {
-    return encodeInk(JSON.parse(pathsJson) as InkPath[]);
-  }
-
-  renderInkTile(requestJson: string): Promise<EncodedImage> {
-    const { pixelRect, pixelsPerPoint, backgroundColor, paths } = JSON.parse(
-      requestJson,
-    ) as InkTileRequest;
+  renderInkTile(request: InkTileRequest): Promise<EncodedImage> {
+    const { pixelRect, pixelsPerPoint, backgroundColor, paths } = request;
     return this.renderCanvas(pixelRect, (context) => {
       context.fillStyle = backgroundColor;
       context.fillRect(0, 0, pixelRect.width, pixelRect.height);

@@ -1,18 +1,12 @@
 import type { FormField } from '../../../domain/forms/formField';
-import type { FieldTextRequest } from '../../../domain/forms/widgetAppearance';
-import type { TextBoxLayout, TextBoxLayoutRequest } from '../../../domain/textBox';
 import { createRpc, type Rpc, type RpcPort } from '../../rpc/createRpc';
 import type { WriteCallbacks } from '../../rpc/protocol';
 import type { PdfSource } from '../../rpc/types';
 import type { WriteJob } from '../../rpc/writeJob';
-import type { InkService } from '../ink/InkService';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
-import { positionFieldText } from '../writer/forms/fieldTextLayout';
 import { readForm } from '../writer/forms/readForm';
 import { runWithSourceFiles } from '../writer/objects/sourceFile';
 import { runWriteJob } from '../writer/runWriteJob';
-import { FontSet } from '../writer/text/FontSet';
-import { convertToOutlines, layoutTextBox } from '../writer/text/textBoxLayout';
 import type { WriteContext, WriteOutput } from '../writer/writeContext';
 import { rewriteWithPdfium } from './rewriteWithPdfium';
 import { verifyOutput } from './verifyOutput';
@@ -25,10 +19,7 @@ const MIN_PROGRESS_STEP = 0.05;
 
 /** The API of the writing worker: runs a job, verifies its output and sends that to the app. */
 export class WritingService {
-  private readonly app: Rpc<WriteCallbacks & Pick<InkService, 'encodeInk'>>;
-  private readonly layoutFonts = new FontSet({
-    readFont: async (script) => (await this.environment).readFont(script),
-  });
+  private readonly app: Rpc<WriteCallbacks & { encodeInk(pathsJson: string): Uint8Array }>;
 
   constructor(
     port: RpcPort,
@@ -39,14 +30,6 @@ export class WritingService {
 
   async warmUp(): Promise<void> {
     await this.environment;
-  }
-
-  layoutTextBox(request: TextBoxLayoutRequest): Promise<TextBoxLayout> {
-    return layoutTextBox(request, this.layoutFonts);
-  }
-
-  async layoutFieldText(request: FieldTextRequest): Promise<TextBoxLayout> {
-    return convertToOutlines(await positionFieldText(request, this.layoutFonts));
   }
 
   async readFormFields(source: PdfSource): Promise<FormField[]> {

@@ -1,4 +1,4 @@
-import type { FontScript } from '../../rpc/protocol';
+import type { FontScript } from '../../rpc/fonts';
 import type { Pdfium } from './Pdfium';
 
 /** Keyed by Windows charset, which also serves as the font handle. PDFium has Latin-1 built in. */

@@ -1,6 +1,6 @@
 import type { Rect } from '../../../domain/geometry';
 import type { PdfPageFrame, Rotation } from '../../../domain/pageGeometry';
-import type { PageRange } from '../../rpc/protocol';
+import type { PageRange } from '../../rpc/readMethods';
 import { listPageIndexes } from '../listPageIndexes';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';
 

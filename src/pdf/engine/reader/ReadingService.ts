@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { createRpc, type RpcPort } from '../../rpc/createRpc';
-import type { DocumentDescriptor, ReadCall } from '../../rpc/protocol';
+import type { DocumentDescriptor } from '../../rpc/protocol';
+import type { ReadCall } from '../../rpc/readMethods';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
 import { createReadMethods } from './createReadMethods';
 import { omitImageData } from './omitImageData';

@@ -1,6 +1,6 @@
 import { MAX_PAGE_COUNT } from '../../../domain/limits';
 import { getFrameGeometry } from '../../../domain/pageGeometry';
-import type { DocumentInfo, ReadMethods } from '../../rpc/protocol';
+import type { DocumentInfo, ReadMethods } from '../../rpc/readMethods';
 import { PdfError, type EncodedImage } from '../../rpc/types';
 import { listPageIndexes } from '../listPageIndexes';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';

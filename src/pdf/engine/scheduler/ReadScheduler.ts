@@ -1,6 +1,7 @@
 import { AbortError } from '../../../domain/task';
 import { isEngineFailure, type Rpc } from '../../rpc/createRpc';
-import type { DocumentInfo, PageRange, ReadCall, ReadRequest } from '../../rpc/protocol';
+import type { ReadRequest } from '../../rpc/protocol';
+import type { DocumentInfo, PageRange, ReadCall } from '../../rpc/readMethods';
 import { PdfError } from '../../rpc/types';
 import { listPageIndexes } from '../listPageIndexes';
 import type { ReadingService } from '../reader/ReadingService';

@@ -54,6 +54,8 @@ export class WorkerQueue<Api extends object> {
   private readonly queue = new PQueue({ concurrency: 1 });
   private instance: { worker: EngineWorker; rpc: Rpc<Api> } | null = null;
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
+  private callTimer: ReturnType<typeof setTimeout> | undefined;
+  private callTimeoutMs: number | null = null;
 
   constructor(private readonly options: WorkerQueueOptions) {}
 
@@ -94,6 +96,16 @@ export class WorkerQueue<Api extends object> {
     });
   }
 
+  /** Gives the running call its whole timeout again. */
+  restartTimeout(): void {
+    clearTimeout(this.callTimer);
+    const timeoutMs = this.callTimeoutMs;
+    if (timeoutMs === null) return;
+    this.callTimer = setTimeout(() => {
+      this.stopWorker(new PdfError('ENGINE_FAILED', `call exceeded timeoutMs ${timeoutMs}`));
+    }, timeoutMs);
+  }
+
   /** Returns the running worker's API, after starting one if needed. */
   private startWorker(): Rpc<Api> {
     if (!this.instance) {
@@ -119,9 +131,8 @@ export class WorkerQueue<Api extends object> {
   ): Promise<Result> {
     throwIfAborted(signal);
     clearTimeout(this.idleTimer);
-    const timer = setTimeout(() => {
-      this.stopWorker(new PdfError('ENGINE_FAILED', `call exceeded timeoutMs ${timeoutMs}`));
-    }, timeoutMs);
+    this.callTimeoutMs = timeoutMs;
+    this.restartTimeout();
     const handleAbort = (): void => this.stopWorker();
     if (isInterruptible) signal?.addEventListener('abort', handleAbort);
     try {
@@ -131,7 +142,8 @@ export class WorkerQueue<Api extends object> {
       if (isEngineFailure(error)) this.stopWorker();
       throw error;
     } finally {
-      clearTimeout(timer);
+      clearTimeout(this.callTimer);
+      this.callTimeoutMs = null;
       signal?.removeEventListener('abort', handleAbort);
       const { idleTimeoutMs } = this.options;
       if (idleTimeoutMs) this.idleTimer = setTimeout(() => this.stopWorker(), idleTimeoutMs);

@@ -2,20 +2,16 @@ import { throwIfAborted } from '../../../domain/task';
 import { createJsonPort, createRpc, type Rpc, type RpcPort } from '../../rpc/createRpc';
 import {
   READY_MESSAGE,
+  type CallbackApi,
   type EngineApi,
   type WriteCallbacks,
   type WriteRequest,
 } from '../../rpc/protocol';
-import type { InkService } from '../ink/InkService';
+import { SERVICE_NAMES, type ServiceName, type WorkerName } from '../../rpc/services';
 import type { WritingService } from '../output/WritingService';
 import { ReadScheduler } from './ReadScheduler';
-import {
-  PRIORITIES,
-  runSpeculatively,
-  selectShortestQueue,
-  WorkerQueue,
-  type WorkerFactory,
-} from './WorkerQueue';
+import { ServicePool } from './ServicePool';
+import { runSpeculatively, WorkerQueue, type WorkerFactory } from './WorkerQueue';
 
 const WRITE_TIMEOUT_MS = 300_000;
 const QUERY_TIMEOUT_MS = 30_000;
@@ -24,9 +20,7 @@ const IDLE_TIMEOUT_MS = 30_000;
 const LARGE_WRITE_SIZE_BYTES = 32_000_000;
 
 export interface EngineRuntime {
-  readonly createReadingWorker: WorkerFactory;
-  readonly createWritingWorker: WorkerFactory;
-  readonly createInkWorker: WorkerFactory;
+  getWorkerFactory(name: WorkerName): WorkerFactory;
   readonly backgroundWorkerCount: number;
   readonly configure: EngineApi['configure'];
 }
@@ -35,18 +29,10 @@ export interface EngineRuntime {
 export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void {
   const abortControllers = new Map<number, AbortController>();
   const readScheduler = new ReadScheduler(
-    runtime.createReadingWorker,
+    runtime.getWorkerFactory('reading'),
     runtime.backgroundWorkerCount,
   );
 
-  const inkQueues = Array.from(
-    { length: runtime.backgroundWorkerCount },
-    () =>
-      new WorkerQueue<InkService>({
-        createWorker: runtime.createInkWorker,
-        idleTimeoutMs: IDLE_TIMEOUT_MS,
-      }),
-  );
   const api: EngineApi = {
     configure: runtime.configure,
     checkLiveness: () => undefined,
@@ -57,28 +43,24 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
         throwIfAborted(signal);
         return result;
       }),
-    renderInkTile: (requestId, requestJson, priority) =>
-      trackRequest(requestId, (signal) =>
-        selectShortestQueue(inkQueues).runCall((rpc) => rpc.renderInkTile(requestJson), {
-          timeoutMs: QUERY_TIMEOUT_MS,
-          priority: PRIORITIES[priority],
-          signal,
-        }),
-      ),
+    callService: (requestId, call) =>
+      trackRequest(requestId, (signal) => pools[call.service].runCall(requestId, call, signal)),
     prepareWriter: () =>
       runSpeculatively(writeQueue.runCall((rpc) => rpc.warmUp(), { timeoutMs: QUERY_TIMEOUT_MS })),
     writePdf: (requestId, request) =>
       trackRequest(requestId, (signal) => runWrite(requestId, request, signal)),
-    layoutTextBox: (requestId, request) =>
-      queryWriter(requestId, (rpc) => rpc.layoutTextBox(request)),
-    layoutFieldText: (requestId, request) =>
-      queryWriter(requestId, (rpc) => rpc.layoutFieldText(request)),
     readFormFields: (requestId, source) =>
       queryWriter(requestId, (rpc) => rpc.readFormFields(source)),
     cancelRequest: (requestId) => abortControllers.get(requestId)?.abort(),
     closeDocument: (documentId) => readScheduler.closeDocument(documentId),
   };
-  const app = createRpc<WriteCallbacks>(createJsonPort(port), api);
+  const app = createRpc<WriteCallbacks & CallbackApi>(createJsonPort(port), api);
+  const pools = Object.fromEntries(
+    SERVICE_NAMES.map((name) => [
+      name,
+      new ServicePool(name, runtime.getWorkerFactory(name), runtime.backgroundWorkerCount, app),
+    ]),
+  ) as Record<ServiceName, ServicePool>;
   const { locateFile, readPageItems, reportProgress, startOutput, appendOutput } = app;
   const writerHandlers: Record<keyof WriteCallbacks | 'encodeInk', unknown> = {
     locateFile,
@@ -86,13 +68,16 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
     reportProgress,
     startOutput,
     appendOutput,
-    encodeInk: (pathsJson: string): Promise<Uint8Array> =>
-      selectShortestQueue(inkQueues).runCall((rpc) => rpc.encodeInk(pathsJson), {
-        timeoutMs: WRITE_TIMEOUT_MS,
+    encodeInk: (parametersJson: string): Promise<unknown> =>
+      pools.ink.runCall(0, {
+        service: 'ink',
+        method: 'encodeInk',
+        parametersJson,
+        priority: 'index',
       }),
   };
   const writeQueue = new WorkerQueue<WritingService>({
-    createWorker: runtime.createWritingWorker,
+    createWorker: runtime.getWorkerFactory('writing'),
     handlers: writerHandlers,
     idleTimeoutMs: IDLE_TIMEOUT_MS,
   });

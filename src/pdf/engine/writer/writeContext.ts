@@ -1,6 +1,6 @@
 import type { InkPath } from '../../../domain/ink/inkPath';
 import type { PageItem } from '../../../domain/pageItems';
-import type { FontScript } from '../../rpc/protocol';
+import type { FontScript } from '../../rpc/fonts';
 
 /** What the writing worker provides to a job. Node tests provide the same. */
 export interface WriteContext {

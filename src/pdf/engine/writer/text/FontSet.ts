@@ -3,7 +3,7 @@ import { TTFFont } from 'fontkit/formats/TTFFont';
 import { ArabicShaper } from 'fontkit/shapers/ArabicShaper';
 import { HebrewShaper } from 'fontkit/shapers/HebrewShaper';
 import { IndicShaper } from 'fontkit/shapers/IndicShaper';
-import type { FontScript } from '../../../rpc/protocol';
+import type { FontScript } from '../../../rpc/fonts';
 import { toByteString } from '../objects/byteStrings';
 import type { WriteContext } from '../writeContext';
 import { SubsetFont } from './SubsetFont';

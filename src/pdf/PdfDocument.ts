@@ -1,0 +1,46 @@
+import type { PageGeometry } from '../domain/pageGeometry';
+import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../domain/pdfContent';
+import type { TextLayout } from '../domain/text/textLayout';
+import type { EncodedImage, FormInfo, PdfSource, RequestPriority, TileRequest } from './rpc/types';
+
+export interface RequestOptions {
+  /** Defaults to `visible`. */
+  readonly priority?: RequestPriority;
+  readonly signal?: AbortSignal;
+}
+
+/** An open file. It stays valid across engine restarts. Methods reject with `PdfError` or `AbortError`. */
+export interface PdfDocument {
+  readonly pageCount: number;
+
+  /** For write jobs: has the password in the Unicode form that the file accepts, or null if it needs none. */
+  readonly source: PdfSource;
+  /** Rejects if the file does not open. */
+  getFormInfo(): Promise<FormInfo>;
+  /** Ranges are cut at the last page. A page that cannot be loaded has the size of US Letter. */
+  getPageGeometries(
+    startIndex: number,
+    count: number,
+    options?: RequestOptions,
+  ): Promise<PageGeometry[]>;
+  renderTile(request: TileRequest, options?: RequestOptions): Promise<EncodedImage>;
+  /** Renders the whole page as displayed, with its rotation, as JPEG or PNG. */
+  renderThumbnail(
+    pageIndex: number,
+    maxSidePx: number,
+    options?: RequestOptions,
+  ): Promise<EncodedImage>;
+  /** Each string equals the `text` of that page's layout. A page that fails yields "". */
+  getPageTexts(startIndex: number, count: number, options?: RequestOptions): Promise<string[]>;
+  getTextLayout(pageIndex: number, options?: RequestOptions): Promise<TextLayout>;
+  getOutline(): Promise<OutlineItem[]>;
+  /** One label per page, or null when the file defines none. */
+  getPageLabels(): Promise<string[] | null>;
+  getLinks(pageIndex: number, options?: RequestOptions): Promise<PdfLink[]>;
+  getEmbeddedAnnotations(
+    startIndex: number,
+    count: number,
+    options?: RequestOptions,
+  ): Promise<EmbeddedAnnotation[]>;
+  close(): void;
+}

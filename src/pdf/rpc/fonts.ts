@@ -1,0 +1,1 @@
+export type FontScript = 'latin' | 'arabic' | 'hebrew' | 'jp' | 'kr' | 'sc' | 'tc' | 'emoji';

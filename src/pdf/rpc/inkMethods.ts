@@ -1,0 +1,15 @@
+import type { InkPath } from '../../domain/ink/inkPath';
+import type { EncodedImage, TileRequest } from './types';
+
+export interface InkTileRequest extends Pick<TileRequest, 'pixelsPerPoint' | 'pixelRect'> {
+  /** A CSS colour. */
+  readonly backgroundColor: string;
+  /** In drawing order. `opacity` multiplies that of the tool. */
+  readonly paths: readonly (InkPath & { readonly opacity: number })[];
+}
+
+export interface InkMethods {
+  renderInkTile(request: InkTileRequest): Promise<EncodedImage>;
+  /** Only the writing worker calls this, so its binary result never crosses the string bridge. */
+  encodeInk(paths: readonly InkPath[]): Uint8Array;
+}

@@ -1,0 +1,45 @@
+/** The table of engine services. Service `x` runs in the workers of `xWorker.entry.ts`. */
+import type { InkMethods } from './inkMethods';
+import type { LayoutMethods } from './layoutMethods';
+
+/**
+ * A method takes one JSON value and returns another. Its optional second parameter holds the
+ * asynchronous functions through which it calls back into the app.
+ */
+export interface EngineServices {
+  readonly ink: InkMethods;
+  readonly layout: LayoutMethods;
+}
+
+interface ServiceOptions {
+  /** A call that takes longer terminates its worker. Each callback restarts the timeout. */
+  readonly timeoutMs: number;
+  /** Spreads calls over one worker per background core, instead of queueing them on one. */
+  readonly isParallel?: boolean;
+  /** Whether cancellation also ends a running call, by terminating its worker. */
+  readonly isInterruptible?: boolean;
+}
+
+export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
+  ink: { timeoutMs: 30_000, isParallel: true },
+  layout: { timeoutMs: 30_000 },
+};
+
+export type ServiceName = keyof EngineServices;
+export const SERVICE_NAMES = Object.keys(SERVICE_OPTIONS) as ServiceName[];
+
+/** Reading and writing have schedulers of their own. */
+export const WORKER_NAMES = ['reading', 'writing', ...SERVICE_NAMES] as const;
+export type WorkerName = (typeof WORKER_NAMES)[number];
+
+export type MethodName<Service extends ServiceName> = keyof EngineServices[Service] & string;
+
+export type MethodTypes<
+  Service extends ServiceName,
+  Method extends MethodName<Service>,
+> = EngineServices[Service][Method] extends (
+  parameters: infer Parameters,
+  callbacks: infer Callbacks,
+) => infer Result
+  ? { parameters: Parameters; callbacks: Callbacks; result: Awaited<Result> }
+  : never;

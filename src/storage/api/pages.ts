@@ -1,0 +1,21 @@
+import type { Document, Page } from '../../domain/entities';
+import type { PageGeometry } from '../../domain/pageGeometry';
+import type { PagePlan } from '../../domain/pages/pagePlan';
+import type { StoredFile } from './files';
+
+export interface PageRepository {
+  listPages(documentId: string): Promise<Page[]>;
+  getFirstPage(documentId: string): Promise<Page | null>;
+  /** Creates the page rows of an encrypted PDF when it is first unlocked. Idempotent. */
+  ensurePdfPages(documentId: string, pageCount: number): Promise<void>;
+  /** Does nothing for an encrypted document, or once a page edit has replaced the measured file. */
+  savePageGeometries(
+    document: Pick<Document, 'id' | 'fileId'>,
+    pages: readonly { id: string; geometry: PageGeometry }[],
+  ): Promise<void>;
+  /**
+   * Applies `plan` to the database. `file` is the verified output, or null for a notebook.
+   * A replaced document keeps its ID and the IDs of its remaining pages.
+   */
+  applyPagePlan(plan: PagePlan, file: StoredFile | null): Promise<Document>;
+}

@@ -1,0 +1,18 @@
+import { MAX_EDIT_SIZE_BYTES, MAX_PAGE_COUNT } from '../../domain/limits';
+import type { PdfErrorCode } from '../../pdf/rpc/types';
+import { formatCount, formatSize } from '../format';
+
+export const PDF_ERROR_MESSAGES: Record<PdfErrorCode, string> = {
+  EMPTY_FILE: 'The file is empty. Download it again, or ask for a new copy.',
+  NOT_PDF: 'The file is not a PDF. Save or print it as a PDF first.',
+  DAMAGED: 'The PDF is damaged and can’t be read. Download it again, or ask for a new copy.',
+  PASSWORD_REQUIRED: 'The PDF needs its password. Open it and enter the password first.',
+  UNSUPPORTED_SECURITY:
+    'The PDF is protected in a way that this app can’t open. Ask for a copy with an ordinary password.',
+  PAGE_FAILED: 'This page is damaged and can’t be shown.',
+  FILE_TOO_LARGE: `This works on PDFs of up to ${formatSize(MAX_EDIT_SIZE_BYTES)} in total.`,
+  TOO_MANY_PAGES: `A PDF can have up to ${formatCount(MAX_PAGE_COUNT, 'page')}. Split it into smaller files.`,
+  PAGE_TOO_LARGE: 'A page of this PDF is too large to show.',
+  VERIFICATION_FAILED: 'The new PDF didn’t pass its check, so nothing was changed.',
+  ENGINE_FAILED: 'The PDF couldn’t be processed. Close other apps and try again.',
+};

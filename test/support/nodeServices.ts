@@ -1,0 +1,23 @@
+/** The engine's services, with Node's stand-ins for what a browser worker gives them. */
+import { readFileSync } from 'node:fs';
+import { createCanvas } from '@napi-rs/canvas';
+import { FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
+import { InkService, type CanvasRenderer } from '../../src/pdf/engine/ink/InkService';
+import { LayoutService } from '../../src/pdf/engine/writer/text/LayoutService';
+import type { FontScript } from '../../src/pdf/rpc/fonts';
+import type { EngineServices, ServiceName } from '../../src/pdf/rpc/services';
+
+export function readFont(script: FontScript) {
+  return new Uint8Array(readFileSync(FALLBACK_FONT_PATHS[script]));
+}
+
+const renderCanvas: CanvasRenderer = async ({ width, height }, draw) => {
+  const canvas = createCanvas(width, height);
+  draw(canvas.getContext('2d') as unknown as OffscreenCanvasRenderingContext2D);
+  return { mimeType: 'image/png', base64: canvas.toBuffer('image/png').toString('base64') };
+};
+
+export const NODE_SERVICES: { [Service in ServiceName]: () => EngineServices[Service] } = {
+  ink: () => new InkService(renderCanvas),
+  layout: () => new LayoutService(async (script) => readFont(script)),
+};
