@@ -1,4 +1,8 @@
 /** docs/storage.md explains the tables. */
+import { TEXT_MIGRATION } from './version3/text';
+import { STORAGE_MIGRATION } from './version3/storage';
+import { LIBRARY_MIGRATION } from './version3/library';
+import { WRITER_MIGRATION } from './version3/writer';
 
 const ENTRY_COLUMNS = `
   id TEXT NOT NULL PRIMARY KEY,
@@ -173,5 +177,7 @@ const VERSION_1 = `
 /** Changes no table: new strokes have an encoding that an app of version 1 would misread. */
 const VERSION_2 = '';
 
+const VERSION_3 = TEXT_MIGRATION + STORAGE_MIGRATION + LIBRARY_MIGRATION + WRITER_MIGRATION;
+
 /** `MIGRATIONS[n]` upgrades a database whose `user_version` is n. Released entries never change. */
-export const MIGRATIONS: readonly string[] = [VERSION_1, VERSION_2];
+export const MIGRATIONS: readonly string[] = [VERSION_1, VERSION_2, VERSION_3];

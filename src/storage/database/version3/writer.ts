@@ -1,0 +1,1 @@
+export const WRITER_MIGRATION = '';
