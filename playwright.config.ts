@@ -8,7 +8,6 @@ const appUrl = process.env.APP_URL ?? `http://localhost:${TEST_PORT}`;
 
 export default defineConfig({
   testDir: 'test/e2e',
-  retries: process.env.CI ? 2 : 0,
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

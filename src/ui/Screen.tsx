@@ -11,7 +11,8 @@ interface ScreenProps {
 
 export function Screen({ children, hasBottomInset = true }: ScreenProps): ReactNode {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  // In a window on iPadOS, the window controls occupy the top corner.
+  const insets = useSafeAreaInsets({ cornerAdaptation: 'vertical' });
   return (
     <View
       role="main"

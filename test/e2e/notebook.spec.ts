@@ -1,4 +1,5 @@
-import { expect, expectAccessible, getButton, reloadAfterSaving, test } from '../support/app';
+import { expect, expectAccessible, getButton, test } from '../support/app';
+import { reloadAfterSaving } from '../support/saving';
 import { capturePage, dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import { expectExportToMatchScreen, pressAction } from '../support/editor';
 import {

@@ -1,11 +1,5 @@
-import {
-  expect,
-  expectAccessible,
-  getButton,
-  reloadAfterSaving,
-  TABLET,
-  test,
-} from '../support/app';
+import { expect, expectAccessible, getButton, TABLET, test } from '../support/app';
+import { reloadAfterSaving } from '../support/saving';
 import { waitForPage } from '../support/canvas';
 import { pressAction } from '../support/editor';
 import { openFixturePdf } from '../support/reader';

@@ -1,8 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { setDeviceSize } from './viewports';
 
 export { expect };
-export { PHONE, TABLET } from './viewports';
+export { PHONE, PHONE_LANDSCAPE, setDeviceSize, TABLET } from './viewports';
 
 /** Returns a live list of the uncaught errors in `context`, and of its requests to other origins. */
 function collectViolations(context: BrowserContext, allowedUrls: string[]) {
@@ -30,6 +31,10 @@ interface AppFixtures {
 
 export const test = base.extend<AppFixtures>({
   allowedOrigins: [[], { option: true }],
+  page: async ({ page }, runTest) => {
+    await setDeviceSize(page, page.viewportSize()!);
+    await runTest(page);
+  },
   violations: [
     async ({ context, baseURL, allowedOrigins }, runTest) => {
       const violations = collectViolations(context, [baseURL!, ...allowedOrigins]);
@@ -75,10 +80,4 @@ export async function readPrintPreview(page: Page) {
     .getByRole('button', { name: 'Cancel' })
     .click();
   return new Uint8Array(Buffer.from(base64, 'base64'));
-}
-
-/** Lets a transaction finish that a blocked main thread has delayed, as `expectAccessible` does. */
-export async function reloadAfterSaving(page: Page) {
-  await page.waitForTimeout(1000);
-  await page.reload();
 }

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { use, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PdfEngineMount } from '../../pdf/PdfEngineMount';
 import { UiProvider } from '../../ui';
 import { IncomingFilesListener } from '../import/IncomingFilesListener';
@@ -19,24 +20,27 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <PdfEngineMount client={pdfEngine} Host={platformServices.EngineHost} />
       <ServicesContext value={state.status === 'ready' ? state.services : null}>
-        <UiProvider>
-          {state.status !== 'opening' && <SystemAppearance />}
-          {state.status === 'ready' && (
-            <>
-              <EditorPreloader />
-              <AppStack />
-              <IncomingFilesListener />
-            </>
-          )}
-          {state.status === 'failed' && (
-            <RecoveryScreen
-              error={state.error}
-              services={platformServices}
-              pdfEngine={pdfEngine}
-              onRetry={() => void startup.openLibrary()}
-            />
-          )}
-        </UiProvider>
+        {/* expo-router's provider always reports zero insets in a browser. */}
+        <SafeAreaProvider>
+          <UiProvider>
+            {state.status !== 'opening' && <SystemAppearance />}
+            {state.status === 'ready' && (
+              <>
+                <EditorPreloader />
+                <AppStack />
+                <IncomingFilesListener />
+              </>
+            )}
+            {state.status === 'failed' && (
+              <RecoveryScreen
+                error={state.error}
+                services={platformServices}
+                pdfEngine={pdfEngine}
+                onRetry={() => void startup.openLibrary()}
+              />
+            )}
+          </UiProvider>
+        </SafeAreaProvider>
       </ServicesContext>
     </GestureHandlerRootView>
   );

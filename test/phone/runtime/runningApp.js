@@ -19,9 +19,6 @@ import { addExternalFile } from '../../fakes/expoFileSystem';
 /** @gorhom/bottom-sheet passes dependency arrays, which Reanimated ignores on a phone. */
 const IGNORED_WARNING_PATTERN = /Dependencies should only be used on the web/;
 
-// These tests use real timers and animations, so CI retries them as it does the end-to-end tests.
-jest.retryTimes(process.env.CI ? 2 : 0, { logErrorsBeforeRetry: true, retryImmediately: true });
-
 export const consoleError = jest.spyOn(console, 'error');
 const consoleWarn = jest.spyOn(console, 'warn');
 export const app = { services: null, folder: null, notebook: null, pdf: null };
