@@ -1,7 +1,15 @@
 import { chromium, type Page } from '@playwright/test';
 import { build } from 'esbuild';
 import { AUDIO_CONTRACT } from '../contracts/audioContract';
-import { captureDownload, expect, expectAccessible, getButton, PHONE, test } from '../support/app';
+import {
+  captureDownload,
+  expect,
+  expectAccessible,
+  getButton,
+  PHONE,
+  TALL_PHONE,
+  test,
+} from '../support/app';
 import { getPixel } from '../support/bitmap';
 import {
   capturePage,
@@ -14,6 +22,8 @@ import { CHROMIUM_LAUNCH_OPTIONS } from '../support/chromium';
 import { pressAction } from '../support/editor';
 import { createNotebook, openLibraryItem } from '../support/library';
 import { openFixturePdf } from '../support/reader';
+
+test.use({ viewport: TALL_PHONE });
 
 const MAX_SEEK_ERROR_MS = 150;
 

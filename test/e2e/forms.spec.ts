@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 import { createFormPdf, getWidgetFractions, OLD_NAME, type WidgetName } from '../fixtures/formPdf';
-import { expect, getButton, test } from '../support/app';
+import { expect, getButton, TALL_PHONE, test } from '../support/app';
 import { getPixel } from '../support/bitmap';
 import { capturePage, mapFractions, waitForPage } from '../support/canvas';
 import { expectExportToMatchScreen, pressAction } from '../support/editor';
 import { readWidgets } from '../support/formReader';
 import { importPdf, openLibraryItem } from '../support/library';
+
+test.use({ viewport: TALL_PHONE });
 
 async function tapWidget(page: Page, name: WidgetName) {
   const [{ x, y }] = await mapFractions(page, [getWidgetFractions(name)]);

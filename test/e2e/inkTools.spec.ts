@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, getButton, test } from '../support/app';
+import { expect, getButton, TALL_PHONE, test } from '../support/app';
 import { findChangedBounds, type Bitmap } from '../support/bitmap';
 import {
   capturePage,
@@ -10,6 +10,8 @@ import {
 } from '../support/canvas';
 import { expectExportToMatchScreen, pressAction } from '../support/editor';
 import { createNotebook } from '../support/library';
+
+test.use({ viewport: TALL_PHONE });
 
 let emptyBitmap: Bitmap;
 

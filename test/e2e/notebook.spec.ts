@@ -1,4 +1,4 @@
-import { expect, expectAccessible, getButton, test } from '../support/app';
+import { expect, expectAccessible, getButton, TALL_PHONE, test } from '../support/app';
 import { reloadAfterSaving } from '../support/saving';
 import { capturePage, dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import { expectExportToMatchScreen, pressAction } from '../support/editor';
@@ -9,6 +9,8 @@ import {
   submitDialogText,
 } from '../support/library';
 import { getPixel } from '../support/bitmap';
+
+test.use({ viewport: TALL_PHONE });
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');

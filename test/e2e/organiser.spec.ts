@@ -10,7 +10,7 @@ import {
   selectLibraryItems,
   submitDialogText,
 } from '../support/library';
-import { pressAction, shareDocument } from '../support/editor';
+import { shareDocument, showOrganiser } from '../support/editor';
 import { readPdfPages } from '../support/pdfReader';
 
 const getThumbnail = (page: Page, index: number) => page.getByTestId(`page-thumbnail-${index}`);
@@ -23,7 +23,7 @@ async function getThumbnailCenter(page: Page, index: number) {
 async function openOrganiser(page: Page, pageCount: number) {
   await importPdf(page, 'Report.pdf', await createPdf({ pages: pageCount }));
   await openLibraryItem(page, 'Report.pdf');
-  await pressAction(page, 'Organise pages');
+  await showOrganiser(page);
 }
 
 async function readSharedTexts(page: Page) {
@@ -123,7 +123,7 @@ test('arranges the pages of a notebook without dragging', async ({ page }) => {
     [0.2, 0.2],
     [0.6, 0.3],
   ]);
-  await pressAction(page, 'Organise pages');
+  await showOrganiser(page);
   await getButton(page, 'Insert').click();
   await getButton(page, 'Grid page').click();
   await getThumbnail(page, 1).click();

@@ -1,9 +1,9 @@
-import { expect, test } from '../support/app';
+import { expect, TALL_PHONE, test } from '../support/app';
 import { findChangedBounds } from '../support/bitmap';
 import { capturePage, connectPointers, expectStrokeCount, waitForPage } from '../support/canvas';
 import { createNotebook } from '../support/library';
 
-test.use({ hasTouch: true });
+test.use({ viewport: TALL_PHONE, hasTouch: true });
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createRotatedPhoto, GPS_MARKER } from '../fixtures/photo';
-import { expect, expectAccessible, getButton, test } from '../support/app';
+import { expect, expectAccessible, getButton, TALL_PHONE, test } from '../support/app';
 import {
   findChangedBounds,
   getColorDistance,
@@ -22,7 +22,7 @@ import { openFixturePdf, searchText } from '../support/reader';
 
 const SENTENCE = 'Zażółć gęślą jaźń, and a sentence that is long enough to wrap at the margin.';
 
-test.use({ hasTouch: true });
+test.use({ viewport: TALL_PHONE, hasTouch: true });
 
 async function openNewNotebook(page: Page) {
   await page.goto('/');

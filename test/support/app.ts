@@ -3,7 +3,7 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 import { setDeviceSize } from './viewports';
 
 export { expect };
-export { PHONE, PHONE_LANDSCAPE, setDeviceSize, TABLET } from './viewports';
+export { PHONE, PHONE_LANDSCAPE, setDeviceSize, TABLET, TALL_PHONE } from './viewports';
 
 /** Returns a live list of the uncaught errors in `context`, and of its requests to other origins. */
 function collectViolations(context: BrowserContext, allowedUrls: string[]) {

@@ -16,6 +16,12 @@ export async function pressAction(page: Page, name: string) {
   await getButton(page, name).click();
 }
 
+/** The document's own buttons, some with the same names, stay until its changes are stored. */
+export async function showOrganiser(page: Page) {
+  await pressAction(page, 'Organise pages');
+  await expect(page.getByTestId(/^page-thumbnail-/).first()).toBeVisible();
+}
+
 /** Shares the open document with the default options, and returns the bytes sent. */
 export async function shareDocument(page: Page) {
   await pressAction(page, 'Share');

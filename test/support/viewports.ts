@@ -2,6 +2,8 @@ import type { CDPSession, Page } from '@playwright/test';
 import type { Size } from '../../src/domain/geometry';
 
 export const PHONE = { width: 360, height: 640 };
+/** Shows a whole A4 page between the bars and the insets, which `capturePage` needs. */
+export const TALL_PHONE = { width: 360, height: 780 };
 export const PHONE_LANDSCAPE = { width: 640, height: 360 };
 export const TABLET = { width: 820, height: 1180 };
 
