@@ -81,7 +81,10 @@ function drawSignature(canvas: SkCanvas, { rects: [rect], drawing }: SignatureAn
 }
 
 /** Shows that a mark has a note, above the end of its first line. */
-function drawNoteBadge(canvas: SkCanvas, { rects: [rect] }: Annotation): void {
+export function drawNoteBadge(
+  canvas: SkCanvas,
+  { rects: [rect] }: Pick<Annotation, 'rects'>,
+): void {
   const size = NOTE_BADGE_SIZE_PT;
   const contentRect = {
     x: getContentSize(rect).width - size / 3,
