@@ -13,6 +13,8 @@ import { unwrapLines } from './textSearch';
  */
 const WORD =
   /[\u3041-\u309f]+|[\u30a1-\u30ff]+|[\u3005\u3400-\u9fff]{1,4}|(?:(?![\u3005-\u9fff])[\p{L}\p{M}\p{N}_\u00a8\u00b4]|(?<=\p{L})(?:['’]|-\n)(?=\p{L})|(?<=\d)[.,](?=\d))+|\S/gu;
+/** Thai, Lao, Burmese, Khmer, kana and ideographs. */
+const UNSPACED_LETTER = /[\u0e01-\u0edf\u1000-\u109f\u1780-\u17ff\u3041-\u9fff]/;
 const CONTINUATION_UNIT = /^[\p{M}\udc00-\udfff]$/u;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u065f\u066e-\u06ef\u06fa-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const PRESENTATION_FORMS = /[\ufb00-\ufdff\ufe70-\ufefc]+/g;
@@ -57,6 +59,18 @@ export function findCharacterAtPoint(
 export function extendRangeToPoint(layout: TextLayout, anchor: TextRange, point: Point): TextRange {
   const focus = findCharacterAtPoint(layout, point, Infinity) ?? anchor;
   return { start: Math.min(anchor.start, focus.start), end: Math.max(anchor.end, focus.end) };
+}
+
+/**
+ * Like `extendRangeToPoint`, but ends at a word boundary. It still goes by character within the
+ * anchor's own word, and in scripts that do not separate their words.
+ */
+export function extendRangeToWord(layout: TextLayout, anchor: TextRange, point: Point): TextRange {
+  const word = findWordAtPoint(layout, point, Infinity) ?? anchor;
+  const containsAnchor = word.start <= anchor.start && word.end >= anchor.end;
+  return containsAnchor || UNSPACED_LETTER.test(layout.text[word.start])
+    ? extendRangeToPoint(layout, anchor, point)
+    : { start: Math.min(anchor.start, word.start), end: Math.max(anchor.end, word.end) };
 }
 
 /** Returns the caret at one edge of `range`, from the top of its glyph to the bottom. */
