@@ -13,6 +13,7 @@ import type { SettingsRepository, SignatureRepository } from './api/records';
 import type { LibrarySearch, PageTextCache } from './api/search';
 import type { ThumbnailCache } from './api/thumbnails';
 import type { TrashRepository } from './api/trash';
+import type { SaveStatus } from './SaveStatus';
 
 export interface StorageServices {
   readonly sqlDriver: SqlDriver;
@@ -33,6 +34,7 @@ export interface StorageUsage {
 }
 
 export interface Storage {
+  readonly saveStatus: SaveStatus;
   readonly files: FileStore;
   readonly library: LibraryRepository;
   readonly trash: TrashRepository;

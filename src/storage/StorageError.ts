@@ -1,5 +1,7 @@
 export type StorageErrorCode =
   | 'DISK_FULL'
+  /** SQLite could not read or write its files, although the disk has space. */
+  | 'IO_ERROR'
   /** The folder, document, page or file no longer exists. */
   | 'NOT_FOUND'
   /** The target of a move or copy is the folder itself or one of its descendants. */

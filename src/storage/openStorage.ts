@@ -42,6 +42,7 @@ async function createStorage(
   await runMaintenance(() => trash.purgeExpiredEntries());
   const stopSnapshots = lifecycle && scheduleSnapshots(database, snapshotWriter, lifecycle);
   return {
+    saveStatus: database.saveStatus,
     files,
     settings,
     trash,

@@ -1,7 +1,13 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-/** Lets a transaction finish that a blocked main thread has delayed, as `expectAccessible` does. */
+/** Waits until every change, draft, bookmark, setting and reading position is stored. */
+export async function waitUntilSaved(page: Page) {
+  // The canvas passes the end of a gesture to the app in the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await expect(page.getByTestId('save-status')).toHaveAttribute('aria-busy', 'false');
+}
+
 export async function reloadAfterSaving(page: Page) {
-  await page.waitForTimeout(1000);
+  await waitUntilSaved(page);
   await page.reload();
 }

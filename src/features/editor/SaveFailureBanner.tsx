@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { findSaveFailure } from '../../canvas/model/SaveQueue';
 import { getStorageErrorCode } from '../../storage/StorageError';
 import { Banner, describeError, type BannerProps } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
@@ -20,8 +19,10 @@ function describeSaveError(error: unknown): string {
 export const SaveFailureBanner = observer(function SaveFailureBanner({
   style,
 }: Pick<BannerProps, 'style'>): ReactNode {
-  const failure = findSaveFailure(useServices().storage.items);
+  const errors = [...useServices().storage.saveStatus.saveErrors.values()];
   return (
-    failure && <Banner tone="error" message={describeSaveError(failure.error)} style={style} />
+    errors.length > 0 && (
+      <Banner tone="error" message={describeSaveError(errors[0])} style={style} />
+    )
   );
 });

@@ -16,7 +16,7 @@ import type { TextBoxRenderer } from './TextBoxRenderer';
 export type TextStyle = Pick<TextBox, 'fontSizePt' | 'color'>;
 
 interface DraftContext {
-  readonly model: Pick<DocumentModel, 'applyChange' | 'contents'>;
+  readonly model: Pick<DocumentModel, 'applyChange' | 'contents' | 'saveQueue'>;
   readonly renderer: Pick<TextBoxRenderer, 'loadLayout'>;
   readonly geometry: PageGeometry;
   readonly reportError: (error: unknown) => void;
@@ -62,7 +62,15 @@ export class TextBoxDraft {
   }
 
   /** Narrows an unwrapped box to its text. Returns the stored box, if there is one. */
-  async finishEditing(): Promise<TextBox | undefined> {
+  finishEditing(): Promise<TextBox | undefined> {
+    return this.trackWrite(this.narrowBox());
+  }
+
+  private trackWrite<Result>(write: Promise<Result>): Promise<Result> {
+    return this.context.model.saveQueue.status.trackWrite(write);
+  }
+
+  private async narrowBox(): Promise<TextBox | undefined> {
     await this.lastLayout;
     if (this.hasChanges && this.storedBox) {
       const { sizeEm } = await this.context.renderer.loadLayout(getLayoutRequest(this.box));
@@ -75,7 +83,7 @@ export class TextBoxDraft {
   private applyEdit(box: TextBox): void {
     this.hasChanges = true;
     this.storeBox(box);
-    this.lastLayout = this.updateHeight().catch(this.context.reportError);
+    this.lastLayout = this.trackWrite(this.updateHeight()).catch(this.context.reportError);
   }
 
   private async updateHeight(): Promise<void> {

@@ -1,7 +1,10 @@
 import type { ChangeSet } from '../../domain/changeSet';
 import type { PageItem } from '../../domain/pageItems';
+import type { SaveStatus } from '../SaveStatus';
 
 export interface ItemRepository {
+  /** `Storage.saveStatus`, to which a save queue reports the changes that it has not committed. */
+  readonly saveStatus: SaveStatus;
   /** Ascending by `zIndex`. */
   listPageItems(pageId: string): Promise<PageItem[]>;
   /** In page order, then ascending by `zIndex`. Without `kinds`, returns every kind. */
@@ -9,6 +12,9 @@ export interface ItemRepository {
     documentId: string,
     kinds?: readonly Kind[],
   ): Promise<Extract<PageItem, { kind: Kind }>[]>;
-  /** Also updates the document's `modifiedAt`, `sizeBytes` and `pageCount`. */
-  commitChange(documentId: string, change: ChangeSet): Promise<void>;
+  /**
+   * Stores `changes` in order, in one transaction. Also updates the document's `modifiedAt`,
+   * `sizeBytes` and `pageCount`.
+   */
+  commitChange(documentId: string, ...changes: readonly ChangeSet[]): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import PQueue from 'p-queue';
 import type { Unsubscribe } from '../../domain/task';
 import type { SqlConnection } from '../../platform/SqlDriver';
+import { SaveStatus } from '../SaveStatus';
 import { StorageError } from '../StorageError';
 import { Session } from './Session';
 import type { Query } from './sql';
@@ -8,8 +9,14 @@ import type { Query } from './sql';
 type Task<Result> = (session: Session) => Promise<Result>;
 type DatabaseEvent = 'commit' | 'libraryChange' | 'fileRelease' | 'damage';
 
+/** A page in view and a change to a document overtake every other waiting task. */
+export const CANVAS_PRIORITY = 1;
+/** Cache writes and snapshots wait for every other task. */
+export const BACKGROUND_PRIORITY = -1;
+
 /** Serialises all use of the one connection, so no task sees another's open transaction. */
 export class Database {
+  readonly saveStatus = new SaveStatus();
   private readonly queue = new PQueue({ concurrency: 1 });
   private readonly listeners = {
     libraryChange: new Set<() => void>(),
@@ -44,20 +51,18 @@ export class Database {
     }
   }
 
-  runTransaction<Result>(task: Task<Result>, priority?: number): Promise<Result> {
-    return this.runTask(async (session) => {
-      try {
-        await session.executeScript('BEGIN IMMEDIATE');
-        const result = await task(session);
-        await session.executeScript('COMMIT');
-        this.emitEvent('commit');
-        return result;
-      } catch (error) {
-        // After some errors SQLite has rolled back already, and ROLLBACK then fails.
-        await Promise.allSettled([session.executeScript('ROLLBACK')]);
-        throw error;
-      }
-    }, priority);
+  /** Writes the user's data. `saveStatus` counts it as pending until it is durable. */
+  async runTransaction<Result>(task: Task<Result>, priority?: number): Promise<Result> {
+    const result = await this.saveStatus.trackWrite(
+      this.runTask((session) => session.runTransaction(task), priority),
+    );
+    this.emitEvent('commit');
+    return result;
+  }
+
+  /** Writes data that can be derived again, such as page text. It is not part of any snapshot. */
+  writeCache<Result>(task: Task<Result>): Promise<Result> {
+    return this.runTask((session) => session.runTransaction(task), BACKGROUND_PRIORITY);
   }
 
   /** Runs a transaction whose result a library listing can show. */
@@ -78,7 +83,7 @@ export class Database {
   }
 
   async runStatement(query: Query): Promise<void> {
-    await this.runTask((session) => session.runStatement(query));
+    await this.saveStatus.trackWrite(this.runTask((session) => session.runStatement(query)));
     this.emitEvent('commit');
   }
 
@@ -110,7 +115,7 @@ export class Database {
   }
 
   close(): Promise<void> {
-    return this.queue.add(() => this.connection.close());
+    return this.queue.add(() => this.connection.close(), { priority: BACKGROUND_PRIORITY });
   }
 
   /** Each listener has its own microtask, so its exception cannot fail a committed write. */

@@ -15,6 +15,19 @@ export class Session {
     return this.connection.executeScript(script).catch(throwStorageError);
   }
 
+  async runTransaction<Result>(task: (session: Session) => Promise<Result>): Promise<Result> {
+    try {
+      await this.executeScript('BEGIN IMMEDIATE');
+      const result = await task(this);
+      await this.executeScript('COMMIT');
+      return result;
+    } catch (error) {
+      // After some errors SQLite has rolled back already, and ROLLBACK then fails.
+      await Promise.allSettled([this.executeScript('ROLLBACK')]);
+      throw error;
+    }
+  }
+
   /** Returns the number of changed rows. */
   runStatement({ text, parameters }: Query): Promise<number> {
     return this.connection.runStatement(text, parameters).catch(throwStorageError);

@@ -1,15 +1,15 @@
 import type { PageItem } from '../../domain/pageItems';
+import { CANVAS_PRIORITY } from '../database/Database';
 import { sql } from '../database/sql';
 import { commitChange } from '../operations/commitChange';
 import { listItemFileIds, readItems } from '../rows/itemRows';
 import type { ItemRepository } from '../api/items';
 import type { StorageContext } from './StorageContext';
 
-/** Neither a page in view nor a new stroke waits behind queued indexing or thumbnails. */
-const CANVAS_PRIORITY = 1;
-
 export function createItemRepository({ database, files }: StorageContext): ItemRepository {
   return {
+    saveStatus: database.saveStatus,
+
     listPageItems: (pageId) =>
       database.runTask((session) => readItems(session, sql`pages.id = ${pageId}`), CANVAS_PRIORITY),
 
@@ -23,12 +23,12 @@ export function createItemRepository({ database, files }: StorageContext): ItemR
       return items as Extract<PageItem, { kind: Kind }>[];
     },
 
-    commitChange: (documentId, change) =>
+    commitChange: (documentId, ...changes) =>
       database.changeLibrary(async (session) => {
-        for (const fileId of listItemFileIds(change.added)) {
+        for (const fileId of listItemFileIds(changes.flatMap(({ added }) => added))) {
           await files.recordFileSize(session, fileId);
         }
-        await commitChange(session, documentId, change);
+        for (const change of changes) await commitChange(session, documentId, change);
       }, CANVAS_PRIORITY),
   };
 }

@@ -23,14 +23,16 @@ export function createPageRepository({ database, files }: StorageContext): PageR
       }),
 
     savePageGeometries: ({ id, fileId }, pages) =>
-      database.runStatement(sql`
+      database.writeCache(async (session) => {
+        await session.runStatement(sql`
         WITH measured (page_key, geometry) AS MATERIALIZED (
           SELECT page_key, value ->> 'geometry'
           FROM json_each(${pages}) CROSS JOIN pages ON pages.id = value ->> 'id'
           CROSS JOIN documents ON documents.id = document_id
           WHERE documents.id = ${id} AND file_id = ${fileId} AND NOT is_encrypted)
         UPDATE pages SET geometry = measured.geometry FROM measured
-        WHERE pages.page_key = measured.page_key`),
+        WHERE pages.page_key = measured.page_key`);
+      }),
 
     async applyPagePlan(plan, file) {
       const document = await database.changeLibrary(async (session) => {

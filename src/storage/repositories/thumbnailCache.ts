@@ -17,16 +17,17 @@ export function createThumbnailCache(database: Database): ThumbnailCache {
         WHERE document_id = ${key.document.id} AND page_index = ${key.pageIndex}
           AND size_px = ${key.sizePx} AND version = ${getVersion(key)}`),
 
-    async saveThumbnail(key, image) {
-      await database.runStatement(sql`
+    saveThumbnail: (key, image) =>
+      database.writeCache(async (session) => {
+        await session.runStatement(sql`
           INSERT OR REPLACE INTO thumbnails (page_key, size_px, version, image)
           SELECT page_key, ${key.sizePx}, ${getVersion(key)}, ${image}
           FROM documents JOIN pages ON document_id = documents.id
           WHERE documents.id = ${key.document.id} AND file_id IS ${key.document.fileId}
             AND page_index = ${key.pageIndex} AND NOT is_encrypted`);
-      await database.runStatement(sql`
+        await session.runStatement(sql`
           DELETE FROM thumbnails
           WHERE sequence <= (SELECT max(sequence) FROM thumbnails) - ${MAX_THUMBNAIL_COUNT}`);
-    },
+      }),
   };
 }

@@ -2,6 +2,8 @@ import type { StorageErrorCode } from '../../storage/StorageError';
 
 export const STORAGE_ERROR_MESSAGES: Record<StorageErrorCode, string> = {
   DISK_FULL: 'This device is out of storage space. Free some space, then try again.',
+  IO_ERROR:
+    'This device’s storage isn’t responding. Try again, and restart the device if it keeps happening.',
   NOT_FOUND: 'It is no longer in the library.',
   FOLDER_CYCLE:
     'A folder can’t be moved or copied into itself or one of its subfolders. Choose another folder.',
