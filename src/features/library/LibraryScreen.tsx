@@ -2,6 +2,7 @@ import { useFocusEffect, useIsFocused, useLocalSearchParams } from 'expo-router'
 import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { SETTINGS } from '../../domain/settings';
 import { foldQuery } from '../../domain/text/textSearch';
 import {
   Banner,
@@ -19,7 +20,7 @@ import {
   useScreenMargin,
 } from '../../ui';
 import { SaveFailureBanner } from '../editor/SaveFailureBanner';
-import { useSetting } from '../settings/useSetting';
+import { useSetting } from '../editor/useSetting';
 import { useServices } from '../shell/ServicesContext';
 import { CreateActions } from './CreateActions';
 import { EntryActionBar, type LibrarySheet } from './EntryActionBar';
@@ -28,7 +29,7 @@ import { ROOT_FOLDER_NAME, type LibraryEntry } from './libraryEntry';
 import { LibraryHeader } from './LibraryHeader';
 import { useReturnToFolder } from './libraryRoutes';
 import { LibrarySheets } from './LibrarySheets';
-import { DEFAULT_SORT_ORDER, LibraryStore } from './LibraryStore';
+import { LibraryStore } from './LibraryStore';
 import { SearchResults } from './SearchResults';
 import { SortButton } from './SortButton';
 
@@ -44,11 +45,9 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
   const { height } = useWindowDimensions();
   const marginStyle = { marginHorizontal: useScreenMargin() };
   const store = useMemo(() => new LibraryStore(storage.library, folderId), [storage, folderId]);
-  const [sortOrder, saveSortOrder] = useSetting('library.sortOrder', DEFAULT_SORT_ORDER);
-  const [isGrid, saveIsGrid] = useSetting(
-    'library.isGrid',
-    isTablet && height >= GRID_MIN_WINDOW_HEIGHT,
-  );
+  const [sortOrder, saveSortOrder] = useSetting(SETTINGS.sortOrder);
+  const [prefersGrid, saveIsGrid] = useSetting(SETTINGS.isGrid);
+  const isGrid = prefersGrid ?? (isTablet && height >= GRID_MIN_WINDOW_HEIGHT);
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<LibrarySheet | null>(null);
   const [importFailure, setImportFailure] = useState<string | null>(null);

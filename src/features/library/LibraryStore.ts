@@ -1,12 +1,12 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { Document, Folder } from '../../domain/entities';
+import { SETTINGS } from '../../domain/settings';
 import type { Unsubscribe } from '../../domain/task';
 import type { DocumentQuery, LibraryRepository } from '../../storage/api/library';
 import { createDocumentEntry, createFolderEntry, type LibraryEntry } from './libraryEntry';
 
 export type SortOrder = Pick<DocumentQuery, 'sortKey' | 'isDescending'>;
 
-export const DEFAULT_SORT_ORDER: SortOrder = { sortKey: 'date', isDescending: true };
 export const DOCUMENT_BATCH_SIZE = 60;
 const RECENT_DOCUMENT_COUNT = 8;
 
@@ -26,7 +26,7 @@ export class LibraryStore {
   isSelecting = false;
   /** In selection order. */
   readonly selectedIds = observable.set<string>();
-  private sortOrder = DEFAULT_SORT_ORDER;
+  private sortOrder = SETTINGS.sortOrder.defaultValue;
   private documentLimit = DOCUMENT_BATCH_SIZE;
   private isStale = false;
   private runningRefresh: Promise<void> | null = null;

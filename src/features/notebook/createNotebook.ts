@@ -1,5 +1,6 @@
 import type { Document } from '../../domain/entities';
-import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
+import { createPaperPage } from '../../domain/paper';
+import { SETTINGS } from '../../domain/settings';
 import type { Storage } from '../../storage/Storage';
 
 type NotebookStorage = Pick<Storage, 'library' | 'settings'>;
@@ -11,7 +12,7 @@ export function createNotebook(
   folderId: string | null,
 ): Promise<Document> {
   return library.createNotebook(name, folderId, [
-    createPaperPage(settings.getSetting('paperFormat', DEFAULT_PAPER_FORMAT)),
+    createPaperPage(settings.getSetting(SETTINGS.paperFormat)),
   ]);
 }
 

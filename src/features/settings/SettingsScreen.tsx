@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { StylusMode } from '../../canvas/ToolStore';
+import { SETTINGS, TOOL_SETTINGS } from '../../domain/settings';
 import type { Storage } from '../../storage/Storage';
 import {
   Banner,
@@ -22,11 +22,10 @@ import {
   TopBar,
   useColumnStyle,
   type Property,
-  type ThemePreference,
 } from '../../ui';
 import { BackupRows } from '../backup/BackupRows';
+import { useSetting } from '../editor/useSetting';
 import { useLibraryQuery } from '../library/useLibraryQuery';
-import { useSetting } from './useSetting';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -80,9 +79,9 @@ function StorageUsage(): ReactNode {
 export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
   const styles = useStyles();
   const columnStyle = useColumnStyle();
-  const [theme, saveTheme] = useSetting<ThemePreference>('theme', 'system');
-  const [stylusMode, saveStylusMode] = useSetting<StylusMode>('stylusMode', 'automatic');
-  const [, saveHasDetectedStylus] = useSetting('hasDetectedStylus', false);
+  const [theme, saveTheme] = useSetting(SETTINGS.theme);
+  const [stylusMode, saveStylusMode] = useSetting(TOOL_SETTINGS.stylusMode);
+  const [, saveHasDetectedStylus] = useSetting(TOOL_SETTINGS.hasDetectedStylus);
   return (
     <Screen>
       <TopBar title="Settings" />

@@ -1,4 +1,5 @@
 import type { Signature } from '../../domain/entities';
+import type { Setting } from '../../domain/settings';
 
 export interface SignatureRepository {
   listSignatures(): Promise<Signature[]>;
@@ -8,7 +9,10 @@ export interface SignatureRepository {
 
 /** Values are JSON. Keys that start with "cloud." stay out of backups and snapshots. */
 export interface SettingsRepository {
-  /** Settings are loaded when the storage opens. */
+  /** Observable. The result keeps its identity until the setting changes. */
+  getSetting<Value>(setting: Setting<Value>): Value;
   getSetting<Value>(key: string, defaultValue: Value): Value;
+  /** The value applies at once, and until the next start even if the write fails. */
+  saveSetting<Value>(setting: Setting<Value>, value: NoInfer<Value>): Promise<void>;
   saveSetting(key: string, value: unknown): Promise<void>;
 }

@@ -1,3 +1,6 @@
+import { observable, runInAction } from 'mobx';
+import { z } from 'zod';
+import type { Setting } from '../../domain/settings';
 import type { Database } from '../database/Database';
 import { sql } from '../database/sql';
 import { SELECT_SETTING_ENTRIES, SELECT_SIGNATURES, upsertRecord } from '../rows/recordRows';
@@ -14,23 +17,39 @@ export function createSignatureRepository(database: Database): SignatureReposito
 }
 
 export class SqlSettingsRepository implements SettingsRepository {
-  private values = new Map<string, unknown>();
+  /** A stored value is validated when it is first read, because only its reader has the schema. */
+  private readonly entries = observable.map<string, { value: unknown; isValidated: boolean }>([], {
+    deep: false,
+  });
 
   constructor(private readonly database: Database) {}
 
+  /** Loads the settings that have no value yet: all at start-up, and those that a restore adds. */
   async loadSettings(): Promise<void> {
-    this.values = new Map(
-      await this.database.selectRows<[string, unknown]>(SELECT_SETTING_ENTRIES),
-    );
+    const rows = await this.database.selectRows<[string, unknown]>(SELECT_SETTING_ENTRIES);
+    runInAction(() => {
+      for (const [key, value] of rows) {
+        if (!this.entries.has(key)) this.entries.set(key, { value, isValidated: false });
+      }
+    });
   }
 
-  getSetting<Value>(key: string, defaultValue: Value): Value {
-    return this.values.has(key) ? (this.values.get(key) as Value) : defaultValue;
+  getSetting<Value>(setting: Setting<Value> | string, fallback?: Value): Value {
+    if (typeof setting === 'string') return (this.entries.get(setting)?.value ?? fallback) as Value;
+    const { key, schema, defaultValue } = setting;
+    const entry = this.entries.get(key);
+    if (!entry) return defaultValue;
+    if (!entry.isValidated) {
+      const result = z.safeParse(schema, entry.value);
+      entry.value = result.success ? result.data : defaultValue;
+      entry.isValidated = true;
+    }
+    return entry.value as Value;
   }
 
-  /** The value applies at once, and for this session even if the write fails. */
-  saveSetting(key: string, value: unknown): Promise<void> {
-    this.values.set(key, value);
+  saveSetting<Value>(setting: Setting<Value> | string, value: Value): Promise<void> {
+    const key = typeof setting === 'string' ? setting : setting.key;
+    runInAction(() => this.entries.set(key, { value, isValidated: true }));
     return this.database.runStatement(upsertRecord(sql`settings`, key, value));
   }
 }

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { DEFAULT_PAPER_FORMAT } from './paper';
+
+/** A stored value that `schema` rejects reads as `defaultValue`. */
+export interface Setting<Value> {
+  readonly key: string;
+  readonly schema: z.core.$ZodType<Value>;
+  readonly defaultValue: Value;
+}
+
+export type SettingValue<Definition extends Setting<unknown>> = Definition['defaultValue'];
+
+export function defineSetting<Value>(
+  key: string,
+  schema: z.core.$ZodType<Value>,
+  defaultValue: NoInfer<Value>,
+): Setting<Value> {
+  return { key, schema, defaultValue };
+}
+
+const color = z.string().regex(/^#[\da-f]{6}$/i);
+const positiveNumber = z.number().positive();
+const inkStyle = z.object({ tool: z.enum(['pen', 'marker']), color, widthPt: positiveNumber });
+
+export const TOOL_SETTINGS = {
+  pen: defineSetting('pen', inkStyle, { tool: 'pen', color: '#000000', widthPt: 1.5 }),
+  marker: defineSetting('marker', inkStyle, { tool: 'marker', color: '#ffd60a', widthPt: 14 }),
+  eraser: defineSetting(
+    'eraser',
+    z.object({
+      mode: z.enum(['stroke', 'partial']),
+      isMarkerOnly: z.boolean(),
+      radiusDp: positiveNumber,
+    }),
+    { mode: 'stroke', isMarkerOnly: false, radiusDp: 8 },
+  ),
+  stylusMode: defineSetting(
+    'stylusMode',
+    z.enum(['automatic', 'stylusOnly', 'fingerAndStylus']),
+    'automatic',
+  ),
+  hasDetectedStylus: defineSetting('hasDetectedStylus', z.boolean(), false),
+  isShapeSnapEnabled: defineSetting('isShapeSnapEnabled', z.boolean(), true),
+};
+
+export const SETTINGS = {
+  theme: defineSetting('theme', z.enum(['system', 'light', 'dark']), 'system'),
+  isNightMode: defineSetting('isNightMode', z.boolean(), false),
+  /** The last colour of each annotation type. */
+  annotationColors: defineSetting('annotationColors', z.record(z.string(), color.optional()), {}),
+  textStyle: defineSetting('textStyle', z.object({ fontSizePt: positiveNumber, color }), {
+    fontSizePt: 16,
+    color: '#000000',
+  }),
+  paperFormat: defineSetting(
+    'paperFormat',
+    z.object({
+      style: z.enum(['blank', 'lined', 'grid']),
+      size: z.enum(['a4', 'letter']),
+      orientation: z.enum(['portrait', 'landscape']),
+    }),
+    DEFAULT_PAPER_FORMAT,
+  ),
+  sortOrder: defineSetting(
+    'library.sortOrder',
+    z.object({ sortKey: z.enum(['name', 'date', 'size']), isDescending: z.boolean() }),
+    { sortKey: 'date', isDescending: true },
+  ),
+  /** Null lets the window size decide. */
+  isGrid: defineSetting('library.isGrid', z.boolean().nullable(), null),
+  encryptsWholeBackup: defineSetting('backup.encryptsAll', z.boolean(), false),
+};
