@@ -51,7 +51,8 @@ it.each([
   ['A.pdf', ['B.pdf'], 'A.pdf'],
   ['A.pdf', ['a.PDF'], 'A (2).pdf'],
   ['É.pdf', ['e\u0301.pdf', 'é (2).pdf'], 'É (3).pdf'],
-  ['A (2).pdf', ['A.pdf', 'A (2).pdf'], 'A (3).pdf'],
+  ['A (2).pdf', ['A.pdf', 'A (2).pdf'], 'A (2) (2).pdf'],
+  ['Lecture (12).pdf', ['Lecture.pdf', 'Lecture (12).pdf'], 'Lecture (12) (2).pdf'],
   ['Report (2024).pdf', ['Report (2024).pdf'], 'Report (2024) (2).pdf'],
 ])('resolveNameConflict resolves %j among %j', (name, siblingNames, expected) => {
   expect(resolveNameConflict(name, 'pdf', siblingNames)).toBe(expected);

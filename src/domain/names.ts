@@ -8,6 +8,8 @@ export type NameErrorCode = 'NAME_EMPTY' | 'NAME_HAS_SLASH' | 'NAME_TOO_LONG';
 /** In code points, including a PDF's extension. */
 export const MAX_NAME_LENGTH = 100;
 
+export const ROOT_FOLDER_NAME = 'Library';
+
 const PDF_EXTENSION = '.pdf';
 const DEFAULT_STEM = 'Untitled';
 /** File systems allow 255 bytes, and some measure the decomposed form. */
@@ -62,24 +64,25 @@ export function getNameKey(name: string): string {
   return name.toLowerCase().replaceAll('ς', 'σ').normalize('NFC');
 }
 
-/** Returns `name` without its extension and without a trailing counter such as " (2)". */
+/** Returns `name` without its extension. */
 export function getBaseName(name: string, kind: EntryKind): string {
-  // A longer number, as in "Report (2024)", is part of the title.
-  return splitName(name, kind).stem.replace(/ \([1-9]\d{0,2}\)$/, '');
+  return splitName(name, kind).stem;
 }
 
-/** Returns `name`, or on a conflict the first free one of "A (2).pdf", "A (3).pdf" and so on. */
+/**
+ * Returns `name`, or on a conflict the first unused one of "A (2).pdf", "A (3).pdf" and so on. A
+ * number that `name` ends with, as in "Lecture (12)", may be part of the title and is never changed.
+ */
 export function resolveNameConflict(
   name: string,
   kind: EntryKind,
   siblingNames: readonly string[],
 ): string {
   const siblingKeys = new Set(siblingNames.map(getNameKey));
-  const baseName = getBaseName(name, kind);
-  const { extension } = splitName(name, kind);
+  const { stem, extension } = splitName(name, kind);
   let candidate = name;
   for (let counter = 2; siblingKeys.has(getNameKey(candidate)); counter++) {
-    candidate = joinWithinLimit(baseName, ` (${counter})${extension}`);
+    candidate = joinWithinLimit(stem, ` (${counter})${extension}`);
   }
   return candidate;
 }

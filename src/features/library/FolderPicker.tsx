@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
   Banner,
@@ -11,9 +11,10 @@ import {
   spacing,
 } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
+import { describePlacements } from './describePlacements';
 import { promptForNewFolder } from './entryPrompts';
 import { listTreeRows, ROOT_ROW, type FolderTreeRow } from './folderTree';
-import { formatEntryNames, type LibraryEntry } from './libraryEntry';
+import { formatEntryNames, getParentId, type LibraryEntry } from './libraryEntry';
 import { useLibraryQuery } from './useLibraryQuery';
 
 const MAX_INDENT = 128;
@@ -40,7 +41,7 @@ export function FolderPicker({
   onDone,
 }: FolderPickerProps): ReactNode {
   const { storage } = useServices();
-  const sourceId = entries[0].type === 'folder' ? entries[0].parentId : entries[0].folderId;
+  const sourceId = getParentId(entries[0]);
   const [targetId, setTargetId] = useState(currentPathIds.at(-1) ?? null);
   const [expandedIds, setExpandedIds] = useState<readonly (string | null)[]>([
     null,
@@ -49,6 +50,8 @@ export function FolderPicker({
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const [isBusy, setIsBusy] = useState(false);
   const [isPrompting, setIsPrompting] = useState(false);
+  const [createdId, setCreatedId] = useState<string>();
+  const listRef = useRef<FlatList<FolderTreeRow>>(null);
   const { result, errorMessage } = useLibraryQuery(
     useCallback(({ library }) => listTreeRows(library, new Set(expandedIds)), [expandedIds]),
   );
@@ -57,6 +60,12 @@ export function FolderPicker({
   const indentStep = Math.min(spacing.lg, MAX_INDENT / maxDepth);
   const verbs = VERBS[operation];
   const message = failureMessage ?? errorMessage;
+  const createdIndex = rows.findIndex(({ id }) => id === createdId);
+
+  useEffect(() => {
+    if (createdIndex >= 0)
+      listRef.current?.scrollToIndex({ index: createdIndex, viewPosition: 0.5 });
+  }, [createdIndex]);
 
   function setExpanded(folderId: string | null, isExpanded: boolean): void {
     const otherIds = expandedIds.filter((id) => id !== folderId);
@@ -72,16 +81,18 @@ export function FolderPicker({
   async function createSubfolder(): Promise<void> {
     selectTarget(targetId);
     setIsPrompting(true);
-    await promptForNewFolder(storage, targetId);
+    const folderId = await promptForNewFolder(storage, targetId);
     setIsPrompting(false);
+    if (folderId === null) return;
+    setTargetId(folderId);
+    setCreatedId(folderId);
   }
 
   async function applyOperation(): Promise<void> {
     setIsBusy(true);
     try {
-      if (operation === 'move') await storage.library.moveEntries(entries, targetId);
-      else await storage.library.copyEntries(entries, targetId);
-      showToast(`${verbs.past} ${formatEntryNames(entries)}`);
+      const placements = await storage.library[`${operation}Entries`](entries, targetId);
+      showToast(describePlacements(verbs.past, entries, placements));
       onDone();
     } catch (error) {
       setFailureMessage(describeError(error));
@@ -144,7 +155,12 @@ export function FolderPicker({
       }
     >
       <FlatList
+        ref={listRef}
         data={rows}
+        // A new row has not been measured yet.
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listRef.current?.scrollToOffset({ offset: (index - 1) * averageItemLength })
+        }
         keyExtractor={(row) => row.id ?? 'root'}
         renderItem={renderRow}
         contentContainerStyle={styles.list}

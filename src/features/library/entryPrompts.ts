@@ -1,28 +1,53 @@
+import type { Folder } from '../../domain/entities';
+import { getBaseName, repairName } from '../../domain/names';
 import type { Storage } from '../../storage/Storage';
 import { TRASH_RETENTION_DAYS } from '../../storage/api/trash';
 import { formatCount, showConfirmDialog, showError, showTextDialog, showToast } from '../../ui';
-import { formatEntryNames, type LibraryEntry } from './libraryEntry';
+import { describePlacements } from './describePlacements';
+import { formatEntryNames, getParentId, type LibraryEntry } from './libraryEntry';
 
-export async function promptForNewFolder(
+/** Reports the stored name when a conflict made it differ from `requestedName`. */
+async function reportNameConflict(
   { library }: Storage,
-  parentId: string | null,
+  requestedName: string,
+  { name, parentId }: Pick<Folder, 'name' | 'parentId'>,
 ): Promise<void> {
+  if (name === requestedName) return;
+  const folderName = await library.getFolderName(parentId);
+  showToast(`Named “${name}”, because ${folderName} already has “${requestedName}”`);
+}
+
+/** Resolves to the new folder's ID, or to null on cancel. */
+export async function promptForNewFolder(
+  storage: Storage,
+  parentId: string | null,
+): Promise<string | null> {
+  let folderId: string | null = null;
   await showTextDialog({
     title: 'New folder',
     label: 'Name',
     confirmLabel: 'Create',
-    onSubmit: async (name) => void (await library.createFolder(name, parentId)),
+    async onSubmit(name) {
+      const folder = await storage.library.createFolder(name, parentId);
+      folderId = folder.id;
+      await reportNameConflict(storage, repairName(name, 'folder'), folder);
+    },
   });
+  return folderId;
 }
 
 /** Resolves to false on cancel. */
-export async function promptForRename({ library }: Storage, entry: LibraryEntry): Promise<boolean> {
-  const isPdf = entry.type === 'document' && entry.kind === 'pdf';
+export async function promptForRename(storage: Storage, entry: LibraryEntry): Promise<boolean> {
+  const kind = entry.type === 'folder' ? entry.type : entry.kind;
   const newName = await showTextDialog({
     title: 'Rename',
     label: 'Name',
-    initialValue: isPdf ? entry.name.replace(/\.pdf$/, '') : entry.name,
-    onSubmit: async (name) => void (await library.renameEntry(entry, name)),
+    initialValue: getBaseName(entry.name, kind),
+    async onSubmit(typedName) {
+      const name = await storage.library.renameEntry(entry, typedName);
+      const parentId = getParentId(entry);
+      await reportNameConflict(storage, repairName(typedName, kind), { name, parentId });
+    },
   });
   return newName !== null;
 }
@@ -61,11 +86,10 @@ export async function promptForDeletion(
   });
   if (!isConfirmed) return false;
   await storage.trash.trashEntries(entries);
+  const restoreEntries = async (): Promise<void> =>
+    showToast(describePlacements('Restored', entries, await storage.trash.restoreEntries(entries)));
   showToast('Moved to the trash', {
-    action: {
-      label: 'Restore',
-      onPress: () => void storage.trash.restoreEntries(entries).catch(showError),
-    },
+    action: { label: 'Restore', onPress: () => void restoreEntries().catch(showError) },
   });
   return true;
 }

@@ -6,7 +6,7 @@ export type DocumentEntry = Document & { readonly type: 'document' };
 /** Also usable as an `EntryRef`. */
 export type LibraryEntry = FolderEntry | DocumentEntry;
 
-export const ROOT_FOLDER_NAME = 'Library';
+export { ROOT_FOLDER_NAME } from '../../domain/names';
 
 export function createFolderEntry(folder: Omit<FolderEntry, 'type'>): FolderEntry {
   return { ...folder, type: 'folder' };
@@ -14,6 +14,10 @@ export function createFolderEntry(folder: Omit<FolderEntry, 'type'>): FolderEntr
 
 export function createDocumentEntry(document: Document): DocumentEntry {
   return { ...document, type: 'document' };
+}
+
+export function getParentId(entry: LibraryEntry): string | null {
+  return entry.type === 'folder' ? entry.parentId : entry.folderId;
 }
 
 export function formatEntryKind(entry: LibraryEntry): string {

@@ -6,7 +6,8 @@ import { TRASH_RETENTION_DAYS, type TrashEntry } from '../../storage/api/trash';
 import {
   Button,
   EmptyState,
-  formatDate,
+  formatCount,
+  formatDateTime,
   hideToast,
   IconButton,
   ListRow,
@@ -32,8 +33,21 @@ function listTrashEntries({ trash }: Storage): Promise<TrashEntry[]> {
 }
 
 async function restoreEntry({ trash }: Storage, entry: TrashEntry): Promise<void> {
-  await trash.restoreEntries([entry]);
-  showToast(`Restored “${entry.name}”`);
+  const [{ name, folderName, pageIndex }] = await trash.restoreEntries([entry]);
+  const renaming = name === entry.name ? '' : ` as “${name}”`;
+  showToast(
+    pageIndex === undefined
+      ? `Restored “${entry.name}” to ${folderName}${renaming}`
+      : `Restored as page ${pageIndex + 1} of “${name}” in ${folderName}`,
+  );
+}
+
+function describeEntry({ kind, childCount, folderName, deletedAt }: TrashEntry): string {
+  const isLocked = kind === 'pdf' && childCount === 0;
+  const content = isLocked
+    ? 'Locked'
+    : formatCount(childCount, kind === 'folder' ? 'file' : 'page');
+  return `${content} · From ${folderName}\n${formatDateTime(deletedAt)}`;
 }
 
 async function confirmPurge({ trash }: Storage, entries: readonly TrashEntry[]): Promise<boolean> {
@@ -42,9 +56,13 @@ async function confirmPurge({ trash }: Storage, entries: readonly TrashEntry[]):
     linkingDocuments.length > 0
       ? `Handwritten pages will disappear from ${formatEntryNames(linkingDocuments)}. `
       : '';
+  // The notebook of a deleted page keeps its recordings.
+  const contentWarning = entries.every(({ kind }) => kind === 'page')
+    ? ''
+    : 'Notes and recordings are deleted too. ';
   return showConfirmDialog({
     title: `Delete ${formatEntryNames(entries)} forever?`,
-    message: `${linkWarning}Notes and recordings are deleted too. This can’t be undone.`,
+    message: `${linkWarning}${contentWarning}This can’t be undone.`,
     confirmLabel: 'Delete forever',
     isDestructive: true,
   });
@@ -65,9 +83,9 @@ function TrashList({ entries, onPurge }: TrashListProps): ReactNode {
   const renderEntry = ({ item: entry }: { item: TrashEntry }): ReactElement => (
     <ListRow
       testID="trash-item"
-      icon={entry.kind}
+      icon={entry.kind === 'page' ? 'notebook' : entry.kind}
       title={entry.name}
-      subtitle={`Deleted ${formatDate(entry.deletedAt)}`}
+      subtitle={describeEntry(entry)}
       style={styles.spaced}
       actions={
         <>

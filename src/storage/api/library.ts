@@ -18,6 +18,12 @@ export interface EntryRef {
   readonly id: string;
 }
 
+/** Where an operation left an entry, after any name conflict was resolved. */
+export interface Placement {
+  readonly name: string;
+  readonly folderName: string;
+}
+
 export interface DocumentQuery {
   readonly sortKey: 'name' | 'date' | 'size';
   readonly isDescending: boolean;
@@ -42,6 +48,8 @@ export interface LibraryRepository {
   listFolders(parentId: string | null): Promise<(Folder & { fileCount: number })[]>;
   /** From the outermost ancestor to the folder itself. */
   getFolderPath(folderId: string): Promise<Folder[]>;
+  /** `ROOT_FOLDER_NAME` for a null `folderId`. */
+  getFolderName(folderId: string | null): Promise<string>;
   countDescendantFiles(folderId: string): Promise<number>;
   getDocumentStatistics(
     documentId: string,
@@ -53,8 +61,8 @@ export interface LibraryRepository {
   createPdf(pdf: NewPdf): Promise<Document>;
   /** Returns the stored name. */
   renameEntry(entry: EntryRef, name: string): Promise<string>;
-  moveEntries(entries: readonly EntryRef[], folderId: string | null): Promise<void>;
-  copyEntries(entries: readonly EntryRef[], folderId: string | null): Promise<void>;
+  moveEntries(entries: readonly EntryRef[], folderId: string | null): Promise<Placement[]>;
+  copyEntries(entries: readonly EntryRef[], folderId: string | null): Promise<Placement[]>;
   /** Sets `lastOpenedAt`, and the reading position unless it is null. */
   saveReadingPosition(documentId: string, position: ReadingPosition | null): Promise<void>;
 }

@@ -1,12 +1,22 @@
 import type { Document } from '../../domain/entities';
-import type { EntryRef } from './library';
+import type { EntryRef, Placement } from './library';
 
 export const TRASH_RETENTION_DAYS = 30;
 
 export interface TrashEntry extends EntryRef {
   readonly name: string;
-  readonly kind: Document['kind'] | 'folder';
+  /** A `page` was deleted from a notebook. */
+  readonly kind: Document['kind'] | 'folder' | 'page';
+  /** The folder that it was deleted from. */
+  readonly folderName: string;
+  /** A document's pages, or the documents that were deleted with a folder. */
+  readonly childCount: number;
   readonly deletedAt: number;
+}
+
+/** For a restored page, the placement of its notebook and its index there. */
+export interface RestoredPlacement extends Placement {
+  readonly pageIndex?: number;
 }
 
 export interface TrashRepository {
@@ -17,10 +27,13 @@ export interface TrashRepository {
    * linked to a notebook within `entries`.
    */
   listLinkingDocuments(entries: readonly EntryRef[]): Promise<Document[]>;
-  /** A handwritten insert still opens its notebook while that is in the trash. */
+  /** A handwritten insert keeps its link to a notebook that is in the trash. */
   trashEntries(entries: readonly EntryRef[]): Promise<void>;
-  /** An entry whose folder is no longer in the library returns to the root. */
-  restoreEntries(entries: readonly EntryRef[]): Promise<void>;
+  /**
+   * An entry whose folder is no longer in the library returns to the root. A page returns into its
+   * notebook, which also leaves the trash.
+   */
+  restoreEntries(entries: readonly EntryRef[]): Promise<RestoredPlacement[]>;
   /** Also removes the handwritten inserts that link to a purged notebook. */
   purgeEntries(entries: readonly EntryRef[]): Promise<void>;
   /** Runs at start-up. A notebook that another document links to does not expire. */

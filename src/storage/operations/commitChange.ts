@@ -1,10 +1,11 @@
-import type { ChangeSet } from '../../domain/changeSet';
+import { applyPageChanges, type ChangeSet, type IndexedPage } from '../../domain/changeSet';
 import type { PageItem } from '../../domain/pageItems';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import { sumItemSizes } from '../rows/documentRows';
 import { deleteItems, insertItems, readPageKey } from '../rows/itemRows';
 import { readPages, replacePages } from '../rows/pageRows';
+import { deleteTrashedPages, trashPages } from './trashedPages';
 
 function groupByPageId(items: readonly PageItem[]): Map<string, PageItem[]> {
   const groups = new Map<string, PageItem[]>();
@@ -16,17 +17,13 @@ function groupByPageId(items: readonly PageItem[]): Map<string, PageItem[]> {
   return groups;
 }
 
-async function applyPageChanges(
-  session: Session,
-  documentId: string,
-  { insertedPages = [], removedPages = [] }: ChangeSet,
-): Promise<void> {
-  if (insertedPages.length + removedPages.length === 0) return;
-  const oldPages = await readPages(session, documentId);
-  const removedIds = new Set(removedPages.map(({ page }) => page.id));
-  const newPages = oldPages.filter((page) => !removedIds.has(page.id));
-  for (const { page, pageIndex } of insertedPages) newPages.splice(pageIndex, 0, page);
-  await replacePages(session, documentId, oldPages, newPages);
+/** Returns `pages` without those that are in `excludedPages`. */
+function subtractPages(
+  pages: readonly IndexedPage[],
+  excludedPages: readonly IndexedPage[],
+): IndexedPage[] {
+  const excludedIds = new Set(excludedPages.map(({ page }) => page.id));
+  return pages.filter(({ page }) => !excludedIds.has(page.id));
 }
 
 export async function commitChange(
@@ -34,15 +31,26 @@ export async function commitChange(
   documentId: string,
   change: ChangeSet,
 ): Promise<void> {
+  const { insertedPages = [], removedPages = [] } = change;
+  const deletedPages = subtractPages(removedPages, insertedPages);
+  await trashPages(
+    session,
+    documentId,
+    deletedPages.filter((page) => !('isCreated' in page)),
+  );
   for (const [pageId, items] of groupByPageId(change.removed)) {
     await deleteItems(session, await readPageKey(session, documentId, pageId), items);
   }
-  await applyPageChanges(session, documentId, change);
+  if (insertedPages.length + removedPages.length > 0) {
+    const oldPages = await readPages(session, documentId);
+    await replacePages(session, documentId, oldPages, applyPageChanges(oldPages, change));
+  }
   // Rejects for a missing page, whose items `insertItems` would skip.
   for (const pageId of groupByPageId(change.added).keys()) {
     await readPageKey(session, documentId, pageId);
   }
   await insertItems(session, change.added);
+  await deleteTrashedPages(session, documentId, insertedPages);
   const sizeChange = sql`${sumItemSizes(change.added)} - ${sumItemSizes(change.removed)}`;
   await session.runStatement(sql`
     UPDATE documents SET modified_at = ${Date.now()}, revision = revision + 1,

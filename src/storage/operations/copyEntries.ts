@@ -5,11 +5,13 @@ import { sql } from '../database/sql';
 import { readDocument, SELECT_DOCUMENTS } from '../rows/documentRows';
 import { readEntry } from '../rows/entryRows';
 import { assertValidTarget, buildFolder, insertFolder } from '../rows/folderRows';
-import type { EntryRef } from '../api/library';
+import { readPlacements } from '../rows/placementRows';
+import type { EntryRef, Placement } from '../api/library';
 import { copyDocuments, type DocumentCopy } from './copyContent';
 
+/** The copy is outside the trash even if `source`, a linked notebook, is in it. */
 function buildCopy(source: Document, folderId: string | null): DocumentCopy {
-  const times = { createdAt: Date.now(), lastOpenedAt: null };
+  const times = { createdAt: Date.now(), lastOpenedAt: null, deletedAt: null };
   return { ...source, ...times, sourceId: source.id, id: createId(), folderId };
 }
 
@@ -17,21 +19,23 @@ function buildCopy(source: Document, folderId: string | null): DocumentCopy {
 async function copyFolderTree(
   session: Session,
   folderId: string,
+  copyId: string,
   parentId: string | null,
 ): Promise<DocumentCopy[]> {
   const copies: DocumentCopy[] = [];
   // A breadth-first queue: the loop also visits the folders that it appends.
-  const queue = [{ id: folderId, parentId }];
-  for (const { id, parentId } of queue) {
+  const queue = [{ id: folderId, copyId, parentId }];
+  for (const { id, copyId, parentId } of queue) {
     const { name } = await readEntry(session, { type: 'folder', id });
-    const folder = await insertFolder(session, buildFolder(name, parentId));
+    await insertFolder(session, { ...buildFolder(name, parentId), id: copyId });
     const isChild = sql`parent_id = ${id} AND deleted_at IS NULL`;
     const documents = await session.selectRows<Document>(sql`${SELECT_DOCUMENTS} WHERE ${isChild}`);
-    for (const document of documents) copies.push(buildCopy(document, folder.id));
+    for (const document of documents) copies.push(buildCopy(document, copyId));
     const childIds = await session.selectRows<string>(
       sql`SELECT json_quote(id) FROM folders WHERE ${isChild}`,
     );
-    for (const childId of childIds) queue.push({ id: childId, parentId: folder.id });
+    for (const childId of childIds)
+      queue.push({ id: childId, copyId: createId(), parentId: copyId });
   }
   return copies;
 }
@@ -63,17 +67,19 @@ export async function copyEntries(
   session: Session,
   entries: readonly EntryRef[],
   folderId: string | null,
-): Promise<void> {
+): Promise<Placement[]> {
   await assertValidTarget(session, entries, folderId);
+  const copyIds = entries.map(() => createId());
   const copyLists: DocumentCopy[][] = [];
-  for (const { type, id } of entries) {
+  for (const [index, { type, id }] of entries.entries()) {
     copyLists.push(
       type === 'folder'
-        ? await copyFolderTree(session, id, folderId)
-        : [buildCopy(await readDocument(session, id), folderId)],
+        ? await copyFolderTree(session, id, copyIds[index], folderId)
+        : [{ ...buildCopy(await readDocument(session, id), folderId), id: copyIds[index] }],
     );
   }
   const copies = copyLists.flat();
   await copyDocuments(session, copies);
   await relinkNotebooks(session, copies);
+  return readPlacements(session, copyIds);
 }

@@ -15,6 +15,7 @@ import {
   selectSubtreeIds,
 } from '../rows/folderRows';
 import { buildPdfPages } from '../rows/pageRows';
+import { readPlacements, selectFolderName } from '../rows/placementRows';
 import type { LibraryRepository } from '../api/library';
 import { requireRow } from '../StorageError';
 import type { StorageContext } from './StorageContext';
@@ -57,6 +58,11 @@ export function createLibraryRepository({
         ORDER BY sort_key`),
 
     getFolderPath: (folderId) => database.runTask((session) => readFolderPath(session, folderId)),
+
+    getFolderName: (folderId) =>
+      database.runTask((session) =>
+        session.selectJoinedText(sql`SELECT ${selectFolderName(folderId)}`, ''),
+      ),
 
     countDescendantFiles: (folderId) =>
       database.selectNumber(
@@ -107,6 +113,10 @@ export function createLibraryRepository({
         for (const entryRef of entryRefs) {
           await updateEntry(session, { ...(await readEntry(session, entryRef)), parentId });
         }
+        return readPlacements(
+          session,
+          entryRefs.map(({ id }) => id),
+        );
       }),
 
     copyEntries: (entryRefs, folderId) =>

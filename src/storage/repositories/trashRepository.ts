@@ -1,21 +1,34 @@
 import type { Database } from '../database/Database';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
+import { restoreTrashedPage } from '../operations/trashedPages';
 import { SELECT_DOCUMENTS } from '../rows/documentRows';
 import { ENTRY_TABLES, readEntry, updateEntry, type Entry } from '../rows/entryRows';
 import { readFolderPath, resolveParentId, selectSubtreeIds } from '../rows/folderRows';
-import { TRASH_RETENTION_DAYS, type TrashEntry, type TrashRepository } from '../api/trash';
+import { readPlacements, selectFolderName } from '../rows/placementRows';
+import {
+  TRASH_RETENTION_DAYS,
+  type RestoredPlacement,
+  type TrashEntry,
+  type TrashRepository,
+} from '../api/trash';
 import type { EntryRef } from '../api/library';
 
 const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
-function selectTrashEntries(deletedBefore: number): Query {
-  const isEntry = sql`trash_root_id > '' AND trash_root_id = id AND deleted_at < ${deletedBefore}`;
+function selectTrashEntries(condition: Query): Query {
+  const isEntry = sql`trash_root_id > '' AND trash_root_id = id AND ${condition}`;
+  const columns = sql`id, name, parent_id, deleted_at`;
   return sql`
-    SELECT json_object('type', type, 'id', id, 'name', name, 'kind', kind, 'deletedAt', deleted_at)
+    SELECT json_object('type', type, 'id', id, 'name', name, 'kind', kind, 'deletedAt', deleted_at,
+      'childCount', child_count, 'folderName', ${selectFolderName(sql`entry.parent_id`)})
     FROM (
-      SELECT 'document' AS type, id, name, kind, deleted_at FROM documents WHERE ${isEntry}
-      UNION ALL SELECT 'folder', id, name, 'folder', deleted_at FROM folders WHERE ${isEntry})
+      SELECT ${columns}, 'document' AS type, iif(page_origin IS NULL, kind, 'page') AS kind,
+        page_count AS child_count
+      FROM documents WHERE ${isEntry}
+      UNION ALL SELECT ${columns}, 'folder', 'folder',
+        (SELECT count(*) FROM documents WHERE trash_root_id = folders.id)
+      FROM folders WHERE ${isEntry}) AS entry
     ORDER BY deleted_at DESC, name`;
 }
 
@@ -36,7 +49,7 @@ async function trashEntry(session: Session, { type, id }: EntryRef, now: number)
   }
 }
 
-async function restoreEntries(session: Session, entryRefs: readonly EntryRef[]): Promise<void> {
+async function clearTrashState(session: Session, entryRefs: readonly EntryRef[]): Promise<void> {
   // Outer entries return first, so an entry restored together with its folder returns into it.
   const entries: (Entry & { depth: number })[] = [];
   for (const entryRef of entryRefs) {
@@ -53,6 +66,23 @@ async function restoreEntries(session: Session, entryRefs: readonly EntryRef[]):
         WHERE trash_root_id = ${entry.id} OR id = ${entry.id}`);
     }
   }
+}
+
+async function restoreEntries(
+  session: Session,
+  entryRefs: readonly EntryRef[],
+): Promise<RestoredPlacement[]> {
+  const targets: (EntryRef & { pageIndex?: number })[] = [];
+  for (const { type, id } of entryRefs) {
+    const page = await restoreTrashedPage(session, id);
+    targets.push({ type, id: page?.notebookId ?? id, pageIndex: page?.pageIndex });
+  }
+  await clearTrashState(session, targets);
+  const placements = await readPlacements(
+    session,
+    targets.map(({ id }) => id),
+  );
+  return targets.map(({ pageIndex }, index) => ({ ...placements[index], pageIndex }));
 }
 
 /** Makes each notebook within `entries` that a surviving document links to its own trash entry. */
@@ -91,7 +121,7 @@ export function createTrashRepository(
   erasePurgedContent: () => Promise<void>,
 ): TrashRepository {
   return {
-    listEntries: () => database.selectRows(selectTrashEntries(Number.MAX_SAFE_INTEGER)),
+    listEntries: () => database.selectRows(selectTrashEntries(sql`true`)),
 
     listLinkingDocuments: (entries) =>
       database.selectRows(sql`
@@ -120,7 +150,9 @@ export function createTrashRepository(
     },
 
     async purgeExpiredEntries() {
-      const query = selectTrashEntries(Date.now() - RETENTION_MS);
+      const query = selectTrashEntries(
+        sql`max(deleted_at, coalesce(imported_at, 0)) < ${Date.now() - RETENTION_MS}`,
+      );
       const entries = await database.selectRows<TrashEntry>(query);
       if (entries.length === 0) return;
       await database.changeLibrary(async (session) => {

@@ -1,0 +1,146 @@
+/** A deleted notebook page is kept as a trashed notebook of one page, with a `page_origin`. */
+import type { IndexedPage } from '../../domain/changeSet';
+import type { Page } from '../../domain/entities';
+import { assertPageCount } from '../../domain/limits';
+import type { Session } from '../database/Session';
+import { sql, type Query } from '../database/sql';
+import {
+  buildDocument,
+  findDocument,
+  insertDocuments,
+  readDocument,
+  recomputeTotals,
+} from '../rows/documentRows';
+import { HAS_ITEMS } from '../rows/itemRows';
+import { createPageIds, readPages, replacePages, upsertPages } from '../rows/pageRows';
+import { copyClips, copyPageContent } from './copyContent';
+
+export interface PageOrigin {
+  readonly notebookId: string;
+  readonly pageId: string;
+  /** The page's index among the notebook's pages, counting its other trashed pages too. */
+  readonly slotIndex: number;
+  readonly previousPageId: string | null;
+  readonly nextPageId: string | null;
+}
+
+function matchTrashedPages(notebookId: string): Query {
+  return sql`page_origin IS NOT NULL AND page_origin ->> 'notebookId' = ${notebookId}`;
+}
+
+function listSlotIndexes(session: Session, notebookId: string): Promise<number[]> {
+  return session.selectRows(sql`
+    SELECT page_origin ->> 'slotIndex' FROM documents WHERE ${matchTrashedPages(notebookId)} ORDER BY 1`);
+}
+
+async function trashPage(session: Session, notebookId: string, pageId: string): Promise<void> {
+  const { name, folderId } = await readDocument(session, notebookId);
+  const pages = await readPages(session, notebookId);
+  const pageIndex = pages.findIndex(({ id }) => id === pageId);
+  let slotIndex = pageIndex;
+  for (const otherIndex of await listSlotIndexes(session, notebookId)) {
+    if (otherIndex <= slotIndex) slotIndex++;
+  }
+  const origin: PageOrigin = {
+    notebookId,
+    pageId,
+    slotIndex,
+    previousPageId: pages[pageIndex - 1]?.id ?? null,
+    nextPageId: pages[pageIndex + 1]?.id ?? null,
+  };
+  const copy = buildDocument({
+    name: `Page ${pageIndex + 1} of ${name}`,
+    folderId,
+    fileId: null,
+    encrypted: false,
+  });
+  const page = { ...pages[pageIndex], id: createPageIds(1)[0] };
+  await insertDocuments(session, [{ ...copy, deletedAt: copy.createdAt, trashRootId: copy.id }]);
+  await upsertPages(session, copy.id, [{ page, pageIndex: 0 }]);
+  await copyPageContent(session, [[pageId, page.id]]);
+  await copyClips(session, [[notebookId, copy.id]], 'linked');
+  // The file of a running recording is about to be replaced. The strokes keep their link to it.
+  await session.runStatement(
+    sql`DELETE FROM clips WHERE document_id = ${copy.id} AND duration_ms IS NULL`,
+  );
+  await session.runStatement(
+    sql`UPDATE documents SET page_origin = ${origin} WHERE id = ${copy.id}`,
+  );
+  await recomputeTotals(session, copy.id);
+}
+
+function selectPageIds(pages: readonly IndexedPage[]): Query {
+  return sql`SELECT value FROM json_each(${pages.map(({ page }) => page.id)})`;
+}
+
+/** Copies those of `pages` that have content to the trash. Call it before their deletion. */
+export async function trashPages(
+  session: Session,
+  notebookId: string,
+  pages: readonly IndexedPage[],
+): Promise<void> {
+  if (pages.length === 0) return;
+  const pageIds = await session.selectRows<string>(sql`
+    SELECT json_quote(id) FROM pages
+    WHERE id IN (${selectPageIds(pages)}) AND document_id = ${notebookId} AND ${HAS_ITEMS}
+    ORDER BY page_index DESC`);
+  for (const pageId of pageIds) await trashPage(session, notebookId, pageId);
+}
+
+/** Deletes the trash entries of `pages`, whose deletion has been undone. */
+export async function deleteTrashedPages(
+  session: Session,
+  notebookId: string,
+  pages: readonly IndexedPage[],
+): Promise<void> {
+  if (pages.length === 0) return;
+  await session.runStatement(sql`
+    DELETE FROM documents
+    WHERE ${matchTrashedPages(notebookId)} AND page_origin ->> 'pageId' IN (${selectPageIds(pages)})`);
+}
+
+/** The former neighbours correct the index for pages that were inserted or moved since. */
+function findInsertionIndex(
+  { slotIndex, previousPageId, nextPageId }: PageOrigin,
+  pages: readonly Page[],
+  slotIndexes: readonly number[],
+): number {
+  const estimatedIndex = slotIndex - slotIndexes.filter((index) => index < slotIndex).length;
+  const minIndex = pages.findIndex(({ id }) => id === previousPageId) + 1;
+  const nextIndex = pages.findIndex(({ id }) => id === nextPageId);
+  return Math.max(minIndex, Math.min(estimatedIndex, nextIndex < 0 ? pages.length : nextIndex));
+}
+
+/**
+ * Moves a trashed page back into its notebook. Returns null if `documentId` is another kind of
+ * entry, or if the notebook was purged: the entry then becomes an ordinary notebook.
+ */
+export async function restoreTrashedPage(
+  session: Session,
+  documentId: string,
+): Promise<{ notebookId: string; pageIndex: number } | null> {
+  const origin = await session.selectRow<PageOrigin>(
+    sql`SELECT page_origin FROM documents WHERE id = ${documentId}`,
+  );
+  if (!origin) return null;
+  const { notebookId } = origin;
+  await session.runStatement(sql`UPDATE documents SET page_origin = NULL WHERE id = ${documentId}`);
+  if ((await findDocument(session, notebookId))?.kind !== 'notebook') return null;
+  const pages = await readPages(session, notebookId);
+  assertPageCount(pages.length + 1);
+  const pageIndex = findInsertionIndex(origin, pages, await listSlotIndexes(session, notebookId));
+  // The page keeps the ID of its copy, so an undo of the deletion cannot collide with it.
+  const restoredPages = await readPages(session, documentId);
+  await session.runStatement(
+    sql`UPDATE pages SET document_id = ${notebookId} WHERE document_id = ${documentId}`,
+  );
+  const newPages = [...pages.slice(0, pageIndex), ...restoredPages, ...pages.slice(pageIndex)];
+  await replacePages(session, notebookId, pages, newPages);
+  await copyClips(session, [[documentId, notebookId]], 'all');
+  await session.runStatement(sql`DELETE FROM documents WHERE id = ${documentId}`);
+  await session.runStatement(
+    sql`UPDATE documents SET modified_at = ${Date.now()} WHERE id = ${notebookId}`,
+  );
+  await recomputeTotals(session, notebookId);
+  return { notebookId, pageIndex };
+}
