@@ -4,6 +4,8 @@ import type { PageItem } from './pageItems';
 export interface IndexedPage {
   readonly page: Page;
   readonly pageIndex: number;
+  /** Set by the change that creates the page. Its inverse puts nothing in the trash. */
+  readonly isCreated?: boolean;
 }
 
 /**

@@ -1,7 +1,9 @@
+import { autorun } from 'mobx';
+import { SETTINGS } from '../../domain/settings';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import { openStorage } from '../../storage/openStorage';
-import { setThemePreference, type ThemePreference } from '../../ui';
+import { setThemePreference } from '../../ui';
 import { startAudioServices } from '../audio/startAudioServices';
 import { PdfSessions } from '../pdfSession/PdfSessions';
 import { showPasswordPrompt } from '../pdfSession/showPasswordPrompt';
@@ -16,7 +18,7 @@ export async function openServices(
   const storage = await openStorage(platformServices);
   const pdfSessions = new PdfSessions(storage, pdfEngine, showPasswordPrompt);
   const services = { ...platformServices, storage, pdfEngine, pdfSessions };
-  setThemePreference(storage.settings.getSetting<ThemePreference>('theme', 'system'));
+  autorun(() => setThemePreference(storage.settings.getSetting(SETTINGS.theme)));
   startLibraryIndexing(services);
   return { ...services, ...startAudioServices(services) };
 }
