@@ -82,3 +82,5 @@ export function toggleOption(field: FormField, value: string, optionValue: strin
 export function maskPassword(password: string): string {
   return '•'.repeat([...password].length);
 }
+
+export type Form = FormField[];

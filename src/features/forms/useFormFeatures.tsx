@@ -1,6 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import { PdfError } from '../../pdf/rpc/types';
-import { showError, showToast, useBackHandler } from '../../ui';
+import { showError, useBackHandler } from '../../ui';
 import type { ReaderFeature } from '../reader/ReaderFeature';
 import type { ReaderStore } from '../reader/ReaderStore';
 import { useServices } from '../shell/ServicesContext';
@@ -9,9 +8,7 @@ import { createDrawingExtension, createInputExtension } from './formExtensions';
 import { FormStore } from './FormStore';
 
 function reportLoadError(error: unknown): void {
-  const isTooLarge = error instanceof PdfError && error.code === 'FILE_TOO_LARGE';
-  if (isTooLarge) showToast('This PDF is too large for its form to be filled in.');
-  else showError(error, 'Couldn’t read the form');
+  showError(error, 'Couldn’t read the form');
 }
 
 /**

@@ -3,6 +3,7 @@ import {
   isButtonField,
   joinOptionValues,
   MAX_FIELD_LENGTH,
+  type Form,
   type FormField,
   type FormOption,
   type FormWidget,
@@ -146,4 +147,9 @@ export function readForm({ catalog, pages }: Pick<SourceFile, 'catalog' | 'pages
   return lockCoveredFields(
     [...groups.values()].map(({ type, sources }) => ({ field: readField(sources, type), sources })),
   );
+}
+
+/** Returns the form of `file` as a JSON value. */
+export function describeForm(file: Pick<SourceFile, 'catalog' | 'pages'>): Form {
+  return readForm(file).map(({ field }) => field);
 }
