@@ -1,5 +1,6 @@
 import {
   BlendMode,
+  ClipOp,
   PathVerb,
   Skia,
   type SkCanvas,
@@ -8,8 +9,9 @@ import {
   type SkPath,
 } from '@shopify/react-native-skia';
 import { LRUCache } from 'lru-cache';
-import { clampValue } from '../../domain/geometry';
+import { clampValue, type Rect } from '../../domain/geometry';
 import type { Contour } from '../../domain/ink/contour';
+import { getDarkRegionColor } from '../../domain/darkRegionColor';
 import { getInkOpacity, type InkPath, type InkStyle } from '../../domain/ink/inkPath';
 import { buildStrokeOutline } from '../../domain/ink/outline';
 
@@ -88,6 +90,37 @@ export function getTintColor(color: string, opacity: number): SkColor {
   const tint = Skia.Color(color);
   for (let channel = 0; channel < 3; channel++) tint[channel] = 1 - opacity * (1 - tint[channel]);
   return tint;
+}
+
+export function clipToRects(canvas: SkCanvas, rects: readonly Rect[]): void {
+  'worklet';
+  const builder = Skia.PathBuilder.Make();
+  for (const rect of rects) builder.addRect(rect);
+  const path = builder.detach();
+  canvas.clipPath(path, ClipOp.Intersect, false);
+  path.dispose();
+  builder.dispose();
+}
+
+/** Draws the second pass of a marker or highlight, which lightens `darkRegions`. */
+export function drawDarkRegionPass(
+  canvas: SkCanvas,
+  darkRegions: readonly Rect[],
+  { color, blendMode }: { color: string; blendMode: BlendMode },
+  drawShape: (paint: SkPaint) => void,
+): void {
+  'worklet';
+  if (darkRegions.length === 0) return;
+  const paint = Skia.Paint();
+  const channels = Skia.Color(color);
+  channels.set(getDarkRegionColor(channels));
+  paint.setColor(channels);
+  paint.setBlendMode(blendMode);
+  canvas.save();
+  clipToRects(canvas, darkRegions);
+  drawShape(paint);
+  canvas.restore();
+  paint.dispose();
 }
 
 /** Each step of an eraser redraws mostly the same neighbouring strokes. */

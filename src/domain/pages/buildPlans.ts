@@ -47,6 +47,7 @@ export function buildExtractPlan(
   return {
     sourceDocumentIds: [document.id],
     pages: indexes.map((index) => pages[index]),
+    shouldRemoveAttachments: true,
     target: { type: 'create', name: appendToName(document, suffix), folderId: document.folderId },
   };
 }

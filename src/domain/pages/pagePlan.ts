@@ -15,6 +15,8 @@ export type PlannedPage =
 export interface PagePlan {
   readonly sourceDocumentIds: readonly string[];
   readonly pages: readonly PlannedPage[];
+  /** A file attached to the document can hold the content of any of its pages. */
+  readonly shouldRemoveAttachments?: boolean;
   /** `replace` rewrites the only source; `create` leaves the sources unchanged. */
   readonly target:
     | { readonly type: 'replace' }

@@ -1,5 +1,4 @@
 import type { Document } from '../../domain/entities';
-import { MAX_EDIT_SIZE_BYTES } from '../../domain/limits';
 import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { WriteJob } from '../../pdf/rpc/writeJob';
@@ -72,8 +71,7 @@ async function buildExportJob(
   if (options.content === 'original') return { type: 'decrypted', source };
   const mode = isForPrint ? 'print' : options.content;
   const job = await buildAnnotatedJob(storage, document.id, { source, mode }, options);
-  const canFlattenEmbeddedMarks = mode !== 'notes' && document.sizeBytes <= MAX_EDIT_SIZE_BYTES;
-  return job.pages.length > 0 || canFlattenEmbeddedMarks || needsDecryption ? job : null;
+  return job.pages.length > 0 || mode !== 'notes' ? job : null;
 }
 
 function writePdf(

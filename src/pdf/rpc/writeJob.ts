@@ -1,4 +1,5 @@
 import type { PaperStyle } from '../../domain/entities';
+import type { Rect } from '../../domain/geometry';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { PageItem } from '../../domain/pageItems';
 import type { PlannedPage } from '../../domain/pages/pagePlan';
@@ -18,6 +19,8 @@ interface StoredNotebookPage extends Omit<NotebookExportPage, 'items'> {
 export interface AnnotatedExportPage {
   readonly pageIndex: number;
   readonly items: readonly PageItem[];
+  /** From `PdfDocument.getDarkRegions`. Needed only for a marker or a highlight. */
+  readonly darkRegions?: readonly Rect[];
   /** Pages of linked notebooks, placed after this page. */
   readonly insertedPages: readonly NotebookExportPage[];
 }
@@ -34,6 +37,8 @@ export interface AnnotatedJob {
   readonly source: PdfSource;
   /** `print` flattens, numbers and appends the notes, and removes encryption. */
   readonly mode: 'notes' | 'flattened' | 'print';
+  /** Without it, a job that would remove a digital signature fails with SIGNATURE_AT_RISK. */
+  readonly canRemoveSignatures?: boolean;
   /** Only the pages that have items. */
   readonly pages: readonly AnnotatedExportPage[];
   readonly imagePathsByFileId: Readonly<Record<string, string>>;
@@ -50,6 +55,7 @@ export interface PagePlanJob {
   readonly type: 'pagePlan';
   readonly sources: readonly PdfSource[];
   readonly pages: readonly PlannedPage[];
+  readonly shouldRemoveAttachments?: boolean;
 }
 
 export type WriteJob = NotebookJob | AnnotatedJob | DecryptedJob | PagePlanJob;

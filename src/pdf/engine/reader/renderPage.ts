@@ -1,6 +1,7 @@
 import type { Rect, Size } from '../../../domain/geometry';
-import { getDisplayedSize, getFrameGeometry } from '../../../domain/pageGeometry';
+import { getDisplayedSize, getFrameGeometry, getPageRect } from '../../../domain/pageGeometry';
 import { PdfError, type TileRequest } from '../../rpc/types';
+import { findDarkRegions } from '../rendering/darkRegions';
 import type { LoadedPage } from './PageLoader';
 import { runWithWidgetOverride } from './widgetOverride';
 
@@ -59,13 +60,21 @@ function renderRegion(
 
 export function renderTile(
   page: LoadedPage,
-  { pixelsPerPoint, pixelRect, widgetOverride }: TileRequest,
+  { pixelsPerPoint, pixelRect, widgetOverride }: Omit<TileRequest, 'pageIndex'>,
 ): Bitmap {
   const { widthPt, heightPt, rotation } = getFrameGeometry(page.getFrame());
   const pageSizePx = scaleSize({ width: widthPt, height: heightPt }, pixelsPerPoint);
   const render = (): Bitmap =>
     renderRegion(page, pageSizePx, ((360 - rotation) / 90) % 4, pixelRect);
   return widgetOverride ? runWithWidgetOverride(page, widgetOverride, render) : render();
+}
+
+export function readDarkRegions(page: LoadedPage): Rect[] {
+  const sizePt = getPageRect(getFrameGeometry(page.getFrame()));
+  return findDarkRegions(sizePt, (pixelsPerPoint) => {
+    const pixelRect = { x: 0, y: 0, ...scaleSize(sizePt, pixelsPerPoint) };
+    return renderTile(page, { pixelsPerPoint, pixelRect });
+  });
 }
 
 export function renderThumbnail(page: LoadedPage, maxSidePx: number): Bitmap {

@@ -31,6 +31,18 @@ export function formatStrokeStyle(color: string, widthPt: number): string {
   return `${formatOperation('RG', ...parseColor(color))}${formatOperation('w', widthPt)}1 J 1 j\n`;
 }
 
+export interface BorderStyle {
+  readonly width: number;
+  /** Empty for a solid line. */
+  readonly dashPattern: readonly number[];
+}
+
+/** Sets the stroke colour, width and dash pattern. */
+export function formatBorderStyle(color: string, { width, dashPattern }: BorderStyle): string {
+  const dashes = `[${toNumberArray(dashPattern).join(' ')}] 0 d\n`;
+  return formatOperation('RG', ...parseColor(color)) + formatOperation('w', width) + dashes;
+}
+
 export function formatRect({ x, y, width, height }: Rect): string {
   return formatOperation('re', x, y, width, height);
 }
@@ -41,6 +53,14 @@ export function formatPolyline(points: readonly Point[]): string {
 
 export function toNumberArray(values: readonly number[], decimalCount?: number): string[] {
   return values.map((value) => String(roundNumber(value, decimalCount)));
+}
+
+/** Pairs up `x, y` coordinates. */
+export function toPoints(coordinates: readonly number[]): Point[] {
+  return Array.from({ length: Math.floor(coordinates.length / 2) }, (_, index) => ({
+    x: coordinates[2 * index],
+    y: coordinates[2 * index + 1],
+  }));
 }
 
 export function toBoxArray({ x, y, width, height }: Rect): string[] {
