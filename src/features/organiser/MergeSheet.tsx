@@ -6,7 +6,6 @@ import {
   Banner,
   Button,
   createThemedStyles,
-  describeError,
   formatCount,
   formatSize,
   Icon,
@@ -19,7 +18,6 @@ import {
   Text,
 } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
-import { findEditSizeError } from './executePagePlan';
 import { mergeDocuments, type DocumentPair } from './mergeDocuments';
 
 interface MergeSheetProps {
@@ -65,7 +63,6 @@ function MergeForm({
   const [pair, setPair] = useState(documents);
   const [isMerging, setIsMerging] = useState(false);
   useEffect(() => services.pdfEngine.prepareWriter(), [services]);
-  const sizeError = findEditSizeError(pair);
   const protectedDocument = pair.find((document) => document.encrypted);
   const passwordNotice =
     protectedDocument && `The merged PDF opens with the password of “${protectedDocument.name}”.`;
@@ -96,7 +93,6 @@ function MergeForm({
           label="Merge"
           icon="merge"
           isBusy={isMerging}
-          isDisabled={sizeError !== null}
           onPress={() => void handleMerge()}
         />
       }
@@ -112,13 +108,7 @@ function MergeForm({
           isDisabled={isMerging}
           onPress={() => setPair([pair[1], pair[0]])}
         />
-        {sizeError && (
-          <Banner
-            tone="error"
-            message={`These files are too large to merge. ${describeError(sizeError)}`}
-          />
-        )}
-        {passwordNotice && !sizeError && <Banner message={passwordNotice} />}
+        {passwordNotice && <Banner message={passwordNotice} />}
         <Text variant="caption" color="textMuted" isCentered>
           {`Creates “${getMergedName(...pair)}” with your notes and bookmarks. Both originals stay as they are.`}
         </Text>

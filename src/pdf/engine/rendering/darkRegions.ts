@@ -36,7 +36,8 @@ function countDarkPixels({ width, height, pixels }: RgbaImage): Int32Array {
   const counts = new Int32Array((width + 1) * (height + 1));
   for (let y = 1, offset = 0; y <= height; y++) {
     for (let x = 1; x <= width; x++, offset += 4) {
-      const luminance = 0.3 * pixels[offset] + 0.59 * pixels[offset + 1] + 0.11 * pixels[offset + 2];
+      const luminance =
+        0.3 * pixels[offset] + 0.59 * pixels[offset + 1] + 0.11 * pixels[offset + 2];
       if (luminance <= MAX_DARK_LUMINANCE) counts[y * (width + 1) + x] = 1;
     }
   }

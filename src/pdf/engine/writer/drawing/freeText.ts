@@ -61,7 +61,8 @@ export function planFreeText(entries: FreeTextEntries): FreeTextPlan {
   if (backgroundColor) operations.push(formatFillColor(backgroundColor), formatRect(box), 'f\n');
   operations.push(formatBorderStyle(strokeColor ?? fillColor, border));
   if (border.width > 0) operations.push(formatRect(inflateRect(box, -border.width / 2)), 'S\n');
-  if (entries.calloutPoints.length > 0) operations.push(formatPolyline(entries.calloutPoints), 'S\n');
+  if (entries.calloutPoints.length > 0)
+    operations.push(formatPolyline(entries.calloutPoints), 'S\n');
 
   const padding = Math.min(border.width + PADDING, box.width / 4, box.height / 4);
   const { x, y, width, height } = inflateRect(box, -padding);
