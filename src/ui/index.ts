@@ -44,3 +44,4 @@ export { TopBar } from './TopBar';
 export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';
 export { dispatchBack, useBackHandler } from './useBackHandler';
+export { VirtualList } from './VirtualList';

@@ -8,22 +8,40 @@ import type {
   PagePointer,
   RenderedPage,
 } from '../../canvas/CanvasExtension';
+import { Drawing } from '../../canvas/drawing/Drawing';
 import { SelectionDrag } from '../../canvas/selection/SelectionDrag';
-import { getRectUnion, inflateRect } from '../../domain/geometry';
+import { getRectUnion, inflateRect, type Rect } from '../../domain/geometry';
 import type { Annotation } from '../../domain/pageItems';
 import { lightColors } from '../../ui/tokens';
-import { AnnotationLayer } from './AnnotationLayer';
+import { drawAnnotationObject } from './annotationDrawing';
+import { AnnotationLayer, CommentBadgeLayer } from './AnnotationLayer';
 import { AnnotationMenu } from './AnnotationMenu';
 import type { AnnotationStore } from './AnnotationStore';
 import { isAnnotation, isTextMarkupType } from './annotationTypes';
-import { findAnnotationAt } from './findAnnotationAt';
+import { hasHiddenText, type CommentCache } from './CommentCache';
+import { CommentPopover } from './CommentPopover';
+import { MarkTapCycle } from './MarkTapCycle';
 
 const ICON_DRAG_MARGIN_DP = 8;
 const FRAME_MARGIN_DP = 3;
 
+function renderFrame(rects: readonly Rect[], scale: number): ReactNode {
+  const rect = inflateRect(getRectUnion(rects), FRAME_MARGIN_DP / scale);
+  return (
+    <RectShape rect={rect} style="stroke" strokeWidth={1.2 / scale} color={lightColors.accent} />
+  );
+}
+
 /** Draws annotations, activates a tapped one, and drags sticky notes and insert markers. */
 export class AnnotationExtension implements CanvasExtension {
-  constructor(private readonly annotations: AnnotationStore) {}
+  private readonly tapCycle: MarkTapCycle;
+
+  constructor(
+    private readonly annotations: AnnotationStore,
+    private readonly comments: CommentCache,
+  ) {
+    this.tapCycle = new MarkTapCycle(annotations, comments);
+  }
 
   get dragTargets(): DragTarget[] {
     const { tools, viewport, model } = this.annotations.editor;
@@ -43,39 +61,56 @@ export class AnnotationExtension implements CanvasExtension {
     );
   }
 
-  handleTap({ pageId, point, scale }: PagePointer): boolean {
-    const { annotations } = this;
-    const { activeTool } = annotations.editor.tools;
-    if (activeTool !== 'read' && !isTextMarkupType(activeTool)) return false;
-    const content = annotations.editor.model.contents.getContent(pageId);
-    const hit = content ? findAnnotationAt(content, point, scale) : null;
-    const previous = annotations.activeAnnotation;
-    // A second tap passes through text markup, to a link beneath it.
-    const isSecondTap = hit !== null && hit === previous && isTextMarkupType(hit.type);
-    annotations.activateAnnotation(isSecondTap ? null : hit);
-    return !isSecondTap && (hit ?? previous) !== null;
-  }
-
-  renderPageLayer(layer: PageLayerName, { pageId, content, scale }: RenderedPage): ReactNode {
-    if (layer === 'markup' || layer === 'objects')
-      return <AnnotationLayer content={content} layer={layer} />;
-    if (layer !== 'selection') return null;
-    const { activeAnnotation, editor } = this.annotations;
-    if (activeAnnotation?.pageId !== pageId || editor.selection.frame) return null;
-    const rect = inflateRect(getRectUnion(activeAnnotation.rects), FRAME_MARGIN_DP / scale);
+  handleTap(pointer: PagePointer): boolean {
+    const { activeTool } = this.annotations.editor.tools;
     return (
-      <RectShape rect={rect} style="stroke" strokeWidth={1.2 / scale} color={lightColors.accent} />
+      (activeTool === 'read' || isTextMarkupType(activeTool)) && this.tapCycle.handleTap(pointer)
     );
   }
 
+  renderPageLayer(layer: PageLayerName, page: RenderedPage): ReactNode {
+    const { pageId, pageIndex, content, scale } = page;
+    if (layer === 'markup') return <AnnotationLayer content={content} layer={layer} />;
+    if (layer === 'objects') {
+      return (
+        <>
+          <CommentBadgeLayer comments={this.comments} pageIndex={pageIndex} />
+          <AnnotationLayer content={content} layer={layer} />
+        </>
+      );
+    }
+    if (layer !== 'selection') return null;
+    const { activeAnnotation, activeComments, noteEditAnnotation, editor } = this.annotations;
+    if (noteEditAnnotation?.pageId === pageId && !content.getItem(noteEditAnnotation.id))
+      return <Drawing draw={(canvas) => drawAnnotationObject(canvas, noteEditAnnotation)} />;
+    if (activeComments.at(0)?.pageIndex === pageIndex)
+      return renderFrame(
+        activeComments.flatMap(({ rects }) => rects),
+        scale,
+      );
+    if (activeAnnotation?.pageId !== pageId || editor.selection.frame) return null;
+    return renderFrame(activeAnnotation.rects, scale);
+  }
+
   renderOverlay(): ReactNode {
-    const { activeAnnotation, noteEditAnnotation, editor } = this.annotations;
+    const { activeAnnotation, activeComments, noteEditAnnotation, editor } = this.annotations;
+    const comments = activeComments.filter(hasHiddenText);
+    if (comments.length > 0) {
+      return (
+        <CommentPopover
+          viewport={editor.viewport}
+          comments={comments}
+          onClose={() => this.annotations.activateAnnotation(null)}
+        />
+      );
+    }
     if (!activeAnnotation || noteEditAnnotation || editor.selection.isDragging) return null;
     return <AnnotationMenu annotations={this.annotations} annotation={activeAnnotation} />;
   }
 
   private beginIconDrag(annotation: Annotation, start: PagePointer): Drag {
     const { editor } = this.annotations;
+    if (this.annotations.activeAnnotation?.id !== annotation.id) this.tapCycle.resetCycle();
     this.annotations.activateAnnotation(annotation);
     const drag = new SelectionDrag(editor, start, annotation.rects[0], null);
     const finishDrag = (outcome: 'end' | 'cancel'): void => {

@@ -5,8 +5,9 @@ import { useMemo, type ReactNode } from 'react';
 import { Drawing } from '../../canvas/drawing/Drawing';
 import type { PageContent } from '../../canvas/model/PageContent';
 import type { Annotation } from '../../domain/pageItems';
-import { drawAnnotationObject, drawTextMarkup } from './annotationDrawing';
+import { drawAnnotationObject, drawNoteBadge, drawTextMarkup } from './annotationDrawing';
 import { isAnnotation, isTextMarkupType } from './annotationTypes';
+import type { CommentCache } from './CommentCache';
 
 interface AnnotationLayerProps {
   readonly content: PageContent;
@@ -40,4 +41,20 @@ export const AnnotationLayer = observer(function AnnotationLayer({
   }
 
   return annotations.length > 0 && <Drawing draw={drawAnnotations} />;
+});
+
+/** Shows which of other apps' marks have a comment. A sticky note has an icon of its own. */
+export const CommentBadgeLayer = observer(function CommentBadgeLayer({
+  comments,
+  pageIndex,
+}: {
+  readonly comments: CommentCache;
+  readonly pageIndex: number;
+}): ReactNode {
+  const marks = (comments.getComments(pageIndex) ?? []).filter(({ type }) => type !== 'sticky');
+  return (
+    marks.length > 0 && (
+      <Drawing draw={(canvas) => marks.forEach((mark) => drawNoteBadge(canvas, mark))} />
+    )
+  );
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getRectUnion } from '../../domain/geometry';
 import type { Annotation } from '../../domain/pageItems';
-import { Button, IconButton, showToast, spacing, Text } from '../../ui';
+import { Button, IconButton, spacing, Text } from '../../ui';
 import { SelectionMenu } from '../editor/SelectionMenu';
 import { useShortcut } from '../editor/useShortcut';
 import { useServices } from '../shell/ServicesContext';
@@ -24,11 +24,7 @@ export function AnnotationMenu({ annotations, annotation }: AnnotationMenuProps)
   const { editor } = annotations;
   const { type, pageId, rects, noteText } = annotation;
 
-  function deleteAnnotation(): void {
-    annotations.deleteAnnotation(annotation);
-    if (type === 'handwrittenInsert')
-      showToast('Marker removed. Its notebook is still in your library.');
-  }
+  const deleteAnnotation = (): void => annotations.deleteAnnotation(annotation);
 
   // The lasso's shortcut deletes an annotation that is in `editor.selection`.
   useShortcut('delete', deleteAnnotation, editor.selection.frame === null);

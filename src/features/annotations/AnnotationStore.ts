@@ -3,14 +3,16 @@ import type { Editor } from '../../canvas/Editor';
 import type { InkPath } from '../../domain/ink/inkPath';
 import type { OrientedRect } from '../../domain/pageGeometry';
 import type { Annotation, Stroke, TextMarkupType } from '../../domain/pageItems';
+import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import type { Unsubscribe } from '../../domain/task';
 import { unwrapLines } from '../../domain/text/textSearch';
 import type { SettingsRepository } from '../../storage/api/records';
 import { INK_COLORS } from '../editor/inkColors';
 import type { SelectionStore } from '../reader/selection/SelectionStore';
 import { createAnnotationFields } from './annotationFactory';
-import { isTextMarkupType } from './annotationTypes';
+import { isAnnotation, isTextMarkupType } from './annotationTypes';
 import { deriveInkGrouping, listInkStrokes } from './inkGrouping';
+import { planMarkupChange } from './repeatedMarkup';
 
 type AnnotationType = Annotation['type'];
 type AnnotationRef = Pick<Annotation, 'id' | 'pageId'>;
@@ -34,12 +36,18 @@ const DEFAULT_COLORS: Record<AnnotationType, Palette[number]> = {
   handwrittenInsert: GREEN,
 };
 
+function isStorable({ type, noteText }: Annotation): boolean {
+  return type !== 'sticky' || noteText !== null;
+}
+
 /** Creates and edits the annotations of one PDF. Every edit is one undoable change. */
 export class AnnotationStore {
+  /** Other apps' marks, on one page, that are framed instead of an annotation. */
+  activeComments: readonly EmbeddedAnnotation[] = [];
   private lastColors: Partial<Record<AnnotationType, string>>;
   /** An annotation that cannot be moved. A movable one is active by being `editor.selection`. */
   private activeRef: AnnotationRef | null = null;
-  private noteEdit: (AnnotationRef & { readonly mergeKey: string }) | null = null;
+  private noteEdit: { readonly annotation: Annotation; readonly mergeKey: string } | null = null;
 
   constructor(
     readonly editor: Editor,
@@ -50,6 +58,7 @@ export class AnnotationStore {
       editor: false,
       settings: false,
       lastColors: observableRef,
+      activeComments: observableRef,
       activeRef: observableRef,
       noteEdit: observableRef,
     });
@@ -60,8 +69,15 @@ export class AnnotationStore {
     return this.findAnnotation(this.editor.selection.items.at(0) ?? this.activeRef);
   }
 
+  get hasActiveMark(): boolean {
+    return this.activeAnnotation !== null || this.activeComments.length > 0;
+  }
+
+  /** A sticky note is on its page only while it has text. */
   get noteEditAnnotation(): Annotation | null {
-    return this.findAnnotation(this.noteEdit);
+    const annotation = this.noteEdit?.annotation ?? null;
+    const emptySticky = annotation?.type === 'sticky' ? { ...annotation, noteText: null } : null;
+    return this.findAnnotation(annotation) ?? emptySticky;
   }
 
   startInkGrouping(): Unsubscribe {
@@ -90,10 +106,16 @@ export class AnnotationStore {
   activateAnnotation(annotation: Annotation | null): void {
     const isMovable =
       annotation !== null && annotation.type !== 'ink' && !isTextMarkupType(annotation.type);
+    if (this.activeComments.length > 0) this.activeComments = [];
     this.activeRef = isMovable ? null : annotation;
     if (isMovable) this.editor.selection.selectItems([annotation]);
     else if (this.editor.selection.items.at(0)?.kind === 'annotation')
       this.editor.selection.clear();
+  }
+
+  activateComments(comments: readonly EmbeddedAnnotation[]): void {
+    this.activateAnnotation(null);
+    this.activeComments = comments;
   }
 
   /** Adds an annotation in its type's last colour, and activates it. */
@@ -104,11 +126,14 @@ export class AnnotationStore {
   ): Promise<Annotation> {
     const { model } = this.editor;
     const content = await model.contents.loadContent(pageId);
-    const annotation = {
+    const created = {
       ...createAnnotationFields(content, rects, this.getLastColor(fields.type)),
       ...fields,
     };
-    model.applyChange({ added: [annotation], removed: [] });
+    const { change, annotation } = isTextMarkupType(created.type)
+      ? planMarkupChange(content.objects.filter(isAnnotation), created)
+      : { change: { added: [created], removed: [] }, annotation: created };
+    model.applyChange(change);
     this.activateAnnotation(annotation);
     return annotation;
   }
@@ -142,9 +167,15 @@ export class AnnotationStore {
     });
   }
 
+  async beginStickyNote(pageId: string, rect: OrientedRect): Promise<void> {
+    const content = await this.editor.model.contents.loadContent(pageId);
+    const fields = createAnnotationFields(content, [rect], this.getLastColor('sticky'));
+    this.beginNoteEdit({ ...fields, type: 'sticky' });
+  }
+
   /** Everything typed until `endNoteEdit` is one undo step. */
-  beginNoteEdit({ id, pageId }: AnnotationRef): void {
-    this.noteEdit = { id, pageId, mergeKey: `note/${id}/${Date.now()}` };
+  beginNoteEdit(annotation: Annotation): void {
+    this.noteEdit = { annotation, mergeKey: `note/${annotation.id}/${Date.now()}` };
   }
 
   setNoteText(text: string): void {
@@ -153,7 +184,7 @@ export class AnnotationStore {
     const updated = { ...annotation, noteText: text.trim() || null, updatedAt: Date.now() };
     if (updated.noteText === annotation.noteText) return;
     this.editor.model.applyChange(
-      { removed: [annotation], added: [updated] },
+      { removed: [annotation].filter(isStorable), added: [updated].filter(isStorable) },
       this.noteEdit?.mergeKey,
     );
   }

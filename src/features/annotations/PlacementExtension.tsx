@@ -6,13 +6,11 @@ import type { OrientedRect } from '../../domain/pageGeometry';
 import type { Storage } from '../../storage/Storage';
 import { Button, spacing, Text } from '../../ui';
 import { createNotebookForPdf } from '../notebook/createNotebook';
-import { createStampRect } from './annotationFactory';
+import { createIconRect } from './annotationFactory';
 import type { AnnotationStore } from './AnnotationStore';
 import { openLinkedNotebook } from './linkedNotebook';
 import { NotebookPicker } from './NotebookPicker';
 import { ToolTray } from './ToolTray';
-
-const ICON_SIZE = { width: 26, height: 26 };
 
 interface Placement {
   readonly pageId: string;
@@ -39,13 +37,10 @@ export class PlacementExtension implements CanvasExtension {
     const { tools, viewport, reportError } = this.annotations.editor;
     const type = tools.activeTool;
     if (type !== 'sticky' && type !== 'handwrittenInsert') return false;
-    const rect = createStampRect(viewport.getPageGeometry(pageIndex), point, ICON_SIZE);
+    const rect = createIconRect(viewport.getPageGeometry(pageIndex), point);
     tools.selectTool('read');
     if (type === 'handwrittenInsert') this.setPendingInsert({ pageId, rect });
-    else
-      this.annotations
-        .addAnnotation(pageId, [rect], { type })
-        .then((sticky) => this.annotations.beginNoteEdit(sticky), reportError);
+    else this.annotations.beginStickyNote(pageId, rect).catch(reportError);
     return true;
   }
 

@@ -7,6 +7,8 @@ import type { Annotation } from '../../domain/pageItems';
 import { confineToPage } from '../../domain/tools/itemTransform';
 
 const LETTER_WIDTH_PT = 612;
+/** Every page fills the view's width, so this gives an icon one size on screen. */
+const ICON_SIZE_TO_PAGE_WIDTH = 0.055;
 
 export function createAnnotationFields(
   content: Pick<PageContent, 'pageId' | 'nextZIndex'>,
@@ -48,4 +50,12 @@ export function createStampRect(
     ...transformRect(confineToPage([1, 0, 0, 1, center.x, center.y], rect, geometry), rect),
     rotation,
   };
+}
+
+/** Returns the rectangle of a sticky note or a notebook marker. */
+export function createIconRect(geometry: PageGeometry, center: Point): OrientedRect {
+  const { width, height } = getDisplayedSize(geometry);
+  const fractionOfShortSide = (ICON_SIZE_TO_PAGE_WIDTH * width) / Math.min(width, height);
+  const side = Math.min(fractionOfShortSide, 1) * LETTER_WIDTH_PT;
+  return createStampRect(geometry, center, { width: side, height: side });
 }

@@ -2,14 +2,15 @@
 import type { DocumentModel } from '../../canvas/model/DocumentModel';
 import type { PageContent } from '../../canvas/model/PageContent';
 import { composeChangeSets, type ChangeSet } from '../../domain/changeSet';
-import { getRectUnion, inflateRect, intersectsRect } from '../../domain/geometry';
+import { getRectCenter, getRectUnion, inflateRect, intersectsRect } from '../../domain/geometry';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
-import type { Rotation } from '../../domain/pageGeometry';
-import type { InkAnnotation, PageItem, Stroke } from '../../domain/pageItems';
-import { createAnnotationFields } from './annotationFactory';
+import type { PageGeometry } from '../../domain/pageGeometry';
+import type { Annotation, InkAnnotation, PageItem, Stroke } from '../../domain/pageItems';
+import { createAnnotationFields, createIconRect } from './annotationFactory';
 
 const MAX_PAUSE_MS = 8000;
 const MAX_GAP_PT = 48;
+const STICKY_COLOR = '#ffd60a';
 
 function isInk(item: PageItem | undefined): item is InkAnnotation {
   return item?.kind === 'annotation' && item.type === 'ink';
@@ -28,12 +29,12 @@ class PageGrouping {
   private readonly annotationsById = new Map<string | null, InkAnnotation>();
   /** Annotations that may have shrunk. Only these need a query of their strokes. */
   private readonly staleIds = new Set<string>();
-  private readonly adoptions: ChangeSet[] = [];
-  private lastAdopterId: string | null = null;
+  private readonly groupAssignments: ChangeSet[] = [];
+  private lastAnnotationId: string | null = null;
 
   constructor(
     private readonly content: PageContent,
-    private readonly rotation: Rotation,
+    private readonly geometry: PageGeometry | null,
   ) {}
 
   markStale(annotationId: string | null): void {
@@ -44,7 +45,7 @@ class PageGrouping {
   }
 
   addStroke(stroke: Stroke): void {
-    const annotation = this.findAnnotation(stroke.annotationId) ?? this.adoptStroke(stroke);
+    const annotation = this.findAnnotation(stroke.annotationId) ?? this.assignToGroup(stroke);
     const rect = {
       ...annotation.rects[0],
       ...getRectUnion([annotation.rects[0], getStrokeBounds(stroke)]),
@@ -64,7 +65,7 @@ class PageGrouping {
         added: this.staleIds.has(annotation.id) ? this.fitToStrokes(annotation) : [annotation],
       };
     });
-    return composeChangeSets([...this.adoptions, ...updates]);
+    return composeChangeSets([...this.groupAssignments, ...updates]);
   }
 
   private findAnnotation(annotationId: string | null): InkAnnotation | undefined {
@@ -74,31 +75,42 @@ class PageGrouping {
   }
 
   /** Strokes that arrive in one change, as pasted ones do, share an annotation. */
-  private adoptStroke(stroke: Stroke): InkAnnotation {
+  private assignToGroup(stroke: Stroke): InkAnnotation {
     const bounds = getStrokeBounds(stroke);
-    const canAdopt = (item: PageItem): item is InkAnnotation =>
+    const isNearbyGroup = (item: PageItem): item is InkAnnotation =>
       isInk(item) &&
       !this.staleIds.has(item.id) &&
       Math.abs(stroke.createdAt - item.updatedAt) <= MAX_PAUSE_MS &&
       intersectsRect(item.rects[0], inflateRect(bounds, MAX_GAP_PT));
-    const adopterId = this.lastAdopterId ?? this.content.objects.findLast(canAdopt)?.id ?? null;
-    const annotation = this.findAnnotation(adopterId) ?? {
+    const groupId =
+      this.lastAnnotationId ?? this.content.objects.findLast(isNearbyGroup)?.id ?? null;
+    const annotation = this.findAnnotation(groupId) ?? {
       ...createAnnotationFields(
         this.content,
-        [{ ...bounds, rotation: this.rotation }],
+        [{ ...bounds, rotation: this.geometry?.rotation ?? 0 }],
         stroke.color,
       ),
       type: 'ink',
     };
-    this.lastAdopterId = annotation.id;
-    this.adoptions.push({ removed: [stroke], added: [{ ...stroke, annotationId: annotation.id }] });
+    this.lastAnnotationId = annotation.id;
+    this.groupAssignments.push({
+      removed: [stroke],
+      added: [{ ...stroke, annotationId: annotation.id }],
+    });
     return annotation;
   }
 
-  /** Returns no annotation when it has no strokes left. */
-  private fitToStrokes(annotation: InkAnnotation): InkAnnotation[] {
+  /** The note of a drawing without strokes becomes a sticky note. */
+  private retainNote(annotation: InkAnnotation): Annotation[] {
+    if (annotation.noteText === null) return [];
+    const [bounds] = annotation.rects;
+    const rect = this.geometry ? createIconRect(this.geometry, getRectCenter(bounds)) : bounds;
+    return [{ ...annotation, type: 'sticky', rects: [rect], color: STICKY_COLOR }];
+  }
+
+  private fitToStrokes(annotation: InkAnnotation): Annotation[] {
     const strokes = listInkStrokes(this.content, annotation);
-    if (strokes.length === 0) return [];
+    if (strokes.length === 0) return this.retainNote(annotation);
     const rect = { ...annotation.rects[0], ...getRectUnion(strokes.map(getStrokeBounds)) };
     return [{ ...annotation, rects: [rect], color: strokes[0].color }];
   }
@@ -110,8 +122,8 @@ export function deriveInkGrouping(model: DocumentModel, { added, removed }: Chan
   function getGrouping({ pageId }: PageItem): PageGrouping | undefined {
     const content = model.contents.getContent(pageId);
     if (content && !groupingsByPageId.has(pageId)) {
-      const rotation = model.pages[model.getPageIndex(pageId)].geometry?.rotation ?? 0;
-      groupingsByPageId.set(pageId, new PageGrouping(content, rotation));
+      const { geometry } = model.pages[model.getPageIndex(pageId)];
+      groupingsByPageId.set(pageId, new PageGrouping(content, geometry));
     }
     return groupingsByPageId.get(pageId);
   }

@@ -1,8 +1,11 @@
+import PQueue from 'p-queue';
 import type { Editor } from '../../canvas/Editor';
+import type { Unsubscribe } from '../../domain/task';
 import type { Storage } from '../../storage/Storage';
-import { UserFacingError } from '../../ui';
+import { showToast, UserFacingError } from '../../ui';
 import { runAfterSaving } from '../editor/runAfterSaving';
 import { openNotebookBeside } from '../splitView/openNotebookBeside';
+import { listMarkerChanges, reconcileMarkerNotebook } from './markerNotebooks';
 
 /** Opens the notebook beside or over the reader, which keeps its position. */
 export function openLinkedNotebook(
@@ -15,5 +18,21 @@ export function openLinkedNotebook(
     if (notebook === null) throw new UserFacingError('It is no longer in your library.');
     editor.selection.clear();
     openNotebookBeside(notebook);
+  });
+}
+
+/** Removes a still empty notebook together with its marker, also on undo, and restores it on redo. */
+export function startMarkerTracking({ model, reportError }: Editor, storage: Storage): Unsubscribe {
+  const queue = new PQueue({ concurrency: 1 });
+  return model.subscribe((change) => {
+    const { added, removed } = listMarkerChanges(change);
+    for (const marker of [...added, ...removed]) {
+      const updateNotebook = async (): Promise<void> => {
+        await model.saveQueue.flush();
+        if ((await reconcileMarkerNotebook(storage, marker)) && removed.includes(marker))
+          showToast('Marker removed. Its notebook is still in your library.');
+      };
+      queue.add(updateNotebook).catch(reportError);
+    }
   });
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { computed, observe, reaction } from 'mobx';
+import { compareShallow, computed, observe, reaction } from 'mobx';
 import { useEffect, useState } from 'react';
 import { Button, IconButton, spacing, useBackHandler } from '../../ui';
 import type { ReaderFeature } from '../reader/ReaderFeature';
@@ -8,7 +8,8 @@ import { useServices } from '../shell/ServicesContext';
 import { AnnotationExtension } from './AnnotationExtension';
 import { AnnotationStore } from './AnnotationStore';
 import { isTextMarkupType, MARK_TYPES, TEXT_MARKUP_TYPES } from './annotationTypes';
-import { CommentExtension } from './CommentExtension';
+import { CommentCache } from './CommentCache';
+import { startMarkerTracking } from './linkedNotebook';
 import { MarkupToolExtension } from './MarkupToolExtension';
 import { NoteSheet } from './NoteSheet';
 import { PlacementExtension } from './PlacementExtension';
@@ -17,12 +18,13 @@ import { PlacementExtension } from './PlacementExtension';
 export function useAnnotationStore({ editor, selection }: ReaderStore): AnnotationStore {
   const { storage } = useServices();
   const [annotations] = useState(() => new AnnotationStore(editor, storage.settings));
-  const hasActiveAnnotation = computed(() => annotations.activeAnnotation !== null).get();
-  useBackHandler(useIsFocused() && hasActiveAnnotation, () => annotations.activateAnnotation(null));
+  const hasActiveMark = computed(() => annotations.hasActiveMark).get();
+  useBackHandler(useIsFocused() && hasActiveMark, () => annotations.activateAnnotation(null));
   useEffect(() => {
     const deactivate = (): void => annotations.activateAnnotation(null);
     const unsubscribers = [
       annotations.startInkGrouping(),
+      startMarkerTracking(editor, storage),
       observe(editor.tools, 'activeTool', deactivate),
       reaction(
         () => selection.current !== null,
@@ -30,8 +32,24 @@ export function useAnnotationStore({ editor, selection }: ReaderStore): Annotati
       ),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [annotations, editor, selection]);
+  }, [annotations, editor, selection, storage]);
   return annotations;
+}
+
+/** A tap must know at once whether it is on a comment, so the visible pages load in advance. */
+function useCommentCache({ editor, session }: ReaderStore): CommentCache {
+  const [comments] = useState(() => new CommentCache(session.pdf));
+  useEffect(
+    () =>
+      reaction(
+        () => editor.hasDrawnView && editor.viewport.isAtRest && editor.viewport.listPageIndexes(),
+        // A page that cannot be read shows its own error.
+        (pageIndexes) => pageIndexes && void Promise.allSettled([comments.loadPages(pageIndexes)]),
+        { fireImmediately: true, equals: compareShallow },
+      ),
+    [comments, editor],
+  );
+  return comments;
 }
 
 /** Text markup, sticky notes, handwritten inserts and other apps' comments. Call it from an observer. */
@@ -41,11 +59,11 @@ export function useAnnotationFeatures(
 ): ReaderFeature[] {
   const { storage } = useServices();
   const { tools } = reader.editor;
+  const comments = useCommentCache(reader);
   const [extensions] = useState(() => [
     new PlacementExtension(annotations, reader.document, storage),
     new MarkupToolExtension(annotations, reader.textLayouts),
-    new AnnotationExtension(annotations),
-    new CommentExtension(reader.session.pdf, tools),
+    new AnnotationExtension(annotations, comments),
   ]);
   const isMarking = isTextMarkupType(tools.activeTool);
   const [highlightAction, ...lineActions] = TEXT_MARKUP_TYPES.map((type) => ({

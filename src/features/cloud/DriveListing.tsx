@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CloudEntry } from '../../cloud/CloudDrive';
@@ -10,6 +9,7 @@ import {
   Icon,
   ListRow,
   spacing,
+  VirtualList,
 } from '../../ui';
 
 interface DriveListingProps {
@@ -66,7 +66,7 @@ export function DriveListing({ entries, selectedIds, onEntryPress }: DriveListin
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       extraData={selectedIds}
       keyExtractor={({ kind, id }) => `${kind} ${id}`}

@@ -2,6 +2,7 @@ import { useCallback, useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { DocumentModel } from '../../canvas/model/DocumentModel';
 import type { InkAnnotation } from '../../domain/pageItems';
+import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { createSnippet, findMatches } from '../../domain/text/textSearch';
 import { ColorSwatch, radii, showError, spacing, Text, Touchable, useTheme } from '../../ui';
 import type { AnnotationStore } from '../annotations/AnnotationStore';
@@ -66,7 +67,8 @@ export function NoteRow({
     Keyboard.dismiss();
     await reader.navigation.revealRect(pageIndex, rects[0]);
     reader.editor.tools.selectTool('read');
-    annotations.activateAnnotation(annotation);
+    if (annotation) annotations.activateAnnotation(annotation);
+    else annotations.activateComments([entry as EmbeddedAnnotation]);
   }
 
   return (

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Banner, describeError, ProgressBar, spacing } from '../../ui';
+import { Banner, describeError, ProgressBar, spacing, VirtualList } from '../../ui';
 import type { NoteEntry } from './noteEntry';
 import { NoteRow, type NotesProps } from './NoteRow';
 
@@ -24,7 +23,7 @@ export const NoteRows = observer(function NoteRows({
   if (entries.length === 0 && notes.fraction === 1) return emptyState;
   return (
     <>
-      <FlashList
+      <VirtualList
         data={entries}
         keyExtractor={(entry) => entry.key}
         renderItem={({ item }) => <NoteRow {...rowProps} entry={item} />}

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, EmptyState, IconButton, ListRow, spacing } from '../../../ui';
+import { Button, EmptyState, IconButton, ListRow, spacing, VirtualList } from '../../../ui';
 import { PdfThumbnail } from '../../pdfSession/PdfThumbnail';
 import { renameBookmark, toggleBookmark } from '../navigation/bookmarkActions';
 import type { ReaderProps } from '../ReaderStore';
@@ -32,7 +31,7 @@ export const BookmarksPanel = observer(function BookmarksPanel({ reader }: Reade
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => row.pageId}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,6 +14,7 @@ import {
   Text,
   TOUCH_TARGET_SIZE,
   Touchable,
+  VirtualList,
 } from '../../../ui';
 import { useAsyncValue } from '../../pdfSession/useAsyncValue';
 import type { OutlineRow } from '../navigation/outlineTree';
@@ -115,7 +115,7 @@ export const OutlinePanel = observer(function OutlinePanel({ reader }: ReaderPro
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={outline.rows}
       keyExtractor={(row) => String(row.itemIndex)}
       renderItem={({ item: row, index }) => (

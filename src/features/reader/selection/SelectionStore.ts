@@ -5,7 +5,11 @@ import type { OrientedRect } from '../../../domain/pageGeometry';
 import type { TextRange } from '../../../domain/text/foldText';
 import { getRangeRects } from '../../../domain/text/textGeometry';
 import type { TextLayout } from '../../../domain/text/textLayout';
-import { extendRangeToPoint, getRangeText } from '../../../domain/text/textSelection';
+import {
+  extendRangeToPoint,
+  extendRangeToWord,
+  getRangeText,
+} from '../../../domain/text/textSelection';
 import type { PageCache } from '../PageCache';
 
 /** A held finger drifts by this much without meaning to extend the selection. */
@@ -60,12 +64,14 @@ export class SelectionStore {
   ): Drag {
     const { pageId, pageIndex } = start;
     const slopDp = start.pointerType === 'mouse' ? 0 : TOUCH_SLOP_DP;
+    // A finger cannot aim at one character.
+    const extendRange = start.pointerType === 'touch' ? extendRangeToWord : extendRangeToPoint;
     const origin = initialFocus ?? start.point;
     let focus = initialFocus;
     const updateSelection = action((layout: TextLayout | undefined) => {
       if (layout === undefined) return;
       const anchor = findAnchor(layout);
-      const range = anchor && focus ? extendRangeToPoint(layout, anchor, focus) : anchor;
+      const range = anchor && focus ? extendRange(layout, anchor, focus) : anchor;
       this.current = range && { pageId, pageIndex, layout, range };
     });
     const endDrag = action(() => (this.isDragging = false));

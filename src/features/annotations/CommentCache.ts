@@ -1,0 +1,36 @@
+import { observable, runInAction } from 'mobx';
+import type { EmbeddedAnnotation } from '../../domain/pdfContent';
+import type { PdfDocument } from '../../pdf/PdfDocument';
+
+/** Free text is no comment in this sense, because it is legible on the page. */
+export function hasHiddenText({ type, noteText }: EmbeddedAnnotation): boolean {
+  return type !== 'freeText' && !!noteText;
+}
+
+/** The comments that other apps left on the visible pages. */
+export class CommentCache {
+  private readonly commentsByPageIndex = observable.map<number, readonly EmbeddedAnnotation[]>([], {
+    deep: false,
+  });
+
+  constructor(private readonly pdf: Pick<PdfDocument, 'getEmbeddedAnnotations'>) {}
+
+  /** Observable. Undefined until the page is loaded. */
+  getComments(pageIndex: number): readonly EmbeddedAnnotation[] | undefined {
+    return this.commentsByPageIndex.get(pageIndex);
+  }
+
+  /** Loads `pageIndexes`, and evicts every other page. */
+  async loadPages(pageIndexes: readonly number[]): Promise<void> {
+    const { commentsByPageIndex } = this;
+    runInAction(() => {
+      for (const pageIndex of commentsByPageIndex.keys())
+        if (!pageIndexes.includes(pageIndex)) commentsByPageIndex.delete(pageIndex);
+    });
+    const loadPage = async (pageIndex: number): Promise<void> => {
+      const marks = await this.pdf.getEmbeddedAnnotations(pageIndex, 1, { priority: 'prefetch' });
+      runInAction(() => commentsByPageIndex.set(pageIndex, marks.filter(hasHiddenText)));
+    };
+    await Promise.all(pageIndexes.filter((index) => !commentsByPageIndex.has(index)).map(loadPage));
+  }
+}

@@ -1,0 +1,51 @@
+import type { PagePointer } from '../../canvas/CanvasExtension';
+import type { AnnotationStore } from './AnnotationStore';
+import { isTextMarkupType } from './annotationTypes';
+import type { CommentCache } from './CommentCache';
+import { listTappedMarks } from './listTappedMarks';
+
+/**
+ * Repeated taps on overlapping marks activate one at a time, from the top: the user's annotations,
+ * then other apps' comments. The tap after the last reaches a link or form field beneath them.
+ */
+export class MarkTapCycle {
+  private lastTappedId: string | null = null;
+
+  constructor(
+    private readonly store: AnnotationStore,
+    private readonly comments: Pick<CommentCache, 'getComments'>,
+  ) {}
+
+  resetCycle(): void {
+    this.lastTappedId = null;
+  }
+
+  /** Returns false for a tap that other extensions may handle. */
+  handleTap(pointer: Pick<PagePointer, 'pageId' | 'pageIndex' | 'point' | 'scale'>): boolean {
+    const { store } = this;
+    const { activeAnnotation, activeComments, hasActiveMark } = store;
+    const content = store.editor.model.contents.getContent(pointer.pageId);
+    if (!content) return false;
+    const pageComments = this.comments.getComments(pointer.pageIndex) ?? [];
+    const { annotations, comments } = listTappedMarks(content, pageComments, pointer);
+    const hasHit = annotations.length + comments.length > 0;
+    if (!hasHit || comments.some((comment) => activeComments.includes(comment))) {
+      store.activateAnnotation(null);
+      return !hasHit && hasActiveMark;
+    }
+    const previousIndex = annotations.findIndex(
+      ({ id }) => id === this.lastTappedId && id === activeAnnotation?.id,
+    );
+    if (previousIndex === annotations.length - 1 && comments.length > 0) {
+      store.activateComments(comments);
+      return true;
+    }
+    // An icon or a signature hides what is beneath it, so the cycle restarts there.
+    const next =
+      annotations.at(previousIndex + 1) ??
+      annotations.find(({ type }) => type !== 'ink' && !isTextMarkupType(type));
+    this.lastTappedId = next?.id ?? null;
+    store.activateAnnotation(next ?? null);
+    return next !== undefined;
+  }
+}
