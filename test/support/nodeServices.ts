@@ -17,7 +17,10 @@ const renderCanvas: CanvasRenderer = async ({ width, height }, draw) => {
   return { mimeType: 'image/png', base64: canvas.toBuffer('image/png').toString('base64') };
 };
 
-export const NODE_SERVICES: { [Service in ServiceName]: () => EngineServices[Service] } = {
+/** `createNodeEngine` adds the writing service, which needs its files. */
+export const NODE_SERVICES: {
+  [Service in Exclude<ServiceName, 'writing'>]: () => EngineServices[Service];
+} = {
   ink: () => new InkService(renderCanvas),
   layout: () => new LayoutService(async (script) => readFont(script)),
 };

@@ -1,12 +1,14 @@
 /** The table of engine services. Service `x` runs in the workers of `xWorker.entry.ts`. */
 import type { InkMethods } from './inkMethods';
 import type { LayoutMethods } from './layoutMethods';
+import type { WritingMethods } from './writingMethods';
 
 /**
  * A method takes one JSON value and returns another. Its optional second parameter holds the
  * asynchronous functions through which it calls back into the app.
  */
 export interface EngineServices {
+  readonly writing: WritingMethods;
   readonly ink: InkMethods;
   readonly layout: LayoutMethods;
 }
@@ -21,6 +23,7 @@ interface ServiceOptions {
 }
 
 export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
+  writing: { timeoutMs: 300_000, isInterruptible: true },
   ink: { timeoutMs: 30_000, isParallel: true },
   layout: { timeoutMs: 30_000 },
 };
@@ -28,8 +31,8 @@ export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
 export type ServiceName = keyof EngineServices;
 export const SERVICE_NAMES = Object.keys(SERVICE_OPTIONS) as ServiceName[];
 
-/** Reading and writing have schedulers of their own. */
-export const WORKER_NAMES = ['reading', 'writing', ...SERVICE_NAMES] as const;
+/** Reading has a scheduler of its own. */
+export const WORKER_NAMES = ['reading', ...SERVICE_NAMES] as const;
 export type WorkerName = (typeof WORKER_NAMES)[number];
 
 export type MethodName<Service extends ServiceName> = keyof EngineServices[Service] & string;
