@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PdfEngineMount } from '../../pdf/PdfEngineMount';
 import { UiProvider } from '../../ui';
+import { SaveStatusMarker } from '../editor/SaveStatusMarker';
 import { IncomingFilesListener } from '../import/IncomingFilesListener';
 import { RecoveryScreen } from '../recovery/RecoveryScreen';
 import { AppStack } from './AppStack';
@@ -29,6 +30,7 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
                 <EditorPreloader />
                 <AppStack />
                 <IncomingFilesListener />
+                <SaveStatusMarker />
               </>
             )}
             {state.status === 'failed' && (
