@@ -5,6 +5,7 @@ import { buildExtractPlan, buildReplacePlan } from '../../domain/pages/buildPlan
 import {
   createDraft,
   getInsertionIndex,
+  hasDeletedPages,
   insertPaper,
   listPlannedPages,
   listSelectedIndexes,
@@ -97,8 +98,10 @@ export class OrganiserStore {
   }
 
   /** The draft refers to the old page order, so the store must not be used after this resolves. */
-  saveDraft(options?: TaskOptions): Promise<Document> {
-    return this.executePlan(buildReplacePlan(this.document, listPlannedPages(this.draft)), options);
+  saveDraft(options?: TaskOptions, shouldKeepAttachments = false): Promise<Document> {
+    const plan = buildReplacePlan(this.document, listPlannedPages(this.draft));
+    const shouldRemoveAttachments = hasDeletedPages(this.draft) && !shouldKeepAttachments;
+    return this.executePlan({ ...plan, shouldRemoveAttachments }, options);
   }
 
   private async executePlan(plan: PagePlan, options?: TaskOptions): Promise<Document> {
