@@ -62,10 +62,7 @@ export class Editor {
       (error) => reportError(error),
     );
     this.pageMeasurer = pdf && new PageMeasurer(this.model, document, pdf, storage.pages);
-    this.tools = new ToolStore(pdf ? 'read' : 'pen', {
-      getSetting: (key, defaultValue) => storage.settings.getSetting(key, defaultValue),
-      saveSetting: (key, value) => void storage.settings.saveSetting(key, value).catch(reportError),
-    });
+    this.tools = new ToolStore(pdf ? 'read' : 'pen', storage.settings);
     this.selection = new ItemSelection(this.model);
     // Synchronous, so that one action can change the tool and then select items.
     observe(this.tools, 'activeTool', () => this.selection.clear());
