@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import type { Editor } from '../../canvas/Editor';
 import { createPaperPage, getPaperFormat, type PaperFormat } from '../../domain/paper';
+import { SETTINGS } from '../../domain/settings';
 import { SegmentedControl, Sheet, Text } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
 import { replacePaper } from './notebookPages';
@@ -47,7 +48,7 @@ export const PaperSheet = observer(function PaperSheet({
       isEmpty ? createPaperPage(newFormat) : { ...page, paperStyle: newFormat.style },
     );
     viewport.scrollToPage(pageIndex);
-    storage.settings.saveSetting('paperFormat', newFormat).catch(editor.reportError);
+    storage.settings.saveSetting(SETTINGS.paperFormat, newFormat).catch(editor.reportError);
   };
   return (
     <Sheet isVisible onClose={onClose} closeLabel="Done" title={`Paper for page ${pageIndex + 1}`}>
