@@ -4,14 +4,13 @@ import type { Editor } from '../../canvas/Editor';
 import type { ToolName } from '../../canvas/ToolStore';
 import { createId } from '../../domain/id';
 import type { TextBox } from '../../domain/pageItems';
+import { SETTINGS } from '../../domain/settings';
 import type { Unsubscribe } from '../../domain/task';
 import { createTextRect } from '../../domain/textBox';
 import type { Storage } from '../../storage/Storage';
 import { TextBoxDraft, type TextStyle } from './TextBoxDraft';
 import type { TextBoxRenderer } from './TextBoxRenderer';
 
-const STYLE_SETTING_KEY = 'textStyle';
-const DEFAULT_STYLE: TextStyle = { fontSizePt: 16, color: '#000000' };
 /** The shorter side of A3. */
 const MAX_PAPER_WIDTH_PT = 842;
 
@@ -62,7 +61,7 @@ export class TextBoxStore {
   }
 
   createBox({ pageId, pageIndex, point }: PagePointer, zIndex: number): void {
-    const style = this.settings.getSetting(STYLE_SETTING_KEY, DEFAULT_STYLE);
+    const style = this.settings.getSetting(SETTINGS.textStyle);
     const fontSizePt = style.fontSizePt * this.getFontScale(pageId);
     const rect = createTextRect(this.editor.viewport.getPageGeometry(pageIndex), point, fontSizePt);
     const identity = { id: createId(), pageId, zIndex, createdAt: Date.now() };
@@ -83,7 +82,10 @@ export class TextBoxStore {
     this.draft.updateBox(fields);
     const { color, fontSizePt, pageId } = this.draft.box;
     this.settings
-      .saveSetting(STYLE_SETTING_KEY, { color, fontSizePt: fontSizePt / this.getFontScale(pageId) })
+      .saveSetting(SETTINGS.textStyle, {
+        color,
+        fontSizePt: fontSizePt / this.getFontScale(pageId),
+      })
       .catch(this.editor.reportError);
   }
 
