@@ -1,6 +1,8 @@
 import { observable, observe, reaction, when } from 'mobx';
+import type { DocumentModel } from '../documents/DocumentModel';
+import type { DocumentSession } from '../documents/DocumentSession';
+import type { PageMeasurer } from '../documents/PageMeasurer';
 import type { ChangeSet } from '../domain/changeSet';
-import type { Document, Page } from '../domain/entities';
 import { intersectsRect } from '../domain/geometry';
 import { createId } from '../domain/id';
 import { encodePoints } from '../domain/ink/pointCodec';
@@ -11,8 +13,6 @@ import type { Unsubscribe } from '../domain/task';
 import type { PdfDocument } from '../pdf/PdfDocument';
 import type { Storage } from '../storage/Storage';
 import type { DrawnStroke } from './CanvasExtension';
-import { DocumentModel } from './model/DocumentModel';
-import { PageMeasurer } from './model/PageMeasurer';
 import { ItemSelection } from './selection/ItemSelection';
 import type { TileServices } from './tiles/tileServices';
 import { ToolStore } from './ToolStore';
@@ -22,21 +22,18 @@ import { Viewport } from './viewport/Viewport';
 export type AudioClock = (epochMs: number) => { clipId: string; offsetMs: number } | null;
 
 export interface EditorOptions {
-  readonly document: Document;
-  readonly pages: readonly Page[];
-  /** Null for a notebook. */
-  readonly pdf: PdfDocument | null;
-  readonly storage: Pick<Storage, 'items' | 'pages' | 'settings'>;
+  readonly session: DocumentSession;
+  readonly storage: Pick<Storage, 'settings'>;
   readonly tileServices: TileServices;
   readonly reportError: (error: unknown) => void;
 }
 
 const MAX_ZOOM = { notebook: 5, pdf: 8 };
 
-/** Everything that a canvas and its toolbars share for one open document. */
+/** One view of a session: what its canvas and its toolbars share. */
 export class Editor {
-  /** Distinguishes this editor from one that it replaces. */
   readonly instanceId = createId();
+  readonly session: DocumentSession;
   readonly model: DocumentModel;
   readonly tools: ToolStore;
   readonly viewport: Viewport;
@@ -45,35 +42,49 @@ export class Editor {
   readonly scenes = observable.set<Record<'isInkDrawn' | 'isPrefetching', boolean>>([], {
     deep: false,
   });
-  readonly pdf: PdfDocument | null;
-  readonly pageMeasurer: PageMeasurer | null;
   readonly tileServices: TileServices;
   readonly reportError: (error: unknown) => void;
-  private readonly stopErrorReporting: Unsubscribe;
+  private readonly disposers: readonly Unsubscribe[];
   private audioClock: AudioClock | null = null;
 
-  constructor({ document, pages, pdf, storage, tileServices, reportError }: EditorOptions) {
-    this.pdf = pdf;
+  constructor({ session, storage, tileServices, reportError }: EditorOptions) {
+    const { kind } = session.document;
+    this.session = session;
     this.tileServices = tileServices;
     this.reportError = reportError;
-    this.model = new DocumentModel(document.id, pages, storage.items);
-    this.stopErrorReporting = reaction(
-      () => this.model.saveQueue.discardError,
-      (error) => reportError(error),
-    );
-    this.pageMeasurer = pdf && new PageMeasurer(this.model, document, pdf, storage.pages);
-    this.tools = new ToolStore(pdf ? 'read' : 'pen', storage.settings);
+    this.model = session.model;
+    this.tools = new ToolStore(kind === 'pdf' ? 'read' : 'pen', storage.settings);
     this.selection = new ItemSelection(this.model);
     // Synchronous, so that one action can change the tool and then select items.
     observe(this.tools, 'activeTool', () => this.selection.clear());
-    this.viewport = new Viewport(this.model, MAX_ZOOM[document.kind]);
-    if (document.readingPosition) this.viewport.setPosition(document.readingPosition);
+    this.viewport = new Viewport(this.model, MAX_ZOOM[kind]);
+    this.restorePosition();
+    this.disposers = [
+      reaction(
+        () => this.model.saveQueue.discardError,
+        (error) => reportError(error),
+      ),
+      reaction(
+        () => session.pageEditCount,
+        () => this.restorePosition(),
+      ),
+      this.viewport.dispose,
+    ];
     // These loads overlap the mount. After a failure, the scene retries and reports it.
     const pageIndex = this.viewport.currentPageIndex;
     void Promise.allSettled([
       this.pageMeasurer?.measurePage(pageIndex),
       this.model.contents.loadContent(this.model.pages[pageIndex].id),
     ]);
+  }
+
+  /** Null for a notebook. A page edit replaces it. */
+  get pdf(): PdfDocument | null {
+    return this.session.pdfSession?.pdf ?? null;
+  }
+
+  get pageMeasurer(): PageMeasurer | null {
+    return this.session.pageMeasurer;
   }
 
   /** Background work waits for this, so that it never delays the first view. */
@@ -121,8 +132,11 @@ export class Editor {
   }
 
   dispose(): void {
-    this.stopErrorReporting();
-    this.viewport.dispose();
+    for (const dispose of this.disposers) dispose();
+  }
+
+  private restorePosition(): void {
+    if (this.session.readingPosition) this.viewport.setPosition(this.session.readingPosition);
   }
 
   /** Scrolls to a change on a page that is out of view, so that no undo goes unnoticed. */

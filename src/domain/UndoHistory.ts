@@ -1,9 +1,11 @@
-import { composeChangeSets, invertChangeSet, type ChangeSet } from './changeSet';
+import { composeChangeSets, invertChangeSet, isEmptyChangeSet, type ChangeSet } from './changeSet';
+import type { Page } from './entities';
+import { rebaseChanges } from './rebaseChanges';
 
 const MAX_STEP_COUNT = 500;
 
 export class UndoHistory {
-  private readonly undoSteps: ChangeSet[] = [];
+  private undoSteps: ChangeSet[] = [];
   private redoSteps: ChangeSet[] = [];
   private lastMergeKey: string | undefined;
 
@@ -15,13 +17,26 @@ export class UndoHistory {
     return this.redoSteps.length > 0;
   }
 
-  /** Consecutive changes with the same `mergeKey` become one step. */
+  /** Consecutive changes with the same `mergeKey` become one step, or none if they cancel out. */
   recordChange(change: ChangeSet, mergeKey?: string): void {
     const previous = mergeKey && mergeKey === this.lastMergeKey ? this.undoSteps.pop() : undefined;
-    this.undoSteps.push(previous ? composeChangeSets([previous, change]) : change);
+    const step = previous ? composeChangeSets([previous, change]) : change;
+    const isEmpty = isEmptyChangeSet(step);
+    if (!isEmpty) this.undoSteps.push(step);
     if (this.undoSteps.length > MAX_STEP_COUNT) this.undoSteps.shift();
     this.redoSteps = [];
-    this.lastMergeKey = mergeKey;
+    this.lastMergeKey = isEmpty ? undefined : mergeKey;
+  }
+
+  /** Keeps the steps valid after an edit outside this history turned `oldPages` into `newPages`. */
+  rebaseSteps(oldPages: readonly Page[], newPages: readonly Page[]): void {
+    const invertSequence = (changes: readonly ChangeSet[]): ChangeSet[] =>
+      changes.map(invertChangeSet).reverse();
+    const rebaseStack = (steps: readonly ChangeSet[]): ChangeSet[] =>
+      invertSequence(rebaseChanges(invertSequence(steps), oldPages, newPages));
+    this.undoSteps = rebaseStack(this.undoSteps);
+    this.redoSteps = rebaseStack(this.redoSteps);
+    this.lastMergeKey = undefined;
   }
 
   /** Returns the change that reverts the latest step. */

@@ -36,7 +36,8 @@ export function isEmptyChangeSet(change: ChangeSet): boolean {
   return added.length + removed.length + insertedPages.length + removedPages.length === 0;
 }
 
-function getItemKey(item: PageItem): string {
+/** An item's ID is unique only within its page. */
+export function getItemKey(item: PageItem): string {
   return item.pageId + item.id;
 }
 

@@ -7,6 +7,7 @@ import { ClipTimeline } from '../../src/features/audio/review/ClipTimeline';
 import { InkReplay } from '../../src/features/audio/review/InkReplay';
 import { PlayerStore } from '../../src/features/audio/review/PlayerStore';
 import type { PlaybackListener } from '../../src/platform/audio';
+import { SaveStatus } from '../../src/storage/SaveStatus';
 import { buildStrokeThrough } from '../fixtures/ink';
 import { buildPaperPages } from '../fixtures/sampleLibrary';
 import { createTestStorage } from '../support/testStorage';
@@ -132,6 +133,7 @@ it('draws a stroke along its length, redraws only what changed, and restores the
   ];
   const model = new DocumentModel('notebook', pages, {
     listPageItems: async () => strokes,
+    saveStatus: new SaveStatus(),
     commitChange: async () => {},
   });
   const player = observable({ timeline, timeMs: 30_000 });

@@ -91,7 +91,12 @@ describe('MAX_PAGE_COUNT', () => {
     expect((await storage.library.getDocument(id))?.pageCount).toBe(MAX_PAGE_COUNT);
 
     const organiser = await OrganiserStore.open(
-      { storage, pdfEngine: createNodeEngine(fileSystem), pdfSessions: { open: async () => null } },
+      {
+        storage,
+        pdfEngine: createNodeEngine(fileSystem),
+        pdfSessions: { open: async () => null },
+        documents: { runPageEdit: (_, editPages) => editPages() },
+      },
       id,
     );
     await expect(organiser?.insertPaper('blank')).rejects.toThrow(PageLimitError);

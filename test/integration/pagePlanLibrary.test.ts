@@ -9,6 +9,7 @@ import {
 } from '../../src/domain/pages/pageDraft';
 import { mergeDocuments } from '../../src/features/organiser/mergeDocuments';
 import { OrganiserStore } from '../../src/features/organiser/OrganiserStore';
+import { DocumentRegistry } from '../../src/documents/DocumentRegistry';
 import { PdfSessions } from '../../src/features/pdfSession/PdfSessions';
 import { createLinkedPdf } from '../fixtures/linkedPdf';
 import { buildPaperPages, buildAnnotation, buildStroke } from '../fixtures/sampleLibrary';
@@ -35,7 +36,12 @@ async function createLibrary() {
   const pdfSessions = new PdfSessions(storage, pdfEngine, (_, verifyPassword) =>
     verifyPassword(PASSWORD),
   );
-  const services = { storage, pdfEngine, pdfSessions };
+  const services = {
+    storage,
+    pdfEngine,
+    pdfSessions,
+    documents: new DocumentRegistry({ storage, pdfSessions }),
+  };
 
   /** Each page gets a note and a bookmark that hold its name. */
   async function addMarkedPdf(tag: string, password?: string) {

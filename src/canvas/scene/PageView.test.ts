@@ -1,8 +1,8 @@
 import { when } from 'mobx';
 import { expect, it, vi } from 'vitest';
 import { getPageRect } from '../../domain/pageGeometry';
-import { PageContentCache } from '../model/PageContentCache';
-import { SaveQueue } from '../model/SaveQueue';
+import { PageContentCache } from '../../documents/PageContentCache';
+import { UnsavedItems } from '../../documents/UnsavedItems';
 import { PageView } from './PageView';
 
 vi.mock('@shopify/react-native-skia', async () =>
@@ -19,7 +19,7 @@ it('renders a draft only until the scroll first slows, and is not drawn before t
     { pdfEngine: { callService: vi.fn() }, decodeBase64: vi.fn() },
     'page',
     geometry,
-    new PageContentCache({ listPageItems: async () => [] }, new SaveQueue(vi.fn())),
+    new PageContentCache({ listPageItems: async () => [] }, new UnsavedItems(() => true)),
     {
       tileSizePx: 1024,
       async renderTile({ frame }) {

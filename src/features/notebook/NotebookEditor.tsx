@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
+import type { DocumentSession } from '../../documents/DocumentSession';
 import type { Document } from '../../domain/entities';
 import type { LibraryRepository } from '../../storage/api/library';
 import { describeError, IconButton, MenuButton, showTextDialog, TopBar } from '../../ui';
@@ -8,7 +9,6 @@ import { FeatureSlot } from '../editor/FeatureSlot';
 import { useEditor } from '../editor/useEditor';
 import { usePane } from '../editor/usePane';
 import { useSharedFeatures } from '../editor/useSharedFeatures';
-import type { StoredDocument } from '../editor/useStoredDocument';
 import { useServices } from '../shell/ServicesContext';
 import { useNotebookActions } from './useNotebookActions';
 
@@ -19,16 +19,9 @@ export interface NotebookOptions {
   readonly onClose?: () => void;
 }
 
-function showRenameDialog(
-  library: LibraryRepository,
-  { id, name }: Document,
-  onRename: (name: string) => void,
-): void {
+function showRenameDialog(library: LibraryRepository, { id, name }: Document): void {
   const submitName = (newName: string): Promise<string | null> =>
-    library
-      .renameEntry({ type: 'document', id }, newName)
-      .then(onRename)
-      .then(() => null, describeError);
+    library.renameEntry({ type: 'document', id }, newName).then(() => null, describeError);
   void showTextDialog({
     title: 'Rename notebook',
     label: 'Name',
@@ -39,24 +32,24 @@ function showRenameDialog(
 }
 
 export const NotebookEditor = observer(function NotebookEditor({
-  stored,
+  session,
   targetPageIndex,
   onClose,
-}: NotebookOptions & { readonly stored: StoredDocument }): ReactNode {
+}: NotebookOptions & { readonly session: DocumentSession }): ReactNode {
   const { storage } = useServices();
   const { isWide } = usePane();
-  const editor = useEditor(stored, null);
+  const editor = useEditor(session);
   useLayoutEffect(() => {
     if (targetPageIndex !== undefined) editor.viewport.scrollToPage(targetPageIndex);
   }, [editor, targetPageIndex]);
-  const [name, setName] = useState(stored.document.name);
-  const notebook = { ...stored.document, name };
+  const notebook = session.document;
+  const { name } = notebook;
   const sharedFeatures = useSharedFeatures(editor, notebook);
   const features = [useNotebookActions(editor, notebook, !isWide), ...sharedFeatures];
   const subtitle = `${editor.viewport.currentPageIndex + 1} of ${editor.model.pages.length}`;
   const titleAction = {
     label: `Rename ${name}, ${subtitle}`,
-    onPress: () => showRenameDialog(storage.library, notebook, setName),
+    onPress: () => showRenameDialog(storage.library, notebook),
   };
   return (
     <>

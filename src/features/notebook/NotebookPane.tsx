@@ -1,20 +1,21 @@
+import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { describeError, EmptyState, LoadingState, TopBar } from '../../ui';
-import { useStoredDocument } from '../editor/useStoredDocument';
+import { useDocumentSession } from '../editor/useDocumentSession';
 import { NotebookEditor, type NotebookOptions } from './NotebookEditor';
 
 /** Loads and shows a notebook, on a screen of its own or beside a PDF. */
-export function NotebookPane({
+export const NotebookPane = observer(function NotebookPane({
   documentId,
   ...options
 }: NotebookOptions & { readonly documentId: string }): ReactNode {
-  const state = useStoredDocument(documentId);
-  if (state.status === 'ready')
-    return <NotebookEditor key={state.document.id} stored={state} {...options} />;
+  const { session, state } = useDocumentSession(documentId);
+  if (session && state.status === 'ready')
+    return <NotebookEditor key={documentId} session={session} {...options} />;
   return (
     <>
       <TopBar onBack={options.onClose} />
-      {state.status === 'loading' ? (
+      {state.status !== 'failed' ? (
         <LoadingState label="Opening notebook" />
       ) : (
         <EmptyState
@@ -25,4 +26,4 @@ export function NotebookPane({
       )}
     </>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { action, makeObservable, observableRef, runInAction } from 'mobx';
+import type { DocumentRegistry } from '../../documents/DocumentRegistry';
 import type { Document, Page, PaperStyle } from '../../domain/entities';
 import { assertPageCount } from '../../domain/limits';
 import { buildExtractPlan, buildReplacePlan } from '../../domain/pages/buildPlans';
@@ -16,8 +17,12 @@ import { getDisplayedSize, normaliseRotation, type PageGeometry } from '../../do
 import type { TaskOptions } from '../../domain/task';
 import { UserFacingError } from '../../ui/describeError';
 import type { PdfSession } from '../pdfSession/PdfSessions';
-import { executePagePlan, findEditSizeError } from './executePagePlan';
+import { executePagePlan } from './executePagePlan';
 import type { OrganiserServices } from './mergeDocuments';
+
+interface StoreServices extends OrganiserServices {
+  readonly documents: Pick<DocumentRegistry, 'runPageEdit'>;
+}
 
 export class OrganiserStore {
   draft: PageDraft;
@@ -27,7 +32,7 @@ export class OrganiserStore {
   scrollTarget: { readonly index: number };
 
   private constructor(
-    private readonly services: OrganiserServices,
+    private readonly services: StoreServices,
     readonly document: Document,
     /** The stored pages, which a planned page's `pageIndex` refers to. */
     readonly sourcePages: readonly Page[],
@@ -47,14 +52,9 @@ export class OrganiserStore {
   }
 
   /** Resolves to null if the user declines to enter the password. */
-  static async open(
-    services: OrganiserServices,
-    documentId: string,
-  ): Promise<OrganiserStore | null> {
+  static async open(services: StoreServices, documentId: string): Promise<OrganiserStore | null> {
     const document = await services.storage.library.getDocument(documentId);
     if (!document) throw new UserFacingError('This document is no longer in your library.');
-    const sizeError = findEditSizeError([document]);
-    if (sizeError) throw sizeError;
     const session = document.kind === 'pdf' ? await services.pdfSessions.open(document) : null;
     if (document.kind === 'pdf' && !session) return null;
     try {
@@ -108,7 +108,10 @@ export class OrganiserStore {
     const sources = this.session ? [this.session.source] : [];
     runInAction(() => (this.isWriting = true));
     try {
-      return await executePagePlan(this.services, plan, sources, options);
+      const writePlan = (): Promise<Document> =>
+        executePagePlan(this.services, plan, sources, options);
+      if (plan.target.type === 'create') return await writePlan();
+      return await this.services.documents.runPageEdit(this.document.id, writePlan);
     } finally {
       runInAction(() => (this.isWriting = false));
     }

@@ -2,15 +2,16 @@ import { useIsFocused } from 'expo-router';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { Fragment, useEffect, useState, type ReactNode } from 'react';
+import type { Editor } from '../../canvas/Editor';
 import { useBackHandler } from '../../ui';
 import { usePane } from '../editor/usePane';
 import { useAnnotationFeatures, useAnnotationStore } from '../annotations/useAnnotationFeatures';
 import { EditorBody } from '../editor/EditorBody';
-import { useEditor } from '../editor/useEditor';
 import { useSharedFeatures } from '../editor/useSharedFeatures';
 import { useShortcut } from '../editor/useShortcut';
 import { useFormFeatures } from '../forms/useFormFeatures';
 import { useNotesFeature } from '../notes/useNotesFeature';
+import type { PdfSession } from '../pdfSession/PdfSessions';
 import { useServices } from '../shell/ServicesContext';
 import { useSignatureFeature } from '../signatures/useSignatureFeature';
 import { useSplitViewFeature } from '../splitView/useSplitViewFeature';
@@ -23,7 +24,6 @@ import { ReaderTopBar } from './ReaderTopBar';
 import { PhoneSearchBar, PhoneSearchResults } from './search/PhoneSearch';
 import { TextSelectionMenu } from './selection/TextSelectionMenu';
 import { useNightMode } from './useNightMode';
-import type { OpenPdf } from './useOpenPdf';
 import { useReaderActions } from './useReaderActions';
 import { useRouteTarget } from './useRouteTarget';
 
@@ -38,12 +38,17 @@ function useModeExits(reader: ReaderStore, isPanelInline: boolean): void {
 }
 
 /** Composes the reader from features. It is mounted once for each file. */
-export const PdfReader = observer(function PdfReader({ stored, session }: OpenPdf): ReactNode {
-  const { document } = stored;
+export const PdfReader = observer(function PdfReader({
+  editor,
+  pdfSession,
+}: {
+  readonly editor: Editor;
+  readonly pdfSession: PdfSession;
+}): ReactNode {
+  const { document } = editor.session;
   const services = useServices();
   const { isWide } = usePane();
-  const editor = useEditor(stored, session.pdf);
-  const [reader] = useState(() => new ReaderStore(editor, document, session, services));
+  const [reader] = useState(() => new ReaderStore(editor, document, pdfSession, services));
   const isPhoneSearch = !isWide && reader.activePanel === 'search';
   useEffect(() => reader.startBackgroundWork(), [reader]);
   useRouteTarget(reader);

@@ -1,5 +1,7 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
+import type { DocumentSession, SessionState } from '../../documents/DocumentSession';
 import {
   Button,
   describeError,
@@ -9,14 +11,14 @@ import {
   Screen,
   TopBar,
 } from '../../ui';
-import { useStoredDocument, type StoredDocument } from '../editor/useStoredDocument';
+import { useDocumentSession } from '../editor/useDocumentSession';
+import { useEditor } from '../editor/useEditor';
 import { SplitView } from '../splitView/SplitView';
 import { PdfReader } from './PdfReader';
-import { useOpenPdf } from './useOpenPdf';
 
 interface OpeningStateProps {
   readonly title?: string;
-  readonly state: { readonly status: string; readonly error?: unknown };
+  readonly state: SessionState;
   readonly onRetry: () => void;
 }
 
@@ -35,36 +37,50 @@ function OpeningState({ title, state, onRetry }: OpeningStateProps): ReactNode {
   );
 }
 
-function SessionLoader({
-  stored,
-  onRetry,
-}: {
-  readonly stored: StoredDocument;
-  readonly onRetry: () => void;
-}): ReactNode {
-  const state = useOpenPdf(stored);
-  const shouldLeave = useIsFocused() && state.status === 'cancelled';
+interface SessionProps {
+  readonly session: DocumentSession;
+}
+
+const SessionOpeningState = observer(function SessionOpeningState({
+  session,
+}: SessionProps): ReactNode {
+  const { document, state } = session;
+  return (
+    <OpeningState title={document.name} state={state} onRetry={() => void session.loadContent()} />
+  );
+});
+
+/** The editor outlives the reader, which is mounted once for each file of the document. */
+const SessionView = observer(function SessionView({ session }: SessionProps): ReactNode {
+  const editor = useEditor(session);
+  const { document, state, pdfSession } = session;
+  if (state.status !== 'ready' || !pdfSession) return <SessionOpeningState session={session} />;
+  return <PdfReader key={document.fileId} editor={editor} pdfSession={pdfSession} />;
+});
+
+const PdfLoader = observer(function PdfLoader({ session }: SessionProps): ReactNode {
+  const { status } = session.state;
+  const [hasOpened, setHasOpened] = useState(false);
+  if (status === 'ready' && !hasOpened) setHasOpened(true);
+  useEffect(() => void session.loadContent(), [session]);
+  const shouldLeave = useIsFocused() && status === 'cancelled';
   useEffect(() => {
     if (shouldLeave) navigateBack();
   }, [shouldLeave]);
-  if (state.status !== 'ready')
-    return <OpeningState title={stored.document.name} state={state} onRetry={onRetry} />;
-  return (
-    <PdfReader key={state.stored.document.fileId} stored={state.stored} session={state.session} />
-  );
-}
+  return hasOpened ? <SessionView session={session} /> : <SessionOpeningState session={session} />;
+});
 
-function DocumentLoader({
+const DocumentLoader = observer(function DocumentLoader({
   documentId,
   onRetry,
 }: {
   readonly documentId: string;
   readonly onRetry: () => void;
 }): ReactNode {
-  const state = useStoredDocument(documentId);
-  if (state.status !== 'ready') return <OpeningState state={state} onRetry={onRetry} />;
-  return <SessionLoader stored={state} onRetry={onRetry} />;
-}
+  const { session, state } = useDocumentSession(documentId);
+  if (!session) return <OpeningState state={state} onRetry={onRetry} />;
+  return <PdfLoader session={session} />;
+});
 
 export function ReaderScreen(): ReactNode {
   const { documentId } = useLocalSearchParams<{ documentId: string }>();

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { DocumentRegistry } from '../../documents/DocumentRegistry';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { Storage } from '../../storage/Storage';
@@ -9,6 +10,7 @@ export interface Services extends PlatformServices, AudioServices {
   readonly storage: Storage;
   readonly pdfEngine: PdfEngine;
   readonly pdfSessions: PdfSessions;
+  readonly documents: DocumentRegistry;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,4 +1,5 @@
 import { autorun } from 'mobx';
+import { DocumentRegistry } from '../../documents/DocumentRegistry';
 import { SETTINGS } from '../../domain/settings';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
@@ -17,7 +18,8 @@ export async function openServices(
 ): Promise<Services> {
   const storage = await openStorage(platformServices);
   const pdfSessions = new PdfSessions(storage, pdfEngine, showPasswordPrompt);
-  const services = { ...platformServices, storage, pdfEngine, pdfSessions };
+  const documents = new DocumentRegistry({ storage, pdfSessions });
+  const services = { ...platformServices, storage, pdfEngine, pdfSessions, documents };
   autorun(() => setThemePreference(storage.settings.getSetting(SETTINGS.theme)));
   startLibraryIndexing(services);
   return { ...services, ...startAudioServices(services) };

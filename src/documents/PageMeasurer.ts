@@ -1,6 +1,7 @@
-import type { Document } from '../../domain/entities';
-import type { PdfDocument, RequestOptions } from '../../pdf/PdfDocument';
-import type { PageRepository } from '../../storage/api/pages';
+import type { Document } from '../domain/entities';
+import { AbortError } from '../domain/task';
+import type { PdfDocument, RequestOptions } from '../pdf/PdfDocument';
+import type { PageRepository } from '../storage/api/pages';
 import type { DocumentModel } from './DocumentModel';
 
 const BLOCK_PAGE_COUNT = 32;
@@ -9,6 +10,7 @@ const BACKGROUND_BLOCK_PAGE_COUNT = 512;
 /** Measures PDF pages in blocks as they come into view, so opening costs the same at any length. */
 export class PageMeasurer {
   private readonly measurementsByBlock = new Map<number, Promise<void>>();
+  private isDisposed = false;
 
   constructor(
     private readonly model: DocumentModel,
@@ -39,6 +41,11 @@ export class PageMeasurer {
     }
   }
 
+  /** A result that arrives afterwards is rejected, because its indexes refer to a replaced file. */
+  dispose(): void {
+    this.isDisposed = true;
+  }
+
   private async measureBlock(
     startIndex: number,
     pageCount: number,
@@ -46,6 +53,7 @@ export class PageMeasurer {
   ): Promise<void> {
     const pages = this.model.pages.slice(startIndex, startIndex + pageCount);
     const geometries = await this.pdf.getPageGeometries(startIndex, pages.length, options);
+    if (this.isDisposed) throw new AbortError();
     this.model.setPageGeometries(startIndex, geometries);
     const measuredPages = pages.map(({ id }, index) => ({ id, geometry: geometries[index] }));
     // The stored sizes are a cache: after a failed write, the next opening measures again.

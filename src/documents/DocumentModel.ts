@@ -1,0 +1,196 @@
+import { action, computed, makeObservable, observable, observableRef, untracked } from 'mobx';
+import {
+  applyPageChanges,
+  composeChangeSets,
+  invertChangeSet,
+  isEmptyChangeSet,
+  type ChangeSet,
+} from '../domain/changeSet';
+import type { Page } from '../domain/entities';
+import type { PageGeometry } from '../domain/pageGeometry';
+import type { PageItem } from '../domain/pageItems';
+import { throwIfAborted, type Unsubscribe } from '../domain/task';
+import { UndoHistory } from '../domain/UndoHistory';
+import type { ItemRepository } from '../storage/api/items';
+import { PageContentCache } from './PageContentCache';
+import { createSaveQueue, type SaveQueue } from './SaveQueue';
+import { UnsavedItems } from './UnsavedItems';
+
+/** Changes that show at once, during a drag, and are stored as one undo step at its end. */
+export interface PendingEdit {
+  applyChange(change: ChangeSet): void;
+  commit(): void;
+  cancel(): void;
+}
+
+/** Returns the item changes that follow from `change`, which the loaded pages already show. */
+export type ChangeRule = (change: ChangeSet) => ChangeSet;
+
+/** An open document's pages and items, with undo. Every change is stored as it is made. */
+export class DocumentModel {
+  readonly contents: PageContentCache;
+  readonly saveQueue: SaveQueue;
+  canUndo = false;
+  canRedo = false;
+  private readonly history = new UndoHistory();
+  private readonly listeners = new Set<(change: ChangeSet) => void>();
+  private readonly changeRules = new Set<ChangeRule>();
+  private pendingEditCount = 0;
+  private readonly unsavedItems = new UnsavedItems(
+    () => this.pendingEditCount === 0 && untracked(() => this.saveQueue.isSaved),
+  );
+
+  constructor(
+    readonly documentId: string,
+    public pages: readonly Page[],
+    items: Pick<ItemRepository, 'listPageItems' | 'commitChange' | 'saveStatus'>,
+  ) {
+    this.saveQueue = createSaveQueue(items, documentId);
+    this.contents = new PageContentCache(items, this.unsavedItems);
+    makeObservable<this, 'pageIndexesById' | 'showChange' | 'storeChange'>(this, {
+      pages: observableRef,
+      canUndo: observable,
+      canRedo: observable,
+      pageIndexesById: computed({ keepAlive: true }),
+      setPageGeometries: action,
+      replacePages: action,
+      applyChange: action,
+      undo: action,
+      redo: action,
+      showChange: action,
+      storeChange: action,
+    });
+  }
+
+  /** Returns -1 for a page that is not in the document. */
+  getPageIndex(pageId: string): number {
+    return this.pageIndexesById.get(pageId) ?? -1;
+  }
+
+  setPageGeometries(startIndex: number, geometries: readonly PageGeometry[]): void {
+    this.pages = this.pages.map((page, index) => {
+      const isMeasured = index >= startIndex && index < startIndex + geometries.length;
+      return isMeasured && !page.geometry
+        ? { ...page, geometry: geometries[index - startIndex] }
+        : page;
+    });
+  }
+
+  /** Adopts pages that were changed in the database, and keeps the undo steps valid for them. */
+  replacePages(storedPages: readonly Page[]): void {
+    const storedIds = new Set(storedPages.map(({ id }) => id));
+    this.contents.discardPages((pageId) => !storedIds.has(pageId) || this.getPageIndex(pageId) < 0);
+    this.unsavedItems.dropSavedVersions();
+    this.history.rebaseSteps(this.pages, storedPages);
+    this.pages = storedPages;
+    this.publishChange({ added: [], removed: [] });
+  }
+
+  /**
+   * Passes the result of `queryStoredItems` to `applyChange` as the user sees it, saved or not, and
+   * then each change of the document until `signal` aborts. Resolves after that result.
+   */
+  observeItems(
+    queryStoredItems: () => Promise<PageItem[]>,
+    applyChange: (change: ChangeSet) => void,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    return this.unsavedItems.readItems({
+      queryStoredItems,
+      applyChange: (change) => {
+        throwIfAborted(signal);
+        applyChange(change);
+      },
+      handleComplete: () => {
+        const unsubscribe = this.subscribe(applyChange);
+        signal?.addEventListener('abort', unsubscribe);
+      },
+    });
+  }
+
+  /** Notifies after each stored change, undo and redo, and with an empty change after `replacePages`. */
+  subscribe(listener: (change: ChangeSet) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** The rule's result joins the transaction and the undo step of each new item change. */
+  addChangeRule(rule: ChangeRule): Unsubscribe {
+    this.changeRules.add(rule);
+    return () => this.changeRules.delete(rule);
+  }
+
+  /** Consecutive changes with the same `mergeKey` are stored singly and undone together. */
+  applyChange(change: ChangeSet, mergeKey?: string): void {
+    this.showChange(change);
+    this.recordChange(change, mergeKey);
+  }
+
+  beginEdit(): PendingEdit {
+    const changes: ChangeSet[] = [];
+    this.pendingEditCount++;
+    const finishEdit = (): ChangeSet => {
+      this.pendingEditCount--;
+      return composeChangeSets(changes);
+    };
+    return {
+      applyChange: (change) => {
+        if (isEmptyChangeSet(change)) return;
+        changes.push(change);
+        this.showChange(change);
+      },
+      commit: () => this.recordChange(finishEdit()),
+      cancel: () => this.showChange(invertChangeSet(finishEdit())),
+    };
+  }
+
+  /** Returns the applied change, or null when there is no step or an edit is pending. */
+  undo(): ChangeSet | null {
+    return this.pendingEditCount > 0 ? null : this.replayChange(this.history.takeUndoChange());
+  }
+
+  redo(): ChangeSet | null {
+    return this.pendingEditCount > 0 ? null : this.replayChange(this.history.takeRedoChange());
+  }
+
+  private get pageIndexesById(): Map<string, number> {
+    return new Map(this.pages.map((page, index) => [page.id, index]));
+  }
+
+  private replayChange(change: ChangeSet | null): ChangeSet | null {
+    if (change) {
+      this.showChange(change);
+      this.storeChange(change);
+    }
+    return change;
+  }
+
+  private showChange(change: ChangeSet): void {
+    this.pages = applyPageChanges(this.pages, change);
+    this.unsavedItems.trackChange(change);
+    this.contents.applyChange(change);
+  }
+
+  private recordChange(shownChange: ChangeSet, mergeKey?: string): void {
+    if (isEmptyChangeSet(shownChange)) return;
+    let change = shownChange;
+    for (const deriveChange of this.changeRules) {
+      const derivedChange = deriveChange(change);
+      this.showChange(derivedChange);
+      change = { ...change, ...composeChangeSets([change, derivedChange]) };
+    }
+    this.history.recordChange(change, mergeKey);
+    this.storeChange(change);
+  }
+
+  private storeChange(change: ChangeSet): void {
+    this.saveQueue.enqueueChange(change);
+    this.publishChange(change);
+  }
+
+  private publishChange(change: ChangeSet): void {
+    this.canUndo = this.history.canUndo;
+    this.canRedo = this.history.canRedo;
+    for (const listener of this.listeners) listener(change);
+  }
+}

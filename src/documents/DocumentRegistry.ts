@@ -1,0 +1,70 @@
+import { observable, runInAction, when } from 'mobx';
+import { throwIfAborted } from '../domain/task';
+import { DocumentSession, readDocument, type SessionServices } from './DocumentSession';
+
+/** Keeps one session per document, while it has a reference or an unsaved change. */
+export class DocumentRegistry {
+  private readonly sessionsById = observable.map<string, DocumentSession>([], { deep: false });
+  private readonly referenceCountsById = observable.map<string, number>();
+
+  constructor(private readonly services: SessionServices) {
+    services.storage.library.subscribe(() => {
+      for (const session of this.sessionsById.values()) void session.refreshDocument();
+    });
+  }
+
+  /** Observable. */
+  isOpen(documentId: string): boolean {
+    return this.referenceCountsById.has(documentId);
+  }
+
+  /** Holds a reference to the document's session until `signal` aborts. */
+  async openSession(documentId: string, signal: AbortSignal): Promise<DocumentSession> {
+    const loadedSession = this.sessionsById.get(documentId) ?? (await this.loadSession(documentId));
+    throwIfAborted(signal);
+    // A concurrent call may have registered its own session meanwhile.
+    const session = this.sessionsById.get(documentId) ?? loadedSession;
+    runInAction(() => {
+      this.sessionsById.set(documentId, session);
+      this.referenceCountsById.set(documentId, this.getReferenceCount(documentId) + 1);
+    });
+    signal.addEventListener('abort', () => runInAction(() => this.releaseSession(session)));
+    return session;
+  }
+
+  /** Runs `editPages`, which changes the document's pages in the database, through its session. */
+  runPageEdit<Result>(documentId: string, editPages: () => Promise<Result>): Promise<Result> {
+    return this.sessionsById.get(documentId)?.runPageEdit(editPages) ?? editPages();
+  }
+
+  private getReferenceCount(documentId: string): number {
+    return this.referenceCountsById.get(documentId) ?? 0;
+  }
+
+  private async loadSession(documentId: string): Promise<DocumentSession> {
+    const { storage } = this.services;
+    const [document, pages] = await Promise.all([
+      readDocument(storage, documentId),
+      storage.pages.listPages(documentId),
+    ]);
+    return new DocumentSession(this.services, document, pages);
+  }
+
+  private releaseSession(session: DocumentSession): void {
+    const { id } = session.document;
+    const referenceCount = this.getReferenceCount(id) - 1;
+    if (referenceCount > 0) return void this.referenceCountsById.set(id, referenceCount);
+    this.referenceCountsById.delete(id);
+    void this.evictSession(session);
+  }
+
+  /** Asynchronous, so that a change made while the last view unmounts still keeps the session. */
+  private async evictSession(session: DocumentSession): Promise<void> {
+    const { id } = session.document;
+    await session.closePdf();
+    when(
+      () => this.isOpen(id) || session.model.saveQueue.isSaved,
+      () => this.isOpen(id) || this.sessionsById.delete(id),
+    );
+  }
+}

@@ -1,0 +1,181 @@
+import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import PQueue from 'p-queue';
+import type { Document, Page, ReadingPosition } from '../domain/entities';
+import type { PdfSession, PdfSessions } from '../features/pdfSession/PdfSessions';
+import type { Storage } from '../storage/Storage';
+import { requireRow } from '../storage/StorageError';
+import { DocumentModel } from './DocumentModel';
+import { PageMeasurer } from './PageMeasurer';
+
+export interface SessionServices {
+  readonly storage: Pick<Storage, 'items' | 'library' | 'pages'>;
+  readonly pdfSessions: Pick<PdfSessions, 'open'>;
+}
+
+/** `cancelled` means that the user declined to enter the password. */
+export type SessionState =
+  | { readonly status: 'loading' | 'cancelled' | 'ready' }
+  | { readonly status: 'failed'; readonly error: unknown };
+
+/** The other fields change with each stroke or scroll, which must not render the editor again. */
+const OBSERVED_FIELDS = ['name', 'folderId', 'fileId', 'pageCount', 'deletedAt'] as const;
+
+export async function readDocument(
+  { library }: Pick<Storage, 'library'>,
+  documentId: string,
+): Promise<Document> {
+  return requireRow(await library.getDocument(documentId), `document ${documentId}`);
+}
+
+/** One open document, shared by all of its views. `DocumentRegistry` creates it. */
+export class DocumentSession {
+  readonly model: DocumentModel;
+  /** Only in `ready` does `model.pages` match both the database and `pdfSession`. */
+  state: SessionState;
+  /** The PDF's handle and password. Null for a notebook, and until `loadContent` has opened it. */
+  pdfSession: PdfSession | null = null;
+  pageMeasurer: PageMeasurer | null = null;
+  /** Where a view last stopped, or where the latest page edit moved that position. */
+  readingPosition: ReadingPosition | null;
+  /** Increases whenever the pages are replaced by those in the database. */
+  pageEditCount = 0;
+  private readonly queue = new PQueue({ concurrency: 1 });
+
+  constructor(
+    private readonly services: SessionServices,
+    public document: Document,
+    pages: readonly Page[],
+  ) {
+    this.model = new DocumentModel(document.id, pages, services.storage.items);
+    this.state = { status: document.kind === 'pdf' ? 'loading' : 'ready' };
+    this.readingPosition = document.readingPosition;
+    makeObservable<this, 'setState'>(this, {
+      document: observableRef,
+      state: observableRef,
+      pdfSession: observableRef,
+      pageEditCount: observable,
+      setState: action,
+    });
+  }
+
+  /** Opens the PDF, asking for its password, or tries again after a failure. Never rejects. */
+  loadContent(): Promise<void> {
+    return this.enqueueTask(async () => {
+      if (this.state.status === 'ready') return;
+      const isRetry = this.state.status === 'failed';
+      this.setState({ status: 'loading' });
+      this.replacePdfSession(null);
+      const { id, kind } = this.document;
+      const document = isRetry ? await readDocument(this.services.storage, id) : this.document;
+      if (kind === 'pdf' && !(await this.openPdf(document))) return;
+      // An encrypted PDF has no pages until it is first unlocked.
+      if (isRetry || this.model.pages.length === 0) await this.readPages(document);
+      this.setState({ status: 'ready' });
+    });
+  }
+
+  /** Runs `editPages`, which changes the pages in the database. Resolves once the session has them. */
+  async runPageEdit<Result>(editPages: () => Promise<Result>): Promise<Result> {
+    await this.model.saveQueue.flush();
+    return this.queue.add(async () => {
+      const result = await editPages();
+      await this.reloadPages().catch((error: unknown) =>
+        this.setState({ status: 'failed', error }),
+      );
+      return result;
+    });
+  }
+
+  /** Follows a change made in the library, such as a rename or a restored page. Never rejects. */
+  refreshDocument(): Promise<void> {
+    return this.enqueueTask(async () => {
+      const { pages, saveQueue } = this.model;
+      const wasSaved = saveQueue.isSaved;
+      const document = await readDocument(this.services.storage, this.document.id);
+      const hasOtherPages =
+        wasSaved && pages === this.model.pages && document.pageCount !== pages.length;
+      if (hasOtherPages || document.fileId !== this.document.fileId) return this.reloadPages();
+      if (OBSERVED_FIELDS.some((field) => document[field] !== this.document[field]))
+        runInAction(() => (this.document = document));
+    });
+  }
+
+  saveReadingPosition(position: ReadingPosition): void {
+    this.readingPosition = position;
+    // The position is a convenience: on a full disk, reading goes on without a message per scroll.
+    this.services.storage.library
+      .saveReadingPosition(this.document.id, position)
+      .catch(() => undefined);
+  }
+
+  /** Closes the PDF and discards its password. The model stays usable. */
+  closePdf(): Promise<void> {
+    return this.enqueueTask(async () => {
+      if (this.document.kind !== 'pdf') return;
+      this.setState({ status: 'loading' });
+      this.replacePdfSession(null);
+    });
+  }
+
+  private enqueueTask(runTask: () => Promise<void>): Promise<void> {
+    return this.queue.add(() =>
+      runTask().catch((error: unknown) => this.setState({ status: 'failed', error })),
+    );
+  }
+
+  private setState(state: SessionState): void {
+    this.state = state;
+  }
+
+  private async reloadPages(): Promise<void> {
+    const isPdfOpen = this.pdfSession !== null;
+    // No view may show or edit the old file's pages from here on.
+    if (isPdfOpen) this.setState({ status: 'loading' });
+    const document = await readDocument(this.services.storage, this.document.id);
+    if (isPdfOpen && !(await this.openPdf(document))) return;
+    await this.readPages(document);
+    if (isPdfOpen) this.setState({ status: 'ready' });
+  }
+
+  private async readPages(document: Document): Promise<void> {
+    const { model } = this;
+    let shownPages: readonly Page[];
+    let storedPages: readonly Page[];
+    do {
+      shownPages = model.pages;
+      await model.saveQueue.flush();
+      storedPages = await this.services.storage.pages.listPages(document.id);
+    } while (shownPages !== model.pages);
+    runInAction(() => {
+      this.document = { ...document, pageCount: storedPages.length };
+      this.readingPosition = document.readingPosition;
+      model.replacePages(storedPages);
+    });
+    // Separately, so that each viewport has laid out the new pages first.
+    runInAction(() => this.pageEditCount++);
+  }
+
+  /** Resolves to false if the user declines to enter the password. */
+  private async openPdf(document: Document): Promise<boolean> {
+    // The previous file is still open, so a file that replaces it inherits its password.
+    const pdfSession = await this.services.pdfSessions.open(document);
+    this.replacePdfSession(pdfSession);
+    this.pageMeasurer =
+      pdfSession &&
+      new PageMeasurer(this.model, document, pdfSession.pdf, this.services.storage.pages);
+    if (!pdfSession) this.setState({ status: 'cancelled' });
+    // Views mount while the engine is still opening the file.
+    pdfSession?.pdf.getFormInfo().catch((error: unknown) =>
+      this.enqueueTask(async () => {
+        if (pdfSession === this.pdfSession) throw error;
+      }),
+    );
+    return pdfSession !== null;
+  }
+
+  private replacePdfSession(pdfSession: PdfSession | null): void {
+    this.pageMeasurer?.dispose();
+    this.pdfSession?.release();
+    runInAction(() => (this.pdfSession = pdfSession));
+  }
+}

@@ -1,0 +1,113 @@
+import { action, makeObservable, observable, observableRef } from 'mobx';
+import type { ChangeSet } from '../domain/changeSet';
+import { getStrokeBounds } from '../domain/ink/strokeGeometry';
+import { StrokeIndex } from '../domain/ink/StrokeIndex';
+import type { PageItem, Stroke } from '../domain/pageItems';
+import type { Unsubscribe } from '../domain/task';
+
+export type PageObject = Exclude<PageItem, Stroke>;
+
+export interface InkUpdate {
+  readonly stroke: Stroke;
+  /** True when drawing the stroke over the existing ink gives the right result. */
+  readonly isAppended: boolean;
+}
+
+function isStroke(item: PageItem): item is Stroke {
+  return item.kind === 'stroke';
+}
+
+function isPageObject(item: PageItem): item is PageObject {
+  return item.kind !== 'stroke';
+}
+
+const APPEARANCE_KEYS = ['encodedPoints', 'tool', 'color', 'widthPt', 'zIndex'] as const;
+
+function hasSameAppearance(stroke: Stroke, other: Stroke | undefined): boolean {
+  return APPEARANCE_KEYS.every((key) => stroke[key] === other?.[key]);
+}
+
+/** The loaded items of one page. Change them through `DocumentModel`. */
+export class PageContent {
+  readonly strokeIndex = new StrokeIndex();
+  strokeCount = 0;
+  /** Every item but the strokes, ascending by `zIndex`. */
+  objects: readonly PageObject[] = [];
+  /** The `zIndex` that places a new item above all others. */
+  nextZIndex = 0;
+  private readonly faintStrokeIds = new Set<string>();
+  private readonly inkListeners = new Set<(updates: readonly InkUpdate[]) => void>();
+
+  constructor(readonly pageId: string) {
+    makeObservable(this, { strokeCount: observable, objects: observableRef, applyChange: action });
+  }
+
+  subscribeToInk(listener: (updates: readonly InkUpdate[]) => void): Unsubscribe {
+    this.inkListeners.add(listener);
+    return () => this.inkListeners.delete(listener);
+  }
+
+  /** Applies the part of `change` that is on this page. Idempotent. */
+  applyChange(change: ChangeSet): void {
+    const removed = change.removed.filter((item) => item.pageId === this.pageId);
+    const added = change.added.filter((item) => item.pageId === this.pageId);
+    this.replaceObjects(removed.filter(isPageObject), added.filter(isPageObject));
+    this.replaceStrokes(removed.filter(isStroke), added.filter(isStroke));
+    for (const item of added) this.nextZIndex = Math.max(this.nextZIndex, item.zIndex + 1);
+  }
+
+  getItem(itemId: string): PageItem | undefined {
+    return this.strokeIndex.getStroke(itemId) ?? this.objects.find(({ id }) => id === itemId);
+  }
+
+  isStrokeFaint(stroke: Stroke): boolean {
+    return this.faintStrokeIds.has(stroke.id);
+  }
+
+  /** Changes how `strokes` are drawn, not what is stored. Only those that differ are redrawn. */
+  setStrokesFaint(strokes: readonly Stroke[], isFaint: boolean): void {
+    const changed = strokes.filter((stroke) => this.isStrokeFaint(stroke) !== isFaint);
+    for (const { id } of changed) {
+      if (isFaint) this.faintStrokeIds.add(id);
+      else this.faintStrokeIds.delete(id);
+    }
+    this.publishInk(changed.map((stroke) => ({ stroke, isAppended: false })));
+  }
+
+  private replaceObjects(removed: readonly PageObject[], added: readonly PageObject[]): void {
+    const replacedIds = new Set([...removed, ...added].map(({ id }) => id));
+    if (replacedIds.size === 0) return;
+    this.objects = [...this.objects.filter(({ id }) => !replacedIds.has(id)), ...added].sort(
+      (first, second) => first.zIndex - second.zIndex,
+    );
+  }
+
+  private replaceStrokes(removed: readonly Stroke[], added: readonly Stroke[]): void {
+    for (const { id } of removed) this.strokeIndex.removeStroke(id);
+    this.strokeIndex.addStrokes(added);
+    this.strokeCount = this.strokeIndex.size;
+    const removedById = new Map(removed.map((stroke) => [stroke.id, stroke]));
+    const updates: InkUpdate[] = [];
+    for (const stroke of added) {
+      if (hasSameAppearance(stroke, removedById.get(stroke.id))) removedById.delete(stroke.id);
+      else updates.push({ stroke, isAppended: this.canDrawOnTop(stroke) });
+    }
+    for (const stroke of removedById.values()) updates.push({ stroke, isAppended: false });
+    this.publishInk(updates);
+  }
+
+  /** Order matters only between pen strokes of different colours: multiplying is commutative. */
+  private canDrawOnTop(stroke: Stroke): boolean {
+    if (stroke.zIndex >= this.nextZIndex || stroke.tool === 'marker') return true;
+    return this.strokeIndex
+      .findInRect(getStrokeBounds(stroke))
+      .every(
+        ({ zIndex, tool, color }) =>
+          zIndex < stroke.zIndex || tool === 'marker' || color === stroke.color,
+      );
+  }
+
+  private publishInk(updates: readonly InkUpdate[]): void {
+    if (updates.length > 0) for (const listener of this.inkListeners) listener(updates);
+  }
+}
