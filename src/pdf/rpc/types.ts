@@ -41,6 +41,8 @@ export type PdfErrorCode =
   | 'DAMAGED'
   /** The password is missing or wrong. */
   | 'PASSWORD_REQUIRED'
+  /** The output would lose a digital signature, and the job does not allow that. */
+  | 'SIGNATURE_AT_RISK'
   | 'UNSUPPORTED_SECURITY'
   | 'PAGE_FAILED'
   | 'FILE_TOO_LARGE'

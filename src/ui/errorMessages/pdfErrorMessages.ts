@@ -7,6 +7,7 @@ export const PDF_ERROR_MESSAGES: Record<PdfErrorCode, string> = {
   NOT_PDF: 'The file is not a PDF. Save or print it as a PDF first.',
   DAMAGED: 'The PDF is damaged and can’t be read. Download it again, or ask for a new copy.',
   PASSWORD_REQUIRED: 'The PDF needs its password. Open it and enter the password first.',
+  SIGNATURE_AT_RISK: 'This would remove the PDF’s digital signature.',
   UNSUPPORTED_SECURITY:
     'The PDF is protected in a way that this app can’t open. Ask for a copy with an ordinary password.',
   PAGE_FAILED: 'This page is damaged and can’t be shown.',

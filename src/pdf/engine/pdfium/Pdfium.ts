@@ -59,6 +59,14 @@ export class Pdfium {
     return pointer;
   }
 
+  /** Allocates a null-terminated UTF-16LE string. */
+  allocateString(text: string): number {
+    const codeUnits = new Uint16Array(text.length + 1).map((_, index) => text.charCodeAt(index));
+    const pointer = this.allocateBytes(codeUnits.byteLength);
+    this.viewBytes(pointer, codeUnits.byteLength).set(new Uint8Array(codeUnits.buffer));
+    return pointer;
+  }
+
   /** Returns the pointer of one reused buffer, which grows to `sizeBytes`. */
   reservePixelBuffer(sizeBytes: number): number {
     if (sizeBytes > this.pixelBuffer.sizeBytes) {
