@@ -1,7 +1,7 @@
 import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import PQueue from 'p-queue';
 import type { Document, Page, ReadingPosition } from '../domain/entities';
-import type { PdfSession, PdfSessions } from '../features/pdfSession/PdfSessions';
+import type { PdfSession, PdfSessions } from './PdfSessions';
 import type { Storage } from '../storage/Storage';
 import { requireRow } from '../storage/StorageError';
 import { DocumentModel } from './DocumentModel';

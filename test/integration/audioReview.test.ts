@@ -1,7 +1,7 @@
 import { observable, runInAction } from 'mobx';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { afterEach, expect, it, vi } from 'vitest';
-import { DocumentModel } from '../../src/canvas/model/DocumentModel';
+import { DocumentModel } from '../../src/documents/DocumentModel';
 import { decodePoints } from '../../src/domain/ink/pointCodec';
 import { ClipTimeline } from '../../src/features/audio/review/ClipTimeline';
 import { InkReplay } from '../../src/features/audio/review/InkReplay';

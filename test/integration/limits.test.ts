@@ -1,7 +1,7 @@
 /** Each limit at its value and one past it. Names and recordings are tested with their features. */
 import { PDFName } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
-import { DocumentModel } from '../../src/canvas/model/DocumentModel';
+import { DocumentModel } from '../../src/documents/DocumentModel';
 import {
   MAX_EDIT_SIZE_BYTES,
   MAX_IMPORT_SIZE_BYTES,

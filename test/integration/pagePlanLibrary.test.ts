@@ -10,7 +10,7 @@ import {
 import { mergeDocuments } from '../../src/features/organiser/mergeDocuments';
 import { OrganiserStore } from '../../src/features/organiser/OrganiserStore';
 import { DocumentRegistry } from '../../src/documents/DocumentRegistry';
-import { PdfSessions } from '../../src/features/pdfSession/PdfSessions';
+import { PdfSessions } from '../../src/documents/PdfSessions';
 import { createLinkedPdf } from '../fixtures/linkedPdf';
 import { buildPaperPages, buildAnnotation, buildStroke } from '../fixtures/sampleLibrary';
 import { createNodeEngine } from '../support/nodeEngine';

@@ -1,9 +1,9 @@
 import { when } from 'mobx';
 import { describe, expect, it, vi } from 'vitest';
 import { loadThumbnail } from '../../src/features/pdfSession/loadThumbnail';
-import { PdfSessions, type PdfSession } from '../../src/features/pdfSession/PdfSessions';
+import { PdfSessions, type PdfSession } from '../../src/documents/PdfSessions';
 import { startLibraryIndexing } from '../../src/features/pdfSession/startLibraryIndexing';
-import type { PasswordPrompt } from '../../src/features/pdfSession/unlockPdf';
+import type { PasswordPrompt } from '../../src/documents/unlockPdf';
 import { PageCache } from '../../src/features/reader/PageCache';
 import { SearchStore } from '../../src/features/reader/search/SearchStore';
 import type { PdfEngine } from '../../src/pdf/PdfEngine';

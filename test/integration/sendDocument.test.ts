@@ -2,7 +2,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import type { Document } from '../../src/domain/entities';
 import type { OrientedRect } from '../../src/domain/pageGeometry';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
-import { PdfSessions } from '../../src/features/pdfSession/PdfSessions';
+import { PdfSessions } from '../../src/documents/PdfSessions';
 import { exportNotebookToLibrary } from '../../src/features/share/exportDocument';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../src/features/share/exportOptions';
 import {

@@ -16,7 +16,7 @@ import type { PagePlan, PlannedPage } from '../../domain/pages/pagePlan';
 import { getDisplayedSize, normaliseRotation, type PageGeometry } from '../../domain/pageGeometry';
 import type { TaskOptions } from '../../domain/task';
 import { UserFacingError } from '../../ui/describeError';
-import type { PdfSession } from '../pdfSession/PdfSessions';
+import type { PdfSession } from '../../documents/PdfSessions';
 import { executePagePlan } from './executePagePlan';
 import type { OrganiserServices } from './mergeDocuments';
 

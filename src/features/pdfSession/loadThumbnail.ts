@@ -4,7 +4,7 @@ import { getDisplayedSize } from '../../domain/pageGeometry';
 import { throwIfAborted } from '../../domain/task';
 import type { Storage } from '../../storage/Storage';
 import { loadCachedThumbnail, type Thumbnail } from '../thumbnails/loadCachedThumbnail';
-import type { PdfSessions } from './PdfSessions';
+import type { PdfSessions } from '../../documents/PdfSessions';
 
 interface ThumbnailRequest {
   readonly document: Document;

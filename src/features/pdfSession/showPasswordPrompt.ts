@@ -1,5 +1,5 @@
 import { showTextDialog } from '../../ui';
-import type { PasswordPrompt } from './unlockPdf';
+import type { PasswordPrompt } from '../../documents/unlockPdf';
 
 export const showPasswordPrompt: PasswordPrompt = (documentName, verifyPassword) =>
   showTextDialog({

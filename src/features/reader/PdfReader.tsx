@@ -11,7 +11,7 @@ import { useSharedFeatures } from '../editor/useSharedFeatures';
 import { useShortcut } from '../editor/useShortcut';
 import { useFormFeatures } from '../forms/useFormFeatures';
 import { useNotesFeature } from '../notes/useNotesFeature';
-import type { PdfSession } from '../pdfSession/PdfSessions';
+import type { PdfSession } from '../../documents/PdfSessions';
 import { useServices } from '../shell/ServicesContext';
 import { useSignatureFeature } from '../signatures/useSignatureFeature';
 import { useSplitViewFeature } from '../splitView/useSplitViewFeature';

@@ -6,7 +6,7 @@ import type { PdfLink } from '../../domain/pdfContent';
 import type { Unsubscribe } from '../../domain/task';
 import type { TextLayout } from '../../domain/text/textLayout';
 import { showError } from '../../ui';
-import type { PdfSession } from '../pdfSession/PdfSessions';
+import type { PdfSession } from '../../documents/PdfSessions';
 import type { Services } from '../shell/ServicesContext';
 import { createBookmarkExtension } from './navigation/bookmarkExtension';
 import { BookmarkStore } from './navigation/BookmarkStore';

@@ -4,7 +4,7 @@ import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { Storage } from '../../storage/Storage';
 import type { AudioServices } from '../audio/startAudioServices';
-import type { PdfSessions } from '../pdfSession/PdfSessions';
+import type { PdfSessions } from '../../documents/PdfSessions';
 
 export interface Services extends PlatformServices, AudioServices {
   readonly storage: Storage;

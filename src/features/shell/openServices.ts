@@ -6,7 +6,7 @@ import type { PlatformServices } from '../../platform/PlatformServices';
 import { openStorage } from '../../storage/openStorage';
 import { setThemePreference } from '../../ui';
 import { startAudioServices } from '../audio/startAudioServices';
-import { PdfSessions } from '../pdfSession/PdfSessions';
+import { PdfSessions } from '../../documents/PdfSessions';
 import { showPasswordPrompt } from '../pdfSession/showPasswordPrompt';
 import { startLibraryIndexing } from '../pdfSession/startLibraryIndexing';
 import type { Services } from './ServicesContext';

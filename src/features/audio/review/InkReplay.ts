@@ -1,6 +1,6 @@
 import { action, compareShallow, makeObservable, observable, reaction } from 'mobx';
-import type { DocumentModel } from '../../../canvas/model/DocumentModel';
-import type { PageContent } from '../../../canvas/model/PageContent';
+import type { DocumentModel } from '../../../documents/DocumentModel';
+import type { PageContent } from '../../../documents/PageContent';
 import type { InkPath } from '../../../domain/ink/inkPath';
 import type { Stroke } from '../../../domain/pageItems';
 import type { Unsubscribe } from '../../../domain/task';

@@ -1,5 +1,5 @@
 import { action, makeObservable, observableRef } from 'mobx';
-import type { PageContent } from '../../../canvas/model/PageContent';
+import type { PageContent } from '../../../documents/PageContent';
 import type { InkPath, InkPoint } from '../../../domain/ink/inkPath';
 import { decodePoints, encodePoints } from '../../../domain/ink/pointCodec';
 import type { Stroke } from '../../../domain/pageItems';

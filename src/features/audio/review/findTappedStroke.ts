@@ -1,5 +1,5 @@
 import type { PagePointer } from '../../../canvas/CanvasExtension';
-import type { PageContent } from '../../../canvas/model/PageContent';
+import type { PageContent } from '../../../documents/PageContent';
 import type { AudioClip } from '../../../domain/entities';
 import { getDistanceToStroke } from '../../../domain/ink/strokeGeometry';
 import type { Stroke } from '../../../domain/pageItems';

@@ -1,0 +1,138 @@
+import { action, makeObservable, observable } from 'mobx';
+import type { Document } from '../domain/entities';
+import type { PdfEngine } from '../pdf/PdfEngine';
+import type { PdfDocument } from '../pdf/PdfDocument';
+import type { PdfSource } from '../pdf/rpc/types';
+import type { Storage } from '../storage/Storage';
+import {
+  createDiskPageTextStore,
+  createMemoryPageTextStore,
+} from '../features/pdfSession/PageTextStore';
+import { TextIndex } from '../features/pdfSession/TextIndex';
+import { openWithPassword, openWithPrompt, type PasswordPrompt } from './unlockPdf';
+
+interface SharedPdf {
+  readonly pdf: PdfDocument;
+  readonly source: PdfSource;
+  readonly textIndex: TextIndex;
+  /** Aborts when the last session of this file is released. */
+  readonly closeSignal: AbortSignal;
+}
+
+export interface PdfSession extends SharedPdf {
+  /** Idempotent. The last release closes the file and discards its password. */
+  release(): void;
+}
+
+interface SessionEntry {
+  readonly documentId: string;
+  readonly fileId: string;
+  readonly sharedPdf: Promise<SharedPdf | null>;
+  readonly closeController: AbortController;
+  password: string | null;
+  referenceCount: number;
+}
+
+/** Shares one open file, and its password, among the screens and jobs that use a document. */
+export class PdfSessions {
+  sessionCount = 0;
+  private readonly entries = new Set<SessionEntry>();
+
+  constructor(
+    private readonly storage: Storage,
+    private readonly pdfEngine: Pick<PdfEngine, 'openDocument'>,
+    private readonly showPasswordPrompt: PasswordPrompt,
+  ) {
+    makeObservable<this, 'acquireEntry' | 'releaseEntry'>(this, {
+      sessionCount: observable,
+      acquireEntry: action,
+      releaseEntry: action,
+    });
+  }
+
+  /** Whether `open` would ask for a password. */
+  isLocked({ id, encrypted }: Document): boolean {
+    return encrypted && this.findPassword(id) === null;
+  }
+
+  /** Asks for the password if `document` needs one, and resolves to null if the user cancels. */
+  async open(document: Document): Promise<PdfSession | null> {
+    const entry = this.acquireEntry(document);
+    let isReleased = false;
+    const release = (): void => {
+      if (!isReleased) this.releaseEntry(entry);
+      isReleased = true;
+    };
+    let sharedPdf: SharedPdf | null = null;
+    try {
+      sharedPdf = await entry.sharedPdf;
+      entry.password = sharedPdf?.source.password ?? null;
+      return sharedPdf && { ...sharedPdf, release };
+    } finally {
+      if (sharedPdf === null) release();
+    }
+  }
+
+  private acquireEntry(document: Document): SessionEntry {
+    const { id: documentId, fileId } = document;
+    if (fileId === null) throw new TypeError(`document ${documentId} has no fileId`);
+    let entry = [...this.entries].find(
+      (candidate) => candidate.documentId === documentId && candidate.fileId === fileId,
+    );
+    if (entry === undefined) {
+      // A page edit replaces the file and keeps its password.
+      const knownPassword = this.findPassword(documentId);
+      const closeController = new AbortController();
+      const sharedPdf = this.openSharedPdf(document, fileId, knownPassword, closeController.signal);
+      entry = { documentId, fileId, sharedPdf, closeController, password: null, referenceCount: 0 };
+      this.entries.add(entry);
+    }
+    entry.referenceCount++;
+    this.sessionCount++;
+    return entry;
+  }
+
+  private releaseEntry(entry: SessionEntry): void {
+    this.sessionCount--;
+    if (--entry.referenceCount > 0) return;
+    this.entries.delete(entry);
+    entry.closeController.abort();
+  }
+
+  private async openSharedPdf(
+    document: Document,
+    fileId: string,
+    knownPassword: string | null,
+    closeSignal: AbortSignal,
+  ): Promise<SharedPdf | null> {
+    const path = await this.storage.files.getFilePath(fileId);
+    const pdf = await this.openFile(document, path, knownPassword);
+    if (pdf === null) return null;
+    closeSignal.addEventListener('abort', () => pdf.close());
+    if (document.pageCount === 0)
+      await this.storage.pages.ensurePdfPages(document.id, pdf.pageCount);
+    const textStore = document.encrypted
+      ? createMemoryPageTextStore(pdf.pageCount)
+      : createDiskPageTextStore(this.storage, document);
+    return { pdf, source: pdf.source, textIndex: new TextIndex(pdf, textStore), closeSignal };
+  }
+
+  private async openFile(
+    document: Document,
+    path: string,
+    knownPassword: string | null,
+  ): Promise<PdfDocument | null> {
+    if (!document.encrypted) {
+      return this.pdfEngine.openDocument({ path, password: null }, document.pageCount || undefined);
+    }
+    const pdf =
+      knownPassword === null ? null : await openWithPassword(this.pdfEngine, path, knownPassword);
+    return pdf ?? openWithPrompt(this.pdfEngine, path, document.name, this.showPasswordPrompt);
+  }
+
+  private findPassword(documentId: string): string | null {
+    const isUnlocked = (entry: SessionEntry): boolean =>
+      entry.documentId === documentId && entry.password !== null;
+    return [...this.entries].find(isUnlocked)?.password ?? null;
+  }
+}
