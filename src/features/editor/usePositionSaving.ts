@@ -8,15 +8,14 @@ import { useServices, type Services } from '../shell/ServicesContext';
 const POSITION_SAVE_DELAY_MS = 200;
 
 function startPositionSaving(
-  { model, viewport }: Editor,
+  { session, viewport }: Editor,
   { storage, lifecycle }: Pick<Services, 'storage' | 'lifecycle'>,
 ): Unsubscribe {
   let endWrite: Unsubscribe | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function savePosition(): void {
-    // The position is a convenience: on a full disk, reading goes on without a message per scroll.
-    storage.library.saveReadingPosition(model.documentId, viewport.position).catch(() => undefined);
+    session.saveReadingPosition(viewport.position);
     clearTimeout(timer);
     endWrite?.();
     timer = endWrite = undefined;
