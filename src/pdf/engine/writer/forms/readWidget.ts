@@ -9,6 +9,7 @@ import {
   normaliseRotation,
   type OrientedRect,
 } from '../../../../domain/pageGeometry';
+import { formatColor, parseDefaultAppearance } from '../drawing/defaultAppearance';
 import { ANNOTATION_FLAGS } from '../export/createAnnotation';
 import { readBox, readNumbers } from '../export/pageFrame';
 import { createDict, type CosDict } from '../objects/model';
@@ -18,18 +19,6 @@ import type { WidgetSource } from './widgetSources';
 /** Replaces the font size 0, which means "automatic". */
 const AUTOMATIC_FONT_SIZE = 12;
 const LEGIBLE_FONT_SIZE = 7;
-const FONT_SIZE_OPERATION = /\s([\d.]+)\s+Tf/;
-const COLOR_OPERATION = /(?:^|\s)((?:[\d.]+\s+){1,4})(?:g|rg|k)\b/;
-
-/** Converts grey, RGB or CMYK components to "#rrggbb". No components mean transparent. */
-function formatColor(components: readonly number[]): string | null {
-  if (![1, 3, 4].includes(components.length)) return null;
-  const [first, second = first, third = first, black] = components;
-  const channels = [first, second, third]
-    .map((value) => (components.length === 4 ? (1 - value) * (1 - black) : value))
-    .map((value) => Math.round(255 * clampValue(value || 0, 0, 1)));
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
-}
 
 /** Some producers write rectangles far lower than their own font, in which no text is legible. */
 function ensureLineHeight(rect: OrientedRect, fontSizePt: number): OrientedRect {
@@ -51,8 +40,7 @@ export function readWidget(
   if (!box || (dict.getNumber('F') ?? 0) & hiddenFlags) return null;
   const characteristics = dict.getDict('MK') ?? createDict();
   const operations = findEntryOwner(dict, 'DA').getString('DA') ?? form.getString('DA') ?? '';
-  const fontSize = Number(FONT_SIZE_OPERATION.exec(operations)?.[1]) || 0;
-  const colorOperands = COLOR_OPERATION.exec(operations)?.[1].trim().split(/\s+/) ?? [];
+  const { fontSize, fillColor } = parseDefaultAppearance(operations);
   const quadding = findEntryOwner(dict, 'Q').getNumber('Q') ?? form.getNumber('Q') ?? 0;
   const backgroundColor = formatColor(readNumbers(characteristics, 'BG'));
   const borderColor = formatColor(readNumbers(characteristics, 'BC'));
@@ -71,7 +59,7 @@ export function readWidget(
     onValue: isButton ? readText(readOnState(dict)) : null,
     fontSizePt: (fontSize || AUTOMATIC_FONT_SIZE) * frame.userUnit,
     alignment: clampValue(quadding / 2, 0, 1),
-    textColor: formatColor(colorOperands.map(Number)) ?? '#000000',
+    textColor: fillColor,
     backgroundColor,
     borderColor,
     borderWidthPt: borderColor ? Math.max(0, borderWidth) * frame.userUnit : 0,
