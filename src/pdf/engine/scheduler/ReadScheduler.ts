@@ -57,8 +57,9 @@ export class ReadScheduler {
   private readonly backgroundQueues: WorkerQueue<ReadingService>[];
   private readonly documents = new Map<number, DocumentState>();
 
-  constructor(createWorker: WorkerFactory, backgroundWorkerCount: number) {
-    this.renderQueue = new WorkerQueue({ createWorker });
+  /** `handlers` are the functions that the render worker may call. */
+  constructor(createWorker: WorkerFactory, backgroundWorkerCount: number, handlers: object) {
+    this.renderQueue = new WorkerQueue({ createWorker, handlers });
     this.backgroundQueues = Array.from(
       { length: backgroundWorkerCount },
       () => new WorkerQueue({ createWorker, idleTimeoutMs: BACKGROUND_IDLE_TIMEOUT_MS }),
