@@ -7,6 +7,7 @@ import { getRectUnion } from '../../domain/geometry';
 import { createId } from '../../domain/id';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
 import { transformItem } from '../../domain/tools/itemTransform';
+import { SaveStatus } from '../../storage/SaveStatus';
 import { isAnnotation } from './annotationTypes';
 import { deriveInkGrouping } from './inkGrouping';
 
@@ -14,6 +15,7 @@ async function openPage() {
   const pages = [{ id: 'page', geometry: null, paperStyle: null }];
   const model = new DocumentModel(createId(), pages, {
     listPageItems: async () => [],
+    saveStatus: new SaveStatus(),
     commitChange: async () => {},
   });
   model.addChangeRule((change) => deriveInkGrouping(model, change));
