@@ -10,6 +10,8 @@ import type {
 const DATA_DIRECTORY = 'library';
 const STREAMING_HASHES = { MD5: md5, 'SHA-1': sha1, 'SHA-256': sha256 };
 const MAX_BUFFERED_SIZE_BYTES = 256 * 1024 * 1024;
+/** Chromium writes to a swap file beside the target, and a kill leaves it there. */
+const SWAP_SUFFIX = '.crswap';
 
 function splitPath(path: string): string[] {
   return path.split('/').filter(Boolean);
@@ -42,12 +44,20 @@ function ignoreNotFound(error: unknown): null {
   throw error;
 }
 
+/** The swap file of an open stream is locked, and stays. */
+async function deleteSwapFile(directory: FileSystemDirectoryHandle, name: string): Promise<void> {
+  await directory.removeEntry(name).catch((error: DOMException) => {
+    if (error.name !== 'NoModificationAllowedError') ignoreNotFound(error);
+  });
+}
+
 async function* walkFiles(
   directory: FileSystemDirectoryHandle,
   segments: string[],
 ): AsyncGenerator<string> {
   for await (const entry of directory.values()) {
     if (entry.kind === 'directory') yield* walkFiles(entry, [...segments, entry.name]);
+    else if (entry.name.endsWith(SWAP_SUFFIX)) await deleteSwapFile(directory, entry.name);
     else yield [...segments, entry.name].join('/');
   }
 }
@@ -105,10 +115,18 @@ export class OpfsFileSystem implements FileSystem {
     await this.writeBlob(targetPath, await this.getFile(sourcePath));
   }
 
+  /** A page has no call for this: the browser decides when a closed file reaches the disk. */
+  async syncFile(): Promise<void> {}
+
   async deletePath(path: string): Promise<void> {
     const segments = splitPath(path);
     const parent = await getDirectoryHandle(segments.slice(0, -1)).catch(ignoreNotFound);
-    await parent?.removeEntry(segments.at(-1)!, { recursive: true }).catch(ignoreNotFound);
+    if (!parent) return;
+    const name = segments.at(-1)!;
+    await Promise.all([
+      parent.removeEntry(name, { recursive: true }).catch(ignoreNotFound),
+      deleteSwapFile(parent, name + SWAP_SUFFIX),
+    ]);
     this.revokeUrls(path);
   }
 

@@ -22,6 +22,8 @@ export interface FileSystem {
   /** Appends to the file, and creates it if it does not exist. */
   openWriter(path: string): Promise<FileWriter>;
   copyFile(sourcePath: string, targetPath: string): Promise<void>;
+  /** Makes a closed file's content and name survive a power cut. No other method does. */
+  syncFile(path: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing path is not an error. */
   deletePath(path: string): Promise<void>;
   /** Null when the file does not exist. */

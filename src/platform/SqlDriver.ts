@@ -12,6 +12,8 @@ export interface SqlConnection {
 }
 
 export interface SqlDriver {
+  /** An absolute path for SQLite's temporary files, where its default may not be writable. */
+  readonly temporaryDirectory?: string;
   /** Creates the database if it does not exist. */
   openConnection(databaseName: string): Promise<SqlConnection>;
 }

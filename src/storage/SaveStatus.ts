@@ -2,6 +2,8 @@ import { action, computed, makeObservable, observable } from 'mobx';
 import type { Unsubscribe } from '../domain/task';
 import { getStorageErrorCode, type StorageErrorCode } from './StorageError';
 
+export type MaintenanceTaskName = 'snapshot' | 'erasure' | 'fileDeletion' | 'trashExpiry';
+
 /** These fail every save, not only that of one change. */
 const LIBRARY_WIDE_ERROR_CODES: readonly (StorageErrorCode | null)[] = [
   'DISK_FULL',
@@ -35,9 +37,15 @@ export class SaveStatus {
     return this.pendingWriteCount === 0 && this.saveErrors.size === 0;
   }
 
+  /** The save error, if any, that would also fail a new change. */
+  get blockingError(): unknown {
+    return [...this.saveErrors.values()].find((error) =>
+      LIBRARY_WIDE_ERROR_CODES.includes(getStorageErrorCode(error)),
+    );
+  }
+
   get canStoreInk(): boolean {
-    const errorCodes = [...this.saveErrors.values()].map(getStorageErrorCode);
-    return !this.isDiskFull && !errorCodes.some((code) => LIBRARY_WIDE_ERROR_CODES.includes(code));
+    return !this.isDiskFull && !this.blockingError;
   }
 
   setDiskFull(isDiskFull: boolean): void {
@@ -59,5 +67,3 @@ export class SaveStatus {
     this.pendingWriteCount += delta;
   }
 }
-
-export type MaintenanceTaskName = 'snapshot' | 'erasure' | 'fileDeletion' | 'trashExpiry';

@@ -1,6 +1,4 @@
 /** The storage interfaces that features use. Each writing method is one transaction. */
-import type { FileSystem } from '../platform/FileSystem';
-import type { SqlDriver } from '../platform/SqlDriver';
 import type { AppLifecycle } from '../platform/system';
 import type { BackupService } from './api/backups';
 import type { BookmarkRepository } from './api/bookmarks';
@@ -13,12 +11,11 @@ import type { SettingsRepository, SignatureRepository } from './api/records';
 import type { LibrarySearch, PageTextCache } from './api/search';
 import type { ThumbnailCache } from './api/thumbnails';
 import type { TrashRepository } from './api/trash';
+import type { DatabaseServices } from './database/Database';
 import type { SaveStatus } from './SaveStatus';
 
-export interface StorageServices {
-  readonly sqlDriver: SqlDriver;
-  readonly fileSystem: FileSystem;
-  /** Without it, no snapshot is scheduled. */
+export interface StorageServices extends DatabaseServices {
+  /** Without it, no snapshot is scheduled and no disk space is reserved at start-up. */
   readonly lifecycle?: AppLifecycle;
 }
 

@@ -1,6 +1,6 @@
 export type StorageErrorCode =
   | 'DISK_FULL'
-  /** SQLite could not read or write its files, although the disk has space. */
+  /** A read or write failed, although the disk has space. */
   | 'IO_ERROR'
   /** The folder, document, page or file no longer exists. */
   | 'NOT_FOUND'
@@ -27,11 +27,8 @@ export class StorageError extends Error {
 
 /** expo-sqlite and expo-file-system report the cause of a failure only in the message. */
 const MESSAGE_PATTERNS: readonly [StorageErrorCode, RegExp][] = [
-  // SQLite reports a lack of space as an I/O error when a sync, or any write in a browser, fails.
-  [
-    'DISK_FULL',
-    /disk is full|disk I\/O error|ENOSPC|no space|out of space|enough space|QuotaExceeded/i,
-  ],
+  ['DISK_FULL', /disk is full|ENOSPC|no space|out of space|enough space|QuotaExceeded/i],
+  ['IO_ERROR', /disk I\/O error|\bEIO\b|Input\/output error/],
   [
     'DATABASE_DAMAGED',
     /image is malformed|malformed database|not a database|unsupported file format/,

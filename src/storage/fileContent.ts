@@ -45,3 +45,23 @@ export async function writeFile<Result>(
     await writer.close();
   }
 }
+
+/** Replaces any file at `path` with `sizeBytes` of zeros. A failure leaves no file. */
+export async function allocateFile(
+  fileSystem: FileSystem,
+  path: string,
+  sizeBytes: number,
+): Promise<void> {
+  try {
+    await writeFile(fileSystem, path, async (writeChunk) => writeChunk(new Uint8Array(sizeBytes)));
+  } catch (error) {
+    await fileSystem.deletePath(path);
+    throw error;
+  }
+}
+
+/** Creates an empty file that survives a power cut. */
+export async function writeMarker(fileSystem: FileSystem, path: string): Promise<void> {
+  await (await fileSystem.openWriter(path)).close();
+  await fileSystem.syncFile(path);
+}

@@ -1,9 +1,11 @@
 import { restoreBackup } from './backup/restoreBackup';
 import { writeBackup } from './backup/writeBackup';
 import type { Database } from './database/Database';
+import { Maintenance } from './Maintenance';
 import { checkIntegrity } from './operations/checkIntegrity';
 import { measureUsage } from './operations/measureUsage';
 import { openCurrentDatabase } from './recovery/currentDatabase';
+import { PurgeEraser } from './recovery/PurgeEraser';
 import { scheduleSnapshots } from './recovery/scheduleSnapshots';
 import { SnapshotWriter } from './recovery/snapshots';
 import { createBookmarkRepository } from './repositories/bookmarkRepository';
@@ -20,28 +22,33 @@ import {
 import { SqlFileStore } from './repositories/SqlFileStore';
 import { createThumbnailCache } from './repositories/thumbnailCache';
 import { createTrashRepository } from './repositories/trashRepository';
-import { runMaintenance } from './runMaintenance';
+import { DiskReserve } from './space/DiskReserve';
+import { protectEssentialWrites } from './space/protectEssentialWrites';
 import type { Storage, StorageServices } from './Storage';
 
 async function createStorage(
   database: Database,
   { fileSystem, lifecycle }: StorageServices,
 ): Promise<Storage> {
-  const files = new SqlFileStore(database, fileSystem);
+  const maintenance = new Maintenance(database.saveStatus);
+  const files = new SqlFileStore(database, fileSystem, maintenance);
   const context = { database, fileSystem, files };
   const settings = new SqlSettingsRepository(database);
   const snapshotWriter = new SnapshotWriter(database, fileSystem);
-  const trash = createTrashRepository(database, async () => {
-    // Files go first, because the later steps need free space.
-    await files.deleteReleasedFiles();
-    await runMaintenance(() => database.eraseDeletedContent());
-    await runMaintenance(() => snapshotWriter.updateSnapshot());
-  });
+  const eraser = new PurgeEraser(context, snapshotWriter, maintenance);
+  const trash = createTrashRepository(database, () => eraser.erasePurgedContent());
+  const reserve = new DiskReserve(database, fileSystem);
   await settings.loadSettings();
   await files.deleteUnreferencedFiles();
-  await runMaintenance(() => trash.purgeExpiredEntries());
-  const stopSnapshots = lifecycle && scheduleSnapshots(database, snapshotWriter, lifecycle);
-  return {
+  await maintenance.runTask('trashExpiry', () => trash.purgeExpiredEntries());
+  const takeSnapshot = (): void =>
+    void maintenance.runTask('snapshot', () => snapshotWriter.updateSnapshot());
+  const stopSnapshots = lifecycle && scheduleSnapshots(database, takeSnapshot, lifecycle);
+  if (lifecycle) {
+    reserve.scheduleRefill();
+    eraser.resumeErasure();
+  }
+  const storage: Storage = {
     saveStatus: database.saveStatus,
     files,
     settings,
@@ -69,9 +76,12 @@ async function createStorage(
     async close() {
       stopSnapshots?.();
       await snapshotWriter.waitUntilIdle();
+      await reserve.stopRefilling();
+      maintenance.cancelTasks();
       await database.close();
     },
   };
+  return protectEssentialWrites(storage, database, reserve);
 }
 
 /** Rejects with DATABASE_DAMAGED, DATABASE_TOO_NEW or DATABASE_LOCKED without changing any data. */

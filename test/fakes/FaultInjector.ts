@@ -1,17 +1,39 @@
 import type { FileSystem } from '../../src/platform/FileSystem';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
+import type { MemoryFileSystem } from './MemoryFileSystem';
 
-/** "fail" rejects one write. "kill" also rejects every later call, as if the process had ended. */
-export type FaultMode = 'fail' | 'kill';
+/**
+ * "fail" rejects one write. "kill" also rejects every later call, as if the process had ended.
+ * "powerCut" is a kill after which `dropUnsyncedWrites` discards data.
+ */
+export type FaultMode = 'fail' | 'kill' | 'powerCut';
+
+/** A trigger ends at "; END;", and any other statement at its first semicolon outside a string. */
+const STATEMENT_PATTERN = /CREATE TRIGGER[^]*?;\s*END\s*;|[^\s;](?:'[^']*'|[^';])*/g;
+
+function splitScript(script: string): string[] {
+  return script.replace(/--.*/g, '').match(STATEMENT_PATTERN) ?? [];
+}
 
 /** Wraps the storage's device services, counts their writes and makes one of them fail. */
 export class FaultInjector {
   writeCount = 0;
   private fault: { mode: FaultMode; writeIndex: number } | null = null;
+  /** The durable size of each file that has unsynced writes. Null if it has never been synced. */
+  private readonly durableSizes = new Map<string, number | null>();
 
   armFault(mode: FaultMode, writeIndex: number): void {
     this.writeCount = 0;
     this.fault = { mode, writeIndex };
+  }
+
+  /** The worst case of a power cut: deletions and commits persist, and unsynced bytes do not. */
+  dropUnsyncedWrites({ files }: MemoryFileSystem): void {
+    for (const [path, sizeBytes] of this.durableSizes) {
+      const bytes = files.get(path);
+      if (bytes && sizeBytes !== null) files.set(path, bytes.subarray(0, sizeBytes));
+      else files.delete(path);
+    }
   }
 
   wrapSqlDriver(sqlDriver: SqlDriver): SqlDriver {
@@ -19,7 +41,11 @@ export class FaultInjector {
       openConnection: async (databaseName) => {
         const connection = await this.runWrite(() => sqlDriver.openConnection(databaseName));
         return {
-          executeScript: (script) => this.runWrite(() => connection.executeScript(script)),
+          executeScript: async (script) => {
+            for (const statement of splitScript(script)) {
+              await this.runWrite(() => connection.executeScript(statement));
+            }
+          },
           runStatement: (...query) => this.runWrite(() => connection.runStatement(...query)),
           selectValue: (...query) => this.runRead(() => connection.selectValue(...query)),
           close: () => connection.close(),
@@ -29,17 +55,29 @@ export class FaultInjector {
   }
 
   wrapFileSystem(fileSystem: FileSystem): FileSystem {
+    const changeFile = <Result>(path: string, write: () => Promise<Result>) =>
+      this.runWrite(async () => {
+        if (!this.durableSizes.has(path)) {
+          this.durableSizes.set(path, await fileSystem.getFileSize(path));
+        }
+        return write();
+      });
     return {
       openReader: (path) => this.runRead(() => fileSystem.openReader(path)),
       getFileSize: (path) => this.runRead(() => fileSystem.getFileSize(path)),
       listFiles: (directory) => this.runRead(() => fileSystem.listFiles(directory)),
       getFileUrl: (path) => this.runRead(() => fileSystem.getFileUrl(path)),
       computeDigest: (...request) => this.runRead(() => fileSystem.computeDigest(...request)),
-      importFile: (...paths) => this.runWrite(() => fileSystem.importFile(...paths)),
-      copyFile: (...paths) => this.runWrite(() => fileSystem.copyFile(...paths)),
+      importFile: (uri, path) => changeFile(path, () => fileSystem.importFile(uri, path)),
+      copyFile: (source, path) => changeFile(path, () => fileSystem.copyFile(source, path)),
+      syncFile: (path) =>
+        this.runWrite(async () => {
+          await fileSystem.syncFile(path);
+          this.durableSizes.delete(path);
+        }),
       deletePath: (path) => this.runWrite(() => fileSystem.deletePath(path)),
       openWriter: async (path) => {
-        const writer = await this.runWrite(() => fileSystem.openWriter(path));
+        const writer = await changeFile(path, () => fileSystem.openWriter(path));
         const appendBytes = (bytes: Uint8Array) =>
           this.runWrite(
             () => writer.appendBytes(bytes),
@@ -55,7 +93,7 @@ export class FaultInjector {
   }
 
   private async runRead<Result>(read: () => Promise<Result>): Promise<Result> {
-    if (this.fault?.mode === 'kill' && this.writeCount > this.fault.writeIndex) {
+    if (this.fault && this.fault.mode !== 'fail' && this.writeCount > this.fault.writeIndex) {
       throw new Error(`the process was killed at writeIndex ${this.fault.writeIndex}`);
     }
     return read();

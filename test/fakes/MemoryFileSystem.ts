@@ -56,6 +56,10 @@ export class MemoryFileSystem implements FileSystem {
     this.files.set(targetPath, this.readFile(sourcePath));
   }
 
+  async syncFile(path: string): Promise<void> {
+    this.readFile(path);
+  }
+
   async deletePath(path: string): Promise<void> {
     for (const filePath of [path, ...(await this.listFiles(path))]) this.files.delete(filePath);
   }

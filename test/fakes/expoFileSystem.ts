@@ -15,6 +15,11 @@ export function addExternalFile(url: string, bytes: Uint8Array, displayName: str
   displayNames.set(url, displayName);
 }
 
+/** The function of `modules/file-sync`. */
+export async function syncPath(path: string) {
+  if (!entries.has(`file://${path}`)) throw new Error(`open failed: ENOENT for path ${path}`);
+}
+
 class Entry {
   uri: string;
 

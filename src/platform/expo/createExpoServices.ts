@@ -1,10 +1,11 @@
 import { Skia } from '@shopify/react-native-skia';
+import { Paths } from 'expo-file-system';
 import type { PlatformServices } from '../PlatformServices';
 import { expoAudioPlatform } from './audio/expoAudioPlatform';
 import { createExpoCloudPlatform } from './cloud/createExpoCloudPlatform';
 import { expoDocumentOutput } from './expoDocumentOutput';
 import { expoFilePicker } from './expoFilePicker';
-import { expoFileSystem } from './expoFileSystem';
+import { convertUrlToPath, expoFileSystem } from './expoFileSystem';
 import { ExpoIncomingFiles } from './ExpoIncomingFiles';
 import { expoSqlDriver } from './expoSqlDriver';
 import { expoClipboard, expoLifecycle, expoLinkOpener } from './expoSystem';
@@ -13,7 +14,7 @@ import { WebViewEngineHost } from './WebViewEngineHost';
 export function createExpoServices(): PlatformServices {
   return {
     fileSystem: expoFileSystem,
-    sqlDriver: expoSqlDriver,
+    sqlDriver: { ...expoSqlDriver, temporaryDirectory: convertUrlToPath(Paths.cache.uri) },
     EngineHost: WebViewEngineHost,
     decodeBase64: (base64) => Skia.Data.fromBase64(base64),
     filePicker: expoFilePicker,

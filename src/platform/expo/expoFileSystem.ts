@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import PQueue from 'p-queue';
 import type { FileReader, FileSystem, FileWriter } from '../FileSystem';
+import { fileSyncModule } from './fileSyncModule';
 
 const DATA_DIRECTORY = 'library';
 const RESERVED_SPACE_BYTES = 8 * 1024 * 1024;
@@ -9,6 +10,10 @@ const RESERVED_SPACE_BYTES = 8 * 1024 * 1024;
 export function resolveFileUrl(path: string): string {
   const segments = [DATA_DIRECTORY, ...path.split('/').filter(Boolean)].map(encodeURIComponent);
   return [Paths.document.uri.replace(/\/$/, ''), ...segments].join('/');
+}
+
+export function convertUrlToPath(fileUrl: string): string {
+  return decodeURIComponent(fileUrl.slice('file://'.length));
 }
 
 function getFile(path: string): File {
@@ -80,6 +85,11 @@ export const expoFileSystem: FileSystem = {
   openWriter,
   importFile: async (sourceUri, path) => copyToPath(new File(sourceUri), path),
   copyFile: async (sourcePath, targetPath) => copyToPath(getFile(sourcePath), targetPath),
+  async syncFile(path) {
+    const absolutePath = convertUrlToPath(resolveFileUrl(path));
+    await fileSyncModule.syncPath(absolutePath);
+    await fileSyncModule.syncPath(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
+  },
   async deletePath(path) {
     const file = getFile(path);
     const entry = file.exists ? file : new Directory(resolveFileUrl(path));

@@ -1,18 +1,31 @@
 import PQueue from 'p-queue';
 import type { Unsubscribe } from '../../domain/task';
-import type { SqlConnection } from '../../platform/SqlDriver';
+import type { FileSystem } from '../../platform/FileSystem';
+import type { SqlConnection, SqlDriver } from '../../platform/SqlDriver';
+import { isDiskFull } from '../isDiskFull';
 import { SaveStatus } from '../SaveStatus';
-import { StorageError } from '../StorageError';
+import { getStorageErrorCode, StorageError } from '../StorageError';
 import { Session } from './Session';
 import type { Query } from './sql';
 
+export interface DatabaseServices {
+  readonly sqlDriver: SqlDriver;
+  readonly fileSystem: FileSystem;
+}
+
 type Task<Result> = (session: Session) => Promise<Result>;
-type DatabaseEvent = 'commit' | 'libraryChange' | 'fileRelease' | 'damage';
+type DatabaseEvent = 'commit' | 'libraryChange' | 'fileChange' | 'damage';
 
 /** A page in view and a change to a document overtake every other waiting task. */
 export const CANVAS_PRIORITY = 1;
 /** Cache writes and snapshots wait for every other task. */
 export const BACKGROUND_PRIORITY = -1;
+
+/** Keeps temporary tables in files instead of in memory. */
+export function getTemporaryFilePragmas({ temporaryDirectory = '' }: SqlDriver): string {
+  return `PRAGMA temp_store_directory = '${temporaryDirectory.replaceAll("'", "''")}';
+    PRAGMA temp_store = FILE;`;
+}
 
 /** Serialises all use of the one connection, so no task sees another's open transaction. */
 export class Database {
@@ -21,13 +34,16 @@ export class Database {
   private readonly listeners = {
     libraryChange: new Set<() => void>(),
     commit: new Set<() => void>(),
-    fileRelease: new Set<() => void>(),
+    fileChange: new Set<() => void>(),
     damage: new Set<() => void>(),
   };
   private readonly session: Session;
   private deferralCount = 0;
 
-  constructor(private readonly connection: SqlConnection) {
+  constructor(
+    private readonly connection: SqlConnection,
+    private readonly services: DatabaseServices,
+  ) {
     this.session = new Session(connection);
   }
 
@@ -40,15 +56,11 @@ export class Database {
    * `task` must use only its `session`: a nested call to this database would deadlock. A higher
    * `priority` runs it before waiting tasks, whose writes it then does not see.
    */
-  async runTask<Result>(task: Task<Result>, priority = 0): Promise<Result> {
-    try {
-      return await this.queue.add(() => task(this.session), { priority });
-    } catch (error) {
-      if (error instanceof StorageError && error.code === 'DATABASE_DAMAGED') {
-        this.emitEvent('damage');
-      }
-      throw error;
-    }
+  runTask<Result>(task: Task<Result>, priority = 0): Promise<Result> {
+    return this.queue.add(
+      () => task(this.session).catch((error: unknown) => this.diagnoseError(error)),
+      { priority },
+    );
   }
 
   /** Writes the user's data. `saveStatus` counts it as pending until it is durable. */
@@ -107,11 +119,15 @@ export class Database {
     return this.runTask(async (session) => {
       try {
         // VACUUM makes a temporary copy of the whole database, which might not fit in memory.
-        await session.executeScript('PRAGMA temp_store = FILE; VACUUM');
+        await session.executeScript(`${getTemporaryFilePragmas(this.services.sqlDriver)} VACUUM`);
       } finally {
         await session.executeScript('PRAGMA temp_store = MEMORY; PRAGMA wal_checkpoint(TRUNCATE)');
       }
     });
+  }
+
+  truncateLog(): Promise<void> {
+    return this.runTask((session) => session.executeScript('PRAGMA wal_checkpoint(TRUNCATE)'));
   }
 
   close(): Promise<void> {
@@ -121,5 +137,15 @@ export class Database {
   /** Each listener has its own microtask, so its exception cannot fail a committed write. */
   emitEvent(event: DatabaseEvent): void {
     for (const listener of this.listeners[event]) void Promise.resolve().then(listener);
+  }
+
+  private async diagnoseError(error: unknown): Promise<never> {
+    const code = getStorageErrorCode(error);
+    if (code === 'DATABASE_DAMAGED') this.emitEvent('damage');
+    // SQLite reports a lack of space as an I/O error when a sync, or any write in a browser, fails.
+    if (code === 'IO_ERROR' && (await isDiskFull(this.services.fileSystem))) {
+      throw new StorageError('DISK_FULL', String(error), { cause: error });
+    }
+    throw error;
   }
 }

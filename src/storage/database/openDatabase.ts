@@ -1,7 +1,7 @@
 import pRetry from 'p-retry';
 import type { SqlConnection, SqlDriver } from '../../platform/SqlDriver';
 import { getStorageErrorCode, StorageError } from '../StorageError';
-import { Database } from './Database';
+import { Database, type DatabaseServices } from './Database';
 import { MIGRATIONS } from './schema';
 import { throwStorageError } from './Session';
 import { sql } from './sql';
@@ -10,6 +10,8 @@ const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA journal_size_limit = 1000000;
   PRAGMA synchronous = FULL;
+  PRAGMA fullfsync = ON;
+  PRAGMA checkpoint_fullfsync = ON;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
@@ -34,11 +36,11 @@ async function migrateDatabase(database: Database, storedVersion: number): Promi
 
 /** Opens and migrates a database. Nothing is written before `verifyDatabase` resolves. */
 export async function openDatabase(
-  sqlDriver: SqlDriver,
+  services: DatabaseServices,
   databaseName: string,
   verifyDatabase?: (database: Database, storedVersion: number) => Promise<void>,
 ): Promise<Database> {
-  const database = new Database(await openConnection(sqlDriver, databaseName));
+  const database = new Database(await openConnection(services.sqlDriver, databaseName), services);
   const executeScript = (script: string): Promise<void> =>
     database.runTask((session) => session.executeScript(script));
   try {

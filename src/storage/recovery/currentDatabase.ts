@@ -5,19 +5,14 @@
 import type { FileSystem } from '../../platform/FileSystem';
 import type { Database } from '../database/Database';
 import { openDatabase } from '../database/openDatabase';
-import { writeFile } from '../fileContent';
+import { writeMarker } from '../fileContent';
 import { assertDatabaseIntact } from '../operations/checkIntegrity';
 import { FILES_DIRECTORY } from '../rows/fileRows';
-import { runMaintenance } from '../runMaintenance';
 import type { StorageServices } from '../Storage';
 import { StorageError } from '../StorageError';
 import { SNAPSHOT_DIRECTORY } from './snapshots';
 
-const MARKER_DIRECTORY = 'database';
-
-function writeMarker(fileSystem: FileSystem, path: string): Promise<void> {
-  return writeFile(fileSystem, path, () => Promise.resolve());
-}
+export const MARKER_DIRECTORY = 'database';
 
 export function getDatabaseName(generation: number): string {
   return `library-${generation}.db`;
@@ -40,27 +35,26 @@ async function assertNoLibraryFiles(fileSystem: FileSystem): Promise<void> {
 }
 
 /** Checks the whole database only after a query has met damage, so start-up time stays constant. */
-export async function openCurrentDatabase({
-  sqlDriver,
-  fileSystem,
-}: StorageServices): Promise<Database> {
-  const suspectMarkerPath = `${MARKER_DIRECTORY}/check-required`;
+export async function openCurrentDatabase(services: StorageServices): Promise<Database> {
+  const { fileSystem } = services;
+  const integrityCheckMarkerPath = `${MARKER_DIRECTORY}/check-required`;
   const [generation, markerSize] = await Promise.all([
     readGeneration(fileSystem),
-    fileSystem.getFileSize(suspectMarkerPath),
+    fileSystem.getFileSize(integrityCheckMarkerPath),
   ]);
   const database = await openDatabase(
-    sqlDriver,
+    services,
     getDatabaseName(generation),
     async (unverifiedDatabase, storedVersion) => {
       if (storedVersion === 0) await assertNoLibraryFiles(fileSystem);
       if (markerSize === null) return;
       await unverifiedDatabase.runTask(assertDatabaseIntact);
-      await fileSystem.deletePath(suspectMarkerPath);
+      await fileSystem.deletePath(integrityCheckMarkerPath);
     },
   );
   database.subscribe('damage', () => {
-    void runMaintenance(() => writeMarker(fileSystem, suspectMarkerPath));
+    // The query's caller reports the damage. If this write fails, the next such query repeats it.
+    writeMarker(fileSystem, integrityCheckMarkerPath).catch(console.warn);
   });
   return database;
 }

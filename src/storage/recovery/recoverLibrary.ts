@@ -1,6 +1,5 @@
 import { createId } from '../../domain/id';
 import type { FileSystem } from '../../platform/FileSystem';
-import type { SqlDriver } from '../../platform/SqlDriver';
 import type { ArchivedDocument, Manifest } from '../archive/archiveFormat';
 import { ArchiveImporter } from '../archive/ArchiveImporter';
 import { readPages } from '../archive/readPages';
@@ -25,9 +24,12 @@ interface RecoverySummary {
 }
 
 /** Returns null if the database has content, such as that of an interrupted recovery. */
-async function openEmptyDatabase(sqlDriver: SqlDriver, name: string): Promise<Database | null> {
+async function openEmptyDatabase(
+  services: StorageServices,
+  name: string,
+): Promise<Database | null> {
   try {
-    return await openDatabase(sqlDriver, name, async (database, storedVersion) => {
+    return await openDatabase(services, name, async (database, storedVersion) => {
       if (storedVersion === 0) return;
       const row = await database.selectRow(sql`
         SELECT 1 FROM folders UNION ALL SELECT 1 FROM documents UNION ALL SELECT 1 FROM files LIMIT 1`);
@@ -110,7 +112,8 @@ export async function recoverLibrary(
   const snapshot = await readSnapshot(fileSystem);
   let generation = await readGeneration(fileSystem);
   let database: Database | null = null;
-  while (!database) database = await openEmptyDatabase(sqlDriver, getDatabaseName(++generation));
+  while (!database)
+    database = await openEmptyDatabase({ sqlDriver, fileSystem }, getDatabaseName(++generation));
   try {
     const incompleteNames = await database.runTransaction(async (session) => {
       const filesByPath = await recordFiles(session, fileSystem, snapshot?.manifest.files ?? []);

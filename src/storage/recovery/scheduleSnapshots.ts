@@ -1,18 +1,16 @@
 import type { Unsubscribe } from '../../domain/task';
 import type { AppLifecycle } from '../../platform/system';
 import type { Database } from '../database/Database';
-import { runMaintenance } from '../runMaintenance';
-import type { SnapshotWriter } from './snapshots';
 
 const STARTUP_DELAY_MS = 30_000;
 const CHANGE_DELAY_MS = 120_000;
-/** The last snapshot cannot restore a document whose file has been replaced since. */
-const FILE_RELEASE_DELAY_MS = 1000;
+/** The last snapshot cannot restore a file that has been replaced, or a recording begun, since. */
+const FILE_CHANGE_DELAY_MS = 1000;
 
 /** Takes a snapshot after start-up, after changes, and when the app leaves the screen with changes. */
 export function scheduleSnapshots(
   database: Database,
-  snapshotWriter: SnapshotWriter,
+  updateSnapshot: () => void,
   lifecycle: AppLifecycle,
 ): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | null = null;
@@ -24,7 +22,7 @@ export function scheduleSnapshots(
 
   function takeSnapshot(): void {
     cancelTimer();
-    void runMaintenance(() => snapshotWriter.updateSnapshot());
+    updateSnapshot();
   }
 
   function startTimer(delayMs: number): void {
@@ -35,7 +33,7 @@ export function scheduleSnapshots(
   startTimer(STARTUP_DELAY_MS);
   const disposers = [
     cancelTimer,
-    database.subscribe('fileRelease', () => startTimer(FILE_RELEASE_DELAY_MS)),
+    database.subscribe('fileChange', () => startTimer(FILE_CHANGE_DELAY_MS)),
     database.subscribe('commit', () => {
       if (timer === null) startTimer(CHANGE_DELAY_MS);
     }),

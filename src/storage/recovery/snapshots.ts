@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 import type { FileSystem } from '../../platform/FileSystem';
 import { parseManifest, type ArchivedDocument, type Manifest } from '../archive/archiveFormat';
 import { openPagesFiles, readManifest } from '../archive/exportArchive';
-import type { Database } from '../database/Database';
+import { BACKGROUND_PRIORITY, type Database } from '../database/Database';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import { readText, streamFile, streamText, writeFile } from '../fileContent';
@@ -57,11 +57,16 @@ export class SnapshotWriter {
     return this.queue.add(async () => {
       const previous = this.lastSnapshot ?? (await readSnapshot(this.fileSystem));
       const existingPaths = new Set(await this.fileSystem.listFiles(SNAPSHOT_DIRECTORY));
-      const manifest = await this.writeChangedDocuments(
-        new Set(listPagesPaths(previous?.manifest).filter((path) => existingPaths.has(path))),
+      const durablePaths = new Set(
+        listPagesPaths(previous?.manifest).filter((path) => existingPaths.has(path)),
       );
+      const manifest = await this.writeChangedDocuments(new Set(durablePaths));
+      for (const path of listPagesPaths(manifest)) {
+        if (!durablePaths.has(path)) await this.fileSystem.syncFile(path);
+      }
       const manifestPath = MANIFEST_PATHS[previous?.manifestPath === MANIFEST_PATHS[0] ? 1 : 0];
       await writeFile(this.fileSystem, manifestPath, streamText(JSON.stringify(manifest)));
+      await this.fileSystem.syncFile(manifestPath);
       this.lastSnapshot = { manifestPath, manifest };
       if (previous) await this.fileSystem.deletePath(previous.manifestPath);
       const currentPaths = new Set([manifestPath, ...listPagesPaths(manifest)]);
@@ -90,9 +95,12 @@ export class SnapshotWriter {
       completePaths.add(path);
     };
     // One task per document lets strokes commit in between.
-    const manifest = await this.database.runTask(readManifest);
+    const manifest = await this.database.runTask(readManifest, BACKGROUND_PRIORITY);
     for (const document of listChanged(manifest)) {
-      await this.database.runTask((session) => writeDocument(session, document));
+      await this.database.runTask(
+        (session) => writeDocument(session, document),
+        BACKGROUND_PRIORITY,
+      );
     }
     if (listChanged(manifest).length === 0) return manifest;
     // A document changed meanwhile. One task covers the remainder, so the snapshot always ends.
@@ -100,6 +108,6 @@ export class SnapshotWriter {
       const currentManifest = await readManifest(session);
       for (const document of listChanged(currentManifest)) await writeDocument(session, document);
       return currentManifest;
-    });
+    }, BACKGROUND_PRIORITY);
   }
 }

@@ -4,21 +4,32 @@ import type { FileSystem } from '../../platform/FileSystem';
 import type { Database } from '../database/Database';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
+import type { Maintenance } from '../Maintenance';
 import { FILES_DIRECTORY, OUTGOING_DIRECTORY, SELECT_FILES } from '../rows/fileRows';
-import { runMaintenance } from '../runMaintenance';
 import type { FileStore, StoredFile } from '../api/files';
 import { requireRow } from '../StorageError';
 
-async function readFilePath(session: Session, fileId: string): Promise<string> {
-  const query = sql`SELECT json_quote(path) FROM files WHERE id = ${fileId}`;
-  return requireRow(await session.selectRow<string>(query), `fileId ${fileId}`);
+interface FileRow {
+  readonly path: string;
+  /** Null unless a document, clip or item refers to the file. */
+  readonly storedSizeBytes: number | null;
+}
+
+async function readFileRow(session: Session, fileId: string): Promise<FileRow> {
+  const row = await session.selectRow<FileRow>(sql`
+    SELECT json_object('path', path, 'storedSizeBytes', iif(state = 'stored', size_bytes, NULL))
+    FROM files WHERE id = ${fileId}`);
+  return requireRow(row, `fileId ${fileId}`);
 }
 
 /** A file's row is written before the file and deleted after it, so no file is ever unrecorded. */
 export class SqlFileStore implements FileStore {
+  private readonly discardedIds = new Set<string>();
+
   constructor(
     private readonly database: Database,
     private readonly fileSystem: FileSystem,
+    private readonly maintenance: Maintenance,
   ) {}
 
   async createTemporaryFile(extension: string): Promise<StoredFile> {
@@ -35,29 +46,51 @@ export class SqlFileStore implements FileStore {
   }
 
   discardTemporaryFile(file: StoredFile): Promise<void> {
-    return this.deleteFiles(sql`id = ${file.id} AND state = 'temporary'`);
+    this.discardedIds.add(file.id);
+    return this.deleteReleasedFiles();
   }
 
-  getFilePath(fileId: string): Promise<string> {
-    return this.database.runTask((session) => readFilePath(session, fileId));
+  async getFilePath(fileId: string): Promise<string> {
+    return (await this.database.runTask((session) => readFileRow(session, fileId))).path;
   }
 
-  /** Call it in the transaction that refers to the file. Returns null if nothing is written yet. */
+  /** Does the slow part of `recordFileSize` ahead of the transaction, where it delays no save. */
+  async syncFile({ path }: StoredFile): Promise<void> {
+    if ((await this.fileSystem.getFileSize(path)) !== null) await this.fileSystem.syncFile(path);
+  }
+
+  /**
+   * Also makes the file durable, so call it in every transaction that refers to a file. Returns
+   * null if nothing is written yet, as for a recording that is about to begin.
+   */
   async recordFileSize(session: Session, fileId: string): Promise<number | null> {
-    const sizeBytes = await this.fileSystem.getFileSize(await readFilePath(session, fileId));
+    const { path, storedSizeBytes } = await readFileRow(session, fileId);
+    const sizeBytes = await this.fileSystem.getFileSize(path);
+    if (sizeBytes === null) this.database.emitEvent('fileChange');
+    else if (sizeBytes === storedSizeBytes) return sizeBytes;
+    else await this.fileSystem.syncFile(path);
     await session.runStatement(
       sql`UPDATE files SET size_bytes = ${sizeBytes ?? 0} WHERE id = ${fileId}`,
     );
     return sizeBytes;
   }
 
+  /** Also deletes the discarded files. Never rejects: a failure is retried. */
   deleteReleasedFiles(): Promise<void> {
-    return this.deleteFiles(sql`state = 'released'`, () => this.database.emitEvent('fileRelease'));
+    return this.maintenance.runTask('fileDeletion', async () => {
+      const ids = [...this.discardedIds];
+      await this.deleteFiles(sql`(state = 'released'
+        OR (state = 'temporary' AND id IN (SELECT value FROM json_each(${ids}))))`);
+      for (const id of ids) this.discardedIds.delete(id);
+    });
   }
 
   /** Safe only at start-up, when no task, undo history or clipboard can refer to such a file. */
-  deleteUnreferencedFiles(): Promise<void> {
-    return this.deleteFiles(sql`state IN ('temporary', 'detached', 'released')`);
+  async deleteUnreferencedFiles(): Promise<void> {
+    // Repeating this condition later would delete files in use, so only released ones are retried.
+    await this.deleteFiles(sql`state IN ('temporary', 'detached', 'released')`).catch(() =>
+      this.deleteReleasedFiles(),
+    );
   }
 
   private async reserveFile(file: StoredFile): Promise<StoredFile> {
@@ -68,21 +101,20 @@ export class SqlFileStore implements FileStore {
   }
 
   /** Holds the queue throughout, so no transaction can refer to a file that is being deleted. */
-  private deleteFiles(condition: Query, onDelete?: () => void): Promise<void> {
-    return runMaintenance(() =>
-      this.database.runTask(async (session) => {
-        const files = await session.selectRows<StoredFile>(sql`${SELECT_FILES} WHERE ${condition}`);
-        if (files.length === 0) return;
-        onDelete?.();
-        for (const { path } of files) {
-          // For an outgoing file, the child is the directory that holds only that file.
-          const [directory, child] = path.split('/');
-          await this.fileSystem.deletePath(
-            directory === OUTGOING_DIRECTORY ? `${directory}/${child}` : path,
-          );
-        }
-        await session.runStatement(sql`DELETE FROM files WHERE ${condition}`);
-      }),
-    );
+  private deleteFiles(condition: Query): Promise<void> {
+    return this.database.runTask(async (session) => {
+      const files = await session.selectRows<StoredFile>(sql`${SELECT_FILES} WHERE ${condition}`);
+      if (files.length === 0) return;
+      const releasedQuery = sql`SELECT 1 FROM files WHERE ${condition} AND state = 'released' LIMIT 1`;
+      if (await session.selectRow(releasedQuery)) this.database.emitEvent('fileChange');
+      for (const { path } of files) {
+        // For an outgoing file, the child is the directory that holds only that file.
+        const [directory, child] = path.split('/');
+        await this.fileSystem.deletePath(
+          directory === OUTGOING_DIRECTORY ? `${directory}/${child}` : path,
+        );
+      }
+      await session.runStatement(sql`DELETE FROM files WHERE ${condition}`);
+    });
   }
 }

@@ -35,6 +35,7 @@ export function createPageRepository({ database, files }: StorageContext): PageR
       }),
 
     async applyPagePlan(plan, file) {
+      if (file) await files.syncFile(file);
       const document = await database.changeLibrary(async (session) => {
         if (file) requireRow(await files.recordFileSize(session, file.id), `path ${file.path}`);
         return applyPagePlan(session, plan, file?.id ?? null);

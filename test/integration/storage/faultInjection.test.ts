@@ -29,7 +29,6 @@ interface Scenario {
 }
 
 vi.useFakeTimers({ toFake: ['Date'] });
-vi.spyOn(console, 'warn').mockImplementation(() => {});
 
 const template = await createTestStorage();
 const sample = await addSampleLibrary(template);
@@ -155,7 +154,7 @@ const SCENARIOS: Record<string, Scenario> = {
   ...Object.fromEntries(
     Object.entries(OPERATIONS).map(([name, operation]) => [name, createScenario(operation)]),
   ),
-  migration: {
+  'first start': {
     createDevice: createEmptyDevice,
     runOperation(services, armFault) {
       armFault();
@@ -193,6 +192,7 @@ async function runWithFault(scenario: Scenario, mode: FaultMode, writeIndex: num
   );
   if (mode === 'fail') expect(openTransactions).toEqual([]);
   for (const database of openTransactions) database.exec('ROLLBACK');
+  if (mode === 'powerCut') injector.dropUnsyncedWrites(device.fileSystem);
   return { status, writeCount: injector.writeCount, state: await scenario.readState(device) };
 }
 
@@ -210,9 +210,10 @@ describe('a fault at any write', () => {
         status,
       } = await runWithFault(scenario, 'fail', Infinity);
       expect(status).toBe('fulfilled');
-      if (name !== 'migration' && name !== 'recovery') expect(newState).not.toEqual(oldState);
-      for (let writeIndex = 0; writeIndex < writeCount; writeIndex++) {
-        for (const mode of ['fail', 'kill'] as const) {
+      if (name !== 'first start' && name !== 'recovery') expect(newState).not.toEqual(oldState);
+      // The last index is a fault just after the operation has finished.
+      for (let writeIndex = 0; writeIndex <= writeCount; writeIndex++) {
+        for (const mode of ['fail', 'kill', 'powerCut'] as const) {
           const result = await runWithFault(scenario, mode, writeIndex);
           const isUnchanged =
             result.status === 'rejected' && isDeepStrictEqual(result.state, oldState);

@@ -6,6 +6,9 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 jest.mock('expo-file-system', () => require('../../fakes/expoFileSystem'));
+jest.mock('../../../src/platform/expo/fileSyncModule', () => ({
+  fileSyncModule: { syncPath: jest.fn(require('../../fakes/expoFileSystem').syncPath) },
+}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
