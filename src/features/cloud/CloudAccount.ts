@@ -1,12 +1,15 @@
 import { makeObservable, observable, runInAction } from 'mobx';
+import { z } from 'zod';
 import type { CloudDrive } from '../../cloud/CloudDrive';
 import { CloudError, hasErrorCode } from '../../cloud/CloudError';
+import { defineSetting, type Setting } from '../../domain/settings';
 import type { CloudProvider } from '../../platform/CloudPlatform';
 import type { SettingsRepository } from '../../storage/api/records';
 import { PROVIDER_NAMES } from './cloudMessages';
 
 /** `unconfigured` means that the build has no client ID for the provider. */
-export type AccountStatus = 'unconfigured' | 'disconnected' | 'connected' | 'expired';
+const statusSchema = z.enum(['unconfigured', 'disconnected', 'connected', 'expired']);
+export type AccountStatus = z.infer<typeof statusSchema>;
 
 /** The status is a setting, not derived from the token: the iOS keychain outlives an uninstall. */
 export class CloudAccount {
@@ -14,7 +17,7 @@ export class CloudAccount {
   status: AccountStatus = 'unconfigured';
   /** True while connecting or disconnecting. */
   isBusy = false;
-  private readonly settingKey: string;
+  private readonly statusSetting: Setting<AccountStatus>;
 
   constructor(
     readonly provider: CloudProvider,
@@ -22,8 +25,8 @@ export class CloudAccount {
     private readonly settings: SettingsRepository,
   ) {
     this.displayName = PROVIDER_NAMES[provider];
-    this.settingKey = `cloud.${provider}.status`;
-    if (drive) this.status = settings.getSetting<AccountStatus>(this.settingKey, 'disconnected');
+    this.statusSetting = defineSetting(`cloud.${provider}.status`, statusSchema, 'disconnected');
+    if (drive) this.status = settings.getSetting(this.statusSetting);
     makeObservable(this, { status: observable, isBusy: observable });
   }
 
@@ -66,7 +69,7 @@ export class CloudAccount {
   /** Shows the status only once it is stored, or has failed to be, so that a restart agrees. */
   private saveStatus(status: AccountStatus): Promise<void> {
     return this.settings
-      .saveSetting(this.settingKey, status)
+      .saveSetting(this.statusSetting, status)
       .finally(() => runInAction(() => (this.status = status)));
   }
 }
