@@ -1,4 +1,5 @@
 import type { TaskOptions } from '../../domain/task';
+import type { ZipCodec } from '../../domain/zip';
 
 export interface BackupSummary {
   /** Files that the library refers to but the disk lacks. The backup has everything else. */
@@ -15,7 +16,7 @@ export interface RestoreSummary {
 }
 
 export interface BackupService {
-  writeBackup(path: string, options?: TaskOptions): Promise<BackupSummary>;
+  writeBackup(path: string, options?: TaskOptions & { zipCodec?: ZipCodec }): Promise<BackupSummary>;
   /** Adds the backup's content in one transaction, or nothing. It overwrites nothing. */
-  restoreBackup(path: string, options?: TaskOptions): Promise<RestoreSummary>;
+  restoreBackup(path: string, options?: TaskOptions & { zipCodec?: ZipCodec }): Promise<RestoreSummary>;
 }

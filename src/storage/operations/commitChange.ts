@@ -36,7 +36,7 @@ export async function commitChange(
   await trashPages(
     session,
     documentId,
-    deletedPages.filter((page) => !('isCreated' in page)),
+    deletedPages.filter(({ isCreated }) => !isCreated),
   );
   for (const [pageId, items] of groupByPageId(change.removed)) {
     await deleteItems(session, await readPageKey(session, documentId, pageId), items);
