@@ -1,11 +1,6 @@
 import type { EngineConnection, EngineHostProps } from '../platform/EngineHost';
 import { createJsonPort, createRpc, type Rpc } from './rpc/createRpc';
-import {
-  READY_MESSAGE,
-  type CallbackApi,
-  type EngineApi,
-  type WriteCallbacks,
-} from './rpc/protocol';
+import { READY_MESSAGE, type CallbackApi, type EngineApi } from './rpc/protocol';
 import { PdfError } from './rpc/types';
 
 const HEARTBEAT_INTERVAL_MS = 5000;
@@ -36,7 +31,9 @@ export class EngineChannel {
 
   constructor(
     readonly channelId: number,
-    callbacks: WriteCallbacks & CallbackApi,
+    callbacks: CallbackApi,
+    /** Set where workers cannot read the host's URLs. Returns a URL that they can read. */
+    private readonly sendAsset?: (url: string) => Promise<string>,
   ) {
     const port = createJsonPort({
       postMessage: (message) => {
@@ -67,12 +64,25 @@ export class EngineChannel {
     }
   }
 
+  close(reason: string): void {
+    this.rpc.$close(new PdfError('ENGINE_FAILED', reason));
+  }
+
   private handleReady(): void {
     const { connection } = this;
     if (this.isReady || !connection) return this.close('the engine page started unexpectedly');
     this.isReady = true;
-    void this.rpc.configure.asEvent(connection.fontUrls);
+    this.configurePage(connection).catch((error: unknown) => this.close(String(error)));
     for (const message of this.unsentMessages.splice(0)) connection.postMessage(message);
+  }
+
+  private async configurePage(connection: EngineConnection): Promise<void> {
+    const fontUrls = { ...connection.fontUrls };
+    if (this.sendAsset) {
+      for (const [name, url] of Object.entries(fontUrls))
+        fontUrls[name] = await this.sendAsset(url);
+    }
+    await this.rpc.configure.asEvent(fontUrls);
   }
 
   private sendHeartbeat(): void {
@@ -82,9 +92,5 @@ export class EngineChannel {
     } else {
       this.close(`the engine page missed ${MAX_MISSED_HEARTBEAT_COUNT} heartbeats`);
     }
-  }
-
-  private close(reason: string): void {
-    this.rpc.$close(new PdfError('ENGINE_FAILED', reason));
   }
 }

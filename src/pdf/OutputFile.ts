@@ -1,6 +1,6 @@
 import type { FileSystem, FileWriter } from '../platform/FileSystem';
 
-export type OutputFileSystem = Pick<FileSystem, 'openWriter' | 'copyFile' | 'deletePath'>;
+type OutputFileSystem = Pick<FileSystem, 'openWriter' | 'copyFile' | 'deletePath'>;
 
 /** The destination of a write. Operations run in order, so a discard never overtakes an append. */
 export class OutputFile {

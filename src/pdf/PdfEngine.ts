@@ -1,10 +1,10 @@
-import type { FormField } from '../domain/forms/formField';
+import type { Form } from '../domain/forms/formField';
 import type { PageItem } from '../domain/pageItems';
 import type { TaskOptions } from '../domain/task';
 import type { PdfDocument, RequestOptions } from './PdfDocument';
 import type { MethodName, MethodTypes, ServiceName } from './rpc/services';
 import type { PdfSource } from './rpc/types';
-import type { WriteJob } from './rpc/writeJob';
+import type { PagePlanJob, WriteJob } from './rpc/writeJob';
 
 export interface WriteOptions extends TaskOptions {
   /** Needed for a job with a `StoredNotebookPage`. */
@@ -29,14 +29,15 @@ export interface PdfEngine {
     parameters: MethodTypes<Service, Method>['parameters'],
     options?: ServiceCallOptions<MethodTypes<Service, Method>['callbacks']>,
   ): Promise<MethodTypes<Service, Method>['result']>;
-  /** Loads the whole file. Rejects with `FILE_TOO_LARGE` for a file that cannot be exported. */
-  readFormFields(source: PdfSource): Promise<FormField[]>;
+  readFormFields(source: PdfSource): Promise<Form>;
   /** Starts the writing worker while the user is still choosing what to write. */
   prepareWriter(): void;
-  /** Resolves once `outputPath` holds the complete file and PDFium has verified it. */
+  /** Resolves once `outputPath` holds the complete file and PDFium has verified a sample of it. */
   writePdf(
     job: WriteJob,
     outputPath: string,
     options?: WriteOptions,
   ): Promise<{ pageCount: number }>;
+  /** Compares every page of the stored output of `job` with its source, at the lowest priority. */
+  verifyAllPages(job: PagePlanJob, outputPath: string): Promise<void>;
 }

@@ -1,50 +1,34 @@
 import { observable, runInAction } from 'mobx';
-import type { FormField } from '../domain/forms/formField';
-import { MAX_EDIT_SIZE_BYTES, MAX_IMPORT_SIZE_BYTES } from '../domain/limits';
-import type { PageItem } from '../domain/pageItems';
+import type { Form } from '../domain/forms/formField';
 import { AbortError, throwIfAborted } from '../domain/task';
 import type { FileSystem } from '../platform/FileSystem';
 import { EngineChannel } from './EngineChannel';
+import { FileLocator, type FileLease } from './files/FileLocator';
+import { OversizedPages } from './files/OversizedPages';
 import { openRemoteDocument } from './openRemoteDocument';
-import { OutputFile, type OutputFileSystem } from './OutputFile';
+import { OutputFile } from './OutputFile';
 import type { PdfDocument } from './PdfDocument';
 import type { PdfEngine, ServiceCallOptions, WriteOptions } from './PdfEngine';
 import type { Rpc } from './rpc/createRpc';
-import type { CallbackApi, EngineApi, FileLocation, WriteCallbacks } from './rpc/protocol';
+import type { DocumentDescriptor, EngineApi } from './rpc/protocol';
+import type { ReadCall } from './rpc/readMethods';
 import type { MethodName, MethodTypes, ServiceName } from './rpc/services';
-import { PdfError, type PdfSource, type RequestPriority } from './rpc/types';
-import type { WriteJob } from './rpc/writeJob';
+import { hasPdfErrorCode, type PdfSource, type RequestPriority } from './rpc/types';
+import type { PagePlanJob, WriteJob } from './rpc/writeJob';
+import type { FileCallbacks, OutputCallbacks } from './rpc/writingMethods';
 import { ServiceCallbacks } from './ServiceCallbacks';
+import { verifyAllPages } from './verifyAllPages';
 
-export type EngineFileSystem = OutputFileSystem & Pick<FileSystem, 'getFileSize' | 'getFileUrl'>;
-
-interface ActiveWrite extends WriteOptions {
-  readonly output: OutputFile;
-  /** The ID of the current attempt. */
-  requestId?: number;
-  /** The error of `readPageItems`, whose type is lost on its way through the engine. */
-  readError?: unknown;
+interface DocumentLease {
+  getDescriptor(): Promise<DocumentDescriptor>;
+  release(): void;
 }
 
-async function readPageItems(write: ActiveWrite, pageId: string): Promise<PageItem[]> {
-  try {
-    if (!write.readPageItems) throw new TypeError(`pageId ${pageId} needs options.readPageItems`);
-    return await write.readPageItems(pageId);
-  } catch (error) {
-    write.readError = error;
-    throw error;
-  }
-}
-
-function getJobSources(job: WriteJob): readonly PdfSource[] {
-  if ('sources' in job) return job.sources;
-  return 'source' in job ? [job.source] : [];
-}
-
-function checkSizeLimit(sizeBytes: number, maxSizeBytes: number): void {
-  if (sizeBytes > maxSizeBytes) {
-    throw new PdfError('FILE_TOO_LARGE', `sizeBytes ${sizeBytes} exceeds ${maxSizeBytes}`);
-  }
+/** Null unless `call` concerns exactly one page. */
+function getOnlyPageIndex({ parameters }: ReadCall): number | null {
+  if (parameters === null) return null;
+  if ('pageIndex' in parameters) return parameters.pageIndex;
+  return parameters.count === 1 ? parameters.startIndex : null;
 }
 
 /**
@@ -58,44 +42,60 @@ async function deferRequest(priority: RequestPriority): Promise<void> {
 /** The app's side of the engine. `PdfEngineMount` hosts the page that serves its requests. */
 export class PdfEngineClient implements PdfEngine {
   private nextId = 1;
-  private readonly activeWrites = new Set<ActiveWrite>();
   private readonly serviceCallbacks = new ServiceCallbacks();
-  private readonly callbacks: WriteCallbacks & CallbackApi = {
-    invokeCallback: (...args) => this.serviceCallbacks.invokeCallback(...args),
-    locateFile: (path) => this.locateFile(path),
-    readPageItems: (requestId, pageId) => readPageItems(this.getWrite(requestId), pageId),
-    reportProgress: (requestId, fraction) => this.getWrite(requestId).onProgress?.(fraction),
-    startOutput: (requestId, prefixPath) => this.getWrite(requestId).output.start(prefixPath),
-    appendOutput: (requestId, base64) => this.getWrite(requestId).output.appendBase64(base64),
-  };
+  private readonly files: FileLocator;
+  private readonly oversizedPages: OversizedPages;
+  private shouldSendAssets = false;
   private readonly currentChannel = observable.box(this.createChannel(), { deep: false });
 
-  constructor(private readonly fileSystem: EngineFileSystem) {}
+  constructor(private readonly fileSystem: FileSystem) {
+    this.oversizedPages = new OversizedPages(fileSystem);
+    this.files = new FileLocator(fileSystem, {
+      getChannelId: () => this.channel.channelId,
+      probeFileAccess: (url) => this.sendRequest(undefined, (rpc) => rpc.probeFileAccess(url)),
+      createBlobUrl: (base64) => this.sendRequest(undefined, (rpc) => rpc.createBlobUrl(base64)),
+      revokeBlobUrls: (urls) => this.sendRequest(undefined, (rpc) => rpc.revokeBlobUrls(urls)),
+    });
+  }
 
   /** Observable. The first request after a termination replaces it. */
   get channel(): EngineChannel {
     return this.currentChannel.get();
   }
 
-  async openDocument({ path, password }: PdfSource, knownPageCount?: number): Promise<PdfDocument> {
-    const location = await this.locateFile(path);
-    checkSizeLimit(location.sizeBytes, MAX_IMPORT_SIZE_BYTES);
-    const document = { ...location, documentId: this.nextId++, password };
+  /** Call it once, at start-up. Until then, workers are assumed to read files by range. */
+  async probeHost(): Promise<void> {
+    if ((await this.files.probeAccess()) !== 'none') return;
+    // The running page was configured with font URLs that its workers cannot read.
+    this.shouldSendAssets = true;
+    this.channel.close('the workers cannot read files');
+    this.replaceClosedChannel();
+  }
+
+  async openDocument(source: PdfSource, knownPageCount?: number): Promise<PdfDocument> {
+    const documentId = this.nextId++;
+    const { getDescriptor, release } = await this.leaseDocument(source, documentId);
     let isClosed = false;
-    return openRemoteDocument(path, knownPageCount, {
+    return openRemoteDocument(source.path, knownPageCount, {
       sendCall: async (call, { priority = 'visible', signal } = {}) => {
         await deferRequest(priority);
-        return this.sendRequest(signal, (rpc, requestId) => {
-          if (isClosed) throw new AbortError();
+        return this.sendRequest(signal, async (rpc, requestId) => {
+          const document = await getDescriptor();
+          if (isClosed || signal?.aborted) throw new AbortError();
           return rpc.readDocument(requestId, { document, call, priority });
-        }).catch((error: unknown) => {
+        }).catch(async (error: unknown) => {
+          const pageIndex = getOnlyPageIndex(call);
+          if (pageIndex !== null && hasPdfErrorCode(error, 'STREAM_TOO_LARGE')) {
+            await this.oversizedPages.addPage(source, pageIndex);
+          }
           throw isClosed ? new AbortError() : error;
         });
       },
       close: () => {
         isClosed = true;
+        release();
         const { channel } = this;
-        if (!channel.isClosed) void channel.rpc.closeDocument.asEvent(document.documentId);
+        if (!channel.isClosed) void channel.rpc.closeDocument.asEvent(documentId);
       },
     });
   }
@@ -116,55 +116,117 @@ export class PdfEngineClient implements PdfEngine {
     return result as MethodTypes<Service, Method>['result'];
   }
 
-  async readFormFields(source: PdfSource): Promise<FormField[]> {
-    checkSizeLimit((await this.locateFile(source.path)).sizeBytes, MAX_EDIT_SIZE_BYTES);
-    return this.sendRequest(undefined, (rpc, requestId) => rpc.readFormFields(requestId, source));
+  readFormFields(source: PdfSource): Promise<Form> {
+    return this.serveFiles((callbacks) =>
+      this.callService('writing', 'readFormFields', source, { callbacks }),
+    );
   }
 
   prepareWriter(): void {
-    if (!this.channel.isClosed) void this.channel.rpc.prepareWriter.asEvent();
+    // The write that needs the worker reports a failure.
+    void Promise.allSettled([this.callService('writing', 'warmUp', null)]);
   }
 
   async writePdf(
     job: WriteJob,
     outputPath: string,
-    options: WriteOptions = {},
+    { signal, onProgress, readPageItems }: WriteOptions = {},
   ): Promise<{ pageCount: number }> {
-    const inputs = await Promise.all(getJobSources(job).map(({ path }) => this.locateFile(path)));
-    const inputSizeBytes = inputs.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-    checkSizeLimit(inputSizeBytes, MAX_EDIT_SIZE_BYTES);
-
-    const request = { jobJson: JSON.stringify(job), inputSizeBytes };
-    const write: ActiveWrite = { ...options, output: new OutputFile(this.fileSystem, outputPath) };
-    this.activeWrites.add(write);
+    const output = new OutputFile(this.fileSystem, outputPath);
+    const createCallbacks = (fileCallbacks: FileCallbacks): OutputCallbacks => ({
+      ...fileCallbacks,
+      readPageItems: (pageId) => {
+        if (!readPageItems) throw new TypeError(`pageId ${pageId} needs options.readPageItems`);
+        return readPageItems(pageId);
+      },
+      reportProgress: async (fraction) => onProgress?.(fraction),
+      startOutput: (prefixPath) => output.start(prefixPath),
+      appendOutput: (base64) => output.appendBase64(base64),
+    });
     try {
-      const result = await this.sendRequest(options.signal, (rpc, requestId) => {
-        write.requestId = requestId;
-        return rpc.writePdf(requestId, request);
-      }).finally(() => this.activeWrites.delete(write));
-      await write.output.finish();
+      const result = await this.serveFiles((callbacks) =>
+        this.callService('writing', 'writePdf', job, {
+          signal,
+          callbacks: createCallbacks(callbacks),
+        }),
+      );
+      await output.finish();
       return result;
     } catch (error) {
-      await write.output.discard();
-      throw write.readError ?? error;
+      await output.discard();
+      throw error;
+    }
+  }
+
+  async verifyAllPages(job: PagePlanJob, outputPath: string): Promise<void> {
+    const password = job.sources.find((source) => source.password)?.password ?? null;
+    const leases: DocumentLease[] = [];
+    try {
+      for (const source of [...job.sources, { path: outputPath, password }]) {
+        leases.push(await this.leaseDocument(source, this.nextId++));
+      }
+      await verifyAllPages(job, async (pairs) => {
+        const documents = await Promise.all(leases.map((lease) => lease.getDescriptor()));
+        await this.callService(
+          'writing',
+          'comparePages',
+          { documents, pairs },
+          { priority: 'index' },
+        );
+      });
+    } finally {
+      for (const lease of leases) lease.release();
     }
   }
 
   private createChannel(): EngineChannel {
-    return new EngineChannel(this.nextId++, this.callbacks);
+    const sendAsset = (url: string): Promise<string> => this.files.sendAsset(url);
+    return new EngineChannel(
+      this.nextId++,
+      this.serviceCallbacks,
+      this.shouldSendAssets ? sendAsset : undefined,
+    );
   }
 
-  private getWrite(requestId: number): ActiveWrite {
-    const write = [...this.activeWrites].find((candidate) => candidate.requestId === requestId);
-    if (!write) throw new AbortError();
-    return write;
+  private replaceClosedChannel(): void {
+    if (this.channel.isClosed) runInAction(() => this.currentChannel.set(this.createChannel()));
   }
 
-  private async locateFile(path: string): Promise<FileLocation> {
-    const sizeBytes = await this.fileSystem.getFileSize(path);
-    if (sizeBytes === null) throw new PdfError('DAMAGED', `path ${path} does not exist`);
-    if (sizeBytes === 0) throw new PdfError('EMPTY_FILE', `path ${path} has 0 bytes`);
-    return { url: await this.fileSystem.getFileUrl(path), sizeBytes };
+  private async leaseDocument(
+    { path, password }: PdfSource,
+    documentId: number,
+  ): Promise<DocumentLease> {
+    const [lease] = await Promise.all([
+      this.files.leaseFile(path),
+      this.oversizedPages.loadMarkers(),
+    ]);
+    return {
+      release: lease.release,
+      getDescriptor: async () => ({
+        ...(await lease.getLocation()),
+        documentId,
+        password,
+        oversizedPageIndexes: this.oversizedPages.listPageIndexes(path),
+      }),
+    };
+  }
+
+  /** Keeps each file that the call locates readable until it ends. */
+  private async serveFiles<Result>(
+    startCall: (callbacks: FileCallbacks) => Promise<Result>,
+  ): Promise<Result> {
+    const leases: Promise<FileLease>[] = [];
+    try {
+      return await startCall({
+        locateFile: async (path) => {
+          const lease = this.files.leaseFile(path);
+          leases.push(lease);
+          return (await lease).getLocation();
+        },
+      });
+    } finally {
+      await Promise.allSettled(leases.map(async (lease) => (await lease).release()));
+    }
   }
 
   /** Repeats the request once, on a new engine page, if the page terminates before it replies. */
@@ -174,7 +236,7 @@ export class PdfEngineClient implements PdfEngine {
     canRetry = true,
   ): Promise<Result> {
     throwIfAborted(signal);
-    if (this.channel.isClosed) runInAction(() => this.currentChannel.set(this.createChannel()));
+    this.replaceClosedChannel();
     const { channel } = this;
     const requestId = this.nextId++;
     try {

@@ -1,6 +1,6 @@
 import { PDFDocument } from 'pdf-lib';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { MAX_EDIT_SIZE_BYTES } from '../../src/domain/limits';
+import { MAX_IMPORT_SIZE_BYTES } from '../../src/domain/limits';
 import { PdfEngineClient } from '../../src/pdf/PdfEngineClient';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { createPdf } from '../fixtures/pdf';
@@ -209,9 +209,9 @@ describe('writing', () => {
     expect(onProgress).toHaveBeenLastCalledWith(1);
   });
 
-  it('refuses inputs past MAX_EDIT_SIZE_BYTES', async () => {
+  it('refuses inputs past MAX_IMPORT_SIZE_BYTES', async () => {
     const { client, fileSystem } = await startEngine();
-    fileSystem.getFileSize = async () => MAX_EDIT_SIZE_BYTES + 1;
+    fileSystem.getFileSize = async () => MAX_IMPORT_SIZE_BYTES + 1;
     await expect(client.writePdf(EXTRACT_JOB, 'output.pdf')).rejects.toMatchObject({
       code: 'FILE_TOO_LARGE',
     });

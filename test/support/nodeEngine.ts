@@ -3,9 +3,10 @@ import { readFileSync } from 'node:fs';
 import { autorun } from 'mobx';
 import { PNG } from 'pngjs';
 import { PDFIUM_WASM_PATH } from '../../scripts/engineInputs';
-import { rewriteWithPdfium } from '../../src/pdf/engine/output/rewriteWithPdfium';
+import { readAllBytes } from '../../src/pdf/engine/LazyBytes';
+import { createRepairMethods } from '../../src/pdf/engine/output/createRepairMethods';
+import { serveWriting } from '../../src/pdf/engine/output/serveWriting';
 import { verifyOutput } from '../../src/pdf/engine/output/verifyOutput';
-import { WritingService } from '../../src/pdf/engine/output/WritingService';
 import { createMemorySource } from '../../src/pdf/engine/pdfium/ByteSource';
 import { installFallbackFonts } from '../../src/pdf/engine/pdfium/fallbackFonts';
 import { Pdfium } from '../../src/pdf/engine/pdfium/Pdfium';
@@ -31,13 +32,16 @@ type FilesByPath = Readonly<Record<string, Uint8Array>>;
 
 let pdfiumPromise: Promise<Pdfium> | undefined;
 
+export async function createPdfium() {
+  const pdfium = await Pdfium.instantiate(
+    await WebAssembly.compile(readFileSync(PDFIUM_WASM_PATH)),
+  );
+  installFallbackFonts(pdfium, readFont);
+  return pdfium;
+}
+
 export function getPdfium() {
-  pdfiumPromise ??= WebAssembly.compile(readFileSync(PDFIUM_WASM_PATH)).then(async (wasmModule) => {
-    const pdfium = await Pdfium.instantiate(wasmModule);
-    installFallbackFonts(pdfium, readFont);
-    return pdfium;
-  });
-  return pdfiumPromise;
+  return (pdfiumPromise ??= createPdfium());
 }
 
 async function createEnvironment(
@@ -50,7 +54,6 @@ async function createEnvironment(
       base64: Buffer.from(await encodePng(bitmap)).toString('base64'),
     }),
     openSource: (location) => createMemorySource(readFile(location)),
-    readFile,
     readFont,
     encodeBase64: (bytes) => Buffer.from(bytes).toString('base64'),
   };
@@ -69,21 +72,20 @@ function startWorker(serve: (port: RpcPort) => unknown): EngineWorker {
 /** `overrideEnvironment` runs for each new worker, and lets a test inject faults. */
 export function createNodeEngine(
   fileSystem: FileSystem,
-  overrideEnvironment = (environment: WorkerEnvironment) => environment,
+  overrideEnvironment = (
+    environment: WorkerEnvironment,
+  ): WorkerEnvironment | Promise<WorkerEnvironment> => environment,
 ): PdfEngineClient {
   const filesByUrl = new Map<string, Uint8Array>();
-  const client = new PdfEngineClient({
-    copyFile: (sourcePath, targetPath) => fileSystem.copyFile(sourcePath, targetPath),
-    deletePath: (path) => fileSystem.deletePath(path),
-    openWriter: (path) => fileSystem.openWriter(path),
-    getFileSize: (path) => fileSystem.getFileSize(path),
-    getFileUrl: async (path) => {
-      const reader = await fileSystem.openReader(path);
-      filesByUrl.set(path, await reader.readBytes(0, reader.sizeBytes));
-      await reader.close();
-      return path;
-    },
-  });
+  const getFileUrl = async (path: string) => {
+    const reader = await fileSystem.openReader(path);
+    filesByUrl.set(path, await reader.readBytes(0, reader.sizeBytes));
+    await reader.close();
+    return path;
+  };
+  const client = new PdfEngineClient(
+    Object.create(fileSystem, { getFileUrl: { value: getFileUrl } }),
+  );
   const getEnvironment = () =>
     createEnvironment(({ url }) => filesByUrl.get(url)!).then(overrideEnvironment);
 
@@ -98,11 +100,16 @@ export function createNodeEngine(
         getWorkerFactory: (name) => () =>
           startWorker((port) => {
             if (name === 'reading') return new ReadingService(port, getEnvironment());
-            if (name === 'writing') return new WritingService(port, getEnvironment());
+            if (name === 'writing') return serveWriting(port, getEnvironment());
             return serveMethods(port, NODE_SERVICES[name]());
           }),
         backgroundWorkerCount: 2,
-        configure: () => undefined,
+        pageMethods: {
+          configure: () => undefined,
+          probeFileAccess: async () => 'ranges',
+          createBlobUrl: () => '',
+          revokeBlobUrls: () => undefined,
+        },
       },
     );
   });
@@ -132,10 +139,12 @@ export function findInkBounds(bitmap: Bitmap) {
 
 export function createWriteContext(files: FilesByPath = {}): WriteContext {
   return {
+    ...createRepairMethods(getPdfium),
+    openFile: async (path) => files[path],
     readFile: async (path) => files[path],
     readFont: async (script) => readFont(script),
-    rewriteWithPdfium: async (bytes, options) =>
-      rewriteWithPdfium(await getPdfium(), bytes, options),
+    callService: async (service, method, parameters) =>
+      Reflect.get(NODE_SERVICES, service as string)()[method](parameters),
     encodeInk: async (paths) => encodeInk(paths),
     reportProgress: () => undefined,
   };
@@ -149,5 +158,5 @@ export async function verifyWithPdfium(job: WriteJob, output: WriteOutput, files
 export async function runVerifiedJob(job: WriteJob, files: FilesByPath = {}) {
   const output = await runWriteJob(job, createWriteContext(files));
   await verifyWithPdfium(job, output, files);
-  return output;
+  return { ...output, bytes: readAllBytes(output.bytes) };
 }

@@ -9,7 +9,6 @@ export interface WorkerEnvironment {
   readonly pdfium: Pdfium;
   readonly encodeImage: ImageEncoder;
   openSource(location: FileLocation): ByteSource;
-  readFile(location: FileLocation): Uint8Array;
   readFont(script: FontScript): Uint8Array;
   encodeBase64(bytes: Uint8Array): string;
 }

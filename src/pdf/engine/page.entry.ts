@@ -3,6 +3,7 @@ import { clampValue } from '../../domain/geometry';
 import type { RpcPort } from '../rpc/createRpc';
 import type { WorkerName } from '../rpc/services';
 import type { WorkerSetup } from './browser/connectWorker';
+import { probeFileAccess } from './browser/probeFileAccess';
 import { serveEngine } from './scheduler/serveEngine';
 import type { WorkerFactory } from './scheduler/WorkerQueue';
 
@@ -13,15 +14,19 @@ interface BridgeOwner {
 
 const MAX_BACKGROUND_WORKER_COUNT = 3;
 
+function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
+  const binary = atob(base64);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);
+  return bytes;
+}
+
 /** Decodes a base64 data block and removes it, so that the page does not keep its text. */
 function takeDataBlock(id: string): Uint8Array<ArrayBuffer> {
   const element = document.getElementById(id);
   if (!element) throw new Error(`the engine page has no element with id ${id}`);
   element.remove();
-  const binary = atob(element.textContent);
-  const bytes = new Uint8Array(binary.length);
-  for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);
-  return bytes;
+  return decodeBase64(element.textContent);
 }
 
 /** The script is decoded for the first worker, so an unused service costs nothing at start-up. */
@@ -58,7 +63,8 @@ const hostPort: RpcPort<string> = {
 
 let receiveFontUrls: (fontUrls: WorkerSetup['fontUrls']) => void;
 const workerSetup = Promise.all([
-  WebAssembly.compile(takeDataBlock('pdfium')),
+  // iOS Lockdown Mode removes WebAssembly. The workers without PDFium still run.
+  'WebAssembly' in window ? WebAssembly.compile(takeDataBlock('pdfium')) : null,
   new Promise<WorkerSetup['fontUrls']>((resolve) => (receiveFontUrls = resolve)),
 ]).then(([wasmModule, fontUrls]) => ({ wasmModule, fontUrls }));
 
@@ -69,5 +75,10 @@ serveEngine(hostPort, {
     1,
     MAX_BACKGROUND_WORKER_COUNT,
   ),
-  configure: (fontUrls) => receiveFontUrls(fontUrls),
+  pageMethods: {
+    configure: (fontUrls) => receiveFontUrls(fontUrls),
+    probeFileAccess,
+    createBlobUrl: (base64) => URL.createObjectURL(new Blob([decodeBase64(base64)])),
+    revokeBlobUrls: (urls) => urls.forEach((url) => URL.revokeObjectURL(url)),
+  },
 });

@@ -1,4 +1,4 @@
 import { serveWorker } from './browser/serveWorker';
-import { WritingService } from './output/WritingService';
+import { serveWriting } from './output/serveWriting';
 
-serveWorker(WritingService);
+serveWorker(serveWriting);

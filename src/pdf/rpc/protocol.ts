@@ -1,34 +1,36 @@
 /** The calls between the app and the engine page. All arguments and results are JSON values. */
-import type { FormField } from '../../domain/forms/formField';
-import type { PageItem } from '../../domain/pageItems';
 import type { ReadCall } from './readMethods';
 import type { ServiceName } from './services';
-import type { PdfSource, RequestPriority } from './types';
+import type { RequestPriority } from './types';
 
 /** The page's first message, sent once it listens for calls. */
 export const READY_MESSAGE = 'ready';
 
+/** The size of every part of a split file but the last. */
+export const PART_SIZE_BYTES = 1024 * 1024;
+
+/** What a worker receives when it requests a range of one of the app's files. */
+export type FileAccess = 'ranges' | 'wholeFiles' | 'none';
+
 export interface FileLocation {
   readonly url: string;
   readonly sizeBytes: number;
+  /** If set, `url` holds a JSON array of the URLs of the file's parts. */
+  readonly isSplit?: boolean;
 }
 
 /** Accompanies every request, so that any worker, also a restarted one, can open the file. */
 export interface DocumentDescriptor extends FileLocation {
   readonly documentId: number;
   readonly password: string | null;
+  /** Pages that have failed with `STREAM_TOO_LARGE` before. */
+  readonly oversizedPageIndexes?: readonly number[];
 }
 
 export interface ReadRequest {
   readonly document: DocumentDescriptor;
   readonly call: ReadCall;
   readonly priority: RequestPriority;
-}
-
-export interface WriteRequest {
-  /** A serialised `WriteJob`. Only the writing worker parses it. */
-  readonly jobJson: string;
-  readonly inputSizeBytes: number;
 }
 
 export interface ServiceCall {
@@ -44,25 +46,20 @@ export interface CallbackApi {
   invokeCallback(requestId: number, name: string, args: unknown[]): Promise<unknown>;
 }
 
+/** What the engine page offers to every worker. The result can be binary. */
+export interface WorkerHostApi {
+  callService(call: ServiceCall): Promise<unknown>;
+}
+
 /** What the engine page offers to the app. */
 export interface EngineApi {
   configure(fontUrls: Readonly<Record<string, string>>): void;
   checkLiveness(): void;
-  prepareWriter(): void;
+  probeFileAccess(url: string): Promise<FileAccess>;
+  createBlobUrl(base64: string): string;
+  revokeBlobUrls(urls: string[]): void;
   readDocument(requestId: number, request: ReadRequest): Promise<unknown>;
   closeDocument(documentId: number): Promise<void>;
   callService(requestId: number, call: ServiceCall): Promise<unknown>;
-  writePdf(requestId: number, request: WriteRequest): Promise<{ pageCount: number }>;
-  readFormFields(requestId: number, source: PdfSource): Promise<FormField[]>;
   cancelRequest(requestId: number): void;
-}
-
-/** What the app offers to a running write. */
-export interface WriteCallbacks {
-  locateFile(path: string): Promise<FileLocation>;
-  readPageItems(requestId: number, pageId: string): Promise<PageItem[]>;
-  reportProgress(requestId: number, fraction: number): void;
-  /** Starts the output as an empty file, or as a copy of `prefixPath`. */
-  startOutput(requestId: number, prefixPath: string | null): Promise<void>;
-  appendOutput(requestId: number, base64: string): Promise<void>;
 }

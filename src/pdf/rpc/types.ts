@@ -48,7 +48,10 @@ export type PdfErrorCode =
   | 'FILE_TOO_LARGE'
   | 'TOO_MANY_PAGES'
   | 'PAGE_TOO_LARGE'
+  /** A stream exceeds `MAX_DECODED_STREAM_SIZE_BYTES`, or a page needs as much memory as one. */
+  | 'STREAM_TOO_LARGE'
   | 'VERIFICATION_FAILED'
+  | 'WEBASSEMBLY_DISABLED'
   | 'ENGINE_FAILED';
 
 export class PdfError extends Error {
@@ -60,4 +63,8 @@ export class PdfError extends Error {
   ) {
     super(message);
   }
+}
+
+export function hasPdfErrorCode(error: unknown, ...codes: PdfErrorCode[]): boolean {
+  return error instanceof PdfError && codes.includes(error.code);
 }

@@ -1,4 +1,4 @@
-import type { FormField } from '../../domain/forms/formField';
+import type { Form } from '../../domain/forms/formField';
 import type { PageItem } from '../../domain/pageItems';
 import type { DocumentDescriptor, FileLocation } from './protocol';
 import type { PdfSource } from './types';
@@ -36,7 +36,7 @@ export interface PageComparison {
 
 export interface WritingMethods {
   warmUp(parameters: null): Promise<void>;
-  readFormFields(source: PdfSource, callbacks: FileCallbacks): Promise<FormField[]>;
+  readFormFields(source: PdfSource, callbacks: FileCallbacks): Promise<Form>;
   writePdf(job: WriteJob, callbacks: OutputCallbacks): Promise<{ pageCount: number }>;
   /** Rejects with `VERIFICATION_FAILED` if the pages of a pair differ. */
   comparePages(comparison: PageComparison): Promise<void>;

@@ -1,4 +1,8 @@
-import { MAX_EDIT_SIZE_BYTES, MAX_PAGE_COUNT } from '../../domain/limits';
+import {
+  MAX_DECODED_STREAM_SIZE_BYTES,
+  MAX_IMPORT_SIZE_BYTES,
+  MAX_PAGE_COUNT,
+} from '../../domain/limits';
 import type { PdfErrorCode } from '../../pdf/rpc/types';
 import { formatCount, formatSize } from '../format';
 
@@ -11,9 +15,12 @@ export const PDF_ERROR_MESSAGES: Record<PdfErrorCode, string> = {
   UNSUPPORTED_SECURITY:
     'The PDF is protected in a way that this app can’t open. Ask for a copy with an ordinary password.',
   PAGE_FAILED: 'This page is damaged and can’t be shown.',
-  FILE_TOO_LARGE: `This works on PDFs of up to ${formatSize(MAX_EDIT_SIZE_BYTES)} in total.`,
+  FILE_TOO_LARGE: `A PDF can be up to ${formatSize(MAX_IMPORT_SIZE_BYTES)}.`,
   TOO_MANY_PAGES: `A PDF can have up to ${formatCount(MAX_PAGE_COUNT, 'page')}. Split it into smaller files.`,
   PAGE_TOO_LARGE: 'A page of this PDF is too large to show.',
+  STREAM_TOO_LARGE: `A page of this PDF holds too much data. The limit is ${formatSize(MAX_DECODED_STREAM_SIZE_BYTES)} once unpacked.`,
+  WEBASSEMBLY_DISABLED:
+    'Lockdown Mode stops this app from opening PDFs. In Settings, go to Privacy & Security, Lockdown Mode, Configure Web Browsing, and turn it off for this app. Then restart the app.',
   VERIFICATION_FAILED: 'The new PDF didn’t pass its check, so nothing was changed.',
   ENGINE_FAILED: 'The PDF couldn’t be processed. Close other apps and try again.',
 };

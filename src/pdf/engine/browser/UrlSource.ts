@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import type { FileLocation } from '../../rpc/protocol';
+import { PART_SIZE_BYTES, type FileLocation } from '../../rpc/protocol';
+import { concatenateLazily, type LazyBytes } from '../LazyBytes';
 import type { ByteSource } from '../pdfium/ByteSource';
 
 /** Up to this size, one request for the whole file is faster than many range requests. */
@@ -9,6 +10,7 @@ const BLOCK_SIZE_BYTES = 32 * 1024;
 const BLOCK_OVERLAP_BYTES = 4096;
 /** A scan has each page dictionary in a different block. */
 const MAX_CACHED_BLOCK_COUNT = 384;
+const MAX_CACHED_PART_COUNT = 8;
 
 /** Synchronous, because PDFium's read callback cannot wait. */
 export function requestBytes(url: string, range?: { start: number; end: number }): Uint8Array {
@@ -27,19 +29,35 @@ function checkLength(bytes: Uint8Array, expectedLength: number): Uint8Array {
   throw new Error(`the response has ${bytes.length} bytes, expected ${expectedLength}`);
 }
 
-export function readWholeFile({ url, sizeBytes }: FileLocation): Uint8Array {
-  return checkLength(requestBytes(url), sizeBytes);
+function openParts({ url, sizeBytes }: FileLocation): LazyBytes {
+  const partUrls = JSON.parse(new TextDecoder().decode(requestBytes(url))) as string[];
+  const cache = new LRUCache<string, Uint8Array>({ max: MAX_CACHED_PART_COUNT });
+  return concatenateLazily(
+    partUrls.map((partUrl, index) => {
+      const length = Math.min(PART_SIZE_BYTES, sizeBytes - index * PART_SIZE_BYTES);
+      const subarray = (start: number, end: number): Uint8Array => {
+        const part = cache.get(partUrl) ?? checkLength(requestBytes(partUrl), length);
+        cache.set(partUrl, part);
+        return part.subarray(start, end);
+      };
+      return { length, subarray };
+    }),
+  );
 }
 
-/** Reads ranges of a `file:` or `blob:` URL. */
+/** Reads ranges of a `file:` or `blob:` URL, or of a series of them. */
 export class UrlSource implements ByteSource {
   readonly sizeBytes: number;
-  private wholeFile: Uint8Array | null;
+  private wholeFile: Uint8Array | null = null;
+  private readonly parts: LazyBytes | null;
   private readonly blocks = new LRUCache<number, Uint8Array>({ max: MAX_CACHED_BLOCK_COUNT });
 
   constructor(private readonly location: FileLocation) {
     this.sizeBytes = location.sizeBytes;
-    this.wholeFile = this.sizeBytes <= MAX_PRELOADED_SIZE_BYTES ? readWholeFile(location) : null;
+    this.parts = location.isSplit ? openParts(location) : null;
+    if (!this.parts && this.sizeBytes <= MAX_PRELOADED_SIZE_BYTES) {
+      this.wholeFile = checkLength(requestBytes(location.url), this.sizeBytes);
+    }
   }
 
   get bufferedSizeBytes(): number {
@@ -49,6 +67,7 @@ export class UrlSource implements ByteSource {
   readRange(offset: number, length: number): Uint8Array {
     const end = offset + length;
     if (this.wholeFile) return this.wholeFile.subarray(offset, end);
+    if (length === 0) return new Uint8Array();
     const blockStart = offset - (offset % BLOCK_SIZE_BYTES);
     const blockEnd = Math.min(blockStart + BLOCK_SIZE_BYTES + BLOCK_OVERLAP_BYTES, this.sizeBytes);
     if (end > blockEnd) return this.requestRange(offset, end);
@@ -58,6 +77,8 @@ export class UrlSource implements ByteSource {
   }
 
   private requestRange(start: number, end: number): Uint8Array {
+    // A copy, so that a cached block does not retain its whole part.
+    if (this.parts) return this.parts.subarray(start, end).slice();
     const bytes = requestBytes(this.location.url, { start, end });
     if (bytes.length !== this.sizeBytes) return checkLength(bytes, end - start);
     // WebKit ignores the Range header of a `file:` request.

@@ -2,7 +2,8 @@ import type { RpcPort } from '../../rpc/createRpc';
 
 /** Sent once to each worker. All other messages are RPC messages. */
 export interface WorkerSetup {
-  readonly wasmModule: WebAssembly.Module;
+  /** Null where WebAssembly is disabled. */
+  readonly wasmModule: WebAssembly.Module | null;
   readonly fontUrls: Readonly<Record<string, string>>;
 }
 

@@ -1,17 +1,19 @@
 import type { RpcPort } from '../../rpc/createRpc';
 import type { FontScript } from '../../rpc/fonts';
+import { PdfError } from '../../rpc/types';
 import { installFallbackFonts } from '../pdfium/fallbackFonts';
 import { Pdfium } from '../pdfium/Pdfium';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
 import { connectWorker, type WorkerSetup } from './connectWorker';
 import { encodeBase64 } from './encodeBase64';
 import { encodeImage } from './encodeImage';
-import { readWholeFile, requestBytes, UrlSource } from './UrlSource';
+import { requestBytes, UrlSource } from './UrlSource';
 
 async function createEnvironment({
   wasmModule,
   fontUrls,
 }: WorkerSetup): Promise<WorkerEnvironment> {
+  if (!wasmModule) throw new PdfError('WEBASSEMBLY_DISABLED', 'the page has no WebAssembly object');
   const pdfium = await Pdfium.instantiate(wasmModule);
   const readFont = (script: FontScript): Uint8Array => requestBytes(fontUrls[script]);
   installFallbackFonts(pdfium, readFont);
@@ -19,16 +21,15 @@ async function createEnvironment({
     pdfium,
     encodeImage,
     openSource: (location) => new UrlSource(location),
-    readFile: readWholeFile,
     readFont,
     encodeBase64,
   };
 }
 
-/** Connects `Service` to the global scope of the current worker. */
+/** Connects a service that needs PDFium to the global scope of the current worker. */
 export function serveWorker(
-  Service: new (port: RpcPort, environment: Promise<WorkerEnvironment>) => unknown,
+  startService: (port: RpcPort, environment: Promise<WorkerEnvironment>) => unknown,
 ): void {
   const { port, setup } = connectWorker();
-  new Service(port, setup.then(createEnvironment));
+  startService(port, setup.then(createEnvironment));
 }

@@ -1,109 +1,137 @@
-import type { FormField } from '../../../domain/forms/formField';
-import { createRpc, type Rpc, type RpcPort } from '../../rpc/createRpc';
-import type { WriteCallbacks } from '../../rpc/protocol';
-import type { PdfSource } from '../../rpc/types';
+import { LRUCache } from 'lru-cache';
+import type { Form } from '../../../domain/forms/formField';
+import { MAX_IMPORT_SIZE_BYTES } from '../../../domain/limits';
+import { PdfError, type PdfSource } from '../../rpc/types';
 import type { WriteJob } from '../../rpc/writeJob';
+import type {
+  FileCallbacks,
+  OutputCallbacks,
+  PageComparison,
+  PageReference,
+  WritingMethods,
+} from '../../rpc/writingMethods';
+import { readAllBytes, readWindow, type LazyBytes } from '../LazyBytes';
+import { toLazyBytes } from '../pdfium/ByteSource';
+import { PageLoader } from '../reader/PageLoader';
+import type { ServiceCaller } from '../serveMethods';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
-import { readForm } from '../writer/forms/readForm';
+import { describeForm } from '../writer/forms/readForm';
 import { runWithSourceFiles } from '../writer/objects/sourceFile';
 import { runWriteJob } from '../writer/runWriteJob';
-import type { WriteContext, WriteOutput } from '../writer/writeContext';
-import { rewriteWithPdfium } from './rewriteWithPdfium';
+import type { WriteContext } from '../writer/writeContext';
+import { comparePage, COMPLETE_DEPTH, type LoaderPage } from './comparePage';
+import { createRepairMethods } from './createRepairMethods';
 import { verifyOutput } from './verifyOutput';
 
 /** One MiB of base64: small enough to parse and append without blocking the app's thread. */
 const CHUNK_SIZE_BYTES = 3 * 256 * 1024;
-const PROGRESS_AFTER_JOB = 0.7;
-const PROGRESS_AFTER_VERIFICATION = 0.8;
+const PROGRESS_AFTER_JOB = 0.4;
 const MIN_PROGRESS_STEP = 0.05;
+const MAX_COMPARED_DOCUMENT_COUNT = 3;
 
-/** The API of the writing worker: runs a job, verifies its output and sends that to the app. */
-export class WritingService {
-  private readonly app: Rpc<WriteCallbacks & { encodeInk(pathsJson: string): Uint8Array }>;
+type ProgressReporter = (fraction: number) => void;
+
+function createProgressReporter(app: OutputCallbacks): ProgressReporter {
+  let reportedFraction = 0;
+  return (fraction) => {
+    if (fraction < Math.min(reportedFraction + MIN_PROGRESS_STEP, 1)) return;
+    reportedFraction = fraction;
+    // This rejects only after a cancellation, which also ends the write.
+    void Promise.allSettled([app.reportProgress(fraction)]);
+  };
+}
+
+/** Runs a job, verifies its output and streams that to the app. */
+export class WritingService implements WritingMethods {
+  /** A file stays open between the batches of its comparison. */
+  private readonly loaders = new LRUCache<number, PageLoader>({
+    max: MAX_COMPARED_DOCUMENT_COUNT,
+    dispose: (loader) => loader.close(),
+  });
 
   constructor(
-    port: RpcPort,
     private readonly environment: Promise<WorkerEnvironment>,
-  ) {
-    this.app = createRpc(port, this);
-  }
+    private readonly callService: ServiceCaller,
+  ) {}
 
   async warmUp(): Promise<void> {
     await this.environment;
   }
 
-  async readFormFields(source: PdfSource): Promise<FormField[]> {
-    const context = await this.createContext(() => undefined);
-    return runWithSourceFiles([source], context, async ([file]) =>
-      readForm(file).map(({ field }) => field),
+  readFormFields(source: PdfSource, app: FileCallbacks): Promise<Form> {
+    return runWithSourceFiles([source], this.createContext(app), async ([file]) =>
+      describeForm(file),
     );
   }
 
-  async writePdf(requestId: number, jobJson: string): Promise<{ pageCount: number }> {
-    const reportProgress = this.createProgressReporter(requestId);
-    const job = JSON.parse(jobJson) as WriteJob;
-    const { bytes, prefix, expected } = await this.createOutput(requestId, job, reportProgress);
+  async writePdf(job: WriteJob, app: OutputCallbacks): Promise<{ pageCount: number }> {
+    const environment = await this.environment;
+    const reportProgress = createProgressReporter(app);
+    const context: WriteContext = {
+      ...this.createContext(app),
+      readPageItems: app.readPageItems,
+      reportProgress: (fraction) => reportProgress(fraction * PROGRESS_AFTER_JOB),
+    };
+    const output = await runWriteJob(job, context);
+    const { bytes, prefix, expected } = output;
+    if (job.type === 'pagePlan' && bytes.length > MAX_IMPORT_SIZE_BYTES) {
+      const message = `output sizeBytes ${bytes.length} exceeds ${MAX_IMPORT_SIZE_BYTES}`;
+      throw new PdfError('FILE_TOO_LARGE', message);
+    }
+    // The app copies the unchanged prefix meanwhile. New bytes follow only after verification.
+    await Promise.all([
+      app.startOutput(prefix?.path ?? null),
+      verifyOutput(environment.pdfium, job, output, context.openFile),
+    ]);
 
     const startOffset = prefix?.sizeBytes ?? 0;
-    const environment = await this.environment;
-    // Each chunk is encoded while the app writes the previous one.
+    // Each chunk is read and encoded while the app writes the previous one.
     let previousCall = Promise.resolve();
     for (let offset = startOffset; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
       const fraction = (offset - startOffset) / (bytes.length - startOffset);
-      reportProgress(PROGRESS_AFTER_VERIFICATION + fraction * (1 - PROGRESS_AFTER_VERIFICATION));
-      const base64 = environment.encodeBase64(bytes.subarray(offset, offset + CHUNK_SIZE_BYTES));
+      reportProgress(PROGRESS_AFTER_JOB + fraction * (1 - PROGRESS_AFTER_JOB));
+      const base64 = environment.encodeBase64(readWindow(bytes, offset, CHUNK_SIZE_BYTES));
       await previousCall;
-      previousCall = this.app.appendOutput(requestId, base64);
+      previousCall = app.appendOutput(base64);
     }
     await previousCall;
     reportProgress(1);
     return { pageCount: expected.pageCount };
   }
 
-  private async createOutput(
-    requestId: number,
-    job: WriteJob,
-    reportProgress: (fraction: number) => void,
-  ): Promise<WriteOutput> {
-    const context = await this.createContext(reportProgress);
-    const output = await runWriteJob(job, {
-      ...context,
-      readPageItems: (pageId) => this.app.readPageItems(requestId, pageId),
-    });
-    const { pdfium } = await this.environment;
-    // The app copies the unchanged prefix meanwhile. New bytes follow only after verification.
-    await Promise.all([
-      this.app.startOutput(requestId, output.prefix?.path ?? null),
-      verifyOutput(pdfium, job, output, (path) => context.readFile(path)),
-    ]);
-    return output;
+  async comparePages({ documents, pairs }: PageComparison): Promise<void> {
+    const { pdfium, openSource } = await this.environment;
+    const openPage = ({ documentIndex, pageIndex }: PageReference): LoaderPage => {
+      const document = documents[documentIndex];
+      const loader =
+        this.loaders.get(document.documentId) ??
+        new PageLoader(pdfium, openSource(document), document.password);
+      this.loaders.set(document.documentId, loader);
+      return { loader, pageIndex };
+    };
+    for (const { actual, expected } of pairs) {
+      comparePage(openPage(actual), expected && openPage(expected), COMPLETE_DEPTH);
+    }
   }
 
-  private async createContext(reportProgress: (fraction: number) => void): Promise<WriteContext> {
-    const environment = await this.environment;
-    const { pdfium } = environment;
-    // Verification reads the sources again, and must not hold a second copy of them.
-    const files = new Map<string, Uint8Array>();
-    const readFile = async (path: string): Promise<Uint8Array> => {
-      const bytes = files.get(path) ?? environment.readFile(await this.app.locateFile(path));
-      files.set(path, bytes);
-      return bytes;
-    };
+  private createContext(app: FileCallbacks): WriteContext {
+    const { environment } = this;
+    // Verification reads the sources again, and shares their caches.
+    const files = new Map<string, LazyBytes>();
+    const loadFile = async (path: string): Promise<LazyBytes> =>
+      toLazyBytes((await environment).openSource(await app.locateFile(path)));
     return {
-      readFile,
-      readFont: async (script) => environment.readFont(script),
-      encodeInk: (paths) => this.app.encodeInk(JSON.stringify(paths)),
-      rewriteWithPdfium: async (bytes, options) => rewriteWithPdfium(pdfium, bytes, options),
-      reportProgress: (fraction) => reportProgress(fraction * PROGRESS_AFTER_JOB),
-    };
-  }
-
-  private createProgressReporter(requestId: number): (fraction: number) => void {
-    let reportedFraction = 0;
-    return (fraction) => {
-      if (fraction < Math.min(reportedFraction + MIN_PROGRESS_STEP, 1)) return;
-      reportedFraction = fraction;
-      void this.app.reportProgress.asEvent(requestId, fraction);
+      ...createRepairMethods(async () => (await environment).pdfium),
+      openFile: async (path) => {
+        const bytes = files.get(path) ?? (await loadFile(path));
+        files.set(path, bytes);
+        return bytes;
+      },
+      readFile: async (path) => readAllBytes(await loadFile(path)),
+      readFont: async (script) => (await environment).readFont(script),
+      callService: this.callService,
+      encodeInk: (paths) => this.callService('ink', 'encodeInk', paths, 'index'),
+      reportProgress: () => undefined,
     };
   }
 }

@@ -1,11 +1,13 @@
 import { MAX_PAGE_COUNT } from '../../../domain/limits';
 import { PdfError, type PdfSource } from '../../rpc/types';
 import type { WriteJob } from '../../rpc/writeJob';
-import { createMemorySource } from '../pdfium/ByteSource';
+import type { LazyBytes } from '../LazyBytes';
+import { toByteSource } from '../pdfium/ByteSource';
 import type { Pdfium } from '../pdfium/Pdfium';
-import { PdfiumFile } from '../pdfium/PdfiumFile';
+import type { PdfiumFile } from '../pdfium/PdfiumFile';
+import { PageLoader } from '../reader/PageLoader';
 import type { WriteOutput } from '../writer/writeContext';
-import { preservesContent, readPageFingerprint } from './pageFingerprint';
+import { comparePage, failVerification, SAMPLED_DEPTH } from './comparePage';
 
 const MAX_SAMPLED_PAGE_COUNT = 12;
 const MIN_SAMPLED_PAGE_COUNT = 2;
@@ -17,11 +19,7 @@ interface PageOrigin {
   readonly isFirstSource: boolean;
 }
 
-type SourceOpener = (source: PdfSource) => Promise<PdfiumFile>;
-
-function failVerification(message: string): never {
-  throw new PdfError('VERIFICATION_FAILED', message);
-}
+type SourceOpener = (source: PdfSource) => Promise<PageLoader>;
 
 /** Lists the source page of each output page. A generated page has none. */
 async function listPageOrigins(
@@ -43,7 +41,7 @@ async function listPageOrigins(
   const { source } = job;
   const annotatedPages = job.type === 'annotated' ? job.pages : [];
   const insertedPages = new Map(annotatedPages.map((page) => [page.pageIndex, page.insertedPages]));
-  const { pageCount } = await openSource(source);
+  const { pageCount } = (await openSource(source)).file;
   return Array.from({ length: pageCount }, (_, pageIndex) => [
     { source, pageIndex, isFirstSource: true },
     ...(insertedPages.get(pageIndex) ?? []).map(() => undefined),
@@ -79,7 +77,7 @@ async function selectPageIndexes(
     } else if (!origin) {
       generatedIndexes.push(pageIndex);
     } else if (prefix && origin.isFirstSource) {
-      const sourceFile = await openSource(origin.source);
+      const { file: sourceFile } = await openSource(origin.source);
       const isSameObject =
         api.EPDFDoc_GetPageObjectNumberByIndex(handle, pageIndex) ===
         api.EPDFDoc_GetPageObjectNumberByIndex(sourceFile.handle, origin.pageIndex);
@@ -97,9 +95,9 @@ async function selectPageIndexes(
   ];
 }
 
-function openOutput(pdfium: Pdfium, { bytes, expected }: WriteOutput): PdfiumFile {
+function openOutput(pdfium: Pdfium, { bytes, expected }: WriteOutput): PageLoader {
   try {
-    return new PdfiumFile(pdfium, createMemorySource(bytes), expected.password);
+    return new PageLoader(pdfium, toByteSource(bytes), expected.password);
   } catch (error) {
     if (error instanceof PdfError) failVerification(`the output does not open: ${error.message}`);
     throw error;
@@ -118,40 +116,34 @@ function checkDocument(file: PdfiumFile, expected: WriteOutput['expected']): voi
   }
 }
 
-/** Reopens `output` with PDFium and compares it with the job's sources. Throws `PdfError`. */
+/** Opens `output` with PDFium and compares a sample of its pages with their sources. Throws `PdfError`. */
 export async function verifyOutput(
   pdfium: Pdfium,
   job: WriteJob,
   output: WriteOutput,
-  readFile: (path: string) => Promise<Uint8Array>,
+  openFile: (path: string) => Promise<LazyBytes>,
 ): Promise<void> {
-  const sourceFiles = new Map<string, PdfiumFile>();
+  const sourceLoaders = new Map<string, PageLoader>();
   const openSource: SourceOpener = async ({ path, password }) => {
-    const file =
-      sourceFiles.get(path) ??
-      new PdfiumFile(pdfium, createMemorySource(await readFile(path)), password);
-    sourceFiles.set(path, file);
-    return file;
+    const sourceLoader =
+      sourceLoaders.get(path) ??
+      new PageLoader(pdfium, toByteSource(await openFile(path)), password);
+    sourceLoaders.set(path, sourceLoader);
+    return sourceLoader;
   };
 
-  const outputFile = openOutput(pdfium, output);
+  const loader = openOutput(pdfium, output);
   try {
-    checkDocument(outputFile, output.expected);
+    checkDocument(loader.file, output.expected);
     const origins = await listPageOrigins(job, openSource);
-    for (const pageIndex of await selectPageIndexes(outputFile, output, origins, openSource)) {
+    for (const pageIndex of await selectPageIndexes(loader.file, output, origins, openSource)) {
       const origin = origins[pageIndex];
       const expected = origin
-        ? readPageFingerprint(await openSource(origin.source), origin.pageIndex)
-        : { objectCount: 0, objects: [] };
-      // A page that was unreadable in its source may stay so.
-      if (!expected) continue;
-      const actual = readPageFingerprint(outputFile, pageIndex);
-      if (!actual) failVerification(`pageIndex ${pageIndex} does not load`);
-      if (!preservesContent(expected, actual)) {
-        failVerification(`the content of pageIndex ${pageIndex} differs from its source`);
-      }
+        ? { loader: await openSource(origin.source), pageIndex: origin.pageIndex }
+        : null;
+      comparePage({ loader, pageIndex }, expected, SAMPLED_DEPTH);
     }
   } finally {
-    for (const file of [outputFile, ...sourceFiles.values()]) file.close();
+    for (const openLoader of [loader, ...sourceLoaders.values()]) openLoader.close();
   }
 }

@@ -1,3 +1,5 @@
+import type { LazyBytes } from '../LazyBytes';
+
 /** Synchronous random access to a file, as PDFium's read callback needs. */
 export interface ByteSource {
   readonly sizeBytes: number;
@@ -7,10 +9,21 @@ export interface ByteSource {
   readRange(offset: number, length: number): Uint8Array;
 }
 
-export function createMemorySource(bytes: Uint8Array): ByteSource {
+export function toByteSource(bytes: LazyBytes, bufferedSizeBytes = 0): ByteSource {
   return {
     sizeBytes: bytes.length,
-    bufferedSizeBytes: bytes.length,
+    bufferedSizeBytes,
     readRange: (offset, length) => bytes.subarray(offset, offset + length),
   };
+}
+
+export function toLazyBytes(source: ByteSource): LazyBytes {
+  return {
+    length: source.sizeBytes,
+    subarray: (start, end) => source.readRange(start, end - start),
+  };
+}
+
+export function createMemorySource(bytes: Uint8Array): ByteSource {
+  return toByteSource(bytes, bytes.length);
 }

@@ -1,5 +1,7 @@
 import { init, type Methods, type PdfiumRuntimeMethods } from '@embedpdf/pdfium';
 import type { Rect } from '../../../domain/geometry';
+import { MAX_DECODED_STREAM_SIZE_BYTES } from '../../../domain/limits';
+import { PdfError } from '../../rpc/types';
 
 /** The members of Emscripten's runtime that the engine uses. Heap views change as memory grows. */
 interface Runtime {
@@ -12,7 +14,20 @@ interface Runtime {
 }
 
 const SCRATCH_SIZE_BYTES = 64;
+/** PDFium holds a stream up to three times while it decodes it. */
+const MAX_HEAP_SIZE_BYTES = 3 * MAX_DECODED_STREAM_SIZE_BYTES;
 const utf16Decoder = new TextDecoder('utf-16le');
+
+/** Bounds what PDFium decodes, whatever the filter. The instance is unusable after the error. */
+function limitHeapSize({ env }: WebAssembly.Imports): void {
+  const resizeHeap = env.emscripten_resize_heap as (sizeBytes: number) => boolean;
+  env.emscripten_resize_heap = (signedSizeBytes: number): boolean => {
+    const sizeBytes = signedSizeBytes >>> 0;
+    if (sizeBytes <= MAX_HEAP_SIZE_BYTES) return resizeHeap(sizeBytes);
+    const message = `heap sizeBytes ${sizeBytes} exceeds ${MAX_HEAP_SIZE_BYTES}`;
+    throw new PdfError('STREAM_TOO_LARGE', message);
+  };
+}
 
 /** One WebAssembly instance of PDFium, with helpers for its C calling conventions. */
 export class Pdfium {
@@ -37,6 +52,7 @@ export class Pdfium {
           imports: WebAssembly.Imports,
           receiveInstance: (instance: WebAssembly.Instance) => void,
         ) => {
+          limitHeapSize(imports);
           WebAssembly.instantiate(wasmModule, imports).then(receiveInstance).catch(reject);
           return {};
         },

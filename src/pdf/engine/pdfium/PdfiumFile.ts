@@ -1,9 +1,10 @@
 import { PdfError } from '../../rpc/types';
-import type { ByteSource } from './ByteSource';
+import type { LazyBytes } from '../LazyBytes';
+import { normaliseHeader } from '../writer/objects/fileHeader';
+import { rebuildCrossReference } from '../writer/objects/rebuildCrossReference';
+import { toByteSource, toLazyBytes, type ByteSource } from './ByteSource';
 import type { Pdfium } from './Pdfium';
 
-const HEADER_SEARCH_SIZE_BYTES = 8192;
-const ZIP_SIGNATURE = 'PK\x03\x04';
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
 const FPDF_INCREMENTAL = 1;
@@ -12,17 +13,6 @@ const FPDF_NO_INCREMENTAL = 2;
 /** Receives a view that is valid only during the call. */
 type ChunkConsumer = (chunk: Uint8Array) => void;
 
-function findHeaderOffset(source: ByteSource): number {
-  const head = source.readRange(0, Math.min(source.sizeBytes, HEADER_SEARCH_SIZE_BYTES));
-  const text = String.fromCharCode(...head);
-  const offset = text.indexOf('%PDF-');
-  // An archive can store a PDF uncompressed as its first entry.
-  if (offset < 0 || text.startsWith(ZIP_SIGNATURE)) {
-    throw new PdfError('NOT_PDF', `no PDF header in the first ${head.length} bytes`);
-  }
-  return offset;
-}
-
 /** Keyboards and PDF producers disagree on the normal form of accented characters. */
 function listPasswordCandidates(password: string | null): Set<string> {
   if (password === null) return new Set(['']);
@@ -30,7 +20,7 @@ function listPasswordCandidates(password: string | null): Set<string> {
   return new Set(['', password, ...forms]);
 }
 
-/** An FPDF_DOCUMENT that reads from a `ByteSource`. The constructor throws `PdfError`. */
+/** An FPDF_DOCUMENT that reads from a `ByteSource`. */
 export class PdfiumFile {
   readonly handle: number;
   readonly pageCount: number;
@@ -38,24 +28,21 @@ export class PdfiumFile {
   /** Bytes read since opening. PDFium retains every stream that it reads. */
   readSizeBytes = 0;
 
-  private readonly headerOffset: number;
-  private readonly sizeBytes: number;
   private readonly readCallback: number;
   private readonly fileAccess: number;
   /** During `writeLoadedObjects`: where PDFium's sequential copy of the file continues. */
   private skippedCopyOffset: number | null = null;
 
-  constructor(
+  private constructor(
     readonly pdfium: Pdfium,
-    private readonly source: ByteSource,
+    /** Starts with a header, and has a rebuilt cross-reference section if it needed one. */
+    readonly source: ByteSource,
     password: string | null,
   ) {
-    this.headerOffset = findHeaderOffset(source);
-    this.sizeBytes = source.sizeBytes - this.headerOffset;
     this.readCallback = pdfium.runtime.addFunction((_parameter, offset, pointer, length) => {
       return this.readBlock(offset, pointer, length) ? 1 : 0;
     }, 'iiiii');
-    this.fileAccess = pdfium.allocateStruct([this.sizeBytes, this.readCallback, 0]);
+    this.fileAccess = pdfium.allocateStruct([source.sizeBytes, this.readCallback, 0]);
 
     this.handle = 0;
     this.acceptedPassword = null;
@@ -71,6 +58,23 @@ export class PdfiumFile {
     if (this.pageCount <= 0) {
       this.close();
       throw this.createLoadError(errorCode);
+    }
+  }
+
+  /** Supplies a missing header or trailer, which PDFium does not. Throws `PdfError`. */
+  static open(pdfium: Pdfium, source: ByteSource, password: string | null): PdfiumFile {
+    const openBytes = (bytes: LazyBytes): PdfiumFile =>
+      new PdfiumFile(pdfium, toByteSource(bytes), password);
+    const storedBytes = toLazyBytes(source);
+    const bytes = normaliseHeader(storedBytes);
+    try {
+      return openBytes(bytes);
+    } catch (error) {
+      if (!(error instanceof PdfError && error.code === 'DAMAGED')) throw error;
+      const reindexedBytes = rebuildCrossReference(bytes);
+      if (reindexedBytes) return openBytes(reindexedBytes);
+      // A file of another type can mention the header in its text.
+      throw bytes === storedBytes ? error : new PdfError('NOT_PDF', error.message);
     }
   }
 
@@ -104,11 +108,11 @@ export class PdfiumFile {
   }
 
   private readBlock(offset: number, pointer: number, length: number): boolean {
-    if (offset < 0 || offset + length > this.sizeBytes) return false;
+    if (offset < 0 || offset + length > this.source.sizeBytes) return false;
     if (offset === this.skippedCopyOffset) {
       this.skippedCopyOffset += length;
     } else {
-      const bytes = this.source.readRange(this.headerOffset + offset, length);
+      const bytes = this.source.readRange(offset, length);
       this.pdfium.viewBytes(pointer, length).set(bytes);
       this.readSizeBytes += length;
     }
@@ -132,7 +136,6 @@ export class PdfiumFile {
     const message = `FPDF_LoadCustomDocument gave error ${errorCode} and pageCount ${this.pageCount}`;
     if (errorCode === FPDF_ERR_PASSWORD) return new PdfError('PASSWORD_REQUIRED', message);
     if (errorCode === FPDF_ERR_SECURITY) return new PdfError('UNSUPPORTED_SECURITY', message);
-    // A file of another type can mention the header in its text.
-    return new PdfError(this.headerOffset === 0 ? 'DAMAGED' : 'NOT_PDF', message);
+    return new PdfError('DAMAGED', message);
   }
 }

@@ -41,6 +41,8 @@ function closePage({ pdfium: { api }, handle, formHandle }: LoadedPage): void {
 export class PageLoader {
   file: PdfiumFile;
   readonly frames = new PageFrames(() => this.file);
+  /** Pages that are known to exceed the stream size limit. They fail without being loaded. */
+  oversizedPageIndexes: readonly number[] = [];
   private form: { info: number; handle: number } | null = null;
   private readonly cachedPages = new LRUCache<number, LoadedPage>({
     max: MAX_CACHED_PAGE_COUNT,
@@ -52,7 +54,7 @@ export class PageLoader {
     readonly source: ByteSource,
     password: string | null,
   ) {
-    this.file = new PdfiumFile(pdfium, source, password);
+    this.file = PdfiumFile.open(pdfium, source, password);
   }
 
   /** Keeps the page loaded for further requests. It is valid until the next page is loaded. */
@@ -85,8 +87,15 @@ export class PageLoader {
   }
 
   private loadPage(pageIndex: number): LoadedPage {
+    if (this.oversizedPageIndexes.includes(pageIndex)) {
+      throw new PdfError('STREAM_TOO_LARGE', `pageIndex ${pageIndex} exceeded the limit before`);
+    }
     if (this.file.readSizeBytes > REOPEN_THRESHOLD_BYTES) {
-      const reopenedFile = new PdfiumFile(this.pdfium, this.source, this.file.acceptedPassword);
+      const reopenedFile = PdfiumFile.open(
+        this.pdfium,
+        this.file.source,
+        this.file.acceptedPassword,
+      );
       this.close();
       this.file = reopenedFile;
     }

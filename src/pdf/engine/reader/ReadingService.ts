@@ -45,6 +45,7 @@ export class ReadingService {
       );
       this.loaders.set(document.documentId, loader);
     }
+    loader.oversizedPageIndexes = document.oversizedPageIndexes ?? [];
     const methods = createReadMethods(loader, environment.encodeImage);
     return methods[call.method](call.parameters as never);
   }

@@ -1,4 +1,4 @@
-import type { CallbackApi, ServiceCall } from '../../rpc/protocol';
+import type { CallbackApi, ServiceCall, WorkerHostApi } from '../../rpc/protocol';
 import { SERVICE_OPTIONS, type ServiceName } from '../../rpc/services';
 import type { ServiceWorkerApi } from '../serveMethods';
 import { PRIORITIES, selectShortestQueue, WorkerQueue, type WorkerFactory } from './WorkerQueue';
@@ -14,10 +14,12 @@ export class ServicePool {
     createWorker: WorkerFactory,
     backgroundWorkerCount: number,
     app: CallbackApi,
+    workerHost: WorkerHostApi,
   ) {
     const length = SERVICE_OPTIONS[service].isParallel ? backgroundWorkerCount : 1;
     this.queues = Array.from({ length }, () => {
-      const handlers: CallbackApi = {
+      const handlers: CallbackApi & WorkerHostApi = {
+        ...workerHost,
         invokeCallback: (...args) => {
           queue.restartTimeout();
           return app.invokeCallback(...args);

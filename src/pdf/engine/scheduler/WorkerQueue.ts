@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import { AbortError, throwIfAborted } from '../../../domain/task';
 import { createRpc, isEngineFailure, type Rpc, type RpcPort } from '../../rpc/createRpc';
-import { PdfError, type RequestPriority } from '../../rpc/types';
+import { hasPdfErrorCode, PdfError, type RequestPriority } from '../../rpc/types';
 
 export interface EngineWorker extends RpcPort {
   terminate(): void;
@@ -139,7 +139,7 @@ export class WorkerQueue<Api extends object> {
       return await call(this.startWorker());
     } catch (error) {
       // An exception that unwinds through WebAssembly leaves PDFium's state undefined.
-      if (isEngineFailure(error)) this.stopWorker();
+      if (hasPdfErrorCode(error, 'ENGINE_FAILED', 'STREAM_TOO_LARGE')) this.stopWorker();
       throw error;
     } finally {
       clearTimeout(this.callTimer);

@@ -1,40 +1,36 @@
 import { throwIfAborted } from '../../../domain/task';
-import { createJsonPort, createRpc, type Rpc, type RpcPort } from '../../rpc/createRpc';
+import { createJsonPort, createRpc, type RpcPort } from '../../rpc/createRpc';
 import {
   READY_MESSAGE,
   type CallbackApi,
   type EngineApi,
-  type WriteCallbacks,
-  type WriteRequest,
+  type WorkerHostApi,
 } from '../../rpc/protocol';
 import { SERVICE_NAMES, type ServiceName, type WorkerName } from '../../rpc/services';
-import type { WritingService } from '../output/WritingService';
 import { ReadScheduler } from './ReadScheduler';
 import { ServicePool } from './ServicePool';
-import { runSpeculatively, WorkerQueue, type WorkerFactory } from './WorkerQueue';
-
-const WRITE_TIMEOUT_MS = 300_000;
-const QUERY_TIMEOUT_MS = 30_000;
-const IDLE_TIMEOUT_MS = 30_000;
-/** From this input size, a write gets the memory of the reading workers. */
-const LARGE_WRITE_SIZE_BYTES = 32_000_000;
+import type { WorkerFactory } from './WorkerQueue';
 
 export interface EngineRuntime {
   getWorkerFactory(name: WorkerName): WorkerFactory;
   readonly backgroundWorkerCount: number;
-  readonly configure: EngineApi['configure'];
+  readonly pageMethods: Pick<
+    EngineApi,
+    'configure' | 'probeFileAccess' | 'createBlobUrl' | 'revokeBlobUrls'
+  >;
 }
 
 /** Answers the app's `EngineApi` calls on `port`. */
 export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void {
   const abortControllers = new Map<number, AbortController>();
+  const workerHost: WorkerHostApi = { callService: (call) => pools[call.service].runCall(0, call) };
   const readScheduler = new ReadScheduler(
     runtime.getWorkerFactory('reading'),
     runtime.backgroundWorkerCount,
   );
 
   const api: EngineApi = {
-    configure: runtime.configure,
+    ...runtime.pageMethods,
     checkLiveness: () => undefined,
     readDocument: (requestId, request) =>
       trackRequest(requestId, async (signal) => {
@@ -44,43 +40,29 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
         return result;
       }),
     callService: (requestId, call) =>
-      trackRequest(requestId, (signal) => pools[call.service].runCall(requestId, call, signal)),
-    prepareWriter: () =>
-      runSpeculatively(writeQueue.runCall((rpc) => rpc.warmUp(), { timeoutMs: QUERY_TIMEOUT_MS })),
-    writePdf: (requestId, request) =>
-      trackRequest(requestId, (signal) => runWrite(requestId, request, signal)),
-    readFormFields: (requestId, source) =>
-      queryWriter(requestId, (rpc) => rpc.readFormFields(source)),
+      trackRequest(requestId, (signal) => {
+        const result = pools[call.service].runCall(requestId, call, signal);
+        // The user waits for a write, with which indexing competes for cores and the bridge.
+        if (call.method === 'writePdf')
+          readScheduler.pauseBackgroundWork(Promise.allSettled([result]));
+        return result;
+      }),
     cancelRequest: (requestId) => abortControllers.get(requestId)?.abort(),
     closeDocument: (documentId) => readScheduler.closeDocument(documentId),
   };
-  const app = createRpc<WriteCallbacks & CallbackApi>(createJsonPort(port), api);
+  const app = createRpc<CallbackApi>(createJsonPort(port), api);
   const pools = Object.fromEntries(
     SERVICE_NAMES.map((name) => [
       name,
-      new ServicePool(name, runtime.getWorkerFactory(name), runtime.backgroundWorkerCount, app),
+      new ServicePool(
+        name,
+        runtime.getWorkerFactory(name),
+        runtime.backgroundWorkerCount,
+        app,
+        workerHost,
+      ),
     ]),
   ) as Record<ServiceName, ServicePool>;
-  const { locateFile, readPageItems, reportProgress, startOutput, appendOutput } = app;
-  const writerHandlers: Record<keyof WriteCallbacks | 'encodeInk', unknown> = {
-    locateFile,
-    readPageItems,
-    reportProgress,
-    startOutput,
-    appendOutput,
-    encodeInk: (parametersJson: string): Promise<unknown> =>
-      pools.ink.runCall(0, {
-        service: 'ink',
-        method: 'encodeInk',
-        parametersJson,
-        priority: 'index',
-      }),
-  };
-  const writeQueue = new WorkerQueue<WritingService>({
-    createWorker: runtime.getWorkerFactory('writing'),
-    handlers: writerHandlers,
-    idleTimeoutMs: IDLE_TIMEOUT_MS,
-  });
   port.postMessage(READY_MESSAGE);
 
   function trackRequest<Result>(
@@ -90,40 +72,5 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
     const controller = new AbortController();
     abortControllers.set(requestId, controller);
     return runRequest(controller.signal).finally(() => abortControllers.delete(requestId));
-  }
-
-  function queryWriter<Result>(
-    requestId: number,
-    startCall: (rpc: Rpc<WritingService>) => Promise<Result>,
-  ): Promise<Result> {
-    return trackRequest(requestId, (signal) =>
-      writeQueue.runCall(startCall, { timeoutMs: QUERY_TIMEOUT_MS, priority: 1, signal }),
-    );
-  }
-
-  function runWrite(
-    requestId: number,
-    { jobJson, inputSizeBytes }: WriteRequest,
-    signal: AbortSignal,
-  ): Promise<{ pageCount: number }> {
-    return writeQueue.runCall(
-      async (rpc) => {
-        if (inputSizeBytes < LARGE_WRITE_SIZE_BYTES) {
-          const write = rpc.writePdf(requestId, jobJson);
-          // The user waits for the write, with which indexing competes for cores and the bridge.
-          readScheduler.pauseBackgroundWork(Promise.allSettled([write]));
-          return write;
-        }
-        let resumeReading = (): void => undefined;
-        await readScheduler.suspendUntil(new Promise((resolve) => (resumeReading = resolve)));
-        try {
-          return await rpc.writePdf(requestId, jobJson);
-        } finally {
-          writeQueue.stopWorker();
-          resumeReading();
-        }
-      },
-      { timeoutMs: WRITE_TIMEOUT_MS, signal, isInterruptible: true },
-    );
   }
 }

@@ -1,11 +1,12 @@
+import { LRUCache } from 'lru-cache';
+import { readAllBytes, readWindow, sliceLazily, type LazyBytes } from '../../LazyBytes';
 import { toByteString } from './byteStrings';
-import { createDecryptor, type SecurityHandler } from './encryption';
+import { ENTRY_TYPE } from './crossReference';
+import { createStreamDecryptor, decryptString, type SecurityHandler } from './encryption';
+import { findStreamEnd, parseAt, readObjectOffsets } from './fileSyntax';
 import { CosDict, CosReference, CosStream, resolveNumber, type CosValue } from './model';
 import { Parser } from './Parser';
 import { decodeStream } from './streamFilters';
-
-/** The entry types of a cross-reference stream. */
-export const ENTRY_TYPE = { free: 0, uncompressed: 1, compressed: 2 };
 
 interface Entry {
   readonly type: number;
@@ -20,6 +21,7 @@ interface ObjectStream {
 
 const HEADER_SEARCH_BYTES = 1024;
 const TRAILER_SEARCH_BYTES = 4096;
+const OBJECT_STREAM_CACHE_SIZE_BYTES = 32_000_000;
 
 /** Reads a PDF's objects on demand. It repairs nothing: damage throws a `SyntaxError`. */
 export class CosFileReader {
@@ -35,19 +37,28 @@ export class CosFileReader {
   /** Must be set before any encrypted object is read. */
   securityHandler: SecurityHandler | null = null;
 
-  private readonly bytes: Uint8Array;
+  private readonly bytes: LazyBytes;
   private readonly entries = new Map<number, Entry>();
   private readonly references = new Map<number, CosReference>();
-  private readonly objectStreams = new Map<number, ObjectStream>();
+  private readonly objectStreams = new LRUCache<number, ObjectStream>({
+    maxSize: OBJECT_STREAM_CACHE_SIZE_BYTES,
+    sizeCalculation: ({ data }) => Math.min(data.length + 1, OBJECT_STREAM_CACHE_SIZE_BYTES),
+  });
 
-  constructor(fileBytes: Uint8Array) {
-    const header = /%PDF-(\d\.\d)/.exec(toByteString(fileBytes.subarray(0, HEADER_SEARCH_BYTES)));
+  constructor(
+    fileBytes: LazyBytes,
+    private readonly acceptsWrongStreamLength: boolean,
+  ) {
+    const header = /%PDF-(\d\.\d)/.exec(
+      toByteString(readWindow(fileBytes, 0, HEADER_SEARCH_BYTES)),
+    );
+    const footerOffset = Math.max(fileBytes.length - TRAILER_SEARCH_BYTES, 0);
     const footer = /.*startxref\s+(\d+)/sy.exec(
-      toByteString(fileBytes.subarray(-TRAILER_SEARCH_BYTES)),
+      toByteString(fileBytes.subarray(footerOffset, fileBytes.length)),
     );
     if (!header || !footer) throw new SyntaxError('expected "%PDF-" and "startxref"');
     this.version = Number(header[1]);
-    this.bytes = fileBytes.subarray(header.index);
+    this.bytes = sliceLazily(fileBytes, header.index);
     this.headerOffset = header.index;
     this.sectionOffset = Number(footer[1]);
     this.trailer = this.readSections(this.sectionOffset);
@@ -61,7 +72,7 @@ export class CosFileReader {
     return [...this.references.values()].filter(({ isLoaded }) => isLoaded);
   }
 
-  private readonly getReference = (objectNumber: number, generation: number): CosReference => {
+  readonly getReference = (objectNumber: number, generation: number): CosReference => {
     let reference = this.references.get(objectNumber);
     if (!reference) {
       reference = new CosReference(() => this.readObject(objectNumber), objectNumber, generation);
@@ -75,10 +86,11 @@ export class CosFileReader {
     const trailers: CosDict[] = [];
     const offsets = new Set([startOffset]);
     for (const offset of offsets) {
-      const parser = new Parser(this.bytes, offset, this.getReference);
-      const trailer = parser.acceptKeyword('xref')
-        ? this.readTableSection(parser)
-        : this.readStreamSection(offset);
+      const trailer = parseAt(this.bytes, offset, this.getReference, (parser) =>
+        parser.acceptKeyword('xref')
+          ? this.readTableSection(parser)
+          : this.readStreamSection(offset),
+      );
       trailers.push(trailer);
       const previousOffset = trailer.getNumber('Prev');
       if (previousOffset) offsets.add(previousOffset);
@@ -158,12 +170,7 @@ export class CosFileReader {
     const { stream, data } = this.decodeRequiredStream(
       this.getReference(streamNumber, 0).getTarget(),
     );
-    const parser = new Parser(data, 0);
-    const firstOffset = stream.getNumber('First') ?? 0;
-    objectStream = { data, offsetsByNumber: new Map() };
-    for (let remaining = stream.getNumber('N') ?? 0; remaining > 0; remaining--) {
-      objectStream.offsetsByNumber.set(parser.readInteger(), firstOffset + parser.readInteger());
-    }
+    objectStream = { data, offsetsByNumber: readObjectOffsets(stream, data) };
     this.objectStreams.set(streamNumber, objectStream);
     return objectStream;
   }
@@ -175,23 +182,21 @@ export class CosFileReader {
   }
 
   private readObjectAt(offset: number, expectedNumber?: number): CosValue {
-    const parser = new Parser(this.bytes, offset, this.getReference);
-    const [objectNumber, generation] = [parser.readInteger(), parser.readInteger()];
-    parser.expectKeyword('obj');
+    const { bytes, securityHandler: handler } = this;
+    const object = parseAt(bytes, offset, this.getReference, (parser) =>
+      parser.readObject(handler ? (...args) => decryptString(handler, ...args) : undefined),
+    );
+    const { objectNumber, generation, value } = object;
     if (objectNumber !== (expectedNumber ?? objectNumber)) {
       throw new SyntaxError(`expected object ${expectedNumber} at offset ${offset}`);
     }
-    const decryptor =
-      this.securityHandler && createDecryptor(this.securityHandler, objectNumber, generation);
-    parser.decryptString = decryptor && decryptor.decryptString;
-    const value = parser.readValue();
-    if (!(value instanceof CosDict && parser.acceptKeyword('stream'))) return value;
+    if (!(object.isStream && value instanceof CosDict)) return value;
 
-    parser.skipLineBreak();
-    const startOffset = parser.offset;
-    parser.offset += value.getNumber('Length') ?? 0;
-    const data = this.bytes.subarray(startOffset, parser.offset);
-    parser.expectKeyword('endstream');
-    return decryptor ? decryptor.decryptStream(value, data) : new CosStream(value, () => data);
+    const startOffset = offset + object.endOffset;
+    const endOffset = findStreamEnd(bytes, value, startOffset, this.acceptsWrongStreamLength);
+    const data = sliceLazily(bytes, startOffset, endOffset);
+    const decryptData = handler && createStreamDecryptor(handler, value, objectNumber, generation);
+    const openData = (): LazyBytes => (decryptData ? decryptData(data) : data);
+    return new CosStream(value, () => readAllBytes(openData()), openData);
   }
 }

@@ -1,4 +1,4 @@
-import { concatenateBytes } from '../../concatenateBytes';
+import { concatenateLazily, type LazyBytes } from '../../LazyBytes';
 import { toBytes } from './byteStrings';
 import type { SecurityHandler } from './encryption';
 import { CosStream, type CosDict, type CosReference } from './model';
@@ -10,7 +10,7 @@ const OBJECT_STREAM_MIN_VERSION = 1.5;
 
 /**
  * Writes the objects that are reachable from a trailer, and no others, as one file with object
- * streams. Stream data is copied without decoding.
+ * streams. Stream data is not decoded, and is read only when the result is.
  */
 export class CosFileWriter {
   private readonly references: CosReference[] = [];
@@ -21,7 +21,7 @@ export class CosFileWriter {
     private readonly securityHandler: SecurityHandler | null,
   ) {}
 
-  async writeFile(version: number, onProgress?: (sizeBytes: number) => void): Promise<Uint8Array> {
+  async writeFile(version: number, onProgress?: (sizeBytes: number) => void): Promise<LazyBytes> {
     const { section } = this;
     const objectStreams = new ObjectStreamWriter(section, this.securityHandler);
     const headerVersion = Math.max(version, OBJECT_STREAM_MIN_VERSION).toFixed(1);
@@ -38,12 +38,13 @@ export class CosFileWriter {
       } else {
         objectStreams.addObject(reference.outputNumber, object);
       }
+      reference.releaseTarget();
       if (objectStreams.isFull) await objectStreams.flushObjects();
       onProgress?.(section.offset);
     }
     await objectStreams.flushObjects();
     await section.writeCrossReferenceStream(this.trailer);
-    return concatenateBytes(section.chunks);
+    return concatenateLazily(section.chunks);
   }
 
   private enqueueReference(reference: CosReference): string {

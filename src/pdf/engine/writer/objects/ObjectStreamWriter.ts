@@ -1,6 +1,6 @@
 import { concatenateBytes } from '../../concatenateBytes';
 import { toBytes } from './byteStrings';
-import { ENTRY_TYPE } from './CosFileReader';
+import { ENTRY_TYPE } from './crossReference';
 import type { SecurityHandler } from './encryption';
 import { createDict, type CosObject } from './model';
 import type { SectionWriter } from './SectionWriter';

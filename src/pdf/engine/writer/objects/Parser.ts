@@ -1,4 +1,4 @@
-import { toByteString } from './byteStrings';
+import { strFromU8 } from 'fflate';
 import { CosDict, CosString, type CosValue } from './model';
 
 const [REGULAR, WHITESPACE, DELIMITER] = [0, 1, 2];
@@ -41,15 +41,27 @@ function normaliseName(token: string): string {
   });
 }
 
+export type ReferenceFactory = (objectNumber: number, generation: number) => CosValue;
+type StringDecryptor = (value: string, objectNumber: number, generation: number) => string;
+
+interface IndirectObject {
+  readonly objectNumber: number;
+  readonly generation: number;
+  /** Of a stream, only the dictionary. */
+  readonly value: CosValue;
+  readonly isStream: boolean;
+  /** Follows `value`. The data of a stream starts here. */
+  readonly endOffset: number;
+}
+
 /** A strict parser of PDF syntax. Malformed input throws a `SyntaxError`. */
 export class Parser {
-  decryptString: ((value: string) => string) | null = null;
+  private decryptString: ((value: string) => string) | null = null;
 
   constructor(
     private readonly bytes: Uint8Array,
     public offset: number,
-    private readonly getReference: (objectNumber: number, generation: number) => CosValue = () =>
-      null,
+    private readonly getReference: ReferenceFactory = () => null,
   ) {}
 
   /** Skips whitespace and comments. Returns the next byte, or -1 at the end of the input. */
@@ -77,7 +89,17 @@ export class Parser {
     if (!this.acceptKeyword(keyword)) throw this.createError(`"${keyword}"`);
   }
 
-  skipLineBreak(): void {
+  readObject(decryptString?: StringDecryptor): IndirectObject {
+    const [objectNumber, generation] = [this.readInteger(), this.readInteger()];
+    this.expectKeyword('obj');
+    if (decryptString) this.decryptString = (text) => decryptString(text, objectNumber, generation);
+    const value = this.readValue();
+    const isStream = value instanceof CosDict && this.acceptKeyword('stream');
+    if (isStream) this.skipLineBreak();
+    return { objectNumber, generation, value, isStream, endOffset: this.offset };
+  }
+
+  private skipLineBreak(): void {
     const startOffset = this.offset;
     if (this.bytes[this.offset] === CARRIAGE_RETURN) this.offset++;
     if (this.bytes[this.offset] === LINE_FEED) this.offset++;
@@ -159,7 +181,10 @@ export class Parser {
 
   private readHexString(): CosString {
     const endOffset = this.bytes.indexOf(GREATER_THAN, this.offset);
-    if (endOffset < 0) throw this.createError('">"');
+    if (endOffset < 0) {
+      this.offset = this.bytes.length;
+      throw this.createError('">"');
+    }
     const digits = this.sliceText(this.offset, endOffset).replace(/[^0-9a-f]/gi, '');
     this.offset = endOffset + 1;
     return this.createString(digits.replace(/..?/g, (pair) => decodeHexPair(pair.padEnd(2, '0'))));
@@ -172,7 +197,7 @@ export class Parser {
   private sliceText(startOffset: number, endOffset: number): string {
     // For a short token, creating a subarray costs more than concatenating.
     if (endOffset - startOffset > 32)
-      return toByteString(this.bytes.subarray(startOffset, endOffset));
+      return strFromU8(this.bytes.subarray(startOffset, endOffset), true);
     let text = '';
     for (let offset = startOffset; offset < endOffset; offset++) {
       text += String.fromCharCode(this.bytes[offset]);

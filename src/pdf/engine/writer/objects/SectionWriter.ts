@@ -1,25 +1,19 @@
+import type { LazyBytes } from '../../LazyBytes';
 import { toBytes, toByteString } from './byteStrings';
-import { ENTRY_TYPE } from './CosFileReader';
-import { isStreamEncrypted, type SecurityHandler } from './encryption';
-import { CosDict, CosStream, createDict, type CosObject, type CosReference } from './model';
+import { createEntryTable, encodeEntryTable, ENTRY_TYPE, listSubsections } from './crossReference';
+import { encryptStreamData, isStreamEncrypted, type SecurityHandler } from './encryption';
+import { CosStream, type CosDict, type CosObject, type CosReference } from './model';
 import { Serialiser } from './Serialiser';
 import { createFlateStream } from './streamFilters';
 
-const ENTRY_SIZE_BYTES = 7;
 const STREAM_SUFFIX = toBytes('\nendstream\nendobj\n');
-
-type Entry = readonly [type: number, location: number, generationOrIndex: number];
-
-interface Subsection {
-  readonly firstNumber: number;
-  readonly entries: Entry[];
-}
 
 /** Writes indirect objects, and then the cross-reference section that lists them. */
 export class SectionWriter {
-  readonly chunks: Uint8Array[] = [];
+  /** The data of a source's stream is only a range of its file. */
+  readonly chunks: LazyBytes[] = [];
   /** Indexed by object number, and sparse in an incremental update. */
-  readonly entries: Entry[] = [[ENTRY_TYPE.free, 0, 0xffff]];
+  readonly entries = createEntryTable();
   private readonly serialiser: Serialiser;
 
   constructor(
@@ -35,7 +29,7 @@ export class SectionWriter {
     return this.nextObjectNumber++;
   }
 
-  appendChunk(chunk: Uint8Array): void {
+  appendChunk(chunk: LazyBytes): void {
     this.chunks.push(chunk);
     this.offset += chunk.length;
   }
@@ -46,11 +40,11 @@ export class SectionWriter {
     handler: SecurityHandler | null,
     generation = 0,
   ): void {
-    let data: Uint8Array | null = null;
+    let data: LazyBytes | null = null;
     if (object instanceof CosStream) {
-      data = object.readData();
+      data = object.openData();
       if (handler && isStreamEncrypted(handler, object)) {
-        data = handler.encryptStream(data, objectNumber, generation);
+        data = encryptStreamData(handler, data, objectNumber, generation);
       }
       object.set('Length', String(data.length));
     }
@@ -71,23 +65,8 @@ export class SectionWriter {
     const objectNumber = this.allocateObjectNumber();
     const startOffset = this.offset;
     this.entries[objectNumber] = [ENTRY_TYPE.uncompressed, startOffset, 0];
-    const subsections = this.listSubsections();
-    const entries = subsections.flatMap((subsection) => subsection.entries);
-    const table = new DataView(new ArrayBuffer(entries.length * ENTRY_SIZE_BYTES));
-    entries.forEach(([type, location, generationOrIndex], index) => {
-      table.setUint8(index * ENTRY_SIZE_BYTES, type);
-      table.setUint32(index * ENTRY_SIZE_BYTES + 1, location);
-      table.setUint16(index * ENTRY_SIZE_BYTES + 5, generationOrIndex);
-    });
-    const header = createDict({
-      Type: '/XRef',
-      Size: String(this.nextObjectNumber),
-      W: ['1', '4', '2'],
-      Index: subsections.flatMap((part) => [String(part.firstNumber), String(part.entries.length)]),
-    });
-    const dict = new CosDict(new Map([...header.entries, ...trailer.entries]));
-    const stream = await createFlateStream(dict, new Uint8Array(table.buffer));
-    this.writeObject(objectNumber, stream, null);
+    const { dict, data } = encodeEntryTable(this.entries, trailer);
+    this.writeObject(objectNumber, await createFlateStream(dict, data), null);
     this.writeFooter(startOffset);
   }
 
@@ -95,7 +74,7 @@ export class SectionWriter {
   writeCrossReferenceTable(trailer: CosDict): void {
     const { serialiser, offset: startOffset } = this;
     serialiser.writeText('xref\n');
-    for (const { firstNumber, entries } of this.listSubsections()) {
+    for (const { firstNumber, entries } of listSubsections(this.entries)) {
       serialiser.writeText(`${firstNumber} ${entries.length}\n`);
       for (const [type, offset, generation] of entries) {
         const fields = [String(offset).padStart(10, '0'), String(generation).padStart(5, '0')];
@@ -108,15 +87,6 @@ export class SectionWriter {
     serialiser.writeText('\n');
     this.appendChunk(serialiser.takeBytes());
     this.writeFooter(startOffset);
-  }
-
-  private listSubsections(): Subsection[] {
-    const subsections: Subsection[] = [];
-    this.entries.forEach((entry, objectNumber) => {
-      if (this.entries[objectNumber - 1]) subsections[subsections.length - 1].entries.push(entry);
-      else subsections.push({ firstNumber: objectNumber, entries: [entry] });
-    });
-    return subsections;
   }
 
   private writeFooter(sectionOffset: number): void {

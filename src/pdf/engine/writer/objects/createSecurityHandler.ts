@@ -5,7 +5,7 @@ import type { SecurityHandler } from './encryption';
 import { CosDict, CosString, resolveValue, type CosValue } from './model';
 import { Serialiser } from './Serialiser';
 
-function inlineReferences(value: CosValue): CosValue {
+export function inlineReferences(value: CosValue): CosValue {
   const object = resolveValue(value);
   if (Array.isArray(object)) return object.map(inlineReferences);
   if (!(object instanceof CosDict)) return object;

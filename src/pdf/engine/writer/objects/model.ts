@@ -2,6 +2,7 @@
  * PDF's low-level (COS) objects. A reference holds its target rather than an object number, so
  * objects of several files can be combined without renumbering.
  */
+import type { LazyBytes } from '../../LazyBytes';
 
 /** A number, a Boolean or a name with its slash, in PDF syntax. Numbers are never reformatted. */
 export type CosAtom = string;
@@ -39,6 +40,12 @@ export class CosReference {
       if (this.target instanceof CosDict) this.target.reference ??= this;
     }
     return this.target;
+  }
+
+  /** Frees a target that has been written. */
+  releaseTarget(): void {
+    this.isRetained = true;
+    this.target = undefined;
   }
 }
 
@@ -109,6 +116,8 @@ export class CosStream extends CosDict {
   constructor(
     dict: CosDict,
     readonly readData: () => Uint8Array,
+    /** Returns the same bytes without reading them yet. */
+    readonly openData: () => LazyBytes = readData,
   ) {
     super(dict.entries);
   }

@@ -1,28 +1,14 @@
 import { PdfDict, PdfName, PdfNumber, PdfStream } from '@libpdf/core';
-import { Unzlib, unzlibSync } from 'fflate';
-import { concatenateBytes } from '../../concatenateBytes';
+import { PdfError } from '../../../rpc/types';
+import { checkDecodedSize, inflateBytes } from './inflateBytes';
+import { measureDecodedSize } from './measureDecodedSize';
 import { CosStream, resolveDict, resolveValue, type CosDict } from './model';
 
 const DECODE_PARAMETER_KEYS = ['Predictor', 'Colors', 'BitsPerComponent', 'Columns', 'EarlyChange'];
 
-/** Reused, because fflate otherwise allocates 128 KB for each stream, however small. */
-const inflateBuffer = new Uint8Array(1 << 20);
-
-/** Accepts truncated data, as viewers do. Throws on corrupt data, which libpdf would discard. */
-function inflateBytes(data: Uint8Array): Uint8Array {
-  try {
-    const bytes = unzlibSync(data, { out: inflateBuffer });
-    if (bytes.length < inflateBuffer.length) return bytes.slice();
-  } catch {
-    // The streaming decoder tells truncated data from corrupt data.
-  }
-  const chunks: Uint8Array[] = [];
-  new Unzlib((chunk) => chunks.push(chunk)).push(data);
-  return concatenateBytes(chunks);
-}
-
 function applyFilter(data: Uint8Array, filter: string, parameters: CosDict | null): Uint8Array {
   if (filter === '/FlateDecode' && !parameters) return inflateBytes(data);
+  checkDecodedSize(measureDecodedSize(data, filter, parameters?.getNumber('EarlyChange') ?? 1));
   const decodeParameters = new PdfDict();
   for (const key of DECODE_PARAMETER_KEYS) {
     const value = parameters?.getNumber(key) ?? null;
@@ -32,7 +18,7 @@ function applyFilter(data: Uint8Array, filter: string, parameters: CosDict | nul
   return PdfStream.fromDict(entries, data).getDecodedData();
 }
 
-/** Returns null when the data is corrupt or its filter is unknown. */
+/** Returns null when the data is corrupt or its filter is unknown. Throws `STREAM_TOO_LARGE`. */
 export function decodeStream(stream: CosStream): Uint8Array | null {
   const parameters = stream.getList('DecodeParms').map(resolveDict);
   let data = stream.readData();
@@ -41,7 +27,8 @@ export function decodeStream(stream: CosStream): Uint8Array | null {
       if (typeof filter === 'string') data = applyFilter(data, filter, parameters[index] ?? null);
     }
     return data;
-  } catch {
+  } catch (error) {
+    if (error instanceof PdfError) throw error;
     return null;
   }
 }

@@ -1,6 +1,8 @@
+import type { LazyBytes } from '../../LazyBytes';
 import { toByteString } from './byteStrings';
 import { CosFileWriter } from './CosFileWriter';
-import { CosString, createDict, resolveValue, type CosDict } from './model';
+import { inlineReferences } from './createSecurityHandler';
+import { CosString, createDict, resolveDict, resolveValue, type CosDict } from './model';
 import type { SourceFile } from './sourceFile';
 
 interface CompactFileOptions {
@@ -14,7 +16,7 @@ interface CompactFileOptions {
 }
 
 /** Writes a complete file that contains only what `catalog` and `info` reach. */
-export function writeCompactFile(options: CompactFileOptions): Promise<Uint8Array> {
+export function writeCompactFile(options: CompactFileOptions): Promise<LazyBytes> {
   const { catalog, info, version, protectedSource, onProgress } = options;
   const id = new CosString(toByteString(crypto.getRandomValues(new Uint8Array(16))));
   const trailer = createDict({
@@ -24,7 +26,9 @@ export function writeCompactFile(options: CompactFileOptions): Promise<Uint8Arra
   });
   const reader = protectedSource?.reader;
   if (reader?.securityHandler) {
-    trailer.set('Encrypt', reader.trailer.getDict('Encrypt')?.toReference() ?? null);
+    // A reader needs all of /Encrypt before it can open an object stream.
+    const encryptionDict = resolveDict(inlineReferences(reader.trailer.get('Encrypt')));
+    trailer.set('Encrypt', encryptionDict?.toReference() ?? null);
     // The key is derived from the first ID.
     trailer.set('ID', [resolveValue(reader.trailer.getArray('ID')[0] ?? new CosString('')), id]);
   }

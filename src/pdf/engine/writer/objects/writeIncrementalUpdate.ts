@@ -1,4 +1,4 @@
-import { concatenateBytes } from '../../concatenateBytes';
+import { concatenateLazily, type LazyBytes } from '../../LazyBytes';
 import { toBytes } from './byteStrings';
 import { CosStream, createDict, type CosReference } from './model';
 import { ObjectStreamWriter } from './ObjectStreamWriter';
@@ -15,7 +15,7 @@ export async function writeIncrementalUpdate(
   { bytes, reader }: SourceFile,
   modifiedReferences: readonly CosReference[],
   { shouldPackObjects = false } = {},
-): Promise<Uint8Array> {
+): Promise<LazyBytes> {
   const references = new Set(modifiedReferences.filter((item) => reader.ownsReference(item)));
   if (references.size === 0) return bytes;
 
@@ -50,5 +50,5 @@ export async function writeIncrementalUpdate(
   // Some readers reject an update whose section has a different format from the previous one.
   if (reader.trailer instanceof CosStream) await section.writeCrossReferenceStream(trailer);
   else section.writeCrossReferenceTable(trailer);
-  return concatenateBytes([bytes, ...section.chunks]);
+  return concatenateLazily([bytes, ...section.chunks]);
 }

@@ -1,4 +1,5 @@
 /** A merge can extend its first file, which then is neither parsed whole nor sent over the bridge. */
+import type { LazyBytes } from '../../LazyBytes';
 import { listModifiedReferences } from '../objects/listModifiedReferences';
 import { CosStream, type CosDict } from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
@@ -30,7 +31,7 @@ export function canAppendMergedFiles(
 }
 
 /** The first file's catalog must already be that of the merged file. */
-export function appendMergedFiles(first: SourceFile, version: number): Promise<Uint8Array> {
+export function appendMergedFiles(first: SourceFile, version: number): Promise<LazyBytes> {
   const catalogVersion = first.catalog.get('Version');
   const firstVersion = Math.max(first.reader.version, Number(String(catalogVersion).slice(1)) || 0);
   if (version > firstVersion) first.catalog.set('Version', `/${version.toFixed(1)}`);

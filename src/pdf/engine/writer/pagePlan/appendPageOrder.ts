@@ -1,4 +1,5 @@
 import type { PlannedPage } from '../../../../domain/pages/pagePlan';
+import type { LazyBytes } from '../../LazyBytes';
 import { createDict, toReferences, type CosDict } from '../objects/model';
 import { buildPageTree } from '../objects/pageTree';
 import type { SourceFile } from '../objects/sourceFile';
@@ -33,7 +34,7 @@ export async function appendPageOrder(
   file: SourceFile,
   pages: readonly CosDict[],
   plannedPages: readonly PlannedPage[],
-): Promise<Uint8Array | null> {
+): Promise<LazyBytes | null> {
   const { catalog } = file;
   if (file.isRepaired || !catalog.reference?.sourceNumber) return null;
   const changedPages = pages.filter((_, index) => {
