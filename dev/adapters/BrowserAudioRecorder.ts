@@ -7,12 +7,13 @@ import {
 import type { FileSystem } from '../../src/platform/FileSystem';
 import { writeFile } from '../../src/storage/fileContent';
 
+const STAGING_DIRECTORY = 'recording';
 const CHUNK_DURATION_MS = 1000;
 const CONCURRENT_READ_COUNT = 16;
 const MICROPHONE_CONSTRAINTS = { audio: { channelCount: 1, echoCancellation: false } };
 
 function getStagingDirectory(path: string): string {
-  return `recording/${path}`;
+  return `${STAGING_DIRECTORY}/${path}`;
 }
 
 function stopTracks(stream: MediaStream): void {
@@ -68,6 +69,7 @@ export class BrowserAudioRecorder implements AudioRecorder {
     const stopping = new Promise((resolve) => (recorder.onstop = resolve));
     recorder.start(CHUNK_DURATION_MS);
     const startMs = performance.now();
+    let captureTimer: ReturnType<typeof setTimeout> | undefined;
     return {
       readStatus() {
         if (failure) throw failure.error;
@@ -77,7 +79,12 @@ export class BrowserAudioRecorder implements AudioRecorder {
           isInterrupted: recorder.state !== 'recording' || stream.getTracks()[0].muted,
         };
       },
+      setCaptureTimeout(timeoutMs) {
+        clearTimeout(captureTimer);
+        if (timeoutMs !== null) captureTimer = setTimeout(() => recorder.stop(), timeoutMs);
+      },
       async stop() {
+        clearTimeout(captureTimer);
         recorder.stop();
         stopTracks(stream);
         await Promise.all([stopping, meter.close()]);
@@ -99,6 +106,11 @@ export class BrowserAudioRecorder implements AudioRecorder {
       });
     }
     await this.fileSystem.deletePath(getStagingDirectory(path));
+  }
+
+  async listStagedPaths(): Promise<string[]> {
+    const chunkPaths = await this.fileSystem.listFiles(STAGING_DIRECTORY);
+    return [...new Set(chunkPaths.map((path) => path.split('/').slice(1, -1).join('/')))];
   }
 
   private async readChunk(chunkPath: string): Promise<Uint8Array> {

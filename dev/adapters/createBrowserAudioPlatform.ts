@@ -52,11 +52,5 @@ export function createBrowserAudioPlatform(fileSystem: FileSystem): AudioPlatfor
       openPlayback: async (path, listener) =>
         openPlayback(await fileSystem.getFileUrl(path), listener),
     },
-    wakeLock: {
-      acquireLock() {
-        const request = navigator.wakeLock.request().catch(console.warn);
-        return () => void request.then((sentinel) => sentinel?.release());
-      },
-    },
   };
 }

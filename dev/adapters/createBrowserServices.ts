@@ -6,6 +6,7 @@ import { BrowserDocumentOutput } from './BrowserDocumentOutput';
 import { browserFilePicker, createDroppedFiles } from './browserDocumentInput';
 import { browserClipboard, browserLifecycle, browserLinkOpener } from './browserSystem';
 import { createBrowserAudioPlatform } from './createBrowserAudioPlatform';
+import { createBrowserScreenLock } from './createBrowserScreenLock';
 import { IframeEngineHost } from './IframeEngineHost';
 import { OpfsFileSystem } from './OpfsFileSystem';
 
@@ -22,6 +23,7 @@ export function createBrowserServices(): BrowserServices {
     incomingFiles: createDroppedFiles(),
     documentOutput: new BrowserDocumentOutput(fileSystem),
     lifecycle: browserLifecycle,
+    screenLock: createBrowserScreenLock(),
     clipboard: browserClipboard,
     linkOpener: browserLinkOpener,
     audioPlatform: createBrowserAudioPlatform(fileSystem),

@@ -8,6 +8,7 @@ import type { EngineHost } from './EngineHost';
 import type { FileSystem } from './FileSystem';
 import type { SqlDriver } from './SqlDriver';
 import type { AppLifecycle, Clipboard, LinkOpener } from './system';
+import type { ScreenLock } from './WakeLock';
 
 /** The device adapters that an entry point supplies. */
 export interface PlatformServices {
@@ -19,6 +20,7 @@ export interface PlatformServices {
   readonly incomingFiles: IncomingFiles;
   readonly documentOutput: DocumentOutput;
   readonly lifecycle: AppLifecycle;
+  readonly screenLock?: ScreenLock;
   readonly clipboard: Clipboard;
   readonly linkOpener: LinkOpener;
   readonly audioPlatform: AudioPlatform;

@@ -1,5 +1,3 @@
-import type { Unsubscribe } from '../domain/task';
-
 /** Mono speech at this rate takes about 22 MB an hour. */
 export const RECORDING_BITS_PER_SECOND = 48_000;
 
@@ -14,6 +12,11 @@ export interface RecordingStatus {
 export interface Recording {
   /** Throws the cause when the recording can no longer be written. */
   readStatus(): RecordingStatus;
+  /**
+   * Interrupts the capture after `timeoutMs`, even while JavaScript timers are suspended. Null cancels
+   * that. Absent where the system does not let a recording continue in the background.
+   */
+  readonly setCaptureTimeout?: (timeoutMs: number | null) => void;
   /** Releases the microphone, also when it rejects. */
   stop(): Promise<void>;
 }
@@ -27,6 +30,8 @@ export interface AudioRecorder {
   startRecording(path: string): Promise<Recording>;
   /** Moves the audio staged for the `FileSystem` path `path` there. Without any, does nothing. */
   collectRecording(path: string): Promise<void>;
+  /** Returns each path that has staged audio. */
+  listStagedPaths(): Promise<string[]>;
 }
 
 export interface PlaybackListener {
@@ -53,13 +58,7 @@ export interface AudioPlayer {
   openPlayback(path: string, listener: PlaybackListener): Promise<Playback>;
 }
 
-export interface ScreenWakeLock {
-  /** Prevents auto-lock until the returned function is called. */
-  acquireLock(): Unsubscribe;
-}
-
 export interface AudioPlatform {
   readonly recorder: AudioRecorder;
   readonly player: AudioPlayer;
-  readonly wakeLock: ScreenWakeLock;
 }

@@ -77,6 +77,19 @@ export const AUDIO_CONTRACT: {
     },
   },
   {
+    title: 'listStagedPaths has a recording until it is collected',
+    expected: [true, false],
+    async runCase({ recorder }) {
+      const path = `files/staged.${recorder.fileExtension}`;
+      const recording = await recorder.startRecording(path);
+      await waitUntil(() => recording.readStatus().positionMs > 200);
+      await recording.stop();
+      const wasStaged = (await recorder.listStagedPaths()).includes(path);
+      await recorder.collectRecording(path);
+      return [wasStaged, (await recorder.listStagedPaths()).includes(path)];
+    },
+  },
+  {
     title: 'collectRecording creates no file for a recording that never started',
     expected: null,
     async runCase({ recorder, fileSystem }) {

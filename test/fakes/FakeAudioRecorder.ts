@@ -8,6 +8,7 @@ export class FakeAudioRecorder implements AudioRecorder {
   isPermissionGranted = true;
   activeCount = 0;
   status = { positionMs: 0, levelDb: -20, isInterrupted: false };
+  captureTimeoutMs: number | null = null;
   writeError: Error | null = null;
   private readonly statusesByPath = new Map<string, { positionMs: number }>();
 
@@ -26,8 +27,13 @@ export class FakeAudioRecorder implements AudioRecorder {
         if (this.writeError) throw this.writeError;
         return this.status;
       },
+      setCaptureTimeout: (timeoutMs: number | null) => void (this.captureTimeoutMs = timeoutMs),
       stop: async () => void this.activeCount--,
     };
+  }
+
+  async listStagedPaths() {
+    return [...this.statusesByPath.keys()];
   }
 
   async collectRecording(path: string) {

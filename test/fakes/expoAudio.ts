@@ -1,4 +1,5 @@
 /** expo-audio on the fake file system, with the behaviour of its Swift and Kotlin sources. */
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { Platform } from 'react-native';
 import { createAdtsRecording } from '../fixtures/adts';
@@ -6,7 +7,7 @@ import { File, Paths } from './expoFileSystem';
 
 const DURATION_SECONDS = 2;
 const isIos = Platform.OS === 'ios';
-let allowsRecording = false;
+let audioMode = { allowsRecording: false, allowsBackgroundRecording: false };
 
 /** The recorders and players that are not released. */
 export const nativeObjects = new Set<NativeObject>();
@@ -30,31 +31,49 @@ class NativeObject {
 
 class AudioRecorder extends NativeObject {
   isRecording = false;
-  private startMs = 0;
-  private readonly file: File;
+  uri = '';
+  readonly usesForegroundService = !isIos && audioMode.allowsBackgroundRecording;
+  durationLimitSeconds: number | undefined;
+  private startMs: number | null = null;
 
-  constructor({ directory, fileName, extension, outputFormat }: Record<string, string>) {
+  constructor(private readonly options: Record<string, string>) {
     super();
+    const { extension, outputFormat } = options;
     if (outputFormat !== (isIos ? 'aac ' : 'aac_adts') || extension !== '.aac') {
       throw new Error(`outputFormat ${outputFormat} with extension ${extension} is not ADTS`);
     }
-    const parent = directory === 'document' ? Paths.document : Paths.cache;
-    this.file = new File(parent, isIos ? 'ExpoAudio' : 'Audio', fileName + extension);
   }
 
   get currentTime() {
-    return this.isRecording ? (Date.now() - this.startMs) / 1000 : 0;
+    return this.isRecording ? (Date.now() - this.startMs!) / 1000 : 0;
   }
 
   async prepareToRecordAsync() {
-    this.file.create({ intermediates: true });
+    const { directory, fileName = `recording-${randomUUID()}`, extension } = this.options;
+    const parent = directory === 'document' ? Paths.document : Paths.cache;
+    const file = new File(parent, isIos ? 'ExpoAudio' : 'Audio', fileName + extension);
+    file.create({ intermediates: true, overwrite: true });
+    this.uri = file.uri;
   }
 
-  record() {
-    if (isIos && !allowsRecording) throw new Error('RecordingDisabledException');
+  record({ forDuration = this.durationLimitSeconds } = {}) {
+    if (isIos && !audioMode.allowsRecording) throw new Error('RecordingDisabledException');
+    if (!isIos && this.isRecording) throw new Error('IllegalStateException');
     this.isRecording = true;
+    this.durationLimitSeconds = forDuration;
+    if (this.startMs !== null) return;
     this.startMs = Date.now();
-    void this.file.open().writeBytes(createAdtsRecording(1000 * DURATION_SECONDS));
+    void new File(this.uri).open().writeBytes(createAdtsRecording(1000 * DURATION_SECONDS));
+  }
+
+  pause() {
+    if (!isIos && !this.isRecording) throw new Error('IllegalStateException');
+    this.isRecording = false;
+  }
+
+  handleMediaServicesReset() {
+    this.isRecording = false;
+    return this.prepareToRecordAsync();
   }
 
   getStatus() {
@@ -111,6 +130,6 @@ export const IOSOutputFormat = { MPEG4AAC: 'aac ' };
 export const createAudioPlayer = ({ uri }: { uri: string }) => new AudioPlayer(uri);
 export const requestRecordingPermissionsAsync = async () => ({ granted: true });
 
-export async function setAudioModeAsync(mode: { allowsRecording: boolean }) {
-  allowsRecording = mode.allowsRecording;
+export async function setAudioModeAsync(mode: typeof audioMode) {
+  audioMode = mode;
 }

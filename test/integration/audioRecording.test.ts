@@ -1,8 +1,11 @@
 import { when } from 'mobx';
 import { EventEmitter } from 'node:events';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { DocumentRegistry } from '../../src/documents/DocumentRegistry';
 import { MAX_RECORDING_DURATION_MS } from '../../src/domain/limits';
+import { SYSTEM_UI_TIMEOUT_MS } from '../../src/features/audio/recording/RecordingStore';
 import { startAudioServices } from '../../src/features/audio/startAudioServices';
+import { SystemUiTracker } from '../../src/platform/SystemUiTracker';
 import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
 import { buildPaperPages } from '../fixtures/sampleLibrary';
 import { createTestStorage, restartTestStorage } from '../support/testStorage';
@@ -17,18 +20,27 @@ async function createApp() {
   const recorder = new FakeAudioRecorder(fileSystem);
   const events = new EventEmitter();
   const wakeLock = { count: 0, acquireLock: () => (wakeLock.count++, () => void wakeLock.count--) };
-  const device = {
-    audioPlatform: { recorder, wakeLock, player: { openPlayback: vi.fn() } },
-    lifecycle: {
-      subscribe(event: string, listener: () => void) {
-        events.on(event, listener);
-        return () => void events.off(event, listener);
-      },
+  const lifecycle = {
+    subscribe(event: string, listener: () => void) {
+      events.on(event, listener);
+      return () => void events.off(event, listener);
     },
+  };
+  const documents = new DocumentRegistry({ storage, pdfSessions: { open: vi.fn() } });
+  const viewController = new AbortController();
+  await documents.openSession(id, viewController.signal);
+  const device = {
+    audioPlatform: { recorder },
+    systemUi: new SystemUiTracker(lifecycle),
+    showMessage: vi.fn(),
+    documents,
+    lifecycle,
+    wakeLock,
   };
   const { clipStore, recordingStore: store } = startAudioServices({ ...device, ...testStorage });
   return {
     ...{ id, testStorage, device, recorder, events, wakeLock, store },
+    closeDocument: () => viewController.abort(),
     getAudioPosition: store.createAudioClock(id),
     recordFor(durationMs: number) {
       recorder.status.positionMs += durationMs;
@@ -106,7 +118,11 @@ it('keeps the audio so far when the recorder fails', async () => {
   recorder.writeError = new Error('ENOSPC');
   recordFor(1000);
   expect(await listSavedClips()).toMatchObject([{ durationMs: 1022 }]);
-  expect(store.notice).toEqual({ reason: 'writeFailed', error: recorder.writeError });
+  expect(store.notice).toEqual({
+    reason: 'writeFailed',
+    documentId: id,
+    error: recorder.writeError,
+  });
 });
 
 it.each([
@@ -121,12 +137,87 @@ it.each([
   expect(store.notice?.reason).toBe(expectedReason);
 });
 
-it('recovers the clip at the start after a kill', async () => {
+it('recovers and announces the clip at the start after a kill', async () => {
   const { id, store, testStorage, device, recordFor } = await createApp();
   await store.startRecording(id);
   recordFor(1000);
   const restarted = await restartTestStorage(testStorage);
-  const { clipStore } = startAudioServices({ ...device, ...restarted });
-  await new Promise<void>((resolve) => clipStore.subscribe(resolve));
+  const { recordingStore } = startAudioServices({ ...device, ...restarted });
+  await when(() => recordingStore.notice !== null);
+  expect(recordingStore.notice).toEqual({
+    reason: 'recovered',
+    documentId: id,
+    documentName: 'Lecture',
+  });
   expect(await restarted.storage.clips.listClips(id)).toMatchObject([{ durationMs: 1022 }]);
+});
+
+it('stops when the last view of its document closes', async () => {
+  const { id, store, device, recordFor, closeDocument, listSavedClips } = await createApp();
+  const secondView = new AbortController();
+  await device.documents.openSession(id, secondView.signal);
+  await store.startRecording(id);
+  closeDocument();
+  await vi.advanceTimersByTimeAsync(100);
+  expect(store.documentId).toBe(id);
+  recordFor(2000);
+  secondView.abort();
+  expect(await listSavedClips()).toHaveLength(1);
+  expect(device.showMessage).toHaveBeenCalledExactlyOnceWith('Recording stopped and saved.');
+});
+
+it('keeps the notice, with its document, after that document closes', async () => {
+  const { id, store, events, recordFor, closeDocument, listSavedClips } = await createApp();
+  await store.startRecording(id);
+  recordFor(2000);
+  events.emit('background');
+  await listSavedClips();
+  closeDocument();
+  expect(store.notice).toEqual({ reason: 'background', documentId: id });
+});
+
+it('discards a clip shorter than a second, and says so', async () => {
+  const { id, store, device, recordFor, listSavedClips } = await createApp();
+  await store.startRecording(id);
+  recordFor(900);
+  await store.stopRecording();
+  expect(await listSavedClips()).toEqual([]);
+  expect(device.showMessage).toHaveBeenCalledWith('The recording was too short to keep.');
+});
+
+it.each([
+  ['resolves on return', () => new Promise<void>(() => {})],
+  ['resolves before its screen appears', async () => {}],
+])('continues behind system UI whose call %s, until the timeout', async (_, openDialog) => {
+  const { id, store, device, recorder, events, recordFor, listSavedClips } = await createApp();
+  const adapter = device.systemUi.trackAdapter({ openDialog });
+  const showDialog = async () => {
+    void adapter.openDialog();
+    await vi.advanceTimersByTimeAsync(500);
+    events.emit('background');
+  };
+  await store.startRecording(id);
+  await showDialog();
+  expect(recorder.captureTimeoutMs).toBe(SYSTEM_UI_TIMEOUT_MS);
+  recordFor(SYSTEM_UI_TIMEOUT_MS - 1);
+  events.emit('foreground');
+  await vi.advanceTimersByTimeAsync(1000);
+  expect([store.documentId, recorder.captureTimeoutMs]).toEqual([id, null]);
+
+  await showDialog();
+  // Android runs no JavaScript timer in the background.
+  vi.setSystemTime(Date.now() + SYSTEM_UI_TIMEOUT_MS);
+  events.emit('foreground');
+  expect(await listSavedClips()).toHaveLength(1);
+  expect(store.notice?.reason).toBe('background');
+});
+
+it('stops when the user leaves right after returning from a picker', async () => {
+  const { id, store, device, events, listSavedClips } = await createApp();
+  await store.startRecording(id);
+  const pickImage = async () => ['background', 'foreground'].map((event) => events.emit(event));
+  await device.systemUi.trackAdapter({ pickImage }).pickImage();
+  events.emit('background');
+  await listSavedClips();
+  expect(store.notice).toMatchObject({ reason: 'background', isDiscarded: true });
 });

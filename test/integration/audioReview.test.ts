@@ -5,6 +5,7 @@ import { DocumentModel } from '../../src/documents/DocumentModel';
 import { decodePoints } from '../../src/domain/ink/pointCodec';
 import { ClipTimeline } from '../../src/features/audio/review/ClipTimeline';
 import { InkReplay } from '../../src/features/audio/review/InkReplay';
+import { findPageIdAt } from '../../src/features/audio/review/pageSpans';
 import { PlayerStore } from '../../src/features/audio/review/PlayerStore';
 import type { PlaybackListener } from '../../src/platform/audio';
 import { SaveStatus } from '../../src/storage/SaveStatus';
@@ -112,9 +113,25 @@ it('lists only the strokes at which the writing of a clip moves to another page'
     [0, 2, 4, 5].map((index) => ({
       clipId: added[index].audioClipId,
       offsetMs: index,
-      pageId: added[index].pageId,
+      pageIds: [added[index].pageId],
     })),
   );
+});
+
+it('stays on the preferred copy of a duplicated page for each of its strokes', async () => {
+  const { storage } = await createTestStorage();
+  const pages = buildPaperPages(2);
+  const { id } = await storage.library.createNotebook('Lecture', null, pages);
+  const offsetsMs = [1000, 2000, 3000];
+  const added = pages.flatMap((page) =>
+    offsetsMs.map((audioOffsetMs) => buildStroke(page.id, { audioClipId: id, audioOffsetMs })),
+  );
+  await storage.items.commitChange(id, { added, removed: [] });
+  const transitions = await storage.clips.listPageTransitions(id);
+  const spans = transitions.map(({ offsetMs, pageIds }) => ({ startMs: offsetMs, pageIds }));
+  for (const page of pages) {
+    for (const timeMs of offsetsMs) expect(findPageIdAt(spans, timeMs, [page.id])).toBe(page.id);
+  }
 });
 
 it('draws a stroke along its length, redraws only what changed, and restores the page', async () => {

@@ -37,7 +37,7 @@ export class DocumentAudio implements CanvasExtension {
   isClipListVisible = false;
   private previousTool: ToolName;
   /** Where to play from once that clip is finished and loaded. */
-  private playRequest: { clipId: string; offsetMs: number } | null = null;
+  private playRequest: { clipId: string; offsetMs: number; pageId?: string } | null = null;
 
   constructor(
     private readonly services: DocumentAudioServices,
@@ -138,8 +138,8 @@ export class DocumentAudio implements CanvasExtension {
     if (this.isReviewing) this.editor.tools.selectTool(this.previousTool);
   }
 
-  playClip(clipId: string, offsetMs = 0): void {
-    this.playRequest = { clipId, offsetMs };
+  playClip(clipId: string, offsetMs = 0, pageId?: string): void {
+    this.playRequest = { clipId, offsetMs, pageId };
     this.isClipListVisible = false;
     this.selectReviewTool();
     this.playRequestedClip();
@@ -163,7 +163,7 @@ export class DocumentAudio implements CanvasExtension {
     if (!this.isReviewing || !content) return false;
     const stroke = findTappedStroke(content, pointer, this.clips);
     if (!stroke?.audioClipId) return false;
-    this.playClip(stroke.audioClipId, stroke.audioOffsetMs ?? 0);
+    this.playClip(stroke.audioClipId, stroke.audioOffsetMs ?? 0, stroke.pageId);
     return true;
   }
 
@@ -175,10 +175,11 @@ export class DocumentAudio implements CanvasExtension {
   private playRequestedClip(): void {
     if (!this.review || !this.playRequest) return;
     const { player } = this.review;
-    const { clipId, offsetMs } = this.playRequest;
+    const { clipId, offsetMs, pageId } = this.playRequest;
     const clipIndex = player.timeline.clips.findIndex(({ id }) => id === clipId);
     if (clipIndex < 0) return;
     this.playRequest = null;
+    this.review.tappedPageId = pageId;
     player.play({ clipIndex, offsetMs });
   }
 

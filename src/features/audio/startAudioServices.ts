@@ -1,10 +1,7 @@
 import { observable, type IObservableValue } from 'mobx';
-import type { PlatformServices } from '../../platform/PlatformServices';
-import type { AudioPlatform } from '../../platform/audio';
-import { runMaintenance } from '../../storage/runMaintenance';
-import type { Storage } from '../../storage/Storage';
 import { ClipStore } from './clips/ClipStore';
-import { RecordingStore } from './recording/RecordingStore';
+import type { FinishServices } from './clips/finishRecording';
+import { RecordingStore, type RecordingServices } from './recording/RecordingStore';
 
 export interface AudioServices {
   readonly clipStore: ClipStore;
@@ -13,18 +10,10 @@ export interface AudioServices {
   readonly playbackOwner: IObservableValue<object | null>;
 }
 
-interface Dependencies extends Pick<PlatformServices, 'fileSystem' | 'lifecycle'> {
-  readonly audioPlatform: AudioPlatform;
-  readonly storage: Storage;
-}
-
 /** Also begins to recover the clips that a kill left unfinished. */
-export function startAudioServices(dependencies: Dependencies): AudioServices {
-  const clipStore = new ClipStore(dependencies);
-  void runMaintenance(() => clipStore.finishClips());
-  return {
-    clipStore,
-    recordingStore: new RecordingStore(dependencies, clipStore),
-    playbackOwner: observable.box(null, { deep: false }),
-  };
+export function startAudioServices(services: FinishServices & RecordingServices): AudioServices {
+  const clipStore = new ClipStore(services);
+  const recordingStore = new RecordingStore(services, clipStore);
+  void recordingStore.recoverRecordings();
+  return { clipStore, recordingStore, playbackOwner: observable.box(null, { deep: false }) };
 }

@@ -4,29 +4,14 @@ import { useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Editor } from '../../canvas/Editor';
 import type { Document } from '../../domain/entities';
-import { Banner, IconButton, showToast, spacing, useBackHandler, type MenuItem } from '../../ui';
+import { Banner, IconButton, spacing, useBackHandler, type MenuItem } from '../../ui';
 import type { EditorFeature } from '../editor/EditorFeature';
 import { usePane } from '../editor/usePane';
 import { useServices } from '../shell/ServicesContext';
 import { ClipListSheet } from './clips/ClipListSheet';
 import { DocumentAudio } from './DocumentAudio';
-import { RecordingBanner } from './recording/RecordingBanner';
 import { RecordingIndicator } from './recording/RecordingIndicator';
 import { PlayerBar } from './review/PlayerBar';
-
-/** A screen opened on top, such as a handwritten insert, leaves the recording running. */
-function useStopOnClose(documentId: string): void {
-  const { recordingStore } = useServices();
-  useEffect(
-    () => () => {
-      recordingStore.setNotice(null);
-      if (recordingStore.documentId !== documentId) return;
-      void recordingStore.stopRecording();
-      if (recordingStore.progress) showToast('Recording stopped and saved.');
-    },
-    [recordingStore, documentId],
-  );
-}
 
 /** Recording and review. Call it from an observer. */
 export function useAudioFeature(editor: Editor, document: Document): EditorFeature {
@@ -41,7 +26,6 @@ export function useAudioFeature(editor: Editor, document: Document): EditorFeatu
   const { isRecording, isRecordingElsewhere, isReviewing } = audio;
   useEffect(() => audio.start(), [audio]);
   useEffect(() => (isFocused ? audio.pausePlayback : undefined), [audio, isFocused]);
-  useStopOnClose(document.id);
   useBackHandler(isFocused && pane.isActive && isReviewing, audio.exitReview);
 
   const recordItem = { label: 'Record', icon: 'mic', onPress: audio.startRecording } as const;
@@ -73,7 +57,6 @@ export function useAudioFeature(editor: Editor, document: Document): EditorFeatu
     // Below the canvas, so that nothing here moves the page under the pen when it appears.
     footer: (
       <>
-        {pane.isActive && <RecordingBanner audio={audio} style={styles.strip} />}
         {isRecordingElsewhere && editor.tools.activeTool !== 'read' && (
           <Banner
             icon="mic"

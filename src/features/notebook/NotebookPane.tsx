@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { describeError, EmptyState, LoadingState, TopBar } from '../../ui';
+import { TrashedDocumentPane } from '../editor/TrashedDocumentPane';
 import { useDocumentSession } from '../editor/useDocumentSession';
 import { NotebookEditor, type NotebookOptions } from './NotebookEditor';
 
@@ -10,6 +11,8 @@ export const NotebookPane = observer(function NotebookPane({
   ...options
 }: NotebookOptions & { readonly documentId: string }): ReactNode {
   const { session, state } = useDocumentSession(documentId);
+  if (session && session.document.deletedAt !== null)
+    return <TrashedDocumentPane session={session} onBack={options.onClose} />;
   if (session && state.status === 'ready')
     return <NotebookEditor key={documentId} session={session} {...options} />;
   return (

@@ -1,13 +1,28 @@
 import { useLocalSearchParams } from 'expo-router';
+import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 import { describeError, EmptyState, LoadingState, navigateBack, Screen, TopBar } from '../../ui';
+import { TrashedDocumentPane } from '../editor/TrashedDocumentPane';
+import { useDocumentSession } from '../editor/useDocumentSession';
 import { useServices } from '../shell/ServicesContext';
 import { OrganiserStore } from './OrganiserStore';
 import { OrganiserView } from './OrganiserView';
 
-export function OrganiserScreen(): ReactNode {
+function OpeningScreen({ errorMessage }: { readonly errorMessage: string | null }): ReactNode {
+  return (
+    <Screen>
+      <TopBar title="Pages" />
+      {errorMessage ? (
+        <EmptyState icon="alert" title="Can’t organise these pages" message={errorMessage} />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}
+
+function OrganiserLoader({ documentId }: { readonly documentId: string }): ReactNode {
   const services = useServices();
-  const { documentId } = useLocalSearchParams<{ documentId: string }>();
   const [store, setStore] = useState<OrganiserStore | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -36,14 +51,20 @@ export function OrganiserScreen(): ReactNode {
       </Screen>
     );
   }
+  return <OpeningScreen errorMessage={errorMessage} />;
+}
+
+export const OrganiserScreen = observer(function OrganiserScreen(): ReactNode {
+  const { documentId } = useLocalSearchParams<{ documentId: string }>();
+  const { session, state } = useDocumentSession(documentId);
+  if (!session)
+    return (
+      <OpeningScreen errorMessage={state.status === 'failed' ? describeError(state.error) : null} />
+    );
+  if (session.document.deletedAt === null) return <OrganiserLoader documentId={documentId} />;
   return (
     <Screen>
-      <TopBar title="Pages" />
-      {errorMessage ? (
-        <EmptyState icon="alert" title="Can’t organise these pages" message={errorMessage} />
-      ) : (
-        <LoadingState />
-      )}
+      <TrashedDocumentPane session={session} />
     </Screen>
   );
-}
+});

@@ -11,6 +11,7 @@ import {
   Screen,
   TopBar,
 } from '../../ui';
+import { TrashedDocumentPane } from '../editor/TrashedDocumentPane';
 import { useDocumentSession } from '../editor/useDocumentSession';
 import { useEditor } from '../editor/useEditor';
 import { SplitView } from '../splitView/SplitView';
@@ -79,6 +80,7 @@ const DocumentLoader = observer(function DocumentLoader({
 }): ReactNode {
   const { session, state } = useDocumentSession(documentId);
   if (!session) return <OpeningState state={state} onRetry={onRetry} />;
+  if (session.document.deletedAt !== null) return <TrashedDocumentPane session={session} />;
   return <PdfLoader session={session} />;
 });
 

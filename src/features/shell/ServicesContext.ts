@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import type { DocumentRegistry } from '../../documents/DocumentRegistry';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
+import type { WakeLock } from '../../platform/WakeLock';
 import type { Storage } from '../../storage/Storage';
 import type { AudioServices } from '../audio/startAudioServices';
 import type { PdfSessions } from '../../documents/PdfSessions';
@@ -11,6 +12,7 @@ export interface Services extends PlatformServices, AudioServices {
   readonly pdfEngine: PdfEngine;
   readonly pdfSessions: PdfSessions;
   readonly documents: DocumentRegistry;
+  readonly wakeLock: WakeLock;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,15 +1,24 @@
 import { autorun } from 'mobx';
 import { DocumentRegistry } from '../../documents/DocumentRegistry';
+import { PdfSessions } from '../../documents/PdfSessions';
 import { SETTINGS } from '../../domain/settings';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
+import { SystemUiTracker } from '../../platform/SystemUiTracker';
+import { WakeLock } from '../../platform/WakeLock';
 import { openStorage } from '../../storage/openStorage';
-import { setThemePreference } from '../../ui';
+import { setThemePreference, showToast } from '../../ui';
 import { startAudioServices } from '../audio/startAudioServices';
-import { PdfSessions } from '../../documents/PdfSessions';
 import { showPasswordPrompt } from '../pdfSession/showPasswordPrompt';
 import { startLibraryIndexing } from '../pdfSession/startLibraryIndexing';
 import type { Services } from './ServicesContext';
+
+function reportWakeLockRefusal(error: unknown): void {
+  console.warn(error);
+  showToast('Couldn’t keep the screen on. If it locks, recording stops and other work pauses.', {
+    tone: 'error',
+  });
+}
 
 /** Opens the library and starts the work that runs for the life of the process. */
 export async function openServices(
@@ -19,8 +28,18 @@ export async function openServices(
   const storage = await openStorage(platformServices);
   const pdfSessions = new PdfSessions(storage, pdfEngine, showPasswordPrompt);
   const documents = new DocumentRegistry({ storage, pdfSessions });
-  const services = { ...platformServices, storage, pdfEngine, pdfSessions, documents };
+  const systemUi = new SystemUiTracker(platformServices.lifecycle);
+  const services = {
+    ...platformServices,
+    filePicker: systemUi.trackAdapter(platformServices.filePicker),
+    documentOutput: systemUi.trackAdapter(platformServices.documentOutput),
+    wakeLock: new WakeLock(platformServices.screenLock!, reportWakeLockRefusal),
+    storage,
+    pdfEngine,
+    pdfSessions,
+    documents,
+  };
   autorun(() => setThemePreference(storage.settings.getSetting(SETTINGS.theme)));
   startLibraryIndexing(services);
-  return { ...services, ...startAudioServices(services) };
+  return { ...services, ...startAudioServices({ ...services, systemUi, showMessage: showToast }) };
 }

@@ -9,10 +9,10 @@ export interface ClipRepository {
   saveClip(clip: AudioClip): Promise<void>;
   deleteClip(clip: AudioClip): Promise<void>;
   /**
-   * The first stroke of each clip, and each stroke on another page than the one before it in its
-   * clip. Ascending by `offsetMs`.
+   * The first stroke of each clip, and each stroke on other pages than the one before it in its
+   * clip. A stroke that was copied is on several pages. Ascending by `offsetMs`.
    */
   listPageTransitions(
     documentId: string,
-  ): Promise<{ clipId: string; offsetMs: number; pageId: string }[]>;
+  ): Promise<{ clipId: string; offsetMs: number; pageIds: string[] }[]>;
 }

@@ -46,15 +46,19 @@ export function createClipRepository({ database, files }: StorageContext): ClipR
     listPageTransitions: (documentId) =>
       database.selectRows(sql`
         WITH timed_strokes AS (
-          SELECT style ->> 'audioClipId' AS clip_id, audio_offset_ms, pages.id AS page_id
+          SELECT style ->> 'audioClipId' AS clip_id, audio_offset_ms,
+            json_group_array(DISTINCT pages.id) AS page_ids
           FROM pages CROSS JOIN strokes ON ${IS_PAGE_STROKE}
           CROSS JOIN stroke_styles USING (page_key, style_index)
-          WHERE document_id = ${documentId} AND audio_offset_ms IS NOT NULL)
-        SELECT json_object('clipId', clip_id, 'offsetMs', audio_offset_ms, 'pageId', page_id)
+          WHERE document_id = ${documentId} AND audio_offset_ms IS NOT NULL
+          GROUP BY clip_id, audio_offset_ms)
+        SELECT json_object(
+          'clipId', clip_id, 'offsetMs', audio_offset_ms, 'pageIds', json(page_ids))
         FROM (
-          SELECT *, lag(page_id) OVER (PARTITION BY clip_id ORDER BY audio_offset_ms) AS previous_id
+          SELECT *,
+            lag(page_ids) OVER (PARTITION BY clip_id ORDER BY audio_offset_ms) AS previous_ids
           FROM timed_strokes)
-        WHERE page_id IS NOT previous_id
+        WHERE page_ids IS NOT previous_ids
         ORDER BY audio_offset_ms`),
   };
 }

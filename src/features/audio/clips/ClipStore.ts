@@ -10,6 +10,7 @@ export class ClipStore {
   /** Why the latest attempt to finish a recording failed. */
   readonly errorsByFileId = observable.map<string, unknown>([], { deep: false });
   private readonly openFileIds = new Set<string>();
+  private readonly closingFileIds = new Set<string>();
   private readonly deletingClipIds = new Set<string>();
   private readonly listeners = new Set<() => void>();
   private readonly finishQueue = new PQueue({ concurrency: 1 });
@@ -43,26 +44,30 @@ export class ClipStore {
     return { clip, path };
   }
 
-  /** Call it when the recorder has stopped. Rejects if the clip could not be finished. */
-  async closeClip({ fileId }: AudioClip): Promise<void> {
+  /**
+   * Call it when the recorder has stopped. Resolves to false if the clip was too short to keep, and
+   * rejects if it could not be finished.
+   */
+  async closeClip({ fileId }: AudioClip): Promise<boolean> {
     this.openFileIds.delete(fileId);
+    this.closingFileIds.add(fileId);
     this.notifyListeners();
-    await this.finishClips();
+    const finishedClips = await this.finishQueue.add(() => this.finishFile(fileId));
+    this.closingFileIds.delete(fileId);
     if (this.errorsByFileId.has(fileId)) throw this.errorsByFileId.get(fileId);
+    return finishedClips !== null;
   }
 
-  /** Finishes every clip that is not being recorded, and retries those that failed before. */
-  finishClips(): Promise<void> {
+  /** Finishes and returns the clips that a kill, a restore or an earlier failure left unfinished. */
+  finishClips(): Promise<AudioClip[]> {
     return this.finishQueue.add(async () => {
       const clips = await this.services.storage.clips.listUnfinishedClips();
+      const finishedClips: AudioClip[] = [];
       for (const fileId of new Set(clips.map((clip) => clip.fileId))) {
-        if (this.openFileIds.has(fileId)) continue;
-        runInAction(() => this.errorsByFileId.delete(fileId));
-        await finishRecording(this.services, fileId).catch((error: unknown) =>
-          runInAction(() => this.errorsByFileId.set(fileId, error)),
-        );
-        this.notifyListeners();
+        if (this.openFileIds.has(fileId) || this.closingFileIds.has(fileId)) continue;
+        finishedClips.push(...((await this.finishFile(fileId)) ?? []));
       }
+      return finishedClips;
     });
   }
 
@@ -74,6 +79,19 @@ export class ClipStore {
       await this.services.storage.clips.deleteClip(clip);
     } finally {
       this.deletingClipIds.delete(clip.id);
+      this.notifyListeners();
+    }
+  }
+
+  /** A failure goes to `errorsByFileId`. */
+  private async finishFile(fileId: string): Promise<AudioClip[] | null> {
+    runInAction(() => this.errorsByFileId.delete(fileId));
+    try {
+      return await finishRecording(this.services, fileId);
+    } catch (error) {
+      runInAction(() => this.errorsByFileId.set(fileId, error));
+      return [];
+    } finally {
       this.notifyListeners();
     }
   }

@@ -12,6 +12,10 @@ export interface FinishServices {
 }
 
 const MAX_BUFFERED_SIZE_BYTES = 4_000_000;
+/** A shorter clip would be listed as 0:00. */
+const MIN_CLIP_DURATION_MS = 1000;
+/** A larger file with so little readable audio is damaged, not short. */
+const MAX_SHORT_CLIP_SIZE_BYTES = 32_000;
 
 /** Imported on demand, so that start-up does not evaluate mediabunny. */
 export function loadRemuxer(): Promise<typeof Remuxer> {
@@ -49,28 +53,40 @@ async function streamSeekableFile(
 
 /**
  * Replaces a stopped or killed recording with a seekable `.m4a`, in every clip that refers to it.
- * On failure the clips and the recording are unchanged. Only a recording of zero bytes is deleted.
+ * On failure the clips and the recording are unchanged. Returns the finished clips, or null for a
+ * recording shorter than `MIN_CLIP_DURATION_MS`, which is deleted.
  */
-export async function finishRecording(services: FinishServices, fileId: string): Promise<void> {
+export async function finishRecording(
+  services: FinishServices,
+  fileId: string,
+): Promise<AudioClip[] | null> {
   const { clips, files } = services.storage;
   // Listed at the last moment, because a clip can be copied or deleted during the remux.
   const listClips = async (): Promise<AudioClip[]> =>
     (await clips.listUnfinishedClips()).filter((clip) => clip.fileId === fileId);
+  const deleteClips = async (): Promise<null> => {
+    for (const clip of await listClips()) await clips.deleteClip(clip);
+    return null;
+  };
 
   const sourcePath = await files.getFilePath(fileId);
   await services.audioPlatform.recorder.collectRecording(sourcePath);
-  if (!(await services.fileSystem.getFileSize(sourcePath))) {
-    for (const clip of await listClips()) await clips.deleteClip(clip);
-    return;
-  }
+  if (!(await services.fileSystem.getFileSize(sourcePath))) return deleteClips();
   const file = await files.createTemporaryFile('m4a');
   try {
     const reader = await services.fileSystem.openReader(sourcePath);
     const durationMs = await writeFile(services.fileSystem, file.path, (writeChunk) =>
       streamSeekableFile(services, reader, writeChunk),
     ).finally(() => reader.close());
-    for (const clip of await listClips())
-      await clips.saveClip({ ...clip, fileId: file.id, durationMs });
+    if (durationMs < MIN_CLIP_DURATION_MS && reader.sizeBytes <= MAX_SHORT_CLIP_SIZE_BYTES)
+      return await deleteClips();
+    const finishedClips = (await listClips()).map((clip) => ({
+      ...clip,
+      fileId: file.id,
+      durationMs,
+    }));
+    for (const clip of finishedClips) await clips.saveClip(clip);
+    return finishedClips;
   } finally {
     await files.discardTemporaryFile(file);
   }

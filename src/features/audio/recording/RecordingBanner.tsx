@@ -1,57 +1,101 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { readDocument } from '../../../documents/DocumentSession';
+import type { Document } from '../../../domain/entities';
 import { MAX_RECORDING_DURATION_MS } from '../../../domain/limits';
 import { getStorageErrorCode } from '../../../storage/StorageError';
-import { Banner, describeError, formatCount, showError } from '../../../ui';
-import { useServices } from '../../shell/ServicesContext';
-import type { DocumentAudioProps } from '../DocumentAudio';
+import {
+  Banner,
+  describeError,
+  formatCount,
+  showError,
+  spacing,
+  useTheme,
+  type BannerProps,
+} from '../../../ui';
+import { useServices, type Services } from '../../shell/ServicesContext';
 import type { RecordingNotice } from './RecordingStore';
 
 const HOUR_MS = 60 * 60 * 1000;
 
-function describeNotice({ reason, error }: RecordingNotice): string {
+function describeNotice({ reason, error, documentName, isDiscarded }: RecordingNotice): string {
+  const outcome = isDiscarded ? 'It was too short to keep.' : 'It’s saved.';
   switch (reason) {
     case 'denied':
       return 'To record, allow microphone access in Settings.';
     case 'startFailed':
       return `Couldn’t start recording. ${getStorageErrorCode(error) ? describeError(error) : 'Check that a call or another app isn’t using the microphone.'}`;
     case 'background':
-      return 'Recording stopped when you left the app. It’s saved.';
+      return `Recording stopped when you left the app. ${outcome}`;
     case 'interrupted':
-      return 'Recording stopped for a call or another app. It’s saved.';
+      return `Recording stopped for a call or another app. ${outcome}`;
     case 'limit':
-      return `Recording stopped at the limit of ${formatCount(MAX_RECORDING_DURATION_MS / HOUR_MS, 'hour')}. It’s saved.`;
+      return `Recording stopped at the limit of ${formatCount(MAX_RECORDING_DURATION_MS / HOUR_MS, 'hour')}. ${outcome}`;
     case 'writeFailed':
       return `Recording stopped, and the audio so far is kept. ${describeError(error)}`;
     case 'finishFailed':
       return `The recording is kept, but can’t be played yet. ${describeError(error)}`;
+    case 'recovered':
+      return `A recording was recovered in “${documentName}”.`;
+    case 'recoveryFailed':
+      return `Couldn’t check for an unfinished recording. ${describeError(error)}`;
   }
 }
 
+function getNoticeAction(
+  { documents, linkOpener, recordingStore, storage }: Services,
+  { reason, documentId }: RecordingNotice,
+  openDocument: (document: Document) => void,
+): BannerProps['action'] {
+  if (reason === 'denied')
+    return {
+      label: 'Open Settings',
+      onPress: () => void linkOpener.openAppSettings().catch(showError),
+    };
+  if (documentId === undefined) return undefined;
+  return documents.isOpen(documentId)
+    ? { label: 'Continue', onPress: () => void recordingStore.startRecording(documentId) }
+    : {
+        label: 'Open',
+        onPress: () => void readDocument(storage, documentId).then(openDocument, showError),
+      };
+}
+
+/** Goes below the navigator, so that it shows on every screen and never moves a page under the pen. */
 export const RecordingBanner = observer(function RecordingBanner({
-  audio,
-  style,
-}: DocumentAudioProps & Pick<ViewProps, 'style'>): ReactNode {
-  const { recordingStore, linkOpener } = useServices();
-  const { notice } = recordingStore;
+  onOpenDocument,
+}: {
+  readonly onOpenDocument: (document: Document) => void;
+}): ReactNode {
+  const services = useServices();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { notice } = services.recordingStore;
   if (!notice) return null;
   const isFailure = 'error' in notice;
-  const action =
-    notice.reason === 'denied'
-      ? {
-          label: 'Open Settings',
-          onPress: () => void linkOpener.openAppSettings().catch(showError),
-        }
-      : { label: 'Continue', onPress: audio.startRecording };
   return (
-    <Banner
-      icon="micOff"
-      tone={isFailure ? 'error' : 'info'}
-      message={describeNotice(notice)}
-      action={isFailure ? undefined : action}
-      onDismiss={() => recordingStore.setNotice(null)}
-      style={style}
-    />
+    <View
+      role="region"
+      aria-label="Recording notice"
+      style={{
+        // Covers the padding that the screen keeps for the home bar.
+        marginTop: -insets.bottom,
+        paddingBottom: insets.bottom + spacing.xs,
+        paddingTop: spacing.xs,
+        paddingLeft: insets.left + spacing.sm,
+        paddingRight: insets.right + spacing.sm,
+        backgroundColor: colors.background,
+      }}
+    >
+      <Banner
+        icon={notice.reason === 'recovered' ? 'audio' : 'micOff'}
+        tone={isFailure ? 'error' : 'info'}
+        message={describeNotice(notice)}
+        action={isFailure ? undefined : getNoticeAction(services, notice, onOpenDocument)}
+        onDismiss={() => services.recordingStore.setNotice(null)}
+      />
+    </View>
   );
 });

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useRef, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import {
   createThemedStyles,
   formatDuration,
@@ -15,6 +15,11 @@ import {
 import { usePane } from '../../editor/usePane';
 import type { DocumentAudioProps } from '../DocumentAudio';
 import { PlayButton, SkipButton, SpeedButton, type PlayerProps } from './playerButtons';
+
+/** Without a step, Android's slider has only 128 positions. */
+const SCRUBBER_STEP_MS = 100;
+/** In a shorter window, such as a phone in landscape, the player is one row without a hint. */
+const MIN_FULL_LAYOUT_HEIGHT_DP = 500;
 
 const Scrubber = observer(function Scrubber({ player }: PlayerProps): ReactNode {
   const styles = useStyles();
@@ -43,6 +48,7 @@ const Scrubber = observer(function Scrubber({ player }: PlayerProps): ReactNode 
         value={displayOffsetMs}
         min={0}
         max={clip.durationMs}
+        step={SCRUBBER_STEP_MS}
         valueText={`${position} of ${duration}`}
         onChange={handleChange}
         onChangeEnd={handleChangeEnd}
@@ -60,14 +66,19 @@ const Scrubber = observer(function Scrubber({ player }: PlayerProps): ReactNode 
 export const PlayerBar = observer(function PlayerBar({ audio }: DocumentAudioProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { isWide } = usePane();
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT_DP;
+  const isSingleRow = usePane().isWide || isCompact;
   const player = audio.review?.player;
   const listButton = (
     <IconButton icon="list" label="Recordings" onPress={() => audio.setClipListVisible(true)} />
   );
   const isLoading = audio.isFinishing || audio.clips.some(({ durationMs }) => durationMs !== null);
   return (
-    <View role="group" aria-label="Audio player" style={styles.container}>
+    <View
+      role="group"
+      aria-label="Audio player"
+      style={[styles.container, isCompact && styles.compact]}
+    >
       {(!player || audio.isFinishing) && (
         <View style={styles.status}>
           {isLoading && <ActivityIndicator aria-label="Preparing" color={colors.accent} />}
@@ -77,20 +88,20 @@ export const PlayerBar = observer(function PlayerBar({ audio }: DocumentAudioPro
           {!player && listButton}
         </View>
       )}
-      {player?.seekCount === 0 && (
+      {player?.seekCount === 0 && !isCompact && (
         <Text variant="caption" color="textMuted" isCentered style={styles.hint}>
           Tap your writing to hear that moment.
         </Text>
       )}
-      {player && !isWide && <Scrubber player={player} />}
+      {player && !isSingleRow && <Scrubber player={player} />}
       {player && (
         <View style={styles.controls}>
-          {!isWide && <SpeedButton player={player} />}
+          {!isSingleRow && <SpeedButton player={player} />}
           <SkipButton player={player} direction={-1} />
           <PlayButton player={player} />
           <SkipButton player={player} direction={1} />
-          {isWide && <Scrubber player={player} />}
-          {isWide && <SpeedButton player={player} />}
+          {isSingleRow && <Scrubber player={player} />}
+          {isSingleRow && <SpeedButton player={player} />}
           {listButton}
         </View>
       )}
@@ -106,6 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  compact: { marginTop: spacing.xs, marginBottom: 0, paddingVertical: 0 },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

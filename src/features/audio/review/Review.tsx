@@ -1,3 +1,4 @@
+import { untracked } from 'mobx';
 import type { ReactNode } from 'react';
 import { Drawing } from '../../../canvas/drawing/Drawing';
 import { drawStrokes } from '../../../canvas/drawing/inkDrawing';
@@ -6,12 +7,15 @@ import type { Unsubscribe } from '../../../domain/task';
 import { showError } from '../../../ui';
 import type { Services } from '../../shell/ServicesContext';
 import { ClipTimeline, type FinishedClip } from './ClipTimeline';
-import { followPlayback, type PageSpan } from './followPlayback';
+import { followPlayback } from './followPlayback';
 import { InkReplay } from './InkReplay';
+import { findPageIdAt, type PageSpan } from './pageSpans';
 import { PlayerStore } from './PlayerStore';
 
 /** Makes the ink and the view follow a player. */
 export class Review {
+  /** The page of the stroke that was tapped last. */
+  tappedPageId: string | undefined;
   private readonly replay: InkReplay;
 
   constructor(
@@ -24,7 +28,9 @@ export class Review {
 
   start(): Unsubscribe {
     const stopReplay = this.replay.start();
-    const stopFollowing = followPlayback(this.editor, this.player, this.replay, this.pageSpans);
+    const stopFollowing = followPlayback(this.editor, this.player, this.replay, () =>
+      this.findPlayingPageId(),
+    );
     return () => {
       stopFollowing();
       stopReplay();
@@ -35,6 +41,11 @@ export class Review {
   renderInk(pageId: string): ReactNode {
     const paths = this.replay.listOverlayPaths(pageId);
     return paths.length > 0 && <Drawing draw={(canvas) => drawStrokes(canvas, paths)} />;
+  }
+
+  private findPlayingPageId(): string | undefined {
+    const currentPageId = untracked(() => this.editor.viewport.position.pageId);
+    return findPageIdAt(this.pageSpans, this.player.timeMs, [this.tappedPageId, currentPageId]);
   }
 }
 
@@ -49,19 +60,19 @@ export async function loadReview(
   const spansByClipId = new Map(
     clips.map(({ id }, clipIndex) => [id, { clipIndex, spans: [] as PageSpan[] }]),
   );
-  for (const { clipId, offsetMs, pageId } of transitions) {
+  for (const { clipId, offsetMs, pageIds } of transitions) {
     const entry = spansByClipId.get(clipId);
     if (!entry) continue;
     const position = {
       clipIndex: entry.clipIndex,
       offsetMs: entry.spans.length > 0 ? offsetMs : 0,
     };
-    entry.spans.push({ pageId, startMs: timeline.getTimeMs(position) });
+    entry.spans.push({ pageIds, startMs: timeline.getTimeMs(position) });
   }
   const spansByClip = Array.from(spansByClipId.values(), ({ spans }) => spans);
   const currentPageId = editor.viewport.position.pageId;
   const clipIndex = spansByClip.findIndex((spans) =>
-    spans.some(({ pageId }) => pageId === currentPageId),
+    spans.some(({ pageIds }) => pageIds.includes(currentPageId)),
   );
   const player = new PlayerStore(
     timeline,

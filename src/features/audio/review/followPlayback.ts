@@ -4,22 +4,15 @@ import { containsPoint, getRectCorners, intersectsRect } from '../../../domain/g
 import { getStrokeBounds } from '../../../domain/ink/strokeGeometry';
 import type { Stroke } from '../../../domain/pageItems';
 import type { Unsubscribe } from '../../../domain/task';
-import { countStarted } from './ClipTimeline';
 import type { InkReplay } from './InkReplay';
 import type { PlayerStore } from './PlayerStore';
-
-/** From `startMs` on the timeline until the next span, the writing is on this page. */
-export interface PageSpan {
-  readonly startMs: number;
-  readonly pageId: string;
-}
 
 /** Keeps the replayed stroke in view. Scrolling away suspends this until a seek or a scroll back. */
 export function followPlayback(
   { model, viewport }: Editor,
   player: PlayerStore,
   replay: InkReplay,
-  pageSpans: readonly PageSpan[],
+  findPlayingPageId: () => string | undefined,
 ): Unsubscribe {
   let isFollowing = true;
 
@@ -39,8 +32,7 @@ export function followPlayback(
   );
   const stopFollowing = reaction(
     () => {
-      const spanCount = countStarted(pageSpans, player.timeMs);
-      const pageId = spanCount > 0 ? pageSpans[spanCount - 1].pageId : '';
+      const pageId = findPlayingPageId() ?? '';
       return { pageId, stroke: replay.getLatestStroke(pageId), seekCount: player.seekCount };
     },
     ({ pageId, stroke, seekCount }, previous) => {

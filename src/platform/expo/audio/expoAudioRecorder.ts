@@ -7,20 +7,17 @@ import {
 } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { MAX_RECORDING_DURATION_MS } from '../../../domain/limits';
 import { RECORDING_BITS_PER_SECOND, type AudioRecorder, type Recording } from '../../audio';
-import { resolveFileUrl } from '../expoFileSystem';
-import { configureAudioSession } from './configureAudioSession';
+import { CAN_RECORD_IN_BACKGROUND, configureAudioSession } from './configureAudioSession';
+import { collectRecording, listStagedPaths, registerStagedRecording } from './stagedRecordings';
 
 const FILE_EXTENSION = 'aac';
 const SPACE_CHECK_INTERVAL_MS = 5000;
 const MIN_FREE_SPACE_BYTES = 4_000_000;
 
-function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1, path.lastIndexOf('.'));
-}
-
 /** The native constructor takes the options of its own platform at the top level. */
-function createNativeRecorder(path: string): NativeRecorder {
+function createNativeRecorder(): NativeRecorder {
   const adtsOptions =
     Platform.OS === 'ios'
       ? { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH }
@@ -28,7 +25,6 @@ function createNativeRecorder(path: string): NativeRecorder {
   return new AudioModule.AudioRecorder({
     ...adtsOptions,
     directory: 'document',
-    fileName: getBaseName(path),
     extension: `.${FILE_EXTENSION}`,
     sampleRate: 22_050,
     numberOfChannels: 1,
@@ -42,7 +38,16 @@ async function releaseRecorder(recorder: NativeRecorder): Promise<void> {
   await configureAudioSession('playback');
 }
 
+/** Android takes a new duration, counted from the start, only when a paused recorder resumes. */
+function limitDuration(recorder: NativeRecorder, timeoutMs: number | null): void {
+  if (!recorder.isRecording) return;
+  const forDuration = recorder.currentTime + (timeoutMs ?? MAX_RECORDING_DURATION_MS) / 1000;
+  recorder.pause();
+  recorder.record({ forDuration });
+}
+
 function monitorRecorder(recorder: NativeRecorder): Recording {
+  const stagedUri = recorder.uri;
   let failure: Error | null = null;
   // Android keeps `isRecording` true after an error, and reports none for a full disk.
   const subscription = recorder.addListener('recordingStatusUpdate', ({ hasError, error }) => {
@@ -65,10 +70,17 @@ function monitorRecorder(recorder: NativeRecorder): Recording {
         isInterrupted: !isRecording || !recorder.isRecording,
       };
     },
+    setCaptureTimeout: CAN_RECORD_IN_BACKGROUND
+      ? (timeoutMs) => limitDuration(recorder, timeoutMs)
+      : undefined,
     async stop() {
       clearInterval(spaceTimer);
       subscription.remove();
+      const { uri } = recorder;
       await recorder.stop().finally(() => releaseRecorder(recorder));
+      // A media-services reset prepared another file, which holds no audio.
+      const unusedFile = uri && uri !== stagedUri ? new File(uri) : null;
+      if (unusedFile?.exists) unusedFile.delete();
     },
   };
 }
@@ -80,9 +92,10 @@ export const expoAudioRecorder: AudioRecorder = {
 
   async startRecording(path) {
     await configureAudioSession('recording');
-    const recorder = createNativeRecorder(path);
+    const recorder = createNativeRecorder();
     try {
       await recorder.prepareToRecordAsync();
+      registerStagedRecording(path, recorder.uri!);
       recorder.record();
     } catch (error) {
       await releaseRecorder(recorder);
@@ -91,17 +104,6 @@ export const expoAudioRecorder: AudioRecorder = {
     return monitorRecorder(recorder);
   },
 
-  async collectRecording(path) {
-    // expo-audio records only into this directory.
-    const directoryName = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
-    const staged = new File(
-      Paths.document,
-      directoryName,
-      `${getBaseName(path)}.${FILE_EXTENSION}`,
-    );
-    if (!staged.exists) return;
-    const target = new File(resolveFileUrl(path));
-    if (!target.exists) target.create({ intermediates: true });
-    await staged.move(target, { overwrite: true });
-  },
+  collectRecording,
+  listStagedPaths,
 };
