@@ -1,13 +1,18 @@
 import type { CloudDrive, UploadCheckpoint } from '../../cloud/CloudDrive';
 import type { JobContext, Transfer } from '../../cloud/transfers/TransferQueue';
 import type { Document } from '../../domain/entities';
+import { AbortError } from '../../domain/task';
 import type { CloudProvider } from '../../platform/CloudPlatform';
 import { UserFacingError } from '../../ui/describeError';
 import { importPdf, type ImportServices } from '../import/importPdf';
 import { discardOnFailure, exportDocument, type ExportServices } from '../share/exportDocument';
 import type { ExportOptions } from '../share/exportOptions';
 
-export type TransferServices = ImportServices & ExportServices;
+export type TransferServices = ImportServices &
+  ExportServices & {
+    /** Resolves to true when the user wants a second copy of `existing`. */
+    confirmDuplicate(existing: Document): Promise<boolean>;
+  };
 
 interface BaseJob {
   readonly provider: CloudProvider;
@@ -36,6 +41,7 @@ export interface TransferResult {
   readonly name: string;
   /** The document that a download created. */
   readonly document?: Document;
+  readonly folderName?: string;
 }
 
 export type CloudTransfer = Transfer<TransferJob, TransferResult>;
@@ -48,15 +54,18 @@ export async function runDownload(
 ): Promise<TransferResult> {
   const { storage } = services;
   const file = await storage.files.createTemporaryFile('pdf');
-  await discardOnFailure(storage, file, () =>
-    drive.downloadFile(job.remoteFileId, file.path, context),
-  );
+  await discardOnFailure(storage, file, async () => {
+    await drive.downloadFile(job.remoteFileId, file.path, context);
+    const existing = await storage.library.findDuplicatePdf(file);
+    if (existing && !(await services.confirmDuplicate(existing))) throw new AbortError();
+  });
   const document = await importPdf(
     services,
     { file, name: job.name, folderId: job.libraryFolderId },
     context.signal,
   );
-  return { name: document.name, document };
+  const folderName = await storage.library.getFolderName(document.folderId);
+  return { name: document.name, document, folderName };
 }
 
 export async function runUpload(

@@ -1,5 +1,7 @@
 import { isTransferActive } from '../../cloud/transfers/TransferQueue';
+import type { Document } from '../../domain/entities';
 import { showError, showToast } from '../../ui';
+import { promptForDuplicates } from '../import/promptForDuplicates';
 import { openDocument } from '../library/libraryRoutes';
 import { useServices, type Services } from '../shell/ServicesContext';
 import { describeCloudError, PROVIDER_NAMES } from './cloudMessages';
@@ -15,9 +17,9 @@ function announceTransfer({ job, state }: CloudTransfer, store: CloudStore): voi
     showToast(`The ${job.direction} failed. ${reason}`, { tone: 'error' });
   }
   if (state.status !== 'completed' || store.queue.transfers.some(isTransferActive)) return;
-  const { name, document } = state.result;
+  const { name, document, folderName } = state.result;
   if (document) {
-    showToast(`Downloaded “${name}”`, {
+    showToast(`Downloaded “${name}” to ${folderName}`, {
       action: { label: 'Open', onPress: () => openDocument(document) },
     });
   } else {
@@ -25,15 +27,24 @@ function announceTransfer({ job, state }: CloudTransfer, store: CloudStore): voi
   }
 }
 
+async function confirmDuplicate(existing: Document): Promise<boolean> {
+  const choice = await promptForDuplicates([{ existing }]);
+  if (choice === 'open') openDocument(existing);
+  return choice === 'keep';
+}
+
 /** The first call creates the store, so start-up does no cloud work. */
 export function useCloudStore(): CloudStore {
   const services = useServices();
   const existingStore = storesByServices.get(services);
   if (existingStore) return existingStore;
-  const store: CloudStore = new CloudStore(services, {
-    onSettled: (transfer) => announceTransfer(transfer, store),
-    onSaveError: (error) => showError(error, 'Couldn’t save the list of transfers'),
-  });
+  const store: CloudStore = new CloudStore(
+    { ...services, confirmDuplicate },
+    {
+      onSettled: (transfer) => announceTransfer(transfer, store),
+      onSaveError: (error) => showError(error, 'Couldn’t save the list of transfers'),
+    },
+  );
   storesByServices.set(services, store);
   return store;
 }
