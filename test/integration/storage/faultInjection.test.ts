@@ -16,6 +16,7 @@ import {
   buildStroke,
   sampleFileInspector,
 } from '../../fixtures/sampleLibrary';
+import { BACKUP_OPTIONS } from '../../support/backup';
 import { buildPagePlan, describeLibrary, getEntryRef } from '../../support/libraryState';
 import { createTestStorage, writeTemporaryFile } from '../../support/testStorage';
 
@@ -33,7 +34,7 @@ vi.useFakeTimers({ toFake: ['Date'] });
 const template = await createTestStorage();
 const sample = await addSampleLibrary(template);
 const { notebook, notebookPages, pdf, pdfPages, clip, work, biology, oldFolder } = sample;
-await template.storage.backups.writeBackup('backup.zip');
+await template.storage.backups.writeBackup('backup.zip', BACKUP_OPTIONS);
 await template.storage.updateSnapshot();
 // Both documents now differ from the backup and the snapshot.
 const stroke = buildStroke(notebookPages[0].id, { zIndex: 5 });
@@ -102,7 +103,7 @@ const OPERATIONS: Record<
       buildPagePlan([pdf, sample.draftPdf], [[0, 1, 2], [0]], 'Merged'),
       await writeFile(storage, services, 'pdf'),
     ),
-  'restore from backup': ({ backups }) => backups.restoreBackup('backup.zip'),
+  'restore from backup': ({ backups }) => backups.restoreBackup('backup.zip', BACKUP_OPTIONS),
 };
 
 function createEmptyDevice(): Device {
