@@ -10,7 +10,7 @@ import { PlayerStore } from '../../src/features/audio/review/PlayerStore';
 import type { PlaybackListener } from '../../src/platform/audio';
 import { SaveStatus } from '../../src/storage/SaveStatus';
 import { buildStrokeThrough } from '../fixtures/ink';
-import { buildPaperPages } from '../fixtures/sampleLibrary';
+import { buildPaperPages, buildStroke } from '../fixtures/sampleLibrary';
 import { createTestStorage } from '../support/testStorage';
 
 const timeline = new ClipTimeline(
