@@ -1,3 +1,4 @@
+import type { Rect } from '../domain/geometry';
 import type { PageGeometry } from '../domain/pageGeometry';
 import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../domain/pdfContent';
 import type { TextLayout } from '../domain/text/textLayout';
@@ -17,12 +18,16 @@ export interface PdfDocument {
   readonly source: PdfSource;
   /** Rejects if the file does not open. */
   getFormInfo(): Promise<FormInfo>;
+  /** The files that are attached to the document, not to a page. */
+  getAttachmentNames(): Promise<string[]>;
   /** Ranges are cut at the last page. A page that cannot be loaded has the size of US Letter. */
   getPageGeometries(
     startIndex: number,
     count: number,
     options?: RequestOptions,
   ): Promise<PageGeometry[]>;
+  /** Disjoint rectangles, in page points, where the page's background is dark. */
+  getDarkRegions(pageIndex: number, options?: RequestOptions): Promise<Rect[]>;
   renderTile(request: TileRequest, options?: RequestOptions): Promise<EncodedImage>;
   /** Renders the whole page as displayed, with its rotation, as JPEG or PNG. */
   renderThumbnail(

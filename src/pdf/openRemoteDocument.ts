@@ -34,8 +34,10 @@ export async function openRemoteDocument(
     pageCount: info.pageCount,
     source: { path, password: info.acceptedPassword },
     getFormInfo: () => infoRequest,
+    getAttachmentNames: () => callMethod('getAttachmentNames', null),
     getPageGeometries: (startIndex, count, options) =>
       callMethod('getPageGeometries', { startIndex, count }, options),
+    getDarkRegions: (pageIndex, options) => callMethod('getDarkRegions', { pageIndex }, options),
     renderTile: (request, options) => callMethod('renderTile', request, options),
     renderThumbnail: (pageIndex, maxSidePx, options) =>
       callMethod('renderThumbnail', { pageIndex, maxSidePx }, options),

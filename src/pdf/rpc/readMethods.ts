@@ -1,3 +1,4 @@
+import type { Rect } from '../../domain/geometry';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../../domain/pdfContent';
 import type { TextLayout } from '../../domain/text/textLayout';
@@ -18,9 +19,11 @@ export interface PageRange {
 
 export interface ReadMethods {
   getInfo(parameters: null): DocumentInfo;
+  getAttachmentNames(parameters: null): string[];
   /** Works for one time slice, and returns true once the whole tree is loaded. */
   preloadPageTree(parameters: null): boolean;
   getPageGeometries(parameters: PageRange): PageGeometry[];
+  getDarkRegions(parameters: { pageIndex: number }): Promise<Rect[]>;
   renderTile(parameters: TileRequest): Promise<EncodedImage>;
   renderThumbnail(parameters: { pageIndex: number; maxSidePx: number }): Promise<EncodedImage>;
   getPageTexts(parameters: PageRange): string[];

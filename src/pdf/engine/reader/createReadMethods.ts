@@ -4,12 +4,18 @@ import type { DocumentInfo, ReadMethods } from '../../rpc/readMethods';
 import { PdfError, type EncodedImage } from '../../rpc/types';
 import { listPageIndexes } from '../listPageIndexes';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';
+import { renderWithFreeText, type TextLayoutProvider } from '../rendering/freeTextAppearances';
 import { readEmbeddedAnnotations } from './embeddedAnnotations';
 import { readLinks, readOutline, readPageLabels } from './navigation';
 import { DEFAULT_FRAME } from './PageFrames';
-import { checkPageSize, exceedsPageSizeLimit, type PageLoader } from './PageLoader';
+import {
+  checkPageSize,
+  exceedsPageSizeLimit,
+  type LoadedPage,
+  type PageLoader,
+} from './PageLoader';
 import { readPageText, readTextLayout } from './pageText';
-import { renderThumbnail, renderTile, type Bitmap } from './renderPage';
+import { readDarkRegions, renderThumbnail, renderTile, type Bitmap } from './renderPage';
 
 export type ImageEncoder = (bitmap: Bitmap) => Promise<EncodedImage>;
 
@@ -18,6 +24,14 @@ function countSignatures({ pdfium: { api }, handle }: PdfiumFile): number {
     api.FPDF_GetSignatureObject(handle, index),
   );
   return fields.filter((field) => api.FPDFSignatureObj_GetContents(field, 0, 0) > 0).length;
+}
+
+function readAttachmentNames({ pdfium, handle }: PdfiumFile): string[] {
+  const { api } = pdfium;
+  return Array.from({ length: api.FPDFDoc_GetAttachmentCount(handle) }, (_, index) => {
+    const attachment = api.FPDFDoc_GetAttachment(handle, index);
+    return pdfium.readString((...buffer) => api.FPDFAttachment_GetName(attachment, ...buffer));
+  });
 }
 
 function readInfo({ file, frames, source }: PageLoader): DocumentInfo {
@@ -40,10 +54,20 @@ function readInfo({ file, frames, source }: PageLoader): DocumentInfo {
   return { pageCount, signatureCount, hasForm, acceptedPassword, bufferedSizeBytes };
 }
 
-export function createReadMethods(loader: PageLoader, encodeImage: ImageEncoder): ReadMethods {
+export function createReadMethods(
+  loader: PageLoader,
+  encodeImage: ImageEncoder,
+  layoutText: TextLayoutProvider,
+): ReadMethods {
   const { pageCount } = loader.file;
+  const renderOnce = <Result>(
+    pageIndex: number,
+    render: (page: LoadedPage) => Result | Promise<Result>,
+  ): Promise<Result> =>
+    renderWithFreeText((visitor) => loader.visitPage(pageIndex, visitor), layoutText, render);
   return {
     getInfo: () => readInfo(loader),
+    getAttachmentNames: () => readAttachmentNames(loader.file),
     preloadPageTree: () => loader.frames.preloadFrames(),
     getPageGeometries: (range) =>
       // Starting at the last page reads the whole range as one batch.
@@ -52,9 +76,15 @@ export function createReadMethods(loader: PageLoader, encodeImage: ImageEncoder)
         .map((pageIndex) => loader.frames.getFrame(pageIndex) ?? DEFAULT_FRAME)
         .map((frame) => getFrameGeometry(exceedsPageSizeLimit(frame) ? DEFAULT_FRAME : frame))
         .reverse(),
-    renderTile: (request) => encodeImage(renderTile(loader.getPage(request.pageIndex), request)),
+    renderTile: (request) =>
+      renderWithFreeText(
+        (visitor) => visitor(loader.getPage(request.pageIndex)),
+        layoutText,
+        (page: LoadedPage) => encodeImage(renderTile(page, request)),
+      ),
     renderThumbnail: ({ pageIndex, maxSidePx }) =>
-      encodeImage(loader.visitPage(pageIndex, (page) => renderThumbnail(page, maxSidePx))),
+      renderOnce(pageIndex, (page) => encodeImage(renderThumbnail(page, maxSidePx))),
+    getDarkRegions: ({ pageIndex }) => renderOnce(pageIndex, readDarkRegions),
     getPageTexts: (range) =>
       listPageIndexes(range, pageCount).map((index) => loader.visitPage(index, readPageText)),
     getTextLayout: ({ pageIndex }) => loader.visitPage(pageIndex, readTextLayout),
