@@ -37,6 +37,7 @@ interface SessionEntry {
 export class PdfSessions {
   sessionCount = 0;
   private readonly entries = new Set<SessionEntry>();
+  private readonly openListeners = new Set<() => void>();
 
   constructor(
     private readonly storage: Storage,
@@ -67,10 +68,25 @@ export class PdfSessions {
     try {
       sharedPdf = await entry.sharedPdf;
       entry.password = sharedPdf?.source.password ?? null;
+      for (const listener of this.openListeners) listener();
       return sharedPdf && { ...sharedPdf, release };
     } finally {
       if (sharedPdf === null) release();
     }
+  }
+
+  /** Resolves once the document is unlocked. It never asks for the password itself. */
+  waitForPassword(documentId: string): Promise<string> {
+    return new Promise((resolve) => {
+      const checkPassword = (): void => {
+        const password = this.findPassword(documentId);
+        if (password === null) return;
+        this.openListeners.delete(checkPassword);
+        resolve(password);
+      };
+      this.openListeners.add(checkPassword);
+      checkPassword();
+    });
   }
 
   private acquireEntry(document: Document): SessionEntry {
