@@ -1,8 +1,9 @@
 import { AbortError } from '../../../domain/task';
 import { isEngineFailure, type Rpc } from '../../rpc/createRpc';
+import { getOnlyPageIndex } from '../../rpc/getOnlyPageIndex';
 import type { ReadRequest } from '../../rpc/protocol';
 import type { DocumentInfo, PageRange, ReadCall } from '../../rpc/readMethods';
-import { PdfError } from '../../rpc/types';
+import { hasPdfErrorCode, PdfError } from '../../rpc/types';
 import { listPageIndexes } from '../listPageIndexes';
 import type { ReadingService } from '../reader/ReadingService';
 import {
@@ -30,6 +31,8 @@ interface DocumentState {
   info?: DocumentInfo;
   isPageTreeLoaded?: boolean;
   hasRenderedTile?: boolean;
+  /** Also for the requests that were already queued when the page failed. */
+  oversizedPageIndexes?: readonly number[];
   /** Consecutive crashes and timeouts by method and page. After two, further calls fail at once. */
   readonly failureCounts: Map<string, number>;
 }
@@ -113,11 +116,6 @@ export class ReadScheduler {
     await Promise.all(this.queues.filter((queue) => queue.hasWorker).map(closeInWorker));
   }
 
-  /** Resolves once all reading workers have stopped. Requests wait until `resumption` resolves. */
-  async suspendUntil(resumption: Promise<void>): Promise<void> {
-    await Promise.all(this.queues.map((queue) => queue.suspendUntil(resumption)));
-  }
-
   /** Tiles still render meanwhile. */
   pauseBackgroundWork(resumption: Promise<unknown>): void {
     for (const queue of this.backgroundQueues) queue.pauseUntil(resumption);
@@ -130,9 +128,20 @@ export class ReadScheduler {
     wrapCall = (sendCall: () => Promise<unknown>): Promise<unknown> => sendCall(),
   ): Promise<unknown> {
     const sendCall = (rpc: Rpc<ReadingService>): Promise<unknown> => {
+      const state = this.documents.get(document.documentId);
       // A worker would open a closed document again and never release it.
-      if (!this.documents.has(document.documentId)) throw new AbortError();
-      return wrapCall(() => rpc.readDocument(document, call, queue !== this.renderQueue));
+      if (!state) throw new AbortError();
+      const oversizedPageIndexes =
+        state.oversizedPageIndexes ?? document.oversizedPageIndexes ?? [];
+      return wrapCall(() =>
+        rpc.readDocument({ ...document, oversizedPageIndexes }, call, queue !== this.renderQueue),
+      ).catch((error: unknown) => {
+        const pageIndex = getOnlyPageIndex(call);
+        if (pageIndex !== null && hasPdfErrorCode(error, 'STREAM_TOO_LARGE')) {
+          state.oversizedPageIndexes = [...new Set([...oversizedPageIndexes, pageIndex])];
+        }
+        throw error;
+      });
     };
     return queue.runCall(sendCall, {
       timeoutMs: BASE_TIMEOUT_MS + Math.round(document.sizeBytes / MIN_READ_RATE_BYTES_PER_MS),
