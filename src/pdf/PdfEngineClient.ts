@@ -11,7 +11,7 @@ import type { PdfDocument } from './PdfDocument';
 import type { PdfEngine, ServiceCallOptions, WriteOptions } from './PdfEngine';
 import type { Rpc } from './rpc/createRpc';
 import type { DocumentDescriptor, EngineApi } from './rpc/protocol';
-import type { ReadCall } from './rpc/readMethods';
+import { getOnlyPageIndex } from './rpc/getOnlyPageIndex';
 import type { MethodName, MethodTypes, ServiceName } from './rpc/services';
 import { hasPdfErrorCode, type PdfSource, type RequestPriority } from './rpc/types';
 import type { PagePlanJob, WriteJob } from './rpc/writeJob';
@@ -22,13 +22,6 @@ import { verifyAllPages } from './verifyAllPages';
 interface DocumentLease {
   getDescriptor(): Promise<DocumentDescriptor>;
   release(): void;
-}
-
-/** Null unless `call` concerns exactly one page. */
-function getOnlyPageIndex({ parameters }: ReadCall): number | null {
-  if (parameters === null) return null;
-  if ('pageIndex' in parameters) return parameters.pageIndex;
-  return parameters.count === 1 ? parameters.startIndex : null;
 }
 
 /**

@@ -27,6 +27,7 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
   const readScheduler = new ReadScheduler(
     runtime.getWorkerFactory('reading'),
     runtime.backgroundWorkerCount,
+    workerHost,
   );
 
   const api: EngineApi = {
