@@ -17,7 +17,7 @@ import { drawAnnotationObject } from './annotationDrawing';
 import { AnnotationLayer, CommentBadgeLayer } from './AnnotationLayer';
 import { AnnotationMenu } from './AnnotationMenu';
 import type { AnnotationStore } from './AnnotationStore';
-import { isAnnotation, isTextMarkupType } from './annotationTypes';
+import { isAnnotation, isIconAnnotation, isTextMarkupType } from './annotationTypes';
 import { hasHiddenText, type CommentCache } from './CommentCache';
 import { CommentPopover } from './CommentPopover';
 import { MarkTapCycle } from './MarkTapCycle';
@@ -49,7 +49,7 @@ export class AnnotationExtension implements CanvasExtension {
     return viewport.listPageIndexes().flatMap((pageIndex) =>
       (model.contents.getContent(model.pages[pageIndex].id)?.objects ?? [])
         .filter(isAnnotation)
-        .filter(({ type }) => type === 'sticky' || type === 'handwrittenInsert')
+        .filter(isIconAnnotation)
         .map((annotation) => ({
           pageIndex,
           rect: inflateRect(
@@ -63,6 +63,7 @@ export class AnnotationExtension implements CanvasExtension {
 
   handleTap(pointer: PagePointer): boolean {
     const { activeTool } = this.annotations.editor.tools;
+    if (activeTool === 'review') return this.tapCycle.handleIconTap(pointer);
     return (
       (activeTool === 'read' || isTextMarkupType(activeTool)) && this.tapCycle.handleTap(pointer)
     );

@@ -4,6 +4,7 @@ import type { InkPath } from '../../domain/ink/inkPath';
 import type { OrientedRect } from '../../domain/pageGeometry';
 import type { Annotation, Stroke, TextMarkupType } from '../../domain/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
+import { SETTINGS } from '../../domain/settings';
 import type { Unsubscribe } from '../../domain/task';
 import { unwrapLines } from '../../domain/text/textSearch';
 import type { SettingsRepository } from '../../storage/api/records';
@@ -22,7 +23,6 @@ type TypeFields<Item = Annotation> = Item extends Annotation
   ? Omit<Item, Exclude<keyof Annotation, 'type'>>
   : never;
 
-const COLORS_SETTING_KEY = 'annotationColors';
 const [BLACK, BLUE, RED] = INK_COLORS.pen;
 const [YELLOW, GREEN] = INK_COLORS.marker;
 const DEFAULT_COLORS: Record<AnnotationType, Palette[number]> = {
@@ -44,7 +44,6 @@ function isStorable({ type, noteText }: Annotation): boolean {
 export class AnnotationStore {
   /** Other apps' marks, on one page, that are framed instead of an annotation. */
   activeComments: readonly EmbeddedAnnotation[] = [];
-  private lastColors: Partial<Record<AnnotationType, string>>;
   /** An annotation that cannot be moved. A movable one is active by being `editor.selection`. */
   private activeRef: AnnotationRef | null = null;
   private noteEdit: { readonly annotation: Annotation; readonly mergeKey: string } | null = null;
@@ -53,11 +52,9 @@ export class AnnotationStore {
     readonly editor: Editor,
     private readonly settings: SettingsRepository,
   ) {
-    this.lastColors = settings.getSetting(COLORS_SETTING_KEY, {});
-    makeAutoObservable<this, 'settings' | 'lastColors' | 'activeRef' | 'noteEdit'>(this, {
+    makeAutoObservable<this, 'settings' | 'activeRef' | 'noteEdit'>(this, {
       editor: false,
       settings: false,
-      lastColors: observableRef,
       activeComments: observableRef,
       activeRef: observableRef,
       noteEdit: observableRef,
@@ -86,12 +83,12 @@ export class AnnotationStore {
   }
 
   getLastColor(type: AnnotationType): string {
-    return this.lastColors[type] ?? DEFAULT_COLORS[type].color;
+    return this.settings.getSetting(SETTINGS.annotationColors)[type] ?? DEFAULT_COLORS[type].color;
   }
 
   setLastColor(type: AnnotationType, color: string): void {
-    this.lastColors = { ...this.lastColors, [type]: color };
-    this.settings.saveSetting(COLORS_SETTING_KEY, this.lastColors).catch(this.editor.reportError);
+    const colors = { ...this.settings.getSetting(SETTINGS.annotationColors), [type]: color };
+    this.settings.saveSetting(SETTINGS.annotationColors, colors).catch(this.editor.reportError);
   }
 
   getTypePalette(type: AnnotationType): Palette {

@@ -1,8 +1,10 @@
 import type { PagePointer } from '../../canvas/CanvasExtension';
 import type { AnnotationStore } from './AnnotationStore';
-import { isTextMarkupType } from './annotationTypes';
+import { isIconAnnotation, isTextMarkupType } from './annotationTypes';
 import type { CommentCache } from './CommentCache';
 import { listTappedMarks } from './listTappedMarks';
+
+type Tap = Pick<PagePointer, 'pageId' | 'pageIndex' | 'point' | 'scale'>;
 
 /**
  * Repeated taps on overlapping marks activate one at a time, from the top: the user's annotations,
@@ -20,8 +22,17 @@ export class MarkTapCycle {
     this.lastTappedId = null;
   }
 
+  /** Activates only a sticky note or a marker, and returns false for a tap on anything else. */
+  handleIconTap(pointer: Tap): boolean {
+    const content = this.store.editor.model.contents.getContent(pointer.pageId);
+    const icon =
+      content && listTappedMarks(content, [], pointer).annotations.find(isIconAnnotation);
+    this.store.activateAnnotation(icon ?? null);
+    return icon !== undefined;
+  }
+
   /** Returns false for a tap that other extensions may handle. */
-  handleTap(pointer: Pick<PagePointer, 'pageId' | 'pageIndex' | 'point' | 'scale'>): boolean {
+  handleTap(pointer: Tap): boolean {
     const { store } = this;
     const { activeAnnotation, activeComments, hasActiveMark } = store;
     const content = store.editor.model.contents.getContent(pointer.pageId);

@@ -23,6 +23,10 @@ export function isTextMarkupType(name: string): name is TextMarkupType {
   return TEXT_MARKUP_TYPES.some((type) => type === name);
 }
 
+export function isIconAnnotation({ type }: Annotation): boolean {
+  return type === 'sticky' || type === 'handwrittenInsert';
+}
+
 export function isAnnotation(item: PageItem): item is Annotation {
   return item.kind === 'annotation';
 }
