@@ -4,6 +4,8 @@ const APPLICATION_ID = process.env.APPLICATION_ID || 'app.pdfnotetaking';
 const BOX_CLIENT_ID = process.env.EXPO_PUBLIC_BOX_CLIENT_ID;
 /** Set per platform, because expo-sharing's plugin needs the top-level scheme to be one string. */
 const BOX_SCHEME = BOX_CLIENT_ID ? `boxsdk-${BOX_CLIENT_ID}` : undefined;
+/** App Store Connect issues one when it judges the app's use of AES not to be exempt. */
+const EXPORT_COMPLIANCE_CODE = process.env.EXPORT_COMPLIANCE_CODE || undefined;
 /** Mail and chat apps often label a PDF as octet-stream. */
 const INCOMING_MIME_TYPES = ['application/pdf', 'application/x-pdf', 'application/octet-stream'];
 
@@ -20,7 +22,9 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     scheme: BOX_SCHEME,
     supportsTablet: true,
+    config: { usesNonExemptEncryption: EXPORT_COMPLIANCE_CODE !== undefined },
     infoPlist: {
+      ITSEncryptionExportComplianceCode: EXPORT_COMPLIANCE_CODE,
       CFBundleDocumentTypes: [
         {
           CFBundleTypeName: 'PDF document',
@@ -43,6 +47,7 @@ const config: ExpoConfig = {
     },
     blockedPermissions: [
       'ACCESS_WIFI_STATE',
+      'CAMERA',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
       'VIBRATE',
@@ -65,7 +70,14 @@ const config: ExpoConfig = {
         enableBackgroundPlayback: false,
       },
     ],
-    ['expo-image-picker', { photosPermission: false, cameraPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        // App Store Connect requires both texts, because the picker links both permission requests.
+        photosPermission: 'Choose photos to put on your pages.',
+        cameraPermission: 'Take photos to put on your pages.',
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-sharing',
@@ -87,6 +99,8 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withAndroidBackupRules',
+    './plugins/withEngineBackupExclusion',
+    './plugins/withHistoryIntentReset',
   ],
 };
 

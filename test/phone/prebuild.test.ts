@@ -10,6 +10,8 @@ const { XML } = createRequire(import.meta.url)('expo/config-plugins');
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'phone-prebuild-'));
 const readAndroidXml = (filePath: string) =>
   XML.readXMLAsync({ path: path.join(projectDirectory, 'android/app/src/main', filePath) });
+const readProjectFile = (pattern: string) =>
+  readFileSync(globSync(path.join(projectDirectory, pattern))[0], 'utf8');
 const listAttribute = (elements, name: string): string[] =>
   elements.map((element) => element.$[`android:${name}`]);
 
@@ -33,16 +35,29 @@ describe('the iOS project', () => {
   const readInfo = () =>
     plist.parse(readFileSync(path.join(projectDirectory, 'ios/PdfNoteTaking/Info.plist'), 'utf8'));
 
-  it('asks only for the microphone in a release build', () => {
+  it('describes exactly the permissions whose request APIs a release build links', () => {
     const usageKeys = Object.keys(readInfo()).filter((key) => key.endsWith('UsageDescription'));
     expect(usageKeys.sort()).toEqual([
+      'NSCameraUsageDescription',
       'NSLocalNetworkUsageDescription',
       'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
-    // The first key belongs to the development client, and a build phase removes it.
+    // The local network key belongs to the development client, and a build phase removes it.
     const projectPath = path.join(projectDirectory, 'ios/PdfNoteTaking.xcodeproj/project.pbxproj');
     expect(readFileSync(projectPath, 'utf8')).toContain('Strip Local Network Keys for Release');
     expect(readInfo().UIBackgroundModes).toBeUndefined();
+  });
+
+  it('declares its export compliance', () => {
+    expect(readInfo().ITSAppUsesNonExemptEncryption).toBe(false);
+    expect(readInfo()).not.toHaveProperty('ITSEncryptionExportComplianceCode');
+  });
+
+  it('excludes the engine directory from backups at launch', () => {
+    expect(readProjectFile('ios/*/AppDelegate.swift')).toMatch(
+      /isExcludedFromBackup = true[^}]*return super.application/,
+    );
   });
 
   it('receives copies of PDFs', () => {
@@ -96,6 +111,20 @@ describe('the Android project', () => {
       'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.RECORD_AUDIO',
     ]);
+  });
+
+  it('discards the intent of a launch from Recents before React Native reads it', () => {
+    expect(readProjectFile('android/**/MainActivity.kt')).toMatch(
+      /FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY[^}]*}[^}]*super.onCreate/,
+    );
+  });
+
+  it('builds expo-print from its patched source, which resumes no continuation twice', () => {
+    const { expo } = JSON.parse(readProjectFile('package.json'));
+    expect(expo.autolinking.android.buildFromSource).toContain('expo-print');
+    expect(
+      readProjectFile('node_modules/expo-print/android/src/**/PrintDocumentAdapter.kt'),
+    ).not.toContain('continuation.resume');
   });
 
   it.each(['VIEW', 'SEND', 'SEND_MULTIPLE'])('accepts PDFs through %s', (action) => {

@@ -17,6 +17,8 @@ async function installAsset(assetId: number, directory: Directory): Promise<File
   const partialFile = new File(directory, `${file.name}.partial`);
   await new File(localUri).copy(partialFile, { overwrite: true });
   await partialFile.move(file, { overwrite: true });
+  // On Android, `downloadAsync` has extracted the asset into the cache.
+  if (new File(localUri).uri.startsWith(Paths.cache.uri)) new File(localUri).delete();
   return file;
 }
 

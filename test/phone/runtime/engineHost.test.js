@@ -54,6 +54,17 @@ it('copies each version once and deletes the previous one', async () => {
   expect(new File(previousUrl).exists).toBe(false);
 });
 
+it('deletes the copy of an asset that expo-asset extracted into the cache', async () => {
+  const localUri = new File(Paths.cache, 'ExponentAsset-extracted').uri;
+  addExternalFile(localUri, Buffer.from('extracted'), 'asset');
+  downloadAsset.mockResolvedValueOnce({ localUri });
+  const { webView } = await mountHost('extracted');
+  expect([new File(webView.props.source.uri).exists, new File(localUri).exists]).toEqual([
+    true,
+    false,
+  ]);
+});
+
 it.each(['error', 'contentProcessDidTerminate', 'renderProcessGone'])(
   'unmounts the WebView and reports the termination on %s',
   async (eventName) => {
