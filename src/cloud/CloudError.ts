@@ -7,11 +7,16 @@ export type CloudErrorCode =
   | 'SIGN_IN_FAILED'
   | 'SCOPE_DENIED'
   | 'FORBIDDEN'
+  | 'ACCESS_RESTRICTED'
+  | 'LOCKED'
   | 'NOT_FOUND'
   | 'NAME_CONFLICT'
   | 'DRIVE_FULL'
+  | 'UPLOAD_LIMIT_REACHED'
   | 'UPLOAD_TOO_LARGE'
   | 'DOWNLOAD_TOO_LARGE'
+  /** The file was replaced during its download. */
+  | 'CONTENT_CHANGED'
   | 'CONTENT_MISMATCH'
   | 'UNEXPECTED_REPLY';
 

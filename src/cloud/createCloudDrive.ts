@@ -57,7 +57,7 @@ export function createCloudDrive(
       return entries.filter((entry) => entry.kind !== 'other');
     },
     downloadFile: (fileId, path, options = {}) =>
-      downloadFile(protocol, context, { fileId, path }, options),
+      downloadFile(protocol, context, { ...options, fileId, path }),
     uploadFile: (request, options = {}) => uploadFile(protocol, context, request, options),
   };
 }

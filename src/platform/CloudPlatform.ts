@@ -8,6 +8,8 @@ export interface AppRegistration {
   /** Only Box, which has no PKCE, needs one. */
   readonly clientSecret?: string;
   readonly redirectUri: string;
+  /** The app's own URI, where `redirectUri` is an HTTPS address that forwards to it. */
+  readonly returnUri?: string;
 }
 
 /** Keys match `[\w.-]+`. Values are ASCII, of any length. */
@@ -23,10 +25,8 @@ export interface NetworkMonitor {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
-interface AuthorizationRequest {
+interface AuthorizationRequest extends Omit<AppRegistration, 'clientSecret'> {
   readonly authorizationUrl: string;
-  readonly clientId: string;
-  readonly redirectUri: string;
   readonly scopes: readonly string[];
   readonly usesPkce: boolean;
   readonly extraParameters?: Readonly<Record<string, string>>;

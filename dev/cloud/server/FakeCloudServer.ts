@@ -7,7 +7,7 @@ import type { AddressInfo } from 'node:net';
 import type { CloudProvider } from '../../../src/platform/CloudPlatform';
 import { createFakeRegistrations } from '../fakeCloudAddress';
 import { fakeBox } from './fakeBox';
-import { FakeDrive, RefusalError } from './FakeDrive';
+import { FakeDrive, RequestRejectedError } from './FakeDrive';
 import { fakeDropbox } from './fakeDropbox';
 import { fakeGoogleDrive } from './fakeGoogleDrive';
 import { FakeOAuth } from './FakeOAuth';
@@ -54,9 +54,11 @@ export class FakeCloudServer {
     this.oauth[provider] = new FakeOAuth(fake.oauthRules, createFakeRegistrations('')[provider]);
     const app = new Hono();
     app.onError((error, context) =>
-      fake.formatRefusal(
+      fake.formatRejection(
         context,
-        error instanceof RefusalError ? error : new RefusalError('badRequest', error.message),
+        error instanceof RequestRejectedError
+          ? error
+          : new RequestRejectedError('badRequest', error.message),
       ),
     );
     this.oauth[provider].addRoutes(app);

@@ -9,6 +9,8 @@ export interface FakeItem {
   /** In the provider's own format. Undefined for a folder. */
   readonly contentHash: string | undefined;
   readonly modifiedAt: string;
+  /** Belongs to a team or another person. Each provider asks more of a request for such an item. */
+  readonly isShared: boolean;
 }
 
 export interface FakeUploadSession {
@@ -24,21 +26,21 @@ export interface FakeUploadSession {
 
 export type ConflictMode = 'fail' | 'replace' | 'rename' | 'duplicate';
 
-/** The refusals that all providers have. Each reports them in its own format. */
-type Refusal =
+/** The rejections that all providers have. Each reports them in its own format. */
+type RejectionReason =
   'unauthorized' | 'notFound' | 'conflict' | 'quota' | 'invalidName' | 'badRequest' | 'throttled';
 
-export class RefusalError extends Error {
+export class RequestRejectedError extends Error {
   constructor(
-    readonly refusal: Refusal,
-    message: string = refusal,
+    readonly reason: RejectionReason,
+    message: string = reason,
   ) {
     super(message);
   }
 }
 
 export function assertRequest(condition: unknown, message: string): asserts condition {
-  if (!condition) throw new RefusalError('badRequest', message);
+  if (!condition) throw new RequestRejectedError('badRequest', message);
 }
 
 export interface DriveRules {
@@ -52,6 +54,8 @@ export interface DriveRules {
 export class FakeDrive {
   readonly rootId: string;
   freeBytes = Infinity;
+  /** Only OneDrive distinguishes them: a work account's URLs are not pre-authenticated. */
+  accountType: 'personal' | 'work' = 'personal';
   private readonly items = new Map<string, FakeItem>();
   private readonly sessions = new Map<string, FakeUploadSession>();
   private nextItemNumber = 1000;
@@ -61,33 +65,49 @@ export class FakeDrive {
   }
 
   /** Adds an item without any check, as test data. */
-  addItem(parentId: string, name: string, content: Buffer | null): FakeItem {
+  addItem(
+    parentId: string,
+    name: string,
+    content: Buffer | null,
+    isShared = this.isSharedItem(parentId),
+  ): FakeItem {
     const id = `${this.rules.idPrefix}${this.nextItemNumber++}`;
     const contentHash = content ? this.rules.computeHash(content) : undefined;
     const modifiedAt = new Date().toISOString().replace(/\.\d+/, '');
-    const item = { id, parentId, name, content, contentHash, modifiedAt };
+    const item = { id, parentId, name, content, contentHash, modifiedAt, isShared };
     this.items.set(id, item);
     return item;
   }
 
+  /** Stores a new version under the same ID. */
+  replaceContent(id: string, content: Buffer): void {
+    const contentHash = this.rules.computeHash(content);
+    this.items.set(id, { ...this.getFile(id), content, contentHash });
+  }
+
+  isSharedItem(id: string): boolean {
+    return this.items.get(id)?.isShared ?? false;
+  }
+
   getFile(id: string): FakeItem & { content: Buffer } {
     const item = this.items.get(id);
-    if (!item?.content) throw new RefusalError('notFound');
+    if (!item?.content) throw new RequestRejectedError('notFound');
     return { ...item, content: item.content };
   }
 
   listChildren(parentId: string): FakeItem[] {
     if (parentId !== this.rootId && this.items.get(parentId)?.content !== null) {
-      throw new RefusalError('notFound');
+      throw new RequestRejectedError('notFound');
     }
     return [...this.items.values()].filter((item) => item.parentId === parentId);
   }
 
-  /** Throws the refusal that storing this file would meet. */
+  /** Throws if storing this file would be rejected. */
   checkUpload(parentId: string, name: string, sizeBytes: number, mode: ConflictMode): void {
-    if (this.rules.invalidNamePattern.test(name)) throw new RefusalError('invalidName');
-    if (this.findChild(parentId, name) && mode === 'fail') throw new RefusalError('conflict');
-    if (sizeBytes > this.freeBytes) throw new RefusalError('quota');
+    if (this.rules.invalidNamePattern.test(name)) throw new RequestRejectedError('invalidName');
+    if (this.findChild(parentId, name) && mode === 'fail')
+      throw new RequestRejectedError('conflict');
+    if (sizeBytes > this.freeBytes) throw new RequestRejectedError('quota');
   }
 
   storeFile(parentId: string, name: string, content: Buffer, mode: ConflictMode): FakeItem {
@@ -121,7 +141,7 @@ export class FakeDrive {
 
   getSession(id: string): FakeUploadSession {
     const session = this.sessions.get(id);
-    if (!session) throw new RefusalError('notFound');
+    if (!session) throw new RequestRejectedError('notFound');
     return session;
   }
 

@@ -1,7 +1,7 @@
 import type { Context, Hono, MiddlewareHandler } from 'hono';
 import { hash, randomUUID } from 'node:crypto';
 import type { AppRegistration } from '../../../src/platform/CloudPlatform';
-import { assertRequest, RefusalError } from './FakeDrive';
+import { assertRequest, RequestRejectedError } from './FakeDrive';
 import { renderConsentPage } from './renderConsentPage';
 
 type Parameters = Partial<Record<string, string>>;
@@ -33,6 +33,7 @@ export class FakeOAuth {
   grantedScope: string | null = null;
   private readonly codes = new Map<string, Grant>();
   private readonly accessTokens = new Map<string, Grant>();
+  private readonly resourceOriginsByToken = new Map<string, string | undefined>();
   private readonly refreshTokens = new Map<string, Grant>();
 
   constructor(
@@ -57,10 +58,16 @@ export class FakeOAuth {
     for (const grant of this.refreshTokens.values()) grant.isRevoked = true;
   }
 
-  getBearerGrant(context: Context): Grant {
+  /** A token is valid for one `resourceOrigin`, which is undefined for the provider's API. */
+  getBearerGrant(context: Context, resourceOrigin?: string): Grant {
     const token = /^Bearer (.+)$/.exec(context.req.header('Authorization') ?? '')?.[1];
     const grant = this.accessTokens.get(token ?? '');
-    if (!grant || grant.isRevoked) throw new RefusalError('unauthorized');
+    if (
+      !grant ||
+      grant.isRevoked ||
+      this.resourceOriginsByToken.get(token ?? '') !== resourceOrigin
+    )
+      throw new RequestRejectedError('unauthorized');
     return grant;
   }
 
@@ -68,7 +75,7 @@ export class FakeOAuth {
     this.getBearerGrant(context);
     if (this.throttledRequestCount === 0) return next();
     this.throttledRequestCount--;
-    throw new RefusalError('throttled');
+    throw new RequestRejectedError('throttled');
   };
 
   addRoutes(app: Hono): void {
@@ -149,20 +156,30 @@ export class FakeOAuth {
     return this.issueTokens(grant, this.rules.isRefreshTokenRequested(grant.authorization));
   }
 
-  private redeemRefreshToken({ refresh_token: token = '' }: Parameters): object | null {
+  private redeemRefreshToken({ refresh_token: token = '', scope = '' }: Parameters): object | null {
     this.refreshCount++;
     const grant = this.refreshTokens.get(token);
     if (!grant || grant.isRevoked) return null;
     if (this.rules.refreshRotation === 'singleUse') this.refreshTokens.delete(token);
-    return this.issueTokens(grant, this.rules.refreshRotation !== 'none');
+    return this.issueTokens(
+      grant,
+      this.rules.refreshRotation !== 'none',
+      /^(.+)\/\.default$/.exec(scope)?.[1],
+    );
   }
 
-  private issueTokens(grant: Grant, includesRefreshToken: boolean): object {
+  private issueTokens(
+    grant: Grant,
+    includesRefreshToken: boolean,
+    resourceOrigin?: string,
+  ): object {
+    const accessToken = issueToken(this.accessTokens, grant);
+    this.resourceOriginsByToken.set(accessToken, resourceOrigin);
     return {
       token_type: 'bearer',
       expires_in: 3600,
       scope: this.grantedScope ?? grant.authorization.scope,
-      access_token: issueToken(this.accessTokens, grant),
+      access_token: accessToken,
       refresh_token: includesRefreshToken ? issueToken(this.refreshTokens, grant) : undefined,
     };
   }

@@ -5,7 +5,7 @@ import {
   type DriveRules,
   type FakeDrive,
   type FakeItem,
-  type RefusalError,
+  type RequestRejectedError,
 } from './FakeDrive';
 import type { FakeOAuth, OAuthRules } from './FakeOAuth';
 
@@ -13,11 +13,11 @@ import type { FakeOAuth, OAuthRules } from './FakeOAuth';
 export interface FakeProvider {
   readonly driveRules: DriveRules;
   readonly oauthRules: OAuthRules;
-  formatRefusal(context: Context, error: RefusalError): Response;
+  formatRejection(context: Context, error: RequestRejectedError): Response;
   addRoutes(app: Hono, drive: FakeDrive, oauth: FakeOAuth): void;
 }
 
-export type RefusalCodes = Record<RefusalError['refusal'], [ContentfulStatusCode, string]>;
+export type RejectionCodes = Record<RequestRejectedError['reason'], [ContentfulStatusCode, string]>;
 
 export async function readBody(context: Context): Promise<Buffer> {
   return Buffer.from(await context.req.arrayBuffer());

@@ -8,7 +8,7 @@ import {
   sendContent,
   slicePage,
   type FakeProvider,
-  type RefusalCodes,
+  type RejectionCodes,
 } from './FakeProvider';
 
 const API_PATH = '/api.box.com/2.0';
@@ -17,7 +17,7 @@ const SESSIONS_PATH = `${UPLOAD_PATH}/files/upload_sessions`;
 const MIN_SESSION_SIZE_BYTES = 20_000_000;
 const PART_SIZE_BYTES = 8 * 1024 * 1024;
 
-const REFUSAL_CODES: RefusalCodes = {
+const REJECTION_CODES: RejectionCodes = {
   unauthorized: [401, 'unauthorized'],
   notFound: [404, 'not_found'],
   conflict: [409, 'item_name_in_use'],
@@ -169,8 +169,8 @@ export const fakeBox: FakeProvider = {
     isRefreshTokenRequested: () => true,
   },
 
-  formatRefusal: (context, { refusal, message }) =>
-    sendError(context, ...REFUSAL_CODES[refusal], message),
+  formatRejection: (context, { reason, message }) =>
+    sendError(context, ...REJECTION_CODES[reason], message),
 
   addRoutes(app, drive, oauth) {
     app.use(`${API_PATH}/*`, oauth.requireBearer).use(`${UPLOAD_PATH}/*`, oauth.requireBearer);

@@ -1,20 +1,28 @@
 import type { files } from 'dropbox';
 import type { Context, Hono } from 'hono';
 import { createHash, hash } from 'node:crypto';
-import { assertRequest, type FakeDrive, type FakeItem, type FakeUploadSession } from './FakeDrive';
+import {
+  assertRequest,
+  RequestRejectedError,
+  type FakeDrive,
+  type FakeItem,
+  type FakeUploadSession,
+} from './FakeDrive';
 import {
   readBody,
   readJson,
   sendContent,
   slicePage,
   type FakeProvider,
-  type RefusalCodes,
+  type RejectionCodes,
 } from './FakeProvider';
 
 const API_PATH = '/api.dropboxapi.com/2';
 const CONTENT_PATH = '/content.dropboxapi.com/2';
 
-const REFUSAL_CODES: RefusalCodes = {
+const ROOT_NAMESPACE_ID = '7001';
+
+const REJECTION_CODES: RejectionCodes = {
   unauthorized: [401, 'expired_access_token'],
   notFound: [409, 'path/not_found'],
   conflict: [409, 'path/conflict/file'],
@@ -54,13 +62,28 @@ function formatItem({
   };
 }
 
+/** A team's items lie outside the member's own namespace, which is the default root. */
+function isReachable(context: Context, isShared: boolean): boolean {
+  const expectedHeader = JSON.stringify({ '.tag': 'root', root: ROOT_NAMESPACE_ID });
+  return !isShared || context.req.header('Dropbox-API-Path-Root') === expectedHeader;
+}
+
+function resolvePath(context: Context, drive: FakeDrive, path: string): string {
+  if (!isReachable(context, drive.isSharedItem(path))) throw new RequestRejectedError('notFound');
+  return path;
+}
+
 function listPage(
+  context: Context,
   drive: FakeDrive,
   path: string,
   offset: number,
   limit: number,
 ): files.ListFolderResult {
-  const { items, nextOffset } = slicePage(drive.listChildren(path), offset, limit);
+  const children = drive
+    .listChildren(path)
+    .filter(({ isShared }) => isReachable(context, isShared));
+  const { items, nextOffset } = slicePage(children, offset, limit);
   return {
     entries: items.map(formatItem),
     cursor: btoa(JSON.stringify([path, nextOffset, limit])),
@@ -127,6 +150,7 @@ function addUploadRoutes(app: Hono, drive: FakeDrive): void {
       }
       drive.appendChunk(session, chunk);
       if (!isFinish) return context.json(null);
+      resolvePath(context, drive, parseCommit(commit).parentId);
       return context.json(
         formatItem(drive.commitSession(Object.assign(session, parseCommit(commit)))),
       );
@@ -160,8 +184,8 @@ export const fakeDropbox: FakeProvider = {
     isRefreshTokenRequested: (authorization) => authorization.token_access_type === 'offline',
   },
 
-  formatRefusal(context, { refusal, message }) {
-    const [status, summary] = REFUSAL_CODES[refusal];
+  formatRejection(context, { reason, message }) {
+    const [status, summary] = REJECTION_CODES[reason];
     return status === 400 ? context.text(message, 400) : context.json(formatError(summary), status);
   },
 
@@ -171,24 +195,34 @@ export const fakeDropbox: FakeProvider = {
       oauth.getBearerGrant(context).isRevoked = true;
       return context.json(null);
     });
+    app.post(`${API_PATH}/users/get_current_account`, (context) =>
+      context.json({
+        root_info: {
+          '.tag': 'user',
+          root_namespace_id: ROOT_NAMESPACE_ID,
+          home_namespace_id: '7002',
+        },
+      }),
+    );
     app.post(`${API_PATH}/files/list_folder`, async (context) => {
       const { path, limit = 500 } = await readJson<files.ListFolderArg>(context);
       assertRequest(path !== '/', 'Specify the root folder as an empty string rather than as "/".');
       assertRequest(limit <= 2000, `limit ${limit} is greater than 2000`);
-      return context.json(listPage(drive, path, 0, limit));
+      return context.json(listPage(context, drive, path, 0, limit));
     });
     app.post(`${API_PATH}/files/list_folder/continue`, async (context) => {
       const { cursor } = await readJson<files.ListFolderContinueArg>(context);
       return context.json(
-        listPage(drive, ...(JSON.parse(atob(cursor)) as [string, number, number])),
+        listPage(context, drive, ...(JSON.parse(atob(cursor)) as [string, number, number])),
       );
     });
     app.post(`${API_PATH}/files/get_metadata`, async (context) => {
       const { path } = await readJson<files.GetMetadataArg>(context);
-      return context.json(formatItem(drive.getFile(path)));
+      return context.json(formatItem(drive.getFile(resolvePath(context, drive, path))));
     });
-    app.post(`${CONTENT_PATH}/files/download`, (context) => {
-      const file = drive.getFile(readArgument<files.DownloadArg>(context).path);
+    app.on(['GET', 'POST'], `${CONTENT_PATH}/files/download`, (context) => {
+      const { path } = readArgument<files.DownloadArg>(context);
+      const file = drive.getFile(resolvePath(context, drive, path));
       const result = JSON.stringify(formatItem(file)).replace(
         /[^ -~]/g,
         (unit) => `\\u${Buffer.from(unit, 'utf16le').swap16().toString('hex')}`,

@@ -1,7 +1,7 @@
 import type { drive_v3 } from '@googleapis/drive';
 import type { Context } from 'hono';
 import { hash } from 'node:crypto';
-import { assertRequest, type FakeDrive, type FakeItem } from './FakeDrive';
+import { assertRequest, RequestRejectedError, type FakeDrive, type FakeItem } from './FakeDrive';
 import {
   readBody,
   readChunk,
@@ -9,7 +9,7 @@ import {
   sendContent,
   slicePage,
   type FakeProvider,
-  type RefusalCodes,
+  type RejectionCodes,
 } from './FakeProvider';
 
 const FILES_PATH = '/www.googleapis.com/drive/v3/files';
@@ -19,7 +19,9 @@ const DEFAULT_FIELDS = 'nextPageToken,kind,id,name,mimeType';
 /** The service returns short pages whatever `pageSize` asks for. */
 const MAX_PAGE_LENGTH = 460;
 
-const REFUSAL_CODES: RefusalCodes = {
+const RESOURCE_KEY = '0-fake-resource-key';
+
+const REJECTION_CODES: RejectionCodes = {
   unauthorized: [401, 'authError'],
   notFound: [404, 'notFound'],
   conflict: [409, 'duplicate'],
@@ -33,6 +35,23 @@ function listRequestedFields(context: Context): string[] {
   return (context.req.query('fields') ?? DEFAULT_FIELDS).split(/\W+/);
 }
 
+/** A link-shared item does not exist for a request without its resource key. */
+function resolveId(context: Context, drive: FakeDrive, id: string): string {
+  const hasKey = context.req.header('X-Goog-Drive-Resource-Keys') === `${id}/${RESOURCE_KEY}`;
+  if (drive.isSharedItem(id) && !hasKey) throw new RequestRejectedError('notFound');
+  return id;
+}
+
+/** My Drive holds only a shortcut to a shared item. */
+function formatShortcut({ id, name, mimeType }: drive_v3.Schema$File): drive_v3.Schema$File {
+  return {
+    id: `shortcut-${id}`,
+    name,
+    mimeType: 'application/vnd.google-apps.shortcut',
+    shortcutDetails: { targetId: id!, targetMimeType: mimeType!, targetResourceKey: RESOURCE_KEY },
+  };
+}
+
 function formatItem(item: FakeItem, fields: string[]): drive_v3.Schema$File {
   const fileType = /\.pdf$/i.test(item.name) ? 'application/pdf' : 'text/plain';
   const file: drive_v3.Schema$File = {
@@ -43,6 +62,7 @@ function formatItem(item: FakeItem, fields: string[]): drive_v3.Schema$File {
     size: item.content?.length.toString(),
     modifiedTime: item.modifiedAt,
     md5Checksum: item.contentHash,
+    resourceKey: item.isShared ? RESOURCE_KEY : undefined,
   };
   return Object.fromEntries(Object.entries(file).filter(([field]) => fields.includes(field)));
 }
@@ -54,12 +74,16 @@ function listFiles(context: Context, drive: FakeDrive): drive_v3.Schema$FileList
   assertRequest(Number(pageSize) <= 1000, `pageSize ${pageSize} is greater than 1000`);
   const fields = listRequestedFields(context);
   const { items, nextOffset } = slicePage(
-    drive.listChildren(parentId),
+    drive.listChildren(resolveId(context, drive, parentId)),
     Number(pageToken),
     Math.min(Number(pageSize), MAX_PAGE_LENGTH),
   );
   return {
-    files: items.map((item) => formatItem(item, fields)),
+    files: items.map((item) =>
+      item.isShared && parentId === drive.rootId
+        ? formatShortcut(formatItem(item, fields))
+        : formatItem(item, fields),
+    ),
     nextPageToken: fields.includes('nextPageToken') ? nextOffset?.toString() : undefined,
   };
 }
@@ -86,7 +110,7 @@ async function handleMultipartUpload(context: Context, drive: FakeDrive): Promis
 
 async function handleSessionStart(context: Context, drive: FakeDrive): Promise<Response> {
   const metadata = await readJson<drive_v3.Schema$File>(context);
-  const parentId = metadata.parents?.[0] ?? drive.rootId;
+  const parentId = resolveId(context, drive, metadata.parents?.[0] ?? drive.rootId);
   const name = metadata.name ?? 'Untitled';
   drive.checkUpload(
     parentId,
@@ -140,8 +164,8 @@ export const fakeGoogleDrive: FakeProvider = {
     isRefreshTokenRequested: () => true,
   },
 
-  formatRefusal(context, { refusal, message }) {
-    const [code, reason] = REFUSAL_CODES[refusal];
+  formatRejection(context, { reason: rejectionReason, message }) {
+    const [code, reason] = REJECTION_CODES[rejectionReason];
     return context.json(
       { error: { code, message, errors: [{ domain: 'global', reason, message }] } },
       code,
@@ -152,7 +176,7 @@ export const fakeGoogleDrive: FakeProvider = {
     app.use('/www.googleapis.com/*', oauth.requireBearer);
     app.get(FILES_PATH, (context) => context.json(listFiles(context, drive)));
     app.get(`${FILES_PATH}/:id`, (context) => {
-      const file = drive.getFile(context.req.param('id'));
+      const file = drive.getFile(resolveId(context, drive, context.req.param('id')));
       if (context.req.query('alt') === 'media') return sendContent(context, file.content);
       return context.json(formatItem(file, listRequestedFields(context)));
     });

@@ -2,7 +2,7 @@ import type { DriveItem, UploadSession } from '@microsoft/microsoft-graph-types'
 import type { Context, Hono } from 'hono';
 import {
   assertRequest,
-  RefusalError,
+  RequestRejectedError,
   type ConflictMode,
   type FakeDrive,
   type FakeItem,
@@ -14,15 +14,17 @@ import {
   sendContent,
   slicePage,
   type FakeProvider,
-  type RefusalCodes,
+  type RejectionCodes,
 } from './FakeProvider';
 
-const DRIVE_PATH = '/graph.microsoft.com/v1.0/me/drive';
+const GRAPH_PATH = '/graph.microsoft.com/v1.0';
+const SHAREPOINT_PATH = '/example-my.sharepoint.com';
+const ITEM_PATH_PATTERN = /\/(?:me\/drive|drives\/(\w+))\/(?:items\/)?([^/:]+)(.*)$/;
 /** Serves pre-authenticated URLs. */
 const CONTENT_PATH = '/my.microsoftpersonalcontent.com';
 const CHUNK_UNIT_BYTES = 320 * 1024;
 
-const REFUSAL_CODES: RefusalCodes = {
+const REJECTION_CODES: RejectionCodes = {
   unauthorized: [401, 'InvalidAuthenticationToken'],
   notFound: [404, 'itemNotFound'],
   conflict: [409, 'nameAlreadyExists'],
@@ -32,22 +34,43 @@ const REFUSAL_CODES: RefusalCodes = {
   throttled: [503, 'activityLimitReached'],
 };
 
-function formatItem({ id, name, content, contentHash, modifiedAt, parentId }: FakeItem): DriveItem {
+function getDriveId(isShared: boolean): string {
+  return isShared ? 'shared' : 'own';
+}
+
+/** An item is found only in the drive that holds it. `suffix` is the path after its ID. */
+function parseItemPath(context: Context, drive: FakeDrive): { id: string; suffix: string } {
+  const match = ITEM_PATH_PATTERN.exec(new URL(context.req.url).pathname);
+  assertRequest(match, `path ${context.req.path} is not supported`);
+  const [, driveId = getDriveId(false), encodedId, suffix] = match;
+  const id = decodeURIComponent(encodedId);
+  if (driveId !== getDriveId(drive.isSharedItem(id))) throw new RequestRejectedError('notFound');
+  return { id, suffix };
+}
+
+function formatItem({
+  id,
+  name,
+  content,
+  contentHash,
+  modifiedAt,
+  parentId,
+  isShared,
+}: FakeItem): DriveItem {
   const item: DriveItem = {
     id,
     name,
     size: content?.length ?? 0,
     lastModifiedDateTime: modifiedAt,
-    parentReference: { id: parentId },
+    parentReference: { id: parentId, driveId: getDriveId(isShared) },
   };
   return content
     ? { ...item, file: { hashes: { quickXorHash: contentHash } } }
     : { ...item, folder: {} };
 }
 
-function formatSession({ id, receivedBytes }: FakeUploadSession): UploadSession {
+function formatSession({ receivedBytes }: FakeUploadSession): UploadSession {
   return {
-    uploadUrl: `https:/${CONTENT_PATH}/upload/${id}`,
     expirationDateTime: new Date(Date.now() + 3_600_000).toISOString(),
     nextExpectedRanges: [`${receivedBytes}-`],
   };
@@ -82,25 +105,32 @@ function listChildren(context: Context, drive: FakeDrive, parentId: string): Res
 }
 
 function addUploadRoutes(app: Hono, drive: FakeDrive): void {
-  app.post(`${DRIVE_PATH}/*`, async (context) => {
-    const match = /\/drive\/(?:items\/)?([^/:]+):\/([^/:]+):\/createUploadSession$/.exec(
-      new URL(context.req.url).pathname,
-    );
-    assertRequest(match, `path ${context.req.path} is not supported`);
-    const [parentId, name] = match.slice(1).map(decodeURIComponent);
+  app.post(`${GRAPH_PATH}/*`, async (context) => {
+    const { id: parentId, suffix } = parseItemPath(context, drive);
+    const match = /^:\/([^/:]+):\/createUploadSession$/.exec(suffix);
+    assertRequest(match, `path suffix ${suffix} is not supported`);
+    const name = decodeURIComponent(match[1]);
     const { item } = await readJson<{ item?: Record<string, ConflictMode> }>(context);
     const conflictMode = item?.['@microsoft.graph.conflictBehavior'] ?? 'fail';
     drive.checkUpload(parentId, name, 0, conflictMode);
-    return context.json(formatSession(drive.createSession({ parentId, name, conflictMode })));
+    const session = drive.createSession({ parentId, name, conflictMode });
+    const hostPath = drive.accountType === 'work' ? SHAREPOINT_PATH : CONTENT_PATH;
+    const uploadUrl = `https:/${hostPath}/upload/${session.id}`;
+    return context.json({ ...formatSession(session), uploadUrl });
   });
-  app.get(`${CONTENT_PATH}/upload/:id`, (context) =>
+  for (const hostPath of [CONTENT_PATH, SHAREPOINT_PATH])
+    addSessionRoutes(app.basePath(hostPath), drive);
+}
+
+function addSessionRoutes(app: Hono, drive: FakeDrive): void {
+  app.get('/upload/:id', (context) =>
     context.json(formatSession(drive.getSession(context.req.param('id')))),
   );
-  app.delete(`${CONTENT_PATH}/upload/:id`, (context) => {
+  app.delete('/upload/:id', (context) => {
     drive.deleteSession(context.req.param('id'));
     return context.body(null, 204);
   });
-  app.put(`${CONTENT_PATH}/upload/:id`, async (context) => {
+  app.put('/upload/:id', async (context) => {
     const { chunk, offset, isLast } = await readChunk(context);
     const session = drive.getSession(context.req.param('id'));
     if (offset !== session.receivedBytes) {
@@ -114,7 +144,7 @@ function addUploadRoutes(app: Hono, drive: FakeDrive): void {
       `chunk length ${chunk.length} is not a multiple of 320 KiB`,
     );
     drive.appendChunk(session, chunk);
-    if (!isLast) return context.json({ ...formatSession(session), uploadUrl: undefined }, 202);
+    if (!isLast) return context.json(formatSession(session), 202);
     drive.deleteSession(session.id);
     return context.json(formatItem(drive.commitSession(session)), 201);
   });
@@ -132,31 +162,38 @@ export const fakeOneDrive: FakeProvider = {
     displayName: 'OneDrive',
     authorizationPath: '/login.microsoftonline.com/common/oauth2/v2.0/authorize',
     tokenPath: '/login.microsoftonline.com/common/oauth2/v2.0/token',
-    requiredScopes: ['Files.ReadWrite'],
+    requiredScopes: ['Files.ReadWrite.All'],
     refreshRotation: 'reusable',
     isRefreshTokenRequested: ({ scope = '' }) => scope.split(' ').includes('offline_access'),
   },
 
-  formatRefusal(context, { refusal, message }) {
-    const [status, code] = REFUSAL_CODES[refusal];
+  formatRejection(context, { reason, message }) {
+    const [status, code] = REJECTION_CODES[reason];
     return context.json({ error: { code, message } }, status);
   },
 
   addRoutes(app, drive, oauth) {
-    app.use(`${DRIVE_PATH}/*`, oauth.requireBearer);
+    app.use(`${GRAPH_PATH}/*`, oauth.requireBearer);
     app.use(`${CONTENT_PATH}/*`, (context, next) => {
-      if (context.req.header('Authorization')) throw new RefusalError('unauthorized');
+      if (context.req.header('Authorization')) throw new RequestRejectedError('unauthorized');
       return next();
     });
-    app.get(`${DRIVE_PATH}/root/children`, (context) => listChildren(context, drive, drive.rootId));
-    app.get(`${DRIVE_PATH}/items/:id/children`, (context) =>
-      listChildren(context, drive, context.req.param('id')),
-    );
-    app.get(`${DRIVE_PATH}/items/:id`, (context) => {
-      const file = drive.getFile(context.req.param('id'));
+    app.use(`${SHAREPOINT_PATH}/*`, (context, next) => {
+      oauth.getBearerGrant(context, `https:/${SHAREPOINT_PATH}`);
+      return next();
+    });
+    app.get(`${GRAPH_PATH}/*`, (context) => {
+      const { id, suffix } = parseItemPath(context, drive);
+      if (suffix === '/children') return listChildren(context, drive, id);
+      const file = drive.getFile(id);
+      if (suffix === '/contentStream') return sendContent(context, file.content);
+      const downloadPath =
+        drive.accountType === 'work'
+          ? `${context.req.path}/contentStream`
+          : `${CONTENT_PATH}/download/${id}`;
       return context.json({
         ...formatItem(file),
-        '@microsoft.graph.downloadUrl': `https:/${CONTENT_PATH}/download/${file.id}`,
+        '@microsoft.graph.downloadUrl': `https:/${downloadPath}`,
       });
     });
     app.get(`${CONTENT_PATH}/download/:id`, (context) =>

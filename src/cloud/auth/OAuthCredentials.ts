@@ -49,9 +49,14 @@ export class OAuthCredentials implements Credentials {
 
   async signIn(): Promise<string | null> {
     const { config, registration, signInBrowser } = this.options;
-    const { clientId, redirectUri } = registration;
+    const { clientId, redirectUri, returnUri } = registration;
     try {
-      const grant = await signInBrowser.requestAuthorization({ ...config, clientId, redirectUri });
+      const grant = await signInBrowser.requestAuthorization({
+        ...config,
+        clientId,
+        redirectUri,
+        returnUri,
+      });
       if (!grant) return null;
       return await this.requestTokens({
         grant_type: 'authorization_code',
@@ -65,11 +70,16 @@ export class OAuthCredentials implements Credentials {
     }
   }
 
-  async renewAccessToken(): Promise<string> {
-    return this.requestTokens({
+  async renewAccessToken(_rejectedToken?: string | null, resourceOrigin?: string): Promise<string> {
+    const parameters = {
       grant_type: 'refresh_token',
       refresh_token: await this.readRefreshToken(),
-    });
+    };
+    if (!resourceOrigin) return this.requestTokens(parameters);
+    // This reply's refresh token would default to `resourceOrigin`, so the stored one stays.
+    const scope = `${resourceOrigin}/.default`;
+    const reply = await this.postForm(this.options.config.tokenUrl, { ...parameters, scope });
+    return parseReply(reply, tokenSchema).access_token;
   }
 
   async revokeAccess(): Promise<void> {

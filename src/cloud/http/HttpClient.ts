@@ -7,6 +7,7 @@ import { createReplyError, type HttpReply } from './reply';
 
 const MAX_RETRY_COUNT = 3;
 const FIRST_BACKOFF_MS = 1000;
+const MAX_BACKOFF_MS = 30_000;
 /** A longer `Retry-After` fails the request, so that the user sees why nothing moves. */
 const MAX_RETRY_AFTER_MS = 300_000;
 const SUCCESS_STATUSES = [200, 201, 204, 206];
@@ -30,7 +31,13 @@ export const DEFAULT_HTTP_TIMING: HttpTiming = {
 
 export interface AccessTokenSource {
   /** Returns a token other than `rejectedToken`. */
-  getAccessToken(rejectedToken?: string): Promise<string>;
+  getAccessToken(resourceOrigin: string | undefined, rejectedToken?: string): Promise<string>;
+}
+
+interface RetryOptions {
+  readonly signal: AbortSignal | undefined;
+  readonly extraCodes?: readonly CloudErrorCode[];
+  readonly maxRetryCount?: number;
 }
 
 /** Errors whose retries are spent. An enclosing retry loop must not multiply them. */
@@ -45,12 +52,15 @@ export class HttpClient {
   ) {}
 
   sendRequest(request: HttpRequest): Promise<HttpReply> {
-    return this.runWithRetries(() => this.sendRequestOnce(request), request.signal);
+    return this.runWithRetries(() => this.sendRequestOnce(request), { signal: request.signal });
   }
 
   async sendRequestOnce(request: HttpRequest): Promise<HttpReply> {
     const reply = await this.fetchAuthorized(request);
-    if (SUCCESS_STATUSES.includes(reply.status) || reply.status === request.acceptedStatus) {
+    if (
+      SUCCESS_STATUSES.includes(reply.status) ||
+      request.acceptedStatuses?.includes(reply.status)
+    ) {
       return reply;
     }
     if (reply.status === 401 && request.isPreauthenticated) {
@@ -62,8 +72,7 @@ export class HttpClient {
   /** Retries lost connections, throttling, server errors and `extraCodes`. */
   runWithRetries<Result>(
     operation: (isRetry: boolean) => Promise<Result>,
-    signal: AbortSignal | undefined,
-    extraCodes: CloudErrorCode[] = [],
+    { signal, extraCodes = [], maxRetryCount = MAX_RETRY_COUNT }: RetryOptions,
   ): Promise<Result> {
     const isRetryable = (error: Error): error is CloudError =>
       error instanceof CloudError &&
@@ -71,12 +80,13 @@ export class HttpClient {
       error.retryAfterMs <= MAX_RETRY_AFTER_MS &&
       !exhaustedErrors.has(error);
     return pRetry((attemptNumber) => operation(attemptNumber > 1), {
-      retries: MAX_RETRY_COUNT,
+      retries: maxRetryCount,
       minTimeout: 0,
       shouldRetry: ({ error }) => isRetryable(error),
       onFailedAttempt: async ({ error, retriesLeft, retriesConsumed }) => {
         if (!isRetryable(error)) return;
-        const delayMs = Math.max(error.retryAfterMs, FIRST_BACKOFF_MS * 2 ** retriesConsumed);
+        const backoffMs = Math.min(FIRST_BACKOFF_MS * 2 ** retriesConsumed, MAX_BACKOFF_MS);
+        const delayMs = Math.max(error.retryAfterMs, backoffMs);
         if (retriesLeft === 0) exhaustedErrors.add(error);
         else await this.timing.waitForDelay(delayMs, signal);
       },
@@ -92,8 +102,9 @@ export class HttpClient {
       const headers = { ...request.headers, Authorization: `Bearer ${token}` };
       return fetchWithIdleTimeout(fetch, { ...request, headers }, timing.idleTimeoutMs);
     };
-    const token = await tokenSource.getAccessToken();
+    const token = await tokenSource.getAccessToken(request.resourceOrigin);
     const reply = await fetchWithToken(token);
-    return reply.status === 401 ? fetchWithToken(await tokenSource.getAccessToken(token)) : reply;
+    if (reply.status !== 401) return reply;
+    return fetchWithToken(await tokenSource.getAccessToken(request.resourceOrigin, token));
   }
 }

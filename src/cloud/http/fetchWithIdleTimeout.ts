@@ -2,7 +2,7 @@ import { DecodeUTF8 } from 'fflate';
 import { AbortError, throwIfAborted } from '../../domain/task';
 import type { FetchFunction } from '../../platform/CloudPlatform';
 import { CloudError } from '../CloudError';
-import type { HttpReply } from './reply';
+import type { HttpReply, ReplyHead } from './reply';
 
 export interface HttpRequest {
   readonly url: string;
@@ -14,12 +14,14 @@ export interface HttpRequest {
   readonly signal?: AbortSignal;
   /** The URL carries its own credentials, and its server rejects a bearer token. */
   readonly isPreauthenticated?: boolean;
-  /** A status that the caller handles, besides success. */
-  readonly acceptedStatus?: number;
+  /** The server accepts only a token that was issued for this origin. */
+  readonly resourceOrigin?: string;
+  /** The statuses that the caller handles, besides success. */
+  readonly acceptedStatuses?: readonly number[];
   /** Multiplies the idle timeout, for a large body: `fetch` reports no upload progress. */
   readonly timeoutFactor?: number;
-  /** Receives the body of a 200 or 206 reply as it arrives, in place of `HttpReply.text`. */
-  readonly consumeChunk?: (chunk: Uint8Array) => Promise<void>;
+  /** Returns the consumer of a 200 or 206 reply's body, which then is not in `HttpReply.text`. */
+  readonly openBody?: (head: ReplyHead) => (chunk: Uint8Array) => Promise<void>;
 }
 
 function buildHeaders({ headers, json, body }: HttpRequest): Record<string, string> {
@@ -39,7 +41,7 @@ export async function fetchWithIdleTimeout(
   request: HttpRequest,
   idleTimeoutMs: number,
 ): Promise<HttpReply> {
-  const { url, method = 'GET', json, signal, timeoutFactor = 1, consumeChunk } = request;
+  const { url, method = 'GET', json, signal, timeoutFactor = 1, openBody } = request;
   throwIfAborted(signal);
   const timeoutMs = idleTimeoutMs * timeoutFactor;
   const controller = new AbortController();
@@ -74,13 +76,14 @@ export async function fetchWithIdleTimeout(
         signal: controller.signal,
       }),
     );
+    const consumeChunk = status === 200 || status === 206 ? openBody?.({ status, headers }) : null;
     let text = '';
     const decoder = new DecodeUTF8((decodedText) => (text += decodedText));
     const reader = body?.getReader();
     while (reader) {
       const { value: chunk } = await waitForNetwork(reader.read());
       if (!chunk) break;
-      if (consumeChunk && (status === 200 || status === 206)) await consumeChunk(chunk);
+      if (consumeChunk) await consumeChunk(chunk);
       else decoder.push(chunk);
     }
     return { status, headers, text };

@@ -1,9 +1,12 @@
 import * as z from 'zod/mini';
 import { CloudError, type CloudErrorCode } from '../CloudError';
 
-export interface HttpReply {
+export interface ReplyHead {
   readonly status: number;
   readonly headers: { get(name: string): string | null };
+}
+
+export interface HttpReply extends ReplyHead {
   readonly text: string;
 }
 
@@ -58,6 +61,10 @@ const CODES_BY_REASON: readonly [RegExp, CloudErrorCode][] = [
     'DRIVE_FULL',
   ],
   [/too_many_write_operations|[rR]ateLimitExceeded|^reset\//, 'UNAVAILABLE'],
+  [/parts_mismatch|operation_blocked_temporary|name_temporarily_reserved/, 'UNAVAILABLE'],
+  [/access_restricted/, 'ACCESS_RESTRICTED'],
+  [/\blocked\b|access_denied_item_locked|resourceLocked/, 'LOCKED'],
+  [/upload_traffic_limit_reached/, 'UPLOAD_LIMIT_REACHED'],
   [/path\/conflict|nameAlreadyExists|item_name_in_use/, 'NAME_CONFLICT'],
   [/not_found|\bclosed\b/, 'NOT_FOUND'],
   [/invalid_grant|interaction_required|insufficientPermissions/, 'SIGN_IN_EXPIRED'],

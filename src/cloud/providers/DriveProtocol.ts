@@ -6,7 +6,10 @@ import type { CloudEntry } from '../CloudDrive';
 import type { HttpRequest } from '../http/fetchWithIdleTimeout';
 import type { HttpClient } from '../http/HttpClient';
 
-export type DriveFileSystem = Pick<FileSystem, 'openReader' | 'openWriter' | 'computeDigest'>;
+export type DriveFileSystem = Pick<
+  FileSystem,
+  'openReader' | 'openWriter' | 'computeDigest' | 'deletePath'
+>;
 
 export interface ProtocolContext {
   readonly http: HttpClient;

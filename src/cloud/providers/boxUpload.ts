@@ -14,6 +14,9 @@ const READ_BLOCK_SIZE_BYTES = 256 * 1024;
 /** Box dictates request sizes, so a request gets one idle timeout for each of these. */
 const BYTES_PER_IDLE_TIMEOUT = 1024 * 1024;
 
+/** Box can take minutes to process the parts of a large file. */
+const MAX_COMMIT_RETRY_COUNT = 40;
+
 const sessionSchema = z.object({
   part_size: z.number().check(z.positive()),
   session_endpoints: z.object({
@@ -82,21 +85,24 @@ async function uploadInParts(
       ...describeBody(part),
       signal,
       // The part arrived earlier, but its reply was lost.
-      acceptedStatus: 416,
+      acceptedStatuses: [416],
     });
     onProgress?.((offset + part.length) / reader.sizeBytes);
   });
-  const partListReply = await http.sendRequest({
-    url: `${endpoints.list_parts}?limit=1000`,
-    signal,
-  });
-  await http.sendRequest({
-    url: endpoints.commit,
-    method: 'POST',
-    headers: { Digest: `sha=${encodeBase64(decodeHex(contentHash))}` },
-    json: { parts: parseReply(partListReply, partListSchema).entries },
-    signal,
-  });
+  async function commitParts(): Promise<void> {
+    const partListReply = await http.sendRequest({
+      url: `${endpoints.list_parts}?limit=1000`,
+      signal,
+    });
+    await http.sendRequestOnce({
+      url: endpoints.commit,
+      method: 'POST',
+      headers: { Digest: `sha=${encodeBase64(decodeHex(contentHash))}` },
+      json: { parts: parseReply(partListReply, partListSchema).entries },
+      signal,
+    });
+  }
+  await http.runWithRetries(commitParts, { signal, maxRetryCount: MAX_COMMIT_RETRY_COUNT });
 }
 
 export async function uploadToBox(context: ProtocolContext, upload: Upload): Promise<void> {

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import type { CloudEntry } from '../CloudDrive';
 import { encodeHex } from '../encoding';
 import type { HttpRequest } from '../http/fetchWithIdleTimeout';
+import type { HttpClient } from '../http/HttpClient';
 import { createReplyError, parseReply, tryParseReply } from '../http/reply';
 import { getFileKind, type DriveProtocol } from './DriveProtocol';
 import { runWithReader, visitBlocks } from './fileBlocks';
@@ -26,6 +27,7 @@ const listingSchema = z.object({
   cursor: z.string(),
   has_more: z.boolean(),
 });
+const accountSchema = z.object({ root_info: z.object({ root_namespace_id: z.string() }) });
 const sessionSchema = z.object({ session_id: z.string() });
 const incorrectOffsetSchema = z.object({ error: z.object({ correct_offset: z.number() }) });
 
@@ -42,20 +44,38 @@ function toEntry(metadata: z.infer<typeof metadataSchema>): CloudEntry {
   };
 }
 
-function buildRpcRequest(route: string, json: object, signal?: AbortSignal): HttpRequest {
-  return { url: `${API_URL}/files/${route}`, method: 'POST', json, signal };
-}
-
-/** The argument travels in a header, which must be ASCII. */
-function buildContentRequest(route: string, argument: object): HttpRequest {
-  const header = JSON.stringify(argument).replace(
+/** A header must be ASCII. */
+function encodeHeader(argument: object): string {
+  return JSON.stringify(argument).replace(
     /[\u007f-\uffff]/g,
     (codeUnit) => `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
+}
+
+type BuildRequest = (route: string, argument: object) => HttpRequest;
+
+/** Requests name the account's root namespace. The default one leaves out a team's folders. */
+async function createRequestBuilder(
+  http: HttpClient,
+  signal: AbortSignal | undefined,
+): Promise<Record<'buildRpcRequest' | 'buildContentRequest', BuildRequest>> {
+  const url = `${API_URL}/users/get_current_account`;
+  const reply = await http.sendRequest({ url, method: 'POST', json: null, signal });
+  const root = parseReply(reply, accountSchema).root_info.root_namespace_id;
+  const headers = { 'Dropbox-API-Path-Root': encodeHeader({ '.tag': 'root', root }) };
   return {
-    url: `https://content.dropboxapi.com/2/files/${route}`,
-    method: 'POST',
-    headers: { 'Dropbox-API-Arg': header },
+    buildRpcRequest: (route, json) => ({
+      url: `${API_URL}/files/${route}`,
+      method: 'POST',
+      headers,
+      json,
+      signal,
+    }),
+    buildContentRequest: (route, argument) => ({
+      url: `https://content.dropboxapi.com/2/files/${route}`,
+      headers: { ...headers, 'Dropbox-API-Arg': encodeHeader(argument) },
+      signal,
+    }),
   };
 }
 
@@ -64,7 +84,12 @@ export const dropboxProtocol: DriveProtocol = {
     authorizationUrl: 'https://www.dropbox.com/oauth2/authorize',
     tokenUrl: 'https://api.dropboxapi.com/oauth2/token',
     revocation: { url: `${API_URL}/auth/token/revoke`, style: 'bearer' },
-    scopes: ['files.metadata.read', 'files.content.read', 'files.content.write'],
+    scopes: [
+      'account_info.read',
+      'files.metadata.read',
+      'files.content.read',
+      'files.content.write',
+    ],
     usesPkce: true,
     extraParameters: { token_access_type: 'offline' },
   },
@@ -72,9 +97,10 @@ export const dropboxProtocol: DriveProtocol = {
   forbiddenNamePattern: /[/\\\p{Cc}]/gu,
 
   async listPage(http, folderId, cursor, signal) {
+    const { buildRpcRequest } = await createRequestBuilder(http, signal);
     const request = cursor
-      ? buildRpcRequest('list_folder/continue', { cursor }, signal)
-      : buildRpcRequest('list_folder', { path: folderId, limit: 2000 }, signal);
+      ? buildRpcRequest('list_folder/continue', { cursor })
+      : buildRpcRequest('list_folder', { path: folderId, limit: 2000 });
     const page = parseReply(await http.sendRequest(request), listingSchema);
     return {
       entries: page.entries.filter((entry) => 'id' in entry).map(toEntry),
@@ -83,9 +109,11 @@ export const dropboxProtocol: DriveProtocol = {
   },
 
   async getFile(http, fileId, signal) {
-    const reply = await http.sendRequest(buildRpcRequest('get_metadata', { path: fileId }, signal));
+    const { buildRpcRequest, buildContentRequest } = await createRequestBuilder(http, signal);
+    const reply = await http.sendRequest(buildRpcRequest('get_metadata', { path: fileId }));
     return {
       ...toEntry(parseReply(reply, metadataSchema)),
+      // A GET, because iOS can give a POST without a body a content type that Dropbox rejects.
       contentRequest: buildContentRequest('download', { path: fileId }),
     };
   },
@@ -102,14 +130,15 @@ export const dropboxProtocol: DriveProtocol = {
 
   async uploadFile({ http }, upload) {
     const { reader, folderId, name, signal } = upload;
+    const { buildContentRequest } = await createRequestBuilder(http, signal);
     const buildSessionRequest = (
       step: string,
       argument: object,
       body: Uint8Array | string = '',
     ): HttpRequest => ({
       ...buildContentRequest(`upload_session/${step}`, argument),
+      method: 'POST',
       body,
-      signal,
     });
     const session = parseReply(
       await http.sendRequest(buildSessionRequest('start', {})),
@@ -119,7 +148,7 @@ export const dropboxProtocol: DriveProtocol = {
       chunkUnitBytes: 256 * 1024,
       async sendChunk(chunk, offset) {
         const request = buildSessionRequest('append_v2', { cursor: { ...session, offset } }, chunk);
-        const reply = await http.sendRequestOnce({ ...request, acceptedStatus: 409 });
+        const reply = await http.sendRequestOnce({ ...request, acceptedStatuses: [409] });
         if (reply.status !== 409) return offset + chunk.length;
         const correction = tryParseReply(reply, incorrectOffsetSchema);
         if (!correction) throw createReplyError(reply);

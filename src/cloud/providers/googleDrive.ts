@@ -18,8 +18,13 @@ const fileSchema = z.object({
   size: z.optional(z.string()),
   modifiedTime: z.optional(z.string()),
   md5Checksum: z.optional(z.string()),
+  resourceKey: z.optional(z.string()),
   shortcutDetails: z.optional(
-    z.object({ targetId: z.string(), targetMimeType: z.optional(z.string()) }),
+    z.object({
+      targetId: z.string(),
+      targetMimeType: z.optional(z.string()),
+      targetResourceKey: z.optional(z.string()),
+    }),
   ),
 });
 const listingSchema = z.object({
@@ -28,9 +33,18 @@ const listingSchema = z.object({
 });
 const FILE_FIELDS = Object.keys(fileSchema.shape).join();
 
+/** An entry's ID is "<file ID>/<resource key>" where a link-shared file needs that key. */
+function parseEntryId(entryId: string): { id: string; headers: Record<string, string> } {
+  const [id, resourceKey] = entryId.split('/');
+  return { id, headers: resourceKey ? { 'X-Goog-Drive-Resource-Keys': entryId } : {} };
+}
+
 function toEntry(file: z.infer<typeof fileSchema>): CloudEntry {
   const { name, shortcutDetails } = file;
-  const id = shortcutDetails?.targetId ?? file.id;
+  const idParts = shortcutDetails
+    ? [shortcutDetails.targetId, shortcutDetails.targetResourceKey]
+    : [file.id, file.resourceKey];
+  const id = idParts.filter(Boolean).join('/');
   const mimeType = shortcutDetails?.targetMimeType ?? file.mimeType;
   if (mimeType.startsWith(GOOGLE_TYPE_PREFIX)) {
     return { id, name, kind: mimeType === `${GOOGLE_TYPE_PREFIX}folder` ? 'folder' : 'other' };
@@ -49,14 +63,16 @@ async function createSessionUrl(
   http: HttpClient,
   { reader, name, folderId, signal }: Upload,
 ): Promise<string> {
+  const folder = parseEntryId(folderId);
   const reply = await http.sendRequest({
     url: `${UPLOAD_URL}?uploadType=resumable&supportsAllDrives=true`,
     method: 'POST',
     headers: {
+      ...folder.headers,
       'X-Upload-Content-Type': 'application/pdf',
       'X-Upload-Content-Length': String(reader.sizeBytes),
     },
-    json: { name, parents: [folderId], mimeType: 'application/pdf' },
+    json: { name, parents: [folder.id], mimeType: 'application/pdf' },
     signal,
   });
   const url = reply.headers.get('Location');
@@ -77,8 +93,9 @@ export const googleDriveProtocol: DriveProtocol = {
   forbiddenNamePattern: null,
 
   async listPage(http, folderId, cursor, signal) {
+    const { id, headers } = parseEntryId(folderId);
     const query = encodeParameters({
-      q: `'${folderId.replace(/[\\']/g, '\\$&')}' in parents and trashed=false`,
+      q: `'${id.replace(/[\\']/g, '\\$&')}' in parents and trashed=false`,
       fields: `nextPageToken,files(${FILE_FIELDS})`,
       pageSize: '1000',
       pageToken: cursor,
@@ -86,18 +103,19 @@ export const googleDriveProtocol: DriveProtocol = {
       includeItemsFromAllDrives: 'true',
     });
     const page = parseReply(
-      await http.sendRequest({ url: `${FILES_URL}?${query}`, signal }),
+      await http.sendRequest({ url: `${FILES_URL}?${query}`, headers, signal }),
       listingSchema,
     );
     return { entries: page.files.map(toEntry), nextCursor: page.nextPageToken };
   },
 
   async getFile(http, fileId, signal) {
-    const url = `${FILES_URL}/${encodeURIComponent(fileId)}?supportsAllDrives=true`;
-    const reply = await http.sendRequest({ url: `${url}&fields=${FILE_FIELDS}`, signal });
+    const { id, headers } = parseEntryId(fileId);
+    const url = `${FILES_URL}/${encodeURIComponent(id)}?supportsAllDrives=true`;
+    const reply = await http.sendRequest({ url: `${url}&fields=${FILE_FIELDS}`, headers, signal });
     return {
       ...toEntry(parseReply(reply, fileSchema)),
-      contentRequest: { url: `${url}&alt=media` },
+      contentRequest: { url: `${url}&alt=media`, headers },
     };
   },
 
@@ -115,7 +133,7 @@ export const googleDriveProtocol: DriveProtocol = {
         headers,
         body,
         signal: upload.signal,
-        acceptedStatus: 308,
+        acceptedStatuses: [308],
       });
       if (reply.status !== 308) return sizeBytes;
       const lastOffset = reply.headers.get('Range')?.split('-')[1];

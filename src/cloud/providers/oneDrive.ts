@@ -1,17 +1,22 @@
 import * as z from 'zod/mini';
 import type { CloudEntry } from '../CloudDrive';
+import type { HttpRequest } from '../http/fetchWithIdleTimeout';
 import { parseReply, type HttpReply } from '../http/reply';
 import { getFileKind, type DriveProtocol } from './DriveProtocol';
 import { runWithReader } from './fileBlocks';
 import { computeQuickXorHash } from './quickXorHash';
 import { discardSession, formatContentRange, sendChunks } from './sendChunks';
 
-const API_URL = 'https://graph.microsoft.com/v1.0';
+const GRAPH_ORIGIN = 'https://graph.microsoft.com';
+const API_URL = `${GRAPH_ORIGIN}/v1.0`;
+const SHAREPOINT_ORIGIN_PATTERN = /^https:\/\/[a-z0-9-]+\.sharepoint\.com(?=\/)/i;
 
 const facetsShape = {
   id: z.string(),
   size: z.optional(z.number()),
   folder: z.optional(z.object({})),
+  parentReference: z.optional(z.object({ driveId: z.optional(z.string()) })),
+  specialFolder: z.nullish(z.object({ name: z.optional(z.string()) })),
   /** A OneNote notebook. */
   package: z.optional(z.object({})),
   file: z.optional(
@@ -25,12 +30,7 @@ const itemSchema = z.object({
   ...facetsShape,
   name: z.string(),
   lastModifiedDateTime: z.optional(z.string()),
-  remoteItem: z.optional(
-    z.object({
-      ...facetsShape,
-      parentReference: z.optional(z.object({ driveId: z.optional(z.string()) })),
-    }),
-  ),
+  remoteItem: z.optional(z.object(facetsShape)),
 });
 const downloadSchema = z.extend(itemSchema, { '@microsoft.graph.downloadUrl': z.string() });
 const listingSchema = z.object({
@@ -44,11 +44,13 @@ const progressSchema = z.object({ nextExpectedRanges: z.array(z.string()).check(
 function toEntry(item: z.infer<typeof itemSchema>): CloudEntry {
   const { name, remoteItem } = item;
   const facets = remoteItem ?? item;
-  const driveId = remoteItem?.parentReference?.driveId;
+  const driveId = facets.parentReference?.driveId;
   const drivePath = driveId ? `drives/${encodeURIComponent(driveId)}` : 'me/drive';
   const id = `${drivePath}/items/${encodeURIComponent(facets.id)}`;
+  // Graph cannot list the Personal Vault.
+  const isVault = [item, facets].some(({ specialFolder }) => specialFolder?.name === 'vault');
   if (!facets.file)
-    return { id, name, kind: facets.folder && !facets.package ? 'folder' : 'other' };
+    return { id, name, kind: facets.folder && !facets.package && !isVault ? 'folder' : 'other' };
   return {
     id,
     name,
@@ -59,6 +61,15 @@ function toEntry(item: z.infer<typeof itemSchema>): CloudEntry {
   };
 }
 
+/** Gives a URL from a reply the token that its host needs. Any other host receives none. */
+function createTarget(url: string): HttpRequest {
+  if (url.startsWith(`${GRAPH_ORIGIN}/`)) return { url };
+  const resourceOrigin = SHAREPOINT_ORIGIN_PATTERN.exec(url)?.[0];
+  return resourceOrigin && !/[?&]tempauth=/i.test(url)
+    ? { url, resourceOrigin }
+    : { url, isPreauthenticated: true };
+}
+
 function parseNextOffset(reply: HttpReply): number {
   return parseInt(parseReply(reply, progressSchema).nextExpectedRanges[0], 10);
 }
@@ -67,7 +78,7 @@ export const oneDriveProtocol: DriveProtocol = {
   oauth: {
     authorizationUrl: 'https://login.microsoftonline.com/common/oauth2/v2.0/authorize',
     tokenUrl: 'https://login.microsoftonline.com/common/oauth2/v2.0/token',
-    scopes: ['Files.ReadWrite', 'offline_access'],
+    scopes: ['Files.ReadWrite.All', 'offline_access'],
     usesPkce: true,
     extraParameters: { prompt: 'select_account' },
   },
@@ -76,7 +87,10 @@ export const oneDriveProtocol: DriveProtocol = {
 
   async listPage(http, folderId, cursor, signal) {
     const url = cursor ?? `${API_URL}/${folderId}/children?$top=1000`;
-    const page = parseReply(await http.sendRequest({ url, signal }), listingSchema);
+    const page = parseReply(
+      await http.sendRequest({ ...createTarget(url), signal }),
+      listingSchema,
+    );
     return { entries: page.value.map(toEntry), nextCursor: page['@odata.nextLink'] };
   },
 
@@ -88,7 +102,7 @@ export const oneDriveProtocol: DriveProtocol = {
     // `/content` redirects to this URL, which answers 401 if the bearer token is forwarded.
     return {
       ...toEntry(item),
-      contentRequest: { url: item['@microsoft.graph.downloadUrl'], isPreauthenticated: true },
+      contentRequest: createTarget(item['@microsoft.graph.downloadUrl']),
     };
   },
 
@@ -103,10 +117,9 @@ export const oneDriveProtocol: DriveProtocol = {
       json: { item: { '@microsoft.graph.conflictBehavior': 'fail' } },
       signal,
     });
-    const target = {
-      url: parseReply(sessionReply, sessionSchema).uploadUrl,
-      isPreauthenticated: true,
-    };
+    const target = createTarget(parseReply(sessionReply, sessionSchema).uploadUrl);
+    const queryOffset = async (): Promise<number> =>
+      parseNextOffset(await http.sendRequestOnce({ ...target, signal }));
     try {
       await sendChunks(http, upload, {
         chunkUnitBytes: 320 * 1024,
@@ -118,11 +131,13 @@ export const oneDriveProtocol: DriveProtocol = {
             headers,
             body,
             signal,
-            acceptedStatus: 202,
+            acceptedStatuses: [202, 416],
           });
+          // The fragment arrived earlier, but its reply was lost.
+          if (reply.status === 416) return queryOffset();
           return reply.status === 202 ? parseNextOffset(reply) : reader.sizeBytes;
         },
-        queryOffset: async () => parseNextOffset(await http.sendRequestOnce({ ...target, signal })),
+        queryOffset,
       });
     } catch (error) {
       discardSession(http, target);

@@ -23,7 +23,7 @@ export function formatContentRange(chunk: Uint8Array, offset: number, totalBytes
 /** Frees the name and space of a failed session. If this fails too, the session expires unaided. */
 export function discardSession(
   http: HttpClient,
-  request: Pick<HttpRequest, 'url' | 'isPreauthenticated'>,
+  request: Pick<HttpRequest, 'url' | 'isPreauthenticated' | 'resourceOrigin'>,
 ): void {
   void Promise.allSettled([http.sendRequestOnce({ ...request, method: 'DELETE' })]);
 }
@@ -60,7 +60,7 @@ export async function sendChunks(
   }
 
   while (offset < reader.sizeBytes) {
-    await http.runWithRetries(sendNextChunk, signal);
+    await http.runWithRetries(sendNextChunk, { signal });
     onProgress?.(offset / reader.sizeBytes);
   }
 }

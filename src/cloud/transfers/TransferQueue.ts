@@ -1,16 +1,23 @@
 import { makeAutoObservable, observable, runInAction } from 'mobx';
 import PQueue from 'p-queue';
+import * as z from 'zod/mini';
 import { createId } from '../../domain/id';
+import { defineSetting } from '../../domain/settings';
 import { isAbortError, type TaskOptions } from '../../domain/task';
 import type { SettingsRepository } from '../../storage/api/records';
 import { hasErrorCode } from '../CloudError';
 
-const SETTING_KEY = 'cloud.transfers';
+const TRANSFERS_SETTING = defineSetting(
+  'cloud.transfers',
+  z.array(z.looseObject({ failureMessage: z.optional(z.string()) })),
+  [],
+);
 const CONCURRENCY = 2;
 
 type TransferState<Result> =
-  /** `interrupted` means that the app ended before the transfer succeeded. */
-  | { readonly status: 'queued' | 'interrupted' }
+  | { readonly status: 'queued' }
+  /** Left over from an earlier run of the app. Without a message, it was still active then. */
+  | { readonly status: 'interrupted'; readonly failureMessage?: string }
   | { readonly status: 'running'; readonly percent: number }
   | { readonly status: 'failed'; readonly error: unknown }
   | { readonly status: 'completed'; readonly result: Result };
@@ -30,6 +37,8 @@ export interface JobContext<Job> extends Required<TaskOptions> {
 interface TransferQueueOptions<Job, Result> {
   readonly settings: SettingsRepository;
   runJob(job: Job, context: JobContext<Job>): Promise<Result>;
+  /** The result is stored, and shown after a restart. */
+  describeFailure(error: unknown, job: Job): string;
   /** Called when a transfer completes or fails. */
   onSettled(transfer: Transfer<Job, Result>): void;
   onSaveError(error: unknown): void;
@@ -47,15 +56,33 @@ function isConnectionError(error: unknown): boolean {
 export class TransferQueue<Job, Result> {
   /** In the order of their creation. */
   readonly transfers = observable<Transfer<Job, Result>>([], { deep: false });
+  private latestBatch: readonly Transfer<Job, Result>[];
   private readonly scheduler = new PQueue({ concurrency: CONCURRENCY });
   private readonly controllersById = new Map<string, AbortController>();
 
   constructor(private readonly options: TransferQueueOptions<Job, Result>) {
-    for (const job of options.settings.getSetting<Job[]>(SETTING_KEY, [])) this.addTransfer(job);
+    this.latestBatch = options.settings
+      .getSetting(TRANSFERS_SETTING)
+      .map((job) => this.addTransfer(job as Job, job.failureMessage));
+  }
+
+  /** An active transfer, or else an unsuccessful one of those that were added last. */
+  get foremostTransfer(): Transfer<Job, Result> | undefined {
+    const { transfers } = this;
+    return (
+      transfers.find(({ state }) => state.status === 'running') ??
+      transfers.find(isTransferActive) ??
+      transfers.find(
+        (transfer) => transfer.state.status !== 'completed' && this.latestBatch.includes(transfer),
+      )
+    );
   }
 
   enqueueJobs(jobs: readonly Job[]): void {
-    runInAction(() => jobs.forEach((job) => this.startTransfer(this.addTransfer(job))));
+    runInAction(() => {
+      this.latestBatch = jobs.map((job) => this.addTransfer(job));
+      for (const transfer of this.latestBatch) this.startTransfer(transfer);
+    });
     void this.saveJobsOrReport();
   }
 
@@ -88,8 +115,12 @@ export class TransferQueue<Job, Result> {
     this.scheduler.start();
   }
 
-  private addTransfer(job: Job): Transfer<Job, Result> {
-    const fields: Transfer<Job, Result> = { id: createId(), job, state: { status: 'interrupted' } };
+  private addTransfer(job: Job, failureMessage?: string): Transfer<Job, Result> {
+    const fields: Transfer<Job, Result> = {
+      id: createId(),
+      job,
+      state: { status: 'interrupted', failureMessage },
+    };
     const transfer = makeAutoObservable(fields, {}, { deep: false });
     runInAction(() => this.transfers.push(transfer));
     return transfer;
@@ -137,11 +168,19 @@ export class TransferQueue<Job, Result> {
     runInAction(() => (transfer.state = state));
   }
 
+  private getFailureMessage({ job, state }: Transfer<Job, Result>): string | undefined {
+    if (state.status === 'failed') return this.options.describeFailure(state.error, job);
+    return state.status === 'interrupted' ? state.failureMessage : undefined;
+  }
+
   private saveJobs(): Promise<void> {
     const unfinishedTransfers = this.transfers.filter(({ state }) => state.status !== 'completed');
     return this.options.settings.saveSetting(
-      SETTING_KEY,
-      unfinishedTransfers.map(({ job }) => job),
+      TRANSFERS_SETTING,
+      unfinishedTransfers.map((transfer) => ({
+        ...transfer.job,
+        failureMessage: this.getFailureMessage(transfer),
+      })),
     );
   }
 

@@ -49,5 +49,8 @@ export async function uploadFile(
     }
   }
 
-  return http.runWithRetries(attemptUpload, taskOptions.signal, ['NAME_CONFLICT', 'NOT_FOUND']);
+  return http.runWithRetries(attemptUpload, {
+    signal: taskOptions.signal,
+    extraCodes: ['NAME_CONFLICT', 'NOT_FOUND'],
+  });
 }

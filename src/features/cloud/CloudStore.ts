@@ -3,6 +3,7 @@ import { createCloudDrive, type CloudDriveServices } from '../../cloud/createClo
 import { TransferQueue } from '../../cloud/transfers/TransferQueue';
 import type { CloudProvider } from '../../platform/CloudPlatform';
 import { CloudAccount } from './CloudAccount';
+import { describeCloudError } from './cloudMessages';
 import {
   runDownload,
   runUpload,
@@ -36,6 +37,7 @@ export class CloudStore {
     this.queue = new TransferQueue({
       ...listeners,
       settings,
+      describeFailure: (error, { provider }) => describeCloudError(error, provider),
       runJob: (job, context) =>
         this.accounts[job.provider].runOnDrive((drive) =>
           job.direction === 'download'

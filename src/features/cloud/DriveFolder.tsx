@@ -47,10 +47,7 @@ function useLibraryFolderName(folderId: string | null): string {
 
 /** Replaces the transfer list, which a phone cannot show beside a drive. */
 const CurrentTransfer = observer(function CurrentTransfer(): ReactNode {
-  const { transfers } = useCloudStore().queue;
-  const transfer =
-    transfers.find(({ state }) => state.status === 'running') ??
-    transfers.find(({ state }) => state.status !== 'completed');
+  const transfer = useCloudStore().queue.foremostTransfer;
   return transfer && <TransferRow transfer={transfer} />;
 });
 

@@ -28,7 +28,7 @@ function describeTransfer({ job, state }: CloudTransfer, isOnline: boolean): str
     case 'completed':
       return `${isDownload ? 'Downloaded from' : 'Uploaded to'} ${drive}`;
     case 'interrupted':
-      return `The ${job.direction} didn’t finish before the app closed.`;
+      return state.failureMessage ?? `The ${job.direction} didn’t finish before the app closed.`;
     case 'failed':
       return describeCloudError(state.error, job.provider);
   }

@@ -1,27 +1,9 @@
 import type { Document } from '../../domain/entities';
 import type { ExternalFile } from '../../platform/DocumentInput';
-import { describeError, formatCount, runWithProgress, showChoiceDialog, showToast } from '../../ui';
+import { describeError, formatCount, runWithProgress, showToast } from '../../ui';
 import { openDocument } from '../library/libraryRoutes';
 import { importFiles, type FileImportServices, type ImportResult } from './importFiles';
-
-function promptForDuplicates(
-  duplicates: ImportResult['duplicates'],
-): Promise<'open' | 'keep' | null> {
-  const keepChoice = { value: 'keep', label: 'Keep both' } as const;
-  return showChoiceDialog({
-    title: 'Already in your library',
-    ...(duplicates.length === 1
-      ? {
-          message: `You already have this file as “${duplicates[0].existing.name}”.`,
-          choices: [{ value: 'open', label: 'Open it' }, keepChoice],
-        }
-      : {
-          message: `You already have ${duplicates.length} of these files:\n${duplicates.map(({ existing }) => existing.name).join('\n')}`,
-          choices: [keepChoice],
-          cancelLabel: 'Skip them',
-        }),
-  });
-}
+import { promptForDuplicates } from './promptForDuplicates';
 
 /** Imports `files` with progress, asks once about duplicates, and releases the files. */
 export async function runImport(

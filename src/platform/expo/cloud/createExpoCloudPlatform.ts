@@ -13,9 +13,9 @@ declare const process: { readonly env: Readonly<Record<string, string | undefine
 function createRegistration(
   clientId: string | undefined,
   redirectUri: string,
-  clientSecret?: string,
+  options?: Pick<AppRegistration, 'clientSecret' | 'returnUri'>,
 ): AppRegistration | undefined {
-  return clientId ? { clientId, redirectUri, clientSecret } : undefined;
+  return clientId ? { clientId, redirectUri, ...options } : undefined;
 }
 
 function readRegistrations(): CloudPlatform['registrations'] {
@@ -26,6 +26,7 @@ function readRegistrations(): CloudPlatform['registrations'] {
   const googleScheme = googleClientId?.split('.').reverse().join('.');
   const boxClientSecret = process.env.EXPO_PUBLIC_BOX_CLIENT_SECRET;
   const boxClientId = boxClientSecret && process.env.EXPO_PUBLIC_BOX_CLIENT_ID;
+  const boxReturnUri = `boxsdk-${boxClientId}://boxsdkoauth2redirect`;
   return {
     dropbox: createRegistration(
       process.env.EXPO_PUBLIC_DROPBOX_CLIENT_ID,
@@ -36,11 +37,10 @@ function readRegistrations(): CloudPlatform['registrations'] {
       process.env.EXPO_PUBLIC_ONEDRIVE_CLIENT_ID,
       'pdfnotetaking://oauth/onedrive',
     ),
-    box: createRegistration(
-      boxClientId,
-      `boxsdk-${boxClientId}://boxsdkoauth2redirect`,
-      boxClientSecret,
-    ),
+    box: createRegistration(boxClientId, process.env.EXPO_PUBLIC_BOX_REDIRECT_URI || boxReturnUri, {
+      clientSecret: boxClientSecret,
+      returnUri: boxReturnUri,
+    }),
   };
 }
 

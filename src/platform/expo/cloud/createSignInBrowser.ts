@@ -5,10 +5,15 @@ import type { SignInBrowser } from '../../CloudPlatform';
 export type SignInPrompt = (
   request: AuthRequest,
   authorizationEndpoint: string,
+  returnUri: string,
 ) => Promise<AuthSessionResult>;
 
-const promptInSystemBrowser: SignInPrompt = (request, authorizationEndpoint) =>
-  request.promptAsync({ authorizationEndpoint });
+const promptInSystemBrowser: SignInPrompt = async (request, authorizationEndpoint, returnUri) => {
+  const url = await request.makeAuthUrlAsync({ authorizationEndpoint });
+  const { clientId, state } = request;
+  const returnRequest = new AuthRequest({ clientId, state, redirectUri: returnUri });
+  return returnRequest.promptAsync({ authorizationEndpoint }, { url });
+};
 
 export function createSignInBrowser(showPrompt = promptInSystemBrowser): SignInBrowser {
   return {
@@ -21,7 +26,11 @@ export function createSignInBrowser(showPrompt = promptInSystemBrowser): SignInB
         usePKCE: options.usesPkce,
         extraParams: options.extraParameters,
       });
-      const result = await showPrompt(request, options.authorizationUrl);
+      const result = await showPrompt(
+        request,
+        options.authorizationUrl,
+        options.returnUri ?? options.redirectUri,
+      );
       if (result.type === 'success') {
         return { code: result.params.code, codeVerifier: request.codeVerifier };
       }
