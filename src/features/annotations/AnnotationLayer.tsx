@@ -3,7 +3,7 @@ import { compareShallow, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactNode } from 'react';
 import { Drawing } from '../../canvas/drawing/Drawing';
-import type { PageContent } from '../../canvas/model/PageContent';
+import type { PageContent } from '../../documents/PageContent';
 import type { Annotation } from '../../domain/pageItems';
 import { drawAnnotationObject, drawNoteBadge, drawTextMarkup } from './annotationDrawing';
 import { isAnnotation, isTextMarkupType } from './annotationTypes';

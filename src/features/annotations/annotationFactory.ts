@@ -1,4 +1,4 @@
-import type { PageContent } from '../../canvas/model/PageContent';
+import type { PageContent } from '../../documents/PageContent';
 import type { Point, Size } from '../../domain/geometry';
 import { createId } from '../../domain/id';
 import { transformRect } from '../../domain/matrix';

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createPolylineStroke } from '../../../test/fixtures/marks';
-import { DocumentModel } from '../../canvas/model/DocumentModel';
-import type { InkUpdate } from '../../canvas/model/PageContent';
+import { DocumentModel } from '../../documents/DocumentModel';
+import type { InkUpdate } from '../../documents/PageContent';
 import { getRectUnion } from '../../domain/geometry';
 import { createId } from '../../domain/id';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';

@@ -1,6 +1,6 @@
 /** Keeps every stroke of a PDF in an ink annotation whose rectangle bounds its strokes. */
-import type { DocumentModel } from '../../canvas/model/DocumentModel';
-import type { PageContent } from '../../canvas/model/PageContent';
+import type { DocumentModel } from '../../documents/DocumentModel';
+import type { PageContent } from '../../documents/PageContent';
 import { composeChangeSets, type ChangeSet } from '../../domain/changeSet';
 import { getRectCenter, getRectUnion, inflateRect, intersectsRect } from '../../domain/geometry';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';

@@ -1,4 +1,4 @@
-import type { PageContent } from '../../canvas/model/PageContent';
+import type { PageContent } from '../../documents/PageContent';
 import { containsPoint, inflateRect, type Point, type Rect } from '../../domain/geometry';
 import type { Annotation } from '../../domain/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { DocumentModel } from '../../canvas/model/DocumentModel';
+import type { DocumentModel } from '../../documents/DocumentModel';
 import type { InkAnnotation } from '../../domain/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { createSnippet, findMatches } from '../../domain/text/textSearch';

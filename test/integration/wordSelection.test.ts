@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
-import { createPdf } from '../../../test/fixtures/pdf';
-import { openPdfBytes } from '../../../test/support/nodeEngine';
-import { getRectCenter } from '../geometry';
-import { getGlyphRect } from './textGeometry';
-import { extendRangeToWord, getRangeText } from './textSelection';
+import { createPdf } from '../fixtures/pdf';
+import { openPdfBytes } from '../support/nodeEngine';
+import { getRectCenter } from '../../src/domain/geometry';
+import { getGlyphRect } from '../../src/domain/text/textGeometry';
+import { extendRangeToWord, getRangeText } from '../../src/domain/text/textSelection';
 
 it.each([
   [{ start: 6, end: 10 }, 12, 'beta gamma'],
