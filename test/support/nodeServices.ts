@@ -4,6 +4,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import { FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
 import { InkService, type CanvasRenderer } from '../../src/pdf/engine/ink/InkService';
 import { LayoutService } from '../../src/pdf/engine/writer/text/LayoutService';
+import { zipService } from '../../src/pdf/engine/zip/zipService';
 import type { FontScript } from '../../src/pdf/rpc/fonts';
 import type { EngineServices, ServiceName } from '../../src/pdf/rpc/services';
 
@@ -23,4 +24,5 @@ export const NODE_SERVICES: {
 } = {
   ink: () => new InkService(renderCanvas),
   layout: () => new LayoutService(async (script) => readFont(script)),
+  zip: () => zipService,
 };

@@ -1,4 +1,5 @@
 /** The table of engine services. Service `x` runs in the workers of `xWorker.entry.ts`. */
+import type { ZipCodec } from '../../domain/zip';
 import type { InkMethods } from './inkMethods';
 import type { LayoutMethods } from './layoutMethods';
 import type { WritingMethods } from './writingMethods';
@@ -11,6 +12,7 @@ export interface EngineServices {
   readonly writing: WritingMethods;
   readonly ink: InkMethods;
   readonly layout: LayoutMethods;
+  readonly zip: ZipCodec;
 }
 
 interface ServiceOptions {
@@ -26,6 +28,7 @@ export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
   writing: { timeoutMs: 300_000, isInterruptible: true },
   ink: { timeoutMs: 30_000, isParallel: true },
   layout: { timeoutMs: 30_000 },
+  zip: { timeoutMs: 120_000 },
 };
 
 export type ServiceName = keyof EngineServices;
