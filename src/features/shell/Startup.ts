@@ -18,6 +18,7 @@ export class Startup {
 
   constructor(readonly platformServices: PlatformServices) {
     this.pdfEngine = new PdfEngineClient(platformServices.fileSystem);
+    void this.pdfEngine.probeHost();
   }
 
   get state(): StartupState {
