@@ -3,7 +3,6 @@ import { PDFName } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 import { DocumentModel } from '../../src/documents/DocumentModel';
 import {
-  MAX_EDIT_SIZE_BYTES,
   MAX_IMPORT_SIZE_BYTES,
   MAX_OUTLINE_DEPTH,
   MAX_PAGE_COUNT,
@@ -55,7 +54,7 @@ it('imports MAX_IMPORT_SIZE_BYTES and refuses one byte more', async () => {
   });
 });
 
-it('edits MAX_EDIT_SIZE_BYTES and refuses one byte more', async () => {
+it('edits MAX_IMPORT_SIZE_BYTES and refuses one byte more', async () => {
   async function editWithSize(sizeBytes: number) {
     const { pdfEngine, writeTemporaryFile } = await createServicesWithFileSize(sizeBytes);
     const { path } = await writeTemporaryFile('pdf', await createPdf({ pages: 2 }));
@@ -64,8 +63,8 @@ it('edits MAX_EDIT_SIZE_BYTES and refuses one byte more', async () => {
     const output = await pdfEngine.openDocument({ path: 'output.pdf', password: null });
     return output.getPageTexts(0, 2);
   }
-  expect(await editWithSize(MAX_EDIT_SIZE_BYTES)).toEqual(['Page 2']);
-  await expect(editWithSize(MAX_EDIT_SIZE_BYTES + 1)).rejects.toMatchObject({
+  expect(await editWithSize(MAX_IMPORT_SIZE_BYTES)).toEqual(['Page 2']);
+  await expect(editWithSize(MAX_IMPORT_SIZE_BYTES + 1)).rejects.toMatchObject({
     code: 'FILE_TOO_LARGE',
   });
 });
