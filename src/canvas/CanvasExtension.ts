@@ -50,6 +50,8 @@ export interface RenderedPage {
   readonly content: PageContent;
   /** The dp per page point when the view was last at rest. */
   readonly scale: number;
+  /** Observable. Empty until the engine has answered the first call. */
+  readonly getDarkRegions: () => readonly Rect[];
 }
 
 /**

@@ -9,6 +9,7 @@ import {
   type SkPathBuilder,
 } from '@shopify/react-native-skia';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import type { Rect } from '../../domain/geometry';
 import { MARKER_OPACITY, type InkPoint, type InkStyle } from '../../domain/ink/inkPath';
 import {
   appendOutlinePoint,
@@ -17,7 +18,12 @@ import {
   type OutlineBuilder,
 } from '../../domain/ink/outline';
 import { getPageRect } from '../../domain/pageGeometry';
-import { createOutlinePath, drawOutline, getTintColor } from '../drawing/inkDrawing';
+import {
+  createOutlinePath,
+  drawDarkRegionPass,
+  drawOutline,
+  getTintColor,
+} from '../drawing/inkDrawing';
 import { getPageDrawMatrix, type LiveCamera } from '../viewport/liveCamera';
 import { getLayoutGeometry } from '../viewport/pageLayout';
 
@@ -111,11 +117,14 @@ export function removeActiveStroke(ink: ActiveInk, sequenceNumber: number): void
   stroke.finishedPath?.dispose();
 }
 
+export type DarkRegionsByPageIndex = Readonly<Partial<Record<number, readonly Rect[]>>>;
+
 export function drawActiveInk(
   canvas: SkCanvas,
   ink: ActiveInk,
   live: LiveCamera,
   tool: InkStyle['tool'],
+  darkRegions?: DarkRegionsByPageIndex,
 ): void {
   'worklet';
   for (const { pageIndex, finishedPath, outline, paint, style } of ink.strokes.get()) {
@@ -127,8 +136,17 @@ export function drawActiveInk(
       ClipOp.Intersect,
       false,
     );
-    if (finishedPath) canvas.drawPath(finishedPath, paint);
-    drawOutline(canvas, buildTipContours(outline), paint);
+    const drawShape = (shapePaint: SkPaint): void => {
+      if (finishedPath) canvas.drawPath(finishedPath, shapePaint);
+      drawOutline(canvas, buildTipContours(outline), shapePaint);
+    };
+    drawShape(paint);
+    const pageRegions = darkRegions?.[pageIndex];
+    if (pageRegions) {
+      // Lighten equals screen on black, and is idempotent like Darken.
+      const passStyle = { color: style.color, blendMode: BlendMode.Lighten };
+      drawDarkRegionPass(canvas, pageRegions, passStyle, drawShape);
+    }
     canvas.restore();
   }
 }

@@ -38,7 +38,8 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
     [geometry, paperStyle, background],
   );
 
-  const page = ink && { pageId, pageIndex, geometry, content: ink.content, scale };
+  const getDarkRegions = view.darkRegions.getRects;
+  const page = ink && { pageId, pageIndex, geometry, content: ink.content, scale, getDarkRegions };
   const renderLayer = (layer: PageLayerName): ReactNode =>
     page &&
     extensions.map(

@@ -7,6 +7,7 @@ import type { PageContentCache } from '../model/PageContentCache';
 import { InkLayers } from '../tiles/InkLayers';
 import { TileLayer, type TileSource, type TileView } from '../tiles/TileLayer';
 import type { TileServices } from '../tiles/tileServices';
+import { DarkRegions } from './DarkRegions';
 
 const DRAFT_RESOLUTION_FRACTION = 0.4;
 
@@ -28,6 +29,7 @@ export class PageView {
     readonly geometry: PageGeometry,
     contents: PageContentCache,
     backgroundSource: TileSource<SkImage> | null,
+    readonly darkRegions = new DarkRegions(null),
   ) {
     this.background = backgroundSource && new TileLayer(geometry, backgroundSource);
     this.releasePage = contents.retainPage(pageId);
@@ -36,6 +38,7 @@ export class PageView {
       services: false,
       geometry: false,
       background: false,
+      darkRegions: false,
       tileView: false,
       releasePage: false,
     });
@@ -80,7 +83,7 @@ export class PageView {
 
   private attachContent(content: PageContent): void {
     if (!this.tileView) return;
-    this.ink = new InkLayers(this.services, this.geometry, content);
+    this.ink = new InkLayers(this.services, this.geometry, content, this.darkRegions.getRects);
     this.ink.setView(this.tileView);
   }
 

@@ -5,6 +5,7 @@ import type { Editor } from '../Editor';
 import { createPdfTileSource } from '../tiles/pdfTileSource';
 import { getPageScale } from '../viewport/pageLayout';
 import type { Viewport } from '../viewport/Viewport';
+import { DarkRegions } from './DarkRegions';
 import { PageView } from './PageView';
 
 /** Fractions of the view's size that are drawn ahead on each side. */
@@ -110,7 +111,8 @@ export class Scene {
     const view = this.getPageView(id);
     if (view?.geometry === geometry) return view;
     const backgroundSource = pdf && createPdfTileSource(tileServices, pdf, pageIndex);
-    return new PageView(tileServices, id, geometry, model.contents, backgroundSource);
+    const darkRegions = new DarkRegions(pdf && (() => pdf.getDarkRegions(pageIndex)));
+    return new PageView(tileServices, id, geometry, model.contents, backgroundSource, darkRegions);
   }
 
   private replaceViews(views: readonly PageView[]): void {

@@ -41,6 +41,18 @@ const PageNodes = observer(function PageNodes({
   });
 });
 
+const ActiveMarkerNode = observer(function ActiveMarkerNode({
+  controller,
+}: Pick<SceneCanvasProps, 'controller'>): ReactNode {
+  const { scene, editor, inputContext } = controller;
+  const views = editor.tools.activeTool === 'marker' ? scene.pageViews : [];
+  const darkRegions = Object.fromEntries(
+    views.map((view) => [editor.model.getPageIndex(view.pageId), view.darkRegions.getRects()]),
+  );
+  const { ink, live } = inputContext;
+  return <ActiveInkNode ink={ink} live={live} tool="marker" darkRegions={darkRegions} />;
+});
+
 /**
  * The pen has a surface of its own, so that a sample redraws nothing of the pages. That surface is
  * created after the first view is drawn. The marker stays on the pages' surface, to blend with them.
@@ -56,7 +68,7 @@ export const SceneCanvas = observer(function SceneCanvas({
       <Canvas style={styles.canvas} colorSpace="srgb">
         <NightFilter isEnabled={isNightMode}>
           <PageNodes controller={controller} />
-          <ActiveInkNode ink={ink} live={live} tool="marker" />
+          <ActiveMarkerNode controller={controller} />
           {!controller.hasPenSurface && penNode}
         </NightFilter>
       </Canvas>

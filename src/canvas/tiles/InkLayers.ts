@@ -1,12 +1,14 @@
-import { BlendMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
-import { getRectIntersection, inflateRect } from '../../domain/geometry';
+import { BlendMode, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { getRectIntersection, inflateRect, type Rect } from '../../domain/geometry';
+import { DARK_REGION_COLOR_MATRIX } from '../../domain/darkRegionColor';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
+import { clipToRects } from '../drawing/inkDrawing';
 import type { InkUpdate, PageContent } from '../model/PageContent';
 import { InkTileSource } from './inkTileSource';
 import { drawTilePatches } from './tileDrawing';
-import { TileLayer, type TileView } from './TileLayer';
+import { TileLayer, type TilePatch, type TileView } from './TileLayer';
 import type { TileServices } from './tileServices';
 
 const TOOLS = ['marker', 'pen'] as const;
@@ -24,6 +26,7 @@ export class InkLayers {
     services: TileServices,
     geometry: PageGeometry,
     readonly content: PageContent,
+    private readonly getDarkRegions: () => readonly Rect[] = () => [],
   ) {
     this.sources = TOOLS.map((tool) => new InkTileSource(services, content, tool));
     this.layers = this.sources.map((source) => new TileLayer(geometry, source));
@@ -56,11 +59,23 @@ export class InkLayers {
         return rect ? { ...patch, rect } : [];
       });
       drawTilePatches(canvas, patches, BLEND_MODES[TOOLS[index]]);
+      if (TOOLS[index] === 'marker' && patches.length > 0) this.drawDarkRegionPass(canvas, patches);
     });
   };
 
   dispose(): void {
     this.unsubscribe();
     for (const layer of this.layers) layer.dispose();
+  }
+
+  private drawDarkRegionPass(canvas: SkCanvas, markerPatches: readonly TilePatch<SkImage>[]): void {
+    const darkRegions = this.getDarkRegions();
+    if (darkRegions.length === 0) return;
+    const colorFilter = Skia.ColorFilter.MakeMatrix(DARK_REGION_COLOR_MATRIX);
+    canvas.save();
+    clipToRects(canvas, darkRegions);
+    drawTilePatches(canvas, markerPatches, BlendMode.Screen, colorFilter);
+    canvas.restore();
+    colorFilter.dispose();
   }
 }

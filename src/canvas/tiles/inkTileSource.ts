@@ -12,7 +12,7 @@ import { getStrokeBounds, getStrokeCover } from '../../domain/ink/strokeGeometry
 import type { Stroke } from '../../domain/pageItems';
 import { throwIfAborted } from '../../domain/task';
 import { runInTimeSlice, visitInTimeSlices } from '../../domain/timeSlices';
-import { InkPainter } from '../drawing/inkDrawing';
+import { clipToRects, InkPainter } from '../drawing/inkDrawing';
 import type { InkUpdate, PageContent } from '../model/PageContent';
 import { RASTER_SIZE_PX, rasteriseImage } from './rasteriser';
 import { scaleRect } from './tileGrid';
@@ -50,15 +50,6 @@ function getDamageRect(rect: Rect, pixelsPerPoint: number): Rect {
     height: Math.ceil(height) + 1,
   };
   return scaleRect(pixelRect, 1 / pixelsPerPoint);
-}
-
-function clipToRects(canvas: SkCanvas, rects: readonly Rect[]): void {
-  const builder = Skia.PathBuilder.Make();
-  for (const rect of rects) builder.addRect(rect);
-  const path = builder.detach();
-  canvas.clipPath(path, ClipOp.Intersect, false);
-  path.dispose();
-  builder.dispose();
 }
 
 /** Decodes the points only of a stroke that is centred outside `rect`. */

@@ -5,6 +5,7 @@ import {
   Skia,
   type BlendMode,
   type SkCanvas,
+  type SkColorFilter,
   type SkImage,
 } from '@shopify/react-native-skia';
 import type { TilePatch } from './TileLayer';
@@ -13,11 +14,13 @@ export function drawTilePatches(
   canvas: SkCanvas,
   patches: readonly TilePatch<SkImage>[],
   blendMode: BlendMode,
+  colorFilter?: SkColorFilter,
 ): void {
   const paint = Skia.Paint();
   // Anti-aliased edges would leave seams between tiles.
   paint.setAntiAlias(false);
   paint.setBlendMode(blendMode);
+  if (colorFilter) paint.setColorFilter(colorFilter);
   for (const { image, frame, rect } of patches) {
     // Drawing part of an image needs a slower shader than clipping all of it.
     const sourceRect = { ...frame.pixelRect, x: 0, y: 0 };
