@@ -10,9 +10,7 @@ function swapAppearanceState(pdfium: Pdfium, annotation: number, state: string):
   const previousState = pdfium.readString((...buffer) =>
     api.FPDFAnnot_GetStringValue(annotation, 'AS', ...buffer),
   );
-  const codeUnits = Uint16Array.from(`${state}\0`.split(''), (unit) => unit.charCodeAt(0));
-  const pointer = pdfium.allocateBytes(codeUnits.byteLength);
-  pdfium.viewBytes(pointer, codeUnits.byteLength).set(new Uint8Array(codeUnits.buffer));
+  const pointer = pdfium.allocateString(state);
   api.FPDFAnnot_SetStringValue(annotation, 'AS', pointer);
   pdfium.freePointer(pointer);
   return previousState;
