@@ -11,6 +11,7 @@ import type { SettingsRepository, SignatureRepository } from './api/records';
 import type { LibrarySearch, PageTextCache } from './api/search';
 import type { ThumbnailCache } from './api/thumbnails';
 import type { TrashRepository } from './api/trash';
+import type { VerificationRepository } from './api/verifications';
 import type { DatabaseServices } from './database/Database';
 import type { SaveStatus } from './SaveStatus';
 
@@ -36,6 +37,7 @@ export interface Storage {
   readonly library: LibraryRepository;
   readonly trash: TrashRepository;
   readonly pages: PageRepository;
+  readonly verifications: VerificationRepository;
   readonly items: ItemRepository;
   readonly bookmarks: BookmarkRepository;
   readonly clips: ClipRepository;

@@ -22,6 +22,7 @@ import {
 import { SqlFileStore } from './repositories/SqlFileStore';
 import { createThumbnailCache } from './repositories/thumbnailCache';
 import { createTrashRepository } from './repositories/trashRepository';
+import { createVerificationRepository } from './repositories/verificationRepository';
 import { DiskReserve } from './space/DiskReserve';
 import { protectEssentialWrites } from './space/protectEssentialWrites';
 import type { Storage, StorageServices } from './Storage';
@@ -55,6 +56,7 @@ async function createStorage(
     trash,
     library: createLibraryRepository(context),
     pages: createPageRepository(context),
+    verifications: createVerificationRepository(context),
     items: createItemRepository(context),
     clips: createClipRepository(context),
     bookmarks: createBookmarkRepository(database),

@@ -101,7 +101,8 @@ export class SqlFileStore implements FileStore {
   }
 
   /** Holds the queue throughout, so no transaction can refer to a file that is being deleted. */
-  private deleteFiles(condition: Query): Promise<void> {
+  private deleteFiles(selection: Query): Promise<void> {
+    const condition = sql`(${selection}) AND id NOT IN retained_files`;
     return this.database.runTask(async (session) => {
       const files = await session.selectRows<StoredFile>(sql`${SELECT_FILES} WHERE ${condition}`);
       if (files.length === 0) return;
