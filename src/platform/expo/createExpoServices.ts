@@ -8,6 +8,7 @@ import { expoFilePicker } from './expoFilePicker';
 import { convertUrlToPath, expoFileSystem } from './expoFileSystem';
 import { ExpoIncomingFiles } from './ExpoIncomingFiles';
 import { expoSqlDriver } from './expoSqlDriver';
+import { expoScreenLock } from './expoScreenLock';
 import { expoClipboard, expoLifecycle, expoLinkOpener } from './expoSystem';
 import { WebViewEngineHost } from './WebViewEngineHost';
 
@@ -21,6 +22,7 @@ export function createExpoServices(): PlatformServices {
     incomingFiles: new ExpoIncomingFiles(),
     documentOutput: expoDocumentOutput,
     lifecycle: expoLifecycle,
+    screenLock: expoScreenLock,
     clipboard: expoClipboard,
     linkOpener: expoLinkOpener,
     audioPlatform: expoAudioPlatform,
