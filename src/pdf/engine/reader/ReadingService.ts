@@ -1,7 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { createRpc, type RpcPort } from '../../rpc/createRpc';
-import type { DocumentDescriptor } from '../../rpc/protocol';
+import type { DocumentDescriptor, WorkerHostApi } from '../../rpc/protocol';
 import type { ReadCall } from '../../rpc/readMethods';
+import { createServiceCaller, type ServiceCaller } from '../serveMethods';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
 import { createReadMethods } from './createReadMethods';
 import { omitImageData } from './omitImageData';
@@ -16,12 +17,13 @@ export class ReadingService {
     max: MAX_OPEN_DOCUMENT_COUNT,
     dispose: (loader) => loader.close(),
   });
+  private readonly callService: ServiceCaller;
 
   constructor(
     port: RpcPort,
     private readonly environment: Promise<WorkerEnvironment>,
   ) {
-    createRpc(port, this);
+    this.callService = createServiceCaller(createRpc<WorkerHostApi>(port, this));
   }
 
   async warmUp(): Promise<void> {
@@ -46,7 +48,9 @@ export class ReadingService {
       this.loaders.set(document.documentId, loader);
     }
     loader.oversizedPageIndexes = document.oversizedPageIndexes ?? [];
-    const methods = createReadMethods(loader, environment.encodeImage);
+    const methods = createReadMethods(loader, environment.encodeImage, (request) =>
+      this.callService('layout', 'layoutFieldText', request),
+    );
     return methods[call.method](call.parameters as never);
   }
 
