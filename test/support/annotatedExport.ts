@@ -21,6 +21,7 @@ export async function exportAnnotated(
   const job: AnnotatedJob = {
     type: 'annotated',
     mode,
+    canRemoveSignatures: true,
     source: { path: 'input.pdf', password },
     pages: pages.map((page) => ({ pageIndex: 0, items: [], insertedPages: [], ...page })),
     imagePathsByFileId: { [IMAGE_FILE_ID]: 'image.png' },

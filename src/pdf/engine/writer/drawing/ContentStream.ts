@@ -2,7 +2,7 @@ import { zlibSync } from 'fflate';
 import type { Rect } from '../../../../domain/geometry';
 import { MARKER_OPACITY } from '../../../../domain/ink/inkPath';
 import { ByteBuffer } from '../objects/ByteBuffer';
-import { CosStream, createDict, type CosDict } from '../objects/model';
+import { CosStream, createDict, type CosDict, type CosValue } from '../objects/model';
 import { toBoxArray } from './operators';
 
 /** Compressing less than this saves almost nothing, and each compression has a fixed cost. */
@@ -13,13 +13,24 @@ export function deflateContent(data: Uint8Array): Uint8Array {
   return zlibSync(data, { level: 1 }).slice();
 }
 
+export function createContentStream(data: Uint8Array, dict = createDict()): CosStream {
+  if (data.length < MIN_COMPRESSED_SIZE_BYTES) return new CosStream(dict, () => data);
+  const encodedData = deflateContent(data);
+  dict.set('Filter', '/FlateDecode');
+  return new CosStream(dict, () => encodedData);
+}
+
+export function createFormDict(bounds: Rect, resources: CosValue): CosDict {
+  return createDict({ Type: '/XObject', Subtype: '/Form', BBox: toBoxArray(bounds), Resources: resources });
+}
+
 /** Drawing operations and the resources that they name. */
 export class ContentStream extends ByteBuffer {
   readonly resources = createDict();
   private readonly resourceNames = new Map<CosDict, string>();
 
   /** Returns the name, with its slash, by which operations refer to `resource`. */
-  addResource(category: 'XObject' | 'Font' | 'ExtGState', resource: CosDict): string {
+  addResource(category: 'XObject' | 'Font' | 'ExtGState' | 'Properties', resource: CosDict): string {
     let name = this.resourceNames.get(resource);
     if (!name) {
       name = `R${this.resourceNames.size}`;
@@ -33,6 +44,10 @@ export class ContentStream extends ByteBuffer {
     this.writeText(`${this.addResource('XObject', xObject)} Do\n`);
   }
 
+  writeGraphicsState(state: CosDict): void {
+    this.writeText(`${this.addResource('ExtGState', state)} gs\n`);
+  }
+
   /** Makes later fills translucent, and multiplies them with what lies beneath. */
   writeMarkerState(): void {
     const state = createDict({ ca: String(MARKER_OPACITY), BM: '/Multiply' });
@@ -40,17 +55,12 @@ export class ContentStream extends ByteBuffer {
     this.writeText('/Marker gs\n');
   }
 
-  takeStream(dict = createDict()): CosStream {
-    const data = this.takeBytes();
-    if (data.length < MIN_COMPRESSED_SIZE_BYTES) return new CosStream(dict, () => data);
-    const encodedData = deflateContent(data);
-    dict.set('Filter', '/FlateDecode');
-    return new CosStream(dict, () => encodedData);
+  takeStream(): CosStream {
+    return createContentStream(this.takeBytes());
   }
 
   takeFormXObject(bounds: Rect): CosStream {
-    const entries = { BBox: toBoxArray(bounds), Resources: this.resources };
-    return this.takeStream(createDict({ Type: '/XObject', Subtype: '/Form', ...entries }));
+    return createContentStream(this.takeBytes(), createFormDict(bounds, this.resources));
   }
 }
 

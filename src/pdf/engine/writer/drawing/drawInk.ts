@@ -38,7 +38,7 @@ function findOrigin(polygons: readonly number[][]): Point {
  * Fills the outline of each path once, so a marker keeps one colour where it crosses itself.
  * `scale` is applied before flattening, which keeps an enlarged drawing within the tolerance.
  */
-export function drawInk(content: ContentStream, paths: readonly InkPath[], scale = 1): void {
+export function drawInk(content: ContentStream, paths: readonly InkPath[], scale = 1, shouldMultiplyMarkers = true): void {
   content.writeText(`q\n${formatTransform([UNIT_PT, 0, 0, UNIT_PT, 0, 0])}`);
   let fillColor: string | null = null;
   for (const path of paths) {
@@ -51,7 +51,7 @@ export function drawInk(content: ContentStream, paths: readonly InkPath[], scale
     fillColor = path.color;
     const origin = findOrigin(polygons);
     content.writeText(`q 1 0 0 1 ${origin.x} ${origin.y} cm\n`);
-    if (path.tool === 'marker') content.writeMarkerState();
+    if (path.tool === 'marker' && shouldMultiplyMarkers) content.writeMarkerState();
     for (const vertices of polygons) writePolygon(content, vertices, origin);
     content.writeText('f Q\n');
   }

@@ -1,4 +1,5 @@
 /** One drawing function per kind of mark. All draw in page points. */
+import { getDarkRegionColor } from '../../../../domain/darkRegionColor';
 import { getMarkupLine } from '../../../../domain/markupGeometry';
 import { getNoteIcon, NOTE_ICON_LINE_COLOR } from '../../../../domain/noteIcon';
 import { getContentSize, getContentToPageMatrix } from '../../../../domain/pageGeometry';
@@ -9,31 +10,49 @@ import type {
   StickyAnnotation,
   TextMarkupAnnotation,
 } from '../../../../domain/pageItems';
-import type { CosStream } from '../objects/model';
+import { createDict, type CosStream } from '../objects/model';
 import { drawTextBox } from '../text/textBoxLayout';
 import type { ContentStream } from './ContentStream';
+import { formatColor } from './defaultAppearance';
 import type { DrawingAssets } from './DrawingAssets';
 import { drawInk } from './drawInk';
-import type { Mark, StrokeGroup } from './marks';
+import type { DarkRegionPass, Mark, StrokeGroup } from './marks';
 import {
   formatFillColor,
   formatPolyline,
   formatRect,
   formatStrokeStyle,
   formatTransform,
+  parseColor,
 } from './operators';
 
 /** Fewer strokes take less time to draw than an ink worker takes to start. */
 const MIN_FORM_STROKE_COUNT = 200;
+
+/** One fill for all lines, so that overlapping lines are not darker. */
+function formatHighlight(rects: TextMarkupAnnotation['rects'], color: string): string {
+  return `${formatFillColor(color)}${rects.map(formatRect).join('')}f\n`;
+}
+
+function drawDarkRegionPass(content: ContentStream, { mark, regions }: DarkRegionPass): void {
+  const convertColor = (color: string): string =>
+    formatColor(getDarkRegionColor(parseColor(color))) ?? color;
+  content.writeText(`${regions.map(formatRect).join('')}W n\n`);
+  content.writeGraphicsState(createDict({ BM: '/Screen' }));
+  if (mark.kind === 'annotation') {
+    return content.writeText(formatHighlight(mark.rects, convertColor(mark.color)));
+  }
+  const paths = mark.strokes.map((stroke) => ({ ...stroke, color: convertColor(stroke.color) }));
+  drawInk(content, paths, 1, false);
+}
 
 function drawTextMarkup(
   content: ContentStream,
   { type, color, rects }: TextMarkupAnnotation,
 ): void {
   if (type === 'highlight') {
-    // One fill for all lines, so that overlapping lines are not darker.
     content.writeMarkerState();
-    content.writeText(`${formatFillColor(color)}${rects.map(formatRect).join('')}f\n`);
+    content.writeText(formatHighlight(rects, color));
     return;
   }
   for (const rect of rects) {
@@ -42,9 +61,9 @@ function drawTextMarkup(
   }
 }
 
-function drawNoteIcon(
+export function drawNoteIcon(
   content: ContentStream,
-  { type, color, rects }: StickyAnnotation | HandwrittenInsertAnnotation,
+  { type, color, rects }: Pick<StickyAnnotation | HandwrittenInsertAnnotation, 'type' | 'color' | 'rects'>,
 ): void {
   const { outline, details, lineWidthPt } = getNoteIcon(type, rects[0]);
   content.writeText(formatFillColor(color) + formatStrokeStyle(NOTE_ICON_LINE_COLOR, lineWidthPt));
@@ -83,6 +102,7 @@ export async function drawMarks(
   for (const mark of marks) {
     content.writeText('q\n');
     if (mark.kind === 'strokeGroup') await drawStrokeGroup(content, mark, assets);
+    else if (mark.kind === 'darkRegionPass') drawDarkRegionPass(content, mark);
     else if (mark.kind === 'image') drawImage(content, mark, await assets.loadImage(mark.fileId));
     else if (mark.kind === 'textBox') await drawTextBox(content, mark, assets.fonts);
     else if (mark.type === 'signature') drawSignature(content, mark);

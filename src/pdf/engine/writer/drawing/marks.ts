@@ -1,3 +1,6 @@
+import { isBlendedItem } from '../../../../domain/darkRegionColor';
+import { intersectsRect, type Rect } from '../../../../domain/geometry';
+import { getStrokeBounds } from '../../../../domain/ink/strokeGeometry';
 import type {
   Annotation,
   ImageItem,
@@ -5,6 +8,7 @@ import type {
   PageItem,
   Stroke,
   TextBox,
+  TextMarkupAnnotation,
 } from '../../../../domain/pageItems';
 
 /** Strokes of one tool. */
@@ -14,15 +18,32 @@ export interface StrokeGroup {
   annotation: InkAnnotation | null;
 }
 
-/** What is drawn in one step, or written as one PDF annotation. */
-export type Mark = StrokeGroup | ImageItem | TextBox | Exclude<Annotation, InkAnnotation>;
+/** Draws the preceding mark again, to lighten the dark regions that it lies on. */
+export interface DarkRegionPass {
+  readonly kind: 'darkRegionPass';
+  readonly mark: StrokeGroup | TextMarkupAnnotation;
+  readonly regions: readonly Rect[];
+}
 
-/** As on screen, from the bottom: images, text markup, marker, pen, everything else. */
+/** What is drawn in one step, or written as one PDF annotation. */
+export type Mark = DarkRegionPass | StrokeGroup | ImageItem | TextBox | Exclude<Annotation, InkAnnotation>;
+
+/** As on screen, from the bottom: images, text markup, marker, pen, icons and signatures, text boxes. */
 function getLayerIndex(item: PageItem): number {
   if (item.kind === 'image') return 0;
   if ('quotedText' in item) return 1;
   if (item.kind === 'stroke') return item.tool === 'marker' ? 2 : 3;
-  return 4;
+  return item.kind === 'textBox' ? 5 : 4;
+}
+
+/** Whether adding `stroke` to `group` would put it beneath an older stroke of another colour. */
+function wouldBeCovered(stroke: Stroke, group: StrokeGroup, marks: readonly Mark[]): boolean {
+  if (stroke.tool === 'marker' || marks.at(-1) === group) return false;
+  const coversStroke = (other: Stroke): boolean =>
+    other.color !== stroke.color && intersectsRect(getStrokeBounds(other), getStrokeBounds(stroke));
+  return marks
+    .slice(marks.lastIndexOf(group) + 1)
+    .some((mark) => mark.kind === 'strokeGroup' && mark.strokes.some(coversStroke));
 }
 
 /**
@@ -41,7 +62,7 @@ export function listMarks(items: readonly PageItem[], groupBy: 'tool' | 'annotat
     } else if (item.kind === 'stroke') {
       const key = groupBy === 'annotation' ? item.annotationId : null;
       let group = lastGroups.get(key);
-      if (group?.strokes[0].tool !== item.tool) {
+      if (group?.strokes[0].tool !== item.tool || wouldBeCovered(item, group, marks)) {
         group = { kind: 'strokeGroup', strokes: [], annotation: null };
         lastGroups.set(key, group);
         marks.push(group);
@@ -55,4 +76,22 @@ export function listMarks(items: readonly PageItem[], groupBy: 'tool' | 'annotat
     }
   }
   return marks;
+}
+
+export function listMarkRects(mark: DarkRegionPass['mark']): readonly Rect[] {
+  return mark.kind === 'strokeGroup' ? mark.strokes.map(getStrokeBounds) : mark.rects;
+}
+
+function isBlendedMark(mark: Mark): mark is DarkRegionPass['mark'] {
+  if (mark.kind === 'darkRegionPass') return false;
+  return isBlendedItem(mark.kind === 'strokeGroup' ? mark.strokes[0] : mark);
+}
+
+export function addDarkRegionPasses(marks: readonly Mark[], darkRegions: readonly Rect[]): Mark[] {
+  return marks.flatMap((mark): Mark[] => {
+    if (darkRegions.length === 0 || !isBlendedMark(mark)) return [mark];
+    const rects = listMarkRects(mark);
+    const regions = darkRegions.filter((region) => rects.some((rect) => intersectsRect(rect, region)));
+    return regions.length > 0 ? [mark, { kind: 'darkRegionPass', mark, regions }] : [mark];
+  });
 }

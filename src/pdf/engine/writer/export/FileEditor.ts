@@ -1,10 +1,10 @@
-import { getOrCreateDict, type ContentStream } from '../drawing/ContentStream';
+import { createContentStream, getOrCreateDict, type ContentStream } from '../drawing/ContentStream';
+import { findEntryOwner } from '../forms/fieldEntries';
 import { toBytes } from '../objects/byteStrings';
 import {
+  CosDict,
   CosStream,
-  createDict,
   toReferences,
-  type CosDict,
   type CosReference,
 } from '../objects/model';
 import { buildPageTree } from '../objects/pageTree';
@@ -13,13 +13,29 @@ import { writeCompactFile } from '../objects/writeCompactFile';
 import { writeIncrementalUpdate } from '../objects/writeIncrementalUpdate';
 import { buildPageLabels } from '../pagePlan/pageLabels';
 import type { WriteOutput } from '../writeContext';
+import { isolateContent } from './isolateContent';
 import { readPageFrame } from './pageFrame';
 
-/** Saving the initial state n times restores it even if the content leaves n - 1 saves open. */
+/** The spare saves absorb unmatched restores inside the page's form XObjects, which pdf.js obeys. */
 const ISOLATION_DEPTH = 6;
 
 function createOperationStream(operations: string): CosReference {
-  return new CosStream(createDict(), () => toBytes(operations)).toReference();
+  return createContentStream(toBytes(operations)).toReference();
+}
+
+/** PDFium accepts a stream in place of a dictionary. Other readers do not. */
+function getOrRepairDict(parent: CosDict, key: string): CosDict {
+  const dict = parent.getDict(key);
+  if (dict instanceof CosStream) parent.set(key, new CosDict(new Map(dict.entries)));
+  return getOrCreateDict(parent, key);
+}
+
+/** Returns the operation that draws `form`. */
+function registerForm(xObjects: CosDict, form: CosStream): string {
+  let nameIndex = xObjects.entries.size;
+  while (xObjects.entries.has(`Marks${nameIndex}`)) nameIndex++;
+  xObjects.set(`Marks${nameIndex}`, form.toReference());
+  return `/Marks${nameIndex} Do\n`;
 }
 
 /** Adds content, annotations and pages to a file, and records which of its objects changed. */
@@ -37,20 +53,37 @@ export class FileEditor {
     for (const dict of dicts) this.modifiedDicts.add(dict);
   }
 
-  /** Draws `content`, which is in user space, over the page. The page's own streams are not read. */
+  /** False when the save rewrites the whole file, which invalidates any digital signature. */
+  get canSaveIncrementally(): boolean {
+    return this.hasValidTree && !this.file.isRepaired && !this.requiresFullSave;
+  }
+
+  private get hasValidTree(): boolean {
+    const { pageTreeNodes, pages, catalog } = this.file;
+    return (
+      pageTreeNodes.length > 0 &&
+      [...pageTreeNodes, ...pages, catalog].every((dict) => dict.reference?.sourceNumber)
+    );
+  }
+
+  /** Draws `content`, which is in user space, over the page. */
   appendContent(page: CosDict, content: ContentStream): void {
     const { left, bottom, right, top } = readPageFrame(page).cropBox;
     const bounds = { x: left, y: bottom, width: right - left, height: top - bottom };
-    const form = content.takeFormXObject(bounds);
-    const resources = getOrCreateDict(page, 'Resources');
-    const xObjects = getOrCreateDict(resources, 'XObject');
-    let nameIndex = xObjects.entries.size;
-    while (xObjects.entries.has(`Marks${nameIndex}`)) nameIndex++;
-    xObjects.set(`Marks${nameIndex}`, form.toReference());
+    // A reference to a missing object counts as absent, so readers use an ancestor's resources.
+    if (!page.get('Resources')) {
+      page.set('Resources', findEntryOwner(page, 'Resources').getDict('Resources')?.toReference() ?? null);
+    }
+    const resources = getOrRepairDict(page, 'Resources');
+    const xObjects = getOrRepairDict(resources, 'XObject');
+    const original = isolateContent(page, resources, bounds);
     const overlay = createOperationStream(
-      `${'\nQ'.repeat(ISOLATION_DEPTH)}\n/Marks${nameIndex} Do\n`,
+      ('form' in original ? registerForm(xObjects, original.form) : original.closingOperations) +
+        'Q\n'.repeat(ISOLATION_DEPTH) +
+        registerForm(xObjects, content.takeFormXObject(bounds)),
     );
-    page.set('Contents', [this.saveStateStream, ...page.getList('Contents'), overlay]);
+    const originalStreams = 'form' in original ? [] : page.getList('Contents');
+    page.set('Contents', [this.saveStateStream, ...originalStreams, overlay]);
     this.markModified(page, resources, xObjects);
   }
 
@@ -67,32 +100,24 @@ export class FileEditor {
     this.insertedPages.set(page, [...(this.insertedPages.get(page) ?? []), ...newPages]);
   }
 
-  /** Saves incrementally unless the file needed repair or loses its encryption. */
+  /** Saves incrementally if it can, and if the file keeps its encryption. */
   async saveFile(
     sourcePath: string,
     { shouldDecrypt }: { shouldDecrypt: boolean },
   ): Promise<WriteOutput> {
-    const { file } = this;
+    const { file, hasValidTree } = this;
     const { reader, catalog } = file;
     const pages = this.expandPages(file.pages);
     const isEncrypted = reader.securityHandler !== null;
     const password = (isEncrypted && !shouldDecrypt && file.password) || null;
     const expected = { pageCount: pages.length, password };
-    const hasValidTree =
-      file.pageTreeNodes.length > 0 &&
-      [...file.pageTreeNodes, ...file.pages, catalog].every((dict) => dict.reference?.sourceNumber);
 
     if (!hasValidTree) catalog.set('Pages', buildPageTree(pages));
     if (this.insertedPages.size > 0) {
       if (hasValidTree) this.updatePageTree();
       this.updatePageLabels();
     }
-    if (
-      hasValidTree &&
-      !file.isRepaired &&
-      !(isEncrypted && shouldDecrypt) &&
-      !this.requiresFullSave
-    ) {
+    if (this.canSaveIncrementally && !(isEncrypted && shouldDecrypt)) {
       const bytes = await writeIncrementalUpdate(file, toReferences(this.modifiedDicts));
       return { bytes, prefix: { path: sourcePath, sizeBytes: file.bytes.length }, expected };
     }

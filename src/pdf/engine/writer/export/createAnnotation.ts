@@ -25,7 +25,7 @@ import { ContentStream } from '../drawing/ContentStream';
 import type { DrawingAssets } from '../drawing/DrawingAssets';
 import { drawMarks } from '../drawing/drawMarks';
 import { simplifyPolyline } from '../drawing/simplifyPolyline';
-import type { Mark, StrokeGroup } from '../drawing/marks';
+import { listMarkRects, type Mark, type StrokeGroup } from '../drawing/marks';
 import {
   formatFillColor,
   formatOperation,
@@ -38,7 +38,7 @@ import { encodeText } from '../objects/byteStrings';
 import { CosString, createDict, type CosDict, type CosValue } from '../objects/model';
 import { fitTextBox } from '../text/textBoxLayout';
 
-export const ANNOTATION_FLAGS = { hidden: 2, print: 4, noRotate: 16, noView: 32 };
+export const ANNOTATION_FLAGS = { hidden: 2, print: 4, noRotate: 16, noView: 32, readOnly: 64, locked: 128 };
 
 const MARKUP_SUBTYPES: Record<TextMarkupType, string> = {
   highlight: '/Highlight',
@@ -147,9 +147,19 @@ function describeTextBox(
 
 function describeShape(mark: Mark, frame: PdfPageFrame): AnnotationShape {
   if (mark.kind === 'strokeGroup') return describeInk(mark, frame);
+  if (mark.kind === 'darkRegionPass') {
+    // Some readers redraw a highlight in multiply mode, but none redraws a stamp.
+    const bounds = getRectUnion(listMarkRects(mark.mark));
+    return { bounds, entries: { Subtype: '/Stamp', RT: '/Group' } };
+  }
   if (mark.kind === 'image') return { bounds: mark.rect, entries: { Subtype: '/Stamp' } };
   if (mark.kind === 'textBox') return describeTextBox(mark, frame);
   if ('quotedText' in mark) return describeMarkup(mark, frame);
+  if (mark.type === 'signature') {
+    const { print, readOnly, locked } = ANNOTATION_FLAGS;
+    const entries = { Subtype: '/Stamp', F: String(print | readOnly | locked), Contents: null };
+    return { bounds: mark.rects[0], entries };
+  }
   const bounds = getUnrotatedRect(mark.rects[0], frame.rotation);
   const flags = ANNOTATION_FLAGS.print | ANNOTATION_FLAGS.noRotate;
   const entries = { Subtype: '/Text', Name: '/Note', F: String(flags) };
@@ -161,6 +171,7 @@ function formatDate(timeMs: number): CosString {
 }
 
 function describeComment(mark: Mark): Record<string, CosValue> {
+  if (mark.kind === 'darkRegionPass') return {};
   const item = mark.kind === 'strokeGroup' ? (mark.annotation ?? mark.strokes[0]) : mark;
   const colorSource = mark.kind === 'strokeGroup' ? mark.strokes[0] : mark;
   const annotation = item.kind === 'annotation' ? item : null;

@@ -1,11 +1,16 @@
 import { getPointBounds, getRectIntersection, type Rect } from '../../../../domain/geometry';
 import { normaliseRotation, type PdfPageFrame } from '../../../../domain/pageGeometry';
-import { resolveNumber, type CosDict } from '../objects/model';
+import { resolveNumber, resolveValue, type CosDict, type CosValue } from '../objects/model';
 
 const US_LETTER_BOX: Rect = { x: 0, y: 0, width: 612, height: 792 };
 
+export function resolveNumbers(value: CosValue): number[] {
+  const array = resolveValue(value);
+  return Array.isArray(array) ? array.map((item) => resolveNumber(item) ?? 0) : [];
+}
+
 export function readNumbers(dict: CosDict, key: string): number[] {
-  return dict.getArray(key).map((value) => resolveNumber(value) ?? 0);
+  return resolveNumbers(dict.get(key));
 }
 
 /** Returns null for a missing or empty box. */

@@ -1,21 +1,24 @@
+import type { Rect } from '../../../../domain/geometry';
 import { getFrameGeometry, getPageToUserMatrix } from '../../../../domain/pageGeometry';
 import type { PageItem, SignatureAnnotation } from '../../../../domain/pageItems';
 import { PdfError } from '../../../rpc/types';
-import type { AnnotatedJob } from '../../../rpc/writeJob';
+import type { AnnotatedJob, NotebookExportPage } from '../../../rpc/writeJob';
 import { ContentStream } from '../drawing/ContentStream';
 import { DrawingAssets } from '../drawing/DrawingAssets';
 import { drawMarks } from '../drawing/drawMarks';
-import { listMarks, type Mark } from '../drawing/marks';
+import { addDarkRegionPasses, listMarks, type Mark } from '../drawing/marks';
 import { formatTransform } from '../drawing/operators';
 import { fillForm } from '../forms/fillForm';
 import type { CosDict } from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
+import { hasSignatureValue, removeSignatureValues } from '../pagePlan/formFields';
 import type { WriteContext, WriteOutput } from '../writeContext';
+import { isSignatureCovered, lowerCoveringAnnotations } from './coveringAnnotations';
 import { createAnnotation } from './createAnnotation';
 import { createNotebookPage } from './createPage';
-import { flattenCoveringFields, flattenEmbeddedMarks, listEmbeddedNotes } from './embeddedMarks';
+import { drawEmbeddedMarks, listEmbeddedNotes, removeComments } from './embeddedMarks';
 import { FileEditor } from './FileEditor';
-import { drawNoteNumbers, listItemNotes } from './noteNumbers';
+import { drawNoteNumbers, listItemNotes, type PageNote } from './noteNumbers';
 import { createNotesAppendix, type PrintedNote } from './notesAppendix';
 import { readPageFrame } from './pageFrame';
 
@@ -28,10 +31,15 @@ interface ExportState {
   readonly printedNotes: PrintedNote[] | null;
 }
 
-interface SourcePage {
+interface OutputPage {
   readonly dict: CosDict;
-  readonly pageIndex: number;
+  /** Counts the notebook pages that are inserted before it. */
+  readonly outputIndex: number;
+}
+
+interface SourcePage extends OutputPage {
   readonly items: readonly PageItem[];
+  readonly darkRegions: readonly Rect[];
 }
 
 function isSignature(mark: Mark): mark is SignatureAnnotation {
@@ -47,51 +55,78 @@ function extractSignatureNote(signature: SignatureAnnotation): Mark[] {
   return [{ ...signature, type: 'sticky', color, rects: [iconRect] }];
 }
 
-async function annotatePage(state: ExportState, { dict, items }: SourcePage): Promise<void> {
-  const { editor, assets } = state;
+async function annotatePage(
+  { editor, assets }: ExportState,
+  { dict, items, darkRegions }: SourcePage,
+): Promise<void> {
   const frame = readPageFrame(dict);
-  const marks = listMarks(items, 'annotation');
+  const marks = addDarkRegionPasses(listMarks(items, 'annotation'), darkRegions);
   const signatures = marks.filter(isSignature);
-  if (signatures.length > 0) {
-    const content = new ContentStream();
-    flattenCoveringFields(editor, dict, signatures, content);
+  const content = new ContentStream();
+  lowerCoveringAnnotations(editor, content, { page: dict, items, isFlattened: false });
+  if (content.length + signatures.length > 0) {
     content.writeText(formatTransform(getPageToUserMatrix(frame)));
     await drawMarks(content, signatures, assets);
     editor.appendContent(dict, content);
   }
-  const comments = marks.flatMap((mark) => (isSignature(mark) ? extractSignatureNote(mark) : mark));
+  const comments = marks.flatMap((mark) => {
+    if (!isSignature(mark)) return mark;
+    // A locked stamp repeats the signature above the annotations that overlap it.
+    return [...(isSignatureCovered(mark, dict, items) ? [mark] : []), ...extractSignatureNote(mark)];
+  });
   const annotations: CosDict[] = [];
   for (const mark of comments) {
     const annotation = await createAnnotation(mark, frame, assets);
-    if (annotation) annotations.push(annotation);
+    if (!annotation) continue;
+    if (mark.kind === 'darkRegionPass') annotation.set('IRT', annotations.at(-1)?.toReference() ?? null);
+    annotations.push(annotation);
   }
   editor.addAnnotations(dict, annotations);
 }
 
-async function flattenPage(
-  state: ExportState,
-  { dict, pageIndex, items }: SourcePage,
+/** Continues the numbering of `printedNotes`. `content` must be in page points. */
+async function numberNotes(
+  { assets, printedNotes }: ExportState,
+  content: ContentStream,
+  { dict, outputIndex }: OutputPage,
+  notes: PageNote[],
 ): Promise<void> {
+  if (!printedNotes || notes.length === 0) return;
+  const geometry = getFrameGeometry(readPageFrame(dict));
+  const layout = { notes, geometry, firstNumber: printedNotes.length + 1 };
+  for (const note of await drawNoteNumbers(content, assets.fonts, layout)) {
+    printedNotes.push({ ...note, pageIndex: outputIndex });
+  }
+}
+
+async function flattenPage(state: ExportState, page: SourcePage): Promise<void> {
   const { editor, assets, printedNotes } = state;
+  const { dict, items, darkRegions } = page;
   const frame = readPageFrame(dict);
   const notes = printedNotes ? [...listEmbeddedNotes(dict, frame), ...listItemNotes(items)] : [];
   const content = new ContentStream();
-  flattenCoveringFields(editor, dict, items, content);
-  flattenEmbeddedMarks(editor, dict, frame, content);
+  await drawEmbeddedMarks(content, dict, frame, assets.fonts);
+  lowerCoveringAnnotations(editor, content, { page: dict, items, isFlattened: true });
   if (content.length + items.length + notes.length === 0) return;
   content.writeText(formatTransform(getPageToUserMatrix(frame)));
-  await drawMarks(content, listMarks(items, 'tool'), assets);
-  if (printedNotes && notes.length > 0) {
-    const layout = {
-      notes,
-      geometry: getFrameGeometry(frame),
-      firstNumber: printedNotes.length + 1,
-    };
-    for (const note of await drawNoteNumbers(content, assets.fonts, layout)) {
-      printedNotes.push({ ...note, pageIndex });
-    }
-  }
+  await drawMarks(content, addDarkRegionPasses(listMarks(items, 'tool'), darkRegions), assets);
+  await numberNotes(state, content, page, notes);
   editor.appendContent(dict, content);
+}
+
+async function createInsertedPage(
+  state: ExportState,
+  page: NotebookExportPage,
+  outputIndex: number,
+): Promise<CosDict> {
+  const dict = await createNotebookPage(page, state.assets);
+  const notes = state.printedNotes ? listItemNotes(page.items) : [];
+  if (notes.length === 0) return dict;
+  const content = new ContentStream();
+  content.writeText(formatTransform(getPageToUserMatrix(readPageFrame(dict))));
+  await numberNotes(state, content, { dict, outputIndex }, notes);
+  state.editor.appendContent(dict, content);
+  return dict;
 }
 
 export async function writeAnnotated(
@@ -107,15 +142,20 @@ export async function writeAnnotated(
   const assets = new DrawingAssets(context, job.imagePathsByFileId);
   const state: ExportState = { editor, assets, printedNotes: job.mode === 'print' ? [] : null };
   const jobPages = new Map(job.pages.map((page) => [page.pageIndex, page]));
+  const isSigned = hasSignatureValue(file);
   await fillForm(job, file, editor, assets.fonts);
 
+  let outputIndex = 0;
   for (const [pageIndex, dict] of file.pages.entries()) {
-    const { items: allItems = [], insertedPages = [] } = jobPages.get(pageIndex) ?? {};
+    const { items: allItems = [], insertedPages = [], darkRegions = [] } = jobPages.get(pageIndex) ?? {};
     const items = allItems.filter((item) => item.kind !== 'formValue');
-    if (job.mode !== 'notes') await flattenPage(state, { dict, pageIndex, items });
-    else if (items.length > 0) await annotatePage(state, { dict, pageIndex, items });
+    const sourcePage = { dict, outputIndex: outputIndex++, items, darkRegions };
+    if (job.mode !== 'notes') await flattenPage(state, sourcePage);
+    else if (items.length > 0) await annotatePage(state, sourcePage);
     const notebookPages: CosDict[] = [];
-    for (const page of insertedPages) notebookPages.push(await createNotebookPage(page, assets));
+    for (const page of insertedPages) {
+      notebookPages.push(await createInsertedPage(state, page, outputIndex++));
+    }
     editor.insertPages(dict, notebookPages);
     if (items.length > 0) context.reportProgress(pageIndex / file.pages.length);
   }
@@ -129,5 +169,14 @@ export async function writeAnnotated(
     );
   }
   await assets.finishAssets();
+  if (job.mode !== 'notes' && removeComments(file)) editor.requiresFullSave = true;
+  // Comments that another app deleted can remain in an earlier revision or as unreferenced objects.
+  if (job.mode === 'flattened' && !isSigned) editor.requiresFullSave = true;
+  if (!editor.canSaveIncrementally) {
+    if (isSigned && job.mode !== 'print' && !job.canRemoveSignatures) {
+      throw new PdfError('SIGNATURE_AT_RISK', `mode "${job.mode}" needs canRemoveSignatures`);
+    }
+    removeSignatureValues({ ...file, keptPages: new Set(file.pages), removedPages: [] });
+  }
   return editor.saveFile(job.source.path, { shouldDecrypt: job.mode === 'print' });
 }

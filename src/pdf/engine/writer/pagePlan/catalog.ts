@@ -8,6 +8,7 @@ import { buildOutline, pruneOutline, readOutline } from './outline';
 import { buildPageLabels } from './pageLabels';
 import type { PlanSource } from './planSource';
 import { reserveNames } from './renaming';
+import { isReordered, sortOutline } from './sortOutline';
 import { buildStructureTree } from './structureTree';
 
 /** Combines attachments, scripts and every other name tree except the destinations. */
@@ -30,11 +31,13 @@ function combineNameTrees(catalogs: readonly CosDict[]): CosDict {
 export function buildCatalog(
   sources: readonly PlanSource[],
   plannedPages: readonly PlannedPage[],
+  pages: ReadonlySet<CosDict>,
 ): CosDict {
   const destinations = new DestinationTable();
   const outlines = sources.map((source) => {
     const outline = readOutline(source.catalog);
-    return pruneOutline(outline, destinations.addSource(source, [...outline.keys()]));
+    const keptOutline = pruneOutline(outline, destinations.addSource(source, [...outline.keys()]));
+    return isReordered(source, pages) ? sortOutline(keptOutline, source, pages) : keptOutline;
   });
   const catalogs = sources.map((source) => source.catalog);
   const names = combineNameTrees(catalogs);

@@ -10,16 +10,48 @@ import {
   type CosValue,
 } from '../objects/model';
 import { decodeName } from '../objects/Parser';
+import type { SourceFile } from '../objects/sourceFile';
 import { buildNameTree, readNameTree } from '../objects/trees';
 import { reserveNames } from './renaming';
 import { listAnnotations, type PlanSource } from './planSource';
 
+/** Returns the array of an explicit destination, or an empty one. */
+function resolveDestination(value: CosValue): CosValue[] {
+  const destination = resolveDict(value)?.get('D') ?? resolveValue(value);
+  return Array.isArray(destination) ? destination : [];
+}
+
+function findPage([target = null]: readonly CosValue[], { pages }: SourceFile): CosDict | null {
+  return resolveDict(target) ?? pages[resolveNumber(target) ?? -1] ?? null;
+}
+
+function readDestinationTree(catalog: CosDict): Map<string, CosValue> {
+  return readNameTree(catalog.getDict('Names')?.getDict('Dests') ?? null);
+}
+
+/** Returns a function from a link or an outline item to the page of `file` that it leads to. */
+export function createTargetPageFinder(file: SourceFile): (owner: CosDict) => CosDict | null {
+  const { catalog } = file;
+  const namedDestinations = readDestinationTree(catalog);
+  for (const [key, value] of catalog.getDict('Dests')?.entries ?? []) {
+    namedDestinations.set(decodeName(key), value);
+  }
+  return (owner) => {
+    const action = owner.getDict('A');
+    const target = owner.get('Dest') ?? (action?.get('S') === '/GoTo' ? action.get('D') : null);
+    if (typeof target !== 'string' && !(target instanceof CosString)) {
+      return findPage(resolveDestination(target), file);
+    }
+    const name = typeof target === 'string' ? decodeName(target.slice(1)) : target.value;
+    return findPage(resolveDestination(namedDestinations.get(name) ?? null), file);
+  };
+}
+
 /** Returns whether an explicit destination is on a kept page. A page index becomes a reference. */
 function bindToKeptPage(value: CosValue, source: PlanSource): boolean {
-  const destination = resolveDict(value)?.get('D') ?? resolveValue(value);
-  if (!Array.isArray(destination) || destination.length === 0) return false;
-  const page = resolveDict(destination[0]) ?? source.pages[resolveNumber(destination[0]) ?? -1];
-  if (!source.keptPages.has(page)) return false;
+  const destination = resolveDestination(value);
+  const page = findPage(destination, source);
+  if (!page || !source.keptPages.has(page)) return false;
   destination[0] = page.toReference();
   return true;
 }
@@ -90,8 +122,7 @@ export class DestinationTable {
     const filterKept = (entries: Iterable<[string, CosValue]>): [string, CosValue][] =>
       [...entries].filter(([, value]) => keepDestination(value, source));
     const treeEntries = filterKept(
-      readNameTree(catalog.getDict('Names')?.getDict('Dests') ?? null),
-    );
+readDestinationTree(catalog)    );
     const dictEntries = filterKept(catalog.getDict('Dests')?.entries ?? []);
     const names = new Set([
       ...treeEntries.map(([name]) => name),

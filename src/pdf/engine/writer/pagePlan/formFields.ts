@@ -12,7 +12,7 @@ const FIELD_NAME_ARGUMENTS =
   /(getField\s*\(|AFSimple_Calculate\s*\([^,]*,)((?:"[^"]*"|'[^']*'|[^"')])*)/g;
 
 /** Lists fields and widgets, parents first. Some files omit fields from /Fields. */
-export function listFields({ catalog, keptPages }: PlanSource): CosDict[] {
+export function listFields({ catalog, keptPages }: Pick<PlanSource, 'catalog' | 'keptPages'>): CosDict[] {
   const widgets = listAnnotations(keptPages).filter((item) => item.get('Subtype') === '/Widget');
   const ancestors = listDescendants(widgets, (field) => field.getDicts('Parent'));
   const roots = ancestors.filter((field) => !field.getDict('Parent'));
@@ -35,6 +35,11 @@ export function pruneFields(source: PlanSource): void {
     );
     if (!hasButton) field.set('V', '/Off');
   }
+}
+
+export function hasSignatureValue({ catalog }: Pick<PlanSource, 'catalog'>): boolean {
+  const fields = listFields({ catalog, keptPages: new Set() });
+  return fields.some((field) => field.getDict('V')?.get('ByteRange'));
 }
 
 /** A digital signature covers the bytes of its file, so none is valid after a full save. */

@@ -1,6 +1,6 @@
 import { createDict, type CosDict, type CosValue } from '../objects/model';
 
-/** Maps each outline item, in document order, to its parent. A top-level item maps to null. */
+/** Maps each item to its parent, or to null at the top level. It follows its parent and earlier siblings. */
 export type Outline = ReadonlyMap<CosDict, CosDict | null>;
 
 export function readOutline(catalog: CosDict): Outline {

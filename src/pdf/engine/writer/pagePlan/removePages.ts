@@ -1,8 +1,7 @@
 /** The writer emits only reachable objects, so removing content means cutting every path to it. */
-import { toBytes, toByteString } from '../objects/byteStrings';
-import { CosStream, createDict, toReferences, type CosDict } from '../objects/model';
-import { decodeStream } from '../objects/streamFilters';
+import { toReferences, type CosDict } from '../objects/model';
 import { listDescendants } from '../objects/trees';
+import { editMetadata } from './editMetadata';
 import { listFields, pruneFields } from './formFields';
 import { listAnnotations, type PlanSource } from './planSource';
 import { pruneResources } from './resources';
@@ -48,11 +47,7 @@ function removeDerivedData({ catalog, keptPages }: PlanSource): void {
   catalog.deleteKeys('PieceInfo', 'SpiderInfo', 'DPartRoot');
   catalog.getDict('Names')?.deleteKeys('IDS', 'URLS', 'AlternatePresentations');
   for (const page of keptPages) page.deleteKeys('PieceInfo', 'DPart');
-  const metadata = catalog.get('Metadata');
-  const data = metadata instanceof CosStream && decodeStream(metadata);
-  const keptData = data && toBytes(toByteString(data).replace(XMP_THUMBNAIL, ''));
-  const dict = createDict({ Type: '/Metadata', Subtype: '/XML' });
-  catalog.set('Metadata', keptData ? new CosStream(dict, () => keptData).toReference() : null);
+  editMetadata(catalog, (xml) => xml.replace(XMP_THUMBNAIL, ''));
 }
 
 /** Links and outline items are left to `DestinationTable`, which every plan applies. */

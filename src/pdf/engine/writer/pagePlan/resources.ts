@@ -1,15 +1,14 @@
 /** A resource dictionary can list the images and forms of other pages, including removed ones. */
-import { concatenateBytes } from '../../concatenateBytes';
+import { readContent } from '../drawing/readContent';
 import { CosStream, listDictValues, type CosDict } from '../objects/model';
 import { Parser } from '../objects/Parser';
-import { decodeStream } from '../objects/streamFilters';
 import { listFields } from './formFields';
 import { listAnnotations, type PlanSource } from './planSource';
 
-/** ColorSpace is absent: it holds no content, and its Default entries apply without being named. */
-const CATEGORIES = ['XObject', 'Pattern', 'Shading', 'ExtGState', 'Properties', 'Font'];
+const CATEGORIES = ['XObject', 'Pattern', 'Shading', 'ExtGState', 'Properties', 'Font', 'ColorSpace'];
+/** These colour spaces apply without being named. */
+const IMPLICIT_OPERANDS = ['/DefaultGray', '/DefaultRGB', '/DefaultCMYK'];
 const SLASH = 0x2f;
-const STREAM_SEPARATOR = Uint8Array.of(0x0a);
 
 /** A name in a content stream: "/Im1 Do" for an XObject, and "/F1" for any other use. */
 type Operand = string;
@@ -18,22 +17,16 @@ function toOperand(category: string, name: string): Operand {
   return category === 'XObject' ? `/${name} Do` : `/${name}`;
 }
 
-/** `owner` is a page, form, tiling pattern or Type 3 font. Returns null if its content is corrupt. */
-function scanOperands(owner: CosDict): Set<Operand> | null {
+/** `owner` is a page, form, tiling pattern or Type 3 font. */
+function scanOperands(owner: CosDict): Set<Operand> {
   const streams = [
     owner,
     ...owner.getDicts('Contents'),
     ...listDictValues(owner.getDict('CharProcs')),
   ];
-  const chunks: Uint8Array[] = [];
-  for (const stream of streams.filter((dict) => dict instanceof CosStream)) {
-    const data = decodeStream(stream);
-    if (!data) return null;
-    chunks.push(data, STREAM_SEPARATOR);
-  }
-  const content = concatenateBytes(chunks);
+  const content = readContent(streams).data;
   const parser = new Parser(content, 0);
-  const operands = new Set<Operand>();
+  const operands = new Set<Operand>(IMPLICIT_OPERANDS);
   for (let offset = -1; (offset = content.indexOf(SLASH, offset + 1)) >= 0;) {
     parser.offset = offset;
     const name = parser.readValue() as string;
@@ -70,11 +63,7 @@ class ResourceUsage {
     if (unresolved) return unresolved;
     // The placeholder ends the recursion of a form that draws itself.
     this.unresolvedOperands.set(owner, []);
-    const resources = owner.getDict('Resources');
-    unresolved = this.addOperands(
-      resources,
-      scanOperands(owner) ?? listOperands(resources, CATEGORIES),
-    );
+    unresolved = this.addOperands(owner.getDict('Resources'), scanOperands(owner));
     this.unresolvedOperands.set(owner, unresolved);
     return unresolved;
   }
@@ -96,7 +85,12 @@ class ResourceUsage {
       if (matches.length === 0) unresolved.push(operand);
       for (const { category, dict, usedNames } of matches) {
         usedNames.add(name);
-        const owner = getContentOwner(category, dict.getDict(name));
+        const resource = dict.getDict(name);
+        // Some producers let an image or a shading name a colour space resource.
+        for (const value of (resource?.getDict('Shading') ?? resource)?.getList('ColorSpace') ?? []) {
+          if (typeof value === 'string') operands.add(value);
+        }
+        const owner = getContentOwner(category, resource);
         for (const nestedOperand of owner ? this.addContent(owner) : [])
           operands.add(nestedOperand);
       }

@@ -21,7 +21,7 @@ function listNodes(root: CosDict): CosDict[] {
 }
 
 /** Removes the content of removed pages and annotations, and the elements that this empties. */
-export function pruneStructureTree({ catalog }: PlanSource): void {
+export function pruneStructureTree({ catalog }: Pick<PlanSource, 'catalog'>): void {
   const root = catalog.getDict('StructTreeRoot');
   if (!root) return;
   const nodes = listNodes(root);

@@ -14,6 +14,7 @@ import { writeCompactFile } from '../objects/writeCompactFile';
 import type { WriteContext, WriteOutput } from '../writeContext';
 import { appendMergedFiles, canAppendMergedFiles } from './appendMergedFiles';
 import { appendPageOrder } from './appendPageOrder';
+import { listAttachments, removeAttachments } from './attachments';
 import { buildCatalog } from './catalog';
 import { removeSignatureValues } from './formFields';
 import type { PlanSource } from './planSource';
@@ -76,7 +77,8 @@ function combineSources(
   extendedFile: SourceFile | null,
 ): number {
   const sources = files.map((file) => prepareSource(file, pages, file === extendedFile));
-  buildCatalog(sources, job.pages).set('Pages', buildPageTree([...pages]));
+  if (job.shouldRemoveAttachments) sources.forEach(removeAttachments);
+  buildCatalog(sources, job.pages, pages).set('Pages', buildPageTree([...pages]));
   return Math.max(...files.map((file) => file.reader.version));
 }
 
@@ -110,8 +112,10 @@ function getExpectedResult(
   return { pageCount: job.pages.length, password: findProtectedSource(files)?.password || null };
 }
 
-/** An incremental update keeps the old bytes, so it is never used when a page is removed. */
-function canSaveIncrementally(files: readonly SourceFile[], pages: ReadonlySet<CosDict>): boolean {
+/** An incremental update keeps the old bytes, so it is never used when anything is removed. */
+function canSaveIncrementally(files: readonly SourceFile[], pages: ReadonlySet<CosDict>, job: PagePlanJob): boolean {
+  const hasAttachments = ({ catalog }: SourceFile): boolean => listAttachments(catalog).length > 0;
+  if (job.shouldRemoveAttachments && files.some(hasAttachments)) return false;
   if (files.length > 1) return canAppendMergedFiles(files, [...pages]);
   return files[0].pages.every((page) => pages.has(page));
 }
@@ -159,7 +163,7 @@ export async function writePagePlan(job: PagePlanJob, context: WriteContext): Pr
   }
   const output = await runWithSourceFiles(sources, context, (files) => {
     const outputPages = collectPages(files, pages);
-    return canSaveIncrementally(files, outputPages)
+    return canSaveIncrementally(files, outputPages, job)
       ? saveIncrementally(files, outputPages, job, context)
       : saveInFull(files, outputPages, job, context);
   });
