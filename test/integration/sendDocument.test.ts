@@ -145,7 +145,7 @@ describe('sendDocument', () => {
     expect([sentFiles, [...fileSystem.files.keys()]]).toEqual([[], paths]);
   });
 
-  it('deletes a shared copy only after the app has long been back in the foreground', async () => {
+  it('deletes a shared copy after 60 minutes in the foreground', async () => {
     const { fileSystem, addPdf, sendFile, emitEvent } = await createHarness();
     const document = await addPdf(await createPdf({ pages: 1 }));
     vi.useFakeTimers({ shouldAdvanceTime: true });

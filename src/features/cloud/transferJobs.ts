@@ -5,8 +5,9 @@ import { AbortError } from '../../domain/task';
 import type { CloudProvider } from '../../platform/CloudPlatform';
 import { UserFacingError } from '../../ui/describeError';
 import { importPdf, type ImportServices } from '../import/importPdf';
-import { discardOnFailure, exportDocument, type ExportServices } from '../share/exportDocument';
+import { exportDocument, type ExportServices } from '../share/exportDocument';
 import type { ExportOptions } from '../share/exportOptions';
+import { discardOnFailure } from '../share/shareTemporaryFile';
 
 export type TransferServices = ImportServices &
   ExportServices & {

@@ -3,6 +3,7 @@ import type { Document } from '../../domain/entities';
 import { showError, showToast } from '../../ui';
 import { promptForDuplicates } from '../import/promptForDuplicates';
 import { openDocument } from '../library/libraryRoutes';
+import { confirmSignatureRemoval } from '../share/confirmSignatureRemoval';
 import { useServices, type Services } from '../shell/ServicesContext';
 import { describeCloudError, PROVIDER_NAMES } from './cloudMessages';
 import { CloudStore } from './CloudStore';
@@ -39,7 +40,7 @@ export function useCloudStore(): CloudStore {
   const existingStore = storesByServices.get(services);
   if (existingStore) return existingStore;
   const store: CloudStore = new CloudStore(
-    { ...services, confirmDuplicate },
+    { ...services, confirmDuplicate, confirmSignatureRemoval },
     {
       onSettled: (transfer) => announceTransfer(transfer, store),
       onSaveError: (error) => showError(error, 'Couldn’t save the list of transfers'),

@@ -73,7 +73,8 @@ function MergeForm({
       const merged = await runWithProgress('Merging', (options) =>
         mergeDocuments(services, pair, options),
       );
-      showToast(`Created “${merged.name}”.`);
+      const folderName = await services.storage.library.getFolderName(merged.folderId);
+      showToast(`Created “${merged.name}” in ${folderName}.`);
       onClose();
       onMerged(merged);
     } catch (error) {

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { rotateSelection } from '../../domain/pages/pageDraft';
 import { ActionBar, ActionButton, Menu, showError, useAnchorRef } from '../../ui';
+import { useServices } from '../shell/ServicesContext';
 import {
   deleteSelectedPages,
   extractSelectedPages,
@@ -20,6 +21,7 @@ export const OrganiserToolbar = observer(function OrganiserToolbar({
 }: {
   readonly store: OrganiserStore;
 }): ReactNode {
+  const { storage } = useServices();
   const insertButtonRef = useAnchorRef();
   const [isPaperMenuVisible, setIsPaperMenuVisible] = useState(false);
   const isDisabled = store.draft.selectedKeys.size === 0 || store.isWriting;
@@ -48,7 +50,7 @@ export const OrganiserToolbar = observer(function OrganiserToolbar({
         icon="extract"
         label="Extract"
         isDisabled={isDisabled}
-        onPress={() => void extractSelectedPages(store)}
+        onPress={() => void extractSelectedPages(store, storage)}
       />
       <ActionButton
         icon="trash"

@@ -2,7 +2,7 @@ import type { Document } from '../../domain/entities';
 import { buildMergePlan } from '../../domain/pages/buildPlans';
 import { AbortError, type TaskOptions } from '../../domain/task';
 import type { PdfSource } from '../../pdf/rpc/types';
-import type { PdfSession, PdfSessions } from '../pdfSession/PdfSessions';
+import type { PdfSession, PdfSessions } from '../../documents/PdfSessions';
 import { executePagePlan, type PagePlanServices } from './executePagePlan';
 
 export interface OrganiserServices extends PagePlanServices {

@@ -8,9 +8,11 @@ import {
   selectPages,
 } from '../../domain/pages/pageDraft';
 import { parsePageNumber, parsePageRanges } from '../../domain/pages/pageRanges';
+import type { Storage } from '../../storage/Storage';
 import {
   formatCount,
   runWithProgress,
+  showChoiceDialog,
   showConfirmDialog,
   showError,
   showTextDialog,
@@ -73,14 +75,18 @@ export function deleteSelectedPages(store: OrganiserStore): void {
   else showToast('At least one page must stay. Deselect a page first.');
 }
 
-export async function extractSelectedPages(store: OrganiserStore): Promise<void> {
+export async function extractSelectedPages(
+  store: OrganiserStore,
+  { library }: Pick<Storage, 'library'>,
+): Promise<void> {
   try {
-    const { name, encrypted } = await runWithProgress('Extracting pages', (options) =>
+    const { name, encrypted, folderId } = await runWithProgress('Extracting pages', (options) =>
       store.extractSelection(options),
     );
     store.updateDraft((draft) => selectPages(draft, []));
+    const folderName = await library.getFolderName(folderId);
     showToast(
-      `Saved “${name}” in the same folder.${encrypted ? ' It opens with the same password.' : ''}`,
+      `Saved “${name}” in ${folderName}.${encrypted ? ' It opens with the same password.' : ''}`,
     );
   } catch (error) {
     showError(error, 'Couldn’t extract the pages');
@@ -98,12 +104,33 @@ async function confirmSignatureLoss({ session }: OrganiserStore): Promise<boolea
   });
 }
 
+/** Asks only if the draft deletes pages of a PDF that has attachments. Resolves to null on cancel. */
+async function promptForAttachments({
+  session,
+  draft,
+}: OrganiserStore): Promise<'keep' | 'remove' | null> {
+  const names = hasDeletedPages(draft) ? await session?.pdf.getAttachmentNames() : null;
+  if (!names?.length) return 'remove';
+  const isSingle = names.length === 1;
+  const subject = `“${names[0]}” ${isSingle ? 'is' : `and ${formatCount(names.length - 1, 'other file')} are`}`;
+  return showChoiceDialog({
+    title: `Keep the attached ${isSingle ? 'file' : 'files'}?`,
+    message: `${subject} attached to this PDF. An attachment may hold what was on the deleted pages.`,
+    choices: [
+      { value: 'keep', label: 'Keep' },
+      { value: 'remove', label: 'Remove' },
+    ],
+  });
+}
+
 /** Resolves to whether the document now matches the draft. After a failure the draft is kept. */
 export async function saveChanges(store: OrganiserStore): Promise<boolean> {
   if (!hasChanges(store.draft)) return true;
   try {
     if (!(await confirmSignatureLoss(store))) return false;
-    await runWithProgress('Saving pages', (options) => store.saveDraft(options));
+    const choice = await promptForAttachments(store);
+    if (choice === null) return false;
+    await runWithProgress('Saving pages', (options) => store.saveDraft(options, choice === 'keep'));
     if (hasDeletedPages(store.draft)) showToast('Saved. The previous version is in Trash.');
     return true;
   } catch (error) {

@@ -18,9 +18,12 @@ const CONTENT_OPTIONS: readonly { value: ExportContent; label: string }[] = [
 ];
 
 const CONTENT_DESCRIPTIONS: Record<ExportContent, string> = {
-  notes: 'Any PDF reader can show and edit your marks and notes.',
-  flattened: 'Marks become part of the page. Note texts appear only in print.',
-  original: 'The original file, with nothing that you added here.',
+  notes:
+    'Your marks and notes are added as standard PDF comments. Signatures become part of the page.',
+  flattened:
+    'Everyone’s marks become part of the page. Note texts and their authors are left out, except in print.',
+  original:
+    'Leaves out your marks, notes and form entries. Page changes and comments that came with the PDF stay.',
 };
 
 interface ExportOptionsPickerProps {
@@ -74,7 +77,7 @@ export function ExportOptionsPicker(props: ExportOptionsPickerProps): ReactNode 
       />
       <Text variant="caption" color="textMuted" style={styles.description}>
         {CONTENT_DESCRIPTIONS[value.content]}
-        {document.encrypted && ' The file keeps its password.'}
+        {document.encrypted && ' It keeps its password, except in print.'}
       </Text>
       <LinkedNotebookList key={document.id} {...props} />
     </View>

@@ -17,6 +17,7 @@ import {
   type IconName,
 } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
+import { confirmSignatureRemoval } from './confirmSignatureRemoval';
 import { DEFAULT_EXPORT_OPTIONS } from './exportOptions';
 import { ExportOptionsPicker } from './ExportOptionsPicker';
 import { sendDocument, sendSummary, type Destination, type SendServices } from './sendDocument';
@@ -49,11 +50,21 @@ async function resolveDestination(
   return shouldShare ? 'share' : null;
 }
 
+function confirmPlainTextSummary(): Promise<boolean> {
+  return showConfirmDialog({
+    title: 'Export without a password?',
+    message:
+      'This PDF has a password, but its summary is plain text. Anyone who gets the summary can read the quotes and notes in it.',
+    confirmLabel: 'Export',
+  });
+}
+
 function ShareSheetContent({ document, onClose }: Omit<ShareSheetProps, 'isVisible'>): ReactNode {
   const styles = useStyles();
   const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
   const services: SendServices = {
     ...useServices(),
+    confirmSignatureRemoval,
     runTask: (task) => runWithProgress('Preparing the file…', task),
   };
   const { pdfEngine } = useServices();
@@ -71,6 +82,7 @@ function ShareSheetContent({ document, onClose }: Omit<ShareSheetProps, 'isVisib
   };
 
   const handleSummary = async (): Promise<void> => {
+    if (document.encrypted && !(await confirmPlainTextSummary())) return;
     onClose();
     try {
       const isSent = await sendSummary(services, document);

@@ -1,19 +1,23 @@
 import type { Document } from '../../domain/entities';
 import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { PdfEngine } from '../../pdf/PdfEngine';
+import { PdfError } from '../../pdf/rpc/types';
 import type { WriteJob } from '../../pdf/rpc/writeJob';
 import type { FileSystem } from '../../platform/FileSystem';
 import type { Storage } from '../../storage/Storage';
 import type { StoredFile } from '../../storage/api/files';
-import type { PdfSession, PdfSessions } from '../pdfSession/PdfSessions';
-import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
+import type { PdfSession, PdfSessions } from '../../documents/PdfSessions';
+import { addDarkRegions, buildAnnotatedJob, buildNotebookJob } from './exportJobs';
 import type { ExportOptions } from './exportOptions';
+import { discardOnFailure } from './shareTemporaryFile';
 
 export interface ExportServices {
   readonly storage: Storage;
   readonly fileSystem: FileSystem;
   readonly pdfEngine: Pick<PdfEngine, 'writePdf'>;
   readonly pdfSessions: Pick<PdfSessions, 'open'>;
+  /** Without it, an export that would remove a digital signature fails. */
+  confirmSignatureRemoval?(document: Document): Promise<boolean>;
 }
 
 interface ExportRequest extends ExportOptions {
@@ -43,35 +47,27 @@ export async function reloadDocument(storage: Storage, document: Document): Prom
   return current;
 }
 
-export async function discardOnFailure<Result>(
-  storage: Storage,
-  file: StoredFile,
-  writeFile: () => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await writeFile();
-  } catch (error) {
-    await storage.files.discardTemporaryFile(file);
-    throw error;
-  }
-}
-
 /** Returns null when the export is the original bytes. */
 async function buildExportJob(
   services: ExportServices,
   document: Document,
   { isForPrint, ...options }: ExportRequest,
+  { signal }: TaskOptions,
 ): Promise<WriteJob | null> {
   const { storage } = services;
   if (document.kind === 'notebook') return buildNotebookJob(storage, document);
   const needsDecryption = isForPrint && document.encrypted;
   if (options.content === 'original' && !needsDecryption) return null;
-  const { source, release } = await openSession(services, document);
-  release();
-  if (options.content === 'original') return { type: 'decrypted', source };
-  const mode = isForPrint ? 'print' : options.content;
-  const job = await buildAnnotatedJob(storage, document.id, { source, mode }, options);
-  return job.pages.length > 0 || mode !== 'notes' ? job : null;
+  const { pdf, source, release } = await openSession(services, document);
+  try {
+    if (options.content === 'original') return { type: 'decrypted', source };
+    const mode = isForPrint ? 'print' : options.content;
+    const job = await buildAnnotatedJob(storage, document.id, { source, mode }, options);
+    if (job.pages.length === 0 && mode === 'notes') return null;
+    return await addDarkRegions(job, pdf, signal);
+  } finally {
+    release();
+  }
 }
 
 function writePdf(
@@ -84,6 +80,23 @@ function writePdf(
     ...taskOptions,
     readPageItems: (pageId) => storage.items.listPageItems(pageId),
   });
+}
+
+/** Only the writer knows whether a signature survives, so a job that it refuses runs twice. */
+async function writeWithSignatureConsent(
+  services: ExportServices,
+  document: Document,
+  job: WriteJob,
+  runJob: (job: WriteJob) => Promise<unknown>,
+): Promise<void> {
+  try {
+    await runJob(job);
+  } catch (error) {
+    const needsConsent = error instanceof PdfError && error.code === 'SIGNATURE_AT_RISK';
+    if (!needsConsent || job.type !== 'annotated' || !services.confirmSignatureRemoval) throw error;
+    if (!(await services.confirmSignatureRemoval(document))) throw new AbortError();
+    await runJob({ ...job, canRemoveSignatures: true });
+  }
 }
 
 function getPdfName({ kind, name }: Document): string {
@@ -99,11 +112,13 @@ export async function exportDocument(
 ): Promise<ExportedFile> {
   const { storage, fileSystem } = services;
   const document = await reloadDocument(storage, requestedDocument);
-  const job = await buildExportJob(services, document, request);
+  const job = await buildExportJob(services, document, request, taskOptions);
   const name = getPdfName(document);
   const file = await storage.files.createOutgoingFile(name);
   return discardOnFailure(storage, file, async () => {
-    if (job) await writePdf(services, job, file.path, taskOptions);
+    const runJob = (attempt: WriteJob): Promise<unknown> =>
+      writePdf(services, attempt, file.path, taskOptions);
+    if (job) await writeWithSignatureConsent(services, document, job, runJob);
     else await fileSystem.copyFile(await storage.files.getFilePath(document.fileId!), file.path);
     throwIfAborted(taskOptions.signal);
     return { ...file, name };

@@ -1,4 +1,3 @@
-import { strToU8 } from 'fflate';
 import type { Document } from '../../domain/entities';
 import { getRectCenter, type Rect } from '../../domain/geometry';
 import type { TaskOptions } from '../../domain/task';
@@ -7,13 +6,7 @@ import type { TextLayout } from '../../domain/text/textLayout';
 import { getQuotedText } from '../../domain/text/textSelection';
 import type { PdfDocument } from '../../pdf/PdfDocument';
 import type { Storage } from '../../storage/Storage';
-import {
-  discardOnFailure,
-  openSession,
-  reloadDocument,
-  type ExportedFile,
-  type ExportServices,
-} from './exportDocument';
+import { openSession, reloadDocument, type ExportServices } from './exportDocument';
 import { formatSummary, type SummaryEntry, type SummaryPage } from './formatSummary';
 
 const PAGE_BATCH_SIZE = 100;
@@ -90,22 +83,15 @@ async function listSummaryPages(
   }
 }
 
-/** Writes a PDF's highlights and notes as Markdown. Returns null when it has none. */
-export async function exportSummary(
+/** Returns a PDF's highlights and notes as Markdown, or null when it has none. */
+export async function buildSummary(
   services: ExportServices,
   requestedDocument: Document,
   taskOptions: TaskOptions = {},
-): Promise<ExportedFile | null> {
-  const { storage, fileSystem } = services;
-  const document = await reloadDocument(storage, requestedDocument);
+): Promise<{ name: string; markdown: string } | null> {
+  const document = await reloadDocument(services.storage, requestedDocument);
   const pages = await listSummaryPages(services, document, taskOptions);
   if (pages.length === 0) return null;
   const title = document.name.replace(/\.pdf$/i, '');
-  const name = `${title}.md`;
-  const file = await storage.files.createOutgoingFile(name);
-  return discardOnFailure(storage, file, async () => {
-    const writer = await fileSystem.openWriter(file.path);
-    await writer.appendBytes(strToU8(formatSummary(title, pages))).finally(() => writer.close());
-    return { ...file, name };
-  });
+  return { name: `${title}.md`, markdown: formatSummary(title, pages) };
 }

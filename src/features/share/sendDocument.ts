@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import type { Document } from '../../domain/entities';
 import type { TaskOptions } from '../../domain/task';
 import type { DocumentOutput, OutgoingFile } from '../../platform/DocumentOutput';
@@ -9,12 +10,11 @@ import {
   type ExportServices,
 } from './exportDocument';
 import type { ExportOptions } from './exportOptions';
-import { exportSummary } from './exportSummary';
+import { buildSummary } from './exportSummary';
 import { runSystemUi } from './runSystemUi';
+import { discardInBackground, sendTemporaryFile, shareTemporaryFile } from './shareTemporaryFile';
 
 const PDF_MIME_TYPE = 'application/pdf';
-/** A receiving app or a nearby transfer may still read the file after the user has returned. */
-const SENT_FILE_RETENTION_MS = 30 * 60 * 1000;
 /** Android's print dialog moves the app to the background well within this time. */
 const PRINT_DIALOG_START_TIMEOUT_MS = 3000;
 
@@ -27,26 +27,18 @@ export interface SendServices extends ExportServices {
   runTask<Result>(task: (options: TaskOptions) => Promise<Result>): Promise<Result>;
 }
 
-function discardFile({ storage }: SendServices, file: ExportedFile): void {
-  // After a failure the file is still recorded as temporary, so the next start deletes it.
-  storage.files.discardTemporaryFile(file).catch(console.warn);
-}
-
 function sendFile(
   services: SendServices,
   file: ExportedFile & OutgoingFile,
   destination: Destination,
 ): Promise<void> {
-  const { documentOutput, lifecycle } = services;
+  const { documentOutput } = services;
   const openSystemUi = {
     print: () => documentOutput.printFile(file),
     email: () => documentOutput.emailFile(file, file.name),
     share: () => documentOutput.shareFile(file),
   }[destination];
-  return runSystemUi(lifecycle, openSystemUi, {
-    delayMs: SENT_FILE_RETENTION_MS,
-    onIdle: () => discardFile(services, file),
-  });
+  return sendTemporaryFile(services, file, openSystemUi);
 }
 
 /** The decrypted copy is deleted once both the print dialog and the document are closed. */
@@ -60,7 +52,7 @@ async function printEncryptedPdf(
     release();
     throw error;
   });
-  closeSignal.addEventListener('abort', () => discardFile(services, file));
+  closeSignal.addEventListener('abort', () => discardInBackground(services.storage, file));
   await runSystemUi(services.lifecycle, () => services.documentOutput.printFile(file), {
     delayMs: PRINT_DIALOG_START_TIMEOUT_MS,
     onIdle: release,
@@ -87,7 +79,15 @@ export async function sendDocument(
 
 /** Resolves to false when the PDF has no highlight or note. */
 export async function sendSummary(services: SendServices, document: Document): Promise<boolean> {
-  const file = await services.runTask((task) => exportSummary(services, document, task));
-  if (file) await sendFile(services, { ...file, mimeType: 'text/markdown' }, 'share');
-  return file !== null;
+  const summary = await services.runTask((task) => buildSummary(services, document, task));
+  if (!summary) return false;
+  await shareTemporaryFile(
+    services,
+    { name: summary.name, mimeType: 'text/markdown' },
+    async (path) => {
+      const writer = await services.fileSystem.openWriter(path);
+      await writer.appendBytes(strToU8(summary.markdown)).finally(() => writer.close());
+    },
+  );
+  return true;
 }

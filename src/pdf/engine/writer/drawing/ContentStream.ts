@@ -21,7 +21,12 @@ export function createContentStream(data: Uint8Array, dict = createDict()): CosS
 }
 
 export function createFormDict(bounds: Rect, resources: CosValue): CosDict {
-  return createDict({ Type: '/XObject', Subtype: '/Form', BBox: toBoxArray(bounds), Resources: resources });
+  return createDict({
+    Type: '/XObject',
+    Subtype: '/Form',
+    BBox: toBoxArray(bounds),
+    Resources: resources,
+  });
 }
 
 /** Drawing operations and the resources that they name. */
@@ -30,7 +35,10 @@ export class ContentStream extends ByteBuffer {
   private readonly resourceNames = new Map<CosDict, string>();
 
   /** Returns the name, with its slash, by which operations refer to `resource`. */
-  addResource(category: 'XObject' | 'Font' | 'ExtGState' | 'Properties', resource: CosDict): string {
+  addResource(
+    category: 'XObject' | 'Font' | 'ExtGState' | 'Properties',
+    resource: CosDict,
+  ): string {
     let name = this.resourceNames.get(resource);
     if (!name) {
       name = `R${this.resourceNames.size}`;

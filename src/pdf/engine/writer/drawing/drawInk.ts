@@ -38,7 +38,12 @@ function findOrigin(polygons: readonly number[][]): Point {
  * Fills the outline of each path once, so a marker keeps one colour where it crosses itself.
  * `scale` is applied before flattening, which keeps an enlarged drawing within the tolerance.
  */
-export function drawInk(content: ContentStream, paths: readonly InkPath[], scale = 1, shouldMultiplyMarkers = true): void {
+export function drawInk(
+  content: ContentStream,
+  paths: readonly InkPath[],
+  scale = 1,
+  shouldMultiplyMarkers = true,
+): void {
   content.writeText(`q\n${formatTransform([UNIT_PT, 0, 0, UNIT_PT, 0, 0])}`);
   let fillColor: string | null = null;
   for (const path of paths) {

@@ -63,7 +63,11 @@ function drawTextMarkup(
 
 export function drawNoteIcon(
   content: ContentStream,
-  { type, color, rects }: Pick<StickyAnnotation | HandwrittenInsertAnnotation, 'type' | 'color' | 'rects'>,
+  {
+    type,
+    color,
+    rects,
+  }: Pick<StickyAnnotation | HandwrittenInsertAnnotation, 'type' | 'color' | 'rects'>,
 ): void {
   const { outline, details, lineWidthPt } = getNoteIcon(type, rects[0]);
   content.writeText(formatFillColor(color) + formatStrokeStyle(NOTE_ICON_LINE_COLOR, lineWidthPt));

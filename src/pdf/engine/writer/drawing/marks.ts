@@ -26,7 +26,8 @@ export interface DarkRegionPass {
 }
 
 /** What is drawn in one step, or written as one PDF annotation. */
-export type Mark = DarkRegionPass | StrokeGroup | ImageItem | TextBox | Exclude<Annotation, InkAnnotation>;
+export type Mark =
+  DarkRegionPass | StrokeGroup | ImageItem | TextBox | Exclude<Annotation, InkAnnotation>;
 
 /** As on screen, from the bottom: images, text markup, marker, pen, icons and signatures, text boxes. */
 function getLayerIndex(item: PageItem): number {
@@ -91,7 +92,9 @@ export function addDarkRegionPasses(marks: readonly Mark[], darkRegions: readonl
   return marks.flatMap((mark): Mark[] => {
     if (darkRegions.length === 0 || !isBlendedMark(mark)) return [mark];
     const rects = listMarkRects(mark);
-    const regions = darkRegions.filter((region) => rects.some((rect) => intersectsRect(rect, region)));
+    const regions = darkRegions.filter((region) =>
+      rects.some((rect) => intersectsRect(rect, region)),
+    );
     return regions.length > 0 ? [mark, { kind: 'darkRegionPass', mark, regions }] : [mark];
   });
 }

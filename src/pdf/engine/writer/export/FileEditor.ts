@@ -1,12 +1,7 @@
 import { createContentStream, getOrCreateDict, type ContentStream } from '../drawing/ContentStream';
 import { findEntryOwner } from '../forms/fieldEntries';
 import { toBytes } from '../objects/byteStrings';
-import {
-  CosDict,
-  CosStream,
-  toReferences,
-  type CosReference,
-} from '../objects/model';
+import { CosDict, CosStream, toReferences, type CosReference } from '../objects/model';
 import { buildPageTree } from '../objects/pageTree';
 import type { SourceFile } from '../objects/sourceFile';
 import { writeCompactFile } from '../objects/writeCompactFile';
@@ -72,7 +67,10 @@ export class FileEditor {
     const bounds = { x: left, y: bottom, width: right - left, height: top - bottom };
     // A reference to a missing object counts as absent, so readers use an ancestor's resources.
     if (!page.get('Resources')) {
-      page.set('Resources', findEntryOwner(page, 'Resources').getDict('Resources')?.toReference() ?? null);
+      page.set(
+        'Resources',
+        findEntryOwner(page, 'Resources').getDict('Resources')?.toReference() ?? null,
+      );
     }
     const resources = getOrRepairDict(page, 'Resources');
     const xObjects = getOrRepairDict(resources, 'XObject');

@@ -20,7 +20,7 @@ interface ContentOperation {
 
 /** Image data has no length, so its end is the first "EI" that text follows. */
 function findInlineImageEnd(data: Uint8Array, startOffset: number): number {
-  for (let offset = startOffset; (offset = data.indexOf(LETTER_E, offset + 1)) >= 0; ) {
+  for (let offset = startOffset; (offset = data.indexOf(LETTER_E, offset + 1)) >= 0;) {
     if (data[offset + 1] !== LETTER_I) continue;
     const isEnd = data
       .subarray(offset + 2, offset + 2 + IMAGE_END_LOOKAHEAD_BYTES)

@@ -36,12 +36,17 @@ function listItemsInRect(items: readonly PageItem[], rect: Rect): PageItem[] {
     // An ink annotation is drawn by its strokes.
     if (item.kind === 'annotation' && item.type === 'ink') return false;
     if (!intersectsRect(rect, getItemBounds(item))) return false;
-    const parts = item.kind === 'stroke' ? getStrokeCover(item) : 'rects' in item ? item.rects : [rect];
+    const parts =
+      item.kind === 'stroke' ? getStrokeCover(item) : 'rects' in item ? item.rects : [rect];
     return parts.some((part) => intersectsRect(rect, part));
   });
 }
 
-function listItemsOver(annotation: CosDict, frame: PdfPageFrame, items: readonly PageItem[]): PageItem[] {
+function listItemsOver(
+  annotation: CosDict,
+  frame: PdfPageFrame,
+  items: readonly PageItem[],
+): PageItem[] {
   const rect = !isHidden(annotation) && readBox(annotation, 'Rect');
   return rect ? listItemsInRect(items, transformRect(getUserToPageMatrix(frame), rect)) : [];
 }
@@ -53,7 +58,9 @@ export function isSignatureCovered(
   items: readonly PageItem[],
 ): boolean {
   const frame = readPageFrame(page);
-  const drawnAnnotations = page.getDicts('Annots').filter((item) => !isWidget(item) && findAppearance(item));
+  const drawnAnnotations = page
+    .getDicts('Annots')
+    .filter((item) => !isWidget(item) && findAppearance(item));
   return (
     listItemsInRect(items, signature.rects[0]).some((item) => item !== signature) ||
     [...listVisibleMarks(page), ...drawnAnnotations].some(
@@ -64,7 +71,8 @@ export function isSignatureCovered(
 
 /** Other items are translucent or thin, and look the same above and below a field's text. */
 function canHideText(item: PageItem): boolean {
-  if (item.kind === 'annotation') return item.type === 'sticky' || item.type === 'handwrittenInsert';
+  if (item.kind === 'annotation')
+    return item.type === 'sticky' || item.type === 'handwrittenInsert';
   return item.kind === 'image' || (item.kind === 'stroke' && item.tool === 'pen');
 }
 
@@ -99,7 +107,9 @@ function separateBackground(appearance: CosStream): AppearanceLayers {
   if (!isSeparable || state.textOffset === data.length) return { lower: appearance, upper: null };
 
   const createForm = (formData: Uint8Array): CosStream => {
-    const entries = Object.fromEntries(FORM_KEYS.map((key) => [key, appearance.getUnresolved(key)]));
+    const entries = Object.fromEntries(
+      FORM_KEYS.map((key) => [key, appearance.getUnresolved(key)]),
+    );
     return createContentStream(formData, createDict({ Subtype: '/Form', ...entries }));
   };
   const lowerData = data.subarray(0, state.textOffset);
@@ -120,7 +130,9 @@ function copyWithEntry(dict: CosDict | null, key: string, value: CosValue): CosD
 function replaceAppearance(annotation: CosDict, appearance: CosStream): void {
   const states = findStateAppearances(annotation);
   const reference = appearance.toReference();
-  const normal = states ? copyWithEntry(states, String(annotation.get('AS')).slice(1), reference) : reference;
+  const normal = states
+    ? copyWithEntry(states, String(annotation.get('AS')).slice(1), reference)
+    : reference;
   annotation.set('AP', createDict({ N: normal }));
 }
 
@@ -135,7 +147,9 @@ function lowerAnnotation(
   const backgroundColor = characteristics && formatColor(readNumbers(characteristics, 'BG'));
   const rect = readBox(annotation, 'Rect');
   const { lower, upper } =
-    appearance && !shouldLowerText ? separateBackground(appearance) : { lower: appearance, upper: null };
+    appearance && !shouldLowerText
+      ? separateBackground(appearance)
+      : { lower: appearance, upper: null };
   if (!rect || (!lower && !backgroundColor)) return false;
 
   const closingOperations = beginAnnotation(content, annotation, frame);
@@ -151,7 +165,10 @@ function lowerAnnotation(
   if (!upper && isWidget(annotation) && hasValue(annotation)) {
     annotation.set('F', String(ANNOTATION_FLAGS.hidden));
   } else {
-    replaceAppearance(annotation, upper ?? new ContentStream().takeFormXObject({ ...rect, x: 0, y: 0 }));
+    replaceAppearance(
+      annotation,
+      upper ?? new ContentStream().takeFormXObject({ ...rect, x: 0, y: 0 }),
+    );
   }
   return true;
 }

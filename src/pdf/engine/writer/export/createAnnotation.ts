@@ -38,7 +38,14 @@ import { encodeText } from '../objects/byteStrings';
 import { CosString, createDict, type CosDict, type CosValue } from '../objects/model';
 import { fitTextBox } from '../text/textBoxLayout';
 
-export const ANNOTATION_FLAGS = { hidden: 2, print: 4, noRotate: 16, noView: 32, readOnly: 64, locked: 128 };
+export const ANNOTATION_FLAGS = {
+  hidden: 2,
+  print: 4,
+  noRotate: 16,
+  noView: 32,
+  readOnly: 64,
+  locked: 128,
+};
 
 const MARKUP_SUBTYPES: Record<TextMarkupType, string> = {
   highlight: '/Highlight',

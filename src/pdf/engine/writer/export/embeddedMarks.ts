@@ -31,7 +31,9 @@ export function isComment(annotation: CosDict): boolean {
 }
 
 export function listVisibleMarks(page: CosDict): CosDict[] {
-  return page.getDicts('Annots').filter((annotation) => isMark(annotation) && !isHidden(annotation));
+  return page
+    .getDicts('Annots')
+    .filter((annotation) => isMark(annotation) && !isHidden(annotation));
 }
 
 export function listEmbeddedNotes(page: CosDict, frame: PdfPageFrame): PageNote[] {
@@ -47,7 +49,8 @@ export function listEmbeddedNotes(page: CosDict, frame: PdfPageFrame): PageNote[
 
 /** Readers list a reply in its thread, and do not draw it. */
 function isReply(annotation: CosDict): boolean {
-  const isUngroupedNote = annotation.get('Subtype') === '/Text' && annotation.get('RT') !== '/Group';
+  const isUngroupedNote =
+    annotation.get('Subtype') === '/Text' && annotation.get('RT') !== '/Group';
   return isUngroupedNote && annotation.getDict('IRT') !== null;
 }
 
@@ -102,7 +105,10 @@ export function removeComments(file: SourceFile): boolean {
     comment.getDict('FS')?.deleteKeys('Desc');
   }
   for (const page of pages) {
-    page.set('Annots', page.getList('Annots').filter((value) => !isAbsent(value)));
+    page.set(
+      'Annots',
+      page.getList('Annots').filter((value) => !isAbsent(value)),
+    );
   }
   pruneStructureTree(file);
   removeAuthorMetadata(file, new Set(authors.filter(Boolean)));

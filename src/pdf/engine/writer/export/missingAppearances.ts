@@ -64,7 +64,10 @@ function readBorder(annotation: CosDict): BorderStyle {
   const [, , arrayWidth = null, arrayDashes = null] = annotation.getArray('Border');
   const width = Math.max(0, (style ? style.getNumber('W') : resolveNumber(arrayWidth)) ?? 1);
   if (!style) return { width, dashPattern: resolveNumbers(arrayDashes) };
-  return { width, dashPattern: style.get('S') === '/D' ? resolveNumbers(style.get('D') ?? ['3']) : [] };
+  return {
+    width,
+    dashPattern: style.get('S') === '/D' ? resolveNumbers(style.get('D') ?? ['3']) : [],
+  };
 }
 
 /** Returns each line of marked text as an upright box, and the matrix from that to user space. */
@@ -108,7 +111,14 @@ function formatEllipse(rect: Rect): string {
   const { x, y } = getRectCenter(rect);
   const [radiusX, radiusY] = [rect.width / 2, rect.height / 2];
   const arcs = toPoints([1, 0, 0, 1, -1, 0, 0, -1]).map(({ x: cosine, y: sine }) => {
-    const matrix: Matrix = [radiusX * cosine, radiusY * sine, -radiusX * sine, radiusY * cosine, x, y];
+    const matrix: Matrix = [
+      radiusX * cosine,
+      radiusY * sine,
+      -radiusX * sine,
+      radiusY * cosine,
+      x,
+      y,
+    ];
     const points = toPoints([1, ARC_CONTROL_DISTANCE, ARC_CONTROL_DISTANCE, 1, 0, 1]).map((point) =>
       transformPoint(matrix, point),
     );
@@ -131,7 +141,9 @@ function listLinePaths(annotation: CosDict, points: readonly Point[], width: num
     const corners = toPoints(LINE_ENDINGS[String(names[index])] ?? []).map((corner) =>
       transformPoint([cosine, sine, -sine, cosine, tip.x, tip.y], corner),
     );
-    return corners.length > 0 ? { operations: formatPolyline(corners), isClosed: corners.length > 3 } : [];
+    return corners.length > 0
+      ? { operations: formatPolyline(corners), isClosed: corners.length > 3 }
+      : [];
   });
   return [{ operations: formatPolyline(points), isClosed: false }, ...endings];
 }
@@ -139,7 +151,8 @@ function listLinePaths(annotation: CosDict, points: readonly Point[], width: num
 function listShapePaths(annotation: CosDict, width: number): Path[] {
   const subtype = annotation.get('Subtype');
   const vertices = toPoints(readNumbers(annotation, subtype === '/Line' ? 'L' : 'Vertices'));
-  if (subtype === '/Line' || subtype === '/PolyLine') return listLinePaths(annotation, vertices, width);
+  if (subtype === '/Line' || subtype === '/PolyLine')
+    return listLinePaths(annotation, vertices, width);
   if (subtype === '/Polygon') return [{ operations: formatPolyline(vertices), isClosed: true }];
   if (subtype === '/Ink') {
     return annotation.getArray('InkList').map((stroke) => ({
@@ -209,7 +222,11 @@ function readStampLabel(annotation: CosDict, rect: Rect): FreeTextEntries {
   };
 }
 
-async function drawFreeText(content: ContentStream, entries: FreeTextEntries, fonts: FontSet): Promise<void> {
+async function drawFreeText(
+  content: ContentStream,
+  entries: FreeTextEntries,
+  fonts: FontSet,
+): Promise<void> {
   const { operations, textRequest, textColor } = planFreeText(entries);
   const lines = await positionFieldText(textRequest, fonts);
   content.writeText(operations);
@@ -223,7 +240,8 @@ export async function drawMissingAppearance(
   fonts: FontSet,
 ): Promise<void> {
   const opacity = annotation.get('CA');
-  if (Number(opacity ?? 1) < 1) content.writeGraphicsState(createDict({ CA: opacity, ca: opacity }));
+  if (Number(opacity ?? 1) < 1)
+    content.writeGraphicsState(createDict({ CA: opacity, ca: opacity }));
   const rect = readBox(annotation, 'Rect') ?? undefined;
   switch (annotation.get('Subtype')) {
     case '/Highlight':

@@ -72,13 +72,17 @@ async function annotatePage(
   const comments = marks.flatMap((mark) => {
     if (!isSignature(mark)) return mark;
     // A locked stamp repeats the signature above the annotations that overlap it.
-    return [...(isSignatureCovered(mark, dict, items) ? [mark] : []), ...extractSignatureNote(mark)];
+    return [
+      ...(isSignatureCovered(mark, dict, items) ? [mark] : []),
+      ...extractSignatureNote(mark),
+    ];
   });
   const annotations: CosDict[] = [];
   for (const mark of comments) {
     const annotation = await createAnnotation(mark, frame, assets);
     if (!annotation) continue;
-    if (mark.kind === 'darkRegionPass') annotation.set('IRT', annotations.at(-1)?.toReference() ?? null);
+    if (mark.kind === 'darkRegionPass')
+      annotation.set('IRT', annotations.at(-1)?.toReference() ?? null);
     annotations.push(annotation);
   }
   editor.addAnnotations(dict, annotations);
@@ -147,7 +151,11 @@ export async function writeAnnotated(
 
   let outputIndex = 0;
   for (const [pageIndex, dict] of file.pages.entries()) {
-    const { items: allItems = [], insertedPages = [], darkRegions = [] } = jobPages.get(pageIndex) ?? {};
+    const {
+      items: allItems = [],
+      insertedPages = [],
+      darkRegions = [],
+    } = jobPages.get(pageIndex) ?? {};
     const items = allItems.filter((item) => item.kind !== 'formValue');
     const sourcePage = { dict, outputIndex: outputIndex++, items, darkRegions };
     if (job.mode !== 'notes') await flattenPage(state, sourcePage);

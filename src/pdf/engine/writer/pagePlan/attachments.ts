@@ -5,7 +5,9 @@ import { listAnnotations, type PlanSource } from './planSource';
 /** Lists the specifications of the files that are attached to the document as a whole. */
 export function listAttachments(catalog: CosDict): CosDict[] {
   const entries = readNameTree(catalog.getDict('Names')?.getDict('EmbeddedFiles') ?? null);
-  return [...entries.values(), ...catalog.getList('AF')].flatMap((value) => resolveDict(value) ?? []);
+  return [...entries.values(), ...catalog.getList('AF')].flatMap(
+    (value) => resolveDict(value) ?? [],
+  );
 }
 
 function listFileObjects(specifications: readonly CosDict[]): CosDict[] {

@@ -121,8 +121,7 @@ export class DestinationTable {
     const { catalog } = source;
     const filterKept = (entries: Iterable<[string, CosValue]>): [string, CosValue][] =>
       [...entries].filter(([, value]) => keepDestination(value, source));
-    const treeEntries = filterKept(
-readDestinationTree(catalog)    );
+    const treeEntries = filterKept(readDestinationTree(catalog));
     const dictEntries = filterKept(catalog.getDict('Dests')?.entries ?? []);
     const names = new Set([
       ...treeEntries.map(([name]) => name),

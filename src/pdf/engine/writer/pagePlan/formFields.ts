@@ -12,7 +12,10 @@ const FIELD_NAME_ARGUMENTS =
   /(getField\s*\(|AFSimple_Calculate\s*\([^,]*,)((?:"[^"]*"|'[^']*'|[^"')])*)/g;
 
 /** Lists fields and widgets, parents first. Some files omit fields from /Fields. */
-export function listFields({ catalog, keptPages }: Pick<PlanSource, 'catalog' | 'keptPages'>): CosDict[] {
+export function listFields({
+  catalog,
+  keptPages,
+}: Pick<PlanSource, 'catalog' | 'keptPages'>): CosDict[] {
   const widgets = listAnnotations(keptPages).filter((item) => item.get('Subtype') === '/Widget');
   const ancestors = listDescendants(widgets, (field) => field.getDicts('Parent'));
   const roots = ancestors.filter((field) => !field.getDict('Parent'));

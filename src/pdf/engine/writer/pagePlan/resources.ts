@@ -5,7 +5,15 @@ import { Parser } from '../objects/Parser';
 import { listFields } from './formFields';
 import { listAnnotations, type PlanSource } from './planSource';
 
-const CATEGORIES = ['XObject', 'Pattern', 'Shading', 'ExtGState', 'Properties', 'Font', 'ColorSpace'];
+const CATEGORIES = [
+  'XObject',
+  'Pattern',
+  'Shading',
+  'ExtGState',
+  'Properties',
+  'Font',
+  'ColorSpace',
+];
 /** These colour spaces apply without being named. */
 const IMPLICIT_OPERANDS = ['/DefaultGray', '/DefaultRGB', '/DefaultCMYK'];
 const SLASH = 0x2f;
@@ -87,7 +95,8 @@ class ResourceUsage {
         usedNames.add(name);
         const resource = dict.getDict(name);
         // Some producers let an image or a shading name a colour space resource.
-        for (const value of (resource?.getDict('Shading') ?? resource)?.getList('ColorSpace') ?? []) {
+        for (const value of (resource?.getDict('Shading') ?? resource)?.getList('ColorSpace') ??
+          []) {
           if (typeof value === 'string') operands.add(value);
         }
         const owner = getContentOwner(category, resource);

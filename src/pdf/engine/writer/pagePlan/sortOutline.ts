@@ -11,7 +11,10 @@ interface PagePosition {
   readonly newIndex: number;
 }
 
-function mapPagePositions(file: SourceFile, pages: Iterable<CosDict>): Map<CosDict | null, PagePosition> {
+function mapPagePositions(
+  file: SourceFile,
+  pages: Iterable<CosDict>,
+): Map<CosDict | null, PagePosition> {
   const newIndexes = new Map(Array.from(pages, (page, index) => [page, index]));
   return new Map(
     file.pages.flatMap((page, oldIndex) => {
@@ -31,7 +34,10 @@ export function isReordered(file: SourceFile, pages: Iterable<CosDict>): boolean
 }
 
 /** An item without a position stays after its previous sibling. */
-function sortSiblings(items: readonly CosDict[], positions: ReadonlyMap<CosDict, PagePosition>): readonly CosDict[] {
+function sortSiblings(
+  items: readonly CosDict[],
+  positions: ReadonlyMap<CosDict, PagePosition>,
+): readonly CosDict[] {
   let position: PagePosition = { oldIndex: -1, newIndex: -1 };
   const entries = items.map((item) => ({ item, ...(position = positions.get(item) ?? position) }));
   if (countDescents(entries, 'oldIndex') > MAX_DESCENDING_FRACTION * items.length) return items;

@@ -113,7 +113,11 @@ function getExpectedResult(
 }
 
 /** An incremental update keeps the old bytes, so it is never used when anything is removed. */
-function canSaveIncrementally(files: readonly SourceFile[], pages: ReadonlySet<CosDict>, job: PagePlanJob): boolean {
+function canSaveIncrementally(
+  files: readonly SourceFile[],
+  pages: ReadonlySet<CosDict>,
+  job: PagePlanJob,
+): boolean {
   const hasAttachments = ({ catalog }: SourceFile): boolean => listAttachments(catalog).length > 0;
   if (job.shouldRemoveAttachments && files.some(hasAttachments)) return false;
   if (files.length > 1) return canAppendMergedFiles(files, [...pages]);
