@@ -34,7 +34,16 @@ export async function executePagePlan(
   if (sources.length === 0) return storage.pages.applyPagePlan(plan, null);
   const file = await storage.files.createTemporaryFile('pdf');
   try {
-    await pdfEngine.writePdf({ type: 'pagePlan', sources, pages: plan.pages }, file.path, options);
+    await pdfEngine.writePdf(
+      {
+        type: 'pagePlan',
+        sources,
+        pages: plan.pages,
+        shouldRemoveAttachments: plan.shouldRemoveAttachments,
+      },
+      file.path,
+      options,
+    );
     throwIfAborted(options.signal);
     return await storage.pages.applyPagePlan(plan, file);
   } catch (error) {
