@@ -101,7 +101,10 @@ export function createNodeEngine(
           startWorker((port) => {
             if (name === 'reading') return new ReadingService(port, getEnvironment());
             if (name === 'writing') return serveWriting(port, getEnvironment());
-            return serveMethods(port, NODE_SERVICES[name]());
+            return serveMethods(
+              port,
+              NODE_SERVICES[name](({ url }) => createMemorySource(filesByUrl.get(url)!)),
+            );
           }),
         backgroundWorkerCount: 2,
         pageMethods: {
