@@ -4,7 +4,11 @@ import { createDict, toReferences, type CosDict } from '../objects/model';
 import { buildPageTree } from '../objects/pageTree';
 import type { SourceFile } from '../objects/sourceFile';
 import { writeIncrementalUpdate } from '../objects/writeIncrementalUpdate';
+import { buildOutline, readOutline } from './outline';
 import { buildPageLabels } from './pageLabels';
+import { isReordered, sortOutline } from './sortOutline';
+
+const OUTLINE_LINK_KEYS = ['Parent', 'Prev', 'Next', 'First', 'Last', 'Count'];
 
 /** Splits `pages` into consecutive groups, so that as many pages as possible keep their parent. */
 function groupByParent(file: SourceFile, pages: Iterable<CosDict>): Map<CosDict, CosDict[]> {
@@ -26,9 +30,22 @@ function groupByParent(file: SourceFile, pages: Iterable<CosDict>): Map<CosDict,
   return groups;
 }
 
+/** Sorts the outline, and returns the items that changed. */
+function reorderOutline(file: SourceFile, pages: readonly CosDict[]): CosDict[] {
+  const outline = isReordered(file, pages) ? readOutline(file.catalog) : null;
+  if (!outline?.size) return [];
+  const items = [...outline.keys()];
+  const oldLinks = items.map((item) => OUTLINE_LINK_KEYS.map((key) => item.getUnresolved(key)));
+  file.catalog.set('Outlines', buildOutline([sortOutline(outline, file, pages)]));
+  return items.filter((item, itemIndex) =>
+    OUTLINE_LINK_KEYS.some((key, index) => item.getUnresolved(key) !== oldLinks[itemIndex][index]),
+  );
+}
+
 /**
  * Saves a plan that keeps every page of `file` as an incremental update. Whatever refers to a page
- * stays valid, so only the page tree is parsed. Returns null when a full save is needed.
+ * stays valid, so only the page tree and the outline are parsed. Returns null when a full save is
+ * needed.
  */
 export async function appendPageOrder(
   file: SourceFile,
@@ -55,5 +72,6 @@ export async function appendPageOrder(
   }
   catalog.set('PageLabels', buildPageLabels([file], plannedPages));
   catalog.set('Pages', buildPageTree([...groups.keys()]));
-  return writeIncrementalUpdate(file, toReferences([catalog, ...groups.keys(), ...changedPages]));
+  const changedDicts = [catalog, ...groups.keys(), ...changedPages, ...reorderOutline(file, pages)];
+  return writeIncrementalUpdate(file, toReferences(changedDicts));
 }
