@@ -6,6 +6,7 @@ import { build } from 'esbuild';
 import { WORKER_NAMES } from '../src/pdf/rpc/services';
 import { FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from './engineInputs';
 import { ROOT_DIRECTORY } from './expoCli';
+import { INLINE_WASM_PLUGIN } from './inlineWasm';
 
 export const ENGINE_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/generated');
 const WORKER_ENTRY_NAMES = WORKER_NAMES.map((name) => `${name}Worker`);
@@ -16,7 +17,13 @@ async function bundleScript(entryName: string): Promise<string> {
     bundle: true,
     minify: true,
     write: false,
-    format: 'iife',
+    // harfbuzzjs has a top-level `await`, which `iife` rejects although its import is dynamic.
+    format: 'esm',
+    banner: { js: '(() => { "use strict";' },
+    footer: { js: '})();' },
+    // harfbuzzjs imports this Node module only under Node.
+    external: ['module'],
+    plugins: [INLINE_WASM_PLUGIN],
     target: ['safari16.4', 'chrome111'],
     define: { 'import.meta.url': 'location.href' },
   });
@@ -39,7 +46,7 @@ async function createEnginePage(): Promise<string> {
     "default-src 'none'",
     `script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'`,
     'worker-src blob:',
-    "connect-src 'self' blob: file:",
+    "connect-src 'self' blob: data: file:",
   ].join('; ');
   return [
     '<!doctype html>',

@@ -8,15 +8,36 @@ function locateFont(script: FontScript, fileName: string): string {
   return path.join(resolveModule(`@embedpdf/fonts-${script}`), '../../fonts', fileName);
 }
 
+function locateGoogleFont(family: string): string {
+  const packageName = `@expo-google-fonts/${family.toLowerCase().replaceAll(' ', '-')}`;
+  return resolveModule(`${packageName}/400Regular/${family.replaceAll(' ', '')}_400Regular.ttf`);
+}
+
 export const PDFIUM_WASM_PATH = resolveModule('@embedpdf/pdfium/pdfium.wasm');
 
 export const FALLBACK_FONT_PATHS: Record<FontScript, string> = {
   arabic: locateFont('arabic', 'NotoNaskhArabic-Regular.ttf'),
-  emoji: resolveModule('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf'),
+  armenian: locateGoogleFont('Noto Sans Armenian'),
+  bengali: locateGoogleFont('Noto Sans Bengali'),
+  emoji: locateGoogleFont('Noto Emoji'),
+  ethiopic: locateGoogleFont('Noto Sans Ethiopic'),
+  gujarati: locateGoogleFont('Noto Sans Gujarati'),
+  gurmukhi: locateGoogleFont('Noto Sans Gurmukhi'),
   hebrew: locateFont('hebrew', 'NotoSansHebrew-Regular.ttf'),
   jp: locateFont('jp', 'NotoSansJP-Regular.otf'),
+  kannada: locateGoogleFont('Noto Sans Kannada'),
+  khmer: locateGoogleFont('Noto Sans Khmer'),
   kr: locateFont('kr', 'NotoSansKR-Regular.otf'),
+  lao: locateGoogleFont('Noto Sans Lao'),
   latin: locateFont('latin', 'NotoSans-Regular.ttf'),
+  malayalam: locateGoogleFont('Noto Sans Malayalam'),
+  math: locateGoogleFont('Noto Sans Math'),
+  myanmar: locateGoogleFont('Noto Sans Myanmar'),
+  oriya: locateGoogleFont('Noto Sans Oriya'),
   sc: locateFont('sc', 'NotoSansHans-Regular.otf'),
+  sinhala: locateGoogleFont('Noto Sans Sinhala'),
+  tamil: locateGoogleFont('Noto Sans Tamil'),
   tc: locateFont('tc', 'NotoSansHant-Regular.otf'),
+  telugu: locateGoogleFont('Noto Sans Telugu'),
+  thai: locateGoogleFont('Noto Sans Thai'),
 };

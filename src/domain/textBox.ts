@@ -40,6 +40,8 @@ export interface TextBoxLayout {
   /** SVG path data in font units, y up. */
   readonly outlines: readonly { readonly pathData: string; readonly unitsPerEm: number }[];
   readonly glyphs: readonly (readonly [outlineIndex: number, xEm: number, yEm: number])[];
+  /** The distinct characters that no bundled font has. Each is drawn as a box. */
+  readonly missingCharacters: readonly string[];
 }
 
 export function getLayoutRequest(box: TextBox): TextBoxLayoutRequest {

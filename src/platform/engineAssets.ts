@@ -1,13 +1,29 @@
 /** The Metro asset IDs of the files that scripts/buildEngine.ts generates. */
 import page from '../../assets/generated/engine.html';
 import arabic from '../../assets/generated/fallback_arabic.ttf';
+import armenian from '../../assets/generated/fallback_armenian.ttf';
+import bengali from '../../assets/generated/fallback_bengali.ttf';
 import emoji from '../../assets/generated/fallback_emoji.ttf';
+import ethiopic from '../../assets/generated/fallback_ethiopic.ttf';
+import gujarati from '../../assets/generated/fallback_gujarati.ttf';
+import gurmukhi from '../../assets/generated/fallback_gurmukhi.ttf';
 import hebrew from '../../assets/generated/fallback_hebrew.ttf';
 import jp from '../../assets/generated/fallback_jp.otf';
+import kannada from '../../assets/generated/fallback_kannada.ttf';
+import khmer from '../../assets/generated/fallback_khmer.ttf';
 import kr from '../../assets/generated/fallback_kr.otf';
+import lao from '../../assets/generated/fallback_lao.ttf';
 import latin from '../../assets/generated/fallback_latin.ttf';
+import malayalam from '../../assets/generated/fallback_malayalam.ttf';
+import math from '../../assets/generated/fallback_math.ttf';
+import myanmar from '../../assets/generated/fallback_myanmar.ttf';
+import oriya from '../../assets/generated/fallback_oriya.ttf';
 import sc from '../../assets/generated/fallback_sc.otf';
+import sinhala from '../../assets/generated/fallback_sinhala.ttf';
+import tamil from '../../assets/generated/fallback_tamil.ttf';
 import tc from '../../assets/generated/fallback_tc.otf';
+import telugu from '../../assets/generated/fallback_telugu.ttf';
+import thai from '../../assets/generated/fallback_thai.ttf';
 
 export const ENGINE_PAGE_ASSET_ID = page;
-export const FONT_ASSET_IDS = { arabic, emoji, hebrew, jp, kr, latin, sc, tc };
+export const FONT_ASSET_IDS = { arabic, armenian, bengali, emoji, ethiopic, gujarati, gurmukhi, hebrew, jp, kannada, khmer, kr, lao, latin, malayalam, math, myanmar, oriya, sc, sinhala, tamil, tc, telugu, thai };

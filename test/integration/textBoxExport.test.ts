@@ -7,9 +7,10 @@ import { getLayoutRequest, resizeTextBox } from '../../src/domain/textBox';
 import { transformItem } from '../../src/domain/tools/itemTransform';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { createPdf } from '../fixtures/pdf';
+import { SCRIPT_SAMPLES } from '../fixtures/scriptSamples';
 import { buildTextBox } from '../fixtures/textBox';
 import { exportAnnotated } from '../support/annotatedExport';
-import { createNodeEngine, findInkBounds } from '../support/nodeEngine';
+import { createNodeEngine, findInkBounds, openPdfBytes } from '../support/nodeEngine';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
 
 const TEXT = 'Zażółć\n(a) \\ Tj\n你好';
@@ -37,6 +38,26 @@ it.each([
     expect(bounds.height).toBeGreaterThan(54);
   },
 );
+
+it('exports every script as text that pdf.js and PDFium extract in logical order', async () => {
+  const samples = [...Object.values(SCRIPT_SAMPLES), 'مَرْحَبًا بِكُم', 'no glyph: ᏣᎳᎩ'];
+  const geometry = { widthPt: 612, heightPt: 792, rotation: 0 } as const;
+  const pages = samples.map((text, pageIndex) => ({
+    pageIndex,
+    items: [resizeTextBox(buildTextBox(geometry, { text, fontSizePt: 10 }), { width: 25, height: 1 })],
+  }));
+  const original = await createPdf({ pages: samples.map(() => ({ lines: [] })) });
+  const output = await exportAnnotated(original, 'flattened', pages);
+
+  // pdf.js replaces some characters with their compatibility decomposition.
+  const normaliseText = (text: string) => text.trim().normalize('NFKC');
+  const pdfJsTexts = (await readPdfPages(output)).map(({ text }) => normaliseText(text));
+  expect(pdfJsTexts).toEqual(samples.map(normaliseText));
+  const pdf = await openPdfBytes(output);
+  const layouts = await Promise.all(samples.map((_, pageIndex) => pdf.getTextLayout(pageIndex)));
+  expect(layouts.map(({ text }) => text)).toEqual(samples);
+  pdf.close();
+});
 
 it('keeps every glyph position when a box is fitted to its text and then scaled', async () => {
   const engine = createNodeEngine(new MemoryFileSystem());

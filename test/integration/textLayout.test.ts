@@ -1,18 +1,20 @@
 import { expect, it } from 'vitest';
 import { FontSet } from '../../src/pdf/engine/writer/text/FontSet';
 import { layoutText } from '../../src/pdf/engine/writer/text/layoutText';
+import { layoutTextBox } from '../../src/pdf/engine/writer/text/textBoxLayout';
+import { SCRIPT_SAMPLES } from '../fixtures/scriptSamples';
 import { createWriteContext } from '../support/nodeEngine';
 
 const fonts = new FontSet(createWriteContext());
 
 async function listLineTexts(text: string, maxWidthPt?: number) {
   const lines = await layoutText(text, fonts, { fontSizePt: 10, maxWidthPt });
-  return lines.map((line) => line.spans.map((span) => span.text).join(''));
+  return lines.map((line) => line.clusters.map((cluster) => cluster.text).join(''));
 }
 
 async function listGlyphIds(text: string) {
-  const [{ spans }] = await layoutText(text, fonts, { fontSizePt: 10 });
-  return spans.flatMap((span) => span.glyphRun.glyphs.map((glyph) => glyph.id));
+  const [{ clusters }] = await layoutText(text, fonts, { fontSizePt: 10 });
+  return clusters.flatMap((cluster) => cluster.glyphs.map(({ glyph }) => glyph.id));
 }
 
 it('breaks at spaces, at line breaks, between ideographs and inside an overlong word', async () => {
@@ -26,16 +28,39 @@ it('breaks at spaces, at line breaks, between ideographs and inside an overlong 
   expect(await listLineTexts('0123456789', 30)).toEqual(['01234', '56789']);
 });
 
-it('orders right-to-left words, and keeps embedded Latin words left to right', async () => {
-  const [first, second] = ['שלום', 'עולם'];
-  const [line] = await layoutText(`${first} PDF 2 ${second}`, fonts, { fontSizePt: 10 });
-  expect(line.isRightToLeft).toBe(true);
-  expect(line.spans.map((span) => span.text.trim()).filter(Boolean)).toEqual([
-    second,
-    'PDF',
-    '2',
-    first,
-  ]);
+it.each([
+  ['after a hyphen', 50, ['a well-', 'known']],
+  ['around a no-break space', 40, ['min/', '10\u00a0km']],
+  ['between Thai words', 45, ['ภาษาไทย', 'ไม่มีช่อง', 'ว่างระหว่าง', 'คำ']],
+  ['between Lao words', 45, ['ພາສາລາວ', 'ບໍ່ມີຍະຫວ່າງ']],
+  ['between Khmer words', 45, ['ភាសាខ្មែរ', 'គឺជាភាសា', 'កំណើត។']],
+  ['between Burmese words', 40, ['မြန်မာ', 'ကျောင်း']],
+])('breaks %s', async (_, maxWidthPt, expectedLines) => {
+  expect(await listLineTexts(expectedLines.join(''), maxWidthPt)).toEqual(expectedLines);
+});
+
+it('orders right-to-left letters, and keeps embedded Latin words left to right', async () => {
+  const [alef, bet, gimel] = 'אבג';
+  expect(await listLineTexts(`${alef}${bet} PDF 2 ${gimel}`)).toEqual([`${gimel} PDF 2 ${bet}${alef}`]);
+});
+
+it.each(['कि', 'কি', 'ਕਿ', 'કિ', 'କେ', 'கெ', 'കെ', 'කෙ', 'ကေ', 'កេ'])(
+  'draws the vowel sign of %s before its consonant, also after a Latin letter',
+  async (syllable) => {
+    const [consonantId] = await listGlyphIds(syllable[0]);
+    expect((await listGlyphIds(`x${syllable}`)).indexOf(consonantId)).toBe(2);
+  },
+);
+
+it('uses the initial form of a Bengali vowel sign only at the start of a word', async () => {
+  const [initialId, , medialId] = await listGlyphIds('কেকে');
+  expect(medialId).not.toBe(initialId);
+});
+
+it('reports only the characters that no font has', async () => {
+  const text = `${Object.values(SCRIPT_SAMPLES).join(' ')} ฿ 👍 a\u200db ᏣᎳᏣ`;
+  const { missingCharacters } = await layoutTextBox({ text, maxWidthEm: 30 }, fonts);
+  expect(missingCharacters).toEqual(['Ꮳ', 'Ꮃ']);
 });
 
 it('mirrors brackets in right-to-left text', async () => {

@@ -6,6 +6,7 @@ import {
 import type { Size } from '../../../../domain/geometry';
 import type { FontSet } from '../text/FontSet';
 import { layoutText, type TextLine } from '../text/layoutText';
+import { splitGraphemes } from '../text/segmentText';
 import type { PositionedLines } from '../text/textBoxLayout';
 
 const BASELINE_EM = 0.95;
@@ -18,6 +19,19 @@ interface FittedLines {
   readonly fontSizePt: number;
 }
 
+/** A line grows for marks and stacked consonants, which the widget's bounds would clip. */
+function measureLineBox(lines: readonly TextLine[]): { baselineEm: number; heightEm: number } {
+  let ascentEm = BASELINE_EM;
+  let descentEm = FIELD_LINE_HEIGHT_EM - BASELINE_EM;
+  for (const { font, glyphs } of lines.flatMap((line) => line.clusters)) {
+    for (const { glyph, offsetEm } of glyphs) {
+      ascentEm = Math.max(ascentEm, glyph.path.cbox.maxY / font.face.unitsPerEm + offsetEm.y);
+      descentEm = Math.max(descentEm, -glyph.path.cbox.minY / font.face.unitsPerEm - offsetEm.y);
+    }
+  }
+  return { baselineEm: ascentEm, heightEm: ascentEm + descentEm };
+}
+
 async function fitParagraphs(
   { text, size, maxFontSizePt }: FieldTextRequest,
   fonts: FontSet,
@@ -25,21 +39,23 @@ async function fitParagraphs(
   for (let fontSizePt = maxFontSizePt; ;) {
     const options = { fontSizePt: 1, maxWidthPt: size.width / fontSizePt };
     const lines = await layoutText(text.trimEnd(), fonts, options);
-    const heightPt = lines.length * FIELD_LINE_HEIGHT_EM * fontSizePt;
+    const heightPt = lines.length * measureLineBox(lines).heightEm * fontSizePt;
     if (heightPt <= size.height + TOLERANCE_PT) return { lines, fontSizePt };
     fontSizePt *= Math.min(MAX_SHRINK_STEP, Math.cbrt(size.height / heightPt));
   }
 }
 
-/** In the `comb` mode, each character with its combining marks becomes a line. */
+/** In the `comb` mode, each grapheme becomes a line. */
 async function fitUnwrappedLines(
   { text, mode, size, maxFontSizePt, cellCount }: FieldTextRequest,
   fonts: FontSet,
 ): Promise<FittedLines> {
-  const paragraphs = mode === 'comb' ? (text.match(/.\p{M}*/gu) ?? []).join('\n') : text;
+  const paragraphs = mode === 'comb' ? splitGraphemes(text).join('\n') : text;
   const lines = await layoutText(paragraphs, fonts, { fontSizePt: 1 });
   const widthEm = lines.reduce((maximum, line) => Math.max(maximum, line.widthPt), 0);
-  return { lines, fontSizePt: Math.min(maxFontSizePt, size.width / cellCount / widthEm) };
+  const rowHeightPt = mode === 'list' ? maxFontSizePt * FIELD_LINE_HEIGHT_EM : size.height;
+  const fontSizePt = Math.min(maxFontSizePt, size.width / cellCount / widthEm, rowHeightPt / measureLineBox(lines).heightEm);
+  return { lines, fontSizePt };
 }
 
 /** The font size is `request.size` divided by the result's `sizeEm`. */
@@ -51,6 +67,7 @@ export async function positionFieldText(
   const fitLines = mode === 'paragraphs' ? fitParagraphs : fitUnwrappedLines;
   const { lines, fontSizePt } = await fitLines(request, fonts);
   const sizeEm: Size = { width: size.width / fontSizePt, height: size.height / fontSizePt };
+  const { baselineEm, heightEm } = measureLineBox(lines);
 
   const getLeftEm = ({ widthPt: widthEm, isRightToLeft }: TextLine, index: number): number => {
     if (mode !== 'comb') return (sizeEm.width - widthEm) * (alignment || Number(isRightToLeft));
@@ -61,9 +78,8 @@ export async function positionFieldText(
   const getMiddleEm = (index: number): number => {
     if (mode === 'line' || mode === 'comb') return sizeEm.height / 2;
     // The rows of a list keep their height when its text shrinks.
-    return (
-      (index + 0.5) * FIELD_LINE_HEIGHT_EM * (mode === 'list' ? maxFontSizePt / fontSizePt : 1)
-    );
+    const listRowHeightEm = (FIELD_LINE_HEIGHT_EM * maxFontSizePt) / fontSizePt;
+    return (index + 0.5) * (mode === 'list' ? listRowHeightEm : heightEm);
   };
   return {
     sizeEm,
@@ -71,7 +87,7 @@ export async function positionFieldText(
       line,
       origin: {
         x: getLeftEm(line, index),
-        y: getMiddleEm(index) - FIELD_LINE_HEIGHT_EM / 2 + BASELINE_EM,
+        y: getMiddleEm(index) - heightEm / 2 + baselineEm,
       },
     })),
   };

@@ -1,61 +1,70 @@
-import { create, registerFormat, registerShaper, type Font } from 'fontkit/core';
-import { TTFFont } from 'fontkit/formats/TTFFont';
-import { ArabicShaper } from 'fontkit/shapers/ArabicShaper';
-import { HebrewShaper } from 'fontkit/shapers/HebrewShaper';
-import { IndicShaper } from 'fontkit/shapers/IndicShaper';
-import type { FontScript } from '../../../rpc/fonts';
-import { toByteString } from '../objects/byteStrings';
+import { SINGLE_SCRIPT_FONTS, type FontScript } from '../../../rpc/fonts';
 import type { WriteContext } from '../writeContext';
+import { ClusterFonts } from './ClusterFonts';
 import { SubsetFont } from './SubsetFont';
 
-registerFormat(TTFFont);
-// The Latin font also covers Devanagari.
-for (const shaper of [ArabicShaper, HebrewShaper, IndicShaper]) registerShaper(shaper);
+const SCRIPT_PATTERNS = SINGLE_SCRIPT_FONTS.map((script) => ({
+  script,
+  pattern: new RegExp(String.raw`\p{scx=${script[0].toUpperCase()}${script.slice(1)}}`, 'u'),
+}));
+const EMOJI_PRESENTATION = /\p{Emoji_Presentation}|\ufe0f/u;
+const VISIBLE_CHARACTER = /\P{Default_Ignorable_Code_Point}/gu;
 
-const SMALL_FONTS: readonly FontScript[] = ['latin', 'arabic', 'hebrew', 'emoji'];
+/** Kana or Hangul in `text` selects the forms of its ideographs. */
+function getCjkOrder(text: string): FontScript[] {
+  if (/[\p{sc=Hiragana}\p{sc=Katakana}]/u.test(text)) return ['jp', 'sc', 'kr', 'tc'];
+  return /\p{sc=Hangul}/u.test(text) ? ['kr', 'sc', 'jp', 'tc'] : ['sc', 'tc', 'jp', 'kr'];
+}
 
-/** Returns the fonts to try, in order. Kana or Hangul in `text` selects the forms of its ideographs. */
+/** Returns every font, in the order in which to try them for the characters of `text`. */
 export function getFallbackOrder(text: string): FontScript[] {
-  if (/[\p{sc=Hiragana}\p{sc=Katakana}]/u.test(text))
-    return [...SMALL_FONTS, 'jp', 'sc', 'kr', 'tc'];
-  if (/\p{sc=Hangul}/u.test(text)) return [...SMALL_FONTS, 'kr', 'sc', 'jp', 'tc'];
-  return [...SMALL_FONTS, 'sc', 'tc', 'jp', 'kr'];
+  const listScripts = (isInText: boolean): FontScript[] =>
+    SCRIPT_PATTERNS.flatMap(({ script, pattern }) => (pattern.test(text) === isInText ? script : []));
+  const cjkFonts = getCjkOrder(text);
+  // CJK text takes its symbols from its own font, in which they are as wide as an ideograph.
+  const symbolFonts: FontScript[] = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/u.test(text)
+    ? [...cjkFonts, 'math', 'emoji']
+    : ['math', 'emoji', ...cjkFonts];
+  return ['latin', ...listScripts(true), ...symbolFonts, ...listScripts(false)];
 }
 
 /** The bundled fonts of one output file. */
 export class FontSet {
-  private readonly loadedFonts = new Map<FontScript, SubsetFont>();
-  private readonly usedFonts = new Set<SubsetFont>();
+  readonly clusterFonts = new ClusterFonts();
+  private readonly fonts = new Map<FontScript, SubsetFont>();
 
   constructor(private readonly context: Pick<WriteContext, 'readFont'>) {}
 
-  /** Returns the first font that has `codePoint`, or else the first font, which draws a box. */
-  async findFont(codePoint: number, fallbackOrder: readonly FontScript[]): Promise<SubsetFont> {
-    let match: SubsetFont | null = null;
-    for (const script of fallbackOrder) {
+  /**
+   * Returns the first font that has all of `grapheme`, else the first that has its base character,
+   * else the Latin font, which draws a box.
+   */
+  async findFont(grapheme: string, fallbackOrder: readonly FontScript[]): Promise<SubsetFont> {
+    const characters = grapheme.match(VISIBLE_CHARACTER) ?? [];
+    const scripts = EMOJI_PRESENTATION.test(grapheme)
+      ? (['emoji', ...fallbackOrder] as const)
+      : fallbackOrder;
+    let baseCharacterFont: SubsetFont | undefined;
+    for (const script of scripts) {
       const font = await this.loadFont(script);
-      match ??= font;
-      if (!font.face.hasGlyphForCodePoint(codePoint)) continue;
-      match = font;
-      break;
+      const coverage = characters.map((character) =>
+        font.face.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+      );
+      if (coverage.every(Boolean)) return font;
+      if (coverage[0]) baseCharacterFont ??= font;
     }
-    if (!match) throw new RangeError('fallbackOrder is empty');
-    this.usedFonts.add(match);
-    return match;
+    return baseCharacterFont ?? this.loadFont('latin');
   }
 
   /** Must follow the last drawing of text, and precede the save. */
   async embedSubsets(): Promise<void> {
-    for (const font of this.usedFonts) await font.embedSubset();
+    for (const font of this.fonts.values()) await font.embedSubset();
+    await this.clusterFonts.embedFonts();
   }
 
   private async loadFont(script: FontScript): Promise<SubsetFont> {
-    let font = this.loadedFonts.get(script);
-    if (!font) {
-      const bytes = await this.context.readFont(script);
-      font = new SubsetFont(create(bytes) as Font, toByteString(bytes.subarray(0, 4)) === 'OTTO');
-      this.loadedFonts.set(script, font);
-    }
+    const font = this.fonts.get(script) ?? new SubsetFont(await this.context.readFont(script));
+    this.fonts.set(script, font);
     return font;
   }
 }

@@ -1,34 +1,14 @@
-import type { Font, Glyph, Subset } from 'fontkit/core';
+import { create, registerFormat, type Font, type Glyph, type Subset } from 'fontkit/core';
+import { TTFFont } from 'fontkit/formats/TTFFont';
 import { toNumberArray } from '../drawing/operators';
-import { toBytes } from '../objects/byteStrings';
+import { toByteString } from '../objects/byteStrings';
 import { CosString, createDict, type CosDict } from '../objects/model';
 import { createFlateStream } from '../objects/streamFilters';
+import { createToUnicodeMap, formatHexString } from './toUnicodeMap';
 
-const MAX_CMAP_BLOCK_SIZE = 100;
+registerFormat(TTFFont);
 
-function formatHexString(codeUnits: readonly number[]): string {
-  return `<${codeUnits.map((unit) => unit.toString(16).padStart(4, '0')).join('')}>`;
-}
-
-function buildToUnicodeMap(texts: readonly string[]): string {
-  const mappings = texts.flatMap((text, code) => {
-    const codeUnits = text.split('').map((unit) => unit.charCodeAt(0));
-    return text ? `${formatHexString([code])} ${formatHexString(codeUnits)}` : [];
-  });
-  const blocks: string[] = [];
-  for (let index = 0; index < mappings.length; index += MAX_CMAP_BLOCK_SIZE) {
-    const block = mappings.slice(index, index + MAX_CMAP_BLOCK_SIZE);
-    blocks.push(`${block.length} beginbfchar\n${block.join('\n')}\nendbfchar`);
-  }
-  return [
-    '/CIDInit /ProcSet findresource begin 12 dict begin begincmap',
-    '/CIDSystemInfo << /Registry (Adobe) /Ordering (UCS) /Supplement 0 >> def',
-    '/CMapName /Adobe-Identity-UCS def /CMapType 2 def',
-    '1 begincodespacerange <0000> <ffff> endcodespacerange',
-    ...blocks,
-    'endcmap CMapName currentdict /CMap defineresource pop end end',
-  ].join('\n');
-}
+export const MISSING_GLYPH_ID = 0;
 
 /** Different subsets of one font need different tags, also after their files are merged. */
 function createSubsetTag(): string {
@@ -40,30 +20,39 @@ function createSubsetTag(): string {
 export class SubsetFont {
   /** Complete only after `embedSubset`. */
   readonly dict = createDict({ Type: '/Font', Subtype: '/Type0', Encoding: '/Identity-H' });
+  readonly face: Font;
   /** Converts font units to the thousandths of an em that PDF uses. */
   readonly unitScale: number;
+  private readonly hasCffOutlines: boolean;
   private readonly subset: Subset;
   /** Both are indexed by character code. Code 0 is the missing-glyph box. */
   private readonly widths = [0];
   private readonly texts = [''];
+  private readonly textsByGlyphId = new Map<number, string>();
 
-  constructor(
-    readonly face: Font,
-    private readonly hasCffOutlines: boolean,
-  ) {
-    this.unitScale = 1000 / face.unitsPerEm;
-    this.subset = face.createSubset();
+  constructor(readonly bytes: Uint8Array) {
+    this.face = create(bytes) as Font;
+    this.hasCffOutlines = toByteString(bytes.subarray(0, 4)) === 'OTTO';
+    this.unitScale = 1000 / this.face.unitsPerEm;
+    this.subset = this.face.createSubset();
+  }
+
+  /** A glyph has one code, so it can stand for only one text. */
+  canEncodeGlyph(glyph: Glyph, text: string): boolean {
+    return glyph.id !== MISSING_GLYPH_ID && (this.textsByGlyphId.get(glyph.id) ?? text) === text;
   }
 
   /** Adds `glyph` to the subset, and returns the string operand that shows it. */
-  encodeGlyph(glyph: Glyph): string {
+  encodeGlyph(glyph: Glyph, text: string): string {
     const code = this.subset.includeGlyph(glyph);
     this.widths[code] = glyph.advanceWidth * this.unitScale;
-    this.texts[code] ||= code === 0 ? '\ufffd' : String.fromCodePoint(...glyph.codePoints);
+    this.texts[code] ||= text;
+    this.textsByGlyphId.set(glyph.id, this.texts[code]);
     return formatHexString([code]);
   }
 
   async embedSubset(): Promise<void> {
+    if (this.textsByGlyphId.size === 0) return;
     const name = `/${createSubsetTag()}+${this.face.postscriptName}`;
     const descendant = createDict({
       Type: '/Font',
@@ -78,7 +67,7 @@ export class SubsetFont {
       W: ['0', toNumberArray(this.widths)],
       CIDToGIDMap: this.hasCffOutlines ? null : '/Identity',
     });
-    const toUnicode = await createFlateStream(createDict(), toBytes(buildToUnicodeMap(this.texts)));
+    const toUnicode = await createToUnicodeMap(this.texts, 2);
     this.dict.set('BaseFont', name);
     this.dict.set('DescendantFonts', [descendant.toReference()]);
     this.dict.set('ToUnicode', toUnicode.toReference());

@@ -16,8 +16,10 @@ import { formatTransform } from '../drawing/operators';
 import { drawTextLine } from './drawTextLine';
 import type { FontSet } from './FontSet';
 import { layoutText, type TextLine } from './layoutText';
+import { MISSING_GLYPH_ID } from './SubsetFont';
 
-const BASELINE_EM = 1.04;
+/** Leaves room below for the stacked consonants of Kannada, Khmer and Burmese. */
+const BASELINE_EM = 1;
 /** Exceeds the rounding of `maxWidthEm`, so that a fitted box keeps its line breaks. */
 const WIDTH_TOLERANCE_EM = 0.02;
 
@@ -88,20 +90,21 @@ export function convertToOutlines({ sizeEm, lines }: PositionedLines): TextBoxLa
   const outlines: TextBoxLayout['outlines'][number][] = [];
   const glyphs: TextBoxLayout['glyphs'][number][] = [];
   const outlineIndexes = new Map<Glyph, number>();
+  const missingCharacters = new Set<string>();
   for (const { line, origin } of lines) {
     let xEm = origin.x;
-    for (const { font, glyphRun } of line.spans) {
-      const { unitsPerEm } = font.face;
-      for (const [index, glyph] of glyphRun.glyphs.entries()) {
-        const { xAdvance, xOffset, yOffset } = glyphRun.positions[index];
+    for (const cluster of line.clusters) {
+      const { unitsPerEm } = cluster.font.face;
+      for (const { glyph, offsetEm } of cluster.glyphs) {
         const outlineIndex =
           outlineIndexes.get(glyph) ??
           outlines.push({ pathData: glyph.path.toSVG(), unitsPerEm }) - 1;
         outlineIndexes.set(glyph, outlineIndex);
-        glyphs.push([outlineIndex, xEm + xOffset / unitsPerEm, origin.y - yOffset / unitsPerEm]);
-        xEm += xAdvance / unitsPerEm;
+        glyphs.push([outlineIndex, xEm + offsetEm.x, origin.y - offsetEm.y]);
+        if (glyph.id === MISSING_GLYPH_ID) missingCharacters.add(cluster.text);
       }
+      xEm += cluster.widthEm;
     }
   }
-  return { sizeEm, outlines, glyphs };
+  return { sizeEm, outlines, glyphs, missingCharacters: [...missingCharacters] };
 }
