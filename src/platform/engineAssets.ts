@@ -26,4 +26,29 @@ import telugu from '../../assets/generated/fallback_telugu.ttf';
 import thai from '../../assets/generated/fallback_thai.ttf';
 
 export const ENGINE_PAGE_ASSET_ID = page;
-export const FONT_ASSET_IDS = { arabic, armenian, bengali, emoji, ethiopic, gujarati, gurmukhi, hebrew, jp, kannada, khmer, kr, lao, latin, malayalam, math, myanmar, oriya, sc, sinhala, tamil, tc, telugu, thai };
+export const FONT_ASSET_IDS = {
+  arabic,
+  armenian,
+  bengali,
+  emoji,
+  ethiopic,
+  gujarati,
+  gurmukhi,
+  hebrew,
+  jp,
+  kannada,
+  khmer,
+  kr,
+  lao,
+  latin,
+  malayalam,
+  math,
+  myanmar,
+  oriya,
+  sc,
+  sinhala,
+  tamil,
+  tc,
+  telugu,
+  thai,
+};

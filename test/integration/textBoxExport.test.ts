@@ -44,7 +44,9 @@ it('exports every script as text that pdf.js and PDFium extract in logical order
   const geometry = { widthPt: 612, heightPt: 792, rotation: 0 } as const;
   const pages = samples.map((text, pageIndex) => ({
     pageIndex,
-    items: [resizeTextBox(buildTextBox(geometry, { text, fontSizePt: 10 }), { width: 25, height: 1 })],
+    items: [
+      resizeTextBox(buildTextBox(geometry, { text, fontSizePt: 10 }), { width: 25, height: 1 }),
+    ],
   }));
   const original = await createPdf({ pages: samples.map(() => ({ lines: [] })) });
   const output = await exportAnnotated(original, 'flattened', pages);

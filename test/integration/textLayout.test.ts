@@ -41,7 +41,9 @@ it.each([
 
 it('orders right-to-left letters, and keeps embedded Latin words left to right', async () => {
   const [alef, bet, gimel] = 'אבג';
-  expect(await listLineTexts(`${alef}${bet} PDF 2 ${gimel}`)).toEqual([`${gimel} PDF 2 ${bet}${alef}`]);
+  expect(await listLineTexts(`${alef}${bet} PDF 2 ${gimel}`)).toEqual([
+    `${gimel} PDF 2 ${bet}${alef}`,
+  ]);
 });
 
 it.each(['कि', 'কি', 'ਕਿ', 'કિ', 'କେ', 'கெ', 'കെ', 'කෙ', 'ကေ', 'កេ'])(

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { createFormPdf, OLD_NAME } from '../../../test/fixtures/formPdf';
 import { readFormFields } from '../../../test/support/forms';
 import { createTestStorage } from '../../../test/support/testStorage';
-import { DocumentModel } from '../../canvas/model/DocumentModel';
+import { DocumentModel } from '../../documents/DocumentModel';
 import { FormValues } from './FormValues';
 
 const bytes = await createFormPdf();

@@ -1,5 +1,5 @@
 import { action, makeObservable, observable } from 'mobx';
-import type { DocumentModel } from '../../canvas/model/DocumentModel';
+import type { DocumentModel } from '../../documents/DocumentModel';
 import type { ChangeSet } from '../../domain/changeSet';
 import { getWidgetKey, maskPassword, type FormField } from '../../domain/forms/formField';
 import { createId } from '../../domain/id';
@@ -23,12 +23,16 @@ export class FormValues {
     makeObservable<this, 'trackChange'>(this, { trackChange: action });
   }
 
-  /** Must resolve before any other method is called. Tracks `model` for the rest of its life. */
-  async loadValues(items: Pick<ItemRepository, 'listDocumentItems'>): Promise<void> {
-    const { unsavedChanges } = this.model.saveQueue;
-    const added = await items.listDocumentItems(this.model.documentId, ['formValue']);
-    for (const change of [{ added, removed: [] }, ...unsavedChanges]) this.trackChange(change);
-    this.model.subscribe((change) => this.trackChange(change));
+  /** Must resolve before any other method is called. Tracks `model` until `signal` aborts. */
+  loadValues(
+    items: Pick<ItemRepository, 'listDocumentItems'>,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    return this.model.observeItems(
+      () => items.listDocumentItems(this.model.documentId, ['formValue']),
+      (change) => this.trackChange(change),
+      signal,
+    );
   }
 
   getValue(field: FormField): string {

@@ -4,7 +4,7 @@ import { buildTextBox } from '../../../test/fixtures/textBox';
 import { MemoryFileSystem } from '../../../test/fakes/MemoryFileSystem';
 import { createNodeEngine } from '../../../test/support/nodeEngine';
 import { createTestStorage } from '../../../test/support/testStorage';
-import { DocumentModel } from '../../canvas/model/DocumentModel';
+import { DocumentModel } from '../../documents/DocumentModel';
 import { containsPoint, getRectCorners, inflateRect } from '../../domain/geometry';
 import { getPageRect, type Rotation } from '../../domain/pageGeometry';
 import { getSizeEm } from '../../domain/textBox';

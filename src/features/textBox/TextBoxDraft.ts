@@ -1,5 +1,5 @@
 import { action, compareStructural, makeObservable, observableRef } from 'mobx';
-import type { DocumentModel } from '../../canvas/model/DocumentModel';
+import type { DocumentModel } from '../../documents/DocumentModel';
 import { createId } from '../../domain/id';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { TextBox } from '../../domain/pageItems';

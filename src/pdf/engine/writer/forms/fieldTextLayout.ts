@@ -54,7 +54,11 @@ async function fitUnwrappedLines(
   const lines = await layoutText(paragraphs, fonts, { fontSizePt: 1 });
   const widthEm = lines.reduce((maximum, line) => Math.max(maximum, line.widthPt), 0);
   const rowHeightPt = mode === 'list' ? maxFontSizePt * FIELD_LINE_HEIGHT_EM : size.height;
-  const fontSizePt = Math.min(maxFontSizePt, size.width / cellCount / widthEm, rowHeightPt / measureLineBox(lines).heightEm);
+  const fontSizePt = Math.min(
+    maxFontSizePt,
+    size.width / cellCount / widthEm,
+    rowHeightPt / measureLineBox(lines).heightEm,
+  );
   return { lines, fontSizePt };
 }
 

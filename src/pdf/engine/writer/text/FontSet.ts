@@ -19,7 +19,9 @@ function getCjkOrder(text: string): FontScript[] {
 /** Returns every font, in the order in which to try them for the characters of `text`. */
 export function getFallbackOrder(text: string): FontScript[] {
   const listScripts = (isInText: boolean): FontScript[] =>
-    SCRIPT_PATTERNS.flatMap(({ script, pattern }) => (pattern.test(text) === isInText ? script : []));
+    SCRIPT_PATTERNS.flatMap(({ script, pattern }) =>
+      pattern.test(text) === isInText ? script : [],
+    );
   const cjkFonts = getCjkOrder(text);
   // CJK text takes its symbols from its own font, in which they are as wide as an ideograph.
   const symbolFonts: FontScript[] = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/u.test(text)

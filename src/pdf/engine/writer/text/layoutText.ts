@@ -107,7 +107,13 @@ export async function layoutText(
     for (const clusters of fillLines(units, maxWidthEm)) {
       const widthPt = sumWidthsEm(clusters) * fontSizePt;
       const isRightToLeft = level === 1;
-      lines.push({ clusters: orderVisually(clusters, level), fonts, fontSizePt, widthPt, isRightToLeft });
+      lines.push({
+        clusters: orderVisually(clusters, level),
+        fonts,
+        fontSizePt,
+        widthPt,
+        isRightToLeft,
+      });
     }
   }
   return lines;

@@ -47,7 +47,10 @@ class Shaper {
     for (const [index, { codepoint: glyphId, cluster }] of buffer.getGlyphInfos().entries()) {
       const { xAdvance, xOffset, yOffset } = positions[index];
       const shape = shapesByStartIndex.get(cluster) ?? { glyphs: [], widthEm: 0 };
-      const offsetEm = { x: shape.widthEm + xOffset / face.unitsPerEm, y: yOffset / face.unitsPerEm };
+      const offsetEm = {
+        x: shape.widthEm + xOffset / face.unitsPerEm,
+        y: yOffset / face.unitsPerEm,
+      };
       shape.glyphs.push({ glyph: face.getGlyph(glyphId), offsetEm });
       shape.widthEm += xAdvance / face.unitsPerEm;
       shapesByStartIndex.set(cluster, shape);

@@ -9,7 +9,10 @@ export function formatHexString(codes: readonly number[], codeSizeBytes = 2): st
 }
 
 /** `texts` is indexed by character code. */
-export function createToUnicodeMap(texts: readonly string[], codeSizeBytes: 1 | 2): Promise<CosStream> {
+export function createToUnicodeMap(
+  texts: readonly string[],
+  codeSizeBytes: 1 | 2,
+): Promise<CosStream> {
   const mappings = texts.flatMap((text, code) => {
     const codeUnits = text.split('').map((unit) => unit.charCodeAt(0));
     return text ? `${formatHexString([code], codeSizeBytes)} ${formatHexString(codeUnits)}` : [];
@@ -19,7 +22,9 @@ export function createToUnicodeMap(texts: readonly string[], codeSizeBytes: 1 | 
     const block = mappings.slice(index, index + MAX_CMAP_BLOCK_SIZE);
     blocks.push(`${block.length} beginbfchar\n${block.join('\n')}\nendbfchar`);
   }
-  const codeRange = [0, 256 ** codeSizeBytes - 1].map((code) => formatHexString([code], codeSizeBytes));
+  const codeRange = [0, 256 ** codeSizeBytes - 1].map((code) =>
+    formatHexString([code], codeSizeBytes),
+  );
   const lines = [
     '/CIDInit /ProcSet findresource begin 12 dict begin begincmap',
     '/CIDSystemInfo << /Registry (Adobe) /Ordering (UCS) /Supplement 0 >> def',
@@ -30,4 +35,3 @@ export function createToUnicodeMap(texts: readonly string[], codeSizeBytes: 1 | 
   ];
   return createFlateStream(createDict(), toBytes(lines.join('\n')));
 }
-
