@@ -4,17 +4,14 @@ import type { PdfEngine } from '../pdf/PdfEngine';
 import type { PdfDocument } from '../pdf/PdfDocument';
 import type { PdfSource } from '../pdf/rpc/types';
 import type { Storage } from '../storage/Storage';
-import {
-  createDiskPageTextStore,
-  createMemoryPageTextStore,
-} from '../features/pdfSession/PageTextStore';
-import { TextIndex } from '../features/pdfSession/TextIndex';
+import { createDocumentStore } from '../search/createDocumentStore';
+import { PageTextSource } from '../search/PageTextSource';
 import { openWithPassword, openWithPrompt, type PasswordPrompt } from './unlockPdf';
 
 interface SharedPdf {
   readonly pdf: PdfDocument;
   readonly source: PdfSource;
-  readonly textIndex: TextIndex;
+  readonly textSource: PageTextSource;
   /** Aborts when the last session of this file is released. */
   readonly closeSignal: AbortSignal;
 }
@@ -127,10 +124,8 @@ export class PdfSessions {
     closeSignal.addEventListener('abort', () => pdf.close());
     if (document.pageCount === 0)
       await this.storage.pages.ensurePdfPages(document.id, pdf.pageCount);
-    const textStore = document.encrypted
-      ? createMemoryPageTextStore(pdf.pageCount)
-      : createDiskPageTextStore(this.storage, document);
-    return { pdf, source: pdf.source, textIndex: new TextIndex(pdf, textStore), closeSignal };
+    const textStore = createDocumentStore(this.storage, document, pdf.pageCount);
+    return { pdf, source: pdf.source, textSource: new PageTextSource(pdf, textStore), closeSignal };
   }
 
   private async openFile(

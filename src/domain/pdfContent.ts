@@ -29,6 +29,7 @@ export interface EmbeddedAnnotation {
   readonly type: TextMarkupType | 'sticky' | 'ink' | 'freeText' | 'other';
   readonly color: string | null;
   readonly rects: readonly OrientedRect[];
+  /** Null for text markup too, if the quote must be taken from the page's layout. */
   readonly quotedText: string | null;
   readonly noteText: string | null;
   readonly author: string | null;

@@ -1,6 +1,7 @@
 import type { Rect } from '../domain/geometry';
 import type { PageGeometry } from '../domain/pageGeometry';
 import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../domain/pdfContent';
+import type { PageText } from '../domain/text/pageText';
 import type { TextLayout } from '../domain/text/textLayout';
 import type { EncodedImage, FormInfo, PdfSource, RequestPriority, TileRequest } from './rpc/types';
 
@@ -37,6 +38,12 @@ export interface PdfDocument {
   ): Promise<EncodedImage>;
   /** Each string equals the `text` of that page's layout. A page that fails yields "". */
   getPageTexts(startIndex: number, count: number, options?: RequestOptions): Promise<string[]>;
+  /** A page that fails yields `FAILED_PAGE_TEXT`. */
+  extractPageTexts(
+    startIndex: number,
+    count: number,
+    options?: RequestOptions,
+  ): Promise<PageText[]>;
   getTextLayout(pageIndex: number, options?: RequestOptions): Promise<TextLayout>;
   getOutline(): Promise<OutlineItem[]>;
   /** One label per page, or null when the file defines none. */

@@ -41,7 +41,9 @@ export async function openRemoteDocument(
     renderTile: (request, options) => callMethod('renderTile', request, options),
     renderThumbnail: (pageIndex, maxSidePx, options) =>
       callMethod('renderThumbnail', { pageIndex, maxSidePx }, options),
-    getPageTexts: (startIndex, count, options) =>
+    getPageTexts: async (startIndex, count, options) =>
+      (await callMethod('getPageTexts', { startIndex, count }, options)).map(({ text }) => text),
+    extractPageTexts: (startIndex, count, options) =>
       callMethod('getPageTexts', { startIndex, count }, options),
     getTextLayout: (pageIndex, options) => callMethod('getTextLayout', { pageIndex }, options),
     getOutline: () => callMethod('getOutline', null, { priority: 'prefetch' }),

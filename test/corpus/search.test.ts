@@ -6,12 +6,10 @@ import { foldText } from '../../src/domain/text/foldText';
 import { getRangeRects } from '../../src/domain/text/textGeometry';
 import { findWordAtPoint, getQuotedText } from '../../src/domain/text/textSelection';
 import { findMatches, foldQuery } from '../../src/domain/text/textSearch';
-import {
-  createMemoryPageTextStore,
-  type PageHitCount,
-} from '../../src/features/pdfSession/PageTextStore';
-import { TextIndex } from '../../src/features/pdfSession/TextIndex';
 import type { PdfDocument } from '../../src/pdf/PdfDocument';
+import { createMemoryStore } from '../../src/search/createMemoryStore';
+import { PageTextSource } from '../../src/search/PageTextSource';
+import type { PageHitCount } from '../../src/storage/api/search';
 import { openPdfBytes } from '../support/nodeEngine';
 import { CORPUS, readCorpusFile } from './manifest';
 
@@ -19,11 +17,11 @@ const TOLERANCE_PT = 1.5;
 
 describe.each(CORPUS.filter((entry) => entry.searchProbes?.length))('$file', (entry) => {
   let pdf: PdfDocument;
-  let textIndex: TextIndex;
+  let textSource: PageTextSource;
 
   beforeAll(async () => {
     pdf = await openPdfBytes(readCorpusFile(entry.file), entry.password);
-    textIndex = new TextIndex(pdf, createMemoryPageTextStore(pdf.pageCount));
+    textSource = new PageTextSource(pdf, createMemoryStore(pdf.pageCount));
   });
   afterAll(() => pdf.close());
 
@@ -32,7 +30,7 @@ describe.each(CORPUS.filter((entry) => entry.searchProbes?.length))('$file', (en
     async ({ query, pageIndex, ...expected }) => {
       const foldedQuery = foldQuery(query)!;
       const hitPages: PageHitCount[] = [];
-      await textIndex.search(foldedQuery, new AbortController().signal, ({ pages }) =>
+      await textSource.search(foldedQuery, new AbortController().signal, ({ pages }) =>
         hitPages.push(...pages),
       );
       expect(hitPages).toContainEqual({ pageIndex, hitCount: expected.hitCount });

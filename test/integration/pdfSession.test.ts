@@ -1,12 +1,14 @@
 import { when } from 'mobx';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { FAILED_PAGE_TEXT } from '../../src/domain/text/pageText';
 import { loadThumbnail } from '../../src/features/pdfSession/loadThumbnail';
 import { PdfSessions, type PdfSession } from '../../src/documents/PdfSessions';
-import { startLibraryIndexing } from '../../src/features/pdfSession/startLibraryIndexing';
 import type { PasswordPrompt } from '../../src/documents/unlockPdf';
 import { PageCache } from '../../src/features/reader/PageCache';
 import { SearchStore } from '../../src/features/reader/search/SearchStore';
 import type { PdfEngine } from '../../src/pdf/PdfEngine';
+import { LibraryIndexer } from '../../src/search/LibraryIndexer';
+import { StorageError } from '../../src/storage/StorageError';
 import { createPdf } from '../fixtures/pdf';
 import { createNodeEngine } from '../support/nodeEngine';
 import { createTestStorage } from '../support/testStorage';
@@ -18,14 +20,16 @@ async function createServices() {
   const { storage, fileSystem, addPdf } = await createTestStorage();
   const nodeEngine = createNodeEngine(fileSystem);
   const onExtract = vi.fn<(startIndex: number, count: number) => unknown>();
+  const failingTexts = new Set<string>();
   const pdfEngine: Pick<PdfEngine, 'openDocument'> = {
     async openDocument(source) {
       const pdf = await nodeEngine.openDocument(source);
       return {
         ...pdf,
-        async getPageTexts(startIndex, count) {
+        async extractPageTexts(startIndex, count) {
           await onExtract(startIndex, count);
-          return pdf.getPageTexts(startIndex, count);
+          const pages = await pdf.extractPageTexts(startIndex, count);
+          return pages.map((page) => (failingTexts.has(page.text) ? FAILED_PAGE_TEXT : page));
         },
       };
     },
@@ -38,6 +42,7 @@ async function createServices() {
     pdfSessions,
     showPrompt,
     onExtract,
+    failingTexts,
     countExtractedPages: () => onExtract.mock.calls.reduce((sum, [, count]) => sum + count, 0),
     addPlainPdf: async (linesByPage: string[][]) =>
       addPdf(await createPdf({ pages: linesByPage.map((lines) => ({ lines })) }), {
@@ -48,10 +53,10 @@ async function createServices() {
   };
 }
 
-function createSearchStore({ pdf, textIndex }: PdfSession, currentPageIndex = 0) {
+function createSearchStore({ pdf, textSource }: PdfSession, currentPageIndex = 0) {
   const navigation = { currentPageIndex, revealRect: vi.fn(async () => {}) };
   const textLayouts = new PageCache(4, (pageIndex) => pdf.getTextLayout(pageIndex));
-  const search = new SearchStore(textIndex, textLayouts, navigation, (error) =>
+  const search = new SearchStore(textSource, textLayouts, navigation, (error) =>
     expect.unreachable(String(error)),
   );
   async function runSearch(query: string) {
@@ -154,6 +159,36 @@ describe('SearchStore', () => {
     expect(await runSearch('absent')).toMatchObject({ status: 'complete', hitCount: 0 });
   });
 
+  it('remembers a failed page across sessions, and extracts it again on request', async () => {
+    const { pdfSessions, addPlainPdf, failingTexts, countExtractedPages } = await createServices();
+    const document = await addPlainPdf([['first word'], ['second word']]);
+    failingTexts.add('second word');
+    const session = (await pdfSessions.open(document))!;
+    await session.textSource.indexMissingPages(signal);
+    session.release();
+
+    failingTexts.clear();
+    const { search, runSearch } = createSearchStore((await pdfSessions.open(document))!);
+    const results = await runSearch('word');
+    expect(results).toMatchObject({ status: 'complete', hitCount: 1, failedPageCount: 1 });
+    expect(countExtractedPages()).toBe(2);
+    search.retryFailedPages();
+    await when(() => search.results !== results);
+    expect(await runSearch('word')).toMatchObject({ hitCount: 2, failedPageCount: 0 });
+  });
+
+  it('searches the pages that a full disk cannot store', async () => {
+    const { storage, pdfSessions, addPlainPdf } = await createServices();
+    const session = (await pdfSessions.open(await addPlainPdf(createNumberedPages(20))))!;
+    vi.spyOn(storage.pageTexts, 'savePageTexts').mockRejectedValueOnce(
+      new StorageError('DISK_FULL', 'injected failure'),
+    );
+    const results = await createSearchStore(session).runSearch('sheet');
+    expect(results).toMatchObject({ status: 'complete', hitCount: 40 });
+    expect((await results.loadSnippet(results.getHit(0))).after).toBe(' 0 sheet');
+    expect((await results.loadSnippet(results.getHit(38))).after).toBe(' 19 sheet');
+  });
+
   it('reports noText for a PDF without a text layer', async () => {
     const { pdfSessions, addPlainPdf } = await createServices();
     const { runSearch } = createSearchStore((await pdfSessions.open(await addPlainPdf([[], []])))!);
@@ -161,22 +196,48 @@ describe('SearchStore', () => {
   });
 });
 
-describe('startLibraryIndexing', () => {
-  it('indexes PDFs that were never opened, and continues past one that fails', async () => {
+describe('LibraryIndexer', () => {
+  function startIndexer(services: Awaited<ReturnType<typeof createServices>>) {
+    const indexer = new LibraryIndexer({ ...services, isPaused: () => false }, 0);
+    onTestFinished(indexer.startIndexing());
+    /** Checks only after a report, as the library's search does. */
+    async function waitForFinalStatus() {
+      const { revision } = indexer;
+      const status = await indexer.getStatus();
+      if (!status.isIndexing) return status;
+      await when(() => indexer.revision > revision);
+      return waitForFinalStatus();
+    }
+    return { indexer, waitForFinalStatus };
+  }
+
+  it('continues past a document that fails, reports its error and retries on request', async () => {
     const services = await createServices();
     const { storage, addPlainPdf, onExtract } = services;
     await addPlainPdf(createNumberedPages(40));
-    const failingDocument = await addPlainPdf([['unreadable']]);
-    onExtract.mockImplementation(
-      (_, count) => count === 1 && Promise.reject(new Error('injected failure')),
-    );
-    const stopIndexing = startLibraryIndexing(services, 0);
-    await expect
-      .poll(() => storage.pageTexts.listUnindexedDocuments(5), { timeout: 30_000 })
-      .toMatchObject([{ id: failingDocument.id }]);
-    stopIndexing();
+    const { id } = await addPlainPdf([['unreadable']]);
+    const error = new Error('injected failure');
+    onExtract.mockImplementation((_, count) => count === 1 && Promise.reject(error));
+    const { indexer, waitForFinalStatus } = startIndexer(services);
+    expect(await waitForFinalStatus()).toMatchObject({ failedDocuments: [{ id }], error });
     expect(await storage.search.searchPageTexts('sheet 39', 5, 5)).toMatchObject([
       { pageIndex: 39 },
     ]);
+
+    onExtract.mockReset();
+    await indexer.retryFailures();
+    expect((await waitForFinalStatus()).failedDocuments).toEqual([]);
+    expect(await storage.search.searchPageTexts('unreadable', 5, 5)).toHaveLength(1);
+  });
+
+  it('reports a failed page, and does not extract it again at the next start', async () => {
+    const services = await createServices();
+    const { id } = await services.addPlainPdf([['readable'], ['unreadable']]);
+    services.failingTexts.add('unreadable');
+    await startIndexer(services).waitForFinalStatus();
+    const { indexer, waitForFinalStatus } = startIndexer(services);
+    await when(() => indexer.revision > 0);
+    expect(await waitForFinalStatus()).toMatchObject({ failedDocuments: [{ id }] });
+    expect(services.countExtractedPages()).toBe(2);
   });
 });

@@ -1,4 +1,4 @@
-import type { Rotation } from '../pageGeometry';
+import type { OrientedRect, Rotation } from '../pageGeometry';
 
 /** A page's text with the box of each UTF-16 code unit. */
 export interface TextLayout {
@@ -11,4 +11,32 @@ export interface TextLayout {
   readonly boxes: readonly number[];
   /** For each code unit, the page rotation at which its glyph is upright. */
   readonly rotations: readonly Rotation[];
+}
+
+export interface PositionedText {
+  readonly text: string;
+  /** Null for a generated space or line break. */
+  readonly rect: OrientedRect | null;
+}
+
+/** Hundredths of a point keep the JSON short. */
+function roundCoordinate(valuePt: number): number {
+  return Number.isFinite(valuePt) ? Math.round(valuePt * 100) / 100 : 0;
+}
+
+export function createTextLayout(glyphs: readonly PositionedText[]): TextLayout {
+  const boxes: number[] = [];
+  const rotations: Rotation[] = [];
+  let rotation: Rotation = 0;
+  for (const { text, rect } of glyphs) {
+    const box = rect
+      ? [rect.x, rect.y, rect.width, rect.height].map(roundCoordinate)
+      : [0, 0, 0, 0];
+    rotation = rect?.rotation ?? rotation;
+    for (let unitIndex = 0; unitIndex < text.length; unitIndex++) {
+      boxes.push(...box);
+      rotations.push(rotation);
+    }
+  }
+  return { text: glyphs.map(({ text }) => text).join(''), boxes, rotations };
 }

@@ -1,12 +1,24 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { foldText, mapFoldedRanges } from './foldText';
-import { createSnippet, findMatches, foldQuery, getRequiredSubstring } from './textSearch';
+import {
+  createSnippet,
+  findMatches,
+  foldQuery,
+  listHyphenations,
+  listQueryHyphenations,
+  removeHyphens,
+} from './textSearch';
 
 function findMatchedTexts(text: string, query: string) {
   const foldedQuery = foldQuery(query)!;
   const ranges = findMatches(text, foldedQuery);
-  if (ranges.length > 0) expect(foldText(text)).toContain(getRequiredSubstring(foldedQuery));
+  // The conditions by which SQL selects candidate pages must hold for every match.
+  if (ranges.length > 0)
+    expect(removeHyphens(foldText(text))).toContain(removeHyphens(foldedQuery));
+  if (!listQueryHyphenations(foldedQuery).some((pair) => listHyphenations(text).includes(pair))) {
+    expect(foldText(text).split(foldedQuery)).toHaveLength(ranges.length + 1);
+  }
   return ranges.map(({ start, end }) => text.slice(start, end));
 }
 

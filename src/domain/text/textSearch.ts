@@ -1,4 +1,7 @@
 import { foldText, mapFoldedRanges, type TextRange } from './foldText';
+import { unwrapLines } from './unwrapLines';
+
+export { unwrapLines };
 
 export const MIN_QUERY_LENGTH = 2;
 
@@ -13,21 +16,13 @@ const SNIPPET_BEFORE_LENGTH = 32;
 const SNIPPET_AFTER_LENGTH = 90;
 /** Folding removes such a hyphen from text in which it ends a line. */
 const COMPOUND_HYPHEN = /(?<=[\p{L}\p{M}])-(?=\p{L})/u;
+const HYPHEN_WITH_NEIGHBOURS = /-(?<=(\p{L}\p{M}*)-)(?=(\p{L}))/gu;
+const LINE_END_HYPHEN_WITH_NEIGHBOURS = /[-\u00ad\u2010]\n(?<=(\p{L}\p{M}*).\n)(?=(\p{L}\p{M}*))/gu;
 
 /** Returns null for a `query` that is too short to search for. */
 export function foldQuery(query: string): string | null {
   const foldedQuery = foldText(query).trim();
   return foldedQuery.length < MIN_QUERY_LENGTH ? null : foldedQuery;
-}
-
-/**
- * Returns a substring that the folded form of every matching text contains. When it equals
- * `foldedQuery`, each of its occurrences is a match.
- */
-export function getRequiredSubstring(foldedQuery: string): string {
-  return foldedQuery
-    .split(COMPOUND_HYPHEN)
-    .reduce((longest, part) => (part.length > longest.length ? part : longest));
 }
 
 function escapeRegExp(text: string): string {
@@ -38,16 +33,35 @@ function countHyphens(text: string): number {
   return text.split('-').length - 1;
 }
 
-/** Returns the ranges of `text` that match `foldedQuery`, in ascending order. */
-export function findMatches(text: string, foldedQuery: string): TextRange[] {
-  const parts = foldedQuery.split(COMPOUND_HYPHEN);
+/** Returns each line-end hyphen between its two folded letters: "l-k" for "well-\nknown". */
+export function listHyphenations(text: string): string {
+  const matches = text.matchAll(LINE_END_HYPHEN_WITH_NEIGHBOURS);
+  return foldText(Array.from(matches, ([, before, after]) => `${before}-${after}`).join(' '));
+}
+
+/**
+ * Returns each hyphen of `foldedQuery` between its two letters. Unless `listHyphenations(text)`
+ * contains one, the matches in `text` are the occurrences of `foldedQuery` in `foldText(text)`.
+ */
+export function listQueryHyphenations(foldedQuery: string): string[] {
+  const matches = foldedQuery.matchAll(HYPHEN_WITH_NEIGHBOURS);
+  return Array.from(matches, ([, before, after]) => `${before}-${after}`);
+}
+
+/** Finds `parts` in the folded text, with an optional hyphen between each two. */
+function findHyphenatedParts(text: string, parts: readonly string[]): TextRange[] {
   const pattern = new RegExp(parts.map(escapeRegExp).join('-?'), 'g');
   const foldedRanges = Array.from(foldText(text).matchAll(pattern), (match) => ({
     start: match.index,
     end: match.index + match[0].length,
   }));
-  if (foldedRanges.length === 0) return [];
-  const ranges = mapFoldedRanges(text, foldedRanges);
+  return foldedRanges.length === 0 ? [] : mapFoldedRanges(text, foldedRanges);
+}
+
+/** Returns the ranges of `text` that match `foldedQuery`, in ascending order. */
+export function findMatches(text: string, foldedQuery: string): TextRange[] {
+  const parts = foldedQuery.split(COMPOUND_HYPHEN);
+  const ranges = findHyphenatedParts(text, parts);
   if (parts.length === 1) return ranges;
   // The pattern's hyphens are optional only for the sake of those that end a line in `text`.
   return ranges.filter(({ start, end }) => {
@@ -56,23 +70,25 @@ export function findMatches(text: string, foldedQuery: string): TextRange[] {
   });
 }
 
-/** Puts `text` on one line, rejoining each word that a line-end hyphen splits. */
-export function unwrapLines(text: string): string {
-  return text
-    .replace(/(?<=\p{L})[-\u00ad\u2010]\n(?=\p{Ll})/gu, '')
-    .replace(/(?<=\S-)\n|(?<=[\u3001-\u9fff])\n(?=[\u3001-\u9fff])/g, '')
-    .replace(/\s+/g, ' ');
+/** Also ignores hyphens within words, since a quote no longer shows which of them ended a line. */
+export function findNoteMatches(text: string, foldedQuery: string): TextRange[] {
+  return findHyphenatedParts(text, Array.from(foldedQuery.split(COMPOUND_HYPHEN).join('')));
+}
+
+/** A text can match only if its folded form contains the query once both have lost their hyphens. */
+export function removeHyphens(foldedText: string): string {
+  return foldedText.replaceAll('-', '');
 }
 
 export function createSnippet(text: string, { start, end }: TextRange): Snippet {
-  const before = unwrapLines(text.slice(Math.max(0, start - SNIPPET_BEFORE_LENGTH), start));
-  const after = unwrapLines(text.slice(end, end + SNIPPET_AFTER_LENGTH));
+  const before = unwrapLines(text.slice(Math.max(0, start - SNIPPET_BEFORE_LENGTH), start), text);
+  const after = unwrapLines(text.slice(end, end + SNIPPET_AFTER_LENGTH), text);
   return {
     before:
       start > SNIPPET_BEFORE_LENGTH
         ? `…${before.replace(/^\S{0,16} |^[\udc00-\udfff]/, '')}`
         : before.trimStart(),
-    match: unwrapLines(text.slice(start, end)),
+    match: unwrapLines(text.slice(start, end), text),
     after:
       end + SNIPPET_AFTER_LENGTH < text.length
         ? `${after.replace(/ \S{0,16}$|[\ud800-\udbff]$/, '')}…`

@@ -4,7 +4,7 @@ import { getContentSize, getContentToPageMatrix } from '../pageGeometry';
 import type { TextRange } from './foldText';
 import { findCoveredRanges, findGlyphOffset, getGlyphRect } from './textGeometry';
 import type { TextLayout } from './textLayout';
-import { unwrapLines } from './textSearch';
+import { unwrapLines } from './unwrapLines';
 
 /**
  * Hermes has no `Intl.Segmenter`. A word is a run of one CJK script, a run of other letters and
@@ -102,6 +102,11 @@ export function getRangeText({ text }: TextLayout, { start, end }: TextRange): s
 
 /** Returns the text under `rects` on one line, which is the `quotedText` of a text markup. */
 export function getQuotedText(layout: TextLayout, rects: readonly Rect[]): string {
-  const texts = findCoveredRanges(layout, rects).map((range) => getRangeText(layout, range));
-  return unwrapLines(texts.join(' ')).trim();
+  const ranges = findCoveredRanges(layout, rects);
+  const texts = ranges.map((range, index) => {
+    // Some apps end a line's rectangle before its hyphen.
+    const gap = layout.text.slice(range.end, ranges.at(index + 1)?.start ?? range.end);
+    return getRangeText(layout, range) + (gap === '-\n' ? gap : ' ');
+  });
+  return unwrapLines(texts.join(''), layout.text).trim();
 }

@@ -12,27 +12,36 @@ import {
   Sheet,
   type Property,
 } from '../../ui';
+import { getParentId, loadFolderPath } from './folderPath';
 import { formatEntryKind, type LibraryEntry } from './libraryEntry';
-import { useLibraryQuery } from './useLibraryQuery';
+import { useIndexQuery } from './useIndexQuery';
 
-async function loadProperties({ library }: Storage, entry: LibraryEntry): Promise<Property[]> {
+async function loadProperties(
+  { library, pageTexts }: Storage,
+  entry: LibraryEntry,
+): Promise<Property[]> {
+  const commonProperties: Property[] = [
+    ['Type', formatEntryKind(entry)],
+    ['Folder', await loadFolderPath(library, getParentId(entry))],
+  ];
   if (entry.type === 'folder') {
     return [
-      ['Type', formatEntryKind(entry)],
+      ...commonProperties,
       ['Files', entry.fileCount.toLocaleString()],
       ['Files with subfolders', (await library.countDescendantFiles(entry.id)).toLocaleString()],
       ['Created', formatDateTime(entry.createdAt)],
     ];
   }
   const { currentPageIndex, annotationCount } = await library.getDocumentStatistics(entry.id);
+  const embeddedCount = await pageTexts.countEmbeddedAnnotations(entry.id);
   return [
-    ['Type', formatEntryKind(entry)],
+    ...commonProperties,
     ['Size', formatSize(entry.sizeBytes)],
     ['Modified', formatDateTime(entry.modifiedAt)],
     ['Last opened', entry.lastOpenedAt === null ? 'Never' : formatDateTime(entry.lastOpenedAt)],
     ['Current page', (currentPageIndex + 1).toLocaleString()],
     ['Pages', entry.pageCount > 0 ? entry.pageCount.toLocaleString() : 'Unknown until unlocked'],
-    ['Annotations', annotationCount.toLocaleString()],
+    ['Annotations', (annotationCount + embeddedCount).toLocaleString()],
   ];
 }
 
@@ -44,7 +53,7 @@ interface InfoSheetProps {
 
 export function InfoSheet({ entry, actions, onClose }: InfoSheetProps): ReactNode {
   const styles = useStyles();
-  const { result, errorMessage } = useLibraryQuery(
+  const { result, errorMessage } = useIndexQuery(
     useCallback((storage) => loadProperties(storage, entry), [entry]),
   );
   return (

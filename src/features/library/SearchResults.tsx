@@ -1,35 +1,46 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import type { IndexStatus } from '../../search/LibraryIndexer';
 import {
   Banner,
+  Button,
+  describeError,
   EmptyState,
   ListRow,
   LoadingState,
   SectionHeading,
+  showError,
   spacing,
   Text,
   useScreenMargin,
 } from '../../ui';
+import { useServices } from '../shell/ServicesContext';
 import { EntryCover } from './EntryCover';
 import { ROW_COVER_SIZE } from './EntryItem';
-import { formatEntryDetails, type LibraryEntry } from './libraryEntry';
+import { getParentId } from './folderPath';
+import { formatEntryDetails, formatEntryNames, type LibraryEntry } from './libraryEntry';
 import { openDocument, openFolder } from './libraryRoutes';
-import { searchLibrary, type LibraryHit } from './searchLibrary';
-import { useLibraryQuery } from './useLibraryQuery';
+import { searchLibrary, type LibraryHit, type ResultRow, type SearchLimits } from './searchLibrary';
+import { useIndexQuery } from './useIndexQuery';
 
 const DEBOUNCE_MS = 120;
-const INDEXING_POLL_INTERVAL_MS = 1000;
 
 interface SearchResultsProps {
   readonly query: string;
   readonly onShowInfo: (entry: LibraryEntry) => void;
 }
 
+interface HitRowProps extends Pick<SearchResultsProps, 'onShowInfo'> {
+  readonly hit: LibraryHit;
+  readonly folderPath: string | undefined;
+}
+
 function HitRow({
   hit: { entry, target, snippet },
+  folderPath,
   onShowInfo,
-}: { hit: LibraryHit } & Pick<SearchResultsProps, 'onShowInfo'>): ReactNode {
+}: HitRowProps): ReactNode {
   return (
     <ListRow
       testID="library-hit"
@@ -38,14 +49,14 @@ function HitRow({
       subtitle={
         target && snippet ? (
           <>
-            Page {target.pageIndex + 1} · {snippet.before}
+            {`${folderPath}\nPage ${target.pageIndex + 1} · ${snippet.before}`}
             <Text variant="caption" color="accent" style={styles.match}>
               {snippet.match}
             </Text>
             {snippet.after}
           </>
         ) : (
-          formatEntryDetails(entry).join(' · ')
+          `${folderPath}\n${formatEntryDetails(entry).join(' · ')}`
         )
       }
       onPress={() => {
@@ -59,69 +70,104 @@ function HitRow({
   );
 }
 
+function IndexBanner({ isIndexing, failedDocuments, error }: IndexStatus): ReactNode {
+  const { libraryIndexer } = useServices();
+  if (isIndexing) {
+    return (
+      <Banner
+        icon="clock"
+        message="The text of some PDFs hasn’t been read yet, so results may be missing."
+      />
+    );
+  }
+  if (failedDocuments.length === 0) return null;
+  const cause = error === undefined ? '' : ` ${describeError(error)}`;
+  return (
+    <Banner
+      icon="warning"
+      message={`Some pages of ${formatEntryNames(failedDocuments)} couldn’t be searched.${cause}`}
+      action={{
+        label: 'Try again',
+        onPress: () => void libraryIndexer.retryFailures().catch(showError),
+      }}
+    />
+  );
+}
+
 export function SearchResults({ query, onShowInfo }: SearchResultsProps): ReactNode {
   const margin = useScreenMargin();
   const isFocused = useIsFocused();
-  // A new `request` object repeats the search, also for an unchanged query.
-  const [request, setRequest] = useState({ query });
-  const { result, errorMessage } = useLibraryQuery(
+  const { libraryIndexer } = useServices();
+  const [request, setRequest] = useState<{ query: string; limits?: SearchLimits }>({ query });
+  const { result, errorMessage } = useIndexQuery(
     useCallback(
-      async ({ search, pageTexts }) => ({
-        isIndexing: (await pageTexts.listUnindexedDocuments(1)).length > 0,
-        sections: await searchLibrary(search, request.query),
+      async (storage) => ({
+        status: await libraryIndexer.getStatus(),
+        ...(await searchLibrary(storage, request.query, request.limits)),
       }),
-      [request],
+      [libraryIndexer, request],
     ),
     isFocused,
   );
-  const isQueryChanged = query !== request.query;
   useEffect(() => {
-    if (!isQueryChanged && !result?.isIndexing) return undefined;
-    const timer = setTimeout(
-      () => setRequest({ query }),
-      isQueryChanged ? DEBOUNCE_MS : INDEXING_POLL_INTERVAL_MS,
-    );
+    if (query === request.query) return undefined;
+    const timer = setTimeout(() => setRequest({ query }), DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [query, isQueryChanged, result]);
+  }, [query, request.query]);
 
   if (errorMessage)
     return <EmptyState icon="warning" title="Couldn’t search" message={errorMessage} />;
   if (!result) return <LoadingState label="Searching" />;
-  if (result.sections.length === 0 && !result.isIndexing) {
+  const { rows, folderPaths, status } = result;
+  const contentStyle = { paddingHorizontal: margin, paddingBottom: spacing.lg };
+  if (rows.length === 0 && !status.isIndexing) {
     return (
-      <EmptyState
-        icon="search"
-        title="No results"
-        message="Search covers names, typed notes and PDF text, but not handwriting or scans."
-      />
+      <>
+        <EmptyState
+          icon="search"
+          title="No results"
+          message="Search covers names, typed notes, bookmarks and PDF text, but not handwriting, scans or the contents of locked PDFs."
+        />
+        <View style={contentStyle}>
+          <IndexBanner {...status} />
+        </View>
+      </>
     );
   }
-  const rows = result.sections.flatMap(({ title, hits, isTruncated }) => [
-    isTruncated ? `${title} (first ${hits.length})` : title,
-    ...hits,
-  ]);
+
+  function renderRow(row: ResultRow): ReactElement {
+    switch (row.type) {
+      case 'heading':
+        return <SectionHeading title={row.title} />;
+      case 'hit':
+        return (
+          <HitRow
+            hit={row}
+            folderPath={folderPaths.get(getParentId(row.entry))}
+            onShowInfo={onShowInfo}
+          />
+        );
+      case 'more':
+        return (
+          <Button
+            variant="plain"
+            label={row.label}
+            onPress={() => setRequest({ ...request, limits: { ...request.limits, ...row.limits } })}
+            style={styles.row}
+          />
+        );
+    }
+  }
+
   return (
     <FlatList
       data={rows}
       windowSize={5}
-      renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          <SectionHeading title={item} />
-        ) : (
-          <HitRow hit={item} onShowInfo={onShowInfo} />
-        )
-      }
-      ListFooterComponent={
-        result.isIndexing ? (
-          <Banner
-            icon="clock"
-            message="The text of some PDFs hasn’t been read yet, so results may be missing."
-          />
-        ) : undefined
-      }
+      renderItem={({ item }) => renderRow(item)}
+      ListFooterComponent={<IndexBanner {...status} />}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
-      contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: spacing.lg }}
+      contentContainerStyle={contentStyle}
     />
   );
 }

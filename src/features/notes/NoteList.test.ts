@@ -5,7 +5,7 @@ import { createMark } from '../../../test/fixtures/marks';
 import { buildPdfDocument } from '../../../test/fixtures/pdf';
 import { openPdfBytes } from '../../../test/support/nodeEngine';
 import { createTestStorage } from '../../../test/support/testStorage';
-import { DocumentModel } from '../../canvas/model/DocumentModel';
+import { DocumentModel } from '../../documents/DocumentModel';
 import { createId } from '../../domain/id';
 import { PageCache } from '../reader/PageCache';
 import { NoteList } from './NoteList';

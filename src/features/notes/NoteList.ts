@@ -1,5 +1,5 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
-import type { DocumentModel } from '../../canvas/model/DocumentModel';
+import type { DocumentModel } from '../../documents/DocumentModel';
 import type { ChangeSet } from '../../domain/changeSet';
 import { throwIfAborted } from '../../domain/task';
 import type { TextLayout } from '../../domain/text/textLayout';
@@ -88,22 +88,21 @@ export class NoteList {
 
   private async loadItems(signal: AbortSignal): Promise<void> {
     const { model, items } = this.sources;
-    // The query may miss these changes, so they are replayed over its result.
-    let concurrentChanges: ChangeSet[] | null = [...model.saveQueue.unsavedChanges];
-    const unsubscribe = model.subscribe((change) => {
-      if (concurrentChanges) return void concurrentChanges.push(change);
-      this.applyChange(change);
-      this.publishEntries();
-    });
-    signal.addEventListener('abort', unsubscribe);
-    const storedItems = await items.listDocumentItems(model.documentId, ['annotation', 'textBox']);
-    await visitInTimeSlices(storedItems, (item) => {
-      throwIfAborted(signal);
-      this.addEntry(createItemEntry(item, model.getPageIndex(item.pageId)));
-    });
-    for (const change of concurrentChanges) this.applyChange(change);
-    concurrentChanges = null;
+    let isLoaded = false;
+    await model.observeItems(
+      () => items.listDocumentItems(model.documentId, ['annotation', 'textBox']),
+      (change) => {
+        this.applyChange(change);
+        if (isLoaded) this.publishEntries();
+      },
+      signal,
+    );
+    isLoaded = true;
     this.publishEntries();
+    await this.loadMissingQuotes(signal);
+  }
+
+  private async loadMissingQuotes(signal: AbortSignal): Promise<void> {
     for (const pageIndex of new Set(
       this.entries.filter(lacksQuotedText).map((entry) => entry.pageIndex),
     )) {
@@ -124,7 +123,10 @@ export class NoteList {
       await visitInTimeSlices(embedded.entries(), ([index, mark]) =>
         this.addEntry(createEmbeddedEntry(mark, index)),
       );
-      if (embedded.length > 0) this.publishEntries();
+      if (embedded.length > 0) {
+        this.publishEntries();
+        await this.loadMissingQuotes(signal);
+      }
       runInAction(() => (this.fraction = (startIndex + count) / pdf.pageCount));
     }
   }

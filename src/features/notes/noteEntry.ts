@@ -6,6 +6,7 @@ import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { foldText } from '../../domain/text/foldText';
 import { findGlyphOffset } from '../../domain/text/textGeometry';
 import type { TextLayout } from '../../domain/text/textLayout';
+import { findNoteMatches, removeHyphens } from '../../domain/text/textSearch';
 import { getQuotedText } from '../../domain/text/textSelection';
 import { isTextMarkupType, type MarkType } from '../annotations/annotationTypes';
 
@@ -17,7 +18,7 @@ interface NoteFields extends Omit<EmbeddedAnnotation, 'type'> {
 }
 
 export interface NoteEntry extends NoteFields {
-  /** The quoted text and the note, as searches compare them. */
+  /** The quoted text, the note and the author, folded and without hyphens. */
   readonly foldedText: string;
   /** The nearest character of the page, or null until its layout has been read. */
   readonly textOffset: number | null;
@@ -25,15 +26,24 @@ export interface NoteEntry extends NoteFields {
   readonly topPt: number;
 }
 
+function listSearchableTexts({ quotedText, noteText, author }: NoteFields): string[] {
+  return [quotedText, noteText, author].filter((text) => text !== null);
+}
+
+export function matchesEntry(entry: NoteEntry, foldedQuery: string): boolean {
+  if (!entry.foldedText.includes(removeHyphens(foldedQuery))) return false;
+  // A single word needs no second check, which keeps the first keystrokes fast in a long list.
+  return (
+    /^\p{L}+$/u.test(foldedQuery) ||
+    listSearchableTexts(entry).some((text) => findNoteMatches(text, foldedQuery).length > 0)
+  );
+}
+
 function createEntry(fields: NoteFields): NoteEntry {
-  const {
-    quotedText,
-    noteText,
-    rects: [rect],
-  } = fields;
+  const [rect] = fields.rects;
   const matrix = getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation: rect.rotation });
-  // No folded query contains a line break, so a match cannot span both texts.
-  const foldedText = [quotedText, noteText].map((text) => text && foldText(text)).join('\n');
+  // No folded query contains a line break, so a match cannot span two texts.
+  const foldedText = removeHyphens(listSearchableTexts(fields).map(foldText).join('\n'));
   return { ...fields, foldedText, textOffset: null, topPt: transformRect(matrix, rect).y };
 }
 
@@ -67,9 +77,9 @@ export function createEmbeddedEntry(embedded: EmbeddedAnnotation, index: number)
   return createEntry({ ...embedded, key: `${embedded.pageIndex}/${index}`, annotation: null });
 }
 
-/** The quoted text of an encrypted PDF is never stored. */
-export function lacksQuotedText({ annotation, type, quotedText }: NoteEntry): boolean {
-  return annotation !== null && isTextMarkupType(type) && quotedText === null;
+/** The quoted text of an encrypted PDF is never stored, and PDFium quotes only what it decodes. */
+export function lacksQuotedText({ type, quotedText }: NoteEntry): boolean {
+  return isTextMarkupType(type) && quotedText === null;
 }
 
 export function locateEntry(entry: NoteEntry, layout: TextLayout): NoteEntry {

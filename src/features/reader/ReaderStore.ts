@@ -52,13 +52,13 @@ export class ReaderStore {
   constructor(
     readonly editor: Editor,
     readonly document: Document,
-    readonly session: Pick<PdfSession, 'pdf' | 'textIndex'>,
+    readonly session: Pick<PdfSession, 'pdf' | 'textSource'>,
     { storage, linkOpener }: Pick<Services, 'storage' | 'linkOpener'>,
   ) {
-    const { pdf, textIndex } = session;
+    const { pdf, textSource } = session;
     const options = { priority: 'prefetch' } as const;
     this.textLayouts = new PageCache(CACHED_PAGE_COUNT, (index) =>
-      pdf.getTextLayout(index, options),
+      textSource.loadLayout(index, options),
     );
     this.links = new PageCache(CACHED_PAGE_COUNT, (index) => pdf.getLinks(index, options));
     this.navigation = new NavigationStore(
@@ -67,7 +67,7 @@ export class ReaderStore {
     );
     this.outline = new OutlineStore(pdf, this.navigation);
     this.bookmarks = new BookmarkStore(storage.bookmarks);
-    this.search = new SearchStore(textIndex, this.textLayouts, this.navigation, reportError);
+    this.search = new SearchStore(textSource, this.textLayouts, this.navigation, reportError);
     this.selection = new SelectionStore(this.textLayouts, reportError);
     this.extensions = {
       selection: new SelectionExtension(editor, this.selection, this.textLayouts),
@@ -104,7 +104,7 @@ export class ReaderStore {
         indexingTimer = setTimeout(
           () =>
             void Promise.allSettled([
-              this.session.textIndex.indexMissingPages(signal, waitUntilAtRest),
+              this.session.textSource.indexMissingPages(signal, waitUntilAtRest),
             ]),
           INDEXING_DELAY_MS,
         );

@@ -3,12 +3,14 @@ import type { DocumentRegistry } from '../../documents/DocumentRegistry';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { WakeLock } from '../../platform/WakeLock';
+import type { LibraryIndexer } from '../../search/LibraryIndexer';
 import type { Storage } from '../../storage/Storage';
 import type { AudioServices } from '../audio/startAudioServices';
 import type { PdfSessions } from '../../documents/PdfSessions';
 
 export interface Services extends PlatformServices, AudioServices {
   readonly storage: Storage;
+  readonly libraryIndexer: LibraryIndexer;
   readonly pdfEngine: PdfEngine;
   readonly pdfSessions: PdfSessions;
   readonly documents: DocumentRegistry;

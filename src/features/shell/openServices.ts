@@ -6,11 +6,11 @@ import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import { SystemUiTracker } from '../../platform/SystemUiTracker';
 import { WakeLock } from '../../platform/WakeLock';
+import { LibraryIndexer } from '../../search/LibraryIndexer';
 import { openStorage } from '../../storage/openStorage';
 import { setThemePreference, showToast } from '../../ui';
 import { startAudioServices } from '../audio/startAudioServices';
 import { showPasswordPrompt } from '../pdfSession/showPasswordPrompt';
-import { startLibraryIndexing } from '../pdfSession/startLibraryIndexing';
 import type { Services } from './ServicesContext';
 
 function reportWakeLockRefusal(error: unknown): void {
@@ -38,8 +38,13 @@ export async function openServices(
     pdfEngine,
     pdfSessions,
     documents,
+    libraryIndexer: new LibraryIndexer({
+      storage,
+      pdfEngine,
+      isPaused: () => pdfSessions.sessionCount > 0,
+    }),
   };
   autorun(() => setThemePreference(storage.settings.getSetting(SETTINGS.theme)));
-  startLibraryIndexing(services);
+  services.libraryIndexer.startIndexing();
   return { ...services, ...startAudioServices({ ...services, systemUi, showMessage: showToast }) };
 }

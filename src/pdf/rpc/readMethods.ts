@@ -1,6 +1,7 @@
 import type { Rect } from '../../domain/geometry';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../../domain/pdfContent';
+import type { PageText } from '../../domain/text/pageText';
 import type { TextLayout } from '../../domain/text/textLayout';
 import type { EncodedImage, FormInfo, TileRequest } from './types';
 
@@ -17,6 +18,19 @@ export interface PageRange {
   readonly count: number;
 }
 
+export interface ExtractedLayout {
+  readonly layout: TextLayout;
+  /** True if PDFium could not decode some of the page's words. */
+  readonly hasUndecodedText: boolean;
+}
+
+export interface ExtractedPage {
+  readonly pageText: PageText;
+  /** The page's layout, if it has undecoded text. */
+  readonly undecodedLayout: TextLayout | null;
+}
+
+/** What a reading worker offers. */
 export interface ReadMethods {
   getInfo(parameters: null): DocumentInfo;
   getAttachmentNames(parameters: null): string[];
@@ -26,8 +40,8 @@ export interface ReadMethods {
   getDarkRegions(parameters: { pageIndex: number }): Promise<Rect[]>;
   renderTile(parameters: TileRequest): Promise<EncodedImage>;
   renderThumbnail(parameters: { pageIndex: number; maxSidePx: number }): Promise<EncodedImage>;
-  getPageTexts(parameters: PageRange): string[];
-  getTextLayout(parameters: { pageIndex: number }): TextLayout;
+  getPageTexts(parameters: PageRange): ExtractedPage[];
+  getTextLayout(parameters: { pageIndex: number }): ExtractedLayout;
   getOutline(parameters: null): OutlineItem[];
   getPageLabels(parameters: null): string[] | null;
   getLinks(parameters: { pageIndex: number }): PdfLink[];
@@ -35,7 +49,16 @@ export interface ReadMethods {
 }
 
 export type ReadMethod = keyof ReadMethods;
-export type ReadResult<Method extends ReadMethod> = Awaited<ReturnType<ReadMethods[Method]>>;
+
+/** The results that the scheduler completes with the text service before the app receives them. */
+interface DecodedResults {
+  getPageTexts: PageText[];
+  getTextLayout: TextLayout;
+}
+
+export type ReadResult<Method extends ReadMethod> = Method extends keyof DecodedResults
+  ? DecodedResults[Method]
+  : Awaited<ReturnType<ReadMethods[Method]>>;
 export type ReadCall = {
   [Method in ReadMethod]: { method: Method; parameters: Parameters<ReadMethods[Method]>[0] };
 }[ReadMethod];

@@ -1,53 +1,74 @@
 import type { Document, Folder } from '../../domain/entities';
-import type { PageItem } from '../../domain/pageItems';
+import type { PageText, SearchablePage } from '../../domain/text/pageText';
 
-interface PageRef {
-  readonly pageId: string;
+export interface PageHitCount {
   readonly pageIndex: number;
+  readonly hitCount: number;
 }
 
-/** Stores nothing for an encrypted document. */
+/** Stores nothing for an encrypted document. Its reads apply the form values that the user entered. */
 export interface PageTextCache {
   /** Skips pages that no longer exist. */
   savePageTexts(
     documentId: string,
-    pages: readonly { pageId: string; text: string }[],
+    pages: readonly (PageText & { pageId: string })[],
   ): Promise<void>;
-  getPageText(pageId: string): Promise<string | null>;
-  /** In page order. */
-  listUnindexedPages(documentId: string): Promise<PageRef[]>;
-  /** Unencrypted PDFs outside the trash that have pages without cached text, newest first. */
+  getPageText(pageId: string): Promise<SearchablePage | null>;
+  /** In page order. A page whose extraction failed counts as indexed. */
+  listUnindexedPageIds(documentId: string): Promise<string[]>;
+  /** Unencrypted PDFs outside the trash that have unindexed pages, newest first. */
   listUnindexedDocuments(limit: number): Promise<Document[]>;
+  /** PDFs outside the trash that have a page whose extraction failed. */
+  listFailedDocuments(): Promise<Document[]>;
+  countFailedPages(documentId: string): Promise<number>;
+  /** Makes the failed pages unindexed again. */
+  deleteFailedPages(documentId: string): Promise<void>;
   /** Counts within [startPageIndex, endPageIndex). Returns the pages with a hit, in page order. */
   countOccurrences(
     documentId: string,
     foldedQuery: string,
     startPageIndex: number,
     endPageIndex: number,
-  ): Promise<(PageRef & { hitCount: number })[]>;
+  ): Promise<PageHitCount[]>;
+  /** Counts the file's own annotations on the indexed pages. */
+  countEmbeddedAnnotations(documentId: string): Promise<number>;
   /** True when a cached page has text other than white space. */
   hasText(documentId: string): Promise<boolean>;
 }
 
-interface ItemHit extends PageRef {
+export interface PageHit {
   readonly document: Document;
-  readonly item: PageItem;
-  /** The note, quoted text or text box content that matches. */
+  readonly pageIndex: number;
+  /** The whole text that contains the match. */
   readonly text: string;
 }
 
-export interface PageTextHit extends PageRef {
-  readonly document: Document;
-  /** The whole text of the page. */
-  readonly text: string;
+export interface PageTextHit extends PageHit {
+  /** The number of the document's pages that match, including those past the limit. */
+  readonly matchingPageCount: number;
 }
 
-/** Matches as `foldText` does, outside the trash. Hits in recently changed documents come first. */
+/**
+ * Searches outside the trash, and only the name of an encrypted document. Hits in recently changed
+ * documents come first.
+ */
 export interface LibrarySearch {
+  /** A name matches if it contains each word of `query`, whatever separates them. */
   searchNames(
     query: string,
     limit: number,
   ): Promise<{ folders: (Folder & { fileCount: number })[]; documents: Document[] }>;
-  searchItems(query: string, limit: number): Promise<ItemHit[]>;
-  searchPageTexts(query: string, limit: number, limitPerDocument: number): Promise<PageTextHit[]>;
+  /** Searches notes, quotes, text boxes and the comments in the files themselves. */
+  searchItems(query: string, limit: number): Promise<PageHit[]>;
+  searchBookmarks(query: string, limit: number): Promise<PageHit[]>;
+  /**
+   * Each of up to `documentLimit` documents contributes its first `pageLimit` matching pages,
+   * unless `pageLimitsByDocumentId` gives it another limit.
+   */
+  searchPageTexts(
+    query: string,
+    documentLimit: number,
+    pageLimit: number,
+    pageLimitsByDocumentId?: Readonly<Partial<Record<string, number>>>,
+  ): Promise<PageTextHit[]>;
 }

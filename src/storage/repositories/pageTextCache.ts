@@ -1,43 +1,67 @@
 import { foldText } from '../../domain/text/foldText';
+import { getSearchableText, PAGE_TEXT_VERSION } from '../../domain/text/pageText';
+import { listHyphenations } from '../../domain/text/textSearch';
+import type { PageHitCount, PageTextCache } from '../api/search';
 import type { Database } from '../database/Database';
 import { sql, type Query } from '../database/sql';
 import { COMPUTED_IS_INDEXED, SELECT_DOCUMENTS } from '../rows/documentRows';
-import { PAGE_REF_FIELDS } from '../rows/pageRows';
-import type { PageTextCache } from '../api/search';
+import {
+  buildNeedsMatcher,
+  countPageMatches,
+  IS_PAGE_INDEXED,
+  PAGE_TEXT_COLUMNS,
+  readSearchablePages,
+  selectCandidatePages,
+} from '../rows/pageTextRows';
 
-function insertTexts(table: Query, documentId: string, rows: readonly string[][]): Query {
+/** Each of `rows` starts with a page ID. */
+function joinStorablePages(documentId: string, rows: readonly unknown[][]): Query {
   return sql`
-    INSERT OR REPLACE INTO ${table} (page_key, text)
-    SELECT page_key, value ->> 1
     FROM json_each(${rows}) CROSS JOIN pages ON pages.id = value ->> 0
     CROSS JOIN documents ON documents.id = document_id
     WHERE documents.id = ${documentId} AND NOT is_encrypted`;
 }
 
+function updateIsIndexed(documentId: string): Query {
+  return sql`UPDATE documents SET is_indexed = ${COMPUTED_IS_INDEXED} WHERE id = ${documentId}`;
+}
+
+const FROM_FAILED_PAGES = sql`FROM page_texts CROSS JOIN pages USING (page_key) WHERE source IS NULL`;
+
 export function createPageTextCache(database: Database): PageTextCache {
   return {
     savePageTexts(documentId, pages) {
-      const rows = pages.map(({ pageId, text }) => [pageId, text]);
-      const foldedRows = pages.map(({ pageId, text }) => [pageId, foldText(text)]);
-      return database.runTransaction(async (session) => {
-        await session.runStatement(insertTexts(sql`page_texts`, documentId, rows));
-        await session.runStatement(insertTexts(sql`folded_page_texts`, documentId, foldedRows));
-        await session.runStatement(
-          sql`UPDATE documents SET is_indexed = ${COMPUTED_IS_INDEXED} WHERE id = ${documentId}`,
-        );
+      const rows = pages.map(({ pageId, source, annotationCount, comments, blocks, text }) => [
+        pageId,
+        source,
+        annotationCount,
+        listHyphenations(getSearchableText({ text, blocks })),
+        comments.map((comment) => [comment, foldText(comment)]),
+        blocks,
+        text,
+      ]);
+      const foldedRows = pages.map((page) => [page.pageId, foldText(getSearchableText(page))]);
+      return database.writeCache(async (session) => {
+        await session.runStatement(sql`
+          INSERT OR REPLACE INTO page_texts (page_key, ${PAGE_TEXT_COLUMNS})
+          SELECT page_key, ${PAGE_TEXT_VERSION}, value ->> 1, value ->> 2, value ->> 3, value -> 4,
+            value -> 5, value ->> 6 ${joinStorablePages(documentId, rows)}`);
+        await session.runStatement(sql`
+          INSERT OR REPLACE INTO folded_page_texts (page_key, text)
+          SELECT page_key, value ->> 1 ${joinStorablePages(documentId, foldedRows)}`);
+        await session.runStatement(updateIsIndexed(documentId));
       });
     },
 
-    getPageText: (pageId) =>
-      database.selectRow(sql`
-        SELECT json_quote(text) FROM pages JOIN page_texts USING (page_key) WHERE id = ${pageId}`),
+    async getPageText(pageId) {
+      const [page = null] = (await readSearchablePages(database, sql`id = ${pageId}`)).values();
+      return page;
+    },
 
-    listUnindexedPages: (documentId) =>
+    listUnindexedPageIds: (documentId) =>
       database.selectRows(sql`
-        SELECT json_object(${PAGE_REF_FIELDS})
-        FROM documents CROSS JOIN pages ON document_id = documents.id
-        WHERE documents.id = ${documentId} AND NOT is_indexed
-          AND page_key NOT IN (SELECT page_key FROM folded_page_texts)
+        SELECT json_quote(pages.id) FROM documents CROSS JOIN pages ON document_id = documents.id
+        WHERE documents.id = ${documentId} AND NOT is_indexed AND NOT ${IS_PAGE_INDEXED}
         ORDER BY page_index`),
 
     listUnindexedDocuments: (limit) =>
@@ -46,15 +70,44 @@ export function createPageTextCache(database: Database): PageTextCache {
         WHERE kind = 'pdf' AND is_indexed = 0 AND is_encrypted = 0 AND deleted_at IS NULL
         ORDER BY created_at DESC LIMIT ${limit}`),
 
-    countOccurrences: (documentId, foldedQuery, startPageIndex, endPageIndex) =>
+    listFailedDocuments: () =>
       database.selectRows(sql`
-        SELECT json_object(${PAGE_REF_FIELDS}, 'hitCount',
+        ${SELECT_DOCUMENTS}
+        WHERE id IN (SELECT document_id ${FROM_FAILED_PAGES}) AND trash_root_id IS NULL`),
+
+    countFailedPages: (documentId) =>
+      database.selectNumber(
+        sql`SELECT count(*) ${FROM_FAILED_PAGES} AND document_id = ${documentId}`,
+      ),
+
+    deleteFailedPages: (documentId) =>
+      database.writeCache(async (session) => {
+        await session.runStatement(sql`
+          DELETE FROM page_texts
+          WHERE page_key IN (SELECT page_key ${FROM_FAILED_PAGES} AND document_id = ${documentId})`);
+        await session.runStatement(updateIsIndexed(documentId));
+      }),
+
+    async countOccurrences(documentId, foldedQuery, startPageIndex, endPageIndex) {
+      const candidates = await database.selectRows<[number, number, number | null]>(sql`
+        SELECT json_array(page_key, page_index, iif(${buildNeedsMatcher(foldedQuery)}, NULL,
           (octet_length(text) - octet_length(replace(text, ${foldedQuery}, '')))
-            / octet_length(${foldedQuery}))
-        FROM pages CROSS JOIN folded_page_texts USING (page_key)
-        WHERE document_id = ${documentId} AND instr(text, ${foldedQuery || null})
+            / octet_length(${foldedQuery})))
+        ${selectCandidatePages(documentId, foldedQuery)}
           AND page_index >= ${startPageIndex} AND page_index < ${endPageIndex}
-        ORDER BY page_index`),
+        ORDER BY page_index`);
+      const pages: PageHitCount[] = [];
+      for (const [pageKey, pageIndex, knownHitCount] of candidates) {
+        const hitCount = knownHitCount ?? (await countPageMatches(database, pageKey, foldedQuery));
+        if (hitCount > 0) pages.push({ pageIndex, hitCount });
+      }
+      return pages;
+    },
+
+    countEmbeddedAnnotations: (documentId) =>
+      database.selectNumber(sql`
+        SELECT sum(annotation_count) FROM pages CROSS JOIN page_texts USING (page_key)
+        WHERE document_id = ${documentId}`),
 
     async hasText(documentId) {
       const pageIndex = await database.selectRow<number>(sql`

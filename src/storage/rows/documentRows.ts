@@ -15,6 +15,7 @@ import {
 } from './entryRows';
 import { findLiveFolderIds } from './folderRows';
 import { listItemFileIds } from './itemRows';
+import { IS_PAGE_INDEXED } from './pageTextRows';
 import { IS_PAGE_STROKE } from './strokeRows';
 
 export type NewDocument = Document & { readonly trashRootId?: string | null };
@@ -141,7 +142,7 @@ export const COMPUTED_PAGE_COUNT = sql`(SELECT count(*) FROM pages WHERE documen
 /** Text is indexed from the first page on, so a search from the last page ends at once. */
 export const COMPUTED_IS_INDEXED = sql`(NOT is_encrypted AND (
   SELECT page_index FROM pages
-  WHERE document_id = documents.id AND page_key NOT IN (SELECT page_key FROM folded_page_texts)
+  WHERE document_id = documents.id AND NOT ${IS_PAGE_INDEXED}
   ORDER BY page_index DESC LIMIT 1) IS NULL)`;
 
 /** Assigns the derived columns of `documents` from all of the document's rows. */

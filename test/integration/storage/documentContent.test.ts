@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { invertChangeSet } from '../../../src/domain/changeSet';
+import { createPageText } from '../../../src/domain/text/pageText';
 import { encodePoints } from '../../../src/domain/ink/pointCodec';
 import {
   buildAnnotation,
@@ -165,7 +166,7 @@ it('stores nothing derived from the content of an encrypted document', async () 
   const geometry = { widthPt: 100, heightPt: 100, rotation: 0 } as const;
   await storage.items.commitChange(lockedPdf.id, { added: [highlight], removed: [] });
   await storage.pageTexts.savePageTexts(lockedPdf.id, [
-    { pageId: pages[0].id, text: 'classified' },
+    { pageId: pages[0].id, ...createPageText('pdfium', 'classified') },
   ]);
   await storage.thumbnails.saveThumbnail(
     { document: lockedPdf, pageIndex: 0, sizePx: 64 },
@@ -189,7 +190,9 @@ it('commits a stroke before waiting cache writes, and before a later read of its
   const stroke = buildStroke(pageId);
   let savedTextCount = 0;
   const textWrites = Array.from({ length: 5 }, () =>
-    storage.pageTexts.savePageTexts(pdf.id, [{ pageId, text: '' }]).then(() => savedTextCount++),
+    storage.pageTexts
+      .savePageTexts(pdf.id, [{ pageId, ...createPageText('pdfium', '') }])
+      .then(() => savedTextCount++),
   );
   const commit = storage.items.commitChange(pdf.id, { added: [stroke], removed: [] });
   const read = storage.items.listPageItems(pageId);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MIN_QUERY_LENGTH } from '../../../domain/text/textSearch';
 import {
+  Banner,
   Button,
   describeError,
   formatCount,
@@ -181,6 +182,14 @@ export const SearchResultsView = observer(function SearchResultsView({
   const adviceText = getAdviceText(results);
   return (
     <View style={styles.fill}>
+      {!!results?.failedPageCount && (
+        <Banner
+          icon="warning"
+          message={`${formatCount(results.failedPageCount, 'page')} couldn’t be searched.`}
+          action={{ label: 'Try again', onPress: () => reader.search.retryFailedPages() }}
+          style={styles.banner}
+        />
+      )}
       {adviceText !== null && (
         <View style={styles.advice}>
           <Text color="textMuted" isCentered>
@@ -213,5 +222,6 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
   },
   status: { flex: 1, gap: spacing.xs, paddingRight: spacing.sm },
+  banner: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
   advice: { alignItems: 'center', gap: spacing.lg, padding: spacing.xl },
 });

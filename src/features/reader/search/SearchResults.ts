@@ -1,10 +1,10 @@
 import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { OrientedRect } from '../../../domain/pageGeometry';
 import type { TextRange } from '../../../domain/text/foldText';
-import { getRangeRects } from '../../../domain/text/textGeometry';
+import { findMatchRects, getSearchableText, type TextBlock } from '../../../domain/text/pageText';
 import type { TextLayout } from '../../../domain/text/textLayout';
 import { createSnippet, findMatches, type Snippet } from '../../../domain/text/textSearch';
-import type { SearchProgress, TextIndex } from '../../pdfSession/TextIndex';
+import type { PageTextSource, SearchProgress } from '../../../search/PageTextSource';
 import { PageCache } from '../PageCache';
 
 const CACHED_PAGE_COUNT = 64;
@@ -28,35 +28,46 @@ export class SearchResults {
   error: unknown = null;
   hitCount = 0;
   fraction = 0;
+  /** The number of pages whose text could not be extracted. Set when the search completes. */
+  failedPageCount = 0;
   private readonly hitPages: HitPage[] = [];
   private readonly hitPageIndexes = observable.set<number>();
-  private readonly pageMatches: PageCache<{ text: string; ranges: TextRange[] }>;
+  private readonly pageMatches: PageCache<{
+    text: string;
+    blocks: readonly TextBlock[];
+    ranges: TextRange[];
+  }>;
 
   constructor(
-    private readonly textIndex: TextIndex,
+    private readonly textSource: PageTextSource,
     private readonly textLayouts: PageCache<TextLayout>,
     readonly foldedQuery: string,
   ) {
     this.pageMatches = new PageCache(CACHED_PAGE_COUNT, async (pageIndex) => {
-      const text = await textIndex.store.getPageText(pageIndex);
-      return { text, ranges: findMatches(text, foldedQuery) };
+      const page = await textSource.loadPageText(pageIndex);
+      const text = getSearchableText(page);
+      return { text, blocks: page.blocks, ranges: findMatches(text, foldedQuery) };
     });
     makeObservable<this, 'appendHits'>(this, {
       status: observable,
       error: observableRef,
       hitCount: observable,
       fraction: observable,
+      failedPageCount: observable,
       appendHits: action,
     });
   }
 
   async runSearch(signal: AbortSignal): Promise<void> {
     try {
-      await this.textIndex.search(this.foldedQuery, signal, (progress) =>
+      await this.textSource.search(this.foldedQuery, signal, (progress) =>
         this.appendHits(progress),
       );
-      const hasText = this.hitCount > 0 || (await this.textIndex.store.hasText());
-      runInAction(() => (this.status = hasText ? 'complete' : 'noText'));
+      const { hasText, failedPageCount } = await this.textSource.getCoverage();
+      runInAction(() => {
+        this.failedPageCount = failedPageCount;
+        this.status = hasText || this.hitCount > 0 || failedPageCount > 0 ? 'complete' : 'noText';
+      });
     } catch (error) {
       runInAction(() => {
         this.status = 'failed';
@@ -90,8 +101,11 @@ export class SearchResults {
 
   /** Returns the line rectangles of each hit on the page. */
   async loadHitRects(pageIndex: number): Promise<OrientedRect[][]> {
-    const layout = await this.textLayouts.loadValue(pageIndex);
-    return findMatches(layout.text, this.foldedQuery).map((range) => getRangeRects(layout, range));
+    const [layout, { blocks }] = await Promise.all([
+      this.textLayouts.loadValue(pageIndex),
+      this.pageMatches.loadValue(pageIndex),
+    ]);
+    return findMatchRects(layout, blocks, this.foldedQuery);
   }
 
   async loadSnippet({ pageIndex, indexInPage }: SearchHit): Promise<Snippet> {

@@ -1,7 +1,7 @@
 import { action, makeObservable, observable, observableRef } from 'mobx';
 import type { TextLayout } from '../../../domain/text/textLayout';
 import { foldQuery } from '../../../domain/text/textSearch';
-import type { TextIndex } from '../../pdfSession/TextIndex';
+import type { PageTextSource } from '../../../search/PageTextSource';
 import type { NavigationStore } from '../navigation/NavigationStore';
 import type { PageCache } from '../PageCache';
 import { SearchResults } from './SearchResults';
@@ -20,7 +20,7 @@ export class SearchStore {
   private cancelSearch: (() => void) | null = null;
 
   constructor(
-    private readonly textIndex: TextIndex,
+    private readonly textSource: PageTextSource,
     private readonly textLayouts: PageCache<TextLayout>,
     private readonly navigation: Pick<NavigationStore, 'currentPageIndex' | 'revealRect'>,
     private readonly reportError: (error: unknown) => void,
@@ -52,7 +52,7 @@ export class SearchStore {
     this.results = null;
     const foldedQuery = foldQuery(this.query);
     if (foldedQuery === null) return;
-    const results = new SearchResults(this.textIndex, this.textLayouts, foldedQuery);
+    const results = new SearchResults(this.textSource, this.textLayouts, foldedQuery);
     const controller = new AbortController();
     const timer = setTimeout(() => void results.runSearch(controller.signal), DEBOUNCE_DELAY_MS);
     this.results = results;
@@ -60,6 +60,10 @@ export class SearchStore {
       clearTimeout(timer);
       controller.abort();
     };
+  }
+
+  retryFailedPages(): void {
+    this.textSource.resetFailedPages().then(() => this.restartSearch(), this.reportError);
   }
 
   activateHit(hitIndex: number): void {

@@ -1,4 +1,6 @@
+import type { Methods } from '@embedpdf/pdfium';
 import type { Rect } from '../../../domain/geometry';
+import type { Matrix } from '../../../domain/matrix';
 import { normaliseRotation, type Rotation } from '../../../domain/pageGeometry';
 import type { Pdfium } from '../pdfium/Pdfium';
 import type { LoadedPage } from './PageLoader';
@@ -6,7 +8,7 @@ import type { LoadedPage } from './PageLoader';
 export const NO_GLYPH = -1;
 
 export interface PageCharacter {
-  /** One code point. */
+  /** One code point, with any combining accents. */
   readonly text: string;
   readonly glyphIndex: number;
 }
@@ -15,21 +17,44 @@ export function joinCharacters(characters: readonly PageCharacter[]): string {
   return characters.map(({ text }) => text).join('');
 }
 
+/** Reads an FS_MATRIX. */
+export function getScratchMatrix(pdfium: Pdfium): Matrix {
+  const getField = (index: number): number => pdfium.getScratchFloat(index);
+  return [getField(0), getField(1), getField(2), getField(3), getField(4), getField(5)];
+}
+
+/** Returns the page rotation at which text with `matrix` and `fontSize` runs from left to right. */
+export function getTextRotation([a, b]: Matrix, fontSize: number): Rotation {
+  return normaliseRotation((Math.atan2(b, a) * 180) / Math.PI + (fontSize < 0 ? 180 : 0));
+}
+
 /** An FPDF_TEXTPAGE: the page's glyphs, with the spaces and line breaks that PDFium infers. */
 export class TextPage {
   readonly glyphCount: number;
   private readonly pdfium: Pdfium;
+  /** Runs for every glyph of a document, so it bypasses the wrapper's argument conversion. */
+  private readonly exports: Methods;
   private readonly handle: number;
 
   constructor({ pdfium, handle }: LoadedPage) {
     this.pdfium = pdfium;
+    this.exports = pdfium.runtime.wasmExports as unknown as Methods;
     this.handle = pdfium.api.FPDFText_LoadPage(handle);
     this.glyphCount = pdfium.api.FPDFText_CountChars(this.handle);
   }
 
   getCodePoint(glyphIndex: number): number {
-    // Runs for every glyph of a document, so it bypasses the wrapper's argument conversion.
-    return this.pdfium.runtime.wasmExports.FPDFText_GetUnicode(this.handle, glyphIndex);
+    return this.exports.FPDFText_GetUnicode(this.handle, glyphIndex);
+  }
+
+  /** True if PDFium knows no Unicode value, and reports the font's character code in its place. */
+  isUnmapped(glyphIndex: number): boolean {
+    return this.exports.FPDFText_HasUnicodeMapError(this.handle, glyphIndex) === 1;
+  }
+
+  getFontHandle(glyphIndex: number): number {
+    const { exports } = this;
+    return exports.FPDFTextObj_GetFont(exports.FPDFText_GetTextObject(this.handle, glyphIndex));
   }
 
   isGenerated(glyphIndex: number): boolean {
@@ -51,11 +76,10 @@ export class TextPage {
 
   /** The page rotation at which the glyph is upright. */
   getRotation(glyphIndex: number): Rotation {
-    const { pdfium } = this;
-    pdfium.api.FPDFText_GetMatrix(this.handle, glyphIndex, pdfium.scratch);
-    const radians = Math.atan2(pdfium.getScratchFloat(1), pdfium.getScratchFloat(0));
-    const isInverted = pdfium.api.FPDFText_GetFontSize(this.handle, glyphIndex) < 0;
-    return normaliseRotation((radians * 180) / Math.PI + (isInverted ? 180 : 0));
+    const { pdfium, exports, handle } = this;
+    const fontSize = exports.FPDFText_GetFontSize(handle, glyphIndex);
+    exports.FPDFText_GetMatrix(handle, glyphIndex, pdfium.scratch);
+    return getTextRotation(getScratchMatrix(pdfium), fontSize);
   }
 
   close(): void {

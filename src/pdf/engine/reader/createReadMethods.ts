@@ -1,10 +1,11 @@
 import { MAX_PAGE_COUNT } from '../../../domain/limits';
 import { getFrameGeometry } from '../../../domain/pageGeometry';
-import type { DocumentInfo, ReadMethods } from '../../rpc/readMethods';
+import type { DocumentInfo, ExtractedPage, ReadMethods } from '../../rpc/readMethods';
 import { PdfError, type EncodedImage } from '../../rpc/types';
 import { listPageIndexes } from '../listPageIndexes';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';
 import { renderWithFreeText, type TextLayoutProvider } from '../rendering/freeTextAppearances';
+import { readAnnotationText } from './annotationText';
 import { readEmbeddedAnnotations } from './embeddedAnnotations';
 import { readLinks, readOutline, readPageLabels } from './navigation';
 import { DEFAULT_FRAME } from './PageFrames';
@@ -14,7 +15,7 @@ import {
   type LoadedPage,
   type PageLoader,
 } from './PageLoader';
-import { readPageText, readTextLayout } from './pageText';
+import { readContentText, readTextLayout } from './pageText';
 import { readDarkRegions, renderThumbnail, renderTile, type Bitmap } from './renderPage';
 
 export type ImageEncoder = (bitmap: Bitmap) => Promise<EncodedImage>;
@@ -54,6 +55,14 @@ function readInfo({ file, frames, source }: PageLoader): DocumentInfo {
   return { pageCount, signatureCount, hasForm, acceptedPassword, bufferedSizeBytes };
 }
 
+function extractPage(page: LoadedPage): ExtractedPage {
+  const { text, hasUndecodedText } = readContentText(page);
+  return {
+    pageText: { source: 'pdfium', text, ...readAnnotationText(page) },
+    undecodedLayout: hasUndecodedText ? readTextLayout(page).layout : null,
+  };
+}
+
 export function createReadMethods(
   loader: PageLoader,
   encodeImage: ImageEncoder,
@@ -86,7 +95,7 @@ export function createReadMethods(
       renderOnce(pageIndex, (page) => encodeImage(renderThumbnail(page, maxSidePx))),
     getDarkRegions: ({ pageIndex }) => renderOnce(pageIndex, readDarkRegions),
     getPageTexts: (range) =>
-      listPageIndexes(range, pageCount).map((index) => loader.visitPage(index, readPageText)),
+      listPageIndexes(range, pageCount).map((index) => loader.visitPage(index, extractPage)),
     getTextLayout: ({ pageIndex }) => loader.visitPage(pageIndex, readTextLayout),
     getOutline: () => readOutline(loader),
     getPageLabels: () => readPageLabels(loader.file),

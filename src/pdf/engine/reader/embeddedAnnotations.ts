@@ -1,4 +1,4 @@
-import { containsPoint, getPointBounds, type Rect } from '../../../domain/geometry';
+import { getPointBounds, getRectCenter, type Rect } from '../../../domain/geometry';
 import { invertMatrix, transformRect } from '../../../domain/matrix';
 import {
   getPageToDisplayMatrix,
@@ -6,38 +6,21 @@ import {
   type OrientedRect,
 } from '../../../domain/pageGeometry';
 import type { EmbeddedAnnotation } from '../../../domain/pdfContent';
+import { findGlyphOffset } from '../../../domain/text/textGeometry';
 import type { TextLayout } from '../../../domain/text/textLayout';
+import { getQuotedText } from '../../../domain/text/textSelection';
+import type { ExtractedLayout } from '../../rpc/readMethods';
 import type { Pdfium } from '../pdfium/Pdfium';
+import {
+  readNoteText,
+  readTextEntry,
+  readVisibleType,
+  TEXT_MARKUP_TYPES,
+} from './annotationEntries';
 import type { PageLoader } from './PageLoader';
 import { readTextLayout } from './pageText';
 
-type TypesBySubtype = Readonly<Partial<Record<number, EmbeddedAnnotation['type']>>>;
-
-/** Keyed by FPDF_ANNOTATION_SUBTYPE. */
-const TEXT_MARKUP_TYPES: TypesBySubtype = {
-  9: 'highlight',
-  10: 'underline',
-  11: 'squiggly',
-  12: 'strikeout',
-};
-/** Line, Square, Circle, Polygon, PolyLine, Stamp, Caret and FileAttachment. */
-const OTHER_SUBTYPES = [4, 5, 6, 7, 8, 13, 14, 17];
-const ANNOTATION_TYPES: TypesBySubtype = {
-  ...TEXT_MARKUP_TYPES,
-  ...Object.fromEntries(OTHER_SUBTYPES.map((subtype) => [subtype, 'other'])),
-  1: 'sticky',
-  3: 'freeText',
-  15: 'ink',
-};
 const NO_ROTATE_FLAG = 0x10;
-const HIDDEN_OR_NO_VIEW_FLAGS = 0x02 | 0x20;
-
-function readText(pdfium: Pdfium, annotation: number, key: string): string | null {
-  const text = pdfium.readString((...buffer) =>
-    pdfium.api.FPDFAnnot_GetStringValue(annotation, key, ...buffer),
-  );
-  return text.replace(/\r\n?/g, '\n').trim() || null;
-}
 
 function readColor(pdfium: Pdfium, annotation: number): string | null {
   const { api, scratch } = pdfium;
@@ -68,22 +51,10 @@ function counterRotateRect({ x, y, width, height, rotation }: OrientedRect): Ori
   return { ...transformRect([a, b, c, d, x, y], { x: 0, y: 0, width, height }), rotation };
 }
 
-/** Returns the text under `rects`, and gives each rectangle the rotation of its text. */
-function quoteText(
-  { text, boxes, rotations }: TextLayout,
-  rects: readonly OrientedRect[],
-): Pick<EmbeddedAnnotation, 'rects' | 'quotedText'> {
-  const orientedRects = [...rects];
-  let quotedText = '';
-  for (let index = 0; index < text.length; index++) {
-    const [x, y, width, height] = boxes.slice(4 * index, 4 * index + 4);
-    const center = { x: x + width / 2, y: y + height / 2 };
-    const rectIndex = rects.findIndex((rect) => containsPoint(rect, center));
-    if (rectIndex >= 0)
-      orientedRects[rectIndex] = { ...rects[rectIndex], rotation: rotations[index] };
-    quotedText += rectIndex >= 0 ? text[index] : ' ';
-  }
-  return { rects: orientedRects, quotedText: quotedText.replace(/\s+/g, ' ').trim() || null };
+/** Gives `rect` the rotation of the text under it. */
+function orientRect(layout: TextLayout, rect: OrientedRect): OrientedRect {
+  const offset = findGlyphOffset(layout, getRectCenter(rect), Math.min(rect.width, rect.height));
+  return offset === null ? rect : { ...rect, rotation: layout.rotations[offset] };
 }
 
 /** Parses the page's content only if it has text markup. */
@@ -100,9 +71,9 @@ export function readEmbeddedAnnotations(
   const annotationCount = api.EPDFPage_GetAnnotCountRaw(handle, pageIndex);
   for (let index = 0; index < annotationCount; index++) {
     const annotation = api.EPDFPage_GetAnnotRaw(handle, pageIndex, index);
-    const type = ANNOTATION_TYPES[api.FPDFAnnot_GetSubtype(annotation)];
+    const type = readVisibleType(pdfium, annotation);
     const flags = api.FPDFAnnot_GetFlags(annotation);
-    if (type && (flags & HIDDEN_OR_NO_VIEW_FLAGS) === 0) {
+    if (type && type !== 'widget') {
       annotations.push({
         pageIndex,
         type,
@@ -114,18 +85,26 @@ export function readEmbeddedAnnotations(
           }))
           .map((rect) => (flags & NO_ROTATE_FLAG ? counterRotateRect(rect) : rect)),
         quotedText: null,
-        noteText: readText(pdfium, annotation, 'Contents'),
-        author: readText(pdfium, annotation, 'T'),
+        noteText: readNoteText(pdfium, annotation),
+        author: readTextEntry(pdfium, annotation, 'T'),
       });
     }
     api.FPDFPage_CloseAnnot(annotation);
   }
 
-  const markupTypes = Object.values(TEXT_MARKUP_TYPES);
-  let layout: TextLayout | undefined;
+  const markupTypes: string[] = Object.values(TEXT_MARKUP_TYPES);
+  let extracted: ExtractedLayout | undefined;
   return annotations.map((annotation) => {
     if (!markupTypes.includes(annotation.type)) return annotation;
-    layout ??= loader.visitPage(pageIndex, readTextLayout);
-    return { ...annotation, ...quoteText(layout, annotation.rects) };
+    const { layout, hasUndecodedText } = (extracted ??= loader.visitPage(
+      pageIndex,
+      readTextLayout,
+    ));
+    const rects = annotation.rects.map((rect) => orientRect(layout, rect));
+    return {
+      ...annotation,
+      rects,
+      quotedText: hasUndecodedText ? null : getQuotedText(layout, rects),
+    };
   });
 }

@@ -9,6 +9,7 @@ import {
 import type { Destination, OutlineItem, PdfLink } from '../../../domain/pdfContent';
 import type { Pdfium } from '../pdfium/Pdfium';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';
+import { readTextEntry } from './annotationEntries';
 import type { PageLoader } from './PageLoader';
 
 const PDFACTION_GOTO = 1;
@@ -65,15 +66,43 @@ function isLocalAction({ api }: Pdfium, action: number): boolean {
   return action === 0 || api.FPDFAction_GetType(action) === PDFACTION_GOTO;
 }
 
-function readLinkTarget(loader: PageLoader, link: number): PdfLink['target'] | null {
+/** Returns the target of a named action that turns the page, if the document has that page. */
+function readNamedDestination(
+  loader: PageLoader,
+  sourcePageIndex: number,
+  action: number,
+): Destination | null {
+  const { pdfium, handle } = loader.getPage(sourcePageIndex);
+  const { pageCount } = loader.file;
+  // PDFium has no getter for an action's name. The handles of actions and of links are both plain
+  // dictionaries, so an action can be wrapped, and then read, like a link annotation.
+  const dictionary = pdfium.api.FPDFLink_GetAnnot(handle, action);
+  const name = readTextEntry(pdfium, dictionary, 'N');
+  pdfium.api.FPDFPage_CloseAnnot(dictionary);
+  const pageIndexesByName = new Map<string | null, number>([
+    ['FirstPage', 0],
+    ['PrevPage', sourcePageIndex - 1],
+    ['NextPage', sourcePageIndex + 1],
+    ['LastPage', pageCount - 1],
+  ]);
+  const pageIndex = pageIndexesByName.get(name) ?? -1;
+  return pageIndex >= 0 && pageIndex < pageCount ? { pageIndex, point: null } : null;
+}
+
+function readLinkTarget(
+  loader: PageLoader,
+  pageIndex: number,
+  link: number,
+): PdfLink['target'] | null {
   const { pdfium, handle } = loader.file;
   const { api } = pdfium;
   const action = api.FPDFLink_GetAction(link);
-  if (isLocalAction(pdfium, action)) {
-    const destination = readDestination(loader, api.FPDFLink_GetDest(handle, link));
+  if (api.FPDFAction_GetType(action) !== PDFACTION_URI) {
+    const destination = isLocalAction(pdfium, action)
+      ? readDestination(loader, api.FPDFLink_GetDest(handle, link))
+      : readNamedDestination(loader, pageIndex, action);
     return destination && { type: 'internal', destination };
   }
-  if (api.FPDFAction_GetType(action) !== PDFACTION_URI) return null;
   const bytes = pdfium.readBuffer((...buffer) =>
     api.FPDFAction_GetURIPath(handle, action, ...buffer),
   );
@@ -89,7 +118,7 @@ export function readLinks(loader: PageLoader, pageIndex: number): PdfLink[] {
   const cursor = pdfium.allocateStruct([0]);
   while (pdfium.api.FPDFLink_Enumerate(handle, cursor, pdfium.scratch)) {
     const link = pdfium.getScratchInteger(0);
-    const target = readLinkTarget(loader, link);
+    const target = readLinkTarget(loader, pageIndex, link);
     if (target && pdfium.api.FPDFLink_GetAnnotRect(link, pdfium.scratch)) {
       links.push({ rect: transformRect(userToPage, pdfium.getScratchRect()), target });
     }

@@ -1,41 +1,84 @@
-import { transformRect } from '../../../domain/matrix';
-import { getUserToPageMatrix, type Rotation } from '../../../domain/pageGeometry';
-import type { TextLayout } from '../../../domain/text/textLayout';
+import { invertMatrix, multiplyMatrices, transformRect, type Matrix } from '../../../domain/matrix';
+import { getUserToPageMatrix } from '../../../domain/pageGeometry';
+import { createTextLayout, type PositionedText } from '../../../domain/text/textLayout';
+import type { ExtractedLayout } from '../../rpc/readMethods';
 import type { LoadedPage } from './PageLoader';
 import { readCharacters } from './readCharacters';
-import { joinCharacters, TextPage } from './TextPage';
+import { joinCharacters, TextPage, type PageCharacter } from './TextPage';
+import { containsUndecodedText } from './undecodedText';
+import {
+  runUnrotated,
+  UPRIGHT_DIRECTION,
+  visitTextDirections,
+  type TextDirection,
+} from './uprightText';
 
-/** Hundredths of a point keep the JSON short. */
-function roundCoordinate(valuePt: number): number {
-  return Number.isFinite(valuePt) ? Math.round(valuePt * 100) / 100 : 0;
+/** The text of one direction. */
+interface TextSection {
+  readonly text: string;
+  /** Empty unless geometry was requested. */
+  readonly glyphs: readonly PositionedText[];
+  readonly isUpright: boolean;
+  readonly hasUndecodedText: boolean;
 }
 
-export function readPageText(page: LoadedPage): string {
-  const textPage = new TextPage(page);
-  const text = joinCharacters(readCharacters(textPage));
-  textPage.close();
-  return text;
+function startsRotatedWord(
+  textPage: TextPage,
+  characters: readonly PageCharacter[],
+  index: number,
+): boolean {
+  const { text, glyphIndex } = characters[index];
+  const startsWord = text > ' ' && (index === 0 || characters[index - 1].text <= ' ');
+  return startsWord && textPage.getRotation(glyphIndex) !== 0;
 }
 
-export function readTextLayout(page: LoadedPage): TextLayout {
+function readSection(
+  page: LoadedPage,
+  { rotation, userToUpright }: TextDirection,
+  userToPage: Matrix | null,
+): TextSection {
   const textPage = new TextPage(page);
-  const userToPage = getUserToPageMatrix(page.getFrame());
   const characters = readCharacters(textPage);
-  const boxes: number[] = [];
-  const rotations: Rotation[] = [];
-  let rotation: Rotation = 0;
-  for (const { text, glyphIndex } of characters) {
-    let box = [0, 0, 0, 0];
-    if (!textPage.isGenerated(glyphIndex)) {
-      const { x, y, width, height } = transformRect(userToPage, textPage.getBox(glyphIndex));
-      box = [x, y, width, height].map(roundCoordinate);
-      rotation = textPage.getRotation(glyphIndex);
-    }
-    for (let unitIndex = 0; unitIndex < text.length; unitIndex++) {
-      boxes.push(...box);
-      rotations.push(rotation);
-    }
-  }
+  const text = joinCharacters(characters);
+  const matrix = userToPage && multiplyMatrices(invertMatrix(userToUpright), userToPage);
+  const glyphs = matrix
+    ? characters.map(({ text, glyphIndex }) => ({
+        text,
+        rect: textPage.isGenerated(glyphIndex)
+          ? null
+          : { ...transformRect(matrix, textPage.getBox(glyphIndex)), rotation },
+      }))
+    : [];
+  const isUpright = !characters.some((_, index) => startsRotatedWord(textPage, characters, index));
+  const hasUndecodedText = containsUndecodedText(textPage, characters, text);
   textPage.close();
-  return { text: joinCharacters(characters), boxes, rotations };
+  return { text, glyphs, isUpright, hasUndecodedText };
+}
+
+/** Returns the longest section first, so that the order does not depend on the page's orientation. */
+function readSections(page: LoadedPage, userToPage: Matrix | null): TextSection[] {
+  return runUnrotated(page, () => {
+    const wholePage = readSection(page, UPRIGHT_DIRECTION, userToPage);
+    if (wholePage.isUpright) return [wholePage];
+    return visitTextDirections(page, (direction) => readSection(page, direction, userToPage))
+      .filter(({ text }) => text !== '')
+      .sort((first, second) => second.text.length - first.text.length);
+  });
+}
+
+export function readContentText(page: LoadedPage): { text: string; hasUndecodedText: boolean } {
+  const sections = readSections(page, null);
+  return {
+    text: sections.map(({ text }) => text).join('\n'),
+    hasUndecodedText: sections.some((section) => section.hasUndecodedText),
+  };
+}
+
+export function readTextLayout(page: LoadedPage): ExtractedLayout {
+  const sections = readSections(page, getUserToPageMatrix(page.getFrame()));
+  const glyphs = sections.flatMap((section) => [{ text: '\n', rect: null }, ...section.glyphs]);
+  return {
+    layout: createTextLayout(glyphs.slice(1)),
+    hasUndecodedText: sections.some((section) => section.hasUndecodedText),
+  };
 }

@@ -1,3 +1,4 @@
+import { composeAccents } from './composeAccents';
 import { joinSplitLines, orderVerticalColumns, unmirrorBrackets } from './repairLines';
 import { NO_GLYPH, type PageCharacter, type TextPage } from './TextPage';
 
@@ -35,5 +36,5 @@ export function readCharacters(textPage: TextPage): PageCharacter[] {
     if (characters.length > 0) characters.push(LINE_BREAK);
     for (const character of line) characters.push(character);
   }
-  return characters;
+  return composeAccents(textPage, characters);
 }

@@ -1,12 +1,12 @@
-/** Corrects the cases in which PDFium's lines differ from the logical text. */
+/** Corrects the cases in which PDFium's lines of upright text differ from the logical text. */
 import { getRectCenter, type Rect } from '../../../domain/geometry';
 import { NO_GLYPH, type PageCharacter, type TextPage } from './TextPage';
 
 type Line = PageCharacter[];
 
-const GENERATED_SPACE: PageCharacter = { text: ' ', glyphIndex: NO_GLYPH };
+export const GENERATED_SPACE: PageCharacter = { text: ' ', glyphIndex: NO_GLYPH };
 /** As a fraction of the line height. */
-const MIN_SPACE_WIDTH = 0.15;
+export const MIN_SPACE_WIDTH = 0.15;
 const RIGHT_TO_LEFT_PATTERN = /[\p{Script=Hebrew}\p{Script=Arabic}]/u;
 const CJK_PATTERN =
   /[\u3000\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/u;
@@ -30,8 +30,7 @@ export function joinSplitLines(textPage: TextPage, lines: readonly Line[]): Line
     const isContinuation =
       overlap > Math.min(end.height, start.height) / 2 &&
       start.x > getRectCenter(end).x &&
-      relativeGap < 1 &&
-      textPage.getRotation(line[0].glyphIndex) === 0;
+      relativeGap < 1;
     if (isContinuation) {
       if (relativeGap > MIN_SPACE_WIDTH) previousLine.push(GENERATED_SPACE);
       for (const character of line) previousLine.push(character);
@@ -83,7 +82,7 @@ function splitColumns(textPage: TextPage, line: Line): Column[] {
     }
   }
   const isStacked = columns.length === 1 || 2 * columns.length < glyphs.length;
-  return isStacked && textPage.getRotation(glyphs[0].glyphIndex) === 0 ? columns : horizontalLine;
+  return isStacked ? columns : horizontalLine;
 }
 
 /** PDFium reads vertical columns that start at one height from the left, not from the right. */

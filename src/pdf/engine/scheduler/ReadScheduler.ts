@@ -1,11 +1,20 @@
 import { AbortError } from '../../../domain/task';
+import { FAILED_PAGE_TEXT } from '../../../domain/text/pageText';
 import { isEngineFailure, type Rpc } from '../../rpc/createRpc';
 import { getOnlyPageIndex } from '../../rpc/getOnlyPageIndex';
-import type { ReadRequest } from '../../rpc/protocol';
-import type { DocumentInfo, PageRange, ReadCall } from '../../rpc/readMethods';
+import type { ReadRequest, WorkerHostApi } from '../../rpc/protocol';
+import type {
+  DocumentInfo,
+  ExtractedLayout,
+  ExtractedPage,
+  PageRange,
+  ReadCall,
+} from '../../rpc/readMethods';
 import { hasPdfErrorCode, PdfError } from '../../rpc/types';
 import { listPageIndexes } from '../listPageIndexes';
 import type { ReadingService } from '../reader/ReadingService';
+import { createServiceCaller } from '../serveMethods';
+import { TextFallback } from '../text/TextFallback';
 import {
   PRIORITIES,
   runSpeculatively,
@@ -24,6 +33,7 @@ const MAX_DUPLICATED_BUFFER_SIZE_BYTES = 32_000_000;
 const MAX_FOREGROUND_PAGE_COUNT = 128;
 const MAX_UNUSED_HEAP_SIZE_BYTES = 64_000_000;
 const INFO_CALL: ReadCall = { method: 'getInfo', parameters: null };
+const FAILED_PAGE: ExtractedPage = { pageText: FAILED_PAGE_TEXT, undecodedLayout: null };
 
 type ContentCall = Extract<ReadCall, { method: 'getPageTexts' | 'getEmbeddedAnnotations' }>;
 
@@ -35,6 +45,7 @@ interface DocumentState {
   oversizedPageIndexes?: readonly number[];
   /** Consecutive crashes and timeouts by method and page. After two, further calls fail at once. */
   readonly failureCounts: Map<string, number>;
+  readonly textFallback: TextFallback;
 }
 
 function isContentCall(call: ReadCall): call is ContentCall {
@@ -61,7 +72,11 @@ export class ReadScheduler {
   private readonly documents = new Map<number, DocumentState>();
 
   /** `handlers` are the functions that the render worker may call. */
-  constructor(createWorker: WorkerFactory, backgroundWorkerCount: number, handlers: object) {
+  constructor(
+    createWorker: WorkerFactory,
+    backgroundWorkerCount: number,
+    private readonly handlers: WorkerHostApi,
+  ) {
     this.renderQueue = new WorkerQueue({ createWorker, handlers });
     this.backgroundQueues = Array.from(
       { length: backgroundWorkerCount },
@@ -80,6 +95,7 @@ export class ReadScheduler {
     const { document, call } = request;
     const state: DocumentState = this.documents.get(document.documentId) ?? {
       failureCounts: new Map(),
+      textFallback: new TextFallback(createServiceCaller(this.handlers)),
     };
     this.documents.set(document.documentId, state);
     if (needsPageTree(call)) await this.loadPageTree(request, signal, state);
@@ -91,7 +107,12 @@ export class ReadScheduler {
         state.hasRenderedTile = true;
         runSpeculatively(this.loadPageTree({ ...request, priority: 'index' }, signal, state));
       }
-      return result;
+      if (call.method !== 'getTextLayout') return result;
+      return state.textFallback.completeLayout(
+        request,
+        call.parameters.pageIndex,
+        result as ExtractedLayout,
+      );
     }
 
     const infoRequest = { ...request, call: INFO_CALL };
@@ -100,12 +121,16 @@ export class ReadScheduler {
     const queue = isBackgroundCall(call, state.info)
       ? selectShortestQueue(this.backgroundQueues)
       : this.renderQueue;
-    return isContentCall(call)
-      ? this.readContent(queue, { ...request, call }, signal, state.info.pageCount)
-      : this.runRequest(queue, request, signal);
+    if (!isContentCall(call)) return this.runRequest(queue, request, signal);
+    const { pageCount } = state.info;
+    const content = await this.readContent(queue, { ...request, call }, signal, pageCount);
+    if (call.method !== 'getPageTexts') return content;
+    const { startIndex } = call.parameters;
+    return state.textFallback.completePages(request, startIndex, content as ExtractedPage[]);
   }
 
   async closeDocument(documentId: number): Promise<void> {
+    this.documents.get(documentId)?.textFallback.stopDecoding();
     this.documents.delete(documentId);
     const options = { timeoutMs: BASE_TIMEOUT_MS, priority: PRIORITIES.visible };
     const closeInWorker = (queue: WorkerQueue<ReadingService>): Promise<void> =>
@@ -210,13 +235,15 @@ export class ReadScheduler {
     const batchResult = queue === this.renderQueue ? null : await readRange(parameters);
     if (batchResult) return batchResult;
 
-    // Throws if the file itself is unreadable, which must not be reported as empty pages.
+    // Throws if the file itself is unreadable, which must not be reported as failed pages.
     await this.runRequest(queue, { ...request, call: INFO_CALL }, signal);
     const pageResults = await Promise.all(
       listPageIndexes(parameters, pageCount).map((startIndex) =>
         readRange({ startIndex, count: 1 }),
       ),
     );
-    return pageResults.flatMap((result) => result ?? (method === 'getPageTexts' ? [''] : []));
+    return pageResults.flatMap(
+      (result) => result ?? (method === 'getPageTexts' ? [FAILED_PAGE] : []),
+    );
   }
 }

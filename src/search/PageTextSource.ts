@@ -1,7 +1,9 @@
-import { throwIfAborted } from '../../domain/task';
-import { findMatches, getRequiredSubstring } from '../../domain/text/textSearch';
-import type { PdfDocument } from '../../pdf/PdfDocument';
-import type { PageHitCount, PageTextStore } from './PageTextStore';
+import { throwIfAborted } from '../domain/task';
+import { FAILED_PAGE_TEXT, type SearchablePage } from '../domain/text/pageText';
+import type { TextLayout } from '../domain/text/textLayout';
+import type { PdfDocument, RequestOptions } from '../pdf/PdfDocument';
+import type { PageHitCount } from '../storage/api/search';
+import type { PageTextStore } from './PageTextStore';
 
 const BATCH_PAGE_COUNT = 16;
 /** Keeps the engine busy while a finished batch is being stored and searched. */
@@ -15,23 +17,26 @@ export interface SearchProgress {
   readonly fraction: number;
 }
 
-/** Extracts each page's text once, into a `PageTextStore`, and searches it. */
-export class TextIndex {
+/** The text of one open PDF, whatever extracted it. Each page is extracted once, into `store`. */
+export class PageTextSource {
   private readonly batchCount: number;
   private readonly runningBatches = new Map<number, Promise<void>>();
   private missingBatches: Set<number> | null = null;
 
   constructor(
-    private readonly pdf: Pick<PdfDocument, 'pageCount' | 'getPageTexts'>,
-    readonly store: PageTextStore,
+    private readonly pdf: Pick<PdfDocument, 'pageCount' | 'extractPageTexts' | 'getTextLayout'>,
+    private readonly store: PageTextStore,
   ) {
     this.batchCount = Math.ceil(pdf.pageCount / BATCH_PAGE_COUNT);
   }
 
   /** Extracts one batch at a time, so that other engine requests wait for one batch at most. */
-  async indexMissingPages(signal: AbortSignal, waitUntilIdle?: () => Promise<void>): Promise<void> {
+  async indexMissingPages(
+    signal: AbortSignal,
+    beforeBatch?: () => Promise<void> | void,
+  ): Promise<void> {
     for (const batchIndex of await this.getMissingBatches()) {
-      await waitUntilIdle?.();
+      await beforeBatch?.();
       throwIfAborted(signal);
       await this.indexBatch(batchIndex);
     }
@@ -56,7 +61,11 @@ export class TextIndex {
       endBatch++;
       while (endBatch < this.batchCount && !missingBatches.has(endBatch)) endBatch++;
       if (endBatch < this.batchCount && Date.now() < nextReportTimeMs) continue;
-      const pages = await this.countHits(foldedQuery, startBatch, endBatch, signal);
+      const pages = await this.store.countMatches(
+        foldedQuery,
+        startBatch * BATCH_PAGE_COUNT,
+        endBatch * BATCH_PAGE_COUNT,
+      );
       throwIfAborted(signal);
       onProgress({ pages, fraction: endBatch / this.batchCount });
       startBatch = endBatch;
@@ -64,34 +73,41 @@ export class TextIndex {
     }
   }
 
-  private async countHits(
-    foldedQuery: string,
-    startBatch: number,
-    endBatch: number,
-    signal: AbortSignal,
-  ): Promise<PageHitCount[]> {
-    const substring = getRequiredSubstring(foldedQuery);
-    const candidates = await this.store.countOccurrences(
-      substring,
-      startBatch * BATCH_PAGE_COUNT,
-      endBatch * BATCH_PAGE_COUNT,
-    );
-    if (substring === foldedQuery) return candidates;
-    const pages: PageHitCount[] = [];
-    for (const { pageIndex } of candidates) {
-      throwIfAborted(signal);
-      const hitCount = findMatches(await this.store.getPageText(pageIndex), foldedQuery).length;
-      if (hitCount > 0) pages.push({ pageIndex, hitCount });
-    }
-    return pages;
+  /** For an indexed page. */
+  async loadPageText(pageIndex: number): Promise<SearchablePage> {
+    return (await this.store.getPageText(pageIndex)) ?? FAILED_PAGE_TEXT;
+  }
+
+  /** Geometry is not stored: the engine derives it from the same source as the page's text. */
+  loadLayout(pageIndex: number, options?: RequestOptions): Promise<TextLayout> {
+    return this.pdf.getTextLayout(pageIndex, options);
+  }
+
+  /** Describes the indexed pages. */
+  async getCoverage(): Promise<{ hasText: boolean; failedPageCount: number }> {
+    const [hasText, failedPageCount] = await Promise.all([
+      this.store.hasText(),
+      this.store.countFailedPages(),
+    ]);
+    return { hasText, failedPageCount };
+  }
+
+  /** Lets the next search extract the failed pages again. Nothing else repeats an extraction. */
+  async resetFailedPages(): Promise<void> {
+    await this.store.deleteFailedPages();
+    const missingBatches = await this.getMissingBatches();
+    for (const batchIndex of await this.listMissingBatches()) missingBatches.add(batchIndex);
+  }
+
+  private async listMissingBatches(): Promise<number[]> {
+    const pageIndexes = await this.store.listMissingPageIndexes();
+    return pageIndexes.map((pageIndex) => Math.floor(pageIndex / BATCH_PAGE_COUNT));
   }
 
   private async getMissingBatches(): Promise<Set<number>> {
     if (this.missingBatches !== null) return this.missingBatches;
-    const pageIndexes = await this.store.listMissingPageIndexes();
-    this.missingBatches ??= new Set(
-      pageIndexes.map((pageIndex) => Math.floor(pageIndex / BATCH_PAGE_COUNT)),
-    );
+    const batchIndexes = await this.listMissingBatches();
+    this.missingBatches ??= new Set(batchIndexes);
     return this.missingBatches;
   }
 
@@ -108,7 +124,7 @@ export class TextIndex {
   private async extractBatch(batchIndex: number): Promise<void> {
     const startIndex = batchIndex * BATCH_PAGE_COUNT;
     const pageCount = Math.min(BATCH_PAGE_COUNT, this.pdf.pageCount - startIndex);
-    const texts = await this.pdf.getPageTexts(startIndex, pageCount, { priority: 'index' });
+    const texts = await this.pdf.extractPageTexts(startIndex, pageCount, { priority: 'index' });
     await this.store.savePageTexts(startIndex, texts);
     this.missingBatches?.delete(batchIndex);
   }

@@ -1,0 +1,63 @@
+/** Reads the entries of an annotation's dictionary. */
+import type { EmbeddedAnnotation } from '../../../domain/pdfContent';
+import type { Pdfium } from '../pdfium/Pdfium';
+import { convertRichText } from './convertRichText';
+
+type AnnotationType = EmbeddedAnnotation['type'] | 'widget';
+
+export const TEXT_MARKUP_TYPES = {
+  Highlight: 'highlight',
+  Underline: 'underline',
+  Squiggly: 'squiggly',
+  StrikeOut: 'strikeout',
+} as const;
+const OTHER_SUBTYPES = 'Line Square Circle Polygon PolyLine Stamp Caret FileAttachment'.split(' ');
+const TYPES_BY_SUBTYPE = new Map<string | null, AnnotationType>([
+  ...Object.entries(TEXT_MARKUP_TYPES),
+  ...OTHER_SUBTYPES.map((subtype) => [subtype, 'other'] as const),
+  ['Text', 'sticky'],
+  ['FreeText', 'freeText'],
+  ['Ink', 'ink'],
+  ['Widget', 'widget'],
+]);
+const FPDF_ANNOT_LINK = 2;
+const HIDDEN_OR_NO_VIEW_FLAGS = 0x02 | 0x20;
+const LOCKED_FLAG = 0x80;
+
+export function normaliseText(text: string): string | null {
+  return text.replace(/\r\n?/g, '\n').trim() || null;
+}
+
+/** Reads a string, a name or a text stream, also through a reference. */
+export function readTextEntry(pdfium: Pdfium, annotation: number, key: string): string | null {
+  return normaliseText(
+    pdfium.readString((...buffer) =>
+      pdfium.api.FPDFAnnot_GetStringValue(annotation, key, ...buffer),
+    ),
+  );
+}
+
+export function readNoteText(pdfium: Pdfium, annotation: number): string | null {
+  return (
+    readTextEntry(pdfium, annotation, 'Contents') ??
+    normaliseText(convertRichText(readTextEntry(pdfium, annotation, 'RC') ?? ''))
+  );
+}
+
+/** True for a stamp that only adds to the appearance of another annotation, as in an export. */
+function isCompanionStamp(pdfium: Pdfium, stamp: number): boolean {
+  const isLocked = (pdfium.api.FPDFAnnot_GetFlags(stamp) & LOCKED_FLAG) !== 0;
+  const isGrouped = readTextEntry(pdfium, stamp, 'RT') === 'Group';
+  return (isLocked || isGrouped) && readNoteText(pdfium, stamp) === null;
+}
+
+/** Returns null unless the annotation is a visible comment or field. */
+export function readVisibleType(pdfium: Pdfium, annotation: number): AnnotationType | null {
+  const { api } = pdfium;
+  // Most annotations are links. This getter is cheap, but does not resolve a reference.
+  if (api.FPDFAnnot_GetSubtype(annotation) === FPDF_ANNOT_LINK) return null;
+  if (api.FPDFAnnot_GetFlags(annotation) & HIDDEN_OR_NO_VIEW_FLAGS) return null;
+  const subtype = readTextEntry(pdfium, annotation, 'Subtype');
+  if (subtype === 'Stamp' && isCompanionStamp(pdfium, annotation)) return null;
+  return TYPES_BY_SUBTYPE.get(subtype) ?? null;
+}

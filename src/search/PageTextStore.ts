@@ -1,0 +1,16 @@
+import type { PageText, SearchablePage } from '../domain/text/pageText';
+import type { PageHitCount } from '../storage/api/search';
+
+/** The extracted text of one PDF's pages. Its reads apply the form values that the user entered. */
+export interface PageTextStore {
+  /** Ascending. A failed page is not missing. */
+  listMissingPageIndexes(): Promise<number[]>;
+  savePageTexts(startIndex: number, pageTexts: readonly PageText[]): Promise<void>;
+  getPageText(pageIndex: number): Promise<SearchablePage | null>;
+  /** Counts on pages `[startIndex, endIndex)`, in page order, and omits pages without a match. */
+  countMatches(foldedQuery: string, startIndex: number, endIndex: number): Promise<PageHitCount[]>;
+  countFailedPages(): Promise<number>;
+  /** Makes the failed pages missing. */
+  deleteFailedPages(): Promise<void>;
+  hasText(): Promise<boolean>;
+}

@@ -1,0 +1,92 @@
+import type { Document } from '../domain/entities';
+import { AbortError } from '../domain/task';
+import type { EnteredValue } from '../domain/text/pageText';
+import type { Storage } from '../storage/Storage';
+import { getStorageErrorCode } from '../storage/StorageError';
+import { createMemoryStore, type EnteredValuesByPageIndex } from './createMemoryStore';
+import type { PageTextStore } from './PageTextStore';
+
+/** Rejects with `AbortError` if a page edit has replaced the file, whose indexes then differ. */
+async function listPageIds(storage: Storage, { id, fileId }: Document): Promise<string[]> {
+  const pages = await storage.pages.listPages(id);
+  if ((await storage.library.getDocument(id))?.fileId !== fileId) throw new AbortError();
+  return pages.map((page) => page.id);
+}
+
+async function loadEnteredValues(
+  storage: Storage,
+  document: Document,
+): Promise<EnteredValuesByPageIndex> {
+  const items = await storage.items.listDocumentItems(document.id, ['formValue']);
+  const pageIds = items.length > 0 ? await listPageIds(storage, document) : [];
+  const valuesByPageId = new Map(pageIds.map((pageId) => [pageId, [] as EnteredValue[]]));
+  for (const item of items) valuesByPageId.get(item.pageId)?.push(item);
+  return new Map([...valuesByPageId.values()].entries());
+}
+
+export function createDiskStore(storage: Storage, document: Document): PageTextStore {
+  const { pageTexts: cache } = storage;
+  let pageIds: string[] | undefined;
+  const loadPageIds = async (): Promise<string[]> =>
+    (pageIds ??= await listPageIds(storage, document));
+  return {
+    async listMissingPageIndexes() {
+      const missingIds = new Set(await cache.listUnindexedPageIds(document.id));
+      return (await loadPageIds()).flatMap((id, pageIndex) =>
+        missingIds.has(id) ? pageIndex : [],
+      );
+    },
+    async savePageTexts(startIndex, pageTexts) {
+      const ids = await loadPageIds();
+      const pages = pageTexts.map((page, offset) => ({
+        ...page,
+        pageId: ids[startIndex + offset],
+      }));
+      await cache.savePageTexts(document.id, pages);
+    },
+    getPageText: async (pageIndex) => cache.getPageText((await loadPageIds())[pageIndex]),
+    countMatches: (foldedQuery, startIndex, endIndex) =>
+      cache.countOccurrences(document.id, foldedQuery, startIndex, endIndex),
+    countFailedPages: () => cache.countFailedPages(document.id),
+    deleteFailedPages: () => cache.deleteFailedPages(document.id),
+    hasText: () => cache.hasText(document.id),
+  };
+}
+
+/** Keeps in `memory` the pages for which `disk` has no room. */
+function createOverflowStore(disk: PageTextStore, memory: PageTextStore): PageTextStore {
+  return {
+    listMissingPageIndexes: () => disk.listMissingPageIndexes(),
+    savePageTexts: (startIndex, pageTexts) =>
+      disk.savePageTexts(startIndex, pageTexts).catch((error: unknown) => {
+        if (getStorageErrorCode(error) !== 'DISK_FULL') throw error;
+        return memory.savePageTexts(startIndex, pageTexts);
+      }),
+    getPageText: async (pageIndex) =>
+      (await memory.getPageText(pageIndex)) ?? disk.getPageText(pageIndex),
+    async countMatches(...args) {
+      const pages = [
+        ...(await disk.countMatches(...args)),
+        ...(await memory.countMatches(...args)),
+      ];
+      const distinctPages = new Map(pages.map((page) => [page.pageIndex, page])).values();
+      return [...distinctPages].sort((first, second) => first.pageIndex - second.pageIndex);
+    },
+    countFailedPages: async () =>
+      (await disk.countFailedPages()) + (await memory.countFailedPages()),
+    deleteFailedPages: () => memory.deleteFailedPages().then(() => disk.deleteFailedPages()),
+    hasText: async () => (await disk.hasText()) || memory.hasText(),
+  };
+}
+
+/** The store of an open PDF. The text of an encrypted one never reaches the disk. */
+export function createDocumentStore(
+  storage: Storage,
+  document: Document,
+  pageCount: number,
+): PageTextStore {
+  const memory = createMemoryStore(pageCount, () => loadEnteredValues(storage, document));
+  return document.encrypted
+    ? memory
+    : createOverflowStore(createDiskStore(storage, document), memory);
+}

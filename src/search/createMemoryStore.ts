@@ -1,0 +1,67 @@
+import { foldText } from '../domain/text/foldText';
+import {
+  applyEnteredValues,
+  getSearchableText,
+  type EnteredValue,
+  type PageText,
+} from '../domain/text/pageText';
+import { findMatches, listQueryHyphenations, removeHyphens } from '../domain/text/textSearch';
+import { visitInTimeSlices } from '../domain/timeSlices';
+import type { PageHitCount } from '../storage/api/search';
+import type { PageTextStore } from './PageTextStore';
+
+export type EnteredValuesByPageIndex = ReadonlyMap<number, readonly EnteredValue[]>;
+
+interface MemoryPage extends PageText {
+  readonly foldedText: string;
+}
+
+function countPageMatches(
+  page: MemoryPage,
+  foldedQuery: string,
+  enteredValues: readonly EnteredValue[] = [],
+): number {
+  const mayBeHyphenated =
+    listQueryHyphenations(foldedQuery).length > 0 &&
+    removeHyphens(page.foldedText).includes(removeHyphens(foldedQuery));
+  return mayBeHyphenated || enteredValues.length > 0
+    ? findMatches(getSearchableText(applyEnteredValues(page, enteredValues)), foldedQuery).length
+    : page.foldedText.split(foldedQuery).length - 1;
+}
+
+/** For text that must not, or cannot, reach the disk. */
+export function createMemoryStore(
+  pageCount: number,
+  loadEnteredValues = async (): Promise<EnteredValuesByPageIndex> => new Map(),
+): PageTextStore {
+  let pages = new Array<MemoryPage | null>(pageCount).fill(null);
+  return {
+    listMissingPageIndexes: async () => pages.flatMap((page, pageIndex) => (page ? [] : pageIndex)),
+    savePageTexts: async (startIndex, pageTexts) =>
+      pageTexts.forEach((page, offset) => {
+        pages[startIndex + offset] = { ...page, foldedText: foldText(getSearchableText(page)) };
+      }),
+    async getPageText(pageIndex) {
+      const page = pages[pageIndex];
+      return page && applyEnteredValues(page, (await loadEnteredValues()).get(pageIndex) ?? []);
+    },
+    async countMatches(foldedQuery, startIndex, endIndex) {
+      const range = pages.slice(startIndex, endIndex);
+      const enteredValues = range.some((page) => page?.blocks.length)
+        ? await loadEnteredValues()
+        : null;
+      const hitPages: PageHitCount[] = [];
+      await visitInTimeSlices(range.entries(), ([offset, page]) => {
+        const pageIndex = startIndex + offset;
+        const hitCount = page && countPageMatches(page, foldedQuery, enteredValues?.get(pageIndex));
+        if (hitCount) hitPages.push({ pageIndex, hitCount });
+      });
+      return hitPages;
+    },
+    countFailedPages: async () => pages.filter((page) => page?.source === null).length,
+    async deleteFailedPages() {
+      pages = pages.map((page) => (page?.source ? page : null));
+    },
+    hasText: async () => pages.some((page) => page?.foldedText.trim()),
+  };
+}

@@ -1,0 +1,254 @@
+import { PDFHexString, PDFName, PDFString, type PDFContext } from 'pdf-lib';
+import { describe, expect, it } from 'vitest';
+import type { Rotation } from '../../src/domain/pageGeometry';
+import { findMatchRects } from '../../src/domain/text/pageText';
+import { createEmbeddedEntry, matchesEntry } from '../../src/features/notes/noteEntry';
+import type { PdfDocument } from '../../src/pdf/PdfDocument';
+import { buildPdfDocument, encryptPdf } from '../fixtures/pdf';
+import { openPdfBytes } from '../support/nodeEngine';
+
+type Dictionary = NonNullable<Parameters<PDFContext['stream']>[1]>;
+
+interface PageOptions {
+  rotation?: Rotation;
+  password?: string;
+  /** The content of the form XObject `/X`. */
+  formContent?: string;
+  createFont?: (context: PDFContext) => Dictionary;
+  createAnnotations?: (context: PDFContext) => Dictionary[];
+}
+
+const COURIER = {
+  Type: 'Font',
+  Subtype: 'Type1',
+  BaseFont: 'Courier',
+  Encoding: 'WinAnsiEncoding',
+};
+const ROTATIONS = [0, 90, 180, 270] as const;
+const MATRICES_BY_ROTATION = {
+  0: '1 0 0 1 0 0',
+  90: '0 1 -1 0 400 0',
+  180: '-1 0 0 -1 400 400',
+  270: '0 -1 1 0 0 400',
+};
+const Rect = [40, 100, 240, 130];
+
+/** Each glyph of Courier is 12 pt wide at this size. */
+const showText = (text: string, x = 40, y = 240) => `BT /F 20 Tf ${x} ${y} Td (${text}) Tj ET `;
+const FRAGMENTED_LINE =
+  showText('Deli') + showText('very ', 88) + showText('sche', 148) + showText('dule', 196);
+
+/** Opens three pages of 400 x 400 pt, of which the first has `content`. */
+async function openContent(content: string, options: PageOptions = {}) {
+  const { rotation, password, formContent = '', createFont, createAnnotations } = options;
+  const page = { lines: [], widthPt: 400, heightPt: 400, rotation };
+  const document = await buildPdfDocument({ pages: [page, page, page] });
+  const { context } = document;
+  const { node } = document.getPage(0);
+  const font = context.register(context.obj(createFont?.(context) ?? COURIER));
+  const form = { Subtype: 'Form', BBox: [0, 0, 400, 400], Resources: { Font: { F: font } } };
+  node.setFontDictionary(PDFName.of('F'), font);
+  node.setXObject(PDFName.of('X'), context.register(context.stream(formContent, form)));
+  node.addContentStream(context.register(context.stream(content)));
+  for (const entries of createAnnotations?.(context) ?? []) {
+    node.addAnnot(context.register(context.obj({ Type: 'Annot', Rect, ...entries })));
+  }
+  const bytes = await document.save();
+  return openPdfBytes(password ? await encryptPdf(bytes, password) : bytes, password);
+}
+
+async function extractFirstPage(pdf: PdfDocument) {
+  const [pageText] = await pdf.extractPageTexts(0, 1);
+  const layout = await pdf.getTextLayout(0);
+  expect(layout.text).toBe(pageText.text);
+  return {
+    ...pageText,
+    findRects: (query: string) => findMatchRects(layout, pageText.blocks, query),
+  };
+}
+
+describe('text direction', () => {
+  it.each(ROTATIONS)(
+    'reads text that runs at %i degrees, under every /Rotate',
+    async (direction) => {
+      for (const rotation of ROTATIONS) {
+        const content = `${MATRICES_BY_ROTATION[direction]} cm ${FRAGMENTED_LINE}`;
+        const { text, findRects } = await extractFirstPage(
+          await openContent(content, { rotation }),
+        );
+        expect(text).toBe('Delivery schedule');
+        const [[rect]] = findRects('schedule');
+        const startsByDirection = {
+          0: rect.x,
+          90: 400 - rect.y - rect.height,
+          180: 400 - rect.x - rect.width,
+          270: rect.y,
+        };
+        expect(startsByDirection[direction]).toBeCloseTo(148, 0);
+        expect(rect.rotation).toBe(direction);
+      }
+    },
+  );
+
+  it('reads two directions on one page, and leaves its rendering unchanged', async () => {
+    const formContent = `${MATRICES_BY_ROTATION[90]} cm ${FRAGMENTED_LINE}`;
+    const content = `${showText('Title', 40, 300)} ${MATRICES_BY_ROTATION[90]} cm /X Do`;
+    const pdf = await openContent(content, { formContent, rotation: 90 });
+    const request = {
+      pageIndex: 0,
+      pixelsPerPoint: 1,
+      pixelRect: { x: 0, y: 0, width: 400, height: 400 },
+    };
+    const tile = await pdf.renderTile(request);
+    expect((await extractFirstPage(pdf)).text).toBe('Delivery schedule\nTitle');
+    expect(await pdf.renderTile(request)).toEqual(tile);
+  });
+});
+
+describe('separately drawn accents', () => {
+  it.each([
+    ['before the letter', 'BT /F 20 Tf 40 240 Td [(tr`) 600 (es bien)] TJ ET', 'très bien'],
+    ['after the letter', 'BT /F 20 Tf 40 240 Td [(re) 600 (\\264sum)] TJ ET', 'résum'],
+    ['raised over a capital', showText('\\250', 40, 245) + showText('Ubung'), 'Übung'],
+    [
+      'after the line',
+      showText('ete chaud') + showText('\\264') + showText('\\264', 64),
+      'été chaud',
+    ],
+    ['beside letters', showText('`a` x^y'), '`a` x^y'],
+  ])('reads an accent %s', async (_, content, expected) => {
+    expect((await extractFirstPage(await openContent(content))).text).toBe(expected);
+  });
+});
+
+describe('fonts that PDFium cannot decode', () => {
+  function createType3Font(context: PDFContext) {
+    const glyph = context.register(context.stream('600 0 0 0 600 700 d1 100 0 400 700 re f'));
+    return {
+      ...{ Type: 'Font', Subtype: 'Type3', FirstChar: 1, LastChar: 3, Widths: [600, 600, 600] },
+      FontBBox: [0, 0, 600, 700],
+      FontMatrix: [0.001, 0, 0, 0.001, 0, 0],
+      Encoding: { Differences: [1, 'H', 'I', 'T'] },
+      CharProcs: { H: glyph, I: glyph, T: glyph },
+    };
+  }
+
+  function createMiscountedFont(context: PDFContext) {
+    const cmap = `begincmap 1 begincodespacerange <00> <FF> endcodespacerange
+      1 beginbfchar <01> <0048> <02> <0049> <03> <0054> endbfchar endcmap`;
+    return { ...createType3Font(context), ToUnicode: context.register(context.stream(cmap)) };
+  }
+
+  it.each([
+    ['Type 3 glyph names', createType3Font],
+    ['a ToUnicode map with a wrong count', createMiscountedFont],
+  ])('decodes %s', async (_, createFont) => {
+    const page = await extractFirstPage(
+      await openContent(showText('\\001\\002\\003'), { createFont }),
+    );
+    expect(page).toMatchObject({ source: 'pdfjs', text: 'HIT' });
+    expect(page.findRects('it')).toMatchObject([[{ x: 52, width: 24 }]]);
+  });
+
+  it('decodes an underscore ligature in an encrypted file, and locates the words after it', async () => {
+    const createFont = () => ({
+      ...COURIER,
+      FirstChar: 30,
+      LastChar: 126,
+      Widths: new Array(97).fill(600),
+      Encoding: { Differences: [30, 'f_i'] },
+    });
+    const options = { createFont, password: 'secret', rotation: 90 } as const;
+    const page = await extractFirstPage(await openContent(showText('Net pro\\036t rose'), options));
+    expect(page.text).toBe('Net profit rose');
+    expect(page.findRects('rose')).toMatchObject([[{ x: 160, width: 48 }]]);
+  });
+});
+
+describe('annotations', () => {
+  it('makes field values searchable, except passwords and buttons', async () => {
+    const document = await buildPdfDocument({ pages: 1 });
+    const form = document.getForm();
+    const [item, password] = ['item', 'password'].map((name) => form.createTextField(name));
+    const [country, consent] = [form.createDropdown('country'), form.createCheckBox('consent')];
+    for (const [index, field] of [item, password, country, consent].entries()) {
+      field.addToPage(document.getPage(0), {
+        x: 40,
+        y: 692 - 40 * index,
+        width: 200,
+        height: 20,
+        borderWidth: 0,
+      });
+    }
+    item.setText('Marmalade');
+    password.setText('hidden');
+    password.enablePassword();
+    country.acroField.setOptions([
+      { value: PDFString.of('PT'), display: PDFString.of('Portugal') },
+    ]);
+    country.acroField.dict.set(PDFName.of('V'), PDFString.of('PT'));
+    consent.check();
+    const page = await extractFirstPage(await openPdfBytes(await document.save()));
+    expect(page.blocks.map(({ text }) => text)).toEqual(['Marmalade', 'Portugal']);
+    expect(page.findRects('marmalade')).toMatchObject([[{ x: 40, y: 80, width: 200, height: 20 }]]);
+  });
+
+  it('makes visible free text searchable', async () => {
+    const createAnnotations = () => [
+      { Subtype: 'FreeText', Contents: PDFHexString.fromText('Żółta łąka') },
+      { Subtype: 'FreeText', Contents: PDFString.of('Zolta'), F: 2 },
+    ];
+    const page = await extractFirstPage(await openContent(showText('Body'), { createAnnotations }));
+    expect(page.findRects('zolta')).toMatchObject([[{ x: 40, y: 270, width: 200, height: 30 }]]);
+  });
+
+  it('reads rich-text-only comments and an indirect subtype', async () => {
+    const xhtml =
+      '<?xml version="1.0"?><body><p>Check <b>R&amp;D</b></p> <p>caf&#233;<br/>now</p></body>';
+    const createAnnotations = (context: PDFContext) => [
+      { Subtype: 'Text', RC: PDFString.of(xhtml) },
+      { Subtype: 'Text', RC: context.register(context.flateStream(xhtml)) },
+      {
+        Subtype: context.register(PDFName.of('Text')),
+        Contents: PDFString.of('Total'),
+        T: PDFString.of('Ann'),
+      },
+    ];
+    const pdf = await openContent('', { createAnnotations });
+    const plainText = 'Check R&D\ncafé\nnow';
+    expect(await pdf.getEmbeddedAnnotations(0, 1)).toMatchObject(
+      [plainText, plainText, 'Total'].map((noteText) => ({ type: 'sticky', noteText })),
+    );
+    expect(await extractFirstPage(pdf)).toMatchObject({
+      comments: [plainText, plainText, 'Ann: Total'],
+      annotationCount: 3,
+    });
+  });
+
+  it('rejoins a quote, and matches a note by its quote or its author', async () => {
+    const content =
+      showText('two well-', 40, 300) + showText('known pack-', 40, 270) + showText('ages');
+    const createAnnotations = () => [
+      { Subtype: 'Highlight', Rect: [30, 230, 300, 320], T: PDFString.of('Ann Lee') },
+    ];
+    const [annotation] = await (
+      await openContent(content, { createAnnotations })
+    ).getEmbeddedAnnotations(0, 1);
+    expect(annotation.quotedText).toBe('two well-known packages');
+    const entry = createEmbeddedEntry(annotation, 0);
+    const queries = ['well-known packages', 'wellknown', 'ann lee', 'packages ann'];
+    expect(queries.map((query) => matchesEntry(entry, query))).toEqual([true, true, true, false]);
+  });
+
+  it('resolves the named actions that lead to a page', async () => {
+    const createAnnotations = () =>
+      ['LastPage', 'NextPage', 'FirstPage', 'PrevPage', 'Print'].map((N) => ({
+        Subtype: 'Link',
+        A: { S: 'Named', N },
+      }));
+    const links = await (await openContent('', { createAnnotations })).getLinks(0);
+    expect(links).toMatchObject(
+      [2, 1, 0].map((pageIndex) => ({ target: { destination: { pageIndex } } })),
+    );
+  });
+});
