@@ -48,6 +48,8 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'ACCESS_WIFI_STATE',
       'CAMERA',
+      // The recording service runs without it.
+      'POST_NOTIFICATIONS',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
       'VIBRATE',
@@ -63,11 +65,13 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    './plugins/withoutIosBackgroundAudio',
     [
       'expo-audio',
       {
         microphonePermission: 'Record audio while you write. Recordings are kept with your notes.',
         enableBackgroundPlayback: false,
+        enableBackgroundRecording: true,
       },
     ],
     [

@@ -13,6 +13,7 @@ export type { IconName } from './icons';
 export { ListRow } from './ListRow';
 export { navigateBack } from './navigateBack';
 export {
+  hasSlowTask,
   runWithProgress,
   showChoiceDialog,
   showConfirmDialog,

@@ -18,11 +18,13 @@ async function connectStore() {
   onTestFinished(() => server.close());
   const { storage, fileSystem, addPdf } = await createTestStorage();
   const { cloudPlatform, setOnline } = createNodeCloudPlatform(server.origin);
+  const confirmDuplicate = vi.fn(async (_existing) => true);
   const createStore = (overrides: Partial<CloudPlatform> = {}) =>
     new CloudStore(
       {
         storage,
         fileSystem,
+        confirmDuplicate,
         cloudPlatform: { ...cloudPlatform, ...overrides },
         httpTiming: { idleTimeoutMs: 30_000, waitForDelay: async () => {} },
         pdfEngine: {
@@ -64,6 +66,7 @@ async function connectStore() {
     fileSystem,
     store,
     createStore,
+    confirmDuplicate,
     setOnline,
     downloadJob,
     uploadJob,
@@ -150,6 +153,33 @@ it('says that the drive is full, and succeeds on a retry', async () => {
   remote.freeBytes = Infinity;
   store.queue.startTransfer(store.queue.transfers[0]);
   expect(await waitForStates(store)).toEqual(['completed']);
+});
+
+it('keeps the cause of a failure across restarts, and ranks newer transfers above it', async () => {
+  const { store, createStore, remote, uploadJob, downloadJob } = await connectStore();
+  remote.freeBytes = 0;
+  store.queue.enqueueJobs([uploadJob]);
+  await waitForStates(store);
+  expect(store.queue.foremostTransfer?.job.name).toBe('Local.pdf');
+  store.queue.enqueueJobs([downloadJob]);
+  expect(store.queue.foremostTransfer?.job.name).toBe('Remote.pdf');
+  await waitForStates(store);
+  expect(store.queue.foremostTransfer).toBeUndefined();
+  expect(createStore().queue.transfers[0].state).toEqual({
+    status: 'interrupted',
+    failureMessage: expect.stringContaining('Your Dropbox is full'),
+  });
+});
+
+it('asks before downloading a file that the library has, and adds nothing if declined', async () => {
+  const { store, fileSystem, confirmDuplicate, downloadJob, listLocalNames } = await connectStore();
+  const initialFileCount = fileSystem.files.size;
+  confirmDuplicate.mockResolvedValue(false);
+  store.queue.enqueueJobs([downloadJob]);
+  expect(await waitForStates(store)).toEqual([]);
+  expect(confirmDuplicate.mock.calls).toMatchObject([[{ name: 'Local.pdf' }]]);
+  expect(await listLocalNames()).toEqual([]);
+  expect(fileSystem.files.size).toBe(initialFileCount);
 });
 
 it('does not upload a document that was deleted while it waited', async () => {

@@ -4,8 +4,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PdfEngineMount } from '../../pdf/PdfEngineMount';
 import { UiProvider } from '../../ui';
+import { RecordingBanner } from '../audio/recording/RecordingBanner';
 import { SaveStatusMarker } from '../editor/SaveStatusMarker';
 import { IncomingFilesListener } from '../import/IncomingFilesListener';
+import { openDocument } from '../library/libraryRoutes';
 import { RecoveryScreen } from '../recovery/RecoveryScreen';
 import { AppStack } from './AppStack';
 import { EditorPreloader } from './EditorPreloader';
@@ -29,6 +31,7 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
               <>
                 <EditorPreloader />
                 <AppStack />
+                <RecordingBanner onOpenDocument={openDocument} />
                 <IncomingFilesListener />
                 <SaveStatusMarker />
               </>

@@ -131,6 +131,11 @@ export async function runWithProgress<Result>(
   }
 }
 
+/** Observable. True while a task of `runWithProgress` has lasted long enough to show its dialog. */
+export function hasSlowTask(): boolean {
+  return slowTasks.length > 0;
+}
+
 /** Shows one dialog at a time. A question precedes progress, because the task may await its answer. */
 export const DialogHost = observer(function DialogHost(): ReactNode {
   const request = dialogQueue.at(0);
