@@ -38,6 +38,15 @@ export default defineConfig(
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['src/pdf/engine/**', '**/*.test.ts'],
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...Object.entries({ useAnimatedStyle: 1, useDerivedValue: 1, useAnimatedReaction: 2 }).map(
+          ([hookName, argumentCount]) => ({
+            selector: `CallExpression[callee.name="${hookName}"][arguments.length>${argumentCount}]`,
+            message: 'Reanimated ignores a dependency array on a phone.',
+          }),
+        ),
+      ],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Some Hermes releases lack it.' },

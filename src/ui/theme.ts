@@ -1,6 +1,7 @@
 import { action, observable } from 'mobx';
 import { createContext, useContext } from 'react';
 import { Appearance, Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { darkColors, lightColors, spacing, TABLET_MIN_WIDTH, type Colors } from './tokens';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
@@ -50,7 +51,8 @@ export function useScreenMargin(): number {
 
 /** The content style of a scrolling screen whose single column is centred on a wide window. */
 export function useColumnStyle(): { paddingHorizontal: number; paddingBottom: number } {
-  const centeringMargin = (useWindowDimensions().width - COLUMN_MAX_WIDTH) / 2;
+  const { left, right } = useSafeAreaInsets();
+  const centeringMargin = (useWindowDimensions().width - left - right - COLUMN_MAX_WIDTH) / 2;
   return {
     paddingHorizontal: Math.max(useScreenMargin(), centeringMargin),
     paddingBottom: spacing.xl,

@@ -8,6 +8,7 @@ import { capturePage, dragOnPage, mapFractions, waitForPage } from '../support/c
 import { expectExportToMatchScreen, pressAction, shareDocument } from '../support/editor';
 import { createNotebook, submitDialogText } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
+import { reloadAfterSaving } from '../support/saving';
 import { openFixturePdf, searchText, selectFirstWord } from '../support/reader';
 
 const CROP_BOX = { x: 31, y: 57, width: 344, height: 300 };
@@ -149,7 +150,7 @@ for (const { name, subtype, addMark, center } of TYPE_CASES) {
   test(`${name} is within 1 pt of its target on cropped pages at each rotation`, async ({
     page,
   }) => {
-    await page.setViewportSize({ width: 360, height: 1660 });
+    await page.setViewportSize({ width: 360, height: 1760 });
     await openFixturePdf(page, {
       pages: GEOMETRIES.map(({ rotation }) => ({ lines: ['Target'], cropBox: CROP_BOX, rotation })),
     });
@@ -192,7 +193,7 @@ test('lists, filters and finds a yellow highlight with a note', async ({ page })
     { subtype: 'Underline', color: '#15803d' },
   ]);
 
-  await page.reload();
+  await reloadAfterSaving(page);
   await waitForPage(page);
   await pressAction(page, 'Notes');
   await expect(page.getByTestId('note-item-0')).toHaveText([
@@ -219,7 +220,7 @@ test('keeps a placed signature when the saved one is deleted', async ({ page }) 
   await pressButtons(page, 'Insert', 'Signature', 'Delete signature 1');
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('signature-pad')).toBeVisible();
-  await page.reload();
+  await reloadAfterSaving(page);
   await waitForPage(page);
   await pressAction(page, 'Notes');
   await expect(

@@ -12,8 +12,7 @@ const TIMEOUT_MS = 180_000 + 2000 * ACTION_COUNT;
  * From headless Chromium, from react-native-web for a release without a press, and from the fake
  * cloud for a token that was revoked just before a restart.
  */
-const HARMLESS_WARNING_PATTERN =
-  /GL Driver Message|Wake Lock permission|Cannot record touch|status of 400.*\/token$/;
+const HARMLESS_WARNING_PATTERN = /Wake Lock permission|Cannot record touch|status of 400.*\/token$/;
 
 /** The right answers to the invalid input that the walk gives on purpose. */
 const EXPECTED_MESSAGE_PATTERNS = [

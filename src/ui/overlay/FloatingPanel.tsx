@@ -23,20 +23,21 @@ function useAnchoredFrameStyle(
   panelWidth: number,
 ): ViewStyle | null {
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const { left: leftInset, right: rightInset } = useSafeAreaInsets();
   const [style, setStyle] = useState<ViewStyle | null>(null);
   useLayoutEffect(() => {
     const anchor = anchorRef?.current?.getBoundingClientRect();
     if (!anchor) return;
     const centeredLeft = anchor.left + (anchor.width - panelWidth) / 2;
-    const maxLeft = windowWidth - panelWidth - spacing.lg;
+    const maxLeft = windowWidth - rightInset - panelWidth - spacing.lg;
     setStyle({
       alignItems: 'flex-start',
-      paddingLeft: Math.max(spacing.lg, Math.min(centeredLeft, maxLeft)),
+      paddingLeft: Math.max(leftInset + spacing.lg, Math.min(centeredLeft, maxLeft)),
       ...(anchor.top > windowHeight - anchor.bottom
         ? { justifyContent: 'flex-end', paddingBottom: windowHeight - anchor.top + spacing.xs }
         : { justifyContent: 'flex-start', paddingTop: anchor.bottom + spacing.xs }),
     });
-  }, [anchorRef, panelWidth, windowWidth, windowHeight]);
+  }, [anchorRef, panelWidth, windowWidth, windowHeight, leftInset, rightInset]);
   return style;
 }
 

@@ -16,11 +16,14 @@ import { openServices } from '../../../src/features/shell/openServices';
 import { dispatchBack } from '../../../src/ui/useBackHandler';
 import { addExternalFile } from '../../fakes/expoFileSystem';
 
-/** @gorhom/bottom-sheet passes dependency arrays, which Reanimated ignores on a phone. */
-const IGNORED_WARNING_PATTERN = /Dependencies should only be used on the web/;
-
 export const consoleError = jest.spyOn(console, 'error');
-const consoleWarn = jest.spyOn(console, 'warn');
+const consoleWarn = jest.fn();
+// In a debug build, Reanimated warns about @gorhom/bottom-sheet's dependency arrays, which it ignores.
+jest.spyOn(console, 'warn').mockImplementation((...args) => {
+  const isFromSheetLibrary = /reanimated[^\n]*\n[^\n]*@gorhom.bottom-sheet/.test(new Error().stack);
+  if (!isFromSheetLibrary || !/Dependencies should only be used on the web/.test(args[0]))
+    consoleWarn(...args);
+});
 export const app = { services: null, folder: null, notebook: null, pdf: null };
 let measuredViews = new WeakSet();
 
@@ -133,7 +136,7 @@ afterEach(async () => {
   const messages = [consoleError, consoleWarn]
     .flatMap(({ mock }) => mock.calls.splice(0))
     .map((args) => args.slice(0, 2).join(' '));
-  expect(messages.filter((message) => !IGNORED_WARNING_PATTERN.test(message))).toEqual([]);
+  expect(messages).toEqual([]);
   expect(screen.queryByText('Something went wrong')).toBeNull();
   expect(fractionalValues).toEqual([]);
 });

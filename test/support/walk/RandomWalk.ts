@@ -1,6 +1,6 @@
 import type { Download, FileChooser, Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { expect, getButton } from '../app';
+import { expect, getButton, setDeviceSize } from '../app';
 import { connectPointers, waitForPage } from '../canvas';
 import { pressAction } from '../editor';
 import { createNotebook, submitDialogText } from '../library';
@@ -10,7 +10,6 @@ import { Random } from './Random';
 import { readScreenState } from './screenState';
 
 const MAX_ROUND_ACTION_COUNT = 400;
-const STAGE_START_TIMEOUT_MS = 90_000;
 
 interface Stage {
   readonly route: string;
@@ -25,7 +24,7 @@ async function openNewFolder(page: Page) {
   await getButton(page, 'New folder').click();
   await submitDialogText(page, name);
   await page.getByRole('textbox', { name: /^Search/ }).fill(name);
-  await page.getByRole('button', { name }).click();
+  await page.getByTestId('library-hit').filter({ hasText: name }).click();
 }
 
 /** The new folder ensures that there is something to select. */
@@ -37,6 +36,7 @@ async function startSelection(page: Page) {
 
 async function selectTwoPdfs(page: Page) {
   await startSelection(page);
+  await expect(page.getByTestId('library-item').first()).toBeVisible();
   const entries = await page.getByTestId('library-item').filter({ hasText: '.pdf' }).all();
   for (const entry of entries.slice(0, 2)) await entry.click();
 }
@@ -115,8 +115,7 @@ export class RandomWalk {
       );
       let endCount = this.actionCount;
       for (const stage of STAGES) {
-        // A click can miss a screen that is still loading. Errors are reported independently.
-        await expect(() => this.startStage(stage)).toPass({ timeout: STAGE_START_TIMEOUT_MS });
+        await this.startStage(stage);
         endCount += stage.share * roundActionCount;
         while (this.actionCount < Math.round(endCount)) await this.runAction();
       }
@@ -126,7 +125,7 @@ export class RandomWalk {
   private async startStage({ route, openScreen }: Stage) {
     const { page, viewportSize } = this.context;
     this.writeLog(`start at /${route}`);
-    await page.setViewportSize(viewportSize);
+    await setDeviceSize(page, viewportSize);
     await page.goto('/');
     await getButton(page, 'Import').waitFor();
     await openScreen(page, () => this.openNewPdf());

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { getRectCenter, type Point, type Size } from '../../../src/domain/geometry';
 import { parseCoordinates } from '../../fixtures/ink';
 import type { connectPointers } from '../canvas';
+import { setDeviceSize } from '../viewports';
 import { PASSWORD, TEXT_INPUTS, type InputFile } from './inputs';
 import type { Random } from './Random';
 import type { Control, ScreenState } from './screenState';
@@ -156,7 +157,7 @@ async function resizeWindow({ page, random, viewportSize }: ActionContext) {
   const rotatedSize = { width: viewportSize.height, height: viewportSize.width };
   const splitScreenSize = { ...viewportSize, width: 360 };
   const size = random.pickItem([viewportSize, viewportSize, rotatedSize, splitScreenSize]);
-  await page.setViewportSize(size);
+  await setDeviceSize(page, size);
   return `resize ${size.width}x${size.height}`;
 }
 
