@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import { createCanvas } from '@napi-rs/canvas';
 import { FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
 import { InkService, type CanvasRenderer } from '../../src/pdf/engine/ink/InkService';
+import { TextService } from '../../src/pdf/engine/text/TextService';
+import type { WorkerEnvironment } from '../../src/pdf/engine/WorkerEnvironment';
 import { LayoutService } from '../../src/pdf/engine/writer/text/LayoutService';
 import { zipService } from '../../src/pdf/engine/zip/zipService';
 import type { FontScript } from '../../src/pdf/rpc/fonts';
@@ -20,8 +22,11 @@ const renderCanvas: CanvasRenderer = async ({ width, height }, draw) => {
 
 /** `createNodeEngine` adds the writing service, which needs its files. */
 export const NODE_SERVICES: {
-  [Service in Exclude<ServiceName, 'writing'>]: () => EngineServices[Service];
+  [Service in Exclude<ServiceName, 'writing'>]: (
+    openSource: WorkerEnvironment['openSource'],
+  ) => EngineServices[Service];
 } = {
+  text: (openSource) => new TextService(openSource),
   ink: () => new InkService(renderCanvas),
   layout: () => new LayoutService(async (script) => readFont(script)),
   zip: () => zipService,

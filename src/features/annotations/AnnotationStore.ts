@@ -6,7 +6,7 @@ import type { Annotation, Stroke, TextMarkupType } from '../../domain/pageItems'
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { SETTINGS } from '../../domain/settings';
 import type { Unsubscribe } from '../../domain/task';
-import { unwrapLines } from '../../domain/text/textSearch';
+import { getQuotedText } from '../../domain/text/textSelection';
 import type { SettingsRepository } from '../../storage/api/records';
 import { INK_COLORS } from '../editor/inkColors';
 import type { SelectionStore } from '../reader/selection/SelectionStore';
@@ -137,12 +137,13 @@ export class AnnotationStore {
 
   /** Turns the text of `selection` into markup, and clears it. */
   markSelection(type: TextMarkupType, selection: SelectionStore): void {
-    const { current, rects, text } = selection;
+    const { current, rects } = selection;
     selection.clearSelection();
     if (current === null || rects.length === 0) return;
-    this.addAnnotation(current.pageId, rects, { type, quotedText: unwrapLines(text).trim() }).catch(
-      this.editor.reportError,
-    );
+    this.addAnnotation(current.pageId, rects, {
+      type,
+      quotedText: getQuotedText(current.layout, rects),
+    }).catch(this.editor.reportError);
   }
 
   recolorAnnotation(annotation: Annotation, color: string): void {

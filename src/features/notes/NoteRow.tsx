@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import type { InkAnnotation } from '../../domain/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
-import { createSnippet, findMatches } from '../../domain/text/textSearch';
+import { createSnippet, findNoteMatches } from '../../domain/text/textSearch';
 import { ColorSwatch, radii, showError, spacing, Text, Touchable, useTheme } from '../../ui';
 import type { AnnotationStore } from '../annotations/AnnotationStore';
 import { MARK_TYPES } from '../annotations/annotationTypes';
@@ -46,7 +46,7 @@ function DrawingPreview({
 }
 
 function renderMatch(text: string, foldedQuery: string | undefined): ReactNode {
-  const range = foldedQuery && findMatches(text, foldedQuery).at(0);
+  const range = foldedQuery && findNoteMatches(text, foldedQuery).at(0);
   return range ? <SnippetText snippet={createSnippet(text, range)} /> : text;
 }
 

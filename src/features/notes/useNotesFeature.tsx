@@ -5,6 +5,7 @@ import type { AnnotationStore } from '../annotations/AnnotationStore';
 import type { ReaderFeature } from '../reader/ReaderFeature';
 import type { ReaderStore } from '../reader/ReaderStore';
 import { useServices } from '../shell/ServicesContext';
+import { matchesEntry } from './noteEntry';
 import { NoteList } from './NoteList';
 import { NoteRows } from './NoteRows';
 import { NotesPanel } from './NotesPanel';
@@ -19,9 +20,7 @@ export function useNotesFeature(reader: ReaderStore, annotations: AnnotationStor
   const [hits] = useState(() =>
     computed(() => {
       const foldedQuery = search.results?.foldedQuery;
-      return foldedQuery
-        ? notes.entries.filter(({ foldedText }) => foldedText.includes(foldedQuery))
-        : [];
+      return foldedQuery ? notes.entries.filter((entry) => matchesEntry(entry, foldedQuery)) : [];
     }),
   );
   useEffect(() => () => notes.stopLoading(), [notes]);

@@ -2,6 +2,7 @@
 import type { ZipCodec } from '../../domain/zip';
 import type { InkMethods } from './inkMethods';
 import type { LayoutMethods } from './layoutMethods';
+import type { TextMethods } from './textMethods';
 import type { WritingMethods } from './writingMethods';
 
 /**
@@ -13,6 +14,7 @@ export interface EngineServices {
   readonly ink: InkMethods;
   readonly layout: LayoutMethods;
   readonly zip: ZipCodec;
+  readonly text: TextMethods;
 }
 
 interface ServiceOptions {
@@ -29,6 +31,7 @@ export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
   ink: { timeoutMs: 30_000, isParallel: true },
   layout: { timeoutMs: 30_000 },
   zip: { timeoutMs: 120_000 },
+  text: { timeoutMs: 60_000 },
 };
 
 export type ServiceName = keyof EngineServices;

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { getRectUnion } from '../../../domain/geometry';
-import { unwrapLines } from '../../../domain/text/textSearch';
+import { unwrapLines } from '../../../domain/text/unwrapLines';
 import { IconButton, showError, showToast } from '../../../ui';
 import { SelectionMenu } from '../../editor/SelectionMenu';
 import { useShortcut } from '../../editor/useShortcut';
