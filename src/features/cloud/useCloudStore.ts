@@ -46,6 +46,7 @@ export function useCloudStore(): CloudStore {
       onSaveError: (error) => showError(error, 'Couldn’t save the list of transfers'),
     },
   );
+  services.wakeLock.holdWhile(() => store.isOnline && store.queue.transfers.some(isTransferActive));
   storesByServices.set(services, store);
   return store;
 }
