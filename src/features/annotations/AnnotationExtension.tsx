@@ -71,12 +71,15 @@ export class AnnotationExtension implements CanvasExtension {
 
   renderPageLayer(layer: PageLayerName, page: RenderedPage): ReactNode {
     const { pageId, pageIndex, content, scale } = page;
-    if (layer === 'markup') return <AnnotationLayer content={content} layer={layer} />;
+    if (layer === 'markup')
+      return (
+        <AnnotationLayer content={content} getDarkRegions={page.getDarkRegions} layer={layer} />
+      );
     if (layer === 'objects') {
       return (
         <>
           <CommentBadgeLayer comments={this.comments} pageIndex={pageIndex} />
-          <AnnotationLayer content={content} layer={layer} />
+          <AnnotationLayer content={content} getDarkRegions={page.getDarkRegions} layer={layer} />
         </>
       );
     }

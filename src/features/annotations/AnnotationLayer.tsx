@@ -2,15 +2,14 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { compareShallow, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactNode } from 'react';
+import type { RenderedPage } from '../../canvas/CanvasExtension';
 import { Drawing } from '../../canvas/drawing/Drawing';
-import type { PageContent } from '../../documents/PageContent';
 import type { Annotation } from '../../domain/pageItems';
 import { drawAnnotationObject, drawNoteBadge, drawTextMarkup } from './annotationDrawing';
 import { isAnnotation, isTextMarkupType } from './annotationTypes';
 import type { CommentCache } from './CommentCache';
 
-interface AnnotationLayerProps {
-  readonly content: PageContent;
+interface AnnotationLayerProps extends Pick<RenderedPage, 'content' | 'getDarkRegions'> {
   readonly layer: 'markup' | 'objects';
 }
 
@@ -22,6 +21,7 @@ function isInLayer({ type, noteText }: Annotation, layer: AnnotationLayerProps['
 /** One picture per page and layer, which a new stroke on the page does not record again. */
 export const AnnotationLayer = observer(function AnnotationLayer({
   content,
+  getDarkRegions,
   layer,
 }: AnnotationLayerProps): ReactNode {
   const annotations = useMemo(
@@ -36,7 +36,7 @@ export const AnnotationLayer = observer(function AnnotationLayer({
   function drawAnnotations(canvas: SkCanvas): void {
     for (const annotation of annotations) {
       if (layer === 'objects') drawAnnotationObject(canvas, annotation);
-      else if ('quotedText' in annotation) drawTextMarkup(canvas, annotation);
+      else if ('quotedText' in annotation) drawTextMarkup(canvas, annotation, getDarkRegions);
     }
   }
 

@@ -60,12 +60,12 @@ export class MarkupToolExtension implements CanvasExtension {
     };
   }
 
-  renderPageLayer(layer: PageLayerName, { pageId }: RenderedPage): ReactNode {
+  renderPageLayer(layer: PageLayerName, { pageId, getDarkRegions }: RenderedPage): ReactNode {
     if (layer !== 'markup' || this.draft.current?.pageId !== pageId) return null;
     const type = this.annotations.editor.tools.activeTool;
     if (!isTextMarkupType(type)) return null;
     const markup = { type, color: this.annotations.getLastColor(type), rects: this.draft.rects };
-    return <Drawing draw={(canvas) => drawTextMarkup(canvas, markup)} />;
+    return <Drawing draw={(canvas) => drawTextMarkup(canvas, markup, getDarkRegions)} />;
   }
 
   renderOverlay(): ReactNode {
