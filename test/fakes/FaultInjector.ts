@@ -1,5 +1,6 @@
 import type { FileSystem } from '../../src/platform/FileSystem';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
+import type { StorageServices } from '../../src/storage/Storage';
 import type { MemoryFileSystem } from './MemoryFileSystem';
 
 /**
@@ -11,7 +12,7 @@ export type FaultMode = 'fail' | 'kill' | 'powerCut';
 /** A trigger ends at "; END;", and any other statement at its first semicolon outside a string. */
 const STATEMENT_PATTERN = /CREATE TRIGGER[^]*?;\s*END\s*;|[^\s;](?:'[^']*'|[^';])*/g;
 
-function splitScript(script: string): string[] {
+export function splitScript(script: string): string[] {
   return script.replace(/--.*/g, '').match(STATEMENT_PATTERN) ?? [];
 }
 
@@ -34,6 +35,13 @@ export class FaultInjector {
       if (bytes && sizeBytes !== null) files.set(path, bytes.subarray(0, sizeBytes));
       else files.delete(path);
     }
+  }
+
+  wrapServices({ sqlDriver, fileSystem }: StorageServices): StorageServices {
+    return {
+      sqlDriver: this.wrapSqlDriver(sqlDriver),
+      fileSystem: this.wrapFileSystem(fileSystem),
+    };
   }
 
   wrapSqlDriver(sqlDriver: SqlDriver): SqlDriver {

@@ -2,6 +2,8 @@ import { join } from 'node:path';
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import type { SqlConnection, SqlDriver, SqlValue } from '../../src/platform/SqlDriver';
 
+const OPTIONS = { enableForeignKeyConstraints: false, defensive: false };
+
 /** `SqlDriver` on node:sqlite, with the defaults of expo-sqlite. */
 export class NodeSqlDriver implements SqlDriver {
   /** The most recent connection to each database, by name, in order of opening. */
@@ -10,11 +12,20 @@ export class NodeSqlDriver implements SqlDriver {
   /** Without a `directory`, databases are in memory and outlive their connections. */
   constructor(private readonly directory?: string) {}
 
+  /** Adds an in-memory copy of a database file. */
+  loadDatabase(databaseName: string, bytes: Uint8Array): void {
+    const database = new DatabaseSync(':memory:', OPTIONS);
+    // These header bytes select the rollback journal, because memory cannot hold a WAL database.
+    database.deserialize(Uint8Array.from(bytes).fill(1, 18, 20));
+    this.databases.set(databaseName, database);
+  }
+
   async openConnection(databaseName: string): Promise<SqlConnection> {
-    const options = { enableForeignKeyConstraints: false };
     const database = this.directory
-      ? new DatabaseSync(join(this.directory, databaseName), options)
-      : (this.databases.get(databaseName) ?? new DatabaseSync(':memory:', options));
+      ? new DatabaseSync(join(this.directory, databaseName), OPTIONS)
+      : (this.databases.get(databaseName) ?? new DatabaseSync(':memory:', OPTIONS));
+    // Changing `temp_store` drops the temporary tables of an earlier in-memory connection.
+    if (!this.directory) database.exec('PRAGMA temp_store = DEFAULT');
     this.databases.delete(databaseName);
     this.databases.set(databaseName, database);
     const statements = new Map<string, StatementSync>();

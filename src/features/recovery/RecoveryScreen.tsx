@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { Image } from 'react-native';
 import type { PdfEngine } from '../../pdf/PdfEngine';
-import { recoverLibrary } from '../../storage/recovery/recoverLibrary';
-import type { StorageServices } from '../../storage/Storage';
+import type { PlatformServices } from '../../platform/PlatformServices';
+import { recoverLibrary, type RecoverySummary } from '../../storage/recovery/recoverLibrary';
 import { getStorageErrorCode, type StorageErrorCode } from '../../storage/StorageError';
 import {
   Button,
@@ -19,7 +19,7 @@ import { inspectPdf } from '../import/importPdf';
 interface RecoveryScreenProps {
   /** The rejection of `openStorage`. */
   readonly error: unknown;
-  readonly services: StorageServices;
+  readonly services: Pick<PlatformServices, 'sqlDriver' | 'fileSystem' | 'audioPlatform'>;
   /** Its host must be mounted. */
   readonly pdfEngine: Pick<PdfEngine, 'openDocument'>;
   readonly onRetry: () => void;
@@ -36,7 +36,7 @@ const EXPLANATIONS: Partial<Record<StorageErrorCode, Explanation>> = {
     icon: 'restore',
     title: 'Your library needs repair',
     message:
-      'The file that holds your notes is damaged. The app can rebuild the library from its last automatic copy. Nothing will be deleted, and the damaged file is kept as it is.',
+      'The file that holds your notes is damaged. The app can rebuild the library from what is still readable and from its last automatic copy. Nothing will be deleted, and the damaged file is kept as it is.',
   },
   DATABASE_TOO_NEW: {
     icon: 'download',
@@ -62,17 +62,26 @@ function explainError(error: unknown): Explanation {
   );
 }
 
-function describeRecovery(snapshotTime: number | null, incompleteNames: readonly string[]): string {
-  if (snapshotTime === null) {
-    return 'There was no automatic copy of your notes. Any PDFs, recordings and images are in the Recovered folder. If you have a backup, restore it in Settings.';
+function describeSource({ isSalvaged, snapshotTime }: RecoverySummary): string {
+  if (isSalvaged) {
+    return 'Everything that could still be read is back, your latest changes included. Any file that lost its place is in the Recovered folder.';
   }
-  const summary = `Your notes are as they were on ${formatDateTime(snapshotTime)}. Any PDFs, recordings and images added since are in the Recovered folder.`;
-  if (incompleteNames.length === 0) return summary;
-  return `${summary}\n\nNot fully recovered: ${formatShortList(incompleteNames)}.`;
+  if (snapshotTime === null) {
+    return 'The damaged file couldn’t be read, and there was no automatic copy of your notes. Any PDFs, recordings and images are in the Recovered folder. If you have a backup, restore it in Settings.';
+  }
+  return `The damaged file couldn’t be read, so your notes are as they were on ${formatDateTime(snapshotTime)}. Any PDFs, recordings and images added since are in the Recovered folder.`;
+}
+
+function describeRecovery(summary: RecoverySummary): string {
+  if (summary.incompleteNames.length === 0) return describeSource(summary);
+  return `${describeSource(summary)}\n\nSomething may be missing from ${formatShortList(summary.incompleteNames)}.`;
 }
 
 async function runRecovery({ services, pdfEngine }: RecoveryScreenProps): Promise<void> {
-  const { snapshotTime, incompleteNames } = await recoverLibrary(services, {
+  // Recovery sees only the library's files, and an unfinished recording is not among them yet.
+  const { recorder } = services.audioPlatform;
+  for (const path of await recorder.listStagedPaths()) await recorder.collectRecording(path);
+  const summary = await recoverLibrary(services, {
     inspectPdf: (path) => inspectPdf(pdfEngine, path),
     async measureImage(path) {
       const url = await services.fileSystem.getFileUrl(path);
@@ -82,11 +91,7 @@ async function runRecovery({ services, pdfEngine }: RecoveryScreenProps): Promis
       );
     },
   });
-  await showNotice(
-    'Library recovered',
-    describeRecovery(snapshotTime, incompleteNames),
-    'Open library',
-  );
+  await showNotice('Library recovered', describeRecovery(summary), 'Open library');
 }
 
 /** Replaces the app while the library cannot be opened. */

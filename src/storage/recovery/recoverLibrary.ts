@@ -1,27 +1,43 @@
 import { createId } from '../../domain/id';
 import type { FileSystem } from '../../platform/FileSystem';
-import type { ArchivedDocument, Manifest } from '../archive/archiveFormat';
-import { ArchiveImporter } from '../archive/ArchiveImporter';
-import { readPages } from '../archive/readPages';
-import type { Database } from '../database/Database';
-import { openDatabase } from '../database/openDatabase';
-import type { Session } from '../database/Session';
-import { sql } from '../database/sql';
-import { streamFile } from '../fileContent';
-import { FILES_DIRECTORY, OUTGOING_DIRECTORY, SELECT_FILES } from '../rows/fileRows';
-import type { StorageServices } from '../Storage';
 import type { StoredFile } from '../api/files';
-import { getStorageErrorCode, StorageError } from '../StorageError';
+import type { Manifest } from '../archive/archiveFormat';
+import { ArchiveImporter } from '../archive/ArchiveImporter';
+import { getTemporaryFilePragmas, type Database } from '../database/Database';
+import { openDatabase } from '../database/openDatabase';
+import { Session } from '../database/Session';
+import { sql } from '../database/sql';
+import { FILES_DIRECTORY, OUTGOING_DIRECTORY, SELECT_FILES } from '../rows/fileRows';
+import { insertMissingRecord, SELECT_SETTING_ENTRIES } from '../rows/recordRows';
+import type { StorageServices } from '../Storage';
+import { getStorageErrorCode, StorageError, type StorageErrorCode } from '../StorageError';
 import { adoptFiles, type FileInspector } from './adoptFiles';
 import { getDatabaseName, readGeneration, saveGeneration } from './currentDatabase';
-import { getSnapshotPagesPath, readSnapshot } from './snapshots';
+import { openSalvageSource, openSnapshotSource, type RecoverySource } from './recoverySources';
+import { copyLibraryTables, readTableDefinitions } from './salvage/copyLibraryTables';
+import { readSnapshot } from './snapshots';
 
-interface RecoverySummary {
+export interface RecoverySummary {
+  /** False when nothing could be read from the damaged database. */
+  readonly isSalvaged: boolean;
   /** Null when there was no snapshot. */
   readonly snapshotTime: number | null;
-  /** The snapshot's documents that could not be restored whole. */
+  /** The documents that could not be recovered whole. */
   readonly incompleteNames: readonly string[];
 }
+
+interface RecoveryContext extends StorageServices {
+  /** The empty database of the next generation. */
+  readonly database: Database;
+  readonly snapshot: Manifest | undefined;
+  readonly inspector: FileInspector;
+}
+
+/** These end the recovery, because a later attempt can salvage what the snapshot lacks. */
+const TRANSIENT_ERROR_CODES: readonly (StorageErrorCode | null)[] = [
+  'DISK_FULL',
+  'DATABASE_LOCKED',
+];
 
 /** Returns null if the database has content, such as that of an interrupted recovery. */
 async function openEmptyDatabase(
@@ -41,92 +57,124 @@ async function openEmptyDatabase(
   }
 }
 
-/** Records every file on disk as temporary, and returns the rows by path. */
+/** Records every file on disk as temporary, and returns the rows by ID. */
 async function recordFiles(
   session: Session,
   fileSystem: FileSystem,
-  snapshotFiles: readonly StoredFile[],
+  knownFiles: readonly StoredFile[],
 ): Promise<Map<string, StoredFile>> {
   // Later snapshots reuse the unchanged pages files, which refer to images by these IDs.
-  const idsByPath = new Map(snapshotFiles.map(({ id, path }) => [path, id]));
-  const filesByPath = new Map<string, StoredFile>();
+  const idsByPath = new Map(knownFiles.map(({ id, path }) => [path, id]));
+  const filesById = new Map<string, StoredFile>();
   for (const directory of [FILES_DIRECTORY, OUTGOING_DIRECTORY]) {
     for (const path of await fileSystem.listFiles(directory)) {
-      const id = idsByPath.get(path) ?? createId();
+      // A path contains the ID that its file was created with.
+      const knownId = idsByPath.get(path) ?? path.split(/[/.]/)[1];
+      const id = filesById.has(knownId) ? createId() : knownId;
       const sizeBytes = await fileSystem.getFileSize(path);
       await session.runStatement(
         sql`INSERT INTO files (id, path, size_bytes) VALUES (${id}, ${path}, ${sizeBytes})`,
       );
-      filesByPath.set(path, { id, path });
+      filesById.set(id, { id, path });
     }
   }
-  return filesByPath;
+  return filesById;
 }
 
-async function hasReadablePages(
-  fileSystem: FileSystem,
-  document: ArchivedDocument,
-): Promise<boolean> {
-  const path = getSnapshotPagesPath(document);
-  if (!document.hasPagesFile || (await fileSystem.getFileSize(path)) === null) return false;
-  try {
-    await readPages(document, streamFile(fileSystem, path), () => {});
-    return true;
-  } catch (error) {
-    if (getStorageErrorCode(error) === 'BACKUP_INVALID') return false;
-    throw error;
-  }
-}
-
-/** Returns the names of the documents that could not be restored whole. */
-async function importSnapshot(
+/** Returns the names of the documents that could not be recovered whole. */
+async function importLibrary(
   session: Session,
-  fileSystem: FileSystem,
-  manifest: Manifest,
-  filesByPath: ReadonlyMap<string, StoredFile>,
+  { fileSystem, snapshot, inspector }: RecoveryContext,
+  source: RecoverySource | undefined,
 ): Promise<string[]> {
-  const files = new Map<string, StoredFile>();
-  for (const { id, path } of manifest.files) {
-    const file = filesByPath.get(path);
-    if (file) files.set(id, file);
+  const knownFiles = [snapshot, source?.manifest].flatMap((manifest) => manifest?.files ?? []);
+  const files = await recordFiles(session, fileSystem, knownFiles);
+  let incompleteNames: string[] = [];
+  if (source) {
+    const plan = { ...source.manifest, replacementIds: new Map<string, string>() };
+    const importer = new ArchiveImporter(session, plan, files, source.openPagesFile);
+    const summary = await importer.importArchive(source.manifest);
+    incompleteNames = [...new Set([...source.incompleteNames, ...summary.incompleteNames])];
   }
-  const documents: ArchivedDocument[] = [];
-  const incompleteNames: string[] = [];
-  for (const document of manifest.documents) {
-    const hasPagesFile = await hasReadablePages(fileSystem, document);
-    if (hasPagesFile !== document.hasPagesFile) incompleteNames.push(document.name);
-    if (hasPagesFile || document.kind === 'pdf') documents.push({ ...document, hasPagesFile });
-  }
-  const plan = { folders: manifest.folders, documents, replacementIds: new Map<string, string>() };
-  const summary = await new ArchiveImporter(session, plan, files, (document) =>
-    streamFile(fileSystem, getSnapshotPagesPath(document)),
-  ).importArchive(manifest);
-  return [...new Set([...incompleteNames, ...summary.incompleteNames])];
+  const unknownFiles = await session.selectRows<StoredFile>(
+    sql`${SELECT_FILES} WHERE state = 'temporary' AND path GLOB ${`${FILES_DIRECTORY}/*`} ORDER BY rowid`,
+  );
+  await adoptFiles(session, unknownFiles, inspector);
+  return incompleteNames;
 }
 
-/** Builds a new database from the last snapshot and the files on disk, for `openStorage` to open. */
+async function salvageDatabase(context: RecoveryContext, databaseName: string): Promise<string[]> {
+  const { sqlDriver, fileSystem, database, snapshot, inspector } = context;
+  const connection = await sqlDriver.openConnection(databaseName);
+  try {
+    const session = new Session(connection);
+    // `writable_schema` lets SQLite read a file that is shorter than its header says.
+    await session.executeScript(`PRAGMA writable_schema = ON; PRAGMA locking_mode = EXCLUSIVE;
+      ${sqlDriver.temporaryDirectory ? getTemporaryFilePragmas(sqlDriver) : 'PRAGMA temp_store = MEMORY'}`);
+    const damage = await copyLibraryTables(session, await database.runTask(readTableDefinitions));
+    const source = await openSalvageSource(fileSystem, {
+      session,
+      damage,
+      snapshot,
+      isFileEncrypted: (fileId) =>
+        inspector.inspectPdf(`${FILES_DIRECTORY}/${fileId}.pdf`).then(
+          ({ encrypted }) => encrypted,
+          () => false,
+        ),
+    });
+    // An archive leaves out the settings that belong to this device.
+    const settings = await session.selectRows<[string, unknown]>(SELECT_SETTING_ENTRIES);
+    return await database.runTransaction(async (targetSession) => {
+      for (const [key, value] of settings) {
+        await targetSession.runStatement(insertMissingRecord(sql`settings`, key, value));
+      }
+      return importLibrary(targetSession, context, source);
+    });
+  } finally {
+    await Promise.allSettled([connection.close()]);
+  }
+}
+
+async function fillDatabase(
+  context: RecoveryContext,
+  damagedDatabaseName: string,
+): Promise<Omit<RecoverySummary, 'snapshotTime'>> {
+  try {
+    return {
+      isSalvaged: true,
+      incompleteNames: await salvageDatabase(context, damagedDatabaseName),
+    };
+  } catch (error) {
+    // Any other error says that the file is missing, or too damaged to read.
+    if (TRANSIENT_ERROR_CODES.includes(getStorageErrorCode(error))) throw error;
+  }
+  const { fileSystem, database, snapshot } = context;
+  const source = snapshot && (await openSnapshotSource(fileSystem, snapshot));
+  const incompleteNames = await database.runTransaction((session) =>
+    importLibrary(session, context, source),
+  );
+  return { isSalvaged: false, incompleteNames };
+}
+
+/**
+ * Builds a new database, for `openStorage` to open, from the readable rows of the current one, the
+ * last snapshot and the files on disk.
+ */
 export async function recoverLibrary(
-  { sqlDriver, fileSystem }: StorageServices,
+  services: StorageServices,
   inspector: FileInspector,
 ): Promise<RecoverySummary> {
-  const snapshot = await readSnapshot(fileSystem);
-  let generation = await readGeneration(fileSystem);
+  const { fileSystem } = services;
+  const snapshot = (await readSnapshot(fileSystem))?.manifest;
+  const damagedGeneration = await readGeneration(fileSystem);
+  let generation = damagedGeneration;
   let database: Database | null = null;
-  while (!database)
-    database = await openEmptyDatabase({ sqlDriver, fileSystem }, getDatabaseName(++generation));
+  while (!database) database = await openEmptyDatabase(services, getDatabaseName(++generation));
   try {
-    const incompleteNames = await database.runTransaction(async (session) => {
-      const filesByPath = await recordFiles(session, fileSystem, snapshot?.manifest.files ?? []);
-      const names =
-        snapshot && (await importSnapshot(session, fileSystem, snapshot.manifest, filesByPath));
-      const unknownFiles = await session.selectRows<StoredFile>(
-        sql`${SELECT_FILES} WHERE state = 'temporary' AND path GLOB ${`${FILES_DIRECTORY}/*`} ORDER BY rowid`,
-      );
-      await adoptFiles(session, unknownFiles, inspector);
-      return names ?? [];
-    });
+    const context = { ...services, database, snapshot, inspector };
+    const summary = await fillDatabase(context, getDatabaseName(damagedGeneration));
     await saveGeneration(fileSystem, generation);
-    return { snapshotTime: snapshot?.manifest.createdAt ?? null, incompleteNames };
+    return { ...summary, snapshotTime: snapshot?.createdAt ?? null };
   } finally {
     await database.close();
   }

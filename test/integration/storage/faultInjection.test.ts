@@ -1,4 +1,3 @@
-import { DatabaseSync } from 'node:sqlite';
 import { isDeepStrictEqual } from 'node:util';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 import { openStorage } from '../../../src/storage/openStorage';
@@ -117,9 +116,7 @@ function cloneTemplateFiles(): Device {
 function cloneTemplate(): Device {
   const device = cloneTemplateFiles();
   for (const [name, source] of template.sqlDriver.databases) {
-    const database = new DatabaseSync(':memory:', { enableForeignKeyConstraints: false });
-    database.deserialize(source.serialize());
-    device.sqlDriver.databases.set(name, database);
+    device.sqlDriver.loadDatabase(name, source.serialize());
   }
   return device;
 }
@@ -151,6 +148,15 @@ function createScenario(operation: (typeof OPERATIONS)[string]): Scenario {
   };
 }
 
+const RECOVERY_SCENARIO: Scenario = {
+  createDevice: cloneTemplateFiles,
+  runOperation(services, armFault) {
+    armFault();
+    return recoverLibrary(services, sampleFileInspector);
+  },
+  readState: recoverAndDescribe,
+};
+
 const SCENARIOS: Record<string, Scenario> = {
   ...Object.fromEntries(
     Object.entries(OPERATIONS).map(([name, operation]) => [name, createScenario(operation)]),
@@ -168,23 +174,14 @@ const SCENARIOS: Record<string, Scenario> = {
     readState: ({ fileSystem }) =>
       recoverAndDescribe({ sqlDriver: new NodeSqlDriver(), fileSystem }),
   },
-  recovery: {
-    createDevice: cloneTemplateFiles,
-    runOperation(services, armFault) {
-      armFault();
-      return recoverLibrary(services, sampleFileInspector);
-    },
-    readState: recoverAndDescribe,
-  },
+  recovery: RECOVERY_SCENARIO,
+  salvage: { ...RECOVERY_SCENARIO, createDevice: cloneTemplate },
 };
 
 async function runWithFault(scenario: Scenario, mode: FaultMode, writeIndex: number) {
   const device = scenario.createDevice();
   const injector = new FaultInjector();
-  const services = {
-    sqlDriver: injector.wrapSqlDriver(device.sqlDriver),
-    fileSystem: injector.wrapFileSystem(device.fileSystem),
-  };
+  const services = injector.wrapServices(device);
   const [{ status }] = await Promise.allSettled([
     scenario.runOperation(services, () => injector.armFault(mode, writeIndex)),
   ]);
@@ -211,7 +208,8 @@ describe('a fault at any write', () => {
         status,
       } = await runWithFault(scenario, 'fail', Infinity);
       expect(status).toBe('fulfilled');
-      if (name !== 'first start' && name !== 'recovery') expect(newState).not.toEqual(oldState);
+      if (!['first start', 'recovery', 'salvage'].includes(name))
+        expect(newState).not.toEqual(oldState);
       // The last index is a fault just after the operation has finished.
       for (let writeIndex = 0; writeIndex <= writeCount; writeIndex++) {
         for (const mode of ['fail', 'kill', 'powerCut'] as const) {
