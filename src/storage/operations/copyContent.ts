@@ -5,6 +5,7 @@ import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
 import { ASSIGN_TOTALS, insertDocuments, type NewDocument } from '../rows/documentRows';
 import { createPageIds, PAGE_FIELDS, upsertPageRows, type PageRow } from '../rows/pageRows';
+import { PAGE_TEXT_COLUMNS } from '../rows/pageTextRows';
 import { IS_PAGE_STROKE, SEQUENCE_BIT_COUNT } from '../rows/strokeRows';
 
 export type IdPair = readonly [sourceId: string, targetId: string];
@@ -50,9 +51,13 @@ export async function copyPageContent(
       iif(is_encrypted, json_replace(data, '$.quotedText', NULL), data)
     FROM ${joinRows(sql`items`)} ORDER BY items.rowid`);
   // A document in the trash is not searched, and is indexed again if it is restored.
-  for (const table of [sql`page_texts`, sql`folded_page_texts`]) {
+  for (const [table, columns] of [
+    [sql`page_texts`, PAGE_TEXT_COLUMNS],
+    [sql`folded_page_texts`, sql`text`],
+  ]) {
     await session.runStatement(sql`
-      INSERT INTO ${table} (page_key, text) SELECT target.page_key, text FROM ${joinRows(table)}
+      INSERT INTO ${table} (page_key, ${columns})
+      SELECT target.page_key, ${columns} FROM ${joinRows(table)}
       WHERE NOT is_encrypted AND trash_root_id IS NULL`);
   }
 }
