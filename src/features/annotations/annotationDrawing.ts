@@ -8,9 +8,9 @@ import {
   type SkCanvas,
   type SkPaint,
 } from '@shopify/react-native-skia';
-import { drawStrokes, getTintColor } from '../../canvas/drawing/inkDrawing';
+import { drawDarkRegionPass, drawStrokes, getTintColor } from '../../canvas/drawing/inkDrawing';
 import { toSkiaMatrix } from '../../canvas/drawing/picture';
-import { getRectCorners, type Point } from '../../domain/geometry';
+import { getRectCorners, type Point, type Rect } from '../../domain/geometry';
 import { MARKER_OPACITY } from '../../domain/ink/inkPath';
 import { getMarkupLine } from '../../domain/markupGeometry';
 import { transformRect } from '../../domain/matrix';
@@ -48,12 +48,20 @@ function createPaint(color: string, lineWidthPt?: number): SkPaint {
 export function drawTextMarkup(
   canvas: SkCanvas,
   { type, color, rects }: Pick<TextMarkupAnnotation, 'type' | 'color' | 'rects'>,
+  getDarkRegions: () => readonly Rect[],
 ): void {
   if (type === 'highlight') {
     const paint = Skia.Paint();
     paint.setColor(getTintColor(color, MARKER_OPACITY));
     paint.setBlendMode(BlendMode.Modulate);
-    drawPolylines(canvas, rects.map(getRectCorners), paint);
+    const outlines = rects.map(getRectCorners);
+    drawPolylines(canvas, outlines, paint);
+    drawDarkRegionPass(
+      canvas,
+      getDarkRegions(),
+      { color, blendMode: BlendMode.Screen },
+      (passPaint) => drawPolylines(canvas, outlines, passPaint.copy()),
+    );
     return;
   }
   for (const rect of rects) {
