@@ -1,5 +1,9 @@
 /** `Uint8Array.toBase64` and `fromBase64` need iOS 18.2, and the app supports 16.4. */
 
+/** Hermes has both, but React Native's types omit them. */
+declare function btoa(latin1: string): string;
+declare function atob(base64: string): string;
+
 /** Below every JavaScript engine's limit on the argument count. */
 const SLICE_SIZE_BYTES = 0x4000;
 
