@@ -1,7 +1,8 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 import type { InkStyle } from '../domain/ink/inkPath';
 import type { ToolInput } from '../domain/input/pointerEvent';
-import type { EraserOptions } from '../domain/tools/eraser';
+import { TOOL_SETTINGS, type SettingValue } from '../domain/settings';
+import type { SettingsRepository } from '../storage/api/records';
 
 /** With `none`, every pointer navigates, and extensions receive taps and long presses. */
 const TOOL_INPUTS = {
@@ -22,45 +23,29 @@ const TOOL_INPUTS = {
 
 export type ToolName = keyof typeof TOOL_INPUTS;
 
-export type StylusMode = 'automatic' | 'stylusOnly' | 'fingerAndStylus';
-
-/** Each field is stored as the setting of that name. */
-export interface ToolSettings {
-  readonly pen: InkStyle;
-  readonly marker: InkStyle;
-  readonly eraser: Omit<EraserOptions, 'radiusPt'> & { readonly radiusDp: number };
-  readonly stylusMode: StylusMode;
-  readonly hasDetectedStylus: boolean;
-  readonly isShapeSnapEnabled: boolean;
-}
-
-const DEFAULT_SETTINGS: ToolSettings = {
-  pen: { tool: 'pen', color: '#000000', widthPt: 1.5 },
-  marker: { tool: 'marker', color: '#ffd60a', widthPt: 14 },
-  eraser: { mode: 'stroke', isMarkerOnly: false, radiusDp: 8 },
-  stylusMode: 'automatic',
-  hasDetectedStylus: false,
-  isShapeSnapEnabled: true,
+type ToolSettings = {
+  readonly [Key in keyof typeof TOOL_SETTINGS]: SettingValue<(typeof TOOL_SETTINGS)[Key]>;
 };
 
-export interface ToolSettingsStore {
-  getSetting<Value>(key: string, defaultValue: Value): Value;
-  saveSetting(key: string, value: unknown): void;
-}
-
+/** The active tool of one editor. All editors share the tools' settings. */
 export class ToolStore {
-  settings: ToolSettings;
-
   constructor(
     public activeTool: ToolName,
-    private readonly store: ToolSettingsStore,
+    private readonly repository: SettingsRepository,
+    private readonly reportError?: (error: unknown) => void,
   ) {
-    const entries = Object.entries(DEFAULT_SETTINGS).map(([key, value]) => [
+    makeAutoObservable<this, 'repository' | 'reportError'>(this, {
+      repository: false,
+      reportError: false,
+    });
+  }
+
+  get settings(): ToolSettings {
+    const entries = Object.entries(TOOL_SETTINGS).map(([key, setting]) => [
       key,
-      store.getSetting<unknown>(key, value),
+      this.repository.getSetting<unknown>(setting),
     ]);
-    this.settings = Object.fromEntries(entries) as ToolSettings;
-    makeAutoObservable<this, 'store'>(this, { settings: observableRef, store: false });
+    return Object.fromEntries(entries) as ToolSettings;
   }
 
   get toolInput(): ToolInput {
@@ -82,7 +67,6 @@ export class ToolStore {
 
   updateSetting<Key extends keyof ToolSettings>(key: Key, value: ToolSettings[Key]): void {
     if (this.settings[key] === value) return;
-    this.settings = { ...this.settings, [key]: value };
-    this.store.saveSetting(key, value);
+    this.repository.saveSetting<unknown>(TOOL_SETTINGS[key], value).catch(this.reportError);
   }
 }
