@@ -1,1 +1,1 @@
-export { LibraryScreen as default } from '../../features/library/LibraryScreen';
+export { FolderScreen as default } from '../../features/library/FolderScreen';

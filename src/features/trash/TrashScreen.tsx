@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Storage } from '../../storage/Storage';
@@ -21,6 +20,7 @@ import {
   Text,
   TopBar,
   useColumnStyle,
+  VirtualList,
 } from '../../ui';
 import { formatEntryNames } from '../library/libraryEntry';
 import { useLibraryQuery } from '../library/useLibraryQuery';
@@ -107,7 +107,7 @@ function TrashList({ entries, onPurge }: TrashListProps): ReactNode {
     />
   );
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       keyExtractor={(entry) => entry.id}
       renderItem={renderEntry}

@@ -1,0 +1,23 @@
+import { useNavigation, useRoute } from 'expo-router';
+import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
+import { LibraryScreen } from './LibraryScreen';
+
+/** These keep their scroll position. The screens of more distant ancestors are mounted again on return. */
+const MAX_MOUNTED_FOLDER_COUNT = 4;
+
+export function FolderScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { key, name } = useRoute();
+  const subscribe = useCallback(
+    (listener: () => void) => navigation.addListener('state', listener),
+    [navigation],
+  );
+  const isDistant = useSyncExternalStore(subscribe, () =>
+    navigation
+      .getState()
+      ?.routes.filter((route) => route.name === name)
+      .slice(0, -MAX_MOUNTED_FOLDER_COUNT)
+      .some((route) => route.key === key),
+  );
+  return isDistant ? null : <LibraryScreen />;
+}
