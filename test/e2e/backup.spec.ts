@@ -3,7 +3,13 @@ import { createPdf } from '../fixtures/pdf';
 import { captureDownload, expect, expectAccessible, getButton, test } from '../support/app';
 import { dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import { pressAction } from '../support/editor';
-import { createNotebook, getLibraryItem, importPdf, openLibraryItem } from '../support/library';
+import {
+  createNotebook,
+  getLibraryItem,
+  importPdf,
+  openLibraryItem,
+  submitDialogText,
+} from '../support/library';
 
 /** expo-sqlite's files in the origin private file system start with a header of this size. */
 const POOL_HEADER_SIZE_BYTES = 4096;
@@ -19,6 +25,17 @@ async function createNotebookWithStroke(page: Page) {
 async function closeApp(page: Page) {
   await page.route('**/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/closed');
+}
+
+async function eraseLibrary(page: Page) {
+  await closeApp(page);
+  // The files stay locked until the app's worker has ended.
+  await expect(() =>
+    page.evaluate(async () => {
+      const root = await navigator.storage.getDirectory();
+      for await (const name of root.keys()) await root.removeEntry(name, { recursive: true });
+    }),
+  ).toPass();
 }
 
 async function restoreBackup(page: Page, bytes: Uint8Array) {
@@ -55,14 +72,7 @@ test('restores a backup into an empty app, after refusing a truncated copy', asy
   const backup = await captureDownload(page, () => getButton(page, 'Back up library').click());
   expect(backup.name).toMatch(/^Notes backup \d{4}-\d\d-\d\d\.zip$/);
 
-  await closeApp(page);
-  // The files stay locked until the app's worker has ended.
-  await expect(() =>
-    page.evaluate(async () => {
-      const root = await navigator.storage.getDirectory();
-      for await (const name of root.keys()) await root.removeEntry(name, { recursive: true });
-    }),
-  ).toPass();
+  await eraseLibrary(page);
   await openSettings(page);
   await restoreBackup(page, backup.bytes.subarray(0, -100));
   await expect(page.getByText('Couldn’t restore')).toBeVisible();
@@ -77,6 +87,43 @@ test('restores a backup into an empty app, after refusing a truncated copy', asy
   await getButton(page, 'Back').click();
   await openLibraryItem(page, 'Paper.pdf');
   await waitForPage(page, 0);
+});
+
+test('encrypts the notes of a protected PDF, and restores them only with the password', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await importPdf(page, 'Locked.pdf', await createPdf({ pages: 1, password: 'pdf' }));
+  await openLibraryItem(page, 'Locked.pdf');
+  await submitDialogText(page, 'pdf');
+  await waitForPage(page);
+  await pressAction(page, 'Pen');
+  await dragOnPage(page, '0.2,0.2 0.6,0.3');
+  await expectStrokeCount(page, 1);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await page.getByText('Dark', { exact: true }).click();
+  await getButton(page, 'Back up library').click();
+  await submitDialogText(page, 'sésame');
+  await expect(page.getByText('Repeat the password')).toBeVisible();
+  const backup = await captureDownload(page, () => submitDialogText(page, 'sésame'));
+
+  await eraseLibrary(page);
+  await openSettings(page);
+  await restoreBackup(page, backup.bytes);
+  await submitDialogText(page, 'wrong');
+  await expect(page.getByText('Incorrect password')).toBeVisible();
+  await getButton(page, 'Cancel').click();
+  await expect(page.getByText(/Restored 1 document.*added to Locked\.pdf/)).toBeVisible();
+  await getButton(page, 'OK').click();
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  await restoreBackup(page, backup.bytes);
+  await submitDialogText(page, 'sésame'.normalize('NFD'));
+  await expect(page.getByText('Put back what was missing from 1 document.')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openLibraryItem(page, 'Locked.pdf');
+  await submitDialogText(page, 'pdf');
+  await expectStrokeCount(page, 1);
 });
 
 test('recovers a damaged database from the snapshot, with a newer PDF in Recovered', async ({

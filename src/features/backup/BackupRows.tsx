@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { ListRow, showError } from '../../ui';
+import { SETTINGS } from '../../domain/settings';
+import { Checkbox, ListRow, showError } from '../../ui';
+import { useSetting } from '../editor/useSetting';
 import { useServices } from '../shell/ServicesContext';
 import { backUpLibrary, checkLibrary, restoreFromBackup } from './backupActions';
 
@@ -28,6 +30,7 @@ const ROWS = [
 export function BackupRows(): ReactNode {
   const services = useServices();
   const [isBusy, setIsBusy] = useState(false);
+  const [encryptsAll, saveEncryptsAll] = useSetting(SETTINGS.encryptsWholeBackup);
 
   function startAction({ runAction, errorTitle }: (typeof ROWS)[number]): void {
     if (isBusy) return;
@@ -37,7 +40,22 @@ export function BackupRows(): ReactNode {
       .finally(() => setIsBusy(false));
   }
 
-  return ROWS.map((row) => (
-    <ListRow key={row.title} icon={row.icon} title={row.title} onPress={() => startAction(row)} />
-  ));
+  return (
+    <>
+      {ROWS.map((row) => (
+        <ListRow
+          key={row.title}
+          icon={row.icon}
+          title={row.title}
+          onPress={() => startAction(row)}
+        />
+      ))}
+      <Checkbox
+        label="Encrypt the whole backup"
+        description="Notes on protected PDFs are always encrypted."
+        isChecked={encryptsAll}
+        onChange={saveEncryptsAll}
+      />
+    </>
+  );
 }

@@ -1,64 +1,123 @@
+import { SETTINGS } from '../../domain/settings';
 import type { TaskOptions } from '../../domain/task';
+import { createZipCodec } from '../../pdf/createZipCodec';
+import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { Storage } from '../../storage/Storage';
-import type { RestoreSummary } from '../../storage/api/backups';
-import { formatCount, runWithProgress, showToast } from '../../ui';
+import { AmbiguousBackupError, type RestoreSummary } from '../../storage/api/backups';
+import {
+  formatCount,
+  runWithProgress,
+  showChoiceDialog,
+  showToast,
+  UserFacingError,
+} from '../../ui';
 import type { ClipStore } from '../audio/clips/ClipStore';
 import { shareTemporaryFile } from '../share/shareTemporaryFile';
-import { formatShortList, showNotice } from './notices';
+import { describeRestore, formatShortList, showNotice } from './notices';
+import { promptForBackupPassword, promptForNewPassword } from './passwordPrompts';
 
 interface BackupServices extends Pick<
   PlatformServices,
   'documentOutput' | 'filePicker' | 'fileSystem' | 'lifecycle'
 > {
   readonly clipStore: Pick<ClipStore, 'finishClips'>;
-  readonly storage: Pick<Storage, 'backups' | 'checkIntegrity' | 'files'>;
+  readonly storage: Pick<Storage, 'backups' | 'checkIntegrity' | 'files' | 'settings'>;
+  readonly pdfEngine: Pick<PdfEngine, 'callService'>;
 }
 
-function getBackupFileName(date: Date): string {
-  const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
-  return `Notes backup ${parts.map((part) => String(part).padStart(2, '0')).join('-')}.zip`;
+const ZIP_MIME_TYPE = 'application/zip';
+
+function joinDigits(...values: number[]): string {
+  return values.map((value) => String(value).padStart(2, '0')).join('-');
+}
+
+function getBackupBaseName(date: Date): string {
+  return `Notes backup ${joinDigits(date.getFullYear(), date.getMonth() + 1, date.getDate())}`;
+}
+
+async function writeBackupFile(
+  { storage, clipStore, pdfEngine }: BackupServices,
+  path: string,
+): Promise<void> {
+  const encryptsAll = storage.settings.getSetting(SETTINGS.encryptsWholeBackup);
+  const { missingFileCount } = await runWithProgress('Backing up', async (options) => {
+    // Finishing replaces a clip's file, which the backup would then miss.
+    await clipStore.finishClips();
+    return storage.backups.writeBackup(path, {
+      ...options,
+      zipCodec: createZipCodec(pdfEngine),
+      encryptsAll,
+      requestPassword: (protectedNames) =>
+        promptForNewPassword(encryptsAll ? null : protectedNames),
+    });
+  });
+  if (missingFileCount === 0) return;
+  await showNotice(
+    'Some files are missing',
+    `${formatCount(missingFileCount, 'file')} could not be found on this device. The backup has everything else, so keep your older backups too.`,
+  );
+}
+
+async function saveBackupToDevice(services: BackupServices): Promise<void> {
+  const { storage, documentOutput } = services;
+  const now = new Date();
+  // The time keeps two backups of one day from conflicting in the chosen directory.
+  const name = `${getBackupBaseName(now)} ${joinDigits(now.getHours(), now.getMinutes(), now.getSeconds())}.zip`;
+  const file = await storage.files.createOutgoingFile(name);
+  try {
+    await writeBackupFile(services, file.path);
+    const isSaved = await runWithProgress('Saving', async () =>
+      documentOutput.saveFile?.({ path: file.path, mimeType: ZIP_MIME_TYPE }),
+    );
+    if (isSaved) showToast(`Saved “${name}”`);
+  } finally {
+    await storage.files.discardTemporaryFile(file);
+  }
+}
+
+function shareBackup(services: BackupServices): Promise<void> {
+  const name = `${getBackupBaseName(new Date())}.zip`;
+  return shareTemporaryFile(services, { name, mimeType: ZIP_MIME_TYPE }, (path) =>
+    writeBackupFile(services, path),
+  );
 }
 
 export async function backUpLibrary(services: BackupServices): Promise<void> {
-  const { storage, clipStore } = services;
-  const name = getBackupFileName(new Date());
-  await shareTemporaryFile(services, { name, mimeType: 'application/zip' }, async (path) => {
-    const { missingFileCount } = await runWithProgress('Backing up', async (options) => {
-      // Finishing replaces a clip's file, which the backup would then miss.
-      await clipStore.finishClips();
-      return storage.backups.writeBackup(path, options);
-    });
-    if (missingFileCount > 0) {
-      await showNotice(
-        'Some files are missing',
-        `${formatCount(missingFileCount, 'file')} could not be found on this device. The backup has everything else, so keep your older backups too.`,
-      );
-    }
+  if (!services.documentOutput.saveFile) return shareBackup(services);
+  const deliverBackup = await showChoiceDialog({
+    title: 'Where should the backup go?',
+    message: 'A copy that you keep somewhere else also survives losing this device.',
+    choices: [
+      { value: shareBackup, label: 'Send to another app' },
+      { value: saveBackupToDevice, label: 'Save to device' },
+    ],
   });
+  await deliverBackup?.(services);
 }
 
 async function restoreExternalFile(
-  { storage, fileSystem }: BackupServices,
+  { storage, fileSystem, pdfEngine }: BackupServices,
   externalFile: ExternalFile,
   options: TaskOptions,
 ): Promise<RestoreSummary> {
   const file = await storage.files.createOutgoingFile('Restore.zip');
   try {
     await fileSystem.importFile(externalFile.uri, file.path).finally(() => externalFile.release());
-    return await storage.backups.restoreBackup(file.path, options);
+    return await storage.backups.restoreBackup(file.path, {
+      ...options,
+      zipCodec: createZipCodec(pdfEngine),
+      requestPassword: promptForBackupPassword,
+    });
+  } catch (error) {
+    if (!(error instanceof AmbiguousBackupError)) throw error;
+    throw new UserFacingError(
+      'This file holds more than one backup. Zip and restore each one separately.',
+    );
   } finally {
     await storage.files.discardTemporaryFile(file);
   }
-}
-
-function describeRestore({ addedCount, unchangedCount }: RestoreSummary): string {
-  const added = `Restored ${formatCount(addedCount, 'document')}.`;
-  if (unchangedCount === 0) return added;
-  return addedCount === 0
-    ? 'Your library already has every document in this backup.'
-    : `${added} Your library already had the rest.`;
 }
 
 export async function restoreFromBackup(services: BackupServices): Promise<void> {
@@ -67,11 +126,9 @@ export async function restoreFromBackup(services: BackupServices): Promise<void>
   const summary = await runWithProgress('Restoring', (options) =>
     restoreExternalFile(services, externalFile, options),
   );
-  if (summary.incompleteNames.length === 0) return showToast(describeRestore(summary));
-  await showNotice(
-    'Some content is missing',
-    `Restored ${formatCount(summary.addedCount, 'document')}. This backup lacks part or all of: ${formatShortList(summary.incompleteNames)}. An older backup may have the rest.`,
-  );
+  const message = describeRestore(summary);
+  if (summary.incompleteNames.length + summary.lockedNames.length === 0) showToast(message);
+  else await showNotice('Some content is missing', message);
 }
 
 export async function checkLibrary({ storage }: BackupServices): Promise<void> {

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SETTINGS, TOOL_SETTINGS } from '../../domain/settings';
@@ -16,7 +15,7 @@ import {
   Screen,
   SectionHeading,
   SegmentedControl,
-  setThemePreference,
+  showError,
   spacing,
   Text,
   TopBar,
@@ -26,6 +25,10 @@ import {
 import { BackupRows } from '../backup/BackupRows';
 import { useSetting } from '../editor/useSetting';
 import { useLibraryQuery } from '../library/useLibraryQuery';
+import { useServices } from '../shell/ServicesContext';
+
+/** Where the publisher hosts the policy. The bundler inlines the expression. */
+const PRIVACY_POLICY_URL: string | undefined = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -49,7 +52,7 @@ const STYLUS_OPTIONS = [
 
 const PRIVACY_PARAGRAPHS = [
   'Your documents, notes and recordings are stored on this device. There is no account, no advertising and no analytics, and the developer collects nothing.',
-  'A file leaves the app only when you share, print, upload or back it up. The app contacts a cloud drive only after you connect it. PDF passwords are never stored.',
+  'A file leaves the app only when you share, print, upload or back it up. The app contacts a cloud drive only after you connect it. PDF and backup passwords are never stored.',
   'On iPhone and iPad, your iCloud or computer backup includes the library. You can turn that off for this app in the iCloud settings. On Android, the library is left out of Google’s cloud backup, but comes along in a direct transfer to a new device.',
 ];
 
@@ -76,7 +79,8 @@ function StorageUsage(): ReactNode {
   return <PropertyList properties={properties} />;
 }
 
-export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
+export function SettingsScreen(): ReactNode {
+  const { linkOpener } = useServices();
   const styles = useStyles();
   const columnStyle = useColumnStyle();
   const [theme, saveTheme] = useSetting(SETTINGS.theme);
@@ -91,10 +95,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
           label="Theme"
           options={THEME_OPTIONS}
           value={theme}
-          onChange={(preference) => {
-            setThemePreference(preference);
-            saveTheme(preference);
-          }}
+          onChange={saveTheme}
         />
         <SectionHeading title="Stylus" />
         <View role="radiogroup" aria-label="Stylus mode" style={styles.card}>
@@ -130,16 +131,27 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
           ))}
         </View>
         <SectionHeading title="About" />
-        <ListRow
-          icon="licence"
-          title="Third-party licences"
-          trailing={<Icon name="chevronRight" color="textMuted" />}
-          onPress={() => router.navigate('/licences')}
-        />
+        <View style={styles.card}>
+          {PRIVACY_POLICY_URL ? (
+            <ListRow
+              role="link"
+              icon="lock"
+              title="Privacy policy"
+              trailing={<Icon name="chevronRight" color="textMuted" />}
+              onPress={() => void linkOpener.openUrl(PRIVACY_POLICY_URL).catch(showError)}
+            />
+          ) : null}
+          <ListRow
+            icon="licence"
+            title="Third-party licences"
+            trailing={<Icon name="chevronRight" color="textMuted" />}
+            onPress={() => router.navigate('/licences')}
+          />
+        </View>
       </ScrollView>
     </Screen>
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderRadius: radii.control, backgroundColor: colors.surface },

@@ -1,11 +1,23 @@
+import { Directory, File } from 'expo-file-system';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { DocumentOutput } from '../DocumentOutput';
+import { Platform } from 'react-native';
+import type { DocumentOutput, OutgoingFile } from '../DocumentOutput';
 import { resolveFileUrl } from './expoFileSystem';
 
-function isPrintCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof Error && 'code' in error && error.code === code;
+}
+
+async function saveFile({ path }: OutgoingFile): Promise<boolean> {
+  try {
+    await new File(resolveFileUrl(path)).copy(await Directory.pickDirectoryAsync());
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, 'ERR_PICKER_CANCELLED')) return false;
+    throw error;
+  }
 }
 
 export const expoDocumentOutput: DocumentOutput = {
@@ -13,10 +25,11 @@ export const expoDocumentOutput: DocumentOutput = {
     try {
       await printAsync({ uri: resolveFileUrl(path) });
     } catch (error) {
-      if (!isPrintCancellation(error)) throw error;
+      if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
     }
   },
   shareFile: ({ path, mimeType }) => shareAsync(resolveFileUrl(path), { mimeType }),
+  saveFile: Platform.OS === 'android' ? saveFile : undefined,
   canSendEmail: () => isAvailableAsync(),
   async emailFile({ path }, subject) {
     await composeAsync({ subject, attachments: [resolveFileUrl(path)] });

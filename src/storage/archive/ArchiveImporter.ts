@@ -3,16 +3,14 @@ import { repairName } from '../../domain/names';
 import type { PageItem } from '../../domain/pageItems';
 import { BATCH_ROW_COUNT, splitIntoBatches } from '../database/batches';
 import type { Session } from '../database/Session';
-import { sql } from '../database/sql';
+import { sql, type Query } from '../database/sql';
 import type { ChunkProducer } from '../fileContent';
 import { upsertClip } from '../rows/clipRows';
 import { ASSIGN_TOTALS, insertDocuments, type NewDocument } from '../rows/documentRows';
 import { insertFolder } from '../rows/folderRows';
 import { insertItems } from '../rows/itemRows';
-import { unpackStrokes } from '../rows/packedStrokes';
 import { createPageIds, upsertPageRows, type PageRow } from '../rows/pageRows';
 import { insertMissingRecord } from '../rows/recordRows';
-import type { RestoreSummary } from '../api/backups';
 import type { StoredFile } from '../api/files';
 import {
   DEVICE_SETTING_PREFIX,
@@ -20,8 +18,16 @@ import {
   type ArchivedPage,
   type Manifest,
 } from './archiveFormat';
-import type { ImportPlan } from './planImport';
+import { mapPageItems } from './mapPageItems';
+import { mapEntryId, type ImportPlan } from './planImport';
 import { readPages } from './readPages';
+
+interface ImportSummary {
+  readonly addedCount: number;
+  /** The archive's IDs of the documents that lack a file or have an invalid item. */
+  readonly incompleteIds: ReadonlySet<string>;
+  readonly incompleteNames: readonly string[];
+}
 
 function convertReadingPosition(
   { readingPosition }: ArchivedDocument,
@@ -47,7 +53,7 @@ export class ArchiveImporter {
     private readonly openPagesFile: (document: ArchivedDocument) => ChunkProducer,
   ) {}
 
-  async importArchive(manifest: Manifest): Promise<Omit<RestoreSummary, 'unchangedCount'>> {
+  async importArchive(manifest: Manifest): Promise<ImportSummary> {
     for (const folder of this.plan.folders) {
       const name = repairName(folder.name, 'folder');
       const ids = { id: this.mapId(folder.id), parentId: this.mapId(folder.parentId) };
@@ -64,20 +70,51 @@ export class ArchiveImporter {
     await this.flushRows();
     await this.importClips(manifest);
     await this.importRecords(manifest);
-    const revisions = documents.map(({ id, revision }) => [this.mapId(id), revision]);
-    await this.session.runStatement(sql`
-      WITH imported (imported_id, imported_revision) AS MATERIALIZED (
-        SELECT value ->> 0, value ->> 1 FROM json_each(${revisions}))
-      UPDATE documents SET ${ASSIGN_TOTALS}, revision = imported_revision
-      FROM imported WHERE id = imported_id`);
-    const incompleteNames = this.plan.documents
-      .filter(({ id }) => this.incompleteIds.has(id) || !this.importedIds.has(id))
-      .map(({ name, kind }) => repairName(name, kind));
-    return { addedCount: this.importedIds.size, incompleteNames };
+    await this.assignProvenance(sql`folders`, this.plan.folders);
+    await this.assignProvenance(sql`documents`, documents);
+    await this.assignVersions(documents);
+    const incompleteDocuments = this.plan.documents.filter(
+      ({ id }) => this.incompleteIds.has(id) || !this.importedIds.has(id),
+    );
+    return {
+      addedCount: this.importedIds.size,
+      incompleteIds: new Set(incompleteDocuments.map(({ id }) => id)),
+      incompleteNames: incompleteDocuments.map(({ name, kind }) => repairName(name, kind)),
+    };
   }
 
   private mapId<Id extends string | null>(id: Id): string | Id {
-    return id === null ? id : (this.plan.replacementIds.get(id) ?? id);
+    return mapEntryId(this.plan, id);
+  }
+
+  private async assignProvenance(
+    table: Query,
+    entries: readonly Pick<ArchivedDocument, 'id' | 'originalId'>[],
+  ): Promise<void> {
+    const idPairs = entries.map(({ id, originalId }) => [this.mapId(id), originalId ?? id]);
+    await this.session.runStatement(sql`
+      WITH imported (imported_id, source_id) AS MATERIALIZED (
+        SELECT value ->> 0, value ->> 1 FROM json_each(${idPairs}))
+      UPDATE ${table} SET original_id = nullif(source_id, id),
+        imported_at = iif(deleted_at IS NULL, NULL, ${Date.now()})
+      FROM imported WHERE id = imported_id`);
+  }
+
+  private async assignVersions(documents: readonly ArchivedDocument[]): Promise<void> {
+    const rows = documents.map(({ id, revision, repairCount = 0, trashRootId, pageOrigin }) => [
+      this.mapId(id),
+      revision,
+      repairCount,
+      pageOrigin && trashRootId === id
+        ? { ...pageOrigin, notebookId: this.mapId(pageOrigin.notebookId) }
+        : null,
+    ]);
+    await this.session.runStatement(sql`
+      WITH imported (imported_id, fields) AS MATERIALIZED (
+        SELECT value ->> 0, value FROM json_each(${rows}))
+      UPDATE documents SET ${ASSIGN_TOTALS},
+        revision = fields ->> 1, repair_count = fields ->> 2, page_origin = fields ->> 3
+      FROM imported WHERE id = imported_id`);
   }
 
   private async importDocuments(documents: readonly ArchivedDocument[]): Promise<void> {
@@ -121,9 +158,10 @@ export class ArchiveImporter {
       const pageId = pageIds[page.pageIndex];
       unlistedIndexes.delete(page.pageIndex);
       addPage(page.pageIndex, page);
-      const items = page.items.flatMap((item) => (item && this.mapItem({ ...item, pageId })) ?? []);
-      if (items.length < page.items.length) this.incompleteIds.add(archived.id);
-      for (const item of items.concat(unpackStrokes(pageId, page))) this.pendingItems.push(item);
+      const items = mapPageItems({ plan: this.plan, files: this.files }, page, pageId);
+      if (items.length < page.items.length + page.strokes.length)
+        this.incompleteIds.add(archived.id);
+      for (const item of items) this.pendingItems.push(item);
       return this.flushRows(BATCH_ROW_COUNT);
     });
     for (const pageIndex of unlistedIndexes) addPage(pageIndex);
@@ -134,15 +172,6 @@ export class ArchiveImporter {
     if (this.pendingPages.length + this.pendingItems.length < minRowCount) return;
     await upsertPageRows(this.session, this.pendingPages.splice(0));
     await insertItems(this.session, this.pendingItems.splice(0));
-  }
-
-  private mapItem(item: PageItem): PageItem | null {
-    if (item.kind === 'annotation' && item.type === 'handwrittenInsert') {
-      return { ...item, linkedNotebookId: this.mapId(item.linkedNotebookId) };
-    }
-    if (!('fileId' in item)) return item;
-    const fileId = this.files.get(item.fileId)?.id;
-    return fileId ? { ...item, fileId } : null;
   }
 
   private async importClips({ clips }: Manifest): Promise<void> {

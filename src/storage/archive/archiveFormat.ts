@@ -2,11 +2,12 @@
 import { z } from 'zod';
 import { MAX_PAGE_COUNT, MAX_PAGE_SIDE_PT } from '../../domain/limits';
 import type { Annotation, PageItem, Stroke } from '../../domain/pageItems';
+import type { PageOrigin } from '../operations/trashedPages';
 import { FALLBACK_STROKE_STYLE } from '../rows/packedStrokes';
 import { StorageError } from '../StorageError';
 
 export const ARCHIVE_FORMAT = 'pdf-note-taking-library';
-export const ARCHIVE_VERSION = 2;
+export const ARCHIVE_VERSION = 3;
 /** Cloud accounts and transfers belong to one device. */
 export const DEVICE_SETTING_PREFIX = 'cloud.';
 
@@ -88,7 +89,15 @@ const entry = z.object({
   createdAt: time,
   deletedAt: time.nullable(),
   trashRootId: id.nullable(),
+  originalId: id.nullish(),
 });
+const pageOrigin = z.object({
+  notebookId: id,
+  pageId: z.string(),
+  slotIndex: index,
+  previousPageId: z.string().nullable(),
+  nextPageId: z.string().nullable(),
+}) satisfies z.ZodType<PageOrigin>;
 const documentSchema = entry.extend({
   kind: z.enum(['pdf', 'notebook']),
   folderId: id.nullable(),
@@ -102,6 +111,8 @@ const documentSchema = entry.extend({
   pageCount: index.max(MAX_PAGE_COUNT),
   encrypted: z.boolean(),
   revision: index,
+  repairCount: index.optional(),
+  pageOrigin: pageOrigin.nullish(),
   hasPagesFile: z.boolean(),
 });
 const headerSchema = z.object({ format: z.literal(ARCHIVE_FORMAT), version: z.int().positive() });

@@ -20,13 +20,11 @@ import {
 
 type PageSummary = readonly [pageKey: number, documentIndex: number, rowCount: number];
 
-const STROKE_TUPLE_OVERHEAD_BYTES = 60;
-
 const SELECT_ARCHIVED_FOLDERS = sql`
   WITH RECURSIVE tree (id, depth) AS (
     SELECT id, 0 FROM folders WHERE parent_id IS NULL
     UNION ALL SELECT folders.id, depth + 1 FROM tree JOIN folders ON parent_id = tree.id)
-  SELECT json_object(${FOLDER_FIELDS}, 'trashRootId', trash_root_id)
+  SELECT json_object(${FOLDER_FIELDS}, 'trashRootId', trash_root_id, 'originalId', original_id)
   FROM tree CROSS JOIN folders USING (id) ORDER BY depth`;
 
 const SELECT_ARCHIVED_DOCUMENTS = sql`
@@ -35,7 +33,8 @@ const SELECT_ARCHIVED_DOCUMENTS = sql`
     UNION SELECT document_id FROM pages
     WHERE page_key IN (SELECT page_key FROM items UNION SELECT page_key FROM stroke_styles))
   SELECT json_set(json_object(${DOCUMENT_FIELDS}),
-    '$.trashRootId', trash_root_id, '$.revision', revision,
+    '$.trashRootId', trash_root_id, '$.revision', revision, '$.repairCount', repair_count,
+    '$.originalId', original_id, '$.pageOrigin', json(page_origin),
     '$.hasPagesFile', json(iif(kind = 'notebook' OR documents.id IN marked, 'true', 'false')),
     '$.readingPosition', json_set(json_remove(reading_position, '$.pageId'), '$.pageIndex', page_index))
   FROM documents LEFT JOIN pages ON pages.id = reading_position ->> 'pageId'`;
@@ -106,10 +105,4 @@ export async function openPagesFiles(
       texts = await readPageLines(session, batches[nextBatchIndex++]);
     }
   });
-}
-
-export function estimatePagesSizeBytes(session: Session): Promise<number> {
-  return session.selectNumber(sql`
-    SELECT (SELECT total(2 * length(points) + ${STROKE_TUPLE_OVERHEAD_BYTES}) FROM strokes)
-      + (SELECT total(octet_length(data)) FROM items)`);
 }

@@ -1,104 +1,174 @@
-import type { TaskOptions } from '../../domain/task';
-import {
-  assertValidArchive,
-  parseManifest,
-  type ArchivedDocument,
-  type Manifest,
-} from '../archive/archiveFormat';
+import { repairName } from '../../domain/names';
+import { throwIfAborted } from '../../domain/task';
+import type { RestoreOptions, RestoreSummary } from '../api/backups';
+import type { StoredFile } from '../api/files';
+import type { ArchivedDocument, Manifest } from '../archive/archiveFormat';
 import { ArchiveImporter } from '../archive/ArchiveImporter';
 import { planImport } from '../archive/planImport';
-import { readPages } from '../archive/readPages';
-import { readText, writeFile, type ChunkProducer } from '../fileContent';
+import type { ChunkProducer } from '../fileContent';
 import type { StorageContext } from '../repositories/StorageContext';
-import type { RestoreSummary } from '../api/backups';
-import type { StoredFile } from '../api/files';
-import { getPagesEntryName, MANIFEST_ENTRY_NAME } from './backupLayout';
-import { createProgressTracker } from './createProgressTracker';
-import { ZipReader } from './ZipReader';
+import { repairDocuments, rewriteLostFiles } from './applyRepair';
+import { getPagesEntryName } from './backupLayout';
+import { BackupZip } from './BackupZip';
+import { ExtractedPages, extractManifest } from './extractTexts';
+import { planRepair } from './planRepair';
 
-/** About 200,000 documents. */
-const MAX_MANIFEST_SIZE_BYTES = 128_000_000;
+/** The part of the progress bar that each phase fills. */
+const PHASE_SPANS = {
+  extractPages: [0, 0.05],
+  validatePages: [0.05, 0.2],
+  extractFiles: [0.2, 0.75],
+  importRows: [0.75, 1],
+};
 
-interface Backup {
-  readonly manifest: Manifest;
-  readonly openEntry: (name: string) => ChunkProducer;
+type Phase = keyof typeof PHASE_SPANS;
+
+function listNames(documents: readonly ArchivedDocument[]): string[] {
+  return documents.map(({ name, kind }) => repairName(name, kind));
 }
 
-async function openBackup(zip: ZipReader, options: TaskOptions): Promise<Backup> {
-  const { sizeBytes } = zip.getEntry(MANIFEST_ENTRY_NAME);
-  assertValidArchive(sizeBytes <= MAX_MANIFEST_SIZE_BYTES, `the manifest has ${sizeBytes} bytes`);
-  const manifest = parseManifest(
-    await readText((handleChunk) => zip.readEntry(MANIFEST_ENTRY_NAME, handleChunk)),
-  );
-  const pagesNames = manifest.documents
-    .filter((document) => document.hasPagesFile)
-    .map(getPagesEntryName);
-  // Each pages file is read twice: to validate it, then to import it.
-  const names = [...pagesNames, ...pagesNames, ...manifest.files.map((file) => file.path)];
-  const totalBytes = names.reduce((sum, name) => sum + zip.getEntry(name).sizeBytes, 0);
-  const trackProgress = createProgressTracker(totalBytes, options);
-  return {
-    manifest,
-    openEntry: (name) => trackProgress((handleChunk) => zip.readEntry(name, handleChunk)),
-  };
-}
+class BackupRestorer {
+  readonly temporaryFiles: StoredFile[] = [];
 
-/** Validates the pages of `documents`, and returns the files that they refer to. */
-async function listRequiredFiles(
-  { manifest, openEntry }: Backup,
-  documents: readonly ArchivedDocument[],
-): Promise<StoredFile[]> {
-  const documentIds = new Set(documents.map((document) => document.id));
-  const clips = manifest.clips.filter((clip) => documentIds.has(clip.documentId));
-  const fileIds = new Set<unknown>([...documents, ...clips].map(({ fileId }) => fileId));
-  for (const document of documents) {
-    await readPages(document, openEntry(getPagesEntryName(document)), (page) => {
-      for (const item of page.items) fileIds.add(item?.fileId);
-    });
+  constructor(
+    private readonly context: StorageContext,
+    private readonly zip: BackupZip,
+    private readonly manifest: Manifest,
+    private readonly options: RestoreOptions,
+  ) {}
+
+  async restoreContent(scratchPath: string): Promise<RestoreSummary> {
+    const targets = this.manifest.documents
+      .filter(({ hasPagesFile }) => hasPagesFile)
+      .map((document) => ({ name: getPagesEntryName(document), path: scratchPath }));
+    const onProgress = this.trackPhase('extractPages');
+    const ranges = await this.zip.extractEntries(targets, { onProgress });
+    const reader = await this.context.fileSystem.openReader(scratchPath);
+    return this.importContent(
+      (phase) => new ExtractedPages(reader, ranges, this.trackPhase(phase)),
+    ).finally(() => reader.close());
   }
-  return manifest.files.filter((file) => fileIds.has(file.id));
-}
 
-async function importBackup(
-  { database, files, fileSystem }: StorageContext,
-  backup: Backup,
-): Promise<RestoreSummary> {
-  const { manifest, openEntry } = backup;
-  const plan = await database.runTask((session) => planImport(session, manifest));
-  const extractedFiles = new Map<string, StoredFile>();
-  try {
-    // The file store chooses each path, so no name in the zip can affect where a file is written.
-    for (const { id, path } of await listRequiredFiles(backup, plan.documents)) {
-      const file = await files.createTemporaryFile(path.slice(path.lastIndexOf('.')));
-      extractedFiles.set(id, file);
-      await writeFile(fileSystem, file.path, openEntry(path));
-    }
-    const summary = await database.changeLibrary(async (session) => {
-      for (const file of extractedFiles.values()) await files.recordFileSize(session, file.id);
-      const importer = new ArchiveImporter(session, plan, extractedFiles, (document) =>
-        openEntry(getPagesEntryName(document)),
-      );
-      return importer.importArchive(manifest);
+  private async importContent(
+    openPages: (phase: Phase) => ExtractedPages,
+  ): Promise<RestoreSummary> {
+    const { manifest } = this;
+    const { database, files: fileStore, fileSystem } = this.context;
+    const inventories = await openPages('validatePages').listInventories(manifest.documents);
+    // A PDF is still useful without its notes. A notebook consists only of its pages.
+    const documents = manifest.documents.flatMap((document) => {
+      if (inventories.has(document.id)) return document;
+      return document.kind === 'pdf' ? { ...document, hasPagesFile: false } : [];
     });
+    const plan = await database.runTask((session) =>
+      planImport(session, { ...manifest, documents }),
+    );
+    const repair = await database.runTask((session) =>
+      planRepair(session, fileSystem, manifest, plan, inventories),
+    );
+
+    const addedIds = new Set(plan.documents.map(({ id }) => id));
+    const addedClips = manifest.clips.filter(({ documentId }) => addedIds.has(documentId));
+    const files = await this.extractFiles([
+      ...[...plan.documents, ...addedClips, ...repair.clips].map(({ fileId }) => fileId),
+      ...[...plan.documents, ...repair.documents].flatMap(({ id }) => [
+        ...(inventories.get(id)?.fileIdsByItemId.values() ?? []),
+      ]),
+      ...repair.lostFiles.map(({ archivedFileId }) => archivedFileId),
+    ]);
+    const rewrittenIds = await rewriteLostFiles(fileSystem, repair.lostFiles, files);
+
+    const pages = openPages('importRows');
+    const openPagesFile = (document: ArchivedDocument): ChunkProducer =>
+      pages.openPagesFile(document);
+    const { addedCount, incompleteIds, repairedIds } = await database.changeLibrary(
+      async (session) => {
+        for (const file of files.values()) await fileStore.recordFileSize(session, file.id);
+        const importer = new ArchiveImporter(session, plan, files, openPagesFile);
+        return {
+          ...(await importer.importArchive(manifest)),
+          repairedIds: await repairDocuments(session, { plan, files }, repair, openPagesFile),
+        };
+      },
+    );
+
+    const lockedIds = this.findLockedDocumentIds();
+    const isIncomplete = ({ id }: ArchivedDocument): boolean =>
+      !lockedIds.has(id) && (incompleteIds.has(id) || !inventories.has(id));
     return {
-      ...summary,
-      unchangedCount: manifest.documents.length - plan.documents.length,
+      addedCount,
+      unchangedCount: plan.unchangedDocuments.length,
+      repairedCount: new Set([...repairedIds, ...rewrittenIds]).size,
+      incompleteNames: listNames(manifest.documents.filter(isIncomplete)),
+      lockedNames: listNames(manifest.documents.filter(({ id }) => lockedIds.has(id))),
     };
-  } catch (error) {
-    for (const file of extractedFiles.values()) await files.discardTemporaryFile(file);
-    throw error;
+  }
+
+  /** Returns the intact ones of `fileIds`, keyed by those IDs. */
+  private async extractFiles(
+    fileIds: readonly (string | null)[],
+  ): Promise<Map<string, StoredFile>> {
+    const requiredIds = new Set(fileIds);
+    const extractions: { id: string; name: string; file: StoredFile }[] = [];
+    // The file store chooses each path, so no name in the zip can affect where a file is written.
+    for (const { id, path: name } of this.manifest.files) {
+      if (!requiredIds.has(id)) continue;
+      throwIfAborted(this.options.signal);
+      const file = await this.context.files.createTemporaryFile(name.slice(name.lastIndexOf('.')));
+      this.temporaryFiles.push(file);
+      extractions.push({ id, name, file });
+    }
+    const ranges = await this.zip.extractEntries(
+      extractions.map(({ name, file }) => ({ name, path: file.path })),
+      { onProgress: this.trackPhase('extractFiles') },
+    );
+    return new Map(
+      extractions.filter(({ name }) => ranges.has(name)).map(({ id, file }) => [id, file]),
+    );
+  }
+
+  private findLockedDocumentIds(): Set<string> {
+    const { zip, manifest } = this;
+    const lockedFiles = manifest.files.filter(({ path }) => zip.isEntryLocked(path));
+    const lockedFileIds = new Set(lockedFiles.map(({ id }) => id));
+    return new Set([
+      ...manifest.documents
+        .filter((document) => zip.isEntryLocked(getPagesEntryName(document)))
+        .map(({ id }) => id),
+      ...manifest.clips
+        .filter(({ fileId }) => lockedFileIds.has(fileId))
+        .map(({ documentId }) => documentId),
+    ]);
+  }
+
+  /** Returns a function that reports a fraction of `phase`, and throws after a cancellation. */
+  private trackPhase(phase: Phase): (fraction: number) => void {
+    const [start, end] = PHASE_SPANS[phase];
+    return (fraction) => {
+      this.options.onProgress?.(start + fraction * (end - start));
+      throwIfAborted(this.options.signal);
+    };
   }
 }
 
 export async function restoreBackup(
   context: StorageContext,
   path: string,
-  options: TaskOptions = {},
+  options: RestoreOptions,
 ): Promise<RestoreSummary> {
-  const reader = await context.fileSystem.openReader(path);
+  const { files, fileSystem } = context;
+  const zip = await BackupZip.open(fileSystem, path, options);
+  const scratchFile = await files.createOutgoingFile('rows.jsonl');
+  let restorer: BackupRestorer | undefined;
   try {
-    return await importBackup(context, await openBackup(await ZipReader.open(reader), options));
+    await zip.unlockEntries(scratchFile.path);
+    const manifest = await extractManifest(zip, fileSystem, scratchFile.path);
+    restorer = new BackupRestorer(context, zip, manifest, options);
+    return await restorer.restoreContent(scratchFile.path);
   } finally {
-    await reader.close();
+    // The files that the transaction referred to are no longer temporary, and stay.
+    for (const file of [scratchFile, ...(restorer?.temporaryFiles ?? [])]) {
+      await files.discardTemporaryFile(file);
+    }
   }
 }

@@ -1,47 +1,125 @@
-import type { TaskOptions } from '../../domain/task';
-import { estimatePagesSizeBytes, openPagesFiles, readManifest } from '../archive/exportArchive';
-import { streamFile, streamText, writeFile } from '../fileContent';
+import type { ZipInput } from '../../domain/zip';
+import type { BackupOptions, BackupSummary } from '../api/backups';
+import { openPagesFiles, readManifest } from '../archive/exportArchive';
+import type { Session } from '../database/Session';
+import { sql } from '../database/sql';
+import { streamText, writeFile, type ChunkProducer } from '../fileContent';
+import type { FileSystem } from '../../platform/FileSystem';
 import type { StorageContext } from '../repositories/StorageContext';
-import type { BackupSummary } from '../api/backups';
-import type { StoredFile } from '../api/files';
-import { getPagesEntryName, MANIFEST_ENTRY_NAME } from './backupLayout';
-import { createProgressTracker } from './createProgressTracker';
-import { ZipWriter } from './ZipWriter';
+import { getPagesEntryName, MANIFEST_COPY_ENTRY_NAME, MANIFEST_ENTRY_NAME } from './backupLayout';
+import { runWithFileAccess } from './runWithFileAccess';
 
-export function writeBackup(
-  { database, fileSystem }: StorageContext,
+interface BackupContent extends BackupSummary {
+  readonly inputs: readonly ZipInput[];
+  /** The entries that hold what was added to password-protected PDFs. */
+  readonly protectedEntryNames: ReadonlySet<string>;
+  readonly protectedDocumentNames: readonly string[];
+}
+
+/** The recordings and images that only password-protected PDFs refer to. */
+const SELECT_PROTECTED_PATHS = sql`
+  SELECT json_quote(path)
+  FROM (
+    SELECT document_id, file_id FROM clips
+    UNION ALL SELECT document_id, file_id FROM items JOIN pages USING (page_key)
+    WHERE file_id IS NOT NULL) AS reference
+  JOIN documents ON documents.id = document_id JOIN files ON files.id = reference.file_id
+  GROUP BY files.id HAVING min(is_encrypted)`;
+
+/** Concatenates the text entries in the file at `path`. */
+function stageTexts(
+  fileSystem: FileSystem,
   path: string,
-  options: TaskOptions = {},
-): Promise<BackupSummary> {
+  texts: readonly { name: string; produceChunks: ChunkProducer }[],
+): Promise<ZipInput[]> {
   return writeFile(fileSystem, path, async (writeChunk) => {
-    const zip = new ZipWriter(writeChunk);
-    // One task reads all rows, so they are consistent. The files are immutable and can follow it.
-    const { files, trackProgress, missingFileCount } = await database.runTask(async (session) => {
-      const manifest = await readManifest(session);
-      const files: StoredFile[] = [];
-      let totalBytes = await estimatePagesSizeBytes(session);
-      for (const file of manifest.files) {
-        const sizeBytes = await fileSystem.getFileSize(file.path);
-        if (sizeBytes !== null) files.push(file);
-        totalBytes += sizeBytes ?? 0;
-      }
-      const trackProgress = createProgressTracker(totalBytes, options);
-      const manifestText = JSON.stringify({ ...manifest, files });
-      await zip.addEntry(MANIFEST_ENTRY_NAME, 'deflate', streamText(manifestText));
-      const documents = manifest.documents.filter(({ hasPagesFile }) => hasPagesFile);
-      for (const [index, pagesFile] of (await openPagesFiles(session, documents)).entries()) {
-        await zip.addEntry(
-          getPagesEntryName(documents[index]),
-          'deflate',
-          trackProgress(pagesFile),
-        );
-      }
-      return { files, trackProgress, missingFileCount: manifest.files.length - files.length };
-    });
-    for (const file of files) {
-      await zip.addEntry(file.path, 'store', trackProgress(streamFile(fileSystem, file.path)));
+    const inputs: ZipInput[] = [];
+    let endOffset = 0;
+    for (const { name, produceChunks } of texts) {
+      const offset = endOffset;
+      await produceChunks((chunk) => {
+        endOffset += chunk.length;
+        return writeChunk(chunk);
+      });
+      const source = { path, offset, sizeBytes: endOffset - offset };
+      inputs.push({ name, source, isCompressed: true });
     }
-    await zip.writeDirectory();
-    return { missingFileCount };
+    return inputs;
   });
+}
+
+async function collectContent(
+  session: Session,
+  fileSystem: FileSystem,
+  stagingPath: string,
+): Promise<BackupContent> {
+  const manifest = await readManifest(session);
+  const files: typeof manifest.files = [];
+  const fileInputs: ZipInput[] = [];
+  for (const { id, path } of manifest.files) {
+    const sizeBytes = await fileSystem.getFileSize(path);
+    if (sizeBytes === null) continue;
+    files.push({ id, path });
+    fileInputs.push({ name: path, source: { path, offset: 0, sizeBytes }, isCompressed: false });
+  }
+  const documents = manifest.documents.filter(({ hasPagesFile }) => hasPagesFile);
+  const pagesFiles = await openPagesFiles(session, documents);
+  const textInputs = await stageTexts(fileSystem, stagingPath, [
+    {
+      name: MANIFEST_ENTRY_NAME,
+      produceChunks: streamText(JSON.stringify({ ...manifest, files })),
+    },
+    ...documents.map((document, index) => ({
+      name: getPagesEntryName(document),
+      produceChunks: pagesFiles[index],
+    })),
+  ]);
+  const recordedIds = new Set(manifest.clips.map(({ documentId }) => documentId));
+  const protectedDocuments = manifest.documents.filter(
+    ({ id, encrypted, hasPagesFile }) => encrypted && (hasPagesFile || recordedIds.has(id)),
+  );
+  return {
+    inputs: [...textInputs, ...fileInputs, { ...textInputs[0], name: MANIFEST_COPY_ENTRY_NAME }],
+    protectedEntryNames: new Set([
+      ...protectedDocuments.map(getPagesEntryName),
+      ...(await session.selectRows<string>(SELECT_PROTECTED_PATHS)),
+    ]),
+    protectedDocumentNames: protectedDocuments.map(({ name }) => name),
+    missingFileCount: manifest.files.length - files.length,
+  };
+}
+
+async function assignPassword(
+  { inputs, protectedEntryNames, protectedDocumentNames }: BackupContent,
+  { encryptsAll = false, requestPassword }: BackupOptions,
+): Promise<readonly ZipInput[]> {
+  const isEncrypted = ({ name }: ZipInput): boolean => encryptsAll || protectedEntryNames.has(name);
+  if (!inputs.some(isEncrypted)) return inputs;
+  const password = await requestPassword(protectedDocumentNames);
+  if (password === '') throw new RangeError('password is empty, which would disable encryption');
+  return inputs.map((input) => (isEncrypted(input) ? { ...input, password } : input));
+}
+
+export async function writeBackup(
+  { database, files, fileSystem }: StorageContext,
+  path: string,
+  options: BackupOptions,
+): Promise<BackupSummary> {
+  const { zipCodec, signal, onProgress } = options;
+  const stagingFile = await files.createOutgoingFile('rows.jsonl');
+  try {
+    // One task reads all rows, so they are consistent. The files are immutable and can follow it.
+    const content = await database.runTask((session) =>
+      collectContent(session, fileSystem, stagingFile.path),
+    );
+    const inputs = await assignPassword(content, options);
+    const totalBytes = inputs.reduce((sum, { source }) => sum + source.sizeBytes, 0);
+    const onRead = (readBytes: number): void => onProgress?.(Math.min(1, readBytes / totalBytes));
+    await runWithFileAccess(fileSystem, { signal, onRead }, (access) =>
+      zipCodec.writeZip({ path, inputs }, access),
+    );
+    return { missingFileCount: content.missingFileCount };
+  } finally {
+    await files.discardTemporaryFile(stagingFile);
+  }
 }

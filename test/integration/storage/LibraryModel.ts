@@ -44,7 +44,7 @@ export class LibraryModel {
     const takenNames = parent.children.map((sibling) => sibling.name.toUpperCase());
     entry.name = stem + extension;
     for (let counter = 2; takenNames.includes(entry.name.toUpperCase()); counter++) {
-      entry.name = `${stem.replace(/ \(\d+\)$/, '')} (${counter})${extension}`;
+      entry.name = `${stem} (${counter})${extension}`;
     }
     entry.parent = parent;
     parent.children.push(entry);

@@ -2,6 +2,7 @@ import { afterEach, expect, it, vi } from 'vitest';
 import { BATCH_ROW_COUNT } from '../../../src/storage/database/batches';
 import { Session } from '../../../src/storage/database/Session';
 import { buildPaperPages, buildStroke } from '../../fixtures/sampleLibrary';
+import { BACKUP_OPTIONS } from '../../support/backup';
 import { describeLibrary, getEntryRef, listDocumentNames } from '../../support/libraryState';
 import { createTestStorage } from '../../support/testStorage';
 
@@ -37,9 +38,9 @@ it('backs up and restores with fewer statements than documents', async () => {
   const source = await createLargeFolder();
   const target = await createTestStorage();
   const statementCount = await countStatements(async () => {
-    await source.storage.backups.writeBackup('backup.zip');
+    await source.storage.backups.writeBackup('backup.zip', BACKUP_OPTIONS);
     target.fileSystem.files.set('backup.zip', source.fileSystem.readFile('backup.zip'));
-    await target.storage.backups.restoreBackup('backup.zip');
+    await target.storage.backups.restoreBackup('backup.zip', BACKUP_OPTIONS);
   });
   expect(statementCount).toBeLessThan(NOTEBOOK_COUNT / 2);
   expect(await describeLibrary(target)).toEqual(await describeLibrary(source));

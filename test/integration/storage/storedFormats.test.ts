@@ -7,6 +7,7 @@ import { recoverLibrary } from '../../../src/storage/recovery/recoverLibrary';
 import { MemoryFileSystem } from '../../fakes/MemoryFileSystem';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
 import { sampleFileInspector } from '../../fixtures/sampleLibrary';
+import { BACKUP_OPTIONS } from '../../support/backup';
 import { describeLibrary } from '../../support/libraryState';
 import { createTestStorage, type TestStorage } from '../../support/testStorage';
 import { createTemporaryDirectory } from './createTemporaryDirectory';
@@ -60,7 +61,7 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))(
       const target = await createTestStorage({
         fileSystem: new MemoryFileSystem([['backup.zip', readFixture('backup')]]),
       });
-      const summary = await target.storage.backups.restoreBackup('backup.zip');
+      const summary = await target.storage.backups.restoreBackup('backup.zip', BACKUP_OPTIONS);
       expect(summary).toMatchObject({ unchangedCount: 0, incompleteNames: [] });
       await expectWholeLibrary(target);
     });

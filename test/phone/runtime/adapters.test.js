@@ -10,7 +10,7 @@ import { createId } from '../../../src/domain/id';
 import { createExpoServices } from '../../../src/platform/expo/createExpoServices';
 import '../../../src/platform/expo/installPolyfills';
 import { DEVICE_CONTRACT, importText } from '../../contracts/deviceContract';
-import { addExternalFile, File, Paths } from '../../fakes/expoFileSystem';
+import { addExternalFile, Directory, File, Paths } from '../../fakes/expoFileSystem';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -135,6 +135,23 @@ if (Platform.OS === 'ios') {
     expect(listener).not.toHaveBeenCalled();
   });
 } else {
+  it('saves a file to a picked directory, and overwrites none', async () => {
+    const { documentOutput, fileSystem } = createDevice();
+    const file = { path: 'outgoing/1/Notes backup.zip' };
+    const writer = await fileSystem.openWriter(file.path);
+    await writer.appendBytes(new Uint8Array(3));
+    await writer.close();
+    await expect(documentOutput.saveFile(file)).resolves.toBe(false);
+
+    const directory = new Directory(Paths.cache, 'Picked');
+    directory.create();
+    const picker = jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
+    await expect(documentOutput.saveFile(file)).resolves.toBe(true);
+    expect(new File(directory, 'Notes backup.zip').size).toBe(3);
+    await expect(documentOutput.saveFile(file)).rejects.toThrow('already exists');
+    picker.mockRestore();
+  });
+
   it('delivers the files of a share intent, but not its web address', async () => {
     const device = createDevice();
     getSharedPayloads.mockReturnValue([

@@ -1,9 +1,4 @@
-import {
-  Reader,
-  ZipReader,
-  ZipWriter,
-  type FileEntry,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+import { Reader, ZipReader, ZipWriter, type FileEntry } from '@zip.js/zip.js/index-native.js';
 import type { FileRange, ZipCodec } from '../../../domain/zip';
 import { BufferedFiles } from './BufferedFiles';
 

@@ -9,6 +9,8 @@ function defineRestoreColumns(table: string): string {
 export const LIBRARY_MIGRATION = `
   ${defineRestoreColumns('folders')}
   ${defineRestoreColumns('documents')}
+  -- How many of the document's revisions only put back content that it had lost.
+  ALTER TABLE documents ADD COLUMN repair_count INTEGER NOT NULL DEFAULT 0;
   -- A PageOrigin, for a trashed notebook of one page that holds a deleted page.
   ALTER TABLE documents ADD COLUMN page_origin TEXT;
   CREATE INDEX documents_by_page_origin ON documents (page_origin ->> 'notebookId')
