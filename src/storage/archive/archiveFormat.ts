@@ -61,6 +61,7 @@ const itemSchemas = {
     rect,
     text: z.string(),
     fontSizePt: z.number(),
+    shrinkFactor: z.number().positive().optional(),
     color,
   }),
   image: itemBase.extend({ kind: z.literal('image'), rect, fileId: id }),
