@@ -1,5 +1,17 @@
 /** A layer may import only the layers after it. */
-const LAYERS = ['app', 'features', 'canvas', 'ui', 'pdf', 'cloud', 'storage', 'platform', 'domain'];
+const LAYERS = [
+  'app',
+  'features',
+  'canvas',
+  'ui',
+  'documents',
+  'search',
+  'pdf',
+  'cloud',
+  'storage',
+  'platform',
+  'domain',
+];
 const TEST_FILE = '\\.test\\.ts$';
 
 function forbidImports(name, from, to) {

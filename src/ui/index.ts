@@ -22,7 +22,7 @@ export {
 export { Menu, MenuButton, useAnchorRef, type MenuItem } from './overlay/Menu';
 export { closeSheets } from './overlay/Overlay';
 export { Sheet } from './overlay/Sheet';
-export { hideToast, showError, showToast } from './overlay/toasts';
+export { hideToast, setToastFooterHeight, showError, showToast } from './overlay/toasts';
 export { LoadingState, ProgressBar } from './Progress';
 export { PropertyList, type Property } from './PropertyList';
 export { Screen } from './Screen';

@@ -1,3 +1,5 @@
+import { observable, runInAction } from 'mobx';
+import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,10 +52,23 @@ const toastConfig: ToastConfig = {
     ),
 };
 
-export function ToastHost(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  return <Toast config={toastConfig} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+const footerHeight = observable.box(0);
+
+/** Raises toasts by the height of a bar that is shown below every screen. */
+export function setToastFooterHeight(heightDp: number): void {
+  runInAction(() => footerHeight.set(heightDp));
 }
+
+export const ToastHost = observer(function ToastHost(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      bottomOffset={bottom + footerHeight.get() + BOTTOM_OFFSET}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   toast: { maxWidth: 560, marginHorizontal: spacing.lg, boxShadow: shadows.floating },
