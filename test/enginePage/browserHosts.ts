@@ -1,8 +1,12 @@
 /** Hosts the engine page from `file:` in real browsers, with react-native-webview's messaging. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { pathToFileURL } from 'node:url';
 import { chromium } from '@playwright/test';
+import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
 import type { EngineHostProps } from '../../src/platform/EngineHost';
 import type { EngineFiles } from '../../src/platform/expo/installEngineFiles';
 import { CHROMIUM_LAUNCH_OPTIONS } from '../support/chromium';
@@ -12,6 +16,16 @@ export type BrowserHost = (
   files: EngineFiles,
   props: EngineHostProps,
 ) => Promise<() => Promise<void>>;
+
+/** Returns the URLs of the built page and its fonts. */
+export function getEngineFiles(): EngineFiles {
+  const getUrl = (name: string) => pathToFileURL(path.join(ENGINE_OUTPUT_DIRECTORY, name)).href;
+  const fontEntries = readdirSync(ENGINE_OUTPUT_DIRECTORY).flatMap((name) => {
+    const script = /^fallback_(\w+)\./.exec(name)?.[1];
+    return script ? [[script, getUrl(name)]] : [];
+  });
+  return { pageUrl: getUrl('engine.html'), fontUrls: Object.fromEntries(fontEntries) };
+}
 
 export const startChromiumHost: BrowserHost = async ({ pageUrl, fontUrls }, props) => {
   const browser = await chromium.launch({

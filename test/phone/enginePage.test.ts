@@ -6,6 +6,7 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { autorun } from 'mobx';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
 import { PdfEngineClient } from '../../src/pdf/PdfEngineClient';
@@ -16,6 +17,7 @@ import { createJapanesePdf, createPdf } from '../fixtures/pdf';
 import { createNoisePdf } from '../fixtures/pdfScan';
 import { getPixel } from '../support/bitmap';
 import { decodeImage, findInkBounds } from '../support/nodeEngine';
+import { pickPages } from '../support/pagePlanJobs';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
 
 const directory = fs.mkdtempSync(path.join(tmpdir(), 'engine page é-'));
@@ -35,14 +37,24 @@ afterAll(() => fs.rmSync(directory, { recursive: true }));
 describe.each([
   ['Chromium', startChromiumHost],
   ['WebKitGTK', startWebKitHost],
-])('the engine page in %s', (_name, startHost) => {
+])('the engine page in %s', (hostName, startHost) => {
   async function startEngine(html: string) {
     const fileSystem = new MemoryFileSystem();
     fileSystem.getFileUrl = async (filePath) =>
       writeTemporaryFile('pdf', fileSystem.readFile(filePath));
+    fileSystem.importFile = async (url, filePath) =>
+      void fileSystem.files.set(filePath, fs.readFileSync(new URL(url)));
     const client = new PdfEngineClient(fileSystem);
     const pageUrl = writeTemporaryFile('html', html);
-    const stopHost = await startHost({ pageUrl, fontUrls }, client.channel.hostProps);
+    const hosts: ReturnType<typeof startHost>[] = [];
+    const stopMounting = autorun(() => {
+      hosts.push(startHost({ pageUrl, fontUrls }, client.channel.hostProps));
+    });
+    await client.probeHost();
+    const stopHost = async () => {
+      stopMounting();
+      for (const stop of await Promise.all(hosts)) await stop();
+    };
     const openBytes = (bytes: Uint8Array, password: string | null = null) => {
       fileSystem.files.set(SOURCE.path, bytes);
       return client.openDocument({ ...SOURCE, password });
@@ -102,6 +114,36 @@ describe.each([
     await engine.client.writePdf({ type: 'decrypted', source }, 'output.pdf');
     const pages = await readPdfPages(engine.fileSystem.readFile('output.pdf'));
     expect(pages.map(({ text }) => text)).toEqual(['Page 1', 'Page 2']);
+  });
+
+  it('edits a large file, which it reads in parts where ranges are ignored', async () => {
+    const pdf = await engine.openBytes(await createNoisePdf(33));
+    const job = { type: 'pagePlan', sources: [pdf.source], pages: pickPages([32, 7]) } as const;
+    await engine.client.writePdf(job, 'edited.pdf');
+    await engine.client.verifyAllPages(job, 'edited.pdf');
+    const output = await engine.client.openDocument({ path: 'edited.pdf', password: null });
+    expect(await output.renderThumbnail(0, 100)).toEqual(await pdf.renderThumbnail(32, 100));
+    const partPaths = await engine.fileSystem.listFiles('engine-cache/parts');
+    expect(partPaths.length > 0).toBe(hostName === 'WebKitGTK');
+  });
+
+  it('receives files and fonts over the bridge if its workers cannot read them', async () => {
+    const { openBytes, stopHost } = await startEngine(
+      pageHtml.replace("connect-src 'self' blob: file:", 'connect-src blob:'),
+    );
+    onTestFinished(stopHost);
+    const pdf = await openBytes(await createJapanesePdf('日本語'));
+    expect(findInkBounds(decodeImage(await pdf.renderThumbnail(0, 400)))).not.toBeNull();
+  });
+
+  it('fails with WEBASSEMBLY_DISABLED without WebAssembly, as in Lockdown Mode', async () => {
+    const { openBytes, stopHost } = await startEngine(
+      pageHtml.replace(/<meta http-equiv.*/, '<script>delete window.WebAssembly</script>'),
+    );
+    onTestFinished(stopHost);
+    await expect(openBytes(await createPdf({ pages: 1 }))).rejects.toMatchObject({
+      code: 'WEBASSEMBLY_DISABLED',
+    });
   });
 
   it('renders an ink tile', async () => {
