@@ -2,8 +2,6 @@
 const MEGABYTE = 1_000_000;
 
 export const MAX_IMPORT_SIZE_BYTES = 1000 * MEGABYTE;
-/** The total input size of a page edit, a merge or an export with notes. */
-export const MAX_EDIT_SIZE_BYTES = 150 * MEGABYTE;
 /** Of one stream of a PDF, such as a page's content or a font, after decompression. */
 export const MAX_DECODED_STREAM_SIZE_BYTES = 200 * MEGABYTE;
 export const MAX_PAGE_COUNT = 20_000;

@@ -59,7 +59,10 @@ it.each([
   const bytes = fromText(file);
   expect((await (await openPdfBytes(bytes)).getTextLayout(1)).text).toBe('Second');
   expect(await exportWithNote(bytes, 0)).toMatchObject([{ text: 'First' }, { text: 'Second' }]);
-  expect(await readTexts(await writePages([bytes], pickPages([1, 0])))).toEqual(['Second', 'First']);
+  expect(await readTexts(await writePages([bytes], pickPages([1, 0])))).toEqual([
+    'Second',
+    'First',
+  ]);
 });
 
 it.each([
@@ -102,7 +105,9 @@ it('deletes a page of a file whose crypt filters are an indirect object', async 
 
 it('repairs a large file without rewriting it in memory', async () => {
   const file = toText(createTwoPagePdf({ extraObjects: [formatStream('x'.repeat(33e6))] }));
-  const damagedFile = file.replace('\n1 0 obj', '\n\n\n\n\n1 0 obj').replace('/Length 3', '/Length 1');
+  const damagedFile = file
+    .replace('\n1 0 obj', '\n\n\n\n\n1 0 obj')
+    .replace('/Length 3', '/Length 1');
   const context = createWriteContext({ [SOURCE.path]: fromText(damagedFile) });
   const rewriteWithPdfium = vi.spyOn(context, 'rewriteWithPdfium');
   const pages = pickPages([1, 0]);
@@ -122,7 +127,8 @@ describe('MAX_DECODED_STREAM_SIZE_BYTES', () => {
       instances.push(pdfium);
       return { ...environment, pdfium };
     });
-    const countLargeHeaps = () => instances.filter(({ runtime }) => runtime.HEAPU8.length > 1e8).length;
+    const countLargeHeaps = () =>
+      instances.filter(({ runtime }) => runtime.HEAPU8.length > 1e8).length;
     return { client, countLargeHeaps };
   }
 
@@ -131,9 +137,9 @@ describe('MAX_DECODED_STREAM_SIZE_BYTES', () => {
     for (const expectedCount of [1, 0]) {
       const { client, countLargeHeaps } = startEngine(fileSystem);
       const pdf = await client.openDocument(SOURCE);
-      expect(await Promise.allSettled([pdf.renderThumbnail(0, 10), pdf.getTextLayout(0)])).toMatchObject(
-        Array(2).fill({ reason: TOO_LARGE }),
-      );
+      expect(
+        await Promise.allSettled([pdf.renderThumbnail(0, 10), pdf.getTextLayout(0)]),
+      ).toMatchObject(Array(2).fill({ reason: TOO_LARGE }));
       expect((await pdf.getTextLayout(1)).text).toBe('Second');
       expect(countLargeHeaps()).toBe(expectedCount);
     }
@@ -141,22 +147,34 @@ describe('MAX_DECODED_STREAM_SIZE_BYTES', () => {
 
   it('refuses a merge, and leaves no output', async () => {
     const other = { path: 'other.pdf', password: null };
-    const fileSystem = new MemoryFileSystem([[SOURCE.path, bytes], [other.path, createTwoPagePdf()]]);
+    const fileSystem = new MemoryFileSystem([
+      [SOURCE.path, bytes],
+      [other.path, createTwoPagePdf()],
+    ]);
     const pages = [...pickPages([0, 1]), ...pickPages([0, 1], 1)];
     const job = { type: 'pagePlan', sources: [SOURCE, other], pages } as const;
-    await expect(startEngine(fileSystem).client.writePdf(job, 'output.pdf')).rejects.toMatchObject(TOO_LARGE);
+    await expect(startEngine(fileSystem).client.writePdf(job, 'output.pdf')).rejects.toMatchObject(
+      TOO_LARGE,
+    );
     expect(fileSystem.files.has('output.pdf')).toBe(false);
   });
 
   /** Each code names the newest table entry, and then the longest one. */
   function createLzwRun(codeCount: number) {
     const codes = Array.from({ length: codeCount }, (_, index) => Math.min(258 + index, 4095));
-    const bits = codes.map((code) => code.toString(2).padStart(Math.min((code + 1).toString(2).length, 12), '0'));
-    return Uint8Array.from(`000100000${bits.join('')}`.match(/.{8}/g)!, (byte) => parseInt(byte, 2));
+    const bits = codes.map((code) =>
+      code.toString(2).padStart(Math.min((code + 1).toString(2).length, 12), '0'),
+    );
+    return Uint8Array.from(`000100000${bits.join('')}`.match(/.{8}/g)!, (byte) =>
+      parseInt(byte, 2),
+    );
   }
 
   it.each([
-    ['/FlateDecode', () => fromText(/stream\n(.*)\nendstream/s.exec(formatOversizedStream(201))![1])],
+    [
+      '/FlateDecode',
+      () => fromText(/stream\n(.*)\nendstream/s.exec(formatOversizedStream(201))![1]),
+    ],
     ['/RunLengthDecode', () => new Uint8Array(MAX_DECODED_STREAM_SIZE_BYTES / 64 + 2).fill(129)],
     ['/LZWDecode', () => createLzwRun(60_000)],
   ])('refuses to decode a larger %s stream for a write', (filter, createData) => {

@@ -1,51 +1,44 @@
+import {
+  completeVerification,
+  type VerificationServices,
+} from '../../documents/pagePlanVerification';
 import type { Document } from '../../domain/entities';
-import { MAX_EDIT_SIZE_BYTES } from '../../domain/limits';
 import type { PagePlan } from '../../domain/pages/pagePlan';
 import { throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { PdfEngine } from '../../pdf/PdfEngine';
-import { PdfError, type PdfSource } from '../../pdf/rpc/types';
+import type { PdfSource } from '../../pdf/rpc/types';
+import type { PagePlanJob } from '../../pdf/rpc/writeJob';
 import type { Storage } from '../../storage/Storage';
 
-export interface PagePlanServices {
-  readonly storage: Pick<Storage, 'files' | 'library' | 'pages'>;
+export type PagePlanServices = VerificationServices & {
+  readonly storage: Pick<Storage, 'pages'>;
   readonly pdfEngine: Pick<PdfEngine, 'writePdf'>;
-}
-
-/** Returns the error that editing `documents` together would cause, so a screen can refuse first. */
-export function findEditSizeError(documents: readonly Document[]): PdfError | null {
-  const sizeBytes = documents.reduce(
-    (sum, item) => sum + (item.kind === 'pdf' ? item.sizeBytes : 0),
-    0,
-  );
-  if (sizeBytes <= MAX_EDIT_SIZE_BYTES) return null;
-  return new PdfError('FILE_TOO_LARGE', `sizeBytes ${sizeBytes} exceeds ${MAX_EDIT_SIZE_BYTES}`);
-}
+};
 
 /**
- * Writes and verifies a new file, then commits it with the page rows in one transaction. Until that
- * commit the old document is untouched. `sources` is empty for a notebook, which has no file.
+ * Writes a new file, then commits it with the page rows in one transaction. Until that commit the
+ * old document is untouched, and its file remains until every page is verified in the background.
+ * `sources` is empty for a notebook, which has no file.
  */
 export async function executePagePlan(
-  { storage, pdfEngine }: PagePlanServices,
+  services: PagePlanServices,
   plan: PagePlan,
   sources: readonly PdfSource[],
   options: TaskOptions = {},
 ): Promise<Document> {
+  const { storage, pdfEngine } = services;
   if (sources.length === 0) return storage.pages.applyPagePlan(plan, null);
+  const { pages, shouldRemoveAttachments } = plan;
+  const job: PagePlanJob = { type: 'pagePlan', sources, pages, shouldRemoveAttachments };
   const file = await storage.files.createTemporaryFile('pdf');
   try {
-    await pdfEngine.writePdf(
-      {
-        type: 'pagePlan',
-        sources,
-        pages: plan.pages,
-        shouldRemoveAttachments: plan.shouldRemoveAttachments,
-      },
-      file.path,
-      options,
-    );
+    await pdfEngine.writePdf(job, file.path, options);
     throwIfAborted(options.signal);
-    return await storage.pages.applyPagePlan(plan, file);
+    await storage.verifications.addVerification(file.id, plan);
+    const document = await storage.pages.applyPagePlan(plan, file);
+    // The next start resumes a verification that reaches no result.
+    void Promise.allSettled([completeVerification(services, file.id, job)]);
+    return document;
   } catch (error) {
     await storage.files.discardTemporaryFile(file);
     throw error;

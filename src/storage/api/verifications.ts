@@ -1,3 +1,4 @@
+import type { Document } from '../../domain/entities';
 import type { PagePlan } from '../../domain/pages/pagePlan';
 
 export interface PendingVerification {
@@ -13,7 +14,7 @@ export interface VerificationFailure {
   readonly fileId: string;
   readonly documentName: string;
   /** The document that holds the previous version. Null if the plan left its sources unchanged. */
-  readonly restoredName: string | null;
+  readonly restored: Pick<Document, 'id' | 'name'> | null;
 }
 
 /** While the verification of a written PDF is pending, the files of its sources are not deleted. */

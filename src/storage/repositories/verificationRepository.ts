@@ -32,7 +32,7 @@ async function recordFailure(session: Session, fileId: string): Promise<void> {
   const failure: VerificationFailure = {
     fileId,
     documentName: document.name,
-    restoredName: restored?.name ?? null,
+    restored: restored && { id: restored.id, name: restored.name },
   };
   await session.runStatement(sql`
     INSERT INTO verification_failures (file_id, data) VALUES (${fileId}, ${failure})`);

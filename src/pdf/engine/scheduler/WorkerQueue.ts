@@ -78,22 +78,8 @@ export class WorkerQueue<Api extends object> {
   }
 
   /** Lets the running call finish. Other calls wait until `resumption` resolves. */
-  pauseUntil(resumption: Promise<unknown>, onPause?: () => void): void {
-    const holdQueue = (): Promise<unknown> => {
-      onPause?.();
-      return resumption;
-    };
-    void this.queue.add(holdQueue, { priority: Number.MAX_SAFE_INTEGER });
-  }
-
-  /** Resolves once the worker has stopped. Calls then wait until `resumption` resolves. */
-  suspendUntil(resumption: Promise<void>): Promise<void> {
-    return new Promise((resolve) => {
-      this.pauseUntil(resumption, () => {
-        this.stopWorker();
-        resolve();
-      });
-    });
+  pauseUntil(resumption: Promise<unknown>): void {
+    void this.queue.add(() => resumption, { priority: Number.MAX_SAFE_INTEGER });
   }
 
   /** Gives the running call its whole timeout again. */
