@@ -1,8 +1,16 @@
+import { z } from 'zod';
 import type { PageItem } from '../../src/domain/pageItems';
 import type { PagePlan } from '../../src/domain/pages/pagePlan';
+import { defineSetting } from '../../src/domain/settings';
 import type { Storage } from '../../src/storage/Storage';
 import type { EntryRef } from '../../src/storage/api/library';
 import type { TestStorage } from './testStorage';
+
+export const SAMPLE_SETTING = defineSetting(
+  'sample',
+  z.object({ isEnabled: z.boolean() }).nullable(),
+  null,
+);
 
 export const BY_NAME = { sortKey: 'name', isDescending: false, limit: 10_000, offset: 0 } as const;
 
@@ -99,5 +107,5 @@ export async function describeLibrary(testStorage: TestStorage) {
     else documents[getPath(id)] = await describeDocument(String(id));
   }
   const signatures = await storage.signatures.listSignatures();
-  return { folders, documents, signatures, setting: storage.settings.getSetting('sample', null) };
+  return { folders, documents, signatures, setting: storage.settings.getSetting(SAMPLE_SETTING) };
 }

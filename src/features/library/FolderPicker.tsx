@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
   Banner,
@@ -60,12 +60,16 @@ export function FolderPicker({
   const indentStep = Math.min(spacing.lg, MAX_INDENT / maxDepth);
   const verbs = VERBS[operation];
   const message = failureMessage ?? errorMessage;
-  const createdIndex = rows.findIndex(({ id }) => id === createdId);
 
-  useEffect(() => {
-    if (createdIndex >= 0)
-      listRef.current?.scrollToIndex({ index: createdIndex, viewPosition: 0.5 });
-  }, [createdIndex]);
+  /** Runs when the list has grown by the new folder's row. */
+  function revealCreatedFolder(_width: number, contentHeight: number): void {
+    const index = rows.findIndex(({ id }) => id === createdId);
+    if (index < 0) return;
+    listRef.current?.scrollToOffset({
+      offset: Math.max(0, index - 2) * (contentHeight / rows.length),
+    });
+    setCreatedId(undefined);
+  }
 
   function setExpanded(folderId: string | null, isExpanded: boolean): void {
     const otherIds = expandedIds.filter((id) => id !== folderId);
@@ -157,10 +161,7 @@ export function FolderPicker({
       <FlatList
         ref={listRef}
         data={rows}
-        // A new row has not been measured yet.
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          listRef.current?.scrollToOffset({ offset: (index - 1) * averageItemLength })
-        }
+        onContentSizeChange={revealCreatedFolder}
         keyExtractor={(row) => row.id ?? 'root'}
         renderItem={renderRow}
         contentContainerStyle={styles.list}

@@ -2,6 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ROOT_FOLDER_NAME } from '../../domain/names';
 import {
   Button,
   IconButton,
@@ -12,7 +13,6 @@ import {
   useScreenMargin,
   type MenuItem,
 } from '../../ui';
-import { ROOT_FOLDER_NAME } from './libraryEntry';
 import { useReturnToFolder } from './libraryRoutes';
 import type { LibraryStore } from './LibraryStore';
 

@@ -2,6 +2,7 @@ import { useFocusEffect, useIsFocused, useLocalSearchParams } from 'expo-router'
 import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ROOT_FOLDER_NAME } from '../../domain/names';
 import { SETTINGS } from '../../domain/settings';
 import { foldQuery } from '../../domain/text/textSearch';
 import {
@@ -25,7 +26,7 @@ import { useServices } from '../shell/ServicesContext';
 import { CreateActions } from './CreateActions';
 import { EntryActionBar, type LibrarySheet } from './EntryActionBar';
 import { EntryList } from './EntryList';
-import { ROOT_FOLDER_NAME, type LibraryEntry } from './libraryEntry';
+import type { LibraryEntry } from './libraryEntry';
 import { LibraryHeader } from './LibraryHeader';
 import { useReturnToFolder } from './libraryRoutes';
 import { LibrarySheets } from './LibrarySheets';

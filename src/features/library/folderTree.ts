@@ -1,5 +1,5 @@
+import { ROOT_FOLDER_NAME } from '../../domain/names';
 import type { LibraryRepository } from '../../storage/api/library';
-import { ROOT_FOLDER_NAME } from './libraryEntry';
 
 export interface FolderTreeRow {
   readonly id: string | null;

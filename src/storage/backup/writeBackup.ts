@@ -1,10 +1,11 @@
+import { throwIfAborted } from '../../domain/task';
 import type { ZipInput } from '../../domain/zip';
+import type { FileSystem } from '../../platform/FileSystem';
 import type { BackupOptions, BackupSummary } from '../api/backups';
 import { openPagesFiles, readManifest } from '../archive/exportArchive';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import { streamText, writeFile, type ChunkProducer } from '../fileContent';
-import type { FileSystem } from '../../platform/FileSystem';
 import type { StorageContext } from '../repositories/StorageContext';
 import { getPagesEntryName, MANIFEST_COPY_ENTRY_NAME, MANIFEST_ENTRY_NAME } from './backupLayout';
 import { runWithFileAccess } from './runWithFileAccess';
@@ -31,6 +32,7 @@ function stageTexts(
   fileSystem: FileSystem,
   path: string,
   texts: readonly { name: string; produceChunks: ChunkProducer }[],
+  signal?: AbortSignal,
 ): Promise<ZipInput[]> {
   return writeFile(fileSystem, path, async (writeChunk) => {
     const inputs: ZipInput[] = [];
@@ -38,6 +40,7 @@ function stageTexts(
     for (const { name, produceChunks } of texts) {
       const offset = endOffset;
       await produceChunks((chunk) => {
+        throwIfAborted(signal);
         endOffset += chunk.length;
         return writeChunk(chunk);
       });
@@ -52,6 +55,7 @@ async function collectContent(
   session: Session,
   fileSystem: FileSystem,
   stagingPath: string,
+  signal?: AbortSignal,
 ): Promise<BackupContent> {
   const manifest = await readManifest(session);
   const files: typeof manifest.files = [];
@@ -64,7 +68,7 @@ async function collectContent(
   }
   const documents = manifest.documents.filter(({ hasPagesFile }) => hasPagesFile);
   const pagesFiles = await openPagesFiles(session, documents);
-  const textInputs = await stageTexts(fileSystem, stagingPath, [
+  const texts = [
     {
       name: MANIFEST_ENTRY_NAME,
       produceChunks: streamText(JSON.stringify({ ...manifest, files })),
@@ -73,7 +77,8 @@ async function collectContent(
       name: getPagesEntryName(document),
       produceChunks: pagesFiles[index],
     })),
-  ]);
+  ];
+  const textInputs = await stageTexts(fileSystem, stagingPath, texts, signal);
   const recordedIds = new Set(manifest.clips.map(({ documentId }) => documentId));
   const protectedDocuments = manifest.documents.filter(
     ({ id, encrypted, hasPagesFile }) => encrypted && (hasPagesFile || recordedIds.has(id)),
@@ -110,7 +115,7 @@ export async function writeBackup(
   try {
     // One task reads all rows, so they are consistent. The files are immutable and can follow it.
     const content = await database.runTask((session) =>
-      collectContent(session, fileSystem, stagingFile.path),
+      collectContent(session, fileSystem, stagingFile.path, signal),
     );
     const inputs = await assignPassword(content, options);
     const totalBytes = inputs.reduce((sum, { source }) => sum + source.sizeBytes, 0);
