@@ -62,6 +62,7 @@ export class DocumentRegistry {
   private async evictSession(session: DocumentSession): Promise<void> {
     const { id } = session.document;
     await session.closePdf();
+    session.model.contents.evictPages(0);
     when(
       () => this.isOpen(id) || session.model.saveQueue.isSaved,
       () => this.isOpen(id) || this.sessionsById.delete(id),

@@ -134,5 +134,6 @@ test('arranges the pages of a notebook without dragging', async ({ page }) => {
   await getButton(page, 'Save').click();
 
   await expectStrokeCount(page, 1, 1);
-  await expect(getButton(page, 'Undo')).toBeDisabled();
+  await getButton(page, 'Undo').click();
+  await expectStrokeCount(page, 0, 1);
 });
