@@ -71,7 +71,7 @@ it('stores a change to a trashed document, and discards one to a purged document
   await storage.trash.purgeEntries(entries);
   model.applyChange({ added: [buildStroke(pageId)], removed: [] });
   await model.saveQueue.flush();
-  expect(model.saveQueue.unsavedChanges).toEqual([]);
+  expect(model.saveQueue.isSaved).toBe(true);
 });
 
 it('stores a pending edit as one undo step, and nothing of a cancelled one', async () => {

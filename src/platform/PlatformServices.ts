@@ -20,7 +20,7 @@ export interface PlatformServices {
   readonly incomingFiles: IncomingFiles;
   readonly documentOutput: DocumentOutput;
   readonly lifecycle: AppLifecycle;
-  readonly screenLock?: ScreenLock;
+  readonly screenLock: ScreenLock;
   readonly clipboard: Clipboard;
   readonly linkOpener: LinkOpener;
   readonly audioPlatform: AudioPlatform;

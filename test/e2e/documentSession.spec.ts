@@ -17,7 +17,12 @@ test('a saved page change keeps the recording, the tool and the undo history', a
   await dragOnPage(page, '0.2,0.4 0.8,0.4');
   await expect(page.getByTestId('page-0')).toHaveAccessibleName(/^Page 1 of 2, 2 strokes/);
   await getButton(page, 'Stop recording').click();
-  for (const [name, strokeCount] of [['Undo', 1], ['Undo', 0], ['Redo', 1], ['Redo', 2]] as const) {
+  for (const [name, strokeCount] of [
+    ['Undo', 1],
+    ['Undo', 0],
+    ['Redo', 1],
+    ['Redo', 2],
+  ] as const) {
     await getButton(page, name).click();
     await expectStrokeCount(page, strokeCount);
   }

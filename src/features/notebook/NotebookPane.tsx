@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { describeError, EmptyState, LoadingState, TopBar } from '../../ui';
+import { Button, describeError, EmptyState, LoadingState, TopBar } from '../../ui';
 import { TrashedDocumentPane } from '../editor/TrashedDocumentPane';
 import { useDocumentSession } from '../editor/useDocumentSession';
 import { NotebookEditor, type NotebookOptions } from './NotebookEditor';
@@ -25,7 +25,9 @@ export const NotebookPane = observer(function NotebookPane({
           icon="alert"
           title="Couldn’t open the notebook"
           message={describeError(state.error)}
-        />
+        >
+          {session && <Button label="Try again" onPress={() => void session.loadContent()} />}
+        </EmptyState>
       )}
     </>
   );

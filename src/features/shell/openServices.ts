@@ -8,7 +8,7 @@ import { SystemUiTracker } from '../../platform/SystemUiTracker';
 import { WakeLock } from '../../platform/WakeLock';
 import { LibraryIndexer } from '../../search/LibraryIndexer';
 import { openStorage } from '../../storage/openStorage';
-import { setThemePreference, showToast } from '../../ui';
+import { hasSlowTask, setThemePreference, showToast } from '../../ui';
 import { startAudioServices } from '../audio/startAudioServices';
 import { showPasswordPrompt } from '../pdfSession/showPasswordPrompt';
 import type { Services } from './ServicesContext';
@@ -33,7 +33,7 @@ export async function openServices(
     ...platformServices,
     filePicker: systemUi.trackAdapter(platformServices.filePicker),
     documentOutput: systemUi.trackAdapter(platformServices.documentOutput),
-    wakeLock: new WakeLock(platformServices.screenLock!, reportWakeLockRefusal),
+    wakeLock: new WakeLock(platformServices.screenLock, reportWakeLockRefusal),
     storage,
     pdfEngine,
     pdfSessions,
@@ -45,6 +45,7 @@ export async function openServices(
     }),
   };
   autorun(() => setThemePreference(storage.settings.getSetting(SETTINGS.theme)));
+  services.wakeLock.holdWhile(hasSlowTask);
   services.libraryIndexer.startIndexing();
   return { ...services, ...startAudioServices({ ...services, systemUi, showMessage: showToast }) };
 }

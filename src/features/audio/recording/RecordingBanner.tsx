@@ -34,7 +34,7 @@ function describeNotice({ reason, error, documentName, isDiscarded }: RecordingN
     case 'limit':
       return `Recording stopped at the limit of ${formatCount(MAX_RECORDING_DURATION_MS / HOUR_MS, 'hour')}. ${outcome}`;
     case 'writeFailed':
-      return `Recording stopped, and the audio so far is kept. ${describeError(error)}`;
+      return `Recording stopped${isDiscarded ? '' : ', and the audio so far is kept'}. ${describeError(error)}`;
     case 'finishFailed':
       return `The recording is kept, but can’t be played yet. ${describeError(error)}`;
     case 'recovered':

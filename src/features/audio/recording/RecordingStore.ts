@@ -134,11 +134,14 @@ export class RecordingStore {
       this.capture = this.backgroundDeadlineMs = null;
       if (this.timeline) this.timeline.endEpochMs = Math.min(this.timeline.endEpochMs, Date.now());
       for (const dispose of disposers) dispose();
-      if (notice) this.setNotice({ ...notice, documentId: clip.documentId });
-      await recording
-        .stop()
-        .catch((error: unknown) => this.setNotice({ reason: 'writeFailed', error }));
-      runInAction(() => (this.documentId = this.progress = null));
+      const finalNotice = await recording.stop().then(
+        () => notice,
+        (error: unknown): RecordingNotice => ({ reason: 'writeFailed', error }),
+      );
+      runInAction(() => {
+        this.documentId = this.progress = null;
+        if (finalNotice) this.notice = { ...finalNotice, documentId: clip.documentId };
+      });
       void this.finishClip(clip);
     });
   }
@@ -200,11 +203,10 @@ export class RecordingStore {
   private async finishClip(clip: AudioClip): Promise<void> {
     const { documents, showMessage } = this.services;
     const { notice } = this;
-    const wasClosed = !documents.isOpen(clip.documentId);
+    if (!documents.isOpen(clip.documentId)) showMessage('Recording stopped and saved.');
     try {
-      if (await this.clipStore.closeClip(clip)) {
-        if (wasClosed) showMessage('Recording stopped and saved.');
-      } else if (notice && notice === this.notice) this.setNotice({ ...notice, isDiscarded: true });
+      if (await this.clipStore.closeClip(clip)) return;
+      if (notice && notice === this.notice) this.setNotice({ ...notice, isDiscarded: true });
       else showMessage('The recording was too short to keep.');
     } catch (error) {
       this.setNotice(this.notice ?? { reason: 'finishFailed', error });
