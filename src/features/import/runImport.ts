@@ -30,7 +30,12 @@ export async function runImport(
       documents.push(...copies.documents);
       failures.push(...copies.failures);
     }
-    if (documents.length > 0) showToast(`Imported ${formatCount(documents.length, 'file')}`);
+    if (documents.length > 0) {
+      const subject =
+        documents.length === 1 ? `“${documents[0].name}”` : formatCount(documents.length, 'file');
+      const folderName = await services.storage.library.getFolderName(documents[0].folderId);
+      showToast(`Imported ${subject} to ${folderName}`);
+    }
     const messages = failures.map(
       ({ file, error }) =>
         `Couldn’t import ${file.name ? `“${file.name}”` : 'a file'}. ${describeError(error)}`,
