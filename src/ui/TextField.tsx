@@ -11,6 +11,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessible name. Also shown above the field unless `isLabelHidden`. */
   readonly label: string;
   readonly isLabelHidden?: boolean;
+  /** Keeps a multiline field one line high. */
+  readonly isCompact?: boolean;
   readonly icon?: IconName;
   readonly errorMessage?: string | null;
   readonly trailing?: ReactNode;
@@ -20,6 +22,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({
   label,
   isLabelHidden,
+  isCompact,
   icon,
   errorMessage,
   trailing,
@@ -54,7 +57,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, props.multiline && styles.multiline]}
+          style={[styles.input, props.multiline && [styles.multiline, isCompact && styles.compact]]}
         />
         {trailing}
       </View>
@@ -89,6 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  compact: { minHeight: TOUCH_TARGET_SIZE, maxHeight: TOUCH_TARGET_SIZE },
   multiline: {
     minHeight: 112,
     maxHeight: 220,

@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { createCanvas } from '@napi-rs/canvas';
 import { FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
+import { FormScriptService } from '../../src/pdf/engine/formScript/FormScriptService';
 import { InkService, type CanvasRenderer } from '../../src/pdf/engine/ink/InkService';
 import { TextService } from '../../src/pdf/engine/text/TextService';
 import type { WorkerEnvironment } from '../../src/pdf/engine/WorkerEnvironment';
@@ -9,6 +10,7 @@ import { LayoutService } from '../../src/pdf/engine/writer/text/LayoutService';
 import { zipService } from '../../src/pdf/engine/zip/zipService';
 import type { FontScript } from '../../src/pdf/rpc/fonts';
 import type { EngineServices, ServiceName } from '../../src/pdf/rpc/services';
+import { createNodeSandbox } from './nodeSandbox';
 
 export function readFont(script: FontScript) {
   return new Uint8Array(readFileSync(FALLBACK_FONT_PATHS[script]));
@@ -29,5 +31,6 @@ export const NODE_SERVICES: {
   text: (openSource) => new TextService(openSource),
   ink: () => new InkService(renderCanvas),
   layout: () => new LayoutService(async (script) => readFont(script)),
+  formScript: () => new FormScriptService(createNodeSandbox),
   zip: () => zipService,
 };

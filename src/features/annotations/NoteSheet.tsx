@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import type { Annotation } from '../../domain/pageItems';
 import { Button, Sheet, Text, TextField } from '../../ui';
+import { MissingCharactersNotice } from '../editor/MissingCharactersNotice';
 import type { AnnotationStore } from './AnnotationStore';
 
 function NoteField({
@@ -13,19 +14,22 @@ function NoteField({
 }): ReactNode {
   const [text, setText] = useState(annotation.noteText ?? '');
   return (
-    <TextField
-      testID="dialog-input"
-      label="Note text"
-      isLabelHidden
-      placeholder="Write a note"
-      multiline
-      autoFocus
-      value={text}
-      onChangeText={(value) => {
-        setText(value);
-        annotations.setNoteText(value);
-      }}
-    />
+    <>
+      <TextField
+        testID="dialog-input"
+        label="Note text"
+        isLabelHidden
+        placeholder="Write a note"
+        multiline
+        autoFocus
+        value={text}
+        onChangeText={(value) => {
+          setText(value);
+          annotations.setNoteText(value);
+        }}
+      />
+      <MissingCharactersNotice text={text} destination="in a printout" />
+    </>
   );
 }
 

@@ -1,5 +1,13 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Signature, SignatureDrawing } from '../../domain/entities';
+import type { WidgetLocation } from '../../domain/forms/formField';
+import type { Size } from '../../domain/geometry';
+import { transformRect } from '../../domain/matrix';
+import {
+  getContentSize,
+  getContentToPageMatrix,
+  type OrientedRect,
+} from '../../domain/pageGeometry';
 import { showError } from '../../ui';
 import { createStampRect } from '../annotations/annotationFactory';
 import type { AnnotationStore } from '../annotations/AnnotationStore';
@@ -11,15 +19,38 @@ import { SignatureSheet } from './SignatureSheet';
 /** A typical signature line on US Letter. */
 const MAX_STAMP_SIZE = { width: 170, height: 64 };
 
-function placeSignature(annotations: AnnotationStore, { strokes, size }: SignatureDrawing): void {
+function scaleToFit({ width, height }: Size, bounds: Size): Size {
+  const scale = Math.min(bounds.width / width, bounds.height / height);
+  return { width: width * scale, height: height * scale };
+}
+
+function centerInField({ rect }: WidgetLocation, size: Size): OrientedRect {
+  const bounds = getContentSize(rect);
+  const { width, height } = scaleToFit(size, bounds);
+  const contentRect = {
+    x: (bounds.width - width) / 2,
+    y: (bounds.height - height) / 2,
+    width,
+    height,
+  };
+  return { ...rect, ...transformRect(getContentToPageMatrix(rect), contentRect) };
+}
+
+/** Without a `field`, the signature goes in the middle of the view. */
+function placeSignature(
+  annotations: AnnotationStore,
+  { strokes, size }: SignatureDrawing,
+  field?: WidgetLocation,
+): void {
   const { viewport, model, tools, reportError } = annotations.editor;
-  const pageIndex = viewport.currentPageIndex;
-  const scale = Math.min(MAX_STAMP_SIZE.width / size.width, MAX_STAMP_SIZE.height / size.height);
-  const rect = createStampRect(
-    viewport.getPageGeometry(pageIndex),
-    viewport.getVisibleCenter(pageIndex),
-    { width: size.width * scale, height: size.height * scale },
-  );
+  const pageIndex = field?.pageIndex ?? viewport.currentPageIndex;
+  const rect = field
+    ? centerInField(field, size)
+    : createStampRect(
+        viewport.getPageGeometry(pageIndex),
+        viewport.getVisibleCenter(pageIndex),
+        scaleToFit(size, MAX_STAMP_SIZE),
+      );
   const color = annotations.getLastColor('signature');
   const drawing = { size, strokes: strokes.map((stroke) => ({ ...stroke, color })) };
   tools.selectTool('read');
@@ -28,23 +59,31 @@ function placeSignature(annotations: AnnotationStore, { strokes, size }: Signatu
     .catch(reportError);
 }
 
-export function useSignatureFeature(annotations: AnnotationStore): EditorFeature {
+export function useSignatureFeature(
+  annotations: AnnotationStore,
+): EditorFeature & { readonly openSheet: (field?: WidgetLocation) => void } {
   const { storage } = useServices();
-  /** Null while the sheet is closed. */
-  const [signatures, setSignatures] = useState<Signature[] | null>(null);
-  const openSheet = (): void =>
-    void storage.signatures
-      .listSignatures()
-      .then(setSignatures, (error: unknown) => showError(error, 'Couldn’t read your signatures'));
+  const [sheet, setSheet] = useState<{ signatures: Signature[]; field?: WidgetLocation } | null>(
+    null,
+  );
+  const openSheet = useCallback(
+    (field?: WidgetLocation) =>
+      void storage.signatures.listSignatures().then(
+        (signatures) => setSheet({ signatures, field }),
+        (error: unknown) => showError(error, 'Couldn’t read your signatures'),
+      ),
+    [storage],
+  );
   return {
-    insertItems: [{ ...MARK_TYPES.signature, onPress: openSheet }],
-    footer: signatures && (
+    openSheet,
+    insertItems: [{ ...MARK_TYPES.signature, onPress: () => openSheet() }],
+    footer: sheet && (
       <SignatureSheet
-        initialSignatures={signatures}
-        onClose={() => setSignatures(null)}
+        initialSignatures={sheet.signatures}
+        onClose={() => setSheet(null)}
         onSelect={(drawing) => {
-          setSignatures(null);
-          placeSignature(annotations, drawing);
+          setSheet(null);
+          placeSignature(annotations, drawing, sheet.field);
         }}
       />
     ),

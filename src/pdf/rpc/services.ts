@@ -1,5 +1,6 @@
 /** The table of engine services. Service `x` runs in the workers of `xWorker.entry.ts`. */
 import type { ZipCodec } from '../../domain/zip';
+import type { FormScriptMethods } from './formScriptMethods';
 import type { InkMethods } from './inkMethods';
 import type { LayoutMethods } from './layoutMethods';
 import type { TextMethods } from './textMethods';
@@ -13,6 +14,7 @@ export interface EngineServices {
   readonly writing: WritingMethods;
   readonly ink: InkMethods;
   readonly layout: LayoutMethods;
+  readonly formScript: FormScriptMethods;
   readonly zip: ZipCodec;
   readonly text: TextMethods;
 }
@@ -30,6 +32,7 @@ export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
   writing: { timeoutMs: 300_000, isInterruptible: true },
   ink: { timeoutMs: 30_000, isParallel: true },
   layout: { timeoutMs: 30_000 },
+  formScript: { timeoutMs: 8000, isInterruptible: true },
   zip: { timeoutMs: 120_000 },
   text: { timeoutMs: 60_000 },
 };
