@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Dimensions, Keyboard, View, type KeyboardMetrics } from 'react-native';
+import { getKeyboardTopDp } from './keyboardTop';
 
 /**
  * Grows until the views above it clear the keyboard. `KeyboardAvoidingView` cannot do that here,
@@ -9,13 +10,16 @@ export function KeyboardSpacer(): ReactNode {
   const bottomRef = useRef<ComponentRef<typeof View>>(null);
   const [heightDp, setHeightDp] = useState(0);
   useEffect(() => {
-    const avoidKeyboard = (keyboardTopDp = Infinity): void =>
+    const avoidKeyboard = (metrics: KeyboardMetrics): void => {
+      const keyboardTopDp = getKeyboardTopDp(metrics, Dimensions.get('window').height);
       bottomRef.current?.measureInWindow((_x, y) => setHeightDp(Math.max(0, y - keyboardTopDp)));
-    if (Keyboard.isVisible()) avoidKeyboard(Keyboard.metrics()?.screenY);
+    };
+    const initialMetrics = Keyboard.isVisible() && Keyboard.metrics();
+    if (initialMetrics) avoidKeyboard(initialMetrics);
     const subscriptions = [
       // Android sends only the second event.
       ...(['keyboardWillShow', 'keyboardDidShow'] as const).map((eventName) =>
-        Keyboard.addListener(eventName, (event) => avoidKeyboard(event.endCoordinates.screenY)),
+        Keyboard.addListener(eventName, (event) => avoidKeyboard(event.endCoordinates)),
       ),
       Keyboard.addListener('keyboardDidHide', () => setHeightDp(0)),
     ];
