@@ -74,6 +74,8 @@ export interface TextBox extends PageItemBase {
   readonly rect: OrientedRect;
   readonly text: string;
   readonly fontSizePt: number;
+  /** `fontSizePt` divided by the chosen size. Present while the text is shrunk to fit the page. */
+  readonly shrinkFactor?: number;
   readonly color: string;
 }
 

@@ -6,8 +6,15 @@ import { createNodeEngine } from '../../../test/support/nodeEngine';
 import { createTestStorage } from '../../../test/support/testStorage';
 import { DocumentModel } from '../../documents/DocumentModel';
 import { containsPoint, getRectCorners, inflateRect } from '../../domain/geometry';
-import { getPageRect, type Rotation } from '../../domain/pageGeometry';
-import { getSizeEm } from '../../domain/textBox';
+import { invertMatrix, transformPoint, transformRect } from '../../domain/matrix';
+import {
+  getDisplayedSize,
+  getPageRect,
+  getPageToDisplayMatrix,
+  type Rotation,
+} from '../../domain/pageGeometry';
+import type { TextBox } from '../../domain/pageItems';
+import { createTextRect, getSizeEm } from '../../domain/textBox';
 import { TextBoxDraft } from './TextBoxDraft';
 
 const engine = createNodeEngine(new MemoryFileSystem());
@@ -63,6 +70,43 @@ it('narrows an unwrapped box to its text, and keeps the width of a wrapped box',
   secondDraft.setWrapWidth(5);
   const { box } = new TextBoxDraft((await secondDraft.finishEditing())!, context);
   expect(getSizeEm(box)).toEqual({ width: expect.closeTo(5), height: expect.closeTo(3.1) });
+});
+
+it.each([0, 90] as const)(
+  'extends text leftwards from the right edge at rotation %i',
+  async (rotation) => {
+    const {
+      draft: { box },
+      ...context
+    } = await openDraft(rotation);
+    const pageToDisplay = getPageToDisplayMatrix(context.geometry);
+    const { width } = getDisplayedSize(context.geometry);
+    const point = transformPoint(invertMatrix(pageToDisplay), { x: width - 10, y: 50 });
+    const draft = new TextBoxDraft(
+      { ...box, rect: createTextRect(context.geometry, point, 16) },
+      context,
+    );
+    const startX = transformRect(pageToDisplay, draft.box.rect).x;
+    const typeText = async (text: string) => {
+      draft.updateBox({ text });
+      return transformRect(pageToDisplay, (await draft.finishEditing())!.rect);
+    };
+
+    const lineRect = await typeText('Check this figure again');
+    expect(lineRect.height).toBeCloseTo(28);
+    expect(lineRect.x + lineRect.width).toBeCloseTo(0.98 * width);
+    expect((await typeText('A longer remark. '.repeat(4))).width).toBeGreaterThan(150);
+    expect((await typeText('OK')).x).toBeCloseTo(startX);
+  },
+);
+
+it('restores the font size of a stored box that shrank, once its text fits', async () => {
+  const { draft, ...context } = await openDraft();
+  draft.updateBox({ text: 'A long paragraph. '.repeat(100) });
+  await draft.finishEditing();
+  const secondDraft = new TextBoxDraft((await context.listStoredItems())[0] as TextBox, context);
+  secondDraft.updateBox({ text: 'Short' });
+  expect((await secondDraft.finishEditing())!.fontSizePt).toBeCloseTo(16);
 });
 
 it.each([0, 90, 180, 270] as const)(

@@ -4,11 +4,13 @@ import { createId } from '../../domain/id';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { TextBox } from '../../domain/pageItems';
 import {
+  fitToPage,
   getLayoutRequest,
   getSizeEm,
   hasWrappedLines,
   resizeTextBox,
-  setTextHeight,
+  restoreFontSize,
+  setAutomaticWrapWidth,
   setWrapWidth,
 } from '../../domain/textBox';
 import type { TextBoxRenderer } from './TextBoxRenderer';
@@ -22,7 +24,18 @@ interface DraftContext {
   readonly reportError: (error: unknown) => void;
 }
 
-const HEIGHT_TOLERANCE_EM = 0.01;
+const TOLERANCE_PT = 0.01;
+
+function hasEqualGeometry(first: TextBox, second: TextBox): boolean {
+  const [firstValues, secondValues] = [first, second].map(({ rect, fontSizePt }) => [
+    rect.x,
+    rect.y,
+    rect.width,
+    rect.height,
+    fontSizePt,
+  ]);
+  return firstValues.every((value, index) => Math.abs(value - secondValues[index]) < TOLERANCE_PT);
+}
 
 /**
  * One editing session of a text box, which is one undo step. Each change is stored before it is
@@ -31,6 +44,9 @@ const HEIGHT_TOLERANCE_EM = 0.01;
 export class TextBoxDraft {
   readonly id = createId();
   box: TextBox;
+  /** The position, width and style that were chosen. `box` is the result of fitting it to the page. */
+  requestedBox: TextBox;
+  private hasAutomaticWidth: boolean;
   private storedBox: TextBox | undefined;
   private hasChanges = false;
   private lastLayout = Promise.resolve();
@@ -40,9 +56,9 @@ export class TextBoxDraft {
     private readonly context: DraftContext,
   ) {
     this.storedBox = box.text ? box : undefined;
-    this.box = hasWrappedLines(box.text, getSizeEm(box).height)
-      ? box
-      : setWrapWidth(box, Infinity, context.geometry);
+    this.requestedBox = restoreFontSize(box);
+    this.hasAutomaticWidth = !hasWrappedLines(box.text, getSizeEm(box).height);
+    this.box = this.hasAutomaticWidth ? setWrapWidth(box, Infinity, context.geometry) : box;
     makeObservable<this, 'storeBox'>(this, { box: observableRef, storeBox: action });
   }
 
@@ -54,11 +70,15 @@ export class TextBoxDraft {
   }
 
   updateBox(fields: Partial<TextStyle & Pick<TextBox, 'text'>>): void {
-    this.applyEdit({ ...this.box, ...fields });
+    this.requestedBox = { ...this.requestedBox, ...fields };
+    this.applyEdit({ ...(fields.fontSizePt ? restoreFontSize(this.box) : this.box), ...fields });
   }
 
   setWrapWidth(widthEm: number): void {
-    this.applyEdit(setWrapWidth(this.box, widthEm, this.context.geometry));
+    const box = setWrapWidth(this.box, widthEm, this.context.geometry);
+    this.requestedBox = restoreFontSize(box);
+    this.hasAutomaticWidth = false;
+    this.applyEdit(box);
   }
 
   /** Narrows an unwrapped box to its text. Returns the stored box, if there is one. */
@@ -83,16 +103,20 @@ export class TextBoxDraft {
   private applyEdit(box: TextBox): void {
     this.hasChanges = true;
     this.storeBox(box);
-    this.lastLayout = this.trackWrite(this.updateHeight()).catch(this.context.reportError);
+    this.lastLayout = this.trackWrite(this.fitBox()).catch(this.context.reportError);
   }
 
-  private async updateHeight(): Promise<void> {
+  private async fitBox(): Promise<void> {
     const { box } = this;
-    const { sizeEm } = await this.context.renderer.loadLayout(getLayoutRequest(box));
-    if (box !== this.box || this.isStale) return;
-    if (Math.abs(sizeEm.height - getSizeEm(box).height) < HEIGHT_TOLERANCE_EM) return;
-    this.storeBox(setTextHeight(box, sizeEm.height, this.context.geometry));
-    await this.updateHeight();
+    const { geometry, renderer } = this.context;
+    const requestedBox = this.hasAutomaticWidth
+      ? setAutomaticWrapWidth(this.requestedBox, geometry)
+      : this.requestedBox;
+    const fittedBox = await fitToPage(requestedBox, geometry, (request) =>
+      renderer.loadLayout(request),
+    );
+    if (box === this.box && !this.isStale && !hasEqualGeometry(box, fittedBox))
+      this.storeBox(fittedBox);
   }
 
   private storeBox(box: TextBox): void {

@@ -80,7 +80,7 @@ export class TextBoxStore {
   updateStyle(fields: Partial<TextStyle>): void {
     if (!this.draft) return;
     this.draft.updateBox(fields);
-    const { color, fontSizePt, pageId } = this.draft.box;
+    const { color, fontSizePt, pageId } = this.draft.requestedBox;
     this.settings
       .saveSetting(SETTINGS.textStyle, {
         color,
