@@ -15,6 +15,7 @@ import {
 import { typography } from '../../ui/tokens';
 import { ColorButton } from '../annotations/ColorButton';
 import { INK_COLORS } from '../editor/inkColors';
+import { MissingCharactersNotice } from '../editor/MissingCharactersNotice';
 import { KeyboardSpacer } from './KeyboardSpacer';
 import type { TextBoxDraft, TextStyle } from './TextBoxDraft';
 import type { TextBoxStore } from './TextBoxStore';
@@ -135,6 +136,7 @@ export const TextBoxPanel = observer(function TextBoxPanel({
           </ScrollView>
           <Button label="Done" onPress={() => store.finishEditing()} />
         </View>
+        <MissingCharactersNotice text={box.text} destination="on the page" style={styles.notice} />
         {box.text.length >= MAX_TEXT_BOX_LENGTH && (
           <Text variant="caption" color="danger" role="alert">
             A text box holds up to {formatCount(MAX_TEXT_BOX_LENGTH, 'character')}. Put the rest in
@@ -179,6 +181,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  notice: { width: '100%' },
   controls: { alignItems: 'center' },
   fontSize: { minWidth: 44, textAlign: 'center' },
 }));

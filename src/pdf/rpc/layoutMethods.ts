@@ -6,4 +6,6 @@ export interface LayoutMethods {
   layoutTextBox(request: TextBoxLayoutRequest): Promise<TextBoxLayout>;
   /** The layout's `sizeEm` corresponds to `request.size`. */
   layoutFieldText(request: FieldTextRequest): Promise<TextBoxLayout>;
+  /** Returns the characters of `text` that no bundled font has. */
+  findMissingCharacters(text: string): Promise<string[]>;
 }

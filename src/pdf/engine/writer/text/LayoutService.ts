@@ -4,6 +4,8 @@ import type { LayoutMethods } from '../../../rpc/layoutMethods';
 import { positionFieldText } from '../forms/fieldTextLayout';
 import type { WriteContext } from '../writeContext';
 import { FontSet } from './FontSet';
+import { layoutText } from './layoutText';
+import { MISSING_GLYPH_ID } from './SubsetFont';
 import { convertToOutlines, layoutTextBox } from './textBoxLayout';
 
 /** Lays out text for the screen, in a worker that no export occupies. */
@@ -20,5 +22,13 @@ export class LayoutService implements LayoutMethods {
 
   async layoutFieldText(request: FieldTextRequest): Promise<TextBoxLayout> {
     return convertToOutlines(await positionFieldText(request, this.fonts));
+  }
+
+  async findMissingCharacters(text: string): Promise<string[]> {
+    const lines = await layoutText([...text].join('\n'), this.fonts, { fontSizePt: 1 });
+    return lines
+      .flatMap(({ clusters }) => clusters)
+      .filter(({ glyphs }) => glyphs.some(({ glyph }) => glyph.id === MISSING_GLYPH_ID))
+      .map((cluster) => cluster.text);
   }
 }

@@ -16,7 +16,6 @@ import { formatTransform } from '../drawing/operators';
 import { drawTextLine } from './drawTextLine';
 import type { FontSet } from './FontSet';
 import { layoutText, type TextLine } from './layoutText';
-import { MISSING_GLYPH_ID } from './SubsetFont';
 
 /** Leaves room below for the stacked consonants of Kannada, Khmer and Burmese. */
 const BASELINE_EM = 1;
@@ -90,7 +89,6 @@ export function convertToOutlines({ sizeEm, lines }: PositionedLines): TextBoxLa
   const outlines: TextBoxLayout['outlines'][number][] = [];
   const glyphs: TextBoxLayout['glyphs'][number][] = [];
   const outlineIndexes = new Map<Glyph, number>();
-  const missingCharacters = new Set<string>();
   for (const { line, origin } of lines) {
     let xEm = origin.x;
     for (const cluster of line.clusters) {
@@ -101,10 +99,9 @@ export function convertToOutlines({ sizeEm, lines }: PositionedLines): TextBoxLa
           outlines.push({ pathData: glyph.path.toSVG(), unitsPerEm }) - 1;
         outlineIndexes.set(glyph, outlineIndex);
         glyphs.push([outlineIndex, xEm + offsetEm.x, origin.y - offsetEm.y]);
-        if (glyph.id === MISSING_GLYPH_ID) missingCharacters.add(cluster.text);
       }
       xEm += cluster.widthEm;
     }
   }
-  return { sizeEm, outlines, glyphs, missingCharacters: [...missingCharacters] };
+  return { sizeEm, outlines, glyphs };
 }
