@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 import { FontSet } from '../../src/pdf/engine/writer/text/FontSet';
+import { LayoutService } from '../../src/pdf/engine/writer/text/LayoutService';
 import { layoutText } from '../../src/pdf/engine/writer/text/layoutText';
 import { SCRIPT_SAMPLES } from '../fixtures/scriptSamples';
 import { createWriteContext } from '../support/nodeEngine';
-import { NODE_SERVICES } from '../support/nodeServices';
 
 const fonts = new FontSet(createWriteContext());
 
@@ -61,7 +61,8 @@ it('uses the initial form of a Bengali vowel sign only at the start of a word', 
 
 it('reports only the characters that no font has', async () => {
   const text = `${Object.values(SCRIPT_SAMPLES).join(' ')} ฿ 👍 a\u200db ᏣᎳ`;
-  expect(await NODE_SERVICES.layout().findMissingCharacters(text)).toEqual(['Ꮳ', 'Ꮃ']);
+  const service = new LayoutService(createWriteContext().readFont);
+  expect(await service.findMissingCharacters(text)).toEqual(['Ꮳ', 'Ꮃ']);
 });
 
 it('mirrors brackets in right-to-left text', async () => {

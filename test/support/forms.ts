@@ -1,14 +1,18 @@
 import type { FormField } from '../../src/domain/forms/formField';
 import type { FormValue } from '../../src/domain/pageItems';
-import { readForm } from '../../src/pdf/engine/writer/forms/readForm';
+import { describeForm } from '../../src/pdf/engine/writer/forms/readForm';
 import { runWithSourceFiles } from '../../src/pdf/engine/writer/objects/sourceFile';
 import { createWriteContext } from './nodeEngine';
 
-export function readFormFields(bytes: Uint8Array, password: string | null = null) {
+export function loadForm(bytes: Uint8Array, password: string | null = null) {
   const context = createWriteContext({ 'input.pdf': bytes });
   return runWithSourceFiles([{ path: 'input.pdf', password }], context, async ([file]) =>
-    readForm(file).map(({ field }) => field),
+    describeForm(file),
   );
+}
+
+export async function readFormFields(bytes: Uint8Array, password: string | null = null) {
+  return (await loadForm(bytes, password)).fields;
 }
 
 /** Returns the pages of an export job. A field for which `getValue` is undefined has no item. */

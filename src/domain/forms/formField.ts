@@ -6,12 +6,15 @@ export const MAX_FIELD_LENGTH = 10_000;
 /** Separates the selected options in the value of a multiple-selection list. */
 const OPTION_SEPARATOR = '\u001f';
 
-/** One occurrence of a field on a page. */
-export interface FormWidget {
+export interface WidgetLocation {
   readonly pageIndex: number;
   /** The index in the page's /Annots. */
   readonly annotationIndex: number;
   readonly rect: OrientedRect;
+}
+
+/** One occurrence of a field on a page. */
+export interface FormWidget extends WidgetLocation {
   /** The field value at which a check box or radio button is on. Null for other types. */
   readonly onValue: string | null;
   /** The largest font size. Text that does not fit is drawn smaller. */
@@ -28,6 +31,7 @@ export interface FormWidget {
 
 export interface FormOption {
   readonly value: string;
+  /** For a button, its export value. */
   readonly label: string;
 }
 
@@ -38,6 +42,7 @@ export interface FormField {
   readonly label: string;
   /** The value in the file. "" is empty, off or unselected. */
   readonly fileValue: string;
+  readonly defaultValue: string;
   readonly options: readonly FormOption[];
   readonly maxLength: number | null;
   /** True for a text field and for an editable combo box. */
@@ -51,11 +56,35 @@ export interface FormField {
   readonly isReadOnly: boolean;
   /** The visible widgets. */
   readonly widgets: readonly FormWidget[];
+  /** JavaScript by the name of the event that runs it. */
+  readonly scripts: Partial<
+    Record<'Keystroke' | 'Validate' | 'Calculate' | 'Format', readonly string[]>
+  >;
+}
+
+export interface Form {
+  /** In tab order. */
+  readonly fields: readonly FormField[];
+  /** The visible widgets of the signature fields that are not signed. */
+  readonly signatureWidgets: readonly WidgetLocation[];
+  /** JavaScript that runs before any field's. */
+  readonly documentScripts: readonly string[];
+  /** Indexes into `fields`. */
+  readonly calculationOrder: readonly number[];
 }
 
 /** Identifies a widget within its page. Unlike a field name, it survives page edits and merging. */
 export function getWidgetKey({ x, y, width, height }: Rect): string {
   return [x, y, width, height].map((valuePt) => Math.round(10 * valuePt)).join(' ');
+}
+
+export function hasScripts({ fields }: Form): boolean {
+  return fields.some(({ scripts }) => Object.keys(scripts).length > 0);
+}
+
+/** A read-only field is typed in when its calculation fails. */
+export function acceptsEnteredValue({ isReadOnly, scripts }: FormField): boolean {
+  return !isReadOnly || scripts.Calculate !== undefined;
 }
 
 export function isButtonField({ type }: Pick<FormField, 'type'>): boolean {
@@ -82,5 +111,3 @@ export function toggleOption(field: FormField, value: string, optionValue: strin
 export function maskPassword(password: string): string {
   return '•'.repeat([...password].length);
 }
-
-export type Form = FormField[];

@@ -56,7 +56,7 @@ export class FormStore {
     const info = await this.pdf.getFormInfo().catch(() => null);
     if (!info?.hasForm) return;
     this.isSigned = info.signatureCount > 0;
-    const fields = await this.engine.readFormFields(this.pdf.source);
+    const { fields } = await this.engine.readFormFields(this.pdf.source);
     await this.values.loadValues(items);
     this.setFields(fields.filter((field) => !field.isReadOnly && field.widgets.length > 0));
   }

@@ -190,7 +190,7 @@ export async function fillForm(
   fonts: FontSet,
 ): Promise<void> {
   if (!job.pages.some(({ items }) => items.some(({ kind }) => kind === 'formValue'))) return;
-  const fields = readForm(file);
+  const fields = readForm(file).sourceFields;
   const changedValues = findChangedValues(job, fields);
   const form = file.catalog.getDict('AcroForm');
   if (!form || changedValues.size === 0) return;

@@ -17,7 +17,8 @@ import {
   readQualifiedName,
   readText,
 } from './fieldEntries';
-import { readWidget } from './readWidget';
+import { readCalculationOrder, readDocumentScripts, readFieldScripts } from './readScripts';
+import { readWidget, readWidgetLocation } from './readWidget';
 import { listWidgetSources, type WidgetSource } from './widgetSources';
 
 export const FIELD_FLAGS = {
@@ -70,11 +71,9 @@ function readChoiceOptions(dict: CosDict): FormOption[] {
 function readButtonOptions(dicts: readonly CosDict[]): FormOption[] {
   const exportValues = readChoiceOptions(dicts[0]);
   const values = new Set(dicts.map((dict) => readText(readOnState(dict))));
-  return [...values].map((value, index) => ({
+  return [...values].map((value) => ({
     value,
-    label: /^\d+$/.test(value)
-      ? (exportValues.at(Number(value))?.label ?? `Option ${index + 1}`)
-      : value,
+    label: (/^\d+$/.test(value) && exportValues.at(Number(value))?.label) || value,
   }));
 }
 
@@ -102,6 +101,7 @@ function readField(sources: readonly SourceWidget[], type: FormField['type']): F
     name: readQualifiedName(dict),
     label: readEntry('TU') || readEntry('T').replace(/\[\d+\]$/, ''),
     fileValue: readFileValue(dicts, type),
+    defaultValue: readEntry('DV'),
     options: isButtonField({ type }) ? readButtonOptions(dicts) : choiceOptions,
     maxLength: maxLength > 0 ? Math.min(maxLength, MAX_FIELD_LENGTH) : null,
     acceptsText: type === 'text' || hasFlag('editable', 'comboBox'),
@@ -112,6 +112,8 @@ function readField(sources: readonly SourceWidget[], type: FormField['type']): F
     isRequired: hasFlag('required'),
     isReadOnly: hasFlag('readOnly'),
     widgets: sources.flatMap(({ widget }) => widget ?? []),
+    // Scripts would see only the dots that are stored for a password.
+    scripts: hasFlag('password', 'text') ? {} : readFieldScripts(dict),
   };
 }
 
@@ -132,16 +134,15 @@ function lockCoveredFields(fields: readonly SourceField[]): SourceField[] {
  * Reads fields from the pages' widgets, because some files omit fields from /Fields. Widgets with
  * one type and qualified name are one field, also when they have no common parent.
  */
-export function readForm({ catalog, pages }: Pick<SourceFile, 'catalog' | 'pages'>): SourceField[] {
-  const form = catalog.getDict('AcroForm') ?? createDict();
+function readFields(widgetSources: readonly WidgetSource[], acroForm: CosDict): SourceField[] {
   const groups = new Map<string | CosDict, { type: FormField['type']; sources: SourceWidget[] }>();
-  for (const source of pages.flatMap(listWidgetSources)) {
+  for (const source of widgetSources) {
     const type = readFieldType(source.dict);
     if (!type) continue;
     const name = readQualifiedName(source.dict);
     const key = name ? `${type} ${name}` : findEntryOwner(source.dict, 'FT');
     const group = groups.get(key) ?? { type, sources: [] };
-    group.sources.push({ ...source, widget: readWidget(source, type, form) });
+    group.sources.push({ ...source, widget: readWidget(source, type, acroForm) });
     groups.set(key, group);
   }
   return lockCoveredFields(
@@ -149,7 +150,35 @@ export function readForm({ catalog, pages }: Pick<SourceFile, 'catalog' | 'pages
   );
 }
 
+function isUnsignedSignatureField({ dict }: WidgetSource): boolean {
+  return (
+    findEntryOwner(dict, 'FT').get('FT') === '/Sig' &&
+    !findEntryOwner(dict, 'V').getDict('V') &&
+    !(readFieldFlags(dict) & FIELD_FLAGS.readOnly)
+  );
+}
+
+/** `sourceFields` has the order of `form.fields`. */
+export function readForm(file: Pick<SourceFile, 'catalog' | 'pages'>): {
+  form: Form;
+  sourceFields: SourceField[];
+} {
+  const { catalog } = file;
+  const widgetSources = listWidgetSources(file);
+  const sourceFields = readFields(widgetSources, catalog.getDict('AcroForm') ?? createDict());
+  const fields = sourceFields.map(({ field }) => field);
+  const form = {
+    fields,
+    signatureWidgets: widgetSources
+      .filter(isUnsignedSignatureField)
+      .flatMap((source) => readWidgetLocation(source) ?? []),
+    documentScripts: readDocumentScripts(catalog),
+    calculationOrder: readCalculationOrder(catalog, fields),
+  };
+  return { form, sourceFields };
+}
+
 /** Returns the form of `file` as a JSON value. */
 export function describeForm(file: Pick<SourceFile, 'catalog' | 'pages'>): Form {
-  return readForm(file).map(({ field }) => field);
+  return readForm(file).form;
 }

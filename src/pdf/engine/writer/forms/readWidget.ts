@@ -1,4 +1,9 @@
-import { isButtonField, type FormField, type FormWidget } from '../../../../domain/forms/formField';
+import {
+  isButtonField,
+  type FormField,
+  type FormWidget,
+  type WidgetLocation,
+} from '../../../../domain/forms/formField';
 import { FIELD_LINE_HEIGHT_EM } from '../../../../domain/forms/widgetAppearance';
 import { clampValue } from '../../../../domain/geometry';
 import { transformRect } from '../../../../domain/matrix';
@@ -30,14 +35,32 @@ function ensureLineHeight(rect: OrientedRect, fontSizePt: number): OrientedRect 
 }
 
 /** Returns null for a widget that is hidden or has no area. */
-export function readWidget(
-  { dict, frame, pageIndex, annotationIndex }: WidgetSource,
-  type: FormField['type'],
-  form: CosDict,
-): FormWidget | null {
+export function readWidgetLocation({
+  dict,
+  frame,
+  pageIndex,
+  annotationIndex,
+}: WidgetSource): WidgetLocation | null {
   const box = readBox(dict, 'Rect');
   const hiddenFlags = ANNOTATION_FLAGS.hidden | ANNOTATION_FLAGS.noView;
   if (!box || (dict.getNumber('F') ?? 0) & hiddenFlags) return null;
+  const rect = {
+    ...transformRect(getUserToPageMatrix(frame), box),
+    rotation: normaliseRotation(dict.getDict('MK')?.getNumber('R') ?? 0),
+  };
+  return { pageIndex, annotationIndex, rect };
+}
+
+/** Returns null for a widget without a location. */
+export function readWidget(
+  source: WidgetSource,
+  type: FormField['type'],
+  form: CosDict,
+): FormWidget | null {
+  const location = readWidgetLocation(source);
+  if (!location) return null;
+  const { dict, frame } = source;
+  const { rect } = location;
   const characteristics = dict.getDict('MK') ?? createDict();
   const operations = findEntryOwner(dict, 'DA').getString('DA') ?? form.getString('DA') ?? '';
   const { fontSize, fillColor } = parseDefaultAppearance(operations);
@@ -45,16 +68,11 @@ export function readWidget(
   const backgroundColor = formatColor(readNumbers(characteristics, 'BG'));
   const borderColor = formatColor(readNumbers(characteristics, 'BC'));
   const borderWidth = dict.getDict('BS')?.getNumber('W') ?? readNumbers(dict, 'Border').at(2) ?? 1;
-  const rect = {
-    ...transformRect(getUserToPageMatrix(frame), box),
-    rotation: normaliseRotation(characteristics.getNumber('R') ?? 0),
-  };
   const isButton = isButtonField({ type });
   const canGrow = !isButton && !backgroundColor && !borderColor;
   const minFontSizePt = Math.min(fontSize, LEGIBLE_FONT_SIZE) * frame.userUnit;
   return {
-    pageIndex,
-    annotationIndex,
+    ...location,
     rect: canGrow ? ensureLineHeight(rect, minFontSizePt) : rect,
     onValue: isButton ? readText(readOnState(dict)) : null,
     fontSizePt: (fontSize || AUTOMATIC_FONT_SIZE) * frame.userUnit,

@@ -8,8 +8,9 @@ import {
 } from '../../../../domain/pageGeometry';
 import { readBox, readPageFrame } from '../export/pageFrame';
 import { resolveDict, type CosDict } from '../objects/model';
+import type { SourceFile } from '../objects/sourceFile';
 
-const ROW_TOLERANCE_PT = 6;
+const ALIGNMENT_TOLERANCE_PT = 6;
 
 export interface WidgetSource {
   readonly dict: CosDict;
@@ -25,27 +26,65 @@ function getDisplayedOrigin({ dict, frame }: WidgetSource): Point {
   return transformRect(multiplyMatrices(getUserToPageMatrix(frame), pageToDisplay), box);
 }
 
-function sortByRows(sources: readonly WidgetSource[]): WidgetSource[] {
+/** Sorts into rows when `primaryAxis` is y, and into columns when it is x. */
+function sortByPosition(sources: readonly WidgetSource[], primaryAxis: 'x' | 'y'): WidgetSource[] {
+  const secondaryAxis = primaryAxis === 'x' ? 'y' : 'x';
   const entries = sources
     .map((source) => ({ source, ...getDisplayedOrigin(source) }))
-    .sort((first, second) => first.y - second.y);
-  let rowY = -Infinity;
+    .sort((first, second) => first[primaryAxis] - second[primaryAxis]);
+  let groupStartPt = -Infinity;
   for (const entry of entries) {
-    if (entry.y - rowY > ROW_TOLERANCE_PT) rowY = entry.y;
-    entry.y = rowY;
+    if (entry[primaryAxis] - groupStartPt > ALIGNMENT_TOLERANCE_PT)
+      groupStartPt = entry[primaryAxis];
+    entry[primaryAxis] = groupStartPt;
   }
   return entries
-    .sort((first, second) => first.y - second.y || first.x - second.x)
+    .sort(
+      (first, second) =>
+        first[primaryAxis] - second[primaryAxis] || first[secondaryAxis] - second[secondaryAxis],
+    )
     .map(({ source }) => source);
 }
 
-/** Lists a page's widgets row by row, since many producers write /Annots in no useful order. */
-export function listWidgetSources(page: CosDict, pageIndex: number): WidgetSource[] {
+/** Numbers the annotations of the structure tree in depth-first order. */
+function rankByStructure(catalog: CosDict): Map<CosDict, number> {
+  const ranks = new Map<CosDict, number>();
+  const visitedNodes = new Set<CosDict>();
+  const stack = catalog.getDicts('StructTreeRoot');
+  for (let node = stack.pop(); node; node = stack.pop()) {
+    if (visitedNodes.has(node)) continue;
+    visitedNodes.add(node);
+    for (const annotation of node.getDicts('Obj')) ranks.set(annotation, visitedNodes.size);
+    for (const child of node.getDicts('K').reverse()) stack.push(child);
+  }
+  return ranks;
+}
+
+function listPageWidgets(page: CosDict, pageIndex: number): WidgetSource[] {
   const frame = readPageFrame(page);
-  const sources = page.getArray('Annots').flatMap((value, annotationIndex) => {
+  return page.getArray('Annots').flatMap((value, annotationIndex) => {
     const dict = resolveDict(value);
     if (dict?.get('Subtype') !== '/Widget') return [];
     return { dict, page, frame, pageIndex, annotationIndex };
   });
-  return sortByRows(sources);
+}
+
+/**
+ * Lists each page's widgets in the order of its /Tabs (ISO 32000-2, 12.5.1). The default is row by
+ * row, since many producers write /Annots in no useful order.
+ */
+export function listWidgetSources({
+  catalog,
+  pages,
+}: Pick<SourceFile, 'catalog' | 'pages'>): WidgetSource[] {
+  let structureRanks: Map<CosDict, number> | undefined;
+  const getStructureRank = ({ dict }: WidgetSource): number =>
+    (structureRanks ??= rankByStructure(catalog)).get(dict) ?? Number.MAX_SAFE_INTEGER;
+  return pages.flatMap((page, pageIndex) => {
+    const sources = listPageWidgets(page, pageIndex);
+    const tabOrder = page.get('Tabs');
+    if (tabOrder === '/A' || tabOrder === '/W') return sources;
+    if (tabOrder !== '/S') return sortByPosition(sources, tabOrder === '/C' ? 'x' : 'y');
+    return sources.sort((first, second) => getStructureRank(first) - getStructureRank(second));
+  });
 }
