@@ -15,10 +15,10 @@ function reportLoadError(error: unknown): void {
  * Fields lie under everything that the user has put on the page. So `drawing` must be the first
  * feature, and `input` must follow those that handle taps on the user's marks.
  */
-export function useFormFeatures({
-  editor,
-  session: { pdf },
-}: ReaderStore): Record<'drawing' | 'input', ReaderFeature> {
+export function useFormFeatures(
+  { editor, session: { pdf } }: ReaderStore,
+  _onSign?: unknown,
+): Record<'drawing' | 'input', ReaderFeature> {
   const { pdfEngine, storage } = useServices();
   const store = useMemo(() => new FormStore(editor, pdf, pdfEngine), [editor, pdf, pdfEngine]);
   const drawingExtension = useMemo(() => createDrawingExtension(store), [store]);

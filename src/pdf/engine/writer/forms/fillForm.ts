@@ -188,6 +188,7 @@ export async function fillForm(
   file: SourceFile,
   editor: FileEditor,
   fonts: FontSet,
+  _context?: unknown,
 ): Promise<void> {
   if (!job.pages.some(({ items }) => items.some(({ kind }) => kind === 'formValue'))) return;
   const fields = readForm(file).sourceFields;
