@@ -147,7 +147,7 @@ export async function writeAnnotated(
   const state: ExportState = { editor, assets, printedNotes: job.mode === 'print' ? [] : null };
   const jobPages = new Map(job.pages.map((page) => [page.pageIndex, page]));
   const isSigned = hasSignatureValue(file);
-  await fillForm(job, file, editor, assets.fonts);
+  await fillForm(job, file, editor, assets.fonts, context);
 
   let outputIndex = 0;
   for (const [pageIndex, dict] of file.pages.entries()) {
