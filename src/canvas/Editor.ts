@@ -53,7 +53,7 @@ export class Editor {
     this.tileServices = tileServices;
     this.reportError = reportError;
     this.model = session.model;
-    this.tools = new ToolStore(kind === 'pdf' ? 'read' : 'pen', storage.settings);
+    this.tools = new ToolStore(kind === 'pdf' ? 'read' : 'pen', storage.settings, reportError);
     this.selection = new ItemSelection(this.model);
     // Synchronous, so that one action can change the tool and then select items.
     observe(this.tools, 'activeTool', () => this.selection.clear());
