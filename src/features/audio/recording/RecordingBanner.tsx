@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { readDocument } from '../../../documents/DocumentSession';
@@ -10,6 +10,7 @@ import {
   Banner,
   describeError,
   formatCount,
+  setToastFooterHeight,
   showError,
   spacing,
   useTheme,
@@ -73,12 +74,18 @@ export const RecordingBanner = observer(function RecordingBanner({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { notice } = services.recordingStore;
+  useEffect(() => {
+    if (!notice) setToastFooterHeight(0);
+  }, [notice]);
   if (!notice) return null;
   const isFailure = 'error' in notice;
   return (
     <View
       role="region"
       aria-label="Recording notice"
+      onLayout={({ nativeEvent }) =>
+        setToastFooterHeight(nativeEvent.layout.height - insets.bottom)
+      }
       style={{
         // Covers the padding that the screen keeps for the home bar.
         marginTop: -insets.bottom,
