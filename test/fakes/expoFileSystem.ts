@@ -55,6 +55,10 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync(): Promise<Directory> {
+    throw Object.assign(new Error('the picker was cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+  }
+
   constructor(...parts: (string | Entry)[]) {
     super(...parts);
     this.uri += '/';
