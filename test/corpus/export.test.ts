@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import type { NotebookExportPage } from '../../src/pdf/rpc/writeJob';
 import { createAllMarks } from '../fixtures/marks';
 import { exportAnnotated, measureMarkErrorPt } from '../support/annotatedExport';
+import { describeMarkVisibility } from '../support/markVisibility';
 import { openPdfBytes } from '../support/nodeEngine';
 import { readAnnotations, renderWithPdfJs, withPdfJs } from '../support/pdfReader';
 import { listQpdfProblems, listSignatureVerdicts, renderWithPoppler } from '../support/pdfTools';
@@ -20,18 +21,21 @@ function listProblemKinds(bytes: Uint8Array, password: string | null) {
   return listQpdfProblems(bytes, password).map((problem) => problem.replace(/\(.*?\)|\d+/g, ''));
 }
 
-describe.each(CORPUS)('$file', ({ file, password, pageCount, formFieldCount }) => {
+describeMarkVisibility(renderWithPoppler);
+
+describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
   const original = readCorpusFile(file);
 
   it('takes every type of mark, and shows each in Poppler and pdf.js', async () => {
     const pdf = await openPdfBytes(original, password);
     const [geometry] = await pdf.getPageGeometries(0, 1);
+    const darkRegions = await pdf.getDarkRegions(0);
     pdf.close();
     const marks = createAllMarks(
       geometry.rotation,
       Math.min(geometry.widthPt, geometry.heightPt) / 180,
     );
-    const pages = [{ items: marks.flatMap((mark) => mark.items), insertedPages: [NOTEBOOK_PAGE] }];
+    const pages = [{ items: marks.flatMap((mark) => mark.items), darkRegions, insertedPages: [NOTEBOOK_PAGE] }];
     const annotated = await exportAnnotated(original, 'notes', pages, password);
     const printed = await exportAnnotated(original, 'print', pages, password);
 
@@ -40,24 +44,26 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount, formFieldCount }) =
     expect(problems.filter((problem) => !originalProblems.includes(problem))).toEqual([]);
 
     const pixelsPerPoint = MAX_SIDE_PX / Math.max(geometry.widthPt, geometry.heightPt);
+    // The line from a note to its printed number would count as part of the mark.
+    const itemsWithoutNotes = pages[0].items.map((item) => ({ ...item, noteText: null }));
     const comparisons = [
-      { render: renderWithPoppler, outputs: [annotated, printed] },
-      { render: renderWithPdfJs, outputs: [annotated] },
+      { render: renderWithPoppler, baseline: original, output: annotated },
+      { render: renderWithPdfJs, baseline: original, output: annotated },
+      {
+        render: renderWithPoppler,
+        baseline: await exportAnnotated(original, 'print', [], password),
+        output: await exportAnnotated(original, 'print', [{ items: itemsWithoutNotes, darkRegions }], password),
+      },
     ];
-    for (const { render, outputs } of comparisons) {
-      const before = await render(original, { maxSidePx: MAX_SIDE_PX, password });
-      for (const output of outputs) {
-        const after = await render(output, { maxSidePx: MAX_SIDE_PX, password });
-        // Only presence is checked where a mark has a line to its printed number, and where
-        // pdf.js draws form fields over all other annotations.
-        const isObscured = output === printed || (render === renderWithPdfJs && formFieldCount);
-        const maxErrorPt = isObscured ? Infinity : TOLERANCE_PX / pixelsPerPoint;
-        for (const mark of marks) {
-          // pdf.js applies the NoRotate flag only in its viewer, not when it renders to one canvas.
-          if (mark.isIcon && geometry.rotation !== 0 && render === renderWithPdfJs) continue;
-          const errorPt = measureMarkErrorPt(mark, { geometry, pixelsPerPoint, before, after });
-          expect.soft(errorPt, `${mark.type} in ${render.name}`).toBeLessThan(maxErrorPt);
-        }
+    for (const { render, baseline, output } of comparisons) {
+      const before = await render(baseline, { maxSidePx: MAX_SIDE_PX, password });
+      const after = await render(output, { maxSidePx: MAX_SIDE_PX, password });
+      for (const mark of marks) {
+        // pdf.js applies the NoRotate flag only in its viewer, not when it renders to one canvas.
+        if (mark.isIcon && geometry.rotation !== 0 && render === renderWithPdfJs) continue;
+        const errorPt = measureMarkErrorPt(mark, { geometry, pixelsPerPoint, before, after });
+        const label = `${output === annotated ? 'annotated' : 'printed'} ${mark.type} in ${render.name}`;
+        expect.soft(errorPt, label).toBeLessThan(TOLERANCE_PX / pixelsPerPoint);
       }
     }
 
@@ -72,6 +78,18 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount, formFieldCount }) =
     );
     if (file.startsWith('signed-')) {
       expect(listSignatureVerdicts(annotated)).toEqual(['Signature is Valid.']);
+    }
+  });
+
+  it('has no comment after flattening', async () => {
+    const items = createAllMarks().flatMap((mark) => mark.items);
+    const flattened = await exportAnnotated(original, 'flattened', [{ items }], password);
+    const pdf = await openPdfBytes(flattened, password);
+    const comments = await pdf.getEmbeddedAnnotations(0, pageCount);
+    pdf.close();
+    expect(comments.filter(({ noteText, author }) => noteText ?? author)).toEqual([]);
+    if (file.startsWith('signed-')) {
+      expect(listSignatureVerdicts(flattened)).toEqual(['Signature is Valid.']);
     }
   });
 });

@@ -3,9 +3,9 @@ import { describe, expect, it } from 'vitest';
 import type { NotebookExportPage } from '../../src/pdf/rpc/writeJob';
 import { createAllMarks, createMark, createPolylineStroke, MARK_COLOR } from '../fixtures/marks';
 import { buildPdfDocument, createPdf } from '../fixtures/pdf';
-import { exportAnnotated, measureMarkErrorPt, startsWithBytes } from '../support/annotatedExport';
+import { exportAnnotated, measureMarkErrorPt, renderWithPdfium, startsWithBytes } from '../support/annotatedExport';
 import { getColorDistance, getPixel } from '../support/bitmap';
-import { decodeImage, openPdfBytes, runVerifiedJob } from '../support/nodeEngine';
+import { openPdfBytes, runVerifiedJob } from '../support/nodeEngine';
 import { readPdfPages, renderWithPdfJs, withPdfJs } from '../support/pdfReader';
 
 const RECT = { x: 100, y: 200, width: 80, height: 20, rotation: 0 } as const;
@@ -26,10 +26,6 @@ function createStickyNotes(noteTexts: readonly string[]) {
   return noteTexts.flatMap((noteText, index) =>
     createMark('sticky', { ...RECT, y: 200 + 30 * index }, { noteText }),
   );
-}
-
-async function renderWithPdfium(bytes: Uint8Array, maxSidePx: number) {
-  return decodeImage(await (await openPdfBytes(bytes)).renderThumbnail(0, maxSidePx));
 }
 
 describe.each([0, 90, 180, 270] as const)('on a cropped page rotated by %i degrees', (rotation) => {
@@ -266,6 +262,17 @@ describe('export for print', () => {
       'Notes 1 Page 1 · “Page” check 2 Page 1 embedded 3 Page 2 drawn',
     ]);
     expect(pages.flatMap((page) => page.annotations)).toEqual([]);
+  });
+
+  it('counts inserted notebook pages in page numbers, and numbers their notes', async () => {
+    const geometry = { widthPt: 612, heightPt: 792, rotation: 0 } as const;
+    const notebookPage = { geometry, paperStyle: 'blank', items: createStickyNotes(['inserted']) } as const;
+    const output = await exportAnnotated(await createPdf({ pages: 2 }), 'print', [
+      { insertedPages: [notebookPage] },
+      { pageIndex: 1, items: createStickyNotes(['last']) },
+    ]);
+    const appendix = (await readPdfPages(output))[3];
+    expect(appendix.text.replace(/\s+/g, ' ')).toBe('Notes 1 Page 2 inserted 2 Page 3 last');
   });
 
   it('draws every script as extractable text in subset fonts', async () => {

@@ -12,6 +12,7 @@ import { OrganiserStore } from '../../src/features/organiser/OrganiserStore';
 import { DocumentRegistry } from '../../src/documents/DocumentRegistry';
 import { PdfSessions } from '../../src/documents/PdfSessions';
 import { createLinkedPdf } from '../fixtures/linkedPdf';
+import { buildPdfDocument } from '../fixtures/pdf';
 import { buildPaperPages, buildAnnotation, buildStroke } from '../fixtures/sampleLibrary';
 import { createNodeEngine } from '../support/nodeEngine';
 import { readPdfPages } from '../support/pdfReader';
@@ -269,4 +270,26 @@ it('moves ink, audio links and the reading position with the pages of a notebook
   ]);
   expect(await storage.items.listPageItems(pageId)).toEqual([stroke]);
   expect((await openStore(notebook)).scrollTarget).toEqual({ index: 1 });
+});
+
+it.each([
+  ['extracting one page', [0], 'extract', false],
+  ['extracting every page', [0, 1, 2], 'extract', false],
+  ['deleting a page', [0], 'delete', false],
+  ['deleting a page with shouldKeepAttachments', [0], 'delete', true],
+  ['rotating a page', [0], 'rotate', true],
+])('%s (indexes %j, %s) keeps an attachment: %s', async (_, indexes, operation, isKept) => {
+  const { addPdf, openStore, readBytes } = await createLibrary();
+  const pdf = await buildPdfDocument({ pages: PAGE_COUNT });
+  await pdf.attach(new TextEncoder().encode('Text of every page'), 'source.txt');
+  const store = await openStore(await addPdf(await pdf.save(), { pageCount: PAGE_COUNT }));
+  expect(await store.session?.pdf.getAttachmentNames()).toEqual(['source.txt']);
+  store.updateDraft((draft) => selectPages(draft, indexes));
+  if (operation === 'delete') store.updateDraft(deleteSelection);
+  if (operation === 'rotate') store.updateDraft((draft) => rotateSelection(draft, 90));
+  const result = await (operation === 'extract'
+    ? store.extractSelection()
+    : store.saveDraft({}, operation === 'delete' && isKept));
+  const dump = await dumpPdfObjects(await readBytes(result));
+  expect([dump.includes('Text of every page'), dump.includes('source.txt')]).toEqual([isKept, isKept]);
 });

@@ -2,6 +2,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import type { Document } from '../../src/domain/entities';
 import type { OrientedRect } from '../../src/domain/pageGeometry';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
+import { AbortError } from '../../src/domain/task';
 import { PdfSessions } from '../../src/documents/PdfSessions';
 import { exportNotebookToLibrary } from '../../src/features/share/exportDocument';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../src/features/share/exportOptions';
@@ -16,10 +17,12 @@ import type { OutgoingFile } from '../../src/platform/DocumentOutput';
 import type { LifecycleEvent } from '../../src/platform/system';
 import { createMark, type MarkType } from '../fixtures/marks';
 import { createPdf } from '../fixtures/pdf';
+import { createRawPdf } from '../fixtures/rawPdf';
 import { buildTextBox } from '../fixtures/textBox';
 import { exportAnnotated } from '../support/annotatedExport';
 import { createNodeEngine } from '../support/nodeEngine';
 import { readPdfPages } from '../support/pdfReader';
+import { dumpPdfObjects } from '../support/pdfStructure';
 import { createTestStorage, restartTestStorage } from '../support/testStorage';
 
 const PASSWORD = 'secret';
@@ -156,6 +159,38 @@ describe('sendDocument', () => {
     emitEvent('foreground');
     await vi.advanceTimersByTimeAsync(3_600_000);
     await vi.waitFor(() => expect(fileSystem.files.has(path)).toBe(false));
+  });
+});
+
+describe('a signed PDF with a comment', () => {
+  async function addSignedPdf(isConfirmed: boolean) {
+    const harness = await createHarness();
+    const confirmRemoval = vi.fn(async () => isConfirmed);
+    harness.services.confirmSignatureRemoval = confirmRemoval;
+    const annotations = [{ entries: { Subtype: 'Text', Rect: [10, 10, 30, 30] } }];
+    const document = await harness.addPdf(await createRawPdf({ annotations, isSigned: true }));
+    await harness.addMark(document, 0, 'signature', {});
+    return { ...harness, document, confirmRemoval };
+  }
+
+  it('is flattened without its signature once the user confirms', async () => {
+    const { sendFile, document, confirmRemoval } = await addSignedPdf(true);
+    const { bytes } = await sendFile(document, 'share', { content: 'flattened' });
+    expect(confirmRemoval).toHaveBeenCalledOnce();
+    expect(await dumpPdfObjects(bytes)).not.toMatch(/ByteRange|\/Text\b/);
+  });
+
+  it('is not sent when the user declines', async () => {
+    const { sendFile, document, sentFiles } = await addSignedPdf(false);
+    await expect(sendFile(document, 'share', { content: 'flattened' })).rejects.toThrow(AbortError);
+    expect(sentFiles).toEqual([]);
+  });
+
+  it('is printed, and shared with notes, without a question', async () => {
+    const { sendFile, document, confirmRemoval } = await addSignedPdf(false);
+    await sendFile(document, 'print', { content: 'flattened' });
+    expect(await dumpPdfObjects((await sendFile(document, 'share')).bytes)).toContain('ByteRange');
+    expect(confirmRemoval).not.toHaveBeenCalled();
   });
 });
 

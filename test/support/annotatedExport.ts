@@ -8,8 +8,9 @@ import {
 } from '../../src/domain/pageGeometry';
 import type { AnnotatedExportPage, AnnotatedJob } from '../../src/pdf/rpc/writeJob';
 import { createQuarterImage, IMAGE_FILE_ID, type MarkType } from '../fixtures/marks';
+import { RAW_PAGE } from '../fixtures/rawPdf';
 import { findChangedBounds, type Bitmap } from './bitmap';
-import { runVerifiedJob } from './nodeEngine';
+import { decodeImage, openPdfBytes, runVerifiedJob } from './nodeEngine';
 
 /** Exports `original` with marks. A page's `pageIndex` defaults to 0. */
 export async function exportAnnotated(
@@ -28,6 +29,11 @@ export async function exportAnnotated(
   };
   const files = { 'input.pdf': original, 'image.png': createQuarterImage() };
   return (await runVerifiedJob(job, files)).bytes;
+}
+
+/** Renders the first page as the app shows it. By default a pixel is a point of `RAW_PAGE`. */
+export async function renderWithPdfium(bytes: Uint8Array, maxSidePx: number = RAW_PAGE.widthPt) {
+  return decodeImage(await (await openPdfBytes(bytes)).renderThumbnail(0, maxSidePx));
 }
 
 function getScreenBounds(type: MarkType, rect: OrientedRect): Rect {

@@ -4,11 +4,13 @@ import type { Rect, Size } from '../../../domain/geometry';
 const PIXELS_PER_POINT = 0.5;
 const MAX_SIDE_PX = 512;
 const MAX_DARK_LUMINANCE = 110;
-/** Each is larger than a stem of bold 120 pt text, and is also tried transposed. */
+/** Each is larger than a stem of bold 96 pt text, and is also tried transposed. */
 const WINDOW_SIZES_PX = [
   [5, 48],
-  [10, 24],
-  [16, 16],
+  [7, 48],
+  [10, 48],
+  [15, 48],
+  [22, 22],
   [24, 40],
   [48, 64],
 ].flatMap(([width, height]) => [

@@ -5,6 +5,7 @@
 import type { FieldTextRequest } from '../../../domain/forms/widgetAppearance';
 import type { TextBoxLayout } from '../../../domain/textBox';
 import type { Pdfium } from '../pdfium/Pdfium';
+import { readNoteText, readTextEntry, readVisibleType } from '../reader/annotationEntries';
 import { formatColor } from '../writer/drawing/defaultAppearance';
 import { planFreeText, type FreeTextEntries, type FreeTextPlan } from '../writer/drawing/freeText';
 import {
@@ -15,7 +16,6 @@ import {
   type BorderStyle,
 } from '../writer/drawing/operators';
 
-const FPDF_ANNOT_FREETEXT = 3;
 const NORMAL_APPEARANCE_MODE = 0;
 const PATH_OPERATORS: Readonly<Record<string, string>> = { M: 'm', L: 'l', Q: 'c', C: 'c', Z: 'h' };
 
@@ -63,8 +63,7 @@ function readBorder(pdfium: Pdfium, annotation: number): BorderStyle {
 
 function readEntries(pdfium: Pdfium, annotation: number): FreeTextEntries {
   const { api, scratch } = pdfium;
-  const readText = (key: string): string =>
-    pdfium.readString((...buffer) => api.FPDFAnnot_GetStringValue(annotation, key, ...buffer));
+  const readText = (key: string): string => readTextEntry(pdfium, annotation, key) ?? '';
   api.FPDFAnnot_GetRect(annotation, scratch);
   const rect = pdfium.getScratchRect();
   const backgroundColor = api.EPDFAnnot_GetColor(annotation, 0, scratch, scratch + 4, scratch + 8)
@@ -76,7 +75,7 @@ function readEntries(pdfium: Pdfium, annotation: number): FreeTextEntries {
     insets: readFloats(pdfium, 4, (left) =>
       api.EPDFAnnot_GetRectangleDifferences(annotation, left, left + 4, left + 8, left + 12),
     ),
-    text: readText('Contents'),
+    text: readNoteText(pdfium, annotation) ?? '',
     defaultAppearance: readText('DA'),
     defaultStyle: readText('DS'),
     quadding: readNumber(pdfium, annotation, 'Q') ?? 0,
@@ -98,7 +97,7 @@ function listMissingAppearances({ pdfium, handle }: PageHandle): MissingAppearan
   for (let annotationIndex = 0; annotationIndex < annotationCount; annotationIndex++) {
     const annotation = api.FPDFPage_GetAnnot(handle, annotationIndex);
     const entries =
-      api.FPDFAnnot_GetSubtype(annotation) === FPDF_ANNOT_FREETEXT &&
+      readVisibleType(pdfium, annotation) === 'freeText' &&
       (!api.EPDFAnnot_HasAppearanceStream(annotation, NORMAL_APPEARANCE_MODE) ||
         api.FPDFAnnot_HasKey(annotation, 'PDFIUM_HasGeneratedAP')) &&
       readEntries(pdfium, annotation);

@@ -11,7 +11,7 @@ import { pruneStructureTree } from '../pagePlan/structureTree';
 import type { FontSet } from '../text/FontSet';
 import { beginAnnotation, drawAppearance, findAppearance, hasFlag, isHidden } from './appearances';
 import { ANNOTATION_FLAGS } from './createAnnotation';
-import { drawMissingAppearance } from './missingAppearances';
+import { drawMissingAppearance, readCommentText } from './missingAppearances';
 import type { PageNote } from './noteNumbers';
 import { readBox } from './pageFrame';
 
@@ -38,7 +38,7 @@ export function listVisibleMarks(page: CosDict): CosDict[] {
 
 export function listEmbeddedNotes(page: CosDict, frame: PdfPageFrame): PageNote[] {
   return listVisibleMarks(page).flatMap((annotation) => {
-    const noteText = readText(annotation.get('Contents')).trim();
+    const noteText = readCommentText(annotation);
     const rect = readBox(annotation, 'Rect');
     // A free text annotation shows its text on the page.
     if (!noteText || !rect || annotation.get('Subtype') === '/FreeText') return [];

@@ -1,5 +1,6 @@
 /** Keeps a page's own content from hiding, moving or aborting what is drawn after it. */
 import type { Rect } from '../../../../domain/geometry';
+import { PdfError } from '../../../rpc/types';
 import { concatenateBytes } from '../../concatenateBytes';
 import { createContentStream, createFormDict } from '../drawing/ContentStream';
 import { readContent } from '../drawing/readContent';
@@ -68,6 +69,16 @@ export function balanceContent(data: Uint8Array, resources: CosDict | null): Bal
   };
 }
 
+/** Returns null for content past the size limit, which must not block the export of its marks. */
+function readPageContent(page: CosDict): ReturnType<typeof readContent> | null {
+  try {
+    return readContent(page.getList('Contents'));
+  } catch (error) {
+    if (error instanceof PdfError && error.code === 'STREAM_TOO_LARGE') return null;
+    throw error;
+  }
+}
+
 type IsolatedContent = { readonly closingOperations: string } | { readonly form: CosStream };
 
 /**
@@ -75,7 +86,9 @@ type IsolatedContent = { readonly closingOperations: string } | { readonly form:
  * XObject to draw in their place. An error in a form ends only that form.
  */
 export function isolateContent(page: CosDict, resources: CosDict, bounds: Rect): IsolatedContent {
-  const { data, isComplete } = readContent(page.getList('Contents'));
+  const content = readPageContent(page);
+  if (!content) return { closingOperations: '\n' };
+  const { data, isComplete } = content;
   const { isWellFormed, closingOperations } = balanceContent(data, resources);
   if (isWellFormed && isComplete) return { closingOperations };
   const formData = concatenateBytes([data, toBytes(closingOperations)]);

@@ -10,6 +10,7 @@ import {
 import { getMarkupLine } from '../../../../domain/markupGeometry';
 import { transformPoint, type Matrix } from '../../../../domain/matrix';
 import type { OrientedRect } from '../../../../domain/pageGeometry';
+import { convertRichText } from '../../reader/convertRichText';
 import type { ContentStream } from '../drawing/ContentStream';
 import { formatColor } from '../drawing/defaultAppearance';
 import { drawNoteIcon } from '../drawing/drawMarks';
@@ -195,11 +196,16 @@ function drawIcon(content: ContentStream, annotation: CosDict, rect: Rect): void
   drawNoteIcon(content, { type: 'sticky', color, rects: [{ ...rect, rotation: 0 }] });
 }
 
+export function readCommentText(annotation: CosDict): string {
+  const plainText = readText(annotation.get('Contents')).trim();
+  return plainText || convertRichText(readText(annotation.get('RC'))).trim();
+}
+
 function readFreeText(annotation: CosDict, rect: Rect): FreeTextEntries {
   return {
     rect,
     insets: readNumbers(annotation, 'RD'),
-    text: readText(annotation.get('Contents')),
+    text: readCommentText(annotation),
     defaultAppearance: readText(annotation.get('DA')),
     defaultStyle: readText(annotation.get('DS')),
     quadding: annotation.getNumber('Q') ?? 0,
@@ -226,9 +232,10 @@ async function drawFreeText(
   content: ContentStream,
   entries: FreeTextEntries,
   fonts: FontSet,
+  mode: 'paragraphs' | 'line' = 'paragraphs',
 ): Promise<void> {
   const { operations, textRequest, textColor } = planFreeText(entries);
-  const lines = await positionFieldText(textRequest, fonts);
+  const lines = await positionFieldText({ ...textRequest, mode }, fonts);
   content.writeText(operations);
   drawPositionedLines(content, lines, textRequest.size.width / lines.sizeEm.width, textColor);
 }
@@ -260,7 +267,7 @@ export async function drawMissingAppearance(
     case '/FreeText':
       return rect && drawFreeText(content, readFreeText(annotation, rect), fonts);
     case '/Stamp':
-      return rect && drawFreeText(content, readStampLabel(annotation, rect), fonts);
+      return rect && drawFreeText(content, readStampLabel(annotation, rect), fonts, 'line');
     default:
       return content.writeText(formatShape(annotation));
   }

@@ -18,6 +18,7 @@ import { createAnnotation } from './createAnnotation';
 import { createNotebookPage } from './createPage';
 import { drawEmbeddedMarks, listEmbeddedNotes, removeComments } from './embeddedMarks';
 import { FileEditor } from './FileEditor';
+import { hasDeletedComment } from './hasDeletedComment';
 import { drawNoteNumbers, listItemNotes, type PageNote } from './noteNumbers';
 import { createNotesAppendix, type PrintedNote } from './notesAppendix';
 import { readPageFrame } from './pageFrame';
@@ -179,7 +180,7 @@ export async function writeAnnotated(
   await assets.finishAssets();
   if (job.mode !== 'notes' && removeComments(file)) editor.requiresFullSave = true;
   // Comments that another app deleted can remain in an earlier revision or as unreferenced objects.
-  if (job.mode === 'flattened' && !isSigned) editor.requiresFullSave = true;
+  if (job.mode === 'flattened') editor.requiresFullSave ||= !isSigned || hasDeletedComment(file);
   if (!editor.canSaveIncrementally) {
     if (isSigned && job.mode !== 'print' && !job.canRemoveSignatures) {
       throw new PdfError('SIGNATURE_AT_RISK', `mode "${job.mode}" needs canRemoveSignatures`);
