@@ -35,7 +35,9 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
       geometry.rotation,
       Math.min(geometry.widthPt, geometry.heightPt) / 180,
     );
-    const pages = [{ items: marks.flatMap((mark) => mark.items), darkRegions, insertedPages: [NOTEBOOK_PAGE] }];
+    const pages = [
+      { items: marks.flatMap((mark) => mark.items), darkRegions, insertedPages: [NOTEBOOK_PAGE] },
+    ];
     const annotated = await exportAnnotated(original, 'notes', pages, password);
     const printed = await exportAnnotated(original, 'print', pages, password);
 
@@ -52,7 +54,12 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
       {
         render: renderWithPoppler,
         baseline: await exportAnnotated(original, 'print', [], password),
-        output: await exportAnnotated(original, 'print', [{ items: itemsWithoutNotes, darkRegions }], password),
+        output: await exportAnnotated(
+          original,
+          'print',
+          [{ items: itemsWithoutNotes, darkRegions }],
+          password,
+        ),
       },
     ];
     for (const { render, baseline, output } of comparisons) {

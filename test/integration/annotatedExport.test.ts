@@ -3,7 +3,12 @@ import { describe, expect, it } from 'vitest';
 import type { NotebookExportPage } from '../../src/pdf/rpc/writeJob';
 import { createAllMarks, createMark, createPolylineStroke, MARK_COLOR } from '../fixtures/marks';
 import { buildPdfDocument, createPdf } from '../fixtures/pdf';
-import { exportAnnotated, measureMarkErrorPt, renderWithPdfium, startsWithBytes } from '../support/annotatedExport';
+import {
+  exportAnnotated,
+  measureMarkErrorPt,
+  renderWithPdfium,
+  startsWithBytes,
+} from '../support/annotatedExport';
 import { getColorDistance, getPixel } from '../support/bitmap';
 import { openPdfBytes, runVerifiedJob } from '../support/nodeEngine';
 import { readPdfPages, renderWithPdfJs, withPdfJs } from '../support/pdfReader';
@@ -266,7 +271,11 @@ describe('export for print', () => {
 
   it('counts inserted notebook pages in page numbers, and numbers their notes', async () => {
     const geometry = { widthPt: 612, heightPt: 792, rotation: 0 } as const;
-    const notebookPage = { geometry, paperStyle: 'blank', items: createStickyNotes(['inserted']) } as const;
+    const notebookPage = {
+      geometry,
+      paperStyle: 'blank',
+      items: createStickyNotes(['inserted']),
+    } as const;
     const output = await exportAnnotated(await createPdf({ pages: 2 }), 'print', [
       { insertedPages: [notebookPage] },
       { pageIndex: 1, items: createStickyNotes(['last']) },

@@ -37,13 +37,21 @@ it.each<[string, RawDict, [number, number]]>([
 ])('a %s without an appearance is drawn, and leaves no text', async (Subtype, entries, [x, y]) => {
   const annotations = [{ entries: { ...COMMENT, BS: { W: 4 }, Subtype, ...entries } }];
   const output = await flattenPdf(await createRawPdf({ annotations }));
-  expect(getColorDistance(getPixel(await renderWithPdfJs(output), { x, y }), [255, 0, 0])).toBeLessThan(8);
+  expect(
+    getColorDistance(getPixel(await renderWithPdfJs(output), { x, y }), [255, 0, 0]),
+  ).toBeLessThan(8);
   expect((await readPdfPages(output))[0].annotations).toEqual([]);
   expect(await dumpPdfObjects(output)).not.toContain('Secret');
 });
 
 it('leaves no text of hidden comments, pop-ups, attachments, tags or metadata', async () => {
-  const subtypes = [{ Subtype: 'Text', F: 2 }, { Subtype: 'Popup' }, { Subtype: 'FileAttachment' }, { Subtype: 'Sound' }, { Subtype: 'Stamp', Name: 'NotApproved' }];
+  const subtypes = [
+    { Subtype: 'Text', F: 2 },
+    { Subtype: 'Popup' },
+    { Subtype: 'FileAttachment' },
+    { Subtype: 'Sound' },
+    { Subtype: 'Stamp', Name: 'NotApproved' },
+  ];
   const original = await createRawPdf({
     annotations: subtypes.map((entries) => ({ entries: { ...COMMENT, ...entries } })),
     editDocument: (document) => {
@@ -81,8 +89,14 @@ it('keeps the bytes of a signed file that never had a comment', async () => {
 describe('free text without an appearance', () => {
   const TEXT = 'Żółta łąka, проверено';
   const createFreeTextPdf = (entries: RawDict) => {
-    const freeText = { Subtype: 'FreeText', DA: PDFString.of('/Helv 16 Tf 0 g'), Contents: PDFHexString.fromText(TEXT) };
-    return createRawPdf({ annotations: [{ entries: { ...freeText, Border: [0, 0, 0], ...entries, Rect } }] });
+    const freeText = {
+      Subtype: 'FreeText',
+      DA: PDFString.of('/Helv 16 Tf 0 g'),
+      Contents: PDFHexString.fromText(TEXT),
+    };
+    return createRawPdf({
+      annotations: [{ entries: { ...freeText, Border: [0, 0, 0], ...entries, Rect } }],
+    });
   };
 
   it.each<[string, RawDict, boolean]>([
@@ -92,7 +106,11 @@ describe('free text without an appearance', () => {
     ['a /BS without a width', { BS: { S: 'S' } }, true],
     ['right alignment', { Q: 2 }, false],
     ['a rotation', { Rotate: 90 }, false],
-    ['a callout', { BS: { W: 2 }, RD: [50, 10, 5, 20], CL: [110, 110, 150, 150], C: [1, 1, 0] }, false],
+    [
+      'a callout',
+      { BS: { W: 2 }, RD: [50, 10, 5, 20], CL: [110, 110, 150, 150], C: [1, 1, 0] },
+      false,
+    ],
     ['rich text only', { Contents: undefined, RC: PDFHexString.fromText(`<p>${TEXT}</p>`) }, false],
   ])('with %s is the same on screen and flattened', async (_, entries, hasOuterBorder) => {
     const original = await createFreeTextPdf(entries);

@@ -18,13 +18,20 @@ it.each([
   ['empty', 'ink', GREY_BOX, undefined],
   ['filled', 'highlight', `${GREY_BOX} ${FIELD_TEXT}`, PDFString.of('Ada')],
   ['filled', 'signature', `${GREY_BOX} ${FIELD_TEXT}`, PDFString.of('Ada')],
-] as const)('an opaque %s field beneath %s looks the same and stays editable', async (_, type, appearance, V) => {
-  const original = await createFieldPdf(appearance, { V });
-  const output = await exportAnnotated(original, 'notes', [{ items: createMark(type, MARK_RECT) }]);
-  const [before, after] = [await renderWithPdfJs(original), await renderWithPdfJs(output)];
-  expect(findChangedBounds(before, after, { x: 0, y: 185, width: 400, height: 115 })).toBeNull();
-  expect((await readPdfPages(output))[0].annotations).toContainEqual(expect.objectContaining({ subtype: 'Widget', flags: 4 }));
-});
+] as const)(
+  'an opaque %s field beneath %s looks the same and stays editable',
+  async (_, type, appearance, V) => {
+    const original = await createFieldPdf(appearance, { V });
+    const output = await exportAnnotated(original, 'notes', [
+      { items: createMark(type, MARK_RECT) },
+    ]);
+    const [before, after] = [await renderWithPdfJs(original), await renderWithPdfJs(output)];
+    expect(findChangedBounds(before, after, { x: 0, y: 185, width: 400, height: 115 })).toBeNull();
+    expect((await readPdfPages(output))[0].annotations).toContainEqual(
+      expect.objectContaining({ subtype: 'Widget', flags: 4 }),
+    );
+  },
+);
 
 describe('getDarkRegions', () => {
   const formatText = (size: number) => `BT /F ${size} Tf 10 150 Td (HOME Billing Overview) Tj ET`;
@@ -33,7 +40,10 @@ describe('getDarkRegions', () => {
   /** Samples the middle of the text line. */
   async function listUncoveredPoints(content: string, fontSize: number) {
     const regions = await readRegions(await createRawPdf({ content }));
-    const points = Array.from({ length: 150 }, (_, index) => ({ x: 2 * index, y: 150 - fontSize / 3 }));
+    const points = Array.from({ length: 150 }, (_, index) => ({
+      x: 2 * index,
+      y: 150 - fontSize / 3,
+    }));
     return points.filter((point) => !regions.some((rect) => containsPoint(rect, point)));
   }
 
@@ -45,10 +55,13 @@ describe('getDarkRegions', () => {
     expect(await listUncoveredPoints(`0 0 400 300 re f 1 g ${formatText(size)}`, size)).toEqual([]);
   });
 
-  it.each([9, 12, 18, 24])('includes a bar behind one line of white text of %i pt', async (size) => {
-    const content = `0 ${150 - 0.4 * size} 400 ${1.5 * size} re f 1 g ${formatText(size)}`;
-    expect(await listUncoveredPoints(content, size)).toEqual([]);
-  });
+  it.each([9, 12, 18, 24])(
+    'includes a bar behind one line of white text of %i pt',
+    async (size) => {
+      const content = `0 ${150 - 0.4 * size} 400 ${1.5 * size} re f 1 g ${formatText(size)}`;
+      expect(await listUncoveredPoints(content, size)).toEqual([]);
+    },
+  );
 
   it('returns a header bar of a rotated page in unrotated page points', async () => {
     const bar = { x: 40, y: 200, width: 300, height: 14 };

@@ -10,22 +10,33 @@ it('drops the resources of a removed page when the kept page is corrupt', async 
   const document = await buildPdfDocument({ pages: 2 });
   const { context } = document;
   const createForm = (marker: string) =>
-    context.register(context.stream(`0 0 9 9 re f % ${marker}`, { Subtype: 'Form', BBox: [0, 0, 9, 9] }));
+    context.register(
+      context.stream(`0 0 9 9 re f % ${marker}`, { Subtype: 'Form', BBox: [0, 0, 9, 9] }),
+    );
   const resources = context.register(
     context.obj({
       XObject: { First: createForm('KeptForm'), Second: createForm('RemovedForm') },
       ColorSpace: { Spot: ['Separation', 'RemovedColorant', 'DeviceGray', {}] },
     }),
   );
-  const streams = [createCorruptStream(context, '/First Do '), context.register(context.stream('/Spot cs /Second Do'))];
+  const streams = [
+    createCorruptStream(context, '/First Do '),
+    context.register(context.stream('/Spot cs /Second Do')),
+  ];
   for (const [index, { node }] of document.getPages().entries()) {
     node.set(PDFName.of('Resources'), resources);
     node.set(PDFName.of('Contents'), streams[index]);
   }
   const output = await writePages([await document.save()], pickPages([0]));
-  expect(Buffer.from(output).toString('latin1').match(/\w+Form\b/g)).toEqual(['KeptForm']);
+  expect(
+    Buffer.from(output)
+      .toString('latin1')
+      .match(/\w+Form\b/g),
+  ).toEqual(['KeptForm']);
 
-  document.getPage(0).node.set(PDFName.of('Contents'), context.register(context.stream('/First Do')));
+  document
+    .getPage(0)
+    .node.set(PDFName.of('Contents'), context.register(context.stream('/First Do')));
   const intactOutput = await writePages([await document.save()], pickPages([0]));
   expect(await dumpPdfObjects(intactOutput)).not.toContain('Removed');
 });

@@ -291,5 +291,8 @@ it.each([
     ? store.extractSelection()
     : store.saveDraft({}, operation === 'delete' && isKept));
   const dump = await dumpPdfObjects(await readBytes(result));
-  expect([dump.includes('Text of every page'), dump.includes('source.txt')]).toEqual([isKept, isKept]);
+  expect([dump.includes('Text of every page'), dump.includes('source.txt')]).toEqual([
+    isKept,
+    isKept,
+  ]);
 });

@@ -13,7 +13,10 @@ const TWO_TONE_CONTENT = '0 0 200 300 re f 300 130 6 80 re f 1 g 100 130 6 80 re
 export function describeMarkVisibility(render: (bytes: Uint8Array) => Bitmap | Promise<Bitmap>) {
   describe.each(['notes', 'flattened'] as const)(`mode %s in ${render.name}`, (mode) => {
     it.each(HIDDEN_MARK_CASES)('shows a signature and ink despite %s', async (_, createFile) => {
-      const items = [...createMark('signature', MARK_RECT), ...createMark('ink', { ...MARK_RECT, x: 120 })];
+      const items = [
+        ...createMark('signature', MARK_RECT),
+        ...createMark('ink', { ...MARK_RECT, x: 120 }),
+      ];
       const bitmap = await render(await exportAnnotated(await createFile(), mode, [{ items }]));
       for (const x of [MARK_POINT.x, MARK_POINT.x + 20]) {
         expect(getPixel(bitmap, { ...MARK_POINT, x }), `x ${x}`).toEqual([224, 32, 128]);
@@ -28,7 +31,12 @@ export function describeMarkVisibility(render: (bytes: Uint8Array) => Bitmap | P
 
     it('keeps the order of strokes that alternate between two drawings', async () => {
       const items = ['#ff0000', '#00ff00', '#0000ff'].map((color, zIndex) =>
-        createPolylineStroke([MARK_POINT], { color, zIndex, widthPt: 10, annotationId: `drawing${zIndex % 2}` }),
+        createPolylineStroke([MARK_POINT], {
+          color,
+          zIndex,
+          widthPt: 10,
+          annotationId: `drawing${zIndex % 2}`,
+        }),
       );
       const bitmap = await render(await exportAnnotated(await createRawPdf({}), mode, [{ items }]));
       expect(getPixel(bitmap, MARK_POINT)).toEqual([0, 0, 255]);
@@ -39,11 +47,16 @@ export function describeMarkVisibility(render: (bytes: Uint8Array) => Bitmap | P
       const darkRegions = await (await openPdfBytes(original)).getDarkRegions(0);
       const items = [
         ...createMark('highlight', { x: 20, y: 100, width: 360, height: 20, rotation: 0 }),
-        createPolylineStroke([20, 380].map((x) => ({ x, y: 150 })), { tool: 'marker', widthPt: 20 }),
+        createPolylineStroke(
+          [20, 380].map((x) => ({ x, y: 150 })),
+          { tool: 'marker', widthPt: 20 },
+        ),
       ];
       const bitmap = await render(await exportAnnotated(original, mode, [{ items, darkRegions }]));
       for (const y of [110, 150]) {
-        const [onBlack, whiteBar, onWhite, blackBar] = [50, 103, 250, 303].map((x) => getPixel(bitmap, { x, y }));
+        const [onBlack, whiteBar, onWhite, blackBar] = [50, 103, 250, 303].map((x) =>
+          getPixel(bitmap, { x, y }),
+        );
         expect(getColorDistance(onBlack, [0, 0, 0])).toBeGreaterThan(60);
         expect(getColorDistance(whiteBar, onBlack)).toBeGreaterThan(100);
         expect(getColorDistance(onWhite, [255, 255, 255])).toBeGreaterThan(60);

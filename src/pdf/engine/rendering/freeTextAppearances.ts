@@ -168,12 +168,16 @@ export function renderWithFreeText<Page extends PageHandle, Result>(
       checkedPages.add(page);
       return render(page);
     }
-    const layouts = await Promise.all(
+    // After a failed layout the page still renders, with PDFium's own appearance.
+    const layouts = await Promise.allSettled(
       appearances.map(({ textRequest }) => layoutText(textRequest)),
     );
     // `page` may have been closed meanwhile.
     return visitPage((currentPage) => {
-      appearances.forEach((item, index) => setAppearance(currentPage, item, layouts[index]));
+      for (const [index, layout] of layouts.entries()) {
+        if (layout.status === 'fulfilled')
+          setAppearance(currentPage, appearances[index], layout.value);
+      }
       checkedPages.add(currentPage);
       return render(currentPage);
     });
