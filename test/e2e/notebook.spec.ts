@@ -67,15 +67,15 @@ test('page edits are undoable, and the notebook reopens under its new name where
   page,
 }) => {
   await dragOnPage(page, '0.2,0.2 0.8,0.4');
-  await pressAction(page, 'Duplicate page');
+  await pressAction(page, 'Duplicate page 1');
   await expect(page.getByTestId('page-1')).toHaveAccessibleName('Page 2 of 2, 1 stroke');
-  await pressAction(page, 'Delete page');
+  await pressAction(page, 'Delete page 2');
   await expect(page.getByTestId('page-1')).toBeHidden();
-  await getButton(page, 'Undo').click();
+  await getButton(page, 'Undo delete').click();
   await expectStrokeCount(page, 1, 1);
 
   await pressAction(page, 'Add page');
-  await pressAction(page, 'Paper');
+  await pressAction(page, 'Paper for page 3');
   for (const name of ['Grid', 'Letter', 'Landscape'])
     await page.getByRole('radio', { name }).click();
   await getButton(page, 'Done').click();

@@ -3,7 +3,12 @@ import { getDistance, getRectCenter, type Point, type Rect } from '../../domain/
 import { transformPoint, type Matrix } from '../../domain/matrix';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { PageItem } from '../../domain/pageItems';
-import { confineToPage, getScalingMatrix, transformItem } from '../../domain/tools/itemTransform';
+import {
+  confineToPage,
+  getMinScale,
+  getScalingMatrix,
+  transformItem,
+} from '../../domain/tools/itemTransform';
 import type { Drag, PagePointer } from '../CanvasExtension';
 import { toSkiaMatrix } from '../drawing/picture';
 import type { Editor } from '../Editor';
@@ -11,7 +16,6 @@ import type { PendingEdit } from '../model/DocumentModel';
 import { collectItems, isInkAnnotation, placeItems } from './itemTransfer';
 
 const MIN_TRAVEL_DP = 4;
-const MIN_DIAGONAL_PT = 12;
 
 /**
  * Moves the selection, or scales it around `fixedCorner`. Strokes leave the page for the duration
@@ -23,6 +27,7 @@ export class SelectionDrag implements Drag {
   private readonly items: readonly PageItem[];
   private readonly objects: readonly PageItem[];
   private readonly geometry: PageGeometry;
+  private readonly minScale: number;
   private shownItems: readonly PageItem[];
   private edit: PendingEdit | null = null;
   private latest: PagePointer;
@@ -36,6 +41,7 @@ export class SelectionDrag implements Drag {
     this.items = this.shownItems = editor.selection.items;
     this.objects = this.items.filter((item) => item.kind !== 'stroke');
     this.geometry = editor.viewport.getPageGeometry(start.pageIndex);
+    this.minScale = fixedCorner ? getMinScale(this.items) : 1;
     this.latest = start;
   }
 
@@ -55,6 +61,7 @@ export class SelectionDrag implements Drag {
     this.showItems(items);
     this.editor.selection.selectItems(items.filter((item) => !isInkAnnotation(item)));
     this.edit.commit();
+    this.editor.viewport.focusPage(this.editor.model.getPageIndex(items[0].pageId));
   }
 
   cancel(): void {
@@ -71,7 +78,7 @@ export class SelectionDrag implements Drag {
       ((point.x - start.point.x) * diagonal.x + (point.y - start.point.y) * diagonal.y) / lengthPt;
     const maxScale = Math.min(geometry.widthPt / bounds.width, geometry.heightPt / bounds.height);
     return getScalingMatrix(
-      Math.min(maxScale, Math.max(MIN_DIAGONAL_PT, lengthPt + growthPt) / lengthPt),
+      Math.min(maxScale, Math.max(this.minScale, 1 + growthPt / lengthPt)),
       fixedCorner,
     );
   }

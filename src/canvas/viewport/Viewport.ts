@@ -26,10 +26,14 @@ import * as pageLayout from './pageLayout';
 import type { Camera, PageLayout } from './pageLayout';
 import { ScrollSpeed } from './ScrollSpeed';
 
+export type PageList = Pick<DocumentModel, 'pages' | 'getPageIndex'>;
+
 const REST_DELAY_MS = 90;
 const PUBLISH_DISTANCE_DP = 120;
 const DOUBLE_TAP_ZOOM = 2.5;
 const REVEAL_MARGIN_DP = 48;
+/** A page loses the focus once the view has scrolled by this fraction of its height. */
+const MAX_FOCUS_SCROLL_FRACTION = 0.25;
 /** Lets positions be set before the canvas is measured. */
 const INITIAL_VIEW_SIZE = { width: 400, height: 1 };
 
@@ -47,12 +51,12 @@ export class Viewport {
   private latestCamera = this.camera;
   private jumpCount = 0;
   private restTimer: ReturnType<typeof setTimeout> | undefined;
-  /** The target of the last jump, which is the current page until the view moves. */
-  private jumpPageId: string | null = null;
+  private focusedPageId: string | null = null;
+  private scrollSinceFocusDp = 0;
   private pendingJump: (() => void) | null = null;
 
   constructor(
-    private readonly model: Pick<DocumentModel, 'pages' | 'getPageIndex'>,
+    private readonly model: PageList,
     maxZoom: number,
   ) {
     this.layout = pageLayout.createPageLayout(model.pages, INITIAL_VIEW_SIZE);
@@ -83,9 +87,14 @@ export class Viewport {
     return this.layout.viewSize !== INITIAL_VIEW_SIZE;
   }
 
+  /** The page that was last touched or jumped to, or -1 once the view has scrolled on. */
+  get focusedPageIndex(): number {
+    return this.focusedPageId === null ? -1 : this.model.getPageIndex(this.focusedPageId);
+  }
+
+  /** The page on which page commands act. */
   get currentPageIndex(): number {
-    const jumpIndex = this.jumpPageId === null ? -1 : this.model.getPageIndex(this.jumpPageId);
-    if (jumpIndex >= 0) return jumpIndex;
+    if (this.focusedPageIndex >= 0) return this.focusedPageIndex;
     return Math.min(
       pageLayout.findCurrentPageIndex(this.layout, this.camera),
       this.model.pages.length - 1,
@@ -137,6 +146,12 @@ export class Viewport {
 
   mapRectToPage(pageIndex: number, screenRect: Rect): Rect {
     return transformRect(invertMatrix(this.getPageToScreenMatrix(pageIndex)), screenRect);
+  }
+
+  /** Makes a page current without moving the view. */
+  focusPage(pageIndex: number): void {
+    this.focusedPageId = this.model.pages.at(pageIndex)?.id ?? null;
+    this.scrollSinceFocusDp = 0;
   }
 
   /** Places the top of the page, or `point` in page points, at the top of the view. */
@@ -223,7 +238,7 @@ export class Viewport {
     if (this.isAtRest && difference < 1e-4) return;
     this.latestCamera = camera;
     this.isAtRest = false;
-    this.jumpPageId = null;
+    this.updateFocus(camera.y - (y * camera.zoom) / zoom);
     const distanceDp = Math.abs(camera.x - this.camera.x) + Math.abs(camera.y - this.camera.y);
     if (distanceDp > PUBLISH_DISTANCE_DP) {
       this.scrollSpeed.recordStep(distanceDp);
@@ -238,6 +253,17 @@ export class Viewport {
     return this.camera.zoom;
   }
 
+  private updateFocus(scrollDp: number): void {
+    if (this.focusedPageId === null) return;
+    this.scrollSinceFocusDp += scrollDp;
+    const { screenRect, latestCamera, focusedPageIndex } = this;
+    if (
+      Math.abs(this.scrollSinceFocusDp) > MAX_FOCUS_SCROLL_FRACTION * screenRect.height ||
+      !this.listPageIndexes(screenRect, latestCamera).includes(focusedPageIndex)
+    )
+      this.focusedPageId = null;
+  }
+
   private publishCamera(camera: Camera): void {
     clearTimeout(this.restTimer);
     this.camera = this.restCamera = this.latestCamera = camera;
@@ -246,7 +272,7 @@ export class Viewport {
 
   private jumpTo(pageIndex: number, getCamera: (viewport: Viewport) => Camera): void {
     if (!(pageIndex in this.model.pages)) return;
-    this.jumpPageId = this.model.pages[pageIndex].id;
+    this.focusPage(pageIndex);
     if (!this.isMeasured) {
       this.pendingJump = () => this.jumpTo(pageIndex, getCamera);
       return;
@@ -256,9 +282,11 @@ export class Viewport {
   }
 
   private updateLayout(viewSize: Size, previousPages: readonly Page[]): void {
-    const jumpIndex = previousPages.findIndex((page) => page.id === this.jumpPageId);
+    const focusedIndex = previousPages.findIndex((page) => page.id === this.focusedPageId);
     const oldIndex =
-      jumpIndex >= 0 ? jumpIndex : pageLayout.findCurrentPageIndex(this.layout, this.latestCamera);
+      focusedIndex >= 0
+        ? focusedIndex
+        : pageLayout.findCurrentPageIndex(this.layout, this.latestCamera);
     const movedIndex = this.model.getPageIndex(previousPages[oldIndex].id);
     const newIndex = movedIndex >= 0 ? movedIndex : Math.min(oldIndex, this.model.pages.length - 1);
     const anchor = pageLayout.getViewAnchor(this.layout, this.latestCamera, oldIndex);

@@ -163,11 +163,11 @@ export function getAnchoredCamera(
   return clampCamera(layout, { x: x + xFraction * width, y: y + yFraction * height, zoom });
 }
 
-/** Returns the page at a third of the view's height. That line moves to the edge at either end. */
+/** Returns the page in the middle of the view. That line moves to the edge at either end. */
 export function findCurrentPageIndex(layout: PageLayout, camera: Camera): number {
   const { height } = layout.viewSize;
   const remainingDp = getMaxOffset(layout, camera.zoom).y - camera.y;
   const fraction = camera.y / Math.max(1, camera.y + remainingDp);
-  const screenY = Math.max(Math.min(height / 3, camera.y), (height - remainingDp) * fraction);
+  const screenY = Math.max(Math.min(height / 2, camera.y), (height - remainingDp) * fraction);
   return findPageIndex(layout, camera, screenY);
 }

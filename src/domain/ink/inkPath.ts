@@ -24,6 +24,14 @@ export const MARKER_OPACITY = 0.45;
 
 export const NOMINAL_PRESSURE = 0.5;
 
+const MIN_DRAWN_WIDTH_PT = 0.25;
+
+/** Shrunken ink stays visible. Its stored width is exact, so that enlarging it restores it. */
+export function getDrawnWidth({ widthPt }: InkStyle): number {
+  'worklet';
+  return Math.max(MIN_DRAWN_WIDTH_PT, widthPt);
+}
+
 export function getInkOpacity({ tool }: InkStyle): number {
   return tool === 'marker' ? MARKER_OPACITY : 1;
 }

@@ -4,7 +4,13 @@
  */
 import { getDistance } from '../geometry';
 import { buildContour, getMidpointNode, type CentrelineNode, type Contour } from './contour';
-import { NOMINAL_PRESSURE, type InkPath, type InkPoint, type InkStyle } from './inkPath';
+import {
+  getDrawnWidth,
+  NOMINAL_PRESSURE,
+  type InkPath,
+  type InkPoint,
+  type InkStyle,
+} from './inkPath';
 import { decodePoints } from './pointCodec';
 
 export interface OutlineBuilder {
@@ -32,7 +38,7 @@ const MAX_CONTOUR_NODE_COUNT = 32;
 export function createOutlineBuilder(style: InkStyle): OutlineBuilder {
   'worklet';
   return {
-    nominalRadius: style.widthPt / 2,
+    nominalRadius: getDrawnWidth(style) / 2,
     pressureGain: style.tool === 'pen' ? PEN_PRESSURE_GAIN : 0,
     finishedContours: [],
     nodes: [],

@@ -11,7 +11,7 @@ import {
   type PageGeometry,
   type Rotation,
 } from '../pageGeometry';
-import type { PageItem } from '../pageItems';
+import type { PageItem, Stroke } from '../pageItems';
 
 /** Items taken from a page that was shown at `rotation`. */
 export interface ItemGroup {
@@ -26,6 +26,14 @@ export interface ItemDestination {
   readonly firstZIndex: number;
 }
 
+/** A stored point is off by up to 0.025 pt, which is a third of this width. */
+const MIN_SCALED_WIDTH_PT = 0.075;
+const MIN_DIAGONAL_PT = 12;
+const WIDTH_SIGNIFICANT_DIGITS = 5;
+
+/** Successive transforms start from the first stroke's points, so rounding errors do not add up. */
+const originsByStroke = new WeakMap<Stroke, { original: Stroke; matrix: Matrix }>();
+
 /** An ink annotation is left out: it may span strokes that are not among `items`. */
 export function getGroupBounds(items: readonly PageItem[]): Rect {
   return getRectUnion(
@@ -33,32 +41,53 @@ export function getGroupBounds(items: readonly PageItem[]): Rect {
   );
 }
 
+/** Returns the smallest scale from which `items` can be enlarged again with their shape intact. */
+export function getMinScale(items: readonly PageItem[]): number {
+  const { width, height } = getGroupBounds(items);
+  const minScale = items.reduce(
+    (scale, item) =>
+      Math.max(scale, item.kind === 'stroke' ? MIN_SCALED_WIDTH_PT / item.widthPt : 0),
+    MIN_DIAGONAL_PT / Math.hypot(width, height),
+  );
+  return Math.min(1, minScale);
+}
+
+function getScale(matrix: Matrix): number {
+  return Math.hypot(matrix[0], matrix[1]);
+}
+
+function transformStroke(stroke: Stroke, stepMatrix: Matrix): Stroke {
+  const origin = originsByStroke.get(stroke);
+  const original = origin?.original ?? stroke;
+  const matrix = origin ? multiplyMatrices(origin.matrix, stepMatrix) : stepMatrix;
+  const points = decodePoints(original.encodedPoints).map((point) => {
+    const { x, y } = transformPoint(matrix, point);
+    return { x, y, pressure: point.pressure, timeMs: point.timeMs };
+  });
+  const widthPt = Number(
+    (original.widthPt * getScale(matrix)).toPrecision(WIDTH_SIGNIFICANT_DIGITS),
+  );
+  const result = { ...stroke, encodedPoints: encodePoints(points), widthPt };
+  originsByStroke.set(result, { original, matrix });
+  return result;
+}
+
 export function transformItem(item: PageItem, matrix: Matrix): PageItem {
-  const scale = Math.hypot(matrix[0], matrix[1]);
   const turnDegrees = (Math.atan2(matrix[1], matrix[0]) * 180) / Math.PI;
   const transformOrientedRect = (rect: OrientedRect): OrientedRect => ({
     ...transformRect(matrix, rect),
     rotation: normaliseRotation(rect.rotation - turnDegrees),
   });
   switch (item.kind) {
-    case 'stroke': {
-      const points = decodePoints(item.encodedPoints).map((point) => {
-        const { x, y } = transformPoint(matrix, point);
-        return { x, y, pressure: point.pressure, timeMs: point.timeMs };
-      });
-      return {
-        ...item,
-        encodedPoints: encodePoints(points),
-        widthPt: Math.max(0.25, Math.round(item.widthPt * scale * 20) / 20),
-      };
-    }
+    case 'stroke':
+      return transformStroke(item, matrix);
     case 'annotation':
       return { ...item, rects: item.rects.map(transformOrientedRect) };
     case 'textBox':
       return {
         ...item,
         rect: transformOrientedRect(item.rect),
-        fontSizePt: item.fontSizePt * scale,
+        fontSizePt: item.fontSizePt * getScale(matrix),
       };
     case 'image':
     case 'formValue':
@@ -77,8 +106,8 @@ export function confineToPage(
   { widthPt, heightPt }: PageGeometry,
 ): Matrix {
   const { x, y, width, height } = transformRect(matrix, bounds);
-  const getShift = (start: number, slack: number): number =>
-    clampValue(start, Math.min(0, slack), Math.max(0, slack)) - start;
+  const getShift = (start: number, maxOffsetPt: number): number =>
+    clampValue(start, Math.min(0, maxOffsetPt), Math.max(0, maxOffsetPt)) - start;
   return multiplyMatrices(matrix, [
     1,
     0,

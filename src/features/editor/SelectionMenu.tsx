@@ -10,6 +10,7 @@ import {
   type Size,
 } from '../../domain/geometry';
 import { createThemedStyles, radii, shadows, spacing } from '../../ui';
+import { useShortcut } from './useShortcut';
 
 interface SelectionMenuProps {
   readonly viewport: Viewport;
@@ -18,6 +19,9 @@ interface SelectionMenuProps {
   readonly rect: Rect;
   /** The accessible name. */
   readonly label: string;
+  /** Keyboard shortcuts, which work only while the selection is in view. */
+  readonly onCut?: () => void;
+  readonly onDelete?: () => void;
   readonly children: ReactNode;
 }
 
@@ -30,14 +34,18 @@ export const SelectionMenu = observer(function SelectionMenu({
   pageIndex,
   rect,
   label,
+  onCut,
+  onDelete,
   children,
 }: SelectionMenuProps): ReactNode {
   const styles = useStyles();
   const [size, setSize] = useState<Size | null>(null);
-  if (!viewport.isAtRest) return null;
   const { screenRect } = viewport;
   const target = viewport.mapRectToScreen(pageIndex, rect);
-  if (!intersectsRect(target, screenRect)) return null;
+  const isVisible = viewport.isAtRest && intersectsRect(target, screenRect);
+  useShortcut('cut', () => onCut?.(), isVisible && !!onCut);
+  useShortcut('delete', () => onDelete?.(), isVisible && !!onDelete);
+  if (!isVisible) return null;
   const { width = 0, height = 0 } = size ?? {};
   const topAbove = target.y - GAP_DP - height;
   const top = topAbove >= spacing.xs ? topAbove : target.y + target.height + GAP_DP;

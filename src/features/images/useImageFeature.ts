@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import type { Editor } from '../../canvas/Editor';
+import { revealItems } from '../../canvas/viewport/revealChange';
 import { createId } from '../../domain/id';
 import type { ImageItem } from '../../domain/pageItems';
 import { throwIfAborted } from '../../domain/task';
@@ -39,6 +40,7 @@ async function addImage(editor: Editor, { fileId, sizePx }: ImportedImage): Prom
   };
   model.applyChange({ added: [image], removed: [] });
   selection.selectItems([image]);
+  revealItems(editor, [image]);
 }
 
 /** Must precede the lasso feature, which would take its taps. */

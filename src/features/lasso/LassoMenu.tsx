@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import type { Editor } from '../../canvas/Editor';
+import { findRecolorableItems } from '../../domain/tools/recolor';
 import { ColorPicker, IconButton, Sheet, useAnchorRef } from '../../ui';
 import { INK_COLORS } from '../editor/inkColors';
 import { SelectionMenu } from '../editor/SelectionMenu';
@@ -13,10 +14,7 @@ export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Edito
   const { selection, model, viewport } = editor;
   const { frame, items, isDragging } = selection;
   if (!frame || isDragging || items[0].kind === 'annotation') return null;
-  const coloredItems = items.filter((item) => 'color' in item);
-  const isMarkerOnly = coloredItems.every(
-    (item) => item.kind === 'stroke' && item.tool === 'marker',
-  );
+  const { coloredItems, tool } = findRecolorableItems(items);
   const recolorItems = (color: string): void =>
     model.applyChange({
       removed: coloredItems,
@@ -28,6 +26,8 @@ export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Edito
       pageIndex={frame.pageIndex}
       rect={frame.rect}
       label="Selection"
+      onCut={() => cutSelection(editor)}
+      onDelete={() => selection.deleteItems()}
     >
       <IconButton icon="cut" label="Cut" onPress={() => cutSelection(editor)} />
       <IconButton
@@ -61,7 +61,7 @@ export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Edito
         anchorRef={anchorRef}
       >
         <ColorPicker
-          presets={INK_COLORS[isMarkerOnly ? 'marker' : 'pen']}
+          presets={INK_COLORS[tool]}
           value={coloredItems.at(0)?.color ?? INK_COLORS.pen[0].color}
           onChange={recolorItems}
         />

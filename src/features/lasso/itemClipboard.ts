@@ -6,6 +6,7 @@ import {
   placeItems,
   type TransferredItems,
 } from '../../canvas/selection/itemTransfer';
+import { revealItems } from '../../canvas/viewport/revealChange';
 import { getRectCenter, type Point } from '../../domain/geometry';
 
 const DUPLICATE_OFFSET_PT = 16;
@@ -40,6 +41,7 @@ function insertItems(
         const added = placeItems(editor, source, content, center);
         selection.selectItems(added.filter((item) => !isInkAnnotation(item)));
         model.applyChange({ added, removed: [] });
+        revealItems(editor, added);
       }),
     )
     .catch(editor.reportError);

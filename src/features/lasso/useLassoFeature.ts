@@ -3,7 +3,7 @@ import type { Editor } from '../../canvas/Editor';
 import { useBackHandler } from '../../ui';
 import type { EditorFeature } from '../editor/EditorFeature';
 import { useShortcut } from '../editor/useShortcut';
-import { canPasteItems, copySelection, cutSelection, pasteItems } from './itemClipboard';
+import { canPasteItems, copySelection, pasteItems } from './itemClipboard';
 import { LassoExtension } from './LassoExtension';
 
 export function useLassoFeature(editor: Editor): EditorFeature {
@@ -13,9 +13,7 @@ export function useLassoFeature(editor: Editor): EditorFeature {
   const canCopy = hasSelection && selection.items[0].kind !== 'annotation';
   const canPaste = canPasteItems();
   useBackHandler(hasSelection, () => selection.clear());
-  useShortcut('cut', () => cutSelection(editor), canCopy);
   useShortcut('copy', () => copySelection(editor), canCopy);
-  useShortcut('delete', () => selection.deleteItems(), hasSelection);
   useShortcut('paste', () => pasteItems(editor), canPaste);
   return {
     extension,

@@ -31,11 +31,17 @@ export async function duplicatePage(model: DocumentModel, page: Page): Promise<v
   insertPage(model, model.getPageIndex(page.id) + 1, page, items);
 }
 
-export async function deletePage(model: DocumentModel, page: Page): Promise<void> {
-  const removed = await loadPageItems(model, page);
+/** Returns a function that restores the page, or null when it is missing or the only one. */
+export async function deletePage(model: DocumentModel, page: Page): Promise<(() => void) | null> {
+  const items = await loadPageItems(model, page);
   const pageIndex = model.getPageIndex(page.id);
-  if (pageIndex < 0 || model.pages.length === 1) return;
-  model.applyChange({ removedPages: [{ page, pageIndex }], removed, added: [] });
+  if (pageIndex < 0 || model.pages.length === 1) return null;
+  model.applyChange({ removedPages: [{ page, pageIndex }], removed: items, added: [] });
+  return () => {
+    if (model.getPageIndex(page.id) >= 0) return;
+    const insertedPages = [{ page, pageIndex: Math.min(pageIndex, model.pages.length) }];
+    model.applyChange({ insertedPages, added: items, removed: [] });
+  };
 }
 
 /** Gives `page` the paper of `template`, and keeps its items. */

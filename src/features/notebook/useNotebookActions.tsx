@@ -1,69 +1,24 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { Editor } from '../../canvas/Editor';
-import type { Document, Page } from '../../domain/entities';
-import {
-  formatSize,
-  IconButton,
-  runWithProgress,
-  showError,
-  showToast,
-  type MenuItem,
-} from '../../ui';
+import type { Document } from '../../domain/entities';
+import { formatSize, IconButton, runWithProgress, showToast } from '../../ui';
 import type { EditorFeature } from '../editor/EditorFeature';
 import { runAfterSaving } from '../editor/runAfterSaving';
 import { exportNotebookToLibrary } from '../share/exportDocument';
 import { ShareSheet } from '../share/ShareSheet';
 import { useServices, type Services } from '../shell/ServicesContext';
-import { deletePage, duplicatePage, insertPage } from './notebookPages';
 import { PaperSheet } from './PaperSheet';
+import { usePageCommands } from './usePageCommands';
 
 async function exportToPdf(services: Services, notebook: Document): Promise<void> {
   const pdf = await runWithProgress('Exporting to PDF', (options) =>
     exportNotebookToLibrary(services, notebook, options),
   );
-  showToast(`Saved “${pdf.name}” (${formatSize(pdf.sizeBytes)})`, {
+  const folderName = await services.storage.library.getFolderName(pdf.folderId);
+  showToast(`Saved “${pdf.name}” (${formatSize(pdf.sizeBytes)}) in ${folderName}`, {
     action: { label: 'Open', onPress: () => router.push(`/reader/${pdf.id}`) },
   });
-}
-
-/** Scrolls to the page that `insertNewPage` inserts at `pageIndex`. */
-async function addPage(
-  { viewport }: Editor,
-  pageIndex: number,
-  insertNewPage: (pageIndex: number) => unknown,
-): Promise<void> {
-  try {
-    await insertNewPage(pageIndex);
-    viewport.scrollToPage(pageIndex);
-  } catch (error) {
-    showError(error, 'Couldn’t add the page');
-  }
-}
-
-function createPageItems(editor: Editor): MenuItem[] {
-  const { model, viewport, reportError } = editor;
-  const getCurrentPage = (): Page => model.pages[viewport.currentPageIndex];
-  const addAfterCurrent = (insertNewPage: (pageIndex: number) => unknown): void =>
-    void addPage(editor, viewport.currentPageIndex + 1, insertNewPage);
-  return [
-    {
-      label: 'Insert page after this one',
-      icon: 'add',
-      onPress: () => addAfterCurrent((index) => insertPage(model, index, getCurrentPage())),
-    },
-    {
-      label: 'Duplicate page',
-      icon: 'duplicate',
-      onPress: () => addAfterCurrent(() => duplicatePage(model, getCurrentPage())),
-    },
-    {
-      label: 'Delete page',
-      icon: 'trash',
-      isDisabled: model.pages.length === 1,
-      onPress: () => void deletePage(model, getCurrentPage()).catch(reportError),
-    },
-  ];
 }
 
 /** The page, export and share actions of a notebook. Call it from an observer. */
@@ -75,11 +30,7 @@ export function useNotebookActions(
   const services = useServices();
   const [sheet, setSheet] = useState<'share' | 'paper' | null>(null);
   const closeSheet = (): void => setSheet(null);
-  const { model } = editor;
-  const appendPage = (): void =>
-    void addPage(editor, model.pages.length, (index) =>
-      insertPage(model, index, model.pages[index - 1]),
-    );
+  const { appendPage, pageItems } = usePageCommands(editor);
   const shareItem = {
     label: 'Share',
     icon: 'share',
@@ -100,8 +51,12 @@ export function useNotebookActions(
         onPress: () =>
           runAfterSaving(editor, 'Couldn’t export', () => exportToPdf(services, notebook)),
       },
-      { label: 'Paper', icon: 'paper', onPress: () => setSheet('paper') },
-      ...createPageItems(editor),
+      {
+        label: `Paper for page ${editor.viewport.currentPageIndex + 1}`,
+        icon: 'paper',
+        onPress: () => setSheet('paper'),
+      },
+      ...pageItems,
       {
         label: 'Organise pages',
         icon: 'pages',

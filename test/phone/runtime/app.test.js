@@ -26,7 +26,7 @@ const SHEETS = [
   ['/', ['Select', 'Select all', 'Copy'], 'Copy here'],
   [NOTEBOOK, ['Colour and width', 'Custom colour'], 'Hue'],
   [NOTEBOOK, ['Eraser', 'Erasing options'], 'Whole strokes'],
-  [NOTEBOOK, ['Paper'], 'Landscape'],
+  [NOTEBOOK, ['Paper for page 1'], 'Landscape'],
   [NOTEBOOK, ['Share'], 'Print'],
   [NOTEBOOK, ['Zoom window'], 'Next line'],
   [READER, ['Outline'], 'Introduction'],

@@ -1,0 +1,53 @@
+/** Scrolls to changes that the user did not make at the pointer, such as an undo or a paste. */
+import type { ChangeSet } from '../../domain/changeSet';
+import { containsPoint, getRectCenter, getRectUnion, type Rect } from '../../domain/geometry';
+import { getStrokeCover } from '../../domain/ink/strokeGeometry';
+import { getItemBounds } from '../../domain/itemGeometry';
+import type { PageItem } from '../../domain/pageItems';
+import { isInkAnnotation } from '../selection/itemTransfer';
+import type { PageList, Viewport } from './Viewport';
+
+interface DocumentView {
+  readonly model: PageList;
+  readonly viewport: Viewport;
+}
+
+/** The bounds of a long stroke or of a mark over several lines are mostly empty. */
+function listDrawnRects(item: PageItem): readonly Rect[] {
+  if (item.kind === 'stroke') return getStrokeCover(item);
+  return item.kind === 'annotation' ? item.rects : [item.rect];
+}
+
+/** Focuses the page of `items`, and scrolls only if the user would not see them. */
+export function revealItems({ model, viewport }: DocumentView, items: readonly PageItem[]): void {
+  // An ink annotation spans strokes that did not change.
+  const drawnItems = items.every(isInkAnnotation)
+    ? items
+    : items.filter((item) => !isInkAnnotation(item));
+  const pageId = drawnItems.at(0)?.pageId;
+  const pageIndex = pageId === undefined ? -1 : model.getPageIndex(pageId);
+  if (pageIndex < 0) return;
+  const pageItems = drawnItems.filter((item) => item.pageId === pageId);
+  const visibleRect = viewport.mapRectToPage(pageIndex, viewport.screenRect);
+  const isVisible = (rect: Rect): boolean => containsPoint(visibleRect, getRectCenter(rect));
+  const bounds = getRectUnion(pageItems.map(getItemBounds));
+  viewport.focusPage(pageIndex);
+  if (bounds.width <= visibleRect.width && bounds.height <= visibleRect.height) {
+    if (!isVisible(bounds)) viewport.revealRect(pageIndex, bounds);
+  } else if (!pageItems.some((item) => listDrawnRects(item).some(isVisible))) {
+    viewport.revealRect(pageIndex, listDrawnRects(pageItems[0])[0]);
+  }
+}
+
+/** `change` is already applied. A removed page is represented by the one that took its index. */
+export function revealChange(view: DocumentView, change: ChangeSet | null): void {
+  if (!change) return;
+  const changedPage = change.insertedPages?.at(0) ?? change.removedPages?.at(0);
+  if (changedPage)
+    view.viewport.scrollToPage(Math.min(changedPage.pageIndex, view.model.pages.length - 1));
+  else
+    revealItems(
+      view,
+      change.added.every(isInkAnnotation) ? [...change.added, ...change.removed] : change.added,
+    );
+}
