@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Banner, spacing } from '../ui';
+import { Banner, describeError, spacing } from '../ui';
 import { isLoadingPictures } from './drawing/AsyncPicture';
-import type { DocumentModel } from './model/DocumentModel';
+import type { DocumentModel } from '../documents/DocumentModel';
 import type { Scene } from './scene/Scene';
 import { getPageScreenRect } from './viewport/pageLayout';
 import type { Viewport } from './viewport/Viewport';
@@ -14,7 +14,13 @@ interface PageFramesProps {
   readonly scene: Scene;
 }
 
-const PAGE_ERROR_MESSAGE = 'This page can’t be shown. The other pages are not affected.';
+function describeFailure(scene: Scene, pageId: string): string | null {
+  const view = scene.getPageView(pageId);
+  const pageFailure = view ? view.background?.failure : scene.measuringFailuresByPageId.get(pageId);
+  if (pageFailure) return `Couldn’t show the page. ${describeError(pageFailure.cause)}`;
+  if (!view?.itemFailure) return null;
+  return `Couldn’t show your notes on this page. ${describeError(view.itemFailure.cause)}`;
+}
 
 /** Covers each visible page with an element for screen readers, and shows a page's error. */
 export const PageFrames = observer(function PageFrames({
@@ -27,7 +33,8 @@ export const PageFrames = observer(function PageFrames({
   return viewport.listPageIndexes(viewport.screenRect, restCamera).map((pageIndex) => {
     const pageId = model.pages[pageIndex].id;
     const view = scene.getPageView(pageId);
-    const hasFailed = view?.hasFailed ?? scene.unmeasurablePageIds.has(pageId);
+    const errorMessage = describeFailure(scene, pageId);
+    const hasFailed = errorMessage !== null;
     const strokeCount = model.contents.getContent(pageId)?.strokeCount ?? 0;
     const { x, y, width, height } = getPageScreenRect(viewport.layout, restCamera, pageIndex);
     return (
@@ -40,9 +47,7 @@ export const PageFrames = observer(function PageFrames({
         aria-busy={!viewport.isAtRest || isLoadingPictures() || !(hasFailed || view?.isDrawn)}
         style={{ position: 'absolute', left: x, top: y, width, height, justifyContent: 'center' }}
       >
-        {hasFailed && (
-          <Banner tone="error" message={PAGE_ERROR_MESSAGE} style={{ margin: spacing.xl }} />
-        )}
+        {hasFailed && <Banner tone="error" message={errorMessage} style={{ margin: spacing.xl }} />}
       </View>
     );
   });

@@ -192,7 +192,7 @@ test('continues at the same position when the engine is killed while scrolling',
   const bitmap = await capturePage(page, 20);
   const blankBitmap = { ...bitmap, data: new Uint8Array(bitmap.data.length).fill(255) };
   expect(findChangedBounds(blankBitmap, bitmap, TEXT_REGION)?.width).toBeGreaterThan(25);
-  await expect(page.getByText('This page can’t be shown')).toHaveCount(0);
+  await expect(page.getByText('Couldn’t show')).toHaveCount(0);
   await searchText(page, 'page', '60 results');
 });
 

@@ -2,6 +2,7 @@ import { Group, Picture, type SkPicture } from '@shopify/react-native-skia';
 import { observable, runInAction } from 'mobx';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import type { Matrix } from '../../domain/matrix';
+import { showError } from '../../ui';
 import { toSkiaMatrix, waitForPresentation } from './picture';
 
 interface AsyncPictureProps {
@@ -15,6 +16,10 @@ const pendingLoads = observable.set<Promise<void>>([], { deep: false });
 
 export function isLoadingPictures(): boolean {
   return pendingLoads.size > 0;
+}
+
+export function reportDrawingError(error: unknown): void {
+  showError(error, 'Couldn’t show part of the page');
 }
 
 /** Shows the previous picture until the next has loaded. A change of `matrix` loads nothing. */

@@ -2,10 +2,10 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
-import type { PageContent } from '../model/PageContent';
-import type { PageContentCache } from '../model/PageContentCache';
+import type { PageContent } from '../../documents/PageContent';
+import type { PageContentCache } from '../../documents/PageContentCache';
 import { InkLayers } from '../tiles/InkLayers';
-import { TileLayer, type TileSource, type TileView } from '../tiles/TileLayer';
+import { TileLayer, type DrawingFailure, type TileSource, type TileView } from '../tiles/TileLayer';
 import type { TileServices } from '../tiles/tileServices';
 import { DarkRegions } from './DarkRegions';
 
@@ -17,7 +17,7 @@ export class PageView {
   readonly background: TileLayer<SkImage> | null;
   /** Null until the page's items are loaded. */
   ink: InkLayers | null = null;
-  private hasLoadFailed = false;
+  private loadFailure: DrawingFailure | null = null;
   private isPresented = false;
   private isDraft = true;
   private tileView: TileView | null = null;
@@ -33,8 +33,9 @@ export class PageView {
   ) {
     this.background = backgroundSource && new TileLayer(geometry, backgroundSource);
     this.releasePage = contents.retainPage(pageId);
-    makeAutoObservable<this, 'services' | 'tileView' | 'releasePage'>(this, {
+    makeAutoObservable<this, 'services' | 'loadFailure' | 'tileView' | 'releasePage'>(this, {
       ink: observableRef,
+      loadFailure: observableRef,
       services: false,
       geometry: false,
       background: false,
@@ -44,12 +45,12 @@ export class PageView {
     });
     contents.loadContent(pageId).then(
       (content) => this.attachContent(content),
-      () => this.handleLoadFailure(),
+      (cause: unknown) => this.handleLoadFailure(cause),
     );
   }
 
   get isInkDrawn(): boolean {
-    return this.ink?.isComplete ?? this.hasLoadFailed;
+    return this.ink?.isComplete ?? this.loadFailure !== null;
   }
 
   get isDrawn(): boolean {
@@ -57,8 +58,9 @@ export class PageView {
     return this.isPresented && this.isInkDrawn && isBackgroundDrawn;
   }
 
-  get hasFailed(): boolean {
-    return this.hasLoadFailed || [this.background, this.ink].some((layer) => layer?.hasFailed);
+  /** Why the page's items are not all drawn. */
+  get itemFailure(): DrawingFailure | null {
+    return this.ink?.failure ?? this.loadFailure;
   }
 
   /** A page that arrives during a fast scroll has a draft background until the scroll slows. */
@@ -87,7 +89,7 @@ export class PageView {
     this.ink.setView(this.tileView);
   }
 
-  private handleLoadFailure(): void {
-    this.hasLoadFailed = true;
+  private handleLoadFailure(cause: unknown): void {
+    this.loadFailure = { cause };
   }
 }

@@ -3,6 +3,7 @@ import type { Rect } from '../../domain/geometry';
 import type { Unsubscribe } from '../../domain/task';
 import type { Editor } from '../Editor';
 import { createPdfTileSource } from '../tiles/pdfTileSource';
+import type { DrawingFailure } from '../tiles/TileLayer';
 import { getPageScale } from '../viewport/pageLayout';
 import type { Viewport } from '../viewport/Viewport';
 import { DarkRegions } from './DarkRegions';
@@ -20,7 +21,7 @@ export class Scene {
   pageViews: readonly PageView[] = [];
   /** The zoom at which tiles are drawn. */
   tileZoom = 1;
-  readonly unmeasurablePageIds = observable.set<string>();
+  readonly measuringFailuresByPageId = observable.map<string, DrawingFailure>([], { deep: false });
   /** Off until the first view is drawn, and after a memory warning until the view moves. */
   isPrefetching = false;
 
@@ -105,7 +106,9 @@ export class Scene {
     const { model, pdf, pageMeasurer, tileServices } = this.editor;
     const { id, geometry } = model.pages[pageIndex];
     if (!geometry) {
-      pageMeasurer?.measurePage(pageIndex).catch(action(() => this.unmeasurablePageIds.add(id)));
+      pageMeasurer
+        ?.measurePage(pageIndex)
+        .catch(action((cause: unknown) => this.measuringFailuresByPageId.set(id, { cause })));
       return null;
     }
     const view = this.getPageView(id);

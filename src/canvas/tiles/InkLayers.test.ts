@@ -2,14 +2,15 @@ import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { when } from 'mobx';
 import { expect, it, vi } from 'vitest';
 import { MemoryFileSystem } from '../../../test/fakes/MemoryFileSystem';
-import { buildStrokeThrough } from '../../../test/fixtures/ink';
+import { buildPoints, buildStrokeThrough, listEllipseVertices } from '../../../test/fixtures/ink';
 import { getColorDistance, getPixel } from '../../../test/support/bitmap';
 import { createNodeEngine } from '../../../test/support/nodeEngine';
+import { encodePoints } from '../../domain/ink/pointCodec';
 import { getPageRect } from '../../domain/pageGeometry';
 import type { Stroke } from '../../domain/pageItems';
 import { PdfEngineClient } from '../../pdf/PdfEngineClient';
 import { InkPainter } from '../drawing/inkDrawing';
-import { PageContent } from '../model/PageContent';
+import { PageContent } from '../../documents/PageContent';
 import { InkLayers } from './InkLayers';
 import type { TileServices } from './tileServices';
 
@@ -79,21 +80,53 @@ it.each([10, 10_000])(
   },
 );
 
-it('gives the pixels of a full redraw after removing and restoring strokes', async () => {
-  const strokes = buildStrokeGrid(1500);
-  const layers = await drawPage(strokes);
-  for (const change of [
-    { added: [], removed: strokes.slice(0, 200) },
-    { added: strokes.slice(100, 200), removed: [] },
-  ]) {
-    layers.content.applyChange(change);
-    await when(() => layers.isComplete);
-  }
-  const expectedData = readBitmap(await drawPage(strokes.slice(100))).data;
-  const differences = readBitmap(layers).data.filter(
-    (value, index) => Math.abs(value - expectedData[index]) > 80,
-  );
-  expect(differences).toHaveLength(0);
+it.each([
+  ['short pen', () => ({})],
+  ['marker', () => ({ tool: 'marker', widthPt: 8 })],
+  [
+    'long curved',
+    (index) => ({
+      encodedPoints: encodePoints(
+        buildPoints(listEllipseVertices(20 + (index % 370), 390 - (index % 350), 40)),
+      ),
+    }),
+  ],
+])(
+  'gives the exact pixels of a full redraw after removing and restoring %s strokes',
+  async (_, getFields) => {
+    const strokes = buildStrokeGrid(1500).map((stroke, index) =>
+      index % 11 ? stroke : ({ ...stroke, ...getFields(index) } as Stroke),
+    );
+    const layers = await drawPage(strokes, failingEngine);
+    for (const change of [
+      { added: [], removed: strokes.slice(0, 200) },
+      { added: strokes.slice(100, 200), removed: [] },
+    ]) {
+      layers.content.applyChange(change);
+      await when(() => layers.isComplete);
+    }
+    const expectedData = readBitmap(await drawPage(strokes.slice(100), failingEngine)).data;
+    const errors = readBitmap(layers).data.map((value, index) =>
+      Math.abs(value - expectedData[index]),
+    );
+    expect(errors.reduce((maxError, error) => Math.max(maxError, error))).toBe(0);
+  },
+);
+
+it('keeps the cause of a failed tile until an update redraws it', async () => {
+  const cause = new Error('out of memory');
+  const drawSpy = vi.spyOn(InkPainter.prototype, 'drawStroke').mockImplementation(() => {
+    throw cause;
+  });
+  const layers = await drawPage([
+    buildStrokeThrough('page', '0,50 100,50', { color: '#000000', widthPt: 6 }),
+  ]);
+  drawSpy.mockRestore();
+  expect(layers.failure).toEqual({ cause });
+  layers.content.applyChange({ added: [buildStrokeThrough('page', '200,200')], removed: [] });
+  await when(() => layers.isComplete);
+  expect(layers.failure).toBeNull();
+  expect(getPixel(readBitmap(layers), { x: 50, y: 50 })).toEqual([0, 0, 0]);
 });
 
 it('draws dense tiles in the engine, with the colours and order that Skia gives them', async () => {
@@ -110,7 +143,7 @@ it('draws dense tiles in the engine, with the colours and order that Skia gives 
   };
   const engineData = await readFaintPage(workingEngine);
   // Only the narrow tiles at the edges have few strokes.
-  expect(drawSpy.mock.calls.length).toBeLessThan(strokes.length / 2);
+  expect(drawSpy.mock.calls.length).toBeLessThan(strokes.length / 4);
   drawSpy.mockRestore();
   const skiaData = await readFaintPage(failingEngine);
   const errors = engineData.map((value, index) => Math.abs(value - skiaData[index]));
@@ -120,7 +153,7 @@ it('draws dense tiles in the engine, with the colours and order that Skia gives 
 
 it('draws dense tiles itself when the engine does not reply', async () => {
   const layers = await drawPage(buildStrokeGrid(1000), new PdfEngineClient(new MemoryFileSystem()));
-  expect(layers.hasFailed).toBe(false);
+  expect(layers.failure).toBeNull();
   expect(readBitmap(layers).data.filter((value) => value === 0).length).toBeGreaterThan(10_000);
 });
 

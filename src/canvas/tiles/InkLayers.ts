@@ -4,11 +4,11 @@ import { DARK_REGION_COLOR_MATRIX } from '../../domain/darkRegionColor';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
+import type { InkUpdate, PageContent } from '../../documents/PageContent';
 import { clipToRects } from '../drawing/inkDrawing';
-import type { InkUpdate, PageContent } from '../model/PageContent';
 import { InkTileSource } from './inkTileSource';
 import { drawTilePatches } from './tileDrawing';
-import { TileLayer, type TilePatch, type TileView } from './TileLayer';
+import { TileLayer, type DrawingFailure, type TilePatch, type TileView } from './TileLayer';
 import type { TileServices } from './tileServices';
 
 const TOOLS = ['marker', 'pen'] as const;
@@ -42,8 +42,8 @@ export class InkLayers {
     return this.layers.every((layer) => layer.isComplete);
   }
 
-  get hasFailed(): boolean {
-    return this.layers.some((layer) => layer.hasFailed);
+  get failure(): DrawingFailure | null {
+    return this.layers.find((layer) => layer.failure)?.failure ?? null;
   }
 
   setView(view: TileView): void {

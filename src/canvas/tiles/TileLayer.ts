@@ -1,4 +1,4 @@
-import { action, createAtom, makeObservable, observable } from 'mobx';
+import { action, createAtom, makeObservable, observable, observableRef } from 'mobx';
 import {
   getRectIntersection,
   inflateRect,
@@ -45,10 +45,16 @@ export interface TilePatch<Image> {
   readonly rect: Rect;
 }
 
+/** Why something was not drawn. */
+export interface DrawingFailure {
+  readonly cause: unknown;
+}
+
 interface Tile<Image, Update> {
   readonly frame: TileFrame;
   image: Image | null;
   isDrawn: boolean;
+  failure: DrawingFailure | null;
   updates: Update[];
   request: AbortController | null;
 }
@@ -60,7 +66,8 @@ interface Tile<Image, Update> {
 export class TileLayer<Image extends TileImage, Update = never> {
   /** Whether every visible tile is up to date. */
   isComplete = false;
-  hasFailed = false;
+  /** That of a visible tile. It lasts until an update or another scale redraws the tile. */
+  failure: DrawingFailure | null = null;
   private readonly tiles = new Map<string, Tile<Image, Update>>();
   private readonly imagesAtom = createAtom('tileImages');
   private view: TileView | null = null;
@@ -72,7 +79,7 @@ export class TileLayer<Image extends TileImage, Update = never> {
   ) {
     makeObservable<this, 'refreshTiles' | 'finishTile'>(this, {
       isComplete: observable,
-      hasFailed: observable,
+      failure: observableRef,
       refreshTiles: action,
       finishTile: action,
     });
@@ -92,6 +99,7 @@ export class TileLayer<Image extends TileImage, Update = never> {
           frame,
           image: null,
           isDrawn: false,
+          failure: null,
           updates: [],
           request: null,
         });
@@ -147,6 +155,7 @@ export class TileLayer<Image extends TileImage, Update = never> {
       !tile.isDrawn || tile.updates.length > 0;
     const visibleTiles = [...this.tiles.values()].filter(isVisible);
     this.isComplete = visibleTiles.every((tile) => !isStale(tile) && !tile.request);
+    this.failure = visibleTiles.find((tile) => tile.failure)?.failure ?? null;
     for (const tile of new Set([...visibleTiles, ...this.tiles.values()])) {
       if (!this.shouldKeepTile(tile, view)) this.removeTile(tile);
       else if (isStale(tile) && !tile.request) this.requestTile(tile, isVisible(tile));
@@ -170,17 +179,21 @@ export class TileLayer<Image extends TileImage, Update = never> {
     this.source
       .renderTile({ frame: tile.frame, image: tile.image, priority, signal, takeUpdates })
       .then(
-        (image) => (signal.aborted ? image?.dispose() : this.finishTile(tile, image, false)),
-        () => signal.aborted || this.finishTile(tile, null, true),
+        (image) => (signal.aborted ? image?.dispose() : this.finishTile(tile, image, null)),
+        (cause: unknown) => signal.aborted || this.finishTile(tile, null, { cause }),
       );
   }
 
-  private finishTile(tile: Tile<Image, Update>, image: Image | null, hasFailed: boolean): void {
+  private finishTile(
+    tile: Tile<Image, Update>,
+    image: Image | null,
+    failure: DrawingFailure | null,
+  ): void {
     this.replaceImage(tile, image);
     tile.isDrawn = true;
     tile.request = null;
-    if (hasFailed) tile.updates = [];
-    this.hasFailed ||= hasFailed;
+    tile.failure = failure;
+    if (failure) tile.updates = [];
     this.refreshTiles();
   }
 

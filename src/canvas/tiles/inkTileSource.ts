@@ -2,6 +2,7 @@ import { ClipOp, Skia, type SkCanvas, type SkImage } from '@shopify/react-native
 import {
   containsPoint,
   getRectCenter,
+  getRectIntersection,
   getRectUnion,
   inflateRect,
   intersectsRect,
@@ -13,9 +14,9 @@ import type { Stroke } from '../../domain/pageItems';
 import { throwIfAborted } from '../../domain/task';
 import { runInTimeSlice, visitInTimeSlices } from '../../domain/timeSlices';
 import { clipToRects, InkPainter } from '../drawing/inkDrawing';
-import type { InkUpdate, PageContent } from '../model/PageContent';
+import type { InkUpdate, PageContent } from '../../documents/PageContent';
 import { RASTER_SIZE_PX, rasteriseImage } from './rasteriser';
-import { scaleRect } from './tileGrid';
+import { scaleRect, type TileFrame } from './tileGrid';
 import type { TileJob, TileSource } from './TileLayer';
 import { decodeTile, type TileServices } from './tileServices';
 
@@ -27,13 +28,15 @@ interface DrawingPlan {
   /** Cleared after that, and filled with `damagedStrokes`. */
   readonly damageRects: readonly Rect[];
   readonly damagedStrokes: Stroke[];
+  /** How many strokes differ from the previous image. */
+  readonly changedCount: number;
 }
 
 /**
- * Fewer strokes take less time to draw than an image takes to cross the bridge. An update is usually
- * followed by others, for which the engine's image must also be copied onto a surface.
+ * Fewer strokes take less time to draw than an image takes to cross the bridge. The limit is higher
+ * for the neighbours of a small change, whose outlines are cached from the eraser's previous step.
  */
-const MIN_ENGINE_STROKE_COUNTS = { firstImage: 200, update: 600 };
+const MIN_ENGINE_STROKE_COUNTS = { changed: 200, drawn: 600 };
 const ENGINE_TIMEOUT_MS = 2000;
 const FAINT_OPACITY = 0.18;
 
@@ -50,6 +53,18 @@ function getDamageRect(rect: Rect, pixelsPerPoint: number): Rect {
     height: Math.ceil(height) + 1,
   };
   return scaleRect(pixelRect, 1 / pixelsPerPoint);
+}
+
+/**
+ * Skia cuts a path at the bounds of the clip, which changes its anti-aliasing. With these two
+ * pixels in the clip, a partial redraw has the same bounds, and so the same result, as a full one.
+ */
+function getCornerPixels({ pixelRect, pixelsPerPoint }: TileFrame): Rect[] {
+  const { x, y, width, height } = pixelRect;
+  return [
+    { x, y },
+    { x: x + width - 1, y: y + height - 1 },
+  ].map((corner) => scaleRect({ ...corner, width: 1, height: 1 }, 1 / pixelsPerPoint));
 }
 
 /** Decodes the points only of a stroke that is centred outside `rect`. */
@@ -105,9 +120,12 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     const drawTile = (canvas: SkCanvas): Promise<void> => this.drawPlan(canvas, plan, job);
     const renderWithSkia = (): Promise<SkImage> =>
       rasteriseImage(frame.pixelRect, drawTile, { priority, signal, baseImage });
-    const strokeCount = plan.appendedStrokes.length + plan.damagedStrokes.length;
-    const minStrokeCount = MIN_ENGINE_STROKE_COUNTS[baseImage ? 'update' : 'firstImage'];
-    if (strokeCount < minStrokeCount) return renderWithSkia();
+    const drawnCount = plan.appendedStrokes.length + plan.damagedStrokes.length;
+    if (
+      plan.changedCount < MIN_ENGINE_STROKE_COUNTS.changed &&
+      drawnCount < MIN_ENGINE_STROKE_COUNTS.drawn
+    )
+      return renderWithSkia();
     const strokes = baseImage ? this.findStrokes([frame.rect]) : plan.damagedStrokes;
     // Ink must show even when the engine has failed.
     return this.renderInEngine(strokes, job).catch(renderWithSkia);
@@ -115,17 +133,28 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
 
   private planDrawing({ frame, image, takeUpdates }: InkTileJob): DrawingPlan {
     const updates = takeUpdates();
-    const damageRects = image
-      ? updates
-          .filter((update) => !update.isAppended)
-          .flatMap(({ stroke }) => getStrokeCover(stroke))
-          .map((box) => getDamageRect(box, frame.pixelsPerPoint))
-          .filter((box) => intersectsRect(box, frame.rect))
-      : [frame.rect];
-    const appendedStrokes = image
-      ? updates.filter((update) => update.isAppended).map(({ stroke }) => stroke)
-      : [];
-    return { appendedStrokes, damageRects, damagedStrokes: this.findStrokes(damageRects) };
+    if (!image) {
+      const damagedStrokes = this.findStrokes([frame.rect]);
+      return {
+        appendedStrokes: [],
+        damageRects: [frame.rect],
+        damagedStrokes,
+        changedCount: damagedStrokes.length,
+      };
+    }
+    const damageRects = updates
+      .filter((update) => !update.isAppended)
+      .flatMap(({ stroke }) => getStrokeCover(stroke))
+      .flatMap(
+        (box) => getRectIntersection(getDamageRect(box, frame.pixelsPerPoint), frame.rect) ?? [],
+      );
+    if (damageRects.length > 0) damageRects.push(...getCornerPixels(frame));
+    return {
+      appendedStrokes: updates.filter((update) => update.isAppended).map(({ stroke }) => stroke),
+      damageRects,
+      damagedStrokes: this.findStrokes(damageRects),
+      changedCount: updates.length,
+    };
   }
 
   private findStrokes(rects: readonly Rect[]): Stroke[] {

@@ -14,5 +14,11 @@ export function decodeTile(services: TileServices, { base64, mimeType }: Encoded
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!image) throw new Error(`base64 of length ${base64.length} is not valid ${mimeType}`);
-  return image;
+  // CanvasKit has decoded the pixels. Native Skia would defer that to the main thread's first draw.
+  if (process.env.EXPO_OS === 'web') return image;
+  const rasterImage = image.makeNonTextureImage();
+  image.dispose();
+  if (!rasterImage)
+    throw new Error(`${mimeType} of base64 length ${base64.length} has undecodable pixels`);
+  return rasterImage;
 }

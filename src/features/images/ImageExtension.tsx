@@ -5,7 +5,7 @@ import type {
   PagePointer,
   RenderedPage,
 } from '../../canvas/CanvasExtension';
-import { AsyncPicture } from '../../canvas/drawing/AsyncPicture';
+import { AsyncPicture, reportDrawingError } from '../../canvas/drawing/AsyncPicture';
 import type { Editor } from '../../canvas/Editor';
 import { containsPoint } from '../../domain/geometry';
 import type { ImageItem } from '../../domain/pageItems';
@@ -18,14 +18,12 @@ interface ImageNodeProps {
   readonly image: ImageItem;
   readonly maxSidePx: number;
   readonly renderer: ImageRenderer;
-  readonly onError: (error: unknown) => void;
 }
 
 const ImageNode = memo(function ImageNode({
   image: { fileId, rect },
   maxSidePx,
   renderer,
-  onError,
 }: ImageNodeProps): ReactNode {
   const loadPicture = useCallback(
     () => renderer.loadPicture(fileId, maxSidePx),
@@ -35,7 +33,7 @@ const ImageNode = memo(function ImageNode({
     <AsyncPicture
       loadPicture={loadPicture}
       matrix={getUnitSquareToPageMatrix(rect)}
-      onError={onError}
+      onError={reportDrawingError}
     />
   );
 });
@@ -72,7 +70,6 @@ export class ImageExtension implements CanvasExtension {
         image={image}
         maxSidePx={getDecodedSidePx(image.rect, pixelsPerPoint, images.length)}
         renderer={this.renderer}
-        onError={this.editor.reportError}
       />
     ));
   }
