@@ -2,7 +2,6 @@ import { observable, observe, reaction, when } from 'mobx';
 import type { DocumentModel } from '../documents/DocumentModel';
 import type { DocumentSession } from '../documents/DocumentSession';
 import type { PageMeasurer } from '../documents/PageMeasurer';
-import type { ChangeSet } from '../domain/changeSet';
 import { intersectsRect } from '../domain/geometry';
 import { createId } from '../domain/id';
 import { encodePoints } from '../domain/ink/pointCodec';
@@ -16,6 +15,7 @@ import type { DrawnStroke } from './CanvasExtension';
 import { ItemSelection } from './selection/ItemSelection';
 import type { TileServices } from './tiles/tileServices';
 import { ToolStore } from './ToolStore';
+import { revealChange } from './viewport/revealChange';
 import { Viewport } from './viewport/Viewport';
 
 /** Returns the recording position at `epochMs`, or null when nothing was being recorded. */
@@ -32,7 +32,6 @@ const MAX_ZOOM = { notebook: 5, pdf: 8 };
 
 /** One view of a session: what its canvas and its toolbars share. */
 export class Editor {
-  readonly instanceId = createId();
   readonly session: DocumentSession;
   readonly model: DocumentModel;
   readonly tools: ToolStore;
@@ -124,11 +123,11 @@ export class Editor {
   }
 
   undo(): void {
-    this.revealChange(this.model.undo());
+    revealChange(this, this.model.undo());
   }
 
   redo(): void {
-    this.revealChange(this.model.redo());
+    revealChange(this, this.model.redo());
   }
 
   dispose(): void {
@@ -137,15 +136,5 @@ export class Editor {
 
   private restorePosition(): void {
     if (this.session.readingPosition) this.viewport.setPosition(this.session.readingPosition);
-  }
-
-  /** Scrolls to a change on a page that is out of view, so that no undo goes unnoticed. */
-  private revealChange(change: ChangeSet | null): void {
-    const item = change?.added.at(0) ?? change?.removed.at(0);
-    const pageId = change?.insertedPages?.at(0)?.page.id ?? item?.pageId;
-    const pageIndex = pageId === undefined ? -1 : this.model.getPageIndex(pageId);
-    if (pageIndex < 0 || this.viewport.listPageIndexes().includes(pageIndex)) return;
-    if (item) this.viewport.revealRect(pageIndex, getItemBounds(item));
-    else this.viewport.scrollToPage(pageIndex);
   }
 }

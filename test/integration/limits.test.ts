@@ -10,7 +10,7 @@ import {
   PageLimitError,
 } from '../../src/domain/limits';
 import { importFiles } from '../../src/features/import/importFiles';
-import { duplicatePage, insertPage } from '../../src/features/notebook/notebookPages';
+import { duplicatePage, insertPage } from '../../src/documents/notebookPages';
 import { OrganiserStore } from '../../src/features/organiser/OrganiserStore';
 import { buildPdfDocument, createPdf, type FixtureOutlineItem } from '../fixtures/pdf';
 import { buildPaperPages } from '../fixtures/sampleLibrary';

@@ -6,6 +6,7 @@ import {
   clampValue,
   getRectCenter,
   getRectIntersection,
+  inflateRect,
   type Point,
   type Rect,
   type Size,
@@ -13,7 +14,7 @@ import {
 import { invertMatrix, transformPoint, transformRect, type Matrix } from '../../domain/matrix';
 import { getPageRect, type PageGeometry } from '../../domain/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
-import type { DocumentModel } from '../model/DocumentModel';
+import type { DocumentModel } from '../../documents/DocumentModel';
 import {
   createLiveCamera,
   jumpCamera,
@@ -168,13 +169,13 @@ export class Viewport {
   }
 
   /** Scrolls `pageRect` to the middle of the view, along each axis on which it is not fully visible. */
-  revealRect(pageIndex: number, pageRect: Rect): void {
+  revealRect(pageIndex: number, pageRect: Rect, marginDp = REVEAL_MARGIN_DP): void {
     this.jumpTo(pageIndex, ({ layout: { viewSize }, camera }) => {
-      const rect = this.mapRectToScreen(pageIndex, pageRect);
+      // The inset absorbs the rounding error of a rectangle that is flush with an edge.
+      const rect = inflateRect(this.mapRectToScreen(pageIndex, pageRect), -0.01);
       const center = getRectCenter(rect);
       const fitsX = rect.x >= 0 && rect.x + rect.width <= viewSize.width;
-      const fitsY =
-        rect.y >= REVEAL_MARGIN_DP && rect.y + rect.height <= viewSize.height - REVEAL_MARGIN_DP;
+      const fitsY = rect.y >= marginDp && rect.y + rect.height <= viewSize.height - marginDp;
       return {
         x: camera.x + (fitsX ? 0 : center.x - viewSize.width / 2),
         y: camera.y + (fitsY ? 0 : center.y - viewSize.height / 2),

@@ -7,7 +7,7 @@ import type { PageItem } from '../../domain/pageItems';
 import { isInkAnnotation } from '../selection/itemTransfer';
 import type { PageList, Viewport } from './Viewport';
 
-interface DocumentView {
+export interface DocumentView {
   readonly model: PageList;
   readonly viewport: Viewport;
 }

@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import type { Editor } from '../../canvas/Editor';
+import { replacePaper } from '../../documents/notebookPages';
 import { createPaperPage, getPaperFormat, type PaperFormat } from '../../domain/paper';
 import { SETTINGS } from '../../domain/settings';
 import { SegmentedControl, Sheet, Text } from '../../ui';
 import { useServices } from '../shell/ServicesContext';
-import { replacePaper } from './notebookPages';
 
 interface PaperSheetProps {
   readonly editor: Editor;

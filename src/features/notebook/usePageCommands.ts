@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { Editor } from '../../canvas/Editor';
-import { deletePage, duplicatePage, insertPage } from './notebookPages';
+import { appendPage, deletePage, duplicatePage, insertPage } from '../../documents/notebookPages';
 import { hideToast, showError, showToast, type MenuItem } from '../../ui';
 
 interface PageCommands {
@@ -46,10 +46,7 @@ export function usePageCommands(editor: Editor): PageCommands {
   }
 
   return {
-    appendPage: () =>
-      void addPage(editor, model.pages.length, (index) =>
-        insertPage(model, index, model.pages[index - 1]),
-      ),
+    appendPage: () => void addPage(editor, model.pages.length, () => appendPage(model)),
     pageItems: [
       {
         label: `Insert page after page ${pageNumber}`,

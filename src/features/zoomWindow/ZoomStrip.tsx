@@ -22,7 +22,7 @@ export const ZoomStrip = observer(function ZoomStrip({
   const styles = useStyles();
   const { lifecycle } = useServices();
   const height = Math.round(clampValue(useWindowDimensions().height / 5, 100, 220));
-  useEffect(() => zoomWindow.start(), [zoomWindow]);
+  useEffect(() => zoomWindow.startReactions(), [zoomWindow]);
   return (
     <View>
       <View style={styles.header}>

@@ -1,49 +1,64 @@
 import { RoundedRect } from '@shopify/react-native-skia';
-import { reaction } from 'mobx';
+import { compareStructural, reaction } from 'mobx';
 import type { CanvasExtension, Drag, DrawnStroke, PagePointer } from '../../canvas/CanvasExtension';
-import type { Editor } from '../../canvas/Editor';
 import {
   findPageIndex,
-  getMaxOffset,
   getPageScale,
+  getPageScreenRect,
   getViewAnchor,
 } from '../../canvas/viewport/pageLayout';
+import type { DocumentView } from '../../canvas/viewport/revealChange';
 import { Viewport } from '../../canvas/viewport/Viewport';
-import { getPointBounds, type Rect } from '../../domain/geometry';
+import type { ReadingPosition } from '../../domain/entities';
+import {
+  clampValue,
+  containsPoint,
+  getPointBounds,
+  getRectCenter,
+  type Rect,
+} from '../../domain/geometry';
 import { getLineSpacing } from '../../domain/paper';
 import type { Unsubscribe } from '../../domain/task';
 import { lightColors } from '../../ui/tokens';
 
 const MAX_ZOOM = 10;
 const MIN_INITIAL_ZOOM = 2.2;
+/** Keeps the frame narrower than a main view that is zoomed in. */
+const MIN_ZOOM_PER_MAIN_ZOOM = 1.25;
 /** Makes a ruled line about 60 dp tall, which suits a fingertip. */
 const INITIAL_DP_PER_POINT = 2.5;
-/** Long enough to lift the pen between two strokes of one letter. */
+/** The frame's distance from the top of its page, as a fraction of the page's height. */
+const FIRST_LINE_FRACTION = 0.06;
+/** Long enough to lift the pen between two letters. */
 const ADVANCE_DELAY_MS = 650;
+/** Before a wrap, which hides the last word, and after a stem, which may still get a bar or a dot. */
+const LONG_ADVANCE_DELAY_MS = 2000;
+const MIN_STEM_HEIGHT_PER_WIDTH = 2;
 // Fractions of the strip's width.
 export const ADVANCE_ZONE_START = 0.72;
 const POSITION_AFTER_ADVANCE = 0.2;
+const MIN_ADVANCE = 0.05;
 
 /** A second, magnified view of the document that follows the handwriting along the line. */
 export class ZoomWindow {
   readonly viewport: Viewport;
   private advanceTimer: ReturnType<typeof setTimeout> | undefined;
-
+  /** The right edge of the ink written since the strip last moved, as a fraction of its width. */
+  private inkEndFraction = 0;
   private isFrameHeld = false;
+  /** Where the frame was before the main view scrolled away from it, until the next stroke. */
+  private returnTarget: { position: ReadingPosition; rect: Rect } | null = null;
 
-  constructor(private readonly editor: Editor) {
-    const { layout, position, currentPageIndex } = editor.viewport;
-    const zoom = Math.max(
-      MIN_INITIAL_ZOOM,
-      INITIAL_DP_PER_POINT / getPageScale(layout, 1, currentPageIndex),
+  constructor(
+    private readonly mainView: DocumentView,
+    /** Called when there is no line after the current one. It may append a page. */
+    private readonly handleDocumentEnd: () => void,
+  ) {
+    const { layout, currentPageIndex } = mainView.viewport;
+    this.viewport = new Viewport(mainView.model, MAX_ZOOM);
+    this.moveIntoMainView(
+      Math.max(MIN_INITIAL_ZOOM, INITIAL_DP_PER_POINT / getPageScale(layout, 1, currentPageIndex)),
     );
-    this.viewport = new Viewport(editor.model, MAX_ZOOM);
-    this.viewport.setPosition({
-      ...position,
-      xFraction: 0,
-      yFraction: Math.max(0, position.yFraction) + 0.06,
-      zoom,
-    });
   }
 
   /** The part of a page that the strip shows. */
@@ -61,39 +76,57 @@ export class ZoomWindow {
 
   /** For the strip's canvas. */
   readonly stripExtension: CanvasExtension = {
-    handleStrokeStart: () => clearTimeout(this.advanceTimer),
-    handleStrokeEnd: (stroke) => {
-      this.advanceTimer = setTimeout(() => this.advancePast(stroke), ADVANCE_DELAY_MS);
+    handleStrokeStart: () => {
+      clearTimeout(this.advanceTimer);
+      this.returnTarget = null;
+      this.revealFrame();
     },
+    handleStrokeEnd: (stroke) => this.scheduleAdvance(stroke),
   };
 
-  start(): Unsubscribe {
-    const stopFollowing = reaction(
+  /** Keeps the frame on its page and in the main view, whichever of the two moves. */
+  startReactions(): Unsubscribe {
+    const stopStripReaction = reaction(
       () => this.viewport.restCamera,
-      () =>
-        this.isFrameHeld || this.editor.viewport.revealRect(this.frame.pageIndex, this.frame.rect),
+      () => this.isFrameHeld || this.settleFrame(),
+      { equals: compareStructural },
     );
+    const stopMainReaction = reaction(
+      () => this.mainView.viewport.restCamera,
+      () => this.isFrameHeld || this.followMainView(),
+      // Both viewports must have updated their layouts after a page change.
+      { scheduler: (run) => void Promise.resolve().then(run) },
+    );
+    this.settleFrame();
     return () => {
       clearTimeout(this.advanceTimer);
-      stopFollowing();
+      stopStripReaction();
+      stopMainReaction();
       this.viewport.dispose();
     };
   }
 
   moveAlongLine(widthFraction: number): void {
-    clearTimeout(this.advanceTimer);
+    this.cancelAdvance();
     this.viewport.animateScrollBy({ x: widthFraction * this.viewport.screenRect.width, y: 0 });
   }
 
   moveToNextLine(): void {
-    clearTimeout(this.advanceTimer);
-    const { viewport, frame } = this;
-    const { layout, camera } = viewport;
-    const spacingPt = getLineSpacing(this.editor.model.pages[frame.pageIndex].paperStyle);
-    viewport.animateScrollBy({
-      x: layout.marginDp * camera.zoom - camera.x,
-      y: spacingPt * viewport.getPageScale(frame.pageIndex),
-    });
+    this.cancelAdvance();
+    const { viewport, frame, pageRect } = this;
+    const { model } = this.mainView;
+    const spacingDp =
+      getLineSpacing(model.pages[frame.pageIndex].paperStyle) *
+      viewport.getPageScale(frame.pageIndex);
+    if (pageRect.y + pageRect.height - viewport.screenRect.height >= spacingDp) {
+      viewport.animateScrollBy({ x: pageRect.x, y: spacingDp });
+      return;
+    }
+    if (frame.pageIndex === model.pages.length - 1) this.handleDocumentEnd();
+    const pageId = model.pages.at(frame.pageIndex + 1)?.id;
+    const { zoom } = viewport.camera;
+    if (pageId)
+      viewport.setPosition({ pageId, xFraction: 0, yFraction: FIRST_LINE_FRACTION, zoom });
   }
 
   beginFrameDrag(start: PagePointer): Drag {
@@ -103,6 +136,8 @@ export class ZoomWindow {
     this.isFrameHeld = true;
     const releaseFrame = (): void => {
       this.isFrameHeld = false;
+      this.returnTarget = null;
+      this.settleFrame();
     };
     return {
       end: releaseFrame,
@@ -116,16 +151,86 @@ export class ZoomWindow {
     };
   }
 
-  private advancePast({ pageIndex, points }: DrawnStroke): void {
-    const { layout, camera, screenRect } = this.viewport;
-    const { x, width } = this.viewport.mapRectToScreen(pageIndex, getPointBounds(points));
-    const endFraction = (x + width) / screenRect.width;
-    if (endFraction < ADVANCE_ZONE_START) return;
-    const remainingFraction =
-      (getMaxOffset(layout, camera.zoom).x - layout.marginDp * camera.zoom - camera.x) /
-      screenRect.width;
-    if (remainingFraction < 0.05) this.moveToNextLine();
-    else this.moveAlongLine(Math.min(remainingFraction, endFraction - POSITION_AFTER_ADVANCE));
+  /** The frame's page, in dp from the top left of the strip. */
+  private get pageRect(): Rect {
+    return getPageScreenRect(this.viewport.layout, this.viewport.camera, this.frame.pageIndex);
+  }
+
+  private moveIntoMainView(minZoom: number): void {
+    const { pageId, xFraction, yFraction, zoom } = this.mainView.viewport.position;
+    this.viewport.setPosition({
+      pageId,
+      xFraction: Math.max(0, xFraction),
+      yFraction: Math.min(
+        1 - 2 * FIRST_LINE_FRACTION,
+        Math.max(0, yFraction) + FIRST_LINE_FRACTION / zoom,
+      ),
+      zoom: Math.max(minZoom, MIN_ZOOM_PER_MAIN_ZOOM * zoom),
+    });
+  }
+
+  /** Whether the main view shows `rect`, and has not been sent to another page. */
+  private isInMainView(pageIndex: number, rect: Rect): boolean {
+    const { viewport } = this.mainView;
+    if (pageIndex < 0 || ![-1, pageIndex].includes(viewport.focusedPageIndex)) return false;
+    return containsPoint(
+      viewport.screenRect,
+      getRectCenter(viewport.mapRectToScreen(pageIndex, rect)),
+    );
+  }
+
+  private followMainView(): void {
+    const { viewport, frame, returnTarget } = this;
+    const { model } = this.mainView;
+    if (!viewport.isMeasured) return;
+    if (
+      returnTarget &&
+      this.isInMainView(model.getPageIndex(returnTarget.position.pageId), returnTarget.rect)
+    ) {
+      this.returnTarget = null;
+      viewport.setPosition(returnTarget.position);
+    } else if (!this.isInMainView(frame.pageIndex, frame.rect)) {
+      this.returnTarget ??= { position: viewport.position, rect: frame.rect };
+      this.moveIntoMainView(viewport.camera.zoom);
+    }
+  }
+
+  private settleFrame(): void {
+    const { viewport, pageRect } = this;
+    if (!viewport.isMeasured) return;
+    this.cancelAdvance();
+    const { camera, screenRect } = viewport;
+    const overhangDp = clampValue(0, pageRect.y, pageRect.y + pageRect.height - screenRect.height);
+    if (Math.abs(overhangDp) > 1) viewport.setCamera({ ...camera, y: camera.y + overhangDp });
+    this.revealFrame();
+  }
+
+  private revealFrame(): void {
+    this.mainView.viewport.revealRect(this.frame.pageIndex, this.frame.rect, 0);
+  }
+
+  private cancelAdvance(): void {
+    clearTimeout(this.advanceTimer);
+    this.inkEndFraction = 0;
+  }
+
+  private scheduleAdvance({ pageIndex, points }: DrawnStroke): void {
+    const { viewport, pageRect } = this;
+    const stripWidthDp = viewport.screenRect.width;
+    const { x, width, height } = viewport.mapRectToScreen(pageIndex, getPointBounds(points));
+    this.inkEndFraction = Math.max(this.inkEndFraction, (x + width) / stripWidthDp);
+    if (this.inkEndFraction < ADVANCE_ZONE_START) return;
+    const remainingFraction = (pageRect.x + pageRect.width) / stripWidthDp - 1;
+    const advanceFraction = Math.min(
+      remainingFraction,
+      this.inkEndFraction - POSITION_AFTER_ADVANCE,
+    );
+    const shouldWrap = advanceFraction < MIN_ADVANCE;
+    const isStem = height > MIN_STEM_HEIGHT_PER_WIDTH * width;
+    this.advanceTimer = setTimeout(
+      () => (shouldWrap ? this.moveToNextLine() : this.moveAlongLine(advanceFraction)),
+      shouldWrap || isStem ? LONG_ADVANCE_DELAY_MS : ADVANCE_DELAY_MS,
+    );
   }
 }
 

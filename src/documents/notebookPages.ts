@@ -1,9 +1,9 @@
 /** Undoable edits of a notebook's page list. */
-import type { DocumentModel } from '../../canvas/model/DocumentModel';
-import type { Page } from '../../domain/entities';
-import { createId } from '../../domain/id';
-import { assertPageCount } from '../../domain/limits';
-import type { PageItem } from '../../domain/pageItems';
+import type { DocumentModel } from './DocumentModel';
+import type { Page } from '../domain/entities';
+import { createId } from '../domain/id';
+import { assertPageCount } from '../domain/limits';
+import type { PageItem } from '../domain/pageItems';
 
 async function loadPageItems(model: DocumentModel, page: Page): Promise<PageItem[]> {
   const content = await model.contents.loadContent(page.id);
@@ -20,10 +20,15 @@ export function insertPage(
   assertPageCount(model.pages.length + 1);
   const page = { ...template, id: createId() };
   model.applyChange({
-    insertedPages: [{ page, pageIndex }],
+    insertedPages: [{ page, pageIndex, isCreated: true }],
     added: items.map((item) => ({ ...item, pageId: page.id })),
     removed: [],
   });
+}
+
+/** Appends an empty page with the paper of the last one. */
+export function appendPage(model: DocumentModel): void {
+  insertPage(model, model.pages.length, model.pages[model.pages.length - 1]);
 }
 
 export async function duplicatePage(model: DocumentModel, page: Page): Promise<void> {
