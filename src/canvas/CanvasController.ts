@@ -8,6 +8,8 @@ import {
   runInAction,
 } from 'mobx';
 import { scheduleOnUI } from 'react-native-worklets';
+import { getDistance } from '../domain/geometry';
+import { SLOP_DP } from '../domain/input/pointerRouter';
 import type { Unsubscribe } from '../domain/task';
 import { createShapePoints, recogniseShape } from '../domain/tools/shapeRecognition';
 import type { CanvasExtension, DrawnStroke } from './CanvasExtension';
@@ -35,6 +37,9 @@ export class CanvasController {
   private readonly eraser: EraserExtension;
   private readonly selectionExtension: SelectionExtension;
   private readonly extensionInput: ExtensionInput;
+  private stylusListener: (() => void) | undefined;
+  /** The `sequenceNumber` of the last stroke that cleared a selection. */
+  private deselectingSequenceNumber: number | null = null;
 
   constructor(
     readonly editor: Editor,
@@ -67,6 +72,10 @@ export class CanvasController {
     if (!isUnchanged) this.extensions = allExtensions;
   }
 
+  setStylusListener(listener: (() => void) | undefined): void {
+    this.stylusListener = listener;
+  }
+
   start(): Unsubscribe {
     const stopScene = this.scene.start();
     const stopSelection = this.selectionExtension.start();
@@ -89,16 +98,18 @@ export class CanvasController {
     const { toolInput, canFingerUseTool, inkStyle } = this.editor.tools;
     const dragTargets = this.extensionInput
       .listDragTargets()
-      .map(({ pageIndex, rect }) => ({ pageIndex, rect: { ...rect } }));
-    return { toolInput, canFingerUseTool, inkStyle, dragTargets };
+      .map(({ pageIndex, rect, yieldsToTool }) => ({ pageIndex, rect: { ...rect }, yieldsToTool }));
+    const { canStoreInk } = this.editor.model.saveQueue.status;
+    return { toolInput, canFingerUseTool, inkStyle, canStoreInk, dragTargets };
   }
 
   private handleEvent(event: CanvasEvent): void {
     switch (event.type) {
       case 'strokeBegan':
-        this.editor.selection.clear();
-        return this.extensions.forEach((extension) => extension.handleStrokeStart?.());
+        return this.handleStrokeStart(event.sequenceNumber, event.pageIndex);
       case 'strokeFinished':
+        if (event.sequenceNumber === this.deselectingSequenceNumber && this.isTap(event.stroke))
+          return scheduleOnUI(removeActiveStroke, this.inputContext.ink, event.sequenceNumber);
         return void this.commitStroke(event.sequenceNumber, event.stroke).catch(
           this.editor.reportError,
         );
@@ -115,8 +126,21 @@ export class CanvasController {
         if (event.fingerCount === 3) this.editor.redo();
         return;
       case 'stylusDetected':
+        this.stylusListener?.();
         return this.editor.tools.updateSetting('hasDetectedStylus', true);
     }
+  }
+
+  private handleStrokeStart(sequenceNumber: number, pageIndex: number): void {
+    if (this.extensions.some(({ hasSelection }) => hasSelection))
+      this.deselectingSequenceNumber = sequenceNumber;
+    this.editor.viewport.focusPage(pageIndex);
+    for (const extension of this.extensions) extension.handleStrokeStart?.();
+  }
+
+  private isTap({ points, pageIndex }: DrawnStroke): boolean {
+    const slopPt = SLOP_DP / this.viewport.getPageScale(pageIndex);
+    return points.every((point) => getDistance(points[0], point) <= slopPt);
   }
 
   /** The UI thread keeps drawing the stroke until its tiles are on screen. */

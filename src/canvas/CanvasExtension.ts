@@ -3,7 +3,7 @@ import type { Point, Rect } from '../domain/geometry';
 import type { InkPoint, InkStyle } from '../domain/ink/inkPath';
 import type { PointerType } from '../domain/input/pointerEvent';
 import type { PageGeometry } from '../domain/pageGeometry';
-import type { PageContent } from './model/PageContent';
+import type { PageContent } from '../documents/PageContent';
 
 /** A pointer's position on the nearest page. `point` may lie outside that page. */
 export interface PagePointer {
@@ -37,6 +37,8 @@ export interface Drag {
 export interface DragTarget {
   readonly pageIndex: number;
   readonly rect: Rect;
+  /** A pointer that can use the active tool does so, and only the others drag. */
+  readonly yieldsToTool?: boolean;
   beginDrag(pointer: PagePointer): Drag;
 }
 
@@ -70,6 +72,8 @@ export interface CanvasExtension {
   handleLongPress?(pointer: PagePointer): Drag | null;
   /** Receives the pointer of a dragging tool, and a mouse drag in reading mode. */
   beginDrag?(pointer: PagePointer): Drag | null;
+  /** Whether `handleStrokeStart` would dismiss something. A pen tap that does so leaves no dot. */
+  readonly hasSelection?: boolean;
   /** Every extension is told of each stroke written on its canvas. */
   handleStrokeStart?(): void;
   handleStrokeEnd?(stroke: DrawnStroke): void;

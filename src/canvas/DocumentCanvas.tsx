@@ -8,7 +8,6 @@ import {
   type ReactNode,
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { AppLifecycle } from '../platform/system';
@@ -17,7 +16,7 @@ import { darkColors } from '../ui/tokens';
 import { CanvasController } from './CanvasController';
 import type { CanvasExtension } from './CanvasExtension';
 import type { Editor } from './Editor';
-import { useCanvasGesture } from './input/useCanvasGesture';
+import { CanvasGestureDetector } from './input/CanvasGestureDetector';
 import { PageFrames } from './PageFrames';
 import { SceneCanvas } from './scene/SceneCanvas';
 import { readCamera } from './viewport/liveCamera';
@@ -30,6 +29,7 @@ interface DocumentCanvasProps {
   readonly extensions: readonly CanvasExtension[];
   readonly lifecycle: AppLifecycle;
   readonly isNightMode?: boolean;
+  readonly onStylusDown?: () => void;
 }
 
 // A browser scrolls an `overflow: hidden` box to reveal a child, which would shift the canvas.
@@ -55,15 +55,16 @@ export const DocumentCanvas = observer(function DocumentCanvas({
   extensions,
   lifecycle,
   isNightMode = false,
+  onStylusDown,
 }: DocumentCanvasProps): ReactNode {
   const { colors } = useTheme();
   const { model } = editor;
   const controller = useMemo(() => new CanvasController(editor, viewport), [editor, viewport]);
   const { scene, inputContext } = controller;
   const containerRef = useRef<ComponentRef<typeof View>>(null);
-  const gesture = useCanvasGesture(inputContext);
   useCameraReports(viewport);
   useLayoutEffect(() => controller.setExtensions(extensions), [controller, extensions]);
+  useLayoutEffect(() => controller.setStylusListener(onStylusDown), [controller, onStylusDown]);
   useLayoutEffect(() => controller.start(), [controller]);
   // `onLayout` would delay the first tile requests by a frame.
   useLayoutEffect(() => {
@@ -84,7 +85,7 @@ export const DocumentCanvas = observer(function DocumentCanvas({
       onLayout={({ nativeEvent }) => viewport.setViewSize(nativeEvent.layout)}
     >
       {viewport.isMeasured && <SceneCanvas controller={controller} isNightMode={isNightMode} />}
-      <GestureDetector gesture={gesture}>
+      <CanvasGestureDetector context={inputContext}>
         <View
           collapsable={false}
           style={styles.inputArea}
@@ -93,7 +94,7 @@ export const DocumentCanvas = observer(function DocumentCanvas({
         >
           {viewport === editor.viewport && <PageFrames {...{ model, viewport, scene }} />}
         </View>
-      </GestureDetector>
+      </CanvasGestureDetector>
       {controller.extensions.map(
         (extension, index) =>
           extension.renderOverlay && (

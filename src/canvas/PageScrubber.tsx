@@ -1,12 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, radii, shadows, spacing, Text, TOUCH_TARGET_SIZE } from '../ui';
-import { readCamera, writeCamera, type LiveCamera } from './viewport/liveCamera';
-import { getMaxOffset } from './viewport/pageLayout';
+import { getThumbRect } from './input/scrubbing';
 import type { Viewport } from './viewport/Viewport';
 
 interface PageScrubberProps {
@@ -16,19 +13,11 @@ interface PageScrubberProps {
 
 const HIDE_DELAY_MS = 2000;
 const MIN_PAGE_COUNT = 3;
-const TRACK_INSET_DP = 120;
 
-/** Returns the scroll distance per dp of thumb movement. */
-function getScrollRatio(live: LiveCamera): number {
-  'worklet';
-  const layout = live.layout.get();
-  return (
-    Math.max(1, getMaxOffset(layout, live.zoom.get()).y) /
-    Math.max(1, layout.viewSize.height - TRACK_INSET_DP)
-  );
-}
-
-/** A thumb that appears while the view moves, and can be dragged through the whole document. */
+/**
+ * A thumb that appears while the view moves, and can be dragged through the whole document. The
+ * canvas receives its touches, so that a pen writes under it and a palm does not drag it.
+ */
 export const PageScrubber = observer(function PageScrubber({
   viewport,
   getPageLabel,
@@ -44,55 +33,42 @@ export const PageScrubber = observer(function PageScrubber({
     return () => clearTimeout(timer);
   }, [isInUse]);
 
-  const start = useSharedValue({ offset: 0, pointerY: 0 });
-  const gesture = usePanGesture({
-    minDistance: 0,
-    onBegin: ({ absoluteY }) => {
-      'worklet';
-      start.set({ offset: live.y.get(), pointerY: absoluteY });
-      scheduleOnRN(setIsHeld, true);
-    },
-    onUpdate: ({ absoluteY }) => {
-      'worklet';
-      const y = start.get().offset + (absoluteY - start.get().pointerY) * getScrollRatio(live);
-      writeCamera(live, { ...readCamera(live), y }, false);
-    },
-    onFinalize: () => {
-      'worklet';
-      scheduleOnRN(setIsHeld, false);
-    },
-  });
+  useAnimatedReaction(
+    () => live.isScrubbing.get(),
+    (isScrubbing) => scheduleOnRN(setIsHeld, isScrubbing),
+  );
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: live.y.get() / getScrollRatio(live) }],
+    transform: [{ translateY: getThumbRect(live).y }],
   }));
+  const isShown = isVisible && layout.pageCount >= MIN_PAGE_COUNT;
+  useEffect(() => (isShown ? () => live.thumbWidthDp.set(0) : undefined), [live, isShown]);
 
-  if (!isVisible || layout.pageCount < MIN_PAGE_COUNT) return null;
+  if (!isShown) return null;
   const label = getPageLabel?.(currentPageIndex) ?? String(currentPageIndex + 1);
   return (
-    <Animated.View style={[styles.track, thumbStyle]}>
-      <GestureDetector gesture={gesture}>
-        <View
-          testID="page-scrubber"
-          role="slider"
-          aria-label="Page scrubber"
-          aria-valuemin={1}
-          aria-valuemax={layout.pageCount}
-          aria-valuenow={currentPageIndex + 1}
-          collapsable={false}
-          style={styles.thumb}
-        >
-          <Text variant="label" color="onAccent" isTabular numberOfLines={1}>
-            {label}
-          </Text>
-        </View>
-      </GestureDetector>
+    <Animated.View
+      testID="page-scrubber"
+      role="slider"
+      aria-label="Page scrubber"
+      aria-valuemin={1}
+      aria-valuemax={layout.pageCount}
+      aria-valuenow={currentPageIndex + 1}
+      onLayout={({ nativeEvent }) => live.thumbWidthDp.set(nativeEvent.layout.width)}
+      style={[styles.thumb, thumbStyle]}
+    >
+      <Text variant="label" color="onAccent" isTabular numberOfLines={1}>
+        {label}
+      </Text>
     </Animated.View>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { position: 'absolute', top: spacing.sm, right: 0, maxWidth: '50%' },
   thumb: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    maxWidth: '50%',
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.md,
@@ -102,5 +78,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomLeftRadius: radii.control,
     backgroundColor: colors.accent,
     boxShadow: shadows.page,
+    pointerEvents: 'none',
   },
 }));

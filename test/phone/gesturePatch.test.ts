@@ -3,6 +3,18 @@ import { createRequire } from 'node:module';
 import { expect, it } from 'vitest';
 
 const PACKAGE_DIRECTORY = 'node_modules/react-native-gesture-handler';
+const TOUCH_FIELDS = [
+  'id',
+  'pointerType',
+  'pressure',
+  'ageMs',
+  'isCancelled',
+  'x',
+  'y',
+  'absoluteX',
+  'absoluteY',
+];
+const readSource = (path: string) => readFileSync(`${PACKAGE_DIRECTORY}/${path}`, 'utf8');
 const requireFromReactNative = createRequire(import.meta.resolve('react-native/package.json'));
 const loadCodegen = (name: string) =>
   requireFromReactNative(`@react-native/codegen/lib/${name}.js`);
@@ -21,11 +33,26 @@ it('fills every field of the generated iOS touch structs, in order', () => {
   const declaredFields = listMatches(header, /struct \w+ChangedTouches \{([^}]*)/g).map((body) =>
     listMatches(body, /(\w+);/g),
   );
-  const manager = readFileSync(`${PACKAGE_DIRECTORY}/apple/RNGestureHandlerManager.mm`, 'utf8');
+  const manager = readSource('apple/RNGestureHandlerManager.mm');
   const assignedFields = listMatches(manager, /changedTouches\.push_back\(\{([^}]*)/g).map((body) =>
     listMatches(body, /\.(\w+) =/g),
   );
-  const expectedFields = ['id', 'pointerType', 'pressure', 'x', 'y', 'absoluteX', 'absoluteY'];
-  expect(declaredFields).toEqual([expectedFields, expectedFields]);
+  expect(declaredFields).toEqual([TOUCH_FIELDS, TOUCH_FIELDS]);
   expect(assignedFields).toEqual(declaredFields);
 });
+
+it.each([
+  ['apple/RNGestureHandlerPointerTracker.mm', /@"(\w+)" :/g, 'coalescedTouchesForTouch'],
+  [
+    'android/src/main/java/com/swmansion/gesturehandler/core/GestureHandler.kt',
+    /put\w+\("(\w+)"/g,
+    'getHistoricalEventTime',
+  ],
+])(
+  'reports every field, and the samples between two frames, in %s',
+  (path, keyPattern, historyApi) => {
+    const source = readSource(path);
+    expect(listMatches(source, keyPattern)).toEqual(TOUCH_FIELDS);
+    expect(source).toContain(historyApi);
+  },
+);

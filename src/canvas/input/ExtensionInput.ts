@@ -1,7 +1,7 @@
 import { getDistance } from '../../domain/geometry';
 import type { CaptureKind, PointerSample } from '../../domain/input/pointerEvent';
 import type { CanvasExtension, Drag, DragTarget, PagePointer } from '../CanvasExtension';
-import type { DocumentModel } from '../model/DocumentModel';
+import type { DocumentModel } from '../../documents/DocumentModel';
 import { findPageIndex, getPageScale, type Camera } from '../viewport/pageLayout';
 import type { Viewport } from '../viewport/Viewport';
 import { findDragTarget, mapPointToPage } from './pointerInput';
@@ -50,12 +50,15 @@ export class ExtensionInput {
       return this.handleSecondaryClick(sample, camera);
     if (isDoubleTap) return this.viewport.toggleZoom({ x: sample.x, y: sample.y });
     const pointer = this.locatePointer(sample, camera);
+    this.viewport.focusPage(pointer.pageIndex);
     if (!this.getExtensions().some((extension) => extension.handleTap?.(pointer)))
       this.unhandledTap = sample;
   }
 
   handleSecondaryClick(sample: PointerSample, camera: Camera): void {
-    this.requestDrag('handleLongPress', this.locatePointer(sample, camera))?.end?.();
+    const pointer = this.locatePointer(sample, camera);
+    this.viewport.focusPage(pointer.pageIndex);
+    this.requestDrag('handleLongPress', pointer)?.end?.();
   }
 
   private beginDrag(kind: CaptureKind, sample: PointerSample, camera: Camera): void {
@@ -63,6 +66,7 @@ export class ExtensionInput {
     const targets = kind === 'target' ? this.listDragTargets() : [];
     const target = findDragTarget(targets, this.viewport.layout, camera, sample);
     const pointer = this.locatePointer(sample, camera, target?.pageIndex);
+    this.viewport.focusPage(pointer.pageIndex);
     this.activeDrag =
       target?.beginDrag(pointer) ??
       this.requestDrag(kind === 'longPress' ? 'handleLongPress' : 'beginDrag', pointer) ??

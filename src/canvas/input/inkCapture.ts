@@ -61,12 +61,14 @@ function beginInkCapture(context: InputContext, sample: PointerSample): InkCaptu
     shapePoints: null,
   };
   watchForHold(context, capture);
-  scheduleOnRN(context.sendEvent, { type: 'strokeBegan' });
+  const { sequenceNumber } = capture.stroke;
+  scheduleOnRN(context.sendEvent, { type: 'strokeBegan', sequenceNumber, pageIndex });
   return capture;
 }
 
 export function handleInkSample(context: InputContext, sample: PointerSample): void {
   'worklet';
+  if (sample.phase === 'down' && !context.config.get().canStoreInk) return;
   const state = context.state.get();
   const capture = sample.phase === 'down' ? beginInkCapture(context, sample) : state.inkCapture;
   state.inkCapture = sample.phase === 'down' || sample.phase === 'move' ? capture : null;

@@ -1,10 +1,9 @@
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
-import type { Rect } from '../../domain/geometry';
 import type { InkPoint, InkStyle } from '../../domain/ink/inkPath';
 import type { StrokeSampler } from '../../domain/ink/strokeSampler';
 import type { CaptureKind, PointerSample, ToolInput } from '../../domain/input/pointerEvent';
 import { createPointerRouter, type PointerRouter } from '../../domain/input/pointerRouter';
-import type { DrawnStroke } from '../CanvasExtension';
+import type { DragTarget, DrawnStroke } from '../CanvasExtension';
 import type { LiveCamera } from '../viewport/liveCamera';
 import type { Camera } from '../viewport/pageLayout';
 import { createActiveInk, type ActiveInk, type ActiveStroke } from './activeInk';
@@ -14,7 +13,9 @@ export interface InputConfig {
   readonly toolInput: ToolInput;
   readonly canFingerUseTool: boolean;
   readonly inkStyle: InkStyle;
-  readonly dragTargets: readonly { readonly pageIndex: number; readonly rect: Rect }[];
+  /** While false, no stroke begins. */
+  readonly canStoreInk: boolean;
+  readonly dragTargets: readonly Omit<DragTarget, 'beginDrag'>[];
 }
 
 /** What the UI thread reports to the JavaScript thread. `camera` is the one that the sample saw. */
@@ -36,7 +37,8 @@ export type CanvasEvent =
       readonly camera: Camera;
     }
   | { readonly type: 'multiFingerTap'; readonly fingerCount: number }
-  | { readonly type: 'stylusDetected' | 'strokeBegan' };
+  | { readonly type: 'strokeBegan'; readonly sequenceNumber: number; readonly pageIndex: number }
+  | { readonly type: 'stylusDetected' };
 
 export interface InkCapture {
   readonly stroke: ActiveStroke;
@@ -50,8 +52,9 @@ interface InputState {
   readonly router: PointerRouter;
   inkCapture: InkCapture | null;
   cameraBeforeNavigation: Camera | null;
-  /** The zoom that the fingers ask for. Clamping each step instead would make the zoom drift. */
+  /** The zoom of a pinch before clamping. Clamping each step instead would make the zoom drift. */
   unclampedZoom: number;
+  scrubStart: { readonly camera: Camera; readonly pointerY: number } | null;
 }
 
 export interface InputContext {
@@ -73,6 +76,7 @@ export function createInputContext(
     inkCapture: null,
     cameraBeforeNavigation: null,
     unclampedZoom: 1,
+    scrubStart: null,
   };
   return {
     live,

@@ -2,7 +2,12 @@
 import { scheduleOnRN } from 'react-native-worklets';
 import { containsPoint, type Point } from '../../domain/geometry';
 import type { InputAction, PointerSample } from '../../domain/input/pointerEvent';
-import { routePointerSample } from '../../domain/input/pointerRouter';
+import {
+  canUseTool,
+  isStylusDown,
+  rejectTouches,
+  routePointerSample,
+} from '../../domain/input/pointerRouter';
 import { invertMatrix, transformPoint } from '../../domain/matrix';
 import {
   flingCamera,
@@ -14,6 +19,8 @@ import {
 import { getPageToScreenMatrix, type Camera, type PageLayout } from '../viewport/pageLayout';
 import { handleInkSample } from './inkCapture';
 import type { InputConfig, InputContext } from './inputContext';
+import { getThumbRect, handleScrubSample } from './scrubbing';
+import { lastStylusMs } from './stylusState';
 
 export function mapPointToPage(
   layout: PageLayout,
@@ -48,6 +55,7 @@ function performAction(context: InputContext, action: InputAction): void {
     case 'capture':
       if (action.sample.phase === 'down') stopCamera(live);
       if (action.kind === 'ink') return handleInkSample(context, action.sample);
+      if (action.kind === 'scrub') return handleScrubSample(context, action.sample);
       return scheduleOnRN(sendEvent, { ...action, camera: readCamera(live) });
     case 'tap':
       return scheduleOnRN(sendEvent, { ...action, camera: readCamera(live) });
@@ -60,7 +68,9 @@ function performAction(context: InputContext, action: InputAction): void {
       state.unclampedZoom = live.zoom.get();
       return stopCamera(live);
     case 'revertNavigation':
-      return writeCamera(live, state.cameraBeforeNavigation ?? readCamera(live), false);
+      writeCamera(live, state.cameraBeforeNavigation ?? readCamera(live), false);
+      state.unclampedZoom = live.zoom.get();
+      return;
     case 'moveView':
       state.unclampedZoom *= action.scale;
       return moveCamera(live, action.from, action.to, state.unclampedZoom / live.zoom.get());
@@ -69,15 +79,63 @@ function performAction(context: InputContext, action: InputAction): void {
   }
 }
 
+function isOnDragTarget({ live, config }: InputContext, sample: PointerSample): boolean {
+  'worklet';
+  const target = findDragTarget(
+    config.get().dragTargets,
+    live.layout.get(),
+    readCamera(live),
+    sample,
+  );
+  return target !== undefined && !(target.yieldsToTool && canUseTool(sample, config.get()));
+}
+
+function performActions(context: InputContext, actions: readonly InputAction[]): void {
+  'worklet';
+  for (const action of actions) performAction(context, action);
+  context.live.isHeld.set(context.state.get().router.navigation?.isMoving ?? false);
+}
+
 export function handlePointerSample(context: InputContext, sample: PointerSample): void {
   'worklet';
   const { live } = context;
-  const { toolInput, canFingerUseTool, dragTargets } = context.config.get();
-  const isOnTarget =
-    sample.phase === 'down' &&
-    findDragTarget(dragTargets, live.layout.get(), readCamera(live), sample) !== undefined;
-  const options = { toolInput, canFingerUseTool, isOnTarget };
+  const { toolInput, canFingerUseTool } = context.config.get();
+  const isDown = sample.phase === 'down';
   const { router } = context.state.get();
-  for (const action of routePointerSample(router, sample, options)) performAction(context, action);
-  live.isHeld.set(router.navigation?.isMoving ?? false);
+  const wasStylusDown = isStylusDown(router);
+  const actions = routePointerSample(router, sample, {
+    toolInput,
+    canFingerUseTool,
+    isOnTarget: isDown && isOnDragTarget(context, sample),
+    isOnScrubber:
+      isDown && live.thumbWidthDp.get() > 0 && containsPoint(getThumbRect(live), sample),
+    lastStylusMs: lastStylusMs.get(),
+  });
+  if (wasStylusDown !== isStylusDown(router))
+    lastStylusMs.set(wasStylusDown ? sample.timeMs : Infinity);
+  performActions(context, actions);
+}
+
+/** Ink takes every sample of an event. Anything else needs only the last of each pointer. */
+export function handlePointerSamples(
+  context: InputContext,
+  samples: readonly PointerSample[],
+): void {
+  'worklet';
+  samples.forEach((sample, index) => {
+    const isLatest = samples.at(index + 1)?.pointerId !== sample.pointerId;
+    if (isLatest || context.state.get().inkCapture) handlePointerSample(context, sample);
+  });
+}
+
+/** Reverts what a palm did on this canvas before a stylus landed on another. */
+export function rejectPalm(context: InputContext): void {
+  'worklet';
+  performActions(context, rejectTouches(context.state.get().router, Date.now()));
+}
+
+/** A canvas that unmounts under the stylus receives no `up` sample. */
+export function releaseStylus(context: InputContext): void {
+  'worklet';
+  if (isStylusDown(context.state.get().router)) lastStylusMs.set(Date.now());
 }

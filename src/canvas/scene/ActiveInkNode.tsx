@@ -13,6 +13,10 @@ interface ActiveInkNodeProps {
   readonly darkRegions?: DarkRegionsByPageIndex;
 }
 
+const MAX_REPLACED_PICTURE_COUNT = 120;
+/** The JavaScript thread reads `picture` and converts it later, and can stall between the two. */
+const DISPOSAL_DELAY_MS = 3000;
+
 /** Redraws one tool's active strokes once per frame in which they or the camera changed, without React. */
 export function ActiveInkNode({
   ink,
@@ -22,7 +26,7 @@ export function ActiveInkNode({
 }: ActiveInkNodeProps): ReactNode {
   const [emptyPicture] = useState(() => recordPicture(() => undefined));
   const picture = useSharedValue(emptyPicture);
-  // The JavaScript thread may be reading the previous picture, so it is disposed one frame later.
+  // The last one is on screen. The array is mutated in place.
   const recordedPictures = useSharedValue<SkPicture[]>([]);
   useAnimatedReaction(
     () =>
@@ -31,12 +35,16 @@ export function ActiveInkNode({
         : null,
     (state, previousState) => {
       if (!state && !previousState) return;
-      const latestPicture = recordPicture((canvas) =>
-        drawActiveInk(canvas, ink, live, tool, darkRegions),
-      );
-      const pictures = recordedPictures.get().concat(latestPicture);
-      if (pictures.length > 2) pictures.shift()?.dispose();
-      recordedPictures.set(pictures);
+      const latestPicture = recordPicture((canvas) => drawActiveInk(canvas, ink, live, tool, darkRegions));
+      const pictures = recordedPictures.get();
+      if (!state || pictures.length >= MAX_REPLACED_PICTURE_COUNT) {
+        const replacedPictures = pictures.splice(0);
+        setTimeout(
+          () => replacedPictures.forEach((replaced) => replaced.dispose()),
+          DISPOSAL_DELAY_MS,
+        );
+      }
+      pictures.push(latestPicture);
       picture.set(latestPicture);
     },
   );

@@ -12,7 +12,7 @@ import {
 import type { Drag, PagePointer } from '../CanvasExtension';
 import { toSkiaMatrix } from '../drawing/picture';
 import type { Editor } from '../Editor';
-import type { PendingEdit } from '../model/DocumentModel';
+import type { PendingEdit } from '../../documents/DocumentModel';
 import { collectItems, isInkAnnotation, placeItems } from './itemTransfer';
 
 const MIN_TRAVEL_DP = 4;

@@ -1,4 +1,4 @@
-import { Circle, DashPathEffect, Group, Rect as RectShape } from '@shopify/react-native-skia';
+import { Group } from '@shopify/react-native-skia';
 import { action, makeObservable, observableRef, reaction } from 'mobx';
 import type { ReactNode } from 'react';
 import {
@@ -10,7 +10,7 @@ import {
 } from '../../domain/geometry';
 import type { PageItem } from '../../domain/pageItems';
 import type { Unsubscribe } from '../../domain/task';
-import { lightColors, TOUCH_TARGET_SIZE } from '../../ui/tokens';
+import { TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import type {
   CanvasExtension,
   Drag,
@@ -21,36 +21,21 @@ import type {
 } from '../CanvasExtension';
 import { Drawing } from '../drawing/Drawing';
 import type { Editor } from '../Editor';
-import { PageContent } from '../model/PageContent';
+import { PageContent } from '../../documents/PageContent';
 import { InkLayers } from '../tiles/InkLayers';
 import { SelectionDrag } from './SelectionDrag';
+import { FRAME_MARGIN_DP, getMoveHandle, renderFrame, renderMoveHandle } from './selectionFrame';
 
-const FRAME_MARGIN_DP = 6;
-const HANDLE_RADIUS_DP = 6;
 const MAX_PREVIEW_SIDE_PX = 2048;
 
 function isResizable(item: PageItem): boolean {
   return item.kind !== 'annotation' || item.type === 'signature';
 }
 
-function renderFrame(bounds: Rect, scale: number, hasHandles: boolean): ReactNode {
-  const rect = inflateRect(bounds, FRAME_MARGIN_DP / scale);
-  return (
-    <>
-      <RectShape rect={rect} style="stroke" strokeWidth={1.5 / scale} color={lightColors.accent}>
-        <DashPathEffect intervals={[5 / scale, 4 / scale]} />
-      </RectShape>
-      {(hasHandles ? getRectCorners(rect) : []).map((corner, index) => (
-        <Group key={index}>
-          <Circle c={corner} r={(HANDLE_RADIUS_DP + 1.5) / scale} color={lightColors.paper} />
-          <Circle c={corner} r={HANDLE_RADIUS_DP / scale} color={lightColors.accent} />
-        </Group>
-      ))}
-    </>
-  );
-}
-
-/** Draws the frame of `editor.selection`, and drags it by its inside or by a corner. */
+/**
+ * Draws the frame of `editor.selection`, and drags it by its inside or by a corner. An ink tool
+ * writes on the inside instead, and the frame then has a handle that moves it.
+ */
 export class SelectionExtension implements CanvasExtension {
   /** The selected strokes, drawn in advance so that a drag starts without a gap. */
   private previewInk: InkLayers | null = null;
@@ -76,6 +61,10 @@ export class SelectionExtension implements CanvasExtension {
     };
   }
 
+  get hasSelection(): boolean {
+    return this.editor.selection.frame !== null;
+  }
+
   get dragTargets(): DragTarget[] {
     const { frame, items } = this.editor.selection;
     if (!frame) return [];
@@ -90,18 +79,22 @@ export class SelectionExtension implements CanvasExtension {
       : [];
     const insetDp =
       Math.min(frame.rect.width * scale, frame.rect.height * scale, TOUCH_TARGET_SIZE) / 4;
+    const createHandle = (center: Point, fixedCorner: Point | null): DragTarget =>
+      createTarget({ ...center, width: 0, height: 0 }, TOUCH_TARGET_SIZE / 2, fixedCorner);
+    const yieldsToTool = this.isInkToolActive;
     return [
-      // The middle comes first, so that the handles of a small selection do not cover it.
-      createTarget(frame.rect, -insetDp, null),
+      ...(yieldsToTool ? [createHandle(getMoveHandle(frame.rect, scale), null)] : []),
+      // The middle precedes the corners, so that those of a small selection do not cover it.
+      { ...createTarget(frame.rect, -insetDp, null), yieldsToTool },
       ...handles.map((handle, index) =>
-        createTarget(
-          { ...handle, width: 0, height: 0 },
-          TOUCH_TARGET_SIZE / 2,
-          getRectCorners(frame.rect)[(index + 2) % 4],
-        ),
+        createHandle(handle, getRectCorners(frame.rect)[(index + 2) % 4]),
       ),
-      createTarget(frame.rect, 2 * FRAME_MARGIN_DP, null),
+      { ...createTarget(frame.rect, 2 * FRAME_MARGIN_DP, null), yieldsToTool },
     ];
+  }
+
+  handleStrokeStart(): void {
+    this.editor.selection.clear();
   }
 
   /** A tap outside the selection clears it, and is still offered to the other extensions. */
@@ -116,8 +109,16 @@ export class SelectionExtension implements CanvasExtension {
   renderPageLayer(layer: PageLayerName, { pageId, scale }: RenderedPage): ReactNode {
     if (layer !== 'selection') return null;
     const { frame, items, isDragging } = this.editor.selection;
-    if (!isDragging)
-      return frame?.pageId === pageId && renderFrame(frame.rect, scale, items.some(isResizable));
+    if (!isDragging) {
+      return (
+        frame?.pageId === pageId && (
+          <>
+            {renderFrame(frame.rect, scale, items.some(isResizable))}
+            {this.isInkToolActive && renderMoveHandle(frame.rect, scale)}
+          </>
+        )
+      );
+    }
     return (
       this.activeDrag?.pageId === pageId && (
         <Group matrix={this.activeDrag.drag.previewMatrix}>
@@ -126,6 +127,10 @@ export class SelectionExtension implements CanvasExtension {
         </Group>
       )
     );
+  }
+
+  private get isInkToolActive(): boolean {
+    return this.editor.tools.toolInput === 'ink';
   }
 
   private preparePreview(items: readonly PageItem[]): void {

@@ -3,7 +3,7 @@ import type { Point } from '../../domain/geometry';
 import type { PageItem } from '../../domain/pageItems';
 import { copyItems, type ItemGroup } from '../../domain/tools/itemTransform';
 import type { Editor } from '../Editor';
-import type { PageContent } from '../model/PageContent';
+import type { PageContent } from '../../documents/PageContent';
 
 export interface TransferredItems extends ItemGroup {
   readonly documentId: string;

@@ -27,6 +27,9 @@ export interface LiveCamera {
   readonly layout: SharedValue<PageLayout>;
   /** Whether fingers are moving the view. */
   readonly isHeld: SharedValue<boolean>;
+  /** The width of the scrubber's thumb, which is 0 while it is hidden. */
+  readonly thumbWidthDp: SharedValue<number>;
+  readonly isScrubbing: SharedValue<boolean>;
   /** The number of jumps from the JavaScript thread that the camera reflects. */
   readonly jumpCount: SharedValue<number>;
   readonly maxZoom: number;
@@ -46,6 +49,8 @@ export function createLiveCamera(
     zoom: makeMutable(1),
     layout: makeMutable(layout),
     isHeld: makeMutable(false),
+    thumbWidthDp: makeMutable(0),
+    isScrubbing: makeMutable(false),
     jumpCount: makeMutable(0),
     maxZoom,
     pixelRatio,

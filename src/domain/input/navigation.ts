@@ -19,6 +19,8 @@ export interface Navigation {
   isMoving: boolean;
   /** False until the spread leaves its slop, so that a two-finger pan keeps the zoom. */
   isPinching: boolean;
+  /** Whether the system cancelled one of the pointers, as it does with a palm. */
+  hasCancelledPointer: boolean;
   /** The furthest that any pointer has been from where it landed. */
   travelDp: number;
   /** The centre and spread of the pointers that the view currently reflects. */
@@ -52,6 +54,7 @@ export function createNavigation(sample: PointerSample): Navigation {
     maxPointerCount: 1,
     isMoving: false,
     isPinching: false,
+    hasCancelledPointer: false,
     travelDp: 0,
     center: sample,
     spreadDp: 0,
@@ -111,9 +114,15 @@ export function removeNavigationPointer(
   sample: PointerSample,
 ): InputAction[] {
   'worklet';
-  navigation.pointers = navigation.pointers.filter(
-    ({ first }) => first.pointerId !== sample.pointerId,
-  );
+  const index = navigation.pointers.findIndex(({ first }) => first.pointerId === sample.pointerId);
+  if (index < 0) return [];
+  navigation.pointers.splice(index, 1);
+  if (sample.phase === 'cancel') {
+    navigation.hasCancelledPointer = true;
+    navigation.recentCenters = [];
+    measurePointers(navigation);
+    return navigation.isMoving ? [{ type: 'revertNavigation' }] : [];
+  }
   if (navigation.pointers.length > 0) {
     // Two fingers never lift at once: shift the history to the new centre, to keep the velocity.
     const previous = navigation.center;
@@ -125,8 +134,8 @@ export function removeNavigationPointer(
     }));
     return [];
   }
-  if (sample.phase === 'cancel') return [];
   if (navigation.isMoving) return getFlingActions(navigation, sample.timeMs);
+  if (navigation.hasCancelledPointer) return [];
   if (navigation.maxPointerCount === 1) return [{ type: 'tap', sample: navigation.first }];
   return sample.timeMs - navigation.first.timeMs <= MAX_MULTI_FINGER_TAP_MS
     ? [{ type: 'multiFingerTap', fingerCount: navigation.maxPointerCount }]

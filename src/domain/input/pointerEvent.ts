@@ -12,13 +12,15 @@ export interface PointerSample extends Point {
   readonly pressure: number;
   /** Milliseconds since the Unix epoch. */
   readonly timeMs: number;
+  /** Whether a mouse's right button is pressed. */
+  readonly isSecondaryButton?: boolean;
 }
 
 /** What the active tool does with a pointer that operates it. */
 export type ToolInput = 'ink' | 'drag' | 'none';
 
-/** `target` is a drag that began on a handle or a selection, whatever the active tool. */
-export type CaptureKind = 'ink' | 'drag' | 'target' | 'longPress';
+/** `target` began on a handle or a selection, and `scrub` on the scrubber's thumb. */
+export type CaptureKind = 'ink' | 'drag' | 'target' | 'longPress' | 'scrub';
 
 export type InputAction =
   | { readonly type: 'capture'; readonly kind: CaptureKind; readonly sample: PointerSample }

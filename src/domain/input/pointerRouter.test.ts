@@ -14,6 +14,7 @@ type Step = [
   phase: PointerSample['phase'],
   x: number,
   timeMs: number,
+  y?: number,
 ];
 
 const FINGER_WRITES = { toolInput: 'ink', canFingerUseTool: true, isOnTarget: false } as const;
@@ -22,10 +23,10 @@ const READING = { ...FINGER_WRITES, toolInput: 'none' } as const;
 
 function routeSteps(options: RoutingOptions, ...steps: Step[]) {
   const router = createPointerRouter();
-  return steps.flatMap(([pointer, phase, x, timeMs]) =>
+  return steps.flatMap(([pointer, phase, x, timeMs, y = 0]) =>
     routePointerSample(
       router,
-      { ...POINTERS[pointer], phase, x, y: 0, pressure: 0.5, timeMs },
+      { ...POINTERS[pointer], phase, x, y, pressure: 0.5, timeMs },
       options,
     ),
   );
@@ -135,6 +136,78 @@ describe('with a stylus', () => {
       ['finger', 'up', 100, 60],
     );
     expect(actions.at(-1)).toEqual({ type: 'fling', velocity: { x: 2000, y: 0 } });
+  });
+});
+
+describe('a touch that the system cancels', () => {
+  it.each([
+    ['cancel', 'up'],
+    ['up', 'cancel'],
+  ] as const)('is no part of a tap: %s, then %s', (firstPhase, secondPhase) => {
+    expect(
+      describeSteps(
+        STYLUS_WRITES,
+        ['finger', 'down', 0, 0],
+        ['secondFinger', 'down', 60, 20],
+        ['finger', firstPhase, 0, 90],
+        ['secondFinger', secondPhase, 60, 100],
+      ),
+    ).toEqual([]);
+  });
+
+  it('reverts its pan', () => {
+    expect(
+      describeSteps(
+        STYLUS_WRITES,
+        ['finger', 'down', 0, 0],
+        ['finger', 'move', 200, 900],
+        ['finger', 'cancel', 200, 910],
+      ),
+    ).toEqual(['moveView', 'revertNavigation']);
+  });
+
+  it('discards its ink', () => {
+    expect(
+      describeSteps(
+        FINGER_WRITES,
+        ['finger', 'down', 0, 0],
+        ['finger', 'move', 200, 900],
+        ['finger', 'cancel', 200, 910],
+      ),
+    ).toEqual(['ink down 0', 'ink move 200', 'ink cancel 200']);
+  });
+});
+
+describe('on the scrubber', () => {
+  it.each([
+    ['stylus', STYLUS_WRITES, 0, 50, 'ink up 0'],
+    ['stylus', READING, 0, 50, 'scrub up 0'],
+    ['finger', STYLUS_WRITES, 50, 0, 'scrub up 50'],
+    ['finger', FINGER_WRITES, 5, 50, 'scrub up 5'],
+    ['mouse', FINGER_WRITES, -50, 20, 'ink up -50'],
+    ['finger', FINGER_WRITES, 0, 0, 'ink cancel 0'],
+  ] as const)(
+    'a %s with %j that moves to %i, %i ends as "%s"',
+    (pointer, options, x, y, expected) => {
+      const actions = describeSteps(
+        { ...options, isOnScrubber: true },
+        [pointer, 'down', 0, 0],
+        [pointer, 'move', x, 50, y],
+        [pointer, 'up', x, 100, y],
+      );
+      expect(actions.at(-1)).toBe(expected);
+      expect(actions.filter((action) => action.includes(' up ')).length).toBeLessThan(2);
+    },
+  );
+
+  it('cancels the drag of a palm when the stylus lands', () => {
+    expect(
+      describeSteps(
+        { ...STYLUS_WRITES, isOnScrubber: true },
+        ['finger', 'down', 0, 0],
+        ['stylus', 'down', 10, 100],
+      ),
+    ).toEqual(['scrub down 0', 'scrub cancel 0', 'ink down 10']);
   });
 });
 

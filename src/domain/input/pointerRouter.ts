@@ -17,6 +17,10 @@ export interface RoutingOptions {
   readonly canFingerUseTool: boolean;
   /** Whether a `down` sample is on a drag target. */
   readonly isOnTarget: boolean;
+  /** Whether a `down` sample is on the scrubber's thumb. */
+  readonly isOnScrubber?: boolean;
+  /** When a stylus last touched any canvas: `Infinity` while it is down. */
+  readonly lastStylusMs?: number;
 }
 
 interface Capture {
@@ -24,6 +28,8 @@ interface Capture {
   readonly first: PointerSample;
   latest: PointerSample;
   travelDp: number;
+  /** Began on the scrubber's thumb, and its direction is not known yet. */
+  canScrub: boolean;
 }
 
 export interface PointerRouter {
@@ -33,30 +39,46 @@ export interface PointerRouter {
 }
 
 export const LONG_PRESS_DELAY_MS = 450;
-const SLOP_DP = 8;
+export const SLOP_DP = 8;
 const MOUSE_SLOP_DP = 3;
 /** A hand that settles on the screen before writing shifts further than a tapping finger. */
 const PALM_SLOP_DP = 18;
 /** A touch this soon after a stylus stroke is the writing hand. */
-const PALM_TIMEOUT_MS = 500;
+export const PALM_TIMEOUT_MS = 500;
 /** A navigation that is briefer or shorter than this when the stylus lands was the palm. */
 const MAX_PALM_TRAVEL_DP = 90;
 /** A finger stroke that is briefer or shorter than this yields to a second finger. */
 const SECOND_FINGER_TIMEOUT_MS = 200;
 const SECOND_FINGER_TRAVEL_DP = 24;
+/** A finger or mouse that leaves the thumb less steeply than this uses the tool. */
+const MIN_SCRUB_SLOPE = 2;
 
 export function createPointerRouter(): PointerRouter {
   return { capture: null, navigation: null, lastStylusMs: -PALM_TIMEOUT_MS };
+}
+
+export function canUseTool(
+  { pointerType }: PointerSample,
+  { toolInput, canFingerUseTool }: Pick<RoutingOptions, 'toolInput' | 'canFingerUseTool'>,
+): boolean {
+  'worklet';
+  return toolInput !== 'none' && (pointerType !== 'touch' || canFingerUseTool);
+}
+
+export function isStylusDown({ capture, navigation }: PointerRouter): boolean {
+  'worklet';
+  return (capture ?? navigation)?.first.pointerType === 'stylus';
 }
 
 function beginCapture(
   router: PointerRouter,
   kind: CaptureKind,
   sample: PointerSample,
+  canScrub = false,
 ): InputAction {
   'worklet';
   router.navigation = null;
-  router.capture = { kind, first: sample, latest: sample, travelDp: 0 };
+  router.capture = { kind, first: sample, latest: sample, travelDp: 0, canScrub };
   return { type: 'capture', kind, sample };
 }
 
@@ -85,9 +107,10 @@ function cancelCapture(router: PointerRouter, capture: Capture): InputAction[] {
 }
 
 /** Reverts what a palm did before the stylus landed. */
-function rejectTouches(router: PointerRouter, timeMs: number): InputAction[] {
+export function rejectTouches(router: PointerRouter, timeMs: number): InputAction[] {
   'worklet';
   const { capture, navigation } = router;
+  if ((capture ?? navigation)?.first.pointerType !== 'touch') return [];
   if (capture) return cancelCapture(router, capture);
   router.navigation = null;
   if (!navigation?.isMoving) return [];
@@ -102,13 +125,11 @@ function routeFirstPointer(
   options: RoutingOptions,
 ): InputAction {
   'worklet';
-  if (options.isOnTarget) return beginCapture(router, 'target', sample);
-  if (
-    options.toolInput !== 'none' &&
-    (sample.pointerType !== 'touch' || options.canFingerUseTool)
-  ) {
-    return beginCapture(router, options.toolInput, sample);
-  }
+  const { toolInput, isOnTarget, isOnScrubber = false } = options;
+  if (isOnTarget && !isOnScrubber) return beginCapture(router, 'target', sample);
+  if (toolInput !== 'none' && canUseTool(sample, options))
+    return beginCapture(router, toolInput, sample, isOnScrubber && sample.pointerType !== 'stylus');
+  if (isOnScrubber) return beginCapture(router, 'scrub', sample);
   router.navigation = createNavigation(sample);
   return { type: 'beginNavigation' };
 }
@@ -126,8 +147,8 @@ function routeDown(
     return [{ type: 'stylusDetected' }, ...rejections, routeFirstPointer(router, sample, options)];
   }
   if (sample.pointerType === 'touch') {
-    const isStylusDown = navigation?.first.pointerType === 'stylus';
-    if (isStylusDown || sample.timeMs - router.lastStylusMs < PALM_TIMEOUT_MS) return [];
+    const lastStylusMs = options.lastStylusMs ?? router.lastStylusMs;
+    if (isStylusDown(router) || sample.timeMs - lastStylusMs < PALM_TIMEOUT_MS) return [];
   }
   if (navigation) {
     addNavigationPointer(navigation, sample);
@@ -172,11 +193,35 @@ function routeNavigation(
   if (first.pointerType === 'mouse') {
     if (getDistance(first, sample) <= MOUSE_SLOP_DP) return [];
     const action = beginCapture(router, 'drag', first);
-    router.capture = { kind: 'drag', first, latest: first, travelDp: Infinity };
+    router.capture = { kind: 'drag', first, latest: first, travelDp: Infinity, canScrub: false };
     return [action, ...continueCapture(router, router.capture, sample)];
   }
   const expectsPalm = options.toolInput !== 'none' && !options.canFingerUseTool;
   return moveNavigationPointer(navigation, sample, expectsPalm ? PALM_SLOP_DP : SLOP_DP);
+}
+
+function routeCapture(
+  router: PointerRouter,
+  capture: Capture,
+  sample: PointerSample,
+): InputAction[] {
+  'worklet';
+  const { first, kind } = capture;
+  if (sample.phase === 'cancel') {
+    // Ink survives an interruption by the system, unless it is a touch, which may have been a palm.
+    const phase = kind === 'ink' && first.pointerType !== 'touch' ? 'up' : 'cancel';
+    return continueCapture(router, capture, { ...capture.latest, phase });
+  }
+  if (capture.canScrub && getDistance(first, sample) > SLOP_DP) {
+    capture.canScrub = false;
+    if (Math.abs(sample.y - first.y) > MIN_SCRUB_SLOPE * Math.abs(sample.x - first.x)) {
+      const actions = [...cancelCapture(router, capture), beginCapture(router, 'scrub', first)];
+      router.capture = { ...capture, kind: 'scrub' };
+      return [...actions, ...continueCapture(router, router.capture, sample)];
+    }
+  }
+  if (capture.canScrub && sample.phase === 'up') return cancelCapture(router, capture);
+  return continueCapture(router, capture, sample);
 }
 
 /** Advances `router` by one sample, and returns what the canvas must do. */
@@ -190,14 +235,5 @@ export function routePointerSample(
   if (sample.phase === 'hold') return routeHold(router, sample, options);
   const { capture, navigation } = router;
   if (navigation) return routeNavigation(router, navigation, sample, options);
-  if (capture?.first.pointerId !== sample.pointerId) return [];
-  // Ink survives an interruption by the system, unless it is a touch that may have been a palm.
-  const isDeliberate =
-    capture.first.pointerType !== 'touch' || capture.travelDp > SECOND_FINGER_TRAVEL_DP;
-  const shouldKeepInk = sample.phase === 'cancel' && capture.kind === 'ink' && isDeliberate;
-  return continueCapture(
-    router,
-    capture,
-    shouldKeepInk ? { ...capture.latest, phase: 'up' } : sample,
-  );
+  return capture?.first.pointerId === sample.pointerId ? routeCapture(router, capture, sample) : [];
 }

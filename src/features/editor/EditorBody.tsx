@@ -10,6 +10,7 @@ import type { EditorFeature } from './EditorFeature';
 import { FeatureSlot } from './FeatureSlot';
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { Toolbar } from './Toolbar';
+import { usePane } from './usePane';
 import { useShortcut } from './useShortcut';
 
 interface EditorBodyProps {
@@ -36,6 +37,7 @@ export function EditorBody({
   children,
 }: EditorBodyProps): ReactNode {
   const { lifecycle, desktopInput } = useServices();
+  const { activatePane } = usePane();
   const { viewport } = editor;
   const windowSize = useWindowDimensions();
   const [widthDp, setWidthDp] = useState(windowSize.width);
@@ -62,10 +64,10 @@ export function EditorBody({
         {sidePanel}
         <View ref={canvasRef} style={styles.fill}>
           <DocumentCanvas
-            key={editor.instanceId}
             editor={editor}
             extensions={features.flatMap(({ extension }) => extension ?? [])}
             lifecycle={lifecycle}
+            onStylusDown={activatePane}
             isNightMode={isNightMode}
           />
           <PageScrubber viewport={viewport} getPageLabel={getPageLabel} />

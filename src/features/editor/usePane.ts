@@ -6,6 +6,7 @@ interface Pane {
   readonly isWide: boolean;
   /** Whether keyboard shortcuts apply to this pane. */
   readonly isActive: boolean;
+  readonly activatePane?: () => void;
 }
 
 /** Null unless the screen is split. */

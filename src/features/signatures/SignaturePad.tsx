@@ -1,13 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  GestureDetector,
-  usePanGesture,
-  type GestureTouchEvent,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
-import { createSample } from '../../canvas/input/useCanvasGesture';
+import { scheduleOnRN } from 'react-native-worklets';
+import {
+  createSamples,
+  updateGestureState,
+  useTouchGesture,
+} from '../../canvas/input/touchGesture';
 import type { Contour } from '../../domain/ink/contour';
 import type { PointerSample } from '../../domain/input/pointerEvent';
 import { PAPER_LINE_COLOR } from '../../domain/paper';
@@ -43,19 +44,13 @@ const DraftInk = observer(function DraftInk({
 
 export function SignaturePad({ draft }: { readonly draft: SignatureDraft }): ReactNode {
   const styles = useStyles();
-  const createHandler =
-    (phase: PointerSample['phase']) =>
-    (event: GestureTouchEvent): void => {
-      for (const touch of event.changedTouches) draft.handleSample(createSample(touch, phase));
-    };
-  // Activating at once keeps the sheet from scrolling under the pen.
-  const gesture = usePanGesture({
-    disableReanimated: true,
-    minDistance: 0,
-    onTouchesDown: createHandler('down'),
-    onTouchesMove: createHandler('move'),
-    onTouchesUp: createHandler('up'),
-    onTouchesCancel: createHandler('cancel'),
+  const handleSamples = (samples: PointerSample[]): void => {
+    for (const sample of samples) draft.handleSample(sample);
+  };
+  const gesture = useTouchGesture((event) => {
+    'worklet';
+    scheduleOnRN(handleSamples, createSamples(event));
+    updateGestureState(event);
   });
   return (
     <GestureDetector gesture={gesture}>

@@ -1,6 +1,7 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { isStylusInUse } from '../../canvas/input/stylusState';
 import { useBackHandler } from '../../ui';
 import { PaneContext } from '../editor/usePane';
 import { NotebookPane } from '../notebook/NotebookPane';
@@ -16,13 +17,25 @@ export function SplitView({ children }: { readonly children: ReactNode }): React
   const [activeIndex, setActiveIndex] = useState(0);
   const flexDirection = useWindowDimensions().width >= MIN_SPLIT_SIZE.width ? 'row' : 'column';
   useBackHandler(useIsFocused() && !!notebookId, closeNotebook);
-  const renderPane = (index: number, content: ReactNode): ReactNode => (
-    <View testID={`pane-${index}`} style={styles.fill} onPointerDown={() => setActiveIndex(index)}>
-      <PaneContext value={notebookId ? { isWide: false, isActive: index === activeIndex } : null}>
-        {content}
-      </PaneContext>
-    </View>
-  );
+  const renderPane = (index: number, content: ReactNode): ReactNode => {
+    const activatePane = (): void => setActiveIndex(index);
+    // A palm activates nothing. The canvas reports the stylus itself.
+    const handlePress = (): void => {
+      if (notebookId && !isStylusInUse()) activatePane();
+    };
+    const pane = { isWide: false, isActive: index === activeIndex, activatePane };
+    return (
+      // A phone sends no pointer events, and a browser's mouse no touch events.
+      <View
+        testID={`pane-${index}`}
+        style={styles.fill}
+        onPointerDown={handlePress}
+        onTouchStart={handlePress}
+      >
+        <PaneContext value={notebookId ? pane : null}>{content}</PaneContext>
+      </View>
+    );
+  };
   return (
     <View style={[styles.fill, { flexDirection }]}>
       {renderPane(0, children)}

@@ -1,6 +1,10 @@
 /** Drives each gesture through its serialised worklets, in the order in which a phone sends events. */
-import { act, screen, waitFor } from '@testing-library/react-native/pure';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
+import { Platform } from 'react-native';
 import { PointerType, State } from 'react-native-gesture-handler';
+import { TouchEventType } from 'react-native-gesture-handler/src/TouchEventType';
+import { isStylusInUse } from '../../../src/canvas/input/stylusState';
+import { decodePoints } from '../../../src/domain/ink/pointCodec';
 import { TABLET } from '../../support/viewports';
 import { app, findElement, openRoute, pressElement, resizeWindow } from './runningApp';
 import { uiCallsByHost, workletCallCounts } from './uiRuntime';
@@ -9,10 +13,24 @@ const createPen = (x, y) => ({ id: 0, x, y, pointerType: PointerType.STYLUS, pre
 const createFinger = (id, x, y) => ({ id, x, y, pointerType: PointerType.TOUCH });
 const getPageWidth = () => screen.getByTestId('page-0').props.style.width;
 
+const EVENT_TYPES = {
+  onTouchesDown: TouchEventType.TOUCHES_DOWN,
+  onTouchesMove: TouchEventType.TOUCHES_MOVE,
+  onTouchesUp: TouchEventType.TOUCHES_UP,
+  onTouchesCancel: TouchEventType.TOUCHES_CANCEL,
+};
+
 function sendTouches(callbackName, touches) {
   const [gesture] = uiCallsByHost.get('useManualGesture').at(-1);
-  const event = { changedTouches: touches, allTouches: touches, state: State.ACTIVE };
+  const eventType = EVENT_TYPES[callbackName];
+  const event = { eventType, changedTouches: touches, allTouches: touches, state: State.ACTIVE };
   return act(async () => gesture[callbackName](event));
+}
+
+async function listStoredStrokes() {
+  const { pages, items } = app.services.storage;
+  const [page] = await pages.listPages(app.notebook.id);
+  return items.listPageItems(page.id);
 }
 
 /** `getTouches` maps a fraction of the drag to the touches. */
@@ -36,6 +54,7 @@ function waitForWorkletCall(functionName) {
 }
 
 beforeAll(() => resizeWindow(TABLET));
+afterEach(() => waitFor(() => expect(isStylusInUse()).toBe(false)));
 
 describe('a notebook', () => {
   beforeEach(() => openRoute('/notebook/[documentId]'));
@@ -68,6 +87,22 @@ describe('a notebook', () => {
     await findElement('Page 1 of 1, 0 strokes');
   });
 
+  it('stores each coalesced sample with its own time, and ignores a cancelled two-finger tap', async () => {
+    await sendTouches('onTouchesDown', [{ ...createPen(100, 100), ageMs: 20 }]);
+    const touches = [12, 8, 4, 0].map((ageMs) => ({ ...createPen(200 - 5 * ageMs, 100), ageMs }));
+    await sendTouches('onTouchesMove', touches);
+    await sendTouches('onTouchesUp', touches.slice(-1));
+    await waitFor(() => expect(isStylusInUse()).toBe(false));
+    const palmTouches = [createFinger(1, 500, 600), createFinger(2, 540, 600)];
+    await sendTouches('onTouchesDown', palmTouches);
+    await sendTouches('onTouchesUp', [{ ...palmTouches[0], isCancelled: true }]);
+    await sendTouches('onTouchesUp', [palmTouches[1]]);
+
+    await waitFor(async () => expect(await listStoredStrokes()).toHaveLength(1));
+    const [, ...points] = decodePoints((await listStoredStrokes())[0].encodedPoints);
+    expect(points.map(({ timeMs }) => timeMs - points[0].timeMs)).toEqual([0, 4, 8, 12]);
+  });
+
   it('zooms with a pinch', async () => {
     const widthDp = getPageWidth();
     await dragTouches((fraction) =>
@@ -80,13 +115,38 @@ describe('a notebook', () => {
 it('scrolls a PDF with a finger and with the scrubber', async () => {
   await openRoute('/reader/[documentId]');
   await dragTouches((fraction) => [createFinger(0, 400, 600 - 200 * fraction)]);
-  const [scrubber] = uiCallsByHost.get('usePanGesture').at(-1);
-  await act(async () => {
-    scrubber.onBegin({ absoluteY: 0 });
-    scrubber.onUpdate({ absoluteY: TABLET.height });
-    scrubber.onFinalize();
+  const layout = { width: TABLET.width, height: 44 };
+  await fireEvent(await screen.findByTestId('page-scrubber'), 'layout', {
+    nativeEvent: { layout },
   });
+  const getThumbY = () => uiCallsByHost.get('useAnimatedStyle').at(-1)[0]().transform[0].translateY;
+  const startY = getThumbY() + 20;
+  await dragTouches((fraction) => [createFinger(0, 400, startY + TABLET.height * fraction)]);
   await findElement('3 of 3');
+});
+
+if (Platform.OS === 'ios') {
+  it('scrolls a PDF with a trackpad', async () => {
+    await openRoute('/reader/[documentId]');
+    const [pan] = uiCallsByHost.get('usePanGesture').at(-1);
+    await findElement('3 of 3');
+    await act(async () => {
+      pan.onActivate({ numberOfPointers: 0 });
+      pan.onUpdate({ changeX: 0, changeY: 9000 });
+      pan.onDeactivate({ velocityX: 0, velocityY: 0 });
+    });
+    await findElement('1 of 3');
+  });
+}
+
+it('takes a signature from the pen while a hand rests on the pad', async () => {
+  await openRoute('/reader/[documentId]');
+  for (const name of ['Insert', 'Signature']) await pressElement(name);
+  await findElement('Signature pad');
+  await sendTouches('onTouchesDown', [createFinger(1, 200, 150)]);
+  await dragTouches((fraction) => [createPen(20 + 100 * fraction, 50)]);
+  await sendTouches('onTouchesUp', [{ ...createFinger(1, 200, 150), isCancelled: true }]);
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Clear' })).toBeEnabled());
 });
 
 it('reorders pages with a drag', async () => {

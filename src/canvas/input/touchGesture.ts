@@ -1,0 +1,63 @@
+/** Turns gesture-handler's raw touches into pointer samples. */
+import {
+  GestureStateManager,
+  PointerType,
+  State,
+  useManualGesture,
+  type GestureTouchEvent,
+  type ManualGesture,
+} from 'react-native-gesture-handler';
+import type { PointerSample } from '../../domain/input/pointerEvent';
+
+const SECONDARY_BUTTON = 2;
+/** Indexed by gesture-handler's `TouchEventType`, which it does not export. */
+const PHASES = ['cancel', 'down', 'move', 'up', 'cancel'] as const;
+
+/**
+ * An event can hold several consecutive samples of one pointer, oldest first. Every field of a
+ * touch but its ID and position comes from this project's gesture-handler patch.
+ */
+export function createSamples(event: GestureTouchEvent): PointerSample[] {
+  'worklet';
+  const nowMs = Date.now();
+  const phase = PHASES[event.eventType];
+  return event.changedTouches.map((touch) => {
+    const deviceType = touch.pointerType === PointerType.MOUSE ? 'mouse' : 'touch';
+    return {
+      pointerId: touch.id,
+      pointerType: touch.pointerType === PointerType.STYLUS ? 'stylus' : deviceType,
+      phase: phase === 'up' && touch.isCancelled ? 'cancel' : phase,
+      x: touch.x,
+      y: touch.y,
+      pressure: touch.pressure ?? 0,
+      timeMs: nowMs - Math.round(touch.ageMs ?? 0),
+      isSecondaryButton: deviceType === 'mouse' && touch.buttons === SECONDARY_BUTTON,
+    };
+  });
+}
+
+/** Activates the gesture at the first movement, before a scroll view can, and ends it. */
+export function updateGestureState({
+  eventType,
+  state,
+  numberOfTouches,
+  handlerTag,
+}: GestureTouchEvent): void {
+  'worklet';
+  const phase = PHASES[eventType];
+  if (phase === 'move' && state === State.BEGAN) GestureStateManager.activate(handlerTag);
+  if (phase === 'up' && numberOfTouches === 0) GestureStateManager.deactivate(handlerTag);
+}
+
+/**
+ * `handleEvent` is a worklet that ends with `updateGestureState`. On iOS, only a manual gesture
+ * receives a stylus while a hand rests on the view.
+ */
+export function useTouchGesture(handleEvent: (event: GestureTouchEvent) => void): ManualGesture {
+  return useManualGesture({
+    onTouchesDown: handleEvent,
+    onTouchesMove: handleEvent,
+    onTouchesUp: handleEvent,
+    onTouchesCancel: handleEvent,
+  });
+}
