@@ -1,4 +1,4 @@
-import { observable } from 'mobx';
+import { action, observable } from 'mobx';
 import { Viewport } from '../../src/canvas/viewport/Viewport';
 import { applyPageChanges, type ChangeSet } from '../../src/domain/changeSet';
 import type { Page } from '../../src/domain/entities';
@@ -20,7 +20,7 @@ export function createDocumentView() {
         model.pages = applyPageChanges(model.pages, change);
       },
     },
-    {},
+    { applyChange: action },
     { deep: false },
   );
   const viewport = new Viewport(model, 5);
