@@ -71,7 +71,7 @@ test('page edits are undoable, and the notebook reopens under its new name where
   await expect(page.getByTestId('page-1')).toHaveAccessibleName('Page 2 of 2, 1 stroke');
   await pressAction(page, 'Delete page 2');
   await expect(page.getByTestId('page-1')).toBeHidden();
-  await getButton(page, 'Undo delete').click();
+  await page.getByRole('status').getByRole('button', { name: 'Undo' }).click();
   await expectStrokeCount(page, 1, 1);
 
   await pressAction(page, 'Add page');

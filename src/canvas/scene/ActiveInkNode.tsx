@@ -35,7 +35,9 @@ export function ActiveInkNode({
         : null,
     (state, previousState) => {
       if (!state && !previousState) return;
-      const latestPicture = recordPicture((canvas) => drawActiveInk(canvas, ink, live, tool, darkRegions));
+      const latestPicture = recordPicture((canvas) =>
+        drawActiveInk(canvas, ink, live, tool, darkRegions),
+      );
       const pictures = recordedPictures.get();
       if (!state || pictures.length >= MAX_REPLACED_PICTURE_COUNT) {
         const replacedPictures = pictures.splice(0);

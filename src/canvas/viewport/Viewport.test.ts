@@ -49,7 +49,11 @@ describe('revealChange', () => {
       const view = createDocumentView();
       view.viewport.setCamera({ x: 0, y: 0, zoom });
       revealChange(view, { added: [], removed: [buildStrokeThrough(pageId, points)] });
-      expect(view.viewport.camera).toEqual({ x: expect.closeTo(expected.x), y: expect.closeTo(expected.y), zoom });
+      expect(view.viewport.camera).toEqual({
+        x: expect.closeTo(expected.x),
+        y: expect.closeTo(expected.y),
+        zoom,
+      });
       expect(view.viewport.position.pageId).toBe(pageId);
     },
   );

@@ -41,7 +41,7 @@ export function usePageCommands(editor: Editor): PageCommands {
       viewport.scrollToPage(model.getPageIndex(page.id));
     };
     const message = `Page ${pageNumber} deleted`;
-    showToast(message, { action: { label: 'Undo delete', onPress } });
+    showToast(message, { action: { label: 'Undo', onPress } });
     hideUndoToast.current = () => hideToast();
   }
 
