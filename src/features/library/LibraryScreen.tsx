@@ -119,7 +119,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
           />
         </View>
       )}
-      <SaveFailureBanner style={[styles.saveFailure, marginStyle]} />
+      <SaveFailureBanner showsMaintenance style={[styles.saveFailure, marginStyle]} />
       {importFailure !== null && (
         <ScrollView style={[styles.importFailure, marginStyle]}>
           <Banner tone="error" message={importFailure} onDismiss={() => setImportFailure(null)} />

@@ -93,12 +93,14 @@ export function createLibraryRepository({
       return database.changeLibrary((session) => createDocument(session, document, indexedPages));
     },
 
-    createPdf: ({ name, folderId, file, pageCount, leadingGeometries, encrypted }) =>
-      database.changeLibrary(async (session) => {
+    async createPdf({ name, folderId, file, pageCount, leadingGeometries, encrypted }) {
+      await files.syncFile(file);
+      return database.changeLibrary(async (session) => {
         requireRow(await files.recordFileSize(session, file.id), `path ${file.path}`);
         const document = buildDocument({ name, folderId, fileId: file.id, encrypted });
         return createDocument(session, document, buildPdfPages(pageCount, leadingGeometries));
-      }),
+      });
+    },
 
     renameEntry: (entryRef, name) =>
       database.changeLibrary(async (session) => {
