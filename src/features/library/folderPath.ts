@@ -1,5 +1,6 @@
+import { ROOT_FOLDER_NAME } from '../../domain/names';
 import type { LibraryRepository } from '../../storage/api/library';
-import { ROOT_FOLDER_NAME, type LibraryEntry } from './libraryEntry';
+import type { LibraryEntry } from './libraryEntry';
 
 const MAX_SHOWN_DEPTH = 3;
 
