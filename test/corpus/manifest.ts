@@ -33,5 +33,7 @@ export const CORPUS: readonly CorpusEntry[] = JSON.parse(
   readFileSync(path.join(corpusDirectory, 'manifest.json'), 'utf8'),
 );
 
+export const getCorpusPath = (file: string): string => path.join(corpusDirectory, 'pdf', file);
+
 export const readCorpusFile = (file: string): Uint8Array =>
-  new Uint8Array(readFileSync(path.join(corpusDirectory, 'pdf', file)));
+  new Uint8Array(readFileSync(getCorpusPath(file)));

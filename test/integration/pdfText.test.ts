@@ -4,26 +4,10 @@ import type { Rotation } from '../../src/domain/pageGeometry';
 import { findMatchRects } from '../../src/domain/text/pageText';
 import { createEmbeddedEntry, matchesEntry } from '../../src/features/notes/noteEntry';
 import type { PdfDocument } from '../../src/pdf/PdfDocument';
-import { buildPdfDocument, encryptPdf } from '../fixtures/pdf';
+import { COURIER, createContentPdf, createLigatureFont, showText } from '../fixtures/contentPdf';
+import { buildPdfDocument } from '../fixtures/pdf';
 import { openPdfBytes } from '../support/nodeEngine';
 
-type Dictionary = NonNullable<Parameters<PDFContext['stream']>[1]>;
-
-interface PageOptions {
-  rotation?: Rotation;
-  password?: string;
-  /** The content of the form XObject `/X`. */
-  formContent?: string;
-  createFont?: (context: PDFContext) => Dictionary;
-  createAnnotations?: (context: PDFContext) => Dictionary[];
-}
-
-const COURIER = {
-  Type: 'Font',
-  Subtype: 'Type1',
-  BaseFont: 'Courier',
-  Encoding: 'WinAnsiEncoding',
-};
 const ROTATIONS = [0, 90, 180, 270] as const;
 const MATRICES_BY_ROTATION = {
   0: '1 0 0 1 0 0',
@@ -31,30 +15,12 @@ const MATRICES_BY_ROTATION = {
   180: '-1 0 0 -1 400 400',
   270: '0 -1 1 0 0 400',
 };
-const Rect = [40, 100, 240, 130];
 
-/** Each glyph of Courier is 12 pt wide at this size. */
-const showText = (text: string, x = 40, y = 240) => `BT /F 20 Tf ${x} ${y} Td (${text}) Tj ET `;
 const FRAGMENTED_LINE =
   showText('Deli') + showText('very ', 88) + showText('sche', 148) + showText('dule', 196);
 
-/** Opens three pages of 400 x 400 pt, of which the first has `content`. */
-async function openContent(content: string, options: PageOptions = {}) {
-  const { rotation, password, formContent = '', createFont, createAnnotations } = options;
-  const page = { lines: [], widthPt: 400, heightPt: 400, rotation };
-  const document = await buildPdfDocument({ pages: [page, page, page] });
-  const { context } = document;
-  const { node } = document.getPage(0);
-  const font = context.register(context.obj(createFont?.(context) ?? COURIER));
-  const form = { Subtype: 'Form', BBox: [0, 0, 400, 400], Resources: { Font: { F: font } } };
-  node.setFontDictionary(PDFName.of('F'), font);
-  node.setXObject(PDFName.of('X'), context.register(context.stream(formContent, form)));
-  node.addContentStream(context.register(context.stream(content)));
-  for (const entries of createAnnotations?.(context) ?? []) {
-    node.addAnnot(context.register(context.obj({ Type: 'Annot', Rect, ...entries })));
-  }
-  const bytes = await document.save();
-  return openPdfBytes(password ? await encryptPdf(bytes, password) : bytes, password);
+async function openContent(...[content, options]: Parameters<typeof createContentPdf>) {
+  return openPdfBytes(await createContentPdf(content, options), options?.password);
 }
 
 async function extractFirstPage(pdf: PdfDocument) {
@@ -121,6 +87,14 @@ describe('separately drawn accents', () => {
   });
 });
 
+it('removes a space that lies under a ligature, and keeps one that follows it', async () => {
+  const createFont = () => ({ ...COURIER, Encoding: { Differences: [33, 'fi'] } });
+  const content = 'BT /F 20 Tf 40 240 Td [(of!) 600 ( ce wi! zone)] TJ ET';
+  expect((await extractFirstPage(await openContent(content, { createFont }))).text).toBe(
+    'office wifi zone',
+  );
+});
+
 describe('fonts that PDFium cannot decode', () => {
   function createType3Font(context: PDFContext) {
     const glyph = context.register(context.stream('600 0 0 0 600 700 d1 100 0 400 700 re f'));
@@ -151,14 +125,7 @@ describe('fonts that PDFium cannot decode', () => {
   });
 
   it('decodes an underscore ligature in an encrypted file, and locates the words after it', async () => {
-    const createFont = () => ({
-      ...COURIER,
-      FirstChar: 30,
-      LastChar: 126,
-      Widths: new Array(97).fill(600),
-      Encoding: { Differences: [30, 'f_i'] },
-    });
-    const options = { createFont, password: 'secret', rotation: 90 } as const;
+    const options = { createFont: createLigatureFont, password: 'secret', rotation: 90 } as const;
     const page = await extractFirstPage(await openContent(showText('Net pro\\036t rose'), options));
     expect(page.text).toBe('Net profit rose');
     expect(page.findRects('rose')).toMatchObject([[{ x: 160, width: 48 }]]);

@@ -1,8 +1,6 @@
 import { foldText, mapFoldedRanges, type TextRange } from './foldText';
 import { unwrapLines } from './unwrapLines';
 
-export { unwrapLines };
-
 export const MIN_QUERY_LENGTH = 2;
 
 /** A match with the text around it, on one line. */

@@ -32,7 +32,7 @@ export function getTextRotation([a, b]: Matrix, fontSize: number): Rotation {
 export class TextPage {
   readonly glyphCount: number;
   private readonly pdfium: Pdfium;
-  /** Runs for every glyph of a document, so it bypasses the wrapper's argument conversion. */
+  /** Getters run for every glyph of a document, so they bypass the wrapper's argument conversion. */
   private readonly exports: Methods;
   private readonly handle: number;
 
@@ -59,7 +59,7 @@ export class TextPage {
 
   isGenerated(glyphIndex: number): boolean {
     return (
-      glyphIndex === NO_GLYPH || this.pdfium.api.FPDFText_IsGenerated(this.handle, glyphIndex) === 1
+      glyphIndex === NO_GLYPH || this.exports.FPDFText_IsGenerated(this.handle, glyphIndex) === 1
     );
   }
 
@@ -70,8 +70,14 @@ export class TextPage {
   /** In user space, from the font's descent to its ascent. */
   getBox(glyphIndex: number): Rect {
     const { pdfium } = this;
-    pdfium.api.FPDFText_GetLooseCharBox(this.handle, glyphIndex, pdfium.scratch);
+    this.exports.FPDFText_GetLooseCharBox(this.handle, glyphIndex, pdfium.scratch);
     return pdfium.getScratchRect();
+  }
+
+  getOriginX(glyphIndex: number): number {
+    const { scratch, runtime } = this.pdfium;
+    this.exports.FPDFText_GetCharOrigin(this.handle, glyphIndex, scratch, scratch + 8);
+    return new DataView(runtime.HEAPU8.buffer).getFloat64(scratch, true);
   }
 
   /** The page rotation at which the glyph is upright. */

@@ -1,5 +1,10 @@
 import { composeAccents } from './composeAccents';
-import { joinSplitLines, orderVerticalColumns, unmirrorBrackets } from './repairLines';
+import {
+  joinSplitLines,
+  orderVerticalColumns,
+  removeLigaturePadding,
+  unmirrorBrackets,
+} from './repairLines';
 import { NO_GLYPH, type PageCharacter, type TextPage } from './TextPage';
 
 const LINE_BREAK: PageCharacter = { text: '\n', glyphIndex: NO_GLYPH };
@@ -30,7 +35,7 @@ function readLines(textPage: TextPage): PageCharacter[][] {
 /** Returns the page's characters in logical order, with "\n" between lines. */
 export function readCharacters(textPage: TextPage): PageCharacter[] {
   const joinedLines = joinSplitLines(textPage, orderVerticalColumns(textPage, readLines(textPage)));
-  const lines = joinedLines.map(unmirrorBrackets);
+  const lines = joinedLines.map((line) => unmirrorBrackets(removeLigaturePadding(textPage, line)));
   const characters: PageCharacter[] = [];
   for (const line of lines) {
     if (characters.length > 0) characters.push(LINE_BREAK);

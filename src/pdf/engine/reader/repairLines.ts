@@ -7,6 +7,8 @@ type Line = PageCharacter[];
 export const GENERATED_SPACE: PageCharacter = { text: ' ', glyphIndex: NO_GLYPH };
 /** As a fraction of the line height. */
 export const MIN_SPACE_WIDTH = 0.15;
+const MAX_KERNING = 0.03;
+const LIGATURE_ENDINGS = new Set('fb ff fh fi fj fk fl ft Th ct sp st ti tt'.split(' '));
 const RIGHT_TO_LEFT_PATTERN = /[\p{Script=Hebrew}\p{Script=Arabic}]/u;
 const CJK_PATTERN =
   /[\u3000\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/u;
@@ -39,6 +41,22 @@ export function joinSplitLines(textPage: TextPage, lines: readonly Line[]): Line
     }
   }
   return joinedLines;
+}
+
+function isSpaceUnderLigature(textPage: TextPage, line: Line, index: number): boolean {
+  if (line[index].text !== ' ' || index < 2 || index === line.length - 1) return false;
+  if (!LIGATURE_ENDINGS.has(line[index - 2].text + line[index - 1].text)) return false;
+  const [penultimate, last] = [-2, -1].map((offset) =>
+    textPage.getBox(line[index + offset].glyphIndex),
+  );
+  const gap = textPage.getOriginX(line[index + 1].glyphIndex) - last.x - last.width;
+  // The letters of a ligature share one box.
+  return penultimate.x === last.x && gap < MAX_KERNING * last.height;
+}
+
+/** InDesign pads a ligature with a space glyph that lies under it, in the middle of a word. */
+export function removeLigaturePadding(textPage: TextPage, line: Line): Line {
+  return line.filter((_, index) => !isSpaceUnderLigature(textPage, line, index));
 }
 
 function hasBalancedBrackets(line: Line): boolean {
