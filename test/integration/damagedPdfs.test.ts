@@ -9,7 +9,7 @@ import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { encryptPdf } from '../fixtures/pdf';
 import {
   createTwoPagePdf,
-  formatOversizedStream,
+  formatCompressedStream,
   formatStream,
   fromText,
   toText,
@@ -117,7 +117,7 @@ it('repairs a large file without rewriting it in memory', async () => {
 });
 
 describe('MAX_DECODED_STREAM_SIZE_BYTES', () => {
-  const bytes = createTwoPagePdf({ firstContent: formatOversizedStream(3000) });
+  const bytes = createTwoPagePdf({ firstContent: formatCompressedStream(3000) });
 
   /** Each worker gets its own PDFium, because the limit leaves an instance unusable. */
   function startEngine(fileSystem: MemoryFileSystem) {
@@ -132,9 +132,10 @@ describe('MAX_DECODED_STREAM_SIZE_BYTES', () => {
     return { client, countLargeHeaps };
   }
 
-  it('decodes an oversized page once, also across a restart, and reads the other pages', async () => {
+  it('remembers an oversized page, also across a restart, and reads the other pages', async () => {
     const fileSystem = new MemoryFileSystem([[SOURCE.path, bytes]]);
-    for (const expectedCount of [1, 0]) {
+    // The first failure is confirmed on a new worker.
+    for (const expectedCount of [2, 0]) {
       const { client, countLargeHeaps } = startEngine(fileSystem);
       const pdf = await client.openDocument(SOURCE);
       expect(
@@ -143,6 +144,14 @@ describe('MAX_DECODED_STREAM_SIZE_BYTES', () => {
       expect((await pdf.getTextLayout(1)).text).toBe('Second');
       expect(countLargeHeaps()).toBe(expectedCount);
     }
+  });
+
+  it('reads a page whose stream is at the limit', async () => {
+    const firstContent = formatCompressedStream(MAX_DECODED_STREAM_SIZE_BYTES / 1e6);
+    const { client } = startEngine(
+      new MemoryFileSystem([[SOURCE.path, createTwoPagePdf({ firstContent })]]),
+    );
+    expect((await (await client.openDocument(SOURCE)).getTextLayout(0)).text).toBe('');
   });
 
   it('refuses a merge, and leaves no output', async () => {
@@ -173,7 +182,7 @@ describe('MAX_DECODED_STREAM_SIZE_BYTES', () => {
   it.each([
     [
       '/FlateDecode',
-      () => fromText(/stream\n(.*)\nendstream/s.exec(formatOversizedStream(201))![1]),
+      () => fromText(/stream\n(.*)\nendstream/s.exec(formatCompressedStream(201))![1]),
     ],
     ['/RunLengthDecode', () => new Uint8Array(MAX_DECODED_STREAM_SIZE_BYTES / 64 + 2).fill(129)],
     ['/LZWDecode', () => createLzwRun(60_000)],

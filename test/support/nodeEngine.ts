@@ -55,7 +55,6 @@ async function createEnvironment(
     }),
     openSource: (location) => createMemorySource(readFile(location)),
     readFont,
-    encodeBase64: (bytes) => Buffer.from(bytes).toString('base64'),
   };
 }
 

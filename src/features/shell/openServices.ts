@@ -1,6 +1,7 @@
 import { autorun } from 'mobx';
 import { DocumentRegistry } from '../../documents/DocumentRegistry';
 import { PdfSessions } from '../../documents/PdfSessions';
+import { startPagePlanVerification } from '../../documents/pagePlanVerification';
 import { SETTINGS } from '../../domain/settings';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
@@ -8,10 +9,11 @@ import { SystemUiTracker } from '../../platform/SystemUiTracker';
 import { WakeLock } from '../../platform/WakeLock';
 import { LibraryIndexer } from '../../search/LibraryIndexer';
 import { openStorage } from '../../storage/openStorage';
-import { hasSlowTask, setThemePreference, showToast } from '../../ui';
+import { hasSlowTask, setThemePreference, showError, showToast } from '../../ui';
 import { startAudioServices } from '../audio/startAudioServices';
 import { showPasswordPrompt } from '../pdfSession/showPasswordPrompt';
 import type { Services } from './ServicesContext';
+import { showVerificationFailure } from './showVerificationFailure';
 
 function reportWakeLockRefusal(error: unknown): void {
   console.warn(error);
@@ -47,5 +49,8 @@ export async function openServices(
   autorun(() => setThemePreference(storage.settings.getSetting(SETTINGS.theme)));
   services.wakeLock.holdWhile(hasSlowTask);
   services.libraryIndexer.startIndexing();
+  startPagePlanVerification(services, showVerificationFailure).catch((error: unknown) =>
+    showError(error, 'Couldn’t finish checking an edited PDF'),
+  );
   return { ...services, ...startAudioServices({ ...services, systemUi, showMessage: showToast }) };
 }

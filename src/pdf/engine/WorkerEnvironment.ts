@@ -10,5 +10,4 @@ export interface WorkerEnvironment {
   readonly encodeImage: ImageEncoder;
   openSource(location: FileLocation): ByteSource;
   readFont(script: FontScript): Uint8Array;
-  encodeBase64(bytes: Uint8Array): string;
 }

@@ -1,4 +1,5 @@
 /** The engine page's script. The build embeds PDFium and the workers as data blocks. */
+import { decodeBase64 } from '../../domain/base64';
 import { clampValue } from '../../domain/geometry';
 import type { RpcPort } from '../rpc/createRpc';
 import type { WorkerName } from '../rpc/services';
@@ -13,13 +14,6 @@ interface BridgeOwner {
 }
 
 const MAX_BACKGROUND_WORKER_COUNT = 3;
-
-function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
-  const binary = atob(base64);
-  const bytes = new Uint8Array(binary.length);
-  for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);
-  return bytes;
-}
 
 /** Decodes a base64 data block and removes it, so that the page does not keep its text. */
 function takeDataBlock(id: string): Uint8Array<ArrayBuffer> {

@@ -1,4 +1,4 @@
-import { encodeBase64 } from '../../cloud/encoding';
+import { encodeBase64 } from '../../domain/base64';
 import { MAX_IMPORT_SIZE_BYTES } from '../../domain/limits';
 import type { FileSystem } from '../../platform/FileSystem';
 import type { FileAccess, FileLocation } from '../rpc/protocol';

@@ -50,6 +50,8 @@ export type PdfErrorCode =
   | 'PAGE_TOO_LARGE'
   /** A stream exceeds `MAX_DECODED_STREAM_SIZE_BYTES`, or a page needs as much memory as one. */
   | 'STREAM_TOO_LARGE'
+  /** Only between a worker and its queue, which reports it as `STREAM_TOO_LARGE` or retries. */
+  | 'HEAP_EXHAUSTED'
   | 'VERIFICATION_FAILED'
   | 'WEBASSEMBLY_DISABLED'
   | 'ENGINE_FAILED';

@@ -19,6 +19,7 @@ export const PDF_ERROR_MESSAGES: Record<PdfErrorCode, string> = {
   TOO_MANY_PAGES: `A PDF can have up to ${formatCount(MAX_PAGE_COUNT, 'page')}. Split it into smaller files.`,
   PAGE_TOO_LARGE: 'A page of this PDF is too large to show.',
   STREAM_TOO_LARGE: `A page of this PDF holds too much data. The limit is ${formatSize(MAX_DECODED_STREAM_SIZE_BYTES)} once unpacked.`,
+  HEAP_EXHAUSTED: 'A page of this PDF holds too much data.',
   WEBASSEMBLY_DISABLED:
     'Lockdown Mode stops this app from opening PDFs. In Settings, go to Privacy & Security, Lockdown Mode, Configure Web Browsing, and turn it off for this app. Then restart the app.',
   VERIFICATION_FAILED: 'The new PDF didn’t pass its check, so nothing was changed.',

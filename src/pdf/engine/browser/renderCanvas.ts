@@ -1,6 +1,6 @@
+import { encodeBase64 } from '../../../domain/base64';
 import type { Size } from '../../../domain/geometry';
 import type { EncodedImage } from '../../rpc/types';
-import { encodeBase64 } from './encodeBase64';
 
 /** Runs `draw` on a transparent canvas, and encodes the result; by default as PNG. */
 export async function renderCanvas(

@@ -5,7 +5,6 @@ import { installFallbackFonts } from '../pdfium/fallbackFonts';
 import { Pdfium } from '../pdfium/Pdfium';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
 import { connectWorker, type WorkerSetup } from './connectWorker';
-import { encodeBase64 } from './encodeBase64';
 import { encodeImage } from './encodeImage';
 import { requestBytes, UrlSource } from './UrlSource';
 
@@ -22,7 +21,6 @@ async function createEnvironment({
     encodeImage,
     openSource: (location) => new UrlSource(location),
     readFont,
-    encodeBase64,
   };
 }
 

@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import { encodeBase64 } from '../../../domain/base64';
 import type { Form } from '../../../domain/forms/formField';
 import { MAX_IMPORT_SIZE_BYTES } from '../../../domain/limits';
 import { PdfError, type PdfSource } from '../../rpc/types';
@@ -90,7 +91,7 @@ export class WritingService implements WritingMethods {
     for (let offset = startOffset; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
       const fraction = (offset - startOffset) / (bytes.length - startOffset);
       reportProgress(PROGRESS_AFTER_JOB + fraction * (1 - PROGRESS_AFTER_JOB));
-      const base64 = environment.encodeBase64(readWindow(bytes, offset, CHUNK_SIZE_BYTES));
+      const base64 = encodeBase64(readWindow(bytes, offset, CHUNK_SIZE_BYTES));
       await previousCall;
       previousCall = app.appendOutput(base64);
     }

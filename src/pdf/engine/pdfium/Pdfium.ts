@@ -25,7 +25,7 @@ function limitHeapSize({ env }: WebAssembly.Imports): void {
     const sizeBytes = signedSizeBytes >>> 0;
     if (sizeBytes <= MAX_HEAP_SIZE_BYTES) return resizeHeap(sizeBytes);
     const message = `heap sizeBytes ${sizeBytes} exceeds ${MAX_HEAP_SIZE_BYTES}`;
-    throw new PdfError('STREAM_TOO_LARGE', message);
+    throw new PdfError('HEAP_EXHAUSTED', message);
   };
 }
 

@@ -26,6 +26,8 @@ interface CallOptions {
   readonly signal?: AbortSignal;
   /** Whether `signal` also ends a running call, by terminating the worker. */
   readonly isInterruptible?: boolean;
+  /** Receives the call's final error before the next call starts. */
+  readonly onError?: (error: unknown) => void;
 }
 
 export const PRIORITIES: Record<RequestPriority, number> = {
@@ -69,12 +71,12 @@ export class WorkerQueue<Api extends object> {
 
   /** A call that crashes or times out runs once more, on a new worker. */
   runCall<Result>(call: (rpc: Rpc<Api>) => Promise<Result>, options: CallOptions): Promise<Result> {
-    const runWithRetry = (): Promise<Result> =>
-      this.runAttempt(call, options).catch((error: unknown) => {
-        if (!isEngineFailure(error)) throw error;
-        return this.runAttempt(call, options);
+    const runTask = (): Promise<Result> =>
+      this.runWithRetry(call, options).catch((error: unknown) => {
+        options.onError?.(error);
+        throw error;
       });
-    return this.queue.add(runWithRetry, { priority: options.priority ?? 0 });
+    return this.queue.add(runTask, { priority: options.priority ?? 0 });
   }
 
   /** Lets the running call finish. Other calls wait until `resumption` resolves. */
@@ -111,6 +113,23 @@ export class WorkerQueue<Api extends object> {
     this.instance = null;
   }
 
+  private async runWithRetry<Result>(
+    call: (rpc: Rpc<Api>) => Promise<Result>,
+    options: CallOptions,
+    canRetry = true,
+  ): Promise<Result> {
+    const isNewWorker = !this.hasWorker;
+    try {
+      return await this.runAttempt(call, options);
+    } catch (error) {
+      const isHeapExhausted = hasPdfErrorCode(error, 'HEAP_EXHAUSTED');
+      // In an older worker, the pages of earlier calls may have filled the heap.
+      if (isHeapExhausted && isNewWorker) throw new PdfError('STREAM_TOO_LARGE', String(error));
+      if (!canRetry || !(isHeapExhausted || isEngineFailure(error))) throw error;
+      return this.runWithRetry(call, options, false);
+    }
+  }
+
   private async runAttempt<Result>(
     call: (rpc: Rpc<Api>) => Promise<Result>,
     { timeoutMs, signal, isInterruptible }: CallOptions,
@@ -125,7 +144,7 @@ export class WorkerQueue<Api extends object> {
       return await call(this.startWorker());
     } catch (error) {
       // An exception that unwinds through WebAssembly leaves PDFium's state undefined.
-      if (hasPdfErrorCode(error, 'ENGINE_FAILED', 'STREAM_TOO_LARGE')) this.stopWorker();
+      if (hasPdfErrorCode(error, 'ENGINE_FAILED', 'HEAP_EXHAUSTED')) this.stopWorker();
       throw error;
     } finally {
       clearTimeout(this.callTimer);
