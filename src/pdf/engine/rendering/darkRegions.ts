@@ -33,24 +33,24 @@ function accumulateTable(table: Int32Array, stride: number): void {
   }
 }
 
-/** Returns a summed-area table, whose first row and column are zero. */
-function countDarkPixels({ width, height, pixels }: RgbaImage): Int32Array {
-  const counts = new Int32Array((width + 1) * (height + 1));
+/** Returns 1 for each dark pixel, after a first row and column of zeros. */
+function createDarkMask({ width, height, pixels }: RgbaImage): Int32Array {
+  const mask = new Int32Array((width + 1) * (height + 1));
   for (let y = 1, offset = 0; y <= height; y++) {
     for (let x = 1; x <= width; x++, offset += 4) {
       const luminance =
         0.3 * pixels[offset] + 0.59 * pixels[offset + 1] + 0.11 * pixels[offset + 2];
-      if (luminance <= MAX_DARK_LUMINANCE) counts[y * (width + 1) + x] = 1;
+      if (luminance <= MAX_DARK_LUMINANCE) mask[y * (width + 1) + x] = 1;
     }
   }
-  accumulateTable(counts, width + 1);
-  return counts;
+  return mask;
 }
 
 /** Counts, for each pixel, the windows over it that are mostly dark and have four dark edges. */
-function countDarkWindows(image: RgbaImage): Int32Array {
+function countDarkWindows(image: Size, darkMask: Int32Array): Int32Array {
   const stride = image.width + 1;
-  const pixelCounts = countDarkPixels(image);
+  const pixelCounts = darkMask.slice();
+  accumulateTable(pixelCounts, stride);
   const getDarkFraction = (top: number, width: number, height: number): number => {
     const bottom = top + height * stride;
     const upperCount = pixelCounts[top + width] - pixelCounts[top];
@@ -62,8 +62,11 @@ function countDarkWindows(image: RgbaImage): Int32Array {
       for (let x = 0; x + width <= image.width; x++) {
         const top = y * stride + x;
         const bottom = top + height * stride;
+        const missingFraction = MIN_DARK_AREA_FRACTION - getDarkFraction(top, width, height);
+        // Each step to the right adds at most one dark column.
+        if (missingFraction > 0) x += Math.floor(missingFraction * (width - 1));
         const isDark =
-          getDarkFraction(top, width, height) >= MIN_DARK_AREA_FRACTION &&
+          missingFraction <= 0 &&
           getDarkFraction(top, width, 1) >= MIN_DARK_EDGE_FRACTION &&
           getDarkFraction(bottom - stride, width, 1) >= MIN_DARK_EDGE_FRACTION &&
           getDarkFraction(top, 1, height) >= MIN_DARK_EDGE_FRACTION &&
@@ -78,6 +81,22 @@ function countDarkWindows(image: RgbaImage): Int32Array {
   }
   accumulateTable(windowCounts, stride);
   return windowCounts;
+}
+
+/** Continues each row's regions over adjacent dark pixels, as at the end of a bar with text. */
+function extendRegions(regionMask: Int32Array, darkMask: Int32Array, stride: number): void {
+  for (let start = 0; start < regionMask.length; start++) {
+    if (regionMask[start] === 0) continue;
+    for (const step of [-1, 1]) {
+      for (
+        let index = start + step;
+        !regionMask[index] && darkMask[index + stride + 1];
+        index += step
+      ) {
+        regionMask[index] = 1;
+      }
+    }
+  }
 }
 
 /** Returns disjoint rectangles that cover the non-zero entries of `mask`. Each row ends with a zero. */
@@ -105,7 +124,10 @@ export function findDarkRegions(sizePt: Size, renderImage: (scale: number) => Rg
   const maxScale = MAX_SIDE_PX / Math.max(sizePt.width, sizePt.height);
   const image = renderImage(Math.min(PIXELS_PER_POINT, maxScale));
   const [scaleX, scaleY] = [sizePt.width / image.width, sizePt.height / image.height];
-  return traceRects(countDarkWindows(image), image.width + 1).map(({ x, y, width, height }) => ({
+  const darkMask = createDarkMask(image);
+  const regionMask = countDarkWindows(image, darkMask);
+  extendRegions(regionMask, darkMask, image.width + 1);
+  return traceRects(regionMask, image.width + 1).map(({ x, y, width, height }) => ({
     x: x * scaleX,
     y: y * scaleY,
     width: width * scaleX,
