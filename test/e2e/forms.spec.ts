@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 import { createFormPdf, getWidgetFractions, OLD_NAME, type WidgetName } from '../fixtures/formPdf';
+import {
+  createScriptedFormPdf,
+  EXPENSE_FIELDS,
+  getFieldFractions,
+} from '../fixtures/scriptedFormPdf';
 import { expect, getButton, TALL_PHONE, test } from '../support/app';
-import { getPixel } from '../support/bitmap';
+import { findChangedBounds, getPixel } from '../support/bitmap';
 import { capturePage, mapFractions, waitForPage } from '../support/canvas';
 import { expectExportToMatchScreen, pressAction } from '../support/editor';
 import { readWidgets } from '../support/formReader';
@@ -9,9 +14,18 @@ import { importPdf, openLibraryItem } from '../support/library';
 
 test.use({ viewport: TALL_PHONE });
 
-async function tapWidget(page: Page, name: WidgetName) {
-  const [{ x, y }] = await mapFractions(page, [getWidgetFractions(name)]);
+async function tapOnPage(page: Page, fractions: [number, number]) {
+  const [{ x, y }] = await mapFractions(page, [fractions]);
   await page.mouse.click(x, y);
+}
+
+const tapWidget = (page: Page, name: WidgetName) => tapOnPage(page, getWidgetFractions(name));
+
+async function openForm(page: Page, bytes: Uint8Array) {
+  await page.goto('/');
+  await importPdf(page, 'Form.pdf', bytes);
+  await openLibraryItem(page, 'Form.pdf');
+  await waitForPage(page);
 }
 
 test('fills in every type of field, and exports what the screen shows', async ({ page }) => {
@@ -21,15 +35,11 @@ test('fills in every type of field, and exports what the screen shows', async ({
     await expect(input).toBeFocused();
     await page.keyboard.type(text);
   };
-  await page.goto('/');
-  await importPdf(page, 'Form.pdf', await createFormPdf({ hasSignature: true }));
-  await openLibraryItem(page, 'Form.pdf');
-  await waitForPage(page);
+  await openForm(page, await createFormPdf());
 
   await pressAction(page, 'Fill in form');
   await expect(input).toHaveValue(OLD_NAME);
   await input.fill('Mistake');
-  await getButton(page, 'Change').click();
   await expect(input).toHaveValue('Mistake');
   await getButton(page, 'Undo').click();
   await expect(input).toHaveValue(OLD_NAME);
@@ -75,4 +85,48 @@ test('fills in every type of field, and exports what the screen shows', async ({
     country: ['AT'],
     topics: ['Art', 'Music'],
   });
+});
+
+test('validates and calculates a form, and signs into its signature field', async ({ page }) => {
+  const input = page.getByTestId('form-field-input');
+  await openForm(page, await createScriptedFormPdf(EXPENSE_FIELDS));
+  const emptyForm = await capturePage(page);
+  const findChangeInRow = async (fieldIndex: number) => {
+    const y = getFieldFractions(fieldIndex)[1] * emptyForm.height - 10;
+    return findChangedBounds(emptyForm, await capturePage(page), {
+      x: 0,
+      y,
+      width: emptyForm.width,
+      height: 20,
+    });
+  };
+
+  await tapOnPage(page, getFieldFractions(0));
+  await input.fill('9000');
+  await expect(page.getByRole('alert')).toContainText('5000');
+  await input.fill('1,120');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await input.press('Enter');
+  await expect(input).toHaveAccessibleName('Travel');
+  await input.fill('Ꮳ');
+  await expect(page.getByRole('alert')).toContainText('don’t have Ꮳ');
+  await input.fill('80');
+  await getButton(page, 'Done').click();
+  await expect.poll(() => findChangeInRow(2)).not.toBeNull();
+
+  await tapOnPage(page, getFieldFractions(3));
+  const pad = page.getByTestId('signature-pad');
+  await pad.dragTo(pad, {
+    sourcePosition: { x: 40, y: 60 },
+    targetPosition: { x: 240, y: 120 },
+    steps: 4,
+  });
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Delete')).toBeVisible();
+  await tapOnPage(page, [0.5, 0.9]);
+  await expect(getButton(page, 'Delete')).toBeHidden();
+  await expect.poll(() => findChangeInRow(3)).not.toBeNull();
+
+  const { drawnTexts } = await readWidgets(await expectExportToMatchScreen(page));
+  expect(drawnTexts).toMatchObject({ Hotel: '$1,120.00', Total: '$1,200.00' });
 });

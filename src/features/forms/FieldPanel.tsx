@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { FlatList, View, type TextInput } from 'react-native';
+import { FlatList, useWindowDimensions, View, type TextInput, type ViewProps } from 'react-native';
 import {
   MAX_FIELD_LENGTH,
   splitOptionValues,
@@ -18,22 +18,37 @@ import {
   Text,
   TextField,
 } from '../../ui';
+import { MissingCharactersNotice } from '../editor/MissingCharactersNotice';
 import { KeyboardSpacer } from '../textBox/KeyboardSpacer';
 import type { FieldWidget, FormStore } from './FormStore';
+import { useOptionLabels } from './useOptionLabels';
 
 const MAX_UNFILTERED_OPTION_COUNT = 12;
 const MAX_INPUT_LINE_COUNT = 4;
+const MIN_STACKED_LAYOUT_HEIGHT_DP = 500;
 
 interface FieldProps {
   readonly store: FormStore;
   readonly field: FormField;
   readonly label: string;
   readonly value: string;
+  /** In a low window, the input shares the header's row and the options form one row. */
+  readonly isCompact: boolean;
+}
+
+function hasFilter({ acceptsText, options }: FormField): boolean {
+  return !acceptsText && options.length > MAX_UNFILTERED_OPTION_COUNT;
 }
 
 /** Stays mounted from one text field to the next, so that the keyboard stays open. */
-function FieldInput({ store, field, label, value }: FieldProps): ReactNode {
-  const styles = useStyles();
+function FieldInput({
+  store,
+  field,
+  label,
+  value,
+  isCompact,
+  style,
+}: FieldProps & Pick<ViewProps, 'style'>): ReactNode {
   // The stored value is masked, and replacing a native input's text would disturb typing.
   const [typedText, setTypedText] = useState('');
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
@@ -47,8 +62,9 @@ function FieldInput({ store, field, label, value }: FieldProps): ReactNode {
       label={label}
       isLabelHidden
       value={field.isPassword && maskPassword(typedText) === value ? typedText : value}
+      placeholder={store.results.getResult(field).value}
       multiline={field.isMultiline}
-      numberOfLines={field.isMultiline ? MAX_INPUT_LINE_COUNT : 1}
+      numberOfLines={field.isMultiline && !isCompact ? MAX_INPUT_LINE_COUNT : 1}
       secureTextEntry={field.isPassword}
       autoCorrect={field.isMultiline}
       autoCapitalize={field.isPassword || /e-?mail/i.test(label) ? 'none' : 'sentences'}
@@ -63,53 +79,52 @@ function FieldInput({ store, field, label, value }: FieldProps): ReactNode {
         blurOnSubmit: false,
         onSubmitEditing: () => store.moveFocus(1),
       })}
-      style={styles.input}
+      isCompact={isCompact}
+      style={style}
     />
   );
 }
 
-function OptionList({ store, field, label, value }: FieldProps): ReactNode {
+function OptionList({
+  store,
+  field,
+  label,
+  value,
+  query,
+  isCompact,
+}: FieldProps & { readonly query: string }): ReactNode {
   const styles = useStyles();
-  const [query, setQuery] = useState('');
+  const labels = useOptionLabels(store.pdf, field, label);
   const selectedValues = splitOptionValues(value);
   const foldedQuery = foldText(query);
-  const hasFilter = !field.acceptsText && field.options.length > MAX_UNFILTERED_OPTION_COUNT;
-  const isSingleCheckBox = field.type === 'checkBox' && field.options.length === 1;
   return (
-    <>
-      {hasFilter && (
-        <TextField
-          label="Find an option"
-          placeholder="Find an option"
-          isLabelHidden
-          icon="search"
-          value={query}
-          onChangeText={setQuery}
-          style={styles.input}
-        />
-      )}
-      <FlatList
-        data={field.options.filter(
-          (option) => option.label.trim() && foldText(option.label).includes(foldedQuery),
-        )}
-        extraData={value}
-        keyboardShouldPersistTaps="always"
-        style={[styles.options, (hasFilter || field.acceptsText) && styles.optionsAboveKeyboard]}
-        ListEmptyComponent={
-          <Text color="textMuted" style={styles.emptyList}>
-            No options to choose from
-          </Text>
-        }
-        renderItem={({ item }) => (
+    <FlatList
+      data={field.options
+        .map((option, index) => ({ ...option, label: labels[index] }))
+        .filter((option) => option.label.trim() && foldText(option.label).includes(foldedQuery))}
+      extraData={value}
+      horizontal={isCompact}
+      keyboardShouldPersistTaps="always"
+      style={[
+        styles.options,
+        (hasFilter(field) || field.acceptsText) && styles.optionsAboveKeyboard,
+      ]}
+      ListEmptyComponent={
+        <Text color="textMuted" style={styles.emptyList}>
+          No options to choose from
+        </Text>
+      }
+      renderItem={({ item }) => (
+        <View style={isCompact && styles.horizontalOption}>
           <Checkbox
             role={field.isMultiSelect || field.type === 'checkBox' ? 'checkbox' : 'radio'}
-            label={isSingleCheckBox ? label : item.label}
+            label={item.label}
             isChecked={selectedValues.includes(item.value)}
             onChange={() => store.toggleOption(field, item.value)}
           />
-        )}
-      />
-    </>
+        </View>
+      )}
+    />
   );
 }
 
@@ -118,6 +133,7 @@ function formatStatus({ store: { fields }, field, value }: FieldProps): string {
   const parts = [
     `Field ${fields.indexOf(field) + 1} of ${fields.length}`,
     field.isRequired && 'Required',
+    field.scripts.Calculate && 'Calculated',
     maxLength && `${value.length}/${maxLength}`,
     field.isPassword && 'Shared copies hold only the dots',
   ];
@@ -134,24 +150,54 @@ export const FieldPanel = observer(function FieldPanel({
   const { viewport } = store.editor;
   const { viewSize } = viewport.layout;
   useEffect(() => viewport.revealRect(widget.pageIndex, widget.rect), [viewport, widget, viewSize]);
+  const isCompact = useWindowDimensions().height < MIN_STACKED_LAYOUT_HEIGHT_DP;
+  const [filter, setFilter] = useState({ field, query: '' });
+  const query = filter.field === field ? filter.query : '';
   const props = {
     store,
     field,
     label: field.label || 'Answer',
     value: store.values.getValue(field),
+    isCompact,
   };
+  const inputStyle = isCompact ? styles.compactInput : styles.row;
+  const input = field.acceptsText ? (
+    <FieldInput {...props} style={inputStyle} />
+  ) : (
+    hasFilter(field) && (
+      <TextField
+        label="Find an option"
+        placeholder="Find an option"
+        isLabelHidden
+        icon="search"
+        value={query}
+        onChangeText={(text) => setFilter({ field, query: text })}
+        style={inputStyle}
+      />
+    )
+  );
   return (
     <View style={styles.panel}>
       <View style={styles.content}>
-        <View role="toolbar" aria-label="Form fields" style={styles.header}>
+        <View
+          role="toolbar"
+          aria-label="Form fields"
+          style={[styles.header, isCompact && styles.compactHeader]}
+        >
           <View style={styles.titles}>
-            <Text variant="label" numberOfLines={2}>
+            <Text variant="label" numberOfLines={isCompact ? 1 : 2}>
               {props.label}
             </Text>
-            <Text variant="caption" color="textMuted" testID="form-field-status">
+            <Text
+              variant="caption"
+              color="textMuted"
+              testID="form-field-status"
+              numberOfLines={isCompact ? 1 : undefined}
+            >
               {formatStatus(props)}
             </Text>
           </View>
+          {isCompact && input}
           <IconButton
             icon="chevronUp"
             label="Previous field"
@@ -166,8 +212,26 @@ export const FieldPanel = observer(function FieldPanel({
           />
           <Button label="Done" onPress={() => store.finishEditing()} />
         </View>
-        {field.acceptsText && <FieldInput {...props} />}
-        {field.type !== 'text' && <OptionList key={field.name} {...props} />}
+        {!isCompact && input}
+        {store.problemMessage && (
+          <Text
+            variant="caption"
+            color="danger"
+            role="alert"
+            numberOfLines={isCompact ? 2 : MAX_INPUT_LINE_COUNT}
+            style={styles.row}
+          >
+            {store.problemMessage}
+          </Text>
+        )}
+        {field.acceptsText && (
+          <MissingCharactersNotice
+            text={props.value}
+            destination="on the page"
+            style={styles.row}
+          />
+        )}
+        {field.type !== 'text' && <OptionList key={field.name} {...props} query={query} />}
       </View>
       <KeyboardSpacer />
     </View>
@@ -179,7 +243,9 @@ const useStyles = createThemedStyles((colors) => ({
   content: { width: '100%', maxWidth: 720, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   titles: { flex: 1, paddingHorizontal: spacing.xs },
-  input: { marginHorizontal: spacing.sm, marginBottom: spacing.sm },
+  compactHeader: { paddingVertical: spacing.xs },
+  compactInput: { flex: 2 },
+  row: { marginHorizontal: spacing.sm, marginBottom: spacing.sm },
   options: {
     maxHeight: 196,
     flexGrow: 0,
@@ -189,5 +255,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   optionsAboveKeyboard: { maxHeight: 128 },
+  horizontalOption: { width: 184 },
   emptyList: { padding: spacing.md },
 }));

@@ -1,14 +1,22 @@
-import { action, makeObservable, observableRef } from 'mobx';
+import { action, compareShallow, computed, makeObservable, observableRef, runInAction } from 'mobx';
 import type { PagePointer } from '../../canvas/CanvasExtension';
 import type { Editor } from '../../canvas/Editor';
 import { zoomCamera } from '../../canvas/viewport/pageLayout';
-import { toggleOption, type FormField, type FormWidget } from '../../domain/forms/formField';
+import {
+  toggleOption,
+  type Form,
+  type FormField,
+  type FormWidget,
+  type WidgetLocation,
+} from '../../domain/forms/formField';
 import { containsPoint, getRectCenter, inflateRect } from '../../domain/geometry';
 import { createId } from '../../domain/id';
 import type { PdfEngine } from '../../pdf/PdfEngine';
 import type { PdfDocument } from '../../pdf/PdfDocument';
 import type { ItemRepository } from '../../storage/api/items';
-import { showConfirmDialog } from '../../ui';
+import { showError } from '../../ui';
+import { describeProblem } from './describeProblem';
+import { FormResults } from './FormResults';
 import { FormValues } from './FormValues';
 
 /** Tried in order, so that the nearest of several small widgets wins. */
@@ -22,18 +30,18 @@ export interface FieldWidget {
   readonly widget: FormWidget;
 }
 
-/** The fillable fields of an open PDF, and the one that has the focus. */
+/** A signature widget has no field. */
+type TapTarget = FieldWidget | { readonly field: null; readonly widget: WidgetLocation };
+
+/** The fields of an open PDF, and the one that has the focus. */
 export class FormStore {
   readonly values: FormValues;
-  /** In reading order. */
-  fields: readonly FormField[] = [];
+  readonly results: FormResults;
   focus: FieldWidget | null = null;
-  private widgetsByPageIndex = new Map<number, FieldWidget[]>();
+  private form: Pick<Form, 'fields' | 'signatureWidgets'> = { fields: [], signatureWidgets: [] };
   private typingMergeKey = createId();
   /** Set while the view is zoomed in for typing. */
   private automaticZoom: { readonly from: number; readonly to: number } | null = null;
-  private isSigned = false;
-  private canRemoveSignatures = false;
 
   constructor(
     readonly editor: Editor,
@@ -41,33 +49,70 @@ export class FormStore {
     readonly engine: Pick<PdfEngine, 'readFormFields' | 'callService'>,
   ) {
     this.values = new FormValues(editor.model);
-    makeObservable<this, 'widgetsByPageIndex' | 'setFields' | 'setFocus'>(this, {
-      fields: observableRef,
+    this.results = new FormResults(this.values, engine);
+    makeObservable<this, 'form' | 'widgetsByPageIndex' | 'setFocus'>(this, {
+      form: observableRef,
       focus: observableRef,
-      widgetsByPageIndex: observableRef,
-      setFields: action,
+      fields: computed({ equals: compareShallow }),
+      problemMessage: computed,
+      widgetsByPageIndex: computed({ keepAlive: true }),
       setFocus: action,
       clearFocus: action,
     });
   }
 
-  async loadFields(items: Pick<ItemRepository, 'listDocumentItems'>): Promise<void> {
+  /** The fields that can be filled in, in tab order. */
+  get fields(): readonly FormField[] {
+    return this.form.fields.filter((field) => this.isFillable(field) && field.widgets.length > 0);
+  }
+
+  /** Describes the problem of the focused field, or else of the first field that one leaves empty. */
+  get problemMessage(): string | undefined {
+    const focusedProblem = this.focus && this.results.getProblem(this.focus.field);
+    if (focusedProblem) return describeProblem(focusedProblem);
+    for (const field of this.fields.filter((candidate) => this.results.getProblem(candidate))) {
+      const { value, problem } = this.results.getResult(field);
+      if (problem && !value) return `“${field.label}” is left empty. ${describeProblem(problem)}`;
+    }
+    return undefined;
+  }
+
+  /** Follows the document's values until `signal` aborts. */
+  async loadForm(
+    items: Pick<ItemRepository, 'listDocumentItems'>,
+    signal: AbortSignal,
+  ): Promise<void> {
     // The reader reports a file that does not open.
     const info = await this.pdf.getFormInfo().catch(() => null);
     if (!info?.hasForm) return;
-    this.isSigned = info.signatureCount > 0;
-    const { fields } = await this.engine.readFormFields(this.pdf.source);
-    await this.values.loadValues(items);
-    this.setFields(fields.filter((field) => !field.isReadOnly && field.widgets.length > 0));
+    const form = await this.engine.readFormFields(this.pdf.source);
+    await this.values.loadValues(items, signal);
+    runInAction(() => (this.form = form));
+    this.results.startEvaluating(form, signal, (error) =>
+      showError(error, 'Couldn’t calculate the form'),
+    );
   }
 
+  isFillable(field: FormField): boolean {
+    return !field.isReadOnly || this.results.getProblem(field)?.type === 'calculationFailed';
+  }
+
+  /** Includes the widgets of read-only fields, whose values scripts may change. */
   listWidgets(pageIndex: number): readonly FieldWidget[] {
     return this.widgetsByPageIndex.get(pageIndex) ?? [];
   }
 
-  findWidget({ pageIndex, point, scale }: PagePointer): FieldWidget | undefined {
+  listSignatureWidgets(pageIndex: number): WidgetLocation[] {
+    return this.form.signatureWidgets.filter((widget) => widget.pageIndex === pageIndex);
+  }
+
+  findWidget({ pageIndex, point, scale }: PagePointer): TapTarget | undefined {
+    const targets: TapTarget[] = [
+      ...this.listSignatureWidgets(pageIndex).map((widget) => ({ field: null, widget })),
+      ...this.listWidgets(pageIndex).filter(({ field }) => this.isFillable(field)),
+    ];
     return TAP_TOLERANCES_DP.map((toleranceDp) =>
-      this.listWidgets(pageIndex).findLast(({ widget }) =>
+      targets.findLast(({ widget }) =>
         containsPoint(inflateRect(widget.rect, toleranceDp / scale), point),
       ),
     ).find(Boolean);
@@ -108,43 +153,23 @@ export class FormStore {
   }
 
   typeText(field: FormField, text: string): void {
-    this.changeValue(field, text, this.typingMergeKey);
+    this.values.setValue(field, text, this.typingMergeKey);
   }
 
   toggleOption(field: FormField, optionValue: string): void {
-    this.changeValue(field, toggleOption(field, this.values.getValue(field), optionValue));
+    this.values.setValue(field, toggleOption(field, this.values.getValue(field), optionValue));
   }
 
-  private changeValue(field: FormField, value: string, mergeKey?: string): void {
-    const isSignedValue =
-      this.isSigned &&
-      field.fileValue.trim() !== '' &&
-      this.values.getValue(field) === field.fileValue;
-    if (!isSignedValue || this.canRemoveSignatures) {
-      return this.values.setValue(field, value, mergeKey);
-    }
-    showConfirmDialog({
-      title: 'Change a signed answer?',
-      message:
-        'This PDF is digitally signed. If you change an answer that is already in it, the copies that you share won’t have the digital signature.',
-      confirmLabel: 'Change',
-    }).then((isConfirmed) => {
-      this.canRemoveSignatures = isConfirmed;
-      if (isConfirmed) this.values.setValue(field, value, mergeKey);
-    }, this.editor.reportError);
-  }
-
-  private setFields(fields: readonly FormField[]): void {
+  private get widgetsByPageIndex(): Map<number, FieldWidget[]> {
     const widgetsByPageIndex = new Map<number, FieldWidget[]>();
-    for (const field of fields) {
+    for (const field of this.form.fields) {
       for (const widget of field.widgets) {
         const pageWidgets = widgetsByPageIndex.get(widget.pageIndex) ?? [];
         pageWidgets.push({ field, widget });
         widgetsByPageIndex.set(widget.pageIndex, pageWidgets);
       }
     }
-    this.fields = fields;
-    this.widgetsByPageIndex = widgetsByPageIndex;
+    return widgetsByPageIndex;
   }
 
   private setFocus(focus: FieldWidget): void {

@@ -1,7 +1,12 @@
 import { action, makeObservable, observable } from 'mobx';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import type { ChangeSet } from '../../domain/changeSet';
-import { getWidgetKey, maskPassword, type FormField } from '../../domain/forms/formField';
+import {
+  acceptsEnteredValue,
+  getWidgetKey,
+  maskPassword,
+  type FormField,
+} from '../../domain/forms/formField';
 import { createId } from '../../domain/id';
 import type { FormValue } from '../../domain/pageItems';
 import type { ItemRepository } from '../../storage/api/items';
@@ -35,8 +40,12 @@ export class FormValues {
     );
   }
 
+  getEnteredValue(field: FormField): string | null {
+    return acceptsEnteredValue(field) ? (this.listItems(field).at(0)?.value ?? null) : null;
+  }
+
   getValue(field: FormField): string {
-    return this.listItems(field).at(0)?.value ?? field.fileValue;
+    return this.getEnteredValue(field) ?? field.fileValue;
   }
 
   /** Consecutive calls with one `mergeKey` are one undo step. The file's own value has no item. */

@@ -3,7 +3,8 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
 import type { CanvasExtension } from '../../canvas/CanvasExtension';
-import { AsyncPicture } from '../../canvas/drawing/AsyncPicture';
+import { AsyncPicture, reportDrawingError } from '../../canvas/drawing/AsyncPicture';
+import type { WidgetLocation } from '../../domain/forms/formField';
 import { getWidgetAppearance } from '../../domain/forms/widgetAppearance';
 import { inflateRect } from '../../domain/geometry';
 import type { Matrix } from '../../domain/matrix';
@@ -36,12 +37,12 @@ function ChangedWidget(props: WidgetProps & { readonly value: string }): ReactNo
   );
   return (
     <>
-      <AsyncPicture loadPicture={loadPatch} matrix={IDENTITY_MATRIX} onError={editor.reportError} />
+      <AsyncPicture loadPicture={loadPatch} matrix={IDENTITY_MATRIX} onError={reportDrawingError} />
       {buttonState === null && (
         <AsyncPicture
           loadPicture={loadValue}
           matrix={getContentToPageMatrix(widget.rect)}
-          onError={editor.reportError}
+          onError={reportDrawingError}
         />
       )}
     </>
@@ -50,13 +51,19 @@ function ChangedWidget(props: WidgetProps & { readonly value: string }): ReactNo
 
 const WidgetNode = observer(function WidgetNode(props: WidgetProps): ReactNode {
   const { store, field, widget } = props;
-  const value = store.values.getValue(field);
+  const { value, formattedValue = value, problem } = store.results.getResult(field);
+  // An incomplete value is rejected too, but stays on the page while it is typed.
+  const typedValue =
+    problem && store.focus?.field === field ? store.values.getEnteredValue(field) : null;
   const opacity = value ? TINT_OPACITY.filled : TINT_OPACITY.empty;
+  const color = store.results.getProblem(field) ? lightColors.danger : TINT_COLOR;
   const Tint = field.type === 'radio' ? Oval : Rect;
   return (
     <>
-      {value !== field.fileValue && <ChangedWidget {...props} value={value} />}
-      <Tint rect={widget.rect} color={TINT_COLOR} opacity={opacity} />
+      {(typedValue ?? value) !== field.fileValue && (
+        <ChangedWidget {...props} value={typedValue ?? formattedValue} />
+      )}
+      {store.isFillable(field) && <Tint rect={widget.rect} color={color} opacity={opacity} />}
     </>
   );
 });
@@ -68,15 +75,28 @@ export function createDrawingExtension(store: FormStore): CanvasExtension {
       store.clearFocus();
       return false;
     },
+    get hasSelection() {
+      return store.focus !== null;
+    },
     handleStrokeStart: () => store.clearFocus(),
     renderPageLayer(layer, { pageIndex, scale }) {
       if (layer === 'images') {
         const sharedProps = { store, pixelsPerPoint: scale * PixelRatio.get() };
-        return store
-          .listWidgets(pageIndex)
-          .map((props) => (
-            <WidgetNode key={props.widget.annotationIndex} {...sharedProps} {...props} />
-          ));
+        return (
+          <>
+            {store.listWidgets(pageIndex).map((props) => (
+              <WidgetNode key={props.widget.annotationIndex} {...sharedProps} {...props} />
+            ))}
+            {store.listSignatureWidgets(pageIndex).map(({ annotationIndex, rect }) => (
+              <Rect
+                key={annotationIndex}
+                rect={rect}
+                color={TINT_COLOR}
+                opacity={TINT_OPACITY.empty}
+              />
+            ))}
+          </>
+        );
       }
       const widget = layer === 'selection' ? store.focus?.widget : undefined;
       if (widget?.pageIndex !== pageIndex) return null;
@@ -87,12 +107,17 @@ export function createDrawingExtension(store: FormStore): CanvasExtension {
   };
 }
 
-export function createInputExtension(store: FormStore): CanvasExtension {
+export function createInputExtension(
+  store: FormStore,
+  onSign: (widget: WidgetLocation) => void,
+): CanvasExtension {
   return {
     handleTap(pointer) {
       const target = store.editor.tools.activeTool === 'read' && store.findWidget(pointer);
-      if (target) store.activateWidget(target);
-      return Boolean(target);
+      if (!target) return false;
+      if (target.field) store.activateWidget(target);
+      else onSign(target.widget);
+      return true;
     },
   };
 }

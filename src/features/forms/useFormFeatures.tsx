@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
-import { showError, useBackHandler } from '../../ui';
+import type { WidgetLocation } from '../../domain/forms/formField';
+import { hideToast, showError, showToast, useBackHandler } from '../../ui';
 import type { ReaderFeature } from '../reader/ReaderFeature';
 import type { ReaderStore } from '../reader/ReaderStore';
 import { useServices } from '../shell/ServicesContext';
@@ -7,28 +8,37 @@ import { FieldPanel } from './FieldPanel';
 import { createDrawingExtension, createInputExtension } from './formExtensions';
 import { FormStore } from './FormStore';
 
-function reportLoadError(error: unknown): void {
-  showError(error, 'Couldn’t read the form');
-}
-
 /**
  * Fields lie under everything that the user has put on the page. So `drawing` must be the first
- * feature, and `input` must follow those that handle taps on the user's marks.
+ * feature, and `input` must follow those that handle taps on the user's marks. `onSign` receives a
+ * tapped signature field, and must be memoised.
  */
 export function useFormFeatures(
   { editor, session: { pdf } }: ReaderStore,
-  _onSign?: unknown,
+  onSign: (widget: WidgetLocation) => void,
 ): Record<'drawing' | 'input', ReaderFeature> {
   const { pdfEngine, storage } = useServices();
   const store = useMemo(() => new FormStore(editor, pdf, pdfEngine), [editor, pdf, pdfEngine]);
   const drawingExtension = useMemo(() => createDrawingExtension(store), [store]);
-  const inputExtension = useMemo(() => createInputExtension(store), [store]);
+  const inputExtension = useMemo(() => createInputExtension(store, onSign), [store, onSign]);
   const { focus, fields } = store;
   const { activeTool } = editor.tools;
-  useEffect(() => void store.loadFields(storage.items).catch(reportLoadError), [store, storage]);
+  useEffect(() => {
+    const controller = new AbortController();
+    store
+      .loadForm(storage.items, controller.signal)
+      .catch((error: unknown) => showError(error, 'Couldn’t read the form'));
+    return () => controller.abort();
+  }, [store, storage]);
   useEffect(() => {
     if (activeTool !== 'read') store.clearFocus();
   }, [store, activeTool]);
+  // While a field has the focus, the panel shows the message.
+  const toastMessage = !focus && store.problemMessage;
+  useEffect(() => {
+    if (toastMessage) showToast(toastMessage, { tone: 'error' });
+    return toastMessage ? hideToast : undefined;
+  }, [toastMessage]);
   useBackHandler(focus !== null, () => store.finishEditing());
   const onPress = (): void => store.focusFirstField();
   return {

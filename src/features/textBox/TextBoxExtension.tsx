@@ -8,7 +8,7 @@ import type {
   PagePointer,
   RenderedPage,
 } from '../../canvas/CanvasExtension';
-import { AsyncPicture } from '../../canvas/drawing/AsyncPicture';
+import { AsyncPicture, reportDrawingError } from '../../canvas/drawing/AsyncPicture';
 import { containsPoint, inflateRect, type Point } from '../../domain/geometry';
 import { invertMatrix, transformPoint } from '../../domain/matrix';
 import type { TextBox } from '../../domain/pageItems';
@@ -23,7 +23,7 @@ const HANDLE_RADIUS_DP = 6;
 
 const TextBoxNode = memo(function TextBoxNode({
   box,
-  store: { renderer, editor },
+  store: { renderer },
 }: {
   readonly box: TextBox;
   readonly store: TextBoxStore;
@@ -38,7 +38,7 @@ const TextBoxNode = memo(function TextBoxNode({
     <AsyncPicture
       loadPicture={loadPicture}
       matrix={getEmToPageMatrix(box)}
-      onError={editor.reportError}
+      onError={reportDrawingError}
     />
   );
 });
@@ -51,6 +51,10 @@ function getWidthHandle(box: TextBox): Point {
 /** Draws text boxes, opens one on a tap, and frames the open one with a handle for its width. */
 export class TextBoxExtension implements CanvasExtension {
   constructor(private readonly store: TextBoxStore) {}
+
+  get hasSelection(): boolean {
+    return this.store.draft !== null;
+  }
 
   get dragTargets(): DragTarget[] {
     const { draft, editor } = this.store;

@@ -1,4 +1,5 @@
 import {
+  acceptsEnteredValue,
   getWidgetKey,
   isButtonField,
   splitOptionValues,
@@ -6,6 +7,7 @@ import {
 } from '../../../../domain/forms/formField';
 import { transformRect } from '../../../../domain/matrix';
 import { getPageToUserMatrix } from '../../../../domain/pageGeometry';
+import { evaluateForm } from '../../../rpc/formScriptMethods';
 import type { AnnotatedJob } from '../../../rpc/writeJob';
 import { toBoxArray } from '../drawing/operators';
 import { ANNOTATION_FLAGS } from '../export/createAnnotation';
@@ -22,6 +24,7 @@ import {
 import type { SourceFile } from '../objects/sourceFile';
 import { removeSignatureValues } from '../pagePlan/formFields';
 import type { FontSet } from '../text/FontSet';
+import type { WriteContext } from '../writeContext';
 import {
   createButtonAppearance,
   createTextAppearance,
@@ -40,26 +43,24 @@ import { FIELD_FLAGS, readFieldFlags, readForm, type SourceField } from './readF
 const SIZE_TOLERANCE = 0.01;
 const TICK_CAPTION = '4';
 
-/** Returns the entered values that differ from the file's. */
-function findChangedValues(
+/** Null for a field without one. */
+function listEnteredValues(
   { pages }: AnnotatedJob,
-  fields: readonly SourceField[],
-): Map<SourceField, string> {
+  fields: readonly FormField[],
+): (string | null)[] {
   const enteredValues = new Map<string, string>();
   for (const { pageIndex, items } of pages) {
     for (const { rect, value } of items.filter((item) => item.kind === 'formValue')) {
       enteredValues.set(`${pageIndex} ${getWidgetKey(rect)}`, value);
     }
   }
-  const changedValues = new Map<SourceField, string>();
-  for (const sourceField of fields) {
-    const { widgets, fileValue, isReadOnly } = sourceField.field;
+  return fields.map((field) => {
+    const { widgets, fileValue } = field;
     const [value = fileValue] = widgets.flatMap(
       ({ pageIndex, rect }) => enteredValues.get(`${pageIndex} ${getWidgetKey(rect)}`) ?? [],
     );
-    if (value !== fileValue && !isReadOnly) changedValues.set(sourceField, value);
-  }
-  return changedValues;
+    return value !== fileValue && acceptsEnteredValue(field) ? value : null;
+  });
 }
 
 function encodeValue({ field, sources }: SourceField, value: string): CosValue {
@@ -180,36 +181,44 @@ async function writeAppearances(
 }
 
 /**
- * Writes the job's `FormValue` items into the file's fields. Replacing a value forces a full save,
- * because an incremental one would keep that value in the earlier revision.
+ * Writes the job's `FormValue` items, and what the form's scripts derive from them, into the file's
+ * fields. Entering a value over the file's forces a full save, because an incremental one would
+ * keep the replaced value in the earlier revision.
  */
 export async function fillForm(
   job: AnnotatedJob,
   file: SourceFile,
   editor: FileEditor,
   fonts: FontSet,
-  _context?: unknown,
+  { callService }: Pick<WriteContext, 'callService'>,
 ): Promise<void> {
   if (!job.pages.some(({ items }) => items.some(({ kind }) => kind === 'formValue'))) return;
-  const fields = readForm(file).sourceFields;
-  const changedValues = findChangedValues(job, fields);
-  const form = file.catalog.getDict('AcroForm');
-  if (!form || changedValues.size === 0) return;
+  const { form, sourceFields } = readForm(file);
+  const enteredValues = listEnteredValues(job, form.fields);
+  const acroForm = file.catalog.getDict('AcroForm');
+  if (!acroForm || enteredValues.every((value) => value === null)) return;
+  const results = await evaluateForm(form, enteredValues, (request) =>
+    callService('formScript', 'runScripts', request),
+  );
 
-  for (const sourceField of fields) {
-    const value = changedValues.get(sourceField);
-    if (value !== undefined) writeValue(editor, sourceField, value, job.mode);
-    if (value === undefined && form.get('NeedAppearances') !== 'true') continue;
-    await writeAppearances(editor, sourceField, value ?? sourceField.field.fileValue, fonts);
+  const needsAppearances = acroForm.get('NeedAppearances') === 'true';
+  for (const [index, sourceField] of sourceFields.entries()) {
+    const { value, formattedValue = value } = results[index];
+    const isChanged = value !== sourceField.field.fileValue;
+    if (isChanged) writeValue(editor, sourceField, value, job.mode);
+    if (isChanged || needsAppearances)
+      await writeAppearances(editor, sourceField, formattedValue, fonts);
   }
   // With NeedAppearances, readers redraw values in the form's own font, which lacks most scripts.
   // XFA holds a second copy of each value, which Acrobat prefers.
-  if (form.get('NeedAppearances') === 'true' || form.entries.has('XFA')) {
-    form.deleteKeys('NeedAppearances', 'XFA');
+  if (needsAppearances || acroForm.entries.has('XFA')) {
+    acroForm.deleteKeys('NeedAppearances', 'XFA');
     file.catalog.deleteKeys('NeedsRendering');
-    editor.markModified(form, file.catalog);
+    editor.markModified(acroForm, file.catalog);
   }
-  if ([...changedValues.keys()].some(({ field }) => field.fileValue.trim())) {
+  if (
+    form.fields.some(({ fileValue }, index) => fileValue.trim() && enteredValues[index] !== null)
+  ) {
     editor.requiresFullSave = true;
     removeSignatureValues({ ...file, keptPages: new Set(file.pages), removedPages: [] });
   }

@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { isButtonField, type FormField } from '../../domain/forms/formField';
+import { findPrintedLabels } from '../../domain/forms/printedLabels';
+import type { PdfDocument } from '../../pdf/PdfDocument';
+import { showError } from '../../ui';
+
+async function loadPrintedLabels(
+  pdf: PdfDocument,
+  { widgets }: FormField,
+): Promise<string[] | null> {
+  const pageIndexes = [...new Set(widgets.map(({ pageIndex }) => pageIndex))];
+  const layouts = await Promise.all(pageIndexes.map((pageIndex) => pdf.getTextLayout(pageIndex)));
+  return findPrintedLabels(
+    widgets.map(({ rect, pageIndex }) => ({
+      rect,
+      layout: layouts[pageIndexes.indexOf(pageIndex)],
+    })),
+  );
+}
+
+/** Returns the label of each option. A button takes the text that is printed beside it. */
+export function useOptionLabels(pdf: PdfDocument, field: FormField, fieldLabel: string): string[] {
+  const [printed, setPrinted] = useState<{ field: FormField; labels: string[] | null }>();
+  useEffect(() => {
+    if (!isButtonField(field)) return;
+    loadPrintedLabels(pdf, field).then(
+      (labels) => setPrinted({ field, labels }),
+      (error: unknown) => showError(error, 'Couldn’t read the names of the options'),
+    );
+  }, [pdf, field]);
+  const printedLabels = printed?.field === field ? printed.labels : null;
+  return field.options.map(({ value, label }, index) => {
+    if (!isButtonField(field)) return label;
+    const printedLabel =
+      printedLabels?.[field.widgets.findIndex(({ onValue }) => onValue === value)];
+    if (printedLabel) return printedLabel;
+    if (field.type === 'checkBox' && field.options.length === 1) return fieldLabel;
+    return label === value && /^\d+$/.test(label) ? `Option ${index + 1}` : label;
+  });
+}
