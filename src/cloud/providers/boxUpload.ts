@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 import * as z from 'zod/mini';
-import { decodeHex, encodeBase64 } from '../encoding';
+import { decodeHex } from '../encoding';
+import { encodeBase64 } from '../../domain/base64';
 import type { HttpRequest } from '../http/fetchWithIdleTimeout';
 import { parseReply } from '../http/reply';
 import type { ProtocolContext, Upload } from './DriveProtocol';

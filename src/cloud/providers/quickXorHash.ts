@@ -1,5 +1,5 @@
 import type { FileReader } from '../../platform/FileSystem';
-import { encodeBase64 } from '../encoding';
+import { encodeBase64 } from '../../domain/base64';
 import { visitBlocks } from './fileBlocks';
 
 const REGISTER_SIZE_BYTES = 20;

@@ -4,7 +4,6 @@ import { getRectUnion } from '../../domain/geometry';
 import type { Annotation } from '../../domain/pageItems';
 import { Button, IconButton, spacing, Text } from '../../ui';
 import { SelectionMenu } from '../editor/SelectionMenu';
-import { useShortcut } from '../editor/useShortcut';
 import { useServices } from '../shell/ServicesContext';
 import type { AnnotationStore } from './AnnotationStore';
 import { MARK_TYPES } from './annotationTypes';
@@ -26,14 +25,13 @@ export function AnnotationMenu({ annotations, annotation }: AnnotationMenuProps)
 
   const deleteAnnotation = (): void => annotations.deleteAnnotation(annotation);
 
-  // The lasso's shortcut deletes an annotation that is in `editor.selection`.
-  useShortcut('delete', deleteAnnotation, editor.selection.frame === null);
   return (
     <SelectionMenu
       viewport={editor.viewport}
       pageIndex={editor.model.getPageIndex(pageId)}
       rect={getRectUnion(rects)}
       label={`${MARK_TYPES[type].label} options`}
+      onDelete={deleteAnnotation}
     >
       <View style={styles.column}>
         {noteText !== null && (

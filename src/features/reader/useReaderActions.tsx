@@ -30,7 +30,7 @@ export function useReaderActions(reader: ReaderStore, document: Document): Reade
   const bookmark = {
     label: isBookmarked ? 'Remove bookmark' : 'Bookmark this page',
     icon: 'bookmark',
-    onPress: () => void toggleBookmark(bookmarks, navigation.currentPage.id),
+    onPress: () => void toggleBookmark(bookmarks, navigation),
   } satisfies MenuItem;
   return {
     panels: [

@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { revealItems } from '../../canvas/viewport/revealChange';
 import type { Signature, SignatureDrawing } from '../../domain/entities';
 import type { WidgetLocation } from '../../domain/forms/formField';
 import type { Size } from '../../domain/geometry';
@@ -56,7 +57,7 @@ function placeSignature(
   tools.selectTool('read');
   annotations
     .addAnnotation(model.pages[pageIndex].id, [rect], { type: 'signature', drawing })
-    .catch(reportError);
+    .then((signature) => revealItems(annotations.editor, [signature]), reportError);
 }
 
 export function useSignatureFeature(

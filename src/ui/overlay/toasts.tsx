@@ -14,6 +14,8 @@ const LONG_DURATION_MS = 8000;
 /** Clears a bottom toolbar. */
 const BOTTOM_OFFSET = 84;
 
+let latestMessage: string | undefined;
+
 export function showToast(
   message: string,
   { tone, action }: Pick<BannerProps, 'tone' | 'action'> = {},
@@ -30,12 +32,14 @@ export function showToast(
     },
   };
   const visibilityTime = action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  latestMessage = message;
   Toast.show({ type: 'banner', props, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function hideToast(): void {
-  Toast.hide();
+/** With `message`, a later toast that has replaced that one stays. */
+export function hideToast(message = latestMessage): void {
+  if (message === latestMessage) Toast.hide();
 }
 
 /** `summary` says what failed, such as "Couldn’t save the page". A cancellation shows nothing. */

@@ -25,7 +25,7 @@ export const BookmarksPanel = observer(function BookmarksPanel({ reader }: Reade
         <Button
           label="Add a bookmark"
           variant="secondary"
-          onPress={() => void toggleBookmark(bookmarks, navigation.currentPage.id)}
+          onPress={() => void toggleBookmark(bookmarks, navigation)}
         />
       </EmptyState>
     );
@@ -61,7 +61,7 @@ export const BookmarksPanel = observer(function BookmarksPanel({ reader }: Reade
                 icon="trash"
                 color="textMuted"
                 label={`Delete bookmark ${label || pageName}`}
-                onPress={() => void toggleBookmark(bookmarks, pageId)}
+                onPress={() => void toggleBookmark(bookmarks, navigation, pageIndex)}
               />
             </>
           }
