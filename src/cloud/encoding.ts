@@ -1,12 +1,3 @@
-import { strFromU8 } from 'fflate';
-
-/** Hermes has `btoa`, but React Native's types omit it. */
-declare function btoa(latin1: string): string;
-
-export function encodeBase64(bytes: Uint8Array): string {
-  return btoa(strFromU8(bytes, true));
-}
-
 export function encodeHex(bytes: Uint8Array): string {
   return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
