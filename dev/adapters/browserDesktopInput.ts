@@ -1,25 +1,15 @@
-import type { DesktopInput, Shortcut } from '../../src/platform/DesktopInput';
-
-const SHORTCUTS_BY_KEY: Partial<Record<string, Shortcut>> = {
-  z: 'undo',
-  y: 'redo',
-  f: 'find',
-  x: 'cut',
-  c: 'copy',
-  v: 'paste',
-};
-
-function findShortcut({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): Shortcut | undefined {
-  if (key === 'Delete' || key === 'Backspace') return 'delete';
-  const shortcut = ctrlKey || metaKey ? SHORTCUTS_BY_KEY[key.toLowerCase()] : undefined;
-  return shortcut === 'undo' && shiftKey ? 'redo' : shortcut;
-}
+import { findShortcut, type DesktopInput } from '../../src/platform/DesktopInput';
 
 export const browserDesktopInput: DesktopInput = {
   subscribeToShortcut(shortcut, listener) {
     const handleKeyDown = (event: KeyboardEvent): void => {
       const isTyping = (event.target as Element).matches('input, textarea');
-      if (findShortcut(event) !== shortcut || (isTyping && shortcut !== 'find')) return;
+      const keyPress = {
+        key: event.key === 'Delete' || event.key === 'Backspace' ? '\b' : event.key,
+        isCommand: event.ctrlKey || event.metaKey,
+        isShift: event.shiftKey,
+      };
+      if (findShortcut(keyPress, isTyping) !== shortcut) return;
       event.preventDefault();
       listener();
     };
