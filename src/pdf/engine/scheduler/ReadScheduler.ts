@@ -152,26 +152,26 @@ export class ReadScheduler {
     signal: AbortSignal,
     wrapCall = (sendCall: () => Promise<unknown>): Promise<unknown> => sendCall(),
   ): Promise<unknown> {
+    const state = this.documents.get(document.documentId);
+    const listOversizedPages = (): readonly number[] =>
+      state?.oversizedPageIndexes ?? document.oversizedPageIndexes ?? [];
     const sendCall = (rpc: Rpc<ReadingService>): Promise<unknown> => {
-      const state = this.documents.get(document.documentId);
       // A worker would open a closed document again and never release it.
-      if (!state) throw new AbortError();
-      const oversizedPageIndexes =
-        state.oversizedPageIndexes ?? document.oversizedPageIndexes ?? [];
-      return wrapCall(() =>
-        rpc.readDocument({ ...document, oversizedPageIndexes }, call, queue !== this.renderQueue),
-      ).catch((error: unknown) => {
-        const pageIndex = getOnlyPageIndex(call);
-        if (pageIndex !== null && hasPdfErrorCode(error, 'STREAM_TOO_LARGE')) {
-          state.oversizedPageIndexes = [...new Set([...oversizedPageIndexes, pageIndex])];
-        }
-        throw error;
-      });
+      if (!this.documents.has(document.documentId)) throw new AbortError();
+      const descriptor = { ...document, oversizedPageIndexes: listOversizedPages() };
+      return wrapCall(() => rpc.readDocument(descriptor, call, queue !== this.renderQueue));
+    };
+    const recordOversizedPage = (error: unknown): void => {
+      const pageIndex = getOnlyPageIndex(call);
+      if (state && pageIndex !== null && hasPdfErrorCode(error, 'STREAM_TOO_LARGE')) {
+        state.oversizedPageIndexes = [...new Set([...listOversizedPages(), pageIndex])];
+      }
     };
     return queue.runCall(sendCall, {
       timeoutMs: BASE_TIMEOUT_MS + Math.round(document.sizeBytes / MIN_READ_RATE_BYTES_PER_MS),
       priority: PRIORITIES[priority],
       signal,
+      onError: recordOversizedPage,
     });
   }
 
