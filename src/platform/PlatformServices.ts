@@ -4,6 +4,7 @@ import type { CloudPlatform } from './CloudPlatform';
 import type { DesktopInput } from './DesktopInput';
 import type { FilePicker, IncomingFiles } from './DocumentInput';
 import type { DocumentOutput } from './DocumentOutput';
+import type { EdgeGestures } from './EdgeGestures';
 import type { EngineHost } from './EngineHost';
 import type { FileSystem } from './FileSystem';
 import type { SqlDriver } from './SqlDriver';
@@ -25,6 +26,7 @@ export interface PlatformServices {
   readonly linkOpener: LinkOpener;
   readonly audioPlatform: AudioPlatform;
   readonly cloudPlatform: CloudPlatform;
-  /** Absent on a phone. */
   readonly desktopInput?: DesktopInput;
+  /** Android only. */
+  readonly edgeGestures?: EdgeGestures;
 }
