@@ -56,7 +56,8 @@ export const PdfReader = observer(function PdfReader({
   useModeExits(reader, isWide ? reader.activePanel !== null : isPhoneSearch);
 
   const annotations = useAnnotationStore(reader);
-  const forms = useFormFeatures(reader);
+  const signatures = useSignatureFeature(annotations);
+  const forms = useFormFeatures(reader, signatures.openSheet);
   const nightMode = useNightMode();
   // Extensions receive input in this order: a tap clears a selection before it does anything else.
   const features: ReaderFeature[] = [
@@ -64,7 +65,7 @@ export const PdfReader = observer(function PdfReader({
     { extension: reader.extensions.selection },
     useReaderActions(reader, document),
     ...useAnnotationFeatures(reader, annotations),
-    useSignatureFeature(annotations),
+    signatures,
     useNotesFeature(reader, annotations),
     ...useSharedFeatures(editor, document),
     { extension: reader.extensions.links },
