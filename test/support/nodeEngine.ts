@@ -12,6 +12,7 @@ import { installFallbackFonts } from '../../src/pdf/engine/pdfium/fallbackFonts'
 import { Pdfium } from '../../src/pdf/engine/pdfium/Pdfium';
 import { encodePng } from '../../src/pdf/engine/reader/encodePng';
 import { ReadingService } from '../../src/pdf/engine/reader/ReadingService';
+import { createDarkRegionReader } from '../../src/pdf/engine/rendering/createDarkRegionReader';
 import { serveEngine } from '../../src/pdf/engine/scheduler/serveEngine';
 import type { EngineWorker } from '../../src/pdf/engine/scheduler/WorkerQueue';
 import { serveMethods } from '../../src/pdf/engine/serveMethods';
@@ -142,6 +143,7 @@ export function findInkBounds(bitmap: Bitmap) {
 export function createWriteContext(files: FilesByPath = {}): WriteContext {
   return {
     ...createRepairMethods(getPdfium),
+    readDarkRegions: createDarkRegionReader(getPdfium),
     openFile: async (path) => files[path],
     readFile: async (path) => files[path],
     readFont: async (script) => readFont(script),

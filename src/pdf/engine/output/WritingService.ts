@@ -14,6 +14,7 @@ import type {
 import { readAllBytes, readWindow, type LazyBytes } from '../LazyBytes';
 import { toLazyBytes } from '../pdfium/ByteSource';
 import { PageLoader } from '../reader/PageLoader';
+import { createDarkRegionReader } from '../rendering/createDarkRegionReader';
 import type { ServiceCaller } from '../serveMethods';
 import type { WorkerEnvironment } from '../WorkerEnvironment';
 import { describeForm } from '../writer/forms/readForm';
@@ -123,6 +124,7 @@ export class WritingService implements WritingMethods {
       toLazyBytes((await environment).openSource(await app.locateFile(path)));
     return {
       ...createRepairMethods(async () => (await environment).pdfium),
+      readDarkRegions: createDarkRegionReader(async () => (await environment).pdfium),
       openFile: async (path) => {
         const bytes = files.get(path) ?? (await loadFile(path));
         files.set(path, bytes);

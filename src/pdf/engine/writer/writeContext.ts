@@ -2,6 +2,7 @@ import type { InkPath } from '../../../domain/ink/inkPath';
 import type { PageItem } from '../../../domain/pageItems';
 import type { FontScript } from '../../rpc/fonts';
 import type { LazyBytes } from '../LazyBytes';
+import type { DarkRegionReader } from '../rendering/createDarkRegionReader';
 import type { ServiceCaller } from '../serveMethods';
 
 /** What the writing worker provides to a job. Node tests provide the same. */
@@ -19,6 +20,7 @@ export interface WriteContext {
   listPageObjectNumbers(bytes: LazyBytes, options: { password: string | null }): Promise<number[]>;
   /** Returns the deflated operations that `drawInk` writes for `paths`. */
   encodeInk(paths: readonly InkPath[]): Promise<Uint8Array>;
+  readonly readDarkRegions: DarkRegionReader;
   readonly callService: ServiceCaller;
   reportProgress(fraction: number): void;
 }
