@@ -3,7 +3,7 @@ import PQueue from 'p-queue';
 import type { Document, Page, ReadingPosition } from '../domain/entities';
 import type { PdfSession, PdfSessions } from './PdfSessions';
 import type { Storage } from '../storage/Storage';
-import { requireRow } from '../storage/StorageError';
+import { getStorageErrorCode, requireRow } from '../storage/StorageError';
 import { DocumentModel } from './DocumentModel';
 import { PageMeasurer } from './PageMeasurer';
 
@@ -91,7 +91,14 @@ export class DocumentSession {
     return this.enqueueTask(async () => {
       const { pages, saveQueue } = this.model;
       const wasSaved = saveQueue.isSaved;
-      const document = await readDocument(this.services.storage, this.document.id);
+      const document = await readDocument(this.services.storage, this.document.id).catch(
+        (error: unknown) => {
+          if (getStorageErrorCode(error) === 'NOT_FOUND') throw error;
+          // A failed read must not close the editor. The next library change repeats it.
+          return null;
+        },
+      );
+      if (!document) return;
       const hasOtherPages =
         wasSaved && pages === this.model.pages && document.pageCount !== pages.length;
       if (hasOtherPages || document.fileId !== this.document.fileId) return this.reloadPages();
