@@ -9,6 +9,13 @@ jest.mock('expo-file-system', () => require('../../fakes/expoFileSystem'));
 jest.mock('../../../src/platform/expo/fileSyncModule', () => ({
   fileSyncModule: { syncPath: jest.fn(require('../../fakes/expoFileSystem').syncPath) },
 }));
+jest.mock('../../../src/platform/expo/deviceInputModule', () => ({
+  deviceInputModule: {
+    attachListeners: jest.fn(async () => {}),
+    setExcludedBand: jest.fn(async () => {}),
+    addListener: jest.fn(() => ({ remove() {} })),
+  },
+}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
