@@ -32,7 +32,7 @@ export class ToolStore {
   constructor(
     public activeTool: ToolName,
     private readonly repository: SettingsRepository,
-    private readonly reportError?: (error: unknown) => void,
+    private readonly reportError: (error: unknown) => void,
   ) {
     makeAutoObservable<this, 'repository' | 'reportError'>(this, {
       repository: false,

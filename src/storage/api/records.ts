@@ -11,8 +11,6 @@ export interface SignatureRepository {
 export interface SettingsRepository {
   /** Observable. The result keeps its identity until the setting changes. */
   getSetting<Value>(setting: Setting<Value>): Value;
-  getSetting<Value>(key: string, defaultValue: Value): Value;
   /** The value applies at once, and until the next start even if the write fails. */
   saveSetting<Value>(setting: Setting<Value>, value: NoInfer<Value>): Promise<void>;
-  saveSetting(key: string, value: unknown): Promise<void>;
 }

@@ -7,7 +7,7 @@ import type { ArchivedDocument, Manifest } from './archiveFormat';
 export interface ImportPlan {
   readonly folders: Manifest['folders'];
   readonly documents: readonly ArchivedDocument[];
-  /** The library's ID for an entry. One that is absent keeps its own ID. */
+  /** The library's ID by the archive's. An entry that is not listed keeps its ID. */
   readonly replacementIds: ReadonlyMap<string, string>;
 }
 

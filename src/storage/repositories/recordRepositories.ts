@@ -34,9 +34,7 @@ export class SqlSettingsRepository implements SettingsRepository {
     });
   }
 
-  getSetting<Value>(setting: Setting<Value> | string, fallback?: Value): Value {
-    if (typeof setting === 'string') return (this.entries.get(setting)?.value ?? fallback) as Value;
-    const { key, schema, defaultValue } = setting;
+  getSetting<Value>({ key, schema, defaultValue }: Setting<Value>): Value {
     const entry = this.entries.get(key);
     if (!entry) return defaultValue;
     if (!entry.isValidated) {
@@ -47,8 +45,7 @@ export class SqlSettingsRepository implements SettingsRepository {
     return entry.value as Value;
   }
 
-  saveSetting<Value>(setting: Setting<Value> | string, value: Value): Promise<void> {
-    const key = typeof setting === 'string' ? setting : setting.key;
+  saveSetting<Value>({ key }: Setting<Value>, value: Value): Promise<void> {
     runInAction(() => this.entries.set(key, { value, isValidated: true }));
     return this.database.runStatement(upsertRecord(sql`settings`, key, value));
   }

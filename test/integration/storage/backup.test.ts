@@ -5,7 +5,7 @@ import { defineSetting } from '../../../src/domain/settings';
 import { addSampleLibrary, buildStroke } from '../../fixtures/sampleLibrary';
 import { BACKUP_OPTIONS, BACKUP_PATH, restoreBytes, writeBackupBytes } from '../../support/backup';
 import { describeLibrary, getEntryRef, listDocumentNames } from '../../support/libraryState';
-import { createTestStorage, type TestStorage } from '../../support/testStorage';
+import { createTestStorage } from '../../support/testStorage';
 
 const NO_FAULTS = { repairedCount: 0, incompleteNames: [], lockedNames: [] };
 
