@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Folder } from '../../domain/entities';
+import { ROOT_FOLDER_NAME } from '../../domain/names';
 import type { LibraryRepository } from '../../storage/api/library';
 import { Banner, Breadcrumb, EmptyState, ListRow, spacing } from '../../ui';
 import { EntryCover } from '../library/EntryCover';
@@ -9,7 +10,6 @@ import {
   createDocumentEntry,
   createFolderEntry,
   formatEntryDetails,
-  ROOT_FOLDER_NAME,
   type DocumentEntry,
   type LibraryEntry,
 } from '../library/libraryEntry';
