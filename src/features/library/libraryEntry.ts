@@ -6,8 +6,6 @@ export type DocumentEntry = Document & { readonly type: 'document' };
 /** Also usable as an `EntryRef`. */
 export type LibraryEntry = FolderEntry | DocumentEntry;
 
-export { ROOT_FOLDER_NAME } from '../../domain/names';
-
 export function createFolderEntry(folder: Omit<FolderEntry, 'type'>): FolderEntry {
   return { ...folder, type: 'folder' };
 }
