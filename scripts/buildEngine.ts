@@ -42,11 +42,12 @@ async function createEnginePage(): Promise<string> {
   );
   const scriptHash = createHash('sha256').update(pageScript).digest('base64');
   // Workers inherit the policy. 'self' serves the fonts in the browser; on a phone it is `file:`.
+  // `data:` serves the WebAssembly that is inlined in a worker.
   const policy = [
     "default-src 'none'",
     `script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'`,
     'worker-src blob:',
-    "connect-src 'self' blob: data: file:",
+    "connect-src 'self' blob: file: data:",
   ].join('; ');
   return [
     '<!doctype html>',

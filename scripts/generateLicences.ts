@@ -46,6 +46,8 @@ function readLicenceParagraphs(name: string, directory: string): string[] {
   const texts = readdirSync(directory)
     .filter((fileName) => /^(licen[cs]e|notice|copying)/i.test(fileName))
     .map((fileName) => readFileSync(path.join(directory, fileName), 'utf8'));
+  if (name === 'pdfjs-dist')
+    texts.push(readFileSync(path.join(directory, 'wasm/LICENSE_QUICKJS'), 'utf8'));
   if (name === '@embedpdf/pdfium') texts.push(PDFIUM_CREDITS);
   return texts
     .flatMap((text) => text.replace(/^\/\/ ?/gm, '').split(/\n\s*\n/))

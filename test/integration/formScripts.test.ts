@@ -125,6 +125,19 @@ describe('entered values', () => {
     },
   );
 
+  it.each([
+    ['3.4.27', '03/04/2027'],
+    ['5 March 2027', '05/03/2027'],
+    ['31/02/2027', null],
+    ['12/25/2027', null],
+    ['5 Mar 11', null],
+  ])('formats the date %s as %s, where null is a rejection', async (Start, formattedValue) => {
+    const scripts = { K: 'AFDate_KeystrokeEx("dd/mm/yyyy");', F: 'AFDate_FormatEx("dd/mm/yyyy");' };
+    const rejection = { value: '', problem: { type: 'invalidDate', pattern: 'dd/mm/yyyy' } };
+    const results = await evaluateFields([{ name: 'Start', scripts }], { Start });
+    expect(results.Start).toMatchObject(formattedValue ? { formattedValue } : rejection);
+  });
+
   it('reads a percent sign in a percentage field', async () => {
     const scripts = { K: 'AFPercent_Keystroke(1, 0);', F: 'AFPercent_Format(1, 0);' };
     expect((await evaluateFields([{ name: 'Rate', scripts }], { Rate: '7.5 %' })).Rate).toEqual({

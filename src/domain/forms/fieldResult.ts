@@ -3,6 +3,8 @@ export type FieldProblem =
   | { readonly type: 'rejected'; readonly message: string }
   /** The entered value is an operand of a calculation, and could be either of `candidates`. */
   | { readonly type: 'ambiguousNumber'; readonly candidates: readonly string[] }
+  /** The entered value is no date in the field's `pattern`, which is "" if unknown. */
+  | { readonly type: 'invalidDate'; readonly pattern: string }
   /** The field's calculation threw an exception or timed out. */
   | { readonly type: 'calculationFailed' };
 

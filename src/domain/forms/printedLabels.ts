@@ -83,13 +83,14 @@ function findNearestLabels(button: ButtonSurroundings): (Label | undefined)[] {
 
 /**
  * Returns a different label for each button of a group, all from the same side. Returns null if no
- * side has one for each. Column headings apply only to a group of several buttons.
+ * side has one for each. Only a group can confirm a side, so a single button has none.
  */
 export function findPrintedLabels(buttons: readonly ButtonSurroundings[]): string[] | null {
+  if (buttons.length < 2) return null;
   const candidates = buttons.map(findNearestLabels);
   const sumDistances = (labels: readonly Label[]): number =>
     labels.reduce((sum, { distance }) => sum + distance, 0);
-  const labels = (buttons.length > 1 ? [0, 1, 2] : [0, 1])
+  const labels = [0, 1, 2]
     .map((sideIndex) => candidates.flatMap((sides) => sides[sideIndex] ?? []))
     .filter((side) => new Set(side.map(({ text }) => text)).size === buttons.length)
     .sort((first, second) => sumDistances(first) - sumDistances(second))

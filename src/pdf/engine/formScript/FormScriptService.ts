@@ -8,6 +8,7 @@ import type {
   FormScriptRequest,
   ScriptField,
 } from '../../rpc/formScriptMethods';
+import { findViolatedDatePattern } from './dateInput';
 import { FormSandbox, type SandboxFactory } from './FormSandbox';
 import { parseEnteredNumber, toKeystrokeValue } from './numericInput';
 
@@ -20,22 +21,25 @@ function calculateUntilStable(sandbox: FormSandbox): void {
   }
 }
 
-/** Returns the alerts of the rejected values by field index. */
+/** Returns the problems of the rejected values by field index. */
 function commitEnteredValues(
   sandbox: FormSandbox,
   fields: readonly ScriptField[],
-): Map<number, string> {
-  const rejections = new Map<number, string>();
+): Map<number, FieldProblem> {
+  const problems = new Map<number, FieldProblem>();
   // A combo box often fills in text fields, and a value that was typed there takes precedence.
   for (const type of ['comboBox', 'text']) {
     for (const [index, field] of fields.entries()) {
       if (field.type !== type || field.enteredValue === null) continue;
       const message = sandbox.commitValue(index, toKeystrokeValue(field, field.enteredValue));
       // Clearing a field always succeeds, so that the file's value cannot return.
-      if (message !== null && field.enteredValue) rejections.set(index, message);
+      if (!field.enteredValue) continue;
+      const pattern = findViolatedDatePattern(field, sandbox.results[index].formattedValue);
+      if (message !== null) problems.set(index, { type: 'rejected', message });
+      else if (pattern !== null) problems.set(index, { type: 'invalidDate', pattern });
     }
   }
-  return rejections;
+  return problems;
 }
 
 /** Runs a form's calculate, validate and format actions. */
@@ -72,9 +76,9 @@ export class FormScriptService implements FormScriptMethods {
     const sandbox = await FormSandbox.open(this.createSandbox, { ...request, fields });
     // A validation may read a calculated value, and may change an operand.
     calculateUntilStable(sandbox);
-    const rejections = commitEnteredValues(sandbox, fields);
-    for (const [index, message] of rejections) problems.set(index, { type: 'rejected', message });
-    if (rejections.size > 0) return this.evaluateFields(request, problems);
+    const newProblems = commitEnteredValues(sandbox, fields);
+    if (newProblems.size > 0)
+      return this.evaluateFields(request, new Map([...problems, ...newProblems]));
     calculateUntilStable(sandbox);
 
     return fields.map(({ type, scripts, enteredValue }, index) => {

@@ -14,7 +14,10 @@ function isOperand({ name }: ScriptField, calculationSource: string): boolean {
   );
 }
 
-/** Returns the numbers that a numeric field's entered value can mean. `calculationSource` is that of the whole form. */
+/**
+ * Returns the numbers that a numeric field's entered value can mean. `calculationSource` holds all
+ * calculation scripts of the form.
+ */
 export function parseEnteredNumber(field: ScriptField, calculationSource: string): string[] {
   const { enteredValue: text, scripts } = field;
   if (field.type !== 'text' || !text) return [];

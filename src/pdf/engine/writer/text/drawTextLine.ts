@@ -5,6 +5,7 @@ import type { EncodedText } from './ClusterFonts';
 import type { TextLine } from './layoutText';
 import type { Cluster } from './shapeText';
 
+/** A simple cluster is one left-to-right glyph, which a subset of its own font can draw. */
 function isSimpleCluster({ font, level, text, glyphs }: Cluster): boolean {
   const [{ glyph, offsetEm }] = glyphs;
   const isAtOrigin = offsetEm.x === 0 && offsetEm.y === 0;
