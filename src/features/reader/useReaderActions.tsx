@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { computed } from 'mobx';
-import { useState } from 'react';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
 import type { Document } from '../../domain/entities';
 import { IconButton, type MenuItem } from '../../ui';
 import { usePane } from '../editor/usePane';
@@ -12,25 +12,45 @@ import { BookmarksPanel } from './panels/BookmarksPanel';
 import { OutlinePanel } from './panels/OutlinePanel';
 import { ThumbnailsPanel } from './panels/ThumbnailsPanel';
 import type { ReaderFeature } from './ReaderFeature';
-import type { ReaderStore } from './ReaderStore';
+import type { ReaderProps, ReaderStore } from './ReaderStore';
+
+function isPageBookmarked({ bookmarks, navigation }: ReaderStore): boolean {
+  return bookmarks.labelsByPageId.has(navigation.currentPage.id);
+}
+
+function createBookmarkItem(reader: ReaderStore): MenuItem & { readonly icon: 'bookmark' } {
+  const { bookmarks, navigation } = reader;
+  return {
+    // A getter, so that scrolling to another page renders only the top bar.
+    get label() {
+      const pageName = `page ${navigation.getPageLabel(navigation.currentPageIndex)}`;
+      return isPageBookmarked(reader) ? `Remove bookmark from ${pageName}` : `Bookmark ${pageName}`;
+    },
+    icon: 'bookmark',
+    onPress: () => void toggleBookmark(bookmarks, navigation.currentPage.id),
+  };
+}
+
+const BookmarkButton = observer(function BookmarkButton({ reader }: ReaderProps): ReactNode {
+  const isFilled = isPageBookmarked(reader);
+  return (
+    <IconButton
+      {...createBookmarkItem(reader)}
+      isFilled={isFilled}
+      color={isFilled ? 'accent' : 'text'}
+    />
+  );
+});
 
 /** The reader's own panels and commands. Call it from an observer. */
 export function useReaderActions(reader: ReaderStore, document: Document): ReaderFeature {
-  const { editor, navigation, bookmarks } = reader;
+  const { editor, navigation } = reader;
   const { isWide } = usePane();
   const [isSharing, setIsSharing] = useState(false);
-  const isBookmarked = computed(() =>
-    bookmarks.labelsByPageId.has(navigation.currentPage.id),
-  ).get();
   const share = {
     label: 'Share',
     icon: 'share',
     onPress: () => runAfterSaving(editor, 'Couldn’t share', () => setIsSharing(true)),
-  } satisfies MenuItem;
-  const bookmark = {
-    label: isBookmarked ? 'Remove bookmark' : 'Bookmark this page',
-    icon: 'bookmark',
-    onPress: () => void toggleBookmark(bookmarks, navigation),
   } satisfies MenuItem;
   return {
     panels: [
@@ -55,16 +75,12 @@ export function useReaderActions(reader: ReaderStore, document: Document): Reade
     ],
     barActions: isWide && (
       <>
-        <IconButton
-          {...bookmark}
-          isFilled={isBookmarked}
-          color={isBookmarked ? 'accent' : 'text'}
-        />
+        <BookmarkButton reader={reader} />
         <IconButton {...share} />
       </>
     ),
     menuItems: [
-      ...(isWide ? [] : [bookmark, share]),
+      ...(isWide ? [] : [createBookmarkItem(reader), share]),
       {
         label: 'Go to page',
         icon: 'arrowRight',
