@@ -136,7 +136,7 @@ test('navigates by outline, link, label and bookmark, and keeps the position', a
   await page.getByText('Tables').click();
   await expectCurrentPage(page, 'A-5 (9 of 12)');
   await expectAccessible(page);
-  await pressAction(page, 'Bookmark this page');
+  await pressAction(page, 'Bookmark page A-5');
   await pressAction(page, 'Go to page');
   await submitDialogText(page, 'a-2');
   await expect(currentSection).toContainText('Appendix');

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DocumentCanvas } from '../../canvas/DocumentCanvas';
@@ -10,6 +11,7 @@ import type { EditorFeature } from './EditorFeature';
 import { FeatureSlot } from './FeatureSlot';
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { Toolbar } from './Toolbar';
+import { useEdgeExclusion } from './useEdgeExclusion';
 import { usePane } from './usePane';
 import { useShortcut } from './useShortcut';
 
@@ -42,16 +44,18 @@ export function EditorBody({
   const windowSize = useWindowDimensions();
   const [widthDp, setWidthDp] = useState(windowSize.width);
   const canvasRef = useRef<ComponentRef<typeof View>>(null);
+  const isFocused = useIsFocused();
+  const handleTouchStart = useEdgeExclusion(editor.tools);
   useShortcut('undo', () => editor.undo());
   useShortcut('redo', () => editor.redo());
   useEffect(() => {
-    if (!canvasRef.current) return undefined;
+    if (!canvasRef.current || !isFocused) return undefined;
     return desktopInput?.subscribeToWheel(canvasRef.current, ({ position, delta, isZooming }) => {
       if (isZooming)
         viewport.zoomBy(Math.exp(clampValue(-delta.y * ZOOM_PER_WHEEL_DP, -2, 2)), position);
       else viewport.scrollBy(delta);
     });
-  }, [desktopInput, viewport]);
+  }, [desktopInput, isFocused, viewport]);
 
   // On a phone the tools are under the thumb. On a tablet the writing hand rests there.
   const isToolbarOnTop = useIsTablet();
@@ -62,7 +66,7 @@ export function EditorBody({
       <FeatureSlot features={features} slot="header" />
       <View style={styles.row}>
         {sidePanel}
-        <View ref={canvasRef} style={styles.fill}>
+        <View ref={canvasRef} style={styles.fill} onTouchStart={handleTouchStart}>
           <DocumentCanvas
             editor={editor}
             extensions={features.flatMap(({ extension }) => extension ?? [])}

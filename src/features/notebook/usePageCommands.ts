@@ -42,7 +42,7 @@ export function usePageCommands(editor: Editor): PageCommands {
     };
     const message = `Page ${pageNumber} deleted`;
     showToast(message, { action: { label: 'Undo', onPress } });
-    hideUndoToast.current = () => hideToast();
+    hideUndoToast.current = () => hideToast(message);
   }
 
   return {

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -9,12 +9,18 @@ import {
   updateGestureState,
   useTouchGesture,
 } from '../../canvas/input/touchGesture';
+import { clampValue } from '../../domain/geometry';
 import type { Contour } from '../../domain/ink/contour';
 import type { PointerSample } from '../../domain/input/pointerEvent';
 import { PAPER_LINE_COLOR } from '../../domain/paper';
 import { createThemedStyles, radii, shadows, spacing } from '../../ui';
 import { formatOutline, StrokePath } from '../annotations/InkPreview';
 import { SIGNATURE_STYLE, type SignatureDraft } from './SignatureDraft';
+
+const MIN_HEIGHT_DP = 100;
+const MAX_HEIGHT_DP = 180;
+/** The sheet's margins, header and buttons, in landscape. */
+const SHEET_CHROME_HEIGHT_DP = 230;
 
 /** A finished contour keeps its identity, so a sample redraws only the tip. */
 const ContourPath = memo(function ContourPath({
@@ -44,6 +50,11 @@ const DraftInk = observer(function DraftInk({
 
 export function SignaturePad({ draft }: { readonly draft: SignatureDraft }): ReactNode {
   const styles = useStyles();
+  const height = clampValue(
+    useWindowDimensions().height - SHEET_CHROME_HEIGHT_DP,
+    MIN_HEIGHT_DP,
+    MAX_HEIGHT_DP,
+  );
   const handleSamples = (samples: PointerSample[]): void => {
     for (const sample of samples) draft.handleSample(sample);
   };
@@ -59,7 +70,7 @@ export function SignaturePad({ draft }: { readonly draft: SignatureDraft }): Rea
         role="img"
         aria-label="Signature pad"
         collapsable={false}
-        style={styles.pad}
+        style={[styles.pad, { height }]}
       >
         <View style={styles.baseline} />
         <DraftInk draft={draft} />
@@ -70,7 +81,6 @@ export function SignaturePad({ draft }: { readonly draft: SignatureDraft }): Rea
 
 const useStyles = createThemedStyles((colors) => ({
   pad: {
-    height: 180,
     overflow: 'hidden',
     borderRadius: radii.control,
     backgroundColor: colors.paper,
@@ -81,7 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     left: spacing.xl,
     right: spacing.xl,
-    bottom: 48,
+    bottom: '27%',
     height: 1,
     backgroundColor: PAPER_LINE_COLOR,
     zIndex: -1,

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { DocumentCanvas } from '../../canvas/DocumentCanvas';
 import type { Editor } from '../../canvas/Editor';
@@ -20,8 +20,13 @@ export const ZoomStrip = observer(function ZoomStrip({
   onClose,
 }: ZoomStripProps): ReactNode {
   const styles = useStyles();
-  const { lifecycle } = useServices();
+  const { lifecycle, edgeGestures } = useServices();
   const height = Math.round(clampValue(useWindowDimensions().height / 5, 100, 220));
+  const stripRef = useRef<ComponentRef<typeof View>>(null);
+  const excludeBackGesture = (): void => {
+    if (stripRef.current)
+      edgeGestures?.excludeNear(stripRef.current.getBoundingClientRect().y + height / 3);
+  };
   useEffect(() => zoomWindow.startReactions(), [zoomWindow]);
   return (
     <View>
@@ -43,11 +48,14 @@ export const ZoomStrip = observer(function ZoomStrip({
         <IconButton icon="close" label="Close zoom window" onPress={onClose} />
       </View>
       <View
+        ref={stripRef}
         testID="zoom-window"
         accessible
         role="img"
         aria-label={`Zoom window, ${zoomWindow.linePercent}% along the line`}
         style={{ height }}
+        onLayout={excludeBackGesture}
+        onTouchStart={excludeBackGesture}
       >
         <DocumentCanvas
           editor={editor}

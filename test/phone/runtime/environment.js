@@ -2,11 +2,21 @@ const initialiseCanvasKit = require('canvaskit-wasm/full');
 const NativeEnvironment = require('jest-expo/src/preset/nativeEnvironment');
 const tsx = require('tsx/cjs/api');
 
+/** Native `makeNonTextureImage` takes any image. CanvasKit's fails on a greyscale one without this. */
+async function loadCanvasKit() {
+  const canvasKit = await initialiseCanvasKit();
+  const { getImageInfo } = canvasKit.Image.prototype;
+  canvasKit.Image.prototype.getImageInfo = function () {
+    return { ...getImageInfo.call(this), colorType: canvasKit.ColorType.RGBA_8888 };
+  };
+  return canvasKit;
+}
+
 /** Loads Skia and the PDF engine outside the sandbox: on a phone, they also run outside Hermes. */
 module.exports = class PhoneEnvironment extends NativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.CanvasKit = await initialiseCanvasKit();
+    this.global.CanvasKit = await loadCanvasKit();
     this.global.hostModules = {
       ...tsx.require('../../support/nodeEngine.ts', __filename),
       ...tsx.require('../../fixtures/pdf.ts', __filename),
