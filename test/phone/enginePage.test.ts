@@ -10,11 +10,13 @@ import { autorun } from 'mobx';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
 import { PdfEngineClient } from '../../src/pdf/PdfEngineClient';
+import { evaluateForm } from '../../src/pdf/rpc/formScriptMethods';
 import { startChromiumHost, startWebKitHost } from '../enginePage/browserHosts';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { buildStrokeThrough } from '../fixtures/ink';
 import { createJapanesePdf, createPdf } from '../fixtures/pdf';
 import { createNoisePdf } from '../fixtures/pdfScan';
+import { createScriptedFormPdf, EXPENSE_FIELDS } from '../fixtures/scriptedFormPdf';
 import { getPixel } from '../support/bitmap';
 import { decodeImage, findInkBounds } from '../support/nodeEngine';
 import { pickPages } from '../support/pagePlanJobs';
@@ -22,7 +24,12 @@ import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
 
 const directory = fs.mkdtempSync(path.join(tmpdir(), 'engine page é-'));
 const pageHtml = fs.readFileSync(path.join(ENGINE_OUTPUT_DIRECTORY, 'engine.html'), 'utf8');
-const fontUrls = { jp: pathToFileURL(path.join(ENGINE_OUTPUT_DIRECTORY, 'fallback_jp.otf')).href };
+const fontUrls = Object.fromEntries(
+  ['jp.otf', 'latin.ttf', 'thai.ttf'].map((fileName) => [
+    path.parse(fileName).name,
+    pathToFileURL(path.join(ENGINE_OUTPUT_DIRECTORY, `fallback_${fileName}`)).href,
+  ]),
+);
 const SOURCE = { path: 'input.pdf', password: null };
 let fileCount = 0;
 
@@ -144,6 +151,22 @@ describe.each([
     await expect(openBytes(await createPdf({ pages: 1 }))).rejects.toMatchObject({
       code: 'WEBASSEMBLY_DISABLED',
     });
+  });
+
+  it('shapes Thai text, and breaks it between words', async () => {
+    const layOutText = (text: string) =>
+      engine.client.callService('layout', 'layoutTextBox', { text, maxWidthEm: 3.8 });
+    expect(await layOutText('ภาษาไทย')).toEqual(await layOutText('ภาษา\nไทย'));
+  });
+
+  it('runs the scripts of a form', async () => {
+    const { source } = await engine.openBytes(await createScriptedFormPdf(EXPENSE_FIELDS));
+    const results = await evaluateForm(
+      await engine.client.readFormFields(source),
+      ['120', '80', null],
+      (request) => engine.client.callService('formScript', 'runScripts', request),
+    );
+    expect(results[2].formattedValue).toBe('$200.00');
   });
 
   it('renders an ink tile', async () => {
