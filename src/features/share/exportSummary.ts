@@ -6,6 +6,7 @@ import type { TextLayout } from '../../domain/text/textLayout';
 import { getQuotedText } from '../../domain/text/textSelection';
 import type { PdfDocument } from '../../pdf/PdfDocument';
 import type { Storage } from '../../storage/Storage';
+import { isTextMarkupType } from '../annotations/annotationTypes';
 import { openSession, reloadDocument, type ExportServices } from './exportDocument';
 import { formatSummary, type SummaryEntry, type SummaryPage } from './formatSummary';
 
@@ -13,7 +14,7 @@ const PAGE_BATCH_SIZE = 100;
 
 interface Mark extends SummaryEntry {
   readonly rects: readonly Rect[];
-  /** True for text markup in an encrypted document, whose quoted text is never stored. */
+  /** True for text markup in an encrypted document, or on a page that only pdf.js decodes. */
   readonly needsQuotedText?: boolean;
 }
 
@@ -39,7 +40,8 @@ async function listPageMarks(
   for (let startIndex = 0; startIndex < pdf.pageCount; startIndex += PAGE_BATCH_SIZE) {
     const count = Math.min(PAGE_BATCH_SIZE, pdf.pageCount - startIndex);
     for (const annotation of await pdf.getEmbeddedAnnotations(startIndex, count, { signal })) {
-      pageMarks[annotation.pageIndex].push(annotation);
+      const needsQuotedText = isTextMarkupType(annotation.type) && annotation.quotedText === null;
+      pageMarks[annotation.pageIndex].push({ ...annotation, needsQuotedText });
     }
   }
   return pageMarks.map((marks) =>
