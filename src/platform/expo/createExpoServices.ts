@@ -3,6 +3,7 @@ import { Paths } from 'expo-file-system';
 import type { PlatformServices } from '../PlatformServices';
 import { expoAudioPlatform } from './audio/expoAudioPlatform';
 import { createExpoCloudPlatform } from './cloud/createExpoCloudPlatform';
+import { expoDesktopInput, expoEdgeGestures } from './expoDeviceInput';
 import { expoDocumentOutput } from './expoDocumentOutput';
 import { expoFilePicker } from './expoFilePicker';
 import { convertUrlToPath, expoFileSystem } from './expoFileSystem';
@@ -25,6 +26,8 @@ export function createExpoServices(): PlatformServices {
     screenLock: expoScreenLock,
     clipboard: expoClipboard,
     linkOpener: expoLinkOpener,
+    desktopInput: expoDesktopInput,
+    edgeGestures: expoEdgeGestures,
     audioPlatform: expoAudioPlatform,
     cloudPlatform: createExpoCloudPlatform(),
   };
