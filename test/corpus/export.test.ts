@@ -29,15 +29,12 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
   it('takes every type of mark, and shows each in Poppler and pdf.js', async () => {
     const pdf = await openPdfBytes(original, password);
     const [geometry] = await pdf.getPageGeometries(0, 1);
-    const darkRegions = await pdf.getDarkRegions(0);
     pdf.close();
     const marks = createAllMarks(
       geometry.rotation,
       Math.min(geometry.widthPt, geometry.heightPt) / 180,
     );
-    const pages = [
-      { items: marks.flatMap((mark) => mark.items), darkRegions, insertedPages: [NOTEBOOK_PAGE] },
-    ];
+    const pages = [{ items: marks.flatMap((mark) => mark.items), insertedPages: [NOTEBOOK_PAGE] }];
     const annotated = await exportAnnotated(original, 'notes', pages, password);
     const printed = await exportAnnotated(original, 'print', pages, password);
 
@@ -54,12 +51,7 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
       {
         render: renderWithPoppler,
         baseline: await exportAnnotated(original, 'print', [], password),
-        output: await exportAnnotated(
-          original,
-          'print',
-          [{ items: itemsWithoutNotes, darkRegions }],
-          password,
-        ),
+        output: await exportAnnotated(original, 'print', [{ items: itemsWithoutNotes }], password),
       },
     ];
     for (const { render, baseline, output } of comparisons) {

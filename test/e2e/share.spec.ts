@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createPdf } from '../fixtures/pdf';
+import { buildPdfDocument, createPdf } from '../fixtures/pdf';
 import {
   captureDownload,
   expect,
@@ -12,7 +12,8 @@ import { getPixel } from '../support/bitmap';
 import { dragOnPage, expectStrokeCount } from '../support/canvas';
 import { createNotebook, importPdf, openLibraryItem } from '../support/library';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
-import { pressAction } from '../support/editor';
+import { dumpPdfObjects } from '../support/pdfStructure';
+import { pressAction, showOrganiser } from '../support/editor';
 
 async function openShareSheet(page: Page, content?: string) {
   await pressAction(page, 'Share');
@@ -72,4 +73,22 @@ test('a notebook is shared as a PDF', async ({ page }) => {
   );
   expect(shared.name).toBe('Notebook.pdf');
   await expectInkAtCentre(shared.bytes);
+});
+
+test('deleting a page asks about attachments, and a kept one is shared', async ({ page }) => {
+  const pdf = await buildPdfDocument({ pages: 2 });
+  await pdf.attach(new TextEncoder().encode('Attached text'), 'source.txt');
+  await page.goto('/');
+  await importPdf(page, 'Paper.pdf', await pdf.save());
+  await openLibraryItem(page, 'Paper.pdf');
+  await showOrganiser(page);
+  await page.getByTestId('page-thumbnail-1').click();
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('“source.txt” is attached to this PDF.')).toBeVisible();
+  await getButton(page, 'Keep').click();
+  await expect(page.getByTestId('page-0')).toHaveAccessibleName(/^Page 1 of 1/);
+  await openShareSheet(page);
+  const shared = await captureDownload(page, () => getButton(page, 'Open in another app').click());
+  expect(await dumpPdfObjects(shared.bytes)).toContain('Attached text');
 });

@@ -5,7 +5,6 @@ import { createMark, createPolylineStroke } from '../fixtures/marks';
 import { createRawPdf } from '../fixtures/rawPdf';
 import { exportAnnotated } from './annotatedExport';
 import { getColorDistance, getPixel, type Bitmap } from './bitmap';
-import { openPdfBytes } from './nodeEngine';
 
 /** Black on the left, white on the right, each with a 6 pt bar of the other colour. */
 const TWO_TONE_CONTENT = '0 0 200 300 re f 300 130 6 80 re f 1 g 100 130 6 80 re f';
@@ -44,7 +43,6 @@ export function describeMarkVisibility(render: (bytes: Uint8Array) => Bitmap | P
 
     it('shows a highlight and a marker on black, and keeps black on white paper black', async () => {
       const original = await createRawPdf({ content: TWO_TONE_CONTENT });
-      const darkRegions = await (await openPdfBytes(original)).getDarkRegions(0);
       const items = [
         ...createMark('highlight', { x: 20, y: 100, width: 360, height: 20, rotation: 0 }),
         createPolylineStroke(
@@ -52,7 +50,7 @@ export function describeMarkVisibility(render: (bytes: Uint8Array) => Bitmap | P
           { tool: 'marker', widthPt: 20 },
         ),
       ];
-      const bitmap = await render(await exportAnnotated(original, mode, [{ items, darkRegions }]));
+      const bitmap = await render(await exportAnnotated(original, mode, [{ items }]));
       for (const y of [110, 150]) {
         const [onBlack, whiteBar, onWhite, blackBar] = [50, 103, 250, 303].map((x) =>
           getPixel(bitmap, { x, y }),

@@ -7,7 +7,7 @@ import type { FileSystem } from '../../platform/FileSystem';
 import type { Storage } from '../../storage/Storage';
 import type { StoredFile } from '../../storage/api/files';
 import type { PdfSession, PdfSessions } from '../../documents/PdfSessions';
-import { addDarkRegions, buildAnnotatedJob, buildNotebookJob } from './exportJobs';
+import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
 import type { ExportOptions } from './exportOptions';
 import { discardOnFailure } from './shareTemporaryFile';
 
@@ -52,22 +52,17 @@ async function buildExportJob(
   services: ExportServices,
   document: Document,
   { isForPrint, ...options }: ExportRequest,
-  { signal }: TaskOptions,
 ): Promise<WriteJob | null> {
   const { storage } = services;
   if (document.kind === 'notebook') return buildNotebookJob(storage, document);
   const needsDecryption = isForPrint && document.encrypted;
   if (options.content === 'original' && !needsDecryption) return null;
-  const { pdf, source, release } = await openSession(services, document);
-  try {
-    if (options.content === 'original') return { type: 'decrypted', source };
-    const mode = isForPrint ? 'print' : options.content;
-    const job = await buildAnnotatedJob(storage, document.id, { source, mode }, options);
-    if (job.pages.length === 0 && mode === 'notes') return null;
-    return await addDarkRegions(job, pdf, signal);
-  } finally {
-    release();
-  }
+  const { source, release } = await openSession(services, document);
+  release();
+  if (options.content === 'original') return { type: 'decrypted', source };
+  const mode = isForPrint ? 'print' : options.content;
+  const job = await buildAnnotatedJob(storage, document.id, { source, mode }, options);
+  return job.pages.length > 0 || mode !== 'notes' ? job : null;
 }
 
 function writePdf(
@@ -112,7 +107,7 @@ export async function exportDocument(
 ): Promise<ExportedFile> {
   const { storage, fileSystem } = services;
   const document = await reloadDocument(storage, requestedDocument);
-  const job = await buildExportJob(services, document, request, taskOptions);
+  const job = await buildExportJob(services, document, request);
   const name = getPdfName(document);
   const file = await storage.files.createOutgoingFile(name);
   return discardOnFailure(storage, file, async () => {

@@ -1,9 +1,7 @@
 /** Builds write jobs from the database alone, so that pages never shown export like the others. */
-import { isBlendedItem } from '../../domain/darkRegionColor';
 import type { Document, Page } from '../../domain/entities';
 import type { PageItem } from '../../domain/pageItems';
-import type { PdfDocument } from '../../pdf/PdfDocument';
-import { PdfError, type PdfSource } from '../../pdf/rpc/types';
+import type { PdfSource } from '../../pdf/rpc/types';
 import type {
   AnnotatedExportPage,
   AnnotatedJob,
@@ -96,24 +94,4 @@ export async function buildAnnotatedJob(
   const insertedPages = [...pagesByNotebookId.values()].flat();
   const imagePathsByFileId = await getImagePaths(storage, [...pages, ...insertedPages]);
   return { type: 'annotated', ...target, pages, imagePathsByFileId };
-}
-
-/** Adds the dark regions of each page that has a marker stroke or a highlight. */
-export async function addDarkRegions(
-  job: AnnotatedJob,
-  pdf: Pick<PdfDocument, 'getDarkRegions'>,
-  signal: AbortSignal | undefined,
-): Promise<AnnotatedJob> {
-  const addToPage = async (page: AnnotatedExportPage): Promise<AnnotatedExportPage> => {
-    if (!page.items.some(isBlendedItem)) return page;
-    try {
-      const options = { priority: 'prefetch', signal } as const;
-      return { ...page, darkRegions: await pdf.getDarkRegions(page.pageIndex, options) };
-    } catch (error) {
-      // A page that does not render is blank on screen, and must not block the export.
-      if (error instanceof PdfError) return page;
-      throw error;
-    }
-  };
-  return { ...job, pages: await Promise.all(job.pages.map(addToPage)) };
 }

@@ -1,5 +1,4 @@
 import type { PaperStyle } from '../../domain/entities';
-import type { Rect } from '../../domain/geometry';
 import type { PageGeometry } from '../../domain/pageGeometry';
 import type { PageItem } from '../../domain/pageItems';
 import type { PlannedPage } from '../../domain/pages/pagePlan';
@@ -19,8 +18,6 @@ interface StoredNotebookPage extends Omit<NotebookExportPage, 'items'> {
 export interface AnnotatedExportPage {
   readonly pageIndex: number;
   readonly items: readonly PageItem[];
-  /** From `PdfDocument.getDarkRegions`. Needed only for a marker or a highlight. */
-  readonly darkRegions?: readonly Rect[];
   /** Pages of linked notebooks, placed after this page. */
   readonly insertedPages: readonly NotebookExportPage[];
 }

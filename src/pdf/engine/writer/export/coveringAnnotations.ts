@@ -26,6 +26,7 @@ import { balanceContent } from './isolateContent';
 import { readBox, readNumbers, readPageFrame } from './pageFrame';
 
 const FILL_OPERATOR = /^[fFbB]\*?$/;
+const STROKE_OPERATOR = /^[sS]$/;
 const IMAGE_OPERATOR = /^(Do|sh|BI)$/;
 const FORM_KEYS = ['BBox', 'Matrix', 'Resources'];
 
@@ -89,7 +90,7 @@ interface AppearanceLayers {
   readonly upper: CosStream | null;
 }
 
-/** Separates the fills that precede the text. If an area is painted otherwise, all is `lower`. */
+/** Separates the paths that precede the text. If an area is painted otherwise, all is `lower`. */
 function separateBackground(appearance: CosStream): AppearanceLayers {
   const { data } = readContent([appearance]);
   const upperData = data.slice();
@@ -97,10 +98,12 @@ function separateBackground(appearance: CosStream): AppearanceLayers {
   const hasValidSyntax = visitOperations(data, ({ operator, offset }) => {
     if (operator === 'BT') state.textOffset = Math.min(state.textOffset, offset);
     if (IMAGE_OPERATOR.test(operator)) state.isSeparable = false;
-    if (!FILL_OPERATOR.test(operator)) return;
-    state.hasFill = true;
-    state.isSeparable &&= offset < state.textOffset;
-    upperData.set(toBytes('n'.padEnd(operator.length)), offset);
+    const isFill = FILL_OPERATOR.test(operator);
+    state.hasFill ||= isFill;
+    if (offset > state.textOffset) state.isSeparable &&= !isFill;
+    else if (isFill || STROKE_OPERATOR.test(operator)) {
+      upperData.set(toBytes('n'.padEnd(operator.length)), offset);
+    }
   });
   const isSeparable = hasValidSyntax && state.isSeparable;
   if (isSeparable && !state.hasFill) return { lower: null, upper: appearance };

@@ -70,7 +70,7 @@ export function balanceContent(data: Uint8Array, resources: CosDict | null): Bal
 }
 
 /** Returns null for content past the size limit, which must not block the export of its marks. */
-function readPageContent(page: CosDict): ReturnType<typeof readContent> | null {
+export function readPageContent(page: CosDict): ReturnType<typeof readContent> | null {
   try {
     return readContent(page.getList('Contents'));
   } catch (error) {

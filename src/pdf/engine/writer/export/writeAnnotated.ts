@@ -18,6 +18,7 @@ import { createAnnotation } from './createAnnotation';
 import { createNotebookPage } from './createPage';
 import { drawEmbeddedMarks, listEmbeddedNotes, removeComments } from './embeddedMarks';
 import { FileEditor } from './FileEditor';
+import { findJobDarkRegions } from './findJobDarkRegions';
 import { hasDeletedComment } from './hasDeletedComment';
 import { drawNoteNumbers, listItemNotes, type PageNote } from './noteNumbers';
 import { createNotesAppendix, type PrintedNote } from './notesAppendix';
@@ -147,17 +148,15 @@ export async function writeAnnotated(
   const assets = new DrawingAssets(context, job.imagePathsByFileId);
   const state: ExportState = { editor, assets, printedNotes: job.mode === 'print' ? [] : null };
   const jobPages = new Map(job.pages.map((page) => [page.pageIndex, page]));
+  const darkRegionsByPageIndex = await findJobDarkRegions(job, file, context);
   const isSigned = hasSignatureValue(file);
   await fillForm(job, file, editor, assets.fonts, context);
 
   let outputIndex = 0;
   for (const [pageIndex, dict] of file.pages.entries()) {
-    const {
-      items: allItems = [],
-      insertedPages = [],
-      darkRegions = [],
-    } = jobPages.get(pageIndex) ?? {};
+    const { items: allItems = [], insertedPages = [] } = jobPages.get(pageIndex) ?? {};
     const items = allItems.filter((item) => item.kind !== 'formValue');
+    const darkRegions = darkRegionsByPageIndex.get(pageIndex) ?? [];
     const sourcePage = { dict, outputIndex: outputIndex++, items, darkRegions };
     if (job.mode !== 'notes') await flattenPage(state, sourcePage);
     else if (items.length > 0) await annotatePage(state, sourcePage);
