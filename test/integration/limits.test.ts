@@ -17,6 +17,7 @@ import { buildPaperPages } from '../fixtures/sampleLibrary';
 import { createNodeEngine, decodeImage, openPdfBytes } from '../support/nodeEngine';
 import { pickPages } from '../support/pagePlanJobs';
 import { createTestStorage } from '../support/testStorage';
+import { readPageTexts } from '../support/pageTexts';
 
 /** The file system reports `sizeBytes` for every file, so that no test allocates that much. */
 async function createServicesWithFileSize(sizeBytes: number) {
@@ -61,7 +62,7 @@ it('edits MAX_IMPORT_SIZE_BYTES and refuses one byte more', async () => {
     const sources = [{ path, password: null }];
     await pdfEngine.writePdf({ type: 'pagePlan', sources, pages: pickPages([1]) }, 'output.pdf');
     const output = await pdfEngine.openDocument({ path: 'output.pdf', password: null });
-    return output.getPageTexts(0, 2);
+    return readPageTexts(output, 0, 2);
   }
   expect(await editWithSize(MAX_IMPORT_SIZE_BYTES)).toEqual(['Page 2']);
   await expect(editWithSize(MAX_IMPORT_SIZE_BYTES + 1)).rejects.toMatchObject({
@@ -72,7 +73,7 @@ it('edits MAX_IMPORT_SIZE_BYTES and refuses one byte more', async () => {
 describe('MAX_PAGE_COUNT', () => {
   it('reads the last page of a PDF at the limit and refuses one page more', async () => {
     const pdf = await openPdfBytes(await createLongPdf(MAX_PAGE_COUNT));
-    expect(await pdf.getPageTexts(MAX_PAGE_COUNT - 1, 1)).toEqual(['Last']);
+    expect(await readPageTexts(pdf, MAX_PAGE_COUNT - 1, 1)).toEqual(['Last']);
     await expect(openPdfBytes(await createLongPdf(MAX_PAGE_COUNT + 1))).rejects.toMatchObject({
       code: 'TOO_MANY_PAGES',
     });
