@@ -27,7 +27,7 @@ function createBookmarkItem(reader: ReaderStore): MenuItem & { readonly icon: 'b
       return isPageBookmarked(reader) ? `Remove bookmark from ${pageName}` : `Bookmark ${pageName}`;
     },
     icon: 'bookmark',
-    onPress: () => void toggleBookmark(bookmarks, navigation.currentPage.id),
+    onPress: () => void toggleBookmark(bookmarks, navigation),
   };
 }
 

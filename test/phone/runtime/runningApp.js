@@ -114,7 +114,7 @@ beforeAll(async () => {
 
   app.services = await openServices.mock.results[0].value;
   const { storage, fileSystem } = app.services;
-  const file = await storage.files.createTemporaryFile('pdf');
+  const file = await act(() => storage.files.createTemporaryFile('pdf'));
   const outline = [{ title: 'Introduction', pageIndex: 0 }];
   const bytes = await globalThis.hostModules.createPdf({ pages: 3, outline });
   addExternalFile('file:///report', bytes, 'Report');
