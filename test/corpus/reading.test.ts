@@ -4,6 +4,7 @@ import type { PdfDocument } from '../../src/pdf/PdfDocument';
 import { getPixel, type Bitmap } from '../support/bitmap';
 import { decodeImage, openPdfBytes } from '../support/nodeEngine';
 import { renderWithPoppler } from '../support/pdfTools';
+import { readPageTexts } from '../support/pageTexts';
 import { CORPUS, readCorpusFile } from './manifest';
 
 const GRID_SIZE = 24;
@@ -65,11 +66,12 @@ describe.each(CORPUS)('$file', (entry) => {
     const links = await Promise.all(
       Array.from({ length: pdf.pageCount }, (_, pageIndex) => pdf.getLinks(pageIndex)),
     );
-    const texts = await pdf.getPageTexts(0, pdf.pageCount);
+    const texts = await readPageTexts(pdf, 0, pdf.pageCount);
+    expect(texts).not.toContain(null);
     const actual = {
       outlineItemCount: (await pdf.getOutline()).length,
       internalLinkCount: links.flat().filter(({ target }) => target.type === 'internal').length,
-      hasTextLayer: texts.some((text) => text.trim() !== ''),
+      hasTextLayer: texts.some((text) => text?.trim()),
     };
     expect({ ...actual, ...entry }).toMatchObject(actual);
     expect((await pdf.getTextLayout(0)).text).toBe(texts[0]);

@@ -9,6 +9,7 @@ import {
   type FixtureOutlineItem,
 } from '../fixtures/pdf';
 import { decodeImage, findInkBounds, openPdfBytes } from '../support/nodeEngine';
+import { readPageTexts } from '../support/pageTexts';
 
 const CROP_BOX = { x: 30, y: 50, width: 300, height: 400 };
 const RECT = { x: 20, y: 30, width: 40, height: 10 };
@@ -53,7 +54,7 @@ describe('opening', () => {
 
   it('needs no password for a file that has only an owner password', async () => {
     const pdf = await openPdfBytes(await createPdf({ pages: 1, password: '' }));
-    expect(await pdf.getPageTexts(0, 5)).toEqual(['Page 1']);
+    expect(await readPageTexts(pdf, 0, 5)).toEqual(['Page 1']);
   });
 
   it('refuses more than MAX_PAGE_COUNT pages', async () => {
@@ -121,7 +122,7 @@ describe('text', () => {
     const pdf = await openContent(
       'BT /F 10 Tf 72 700 Td (mm) Tj /F 6 Tf 16.7 4 Td (2) Tj /F 10 Tf 3.4 -4 Td (,) Tj ET',
     );
-    expect(await pdf.getPageTexts(0, 1)).toEqual(['mm2,']);
+    expect(await readPageTexts(pdf, 0, 1)).toEqual(['mm2,']);
   });
 
   it('gives the page rotation at which a glyph is upright', async () => {

@@ -12,6 +12,7 @@ import { StorageError } from '../../src/storage/StorageError';
 import { createPdf } from '../fixtures/pdf';
 import { createNodeEngine } from '../support/nodeEngine';
 import { createTestStorage } from '../support/testStorage';
+import { readPageTexts } from '../support/pageTexts';
 
 const PASSWORD = 'pässwörd';
 const { signal } = new AbortController();
@@ -82,7 +83,7 @@ describe('PdfSessions', () => {
     expect(await storage.pages.listPages(document.id)).toHaveLength(2);
     first!.release();
     first!.release();
-    expect(await second!.pdf.getPageTexts(0, 1)).toEqual(['Page 1']);
+    expect(await readPageTexts(second!.pdf, 0, 1)).toEqual(['Page 1']);
     second!.release();
     expect(second!.closeSignal.aborted).toBe(true);
 

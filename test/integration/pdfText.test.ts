@@ -1,12 +1,13 @@
 import { PDFHexString, PDFName, PDFString, type PDFContext } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
-import type { Rotation } from '../../src/domain/pageGeometry';
 import { findMatchRects } from '../../src/domain/text/pageText';
 import { createEmbeddedEntry, matchesEntry } from '../../src/features/notes/noteEntry';
 import type { PdfDocument } from '../../src/pdf/PdfDocument';
+import { countEmbeddedAnnotations } from '../../src/search/countEmbeddedAnnotations';
 import { COURIER, createContentPdf, createLigatureFont, showText } from '../fixtures/contentPdf';
 import { buildPdfDocument } from '../fixtures/pdf';
-import { openPdfBytes } from '../support/nodeEngine';
+import { createNodeEngine, openPdfBytes } from '../support/nodeEngine';
+import { createTestStorage } from '../support/testStorage';
 
 const ROTATIONS = [0, 90, 180, 270] as const;
 const MATRICES_BY_ROTATION = {
@@ -130,6 +131,20 @@ describe('fonts that PDFium cannot decode', () => {
     expect(page.text).toBe('Net profit rose');
     expect(page.findRects('rose')).toMatchObject([[{ x: 160, width: 48 }]]);
   });
+
+  it('locates a whole word whose ligature has no declared width', async () => {
+    const createFont = () => ({
+      ...COURIER,
+      BaseFont: 'Helvetica',
+      Encoding: { Differences: [30, 'f_i'] },
+    });
+    const pdf = await openContent(showText('pro\\036t'), { createFont });
+    const { text, boxes } = await pdf.getTextLayout(0);
+    expect(text).toBe('profit');
+    const [fLeft, iLeft, tLeft] = [3, 4, 5].map((offset) => boxes[4 * offset]);
+    expect(iLeft).toBe(fLeft);
+    expect(tLeft).toBeGreaterThan(iLeft);
+  });
 });
 
 describe('annotations', () => {
@@ -190,6 +205,20 @@ describe('annotations', () => {
       comments: [plainText, plainText, 'Ann: Total'],
       annotationCount: 3,
     });
+  });
+
+  it('counts the comments of an unindexed PDF, without links and companion stamps', async () => {
+    const { storage, fileSystem, addPdf } = await createTestStorage();
+    const createAnnotations = () => [
+      { Subtype: 'Text' },
+      { Subtype: 'Stamp' },
+      { Subtype: 'Stamp', RT: 'Group' },
+      { Subtype: 'Link' },
+    ];
+    const document = await addPdf(await createContentPdf('', { createAnnotations }), {
+      pageCount: 3,
+    });
+    expect(await countEmbeddedAnnotations(storage, createNodeEngine(fileSystem), document)).toBe(2);
   });
 
   it('rejoins a quote, and matches a note by its quote or its author', async () => {

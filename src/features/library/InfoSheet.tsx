@@ -1,5 +1,6 @@
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { countEmbeddedAnnotations } from '../../search/countEmbeddedAnnotations';
 import type { Storage } from '../../storage/Storage';
 import {
   Banner,
@@ -12,14 +13,12 @@ import {
   Sheet,
   type Property,
 } from '../../ui';
+import { useServices } from '../shell/ServicesContext';
 import { getParentId, loadFolderPath } from './folderPath';
 import { formatEntryKind, type LibraryEntry } from './libraryEntry';
-import { useIndexQuery } from './useIndexQuery';
+import { useLibraryQuery } from './useLibraryQuery';
 
-async function loadProperties(
-  { library, pageTexts }: Storage,
-  entry: LibraryEntry,
-): Promise<Property[]> {
+async function loadProperties({ library }: Storage, entry: LibraryEntry): Promise<Property[]> {
   const commonProperties: Property[] = [
     ['Type', formatEntryKind(entry)],
     ['Folder', await loadFolderPath(library, getParentId(entry))],
@@ -32,8 +31,7 @@ async function loadProperties(
       ['Created', formatDateTime(entry.createdAt)],
     ];
   }
-  const { currentPageIndex, annotationCount } = await library.getDocumentStatistics(entry.id);
-  const embeddedCount = await pageTexts.countEmbeddedAnnotations(entry.id);
+  const { currentPageIndex } = await library.getDocumentStatistics(entry.id);
   return [
     ...commonProperties,
     ['Size', formatSize(entry.sizeBytes)],
@@ -41,8 +39,24 @@ async function loadProperties(
     ['Last opened', entry.lastOpenedAt === null ? 'Never' : formatDateTime(entry.lastOpenedAt)],
     ['Current page', (currentPageIndex + 1).toLocaleString()],
     ['Pages', entry.pageCount > 0 ? entry.pageCount.toLocaleString() : 'Unknown until unlocked'],
-    ['Annotations', (annotationCount + embeddedCount).toLocaleString()],
   ];
+}
+
+/** Loads apart from the other properties, because it may have to read the file. */
+function useAnnotationProperties(entry: LibraryEntry): Property[] {
+  const { pdfEngine } = useServices();
+  const { result, errorMessage } = useLibraryQuery(
+    useCallback(
+      async (storage) => {
+        if (entry.type === 'folder') return null;
+        const { annotationCount } = await storage.library.getDocumentStatistics(entry.id);
+        return annotationCount + (await countEmbeddedAnnotations(storage, pdfEngine, entry));
+      },
+      [pdfEngine, entry],
+    ),
+  );
+  const placeholder = errorMessage ? 'Couldn’t be read' : 'Counting…';
+  return entry.type === 'folder' ? [] : [['Annotations', result?.toLocaleString() ?? placeholder]];
 }
 
 interface InfoSheetProps {
@@ -53,16 +67,21 @@ interface InfoSheetProps {
 
 export function InfoSheet({ entry, actions, onClose }: InfoSheetProps): ReactNode {
   const styles = useStyles();
-  const { result, errorMessage } = useIndexQuery(
+  const { result, errorMessage } = useLibraryQuery(
     useCallback((storage) => loadProperties(storage, entry), [entry]),
   );
+  const annotationProperties = useAnnotationProperties(entry);
   return (
     <Sheet isVisible title={entry.name} onClose={onClose} footer={actions}>
       {errorMessage ? (
         <Banner tone="error" message={errorMessage} />
       ) : (
         <View style={styles.card}>
-          {result ? <PropertyList properties={result} /> : <LoadingState />}
+          {result ? (
+            <PropertyList properties={[...result, ...annotationProperties]} />
+          ) : (
+            <LoadingState />
+          )}
         </View>
       )}
     </Sheet>

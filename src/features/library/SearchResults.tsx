@@ -126,7 +126,7 @@ export function SearchResults({ query, onShowInfo }: SearchResultsProps): ReactN
         <EmptyState
           icon="search"
           title="No results"
-          message="Search covers names, typed notes, bookmarks and PDF text, but not handwriting, scans or the contents of locked PDFs."
+          message="Search doesn’t cover handwriting, scans or the contents of locked PDFs."
         />
         <View style={contentStyle}>
           <IndexBanner {...status} />

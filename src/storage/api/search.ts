@@ -43,7 +43,7 @@ export interface PageHit {
   readonly text: string;
 }
 
-export interface PageTextHit extends PageHit {
+interface PageTextHit extends PageHit {
   /** The number of the document's pages that match, including those past the limit. */
   readonly matchingPageCount: number;
 }

@@ -23,15 +23,14 @@ interface Glyph extends BBox {
   readonly center: Point;
 }
 
-function indexGlyphs(layout: TextLayout): RBush<Glyph> {
-  const glyphs = layout.text.split('').flatMap((text, offset) => {
+function listGlyphs(layout: TextLayout): Glyph[] {
+  return layout.text.split('').flatMap((text, offset) => {
     const rect = getGlyphRect(layout, offset);
     if (rect === null || text === ' ') return [];
     const center = getRectCenter(rect);
     const { x, y } = center;
     return { offset, text, rect, center, minX: x, maxX: x, minY: y, maxY: y };
   });
-  return new RBush<Glyph>().load(glyphs);
 }
 
 /** Returns the glyphs within the area of `run`, in reading order. */
@@ -105,11 +104,26 @@ function listOmittedText(
     ]);
 }
 
+/** Completes the last word, which exceeds the area if the extractors disagree on a glyph's width. */
+function extendRunGlyphs(run: TextRun, glyphs: Glyph[], unclaimedGlyphs: Map<number, Glyph>): void {
+  const letterCount = run.text.replaceAll(' ', '').length;
+  while (glyphs.length > 0 && glyphs.length < letterCount) {
+    const nextGlyph = unclaimedGlyphs.get(glyphs[glyphs.length - 1].offset + 1);
+    if (!nextGlyph || CJK_LETTER.test(nextGlyph.text)) return;
+    unclaimedGlyphs.delete(nextGlyph.offset);
+    glyphs.push(nextGlyph);
+  }
+}
+
 /** Returns the layout of `runs`, with the glyph boxes of `pdfiumLayout` where it has them. */
 export function layOutRuns(runs: readonly TextRun[], pdfiumLayout: TextLayout): TextLayout {
-  const glyphIndex = indexGlyphs(pdfiumLayout);
+  const glyphs = listGlyphs(pdfiumLayout);
+  const glyphIndex = new RBush<Glyph>().load(glyphs);
   const glyphsByRun = runs.map((run) => (run.text.trim() ? findRunGlyphs(glyphIndex, run) : []));
-  const decoded = runs.flatMap((run, index) => layOutRun(run, glyphsByRun[index]));
   const coveredOffsets = new Set(glyphsByRun.flat().map(({ offset }) => offset));
+  const unclaimedGlyphs = new Map(glyphs.map((glyph) => [glyph.offset, glyph]));
+  for (const offset of coveredOffsets) unclaimedGlyphs.delete(offset);
+  runs.forEach((run, index) => extendRunGlyphs(run, glyphsByRun[index], unclaimedGlyphs));
+  const decoded = runs.flatMap((run, index) => layOutRun(run, glyphsByRun[index]));
   return createTextLayout([...decoded, ...listOmittedText(pdfiumLayout, coveredOffsets)]);
 }

@@ -1,0 +1,23 @@
+import type { Document } from '../domain/entities';
+import type { PdfEngine } from '../pdf/PdfEngine';
+import type { Storage } from '../storage/Storage';
+
+/** Counts the annotations in an unencrypted PDF's own file, which it reads unless it is indexed. */
+export async function countEmbeddedAnnotations(
+  { pageTexts, files }: Pick<Storage, 'pageTexts' | 'files'>,
+  pdfEngine: Pick<PdfEngine, 'openDocument'>,
+  { id, fileId, encrypted }: Document,
+): Promise<number> {
+  if (fileId === null || encrypted) return 0;
+  const isIndexed = (await pageTexts.listUnindexedPageIds(id)).length === 0;
+  if (isIndexed) return pageTexts.countEmbeddedAnnotations(id);
+  const pdf = await pdfEngine.openDocument({
+    path: await files.getFilePath(fileId),
+    password: null,
+  });
+  try {
+    return (await pdf.getEmbeddedAnnotations(0, pdf.pageCount)).length;
+  } finally {
+    pdf.close();
+  }
+}
