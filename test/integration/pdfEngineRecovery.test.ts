@@ -12,6 +12,7 @@ import {
   verifyWithPdfium,
 } from '../support/nodeEngine';
 import { pickPages } from '../support/pagePlanJobs';
+import { readPageTexts } from '../support/pageTexts';
 
 const SOURCE = { path: 'input.pdf', password: null };
 const DECRYPT_JOB = { type: 'decrypted', source: SOURCE } as const;
@@ -97,7 +98,7 @@ describe('reading', () => {
     client.prepareWriter();
     const write = client.writePdf(EXTRACT_JOB, 'output.pdf');
     await vi.waitFor(() => expect(openWriter).toHaveBeenCalled(), { timeout: 20_000 });
-    const texts = pdf.getPageTexts(0, 3);
+    const texts = readPageTexts(pdf, 0, 3);
     expect(await pdf.renderThumbnail(0, 10)).toMatchObject(IMAGE);
     expect(handleText).not.toHaveBeenCalled();
     writer.reject(new Error('ENOSPC'));
@@ -127,7 +128,7 @@ describe('reading', () => {
       },
     }));
     const pdf = await client.openDocument(SOURCE);
-    expect(await pdf.getPageTexts(0, 3)).toEqual([
+    expect(await readPageTexts(pdf, 0, 3)).toEqual([
       'Recognised\nCaption',
       'Recognised',
       'Recognised',
@@ -181,7 +182,7 @@ describe('reading', () => {
     handleText.mockImplementation((pageWidthPt) => {
       if (pageWidthPt === 300) throw new WebAssembly.RuntimeError('unreachable');
     });
-    expect(await pdf.getPageTexts(0, 3)).toEqual(['Page 1', '', 'Page 3']);
+    expect(await readPageTexts(pdf, 0, 3)).toEqual(['Page 1', null, 'Page 3']);
   });
 
   it('rejects with AbortError after close', async () => {

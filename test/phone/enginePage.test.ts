@@ -14,6 +14,7 @@ import { evaluateForm } from '../../src/pdf/rpc/formScriptMethods';
 import { startChromiumHost, startWebKitHost } from '../enginePage/browserHosts';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { buildStrokeThrough } from '../fixtures/ink';
+import { createContentPdf, createLigatureFont, showText } from '../fixtures/contentPdf';
 import { createJapanesePdf, createPdf } from '../fixtures/pdf';
 import { createNoisePdf } from '../fixtures/pdfScan';
 import { createScriptedFormPdf, EXPENSE_FIELDS } from '../fixtures/scriptedFormPdf';
@@ -21,6 +22,7 @@ import { getPixel } from '../support/bitmap';
 import { decodeImage, findInkBounds } from '../support/nodeEngine';
 import { pickPages } from '../support/pagePlanJobs';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
+import { readPageTexts } from '../support/pageTexts';
 
 const directory = fs.mkdtempSync(path.join(tmpdir(), 'engine page é-'));
 const pageHtml = fs.readFileSync(path.join(ENGINE_OUTPUT_DIRECTORY, 'engine.html'), 'utf8');
@@ -96,12 +98,18 @@ describe.each([
     const pixelRect = { x: 0, y: 0, width: 128, height: 128 };
     const tile = await pdf.renderTile({ pageIndex: 0, pixelsPerPoint: 2, pixelRect });
     expect(findInkBounds(decodeImage(tile))).toEqual({ x: 40, y: 20, width: 60, height: 80 });
-    expect(await pdf.getPageTexts(0, 1)).toEqual(['Page 1']);
+    expect(await readPageTexts(pdf, 0, 1)).toEqual(['Page 1']);
+  });
+
+  it('decodes text with pdf.js', async () => {
+    const options = { createFont: createLigatureFont };
+    const pdf = await engine.openBytes(await createContentPdf(showText('pro\\036t'), options));
+    expect(await pdf.extractPageTexts(0, 1)).toMatchObject([{ source: 'pdfjs', text: 'profit' }]);
   });
 
   it('loads a fallback font', async () => {
     const pdf = await engine.openBytes(await createJapanesePdf('日本語'));
-    expect(await pdf.getPageTexts(0, 1)).toEqual(['日本語']);
+    expect(await readPageTexts(pdf, 0, 1)).toEqual(['日本語']);
     expect(findInkBounds(decodeImage(await pdf.renderThumbnail(0, 400)))).not.toBeNull();
   });
 
