@@ -36,8 +36,6 @@ export interface PdfDocument {
     maxSidePx: number,
     options?: RequestOptions,
   ): Promise<EncodedImage>;
-  /** Each string equals the `text` of that page's layout. A page that fails yields "". */
-  getPageTexts(startIndex: number, count: number, options?: RequestOptions): Promise<string[]>;
   /** A page that fails yields `FAILED_PAGE_TEXT`. */
   extractPageTexts(
     startIndex: number,

@@ -41,8 +41,6 @@ export async function openRemoteDocument(
     renderTile: (request, options) => callMethod('renderTile', request, options),
     renderThumbnail: (pageIndex, maxSidePx, options) =>
       callMethod('renderThumbnail', { pageIndex, maxSidePx }, options),
-    getPageTexts: async (startIndex, count, options) =>
-      (await callMethod('getPageTexts', { startIndex, count }, options)).map(({ text }) => text),
     extractPageTexts: (startIndex, count, options) =>
       callMethod('getPageTexts', { startIndex, count }, options),
     getTextLayout: (pageIndex, options) => callMethod('getTextLayout', { pageIndex }, options),
