@@ -1,9 +1,8 @@
 import { action, computed, makeObservable, observable, observableRef, when } from 'mobx';
 import { compactChanges, WriteSet } from '../domain/changeBatches';
-import { applyPageChanges, type ChangeSet } from '../domain/changeSet';
-import type { Page } from '../domain/entities';
+import type { ChangeSet } from '../domain/changeSet';
 import type { ItemRepository } from '../storage/api/items';
-import { SaveStatus } from '../storage/SaveStatus';
+import type { SaveStatus } from '../storage/SaveStatus';
 import { getStorageErrorCode } from '../storage/StorageError';
 
 type ChangeStore = Pick<ItemRepository, 'commitChange' | 'saveStatus'>;
@@ -21,7 +20,6 @@ const RETRY_INTERVAL_MS = 2000;
  * stays queued and is retried, and only the later changes that conflict with it wait for it.
  */
 export class SaveQueue {
-  enqueuedCount = 0;
   /** The cause of the latest failure, until every queued change is stored. */
   failure: { readonly error: unknown } | null = null;
   /** The cause of the latest discarded change, whose page or document had been deleted. */
@@ -33,11 +31,9 @@ export class SaveQueue {
   /** `commitChanges` stores its argument in one transaction. */
   constructor(
     private readonly commitChanges: (changes: readonly ChangeSet[]) => Promise<void>,
-    readonly status = new SaveStatus(),
+    readonly status: SaveStatus,
   ) {
     makeObservable<this, 'isSaving' | 'startSaving' | 'finishSaving' | 'handleFailure'>(this, {
-      enqueuedCount: observable,
-      enqueueChange: action,
       failure: observableRef,
       discardError: observableRef,
       isSaving: observable,
@@ -52,18 +48,9 @@ export class SaveQueue {
     return !this.isSaving && this.failure === null;
   }
 
-  get unsavedChanges(): readonly ChangeSet[] {
-    return [...this.entries].map(({ change }) => change);
-  }
-
   enqueueChange(change: ChangeSet): void {
-    this.enqueuedCount++;
     this.entries.add({ change, hasFailed: false });
     this.startSaving();
-  }
-
-  applyUnsavedPageChanges(storedPages: readonly Page[]): readonly Page[] {
-    return this.unsavedChanges.reduce(applyPageChanges, storedPages);
   }
 
   /** Resolves when every change is stored, and rejects while one cannot be. */
@@ -136,17 +123,4 @@ export class SaveQueue {
 
 export function createSaveQueue(store: ChangeStore, documentId: string): SaveQueue {
   return new SaveQueue((changes) => store.commitChange(documentId, ...changes), store.saveStatus);
-}
-
-const queuesByStore = new WeakMap<object, Map<string, SaveQueue>>();
-
-/** A queue outlives its screen, so ink that could not be stored survives closing the document. */
-export function getSaveQueue(
-  store: Pick<ChangeStore, 'commitChange'>,
-  documentId: string,
-): SaveQueue {
-  const queues = queuesByStore.get(store) ?? new Map<string, SaveQueue>();
-  const queue = queues.get(documentId) ?? createSaveQueue(store as ChangeStore, documentId);
-  queuesByStore.set(store, queues.set(documentId, queue));
-  return queue;
 }

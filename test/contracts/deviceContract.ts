@@ -88,6 +88,27 @@ export const DEVICE_CONTRACT: {
     },
   },
   {
+    title: 'FileSystem syncs a file whose name has reserved URL characters',
+    expected: 'durable',
+    async runCase({ fileSystem }) {
+      const path = `sync/${AWKWARD_NAME}`;
+      await appendText(fileSystem, path, 'durable');
+      await fileSystem.syncFile(path);
+      return readText(fileSystem, path);
+    },
+  },
+  {
+    title: 'FileSystem lists a file that is being written once, without disturbing the write',
+    expected: [['open/file'], 'cd'],
+    async runCase({ fileSystem }) {
+      const writer = await fileSystem.openWriter('open/file');
+      await writer.appendBase64('Y2Q=');
+      const paths = await fileSystem.listFiles('open');
+      await writer.close();
+      return [paths, await readText(fileSystem, 'open/file')];
+    },
+  },
+  {
     title: 'FileSystem replaces the target of a copy',
     expected: ['new', 3],
     async runCase({ fileSystem }) {

@@ -2,59 +2,100 @@ import type { Page } from '@playwright/test';
 import { createPdf } from '../fixtures/pdf';
 import { expect, expectAccessible, getButton, test } from '../support/app';
 import { dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
-import { createNotebook, importPdf, openLibraryItem, pickFiles } from '../support/library';
+import {
+  createNotebook,
+  importPdf,
+  openLibraryItem,
+  pickFiles,
+  selectLibraryItems,
+} from '../support/library';
+import { searchText } from '../support/reader';
+import { reloadAfterSaving } from '../support/saving';
 
-/** Resolves to a function that frees the space again. */
-async function fillDisk(page: Page) {
+const RESERVE_SIZE_BYTES = 16 << 20;
+
+/**
+ * Leaves no free space. With `isOverdrawn`, neither does deleting a file, as if other apps took the
+ * space at once. Resolves to a function that frees the disk again.
+ */
+async function fillDisk(page: Page, { isOverdrawn = false } = {}) {
   const session = await page.context().newCDPSession(page);
   const { origin } = new URL(page.url());
-  await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  const readUsage = async () => (await session.send('Storage.getUsageAndQuota', { origin })).usage;
+  await expect.poll(readUsage).toBeGreaterThan(RESERVE_SIZE_BYTES);
+  const quotaSize = isOverdrawn ? 1 : await readUsage();
+  await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize });
   return () => session.send('Storage.overrideQuotaForOrigin', { origin });
 }
 
-test('a full disk is reported, and unsaved ink and pages are stored when space returns', async ({
+function getBanner(page: Page) {
+  return page.getByRole('alert').filter({ hasText: /storage space.*writing/ });
+}
+
+/** The database's open files have some room left, so the stroke that fails may not be the first. */
+async function drawUntilDiskIsFull(page: Page) {
+  const savedStatus = page.locator('[data-testid="save-status"][aria-busy="false"]');
+  let strokeCount = 0;
+  while (!(await getBanner(page).isVisible())) {
+    await dragOnPage(page, '0.2,0.5 0.6,0.6');
+    await expectStrokeCount(page, ++strokeCount);
+    await expect(savedStatus.or(getBanner(page)).first()).toBeAttached();
+  }
+  return strokeCount;
+}
+
+test('a full disk stores pending ink, refuses more, and allows a first search and deletion', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await importPdf(page, 'Paper.pdf', await createPdf({ pages: 2 }));
+  await createNotebook(page);
+  await fillDisk(page);
+  const strokeCount = await drawUntilDiskIsFull(page);
+  await expect(getBanner(page)).toContainText('Your notes are saved');
+  await page.screenshot({ path: '/tmp/storage-1.png' });
+  await dragOnPage(page, '0.2,0.7 0.6,0.7');
+  await reloadAfterSaving(page);
+  await expectStrokeCount(page, strokeCount);
+
+  await page.goto('/');
+  await openLibraryItem(page, 'Paper.pdf');
+  await waitForPage(page);
+  await searchText(page, 'Alpha', '2 results');
+  await page.goto('/');
+  await expect(getBanner(page)).toBeVisible();
+  await page.screenshot({ path: '/tmp/storage-2.png' });
+  await selectLibraryItems(page, ['Paper.pdf']);
+  for (const name of ['Delete', 'More', 'Trash', 'Delete forever: Paper.pdf']) {
+    await getButton(page, name).click();
+  }
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByText('The trash is empty')).toBeVisible();
+});
+
+test('ink and pages that even the reserve cannot store are saved when space returns', async ({
   page,
 }) => {
   const pdf = { name: 'Paper.pdf', bytes: await createPdf({ pages: 1 }) };
-  const banner = page.getByRole('alert').filter({ hasText: /^Not saved yet.*storage space/ });
   await page.goto('/');
   await createNotebook(page);
-  const freeDisk = await fillDisk(page);
-
-  // The database's open files have some space reserved.
-  let strokeCount = 0;
-  while (!(await banner.isVisible())) {
-    await dragOnPage(page, '0.2,0.2 0.6,0.3');
-    await expectStrokeCount(page, ++strokeCount);
-  }
-  await dragOnPage(page, '0.2,0.5 0.6,0.6');
-  await expectStrokeCount(page, ++strokeCount);
+  const freeDisk = await fillDisk(page, { isOverdrawn: true });
+  const strokeCount = await drawUntilDiskIsFull(page);
+  await expect(getBanner(page)).toContainText('Not saved yet');
   await getButton(page, 'Add page').click();
-  await dragOnPage(page, '0.2,0.5 0.6,0.6', 1);
-  await expectStrokeCount(page, 1, 1);
+  await expectStrokeCount(page, 0, 1);
   await expectAccessible(page);
 
   await getButton(page, 'Back').click();
   await pickFiles(page, [pdf]);
   await expect(page.getByText(/Couldn’t import “Paper.pdf”.*storage space/)).toBeVisible();
-  await expect(banner).toBeVisible();
-  await openLibraryItem(page, 'Notebook');
-  await expectStrokeCount(page, 1, 1);
+  await expect(getBanner(page)).toBeVisible();
 
   await freeDisk();
-  await expect(banner).toBeHidden();
-  await page.goto('/');
+  await expect(getBanner(page)).toBeHidden();
+  await reloadAfterSaving(page);
   await importPdf(page, pdf.name, pdf.bytes);
   await openLibraryItem(page, 'Notebook');
   await expectStrokeCount(page, strokeCount);
-  await expectStrokeCount(page, 1, 1);
-});
-
-test('the app starts on a full disk and opens a PDF', async ({ page }) => {
-  await page.goto('/');
-  await importPdf(page, 'Paper.pdf', await createPdf({ pages: 2 }));
-  await fillDisk(page);
-  await page.reload();
-  await openLibraryItem(page, 'Paper.pdf');
-  await waitForPage(page);
+  await expect(page.getByText('1 of 2', { exact: true })).toBeVisible();
 });

@@ -43,6 +43,7 @@ export class DiskReserve {
       if (getStorageErrorCode(error) !== 'DISK_FULL') throw error;
     }
     const result = this.queue.add(async () => {
+      this.database.saveStatus.setDiskFull(true);
       for (const path of BLOCK_PATHS.slice(RETAINED_BLOCK_COUNTS[purpose])) {
         await this.fileSystem.deletePath(path);
       }
