@@ -143,7 +143,10 @@ export class Database {
     const code = getStorageErrorCode(error);
     if (code === 'DATABASE_DAMAGED') this.emitEvent('damage');
     // SQLite reports a lack of space as an I/O error when a sync, or any write in a browser, fails.
-    if (code === 'IO_ERROR' && (await isDiskFull(this.services.fileSystem))) {
+    if (
+      code === 'IO_ERROR' &&
+      (this.saveStatus.isDiskFull || (await isDiskFull(this.services.fileSystem)))
+    ) {
       throw new StorageError('DISK_FULL', String(error), { cause: error });
     }
     throw error;

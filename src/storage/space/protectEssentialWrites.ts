@@ -34,9 +34,7 @@ async function purgeInSteps(
   try {
     return await trash.purgeEntries(entries);
   } catch (error) {
-    // A browser refuses to enlarge the log while some of the released space is still free.
-    const code = getStorageErrorCode(error);
-    if (code !== 'DISK_FULL' && code !== 'IO_ERROR') throw error;
+    if (getStorageErrorCode(error) !== 'DISK_FULL') throw error;
   }
   for (const entry of entries) {
     do await database.truncateLog();
