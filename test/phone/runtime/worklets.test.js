@@ -9,6 +9,11 @@ import { TABLET } from '../../support/viewports';
 import { app, findElement, openRoute, pressElement, resizeWindow } from './runningApp';
 import { uiCallsByHost, workletCallCounts } from './uiRuntime';
 
+// Every page has a dark background, so that a marker stroke runs both of its passes.
+jest.mock('../../../src/canvas/scene/DarkRegions', () => ({
+  DarkRegions: jest.fn(() => ({ getRects: () => [{ x: 0, y: 0, width: 300, height: 300 }] })),
+}));
+
 const createPen = (x, y) => ({ id: 0, x, y, pointerType: PointerType.STYLUS, pressure: 0.5 });
 const createFinger = (id, x, y) => ({ id, x, y, pointerType: PointerType.TOUCH });
 const getPageWidth = () => screen.getByTestId('page-0').props.style.width;
@@ -146,7 +151,7 @@ it('takes a signature from the pen while a hand rests on the pad', async () => {
   await sendTouches('onTouchesDown', [createFinger(1, 200, 150)]);
   await dragTouches((fraction) => [createPen(20 + 100 * fraction, 50)]);
   await sendTouches('onTouchesUp', [{ ...createFinger(1, 200, 150), isCancelled: true }]);
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Clear' })).toBeEnabled());
+  await screen.findByRole('button', { name: 'Clear', disabled: false });
 });
 
 it('reorders pages with a drag', async () => {
