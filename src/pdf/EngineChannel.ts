@@ -1,6 +1,6 @@
 import type { EngineConnection, EngineHostProps } from '../platform/EngineHost';
 import { createJsonPort, createRpc, type Rpc } from './rpc/createRpc';
-import { READY_MESSAGE, type CallbackApi, type EngineApi } from './rpc/protocol';
+import { READY_MESSAGE, type CallbackApi, type EngineApi } from './rpc/engineApi';
 import { PdfError } from './rpc/types';
 
 const HEARTBEAT_INTERVAL_MS = 5000;

@@ -1,6 +1,6 @@
 import { AbortError } from '../domain/task';
 import type { ServiceCallOptions } from './PdfEngine';
-import type { CallbackApi } from './rpc/protocol';
+import type { CallbackApi } from './rpc/engineApi';
 
 interface RunningCall extends ServiceCallOptions<unknown> {
   /** The latest error of a callback, whose type is lost on its way through the engine. */

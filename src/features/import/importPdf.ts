@@ -1,7 +1,7 @@
 import type { Document } from '../../domain/entities';
 import { throwIfAborted } from '../../domain/task';
 import type { PdfEngine } from '../../pdf/PdfEngine';
-import { PdfError } from '../../pdf/rpc/types';
+import { hasPdfErrorCode } from '../../pdf/rpc/types';
 import type { Storage } from '../../storage/Storage';
 import type { NewPdf } from '../../storage/api/library';
 
@@ -24,7 +24,7 @@ export async function inspectPdf(
       .finally(() => pdf.close());
     return { pageCount: pdf.pageCount, leadingGeometries, encrypted: false };
   } catch (error) {
-    if (error instanceof PdfError && error.code === 'PASSWORD_REQUIRED')
+    if (hasPdfErrorCode(error, 'PASSWORD_REQUIRED'))
       return { pageCount: 0, encrypted: true };
     throw error;
   }

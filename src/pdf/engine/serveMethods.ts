@@ -1,5 +1,5 @@
 import { createRpc, type RpcPort } from '../rpc/createRpc';
-import type { CallbackApi, WorkerHostApi } from '../rpc/protocol';
+import type { CallbackApi, WorkerHostApi } from '../rpc/engineApi';
 import type { MethodName, MethodTypes, ServiceName } from '../rpc/services';
 import type { RequestPriority } from '../rpc/types';
 

@@ -1,5 +1,5 @@
 import { createBirpc, type BirpcReturn } from 'birpc';
-import { PdfError, type PdfErrorCode } from './types';
+import { hasPdfErrorCode, PdfError, type PdfErrorCode } from './types';
 
 export interface RpcPort<Message = unknown> {
   postMessage(message: Message): void;
@@ -44,5 +44,5 @@ export function createRpc<Remote extends object>(port: RpcPort, handlers: object
 
 /** True for a crash, timeout or termination, after which the same call may succeed. */
 export function isEngineFailure(error: unknown): error is PdfError {
-  return error instanceof PdfError && error.code === 'ENGINE_FAILED';
+  return hasPdfErrorCode(error, 'ENGINE_FAILED');
 }

@@ -5,12 +5,14 @@ import type { ByteSource } from '../pdfium/ByteSource';
 
 /** Up to this size, one request for the whole file is faster than many range requests. */
 const MAX_PRELOADED_SIZE_BYTES = 16_000_000;
-const BLOCK_SIZE_BYTES = 32 * 1024;
+const RANGE_BLOCK_SIZE_BYTES = 32 * 1024;
+/** A cached part serves neighbouring reads, so the block cache can hold more, smaller blocks. */
+const PART_BLOCK_SIZE_BYTES = 2048;
 /** Blocks overlap by this much, so that no parser read spans two of them. */
 const BLOCK_OVERLAP_BYTES = 4096;
 /** A scan has each page dictionary in a different block. */
-const MAX_CACHED_BLOCK_COUNT = 384;
-const MAX_CACHED_PART_COUNT = 8;
+const BLOCK_CACHE_SIZE_BYTES = 14_000_000;
+const MAX_CACHED_PART_COUNT = 32;
 
 /** Synchronous, because PDFium's read callback cannot wait. */
 export function requestBytes(url: string, range?: { start: number; end: number }): Uint8Array {
@@ -50,7 +52,7 @@ export class UrlSource implements ByteSource {
   readonly sizeBytes: number;
   private wholeFile: Uint8Array | null = null;
   private readonly parts: LazyBytes | null;
-  private readonly blocks = new LRUCache<number, Uint8Array>({ max: MAX_CACHED_BLOCK_COUNT });
+  private readonly blocks = new LRUCache<number, Uint8Array>({ maxSize: BLOCK_CACHE_SIZE_BYTES, sizeCalculation: ({ length }) => length });
 
   constructor(private readonly location: FileLocation) {
     this.sizeBytes = location.sizeBytes;
@@ -68,8 +70,9 @@ export class UrlSource implements ByteSource {
     const end = offset + length;
     if (this.wholeFile) return this.wholeFile.subarray(offset, end);
     if (length === 0) return new Uint8Array();
-    const blockStart = offset - (offset % BLOCK_SIZE_BYTES);
-    const blockEnd = Math.min(blockStart + BLOCK_SIZE_BYTES + BLOCK_OVERLAP_BYTES, this.sizeBytes);
+    const blockSizeBytes = this.parts ? PART_BLOCK_SIZE_BYTES : RANGE_BLOCK_SIZE_BYTES;
+    const blockStart = offset - (offset % blockSizeBytes);
+    const blockEnd = Math.min(blockStart + blockSizeBytes + BLOCK_OVERLAP_BYTES, this.sizeBytes);
     if (end > blockEnd) return this.requestRange(offset, end);
     const block = this.blocks.get(blockStart) ?? this.requestRange(blockStart, blockEnd);
     this.blocks.set(blockStart, block);

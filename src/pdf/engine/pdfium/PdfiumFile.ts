@@ -1,4 +1,4 @@
-import { PdfError } from '../../rpc/types';
+import { hasPdfErrorCode, PdfError } from '../../rpc/types';
 import type { LazyBytes } from '../LazyBytes';
 import { normaliseHeader } from '../writer/objects/fileHeader';
 import { rebuildCrossReference } from '../writer/objects/rebuildCrossReference';
@@ -70,7 +70,7 @@ export class PdfiumFile {
     try {
       return openBytes(bytes);
     } catch (error) {
-      if (!(error instanceof PdfError && error.code === 'DAMAGED')) throw error;
+      if (!hasPdfErrorCode(error, 'DAMAGED')) throw error;
       const reindexedBytes = rebuildCrossReference(bytes);
       if (reindexedBytes) return openBytes(reindexedBytes);
       // A file of another type can mention the header in its text.

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { createRpc, type RpcPort } from '../../rpc/createRpc';
-import type { DocumentDescriptor, WorkerHostApi } from '../../rpc/protocol';
+import type { WorkerHostApi } from '../../rpc/engineApi';
+import type { DocumentDescriptor } from '../../rpc/protocol';
 import type { ReadCall } from '../../rpc/readMethods';
 import { createServiceCaller, type ServiceCaller } from '../serveMethods';
 import type { WorkerEnvironment } from '../WorkerEnvironment';

@@ -2,7 +2,8 @@ import { AbortError } from '../../../domain/task';
 import { FAILED_PAGE_TEXT } from '../../../domain/text/pageText';
 import { isEngineFailure, type Rpc } from '../../rpc/createRpc';
 import { getOnlyPageIndex } from '../../rpc/getOnlyPageIndex';
-import type { ReadRequest, WorkerHostApi } from '../../rpc/protocol';
+import type { WorkerHostApi } from '../../rpc/engineApi';
+import type { ReadRequest } from '../../rpc/protocol';
 import type {
   DocumentInfo,
   ExtractedLayout,

@@ -1,4 +1,4 @@
-import type { CallbackApi, ServiceCall, WorkerHostApi } from '../../rpc/protocol';
+import type { CallbackApi, ServiceCall, WorkerHostApi } from '../../rpc/engineApi';
 import { SERVICE_OPTIONS, type ServiceName } from '../../rpc/services';
 import type { ServiceWorkerApi } from '../serveMethods';
 import { PRIORITIES, selectShortestQueue, WorkerQueue, type WorkerFactory } from './WorkerQueue';
