@@ -24,8 +24,7 @@ export async function inspectPdf(
       .finally(() => pdf.close());
     return { pageCount: pdf.pageCount, leadingGeometries, encrypted: false };
   } catch (error) {
-    if (hasPdfErrorCode(error, 'PASSWORD_REQUIRED'))
-      return { pageCount: 0, encrypted: true };
+    if (hasPdfErrorCode(error, 'PASSWORD_REQUIRED')) return { pageCount: 0, encrypted: true };
     throw error;
   }
 }

@@ -28,4 +28,3 @@ export interface ReadRequest {
   readonly call: ReadCall;
   readonly priority: RequestPriority;
 }
-

@@ -52,7 +52,10 @@ export class UrlSource implements ByteSource {
   readonly sizeBytes: number;
   private wholeFile: Uint8Array | null = null;
   private readonly parts: LazyBytes | null;
-  private readonly blocks = new LRUCache<number, Uint8Array>({ maxSize: BLOCK_CACHE_SIZE_BYTES, sizeCalculation: ({ length }) => length });
+  private readonly blocks = new LRUCache<number, Uint8Array>({
+    maxSize: BLOCK_CACHE_SIZE_BYTES,
+    sizeCalculation: ({ length }) => length,
+  });
 
   constructor(private readonly location: FileLocation) {
     this.sizeBytes = location.sizeBytes;

@@ -1,6 +1,11 @@
 import { throwIfAborted } from '../../../domain/task';
 import { createJsonPort, createRpc, type RpcPort } from '../../rpc/createRpc';
-import { READY_MESSAGE, type CallbackApi, type EngineApi, type WorkerHostApi } from '../../rpc/engineApi';
+import {
+  READY_MESSAGE,
+  type CallbackApi,
+  type EngineApi,
+  type WorkerHostApi,
+} from '../../rpc/engineApi';
 import { SERVICE_NAMES, type ServiceName, type WorkerName } from '../../rpc/services';
 import { ReadScheduler } from './ReadScheduler';
 import { ServicePool } from './ServicePool';
