@@ -74,7 +74,7 @@ export class PdfiumFile {
       const reindexedBytes = rebuildCrossReference(bytes);
       if (reindexedBytes) return openBytes(reindexedBytes);
       // A file of another type can mention the header in its text.
-      throw bytes === storedBytes ? error : new PdfError('NOT_PDF', error.message);
+      throw bytes === storedBytes ? error : new PdfError('NOT_PDF', String(error));
     }
   }
 
