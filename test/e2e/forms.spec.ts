@@ -90,6 +90,9 @@ test('fills in every type of field, and exports what the screen shows', async ({
 test('validates and calculates a form, and signs into its signature field', async ({ page }) => {
   const input = page.getByTestId('form-field-input');
   await openForm(page, await createScriptedFormPdf(EXPENSE_FIELDS));
+  // The action appears once the fields have loaded, which is after the page is drawn.
+  await pressAction(page, 'Fill in form');
+  await getButton(page, 'Done').click();
   const emptyForm = await capturePage(page);
   const findChangeInRow = async (fieldIndex: number) => {
     const y = getFieldFractions(fieldIndex)[1] * emptyForm.height - 10;
