@@ -50,13 +50,13 @@ module.exports = {
     ),
     forbidImports(
       'engine-imports-only-rpc-and-domain',
-      { path: '^src/pdf/engine/' },
+      { path: '^src/engine/workers/' },
       { path: '^src/', pathNot: '^src/(pdf/(engine|rpc)|domain)/' },
     ),
     forbidImports(
       'engine-only-through-rpc',
-      { path: '^src/', pathNot: ['^src/pdf/engine/'] },
-      { path: '^src/pdf/engine/' },
+      { path: '^src/', pathNot: ['^src/engine/workers/'] },
+      { path: '^src/engine/workers/' },
     ),
     forbidImports(
       'domain-has-no-ui',

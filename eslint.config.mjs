@@ -36,7 +36,7 @@ export default defineConfig(
   },
   {
     files: ['src/**/*.{ts,tsx}'],
-    ignores: ['src/pdf/engine/**', '**/*.test.ts'],
+    ignores: ['src/engine/workers/**', '**/*.test.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
-import { WORKER_NAMES } from '../src/pdf/rpc/services';
+import { WORKER_NAMES } from '../src/engine/rpc/services';
 import { FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from './engineInputs';
 import { ROOT_DIRECTORY } from './expoCli';
 import { INLINE_WASM_PLUGIN } from './inlineWasm';
@@ -13,7 +13,7 @@ const WORKER_ENTRY_NAMES = WORKER_NAMES.map((name) => `${name}Worker`);
 
 async function bundleScript(entryName: string): Promise<string> {
   const { outputFiles } = await build({
-    entryPoints: [path.join(ROOT_DIRECTORY, `src/pdf/engine/${entryName}.entry.ts`)],
+    entryPoints: [path.join(ROOT_DIRECTORY, `src/engine/workers/entries/${entryName}.entry.ts`)],
     bundle: true,
     minify: true,
     write: false,

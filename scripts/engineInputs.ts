@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import type { FontScript } from '../src/pdf/rpc/fonts';
+import type { FontScript } from '../src/engine/rpc/fonts';
 
 const { resolve: resolveModule } = createRequire(__filename);
 

@@ -1,6 +1,6 @@
 /** Draws the app icon and writes each platform's variant to assets/. */
 import { chromium } from '@playwright/test';
-import { lightColors } from '../src/ui/tokens';
+import { lightColors } from '../src/ui/theme/tokens';
 import { CHROMIUM_LAUNCH_OPTIONS } from '../test/support/chromium';
 
 const { accent, accentSoft, paper, highlight } = lightColors;

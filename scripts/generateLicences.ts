@@ -2,7 +2,7 @@
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-const OUTPUT_PATH = 'src/features/settings/licences.json';
+const OUTPUT_PATH = 'src/screens/settings/licences.json';
 /** Dependencies of Expo and React Native that run only on the developer's computer. */
 const BUILD_TOOL_PATTERN =
   /^(@types\/|@babel\/(?!runtime)|@jest\/|@testing-library\/|@react-native\/(codegen|community-cli|gradle)|@expo\/(cli|config|env|fingerprint|image-utils|local-build|metro$|metro-config|plist|prebuild|require-utils|schema-utils)|babel-|metro-(?!runtime)|hermes-|jest-|expo-modules-(autolinking|cli)|flow-parser|react-devtools|yargs|glob$|tinyglobby|commander|ws$)/;

@@ -1,6 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StartupContext, type Startup } from './features/shell/Startup';
+import { StartupContext, type Startup } from './screens/shell/Startup';
 
 const routeContext = require.context('./app');
 

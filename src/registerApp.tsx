@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppRoot } from './AppRoot';
-import { Startup } from './features/shell/Startup';
+import { Startup } from './screens/shell/Startup';
 import type { PlatformServices } from './platform/PlatformServices';
 
 /** Starts the app on the given adapters. The phone and browser entry points both call this. */

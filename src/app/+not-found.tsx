@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../features/shell/errorScreens';
+export { NotFoundScreen as default } from '../screens/shell/errorScreens';

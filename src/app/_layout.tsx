@@ -1,2 +1,2 @@
-export { RootLayout as default } from '../features/shell/RootLayout';
-export { RootErrorScreen as ErrorBoundary } from '../features/shell/errorScreens';
+export { RootLayout as default } from '../screens/shell/RootLayout';
+export { RootErrorScreen as ErrorBoundary } from '../screens/shell/errorScreens';

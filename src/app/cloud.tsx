@@ -1,1 +1,1 @@
-export { CloudScreen as default } from '../features/cloud/CloudScreen';
+export { CloudScreen as default } from '../screens/cloud/CloudScreen';

@@ -1,1 +1,1 @@
-export { LicencesScreen as default } from '../features/settings/LicencesScreen';
+export { LicencesScreen as default } from '../screens/settings/LicencesScreen';

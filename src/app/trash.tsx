@@ -1,1 +1,1 @@
-export { TrashScreen as default } from '../features/trash/TrashScreen';
+export { TrashScreen as default } from '../screens/library/TrashScreen';

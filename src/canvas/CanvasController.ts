@@ -8,7 +8,7 @@ import {
   runInAction,
 } from 'mobx';
 import { scheduleOnUI } from 'react-native-worklets';
-import { getDistance } from '../domain/geometry';
+import { getDistance } from '../domain/geometry/geometry';
 import { SLOP_DP } from '../domain/input/pointerRouter';
 import type { Unsubscribe } from '../domain/task';
 import { createShapePoints, recogniseShape } from '../domain/tools/shapeRecognition';

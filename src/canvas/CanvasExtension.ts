@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { Point, Rect } from '../domain/geometry';
+import type { Point, Rect } from '../domain/geometry/geometry';
 import type { InkPoint, InkStyle } from '../domain/ink/inkPath';
 import type { PointerType } from '../domain/input/pointerEvent';
-import type { PageGeometry } from '../domain/pageGeometry';
+import type { PageGeometry } from '../domain/geometry/pageGeometry';
 import type { PageContent } from '../documents/PageContent';
 
 /** A pointer's position on the nearest page. `point` may lie outside that page. */

@@ -12,7 +12,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { AppLifecycle } from '../platform/system';
 import { useTheme } from '../ui';
-import { darkColors } from '../ui/tokens';
+import { darkColors } from '../ui/theme/tokens';
 import { CanvasController } from './CanvasController';
 import type { CanvasExtension } from './CanvasExtension';
 import type { Editor } from './Editor';

@@ -2,7 +2,7 @@ import { Circle, Group } from '@shopify/react-native-skia';
 import { action, makeObservable, observableRef } from 'mobx';
 import type { ReactNode } from 'react';
 import { makeMutable } from 'react-native-reanimated';
-import type { Point } from '../domain/geometry';
+import type { Point } from '../domain/geometry/geometry';
 import { eraseAlongSegment } from '../domain/tools/eraser';
 import type {
   CanvasExtension,

@@ -5,12 +5,12 @@ import {
   invertChangeSet,
   isEmptyChangeSet,
   type ChangeSet,
-} from '../domain/changeSet';
+} from '../domain/changes/changeSet';
 import type { Page } from '../domain/entities';
-import type { PageGeometry } from '../domain/pageGeometry';
-import type { PageItem } from '../domain/pageItems';
+import type { PageGeometry } from '../domain/geometry/pageGeometry';
+import type { PageItem } from '../domain/items/pageItems';
 import { throwIfAborted, type Unsubscribe } from '../domain/task';
-import { UndoHistory } from '../domain/UndoHistory';
+import { UndoHistory } from '../domain/changes/UndoHistory';
 import type { ItemRepository } from '../storage/api/items';
 import { PageContentCache } from './PageContentCache';
 import { createSaveQueue, type SaveQueue } from './SaveQueue';

@@ -2,7 +2,7 @@ import { action, makeObservable, observable, observableRef, runInAction } from '
 import PQueue from 'p-queue';
 import type { Document, Page, ReadingPosition } from '../domain/entities';
 import type { PdfSession, PdfSessions } from './PdfSessions';
-import type { Storage } from '../storage/Storage';
+import type { Storage } from '../storage/api/Storage';
 import { getStorageErrorCode, requireRow } from '../storage/StorageError';
 import { DocumentModel } from './DocumentModel';
 import { PageMeasurer } from './PageMeasurer';

@@ -1,8 +1,8 @@
 import { action, makeObservable, observable, observableRef } from 'mobx';
-import type { ChangeSet } from '../domain/changeSet';
+import type { ChangeSet } from '../domain/changes/changeSet';
 import { getStrokeBounds } from '../domain/ink/strokeGeometry';
-import { StrokeIndex } from '../domain/ink/StrokeIndex';
-import type { PageItem, Stroke } from '../domain/pageItems';
+import { StrokeIndex } from '../domain/items/StrokeIndex';
+import type { PageItem, Stroke } from '../domain/items/pageItems';
 import type { Unsubscribe } from '../domain/task';
 
 export type PageObject = Exclude<PageItem, Stroke>;

@@ -1,5 +1,5 @@
 import { observable, runInAction, untracked } from 'mobx';
-import type { ChangeSet } from '../domain/changeSet';
+import type { ChangeSet } from '../domain/changes/changeSet';
 import type { Unsubscribe } from '../domain/task';
 import type { ItemRepository } from '../storage/api/items';
 import { PageContent } from './PageContent';

@@ -1,6 +1,6 @@
 import type { Document } from '../domain/entities';
 import { AbortError } from '../domain/task';
-import type { PdfDocument, RequestOptions } from '../pdf/PdfDocument';
+import type { PdfDocument, RequestOptions } from '../engine/PdfDocument';
 import type { PageRepository } from '../storage/api/pages';
 import type { DocumentModel } from './DocumentModel';
 

@@ -1,9 +1,9 @@
 import { action, makeObservable, observable } from 'mobx';
 import type { Document } from '../domain/entities';
-import type { PdfEngine } from '../pdf/PdfEngine';
-import type { PdfDocument } from '../pdf/PdfDocument';
-import type { PdfSource } from '../pdf/rpc/types';
-import type { Storage } from '../storage/Storage';
+import type { PdfEngine } from '../engine/PdfEngine';
+import type { PdfDocument } from '../engine/PdfDocument';
+import type { PdfSource } from '../engine/rpc/types';
+import type { Storage } from '../storage/api/Storage';
 import { createDocumentStore } from '../search/createDocumentStore';
 import { PageTextSource } from '../search/PageTextSource';
 import { openWithPassword, openWithPrompt, type PasswordPrompt } from './unlockPdf';

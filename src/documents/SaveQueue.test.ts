@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { buildPaperPages, buildStroke } from '../../test/fixtures/sampleLibrary';
 import { createTestStorage } from '../../test/support/testStorage';
-import { invertChangeSet, type ChangeSet } from '../domain/changeSet';
-import type { PageItem } from '../domain/pageItems';
+import { invertChangeSet, type ChangeSet } from '../domain/changes/changeSet';
+import type { PageItem } from '../domain/items/pageItems';
 import { createSaveQueue } from './SaveQueue';
 
 async function openQueue() {

@@ -1,6 +1,6 @@
 import { action, computed, makeObservable, observable, observableRef, when } from 'mobx';
-import { compactChanges, WriteSet } from '../domain/changeBatches';
-import type { ChangeSet } from '../domain/changeSet';
+import { compactChanges, WriteSet } from '../domain/changes/changeBatches';
+import type { ChangeSet } from '../domain/changes/changeSet';
 import type { ItemRepository } from '../storage/api/items';
 import type { SaveStatus } from '../storage/SaveStatus';
 import { getStorageErrorCode } from '../storage/StorageError';

@@ -1,5 +1,5 @@
-import { getItemKey, type ChangeSet } from '../domain/changeSet';
-import type { PageItem } from '../domain/pageItems';
+import { getItemKey, type ChangeSet } from '../domain/changes/changeSet';
+import type { PageItem } from '../domain/items/pageItems';
 import { visitInTimeSlices } from '../domain/timeSlices';
 
 const BATCH_SIZE = 400;

@@ -1,6 +1,6 @@
-import type { PdfEngine } from '../pdf/PdfEngine';
-import type { PdfDocument } from '../pdf/PdfDocument';
-import { PdfError } from '../pdf/rpc/types';
+import type { PdfEngine } from '../engine/PdfEngine';
+import type { PdfDocument } from '../engine/PdfDocument';
+import { PdfError } from '../engine/rpc/types';
 
 /** Resolves once `verifyPassword` has accepted a password or the user has cancelled. */
 export type PasswordPrompt = (

@@ -1,6 +1,6 @@
 /** Library entities. Every `...At` field is in milliseconds since the Unix epoch. */
-import type { Size } from './geometry';
-import type { PageGeometry } from './pageGeometry';
+import type { Size } from './geometry/geometry';
+import type { PageGeometry } from './geometry/pageGeometry';
 import type { InkPath } from './ink/inkPath';
 
 export interface Folder {

@@ -1,7 +1,7 @@
 import type { Page, PaperStyle } from './entities';
-import type { Segment } from './geometry';
+import type { Segment } from './geometry/geometry';
 import { createId } from './id';
-import type { PageGeometry } from './pageGeometry';
+import type { PageGeometry } from './geometry/pageGeometry';
 
 export interface PaperFormat {
   readonly style: PaperStyle;

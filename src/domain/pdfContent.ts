@@ -1,7 +1,7 @@
 /** What the engine reads from a PDF. All geometry is in page points. */
-import type { Point, Rect } from './geometry';
-import type { OrientedRect } from './pageGeometry';
-import type { TextMarkupType } from './pageItems';
+import type { Point, Rect } from './geometry/geometry';
+import type { OrientedRect } from './geometry/pageGeometry';
+import type { TextMarkupType } from './items/pageItems';
 
 export interface Destination {
   readonly pageIndex: number;

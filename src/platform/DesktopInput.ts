@@ -1,4 +1,4 @@
-import type { Point } from '../domain/geometry';
+import type { Point } from '../domain/geometry/geometry';
 import type { Unsubscribe } from '../domain/task';
 
 export type Shortcut = 'undo' | 'redo' | 'find' | 'cut' | 'copy' | 'paste' | 'delete';

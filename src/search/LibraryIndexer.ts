@@ -1,8 +1,8 @@
 import { action, makeObservable, observable, reaction } from 'mobx';
 import type { Document } from '../domain/entities';
 import { isAbortError, type Unsubscribe } from '../domain/task';
-import type { PdfEngine } from '../pdf/PdfEngine';
-import type { Storage } from '../storage/Storage';
+import type { PdfEngine } from '../engine/PdfEngine';
+import type { Storage } from '../storage/api/Storage';
 import { createDiskStore } from './createDocumentStore';
 import { PageTextSource } from './PageTextSource';
 

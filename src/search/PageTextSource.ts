@@ -1,7 +1,7 @@
 import { throwIfAborted } from '../domain/task';
 import { FAILED_PAGE_TEXT, type SearchablePage } from '../domain/text/pageText';
 import type { TextLayout } from '../domain/text/textLayout';
-import type { PdfDocument, RequestOptions } from '../pdf/PdfDocument';
+import type { PdfDocument, RequestOptions } from '../engine/PdfDocument';
 import type { PageHitCount } from '../storage/api/search';
 import type { PageTextStore } from './PageTextStore';
 

@@ -1,6 +1,6 @@
 import type { Document } from '../domain/entities';
-import type { PdfEngine } from '../pdf/PdfEngine';
-import type { Storage } from '../storage/Storage';
+import type { PdfEngine } from '../engine/PdfEngine';
+import type { Storage } from '../storage/api/Storage';
 
 /** Counts the annotations in an unencrypted PDF's own file, which it reads unless it is indexed. */
 export async function countEmbeddedAnnotations(

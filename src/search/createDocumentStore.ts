@@ -1,7 +1,7 @@
 import type { Document } from '../domain/entities';
 import { AbortError } from '../domain/task';
 import type { EnteredValue } from '../domain/text/pageText';
-import type { Storage } from '../storage/Storage';
+import type { Storage } from '../storage/api/Storage';
 import { getStorageErrorCode } from '../storage/StorageError';
 import { createMemoryStore, type EnteredValuesByPageIndex } from './createMemoryStore';
 import type { PageTextStore } from './PageTextStore';

@@ -7,8 +7,8 @@ import { Platform, useColorScheme, View, type ViewStyle } from 'react-native';
 import { DialogHost } from './overlay/dialogs';
 import { OverlayHost } from './overlay/Overlay';
 import { ToastHost } from './overlay/toasts';
-import { getThemePreference, IsDarkContext } from './theme';
-import { TITLE_FONT_FAMILY } from './tokens';
+import { getThemePreference, IsDarkContext } from './theme/theme';
+import { TITLE_FONT_FAMILY } from './theme/tokens';
 
 // A browser can still scroll `hidden` overflow, which would shift the app as a sheet or toast enters.
 const ROOT_STYLE = { flex: 1, overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;

@@ -1,17 +1,23 @@
-export { ActionBar, ActionButton } from './ActionBar';
-export { Banner, type BannerProps } from './Banner';
-export { Breadcrumb } from './Breadcrumb';
-export { Button } from './Button';
-export { Checkbox, CheckIndicator } from './Checkbox';
-export { ColorPicker, ColorSwatch } from './ColorPicker';
-export { describeError, UserFacingError } from './describeError';
-export { EmptyState } from './EmptyState';
-export { formatCount, formatDate, formatDateTime, formatDuration, formatSize } from './format';
-export { Icon } from './Icon';
-export { IconButton } from './IconButton';
-export type { IconName } from './icons';
-export { ListRow } from './ListRow';
-export { navigateBack } from './navigateBack';
+export { ActionBar, ActionButton } from './components/ActionBar';
+export { Banner, type BannerProps } from './components/Banner';
+export { Breadcrumb } from './components/Breadcrumb';
+export { Button } from './components/Button';
+export { Checkbox, CheckIndicator } from './components/Checkbox';
+export { ColorPicker, ColorSwatch } from './components/ColorPicker';
+export { describeError, UserFacingError } from './errorMessages/describeError';
+export { EmptyState } from './components/EmptyState';
+export {
+  formatCount,
+  formatDate,
+  formatDateTime,
+  formatDuration,
+  formatSize,
+} from './formatting/format';
+export { Icon } from './components/Icon';
+export { IconButton } from './components/IconButton';
+export type { IconName } from './components/icons';
+export { ListRow } from './components/ListRow';
+export { navigateBack } from './hooks/navigateBack';
 export {
   hasSlowTask,
   runWithProgress,
@@ -23,14 +29,14 @@ export { Menu, MenuButton, useAnchorRef, type MenuItem } from './overlay/Menu';
 export { closeSheets } from './overlay/Overlay';
 export { Sheet } from './overlay/Sheet';
 export { hideToast, setToastFooterHeight, showError, showToast } from './overlay/toasts';
-export { LoadingState, ProgressBar } from './Progress';
-export { PropertyList, type Property } from './PropertyList';
-export { Screen } from './Screen';
-export { SectionHeading } from './SectionHeading';
-export { SegmentedControl } from './SegmentedControl';
-export { Slider } from './Slider';
-export { Text } from './Text';
-export { TextField } from './TextField';
+export { LoadingState, ProgressBar } from './components/Progress';
+export { PropertyList, type Property } from './components/PropertyList';
+export { Screen } from './components/Screen';
+export { SectionHeading } from './components/SectionHeading';
+export { SegmentedControl } from './components/SegmentedControl';
+export { Slider } from './components/Slider';
+export { Text } from './components/Text';
+export { TextField } from './components/TextField';
 export {
   createThemedStyles,
   setThemePreference,
@@ -39,10 +45,10 @@ export {
   useScreenMargin,
   useTheme,
   type ThemePreference,
-} from './theme';
-export { radii, shadows, spacing, TOUCH_TARGET_SIZE } from './tokens';
-export { TopBar } from './TopBar';
-export { Touchable } from './Touchable';
+} from './theme/theme';
+export { radii, shadows, spacing, TOUCH_TARGET_SIZE } from './theme/tokens';
+export { TopBar } from './components/TopBar';
+export { Touchable } from './components/Touchable';
 export { UiProvider } from './UiProvider';
-export { dispatchBack, useBackHandler } from './useBackHandler';
-export { VirtualList } from './VirtualList';
+export { dispatchBack, useBackHandler } from './hooks/useBackHandler';
+export { VirtualList } from './components/VirtualList';

@@ -1,5 +1,5 @@
 /** One contract for the Expo and browser audio adapters, in the form of `DEVICE_CONTRACT`. */
-import { remuxRecording } from '../../src/features/audio/clips/remuxRecording';
+import { remuxRecording } from '../../src/documents/recording/remuxRecording';
 import type { AudioPlatform } from '../../src/platform/audio';
 import type { FileSystem } from '../../src/platform/FileSystem';
 import { streamText, writeFile } from '../../src/storage/fileContent';

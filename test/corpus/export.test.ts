@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import type { NotebookExportPage } from '../../src/pdf/rpc/writeJob';
+import type { NotebookExportPage } from '../../src/engine/rpc/writeJob';
 import { createAllMarks } from '../fixtures/marks';
 import { exportAnnotated, measureMarkErrorPt } from '../support/annotatedExport';
 import { describeMarkVisibility } from '../support/markVisibility';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getDistance } from '../../src/domain/geometry';
+import { getDistance } from '../../src/domain/geometry/geometry';
 import type { InkPoint } from '../../src/domain/ink/inkPath';
 import { encodePoints } from '../../src/domain/ink/pointCodec';
 import { SHAPE_HOLD_MS, SHAPE_HOLD_RADIUS_DP } from '../../src/domain/tools/shapeHold';

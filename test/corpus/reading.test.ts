@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { getDisplayedSize } from '../../src/domain/pageGeometry';
-import type { PdfDocument } from '../../src/pdf/PdfDocument';
+import { getDisplayedSize } from '../../src/domain/geometry/pageGeometry';
+import type { PdfDocument } from '../../src/engine/PdfDocument';
 import { getPixel, type Bitmap } from '../support/bitmap';
 import { decodeImage, openPdfBytes } from '../support/nodeEngine';
 import { renderWithPoppler } from '../support/pdfTools';

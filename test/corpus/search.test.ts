@@ -1,12 +1,12 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { getRectCenter } from '../../src/domain/geometry';
-import { transformRect } from '../../src/domain/matrix';
-import { getPageToDisplayMatrix } from '../../src/domain/pageGeometry';
+import { getRectCenter } from '../../src/domain/geometry/geometry';
+import { transformRect } from '../../src/domain/geometry/matrix';
+import { getPageToDisplayMatrix } from '../../src/domain/geometry/pageGeometry';
 import { foldText } from '../../src/domain/text/foldText';
 import { getRangeRects } from '../../src/domain/text/textGeometry';
 import { findWordAtPoint, getQuotedText } from '../../src/domain/text/textSelection';
 import { findMatches, foldQuery } from '../../src/domain/text/textSearch';
-import type { PdfDocument } from '../../src/pdf/PdfDocument';
+import type { PdfDocument } from '../../src/engine/PdfDocument';
 import { createMemoryStore } from '../../src/search/createMemoryStore';
 import { PageTextSource } from '../../src/search/PageTextSource';
 import type { PageHitCount } from '../../src/storage/api/search';

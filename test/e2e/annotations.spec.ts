@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { getRectCenter, type Point } from '../../src/domain/geometry';
-import { invertMatrix, transformPoint, transformRect } from '../../src/domain/matrix';
-import { getDisplayedSize, getPageToDisplayMatrix } from '../../src/domain/pageGeometry';
+import { getRectCenter, type Point } from '../../src/domain/geometry/geometry';
+import { invertMatrix, transformPoint, transformRect } from '../../src/domain/geometry/matrix';
+import { getDisplayedSize, getPageToDisplayMatrix } from '../../src/domain/geometry/pageGeometry';
 import { expect, expectAccessible, getButton, test } from '../support/app';
 import { findChangedBounds, type Bitmap } from '../support/bitmap';
 import { capturePage, dragOnPage, mapFractions, waitForPage } from '../support/canvas';

@@ -1,6 +1,6 @@
 import type { FileSystem } from '../../src/platform/FileSystem';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
-import type { StorageServices } from '../../src/storage/Storage';
+import type { StorageServices } from '../../src/storage/api/Storage';
 import type { MemoryFileSystem } from './MemoryFileSystem';
 
 /**

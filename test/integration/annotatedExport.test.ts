@@ -1,6 +1,6 @@
 import { PDFName } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
-import type { NotebookExportPage } from '../../src/pdf/rpc/writeJob';
+import type { NotebookExportPage } from '../../src/engine/rpc/writeJob';
 import { createAllMarks, createMark, createPolylineStroke, MARK_COLOR } from '../fixtures/marks';
 import { buildPdfDocument, createPdf } from '../fixtures/pdf';
 import {

@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { describeCloudError } from '../../src/features/cloud/cloudMessages';
+import { describeCloudError } from '../../src/screens/cloud/cloudMessages';
 import {
   BOX_SESSION_CONTENT,
   COMMIT_PATTERN,

@@ -1,10 +1,10 @@
 import { PDFDocument } from 'pdf-lib';
 import { describe, expect, it, vi } from 'vitest';
 import { MAX_DECODED_STREAM_SIZE_BYTES } from '../../src/domain/limits';
-import { readAllBytes } from '../../src/pdf/engine/LazyBytes';
-import { CosStream, createDict } from '../../src/pdf/engine/writer/objects/model';
-import { decodeStream } from '../../src/pdf/engine/writer/objects/streamFilters';
-import { runWriteJob } from '../../src/pdf/engine/writer/runWriteJob';
+import { readAllBytes } from '../../src/engine/workers/bytes/LazyBytes';
+import { CosStream, createDict } from '../../src/engine/workers/writer/objects/model';
+import { decodeStream } from '../../src/engine/workers/writer/objects/streamFilters';
+import { runWriteJob } from '../../src/engine/workers/output/runWriteJob';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { encryptPdf } from '../fixtures/pdf';
 import {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { joinOptionValues } from '../../src/domain/forms/formField';
-import { inflateRect } from '../../src/domain/geometry';
-import type { AnnotatedJob } from '../../src/pdf/rpc/writeJob';
+import { inflateRect } from '../../src/domain/geometry/geometry';
+import type { AnnotatedJob } from '../../src/engine/rpc/writeJob';
 import { createFormPdf, OLD_NAME } from '../fixtures/formPdf';
 import { encryptPdf } from '../fixtures/pdf';
 import { exportAnnotated, startsWithBytes } from '../support/annotatedExport';

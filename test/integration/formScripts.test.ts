@@ -1,8 +1,8 @@
 import { PDFString } from 'pdf-lib';
 import { describe, expect, it, vi } from 'vitest';
-import { FormScriptService } from '../../src/pdf/engine/formScript/FormScriptService';
-import { evaluateForm } from '../../src/pdf/rpc/formScriptMethods';
-import { PdfError } from '../../src/pdf/rpc/types';
+import { FormScriptService } from '../../src/engine/workers/formScript/FormScriptService';
+import { evaluateForm } from '../../src/engine/rpc/formScriptMethods';
+import { PdfError } from '../../src/engine/rpc/types';
 import {
   createNumberScripts,
   createScriptedFormPdf,

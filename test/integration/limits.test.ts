@@ -9,9 +9,9 @@ import {
   MAX_PAGE_SIDE_PT,
   PageLimitError,
 } from '../../src/domain/limits';
-import { importFiles } from '../../src/features/import/importFiles';
-import { duplicatePage, insertPage } from '../../src/documents/notebookPages';
-import { OrganiserStore } from '../../src/features/organiser/OrganiserStore';
+import { importFiles } from '../../src/documents/import/importFiles';
+import { duplicatePage, insertPage } from '../../src/documents/notebooks/notebookPages';
+import { OrganiserStore } from '../../src/screens/organiser/state/OrganiserStore';
 import { buildPdfDocument, createPdf, type FixtureOutlineItem } from '../fixtures/pdf';
 import { buildPaperPages } from '../fixtures/sampleLibrary';
 import { createNodeEngine, decodeImage, openPdfBytes } from '../support/nodeEngine';

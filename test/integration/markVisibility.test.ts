@@ -1,6 +1,6 @@
 import { PDFString } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
-import { containsPoint } from '../../src/domain/geometry';
+import { containsPoint } from '../../src/domain/geometry/geometry';
 import { createFieldPdf, FIELD_TEXT, GREY_BOX, MARK_RECT } from '../fixtures/hiddenMarks';
 import { createMark } from '../fixtures/marks';
 import { createPdf } from '../fixtures/pdf';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { MARKER_OPACITY } from '../../src/domain/ink/inkPath';
-import type { NotebookExportPage } from '../../src/pdf/rpc/writeJob';
+import type { NotebookExportPage } from '../../src/engine/rpc/writeJob';
 import { createPolylineStroke } from '../fixtures/marks';
 import { createPdf } from '../fixtures/pdf';
 import { exportAnnotated } from '../support/annotatedExport';

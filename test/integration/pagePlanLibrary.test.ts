@@ -7,8 +7,8 @@ import {
   rotateSelection,
   selectPages,
 } from '../../src/domain/pages/pageDraft';
-import { mergeDocuments } from '../../src/features/organiser/mergeDocuments';
-import { OrganiserStore } from '../../src/features/organiser/OrganiserStore';
+import { mergeDocuments } from '../../src/documents/pagePlans/mergeDocuments';
+import { OrganiserStore } from '../../src/screens/organiser/state/OrganiserStore';
 import { DocumentRegistry } from '../../src/documents/DocumentRegistry';
 import { PdfSessions } from '../../src/documents/PdfSessions';
 import { createLinkedPdf } from '../fixtures/linkedPdf';

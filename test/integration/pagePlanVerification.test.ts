@@ -1,8 +1,8 @@
 import { expect, it, vi } from 'vitest';
-import { startPagePlanVerification } from '../../src/documents/pagePlanVerification';
+import { startPagePlanVerification } from '../../src/documents/pagePlans/pagePlanVerification';
 import { PdfSessions } from '../../src/documents/PdfSessions';
 import type { PagePlan } from '../../src/domain/pages/pagePlan';
-import { executePagePlan } from '../../src/features/organiser/executePagePlan';
+import { executePagePlan } from '../../src/documents/pagePlans/executePagePlan';
 import type { VerificationFailure } from '../../src/storage/api/verifications';
 import { encryptPdf } from '../fixtures/pdf';
 import { createNoisePdf } from '../fixtures/pdfScan';

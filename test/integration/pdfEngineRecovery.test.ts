@@ -1,7 +1,7 @@
 import { PDFDocument } from 'pdf-lib';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { MAX_IMPORT_SIZE_BYTES } from '../../src/domain/limits';
-import { PdfEngineClient } from '../../src/pdf/PdfEngineClient';
+import { PdfEngineClient } from '../../src/engine/PdfEngineClient';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { createPdf } from '../fixtures/pdf';
 import { createNoisePdf } from '../fixtures/pdfScan';

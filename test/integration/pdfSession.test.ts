@@ -1,12 +1,12 @@
 import { when } from 'mobx';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { FAILED_PAGE_TEXT } from '../../src/domain/text/pageText';
-import { loadThumbnail } from '../../src/features/pdfSession/loadThumbnail';
+import { loadThumbnail } from '../../src/canvas/thumbnails/loadThumbnail';
 import { PdfSessions, type PdfSession } from '../../src/documents/PdfSessions';
 import type { PasswordPrompt } from '../../src/documents/unlockPdf';
-import { PageCache } from '../../src/features/reader/PageCache';
-import { SearchStore } from '../../src/features/reader/search/SearchStore';
-import type { PdfEngine } from '../../src/pdf/PdfEngine';
+import { PageCache } from '../../src/documents/PageCache';
+import { SearchStore } from '../../src/features/search/SearchStore';
+import type { PdfEngine } from '../../src/engine/PdfEngine';
 import { LibraryIndexer } from '../../src/search/LibraryIndexer';
 import { StorageError } from '../../src/storage/StorageError';
 import { createPdf } from '../fixtures/pdf';

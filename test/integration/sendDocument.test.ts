@@ -1,18 +1,21 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import type { Document } from '../../src/domain/entities';
-import type { OrientedRect } from '../../src/domain/pageGeometry';
+import type { OrientedRect } from '../../src/domain/geometry/pageGeometry';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
 import { AbortError } from '../../src/domain/task';
 import { PdfSessions } from '../../src/documents/PdfSessions';
-import { exportNotebookToLibrary } from '../../src/features/share/exportDocument';
-import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../src/features/share/exportOptions';
+import { exportNotebookToLibrary } from '../../src/documents/export/exportDocument';
+import {
+  DEFAULT_EXPORT_OPTIONS,
+  type ExportOptions,
+} from '../../src/documents/export/exportOptions';
 import {
   sendDocument,
   sendSummary,
   type Destination,
   type SendServices,
-} from '../../src/features/share/sendDocument';
-import { PdfError } from '../../src/pdf/rpc/types';
+} from '../../src/documents/export/sendDocument';
+import { PdfError } from '../../src/engine/rpc/types';
 import type { OutgoingFile } from '../../src/platform/DocumentOutput';
 import type { LifecycleEvent } from '../../src/platform/system';
 import { createMark, type MarkType } from '../fixtures/marks';

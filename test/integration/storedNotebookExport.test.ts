@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { exportNotebookToLibrary } from '../../src/features/share/exportDocument';
+import { exportNotebookToLibrary } from '../../src/documents/export/exportDocument';
 import { StorageError } from '../../src/storage/StorageError';
 import { buildPaperPages } from '../fixtures/sampleLibrary';
 import { buildTextBox } from '../fixtures/textBox';

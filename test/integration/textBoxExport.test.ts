@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { transformRect } from '../../src/domain/matrix';
-import { getPageToDisplayMatrix } from '../../src/domain/pageGeometry';
-import type { TextBox } from '../../src/domain/pageItems';
-import { getLayoutRequest, resizeTextBox } from '../../src/domain/textBox';
-import { transformItem } from '../../src/domain/tools/itemTransform';
+import { transformRect } from '../../src/domain/geometry/matrix';
+import { getPageToDisplayMatrix } from '../../src/domain/geometry/pageGeometry';
+import type { TextBox } from '../../src/domain/items/pageItems';
+import { getLayoutRequest, resizeTextBox } from '../../src/domain/items/textBox';
+import { transformItem } from '../../src/domain/items/itemTransform';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { createPdf } from '../fixtures/pdf';
 import { SCRIPT_SAMPLES } from '../fixtures/scriptSamples';

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { FontSet } from '../../src/pdf/engine/writer/text/FontSet';
-import { LayoutService } from '../../src/pdf/engine/writer/text/LayoutService';
-import { layoutText } from '../../src/pdf/engine/writer/text/layoutText';
+import { FontSet } from '../../src/engine/workers/writer/text/FontSet';
+import { LayoutService } from '../../src/engine/workers/layout/LayoutService';
+import { layoutText } from '../../src/engine/workers/writer/text/layoutText';
 import { SCRIPT_SAMPLES } from '../fixtures/scriptSamples';
 import { createWriteContext } from '../support/nodeEngine';
 

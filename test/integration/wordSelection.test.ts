@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { createPdf } from '../fixtures/pdf';
 import { openPdfBytes } from '../support/nodeEngine';
-import { getRectCenter } from '../../src/domain/geometry';
+import { getRectCenter } from '../../src/domain/geometry/geometry';
 import { getGlyphRect } from '../../src/domain/text/textGeometry';
 import { extendRangeToWord, getRangeText } from '../../src/domain/text/textSelection';
 

@@ -1,12 +1,12 @@
-import { getPointBounds, inflateRect, type Rect } from '../../src/domain/geometry';
-import { getMarkupLine } from '../../src/domain/markupGeometry';
-import { multiplyMatrices, transformRect } from '../../src/domain/matrix';
+import { getPointBounds, inflateRect, type Rect } from '../../src/domain/geometry/geometry';
+import { getMarkupLine } from '../../src/domain/items/markupGeometry';
+import { multiplyMatrices, transformRect } from '../../src/domain/geometry/matrix';
 import {
   getPageToDisplayMatrix,
   type OrientedRect,
   type PageGeometry,
-} from '../../src/domain/pageGeometry';
-import type { AnnotatedExportPage, AnnotatedJob } from '../../src/pdf/rpc/writeJob';
+} from '../../src/domain/geometry/pageGeometry';
+import type { AnnotatedExportPage, AnnotatedJob } from '../../src/engine/rpc/writeJob';
 import { createQuarterImage, IMAGE_FILE_ID, type MarkType } from '../fixtures/marks';
 import { RAW_PAGE } from '../fixtures/rawPdf';
 import { findChangedBounds, type Bitmap } from './bitmap';

@@ -1,6 +1,6 @@
 import { createId } from '../../src/domain/id';
-import { ClipStore } from '../../src/features/audio/clips/ClipStore';
-import type { FinishServices } from '../../src/features/audio/clips/finishRecording';
+import { ClipStore } from '../../src/documents/recording/ClipStore';
+import type { FinishServices } from '../../src/documents/recording/finishRecording';
 import type { TestStorage } from './testStorage';
 
 /** Returns a store for recordings that are already in the library's directory. */

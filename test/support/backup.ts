@@ -1,4 +1,4 @@
-import { zipService } from '../../src/pdf/engine/zip/zipService';
+import { zipService } from '../../src/engine/workers/zip/zipService';
 import type { RestoreOptions } from '../../src/storage/api/backups';
 import type { TestStorage } from './testStorage';
 

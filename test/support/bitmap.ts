@@ -1,4 +1,4 @@
-import { getPointBounds, type Point, type Rect } from '../../src/domain/geometry';
+import { getPointBounds, type Point, type Rect } from '../../src/domain/geometry/geometry';
 
 /** RGBA, row by row from the top. */
 export interface Bitmap {

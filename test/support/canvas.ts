@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
-import type { Point } from '../../src/domain/geometry';
+import type { Point } from '../../src/domain/geometry/geometry';
 import { parseCoordinates } from '../fixtures/ink';
 import type { Bitmap } from './bitmap';
 

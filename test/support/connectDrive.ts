@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { expect, onTestFinished } from 'vitest';
 import { FakeCloudServer } from '../../dev/cloud/server/FakeCloudServer';
 import type { UploadRequest } from '../../src/cloud/CloudDrive';
-import { createCloudDrive } from '../../src/cloud/createCloudDrive';
+import { createCloudDrive } from '../../src/cloud/client/createCloudDrive';
 import type { TaskOptions } from '../../src/domain/task';
 import type { CloudProvider } from '../../src/platform/CloudPlatform';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';

@@ -1,6 +1,6 @@
 import { action, observable } from 'mobx';
 import { Viewport } from '../../src/canvas/viewport/Viewport';
-import { applyPageChanges, type ChangeSet } from '../../src/domain/changeSet';
+import { applyPageChanges, type ChangeSet } from '../../src/domain/changes/changeSet';
 import type { Page } from '../../src/domain/entities';
 
 const geometry = { widthPt: 400, heightPt: 600, rotation: 0 } as const;

@@ -1,7 +1,7 @@
 import type { FormField } from '../../src/domain/forms/formField';
-import type { FormValue } from '../../src/domain/pageItems';
-import { describeForm } from '../../src/pdf/engine/writer/forms/readForm';
-import { runWithSourceFiles } from '../../src/pdf/engine/writer/objects/sourceFile';
+import type { FormValue } from '../../src/domain/items/pageItems';
+import { describeForm } from '../../src/engine/workers/writer/forms/readForm';
+import { runWithSourceFiles } from '../../src/engine/workers/writer/objects/sourceFile';
 import { createWriteContext } from './nodeEngine';
 
 export function loadForm(bytes: Uint8Array, password: string | null = null) {

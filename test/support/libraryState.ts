@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { PageItem } from '../../src/domain/pageItems';
+import type { PageItem } from '../../src/domain/items/pageItems';
 import type { PagePlan } from '../../src/domain/pages/pagePlan';
 import { defineSetting } from '../../src/domain/settings';
-import type { Storage } from '../../src/storage/Storage';
+import type { Storage } from '../../src/storage/api/Storage';
 import type { EntryRef } from '../../src/storage/api/library';
 import type { TestStorage } from './testStorage';
 

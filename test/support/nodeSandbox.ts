@@ -1,7 +1,7 @@
 import { runInNewContext } from 'node:vm';
 import { build } from 'esbuild';
 import { INLINE_WASM_PLUGIN } from '../../scripts/inlineWasm';
-import type { SandboxFactory } from '../../src/pdf/engine/formScript/FormSandbox';
+import type { SandboxFactory } from '../../src/engine/workers/formScript/FormSandbox';
 
 let bundle: Promise<string> | undefined;
 

@@ -2,14 +2,14 @@
 import { readFileSync } from 'node:fs';
 import { createCanvas } from '@napi-rs/canvas';
 import { FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
-import { FormScriptService } from '../../src/pdf/engine/formScript/FormScriptService';
-import { InkService, type CanvasRenderer } from '../../src/pdf/engine/ink/InkService';
-import { TextService } from '../../src/pdf/engine/text/TextService';
-import type { WorkerEnvironment } from '../../src/pdf/engine/WorkerEnvironment';
-import { LayoutService } from '../../src/pdf/engine/writer/text/LayoutService';
-import { zipService } from '../../src/pdf/engine/zip/zipService';
-import type { FontScript } from '../../src/pdf/rpc/fonts';
-import type { EngineServices, ServiceName } from '../../src/pdf/rpc/services';
+import { FormScriptService } from '../../src/engine/workers/formScript/FormScriptService';
+import { InkService, type CanvasRenderer } from '../../src/engine/workers/ink/InkService';
+import { TextService } from '../../src/engine/workers/text/TextService';
+import type { WorkerEnvironment } from '../../src/engine/workers/pdfium/WorkerEnvironment';
+import { LayoutService } from '../../src/engine/workers/layout/LayoutService';
+import { zipService } from '../../src/engine/workers/zip/zipService';
+import type { FontScript } from '../../src/engine/rpc/fonts';
+import type { EngineServices, ServiceName } from '../../src/engine/rpc/services';
 import { createNodeSandbox } from './nodeSandbox';
 
 export function readFont(script: FontScript) {

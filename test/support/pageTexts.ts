@@ -1,4 +1,4 @@
-import type { PdfDocument } from '../../src/pdf/PdfDocument';
+import type { PdfDocument } from '../../src/engine/PdfDocument';
 
 /** Returns null for a page whose extraction failed. */
 export async function readPageTexts(pdf: PdfDocument, startIndex: number, count: number) {

@@ -1,7 +1,7 @@
 import type { FileSystem } from '../../src/platform/FileSystem';
 import { writeFile } from '../../src/storage/fileContent';
-import { openStorage } from '../../src/storage/openStorage';
-import type { Storage } from '../../src/storage/Storage';
+import { openStorage } from '../../src/storage/startup/openStorage';
+import type { Storage } from '../../src/storage/api/Storage';
 import type { NewPdf } from '../../src/storage/api/library';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { NodeSqlDriver } from '../fakes/NodeSqlDriver';

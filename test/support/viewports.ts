@@ -1,5 +1,5 @@
 import type { CDPSession, Page } from '@playwright/test';
-import type { Size } from '../../src/domain/geometry';
+import type { Size } from '../../src/domain/geometry/geometry';
 
 export const PHONE = { width: 360, height: 640 };
 /** Shows a whole A4 page between the bars and the insets, which `capturePage` needs. */

@@ -1,1 +1,1 @@
-export { FolderScreen as default } from '../../features/library/FolderScreen';
+export { FolderScreen as default } from '../../screens/library/FolderScreen';

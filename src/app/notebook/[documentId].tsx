@@ -1,1 +1,1 @@
-export { NotebookScreen as default } from '../../features/notebook/NotebookScreen';
+export { NotebookScreen as default } from '../../screens/workspace/NotebookScreen';

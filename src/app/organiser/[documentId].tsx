@@ -1,1 +1,1 @@
-export { OrganiserScreen as default } from '../../features/organiser/OrganiserScreen';
+export { OrganiserScreen as default } from '../../screens/organiser/OrganiserScreen';

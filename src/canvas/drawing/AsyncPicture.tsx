@@ -1,7 +1,7 @@
 import { Group, Picture, type SkPicture } from '@shopify/react-native-skia';
 import { observable, runInAction } from 'mobx';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import type { Matrix } from '../../domain/matrix';
+import type { Matrix } from '../../domain/geometry/matrix';
 import { showError } from '../../ui';
 import { toSkiaMatrix, waitForPresentation } from './picture';
 

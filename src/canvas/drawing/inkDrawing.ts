@@ -9,9 +9,9 @@ import {
   type SkPath,
 } from '@shopify/react-native-skia';
 import { LRUCache } from 'lru-cache';
-import { clampValue, type Rect } from '../../domain/geometry';
+import { clampValue, type Rect } from '../../domain/geometry/geometry';
 import type { Contour } from '../../domain/ink/contour';
-import { getDarkRegionColor } from '../../domain/darkRegionColor';
+import { getDarkRegionColor } from '../../domain/rendering/darkRegionColor';
 import { getInkOpacity, type InkPath, type InkStyle } from '../../domain/ink/inkPath';
 import { buildStrokeOutline } from '../../domain/ink/outline';
 

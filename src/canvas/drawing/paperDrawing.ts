@@ -1,7 +1,7 @@
 import { Skia, type SkCanvas } from '@shopify/react-native-skia';
 import type { PaperStyle } from '../../domain/entities';
-import type { Rect } from '../../domain/geometry';
-import { getPageRect, type PageGeometry } from '../../domain/pageGeometry';
+import type { Rect } from '../../domain/geometry/geometry';
+import { getPageRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
 import { getPaperLines, PAPER_LINE_COLOR, PAPER_LINE_WIDTH_PT } from '../../domain/paper';
 
 export function drawBlankPaper(canvas: SkCanvas, rects: readonly Rect[]): void {

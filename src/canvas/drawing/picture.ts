@@ -1,5 +1,5 @@
 import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
-import type { Matrix } from '../../domain/matrix';
+import type { Matrix } from '../../domain/geometry/matrix';
 
 /** Returns the row-major 3 x 3 form. */
 export function toSkiaMatrix([a, b, c, d, e, f]: Matrix): number[] {

@@ -1,4 +1,4 @@
-import { getDistance } from '../../domain/geometry';
+import { getDistance } from '../../domain/geometry/geometry';
 import type { CaptureKind, PointerSample } from '../../domain/input/pointerEvent';
 import type { CanvasExtension, Drag, DragTarget, PagePointer } from '../CanvasExtension';
 import type { DocumentModel } from '../../documents/DocumentModel';

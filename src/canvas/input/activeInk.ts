@@ -9,7 +9,7 @@ import {
   type SkPathBuilder,
 } from '@shopify/react-native-skia';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
-import type { Rect } from '../../domain/geometry';
+import type { Rect } from '../../domain/geometry/geometry';
 import { MARKER_OPACITY, type InkPoint, type InkStyle } from '../../domain/ink/inkPath';
 import {
   appendOutlinePoint,
@@ -17,7 +17,7 @@ import {
   createOutlineBuilder,
   type OutlineBuilder,
 } from '../../domain/ink/outline';
-import { getPageRect } from '../../domain/pageGeometry';
+import { getPageRect } from '../../domain/geometry/pageGeometry';
 import {
   createOutlinePath,
   drawDarkRegionPass,

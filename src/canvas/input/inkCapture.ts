@@ -1,10 +1,10 @@
 /** Builds a stroke from the captured pointer's samples, on the UI thread. */
 import { scheduleOnRN } from 'react-native-worklets';
-import { getDistance } from '../../domain/geometry';
+import { getDistance } from '../../domain/geometry/geometry';
 import type { InkPoint } from '../../domain/ink/inkPath';
 import { appendStrokeSample, createStrokeSampler } from '../../domain/ink/strokeSampler';
 import type { PointerSample } from '../../domain/input/pointerEvent';
-import { invertMatrix } from '../../domain/matrix';
+import { invertMatrix } from '../../domain/geometry/matrix';
 import { SHAPE_HOLD_MS, SHAPE_HOLD_RADIUS_DP } from '../../domain/tools/shapeHold';
 import { readCamera } from '../viewport/liveCamera';
 import { findPageIndex, getPageToScreenMatrix } from '../viewport/pageLayout';

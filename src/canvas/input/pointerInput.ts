@@ -1,6 +1,6 @@
 /** Routes pointer samples and carries out the resulting actions, on the UI thread. */
 import { scheduleOnRN } from 'react-native-worklets';
-import { containsPoint, type Point } from '../../domain/geometry';
+import { containsPoint, type Point } from '../../domain/geometry/geometry';
 import type { InputAction, PointerSample } from '../../domain/input/pointerEvent';
 import {
   canUseTool,
@@ -8,7 +8,7 @@ import {
   rejectTouches,
   routePointerSample,
 } from '../../domain/input/pointerRouter';
-import { invertMatrix, transformPoint } from '../../domain/matrix';
+import { invertMatrix, transformPoint } from '../../domain/geometry/matrix';
 import {
   flingCamera,
   moveCamera,

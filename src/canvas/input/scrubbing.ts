@@ -1,7 +1,7 @@
 /** Places the scrubber's thumb and scrolls with the pointer that drags it, on the UI thread. */
-import type { Rect } from '../../domain/geometry';
+import type { Rect } from '../../domain/geometry/geometry';
 import type { PointerSample } from '../../domain/input/pointerEvent';
-import { TOUCH_TARGET_SIZE } from '../../ui/tokens';
+import { TOUCH_TARGET_SIZE } from '../../ui/theme/tokens';
 import { readCamera, writeCamera, type LiveCamera } from '../viewport/liveCamera';
 import { getMaxOffset } from '../viewport/pageLayout';
 import type { InputContext } from './inputContext';

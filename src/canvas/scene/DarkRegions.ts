@@ -1,5 +1,5 @@
 import { action, observable } from 'mobx';
-import type { Rect } from '../../domain/geometry';
+import type { Rect } from '../../domain/geometry/geometry';
 
 const NO_RECTS: readonly Rect[] = [];
 

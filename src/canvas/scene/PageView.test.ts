@@ -1,6 +1,6 @@
 import { when } from 'mobx';
 import { expect, it, vi } from 'vitest';
-import { getPageRect } from '../../domain/pageGeometry';
+import { getPageRect } from '../../domain/geometry/pageGeometry';
 import { PageContentCache } from '../../documents/PageContentCache';
 import { UnsavedItems } from '../../documents/UnsavedItems';
 import { PageView } from './PageView';

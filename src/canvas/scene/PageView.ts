@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { makeAutoObservable, observableRef } from 'mobx';
-import type { PageGeometry } from '../../domain/pageGeometry';
+import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
 import type { PageContent } from '../../documents/PageContent';
 import type { PageContentCache } from '../../documents/PageContentCache';

@@ -1,5 +1,5 @@
 import { action, makeObservable, observable, observableRef, reaction } from 'mobx';
-import type { Rect } from '../../domain/geometry';
+import type { Rect } from '../../domain/geometry/geometry';
 import type { Unsubscribe } from '../../domain/task';
 import type { Editor } from '../Editor';
 import { createPdfTileSource } from '../tiles/pdfTileSource';

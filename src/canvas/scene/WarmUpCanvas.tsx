@@ -1,7 +1,7 @@
 import { BlendMode, Canvas, type SkCanvas } from '@shopify/react-native-skia';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getPageRect } from '../../domain/pageGeometry';
+import { getPageRect } from '../../domain/geometry/pageGeometry';
 import { Drawing } from '../drawing/Drawing';
 import { drawPaper } from '../drawing/paperDrawing';
 import { drawTilePatches } from '../tiles/tileDrawing';

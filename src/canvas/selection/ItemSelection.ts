@@ -1,7 +1,7 @@
 import { makeAutoObservable, observableRef } from 'mobx';
-import type { Rect } from '../../domain/geometry';
-import type { PageItem } from '../../domain/pageItems';
-import { getGroupBounds } from '../../domain/tools/itemTransform';
+import type { Rect } from '../../domain/geometry/geometry';
+import type { PageItem } from '../../domain/items/pageItems';
+import { getGroupBounds } from '../../domain/items/itemTransform';
 import type { DocumentModel } from '../../documents/DocumentModel';
 
 /** The items, all on one page, that the canvas frames and lets the user move and resize. */

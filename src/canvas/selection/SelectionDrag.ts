@@ -1,14 +1,14 @@
 import { makeMutable } from 'react-native-reanimated';
-import { getDistance, getRectCenter, type Point, type Rect } from '../../domain/geometry';
-import { transformPoint, type Matrix } from '../../domain/matrix';
-import type { PageGeometry } from '../../domain/pageGeometry';
-import type { PageItem } from '../../domain/pageItems';
+import { getDistance, getRectCenter, type Point, type Rect } from '../../domain/geometry/geometry';
+import { transformPoint, type Matrix } from '../../domain/geometry/matrix';
+import type { PageGeometry } from '../../domain/geometry/pageGeometry';
+import type { PageItem } from '../../domain/items/pageItems';
 import {
   confineToPage,
   getMinScale,
   getScalingMatrix,
   transformItem,
-} from '../../domain/tools/itemTransform';
+} from '../../domain/items/itemTransform';
 import type { Drag, PagePointer } from '../CanvasExtension';
 import { toSkiaMatrix } from '../drawing/picture';
 import type { Editor } from '../Editor';

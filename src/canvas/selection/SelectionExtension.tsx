@@ -7,10 +7,10 @@ import {
   inflateRect,
   type Point,
   type Rect,
-} from '../../domain/geometry';
-import type { PageItem } from '../../domain/pageItems';
+} from '../../domain/geometry/geometry';
+import type { PageItem } from '../../domain/items/pageItems';
 import type { Unsubscribe } from '../../domain/task';
-import { TOUCH_TARGET_SIZE } from '../../ui/tokens';
+import { TOUCH_TARGET_SIZE } from '../../ui/theme/tokens';
 import type {
   CanvasExtension,
   Drag,

@@ -1,7 +1,7 @@
 /** Takes items from one page and places them on another, for dragging, pasting and duplicating. */
-import type { Point } from '../../domain/geometry';
-import type { PageItem } from '../../domain/pageItems';
-import { copyItems, type ItemGroup } from '../../domain/tools/itemTransform';
+import type { Point } from '../../domain/geometry/geometry';
+import type { PageItem } from '../../domain/items/pageItems';
+import { copyItems, type ItemGroup } from '../../domain/items/itemTransform';
 import type { Editor } from '../Editor';
 import type { PageContent } from '../../documents/PageContent';
 

@@ -1,8 +1,8 @@
 /** Draws a selection's frame and handles. Positions are in page points, and `scale` in dp per point. */
 import { Circle, DashPathEffect, Group, Path, Rect as RectShape } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import { getRectCorners, inflateRect, type Point, type Rect } from '../../domain/geometry';
-import { lightColors } from '../../ui/tokens';
+import { getRectCorners, inflateRect, type Point, type Rect } from '../../domain/geometry/geometry';
+import { lightColors } from '../../ui/theme/tokens';
 import { toSkiaMatrix } from '../drawing/picture';
 
 export const FRAME_MARGIN_DP = 6;

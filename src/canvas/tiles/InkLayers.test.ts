@@ -6,9 +6,9 @@ import { buildPoints, buildStrokeThrough, listEllipseVertices } from '../../../t
 import { getColorDistance, getPixel } from '../../../test/support/bitmap';
 import { createNodeEngine } from '../../../test/support/nodeEngine';
 import { encodePoints } from '../../domain/ink/pointCodec';
-import { getPageRect } from '../../domain/pageGeometry';
-import type { Stroke } from '../../domain/pageItems';
-import { PdfEngineClient } from '../../pdf/PdfEngineClient';
+import { getPageRect } from '../../domain/geometry/pageGeometry';
+import type { Stroke } from '../../domain/items/pageItems';
+import { PdfEngineClient } from '../../engine/PdfEngineClient';
 import { InkPainter } from '../drawing/inkDrawing';
 import { PageContent } from '../../documents/PageContent';
 import { InkLayers } from './InkLayers';

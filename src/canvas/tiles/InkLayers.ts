@@ -1,8 +1,8 @@
 import { BlendMode, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
-import { getRectIntersection, inflateRect, type Rect } from '../../domain/geometry';
-import { DARK_REGION_COLOR_MATRIX } from '../../domain/darkRegionColor';
+import { getRectIntersection, inflateRect, type Rect } from '../../domain/geometry/geometry';
+import { DARK_REGION_COLOR_MATRIX } from '../../domain/rendering/darkRegionColor';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
-import type { PageGeometry } from '../../domain/pageGeometry';
+import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
 import type { InkUpdate, PageContent } from '../../documents/PageContent';
 import { clipToRects } from '../drawing/inkDrawing';

@@ -5,8 +5,8 @@ import {
   intersectsRect,
   subtractRect,
   type Rect,
-} from '../../domain/geometry';
-import { getPageRect, type PageGeometry } from '../../domain/pageGeometry';
+} from '../../domain/geometry/geometry';
+import { getPageRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
 import { listTileFrames, type TileFrame } from './tileGrid';
 
 interface TileImage {

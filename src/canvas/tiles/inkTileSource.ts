@@ -7,10 +7,10 @@ import {
   inflateRect,
   intersectsRect,
   type Rect,
-} from '../../domain/geometry';
+} from '../../domain/geometry/geometry';
 import type { InkStyle } from '../../domain/ink/inkPath';
 import { getStrokeBounds, getStrokeCover } from '../../domain/ink/strokeGeometry';
-import type { Stroke } from '../../domain/pageItems';
+import type { Stroke } from '../../domain/items/pageItems';
 import { throwIfAborted } from '../../domain/task';
 import { runInTimeSlice, visitInTimeSlices } from '../../domain/timeSlices';
 import { clipToRects, InkPainter } from '../drawing/inkDrawing';

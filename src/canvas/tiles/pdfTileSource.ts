@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { PdfDocument } from '../../pdf/PdfDocument';
+import type { PdfDocument } from '../../engine/PdfDocument';
 import type { TileSource } from './TileLayer';
 import { decodeTile, type TileServices } from './tileServices';
 

@@ -6,7 +6,7 @@ import {
   type SkSurface,
 } from '@shopify/react-native-skia';
 import PQueue from 'p-queue';
-import type { Size } from '../../domain/geometry';
+import type { Size } from '../../domain/geometry/geometry';
 import { throwIfAborted } from '../../domain/task';
 
 interface RasterTarget {

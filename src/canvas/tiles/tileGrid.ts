@@ -1,5 +1,5 @@
-import { getRectIntersection, type Rect } from '../../domain/geometry';
-import { getPageRect, type PageGeometry } from '../../domain/pageGeometry';
+import { getRectIntersection, type Rect } from '../../domain/geometry/geometry';
+import { getPageRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
 
 export interface TileFrame {
   readonly key: string;

@@ -1,6 +1,6 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
-import type { PdfEngine } from '../../pdf/PdfEngine';
-import type { EncodedImage } from '../../pdf/rpc/types';
+import type { PdfEngine } from '../../engine/PdfEngine';
+import type { EncodedImage } from '../../engine/rpc/types';
 import type { Base64Decoder } from '../../platform/Base64Decoder';
 
 export interface TileServices {

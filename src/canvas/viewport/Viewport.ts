@@ -10,9 +10,14 @@ import {
   type Point,
   type Rect,
   type Size,
-} from '../../domain/geometry';
-import { invertMatrix, transformPoint, transformRect, type Matrix } from '../../domain/matrix';
-import { getPageRect, type PageGeometry } from '../../domain/pageGeometry';
+} from '../../domain/geometry/geometry';
+import {
+  invertMatrix,
+  transformPoint,
+  transformRect,
+  type Matrix,
+} from '../../domain/geometry/matrix';
+import { getPageRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import {

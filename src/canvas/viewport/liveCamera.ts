@@ -7,7 +7,7 @@ import {
   ReduceMotion,
   type SharedValue,
 } from 'react-native-reanimated';
-import { clampValue, type Point } from '../../domain/geometry';
+import { clampValue, type Point } from '../../domain/geometry/geometry';
 import { toSkiaMatrix } from '../drawing/picture';
 import {
   clampCamera,

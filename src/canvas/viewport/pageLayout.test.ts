@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { transformPoint } from '../../domain/matrix';
-import type { PageGeometry } from '../../domain/pageGeometry';
+import { transformPoint } from '../../domain/geometry/matrix';
+import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import {
   createPageLayout,
   findCurrentPageIndex,

@@ -1,12 +1,12 @@
 /** Places pages in one column. Each page fills the column's width, so none waits for another's size. */
 import type { Page } from '../../domain/entities';
-import { clampValue, type Point, type Rect, type Size } from '../../domain/geometry';
-import { multiplyMatrices, type Matrix } from '../../domain/matrix';
+import { clampValue, type Point, type Rect, type Size } from '../../domain/geometry/geometry';
+import { multiplyMatrices, type Matrix } from '../../domain/geometry/matrix';
 import {
   getDisplayedSize,
   getPageToDisplayMatrix,
   type PageGeometry,
-} from '../../domain/pageGeometry';
+} from '../../domain/geometry/pageGeometry';
 
 /** Lengths are in dp at zoom 1. The layout is copied to the UI thread, so it holds few objects. */
 export interface PageLayout {

@@ -1,9 +1,14 @@
 /** Scrolls to changes that the user did not make at the pointer, such as an undo or a paste. */
-import type { ChangeSet } from '../../domain/changeSet';
-import { containsPoint, getRectCenter, getRectUnion, type Rect } from '../../domain/geometry';
+import type { ChangeSet } from '../../domain/changes/changeSet';
+import {
+  containsPoint,
+  getRectCenter,
+  getRectUnion,
+  type Rect,
+} from '../../domain/geometry/geometry';
 import { getStrokeCover } from '../../domain/ink/strokeGeometry';
-import { getItemBounds } from '../../domain/itemGeometry';
-import type { PageItem } from '../../domain/pageItems';
+import { getItemBounds } from '../../domain/items/itemGeometry';
+import type { PageItem } from '../../domain/items/pageItems';
 import { isInkAnnotation } from '../selection/itemTransfer';
 import type { PageList, Viewport } from './Viewport';
 

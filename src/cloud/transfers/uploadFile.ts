@@ -1,8 +1,8 @@
-import { resolveNameConflict } from '../../domain/names';
+import { resolveNameConflict } from '../../domain/library/names';
 import type { TaskOptions } from '../../domain/task';
 import type { CloudEntry, UploadRequest } from '../CloudDrive';
 import { hasErrorCode } from '../CloudError';
-import { listAllEntries } from '../listAllEntries';
+import { listAllEntries } from './listAllEntries';
 import type { DriveProtocol, ProtocolContext } from '../providers/DriveProtocol';
 import { runWithReader } from '../providers/fileBlocks';
 

@@ -1,6 +1,6 @@
 /** The fillable fields of a PDF form. All geometry is in page points. */
-import type { Rect } from '../geometry';
-import type { OrientedRect } from '../pageGeometry';
+import type { Rect } from '../geometry/geometry';
+import type { OrientedRect } from '../geometry/pageGeometry';
 
 export const MAX_FIELD_LENGTH = 10_000;
 /** Separates the selected options in the value of a multiple-selection list. */

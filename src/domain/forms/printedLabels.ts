@@ -1,7 +1,11 @@
 /** Finds the text that is printed beside buttons, whose names in the file are rarely meaningful. */
-import { getRectCenter, getRectUnion, type Rect } from '../geometry';
-import { invertMatrix, transformRect } from '../matrix';
-import { getContentSize, getContentToPageMatrix, type OrientedRect } from '../pageGeometry';
+import { getRectCenter, getRectUnion, type Rect } from '../geometry/geometry';
+import { invertMatrix, transformRect } from '../geometry/matrix';
+import {
+  getContentSize,
+  getContentToPageMatrix,
+  type OrientedRect,
+} from '../geometry/pageGeometry';
 import type { TextLayout } from '../text/textLayout';
 
 /** All three are in heights of the text's line. */

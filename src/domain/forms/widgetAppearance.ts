@@ -1,6 +1,6 @@
 /** The one appearance of a text or choice widget, for screen and export, in content points. */
-import { inflateRect, subtractRect, type Rect, type Size } from '../geometry';
-import { getContentSize } from '../pageGeometry';
+import { inflateRect, subtractRect, type Rect, type Size } from '../geometry/geometry';
+import { getContentSize } from '../geometry/pageGeometry';
 import { splitOptionValues, maskPassword, type FormField, type FormWidget } from './formField';
 
 export const FIELD_LINE_HEIGHT_EM = 1.2;

@@ -1,5 +1,5 @@
 /** Offsets a smooth centreline of varying radius into one closed contour with round caps. */
-import type { Point } from '../geometry';
+import type { Point } from '../geometry/geometry';
 
 /**
  * A closed chain of quadratic Béziers: `x, y` of the start, then `controlX, controlY, x, y` per

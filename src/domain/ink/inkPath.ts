@@ -1,4 +1,4 @@
-import type { Point } from '../geometry';
+import type { Point } from '../geometry/geometry';
 
 export interface InkPoint extends Point {
   /** In [0, 1]. 0.5 draws the nominal width. */

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildPoints, listEllipseVertices } from '../../../test/fixtures/ink';
-import { getDistance, getPointBounds } from '../geometry';
+import { getDistance, getPointBounds } from '../geometry/geometry';
 import type { Contour } from './contour';
 import {
   appendOutlinePoint,

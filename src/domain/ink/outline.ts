@@ -2,7 +2,7 @@
  * Turns points into a filled outline, incrementally: a point changes only the last contour, whose
  * size is bounded. The active stroke, the tiles and the PDF export all use this one builder.
  */
-import { getDistance } from '../geometry';
+import { getDistance } from '../geometry/geometry';
 import { buildContour, getMidpointNode, type CentrelineNode, type Contour } from './contour';
 import {
   getDrawnWidth,

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { getPointBounds } from '../geometry';
+import { getPointBounds } from '../geometry/geometry';
 import { decodePointBounds, decodePoints, encodePoints, quantisePoint } from './pointCodec';
 
 const coordinate = fc.double({ min: -72_000, max: 72_000, noNaN: true });

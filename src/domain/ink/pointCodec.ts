@@ -3,7 +3,7 @@
  * upper-case hexadecimal, so a stroke is plain JSON in memory and SQLite's `hex` and `unhex` convert
  * it to and from a BLOB.
  */
-import { clampValue, getPointBounds, type Rect } from '../geometry';
+import { clampValue, getPointBounds, type Rect } from '../geometry/geometry';
 import { decodeVarints } from './decodeVarints';
 import { COLUMN_COUNT, decodeGolombRows, encodeGolombRows, MAX_MAGNITUDE } from './golombCodec';
 import type { InkPoint } from './inkPath';

@@ -4,7 +4,7 @@ import {
   inflateRect,
   type Rect,
   type Segment,
-} from '../geometry';
+} from '../geometry/geometry';
 import { getDrawnWidth, type InkPath } from './inkPath';
 import { MAX_NODE_SPACING_PT } from './outline';
 import { decodePointBounds, decodePoints } from './pointCodec';

@@ -1,7 +1,7 @@
 /** Converts pointer samples into the stored points of one stroke. */
-import { clampValue, getDistance } from '../geometry';
+import { clampValue, getDistance } from '../geometry/geometry';
 import type { PointerSample } from '../input/pointerEvent';
-import { transformPoint, type Matrix } from '../matrix';
+import { transformPoint, type Matrix } from '../geometry/matrix';
 import { NOMINAL_PRESSURE, type InkPoint } from './inkPath';
 import { quantisePoint } from './pointCodec';
 

@@ -1,5 +1,5 @@
 /** Tracks the pointers that pan, pinch and fling the view. */
-import { getDistance, type Point } from '../geometry';
+import { getDistance, type Point } from '../geometry/geometry';
 import type { InputAction, PointerSample } from './pointerEvent';
 
 interface NavigationPointer {

@@ -1,4 +1,4 @@
-import type { Point } from '../geometry';
+import type { Point } from '../geometry/geometry';
 
 export type PointerType = 'touch' | 'stylus' | 'mouse';
 

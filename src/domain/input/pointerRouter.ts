@@ -2,7 +2,7 @@
  * Decides what each pointer does. At most one pointer is captured by a tool; other pointers either
  * navigate or are palms. A palm is not tracked, so its later samples match nothing.
  */
-import { getDistance } from '../geometry';
+import { getDistance } from '../geometry/geometry';
 import {
   addNavigationPointer,
   createNavigation,

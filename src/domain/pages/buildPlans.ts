@@ -1,5 +1,5 @@
 import type { Document } from '../entities';
-import { MAX_NAME_LENGTH, repairName } from '../names';
+import { MAX_NAME_LENGTH, repairName } from '../library/names';
 import { formatPageRanges } from './pageRanges';
 import type { PagePlan, PlannedPage } from './pagePlan';
 

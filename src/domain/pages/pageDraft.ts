@@ -1,6 +1,6 @@
 /** The organiser's unsaved page list. A draft is immutable; each edit returns a new one. */
 import type { PaperStyle } from '../entities';
-import { normaliseRotation, type PageGeometry } from '../pageGeometry';
+import { normaliseRotation, type PageGeometry } from '../geometry/pageGeometry';
 import { listSourcePages } from './buildPlans';
 import type { PlannedPage } from './pagePlan';
 

@@ -1,5 +1,5 @@
 import type { PaperStyle } from '../entities';
-import type { PageGeometry, Rotation } from '../pageGeometry';
+import type { PageGeometry, Rotation } from '../geometry/pageGeometry';
 
 export type PlannedPage =
   | {

@@ -1,7 +1,7 @@
 import { splitOptionValues } from '../forms/formField';
-import { containsPoint, getRectCenter } from '../geometry';
-import type { OrientedRect } from '../pageGeometry';
-import type { FormValue } from '../pageItems';
+import { containsPoint, getRectCenter } from '../geometry/geometry';
+import type { OrientedRect } from '../geometry/pageGeometry';
+import type { FormValue } from '../items/pageItems';
 import { getRangeRects } from './textGeometry';
 import type { TextLayout } from './textLayout';
 import { findMatches } from './textSearch';

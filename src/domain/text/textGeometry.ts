@@ -1,6 +1,12 @@
 /** Converts between offsets in a page's text and positions on the page. */
-import { containsPoint, getRectCenter, getRectUnion, type Point, type Rect } from '../geometry';
-import type { OrientedRect } from '../pageGeometry';
+import {
+  containsPoint,
+  getRectCenter,
+  getRectUnion,
+  type Point,
+  type Rect,
+} from '../geometry/geometry';
+import type { OrientedRect } from '../geometry/pageGeometry';
 import type { TextRange } from './foldText';
 import type { TextLayout } from './textLayout';
 

@@ -1,4 +1,4 @@
-import type { OrientedRect, Rotation } from '../pageGeometry';
+import type { OrientedRect, Rotation } from '../geometry/pageGeometry';
 
 /** A page's text with the box of each UTF-16 code unit. */
 export interface TextLayout {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { getRectCenter, type Rect } from '../geometry';
-import { invertMatrix, transformRect } from '../matrix';
-import { getPageToDisplayMatrix, type Rotation } from '../pageGeometry';
+import { getRectCenter, type Rect } from '../geometry/geometry';
+import { invertMatrix, transformRect } from '../geometry/matrix';
+import { getPageToDisplayMatrix, type Rotation } from '../geometry/pageGeometry';
 import { getGlyphRect, getRangeRects } from './textGeometry';
 import type { TextLayout } from './textLayout';
 import {

@@ -1,6 +1,6 @@
-import type { Point, Rect, Segment } from '../geometry';
-import { transformPoint } from '../matrix';
-import { getContentSize, getContentToPageMatrix } from '../pageGeometry';
+import type { Point, Rect, Segment } from '../geometry/geometry';
+import { transformPoint } from '../geometry/matrix';
+import { getContentSize, getContentToPageMatrix } from '../geometry/pageGeometry';
 import type { TextRange } from './foldText';
 import { findCoveredRanges, findGlyphOffset, getGlyphRect } from './textGeometry';
 import type { TextLayout } from './textLayout';

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { buildStrokeThrough } from '../../../test/fixtures/ink';
 import { decodePoints } from '../ink/pointCodec';
-import { StrokeIndex } from '../ink/StrokeIndex';
-import type { Stroke } from '../pageItems';
+import { StrokeIndex } from '../items/StrokeIndex';
+import type { Stroke } from '../items/pageItems';
 import { eraseAlongSegment, type EraserOptions } from './eraser';
 
 const pen = buildStrokeThrough('page', '0,50 100,50', {

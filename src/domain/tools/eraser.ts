@@ -1,10 +1,15 @@
-import type { ChangeSet } from '../changeSet';
-import { getDistance, getDistanceToSegment, getSegmentDistance, type Segment } from '../geometry';
+import type { ChangeSet } from '../changes/changeSet';
+import {
+  getDistance,
+  getDistanceToSegment,
+  getSegmentDistance,
+  type Segment,
+} from '../geometry/geometry';
 import { createId } from '../id';
 import type { InkPoint } from '../ink/inkPath';
 import { decodePoints, encodePoints } from '../ink/pointCodec';
-import type { StrokeIndex } from '../ink/StrokeIndex';
-import type { Stroke } from '../pageItems';
+import type { StrokeIndex } from '../items/StrokeIndex';
+import type { Stroke } from '../items/pageItems';
 
 export interface EraserOptions {
   readonly mode: 'stroke' | 'partial';

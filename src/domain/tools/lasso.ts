@@ -1,7 +1,7 @@
-import { getPointBounds, getRectCenter, type Point } from '../geometry';
+import { getPointBounds, getRectCenter, type Point } from '../geometry/geometry';
 import { decodePoints } from '../ink/pointCodec';
-import type { StrokeIndex } from '../ink/StrokeIndex';
-import type { PageItem, Stroke } from '../pageItems';
+import type { StrokeIndex } from '../items/StrokeIndex';
+import type { PageItem, Stroke } from '../items/pageItems';
 
 const MAX_TESTED_POINT_COUNT = 5;
 

@@ -6,7 +6,7 @@ import {
   getRectCenter,
   getRectCorners,
   type Point,
-} from '../geometry';
+} from '../geometry/geometry';
 import { NOMINAL_PRESSURE, type InkPoint } from '../ink/inkPath';
 
 export interface Shape {

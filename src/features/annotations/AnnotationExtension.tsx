@@ -10,14 +10,14 @@ import type {
 } from '../../canvas/CanvasExtension';
 import { Drawing } from '../../canvas/drawing/Drawing';
 import { SelectionDrag } from '../../canvas/selection/SelectionDrag';
-import { getRectUnion, inflateRect, type Rect } from '../../domain/geometry';
-import type { Annotation } from '../../domain/pageItems';
-import { lightColors } from '../../ui/tokens';
+import { getRectUnion, inflateRect, type Rect } from '../../domain/geometry/geometry';
+import type { Annotation } from '../../domain/items/pageItems';
+import { lightColors } from '../../ui/theme/tokens';
 import { drawAnnotationObject } from './annotationDrawing';
 import { AnnotationLayer, CommentBadgeLayer } from './AnnotationLayer';
 import { AnnotationMenu } from './AnnotationMenu';
 import type { AnnotationStore } from './AnnotationStore';
-import { isAnnotation, isIconAnnotation, isTextMarkupType } from './annotationTypes';
+import { isAnnotation, isIconAnnotation, isTextMarkupType } from '../../editor/annotationTypes';
 import { hasHiddenText, type CommentCache } from './CommentCache';
 import { CommentPopover } from './CommentPopover';
 import { MarkTapCycle } from './MarkTapCycle';

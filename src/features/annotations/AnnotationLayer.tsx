@@ -4,9 +4,9 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactNode } from 'react';
 import type { RenderedPage } from '../../canvas/CanvasExtension';
 import { Drawing } from '../../canvas/drawing/Drawing';
-import type { Annotation } from '../../domain/pageItems';
+import type { Annotation } from '../../domain/items/pageItems';
 import { drawAnnotationObject, drawNoteBadge, drawTextMarkup } from './annotationDrawing';
-import { isAnnotation, isTextMarkupType } from './annotationTypes';
+import { isAnnotation, isTextMarkupType } from '../../editor/annotationTypes';
 import type { CommentCache } from './CommentCache';
 
 interface AnnotationLayerProps extends Pick<RenderedPage, 'content' | 'getDarkRegions'> {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getRectUnion } from '../../domain/geometry';
-import type { Annotation } from '../../domain/pageItems';
+import { getRectUnion } from '../../domain/geometry/geometry';
+import type { Annotation } from '../../domain/items/pageItems';
 import { Button, IconButton, spacing, Text } from '../../ui';
-import { SelectionMenu } from '../editor/SelectionMenu';
-import { useServices } from '../shell/ServicesContext';
+import { SelectionMenu } from '../../editor/SelectionMenu';
+import { useServices } from '../../services/AppServices';
 import type { AnnotationStore } from './AnnotationStore';
-import { MARK_TYPES } from './annotationTypes';
-import { ColorButton } from './ColorButton';
+import { MARK_TYPES } from '../../editor/annotationTypes';
+import { ColorButton } from '../../ui/components/ColorButton';
 import { openLinkedNotebook } from './linkedNotebook';
 
 /** As many as fit beside the note and delete buttons at 360 dp. */

@@ -6,7 +6,7 @@ import { ItemSelection } from '../../canvas/selection/ItemSelection';
 import { DocumentModel } from '../../documents/DocumentModel';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
-import { createIconRect } from './annotationFactory';
+import { createIconRect } from '../../domain/items/annotationFactory';
 import { AnnotationStore } from './AnnotationStore';
 import { MarkTapCycle } from './MarkTapCycle';
 import { listMarkerChanges, reconcileMarkerNotebook } from './markerNotebooks';

@@ -1,17 +1,17 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { Editor } from '../../canvas/Editor';
 import type { InkPath } from '../../domain/ink/inkPath';
-import type { OrientedRect } from '../../domain/pageGeometry';
-import type { Annotation, Stroke, TextMarkupType } from '../../domain/pageItems';
+import type { OrientedRect } from '../../domain/geometry/pageGeometry';
+import type { Annotation, Stroke, TextMarkupType } from '../../domain/items/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { SETTINGS } from '../../domain/settings';
 import type { Unsubscribe } from '../../domain/task';
 import { getQuotedText } from '../../domain/text/textSelection';
 import type { SettingsRepository } from '../../storage/api/records';
-import { INK_COLORS } from '../editor/inkColors';
-import type { SelectionStore } from '../reader/selection/SelectionStore';
-import { createAnnotationFields } from './annotationFactory';
-import { isAnnotation, isTextMarkupType } from './annotationTypes';
+import { INK_COLORS } from '../../editor/inkColors';
+import type { SelectionStore } from '../../editor/textSelection/TextSelectionStore';
+import { createAnnotationFields } from '../../domain/items/annotationFactory';
+import { isAnnotation, isTextMarkupType } from '../../editor/annotationTypes';
 import { deriveInkGrouping, listInkStrokes } from './inkGrouping';
 import { planMarkupChange } from './repeatedMarkup';
 

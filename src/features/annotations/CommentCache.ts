@@ -1,6 +1,6 @@
 import { observable, runInAction } from 'mobx';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
-import type { PdfDocument } from '../../pdf/PdfDocument';
+import type { PdfDocument } from '../../engine/PdfDocument';
 
 /** Free text is no comment in this sense, because it is legible on the page. */
 export function hasHiddenText({ type, noteText }: EmbeddedAnnotation): boolean {

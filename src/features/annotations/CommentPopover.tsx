@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Viewport } from '../../canvas/viewport/Viewport';
-import { getRectUnion } from '../../domain/geometry';
+import { getRectUnion } from '../../domain/geometry/geometry';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { IconButton, spacing, Text } from '../../ui';
-import { SelectionMenu } from '../editor/SelectionMenu';
-import { MARK_TYPES } from './annotationTypes';
+import { SelectionMenu } from '../../editor/SelectionMenu';
+import { MARK_TYPES } from '../../editor/annotationTypes';
 
 const MAX_HEIGHT_FRACTION = 0.4;
 

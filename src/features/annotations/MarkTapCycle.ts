@@ -1,6 +1,6 @@
 import type { PagePointer } from '../../canvas/CanvasExtension';
 import type { AnnotationStore } from './AnnotationStore';
-import { isIconAnnotation, isTextMarkupType } from './annotationTypes';
+import { isIconAnnotation, isTextMarkupType } from '../../editor/annotationTypes';
 import type { CommentCache } from './CommentCache';
 import { listTappedMarks } from './listTappedMarks';
 

@@ -7,16 +7,16 @@ import type {
   RenderedPage,
 } from '../../canvas/CanvasExtension';
 import { Drawing } from '../../canvas/drawing/Drawing';
-import { getDistance } from '../../domain/geometry';
-import type { TextMarkupType } from '../../domain/pageItems';
+import { getDistance } from '../../domain/geometry/geometry';
+import type { TextMarkupType } from '../../domain/items/pageItems';
 import type { TextLayout } from '../../domain/text/textLayout';
 import { findCharacterAtPoint, findWordAtPoint } from '../../domain/text/textSelection';
 import { showError, showToast } from '../../ui';
-import type { PageCache } from '../reader/PageCache';
-import { SelectionStore } from '../reader/selection/SelectionStore';
+import type { PageCache } from '../../documents/PageCache';
+import { SelectionStore } from '../../editor/textSelection/TextSelectionStore';
 import { drawTextMarkup } from './annotationDrawing';
 import type { AnnotationStore } from './AnnotationStore';
-import { isTextMarkupType } from './annotationTypes';
+import { isTextMarkupType } from '../../editor/annotationTypes';
 import { MarkupTray } from './MarkupTray';
 
 /** The canvas reports a shorter drag as a tap. */

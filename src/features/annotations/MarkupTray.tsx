@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import type { TextMarkupType } from '../../domain/pageItems';
+import type { TextMarkupType } from '../../domain/items/pageItems';
 import { IconButton } from '../../ui';
 import type { AnnotationStore } from './AnnotationStore';
-import { MARK_TYPES, TEXT_MARKUP_TYPES } from './annotationTypes';
-import { ColorButton } from './ColorButton';
-import { ToolTray } from './ToolTray';
+import { MARK_TYPES, TEXT_MARKUP_TYPES } from '../../editor/annotationTypes';
+import { ColorButton } from '../../ui/components/ColorButton';
+import { ToolTray } from '../../editor/ToolTray';
 
 interface MarkupTrayProps {
   readonly annotations: AnnotationStore;

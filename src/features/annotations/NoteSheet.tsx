@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import type { Annotation } from '../../domain/pageItems';
+import type { Annotation } from '../../domain/items/pageItems';
 import { Button, Sheet, Text, TextField } from '../../ui';
-import { MissingCharactersNotice } from '../editor/MissingCharactersNotice';
+import { MissingCharactersNotice } from '../../editor/MissingCharactersNotice';
 import type { AnnotationStore } from './AnnotationStore';
 
 function NoteField({

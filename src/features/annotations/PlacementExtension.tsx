@@ -2,15 +2,15 @@ import { action, makeObservable, observableRef } from 'mobx';
 import type { ReactNode } from 'react';
 import type { CanvasExtension, PagePointer } from '../../canvas/CanvasExtension';
 import type { Document } from '../../domain/entities';
-import type { OrientedRect } from '../../domain/pageGeometry';
-import type { Storage } from '../../storage/Storage';
+import type { OrientedRect } from '../../domain/geometry/pageGeometry';
+import type { Storage } from '../../storage/api/Storage';
 import { Button, spacing, Text } from '../../ui';
-import { createNotebookForPdf } from '../notebook/createNotebook';
-import { createIconRect } from './annotationFactory';
+import { createNotebookForPdf } from '../../documents/notebooks/createNotebook';
+import { createIconRect } from '../../domain/items/annotationFactory';
 import type { AnnotationStore } from './AnnotationStore';
 import { openLinkedNotebook } from './linkedNotebook';
-import { NotebookPicker } from './NotebookPicker';
-import { ToolTray } from './ToolTray';
+import { NotebookPicker } from '../../editor/NotebookPicker';
+import { ToolTray } from '../../editor/ToolTray';
 
 interface Placement {
   readonly pageId: string;

@@ -10,13 +10,17 @@ import {
 } from '@shopify/react-native-skia';
 import { drawDarkRegionPass, drawStrokes, getTintColor } from '../../canvas/drawing/inkDrawing';
 import { toSkiaMatrix } from '../../canvas/drawing/picture';
-import { getRectCorners, type Point, type Rect } from '../../domain/geometry';
+import { getRectCorners, type Point, type Rect } from '../../domain/geometry/geometry';
 import { MARKER_OPACITY } from '../../domain/ink/inkPath';
-import { getMarkupLine } from '../../domain/markupGeometry';
-import { transformRect } from '../../domain/matrix';
-import { getNoteIcon, NOTE_ICON_LINE_COLOR, type NoteIcon } from '../../domain/noteIcon';
-import { getContentSize, getContentToPageMatrix } from '../../domain/pageGeometry';
-import type { Annotation, SignatureAnnotation, TextMarkupAnnotation } from '../../domain/pageItems';
+import { getMarkupLine } from '../../domain/items/markupGeometry';
+import { transformRect } from '../../domain/geometry/matrix';
+import { getNoteIcon, NOTE_ICON_LINE_COLOR, type NoteIcon } from '../../domain/items/noteIcon';
+import { getContentSize, getContentToPageMatrix } from '../../domain/geometry/pageGeometry';
+import type {
+  Annotation,
+  SignatureAnnotation,
+  TextMarkupAnnotation,
+} from '../../domain/items/pageItems';
 
 type Polylines = readonly (readonly Point[])[];
 

@@ -3,12 +3,12 @@ import { expect, it } from 'vitest';
 import { createPolylineStroke } from '../../../test/fixtures/marks';
 import { DocumentModel } from '../../documents/DocumentModel';
 import type { InkUpdate } from '../../documents/PageContent';
-import { getRectUnion } from '../../domain/geometry';
+import { getRectUnion } from '../../domain/geometry/geometry';
 import { createId } from '../../domain/id';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
-import { transformItem } from '../../domain/tools/itemTransform';
+import { transformItem } from '../../domain/items/itemTransform';
 import { SaveStatus } from '../../storage/SaveStatus';
-import { isAnnotation } from './annotationTypes';
+import { isAnnotation } from '../../editor/annotationTypes';
 import { deriveInkGrouping } from './inkGrouping';
 
 async function openPage() {

@@ -1,12 +1,17 @@
 /** Keeps every stroke of a PDF in an ink annotation whose rectangle bounds its strokes. */
 import type { DocumentModel } from '../../documents/DocumentModel';
 import type { PageContent } from '../../documents/PageContent';
-import { composeChangeSets, type ChangeSet } from '../../domain/changeSet';
-import { getRectCenter, getRectUnion, inflateRect, intersectsRect } from '../../domain/geometry';
+import { composeChangeSets, type ChangeSet } from '../../domain/changes/changeSet';
+import {
+  getRectCenter,
+  getRectUnion,
+  inflateRect,
+  intersectsRect,
+} from '../../domain/geometry/geometry';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
-import type { PageGeometry } from '../../domain/pageGeometry';
-import type { Annotation, InkAnnotation, PageItem, Stroke } from '../../domain/pageItems';
-import { createAnnotationFields, createIconRect } from './annotationFactory';
+import type { PageGeometry } from '../../domain/geometry/pageGeometry';
+import type { Annotation, InkAnnotation, PageItem, Stroke } from '../../domain/items/pageItems';
+import { createAnnotationFields, createIconRect } from '../../domain/items/annotationFactory';
 
 const MAX_PAUSE_MS = 8000;
 const MAX_GAP_PT = 48;

@@ -1,10 +1,10 @@
 import PQueue from 'p-queue';
 import type { Editor } from '../../canvas/Editor';
 import type { Unsubscribe } from '../../domain/task';
-import type { Storage } from '../../storage/Storage';
+import type { Storage } from '../../storage/api/Storage';
 import { showToast, UserFacingError } from '../../ui';
-import { runAfterSaving } from '../editor/runAfterSaving';
-import { openNotebookBeside } from '../splitView/openNotebookBeside';
+import { runAfterSaving } from '../../editor/runAfterSaving';
+import { openNotebookBeside } from '../../screens/workspace/openNotebookBeside';
 import { listMarkerChanges, reconcileMarkerNotebook } from './markerNotebooks';
 
 /** Opens the notebook beside or over the reader, which keeps its position. */

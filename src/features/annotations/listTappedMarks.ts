@@ -1,8 +1,8 @@
 import type { PageContent } from '../../documents/PageContent';
-import { containsPoint, inflateRect, type Point, type Rect } from '../../domain/geometry';
-import type { Annotation } from '../../domain/pageItems';
+import { containsPoint, inflateRect, type Point, type Rect } from '../../domain/geometry/geometry';
+import type { Annotation } from '../../domain/items/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
-import { isAnnotation, isTextMarkupType } from './annotationTypes';
+import { isAnnotation, isTextMarkupType } from '../../editor/annotationTypes';
 
 /** Tried in order, so that a mark under the pointer takes precedence over one beside it. */
 const TAP_TOLERANCES_DP = [0, 6, 14];

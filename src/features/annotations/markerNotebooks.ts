@@ -1,6 +1,6 @@
-import type { ChangeSet } from '../../domain/changeSet';
-import type { HandwrittenInsertAnnotation, PageItem } from '../../domain/pageItems';
-import type { Storage } from '../../storage/Storage';
+import type { ChangeSet } from '../../domain/changes/changeSet';
+import type { HandwrittenInsertAnnotation, PageItem } from '../../domain/items/pageItems';
+import type { Storage } from '../../storage/api/Storage';
 
 type NotebookStorage = Pick<Storage, 'library' | 'trash' | 'items' | 'clips'>;
 

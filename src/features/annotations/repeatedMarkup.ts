@@ -1,6 +1,6 @@
-import type { ChangeSet } from '../../domain/changeSet';
-import { containsPoint, getRectCorners, inflateRect } from '../../domain/geometry';
-import type { Annotation } from '../../domain/pageItems';
+import type { ChangeSet } from '../../domain/changes/changeSet';
+import { containsPoint, getRectCorners, inflateRect } from '../../domain/geometry/geometry';
+import type { Annotation } from '../../domain/items/pageItems';
 
 const RECT_TOLERANCE_PT = 0.5;
 

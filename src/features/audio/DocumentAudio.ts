@@ -11,7 +11,7 @@ import type { ToolName } from '../../canvas/ToolStore';
 import type { AudioClip } from '../../domain/entities';
 import type { Unsubscribe } from '../../domain/task';
 import { showError, showToast } from '../../ui';
-import type { Services } from '../shell/ServicesContext';
+import type { Services } from '../../services/AppServices';
 import { isFinishedClip } from './review/ClipTimeline';
 import { findTappedStroke } from './review/findTappedStroke';
 import { loadReview, type Review } from './review/Review';

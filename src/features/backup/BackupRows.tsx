@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { SETTINGS } from '../../domain/settings';
 import { Checkbox, ListRow, showError } from '../../ui';
-import { useSetting } from '../editor/useSetting';
-import { useServices } from '../shell/ServicesContext';
+import { useSetting } from '../../services/useSetting';
+import { useServices } from '../../services/AppServices';
 import { backUpLibrary, checkLibrary, restoreFromBackup } from './backupActions';
 
 const ROWS = [

@@ -1,10 +1,10 @@
 import { SETTINGS } from '../../domain/settings';
 import type { TaskOptions } from '../../domain/task';
-import { createZipCodec } from '../../pdf/createZipCodec';
-import type { PdfEngine } from '../../pdf/PdfEngine';
+import { createZipCodec } from '../../engine/createZipCodec';
+import type { PdfEngine } from '../../engine/PdfEngine';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import type { PlatformServices } from '../../platform/PlatformServices';
-import type { Storage } from '../../storage/Storage';
+import type { Storage } from '../../storage/api/Storage';
 import { AmbiguousBackupError, type RestoreSummary } from '../../storage/api/backups';
 import {
   formatCount,
@@ -13,8 +13,8 @@ import {
   showToast,
   UserFacingError,
 } from '../../ui';
-import type { ClipStore } from '../audio/clips/ClipStore';
-import { shareTemporaryFile } from '../share/shareTemporaryFile';
+import type { ClipStore } from '../../documents/recording/ClipStore';
+import { shareTemporaryFile } from '../../documents/export/shareTemporaryFile';
 import { describeRestore, formatShortList, showNotice } from './notices';
 import { promptForBackupPassword, promptForNewPassword } from './passwordPrompts';
 

@@ -18,8 +18,8 @@ import {
   Text,
   TextField,
 } from '../../ui';
-import { MissingCharactersNotice } from '../editor/MissingCharactersNotice';
-import { KeyboardSpacer } from '../textBox/KeyboardSpacer';
+import { MissingCharactersNotice } from '../../editor/MissingCharactersNotice';
+import { KeyboardSpacer } from '../../ui/components/KeyboardSpacer';
 import type { FieldWidget, FormStore } from './FormStore';
 import { useOptionLabels } from './useOptionLabels';
 

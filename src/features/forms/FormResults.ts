@@ -1,8 +1,8 @@
 import { action, compareStructural, makeObservable, observable, reaction } from 'mobx';
 import type { FieldResult } from '../../domain/forms/fieldResult';
 import { hasScripts, type Form, type FormField } from '../../domain/forms/formField';
-import type { PdfEngine } from '../../pdf/PdfEngine';
-import { evaluateForm } from '../../pdf/rpc/formScriptMethods';
+import type { PdfEngine } from '../../engine/PdfEngine';
+import { evaluateForm } from '../../engine/rpc/formScriptMethods';
 import type { FormValues } from './FormValues';
 
 interface Evaluation {

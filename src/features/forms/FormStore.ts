@@ -9,10 +9,10 @@ import {
   type FormWidget,
   type WidgetLocation,
 } from '../../domain/forms/formField';
-import { containsPoint, getRectCenter, inflateRect } from '../../domain/geometry';
+import { containsPoint, getRectCenter, inflateRect } from '../../domain/geometry/geometry';
 import { createId } from '../../domain/id';
-import type { PdfEngine } from '../../pdf/PdfEngine';
-import type { PdfDocument } from '../../pdf/PdfDocument';
+import type { PdfEngine } from '../../engine/PdfEngine';
+import type { PdfDocument } from '../../engine/PdfDocument';
 import type { ItemRepository } from '../../storage/api/items';
 import { showError } from '../../ui';
 import { describeProblem } from './describeProblem';

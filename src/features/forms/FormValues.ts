@@ -1,6 +1,6 @@
 import { action, makeObservable, observable } from 'mobx';
 import type { DocumentModel } from '../../documents/DocumentModel';
-import type { ChangeSet } from '../../domain/changeSet';
+import type { ChangeSet } from '../../domain/changes/changeSet';
 import {
   acceptsEnteredValue,
   getWidgetKey,
@@ -8,7 +8,7 @@ import {
   type FormField,
 } from '../../domain/forms/formField';
 import { createId } from '../../domain/id';
-import type { FormValue } from '../../domain/pageItems';
+import type { FormValue } from '../../domain/items/pageItems';
 import type { ItemRepository } from '../../storage/api/items';
 
 type WidgetLocation = Pick<FormValue, 'pageId' | 'rect'>;

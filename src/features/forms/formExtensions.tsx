@@ -6,10 +6,10 @@ import type { CanvasExtension } from '../../canvas/CanvasExtension';
 import { AsyncPicture, reportDrawingError } from '../../canvas/drawing/AsyncPicture';
 import type { WidgetLocation } from '../../domain/forms/formField';
 import { getWidgetAppearance } from '../../domain/forms/widgetAppearance';
-import { inflateRect } from '../../domain/geometry';
-import type { Matrix } from '../../domain/matrix';
-import { getContentToPageMatrix } from '../../domain/pageGeometry';
-import { lightColors } from '../../ui/tokens';
+import { inflateRect } from '../../domain/geometry/geometry';
+import type { Matrix } from '../../domain/geometry/matrix';
+import { getContentToPageMatrix } from '../../domain/geometry/pageGeometry';
+import { lightColors } from '../../ui/theme/tokens';
 import type { FieldWidget, FormStore } from './FormStore';
 import { loadPatchPicture, loadValuePicture } from './widgetPictures';
 

@@ -1,9 +1,9 @@
 import { useEffect, useMemo } from 'react';
 import type { WidgetLocation } from '../../domain/forms/formField';
 import { hideToast, showError, showToast, useBackHandler } from '../../ui';
-import type { ReaderFeature } from '../reader/ReaderFeature';
-import type { ReaderStore } from '../reader/ReaderStore';
-import { useServices } from '../shell/ServicesContext';
+import type { ReaderFeature } from '../../editor/ReaderFeature';
+import type { ReaderStore } from '../../screens/workspace/ReaderStore';
+import { useServices } from '../../services/AppServices';
 import { FieldPanel } from './FieldPanel';
 import { createDrawingExtension, createInputExtension } from './formExtensions';
 import { FormStore } from './FormStore';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { isButtonField, type FormField } from '../../domain/forms/formField';
 import { findPrintedLabels } from '../../domain/forms/printedLabels';
-import type { PdfDocument } from '../../pdf/PdfDocument';
+import type { PdfDocument } from '../../engine/PdfDocument';
 import { showError } from '../../ui';
 
 async function loadPrintedLabels(

@@ -6,9 +6,9 @@ import { scaleRect } from '../../canvas/tiles/tileGrid';
 import { decodeTile, type TileServices } from '../../canvas/tiles/tileServices';
 import type { FormWidget } from '../../domain/forms/formField';
 import type { WidgetAppearance } from '../../domain/forms/widgetAppearance';
-import type { PdfEngine } from '../../pdf/PdfEngine';
-import type { PdfDocument } from '../../pdf/PdfDocument';
-import { recordTextPicture } from '../textBox/TextBoxRenderer';
+import type { PdfEngine } from '../../engine/PdfEngine';
+import type { PdfDocument } from '../../engine/PdfDocument';
+import { recordTextPicture } from '../../canvas/drawing/TextBoxRenderer';
 
 const MAX_PATCH_SIDE_PX = 2048;
 

@@ -7,10 +7,10 @@ import type {
 } from '../../canvas/CanvasExtension';
 import { AsyncPicture, reportDrawingError } from '../../canvas/drawing/AsyncPicture';
 import type { Editor } from '../../canvas/Editor';
-import { containsPoint } from '../../domain/geometry';
-import type { ImageItem } from '../../domain/pageItems';
-import { getDecodedSidePx, getUnitSquareToPageMatrix } from './imageGeometry';
-import type { ImageRenderer } from './ImageRenderer';
+import { containsPoint } from '../../domain/geometry/geometry';
+import type { ImageItem } from '../../domain/items/pageItems';
+import { getDecodedSidePx, getUnitSquareToPageMatrix } from '../../domain/items/imageGeometry';
+import type { ImageRenderer } from '../../canvas/drawing/ImageRenderer';
 
 const STROKE_TAP_RADIUS_DP = 4;
 

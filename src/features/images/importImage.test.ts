@@ -5,7 +5,7 @@ import { createQuarterImage } from '../../../test/fixtures/marks';
 import { createRotatedPhoto, GPS_MARKER } from '../../../test/fixtures/photo';
 import { getColorDistance, getPixel } from '../../../test/support/bitmap';
 import { createTestStorage } from '../../../test/support/testStorage';
-import { BYTES_PER_PIXEL, getDecodedSidePx } from './imageGeometry';
+import { BYTES_PER_PIXEL, getDecodedSidePx } from '../../domain/items/imageGeometry';
 import { importImage } from './importImage';
 
 vi.mock('@shopify/react-native-skia', async () =>

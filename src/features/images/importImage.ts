@@ -1,13 +1,13 @@
 import { AlphaType, ColorType, ImageFormat, type SkImage } from '@shopify/react-native-skia';
 import { imageDimensionsFromData } from 'image-dimensions';
-import type { Size } from '../../domain/geometry';
+import type { Size } from '../../domain/geometry/geometry';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import type { FileSystem } from '../../platform/FileSystem';
 import { writeFile } from '../../storage/fileContent';
-import type { Storage } from '../../storage/Storage';
-import { UserFacingError } from '../../ui/describeError';
-import { formatSize } from '../../ui/format';
-import { decodeImage, readImageFile, reduceImage } from './imageCodec';
+import type { Storage } from '../../storage/api/Storage';
+import { UserFacingError } from '../../ui/errorMessages/describeError';
+import { formatSize } from '../../ui/formatting/format';
+import { decodeImage, readImageFile, reduceImage } from '../../canvas/drawing/imageCodec';
 
 const MAX_SOURCE_SIZE_BYTES = 50_000_000;
 const MAX_SOURCE_MEGAPIXELS = 65;

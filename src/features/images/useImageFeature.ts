@@ -2,14 +2,14 @@ import { useEffect, useMemo } from 'react';
 import type { Editor } from '../../canvas/Editor';
 import { revealItems } from '../../canvas/viewport/revealChange';
 import { createId } from '../../domain/id';
-import type { ImageItem } from '../../domain/pageItems';
+import type { ImageItem } from '../../domain/items/pageItems';
 import { throwIfAborted } from '../../domain/task';
 import { runWithProgress, showError } from '../../ui';
-import { createStampRect } from '../annotations/annotationFactory';
-import type { EditorFeature } from '../editor/EditorFeature';
-import { useServices } from '../shell/ServicesContext';
+import { createStampRect } from '../../domain/items/annotationFactory';
+import type { EditorFeature } from '../../editor/EditorFeature';
+import { useServices } from '../../services/AppServices';
 import { ImageExtension } from './ImageExtension';
-import { ImageRenderer } from './ImageRenderer';
+import { ImageRenderer } from '../../canvas/drawing/ImageRenderer';
 import { importImage, type ImportedImage } from './importImage';
 
 /** The longer side of a new image on US Letter, in a portrait view at a zoom of 1. */

@@ -2,9 +2,9 @@ import PQueue from 'p-queue';
 import { useEffect } from 'react';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import { showConfirmDialog, showError } from '../../ui';
-import { openDocument } from '../library/libraryRoutes';
-import { useServices } from '../shell/ServicesContext';
-import type { FileImportServices } from './importFiles';
+import { openDocument } from '../../services/routes';
+import { useServices } from '../../services/AppServices';
+import type { FileImportServices } from '../../documents/import/importFiles';
 import { runImport } from './runImport';
 
 /** Sequential, so that a file delivered twice is recognised as a duplicate. */

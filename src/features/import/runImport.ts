@@ -1,8 +1,12 @@
 import type { Document } from '../../domain/entities';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import { describeError, formatCount, runWithProgress, showToast } from '../../ui';
-import { openDocument } from '../library/libraryRoutes';
-import { importFiles, type FileImportServices, type ImportResult } from './importFiles';
+import { openDocument } from '../../services/routes';
+import {
+  importFiles,
+  type FileImportServices,
+  type ImportResult,
+} from '../../documents/import/importFiles';
 import { promptForDuplicates } from './promptForDuplicates';
 
 /** Imports `files` with progress, asks once about duplicates, and releases the files. */

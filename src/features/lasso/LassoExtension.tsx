@@ -10,11 +10,11 @@ import type {
   RenderedPage,
 } from '../../canvas/CanvasExtension';
 import type { Editor } from '../../canvas/Editor';
-import { getDistance } from '../../domain/geometry';
+import { getDistance } from '../../domain/geometry/geometry';
 import { findEnclosedItems } from '../../domain/tools/lasso';
 import { Button } from '../../ui';
-import { lightColors } from '../../ui/tokens';
-import { SelectionMenu } from '../editor/SelectionMenu';
+import { lightColors } from '../../ui/theme/tokens';
+import { SelectionMenu } from '../../editor/SelectionMenu';
 import { canPasteItems, pasteItems } from './itemClipboard';
 import { LassoMenu } from './LassoMenu';
 

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import type { Editor } from '../../canvas/Editor';
-import { findRecolorableItems } from '../../domain/tools/recolor';
+import { findRecolorableItems } from '../../domain/items/recolor';
 import { ColorPicker, IconButton, Sheet, useAnchorRef } from '../../ui';
-import { INK_COLORS } from '../editor/inkColors';
-import { SelectionMenu } from '../editor/SelectionMenu';
+import { INK_COLORS } from '../../editor/inkColors';
+import { SelectionMenu } from '../../editor/SelectionMenu';
 import { copySelection, cutSelection, duplicateSelection } from './itemClipboard';
 
 /** The actions on selected strokes, text boxes and images. An annotation has a menu of its own. */

@@ -7,7 +7,7 @@ import {
   type TransferredItems,
 } from '../../canvas/selection/itemTransfer';
 import { revealItems } from '../../canvas/viewport/revealChange';
-import { getRectCenter, type Point } from '../../domain/geometry';
+import { getRectCenter, type Point } from '../../domain/geometry/geometry';
 
 const DUPLICATE_OFFSET_PT = 16;
 

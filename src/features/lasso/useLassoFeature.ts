@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import type { Editor } from '../../canvas/Editor';
 import { useBackHandler } from '../../ui';
-import type { EditorFeature } from '../editor/EditorFeature';
-import { useShortcut } from '../editor/useShortcut';
+import type { EditorFeature } from '../../editor/EditorFeature';
+import { useShortcut } from '../../editor/useShortcut';
 import { canPasteItems, copySelection, pasteItems } from './itemClipboard';
 import { LassoExtension } from './LassoExtension';
 

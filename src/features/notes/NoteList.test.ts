@@ -7,7 +7,7 @@ import { openPdfBytes } from '../../../test/support/nodeEngine';
 import { createTestStorage } from '../../../test/support/testStorage';
 import { DocumentModel } from '../../documents/DocumentModel';
 import { createId } from '../../domain/id';
-import { PageCache } from '../reader/PageCache';
+import { PageCache } from '../../documents/PageCache';
 import { NoteList } from './NoteList';
 
 /** Page 1 has two columns. Page 2 has another app's comment. */

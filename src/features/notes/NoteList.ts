@@ -1,12 +1,12 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { DocumentModel } from '../../documents/DocumentModel';
-import type { ChangeSet } from '../../domain/changeSet';
+import type { ChangeSet } from '../../domain/changes/changeSet';
 import { throwIfAborted } from '../../domain/task';
 import type { TextLayout } from '../../domain/text/textLayout';
 import { visitInTimeSlices } from '../../domain/timeSlices';
-import type { PdfDocument } from '../../pdf/PdfDocument';
+import type { PdfDocument } from '../../engine/PdfDocument';
 import type { ItemRepository } from '../../storage/api/items';
-import type { PageCache } from '../reader/PageCache';
+import type { PageCache } from '../../documents/PageCache';
 import {
   createEmbeddedEntry,
   createItemEntry,

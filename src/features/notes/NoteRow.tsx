@@ -1,17 +1,17 @@
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { DocumentModel } from '../../documents/DocumentModel';
-import type { InkAnnotation } from '../../domain/pageItems';
+import type { InkAnnotation } from '../../domain/items/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { createSnippet, findNoteMatches } from '../../domain/text/textSearch';
 import { ColorSwatch, radii, showError, spacing, Text, Touchable, useTheme } from '../../ui';
 import type { AnnotationStore } from '../annotations/AnnotationStore';
-import { MARK_TYPES } from '../annotations/annotationTypes';
+import { MARK_TYPES } from '../../editor/annotationTypes';
 import { listInkStrokes } from '../annotations/inkGrouping';
-import { InkPreview } from '../annotations/InkPreview';
-import { useAsyncValue } from '../pdfSession/useAsyncValue';
-import type { ReaderProps } from '../reader/ReaderStore';
-import { SnippetText } from '../reader/search/SnippetText';
+import { InkPreview } from '../../canvas/thumbnails/InkPreview';
+import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
+import type { ReaderProps } from '../../screens/workspace/ReaderStore';
+import { SnippetText } from '../../ui/components/SnippetText';
 import type { NoteEntry } from './noteEntry';
 import type { NoteList } from './NoteList';
 

@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState, formatCount, MenuButton, spacing, Text } from '../../ui';
-import { MARK_TYPES, type MarkType } from '../annotations/annotationTypes';
-import { ColorButton } from '../annotations/ColorButton';
-import { INK_COLORS } from '../editor/inkColors';
+import { MARK_TYPES, type MarkType } from '../../editor/annotationTypes';
+import { ColorButton } from '../../ui/components/ColorButton';
+import { INK_COLORS } from '../../editor/inkColors';
 import type { NotesProps } from './NoteRow';
 import { NoteRows } from './NoteRows';
 

@@ -1,14 +1,14 @@
-import { getRectCenter } from '../../domain/geometry';
-import { transformRect } from '../../domain/matrix';
-import { getPageToDisplayMatrix } from '../../domain/pageGeometry';
-import type { Annotation, PageItem, TextBox } from '../../domain/pageItems';
+import { getRectCenter } from '../../domain/geometry/geometry';
+import { transformRect } from '../../domain/geometry/matrix';
+import { getPageToDisplayMatrix } from '../../domain/geometry/pageGeometry';
+import type { Annotation, PageItem, TextBox } from '../../domain/items/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { foldText } from '../../domain/text/foldText';
 import { findGlyphOffset } from '../../domain/text/textGeometry';
 import type { TextLayout } from '../../domain/text/textLayout';
 import { findNoteMatches, removeHyphens } from '../../domain/text/textSearch';
 import { getQuotedText } from '../../domain/text/textSelection';
-import { isTextMarkupType, type MarkType } from '../annotations/annotationTypes';
+import { isTextMarkupType, type MarkType } from '../../editor/annotationTypes';
 
 interface NoteFields extends Omit<EmbeddedAnnotation, 'type'> {
   readonly key: string;

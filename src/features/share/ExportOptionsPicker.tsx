@@ -2,14 +2,14 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Document } from '../../domain/entities';
 import { Checkbox, formatCount, SegmentedControl, showError, spacing, Text } from '../../ui';
-import { useServices } from '../shell/ServicesContext';
+import { useServices } from '../../services/AppServices';
 import {
   isNotebookIncluded,
   listLinkedNotebooks,
   type ExportContent,
   type ExportOptions,
   type LinkedNotebook,
-} from './exportOptions';
+} from '../../documents/export/exportOptions';
 
 const CONTENT_OPTIONS: readonly { value: ExportContent; label: string }[] = [
   { value: 'notes', label: 'With notes' },

@@ -16,11 +16,16 @@ import {
   Touchable,
   type IconName,
 } from '../../ui';
-import { useServices } from '../shell/ServicesContext';
+import { useServices } from '../../services/AppServices';
 import { confirmSignatureRemoval } from './confirmSignatureRemoval';
-import { DEFAULT_EXPORT_OPTIONS } from './exportOptions';
+import { DEFAULT_EXPORT_OPTIONS } from '../../documents/export/exportOptions';
 import { ExportOptionsPicker } from './ExportOptionsPicker';
-import { sendDocument, sendSummary, type Destination, type SendServices } from './sendDocument';
+import {
+  sendDocument,
+  sendSummary,
+  type Destination,
+  type SendServices,
+} from '../../documents/export/sendDocument';
 
 /** The system's share sheet lists both other apps and nearby devices. */
 const ACTIONS: readonly { label: string; icon: IconName; destination: Destination }[] = [

@@ -1,6 +1,6 @@
 import { action, makeObservable, observableRef } from 'mobx';
 import type { SignatureDrawing } from '../../domain/entities';
-import { getRectUnion } from '../../domain/geometry';
+import { getRectUnion } from '../../domain/geometry/geometry';
 import type { Contour } from '../../domain/ink/contour';
 import type { InkPath, InkStyle } from '../../domain/ink/inkPath';
 import {

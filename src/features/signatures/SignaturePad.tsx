@@ -9,12 +9,12 @@ import {
   updateGestureState,
   useTouchGesture,
 } from '../../canvas/input/touchGesture';
-import { clampValue } from '../../domain/geometry';
+import { clampValue } from '../../domain/geometry/geometry';
 import type { Contour } from '../../domain/ink/contour';
 import type { PointerSample } from '../../domain/input/pointerEvent';
 import { PAPER_LINE_COLOR } from '../../domain/paper';
 import { createThemedStyles, radii, shadows, spacing } from '../../ui';
-import { formatOutline, StrokePath } from '../annotations/InkPreview';
+import { formatOutline, StrokePath } from '../../canvas/thumbnails/InkPreview';
 import { SIGNATURE_STYLE, type SignatureDraft } from './SignatureDraft';
 
 const MIN_HEIGHT_DP = 100;

@@ -15,8 +15,8 @@ import {
   Text,
   Touchable,
 } from '../../ui';
-import { InkPreview } from '../annotations/InkPreview';
-import { useServices } from '../shell/ServicesContext';
+import { InkPreview } from '../../canvas/thumbnails/InkPreview';
+import { useServices } from '../../services/AppServices';
 import { SignatureDraft } from './SignatureDraft';
 import { SignaturePad } from './SignaturePad';
 

@@ -2,19 +2,19 @@ import { useCallback, useState } from 'react';
 import { revealItems } from '../../canvas/viewport/revealChange';
 import type { Signature, SignatureDrawing } from '../../domain/entities';
 import type { WidgetLocation } from '../../domain/forms/formField';
-import type { Size } from '../../domain/geometry';
-import { transformRect } from '../../domain/matrix';
+import type { Size } from '../../domain/geometry/geometry';
+import { transformRect } from '../../domain/geometry/matrix';
 import {
   getContentSize,
   getContentToPageMatrix,
   type OrientedRect,
-} from '../../domain/pageGeometry';
+} from '../../domain/geometry/pageGeometry';
 import { showError } from '../../ui';
-import { createStampRect } from '../annotations/annotationFactory';
+import { createStampRect } from '../../domain/items/annotationFactory';
 import type { AnnotationStore } from '../annotations/AnnotationStore';
-import { MARK_TYPES } from '../annotations/annotationTypes';
-import type { EditorFeature } from '../editor/EditorFeature';
-import { useServices } from '../shell/ServicesContext';
+import { MARK_TYPES } from '../../editor/annotationTypes';
+import type { EditorFeature } from '../../editor/EditorFeature';
+import { useServices } from '../../services/AppServices';
 import { SignatureSheet } from './SignatureSheet';
 
 /** A typical signature line on US Letter. */

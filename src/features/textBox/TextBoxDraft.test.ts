@@ -5,16 +5,16 @@ import { MemoryFileSystem } from '../../../test/fakes/MemoryFileSystem';
 import { createNodeEngine } from '../../../test/support/nodeEngine';
 import { createTestStorage } from '../../../test/support/testStorage';
 import { DocumentModel } from '../../documents/DocumentModel';
-import { containsPoint, getRectCorners, inflateRect } from '../../domain/geometry';
-import { invertMatrix, transformPoint, transformRect } from '../../domain/matrix';
+import { containsPoint, getRectCorners, inflateRect } from '../../domain/geometry/geometry';
+import { invertMatrix, transformPoint, transformRect } from '../../domain/geometry/matrix';
 import {
   getDisplayedSize,
   getPageRect,
   getPageToDisplayMatrix,
   type Rotation,
-} from '../../domain/pageGeometry';
-import type { TextBox } from '../../domain/pageItems';
-import { createTextRect, getSizeEm } from '../../domain/textBox';
+} from '../../domain/geometry/pageGeometry';
+import type { TextBox } from '../../domain/items/pageItems';
+import { createTextRect, getSizeEm } from '../../domain/items/textBox';
 import { TextBoxDraft } from './TextBoxDraft';
 
 const engine = createNodeEngine(new MemoryFileSystem());

@@ -1,8 +1,8 @@
 import { action, compareStructural, makeObservable, observableRef } from 'mobx';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import { createId } from '../../domain/id';
-import type { PageGeometry } from '../../domain/pageGeometry';
-import type { TextBox } from '../../domain/pageItems';
+import type { PageGeometry } from '../../domain/geometry/pageGeometry';
+import type { TextBox } from '../../domain/items/pageItems';
 import {
   fitToPage,
   getLayoutRequest,
@@ -12,8 +12,8 @@ import {
   restoreFontSize,
   setAutomaticWrapWidth,
   setWrapWidth,
-} from '../../domain/textBox';
-import type { TextBoxRenderer } from './TextBoxRenderer';
+} from '../../domain/items/textBox';
+import type { TextBoxRenderer } from '../../canvas/drawing/TextBoxRenderer';
 
 export type TextStyle = Pick<TextBox, 'fontSizePt' | 'color'>;
 

@@ -9,13 +9,13 @@ import type {
   RenderedPage,
 } from '../../canvas/CanvasExtension';
 import { AsyncPicture, reportDrawingError } from '../../canvas/drawing/AsyncPicture';
-import { containsPoint, inflateRect, type Point } from '../../domain/geometry';
-import { invertMatrix, transformPoint } from '../../domain/matrix';
-import type { TextBox } from '../../domain/pageItems';
-import { getEmToPageMatrix, getLayoutRequest, getSizeEm } from '../../domain/textBox';
+import { containsPoint, inflateRect, type Point } from '../../domain/geometry/geometry';
+import { invertMatrix, transformPoint } from '../../domain/geometry/matrix';
+import type { TextBox } from '../../domain/items/pageItems';
+import { getEmToPageMatrix, getLayoutRequest, getSizeEm } from '../../domain/items/textBox';
 import { Button, spacing, Text, TOUCH_TARGET_SIZE } from '../../ui';
-import { lightColors } from '../../ui/tokens';
-import { ToolTray } from '../annotations/ToolTray';
+import { lightColors } from '../../ui/theme/tokens';
+import { ToolTray } from '../../editor/ToolTray';
 import type { TextBoxStore } from './TextBoxStore';
 
 const TAP_MARGIN_DP = 8;

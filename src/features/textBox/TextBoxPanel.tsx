@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, TextInput, View, type TextInputProps } from 'react-native';
-import { MAX_TEXT_BOX_LENGTH } from '../../domain/textBox';
+import { MAX_TEXT_BOX_LENGTH } from '../../domain/items/textBox';
 import {
   Button,
   createThemedStyles,
@@ -12,11 +12,11 @@ import {
   Text,
   useTheme,
 } from '../../ui';
-import { typography } from '../../ui/tokens';
-import { ColorButton } from '../annotations/ColorButton';
-import { INK_COLORS } from '../editor/inkColors';
-import { MissingCharactersNotice } from '../editor/MissingCharactersNotice';
-import { KeyboardSpacer } from './KeyboardSpacer';
+import { typography } from '../../ui/theme/tokens';
+import { ColorButton } from '../../ui/components/ColorButton';
+import { INK_COLORS } from '../../editor/inkColors';
+import { MissingCharactersNotice } from '../../editor/MissingCharactersNotice';
+import { KeyboardSpacer } from '../../ui/components/KeyboardSpacer';
 import type { TextBoxDraft, TextStyle } from './TextBoxDraft';
 import type { TextBoxStore } from './TextBoxStore';
 

@@ -3,13 +3,13 @@ import type { PagePointer } from '../../canvas/CanvasExtension';
 import type { Editor } from '../../canvas/Editor';
 import type { ToolName } from '../../canvas/ToolStore';
 import { createId } from '../../domain/id';
-import type { TextBox } from '../../domain/pageItems';
+import type { TextBox } from '../../domain/items/pageItems';
 import { SETTINGS } from '../../domain/settings';
 import type { Unsubscribe } from '../../domain/task';
-import { createTextRect } from '../../domain/textBox';
-import type { Storage } from '../../storage/Storage';
+import { createTextRect } from '../../domain/items/textBox';
+import type { Storage } from '../../storage/api/Storage';
 import { TextBoxDraft, type TextStyle } from './TextBoxDraft';
-import type { TextBoxRenderer } from './TextBoxRenderer';
+import type { TextBoxRenderer } from '../../canvas/drawing/TextBoxRenderer';
 
 /** The shorter side of A3. */
 const MAX_PAPER_WIDTH_PT = 842;

@@ -1,11 +1,11 @@
 import { useEffect, useMemo } from 'react';
 import type { Editor } from '../../canvas/Editor';
 import { useBackHandler } from '../../ui';
-import type { EditorFeature } from '../editor/EditorFeature';
-import { useServices } from '../shell/ServicesContext';
+import type { EditorFeature } from '../../editor/EditorFeature';
+import { useServices } from '../../services/AppServices';
 import { TextBoxExtension } from './TextBoxExtension';
 import { TextBoxPanel } from './TextBoxPanel';
-import { TextBoxRenderer } from './TextBoxRenderer';
+import { TextBoxRenderer } from '../../canvas/drawing/TextBoxRenderer';
 import { TextBoxStore } from './TextBoxStore';
 
 /** Must precede the image and lasso features, which would take its taps. */

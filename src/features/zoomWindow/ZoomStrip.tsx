@@ -3,9 +3,9 @@ import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { DocumentCanvas } from '../../canvas/DocumentCanvas';
 import type { Editor } from '../../canvas/Editor';
-import { clampValue } from '../../domain/geometry';
+import { clampValue } from '../../domain/geometry/geometry';
 import { createThemedStyles, IconButton, spacing, Text } from '../../ui';
-import { useServices } from '../shell/ServicesContext';
+import { useServices } from '../../services/AppServices';
 import { ADVANCE_ZONE_START, type ZoomWindow } from './ZoomWindow';
 
 interface ZoomStripProps {

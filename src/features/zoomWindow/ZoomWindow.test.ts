@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { createDocumentView, scrollViewport } from '../../../test/support/documentView';
 import { readCamera } from '../../canvas/viewport/liveCamera';
-import { appendPage } from '../../documents/notebookPages';
-import { containsPoint, getRectCorners, inflateRect } from '../../domain/geometry';
+import { appendPage } from '../../documents/notebooks/notebookPages';
+import { containsPoint, getRectCorners, inflateRect } from '../../domain/geometry/geometry';
 import { ZoomWindow } from './ZoomWindow';
 
 vi.mock('react-native', () => import('../../../test/fakes/uiThread'));

@@ -16,10 +16,10 @@ import {
   getPointBounds,
   getRectCenter,
   type Rect,
-} from '../../domain/geometry';
+} from '../../domain/geometry/geometry';
 import { getLineSpacing } from '../../domain/paper';
 import type { Unsubscribe } from '../../domain/task';
-import { lightColors } from '../../ui/tokens';
+import { lightColors } from '../../ui/theme/tokens';
 
 const MAX_ZOOM = 10;
 const MIN_INITIAL_ZOOM = 2.2;

@@ -1,9 +1,9 @@
 import { untracked } from 'mobx';
 import { useMemo, useState } from 'react';
 import type { Editor } from '../../canvas/Editor';
-import { appendPage } from '../../documents/notebookPages';
+import { appendPage } from '../../documents/notebooks/notebookPages';
 import { showError, showToast, useBackHandler } from '../../ui';
-import type { EditorFeature } from '../editor/EditorFeature';
+import type { EditorFeature } from '../../editor/EditorFeature';
 import { ZoomStrip } from './ZoomStrip';
 import { createFrameExtension, ZoomWindow } from './ZoomWindow';
 

@@ -6,7 +6,7 @@ import { createExpoCloudPlatform } from './cloud/createExpoCloudPlatform';
 import { expoDesktopInput, expoEdgeGestures } from './expoDeviceInput';
 import { expoDocumentOutput } from './expoDocumentOutput';
 import { expoFilePicker } from './expoFilePicker';
-import { convertUrlToPath, expoFileSystem } from './expoFileSystem';
+import { convertUrlToPath, expoFileSystem } from './files/expoFileSystem';
 import { ExpoIncomingFiles } from './ExpoIncomingFiles';
 import { expoSqlDriver } from './expoSqlDriver';
 import { expoScreenLock } from './expoScreenLock';

@@ -1,5 +1,5 @@
 import { requireNativeModule } from 'expo';
-import type { Point } from '../../domain/geometry';
+import type { Point } from '../../domain/geometry/geometry';
 import type { KeyPress } from '../DesktopInput';
 
 interface DeviceInputEvents {

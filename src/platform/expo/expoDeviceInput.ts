@@ -1,5 +1,5 @@
 import { Platform, TextInput } from 'react-native';
-import { containsPoint, type Rect } from '../../domain/geometry';
+import { containsPoint, type Rect } from '../../domain/geometry/geometry';
 import { findShortcut, SHORTCUTS_BY_KEY, type DesktopInput } from '../DesktopInput';
 import type { EdgeGestures } from '../EdgeGestures';
 import { deviceInputModule } from './deviceInputModule';

@@ -4,7 +4,7 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { DocumentOutput, OutgoingFile } from '../DocumentOutput';
-import { resolveFileUrl } from './expoFileSystem';
+import { resolveFileUrl } from './files/expoFileSystem';
 
 function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof Error && 'code' in error && error.code === code;

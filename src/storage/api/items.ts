@@ -1,5 +1,5 @@
-import type { ChangeSet } from '../../domain/changeSet';
-import type { PageItem } from '../../domain/pageItems';
+import type { ChangeSet } from '../../domain/changes/changeSet';
+import type { PageItem } from '../../domain/items/pageItems';
 import type { SaveStatus } from '../SaveStatus';
 
 export interface ItemRepository {

@@ -1,5 +1,5 @@
 import type { Document, Folder, Page, ReadingPosition } from '../../domain/entities';
-import type { PageGeometry } from '../../domain/pageGeometry';
+import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
 import type { StoredFile } from './files';
 

@@ -1,5 +1,5 @@
 import type { Document, Page } from '../../domain/entities';
-import type { PageGeometry } from '../../domain/pageGeometry';
+import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { PagePlan } from '../../domain/pages/pagePlan';
 import type { StoredFile } from './files';
 

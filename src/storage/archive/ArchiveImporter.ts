@@ -1,6 +1,6 @@
 import type { ReadingPosition } from '../../domain/entities';
-import { repairName } from '../../domain/names';
-import type { PageItem } from '../../domain/pageItems';
+import { repairName } from '../../domain/library/names';
+import type { PageItem } from '../../domain/items/pageItems';
 import { BATCH_ROW_COUNT, splitIntoBatches } from '../database/batches';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';

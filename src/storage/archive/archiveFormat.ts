@@ -1,7 +1,7 @@
 /** The form of a library outside its database, shared by backups and snapshots: see docs/backup.md. */
 import { z } from 'zod';
 import { MAX_PAGE_COUNT, MAX_PAGE_SIDE_PT } from '../../domain/limits';
-import type { Annotation, PageItem, Stroke } from '../../domain/pageItems';
+import type { Annotation, PageItem, Stroke } from '../../domain/items/pageItems';
 import type { PageOrigin } from '../operations/trashedPages';
 import { FALLBACK_STROKE_STYLE } from '../rows/packedStrokes';
 import { StorageError } from '../StorageError';

@@ -1,4 +1,4 @@
-import type { PageItem } from '../../domain/pageItems';
+import type { PageItem } from '../../domain/items/pageItems';
 import type { StoredFile } from '../api/files';
 import { unpackStrokes } from '../rows/packedStrokes';
 import type { ArchivedPage } from './archiveFormat';

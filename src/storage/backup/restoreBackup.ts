@@ -1,4 +1,4 @@
-import { repairName } from '../../domain/names';
+import { repairName } from '../../domain/library/names';
 import { throwIfAborted } from '../../domain/task';
 import type { RestoreOptions, RestoreSummary } from '../api/backups';
 import type { StoredFile } from '../api/files';

@@ -1,6 +1,6 @@
 import type { Document, Page } from '../../domain/entities';
 import { createId } from '../../domain/id';
-import { normaliseRotation } from '../../domain/pageGeometry';
+import { normaliseRotation } from '../../domain/geometry/pageGeometry';
 import type { PagePlan, PlannedPage } from '../../domain/pages/pagePlan';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';

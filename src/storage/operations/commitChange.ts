@@ -1,5 +1,5 @@
-import { applyPageChanges, type ChangeSet, type IndexedPage } from '../../domain/changeSet';
-import type { PageItem } from '../../domain/pageItems';
+import { applyPageChanges, type ChangeSet, type IndexedPage } from '../../domain/changes/changeSet';
+import type { PageItem } from '../../domain/items/pageItems';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import { sumItemSizes } from '../rows/documentRows';

@@ -1,4 +1,4 @@
-import type { IndexedPage } from '../../domain/changeSet';
+import type { IndexedPage } from '../../domain/changes/changeSet';
 import type { Document } from '../../domain/entities';
 import type { Session } from '../database/Session';
 import { insertDocuments, recomputeTotals } from '../rows/documentRows';

@@ -1,6 +1,6 @@
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
-import type { StorageUsage } from '../Storage';
+import type { StorageUsage } from '../api/Storage';
 
 export async function measureUsage(session: Session): Promise<StorageUsage> {
   const sumFileSizes = (condition: Query): Promise<number> =>

@@ -1,5 +1,5 @@
 import type { Document } from '../../domain/entities';
-import { getBaseName } from '../../domain/names';
+import { getBaseName } from '../../domain/library/names';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import { buildDocument, insertDocuments, recomputeTotals } from '../rows/documentRows';

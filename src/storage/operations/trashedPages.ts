@@ -1,5 +1,5 @@
 /** A deleted notebook page is kept as a trashed notebook of one page, with a `page_origin`. */
-import type { IndexedPage } from '../../domain/changeSet';
+import type { IndexedPage } from '../../domain/changes/changeSet';
 import type { Page } from '../../domain/entities';
 import { assertPageCount } from '../../domain/limits';
 import type { Session } from '../database/Session';

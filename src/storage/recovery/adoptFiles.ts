@@ -1,7 +1,7 @@
 /** Makes files that no row refers to visible, as documents in a "Recovered" folder. */
-import type { Size } from '../../domain/geometry';
+import type { Size } from '../../domain/geometry/geometry';
 import { createId } from '../../domain/id';
-import type { ImageItem } from '../../domain/pageItems';
+import type { ImageItem } from '../../domain/items/pageItems';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
 import type { Session } from '../database/Session';
 import { commitChange } from '../operations/commitChange';

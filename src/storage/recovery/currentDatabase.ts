@@ -8,7 +8,7 @@ import { openDatabase } from '../database/openDatabase';
 import { writeMarker } from '../fileContent';
 import { assertDatabaseIntact } from '../operations/checkIntegrity';
 import { FILES_DIRECTORY } from '../rows/fileRows';
-import type { StorageServices } from '../Storage';
+import type { StorageServices } from '../api/Storage';
 import { StorageError } from '../StorageError';
 import { SNAPSHOT_DIRECTORY } from './snapshots';
 

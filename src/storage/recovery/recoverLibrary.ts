@@ -9,7 +9,7 @@ import { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import { FILES_DIRECTORY, OUTGOING_DIRECTORY, SELECT_FILES } from '../rows/fileRows';
 import { insertMissingRecord, SELECT_SETTING_ENTRIES } from '../rows/recordRows';
-import type { StorageServices } from '../Storage';
+import type { StorageServices } from '../api/Storage';
 import { getStorageErrorCode, StorageError, type StorageErrorCode } from '../StorageError';
 import { adoptFiles, type FileInspector } from './adoptFiles';
 import { getDatabaseName, readGeneration, saveGeneration } from './currentDatabase';

@@ -1,5 +1,5 @@
 import { createId } from '../../domain/id';
-import { getSafeFileName } from '../../domain/names';
+import { getSafeFileName } from '../../domain/library/names';
 import type { FileSystem } from '../../platform/FileSystem';
 import type { Database } from '../database/Database';
 import type { Session } from '../database/Session';

@@ -1,4 +1,4 @@
-import type { PageItem } from '../../domain/pageItems';
+import type { PageItem } from '../../domain/items/pageItems';
 import { CANVAS_PRIORITY } from '../database/Database';
 import { sql } from '../database/sql';
 import { commitChange } from '../operations/commitChange';

@@ -1,4 +1,4 @@
-import { findNameError, type EntryKind } from '../../domain/names';
+import { findNameError, type EntryKind } from '../../domain/library/names';
 import { sql } from '../database/sql';
 import { copyEntries } from '../operations/copyEntries';
 import { createDocument } from '../operations/createDocument';

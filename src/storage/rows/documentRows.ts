@@ -1,7 +1,7 @@
 import type { Document } from '../../domain/entities';
 import { createId } from '../../domain/id';
-import { repairName } from '../../domain/names';
-import type { PageItem } from '../../domain/pageItems';
+import { repairName } from '../../domain/library/names';
+import type { PageItem } from '../../domain/items/pageItems';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
 import { requireRow } from '../StorageError';

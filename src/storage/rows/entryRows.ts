@@ -6,7 +6,7 @@ import {
   repairName,
   resolveNameConflict,
   type EntryKind,
-} from '../../domain/names';
+} from '../../domain/library/names';
 import { foldText } from '../../domain/text/foldText';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';

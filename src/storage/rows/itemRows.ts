@@ -1,4 +1,4 @@
-import type { PageItem } from '../../domain/pageItems';
+import type { PageItem } from '../../domain/items/pageItems';
 import { foldText } from '../../domain/text/foldText';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';

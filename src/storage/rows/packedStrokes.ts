@@ -1,5 +1,5 @@
 /** The compact JSON form of a page's strokes, used by queries, snapshots and backups. */
-import type { Stroke } from '../../domain/pageItems';
+import type { Stroke } from '../../domain/items/pageItems';
 
 type StrokeStyle = Omit<
   Stroke,

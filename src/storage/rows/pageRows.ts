@@ -1,7 +1,7 @@
-import type { IndexedPage } from '../../domain/changeSet';
+import type { IndexedPage } from '../../domain/changes/changeSet';
 import type { Page, ReadingPosition } from '../../domain/entities';
 import { createId } from '../../domain/id';
-import type { PageGeometry } from '../../domain/pageGeometry';
+import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import { readDocument } from './documentRows';

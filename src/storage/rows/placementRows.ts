@@ -1,4 +1,4 @@
-import { ROOT_FOLDER_NAME } from '../../domain/names';
+import { ROOT_FOLDER_NAME } from '../../domain/library/names';
 import type { Placement } from '../api/library';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';

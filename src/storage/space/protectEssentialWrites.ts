@@ -3,7 +3,7 @@ import type { Database } from '../database/Database';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import { ASSIGN_TOTALS } from '../rows/documentRows';
-import type { Storage } from '../Storage';
+import type { Storage } from '../api/Storage';
 import { getStorageErrorCode } from '../StorageError';
 import type { DiskReserve, ReservePurpose } from './DiskReserve';
 

@@ -3,8 +3,8 @@ import {
   MAX_IMPORT_SIZE_BYTES,
   MAX_PAGE_COUNT,
 } from '../../domain/limits';
-import type { PdfErrorCode } from '../../pdf/rpc/types';
-import { formatCount, formatSize } from '../format';
+import type { PdfErrorCode } from '../../engine/rpc/types';
+import { formatCount, formatSize } from '../formatting/format';
 
 export const PDF_ERROR_MESSAGES: Record<PdfErrorCode, string> = {
   EMPTY_FILE: 'The file is empty. Download it again, or ask for a new copy.',

@@ -2,8 +2,8 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '../theme';
-import { MOTION_DURATION_MS, radii, spacing } from '../tokens';
+import { createThemedStyles } from '../theme/theme';
+import { MOTION_DURATION_MS, radii, spacing } from '../theme/tokens';
 
 const HANDLE_HEIGHT = 24;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from '../Text';
-import { spacing } from '../tokens';
+import { Text } from '../components/Text';
+import { spacing } from '../theme/tokens';
 import { FloatingPanel } from './FloatingPanel';
 import { Overlay } from './Overlay';
 

@@ -2,9 +2,9 @@ import { useEffect, useLayoutEffect, useState, type ReactNode, type RefObject } 
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '../theme';
-import { MOTION_DURATION_MS, radii, shadows, spacing } from '../tokens';
-import type { ViewHandle } from '../Touchable';
+import { createThemedStyles } from '../theme/theme';
+import { MOTION_DURATION_MS, radii, shadows, spacing } from '../theme/tokens';
+import type { ViewHandle } from '../components/Touchable';
 
 export type AnchorRef = RefObject<ViewHandle | null>;
 

@@ -1,12 +1,12 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
-import type { IconName } from '../icons';
-import { ListRow } from '../ListRow';
-import { useIsTablet } from '../theme';
-import { spacing } from '../tokens';
-import type { ViewHandle } from '../Touchable';
+import { Icon } from '../components/Icon';
+import { IconButton } from '../components/IconButton';
+import type { IconName } from '../components/icons';
+import { ListRow } from '../components/ListRow';
+import { useIsTablet } from '../theme/theme';
+import { spacing } from '../theme/tokens';
+import type { ViewHandle } from '../components/Touchable';
 import type { AnchorRef } from './FloatingPanel';
 import { Sheet } from './Sheet';
 

@@ -6,8 +6,8 @@ import { observable, runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
-import { useBackHandler } from '../useBackHandler';
+import { useTheme } from '../theme/theme';
+import { useBackHandler } from '../hooks/useBackHandler';
 
 /** In opening order; the last is on top. */
 const overlays = observable.map<string, ReactNode>([], { deep: false });

@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
-import { useIsTablet } from '../theme';
-import { spacing } from '../tokens';
+import { IconButton } from '../components/IconButton';
+import { Text } from '../components/Text';
+import { useIsTablet } from '../theme/theme';
+import { spacing } from '../theme/tokens';
 import { BottomPanel } from './BottomPanel';
 import { FloatingPanel, type AnchorRef } from './FloatingPanel';
 import { Overlay } from './Overlay';

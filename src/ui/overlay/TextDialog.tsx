@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
-import { Button } from '../Button';
-import { describeError } from '../describeError';
-import { TextField } from '../TextField';
+import { Button } from '../components/Button';
+import { describeError } from '../errorMessages/describeError';
+import { TextField } from '../components/TextField';
 import { Dialog } from './Dialog';
 
 export interface TextDialogOptions {

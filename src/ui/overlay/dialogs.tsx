@@ -2,8 +2,8 @@ import { action, observable, runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { Fragment, type ReactNode } from 'react';
 import type { TaskOptions } from '../../domain/task';
-import { Button, type ButtonVariant } from '../Button';
-import { ProgressBar } from '../Progress';
+import { Button, type ButtonVariant } from '../components/Button';
+import { ProgressBar } from '../components/Progress';
 import { Dialog } from './Dialog';
 import { TextDialog, type TextDialogOptions } from './TextDialog';
 

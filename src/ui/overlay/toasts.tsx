@@ -5,9 +5,9 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { isAbortError } from '../../domain/task';
-import { Banner, type BannerProps } from '../Banner';
-import { describeError } from '../describeError';
-import { shadows, spacing } from '../tokens';
+import { Banner, type BannerProps } from '../components/Banner';
+import { describeError } from '../errorMessages/describeError';
+import { shadows, spacing } from '../theme/tokens';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { openStorage } from '../../../src/storage/openStorage';
+import { openStorage } from '../../../src/storage/startup/openStorage';
 import { MemoryFileSystem } from '../../fakes/MemoryFileSystem';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
 import { buildPaperPages, buildStroke } from '../../fixtures/sampleLibrary';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { invertChangeSet } from '../../../src/domain/changeSet';
+import { invertChangeSet } from '../../../src/domain/changes/changeSet';
 import { createPageText } from '../../../src/domain/text/pageText';
 import { encodePoints } from '../../../src/domain/ink/pointCodec';
 import {

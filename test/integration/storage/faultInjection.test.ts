@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { afterAll, describe, expect, it, vi } from 'vitest';
-import { openStorage } from '../../../src/storage/openStorage';
+import { openStorage } from '../../../src/storage/startup/openStorage';
 import { recoverLibrary } from '../../../src/storage/recovery/recoverLibrary';
-import type { Storage, StorageServices } from '../../../src/storage/Storage';
+import type { Storage, StorageServices } from '../../../src/storage/api/Storage';
 import { getStorageErrorCode } from '../../../src/storage/StorageError';
 import { FaultInjector, type FaultMode } from '../../fakes/FaultInjector';
 import { MemoryFileSystem } from '../../fakes/MemoryFileSystem';

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { MIGRATIONS } from '../../../src/storage/database/schema';
-import { openStorage } from '../../../src/storage/openStorage';
+import { openStorage } from '../../../src/storage/startup/openStorage';
 import { FaultInjector, splitScript, type FaultMode } from '../../fakes/FaultInjector';
 import { MemoryFileSystem } from '../../fakes/MemoryFileSystem';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';

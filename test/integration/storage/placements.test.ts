@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { describePlacements } from '../../../src/features/library/describePlacements';
+import { describePlacements } from '../../../src/screens/library/describePlacements';
 import { openSampleLibrary } from '../../fixtures/sampleLibrary';
 import { getEntryRef, listDocumentNames } from '../../support/libraryState';
 

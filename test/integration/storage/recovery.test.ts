@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { openStorage } from '../../../src/storage/openStorage';
+import { openStorage } from '../../../src/storage/startup/openStorage';
 import { recoverLibrary } from '../../../src/storage/recovery/recoverLibrary';
 import { readSnapshot } from '../../../src/storage/recovery/snapshots';
 import { MemoryFileSystem } from '../../fakes/MemoryFileSystem';

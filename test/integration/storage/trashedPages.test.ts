@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { invertChangeSet } from '../../../src/domain/changeSet';
+import { invertChangeSet } from '../../../src/domain/changes/changeSet';
 import { recoverLibrary } from '../../../src/storage/recovery/recoverLibrary';
-import type { Storage } from '../../../src/storage/Storage';
+import type { Storage } from '../../../src/storage/api/Storage';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
 import {
   buildPaperPages,

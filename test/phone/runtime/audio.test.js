@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { expoAudioPlatform } from '../../../src/platform/expo/audio/expoAudioPlatform';
-import { expoFileSystem } from '../../../src/platform/expo/expoFileSystem';
+import { expoFileSystem } from '../../../src/platform/expo/files/expoFileSystem';
 import { expoScreenLock } from '../../../src/platform/expo/expoScreenLock';
 import '../../../src/platform/expo/installPolyfills';
 import { AUDIO_CONTRACT } from '../../contracts/audioContract';

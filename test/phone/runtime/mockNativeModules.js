@@ -6,7 +6,7 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 jest.mock('expo-file-system', () => require('../../fakes/expoFileSystem'));
-jest.mock('../../../src/platform/expo/fileSyncModule', () => ({
+jest.mock('../../../src/platform/expo/files/fileSyncModule', () => ({
   fileSyncModule: { syncPath: jest.fn(require('../../fakes/expoFileSystem').syncPath) },
 }));
 jest.mock('../../../src/platform/expo/deviceInputModule', () => ({
@@ -46,7 +46,7 @@ jest.mock(
 );
 
 // The engine runs in this process. Its WebView host and its page have their own tests.
-jest.mock('../../../src/pdf/PdfEngineClient', () => ({
+jest.mock('../../../src/engine/PdfEngineClient', () => ({
   PdfEngineClient: jest.fn((fileSystem) => globalThis.hostModules.createNodeEngine(fileSystem)),
 }));
 
@@ -65,8 +65,6 @@ jest.mock('react-native-gesture-handler', () =>
 );
 
 // Lets a test reach the services of the running app.
-jest.mock('../../../src/features/shell/openServices', () => ({
-  openServices: jest.fn(
-    jest.requireActual('../../../src/features/shell/openServices').openServices,
-  ),
+jest.mock('../../../src/screens/shell/openServices', () => ({
+  openServices: jest.fn(jest.requireActual('../../../src/screens/shell/openServices').openServices),
 }));

@@ -11,9 +11,9 @@ import {
 import { router } from 'expo-router';
 import { createElement } from 'react';
 import { AppRegistry, Dimensions, View } from 'react-native';
-import { importPdf } from '../../../src/features/import/importPdf';
-import { openServices } from '../../../src/features/shell/openServices';
-import { dispatchBack } from '../../../src/ui/useBackHandler';
+import { importPdf } from '../../../src/documents/import/importPdf';
+import { openServices } from '../../../src/screens/shell/openServices';
+import { dispatchBack } from '../../../src/ui/hooks/useBackHandler';
 import { addExternalFile } from '../../fakes/expoFileSystem';
 
 export const consoleError = jest.spyOn(console, 'error');

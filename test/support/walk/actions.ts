@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getRectCenter, type Point, type Size } from '../../../src/domain/geometry';
+import { getRectCenter, type Point, type Size } from '../../../src/domain/geometry/geometry';
 import { parseCoordinates } from '../../fixtures/ink';
 import type { connectPointers } from '../canvas';
 import { setDeviceSize } from '../viewports';

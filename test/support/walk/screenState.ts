@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Rect } from '../../../src/domain/geometry';
+import type { Rect } from '../../../src/domain/geometry/geometry';
 
 export interface Control {
   readonly name: string;

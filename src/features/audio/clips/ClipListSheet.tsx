@@ -12,9 +12,9 @@ import {
   showConfirmDialog,
   showError,
 } from '../../../ui';
-import { useServices } from '../../shell/ServicesContext';
+import { useServices } from '../../../services/AppServices';
 import type { DocumentAudioProps } from '../DocumentAudio';
-import type { ClipStore } from './ClipStore';
+import type { ClipStore } from '../../../documents/recording/ClipStore';
 import { shareClip } from './shareClip';
 
 interface ClipListProps extends DocumentAudioProps {

@@ -1,6 +1,6 @@
 import type { AudioClip } from '../../../domain/entities';
-import { shareTemporaryFile } from '../../share/shareTemporaryFile';
-import type { Services } from '../../shell/ServicesContext';
+import { shareTemporaryFile } from '../../../documents/export/shareTemporaryFile';
+import type { Services } from '../../../services/AppServices';
 
 /** Shares a copy named `baseName`. A clip that could not be finished is shared as it was recorded. */
 export async function shareClip(

@@ -16,8 +16,8 @@ import {
   useTheme,
   type BannerProps,
 } from '../../../ui';
-import { useServices, type Services } from '../../shell/ServicesContext';
-import type { RecordingNotice } from './RecordingStore';
+import { useServices, type Services } from '../../../services/AppServices';
+import type { RecordingNotice } from '../../../documents/recording/RecordingStore';
 
 const HOUR_MS = 60 * 60 * 1000;
 

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { clampValue } from '../../../domain/geometry';
+import { clampValue } from '../../../domain/geometry/geometry';
 import { createThemedStyles, formatDuration, IconButton, radii, spacing, Text } from '../../../ui';
-import { useServices } from '../../shell/ServicesContext';
+import { useServices } from '../../../services/AppServices';
 
 const SILENCE_DB = -55;
 const MIN_BAR_HEIGHT_DP = 3;

@@ -1,6 +1,6 @@
 import type { AudioClip } from '../../../domain/entities';
-import { clampValue } from '../../../domain/geometry';
-import type { Stroke } from '../../../domain/pageItems';
+import { clampValue } from '../../../domain/geometry/geometry';
+import type { Stroke } from '../../../domain/items/pageItems';
 
 export type FinishedClip = AudioClip & { readonly durationMs: number };
 

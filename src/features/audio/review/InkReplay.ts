@@ -2,7 +2,7 @@ import { action, compareShallow, makeObservable, observable, reaction } from 'mo
 import type { DocumentModel } from '../../../documents/DocumentModel';
 import type { PageContent } from '../../../documents/PageContent';
 import type { InkPath } from '../../../domain/ink/inkPath';
-import type { Stroke } from '../../../domain/pageItems';
+import type { Stroke } from '../../../domain/items/pageItems';
 import type { Unsubscribe } from '../../../domain/task';
 import { PageReplay } from './PageReplay';
 import type { PlayerStore } from './PlayerStore';

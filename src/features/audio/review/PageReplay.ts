@@ -2,7 +2,7 @@ import { action, makeObservable, observableRef } from 'mobx';
 import type { PageContent } from '../../../documents/PageContent';
 import type { InkPath, InkPoint } from '../../../domain/ink/inkPath';
 import { decodePoints, encodePoints } from '../../../domain/ink/pointCodec';
-import type { Stroke } from '../../../domain/pageItems';
+import type { Stroke } from '../../../domain/items/pageItems';
 import { countStarted, type ClipTimeline } from './ClipTimeline';
 
 /**

@@ -12,7 +12,7 @@ import {
   TOUCH_TARGET_SIZE,
   useTheme,
 } from '../../../ui';
-import { usePane } from '../../editor/usePane';
+import { usePane } from '../../../editor/usePane';
 import type { DocumentAudioProps } from '../DocumentAudio';
 import { PlayButton, SkipButton, SpeedButton, type PlayerProps } from './playerButtons';
 

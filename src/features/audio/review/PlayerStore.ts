@@ -1,6 +1,6 @@
 import { makeAutoObservable } from 'mobx';
 import PQueue from 'p-queue';
-import { clampValue } from '../../../domain/geometry';
+import { clampValue } from '../../../domain/geometry/geometry';
 import type { Playback, PlaybackListener } from '../../../platform/audio';
 import type { ClipPosition, ClipTimeline, FinishedClip } from './ClipTimeline';
 

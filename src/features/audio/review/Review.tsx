@@ -5,7 +5,7 @@ import { drawStrokes } from '../../../canvas/drawing/inkDrawing';
 import type { Editor } from '../../../canvas/Editor';
 import type { Unsubscribe } from '../../../domain/task';
 import { showError } from '../../../ui';
-import type { Services } from '../../shell/ServicesContext';
+import type { Services } from '../../../services/AppServices';
 import { ClipTimeline, type FinishedClip } from './ClipTimeline';
 import { followPlayback } from './followPlayback';
 import { InkReplay } from './InkReplay';

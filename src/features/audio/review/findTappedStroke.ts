@@ -2,7 +2,7 @@ import type { PagePointer } from '../../../canvas/CanvasExtension';
 import type { PageContent } from '../../../documents/PageContent';
 import type { AudioClip } from '../../../domain/entities';
 import { getDistanceToStroke } from '../../../domain/ink/strokeGeometry';
-import type { Stroke } from '../../../domain/pageItems';
+import type { Stroke } from '../../../domain/items/pageItems';
 
 const TAP_RADIUS_DP = 22;
 

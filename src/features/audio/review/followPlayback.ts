@@ -1,8 +1,8 @@
 import { compareShallow, reaction } from 'mobx';
 import type { Editor } from '../../../canvas/Editor';
-import { containsPoint, getRectCorners, intersectsRect } from '../../../domain/geometry';
+import { containsPoint, getRectCorners, intersectsRect } from '../../../domain/geometry/geometry';
 import { getStrokeBounds } from '../../../domain/ink/strokeGeometry';
-import type { Stroke } from '../../../domain/pageItems';
+import type { Stroke } from '../../../domain/items/pageItems';
 import type { Unsubscribe } from '../../../domain/task';
 import type { InkReplay } from './InkReplay';
 import type { PlayerStore } from './PlayerStore';

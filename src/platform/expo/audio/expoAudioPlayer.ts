@@ -1,6 +1,6 @@
 import { createAudioPlayer, type AudioPlayer as NativePlayer } from 'expo-audio';
 import type { AudioPlayer, Playback, PlaybackListener } from '../../audio';
-import { resolveFileUrl } from '../expoFileSystem';
+import { resolveFileUrl } from '../files/expoFileSystem';
 import { configureAudioSession } from './configureAudioSession';
 
 const STATUS_INTERVAL_MS = 250;

@@ -4,7 +4,7 @@
  */
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { resolveFileUrl } from '../expoFileSystem';
+import { resolveFileUrl } from '../files/expoFileSystem';
 
 const POINTER_SUFFIX = '.pointer';
 const SEPARATOR = '_';

@@ -1,0 +1,57 @@
+import {
+  FilterMode,
+  MipmapMode,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+} from '@shopify/react-native-skia';
+import type { Size } from '../../domain/geometry/geometry';
+import type { FileSystem } from '../../platform/FileSystem';
+
+export async function readImageFile(
+  fileSystem: Pick<FileSystem, 'openReader'>,
+  path: string,
+): Promise<Uint8Array> {
+  const reader = await fileSystem.openReader(path);
+  return reader.readBytes(0, reader.sizeBytes).finally(() => reader.close());
+}
+
+/** Applies the EXIF orientation. Returns null for an unknown format. */
+export function decodeImage(bytes: Uint8Array): SkImage | null {
+  const data = Skia.Data.fromBytes(bytes);
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  return image;
+}
+
+export function drawScaledImage(canvas: SkCanvas, image: SkImage, size: Size): void {
+  const source = { x: 0, y: 0, width: image.width(), height: image.height() };
+  const paint = Skia.Paint();
+  canvas.drawImageRectOptions(
+    image,
+    source,
+    { x: 0, y: 0, ...size },
+    FilterMode.Linear,
+    MipmapMode.Nearest,
+    paint,
+  );
+  paint.dispose();
+}
+
+/** Returns the pixels of `image`, reduced to at most `maxSidePx`. The caller disposes both. */
+export function reduceImage(image: SkImage, maxSidePx: number): SkImage {
+  const scale = Math.min(1, maxSidePx / Math.max(image.width(), image.height()));
+  const [width, height] = [image.width(), image.height()].map((sidePx) =>
+    Math.max(1, Math.round(sidePx * scale)),
+  );
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`Skia.Surface.Make failed for ${width} x ${height} px`);
+  try {
+    const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color('transparent'));
+    drawScaledImage(canvas, image, { width, height });
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
+}

@@ -1,0 +1,73 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+import { getRectUnion, inflateRect } from '../../domain/geometry/geometry';
+import type { Contour } from '../../domain/ink/contour';
+import { MARKER_OPACITY, type InkPath } from '../../domain/ink/inkPath';
+import { buildStrokeOutline } from '../../domain/ink/outline';
+import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
+import { transformRect } from '../../domain/geometry/matrix';
+import { getPageToDisplayMatrix, type Rotation } from '../../domain/geometry/pageGeometry';
+import { radii, spacing, useTheme } from '../../ui';
+
+/** Bounds the cost of one preview. A longer drawing is shown by its beginning. */
+const MAX_STROKE_COUNT = 80;
+
+export function formatOutline(contours: readonly Contour[]): string {
+  return contours
+    .map(([x, y, ...curves]) => `M${x} ${y}Q${curves.map((value) => value.toFixed(2)).join(' ')}Z`)
+    .join('');
+}
+
+export const StrokePath = memo(function StrokePath({
+  stroke,
+}: {
+  readonly stroke: InkPath;
+}): ReactNode {
+  return (
+    <Path
+      d={formatOutline(buildStrokeOutline(stroke))}
+      fill={stroke.color}
+      fillOpacity={stroke.tool === 'marker' ? MARKER_OPACITY : 1}
+    />
+  );
+});
+
+interface InkPreviewProps {
+  readonly strokes: readonly InkPath[];
+  /** The page rotation at which the ink is upright. */
+  readonly rotation?: Rotation;
+  readonly height: number;
+}
+
+/** Ink fitted into a strip of paper. It is SVG, because a browser allows few Skia canvases. */
+export function InkPreview({ strokes, rotation = 0, height }: InkPreviewProps): ReactNode {
+  const { colors } = useTheme();
+  const shownStrokes = strokes.slice(0, MAX_STROKE_COUNT);
+  const matrix = getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation });
+  const box =
+    shownStrokes.length > 0 &&
+    inflateRect(transformRect(matrix, getRectUnion(shownStrokes.map(getStrokeBounds))), 2);
+  return (
+    <View
+      aria-hidden
+      testID="ink-preview"
+      style={{
+        height,
+        padding: spacing.xs,
+        borderRadius: 2 * radii.page,
+        backgroundColor: colors.paper,
+      }}
+    >
+      {box && (
+        <Svg width="100%" height="100%" viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}>
+          <G transform={`rotate(${rotation})`}>
+            {shownStrokes.map((stroke, index) => (
+              <StrokePath key={index} stroke={stroke} />
+            ))}
+          </G>
+        </Svg>
+      )}
+    </View>
+  );
+}

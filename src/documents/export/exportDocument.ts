@@ -1,0 +1,139 @@
+import type { Document } from '../../domain/entities';
+import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task';
+import type { PdfEngine } from '../../engine/PdfEngine';
+import { PdfError } from '../../engine/rpc/types';
+import type { WriteJob } from '../../engine/rpc/writeJob';
+import type { FileSystem } from '../../platform/FileSystem';
+import type { Storage } from '../../storage/api/Storage';
+import type { StoredFile } from '../../storage/api/files';
+import type { PdfSession, PdfSessions } from '../PdfSessions';
+import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
+import type { ExportOptions } from './exportOptions';
+import { discardOnFailure } from './shareTemporaryFile';
+
+export interface ExportServices {
+  readonly storage: Storage;
+  readonly fileSystem: FileSystem;
+  readonly pdfEngine: Pick<PdfEngine, 'writePdf'>;
+  readonly pdfSessions: Pick<PdfSessions, 'open'>;
+  /** Without it, an export that would remove a digital signature fails. */
+  confirmSignatureRemoval?(document: Document): Promise<boolean>;
+}
+
+interface ExportRequest extends ExportOptions {
+  /** Appends the note texts and removes the password. */
+  readonly isForPrint?: boolean;
+}
+
+/** A temporary file. Its receiver passes it to `discardTemporaryFile`. */
+export interface ExportedFile extends StoredFile {
+  readonly name: string;
+}
+
+/** Rejects with `AbortError` when the user cancels the password prompt. */
+export async function openSession(
+  { pdfSessions }: Pick<ExportServices, 'pdfSessions'>,
+  document: Document,
+): Promise<PdfSession> {
+  const session = await pdfSessions.open(document);
+  if (!session) throw new AbortError();
+  return session;
+}
+
+/** A screen's copy of `document` may predate a rename or a page edit. */
+export async function reloadDocument(storage: Storage, document: Document): Promise<Document> {
+  const current = await storage.library.getDocument(document.id);
+  if (!current) throw new RangeError(`document ${document.id} does not exist`);
+  return current;
+}
+
+/** Returns null when the export is the original bytes. */
+async function buildExportJob(
+  services: ExportServices,
+  document: Document,
+  { isForPrint, ...options }: ExportRequest,
+): Promise<WriteJob | null> {
+  const { storage } = services;
+  if (document.kind === 'notebook') return buildNotebookJob(storage, document);
+  const needsDecryption = isForPrint && document.encrypted;
+  if (options.content === 'original' && !needsDecryption) return null;
+  const { source, release } = await openSession(services, document);
+  release();
+  if (options.content === 'original') return { type: 'decrypted', source };
+  const mode = isForPrint ? 'print' : options.content;
+  const job = await buildAnnotatedJob(storage, document.id, { source, mode }, options);
+  return job.pages.length > 0 || mode !== 'notes' ? job : null;
+}
+
+function writePdf(
+  { storage, pdfEngine }: Pick<ExportServices, 'storage' | 'pdfEngine'>,
+  job: WriteJob,
+  outputPath: string,
+  taskOptions: TaskOptions,
+): Promise<{ pageCount: number }> {
+  return pdfEngine.writePdf(job, outputPath, {
+    ...taskOptions,
+    readPageItems: (pageId) => storage.items.listPageItems(pageId),
+  });
+}
+
+/** Only the writer knows whether a signature survives, so a job that it refuses runs twice. */
+async function writeWithSignatureConsent(
+  services: ExportServices,
+  document: Document,
+  job: WriteJob,
+  runJob: (job: WriteJob) => Promise<unknown>,
+): Promise<void> {
+  try {
+    await runJob(job);
+  } catch (error) {
+    const needsConsent = error instanceof PdfError && error.code === 'SIGNATURE_AT_RISK';
+    if (!needsConsent || job.type !== 'annotated' || !services.confirmSignatureRemoval) throw error;
+    if (!(await services.confirmSignatureRemoval(document))) throw new AbortError();
+    await runJob({ ...job, canRemoveSignatures: true });
+  }
+}
+
+function getPdfName({ kind, name }: Document): string {
+  return kind === 'pdf' ? name : `${name}.pdf`;
+}
+
+/** Writes the file that printing, email, sharing and upload send. Asks for a password if needed. */
+export async function exportDocument(
+  services: ExportServices,
+  requestedDocument: Document,
+  request: ExportRequest,
+  taskOptions: TaskOptions = {},
+): Promise<ExportedFile> {
+  const { storage, fileSystem } = services;
+  const document = await reloadDocument(storage, requestedDocument);
+  const job = await buildExportJob(services, document, request);
+  const name = getPdfName(document);
+  const file = await storage.files.createOutgoingFile(name);
+  return discardOnFailure(storage, file, async () => {
+    const runJob = (attempt: WriteJob): Promise<unknown> =>
+      writePdf(services, attempt, file.path, taskOptions);
+    if (job) await writeWithSignatureConsent(services, document, job, runJob);
+    else await fileSystem.copyFile(await storage.files.getFilePath(document.fileId!), file.path);
+    throwIfAborted(taskOptions.signal);
+    return { ...file, name };
+  });
+}
+
+/** Saves a notebook as a new PDF in its folder. */
+export async function exportNotebookToLibrary(
+  { storage, pdfEngine }: Pick<ExportServices, 'storage' | 'pdfEngine'>,
+  requestedNotebook: Document,
+  taskOptions: TaskOptions = {},
+): Promise<Document> {
+  const notebook = await reloadDocument(storage, requestedNotebook);
+  const job = await buildNotebookJob(storage, notebook);
+  const file = await storage.files.createTemporaryFile('pdf');
+  return discardOnFailure(storage, file, async () => {
+    const { pageCount } = await writePdf({ storage, pdfEngine }, job, file.path, taskOptions);
+    throwIfAborted(taskOptions.signal);
+    const { folderId } = notebook;
+    const name = getPdfName(notebook);
+    return storage.library.createPdf({ name, folderId, file, pageCount, encrypted: false });
+  });
+}

@@ -1,0 +1,97 @@
+/** Builds write jobs from the database alone, so that pages never shown export like the others. */
+import type { Document, Page } from '../../domain/entities';
+import type { PageItem } from '../../domain/items/pageItems';
+import type { PdfSource } from '../../engine/rpc/types';
+import type {
+  AnnotatedExportPage,
+  AnnotatedJob,
+  NotebookExportPage,
+  NotebookJob,
+} from '../../engine/rpc/writeJob';
+import type { Storage } from '../../storage/api/Storage';
+import { isNotebookIncluded, listLinkedNotebooks, type ExportOptions } from './exportOptions';
+
+async function readPages(
+  storage: Storage,
+  documentId: string,
+): Promise<(Page & { items: PageItem[] })[]> {
+  const pages = await storage.pages.listPages(documentId);
+  const pagesById = new Map(pages.map((page) => [page.id, { ...page, items: [] as PageItem[] }]));
+  for (const item of await storage.items.listDocumentItems(documentId)) {
+    pagesById.get(item.pageId)?.items.push(item);
+  }
+  return [...pagesById.values()];
+}
+
+function getPaper({ id, geometry, paperStyle }: Page): Omit<NotebookExportPage, 'items'> {
+  if (!geometry || !paperStyle) throw new TypeError(`page ${id} has no geometry or paperStyle`);
+  return { geometry, paperStyle };
+}
+
+async function readNotebookPages(
+  storage: Storage,
+  notebookId: string,
+): Promise<NotebookExportPage[]> {
+  const pages = await readPages(storage, notebookId);
+  return pages.map((page) => ({ ...getPaper(page), items: page.items }));
+}
+
+async function getImagePaths(
+  storage: Storage,
+  pages: readonly { items: readonly PageItem[] }[],
+): Promise<Record<string, string>> {
+  const paths: Record<string, string> = {};
+  for (const item of pages.flatMap((page) => page.items)) {
+    if (item.kind === 'image') paths[item.fileId] ??= await storage.files.getFilePath(item.fileId);
+  }
+  return paths;
+}
+
+export async function buildNotebookJob(storage: Storage, notebook: Document): Promise<NotebookJob> {
+  const storedPages = await storage.pages.listPages(notebook.id);
+  const pages = storedPages.map((page) => ({ ...getPaper(page), pageId: page.id }));
+  const items = await storage.items.listDocumentItems(notebook.id, ['image']);
+  const imagePathsByFileId = await getImagePaths(storage, [{ items }]);
+  return { type: 'notebook', title: notebook.name, pages, imagePathsByFileId };
+}
+
+function buildAnnotatedPage(
+  pageIndex: number,
+  pageItems: readonly PageItem[],
+  pagesByNotebookId: ReadonlyMap<string, NotebookExportPage[]>,
+): AnnotatedExportPage {
+  const insertedNotebooks = new Set<NotebookExportPage[]>();
+  const items: PageItem[] = [];
+  for (const item of pageItems) {
+    if (item.kind === 'annotation' && item.type === 'handwrittenInsert') {
+      const notebookPages = pagesByNotebookId.get(item.linkedNotebookId);
+      if (!notebookPages) {
+        // The marker would lead nowhere, so only its note remains.
+        if (item.noteText) items.push({ ...item, type: 'sticky' });
+        continue;
+      }
+      insertedNotebooks.add(notebookPages);
+    }
+    items.push(item);
+  }
+  return { pageIndex, items, insertedPages: [...insertedNotebooks].flat() };
+}
+
+export async function buildAnnotatedJob(
+  storage: Storage,
+  documentId: string,
+  target: { source: PdfSource; mode: AnnotatedJob['mode'] },
+  options: ExportOptions,
+): Promise<AnnotatedJob> {
+  const pagesByNotebookId = new Map<string, NotebookExportPage[]>();
+  for (const link of await listLinkedNotebooks(storage, documentId)) {
+    if (!isNotebookIncluded(link, options)) continue;
+    pagesByNotebookId.set(link.notebook.id, await readNotebookPages(storage, link.notebook.id));
+  }
+  const pages = (await readPages(storage, documentId))
+    .map((page, pageIndex) => buildAnnotatedPage(pageIndex, page.items, pagesByNotebookId))
+    .filter((page) => page.items.length > 0);
+  const insertedPages = [...pagesByNotebookId.values()].flat();
+  const imagePathsByFileId = await getImagePaths(storage, [...pages, ...insertedPages]);
+  return { type: 'annotated', ...target, pages, imagePathsByFileId };
+}

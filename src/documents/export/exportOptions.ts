@@ -1,0 +1,42 @@
+import type { Document } from '../../domain/entities';
+import type { Storage } from '../../storage/api/Storage';
+
+export type ExportContent = 'notes' | 'flattened' | 'original';
+
+/** What a PDF's export holds. A notebook's export is always the same. */
+export interface ExportOptions {
+  readonly content: ExportContent;
+  /** The user's choice for a linked notebook, by its ID. The others follow their default. */
+  readonly notebookChoices: Readonly<Record<string, boolean>>;
+}
+
+export const DEFAULT_EXPORT_OPTIONS: ExportOptions = { content: 'notes', notebookChoices: {} };
+
+export interface LinkedNotebook {
+  readonly notebook: Document;
+  /** False for a notebook that existed before its link, because it may be private. */
+  readonly isIncludedByDefault: boolean;
+}
+
+export function isNotebookIncluded(link: LinkedNotebook, options: ExportOptions): boolean {
+  return options.notebookChoices[link.notebook.id] ?? link.isIncludedByDefault;
+}
+
+/** In page order, once each, without notebooks that are in the trash. */
+export async function listLinkedNotebooks(
+  storage: Storage,
+  documentId: string,
+): Promise<LinkedNotebook[]> {
+  const defaultsById = new Map<string, boolean>();
+  for (const annotation of await storage.items.listDocumentItems(documentId, ['annotation'])) {
+    if (annotation.type !== 'handwrittenInsert') continue;
+    const { linkedNotebookId, hasCreatedNotebook } = annotation;
+    defaultsById.set(linkedNotebookId, defaultsById.get(linkedNotebookId) || hasCreatedNotebook);
+  }
+  const links: LinkedNotebook[] = [];
+  for (const [notebookId, isIncludedByDefault] of defaultsById) {
+    const notebook = await storage.library.getDocument(notebookId);
+    if (notebook?.deletedAt === null) links.push({ notebook, isIncludedByDefault });
+  }
+  return links;
+}

@@ -1,0 +1,77 @@
+import type { Document } from '../../domain/entities';
+import { MAX_IMPORT_SIZE_BYTES } from '../../domain/limits';
+import { isAbortError, type TaskOptions } from '../../domain/task';
+import type { ExternalFile } from '../../platform/DocumentInput';
+import type { FileSystem } from '../../platform/FileSystem';
+import { UserFacingError } from '../../ui/errorMessages/describeError';
+import { formatSize } from '../../ui/formatting/format';
+import { importPdf, type ImportServices } from './importPdf';
+
+export interface FileImportServices extends ImportServices {
+  readonly fileSystem: Pick<FileSystem, 'importFile' | 'getFileSize'>;
+}
+
+interface ImportOptions extends TaskOptions {
+  readonly folderId: string | null;
+  readonly allowsDuplicates: boolean;
+}
+
+export interface ImportResult {
+  readonly documents: Document[];
+  /** Files that were skipped because `existing` has the same bytes. */
+  readonly duplicates: { file: ExternalFile; existing: Document }[];
+  readonly failures: { file: ExternalFile; error: unknown }[];
+}
+
+function assertImportableSize(sizeBytes: number | null): void {
+  if (sizeBytes !== null && sizeBytes > MAX_IMPORT_SIZE_BYTES) {
+    throw new UserFacingError(
+      `The file is ${formatSize(sizeBytes)}, which is over the limit of ${formatSize(MAX_IMPORT_SIZE_BYTES)}.`,
+    );
+  }
+}
+
+async function importFile(
+  services: FileImportServices,
+  source: ExternalFile,
+  { folderId, allowsDuplicates, signal }: ImportOptions,
+): Promise<{ document: Document; isDuplicate: boolean }> {
+  const { storage, fileSystem } = services;
+  assertImportableSize(source.sizeBytes);
+  const file = await storage.files.createTemporaryFile('pdf');
+  try {
+    await fileSystem.importFile(source.uri, file.path);
+    // The other app's `sizeBytes` can be missing or wrong.
+    assertImportableSize(await fileSystem.getFileSize(file.path));
+    const existing = allowsDuplicates ? null : await storage.library.findDuplicatePdf(file);
+    const document =
+      existing ?? (await importPdf(services, { file, name: source.name, folderId }, signal));
+    return { document, isDuplicate: existing !== null };
+  } finally {
+    await storage.files.discardTemporaryFile(file);
+  }
+}
+
+/** A failure does not stop the remaining files. Cancelling keeps the files already imported. */
+export async function importFiles(
+  services: FileImportServices,
+  files: readonly ExternalFile[],
+  options: ImportOptions,
+): Promise<ImportResult> {
+  const result: ImportResult = { documents: [], duplicates: [], failures: [] };
+  // Redrawing the listing after each file would take longer than importing it.
+  await services.storage.library.deferNotifications(async () => {
+    for (const [index, file] of files.entries()) {
+      if (options.signal?.aborted) break;
+      try {
+        const { document, isDuplicate } = await importFile(services, file, options);
+        if (isDuplicate) result.duplicates.push({ file, existing: document });
+        else result.documents.push(document);
+      } catch (error) {
+        if (!isAbortError(error)) result.failures.push({ file, error });
+      }
+      options.onProgress?.((index + 1) / files.length);
+    }
+  });
+  return result;
+}

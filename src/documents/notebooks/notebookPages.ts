@@ -1,0 +1,61 @@
+/** Undoable edits of a notebook's page list. */
+import type { DocumentModel } from '../DocumentModel';
+import type { Page } from '../../domain/entities';
+import { createId } from '../../domain/id';
+import { assertPageCount } from '../../domain/limits';
+import type { PageItem } from '../../domain/items/pageItems';
+
+async function loadPageItems(model: DocumentModel, page: Page): Promise<PageItem[]> {
+  const content = await model.contents.loadContent(page.id);
+  return [...content.strokeIndex.listStrokes(), ...content.objects];
+}
+
+/** Inserts a page with the paper of `template`, and copies of `items`. */
+export function insertPage(
+  model: DocumentModel,
+  pageIndex: number,
+  template: Page,
+  items: readonly PageItem[] = [],
+): void {
+  assertPageCount(model.pages.length + 1);
+  const page = { ...template, id: createId() };
+  model.applyChange({
+    insertedPages: [{ page, pageIndex, isCreated: true }],
+    added: items.map((item) => ({ ...item, pageId: page.id })),
+    removed: [],
+  });
+}
+
+/** Appends an empty page with the paper of the last one. */
+export function appendPage(model: DocumentModel): void {
+  insertPage(model, model.pages.length, model.pages[model.pages.length - 1]);
+}
+
+export async function duplicatePage(model: DocumentModel, page: Page): Promise<void> {
+  const items = await loadPageItems(model, page);
+  insertPage(model, model.getPageIndex(page.id) + 1, page, items);
+}
+
+/** Returns a function that restores the page, or null when it is missing or the only one. */
+export async function deletePage(model: DocumentModel, page: Page): Promise<(() => void) | null> {
+  const items = await loadPageItems(model, page);
+  const pageIndex = model.getPageIndex(page.id);
+  if (pageIndex < 0 || model.pages.length === 1) return null;
+  model.applyChange({ removedPages: [{ page, pageIndex }], removed: items, added: [] });
+  return () => {
+    if (model.getPageIndex(page.id) >= 0) return;
+    const insertedPages = [{ page, pageIndex: Math.min(pageIndex, model.pages.length) }];
+    model.applyChange({ insertedPages, added: items, removed: [] });
+  };
+}
+
+/** Gives `page` the paper of `template`, and keeps its items. */
+export function replacePaper(model: DocumentModel, page: Page, template: Page): void {
+  const pageIndex = model.getPageIndex(page.id);
+  model.applyChange({
+    removedPages: [{ page, pageIndex }],
+    insertedPages: [{ page: { ...template, id: page.id }, pageIndex }],
+    added: [],
+    removed: [],
+  });
+}

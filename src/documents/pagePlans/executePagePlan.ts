@@ -1,0 +1,43 @@
+import { completeVerification, type VerificationServices } from './pagePlanVerification';
+import type { Document } from '../../domain/entities';
+import type { PagePlan } from '../../domain/pages/pagePlan';
+import { throwIfAborted, type TaskOptions } from '../../domain/task';
+import type { PdfEngine } from '../../engine/PdfEngine';
+import type { PdfSource } from '../../engine/rpc/types';
+import type { PagePlanJob } from '../../engine/rpc/writeJob';
+import type { Storage } from '../../storage/api/Storage';
+
+export type PagePlanServices = VerificationServices & {
+  readonly storage: Pick<Storage, 'pages'>;
+  readonly pdfEngine: Pick<PdfEngine, 'writePdf'>;
+};
+
+/**
+ * Writes a new file, then commits it with the page rows in one transaction. Until that commit the
+ * old document is untouched, and its file remains until every page is verified in the background.
+ * `sources` is empty for a notebook, which has no file.
+ */
+export async function executePagePlan(
+  services: PagePlanServices,
+  plan: PagePlan,
+  sources: readonly PdfSource[],
+  options: TaskOptions = {},
+): Promise<Document> {
+  const { storage, pdfEngine } = services;
+  if (sources.length === 0) return storage.pages.applyPagePlan(plan, null);
+  const { pages, shouldRemoveAttachments } = plan;
+  const job: PagePlanJob = { type: 'pagePlan', sources, pages, shouldRemoveAttachments };
+  const file = await storage.files.createTemporaryFile('pdf');
+  try {
+    await pdfEngine.writePdf(job, file.path, options);
+    throwIfAborted(options.signal);
+    await storage.verifications.addVerification(file.id, plan);
+    const document = await storage.pages.applyPagePlan(plan, file);
+    // The next start resumes a verification that reaches no result.
+    void Promise.allSettled([completeVerification(services, file.id, job)]);
+    return document;
+  } catch (error) {
+    await storage.files.discardTemporaryFile(file);
+    throw error;
+  }
+}

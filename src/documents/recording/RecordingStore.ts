@@ -1,0 +1,232 @@
+import { action, makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
+import PQueue from 'p-queue';
+import type { AudioClock } from '../../canvas/Editor';
+import type { DocumentRegistry } from '../DocumentRegistry';
+import type { AudioClip } from '../../domain/entities';
+import { MAX_RECORDING_DURATION_MS } from '../../domain/limits';
+import type { Unsubscribe } from '../../domain/task';
+import type { AudioPlatform, Recording } from '../../platform/audio';
+import type { AppLifecycle } from '../../platform/system';
+import type { SystemUiTracker } from '../../platform/SystemUiTracker';
+import type { WakeLock } from '../../platform/WakeLock';
+import type { Storage } from '../../storage/api/Storage';
+import type { ClipStore } from './ClipStore';
+import { loadRemuxer } from './finishRecording';
+
+/** Why a recording did not start, ended without the user's request, or cannot be played yet. */
+export interface RecordingNotice {
+  readonly reason:
+    | 'denied'
+    | 'startFailed'
+    | 'background'
+    | 'interrupted'
+    | 'limit'
+    | 'writeFailed'
+    | 'finishFailed'
+    | 'recovered'
+    | 'recoveryFailed';
+  /** The recording's document, in which Continue records. */
+  readonly documentId?: string;
+  readonly documentName?: string;
+  /** True when the clip was too short to keep. */
+  readonly isDiscarded?: boolean;
+  readonly error?: unknown;
+}
+
+export interface RecordingServices {
+  readonly audioPlatform: Pick<AudioPlatform, 'recorder'>;
+  readonly documents: Pick<DocumentRegistry, 'isOpen'>;
+  readonly lifecycle: AppLifecycle;
+  readonly storage: Pick<Storage, 'library'>;
+  readonly systemUi: Pick<SystemUiTracker, 'isSystemUiOpen'>;
+  readonly wakeLock: Pick<WakeLock, 'acquireLock'>;
+  readonly showMessage: (message: string) => void;
+}
+
+interface Capture {
+  readonly clip: AudioClip;
+  readonly recording: Recording;
+  readonly disposers: readonly Unsubscribe[];
+}
+
+const POLL_INTERVAL_MS = 100;
+/** The user can leave from inside a picker, which the app cannot detect. */
+export const SYSTEM_UI_TIMEOUT_MS = 2 * 60 * 1000;
+
+/** The app's one recording. Starts and stops run in the order of their calls. */
+export class RecordingStore {
+  /** The document that is being recorded, or for which a recording is starting. */
+  documentId: string | null = null;
+  /** Null unless audio is being captured. */
+  progress: { readonly positionMs: number; readonly levelDb: number } | null = null;
+  /** Stays until the user dismisses it or records again. */
+  notice: RecordingNotice | null = null;
+  private capture: Capture | null = null;
+  /** Outlives the capture, for a stroke that is still being drawn when the recording ends. */
+  private timeline: { clip: AudioClip; startEpochMs: number; endEpochMs: number } | null = null;
+  /** Set while the recording continues behind a picker or dialog of the system. */
+  private backgroundDeadlineMs: number | null = null;
+  private readonly queue = new PQueue({ concurrency: 1 });
+
+  constructor(
+    private readonly services: RecordingServices,
+    private readonly clipStore: ClipStore,
+  ) {
+    makeObservable<this, 'pollStatus'>(this, {
+      documentId: observable,
+      progress: observableRef,
+      notice: observableRef,
+      setNotice: action,
+      pollStatus: action,
+    });
+    reaction(
+      () => this.documentId !== null && !services.documents.isOpen(this.documentId),
+      (isClosed) => isClosed && void this.stopRecording(),
+    );
+  }
+
+  setNotice(notice: RecordingNotice | null): void {
+    this.notice = notice;
+  }
+
+  /** Finishes the clips that a kill left unfinished, and announces the latest. */
+  async recoverRecordings(): Promise<void> {
+    try {
+      const clip = (await this.clipStore.finishClips()).at(-1);
+      const document = clip && (await this.services.storage.library.getDocument(clip.documentId));
+      if (document)
+        this.setNotice({
+          reason: 'recovered',
+          documentId: document.id,
+          documentName: document.name,
+        });
+    } catch (error) {
+      this.setNotice({ reason: 'recoveryFailed', error });
+    }
+  }
+
+  /** Does nothing during a recording. A failure sets `notice`. */
+  startRecording(documentId: string): Promise<void> {
+    return this.queue.add(async () => {
+      if (this.capture) return;
+      runInAction(() => (this.documentId = documentId));
+      this.setNotice(null);
+      try {
+        if (await this.services.audioPlatform.recorder.requestPermission()) {
+          this.capture = await this.startCapture(documentId);
+          // Loaded early, so that Stop does not wait for it. Finishing reports any failure.
+          void Promise.allSettled([loadRemuxer()]);
+          return this.pollStatus();
+        }
+        this.setNotice({ reason: 'denied' });
+      } catch (error) {
+        this.setNotice({ reason: 'startFailed', error });
+      }
+      runInAction(() => (this.documentId = null));
+    });
+  }
+
+  /** Resolves when the microphone is released. The clip is finished in the background. */
+  stopRecording(notice: RecordingNotice | null = null): Promise<void> {
+    return this.queue.add(async () => {
+      if (!this.capture) return;
+      const { clip, recording, disposers } = this.capture;
+      this.capture = this.backgroundDeadlineMs = null;
+      if (this.timeline) this.timeline.endEpochMs = Math.min(this.timeline.endEpochMs, Date.now());
+      for (const dispose of disposers) dispose();
+      const finalNotice = await recording.stop().then(
+        () => notice,
+        (error: unknown): RecordingNotice => ({ reason: 'writeFailed', error }),
+      );
+      runInAction(() => {
+        this.documentId = this.progress = null;
+        if (finalNotice) this.notice = { ...finalNotice, documentId: clip.documentId };
+      });
+      void this.finishClip(clip);
+    });
+  }
+
+  createAudioClock(documentId: string): AudioClock {
+    return (epochMs) => {
+      if (this.timeline?.clip.documentId !== documentId) return null;
+      const { clip, startEpochMs, endEpochMs } = this.timeline;
+      if (epochMs < startEpochMs || epochMs > endEpochMs) return null;
+      return { clipId: clip.id, offsetMs: Math.round(epochMs - startEpochMs) };
+    };
+  }
+
+  private async startCapture(documentId: string): Promise<Capture> {
+    const { audioPlatform, lifecycle, wakeLock } = this.services;
+    const { recorder } = audioPlatform;
+    // Not earlier: Android reports its permission prompt as backgrounding.
+    const subscriptions = [
+      lifecycle.subscribe('background', () => this.handleBackground()),
+      lifecycle.subscribe('foreground', () => this.handleForeground()),
+    ];
+    let opened: { clip: AudioClip; path: string } | undefined;
+    try {
+      opened = await this.clipStore.openClip(documentId, recorder.fileExtension);
+      const recording = await recorder.startRecording(opened.path);
+      const timer = setInterval(() => this.pollStatus(), POLL_INTERVAL_MS);
+      const disposers = [...subscriptions, wakeLock.acquireLock(), () => clearInterval(timer)];
+      return { clip: opened.clip, recording, disposers };
+    } catch (error) {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      // The clip is empty. If deleting it fails too, the next start deletes it.
+      if (opened) void Promise.allSettled([this.clipStore.closeClip(opened.clip)]);
+      throw error;
+    }
+  }
+
+  private handleBackground(): void {
+    const canContinue =
+      this.services.systemUi.isSystemUiOpen && this.capture?.recording.setCaptureTimeout;
+    if (canContinue) this.setBackgroundTimeout(SYSTEM_UI_TIMEOUT_MS);
+    else void this.stopRecording({ reason: 'background' });
+  }
+
+  private handleForeground(): void {
+    if (this.backgroundDeadlineMs === null) return;
+    if (Date.now() < this.backgroundDeadlineMs) this.setBackgroundTimeout(null);
+    this.pollStatus();
+  }
+
+  private setBackgroundTimeout(timeoutMs: number | null): void {
+    this.backgroundDeadlineMs = timeoutMs === null ? null : Date.now() + timeoutMs;
+    try {
+      this.capture?.recording.setCaptureTimeout?.(timeoutMs);
+    } catch (error) {
+      void this.stopRecording({ reason: 'writeFailed', error });
+    }
+  }
+
+  private async finishClip(clip: AudioClip): Promise<void> {
+    const { documents, showMessage } = this.services;
+    const { notice } = this;
+    if (!documents.isOpen(clip.documentId)) showMessage('Recording stopped and saved.');
+    try {
+      if (await this.clipStore.closeClip(clip)) return;
+      if (notice && notice === this.notice) this.setNotice({ ...notice, isDiscarded: true });
+      else showMessage('The recording was too short to keep.');
+    } catch (error) {
+      this.setNotice(this.notice ?? { reason: 'finishFailed', error });
+    }
+  }
+
+  private pollStatus(): void {
+    if (!this.capture) return;
+    const { clip, recording } = this.capture;
+    if (Date.now() >= (this.backgroundDeadlineMs ?? Infinity))
+      return void this.stopRecording({ reason: 'background' });
+    try {
+      const { positionMs, levelDb, isInterrupted } = recording.readStatus();
+      if (isInterrupted) return void this.stopRecording({ reason: 'interrupted' });
+      this.progress = { positionMs, levelDb };
+      // Derived anew each time, so that the wall clock cannot drift from the audio.
+      this.timeline = { clip, startEpochMs: Date.now() - positionMs, endEpochMs: Infinity };
+      if (positionMs >= MAX_RECORDING_DURATION_MS) void this.stopRecording({ reason: 'limit' });
+    } catch (error) {
+      void this.stopRecording({ reason: 'writeFailed', error });
+    }
+  }
+}

@@ -1,0 +1,145 @@
+/** The geometry of text boxes. Layout is in ems, so moving or scaling a box never changes it. */
+import { clampValue, type Point, type Size } from '../geometry/geometry';
+import {
+  invertMatrix,
+  multiplyMatrices,
+  transformPoint,
+  transformRect,
+  type Matrix,
+} from '../geometry/matrix';
+import {
+  getContentSize,
+  getContentToPageMatrix,
+  getDisplayedSize,
+  getPageRect,
+  getPageToDisplayMatrix,
+  type OrientedRect,
+  type PageGeometry,
+} from '../geometry/pageGeometry';
+import type { TextBox } from './pageItems';
+import { confineToPage } from './itemTransform';
+
+export const LINE_HEIGHT_EM = 1.35;
+/** Holds the parts of glyphs that extend beyond their line. */
+export const PADDING_EM = 0.2;
+export const MAX_TEXT_BOX_LENGTH = 10_000;
+
+const MIN_WRAP_WIDTH_EM = 4;
+const MIN_AUTOMATIC_WRAP_WIDTH_EM = 12;
+const MAX_SHRINK_STEP = 0.95;
+const PAGE_MARGIN_FRACTION = 0.02;
+
+export interface TextBoxLayoutRequest {
+  readonly text: string;
+  /** Includes the padding. */
+  readonly maxWidthEm: number;
+}
+
+/** Laid-out text as glyph outlines. The origin is the top left of the box, and y is down. */
+export interface TextBoxLayout {
+  /** The smallest box, with its padding, that yields this layout. */
+  readonly sizeEm: Size;
+  /** SVG path data in font units, y up. */
+  readonly outlines: readonly { readonly pathData: string; readonly unitsPerEm: number }[];
+  readonly glyphs: readonly (readonly [outlineIndex: number, xEm: number, yEm: number])[];
+}
+
+export function getLayoutRequest(box: TextBox): TextBoxLayoutRequest {
+  // Rounding removes the floating-point error of a resize.
+  return { text: box.text, maxWidthEm: Math.round(100 * getSizeEm(box).width) / 100 };
+}
+
+export function getEmToPageMatrix({ rect, fontSizePt }: TextBox): Matrix {
+  return multiplyMatrices([fontSizePt, 0, 0, fontSizePt, 0, 0], getContentToPageMatrix(rect));
+}
+
+/** Keeps the top left corner of the upright content. */
+export function resizeTextBox(box: TextBox, sizeEm: Size): TextBox {
+  const rect = transformRect(getEmToPageMatrix(box), { x: 0, y: 0, ...sizeEm });
+  return { ...box, rect: { ...box.rect, ...rect } };
+}
+
+export function getSizeEm({ rect, fontSizePt }: TextBox): Size {
+  const { width, height } = getContentSize(rect);
+  return { width: width / fontSizePt, height: height / fontSizePt };
+}
+
+/** Whether a box of `heightEm` has more lines than `text` has paragraphs. */
+export function hasWrappedLines(text: string, heightEm: number): boolean {
+  return Math.round((heightEm - 2 * PADDING_EM) / LINE_HEIGHT_EM) > text.split('\n').length;
+}
+
+/** Returns the x coordinates of the page's margins, from the left edge of `box`. */
+function getMarginOffsetsEm(box: TextBox, geometry: PageGeometry): { left: number; right: number } {
+  const page = transformRect(invertMatrix(getEmToPageMatrix(box)), getPageRect(geometry));
+  const marginEm = page.width * PAGE_MARGIN_FRACTION;
+  return { left: page.x + marginEm, right: page.x + page.width - marginEm };
+}
+
+/** Limits `widthEm` to the page's margin. */
+export function setWrapWidth(box: TextBox, widthEm: number, geometry: PageGeometry): TextBox {
+  const { right } = getMarginOffsetsEm(box, geometry);
+  const width = Math.max(MIN_WRAP_WIDTH_EM, Math.min(widthEm, right));
+  return resizeTextBox(box, { ...getSizeEm(box), width });
+}
+
+/** Extends `box` to the page's margin, or beyond it where the lines would be too short to read. */
+export function setAutomaticWrapWidth(box: TextBox, geometry: PageGeometry): TextBox {
+  const { left, right } = getMarginOffsetsEm(box, geometry);
+  const width = Math.max(right, Math.min(MIN_AUTOMATIC_WRAP_WIDTH_EM, right - left));
+  return resizeTextBox(box, { ...getSizeEm(box), width });
+}
+
+/** Returns `box` with the font size that was chosen for it. */
+export function restoreFontSize({ shrinkFactor = 1, ...box }: TextBox): TextBox {
+  return { ...box, fontSizePt: box.fontSizePt / shrinkFactor };
+}
+
+/**
+ * Gives `requestedBox` the height of its text. Text that would pass the right margin or the bottom
+ * of the page moves left or up, and text taller than the page gets a smaller font.
+ */
+export async function fitToPage(
+  requestedBox: TextBox,
+  geometry: PageGeometry,
+  loadLayout: (request: TextBoxLayoutRequest) => Promise<TextBoxLayout>,
+  shrinkFactor = 1,
+): Promise<TextBox> {
+  const fontSizePt = requestedBox.fontSizePt * shrinkFactor;
+  const box = shrinkFactor < 1 ? { ...requestedBox, fontSizePt, shrinkFactor } : requestedBox;
+  const { sizeEm } = await loadLayout(getLayoutRequest(box));
+  const pageHeightPt = getDisplayedSize({ ...geometry, rotation: box.rect.rotation }).height;
+  const fontScale = Math.sqrt(pageHeightPt / (sizeEm.height * fontSizePt));
+  if (fontScale < 1) {
+    return fitToPage(
+      requestedBox,
+      geometry,
+      loadLayout,
+      shrinkFactor * Math.min(fontScale, MAX_SHRINK_STEP),
+    );
+  }
+  const { right } = getMarginOffsetsEm(box, geometry);
+  const width = Math.min(getSizeEm(box).width, Math.max(right, sizeEm.width));
+  const emRect = { x: Math.min(0, right - width), y: 0, width, height: sizeEm.height };
+  const rect = transformRect(getEmToPageMatrix(box), emRect);
+  const confinedRect = transformRect(confineToPage([1, 0, 0, 1, 0, 0], rect, geometry), rect);
+  return { ...box, rect: { ...box.rect, ...confinedRect } };
+}
+
+/** Returns an upright one-line rectangle whose text starts as near to `point` as the page allows. */
+export function createTextRect(
+  geometry: PageGeometry,
+  point: Point,
+  fontSizePt: number,
+): OrientedRect {
+  const pageToDisplay = getPageToDisplayMatrix(geometry);
+  const pageSize = getDisplayedSize(geometry);
+  const start = transformPoint(pageToDisplay, point);
+  const width = MIN_WRAP_WIDTH_EM * fontSizePt;
+  const height = (LINE_HEIGHT_EM + 2 * PADDING_EM) * fontSizePt;
+  const maxX = pageSize.width * (1 - PAGE_MARGIN_FRACTION) - width;
+  const x = clampValue(start.x - PADDING_EM * fontSizePt, 0, Math.max(0, maxX));
+  const y = clampValue(start.y - height / 2, 0, Math.max(0, pageSize.height - height));
+  const rect = transformRect(invertMatrix(pageToDisplay), { x, y, width, height });
+  return { ...rect, rotation: geometry.rotation };
+}

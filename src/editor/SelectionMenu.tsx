@@ -1,0 +1,95 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Viewport } from '../canvas/viewport/Viewport';
+import {
+  clampValue,
+  getRectCenter,
+  intersectsRect,
+  type Rect,
+  type Size,
+} from '../domain/geometry/geometry';
+import { createThemedStyles, radii, shadows, spacing } from '../ui';
+import { useShortcut } from './useShortcut';
+
+interface SelectionMenuProps {
+  readonly viewport: Viewport;
+  readonly pageIndex: number;
+  /** In page points. */
+  readonly rect: Rect;
+  /** The accessible name. */
+  readonly label: string;
+  /** Keyboard shortcuts, which work only while the selection is in view. */
+  readonly onCut?: () => void;
+  readonly onDelete?: () => void;
+  readonly children: ReactNode;
+}
+
+/** Leaves a selection's handles uncovered. */
+const GAP_DP = 26;
+
+/** A row of actions above `rect`, or below it where there is no room. Hidden while the view moves. */
+export const SelectionMenu = observer(function SelectionMenu({
+  viewport,
+  pageIndex,
+  rect,
+  label,
+  onCut,
+  onDelete,
+  children,
+}: SelectionMenuProps): ReactNode {
+  const styles = useStyles();
+  const [size, setSize] = useState<Size | null>(null);
+  const { screenRect } = viewport;
+  const target = viewport.mapRectToScreen(pageIndex, rect);
+  const isVisible = viewport.isAtRest && intersectsRect(target, screenRect);
+  useShortcut('cut', () => onCut?.(), isVisible && !!onCut);
+  useShortcut('delete', () => onDelete?.(), isVisible && !!onDelete);
+  if (!isVisible) return null;
+  const { width = 0, height = 0 } = size ?? {};
+  const topAbove = target.y - GAP_DP - height;
+  const top = topAbove >= spacing.xs ? topAbove : target.y + target.height + GAP_DP;
+  const placement = {
+    left: clampValue(
+      getRectCenter(target).x - width / 2,
+      spacing.xs,
+      screenRect.width - width - spacing.xs,
+    ),
+    top: Math.min(top, screenRect.height - height - spacing.xs),
+  };
+  return (
+    <View
+      role="toolbar"
+      aria-label={label}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={[
+        styles.menu,
+        { maxWidth: screenRect.width - 2 * spacing.xs, opacity: size ? 1 : 0 },
+        // A transform, unlike `left`, does not narrow the space in which the row is measured.
+        {
+          transform: [
+            { translateX: Math.round(placement.left) },
+            { translateY: Math.round(placement.top) },
+          ],
+        },
+      ]}
+    >
+      {children}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  menu: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+}));

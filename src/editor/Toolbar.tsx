@@ -1,0 +1,171 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Editor } from '../canvas/Editor';
+import type { ToolName, ToolStore } from '../canvas/ToolStore';
+import {
+  ColorSwatch,
+  createThemedStyles,
+  IconButton,
+  MenuButton,
+  radii,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  Touchable,
+  type IconName,
+} from '../ui';
+import type { EditorFeature } from './EditorFeature';
+import { FeatureSlot } from './FeatureSlot';
+import { INK_COLORS } from './inkColors';
+import { ToolOptionsButton } from './ToolOptions';
+
+interface ToolbarProps {
+  readonly editor: Editor;
+  readonly features: readonly EditorFeature[];
+  readonly widthDp: number;
+}
+
+const INK_TOOLS: readonly { name: ToolName; label: string; icon: IconName }[] = [
+  { name: 'pen', label: 'Pen', icon: 'pen' },
+  { name: 'marker', label: 'Highlighter pen', icon: 'highlighter' },
+  { name: 'eraser', label: 'Eraser', icon: 'eraser' },
+  { name: 'lasso', label: 'Lasso', icon: 'lasso' },
+];
+
+const MIN_FULL_WIDTH_DP = 720;
+const QUICK_COLOR_COUNT = 4;
+
+const QuickColors = observer(function QuickColors({ tools }: { tools: ToolStore }): ReactNode {
+  const styles = useStyles();
+  const { inkStyle } = tools;
+  const selectColor = (color: string): void => {
+    tools.updateSetting(inkStyle.tool, { ...inkStyle, color });
+    tools.selectTool(inkStyle.tool);
+  };
+  const presets = INK_COLORS[inkStyle.tool].slice(0, QUICK_COLOR_COUNT);
+  const swatches = presets.map(({ name, color }) => (
+    <Touchable
+      key={color}
+      aria-label={`${name} ink`}
+      isActive={color === inkStyle.color}
+      onPress={() => selectColor(color)}
+      style={[styles.swatch, color === inkStyle.color && styles.activeSwatch]}
+    >
+      <ColorSwatch color={color} size={color === inkStyle.color ? 26 : 18} />
+    </Touchable>
+  ));
+  return (
+    <>
+      {swatches}
+      <ToolOptionsButton
+        tools={tools}
+        isColorHidden={presets.some(({ color }) => color === inkStyle.color)}
+      />
+    </>
+  );
+});
+
+/** One row. Where it is narrow it has eight slots, two of which change with a PDF's active tool. */
+export const Toolbar = observer(function Toolbar({
+  editor,
+  features,
+  widthDp,
+}: ToolbarProps): ReactNode {
+  const styles = useStyles();
+  const { tools, model } = editor;
+  const isFull = widthDp >= MIN_FULL_WIDTH_DP;
+  const isPdf = editor.pdf !== null;
+  const isReading = tools.activeTool === 'read';
+  const hasInkOptions = !isPdf || INK_TOOLS.some(({ name }) => name === tools.activeTool);
+
+  const readButton = (
+    <IconButton
+      icon="hand"
+      label="Read"
+      isActive={isReading}
+      onPress={() => tools.selectTool('read')}
+    />
+  );
+  const inkButtons = INK_TOOLS.map(({ name, ...props }) => (
+    <IconButton
+      key={name}
+      {...props}
+      isActive={tools.activeTool === name}
+      onPress={() => tools.selectTool(name)}
+    />
+  ));
+  const featureButtons = <FeatureSlot features={features} slot="toolButton" />;
+  const optionsButton = <ToolOptionsButton tools={tools} />;
+  const insertButton = (
+    <MenuButton
+      label="Insert"
+      title="Insert"
+      icon="add"
+      items={features.flatMap(({ insertItems }) => insertItems ?? [])}
+    />
+  );
+  const historyButtons = (
+    <>
+      <IconButton
+        icon="undo"
+        label="Undo"
+        isDisabled={!model.canUndo}
+        onPress={() => editor.undo()}
+      />
+      <IconButton
+        icon="redo"
+        label="Redo"
+        isDisabled={!model.canRedo}
+        onPress={() => editor.redo()}
+      />
+    </>
+  );
+
+  if (!isFull) {
+    return (
+      <View role="toolbar" aria-label="Tools" style={styles.narrowBar}>
+        {inkButtons}
+        {hasInkOptions ? optionsButton : featureButtons}
+        {isPdf && !isReading ? readButton : insertButton}
+        {historyButtons}
+      </View>
+    );
+  }
+  return (
+    <View role="toolbar" aria-label="Tools" style={styles.fullBar}>
+      <View style={styles.tray}>
+        {isPdf && readButton}
+        {inkButtons}
+        {featureButtons}
+        {insertButton}
+      </View>
+      <View style={styles.tray}>
+        <QuickColors tools={tools} />
+      </View>
+      <View style={styles.tray}>{historyButtons}</View>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  narrowBar: { flexDirection: 'row', justifyContent: 'space-evenly', paddingVertical: spacing.xs },
+  fullBar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  tray: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  activeSwatch: { borderRadius: radii.control, backgroundColor: colors.accentSoft },
+  swatch: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

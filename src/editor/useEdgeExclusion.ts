@@ -1,0 +1,31 @@
+import { useIsFocused } from 'expo-router';
+import { reaction } from 'mobx';
+import { useEffect } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+import type { ToolStore } from '../canvas/ToolStore';
+import { useServices } from '../services/AppServices';
+
+/** About where the first line of a page is, in dp. */
+const FIRST_LINE_WINDOW_Y = 170;
+
+/** Returns a touch handler that keeps the Back gesture away from the lines being written. */
+export function useEdgeExclusion(tools: ToolStore): (event: GestureResponderEvent) => void {
+  const { edgeGestures } = useServices();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!edgeGestures || !isFocused) return undefined;
+    const stopReaction = reaction(
+      () => tools.toolInput === 'none',
+      (isReading) =>
+        isReading ? edgeGestures.clearExclusion() : edgeGestures.excludeNear(FIRST_LINE_WINDOW_Y),
+      { fireImmediately: true },
+    );
+    return () => {
+      stopReaction();
+      edgeGestures.clearExclusion();
+    };
+  }, [edgeGestures, isFocused, tools]);
+  return ({ nativeEvent }) => {
+    if (tools.toolInput !== 'none') edgeGestures?.excludeNear(nativeEvent.pageY);
+  };
+}

@@ -1,0 +1,48 @@
+import { useIsFocused } from 'expo-router';
+import { reaction } from 'mobx';
+import { useEffect } from 'react';
+import type { Editor } from '../canvas/Editor';
+import type { Unsubscribe } from '../domain/task';
+import { useServices, type Services } from '../services/AppServices';
+
+const POSITION_SAVE_DELAY_MS = 200;
+
+function startPositionSaving(
+  { session, viewport }: Editor,
+  { storage, lifecycle }: Pick<Services, 'storage' | 'lifecycle'>,
+): Unsubscribe {
+  let endWrite: Unsubscribe | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function savePosition(): void {
+    session.saveReadingPosition(viewport.position);
+    clearTimeout(timer);
+    endWrite?.();
+    timer = endWrite = undefined;
+  }
+
+  savePosition();
+  const disposers = [
+    reaction(
+      () => viewport.isAtRest && viewport.restCamera,
+      (restCamera) => {
+        endWrite ??= storage.saveStatus.beginWrite();
+        if (restCamera) timer ??= setTimeout(savePosition, POSITION_SAVE_DELAY_MS);
+      },
+    ),
+    lifecycle.subscribe('background', savePosition),
+    savePosition,
+  ];
+  return () => disposers.forEach((dispose) => dispose());
+}
+
+/** Saves the position on opening, whenever the view stops, on backgrounding and on leaving. */
+export function usePositionSaving(editor: Editor): void {
+  const { storage, lifecycle } = useServices();
+  const isFocused = useIsFocused();
+  // `useFocusEffect` would render the whole editor a second time.
+  useEffect(
+    () => (isFocused ? startPositionSaving(editor, { storage, lifecycle }) : undefined),
+    [isFocused, editor, storage, lifecycle],
+  );
+}

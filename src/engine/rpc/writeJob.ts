@@ -1,0 +1,58 @@
+import type { PaperStyle } from '../../domain/entities';
+import type { PageGeometry } from '../../domain/geometry/pageGeometry';
+import type { PageItem } from '../../domain/items/pageItems';
+import type { PlannedPage } from '../../domain/pages/pagePlan';
+import type { PdfSource } from './types';
+
+export interface NotebookExportPage {
+  readonly geometry: PageGeometry;
+  readonly paperStyle: PaperStyle;
+  readonly items: readonly PageItem[];
+}
+
+/** The writer requests the items when it needs them, so no message holds a whole notebook. */
+interface StoredNotebookPage extends Omit<NotebookExportPage, 'items'> {
+  readonly pageId: string;
+}
+
+export interface AnnotatedExportPage {
+  readonly pageIndex: number;
+  readonly items: readonly PageItem[];
+  /** Pages of linked notebooks, placed after this page. */
+  readonly insertedPages: readonly NotebookExportPage[];
+}
+
+export interface NotebookJob {
+  readonly type: 'notebook';
+  readonly title: string;
+  readonly pages: readonly (NotebookExportPage | StoredNotebookPage)[];
+  readonly imagePathsByFileId: Readonly<Record<string, string>>;
+}
+
+export interface AnnotatedJob {
+  readonly type: 'annotated';
+  readonly source: PdfSource;
+  /** `print` flattens, numbers and appends the notes, and removes encryption. */
+  readonly mode: 'notes' | 'flattened' | 'print';
+  /** Without it, a job that would remove a digital signature fails with SIGNATURE_AT_RISK. */
+  readonly canRemoveSignatures?: boolean;
+  /** Only the pages that have items. */
+  readonly pages: readonly AnnotatedExportPage[];
+  readonly imagePathsByFileId: Readonly<Record<string, string>>;
+}
+
+/** A copy without encryption, which printing needs. */
+export interface DecryptedJob {
+  readonly type: 'decrypted';
+  readonly source: PdfSource;
+}
+
+/** The output keeps the protection of the first source that has a password. */
+export interface PagePlanJob {
+  readonly type: 'pagePlan';
+  readonly sources: readonly PdfSource[];
+  readonly pages: readonly PlannedPage[];
+  readonly shouldRemoveAttachments?: boolean;
+}
+
+export type WriteJob = NotebookJob | AnnotatedJob | DecryptedJob | PagePlanJob;

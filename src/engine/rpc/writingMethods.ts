@@ -1,0 +1,43 @@
+import type { Form } from '../../domain/forms/formField';
+import type { PageItem } from '../../domain/items/pageItems';
+import type { DocumentDescriptor, FileLocation } from './protocol';
+import type { PdfSource } from './types';
+import type { WriteJob } from './writeJob';
+
+export interface FileCallbacks {
+  /** The location stays readable until the call ends. */
+  locateFile(path: string): Promise<FileLocation>;
+}
+
+export interface OutputCallbacks extends FileCallbacks {
+  readPageItems(pageId: string): Promise<PageItem[]>;
+  reportProgress(fraction: number): Promise<void>;
+  /** Starts the output as an empty file, or as a copy of `prefixPath`. */
+  startOutput(prefixPath: string | null): Promise<void>;
+  appendOutput(base64: string): Promise<void>;
+}
+
+export interface PageReference {
+  /** An index into `PageComparison.documents`. */
+  readonly documentIndex: number;
+  readonly pageIndex: number;
+}
+
+export interface PagePair {
+  readonly actual: PageReference;
+  /** Null for a generated page, which need only load. */
+  readonly expected: PageReference | null;
+}
+
+export interface PageComparison {
+  readonly documents: readonly DocumentDescriptor[];
+  readonly pairs: readonly PagePair[];
+}
+
+export interface WritingMethods {
+  warmUp(parameters: null): Promise<void>;
+  readFormFields(source: PdfSource, callbacks: FileCallbacks): Promise<Form>;
+  writePdf(job: WriteJob, callbacks: OutputCallbacks): Promise<{ pageCount: number }>;
+  /** Rejects with `VERIFICATION_FAILED` if the pages of a pair differ. */
+  comparePages(comparison: PageComparison): Promise<void>;
+}

@@ -1,0 +1,78 @@
+/** The engine page's script. The build embeds PDFium and the workers as data blocks. */
+import { decodeBase64 } from '../../../domain/base64';
+import { clampValue } from '../../../domain/geometry/geometry';
+import type { RpcPort } from '../../rpc/createRpc';
+import type { WorkerName } from '../../rpc/services';
+import type { WorkerSetup } from '../browser/connectWorker';
+import { probeFileAccess } from '../browser/probeFileAccess';
+import { serveEngine } from '../scheduler/serveEngine';
+import type { WorkerFactory } from '../scheduler/WorkerQueue';
+
+/** react-native-webview adds this to the window, and the browser's host to the iframe element. */
+interface BridgeOwner {
+  readonly ReactNativeWebView: { postMessage(message: string): void };
+}
+
+const MAX_BACKGROUND_WORKER_COUNT = 3;
+
+/** Decodes a base64 data block and removes it, so that the page does not keep its text. */
+function takeDataBlock(id: string): Uint8Array<ArrayBuffer> {
+  const element = document.getElementById(id);
+  if (!element) throw new Error(`the engine page has no element with id ${id}`);
+  element.remove();
+  return decodeBase64(element.textContent);
+}
+
+/** The script is decoded for the first worker, so an unused service costs nothing at start-up. */
+function createWorkerFactory(name: WorkerName, setup: Promise<WorkerSetup>): WorkerFactory {
+  const id = `${name}Worker`;
+  let scriptUrl: string | undefined;
+  return (onError) => {
+    scriptUrl ??= URL.createObjectURL(new Blob([takeDataBlock(id)], { type: 'text/javascript' }));
+    const worker = new Worker(scriptUrl, { name: id });
+    worker.onerror = (event) => onError(event.message);
+    setup
+      .then((message) => worker.postMessage(message))
+      .catch((error: unknown) => onError(String(error)));
+    return {
+      postMessage: (message) => worker.postMessage(message),
+      setListener: (listener) => (worker.onmessage = ({ data }) => listener(data)),
+      terminate: () => worker.terminate(),
+    };
+  };
+}
+
+const bridgeOwner = (window.frameElement ?? window) as unknown as BridgeOwner;
+const hostPort: RpcPort<string> = {
+  postMessage: (message) => bridgeOwner.ReactNativeWebView.postMessage(message),
+  setListener: (listener) => {
+    const handleMessage = ({ data, source }: MessageEvent<unknown>): void => {
+      // A WebView's message has no source.
+      if (typeof data === 'string' && source === null) listener(data);
+    };
+    // Android dispatches on `document` and iOS on `window`; the capture phase receives both.
+    window.addEventListener('message', handleMessage, { capture: true });
+  },
+};
+
+let receiveFontUrls: (fontUrls: WorkerSetup['fontUrls']) => void;
+const workerSetup = Promise.all([
+  // iOS Lockdown Mode removes WebAssembly. The workers without PDFium still run.
+  'WebAssembly' in window ? WebAssembly.compile(takeDataBlock('pdfium')) : null,
+  new Promise<WorkerSetup['fontUrls']>((resolve) => (receiveFontUrls = resolve)),
+]).then(([wasmModule, fontUrls]) => ({ wasmModule, fontUrls }));
+
+serveEngine(hostPort, {
+  getWorkerFactory: (name) => createWorkerFactory(name, workerSetup),
+  backgroundWorkerCount: clampValue(
+    navigator.hardwareConcurrency - 1,
+    1,
+    MAX_BACKGROUND_WORKER_COUNT,
+  ),
+  pageMethods: {
+    configure: (fontUrls) => receiveFontUrls(fontUrls),
+    probeFileAccess,
+    createBlobUrl: (base64) => URL.createObjectURL(new Blob([decodeBase64(base64)])),
+    revokeBlobUrls: (urls) => urls.forEach((url) => URL.revokeObjectURL(url)),
+  },
+});

@@ -1,0 +1,4 @@
+import { serveWorker } from '../browser/serveWorker';
+import { serveWriting } from '../output/serveWriting';
+
+serveWorker(serveWriting);

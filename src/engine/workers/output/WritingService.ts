@@ -1,0 +1,140 @@
+import { LRUCache } from 'lru-cache';
+import { encodeBase64 } from '../../../domain/base64';
+import type { Form } from '../../../domain/forms/formField';
+import { MAX_IMPORT_SIZE_BYTES } from '../../../domain/limits';
+import { PdfError, type PdfSource } from '../../rpc/types';
+import type { WriteJob } from '../../rpc/writeJob';
+import type {
+  FileCallbacks,
+  OutputCallbacks,
+  PageComparison,
+  PageReference,
+  WritingMethods,
+} from '../../rpc/writingMethods';
+import { readAllBytes, readWindow, type LazyBytes } from '../bytes/LazyBytes';
+import { toLazyBytes } from '../pdfium/ByteSource';
+import { PageLoader } from '../reader/PageLoader';
+import { createDarkRegionReader } from '../rendering/createDarkRegionReader';
+import type { ServiceCaller } from '../serveMethods';
+import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
+import { describeForm } from '../writer/forms/readForm';
+import { runWithSourceFiles } from '../writer/objects/sourceFile';
+import { runWriteJob } from './runWriteJob';
+import type { WriteContext } from '../writer/writeContext';
+import { comparePage, COMPLETE_DEPTH, type LoaderPage } from './comparePage';
+import { createRepairMethods } from './createRepairMethods';
+import { verifyOutput } from './verifyOutput';
+
+/** One MiB of base64: small enough to parse and append without blocking the app's thread. */
+const CHUNK_SIZE_BYTES = 3 * 256 * 1024;
+const PROGRESS_AFTER_JOB = 0.4;
+const MIN_PROGRESS_STEP = 0.05;
+const MAX_COMPARED_DOCUMENT_COUNT = 3;
+
+type ProgressReporter = (fraction: number) => void;
+
+function createProgressReporter(app: OutputCallbacks): ProgressReporter {
+  let reportedFraction = 0;
+  return (fraction) => {
+    if (fraction < Math.min(reportedFraction + MIN_PROGRESS_STEP, 1)) return;
+    reportedFraction = fraction;
+    // This rejects only after a cancellation, which also ends the write.
+    void Promise.allSettled([app.reportProgress(fraction)]);
+  };
+}
+
+/** Runs a job, verifies its output and streams that to the app. */
+export class WritingService implements WritingMethods {
+  /** A file stays open between the batches of its comparison. */
+  private readonly loaders = new LRUCache<number, PageLoader>({
+    max: MAX_COMPARED_DOCUMENT_COUNT,
+    dispose: (loader) => loader.close(),
+  });
+
+  constructor(
+    private readonly environment: Promise<WorkerEnvironment>,
+    private readonly callService: ServiceCaller,
+  ) {}
+
+  async warmUp(): Promise<void> {
+    await this.environment;
+  }
+
+  readFormFields(source: PdfSource, app: FileCallbacks): Promise<Form> {
+    return runWithSourceFiles([source], this.createContext(app), async ([file]) =>
+      describeForm(file),
+    );
+  }
+
+  async writePdf(job: WriteJob, app: OutputCallbacks): Promise<{ pageCount: number }> {
+    const environment = await this.environment;
+    const reportProgress = createProgressReporter(app);
+    const context: WriteContext = {
+      ...this.createContext(app),
+      readPageItems: app.readPageItems,
+      reportProgress: (fraction) => reportProgress(fraction * PROGRESS_AFTER_JOB),
+    };
+    const output = await runWriteJob(job, context);
+    const { bytes, prefix, expected } = output;
+    if (job.type === 'pagePlan' && bytes.length > MAX_IMPORT_SIZE_BYTES) {
+      const message = `output sizeBytes ${bytes.length} exceeds ${MAX_IMPORT_SIZE_BYTES}`;
+      throw new PdfError('FILE_TOO_LARGE', message);
+    }
+    // The app copies the unchanged prefix meanwhile. New bytes follow only after verification.
+    await Promise.all([
+      app.startOutput(prefix?.path ?? null),
+      verifyOutput(environment.pdfium, job, output, context.openFile),
+    ]);
+
+    const startOffset = prefix?.sizeBytes ?? 0;
+    // Each chunk is read and encoded while the app writes the previous one.
+    let previousCall = Promise.resolve();
+    for (let offset = startOffset; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
+      const fraction = (offset - startOffset) / (bytes.length - startOffset);
+      reportProgress(PROGRESS_AFTER_JOB + fraction * (1 - PROGRESS_AFTER_JOB));
+      const base64 = encodeBase64(readWindow(bytes, offset, CHUNK_SIZE_BYTES));
+      await previousCall;
+      previousCall = app.appendOutput(base64);
+    }
+    await previousCall;
+    reportProgress(1);
+    return { pageCount: expected.pageCount };
+  }
+
+  async comparePages({ documents, pairs }: PageComparison): Promise<void> {
+    const { pdfium, openSource } = await this.environment;
+    const openPage = ({ documentIndex, pageIndex }: PageReference): LoaderPage => {
+      const document = documents[documentIndex];
+      const loader =
+        this.loaders.get(document.documentId) ??
+        new PageLoader(pdfium, openSource(document), document.password);
+      this.loaders.set(document.documentId, loader);
+      return { loader, pageIndex };
+    };
+    for (const { actual, expected } of pairs) {
+      comparePage(openPage(actual), expected && openPage(expected), COMPLETE_DEPTH);
+    }
+  }
+
+  private createContext(app: FileCallbacks): WriteContext {
+    const { environment } = this;
+    // Verification reads the sources again, and shares their caches.
+    const files = new Map<string, LazyBytes>();
+    const loadFile = async (path: string): Promise<LazyBytes> =>
+      toLazyBytes((await environment).openSource(await app.locateFile(path)));
+    return {
+      ...createRepairMethods(async () => (await environment).pdfium),
+      readDarkRegions: createDarkRegionReader(async () => (await environment).pdfium),
+      openFile: async (path) => {
+        const bytes = files.get(path) ?? (await loadFile(path));
+        files.set(path, bytes);
+        return bytes;
+      },
+      readFile: async (path) => readAllBytes(await loadFile(path)),
+      readFont: async (script) => (await environment).readFont(script),
+      callService: this.callService,
+      encodeInk: (paths) => this.callService('ink', 'encodeInk', paths, 'index'),
+      reportProgress: () => undefined,
+    };
+  }
+}

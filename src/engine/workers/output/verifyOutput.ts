@@ -1,0 +1,149 @@
+import { MAX_PAGE_COUNT } from '../../../domain/limits';
+import { PdfError, type PdfSource } from '../../rpc/types';
+import type { WriteJob } from '../../rpc/writeJob';
+import type { LazyBytes } from '../bytes/LazyBytes';
+import { toByteSource } from '../pdfium/ByteSource';
+import type { Pdfium } from '../pdfium/Pdfium';
+import type { PdfiumFile } from '../pdfium/PdfiumFile';
+import { PageLoader } from '../reader/PageLoader';
+import type { WriteOutput } from '../writer/writeContext';
+import { comparePage, failVerification, SAMPLED_DEPTH } from './comparePage';
+
+const MAX_SAMPLED_PAGE_COUNT = 12;
+const MIN_SAMPLED_PAGE_COUNT = 2;
+
+interface PageOrigin {
+  readonly source: PdfSource;
+  readonly pageIndex: number;
+  /** An incremental save extends the first source. */
+  readonly isFirstSource: boolean;
+}
+
+type SourceOpener = (source: PdfSource) => Promise<PageLoader>;
+
+/** Lists the source page of each output page. A generated page has none. */
+async function listPageOrigins(
+  job: WriteJob,
+  openSource: SourceOpener,
+): Promise<(PageOrigin | undefined)[]> {
+  if (job.type === 'notebook') return [];
+  if (job.type === 'pagePlan') {
+    return job.pages.map((page) =>
+      page.type === 'source'
+        ? {
+            source: job.sources[page.sourceIndex],
+            pageIndex: page.pageIndex,
+            isFirstSource: page.sourceIndex === 0,
+          }
+        : undefined,
+    );
+  }
+  const { source } = job;
+  const annotatedPages = job.type === 'annotated' ? job.pages : [];
+  const insertedPages = new Map(annotatedPages.map((page) => [page.pageIndex, page.insertedPages]));
+  const { pageCount } = (await openSource(source)).file;
+  return Array.from({ length: pageCount }, (_, pageIndex) => [
+    { source, pageIndex, isFirstSource: true },
+    ...(insertedPages.get(pageIndex) ?? []).map(() => undefined),
+  ]).flat();
+}
+
+function samplePageIndexes(pageIndexes: readonly number[], sampleCount: number): number[] {
+  const length = Math.min(sampleCount, pageIndexes.length);
+  const step = (pageIndexes.length - 1) / Math.max(length - 1, 1);
+  return Array.from({ length }, (_, index) => pageIndexes[Math.round(index * step)]);
+}
+
+/**
+ * Selects the pages whose content is compared: evenly spaced ones, and each whose dictionary is
+ * missing. A page that an incremental save retains is identified by its object number instead, and
+ * is selected if that differs. A generated page has no source, and need only load.
+ */
+async function selectPageIndexes(
+  { pdfium, handle, pageCount }: PdfiumFile,
+  { prefix }: WriteOutput,
+  origins: readonly (PageOrigin | undefined)[],
+  openSource: SourceOpener,
+): Promise<number[]> {
+  const { api } = pdfium;
+  const mismatchedIndexes: number[] = [];
+  const generatedIndexes: number[] = [];
+  const retainedIndexes: number[] = [];
+  const copiedIndexes: number[] = [];
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    const origin = origins[pageIndex];
+    if (!api.EPDF_GetPageSizeByIndexNormalized(handle, pageIndex, pdfium.scratch)) {
+      mismatchedIndexes.push(pageIndex);
+    } else if (!origin) {
+      generatedIndexes.push(pageIndex);
+    } else if (prefix && origin.isFirstSource) {
+      const { file: sourceFile } = await openSource(origin.source);
+      const isSameObject =
+        api.EPDFDoc_GetPageObjectNumberByIndex(handle, pageIndex) ===
+        api.EPDFDoc_GetPageObjectNumberByIndex(sourceFile.handle, origin.pageIndex);
+      (isSameObject ? retainedIndexes : mismatchedIndexes).push(pageIndex);
+    } else {
+      copiedIndexes.push(pageIndex);
+    }
+  }
+  const copiedSampleCount = Math.ceil((MAX_SAMPLED_PAGE_COUNT * copiedIndexes.length) / pageCount);
+  return [
+    ...mismatchedIndexes,
+    ...samplePageIndexes(generatedIndexes, MIN_SAMPLED_PAGE_COUNT),
+    ...samplePageIndexes(retainedIndexes, MIN_SAMPLED_PAGE_COUNT),
+    ...samplePageIndexes(copiedIndexes, Math.max(copiedSampleCount, MIN_SAMPLED_PAGE_COUNT)),
+  ];
+}
+
+function openOutput(pdfium: Pdfium, { bytes, expected }: WriteOutput): PageLoader {
+  try {
+    return new PageLoader(pdfium, toByteSource(bytes), expected.password);
+  } catch (error) {
+    if (error instanceof PdfError) failVerification(`the output does not open: ${error.message}`);
+    throw error;
+  }
+}
+
+function checkDocument(file: PdfiumFile, expected: WriteOutput['expected']): void {
+  if (file.pageCount !== expected.pageCount) {
+    failVerification(`pageCount is ${file.pageCount}, expected ${expected.pageCount}`);
+  }
+  if (file.pageCount > MAX_PAGE_COUNT) {
+    throw new PdfError('TOO_MANY_PAGES', `pageCount ${file.pageCount} exceeds ${MAX_PAGE_COUNT}`);
+  }
+  if (expected.password && file.acceptedPassword === null) {
+    failVerification('the output opens without the expected password');
+  }
+}
+
+/** Opens `output` with PDFium and compares a sample of its pages with their sources. Throws `PdfError`. */
+export async function verifyOutput(
+  pdfium: Pdfium,
+  job: WriteJob,
+  output: WriteOutput,
+  openFile: (path: string) => Promise<LazyBytes>,
+): Promise<void> {
+  const sourceLoaders = new Map<string, PageLoader>();
+  const openSource: SourceOpener = async ({ path, password }) => {
+    const sourceLoader =
+      sourceLoaders.get(path) ??
+      new PageLoader(pdfium, toByteSource(await openFile(path)), password);
+    sourceLoaders.set(path, sourceLoader);
+    return sourceLoader;
+  };
+
+  const loader = openOutput(pdfium, output);
+  try {
+    checkDocument(loader.file, output.expected);
+    const origins = await listPageOrigins(job, openSource);
+    for (const pageIndex of await selectPageIndexes(loader.file, output, origins, openSource)) {
+      const origin = origins[pageIndex];
+      const expected = origin
+        ? { loader: await openSource(origin.source), pageIndex: origin.pageIndex }
+        : null;
+      comparePage({ loader, pageIndex }, expected, SAMPLED_DEPTH);
+    }
+  } finally {
+    for (const openLoader of [loader, ...sourceLoaders.values()]) openLoader.close();
+  }
+}

@@ -1,0 +1,128 @@
+import { LRUCache } from 'lru-cache';
+import { MAX_PAGE_SIDE_PT } from '../../../domain/limits';
+import { getFrameGeometry, type PdfPageFrame } from '../../../domain/geometry/pageGeometry';
+import { PdfError } from '../../rpc/types';
+import type { ByteSource } from '../pdfium/ByteSource';
+import type { Pdfium } from '../pdfium/Pdfium';
+import { PdfiumFile } from '../pdfium/PdfiumFile';
+import { DEFAULT_FRAME, PageFrames } from './PageFrames';
+
+/** A loaded page keeps its decoded images: about 25 MB for an A4 colour scan at 300 dpi. */
+const MAX_CACHED_PAGE_COUNT = 3;
+/** PDFium frees the streams that it has read only when the document closes. */
+const REOPEN_THRESHOLD_BYTES = 16_000_000;
+
+export interface LoadedPage {
+  readonly pdfium: Pdfium;
+  readonly handle: number;
+  /** 0 for a document without a form. */
+  readonly formHandle: number;
+  /** Lazy, because text extraction does not need it. Throws for a page past the size limit. */
+  readonly getFrame: () => PdfPageFrame;
+}
+
+export function exceedsPageSizeLimit(frame: PdfPageFrame): boolean {
+  const { widthPt, heightPt } = getFrameGeometry(frame);
+  return Math.max(widthPt, heightPt) > MAX_PAGE_SIDE_PT;
+}
+
+export function checkPageSize(frame: PdfPageFrame, pageIndex: number): void {
+  if (exceedsPageSizeLimit(frame)) {
+    throw new PdfError('PAGE_TOO_LARGE', `pageIndex ${pageIndex} exceeds ${MAX_PAGE_SIDE_PT} pt`);
+  }
+}
+
+function closePage({ pdfium: { api }, handle, formHandle }: LoadedPage): void {
+  if (formHandle !== 0) api.FORM_OnBeforeClosePage(handle, formHandle);
+  api.FPDF_ClosePage(handle);
+}
+
+/** Loads the pages of one file in bounded memory. Loading a page can replace `file`. */
+export class PageLoader {
+  file: PdfiumFile;
+  readonly frames = new PageFrames(() => this.file);
+  /** Pages that are known to exceed the stream size limit. They fail without being loaded. */
+  oversizedPageIndexes: readonly number[] = [];
+  private form: { info: number; handle: number } | null = null;
+  private readonly cachedPages = new LRUCache<number, LoadedPage>({
+    max: MAX_CACHED_PAGE_COUNT,
+    dispose: closePage,
+  });
+
+  constructor(
+    private readonly pdfium: Pdfium,
+    readonly source: ByteSource,
+    password: string | null,
+  ) {
+    this.file = PdfiumFile.open(pdfium, source, password);
+  }
+
+  /** Keeps the page loaded for further requests. It is valid until the next page is loaded. */
+  getPage(pageIndex: number): LoadedPage {
+    const page = this.cachedPages.get(pageIndex) ?? this.loadPage(pageIndex);
+    this.cachedPages.set(pageIndex, page);
+    return page;
+  }
+
+  /** Uses a page once, without evicting the visible pages from the cache. */
+  visitPage<Result>(pageIndex: number, visitor: (page: LoadedPage) => Result): Result {
+    const cachedPage = this.cachedPages.peek(pageIndex);
+    if (cachedPage) return visitor(cachedPage);
+    const page = this.loadPage(pageIndex);
+    try {
+      return visitor(page);
+    } finally {
+      closePage(page);
+    }
+  }
+
+  close(): void {
+    this.cachedPages.clear();
+    if (this.form) {
+      this.pdfium.api.PDFiumExt_ExitFormFillEnvironment(this.form.handle);
+      this.pdfium.api.PDFiumExt_CloseFormFillInfo(this.form.info);
+      this.form = null;
+    }
+    this.file.close();
+  }
+
+  private loadPage(pageIndex: number): LoadedPage {
+    if (this.oversizedPageIndexes.includes(pageIndex)) {
+      throw new PdfError('STREAM_TOO_LARGE', `pageIndex ${pageIndex} exceeded the limit before`);
+    }
+    if (this.file.readSizeBytes > REOPEN_THRESHOLD_BYTES) {
+      const reopenedFile = PdfiumFile.open(
+        this.pdfium,
+        this.file.source,
+        this.file.acceptedPassword,
+      );
+      this.close();
+      this.file = reopenedFile;
+    }
+    const { api } = this.pdfium;
+    // By index, a reopened file would read the dictionaries of all preceding pages again.
+    const objectNumber = this.frames.getObjectNumber(pageIndex);
+    const handle =
+      api.EPDFDoc_LoadPageByObjectNumber(this.file.handle, objectNumber) ||
+      api.FPDF_LoadPage(this.file.handle, pageIndex);
+    if (handle === 0) {
+      throw new PdfError('PAGE_FAILED', `FPDF_LoadPage failed for pageIndex ${pageIndex}`);
+    }
+    const getFrame = (): PdfPageFrame => {
+      const frame = this.frames.getFrame(pageIndex) ?? DEFAULT_FRAME;
+      checkPageSize(frame, pageIndex);
+      return frame;
+    };
+    return { pdfium: this.pdfium, handle, formHandle: this.getFormHandle(), getFrame };
+  }
+
+  /** The form environment draws field values. This build of PDFium has no JavaScript engine. */
+  private getFormHandle(): number {
+    const { api } = this.pdfium;
+    if (!this.form && api.FPDF_GetFormType(this.file.handle) !== 0) {
+      const info = api.PDFiumExt_OpenFormFillInfo();
+      this.form = { info, handle: api.PDFiumExt_InitFormFillEnvironment(this.file.handle, info) };
+    }
+    return this.form?.handle ?? 0;
+  }
+}

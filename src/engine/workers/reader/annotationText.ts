@@ -1,0 +1,97 @@
+import { transformRect } from '../../../domain/geometry/matrix';
+import { getUserToPageMatrix, type OrientedRect } from '../../../domain/geometry/pageGeometry';
+import type { PageText, TextBlock } from '../../../domain/text/pageText';
+import { normaliseText, readNoteText, readTextEntry, readVisibleType } from './annotationEntries';
+import type { LoadedPage } from './PageLoader';
+
+const FPDF_FORMFIELD_COMBOBOX = 4;
+const FPDF_FORMFIELD_LISTBOX = 5;
+const FPDF_FORMFIELD_TEXTFIELD = 6;
+/** The type of a widget that the document's field tree does not list. */
+const UNLISTED_FIELD_TYPE = -1;
+const PASSWORD_FLAG = 1 << 13;
+
+function readSelectedLabels({ pdfium, formHandle }: LoadedPage, widget: number): string[] {
+  const { api } = pdfium;
+  return Array.from(
+    { length: api.FPDFAnnot_GetOptionCount(formHandle, widget) },
+    (_, index) => index,
+  )
+    .filter((index) => api.FPDFAnnot_IsOptionSelected(formHandle, widget, index))
+    .map((index) =>
+      pdfium.readString((...buffer) =>
+        api.FPDFAnnot_GetOptionLabel(formHandle, widget, index, ...buffer),
+      ),
+    );
+}
+
+function readUnlistedFieldText({ pdfium }: LoadedPage, widget: number): string | null {
+  const hasFlags = pdfium.api.FPDFAnnot_GetNumberValue(widget, 'Ff', pdfium.scratch);
+  if (hasFlags && pdfium.getScratchFloat(0) & PASSWORD_FLAG) return null;
+  const fieldType = readTextEntry(pdfium, widget, 'FT');
+  return fieldType === 'Tx' || fieldType === 'Ch'
+    ? (readTextEntry(pdfium, widget, 'V') ?? '')
+    : null;
+}
+
+/** Returns null for a button, a signature and a password. */
+function readFieldText(page: LoadedPage, widget: number): string | null {
+  const { pdfium, formHandle } = page;
+  const { api } = pdfium;
+  const readValue = (): string =>
+    normaliseText(
+      pdfium.readString((...buffer) =>
+        api.FPDFAnnot_GetFormFieldValue(formHandle, widget, ...buffer),
+      ),
+    ) ?? '';
+  switch (api.FPDFAnnot_GetFormFieldType(formHandle, widget)) {
+    case FPDF_FORMFIELD_TEXTFIELD:
+      return api.FPDFAnnot_GetFormFieldFlags(formHandle, widget) & PASSWORD_FLAG
+        ? null
+        : readValue();
+    case FPDF_FORMFIELD_COMBOBOX:
+    case FPDF_FORMFIELD_LISTBOX:
+      return readSelectedLabels(page, widget).join('\n') || readValue();
+    case UNLISTED_FIELD_TYPE:
+      return readUnlistedFieldText(page, widget);
+    default:
+      return null;
+  }
+}
+
+function readRect({ pdfium, getFrame }: LoadedPage, annotation: number): OrientedRect {
+  const frame = getFrame();
+  pdfium.api.FPDFAnnot_GetRect(annotation, pdfium.scratch);
+  const rect = transformRect(getUserToPageMatrix(frame), pdfium.getScratchRect());
+  return { ...rect, rotation: frame.rotation };
+}
+
+/** Reads the searchable text of the page's fields and comments. */
+export function readAnnotationText(page: LoadedPage): Omit<PageText, 'source' | 'text'> {
+  const { pdfium, handle } = page;
+  const blocks: TextBlock[] = [];
+  const comments: string[] = [];
+
+  function addBlock(type: TextBlock['type'], annotation: number, text: string | null): void {
+    if (text !== null) blocks.push({ type, rect: readRect(page, annotation), text });
+  }
+
+  function addAnnotation(annotation: number): void {
+    const type = readVisibleType(pdfium, annotation);
+    if (type === null) return;
+    if (type === 'widget') return addBlock('field', annotation, readFieldText(page, annotation));
+    const parts = [readTextEntry(pdfium, annotation, 'T')];
+    const noteText = readNoteText(pdfium, annotation);
+    if (type === 'freeText') addBlock(type, annotation, noteText);
+    else parts.push(noteText);
+    comments.push(parts.filter(Boolean).join(': '));
+  }
+
+  const entryCount = pdfium.api.FPDFPage_GetAnnotCount(handle);
+  for (let index = 0; index < entryCount; index++) {
+    const annotation = pdfium.api.FPDFPage_GetAnnot(handle, index);
+    addAnnotation(annotation);
+    pdfium.api.FPDFPage_CloseAnnot(annotation);
+  }
+  return { blocks, comments: comments.filter(Boolean), annotationCount: comments.length };
+}

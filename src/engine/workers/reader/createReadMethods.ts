@@ -1,0 +1,106 @@
+import { MAX_PAGE_COUNT } from '../../../domain/limits';
+import { getFrameGeometry } from '../../../domain/geometry/pageGeometry';
+import type { DocumentInfo, ExtractedPage, ReadMethods } from '../../rpc/readMethods';
+import { PdfError, type EncodedImage } from '../../rpc/types';
+import { listPageIndexes } from '../listPageIndexes';
+import type { PdfiumFile } from '../pdfium/PdfiumFile';
+import { renderWithFreeText, type TextLayoutProvider } from '../rendering/freeTextAppearances';
+import { readAnnotationText } from './annotationText';
+import { readEmbeddedAnnotations } from './embeddedAnnotations';
+import { readLinks, readOutline, readPageLabels } from './navigation';
+import { DEFAULT_FRAME } from './PageFrames';
+import {
+  checkPageSize,
+  exceedsPageSizeLimit,
+  type LoadedPage,
+  type PageLoader,
+} from './PageLoader';
+import { readContentText, readTextLayout } from './pageText';
+import { readDarkRegions, renderThumbnail, renderTile, type Bitmap } from './renderPage';
+
+export type ImageEncoder = (bitmap: Bitmap) => Promise<EncodedImage>;
+
+function countSignatures({ pdfium: { api }, handle }: PdfiumFile): number {
+  const fields = Array.from({ length: api.FPDF_GetSignatureCount(handle) }, (_, index) =>
+    api.FPDF_GetSignatureObject(handle, index),
+  );
+  return fields.filter((field) => api.FPDFSignatureObj_GetContents(field, 0, 0) > 0).length;
+}
+
+function readAttachmentNames({ pdfium, handle }: PdfiumFile): string[] {
+  const { api } = pdfium;
+  return Array.from({ length: api.FPDFDoc_GetAttachmentCount(handle) }, (_, index) => {
+    const attachment = api.FPDFDoc_GetAttachment(handle, index);
+    return pdfium.readString((...buffer) => api.FPDFAttachment_GetName(attachment, ...buffer));
+  });
+}
+
+function readInfo({ file, frames, source }: PageLoader): DocumentInfo {
+  const { pageCount, acceptedPassword } = file;
+  if (pageCount > MAX_PAGE_COUNT) {
+    throw new PdfError('TOO_MANY_PAGES', `pageCount ${pageCount} exceeds ${MAX_PAGE_COUNT}`);
+  }
+  const firstFrame = frames.getFrame(0);
+  if (firstFrame) {
+    checkPageSize(firstFrame, 0);
+  } else {
+    const pageIndexes = listPageIndexes({ startIndex: 0, count: pageCount }, pageCount);
+    if (!pageIndexes.some((pageIndex) => frames.getFrame(pageIndex))) {
+      throw new PdfError('DAMAGED', `none of pageCount ${pageCount} pages has a dictionary`);
+    }
+  }
+  const { bufferedSizeBytes } = source;
+  const signatureCount = countSignatures(file);
+  const hasForm = file.pdfium.api.FPDF_GetFormType(file.handle) !== 0;
+  return { pageCount, signatureCount, hasForm, acceptedPassword, bufferedSizeBytes };
+}
+
+function extractPage(page: LoadedPage): ExtractedPage {
+  const { text, hasUndecodedText } = readContentText(page);
+  return {
+    pageText: { source: 'pdfium', text, ...readAnnotationText(page) },
+    undecodedLayout: hasUndecodedText ? readTextLayout(page).layout : null,
+  };
+}
+
+export function createReadMethods(
+  loader: PageLoader,
+  encodeImage: ImageEncoder,
+  layoutText: TextLayoutProvider,
+): ReadMethods {
+  const { pageCount } = loader.file;
+  const renderOnce = <Result>(
+    pageIndex: number,
+    render: (page: LoadedPage) => Result | Promise<Result>,
+  ): Promise<Result> =>
+    renderWithFreeText((visitor) => loader.visitPage(pageIndex, visitor), layoutText, render);
+  return {
+    getInfo: () => readInfo(loader),
+    getAttachmentNames: () => readAttachmentNames(loader.file),
+    preloadPageTree: () => loader.frames.preloadFrames(),
+    getPageGeometries: (range) =>
+      // Starting at the last page reads the whole range as one batch.
+      listPageIndexes(range, pageCount)
+        .reverse()
+        .map((pageIndex) => loader.frames.getFrame(pageIndex) ?? DEFAULT_FRAME)
+        .map((frame) => getFrameGeometry(exceedsPageSizeLimit(frame) ? DEFAULT_FRAME : frame))
+        .reverse(),
+    renderTile: (request) =>
+      renderWithFreeText(
+        (visitor) => visitor(loader.getPage(request.pageIndex)),
+        layoutText,
+        (page: LoadedPage) => encodeImage(renderTile(page, request)),
+      ),
+    renderThumbnail: ({ pageIndex, maxSidePx }) =>
+      renderOnce(pageIndex, (page) => encodeImage(renderThumbnail(page, maxSidePx))),
+    getDarkRegions: ({ pageIndex }) => renderOnce(pageIndex, readDarkRegions),
+    getPageTexts: (range) =>
+      listPageIndexes(range, pageCount).map((index) => loader.visitPage(index, extractPage)),
+    getTextLayout: ({ pageIndex }) => loader.visitPage(pageIndex, readTextLayout),
+    getOutline: () => readOutline(loader),
+    getPageLabels: () => readPageLabels(loader.file),
+    getLinks: ({ pageIndex }) => readLinks(loader, pageIndex),
+    getEmbeddedAnnotations: (range) =>
+      listPageIndexes(range, pageCount).flatMap((index) => readEmbeddedAnnotations(loader, index)),
+  };
+}

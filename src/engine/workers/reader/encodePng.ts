@@ -1,0 +1,87 @@
+/**
+ * A canvas writes only filtered colour PNGs. For text, unfiltered rows with one byte per grey
+ * pixel are about a third of the size, and Skia decodes them four times faster.
+ */
+import { concatenateBytes } from '../bytes/concatenateBytes';
+import { viewColors, type Bitmap } from './renderPage';
+
+const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+const COLOR_TYPE_GREY = 0;
+const COLOR_TYPE_RGB = 2;
+
+const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
+  let crc = byte;
+  for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? 0xedb88320 ^ (crc >>> 1) : crc >>> 1;
+  return crc;
+});
+
+function createChunk(type: string, data: Uint8Array): Uint8Array<ArrayBuffer> {
+  const chunk = new Uint8Array(data.length + 12);
+  const view = new DataView(chunk.buffer);
+  view.setUint32(0, data.length);
+  chunk.set(new TextEncoder().encode(type), 4);
+  chunk.set(data, 8);
+  const crcOffset = chunk.length - 4;
+  let crc = -1;
+  for (let index = 4; index < crcOffset; index++) {
+    crc = CRC_TABLE[(crc ^ chunk[index]) & 0xff] ^ (crc >>> 8);
+  }
+  view.setInt32(crcOffset, ~crc);
+  return chunk;
+}
+
+/** Each row starts with filter type 0. Null if any pixel has a colour. */
+function packGreyRows(bitmap: Bitmap): Uint8Array<ArrayBuffer> | null {
+  const { width, height } = bitmap;
+  const colors = viewColors(bitmap);
+  const rows = new Uint8Array((width + 1) * height);
+  for (let y = 0; y < height; y++) {
+    for (let index = y * width, end = index + width; index < end; index++) {
+      const color = colors[index];
+      if (((color ^ (color >> 8)) & 0xffff) !== 0) return null;
+      rows[index + y + 1] = color;
+    }
+  }
+  return rows;
+}
+
+function packRgbRows(bitmap: Bitmap): Uint8Array<ArrayBuffer> {
+  const { width, height } = bitmap;
+  const colors = viewColors(bitmap);
+  const rows = new Uint8Array((3 * width + 1) * height);
+  for (let y = 0, offset = 1; y < height; y++, offset++) {
+    for (let index = y * width, end = index + width; index < end; index++) {
+      const color = colors[index];
+      rows[offset++] = color;
+      rows[offset++] = color >> 8;
+      rows[offset++] = color >> 16;
+    }
+  }
+  return rows;
+}
+
+async function deflateBytes(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array> {
+  const { readable, writable } = new CompressionStream('deflate');
+  const writer = writable.getWriter();
+  const [compressed] = await Promise.all([
+    new Response(readable).arrayBuffer(),
+    writer.write(bytes),
+    writer.close(),
+  ]);
+  return new Uint8Array(compressed);
+}
+
+export async function encodePng(bitmap: Bitmap): Promise<Uint8Array> {
+  const greyRows = packGreyRows(bitmap);
+  const header = new DataView(new ArrayBuffer(13));
+  header.setUint32(0, bitmap.width);
+  header.setUint32(4, bitmap.height);
+  header.setUint8(8, 8);
+  header.setUint8(9, greyRows ? COLOR_TYPE_GREY : COLOR_TYPE_RGB);
+  return concatenateBytes([
+    SIGNATURE,
+    createChunk('IHDR', new Uint8Array(header.buffer)),
+    createChunk('IDAT', await deflateBytes(greyRows ?? packRgbRows(bitmap))),
+    createChunk('IEND', new Uint8Array()),
+  ]);
+}

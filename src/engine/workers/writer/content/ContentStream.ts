@@ -1,0 +1,82 @@
+import { zlibSync } from 'fflate';
+import type { Rect } from '../../../../domain/geometry/geometry';
+import { MARKER_OPACITY } from '../../../../domain/ink/inkPath';
+import { ByteBuffer } from '../objects/ByteBuffer';
+import { CosStream, createDict, type CosDict, type CosValue } from '../objects/model';
+import { toBoxArray } from './operators';
+
+/** Compressing less than this saves almost nothing, and each compression has a fixed cost. */
+const MIN_COMPRESSED_SIZE_BYTES = 400;
+
+export function deflateContent(data: Uint8Array): Uint8Array {
+  // On coordinates, CompressionStream's fixed level 6 takes three times as long to save 14%.
+  return zlibSync(data, { level: 1 }).slice();
+}
+
+export function createContentStream(data: Uint8Array, dict = createDict()): CosStream {
+  if (data.length < MIN_COMPRESSED_SIZE_BYTES) return new CosStream(dict, () => data);
+  const encodedData = deflateContent(data);
+  dict.set('Filter', '/FlateDecode');
+  return new CosStream(dict, () => encodedData);
+}
+
+export function createFormDict(bounds: Rect, resources: CosValue): CosDict {
+  return createDict({
+    Type: '/XObject',
+    Subtype: '/Form',
+    BBox: toBoxArray(bounds),
+    Resources: resources,
+  });
+}
+
+/** Drawing operations and the resources that they name. */
+export class ContentStream extends ByteBuffer {
+  readonly resources = createDict();
+  private readonly resourceNames = new Map<CosDict, string>();
+
+  /** Returns the name, with its slash, by which operations refer to `resource`. */
+  addResource(
+    category: 'XObject' | 'Font' | 'ExtGState' | 'Properties',
+    resource: CosDict,
+  ): string {
+    let name = this.resourceNames.get(resource);
+    if (!name) {
+      name = `R${this.resourceNames.size}`;
+      this.resourceNames.set(resource, name);
+      getOrCreateDict(this.resources, category).set(name, resource.toReference());
+    }
+    return `/${name}`;
+  }
+
+  writeXObject(xObject: CosDict): void {
+    this.writeText(`${this.addResource('XObject', xObject)} Do\n`);
+  }
+
+  writeGraphicsState(state: CosDict): void {
+    this.writeText(`${this.addResource('ExtGState', state)} gs\n`);
+  }
+
+  /** Makes later fills translucent, and multiplies them with what lies beneath. */
+  writeMarkerState(): void {
+    const state = createDict({ ca: String(MARKER_OPACITY), BM: '/Multiply' });
+    getOrCreateDict(this.resources, 'ExtGState').set('Marker', state);
+    this.writeText('/Marker gs\n');
+  }
+
+  takeStream(): CosStream {
+    return createContentStream(this.takeBytes());
+  }
+
+  takeFormXObject(bounds: Rect): CosStream {
+    return createContentStream(this.takeBytes(), createFormDict(bounds, this.resources));
+  }
+}
+
+export function getOrCreateDict(parent: CosDict, key: string): CosDict {
+  let dict = parent.getDict(key);
+  if (!dict) {
+    dict = createDict();
+    parent.set(key, dict);
+  }
+  return dict;
+}

@@ -1,0 +1,71 @@
+import type { Point } from '../../../../domain/geometry/geometry';
+import type { InkPath } from '../../../../domain/ink/inkPath';
+import { buildStrokeOutline } from '../../../../domain/ink/outline';
+import { ContentStream, deflateContent } from '../content/ContentStream';
+import { flattenContour } from './flattenContour';
+import { formatFillColor, formatTransform } from '../content/operators';
+import { simplifyPolyline } from './simplifyPolyline';
+
+/** Vertices are integers in this unit. */
+const UNIT_PT = 0.08;
+/** In units. Together the two stay below 0.1 pt. */
+const FLATTENING_TOLERANCE = 0.01 / UNIT_PT;
+const SIMPLIFICATION_TOLERANCE = 0.089 / UNIT_PT;
+
+function writePolygon(content: ContentStream, vertices: readonly number[], origin: Point): void {
+  // Filling closes the subpath, so the repeated first vertex is omitted.
+  for (let offset = 0; offset < vertices.length - 2; offset += 2) {
+    content.writeOperand(vertices[offset] - origin.x);
+    content.writeOperand(vertices[offset + 1] - origin.y);
+    content.writeText(offset === 0 ? 'm ' : 'l ');
+  }
+}
+
+/** Returns the top left of `polygons`. Relative to it, coordinates are short and have no sign. */
+function findOrigin(polygons: readonly number[][]): Point {
+  let x = Infinity;
+  let y = Infinity;
+  for (const vertices of polygons) {
+    for (let offset = 0; offset < vertices.length; offset += 2) {
+      if (vertices[offset] < x) x = vertices[offset];
+      if (vertices[offset + 1] < y) y = vertices[offset + 1];
+    }
+  }
+  return { x, y };
+}
+
+/**
+ * Fills the outline of each path once, so a marker keeps one colour where it crosses itself.
+ * `scale` is applied before flattening, which keeps an enlarged drawing within the tolerance.
+ */
+export function drawInk(
+  content: ContentStream,
+  paths: readonly InkPath[],
+  scale = 1,
+  shouldMultiplyMarkers = true,
+): void {
+  content.writeText(`q\n${formatTransform([UNIT_PT, 0, 0, UNIT_PT, 0, 0])}`);
+  let fillColor: string | null = null;
+  for (const path of paths) {
+    const polygons = buildStrokeOutline(path).map((contour) => {
+      const samples = flattenContour(contour, scale / UNIT_PT, FLATTENING_TOLERANCE);
+      return simplifyPolyline(samples, SIMPLIFICATION_TOLERANCE);
+    });
+    if (polygons.length === 0) continue;
+    if (path.color !== fillColor) content.writeText(formatFillColor(path.color));
+    fillColor = path.color;
+    const origin = findOrigin(polygons);
+    content.writeText(`q 1 0 0 1 ${origin.x} ${origin.y} cm\n`);
+    if (path.tool === 'marker' && shouldMultiplyMarkers) content.writeMarkerState();
+    for (const vertices of polygons) writePolygon(content, vertices, origin);
+    content.writeText('f Q\n');
+  }
+  content.writeText('Q\n');
+}
+
+/** Implements `WriteContext.encodeInk`. */
+export function encodeInk(paths: readonly InkPath[]): Uint8Array {
+  const content = new ContentStream();
+  drawInk(content, paths);
+  return deflateContent(content.takeBytes());
+}

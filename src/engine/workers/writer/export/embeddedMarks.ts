@@ -1,0 +1,116 @@
+/** Handles the comments that are already in a file, from another app or an earlier export. */
+import { strFromU8, strToU8 } from 'fflate';
+import { transformRect } from '../../../../domain/geometry/matrix';
+import { getUserToPageMatrix, type PdfPageFrame } from '../../../../domain/geometry/pageGeometry';
+import type { ContentStream } from '../content/ContentStream';
+import { readText } from '../forms/fieldEntries';
+import { isAbsent, type CosDict } from '../objects/model';
+import type { SourceFile } from '../objects/sourceFile';
+import { editMetadata } from '../pagePlan/editMetadata';
+import { pruneStructureTree } from '../pagePlan/structureTree';
+import type { FontSet } from '../text/FontSet';
+import { beginAnnotation, drawAppearance, findAppearance, hasFlag, isHidden } from './appearances';
+import { ANNOTATION_FLAGS } from './createAnnotation';
+import { drawMissingAppearance, readCommentText } from './missingAppearances';
+import type { PageNote } from './noteNumbers';
+import { readBox } from '../drawing/pageFrame';
+
+const MARK_SUBTYPE =
+  /^\/(Text|FreeText|Line|Square|Circle|Poly(gon|Line)|Highlight|Underline|Squiggly|StrikeOut|Caret|Stamp|Ink|Redact|Sound)$/;
+const OTHER_COMMENT_SUBTYPE = /^\/(Popup|FileAttachment|Projection)$/;
+/** What a retained comment needs to be drawn and opened. Any other entry may hold text. */
+const RETAINED_KEY = /^(Type|Subtype|Rect|F|P|AP|AS|OC|C|CA|BM|Name|FS|StructParent)$/;
+const XMP_LIST_ITEM = /<rdf:li(?:\s[^<>]*)?>([^<]*)<\/rdf:li>/g;
+
+function isMark(annotation: CosDict): boolean {
+  return MARK_SUBTYPE.test(String(annotation.get('Subtype')));
+}
+
+export function isComment(annotation: CosDict): boolean {
+  return isMark(annotation) || OTHER_COMMENT_SUBTYPE.test(String(annotation.get('Subtype')));
+}
+
+export function listVisibleMarks(page: CosDict): CosDict[] {
+  return page
+    .getDicts('Annots')
+    .filter((annotation) => isMark(annotation) && !isHidden(annotation));
+}
+
+export function listEmbeddedNotes(page: CosDict, frame: PdfPageFrame): PageNote[] {
+  return listVisibleMarks(page).flatMap((annotation) => {
+    const noteText = readCommentText(annotation);
+    const rect = readBox(annotation, 'Rect');
+    // A free text annotation shows its text on the page.
+    if (!noteText || !rect || annotation.get('Subtype') === '/FreeText') return [];
+    const caption = readText(annotation.get('T'));
+    return { rect: transformRect(getUserToPageMatrix(frame), rect), noteText, caption };
+  });
+}
+
+/** Readers list a reply in its thread, and do not draw it. */
+function isReply(annotation: CosDict): boolean {
+  const isUngroupedNote =
+    annotation.get('Subtype') === '/Text' && annotation.get('RT') !== '/Group';
+  return isUngroupedNote && annotation.getDict('IRT') !== null;
+}
+
+/** Draws the page's marks into `content`, in user space. */
+export async function drawEmbeddedMarks(
+  content: ContentStream,
+  page: CosDict,
+  frame: PdfPageFrame,
+  fonts: FontSet,
+): Promise<void> {
+  for (const annotation of listVisibleMarks(page)) {
+    if (isReply(annotation)) continue;
+    const closingOperations = beginAnnotation(content, annotation, frame);
+    const appearance = findAppearance(annotation);
+    if (appearance) drawAppearance(content, annotation, appearance);
+    else await drawMissingAppearance(content, annotation, fonts);
+    content.writeText(closingOperations);
+  }
+}
+
+/** Page content can be neither an attached file nor a stamp that shows only in print. */
+function needsAnnotation(comment: CosDict): boolean {
+  if (hasFlag(comment, ANNOTATION_FLAGS.hidden)) return false;
+  const subtype = comment.get('Subtype');
+  const isPrintOnly = isHidden(comment) && hasFlag(comment, ANNOTATION_FLAGS.print);
+  return subtype === '/FileAttachment' || (subtype === '/Stamp' && isPrintOnly);
+}
+
+/** A reviewer's program often records the reviewer as the document's author too. */
+function removeAuthorMetadata({ reader, catalog }: SourceFile, authors: ReadonlySet<string>): void {
+  const info = reader.trailer.getDict('Info');
+  if (info && authors.has(readText(info.get('Author')).trim())) info.deleteKeys('Author');
+  editMetadata(catalog, (xml) =>
+    xml.replace(XMP_LIST_ITEM, (item, text: string) =>
+      authors.has(strFromU8(strToU8(text, true)).trim()) ? '' : item,
+    ),
+  );
+}
+
+/**
+ * Removes every comment with its text and author, and returns whether there was one. The file must
+ * then be saved in full.
+ */
+export function removeComments(file: SourceFile): boolean {
+  const pages = file.pages.filter((page) => page.getDicts('Annots').some(isComment));
+  if (pages.length === 0) return false;
+  const comments = pages.flatMap((page) => page.getDicts('Annots').filter(isComment));
+  const authors = comments.map((comment) => readText(comment.get('T')).trim());
+  for (const comment of comments) {
+    comment.isRemoved = !needsAnnotation(comment);
+    comment.deleteKeys(...[...comment.entries.keys()].filter((key) => !RETAINED_KEY.test(key)));
+    comment.getDict('FS')?.deleteKeys('Desc');
+  }
+  for (const page of pages) {
+    page.set(
+      'Annots',
+      page.getList('Annots').filter((value) => !isAbsent(value)),
+    );
+  }
+  pruneStructureTree(file);
+  removeAuthorMetadata(file, new Set(authors.filter(Boolean)));
+  return true;
+}

@@ -1,0 +1,35 @@
+import type { InkPath } from '../../../domain/ink/inkPath';
+import type { PageItem } from '../../../domain/items/pageItems';
+import type { FontScript } from '../../rpc/fonts';
+import type { LazyBytes } from '../bytes/LazyBytes';
+import type { DarkRegionReader } from '../rendering/createDarkRegionReader';
+import type { ServiceCaller } from '../serveMethods';
+
+/** What the writing worker provides to a job. Node tests provide the same. */
+export interface WriteContext {
+  /** Opens a PDF that the job names by `FileSystem` path. */
+  openFile(path: string): Promise<LazyBytes>;
+  /** Reads a small file whole, such as an image. */
+  readFile(path: string): Promise<Uint8Array>;
+  readFont(script: FontScript): Promise<Uint8Array>;
+  /** Needed for a `StoredNotebookPage`. */
+  readPageItems?(pageId: string): Promise<PageItem[]>;
+  /** Saves `bytes` through PDFium, which repairs most damaged files. */
+  rewriteWithPdfium(bytes: LazyBytes, options: { password: string | null }): Promise<LazyBytes>;
+  /** In PDFium's page order, with 0 for a page that it cannot find. */
+  listPageObjectNumbers(bytes: LazyBytes, options: { password: string | null }): Promise<number[]>;
+  /** Returns the deflated operations that `drawInk` writes for `paths`. */
+  encodeInk(paths: readonly InkPath[]): Promise<Uint8Array>;
+  readonly readDarkRegions: DarkRegionReader;
+  readonly callService: ServiceCaller;
+  reportProgress(fraction: number): void;
+}
+
+export interface WriteOutput {
+  /** The complete file. Reading it reads the sources. */
+  readonly bytes: LazyBytes;
+  /** After an incremental save: the source whose bytes are a prefix of `bytes`. */
+  readonly prefix: { readonly path: string; readonly sizeBytes: number } | null;
+  /** What PDFium must find when it reopens `bytes`. A password must be both needed and accepted. */
+  readonly expected: { readonly pageCount: number; readonly password: string | null };
+}

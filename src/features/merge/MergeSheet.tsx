@@ -1,0 +1,129 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Document } from '../../domain/entities';
+import { getMergedName } from '../../domain/pages/buildPlans';
+import {
+  Banner,
+  Button,
+  createThemedStyles,
+  formatCount,
+  formatSize,
+  Icon,
+  ListRow,
+  runWithProgress,
+  Sheet,
+  showError,
+  showToast,
+  spacing,
+  Text,
+} from '../../ui';
+import { useServices } from '../../services/AppServices';
+import { mergeDocuments, type DocumentPair } from '../../documents/pagePlans/mergeDocuments';
+
+interface MergeSheetProps {
+  /** In selection order. Null hides the sheet. */
+  readonly documents: DocumentPair | null;
+  readonly onClose: () => void;
+  /** Called after `onClose`. */
+  readonly onMerged: (document: Document) => void;
+}
+
+function DocumentRow({
+  document,
+  position,
+}: {
+  readonly document: Document;
+  readonly position: number;
+}): ReactNode {
+  const styles = useStyles();
+  const pageCount = document.pageCount > 0 ? formatCount(document.pageCount, 'page') : 'Locked';
+  return (
+    <ListRow
+      testID="merge-item"
+      style={styles.row}
+      title={document.name}
+      subtitle={`${pageCount} · ${formatSize(document.sizeBytes)}`}
+      leading={
+        <Text variant="title" color="accent" isCentered style={styles.position}>
+          {position}
+        </Text>
+      }
+      trailing={document.encrypted && <Icon name="lock" color="textMuted" />}
+    />
+  );
+}
+
+function MergeForm({
+  documents,
+  onClose,
+  onMerged,
+}: MergeSheetProps & { readonly documents: DocumentPair }): ReactNode {
+  const services = useServices();
+  const styles = useStyles();
+  const [pair, setPair] = useState(documents);
+  const [isMerging, setIsMerging] = useState(false);
+  useEffect(() => services.pdfEngine.prepareWriter(), [services]);
+  const protectedDocument = pair.find((document) => document.encrypted);
+  const passwordNotice =
+    protectedDocument && `The merged PDF opens with the password of “${protectedDocument.name}”.`;
+
+  const handleMerge = async (): Promise<void> => {
+    setIsMerging(true);
+    try {
+      const merged = await runWithProgress('Merging', (options) =>
+        mergeDocuments(services, pair, options),
+      );
+      const folderName = await services.storage.library.getFolderName(merged.folderId);
+      showToast(`Created “${merged.name}” in ${folderName}.`);
+      onClose();
+      onMerged(merged);
+    } catch (error) {
+      showError(error, 'Couldn’t merge');
+      setIsMerging(false);
+    }
+  };
+
+  return (
+    <Sheet
+      isVisible
+      title="Merge PDFs"
+      onClose={onClose}
+      footer={
+        <Button
+          testID="dialog-confirm"
+          label="Merge"
+          icon="merge"
+          isBusy={isMerging}
+          onPress={() => void handleMerge()}
+        />
+      }
+    >
+      <View style={styles.content}>
+        {pair.map((document, index) => (
+          <DocumentRow key={document.id} document={document} position={index + 1} />
+        ))}
+        <Button
+          variant="plain"
+          icon="sort"
+          label="Swap order"
+          isDisabled={isMerging}
+          onPress={() => setPair([pair[1], pair[0]])}
+        />
+        {passwordNotice && <Banner message={passwordNotice} />}
+        <Text variant="caption" color="textMuted" isCentered>
+          {`Creates “${getMergedName(...pair)}” with your notes and bookmarks. Both originals stay as they are.`}
+        </Text>
+      </View>
+    </Sheet>
+  );
+}
+
+export function MergeSheet({ documents, ...props }: MergeSheetProps): ReactNode {
+  return documents && <MergeForm documents={documents} {...props} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { gap: spacing.sm },
+  row: { backgroundColor: colors.background },
+  position: { minWidth: spacing.xl },
+}));

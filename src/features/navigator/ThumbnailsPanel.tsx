@@ -1,0 +1,125 @@
+import { reaction } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import { clampValue, type Size } from '../../domain/geometry/geometry';
+import { createThemedStyles, Icon, radii, spacing, Text, Touchable } from '../../ui';
+import { PdfThumbnail } from '../../canvas/thumbnails/PdfThumbnail';
+import type { ReaderProps } from '../../screens/workspace/ReaderStore';
+
+const MIN_CELL_WIDTH = 112;
+const CELL_ASPECT_RATIO = 1.45;
+
+const ThumbnailCell = observer(function ThumbnailCell({
+  reader,
+  pageIndex,
+  size,
+}: ReaderProps & { readonly pageIndex: number; readonly size: Size }): ReactNode {
+  const styles = useStyles();
+  const { navigation, bookmarks } = reader;
+  const isCurrent = navigation.currentPageIndex === pageIndex;
+  const isBookmarked = bookmarks.labelsByPageId.has(navigation.pages[pageIndex].id);
+  const label = navigation.getPageLabel(pageIndex);
+  return (
+    <Touchable
+      testID={`thumbnail-${pageIndex}`}
+      aria-label={`Go to page ${label}${isBookmarked ? ', bookmarked' : ''}`}
+      isActive={isCurrent}
+      onPress={() => void navigation.jumpTo({ pageIndex, point: null })}
+      style={[styles.cell, size, isCurrent && styles.currentCell]}
+    >
+      <PdfThumbnail document={reader.document} pageIndex={pageIndex} style={styles.thumbnail} />
+      <View style={styles.caption}>
+        {isBookmarked && <Icon name="bookmark" color="accent" size={14} isFilled />}
+        <Text
+          variant="caption"
+          color={isCurrent ? 'accent' : 'textMuted'}
+          isTabular
+          numberOfLines={1}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
+/** Rows have one known height, because an estimated one misses a distant page by many rows. */
+function ThumbnailGrid({ reader, size }: ReaderProps & { readonly size: Size }): ReactNode {
+  const { navigation } = reader;
+  const columnCount = Math.max(2, Math.floor(size.width / MIN_CELL_WIDTH));
+  const cellWidth = Math.floor(size.width / columnCount);
+  const rowHeight = Math.round(cellWidth * CELL_ASPECT_RATIO);
+  const listRef = useRef<FlatList<number>>(null);
+  const scrollOffset = useRef(0);
+  const [pageIndexes] = useState(() => Array.from(navigation.pages.keys()));
+  const [initialRowIndex] = useState(() => {
+    const visibleRowCount = Math.ceil(size.height / rowHeight);
+    const lastTopRowIndex = Math.ceil(pageIndexes.length / columnCount) - visibleRowCount + 1;
+    const currentRowIndex = Math.floor(navigation.currentPageIndex / columnCount);
+    const rowCountAbove = Math.floor((visibleRowCount - 1) / 2);
+    return clampValue(currentRowIndex - rowCountAbove, 0, Math.max(0, lastTopRowIndex));
+  });
+  useEffect(
+    () =>
+      reaction(
+        () => Math.floor(navigation.currentPageIndex / columnCount) * rowHeight,
+        (rowTop) => {
+          const spareHeight = size.height - rowHeight;
+          if (rowTop >= scrollOffset.current && rowTop <= scrollOffset.current + spareHeight)
+            return;
+          const offset = Math.max(0, rowTop - spareHeight / 2);
+          listRef.current?.scrollToOffset({ offset, animated: false });
+        },
+        { delay: 200 },
+      ),
+    [navigation, columnCount, rowHeight, size.height],
+  );
+  return (
+    <FlatList
+      ref={listRef}
+      data={pageIndexes}
+      keyExtractor={String}
+      numColumns={columnCount}
+      getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+      initialScrollIndex={initialRowIndex}
+      initialNumToRender={Math.ceil(size.height / rowHeight)}
+      windowSize={3}
+      onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
+      renderItem={({ item }) => (
+        <ThumbnailCell
+          reader={reader}
+          pageIndex={item}
+          size={{ width: cellWidth, height: rowHeight }}
+        />
+      )}
+    />
+  );
+}
+
+export function ThumbnailsPanel({ reader }: ReaderProps): ReactNode {
+  const styles = useStyles();
+  const [size, setSize] = useState<Size | null>(null);
+  return (
+    <View
+      style={styles.panel}
+      // A covered screen measures 0.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+    >
+      {size && <ThumbnailGrid key={size.width} reader={reader} size={size} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { flex: 1, marginHorizontal: spacing.sm },
+  cell: { gap: spacing.xs, padding: spacing.sm, borderRadius: radii.control },
+  currentCell: { backgroundColor: colors.accentSoft },
+  thumbnail: { flex: 1 },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+}));

@@ -1,0 +1,78 @@
+import { useEffect, useRef } from 'react';
+import type { Editor } from '../../canvas/Editor';
+import {
+  appendPage,
+  deletePage,
+  duplicatePage,
+  insertPage,
+} from '../../documents/notebooks/notebookPages';
+import { hideToast, showError, showToast, type MenuItem } from '../../ui';
+
+interface PageCommands {
+  readonly appendPage: () => void;
+  /** Each acts on the page that its label names. */
+  readonly pageItems: MenuItem[];
+}
+
+/** Scrolls to the page that `insertNewPage` inserts at `pageIndex`. */
+async function addPage(
+  { viewport }: Editor,
+  pageIndex: number,
+  insertNewPage: (pageIndex: number) => unknown,
+): Promise<void> {
+  try {
+    await insertNewPage(pageIndex);
+    viewport.scrollToPage(pageIndex);
+  } catch (error) {
+    showError(error, 'Couldn’t add the page');
+  }
+}
+
+/** Call it from an observer. */
+export function usePageCommands(editor: Editor): PageCommands {
+  const { model, viewport } = editor;
+  const pageIndex = viewport.currentPageIndex;
+  const page = model.pages[pageIndex];
+  const pageNumber = pageIndex + 1;
+  // The toast's action needs the open document.
+  const hideUndoToast = useRef<() => void>(undefined);
+  useEffect(() => () => hideUndoToast.current?.(), [editor]);
+
+  async function deleteWithUndo(): Promise<void> {
+    const restorePage = await deletePage(model, page);
+    if (!restorePage) return;
+    const onPress = (): void => {
+      restorePage();
+      viewport.scrollToPage(model.getPageIndex(page.id));
+    };
+    const message = `Page ${pageNumber} deleted`;
+    showToast(message, { action: { label: 'Undo', onPress } });
+    hideUndoToast.current = () => hideToast(message);
+  }
+
+  return {
+    appendPage: () => void addPage(editor, model.pages.length, () => appendPage(model)),
+    pageItems: [
+      {
+        label: `Insert page after page ${pageNumber}`,
+        icon: 'add',
+        onPress: () =>
+          void addPage(editor, pageIndex + 1, (index) => insertPage(model, index, page)),
+      },
+      {
+        label: `Duplicate page ${pageNumber}`,
+        icon: 'duplicate',
+        onPress: () => void addPage(editor, pageIndex + 1, () => duplicatePage(model, page)),
+      },
+      {
+        label: `Delete page ${pageNumber}`,
+        icon: 'trash',
+        isDisabled: model.pages.length === 1,
+        onPress: () =>
+          void deleteWithUndo().catch((error: unknown) =>
+            showError(error, `Couldn’t delete page ${pageNumber}`),
+          ),
+      },
+    ],
+  };
+}

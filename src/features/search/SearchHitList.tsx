@@ -1,0 +1,105 @@
+import { observer } from 'mobx-react-lite';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, VirtualizedList } from 'react-native';
+import { createThemedStyles, describeError, radii, spacing, Text, Touchable } from '../../ui';
+import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
+import type { ReaderStore } from '../../screens/workspace/ReaderStore';
+import type { SearchResults } from './SearchResults';
+import { SnippetText } from '../../ui/components/SnippetText';
+
+/** One caption line and two snippet lines at the default font size. */
+const ROW_TEXT_HEIGHT = 58;
+const MAX_FONT_SCALE = 2;
+
+interface SearchHitListProps {
+  readonly reader: ReaderStore;
+  readonly results: SearchResults;
+}
+
+interface SearchHitRowProps extends SearchHitListProps {
+  readonly hitIndex: number;
+  readonly height: number;
+}
+
+const SearchHitRow = observer(function SearchHitRow({
+  reader,
+  results,
+  hitIndex,
+  height,
+}: SearchHitRowProps): ReactNode {
+  const styles = useStyles();
+  const { pageIndex } = results.getHit(hitIndex);
+  const { value: snippet, error } = useAsyncValue(
+    useCallback(() => results.loadSnippet(results.getHit(hitIndex)), [results, hitIndex]),
+  );
+  const isActive = reader.search.activeHitIndex === hitIndex;
+  return (
+    <Touchable
+      testID={`search-hit-${pageIndex}`}
+      isActive={isActive}
+      onPress={() => {
+        Keyboard.dismiss();
+        reader.search.activateHit(hitIndex);
+      }}
+      style={[styles.row, { height }, isActive && styles.activeRow]}
+    >
+      <Text variant="caption" color="textMuted" isTabular numberOfLines={1}>
+        Page {reader.navigation.getPageLabel(pageIndex)}
+      </Text>
+      <Text numberOfLines={2} style={styles.snippet}>
+        {snippet && <SnippetText snippet={snippet} />}
+        {error !== undefined && describeError(error)}
+      </Text>
+    </Touchable>
+  );
+});
+
+/** Rows have one height and no backing array, so the list's cost is independent of `hitCount`. */
+export const SearchHitList = observer(function SearchHitList({
+  reader,
+  results,
+}: SearchHitListProps): ReactNode {
+  const styles = useStyles();
+  const listRef = useRef<InstanceType<typeof VirtualizedList>>(null);
+  const { fontScale } = useWindowDimensions();
+  const rowHeight =
+    Math.ceil(ROW_TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * spacing.sm;
+  const { activeHitIndex } = reader.search;
+  const [listHeight, setListHeight] = useState(0);
+  const scrollOffset = useRef(0);
+  useEffect(() => {
+    if (activeHitIndex === null || listHeight === 0) return;
+    const rowTop = activeHitIndex * rowHeight - scrollOffset.current;
+    if (rowTop >= 0 && rowTop + rowHeight <= listHeight) return;
+    listRef.current?.scrollToIndex({ index: activeHitIndex, viewPosition: 0.5, animated: false });
+  }, [activeHitIndex, listHeight, rowHeight]);
+  return (
+    <VirtualizedList
+      ref={listRef}
+      data={results.hitCount}
+      getItemCount={(hitCount: number) => hitCount}
+      getItem={(_, hitIndex) => hitIndex}
+      getItemLayout={(_, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
+      keyExtractor={String}
+      renderItem={({ item }) => (
+        <SearchHitRow reader={reader} results={results} hitIndex={item} height={rowHeight} />
+      )}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      onScroll={({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }}
+      initialNumToRender={14}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+      contentContainerStyle={styles.list}
+    />
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  list: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
+  row: { padding: spacing.sm, borderRadius: radii.control },
+  activeRow: { backgroundColor: colors.surfaceMuted },
+  snippet: { fontSize: 15, lineHeight: 20 },
+}));

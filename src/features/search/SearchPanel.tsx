@@ -1,0 +1,227 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { MIN_QUERY_LENGTH } from '../../domain/text/textSearch';
+import {
+  Banner,
+  Button,
+  describeError,
+  formatCount,
+  IconButton,
+  ProgressBar,
+  SegmentedControl,
+  spacing,
+  Text,
+  TextField,
+} from '../../ui';
+import type { SearchTab } from '../../editor/ReaderFeature';
+import type { ReaderProps } from '../../screens/workspace/ReaderStore';
+import { SearchHitList } from './SearchHitList';
+import type { SearchResults } from './SearchResults';
+
+const MAX_QUERY_LENGTH = 1000;
+
+export interface SearchProps extends ReaderProps {
+  readonly searchTab: SearchTab | undefined;
+}
+
+function getStatusText(results: Pick<SearchResults, 'status' | 'hitCount'> | null): string {
+  if (results === null) return `Type at least ${MIN_QUERY_LENGTH} characters`;
+  switch (results.status) {
+    case 'searching':
+      return results.hitCount === 0 ? 'Searching…' : `Searching… ${results.hitCount} so far`;
+    case 'complete':
+      return results.hitCount === 0 ? 'No results' : formatCount(results.hitCount, 'result');
+    case 'noText':
+      return 'No searchable text';
+    case 'failed':
+      return 'Search stopped';
+  }
+}
+
+function getAdviceText(results: SearchResults | null): string | null {
+  switch (results?.status) {
+    case 'complete':
+      return results.hitCount === 0 ? 'Check the spelling, or try a shorter phrase.' : null;
+    case 'noText':
+      return 'The pages of this PDF are pictures, as in a scan. You can still write on them.';
+    case 'failed':
+      return describeError(results.error);
+    default:
+      return null;
+  }
+}
+
+export const SearchField = observer(function SearchField({ reader }: ReaderProps): ReactNode {
+  const { search } = reader;
+  return (
+    <TextField
+      key={reader.searchFocusCount}
+      testID="search-input"
+      label="Find in this PDF"
+      placeholder="Find in this PDF"
+      isLabelHidden
+      icon="search"
+      value={search.query}
+      maxLength={MAX_QUERY_LENGTH}
+      autoFocus={reader.searchFocusCount > 0}
+      selectTextOnFocus={search.query !== ''}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+      onChangeText={(query) => reader.findText(query)}
+      // With a hardware keyboard the field keeps the focus, so that Enter steps through the hits.
+      blurOnSubmit={false}
+      onSubmitEditing={() => {
+        if (Keyboard.isVisible()) Keyboard.dismiss();
+        if (search.scope === 'pageText') search.activateAdjacentHit(1);
+      }}
+      trailing={
+        search.query !== '' && (
+          <IconButton
+            icon="close"
+            label="Clear"
+            color="textMuted"
+            onPress={() => {
+              search.setQuery('');
+              reader.focusSearch();
+            }}
+          />
+        )
+      }
+      style={styles.fill}
+    />
+  );
+});
+
+export const SearchTabs = observer(function SearchTabs({
+  reader: { search },
+  searchTab,
+}: SearchProps): ReactNode {
+  if (searchTab === undefined) return null;
+  const options = [
+    { value: 'pageText', label: 'Text' },
+    { value: 'featureTab', label: searchTab.label },
+  ] as const;
+  return (
+    <SegmentedControl
+      label="Search in"
+      optionRole="tab"
+      options={options}
+      value={search.scope}
+      onChange={(scope) => search.setScope(scope)}
+      style={styles.tabs}
+    />
+  );
+});
+
+const HitStepper = observer(function HitStepper({ reader: { search } }: ReaderProps): ReactNode {
+  const { results, activeHitIndex } = search;
+  return (
+    <>
+      <IconButton
+        icon="chevronUp"
+        label="Previous result"
+        isDisabled={!results?.hitCount}
+        onPress={() => search.activateAdjacentHit(-1)}
+      />
+      {activeHitIndex !== null && (
+        <Text testID="search-position" variant="label" isTabular>
+          {activeHitIndex + 1}
+        </Text>
+      )}
+      <IconButton
+        icon="chevronDown"
+        label="Next result"
+        isDisabled={!results?.hitCount}
+        onPress={() => search.activateAdjacentHit(1)}
+      />
+    </>
+  );
+});
+
+/** The hit count and progress, with previous and next. `children` are further buttons. */
+export const SearchStatusBar = observer(function SearchStatusBar({
+  reader,
+  searchTab,
+  children,
+}: SearchProps & { readonly children?: ReactNode }): ReactNode {
+  const { results, scope } = reader.search;
+  const progress =
+    results && searchTab && scope === 'featureTab' ? searchTab.getProgress() : results;
+  const isSearching = progress?.status === 'searching';
+  return (
+    <View style={styles.statusBar}>
+      <View style={styles.status}>
+        <Text
+          testID="search-status"
+          variant="caption"
+          color="textMuted"
+          isTabular
+          aria-live={isSearching ? 'off' : 'polite'}
+        >
+          {getStatusText(progress)}
+        </Text>
+        {isSearching && scope === 'pageText' && !!results?.fraction && (
+          <ProgressBar label="Search progress" fraction={results.fraction} />
+        )}
+      </View>
+      {scope === 'pageText' && <HitStepper reader={reader} />}
+      {children}
+    </View>
+  );
+});
+
+export const SearchResultsView = observer(function SearchResultsView({
+  reader,
+  searchTab,
+}: SearchProps): ReactNode {
+  if (reader.search.scope === 'featureTab') return searchTab?.content;
+  const { results } = reader.search;
+  const adviceText = getAdviceText(results);
+  return (
+    <View style={styles.fill}>
+      {!!results?.failedPageCount && (
+        <Banner
+          icon="warning"
+          message={`${formatCount(results.failedPageCount, 'page')} couldn’t be searched.`}
+          action={{ label: 'Try again', onPress: () => reader.search.retryFailedPages() }}
+          style={styles.banner}
+        />
+      )}
+      {adviceText !== null && (
+        <View style={styles.advice}>
+          <Text color="textMuted" isCentered>
+            {adviceText}
+          </Text>
+          {results?.status === 'failed' && (
+            <Button
+              label="Try again"
+              variant="secondary"
+              onPress={() => reader.search.restartSearch()}
+            />
+          )}
+        </View>
+      )}
+      {results !== null && results.hitCount > 0 && (
+        <SearchHitList key={results.foldedQuery} reader={reader} results={results} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tabs: { marginHorizontal: spacing.md, marginTop: spacing.sm },
+  statusBar: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    padding: spacing.xs,
+  },
+  status: { flex: 1, gap: spacing.xs, paddingRight: spacing.sm },
+  banner: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+  advice: { alignItems: 'center', gap: spacing.lg, padding: spacing.xl },
+});

@@ -1,4 +1,0 @@
-import { serveWorker } from './browser/serveWorker';
-import { serveWriting } from './output/serveWriting';
-
-serveWorker(serveWriting);

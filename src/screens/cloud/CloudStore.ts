@@ -1,0 +1,62 @@
+import { makeObservable, observable, runInAction } from 'mobx';
+import { createCloudDrive, type CloudDriveServices } from '../../cloud/client/createCloudDrive';
+import { TransferQueue } from '../../cloud/transfers/TransferQueue';
+import type { CloudProvider } from '../../platform/CloudPlatform';
+import { CloudAccount } from './CloudAccount';
+import { describeCloudError } from './cloudMessages';
+import {
+  runDownload,
+  runUpload,
+  type CloudTransfer,
+  type TransferJob,
+  type TransferResult,
+  type TransferServices,
+} from './transferJobs';
+
+interface CloudListeners {
+  readonly onSettled: (transfer: CloudTransfer) => void;
+  readonly onSaveError: (error: unknown) => void;
+}
+
+/** Accounts and transfers. It lives as long as the app, so transfers continue on other screens. */
+export class CloudStore {
+  readonly accounts: Record<CloudProvider, CloudAccount>;
+  readonly queue: TransferQueue<TransferJob, TransferResult>;
+  isOnline = true;
+
+  constructor(services: CloudDriveServices & TransferServices, listeners: CloudListeners) {
+    const { settings } = services.storage;
+    const createAccount = (provider: CloudProvider): CloudAccount =>
+      new CloudAccount(provider, createCloudDrive(provider, services), settings);
+    this.accounts = {
+      dropbox: createAccount('dropbox'),
+      gdrive: createAccount('gdrive'),
+      onedrive: createAccount('onedrive'),
+      box: createAccount('box'),
+    };
+    this.queue = new TransferQueue({
+      ...listeners,
+      settings,
+      describeFailure: (error, { provider }) => describeCloudError(error, provider),
+      runJob: (job, context) =>
+        this.accounts[job.provider].runOnDrive((drive) =>
+          job.direction === 'download'
+            ? runDownload(services, drive, job, context)
+            : runUpload(services, drive, job, context),
+        ),
+    });
+    makeObservable(this, { isOnline: observable });
+    services.cloudPlatform.networkMonitor.subscribe((isOnline) => {
+      // Android also reports changes of signal strength and transport.
+      if (isOnline === this.isOnline) return;
+      runInAction(() => (this.isOnline = isOnline));
+      this.queue.setOnline(isOnline);
+    });
+  }
+
+  /** Also drops the drive's transfers, which must not reach an account that is connected later. */
+  disconnectAccount(account: CloudAccount): Promise<boolean> {
+    this.queue.removeTransfers(({ job }) => job.provider === account.provider);
+    return account.disconnectDrive();
+  }
+}

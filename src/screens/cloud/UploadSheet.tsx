@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import type { Document } from '../../domain/entities';
+import { Button, ListRow, Sheet, Text } from '../../ui';
+import { EntryCover } from '../../canvas/thumbnails/EntryCover';
+import { formatEntryDetails, type DocumentEntry } from '../../ui/formatting/libraryEntry';
+import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../documents/export/exportOptions';
+import { ExportOptionsPicker } from '../../features/share/ExportOptionsPicker';
+import { COVER_SIZE, LibraryDocumentPicker } from './LibraryDocumentPicker';
+
+interface UploadSheetProps {
+  readonly driveName: string;
+  readonly initialFolderId: string | null;
+  readonly onUpload: (document: Document, options: ExportOptions) => void;
+  readonly onClose: () => void;
+}
+
+/** Picks a library document, then what its upload holds. */
+export function UploadSheet({
+  driveName,
+  initialFolderId,
+  onUpload,
+  onClose,
+}: UploadSheetProps): ReactNode {
+  const [document, setDocument] = useState<DocumentEntry | null>(null);
+  const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
+  if (!document) {
+    return (
+      <Sheet key="document" isVisible layout="fill" title="Choose a document" onClose={onClose}>
+        <LibraryDocumentPicker initialFolderId={initialFolderId} onPick={setDocument} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      key="options"
+      isVisible
+      title={`Upload to ${driveName}`}
+      onClose={onClose}
+      footer={<Button icon="upload" label="Upload" onPress={() => onUpload(document, options)} />}
+    >
+      <ListRow
+        title={document.name}
+        subtitle={formatEntryDetails(document)[0]}
+        leading={<EntryCover entry={document} size={COVER_SIZE} />}
+      />
+      <ExportOptionsPicker document={document} value={options} onChange={setOptions} />
+      {document.kind === 'notebook' && (
+        <Text variant="caption" color="textMuted">
+          A notebook is uploaded as a PDF, without its recordings.
+        </Text>
+      )}
+    </Sheet>
+  );
+}

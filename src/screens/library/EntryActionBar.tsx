@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import type { Document } from '../../domain/entities';
+import { ActionBar, ActionButton, showError, type IconName } from '../../ui';
+import { useServices } from '../../services/AppServices';
+import { promptForDeletion, promptForRename } from './entryPrompts';
+import type { LibraryEntry } from '../../ui/formatting/libraryEntry';
+
+export type LibrarySheet =
+  | { readonly type: 'info'; readonly entry: LibraryEntry }
+  | { readonly type: 'move' | 'copy'; readonly entries: readonly LibraryEntry[] }
+  | { readonly type: 'merge'; readonly documents: readonly [Document, Document] }
+  | { readonly type: 'share'; readonly document: Document };
+
+interface EntryAction {
+  readonly label: string;
+  readonly icon: IconName;
+  readonly isAvailable: boolean;
+  readonly isDestructive?: boolean;
+  readonly onPress: () => void;
+}
+
+interface EntryActionBarProps {
+  readonly entries: readonly LibraryEntry[];
+  /** Omits the actions that do not apply to `entries`, instead of disabling them. */
+  readonly hidesUnavailable?: boolean;
+  readonly onOpenSheet: (sheet: LibrarySheet) => void;
+  /** Called after a rename or a deletion. */
+  readonly onDone: () => void;
+}
+
+export function EntryActionBar({
+  entries,
+  hidesUnavailable,
+  onOpenSheet,
+  onDone,
+}: EntryActionBarProps): ReactNode {
+  const { storage } = useServices();
+  const documents = entries.filter((entry) => entry.type === 'document');
+  const pdfs = documents.filter(({ kind }) => kind === 'pdf');
+  const hasEntries = entries.length > 0;
+  const awaitPrompt = (prompt: Promise<boolean>): void => {
+    prompt.then((isDone) => isDone && onDone(), showError);
+  };
+  const actions: EntryAction[] = [
+    {
+      label: 'Share',
+      icon: 'share',
+      isAvailable: entries.length === 1 && documents.length === 1,
+      onPress: () => onOpenSheet({ type: 'share', document: documents[0] }),
+    },
+    {
+      label: 'Copy',
+      icon: 'copy',
+      isAvailable: hasEntries,
+      onPress: () => onOpenSheet({ type: 'copy', entries }),
+    },
+    {
+      label: 'Move',
+      icon: 'move',
+      isAvailable: hasEntries,
+      onPress: () => onOpenSheet({ type: 'move', entries }),
+    },
+    {
+      label: 'Rename',
+      icon: 'rename',
+      isAvailable: entries.length === 1,
+      onPress: () => awaitPrompt(promptForRename(storage, entries[0])),
+    },
+    {
+      label: 'Merge',
+      icon: 'merge',
+      isAvailable: entries.length === 2 && pdfs.length === 2,
+      onPress: () => onOpenSheet({ type: 'merge', documents: [pdfs[0], pdfs[1]] }),
+    },
+    {
+      label: 'Delete',
+      icon: 'trash',
+      isDestructive: true,
+      isAvailable: hasEntries,
+      onPress: () => awaitPrompt(promptForDeletion(storage, entries)),
+    },
+  ];
+  return (
+    <ActionBar>
+      {actions
+        .filter(({ isAvailable }) => isAvailable || !hidesUnavailable)
+        .map(({ isAvailable, ...action }) => (
+          <ActionButton key={action.label} {...action} isDisabled={!isAvailable} />
+        ))}
+    </ActionBar>
+  );
+}

@@ -1,0 +1,146 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  CheckIndicator,
+  createThemedStyles,
+  IconButton,
+  radii,
+  spacing,
+  Text,
+  TOUCH_TARGET_SIZE,
+  Touchable,
+} from '../../ui';
+import { EntryCover } from '../../canvas/thumbnails/EntryCover';
+import {
+  formatEntryDetails,
+  formatEntryKind,
+  type LibraryEntry,
+} from '../../ui/formatting/libraryEntry';
+import { openDocument, openFolder } from '../../services/routes';
+import type { LibraryStore } from './LibraryStore';
+
+export const ROW_COVER_SIZE = 52;
+
+interface EntryItemProps {
+  readonly store: LibraryStore;
+  readonly entry: LibraryEntry;
+  /** The side of a grid tile's cover. Null draws a list row. */
+  readonly tileCoverSize: number | null;
+  readonly testID: string | undefined;
+  readonly onShowInfo: (entry: LibraryEntry) => void;
+}
+
+export const EntryItem = observer(function EntryItem({
+  store,
+  entry,
+  tileCoverSize,
+  testID,
+  onShowInfo,
+}: EntryItemProps): ReactNode {
+  const styles = useStyles();
+  const { isSelecting } = store;
+  const isSelected = store.selectedIds.has(entry.id);
+  const isTile = tileCoverSize !== null;
+  const details = formatEntryDetails(entry);
+  const accessoryStyle = [styles.accessory, isTile && styles.tileAccessory];
+
+  function handlePress(): void {
+    if (isSelecting) store.toggleSelection(entry.id);
+    else if (entry.type === 'folder') openFolder(entry.id);
+    else openDocument(entry);
+  }
+
+  return (
+    <View style={styles.item}>
+      <Touchable
+        testID={testID}
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelecting ? isSelected : undefined}
+        aria-label={[entry.name, ...details, formatEntryKind(entry)].join(', ')}
+        onPress={handlePress}
+        onLongPress={isSelecting ? undefined : () => onShowInfo(entry)}
+        style={[isTile ? styles.tile : styles.row, isSelected && styles.selected]}
+      >
+        <View
+          style={
+            isTile && [
+              styles.tileCover,
+              { height: tileCoverSize + 2 * spacing.lg },
+              entry.type === 'folder' && styles.folderCover,
+            ]
+          }
+        >
+          <EntryCover entry={entry} size={tileCoverSize ?? ROW_COVER_SIZE} />
+        </View>
+        <View style={isTile ? styles.tileTexts : styles.rowTexts}>
+          <Text variant="label" numberOfLines={2}>
+            {entry.name}
+          </Text>
+          <Text variant="caption" color="textMuted" style={isTile && styles.tileDetails}>
+            {details.join(isTile ? '\n' : ' · ')}
+          </Text>
+        </View>
+        {isSelecting && (
+          <View style={accessoryStyle}>
+            <CheckIndicator isChecked={isSelected} />
+          </View>
+        )}
+      </Touchable>
+      {!isSelecting && (
+        <IconButton
+          icon="moreVertical"
+          color="textMuted"
+          label={`Details of ${entry.name}`}
+          onPress={() => onShowInfo(entry)}
+          style={accessoryStyle}
+        />
+      )}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  item: { flexGrow: 1, justifyContent: 'center', margin: spacing.xs },
+  row: {
+    minHeight: ROW_COVER_SIZE + 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: TOUCH_TARGET_SIZE,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  rowTexts: { flex: 1, gap: 2 },
+  tile: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  tileCover: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceMuted,
+  },
+  folderCover: { backgroundColor: colors.accentSoft },
+  tileTexts: {
+    flexGrow: 1,
+    minHeight: 80,
+    justifyContent: 'space-between',
+    gap: 2,
+    padding: spacing.md,
+  },
+  tileDetails: { paddingRight: spacing.lg },
+  tileAccessory: { right: -spacing.xs, bottom: -spacing.xs },
+  selected: { backgroundColor: colors.accentSoft },
+  accessory: {
+    position: 'absolute',
+    right: 0,
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

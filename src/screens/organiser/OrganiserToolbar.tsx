@@ -1,0 +1,77 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { rotateSelection } from '../../domain/pages/pageDraft';
+import { ActionBar, ActionButton, Menu, showError, useAnchorRef } from '../../ui';
+import { useServices } from '../../services/AppServices';
+import {
+  deleteSelectedPages,
+  extractSelectedPages,
+  moveSelectionToPosition,
+} from './organiserCommands';
+import type { OrganiserStore } from './state/OrganiserStore';
+
+const PAPER_OPTIONS = [
+  { paperStyle: 'blank', label: 'Blank page', icon: 'addPage' },
+  { paperStyle: 'lined', label: 'Lined page', icon: 'pdf' },
+  { paperStyle: 'grid', label: 'Grid page', icon: 'paper' },
+] as const;
+
+export const OrganiserToolbar = observer(function OrganiserToolbar({
+  store,
+}: {
+  readonly store: OrganiserStore;
+}): ReactNode {
+  const { storage } = useServices();
+  const insertButtonRef = useAnchorRef();
+  const [isPaperMenuVisible, setIsPaperMenuVisible] = useState(false);
+  const isDisabled = store.draft.selectedKeys.size === 0 || store.isWriting;
+  return (
+    <ActionBar>
+      <ActionButton
+        ref={insertButtonRef}
+        icon="addPage"
+        label="Insert"
+        onPress={() => setIsPaperMenuVisible(true)}
+      />
+      <ActionButton
+        icon="rotateRight"
+        label="Rotate"
+        isDisabled={isDisabled}
+        onPress={() => store.updateDraft((draft) => rotateSelection(draft, 90))}
+      />
+      <ActionButton
+        icon="swap"
+        label="Move"
+        aria-label="Move to position"
+        isDisabled={isDisabled}
+        onPress={() => void moveSelectionToPosition(store)}
+      />
+      <ActionButton
+        icon="extract"
+        label="Extract"
+        isDisabled={isDisabled}
+        onPress={() => void extractSelectedPages(store, storage)}
+      />
+      <ActionButton
+        icon="trash"
+        label="Delete"
+        isDestructive
+        isDisabled={isDisabled}
+        onPress={() => deleteSelectedPages(store)}
+      />
+      <Menu
+        isVisible={isPaperMenuVisible}
+        onClose={() => setIsPaperMenuVisible(false)}
+        title={store.draft.selectedKeys.size > 0 ? 'Insert after selection' : 'Insert at the end'}
+        anchorRef={insertButtonRef}
+        items={PAPER_OPTIONS.map(({ paperStyle, ...item }) => ({
+          ...item,
+          onPress: () =>
+            void store
+              .insertPaper(paperStyle)
+              .catch((error) => showError(error, 'Couldn’t insert the page')),
+        }))}
+      />
+    </ActionBar>
+  );
+});

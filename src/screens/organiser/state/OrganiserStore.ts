@@ -1,0 +1,133 @@
+import { action, makeObservable, observableRef, runInAction } from 'mobx';
+import type { DocumentRegistry } from '../../../documents/DocumentRegistry';
+import type { Document, Page, PaperStyle } from '../../../domain/entities';
+import { assertPageCount } from '../../../domain/limits';
+import { buildExtractPlan, buildReplacePlan } from '../../../domain/pages/buildPlans';
+import {
+  createDraft,
+  getInsertionIndex,
+  hasDeletedPages,
+  insertPaper,
+  listPlannedPages,
+  listSelectedIndexes,
+  type PageDraft,
+} from '../../../domain/pages/pageDraft';
+import type { PagePlan, PlannedPage } from '../../../domain/pages/pagePlan';
+import {
+  getDisplayedSize,
+  normaliseRotation,
+  type PageGeometry,
+} from '../../../domain/geometry/pageGeometry';
+import type { TaskOptions } from '../../../domain/task';
+import { UserFacingError } from '../../../ui/errorMessages/describeError';
+import type { PdfSession } from '../../../documents/PdfSessions';
+import { executePagePlan } from '../../../documents/pagePlans/executePagePlan';
+import type { OrganiserServices } from '../../../documents/pagePlans/mergeDocuments';
+
+interface StoreServices extends OrganiserServices {
+  readonly documents: Pick<DocumentRegistry, 'runPageEdit'>;
+}
+
+export class OrganiserStore {
+  draft: PageDraft;
+  /** True while a plan is being written, during which the draft must not change. */
+  isWriting = false;
+  /** The grid scrolls to this page whenever the object changes. */
+  scrollTarget: { readonly index: number };
+
+  private constructor(
+    private readonly services: StoreServices,
+    readonly document: Document,
+    /** The stored pages, which a planned page's `pageIndex` refers to. */
+    readonly sourcePages: readonly Page[],
+    /** Null for a notebook. */
+    readonly session: PdfSession | null,
+  ) {
+    this.draft = createDraft(sourcePages.length);
+    const readingIndex = sourcePages.findIndex(({ id }) => id === document.readingPosition?.pageId);
+    this.scrollTarget = { index: Math.max(0, readingIndex) };
+    makeObservable(this, {
+      draft: observableRef,
+      isWriting: observableRef,
+      scrollTarget: observableRef,
+      updateDraft: action,
+      scrollToPage: action,
+    });
+  }
+
+  /** Resolves to null if the user declines to enter the password. */
+  static async open(services: StoreServices, documentId: string): Promise<OrganiserStore | null> {
+    const document = await services.storage.library.getDocument(documentId);
+    if (!document) throw new UserFacingError('This document is no longer in your library.');
+    const session = document.kind === 'pdf' ? await services.pdfSessions.open(document) : null;
+    if (document.kind === 'pdf' && !session) return null;
+    try {
+      const pages = await services.storage.pages.listPages(documentId);
+      return new OrganiserStore(services, document, pages, session);
+    } catch (error) {
+      session?.release();
+      throw error;
+    }
+  }
+
+  dispose(): void {
+    this.session?.release();
+  }
+
+  updateDraft(applyEdit: (draft: PageDraft) => PageDraft): void {
+    if (!this.isWriting) this.draft = applyEdit(this.draft);
+  }
+
+  scrollToPage(index: number): void {
+    this.scrollTarget = { index };
+  }
+
+  /** The new page is upright, and as large as the page before it appears. */
+  async insertPaper(paperStyle: PaperStyle): Promise<void> {
+    assertPageCount(this.draft.pages.length + 1);
+    const previousPage = this.draft.pages[getInsertionIndex(this.draft) - 1];
+    const { width, height } = getDisplayedSize(await this.getGeometry(previousPage.content));
+    const geometry: PageGeometry = { widthPt: width, heightPt: height, rotation: 0 };
+    this.scrollToPage(getInsertionIndex(this.draft));
+    this.updateDraft((draft) => insertPaper(draft, paperStyle, geometry));
+  }
+
+  /** Copies the selected pages, as they are in the draft, to a new document. */
+  extractSelection(options?: TaskOptions): Promise<Document> {
+    const { document, draft } = this;
+    return this.executePlan(
+      buildExtractPlan(document, listPlannedPages(draft), listSelectedIndexes(draft)),
+      options,
+    );
+  }
+
+  /** The draft refers to the old page order, so the store must not be used after this resolves. */
+  saveDraft(options?: TaskOptions, shouldKeepAttachments = false): Promise<Document> {
+    const plan = buildReplacePlan(this.document, listPlannedPages(this.draft));
+    const shouldRemoveAttachments = hasDeletedPages(this.draft) && !shouldKeepAttachments;
+    return this.executePlan({ ...plan, shouldRemoveAttachments }, options);
+  }
+
+  private async executePlan(plan: PagePlan, options?: TaskOptions): Promise<Document> {
+    const sources = this.session ? [this.session.source] : [];
+    runInAction(() => (this.isWriting = true));
+    try {
+      const writePlan = (): Promise<Document> =>
+        executePagePlan(this.services, plan, sources, options);
+      if (plan.target.type === 'create') return await writePlan();
+      return await this.services.documents.runPageEdit(this.document.id, writePlan);
+    } finally {
+      runInAction(() => (this.isWriting = false));
+    }
+  }
+
+  private async getGeometry(page: PlannedPage): Promise<PageGeometry> {
+    if (page.type === 'paper') return page.geometry;
+    const { pageIndex, addedRotation } = page;
+    const geometry =
+      this.sourcePages[pageIndex].geometry ??
+      (await this.session?.pdf.getPageGeometries(pageIndex, 1))?.[0];
+    if (!geometry) throw new TypeError(`pageIndex ${pageIndex} has no geometry`);
+    return { ...geometry, rotation: normaliseRotation(geometry.rotation + addedRotation) };
+  }
+}

@@ -1,0 +1,52 @@
+import { observer } from 'mobx-react-lite';
+import { use, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { PdfEngineMount } from '../../engine/PdfEngineMount';
+import { UiProvider } from '../../ui';
+import { RecordingBanner } from '../../features/audio/recording/RecordingBanner';
+import { SaveStatusMarker } from './SaveStatusMarker';
+import { IncomingFilesListener } from '../../features/import/IncomingFilesListener';
+import { openDocument } from '../../services/routes';
+import { RecoveryScreen } from './RecoveryScreen';
+import { AppStack } from './AppStack';
+import { EditorPreloader } from './EditorPreloader';
+import { ServicesContext } from '../../services/AppServices';
+import { StartupContext } from './Startup';
+import { SystemAppearance } from './SystemAppearance';
+
+export const RootLayout = observer(function RootLayout(): ReactNode {
+  const startup = use(StartupContext);
+  if (!startup) throw new Error('RootLayout was rendered outside StartupContext');
+  const { state, platformServices, pdfEngine } = startup;
+  return (
+    <GestureHandlerRootView>
+      <PdfEngineMount client={pdfEngine} Host={platformServices.EngineHost} />
+      <ServicesContext value={state.status === 'ready' ? state.services : null}>
+        {/* expo-router's provider always reports zero insets in a browser. */}
+        <SafeAreaProvider>
+          <UiProvider>
+            {state.status !== 'opening' && <SystemAppearance />}
+            {state.status === 'ready' && (
+              <>
+                <EditorPreloader />
+                <AppStack />
+                <RecordingBanner onOpenDocument={openDocument} />
+                <IncomingFilesListener />
+                <SaveStatusMarker />
+              </>
+            )}
+            {state.status === 'failed' && (
+              <RecoveryScreen
+                error={state.error}
+                services={platformServices}
+                pdfEngine={pdfEngine}
+                onRetry={() => void startup.openLibrary()}
+              />
+            )}
+          </UiProvider>
+        </SafeAreaProvider>
+      </ServicesContext>
+    </GestureHandlerRootView>
+  );
+});

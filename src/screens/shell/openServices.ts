@@ -1,0 +1,56 @@
+import { autorun } from 'mobx';
+import { DocumentRegistry } from '../../documents/DocumentRegistry';
+import { PdfSessions } from '../../documents/PdfSessions';
+import { startPagePlanVerification } from '../../documents/pagePlans/pagePlanVerification';
+import { SETTINGS } from '../../domain/settings';
+import type { PdfEngine } from '../../engine/PdfEngine';
+import type { PlatformServices } from '../../platform/PlatformServices';
+import { SystemUiTracker } from '../../platform/SystemUiTracker';
+import { WakeLock } from '../../platform/WakeLock';
+import { LibraryIndexer } from '../../search/LibraryIndexer';
+import { openStorage } from '../../storage/startup/openStorage';
+import { hasSlowTask, setThemePreference, showError, showToast } from '../../ui';
+import { startAudioServices } from '../../documents/recording/startAudioServices';
+import { showPasswordPrompt } from './showPasswordPrompt';
+import type { Services } from '../../services/AppServices';
+import { showVerificationFailure } from './showVerificationFailure';
+
+function reportWakeLockRefusal(error: unknown): void {
+  console.warn(error);
+  showToast('Couldn’t keep the screen on. If it locks, recording stops and other work pauses.', {
+    tone: 'error',
+  });
+}
+
+/** Opens the library and starts the work that runs for the life of the process. */
+export async function openServices(
+  platformServices: PlatformServices,
+  pdfEngine: PdfEngine,
+): Promise<Services> {
+  const storage = await openStorage(platformServices);
+  const pdfSessions = new PdfSessions(storage, pdfEngine, showPasswordPrompt);
+  const documents = new DocumentRegistry({ storage, pdfSessions });
+  const systemUi = new SystemUiTracker(platformServices.lifecycle);
+  const services = {
+    ...platformServices,
+    filePicker: systemUi.trackAdapter(platformServices.filePicker),
+    documentOutput: systemUi.trackAdapter(platformServices.documentOutput),
+    wakeLock: new WakeLock(platformServices.screenLock, reportWakeLockRefusal),
+    storage,
+    pdfEngine,
+    pdfSessions,
+    documents,
+    libraryIndexer: new LibraryIndexer({
+      storage,
+      pdfEngine,
+      isPaused: () => pdfSessions.sessionCount > 0,
+    }),
+  };
+  autorun(() => setThemePreference(storage.settings.getSetting(SETTINGS.theme)));
+  services.wakeLock.holdWhile(hasSlowTask);
+  services.libraryIndexer.startIndexing();
+  startPagePlanVerification(services, showVerificationFailure).catch((error: unknown) =>
+    showError(error, 'Couldn’t finish checking an edited PDF'),
+  );
+  return { ...services, ...startAudioServices({ ...services, systemUi, showMessage: showToast }) };
+}

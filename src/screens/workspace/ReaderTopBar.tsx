@@ -1,0 +1,70 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { IconButton, MenuButton, TopBar } from '../../ui';
+import { usePane } from '../../editor/usePane';
+import { FeatureSlot } from '../../editor/FeatureSlot';
+import type { NavigationStore } from '../../editor/navigation/NavigationStore';
+import { showGoToPageDialog } from '../../features/navigator/showGoToPageDialog';
+import type { ReaderFeature, ReaderPanel } from '../../editor/ReaderFeature';
+import type { ReaderProps } from './ReaderStore';
+
+/** The other panels are under More, and are tabs of this one's sheet. */
+const PHONE_PANEL_BUTTON_COUNT = 1;
+
+interface ReaderTopBarProps extends ReaderProps {
+  readonly title: string;
+  readonly features: readonly ReaderFeature[];
+  readonly panels: readonly ReaderPanel[];
+}
+
+function formatCurrentPage(navigation: NavigationStore): string {
+  const label = navigation.getPageLabel(navigation.currentPageIndex);
+  const pageNumber = String(navigation.currentPageIndex + 1);
+  const position = `${pageNumber} of ${navigation.pages.length}`;
+  return label === pageNumber ? position : `${label} (${position})`;
+}
+
+export const ReaderTopBar = observer(function ReaderTopBar({
+  reader,
+  title,
+  features,
+  panels,
+}: ReaderTopBarProps): ReactNode {
+  const { isWide } = usePane();
+  const activePanel = isWide ? reader.activePanel : null;
+  const pageText = formatCurrentPage(reader.navigation);
+  const buttonCount = isWide ? panels.length : PHONE_PANEL_BUTTON_COUNT;
+  const panelActions = panels.map(({ name, label, icon }) => ({
+    label,
+    icon,
+    isActive: name === activePanel,
+    onPress: () => reader.showPanel(name === activePanel ? null : name),
+  }));
+  return (
+    <TopBar
+      title={title}
+      subtitle={pageText}
+      titleAction={{
+        label: `${title}, ${pageText}`,
+        onPress: () => void showGoToPageDialog(reader.navigation),
+      }}
+    >
+      <IconButton
+        icon="search"
+        label="Search"
+        isActive={activePanel === 'search'}
+        onPress={() => reader.focusSearch()}
+      />
+      {panelActions.slice(0, buttonCount).map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
+      <FeatureSlot features={features} slot="barActions" />
+      <MenuButton
+        items={[
+          ...panelActions.slice(buttonCount),
+          ...features.flatMap(({ menuItems }) => menuItems ?? []),
+        ]}
+      />
+    </TopBar>
+  );
+});

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { Document } from '../../domain/entities';
+import { showError } from '../../ui';
+import { NotebookPicker } from '../../editor/NotebookPicker';
+import type { EditorFeature } from '../../editor/EditorFeature';
+import { createNotebookForPdf } from '../../documents/notebooks/createNotebook';
+import { useServices } from '../../services/AppServices';
+import { canSplitWindow, openNotebookBeside } from './openNotebookBeside';
+
+export function useSplitViewFeature(pdf: Document): EditorFeature {
+  const { storage } = useServices();
+  const [isPicking, setIsPicking] = useState(false);
+  const canSplit = canSplitWindow(useWindowDimensions());
+  const openNotebook = (notebook: Document | null): void => {
+    setIsPicking(false);
+    Promise.resolve(notebook ?? createNotebookForPdf(storage, pdf)).then(
+      openNotebookBeside,
+      (error: unknown) => showError(error, 'Couldn’t create a notebook'),
+    );
+  };
+  return {
+    menuItems: canSplit
+      ? [{ label: 'Split view', icon: 'splitView', onPress: () => setIsPicking(true) }]
+      : [],
+    footer: isPicking && (
+      <NotebookPicker onSelect={openNotebook} onClose={() => setIsPicking(false)} />
+    ),
+  };
+}

@@ -1,0 +1,26 @@
+import { createContext, use } from 'react';
+import type { DocumentRegistry } from '../documents/DocumentRegistry';
+import type { PdfEngine } from '../engine/PdfEngine';
+import type { PlatformServices } from '../platform/PlatformServices';
+import type { WakeLock } from '../platform/WakeLock';
+import type { LibraryIndexer } from '../search/LibraryIndexer';
+import type { Storage } from '../storage/api/Storage';
+import type { AudioServices } from '../documents/recording/startAudioServices';
+import type { PdfSessions } from '../documents/PdfSessions';
+
+export interface Services extends PlatformServices, AudioServices {
+  readonly storage: Storage;
+  readonly libraryIndexer: LibraryIndexer;
+  readonly pdfEngine: PdfEngine;
+  readonly pdfSessions: PdfSessions;
+  readonly documents: DocumentRegistry;
+  readonly wakeLock: WakeLock;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

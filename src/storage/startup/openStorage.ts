@@ -1,0 +1,98 @@
+import { restoreBackup } from '../backup/restoreBackup';
+import { writeBackup } from '../backup/writeBackup';
+import type { Database } from '../database/Database';
+import { Maintenance } from '../Maintenance';
+import { checkIntegrity } from '../operations/checkIntegrity';
+import { measureUsage } from '../operations/measureUsage';
+import { openCurrentDatabase } from '../recovery/currentDatabase';
+import { PurgeEraser } from '../recovery/PurgeEraser';
+import { scheduleSnapshots } from '../recovery/scheduleSnapshots';
+import { SnapshotWriter } from '../recovery/snapshots';
+import { createBookmarkRepository } from '../repositories/bookmarkRepository';
+import { createClipRepository } from '../repositories/clipRepository';
+import { createItemRepository } from '../repositories/itemRepository';
+import { createLibraryRepository } from '../repositories/libraryRepository';
+import { createLibrarySearch } from '../repositories/librarySearch';
+import { createPageRepository } from '../repositories/pageRepository';
+import { createPageTextCache } from '../repositories/pageTextCache';
+import {
+  createSignatureRepository,
+  SqlSettingsRepository,
+} from '../repositories/recordRepositories';
+import { SqlFileStore } from '../repositories/SqlFileStore';
+import { createThumbnailCache } from '../repositories/thumbnailCache';
+import { createTrashRepository } from '../repositories/trashRepository';
+import { createVerificationRepository } from '../repositories/verificationRepository';
+import { DiskReserve } from '../space/DiskReserve';
+import { protectEssentialWrites } from '../space/protectEssentialWrites';
+import type { Storage, StorageServices } from '../api/Storage';
+
+async function createStorage(
+  database: Database,
+  { fileSystem, lifecycle }: StorageServices,
+): Promise<Storage> {
+  const maintenance = new Maintenance(database.saveStatus);
+  const files = new SqlFileStore(database, fileSystem, maintenance);
+  const context = { database, fileSystem, files };
+  const settings = new SqlSettingsRepository(database);
+  const snapshotWriter = new SnapshotWriter(database, fileSystem);
+  const eraser = new PurgeEraser(context, snapshotWriter, maintenance);
+  const trash = createTrashRepository(database, () => eraser.erasePurgedContent());
+  const reserve = new DiskReserve(database, fileSystem);
+  await settings.loadSettings();
+  await files.deleteUnreferencedFiles();
+  await maintenance.runTask('trashExpiry', () => trash.purgeExpiredEntries());
+  const takeSnapshot = (): void =>
+    void maintenance.runTask('snapshot', () => snapshotWriter.updateSnapshot());
+  const stopSnapshots = lifecycle && scheduleSnapshots(database, takeSnapshot, lifecycle);
+  if (lifecycle) {
+    reserve.scheduleRefill();
+    eraser.resumeErasure();
+  }
+  const storage: Storage = {
+    saveStatus: database.saveStatus,
+    files,
+    settings,
+    trash,
+    library: createLibraryRepository(context),
+    pages: createPageRepository(context),
+    verifications: createVerificationRepository(context),
+    items: createItemRepository(context),
+    clips: createClipRepository(context),
+    bookmarks: createBookmarkRepository(database),
+    signatures: createSignatureRepository(database),
+    pageTexts: createPageTextCache(database),
+    thumbnails: createThumbnailCache(database),
+    search: createLibrarySearch(database),
+    backups: {
+      writeBackup: (path, options) => writeBackup(context, path, options),
+      async restoreBackup(path, options) {
+        const summary = await restoreBackup(context, path, options);
+        await settings.loadSettings();
+        return summary;
+      },
+    },
+    getUsage: () => database.runTask(measureUsage),
+    checkIntegrity: () => database.runTask((session) => checkIntegrity(session, fileSystem)),
+    updateSnapshot: () => snapshotWriter.updateSnapshot(),
+    async close() {
+      stopSnapshots?.();
+      await snapshotWriter.waitUntilIdle();
+      await reserve.stopRefilling();
+      maintenance.cancelTasks();
+      await database.close();
+    },
+  };
+  return protectEssentialWrites(storage, database, reserve);
+}
+
+/** Rejects with DATABASE_DAMAGED, DATABASE_TOO_NEW or DATABASE_LOCKED without changing any data. */
+export async function openStorage(services: StorageServices): Promise<Storage> {
+  const database = await openCurrentDatabase(services);
+  try {
+    return await createStorage(database, services);
+  } catch (error) {
+    await Promise.allSettled([database.close()]);
+    throw error;
+  }
+}

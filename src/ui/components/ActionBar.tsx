@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+import { Text } from './Text';
+import { radii, spacing } from '../theme/tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+/** A row of `ActionButton`s that apply to a selection. */
+export function ActionBar({ children }: { readonly children: ReactNode }): ReactNode {
+  return <View style={styles.bar}>{children}</View>;
+}
+
+interface ActionButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+  readonly icon: IconName;
+  readonly label: string;
+  readonly isDestructive?: boolean;
+}
+
+export function ActionButton({
+  icon,
+  label,
+  isDestructive,
+  ...props
+}: ActionButtonProps): ReactNode {
+  const color = isDestructive ? 'danger' : 'accent';
+  return (
+    <Touchable {...props} style={styles.button}>
+      <Icon name={icon} color={color} />
+      <Text variant="caption" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  button: {
+    flexGrow: 1,
+    minWidth: 52,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,32 @@
+import { MAX_PAGE_COUNT, PageLimitError } from '../../domain/limits';
+import { MAX_NAME_LENGTH, NameError, type NameErrorCode } from '../../domain/library/names';
+import { PdfError } from '../../engine/rpc/types';
+import { getStorageErrorCode } from '../../storage/StorageError';
+import { PDF_ERROR_MESSAGES } from './pdfErrorMessages';
+import { STORAGE_ERROR_MESSAGES } from './storageErrorMessages';
+import { formatCount } from '../formatting/format';
+
+/** An error whose `message` is already in the user's words. */
+export class UserFacingError extends Error {
+  override readonly name = 'UserFacingError';
+}
+
+const NAME_ERROR_MESSAGES: Record<NameErrorCode, string> = {
+  NAME_EMPTY: 'Enter a name.',
+  NAME_HAS_SLASH: 'A name can’t contain “/”.',
+  NAME_TOO_LONG: `A name can have up to ${MAX_NAME_LENGTH} characters.`,
+};
+
+/** Says what happened and what to do, in the user's words. */
+export function describeError(error: unknown): string {
+  if (error instanceof UserFacingError) return error.message;
+  if (error instanceof PdfError) return PDF_ERROR_MESSAGES[error.code];
+  if (error instanceof NameError) return NAME_ERROR_MESSAGES[error.code];
+  if (error instanceof PageLimitError)
+    return `A document can have up to ${formatCount(MAX_PAGE_COUNT, 'page')}. Continue in a new one.`;
+  const storageErrorCode = getStorageErrorCode(error);
+  if (storageErrorCode !== null) return STORAGE_ERROR_MESSAGES[storageErrorCode];
+  // The device log is the only record of an unexpected error, because nothing is reported.
+  console.warn(error);
+  return 'Something went wrong. Try again, and restart the app if it keeps happening.';
+}

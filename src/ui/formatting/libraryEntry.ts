@@ -1,0 +1,37 @@
+import type { Document, Folder } from '../../domain/entities';
+import { formatCount, formatDate, formatSize } from './format';
+
+export type FolderEntry = Folder & { readonly type: 'folder'; readonly fileCount: number };
+export type DocumentEntry = Document & { readonly type: 'document' };
+/** Also usable as an `EntryRef`. */
+export type LibraryEntry = FolderEntry | DocumentEntry;
+
+export function createFolderEntry(folder: Omit<FolderEntry, 'type'>): FolderEntry {
+  return { ...folder, type: 'folder' };
+}
+
+export function createDocumentEntry(document: Document): DocumentEntry {
+  return { ...document, type: 'document' };
+}
+
+export function getParentId(entry: LibraryEntry): string | null {
+  return entry.type === 'folder' ? entry.parentId : entry.folderId;
+}
+
+export function formatEntryKind(entry: LibraryEntry): string {
+  if (entry.type === 'folder') return 'Folder';
+  if (entry.kind === 'notebook') return 'Notebook';
+  return entry.encrypted ? 'Protected PDF' : 'PDF';
+}
+
+/** The captions under an entry's name. */
+export function formatEntryDetails(entry: LibraryEntry): string[] {
+  if (entry.type === 'folder') return [formatCount(entry.fileCount, 'file')];
+  const pages = entry.pageCount > 0 ? formatCount(entry.pageCount, 'page') : 'Locked';
+  return [`${pages} · ${formatSize(entry.sizeBytes)}`, formatDate(entry.modifiedAt)];
+}
+
+/** “Name” for one entry, "3 items" for several. */
+export function formatEntryNames(entries: readonly { name: string }[]): string {
+  return entries.length === 1 ? `“${entries[0].name}”` : formatCount(entries.length, 'item');
+}
