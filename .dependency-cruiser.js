@@ -1,17 +1,22 @@
 /** A layer may import only the layers after it. */
 const LAYERS = [
   'app',
+  'screens',
   'features',
+  'editor',
   'canvas',
+  'services',
   'ui',
+  'sync',
   'documents',
   'search',
-  'pdf',
+  'engine',
   'cloud',
   'storage',
   'platform',
   'domain',
 ];
+const HEADLESS_LAYERS = LAYERS.slice(LAYERS.indexOf('sync'));
 const TEST_FILE = '\\.test\\.ts$';
 
 function forbidImports(name, from, to) {
@@ -30,6 +35,23 @@ module.exports = {
         `${layer}-imports-downwards`,
         { path: `^src/${layer}/` },
         { path: `^src/(${LAYERS.slice(0, index + 1).join('|')})/` },
+      ),
+    ),
+    forbidImports(
+      'directories-are-layers',
+      {},
+      { path: '^src/[^/]+/', pathNot: `^src/(${LAYERS.join('|')})/` },
+    ),
+    forbidImports(
+      'layers-do-not-import-app-root',
+      { path: '^src/[^/]+/' },
+      { path: '^src/[^/]+$' },
+    ),
+    ...['features', 'screens'].map((layer) =>
+      forbidImports(
+        `${layer}-are-independent`,
+        { path: `^src/${layer}/([^/]+)/` },
+        { path: `^src/${layer}/`, pathNot: `^src/${layer}/$1/` },
       ),
     ),
     forbidImports('no-cycles', {}, { circular: true }),
@@ -51,7 +73,7 @@ module.exports = {
     forbidImports(
       'engine-imports-only-rpc-and-domain',
       { path: '^src/engine/workers/' },
-      { path: '^src/', pathNot: '^src/(pdf/(engine|rpc)|domain)/' },
+      { path: '^src/', pathNot: '^src/(engine/(workers|rpc)|domain)/' },
     ),
     forbidImports(
       'engine-only-through-rpc',
@@ -59,9 +81,9 @@ module.exports = {
       { path: '^src/engine/workers/' },
     ),
     forbidImports(
-      'domain-has-no-ui',
-      { path: '^src/domain/' },
-      { path: '^node_modules/(react|expo|@shopify)' },
+      'headless-layers-have-no-react',
+      { path: `^src/(${HEADLESS_LAYERS.join('|')})/`, pathNot: ['^src/platform/expo/'] },
+      { path: '^node_modules/(react|expo|@shopify/|mobx-react|@types/react)' },
     ),
   ],
   options: {

@@ -85,6 +85,18 @@ export class ReaderStore {
     });
   }
 
+  get pdf(): PdfSession['pdf'] {
+    return this.session.pdf;
+  }
+
+  get textSource(): PdfSession['textSource'] {
+    return this.session.textSource;
+  }
+
+  get textSelection(): SelectionStore {
+    return this.selection;
+  }
+
   /** Starts the work that the first page does not wait for. */
   startBackgroundWork(): Unsubscribe {
     const { viewport, tools } = this.editor;
