@@ -1,6 +1,6 @@
 /** Library entities. Every `...At` field is in milliseconds since the Unix epoch. */
 import type { Size } from './geometry/geometry';
-import type { PageGeometry } from './geometry/pageGeometry';
+import type { PageSpace, SourceGeometry } from './geometry/pageGeometry';
 import type { InkPath } from './ink/inkPath';
 
 export interface Folder {
@@ -43,13 +43,16 @@ export interface Document {
 
 export type PaperStyle = 'blank' | 'lined' | 'grid';
 
-/** A page's index is its position in the document's page list. */
+/** A page's index is its position in the document's page list, which need not be the file's. */
 export interface Page {
   readonly id: string;
-  /** Null for a PDF page that the engine has not measured yet. */
-  readonly geometry: PageGeometry | null;
+  /** Null for a PDF page that the engine has not measured yet. `getPageGeometry` adds `space`. */
+  readonly geometry: SourceGeometry | null;
   /** Null for a PDF page. */
   readonly paperStyle: PaperStyle | null;
+  /** The page's index in the document's file. Null for paper. */
+  readonly pdfPageIndex?: number | null;
+  readonly space?: PageSpace | null;
 }
 
 export interface AudioClip {

@@ -1,7 +1,7 @@
 import type { Page, PaperStyle } from './entities';
-import type { Segment } from './geometry/geometry';
+import { getRectCorners, type Segment } from './geometry/geometry';
 import { createId } from './id';
-import type { PageGeometry } from './geometry/pageGeometry';
+import { getWritableRect, type PageGeometry } from './geometry/pageGeometry';
 
 export interface PaperFormat {
   readonly style: PaperStyle;
@@ -34,29 +34,31 @@ export function getLineSpacing(style: PaperStyle | null): number {
   return style === 'grid' ? 2 * GRID_SPACING_PT : LINE_SPACING_PT;
 }
 
+/** Returns the multiples of `spacingPt` in [`startPt`, `endPt`). */
 function listOffsets(startPt: number, endPt: number, spacingPt: number): number[] {
-  const length = Math.max(0, Math.ceil((endPt - startPt) / spacingPt));
-  return Array.from({ length }, (_, index) => startPt + index * spacingPt);
+  const firstIndex = Math.ceil(startPt / spacingPt);
+  const length = Math.max(0, Math.ceil(endPt / spacingPt) - firstIndex);
+  return Array.from({ length }, (_, index) => (firstIndex + index) * spacingPt);
 }
 
-/** Returns the ruling in page points, for the screen and for export. */
-export function getPaperLines(
-  style: PaperStyle,
-  { widthPt, heightPt }: Omit<PageGeometry, 'rotation'>,
-): Segment[] {
-  const createRow = (y: number): Segment => ({ start: { x: 0, y }, end: { x: widthPt, y } });
-  const createColumn = (x: number): Segment => ({ start: { x, y: 0 }, end: { x, y: heightPt } });
+/** Returns the ruling in page points. It is aligned to the origin, so a margin moves no line. */
+export function getPaperLines(style: PaperStyle, geometry: PageGeometry): Segment[] {
+  const [{ x: left, y: top }, , { x: right, y: bottom }] = getRectCorners(
+    getWritableRect(geometry),
+  );
+  const createRow = (y: number): Segment => ({ start: { x: left, y }, end: { x: right, y } });
+  const createColumn = (x: number): Segment => ({ start: { x, y: top }, end: { x, y: bottom } });
   switch (style) {
     case 'blank':
       return [];
     case 'lined':
-      return listOffsets(LINED_TOP_MARGIN_PT, heightPt - LINE_SPACING_PT, LINE_SPACING_PT).map(
+      return listOffsets(top + LINED_TOP_MARGIN_PT, bottom - LINE_SPACING_PT, LINE_SPACING_PT).map(
         createRow,
       );
     case 'grid':
       return [
-        ...listOffsets(GRID_SPACING_PT, heightPt - 1, GRID_SPACING_PT).map(createRow),
-        ...listOffsets(GRID_SPACING_PT, widthPt - 1, GRID_SPACING_PT).map(createColumn),
+        ...listOffsets(top + 1, bottom - 1, GRID_SPACING_PT).map(createRow),
+        ...listOffsets(left + 1, right - 1, GRID_SPACING_PT).map(createColumn),
       ];
   }
 }

@@ -17,7 +17,7 @@ import {
   transformRect,
   type Matrix,
 } from '../../domain/geometry/matrix';
-import { getPageRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
+import { getWritableRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { Unsubscribe } from '../../domain/task';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import {
@@ -126,7 +126,7 @@ export class Viewport {
 
   /** Returns the middle of the part of the page that is in view, in page points. */
   getVisibleCenter(pageIndex: number): Point {
-    const pageRect = getPageRect(this.getPageGeometry(pageIndex));
+    const pageRect = getWritableRect(this.getPageGeometry(pageIndex));
     return getRectCenter(
       getRectIntersection(pageRect, this.mapRectToPage(pageIndex, this.screenRect)) ?? pageRect,
     );

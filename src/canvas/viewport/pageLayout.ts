@@ -38,18 +38,20 @@ function isSameGeometry(first: PageGeometry, second: PageGeometry): boolean {
   return (
     first.widthPt === second.widthPt &&
     first.heightPt === second.heightPt &&
-    first.rotation === second.rotation
+    first.rotation === second.rotation &&
+    first.space === second.space
   );
 }
 
-/** A page that is not measured yet takes the geometry of the page before it. */
+/** A page that is not measured yet takes the source geometry of the page before it. */
 export function createPageLayout(pages: readonly Page[], viewSize: Size): PageLayout {
   const marginDp = viewSize.width < 500 ? 8 : 16;
   const runs: PageRun[] = [];
-  let geometry = pages.find((page) => page.geometry)?.geometry ?? LETTER_GEOMETRY;
+  let sourceGeometry = pages.find((page) => page.geometry)?.geometry ?? LETTER_GEOMETRY;
   let topDp = marginDp;
   pages.forEach((page, pageIndex) => {
-    geometry = page.geometry ?? geometry;
+    sourceGeometry = page.geometry ?? sourceGeometry;
+    const geometry = page.space ? { ...sourceGeometry, space: page.space } : sourceGeometry;
     if (pageIndex === 0 || !isSameGeometry(geometry, runs[runs.length - 1].geometry)) {
       const { width, height } = getDisplayedSize(geometry);
       const pageHeightDp = ((viewSize.width - 2 * marginDp) * height) / width;

@@ -66,6 +66,10 @@ export function inflateRect({ x, y, width, height }: Rect, margin: number): Rect
   return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }
 
+export function translateRect<T extends Rect>(rect: T, offset: Point): T {
+  return { ...rect, x: rect.x + offset.x, y: rect.y + offset.y };
+}
+
 export function containsPoint(rect: Rect, { x, y }: Point): boolean {
   'worklet';
   return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;

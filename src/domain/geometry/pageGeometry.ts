@@ -1,10 +1,12 @@
 /**
- * Converts between the four coordinate spaces of a page.
+ * Converts between the five coordinate spaces of a page.
  *
  * - User space: the PDF's own coordinates, y up.
- * - Page points: origin at the top left of the unrotated crop box, y down, UserUnit applied.
- *   All stored geometry and all engine results use this space.
- * - Displayed points: page points after the page's clockwise rotation.
+ * - Source points: origin at the top left of the unrotated crop box or paper, y down, UserUnit
+ *   applied. The engine uses this space.
+ * - Page points: source points with the page's gaps inserted. The origin is the same, so a left or
+ *   top margin has negative coordinates. Items and tools use this space.
+ * - Displayed points: origin at the top left of the writable rectangle after the page's rotation.
  * - Content points: origin at the top left of an `OrientedRect`'s upright content.
  */
 import type { Rect, Size } from './geometry';
@@ -13,11 +15,29 @@ import { invertMatrix, multiplyMatrices, type Matrix } from './matrix';
 /** Clockwise, in degrees. */
 export type Rotation = 0 | 90 | 180 | 270;
 
-/** The unrotated size of a page, and the rotation at which it is displayed. */
-export interface PageGeometry {
+/** The unrotated size of a PDF page or of paper, and the rotation at which it is displayed. */
+export interface SourceGeometry {
   readonly widthPt: number;
   readonly heightPt: number;
   readonly rotation: Rotation;
+}
+
+/** Moves the source from `offsetPt` on, in source points, by `sizePt` along `axis`. */
+export interface PageGap {
+  readonly axis: 'x' | 'y';
+  readonly offsetPt: number;
+  readonly sizePt: number;
+}
+
+/** Writable area that is added to a source. Sides and axes are those of the unrotated page. */
+export interface PageSpace {
+  readonly marginsPt: Readonly<Record<'left' | 'top' | 'right' | 'bottom', number>>;
+  readonly gaps: readonly PageGap[];
+}
+
+/** `widthPt` and `heightPt` exclude `space`: the page's extent is `getWritableRect`. */
+export interface PageGeometry extends SourceGeometry {
+  readonly space?: PageSpace;
 }
 
 /** A rectangle in page points whose content is upright when the page is shown at `rotation`. */
@@ -37,7 +57,7 @@ export function normaliseRotation(degrees: number): Rotation {
   return ((((Math.round(degrees / 90) % 4) + 4) % 4) * 90) as Rotation;
 }
 
-export function getFrameGeometry({ cropBox, userUnit, rotation }: PdfPageFrame): PageGeometry {
+export function getFrameGeometry({ cropBox, userUnit, rotation }: PdfPageFrame): SourceGeometry {
   return {
     widthPt: (cropBox.right - cropBox.left) * userUnit,
     heightPt: (cropBox.top - cropBox.bottom) * userUnit,
@@ -53,24 +73,41 @@ export function getPageToUserMatrix(frame: PdfPageFrame): Matrix {
   return invertMatrix(getUserToPageMatrix(frame));
 }
 
-export function getDisplayedSize({ widthPt, heightPt, rotation }: PageGeometry): Size {
+/** Returns the crop box or the paper, in source points. */
+export function getSourceRect({ widthPt, heightPt }: SourceGeometry): Rect {
   'worklet';
-  return rotation % 180 === 0
-    ? { width: widthPt, height: heightPt }
-    : { width: heightPt, height: widthPt };
+  return { x: 0, y: 0, width: widthPt, height: heightPt };
 }
 
-export function getPageToDisplayMatrix({ widthPt, heightPt, rotation }: PageGeometry): Matrix {
+/** Returns the whole page, with its margins and gaps, in page points. */
+export function getWritableRect(geometry: PageGeometry): Rect {
   'worklet';
-  switch (rotation) {
+  if (!geometry.space) return getSourceRect(geometry);
+  const { left, top, right, bottom } = geometry.space.marginsPt;
+  const size = { x: left + geometry.widthPt + right, y: top + geometry.heightPt + bottom };
+  for (const { axis, sizePt } of geometry.space.gaps) size[axis] += sizePt;
+  return { x: 0 - left, y: 0 - top, width: size.x, height: size.y };
+}
+
+export function getDisplayedSize(geometry: PageGeometry): Size {
+  'worklet';
+  const { width, height } = getWritableRect(geometry);
+  return geometry.rotation % 180 === 0 ? { width, height } : { width: height, height: width };
+}
+
+export function getPageToDisplayMatrix(geometry: PageGeometry): Matrix {
+  'worklet';
+  const { x, y, width, height } = getWritableRect(geometry);
+  // Subtraction from 0 avoids the -0 that negation yields.
+  switch (geometry.rotation) {
     case 0:
-      return [1, 0, 0, 1, 0, 0];
+      return [1, 0, 0, 1, 0 - x, 0 - y];
     case 90:
-      return [0, 1, -1, 0, heightPt, 0];
+      return [0, 1, -1, 0, y + height, 0 - x];
     case 180:
-      return [-1, 0, 0, -1, widthPt, heightPt];
+      return [-1, 0, 0, -1, x + width, y + height];
     case 270:
-      return [0, -1, 1, 0, 0, widthPt];
+      return [0, -1, 1, 0, 0 - y, x + width];
   }
 }
 
@@ -87,7 +124,7 @@ export function getContentToPageMatrix(rect: OrientedRect): Matrix {
   return multiplyMatrices(contentToRect, [1, 0, 0, 1, rect.x, rect.y]);
 }
 
-export function getPageRect({ widthPt, heightPt }: PageGeometry): Rect {
+export function getPageRect(geometry: PageGeometry): Rect {
   'worklet';
-  return { x: 0, y: 0, width: widthPt, height: heightPt };
+  return getWritableRect(geometry);
 }
