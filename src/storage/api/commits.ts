@@ -1,0 +1,38 @@
+import type { ChangeSet } from '../../domain/changes/changeSet';
+import type { Unsubscribe } from '../../domain/task';
+
+interface EntriesChange {
+  readonly type: 'entries';
+  /** `updated` is a rename or a move. */
+  readonly action: 'created' | 'updated' | 'trashed' | 'restored' | 'purged';
+  /** Folders and documents, including those that were trashed, restored or purged with a folder. */
+  readonly entryIds: readonly string[];
+}
+
+type DocumentChange = { readonly documentId: string } & (
+  | { readonly type: 'content'; readonly changeSet: ChangeSet }
+  /** The page list changed other than by a `ChangeSet`. */
+  | { readonly type: 'pages' }
+  | { readonly type: 'file'; readonly fileId: string }
+  /** `label` is null for a deleted bookmark. */
+  | { readonly type: 'bookmark'; readonly pageId: string; readonly label: string | null }
+  | { readonly type: 'clip'; readonly clipId: string }
+  | { readonly type: 'readingPosition' }
+);
+
+/** The creation of a document implies its content, which need not be listed. */
+export type CommittedChange =
+  | EntriesChange
+  | DocumentChange
+  | { readonly type: 'signature' | 'setting'; readonly id: string }
+  | { readonly type: 'verificationFailure'; readonly fileId: string };
+
+/** What one transaction changed, in the order of its writes. */
+export interface CommitEvent {
+  readonly changes: readonly CommittedChange[];
+}
+
+export interface CommitSource {
+  /** Notifies once for each operation, after it is durable and before its caller resumes. */
+  subscribe(listener: (event: CommitEvent) => void): Unsubscribe;
+}

@@ -1,0 +1,1 @@
+export type { Session as Transaction } from './Session';
