@@ -71,7 +71,7 @@ export class PdfEngineClient implements PdfEngine {
     const { getDescriptor, release } = await this.leaseDocument(source, documentId);
     let isClosed = false;
     return openRemoteDocument(source.path, knownPageCount, {
-      sendCall: async (call, { priority = 'visible', signal } = {}) => {
+      sendCall: async (call, priority, signal) => {
         await deferRequest(priority);
         return this.sendRequest(signal, async (rpc, requestId) => {
           const document = await getDescriptor();

@@ -1,9 +1,30 @@
-import type { PdfDocument, RequestOptions } from './PdfDocument';
-import type { ReadCall, ReadMethod, ReadMethods, ReadResult } from './rpc/readMethods';
+import type { PdfDocument, RemoteReadMethods, RequestOptions } from './PdfDocument';
+import { READ_METHODS, type ReadCall, type ReadMethodOptions } from './rpc/readMethods';
+import type { RequestPriority } from './rpc/types';
 
 interface DocumentTransport {
-  sendCall(call: ReadCall, options?: RequestOptions): Promise<unknown>;
+  sendCall(call: ReadCall, priority: RequestPriority, signal?: AbortSignal): Promise<unknown>;
   close(): void;
+}
+
+function toParameters(names: readonly string[] | undefined, args: unknown[]): unknown {
+  if (!names) return args[0];
+  if (names.length === 0) return null;
+  return Object.fromEntries(names.map((name, index) => [name, args[index]]));
+}
+
+function createRemoteMethods(transport: DocumentTransport): RemoteReadMethods {
+  const entries = Object.entries<ReadMethodOptions>(READ_METHODS).map(
+    ([method, { argumentNames, priority }]) => [
+      method,
+      (...args: unknown[]): Promise<unknown> => {
+        const call = { method, parameters: toParameters(argumentNames, args) } as ReadCall;
+        const options = args[argumentNames?.length ?? 1] as RequestOptions | undefined;
+        return transport.sendCall(call, options?.priority ?? priority, options?.signal);
+      },
+    ],
+  );
+  return Object.fromEntries(entries) as RemoteReadMethods;
 }
 
 /** Opens the file at `path` and maps each `PdfDocument` method to a call on `transport`. */
@@ -12,16 +33,8 @@ export async function openRemoteDocument(
   knownPageCount: number | undefined,
   transport: DocumentTransport,
 ): Promise<PdfDocument> {
-  function callMethod<Method extends ReadMethod>(
-    method: Method,
-    parameters: Parameters<ReadMethods[Method]>[0],
-    options?: RequestOptions,
-  ): Promise<ReadResult<Method>> {
-    const call = { method, parameters } as ReadCall;
-    return transport.sendCall(call, options) as Promise<ReadResult<Method>>;
-  }
-
-  const infoRequest = callMethod('getInfo', null);
+  const { getInfo, ...methods } = createRemoteMethods(transport);
+  const infoRequest = getInfo();
   infoRequest.catch(() => {
     // With `knownPageCount`, the caller closes the document, and each of its calls rejects too.
     if (knownPageCount === undefined) transport.close();
@@ -31,24 +44,10 @@ export async function openRemoteDocument(
       ? await infoRequest
       : { pageCount: knownPageCount, acceptedPassword: null };
   return {
+    ...methods,
     pageCount: info.pageCount,
     source: { path, password: info.acceptedPassword },
     getFormInfo: () => infoRequest,
-    getAttachmentNames: () => callMethod('getAttachmentNames', null),
-    getPageGeometries: (startIndex, count, options) =>
-      callMethod('getPageGeometries', { startIndex, count }, options),
-    getDarkRegions: (pageIndex, options) => callMethod('getDarkRegions', { pageIndex }, options),
-    renderTile: (request, options) => callMethod('renderTile', request, options),
-    renderThumbnail: (pageIndex, maxSidePx, options) =>
-      callMethod('renderThumbnail', { pageIndex, maxSidePx }, options),
-    extractPageTexts: (startIndex, count, options) =>
-      callMethod('getPageTexts', { startIndex, count }, options),
-    getTextLayout: (pageIndex, options) => callMethod('getTextLayout', { pageIndex }, options),
-    getOutline: () => callMethod('getOutline', null, { priority: 'prefetch' }),
-    getPageLabels: () => callMethod('getPageLabels', null, { priority: 'prefetch' }),
-    getLinks: (pageIndex, options) => callMethod('getLinks', { pageIndex }, options),
-    getEmbeddedAnnotations: (startIndex, count, options) =>
-      callMethod('getEmbeddedAnnotations', { startIndex, count }, options),
     close: () => transport.close(),
   };
 }

@@ -4,7 +4,7 @@ import { MAX_DECODED_STREAM_SIZE_BYTES } from '../../src/domain/limits';
 import { readAllBytes } from '../../src/engine/workers/bytes/LazyBytes';
 import { CosStream, createDict } from '../../src/engine/workers/writer/objects/model';
 import { decodeStream } from '../../src/engine/workers/writer/objects/streamFilters';
-import { runWriteJob } from '../../src/engine/workers/output/runWriteJob';
+import { runWriteJob } from '../../src/engine/workers/writing/runWriteJob';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { encryptPdf } from '../fixtures/pdf';
 import {

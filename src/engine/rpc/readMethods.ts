@@ -3,7 +3,7 @@ import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../../domain/pdfContent';
 import type { PageText } from '../../domain/text/pageText';
 import type { TextLayout } from '../../domain/text/textLayout';
-import type { EncodedImage, FormInfo, TileRequest } from './types';
+import type { EncodedImage, FormInfo, RequestPriority, TileRequest } from './types';
 
 export interface DocumentInfo extends FormInfo {
   readonly pageCount: number;
@@ -30,35 +30,82 @@ export interface ExtractedPage {
   readonly undecodedLayout: TextLayout | null;
 }
 
-/** What a reading worker offers. */
+/** What a reading worker offers. Ranges are cut at the last page. */
 export interface ReadMethods {
   getInfo(parameters: null): DocumentInfo;
-  getAttachmentNames(parameters: null): string[];
   /** Works for one time slice, and returns true once the whole tree is loaded. */
   preloadPageTree(parameters: null): boolean;
+  /** The files that are attached to the document, not to a page. */
+  getAttachmentNames(parameters: null): string[];
+  /** A page that cannot be loaded has the size of US Letter. */
   getPageGeometries(parameters: PageRange): PageGeometry[];
+  /** Disjoint rectangles, in page points, where the page's background is dark. */
   getDarkRegions(parameters: { pageIndex: number }): Promise<Rect[]>;
   renderTile(parameters: TileRequest): Promise<EncodedImage>;
+  /** Renders the whole page as displayed, with its rotation, as JPEG or PNG. */
   renderThumbnail(parameters: { pageIndex: number; maxSidePx: number }): Promise<EncodedImage>;
-  getPageTexts(parameters: PageRange): ExtractedPage[];
+  /** A page that fails yields `FAILED_PAGE_TEXT`. */
+  extractPageTexts(parameters: PageRange): ExtractedPage[];
   getTextLayout(parameters: { pageIndex: number }): ExtractedLayout;
   getOutline(parameters: null): OutlineItem[];
+  /** One label per page, or null when the file defines none. */
   getPageLabels(parameters: null): string[] | null;
   getLinks(parameters: { pageIndex: number }): PdfLink[];
   getEmbeddedAnnotations(parameters: PageRange): EmbeddedAnnotation[];
 }
 
-export type ReadMethod = keyof ReadMethods;
+type ReadMethod = keyof ReadMethods;
+type ReadParameters<Method extends ReadMethod> = Parameters<ReadMethods[Method]>[0];
+
+export interface ReadMethodOptions<Name = string> {
+  /** The parameters that the app passes by position. If omitted, it passes them as one object. */
+  readonly argumentNames?: readonly Name[];
+  /** For a caller that names none. */
+  readonly priority: RequestPriority;
+  /** `byPageCount` selects a background worker only if the call outlasts that worker's start-up. */
+  readonly worker: 'render' | 'background' | 'byPageCount';
+}
+
+const PAGE = ['pageIndex'] as const;
+const RANGE = ['startIndex', 'count'] as const;
+
+/** `PdfDocument` gets its methods from this table, and the scheduler their routing. */
+export const READ_METHODS = {
+  getInfo: { argumentNames: [], priority: 'visible', worker: 'render' },
+  preloadPageTree: { argumentNames: [], priority: 'index', worker: 'render' },
+  getAttachmentNames: { argumentNames: [], priority: 'visible', worker: 'render' },
+  getPageGeometries: { argumentNames: RANGE, priority: 'visible', worker: 'render' },
+  getDarkRegions: { argumentNames: PAGE, priority: 'visible', worker: 'render' },
+  renderTile: { priority: 'visible', worker: 'render' },
+  renderThumbnail: { argumentNames: [...PAGE, 'maxSidePx'], priority: 'visible', worker: 'render' },
+  extractPageTexts: { argumentNames: RANGE, priority: 'visible', worker: 'background' },
+  getTextLayout: { argumentNames: PAGE, priority: 'visible', worker: 'render' },
+  getOutline: { argumentNames: [], priority: 'prefetch', worker: 'byPageCount' },
+  getPageLabels: { argumentNames: [], priority: 'prefetch', worker: 'byPageCount' },
+  getLinks: { argumentNames: PAGE, priority: 'visible', worker: 'render' },
+  getEmbeddedAnnotations: { argumentNames: RANGE, priority: 'visible', worker: 'background' },
+} as const satisfies { [Method in ReadMethod]: ReadMethodOptions<keyof ReadParameters<Method>> };
+
+type PickValues<Values, Names extends readonly unknown[]> = {
+  -readonly [Index in keyof Names]: Values[Names[Index] & keyof Values];
+};
+
+export type ReadArguments<Method extends ReadMethod> = (typeof READ_METHODS)[Method] extends {
+  argumentNames: infer Names extends readonly unknown[];
+}
+  ? PickValues<ReadParameters<Method>, Names>
+  : [parameters: ReadParameters<Method>];
 
 /** The results that the scheduler completes with the text service before the app receives them. */
 interface DecodedResults {
-  getPageTexts: PageText[];
+  extractPageTexts: PageText[];
   getTextLayout: TextLayout;
 }
 
 export type ReadResult<Method extends ReadMethod> = Method extends keyof DecodedResults
   ? DecodedResults[Method]
   : Awaited<ReturnType<ReadMethods[Method]>>;
+
 export type ReadCall = {
-  [Method in ReadMethod]: { method: Method; parameters: Parameters<ReadMethods[Method]>[0] };
+  [Method in ReadMethod]: { method: Method; parameters: ReadParameters<Method> };
 }[ReadMethod];

@@ -1,7 +1,7 @@
 import { encodeBase64 } from '../../../domain/base64';
 import type { EncodedImage } from '../../rpc/types';
-import { encodePng } from '../reader/encodePng';
-import { viewColors, type Bitmap } from '../reader/renderPage';
+import { encodePng } from '../rendering/encodePng';
+import { viewColors, type Bitmap } from '../pdfium/Bitmap';
 import { renderCanvas } from './renderCanvas';
 
 const JPEG_QUALITY = 0.92;

@@ -1,4 +1,4 @@
 import { serveWorker } from '../browser/serveWorker';
-import { ReadingService } from '../reader/ReadingService';
+import { ReadingService } from '../reading/ReadingService';
 
 serveWorker((port, environment) => new ReadingService(port, environment));

@@ -1,4 +1,4 @@
 import { serveWorker } from '../browser/serveWorker';
-import { serveWriting } from '../output/serveWriting';
+import { serveWriting } from '../writing/serveWriting';
 
 serveWorker(serveWriting);

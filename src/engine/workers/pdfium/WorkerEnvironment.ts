@@ -2,7 +2,7 @@ import type { FileLocation } from '../../rpc/protocol';
 import type { FontScript } from '../../rpc/fonts';
 import type { ByteSource } from './ByteSource';
 import type { Pdfium } from './Pdfium';
-import type { ImageEncoder } from '../reader/createReadMethods';
+import type { ImageEncoder } from './Bitmap';
 
 /** What a worker's service needs from its runtime: a browser worker, or Node in tests. */
 export interface WorkerEnvironment {

@@ -6,8 +6,8 @@ import type { FieldTextRequest } from '../../../domain/forms/widgetAppearance';
 import type { TextBoxLayout } from '../../../domain/items/textBox';
 import type { Pdfium } from '../pdfium/Pdfium';
 import { readNoteText, readTextEntry, readVisibleType } from '../reader/annotationEntries';
-import { formatColor } from '../writer/drawing/defaultAppearance';
-import { planFreeText, type FreeTextEntries, type FreeTextPlan } from '../writer/drawing/freeText';
+import { formatColor } from '../writer/content/defaultAppearance';
+import { planFreeText, type FreeTextEntries, type FreeTextPlan } from '../writer/content/freeText';
 import {
   formatFillColor,
   formatOperation,

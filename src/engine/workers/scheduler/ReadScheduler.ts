@@ -4,16 +4,17 @@ import { isEngineFailure, type Rpc } from '../../rpc/createRpc';
 import { getOnlyPageIndex } from '../../rpc/getOnlyPageIndex';
 import type { WorkerHostApi } from '../../rpc/engineApi';
 import type { ReadRequest } from '../../rpc/protocol';
-import type {
-  DocumentInfo,
-  ExtractedLayout,
-  ExtractedPage,
-  PageRange,
-  ReadCall,
+import {
+  READ_METHODS,
+  type DocumentInfo,
+  type ExtractedLayout,
+  type ExtractedPage,
+  type PageRange,
+  type ReadCall,
 } from '../../rpc/readMethods';
 import { hasPdfErrorCode, PdfError } from '../../rpc/types';
 import { listPageIndexes } from '../listPageIndexes';
-import type { ReadingService } from '../reader/ReadingService';
+import type { ReadingService } from '../reading/ReadingService';
 import { createServiceCaller } from '../serveMethods';
 import { TextFallback } from '../text/TextFallback';
 import {
@@ -36,7 +37,7 @@ const MAX_UNUSED_HEAP_SIZE_BYTES = 64_000_000;
 const INFO_CALL: ReadCall = { method: 'getInfo', parameters: null };
 const FAILED_PAGE: ExtractedPage = { pageText: FAILED_PAGE_TEXT, undecodedLayout: null };
 
-type ContentCall = Extract<ReadCall, { method: 'getPageTexts' | 'getEmbeddedAnnotations' }>;
+type ContentCall = Extract<ReadCall, { method: 'extractPageTexts' | 'getEmbeddedAnnotations' }>;
 
 interface DocumentState {
   info?: DocumentInfo;
@@ -50,15 +51,13 @@ interface DocumentState {
 }
 
 function isContentCall(call: ReadCall): call is ContentCall {
-  return call.method === 'getPageTexts' || call.method === 'getEmbeddedAnnotations';
+  return call.method === 'extractPageTexts' || call.method === 'getEmbeddedAnnotations';
 }
 
 function isBackgroundCall(call: ReadCall, { pageCount, bufferedSizeBytes }: DocumentInfo): boolean {
   if (bufferedSizeBytes > MAX_DUPLICATED_BUFFER_SIZE_BYTES) return false;
-  if (call.method === 'getOutline' || call.method === 'getPageLabels') {
-    return pageCount > MAX_FOREGROUND_PAGE_COUNT;
-  }
-  return isContentCall(call);
+  const { worker } = READ_METHODS[call.method];
+  return worker === 'byPageCount' ? pageCount > MAX_FOREGROUND_PAGE_COUNT : worker === 'background';
 }
 
 function needsPageTree(call: ReadCall): boolean {
@@ -106,7 +105,8 @@ export class ReadScheduler {
       if (call.method === 'renderTile' && !state.hasRenderedTile) {
         // The document is being read, so a jump to a distant page may follow.
         state.hasRenderedTile = true;
-        runSpeculatively(this.loadPageTree({ ...request, priority: 'index' }, signal, state));
+        const { priority } = READ_METHODS.preloadPageTree;
+        runSpeculatively(this.loadPageTree({ ...request, priority }, signal, state));
       }
       if (call.method !== 'getTextLayout') return result;
       return state.textFallback.completeLayout(
@@ -125,7 +125,7 @@ export class ReadScheduler {
     if (!isContentCall(call)) return this.runRequest(queue, request, signal);
     const { pageCount } = state.info;
     const content = await this.readContent(queue, { ...request, call }, signal, pageCount);
-    if (call.method !== 'getPageTexts') return content;
+    if (call.method !== 'extractPageTexts') return content;
     const { startIndex } = call.parameters;
     return state.textFallback.completePages(request, startIndex, content as ExtractedPage[]);
   }
@@ -244,7 +244,7 @@ export class ReadScheduler {
       ),
     );
     return pageResults.flatMap(
-      (result) => result ?? (method === 'getPageTexts' ? [FAILED_PAGE] : []),
+      (result) => result ?? (method === 'extractPageTexts' ? [FAILED_PAGE] : []),
     );
   }
 }

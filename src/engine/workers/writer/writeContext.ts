@@ -1,8 +1,8 @@
+import type { Rect } from '../../../domain/geometry/geometry';
 import type { InkPath } from '../../../domain/ink/inkPath';
 import type { PageItem } from '../../../domain/items/pageItems';
 import type { FontScript } from '../../rpc/fonts';
 import type { LazyBytes } from '../bytes/LazyBytes';
-import type { DarkRegionReader } from '../rendering/createDarkRegionReader';
 import type { ServiceCaller } from '../serveMethods';
 
 /** What the writing worker provides to a job. Node tests provide the same. */
@@ -20,7 +20,11 @@ export interface WriteContext {
   listPageObjectNumbers(bytes: LazyBytes, options: { password: string | null }): Promise<number[]>;
   /** Returns the deflated operations that `drawInk` writes for `paths`. */
   encodeInk(paths: readonly InkPath[]): Promise<Uint8Array>;
-  readonly readDarkRegions: DarkRegionReader;
+  /** Returns, by page index, the regions that `PdfDocument.getDarkRegions` gives the screen. */
+  readDarkRegions(
+    bytes: LazyBytes,
+    options: { password: string | null; pageIndexes: readonly number[] },
+  ): Promise<Map<number, Rect[]>>;
   readonly callService: ServiceCaller;
   reportProgress(fraction: number): void;
 }

@@ -13,7 +13,7 @@ import type {
 import { createDict, type CosStream } from '../objects/model';
 import { drawTextBox } from '../text/textBoxLayout';
 import type { ContentStream } from '../content/ContentStream';
-import { formatColor } from './defaultAppearance';
+import { formatColor } from '../content/defaultAppearance';
 import type { DrawingAssets } from './DrawingAssets';
 import { drawInk } from './drawInk';
 import type { DarkRegionPass, Mark, StrokeGroup } from './marks';

@@ -5,8 +5,8 @@ import type { PdfPageFrame } from '../../../../domain/geometry/pageGeometry';
 import type { ContentStream } from '../content/ContentStream';
 import { formatTransform } from '../content/operators';
 import { CosDict, CosStream, createDict } from '../objects/model';
-import { ANNOTATION_FLAGS } from './createAnnotation';
-import { readBox, readNumbers } from '../drawing/pageFrame';
+import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
+import { readBox, readNumbers } from '../objects/pageFrame';
 
 export function hasFlag(annotation: CosDict, mask: number): boolean {
   return ((annotation.getNumber('F') ?? 0) & mask) !== 0;

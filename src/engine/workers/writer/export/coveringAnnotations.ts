@@ -11,19 +11,19 @@ import { getUserToPageMatrix, type PdfPageFrame } from '../../../../domain/geome
 import type { PageItem, SignatureAnnotation } from '../../../../domain/items/pageItems';
 import { concatenateBytes } from '../../bytes/concatenateBytes';
 import { ContentStream, createContentStream } from '../content/ContentStream';
-import { formatColor } from '../drawing/defaultAppearance';
+import { formatColor } from '../content/defaultAppearance';
 import { formatFillColor, formatRect } from '../content/operators';
-import { readContent } from '../drawing/readContent';
-import { findEntryOwner, findStateAppearances, OFF_STATE } from '../forms/fieldEntries';
+import { readContent } from '../content/readContent';
+import { findEntryOwner, findStateAppearances, OFF_STATE } from '../objects/fieldEntries';
 import { decodeText, toBytes } from '../objects/byteStrings';
 import { CosDict, CosString, createDict, type CosStream, type CosValue } from '../objects/model';
 import { beginAnnotation, drawAppearance, findAppearance, isHidden } from './appearances';
-import { visitOperations } from './contentOperations';
-import { ANNOTATION_FLAGS } from './createAnnotation';
+import { visitOperations } from '../editing/contentOperations';
+import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
 import { listVisibleMarks } from './embeddedMarks';
-import type { FileEditor } from './FileEditor';
-import { balanceContent } from './isolateContent';
-import { readBox, readNumbers, readPageFrame } from '../drawing/pageFrame';
+import type { FileEditor } from '../editing/FileEditor';
+import { balanceContent } from '../editing/isolateContent';
+import { readBox, readNumbers, readPageFrame } from '../objects/pageFrame';
 
 const FILL_OPERATOR = /^[fFbB]\*?$/;
 const STROKE_OPERATOR = /^[sS]$/;

@@ -38,18 +38,10 @@ import {
   toBoxArray,
   toNumberArray,
 } from '../content/operators';
+import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
 import { encodeText } from '../objects/byteStrings';
 import { CosString, createDict, type CosDict, type CosValue } from '../objects/model';
 import { fitTextBox } from '../text/textBoxLayout';
-
-export const ANNOTATION_FLAGS = {
-  hidden: 2,
-  print: 4,
-  noRotate: 16,
-  noView: 32,
-  readOnly: 64,
-  locked: 128,
-};
 
 const MARKUP_SUBTYPES: Record<TextMarkupType, string> = {
   highlight: '/Highlight',

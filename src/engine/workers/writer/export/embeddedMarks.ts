@@ -3,17 +3,17 @@ import { strFromU8, strToU8 } from 'fflate';
 import { transformRect } from '../../../../domain/geometry/matrix';
 import { getUserToPageMatrix, type PdfPageFrame } from '../../../../domain/geometry/pageGeometry';
 import type { ContentStream } from '../content/ContentStream';
-import { readText } from '../forms/fieldEntries';
+import { readText } from '../objects/fieldEntries';
 import { isAbsent, type CosDict } from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
 import { editMetadata } from '../pagePlan/editMetadata';
 import { pruneStructureTree } from '../pagePlan/structureTree';
 import type { FontSet } from '../text/FontSet';
 import { beginAnnotation, drawAppearance, findAppearance, hasFlag, isHidden } from './appearances';
-import { ANNOTATION_FLAGS } from './createAnnotation';
+import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
 import { drawMissingAppearance, readCommentText } from './missingAppearances';
 import type { PageNote } from './noteNumbers';
-import { readBox } from '../drawing/pageFrame';
+import { readBox } from '../objects/pageFrame';
 
 const MARK_SUBTYPE =
   /^\/(Text|FreeText|Line|Square|Circle|Poly(gon|Line)|Highlight|Underline|Squiggly|StrikeOut|Caret|Stamp|Ink|Redact|Sound)$/;

@@ -4,7 +4,7 @@ import type { AnnotatedJob } from '../../../rpc/writeJob';
 import type { CosDict } from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
 import type { WriteContext } from '../writeContext';
-import { readPageContent } from './isolateContent';
+import { readPageContent } from '../editing/isolateContent';
 
 /** A fill, an XObject, a shading, an inline image or a wide line. A match inside a string is harmless. */
 const AREA_OPERATION = /\s(?:[fFbB]\*?|Do|sh|BI|\d\d[\d.]*\s+w)(?![^\s/%])/;

@@ -12,9 +12,9 @@ import { transformPoint, type Matrix } from '../../../../domain/geometry/matrix'
 import type { OrientedRect } from '../../../../domain/geometry/pageGeometry';
 import { convertRichText } from '../../reader/convertRichText';
 import type { ContentStream } from '../content/ContentStream';
-import { formatColor } from '../drawing/defaultAppearance';
+import { formatColor } from '../content/defaultAppearance';
 import { drawNoteIcon } from '../drawing/drawMarks';
-import { applyInsets, planFreeText, type FreeTextEntries } from '../drawing/freeText';
+import { applyInsets, planFreeText, type FreeTextEntries } from '../content/freeText';
 import {
   formatBorderStyle,
   formatFillColor,
@@ -26,12 +26,12 @@ import {
   toPoints,
   type BorderStyle,
 } from '../content/operators';
-import { readText } from '../forms/fieldEntries';
+import { readText } from '../objects/fieldEntries';
 import { positionFieldText } from '../forms/fieldTextLayout';
 import { createDict, resolveNumber, resolveValue, type CosDict } from '../objects/model';
 import type { FontSet } from '../text/FontSet';
 import { drawPositionedLines } from '../text/textBoxLayout';
-import { readBox, readNumbers, resolveNumbers } from '../drawing/pageFrame';
+import { readBox, readNumbers, resolveNumbers } from '../objects/pageFrame';
 
 const DEFAULT_LINE_COLOR = '#000000';
 const DEFAULT_NOTE_COLOR = '#ffff00';

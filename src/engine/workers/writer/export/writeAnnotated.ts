@@ -17,12 +17,12 @@ import { isSignatureCovered, lowerCoveringAnnotations } from './coveringAnnotati
 import { createAnnotation } from './createAnnotation';
 import { createNotebookPage } from '../drawing/createPage';
 import { drawEmbeddedMarks, listEmbeddedNotes, removeComments } from './embeddedMarks';
-import { FileEditor } from './FileEditor';
+import { FileEditor } from '../editing/FileEditor';
 import { findJobDarkRegions } from './findJobDarkRegions';
 import { hasDeletedComment } from './hasDeletedComment';
 import { drawNoteNumbers, listItemNotes, type PageNote } from './noteNumbers';
 import { createNotesAppendix, type PrintedNote } from './notesAppendix';
-import { readPageFrame } from '../drawing/pageFrame';
+import { readPageFrame } from '../objects/pageFrame';
 
 const SIGNATURE_NOTE = { sizePt: 16, color: '#ffe066' };
 

@@ -10,9 +10,9 @@ import { getPageToUserMatrix } from '../../../../domain/geometry/pageGeometry';
 import { evaluateForm } from '../../../rpc/formScriptMethods';
 import type { AnnotatedJob } from '../../../rpc/writeJob';
 import { toBoxArray } from '../content/operators';
-import { ANNOTATION_FLAGS } from '../export/createAnnotation';
-import type { FileEditor } from '../export/FileEditor';
-import { readBox } from '../drawing/pageFrame';
+import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
+import type { FileEditor } from '../editing/FileEditor';
+import { readBox } from '../objects/pageFrame';
 import { encodeText } from '../objects/byteStrings';
 import {
   CosString,
@@ -37,7 +37,7 @@ import {
   OFF_STATE,
   readOnState,
   readText,
-} from './fieldEntries';
+} from '../objects/fieldEntries';
 import { FIELD_FLAGS, readFieldFlags, readForm, type SourceField } from './readForm';
 
 const SIZE_TOLERANCE = 0.01;

@@ -16,7 +16,7 @@ import {
   readOnState,
   readQualifiedName,
   readText,
-} from './fieldEntries';
+} from '../objects/fieldEntries';
 import { readCalculationOrder, readDocumentScripts, readFieldScripts } from './readScripts';
 import { readWidget, readWidgetLocation } from './readWidget';
 import { listWidgetSources, type WidgetSource } from './widgetSources';

@@ -2,7 +2,7 @@
 import type { FormField } from '../../../../domain/forms/formField';
 import { resolveDict, type CosDict } from '../objects/model';
 import { listDescendants, readNameTree } from '../objects/trees';
-import { listAncestors, readQualifiedName, readText } from './fieldEntries';
+import { listAncestors, readQualifiedName, readText } from '../objects/fieldEntries';
 
 const TRIGGER_KEYS = { Keystroke: 'K', Validate: 'V', Calculate: 'C', Format: 'F' };
 

@@ -14,11 +14,11 @@ import {
   normaliseRotation,
   type OrientedRect,
 } from '../../../../domain/geometry/pageGeometry';
-import { formatColor, parseDefaultAppearance } from '../drawing/defaultAppearance';
-import { ANNOTATION_FLAGS } from '../export/createAnnotation';
-import { readBox, readNumbers } from '../drawing/pageFrame';
+import { formatColor, parseDefaultAppearance } from '../content/defaultAppearance';
+import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
+import { readBox, readNumbers } from '../objects/pageFrame';
 import { createDict, type CosDict } from '../objects/model';
-import { findEntryOwner, readOnState, readText } from './fieldEntries';
+import { findEntryOwner, readOnState, readText } from '../objects/fieldEntries';
 import type { WidgetSource } from './widgetSources';
 
 /** Replaces the font size 0, which means "automatic". */

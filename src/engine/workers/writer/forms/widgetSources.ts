@@ -6,7 +6,7 @@ import {
   getUserToPageMatrix,
   type PdfPageFrame,
 } from '../../../../domain/geometry/pageGeometry';
-import { readBox, readPageFrame } from '../drawing/pageFrame';
+import { readBox, readPageFrame } from '../objects/pageFrame';
 import { resolveDict, type CosDict } from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
 

@@ -1,5 +1,5 @@
 /** A resource dictionary can list the images and forms of other pages, including removed ones. */
-import { readContent } from '../drawing/readContent';
+import { readContent } from '../content/readContent';
 import { CosStream, listDictValues, type CosDict } from '../objects/model';
 import { Parser } from '../objects/Parser';
 import { listFields } from './formFields';

@@ -6,7 +6,7 @@ import type { PagePlanJob } from '../../../rpc/writeJob';
 import { ContentStream } from '../content/ContentStream';
 import { getPaperContent } from '../drawing/drawPaper';
 import { createPage } from '../drawing/createPage';
-import { readPageFrame } from '../drawing/pageFrame';
+import { readPageFrame } from '../objects/pageFrame';
 import type { CosDict } from '../objects/model';
 import { buildPageTree } from '../objects/pageTree';
 import { runWithSourceFiles, type SourceFile } from '../objects/sourceFile';

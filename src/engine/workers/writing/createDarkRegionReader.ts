@@ -1,16 +1,10 @@
 import type { Rect } from '../../../domain/geometry/geometry';
 import { PdfError } from '../../rpc/types';
-import type { LazyBytes } from '../bytes/LazyBytes';
 import { toByteSource } from '../pdfium/ByteSource';
 import type { Pdfium } from '../pdfium/Pdfium';
 import { PageLoader } from '../reader/PageLoader';
-import { readDarkRegions } from '../reader/renderPage';
-
-/** Returns, by page index, the regions that `PdfDocument.getDarkRegions` gives the screen. */
-export type DarkRegionReader = (
-  bytes: LazyBytes,
-  options: { password: string | null; pageIndexes: readonly number[] },
-) => Promise<Map<number, Rect[]>>;
+import { readDarkRegions } from '../rendering/renderPage';
+import type { WriteContext } from '../writer/writeContext';
 
 function readPageRegions(loader: PageLoader, pageIndex: number): Rect[] {
   try {
@@ -22,7 +16,9 @@ function readPageRegions(loader: PageLoader, pageIndex: number): Rect[] {
   }
 }
 
-export function createDarkRegionReader(getPdfium: () => Promise<Pdfium>): DarkRegionReader {
+export function createDarkRegionReader(
+  getPdfium: () => Promise<Pdfium>,
+): WriteContext['readDarkRegions'] {
   return async (bytes, { password, pageIndexes }) => {
     const loader = new PageLoader(await getPdfium(), toByteSource(bytes), password);
     try {

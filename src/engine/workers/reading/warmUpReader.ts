@@ -1,7 +1,7 @@
 import { createMemorySource } from '../pdfium/ByteSource';
 import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
-import { PageLoader } from './PageLoader';
-import { renderThumbnail } from './renderPage';
+import { PageLoader } from '../reader/PageLoader';
+import { renderThumbnail } from '../rendering/renderPage';
 
 const WARM_UP_SIDE_PX = 512;
 /** PDFium rebuilds the missing cross-reference table. */

@@ -14,7 +14,7 @@ import type {
 import { readAllBytes, readWindow, type LazyBytes } from '../bytes/LazyBytes';
 import { toLazyBytes } from '../pdfium/ByteSource';
 import { PageLoader } from '../reader/PageLoader';
-import { createDarkRegionReader } from '../rendering/createDarkRegionReader';
+import { createDarkRegionReader } from './createDarkRegionReader';
 import type { ServiceCaller } from '../serveMethods';
 import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
 import { describeForm } from '../writer/forms/readForm';

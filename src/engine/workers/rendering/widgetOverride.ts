@@ -1,6 +1,6 @@
 import type { WidgetOverride } from '../../rpc/types';
 import type { Pdfium } from '../pdfium/Pdfium';
-import type { LoadedPage } from './PageLoader';
+import type { LoadedPage } from '../reader/PageLoader';
 
 const HIDDEN_FLAG = 0x02;
 

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { createPdf } from '../../../../test/fixtures/pdf';
 import { getPdfium } from '../../../../test/support/nodeEngine';
 import { createMemorySource } from '../pdfium/ByteSource';
-import { PageLoader } from './PageLoader';
+import { PageLoader } from '../reader/PageLoader';
 import { renderThumbnail } from './renderPage';
 
 it("keeps a bitmap's pixels readable after PDFium's heap grows", async () => {

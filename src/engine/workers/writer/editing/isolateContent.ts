@@ -3,7 +3,7 @@ import type { Rect } from '../../../../domain/geometry/geometry';
 import { PdfError } from '../../../rpc/types';
 import { concatenateBytes } from '../../bytes/concatenateBytes';
 import { createContentStream, createFormDict } from '../content/ContentStream';
-import { readContent } from '../drawing/readContent';
+import { readContent } from '../content/readContent';
 import { toBytes } from '../objects/byteStrings';
 import type { CosDict, CosStream } from '../objects/model';
 import { visitOperations } from './contentOperations';

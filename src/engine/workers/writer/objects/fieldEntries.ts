@@ -1,9 +1,9 @@
 /** Reads the entries that a widget has or inherits (ISO 32000-2, 12.7.4). */
-import { decodeText, toByteString } from '../objects/byteStrings';
-import { CosStream, CosString, resolveValue, type CosDict, type CosValue } from '../objects/model';
-import { decodeName } from '../objects/Parser';
-import { decodeStream } from '../objects/streamFilters';
-import { listDescendants } from '../objects/trees';
+import { decodeText, toByteString } from './byteStrings';
+import { CosStream, CosString, resolveValue, type CosDict, type CosValue } from './model';
+import { decodeName } from './Parser';
+import { decodeStream } from './streamFilters';
+import { listDescendants } from './trees';
 
 export const OFF_STATE = 'Off';
 const DEFAULT_ON_STATE = 'Yes';

@@ -6,8 +6,8 @@ import type { ReadCall } from '../../rpc/readMethods';
 import { createServiceCaller, type ServiceCaller } from '../serveMethods';
 import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
 import { createReadMethods } from './createReadMethods';
-import { omitImageData } from './omitImageData';
-import { PageLoader } from './PageLoader';
+import { omitImageData } from '../reader/omitImageData';
+import { PageLoader } from '../reader/PageLoader';
 import { warmUpReader } from './warmUpReader';
 
 const MAX_OPEN_DOCUMENT_COUNT = 4;

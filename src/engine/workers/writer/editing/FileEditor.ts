@@ -1,5 +1,5 @@
 import { createContentStream, getOrCreateDict, type ContentStream } from '../content/ContentStream';
-import { findEntryOwner } from '../forms/fieldEntries';
+import { findEntryOwner } from '../objects/fieldEntries';
 import { toBytes } from '../objects/byteStrings';
 import { CosDict, CosStream, toReferences, type CosReference } from '../objects/model';
 import { buildPageTree } from '../objects/pageTree';
@@ -9,7 +9,7 @@ import { writeIncrementalUpdate } from '../objects/writeIncrementalUpdate';
 import { buildPageLabels } from '../pagePlan/pageLabels';
 import type { WriteOutput } from '../writeContext';
 import { isolateContent } from './isolateContent';
-import { readPageFrame } from '../drawing/pageFrame';
+import { readPageFrame } from '../objects/pageFrame';
 
 /** The spare saves absorb unmatched restores inside the page's form XObjects, which pdf.js obeys. */
 const ISOLATION_DEPTH = 6;

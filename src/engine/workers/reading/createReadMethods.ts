@@ -1,24 +1,23 @@
 import { MAX_PAGE_COUNT } from '../../../domain/limits';
 import { getFrameGeometry } from '../../../domain/geometry/pageGeometry';
 import type { DocumentInfo, ExtractedPage, ReadMethods } from '../../rpc/readMethods';
-import { PdfError, type EncodedImage } from '../../rpc/types';
+import { PdfError } from '../../rpc/types';
 import { listPageIndexes } from '../listPageIndexes';
+import type { ImageEncoder } from '../pdfium/Bitmap';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';
 import { renderWithFreeText, type TextLayoutProvider } from '../rendering/freeTextAppearances';
-import { readAnnotationText } from './annotationText';
-import { readEmbeddedAnnotations } from './embeddedAnnotations';
-import { readLinks, readOutline, readPageLabels } from './navigation';
-import { DEFAULT_FRAME } from './PageFrames';
+import { readAnnotationText } from '../reader/annotationText';
+import { readEmbeddedAnnotations } from '../reader/embeddedAnnotations';
+import { readLinks, readOutline, readPageLabels } from '../reader/navigation';
+import { DEFAULT_FRAME } from '../reader/PageFrames';
 import {
   checkPageSize,
   exceedsPageSizeLimit,
   type LoadedPage,
   type PageLoader,
-} from './PageLoader';
-import { readContentText, readTextLayout } from './pageText';
-import { readDarkRegions, renderThumbnail, renderTile, type Bitmap } from './renderPage';
-
-export type ImageEncoder = (bitmap: Bitmap) => Promise<EncodedImage>;
+} from '../reader/PageLoader';
+import { readContentText, readTextLayout } from '../reader/pageText';
+import { readDarkRegions, renderThumbnail, renderTile } from '../rendering/renderPage';
 
 function countSignatures({ pdfium: { api }, handle }: PdfiumFile): number {
   const fields = Array.from({ length: api.FPDF_GetSignatureCount(handle) }, (_, index) =>
@@ -94,7 +93,7 @@ export function createReadMethods(
     renderThumbnail: ({ pageIndex, maxSidePx }) =>
       renderOnce(pageIndex, (page) => encodeImage(renderThumbnail(page, maxSidePx))),
     getDarkRegions: ({ pageIndex }) => renderOnce(pageIndex, readDarkRegions),
-    getPageTexts: (range) =>
+    extractPageTexts: (range) =>
       listPageIndexes(range, pageCount).map((index) => loader.visitPage(index, extractPage)),
     getTextLayout: ({ pageIndex }) => loader.visitPage(pageIndex, readTextLayout),
     getOutline: () => readOutline(loader),

@@ -4,7 +4,7 @@ import {
   type Rect,
 } from '../../../../domain/geometry/geometry';
 import { normaliseRotation, type PdfPageFrame } from '../../../../domain/geometry/pageGeometry';
-import { resolveNumber, resolveValue, type CosDict, type CosValue } from '../objects/model';
+import { resolveNumber, resolveValue, type CosDict, type CosValue } from './model';
 
 const US_LETTER_BOX: Rect = { x: 0, y: 0, width: 612, height: 792 };
 

@@ -1,5 +1,5 @@
 import type { WriteJob } from '../../rpc/writeJob';
-import { FileEditor } from '../writer/export/FileEditor';
+import { FileEditor } from '../writer/editing/FileEditor';
 import { writeAnnotated } from '../writer/export/writeAnnotated';
 import { writeNotebook } from '../writer/export/writeNotebook';
 import { runWithSourceFiles } from '../writer/objects/sourceFile';

@@ -5,8 +5,9 @@ import {
   getPageRect,
 } from '../../../domain/geometry/pageGeometry';
 import { PdfError, type TileRequest } from '../../rpc/types';
-import { findDarkRegions } from '../rendering/darkRegions';
-import type { LoadedPage } from './PageLoader';
+import type { Bitmap } from '../pdfium/Bitmap';
+import { findDarkRegions } from './darkRegions';
+import type { LoadedPage } from '../reader/PageLoader';
 import { runWithWidgetOverride } from './widgetOverride';
 
 const FPDF_ANNOT = 0x01;
@@ -14,16 +15,6 @@ const FPDF_REVERSE_BYTE_ORDER = 0x10;
 const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
 const FPDF_BITMAP_BGRA = 4;
 const OPAQUE_WHITE = 0xffffffff;
-
-/** Opaque RGBA pixels in PDFium's heap, valid until the next render. */
-export interface Bitmap extends Size {
-  readonly pixels: Uint8Array<ArrayBuffer>;
-}
-
-/** Returns one integer per pixel. */
-export function viewColors({ pixels }: Bitmap): Int32Array {
-  return new Int32Array(pixels.buffer, pixels.byteOffset, pixels.length / 4);
-}
 
 function scaleSize({ width, height }: Size, scale: number): Size {
   return {

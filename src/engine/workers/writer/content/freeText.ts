@@ -20,7 +20,7 @@ import {
   formatRect,
   formatTransform,
   type BorderStyle,
-} from '../content/operators';
+} from './operators';
 
 const DEFAULT_FONT_SIZE = 12;
 const PADDING = 1;

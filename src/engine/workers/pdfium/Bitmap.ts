@@ -1,0 +1,14 @@
+import type { Size } from '../../../domain/geometry/geometry';
+import type { EncodedImage } from '../../rpc/types';
+
+/** Opaque RGBA pixels in PDFium's heap, valid until the next render. */
+export interface Bitmap extends Size {
+  readonly pixels: Uint8Array<ArrayBuffer>;
+}
+
+/** Returns one integer per pixel. */
+export function viewColors({ pixels }: Bitmap): Int32Array {
+  return new Int32Array(pixels.buffer, pixels.byteOffset, pixels.length / 4);
+}
+
+export type ImageEncoder = (bitmap: Bitmap) => Promise<EncodedImage>;
