@@ -1,11 +1,14 @@
+import { PageCache } from '../domain/PageCache';
 import { throwIfAborted } from '../domain/task';
 import { FAILED_PAGE_TEXT, type SearchablePage } from '../domain/text/pageText';
 import type { TextLayout } from '../domain/text/textLayout';
-import type { PdfDocument, RequestOptions } from '../engine/PdfDocument';
+import type { PdfDocument } from '../engine/PdfDocument';
 import type { PageHitCount } from '../storage/api/search';
 import type { PageTextStore } from './PageTextStore';
 
 const BATCH_PAGE_COUNT = 16;
+/** Enough for the visible pages of two views. */
+const CACHED_LAYOUT_COUNT = 24;
 /** Keeps the engine busy while a finished batch is being stored and searched. */
 const SEARCH_CONCURRENT_BATCH_COUNT = 8;
 /** Each report costs a query and a render, behind which the storing of batches waits. */
@@ -18,7 +21,7 @@ export interface SearchProgress {
 }
 
 /** The text of one open PDF, whatever extracted it. Each page is extracted once, into `store`. */
-export class PageTextSource {
+export class PageTextSource extends PageCache<TextLayout> {
   private readonly batchCount: number;
   private readonly runningBatches = new Map<number, Promise<void>>();
   private missingBatches: Set<number> | null = null;
@@ -27,6 +30,9 @@ export class PageTextSource {
     private readonly pdf: Pick<PdfDocument, 'pageCount' | 'extractPageTexts' | 'getTextLayout'>,
     private readonly store: PageTextStore,
   ) {
+    super(CACHED_LAYOUT_COUNT, (pageIndex) =>
+      pdf.getTextLayout(pageIndex, { priority: 'prefetch' }),
+    );
     this.batchCount = Math.ceil(pdf.pageCount / BATCH_PAGE_COUNT);
   }
 
@@ -78,9 +84,17 @@ export class PageTextSource {
     return (await this.store.getPageText(pageIndex)) ?? FAILED_PAGE_TEXT;
   }
 
-  /** Geometry is not stored: the engine derives it from the same source as the page's text. */
-  loadLayout(pageIndex: number, options?: RequestOptions): Promise<TextLayout> {
-    return this.pdf.getTextLayout(pageIndex, options);
+  /**
+   * Geometry is not stored: the engine derives it from the same source as the page's text. A caller
+   * that only prefetches may ignore the promise.
+   */
+  loadLayout(pageIndex: number, _options?: object): Promise<TextLayout> {
+    return this.loadValue(pageIndex);
+  }
+
+  /** For a gesture that cannot wait for `loadLayout`. */
+  getLoadedLayout(pageIndex: number): TextLayout | undefined {
+    return this.getLoadedValue(pageIndex);
   }
 
   /** Describes the indexed pages. */
