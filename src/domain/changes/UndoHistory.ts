@@ -1,30 +1,34 @@
-import { composeChangeSets, invertChangeSet, isEmptyChangeSet, type ChangeSet } from './changeSet';
 import type { Page } from '../entities';
+import {
+  EMPTY_UNDO_STACKS,
+  pushStep,
+  transferStep,
+  type StackName,
+  type UndoStacks,
+} from '../undoStacks';
+import { composeChangeSets, invertChangeSet, isEmptyChangeSet, type ChangeSet } from './changeSet';
 import { rebaseChanges } from './rebaseChanges';
 
-const MAX_STEP_COUNT = 500;
-
 export class UndoHistory {
-  private undoSteps: ChangeSet[] = [];
-  private redoSteps: ChangeSet[] = [];
+  private stacks: UndoStacks<ChangeSet> = EMPTY_UNDO_STACKS;
   private lastMergeKey: string | undefined;
 
   get canUndo(): boolean {
-    return this.undoSteps.length > 0;
+    return this.stacks.undoStack.length > 0;
   }
 
   get canRedo(): boolean {
-    return this.redoSteps.length > 0;
+    return this.stacks.redoStack.length > 0;
   }
 
   /** Consecutive changes with the same `mergeKey` become one step, or none if they cancel out. */
   recordChange(change: ChangeSet, mergeKey?: string): void {
-    const previous = mergeKey && mergeKey === this.lastMergeKey ? this.undoSteps.pop() : undefined;
+    const undoStack = [...this.stacks.undoStack];
+    const previous = mergeKey && mergeKey === this.lastMergeKey ? undoStack.pop() : undefined;
     const step = previous ? composeChangeSets([previous, change]) : change;
     const isEmpty = isEmptyChangeSet(step);
-    if (!isEmpty) this.undoSteps.push(step);
-    if (this.undoSteps.length > MAX_STEP_COUNT) this.undoSteps.shift();
-    this.redoSteps = [];
+    const stacks = { undoStack, redoStack: [] };
+    this.stacks = isEmpty ? stacks : pushStep(stacks, step);
     this.lastMergeKey = isEmpty ? undefined : mergeKey;
   }
 
@@ -32,27 +36,26 @@ export class UndoHistory {
   rebaseSteps(oldPages: readonly Page[], newPages: readonly Page[]): void {
     const invertSequence = (changes: readonly ChangeSet[]): ChangeSet[] =>
       changes.map(invertChangeSet).reverse();
-    const rebaseStack = (steps: readonly ChangeSet[]): ChangeSet[] =>
-      invertSequence(rebaseChanges(invertSequence(steps), oldPages, newPages));
-    this.undoSteps = rebaseStack(this.undoSteps);
-    this.redoSteps = rebaseStack(this.redoSteps);
+    const rebaseStack = (name: StackName): ChangeSet[] =>
+      invertSequence(rebaseChanges(invertSequence(this.stacks[name]), oldPages, newPages));
+    this.stacks = { undoStack: rebaseStack('undoStack'), redoStack: rebaseStack('redoStack') };
     this.lastMergeKey = undefined;
   }
 
   /** Returns the change that reverts the latest step. */
   takeUndoChange(): ChangeSet | null {
-    return this.transferStep(this.undoSteps, this.redoSteps);
+    return this.takeChange('undoStack');
   }
 
   takeRedoChange(): ChangeSet | null {
-    return this.transferStep(this.redoSteps, this.undoSteps);
+    return this.takeChange('redoStack');
   }
 
-  private transferStep(source: ChangeSet[], target: ChangeSet[]): ChangeSet | null {
-    const step = source.pop();
+  private takeChange(stackName: StackName): ChangeSet | null {
+    const step = this.stacks[stackName].at(-1);
     if (!step) return null;
     const inverse = invertChangeSet(step);
-    target.push(inverse);
+    this.stacks = transferStep(this.stacks, stackName, inverse);
     this.lastMergeKey = undefined;
     return inverse;
   }

@@ -1,10 +1,15 @@
 /** The organiser's unsaved page list. A draft is immutable; each edit returns a new one. */
 import type { PaperStyle } from '../entities';
 import { normaliseRotation, type PageGeometry } from '../geometry/pageGeometry';
+import {
+  EMPTY_UNDO_STACKS,
+  pushStep,
+  transferStep,
+  type StackName,
+  type UndoStacks,
+} from '../undoStacks';
 import { listSourcePages } from './buildPlans';
 import type { PlannedPage } from './pagePlan';
-
-const MAX_UNDO_DEPTH = 200;
 
 export interface DraftPage {
   /** Identifies the page across edits. For a page of the document, it is the original index. */
@@ -17,11 +22,9 @@ interface Snapshot {
   readonly selectedKeys: ReadonlySet<number>;
 }
 
-export interface PageDraft extends Snapshot {
+export interface PageDraft extends Snapshot, UndoStacks<Snapshot> {
   readonly sourcePageCount: number;
   readonly nextKey: number;
-  readonly undoStack: readonly Snapshot[];
-  readonly redoStack: readonly Snapshot[];
 }
 
 export function createDraft(pageCount: number): PageDraft {
@@ -30,39 +33,30 @@ export function createDraft(pageCount: number): PageDraft {
     selectedKeys: new Set(),
     sourcePageCount: pageCount,
     nextKey: pageCount,
-    undoStack: [],
-    redoStack: [],
+    ...EMPTY_UNDO_STACKS,
   };
 }
 
-function pushSnapshot(stack: readonly Snapshot[], { pages, selectedKeys }: Snapshot): Snapshot[] {
-  return [...stack, { pages, selectedKeys }].slice(-MAX_UNDO_DEPTH);
+function getSnapshot({ pages, selectedKeys }: PageDraft): Snapshot {
+  return { pages, selectedKeys };
 }
 
 function commitEdit(draft: PageDraft, change: Partial<PageDraft>): PageDraft {
-  return { ...draft, ...change, undoStack: pushSnapshot(draft.undoStack, draft), redoStack: [] };
+  return { ...draft, ...change, ...pushStep(draft, getSnapshot(draft)) };
+}
+
+function restoreSnapshot(draft: PageDraft, stackName: StackName): PageDraft {
+  const snapshot = draft[stackName].at(-1);
+  if (!snapshot) return draft;
+  return { ...draft, ...snapshot, ...transferStep(draft, stackName, getSnapshot(draft)) };
 }
 
 export function undoEdit(draft: PageDraft): PageDraft {
-  const { undoStack, redoStack } = draft;
-  if (undoStack.length === 0) return draft;
-  return {
-    ...draft,
-    ...undoStack.at(-1),
-    undoStack: undoStack.slice(0, -1),
-    redoStack: pushSnapshot(redoStack, draft),
-  };
+  return restoreSnapshot(draft, 'undoStack');
 }
 
 export function redoEdit(draft: PageDraft): PageDraft {
-  const { undoStack, redoStack } = draft;
-  if (redoStack.length === 0) return draft;
-  return {
-    ...draft,
-    ...redoStack.at(-1),
-    undoStack: pushSnapshot(undoStack, draft),
-    redoStack: redoStack.slice(0, -1),
-  };
+  return restoreSnapshot(draft, 'redoStack');
 }
 
 /** Compares with the document, so edits that cancel out are not changes. */
