@@ -1,30 +1,8 @@
 import type { ReactNode } from 'react';
-import type { Point, Rect } from '../domain/geometry/geometry';
-import type { InkPoint, InkStyle } from '../domain/ink/inkPath';
-import type { PointerType } from '../domain/input/pointerEvent';
+import type { Rect } from '../domain/geometry/geometry';
+import type { DrawnStroke, PagePointer } from './input/pagePointer';
 import type { PageGeometry } from '../domain/geometry/pageGeometry';
 import type { PageContent } from '../documents/PageContent';
-
-/** A pointer's position on the nearest page. `point` may lie outside that page. */
-export interface PagePointer {
-  readonly pageId: string;
-  readonly pageIndex: number;
-  readonly point: Point;
-  /** In dp from the top left of the canvas. */
-  readonly screenPoint: Point;
-  readonly pointerType: PointerType;
-  /** The dp per page point. */
-  readonly scale: number;
-  /** Returns the position in another page's points, such as the page on which a drag began. */
-  mapToPage(pageIndex: number): Point;
-}
-
-export interface DrawnStroke {
-  readonly pageIndex: number;
-  readonly style: InkStyle;
-  readonly points: readonly InkPoint[];
-  readonly startedAt: number;
-}
 
 export interface Drag {
   move(pointer: PagePointer): void;
@@ -78,3 +56,4 @@ export interface CanvasExtension {
   handleStrokeStart?(): void;
   handleStrokeEnd?(stroke: DrawnStroke): void;
 }
+export type { PagePointer, DrawnStroke } from './input/pagePointer';

@@ -4,14 +4,9 @@ import type { ReactNode } from 'react';
 import { makeMutable } from 'react-native-reanimated';
 import type { Point } from '../domain/geometry/geometry';
 import { eraseAlongSegment } from '../domain/tools/eraser';
-import type {
-  CanvasExtension,
-  Drag,
-  PageLayerName,
-  PagePointer,
-  RenderedPage,
-} from './CanvasExtension';
-import type { Editor } from './Editor';
+import type { CanvasExtension, Drag, PageLayerName, RenderedPage } from './CanvasExtension';
+import type { PagePointer } from './input/pagePointer';
+import type { Editor } from '../editor/Editor';
 
 const CURSOR_FILL_COLOR = '#ffffffb0';
 const CURSOR_LINE_COLOR = '#4c5d53';

@@ -1,4 +1,4 @@
-import type { Editor } from '../canvas/Editor';
+import type { Editor } from './Editor';
 import { showError } from '../ui';
 
 /** Runs an action that reads the document from storage, once all of its changes are there. */

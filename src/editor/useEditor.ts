@@ -1,6 +1,6 @@
 import { untracked } from 'mobx';
 import { useEffect, useState } from 'react';
-import { Editor } from '../canvas/Editor';
+import { Editor } from './Editor';
 import type { DocumentSession } from '../documents/DocumentSession';
 import { showError } from '../ui';
 import { useServices } from '../services/AppServices';

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { reaction } from 'mobx';
 import { useEffect } from 'react';
-import type { Editor } from '../canvas/Editor';
+import type { Editor } from './Editor';
 import type { Unsubscribe } from '../domain/task';
 import { useServices, type Services } from '../services/AppServices';
 

@@ -1,6 +1,7 @@
 import { getDistance } from '../../domain/geometry/geometry';
 import type { CaptureKind, PointerSample } from '../../domain/input/pointerEvent';
-import type { CanvasExtension, Drag, DragTarget, PagePointer } from '../CanvasExtension';
+import type { CanvasExtension, Drag, DragTarget } from '../CanvasExtension';
+import type { PagePointer } from './pagePointer';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import { findPageIndex, getPageScale, type Camera } from '../viewport/pageLayout';
 import type { Viewport } from '../viewport/Viewport';

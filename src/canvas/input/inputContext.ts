@@ -3,7 +3,7 @@ import type { InkPoint, InkStyle } from '../../domain/ink/inkPath';
 import type { StrokeSampler } from '../../domain/ink/strokeSampler';
 import type { CaptureKind, PointerSample, ToolInput } from '../../domain/input/pointerEvent';
 import { createPointerRouter, type PointerRouter } from '../../domain/input/pointerRouter';
-import type { DragTarget, DrawnStroke } from '../CanvasExtension';
+import type { DragArea, DrawnStroke } from './pagePointer';
 import type { LiveCamera } from '../viewport/liveCamera';
 import type { Camera } from '../viewport/pageLayout';
 import { createActiveInk, type ActiveInk, type ActiveStroke } from './activeInk';
@@ -15,7 +15,7 @@ export interface InputConfig {
   readonly inkStyle: InkStyle;
   /** While false, no stroke begins. */
   readonly canStoreInk: boolean;
-  readonly dragTargets: readonly Omit<DragTarget, 'beginDrag'>[];
+  readonly dragTargets: readonly DragArea[];
 }
 
 /** What the UI thread reports to the JavaScript thread. `camera` is the one that the sample saw. */

@@ -9,9 +9,10 @@ import {
   getScalingMatrix,
   transformItem,
 } from '../../domain/items/itemTransform';
-import type { Drag, PagePointer } from '../CanvasExtension';
+import type { Drag } from '../CanvasExtension';
+import type { PagePointer } from '../input/pagePointer';
 import { toSkiaMatrix } from '../drawing/picture';
-import type { Editor } from '../Editor';
+import type { Editor } from '../../editor/Editor';
 import type { PendingEdit } from '../../documents/DocumentModel';
 import { collectItems, isInkAnnotation, placeItems } from './itemTransfer';
 

@@ -16,11 +16,11 @@ import type {
   Drag,
   DragTarget,
   PageLayerName,
-  PagePointer,
   RenderedPage,
 } from '../CanvasExtension';
+import type { PagePointer } from '../input/pagePointer';
 import { Drawing } from '../drawing/Drawing';
-import type { Editor } from '../Editor';
+import type { Editor } from '../../editor/Editor';
 import { PageContent } from '../../documents/PageContent';
 import { InkLayers } from '../tiles/InkLayers';
 import { SelectionDrag } from './SelectionDrag';

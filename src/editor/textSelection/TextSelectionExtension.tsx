@@ -5,10 +5,10 @@ import type {
   Drag,
   DragTarget,
   PageLayerName,
-  PagePointer,
   RenderedPage,
 } from '../../canvas/CanvasExtension';
-import type { Editor } from '../../canvas/Editor';
+import type { PagePointer } from '../../canvas/input/pagePointer';
+import type { Editor } from '../Editor';
 import {
   getDistance,
   getRectCenter,

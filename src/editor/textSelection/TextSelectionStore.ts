@@ -1,5 +1,6 @@
 import { action, computed, makeObservable, observable, observableRef } from 'mobx';
-import type { Drag, PagePointer } from '../../canvas/CanvasExtension';
+import type { Drag } from '../../canvas/CanvasExtension';
+import type { PagePointer } from '../../canvas/input/pagePointer';
 import { getDistance, type Point } from '../../domain/geometry/geometry';
 import type { OrientedRect } from '../../domain/geometry/pageGeometry';
 import type { TextRange } from '../../domain/text/foldText';

@@ -5,9 +5,9 @@ import type {
   Drag,
   DragTarget,
   PageLayerName,
-  PagePointer,
   RenderedPage,
 } from '../../canvas/CanvasExtension';
+import type { PagePointer } from '../../canvas/input/pagePointer';
 import { Drawing } from '../../canvas/drawing/Drawing';
 import { SelectionDrag } from '../../canvas/selection/SelectionDrag';
 import { getRectUnion, inflateRect, type Rect } from '../../domain/geometry/geometry';

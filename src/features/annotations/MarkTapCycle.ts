@@ -1,4 +1,4 @@
-import type { PagePointer } from '../../canvas/CanvasExtension';
+import type { PagePointer } from '../../canvas/input/pagePointer';
 import type { AnnotationStore } from './AnnotationStore';
 import { isIconAnnotation, isTextMarkupType } from '../../editor/annotationTypes';
 import type { CommentCache } from './CommentCache';

@@ -3,9 +3,9 @@ import type {
   CanvasExtension,
   Drag,
   PageLayerName,
-  PagePointer,
   RenderedPage,
 } from '../../canvas/CanvasExtension';
+import type { PagePointer } from '../../canvas/input/pagePointer';
 import { Drawing } from '../../canvas/drawing/Drawing';
 import { getDistance } from '../../domain/geometry/geometry';
 import type { TextMarkupType } from '../../domain/items/pageItems';

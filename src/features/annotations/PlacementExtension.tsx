@@ -1,6 +1,7 @@
 import { action, makeObservable, observableRef } from 'mobx';
 import type { ReactNode } from 'react';
-import type { CanvasExtension, PagePointer } from '../../canvas/CanvasExtension';
+import type { CanvasExtension } from '../../canvas/CanvasExtension';
+import type { PagePointer } from '../../canvas/input/pagePointer';
 import type { Document } from '../../domain/entities';
 import type { OrientedRect } from '../../domain/geometry/pageGeometry';
 import type { Storage } from '../../storage/api/Storage';

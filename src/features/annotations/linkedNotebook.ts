@@ -1,5 +1,5 @@
 import PQueue from 'p-queue';
-import type { Editor } from '../../canvas/Editor';
+import type { Editor } from '../../editor/Editor';
 import type { Unsubscribe } from '../../domain/task';
 import type { Storage } from '../../storage/api/Storage';
 import { showToast, UserFacingError } from '../../ui';

@@ -1,12 +1,8 @@
 import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
 import type { ReactNode } from 'react';
-import type {
-  CanvasExtension,
-  PageLayerName,
-  PagePointer,
-  RenderedPage,
-} from '../../canvas/CanvasExtension';
-import type { Editor } from '../../canvas/Editor';
+import type { CanvasExtension, PageLayerName, RenderedPage } from '../../canvas/CanvasExtension';
+import type { PagePointer } from '../../canvas/input/pagePointer';
+import type { Editor } from '../../editor/Editor';
 import type { ToolName } from '../../canvas/ToolStore';
 import type { AudioClip } from '../../domain/entities';
 import type { Unsubscribe } from '../../domain/task';

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { untracked } from 'mobx';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Editor } from '../../canvas/Editor';
+import type { Editor } from '../../editor/Editor';
 import type { Document } from '../../domain/entities';
 import { Banner, IconButton, spacing, useBackHandler, type MenuItem } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';

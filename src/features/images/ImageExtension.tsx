@@ -1,12 +1,8 @@
 import { memo, useCallback, type ReactNode } from 'react';
-import type {
-  CanvasExtension,
-  PageLayerName,
-  PagePointer,
-  RenderedPage,
-} from '../../canvas/CanvasExtension';
+import type { CanvasExtension, PageLayerName, RenderedPage } from '../../canvas/CanvasExtension';
+import type { PagePointer } from '../../canvas/input/pagePointer';
 import { AsyncPicture, reportDrawingError } from '../../canvas/drawing/AsyncPicture';
-import type { Editor } from '../../canvas/Editor';
+import type { Editor } from '../../editor/Editor';
 import { containsPoint } from '../../domain/geometry/geometry';
 import type { ImageItem } from '../../domain/items/pageItems';
 import { getDecodedSidePx, getUnitSquareToPageMatrix } from '../../domain/items/imageGeometry';

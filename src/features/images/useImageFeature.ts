@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import type { Editor } from '../../canvas/Editor';
+import type { Editor } from '../../editor/Editor';
 import { revealItems } from '../../canvas/viewport/revealChange';
 import { createId } from '../../domain/id';
 import type { ImageItem } from '../../domain/items/pageItems';

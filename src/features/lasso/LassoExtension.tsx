@@ -6,10 +6,10 @@ import type {
   CanvasExtension,
   Drag,
   PageLayerName,
-  PagePointer,
   RenderedPage,
 } from '../../canvas/CanvasExtension';
-import type { Editor } from '../../canvas/Editor';
+import type { PagePointer } from '../../canvas/input/pagePointer';
+import type { Editor } from '../../editor/Editor';
 import { getDistance } from '../../domain/geometry/geometry';
 import { findEnclosedItems } from '../../domain/tools/lasso';
 import { Button } from '../../ui';

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import type { Editor } from '../../canvas/Editor';
+import type { Editor } from '../../editor/Editor';
 import { findRecolorableItems } from '../../domain/items/recolor';
 import { ColorPicker, IconButton, Sheet, useAnchorRef } from '../../ui';
 import { INK_COLORS } from '../../editor/inkColors';

@@ -1,5 +1,6 @@
-import type { CanvasExtension, PagePointer } from '../../canvas/CanvasExtension';
-import type { Editor } from '../../canvas/Editor';
+import type { CanvasExtension } from '../../canvas/CanvasExtension';
+import type { PagePointer } from '../../canvas/input/pagePointer';
+import type { Editor } from '../../editor/Editor';
 import { containsPoint, inflateRect } from '../../domain/geometry/geometry';
 import type { PdfLink } from '../../domain/pdfContent';
 import type { LinkOpener } from '../../platform/system';

@@ -5,9 +5,9 @@ import type {
   Drag,
   DragTarget,
   PageLayerName,
-  PagePointer,
   RenderedPage,
 } from '../../canvas/CanvasExtension';
+import type { PagePointer } from '../../canvas/input/pagePointer';
 import { AsyncPicture, reportDrawingError } from '../../canvas/drawing/AsyncPicture';
 import { containsPoint, inflateRect, type Point } from '../../domain/geometry/geometry';
 import { invertMatrix, transformPoint } from '../../domain/geometry/matrix';

@@ -1,6 +1,6 @@
 import { action, makeObservable, observableRef, observe } from 'mobx';
-import type { PagePointer } from '../../canvas/CanvasExtension';
-import type { Editor } from '../../canvas/Editor';
+import type { PagePointer } from '../../canvas/input/pagePointer';
+import type { Editor } from '../../editor/Editor';
 import type { ToolName } from '../../canvas/ToolStore';
 import { createId } from '../../domain/id';
 import type { TextBox } from '../../domain/items/pageItems';

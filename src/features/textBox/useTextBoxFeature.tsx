@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import type { Editor } from '../../canvas/Editor';
+import type { Editor } from '../../editor/Editor';
 import { useBackHandler } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { useServices } from '../../services/AppServices';

@@ -2,7 +2,7 @@ import { untracked } from 'mobx';
 import type { ReactNode } from 'react';
 import { Drawing } from '../../../canvas/drawing/Drawing';
 import { drawStrokes } from '../../../canvas/drawing/inkDrawing';
-import type { Editor } from '../../../canvas/Editor';
+import type { Editor } from '../../../editor/Editor';
 import type { Unsubscribe } from '../../../domain/task';
 import { showError } from '../../../ui';
 import type { Services } from '../../../services/AppServices';

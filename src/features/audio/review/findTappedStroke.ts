@@ -1,4 +1,4 @@
-import type { PagePointer } from '../../../canvas/CanvasExtension';
+import type { PagePointer } from '../../../canvas/input/pagePointer';
 import type { PageContent } from '../../../documents/PageContent';
 import type { AudioClip } from '../../../domain/entities';
 import { getDistanceToStroke } from '../../../domain/ink/strokeGeometry';

@@ -1,5 +1,5 @@
 import { compareShallow, reaction } from 'mobx';
-import type { Editor } from '../../../canvas/Editor';
+import type { Editor } from '../../../editor/Editor';
 import { containsPoint, getRectCorners, intersectsRect } from '../../../domain/geometry/geometry';
 import { getStrokeBounds } from '../../../domain/ink/strokeGeometry';
 import type { Stroke } from '../../../domain/items/pageItems';

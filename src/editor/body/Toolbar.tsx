@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Editor } from '../canvas/Editor';
-import type { ToolName, ToolStore } from '../canvas/ToolStore';
+import type { Editor } from '../Editor';
+import type { ToolName, ToolStore } from '../../canvas/ToolStore';
 import {
   ColorSwatch,
   createThemedStyles,
@@ -13,11 +13,11 @@ import {
   TOUCH_TARGET_SIZE,
   Touchable,
   type IconName,
-} from '../ui';
-import type { EditorFeature } from './EditorFeature';
-import { FeatureSlot } from './FeatureSlot';
-import { INK_COLORS } from './inkColors';
-import { ToolOptionsButton } from './ToolOptions';
+} from '../../ui';
+import type { EditorFeature } from '../EditorFeature';
+import { FeatureSlot } from '../FeatureSlot';
+import { INK_COLORS } from '../inkColors';
+import { ToolOptionsButton } from '../ToolOptions';
 
 interface ToolbarProps {
   readonly editor: Editor;

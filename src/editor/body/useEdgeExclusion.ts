@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { reaction } from 'mobx';
 import { useEffect } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import type { ToolStore } from '../canvas/ToolStore';
-import { useServices } from '../services/AppServices';
+import type { ToolStore } from '../../canvas/ToolStore';
+import { useServices } from '../../services/AppServices';
 
 /** About where the first line of a page is, in dp. */
 const FIRST_LINE_WINDOW_Y = 170;

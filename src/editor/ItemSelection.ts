@@ -1,0 +1,46 @@
+import { makeAutoObservable, observableRef } from 'mobx';
+import type { Rect } from '../domain/geometry/geometry';
+import type { PageItem } from '../domain/items/pageItems';
+import { getGroupBounds } from '../domain/items/itemTransform';
+import type { DocumentModel } from '../documents/DocumentModel';
+
+/** The items, all on one page, that the canvas frames and lets the user move and resize. */
+export class ItemSelection {
+  items: readonly PageItem[] = [];
+  isDragging = false;
+
+  constructor(private readonly model: DocumentModel) {
+    makeAutoObservable<this, 'model'>(this, { items: observableRef, model: false });
+    model.subscribe(() => this.refreshItems());
+  }
+
+  /** Null when nothing is selected. */
+  get frame(): { readonly pageId: string; readonly pageIndex: number; readonly rect: Rect } | null {
+    if (this.items.length === 0) return null;
+    const { pageId } = this.items[0];
+    return { pageId, pageIndex: this.model.getPageIndex(pageId), rect: getGroupBounds(this.items) };
+  }
+
+  selectItems(items: readonly PageItem[]): void {
+    this.items = items;
+  }
+
+  clear(): void {
+    if (this.items.length > 0) this.items = [];
+  }
+
+  setDragging(isDragging: boolean): void {
+    this.isDragging = isDragging;
+  }
+
+  deleteItems(): void {
+    this.model.applyChange({ added: [], removed: this.items });
+  }
+
+  /** Follows updated items and drops deleted ones. */
+  private refreshItems(): void {
+    if (this.items.length === 0) return;
+    const content = this.model.contents.getContent(this.items[0].pageId);
+    this.items = this.items.flatMap(({ id }) => content?.getItem(id) ?? []);
+  }
+}

@@ -1,0 +1,112 @@
+import { Observer, observer } from 'mobx-react-lite';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { AppLifecycle } from '../../platform/system';
+import { useTheme } from '../../ui';
+import { darkColors } from '../../ui/theme/tokens';
+import { CanvasController } from '../../canvas/CanvasController';
+import type { CanvasExtension } from '../../canvas/CanvasExtension';
+import type { Editor } from '../Editor';
+import { CanvasGestureDetector } from '../../canvas/input/CanvasGestureDetector';
+import { PageFrames } from '../../canvas/PageFrames';
+import { SceneCanvas } from '../../canvas/scene/SceneCanvas';
+import { readCamera } from '../../canvas/viewport/liveCamera';
+import type { Viewport } from '../../canvas/viewport/Viewport';
+
+interface DocumentCanvasProps {
+  readonly editor: Editor;
+  /** A second view of the document has its own viewport, and no page elements. */
+  readonly viewport?: Viewport;
+  readonly extensions: readonly CanvasExtension[];
+  readonly lifecycle: AppLifecycle;
+  readonly isNightMode?: boolean;
+  readonly onStylusDown?: () => void;
+}
+
+// A browser scrolls an `overflow: hidden` box to reveal a child, which would shift the canvas.
+const CLIPPED_OVERFLOW = (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden';
+
+function useCameraReports({ live, handleCameraChange }: Viewport): void {
+  useAnimatedReaction(
+    () => ({
+      camera: readCamera(live),
+      isHeld: live.isHeld.get(),
+      jumpCount: live.jumpCount.get(),
+    }),
+    ({ camera, isHeld, jumpCount }, previous) => {
+      if (previous) scheduleOnRN(handleCameraChange, camera, isHeld, jumpCount);
+    },
+  );
+}
+
+/** The scrolling, zooming column of pages that notebooks and PDFs share. */
+export const DocumentCanvas = observer(function DocumentCanvas({
+  editor,
+  viewport = editor.viewport,
+  extensions,
+  lifecycle,
+  isNightMode = false,
+  onStylusDown,
+}: DocumentCanvasProps): ReactNode {
+  const { colors } = useTheme();
+  const { model } = editor;
+  const controller = useMemo(() => new CanvasController(editor, viewport), [editor, viewport]);
+  const { scene, inputContext } = controller;
+  const containerRef = useRef<ComponentRef<typeof View>>(null);
+  useCameraReports(viewport);
+  useLayoutEffect(() => controller.setExtensions(extensions), [controller, extensions]);
+  useLayoutEffect(() => controller.setStylusListener(onStylusDown), [controller, onStylusDown]);
+  useLayoutEffect(() => controller.start(), [controller]);
+  // `onLayout` would delay the first tile requests by a frame.
+  useLayoutEffect(() => {
+    if (containerRef.current) viewport.setViewSize(containerRef.current.getBoundingClientRect());
+  }, [viewport]);
+  useEffect(
+    () => lifecycle.subscribe('memoryWarning', () => scene.releaseMemory()),
+    [lifecycle, scene],
+  );
+
+  return (
+    <View
+      ref={containerRef}
+      style={[
+        styles.container,
+        { backgroundColor: isNightMode ? darkColors.canvas : colors.canvas },
+      ]}
+      onLayout={({ nativeEvent }) => viewport.setViewSize(nativeEvent.layout)}
+    >
+      {viewport.isMeasured && <SceneCanvas controller={controller} isNightMode={isNightMode} />}
+      <CanvasGestureDetector context={inputContext}>
+        <View
+          collapsable={false}
+          style={styles.inputArea}
+          // A browser follows a tap with mouse events, which would blur a field that the tap opened.
+          onTouchEnd={(event) => event.cancelable && event.preventDefault()}
+        >
+          {viewport === editor.viewport && <PageFrames {...{ model, viewport, scene }} />}
+        </View>
+      </CanvasGestureDetector>
+      {controller.extensions.map(
+        (extension, index) =>
+          extension.renderOverlay && (
+            <Observer key={index}>{() => <>{extension.renderOverlay?.()}</>}</Observer>
+          ),
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: CLIPPED_OVERFLOW },
+
+  inputArea: { flex: 1 },
+});

@@ -1,0 +1,99 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DocumentCanvas } from './DocumentCanvas';
+import type { Editor } from '../Editor';
+import { PageScrubber } from '../../canvas/PageScrubber';
+import { clampValue } from '../../domain/geometry/geometry';
+import { shadows, spacing, useIsTablet } from '../../ui';
+import { useServices } from '../../services/AppServices';
+import type { EditorFeature } from '../EditorFeature';
+import { FeatureSlot } from '../FeatureSlot';
+import { SaveFailureBanner } from '../SaveFailureBanner';
+import { Toolbar } from './Toolbar';
+import { useEdgeExclusion } from './useEdgeExclusion';
+import { usePane } from '../usePane';
+import { useShortcut } from '../useShortcut';
+
+interface EditorBodyProps {
+  readonly editor: Editor;
+  /** Their extensions receive input in this order. */
+  readonly features: readonly EditorFeature[];
+  readonly isNightMode?: boolean;
+  readonly getPageLabel?: (pageIndex: number) => string;
+  /** To the left of the canvas. */
+  readonly sidePanel?: ReactNode;
+  /** Placed absolutely over the canvas. */
+  readonly children?: ReactNode;
+}
+
+const ZOOM_PER_WHEEL_DP = 0.005;
+
+/** Everything below the top bar of a notebook or reader screen. */
+export function EditorBody({
+  editor,
+  features,
+  isNightMode,
+  getPageLabel,
+  sidePanel,
+  children,
+}: EditorBodyProps): ReactNode {
+  const { lifecycle, desktopInput } = useServices();
+  const { activatePane } = usePane();
+  const { viewport } = editor;
+  const windowSize = useWindowDimensions();
+  const [widthDp, setWidthDp] = useState(windowSize.width);
+  const canvasRef = useRef<ComponentRef<typeof View>>(null);
+  const isFocused = useIsFocused();
+  const handleTouchStart = useEdgeExclusion(editor.tools);
+  useShortcut('undo', () => editor.undo());
+  useShortcut('redo', () => editor.redo());
+  useEffect(() => {
+    if (!canvasRef.current || !isFocused) return undefined;
+    return desktopInput?.subscribeToWheel(canvasRef.current, ({ position, delta, isZooming }) => {
+      if (isZooming)
+        viewport.zoomBy(Math.exp(clampValue(-delta.y * ZOOM_PER_WHEEL_DP, -2, 2)), position);
+      else viewport.scrollBy(delta);
+    });
+  }, [desktopInput, isFocused, viewport]);
+
+  // On a phone the tools are under the thumb. On a tablet the writing hand rests there.
+  const isToolbarOnTop = useIsTablet();
+  const toolbar = <Toolbar editor={editor} features={features} widthDp={widthDp} />;
+  return (
+    <View style={styles.fill} onLayout={({ nativeEvent }) => setWidthDp(nativeEvent.layout.width)}>
+      {isToolbarOnTop && toolbar}
+      <FeatureSlot features={features} slot="header" />
+      <View style={styles.row}>
+        {sidePanel}
+        <View ref={canvasRef} style={styles.fill} onTouchStart={handleTouchStart}>
+          <DocumentCanvas
+            editor={editor}
+            extensions={features.flatMap(({ extension }) => extension ?? [])}
+            lifecycle={lifecycle}
+            onStylusDown={activatePane}
+            isNightMode={isNightMode}
+          />
+          <PageScrubber viewport={viewport} getPageLabel={getPageLabel} />
+          {children}
+          <SaveFailureBanner style={styles.banner} />
+        </View>
+      </View>
+      <FeatureSlot features={features} slot="footer" />
+      {!isToolbarOnTop && toolbar}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row' },
+  // Floats, so that the page does not move under the pen.
+  banner: {
+    position: 'absolute',
+    alignSelf: 'center',
+    margin: spacing.sm,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+});
