@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import type { PageContent } from '../../documents/PageContent';
+import type { Rect } from '../../domain/geometry/geometry';
+import type { PageGeometry } from '../../domain/geometry/pageGeometry';
+
+/** Each lies beneath the items of the layer with its name. `selection` lies above all items. */
+export type PageLayerName = 'images' | 'markup' | 'objects' | 'selection';
+
+export interface RenderedPage {
+  readonly pageId: string;
+  readonly pageIndex: number;
+  readonly geometry: PageGeometry;
+  readonly content: PageContent;
+  /** The dp per page point when the view was last idle. */
+  readonly scale: number;
+  /** Observable. Empty until the engine has answered the first call. */
+  readonly getDarkRegions: () => readonly Rect[];
+}
+
+/** Draws on pages what is not a stored item. It may read MobX observables. */
+export interface PageOverlay {
+  /** Returns Skia elements in page points. The app's React context is not available in them. */
+  renderPageLayer?(layer: PageLayerName, page: RenderedPage): ReactNode;
+}
