@@ -1,7 +1,6 @@
 /** What the engine reads from a PDF. All geometry is in page points. */
 import type { Point, Rect } from './geometry/geometry';
 import type { OrientedRect } from './geometry/pageGeometry';
-import type { TextMarkupType } from './items/pageItems';
 
 export interface Destination {
   readonly pageIndex: number;
@@ -26,7 +25,7 @@ export interface PdfLink {
 /** A comment or mark that is part of the file's bytes. Tiles already show it. */
 export interface EmbeddedAnnotation {
   readonly pageIndex: number;
-  readonly type: TextMarkupType | 'sticky' | 'ink' | 'freeText' | 'other';
+  readonly type: 'highlight' | 'underline' | 'squiggly' | 'strikeout' | 'sticky' | 'ink' | 'freeText' | 'other';
   readonly color: string | null;
   readonly rects: readonly OrientedRect[];
   /** Null for text markup too, if the quote must be taken from the page's layout. */

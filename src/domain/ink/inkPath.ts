@@ -1,4 +1,6 @@
+import type * as z from 'zod/mini';
 import type { Point } from '../geometry/geometry';
+import type { inkPathSchema, inkStyleSchema } from './inkSchemas';
 
 export interface InkPoint extends Point {
   /** In [0, 1]. 0.5 draws the nominal width. */
@@ -7,17 +9,8 @@ export interface InkPoint extends Point {
   readonly timeMs: number;
 }
 
-export interface InkStyle {
-  readonly tool: 'pen' | 'marker';
-  /** "#rrggbb", lower case. */
-  readonly color: string;
-  readonly widthPt: number;
-}
-
-export interface InkPath extends InkStyle {
-  /** The output of `encodePoints`. */
-  readonly encodedPoints: string;
-}
+export type InkStyle = Readonly<z.infer<typeof inkStyleSchema>>;
+export type InkPath = Readonly<z.infer<typeof inkPathSchema>>;
 
 /** Marker strokes and text highlights are filled once, at this opacity, in multiply blend mode. */
 export const MARKER_OPACITY = 0.45;

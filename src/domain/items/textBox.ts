@@ -1,4 +1,5 @@
-/** The geometry of text boxes. Layout is in ems, so moving or scaling a box never changes it. */
+/** A text box is laid out in ems, so moving or scaling it never changes its layout. */
+import * as z from 'zod/mini';
 import { clampValue, type Point, type Size } from '../geometry/geometry';
 import {
   invertMatrix,
@@ -16,8 +17,37 @@ import {
   type OrientedRect,
   type PageGeometry,
 } from '../geometry/pageGeometry';
-import type { TextBox } from './pageItems';
-import { confineToPage } from './itemTransform';
+import { colorSchema } from '../ink/inkSchemas';
+import { confineToPage } from './confineToPage';
+import { itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
+import { getMatrixScale, orientedRectSchema, RECT_GEOMETRY } from './rectItem';
+
+const schema = z.extend(itemSchema, {
+  kind: z.literal('textBox'),
+  rect: orientedRectSchema,
+  text: z.string(),
+  fontSizePt: z.number(),
+  /** `fontSizePt` divided by the chosen size. Present while the text is shrunk to fit the page. */
+  shrinkFactor: z.optional(z.number().check(z.positive())),
+  color: colorSchema,
+});
+
+type TextBox = InferItem<typeof schema>;
+
+export const textBox = {
+  ...RECT_GEOMETRY,
+  schema,
+  manipulation: 'moveAndResize',
+  applyMatrix: (item, matrix) => ({
+    ...RECT_GEOMETRY.applyMatrix(item, matrix),
+    fontSizePt: item.fontSizePt * getMatrixScale(matrix),
+  }),
+  getCoverage: () => 'sparse',
+  applyColor: (item, color) => ({ ...item, color }),
+  getNote: ({ color, rect, text }) => ({ type: 'freeText', color, rects: [rect], noteText: text, quotedText: null }),
+  getFileId: null,
+  mapReferences: null,
+} satisfies ItemDefinition<TextBox>;
 
 export const LINE_HEIGHT_EM = 1.35;
 /** Holds the parts of glyphs that extend beyond their line. */

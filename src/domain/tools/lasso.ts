@@ -1,9 +1,7 @@
-import { getPointBounds, getRectCenter, type Point } from '../geometry/geometry';
-import { decodePoints } from '../ink/pointCodec';
+import { getPointBounds, type Point } from '../geometry/geometry';
+import { getDefinition } from '../items/itemOperations';
+import type { PageItem } from '../items/pageItems';
 import type { StrokeIndex } from '../items/StrokeIndex';
-import type { PageItem, Stroke } from '../items/pageItems';
-
-const MAX_TESTED_POINT_COUNT = 5;
 
 /** Uses the nonzero rule, so a loop that overlaps its own start leaves no hole. */
 function isInsidePolygon({ x, y }: Point, polygon: readonly Point[]): boolean {
@@ -21,29 +19,14 @@ function isInsidePolygon({ x, y }: Point, polygon: readonly Point[]): boolean {
   return windingNumber !== 0;
 }
 
-function isMostlyInside(stroke: Stroke, polygon: readonly Point[]): boolean {
-  const points = decodePoints(stroke.encodedPoints);
-  const step = Math.ceil(points.length / MAX_TESTED_POINT_COUNT);
-  const testedPoints = points.filter((_, index) => index % step === 0);
-  return (
-    2 * testedPoints.filter((point) => isInsidePolygon(point, polygon)).length > testedPoints.length
-  );
-}
-
-/** Returns the strokes, text boxes and images that the closed `polygon` encloses. */
+/** Returns the items that the closed `polygon` selects. */
 export function findEnclosedItems(
   strokeIndex: StrokeIndex,
   objects: readonly PageItem[],
   polygon: readonly Point[],
 ): PageItem[] {
-  return [
-    ...strokeIndex
-      .findInRect(getPointBounds(polygon))
-      .filter((stroke) => isMostlyInside(stroke, polygon)),
-    ...objects.filter(
-      (item) =>
-        (item.kind === 'textBox' || item.kind === 'image') &&
-        isInsidePolygon(getRectCenter(item.rect), polygon),
-    ),
-  ].sort((first, second) => first.zIndex - second.zIndex);
+  const isInside = (point: Point): boolean => isInsidePolygon(point, polygon);
+  return [...strokeIndex.findInRect(getPointBounds(polygon)), ...objects]
+    .filter((item) => getDefinition(item).isEnclosed?.(item, isInside))
+.sort((first, second) => first.zIndex - second.zIndex);
 }

@@ -1,0 +1,68 @@
+/** An annotation is an item on a PDF page that has a colour, a note and a menu of its own. */
+import * as z from 'zod/mini';
+import { getRectUnion, type Point, type Rect } from '../geometry/geometry';
+import type { Matrix } from '../geometry/matrix';
+import type { Rotation } from '../geometry/pageGeometry';
+import type { InkPath, InkStyle } from '../ink/inkPath';
+import { colorSchema } from '../ink/inkSchemas';
+import { itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
+import { isAnyRectHit, orientedRectSchema, transformOrientedRect } from './rectItem';
+
+export const annotationSchema = z.extend(itemSchema, {
+  kind: z.literal('annotation'),
+  color: colorSchema,
+  /** One per line for text markup; exactly one for the other types. */
+  rects: z.readonly(z.array(orientedRectSchema)),
+  noteText: z.nullable(z.string()),
+  updatedAt: z.number(),
+});
+
+type AnnotationBase = InferItem<typeof annotationSchema>;
+
+export interface AnnotationDefinition<Item> extends ItemDefinition<Item> {
+  /** The type's name in menus, in the notes list and in the summary. */
+  readonly label: string;
+  readonly icon: string;
+  /** The tool whose colours are offered. */
+  readonly palette: InkStyle['tool'];
+  readonly defaultColor: string;
+  /** An icon stands for content that a tap opens, whichever tool is active. */
+  readonly isIcon: boolean;
+  /** True when the annotation is stored only while it has a note. */
+  readonly requiresNote: boolean;
+  /** Returns the ink that the notes list shows. `loadMembers` reads the strokes of a group. */
+  readonly loadPreview:
+    | ((
+        item: Item,
+        loadMembers: () => Promise<readonly InkPath[]>,
+      ) => Promise<{ strokes: readonly InkPath[]; rotation: Rotation }>)
+    | null;
+}
+
+export const ANNOTATION_DEFAULTS = {
+  isGroup: false,
+  isIcon: false,
+  requiresNote: false,
+  getBounds: ({ rects }: AnnotationBase): Rect => getRectUnion(rects),
+  listPartBounds: ({ rects }: AnnotationBase): readonly Rect[] => rects,
+  isHit: ({ rects }: AnnotationBase, point: Point, tolerancePt: number): boolean =>
+    isAnyRectHit(rects, point, tolerancePt),
+  applyMatrix: <Item extends AnnotationBase>(item: Item, matrix: Matrix): Item => ({
+    ...item,
+    rects: item.rects.map((rect) => transformOrientedRect(matrix, rect)),
+  }),
+  applyColor: <Item extends AnnotationBase>(item: Item, color: string): Item => ({
+    ...item,
+    color,
+  }),
+  getNote: <Item extends AnnotationBase>(item: Item): Item & { quotedText: string | null } => ({
+    quotedText: null,
+    ...item,
+  }),
+  isEnclosed: null,
+  getMinScale: null,
+  getFileId: null,
+  getGroupId: null,
+  mapReferences: null,
+  loadPreview: null,
+};

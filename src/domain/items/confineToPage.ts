@@ -1,0 +1,23 @@
+import { clampValue, type Rect } from '../geometry/geometry';
+import { multiplyMatrices, transformRect, type Matrix } from '../geometry/matrix';
+import type { PageGeometry } from '../geometry/pageGeometry';
+
+/** Extends `matrix` by the least translation that keeps as much of `bounds` as fits on the page. */
+export function confineToPage(
+  matrix: Matrix,
+  bounds: Rect,
+  { widthPt, heightPt }: PageGeometry,
+): Matrix {
+  const { x, y, width, height } = transformRect(matrix, bounds);
+  const getShift = (start: number, maxOffsetPt: number): number =>
+    clampValue(start, Math.min(0, maxOffsetPt), Math.max(0, maxOffsetPt)) - start;
+  return multiplyMatrices(matrix, [
+    1,
+    0,
+    0,
+    1,
+    getShift(x, widthPt - width),
+    getShift(y, heightPt - height),
+  ]);
+}
+

@@ -1,0 +1,24 @@
+import * as z from 'zod/mini';
+import { entityIdSchema, itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
+import { orientedRectSchema, RECT_GEOMETRY } from './rectItem';
+
+const schema = z.extend(itemSchema, {
+  kind: z.literal('image'),
+  rect: orientedRectSchema,
+  /** An upright JPEG or PNG without metadata. */
+  fileId: entityIdSchema,
+});
+
+export const image = {
+  ...RECT_GEOMETRY,
+  schema,
+  manipulation: 'moveAndResize',
+  getCoverage: () => 'opaque',
+  applyColor: null,
+  getNote: null,
+  getFileId: ({ fileId }) => fileId,
+  mapReferences(item, { mapFileId }) {
+    const fileId = mapFileId ? mapFileId(item.fileId) : item.fileId;
+    return fileId === null ? null : { ...item, fileId };
+  },
+} satisfies ItemDefinition<InferItem<typeof schema>>;

@@ -1,0 +1,26 @@
+/** A mark is an annotation of the user, or one that another app left in the file. */
+import type { EmbeddedAnnotation } from '../pdfContent';
+import {
+  ANNOTATION_DEFINITIONS,
+  TEXT_MARKUP_DEFINITIONS,
+  type AnnotationType,
+  type TextMarkupType,
+} from './pageItems';
+
+export type MarkType = AnnotationType | EmbeddedAnnotation['type'];
+
+const DEFINITIONS = {
+  ...ANNOTATION_DEFINITIONS,
+  freeText: { label: 'Text', icon: 'text' },
+  other: { label: 'Comment', icon: 'notes' },
+} as const;
+
+export const MARK_TYPES = Object.fromEntries(
+  Object.entries(DEFINITIONS).map(([type, { label, icon }]) => [type, { label, icon }]),
+) as Record<MarkType, Pick<(typeof DEFINITIONS)[MarkType], 'label' | 'icon'>>;
+
+export const TEXT_MARKUP_TYPES = Object.keys(TEXT_MARKUP_DEFINITIONS) as TextMarkupType[];
+
+export function isTextMarkupType(name: string): name is TextMarkupType {
+  return TEXT_MARKUP_TYPES.some((type) => type === name);
+}

@@ -1,0 +1,17 @@
+import * as z from 'zod/mini';
+import { ANNOTATION_DEFAULTS, type AnnotationDefinition } from './AnnotationDefinition';
+import type { InferItem } from './ItemDefinition';
+import { textMarkupSchema } from './textMarkup';
+
+const schema = z.extend(textMarkupSchema, { type: z.literal('squiggly') });
+
+export const squiggly = {
+  ...ANNOTATION_DEFAULTS,
+  schema,
+  label: 'Squiggly underline',
+  icon: 'squiggly',
+  palette: 'pen',
+  defaultColor: '#d92d20',
+  manipulation: 'none',
+  getCoverage: () => 'sparse',
+} as const satisfies AnnotationDefinition<InferItem<typeof schema>>;

@@ -1,0 +1,18 @@
+import * as z from 'zod/mini';
+import { ANNOTATION_DEFAULTS, annotationSchema, type AnnotationDefinition } from './AnnotationDefinition';
+import type { InferItem } from './ItemDefinition';
+
+const schema = z.extend(annotationSchema, { type: z.literal('sticky') });
+
+export const sticky = {
+  ...ANNOTATION_DEFAULTS,
+  schema,
+  label: 'Sticky note',
+  icon: 'stickyNote',
+  palette: 'marker',
+  defaultColor: '#ffd60a',
+  manipulation: 'move',
+  isIcon: true,
+  requiresNote: true,
+  getCoverage: () => 'opaque',
+} as const satisfies AnnotationDefinition<InferItem<typeof schema>>;
