@@ -25,7 +25,8 @@ export interface PdfLink {
 /** A comment or mark that is part of the file's bytes. Tiles already show it. */
 export interface EmbeddedAnnotation {
   readonly pageIndex: number;
-  readonly type: 'highlight' | 'underline' | 'squiggly' | 'strikeout' | 'sticky' | 'ink' | 'freeText' | 'other';
+  readonly type:
+    'highlight' | 'underline' | 'squiggly' | 'strikeout' | 'sticky' | 'ink' | 'freeText' | 'other';
   readonly color: string | null;
   readonly rects: readonly OrientedRect[];
   /** Null for text markup too, if the quote must be taken from the page's layout. */

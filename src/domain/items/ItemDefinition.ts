@@ -1,7 +1,13 @@
 import * as z from 'zod/mini';
+import type { DrawCommand } from '../drawing/drawCommands';
 import type { Point, Rect } from '../geometry/geometry';
 import type { Matrix } from '../geometry/matrix';
 import type { EmbeddedAnnotation } from '../pdfContent';
+
+/** In drawing order, from the bottom. */
+export const ITEM_LAYERS = ['images', 'markup', 'marker', 'pen', 'objects', 'text'] as const;
+
+export type ItemLayer = (typeof ITEM_LAYERS)[number];
 
 /** The ID of a library entry or of a stored file. It is safe in a path. */
 export const entityIdSchema = z.string().check(z.regex(/^[\w-]{1,64}$/));
@@ -48,6 +54,8 @@ export interface ItemDefinition<Item> {
   readonly isHit: (item: Item, point: Point, tolerancePt: number) => boolean;
   /** `matrix` is a uniform scale with a translation and quarter turns. */
   readonly applyMatrix: (item: Item, matrix: Matrix) => Item;
+  readonly getLayer: (item: Item) => ItemLayer;
+  readonly listDrawCommands: (item: Item) => DrawCommand[];
   /** Text stays legible beneath a `blended` item, which multiplies, and beneath a `sparse` one. */
   readonly getCoverage: (item: Item) => 'opaque' | 'blended' | 'sparse';
 

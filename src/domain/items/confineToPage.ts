@@ -20,4 +20,3 @@ export function confineToPage(
     getShift(y, heightPt - height),
   ]);
 }
-

@@ -13,6 +13,8 @@ export const formValue = {
   ...RECT_GEOMETRY,
   schema,
   manipulation: 'none',
+  getLayer: () => 'objects',
+  listDrawCommands: () => [],
   getCoverage: () => 'sparse',
   isEnclosed: null,
   applyColor: null,

@@ -1,6 +1,11 @@
 import * as z from 'zod/mini';
-import { ANNOTATION_DEFAULTS, annotationSchema, type AnnotationDefinition } from './AnnotationDefinition';
+import {
+  ANNOTATION_DEFAULTS,
+  annotationSchema,
+  type AnnotationDefinition,
+} from './AnnotationDefinition';
 import { entityIdSchema, type InferItem } from './ItemDefinition';
+import { listNoteIconCommands } from './noteIcon';
 
 const schema = z.extend(annotationSchema, {
   type: z.literal('handwrittenInsert'),
@@ -19,6 +24,8 @@ export const handwrittenInsert = {
   defaultColor: '#4cd964',
   manipulation: 'move',
   isIcon: true,
+  getLayer: () => 'objects',
+  listDrawCommands: ({ type, rects, color }) => listNoteIconCommands(type, rects[0], color),
   getCoverage: () => 'opaque',
   mapReferences: (item, { mapDocumentId }) =>
     mapDocumentId ? { ...item, linkedNotebookId: mapDocumentId(item.linkedNotebookId) } : item,

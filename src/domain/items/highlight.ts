@@ -1,7 +1,9 @@
 import * as z from 'zod/mini';
+import { createMarkerPaint } from '../drawing/drawCommands';
+import { getRectCorners } from '../geometry/geometry';
 import { ANNOTATION_DEFAULTS, type AnnotationDefinition } from './AnnotationDefinition';
 import type { InferItem } from './ItemDefinition';
-import { textMarkupSchema } from './textMarkup';
+import { textMarkupSchema, type MarkedLines } from './textMarkup';
 
 const schema = z.extend(textMarkupSchema, { type: z.literal('highlight') });
 
@@ -13,5 +15,9 @@ export const highlight = {
   palette: 'marker',
   defaultColor: '#ffd60a',
   manipulation: 'none',
+  getLayer: () => 'markup',
+  listDrawCommands: ({ rects, color }: MarkedLines) => [
+    { kind: 'path', polylines: rects.map(getRectCorners), paint: createMarkerPaint(color) },
+  ],
   getCoverage: () => 'blended',
 } as const satisfies AnnotationDefinition<InferItem<typeof schema>>;

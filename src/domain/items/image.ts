@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { getUnitSquareToPageMatrix } from './imageGeometry';
 import { entityIdSchema, itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
 import { orientedRectSchema, RECT_GEOMETRY } from './rectItem';
 
@@ -13,6 +14,10 @@ export const image = {
   ...RECT_GEOMETRY,
   schema,
   manipulation: 'moveAndResize',
+  getLayer: () => 'images',
+  listDrawCommands: ({ fileId, rect }) => [
+    { kind: 'image', fileId, matrix: getUnitSquareToPageMatrix(rect) },
+  ],
   getCoverage: () => 'opaque',
   applyColor: null,
   getNote: null,

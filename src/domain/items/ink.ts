@@ -1,5 +1,9 @@
 import * as z from 'zod/mini';
-import { ANNOTATION_DEFAULTS, annotationSchema, type AnnotationDefinition } from './AnnotationDefinition';
+import {
+  ANNOTATION_DEFAULTS,
+  annotationSchema,
+  type AnnotationDefinition,
+} from './AnnotationDefinition';
 import type { InferItem } from './ItemDefinition';
 
 const schema = z.extend(annotationSchema, { type: z.literal('ink') });
@@ -15,6 +19,8 @@ export const ink = {
   manipulation: 'none',
   isGroup: true,
   isHit: () => false,
+  getLayer: () => 'objects',
+  listDrawCommands: () => [],
   getCoverage: () => 'sparse',
   loadPreview: async ({ rects }, loadMembers) => ({
     strokes: await loadMembers(),

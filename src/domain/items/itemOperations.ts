@@ -1,8 +1,10 @@
 /** Dispatches on an item's type. `ItemDefinition` documents each operation. */
+import type { DrawCommand } from '../drawing/drawCommands';
 import type { Point, Rect } from '../geometry/geometry';
 import type { Matrix } from '../geometry/matrix';
+import type { OrientedRect } from '../geometry/pageGeometry';
 import type { AnnotationDefinition } from './AnnotationDefinition';
-import type { ItemDefinition, ItemNote, ReferenceMapping } from './ItemDefinition';
+import type { ItemDefinition, ItemLayer, ItemNote, ReferenceMapping } from './ItemDefinition';
 import {
   ITEM_DEFINITIONS,
   type Annotation,
@@ -75,6 +77,21 @@ export function listItemPartBounds(item: PageItem): readonly Rect[] {
 
 export function isItemHit(item: PageItem, point: Point, tolerancePt = 0): boolean {
   return getDefinition(item).isHit(item, point, tolerancePt);
+}
+
+export function getItemLayer(item: PageItem): ItemLayer {
+  return getDefinition(item).getLayer(item);
+}
+
+export function listDrawCommands(item: PageItem): DrawCommand[] {
+  return getDefinition(item).listDrawCommands(item);
+}
+
+/** Returns the rectangle to badge when nothing else shows that the item has a note. */
+export function getNoteBadgeAnchor(item: PageItem): OrientedRect | null {
+  return isAnnotation(item) && item.noteText !== null && !isIconAnnotation(item)
+    ? item.rects[0]
+    : null;
 }
 
 export function isBlendedItem(item: PageItem): boolean {

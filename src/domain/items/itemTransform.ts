@@ -1,10 +1,21 @@
 /** Moves, scales and copies page items. Every matrix is a uniform scale with a translation and quarter turns. */
 import { getRectCenter, getRectUnion, type Point, type Rect } from '../geometry/geometry';
 import { multiplyMatrices, transformRect, type Matrix } from '../geometry/matrix';
-import { getPageToDisplayMatrix, normaliseRotation, type PageGeometry, type Rotation } from '../geometry/pageGeometry';
+import {
+  getPageToDisplayMatrix,
+  normaliseRotation,
+  type PageGeometry,
+  type Rotation,
+} from '../geometry/pageGeometry';
 import { createId } from '../id';
 import { confineToPage } from './confineToPage';
-import { getDefinition, getItemBounds, isGroupItem, mapItemReferences, transformItem } from './itemOperations';
+import {
+  getDefinition,
+  getItemBounds,
+  isGroupItem,
+  mapItemReferences,
+  transformItem,
+} from './itemOperations';
 import type { PageItem } from './pageItems';
 
 export { confineToPage, transformItem };
@@ -33,8 +44,7 @@ export function getGroupBounds(items: readonly PageItem[]): Rect {
 export function getMinScale(items: readonly PageItem[]): number {
   const { width, height } = getGroupBounds(items);
   const minScale = items.reduce(
-    (scale, item) =>
-      Math.max(scale, getDefinition(item).getMinScale?.(item) ?? 0),
+    (scale, item) => Math.max(scale, getDefinition(item).getMinScale?.(item) ?? 0),
     MIN_DIAGONAL_PT / Math.hypot(width, height),
   );
   return Math.min(1, minScale);

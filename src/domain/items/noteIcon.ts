@@ -1,3 +1,4 @@
+import { createOpaquePaint, type DrawCommand } from '../drawing/drawCommands';
 import type { Point } from '../geometry/geometry';
 import { transformPoint } from '../geometry/matrix';
 import {
@@ -46,4 +47,21 @@ export function getNoteIcon(type: keyof typeof ICON_POLYLINES, rect: OrientedRec
     ),
   );
   return { outline, details, lineWidthPt: Math.min(width, height) / GRID_SIZE };
+}
+
+export function listNoteIconCommands(
+  type: keyof typeof ICON_POLYLINES,
+  rect: OrientedRect,
+  color: string,
+): DrawCommand[] {
+  const { outline, details, lineWidthPt } = getNoteIcon(type, rect);
+  return [
+    { kind: 'path', polylines: [outline], paint: createOpaquePaint(color) },
+    {
+      kind: 'path',
+      polylines: [outline, ...details],
+      paint: createOpaquePaint(NOTE_ICON_LINE_COLOR),
+      lineWidthPt,
+    },
+  ];
 }

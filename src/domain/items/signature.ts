@@ -1,6 +1,13 @@
 import * as z from 'zod/mini';
+import { createInkCommand } from '../drawing/drawCommands';
+import { multiplyMatrices } from '../geometry/matrix';
+import { getContentSize, getContentToPageMatrix } from '../geometry/pageGeometry';
 import { inkDrawingSchema } from '../ink/inkSchemas';
-import { ANNOTATION_DEFAULTS, annotationSchema, type AnnotationDefinition } from './AnnotationDefinition';
+import {
+  ANNOTATION_DEFAULTS,
+  annotationSchema,
+  type AnnotationDefinition,
+} from './AnnotationDefinition';
 import type { InferItem } from './ItemDefinition';
 
 const schema = z.extend(annotationSchema, {
@@ -17,6 +24,15 @@ export const signature = {
   palette: 'pen',
   defaultColor: '#000000',
   manipulation: 'moveAndResize',
+  getLayer: () => 'objects',
+  listDrawCommands({ rects: [rect], drawing: { strokes, size } }) {
+    const { width, height } = getContentSize(rect);
+    const matrix = multiplyMatrices(
+      [width / size.width, 0, 0, height / size.height, 0, 0],
+      getContentToPageMatrix(rect),
+    );
+    return [{ kind: 'group', matrix, commands: strokes.map(createInkCommand) }];
+  },
   getCoverage: () => 'sparse',
   applyColor(item, color) {
     const strokes = item.drawing.strokes.map((path) => ({ ...path, color }));

@@ -1,6 +1,11 @@
 import * as z from 'zod/mini';
-import { ANNOTATION_DEFAULTS, annotationSchema, type AnnotationDefinition } from './AnnotationDefinition';
+import {
+  ANNOTATION_DEFAULTS,
+  annotationSchema,
+  type AnnotationDefinition,
+} from './AnnotationDefinition';
 import type { InferItem } from './ItemDefinition';
+import { listNoteIconCommands } from './noteIcon';
 
 const schema = z.extend(annotationSchema, { type: z.literal('sticky') });
 
@@ -14,5 +19,7 @@ export const sticky = {
   manipulation: 'move',
   isIcon: true,
   requiresNote: true,
+  getLayer: () => 'objects',
+  listDrawCommands: ({ type, rects, color }) => listNoteIconCommands(type, rects[0], color),
   getCoverage: () => 'opaque',
 } as const satisfies AnnotationDefinition<InferItem<typeof schema>>;

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { ANNOTATION_DEFAULTS, type AnnotationDefinition } from './AnnotationDefinition';
 import type { InferItem } from './ItemDefinition';
-import { textMarkupSchema } from './textMarkup';
+import { listLineCommands, textMarkupSchema, type MarkedLines } from './textMarkup';
 
 const schema = z.extend(textMarkupSchema, { type: z.literal('strikeout') });
 
@@ -13,5 +13,7 @@ export const strikeout = {
   palette: 'pen',
   defaultColor: '#d92d20',
   manipulation: 'none',
+  getLayer: () => 'markup',
+  listDrawCommands: (lines: MarkedLines) => listLineCommands(lines, { yFraction: 0.55 }),
   getCoverage: () => 'sparse',
 } as const satisfies AnnotationDefinition<InferItem<typeof schema>>;

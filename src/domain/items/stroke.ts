@@ -1,10 +1,16 @@
 import * as z from 'zod/mini';
+import { createInkCommand } from '../drawing/drawCommands';
 import type { Point } from '../geometry/geometry';
 import { multiplyMatrices, transformPoint, type Matrix } from '../geometry/matrix';
 import { inkPathSchema } from '../ink/inkSchemas';
 import { decodePoints, encodePoints } from '../ink/pointCodec';
 import { getDistanceToStroke, getStrokeBounds, getStrokeCover } from '../ink/strokeGeometry';
-import { itemSchema, type InferItem, type ItemDefinition, type ReferenceMapping } from './ItemDefinition';
+import {
+  itemSchema,
+  type InferItem,
+  type ItemDefinition,
+  type ReferenceMapping,
+} from './ItemDefinition';
 import { getMatrixScale } from './rectItem';
 
 const schema = z.extend(itemSchema, {
@@ -72,6 +78,8 @@ export const stroke = {
   isHit: (item, point, tolerancePt) =>
     getDistanceToStroke(item, { start: point, end: point }) <= tolerancePt,
   applyMatrix,
+  getLayer: ({ tool }) => tool,
+  listDrawCommands: (item) => [createInkCommand(item)],
   getCoverage: ({ tool }) => (tool === 'marker' ? 'blended' : 'opaque'),
   isEnclosed,
   getMinScale: ({ widthPt }) => MIN_SCALED_WIDTH_PT / widthPt,

@@ -42,9 +42,19 @@ export const textBox = {
     ...RECT_GEOMETRY.applyMatrix(item, matrix),
     fontSizePt: item.fontSizePt * getMatrixScale(matrix),
   }),
+  getLayer: () => 'text',
+  listDrawCommands: (item) => [
+    { kind: 'text', ...getLayoutRequest(item), color: item.color, matrix: getEmToPageMatrix(item) },
+  ],
   getCoverage: () => 'sparse',
   applyColor: (item, color) => ({ ...item, color }),
-  getNote: ({ color, rect, text }) => ({ type: 'freeText', color, rects: [rect], noteText: text, quotedText: null }),
+  getNote: ({ color, rect, text }) => ({
+    type: 'freeText',
+    color,
+    rects: [rect],
+    noteText: text,
+    quotedText: null,
+  }),
   getFileId: null,
   mapReferences: null,
 } satisfies ItemDefinition<TextBox>;

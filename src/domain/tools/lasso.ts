@@ -28,5 +28,5 @@ export function findEnclosedItems(
   const isInside = (point: Point): boolean => isInsidePolygon(point, polygon);
   return [...strokeIndex.findInRect(getPointBounds(polygon)), ...objects]
     .filter((item) => getDefinition(item).isEnclosed?.(item, isInside))
-.sort((first, second) => first.zIndex - second.zIndex);
+    .sort((first, second) => first.zIndex - second.zIndex);
 }
