@@ -1,6 +1,6 @@
 import type { Document } from '../../domain/entities';
 import { getRectCenter, type Rect } from '../../domain/geometry/geometry';
-import type { TaskOptions } from '../../domain/task';
+import { throwIfAborted, type TaskOptions } from '../../domain/task';
 import { findGlyphOffset } from '../../domain/text/textGeometry';
 import type { TextLayout } from '../../domain/text/textLayout';
 import { getQuotedText } from '../../domain/text/textSelection';
@@ -68,14 +68,15 @@ async function listSummaryPages(
   document: Document,
   { signal, onProgress }: TaskOptions,
 ): Promise<SummaryPage[]> {
-  const { pdf, release } = await openSession(services, document);
+  const { pdf, textSource, release } = await openSession(services, document);
   try {
     const pageLabels = await pdf.getPageLabels();
     const pageMarks = await listPageMarks(services.storage, document.id, pdf, signal);
     const pages: SummaryPage[] = [];
     for (const [pageIndex, marks] of pageMarks.entries()) {
       if (marks.length === 0) continue;
-      const entries = buildEntries(marks, await pdf.getTextLayout(pageIndex, { signal }));
+      throwIfAborted(signal);
+      const entries = buildEntries(marks, await textSource.loadLayout(pageIndex));
       pages.push({ pageIndex, pageLabel: pageLabels?.[pageIndex], entries });
       onProgress?.(pageIndex / pageMarks.length);
     }
