@@ -1,9 +1,10 @@
-import type { Editor } from '../canvas/Editor';
-import type { PageCache } from '../documents/PageCache';
+import type { Editor } from './Editor';
+import type { PageCache } from '../domain/PageCache';
 import type { PdfSession } from '../documents/PdfSessions';
 import type { TextLayout } from '../domain/text/textLayout';
 import type { NavigationStore } from './navigation/NavigationStore';
 import type { SelectionStore } from './textSelection/TextSelectionStore';
+import type { PanelStore } from './PanelStore';
 
 /** What the features of one view of a PDF share. Each feature owns the rest of its state. */
 export interface ReaderContext extends Pick<PdfSession, 'pdf' | 'textSource'> {
@@ -11,4 +12,7 @@ export interface ReaderContext extends Pick<PdfSession, 'pdf' | 'textSource'> {
   readonly navigation: NavigationStore;
   readonly textLayouts: PageCache<TextLayout>;
   readonly textSelection: SelectionStore;
+  readonly panels: PanelStore;
+  /** Shows a failure to read the document. */
+  readonly reportError: (error: unknown) => void;
 }

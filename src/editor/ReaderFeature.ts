@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import type { IconName } from '../ui';
 import type { EditorFeature } from './EditorFeature';
-import type { SearchResults } from '../features/search/SearchResults';
-
-export type PanelName = 'outline' | 'thumbnails' | 'bookmarks' | 'notes' | 'search';
+import type { PanelName } from './PanelStore';
 
 /** A side panel on a tablet and a sheet on a phone. The top bar offers each one. */
 export interface ReaderPanel {
@@ -14,12 +12,17 @@ export interface ReaderPanel {
   readonly content: ReactNode;
 }
 
-/** A second tab of search. It reads the query from `ReaderStore.search`. */
+export interface SearchSummary {
+  readonly status: 'searching' | 'complete' | 'noText' | 'failed';
+  readonly hitCount: number;
+}
+
+/** A second tab of search. */
 export interface SearchTab {
   readonly label: string;
   readonly content: ReactNode;
   /** May read observables. */
-  getProgress(): Pick<SearchResults, 'status' | 'hitCount'>;
+  getProgress(): SearchSummary;
 }
 
 /** What one feature adds to the reader. */

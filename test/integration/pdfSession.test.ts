@@ -4,7 +4,6 @@ import { FAILED_PAGE_TEXT } from '../../src/domain/text/pageText';
 import { loadThumbnail } from '../../src/canvas/thumbnails/loadThumbnail';
 import { PdfSessions, type PdfSession } from '../../src/documents/PdfSessions';
 import type { PasswordPrompt } from '../../src/documents/unlockPdf';
-import { PageCache } from '../../src/documents/PageCache';
 import { SearchStore } from '../../src/features/search/SearchStore';
 import type { PdfEngine } from '../../src/engine/PdfEngine';
 import { LibraryIndexer } from '../../src/search/LibraryIndexer';
@@ -13,6 +12,7 @@ import { createPdf } from '../fixtures/pdf';
 import { createNodeEngine } from '../support/nodeEngine';
 import { createTestStorage } from '../support/testStorage';
 import { readPageTexts } from '../support/pageTexts';
+import { PanelStore } from '../../src/editor/PanelStore';
 
 const PASSWORD = 'pässwörd';
 const { signal } = new AbortController();
@@ -54,12 +54,15 @@ async function createServices() {
   };
 }
 
-function createSearchStore({ pdf, textSource }: PdfSession, currentPageIndex = 0) {
-  const navigation = { currentPageIndex, revealRect: vi.fn(async () => {}) };
-  const textLayouts = new PageCache(4, (pageIndex) => pdf.getTextLayout(pageIndex));
-  const search = new SearchStore(textSource, textLayouts, navigation, (error) =>
-    expect.unreachable(String(error)),
-  );
+function createSearchStore({ textSource }: PdfSession, currentPageIndex = 0) {
+  const navigation = { currentPageIndex, getPageLabel: String, revealRect: vi.fn(async () => {}) };
+  const search = new SearchStore({
+    textSource,
+    navigation,
+    panels: new PanelStore(),
+    textSelection: { clearSelection: vi.fn() },
+    reportError: (error) => expect.unreachable(String(error)),
+  });
   async function runSearch(query: string) {
     search.setQuery(query);
     await when(() => search.results!.status !== 'searching');

@@ -4,10 +4,12 @@ import { StyleSheet } from 'react-native';
 import { Button, EmptyState, IconButton, ListRow, spacing, VirtualList } from '../../ui';
 import { PdfThumbnail } from '../../canvas/thumbnails/PdfThumbnail';
 import { renameBookmark, toggleBookmark } from './bookmarkActions';
-import type { ReaderProps } from '../../screens/workspace/ReaderStore';
+import type { NavigatorProps } from './NavigatorProps';
 
-export const BookmarksPanel = observer(function BookmarksPanel({ reader }: ReaderProps): ReactNode {
-  const { bookmarks, navigation } = reader;
+export const BookmarksPanel = observer(function BookmarksPanel({
+  state,
+}: NavigatorProps): ReactNode {
+  const { bookmarks, navigation } = state;
   const labelsByPageId = new Map(bookmarks.labelsByPageId);
   const rows = navigation.pages.flatMap(({ id: pageId }, pageIndex) => {
     const label = labelsByPageId.get(pageId);
@@ -43,7 +45,7 @@ export const BookmarksPanel = observer(function BookmarksPanel({ reader }: Reade
           subtitle={label && pageName}
           leading={
             <PdfThumbnail
-              document={reader.document}
+              document={state.editor.session.document}
               pageIndex={pageIndex}
               style={styles.thumbnail}
             />

@@ -18,26 +18,26 @@ import {
 } from '../../ui';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
 import type { OutlineRow } from './outlineTree';
-import type { ReaderProps } from '../../screens/workspace/ReaderStore';
+import type { NavigatorProps } from './NavigatorProps';
 
 const MAX_INDENT_DEPTH = 6;
 const ROW_COUNT_ABOVE_CURRENT = 3;
 
-interface OutlineRowViewProps extends ReaderProps {
+interface OutlineRowViewProps extends NavigatorProps {
   readonly row: OutlineRow;
   readonly rowIndex: number;
   readonly item: OutlineItem;
 }
 
 const OutlineRowView = observer(function OutlineRowView({
-  reader,
+  state,
   row,
   rowIndex,
   item: { title, depth, destination },
 }: OutlineRowViewProps): ReactNode {
   const styles = useStyles();
-  const isCurrent = reader.outline.currentRowIndex === rowIndex;
-  const toggleExpansion = (): void => reader.outline.toggleExpansion(row.itemIndex);
+  const isCurrent = state.outline.currentRowIndex === rowIndex;
+  const toggleExpansion = (): void => state.outline.toggleExpansion(row.itemIndex);
   return (
     <View
       style={[
@@ -61,7 +61,7 @@ const OutlineRowView = observer(function OutlineRowView({
         onPress={
           destination === null
             ? toggleExpansion
-            : () => void reader.outline.jumpToSection(row.itemIndex, destination)
+            : () => void state.outline.jumpToSection(row.itemIndex, destination)
         }
         style={[styles.content, !row.hasChildren && styles.leafContent]}
       >
@@ -79,16 +79,16 @@ const OutlineRowView = observer(function OutlineRowView({
           numberOfLines={1}
           style={styles.pageLabel}
         >
-          {destination && reader.navigation.getPageLabel(destination.pageIndex)}
+          {destination && state.navigation.getPageLabel(destination.pageIndex)}
         </Text>
       </Touchable>
     </View>
   );
 });
 
-export const OutlinePanel = observer(function OutlinePanel({ reader }: ReaderProps): ReactNode {
+export const OutlinePanel = observer(function OutlinePanel({ state }: NavigatorProps): ReactNode {
   const styles = useStyles();
-  const { outline } = reader;
+  const { outline } = state;
   const { value, error } = useAsyncValue(
     useCallback(async () => {
       const items = await outline.revealCurrentSection();
@@ -109,7 +109,7 @@ export const OutlinePanel = observer(function OutlinePanel({ reader }: ReaderPro
         <Button
           label="Browse pages"
           variant="secondary"
-          onPress={() => reader.showPanel('thumbnails')}
+          onPress={() => state.panels.showPanel('thumbnails')}
         />
       </EmptyState>
     );
@@ -120,7 +120,7 @@ export const OutlinePanel = observer(function OutlinePanel({ reader }: ReaderPro
       keyExtractor={(row) => String(row.itemIndex)}
       renderItem={({ item: row, index }) => (
         <OutlineRowView
-          reader={reader}
+          state={state}
           row={row}
           rowIndex={index}
           item={value.items[row.itemIndex]}

@@ -2,11 +2,13 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, createThemedStyles, IconButton, radii, shadows, spacing } from '../../ui';
-import type { ReaderProps } from '../../screens/workspace/ReaderStore';
+import type { ReaderContext } from '../../editor/ReaderContext';
 
 export const ReturnButton = observer(function ReturnButton({
   reader: { navigation, editor },
-}: ReaderProps): ReactNode {
+}: {
+  readonly reader: ReaderContext;
+}): ReactNode {
   const styles = useStyles();
   const { returnPageIndex } = navigation;
   if (returnPageIndex === null || editor.tools.activeTool !== 'read') return null;

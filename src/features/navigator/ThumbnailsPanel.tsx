@@ -5,18 +5,18 @@ import { FlatList, View } from 'react-native';
 import { clampValue, type Size } from '../../domain/geometry/geometry';
 import { createThemedStyles, Icon, radii, spacing, Text, Touchable } from '../../ui';
 import { PdfThumbnail } from '../../canvas/thumbnails/PdfThumbnail';
-import type { ReaderProps } from '../../screens/workspace/ReaderStore';
+import type { NavigatorProps } from './NavigatorProps';
 
 const MIN_CELL_WIDTH = 112;
 const CELL_ASPECT_RATIO = 1.45;
 
 const ThumbnailCell = observer(function ThumbnailCell({
-  reader,
+  state,
   pageIndex,
   size,
-}: ReaderProps & { readonly pageIndex: number; readonly size: Size }): ReactNode {
+}: NavigatorProps & { readonly pageIndex: number; readonly size: Size }): ReactNode {
   const styles = useStyles();
-  const { navigation, bookmarks } = reader;
+  const { navigation, bookmarks } = state;
   const isCurrent = navigation.currentPageIndex === pageIndex;
   const isBookmarked = bookmarks.labelsByPageId.has(navigation.pages[pageIndex].id);
   const label = navigation.getPageLabel(pageIndex);
@@ -28,7 +28,11 @@ const ThumbnailCell = observer(function ThumbnailCell({
       onPress={() => void navigation.jumpTo({ pageIndex, point: null })}
       style={[styles.cell, size, isCurrent && styles.currentCell]}
     >
-      <PdfThumbnail document={reader.document} pageIndex={pageIndex} style={styles.thumbnail} />
+      <PdfThumbnail
+        document={state.editor.session.document}
+        pageIndex={pageIndex}
+        style={styles.thumbnail}
+      />
       <View style={styles.caption}>
         {isBookmarked && <Icon name="bookmark" color="accent" size={14} isFilled />}
         <Text
@@ -45,8 +49,8 @@ const ThumbnailCell = observer(function ThumbnailCell({
 });
 
 /** Rows have one known height, because an estimated one misses a distant page by many rows. */
-function ThumbnailGrid({ reader, size }: ReaderProps & { readonly size: Size }): ReactNode {
-  const { navigation } = reader;
+function ThumbnailGrid({ state, size }: NavigatorProps & { readonly size: Size }): ReactNode {
+  const { navigation } = state;
   const columnCount = Math.max(2, Math.floor(size.width / MIN_CELL_WIDTH));
   const cellWidth = Math.floor(size.width / columnCount);
   const rowHeight = Math.round(cellWidth * CELL_ASPECT_RATIO);
@@ -88,7 +92,7 @@ function ThumbnailGrid({ reader, size }: ReaderProps & { readonly size: Size }):
       onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
       renderItem={({ item }) => (
         <ThumbnailCell
-          reader={reader}
+          state={state}
           pageIndex={item}
           size={{ width: cellWidth, height: rowHeight }}
         />
@@ -97,7 +101,7 @@ function ThumbnailGrid({ reader, size }: ReaderProps & { readonly size: Size }):
   );
 }
 
-export function ThumbnailsPanel({ reader }: ReaderProps): ReactNode {
+export function ThumbnailsPanel({ state }: NavigatorProps): ReactNode {
   const styles = useStyles();
   const [size, setSize] = useState<Size | null>(null);
   return (
@@ -106,7 +110,7 @@ export function ThumbnailsPanel({ reader }: ReaderProps): ReactNode {
       // A covered screen measures 0.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
     >
-      {size && <ThumbnailGrid key={size.width} reader={reader} size={size} />}
+      {size && <ThumbnailGrid key={size.width} state={state} size={size} />}
     </View>
   );
 }

@@ -13,20 +13,21 @@ import {
 /** Replaces the top bar while searching. */
 export const PhoneSearchBar = observer(function PhoneSearchBar(props: SearchProps): ReactNode {
   const styles = useStyles();
-  const { reader } = props;
+  const { search } = props;
+  const { panels } = search.reader;
   return (
     <View>
       <View style={styles.fieldRow}>
-        <IconButton icon="arrowLeft" label="Back" onPress={() => reader.showPanel(null)} />
-        <SearchField reader={reader} />
+        <IconButton icon="arrowLeft" label="Back" onPress={() => panels.showPanel(null)} />
+        <SearchField search={search} />
       </View>
-      {!reader.hasJumpedFromPanel && <SearchTabs {...props} />}
+      {!panels.hasJumped && <SearchTabs {...props} />}
       <SearchStatusBar {...props}>
-        {reader.hasJumpedFromPanel && (
+        {panels.hasJumped && (
           <IconButton
             icon="list"
             label="List of results"
-            onPress={() => reader.showPanel('search')}
+            onPress={() => panels.showPanel('search')}
           />
         )}
       </SearchStatusBar>
@@ -39,8 +40,9 @@ export const PhoneSearchResults = observer(function PhoneSearchResults(
   props: SearchProps,
 ): ReactNode {
   const styles = useStyles();
-  const { reader } = props;
-  if (reader.search.results === null || reader.hasJumpedFromPanel) return null;
+  const { search } = props;
+  const { panels } = search.reader;
+  if (search.results === null || panels.hasJumped) return null;
   return (
     <View style={styles.results}>
       <SearchResultsView {...props} />

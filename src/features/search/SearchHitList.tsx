@@ -3,16 +3,16 @@ import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { Keyboard, useWindowDimensions, VirtualizedList } from 'react-native';
 import { createThemedStyles, describeError, radii, spacing, Text, Touchable } from '../../ui';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
-import type { ReaderStore } from '../../screens/workspace/ReaderStore';
 import type { SearchResults } from './SearchResults';
 import { SnippetText } from '../../ui/components/SnippetText';
+import type { SearchStore } from './SearchStore';
 
 /** One caption line and two snippet lines at the default font size. */
 const ROW_TEXT_HEIGHT = 58;
 const MAX_FONT_SCALE = 2;
 
 interface SearchHitListProps {
-  readonly reader: ReaderStore;
+  readonly search: SearchStore;
   readonly results: SearchResults;
 }
 
@@ -22,7 +22,7 @@ interface SearchHitRowProps extends SearchHitListProps {
 }
 
 const SearchHitRow = observer(function SearchHitRow({
-  reader,
+  search,
   results,
   hitIndex,
   height,
@@ -32,19 +32,19 @@ const SearchHitRow = observer(function SearchHitRow({
   const { value: snippet, error } = useAsyncValue(
     useCallback(() => results.loadSnippet(results.getHit(hitIndex)), [results, hitIndex]),
   );
-  const isActive = reader.search.activeHitIndex === hitIndex;
+  const isActive = search.activeHitIndex === hitIndex;
   return (
     <Touchable
       testID={`search-hit-${pageIndex}`}
       isActive={isActive}
       onPress={() => {
         Keyboard.dismiss();
-        reader.search.activateHit(hitIndex);
+        search.activateHit(hitIndex);
       }}
       style={[styles.row, { height }, isActive && styles.activeRow]}
     >
       <Text variant="caption" color="textMuted" isTabular numberOfLines={1}>
-        Page {reader.navigation.getPageLabel(pageIndex)}
+        Page {search.reader.navigation.getPageLabel(pageIndex)}
       </Text>
       <Text numberOfLines={2} style={styles.snippet}>
         {snippet && <SnippetText snippet={snippet} />}
@@ -56,7 +56,7 @@ const SearchHitRow = observer(function SearchHitRow({
 
 /** Rows have one height and no backing array, so the list's cost is independent of `hitCount`. */
 export const SearchHitList = observer(function SearchHitList({
-  reader,
+  search,
   results,
 }: SearchHitListProps): ReactNode {
   const styles = useStyles();
@@ -64,7 +64,7 @@ export const SearchHitList = observer(function SearchHitList({
   const { fontScale } = useWindowDimensions();
   const rowHeight =
     Math.ceil(ROW_TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * spacing.sm;
-  const { activeHitIndex } = reader.search;
+  const { activeHitIndex } = search;
   const [listHeight, setListHeight] = useState(0);
   const scrollOffset = useRef(0);
   useEffect(() => {
@@ -82,7 +82,7 @@ export const SearchHitList = observer(function SearchHitList({
       getItemLayout={(_, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
       keyExtractor={String}
       renderItem={({ item }) => (
-        <SearchHitRow reader={reader} results={results} hitIndex={item} height={rowHeight} />
+        <SearchHitRow search={search} results={results} hitIndex={item} height={rowHeight} />
       )}
       onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => {

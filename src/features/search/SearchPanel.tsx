@@ -14,18 +14,19 @@ import {
   Text,
   TextField,
 } from '../../ui';
-import type { SearchTab } from '../../editor/ReaderFeature';
-import type { ReaderProps } from '../../screens/workspace/ReaderStore';
+import type { SearchSummary, SearchTab } from '../../editor/ReaderFeature';
 import { SearchHitList } from './SearchHitList';
 import type { SearchResults } from './SearchResults';
+import type { SearchStore } from './SearchStore';
 
 const MAX_QUERY_LENGTH = 1000;
 
-export interface SearchProps extends ReaderProps {
+export interface SearchProps {
+  readonly search: SearchStore;
   readonly searchTab: SearchTab | undefined;
 }
 
-function getStatusText(results: Pick<SearchResults, 'status' | 'hitCount'> | null): string {
+function getStatusText(results: SearchSummary | null): string {
   if (results === null) return `Type at least ${MIN_QUERY_LENGTH} characters`;
   switch (results.status) {
     case 'searching':
@@ -52,11 +53,12 @@ function getAdviceText(results: SearchResults | null): string | null {
   }
 }
 
-export const SearchField = observer(function SearchField({ reader }: ReaderProps): ReactNode {
-  const { search } = reader;
+export const SearchField = observer(function SearchField({
+  search,
+}: Pick<SearchProps, 'search'>): ReactNode {
   return (
     <TextField
-      key={reader.searchFocusCount}
+      key={search.focusRequestCount}
       testID="search-input"
       label="Find in this PDF"
       placeholder="Find in this PDF"
@@ -64,13 +66,13 @@ export const SearchField = observer(function SearchField({ reader }: ReaderProps
       icon="search"
       value={search.query}
       maxLength={MAX_QUERY_LENGTH}
-      autoFocus={reader.searchFocusCount > 0}
+      autoFocus={search.focusRequestCount > 0}
       selectTextOnFocus={search.query !== ''}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
       enterKeyHint="search"
-      onChangeText={(query) => reader.findText(query)}
+      onChangeText={(query) => search.findText(query)}
       // With a hardware keyboard the field keeps the focus, so that Enter steps through the hits.
       blurOnSubmit={false}
       onSubmitEditing={() => {
@@ -85,7 +87,7 @@ export const SearchField = observer(function SearchField({ reader }: ReaderProps
             color="textMuted"
             onPress={() => {
               search.setQuery('');
-              reader.focusSearch();
+              search.focusField();
             }}
           />
         )
@@ -96,7 +98,7 @@ export const SearchField = observer(function SearchField({ reader }: ReaderProps
 });
 
 export const SearchTabs = observer(function SearchTabs({
-  reader: { search },
+  search,
   searchTab,
 }: SearchProps): ReactNode {
   if (searchTab === undefined) return null;
@@ -116,7 +118,9 @@ export const SearchTabs = observer(function SearchTabs({
   );
 });
 
-const HitStepper = observer(function HitStepper({ reader: { search } }: ReaderProps): ReactNode {
+const HitStepper = observer(function HitStepper({
+  search,
+}: Pick<SearchProps, 'search'>): ReactNode {
   const { results, activeHitIndex } = search;
   return (
     <>
@@ -143,11 +147,11 @@ const HitStepper = observer(function HitStepper({ reader: { search } }: ReaderPr
 
 /** The hit count and progress, with previous and next. `children` are further buttons. */
 export const SearchStatusBar = observer(function SearchStatusBar({
-  reader,
+  search,
   searchTab,
   children,
 }: SearchProps & { readonly children?: ReactNode }): ReactNode {
-  const { results, scope } = reader.search;
+  const { results, scope } = search;
   const progress =
     results && searchTab && scope === 'featureTab' ? searchTab.getProgress() : results;
   const isSearching = progress?.status === 'searching';
@@ -167,18 +171,18 @@ export const SearchStatusBar = observer(function SearchStatusBar({
           <ProgressBar label="Search progress" fraction={results.fraction} />
         )}
       </View>
-      {scope === 'pageText' && <HitStepper reader={reader} />}
+      {scope === 'pageText' && <HitStepper search={search} />}
       {children}
     </View>
   );
 });
 
 export const SearchResultsView = observer(function SearchResultsView({
-  reader,
+  search,
   searchTab,
 }: SearchProps): ReactNode {
-  if (reader.search.scope === 'featureTab') return searchTab?.content;
-  const { results } = reader.search;
+  if (search.scope === 'featureTab') return searchTab?.content;
+  const { results } = search;
   const adviceText = getAdviceText(results);
   return (
     <View style={styles.fill}>
@@ -186,7 +190,7 @@ export const SearchResultsView = observer(function SearchResultsView({
         <Banner
           icon="warning"
           message={`${formatCount(results.failedPageCount, 'page')} couldn’t be searched.`}
-          action={{ label: 'Try again', onPress: () => reader.search.retryFailedPages() }}
+          action={{ label: 'Try again', onPress: () => search.retryFailedPages() }}
           style={styles.banner}
         />
       )}
@@ -196,22 +200,33 @@ export const SearchResultsView = observer(function SearchResultsView({
             {adviceText}
           </Text>
           {results?.status === 'failed' && (
-            <Button
-              label="Try again"
-              variant="secondary"
-              onPress={() => reader.search.restartSearch()}
-            />
+            <Button label="Try again" variant="secondary" onPress={() => search.restartSearch()} />
           )}
         </View>
       )}
       {results !== null && results.hitCount > 0 && (
-        <SearchHitList key={results.foldedQuery} reader={reader} results={results} />
+        <SearchHitList key={results.foldedQuery} search={search} results={results} />
       )}
     </View>
   );
 });
 
+/** The content of a tablet's side panel. */
+export function SearchPanel(props: SearchProps): ReactNode {
+  return (
+    <>
+      <View style={styles.fieldRow}>
+        <SearchField search={props.search} />
+      </View>
+      <SearchTabs {...props} />
+      <SearchStatusBar {...props} />
+      <SearchResultsView {...props} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  fieldRow: { flexDirection: 'row', paddingHorizontal: spacing.md },
   fill: { flex: 1 },
   tabs: { marginHorizontal: spacing.md, marginTop: spacing.sm },
   statusBar: {

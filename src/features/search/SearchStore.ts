@@ -1,15 +1,20 @@
-import { action, makeObservable, observable, observableRef } from 'mobx';
-import type { TextLayout } from '../../domain/text/textLayout';
+import { action, makeObservable, observable, observableRef, when } from 'mobx';
 import { foldQuery } from '../../domain/text/textSearch';
-import type { PageTextSource } from '../../search/PageTextSource';
-import type { NavigationStore } from '../../editor/navigation/NavigationStore';
-import type { PageCache } from '../../documents/PageCache';
 import { SearchResults } from './SearchResults';
+import type { ReaderContext } from '../../editor/ReaderContext';
 
 /** Short enough to feel immediate; it keeps fast typing from queueing one scan per keystroke. */
 const DEBOUNCE_DELAY_MS = 50;
 /** The target of a hit whose glyphs have no size. */
 const PAGE_ORIGIN_RECT = { x: 0, y: 0, width: 0, height: 0 };
+
+interface SearchContext extends Pick<ReaderContext, 'textSource' | 'panels' | 'reportError'> {
+  readonly navigation: Pick<
+    ReaderContext['navigation'],
+    'currentPageIndex' | 'getPageLabel' | 'revealRect'
+  >;
+  readonly textSelection: Pick<ReaderContext['textSelection'], 'clearSelection'>;
+}
 
 export class SearchStore {
   query = '';
@@ -17,24 +22,52 @@ export class SearchStore {
   /** Null while `query` is too short. */
   results: SearchResults | null = null;
   activeHitIndex: number | null = null;
+  /** Increases each time that the search field must take the focus. */
+  focusRequestCount = 0;
   private cancelSearch: (() => void) | null = null;
 
-  constructor(
-    private readonly textSource: PageTextSource,
-    private readonly textLayouts: PageCache<TextLayout>,
-    private readonly navigation: Pick<NavigationStore, 'currentPageIndex' | 'revealRect'>,
-    private readonly reportError: (error: unknown) => void,
-  ) {
+  constructor(readonly reader: SearchContext) {
     makeObservable(this, {
       query: observable,
       scope: observable,
       setScope: action,
       results: observableRef,
       activeHitIndex: observable,
+      focusRequestCount: observable,
+      focusField: action,
+      findText: action,
+      resetSearch: action,
       setQuery: action,
       restartSearch: action,
       activateHit: action,
     });
+  }
+
+  focusField(): void {
+    this.reader.panels.showPanel('search');
+    this.focusRequestCount++;
+  }
+
+  findText(query: string): void {
+    this.reader.panels.showPanel('search');
+    this.setQuery(query);
+    this.reader.textSelection.clearSelection();
+  }
+
+  /** Searches for `query`, and reveals its first hit on the page once the search reaches it. */
+  findTextOnPage(query: string, pageIndex: number): void {
+    this.findText(query);
+    const { results } = this;
+    when(
+      () => results === this.results && results?.hasHitsOnPage(pageIndex) === true,
+      () => results && this.activateHit(results.countHitsBeforePage(pageIndex)),
+    );
+  }
+
+  resetSearch(): void {
+    this.setQuery('');
+    this.scope = 'pageText';
+    this.focusRequestCount = 0;
   }
 
   setQuery(query: string): void {
@@ -52,7 +85,7 @@ export class SearchStore {
     this.results = null;
     const foldedQuery = foldQuery(this.query);
     if (foldedQuery === null) return;
-    const results = new SearchResults(this.textSource, this.textLayouts, foldedQuery);
+    const results = new SearchResults(this.reader.textSource, this.reader.textSource, foldedQuery);
     const controller = new AbortController();
     const timer = setTimeout(() => void results.runSearch(controller.signal), DEBOUNCE_DELAY_MS);
     this.results = results;
@@ -63,13 +96,15 @@ export class SearchStore {
   }
 
   retryFailedPages(): void {
-    this.textSource.resetFailedPages().then(() => this.restartSearch(), this.reportError);
+    this.reader.textSource
+      .resetFailedPages()
+      .then(() => this.restartSearch(), this.reader.reportError);
   }
 
   activateHit(hitIndex: number): void {
     if (this.results === null) return;
     this.activeHitIndex = hitIndex;
-    this.revealHit(this.results, hitIndex).catch(this.reportError);
+    this.revealHit(this.results, hitIndex).catch(this.reader.reportError);
   }
 
   /** Wraps around. Without an active hit, it starts from the current page. */
@@ -78,7 +113,7 @@ export class SearchStore {
     const { hitCount } = this.results;
     const hitIndex =
       this.activeHitIndex === null
-        ? this.results.countHitsBeforePage(this.navigation.currentPageIndex) +
+        ? this.results.countHitsBeforePage(this.reader.navigation.currentPageIndex) +
           Math.min(direction, 0)
         : this.activeHitIndex + direction;
     this.activateHit((hitIndex + hitCount) % hitCount);
@@ -88,7 +123,7 @@ export class SearchStore {
     const { pageIndex, indexInPage } = results.getHit(hitIndex);
     const rectsByHit = await results.loadHitRects(pageIndex);
     if (results !== this.results || hitIndex !== this.activeHitIndex) return;
-    await this.navigation.revealRect(
+    await this.reader.navigation.revealRect(
       pageIndex,
       rectsByHit.at(indexInPage)?.at(0) ?? PAGE_ORIGIN_RECT,
     );

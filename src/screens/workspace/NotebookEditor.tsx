@@ -3,14 +3,13 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import type { DocumentSession } from '../../documents/DocumentSession';
 import type { Document } from '../../domain/entities';
 import type { LibraryRepository } from '../../storage/api/library';
-import { describeError, IconButton, MenuButton, showTextDialog, TopBar } from '../../ui';
-import { EditorBody } from '../../editor/EditorBody';
-import { FeatureSlot } from '../../editor/FeatureSlot';
+import { describeError, IconButton, showTextDialog } from '../../ui';
+import { EditorBody } from '../../editor/body/EditorBody';
 import { useEditor } from '../../editor/useEditor';
-import { usePane } from '../../editor/usePane';
 import { useSharedFeatures } from './useSharedFeatures';
 import { useServices } from '../../services/AppServices';
-import { useNotebookActions } from './useNotebookActions';
+import { useNotebookFeatures } from './useNotebookFeatures';
+import { DocumentTopBar } from './DocumentTopBar';
 
 export interface NotebookOptions {
   /** The page to open at, instead of the reading position. */
@@ -37,15 +36,13 @@ export const NotebookEditor = observer(function NotebookEditor({
   onClose,
 }: NotebookOptions & { readonly session: DocumentSession }): ReactNode {
   const { storage } = useServices();
-  const { isWide } = usePane();
   const editor = useEditor(session);
   useLayoutEffect(() => {
     if (targetPageIndex !== undefined) editor.viewport.scrollToPage(targetPageIndex);
   }, [editor, targetPageIndex]);
   const notebook = session.document;
   const { name } = notebook;
-  const sharedFeatures = useSharedFeatures(editor, notebook);
-  const features = [useNotebookActions(editor, notebook, !isWide), ...sharedFeatures];
+  const features = [...useNotebookFeatures(editor), ...useSharedFeatures(editor)];
   const subtitle = `${editor.viewport.currentPageIndex + 1} of ${editor.model.pages.length}`;
   const titleAction = {
     label: `Rename ${name}, ${subtitle}`,
@@ -53,11 +50,15 @@ export const NotebookEditor = observer(function NotebookEditor({
   };
   return (
     <>
-      <TopBar title={name} subtitle={subtitle} titleAction={titleAction} onBack={onClose && null}>
-        <FeatureSlot features={features} slot="barActions" />
-        <MenuButton items={features.flatMap(({ menuItems }) => menuItems ?? [])} />
+      <DocumentTopBar
+        features={features}
+        title={name}
+        subtitle={subtitle}
+        titleAction={titleAction}
+        onBack={onClose && null}
+      >
         {onClose && <IconButton icon="close" label="Close notebook" onPress={onClose} />}
-      </TopBar>
+      </DocumentTopBar>
       <EditorBody editor={editor} features={features} />
     </>
   );

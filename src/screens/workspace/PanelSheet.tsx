@@ -3,22 +3,27 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl, Sheet, spacing } from '../../ui';
 import type { ReaderPanel } from '../../editor/ReaderFeature';
-import type { ReaderProps } from './ReaderStore';
+import type { PanelStore } from '../../editor/PanelStore';
+
+interface PanelSheetProps {
+  readonly store: PanelStore;
+  readonly panels: readonly ReaderPanel[];
+}
 
 export const PanelSheet = observer(function PanelSheet({
-  reader,
+  store,
   panels,
-}: ReaderProps & { readonly panels: readonly ReaderPanel[] }): ReactNode {
-  const panel = panels.find(({ name }) => name === reader.activePanel);
-  if (panel === undefined || reader.hasJumpedFromPanel) return null;
+}: PanelSheetProps): ReactNode {
+  const panel = panels.find(({ name }) => name === store.activePanel);
+  if (panel === undefined || store.hasJumped) return null;
   return (
-    <Sheet isVisible layout="fill" title={panel.label} onClose={() => reader.showPanel(null)}>
+    <Sheet isVisible layout="fill" title={panel.label} onClose={() => store.showPanel(null)}>
       <SegmentedControl
         label="Browse by"
         optionRole="tab"
         options={panels.map(({ name, label, icon }) => ({ value: name, label, icon }))}
         value={panel.name}
-        onChange={(name) => reader.showPanel(name)}
+        onChange={(name) => store.showPanel(name)}
         style={styles.tabs}
       />
       {panel.content}

@@ -1,42 +1,13 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
-import type { DocumentSession, SessionState } from '../../documents/DocumentSession';
-import {
-  Button,
-  describeError,
-  EmptyState,
-  LoadingState,
-  navigateBack,
-  Screen,
-  TopBar,
-} from '../../ui';
-import { TrashedDocumentPane } from './TrashedDocumentPane';
-import { useDocumentSession } from '../../services/useDocumentSession';
+import type { DocumentSession } from '../../documents/DocumentSession';
+import { navigateBack, Screen } from '../../ui';
 import { useEditor } from '../../editor/useEditor';
 import { SplitView } from './SplitView';
 import { PdfReader } from './PdfReader';
-
-interface OpeningStateProps {
-  readonly title?: string;
-  readonly state: SessionState;
-  readonly onRetry: () => void;
-}
-
-function OpeningState({ title, state, onRetry }: OpeningStateProps): ReactNode {
-  return (
-    <>
-      <TopBar title={title} />
-      {state.status === 'failed' ? (
-        <EmptyState icon="alert" title="Couldn’t open the PDF" message={describeError(state.error)}>
-          <Button label="Try again" onPress={onRetry} />
-        </EmptyState>
-      ) : (
-        <LoadingState label="Opening PDF" />
-      )}
-    </>
-  );
-}
+import { DocumentPane } from './DocumentPane';
+import { OpeningState } from './OpeningState';
 
 interface SessionProps {
   readonly session: DocumentSession;
@@ -47,7 +18,12 @@ const SessionOpeningState = observer(function SessionOpeningState({
 }: SessionProps): ReactNode {
   const { document, state } = session;
   return (
-    <OpeningState title={document.name} state={state} onRetry={() => void session.loadContent()} />
+    <OpeningState
+      kind="pdf"
+      title={document.name}
+      state={state}
+      onRetry={() => void session.loadContent()}
+    />
   );
 });
 
@@ -71,30 +47,20 @@ const PdfLoader = observer(function PdfLoader({ session }: SessionProps): ReactN
   return hasOpened ? <SessionView session={session} /> : <SessionOpeningState session={session} />;
 });
 
-const DocumentLoader = observer(function DocumentLoader({
-  documentId,
-  onRetry,
-}: {
-  readonly documentId: string;
-  readonly onRetry: () => void;
-}): ReactNode {
-  const { session, state } = useDocumentSession(documentId);
-  if (!session) return <OpeningState state={state} onRetry={onRetry} />;
-  if (session.document.deletedAt !== null) return <TrashedDocumentPane session={session} />;
-  return <PdfLoader session={session} />;
-});
-
 export function ReaderScreen(): ReactNode {
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
   const [retryCount, setRetryCount] = useState(0);
   return (
     <Screen>
       <SplitView>
-        <DocumentLoader
+        <DocumentPane
           key={`${documentId}/${retryCount}`}
           documentId={documentId}
           onRetry={() => setRetryCount(retryCount + 1)}
-        />
+          kind="pdf"
+        >
+          {(session) => <PdfLoader session={session} />}
+        </DocumentPane>
       </SplitView>
     </Screen>
   );

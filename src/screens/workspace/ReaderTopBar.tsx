@@ -1,20 +1,22 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { IconButton, MenuButton, TopBar } from '../../ui';
+import { IconButton } from '../../ui';
 import { usePane } from '../../editor/usePane';
-import { FeatureSlot } from '../../editor/FeatureSlot';
 import type { NavigationStore } from '../../editor/navigation/NavigationStore';
 import { showGoToPageDialog } from '../../features/navigator/showGoToPageDialog';
 import type { ReaderFeature, ReaderPanel } from '../../editor/ReaderFeature';
-import type { ReaderProps } from './ReaderStore';
+import type { ReaderContext } from '../../editor/ReaderContext';
+import { DocumentTopBar } from './DocumentTopBar';
 
 /** The other panels are under More, and are tabs of this one's sheet. */
 const PHONE_PANEL_BUTTON_COUNT = 1;
 
-interface ReaderTopBarProps extends ReaderProps {
+interface ReaderTopBarProps {
+  readonly reader: ReaderContext;
   readonly title: string;
   readonly features: readonly ReaderFeature[];
   readonly panels: readonly ReaderPanel[];
+  readonly onSearch: () => void;
 }
 
 function formatCurrentPage(navigation: NavigationStore): string {
@@ -29,42 +31,43 @@ export const ReaderTopBar = observer(function ReaderTopBar({
   title,
   features,
   panels,
+  onSearch,
 }: ReaderTopBarProps): ReactNode {
   const { isWide } = usePane();
-  const activePanel = isWide ? reader.activePanel : null;
+  const activePanel = isWide ? reader.panels.activePanel : null;
   const pageText = formatCurrentPage(reader.navigation);
   const buttonCount = isWide ? panels.length : PHONE_PANEL_BUTTON_COUNT;
   const panelActions = panels.map(({ name, label, icon }) => ({
     label,
     icon,
     isActive: name === activePanel,
-    onPress: () => reader.showPanel(name === activePanel ? null : name),
+    onPress: () => reader.panels.showPanel(name === activePanel ? null : name),
   }));
+  const panelButtons: ReaderFeature = {
+    barActions: (
+      <>
+        <IconButton
+          icon="search"
+          label="Search"
+          isActive={activePanel === 'search'}
+          onPress={onSearch}
+        />
+        {panelActions.slice(0, buttonCount).map((action) => (
+          <IconButton key={action.label} {...action} />
+        ))}
+      </>
+    ),
+    menuItems: panelActions.slice(buttonCount),
+  };
   return (
-    <TopBar
+    <DocumentTopBar
       title={title}
       subtitle={pageText}
       titleAction={{
         label: `${title}, ${pageText}`,
         onPress: () => void showGoToPageDialog(reader.navigation),
       }}
-    >
-      <IconButton
-        icon="search"
-        label="Search"
-        isActive={activePanel === 'search'}
-        onPress={() => reader.focusSearch()}
-      />
-      {panelActions.slice(0, buttonCount).map((action) => (
-        <IconButton key={action.label} {...action} />
-      ))}
-      <FeatureSlot features={features} slot="barActions" />
-      <MenuButton
-        items={[
-          ...panelActions.slice(buttonCount),
-          ...features.flatMap(({ menuItems }) => menuItems ?? []),
-        ]}
-      />
-    </TopBar>
+      features={[panelButtons, ...features]}
+    />
   );
 });

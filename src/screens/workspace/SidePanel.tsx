@@ -3,47 +3,33 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, IconButton, spacing, Text } from '../../ui';
 import type { ReaderPanel } from '../../editor/ReaderFeature';
-import {
-  SearchField,
-  SearchResultsView,
-  SearchStatusBar,
-  SearchTabs,
-  type SearchProps,
-} from '../../features/search/SearchPanel';
+import type { PanelStore } from '../../editor/PanelStore';
 
 const PANEL_WIDTH = 320;
 
-export const SidePanel = observer(function SidePanel({
-  reader,
-  panels,
-  searchTab,
-}: SearchProps & { readonly panels: readonly ReaderPanel[] }): ReactNode {
+interface SidePanelProps {
+  readonly store: PanelStore;
+  readonly panels: readonly Omit<ReaderPanel, 'icon'>[];
+}
+
+export const SidePanel = observer(function SidePanel({ store, panels }: SidePanelProps): ReactNode {
   const styles = useStyles();
-  if (reader.activePanel === null) return null;
-  const panel = panels.find(({ name }) => name === reader.activePanel);
+  const panel = panels.find(({ name }) => name === store.activePanel);
+  if (panel === undefined) return null;
   return (
     <View style={styles.panel}>
       <View style={styles.header}>
         <Text variant="title" role="heading" style={styles.title}>
-          {panel?.label ?? 'Search'}
+          {panel.label}
         </Text>
         <IconButton
           icon="close"
           label="Close panel"
           color="textMuted"
-          onPress={() => reader.showPanel(null)}
+          onPress={() => store.showPanel(null)}
         />
       </View>
-      {panel?.content ?? (
-        <>
-          <View style={styles.searchRow}>
-            <SearchField reader={reader} />
-          </View>
-          <SearchTabs reader={reader} searchTab={searchTab} />
-          <SearchStatusBar reader={reader} searchTab={searchTab} />
-          <SearchResultsView reader={reader} searchTab={searchTab} />
-        </>
-      )}
+      {panel.content}
     </View>
   );
 });
@@ -57,5 +43,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.lg,
   },
   title: { flex: 1 },
-  searchRow: { flexDirection: 'row', paddingHorizontal: spacing.md },
 }));

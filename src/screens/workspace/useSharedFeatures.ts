@@ -1,5 +1,4 @@
-import type { Editor } from '../../canvas/Editor';
-import type { Document } from '../../domain/entities';
+import type { Editor } from '../../editor/Editor';
 import { useAudioFeature } from '../../features/audio/useAudioFeature';
 import { useImageFeature } from '../../features/images/useImageFeature';
 import { useLassoFeature } from '../../features/lasso/useLassoFeature';
@@ -8,9 +7,9 @@ import { useZoomWindowFeature } from '../../features/zoomWindow/useZoomWindowFea
 import type { EditorFeature } from '../../editor/EditorFeature';
 
 /** The features that notebooks and PDFs both have. Call it from an observer. */
-export function useSharedFeatures(editor: Editor, document: Document): EditorFeature[] {
+export function useSharedFeatures(editor: Editor): EditorFeature[] {
   return [
-    useAudioFeature(editor, document),
+    useAudioFeature(editor, editor.session.document),
     useTextBoxFeature(editor),
     useImageFeature(editor),
     useLassoFeature(editor),

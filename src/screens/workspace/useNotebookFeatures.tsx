@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import type { Editor } from '../../canvas/Editor';
+import type { Editor } from '../../editor/Editor';
 import type { Document } from '../../domain/entities';
 import { formatSize, IconButton, runWithProgress, showToast } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { runAfterSaving } from '../../editor/runAfterSaving';
 import { exportNotebookToLibrary } from '../../documents/export/exportDocument';
-import { ShareSheet } from '../../features/share/ShareSheet';
 import { useServices, type Services } from '../../services/AppServices';
 import { PaperSheet } from '../../features/paper/PaperSheet';
 import { usePageCommands } from '../../features/paper/usePageCommands';
+import { useDocumentActions } from './useDocumentActions';
 
 async function exportToPdf(services: Services, notebook: Document): Promise<void> {
   const pdf = await runWithProgress('Exporting to PDF', (options) =>
@@ -22,55 +22,30 @@ async function exportToPdf(services: Services, notebook: Document): Promise<void
 }
 
 /** The page, export and share actions of a notebook. Call it from an observer. */
-export function useNotebookActions(
-  editor: Editor,
-  notebook: Document,
-  isCompact: boolean,
-): EditorFeature {
+export function useNotebookFeatures(editor: Editor): EditorFeature[] {
   const services = useServices();
-  const [sheet, setSheet] = useState<'share' | 'paper' | null>(null);
-  const closeSheet = (): void => setSheet(null);
+  const [isChoosingPaper, setIsChoosingPaper] = useState(false);
   const { appendPage, pageItems } = usePageCommands(editor);
-  const shareItem = {
-    label: 'Share',
-    icon: 'share',
-    onPress: () => runAfterSaving(editor, 'Couldn’t share', () => setSheet('share')),
-  } as const;
-  return {
-    barActions: (
-      <>
-        <IconButton icon="addPage" label="Add page" onPress={appendPage} />
-        {!isCompact && <IconButton {...shareItem} />}
-      </>
-    ),
-    menuItems: [
-      ...(isCompact ? [shareItem] : []),
+  const exportNotebook = (): Promise<void> => exportToPdf(services, editor.session.document);
+  return [
+    {
+      barActions: <IconButton icon="addPage" label="Add page" onPress={appendPage} />,
+      footer: isChoosingPaper && (
+        <PaperSheet editor={editor} onClose={() => setIsChoosingPaper(false)} />
+      ),
+    },
+    useDocumentActions(editor, [
       {
         label: 'Export to PDF',
         icon: 'pdf',
-        onPress: () =>
-          runAfterSaving(editor, 'Couldn’t export', () => exportToPdf(services, notebook)),
+        onPress: () => runAfterSaving(editor, 'Couldn’t export', exportNotebook),
       },
       {
         label: `Paper for page ${editor.viewport.currentPageIndex + 1}`,
         icon: 'paper',
-        onPress: () => setSheet('paper'),
+        onPress: () => setIsChoosingPaper(true),
       },
       ...pageItems,
-      {
-        label: 'Organise pages',
-        icon: 'pages',
-        onPress: () =>
-          runAfterSaving(editor, 'Couldn’t open the pages', () =>
-            router.push(`/organiser/${notebook.id}`),
-          ),
-      },
-    ],
-    footer: (
-      <>
-        <ShareSheet document={notebook} isVisible={sheet === 'share'} onClose={closeSheet} />
-        {sheet === 'paper' && <PaperSheet editor={editor} onClose={closeSheet} />}
-      </>
-    ),
-  };
+    ]),
+  ];
 }

@@ -1,0 +1,12 @@
+import type { ReaderContext } from '../../editor/ReaderContext';
+import type { BookmarkStore } from './BookmarkStore';
+import type { OutlineStore } from './OutlineStore';
+
+export interface NavigatorState extends Pick<ReaderContext, 'editor' | 'navigation' | 'panels'> {
+  readonly outline: OutlineStore;
+  readonly bookmarks: BookmarkStore;
+}
+
+export interface NavigatorProps {
+  readonly state: NavigatorState;
+}

@@ -1,0 +1,55 @@
+import { reaction, when } from 'mobx';
+import { useEffect, useState } from 'react';
+import type { EditorFeature } from '../../editor/EditorFeature';
+import type { ReaderContext } from '../../editor/ReaderContext';
+import { useShortcut } from '../../editor/useShortcut';
+import { createSearchExtension } from './searchExtension';
+import { SearchStore } from './SearchStore';
+
+/** Lets the tile requests of a new view reach the engine first. */
+const INDEXING_DELAY_MS = 1000;
+
+/** A search extracts the pages that this leaves unindexed, and reports their failure. */
+function useBackgroundIndexing({ editor, textSource }: ReaderContext): void {
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const waitUntilIdle = (): Promise<void> => when(() => editor.viewport.isAtRest, { signal });
+    const indexPages = (): void =>
+      void Promise.allSettled([textSource.indexMissingPages(signal, waitUntilIdle)]);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    when(
+      () => editor.hasDrawnView,
+      () => (timer = setTimeout(indexPages, INDEXING_DELAY_MS)),
+      { signal },
+    );
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
+  }, [editor, textSource]);
+}
+
+/** Searches the open document. Leaving the search panel ends the search. */
+export function useSearchFeature(
+  reader: ReaderContext,
+): EditorFeature & { readonly store: SearchStore } {
+  const [feature] = useState(() => {
+    const store = new SearchStore(reader);
+    return { store, extension: createSearchExtension(store) };
+  });
+  const { store } = feature;
+  useShortcut('find', () => store.focusField());
+  useBackgroundIndexing(reader);
+  useEffect(() => {
+    const unsubscribe = reaction(
+      () => reader.panels.activePanel === 'search',
+      (isOpen) => isOpen || store.resetSearch(),
+    );
+    return () => {
+      unsubscribe();
+      store.resetSearch();
+    };
+  }, [reader, store]);
+  return feature;
+}

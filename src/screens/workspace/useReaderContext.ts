@@ -1,0 +1,49 @@
+import { when } from 'mobx';
+import { useCallback, useEffect, useState } from 'react';
+import type { Editor } from '../../editor/Editor';
+import type { PdfSession } from '../../documents/PdfSessions';
+import { NavigationStore } from '../../editor/navigation/NavigationStore';
+import { PanelStore } from '../../editor/PanelStore';
+import type { ReaderContext } from '../../editor/ReaderContext';
+import { SelectionStore } from '../../editor/textSelection/TextSelectionStore';
+import { usePagePrefetch } from '../../editor/usePagePrefetch';
+import { showError } from '../../ui';
+
+function reportError(error: unknown): void {
+  showError(error, 'Couldn’t read the PDF');
+}
+
+function createReaderContext(editor: Editor, { pdf, textSource }: PdfSession): ReaderContext {
+  const panels = new PanelStore();
+  return {
+    editor,
+    pdf,
+    textSource,
+    textLayouts: textSource,
+    panels,
+    navigation: new NavigationStore(editor, () => panels.handleJump()),
+    textSelection: new SelectionStore(textSource, reportError),
+    reportError,
+  };
+}
+
+/** Neither argument may change while the caller is mounted. */
+export function useReaderContext(editor: Editor, pdfSession: PdfSession): ReaderContext {
+  const [reader] = useState(() => createReaderContext(editor, pdfSession));
+  usePagePrefetch(
+    editor,
+    useCallback((pageIndex) => reader.textSource.loadLayout(pageIndex), [reader]),
+  );
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const loadPageMetadata = (): void => {
+      reader.navigation.loadPageLabels(reader.pdf).catch(reportError);
+      // The scene measures a page that this leaves out, and shows its failure.
+      void Promise.allSettled([editor.pageMeasurer?.measureRemainingPages(signal)]);
+    };
+    when(() => editor.hasDrawnView, loadPageMetadata, { signal });
+    return () => controller.abort();
+  }, [editor, reader]);
+  return reader;
+}
