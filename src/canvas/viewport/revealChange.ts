@@ -6,10 +6,8 @@ import {
   getRectUnion,
   type Rect,
 } from '../../domain/geometry/geometry';
-import { getStrokeCover } from '../../domain/ink/strokeGeometry';
-import { getItemBounds } from '../../domain/items/itemGeometry';
+import { getItemBounds, isGroupItem, listItemPartBounds } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
-import { isInkAnnotation } from '../selection/itemTransfer';
 import type { PageList, Viewport } from './Viewport';
 
 export interface DocumentView {
@@ -17,18 +15,10 @@ export interface DocumentView {
   readonly viewport: Viewport;
 }
 
-/** The bounds of a long stroke or of a mark over several lines are mostly empty. */
-function listDrawnRects(item: PageItem): readonly Rect[] {
-  if (item.kind === 'stroke') return getStrokeCover(item);
-  return item.kind === 'annotation' ? item.rects : [item.rect];
-}
-
 /** Focuses the page of `items`, and scrolls only if the user would not see them. */
 export function revealItems({ model, viewport }: DocumentView, items: readonly PageItem[]): void {
-  // An ink annotation spans strokes that did not change.
-  const drawnItems = items.every(isInkAnnotation)
-    ? items
-    : items.filter((item) => !isInkAnnotation(item));
+  // A group spans items that did not change.
+  const drawnItems = items.every(isGroupItem) ? items : items.filter((item) => !isGroupItem(item));
   const pageId = drawnItems.at(0)?.pageId;
   const pageIndex = pageId === undefined ? -1 : model.getPageIndex(pageId);
   if (pageIndex < 0) return;
@@ -39,8 +29,8 @@ export function revealItems({ model, viewport }: DocumentView, items: readonly P
   viewport.focusPage(pageIndex);
   if (bounds.width <= visibleRect.width && bounds.height <= visibleRect.height) {
     if (!isVisible(bounds)) viewport.revealRect(pageIndex, bounds);
-  } else if (!pageItems.some((item) => listDrawnRects(item).some(isVisible))) {
-    viewport.revealRect(pageIndex, listDrawnRects(pageItems[0])[0]);
+  } else if (!pageItems.some((item) => listItemPartBounds(item).some(isVisible))) {
+    viewport.revealRect(pageIndex, listItemPartBounds(pageItems[0])[0]);
   }
 }
 
@@ -53,6 +43,6 @@ export function revealChange(view: DocumentView, change: ChangeSet | null): void
   else
     revealItems(
       view,
-      change.added.every(isInkAnnotation) ? [...change.added, ...change.removed] : change.added,
+      change.added.every(isGroupItem) ? [...change.added, ...change.removed] : change.added,
     );
 }

@@ -1,6 +1,8 @@
 /** Builds write jobs from the database alone, so that pages never shown export like the others. */
 import type { Document, Page } from '../../domain/entities';
+import { filterItems, listItemFileIds, listKindsWith } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
+import { assertExportablePages } from '../../domain/pages/page';
 import type { PdfSource } from '../../engine/rpc/types';
 import type {
   AnnotatedExportPage,
@@ -16,6 +18,7 @@ async function readPages(
   documentId: string,
 ): Promise<(Page & { items: PageItem[] })[]> {
   const pages = await storage.pages.listPages(documentId);
+  assertExportablePages(pages);
   const pagesById = new Map(pages.map((page) => [page.id, { ...page, items: [] as PageItem[] }]));
   for (const item of await storage.items.listDocumentItems(documentId)) {
     pagesById.get(item.pageId)?.items.push(item);
@@ -41,16 +44,17 @@ async function getImagePaths(
   pages: readonly { items: readonly PageItem[] }[],
 ): Promise<Record<string, string>> {
   const paths: Record<string, string> = {};
-  for (const item of pages.flatMap((page) => page.items)) {
-    if (item.kind === 'image') paths[item.fileId] ??= await storage.files.getFilePath(item.fileId);
+  for (const fileId of pages.flatMap((page) => listItemFileIds(page.items))) {
+    paths[fileId] ??= await storage.files.getFilePath(fileId);
   }
   return paths;
 }
 
 export async function buildNotebookJob(storage: Storage, notebook: Document): Promise<NotebookJob> {
   const storedPages = await storage.pages.listPages(notebook.id);
+  assertExportablePages(storedPages);
   const pages = storedPages.map((page) => ({ ...getPaper(page), pageId: page.id }));
-  const items = await storage.items.listDocumentItems(notebook.id, ['image']);
+  const items = await storage.items.listDocumentItems(notebook.id, listKindsWith('getFileId'));
   const imagePathsByFileId = await getImagePaths(storage, [{ items }]);
   return { type: 'notebook', title: notebook.name, pages, imagePathsByFileId };
 }
@@ -61,19 +65,14 @@ function buildAnnotatedPage(
   pagesByNotebookId: ReadonlyMap<string, NotebookExportPage[]>,
 ): AnnotatedExportPage {
   const insertedNotebooks = new Set<NotebookExportPage[]>();
-  const items: PageItem[] = [];
-  for (const item of pageItems) {
-    if (item.kind === 'annotation' && item.type === 'handwrittenInsert') {
-      const notebookPages = pagesByNotebookId.get(item.linkedNotebookId);
-      if (!notebookPages) {
-        // The marker would lead nowhere, so only its note remains.
-        if (item.noteText) items.push({ ...item, type: 'sticky' });
-        continue;
-      }
-      insertedNotebooks.add(notebookPages);
-    }
-    items.push(item);
+  const replacementsByMarker = new Map<PageItem, PageItem[]>();
+  for (const marker of filterItems(pageItems, 'handwrittenInsert')) {
+    const notebookPages = pagesByNotebookId.get(marker.linkedNotebookId);
+    if (notebookPages) insertedNotebooks.add(notebookPages);
+    // A marker without its notebook has no target, so only its note remains.
+    else replacementsByMarker.set(marker, marker.noteText ? [{ ...marker, type: 'sticky' }] : []);
   }
+  const items = pageItems.flatMap((item) => replacementsByMarker.get(item) ?? item);
   return { pageIndex, items, insertedPages: [...insertedNotebooks].flat() };
 }
 

@@ -1,5 +1,6 @@
 import { completeVerification, type VerificationServices } from './pagePlanVerification';
 import type { Document } from '../../domain/entities';
+import { assertExportablePages } from '../../domain/pages/page';
 import type { PagePlan } from '../../domain/pages/pagePlan';
 import { throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { PdfEngine } from '../../engine/PdfEngine';
@@ -25,6 +26,9 @@ export async function executePagePlan(
 ): Promise<Document> {
   const { storage, pdfEngine } = services;
   if (sources.length === 0) return storage.pages.applyPagePlan(plan, null);
+  for (const documentId of plan.sourceDocumentIds) {
+    assertExportablePages(await storage.pages.listPages(documentId));
+  }
   const { pages, shouldRemoveAttachments } = plan;
   const job: PagePlanJob = { type: 'pagePlan', sources, pages, shouldRemoveAttachments };
   const file = await storage.files.createTemporaryFile('pdf');

@@ -1,5 +1,5 @@
 import { action, computed, makeObservable, observableRef, runInAction } from 'mobx';
-import type { Editor } from '../../canvas/Editor';
+import type { Editor } from '../Editor';
 import type { Page, ReadingPosition } from '../../domain/entities';
 import { clampValue, type Rect } from '../../domain/geometry/geometry';
 import { transformPoint } from '../../domain/geometry/matrix';

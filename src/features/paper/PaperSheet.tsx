@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import type { Editor } from '../../canvas/Editor';
+import type { Editor } from '../../editor/Editor';
 import { replacePaper } from '../../documents/notebooks/notebookPages';
 import { createPaperPage, getPaperFormat, type PaperFormat } from '../../domain/paper';
 import { SETTINGS } from '../../domain/settings';

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import type { Editor } from '../../canvas/Editor';
+import type { Editor } from '../../editor/Editor';
 import {
   appendPage,
   deletePage,
