@@ -16,7 +16,10 @@ const LAYERS = [
   'platform',
   'domain',
 ];
-const HEADLESS_LAYERS = LAYERS.slice(LAYERS.indexOf('sync'));
+const HEADLESS_LAYERS = LAYERS.slice(LAYERS.indexOf('sync')).filter(
+  (layer) => layer !== 'platform',
+);
+const UI_PACKAGE = '^node_modules/(react|expo|@shopify/|mobx-react|@types/react)';
 const TEST_FILE = '\\.test\\.ts$';
 
 function forbidImports(name, from, to) {
@@ -82,8 +85,14 @@ module.exports = {
     ),
     forbidImports(
       'headless-layers-have-no-react',
-      { path: `^src/(${HEADLESS_LAYERS.join('|')})/`, pathNot: ['^src/platform/expo/'] },
-      { path: '^node_modules/(react|expo|@shopify/|mobx-react|@types/react)' },
+      { path: `^src/(${HEADLESS_LAYERS.join('|')})/` },
+      { path: UI_PACKAGE },
+    ),
+    // An adapter can be a component or return a Skia object, so its interface names those types.
+    forbidImports(
+      'platform-interfaces-load-no-react',
+      { path: '^src/platform/[^/]+$' },
+      { path: UI_PACKAGE, dependencyTypesNot: ['type-only'] },
     ),
   ],
   options: {

@@ -1,3 +1,3 @@
-const { createMetroConfig } = require('./scripts/createMetroConfig');
+const { createMetroConfig } = require('./config/createMetroConfig');
 
 module.exports = createMetroConfig(__dirname);

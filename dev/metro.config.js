@@ -1,4 +1,4 @@
-const { createMetroConfig } = require('../scripts/createMetroConfig');
+const { createMetroConfig } = require('../config/createMetroConfig');
 const path = require('node:path');
 
 const config = createMetroConfig(__dirname);

@@ -8,7 +8,7 @@ import type { Storage } from '../storage/api/Storage';
 import type { AudioServices } from '../documents/recording/startAudioServices';
 import type { PdfSessions } from '../documents/PdfSessions';
 
-export interface Services extends PlatformServices, AudioServices {
+export interface AppServices extends PlatformServices, AudioServices {
   readonly storage: Storage;
   readonly libraryIndexer: LibraryIndexer;
   readonly pdfEngine: PdfEngine;
@@ -17,10 +17,12 @@ export interface Services extends PlatformServices, AudioServices {
   readonly wakeLock: WakeLock;
 }
 
-export const ServicesContext = createContext<Services | null>(null);
+export const ServicesContext = createContext<AppServices | null>(null);
 
-export function useServices(): Services {
+export function useServices(): AppServices {
   const services = use(ServicesContext);
   if (!services) throw new Error('useServices was called outside ServicesContext');
   return services;
 }
+
+export type Services = AppServices;

@@ -1,11 +1,9 @@
 import type { Document } from '../../domain/entities';
-import { MAX_IMPORT_SIZE_BYTES } from '../../domain/limits';
 import { isAbortError, type TaskOptions } from '../../domain/task';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import type { FileSystem } from '../../platform/FileSystem';
-import { UserFacingError } from '../../ui/errorMessages/describeError';
-import { formatSize } from '../../ui/formatting/format';
 import { importPdf, type ImportServices } from './importPdf';
+import { assertImportableSize } from './importSizeLimit';
 
 export interface FileImportServices extends ImportServices {
   readonly fileSystem: Pick<FileSystem, 'importFile' | 'getFileSize'>;
@@ -21,14 +19,6 @@ export interface ImportResult {
   /** Files that were skipped because `existing` has the same bytes. */
   readonly duplicates: { file: ExternalFile; existing: Document }[];
   readonly failures: { file: ExternalFile; error: unknown }[];
-}
-
-function assertImportableSize(sizeBytes: number | null): void {
-  if (sizeBytes !== null && sizeBytes > MAX_IMPORT_SIZE_BYTES) {
-    throw new UserFacingError(
-      `The file is ${formatSize(sizeBytes)}, which is over the limit of ${formatSize(MAX_IMPORT_SIZE_BYTES)}.`,
-    );
-  }
 }
 
 async function importFile(

@@ -2,16 +2,20 @@ import PQueue from 'p-queue';
 import { useEffect } from 'react';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import { showConfirmDialog, showError } from '../../ui';
-import { openDocument } from '../../services/routes';
 import { useServices } from '../../services/AppServices';
 import type { FileImportServices } from '../../documents/import/importFiles';
 import { runImport } from './runImport';
+import type { Document } from '../../domain/entities';
 
 /** Sequential, so that a file delivered twice is recognised as a duplicate. */
 const deliveryQueue = new PQueue({ concurrency: 1 });
 
-async function receiveFiles(services: FileImportServices, files: ExternalFile[]): Promise<void> {
-  const { documents, failureMessage } = await runImport(services, files, null);
+async function receiveFiles(
+  services: FileImportServices,
+  files: ExternalFile[],
+  openDocument: (document: Document) => void,
+): Promise<void> {
+  const { documents, failureMessage } = await runImport(services, files, null, openDocument);
   if (failureMessage !== null) {
     await showConfirmDialog({
       title: 'Not imported',
@@ -25,14 +29,18 @@ async function receiveFiles(services: FileImportServices, files: ExternalFile[])
 }
 
 /** Imports files from other apps into the library root, and opens a file that arrives alone. */
-export function IncomingFilesListener(): null {
+export function IncomingFilesListener({
+  onOpenDocument,
+}: {
+  readonly onOpenDocument: (document: Document) => void;
+}): null {
   const services = useServices();
   useEffect(
     () =>
       services.incomingFiles.subscribe((files) => {
-        deliveryQueue.add(() => receiveFiles(services, files)).catch(showError);
+        deliveryQueue.add(() => receiveFiles(services, files, onOpenDocument)).catch(showError);
       }),
-    [services],
+    [services, onOpenDocument],
   );
   return null;
 }

@@ -1,7 +1,6 @@
 import type { Document } from '../../domain/entities';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import { describeError, formatCount, runWithProgress, showToast } from '../../ui';
-import { openDocument } from '../../services/routes';
 import {
   importFiles,
   type FileImportServices,
@@ -14,6 +13,7 @@ export async function runImport(
   services: FileImportServices,
   files: readonly ExternalFile[],
   folderId: string | null,
+  openDocument: (document: Document) => void,
 ): Promise<{ documents: Document[]; failureMessage: string | null }> {
   const importBatch = (
     batch: readonly ExternalFile[],

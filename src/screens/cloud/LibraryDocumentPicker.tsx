@@ -1,18 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Folder } from '../../domain/entities';
 import { ROOT_FOLDER_NAME } from '../../domain/library/names';
 import type { LibraryRepository } from '../../storage/api/library';
-import { Banner, Breadcrumb, EmptyState, ListRow, spacing } from '../../ui';
+import { Banner, Breadcrumb, EmptyState, ListRow, spacing, VirtualList } from '../../ui';
 import { EntryCover } from '../../canvas/thumbnails/EntryCover';
+import { formatEntryDetails } from '../../features/libraryEntries/formatEntry';
 import {
   createDocumentEntry,
   createFolderEntry,
-  formatEntryDetails,
   type DocumentEntry,
   type LibraryEntry,
-} from '../../ui/formatting/libraryEntry';
+} from '../../domain/library/libraryEntry';
 import { useLibraryQuery } from '../../services/useLibraryQuery';
 
 export const COVER_SIZE = 44;
@@ -75,7 +74,7 @@ export function LibraryDocumentPicker({
           message="Create a notebook or import a PDF first."
         />
       ) : (
-        <FlashList
+        <VirtualList
           key={path.at(-1)?.id}
           data={result?.entries}
           keyExtractor={({ id }) => id}

@@ -11,7 +11,7 @@ import {
   radii,
   spacing,
 } from '../../ui';
-import { openDocument } from '../../services/routes';
+import { openDocument } from '../../features/routing/documentRoutes';
 import { connectAccount } from './accountActions';
 import { describeCloudError, PROVIDER_NAMES } from './cloudMessages';
 import type { CloudTransfer } from './transferJobs';

@@ -2,14 +2,14 @@ import { isTransferActive } from '../../cloud/transfers/TransferQueue';
 import type { Document } from '../../domain/entities';
 import { showError, showToast } from '../../ui';
 import { promptForDuplicates } from '../../features/import/promptForDuplicates';
-import { openDocument } from '../../services/routes';
+import { openDocument } from '../../features/routing/documentRoutes';
 import { confirmSignatureRemoval } from '../../features/share/confirmSignatureRemoval';
-import { useServices, type Services } from '../../services/AppServices';
+import { useServices, type AppServices } from '../../services/AppServices';
 import { describeCloudError, PROVIDER_NAMES } from './cloudMessages';
 import { CloudStore } from './CloudStore';
 import type { CloudTransfer } from './transferJobs';
 
-const storesByServices = new WeakMap<Services, CloudStore>();
+const storesByServices = new WeakMap<AppServices, CloudStore>();
 
 /** Reports each failure, but only the last success of a batch: the user may be writing. */
 function announceTransfer({ job, state }: CloudTransfer, store: CloudStore): void {

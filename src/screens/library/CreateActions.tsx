@@ -5,7 +5,7 @@ import { runImport } from '../../features/import/runImport';
 import { createNotebook } from '../../documents/notebooks/createNotebook';
 import { useServices } from '../../services/AppServices';
 import { promptForNewFolder } from './entryPrompts';
-import { openDocument } from '../../services/routes';
+import { openDocument } from '../../features/routing/documentRoutes';
 
 interface CreateActionsProps {
   readonly folderId: string | null;
@@ -34,7 +34,7 @@ export function CreateActions({ folderId, onImportFinished }: CreateActionsProps
 
   async function importPickedFiles(): Promise<void> {
     const files = await filePicker.pickDocuments();
-    const { failureMessage } = await runImport(services, files, folderId);
+    const { failureMessage } = await runImport(services, files, folderId, openDocument);
     onImportFinished(failureMessage);
   }
 

@@ -3,7 +3,7 @@ import type { Document } from '../../domain/entities';
 import { ActionBar, ActionButton, showError, type IconName } from '../../ui';
 import { useServices } from '../../services/AppServices';
 import { promptForDeletion, promptForRename } from './entryPrompts';
-import type { LibraryEntry } from '../../ui/formatting/libraryEntry';
+import type { LibraryEntry } from '../../domain/library/libraryEntry';
 
 export type LibrarySheet =
   | { readonly type: 'info'; readonly entry: LibraryEntry }

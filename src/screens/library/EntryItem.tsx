@@ -12,12 +12,10 @@ import {
   Touchable,
 } from '../../ui';
 import { EntryCover } from '../../canvas/thumbnails/EntryCover';
-import {
-  formatEntryDetails,
-  formatEntryKind,
-  type LibraryEntry,
-} from '../../ui/formatting/libraryEntry';
-import { openDocument, openFolder } from '../../services/routes';
+import { formatEntryDetails, formatEntryKind } from '../../features/libraryEntries/formatEntry';
+import type { LibraryEntry } from '../../domain/library/libraryEntry';
+import { openDocument } from '../../features/routing/documentRoutes';
+import { openFolder } from './folderRoutes';
 import type { LibraryStore } from './LibraryStore';
 
 export const ROW_COVER_SIZE = 52;

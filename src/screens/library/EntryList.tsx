@@ -13,7 +13,7 @@ import {
   useScreenMargin,
 } from '../../ui';
 import { EntryItem } from './EntryItem';
-import type { LibraryEntry } from '../../ui/formatting/libraryEntry';
+import type { LibraryEntry } from '../../domain/library/libraryEntry';
 import type { LibraryStore } from './LibraryStore';
 import { RecentDocuments } from './RecentDocuments';
 

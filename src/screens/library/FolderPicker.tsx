@@ -14,7 +14,8 @@ import { useServices } from '../../services/AppServices';
 import { describePlacements } from './describePlacements';
 import { promptForNewFolder } from './entryPrompts';
 import { listTreeRows, ROOT_ROW, type FolderTreeRow } from './folderTree';
-import { formatEntryNames, getParentId, type LibraryEntry } from '../../ui/formatting/libraryEntry';
+import { formatEntryNames } from '../../features/libraryEntries/formatEntry';
+import { getParentId, type LibraryEntry } from '../../domain/library/libraryEntry';
 import { useLibraryQuery } from '../../services/useLibraryQuery';
 
 const MAX_INDENT = 128;

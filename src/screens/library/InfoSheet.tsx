@@ -15,7 +15,8 @@ import {
 } from '../../ui';
 import { useServices } from '../../services/AppServices';
 import { getParentId, loadFolderPath } from './folderPath';
-import { formatEntryKind, type LibraryEntry } from '../../ui/formatting/libraryEntry';
+import { formatEntryKind } from '../../features/libraryEntries/formatEntry';
+import type { LibraryEntry } from '../../domain/library/libraryEntry';
 import { useLibraryQuery } from '../../services/useLibraryQuery';
 
 async function loadProperties({ library }: Storage, entry: LibraryEntry): Promise<Property[]> {

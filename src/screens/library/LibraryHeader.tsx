@@ -13,7 +13,7 @@ import {
   useScreenMargin,
   type MenuItem,
 } from '../../ui';
-import { useReturnToFolder } from '../../services/routes';
+import { useReturnToFolder } from './folderRoutes';
 import type { LibraryStore } from './LibraryStore';
 
 interface LibraryHeaderProps {

@@ -7,7 +7,7 @@ import {
   createDocumentEntry,
   createFolderEntry,
   type LibraryEntry,
-} from '../../ui/formatting/libraryEntry';
+} from '../../domain/library/libraryEntry';
 
 export type SortOrder = Pick<DocumentQuery, 'sortKey' | 'isDescending'>;
 

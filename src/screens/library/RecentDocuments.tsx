@@ -13,8 +13,8 @@ import {
 } from '../../ui';
 import { EntryCover } from '../../canvas/thumbnails/EntryCover';
 import { ROW_COVER_SIZE } from './EntryItem';
-import { createDocumentEntry } from '../../ui/formatting/libraryEntry';
-import { openDocument } from '../../services/routes';
+import { createDocumentEntry } from '../../domain/library/libraryEntry';
+import { openDocument } from '../../features/routing/documentRoutes';
 
 interface RecentDocumentsProps {
   readonly documents: readonly Document[];

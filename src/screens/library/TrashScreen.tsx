@@ -22,7 +22,7 @@ import {
   useColumnStyle,
   VirtualList,
 } from '../../ui';
-import { formatEntryNames } from '../../ui/formatting/libraryEntry';
+import { formatEntryNames } from '../../features/libraryEntries/formatEntry';
 import { useLibraryQuery } from '../../services/useLibraryQuery';
 import { useServices } from '../../services/AppServices';
 

@@ -1,6 +1,6 @@
 import type { Placement } from '../../storage/api/library';
 import { formatCount } from '../../ui/formatting/format';
-import { formatEntryNames } from '../../ui/formatting/libraryEntry';
+import { formatEntryNames } from '../../features/libraryEntries/formatEntry';
 
 const MAX_LISTED_NAME_COUNT = 3;
 

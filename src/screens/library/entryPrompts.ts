@@ -4,7 +4,8 @@ import type { Storage } from '../../storage/api/Storage';
 import { TRASH_RETENTION_DAYS } from '../../storage/api/trash';
 import { formatCount, showConfirmDialog, showError, showTextDialog, showToast } from '../../ui';
 import { describePlacements } from './describePlacements';
-import { formatEntryNames, getParentId, type LibraryEntry } from '../../ui/formatting/libraryEntry';
+import { formatEntryNames } from '../../features/libraryEntries/formatEntry';
+import { getParentId, type LibraryEntry } from '../../domain/library/libraryEntry';
 
 /** Reports the stored name when a conflict made it differ from `requestedName`. */
 async function reportNameConflict(

@@ -1,6 +1,6 @@
 import { ROOT_FOLDER_NAME } from '../../domain/library/names';
 import type { LibraryRepository } from '../../storage/api/library';
-import type { LibraryEntry } from '../../ui/formatting/libraryEntry';
+import type { LibraryEntry } from '../../domain/library/libraryEntry';
 
 const MAX_SHOWN_DEPTH = 3;
 

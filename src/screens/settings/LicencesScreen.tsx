@@ -1,6 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { ListRow, Screen, Sheet, spacing, Text, TopBar, useColumnStyle } from '../../ui';
+import {
+  ListRow,
+  Screen,
+  Sheet,
+  spacing,
+  Text,
+  TopBar,
+  useColumnStyle,
+  VirtualList,
+} from '../../ui';
 import licences from './licences.json';
 
 export function LicencesScreen(): ReactNode {
@@ -9,7 +17,7 @@ export function LicencesScreen(): ReactNode {
   return (
     <Screen>
       <TopBar title="Third-party licences" />
-      <FlashList
+      <VirtualList
         data={licences.packages}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (

@@ -6,19 +6,22 @@ import { useServices } from '../../services/AppServices';
 const PRELOAD_DELAY_MS = 300;
 const WARM_UP_DURATION_MS = 500;
 
+export interface EditorPreloaderProps {
+  /** Evaluates the workspace's modules, which the router does only when it first shows the screen. */
+  readonly loadWorkspace: () => void;
+}
+
 /** Does once, after start-up, the work that would otherwise delay the first document. */
-export function EditorPreloader(): ReactNode {
+export function EditorPreloader({ loadWorkspace }: EditorPreloaderProps): ReactNode {
   const services = useServices();
   const [isWarmingUp, setIsWarmingUp] = useState(false);
   useEffect(() => {
     let timer = setTimeout(() => {
-      // The router evaluates a screen's modules only when it first shows the screen.
-      // eslint-disable-next-line @typescript-eslint/no-require-imports -- import() would split the bundle.
-      require('../workspace/ReaderScreen');
+      loadWorkspace();
       setIsWarmingUp(true);
       timer = setTimeout(() => setIsWarmingUp(false), WARM_UP_DURATION_MS);
     }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [loadWorkspace]);
   return isWarmingUp && <WarmUpCanvas services={services} />;
 }

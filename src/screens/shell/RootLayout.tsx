@@ -2,20 +2,22 @@ import { observer } from 'mobx-react-lite';
 import { use, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { PdfEngineMount } from '../../engine/PdfEngineMount';
+import { PdfEngineMount } from './PdfEngineMount';
 import { UiProvider } from '../../ui';
 import { RecordingBanner } from '../../features/audio/recording/RecordingBanner';
 import { SaveStatusMarker } from './SaveStatusMarker';
 import { IncomingFilesListener } from '../../features/import/IncomingFilesListener';
-import { openDocument } from '../../services/routes';
+import { openDocument } from '../../features/routing/documentRoutes';
 import { RecoveryScreen } from './RecoveryScreen';
 import { AppStack } from './AppStack';
-import { EditorPreloader } from './EditorPreloader';
+import { EditorPreloader, type EditorPreloaderProps } from './EditorPreloader';
 import { ServicesContext } from '../../services/AppServices';
 import { StartupContext } from './Startup';
 import { SystemAppearance } from './SystemAppearance';
 
-export const RootLayout = observer(function RootLayout(): ReactNode {
+export const RootLayout = observer(function RootLayout({
+  loadWorkspace,
+}: EditorPreloaderProps): ReactNode {
   const startup = use(StartupContext);
   if (!startup) throw new Error('RootLayout was rendered outside StartupContext');
   const { state, platformServices, pdfEngine } = startup;
@@ -29,10 +31,10 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
             {state.status !== 'opening' && <SystemAppearance />}
             {state.status === 'ready' && (
               <>
-                <EditorPreloader />
+                <EditorPreloader loadWorkspace={loadWorkspace} />
                 <AppStack />
                 <RecordingBanner onOpenDocument={openDocument} />
-                <IncomingFilesListener />
+                <IncomingFilesListener onOpenDocument={openDocument} />
                 <SaveStatusMarker />
               </>
             )}

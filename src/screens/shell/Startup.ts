@@ -3,11 +3,11 @@ import { createContext } from 'react';
 import { PdfEngineClient } from '../../engine/PdfEngineClient';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import { openServices } from './openServices';
-import type { Services } from '../../services/AppServices';
+import type { AppServices } from '../../services/AppServices';
 
 type StartupState =
   | { readonly status: 'opening' }
-  | { readonly status: 'ready'; readonly services: Services }
+  | { readonly status: 'ready'; readonly services: AppServices }
   | { readonly status: 'failed'; readonly error: unknown };
 
 /** Owns the services. It outlives the React tree, which Android remounts with its activity. */

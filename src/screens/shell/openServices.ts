@@ -12,7 +12,7 @@ import { openStorage } from '../../storage/startup/openStorage';
 import { hasSlowTask, setThemePreference, showError, showToast } from '../../ui';
 import { startAudioServices } from '../../documents/recording/startAudioServices';
 import { showPasswordPrompt } from './showPasswordPrompt';
-import type { Services } from '../../services/AppServices';
+import type { AppServices } from '../../services/AppServices';
 import { showVerificationFailure } from './showVerificationFailure';
 
 function reportWakeLockRefusal(error: unknown): void {
@@ -26,7 +26,7 @@ function reportWakeLockRefusal(error: unknown): void {
 export async function openServices(
   platformServices: PlatformServices,
   pdfEngine: PdfEngine,
-): Promise<Services> {
+): Promise<AppServices> {
   const storage = await openStorage(platformServices);
   const pdfSessions = new PdfSessions(storage, pdfEngine, showPasswordPrompt);
   const documents = new DocumentRegistry({ storage, pdfSessions });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Dimensions } from 'react-native';
 import type { Document } from '../../domain/entities';
 import type { Size } from '../../domain/geometry/geometry';
-import { openDocument } from '../../services/routes';
+import { openDocument } from '../../features/routing/documentRoutes';
 
 /** Two panes as wide as a small phone. The height excludes a phone in landscape. */
 export const MIN_SPLIT_SIZE = { width: 720, height: 500 };

@@ -6,12 +6,12 @@ import { formatSize, IconButton, runWithProgress, showToast } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { runAfterSaving } from '../../editor/runAfterSaving';
 import { exportNotebookToLibrary } from '../../documents/export/exportDocument';
-import { useServices, type Services } from '../../services/AppServices';
+import { useServices, type AppServices } from '../../services/AppServices';
 import { PaperSheet } from '../../features/paper/PaperSheet';
 import { usePageCommands } from '../../features/paper/usePageCommands';
 import { useDocumentActions } from './useDocumentActions';
 
-async function exportToPdf(services: Services, notebook: Document): Promise<void> {
+async function exportToPdf(services: AppServices, notebook: Document): Promise<void> {
   const pdf = await runWithProgress('Exporting to PDF', (options) =>
     exportNotebookToLibrary(services, notebook, options),
   );

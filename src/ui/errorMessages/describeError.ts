@@ -1,10 +1,11 @@
-import { MAX_PAGE_COUNT, PageLimitError } from '../../domain/limits';
+import { ImportSizeError } from '../../documents/import/importSizeLimit';
+import { MAX_IMPORT_SIZE_BYTES, MAX_PAGE_COUNT, PageLimitError } from '../../domain/limits';
 import { MAX_NAME_LENGTH, NameError, type NameErrorCode } from '../../domain/library/names';
 import { PdfError } from '../../engine/rpc/types';
 import { getStorageErrorCode } from '../../storage/StorageError';
 import { PDF_ERROR_MESSAGES } from './pdfErrorMessages';
 import { STORAGE_ERROR_MESSAGES } from './storageErrorMessages';
-import { formatCount } from '../formatting/format';
+import { formatCount, formatSize } from '../formatting/format';
 
 /** An error whose `message` is already in the user's words. */
 export class UserFacingError extends Error {
@@ -24,6 +25,8 @@ export function describeError(error: unknown): string {
   if (error instanceof NameError) return NAME_ERROR_MESSAGES[error.code];
   if (error instanceof PageLimitError)
     return `A document can have up to ${formatCount(MAX_PAGE_COUNT, 'page')}. Continue in a new one.`;
+  if (error instanceof ImportSizeError)
+    return `The file is ${formatSize(error.sizeBytes)}, which is over the limit of ${formatSize(MAX_IMPORT_SIZE_BYTES)}.`;
   const storageErrorCode = getStorageErrorCode(error);
   if (storageErrorCode !== null) return STORAGE_ERROR_MESSAGES[storageErrorCode];
   // The device log is the only record of an unexpected error, because nothing is reported.
