@@ -1,3 +1,4 @@
+import type { Form } from '../domain/forms/formField';
 import type { ReadArguments, ReadMethods, ReadResult } from './rpc/readMethods';
 import type { FormInfo, PdfSource, RequestPriority } from './rpc/types';
 
@@ -20,5 +21,6 @@ export interface PdfDocument extends Omit<RemoteReadMethods, 'getInfo' | 'preloa
   readonly source: PdfSource;
   /** Rejects if the file does not open. */
   getFormInfo(): Promise<FormInfo>;
+  readForm(): Promise<Form>;
   close(): void;
 }

@@ -85,6 +85,7 @@ export class PdfEngineClient implements PdfEngine {
           throw isClosed ? new AbortError() : error;
         });
       },
+      readForm: (openedSource) => this.readFormFields(openedSource),
       close: () => {
         isClosed = true;
         release();

@@ -1,9 +1,11 @@
+import type { Form } from '../domain/forms/formField';
 import type { PdfDocument, RemoteReadMethods, RequestOptions } from './PdfDocument';
 import { READ_METHODS, type ReadCall, type ReadMethodOptions } from './rpc/readMethods';
-import type { RequestPriority } from './rpc/types';
+import type { PdfSource, RequestPriority } from './rpc/types';
 
 interface DocumentTransport {
   sendCall(call: ReadCall, priority: RequestPriority, signal?: AbortSignal): Promise<unknown>;
+  readForm(source: PdfSource): Promise<Form>;
   close(): void;
 }
 
@@ -43,11 +45,13 @@ export async function openRemoteDocument(
     knownPageCount === undefined
       ? await infoRequest
       : { pageCount: knownPageCount, acceptedPassword: null };
+  const source = { path, password: info.acceptedPassword };
   return {
     ...methods,
     pageCount: info.pageCount,
-    source: { path, password: info.acceptedPassword },
+    source,
     getFormInfo: () => infoRequest,
+    readForm: () => transport.readForm(source),
     close: () => transport.close(),
   };
 }
