@@ -24,6 +24,8 @@ export interface PathCommand {
   readonly paint: Paint;
   /** Strokes the path with round caps and joins. Without it, the path is filled. */
   readonly lineWidthPt?: number;
+  /** The lines end at the page's edges, so a painter may omit their caps. */
+  readonly canOmitCaps?: boolean;
 }
 
 /** A glyph run. The painter shapes it, because a PDF needs fonts and the screen needs outlines. */

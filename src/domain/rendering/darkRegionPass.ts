@@ -67,3 +67,14 @@ export function buildDarkRegionPass(
   const multipliedCommands = commands.filter(isMultiplied);
   return multipliedCommands.length > 0 ? createPass(multipliedCommands, getDarkRegions()) : [];
 }
+
+/** Follows each multiplied command with its second pass. */
+export function addDarkRegionPasses(
+  commands: readonly DrawCommand[],
+  getDarkRegions: () => readonly Rect[],
+): DrawCommand[] {
+  return commands.flatMap((command) => [
+    command,
+    ...buildDarkRegionPass([command], getDarkRegions),
+  ]);
+}

@@ -1,0 +1,39 @@
+import type { DrawCommand } from '../drawing/drawCommands';
+import { clampValue } from '../geometry/geometry';
+import { transformRect } from '../geometry/matrix';
+import {
+  getContentSize,
+  getContentToPageMatrix,
+  getWritableRect,
+  type OrientedRect,
+  type PageGeometry,
+} from '../geometry/pageGeometry';
+import { listNoteIconCommands } from '../items/noteIcon';
+
+const MIN_SIZE_PT = 9;
+const MIN_SIZE_DP = 9;
+const BADGE_COLOR = '#fff3b0';
+
+/**
+ * Returns the badges that show which marks have a note: one above the end of each anchor, inside
+ * the page. `scale` is the dp per page point. Exports have no badges.
+ */
+export function listNoteBadgeCommands(
+  anchors: readonly OrientedRect[],
+  geometry: PageGeometry,
+  scale: number,
+): DrawCommand[] {
+  const sizePt = Math.max(MIN_SIZE_PT, MIN_SIZE_DP / scale);
+  const bounds = getWritableRect(geometry);
+  return anchors.flatMap((anchor) => {
+    const rect = transformRect(getContentToPageMatrix(anchor), {
+      x: getContentSize(anchor).width - sizePt / 3,
+      y: -0.8 * sizePt,
+      width: sizePt,
+      height: sizePt,
+    });
+    const x = clampValue(rect.x, bounds.x, bounds.x + bounds.width - sizePt);
+    const y = clampValue(rect.y, bounds.y, bounds.y + bounds.height - sizePt);
+    return listNoteIconCommands('sticky', { ...anchor, ...rect, x, y }, BADGE_COLOR);
+  });
+}
