@@ -1,6 +1,7 @@
 import { action, makeObservable, observable, observableRef } from 'mobx';
 import type { ChangeSet } from '../domain/changes/changeSet';
 import { getStrokeBounds } from '../domain/ink/strokeGeometry';
+import { getItemBounds, isGroupItem, isStroke } from '../domain/items/itemOperations';
 import { StrokeIndex } from '../domain/items/StrokeIndex';
 import type { PageItem, Stroke } from '../domain/items/pageItems';
 import type { Unsubscribe } from '../domain/task';
@@ -13,12 +14,8 @@ export interface InkUpdate {
   readonly isAppended: boolean;
 }
 
-function isStroke(item: PageItem): item is Stroke {
-  return item.kind === 'stroke';
-}
-
 function isPageObject(item: PageItem): item is PageObject {
-  return item.kind !== 'stroke';
+  return !isStroke(item);
 }
 
 const APPEARANCE_KEYS = ['encodedPoints', 'tool', 'color', 'widthPt', 'zIndex'] as const;
@@ -58,6 +55,15 @@ export class PageContent {
 
   getItem(itemId: string): PageItem | undefined {
     return this.strokeIndex.getStroke(itemId) ?? this.objects.find(({ id }) => id === itemId);
+  }
+
+  /** Ascending by `zIndex`. Empty unless `group` is a group item. */
+  listGroupMembers(group: PageItem): Stroke[] {
+    if (!isGroupItem(group)) return [];
+    return this.strokeIndex
+      .findInRect(getItemBounds(group))
+      .filter(({ annotationId }) => annotationId === group.id)
+      .sort((first, second) => first.zIndex - second.zIndex);
   }
 
   isStrokeFaint(stroke: Stroke): boolean {

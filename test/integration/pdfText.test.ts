@@ -1,7 +1,7 @@
 import { PDFHexString, PDFName, PDFString, type PDFContext } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 import { findMatchRects } from '../../src/domain/text/pageText';
-import { createEmbeddedEntry, matchesEntry } from '../../src/features/notes/noteEntry';
+import { createEmbeddedEntry, matchesEntry } from '../../src/documents/notes/noteEntry';
 import type { PdfDocument } from '../../src/engine/PdfDocument';
 import { countEmbeddedAnnotations } from '../../src/search/countEmbeddedAnnotations';
 import { COURIER, createContentPdf, createLigatureFont, showText } from '../fixtures/contentPdf';

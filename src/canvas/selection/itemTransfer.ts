@@ -1,8 +1,9 @@
 /** Takes items from one page and places them on another, for dragging, pasting and duplicating. */
 import type { Point } from '../../domain/geometry/geometry';
+import { getItemGroupId, isGroupItem, mapItemReferences } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { copyItems, type ItemGroup } from '../../domain/items/itemTransform';
-import type { Editor } from '../Editor';
+import type { Editor } from '../../editor/Editor';
 import type { PageContent } from '../../documents/PageContent';
 
 export interface TransferredItems extends ItemGroup {
@@ -10,7 +11,7 @@ export interface TransferredItems extends ItemGroup {
 }
 
 export function isInkAnnotation(item: PageItem): boolean {
-  return item.kind === 'annotation' && item.type === 'ink';
+  return isGroupItem(item);
 }
 
 /** Includes the ink annotations of the strokes, so that their notes travel with them. */
@@ -19,7 +20,7 @@ export function collectItems(
   items: readonly PageItem[],
 ): TransferredItems {
   const { pageId } = items[0];
-  const annotationIds = new Set(items.map((item) => item.kind === 'stroke' && item.annotationId));
+  const annotationIds = new Set(items.map(getItemGroupId));
   const annotations = model.contents
     .getContent(pageId)
     ?.objects.filter(({ id }) => annotationIds.has(id));
@@ -39,13 +40,10 @@ export function placeItems(
 ): PageItem[] {
   const { model, viewport, pdf } = editor;
   const isSameDocument = source.documentId === model.documentId;
-  const items = source.items
-    .filter((item) => pdf !== null || !isInkAnnotation(item))
-    .map((item) =>
-      item.kind === 'stroke' && !isSameDocument
-        ? { ...item, audioClipId: null, audioOffsetMs: null }
-        : item,
-    );
+  const items = mapItemReferences(
+    source.items.filter((item) => pdf !== null || !isGroupItem(item)),
+    { mapClipId: (clipId) => (isSameDocument ? clipId : null) },
+  );
   const geometry = viewport.getPageGeometry(model.getPageIndex(content.pageId));
   return copyItems(
     { ...source, items },

@@ -1,4 +1,5 @@
 import type { Document } from '../../domain/entities';
+import { filterItems } from '../../domain/items/itemOperations';
 import type { Storage } from '../../storage/api/Storage';
 
 export type ExportContent = 'notes' | 'flattened' | 'original';
@@ -28,9 +29,9 @@ export async function listLinkedNotebooks(
   documentId: string,
 ): Promise<LinkedNotebook[]> {
   const defaultsById = new Map<string, boolean>();
-  for (const annotation of await storage.items.listDocumentItems(documentId, ['annotation'])) {
-    if (annotation.type !== 'handwrittenInsert') continue;
-    const { linkedNotebookId, hasCreatedNotebook } = annotation;
+  const annotations = await storage.items.listDocumentItems(documentId, ['annotation']);
+  for (const marker of filterItems(annotations, 'handwrittenInsert')) {
+    const { linkedNotebookId, hasCreatedNotebook } = marker;
     defaultsById.set(linkedNotebookId, defaultsById.get(linkedNotebookId) || hasCreatedNotebook);
   }
   const links: LinkedNotebook[] = [];

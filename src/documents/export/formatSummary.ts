@@ -1,11 +1,7 @@
-import { MARK_TYPES, type MarkType } from '../../editor/annotationTypes';
+import { MARK_TYPES } from '../../domain/items/markTypes';
+import type { NoteEntry } from '../notes/noteEntry';
 
-export interface SummaryEntry {
-  readonly type: MarkType;
-  readonly quotedText: string | null;
-  readonly noteText: string | null;
-  readonly author: string | null;
-}
+type SummaryEntry = Pick<NoteEntry, 'type' | 'quotedText' | 'noteText' | 'author'>;
 
 export interface SummaryPage {
   readonly pageIndex: number;

@@ -1,17 +1,16 @@
-import type { PageContent } from '../../documents/PageContent';
 import type { Point, Size } from '../geometry/geometry';
 import { createId } from '../id';
 import { transformRect } from '../geometry/matrix';
 import { getDisplayedSize, type OrientedRect, type PageGeometry } from '../geometry/pageGeometry';
 import type { Annotation } from './pageItems';
-import { confineToPage } from './itemTransform';
+import { confineToPage } from './confineToPage';
 
 const LETTER_WIDTH_PT = 612;
 /** Every page fills the view's width, so this gives an icon one size on screen. */
 const ICON_SIZE_TO_PAGE_WIDTH = 0.055;
 
 export function createAnnotationFields(
-  content: Pick<PageContent, 'pageId' | 'nextZIndex'>,
+  content: { readonly pageId: string; readonly nextZIndex: number },
   rects: readonly OrientedRect[],
   color: string,
 ): Omit<Annotation, 'type'> {

@@ -1,13 +1,10 @@
 import { clampValue, type Rect } from '../geometry/geometry';
 import { multiplyMatrices, transformRect, type Matrix } from '../geometry/matrix';
-import type { PageGeometry } from '../geometry/pageGeometry';
+import { getWritableRect, type PageGeometry } from '../geometry/pageGeometry';
 
 /** Extends `matrix` by the least translation that keeps as much of `bounds` as fits on the page. */
-export function confineToPage(
-  matrix: Matrix,
-  bounds: Rect,
-  { widthPt, heightPt }: PageGeometry,
-): Matrix {
+export function confineToPage(matrix: Matrix, bounds: Rect, geometry: PageGeometry): Matrix {
+  const page = getWritableRect(geometry);
   const { x, y, width, height } = transformRect(matrix, bounds);
   const getShift = (start: number, maxOffsetPt: number): number =>
     clampValue(start, Math.min(0, maxOffsetPt), Math.max(0, maxOffsetPt)) - start;
@@ -16,7 +13,7 @@ export function confineToPage(
     0,
     0,
     1,
-    getShift(x, widthPt - width),
-    getShift(y, heightPt - height),
+    getShift(x - page.x, page.width - width),
+    getShift(y - page.y, page.height - height),
   ]);
 }

@@ -3,6 +3,7 @@ import { getRectCenter, getRectUnion, type Point, type Rect } from '../geometry/
 import { multiplyMatrices, transformRect, type Matrix } from '../geometry/matrix';
 import {
   getPageToDisplayMatrix,
+  getWritableRect,
   normaliseRotation,
   type PageGeometry,
   type Rotation,
@@ -66,11 +67,8 @@ export function copyItems(
     rotation: normaliseRotation(rotation - geometry.rotation),
   });
   const turnedBounds = transformRect(turn, bounds);
-  const scale = Math.min(
-    1,
-    geometry.widthPt / turnedBounds.width,
-    geometry.heightPt / turnedBounds.height,
-  );
+  const page = getWritableRect(geometry);
+  const scale = Math.min(1, page.width / turnedBounds.width, page.height / turnedBounds.height);
   const { x, y } = getRectCenter(turnedBounds);
   const placement = multiplyMatrices(turn, [
     scale,

@@ -59,14 +59,13 @@ function isEnclosed({ encodedPoints }: Stroke, isInside: (point: Point) => boole
 }
 
 function mapReferences(item: Stroke, { mapClipId, mapItemId }: ReferenceMapping): Stroke {
-  const { audioClipId, annotationId } = item;
-  const newClipId = mapClipId && audioClipId ? mapClipId(audioClipId) : audioClipId;
-  return {
-    ...item,
-    audioClipId: newClipId,
-    audioOffsetMs: newClipId === null ? null : item.audioOffsetMs,
-    annotationId: mapItemId && annotationId ? mapItemId(annotationId) : annotationId,
-  };
+  let { audioClipId, annotationId } = item;
+  if (mapClipId && audioClipId) audioClipId = mapClipId(audioClipId);
+  if (mapItemId && annotationId) annotationId = mapItemId(annotationId);
+  // An unchanged stroke keeps its identity, which is its key in `originsByStroke`.
+  if (audioClipId === item.audioClipId && annotationId === item.annotationId) return item;
+  const audioOffsetMs = audioClipId === null ? null : item.audioOffsetMs;
+  return { ...item, audioClipId, audioOffsetMs, annotationId };
 }
 
 export const stroke = {

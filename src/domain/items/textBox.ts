@@ -12,8 +12,8 @@ import {
   getContentSize,
   getContentToPageMatrix,
   getDisplayedSize,
-  getPageRect,
   getPageToDisplayMatrix,
+  getWritableRect,
   type OrientedRect,
   type PageGeometry,
 } from '../geometry/pageGeometry';
@@ -111,7 +111,7 @@ export function hasWrappedLines(text: string, heightEm: number): boolean {
 
 /** Returns the x coordinates of the page's margins, from the left edge of `box`. */
 function getMarginOffsetsEm(box: TextBox, geometry: PageGeometry): { left: number; right: number } {
-  const page = transformRect(invertMatrix(getEmToPageMatrix(box)), getPageRect(geometry));
+  const page = transformRect(invertMatrix(getEmToPageMatrix(box)), getWritableRect(geometry));
   const marginEm = page.width * PAGE_MARGIN_FRACTION;
   return { left: page.x + marginEm, right: page.x + page.width - marginEm };
 }

@@ -6,7 +6,7 @@ import { Button, IconButton, spacing, Text } from '../../ui';
 import { SelectionMenu } from '../../editor/SelectionMenu';
 import { useServices } from '../../services/AppServices';
 import type { AnnotationStore } from './AnnotationStore';
-import { MARK_TYPES } from '../../editor/annotationTypes';
+import { MARK_TYPES } from '../../domain/items/markTypes';
 import { ColorButton } from '../../ui/components/ColorButton';
 import { openLinkedNotebook } from './linkedNotebook';
 

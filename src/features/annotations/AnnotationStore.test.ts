@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { createPolylineStroke } from '../../../test/fixtures/marks';
 import { createTestStorage } from '../../../test/support/testStorage';
-import type { Editor } from '../../canvas/Editor';
-import { ItemSelection } from '../../canvas/selection/ItemSelection';
+import type { Editor } from '../../editor/Editor';
+import { ItemSelection } from '../../editor/ItemSelection';
 import { DocumentModel } from '../../documents/DocumentModel';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';

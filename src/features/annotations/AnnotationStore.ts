@@ -1,8 +1,13 @@
 import { makeAutoObservable, observableRef } from 'mobx';
-import type { Editor } from '../../canvas/Editor';
-import type { InkPath } from '../../domain/ink/inkPath';
+import type { Editor } from '../../editor/Editor';
 import type { OrientedRect } from '../../domain/geometry/pageGeometry';
-import type { Annotation, Stroke, TextMarkupType } from '../../domain/items/pageItems';
+import {
+  ANNOTATION_DEFINITIONS,
+  type Annotation,
+  type AnnotationType,
+  type Stroke,
+  type TextMarkupType,
+} from '../../domain/items/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { SETTINGS } from '../../domain/settings';
 import type { Unsubscribe } from '../../domain/task';
@@ -11,11 +16,16 @@ import type { SettingsRepository } from '../../storage/api/records';
 import { INK_COLORS } from '../../editor/inkColors';
 import type { SelectionStore } from '../../editor/textSelection/TextSelectionStore';
 import { createAnnotationFields } from '../../domain/items/annotationFactory';
-import { isAnnotation, isTextMarkupType } from '../../editor/annotationTypes';
-import { deriveInkGrouping, listInkStrokes } from './inkGrouping';
+import {
+  getDefinition,
+  isAnnotation,
+  isItemMovable,
+  recolorItem,
+} from '../../domain/items/itemOperations';
+import { isTextMarkupType } from '../../domain/items/markTypes';
+import { deriveInkGrouping } from './inkGrouping';
 import { planMarkupChange } from './repeatedMarkup';
 
-type AnnotationType = Annotation['type'];
 type AnnotationRef = Pick<Annotation, 'id' | 'pageId'>;
 type Palette = typeof INK_COLORS.pen;
 /** The fields that depend on the type. */
@@ -23,21 +33,8 @@ type TypeFields<Item = Annotation> = Item extends Annotation
   ? Omit<Item, Exclude<keyof Annotation, 'type'>>
   : never;
 
-const [BLACK, BLUE, RED] = INK_COLORS.pen;
-const [YELLOW, GREEN] = INK_COLORS.marker;
-const DEFAULT_COLORS: Record<AnnotationType, Palette[number]> = {
-  highlight: YELLOW,
-  underline: BLUE,
-  squiggly: RED,
-  strikeout: RED,
-  sticky: YELLOW,
-  ink: BLACK,
-  signature: BLACK,
-  handwrittenInsert: GREEN,
-};
-
-function isStorable({ type, noteText }: Annotation): boolean {
-  return type !== 'sticky' || noteText !== null;
+function isStorable(annotation: Annotation): boolean {
+  return annotation.noteText !== null || !getDefinition(annotation).requiresNote;
 }
 
 /** Creates and edits the annotations of one PDF. Every edit is one undoable change. */
@@ -73,8 +70,10 @@ export class AnnotationStore {
   /** A sticky note is on its page only while it has text. */
   get noteEditAnnotation(): Annotation | null {
     const annotation = this.noteEdit?.annotation ?? null;
-    const emptySticky = annotation?.type === 'sticky' ? { ...annotation, noteText: null } : null;
-    return this.findAnnotation(annotation) ?? emptySticky;
+    const requiresNote = annotation !== null && getDefinition(annotation).requiresNote;
+    return (
+      this.findAnnotation(annotation) ?? (requiresNote ? { ...annotation, noteText: null } : null)
+    );
   }
 
   startInkGrouping(): Unsubscribe {
@@ -83,7 +82,8 @@ export class AnnotationStore {
   }
 
   getLastColor(type: AnnotationType): string {
-    return this.settings.getSetting(SETTINGS.annotationColors)[type] ?? DEFAULT_COLORS[type].color;
+    const lastColors = this.settings.getSetting(SETTINGS.annotationColors);
+    return lastColors[type] ?? ANNOTATION_DEFINITIONS[type].defaultColor;
   }
 
   setLastColor(type: AnnotationType, color: string): void {
@@ -92,7 +92,7 @@ export class AnnotationStore {
   }
 
   getTypePalette(type: AnnotationType): Palette {
-    return INK_COLORS.marker.includes(DEFAULT_COLORS[type]) ? INK_COLORS.marker : INK_COLORS.pen;
+    return INK_COLORS[ANNOTATION_DEFINITIONS[type].palette];
   }
 
   getPalette(annotation: Annotation): Palette {
@@ -101,13 +101,11 @@ export class AnnotationStore {
   }
 
   activateAnnotation(annotation: Annotation | null): void {
-    const isMovable =
-      annotation !== null && annotation.type !== 'ink' && !isTextMarkupType(annotation.type);
+    const isMovable = annotation !== null && isItemMovable(annotation);
     if (this.activeComments.length > 0) this.activeComments = [];
     this.activeRef = isMovable ? null : annotation;
     if (isMovable) this.editor.selection.selectItems([annotation]);
-    else if (this.editor.selection.items.at(0)?.kind === 'annotation')
-      this.editor.selection.clear();
+    else if (this.editor.selection.items.some(isAnnotation)) this.editor.selection.clear();
   }
 
   activateComments(comments: readonly EmbeddedAnnotation[]): void {
@@ -148,11 +146,9 @@ export class AnnotationStore {
 
   recolorAnnotation(annotation: Annotation, color: string): void {
     const strokes = this.listStrokes(annotation);
-    const recolorPath = <Path extends InkPath>(path: Path): Path => ({ ...path, color });
-    const updated = { ...annotation, color, updatedAt: Date.now() };
-    if (updated.type === 'signature')
-      updated.drawing = { ...updated.drawing, strokes: updated.drawing.strokes.map(recolorPath) };
-    const added = [updated, ...strokes.map(recolorPath)];
+    const added = [{ ...annotation, updatedAt: Date.now() }, ...strokes].map((item) =>
+      recolorItem(item, color),
+    );
     this.editor.model.applyChange({ removed: [annotation, ...strokes], added });
     this.setLastColor(annotation.type, color);
   }
@@ -195,11 +191,11 @@ export class AnnotationStore {
   private findAnnotation(reference: AnnotationRef | null): Annotation | null {
     const item =
       reference && this.editor.model.contents.getContent(reference.pageId)?.getItem(reference.id);
-    return item?.kind === 'annotation' ? item : null;
+    return item && isAnnotation(item) ? item : null;
   }
 
   private listStrokes(annotation: Annotation): Stroke[] {
     const content = this.editor.model.contents.getContent(annotation.pageId);
-    return content && annotation.type === 'ink' ? listInkStrokes(content, annotation) : [];
+    return content?.listGroupMembers(annotation) ?? [];
   }
 }

@@ -12,21 +12,14 @@ import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
 import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { Annotation, InkAnnotation, PageItem, Stroke } from '../../domain/items/pageItems';
 import { createAnnotationFields, createIconRect } from '../../domain/items/annotationFactory';
+import { getItemType, isStroke } from '../../domain/items/itemOperations';
+import { sticky } from '../../domain/items/sticky';
 
 const MAX_PAUSE_MS = 8000;
 const MAX_GAP_PT = 48;
-const STICKY_COLOR = '#ffd60a';
 
 function isInk(item: PageItem | undefined): item is InkAnnotation {
-  return item?.kind === 'annotation' && item.type === 'ink';
-}
-
-/** Ascending by `zIndex`. */
-export function listInkStrokes(content: PageContent, { id, rects }: InkAnnotation): Stroke[] {
-  return content.strokeIndex
-    .findInRect(rects[0])
-    .filter(({ annotationId }) => annotationId === id)
-    .sort((first, second) => first.zIndex - second.zIndex);
+  return item !== undefined && getItemType(item) === 'ink';
 }
 
 /** Accumulates the grouping changes of one page. */
@@ -110,11 +103,11 @@ class PageGrouping {
     if (annotation.noteText === null) return [];
     const [bounds] = annotation.rects;
     const rect = this.geometry ? createIconRect(this.geometry, getRectCenter(bounds)) : bounds;
-    return [{ ...annotation, type: 'sticky', rects: [rect], color: STICKY_COLOR }];
+    return [{ ...annotation, type: 'sticky', rects: [rect], color: sticky.defaultColor }];
   }
 
   private fitToStrokes(annotation: InkAnnotation): Annotation[] {
-    const strokes = listInkStrokes(this.content, annotation);
+    const strokes = this.content.listGroupMembers(annotation);
     if (strokes.length === 0) return this.retainNote(annotation);
     const rect = { ...annotation.rects[0], ...getRectUnion(strokes.map(getStrokeBounds)) };
     return [{ ...annotation, rects: [rect], color: strokes[0].color }];
@@ -132,13 +125,9 @@ export function deriveInkGrouping(model: DocumentModel, { added, removed }: Chan
     }
     return groupingsByPageId.get(pageId);
   }
-  for (const item of removed) {
-    if (item.kind === 'stroke') getGrouping(item)?.markStale(item.annotationId);
-  }
+  for (const item of removed.filter(isStroke)) getGrouping(item)?.markStale(item.annotationId);
   for (const item of added.filter(isInk)) getGrouping(item)?.markStale(item.id);
-  for (const item of added) {
-    if (item.kind === 'stroke') getGrouping(item)?.addStroke(item);
-  }
+  for (const item of added.filter(isStroke)) getGrouping(item)?.addStroke(item);
   return composeChangeSets(
     Array.from(groupingsByPageId.values(), (grouping) => grouping.buildChange()),
   );

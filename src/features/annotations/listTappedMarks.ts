@@ -1,8 +1,10 @@
 import type { PageContent } from '../../documents/PageContent';
-import { containsPoint, inflateRect, type Point, type Rect } from '../../domain/geometry/geometry';
+import type { Point } from '../../domain/geometry/geometry';
+import { isAnnotation, isItemHit } from '../../domain/items/itemOperations';
 import type { Annotation } from '../../domain/items/pageItems';
+import { isAnyRectHit } from '../../domain/items/rectItem';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
-import { isAnnotation, isTextMarkupType } from '../../editor/annotationTypes';
+import { isTextMarkupType } from '../../domain/items/markTypes';
 
 /** Tried in order, so that a mark under the pointer takes precedence over one beside it. */
 const TAP_TOLERANCES_DP = [0, 6, 14];
@@ -20,21 +22,22 @@ export function listTappedMarks(
   pageComments: readonly EmbeddedAnnotation[],
   { point, scale }: { readonly point: Point; readonly scale: number },
 ): TappedMarks {
-  const pageAnnotations = content.objects.filter(isAnnotation).reverse();
+  const pageAnnotations = content.objects
+    .filter(isAnnotation)
+    .reverse()
+    .sort(
+      (first, second) =>
+        Number(isTextMarkupType(first.type)) - Number(isTextMarkupType(second.type)),
+    );
   for (const toleranceDp of TAP_TOLERANCES_DP) {
     const tolerancePt = toleranceDp / scale;
-    const isRectHit = (rect: Rect): boolean => containsPoint(inflateRect(rect, tolerancePt), point);
     const strokes = content.strokeIndex.findIntersecting({ start: point, end: point }, tolerancePt);
-    const hits = pageAnnotations.filter(({ id, type, rects }) =>
-      type === 'ink'
-        ? strokes.some(({ annotationId }) => annotationId === id)
-        : rects.some(isRectHit),
+    const annotations = pageAnnotations.filter(
+      (annotation) =>
+        isItemHit(annotation, point, tolerancePt) ||
+        strokes.some(({ annotationId }) => annotationId === annotation.id),
     );
-    const annotations = [
-      ...hits.filter(({ type }) => !isTextMarkupType(type)),
-      ...hits.filter(({ type }) => isTextMarkupType(type)),
-    ];
-    const comments = pageComments.filter(({ rects }) => rects.some(isRectHit));
+    const comments = pageComments.filter(({ rects }) => isAnyRectHit(rects, point, tolerancePt));
     if (annotations.length + comments.length > 0) return { annotations, comments };
   }
   return { annotations: [], comments: [] };

@@ -1,18 +1,16 @@
 import type { ChangeSet } from '../../domain/changes/changeSet';
-import type { HandwrittenInsertAnnotation, PageItem } from '../../domain/items/pageItems';
+import { filterItems } from '../../domain/items/itemOperations';
+import type { HandwrittenInsertAnnotation } from '../../domain/items/pageItems';
 import type { Storage } from '../../storage/api/Storage';
 
 type NotebookStorage = Pick<Storage, 'library' | 'trash' | 'items' | 'clips'>;
-
-function isMarker(item: PageItem): item is HandwrittenInsertAnnotation {
-  return item.kind === 'annotation' && item.type === 'handwrittenInsert';
-}
 
 /** Leaves out a marker that `change` only updates. */
 export function listMarkerChanges(
   change: ChangeSet,
 ): Record<'added' | 'removed', HandwrittenInsertAnnotation[]> {
-  const [added, removed] = [change.added.filter(isMarker), change.removed.filter(isMarker)];
+  const added = filterItems(change.added, 'handwrittenInsert');
+  const removed = filterItems(change.removed, 'handwrittenInsert');
   return {
     added: added.filter((marker) => !removed.some(({ id }) => id === marker.id)),
     removed: removed.filter((marker) => !added.some(({ id }) => id === marker.id)),

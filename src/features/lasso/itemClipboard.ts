@@ -1,13 +1,13 @@
 import { action, observable, runInAction } from 'mobx';
-import type { Editor } from '../../canvas/Editor';
+import type { Editor } from '../../editor/Editor';
 import {
   collectItems,
-  isInkAnnotation,
   placeItems,
   type TransferredItems,
 } from '../../canvas/selection/itemTransfer';
 import { revealItems } from '../../canvas/viewport/revealChange';
 import { getRectCenter, type Point } from '../../domain/geometry/geometry';
+import { isGroupItem } from '../../domain/items/itemOperations';
 
 const DUPLICATE_OFFSET_PT = 16;
 
@@ -39,7 +39,7 @@ function insertItems(
     .then((content) =>
       runInAction(() => {
         const added = placeItems(editor, source, content, center);
-        selection.selectItems(added.filter((item) => !isInkAnnotation(item)));
+        selection.selectItems(added.filter((item) => !isGroupItem(item)));
         model.applyChange({ added, removed: [] });
         revealItems(editor, added);
       }),

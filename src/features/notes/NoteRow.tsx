@@ -1,25 +1,29 @@
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { DocumentModel } from '../../documents/DocumentModel';
-import type { InkAnnotation } from '../../domain/items/pageItems';
+import { getDefinition } from '../../domain/items/itemOperations';
+import { MARK_TYPES } from '../../domain/items/markTypes';
+import type { Annotation } from '../../domain/items/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { createSnippet, findNoteMatches } from '../../domain/text/textSearch';
 import { ColorSwatch, radii, showError, spacing, Text, Touchable, useTheme } from '../../ui';
-import type { AnnotationStore } from '../annotations/AnnotationStore';
-import { MARK_TYPES } from '../../editor/annotationTypes';
-import { listInkStrokes } from '../annotations/inkGrouping';
 import { InkPreview } from '../../canvas/thumbnails/InkPreview';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
-import type { ReaderProps } from '../../screens/workspace/ReaderStore';
+import type { ReaderContext } from '../../editor/ReaderContext';
 import { SnippetText } from '../../ui/components/SnippetText';
-import type { NoteEntry } from './noteEntry';
-import type { NoteList } from './NoteList';
+import type { NoteEntry } from '../../documents/notes/noteEntry';
+import type { NoteList } from '../../documents/notes/NoteList';
 
 const PREVIEW_HEIGHT = 56;
 
-export interface NotesProps extends ReaderProps {
+export interface NoteHandlers {
+  readonly onActivateAnnotation: (annotation: Annotation) => void;
+  readonly onActivateComment: (comment: EmbeddedAnnotation) => void;
+}
+
+export interface NotesProps extends NoteHandlers {
+  readonly reader: ReaderContext;
   readonly notes: NoteList;
-  readonly annotations: AnnotationStore;
 }
 
 interface NoteRowProps extends NotesProps {
@@ -27,21 +31,28 @@ interface NoteRowProps extends NotesProps {
   readonly foldedQuery?: string;
 }
 
-function DrawingPreview({
+function AnnotationPreview({
   model,
   annotation,
 }: {
   readonly model: DocumentModel;
-  readonly annotation: InkAnnotation;
+  readonly annotation: Annotation;
 }): ReactNode {
-  const { value: strokes = [] } = useAsyncValue(
+  const { value: preview } = useAsyncValue(
     useCallback(
-      async () => listInkStrokes(await model.contents.loadContent(annotation.pageId), annotation),
+      async () =>
+        getDefinition(annotation).loadPreview?.(annotation, async () =>
+          (await model.contents.loadContent(annotation.pageId)).listGroupMembers(annotation),
+        ),
       [model, annotation],
     ),
   );
   return (
-    <InkPreview strokes={strokes} rotation={annotation.rects[0].rotation} height={PREVIEW_HEIGHT} />
+    <InkPreview
+      strokes={preview?.strokes ?? []}
+      rotation={preview?.rotation}
+      height={PREVIEW_HEIGHT}
+    />
   );
 }
 
@@ -53,7 +64,8 @@ function renderMatch(text: string, foldedQuery: string | undefined): ReactNode {
 export function NoteRow({
   reader,
   notes,
-  annotations,
+  onActivateAnnotation,
+  onActivateComment,
   entry,
   foldedQuery,
 }: NoteRowProps): ReactNode {
@@ -67,8 +79,8 @@ export function NoteRow({
     Keyboard.dismiss();
     await reader.navigation.revealRect(pageIndex, rects[0]);
     reader.editor.tools.selectTool('read');
-    if (annotation) annotations.activateAnnotation(annotation);
-    else annotations.activateComments([entry as EmbeddedAnnotation]);
+    if (annotation) onActivateAnnotation(annotation);
+    else onActivateComment(entry as EmbeddedAnnotation);
   }
 
   return (
@@ -89,11 +101,8 @@ export function NoteRow({
             “{renderMatch(quotedText, foldedQuery)}”
           </Text>
         )}
-        {annotation?.type === 'ink' && (
-          <DrawingPreview model={reader.editor.model} annotation={annotation} />
-        )}
-        {annotation?.type === 'signature' && (
-          <InkPreview strokes={annotation.drawing.strokes} height={PREVIEW_HEIGHT} />
+        {annotation && getDefinition(annotation).loadPreview && (
+          <AnnotationPreview model={reader.editor.model} annotation={annotation} />
         )}
         {!!noteText && (
           <Text numberOfLines={6} style={styles.text}>

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Banner, describeError, ProgressBar, spacing, VirtualList } from '../../ui';
-import type { NoteEntry } from './noteEntry';
+import type { NoteEntry } from '../../documents/notes/noteEntry';
 import { NoteRow, type NotesProps } from './NoteRow';
 
 interface NoteRowsProps extends NotesProps {

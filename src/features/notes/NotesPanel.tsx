@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState, formatCount, MenuButton, spacing, Text } from '../../ui';
-import { MARK_TYPES, type MarkType } from '../../editor/annotationTypes';
+import { MARK_TYPES, type MarkType } from '../../domain/items/markTypes';
 import { ColorButton } from '../../ui/components/ColorButton';
 import { INK_COLORS } from '../../editor/inkColors';
 import type { NotesProps } from './NoteRow';

@@ -1,30 +1,36 @@
 import { computed } from 'mobx';
 import { Observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import type { AnnotationStore } from '../annotations/AnnotationStore';
+import type { ReaderContext } from '../../editor/ReaderContext';
 import type { ReaderFeature } from '../../editor/ReaderFeature';
-import type { ReaderStore } from '../../screens/workspace/ReaderStore';
 import { useServices } from '../../services/AppServices';
-import { matchesEntry } from './noteEntry';
-import { NoteList } from './NoteList';
+import { matchesEntry } from '../../documents/notes/noteEntry';
+import { NoteList } from '../../documents/notes/NoteList';
+import type { NoteHandlers } from './NoteRow';
 import { NoteRows } from './NoteRows';
 import { NotesPanel } from './NotesPanel';
 
+interface NotesOptions extends NoteHandlers {
+  /** Returns the observable query of the reader's search. */
+  readonly getFoldedQuery: () => string | undefined;
+}
+
 /** The Notes panel and the notes tab of search. */
-export function useNotesFeature(reader: ReaderStore, annotations: AnnotationStore): ReaderFeature {
+export function useNotesFeature(
+  reader: ReaderContext,
+  { getFoldedQuery, ...handlers }: NotesOptions,
+): ReaderFeature {
   const { items } = useServices().storage;
-  const { editor, session, textLayouts, search } = reader;
-  const [notes] = useState(
-    () => new NoteList({ model: editor.model, items, pdf: session.pdf, textLayouts }),
-  );
+  const { editor, pdf, textSource } = reader;
+  const [notes] = useState(() => new NoteList({ model: editor.model, items, pdf, textSource }));
   const [hits] = useState(() =>
     computed(() => {
-      const foldedQuery = search.results?.foldedQuery;
+      const foldedQuery = getFoldedQuery();
       return foldedQuery ? notes.entries.filter((entry) => matchesEntry(entry, foldedQuery)) : [];
     }),
   );
   useEffect(() => () => notes.stopLoading(), [notes]);
-  const props = { reader, notes, annotations };
+  const props = { reader, notes, ...handlers };
   return {
     panels: [{ name: 'notes', label: 'Notes', icon: 'notes', content: <NotesPanel {...props} /> }],
     searchTab: {
@@ -35,9 +41,7 @@ export function useNotesFeature(reader: ReaderStore, annotations: AnnotationStor
       },
       content: (
         <Observer>
-          {() => (
-            <NoteRows {...props} entries={hits.get()} foldedQuery={search.results?.foldedQuery} />
-          )}
+          {() => <NoteRows {...props} entries={hits.get()} foldedQuery={getFoldedQuery()} />}
         </Observer>
       ),
     },

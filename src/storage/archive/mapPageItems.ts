@@ -1,3 +1,4 @@
+import { mapItemReferences } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import type { StoredFile } from '../api/files';
 import { unpackStrokes } from '../rows/packedStrokes';
@@ -11,22 +12,15 @@ export interface ArchiveMapping {
   readonly files: ReadonlyMap<string, StoredFile>;
 }
 
-function mapItem({ plan, files }: ArchiveMapping, item: PageItem): PageItem | null {
-  if (item.kind === 'annotation' && item.type === 'handwrittenInsert') {
-    return { ...item, linkedNotebookId: mapEntryId(plan, item.linkedNotebookId) };
-  }
-  if (!('fileId' in item)) return item;
-  const fileId = files.get(item.fileId)?.id;
-  return fileId ? { ...item, fileId } : null;
-}
-
 /** Returns the items and strokes of `page`, except invalid items and images without their file. */
 export function mapPageItems(
-  mapping: ArchiveMapping,
+  { plan, files }: ArchiveMapping,
   page: ArchivedPage,
   pageId: string,
 ): PageItem[] {
-  return page.items
-    .flatMap((item) => (item && mapItem(mapping, { ...item, pageId })) ?? [])
-    .concat(unpackStrokes(pageId, page));
+  const items = page.items.flatMap((item) => (item ? { ...item, pageId } : []));
+  return mapItemReferences(items, {
+    mapFileId: (fileId) => files.get(fileId)?.id ?? null,
+    mapDocumentId: (documentId) => mapEntryId(plan, documentId),
+  }).concat(unpackStrokes(pageId, page));
 }

@@ -1,3 +1,4 @@
+import { getItemNote, isStroke } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { foldText } from '../../domain/text/foldText';
 import type { Session } from '../database/Session';
@@ -37,22 +38,15 @@ export async function readPageKey(
   return requireRow(pageKey, `pageId ${pageId} of documentId ${documentId}`);
 }
 
-export function listItemFileIds(items: readonly PageItem[]): string[] {
-  return items.filter((item) => 'fileId' in item).map((item) => item.fileId);
-}
-
-function getSearchableText(item: PageItem): string | null {
-  if (item.kind === 'annotation') return item.noteText;
-  return item.kind === 'textBox' ? item.text : null;
-}
+export { listItemFileIds } from '../../domain/items/itemOperations';
 
 function buildItemRow(item: PageItem): object {
-  const text = getSearchableText(item);
+  const { noteText = null, quotedText = null } = getItemNote(item) ?? {};
   return {
     pageId: item.pageId,
     data: { ...item, pageId: undefined },
-    foldedText: text && foldText(text),
-    foldedQuote: 'quotedText' in item && item.quotedText ? foldText(item.quotedText) : null,
+    foldedText: noteText && foldText(noteText),
+    foldedQuote: quotedText ? foldText(quotedText) : null,
   };
 }
 
@@ -61,10 +55,10 @@ function buildItemRow(item: PageItem): object {
  * handwritten insert whose notebook has been purged, as an undo can supply.
  */
 export async function insertItems(session: Session, items: readonly PageItem[]): Promise<void> {
-  const strokes = items.filter((item) => item.kind === 'stroke');
+  const strokes = items.filter(isStroke);
   await insertStrokes(session, packStrokes(strokes));
   if (strokes.length === items.length) return;
-  const rows = items.filter((item) => item.kind !== 'stroke').map(buildItemRow);
+  const rows = items.filter((item) => !isStroke(item)).map(buildItemRow);
   await session.runStatement(sql`
     INSERT INTO items (page_key, id, kind, file_id, linked_notebook_id, folded_text, folded_quote, data)
     SELECT page_key, value ->> '$.data.id', value ->> '$.data.kind', value ->> '$.data.fileId',
@@ -84,8 +78,8 @@ export async function deleteItems(
   pageKey: number,
   items: readonly PageItem[],
 ): Promise<void> {
-  const strokeIds = items.filter((item) => item.kind === 'stroke').map((item) => item.id);
-  const otherIds = items.filter((item) => item.kind !== 'stroke').map((item) => item.id);
+  const strokeIds = items.filter(isStroke).map((item) => item.id);
+  const otherIds = items.filter((item) => !isStroke(item)).map((item) => item.id);
   await deleteStrokes(session, pageKey, strokeIds);
   if (otherIds.length === 0) return;
   await session.runStatement(sql`

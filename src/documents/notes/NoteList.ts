@@ -1,30 +1,26 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
-import type { DocumentModel } from '../../documents/DocumentModel';
+import type { DocumentModel } from '../DocumentModel';
 import type { ChangeSet } from '../../domain/changes/changeSet';
 import { throwIfAborted } from '../../domain/task';
-import type { TextLayout } from '../../domain/text/textLayout';
 import { visitInTimeSlices } from '../../domain/timeSlices';
-import type { PdfDocument } from '../../engine/PdfDocument';
-import type { ItemRepository } from '../../storage/api/items';
-import type { PageCache } from '../../documents/PageCache';
+import type { PageTextSource } from '../../search/PageTextSource';
 import {
-  createEmbeddedEntry,
-  createItemEntry,
-  getItemKey,
-  isListedItem,
+  createItemEntries,
   lacksQuotedText,
-  locateEntry,
-  sortEntries,
+  needsLayout,
+  orderEntries,
+  readEmbeddedEntries,
+  readNoteItems,
+  type EmbeddedNoteSource,
   type NoteEntry,
+  type NoteItemSource,
 } from './noteEntry';
-
-const EMBEDDED_BATCH_PAGE_COUNT = 100;
 
 interface NoteSources {
   readonly model: DocumentModel;
-  readonly items: Pick<ItemRepository, 'listDocumentItems'>;
-  readonly pdf: Pick<PdfDocument, 'pageCount' | 'getEmbeddedAnnotations'>;
-  readonly textLayouts: PageCache<TextLayout>;
+  readonly items: NoteItemSource;
+  readonly pdf: EmbeddedNoteSource;
+  readonly textSource: Pick<PageTextSource, 'loadLayout'>;
 }
 
 /** Every mark of a PDF, the user's and other apps'. Nothing is read until it is first shown. */
@@ -72,17 +68,13 @@ export class NoteList {
     this.controller = null;
   }
 
-  /** Reads a page's layout where its entries need one, for their order or their quoted text. */
+  /** Reads a page's layout only where its entries need one. */
   async locateEntries(pageIndex: number): Promise<void> {
-    const needsLayout = (entries: readonly NoteEntry[]): boolean =>
-      entries.some(
-        (entry) => lacksQuotedText(entry) || (entries.length > 1 && entry.textOffset === null),
-      );
     if (!needsLayout(this.entriesByPage[pageIndex])) return;
-    const layout = await this.sources.textLayouts.loadValue(pageIndex);
+    const layout = await this.sources.textSource.loadLayout(pageIndex);
     const entries = this.entriesByPage[pageIndex];
     if (!needsLayout(entries)) return;
-    this.entriesByPage[pageIndex] = sortEntries(entries.map((entry) => locateEntry(entry, layout)));
+    this.entriesByPage[pageIndex] = orderEntries(entries, layout);
     this.publishEntries();
   }
 
@@ -90,7 +82,7 @@ export class NoteList {
     const { model, items } = this.sources;
     let isLoaded = false;
     await model.observeItems(
-      () => items.listDocumentItems(model.documentId, ['annotation', 'textBox']),
+      () => readNoteItems(items, model.documentId),
       (change) => {
         this.applyChange(change);
         if (isLoaded) this.publishEntries();
@@ -111,38 +103,27 @@ export class NoteList {
     }
   }
 
-  private async loadEmbeddedAnnotations(signal: AbortSignal): Promise<void> {
-    const { pdf } = this.sources;
-    for (let startIndex = 0; startIndex < pdf.pageCount; startIndex += EMBEDDED_BATCH_PAGE_COUNT) {
-      const count = Math.min(EMBEDDED_BATCH_PAGE_COUNT, pdf.pageCount - startIndex);
-      const embedded = await pdf.getEmbeddedAnnotations(startIndex, count, {
-        priority: 'thumbnail',
-        signal,
-      });
-      throwIfAborted(signal);
-      await visitInTimeSlices(embedded.entries(), ([index, mark]) =>
-        this.addEntry(createEmbeddedEntry(mark, index)),
-      );
-      if (embedded.length > 0) {
+  private loadEmbeddedAnnotations(signal: AbortSignal): Promise<void> {
+    return readEmbeddedEntries(this.sources.pdf, signal, async (entries, fraction) => {
+      await visitInTimeSlices(entries, (entry) => this.addEntry(entry));
+      if (entries.length > 0) {
         this.publishEntries();
         await this.loadMissingQuotes(signal);
       }
-      runInAction(() => (this.fraction = (startIndex + count) / pdf.pageCount));
-    }
+      runInAction(() => (this.fraction = fraction));
+    });
   }
 
-  private applyChange({ added, removed }: ChangeSet): void {
-    const { model } = this.sources;
-    for (const item of [...removed, ...added].filter(isListedItem)) {
-      const pageIndex = model.getPageIndex(item.pageId);
-      const itemKey = getItemKey(item);
+  private applyChange(change: ChangeSet): void {
+    const [added, removed] = [change.added, change.removed].map((items) =>
+      createItemEntries(items, (pageId) => this.sources.model.getPageIndex(pageId)),
+    );
+    for (const { pageIndex, key } of [...removed, ...added]) {
       this.entriesByPage[pageIndex] = this.entriesByPage[pageIndex].filter(
-        ({ key }) => key !== itemKey,
+        (entry) => entry.key !== key,
       );
     }
-    for (const item of added.filter(isListedItem)) {
-      this.addEntry(createItemEntry(item, model.getPageIndex(item.pageId)));
-    }
+    for (const entry of added) this.addEntry(entry);
   }
 
   /** Inserts `entry` by its height on the page, until `locateEntries` finds its exact position. */

@@ -5,9 +5,8 @@ import { createMark } from '../../../test/fixtures/marks';
 import { buildPdfDocument } from '../../../test/fixtures/pdf';
 import { openPdfBytes } from '../../../test/support/nodeEngine';
 import { createTestStorage } from '../../../test/support/testStorage';
-import { DocumentModel } from '../../documents/DocumentModel';
+import { DocumentModel } from '../DocumentModel';
 import { createId } from '../../domain/id';
-import { PageCache } from '../../documents/PageCache';
 import { NoteList } from './NoteList';
 
 /** Page 1 has two columns. Page 2 has another app's comment. */
@@ -25,7 +24,7 @@ async function openNotes(encrypted: boolean) {
   const { id } = await addPdf(bytes, { pageCount: 2, encrypted });
   const model = new DocumentModel(id, await storage.pages.listPages(id), storage.items);
   const pdf = await openPdfBytes(bytes);
-  const textLayouts = new PageCache(2, (pageIndex) => pdf.getTextLayout(pageIndex));
+  const textSource = { loadLayout: (pageIndex: number) => pdf.getTextLayout(pageIndex) };
   function addHighlight(x: number, y: number, quotedText: string) {
     const rect = { x, y, width: 80, height: 18, rotation: 0 } as const;
     model.applyChange({
@@ -36,7 +35,7 @@ async function openNotes(encrypted: boolean) {
   return {
     model,
     addHighlight,
-    notes: new NoteList({ model, items: storage.items, pdf, textLayouts }),
+    notes: new NoteList({ model, items: storage.items, pdf, textSource }),
   };
 }
 
