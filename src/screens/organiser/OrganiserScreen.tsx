@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 import { describeError, EmptyState, LoadingState, navigateBack, Screen, TopBar } from '../../ui';
-import { TrashedDocumentPane } from '../workspace/TrashedDocumentPane';
+import { TrashedDocumentPane } from '../../features/trash/TrashedDocumentPane';
 import { useDocumentSession } from '../../services/useDocumentSession';
 import { useServices } from '../../services/AppServices';
 import { OrganiserStore } from './state/OrganiserStore';
