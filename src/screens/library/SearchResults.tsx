@@ -19,12 +19,10 @@ import { useServices } from '../../services/AppServices';
 import { EntryCover } from '../../canvas/thumbnails/EntryCover';
 import { ROW_COVER_SIZE } from './EntryItem';
 import { getParentId } from './folderPath';
-import {
-  formatEntryDetails,
-  formatEntryNames,
-  type LibraryEntry,
-} from '../../ui/formatting/libraryEntry';
-import { openDocument, openFolder } from '../../services/routes';
+import { formatEntryDetails, formatEntryNames } from '../../features/libraryEntries/formatEntry';
+import type { LibraryEntry } from '../../domain/library/libraryEntry';
+import { openDocument } from '../../features/routing/documentRoutes';
+import { openFolder } from './folderRoutes';
 import { searchLibrary, type LibraryHit, type ResultRow, type SearchLimits } from './searchLibrary';
 import { useIndexQuery } from './useIndexQuery';
 

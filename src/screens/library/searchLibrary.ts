@@ -13,7 +13,7 @@ import {
   createDocumentEntry,
   createFolderEntry,
   type LibraryEntry,
-} from '../../ui/formatting/libraryEntry';
+} from '../../domain/library/libraryEntry';
 
 const HIT_LIMIT = 50;
 const DOCUMENT_LIMIT = 10;
