@@ -5,7 +5,7 @@ import type { Document } from '../../domain/entities';
 import { createThemedStyles, Icon, radii, shadows, useTheme } from '../../ui';
 import { PdfThumbnail } from './PdfThumbnail';
 import { NotebookThumbnail } from './NotebookThumbnail';
-import type { LibraryEntry } from '../../ui/formatting/libraryEntry';
+import type { LibraryEntry } from '../../domain/library/libraryEntry';
 
 /** An A4 page and the spine. */
 const COVER_ASPECT_RATIO = 0.77;
