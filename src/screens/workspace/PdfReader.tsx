@@ -87,7 +87,11 @@ export const PdfReader = observer(function PdfReader({
     ]),
     ...useAnnotationFeatures(store, annotations),
     signatures,
-    useNotesFeature(store, annotations),
+    useNotesFeature(reader, {
+      getFoldedQuery: () => search.store.results?.foldedQuery,
+      onActivateAnnotation: (annotation) => annotations.activateAnnotation(annotation),
+      onActivateComment: (comment) => annotations.activateComments([comment]),
+    }),
     ...useSharedFeatures(editor),
     useLinkFeature(reader),
     forms.input,
