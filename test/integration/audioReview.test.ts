@@ -1,8 +1,11 @@
-import { observable, runInAction } from 'mobx';
+import { observable, reaction, runInAction } from 'mobx';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { afterEach, expect, it, vi } from 'vitest';
+import { SceneState } from '../../src/canvas/scene/SceneState';
 import { DocumentModel } from '../../src/documents/DocumentModel';
 import { decodePoints } from '../../src/domain/ink/pointCodec';
+import { buildDisplayList } from '../../src/domain/rendering/displayList';
+import { listChangedStrokes } from '../../src/domain/rendering/StrokeTimeline';
 import { ClipTimeline } from '../../src/features/audio/review/ClipTimeline';
 import { InkReplay } from '../../src/features/audio/review/InkReplay';
 import { findPageIdAt } from '../../src/features/audio/review/pageSpans';
@@ -154,27 +157,39 @@ it('draws a stroke along its length, redraws only what changed, and restores the
     commitChange: async () => {},
   });
   const player = observable({ timeline, timeMs: 30_000 });
+  const sceneState = new SceneState();
   const replay = new InkReplay(
-    { model, viewport: { listPageIndexes: () => [0] }, waitUntilInkDrawn: async () => {} },
+    {
+      model,
+      sceneState,
+      viewport: { listPageIndexes: () => [0] },
+      waitUntilInkDrawn: async () => {},
+    },
     player,
   );
   const stopReplay = replay.start();
-  const content = await model.contents.loadContent(pageId);
-  const listFaintStrokes = () => strokes.filter((stroke) => content.isStrokeFaint(stroke));
+  await model.contents.loadContent(pageId);
+  const getTileTime = () => sceneState.replay?.getTileTime(pageId) ?? null;
+  const listFadedStrokes = () =>
+    buildDisplayList(strokes, getTileTime()).flatMap((command) =>
+      command.kind === 'ink' && command.paint.opacity < 1 ? command.path : [],
+    );
   const setTime = (timeMs: number) => {
     runInAction(() => (player.timeMs = timeMs));
     return replay
-      .listOverlayPaths(pageId)
+      .listOverlayStrokes(pageId)
       .map(({ encodedPoints }) => decodePoints(encodedPoints).length);
   };
-  expect(listFaintStrokes()).toEqual(timedStrokes);
+  expect(listFadedStrokes()).toEqual(timedStrokes);
 
   const handleInkUpdate = vi.fn();
-  content.subscribeToInk(handleInkUpdate);
+  reaction(getTileTime, (time, previousTime) =>
+    handleInkUpdate(listChangedStrokes(previousTime, time)),
+  );
   expect([60_000, 60_020, 60_050].map(setTime)).toEqual([[1], [2], [4]]);
-  expect(handleInkUpdate.mock.calls).toEqual([[[{ stroke: timedStrokes[0], isAppended: false }]]]);
+  expect(handleInkUpdate.mock.calls).toEqual([[[timedStrokes[0]]]]);
   await flushPromises();
-  expect(replay.listOverlayPaths(pageId)).toEqual([]);
+  expect(replay.listOverlayStrokes(pageId)).toEqual([]);
   stopReplay();
-  expect(listFaintStrokes()).toEqual([]);
+  expect(listFadedStrokes()).toEqual([]);
 });

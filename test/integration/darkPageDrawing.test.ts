@@ -1,21 +1,23 @@
 import { Skia } from '@shopify/react-native-skia';
-import { when } from 'mobx';
+import { drawCommands } from '../../src/canvas/drawing/SkiaPainter';
 import { expect, it, vi } from 'vitest';
 import { InkLayers } from '../../src/canvas/tiles/InkLayers';
 import { PageContent } from '../../src/documents/PageContent';
-import { getPageRect } from '../../src/domain/geometry/pageGeometry';
-import { drawTextMarkup } from '../../src/features/annotations/annotationDrawing';
+import { getWritableRect } from '../../src/domain/geometry/pageGeometry';
+import { highlight } from '../../src/domain/items/highlight';
+import { addDarkRegionPasses } from '../../src/domain/rendering/darkRegionPass';
 import { INK_COLORS } from '../../src/editor/inkColors';
 import { createPolylineStroke } from '../fixtures/marks';
 import { RAW_PAGE } from '../fixtures/rawPdf';
 import { getColorDistance, getPixel } from '../support/bitmap';
+import { renderInkTiles } from '../support/inkTiles';
 import { decodeImage } from '../support/nodeEngine';
 
 vi.mock('@shopify/react-native-skia', async () =>
   (await import('../support/headlessSkia')).loadHeadlessSkia(),
 );
 
-const pageRect = getPageRect(RAW_PAGE);
+const pageRect = getWritableRect(RAW_PAGE);
 const getDarkRegions = () => [{ ...pageRect, width: 200 }];
 
 it.each(INK_COLORS.marker)('$name lightens black only inside a dark region', async ({ color }) => {
@@ -27,19 +29,16 @@ it.each(INK_COLORS.marker)('$name lightens black only inside a dark region', asy
   });
   const services = { pdfEngine: { callService: vi.fn() }, decodeBase64: vi.fn() };
   const layers = new InkLayers(services, RAW_PAGE, content, getDarkRegions);
-  layers.setView({
-    pixelsPerPoint: 1,
-    visibleRect: pageRect,
-    prefetchRect: pageRect,
-    isBaseScale: true,
-  });
-  await when(() => layers.isComplete);
+  await renderInkTiles(layers, pageRect);
 
   const surface = Skia.Surface.Make(pageRect.width, pageRect.height)!;
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color('black'));
   const rects = [{ ...pageRect, height: 20, rotation: 0 }] as const;
-  drawTextMarkup(canvas, { type: 'highlight', color, rects }, getDarkRegions);
+  drawCommands(
+    canvas,
+    addDarkRegionPasses(highlight.listDrawCommands({ color, rects }), getDarkRegions),
+  );
   layers.drawTiles(canvas);
   const base64 = surface.makeImageSnapshot().encodeToBase64();
   const bitmap = decodeImage({ base64, mimeType: 'image/png' });

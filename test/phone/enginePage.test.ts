@@ -184,7 +184,7 @@ describe.each([
         pixelsPerPoint: 2,
         pixelRect: { x: 10, y: 10, width: 128, height: 128 },
         backgroundColor: 'white',
-        paths: [{ ...stroke, opacity: 1 }],
+        paths: [{ ...stroke, opacity: 1, blendMode: 'normal' }],
       }),
     );
     expect(findInkBounds(bitmap)).toEqual({ x: 20, y: 40, width: 100, height: 20 });

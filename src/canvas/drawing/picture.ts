@@ -16,6 +16,13 @@ export function recordPicture(draw: (canvas: SkCanvas) => void): SkPicture {
   return picture;
 }
 
+export function drawTransformedPicture(canvas: SkCanvas, picture: SkPicture, matrix: Matrix): void {
+  canvas.save();
+  canvas.concat(toSkiaMatrix(matrix));
+  canvas.drawPicture(picture);
+  canvas.restore();
+}
+
 /** Resolves once a change that React has committed is on screen. */
 export function waitForPresentation(): Promise<void> {
   return new Promise((resolve) =>

@@ -9,23 +9,31 @@ import {
   type SkPathBuilder,
 } from '@shopify/react-native-skia';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import { getInkPaint, type Paint } from '../../domain/drawing/drawCommands';
 import type { Rect } from '../../domain/geometry/geometry';
-import { MARKER_OPACITY, type InkPoint, type InkStyle } from '../../domain/ink/inkPath';
+import type { InkPoint, InkStyle } from '../../domain/ink/inkPath';
 import {
   appendOutlinePoint,
   buildTipContours,
   createOutlineBuilder,
   type OutlineBuilder,
 } from '../../domain/ink/outline';
-import { getPageRect } from '../../domain/geometry/pageGeometry';
-import {
-  createOutlinePath,
-  drawDarkRegionPass,
-  drawOutline,
-  getTintColor,
-} from '../drawing/inkDrawing';
+import { getWritableRect } from '../../domain/geometry/pageGeometry';
+import { getDarkRegionPaint } from '../../domain/rendering/darkRegionPass';
+import { createTintPaint } from '../drawing/SkiaPainter';
+import { clipToRects, createOutlinePath } from '../drawing/skiaPaths';
 import { getPageDrawMatrix, type LiveCamera } from '../viewport/liveCamera';
 import { getLayoutGeometry } from '../viewport/pageLayout';
+
+/**
+ * Darken equals multiply on white, and lighten equals screen on black. Both are idempotent, so a
+ * stroke stays uniform where its paths overlap, and while its tile replaces it.
+ */
+const BLEND_MODES = {
+  normal: BlendMode.SrcOver,
+  multiply: BlendMode.Darken,
+  screen: BlendMode.Lighten,
+};
 
 export interface ActiveStroke {
   readonly sequenceNumber: number;
@@ -53,22 +61,18 @@ function incrementRevision(ink: ActiveInk): number {
   return ink.revision.get();
 }
 
+function createActivePaint(paint: Paint): SkPaint {
+  'worklet';
+  return createTintPaint(paint, BLEND_MODES[paint.blendMode]);
+}
+
 export function addActiveStroke(ink: ActiveInk, pageIndex: number, style: InkStyle): ActiveStroke {
   'worklet';
-  const paint = Skia.Paint();
-  if (style.tool === 'marker') {
-    // Darken equals multiply on white paper and black ink, and drawing twice changes nothing: the
-    // stroke stays uniform where its paths overlap, and while its tile replaces it.
-    paint.setColor(getTintColor(style.color, MARKER_OPACITY));
-    paint.setBlendMode(BlendMode.Darken);
-  } else {
-    paint.setColor(Skia.Color(style.color));
-  }
   const stroke = {
     sequenceNumber: incrementRevision(ink),
     pageIndex,
     style,
-    paint,
+    paint: createActivePaint(getInkPaint(style)),
     finishedBuilder: Skia.PathBuilder.Make(),
     finishedPath: null,
     outline: createOutlineBuilder(style),
@@ -132,21 +136,24 @@ export function drawActiveInk(
     canvas.save();
     canvas.concat(getPageDrawMatrix(live, pageIndex));
     canvas.clipRect(
-      getPageRect(getLayoutGeometry(live.layout.get(), pageIndex)),
+      getWritableRect(getLayoutGeometry(live.layout.get(), pageIndex)),
       ClipOp.Intersect,
       false,
     );
+    const tipPath = createOutlinePath(buildTipContours(outline));
     const drawShape = (shapePaint: SkPaint): void => {
       if (finishedPath) canvas.drawPath(finishedPath, shapePaint);
-      drawOutline(canvas, buildTipContours(outline), shapePaint);
+      canvas.drawPath(tipPath, shapePaint);
     };
     drawShape(paint);
     const pageRegions = darkRegions?.[pageIndex];
-    if (pageRegions) {
-      // Lighten equals screen on black, and is idempotent like Darken.
-      const passStyle = { color: style.color, blendMode: BlendMode.Lighten };
-      drawDarkRegionPass(canvas, pageRegions, passStyle, drawShape);
+    if (pageRegions?.length) {
+      const passPaint = createActivePaint(getDarkRegionPaint(style.color));
+      clipToRects(canvas, pageRegions);
+      drawShape(passPaint);
+      passPaint.dispose();
     }
+    tipPath.dispose();
     canvas.restore();
   }
 }

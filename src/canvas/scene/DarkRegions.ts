@@ -8,7 +8,7 @@ export class DarkRegions {
   private readonly rects = observable.box(NO_RECTS, { deep: false });
   private isRequested = false;
 
-  /** `loadRects` is null for a notebook page. */
+  /** `loadRects` is null for paper. */
   constructor(private readonly loadRects: (() => Promise<Rect[]>) | null) {}
 
   readonly getRects = (): readonly Rect[] => {

@@ -1,14 +1,55 @@
 import { BlendMode, Group, type SkCanvas } from '@shopify/react-native-skia';
+import { compareShallow, computed } from 'mobx';
 import { Observer, observer } from 'mobx-react-lite';
-import { useCallback, useLayoutEffect, type ReactNode } from 'react';
+import { Fragment, useCallback, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import type { PaperStyle } from '../../domain/entities';
-import type { CanvasExtension, PageLayerName } from '../CanvasExtension';
+import { ITEM_LAYERS, type ItemLayer } from '../../domain/items/ItemDefinition';
+import { getItemLayer, getNoteBadgeAnchor } from '../../domain/items/itemOperations';
 import { Drawing } from '../drawing/Drawing';
-import { drawBlankPaper, drawPaper } from '../drawing/paperDrawing';
+import { drawBlankPaper, drawPaper, drawPdfPage } from '../drawing/paperDrawing';
 import { drawTilePatches } from '../tiles/tileDrawing';
 import { getPageDrawMatrix, type LiveCamera } from '../viewport/liveCamera';
+import { ItemsNode, NoteBadgesNode } from './ItemsNode';
+import {
+  isOverlayLayer,
+  type DrawingServices,
+  type PageLayerName,
+  type PageOverlay,
+  type RenderedPage,
+} from './PageOverlay';
 import type { PageView } from './PageView';
+import type { Replay, SceneState } from './SceneState';
+
+interface LayerNodeProps {
+  readonly layer: ItemLayer;
+  readonly page: RenderedPage;
+  readonly replay: Replay | null;
+}
+
+/** The items of one layer that are not in tiles. A change in another layer records nothing here. */
+const LayerNode = observer(function LayerNode({ layer, page, replay }: LayerNodeProps): ReactNode {
+  const { content } = page;
+  const items = useMemo(
+    () =>
+      computed(
+        () =>
+          [...content.objects, ...(replay?.listOverlayStrokes(content.pageId) ?? [])].filter(
+            (item) => getItemLayer(item) === layer,
+          ),
+        { equals: compareShallow },
+      ),
+    [content, layer, replay],
+  ).get();
+  return items.length > 0 && <ItemsNode items={items} page={page} />;
+});
+
+const BadgeLayerNode = observer(function BadgeLayerNode({
+  page,
+}: Pick<LayerNodeProps, 'page'>): ReactNode {
+  const anchors = page.content.objects.flatMap((item) => getNoteBadgeAnchor(item) ?? []);
+  return anchors.length > 0 && <NoteBadgesNode anchors={anchors} page={page} />;
+});
 
 interface PageNodeProps {
   readonly view: PageView;
@@ -16,12 +57,14 @@ interface PageNodeProps {
   readonly paperStyle: PaperStyle;
   readonly scale: number;
   readonly live: LiveCamera;
-  readonly extensions: readonly CanvasExtension[];
+  readonly services: DrawingServices;
+  readonly sceneState: SceneState;
+  readonly overlays: readonly PageOverlay[];
 }
 
 /** Draws one page's layers. Scrolling and zooming change only `matrix`, on the UI thread. */
 export const PageNode = observer(function PageNode(props: PageNodeProps): ReactNode {
-  const { view, pageIndex, paperStyle, scale, live, extensions } = props;
+  const { view, pageIndex, paperStyle, scale, live, services, sceneState, overlays } = props;
   const { pageId, geometry, background, ink } = view;
   const matrix = useDerivedValue(() => getPageDrawMatrix(live, pageIndex));
 
@@ -32,31 +75,51 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
     (canvas: SkCanvas) => {
       if (!background) return drawPaper(canvas, geometry, paperStyle);
       const { patches, gaps } = background.getCoverage();
-      drawBlankPaper(canvas, gaps);
-      drawTilePatches(canvas, patches, BlendMode.SrcOver);
+      drawPdfPage(canvas, geometry, () => {
+        drawBlankPaper(canvas, gaps);
+        drawTilePatches(canvas, patches, BlendMode.SrcOver);
+      });
     },
     [geometry, paperStyle, background],
   );
 
-  const getDarkRegions = view.darkRegions.getRects;
-  const page = ink && { pageId, pageIndex, geometry, content: ink.content, scale, getDarkRegions };
-  const renderLayer = (layer: PageLayerName): ReactNode =>
-    page &&
-    extensions.map(
-      (extension, index) =>
-        extension.renderPageLayer && (
-          <Observer key={index}>{() => <>{extension.renderPageLayer?.(layer, page)}</>}</Observer>
-        ),
+  function renderContent({ content, drawFunctionsByLayer }: NonNullable<typeof ink>): ReactNode {
+    const page: RenderedPage = {
+      pageId,
+      pageIndex,
+      geometry,
+      content,
+      scale,
+      services,
+      pixelsPerPoint: scale * live.pixelRatio,
+      getDarkRegions: view.darkRegions.getRects,
+    };
+    const renderOverlays = (layer: PageLayerName): ReactNode =>
+      [...sceneState.overlays, ...overlays].map(
+        (overlay, index) =>
+          overlay.renderPageLayer && (
+            <Observer key={index}>{() => <>{overlay.renderPageLayer?.(layer, page)}</>}</Observer>
+          ),
+      );
+    return (
+      <>
+        {ITEM_LAYERS.map((layer) => (
+          <Fragment key={layer}>
+            {isOverlayLayer(layer) && renderOverlays(layer)}
+            {drawFunctionsByLayer[layer] && <Drawing draw={drawFunctionsByLayer[layer]} />}
+            <LayerNode layer={layer} page={page} replay={sceneState.replay} />
+          </Fragment>
+        ))}
+        <BadgeLayerNode page={page} />
+        {renderOverlays('selection')}
+      </>
     );
+  }
 
   return (
     <Group matrix={matrix}>
       <Drawing draw={drawBackground} />
-      {renderLayer('images')}
-      {renderLayer('markup')}
-      {ink && <Drawing draw={ink.drawTiles} />}
-      {renderLayer('objects')}
-      {renderLayer('selection')}
+      {ink && renderContent(ink)}
     </Group>
   );
 });

@@ -2,9 +2,20 @@ import type { ReactNode } from 'react';
 import type { PageContent } from '../../documents/PageContent';
 import type { Rect } from '../../domain/geometry/geometry';
 import type { PageGeometry } from '../../domain/geometry/pageGeometry';
+import type { ItemLayer } from '../../domain/items/ItemDefinition';
+import type { ImageServices } from '../drawing/imagePictures';
+import type { TileServices } from '../tiles/tileServices';
+
+export type DrawingServices = ImageServices & TileServices;
+
+const OVERLAY_LAYERS = ['images', 'markup', 'objects', 'selection'] as const;
 
 /** Each lies beneath the items of the layer with its name. `selection` lies above all items. */
-export type PageLayerName = 'images' | 'markup' | 'objects' | 'selection';
+export type PageLayerName = (typeof OVERLAY_LAYERS)[number];
+
+export function isOverlayLayer(layer: ItemLayer): layer is ItemLayer & PageLayerName {
+  return OVERLAY_LAYERS.some((name) => name === layer);
+}
 
 export interface RenderedPage {
   readonly pageId: string;
@@ -13,6 +24,8 @@ export interface RenderedPage {
   readonly content: PageContent;
   /** The dp per page point when the view was last idle. */
   readonly scale: number;
+  readonly pixelsPerPoint: number;
+  readonly services: DrawingServices;
   /** Observable. Empty until the engine has answered the first call. */
   readonly getDarkRegions: () => readonly Rect[];
 }

@@ -1,6 +1,6 @@
 import { when } from 'mobx';
 import { expect, it, vi } from 'vitest';
-import { getPageRect } from '../../domain/geometry/pageGeometry';
+import { getWritableRect } from '../../domain/geometry/pageGeometry';
 import { PageContentCache } from '../../documents/PageContentCache';
 import { UnsavedItems } from '../../documents/UnsavedItems';
 import { PageView } from './PageView';
@@ -10,7 +10,7 @@ vi.mock('@shopify/react-native-skia', async () =>
 );
 
 const geometry = { widthPt: 600, heightPt: 600, rotation: 0 } as const;
-const rect = getPageRect(geometry);
+const rect = getWritableRect(geometry);
 const tileView = { pixelsPerPoint: 1, visibleRect: rect, prefetchRect: rect, isBaseScale: true };
 
 it('renders a draft only until the scroll first slows, and is not drawn before that', async () => {

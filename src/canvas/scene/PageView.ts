@@ -1,6 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { makeAutoObservable, observableRef } from 'mobx';
-import type { PageGeometry } from '../../domain/geometry/pageGeometry';
+import { getSourceRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
+import { mapRectToSource } from '../../domain/geometry/sourceMapping';
+import type { ReplayTime } from '../../domain/rendering/StrokeTimeline';
 import type { Unsubscribe } from '../../domain/task';
 import type { PageContent } from '../../documents/PageContent';
 import type { PageContentCache } from '../../documents/PageContentCache';
@@ -13,7 +15,7 @@ const DRAFT_RESOLUTION_FRACTION = 0.4;
 
 /** The tile layers of a page that is in or near the view. */
 export class PageView {
-  /** Null for a notebook page. */
+  /** In source points. Null for paper. */
   readonly background: TileLayer<SkImage> | null;
   /** Null until the page's items are loaded. */
   ink: InkLayers | null = null;
@@ -30,19 +32,24 @@ export class PageView {
     contents: PageContentCache,
     backgroundSource: TileSource<SkImage> | null,
     readonly darkRegions = new DarkRegions(null),
+    private readonly getTime?: () => ReplayTime | null,
   ) {
-    this.background = backgroundSource && new TileLayer(geometry, backgroundSource);
+    this.background = backgroundSource && new TileLayer(getSourceRect(geometry), backgroundSource);
     this.releasePage = contents.retainPage(pageId);
-    makeAutoObservable<this, 'services' | 'loadFailure' | 'tileView' | 'releasePage'>(this, {
-      ink: observableRef,
-      loadFailure: observableRef,
-      services: false,
-      geometry: false,
-      background: false,
-      darkRegions: false,
-      tileView: false,
-      releasePage: false,
-    });
+    makeAutoObservable<this, 'services' | 'loadFailure' | 'tileView' | 'releasePage' | 'getTime'>(
+      this,
+      {
+        ink: observableRef,
+        loadFailure: observableRef,
+        services: false,
+        geometry: false,
+        background: false,
+        darkRegions: false,
+        tileView: false,
+        releasePage: false,
+        getTime: false,
+      },
+    );
     contents.loadContent(pageId).then(
       (content) => this.attachContent(content),
       (cause: unknown) => this.handleLoadFailure(cause),
@@ -68,7 +75,11 @@ export class PageView {
     this.tileView = view;
     this.isDraft &&= isScrollingFast;
     const pixelsPerPoint = view.pixelsPerPoint * DRAFT_RESOLUTION_FRACTION;
-    this.background?.setView(this.isDraft ? { ...view, pixelsPerPoint, isBaseScale: false } : view);
+    this.background?.setView({
+      ...(this.isDraft ? { pixelsPerPoint, isBaseScale: false } : view),
+      visibleRect: mapRectToSource(this.geometry, view.visibleRect),
+      prefetchRect: mapRectToSource(this.geometry, view.prefetchRect),
+    });
     this.ink?.setView(view);
   }
 
@@ -85,7 +96,8 @@ export class PageView {
 
   private attachContent(content: PageContent): void {
     if (!this.tileView) return;
-    this.ink = new InkLayers(this.services, this.geometry, content, this.darkRegions.getRects);
+    const { services, geometry, darkRegions, getTime } = this;
+    this.ink = new InkLayers(services, geometry, content, darkRegions.getRects, getTime);
     this.ink.setView(this.tileView);
   }
 

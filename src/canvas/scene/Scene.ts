@@ -1,13 +1,28 @@
 import { action, makeObservable, observable, observableRef, reaction } from 'mobx';
+import type { DocumentModel } from '../../documents/DocumentModel';
+import type { PageMeasurer } from '../../documents/PageMeasurer';
 import type { Rect } from '../../domain/geometry/geometry';
+import { getPageGeometry } from '../../domain/pages/page';
 import type { Unsubscribe } from '../../domain/task';
-import type { Editor } from '../Editor';
+import type { PdfDocument } from '../../engine/PdfDocument';
+import { clearImageCache } from '../drawing/imagePictures';
 import { createPdfTileSource } from '../tiles/pdfTileSource';
 import type { DrawingFailure } from '../tiles/TileLayer';
+import type { TileServices } from '../tiles/tileServices';
 import { getPageScale } from '../viewport/pageLayout';
 import type { Viewport } from '../viewport/Viewport';
 import { DarkRegions } from './DarkRegions';
 import { PageView } from './PageView';
+import type { SceneState } from './SceneState';
+
+interface SceneSource {
+  readonly model: DocumentModel;
+  /** Null for a notebook. */
+  readonly pdf: Pick<PdfDocument, 'renderTile' | 'getDarkRegions'> | null;
+  readonly pageMeasurer: PageMeasurer | null;
+  readonly tileServices: TileServices;
+  readonly sceneState: SceneState;
+}
 
 /** Fractions of the view's size that are drawn ahead on each side. */
 const PREFETCH_WIDTH_FRACTION = 0.2;
@@ -26,7 +41,7 @@ export class Scene {
   isPrefetching = false;
 
   constructor(
-    private readonly editor: Pick<Editor, 'model' | 'pdf' | 'pageMeasurer' | 'tileServices'>,
+    readonly source: SceneSource,
     private readonly viewport: Viewport,
   ) {
     makeObservable<this, 'updateViews' | 'replaceViews'>(this, {
@@ -62,12 +77,14 @@ export class Scene {
       stopViewUpdates();
       stopPrefetchStart();
       this.replaceViews([]);
+      clearImageCache();
     };
   }
 
   releaseMemory(): void {
     this.updateViews(false);
-    this.editor.model.contents.evictPages(0);
+    this.source.model.contents.evictPages(0);
+    clearImageCache();
   }
 
   private updateViews(isPrefetching: boolean): void {
@@ -103,8 +120,9 @@ export class Scene {
 
   /** Returns null for a page that must be measured first, which then changes the layout. */
   private ensurePageView(pageIndex: number): PageView | null {
-    const { model, pdf, pageMeasurer, tileServices } = this.editor;
-    const { id, geometry } = model.pages[pageIndex];
+    const { model, pageMeasurer, tileServices, sceneState } = this.source;
+    const { id, paperStyle } = model.pages[pageIndex];
+    const geometry = getPageGeometry(model.pages[pageIndex]);
     if (!geometry) {
       pageMeasurer
         ?.measurePage(pageIndex)
@@ -113,9 +131,18 @@ export class Scene {
     }
     const view = this.getPageView(id);
     if (view?.geometry === geometry) return view;
+    const pdf = paperStyle ? null : this.source.pdf;
     const backgroundSource = pdf && createPdfTileSource(tileServices, pdf, pageIndex);
     const darkRegions = new DarkRegions(pdf && (() => pdf.getDarkRegions(pageIndex)));
-    return new PageView(tileServices, id, geometry, model.contents, backgroundSource, darkRegions);
+    return new PageView(
+      tileServices,
+      id,
+      geometry,
+      model.contents,
+      backgroundSource,
+      darkRegions,
+      () => sceneState.replay?.getTileTime(id) ?? null,
+    );
   }
 
   private replaceViews(views: readonly PageView[]): void {

@@ -2,27 +2,41 @@ import { Canvas } from '@shopify/react-native-skia';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CanvasController } from '../CanvasController';
+import type { InkStyle } from '../../domain/ink/inkPath';
+import { useServices } from '../../services/AppServices';
+import type { ActiveInk } from '../input/activeInk';
 import { getPageScale } from '../viewport/pageLayout';
+import type { Viewport } from '../viewport/Viewport';
 import { ActiveInkNode } from './ActiveInkNode';
 import { NightFilter } from './NightFilter';
 import { PageNode } from './PageNode';
+import type { DrawingServices, PageOverlay } from './PageOverlay';
 import type { PageView } from './PageView';
+import type { Scene } from './Scene';
 
 interface SceneCanvasProps {
-  readonly controller: CanvasController;
+  readonly scene: Scene;
+  readonly viewport: Viewport;
+  readonly ink: ActiveInk;
+  /** Must be memoised. */
+  readonly overlays: readonly PageOverlay[];
+  /** Drawn last, so that a selection on it can be dragged over other pages. */
+  readonly topPageId?: string | null;
+  readonly activeInkType: InkStyle['tool'] | null;
   readonly isNightMode: boolean;
 }
 
 const PageNodes = observer(function PageNodes({
-  controller,
-}: {
-  controller: CanvasController;
+  scene,
+  viewport,
+  overlays,
+  topPageId,
+  services,
+}: Pick<SceneCanvasProps, 'scene' | 'viewport' | 'overlays' | 'topPageId'> & {
+  readonly services: DrawingServices;
 }): ReactNode {
-  const { scene, editor, viewport, extensions } = controller;
-  const { model, selection } = editor;
-  // A selection can be dragged over other pages, so its page is drawn last.
-  const getOrder = ({ pageId }: PageView): number => Number(pageId === selection.frame?.pageId);
+  const { model, sceneState } = scene.source;
+  const getOrder = ({ pageId }: PageView): number => Number(pageId === topPageId);
   const views = [...scene.pageViews].sort((first, second) => getOrder(first) - getOrder(second));
   return views.map((view) => {
     const pageIndex = model.getPageIndex(view.pageId);
@@ -35,22 +49,26 @@ const PageNodes = observer(function PageNodes({
         paperStyle={model.pages[pageIndex].paperStyle ?? 'blank'}
         scale={getPageScale(viewport.layout, scene.tileZoom, pageIndex)}
         live={viewport.live}
-        extensions={extensions}
+        services={services}
+        sceneState={sceneState}
+        overlays={overlays}
       />
     );
   });
 });
 
 const ActiveMarkerNode = observer(function ActiveMarkerNode({
-  controller,
-}: Pick<SceneCanvasProps, 'controller'>): ReactNode {
-  const { scene, editor, inputContext } = controller;
-  const views = editor.tools.activeTool === 'marker' ? scene.pageViews : [];
+  scene,
+  viewport,
+  ink,
+  activeInkType,
+}: Pick<SceneCanvasProps, 'scene' | 'viewport' | 'ink' | 'activeInkType'>): ReactNode {
+  const { model } = scene.source;
+  const views = activeInkType === 'marker' ? scene.pageViews : [];
   const darkRegions = Object.fromEntries(
-    views.map((view) => [editor.model.getPageIndex(view.pageId), view.darkRegions.getRects()]),
+    views.map((view) => [model.getPageIndex(view.pageId), view.darkRegions.getRects()]),
   );
-  const { ink, live } = inputContext;
-  return <ActiveInkNode ink={ink} live={live} tool="marker" darkRegions={darkRegions} />;
+  return <ActiveInkNode ink={ink} live={viewport.live} tool="marker" darkRegions={darkRegions} />;
 });
 
 /**
@@ -58,21 +76,27 @@ const ActiveMarkerNode = observer(function ActiveMarkerNode({
  * created after the first view is drawn. The marker stays on the pages' surface, to blend with them.
  */
 export const SceneCanvas = observer(function SceneCanvas({
-  controller,
+  scene,
+  viewport,
+  ink,
+  overlays,
+  topPageId,
+  activeInkType,
   isNightMode,
 }: SceneCanvasProps): ReactNode {
-  const { ink, live } = controller.inputContext;
-  const penNode = <ActiveInkNode ink={ink} live={live} tool="pen" />;
+  const services = useServices();
+  const hasPenSurface = activeInkType === 'pen' && scene.isPrefetching;
+  const penNode = <ActiveInkNode ink={ink} live={viewport.live} tool="pen" />;
   return (
     <>
       <Canvas style={styles.canvas} colorSpace="srgb">
         <NightFilter isEnabled={isNightMode}>
-          <PageNodes controller={controller} />
-          <ActiveMarkerNode controller={controller} />
-          {!controller.hasPenSurface && penNode}
+          <PageNodes {...{ scene, viewport, overlays, topPageId, services }} />
+          <ActiveMarkerNode {...{ scene, viewport, ink, activeInkType }} />
+          {!hasPenSurface && penNode}
         </NightFilter>
       </Canvas>
-      {controller.hasPenSurface && (
+      {hasPenSurface && (
         <Canvas style={styles.canvas} colorSpace="srgb">
           <NightFilter isEnabled={isNightMode}>{penNode}</NightFilter>
         </Canvas>

@@ -1,7 +1,7 @@
 import { BlendMode, Canvas, type SkCanvas } from '@shopify/react-native-skia';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getPageRect } from '../../domain/geometry/pageGeometry';
+import { getSourceRect } from '../../domain/geometry/pageGeometry';
 import { Drawing } from '../drawing/Drawing';
 import { drawPaper } from '../drawing/paperDrawing';
 import { drawTilePatches } from '../tiles/tileDrawing';
@@ -16,7 +16,8 @@ const TILE_BASE64 =
 
 function drawSamplePage(canvas: SkCanvas, services: TileServices): void {
   drawPaper(canvas, GEOMETRY, 'blank');
-  const [frame] = listTileFrames(GEOMETRY, getPageRect(GEOMETRY), 1, SIDE_PX);
+  const bounds = getSourceRect(GEOMETRY);
+  const [frame] = listTileFrames(bounds, bounds, 1, SIDE_PX);
   const image = decodeTile(services, { base64: TILE_BASE64, mimeType: 'image/png' });
   drawTilePatches(canvas, [{ image, frame, rect: frame.rect }], BlendMode.SrcOver);
   image.dispose();

@@ -1,15 +1,17 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
-import { when } from 'mobx';
+import { observable, runInAction, when } from 'mobx';
 import { expect, it, vi } from 'vitest';
 import { MemoryFileSystem } from '../../../test/fakes/MemoryFileSystem';
 import { buildPoints, buildStrokeThrough, listEllipseVertices } from '../../../test/fixtures/ink';
 import { getColorDistance, getPixel } from '../../../test/support/bitmap';
+import { renderInkTiles } from '../../../test/support/inkTiles';
 import { createNodeEngine } from '../../../test/support/nodeEngine';
 import { encodePoints } from '../../domain/ink/pointCodec';
-import { getPageRect } from '../../domain/geometry/pageGeometry';
+import { getWritableRect } from '../../domain/geometry/pageGeometry';
 import type { Stroke } from '../../domain/items/pageItems';
+import { StrokeTimeline, type ReplayTime } from '../../domain/rendering/StrokeTimeline';
 import { PdfEngineClient } from '../../engine/PdfEngineClient';
-import { InkPainter } from '../drawing/inkDrawing';
+import { SkiaPainter } from '../drawing/SkiaPainter';
 import { PageContent } from '../../documents/PageContent';
 import { InkLayers } from './InkLayers';
 import type { TileServices } from './tileServices';
@@ -19,7 +21,7 @@ vi.mock('@shopify/react-native-skia', async () =>
 );
 
 const geometry = { widthPt: 600, heightPt: 600, rotation: 0 } as const;
-const pageRect = getPageRect(geometry);
+const pageRect = getWritableRect(geometry);
 
 const workingEngine = createNodeEngine(new MemoryFileSystem());
 const failingEngine = { callService: () => Promise.reject(new Error('the worker crashed')) };
@@ -28,17 +30,15 @@ function decodeBase64(base64: string) {
   return Skia.Data.fromBase64(base64);
 }
 
-async function drawPage(strokes: Stroke[], pdfEngine: TileServices['pdfEngine'] = workingEngine) {
+async function drawPage(
+  strokes: Stroke[],
+  pdfEngine: TileServices['pdfEngine'] = workingEngine,
+  getTime?: () => ReplayTime | null,
+) {
   const content = new PageContent('page');
   content.applyChange({ added: strokes, removed: [] });
-  const layers = new InkLayers({ pdfEngine, decodeBase64 }, geometry, content);
-  layers.setView({
-    pixelsPerPoint: 1,
-    visibleRect: pageRect,
-    prefetchRect: pageRect,
-    isBaseScale: true,
-  });
-  await when(() => layers.isComplete);
+  const layers = new InkLayers({ pdfEngine, decodeBase64 }, geometry, content, undefined, getTime);
+  await renderInkTiles(layers, pageRect);
   return layers;
 }
 
@@ -69,7 +69,7 @@ it.each([10, 10_000])(
   'draws one path for a new stroke on a page of %i strokes',
   async (strokeCount) => {
     const layers = await drawPage(buildStrokeGrid(strokeCount));
-    const drawSpy = vi.spyOn(InkPainter.prototype, 'drawStroke');
+    const drawSpy = vi.spyOn(SkiaPainter.prototype, 'drawInk');
     const stroke = buildStrokeThrough('page', '20,20 400,400', {
       zIndex: layers.content.nextZIndex,
     });
@@ -115,7 +115,7 @@ it.each([
 
 it('keeps the cause of a failed tile until an update redraws it', async () => {
   const cause = new Error('out of memory');
-  const drawSpy = vi.spyOn(InkPainter.prototype, 'drawStroke').mockImplementation(() => {
+  const drawSpy = vi.spyOn(SkiaPainter.prototype, 'drawInk').mockImplementation(() => {
     throw cause;
   });
   const layers = await drawPage([
@@ -134,18 +134,20 @@ it('draws dense tiles in the engine, with the colours and order that Skia gives 
   const strokes = buildStrokeGrid(4000).map((stroke, index) =>
     index % 3 ? { ...stroke, widthPt: 5 } : { ...stroke, ...markerStyle },
   );
-  const drawSpy = vi.spyOn(InkPainter.prototype, 'drawStroke');
-  const readFaintPage = async (engine: TileServices['pdfEngine']) => {
-    const layers = await drawPage(strokes, engine);
-    layers.content.setStrokesFaint(strokes.slice(1000), true);
+  const drawSpy = vi.spyOn(SkiaPainter.prototype, 'drawInk');
+  const readFadedPage = async (engine: TileServices['pdfEngine']) => {
+    const time = observable.box<ReplayTime | null>(null, { deep: false });
+    const layers = await drawPage(strokes, engine, () => time.get());
+    const timeline = new StrokeTimeline(strokes, ({ zIndex }) => zIndex);
+    runInAction(() => time.set({ timeline, timeMs: 999 }));
     await when(() => layers.isComplete);
     return readBitmap(layers).data;
   };
-  const engineData = await readFaintPage(workingEngine);
+  const engineData = await readFadedPage(workingEngine);
   // Only the narrow tiles at the edges have few strokes.
   expect(drawSpy.mock.calls.length).toBeLessThan(strokes.length / 4);
   drawSpy.mockRestore();
-  const skiaData = await readFaintPage(failingEngine);
+  const skiaData = await readFadedPage(failingEngine);
   const errors = engineData.map((value, index) => Math.abs(value - skiaData[index]));
   expect(errors.reduce((sum, error) => sum + error) / errors.length).toBeLessThan(2);
   expect(errors.filter((error) => error > 100)).toHaveLength(0);

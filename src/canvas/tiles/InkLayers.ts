@@ -1,80 +1,115 @@
 import { BlendMode, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
-import { getRectIntersection, inflateRect, type Rect } from '../../domain/geometry/geometry';
-import { DARK_REGION_COLOR_MATRIX } from '../../domain/rendering/darkRegionColor';
-import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
-import type { PageGeometry } from '../../domain/geometry/pageGeometry';
-import type { Unsubscribe } from '../../domain/task';
+import { reaction } from 'mobx';
 import type { InkUpdate, PageContent } from '../../documents/PageContent';
-import { clipToRects } from '../drawing/inkDrawing';
+import { getRectIntersection, inflateRect, type Rect } from '../../domain/geometry/geometry';
+import { getWritableRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
+import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
+import { ITEM_LAYERS, type ItemLayer } from '../../domain/items/ItemDefinition';
+import { getItemLayer } from '../../domain/items/itemOperations';
+import { DARK_REGION_COLOR_MATRIX } from '../../domain/rendering/darkRegionPass';
+import { listChangedStrokes, type ReplayTime } from '../../domain/rendering/StrokeTimeline';
+import type { Unsubscribe } from '../../domain/task';
+import { clipToRects } from '../drawing/skiaPaths';
 import { InkTileSource } from './inkTileSource';
 import { drawTilePatches } from './tileDrawing';
 import { TileLayer, type DrawingFailure, type TilePatch, type TileView } from './TileLayer';
 import type { TileServices } from './tileServices';
 
-const TOOLS = ['marker', 'pen'] as const;
-const BLEND_MODES = { marker: BlendMode.Modulate, pen: BlendMode.SrcOver };
+/** A marker tile is opaque, so that the GPU's fixed-function modulate blend multiplies it. */
+const TILE_STYLES: Partial<Record<ItemLayer, { backgroundColor: string; blendMode: BlendMode }>> = {
+  marker: { backgroundColor: 'white', blendMode: BlendMode.Modulate },
+  pen: { backgroundColor: 'transparent', blendMode: BlendMode.SrcOver },
+};
 const ANTI_ALIASING_MARGIN_PX = 2;
 
-/** The tiles of a page's strokes: marker ink multiplied over what is beneath, then pen ink. */
-export class InkLayers {
-  /** Both are in the order of `TOOLS`. */
-  private readonly sources: InkTileSource[];
-  private readonly layers: TileLayer<SkImage, InkUpdate>[];
-  private readonly unsubscribe: Unsubscribe;
+interface InkLayer {
+  readonly name: ItemLayer;
+  readonly blendMode: BlendMode;
+  readonly source: InkTileSource;
+  readonly tiles: TileLayer<SkImage, InkUpdate>;
+}
 
+/** The tiles of a page's strokes, in each layer that can have strokes. */
+export class InkLayers {
+  readonly drawFunctionsByLayer: Partial<Record<ItemLayer, (canvas: SkCanvas) => void>> = {};
+  private readonly layers: InkLayer[] = [];
+  private readonly disposers: readonly Unsubscribe[];
+
+  /** `getDarkRegions` and `getTime` are observable. */
   constructor(
     services: TileServices,
     geometry: PageGeometry,
     readonly content: PageContent,
     private readonly getDarkRegions: () => readonly Rect[] = () => [],
+    getTime: () => ReplayTime | null = () => null,
   ) {
-    this.sources = TOOLS.map((tool) => new InkTileSource(services, content, tool));
-    this.layers = this.sources.map((source) => new TileLayer(geometry, source));
-    this.unsubscribe = content.subscribeToInk((updates) => {
-      this.layers.forEach((layer, index) => {
-        const layerUpdates = updates.filter(({ stroke }) => stroke.tool === TOOLS[index]);
-        layer.applyUpdates(layerUpdates, ({ stroke }) => getStrokeBounds(stroke));
-      });
-    });
+    for (const name of ITEM_LAYERS) {
+      if (!TILE_STYLES[name]) continue;
+      const { backgroundColor, blendMode } = TILE_STYLES[name];
+      const source = new InkTileSource(services, content, name, backgroundColor, getTime);
+      const tiles = new TileLayer(getWritableRect(geometry), source);
+      const layer = { name, blendMode, source, tiles };
+      this.layers.push(layer);
+      this.drawFunctionsByLayer[name] = (canvas) => this.drawLayer(canvas, layer);
+    }
+    this.disposers = [
+      content.subscribeToInk((updates) => this.applyUpdates(updates)),
+      reaction(getTime, (time, previousTime) =>
+        this.applyUpdates(
+          listChangedStrokes(previousTime, time).map((stroke) => ({ stroke, isAppended: false })),
+        ),
+      ),
+    ];
   }
 
   get isComplete(): boolean {
-    return this.layers.every((layer) => layer.isComplete);
+    return this.layers.every(({ tiles }) => tiles.isComplete);
   }
 
   get failure(): DrawingFailure | null {
-    return this.layers.find((layer) => layer.failure)?.failure ?? null;
+    return this.layers.find(({ tiles }) => tiles.failure)?.tiles.failure ?? null;
   }
 
   setView(view: TileView): void {
-    for (const layer of this.layers) layer.setView(view);
+    for (const { tiles } of this.layers) tiles.setView(view);
   }
 
   readonly drawTiles = (canvas: SkCanvas): void => {
-    this.layers.forEach((layer, index) => {
-      const patches = layer.getCoverage().patches.flatMap((patch) => {
-        const inkBounds = this.sources[index].getInkBounds(patch.image);
-        const marginPt = ANTI_ALIASING_MARGIN_PX / patch.frame.pixelsPerPoint;
-        const rect = getRectIntersection(patch.rect, inflateRect(inkBounds, marginPt));
-        return rect ? { ...patch, rect } : [];
-      });
-      drawTilePatches(canvas, patches, BLEND_MODES[TOOLS[index]]);
-      if (TOOLS[index] === 'marker' && patches.length > 0) this.drawDarkRegionPass(canvas, patches);
-    });
+    for (const layer of this.layers) this.drawLayer(canvas, layer);
   };
 
   dispose(): void {
-    this.unsubscribe();
-    for (const layer of this.layers) layer.dispose();
+    for (const dispose of this.disposers) dispose();
+    for (const { tiles } of this.layers) tiles.dispose();
   }
 
-  private drawDarkRegionPass(canvas: SkCanvas, markerPatches: readonly TilePatch<SkImage>[]): void {
+  private applyUpdates(updates: readonly InkUpdate[]): void {
+    for (const { name, tiles } of this.layers) {
+      const layerUpdates = updates.filter(({ stroke }) => getItemLayer(stroke) === name);
+      tiles.applyUpdates(layerUpdates, ({ stroke }) => getStrokeBounds(stroke));
+    }
+  }
+
+  private drawLayer(canvas: SkCanvas, { blendMode, source, tiles }: InkLayer): void {
+    const patches = tiles.getCoverage().patches.flatMap((patch) => {
+      const marginPt = ANTI_ALIASING_MARGIN_PX / patch.frame.pixelsPerPoint;
+      const inkRect = inflateRect(source.getInkBounds(patch.image), marginPt);
+      const rect = getRectIntersection(patch.rect, inkRect);
+      return rect ? { ...patch, rect } : [];
+    });
+    if (patches.length === 0) return;
+    drawTilePatches(canvas, patches, blendMode);
+    if (blendMode === BlendMode.Modulate) this.drawDarkRegionPass(canvas, patches);
+  }
+
+  /** The raster form of `buildDarkRegionPass`, which saves a second set of tiles. */
+  private drawDarkRegionPass(canvas: SkCanvas, patches: readonly TilePatch<SkImage>[]): void {
     const darkRegions = this.getDarkRegions();
     if (darkRegions.length === 0) return;
     const colorFilter = Skia.ColorFilter.MakeMatrix(DARK_REGION_COLOR_MATRIX);
     canvas.save();
     clipToRects(canvas, darkRegions);
-    drawTilePatches(canvas, markerPatches, BlendMode.Screen, colorFilter);
+    drawTilePatches(canvas, patches, BlendMode.Screen, colorFilter);
     canvas.restore();
     colorFilter.dispose();
   }

@@ -6,7 +6,6 @@ import {
   subtractRect,
   type Rect,
 } from '../../domain/geometry/geometry';
-import { getPageRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
 import { listTileFrames, type TileFrame } from './tileGrid';
 
 interface TileImage {
@@ -74,7 +73,7 @@ export class TileLayer<Image extends TileImage, Update = never> {
   private basePixelsPerPoint = 0;
 
   constructor(
-    private readonly geometry: PageGeometry,
+    private readonly bounds: Rect,
     private readonly source: TileSource<Image, Update>,
   ) {
     makeObservable<this, 'refreshTiles' | 'finishTile'>(this, {
@@ -89,7 +88,7 @@ export class TileLayer<Image extends TileImage, Update = never> {
     this.view = view;
     if (view.isBaseScale) this.basePixelsPerPoint = view.pixelsPerPoint;
     for (const frame of listTileFrames(
-      this.geometry,
+      this.bounds,
       view.prefetchRect,
       view.pixelsPerPoint,
       this.source.tileSizePx,
@@ -126,7 +125,7 @@ export class TileLayer<Image extends TileImage, Update = never> {
       frame.pixelsPerPoint === this.view?.pixelsPerPoint ? Number.MAX_VALUE : frame.pixelsPerPoint;
     const tiles = [...this.tiles.values()].filter((tile) => tile.isDrawn);
     const patches: TilePatch<Image>[] = [];
-    let gaps = [getPageRect(this.geometry)];
+    let gaps = [this.bounds];
     for (const { frame, image } of tiles.sort(
       (first, second) => getRank(second) - getRank(first),
     )) {

@@ -8,12 +8,17 @@ import {
   intersectsRect,
   type Rect,
 } from '../../domain/geometry/geometry';
-import type { InkStyle } from '../../domain/ink/inkPath';
+import { paintCommand } from '../../domain/drawing/Painter';
 import { getStrokeBounds, getStrokeCover } from '../../domain/ink/strokeGeometry';
+import type { ItemLayer } from '../../domain/items/ItemDefinition';
+import { getItemLayer } from '../../domain/items/itemOperations';
 import type { Stroke } from '../../domain/items/pageItems';
+import { buildDisplayList } from '../../domain/rendering/displayList';
+import type { ReplayTime } from '../../domain/rendering/StrokeTimeline';
 import { throwIfAborted } from '../../domain/task';
 import { runInTimeSlice, visitInTimeSlices } from '../../domain/timeSlices';
-import { clipToRects, InkPainter } from '../drawing/inkDrawing';
+import { SkiaPainter } from '../drawing/SkiaPainter';
+import { clipToRects } from '../drawing/skiaPaths';
 import type { InkUpdate, PageContent } from '../../documents/PageContent';
 import { RASTER_SIZE_PX, rasteriseImage } from './rasteriser';
 import { scaleRect, type TileFrame } from './tileGrid';
@@ -38,10 +43,6 @@ interface DrawingPlan {
  */
 const MIN_ENGINE_STROKE_COUNTS = { changed: 200, drawn: 600 };
 const ENGINE_TIMEOUT_MS = 2000;
-const FAINT_OPACITY = 0.18;
-
-/** A marker tile is opaque, so that the GPU's fixed-function modulate blend multiplies it. */
-const TILE_COLORS = { pen: 'transparent', marker: 'white' };
 
 /** Returns the whole pixels that ink inside `rect` can touch, in page points. */
 function getDamageRect(rect: Rect, pixelsPerPoint: number): Rect {
@@ -75,12 +76,8 @@ function canHaveInkInRect(stroke: Stroke, rect: Rect): boolean {
   );
 }
 
-function sortByZIndex(strokes: Stroke[]): Stroke[] {
-  return strokes.sort((first, second) => first.zIndex - second.zIndex);
-}
-
 /**
- * Draws one tool's strokes. A new stroke is drawn over the previous image, and any other update
+ * Draws one layer's strokes. A new stroke is drawn over the previous image, and any other update
  * redraws only the strokes under its bounds, so neither cost grows with the page. When many strokes
  * must be drawn, the engine's workers render the whole tile instead.
  */
@@ -91,7 +88,9 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
   constructor(
     private readonly services: TileServices,
     private readonly content: PageContent,
-    private readonly tool: InkStyle['tool'],
+    private readonly layer: ItemLayer,
+    private readonly backgroundColor: string,
+    private readonly getTime: () => ReplayTime | null,
   ) {}
 
   renderTile(job: InkTileJob): Promise<SkImage | null> {
@@ -161,24 +160,24 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     const strokes = new Set<Stroke>();
     for (const rect of rects) {
       for (const stroke of this.content.strokeIndex.findInRect(rect)) {
-        if (stroke.tool !== this.tool || strokes.has(stroke)) continue;
+        if (getItemLayer(stroke) !== this.layer || strokes.has(stroke)) continue;
         if (canHaveInkInRect(stroke, rect)) strokes.add(stroke);
       }
     }
     return [...strokes];
   }
 
-  private getOpacity(stroke: Stroke): number {
-    return this.content.isStrokeFaint(stroke) ? FAINT_OPACITY : 1;
-  }
-
   private async renderInEngine(strokes: Stroke[], job: InkTileJob): Promise<SkImage> {
     const { pixelRect, pixelsPerPoint } = job.frame;
-    const paths = sortByZIndex(strokes).map((stroke) => {
-      const { tool, color, widthPt, encodedPoints } = stroke;
-      return { tool, color, widthPt, encodedPoints, opacity: this.getOpacity(stroke) };
-    });
-    const request = { pixelRect, pixelsPerPoint, backgroundColor: TILE_COLORS[this.tool], paths };
+    const paths = buildDisplayList(strokes, this.getTime())
+      .filter((command) => command.kind === 'ink')
+      .map(({ path: { tool, widthPt, encodedPoints }, paint }) => ({
+        tool,
+        widthPt,
+        encodedPoints,
+        ...paint,
+      }));
+    const request = { pixelRect, pixelsPerPoint, backgroundColor: this.backgroundColor, paths };
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), ENGINE_TIMEOUT_MS);
     job.signal.addEventListener('abort', () => controller.abort());
@@ -198,7 +197,7 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     canvas.scale(pixelsPerPoint, pixelsPerPoint);
     await this.drawStrokes(canvas, plan.appendedStrokes, job);
     if (job.image) clipToRects(canvas, plan.damageRects);
-    canvas.clear(Skia.Color(TILE_COLORS[this.tool]));
+    canvas.clear(Skia.Color(this.backgroundColor));
     await this.drawStrokes(canvas, plan.damagedStrokes, job);
   }
 
@@ -207,10 +206,10 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     strokes: Stroke[],
     { signal, frame }: InkTileJob,
   ): Promise<void> {
-    const painter = new InkPainter(canvas, frame.pixelsPerPoint);
-    await visitInTimeSlices(sortByZIndex(strokes), (stroke) => {
+    const painter = new SkiaPainter(canvas, frame.pixelsPerPoint);
+    await visitInTimeSlices(buildDisplayList(strokes, this.getTime()), (command) => {
       throwIfAborted(signal);
-      painter.drawStroke(stroke, this.getOpacity(stroke));
+      paintCommand(painter, command);
     }).finally(() => painter.dispose());
   }
 }

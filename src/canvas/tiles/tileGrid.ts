@@ -1,5 +1,4 @@
 import { getRectIntersection, type Rect } from '../../domain/geometry/geometry';
-import { getPageRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
 
 export interface TileFrame {
   readonly key: string;
@@ -13,25 +12,39 @@ export function scaleRect({ x, y, width, height }: Rect, scale: number): Rect {
   return { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
 }
 
-/** Returns the tiles that cover the part of the page inside `region`, row by row. */
+/** Returns the tiles that cover the part of `bounds` inside `region`, row by row. */
 export function listTileFrames(
-  geometry: PageGeometry,
+  bounds: Rect,
   region: Rect,
   pixelsPerPoint: number,
   tileSizePx: number,
 ): TileFrame[] {
-  const overlap = getRectIntersection(getPageRect(geometry), region);
+  const overlap = getRectIntersection(bounds, region);
   if (!overlap) return [];
   const area = scaleRect(overlap, pixelsPerPoint);
-  const pageWidthPx = Math.max(1, Math.round(geometry.widthPt * pixelsPerPoint));
-  const pageHeightPx = Math.max(1, Math.round(geometry.heightPt * pixelsPerPoint));
-  const right = Math.min(area.x + area.width, pageWidthPx);
-  const bottom = Math.min(area.y + area.height, pageHeightPx);
+  const [left, top, right, bottom] = [
+    bounds.x,
+    bounds.y,
+    bounds.x + bounds.width,
+    bounds.y + bounds.height,
+  ].map((edgePt) => Math.round(edgePt * pixelsPerPoint));
+  const listIntervals = (
+    minPx: number,
+    maxPx: number,
+    startPx: number,
+    lengthPx: number,
+  ): number[][] => {
+    const limitPx = Math.max(minPx + 1, maxPx);
+    const intervals: number[][] = [];
+    const firstPx = minPx + Math.max(0, Math.floor((startPx - minPx) / tileSizePx)) * tileSizePx;
+    for (let edgePx = firstPx; edgePx < Math.min(startPx + lengthPx, limitPx); edgePx += tileSizePx)
+      intervals.push([edgePx, Math.min(tileSizePx, limitPx - edgePx)]);
+    return intervals;
+  };
   const frames: TileFrame[] = [];
-  for (let y = Math.floor(area.y / tileSizePx) * tileSizePx; y < bottom; y += tileSizePx) {
-    for (let x = Math.floor(area.x / tileSizePx) * tileSizePx; x < right; x += tileSizePx) {
-      const width = Math.min(tileSizePx, pageWidthPx - x);
-      const pixelRect = { x, y, width, height: Math.min(tileSizePx, pageHeightPx - y) };
+  for (const [y, height] of listIntervals(top, bottom, area.y, area.height)) {
+    for (const [x, width] of listIntervals(left, right, area.x, area.width)) {
+      const pixelRect = { x, y, width, height };
       const rect = scaleRect(pixelRect, 1 / pixelsPerPoint);
       frames.push({ key: `${pixelsPerPoint}:${x}:${y}`, pixelsPerPoint, pixelRect, rect });
     }

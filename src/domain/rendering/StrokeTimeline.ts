@@ -1,6 +1,6 @@
 import type { Stroke } from '../items/pageItems';
 
-export interface TimedStroke {
+interface TimedStroke {
   readonly stroke: Stroke;
   readonly startMs: number;
 }

@@ -1,11 +1,12 @@
+import type { Paint } from '../../domain/drawing/drawCommands';
 import type { InkPath } from '../../domain/ink/inkPath';
 import type { EncodedImage, TileRequest } from './types';
 
 export interface InkTileRequest extends Pick<TileRequest, 'pixelsPerPoint' | 'pixelRect'> {
   /** A CSS colour. */
   readonly backgroundColor: string;
-  /** In drawing order. `opacity` multiplies that of the tool. */
-  readonly paths: readonly (InkPath & { readonly opacity: number })[];
+  /** Ink commands in drawing order, each flattened to shorten the message. */
+  readonly paths: readonly (InkPath & Paint)[];
 }
 
 export interface InkMethods {

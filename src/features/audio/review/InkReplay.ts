@@ -1,14 +1,16 @@
 import { action, compareShallow, makeObservable, observable, reaction } from 'mobx';
+import type { Replay, SceneState } from '../../../canvas/scene/SceneState';
 import type { DocumentModel } from '../../../documents/DocumentModel';
 import type { PageContent } from '../../../documents/PageContent';
-import type { InkPath } from '../../../domain/ink/inkPath';
 import type { Stroke } from '../../../domain/items/pageItems';
+import type { ReplayTime } from '../../../domain/rendering/StrokeTimeline';
 import type { Unsubscribe } from '../../../domain/task';
 import { PageReplay } from './PageReplay';
 import type { PlayerStore } from './PlayerStore';
 
 interface ReplayEditor {
   readonly model: DocumentModel;
+  readonly sceneState: SceneState;
   readonly viewport: { listPageIndexes(): number[] };
   waitUntilInkDrawn(): Promise<void>;
 }
@@ -17,9 +19,9 @@ interface ReplayEditor {
 const MAX_PENDING_STROKE_COUNT = 4;
 
 /** Keeps the pages in and beside the view at the player's time. Other pages cost nothing. */
-export class InkReplay {
+export class InkReplay implements Replay {
   private readonly replaysByPageId = observable.map<string, PageReplay>([], { deep: false });
-  /** Complete strokes that their tiles still show as faint. */
+  /** Complete strokes that their tiles still show as faded. */
   private readonly pendingStrokes = observable.set<Stroke>([], { deep: false });
 
   constructor(
@@ -41,14 +43,18 @@ export class InkReplay {
         (timeMs) => this.setTime(timeMs),
       ),
       // Undo and redo can change the strokes during a review.
-      this.editor.model.subscribe(() => {
-        this.setPages([]);
-        this.setPages(this.listNearbyPages());
-      }),
+      this.editor.model.subscribe(
+        action(() => {
+          this.setPages([]);
+          this.setPages(this.listNearbyPages());
+        }),
+      ),
     ];
+    const { sceneState } = this.editor;
+    sceneState.setReplay(this);
     return () => {
       for (const dispose of disposers) dispose();
-      this.setPages([]);
+      if (sceneState.replay === this) sceneState.setReplay(null);
     };
   }
 
@@ -57,10 +63,13 @@ export class InkReplay {
     return this.replaysByPageId.get(pageId)?.latestStroke ?? null;
   }
 
-  /** Returns the ink to draw above the page's tiles. */
-  listOverlayPaths(pageId: string): InkPath[] {
-    const paths: InkPath[] = [...this.pendingStrokes].filter((stroke) => stroke.pageId === pageId);
-    return paths.concat(this.replaysByPageId.get(pageId)?.partialPath ?? []);
+  getTileTime(pageId: string): ReplayTime | null {
+    return this.replaysByPageId.get(pageId)?.tileTime ?? null;
+  }
+
+  listOverlayStrokes(pageId: string): Stroke[] {
+    const strokes = [...this.pendingStrokes].filter((stroke) => stroke.pageId === pageId);
+    return strokes.concat(this.replaysByPageId.get(pageId)?.overlayStrokes ?? []);
   }
 
   private listNearbyPages(): PageContent[] {
@@ -73,9 +82,7 @@ export class InkReplay {
 
   private setPages(contents: readonly PageContent[]): void {
     for (const [pageId, replay] of [...this.replaysByPageId]) {
-      if (contents.includes(replay.content)) continue;
-      replay.dispose();
-      this.replaysByPageId.delete(pageId);
+      if (!contents.includes(replay.content)) this.replaysByPageId.delete(pageId);
     }
     for (const content of contents) {
       if (this.replaysByPageId.has(content.pageId)) continue;

@@ -1,72 +1,68 @@
 import { action, makeObservable, observableRef } from 'mobx';
 import type { PageContent } from '../../../documents/PageContent';
-import type { InkPath, InkPoint } from '../../../domain/ink/inkPath';
+import type { InkPoint } from '../../../domain/ink/inkPath';
 import { decodePoints, encodePoints } from '../../../domain/ink/pointCodec';
 import type { Stroke } from '../../../domain/items/pageItems';
-import { countStarted, type ClipTimeline } from './ClipTimeline';
+import {
+  countStarted,
+  StrokeTimeline,
+  type ReplayTime,
+} from '../../../domain/rendering/StrokeTimeline';
+import type { ClipTimeline } from './ClipTimeline';
+
+/** Less than the difference between any two distinct start times. */
+const EPSILON_MS = 1e-3;
 
 /**
- * Shows one page as it was at a time. An update costs a binary search, plus the strokes between the
- * previous time and the new one.
+ * Divides one page's ink at a time between the tiles and the overlay. An update costs a binary
+ * search, plus the strokes between the previous time and the new one.
  */
 export class PageReplay {
   /** The stroke that began last. */
   latestStroke: Stroke | null = null;
-  /** The written part of `latestStroke`, while that is incomplete and so still faint. */
-  partialPath: InkPath | null = null;
-  private readonly entries: readonly { stroke: Stroke; startMs: number }[];
-  private completeCount: number;
+  /** Precedes the start of `latestStroke` until that is complete. */
+  tileTime: ReplayTime;
+  /** The written part of an incomplete `latestStroke`, and the strokes with the same start. */
+  overlayStrokes: readonly Stroke[] = [];
   private latestPoints: readonly InkPoint[] = [];
   private writtenPointCount = 0;
 
   constructor(
     readonly content: PageContent,
-    timeline: ClipTimeline,
+    clipTimeline: ClipTimeline,
   ) {
-    this.entries = content.strokeIndex
-      .listStrokes()
-      .flatMap((stroke) => {
-        const position = timeline.getStrokePosition(stroke);
-        return position ? { stroke, startMs: timeline.getTimeMs(position) } : [];
-      })
-      .sort((first, second) => first.startMs - second.startMs);
-    this.completeCount = this.entries.length;
+    const timeline = new StrokeTimeline(content.strokeIndex.listStrokes(), (stroke) => {
+      const position = clipTimeline.getStrokePosition(stroke);
+      return position && clipTimeline.getTimeMs(position);
+    });
+    this.tileTime = { timeline, timeMs: -Infinity };
     makeObservable(this, {
       latestStroke: observableRef,
-      partialPath: observableRef,
+      tileTime: observableRef,
+      overlayStrokes: observableRef,
       setTime: action,
     });
   }
 
   /** Returns the strokes that this call completed. */
   setTime(timeMs: number): Stroke[] {
-    const startedCount = countStarted(this.entries, timeMs);
-    const latest = startedCount > 0 ? this.entries[startedCount - 1] : null;
-    this.updateLatestStroke(latest?.stroke ?? null, timeMs - (latest?.startMs ?? 0));
-    const previousCount = this.completeCount;
-    this.completeCount = this.partialPath ? startedCount - 1 : startedCount;
-    const completedStrokes = this.sliceStrokes(previousCount, this.completeCount);
-    this.content.setStrokesFaint(completedStrokes, false);
-    this.content.setStrokesFaint(this.sliceStrokes(this.completeCount, previousCount), true);
-    return completedStrokes;
-  }
-
-  dispose(): void {
-    this.setTime(Infinity);
-  }
-
-  private sliceStrokes(startIndex: number, endIndex: number): Stroke[] {
-    return this.entries.slice(startIndex, endIndex).map(({ stroke }) => stroke);
-  }
-
-  private updateLatestStroke(stroke: Stroke | null, elapsedMs: number): void {
+    const { timeline, timeMs: previousTileTimeMs } = this.tileTime;
+    const latestIndex = countStarted(timeline.entries, timeMs) - 1;
+    const { stroke, startMs } =
+      latestIndex < 0 ? { stroke: null, startMs: -Infinity } : timeline.entries[latestIndex];
     const isSameStroke = stroke === this.latestStroke;
     if (!isSameStroke) this.latestPoints = stroke ? decodePoints(stroke.encodedPoints) : [];
-    const points = this.latestPoints.filter(({ timeMs }) => timeMs <= elapsedMs);
-    if (isSameStroke && points.length === this.writtenPointCount) return;
+    const points = this.latestPoints.filter((point) => point.timeMs <= timeMs - startMs);
+    if (isSameStroke && points.length === this.writtenPointCount) return [];
     this.latestStroke = stroke;
     this.writtenPointCount = points.length;
-    const isPartial = stroke !== null && points.length < this.latestPoints.length;
-    this.partialPath = isPartial ? { ...stroke, encodedPoints: encodePoints(points) } : null;
+    const tileTimeMs = points.length < this.latestPoints.length ? startMs - EPSILON_MS : startMs;
+    this.overlayStrokes = timeline
+      .listStrokes(tileTimeMs, startMs)
+      .map((other) =>
+        other === stroke ? { ...other, encodedPoints: encodePoints(points) } : other,
+      );
+    if (tileTimeMs !== previousTileTimeMs) this.tileTime = { timeline, timeMs: tileTimeMs };
+    return timeline.listStrokes(previousTileTimeMs, tileTimeMs);
   }
 }

@@ -1,0 +1,40 @@
+import { action, makeObservable, observableRef } from 'mobx';
+import type { Stroke } from '../../domain/items/pageItems';
+import type { ReplayTime } from '../../domain/rendering/StrokeTimeline';
+import type { Unsubscribe } from '../../domain/task';
+import type { PageOverlay } from './PageOverlay';
+
+/** Both methods are observable. */
+export interface Replay {
+  /** The time at which the page's tiles are drawn. It advances by whole strokes. */
+  getTileTime(pageId: string): ReplayTime | null;
+  /** The ink that has been written but is not in the tiles yet. */
+  listOverlayStrokes(pageId: string): Stroke[];
+}
+
+/** What the main view and the zoom window both show, besides the document's pages and items. */
+export class SceneState {
+  replay: Replay | null = null;
+  /** Page content that is no item, such as form fields. */
+  overlays: readonly PageOverlay[] = [];
+
+  constructor() {
+    makeObservable(this, {
+      replay: observableRef,
+      overlays: observableRef,
+      setReplay: action,
+      addOverlay: action,
+    });
+  }
+
+  setReplay(replay: Replay | null): void {
+    this.replay = replay;
+  }
+
+  addOverlay(overlay: PageOverlay): Unsubscribe {
+    this.overlays = [...this.overlays, overlay];
+    return action(() => {
+      this.overlays = this.overlays.filter((candidate) => candidate !== overlay);
+    });
+  }
+}

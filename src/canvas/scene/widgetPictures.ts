@@ -1,0 +1,75 @@
+/** Records the two layers of a widget whose value has changed. The caller disposes each picture. */
+import { BlendMode, Skia, type SkPicture } from '@shopify/react-native-skia';
+import { recordPicture } from '../drawing/picture';
+import { drawTilePatches } from '../tiles/tileDrawing';
+import { scaleRect } from '../tiles/tileGrid';
+import { decodeTile, type TileServices } from '../tiles/tileServices';
+import type { FormWidget } from '../../domain/forms/formField';
+import type { WidgetAppearance } from '../../domain/forms/widgetAppearance';
+import type { PdfEngine } from '../../engine/PdfEngine';
+import type { PdfDocument } from '../../engine/PdfDocument';
+import { recordTextPicture } from '../drawing/textPictures';
+
+const MAX_PATCH_SIDE_PX = 2048;
+
+/**
+ * Renders the part of the page under `widget`, in page points, to cover the file's value in the
+ * tiles. A button is drawn in `appearanceState`; null omits the widget.
+ */
+export async function loadPatchPicture(
+  services: TileServices,
+  pdf: Pick<PdfDocument, 'renderTile'>,
+  { pageIndex, annotationIndex, rect }: FormWidget,
+  appearanceState: string | null,
+  screenPixelsPerPoint: number,
+): Promise<SkPicture> {
+  const pixelsPerPoint = Math.min(
+    screenPixelsPerPoint,
+    MAX_PATCH_SIDE_PX / Math.max(rect.width, rect.height),
+  );
+  const { x, y, width, height } = scaleRect(rect, pixelsPerPoint);
+  const pixelRect = {
+    x: Math.floor(x),
+    y: Math.floor(y),
+    width: Math.ceil(width) + 1,
+    height: Math.ceil(height) + 1,
+  };
+  const widgetOverride = { annotationIndex, appearanceState };
+  const tile = await pdf.renderTile({ pageIndex, pixelsPerPoint, pixelRect, widgetOverride });
+  const image = decodeTile(services, tile);
+  const frame = {
+    key: '',
+    pixelsPerPoint,
+    pixelRect,
+    rect: scaleRect(pixelRect, 1 / pixelsPerPoint),
+  };
+  const picture = recordPicture((canvas) =>
+    drawTilePatches(canvas, [{ image, frame, rect }], BlendMode.SrcOver),
+  );
+  image.dispose();
+  return picture;
+}
+
+/** Draws `appearance` in content points, with the glyphs and line breaks of an export. */
+export async function loadValuePicture(
+  engine: Pick<PdfEngine, 'callService'>,
+  { fills, textRect, textRequest }: WidgetAppearance,
+  textColor: string,
+): Promise<SkPicture> {
+  const layout = await engine.callService('layout', 'layoutFieldText', textRequest);
+  const fontSizePt = textRect.width / layout.sizeEm.width;
+  const textPicture = recordTextPicture(layout, textColor);
+  const paint = Skia.Paint();
+  const picture = recordPicture((canvas) => {
+    for (const { rect, color } of fills) {
+      paint.setColor(Skia.Color(color));
+      canvas.drawRect(rect, paint);
+    }
+    canvas.translate(textRect.x, textRect.y);
+    canvas.scale(fontSizePt, fontSizePt);
+    canvas.drawPicture(textPicture);
+  });
+  paint.dispose();
+  textPicture.dispose();
+  return picture;
+}
