@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_LAUNCH_OPTIONS } from './test/support/chromium';
+import { CHROMIUM_LAUNCH_OPTIONS } from './scripts/chromium';
 import { PHONE } from './test/support/viewports';
 
 // Offset from the app's port, so that tests can run beside `npm run dev`.

@@ -1,7 +1,7 @@
 /** Draws the app icon and writes each platform's variant to assets/. */
 import { chromium } from '@playwright/test';
 import { lightColors } from '../src/ui/theme/tokens';
-import { CHROMIUM_LAUNCH_OPTIONS } from '../test/support/chromium';
+import { CHROMIUM_LAUNCH_OPTIONS } from './chromium';
 
 const { accent, accentSoft, paper, highlight } = lightColors;
 

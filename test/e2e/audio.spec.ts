@@ -18,7 +18,7 @@ import {
   mapFractions,
   waitForPage,
 } from '../support/canvas';
-import { CHROMIUM_LAUNCH_OPTIONS } from '../support/chromium';
+import { CHROMIUM_LAUNCH_OPTIONS } from '../../scripts/chromium';
 import { pressAction } from '../support/editor';
 import { createNotebook, openLibraryItem } from '../support/library';
 import { openFixturePdf } from '../support/reader';

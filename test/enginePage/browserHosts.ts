@@ -9,7 +9,7 @@ import { chromium } from '@playwright/test';
 import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
 import type { EngineHostProps } from '../../src/platform/EngineHost';
 import type { EngineFiles } from '../../src/platform/expo/installEngineFiles';
-import { CHROMIUM_LAUNCH_OPTIONS } from '../support/chromium';
+import { CHROMIUM_LAUNCH_OPTIONS } from '../../scripts/chromium';
 
 /** Resolves to a function that stops the browser. */
 export type BrowserHost = (
