@@ -54,6 +54,7 @@ export class DocumentModel {
       pageIndexesById: computed({ keepAlive: true }),
       setPageGeometries: action,
       replacePages: action,
+      applyExternalChange: action,
       applyChange: action,
       undo: action,
       redo: action,
@@ -84,6 +85,14 @@ export class DocumentModel {
     this.history.rebaseSteps(this.pages, storedPages);
     this.pages = storedPages;
     this.publishChange({ added: [], removed: [] });
+  }
+
+  /** Shows the item changes that another writer has stored. They are no undo step. */
+  applyExternalChange({ added, removed }: ChangeSet): void {
+    // A page that was loaded after the commit has the added items already.
+    const change = { added, removed: [...removed, ...added] };
+    this.showChange(change);
+    this.publishChange(change);
   }
 
   /**

@@ -8,8 +8,8 @@ export class DocumentRegistry {
   private readonly referenceCountsById = observable.map<string, number>();
 
   constructor(private readonly services: SessionServices) {
-    services.storage.library.subscribe(() => {
-      for (const session of this.sessionsById.values()) void session.refreshDocument();
+    services.storage.subscribe((event) => {
+      for (const session of this.sessionsById.values()) session.handleCommit(event);
     });
   }
 

@@ -1,14 +1,16 @@
 import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import PQueue from 'p-queue';
+import { hasPageChanges } from '../domain/changes/changeSet';
 import type { Document, Page, ReadingPosition } from '../domain/entities';
 import type { PdfSession, PdfSessions } from './PdfSessions';
+import type { CommitEvent, CommittedChange } from '../storage/api/commits';
 import type { Storage } from '../storage/api/Storage';
 import { getStorageErrorCode, requireRow } from '../storage/StorageError';
 import { DocumentModel } from './DocumentModel';
 import { PageMeasurer } from './PageMeasurer';
 
 export interface SessionServices {
-  readonly storage: Pick<Storage, 'items' | 'library' | 'pages'>;
+  readonly storage: Pick<Storage, 'items' | 'library' | 'pages' | 'subscribe'>;
   readonly pdfSessions: Pick<PdfSessions, 'open'>;
 }
 
@@ -39,6 +41,8 @@ export class DocumentSession {
   readingPosition: ReadingPosition | null;
   /** Increases whenever the pages are replaced by those in the database. */
   pageEditCount = 0;
+  /** What a commit has changed since the session last read it. */
+  private readonly staleParts = new Set<'document' | 'pages' | 'file'>();
   private readonly queue = new PQueue({ concurrency: 1 });
 
   constructor(
@@ -77,33 +81,21 @@ export class DocumentSession {
   /** Runs `editPages`, which changes the pages in the database. Resolves once the session has them. */
   async runPageEdit<Result>(editPages: () => Promise<Result>): Promise<Result> {
     await this.model.saveQueue.flush();
-    return this.queue.add(async () => {
-      const result = await editPages();
-      await this.reloadPages().catch((error: unknown) =>
-        this.setState({ status: 'failed', error }),
-      );
-      return result;
-    });
+    const result = await this.queue.add(editPages);
+    // `handleCommit` has queued the reload.
+    await this.queue.onIdle();
+    return result;
   }
 
-  /** Follows a change made in the library, such as a rename or a restored page. Never rejects. */
-  refreshDocument(): Promise<void> {
-    return this.enqueueTask(async () => {
-      const { pages, saveQueue } = this.model;
-      const wasSaved = saveQueue.isSaved;
-      const document = await readDocument(this.services.storage, this.document.id).catch(
-        (error: unknown) => {
-          if (getStorageErrorCode(error) === 'NOT_FOUND') throw error;
-          // A failed read must not close the editor. The next library change repeats it.
-          return null;
-        },
-      );
-      if (!document) return;
-      const hasOtherPages =
-        wasSaved && pages === this.model.pages && document.pageCount !== pages.length;
-      if (hasOtherPages || document.fileId !== this.document.fileId) return this.reloadPages();
-      if (OBSERVED_FIELDS.some((field) => document[field] !== this.document[field]))
-        runInAction(() => (this.document = document));
+  /** Follows the changes to this document. The session's own item changes cause no read. */
+  handleCommit({ changes }: CommitEvent): void {
+    for (const change of changes) this.handleChange(change);
+    if (this.staleParts.size === 0) return;
+    void this.enqueueTask(async () => {
+      const parts = new Set(this.staleParts);
+      this.staleParts.clear();
+      if (parts.has('pages') || parts.has('file')) await this.reloadPages();
+      else if (parts.has('document')) await this.reloadDocument();
     });
   }
 
@@ -134,6 +126,31 @@ export class DocumentSession {
     this.state = state;
   }
 
+  private handleChange(change: CommittedChange): void {
+    const { id } = this.document;
+    if (change.type === 'entries' && change.entryIds.includes(id)) this.staleParts.add('document');
+    if (!('documentId' in change) || change.documentId !== id) return;
+    if (change.type === 'pages' || change.type === 'file') this.staleParts.add(change.type);
+    if (change.type !== 'content') return;
+    const isExternal = !this.model.saveQueue.hasSubmitted(change.changeSet);
+    if (isExternal) this.model.applyExternalChange(change.changeSet);
+    if (hasPageChanges(change.changeSet)) this.staleParts.add(isExternal ? 'pages' : 'document');
+  }
+
+  private async reloadDocument(): Promise<void> {
+    try {
+      const document = await readDocument(this.services.storage, this.document.id);
+      // `reloadPages` is queued, and must open a new file before any view sees its ID.
+      if (this.staleParts.has('file')) return;
+      if (OBSERVED_FIELDS.some((field) => document[field] !== this.document[field]))
+        runInAction(() => (this.document = document));
+    } catch (error) {
+      if (getStorageErrorCode(error) === 'NOT_FOUND') throw error;
+      // A failed read must not close the editor. The next commit repeats it.
+      this.staleParts.add('document');
+    }
+  }
+
   private async reloadPages(): Promise<void> {
     const isPdfOpen = this.pdfSession !== null;
     // No view may show or edit the old file's pages from here on.
@@ -151,6 +168,7 @@ export class DocumentSession {
     do {
       shownPages = model.pages;
       await model.saveQueue.flush();
+      this.staleParts.delete('pages');
       storedPages = await this.services.storage.pages.listPages(document.id);
     } while (shownPages !== model.pages);
     runInAction(() => {

@@ -25,6 +25,7 @@ export class SaveQueue {
   /** The cause of the latest discarded change, whose page or document had been deleted. */
   discardError: unknown = null;
   private readonly entries = new Set<QueueEntry>();
+  private readonly submittedChanges = new WeakSet<ChangeSet>();
   private isSaving = false;
   private retryTimer: ReturnType<typeof setTimeout> | null = null;
 
@@ -53,6 +54,11 @@ export class SaveQueue {
     this.startSaving();
   }
 
+  /** True if `change`, from a `CommitEvent`, came from this queue. */
+  hasSubmitted(change: ChangeSet): boolean {
+    return this.submittedChanges.has(change);
+  }
+
   /** Resolves when every change is stored, and rejects while one cannot be. */
   async flush(): Promise<void> {
     await when(() => !this.isSaving);
@@ -73,6 +79,7 @@ export class SaveQueue {
       maxBatchSize = Infinity;
       try {
         const changes = compactChanges(batch.map(({ change }) => change));
+        for (const change of changes) this.submittedChanges.add(change);
         if (changes.length > 0) await this.commitChanges(changes);
         for (const entry of batch) this.entries.delete(entry);
       } catch (error) {

@@ -87,7 +87,9 @@ it('keeps the undo history through a rename', async () => {
 it('stays ready when a refresh cannot read the document, and fails once it is purged', async () => {
   const { storage, id, session } = await openNotebook();
   vi.spyOn(storage.library, 'getDocument').mockRejectedValueOnce(new Error('disk I/O error'));
-  await session.refreshDocument();
+  await storage.library.renameEntry({ type: 'document', id }, 'Physics');
+  await storage.library.createFolder('Unrelated', null);
+  await when(() => session.document.name === 'Physics');
   expect(session.state.status).toBe('ready');
   await storage.trash.trashEntries([{ type: 'document', id }]);
   await when(() => session.document.deletedAt !== null);

@@ -15,9 +15,13 @@ export class ClipStore {
   private readonly listeners = new Set<() => void>();
   private readonly finishQueue = new PQueue({ concurrency: 1 });
 
-  constructor(private readonly services: FinishServices) {}
+  constructor(private readonly services: FinishServices) {
+    services.storage.subscribe(({ changes }) => {
+      if (changes.some(({ type }) => type === 'clip')) this.notifyListeners();
+    });
+  }
 
-  /** Notifies after a clip is closed, finished or deleted. */
+  /** Notifies whenever a result of `listClips` may have changed. */
   subscribe(listener: () => void): Unsubscribe {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -77,9 +81,11 @@ export class ClipStore {
     this.notifyListeners();
     try {
       await this.services.storage.clips.deleteClip(clip);
-    } finally {
+      this.deletingClipIds.delete(clip.id);
+    } catch (error) {
       this.deletingClipIds.delete(clip.id);
       this.notifyListeners();
+      throw error;
     }
   }
 
@@ -91,8 +97,6 @@ export class ClipStore {
     } catch (error) {
       runInAction(() => this.errorsByFileId.set(fileId, error));
       return [];
-    } finally {
-      this.notifyListeners();
     }
   }
 

@@ -1,6 +1,5 @@
 import { action, makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
 import PQueue from 'p-queue';
-import type { AudioClock } from '../../canvas/Editor';
 import type { DocumentRegistry } from '../DocumentRegistry';
 import type { AudioClip } from '../../domain/entities';
 import { MAX_RECORDING_DURATION_MS } from '../../domain/limits';
@@ -42,6 +41,9 @@ export interface RecordingServices {
   readonly wakeLock: Pick<WakeLock, 'acquireLock'>;
   readonly showMessage: (message: string) => void;
 }
+
+/** Returns the position in the running recording at `epochMs`, or null outside one. */
+export type AudioClock = (epochMs: number) => { clipId: string; offsetMs: number } | null;
 
 interface Capture {
   readonly clip: AudioClip;

@@ -6,7 +6,7 @@ import type { Storage } from '../../storage/api/Storage';
 import type * as Remuxer from './remuxRecording';
 
 export interface FinishServices {
-  readonly storage: Pick<Storage, 'clips' | 'files'>;
+  readonly storage: Pick<Storage, 'clips' | 'files' | 'subscribe'>;
   readonly fileSystem: FileSystem;
   readonly audioPlatform: { readonly recorder: Pick<AudioRecorder, 'collectRecording'> };
 }

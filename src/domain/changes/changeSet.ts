@@ -31,9 +31,12 @@ export function invertChangeSet(change: ChangeSet): ChangeSet {
   };
 }
 
+export function hasPageChanges({ insertedPages = [], removedPages = [] }: ChangeSet): boolean {
+  return insertedPages.length + removedPages.length > 0;
+}
+
 export function isEmptyChangeSet(change: ChangeSet): boolean {
-  const { added, removed, insertedPages = [], removedPages = [] } = change;
-  return added.length + removed.length + insertedPages.length + removedPages.length === 0;
+  return change.added.length + change.removed.length === 0 && !hasPageChanges(change);
 }
 
 /** An item's ID is unique only within its page. */
@@ -56,7 +59,7 @@ export function composeChangeSets(changes: readonly ChangeSet[]): ChangeSet {
 
 export function applyPageChanges(pages: readonly Page[], change: ChangeSet): readonly Page[] {
   const { insertedPages = [], removedPages = [] } = change;
-  if (insertedPages.length + removedPages.length === 0) return pages;
+  if (!hasPageChanges(change)) return pages;
   const removedIds = new Set(removedPages.map(({ page }) => page.id));
   const result = pages.filter((page) => !removedIds.has(page.id));
   for (const { page, pageIndex } of insertedPages) result.splice(pageIndex, 0, page);

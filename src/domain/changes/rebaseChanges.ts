@@ -1,4 +1,10 @@
-import { applyPageChanges, isEmptyChangeSet, type ChangeSet, type IndexedPage } from './changeSet';
+import {
+  applyPageChanges,
+  hasPageChanges,
+  isEmptyChangeSet,
+  type ChangeSet,
+  type IndexedPage,
+} from './changeSet';
 import type { Page } from '../entities';
 import { normaliseRotation } from '../geometry/pageGeometry';
 
@@ -65,7 +71,7 @@ export function rebaseChanges(
   return changes.flatMap((change) => {
     const before = state;
     const { insertedPages = [], removedPages = [] } = change;
-    if (insertedPages.length + removedPages.length > 0) {
+    if (hasPageChanges(change)) {
       const pages = applyPageChangesById(change, before.oldPages, before.newPages);
       state = {
         oldPages: applyPageChanges(before.oldPages, change),

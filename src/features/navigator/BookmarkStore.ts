@@ -1,27 +1,46 @@
 import { observable, runInAction } from 'mobx';
-import type { BookmarkRepository } from '../../storage/api/bookmarks';
+import type { Unsubscribe } from '../../domain/task';
+import type { Storage } from '../../storage/api/Storage';
 
-/** The list changes only after a write has committed, so it never shows an unsaved bookmark. */
+/** Follows the commits, so it never shows an unsaved bookmark. */
 export class BookmarkStore {
   /** An empty label stands for the page's number, which changes when pages are reordered. */
   readonly labelsByPageId = observable.map<string, string>();
 
-  constructor(private readonly repository: BookmarkRepository) {}
+  constructor(private readonly storage: Pick<Storage, 'bookmarks' | 'subscribe'>) {}
 
-  async loadBookmarks(documentId: string): Promise<void> {
-    const bookmarks = await this.repository.listBookmarks(documentId);
+  observeBookmarks(documentId: string, reportError: (error: unknown) => void): Unsubscribe {
+    this.loadBookmarks(documentId).catch(reportError);
+    return this.storage.subscribe(({ changes }) => {
+      for (const change of changes) {
+        if (change.type === 'bookmark' && change.documentId === documentId) {
+          this.setLabel(change.pageId, change.label);
+        } else if (change.type === 'pages' && change.documentId === documentId) {
+          this.loadBookmarks(documentId).catch(reportError);
+        }
+      }
+    });
+  }
+
+  saveBookmark(pageId: string, label: string): Promise<void> {
+    return this.storage.bookmarks.saveBookmark({ pageId, label });
+  }
+
+  deleteBookmark(pageId: string): Promise<void> {
+    return this.storage.bookmarks.deleteBookmark(pageId);
+  }
+
+  private async loadBookmarks(documentId: string): Promise<void> {
+    const bookmarks = await this.storage.bookmarks.listBookmarks(documentId);
     runInAction(() =>
       this.labelsByPageId.replace(bookmarks.map(({ pageId, label }) => [pageId, label])),
     );
   }
 
-  async saveBookmark(pageId: string, label: string): Promise<void> {
-    await this.repository.saveBookmark({ pageId, label });
-    runInAction(() => this.labelsByPageId.set(pageId, label));
-  }
-
-  async deleteBookmark(pageId: string): Promise<void> {
-    await this.repository.deleteBookmark(pageId);
-    runInAction(() => this.labelsByPageId.delete(pageId));
+  private setLabel(pageId: string, label: string | null): void {
+    runInAction(() => {
+      if (label === null) this.labelsByPageId.delete(pageId);
+      else this.labelsByPageId.set(pageId, label);
+    });
   }
 }

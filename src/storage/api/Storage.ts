@@ -1,8 +1,11 @@
-/** The storage interfaces that features use. Each writing method is one transaction. */
+/** The storage interfaces that features use. A write is one transaction and one `CommitEvent`. */
+import type { FileSystem } from '../../platform/FileSystem';
+import type { SqlDriver } from '../../platform/SqlDriver';
 import type { AppLifecycle } from '../../platform/system';
 import type { BackupService } from './backups';
 import type { BookmarkRepository } from './bookmarks';
 import type { ClipRepository } from './clips';
+import type { CommitSource } from './commits';
 import type { FileStore } from './files';
 import type { ItemRepository } from './items';
 import type { LibraryRepository } from './library';
@@ -12,10 +15,11 @@ import type { LibrarySearch, PageTextCache } from './search';
 import type { ThumbnailCache } from './thumbnails';
 import type { TrashRepository } from './trash';
 import type { VerificationRepository } from './verifications';
-import type { DatabaseServices } from '../database/Database';
 import type { SaveStatus } from '../SaveStatus';
 
-export interface StorageServices extends DatabaseServices {
+export interface StorageServices {
+  readonly sqlDriver: SqlDriver;
+  readonly fileSystem: FileSystem;
   /** Without it, no snapshot is scheduled and no disk space is reserved at start-up. */
   readonly lifecycle?: AppLifecycle;
 }
@@ -31,7 +35,7 @@ export interface StorageUsage {
   readonly totalBytes: number;
 }
 
-export interface Storage {
+export interface Storage extends CommitSource {
   readonly saveStatus: SaveStatus;
   readonly files: FileStore;
   readonly library: LibraryRepository;

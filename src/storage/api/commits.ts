@@ -13,6 +13,7 @@ type DocumentChange = { readonly documentId: string } & (
   | { readonly type: 'content'; readonly changeSet: ChangeSet }
   /** The page list changed other than by a `ChangeSet`. */
   | { readonly type: 'pages' }
+  /** The PDF was replaced. A `pages` change precedes it. */
   | { readonly type: 'file'; readonly fileId: string }
   /** `label` is null for a deleted bookmark. */
   | { readonly type: 'bookmark'; readonly pageId: string; readonly label: string | null }
@@ -24,7 +25,8 @@ type DocumentChange = { readonly documentId: string } & (
 export type CommittedChange =
   | EntriesChange
   | DocumentChange
-  | { readonly type: 'signature' | 'setting'; readonly id: string }
+  | { readonly type: 'signature'; readonly signatureId: string }
+  | { readonly type: 'setting'; readonly key: string; readonly value: unknown }
   | { readonly type: 'verificationFailure'; readonly fileId: string };
 
 /** What one transaction changed, in the order of its writes. */

@@ -73,8 +73,17 @@ const strokeStyle = inkStyle.extend({
   audioClipId: z.string().nullable(),
   annotationId: z.string().nullable(),
 });
+const marginPt = z.number().nonnegative().max(MAX_PAGE_SIDE_PT);
+const pageSpace = z.object({
+  marginsPt: z.object({ left: marginPt, top: marginPt, right: marginPt, bottom: marginPt }),
+  gaps: z.array(z.object({ axis: z.enum(['x', 'y']), offsetPt: z.number(), sizePt: marginPt })),
+});
 const pageSchema = z.object({
+  // Formats 1 and 2 have no `id`, `pdfPageIndex` or `space`. A page without a valid ID gets a new one.
+  id: id.optional().catch(undefined),
   pageIndex: index,
+  pdfPageIndex: index.nullish(),
+  space: pageSpace.nullish(),
   geometry: z.object({ widthPt: pageSidePt, heightPt: pageSidePt, rotation }).nullable(),
   paperStyle: z.enum(['blank', 'lined', 'grid']).nullable(),
   bookmarkLabel: z.string().nullable(),
@@ -114,6 +123,8 @@ const documentSchema = entry.extend({
   revision: index,
   repairCount: index.optional(),
   pageOrigin: pageOrigin.nullish(),
+  /** Gives the ID of each page that the pages file does not list. */
+  pageIdPrefix: id.nullish(),
   hasPagesFile: z.boolean(),
 });
 const headerSchema = z.object({ format: z.literal(ARCHIVE_FORMAT), version: z.int().positive() });

@@ -8,8 +8,10 @@ import { DOCUMENT_FIELDS } from '../rows/documentRows';
 import { SELECT_FILES } from '../rows/fileRows';
 import { FOLDER_FIELDS } from '../rows/folderRows';
 import { HAS_ITEMS, selectItemsField } from '../rows/itemRows';
+import { PAGE_ID_PREFIX } from '../rows/pageIds';
 import { SELECT_SETTING_ENTRIES, SELECT_SIGNATURES } from '../rows/recordRows';
 import { IS_PAGE_STROKE, PACKED_STROKE_FIELDS } from '../rows/strokeRows';
+import { PAGE_INDEX, PAGE_ORDER } from '../rows/pageOrder';
 import {
   ARCHIVE_FORMAT,
   ARCHIVE_VERSION,
@@ -27,6 +29,9 @@ const SELECT_ARCHIVED_FOLDERS = sql`
   SELECT json_object(${FOLDER_FIELDS}, 'trashRootId', trash_root_id, 'originalId', original_id)
   FROM tree CROSS JOIN folders USING (id) ORDER BY depth`;
 
+/** Null unless the document's page list follows from this prefix and its page count. */
+const ARCHIVED_ID_PREFIX = sql`iif(has_edited_pages OR kind = 'notebook', NULL, ${PAGE_ID_PREFIX})`;
+
 const SELECT_ARCHIVED_DOCUMENTS = sql`
   WITH marked (id) AS (
     SELECT document_id FROM pages WHERE bookmark_label IS NOT NULL
@@ -35,8 +40,11 @@ const SELECT_ARCHIVED_DOCUMENTS = sql`
   SELECT json_set(json_object(${DOCUMENT_FIELDS}),
     '$.trashRootId', trash_root_id, '$.revision', revision, '$.repairCount', repair_count,
     '$.originalId', original_id, '$.pageOrigin', json(page_origin),
-    '$.hasPagesFile', json(iif(kind = 'notebook' OR documents.id IN marked, 'true', 'false')),
-    '$.readingPosition', json_set(json_remove(reading_position, '$.pageId'), '$.pageIndex', page_index))
+    '$.pageIdPrefix', ${ARCHIVED_ID_PREFIX},
+    '$.hasPagesFile', json(iif(
+      kind = 'notebook' OR has_edited_pages OR documents.id IN marked, 'true', 'false')),
+    '$.readingPosition',
+      json_set(json_remove(reading_position, '$.pageId'), '$.pageIndex', ${PAGE_INDEX}))
   FROM documents LEFT JOIN pages ON pages.id = reading_position ->> 'pageId'`;
 
 export async function readManifest(session: Session): Promise<Manifest> {
@@ -56,17 +64,20 @@ export async function readManifest(session: Session): Promise<Manifest> {
   };
 }
 
-/** Leaves out the PDF pages without an item or a bookmark. */
+/** Leaves out the pages of an unedited PDF that have no item and no bookmark. */
 function listArchivedPages(
   session: Session,
   documents: readonly ArchivedDocument[],
 ): Promise<PageSummary[]> {
+  const rows = documents.map(({ id, pageIdPrefix }) => [id, !pageIdPrefix]);
   return session.selectRows(sql`
+    WITH listed (key, document_id, lists_all_pages) AS MATERIALIZED (
+      SELECT key, value ->> 0, value ->> 1 FROM json_each(${rows}))
     SELECT json_array(page_key, key, 1 + (SELECT count(*) FROM strokes WHERE ${IS_PAGE_STROKE})
       + (SELECT count(*) FROM items WHERE page_key = pages.page_key))
-    FROM json_each(${documents.map(({ id }) => id)}) CROSS JOIN pages ON document_id = value
-    WHERE paper_style IS NOT NULL OR bookmark_label IS NOT NULL OR ${HAS_ITEMS}
-    ORDER BY key, page_index`);
+    FROM listed CROSS JOIN pages USING (document_id)
+    WHERE lists_all_pages OR bookmark_label IS NOT NULL OR ${HAS_ITEMS}
+    ORDER BY key, ${PAGE_ORDER}`);
 }
 
 /** Returns one line of JSON per page, joined by document index. */
@@ -75,9 +86,9 @@ async function readPageLines(
   pages: readonly PageSummary[],
 ): Promise<Map<number, string>> {
   const query = sql`
-    SELECT json_object('pageIndex', page_index,
+    SELECT json_object('id', pages.id, 'pageIndex', ${PAGE_INDEX}, 'pdfPageIndex', pdf_page_index,
       'geometry', json(iif(paper_style IS NULL, NULL, geometry)),
-      'paperStyle', paper_style, 'bookmarkLabel', bookmark_label,
+      'paperStyle', paper_style, 'space', json(space), 'bookmarkLabel', bookmark_label,
       ${PACKED_STROKE_FIELDS}, ${selectItemsField()})
     FROM json_each(${pages}) CROSS JOIN pages ON page_key = value ->> 0`;
   const lines = (await session.selectJoinedText(query, '\n')).split('\n');

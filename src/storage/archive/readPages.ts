@@ -38,9 +38,9 @@ export async function readPages(
   if (document.hasPagesFile) {
     await readLines(produceChunks, async (line) => {
       const page = parsePage(line);
-      const matchesKind = isNotebook ? page.geometry && page.paperStyle : !page.paperStyle;
+      const hasSource = page.paperStyle ? page.geometry : !isNotebook;
       assertValidArchive(
-        matchesKind && page.pageIndex < document.pageCount && !pageIndexes.has(page.pageIndex),
+        hasSource && page.pageIndex < document.pageCount && !pageIndexes.has(page.pageIndex),
         `pageIndex ${page.pageIndex} of document ${document.id} is invalid`,
       );
       pageIndexes.add(page.pageIndex);

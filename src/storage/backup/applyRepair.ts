@@ -4,8 +4,8 @@ import type { ArchivedDocument } from '../archive/archiveFormat';
 import { mapPageItems, type ArchiveMapping } from '../archive/mapPageItems';
 import { mapEntryId } from '../archive/planImport';
 import { readPages as readArchivedPages } from '../archive/readPages';
-import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import type { ChunkProducer } from '../fileContent';
 import { upsertClip } from '../rows/clipRows';
 import { recomputeTotals } from '../rows/documentRows';
@@ -15,39 +15,48 @@ import { countContentRows, type LostFile, type RepairPlan } from './planRepair';
 
 /** Returns true if it added a row. */
 async function addMissingRows(
-  session: Session,
+  transaction: Transaction,
   mapping: ArchiveMapping,
   document: ArchivedDocument,
   pagesFile: ChunkProducer,
 ): Promise<boolean> {
   const documentId = mapEntryId(mapping.plan, document.id);
-  const pages = await readPages(session, documentId);
-  const [oldRowCount] = await countContentRows(session, [documentId]);
+  const pages = await readPages(transaction, documentId);
+  const [oldRowCount] = await countContentRows(transaction, [documentId]);
   await readArchivedPages(document, pagesFile, async (page) => {
     const pageId = pages.at(page.pageIndex)?.id;
     if (pageId === undefined) return;
-    const storedItems = await readItems(session, sql`pages.id = ${pageId}`);
+    const storedItems = await readItems(transaction, sql`pages.id = ${pageId}`);
     const storedIds = new Set(storedItems.map(({ id }) => id));
     const items = mapPageItems(mapping, page, pageId).filter(({ id }) => !storedIds.has(id));
-    await insertItems(session, items);
-    await session.runStatement(sql`
-      UPDATE pages SET bookmark_label = ${page.bookmarkLabel}
-      WHERE id = ${pageId} AND bookmark_label IS NULL`);
+    if (items.length > 0) {
+      transaction.recordChange({
+        type: 'content',
+        documentId,
+        changeSet: { added: items, removed: [] },
+      });
+      await insertItems(transaction, items);
+    }
+    const label = page.bookmarkLabel;
+    if (label === null) return;
+    const rowCount = await transaction.runStatement(sql`
+      UPDATE pages SET bookmark_label = ${label} WHERE id = ${pageId} AND bookmark_label IS NULL`);
+    if (rowCount > 0) transaction.recordChange({ type: 'bookmark', documentId, pageId, label });
   });
-  const [newRowCount] = await countContentRows(session, [documentId]);
+  const [newRowCount] = await countContentRows(transaction, [documentId]);
   return newRowCount > oldRowCount;
 }
 
 /** Adds the missing rows, and returns the IDs of their documents. */
 export async function repairDocuments(
-  session: Session,
+  transaction: Transaction,
   mapping: ArchiveMapping,
   { documents, clips }: RepairPlan,
   openPagesFile: (document: ArchivedDocument) => ChunkProducer,
 ): Promise<Set<string>> {
   const repairedIds = new Set<string>();
   for (const document of documents) {
-    if (await addMissingRows(session, mapping, document, openPagesFile(document))) {
+    if (await addMissingRows(transaction, mapping, document, openPagesFile(document))) {
       repairedIds.add(mapEntryId(mapping.plan, document.id));
     }
   }
@@ -55,12 +64,13 @@ export async function repairDocuments(
     const file = mapping.files.get(clip.fileId);
     if (!file) continue;
     const documentId = mapEntryId(mapping.plan, clip.documentId);
-    await upsertClip(session, { ...clip, documentId, fileId: file.id });
+    transaction.recordChange({ type: 'clip', documentId, clipId: clip.id });
+    await upsertClip(transaction, { ...clip, documentId, fileId: file.id });
     repairedIds.add(documentId);
   }
   for (const id of repairedIds) {
-    await recomputeTotals(session, id);
-    await session.runStatement(
+    await recomputeTotals(transaction, id);
+    await transaction.runStatement(
       sql`UPDATE documents SET repair_count = repair_count + 1 WHERE id = ${id}`,
     );
   }

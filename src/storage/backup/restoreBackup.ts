@@ -81,13 +81,13 @@ class BackupRestorer {
     const pages = openPages('importRows');
     const openPagesFile = (document: ArchivedDocument): ChunkProducer =>
       pages.openPagesFile(document);
-    const { addedCount, incompleteIds, repairedIds } = await database.changeLibrary(
-      async (session) => {
-        for (const file of files.values()) await fileStore.recordFileSize(session, file.id);
-        const importer = new ArchiveImporter(session, plan, files, openPagesFile);
+    const { addedCount, incompleteIds, repairedIds } = await database.commitOperation(
+      async (transaction) => {
+        for (const file of files.values()) await fileStore.recordFileSize(transaction, file.id);
+        const importer = new ArchiveImporter(transaction, plan, files, openPagesFile);
         return {
           ...(await importer.importArchive(manifest)),
-          repairedIds: await repairDocuments(session, { plan, files }, repair, openPagesFile),
+          repairedIds: await repairDocuments(transaction, { plan, files }, repair, openPagesFile),
         };
       },
     );

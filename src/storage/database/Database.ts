@@ -1,20 +1,22 @@
 import PQueue from 'p-queue';
 import type { Unsubscribe } from '../../domain/task';
-import type { FileSystem } from '../../platform/FileSystem';
 import type { SqlConnection, SqlDriver } from '../../platform/SqlDriver';
-import { isDiskFull } from '../isDiskFull';
+import type { CommitEvent, CommitSource } from '../api/commits';
+import type { StorageServices } from '../api/Storage';
 import { SaveStatus } from '../SaveStatus';
 import { getStorageErrorCode, StorageError } from '../StorageError';
-import { Session } from './Session';
+import { CacheSession } from './CacheSession';
+import { DiskReserve, type ReservePurpose } from './DiskReserve';
+import { isDiskFull } from './isDiskFull';
+import { Session, throwStorageError } from './Session';
 import type { Query } from './sql';
+import { Transaction } from './Transaction';
 
-export interface DatabaseServices {
-  readonly sqlDriver: SqlDriver;
-  readonly fileSystem: FileSystem;
+interface CommitOptions {
+  readonly priority?: number;
+  /** On a full disk, releases the space reserved for this purpose and repeats the operation. */
+  readonly reservePurpose?: ReservePurpose;
 }
-
-type Task<Result> = (session: Session) => Promise<Result>;
-type DatabaseEvent = 'commit' | 'libraryChange' | 'fileChange' | 'damage';
 
 /** A page in view and a change to a document overtake every other waiting task. */
 export const CANVAS_PRIORITY = 1;
@@ -27,76 +29,70 @@ export function getTemporaryFilePragmas({ temporaryDirectory = '' }: SqlDriver):
     PRAGMA temp_store = FILE;`;
 }
 
-/** Serialises all use of the one connection, so no task sees another's open transaction. */
-export class Database {
+/**
+ * Serialises all use of the one connection, so no task sees another's open transaction. A task must
+ * use only its argument: a nested call to this database would deadlock.
+ */
+export class Database implements CommitSource {
   readonly saveStatus = new SaveStatus();
+  readonly reserve: DiskReserve;
+  /** Called whenever a task fails with DATABASE_DAMAGED. */
+  handleDamage?: () => void;
   private readonly queue = new PQueue({ concurrency: 1 });
-  private readonly listeners = {
-    libraryChange: new Set<() => void>(),
-    commit: new Set<() => void>(),
-    fileChange: new Set<() => void>(),
-    damage: new Set<() => void>(),
-  };
-  private readonly session: Session;
-  private deferralCount = 0;
+  private readonly listeners = new Set<(event: CommitEvent) => void>();
 
   constructor(
     private readonly connection: SqlConnection,
-    private readonly services: DatabaseServices,
+    private readonly services: StorageServices,
   ) {
-    this.session = new Session(connection);
+    this.reserve = new DiskReserve(this.saveStatus, services.fileSystem);
   }
 
-  subscribe(event: DatabaseEvent, listener: () => void): Unsubscribe {
-    this.listeners[event].add(listener);
-    return () => this.listeners[event].delete(listener);
+  subscribe(listener: (event: CommitEvent) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
   }
 
   /**
-   * `task` must use only its `session`: a nested call to this database would deadlock. A higher
-   * `priority` runs it before waiting tasks, whose writes it then does not see.
+   * Runs `operation` as one transaction, and publishes the changes that it recorded as one event.
+   * `saveStatus` counts it as pending until it is durable.
    */
-  runTask<Result>(task: Task<Result>, priority = 0): Promise<Result> {
-    return this.queue.add(
-      () => task(this.session).catch((error: unknown) => this.diagnoseError(error)),
-      { priority },
+  commitOperation<Result>(
+    operation: (transaction: Transaction) => Promise<Result>,
+    { priority = 0, reservePurpose }: CommitOptions = {},
+  ): Promise<Result> {
+    const attemptCommit = (): Promise<Result> =>
+      this.enqueueTask(async () => {
+        const transaction = new Transaction(this.connection);
+        const result = await this.runAtomically(async () => {
+          const operationResult = await operation(transaction);
+          transaction.assertChangesRecorded();
+          return operationResult;
+        });
+        if (transaction.changes.length > 0) this.publishEvent({ changes: transaction.changes });
+        return result;
+      }, priority);
+    return this.saveStatus.trackWrite(
+      reservePurpose ? this.reserve.runOperation(reservePurpose, attemptCommit) : attemptCommit(),
     );
   }
 
-  /** Writes the user's data. `saveStatus` counts it as pending until it is durable. */
-  async runTransaction<Result>(task: Task<Result>, priority?: number): Promise<Result> {
-    const result = await this.saveStatus.trackWrite(
-      this.runTask((session) => session.runTransaction(task), priority),
+  /** A higher `priority` runs `task` before waiting tasks, whose writes it then does not see. */
+  runTask<Result>(task: (session: Session) => Promise<Result>, priority = 0): Promise<Result> {
+    return this.enqueueTask(() => task(new Session(this.connection)), priority);
+  }
+
+  /** Writes data that can be derived again, such as page text, in one transaction. */
+  writeCache<Result>(task: (session: CacheSession) => Promise<Result>): Promise<Result> {
+    return this.enqueueTask(
+      () => this.runAtomically(() => task(new CacheSession(this.connection))),
+      BACKGROUND_PRIORITY,
     );
-    this.emitEvent('commit');
-    return result;
   }
 
-  /** Writes data that can be derived again, such as page text. It is not part of any snapshot. */
-  writeCache<Result>(task: Task<Result>): Promise<Result> {
-    return this.runTask((session) => session.runTransaction(task), BACKGROUND_PRIORITY);
-  }
-
-  /** Runs a transaction whose result a library listing can show. */
-  async changeLibrary<Result>(task: Task<Result>, priority?: number): Promise<Result> {
-    const result = await this.runTransaction(task, priority);
-    if (this.deferralCount === 0) this.emitEvent('libraryChange');
-    return result;
-  }
-
-  async deferLibraryEvents<Result>(task: () => Promise<Result>): Promise<Result> {
-    this.deferralCount++;
-    try {
-      return await task();
-    } finally {
-      this.deferralCount--;
-      this.emitEvent('libraryChange');
-    }
-  }
-
-  async runStatement(query: Query): Promise<void> {
-    await this.saveStatus.trackWrite(this.runTask((session) => session.runStatement(query)));
-    this.emitEvent('commit');
+  /** Writes this device's records of files and verifications. Each statement commits singly. */
+  async writeBookkeeping(task: (session: CacheSession) => Promise<unknown>): Promise<void> {
+    await this.enqueueTask(() => task(new CacheSession(this.connection)));
   }
 
   selectRows<Row>(query: Query): Promise<Row[]> {
@@ -116,32 +112,57 @@ export class Database {
    * free space nor the older page images in the log.
    */
   eraseDeletedContent(): Promise<void> {
-    return this.runTask(async (session) => {
+    return this.enqueueTask(async () => {
       try {
         // VACUUM makes a temporary copy of the whole database, which might not fit in memory.
-        await session.executeScript(`${getTemporaryFilePragmas(this.services.sqlDriver)} VACUUM`);
+        await this.executeScript(`${getTemporaryFilePragmas(this.services.sqlDriver)} VACUUM`);
       } finally {
-        await session.executeScript('PRAGMA temp_store = MEMORY; PRAGMA wal_checkpoint(TRUNCATE)');
+        await this.executeScript('PRAGMA temp_store = MEMORY; PRAGMA wal_checkpoint(TRUNCATE)');
       }
     });
   }
 
-  truncateLog(): Promise<void> {
-    return this.runTask((session) => session.executeScript('PRAGMA wal_checkpoint(TRUNCATE)'));
+  /** Each of `pragmas` is the text that follows the PRAGMA keyword. */
+  runPragmas(...pragmas: readonly string[]): Promise<void> {
+    const script = pragmas.map((pragma) => `PRAGMA ${pragma};`).join('\n');
+    return this.enqueueTask(() => this.executeScript(script));
   }
 
   close(): Promise<void> {
     return this.queue.add(() => this.connection.close(), { priority: BACKGROUND_PRIORITY });
   }
 
+  private enqueueTask<Result>(task: () => Promise<Result>, priority = 0): Promise<Result> {
+    return this.queue.add(() => task().catch((error: unknown) => this.diagnoseError(error)), {
+      priority,
+    });
+  }
+
+  private executeScript(script: string): Promise<void> {
+    return this.connection.executeScript(script).catch(throwStorageError);
+  }
+
+  private async runAtomically<Result>(task: () => Promise<Result>): Promise<Result> {
+    try {
+      await this.executeScript('BEGIN IMMEDIATE');
+      const result = await task();
+      await this.executeScript('COMMIT');
+      return result;
+    } catch (error) {
+      // After some errors SQLite has rolled back already, and ROLLBACK then fails.
+      await Promise.allSettled([this.executeScript('ROLLBACK')]);
+      throw error;
+    }
+  }
+
   /** Each listener has its own microtask, so its exception cannot fail a committed write. */
-  emitEvent(event: DatabaseEvent): void {
-    for (const listener of this.listeners[event]) void Promise.resolve().then(listener);
+  private publishEvent(event: CommitEvent): void {
+    for (const listener of this.listeners) void Promise.resolve(event).then(listener);
   }
 
   private async diagnoseError(error: unknown): Promise<never> {
     const code = getStorageErrorCode(error);
-    if (code === 'DATABASE_DAMAGED') this.emitEvent('damage');
+    if (code === 'DATABASE_DAMAGED') this.handleDamage?.();
     // SQLite reports a lack of space as an I/O error when a sync, or any write in a browser, fails.
     if (
       code === 'IO_ERROR' &&

@@ -7,31 +7,9 @@ export function throwStorageError(error: unknown): never {
   throw code === null ? error : new StorageError(code, String(error), { cause: error });
 }
 
-/** Runs queries on the connection. `Database` lends it to one task at a time. */
+/** Read-only access to the connection: every query runs as a subquery, which cannot write. */
 export class Session {
-  constructor(private readonly connection: SqlConnection) {}
-
-  executeScript(script: string): Promise<void> {
-    return this.connection.executeScript(script).catch(throwStorageError);
-  }
-
-  async runTransaction<Result>(task: (session: Session) => Promise<Result>): Promise<Result> {
-    try {
-      await this.executeScript('BEGIN IMMEDIATE');
-      const result = await task(this);
-      await this.executeScript('COMMIT');
-      return result;
-    } catch (error) {
-      // After some errors SQLite has rolled back already, and ROLLBACK then fails.
-      await Promise.allSettled([this.executeScript('ROLLBACK')]);
-      throw error;
-    }
-  }
-
-  /** Returns the number of changed rows. */
-  runStatement({ text, parameters }: Query): Promise<number> {
-    return this.connection.runStatement(text, parameters).catch(throwStorageError);
-  }
+  constructor(protected readonly connection: SqlConnection) {}
 
   /** Joins the rows of a one-column query: one string crosses the native boundary much faster. */
   async selectJoinedText(query: Query, separator: string): Promise<string> {

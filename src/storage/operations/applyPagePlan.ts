@@ -4,13 +4,15 @@ import { normaliseRotation } from '../../domain/geometry/pageGeometry';
 import type { PagePlan, PlannedPage } from '../../domain/pages/pagePlan';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import {
   buildDocument,
   insertDocuments,
   readDocument,
   recomputeTotals,
 } from '../rows/documentRows';
-import { createPageIds, readPages, replacePages, upsertPages } from '../rows/pageRows';
+import { createPageIds } from '../rows/pageIds';
+import { readPages, replacePages, upsertPages } from '../rows/pageRows';
 import { requireRow } from '../StorageError';
 import { copyClips, copyDocuments, copyPageContent, type IdPair } from './copyContent';
 
@@ -37,10 +39,8 @@ async function readSources(session: Session, plan: PagePlan): Promise<Source[]> 
 /** A page of a source keeps its ID. */
 function resolvePage(planned: PlannedPage, sources: readonly Source[]): Page {
   if (planned.type === 'paper') {
-    const { kind, encrypted } = sources[0].document;
-    const paperStyle = kind === 'notebook' ? planned.paperStyle : null;
-    // An inserted page has the measured size of its neighbour.
-    return { id: createId(), geometry: encrypted ? null : planned.geometry, paperStyle };
+    const { geometry, paperStyle } = planned;
+    return { id: createId(), geometry, paperStyle, pdfPageIndex: null };
   }
   const { sourceIndex, pageIndex, addedRotation } = planned;
   const page = requireRow(
@@ -52,64 +52,77 @@ function resolvePage(planned: PlannedPage, sources: readonly Source[]): Page {
   return { ...page, geometry: { ...page.geometry, rotation } };
 }
 
+/** Returns `page` as a page of the written file, which also holds the plan's paper pages. */
+function convertToPdfPage(page: Page, pdfPageIndex: number, isEncrypted: boolean): Page {
+  const geometry = isEncrypted ? null : page.geometry;
+  if (page.pdfPageIndex === pdfPageIndex && page.geometry === geometry) return page;
+  return { ...page, geometry, paperStyle: null, pdfPageIndex };
+}
+
 async function replaceDocument(
-  session: Session,
+  transaction: Transaction,
   { document, pages: oldPages, isComplete }: Source,
   pages: readonly Page[],
   fileId: string | null,
 ): Promise<Document> {
   const now = Date.now();
   if (!isComplete) {
-    await copyDocuments(session, [
+    await copyDocuments(transaction, [
       { ...document, sourceId: document.id, id: createId(), deletedAt: now },
     ]);
   }
-  await replacePages(session, document.id, oldPages, pages);
-  await session.runStatement(
+  transaction.recordChange({ type: 'pages', documentId: document.id });
+  if (fileId !== null) transaction.recordChange({ type: 'file', documentId: document.id, fileId });
+  await replacePages(transaction, document.id, oldPages, pages);
+  await transaction.runStatement(
     sql`UPDATE documents SET file_id = ${fileId}, modified_at = ${now} WHERE id = ${document.id}`,
   );
-  return recomputeTotals(session, document.id);
+  return recomputeTotals(transaction, document.id);
 }
 
 async function createFromSources(
-  session: Session,
+  transaction: Transaction,
   sources: readonly Source[],
   pages: readonly Page[],
   document: Document,
 ): Promise<Document> {
   const pageIds = createPageIds(pages.length);
-  const newPages = pages.map(({ geometry, paperStyle }, pageIndex) => ({
-    page: { id: pageIds[pageIndex], geometry: document.encrypted ? null : geometry, paperStyle },
+  const newPages = pages.map((page, pageIndex) => ({
+    page: { ...page, id: pageIds[pageIndex] },
     pageIndex,
   }));
-  await insertDocuments(session, [document]);
-  await upsertPages(session, document.id, newPages);
+  await insertDocuments(transaction, [document]);
+  await upsertPages(transaction, document.id, newPages);
   const pageIdPairs = pages.map((page, index): IdPair => [page.id, pageIds[index]]);
-  await copyPageContent(session, pageIdPairs);
+  await copyPageContent(transaction, pageIdPairs);
   for (const source of sources) {
     await copyClips(
-      session,
+      transaction,
       [[source.document.id, document.id]],
       source.isComplete ? 'all' : 'linked',
     );
   }
-  return recomputeTotals(session, document.id);
+  return recomputeTotals(transaction, document.id);
 }
 
 export async function applyPagePlan(
-  session: Session,
+  transaction: Transaction,
   plan: PagePlan,
   fileId: string | null,
 ): Promise<Document> {
-  const sources = await readSources(session, plan);
-  const pages = plan.pages.map((planned) => resolvePage(planned, sources));
+  const sources = await readSources(transaction, plan);
+  const encrypted = sources.some((source) => source.document.encrypted);
+  const pages = plan.pages.map((planned, pageIndex) => {
+    const page = resolvePage(planned, sources);
+    return fileId === null ? page : convertToPdfPage(page, pageIndex, encrypted);
+  });
   const distinctPageCount = new Set(pages.map((page) => page.id)).size;
   if (pages.length === 0 || distinctPageCount !== pages.length) {
     throw new RangeError(`plan.pages has ${pages.length} pages, ${distinctPageCount} distinct`);
   }
-  if (plan.target.type === 'replace') return replaceDocument(session, sources[0], pages, fileId);
+  if (plan.target.type === 'replace')
+    return replaceDocument(transaction, sources[0], pages, fileId);
   const { name, folderId } = plan.target;
-  const encrypted = sources.some((source) => source.document.encrypted);
   const document = buildDocument({ name, folderId, fileId, encrypted });
-  return createFromSources(session, sources, pages, document);
+  return createFromSources(transaction, sources, pages, document);
 }

@@ -4,6 +4,7 @@ import { sql, type Query } from '../database/sql';
 import { COMPUTED_PAGE_COUNT, COMPUTED_SIZE_BYTES } from '../rows/documentRows';
 import { FILES_DIRECTORY, OUTGOING_DIRECTORY } from '../rows/fileRows';
 import { SEQUENCE_BIT_COUNT } from '../rows/strokeRows';
+import { PAGE_INDEX, PAGE_ORDER } from '../rows/pageOrder';
 import { StorageError } from '../StorageError';
 
 const ENTRIES = sql`(
@@ -30,9 +31,13 @@ const ROW_CHECKS: Readonly<Record<string, Query>> = {
   'wrong page_count or size_bytes of document': sql`
     SELECT id FROM documents
     WHERE page_count != ${COMPUTED_PAGE_COUNT} OR size_bytes != ${COMPUTED_SIZE_BYTES}`,
-  'gap in the page_index values of document': sql`
-    SELECT document_id AS id FROM pages GROUP BY document_id
-    HAVING count(DISTINCT page_index) != count(*) OR max(page_index) != count(*) - 1`,
+  'page indexes inconsistent with the order keys of document': sql`
+    SELECT DISTINCT document_id AS id FROM (
+      SELECT document_id, ${PAGE_INDEX} AS stored_index,
+        row_number() OVER document_pages - 1 AS expected_index,
+        order_key = lag(order_key) OVER document_pages AS is_duplicate
+      FROM pages WINDOW document_pages AS (PARTITION BY document_id ORDER BY ${PAGE_ORDER}))
+    WHERE stored_index != expected_index OR is_duplicate`,
   'dangling reading_position of document': sql`
     SELECT id FROM documents WHERE reading_position IS NOT NULL AND id IS NOT
       (SELECT document_id FROM pages WHERE pages.id = reading_position ->> 'pageId')`,

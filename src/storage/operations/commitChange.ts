@@ -1,7 +1,12 @@
-import { applyPageChanges, type ChangeSet, type IndexedPage } from '../../domain/changes/changeSet';
+import {
+  applyPageChanges,
+  hasPageChanges,
+  type ChangeSet,
+  type IndexedPage,
+} from '../../domain/changes/changeSet';
 import type { PageItem } from '../../domain/items/pageItems';
-import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import { sumItemSizes } from '../rows/documentRows';
 import { deleteItems, insertItems, readPageKey } from '../rows/itemRows';
 import { readPages, replacePages } from '../rows/pageRows';
@@ -27,32 +32,33 @@ function subtractPages(
 }
 
 export async function commitChange(
-  session: Session,
+  transaction: Transaction,
   documentId: string,
   change: ChangeSet,
 ): Promise<void> {
+  transaction.recordChange({ type: 'content', documentId, changeSet: change });
   const { insertedPages = [], removedPages = [] } = change;
   const deletedPages = subtractPages(removedPages, insertedPages);
   await trashPages(
-    session,
+    transaction,
     documentId,
     deletedPages.filter(({ isCreated }) => !isCreated),
   );
   for (const [pageId, items] of groupByPageId(change.removed)) {
-    await deleteItems(session, await readPageKey(session, documentId, pageId), items);
+    await deleteItems(transaction, await readPageKey(transaction, documentId, pageId), items);
   }
-  if (insertedPages.length + removedPages.length > 0) {
-    const oldPages = await readPages(session, documentId);
-    await replacePages(session, documentId, oldPages, applyPageChanges(oldPages, change));
+  if (hasPageChanges(change)) {
+    const oldPages = await readPages(transaction, documentId);
+    await replacePages(transaction, documentId, oldPages, applyPageChanges(oldPages, change));
   }
   // Rejects for a missing page, whose items `insertItems` would skip.
   for (const pageId of groupByPageId(change.added).keys()) {
-    await readPageKey(session, documentId, pageId);
+    await readPageKey(transaction, documentId, pageId);
   }
-  await insertItems(session, change.added);
-  await deleteTrashedPages(session, documentId, insertedPages);
+  await insertItems(transaction, change.added);
+  await deleteTrashedPages(transaction, documentId, insertedPages);
   const sizeChange = sql`${sumItemSizes(change.added)} - ${sumItemSizes(change.removed)}`;
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     UPDATE documents SET modified_at = ${Date.now()}, revision = revision + 1,
       size_bytes = size_bytes + iif(kind = 'notebook', ${sizeChange}, 0)
     WHERE id = ${documentId}`);

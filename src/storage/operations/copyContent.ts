@@ -1,12 +1,14 @@
 /** Copies rows between documents. Files are immutable, so a copy shares them. */
 import type { Document, Page } from '../../domain/entities';
 import { splitIntoBatches } from '../database/batches';
-import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import { ASSIGN_TOTALS, insertDocuments, type NewDocument } from '../rows/documentRows';
-import { createPageIds, PAGE_FIELDS, upsertPageRows, type PageRow } from '../rows/pageRows';
+import { createPageIds } from '../rows/pageIds';
+import { PAGE_JSON, upsertPageRows, type PageRow } from '../rows/pageRows';
 import { PAGE_TEXT_COLUMNS } from '../rows/pageTextRows';
 import { IS_PAGE_STROKE, SEQUENCE_BIT_COUNT } from '../rows/strokeRows';
+import { PAGE_ORDER } from '../rows/pageOrder';
 
 export type IdPair = readonly [sourceId: string, targetId: string];
 
@@ -14,11 +16,11 @@ export type DocumentCopy = Document & { readonly sourceId: string };
 
 /** Copies items, bookmarks and cached text onto existing, empty pages. */
 export async function copyPageContent(
-  session: Session,
+  transaction: Transaction,
   pageIdPairs: readonly IdPair[],
 ): Promise<void> {
   // Looking up the IDs is the slow part, so the statements below share one lookup.
-  const targetKeysBySourceKey = await session.selectRow<Record<string, number>>(sql`
+  const targetKeysBySourceKey = await transaction.selectRow<Record<string, number>>(sql`
     SELECT json_group_object(CAST(pages.page_key AS TEXT), target.page_key)
     FROM json_each(${pageIdPairs}) AS pair
     CROSS JOIN pages ON pages.id = pair.value ->> 0
@@ -30,21 +32,21 @@ export async function copyPageContent(
     CROSS JOIN ${table} ON ${table}.page_key = pages.page_key
     CROSS JOIN documents ON documents.id = target.document_id`;
 
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     WITH bookmarks (page_key, label) AS MATERIALIZED (
       SELECT target.page_key, pages.bookmark_label FROM ${pagePairs}
       WHERE pages.bookmark_label IS NOT NULL)
     UPDATE pages SET bookmark_label = label FROM bookmarks WHERE pages.page_key = bookmarks.page_key`);
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     INSERT INTO stroke_styles (page_key, style_index, style, base_time)
     SELECT target.page_key, style_index, style, base_time FROM ${joinRows(sql`stroke_styles`)}`);
   const strokeColumns = sql`style_index, z_index, time_offset_ms, audio_offset_ms, points`;
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     INSERT INTO strokes (stroke_key, id, ${strokeColumns})
     SELECT stroke_key + ((target.page_key - pages.page_key) << ${SEQUENCE_BIT_COUNT}), strokes.id,
       ${strokeColumns}
     FROM ${pagePairs} CROSS JOIN strokes ON ${IS_PAGE_STROKE}`);
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     INSERT INTO items (page_key, id, kind, file_id, linked_notebook_id, folded_text, folded_quote, data)
     SELECT target.page_key, items.id, items.kind, items.file_id, linked_notebook_id, folded_text,
       iif(is_encrypted, NULL, folded_quote),
@@ -55,7 +57,7 @@ export async function copyPageContent(
     [sql`page_texts`, PAGE_TEXT_COLUMNS],
     [sql`folded_page_texts`, sql`text`],
   ]) {
-    await session.runStatement(sql`
+    await transaction.runStatement(sql`
       INSERT INTO ${table} (page_key, ${columns})
       SELECT target.page_key, ${columns} FROM ${joinRows(table)}
       WHERE NOT is_encrypted AND trash_root_id IS NULL`);
@@ -64,11 +66,11 @@ export async function copyPageContent(
 
 /** With `scope` "linked", copies only the clips that a stroke of the target refers to. */
 export async function copyClips(
-  session: Session,
+  transaction: Transaction,
   documentIdPairs: readonly IdPair[],
   scope: 'all' | 'linked',
 ): Promise<void> {
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     INSERT INTO clips (document_id, id, file_id, duration_ms, started_at)
     SELECT value ->> 1, clips.id, file_id, duration_ms, started_at
     FROM json_each(${documentIdPairs}) CROSS JOIN clips ON document_id = value ->> 0
@@ -80,11 +82,11 @@ export async function copyClips(
     ON CONFLICT DO NOTHING`);
 }
 
-async function copyBatch(session: Session, copies: readonly DocumentCopy[]): Promise<void> {
+async function copyBatch(transaction: Transaction, copies: readonly DocumentCopy[]): Promise<void> {
   const documentIdPairs = copies.map(({ sourceId, id }): IdPair => [sourceId, id]);
-  const sourcePageLists = await session.selectRows<Page[]>(sql`
+  const sourcePageLists = await transaction.selectRows<Page[]>(sql`
     SELECT (
-      SELECT json_group_array(json_object(${PAGE_FIELDS}) ORDER BY page_index) FROM pages
+      SELECT json_group_array(json(${PAGE_JSON}) ORDER BY ${PAGE_ORDER}) FROM pages
       WHERE document_id = value ->> 0)
     FROM json_each(${documentIdPairs})`);
   const pageRows: PageRow[] = [];
@@ -101,21 +103,21 @@ async function copyBatch(session: Session, copies: readonly DocumentCopy[]): Pro
     const readingPosition = pageId ? { ...position, pageId } : null;
     return { ...copy, readingPosition, trashRootId: copy.deletedAt === null ? null : copy.id };
   });
-  await insertDocuments(session, documents);
-  await upsertPageRows(session, pageRows);
-  await copyPageContent(session, pageIdPairs);
-  await copyClips(session, documentIdPairs, 'all');
-  await session.runStatement(sql`
+  await insertDocuments(transaction, documents);
+  await upsertPageRows(transaction, pageRows);
+  await copyPageContent(transaction, pageIdPairs);
+  await copyClips(transaction, documentIdPairs, 'all');
+  await transaction.runStatement(sql`
     UPDATE documents SET ${ASSIGN_TOTALS}
     WHERE id IN (SELECT value ->> 1 FROM json_each(${documentIdPairs}))`);
 }
 
 /** Inserts each copy with all the content of its source. A copy with `deletedAt` is a trash entry. */
 export async function copyDocuments(
-  session: Session,
+  transaction: Transaction,
   copies: readonly DocumentCopy[],
 ): Promise<void> {
   for (const batch of splitIntoBatches(copies, ({ pageCount }) => 1 + pageCount)) {
-    await copyBatch(session, batch);
+    await copyBatch(transaction, batch);
   }
 }

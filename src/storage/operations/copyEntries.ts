@@ -1,7 +1,7 @@
 import type { Document } from '../../domain/entities';
 import { createId } from '../../domain/id';
-import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import { readDocument, SELECT_DOCUMENTS } from '../rows/documentRows';
 import { readEntry } from '../rows/entryRows';
 import { assertValidTarget, buildFolder, insertFolder } from '../rows/folderRows';
@@ -17,7 +17,7 @@ function buildCopy(source: Document, folderId: string | null): DocumentCopy {
 
 /** Inserts copies of a folder and its subfolders, and returns the copies to make of their documents. */
 async function copyFolderTree(
-  session: Session,
+  transaction: Transaction,
   folderId: string,
   copyId: string,
   parentId: string | null,
@@ -26,12 +26,14 @@ async function copyFolderTree(
   // A breadth-first queue: the loop also visits the folders that it appends.
   const queue = [{ id: folderId, copyId, parentId }];
   for (const { id, copyId, parentId } of queue) {
-    const { name } = await readEntry(session, { type: 'folder', id });
-    await insertFolder(session, { ...buildFolder(name, parentId), id: copyId });
+    const { name } = await readEntry(transaction, { type: 'folder', id });
+    await insertFolder(transaction, { ...buildFolder(name, parentId), id: copyId });
     const isChild = sql`parent_id = ${id} AND deleted_at IS NULL`;
-    const documents = await session.selectRows<Document>(sql`${SELECT_DOCUMENTS} WHERE ${isChild}`);
+    const documents = await transaction.selectRows<Document>(
+      sql`${SELECT_DOCUMENTS} WHERE ${isChild}`,
+    );
     for (const document of documents) copies.push(buildCopy(document, copyId));
-    const childIds = await session.selectRows<string>(
+    const childIds = await transaction.selectRows<string>(
       sql`SELECT json_quote(id) FROM folders WHERE ${isChild}`,
     );
     for (const childId of childIds)
@@ -41,9 +43,12 @@ async function copyFolderTree(
 }
 
 /** Points each copied insert at a copy of its notebook, made beside the PDF if there is none yet. */
-async function relinkNotebooks(session: Session, copies: readonly DocumentCopy[]): Promise<void> {
+async function relinkNotebooks(
+  transaction: Transaction,
+  copies: readonly DocumentCopy[],
+): Promise<void> {
   const copiesBySourceId = new Map(copies.map((copy) => [copy.sourceId, copy]));
-  const links = await session.selectRows<[copyIndex: number, notebookId: string]>(sql`
+  const links = await transaction.selectRows<[copyIndex: number, notebookId: string]>(sql`
     SELECT DISTINCT json_array(key, linked_notebook_id)
     FROM json_each(${copies.map(({ id }) => id)}) CROSS JOIN pages ON document_id = value
     CROSS JOIN items USING (page_key) WHERE linked_notebook_id IS NOT NULL`);
@@ -51,11 +56,11 @@ async function relinkNotebooks(session: Session, copies: readonly DocumentCopy[]
     const { id: documentId, folderId } = copies[copyIndex];
     let notebookCopy = copiesBySourceId.get(notebookId);
     if (!notebookCopy) {
-      notebookCopy = buildCopy(await readDocument(session, notebookId), folderId);
+      notebookCopy = buildCopy(await readDocument(transaction, notebookId), folderId);
       copiesBySourceId.set(notebookId, notebookCopy);
-      await copyDocuments(session, [notebookCopy]);
+      await copyDocuments(transaction, [notebookCopy]);
     }
-    await session.runStatement(sql`
+    await transaction.runStatement(sql`
       UPDATE items SET linked_notebook_id = ${notebookCopy.id},
         data = json_set(data, '$.linkedNotebookId', ${notebookCopy.id})
       WHERE page_key IN (SELECT page_key FROM pages WHERE document_id = ${documentId})
@@ -64,22 +69,22 @@ async function relinkNotebooks(session: Session, copies: readonly DocumentCopy[]
 }
 
 export async function copyEntries(
-  session: Session,
+  transaction: Transaction,
   entries: readonly EntryRef[],
   folderId: string | null,
 ): Promise<Placement[]> {
-  await assertValidTarget(session, entries, folderId);
+  await assertValidTarget(transaction, entries, folderId);
   const copyIds = entries.map(() => createId());
   const copyLists: DocumentCopy[][] = [];
   for (const [index, { type, id }] of entries.entries()) {
     copyLists.push(
       type === 'folder'
-        ? await copyFolderTree(session, id, copyIds[index], folderId)
-        : [{ ...buildCopy(await readDocument(session, id), folderId), id: copyIds[index] }],
+        ? await copyFolderTree(transaction, id, copyIds[index], folderId)
+        : [{ ...buildCopy(await readDocument(transaction, id), folderId), id: copyIds[index] }],
     );
   }
   const copies = copyLists.flat();
-  await copyDocuments(session, copies);
-  await relinkNotebooks(session, copies);
-  return readPlacements(session, copyIds);
+  await copyDocuments(transaction, copies);
+  await relinkNotebooks(transaction, copies);
+  return readPlacements(transaction, copyIds);
 }

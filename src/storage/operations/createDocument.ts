@@ -1,15 +1,15 @@
 import type { IndexedPage } from '../../domain/changes/changeSet';
 import type { Document } from '../../domain/entities';
-import type { Session } from '../database/Session';
+import type { Transaction } from '../database/Transaction';
 import { insertDocuments, recomputeTotals } from '../rows/documentRows';
 import { upsertPages } from '../rows/pageRows';
 
 export async function createDocument(
-  session: Session,
+  transaction: Transaction,
   document: Document,
   pages: readonly IndexedPage[],
 ): Promise<Document> {
-  await insertDocuments(session, [document]);
-  await upsertPages(session, document.id, pages);
-  return recomputeTotals(session, document.id);
+  await insertDocuments(transaction, [document]);
+  await upsertPages(transaction, document.id, pages);
+  return recomputeTotals(transaction, document.id);
 }

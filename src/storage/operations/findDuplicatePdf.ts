@@ -22,7 +22,9 @@ export async function findDuplicatePdf(
     // Importing a PDF again is how a user replaces a missing file.
     if ((await fileSystem.getFileSize(path)) === null) continue;
     const storedDigest = await fileSystem.computeDigest(path, 'SHA-256');
-    await database.runStatement(sql`UPDATE files SET sha256 = ${storedDigest} WHERE id = ${id}`);
+    await database.writeBookkeeping((session) =>
+      session.runStatement(sql`UPDATE files SET sha256 = ${storedDigest} WHERE id = ${id}`),
+    );
   }
   const digest = await fileSystem.computeDigest(file.path, 'SHA-256');
   return database.selectRow(sql`

@@ -1,9 +1,9 @@
 import type { Document } from '../../domain/entities';
 import { getBaseName } from '../../domain/library/names';
-import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import { buildDocument, insertDocuments, recomputeTotals } from '../rows/documentRows';
-import { buildPdfPages, upsertPages } from '../rows/pageRows';
+import { buildPdfPages, readPages, upsertPages } from '../rows/pageRows';
 import { copyClips, copyPageContent, type IdPair } from './copyContent';
 
 /**
@@ -12,28 +12,28 @@ import { copyClips, copyPageContent, type IdPair } from './copyContent';
  * page, the content of its copy in the trash.
  */
 export async function restoreReplacedFile(
-  session: Session,
+  transaction: Transaction,
   document: Document,
   fileId: string,
   oldPageIds: readonly string[],
 ): Promise<Document> {
-  const contentPageIds = await session.selectRows<string | null>(sql`
-    SELECT json_quote(coalesce(
-      (SELECT id FROM pages WHERE id = old_page.value),
-      (SELECT pages.id FROM documents CROSS JOIN pages ON document_id = documents.id
-        WHERE file_id = ${fileId} AND deleted_at IS NOT NULL AND page_index = old_page.key
-        ORDER BY deleted_at DESC)))
-    FROM json_each(${oldPageIds}) AS old_page`);
+  const trashedCopyId = await transaction.selectRow<string>(sql`
+    SELECT json_quote(id) FROM documents WHERE file_id = ${fileId} AND deleted_at IS NOT NULL
+    ORDER BY deleted_at DESC LIMIT 1`);
+  const trashedPages = trashedCopyId ? await readPages(transaction, trashedCopyId) : [];
+  const remainingIds = await transaction.selectRows<string | null>(sql`
+    SELECT json_quote(pages.id) FROM json_each(${oldPageIds}) LEFT JOIN pages ON pages.id = value`);
+  const contentPageIds = remainingIds.map((id, index) => id ?? trashedPages.at(index)?.id);
   const { folderId, encrypted } = document;
   const name = `${getBaseName(document.name, 'pdf')} (previous version).pdf`;
   const restored = buildDocument({ name, folderId, fileId, encrypted });
   const pages = buildPdfPages(oldPageIds.length);
-  await insertDocuments(session, [restored]);
-  await upsertPages(session, restored.id, pages);
+  await insertDocuments(transaction, [restored]);
+  await upsertPages(transaction, restored.id, pages);
   await copyPageContent(
-    session,
+    transaction,
     contentPageIds.flatMap((id, index): IdPair[] => (id ? [[id, pages[index].page.id]] : [])),
   );
-  await copyClips(session, [[document.id, restored.id]], 'all');
-  return recomputeTotals(session, restored.id);
+  await copyClips(transaction, [[document.id, restored.id]], 'all');
+  return recomputeTotals(transaction, restored.id);
 }

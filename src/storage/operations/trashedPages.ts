@@ -1,9 +1,11 @@
 /** A deleted notebook page is kept as a trashed notebook of one page, with a `page_origin`. */
+import { generateKeyBetween } from 'fractional-indexing';
 import type { IndexedPage } from '../../domain/changes/changeSet';
 import type { Page } from '../../domain/entities';
 import { assertPageCount } from '../../domain/limits';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import {
   buildDocument,
   findDocument,
@@ -12,7 +14,9 @@ import {
   recomputeTotals,
 } from '../rows/documentRows';
 import { HAS_ITEMS } from '../rows/itemRows';
-import { createPageIds, readPages, replacePages, upsertPages } from '../rows/pageRows';
+import { createPageIds } from '../rows/pageIds';
+import { readPages, replacePages, upsertPages } from '../rows/pageRows';
+import { PAGE_ORDER } from '../rows/pageOrder';
 import { copyClips, copyPageContent } from './copyContent';
 
 export interface PageOrigin {
@@ -33,12 +37,16 @@ function listSlotIndexes(session: Session, notebookId: string): Promise<number[]
     SELECT page_origin ->> 'slotIndex' FROM documents WHERE ${matchTrashedPages(notebookId)} ORDER BY 1`);
 }
 
-async function trashPage(session: Session, notebookId: string, pageId: string): Promise<void> {
-  const { name, folderId } = await readDocument(session, notebookId);
-  const pages = await readPages(session, notebookId);
+async function trashPage(
+  transaction: Transaction,
+  notebookId: string,
+  pageId: string,
+): Promise<void> {
+  const { name, folderId } = await readDocument(transaction, notebookId);
+  const pages = await readPages(transaction, notebookId);
   const pageIndex = pages.findIndex(({ id }) => id === pageId);
   let slotIndex = pageIndex;
-  for (const otherIndex of await listSlotIndexes(session, notebookId)) {
+  for (const otherIndex of await listSlotIndexes(transaction, notebookId)) {
     if (otherIndex <= slotIndex) slotIndex++;
   }
   const origin: PageOrigin = {
@@ -55,18 +63,20 @@ async function trashPage(session: Session, notebookId: string, pageId: string): 
     encrypted: false,
   });
   const page = { ...pages[pageIndex], id: createPageIds(1)[0] };
-  await insertDocuments(session, [{ ...copy, deletedAt: copy.createdAt, trashRootId: copy.id }]);
-  await upsertPages(session, copy.id, [{ page, pageIndex: 0 }]);
-  await copyPageContent(session, [[pageId, page.id]]);
-  await copyClips(session, [[notebookId, copy.id]], 'linked');
+  await insertDocuments(transaction, [
+    { ...copy, deletedAt: copy.createdAt, trashRootId: copy.id },
+  ]);
+  await upsertPages(transaction, copy.id, [{ page, pageIndex: 0 }]);
+  await copyPageContent(transaction, [[pageId, page.id]]);
+  await copyClips(transaction, [[notebookId, copy.id]], 'linked');
   // The file of a running recording is about to be replaced. The strokes keep their link to it.
-  await session.runStatement(
+  await transaction.runStatement(
     sql`DELETE FROM clips WHERE document_id = ${copy.id} AND duration_ms IS NULL`,
   );
-  await session.runStatement(
+  await transaction.runStatement(
     sql`UPDATE documents SET page_origin = ${origin} WHERE id = ${copy.id}`,
   );
-  await recomputeTotals(session, copy.id);
+  await recomputeTotals(transaction, copy.id);
 }
 
 function selectPageIds(pages: readonly IndexedPage[]): Query {
@@ -75,28 +85,34 @@ function selectPageIds(pages: readonly IndexedPage[]): Query {
 
 /** Copies those of `pages` that have content to the trash. Call it before their deletion. */
 export async function trashPages(
-  session: Session,
+  transaction: Transaction,
   notebookId: string,
   pages: readonly IndexedPage[],
 ): Promise<void> {
   if (pages.length === 0) return;
-  const pageIds = await session.selectRows<string>(sql`
+  const pageIds = await transaction.selectRows<string>(sql`
     SELECT json_quote(id) FROM pages
     WHERE id IN (${selectPageIds(pages)}) AND document_id = ${notebookId} AND ${HAS_ITEMS}
-    ORDER BY page_index DESC`);
-  for (const pageId of pageIds) await trashPage(session, notebookId, pageId);
+    ORDER BY ${PAGE_ORDER} DESC`);
+  for (const pageId of pageIds) await trashPage(transaction, notebookId, pageId);
+}
+
+async function deletePageEntry(transaction: Transaction, documentId: string): Promise<void> {
+  transaction.recordChange({ type: 'entries', action: 'purged', entryIds: [documentId] });
+  await transaction.runStatement(sql`DELETE FROM documents WHERE id = ${documentId}`);
 }
 
 /** Deletes the trash entries of `pages`, whose deletion has been undone. */
 export async function deleteTrashedPages(
-  session: Session,
+  transaction: Transaction,
   notebookId: string,
   pages: readonly IndexedPage[],
 ): Promise<void> {
   if (pages.length === 0) return;
-  await session.runStatement(sql`
-    DELETE FROM documents
+  const documentIds = await transaction.selectRows<string>(sql`
+    SELECT json_quote(id) FROM documents
     WHERE ${matchTrashedPages(notebookId)} AND page_origin ->> 'pageId' IN (${selectPageIds(pages)})`);
+  for (const documentId of documentIds) await deletePageEntry(transaction, documentId);
 }
 
 /** The former neighbours correct the index for pages that were inserted or moved since. */
@@ -116,31 +132,48 @@ function findInsertionIndex(
  * entry, or if the notebook was purged: the entry then becomes an ordinary notebook.
  */
 export async function restoreTrashedPage(
-  session: Session,
+  transaction: Transaction,
   documentId: string,
 ): Promise<{ notebookId: string; pageIndex: number } | null> {
-  const origin = await session.selectRow<PageOrigin>(
+  const origin = await transaction.selectRow<PageOrigin>(
     sql`SELECT page_origin FROM documents WHERE id = ${documentId}`,
   );
   if (!origin) return null;
   const { notebookId } = origin;
-  await session.runStatement(sql`UPDATE documents SET page_origin = NULL WHERE id = ${documentId}`);
-  if ((await findDocument(session, notebookId))?.kind !== 'notebook') return null;
-  const pages = await readPages(session, notebookId);
+  await transaction.runStatement(
+    sql`UPDATE documents SET page_origin = NULL WHERE id = ${documentId}`,
+  );
+  if ((await findDocument(transaction, notebookId))?.kind !== 'notebook') return null;
+  const pages = await readPages(transaction, notebookId);
   assertPageCount(pages.length + 1);
-  const pageIndex = findInsertionIndex(origin, pages, await listSlotIndexes(session, notebookId));
+  const pageIndex = findInsertionIndex(
+    origin,
+    pages,
+    await listSlotIndexes(transaction, notebookId),
+  );
   // The page keeps the ID of its copy, so an undo of the deletion cannot collide with it.
-  const restoredPages = await readPages(session, documentId);
-  await session.runStatement(
-    sql`UPDATE pages SET document_id = ${notebookId} WHERE document_id = ${documentId}`,
+  const restoredPages = await readPages(transaction, documentId);
+  const lastKey = await transaction.selectRow<string>(
+    sql`SELECT json_quote(max(order_key)) FROM pages WHERE document_id = ${notebookId}`,
+  );
+  await transaction.runStatement(
+    sql`
+    UPDATE pages SET document_id = ${notebookId}, order_key = ${generateKeyBetween(lastKey, null)}
+    WHERE document_id = ${documentId}`,
   );
   const newPages = [...pages.slice(0, pageIndex), ...restoredPages, ...pages.slice(pageIndex)];
-  await replacePages(session, notebookId, pages, newPages);
-  await copyClips(session, [[documentId, notebookId]], 'all');
-  await session.runStatement(sql`DELETE FROM documents WHERE id = ${documentId}`);
-  await session.runStatement(
+  await replacePages(transaction, notebookId, [...pages, ...restoredPages], newPages);
+  await copyClips(transaction, [[documentId, notebookId]], 'all');
+  transaction.recordChange({ type: 'pages', documentId: notebookId });
+  const clipIds = await transaction.selectRows<string>(
+    sql`SELECT json_quote(id) FROM clips WHERE document_id = ${documentId}`,
+  );
+  for (const clipId of clipIds)
+    transaction.recordChange({ type: 'clip', documentId: notebookId, clipId });
+  await deletePageEntry(transaction, documentId);
+  await transaction.runStatement(
     sql`UPDATE documents SET modified_at = ${Date.now()} WHERE id = ${notebookId}`,
   );
-  await recomputeTotals(session, notebookId);
+  await recomputeTotals(transaction, notebookId);
   return { notebookId, pageIndex };
 }

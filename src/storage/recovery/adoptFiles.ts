@@ -3,7 +3,7 @@ import type { Size } from '../../domain/geometry/geometry';
 import { createId } from '../../domain/id';
 import type { ImageItem } from '../../domain/items/pageItems';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
-import type { Session } from '../database/Session';
+import type { Transaction } from '../database/Transaction';
 import { commitChange } from '../operations/commitChange';
 import { createDocument } from '../operations/createDocument';
 import { upsertClip } from '../rows/clipRows';
@@ -38,40 +38,44 @@ function buildImageItem(pageId: string, fileId: string, { width, height }: Size)
 }
 
 async function createBlankNotebook(
-  session: Session,
+  transaction: Transaction,
   name: string,
   folderId: string,
 ): Promise<{ documentId: string; pageId: string }> {
   const page = createPaperPage({ ...DEFAULT_PAPER_FORMAT, style: 'blank' });
   const document = buildDocument({ name, folderId, fileId: null, encrypted: false });
-  await createDocument(session, document, [{ page, pageIndex: 0 }]);
+  await createDocument(transaction, document, [{ page, pageIndex: 0 }]);
   return { documentId: document.id, pageId: page.id };
 }
 
 /** The clip is unfinished, so clip recovery measures it as it does after a kill. */
 async function adoptAudio(
-  session: Session,
+  transaction: Transaction,
   { file, folderId, ordinal }: UnknownFile,
 ): Promise<void> {
-  const { documentId } = await createBlankNotebook(session, `Recording ${ordinal}`, folderId);
+  const { documentId } = await createBlankNotebook(transaction, `Recording ${ordinal}`, folderId);
   const timing = { durationMs: null, startedAt: Date.now() };
-  await upsertClip(session, { id: createId(), documentId, fileId: file.id, ...timing });
-  await recomputeTotals(session, documentId);
+  await upsertClip(transaction, { id: createId(), documentId, fileId: file.id, ...timing });
+  await recomputeTotals(transaction, documentId);
 }
 
 async function adoptImage(
-  session: Session,
+  transaction: Transaction,
   { file, folderId, ordinal }: UnknownFile,
   inspector: FileInspector,
 ): Promise<void> {
-  const { documentId, pageId } = await createBlankNotebook(session, `Image ${ordinal}`, folderId);
+  const { documentId, pageId } = await createBlankNotebook(
+    transaction,
+    `Image ${ordinal}`,
+    folderId,
+  );
   const size = await inspector.measureImage(file.path).catch(() => ({ width: 1, height: 1 }));
   const added = [buildImageItem(pageId, file.id, size)];
-  await commitChange(session, documentId, { added, removed: [] });
+  await commitChange(transaction, documentId, { added, removed: [] });
 }
 
 async function adoptPdf(
-  session: Session,
+  transaction: Transaction,
   { file, folderId, ordinal }: UnknownFile,
   inspector: FileInspector,
 ): Promise<void> {
@@ -80,20 +84,21 @@ async function adoptPdf(
     .catch(() => ({ pageCount: 0, encrypted: false }));
   const name = `Document ${ordinal}`;
   const document = buildDocument({ name, folderId, fileId: file.id, encrypted });
-  await createDocument(session, document, buildPdfPages(pageCount));
+  await createDocument(transaction, document, buildPdfPages(pageCount));
 }
 
 export async function adoptFiles(
-  session: Session,
+  transaction: Transaction,
   files: readonly StoredFile[],
   inspector: FileInspector,
 ): Promise<void> {
   if (files.length === 0) return;
-  const folder = await insertFolder(session, buildFolder('Recovered', null));
+  const folder = await insertFolder(transaction, buildFolder('Recovered', null));
   for (const [index, file] of files.entries()) {
     const unknownFile = { file, folderId: folder.id, ordinal: index + 1 };
-    if (AUDIO_PATH_PATTERN.test(file.path)) await adoptAudio(session, unknownFile);
-    else if (IMAGE_PATH_PATTERN.test(file.path)) await adoptImage(session, unknownFile, inspector);
-    else await adoptPdf(session, unknownFile, inspector);
+    if (AUDIO_PATH_PATTERN.test(file.path)) await adoptAudio(transaction, unknownFile);
+    else if (IMAGE_PATH_PATTERN.test(file.path))
+      await adoptImage(transaction, unknownFile, inspector);
+    else await adoptPdf(transaction, unknownFile, inspector);
   }
 }

@@ -52,9 +52,9 @@ export async function openCurrentDatabase(services: StorageServices): Promise<Da
       await fileSystem.deletePath(integrityCheckMarkerPath);
     },
   );
-  database.subscribe('damage', () => {
+  database.handleDamage = () => {
     // The query's caller reports the damage. If this write fails, the next such query repeats it.
     writeMarker(fileSystem, integrityCheckMarkerPath).catch(console.warn);
-  });
+  };
   return database;
 }

@@ -5,10 +5,10 @@ import type { Manifest } from '../archive/archiveFormat';
 import { ArchiveImporter } from '../archive/ArchiveImporter';
 import { getTemporaryFilePragmas, type Database } from '../database/Database';
 import { openDatabase } from '../database/openDatabase';
-import { Session } from '../database/Session';
 import { sql } from '../database/sql';
+import { Transaction } from '../database/Transaction';
 import { FILES_DIRECTORY, OUTGOING_DIRECTORY, SELECT_FILES } from '../rows/fileRows';
-import { insertMissingRecord, SELECT_SETTING_ENTRIES } from '../rows/recordRows';
+import { insertRecord, SELECT_SETTING_ENTRIES } from '../rows/recordRows';
 import type { StorageServices } from '../api/Storage';
 import { getStorageErrorCode, StorageError, type StorageErrorCode } from '../StorageError';
 import { adoptFiles, type FileInspector } from './adoptFiles';
@@ -59,7 +59,7 @@ async function openEmptyDatabase(
 
 /** Records every file on disk as temporary, and returns the rows by ID. */
 async function recordFiles(
-  session: Session,
+  transaction: Transaction,
   fileSystem: FileSystem,
   knownFiles: readonly StoredFile[],
 ): Promise<Map<string, StoredFile>> {
@@ -72,7 +72,7 @@ async function recordFiles(
       const knownId = idsByPath.get(path) ?? path.split(/[/.]/)[1];
       const id = filesById.has(knownId) ? createId() : knownId;
       const sizeBytes = await fileSystem.getFileSize(path);
-      await session.runStatement(
+      await transaction.runStatement(
         sql`INSERT INTO files (id, path, size_bytes) VALUES (${id}, ${path}, ${sizeBytes})`,
       );
       filesById.set(id, { id, path });
@@ -83,23 +83,23 @@ async function recordFiles(
 
 /** Returns the names of the documents that could not be recovered whole. */
 async function importLibrary(
-  session: Session,
+  transaction: Transaction,
   { fileSystem, snapshot, inspector }: RecoveryContext,
   source: RecoverySource | undefined,
 ): Promise<string[]> {
   const knownFiles = [snapshot, source?.manifest].flatMap((manifest) => manifest?.files ?? []);
-  const files = await recordFiles(session, fileSystem, knownFiles);
+  const files = await recordFiles(transaction, fileSystem, knownFiles);
   let incompleteNames: string[] = [];
   if (source) {
     const plan = { ...source.manifest, replacementIds: new Map<string, string>() };
-    const importer = new ArchiveImporter(session, plan, files, source.openPagesFile);
+    const importer = new ArchiveImporter(transaction, plan, files, source.openPagesFile);
     const summary = await importer.importArchive(source.manifest);
     incompleteNames = [...new Set([...source.incompleteNames, ...summary.incompleteNames])];
   }
-  const unknownFiles = await session.selectRows<StoredFile>(
+  const unknownFiles = await transaction.selectRows<StoredFile>(
     sql`${SELECT_FILES} WHERE state = 'temporary' AND path GLOB ${`${FILES_DIRECTORY}/*`} ORDER BY rowid`,
   );
-  await adoptFiles(session, unknownFiles, inspector);
+  await adoptFiles(transaction, unknownFiles, inspector);
   return incompleteNames;
 }
 
@@ -107,13 +107,14 @@ async function salvageDatabase(context: RecoveryContext, databaseName: string): 
   const { sqlDriver, fileSystem, database, snapshot, inspector } = context;
   const connection = await sqlDriver.openConnection(databaseName);
   try {
-    const session = new Session(connection);
+    // It writes only temporary tables, and its changes are published nowhere.
+    const scratch = new Transaction(connection);
     // `writable_schema` lets SQLite read a file that is shorter than its header says.
-    await session.executeScript(`PRAGMA writable_schema = ON; PRAGMA locking_mode = EXCLUSIVE;
+    await scratch.executeScript(`PRAGMA writable_schema = ON; PRAGMA locking_mode = EXCLUSIVE;
       ${sqlDriver.temporaryDirectory ? getTemporaryFilePragmas(sqlDriver) : 'PRAGMA temp_store = MEMORY'}`);
-    const damage = await copyLibraryTables(session, await database.runTask(readTableDefinitions));
+    const damage = await copyLibraryTables(scratch, await database.runTask(readTableDefinitions));
     const source = await openSalvageSource(fileSystem, {
-      session,
+      scratch,
       damage,
       snapshot,
       isFileEncrypted: (fileId) =>
@@ -123,12 +124,10 @@ async function salvageDatabase(context: RecoveryContext, databaseName: string): 
         ),
     });
     // An archive leaves out the settings that belong to this device.
-    const settings = await session.selectRows<[string, unknown]>(SELECT_SETTING_ENTRIES);
-    return await database.runTransaction(async (targetSession) => {
-      for (const [key, value] of settings) {
-        await targetSession.runStatement(insertMissingRecord(sql`settings`, key, value));
-      }
-      return importLibrary(targetSession, context, source);
+    const settings = await scratch.selectRows<[string, unknown]>(SELECT_SETTING_ENTRIES);
+    return await database.commitOperation(async (transaction) => {
+      for (const entry of settings) await insertRecord(transaction, 'setting', entry, 'keep');
+      return importLibrary(transaction, context, source);
     });
   } finally {
     await Promise.allSettled([connection.close()]);
@@ -150,8 +149,8 @@ async function fillDatabase(
   }
   const { fileSystem, database, snapshot } = context;
   const source = snapshot && (await openSnapshotSource(fileSystem, snapshot));
-  const incompleteNames = await database.runTransaction((session) =>
-    importLibrary(session, context, source),
+  const incompleteNames = await database.commitOperation((transaction) =>
+    importLibrary(transaction, context, source),
   );
   return { isSalvaged: false, incompleteNames };
 }

@@ -1,15 +1,19 @@
 import type { Unsubscribe } from '../../domain/task';
 import type { AppLifecycle } from '../../platform/system';
-import type { Database } from '../database/Database';
+import type { CommitSource, CommittedChange } from '../api/commits';
 
 const STARTUP_DELAY_MS = 30_000;
 const CHANGE_DELAY_MS = 120_000;
 /** The last snapshot cannot restore a file that has been replaced, or a recording begun, since. */
 const FILE_CHANGE_DELAY_MS = 1000;
 
+function isFileChange({ type }: CommittedChange): boolean {
+  return type === 'file' || type === 'clip';
+}
+
 /** Takes a snapshot after start-up, after changes, and when the app leaves the screen with changes. */
 export function scheduleSnapshots(
-  database: Database,
+  commits: CommitSource,
   updateSnapshot: () => void,
   lifecycle: AppLifecycle,
 ): Unsubscribe {
@@ -33,9 +37,9 @@ export function scheduleSnapshots(
   startTimer(STARTUP_DELAY_MS);
   const disposers = [
     cancelTimer,
-    database.subscribe('fileChange', () => startTimer(FILE_CHANGE_DELAY_MS)),
-    database.subscribe('commit', () => {
-      if (timer === null) startTimer(CHANGE_DELAY_MS);
+    commits.subscribe(({ changes }) => {
+      if (changes.some(isFileChange)) startTimer(FILE_CHANGE_DELAY_MS);
+      else if (timer === null) startTimer(CHANGE_DELAY_MS);
     }),
     lifecycle.subscribe('background', () => {
       if (timer !== null) takeSnapshot();

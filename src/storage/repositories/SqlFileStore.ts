@@ -4,6 +4,7 @@ import type { FileSystem } from '../../platform/FileSystem';
 import type { Database } from '../database/Database';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import type { Maintenance } from '../Maintenance';
 import { FILES_DIRECTORY, OUTGOING_DIRECTORY, SELECT_FILES } from '../rows/fileRows';
 import type { FileStore, StoredFile } from '../api/files';
@@ -63,13 +64,14 @@ export class SqlFileStore implements FileStore {
    * Also makes the file durable, so call it in every transaction that refers to a file. Returns
    * null if nothing is written yet, as for a recording that is about to begin.
    */
-  async recordFileSize(session: Session, fileId: string): Promise<number | null> {
-    const { path, storedSizeBytes } = await readFileRow(session, fileId);
+  async recordFileSize(transaction: Transaction, fileId: string): Promise<number | null> {
+    const { path, storedSizeBytes } = await readFileRow(transaction, fileId);
     const sizeBytes = await this.fileSystem.getFileSize(path);
-    if (sizeBytes === null) this.database.emitEvent('fileChange');
-    else if (sizeBytes === storedSizeBytes) return sizeBytes;
-    else await this.fileSystem.syncFile(path);
-    await session.runStatement(
+    if (sizeBytes !== null) {
+      if (sizeBytes === storedSizeBytes) return sizeBytes;
+      await this.fileSystem.syncFile(path);
+    }
+    await transaction.runStatement(
       sql`UPDATE files SET size_bytes = ${sizeBytes ?? 0} WHERE id = ${fileId}`,
     );
     return sizeBytes;
@@ -94,8 +96,8 @@ export class SqlFileStore implements FileStore {
   }
 
   private async reserveFile(file: StoredFile): Promise<StoredFile> {
-    await this.database.runStatement(
-      sql`INSERT INTO files (id, path) VALUES (${file.id}, ${file.path})`,
+    await this.database.writeBookkeeping((session) =>
+      session.runStatement(sql`INSERT INTO files (id, path) VALUES (${file.id}, ${file.path})`),
     );
     return file;
   }
@@ -103,11 +105,9 @@ export class SqlFileStore implements FileStore {
   /** Holds the queue throughout, so no transaction can refer to a file that is being deleted. */
   private deleteFiles(selection: Query): Promise<void> {
     const condition = sql`(${selection}) AND id NOT IN retained_files`;
-    return this.database.runTask(async (session) => {
+    return this.database.writeBookkeeping(async (session) => {
       const files = await session.selectRows<StoredFile>(sql`${SELECT_FILES} WHERE ${condition}`);
       if (files.length === 0) return;
-      const releasedQuery = sql`SELECT 1 FROM files WHERE ${condition} AND state = 'released' LIMIT 1`;
-      if (await session.selectRow(releasedQuery)) this.database.emitEvent('fileChange');
       for (const { path } of files) {
         // For an outgoing file, the child is the directory that holds only that file.
         const [directory, child] = path.split('/');

@@ -1,5 +1,7 @@
-import type { Session } from '../database/Session';
+import type { AudioClip } from '../../domain/entities';
+import type { ReservePurpose } from '../database/DiskReserve';
 import { sql } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import { SELECT_CLIPS, upsertClip } from '../rows/clipRows';
 import { recomputeTotals } from '../rows/documentRows';
 import { IS_PAGE_STROKE } from '../rows/strokeRows';
@@ -7,17 +9,22 @@ import type { ClipRepository } from '../api/clips';
 import type { StorageContext } from './StorageContext';
 
 export function createClipRepository({ database, files }: StorageContext): ClipRepository {
-  async function changeClips(
-    documentId: string,
-    applyChange: (session: Session) => Promise<unknown>,
+  async function commitClipChange(
+    { documentId, id: clipId }: AudioClip,
+    reservePurpose: ReservePurpose,
+    applyChange: (transaction: Transaction) => Promise<unknown>,
   ): Promise<void> {
-    await database.changeLibrary(async (session) => {
-      await applyChange(session);
-      await session.runStatement(
-        sql`UPDATE documents SET modified_at = ${Date.now()} WHERE id = ${documentId}`,
-      );
-      await recomputeTotals(session, documentId);
-    });
+    await database.commitOperation(
+      async (transaction) => {
+        transaction.recordChange({ type: 'clip', documentId, clipId });
+        await applyChange(transaction);
+        await transaction.runStatement(
+          sql`UPDATE documents SET modified_at = ${Date.now()} WHERE id = ${documentId}`,
+        );
+        await recomputeTotals(transaction, documentId);
+      },
+      { reservePurpose },
+    );
     await files.deleteReleasedFiles();
   }
 
@@ -31,15 +38,15 @@ export function createClipRepository({ database, files }: StorageContext): ClipR
       database.selectRows(sql`${SELECT_CLIPS} WHERE duration_ms IS NULL ORDER BY started_at`),
 
     saveClip: (clip) =>
-      changeClips(clip.documentId, async (session) => {
-        await files.recordFileSize(session, clip.fileId);
-        await upsertClip(session, clip);
+      commitClipChange(clip, 'save', async (transaction) => {
+        await files.recordFileSize(transaction, clip.fileId);
+        await upsertClip(transaction, clip);
       }),
 
-    deleteClip: ({ documentId, id }) =>
-      changeClips(documentId, (session) =>
-        session.runStatement(
-          sql`DELETE FROM clips WHERE document_id = ${documentId} AND id = ${id}`,
+    deleteClip: (clip) =>
+      commitClipChange(clip, 'deletion', (transaction) =>
+        transaction.runStatement(
+          sql`DELETE FROM clips WHERE document_id = ${clip.documentId} AND id = ${clip.id}`,
         ),
       ),
 

@@ -1,8 +1,9 @@
+import { listItemFileIds } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { CANVAS_PRIORITY } from '../database/Database';
 import { sql } from '../database/sql';
 import { commitChange } from '../operations/commitChange';
-import { listItemFileIds, readItems } from '../rows/itemRows';
+import { readItems } from '../rows/itemRows';
 import type { ItemRepository } from '../api/items';
 import type { StorageContext } from './StorageContext';
 
@@ -24,11 +25,14 @@ export function createItemRepository({ database, files }: StorageContext): ItemR
     },
 
     commitChange: (documentId, ...changes) =>
-      database.changeLibrary(async (session) => {
-        for (const fileId of listItemFileIds(changes.flatMap(({ added }) => added))) {
-          await files.recordFileSize(session, fileId);
-        }
-        for (const change of changes) await commitChange(session, documentId, change);
-      }, CANVAS_PRIORITY),
+      database.commitOperation(
+        async (transaction) => {
+          for (const fileId of listItemFileIds(changes.flatMap(({ added }) => added))) {
+            await files.recordFileSize(transaction, fileId);
+          }
+          for (const change of changes) await commitChange(transaction, documentId, change);
+        },
+        { priority: CANVAS_PRIORITY, reservePurpose: 'save' },
+      ),
   };
 }

@@ -16,8 +16,10 @@ import {
 } from '../rows/folderRows';
 import { buildPdfPages } from '../rows/pageRows';
 import { readPlacements, selectFolderName } from '../rows/placementRows';
+import { PAGE_INDEX } from '../rows/pageOrder';
 import type { LibraryRepository } from '../api/library';
 import { requireRow } from '../StorageError';
+import { ListingNotifier } from './ListingNotifier';
 import type { StorageContext } from './StorageContext';
 
 const SORT_COLUMNS = { name: sql`sort_key`, date: sql`modified_at`, size: sql`size_bytes` };
@@ -32,10 +34,11 @@ export function createLibraryRepository({
   files,
   fileSystem,
 }: StorageContext): LibraryRepository {
+  const notifier = new ListingNotifier(database);
   return {
-    subscribe: (listener) => database.subscribe('libraryChange', listener),
+    subscribe: (listener) => notifier.subscribe(listener),
 
-    deferNotifications: (task) => database.deferLibraryEvents(task),
+    deferNotifications: (task) => notifier.deferNotifications(task),
 
     getDocument: (documentId) => database.runTask((session) => findDocument(session, documentId)),
 
@@ -71,7 +74,7 @@ export function createLibraryRepository({
 
     async getDocumentStatistics(documentId) {
       const currentPageIndex = await database.selectNumber(sql`
-        SELECT page_index FROM documents JOIN pages ON pages.id = reading_position ->> 'pageId'
+        SELECT ${PAGE_INDEX} FROM documents JOIN pages ON pages.id = reading_position ->> 'pageId'
         WHERE documents.id = ${documentId}`);
       const annotationCount = await database.selectNumber(sql`
         SELECT count(*) FROM pages JOIN items USING (page_key)
@@ -82,53 +85,59 @@ export function createLibraryRepository({
     findDuplicatePdf: (file) => findDuplicatePdf(database, fileSystem, file),
 
     createFolder: (name, parentId) =>
-      database.changeLibrary(async (session) => {
+      database.commitOperation(async (transaction) => {
         assertValidName(name, 'folder');
-        return insertFolder(session, buildFolder(name, await resolveParentId(session, parentId)));
+        return insertFolder(
+          transaction,
+          buildFolder(name, await resolveParentId(transaction, parentId)),
+        );
       }),
 
     createNotebook(name, folderId, pages) {
       const document = buildDocument({ name, folderId, fileId: null, encrypted: false });
       const indexedPages = pages.map((page, pageIndex) => ({ page, pageIndex }));
-      return database.changeLibrary((session) => createDocument(session, document, indexedPages));
+      return database.commitOperation((transaction) =>
+        createDocument(transaction, document, indexedPages),
+      );
     },
 
     async createPdf({ name, folderId, file, pageCount, leadingGeometries, encrypted }) {
       await files.syncFile(file);
-      return database.changeLibrary(async (session) => {
-        requireRow(await files.recordFileSize(session, file.id), `path ${file.path}`);
+      return database.commitOperation(async (transaction) => {
+        requireRow(await files.recordFileSize(transaction, file.id), `path ${file.path}`);
         const document = buildDocument({ name, folderId, fileId: file.id, encrypted });
-        return createDocument(session, document, buildPdfPages(pageCount, leadingGeometries));
+        return createDocument(transaction, document, buildPdfPages(pageCount, leadingGeometries));
       });
     },
 
     renameEntry: (entryRef, name) =>
-      database.changeLibrary(async (session) => {
-        const entry = await readEntry(session, entryRef);
+      database.commitOperation(async (transaction) => {
+        const entry = await readEntry(transaction, entryRef);
         assertValidName(name, entry.kind);
-        return updateEntry(session, { ...entry, name });
+        return updateEntry(transaction, { ...entry, name });
       }),
 
     moveEntries: (entryRefs, parentId) =>
-      database.changeLibrary(async (session) => {
-        await assertValidTarget(session, entryRefs, parentId);
+      database.commitOperation(async (transaction) => {
+        await assertValidTarget(transaction, entryRefs, parentId);
         for (const entryRef of entryRefs) {
-          await updateEntry(session, { ...(await readEntry(session, entryRef)), parentId });
+          await updateEntry(transaction, { ...(await readEntry(transaction, entryRef)), parentId });
         }
         return readPlacements(
-          session,
+          transaction,
           entryRefs.map(({ id }) => id),
         );
       }),
 
     copyEntries: (entryRefs, folderId) =>
-      database.changeLibrary((session) => copyEntries(session, entryRefs, folderId)),
+      database.commitOperation((transaction) => copyEntries(transaction, entryRefs, folderId)),
 
     saveReadingPosition: (documentId, position) =>
-      database.changeLibrary(async (session) => {
+      database.commitOperation(async (transaction) => {
+        transaction.recordChange({ type: 'readingPosition', documentId });
         const hasPage = sql`EXISTS (
           SELECT 1 FROM pages WHERE id = ${position?.pageId ?? null} AND document_id = ${documentId})`;
-        await session.runStatement(sql`
+        await transaction.runStatement(sql`
           UPDATE documents SET last_opened_at = ${Date.now()},
             reading_position = iif(${hasPage}, ${position}, reading_position)
           WHERE id = ${documentId}`);

@@ -1,7 +1,8 @@
 import { sql } from '../database/sql';
 import { applyPagePlan } from '../operations/applyPagePlan';
 import { readDocument, recomputeTotals } from '../rows/documentRows';
-import { buildPdfPages, PAGE_FIELDS, readPages, upsertPages } from '../rows/pageRows';
+import { buildPdfPages, PAGE_JSON, readPages, upsertPages } from '../rows/pageRows';
+import { PAGE_ORDER } from '../rows/pageOrder';
 import type { PageRepository } from '../api/pages';
 import { requireRow } from '../StorageError';
 import type { StorageContext } from './StorageContext';
@@ -12,14 +13,15 @@ export function createPageRepository({ database, files }: StorageContext): PageR
 
     getFirstPage: (documentId) =>
       database.selectRow(sql`
-        SELECT json_object(${PAGE_FIELDS}) FROM pages
-        WHERE document_id = ${documentId} AND page_index = 0`),
+        SELECT ${PAGE_JSON} FROM pages
+        WHERE document_id = ${documentId} ORDER BY ${PAGE_ORDER} LIMIT 1`),
 
     ensurePdfPages: (documentId, pageCount) =>
-      database.changeLibrary(async (session) => {
-        if ((await readDocument(session, documentId)).pageCount > 0) return;
-        await upsertPages(session, documentId, buildPdfPages(pageCount));
-        await recomputeTotals(session, documentId);
+      database.commitOperation(async (transaction) => {
+        if ((await readDocument(transaction, documentId)).pageCount > 0) return;
+        transaction.recordChange({ type: 'pages', documentId });
+        await upsertPages(transaction, documentId, buildPdfPages(pageCount));
+        await recomputeTotals(transaction, documentId);
       }),
 
     savePageGeometries: ({ id, fileId }, pages) =>
@@ -36,9 +38,9 @@ export function createPageRepository({ database, files }: StorageContext): PageR
 
     async applyPagePlan(plan, file) {
       if (file) await files.syncFile(file);
-      const document = await database.changeLibrary(async (session) => {
-        if (file) requireRow(await files.recordFileSize(session, file.id), `path ${file.path}`);
-        return applyPagePlan(session, plan, file?.id ?? null);
+      const document = await database.commitOperation(async (transaction) => {
+        if (file) requireRow(await files.recordFileSize(transaction, file.id), `path ${file.path}`);
+        return applyPagePlan(transaction, plan, file?.id ?? null);
       });
       if (plan.target.type === 'replace') await files.deleteReleasedFiles();
       return document;

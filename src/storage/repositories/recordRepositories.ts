@@ -3,16 +3,26 @@ import { z } from 'zod';
 import type { Setting } from '../../domain/settings';
 import type { Database } from '../database/Database';
 import { sql } from '../database/sql';
-import { SELECT_SETTING_ENTRIES, SELECT_SIGNATURES, upsertRecord } from '../rows/recordRows';
+import { insertRecord, SELECT_SETTING_ENTRIES, SELECT_SIGNATURES } from '../rows/recordRows';
 import type { SettingsRepository, SignatureRepository } from '../api/records';
 
 export function createSignatureRepository(database: Database): SignatureRepository {
   return {
     listSignatures: () => database.selectRows(SELECT_SIGNATURES),
     saveSignature: (signature) =>
-      database.runStatement(upsertRecord(sql`signatures`, signature.id, signature)),
+      database.commitOperation(
+        (transaction) =>
+          insertRecord(transaction, 'signature', [signature.id, signature], 'replace'),
+        { reservePurpose: 'save' },
+      ),
     deleteSignature: (signatureId) =>
-      database.runStatement(sql`DELETE FROM signatures WHERE id = ${signatureId}`),
+      database.commitOperation(
+        async (transaction) => {
+          transaction.recordChange({ type: 'signature', signatureId });
+          await transaction.runStatement(sql`DELETE FROM signatures WHERE id = ${signatureId}`);
+        },
+        { reservePurpose: 'deletion' },
+      ),
   };
 }
 
@@ -22,16 +32,17 @@ export class SqlSettingsRepository implements SettingsRepository {
     deep: false,
   });
 
-  constructor(private readonly database: Database) {}
-
-  /** Loads the settings that have no value yet: all at start-up, and those that a restore adds. */
-  async loadSettings(): Promise<void> {
-    const rows = await this.database.selectRows<[string, unknown]>(SELECT_SETTING_ENTRIES);
-    runInAction(() => {
-      for (const [key, value] of rows) {
-        if (!this.entries.has(key)) this.entries.set(key, { value, isValidated: false });
+  constructor(private readonly database: Database) {
+    database.subscribe(({ changes }) => {
+      for (const change of changes) {
+        if (change.type === 'setting') this.addStoredValue(change.key, change.value);
       }
     });
+  }
+
+  async loadSettings(): Promise<void> {
+    const rows = await this.database.selectRows<[string, unknown]>(SELECT_SETTING_ENTRIES);
+    for (const [key, value] of rows) this.addStoredValue(key, value);
   }
 
   getSetting<Value>({ key, schema, defaultValue }: Setting<Value>): Value {
@@ -47,6 +58,15 @@ export class SqlSettingsRepository implements SettingsRepository {
 
   saveSetting<Value>({ key }: Setting<Value>, value: Value): Promise<void> {
     runInAction(() => this.entries.set(key, { value, isValidated: true }));
-    return this.database.runStatement(upsertRecord(sql`settings`, key, value));
+    return this.database.commitOperation((transaction) =>
+      insertRecord(transaction, 'setting', [key, value], 'replace'),
+    );
+  }
+
+  /** A value in memory is never older than the stored one, because a restore replaces none. */
+  private addStoredValue(key: string, value: unknown): void {
+    runInAction(() => {
+      if (!this.entries.has(key)) this.entries.set(key, { value, isValidated: false });
+    });
   }
 }

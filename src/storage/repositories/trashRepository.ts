@@ -1,9 +1,17 @@
 import type { Database } from '../database/Database';
-import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
+import { deleteEntries, purgeEntries, retainLinkedNotebooks } from '../operations/purgeEntries';
 import { restoreTrashedPage } from '../operations/trashedPages';
 import { SELECT_DOCUMENTS } from '../rows/documentRows';
-import { ENTRY_TABLES, readEntry, updateEntry, type Entry } from '../rows/entryRows';
+import {
+  ENTRY_TABLES,
+  readEntry,
+  recordTrashChange,
+  selectEntryIds,
+  updateEntry,
+  type Entry,
+} from '../rows/entryRows';
 import { readFolderPath, resolveParentId, selectSubtreeIds } from '../rows/folderRows';
 import { readPlacements, selectFolderName } from '../rows/placementRows';
 import {
@@ -32,13 +40,13 @@ function selectTrashEntries(condition: Query): Query {
     ORDER BY deleted_at DESC, name`;
 }
 
-function selectEntryIds(entries: readonly EntryRef[]): Query {
-  return sql`SELECT value FROM json_each(${entries.map((entry) => entry.id)})`;
-}
-
-async function trashEntry(session: Session, { type, id }: EntryRef, now: number): Promise<void> {
+async function trashEntry(
+  transaction: Transaction,
+  { type, id }: EntryRef,
+  now: number,
+): Promise<void> {
   const markRows = (table: Query, condition: Query): Promise<number> =>
-    session.runStatement(sql`
+    transaction.runStatement(sql`
       UPDATE ${table} SET deleted_at = ${now}, trash_root_id = ${id}
       WHERE ${condition} AND trash_root_id IS NULL`);
   if (type === 'document') {
@@ -49,19 +57,26 @@ async function trashEntry(session: Session, { type, id }: EntryRef, now: number)
   }
 }
 
-async function clearTrashState(session: Session, entryRefs: readonly EntryRef[]): Promise<void> {
+async function clearTrashState(
+  transaction: Transaction,
+  entryRefs: readonly EntryRef[],
+): Promise<void> {
   // Outer entries return first, so an entry restored together with its folder returns into it.
-  const entries: (Entry & { depth: number })[] = [];
+  const entries: (Entry & { trashRootId: string | null; depth: number })[] = [];
   for (const entryRef of entryRefs) {
-    const entry = await readEntry(session, entryRef);
-    const path = entry.parentId === null ? [] : await readFolderPath(session, entry.parentId);
+    const entry = await readEntry(transaction, entryRef);
+    const path = entry.parentId === null ? [] : await readFolderPath(transaction, entry.parentId);
     if (entry.trashRootId !== null) entries.push({ ...entry, depth: path.length });
   }
   for (const entry of entries.sort((first, second) => first.depth - second.depth)) {
-    const parentId = await resolveParentId(session, entry.parentId);
-    await updateEntry(session, { ...entry, parentId });
+    const parentId = await resolveParentId(transaction, entry.parentId);
+    await updateEntry(transaction, { ...entry, parentId });
+    // An entry that was trashed with its folder can return without that folder.
+    if (entry.trashRootId === entry.id)
+      await recordTrashChange(transaction, 'restored', [entry.id]);
+    else transaction.recordChange({ type: 'entries', action: 'restored', entryIds: [entry.id] });
     for (const table of Object.values(ENTRY_TABLES)) {
-      await session.runStatement(sql`
+      await transaction.runStatement(sql`
         UPDATE ${table} SET deleted_at = NULL, trash_root_id = NULL
         WHERE trash_root_id = ${entry.id} OR id = ${entry.id}`);
     }
@@ -69,50 +84,20 @@ async function clearTrashState(session: Session, entryRefs: readonly EntryRef[])
 }
 
 async function restoreEntries(
-  session: Session,
+  transaction: Transaction,
   entryRefs: readonly EntryRef[],
 ): Promise<RestoredPlacement[]> {
   const targets: (EntryRef & { pageIndex?: number })[] = [];
   for (const { type, id } of entryRefs) {
-    const page = await restoreTrashedPage(session, id);
+    const page = await restoreTrashedPage(transaction, id);
     targets.push({ type, id: page?.notebookId ?? id, pageIndex: page?.pageIndex });
   }
-  await clearTrashState(session, targets);
+  await clearTrashState(transaction, targets);
   const placements = await readPlacements(
-    session,
+    transaction,
     targets.map(({ id }) => id),
   );
   return targets.map(({ pageIndex }, index) => ({ ...placements[index], pageIndex }));
-}
-
-/** Makes each notebook within `entries` that a surviving document links to its own trash entry. */
-async function retainLinkedNotebooks(
-  session: Session,
-  entries: readonly EntryRef[],
-): Promise<Set<string>> {
-  const notebookIds = await session.selectRows<string>(sql`
-    SELECT json_quote(id) FROM documents AS notebook
-    WHERE trash_root_id IN (${selectEntryIds(entries)}) AND EXISTS (
-      SELECT 1 FROM items JOIN pages USING (page_key) JOIN documents ON documents.id = document_id
-      WHERE linked_notebook_id = notebook.id
-        AND coalesce(documents.trash_root_id, '') NOT IN (${selectEntryIds(entries)}))`);
-  await session.runStatement(sql`
-    UPDATE documents SET trash_root_id = id, deleted_at = ${Date.now()}
-    WHERE id IN (SELECT value FROM json_each(${notebookIds}))`);
-  return new Set(notebookIds);
-}
-
-async function deleteEntries(session: Session, entries: readonly EntryRef[]): Promise<void> {
-  // The deletion cascades to the handwritten inserts of these documents.
-  await session.runStatement(sql`
-    UPDATE documents SET revision = revision + 1 WHERE id IN (
-      SELECT document_id FROM items JOIN pages USING (page_key) WHERE linked_notebook_id IN (
-        SELECT id FROM documents WHERE trash_root_id IN (${selectEntryIds(entries)})))`);
-  for (const table of [ENTRY_TABLES.document, ENTRY_TABLES.folder]) {
-    await session.runStatement(
-      sql`DELETE FROM ${table} WHERE trash_root_id IN (${selectEntryIds(entries)})`,
-    );
-  }
 }
 
 /** `erasePurgedContent` runs after each purge has committed. */
@@ -136,16 +121,24 @@ export function createTrashRepository(
         ORDER BY sort_key`),
 
     trashEntries: (entries) =>
-      database.changeLibrary(async (session) => {
-        const now = Date.now();
-        for (const entry of entries) await trashEntry(session, entry, now);
-      }),
+      database.commitOperation(
+        async (transaction) => {
+          const now = Date.now();
+          for (const entry of entries) await trashEntry(transaction, entry, now);
+          await recordTrashChange(
+            transaction,
+            'trashed',
+            entries.map(({ id }) => id),
+          );
+        },
+        { reservePurpose: 'deletion' },
+      ),
 
     restoreEntries: (entries) =>
-      database.changeLibrary((session) => restoreEntries(session, entries)),
+      database.commitOperation((transaction) => restoreEntries(transaction, entries)),
 
     async purgeEntries(entries) {
-      await database.changeLibrary((session) => deleteEntries(session, entries));
+      await purgeEntries(database, entries);
       await erasePurgedContent();
     },
 
@@ -155,10 +148,10 @@ export function createTrashRepository(
       );
       const entries = await database.selectRows<TrashEntry>(query);
       if (entries.length === 0) return;
-      await database.changeLibrary(async (session) => {
-        const retainedIds = await retainLinkedNotebooks(session, entries);
+      await database.commitOperation(async (transaction) => {
+        const retainedIds = await retainLinkedNotebooks(transaction, entries);
         const expiredEntries = entries.filter((entry) => !retainedIds.has(entry.id));
-        await deleteEntries(session, expiredEntries);
+        await deleteEntries(transaction, expiredEntries);
       });
       await erasePurgedContent();
     },

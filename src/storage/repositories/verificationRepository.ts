@@ -1,9 +1,11 @@
 import type { PagePlan } from '../../domain/pages/pagePlan';
 import type { VerificationFailure, VerificationRepository } from '../api/verifications';
-import type { Session } from '../database/Session';
+import type { CacheSession } from '../database/CacheSession';
 import { sql } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import { restoreReplacedFile } from '../operations/restoreReplacedFile';
 import { findDocument } from '../rows/documentRows';
+import { PAGE_ORDER } from '../rows/pageOrder';
 import type { StorageContext } from './StorageContext';
 
 /** A replaced document keeps its ID, also when a later plan has given it yet another file. */
@@ -18,27 +20,28 @@ interface VerificationRow {
   readonly sourcePageIds: readonly string[];
 }
 
-async function recordFailure(session: Session, fileId: string): Promise<void> {
-  const row = await session.selectRow<VerificationRow>(sql`
+async function recordFailure(transaction: Transaction, fileId: string): Promise<void> {
+  const row = await transaction.selectRow<VerificationRow>(sql`
     SELECT json_object('documentId', ${OUTPUT_DOCUMENT_ID}, 'targetType', plan ->> '$.target.type',
       'sourceFileId', source_file_ids ->> 0, 'sourcePageIds', json(source_page_ids))
     FROM pending_verifications WHERE file_id = ${fileId}`);
-  const document = row?.documentId && (await findDocument(session, row.documentId));
+  const document = row?.documentId && (await findDocument(transaction, row.documentId));
   if (!row || !document) return;
   const restored =
     row.targetType === 'replace'
-      ? await restoreReplacedFile(session, document, row.sourceFileId, row.sourcePageIds)
+      ? await restoreReplacedFile(transaction, document, row.sourceFileId, row.sourcePageIds)
       : null;
   const failure: VerificationFailure = {
     fileId,
     documentName: document.name,
     restored: restored && { id: restored.id, name: restored.name },
   };
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     INSERT INTO verification_failures (file_id, data) VALUES (${fileId}, ${failure})`);
+  transaction.recordChange({ type: 'verificationFailure', fileId });
 }
 
-function deleteVerification(session: Session, fileId: string): Promise<unknown> {
+function deleteVerification(session: CacheSession, fileId: string): Promise<unknown> {
   return session.runStatement(sql`DELETE FROM pending_verifications WHERE file_id = ${fileId}`);
 }
 
@@ -48,13 +51,15 @@ export function createVerificationRepository({
 }: StorageContext): VerificationRepository {
   return {
     addVerification: (fileId, plan) =>
-      database.runStatement(sql`
+      database.writeBookkeeping((session) =>
+        session.runStatement(sql`
         INSERT INTO pending_verifications (file_id, plan, source_file_ids, source_page_ids)
         VALUES (${fileId}, ${plan},
           (SELECT json_group_array(file_id ORDER BY key) FROM json_each(${plan.sourceDocumentIds})
             CROSS JOIN documents ON documents.id = value),
-          (SELECT json_group_array(id ORDER BY page_index) FROM pages
+          (SELECT json_group_array(id ORDER BY ${PAGE_ORDER}) FROM pages
             WHERE document_id = ${plan.sourceDocumentIds[0]}))`),
+      ),
 
     listVerifications: () =>
       database.selectRows(sql`
@@ -65,14 +70,14 @@ export function createVerificationRepository({
         FROM pending_verifications ORDER BY rowid`),
 
     async removeVerification(fileId) {
-      await database.runTask((session) => deleteVerification(session, fileId));
+      await database.writeBookkeeping((session) => deleteVerification(session, fileId));
       await files.deleteReleasedFiles();
     },
 
     async failVerification(fileId) {
-      await database.changeLibrary(async (session) => {
-        await recordFailure(session, fileId);
-        await deleteVerification(session, fileId);
+      await database.commitOperation(async (transaction) => {
+        await recordFailure(transaction, fileId);
+        await deleteVerification(transaction, fileId);
       });
       await files.deleteReleasedFiles();
     },
@@ -80,6 +85,8 @@ export function createVerificationRepository({
     listFailures: () => database.selectRows(sql`SELECT data FROM verification_failures`),
 
     removeFailure: (fileId) =>
-      database.runStatement(sql`DELETE FROM verification_failures WHERE file_id = ${fileId}`),
+      database.writeBookkeeping((session) =>
+        session.runStatement(sql`DELETE FROM verification_failures WHERE file_id = ${fileId}`),
+      ),
   };
 }

@@ -1,9 +1,12 @@
 import type { Document } from '../../domain/entities';
 import { createId } from '../../domain/id';
 import { repairName } from '../../domain/library/names';
+import { isStroke, listItemFileIds } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
+import { PAGE_ORDER } from './pageOrder';
 import { requireRow } from '../StorageError';
 import {
   findAvailableName,
@@ -14,7 +17,6 @@ import {
   type Entry,
 } from './entryRows';
 import { findLiveFolderIds } from './folderRows';
-import { listItemFileIds } from './itemRows';
 import { IS_PAGE_INDEXED } from './pageTextRows';
 import { IS_PAGE_STROKE } from './strokeRows';
 
@@ -60,15 +62,20 @@ export function buildDocument(
 }
 
 async function insertDocumentRows(
-  session: Session,
+  transaction: Transaction,
   entries: readonly (NewDocument & Entry)[],
 ): Promise<void> {
   if (entries.length === 0) return;
+  transaction.recordChange({
+    type: 'entries',
+    action: 'created',
+    entryIds: entries.map(({ id }) => id),
+  });
   const rows = entries.map((entry) => ({
     ...entry,
     names: listNameValues(entry.name, entry.kind),
   }));
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     INSERT INTO documents (id, parent_id, ${NAME_COLUMNS}, created_at, deleted_at, trash_root_id,
       kind, file_id, size_bytes, modified_at, last_opened_at, page_count, is_encrypted,
       reading_position)
@@ -85,11 +92,11 @@ async function insertDocumentRows(
  * meanwhile, as during a download, goes to the root.
  */
 export async function insertDocuments(
-  session: Session,
+  transaction: Transaction,
   documents: readonly NewDocument[],
 ): Promise<void> {
   const folderIds = await findLiveFolderIds(
-    session,
+    transaction,
     documents.map(({ folderId }) => folderId),
   );
   const entries = documents.map((document) => ({
@@ -97,29 +104,28 @@ export async function insertDocuments(
     name: repairName(document.name, document.kind),
     parentId: document.trashRootId || folderIds.has(document.folderId) ? document.folderId : null,
   }));
-  const takenKeys = await findTakenSiblingKeys(session, entries);
+  const takenKeys = await findTakenSiblingKeys(transaction, entries);
   let insertedCount = 0;
   for (const [index, entry] of entries.entries()) {
     if (entry.trashRootId) continue;
     if (takenKeys.has(getSiblingKey(entry))) {
       // `findAvailableName` must see the preceding entries.
-      await insertDocumentRows(session, entries.slice(insertedCount, index));
+      await insertDocumentRows(transaction, entries.slice(insertedCount, index));
       insertedCount = index;
-      entry.name = await findAvailableName(session, entry);
+      entry.name = await findAvailableName(transaction, entry);
     }
     takenKeys.add(getSiblingKey(entry));
   }
-  await insertDocumentRows(session, entries.slice(insertedCount));
+  await insertDocumentRows(transaction, entries.slice(insertedCount));
 }
 
 /** Returns an expression for what `items` add to a notebook's size. */
 export function sumItemSizes(items: readonly PageItem[]): Query {
   let rowSizeBytes = 0;
   for (const item of items) {
-    rowSizeBytes +=
-      item.kind === 'stroke'
-        ? STROKE_OVERHEAD_BYTES + item.encodedPoints.length / 2
-        : ITEM_SIZE_BYTES;
+    rowSizeBytes += isStroke(item)
+      ? STROKE_OVERHEAD_BYTES + item.encodedPoints.length / 2
+      : ITEM_SIZE_BYTES;
   }
   return sql`(
     SELECT ${rowSizeBytes} + total(files.size_bytes)
@@ -141,17 +147,20 @@ export const COMPUTED_PAGE_COUNT = sql`(SELECT count(*) FROM pages WHERE documen
 
 /** Text is indexed from the first page on, so a search from the last page ends at once. */
 export const COMPUTED_IS_INDEXED = sql`(NOT is_encrypted AND (
-  SELECT page_index FROM pages
+  SELECT 1 FROM pages
   WHERE document_id = documents.id AND NOT ${IS_PAGE_INDEXED}
-  ORDER BY page_index DESC LIMIT 1) IS NULL)`;
+  ORDER BY ${PAGE_ORDER} DESC LIMIT 1) IS NULL)`;
 
 /** Assigns the derived columns of `documents` from all of the document's rows. */
 export const ASSIGN_TOTALS = sql`size_bytes = ${COMPUTED_SIZE_BYTES},
   page_count = ${COMPUTED_PAGE_COUNT}, is_indexed = ${COMPUTED_IS_INDEXED}`;
 
-export async function recomputeTotals(session: Session, documentId: string): Promise<Document> {
-  await session.runStatement(
+export async function recomputeTotals(
+  transaction: Transaction,
+  documentId: string,
+): Promise<Document> {
+  await transaction.runStatement(
     sql`UPDATE documents SET ${ASSIGN_TOTALS}, revision = revision + 1 WHERE id = ${documentId}`,
   );
-  return readDocument(session, documentId);
+  return readDocument(transaction, documentId);
 }

@@ -10,6 +10,7 @@ import {
 import { foldText } from '../../domain/text/foldText';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import type { EntryRef } from '../api/library';
 import { requireRow } from '../StorageError';
 
@@ -25,6 +26,10 @@ export const NAME_COLUMNS = sql`name, name_key, sort_key, folded_name`;
 
 /** Adding a counter to a long name never truncates it below this many code points. */
 const STABLE_PREFIX_LENGTH = 80;
+
+export function selectEntryIds(entries: readonly EntryRef[]): Query {
+  return sql`SELECT value FROM json_each(${entries.map((entry) => entry.id)})`;
+}
 
 /** Returns the values of `NAME_COLUMNS`. */
 export function listNameValues(name: string, kind: EntryKind): string[] {
@@ -84,11 +89,26 @@ export async function findAvailableName(session: Session, entry: Entry): Promise
 }
 
 /** Stores the parent and name of `entry`, and returns the name after resolving any conflict. */
-export async function updateEntry(session: Session, entry: Entry): Promise<string> {
-  const name = await findAvailableName(session, entry);
-  await session.runStatement(sql`
+export async function updateEntry(transaction: Transaction, entry: Entry): Promise<string> {
+  const name = await findAvailableName(transaction, entry);
+  transaction.recordChange({ type: 'entries', action: 'updated', entryIds: [entry.id] });
+  await transaction.runStatement(sql`
     UPDATE ${ENTRY_TABLES[entry.kind === 'folder' ? 'folder' : 'document']}
     SET parent_id = ${entry.parentId}, (${NAME_COLUMNS}) = (${getNameValues(name, entry.kind)})
     WHERE id = ${entry.id}`);
   return name;
+}
+
+/** Records `action` for the folders and documents of the trash entries with `trashRootIds`. */
+export async function recordTrashChange(
+  transaction: Transaction,
+  action: 'trashed' | 'restored' | 'purged',
+  trashRootIds: readonly string[],
+): Promise<void> {
+  const selectIds = (table: Query): Query => sql`
+    SELECT json_quote(${table}.id) FROM json_each(${trashRootIds}) CROSS JOIN ${table} ON trash_root_id = value`;
+  const entryIds = await transaction.selectRows<string>(
+    sql`${selectIds(ENTRY_TABLES.folder)} UNION ALL ${selectIds(ENTRY_TABLES.document)}`,
+  );
+  if (entryIds.length > 0) transaction.recordChange({ type: 'entries', action, entryIds });
 }

@@ -2,6 +2,7 @@ import type { Folder } from '../../domain/entities';
 import { createId } from '../../domain/id';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import type { EntryRef } from '../api/library';
 import { StorageError } from '../StorageError';
 import { findAvailableName, getNameValues, NAME_COLUMNS } from './entryRows';
@@ -74,15 +75,16 @@ export async function assertValidTarget(
 
 /** Returns the folder with its stored name. */
 export async function insertFolder(
-  session: Session,
+  transaction: Transaction,
   folder: Folder,
   trashRootId: string | null = null,
 ): Promise<Folder> {
   const name =
     trashRootId === null
-      ? await findAvailableName(session, { ...folder, kind: 'folder' })
+      ? await findAvailableName(transaction, { ...folder, kind: 'folder' })
       : folder.name;
-  await session.runStatement(sql`
+  transaction.recordChange({ type: 'entries', action: 'created', entryIds: [folder.id] });
+  await transaction.runStatement(sql`
     INSERT INTO folders (id, parent_id, ${NAME_COLUMNS}, created_at, deleted_at, trash_root_id)
     VALUES (${folder.id}, ${folder.parentId}, ${getNameValues(name, 'folder')},
       ${folder.createdAt}, ${folder.deletedAt}, ${trashRootId})`);

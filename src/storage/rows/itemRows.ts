@@ -3,6 +3,8 @@ import type { PageItem } from '../../domain/items/pageItems';
 import { foldText } from '../../domain/text/foldText';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
+import { PAGE_ORDER } from './pageOrder';
 import { requireRow } from '../StorageError';
 import { packStrokes, unpackStrokes, type PackedStrokes } from './packedStrokes';
 import { deleteStrokes, insertStrokes, IS_PAGE_STROKE, PACKED_STROKE_FIELDS } from './strokeRows';
@@ -38,8 +40,6 @@ export async function readPageKey(
   return requireRow(pageKey, `pageId ${pageId} of documentId ${documentId}`);
 }
 
-export { listItemFileIds } from '../../domain/items/itemOperations';
-
 function buildItemRow(item: PageItem): object {
   const { noteText = null, quotedText = null } = getItemNote(item) ?? {};
   return {
@@ -54,12 +54,15 @@ function buildItemRow(item: PageItem): object {
  * Inserts items on existing pages, without the quoted text of an encrypted document. Skips a
  * handwritten insert whose notebook has been purged, as an undo can supply.
  */
-export async function insertItems(session: Session, items: readonly PageItem[]): Promise<void> {
+export async function insertItems(
+  transaction: Transaction,
+  items: readonly PageItem[],
+): Promise<void> {
   const strokes = items.filter(isStroke);
-  await insertStrokes(session, packStrokes(strokes));
+  await insertStrokes(transaction, packStrokes(strokes));
   if (strokes.length === items.length) return;
   const rows = items.filter((item) => !isStroke(item)).map(buildItemRow);
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     INSERT INTO items (page_key, id, kind, file_id, linked_notebook_id, folded_text, folded_quote, data)
     SELECT page_key, value ->> '$.data.id', value ->> '$.data.kind', value ->> '$.data.fileId',
       value ->> '$.data.linkedNotebookId' AS notebook_id, value ->> 'foldedText',
@@ -74,15 +77,15 @@ export async function insertItems(session: Session, items: readonly PageItem[]):
 }
 
 export async function deleteItems(
-  session: Session,
+  transaction: Transaction,
   pageKey: number,
   items: readonly PageItem[],
 ): Promise<void> {
   const strokeIds = items.filter(isStroke).map((item) => item.id);
   const otherIds = items.filter((item) => !isStroke(item)).map((item) => item.id);
-  await deleteStrokes(session, pageKey, strokeIds);
+  await deleteStrokes(transaction, pageKey, strokeIds);
   if (otherIds.length === 0) return;
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     DELETE FROM items WHERE page_key = ${pageKey} AND id IN (SELECT value FROM json_each(${otherIds}))`);
 }
 
@@ -95,7 +98,7 @@ export async function readItems(
   const strokeFields = !kinds || kinds.includes('stroke') ? sql`${PACKED_STROKE_FIELDS},` : sql``;
   const pages = await session.selectRows<PageContent>(sql`
     SELECT json_object('pageId', pages.id, ${strokeFields} ${selectItemsField(kinds)})
-    FROM pages WHERE ${pageCondition} AND ${HAS_ITEMS} ORDER BY page_index`);
+    FROM pages WHERE ${pageCondition} AND ${HAS_ITEMS} ORDER BY ${PAGE_ORDER}`);
   return pages.flatMap(({ pageId, items, styles = [], strokes = [] }) =>
     items
       .concat(unpackStrokes(pageId, { styles, strokes }))

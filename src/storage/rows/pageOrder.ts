@@ -1,7 +1,82 @@
+/**
+ * Order keys alone define the order of a document's pages. `base_index` and `page_index_offsets`
+ * are derived from them, so that the index of a page takes one lookup instead of a count.
+ */
+import { generateNKeysBetween } from 'fractional-indexing';
 import { sql } from '../database/sql';
 
-/** Sorts the rows of `pages` within one document. */
-export const PAGE_ORDER = sql`pages.page_index`;
+export interface PagePosition {
+  readonly orderKey: string;
+  readonly baseIndex: number;
+}
 
-/** The index of the current row of `pages`. */
-export const PAGE_INDEX = sql`pages.page_index`;
+type IndexOffset = readonly [orderKey: string, indexOffset: number];
+
+/** Sorts the rows of `pages` within one document. */
+export const PAGE_ORDER = sql`pages.order_key`;
+
+/** The index of the current row of `pages`. No database index covers it. */
+export const PAGE_INDEX = sql`(pages.base_index + coalesce((
+  SELECT index_offset FROM page_index_offsets AS offsets
+  WHERE offsets.document_id = pages.document_id AND offsets.order_key <= pages.order_key
+  ORDER BY offsets.order_key DESC LIMIT 1), 0))`;
+
+function findLongestAscendingSubsequence(keys: readonly string[]): Set<string> {
+  // `lastKeys[n]` is the smallest key that ends a subsequence of length n + 1.
+  const lastKeys: string[] = [];
+  const predecessors = new Map<string, string | undefined>();
+  for (const key of keys) {
+    let lowIndex = 0;
+    for (let highIndex = lastKeys.length; lowIndex < highIndex;) {
+      const middleIndex = (lowIndex + highIndex) >> 1;
+      if (lastKeys[middleIndex] < key) lowIndex = middleIndex + 1;
+      else highIndex = middleIndex;
+    }
+    predecessors.set(key, lastKeys[lowIndex - 1]);
+    lastKeys[lowIndex] = key;
+  }
+  const subsequence = new Set<string>();
+  for (let key = lastKeys.at(-1); key !== undefined; key = predecessors.get(key)) {
+    subsequence.add(key);
+  }
+  return subsequence;
+}
+
+/**
+ * `oldPositions` lists the pages in their new order, with undefined for a new page. The result keeps
+ * the position of as many pages as possible.
+ */
+export function assignPositions(oldPositions: readonly (PagePosition | undefined)[]): {
+  positions: PagePosition[];
+  indexOffsets: IndexOffset[];
+} {
+  const keptKeys = findLongestAscendingSubsequence(
+    oldPositions.flatMap((position) => position?.orderKey ?? []),
+  );
+  const positions: PagePosition[] = [];
+  const indexOffsets: IndexOffset[] = [];
+  let indexOffset = 0;
+
+  function generatePositions(endIndex: number, nextKey: string | null): void {
+    if (endIndex === positions.length) return;
+    const previousKey = positions.at(-1)?.orderKey ?? null;
+    for (const orderKey of generateNKeysBetween(
+      previousKey,
+      nextKey,
+      endIndex - positions.length,
+    )) {
+      positions.push({ orderKey, baseIndex: positions.length - indexOffset });
+    }
+  }
+
+  oldPositions.forEach((position, pageIndex) => {
+    if (!position || !keptKeys.has(position.orderKey)) return;
+    generatePositions(pageIndex, position.orderKey);
+    positions.push(position);
+    if (position.baseIndex + indexOffset === pageIndex) return;
+    indexOffset = pageIndex - position.baseIndex;
+    indexOffsets.push([position.orderKey, indexOffset]);
+  });
+  generatePositions(oldPositions.length, null);
+  return { positions, indexOffsets };
+}

@@ -1,19 +1,25 @@
 /** Signatures and settings are JSON values under a key. */
 import { sql, type Query } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 
 export const SELECT_SIGNATURES = sql`SELECT data FROM signatures WHERE json_valid(data) ORDER BY rowid`;
 
 export const SELECT_SETTING_ENTRIES = sql`
   SELECT json_array(id, json(data)) FROM settings WHERE json_valid(data)`;
 
-function insertRecord(table: Query, id: string, value: unknown): Query {
-  return sql`INSERT INTO ${table} (id, data) VALUES (${id}, ${JSON.stringify(value ?? null)})`;
-}
+const RECORD_TABLES = { signature: sql`signatures`, setting: sql`settings` };
+const CONFLICT_ACTIONS = { replace: sql`UPDATE SET data = excluded.data`, keep: sql`NOTHING` };
 
-export function upsertRecord(table: Query, id: string, value: unknown): Query {
-  return sql`${insertRecord(table, id, value)} ON CONFLICT DO UPDATE SET data = excluded.data`;
-}
-
-export function insertMissingRecord(table: Query, id: string, value: unknown): Query {
-  return sql`${insertRecord(table, id, value)} ON CONFLICT DO NOTHING`;
+/** `onConflict` says what becomes of a stored record with the same `key`. */
+export async function insertRecord(
+  transaction: Transaction,
+  type: keyof typeof RECORD_TABLES,
+  [key, value]: readonly [key: string, value: unknown],
+  onConflict: keyof typeof CONFLICT_ACTIONS,
+): Promise<void> {
+  const rowCount = await transaction.runStatement(sql`
+    INSERT INTO ${RECORD_TABLES[type]} (id, data) VALUES (${key}, ${JSON.stringify(value ?? null)})
+    ON CONFLICT DO ${CONFLICT_ACTIONS[onConflict]}`);
+  if (rowCount === 0) return;
+  transaction.recordChange(type === 'setting' ? { type, key, value } : { type, signatureId: key });
 }

@@ -1,5 +1,5 @@
-import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
 import type { PackedPageStrokes } from './packedStrokes';
 
 /** The low bits of `stroke_key` that number the strokes of one page. */
@@ -30,12 +30,12 @@ function encodeStrokeId(id: Query): Query {
 }
 
 export async function insertStrokes(
-  session: Session,
+  transaction: Transaction,
   { styles, strokes }: PackedPageStrokes,
 ): Promise<void> {
   if (strokes.length === 0) return;
   const pageStyles = sql`json_each(${styles}) CROSS JOIN pages ON pages.id = value ->> 3`;
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     INSERT INTO stroke_styles (page_key, style_index, base_time, style)
     SELECT page_key,
       row_number() OVER (PARTITION BY page_key ORDER BY key) + (
@@ -43,7 +43,7 @@ export async function insertStrokes(
       value ->> 1, value ->> 2
     FROM ${pageStyles} WHERE true
     ON CONFLICT (page_key, style) DO NOTHING`);
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     WITH style_map (packed_index, style_index, time_shift_ms, first_stroke_key) AS MATERIALIZED (
       SELECT value ->> 0, style_index, (value ->> 1) - base_time, coalesce(
         (SELECT max(stroke_key) + 1 FROM strokes WHERE ${IS_PAGE_STROKE}),
@@ -58,12 +58,12 @@ export async function insertStrokes(
 }
 
 export async function deleteStrokes(
-  session: Session,
+  transaction: Transaction,
   pageKey: number,
   strokeIds: readonly string[],
 ): Promise<void> {
   if (strokeIds.length === 0) return;
-  await session.runStatement(sql`
+  await transaction.runStatement(sql`
     DELETE FROM strokes WHERE ${matchPageStrokes(pageKey)}
       AND id IN (SELECT ${encodeStrokeId(sql`value`)} FROM json_each(${strokeIds}))`);
 }

@@ -23,8 +23,6 @@ import { SqlFileStore } from '../repositories/SqlFileStore';
 import { createThumbnailCache } from '../repositories/thumbnailCache';
 import { createTrashRepository } from '../repositories/trashRepository';
 import { createVerificationRepository } from '../repositories/verificationRepository';
-import { DiskReserve } from '../space/DiskReserve';
-import { protectEssentialWrites } from '../space/protectEssentialWrites';
 import type { Storage, StorageServices } from '../api/Storage';
 
 async function createStorage(
@@ -38,7 +36,6 @@ async function createStorage(
   const snapshotWriter = new SnapshotWriter(database, fileSystem);
   const eraser = new PurgeEraser(context, snapshotWriter, maintenance);
   const trash = createTrashRepository(database, () => eraser.erasePurgedContent());
-  const reserve = new DiskReserve(database, fileSystem);
   await settings.loadSettings();
   await files.deleteUnreferencedFiles();
   await maintenance.runTask('trashExpiry', () => trash.purgeExpiredEntries());
@@ -46,10 +43,11 @@ async function createStorage(
     void maintenance.runTask('snapshot', () => snapshotWriter.updateSnapshot());
   const stopSnapshots = lifecycle && scheduleSnapshots(database, takeSnapshot, lifecycle);
   if (lifecycle) {
-    reserve.scheduleRefill();
+    database.reserve.scheduleRefill();
     eraser.resumeErasure();
   }
-  const storage: Storage = {
+  return {
+    subscribe: (listener) => database.subscribe(listener),
     saveStatus: database.saveStatus,
     files,
     settings,
@@ -66,11 +64,7 @@ async function createStorage(
     search: createLibrarySearch(database),
     backups: {
       writeBackup: (path, options) => writeBackup(context, path, options),
-      async restoreBackup(path, options) {
-        const summary = await restoreBackup(context, path, options);
-        await settings.loadSettings();
-        return summary;
-      },
+      restoreBackup: (path, options) => restoreBackup(context, path, options),
     },
     getUsage: () => database.runTask(measureUsage),
     checkIntegrity: () => database.runTask((session) => checkIntegrity(session, fileSystem)),
@@ -78,12 +72,11 @@ async function createStorage(
     async close() {
       stopSnapshots?.();
       await snapshotWriter.waitUntilIdle();
-      await reserve.stopRefilling();
+      await database.reserve.stopRefilling();
       maintenance.cancelTasks();
       await database.close();
     },
   };
-  return protectEssentialWrites(storage, database, reserve);
 }
 
 /** Rejects with DATABASE_DAMAGED, DATABASE_TOO_NEW or DATABASE_LOCKED without changing any data. */

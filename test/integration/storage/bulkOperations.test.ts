@@ -1,6 +1,7 @@
 import { afterEach, expect, it, vi } from 'vitest';
 import { BATCH_ROW_COUNT } from '../../../src/storage/database/batches';
 import { Session } from '../../../src/storage/database/Session';
+import { Transaction } from '../../../src/storage/database/Transaction';
 import { buildPaperPages, buildStroke } from '../../fixtures/sampleLibrary';
 import { BACKUP_OPTIONS } from '../../support/backup';
 import { describeLibrary, getEntryRef, listDocumentNames } from '../../support/libraryState';
@@ -25,7 +26,7 @@ async function createLargeFolder() {
 
 async function countStatements(runOperation: () => Promise<unknown>) {
   const spies = [
-    vi.spyOn(Session.prototype, 'runStatement'),
+    vi.spyOn(Transaction.prototype, 'runStatement'),
     vi.spyOn(Session.prototype, 'selectJoinedText'),
   ];
   await runOperation();

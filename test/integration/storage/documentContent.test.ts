@@ -148,7 +148,7 @@ it.each([
   ['UPDATE documents SET page_count = 9', /wrong page_count/],
   ['UPDATE documents SET is_encrypted = 1', /derived content/],
   [`UPDATE documents SET reading_position = '{"pageId":"x"}'`, /dangling reading_position/],
-  ['UPDATE pages SET page_index = 2 * page_index', /gap in the page_index/],
+  ['UPDATE pages SET base_index = 2 * base_index', /page indexes inconsistent/],
   ['PRAGMA foreign_keys = OFF; DELETE FROM pages', /dangling foreign key/],
 ])('checkIntegrity reports the fault planted by %s', async (script, expectedProblem) => {
   const library = await openSampleLibrary();

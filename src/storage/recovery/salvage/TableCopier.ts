@@ -1,5 +1,5 @@
-import type { Session } from '../../database/Session';
 import { Query, sql } from '../../database/sql';
+import type { Transaction } from '../../database/Transaction';
 import { getStorageErrorCode } from '../../StorageError';
 
 /** The column that orders a table's b-tree, where it is not `rowid`. */
@@ -32,20 +32,30 @@ export class TableCopier {
   private probeCount = 0;
 
   private constructor(
-    private readonly session: Session,
+    private readonly scratch: Transaction,
     private readonly table: Query,
     private readonly keyColumn: Query,
     private readonly columns: Query,
+    private readonly values: Query,
   ) {}
 
-  /** Only the columns of both tables are copied, because the source may have an earlier format. */
-  static async create(session: Session, tableName: string): Promise<TableCopier> {
+  /**
+   * The source may have an earlier format, so it copies only the columns of both tables, and fills
+   * each of `derivedColumns` from its expression.
+   */
+  static async create(
+    scratch: Transaction,
+    tableName: string,
+    derivedColumns: Readonly<Record<string, string>> = {},
+  ): Promise<TableCopier> {
     const keyName = KEY_COLUMNS[tableName] ?? 'rowid';
-    const columnNames = await session.selectRows<string>(sql`
+    const columnNames = await scratch.selectRows<string>(sql`
       SELECT json_quote(name) FROM pragma_table_info(${tableName}, 'temp')
       WHERE name IN (SELECT name FROM pragma_table_info(${tableName}, 'main'))`);
-    const columns = new Query([...new Set([keyName, ...columnNames])].join());
-    return new TableCopier(session, new Query(tableName), new Query(keyName), columns);
+    const copiedNames = [...new Set([keyName, ...columnNames])];
+    const columns = new Query([...copiedNames, ...Object.keys(derivedColumns)].join());
+    const values = new Query([...copiedNames, ...Object.values(derivedColumns)].join());
+    return new TableCopier(scratch, new Query(tableName), new Query(keyName), columns, values);
   }
 
   /** Copies all or none of the first `rowCount` rows in `[firstKey, lastKey]`. */
@@ -55,8 +65,8 @@ export class TableCopier {
     rowCount = UNLIMITED_ROW_COUNT,
   ): Promise<boolean> {
     const statement = sql`INSERT OR IGNORE INTO temp.${this.table} (${this.columns})
-      ${this.selectRows(this.columns, firstKey, lastKey, rowCount)}`;
-    return (await ignoreDamage(this.session.runStatement(statement))) !== undefined;
+      ${this.selectRows(this.values, firstKey, lastKey, rowCount)}`;
+    return (await ignoreDamage(this.scratch.runStatement(statement))) !== undefined;
   }
 
   /** Copies the rows in `[firstKey, lastKey]` around any damage. Returns false if it met some. */
@@ -81,7 +91,7 @@ export class TableCopier {
     for (let rowCount = MAX_BATCH_ROW_COUNT; rowCount > 0;) {
       const keys = this.selectRows(sql`${this.keyColumn} AS row_key`, key, lastKey, rowCount);
       const maxKey = await ignoreDamage(
-        this.session.selectRow<number>(sql`SELECT max(row_key) FROM (${keys})`),
+        this.scratch.selectRow<number>(sql`SELECT max(row_key) FROM (${keys})`),
       );
       if (maxKey === null) return lastKey + 1;
       if (maxKey !== undefined && (await this.tryCopyRows(key, lastKey, rowCount))) {

@@ -4,7 +4,9 @@
  */
 import { createId } from '../../../domain/id';
 import type { Session } from '../../database/Session';
-import { sql } from '../../database/sql';
+import { Query, sql } from '../../database/sql';
+import type { Transaction } from '../../database/Transaction';
+import { buildInitialOrderKey, MIGRATED_PAGE_COLUMNS } from '../../database/version3/pages';
 import { SEQUENCE_BIT_COUNT } from '../../rows/strokeRows';
 import { ignoreDamage, TableCopier } from './TableCopier';
 
@@ -13,12 +15,20 @@ const TABLE_NAMES = [
   'folders',
   'documents',
   'pages',
+  'page_index_offsets',
   'stroke_styles',
   'items',
   'clips',
   'signatures',
   'settings',
 ] as const;
+
+const RENUMBER_PAGES = `
+  DELETE FROM temp.page_index_offsets;
+  UPDATE temp.pages SET base_index = page_index FROM (
+    SELECT page_key AS ranked_key,
+      row_number() OVER (PARTITION BY document_id ORDER BY order_key) - 1 AS page_index
+    FROM temp.pages) WHERE page_key = ranked_key`;
 
 export interface Damage {
   /** The tables, other than `strokes`, that have unreadable rows. */
@@ -36,26 +46,31 @@ export function readTableDefinitions(session: Session): Promise<string> {
 }
 
 /** Takes a lost page's position from an index. Without that, its content goes to a new document. */
-async function rebuildPages(session: Session): Promise<void> {
+async function rebuildPages(scratch: Transaction, hasOrderKeys: boolean): Promise<void> {
+  // The ID is invalid in an archive, so the page gets that of the snapshot, or a new one.
+  const insertPages = sql`
+    INSERT OR IGNORE INTO temp.pages (page_key, id, document_id, order_key, base_index)
+    SELECT page_key, page_key || '?'`;
+  const { order_key: orderKey, base_index: baseIndex } = MIGRATED_PAGE_COLUMNS;
+  const position = new Query(hasOrderKeys ? 'order_key, base_index' : `${orderKey}, ${baseIndex}`);
   await ignoreDamage(
-    session.runStatement(sql`
-      INSERT OR IGNORE INTO temp.pages (page_key, id, document_id, page_index)
-      SELECT page_key, page_key, document_id, page_index
-      FROM main.pages INDEXED BY pages_by_document`),
+    scratch.runStatement(sql`
+      ${insertPages}, document_id, ${position} FROM main.pages INDEXED BY pages_by_document`),
   );
-  await session.runStatement(sql`
-    INSERT OR IGNORE INTO temp.pages (page_key, id, document_id, page_index)
-    SELECT page_key, page_key, ${createId()}, row_number() OVER (ORDER BY page_key) - 1 FROM (
-      SELECT page_key FROM stroke_styles UNION SELECT page_key FROM items
-      EXCEPT SELECT page_key FROM pages)`);
+  await scratch.runStatement(sql`
+    ${insertPages}, ${createId()}, ${new Query(buildInitialOrderKey('page_index'))}, page_index
+    FROM (
+      SELECT page_key, row_number() OVER (ORDER BY page_key) - 1 AS page_index FROM (
+        SELECT page_key FROM stroke_styles UNION SELECT page_key FROM items
+        EXCEPT SELECT page_key FROM pages))`);
 }
 
 /** Returns the keys of the pages that have unreadable strokes. */
-async function copyStrokes(session: Session, hasAllStyles: boolean): Promise<number[]> {
-  const copier = await TableCopier.create(session, 'strokes');
+async function copyStrokes(scratch: Transaction, hasAllStyles: boolean): Promise<number[]> {
+  const copier = await TableCopier.create(scratch, 'strokes');
   if (await copier.tryCopyRows()) return [];
   // Keys are dense only within a page, so the search for readable ones restarts at each page.
-  const ranges = await session.selectRows<[number, number, number]>(sql`
+  const ranges = await scratch.selectRows<[number, number, number]>(sql`
     SELECT json_array(page_key, page_key << ${SEQUENCE_BIT_COUNT},
       ((page_key + 1) << ${SEQUENCE_BIT_COUNT}) - 1)
     FROM pages WHERE NOT ${hasAllStyles} OR page_key IN (SELECT page_key FROM stroke_styles)`);
@@ -67,19 +82,26 @@ async function copyStrokes(session: Session, hasAllStyles: boolean): Promise<num
 }
 
 export async function copyLibraryTables(
-  session: Session,
+  scratch: Transaction,
   tableDefinitions: string,
 ): Promise<Damage> {
-  await session.executeScript(`${tableDefinitions};
-    CREATE UNIQUE INDEX temp.copied_pages_by_document ON pages (document_id, page_index)`);
+  await scratch.executeScript(`${tableDefinitions};
+    CREATE UNIQUE INDEX temp.copied_pages_by_document ON pages (document_id, order_key)`);
+  const hasOrderKeys =
+    (await scratch.selectNumber(
+      sql`SELECT count(*) FROM pragma_table_info('pages', 'main') WHERE name = 'order_key'`,
+    )) > 0;
   const tableNames = new Set<(typeof TABLE_NAMES)[number]>();
   for (const tableName of TABLE_NAMES) {
-    const copier = await TableCopier.create(session, tableName);
+    if (tableName === 'page_index_offsets' && !hasOrderKeys) continue;
+    const derivedColumns = tableName === 'pages' && !hasOrderKeys ? MIGRATED_PAGE_COLUMNS : {};
+    const copier = await TableCopier.create(scratch, tableName, derivedColumns);
     if (!(await copier.copyReadableRows())) tableNames.add(tableName);
   }
-  if (tableNames.has('pages')) await rebuildPages(session);
+  if (tableNames.has('pages')) await rebuildPages(scratch, hasOrderKeys);
+  if (tableNames.has('page_index_offsets')) await scratch.executeScript(RENUMBER_PAGES);
   return {
     tableNames,
-    strokePageKeys: await copyStrokes(session, !tableNames.has('stroke_styles')),
+    strokePageKeys: await copyStrokes(scratch, !tableNames.has('stroke_styles')),
   };
 }

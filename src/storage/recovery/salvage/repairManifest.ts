@@ -1,17 +1,18 @@
 /** Makes the copied rows of a damaged database into a consistent manifest. */
 import type { ArchivedDocument, Manifest } from '../../archive/archiveFormat';
 import { readManifest } from '../../archive/exportArchive';
-import type { Session } from '../../database/Session';
 import { sql, type Query } from '../../database/sql';
+import type { Transaction } from '../../database/Transaction';
 import { upsertClip } from '../../rows/clipRows';
 import { buildDocument, insertDocuments, type NewDocument } from '../../rows/documentRows';
 import { insertFolder } from '../../rows/folderRows';
+import { PAGE_INDEX } from '../../rows/pageOrder';
 import type { Damage } from './copyLibraryTables';
 import { ignoreDamage } from './TableCopier';
 
 export interface RepairContext {
   /** The connection that has the copied tables. */
-  readonly session: Session;
+  readonly scratch: Transaction;
   readonly damage: Damage;
   readonly snapshot: Manifest | undefined;
   readonly isFileEncrypted: (fileId: string) => Promise<boolean>;
@@ -26,15 +27,16 @@ const DISCARD_INVALID_VALUES = `
     WHERE reading_position ->> 'pageId' NOT IN (SELECT id FROM pages);
   UPDATE documents SET page_origin = NULL WHERE NOT json_valid(page_origin);
   UPDATE documents SET page_count = max(page_count, kind = 'notebook',
-    (SELECT coalesce(max(page_index) + 1, 0) FROM pages WHERE document_id = documents.id));
-  UPDATE pages SET geometry = NULL WHERE NOT json_valid(geometry);`;
+    (SELECT coalesce(max(${PAGE_INDEX.text}) + 1, 0) FROM pages WHERE document_id = documents.id));
+  UPDATE pages SET geometry = NULL WHERE NOT json_valid(geometry);
+  UPDATE pages SET space = NULL WHERE NOT json_valid(space);`;
 
 async function listMissingRows<Row extends { id: string }>(
-  session: Session,
+  scratch: Transaction,
   table: Query,
   rows: readonly Row[] = [],
 ): Promise<Row[]> {
-  const ids = new Set(await session.selectRows(sql`SELECT json_quote(id) FROM ${table}`));
+  const ids = new Set(await scratch.selectRows(sql`SELECT json_quote(id) FROM ${table}`));
   return rows.filter(({ id }) => !ids.has(id));
 }
 
@@ -49,24 +51,26 @@ function selectIndexedFields(documentId: string): Query {
 }
 
 async function rebuildDocument(
-  { session, isFileEncrypted }: RepairContext,
+  { scratch, isFileEncrypted }: RepairContext,
   id: string,
   archived: ArchivedDocument | undefined,
 ): Promise<void> {
-  const indexed = await ignoreDamage(session.selectRow<IndexedFields>(selectIndexedFields(id)));
+  const indexed = await ignoreDamage(scratch.selectRow<IndexedFields>(selectIndexedFields(id)));
   const { name, folderId, fileId } = indexed ??
     archived ?? { name: 'Recovered notes', folderId: null, fileId: null };
   const encrypted = archived?.encrypted ?? (fileId !== null && (await isFileEncrypted(fileId)));
   const document = { ...buildDocument({ name, folderId, fileId, encrypted }), ...archived };
-  await insertDocuments(session, [{ ...document, id, folderId, fileId, readingPosition: null }]);
+  await insertDocuments(scratch, [{ ...document, id, folderId, fileId, readingPosition: null }]);
   // The pages may have changed since the snapshot.
   const revision = (archived?.revision ?? 0) + 1;
-  await session.runStatement(sql`UPDATE documents SET revision = ${revision} WHERE id = ${id}`);
+  await scratch.runStatement(
+    sql`UPDATE documents SET revision = ${revision}, has_edited_pages = 1 WHERE id = ${id}`,
+  );
 }
 
 async function rebuildDocuments(context: RepairContext): Promise<void> {
   const archivedById = new Map(context.snapshot?.documents.map((entry) => [entry.id, entry]));
-  const missingIds = await context.session.selectRows<string>(sql`
+  const missingIds = await context.scratch.selectRows<string>(sql`
     SELECT json_quote(id) FROM (
       SELECT document_id AS id FROM pages UNION SELECT value FROM json_each(${[...archivedById.keys()]})
       EXCEPT SELECT id FROM documents)`);
@@ -98,24 +102,24 @@ function repairTree({ folders, documents }: Manifest): Pick<Manifest, 'folders' 
 
 /** The snapshot supplies rows only to a damaged table: in any other, a missing row was deleted. */
 export async function repairManifest(context: RepairContext): Promise<Manifest> {
-  const { session, snapshot } = context;
+  const { scratch, snapshot } = context;
   const { tableNames } = context.damage;
   if (tableNames.has('folders')) {
-    for (const folder of await listMissingRows(session, sql`folders`, snapshot?.folders)) {
-      await insertFolder(session, folder, folder.trashRootId);
+    for (const folder of await listMissingRows(scratch, sql`folders`, snapshot?.folders)) {
+      await insertFolder(scratch, folder, folder.trashRootId);
     }
   }
   if (tableNames.has('documents') || tableNames.has('pages')) await rebuildDocuments(context);
   if (tableNames.has('clips')) {
-    for (const clip of await listMissingRows(session, sql`clips`, snapshot?.clips)) {
-      await upsertClip(session, clip);
+    for (const clip of await listMissingRows(scratch, sql`clips`, snapshot?.clips)) {
+      await upsertClip(scratch, clip);
     }
   }
-  await session.executeScript(DISCARD_INVALID_VALUES);
-  const manifest = await readManifest(session);
+  await scratch.executeScript(DISCARD_INVALID_VALUES);
+  const manifest = await readManifest(scratch);
   if (tableNames.has('signatures')) {
     manifest.signatures.push(
-      ...(await listMissingRows(session, sql`signatures`, snapshot?.signatures)),
+      ...(await listMissingRows(scratch, sql`signatures`, snapshot?.signatures)),
     );
   }
   if (tableNames.has('settings'))

@@ -2,6 +2,7 @@ import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../../domain/paper';
 import { parsePage, type ArchivedDocument, type ArchivedPage } from '../../archive/archiveFormat';
 import { openPagesFiles } from '../../archive/exportArchive';
 import { sql } from '../../database/sql';
+import { PAGE_INDEX } from '../../rows/pageOrder';
 import { readText } from '../../fileContent';
 import { getStorageErrorCode } from '../../StorageError';
 import type { RepairContext } from './repairManifest';
@@ -26,7 +27,7 @@ function parseValidPage(line: string): ArchivedPage[] {
   }
 }
 
-/** A snapshot has no page IDs, so these identify a page that has moved since. */
+/** These identify a page whose ID is lost, or missing from a snapshot of an earlier format. */
 function listContentKeys({ styles, strokes, items }: ArchivedPage): string[] {
   return [
     ...strokes.map(([id]) => id),
@@ -35,8 +36,9 @@ function listContentKeys({ styles, strokes, items }: ArchivedPage): string[] {
   ];
 }
 
-/** The result maps a snapshot's page to the page with most of its content, or else to its own index. */
+/** The result maps a snapshot's page to the page with its ID or most of its content, or else to its own index. */
 function createPageMatcher(pages: readonly ArchivedPage[]): (oldPage: ArchivedPage) => number {
+  const pageIndexesById = new Map(pages.map(({ id, pageIndex }) => [id, pageIndex]));
   const pageIndexesByKey = new Map<string, number[]>();
   for (const page of pages) {
     for (const key of listContentKeys(page)) {
@@ -44,6 +46,8 @@ function createPageMatcher(pages: readonly ArchivedPage[]): (oldPage: ArchivedPa
     }
   }
   return (oldPage) => {
+    const pageIndex = oldPage.id === undefined ? undefined : pageIndexesById.get(oldPage.id);
+    if (pageIndex !== undefined) return pageIndex;
     // The sort is stable, so this entry wins a tie with a duplicate of the page.
     const matchCounts = new Map([[oldPage.pageIndex, 0]]);
     for (const index of listContentKeys(oldPage).flatMap(
@@ -76,16 +80,16 @@ function completeNotebook(pagesByIndex: Map<number, ArchivedPage>, pageCount: nu
 
 /** Returns the copied pages of `document`. `snapshotPages` supply only what may be unreadable. */
 export async function salvagePages(
-  { session, damage: { tableNames, strokePageKeys } }: RepairContext,
+  { scratch, damage: { tableNames, strokePageKeys } }: RepairContext,
   document: ArchivedDocument,
   snapshotPages: readonly ArchivedPage[],
 ): Promise<SalvagedPages> {
-  const [pagesFile] = await openPagesFiles(session, [document]);
+  const [pagesFile] = await openPagesFiles(scratch, [document]);
   const lines = (await readText(pagesFile)).split('\n').slice(0, -1);
   const copiedPages = lines.flatMap(parseValidPage);
   const damagedStrokeIndexes = new Set(
-    await session.selectRows<number>(sql`
-      SELECT page_index FROM pages WHERE document_id = ${document.id}
+    await scratch.selectRows<number>(sql`
+      SELECT ${PAGE_INDEX} FROM pages WHERE document_id = ${document.id}
         AND page_key IN (SELECT value FROM json_each(${strokePageKeys}))`),
   );
   const hasLostPages = tableNames.has('pages') || copiedPages.length < lines.length;
@@ -98,7 +102,12 @@ export async function salvagePages(
       pagesByIndex.get(pageIndex) ?? (hasLostPages ? oldPage : createEmptyPage(pageIndex));
     pagesByIndex.set(pageIndex, page);
     page.geometry ??= oldPage.geometry;
-    page.paperStyle ??= oldPage.paperStyle;
+    if (page.id === undefined) {
+      const { id, paperStyle, pdfPageIndex, space } = oldPage;
+      // A page that has moved is in a new file, at its own index.
+      const hasMoved = pageIndex !== oldPage.pageIndex;
+      Object.assign(page, { id, paperStyle, space, pdfPageIndex: hasMoved ? null : pdfPageIndex });
+    }
     if (hasLostPages) page.bookmarkLabel ??= oldPage.bookmarkLabel;
     if (tableNames.has('items')) addMissingRows(page.items, oldPage.items, (item) => item?.id);
     if (damagedStrokeIndexes.has(pageIndex)) {

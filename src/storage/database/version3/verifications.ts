@@ -1,4 +1,4 @@
-export const WRITER_MIGRATION = `
+export const VERIFICATION_MIGRATION = `
   -- A written PDF whose pages are not all compared with their sources yet.
   CREATE TABLE pending_verifications (
     file_id TEXT NOT NULL PRIMARY KEY REFERENCES files ON DELETE CASCADE,

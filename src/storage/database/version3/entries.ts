@@ -6,10 +6,10 @@ function defineRestoreColumns(table: string): string {
     ALTER TABLE ${table} ADD COLUMN imported_at INTEGER;`;
 }
 
-export const LIBRARY_MIGRATION = `
+export const ENTRY_MIGRATION = `
   ${defineRestoreColumns('folders')}
   ${defineRestoreColumns('documents')}
-  -- How many of the document's revisions only put back content that it had lost.
+  -- How many of the document's revisions were a repair or a migration, not an edit.
   ALTER TABLE documents ADD COLUMN repair_count INTEGER NOT NULL DEFAULT 0;
   -- A PageOrigin, for a trashed notebook of one page that holds a deleted page.
   ALTER TABLE documents ADD COLUMN page_origin TEXT;

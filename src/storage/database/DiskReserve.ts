@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import type { FileSystem } from '../../platform/FileSystem';
-import type { Database } from '../database/Database';
 import { allocateFile } from '../fileContent';
+import type { SaveStatus } from '../SaveStatus';
 import { getStorageErrorCode } from '../StorageError';
 
 export type ReservePurpose = 'save' | 'deletion';
@@ -22,7 +22,7 @@ export class DiskReserve {
   private refillTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
-    private readonly database: Database,
+    private readonly saveStatus: SaveStatus,
     private readonly fileSystem: FileSystem,
   ) {}
 
@@ -43,7 +43,7 @@ export class DiskReserve {
       if (getStorageErrorCode(error) !== 'DISK_FULL') throw error;
     }
     const result = this.queue.add(async () => {
-      this.database.saveStatus.setDiskFull(true);
+      this.saveStatus.setDiskFull(true);
       for (const path of BLOCK_PATHS.slice(RETAINED_BLOCK_COUNTS[purpose])) {
         await this.fileSystem.deletePath(path);
       }
@@ -51,7 +51,7 @@ export class DiskReserve {
     });
     // The lower priority lets the other operations that are waiting use the released space.
     void this.queue.add(() => this.refillBlocks(), { priority: -1 });
-    return this.database.saveStatus.trackWrite(result);
+    return this.saveStatus.trackWrite(result);
   }
 
   async stopRefilling(): Promise<void> {
@@ -60,7 +60,7 @@ export class DiskReserve {
   }
 
   private async refillBlocks(): Promise<void> {
-    const { saveStatus } = this.database;
+    const { saveStatus } = this;
     try {
       for (const path of BLOCK_PATHS) {
         if ((await this.fileSystem.getFileSize(path)) === BLOCK_SIZE_BYTES) continue;

@@ -1,6 +1,6 @@
-import type { FileSystem } from '../platform/FileSystem';
-import { allocateFile } from './fileContent';
-import { getStorageErrorCode } from './StorageError';
+import type { FileSystem } from '../../platform/FileSystem';
+import { allocateFile } from '../fileContent';
+import { getStorageErrorCode } from '../StorageError';
 
 const PROBE_PATH = 'reserve/probe';
 /** About the size that SQLite's log grows to between checkpoints. */

@@ -1,0 +1,107 @@
+import type { Page, ReadingPosition } from '../../domain/entities';
+import { BATCH_ROW_COUNT } from '../database/batches';
+import { sql } from '../database/sql';
+import type { Transaction } from '../database/Transaction';
+import type { ChunkProducer } from '../fileContent';
+import { insertItems } from '../rows/itemRows';
+import { createPageIdPrefix, formatPageId } from '../rows/pageIds';
+import { upsertPageRows, type PageRow } from '../rows/pageRows';
+import type { ArchivedDocument, ArchivedPage } from './archiveFormat';
+import { mapPageItems, type ArchiveMapping } from './mapPageItems';
+import { mapEntryId } from './planImport';
+import { readPages } from './readPages';
+
+interface PendingPage {
+  id: string;
+  readonly pageIndex: number;
+  readonly document: ArchivedDocument;
+  /** Gives the page a new ID if its own is in use. */
+  readonly unusedIdPrefix: string;
+  /** Undefined for a PDF page that the pages file does not list. */
+  readonly content?: ArchivedPage;
+}
+
+function countItems(page: ArchivedPage | undefined): number {
+  return page ? page.items.length + page.strokes.length : 0;
+}
+
+function buildPage({ id, pageIndex, content }: PendingPage): Page {
+  const { geometry = null, paperStyle = null, pdfPageIndex, space } = content ?? {};
+  return paperStyle && geometry
+    ? { id, geometry, paperStyle, pdfPageIndex: null, space }
+    : { id, geometry, paperStyle: null, pdfPageIndex: pdfPageIndex ?? pageIndex, space };
+}
+
+/** Inserts archived pages and their items in batches. A page keeps its ID unless that is in use. */
+export class PageImporter {
+  /** The archive's IDs of the documents that have an invalid item, or an image without its file. */
+  readonly incompleteIds = new Set<string>();
+  /** Keyed by the archive's document IDs. */
+  readonly readingPositions = new Map<string, ReadingPosition>();
+  private readonly pendingPages: PendingPage[] = [];
+  private pendingRowCount = 0;
+
+  constructor(
+    private readonly transaction: Transaction,
+    private readonly mapping: ArchiveMapping,
+  ) {}
+
+  /** The row of `document` must exist. Some pages stay pending until `flushPages`. */
+  async importPages(document: ArchivedDocument, pagesFile: ChunkProducer): Promise<void> {
+    const unusedIdPrefix = createPageIdPrefix();
+    const addPage = (pageIndex: number, content?: ArchivedPage): void => {
+      const id = content?.id ?? formatPageId(document.pageIdPrefix ?? unusedIdPrefix, pageIndex);
+      this.pendingPages.push({ id, pageIndex, document, unusedIdPrefix, content });
+      this.pendingRowCount += 1 + countItems(content);
+    };
+    const listedIndexes = new Set<number>();
+    await readPages(document, pagesFile, (page) => {
+      listedIndexes.add(page.pageIndex);
+      addPage(page.pageIndex, page);
+      return this.flushPages(BATCH_ROW_COUNT);
+    });
+    for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex++) {
+      if (!listedIndexes.has(pageIndex)) addPage(pageIndex);
+    }
+    await this.flushPages(BATCH_ROW_COUNT);
+  }
+
+  async flushPages(minRowCount = 1): Promise<void> {
+    if (this.pendingRowCount < minRowCount) return;
+    this.pendingRowCount = 0;
+    const pages = this.pendingPages.splice(0);
+    await this.replaceConflictingIds(pages);
+    const rows = pages.map((page): PageRow => ({
+      documentId: mapEntryId(this.mapping.plan, page.document.id),
+      page: buildPage(page),
+      pageIndex: page.pageIndex,
+      bookmarkLabel: page.content?.bookmarkLabel,
+    }));
+    const items = pages.flatMap(({ id, document, content }) => {
+      const pageItems = content ? mapPageItems(this.mapping, content, id) : [];
+      if (pageItems.length < countItems(content)) this.incompleteIds.add(document.id);
+      return pageItems;
+    });
+    for (const page of pages) this.collectReadingPosition(page);
+    await upsertPageRows(this.transaction, rows);
+    await insertItems(this.transaction, items);
+  }
+
+  private async replaceConflictingIds(pages: readonly PendingPage[]): Promise<void> {
+    const usedIds = new Set(
+      await this.transaction.selectRows<string>(sql`
+        SELECT json_quote(pages.id)
+        FROM json_each(${pages.map(({ id }) => id)}) CROSS JOIN pages ON pages.id = value`),
+    );
+    for (const page of pages) {
+      if (usedIds.has(page.id)) page.id = formatPageId(page.unusedIdPrefix, page.pageIndex);
+      usedIds.add(page.id);
+    }
+  }
+
+  private collectReadingPosition({ id: pageId, pageIndex, document }: PendingPage): void {
+    if (document.readingPosition?.pageIndex !== pageIndex) return;
+    const { xFraction, yFraction, zoom } = document.readingPosition;
+    this.readingPositions.set(document.id, { pageId, xFraction, yFraction, zoom });
+  }
+}
