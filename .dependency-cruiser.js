@@ -57,6 +57,11 @@ module.exports = {
         { path: `^src/${layer}/`, pathNot: `^src/${layer}/$1/` },
       ),
     ),
+    forbidImports(
+      'flash-list-only-through-virtual-list',
+      { pathNot: ['/VirtualList\\.tsx$'] },
+      { path: '^node_modules/@shopify/flash-list/' },
+    ),
     forbidImports('no-cycles', {}, { circular: true }),
     forbidImports(
       'no-tooling-in-app',

@@ -1,3 +1,4 @@
+import type { Document } from '../../domain/entities';
 import type { LibraryEntry } from '../../domain/library/libraryEntry';
 import { formatCount, formatDate, formatSize } from '../../ui/formatting/format';
 
@@ -7,11 +8,15 @@ export function formatEntryKind(entry: LibraryEntry): string {
   return entry.encrypted ? 'Protected PDF' : 'PDF';
 }
 
+/** "3 pages · 12 KB". An encrypted PDF has a `pageCount` of 0 until it is first unlocked. */
+export function formatDocumentSize({ pageCount, sizeBytes }: Document): string {
+  return `${pageCount > 0 ? formatCount(pageCount, 'page') : 'Locked'} · ${formatSize(sizeBytes)}`;
+}
+
 /** The captions under an entry's name. */
 export function formatEntryDetails(entry: LibraryEntry): string[] {
   if (entry.type === 'folder') return [formatCount(entry.fileCount, 'file')];
-  const pages = entry.pageCount > 0 ? formatCount(entry.pageCount, 'page') : 'Locked';
-  return [`${pages} · ${formatSize(entry.sizeBytes)}`, formatDate(entry.modifiedAt)];
+  return [formatDocumentSize(entry), formatDate(entry.modifiedAt)];
 }
 
 /** “Name” for one entry, "3 items" for several. */

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { Document } from '../../domain/entities';
 import { Button, ListRow, Sheet, Text } from '../../ui';
 import { EntryCover } from '../../canvas/thumbnails/EntryCover';
-import { formatEntryDetails } from '../../features/libraryEntries/formatEntry';
+import { formatDocumentSize } from '../../features/libraryEntries/formatEntry';
 import type { DocumentEntry } from '../../domain/library/libraryEntry';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../documents/export/exportOptions';
 import { ExportOptionsPicker } from '../../features/share/ExportOptionsPicker';
@@ -41,7 +41,7 @@ export function UploadSheet({
     >
       <ListRow
         title={document.name}
-        subtitle={formatEntryDetails(document)[0]}
+        subtitle={formatDocumentSize(document)}
         leading={<EntryCover entry={document} size={COVER_SIZE} />}
       />
       <ExportOptionsPicker document={document} value={options} onChange={setOptions} />

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { MergeSheet } from '../../features/merge/MergeSheet';
+import { MergeSheet } from './MergeSheet';
 import { ShareSheet } from '../../features/share/ShareSheet';
 import { EntryActionBar, type LibrarySheet } from './EntryActionBar';
 import { FolderPicker } from './FolderPicker';

@@ -6,8 +6,6 @@ import {
   Banner,
   Button,
   createThemedStyles,
-  formatCount,
-  formatSize,
   Icon,
   ListRow,
   runWithProgress,
@@ -19,6 +17,7 @@ import {
 } from '../../ui';
 import { useServices } from '../../services/AppServices';
 import { mergeDocuments, type DocumentPair } from '../../documents/pagePlans/mergeDocuments';
+import { formatDocumentSize } from '../../features/libraryEntries/formatEntry';
 
 interface MergeSheetProps {
   /** In selection order. Null hides the sheet. */
@@ -36,13 +35,12 @@ function DocumentRow({
   readonly position: number;
 }): ReactNode {
   const styles = useStyles();
-  const pageCount = document.pageCount > 0 ? formatCount(document.pageCount, 'page') : 'Locked';
   return (
     <ListRow
       testID="merge-item"
       style={styles.row}
       title={document.name}
-      subtitle={`${pageCount} · ${formatSize(document.sizeBytes)}`}
+      subtitle={formatDocumentSize(document)}
       leading={
         <Text variant="title" color="accent" isCentered style={styles.position}>
           {position}

@@ -1,2 +1,0 @@
-export * from '../features/routing/documentRoutes';
-export * from '../screens/library/folderRoutes';

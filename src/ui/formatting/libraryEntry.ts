@@ -1,2 +1,0 @@
-export * from '../../domain/library/libraryEntry';
-export * from '../../features/libraryEntries/formatEntry';
