@@ -21,7 +21,6 @@ export function TrashedDocumentPane({ session, onBack }: TrashedDocumentPaneProp
       for (const { name, folderName } of placements) {
         showToast(`Restored “${name}” to ${folderName}`);
       }
-      void session.refreshDocument();
     } catch (error) {
       showError(error, 'Couldn’t restore');
     } finally {
