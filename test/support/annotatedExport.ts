@@ -1,5 +1,6 @@
 import { getPointBounds, inflateRect, type Rect } from '../../src/domain/geometry/geometry';
-import { getMarkupLine } from '../../src/domain/items/markupGeometry';
+import type { PathCommand } from '../../src/domain/drawing/drawCommands';
+import { TEXT_MARKUP_DEFINITIONS } from '../../src/domain/items/pageItems';
 import { multiplyMatrices, transformRect } from '../../src/domain/geometry/matrix';
 import {
   getPageToDisplayMatrix,
@@ -38,8 +39,12 @@ export async function renderWithPdfium(bytes: Uint8Array, maxSidePx: number = RA
 
 function getScreenBounds(type: MarkType, rect: OrientedRect): Rect {
   if (type !== 'underline' && type !== 'squiggly' && type !== 'strikeout') return rect;
-  const { points, widthPt } = getMarkupLine(type, rect);
-  return inflateRect(getPointBounds(points), widthPt / 2);
+  const [line] = TEXT_MARKUP_DEFINITIONS[type].listDrawCommands({
+    rects: [rect],
+    color: '#000000',
+  });
+  const { polylines, lineWidthPt } = line as PathCommand;
+  return inflateRect(getPointBounds(polylines[0]), lineWidthPt! / 2);
 }
 
 /**

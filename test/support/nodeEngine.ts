@@ -149,7 +149,7 @@ export function createWriteContext(files: FilesByPath = {}): WriteContext {
     readFont: async (script) => readFont(script),
     callService: async (service, method, parameters) =>
       Reflect.get(NODE_SERVICES, service as string)()[method](parameters),
-    encodeInk: async (paths) => encodeInk(paths),
+    encodeInk: async (commands) => encodeInk(commands),
     reportProgress: () => undefined,
   };
 }

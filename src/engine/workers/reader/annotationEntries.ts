@@ -1,7 +1,7 @@
 /** Reads the entries of an annotation's dictionary. */
 import type { EmbeddedAnnotation } from '../../../domain/pdfContent';
 import type { Pdfium } from '../pdfium/Pdfium';
-import { convertRichText } from './convertRichText';
+import { convertRichText } from '../writer/content/convertRichText';
 
 type AnnotationType = EmbeddedAnnotation['type'] | 'widget';
 

@@ -2,7 +2,7 @@ import type { Rect, Size } from '../../../domain/geometry/geometry';
 import {
   getDisplayedSize,
   getFrameGeometry,
-  getPageRect,
+  getSourceRect,
 } from '../../../domain/geometry/pageGeometry';
 import { PdfError, type TileRequest } from '../../rpc/types';
 import type { Bitmap } from '../pdfium/Bitmap';
@@ -65,7 +65,7 @@ export function renderTile(
 }
 
 export function readDarkRegions(page: LoadedPage): Rect[] {
-  const sizePt = getPageRect(getFrameGeometry(page.getFrame()));
+  const sizePt = getSourceRect(getFrameGeometry(page.getFrame()));
   return findDarkRegions(sizePt, (pixelsPerPoint) => {
     const pixelRect = { x: 0, y: 0, ...scaleSize(sizePt, pixelsPerPoint) };
     return renderTile(page, { pixelsPerPoint, pixelRect });

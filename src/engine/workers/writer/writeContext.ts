@@ -1,5 +1,5 @@
+import type { InkCommand } from '../../../domain/drawing/drawCommands';
 import type { Rect } from '../../../domain/geometry/geometry';
-import type { InkPath } from '../../../domain/ink/inkPath';
 import type { PageItem } from '../../../domain/items/pageItems';
 import type { FontScript } from '../../rpc/fonts';
 import type { LazyBytes } from '../bytes/LazyBytes';
@@ -18,8 +18,8 @@ export interface WriteContext {
   rewriteWithPdfium(bytes: LazyBytes, options: { password: string | null }): Promise<LazyBytes>;
   /** In PDFium's page order, with 0 for a page that it cannot find. */
   listPageObjectNumbers(bytes: LazyBytes, options: { password: string | null }): Promise<number[]>;
-  /** Returns the deflated operations that `drawInk` writes for `paths`. */
-  encodeInk(paths: readonly InkPath[]): Promise<Uint8Array>;
+  /** Returns the deflated operations that `drawInk` writes for `commands`. */
+  encodeInk(commands: readonly InkCommand[]): Promise<Uint8Array>;
   /** Returns, by page index, the regions that `PdfDocument.getDarkRegions` gives the screen. */
   readDarkRegions(
     bytes: LazyBytes,

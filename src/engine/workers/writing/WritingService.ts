@@ -133,7 +133,7 @@ export class WritingService implements WritingMethods {
       readFile: async (path) => readAllBytes(await loadFile(path)),
       readFont: async (script) => (await environment).readFont(script),
       callService: this.callService,
-      encodeInk: (paths) => this.callService('ink', 'encodeInk', paths, 'index'),
+      encodeInk: (commands) => this.callService('ink', 'encodeInk', commands as never, 'index'),
       reportProgress: () => undefined,
     };
   }

@@ -1,12 +1,14 @@
 import { zlibSync } from 'fflate';
+import type { Paint } from '../../../../domain/drawing/drawCommands';
 import type { Rect } from '../../../../domain/geometry/geometry';
-import { MARKER_OPACITY } from '../../../../domain/ink/inkPath';
 import { ByteBuffer } from '../objects/ByteBuffer';
 import { CosStream, createDict, type CosDict, type CosValue } from '../objects/model';
 import { toBoxArray } from './operators';
 
 /** Compressing less than this saves almost nothing, and each compression has a fixed cost. */
 const MIN_COMPRESSED_SIZE_BYTES = 400;
+
+const BLEND_MODE_NAMES = { normal: 'Normal', multiply: 'Multiply', screen: 'Screen' };
 
 export function deflateContent(data: Uint8Array): Uint8Array {
   // On coordinates, CompressionStream's fixed level 6 takes three times as long to save 14%.
@@ -56,11 +58,14 @@ export class ContentStream extends ByteBuffer {
     this.writeText(`${this.addResource('ExtGState', state)} gs\n`);
   }
 
-  /** Makes later fills translucent, and multiplies them with what lies beneath. */
-  writeMarkerState(): void {
-    const state = createDict({ ca: String(MARKER_OPACITY), BM: '/Multiply' });
-    getOrCreateDict(this.resources, 'ExtGState').set('Marker', state);
-    this.writeText('/Marker gs\n');
+  /** Returns the operation that sets the opacity and blend mode of `paint`; "" for the defaults. */
+  addBlendState({ opacity, blendMode }: Paint): string {
+    if (opacity === 1 && blendMode === 'normal') return '';
+    const mode = BLEND_MODE_NAMES[blendMode];
+    const alpha = String(opacity);
+    const state = createDict({ CA: alpha, ca: alpha, BM: `/${mode}` });
+    getOrCreateDict(this.resources, 'ExtGState').set(mode + alpha, state);
+    return `/${mode}${alpha} gs\n`;
   }
 
   takeStream(): CosStream {

@@ -51,6 +51,18 @@ export function formatPolyline(points: readonly Point[]): string {
   return points.map(({ x, y }, index) => formatOperation(index === 0 ? 'm' : 'l', x, y)).join('');
 }
 
+export function formatPolygon(points: readonly Point[]): string {
+  const isRect =
+    points.length === 4 &&
+    points.every((point, index) => {
+      const axis = index % 2 === 0 ? 'y' : 'x';
+      return point[axis] === points[(index + 1) % 4][axis];
+    });
+  if (!isRect) return formatPolyline(points);
+  const [{ x, y }, , opposite] = points;
+  return formatRect({ x, y, width: opposite.x - x, height: opposite.y - y });
+}
+
 export function toNumberArray(values: readonly number[], decimalCount?: number): string[] {
   return values.map((value) => String(roundNumber(value, decimalCount)));
 }

@@ -1,10 +1,10 @@
 import type { PageGeometry } from '../../../../domain/geometry/pageGeometry';
+import { buildDisplayList } from '../../../../domain/rendering/displayList';
+import { listPaperCommands } from '../../../../domain/rendering/paperCommands';
 import type { NotebookExportPage } from '../../../rpc/writeJob';
 import { ContentStream } from '../content/ContentStream';
 import type { DrawingAssets } from './DrawingAssets';
-import { drawMarks } from './drawMarks';
-import { getPaperContent } from './drawPaper';
-import { listMarks } from './marks';
+import { writeDrawCommands } from './PdfPainter';
 import { formatTransform, toNumberArray } from '../content/operators';
 import { createDict, type CosDict } from '../objects/model';
 
@@ -26,9 +26,9 @@ export async function createNotebookPage(
   assets: DrawingAssets,
 ): Promise<CosDict> {
   const content = new ContentStream();
-  content.writeText(getPaperContent(paperStyle, geometry));
   content.writeText(`q\n${formatTransform([1, 0, 0, -1, 0, geometry.heightPt])}`);
-  await drawMarks(content, listMarks(items, 'tool'), assets);
+  const commands = [...listPaperCommands(paperStyle, geometry), ...buildDisplayList(items)];
+  await writeDrawCommands(content, commands, assets);
   content.writeText('Q\n');
   return createPage(geometry, content);
 }

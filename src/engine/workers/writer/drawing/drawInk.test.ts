@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { createInkCommand } from '../../../../domain/drawing/drawCommands';
 import { getDistanceToSegment, type Point } from '../../../../domain/geometry/geometry';
 import type { Contour } from '../../../../domain/ink/contour';
 import { buildStrokeOutline } from '../../../../domain/ink/outline';
@@ -49,7 +50,7 @@ it('stays within 0.1 pt of the outline that the screen fills', async () => {
   });
   const property = fc.property(path, (inkPath) => {
     const content = new ContentStream();
-    drawInk(content, [inkPath]);
+    drawInk(content, [createInkCommand(inkPath)]);
     const polygons = parsePolygons(toByteString(content.takeBytes()));
     buildStrokeOutline(inkPath).forEach((contour, contourIndex) => {
       const polygon = polygons[contourIndex];

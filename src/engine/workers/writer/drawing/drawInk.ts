@@ -1,9 +1,9 @@
+import type { InkCommand } from '../../../../domain/drawing/drawCommands';
 import type { Point } from '../../../../domain/geometry/geometry';
-import type { InkPath } from '../../../../domain/ink/inkPath';
 import { buildStrokeOutline } from '../../../../domain/ink/outline';
 import { ContentStream, deflateContent } from '../content/ContentStream';
 import { flattenContour } from './flattenContour';
-import { formatFillColor, formatTransform } from '../content/operators';
+import { formatFillColor, formatTransform, roundNumber } from '../content/operators';
 import { simplifyPolyline } from './simplifyPolyline';
 
 /** Vertices are integers in this unit. */
@@ -36,27 +36,22 @@ function findOrigin(polygons: readonly number[][]): Point {
 
 /**
  * Fills the outline of each path once, so a marker keeps one colour where it crosses itself.
- * `scale` is applied before flattening, which keeps an enlarged drawing within the tolerance.
+ * `scale` is the number of page points per unit of the paths.
  */
-export function drawInk(
-  content: ContentStream,
-  paths: readonly InkPath[],
-  scale = 1,
-  shouldMultiplyMarkers = true,
-): void {
-  content.writeText(`q\n${formatTransform([UNIT_PT, 0, 0, UNIT_PT, 0, 0])}`);
+export function drawInk(content: ContentStream, commands: readonly InkCommand[], scale = 1): void {
+  const unit = roundNumber(UNIT_PT / scale, 6);
+  content.writeText(`q\n${formatTransform([unit, 0, 0, unit, 0, 0])}`);
   let fillColor: string | null = null;
-  for (const path of paths) {
+  for (const { path, paint } of commands) {
     const polygons = buildStrokeOutline(path).map((contour) => {
-      const samples = flattenContour(contour, scale / UNIT_PT, FLATTENING_TOLERANCE);
+      const samples = flattenContour(contour, 1 / unit, FLATTENING_TOLERANCE);
       return simplifyPolyline(samples, SIMPLIFICATION_TOLERANCE);
     });
     if (polygons.length === 0) continue;
-    if (path.color !== fillColor) content.writeText(formatFillColor(path.color));
-    fillColor = path.color;
+    if (paint.color !== fillColor) content.writeText(formatFillColor(paint.color));
+    fillColor = paint.color;
     const origin = findOrigin(polygons);
-    content.writeText(`q 1 0 0 1 ${origin.x} ${origin.y} cm\n`);
-    if (path.tool === 'marker' && shouldMultiplyMarkers) content.writeMarkerState();
+    content.writeText(`q 1 0 0 1 ${origin.x} ${origin.y} cm\n${content.addBlendState(paint)}`);
     for (const vertices of polygons) writePolygon(content, vertices, origin);
     content.writeText('f Q\n');
   }
@@ -64,8 +59,8 @@ export function drawInk(
 }
 
 /** Implements `WriteContext.encodeInk`. */
-export function encodeInk(paths: readonly InkPath[]): Uint8Array {
+export function encodeInk(commands: readonly unknown[]): Uint8Array {
   const content = new ContentStream();
-  drawInk(content, paths);
+  drawInk(content, commands as InkCommand[]);
   return deflateContent(content.takeBytes());
 }

@@ -4,11 +4,15 @@
  * into the page's content.
  */
 import { intersectsRect, type Rect } from '../../../../domain/geometry/geometry';
-import { getStrokeCover } from '../../../../domain/ink/strokeGeometry';
-import { getItemBounds } from '../../../../domain/items/itemGeometry';
+import {
+  getItemBounds,
+  isGroupItem,
+  isOpaqueItem,
+  listItemPartBounds,
+} from '../../../../domain/items/itemOperations';
 import { transformRect } from '../../../../domain/geometry/matrix';
 import { getUserToPageMatrix, type PdfPageFrame } from '../../../../domain/geometry/pageGeometry';
-import type { PageItem, SignatureAnnotation } from '../../../../domain/items/pageItems';
+import type { PageItem } from '../../../../domain/items/pageItems';
 import { concatenateBytes } from '../../bytes/concatenateBytes';
 import { ContentStream, createContentStream } from '../content/ContentStream';
 import { formatColor } from '../content/defaultAppearance';
@@ -33,14 +37,12 @@ const FORM_KEYS = ['BBox', 'Matrix', 'Resources'];
 const isWidget = (annotation: CosDict): boolean => annotation.get('Subtype') === '/Widget';
 
 function listItemsInRect(items: readonly PageItem[], rect: Rect): PageItem[] {
-  return items.filter((item) => {
-    // An ink annotation is drawn by its strokes.
-    if (item.kind === 'annotation' && item.type === 'ink') return false;
-    if (!intersectsRect(rect, getItemBounds(item))) return false;
-    const parts =
-      item.kind === 'stroke' ? getStrokeCover(item) : 'rects' in item ? item.rects : [rect];
-    return parts.some((part) => intersectsRect(rect, part));
-  });
+  return items.filter(
+    (item) =>
+      !isGroupItem(item) &&
+      intersectsRect(rect, getItemBounds(item)) &&
+      listItemPartBounds(item).some((part) => intersectsRect(rect, part)),
+  );
 }
 
 function listItemsOver(
@@ -52,9 +54,9 @@ function listItemsOver(
   return rect ? listItemsInRect(items, transformRect(getUserToPageMatrix(frame), rect)) : [];
 }
 
-/** Whether an annotation of the file, or another of `items`, would cover it as page content. */
-export function isSignatureCovered(
-  signature: SignatureAnnotation,
+/** Whether an annotation of the file, or another of `items`, would cover `contentItem` as page content. */
+export function isItemCovered(
+  contentItem: PageItem,
   page: CosDict,
   items: readonly PageItem[],
 ): boolean {
@@ -63,18 +65,11 @@ export function isSignatureCovered(
     .getDicts('Annots')
     .filter((item) => !isWidget(item) && findAppearance(item));
   return (
-    listItemsInRect(items, signature.rects[0]).some((item) => item !== signature) ||
+    listItemsInRect(items, getItemBounds(contentItem)).some((item) => item !== contentItem) ||
     [...listVisibleMarks(page), ...drawnAnnotations].some(
-      (annotation) => listItemsOver(annotation, frame, [signature]).length > 0,
+      (annotation) => listItemsOver(annotation, frame, [contentItem]).length > 0,
     )
   );
-}
-
-/** Other items are translucent or thin, and look the same above and below a field's text. */
-function canHideText(item: PageItem): boolean {
-  if (item.kind === 'annotation')
-    return item.type === 'sticky' || item.type === 'handwrittenInsert';
-  return item.kind === 'image' || (item.kind === 'stroke' && item.tool === 'pen');
 }
 
 function hasValue(widget: CosDict): boolean {
@@ -189,7 +184,7 @@ export function lowerCoveringAnnotations(
     if (isFlattened ? marks.has(annotation) : !isWidget(annotation)) continue;
     const coveredItems = listItemsOver(annotation, frame, items);
     if (coveredItems.length === 0) continue;
-    const shouldLowerText = coveredItems.some(canHideText);
+    const shouldLowerText = coveredItems.some(isOpaqueItem);
     if (!lowerAnnotation(content, annotation, frame, { shouldLowerText })) continue;
     // A direct annotation is saved with its page, so the array must be direct too.
     page.set('Annots', page.getList('Annots'));

@@ -8,7 +8,7 @@ import { isAbsent, type CosDict } from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
 import { editMetadata } from '../pagePlan/editMetadata';
 import { pruneStructureTree } from '../pagePlan/structureTree';
-import type { FontSet } from '../text/FontSet';
+import type { DrawingAssets } from '../drawing/DrawingAssets';
 import { beginAnnotation, drawAppearance, findAppearance, hasFlag, isHidden } from './appearances';
 import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
 import { drawMissingAppearance, readCommentText } from './missingAppearances';
@@ -59,14 +59,14 @@ export async function drawEmbeddedMarks(
   content: ContentStream,
   page: CosDict,
   frame: PdfPageFrame,
-  fonts: FontSet,
+  assets: DrawingAssets,
 ): Promise<void> {
   for (const annotation of listVisibleMarks(page)) {
     if (isReply(annotation)) continue;
     const closingOperations = beginAnnotation(content, annotation, frame);
     const appearance = findAppearance(annotation);
     if (appearance) drawAppearance(content, annotation, appearance);
-    else await drawMissingAppearance(content, annotation, fonts);
+    else await drawMissingAppearance(content, annotation, assets);
     content.writeText(closingOperations);
   }
 }

@@ -1,4 +1,4 @@
-import { isBlendedItem } from '../../../../domain/rendering/darkRegionColor';
+import { isBlendedItem } from '../../../../domain/items/itemOperations';
 import type { Rect } from '../../../../domain/geometry/geometry';
 import type { AnnotatedJob } from '../../../rpc/writeJob';
 import type { CosDict } from '../objects/model';

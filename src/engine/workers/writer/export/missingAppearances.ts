@@ -1,4 +1,5 @@
 /** Draws an annotation that has no appearance stream from its entries (ISO 32000-2, 12.5.6). */
+import type { DrawCommand } from '../../../../domain/drawing/drawCommands';
 import {
   getDistance,
   getRectCenter,
@@ -7,13 +8,15 @@ import {
   type Point,
   type Rect,
 } from '../../../../domain/geometry/geometry';
-import { getMarkupLine } from '../../../../domain/items/markupGeometry';
+import { listNoteIconCommands } from '../../../../domain/items/noteIcon';
+import { TEXT_MARKUP_DEFINITIONS, type TextMarkupType } from '../../../../domain/items/pageItems';
 import { transformPoint, type Matrix } from '../../../../domain/geometry/matrix';
 import type { OrientedRect } from '../../../../domain/geometry/pageGeometry';
-import { convertRichText } from '../../reader/convertRichText';
+import { convertRichText } from '../content/convertRichText';
 import type { ContentStream } from '../content/ContentStream';
 import { formatColor } from '../content/defaultAppearance';
-import { drawNoteIcon } from '../drawing/drawMarks';
+import type { DrawingAssets } from '../drawing/DrawingAssets';
+import { writeDrawCommands } from '../drawing/PdfPainter';
 import { applyInsets, planFreeText, type FreeTextEntries } from '../content/freeText';
 import {
   formatBorderStyle,
@@ -21,7 +24,6 @@ import {
   formatOperation,
   formatPolyline,
   formatRect,
-  formatStrokeStyle,
   formatTransform,
   toPoints,
   type BorderStyle,
@@ -98,14 +100,13 @@ function formatHighlight(annotation: CosDict): string {
   return `${formatFillColor(readColor(annotation, 'C') ?? DEFAULT_NOTE_COLOR)}${outlines.join('')}f\n`;
 }
 
-function formatMarkupLines(annotation: CosDict, type: Parameters<typeof getMarkupLine>[0]): string {
+function listMarkupCommands(annotation: CosDict, type: TextMarkupType): DrawCommand[] {
   const color = readColor(annotation, 'C') ?? DEFAULT_LINE_COLOR;
-  const lines = readQuads(annotation).map(({ box, matrix }) => {
-    const { points, widthPt } = getMarkupLine(type, box);
-    const path = formatPolyline(points.map((point) => transformPoint(matrix, point)));
-    return `${formatStrokeStyle(color, widthPt)}${path}S\n`;
-  });
-  return lines.join('');
+  return readQuads(annotation).map(({ box, matrix }) => ({
+    kind: 'group',
+    matrix,
+    commands: TEXT_MARKUP_DEFINITIONS[type].listDrawCommands({ rects: [box], color }),
+  }));
 }
 
 function formatEllipse(rect: Rect): string {
@@ -190,10 +191,10 @@ function formatCaret(annotation: CosDict, rect: Rect): string {
   return `${formatFillColor(readColor(annotation, 'C') ?? DEFAULT_LINE_COLOR)}${outline}f\n`;
 }
 
-function drawIcon(content: ContentStream, annotation: CosDict, rect: Rect): void {
-  content.writeText(formatTransform([1, 0, 0, -1, 0, 2 * rect.y + rect.height]));
+function listIconCommands(annotation: CosDict, rect: Rect): DrawCommand[] {
   const color = readColor(annotation, 'C') ?? DEFAULT_NOTE_COLOR;
-  drawNoteIcon(content, { type: 'sticky', color, rects: [{ ...rect, rotation: 0 }] });
+  const commands = listNoteIconCommands('sticky', { ...rect, rotation: 0 }, color);
+  return [{ kind: 'group', matrix: [1, 0, 0, -1, 0, 2 * rect.y + rect.height], commands }];
 }
 
 export function readCommentText(annotation: CosDict): string {
@@ -244,8 +245,9 @@ async function drawFreeText(
 export async function drawMissingAppearance(
   content: ContentStream,
   annotation: CosDict,
-  fonts: FontSet,
+  assets: DrawingAssets,
 ): Promise<void> {
+  const { fonts } = assets;
   const opacity = annotation.get('CA');
   if (Number(opacity ?? 1) < 1)
     content.writeGraphicsState(createDict({ CA: opacity, ca: opacity }));
@@ -254,16 +256,16 @@ export async function drawMissingAppearance(
     case '/Highlight':
       return content.writeText(formatHighlight(annotation));
     case '/Underline':
-      return content.writeText(formatMarkupLines(annotation, 'underline'));
+      return writeDrawCommands(content, listMarkupCommands(annotation, 'underline'), assets);
     case '/Squiggly':
-      return content.writeText(formatMarkupLines(annotation, 'squiggly'));
+      return writeDrawCommands(content, listMarkupCommands(annotation, 'squiggly'), assets);
     case '/StrikeOut':
-      return content.writeText(formatMarkupLines(annotation, 'strikeout'));
+      return writeDrawCommands(content, listMarkupCommands(annotation, 'strikeout'), assets);
     case '/Caret':
       return rect && content.writeText(formatCaret(annotation, rect));
     case '/Text':
     case '/Sound':
-      return rect && drawIcon(content, annotation, rect);
+      return rect && writeDrawCommands(content, listIconCommands(annotation, rect), assets);
     case '/FreeText':
       return rect && drawFreeText(content, readFreeText(annotation, rect), fonts);
     case '/Stamp':

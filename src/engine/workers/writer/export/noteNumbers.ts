@@ -12,6 +12,7 @@ import {
   getPageToDisplayMatrix,
   type PageGeometry,
 } from '../../../../domain/geometry/pageGeometry';
+import { getItemNote, isAnnotation } from '../../../../domain/items/itemOperations';
 import type { PageItem } from '../../../../domain/items/pageItems';
 import type { ContentStream } from '../content/ContentStream';
 import { formatPolyline, formatStrokeStyle, formatTransform } from '../content/operators';
@@ -39,8 +40,9 @@ const MAX_PAPER_SCALE = 2;
 
 export function listItemNotes(items: readonly PageItem[]): PageNote[] {
   return items.flatMap((item) => {
-    if (item.kind !== 'annotation' || !item.noteText?.trim()) return [];
-    const caption = 'quotedText' in item && item.quotedText ? `“${item.quotedText}”` : '';
+    if (!isAnnotation(item) || !item.noteText?.trim()) return [];
+    const quotedText = getItemNote(item)?.quotedText;
+    const caption = quotedText ? `“${quotedText}”` : '';
     return { rect: item.rects[0], noteText: item.noteText.trim(), caption };
   });
 }

@@ -1,30 +1,35 @@
+import type { DrawCommand } from '../../../../domain/drawing/drawCommands';
 import type { Rect } from '../../../../domain/geometry/geometry';
 import { getFrameGeometry, getPageToUserMatrix } from '../../../../domain/geometry/pageGeometry';
-import type { PageItem, SignatureAnnotation } from '../../../../domain/items/pageItems';
+import { getItemType, isAnnotation } from '../../../../domain/items/itemOperations';
+import type { PageItem, StickyAnnotation } from '../../../../domain/items/pageItems';
+import { buildDarkRegionPass, isMultiplied } from '../../../../domain/rendering/darkRegionPass';
+import { buildDisplayList } from '../../../../domain/rendering/displayList';
 import { PdfError } from '../../../rpc/types';
 import type { AnnotatedJob, NotebookExportPage } from '../../../rpc/writeJob';
 import { ContentStream } from '../content/ContentStream';
 import { DrawingAssets } from '../drawing/DrawingAssets';
-import { drawMarks } from '../drawing/drawMarks';
-import { addDarkRegionPasses, listMarks, type Mark } from '../drawing/marks';
+import { writeDrawCommands } from '../drawing/PdfPainter';
 import { formatTransform } from '../content/operators';
 import { fillForm } from '../forms/fillForm';
 import type { CosDict } from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
 import { hasSignatureValue, removeSignatureValues } from '../pagePlan/formFields';
 import type { WriteContext, WriteOutput } from '../writeContext';
-import { isSignatureCovered, lowerCoveringAnnotations } from './coveringAnnotations';
-import { createAnnotation } from './createAnnotation';
+import { getAnnotationMapping } from './annotationMappings';
+import { isItemCovered, lowerCoveringAnnotations } from './coveringAnnotations';
+import { createAnnotations } from './createAnnotations';
 import { createNotebookPage } from '../drawing/createPage';
 import { drawEmbeddedMarks, listEmbeddedNotes, removeComments } from './embeddedMarks';
 import { FileEditor } from '../editing/FileEditor';
 import { findJobDarkRegions } from './findJobDarkRegions';
+import { groupItems, type ItemGroup } from './groupItems';
 import { hasDeletedComment } from './hasDeletedComment';
 import { drawNoteNumbers, listItemNotes, type PageNote } from './noteNumbers';
 import { createNotesAppendix, type PrintedNote } from './notesAppendix';
 import { readPageFrame } from '../objects/pageFrame';
 
-const SIGNATURE_NOTE = { sizePt: 16, color: '#ffe066' };
+const DETACHED_NOTE = { sizePt: 16, color: '#ffe066' };
 
 interface ExportState {
   readonly editor: FileEditor;
@@ -44,17 +49,18 @@ interface SourcePage extends OutputPage {
   readonly darkRegions: readonly Rect[];
 }
 
-function isSignature(mark: Mark): mark is SignatureAnnotation {
-  return mark.kind === 'annotation' && mark.type === 'signature';
+function isPageContent(item: PageItem): boolean {
+  return getAnnotationMapping(item)?.isPageContent ?? false;
 }
 
-/** Page content cannot hold a note, so the note of a signature becomes a sticky note beside it. */
-function extractSignatureNote(signature: SignatureAnnotation): Mark[] {
-  if (!signature.noteText) return [];
-  const { sizePt, color } = SIGNATURE_NOTE;
-  const [rect] = signature.rects;
+/** Page content cannot hold a note, so the note of `item` becomes a sticky note beside it. */
+function detachNote(item: PageItem): ItemGroup[] {
+  if (!isAnnotation(item) || !item.noteText) return [];
+  const { sizePt, color } = DETACHED_NOTE;
+  const [rect] = item.rects;
   const iconRect = { ...rect, x: Math.max(0, rect.x - sizePt), width: sizePt, height: sizePt };
-  return [{ ...signature, type: 'sticky', color, rects: [iconRect] }];
+  const sticky: StickyAnnotation = { ...item, type: 'sticky', color, rects: [iconRect] };
+  return [{ items: [sticky], owner: sticky }];
 }
 
 async function annotatePage(
@@ -62,30 +68,23 @@ async function annotatePage(
   { dict, items, darkRegions }: SourcePage,
 ): Promise<void> {
   const frame = readPageFrame(dict);
-  const marks = addDarkRegionPasses(listMarks(items, 'annotation'), darkRegions);
-  const signatures = marks.filter(isSignature);
+  const contentItems = items.filter(isPageContent);
   const content = new ContentStream();
   lowerCoveringAnnotations(editor, content, { page: dict, items, isFlattened: false });
-  if (content.length + signatures.length > 0) {
+  if (content.length + contentItems.length > 0) {
     content.writeText(formatTransform(getPageToUserMatrix(frame)));
-    await drawMarks(content, signatures, assets);
+    await writeDrawCommands(content, buildDisplayList(contentItems), assets);
     editor.appendContent(dict, content);
   }
-  const comments = marks.flatMap((mark) => {
-    if (!isSignature(mark)) return mark;
-    // A locked stamp repeats the signature above the annotations that overlap it.
-    return [
-      ...(isSignatureCovered(mark, dict, items) ? [mark] : []),
-      ...extractSignatureNote(mark),
-    ];
+  const groups = groupItems(items).flatMap((group) => {
+    const { owner } = group;
+    if (!isPageContent(owner)) return group;
+    // The annotation repeats the item above the annotations that overlap it.
+    return [...(isItemCovered(owner, dict, items) ? [group] : []), ...detachNote(owner)];
   });
   const annotations: CosDict[] = [];
-  for (const mark of comments) {
-    const annotation = await createAnnotation(mark, frame, assets);
-    if (!annotation) continue;
-    if (mark.kind === 'darkRegionPass')
-      annotation.set('IRT', annotations.at(-1)?.toReference() ?? null);
-    annotations.push(annotation);
+  for (const group of groups) {
+    annotations.push(...(await createAnnotations(group, { frame, darkRegions }, assets)));
   }
   editor.addAnnotations(dict, annotations);
 }
@@ -105,17 +104,33 @@ async function numberNotes(
   }
 }
 
+/** As on screen, each highlight has a pass of its own, and all marker strokes share one. */
+function addDarkRegionPasses(
+  commands: readonly DrawCommand[],
+  darkRegions: readonly Rect[],
+): DrawCommand[] {
+  const markerCommands = commands.filter(
+    (command) => command.kind === 'ink' && isMultiplied(command),
+  );
+  return commands.flatMap((command) => {
+    if (command.kind === 'ink' && command !== markerCommands.at(-1)) return command;
+    const passedCommands = command.kind === 'ink' ? markerCommands : [command];
+    return [command, ...buildDarkRegionPass(passedCommands, () => darkRegions)];
+  });
+}
+
 async function flattenPage(state: ExportState, page: SourcePage): Promise<void> {
   const { editor, assets, printedNotes } = state;
   const { dict, items, darkRegions } = page;
   const frame = readPageFrame(dict);
   const notes = printedNotes ? [...listEmbeddedNotes(dict, frame), ...listItemNotes(items)] : [];
   const content = new ContentStream();
-  await drawEmbeddedMarks(content, dict, frame, assets.fonts);
+  await drawEmbeddedMarks(content, dict, frame, assets);
   lowerCoveringAnnotations(editor, content, { page: dict, items, isFlattened: true });
   if (content.length + items.length + notes.length === 0) return;
   content.writeText(formatTransform(getPageToUserMatrix(frame)));
-  await drawMarks(content, addDarkRegionPasses(listMarks(items, 'tool'), darkRegions), assets);
+  const commands = addDarkRegionPasses(buildDisplayList(items), darkRegions);
+  await writeDrawCommands(content, commands, assets);
   await numberNotes(state, content, page, notes);
   editor.appendContent(dict, content);
 }
@@ -155,7 +170,7 @@ export async function writeAnnotated(
   let outputIndex = 0;
   for (const [pageIndex, dict] of file.pages.entries()) {
     const { items: allItems = [], insertedPages = [] } = jobPages.get(pageIndex) ?? {};
-    const items = allItems.filter((item) => item.kind !== 'formValue');
+    const items = allItems.filter((item) => getItemType(item) !== 'formValue');
     const darkRegions = darkRegionsByPageIndex.get(pageIndex) ?? [];
     const sourcePage = { dict, outputIndex: outputIndex++, items, darkRegions };
     if (job.mode !== 'notes') await flattenPage(state, sourcePage);

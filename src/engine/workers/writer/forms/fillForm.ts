@@ -8,6 +8,7 @@ import {
 import { transformRect } from '../../../../domain/geometry/matrix';
 import { getPageToUserMatrix } from '../../../../domain/geometry/pageGeometry';
 import { evaluateForm } from '../../../rpc/formScriptMethods';
+import { filterItems } from '../../../../domain/items/itemOperations';
 import type { AnnotatedJob } from '../../../rpc/writeJob';
 import { toBoxArray } from '../content/operators';
 import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
@@ -50,7 +51,7 @@ function listEnteredValues(
 ): (string | null)[] {
   const enteredValues = new Map<string, string>();
   for (const { pageIndex, items } of pages) {
-    for (const { rect, value } of items.filter((item) => item.kind === 'formValue')) {
+    for (const { rect, value } of filterItems(items, 'formValue')) {
       enteredValues.set(`${pageIndex} ${getWidgetKey(rect)}`, value);
     }
   }
@@ -192,7 +193,7 @@ export async function fillForm(
   fonts: FontSet,
   { callService }: Pick<WriteContext, 'callService'>,
 ): Promise<void> {
-  if (!job.pages.some(({ items }) => items.some(({ kind }) => kind === 'formValue'))) return;
+  if (job.pages.every(({ items }) => filterItems(items, 'formValue').length === 0)) return;
   const { form, sourceFields } = readForm(file);
   const enteredValues = listEnteredValues(job, form.fields);
   const acroForm = file.catalog.getDict('AcroForm');

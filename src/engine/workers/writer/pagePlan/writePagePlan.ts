@@ -3,9 +3,8 @@ import { normaliseRotation } from '../../../../domain/geometry/pageGeometry';
 import type { PlannedPage } from '../../../../domain/pages/pagePlan';
 import { PdfError } from '../../../rpc/types';
 import type { PagePlanJob } from '../../../rpc/writeJob';
-import { ContentStream } from '../content/ContentStream';
-import { getPaperContent } from '../drawing/drawPaper';
-import { createPage } from '../drawing/createPage';
+import { createNotebookPage } from '../drawing/createPage';
+import { DrawingAssets } from '../drawing/DrawingAssets';
 import { readPageFrame } from '../objects/pageFrame';
 import type { CosDict } from '../objects/model';
 import { buildPageTree } from '../objects/pageTree';
@@ -26,16 +25,16 @@ const PROGRESS_STEP = 0.05;
 /** An incremental update that outgrows its inputs by more is replaced with a full save. */
 const MAX_INCREMENTAL_SIZE_RATIO = 1.1;
 
-function collectPages(
+async function collectPages(
   files: readonly SourceFile[],
   plannedPages: readonly PlannedPage[],
-): Set<CosDict> {
+  context: WriteContext,
+): Promise<Set<CosDict>> {
+  const assets = new DrawingAssets(context, {});
   const pages = new Set<CosDict>();
   for (const plannedPage of plannedPages) {
     if (plannedPage.type === 'paper') {
-      const content = new ContentStream();
-      content.writeText(getPaperContent(plannedPage.paperStyle, plannedPage.geometry));
-      pages.add(createPage(plannedPage.geometry, content));
+      pages.add(await createNotebookPage({ ...plannedPage, items: [] }, assets));
       continue;
     }
     const { sourceIndex, pageIndex, addedRotation } = plannedPage;
@@ -49,6 +48,7 @@ function collectPages(
     }
     pages.add(page);
   }
+  await assets.finishAssets();
   return pages;
 }
 
@@ -165,8 +165,8 @@ export async function writePagePlan(job: PagePlanJob, context: WriteContext): Pr
   if (pages.length > MAX_PAGE_COUNT) {
     throw new PdfError('TOO_MANY_PAGES', `pages.length ${pages.length} exceeds ${MAX_PAGE_COUNT}`);
   }
-  const output = await runWithSourceFiles(sources, context, (files) => {
-    const outputPages = collectPages(files, pages);
+  const output = await runWithSourceFiles(sources, context, async (files) => {
+    const outputPages = await collectPages(files, pages, context);
     return canSaveIncrementally(files, outputPages, job)
       ? saveIncrementally(files, outputPages, job, context)
       : saveInFull(files, outputPages, job, context);
@@ -174,8 +174,8 @@ export async function writePagePlan(job: PagePlanJob, context: WriteContext): Pr
   // The second attempt opens the sources anew, because the first has modified their objects.
   return (
     output ??
-    runWithSourceFiles(sources, context, (files) =>
-      saveInFull(files, collectPages(files, pages), job, context),
+    runWithSourceFiles(sources, context, async (files) =>
+      saveInFull(files, await collectPages(files, pages, context), job, context),
     )
   );
 }

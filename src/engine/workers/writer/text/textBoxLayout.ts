@@ -1,7 +1,6 @@
 /** The one layout of a text box, as PDF text for an export and as outlines for the screen. */
 import type { Glyph } from 'fontkit/core';
 import type { Point, Size } from '../../../../domain/geometry/geometry';
-import { getContentToPageMatrix } from '../../../../domain/geometry/pageGeometry';
 import type { TextBox } from '../../../../domain/items/pageItems';
 import {
   getLayoutRequest,
@@ -12,7 +11,6 @@ import {
   type TextBoxLayoutRequest,
 } from '../../../../domain/items/textBox';
 import type { ContentStream } from '../content/ContentStream';
-import { formatTransform } from '../content/operators';
 import { drawTextLine } from './drawTextLine';
 import type { FontSet } from './FontSet';
 import { layoutText, type TextLine } from './layoutText';
@@ -28,7 +26,7 @@ export interface PositionedLines {
   readonly lines: readonly { readonly line: TextLine; readonly origin: Point }[];
 }
 
-async function positionLines(
+export async function positionLines(
   { text, maxWidthEm }: TextBoxLayoutRequest,
   fonts: FontSet,
 ): Promise<PositionedLines> {
@@ -53,17 +51,6 @@ async function positionLines(
 /** A box is stored before it is laid out, so its stored rectangle may not enclose its text. */
 export async function fitTextBox(box: TextBox, fonts: FontSet): Promise<TextBox> {
   return resizeTextBox(box, (await positionLines(getLayoutRequest(box), fonts)).sizeEm);
-}
-
-export async function drawTextBox(
-  content: ContentStream,
-  box: TextBox,
-  fonts: FontSet,
-): Promise<void> {
-  const { rect, fontSizePt, color } = box;
-  const lines = await positionLines(getLayoutRequest(box), fonts);
-  content.writeText(formatTransform(getContentToPageMatrix(rect)));
-  drawPositionedLines(content, lines, fontSizePt, color);
 }
 
 export function drawPositionedLines(
