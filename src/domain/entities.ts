@@ -1,7 +1,7 @@
 /** Library entities. Every `...At` field is in milliseconds since the Unix epoch. */
-import type { Size } from './geometry/geometry';
+import type * as z from 'zod/mini';
 import type { PageSpace, SourceGeometry } from './geometry/pageGeometry';
-import type { InkPath } from './ink/inkPath';
+import type { inkDrawingSchema } from './ink/inkSchemas';
 
 export interface Folder {
   readonly id: string;
@@ -70,11 +70,7 @@ export interface Bookmark {
   readonly label: string;
 }
 
-/** Ink in its own coordinate space, from (0, 0) to `size`. */
-export interface SignatureDrawing {
-  readonly strokes: readonly InkPath[];
-  readonly size: Size;
-}
+export type SignatureDrawing = Readonly<z.infer<typeof inkDrawingSchema>>;
 
 export interface Signature extends SignatureDrawing {
   readonly id: string;
