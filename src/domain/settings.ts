@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { colorSchema as color, inkStyleSchema } from './ink/inkSchemas';
 import { DEFAULT_PAPER_FORMAT } from './paper';
 
 /** A stored value that `schema` rejects reads as `defaultValue`. */
@@ -18,9 +19,8 @@ export function defineSetting<Value>(
   return { key, schema, defaultValue };
 }
 
-const color = z.string().regex(/^#[\da-f]{6}$/i);
 const positiveNumber = z.number().positive();
-const inkStyle = z.object({ tool: z.enum(['pen', 'marker']), color, widthPt: positiveNumber });
+const inkStyle = z.object({ ...inkStyleSchema.shape, widthPt: positiveNumber });
 
 export const TOOL_SETTINGS = {
   pen: defineSetting('pen', inkStyle, { tool: 'pen', color: '#000000', widthPt: 1.5 }),
@@ -47,7 +47,7 @@ export const SETTINGS = {
   theme: defineSetting('theme', z.enum(['system', 'light', 'dark']), 'system'),
   isNightMode: defineSetting('isNightMode', z.boolean(), false),
   /** The last colour of each annotation type. */
-  annotationColors: defineSetting('annotationColors', z.record(z.string(), color.optional()), {}),
+  annotationColors: defineSetting('annotationColors', z.record(z.string(), z.optional(color)), {}),
   textStyle: defineSetting('textStyle', z.object({ fontSizePt: positiveNumber, color }), {
     fontSizePt: 16,
     color: '#000000',
