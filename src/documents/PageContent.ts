@@ -32,7 +32,6 @@ export class PageContent {
   objects: readonly PageObject[] = [];
   /** The `zIndex` that places a new item above all others. */
   nextZIndex = 0;
-  private readonly faintStrokeIds = new Set<string>();
   private readonly inkListeners = new Set<(updates: readonly InkUpdate[]) => void>();
 
   constructor(readonly pageId: string) {
@@ -64,20 +63,6 @@ export class PageContent {
       .findInRect(getItemBounds(group))
       .filter(({ annotationId }) => annotationId === group.id)
       .sort((first, second) => first.zIndex - second.zIndex);
-  }
-
-  isStrokeFaint(stroke: Stroke): boolean {
-    return this.faintStrokeIds.has(stroke.id);
-  }
-
-  /** Changes how `strokes` are drawn, not what is stored. Only those that differ are redrawn. */
-  setStrokesFaint(strokes: readonly Stroke[], isFaint: boolean): void {
-    const changed = strokes.filter((stroke) => this.isStrokeFaint(stroke) !== isFaint);
-    for (const { id } of changed) {
-      if (isFaint) this.faintStrokeIds.add(id);
-      else this.faintStrokeIds.delete(id);
-    }
-    this.publishInk(changed.map((stroke) => ({ stroke, isAppended: false })));
   }
 
   private replaceObjects(removed: readonly PageObject[], added: readonly PageObject[]): void {

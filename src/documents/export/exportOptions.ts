@@ -25,7 +25,7 @@ export function isNotebookIncluded(link: LinkedNotebook, options: ExportOptions)
 
 /** In page order, once each, without notebooks that are in the trash. */
 export async function listLinkedNotebooks(
-  storage: Storage,
+  storage: Pick<Storage, 'items' | 'library'>,
   documentId: string,
 ): Promise<LinkedNotebook[]> {
   const defaultsById = new Map<string, boolean>();

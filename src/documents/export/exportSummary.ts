@@ -16,7 +16,7 @@ import { formatSummary, type SummaryPage } from './formatSummary';
 
 /** Returns the entries that have a quote or a note, by page index. */
 async function readPageEntries(
-  storage: Storage,
+  storage: Pick<Storage, 'pages' | 'items'>,
   documentId: string,
   pdf: EmbeddedNoteSource,
   signal: AbortSignal | undefined,
@@ -44,16 +44,16 @@ async function listSummaryPages(
   const { pdf, textSource, release } = await openSession(services, document);
   try {
     const pageLabels = await pdf.getPageLabels();
-    const pageMarks = await readPageEntries(services.storage, document.id, pdf, signal);
+    const entriesByPage = await readPageEntries(services.storage, document.id, pdf, signal);
     const pages: SummaryPage[] = [];
-    for (const [pageIndex, marks] of pageMarks.entries()) {
-      if (marks.length === 0) continue;
+    for (const [pageIndex, pageEntries] of entriesByPage.entries()) {
+      if (pageEntries.length === 0) continue;
       throwIfAborted(signal);
-      const entries = needsLayout(marks)
-        ? orderEntries(marks, await textSource.loadLayout(pageIndex))
-        : marks;
+      const entries = needsLayout(pageEntries)
+        ? orderEntries(pageEntries, await textSource.loadLayout(pageIndex))
+        : pageEntries;
       pages.push({ pageIndex, pageLabel: pageLabels?.[pageIndex], entries });
-      onProgress?.(pageIndex / pageMarks.length);
+      onProgress?.(pageIndex / entriesByPage.length);
     }
     return pages;
   } finally {

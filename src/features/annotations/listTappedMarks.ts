@@ -4,7 +4,7 @@ import { isAnnotation, isItemHit } from '../../domain/items/itemOperations';
 import type { Annotation } from '../../domain/items/pageItems';
 import { isAnyRectHit } from '../../domain/items/rectItem';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
-import { isTextMarkupType } from '../../domain/items/markTypes';
+import { sortInDrawingOrder } from '../../domain/rendering/displayList';
 
 /** Tried in order, so that a mark under the pointer takes precedence over one beside it. */
 const TAP_TOLERANCES_DP = [0, 6, 14];
@@ -22,13 +22,7 @@ export function listTappedMarks(
   pageComments: readonly EmbeddedAnnotation[],
   { point, scale }: { readonly point: Point; readonly scale: number },
 ): TappedMarks {
-  const pageAnnotations = content.objects
-    .filter(isAnnotation)
-    .reverse()
-    .sort(
-      (first, second) =>
-        Number(isTextMarkupType(first.type)) - Number(isTextMarkupType(second.type)),
-    );
+  const pageAnnotations = sortInDrawingOrder(content.objects).filter(isAnnotation).reverse();
   for (const toleranceDp of TAP_TOLERANCES_DP) {
     const tolerancePt = toleranceDp / scale;
     const strokes = content.strokeIndex.findIntersecting({ start: point, end: point }, tolerancePt);
