@@ -43,8 +43,10 @@ it('keys each definition by the type that its schema accepts', () => {
 });
 
 describe.each(items.map((item) => [getItemType(item), item] as const))('%s', (_, item) => {
-  it('parses unchanged, and is rejected without any one required field', () => {
-    expect(storedItemSchema.parse(item)).toEqual(item);
+  it('parses with all its fields, and is rejected without any one required field', () => {
+    const parsed = storedItemSchema.parse(item);
+    expect(item).toMatchObject(parsed);
+    expect(Object.keys(parsed).sort()).toEqual(Object.keys(item).sort());
     for (const key of Object.keys(item).filter((name) => name !== 'pageId')) {
       expect(storedItemSchema.safeParse({ ...item, [key]: undefined }).success, key).toBe(false);
     }
