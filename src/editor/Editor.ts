@@ -1,22 +1,17 @@
-import { observable, observe, reaction, when } from 'mobx';
+import { observable, reaction, when } from 'mobx';
 import type { DocumentModel } from '../documents/DocumentModel';
 import type { DocumentSession } from '../documents/DocumentSession';
 import type { PageMeasurer } from '../documents/PageMeasurer';
-import { intersectsRect } from '../domain/geometry/geometry';
-import { createId } from '../domain/id';
-import { encodePoints } from '../domain/ink/pointCodec';
-import { getItemBounds } from '../domain/items/itemGeometry';
-import { getPageRect } from '../domain/geometry/pageGeometry';
-import type { Stroke } from '../domain/items/pageItems';
 import type { Unsubscribe } from '../domain/task';
 import type { PdfDocument } from '../engine/PdfDocument';
 import type { Storage } from '../storage/api/Storage';
 import type { DrawnStroke } from '../canvas/input/pagePointer';
 import { ItemSelection } from './ItemSelection';
 import type { TileServices } from '../canvas/tiles/tileServices';
-import { ToolStore } from '../canvas/ToolStore';
 import { revealChange } from '../canvas/viewport/revealChange';
 import { Viewport } from '../canvas/viewport/Viewport';
+import { Toolbox } from './Toolbox';
+import { SceneState } from '../canvas/scene/SceneState';
 
 /** Returns the recording position at `epochMs`, or null when nothing was being recorded. */
 export type AudioClock = (epochMs: number) => { clipId: string; offsetMs: number } | null;
@@ -34,13 +29,15 @@ const MAX_ZOOM = { notebook: 5, pdf: 8 };
 export class Editor {
   readonly session: DocumentSession;
   readonly model: DocumentModel;
-  readonly tools: ToolStore;
+  readonly settings: Storage['settings'];
+  readonly tools: Toolbox;
   readonly viewport: Viewport;
   readonly selection: ItemSelection;
   /** The scenes of the mounted canvases. */
   readonly scenes = observable.set<Record<'isInkDrawn' | 'isPrefetching', boolean>>([], {
     deep: false,
   });
+  readonly sceneState = new SceneState();
   readonly tileServices: TileServices;
   readonly reportError: (error: unknown) => void;
   private readonly disposers: readonly Unsubscribe[];
@@ -52,13 +49,13 @@ export class Editor {
     this.tileServices = tileServices;
     this.reportError = reportError;
     this.model = session.model;
-    this.tools = new ToolStore(kind === 'pdf' ? 'read' : 'pen', storage.settings, reportError);
+    this.settings = storage.settings;
     this.selection = new ItemSelection(this.model);
-    // Synchronous, so that one action can change the tool and then select items.
-    observe(this.tools, 'activeTool', () => this.selection.clear());
     this.viewport = new Viewport(this.model, MAX_ZOOM[kind]);
+    this.tools = new Toolbox(this, kind === 'pdf');
     this.restorePosition();
     this.disposers = [
+      this.tools.subscribe(() => this.selection.clear()),
       reaction(
         () => this.model.saveQueue.discardError,
         (error) => reportError(error),
@@ -95,27 +92,14 @@ export class Editor {
     this.audioClock = clock;
   }
 
-  /** Stores a stroke, unless all of it lies beside the page. */
-  async addStroke({ pageIndex, style, points, startedAt }: DrawnStroke): Promise<void> {
-    const page = this.model.pages.at(pageIndex);
+  async addStroke(stroke: DrawnStroke): Promise<void> {
+    const page = this.model.pages.at(stroke.pageIndex);
     if (!page) return;
-    const audioPosition = this.audioClock?.(startedAt);
+    const { inkTool } = this.tools;
+    const audioPosition = this.audioClock?.(stroke.startedAt) ?? null;
     const content = await this.model.contents.loadContent(page.id);
-    const stroke: Stroke = {
-      ...style,
-      kind: 'stroke',
-      id: createId(),
-      pageId: page.id,
-      zIndex: content.nextZIndex,
-      createdAt: startedAt,
-      encodedPoints: encodePoints(points),
-      audioClipId: audioPosition?.clipId ?? null,
-      audioOffsetMs: audioPosition?.offsetMs ?? null,
-      annotationId: null,
-    };
-    const pageRect = getPageRect(this.viewport.getPageGeometry(pageIndex));
-    if (intersectsRect(getItemBounds(stroke), pageRect))
-      this.model.applyChange({ added: [stroke], removed: [] });
+    const change = inkTool.completeStroke(stroke, content, audioPosition);
+    if (change) this.model.applyChange(change);
   }
 
   waitUntilInkDrawn(): Promise<void> {

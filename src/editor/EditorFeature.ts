@@ -1,10 +1,19 @@
 import type { ReactNode } from 'react';
-import type { CanvasExtension } from '../canvas/CanvasExtension';
 import type { MenuItem } from '../ui';
+import type { PageOverlay } from '../canvas/scene/PageOverlay';
+import type { InputHandler } from './tools/InputHandler';
+import type { ToolbarTool } from './tools/Tool';
 
 /** What one feature, such as audio or the lasso, adds to a notebook or reader screen. */
 export interface EditorFeature {
-  readonly extension?: CanvasExtension;
+  /** Each gets a button beside the pen. Any other tool is passed to `editor.tools.selectTool`. */
+  readonly toolbarTools?: readonly ToolbarTool[];
+  /** They receive input by their priority, whichever tool is active. */
+  readonly handlers?: readonly InputHandler[];
+  /** Drawing on the pages that takes no input. */
+  readonly overlays?: readonly PageOverlay[];
+  /** Positioned absolutely over the canvas. */
+  readonly canvasControls?: ReactNode;
   /** Buttons in the top bar. */
   readonly barActions?: ReactNode;
   /** A button in the toolbar. On a phone, it yields its slot to the ink options. */

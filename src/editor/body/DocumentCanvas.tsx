@@ -13,23 +13,27 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { AppLifecycle } from '../../platform/system';
 import { useTheme } from '../../ui';
 import { darkColors } from '../../ui/theme/tokens';
-import { CanvasController } from '../../canvas/CanvasController';
-import type { CanvasExtension } from '../../canvas/CanvasExtension';
+import { CanvasController } from './CanvasController';
 import type { Editor } from '../Editor';
 import { CanvasGestureDetector } from '../../canvas/input/CanvasGestureDetector';
 import { PageFrames } from '../../canvas/PageFrames';
 import { SceneCanvas } from '../../canvas/scene/SceneCanvas';
 import { readCamera } from '../../canvas/viewport/liveCamera';
 import type { Viewport } from '../../canvas/viewport/Viewport';
+import type { PageOverlay } from '../../canvas/scene/PageOverlay';
+import type { InputHandler } from '../tools/InputHandler';
 
 interface DocumentCanvasProps {
   readonly editor: Editor;
   /** A second view of the document has its own viewport, and no page elements. */
   readonly viewport?: Viewport;
-  readonly extensions: readonly CanvasExtension[];
+  readonly handlers: readonly InputHandler[];
+  readonly overlays?: readonly PageOverlay[];
   readonly lifecycle: AppLifecycle;
   readonly isNightMode?: boolean;
   readonly onStylusDown?: () => void;
+  /** Positioned absolutely over the canvas. */
+  readonly children?: ReactNode;
 }
 
 // A browser scrolls an `overflow: hidden` box to reveal a child, which would shift the canvas.
@@ -48,14 +52,37 @@ function useCameraReports({ live, handleCameraChange }: Viewport): void {
   );
 }
 
+/** Separate, so that a change of tool or selection does not render the gesture detector again. */
+const EditorScene = observer(function EditorScene({
+  controller,
+  isNightMode,
+}: {
+  readonly controller: CanvasController;
+  readonly isNightMode: boolean;
+}): ReactNode {
+  const { editor, scene, viewport, overlays, inputContext } = controller;
+  const { tools, selection } = editor;
+  return (
+    <SceneCanvas
+      {...{ scene, viewport, overlays, isNightMode }}
+      ink={inputContext.ink}
+      // A selection can be dragged over other pages.
+      topPageId={selection.items.at(0)?.pageId}
+      activeInkType={tools.isActive(tools.inkTool) ? tools.inkTool.style.tool : null}
+    />
+  );
+});
+
 /** The scrolling, zooming column of pages that notebooks and PDFs share. */
 export const DocumentCanvas = observer(function DocumentCanvas({
   editor,
   viewport = editor.viewport,
-  extensions,
+  handlers,
+  overlays,
   lifecycle,
   isNightMode = false,
   onStylusDown,
+  children,
 }: DocumentCanvasProps): ReactNode {
   const { colors } = useTheme();
   const { model } = editor;
@@ -63,9 +90,12 @@ export const DocumentCanvas = observer(function DocumentCanvas({
   const { scene, inputContext } = controller;
   const containerRef = useRef<ComponentRef<typeof View>>(null);
   useCameraReports(viewport);
-  useLayoutEffect(() => controller.setExtensions(extensions), [controller, extensions]);
+  useLayoutEffect(
+    () => controller.setHandlers(handlers, overlays ?? []),
+    [controller, handlers, overlays],
+  );
   useLayoutEffect(() => controller.setStylusListener(onStylusDown), [controller, onStylusDown]);
-  useLayoutEffect(() => controller.start(), [controller]);
+  useLayoutEffect(() => controller.startReactions(), [controller]);
   // `onLayout` would delay the first tile requests by a frame.
   useLayoutEffect(() => {
     if (containerRef.current) viewport.setViewSize(containerRef.current.getBoundingClientRect());
@@ -84,7 +114,7 @@ export const DocumentCanvas = observer(function DocumentCanvas({
       ]}
       onLayout={({ nativeEvent }) => viewport.setViewSize(nativeEvent.layout)}
     >
-      {viewport.isMeasured && <SceneCanvas controller={controller} isNightMode={isNightMode} />}
+      {viewport.isMeasured && <EditorScene controller={controller} isNightMode={isNightMode} />}
       <CanvasGestureDetector context={inputContext}>
         <View
           collapsable={false}
@@ -95,12 +125,14 @@ export const DocumentCanvas = observer(function DocumentCanvas({
           {viewport === editor.viewport && <PageFrames {...{ model, viewport, scene }} />}
         </View>
       </CanvasGestureDetector>
-      {controller.extensions.map(
-        (extension, index) =>
-          extension.renderOverlay && (
-            <Observer key={index}>{() => <>{extension.renderOverlay?.()}</>}</Observer>
+      <Observer>{() => <>{editor.tools.activeTool.renderControls?.()}</>}</Observer>
+      {controller.handlers.map(
+        (handler, index) =>
+          handler.renderControls && (
+            <Observer key={index}>{() => <>{handler.renderControls?.()}</>}</Observer>
           ),
       )}
+      {children}
     </View>
   );
 });

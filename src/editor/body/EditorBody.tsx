@@ -17,7 +17,6 @@ import { useShortcut } from '../useShortcut';
 
 interface EditorBodyProps {
   readonly editor: Editor;
-  /** Their extensions receive input in this order. */
   readonly features: readonly EditorFeature[];
   readonly isNightMode?: boolean;
   readonly getPageLabel?: (pageIndex: number) => string;
@@ -46,6 +45,7 @@ export function EditorBody({
   const canvasRef = useRef<ComponentRef<typeof View>>(null);
   const isFocused = useIsFocused();
   const handleTouchStart = useEdgeExclusion(editor.tools);
+  useEffect(() => () => editor.tools.releaseFeatureTool(), [editor]);
   useShortcut('undo', () => editor.undo());
   useShortcut('redo', () => editor.redo());
   useEffect(() => {
@@ -69,11 +69,14 @@ export function EditorBody({
         <View ref={canvasRef} style={styles.fill} onTouchStart={handleTouchStart}>
           <DocumentCanvas
             editor={editor}
-            extensions={features.flatMap(({ extension }) => extension ?? [])}
+            handlers={features.flatMap(({ handlers }) => handlers ?? [])}
+            overlays={features.flatMap(({ overlays }) => overlays ?? [])}
             lifecycle={lifecycle}
             onStylusDown={activatePane}
             isNightMode={isNightMode}
-          />
+          >
+            <FeatureSlot features={features} slot="canvasControls" />
+          </DocumentCanvas>
           <PageScrubber viewport={viewport} getPageLabel={getPageLabel} />
           {children}
           <SaveFailureBanner style={styles.banner} />

@@ -2,7 +2,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Editor } from '../Editor';
-import type { ToolName, ToolStore } from '../../canvas/ToolStore';
 import {
   ColorSwatch,
   createThemedStyles,
@@ -12,12 +11,12 @@ import {
   spacing,
   TOUCH_TARGET_SIZE,
   Touchable,
-  type IconName,
 } from '../../ui';
 import type { EditorFeature } from '../EditorFeature';
 import { FeatureSlot } from '../FeatureSlot';
-import { INK_COLORS } from '../inkColors';
-import { ToolOptionsButton } from '../ToolOptions';
+import { ToolOptionsButton } from './ToolOptionsButton';
+import type { Toolbox } from '../Toolbox';
+import type { ToolbarTool } from '../tools/Tool';
 
 interface ToolbarProps {
   readonly editor: Editor;
@@ -25,24 +24,18 @@ interface ToolbarProps {
   readonly widthDp: number;
 }
 
-const INK_TOOLS: readonly { name: ToolName; label: string; icon: IconName }[] = [
-  { name: 'pen', label: 'Pen', icon: 'pen' },
-  { name: 'marker', label: 'Highlighter pen', icon: 'highlighter' },
-  { name: 'eraser', label: 'Eraser', icon: 'eraser' },
-  { name: 'lasso', label: 'Lasso', icon: 'lasso' },
-];
-
 const MIN_FULL_WIDTH_DP = 720;
 const QUICK_COLOR_COUNT = 4;
 
-const QuickColors = observer(function QuickColors({ tools }: { tools: ToolStore }): ReactNode {
+const QuickColors = observer(function QuickColors({ tools }: { tools: Toolbox }): ReactNode {
   const styles = useStyles();
-  const { inkStyle } = tools;
+  const { inkTool } = tools;
+  const inkStyle = inkTool.style;
   const selectColor = (color: string): void => {
-    tools.updateSetting(inkStyle.tool, { ...inkStyle, color });
-    tools.selectTool(inkStyle.tool);
+    inkTool.setColor(color);
+    tools.selectTool(inkTool);
   };
-  const presets = INK_COLORS[inkStyle.tool].slice(0, QUICK_COLOR_COUNT);
+  const presets = inkTool.colors.slice(0, QUICK_COLOR_COUNT);
   const swatches = presets.map(({ name, color }) => (
     <Touchable
       key={color}
@@ -75,25 +68,25 @@ export const Toolbar = observer(function Toolbar({
   const { tools, model } = editor;
   const isFull = widthDp >= MIN_FULL_WIDTH_DP;
   const isPdf = editor.pdf !== null;
-  const isReading = tools.activeTool === 'read';
-  const hasInkOptions = !isPdf || INK_TOOLS.some(({ name }) => name === tools.activeTool);
+  const { isReading } = tools;
+  const inkTools = [
+    tools.pen,
+    tools.marker,
+    tools.eraser,
+    ...features.flatMap(({ toolbarTools }) => toolbarTools ?? []),
+  ];
+  const hasInkOptions = !isPdf || inkTools.some((tool) => tools.isActive(tool));
 
-  const readButton = (
+  const renderToolButton = (tool: ToolbarTool): ReactNode => (
     <IconButton
-      icon="hand"
-      label="Read"
-      isActive={isReading}
-      onPress={() => tools.selectTool('read')}
+      key={tool.button.label}
+      {...tool.button}
+      isActive={tools.isActive(tool)}
+      onPress={() => tools.selectTool(tool)}
     />
   );
-  const inkButtons = INK_TOOLS.map(({ name, ...props }) => (
-    <IconButton
-      key={name}
-      {...props}
-      isActive={tools.activeTool === name}
-      onPress={() => tools.selectTool(name)}
-    />
-  ));
+  const readButton = renderToolButton(tools.read);
+  const inkButtons = inkTools.map(renderToolButton);
   const featureButtons = <FeatureSlot features={features} slot="toolButton" />;
   const optionsButton = <ToolOptionsButton tools={tools} />;
   const insertButton = (

@@ -2,20 +2,20 @@ import { useIsFocused } from 'expo-router';
 import { reaction } from 'mobx';
 import { useEffect } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import type { ToolStore } from '../../canvas/ToolStore';
 import { useServices } from '../../services/AppServices';
+import type { Toolbox } from '../Toolbox';
 
 /** About where the first line of a page is, in dp. */
 const FIRST_LINE_WINDOW_Y = 170;
 
 /** Returns a touch handler that keeps the Back gesture away from the lines being written. */
-export function useEdgeExclusion(tools: ToolStore): (event: GestureResponderEvent) => void {
+export function useEdgeExclusion(tools: Toolbox): (event: GestureResponderEvent) => void {
   const { edgeGestures } = useServices();
   const isFocused = useIsFocused();
   useEffect(() => {
     if (!edgeGestures || !isFocused) return undefined;
     const stopReaction = reaction(
-      () => tools.toolInput === 'none',
+      () => tools.activeTool.input === 'none',
       (isReading) =>
         isReading ? edgeGestures.clearExclusion() : edgeGestures.excludeNear(FIRST_LINE_WINDOW_Y),
       { fireImmediately: true },
@@ -26,6 +26,6 @@ export function useEdgeExclusion(tools: ToolStore): (event: GestureResponderEven
     };
   }, [edgeGestures, isFocused, tools]);
   return ({ nativeEvent }) => {
-    if (tools.toolInput !== 'none') edgeGestures?.excludeNear(nativeEvent.pageY);
+    if (tools.activeTool.input !== 'none') edgeGestures?.excludeNear(nativeEvent.pageY);
   };
 }

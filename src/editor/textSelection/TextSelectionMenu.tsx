@@ -6,15 +6,25 @@ import { IconButton, showError, showToast } from '../../ui';
 import { SelectionMenu } from '../SelectionMenu';
 import { useShortcut } from '../useShortcut';
 import { useServices } from '../../services/AppServices';
-import type { ReaderProps } from '../../screens/workspace/ReaderStore';
+import type { Viewport } from '../../canvas/viewport/Viewport';
+import type { TextSelectionStore } from './TextSelectionStore';
 
-/** The actions on selected text. `children` are buttons that precede Copy. */
+interface TextSelectionMenuProps {
+  readonly viewport: Viewport;
+  readonly selection: TextSelectionStore;
+  readonly onFindText: (text: string) => void;
+  /** Buttons that precede Copy. */
+  readonly children?: ReactNode;
+}
+
+/** The actions on selected text. */
 export const TextSelectionMenu = observer(function TextSelectionMenu({
-  reader,
+  viewport,
+  selection,
+  onFindText,
   children,
-}: ReaderProps & { readonly children?: ReactNode }): ReactNode {
+}: TextSelectionMenuProps): ReactNode {
   const { clipboard } = useServices();
-  const { selection } = reader;
 
   function copySelection(): void {
     clipboard.copyText(selection.text).then(
@@ -24,23 +34,24 @@ export const TextSelectionMenu = observer(function TextSelectionMenu({
     selection.clearSelection();
   }
 
-  useShortcut('copy', copySelection, selection.current !== null);
-  if (selection.current === null || selection.isDragging || selection.rects.length === 0)
+  function findSelection(): void {
+    onFindText(unwrapLines(selection.text));
+    selection.clearSelection();
+  }
+
+  useShortcut('copy', copySelection, selection.activeSelection !== null);
+  if (selection.activeSelection === null || selection.isDragging || selection.rects.length === 0)
     return null;
   return (
     <SelectionMenu
-      viewport={reader.editor.viewport}
-      pageIndex={selection.current.pageIndex}
+      viewport={viewport}
+      pageIndex={selection.activeSelection.pageIndex}
       rect={getRectUnion(selection.rects)}
       label="Selected text"
     >
       {children}
       <IconButton icon="copy" label="Copy" onPress={copySelection} />
-      <IconButton
-        icon="search"
-        label="Find this text"
-        onPress={() => reader.findText(unwrapLines(selection.text))}
-      />
+      <IconButton icon="search" label="Find this text" onPress={findSelection} />
     </SelectionMenu>
   );
 });

@@ -1,5 +1,4 @@
 import { action, computed, makeObservable, observable, observableRef } from 'mobx';
-import type { Drag } from '../../canvas/CanvasExtension';
 import type { PagePointer } from '../../canvas/input/pagePointer';
 import { getDistance, type Point } from '../../domain/geometry/geometry';
 import type { OrientedRect } from '../../domain/geometry/pageGeometry';
@@ -11,10 +10,13 @@ import {
   extendRangeToWord,
   getRangeText,
 } from '../../domain/text/textSelection';
-import type { PageCache } from '../../documents/PageCache';
+import type { PageTextSource } from '../../search/PageTextSource';
+import type { Drag } from '../tools/InputHandler';
 
 /** A held finger drifts by this much without meaning to extend the selection. */
 const TOUCH_SLOP_DP = 6;
+
+export type LayoutSource = Pick<PageTextSource, 'loadLayout' | 'getLoadedLayout'>;
 
 export interface TextSelection {
   readonly pageId: string;
@@ -24,16 +26,16 @@ export interface TextSelection {
 }
 
 /** The selected text, which lies on one page. */
-export class SelectionStore {
-  current: TextSelection | null = null;
+export class TextSelectionStore {
+  activeSelection: TextSelection | null = null;
   isDragging = false;
 
   constructor(
-    private readonly textLayouts: PageCache<TextLayout>,
+    private readonly textSource: LayoutSource,
     private readonly reportError: (error: unknown) => void,
   ) {
     makeObservable(this, {
-      current: observableRef,
+      activeSelection: observableRef,
       isDragging: observable,
       rects: computed,
       beginSelectionDrag: action,
@@ -43,15 +45,19 @@ export class SelectionStore {
 
   /** One per line. */
   get rects(): OrientedRect[] {
-    return this.current ? getRangeRects(this.current.layout, this.current.range) : [];
+    return this.activeSelection
+      ? getRangeRects(this.activeSelection.layout, this.activeSelection.range)
+      : [];
   }
 
   get text(): string {
-    return this.current ? getRangeText(this.current.layout, this.current.range) : '';
+    return this.activeSelection
+      ? getRangeText(this.activeSelection.layout, this.activeSelection.range)
+      : '';
   }
 
   clearSelection(): void {
-    this.current = null;
+    this.activeSelection = null;
   }
 
   /**
@@ -73,17 +79,19 @@ export class SelectionStore {
       if (layout === undefined) return;
       const anchor = findAnchor(layout);
       const range = anchor && focus ? extendRange(layout, anchor, focus) : anchor;
-      this.current = range && { pageId, pageIndex, layout, range };
+      this.activeSelection = range && { pageId, pageIndex, layout, range };
     });
-    const endDrag = action(() => (this.isDragging = false));
+    const endDrag = action(() => {
+      this.isDragging = false;
+    });
     this.isDragging = true;
-    this.textLayouts.loadValue(pageIndex).then(updateSelection, this.reportError);
+    this.textSource.loadLayout(pageIndex).then(updateSelection, this.reportError);
     return {
       move: (pointer) => {
         if (focus === null && getDistance(start.screenPoint, pointer.screenPoint) <= slopDp) return;
         const { x, y } = pointer.mapToPage(pageIndex);
         focus = { x: origin.x + x - start.point.x, y: origin.y + y - start.point.y };
-        updateSelection(this.textLayouts.getLoadedValue(pageIndex));
+        updateSelection(this.textSource.getLoadedLayout(pageIndex));
       },
       end: endDrag,
       cancel: endDrag,

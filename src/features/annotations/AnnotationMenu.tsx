@@ -4,11 +4,9 @@ import { getRectUnion } from '../../domain/geometry/geometry';
 import type { Annotation } from '../../domain/items/pageItems';
 import { Button, IconButton, spacing, Text } from '../../ui';
 import { SelectionMenu } from '../../editor/SelectionMenu';
-import { useServices } from '../../services/AppServices';
 import type { AnnotationStore } from './AnnotationStore';
 import { MARK_TYPES } from '../../domain/items/markTypes';
 import { ColorButton } from '../../ui/components/ColorButton';
-import { openLinkedNotebook } from './linkedNotebook';
 
 /** As many as fit beside the note and delete buttons at 360 dp. */
 const MENU_COLOR_COUNT = 5;
@@ -16,10 +14,14 @@ const MENU_COLOR_COUNT = 5;
 interface AnnotationMenuProps {
   readonly annotations: AnnotationStore;
   readonly annotation: Annotation;
+  readonly onOpenNotebook: (notebookId: string) => void;
 }
 
-export function AnnotationMenu({ annotations, annotation }: AnnotationMenuProps): ReactNode {
-  const { storage } = useServices();
+export function AnnotationMenu({
+  annotations,
+  annotation,
+  onOpenNotebook,
+}: AnnotationMenuProps): ReactNode {
   const { editor } = annotations;
   const { type, pageId, rects, noteText } = annotation;
 
@@ -43,7 +45,7 @@ export function AnnotationMenu({ annotations, annotation }: AnnotationMenuProps)
           <Button
             icon="notebook"
             label="Open notebook"
-            onPress={() => openLinkedNotebook(editor, storage, annotation.linkedNotebookId)}
+            onPress={() => onOpenNotebook(annotation.linkedNotebookId)}
             style={styles.openButton}
           />
         )}

@@ -14,7 +14,7 @@ import type { Unsubscribe } from '../../domain/task';
 import { getQuotedText } from '../../domain/text/textSelection';
 import type { SettingsRepository } from '../../storage/api/records';
 import { INK_COLORS } from '../../editor/inkColors';
-import type { SelectionStore } from '../../editor/textSelection/TextSelectionStore';
+import type { TextSelectionStore } from '../../editor/textSelection/TextSelectionStore';
 import { createAnnotationFields } from '../../domain/items/annotationFactory';
 import {
   getDefinition,
@@ -134,13 +134,13 @@ export class AnnotationStore {
   }
 
   /** Turns the text of `selection` into markup, and clears it. */
-  markSelection(type: TextMarkupType, selection: SelectionStore): void {
-    const { current, rects } = selection;
+  markSelection(type: TextMarkupType, selection: TextSelectionStore): void {
+    const { activeSelection, rects } = selection;
     selection.clearSelection();
-    if (current === null || rects.length === 0) return;
-    this.addAnnotation(current.pageId, rects, {
+    if (activeSelection === null || rects.length === 0) return;
+    this.addAnnotation(activeSelection.pageId, rects, {
       type,
-      quotedText: getQuotedText(current.layout, rects),
+      quotedText: getQuotedText(activeSelection.layout, rects),
     }).catch(this.editor.reportError);
   }
 

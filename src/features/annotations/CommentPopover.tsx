@@ -5,7 +5,7 @@ import { getRectUnion } from '../../domain/geometry/geometry';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { IconButton, spacing, Text } from '../../ui';
 import { SelectionMenu } from '../../editor/SelectionMenu';
-import { MARK_TYPES } from '../../editor/annotationTypes';
+import { MARK_TYPES } from '../../domain/items/markTypes';
 
 const MAX_HEIGHT_FRACTION = 0.4;
 

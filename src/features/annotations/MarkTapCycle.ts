@@ -1,8 +1,8 @@
 import type { PagePointer } from '../../canvas/input/pagePointer';
 import type { AnnotationStore } from './AnnotationStore';
-import { isIconAnnotation, isTextMarkupType } from '../../editor/annotationTypes';
 import type { CommentCache } from './CommentCache';
 import { listTappedMarks } from './listTappedMarks';
+import { isIconAnnotation, isItemMovable } from '../../domain/items/itemOperations';
 
 type Tap = Pick<PagePointer, 'pageId' | 'pageIndex' | 'point' | 'scale'>;
 
@@ -31,7 +31,7 @@ export class MarkTapCycle {
     return icon !== undefined;
   }
 
-  /** Returns false for a tap that other extensions may handle. */
+  /** Returns false for a tap that other handlers may handle. */
   handleTap(pointer: Tap): boolean {
     const { store } = this;
     const { activeAnnotation, activeComments, hasActiveMark } = store;
@@ -52,9 +52,7 @@ export class MarkTapCycle {
       return true;
     }
     // An icon or a signature hides what is beneath it, so the cycle restarts there.
-    const next =
-      annotations.at(previousIndex + 1) ??
-      annotations.find(({ type }) => type !== 'ink' && !isTextMarkupType(type));
+    const next = annotations.at(previousIndex + 1) ?? annotations.find(isItemMovable);
     this.lastTappedId = next?.id ?? null;
     store.activateAnnotation(next ?? null);
     return next !== undefined;

@@ -3,19 +3,21 @@ import { useState, type ReactNode } from 'react';
 import type { TextMarkupType } from '../../domain/items/pageItems';
 import { IconButton } from '../../ui';
 import type { AnnotationStore } from './AnnotationStore';
-import { MARK_TYPES, TEXT_MARKUP_TYPES } from '../../editor/annotationTypes';
+import { MARK_TYPES, TEXT_MARKUP_TYPES } from '../../domain/items/markTypes';
 import { ColorButton } from '../../ui/components/ColorButton';
 import { ToolTray } from '../../editor/ToolTray';
 
 interface MarkupTrayProps {
   readonly annotations: AnnotationStore;
   readonly activeType: TextMarkupType;
+  readonly onSelectType: (type: TextMarkupType) => void;
 }
 
 /** Chooses the markup type, or its colour after a tap on the swatch. */
 export const MarkupTray = observer(function MarkupTray({
   annotations,
   activeType,
+  onSelectType,
 }: MarkupTrayProps): ReactNode {
   const [isPickingColor, setIsPickingColor] = useState(false);
   const activeColor = annotations.getLastColor(activeType);
@@ -47,7 +49,7 @@ export const MarkupTray = observer(function MarkupTray({
           key={type}
           {...MARK_TYPES[type]}
           isActive={type === activeType}
-          onPress={() => annotations.editor.tools.selectTool(type)}
+          onPress={() => onSelectType(type)}
         />
       ))}
       <ColorButton

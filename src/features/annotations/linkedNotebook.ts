@@ -4,20 +4,21 @@ import type { Unsubscribe } from '../../domain/task';
 import type { Storage } from '../../storage/api/Storage';
 import { showToast, UserFacingError } from '../../ui';
 import { runAfterSaving } from '../../editor/runAfterSaving';
-import { openNotebookBeside } from '../../screens/workspace/openNotebookBeside';
 import { listMarkerChanges, reconcileMarkerNotebook } from './markerNotebooks';
+import type { Document } from '../../domain/entities';
 
-/** Opens the notebook beside or over the reader, which keeps its position. */
+/** Calls `onOpenNotebook` once the editor's changes are saved. */
 export function openLinkedNotebook(
   editor: Editor,
   { library }: Pick<Storage, 'library'>,
   notebookId: string,
+  onOpenNotebook: (notebook: Document) => void,
 ): void {
   runAfterSaving(editor, 'Couldn’t open the notebook', async () => {
     const notebook = await library.getDocument(notebookId);
     if (notebook === null) throw new UserFacingError('It is no longer in your library.');
     editor.selection.clear();
-    openNotebookBeside(notebook);
+    onOpenNotebook(notebook);
   });
 }
 

@@ -1,16 +1,12 @@
 import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
-import type { ReactNode } from 'react';
-import type { CanvasExtension, PageLayerName, RenderedPage } from '../../canvas/CanvasExtension';
-import type { PagePointer } from '../../canvas/input/pagePointer';
 import type { Editor } from '../../editor/Editor';
-import type { ToolName } from '../../canvas/ToolStore';
 import type { AudioClip } from '../../domain/entities';
 import type { Unsubscribe } from '../../domain/task';
 import { showError, showToast } from '../../ui';
 import type { Services } from '../../services/AppServices';
 import { isFinishedClip } from './review/ClipTimeline';
-import { findTappedStroke } from './review/findTappedStroke';
 import { loadReview, type Review } from './review/Review';
+import { ReviewTool } from './review/ReviewTool';
 
 type DocumentAudioServices = Pick<
   Services,
@@ -26,12 +22,12 @@ function reportLoadError(error: unknown): void {
 }
 
 /** The recordings of one open document, and its review mode. */
-export class DocumentAudio implements CanvasExtension {
+export class DocumentAudio {
   clips: readonly AudioClip[] = [];
   /** Null outside review mode, and in it until a finished clip is loaded. */
   review: Review | null = null;
   isClipListVisible = false;
-  private previousTool: ToolName;
+  private readonly reviewTool: ReviewTool;
   /** Where to play from once that clip is finished and loaded. */
   private playRequest: { clipId: string; offsetMs: number; pageId?: string } | null = null;
 
@@ -39,7 +35,7 @@ export class DocumentAudio implements CanvasExtension {
     private readonly services: DocumentAudioServices,
     private readonly editor: Editor,
   ) {
-    this.previousTool = editor.tools.activeTool;
+    this.reviewTool = new ReviewTool(editor.model, this);
     makeAutoObservable<this, 'services'>(
       this,
       { services: false, clips: observableRef, review: observableRef },
@@ -48,7 +44,7 @@ export class DocumentAudio implements CanvasExtension {
   }
 
   get isReviewing(): boolean {
-    return this.editor.tools.activeTool === 'review';
+    return this.editor.tools.isActive(this.reviewTool);
   }
 
   /** True for a recording of any document. */
@@ -69,7 +65,7 @@ export class DocumentAudio implements CanvasExtension {
     );
   }
 
-  start(): Unsubscribe {
+  startReactions(): Unsubscribe {
     const { clipStore, recordingStore, playbackOwner, lifecycle } = this.services;
     this.editor.setAudioClock(recordingStore.createAudioClock(this.editor.model.documentId));
     void this.reloadClips();
@@ -125,19 +121,19 @@ export class DocumentAudio implements CanvasExtension {
     // Reloaded first, because a recording may have stopped a moment ago.
     void this.reloadClips().then(() =>
       this.clips.length > 0
-        ? this.selectReviewTool()
+        ? this.editor.tools.selectTool(this.reviewTool)
         : showToast('No recordings yet. Tap Record and write as you listen.'),
     );
   }
 
   exitReview(): void {
-    if (this.isReviewing) this.editor.tools.selectTool(this.previousTool);
+    this.editor.tools.exitTool(this.reviewTool);
   }
 
   playClip(clipId: string, offsetMs = 0, pageId?: string): void {
     this.playRequest = { clipId, offsetMs, pageId };
     this.isClipListVisible = false;
-    this.selectReviewTool();
+    this.editor.tools.selectTool(this.reviewTool);
     this.playRequestedClip();
   }
 
@@ -148,24 +144,6 @@ export class DocumentAudio implements CanvasExtension {
 
   setClipListVisible(isVisible: boolean): void {
     this.isClipListVisible = isVisible;
-  }
-
-  renderPageLayer(layer: PageLayerName, { pageId }: RenderedPage): ReactNode {
-    return layer === 'objects' && this.review?.renderInk(pageId);
-  }
-
-  handleTap(pointer: PagePointer): boolean {
-    const content = this.editor.model.contents.getContent(pointer.pageId);
-    if (!this.isReviewing || !content) return false;
-    const stroke = findTappedStroke(content, pointer, this.clips);
-    if (!stroke?.audioClipId) return false;
-    this.playClip(stroke.audioClipId, stroke.audioOffsetMs ?? 0, stroke.pageId);
-    return true;
-  }
-
-  private selectReviewTool(): void {
-    if (!this.isReviewing) this.previousTool = this.editor.tools.activeTool;
-    this.editor.tools.selectTool('review');
   }
 
   private playRequestedClip(): void {

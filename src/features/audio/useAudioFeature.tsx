@@ -8,10 +8,10 @@ import { Banner, IconButton, spacing, useBackHandler, type MenuItem } from '../.
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { usePane } from '../../editor/usePane';
 import { useServices } from '../../services/AppServices';
-import { ClipListSheet } from './clips/ClipListSheet';
+import { ClipListSheet } from './ClipListSheet';
 import { DocumentAudio } from './DocumentAudio';
 import { RecordingIndicator } from './recording/RecordingIndicator';
-import { PlayerBar } from './review/PlayerBar';
+import { PlayerBar } from './PlayerBar';
 
 /** Recording and review. Call it from an observer. */
 export function useAudioFeature(editor: Editor, document: Document): EditorFeature {
@@ -24,7 +24,7 @@ export function useAudioFeature(editor: Editor, document: Document): EditorFeatu
     [services, editor],
   );
   const { isRecording, isRecordingElsewhere, isReviewing } = audio;
-  useEffect(() => audio.start(), [audio]);
+  useEffect(() => audio.startReactions(), [audio]);
   useEffect(() => (isFocused ? audio.pausePlayback : undefined), [audio, isFocused]);
   useBackHandler(isFocused && pane.isActive && isReviewing, audio.exitReview);
 
@@ -51,13 +51,12 @@ export function useAudioFeature(editor: Editor, document: Document): EditorFeatu
     </>
   );
   return {
-    extension: audio,
     barActions: hasBarSpace && barActions,
     menuItems,
     // Below the canvas, so that nothing here moves the page under the pen when it appears.
     footer: (
       <>
-        {isRecordingElsewhere && editor.tools.activeTool !== 'read' && (
+        {isRecordingElsewhere && !editor.tools.isReading && (
           <Banner
             icon="mic"
             message="Recording in the other document."

@@ -94,7 +94,7 @@ function OptionList({
   isCompact,
 }: FieldProps & { readonly query: string }): ReactNode {
   const styles = useStyles();
-  const labels = useOptionLabels(store.pdf, field, label);
+  const labels = useOptionLabels(store.textSource, field, label);
   const selectedValues = splitOptionValues(value);
   const foldedQuery = foldText(query);
   return (

@@ -1,6 +1,6 @@
 import { action, compareShallow, computed, makeObservable, observableRef, runInAction } from 'mobx';
-import type { PagePointer } from '../../canvas/CanvasExtension';
-import type { Editor } from '../../canvas/Editor';
+import type { PagePointer } from '../../canvas/input/pagePointer';
+import type { Editor } from '../../editor/Editor';
 import { zoomCamera } from '../../canvas/viewport/pageLayout';
 import {
   toggleOption,
@@ -18,6 +18,7 @@ import { showError } from '../../ui';
 import { describeProblem } from './describeProblem';
 import { FormResults } from './FormResults';
 import { FormValues } from './FormValues';
+import type { LayoutSource } from '../../editor/textSelection/TextSelectionStore';
 
 /** Tried in order, so that the nearest of several small widgets wins. */
 const TAP_TOLERANCES_DP = [0, 2, 4, 7, 10, 14, 18];
@@ -46,6 +47,7 @@ export class FormStore {
   constructor(
     readonly editor: Editor,
     readonly pdf: PdfDocument,
+    readonly textSource: LayoutSource,
     readonly engine: Pick<PdfEngine, 'readFormFields' | 'callService'>,
   ) {
     this.values = new FormValues(editor.model);
@@ -134,7 +136,7 @@ export class FormStore {
 
   focusFirstField(): void {
     const [field] = this.fields;
-    this.editor.tools.selectTool('read');
+    this.editor.tools.selectTool(this.editor.tools.read);
     this.setFocus({ field, widget: field.widgets[0] });
   }
 

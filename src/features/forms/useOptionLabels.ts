@@ -1,15 +1,17 @@
 import { useEffect, useState } from 'react';
 import { isButtonField, type FormField } from '../../domain/forms/formField';
 import { findPrintedLabels } from '../../domain/forms/printedLabels';
-import type { PdfDocument } from '../../engine/PdfDocument';
 import { showError } from '../../ui';
+import type { LayoutSource } from '../../editor/textSelection/TextSelectionStore';
 
 async function loadPrintedLabels(
-  pdf: PdfDocument,
+  textSource: LayoutSource,
   { widgets }: FormField,
 ): Promise<string[] | null> {
   const pageIndexes = [...new Set(widgets.map(({ pageIndex }) => pageIndex))];
-  const layouts = await Promise.all(pageIndexes.map((pageIndex) => pdf.getTextLayout(pageIndex)));
+  const layouts = await Promise.all(
+    pageIndexes.map((pageIndex) => textSource.loadLayout(pageIndex)),
+  );
   return findPrintedLabels(
     widgets.map(({ rect, pageIndex }) => ({
       rect,
@@ -19,15 +21,19 @@ async function loadPrintedLabels(
 }
 
 /** Returns the label of each option. A button takes the text that is printed beside it. */
-export function useOptionLabels(pdf: PdfDocument, field: FormField, fieldLabel: string): string[] {
+export function useOptionLabels(
+  textSource: LayoutSource,
+  field: FormField,
+  fieldLabel: string,
+): string[] {
   const [printed, setPrinted] = useState<{ field: FormField; labels: string[] | null }>();
   useEffect(() => {
     if (!isButtonField(field)) return;
-    loadPrintedLabels(pdf, field).then(
+    loadPrintedLabels(textSource, field).then(
       (labels) => setPrinted({ field, labels }),
       (error: unknown) => showError(error, 'Couldn’t read the names of the options'),
     );
-  }, [pdf, field]);
+  }, [textSource, field]);
   const printedLabels = printed?.field === field ? printed.labels : null;
   return field.options.map(({ value, label }, index) => {
     if (!isButtonField(field)) return label;

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Editor } from '../../editor/Editor';
 import { revealItems } from '../../canvas/viewport/revealChange';
 import { createId } from '../../domain/id';
@@ -8,8 +8,7 @@ import { runWithProgress, showError } from '../../ui';
 import { createStampRect } from '../../domain/items/annotationFactory';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { useServices } from '../../services/AppServices';
-import { ImageExtension } from './ImageExtension';
-import { ImageRenderer } from '../../canvas/drawing/ImageRenderer';
+import { ImageHandler } from './ImageHandler';
 import { importImage, type ImportedImage } from './importImage';
 
 /** The longer side of a new image on US Letter, in a portrait view at a zoom of 1. */
@@ -43,21 +42,13 @@ async function addImage(editor: Editor, { fileId, sizePx }: ImportedImage): Prom
   revealItems(editor, [image]);
 }
 
-/** Must precede the lasso feature, which would take its taps. */
 export function useImageFeature(editor: Editor): EditorFeature {
   const services = useServices();
-  const { filePicker, lifecycle } = services;
-  const renderer = useMemo(() => new ImageRenderer(services), [services]);
-  const extension = useMemo(() => new ImageExtension(editor, renderer), [editor, renderer]);
-  useEffect(
-    () => lifecycle.subscribe('memoryWarning', () => renderer.releaseMemory()),
-    [lifecycle, renderer],
-  );
-  useEffect(() => () => renderer.releaseMemory(), [renderer]);
+  const handler = useMemo(() => new ImageHandler(editor), [editor]);
 
   async function insertImage(source: 'photos' | 'files'): Promise<void> {
     try {
-      const file = await filePicker.pickImage(source);
+      const file = await services.filePicker.pickImage(source);
       if (!file) return;
       await runWithProgress('Adding image', async ({ signal }) => {
         const image = await importImage(services, file);
@@ -70,7 +61,7 @@ export function useImageFeature(editor: Editor): EditorFeature {
   }
 
   return {
-    extension,
+    handlers: [handler],
     insertItems: [
       { label: 'Photo', icon: 'image', onPress: () => void insertImage('photos') },
       { label: 'Image file', icon: 'folder', onPress: () => void insertImage('files') },

@@ -6,6 +6,7 @@ import { ColorPicker, IconButton, Sheet, useAnchorRef } from '../../ui';
 import { INK_COLORS } from '../../editor/inkColors';
 import { SelectionMenu } from '../../editor/SelectionMenu';
 import { copySelection, cutSelection, duplicateSelection } from './itemClipboard';
+import { isAnnotation, recolorItem } from '../../domain/items/itemOperations';
 
 /** The actions on selected strokes, text boxes and images. An annotation has a menu of its own. */
 export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Editor }): ReactNode {
@@ -13,12 +14,12 @@ export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Edito
   const [isPickingColor, setIsPickingColor] = useState(false);
   const { selection, model, viewport } = editor;
   const { frame, items, isDragging } = selection;
-  if (!frame || isDragging || items[0].kind === 'annotation') return null;
+  if (!frame || isDragging || isAnnotation(items[0])) return null;
   const { coloredItems, tool } = findRecolorableItems(items);
   const recolorItems = (color: string): void =>
     model.applyChange({
       removed: coloredItems,
-      added: coloredItems.map((item) => ({ ...item, color })),
+      added: coloredItems.map((item) => recolorItem(item, color)),
     });
   return (
     <SelectionMenu

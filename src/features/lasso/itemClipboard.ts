@@ -4,7 +4,7 @@ import {
   collectItems,
   placeItems,
   type TransferredItems,
-} from '../../canvas/selection/itemTransfer';
+} from '../../editor/selection/itemTransfer';
 import { revealItems } from '../../canvas/viewport/revealChange';
 import { getRectCenter, type Point } from '../../domain/geometry/geometry';
 import { isGroupItem } from '../../domain/items/itemOperations';

@@ -11,7 +11,7 @@ export const ReturnButton = observer(function ReturnButton({
 }): ReactNode {
   const styles = useStyles();
   const { returnPageIndex } = navigation;
-  if (returnPageIndex === null || editor.tools.activeTool !== 'read') return null;
+  if (returnPageIndex === null || !editor.tools.isReading) return null;
   return (
     <View style={styles.container}>
       <Button

@@ -6,7 +6,7 @@ import { usePane } from '../../editor/usePane';
 import { useServices } from '../../services/AppServices';
 import { IconButton, type MenuItem } from '../../ui';
 import { toggleBookmark } from './bookmarkActions';
-import { createBookmarkExtension } from './bookmarkExtension';
+import { createBookmarkOverlay } from './bookmarkOverlay';
 import { BookmarksPanel } from './BookmarksPanel';
 import { BookmarkStore } from './BookmarkStore';
 import type { NavigatorProps, NavigatorState } from './NavigatorProps';
@@ -57,14 +57,15 @@ export function useNavigatorFeature({
     navigation,
     panels,
     outline: new OutlineStore(pdf, navigation),
-    bookmarks: new BookmarkStore(storage.bookmarks),
+    bookmarks: new BookmarkStore(storage),
   }));
-  const [extension] = useState(() => createBookmarkExtension(state.bookmarks));
-  useEffect(() => {
-    state.bookmarks.loadBookmarks(editor.session.document.id).catch(reportError);
-  }, [state, editor, reportError]);
+  const [overlay] = useState(() => createBookmarkOverlay(state.bookmarks));
+  useEffect(
+    () => state.bookmarks.observeBookmarks(editor.session.document.id, reportError),
+    [state, editor, reportError],
+  );
   return {
-    extension,
+    overlays: [overlay],
     panels: [
       {
         name: 'outline',

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import type { ReaderContext } from '../../editor/ReaderContext';
 import { useShortcut } from '../../editor/useShortcut';
-import { createSearchExtension } from './searchExtension';
+import { createSearchOverlay } from './searchOverlay';
 import { SearchStore } from './SearchStore';
 
 /** Lets the tile requests of a new view reach the engine first. */
@@ -36,7 +36,7 @@ export function useSearchFeature(
 ): EditorFeature & { readonly store: SearchStore } {
   const [feature] = useState(() => {
     const store = new SearchStore(reader);
-    return { store, extension: createSearchExtension(store) };
+    return { store, overlays: [createSearchOverlay(store)] };
   });
   const { store } = feature;
   useShortcut('find', () => store.focusField());

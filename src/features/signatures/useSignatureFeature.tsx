@@ -11,11 +11,23 @@ import {
 } from '../../domain/geometry/pageGeometry';
 import { showError } from '../../ui';
 import { createStampRect } from '../../domain/items/annotationFactory';
-import type { AnnotationStore } from '../annotations/AnnotationStore';
-import { MARK_TYPES } from '../../editor/annotationTypes';
+import { MARK_TYPES } from '../../domain/items/markTypes';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { useServices } from '../../services/AppServices';
 import { SignatureSheet } from './SignatureSheet';
+import type { Editor } from '../../editor/Editor';
+import type { Annotation } from '../../domain/items/pageItems';
+
+/** Adds a signature to a page, and activates it. */
+interface SignatureAnnotations {
+  readonly editor: Editor;
+  getLastColor(type: 'signature'): string;
+  addAnnotation(
+    pageId: string,
+    rects: readonly OrientedRect[],
+    fields: { type: 'signature'; drawing: SignatureDrawing },
+  ): Promise<Annotation>;
+}
 
 /** A typical signature line on US Letter. */
 const MAX_STAMP_SIZE = { width: 170, height: 64 };
@@ -39,7 +51,7 @@ function centerInField({ rect }: WidgetLocation, size: Size): OrientedRect {
 
 /** Without a `field`, the signature goes in the middle of the view. */
 function placeSignature(
-  annotations: AnnotationStore,
+  annotations: SignatureAnnotations,
   { strokes, size }: SignatureDrawing,
   field?: WidgetLocation,
 ): void {
@@ -54,14 +66,14 @@ function placeSignature(
       );
   const color = annotations.getLastColor('signature');
   const drawing = { size, strokes: strokes.map((stroke) => ({ ...stroke, color })) };
-  tools.selectTool('read');
+  tools.selectTool(tools.read);
   annotations
     .addAnnotation(model.pages[pageIndex].id, [rect], { type: 'signature', drawing })
     .then((signature) => revealItems(annotations.editor, [signature]), reportError);
 }
 
 export function useSignatureFeature(
-  annotations: AnnotationStore,
+  annotations: SignatureAnnotations,
 ): EditorFeature & { readonly openSheet: (field?: WidgetLocation) => void } {
   const { storage } = useServices();
   const [sheet, setSheet] = useState<{ signatures: Signature[]; field?: WidgetLocation } | null>(

@@ -9,7 +9,7 @@ import { containsPoint, getRectCorners, inflateRect } from '../../domain/geometr
 import { invertMatrix, transformPoint, transformRect } from '../../domain/geometry/matrix';
 import {
   getDisplayedSize,
-  getPageRect,
+  getWritableRect,
   getPageToDisplayMatrix,
   type Rotation,
 } from '../../domain/geometry/pageGeometry';
@@ -26,10 +26,8 @@ async function openDraft(rotation: Rotation = 0) {
   const model = new DocumentModel(notebook.id, [page], storage.items);
   await model.contents.loadContent(page.id);
   const geometry = { widthPt: 400, heightPt: 300, rotation };
-  const renderer = {
-    loadLayout: vi.fn((request) => engine.callService('layout', 'layoutTextBox', request)),
-  };
-  const context = { model, renderer, geometry, reportError: vi.fn() };
+  const loadLayout = vi.fn((request) => engine.callService('layout', 'layoutTextBox', request));
+  const context = { model, loadLayout, geometry, reportError: vi.fn() };
   const draft = new TextBoxDraft(buildTextBox(geometry, { pageId: page.id }), context);
   const listStoredItems = () =>
     model.saveQueue.flush().then(() => storage.items.listPageItems(page.id));
@@ -37,8 +35,8 @@ async function openDraft(rotation: Rotation = 0) {
 }
 
 it('stores typed text, and reports the error, when layout fails', async () => {
-  const { draft, renderer, reportError, listStoredItems } = await openDraft();
-  renderer.loadLayout.mockRejectedValue(new Error('engine failure'));
+  const { draft, loadLayout, reportError, listStoredItems } = await openDraft();
+  loadLayout.mockRejectedValue(new Error('engine failure'));
   draft.updateBox({ text: 'Stored' });
   expect(await listStoredItems()).toMatchObject([{ text: 'Stored' }]);
   expect(reportError).toHaveBeenCalledOnce();
@@ -115,7 +113,7 @@ it.each([0, 90, 180, 270] as const)(
     const { draft, geometry } = await openDraft(rotation);
     draft.updateBox({ text: 'A long paragraph. '.repeat(100) });
     const { rect, fontSizePt } = (await draft.finishEditing())!;
-    const pageRect = inflateRect(getPageRect(geometry), 0.01);
+    const pageRect = inflateRect(getWritableRect(geometry), 0.01);
     expect(getRectCorners(rect).filter((corner) => !containsPoint(pageRect, corner))).toEqual([]);
     expect(fontSizePt).toBeLessThan(10);
     expect(fontSizePt).toBeGreaterThan(5);

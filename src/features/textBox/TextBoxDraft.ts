@@ -12,14 +12,16 @@ import {
   restoreFontSize,
   setAutomaticWrapWidth,
   setWrapWidth,
+  type TextBoxLayout,
+  type TextBoxLayoutRequest,
 } from '../../domain/items/textBox';
-import type { TextBoxRenderer } from '../../canvas/drawing/TextBoxRenderer';
 
+export type LayoutLoader = (request: TextBoxLayoutRequest) => Promise<TextBoxLayout>;
 export type TextStyle = Pick<TextBox, 'fontSizePt' | 'color'>;
 
 interface DraftContext {
   readonly model: Pick<DocumentModel, 'applyChange' | 'contents' | 'saveQueue'>;
-  readonly renderer: Pick<TextBoxRenderer, 'loadLayout'>;
+  readonly loadLayout: LayoutLoader;
   readonly geometry: PageGeometry;
   readonly reportError: (error: unknown) => void;
 }
@@ -93,7 +95,7 @@ export class TextBoxDraft {
   private async narrowBox(): Promise<TextBox | undefined> {
     await this.lastLayout;
     if (this.hasChanges && this.storedBox) {
-      const { sizeEm } = await this.context.renderer.loadLayout(getLayoutRequest(this.box));
+      const { sizeEm } = await this.context.loadLayout(getLayoutRequest(this.box));
       if (!this.isStale && !hasWrappedLines(this.box.text, sizeEm.height))
         this.storeBox(resizeTextBox(this.box, sizeEm));
     }
@@ -108,13 +110,11 @@ export class TextBoxDraft {
 
   private async fitBox(): Promise<void> {
     const { box } = this;
-    const { geometry, renderer } = this.context;
+    const { geometry, loadLayout } = this.context;
     const requestedBox = this.hasAutomaticWidth
       ? setAutomaticWrapWidth(this.requestedBox, geometry)
       : this.requestedBox;
-    const fittedBox = await fitToPage(requestedBox, geometry, (request) =>
-      renderer.loadLayout(request),
-    );
+    const fittedBox = await fitToPage(requestedBox, geometry, (request) => loadLayout(request));
     if (box === this.box && !this.isStale && !hasEqualGeometry(box, fittedBox))
       this.storeBox(fittedBox);
   }

@@ -1,15 +1,14 @@
-import { action, makeObservable, observableRef, observe } from 'mobx';
+import { action, makeObservable, observableRef } from 'mobx';
 import type { PagePointer } from '../../canvas/input/pagePointer';
 import type { Editor } from '../../editor/Editor';
-import type { ToolName } from '../../canvas/ToolStore';
 import { createId } from '../../domain/id';
 import type { TextBox } from '../../domain/items/pageItems';
 import { SETTINGS } from '../../domain/settings';
 import type { Unsubscribe } from '../../domain/task';
 import { createTextRect } from '../../domain/items/textBox';
 import type { Storage } from '../../storage/api/Storage';
-import { TextBoxDraft, type TextStyle } from './TextBoxDraft';
-import type { TextBoxRenderer } from '../../canvas/drawing/TextBoxRenderer';
+import { TextBoxDraft, type LayoutLoader, type TextStyle } from './TextBoxDraft';
+import { TextBoxTool } from './TextBoxTool';
 
 /** The shorter side of A3. */
 const MAX_PAPER_WIDTH_PT = 842;
@@ -17,11 +16,11 @@ const MAX_PAPER_WIDTH_PT = 842;
 /** The text tool, and the box that is being edited. */
 export class TextBoxStore {
   draft: TextBoxDraft | null = null;
-  private previousTool: ToolName = 'read';
+  private readonly tool = new TextBoxTool(this);
 
   constructor(
     readonly editor: Editor,
-    readonly renderer: TextBoxRenderer,
+    private readonly loadLayout: LayoutLoader,
     private readonly settings: Storage['settings'],
   ) {
     makeObservable(this, {
@@ -32,18 +31,18 @@ export class TextBoxStore {
     });
   }
 
-  /** Closes the draft when the tool changes, or when its box or page is changed from outside. */
-  start(): Unsubscribe {
-    const { model, tools } = this.editor;
-    const stopObservingTool = observe(tools, 'activeTool', () => this.closeDraft());
-    const unsubscribe = model.subscribe(() => {
+  /** Whether a box is being positioned or edited. */
+  get isActive(): boolean {
+    return this.draft !== null || this.editor.tools.isActive(this.tool);
+  }
+
+  /** Closes the draft when its box or page is changed from outside. */
+  subscribeToModel(): Unsubscribe {
+    const { model } = this.editor;
+    return model.subscribe(() => {
       const { draft } = this;
       if (draft && (draft.isStale || model.getPageIndex(draft.box.pageId) < 0)) this.closeDraft();
     });
-    return () => {
-      stopObservingTool();
-      unsubscribe();
-    };
   }
 
   /** Returns the page points per displayed font size unit: 1, except on an oversized page. */
@@ -54,13 +53,13 @@ export class TextBoxStore {
   }
 
   activateTool(): void {
-    const { tools } = this.editor;
     this.closeDraft();
-    if (tools.activeTool !== 'text') this.previousTool = tools.activeTool;
-    tools.selectTool('text');
+    this.editor.tools.selectTool(this.tool);
   }
 
-  createBox({ pageId, pageIndex, point }: PagePointer, zIndex: number): void {
+  createBox({ pageId, pageIndex, point }: PagePointer): void {
+    const zIndex = this.editor.model.contents.getContent(pageId)?.nextZIndex;
+    if (zIndex === undefined) return;
     const style = this.settings.getSetting(SETTINGS.textStyle);
     const fontSizePt = style.fontSizePt * this.getFontScale(pageId);
     const rect = createTextRect(this.editor.viewport.getPageGeometry(pageIndex), point, fontSizePt);
@@ -73,7 +72,12 @@ export class TextBoxStore {
     const geometry = viewport.getPageGeometry(model.getPageIndex(box.pageId));
     this.closeDraft();
     selection.clear();
-    this.draft = new TextBoxDraft(box, { model, renderer: this.renderer, geometry, reportError });
+    this.draft = new TextBoxDraft(box, {
+      model,
+      loadLayout: this.loadLayout,
+      geometry,
+      reportError,
+    });
   }
 
   /** The result is also the style of the next new box. */
@@ -93,7 +97,7 @@ export class TextBoxStore {
   finishEditing(): void {
     const { tools, selection } = this.editor;
     this.closeDraft((box) => this.draft ?? selection.selectItems([box]));
-    if (tools.activeTool === 'text') tools.selectTool(this.previousTool);
+    tools.exitTool(this.tool);
   }
 
   closeDraft(onStored?: (box: TextBox) => unknown): void {

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { DocumentCanvas } from '../../canvas/DocumentCanvas';
-import type { Editor } from '../../canvas/Editor';
+import { DocumentCanvas } from '../../editor/body/DocumentCanvas';
+import type { Editor } from '../../editor/Editor';
 import { clampValue } from '../../domain/geometry/geometry';
 import { createThemedStyles, IconButton, spacing, Text } from '../../ui';
 import { useServices } from '../../services/AppServices';
@@ -60,7 +60,7 @@ export const ZoomStrip = observer(function ZoomStrip({
         <DocumentCanvas
           editor={editor}
           viewport={zoomWindow.viewport}
-          extensions={[zoomWindow.stripExtension]}
+          handlers={[zoomWindow.stripHandler]}
           lifecycle={lifecycle}
         />
         <View style={styles.advanceZone} />

@@ -25,8 +25,8 @@ function openZoomWindow(view = createDocumentView(), handleDocumentEnd = () => {
     drawStroke(x: number, width: number, height: number) {
       const { pageIndex } = zoomWindow.frame;
       const points = getRectCorners(strip.mapRectToPage(pageIndex, { x, y: 30, width, height }));
-      zoomWindow.stripExtension.handleStrokeStart!();
-      zoomWindow.stripExtension.handleStrokeEnd!({ pageIndex, points } as never);
+      zoomWindow.stripHandler.handleStrokeStart!();
+      zoomWindow.stripHandler.handleStrokeEnd!({ pageIndex, points } as never);
     },
     async advanceTime(durationMs: number) {
       await vi.advanceTimersByTimeAsync(durationMs);

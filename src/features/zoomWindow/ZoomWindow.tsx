@@ -1,6 +1,5 @@
 import { RoundedRect } from '@shopify/react-native-skia';
 import { compareStructural, reaction } from 'mobx';
-import type { CanvasExtension, Drag, DrawnStroke, PagePointer } from '../../canvas/CanvasExtension';
 import {
   findPageIndex,
   getPageScale,
@@ -20,6 +19,8 @@ import {
 import { getLineSpacing } from '../../domain/paper';
 import type { Unsubscribe } from '../../domain/task';
 import { lightColors } from '../../ui/theme/tokens';
+import { INPUT_PRIORITY, type Drag, type InputHandler } from '../../editor/tools/InputHandler';
+import type { DrawnStroke, PagePointer } from '../../canvas/input/pagePointer';
 
 const MAX_ZOOM = 10;
 const MIN_INITIAL_ZOOM = 2.2;
@@ -75,7 +76,8 @@ export class ZoomWindow {
   }
 
   /** For the strip's canvas. */
-  readonly stripExtension: CanvasExtension = {
+  readonly stripHandler: InputHandler = {
+    priority: INPUT_PRIORITY.zoomWindow,
     handleStrokeStart: () => {
       clearTimeout(this.advanceTimer);
       this.returnTarget = null;
@@ -235,8 +237,9 @@ export class ZoomWindow {
 }
 
 /** Shows the strip's frame on the main canvas, where it can be dragged. */
-export function createFrameExtension(zoomWindow: ZoomWindow): CanvasExtension {
+export function createFrameHandler(zoomWindow: ZoomWindow): InputHandler {
   return {
+    priority: INPUT_PRIORITY.zoomWindow,
     get dragTargets() {
       return [
         {

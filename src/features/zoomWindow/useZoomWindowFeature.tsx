@@ -1,11 +1,11 @@
 import { untracked } from 'mobx';
 import { useMemo, useState } from 'react';
-import type { Editor } from '../../canvas/Editor';
+import type { Editor } from '../../editor/Editor';
 import { appendPage } from '../../documents/notebooks/notebookPages';
 import { showError, showToast, useBackHandler } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { ZoomStrip } from './ZoomStrip';
-import { createFrameExtension, ZoomWindow } from './ZoomWindow';
+import { createFrameHandler, ZoomWindow } from './ZoomWindow';
 
 function handleDocumentEnd({ model, pdf }: Editor): void {
   try {
@@ -23,14 +23,15 @@ export function useZoomWindowFeature(editor: Editor): EditorFeature {
     if (!isOpen) return {};
     const zoomWindow = untracked(() => new ZoomWindow(editor, () => handleDocumentEnd(editor)));
     return {
-      extension: createFrameExtension(zoomWindow),
+      handlers: [createFrameHandler(zoomWindow)],
       footer: (
         <ZoomStrip editor={editor} zoomWindow={zoomWindow} onClose={() => setIsOpen(false)} />
       ),
     };
   }, [editor, isOpen]);
   const toggleWindow = (): void => {
-    if (!isOpen && editor.tools.toolInput !== 'ink') editor.tools.selectTool('pen');
+    if (!isOpen && editor.tools.activeTool.input !== 'ink')
+      editor.tools.selectTool(editor.tools.pen);
     setIsOpen(!isOpen);
   };
   return {

@@ -1,17 +1,17 @@
 import { useIsFocused } from 'expo-router';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import type { Editor } from '../../editor/Editor';
 import { useBackHandler } from '../../ui';
 import { usePane } from '../../editor/usePane';
 import {
-  useAnnotationFeatures,
+  useAnnotationFeature,
   useAnnotationStore,
-} from '../../features/annotations/useAnnotationFeatures';
+} from '../../features/annotations/useAnnotationFeature';
 import { EditorBody } from '../../editor/body/EditorBody';
 import { useSharedFeatures } from './useSharedFeatures';
-import { useFormFeatures } from '../../features/forms/useFormFeatures';
+import { useFormFeature } from '../../features/forms/useFormFeature';
 import { useNotesFeature } from '../../features/notes/useNotesFeature';
 import type { PdfSession } from '../../documents/PdfSessions';
 import { useSignatureFeature } from '../../features/signatures/useSignatureFeature';
@@ -28,18 +28,20 @@ import { useRouteTarget } from './useRouteTarget';
 import type { ReaderContext } from '../../editor/ReaderContext';
 import { useReaderContext } from './useReaderContext';
 import { useDocumentActions } from './useDocumentActions';
-import { useLinkFeature, useTextSelectionFeature } from './useReaderInput';
 import { showGoToPageDialog } from '../../features/navigator/showGoToPageDialog';
 import { useNavigatorFeature } from '../../features/navigator/useNavigatorFeature';
 import { SearchPanel } from '../../features/search/SearchPanel';
 import { useSearchFeature } from '../../features/search/useSearchFeature';
+import { useLinkFeature } from '../../features/links/useLinkFeature';
+import { useTextSelectionFeature } from '../../editor/textSelection/useTextSelectionFeature';
+import { openNotebookBeside } from './openNotebookBeside';
 
 /** Back and Escape leave the most recently entered of these modes. */
 function useModeExits(reader: ReaderContext, isPanelInline: boolean): void {
   const { tools } = reader.editor;
   const isFocused = useIsFocused();
-  const hasSelection = computed(() => reader.textSelection.current !== null).get();
-  useBackHandler(isFocused && tools.activeTool !== 'read', () => tools.selectTool('read'));
+  const hasSelection = computed(() => reader.textSelection.activeSelection !== null).get();
+  useBackHandler(isFocused && !tools.isReading, () => tools.selectTool(tools.read));
   useBackHandler(isFocused && isPanelInline, () => reader.panels.showPanel(null));
   useBackHandler(isFocused && hasSelection, () => reader.textSelection.clearSelection());
 }
@@ -56,26 +58,16 @@ export const PdfReader = observer(function PdfReader({
   const { isWide } = usePane();
   const reader = useReaderContext(editor, pdfSession);
   const search = useSearchFeature(reader);
-  const [store] = useState(() => ({
-    ...reader,
-    document,
-    session: reader,
-    selection: reader.textSelection,
-    search: search.store,
-    findText: (query: string) => search.store.findText(query),
-  }));
   const { activePanel } = reader.panels;
   const isPhoneSearch = !isWide && activePanel === 'search';
   useRouteTarget(editor, search.store);
   useModeExits(reader, isWide ? activePanel !== null : isPhoneSearch);
 
-  const annotations = useAnnotationStore(store);
+  const annotations = useAnnotationStore(reader);
   const signatures = useSignatureFeature(annotations);
-  const forms = useFormFeatures(store, signatures.openSheet);
   const nightMode = useNightMode();
-  // Extensions receive input in this order: a tap clears a selection before it does anything else.
+  // Menus, panels and footers appear in this order.
   const features: ReaderFeature[] = [
-    forms.drawing,
     useTextSelectionFeature(reader),
     useNavigatorFeature(reader),
     useDocumentActions(editor, [
@@ -85,7 +77,7 @@ export const PdfReader = observer(function PdfReader({
         onPress: () => void showGoToPageDialog(reader.navigation),
       },
     ]),
-    ...useAnnotationFeatures(store, annotations),
+    useAnnotationFeature(reader, annotations, openNotebookBeside),
     signatures,
     useNotesFeature(reader, {
       getFoldedQuery: () => search.store.results?.foldedQuery,
@@ -94,7 +86,7 @@ export const PdfReader = observer(function PdfReader({
     }),
     ...useSharedFeatures(editor),
     useLinkFeature(reader),
-    forms.input,
+    useFormFeature(reader, signatures.openSheet),
     search,
     useSplitViewFeature(document),
     nightMode,
@@ -131,7 +123,11 @@ export const PdfReader = observer(function PdfReader({
         sidePanel={isWide && <SidePanel store={reader.panels} panels={[...panels, searchPanel]} />}
       >
         <ReturnButton reader={reader} />
-        <TextSelectionMenu reader={store}>
+        <TextSelectionMenu
+          viewport={editor.viewport}
+          selection={reader.textSelection}
+          onFindText={(text) => search.store.findText(text)}
+        >
           {features.map(({ selectionActions }, index) => (
             <Fragment key={index}>{selectionActions}</Fragment>
           ))}

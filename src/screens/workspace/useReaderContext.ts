@@ -5,7 +5,7 @@ import type { PdfSession } from '../../documents/PdfSessions';
 import { NavigationStore } from '../../editor/navigation/NavigationStore';
 import { PanelStore } from '../../editor/PanelStore';
 import type { ReaderContext } from '../../editor/ReaderContext';
-import { SelectionStore } from '../../editor/textSelection/TextSelectionStore';
+import { TextSelectionStore } from '../../editor/textSelection/TextSelectionStore';
 import { usePagePrefetch } from '../../editor/usePagePrefetch';
 import { showError } from '../../ui';
 
@@ -22,7 +22,7 @@ function createReaderContext(editor: Editor, { pdf, textSource }: PdfSession): R
     textLayouts: textSource,
     panels,
     navigation: new NavigationStore(editor, () => panels.handleJump()),
-    textSelection: new SelectionStore(textSource, reportError),
+    textSelection: new TextSelectionStore(textSource, reportError),
     reportError,
   };
 }

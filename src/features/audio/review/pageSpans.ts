@@ -1,4 +1,4 @@
-import { countStarted } from './ClipTimeline';
+import { countStarted } from '../../../domain/rendering/StrokeTimeline';
 
 /** From `startMs` on the timeline until the next span, the writing is on each of these pages. */
 export interface PageSpan {

@@ -1,0 +1,187 @@
+import {
+  action,
+  compareShallow,
+  compareStructural,
+  makeObservable,
+  observableRef,
+  reaction,
+  runInAction,
+} from 'mobx';
+import { scheduleOnUI } from 'react-native-worklets';
+import { getDistance } from '../../domain/geometry/geometry';
+import { SLOP_DP } from '../../domain/input/pointerRouter';
+import type { Unsubscribe } from '../../domain/task';
+import { createShapePoints, recogniseShape } from '../../domain/tools/shapeRecognition';
+import type { DrawnStroke } from '../../canvas/input/pagePointer';
+import { waitForPresentation } from '../../canvas/drawing/picture';
+import type { Editor } from '../Editor';
+import { removeActiveStroke } from '../../canvas/input/activeInk';
+import { InputDispatcher } from './InputDispatcher';
+import { snapActiveStroke } from '../../canvas/input/inkCapture';
+import {
+  createInputContext,
+  type CanvasEvent,
+  type InputConfig,
+  type InputContext,
+} from '../../canvas/input/inputContext';
+import { Scene } from '../../canvas/scene/Scene';
+import { SelectionHandler } from '../selection/SelectionHandler';
+import type { Viewport } from '../../canvas/viewport/Viewport';
+import type { PageOverlay } from '../../canvas/scene/PageOverlay';
+import type { InputHandler } from '../tools/InputHandler';
+import { canFingerUseTool } from '../tools/stylusMode';
+import { TOOL_SETTINGS } from '../../domain/settings';
+
+/** The JavaScript thread's half of one canvas: it configures the UI thread and acts on its events. */
+export class CanvasController {
+  readonly scene: Scene;
+  readonly inputContext: InputContext;
+  /** Without the active tool. */
+  handlers: readonly InputHandler[] = [];
+  /** A tool change leaves this list as it is, so that no page is rendered again. */
+  overlays: readonly PageOverlay[] = [];
+  private readonly toolOverlay: PageOverlay = {
+    renderPageLayer: (layer, page) => this.editor.tools.activeTool.renderPageLayer?.(layer, page),
+  };
+  private readonly selectionHandler: SelectionHandler;
+  private readonly dispatcher: InputDispatcher;
+  private stylusListener: (() => void) | undefined;
+  /** The `sequenceNumber` of the last stroke that cleared a selection. */
+  private deselectingSequenceNumber: number | null = null;
+
+  constructor(
+    readonly editor: Editor,
+    readonly viewport: Viewport,
+  ) {
+    this.scene = new Scene(editor, viewport);
+    this.selectionHandler = new SelectionHandler(editor);
+    this.dispatcher = new InputDispatcher(editor.model, viewport, () => this.listReceivers());
+    this.inputContext = createInputContext(viewport.live, this.getInputConfig(), (event) =>
+      this.handleEvent(event),
+    );
+    makeObservable<this, 'handleEvent'>(this, {
+      handlers: observableRef,
+      overlays: observableRef,
+      setHandlers: action,
+      handleEvent: action,
+    });
+  }
+
+  setHandlers(
+    featureHandlers: readonly InputHandler[],
+    featureOverlays: readonly PageOverlay[],
+  ): void {
+    const handlers = [this.selectionHandler, ...featureHandlers];
+    const overlays = [...featureOverlays, ...handlers, this.toolOverlay];
+    if (compareShallow(overlays, this.overlays)) return;
+    this.handlers = handlers;
+    this.overlays = overlays;
+  }
+
+  setStylusListener(listener: (() => void) | undefined): void {
+    this.stylusListener = listener;
+  }
+
+  startReactions(): Unsubscribe {
+    const stopScene = this.scene.start();
+    const stopSelection = this.selectionHandler.startReactions();
+    const stopToolUpdates = this.editor.tools.subscribe(() => {
+      for (const handler of this.handlers) handler.handleToolChange?.();
+    });
+    runInAction(() => this.editor.scenes.add(this.scene));
+    const stopConfigUpdates = reaction(
+      () => this.getInputConfig(),
+      (config) => this.inputContext.config.set(config),
+      { equals: compareStructural, fireImmediately: true },
+    );
+    return () => {
+      this.dispatcher.cancelDrag();
+      runInAction(() => this.editor.scenes.delete(this.scene));
+      stopConfigUpdates();
+      stopToolUpdates();
+      stopSelection();
+      stopScene();
+    };
+  }
+
+  private listReceivers(): InputHandler[] {
+    return [this.editor.tools.activeTool, ...this.handlers];
+  }
+
+  private getInputConfig(): InputConfig {
+    const { tools, settings, model } = this.editor;
+    const dragTargets = this.dispatcher
+      .listDragTargets()
+      .map(({ pageIndex, rect, yieldsToTool }) => ({ pageIndex, rect: { ...rect }, yieldsToTool }));
+    return {
+      toolInput: tools.activeTool.input,
+      canFingerUseTool: canFingerUseTool(settings),
+      inkStyle: tools.inkTool.style,
+      canStoreInk: model.saveQueue.status.canStoreInk,
+      dragTargets,
+    };
+  }
+
+  private handleEvent(event: CanvasEvent): void {
+    switch (event.type) {
+      case 'strokeBegan':
+        return this.handleStrokeStart(event.sequenceNumber, event.pageIndex);
+      case 'strokeFinished':
+        if (event.sequenceNumber === this.deselectingSequenceNumber && this.isTap(event.stroke))
+          return scheduleOnUI(removeActiveStroke, this.inputContext.ink, event.sequenceNumber);
+        return void this.commitStroke(event.sequenceNumber, event.stroke).catch(
+          this.editor.reportError,
+        );
+      case 'strokeHeld':
+        return this.snapStroke(event.sequenceNumber, event.stroke);
+      case 'capture':
+        return this.dispatcher.handleCapture(event.kind, event.sample, event.camera);
+      case 'tap':
+        return this.dispatcher.handleTap(event.sample, event.camera);
+      case 'secondaryClick':
+        return this.dispatcher.handleSecondaryClick(event.sample, event.camera);
+      case 'multiFingerTap':
+        if (event.fingerCount === 2) this.editor.undo();
+        if (event.fingerCount === 3) this.editor.redo();
+        return;
+      case 'stylusDetected':
+        return this.handleStylusDown();
+    }
+  }
+
+  private handleStylusDown(): void {
+    const { settings, reportError } = this.editor;
+    this.stylusListener?.();
+    if (!settings.getSetting(TOOL_SETTINGS.hasDetectedStylus))
+      settings.saveSetting(TOOL_SETTINGS.hasDetectedStylus, true).catch(reportError);
+  }
+
+  private handleStrokeStart(sequenceNumber: number, pageIndex: number): void {
+    if (this.listReceivers().some(({ hasSelection }) => hasSelection))
+      this.deselectingSequenceNumber = sequenceNumber;
+    this.editor.viewport.focusPage(pageIndex);
+    for (const handler of this.listReceivers()) handler.handleStrokeStart?.();
+  }
+
+  private isTap({ points, pageIndex }: DrawnStroke): boolean {
+    const slopPt = SLOP_DP / this.viewport.getPageScale(pageIndex);
+    return points.every((point) => getDistance(points[0], point) <= slopPt);
+  }
+
+  /** The UI thread keeps drawing the stroke until its tiles are on screen. */
+  private async commitStroke(sequenceNumber: number, stroke: DrawnStroke): Promise<void> {
+    for (const handler of this.listReceivers()) handler.handleStrokeEnd?.(stroke);
+    await this.editor.addStroke(stroke);
+    await this.editor.waitUntilInkDrawn();
+    await waitForPresentation();
+    scheduleOnUI(removeActiveStroke, this.inputContext.ink, sequenceNumber);
+  }
+
+  private snapStroke(sequenceNumber: number, { points, pageIndex }: DrawnStroke): void {
+    if (!this.editor.settings.getSetting(TOOL_SETTINGS.isShapeSnapEnabled)) return;
+    const shape = recogniseShape(points, this.viewport.getPageScale(pageIndex));
+    if (!shape) return;
+    const shapePoints = createShapePoints(shape, points[points.length - 1].timeMs);
+    scheduleOnUI(snapActiveStroke, this.inputContext, sequenceNumber, shapePoints);
+  }
+}

@@ -1,0 +1,154 @@
+import { getDistance } from '../../domain/geometry/geometry';
+import type { CaptureKind, PointerSample } from '../../domain/input/pointerEvent';
+import type { PagePointer } from '../../canvas/input/pagePointer';
+import type { DocumentModel, PendingEdit } from '../../documents/DocumentModel';
+import { findPageIndex, getPageScale, type Camera } from '../../canvas/viewport/pageLayout';
+import type { Viewport } from '../../canvas/viewport/Viewport';
+import { findDragTarget, mapPointToPage } from '../../canvas/input/pointerInput';
+import type { ChangeSet } from '../../domain/changes/changeSet';
+import type { Drag, DragTarget, InputHandler } from '../tools/InputHandler';
+
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+const DOUBLE_TAP_DISTANCE_DP = 32;
+
+/** Throws on a shared priority, which would let the order of `handlers` decide. */
+function sortByPriority(handlers: readonly InputHandler[]): InputHandler[] {
+  const sorted = [...handlers].sort((first, second) => second.priority - first.priority);
+  const duplicate = sorted.find(
+    ({ priority }, index) => priority === sorted.at(index + 1)?.priority,
+  );
+  if (duplicate) throw new RangeError(`Two input handlers have priority ${duplicate.priority}`);
+  return sorted;
+}
+
+/** Delivers taps and drags to a canvas's handlers by priority, and applies their changes. */
+export class InputDispatcher {
+  private activeDrag: Drag | null = null;
+  private pendingEdit: PendingEdit | null = null;
+  private unhandledTap: PointerSample | null = null;
+
+  constructor(
+    private readonly model: DocumentModel,
+    private readonly viewport: Viewport,
+    private readonly getHandlers: () => readonly InputHandler[],
+  ) {}
+
+  listDragTargets(): DragTarget[] {
+    return sortByPriority(this.getHandlers()).flatMap((handler) => handler.dragTargets ?? []);
+  }
+
+  handleCapture(kind: CaptureKind, sample: PointerSample, camera: Camera): void {
+    if (sample.phase === 'down') return this.beginDrag(kind, sample, camera);
+    if (sample.phase === 'cancel') return this.cancelDrag();
+    this.showChange(this.activeDrag?.move(this.locatePointer(sample, camera)));
+    if (sample.phase !== 'up') return;
+    this.endDrag();
+  }
+
+  cancelDrag(): void {
+    this.activeDrag?.cancel?.();
+    this.releaseDrag()?.cancel();
+  }
+
+  /** A tap is delivered at once; only one that nothing handled can begin a double tap. */
+  handleTap(sample: PointerSample, camera: Camera): void {
+    const previous = this.unhandledTap;
+    this.unhandledTap = null;
+    const isDoubleTap =
+      previous !== null &&
+      sample.timeMs - previous.timeMs < DOUBLE_TAP_TIMEOUT_MS &&
+      getDistance(previous, sample) < DOUBLE_TAP_DISTANCE_DP;
+    if (isDoubleTap && sample.pointerType === 'mouse')
+      return this.handleSecondaryClick(sample, camera);
+    if (isDoubleTap) return this.viewport.toggleZoom({ x: sample.x, y: sample.y });
+    const pointer = this.locatePointer(sample, camera);
+    this.viewport.focusPage(pointer.pageIndex);
+    for (const handler of sortByPriority(this.getHandlers())) {
+      const result = handler.handleTap?.(pointer);
+      if (typeof result === 'object') this.model.applyChange(result);
+      if (result) return;
+    }
+    this.unhandledTap = sample;
+  }
+
+  handleSecondaryClick(sample: PointerSample, camera: Camera): void {
+    const pointer = this.locatePointer(sample, camera);
+    this.viewport.focusPage(pointer.pageIndex);
+    if (this.activeDrag) return;
+    this.activateDrag(this.requestDrag('handleLongPress', pointer));
+    this.endDrag();
+  }
+
+  private beginDrag(kind: CaptureKind, sample: PointerSample, camera: Camera): void {
+    this.cancelDrag();
+    const targets = kind === 'target' ? this.listDragTargets() : [];
+    const target = findDragTarget(targets, this.viewport.layout, camera, sample);
+    const pointer = this.locatePointer(sample, camera, target?.pageIndex);
+    this.viewport.focusPage(pointer.pageIndex);
+    this.activateDrag(
+      target?.beginDrag(pointer) ??
+        this.requestDrag(kind === 'longPress' ? 'handleLongPress' : 'beginDrag', pointer) ??
+        this.beginScrollDrag(pointer),
+    );
+  }
+
+  private activateDrag(drag: Drag | null): void {
+    this.activeDrag = drag;
+    this.showChange(drag?.initialChange);
+  }
+
+  private endDrag(): void {
+    this.showChange(this.activeDrag?.end?.());
+    this.releaseDrag()?.commit();
+  }
+
+  /** Returns the edit of the drag, if it made one. */
+  private releaseDrag(): PendingEdit | null {
+    const { pendingEdit } = this;
+    this.activeDrag = null;
+    this.pendingEdit = null;
+    return pendingEdit;
+  }
+
+  private showChange(change: ChangeSet | void): void {
+    if (!change) return;
+    this.pendingEdit ??= this.model.beginEdit();
+    this.pendingEdit.applyChange(change);
+  }
+
+  private requestDrag(method: 'beginDrag' | 'handleLongPress', pointer: PagePointer): Drag | null {
+    for (const handler of sortByPriority(this.getHandlers())) {
+      const drag = handler[method]?.(pointer);
+      if (drag) return drag;
+    }
+    return null;
+  }
+
+  /** A captured pointer that no handler takes scrolls the view. */
+  private beginScrollDrag(start: PagePointer): Drag {
+    let previous = start.screenPoint;
+    return {
+      move: ({ screenPoint }) => {
+        this.viewport.scrollBy({ x: previous.x - screenPoint.x, y: previous.y - screenPoint.y });
+        previous = screenPoint;
+      },
+    };
+  }
+
+  private locatePointer(
+    sample: PointerSample,
+    camera: Camera,
+    pageIndex = findPageIndex(this.viewport.layout, camera, sample.y),
+  ): PagePointer {
+    const { layout } = this.viewport;
+    return {
+      pageId: this.model.pages[pageIndex].id,
+      pageIndex,
+      point: mapPointToPage(layout, camera, pageIndex, sample),
+      screenPoint: { x: sample.x, y: sample.y },
+      pointerType: sample.pointerType,
+      scale: getPageScale(layout, camera.zoom, pageIndex),
+      mapToPage: (otherIndex) => mapPointToPage(layout, camera, otherIndex, sample),
+    };
+  }
+}

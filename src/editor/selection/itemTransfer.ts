@@ -1,0 +1,52 @@
+/** Takes items from one page and places them on another, for dragging, pasting and duplicating. */
+import type { Point } from '../../domain/geometry/geometry';
+import { getItemGroupId, isGroupItem, mapItemReferences } from '../../domain/items/itemOperations';
+import type { PageItem } from '../../domain/items/pageItems';
+import { copyItems, type ItemGroup } from '../../domain/items/itemTransform';
+import type { Editor } from '../Editor';
+import type { PageContent } from '../../documents/PageContent';
+
+export interface TransferredItems extends ItemGroup {
+  readonly documentId: string;
+}
+
+export function isInkAnnotation(item: PageItem): boolean {
+  return isGroupItem(item);
+}
+
+/** Includes the ink annotations of the strokes, so that their notes travel with them. */
+export function collectItems(
+  { model, viewport }: Editor,
+  items: readonly PageItem[],
+): TransferredItems {
+  const { pageId } = items[0];
+  const annotationIds = new Set(items.map(getItemGroupId));
+  const annotations = model.contents
+    .getContent(pageId)
+    ?.objects.filter(({ id }) => annotationIds.has(id));
+  return {
+    documentId: model.documentId,
+    items: [...items, ...(annotations ?? [])],
+    rotation: viewport.getPageGeometry(model.getPageIndex(pageId)).rotation,
+  };
+}
+
+/** Returns the items to add to `content`. Audio links hold only within their own document. */
+export function placeItems(
+  editor: Editor,
+  source: TransferredItems,
+  content: PageContent,
+  center: Point,
+): PageItem[] {
+  const { model, viewport, pdf } = editor;
+  const isSameDocument = source.documentId === model.documentId;
+  const items = mapItemReferences(
+    source.items.filter((item) => pdf !== null || !isGroupItem(item)),
+    { mapClipId: (clipId) => (isSameDocument ? clipId : null) },
+  );
+  const geometry = viewport.getPageGeometry(model.getPageIndex(content.pageId));
+  return copyItems(
+    { ...source, items },
+    { pageId: content.pageId, geometry, center, firstZIndex: content.nextZIndex },
+  );
+}

@@ -1,0 +1,94 @@
+import { Circle, Group } from '@shopify/react-native-skia';
+import { action, makeObservable, observableRef } from 'mobx';
+import type { ReactNode } from 'react';
+import { makeMutable } from 'react-native-reanimated';
+import type { PagePointer } from '../../canvas/input/pagePointer';
+import type { PageLayerName, RenderedPage } from '../../canvas/scene/PageOverlay';
+import type { DocumentModel } from '../../documents/DocumentModel';
+import { composeChangeSets, type ChangeSet } from '../../domain/changes/changeSet';
+import type { Point } from '../../domain/geometry/geometry';
+import { TOOL_SETTINGS } from '../../domain/settings';
+import { eraseAlongSegment } from '../../domain/tools/eraser';
+import type { SettingsRepository } from '../../storage/api/records';
+import { EraserOptions } from './EraserOptions';
+import { INPUT_PRIORITY, type Drag } from './InputHandler';
+import type { ToolbarTool } from './Tool';
+
+const CURSOR_FILL_COLOR = '#ffffffb0';
+const CURSOR_LINE_COLOR = '#4c5d53';
+
+/** Erases along the pointer's path, and shows the eraser's size under it. */
+export class EraserTool implements ToolbarTool {
+  readonly input = 'drag';
+  readonly priority = INPUT_PRIORITY.exclusiveTool;
+  readonly button = { label: 'Eraser', icon: 'eraser' } as const;
+  readonly options = { title: 'Erasing options', content: <EraserOptions /> };
+  private cursorPageId: string | null = null;
+  private readonly cursorCenter = makeMutable<Point>({ x: 0, y: 0 });
+
+  constructor(
+    private readonly model: DocumentModel,
+    private readonly settings: SettingsRepository,
+  ) {
+    makeObservable<this, 'cursorPageId' | 'moveCursor'>(this, {
+      cursorPageId: observableRef,
+      moveCursor: action,
+    });
+  }
+
+  /** The drag that precedes a tap has already erased under it. */
+  handleTap(): boolean {
+    return true;
+  }
+
+  beginDrag(start: PagePointer): Drag {
+    let previous = start;
+    const eraseTo = (pointer: PagePointer): ChangeSet => {
+      const change = this.eraseBetween(previous, pointer);
+      this.moveCursor(pointer);
+      previous = pointer;
+      return change;
+    };
+    const hideCursor = (): void => this.moveCursor(null);
+    return { initialChange: eraseTo(start), move: eraseTo, end: hideCursor, cancel: hideCursor };
+  }
+
+  renderPageLayer(layer: PageLayerName, { pageId, scale }: RenderedPage): ReactNode {
+    if (layer !== 'selection' || pageId !== this.cursorPageId) return null;
+    const radiusPt = this.settings.getSetting(TOOL_SETTINGS.eraser).radiusDp / scale;
+    return (
+      <Group>
+        <Circle c={this.cursorCenter} r={radiusPt} color={CURSOR_FILL_COLOR} />
+        <Circle
+          c={this.cursorCenter}
+          r={radiusPt}
+          color={CURSOR_LINE_COLOR}
+          style="stroke"
+          strokeWidth={1 / scale}
+        />
+      </Group>
+    );
+  }
+
+  private eraseBetween(start: PagePointer, end: PagePointer): ChangeSet {
+    const { radiusDp, ...options } = this.settings.getSetting(TOOL_SETTINGS.eraser);
+    // A fast swipe can cross a page boundary between two samples.
+    const pointers = start.pageId === end.pageId ? [end] : [start, end];
+    return composeChangeSets(
+      pointers.flatMap(({ pageId, pageIndex, scale }) => {
+        const content = this.model.contents.getContent(pageId);
+        if (!content) return [];
+        const segment = { start: start.mapToPage(pageIndex), end: end.mapToPage(pageIndex) };
+        return eraseAlongSegment(content.strokeIndex, segment, {
+          ...options,
+          radiusPt: radiusDp / scale,
+        });
+      }),
+    );
+  }
+
+  private moveCursor(pointer: PagePointer | null): void {
+    if (pointer) this.cursorCenter.set(pointer.point);
+    this.cursorPageId = pointer?.pageId ?? null;
+  }
+}

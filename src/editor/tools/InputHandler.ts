@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import type { DragArea, DrawnStroke, PagePointer } from '../../canvas/input/pagePointer';
+import type { PageOverlay } from '../../canvas/scene/PageOverlay';
+import type { ChangeSet } from '../../domain/changes/changeSet';
+
+/** Input goes to the highest priority first. Two handlers of one canvas cannot share a value. */
+export const INPUT_PRIORITY = {
+  /** A tool that hides its input from every handler. */
+  exclusiveTool: 110,
+  // A tap clears a selection or a focus before it does anything else.
+  itemSelection: 100,
+  formFocus: 90,
+  textSelection: 80,
+  // The user's items, from the top layer down.
+  annotation: 70,
+  textBox: 60,
+  image: 50,
+  tool: 40,
+  zoomWindow: 30,
+  // The PDF's own content lies beneath everything else.
+  link: 20,
+  formField: 10,
+} as const;
+
+/**
+ * The state of one pressed pointer. Its changes are shown at once, and are stored as one undo step
+ * when it ends, or reverted when it is cancelled.
+ */
+export interface Drag {
+  readonly initialChange?: ChangeSet;
+  move(pointer: PagePointer): ChangeSet | void;
+  end?(): ChangeSet | void;
+  /** Called when a second finger or the system takes the pointer. */
+  cancel?(): void;
+}
+
+export interface DragTarget extends DragArea {
+  beginDrag(pointer: PagePointer): Drag;
+}
+
+/**
+ * Receives a canvas's input, and draws its cursor or handles in `renderPageLayer`. Every member may
+ * read MobX observables.
+ */
+export interface InputHandler extends PageOverlay {
+  /** See `INPUT_PRIORITY`. */
+  readonly priority: number;
+  readonly dragTargets?: readonly DragTarget[];
+  /** Whether `handleStrokeStart` would dismiss something. A pen tap that does so leaves no dot. */
+  readonly hasSelection?: boolean;
+  /** Returns false to pass the tap on. A drag that does not move is followed by a tap. */
+  handleTap?(pointer: PagePointer): ChangeSet | boolean;
+  /** Also receives a right click and a double click. The drag follows the held pointer. */
+  handleLongPress?(pointer: PagePointer): Drag | null;
+  /** Receives the pointer of a `drag` tool, and a mouse drag while the tool's input is `none`. */
+  beginDrag?(pointer: PagePointer): Drag | null;
+  /** Every handler is notified of each stroke on its canvas. */
+  handleStrokeStart?(): void;
+  handleStrokeEnd?(stroke: DrawnStroke): void;
+  /** Called synchronously, so that one action can change the tool and then select something. */
+  handleToolChange?(): void;
+  /** Returns React Native views, positioned absolutely over the canvas. */
+  renderControls?(): ReactNode;
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { createNotebookForPdf } from '../../documents/notebooks/createNotebook';
+import type { Document } from '../../domain/entities';
+import { MARK_TYPES } from '../../domain/items/markTypes';
+import type { EditorFeature } from '../../editor/EditorFeature';
+import { NotebookPicker } from '../../editor/NotebookPicker';
+import { useServices } from '../../services/AppServices';
+import type { AnnotationStore } from './AnnotationStore';
+import { PlacementTool, type Placement } from './PlacementTool';
+
+/** Inserts sticky notes and the markers of handwritten inserts. */
+export function usePlacementTools(
+  annotations: AnnotationStore,
+  openNotebook: (notebookId: string) => void,
+): Pick<EditorFeature, 'insertItems' | 'canvasControls'> {
+  const { storage } = useServices();
+  const { editor } = annotations;
+  // An insert whose notebook is being chosen.
+  const [pendingInsert, setPendingInsert] = useState<Placement | null>(null);
+  const [{ stickyTool, insertTool }] = useState(() => ({
+    stickyTool: new PlacementTool(editor, 'Tap where the note goes', ({ pageId, rect }) => {
+      annotations.beginStickyNote(pageId, rect).catch(editor.reportError);
+    }),
+    insertTool: new PlacementTool(editor, 'Tap where the marker goes', setPendingInsert),
+  }));
+
+  async function addInsert(
+    { pageId, rect }: Placement,
+    existingNotebook: Document | null,
+  ): Promise<void> {
+    setPendingInsert(null);
+    const { id: linkedNotebookId } =
+      existingNotebook ?? (await createNotebookForPdf(storage, editor.session.document));
+    const hasCreatedNotebook = existingNotebook === null;
+    await annotations.addAnnotation(pageId, [rect], {
+      type: 'handwrittenInsert',
+      linkedNotebookId,
+      hasCreatedNotebook,
+    });
+    if (hasCreatedNotebook) openNotebook(linkedNotebookId);
+  }
+
+  return {
+    insertItems: [
+      { ...MARK_TYPES.sticky, onPress: () => editor.tools.selectTool(stickyTool) },
+      { ...MARK_TYPES.handwrittenInsert, onPress: () => editor.tools.selectTool(insertTool) },
+    ],
+    canvasControls: pendingInsert && (
+      <NotebookPicker
+        onSelect={(notebook) => void addInsert(pendingInsert, notebook).catch(editor.reportError)}
+        onClose={() => setPendingInsert(null)}
+      />
+    ),
+  };
+}

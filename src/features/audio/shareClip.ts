@@ -1,0 +1,17 @@
+import type { AudioClip } from '../../domain/entities';
+import { shareTemporaryFile } from '../../documents/export/shareTemporaryFile';
+import type { Services } from '../../services/AppServices';
+
+/** Shares a copy named `baseName`. A clip that could not be finished is shared as it was recorded. */
+export async function shareClip(
+  services: Pick<Services, 'storage' | 'fileSystem' | 'documentOutput' | 'lifecycle'>,
+  clip: AudioClip,
+  baseName: string,
+): Promise<void> {
+  const sourcePath = await services.storage.files.getFilePath(clip.fileId);
+  const extension = sourcePath.slice(sourcePath.lastIndexOf('.') + 1);
+  const mimeType = `audio/${extension === 'm4a' ? 'mp4' : extension}`;
+  await shareTemporaryFile(services, { name: `${baseName}.${extension}`, mimeType }, (path) =>
+    services.fileSystem.copyFile(sourcePath, path),
+  );
+}

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import type { Editor } from '../../editor/Editor';
+import { useBackHandler } from '../../ui';
+import type { EditorFeature } from '../../editor/EditorFeature';
+import { useShortcut } from '../../editor/useShortcut';
+import { canPasteItems, copySelection, pasteItems } from './itemClipboard';
+import { LassoTool } from './LassoTool';
+import { LassoMenu } from './LassoMenu';
+import { isAnnotation } from '../../domain/items/itemOperations';
+
+export function useLassoFeature(editor: Editor): EditorFeature {
+  const tool = useMemo(() => new LassoTool(editor), [editor]);
+  const { selection } = editor;
+  const hasSelection = selection.frame !== null;
+  const canCopy = hasSelection && !isAnnotation(selection.items[0]);
+  const canPaste = canPasteItems();
+  useBackHandler(hasSelection, () => selection.clear());
+  useShortcut('copy', () => copySelection(editor), canCopy);
+  useShortcut('paste', () => pasteItems(editor), canPaste);
+  return {
+    toolbarTools: [tool],
+    canvasControls: hasSelection && <LassoMenu editor={editor} />,
+    insertItems: [
+      { label: 'Paste', icon: 'paste', isDisabled: !canPaste, onPress: () => pasteItems(editor) },
+    ],
+  };
+}

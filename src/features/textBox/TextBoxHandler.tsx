@@ -1,0 +1,93 @@
+import { Circle, Rect as RectShape } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import type { PagePointer } from '../../canvas/input/pagePointer';
+import { inflateRect, type Point } from '../../domain/geometry/geometry';
+import { invertMatrix, transformPoint } from '../../domain/geometry/matrix';
+import type { TextBox } from '../../domain/items/pageItems';
+import { getEmToPageMatrix, getSizeEm } from '../../domain/items/textBox';
+import { TOUCH_TARGET_SIZE } from '../../ui';
+import { lightColors } from '../../ui/theme/tokens';
+import type { TextBoxStore } from './TextBoxStore';
+import type { PageLayerName, RenderedPage } from '../../canvas/scene/PageOverlay';
+import {
+  INPUT_PRIORITY,
+  type Drag,
+  type DragTarget,
+  type InputHandler,
+} from '../../editor/tools/InputHandler';
+import { filterItems, isItemHit } from '../../domain/items/itemOperations';
+
+const TAP_MARGIN_DP = 8;
+const HANDLE_RADIUS_DP = 6;
+
+function getWidthHandle(box: TextBox): Point {
+  const { width, height } = getSizeEm(box);
+  return transformPoint(getEmToPageMatrix(box), { x: width, y: height / 2 });
+}
+
+/** Opens or selects a tapped text box, and frames the open one with a handle for its width. */
+export class TextBoxHandler implements InputHandler {
+  readonly priority = INPUT_PRIORITY.textBox;
+
+  constructor(private readonly store: TextBoxStore) {}
+
+  get hasSelection(): boolean {
+    return this.store.draft !== null;
+  }
+
+  get dragTargets(): DragTarget[] {
+    const { draft, editor } = this.store;
+    if (!draft) return [];
+    const pageIndex = editor.model.getPageIndex(draft.box.pageId);
+    const pageToEm = invertMatrix(getEmToPageMatrix(draft.box));
+    const drag: Drag = {
+      move: (pointer) =>
+        draft.setWrapWidth(transformPoint(pageToEm, pointer.mapToPage(pageIndex)).x),
+    };
+    const radiusPt = TOUCH_TARGET_SIZE / 2 / editor.viewport.getPageScale(pageIndex);
+    const rect = inflateRect({ ...getWidthHandle(draft.box), width: 0, height: 0 }, radiusPt);
+    return [{ pageIndex, rect, beginDrag: () => drag }];
+  }
+
+  handleTap(pointer: PagePointer): boolean {
+    const { store } = this;
+    const { model, tools, selection } = store.editor;
+    const isTapped = (box: TextBox): boolean =>
+      box.pageId === pointer.pageId && isItemHit(box, pointer.point, TAP_MARGIN_DP / pointer.scale);
+    if (store.draft && isTapped(store.draft.box)) return true;
+
+    const interaction = tools.activeTool.targets?.textBoxes;
+    const content = model.contents.getContent(pointer.pageId);
+    const box = filterItems(content?.objects ?? [], 'textBox').findLast(isTapped);
+    const isOnlySelectedItem = selection.items.length === 1 && selection.items[0].id === box?.id;
+    if (box && (interaction === 'edit' || isOnlySelectedItem)) store.editBox(box);
+    else if (store.draft) store.finishEditing();
+    else if (box && interaction === 'select' && !selection.frame) selection.selectItems([box]);
+    else return false;
+    return true;
+  }
+
+  handleToolChange(): void {
+    this.store.closeDraft();
+  }
+
+  handleStrokeStart(): void {
+    this.store.closeDraft();
+  }
+
+  renderPageLayer(layer: PageLayerName, { pageId, scale }: RenderedPage): ReactNode {
+    const box = layer === 'selection' ? this.store.draft?.box : undefined;
+    if (box?.pageId !== pageId) return null;
+    return (
+      <>
+        <RectShape
+          rect={box.rect}
+          style="stroke"
+          strokeWidth={1 / scale}
+          color={lightColors.accent}
+        />
+        <Circle c={getWidthHandle(box)} r={HANDLE_RADIUS_DP / scale} color={lightColors.accent} />
+      </>
+    );
+  }
+}
