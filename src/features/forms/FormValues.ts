@@ -63,7 +63,10 @@ export class FormValues {
 
   private getLocations({ widgets }: FormField): Map<string, WidgetLocation> {
     const { pages } = this.model;
-    const locations = widgets.map(({ pageIndex, rect }) => ({ pageId: pages[pageIndex].id, rect }));
+    const locations = widgets.map(({ pageIndex, rect, sourceRect = rect }) => ({
+      pageId: pages[pageIndex].id,
+      rect: sourceRect,
+    }));
     return new Map(locations.map((location) => [getLocationKey(location), location]));
   }
 
