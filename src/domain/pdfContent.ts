@@ -1,6 +1,7 @@
 /** What the engine reads from a PDF. All geometry is in page points. */
 import type { Point, Rect } from './geometry/geometry';
 import type { OrientedRect } from './geometry/pageGeometry';
+import type { PageAction } from './pageActions';
 
 export interface Destination {
   readonly pageIndex: number;
@@ -13,6 +14,8 @@ export interface OutlineItem {
   readonly title: string;
   readonly depth: number;
   readonly destination: Destination | null;
+  /** Set instead of `destination`, because its target can depend on the current page. */
+  readonly pageAction?: PageAction;
 }
 
 export interface PdfLink {
