@@ -11,6 +11,8 @@ export interface WidgetLocation {
   /** The index in the page's /Annots. */
   readonly annotationIndex: number;
   readonly rect: OrientedRect;
+  /** `rect` in source points, if they can differ. Entered values and tiles use it. */
+  readonly sourceRect?: OrientedRect;
 }
 
 /** One occurrence of a field on a page. */

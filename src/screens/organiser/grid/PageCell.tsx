@@ -5,7 +5,7 @@ import type { DraftPage } from '../../../domain/pages/pageDraft';
 import { CheckIndicator, createThemedStyles, radii, spacing, Text, Touchable } from '../../../ui';
 import { MOTION_DURATION_MS } from '../../../ui/theme/tokens';
 import type { OrganiserStore } from '../state/OrganiserStore';
-import { CELL_FOOTER_HEIGHT, getCellOrigin, type GridLayout } from './gridLayout';
+import { CELL_FOOTER_HEIGHT_DP, getCellOrigin, type GridLayout } from './gridLayout';
 import { PagePreview } from './PagePreview';
 
 const CELL_PADDING = spacing.sm + 2;
@@ -26,7 +26,7 @@ export function PageCard({ store, layout, page, caption, isSelected }: PageCardP
         store={store}
         page={page.content}
         width={layout.cellWidth - 2 * CELL_PADDING}
-        height={layout.cellHeight - CELL_FOOTER_HEIGHT - CELL_PADDING}
+        height={layout.cellHeight - CELL_FOOTER_HEIGHT_DP - CELL_PADDING}
       />
       <View style={styles.footer}>
         <Text

@@ -20,7 +20,7 @@ import { PageCard, PageCell } from './PageCell';
 import { useGridDrag, type GridDrag } from './useGridDrag';
 import { useGridScroll } from './useGridScroll';
 
-const MIN_CELL_WIDTH = { phone: 104, tablet: 168 };
+const MIN_CELL_WIDTH_DP = { phone: 104, tablet: 168 };
 /** Keeps two rows in view on a phone in landscape. */
 const MAX_CELL_WIDTH_TO_VIEWPORT_HEIGHT = 0.3;
 
@@ -29,7 +29,7 @@ interface PageGridProps {
   readonly viewport: Size;
 }
 
-/** Dragging a selected page takes the whole selection along. */
+/** Dragging a selected page moves the whole selection. */
 function getDraggedKeys({ pages, selectedKeys }: PageDraft, drag: GridDrag): ReadonlySet<number> {
   const { key } = pages[drag.startIndex];
   return drag.targetIndex !== null && selectedKeys.has(key) ? selectedKeys : new Set([key]);
@@ -52,8 +52,8 @@ export const PageGrid = observer(function PageGrid({ store, viewport }: PageGrid
   const margin = useScreenMargin() - spacing.xs;
   const minCellWidth = clampValue(
     viewport.height * MAX_CELL_WIDTH_TO_VIEWPORT_HEIGHT,
-    MIN_CELL_WIDTH.phone,
-    MIN_CELL_WIDTH[useIsTablet() ? 'tablet' : 'phone'],
+    MIN_CELL_WIDTH_DP.phone,
+    MIN_CELL_WIDTH_DP[useIsTablet() ? 'tablet' : 'phone'],
   );
   const layout = useMemo(
     () => createGridLayout(viewport, margin, minCellWidth),

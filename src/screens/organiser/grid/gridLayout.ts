@@ -1,10 +1,10 @@
 /** The geometry of a grid of equal cells, in density-independent pixels. */
 import { clampValue, type Point, type Size } from '../../../domain/geometry/geometry';
 
-export const CELL_FOOTER_HEIGHT = 28;
+export const CELL_FOOTER_HEIGHT_DP = 28;
 const CELL_ASPECT_RATIO = 1.28;
 const OVERSCAN_ROW_COUNT = 1;
-const AUTO_SCROLL_EDGE = 64;
+const AUTO_SCROLL_EDGE_DP = 64;
 const AUTO_SCROLL_SPEED_PER_MS = 0.8;
 /** While the pointer stays at an edge, each interval adds the initial speed, up to the limit. */
 const AUTO_SCROLL_RAMP_MS = 700;
@@ -25,7 +25,7 @@ export function createGridLayout(viewport: Size, margin: number, minCellWidth: n
   return {
     columnCount,
     cellWidth,
-    cellHeight: Math.round(cellWidth * CELL_ASPECT_RATIO) + CELL_FOOTER_HEIGHT,
+    cellHeight: Math.round(cellWidth * CELL_ASPECT_RATIO) + CELL_FOOTER_HEIGHT_DP,
     left: Math.round((viewport.width - columnCount * cellWidth) / 2),
     viewportHeight: viewport.height,
   };
@@ -67,8 +67,12 @@ export function getAutoScrollVelocity(
   elapsedMs: number,
 ): number {
   'worklet';
-  const innerY = clampValue(pointerY, AUTO_SCROLL_EDGE, layout.viewportHeight - AUTO_SCROLL_EDGE);
-  const edgeFraction = clampValue((pointerY - innerY) / AUTO_SCROLL_EDGE, -1, 1);
+  const innerY = clampValue(
+    pointerY,
+    AUTO_SCROLL_EDGE_DP,
+    layout.viewportHeight - AUTO_SCROLL_EDGE_DP,
+  );
+  const edgeFraction = clampValue((pointerY - innerY) / AUTO_SCROLL_EDGE_DP, -1, 1);
   const factor = Math.min(1 + elapsedMs / AUTO_SCROLL_RAMP_MS, MAX_AUTO_SCROLL_FACTOR);
   return edgeFraction * factor * AUTO_SCROLL_SPEED_PER_MS;
 }

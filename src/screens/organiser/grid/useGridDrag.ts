@@ -26,7 +26,7 @@ import {
 } from './gridLayout';
 
 const LONG_PRESS_MS = 250;
-const MIN_DRAG_DISTANCE = 8;
+const MIN_DRAG_DISTANCE_DP = 8;
 
 export interface GridDrag {
   readonly startIndex: number;
@@ -68,7 +68,7 @@ export function useGridDrag(options: GridDragOptions): GridDragResult {
     const current = activeDrag.get();
     if (!current) return;
     const { x, y } = pointer.get();
-    const isStationary = getDistance({ x, y }, startPointer.get()) < MIN_DRAG_DISTANCE;
+    const isStationary = getDistance({ x, y }, startPointer.get()) < MIN_DRAG_DISTANCE_DP;
     if (current.targetIndex === null && isStationary) return;
     const targetIndex = getCellIndex(layout, { x, y: y + scrollOffset.get() });
     if (targetIndex === current.targetIndex) return;
@@ -135,7 +135,7 @@ export function useGridDrag(options: GridDragOptions): GridDragResult {
   const longPressPan = usePanGesture(createConfig({ activateAfterLongPress: LONG_PRESS_MS }));
   const mousePan = usePanGesture(
     createConfig({
-      minDistance: MIN_DRAG_DISTANCE,
+      minDistance: MIN_DRAG_DISTANCE_DP,
       onBegin({ pointerType, handlerTag }) {
         'worklet';
         if (pointerType !== PointerType.MOUSE) GestureStateManager.fail(handlerTag);

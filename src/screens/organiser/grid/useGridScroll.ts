@@ -45,9 +45,9 @@ export function useGridScroll(
     if (!isMeasured || appliedTarget.current === target) return;
     appliedTarget.current = target;
     const { y } = getCellOrigin(layout, target.index);
-    const spareHeight = layout.viewportHeight - layout.cellHeight;
-    const isVisible = y >= scrollOffset.get() && y <= scrollOffset.get() + spareHeight;
-    if (!isVisible) scrollRef.current?.scrollTo({ y: y - spareHeight / 2, animated: false });
+    const maxCellTopDp = layout.viewportHeight - layout.cellHeight;
+    const isVisible = y >= scrollOffset.get() && y <= scrollOffset.get() + maxCellTopDp;
+    if (!isVisible) scrollRef.current?.scrollTo({ y: y - maxCellTopDp / 2, animated: false });
   }, [isMeasured, target, layout, scrollOffset, scrollRef]);
 
   return {
