@@ -51,10 +51,13 @@ export class PageMeasurer {
     pageCount: number,
     options?: RequestOptions,
   ): Promise<void> {
-    const pages = this.model.pages.slice(startIndex, startIndex + pageCount);
-    const geometries = await this.pdf.getPageGeometries(startIndex, pages.length, options);
+    const pages = this.model.pages
+      .slice(startIndex, startIndex + pageCount)
+      .filter((page) => page.paperStyle === null);
+    const pdfStartIndex = pages[0].pdfPageIndex!;
+    const geometries = await this.pdf.getPageGeometries(pdfStartIndex, pages.length, options);
     if (this.isDisposed) throw new AbortError();
-    this.model.setPageGeometries(startIndex, geometries);
+    this.model.setPageGeometries(pdfStartIndex, geometries);
     const measuredPages = pages.map(({ id }, index) => ({ id, geometry: geometries[index] }));
     // The stored sizes are a cache: after a failed write, the next opening measures again.
     this.repository.savePageGeometries(this.document, measuredPages).catch(() => undefined);

@@ -13,6 +13,7 @@ export interface VerificationServices {
 }
 
 type ResumeServices = VerificationServices & {
+  readonly storage: Pick<Storage, 'subscribe'>;
   readonly pdfSessions: Pick<PdfSessions, 'waitForPassword'>;
 };
 
@@ -57,7 +58,7 @@ export async function startPagePlanVerification(
   services: ResumeServices,
   reportFailure: (failure: VerificationFailure) => Promise<void>,
 ): Promise<void> {
-  const { library, verifications } = services.storage;
+  const { verifications } = services.storage;
   const reportQueue = new PQueue({ concurrency: 1 });
   const reportFailures = async (): Promise<void> => {
     for (const failure of await verifications.listFailures()) {
@@ -68,7 +69,9 @@ export async function startPagePlanVerification(
   const scheduleReport = (): void => {
     if (reportQueue.size === 0) reportQueue.add(reportFailures).catch(console.warn);
   };
-  library.subscribe(scheduleReport);
+  services.storage.subscribe(({ changes }) => {
+    if (changes.some(({ type }) => type === 'verificationFailure')) scheduleReport();
+  });
   scheduleReport();
   const pendingVerifications = await verifications.listVerifications();
   await Promise.all(pendingVerifications.map((item) => resumeVerification(services, item)));
