@@ -26,7 +26,12 @@ const GRID_SPACING_PT = (5 * 72) / 25.4;
 export function createPaperPage({ style, size, orientation }: PaperFormat): Page {
   const [shortPt, longPt] = PAPER_SIDES_PT[size];
   const [widthPt, heightPt] = orientation === 'portrait' ? [shortPt, longPt] : [longPt, shortPt];
-  return { id: createId(), geometry: { widthPt, heightPt, rotation: 0 }, paperStyle: style };
+  return {
+    id: createId(),
+    geometry: { widthPt, heightPt, rotation: 0 },
+    paperStyle: style,
+    pdfPageIndex: null,
+  };
 }
 
 /** Returns the distance from one line of handwriting to the next. */
