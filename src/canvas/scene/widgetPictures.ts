@@ -12,6 +12,11 @@ import { recordTextPicture } from '../drawing/textPictures';
 
 const MAX_PATCH_SIDE_PX = 2048;
 
+/** Returns the appearance state of a button whose field has `value`, or null for another widget. */
+export function getButtonState({ onValue }: FormWidget, value: string): string | null {
+  return onValue && (onValue === value ? value : 'Off');
+}
+
 /**
  * Renders the part of the page under `widget`, in page points, to cover the file's value in the
  * tiles. A button is drawn in `appearanceState`; null omits the widget.

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import type { Document } from '../../domain/entities';
 import { createThemedStyles, Icon, radii, shadows, useTheme } from '../../ui';
-import { PdfThumbnail } from './PdfThumbnail';
-import { NotebookThumbnail } from './NotebookThumbnail';
+import { PageThumbnail } from './PageThumbnail';
+import { useThumbnail } from './useThumbnail';
 import type { LibraryEntry } from '../../domain/library/libraryEntry';
 
 /** An A4 page and the spine. */
@@ -25,6 +25,19 @@ function FolderCover({ width, hasFiles }: { width: number; hasFiles: boolean }):
   );
 }
 
+function NotebookCover({ document, height }: { document: Document; height: number }): ReactNode {
+  const styles = useStyles();
+  const uri = useThumbnail(document).value?.uri;
+  return (
+    <View style={[styles.page, { height }]}>
+      {uri !== undefined && (
+        <Image source={{ uri }} resizeMode="contain" fadeDuration={0} style={styles.firstPage} />
+      )}
+      <View style={styles.spine} />
+    </View>
+  );
+}
+
 function DocumentCover({ document, height }: { document: Document; height: number }): ReactNode {
   const styles = useStyles();
   if (document.encrypted) {
@@ -34,15 +47,8 @@ function DocumentCover({ document, height }: { document: Document; height: numbe
       </View>
     );
   }
-  if (document.kind === 'pdf') {
-    return <PdfThumbnail document={document} pageIndex={0} style={{ width: height, height }} />;
-  }
-  return (
-    <View style={[styles.page, { height }]}>
-      <NotebookThumbnail document={document} style={styles.firstPage} />
-      <View style={styles.spine} />
-    </View>
-  );
+  if (document.kind === 'notebook') return <NotebookCover document={document} height={height} />;
+  return <PageThumbnail document={document} style={{ width: height, height }} />;
 }
 
 /** A folder, or a document's first page, within a square of side `size`. */

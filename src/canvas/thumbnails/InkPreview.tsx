@@ -1,36 +1,24 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
+import { createInkCommand } from '../../domain/drawing/drawCommands';
 import { getRectUnion, inflateRect } from '../../domain/geometry/geometry';
-import type { Contour } from '../../domain/ink/contour';
-import { MARKER_OPACITY, type InkPath } from '../../domain/ink/inkPath';
-import { buildStrokeOutline } from '../../domain/ink/outline';
+import type { InkPath } from '../../domain/ink/inkPath';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
 import { transformRect } from '../../domain/geometry/matrix';
 import { getPageToDisplayMatrix, type Rotation } from '../../domain/geometry/pageGeometry';
 import { radii, spacing, useTheme } from '../../ui';
+import { svgPainter } from './svgPainter';
 
 /** Bounds the cost of one preview. A longer drawing is shown by its beginning. */
 const MAX_STROKE_COUNT = 80;
-
-export function formatOutline(contours: readonly Contour[]): string {
-  return contours
-    .map(([x, y, ...curves]) => `M${x} ${y}Q${curves.map((value) => value.toFixed(2)).join(' ')}Z`)
-    .join('');
-}
 
 export const StrokePath = memo(function StrokePath({
   stroke,
 }: {
   readonly stroke: InkPath;
 }): ReactNode {
-  return (
-    <Path
-      d={formatOutline(buildStrokeOutline(stroke))}
-      fill={stroke.color}
-      fillOpacity={stroke.tool === 'marker' ? MARKER_OPACITY : 1}
-    />
-  );
+  return svgPainter.drawInk(createInkCommand(stroke));
 });
 
 interface InkPreviewProps {
@@ -71,3 +59,4 @@ export function InkPreview({ strokes, rotation = 0, height }: InkPreviewProps): 
     </View>
   );
 }
+export { formatOutline } from './svgPainter';

@@ -1,48 +1,115 @@
 import PQueue from 'p-queue';
-import type { Document } from '../../domain/entities';
-import { getDisplayedSize } from '../../domain/geometry/pageGeometry';
-import { throwIfAborted } from '../../domain/task';
-import type { Storage } from '../../storage/api/Storage';
-import { loadCachedThumbnail, type Thumbnail } from './loadCachedThumbnail';
 import type { PdfSessions } from '../../documents/PdfSessions';
+import type { Document, Page } from '../../domain/entities';
+import type { Size } from '../../domain/geometry/geometry';
+import { getDisplayedSize } from '../../domain/geometry/pageGeometry';
+import { splitSourceRect } from '../../domain/geometry/sourceMapping';
+import { isBlendedItem } from '../../domain/items/itemOperations';
+import { getPageGeometry } from '../../domain/pages/page';
+import { throwIfAborted } from '../../domain/task';
+import type { PdfDocument } from '../../engine/PdfDocument';
+import type { EncodedImage } from '../../engine/rpc/types';
+import type { Storage } from '../../storage/api/Storage';
+import type { DrawingServices } from '../scene/PageOverlay';
+import { listChangedWidgets } from './listChangedWidgets';
+import { renderPageImage, THUMBNAIL_SIZE_PX } from './renderPageImage';
 
-interface ThumbnailRequest {
-  readonly document: Document;
-  readonly pageIndex: number;
-  readonly sizePx: number;
+interface ThumbnailServices extends DrawingServices {
+  readonly storage: Pick<Storage, 'files' | 'items' | 'pages' | 'thumbnails'>;
+  readonly pdfSessions: Pick<PdfSessions, 'isLocked' | 'open'>;
 }
 
-/** Bounds the number of files that a library grid has open at once. */
+export interface Thumbnail {
+  readonly image: EncodedImage;
+  /** As displayed. */
+  readonly sizePt: Size;
+}
+
+interface CacheEntry extends Thumbnail {
+  /** That of the document when `image` was rendered. */
+  readonly modifiedAt: number;
+  /** The PDF page alone, if `image` shows more. An edit does not outdate it. */
+  readonly pdfImage?: EncodedImage;
+}
+
+type RenderedEntry = Omit<CacheEntry, 'modifiedAt'>;
+
+/** Bounds the number of files and of pages' items that a grid has in memory. */
 const renderQueue = new PQueue({ concurrency: 2 });
 
-async function renderThumbnail(
-  pdfSessions: PdfSessions,
-  { document, pageIndex, sizePx }: ThumbnailRequest,
+async function renderPdfPage(
+  services: ThumbnailServices,
+  { document, page, pdf }: { document: Document; page: Page; pdf: PdfDocument },
+  cachedPdfImage: EncodedImage | undefined,
   signal: AbortSignal,
-): Promise<Thumbnail | null> {
-  throwIfAborted(signal);
-  const session = pdfSessions.isLocked(document) ? null : await pdfSessions.open(document);
-  if (session === null) return null;
-  try {
-    const options = { priority: 'thumbnail', signal } as const;
-    const [{ mimeType, base64 }, [geometry]] = await Promise.all([
-      session.pdf.renderThumbnail(pageIndex, sizePx, options),
-      session.pdf.getPageGeometries(pageIndex, 1, options),
-    ]);
-    const { width, height } = getDisplayedSize(geometry);
-    return { uri: `data:${mimeType};base64,${base64}`, aspectRatio: width / height };
-  } finally {
-    session.release();
-  }
+): Promise<RenderedEntry> {
+  const pageIndex = page.pdfPageIndex;
+  if (typeof pageIndex !== 'number') throw new TypeError(`page ${page.id} has no pdfPageIndex`);
+  const options = { priority: 'thumbnail', signal } as const;
+  const [pdfImage, [sourceGeometry], items, widgets] = await Promise.all([
+    cachedPdfImage ?? pdf.renderThumbnail(pageIndex, THUMBNAIL_SIZE_PX, options),
+    pdf.getPageGeometries(pageIndex, 1, options),
+    services.storage.items.listPageItems(page.id),
+    listChangedWidgets(services, document, pdf, pageIndex),
+  ]);
+  const geometry = { ...sourceGeometry, space: page.space ?? undefined };
+  const sizePt = getDisplayedSize(geometry);
+  if (items.length === 0 && widgets.length === 0 && !page.space) return { image: pdfImage, sizePt };
+  const regions = items.some(isBlendedItem) ? await pdf.getDarkRegions(pageIndex, options) : [];
+  const darkRegions = regions.flatMap((region) => splitSourceRect(page, region));
+  const source = { pdf, image: pdfImage, widgets, darkRegions };
+  const image = await renderPageImage(services, { geometry, items, source }, signal);
+  return { image, sizePt, pdfImage };
 }
 
-/** Never asks for a password: it returns null for a locked document. */
-export function loadThumbnail(
-  { storage, pdfSessions }: { storage: Pick<Storage, 'thumbnails'>; pdfSessions: PdfSessions },
-  request: ThumbnailRequest,
+async function renderEntry(
+  services: ThumbnailServices,
+  document: Document,
+  page: Page | null,
+  outdatedEntry: CacheEntry | null,
+  signal: AbortSignal,
+): Promise<RenderedEntry | null> {
+  const { storage, pdfSessions } = services;
+  if (!page || pdfSessions.isLocked(document)) return null;
+  const geometry = getPageGeometry(page);
+  if (page.paperStyle && geometry) {
+    const items = await storage.items.listPageItems(page.id);
+    const image = await renderPageImage(
+      services,
+      { geometry, items, source: page.paperStyle },
+      signal,
+    );
+    return { image, sizePt: getDisplayedSize(geometry) };
+  }
+  const session = await pdfSessions.open(document);
+  if (!session) return null;
+  const pdfImage = outdatedEntry?.pdfImage ?? outdatedEntry?.image;
+  return renderPdfPage(services, { document, page, pdf: session.pdf }, pdfImage, signal).finally(
+    () => session.release(),
+  );
+}
+
+/**
+ * Returns `page`, by default the first, with everything on it. Never asks for a password: it
+ * returns null for a locked document.
+ */
+export async function loadThumbnail(
+  services: ThumbnailServices,
+  document: Document,
+  page: Page | undefined,
   signal: AbortSignal,
 ): Promise<Thumbnail | null> {
-  return loadCachedThumbnail(storage.thumbnails, request, () =>
-    renderQueue.add(() => renderThumbnail(pdfSessions, request, signal)),
-  );
+  const { thumbnails, pages } = services.storage;
+  const { id, modifiedAt } = document;
+  const key = { document, pageId: page?.id, sizePx: THUMBNAIL_SIZE_PX };
+  const entry = JSON.parse((await thumbnails.getThumbnail(key)) ?? 'null') as CacheEntry | null;
+  if (entry?.modifiedAt === modifiedAt) return entry;
+  const thumbnail = await renderQueue.add(async () => {
+    throwIfAborted(signal);
+    return renderEntry(services, document, page ?? (await pages.getFirstPage(id)), entry, signal);
+  });
+  // A full disk must not hide a thumbnail; it is rendered again next time.
+  if (thumbnail)
+    thumbnails.saveThumbnail(key, JSON.stringify({ ...thumbnail, modifiedAt })).catch(console.warn);
+  return thumbnail;
 }

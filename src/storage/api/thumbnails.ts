@@ -3,7 +3,8 @@ import type { Document } from '../../domain/entities';
 export interface ThumbnailKey {
   /** An entry is valid for this `fileId` of a PDF, or this `modifiedAt` of a notebook. */
   readonly document: Pick<Document, 'id' | 'fileId' | 'modifiedAt'>;
-  readonly pageIndex: number;
+  /** Defaults to the first page. */
+  readonly pageId?: string;
   readonly sizePx: number;
 }
 

@@ -20,7 +20,8 @@ describe('applyPagePlan', () => {
     const { storage, fileSystem, pdf } = library;
     const oldPath = await storage.files.getFilePath(pdf.fileId!);
     const { pages } = (await describeLibrary(library)).documents['/Work/Paper.pdf'];
-    const thumbnailKey = { document: pdf, pageIndex: 1, sizePx: 64 };
+    const [, { id: pageId }] = await storage.pages.listPages(pdf.id);
+    const thumbnailKey = { document: pdf, pageId, sizePx: 64 };
     await storage.thumbnails.saveThumbnail(thumbnailKey, 'image');
     expect(await storage.thumbnails.getThumbnail(thumbnailKey)).toBe('image');
 

@@ -62,7 +62,9 @@ export class PageReplay {
       .map((other) =>
         other === stroke ? { ...other, encodedPoints: encodePoints(points) } : other,
       );
-    if (tileTimeMs !== previousTileTimeMs) this.tileTime = { timeline, timeMs: tileTimeMs };
-    return timeline.listStrokes(previousTileTimeMs, tileTimeMs);
+    const completedStrokes = timeline.listStrokes(previousTileTimeMs, tileTimeMs);
+    if (completedStrokes.length > 0 || tileTimeMs < previousTileTimeMs)
+      this.tileTime = { timeline, timeMs: tileTimeMs };
+    return completedStrokes;
   }
 }

@@ -1,0 +1,84 @@
+import type { Document } from '../../domain/entities';
+import {
+  acceptsEnteredValue,
+  getWidgetKey,
+  type Form,
+  type FormField,
+  type FormWidget,
+} from '../../domain/forms/formField';
+import { mapSourceRect } from '../../domain/geometry/sourceMapping';
+import type { PdfDocument } from '../../engine/PdfDocument';
+import type { PdfEngine } from '../../engine/PdfEngine';
+import { evaluateForm } from '../../engine/rpc/formScriptMethods';
+import type { Storage } from '../../storage/api/Storage';
+
+interface FormServices {
+  readonly storage: Pick<Storage, 'items' | 'pages'>;
+  readonly pdfEngine: Pick<PdfEngine, 'callService'>;
+}
+
+/** `widget` is in source points, and `value` is formatted for display. */
+export interface ChangedWidget {
+  readonly field: FormField;
+  readonly widget: FormWidget;
+  readonly value: string;
+}
+
+/** The pages of a grid share one evaluation. It is dropped with the open file. */
+const evaluationsByPdf = new WeakMap<
+  PdfDocument,
+  { modifiedAt: number; form?: Promise<Form>; widgets?: Promise<ChangedWidget[]> }
+>();
+
+async function evaluateWidgets(
+  { storage, pdfEngine }: FormServices,
+  documentId: string,
+  loadForm: () => Promise<Form>,
+): Promise<ChangedWidget[]> {
+  const items = await storage.items.listDocumentItems(documentId, ['formValue']);
+  if (items.length === 0) return [];
+  const [form, pages] = await Promise.all([loadForm(), storage.pages.listPages(documentId)]);
+  const pagesByPdfIndex = new Map(pages.map((page) => [page.pdfPageIndex, page]));
+  const valuesByLocation = new Map(
+    items.map(({ pageId, rect, value }) => [`${pageId} ${getWidgetKey(rect)}`, value]),
+  );
+  const findValue = ({ pageIndex, rect }: FormWidget): string | undefined => {
+    const page = pagesByPdfIndex.get(pageIndex);
+    return page && valuesByLocation.get(`${page.id} ${getWidgetKey(mapSourceRect(page, rect))}`);
+  };
+  const enteredValues = form.fields.map((field) => {
+    const widgets = acceptsEnteredValue(field) ? field.widgets : [];
+    return widgets.map(findValue).find((value) => value !== undefined) ?? null;
+  });
+  const results = await evaluateForm(form, enteredValues, (request) =>
+    pdfEngine.callService('formScript', 'runScripts', request),
+  );
+  return form.fields.flatMap((field, index) => {
+    const { value, formattedValue = value } = results[index];
+    const widgets = value === field.fileValue ? [] : field.widgets;
+    return widgets.map((widget) => ({ field, widget, value: formattedValue }));
+  });
+}
+
+/** Returns the widgets of one page of `pdf` whose entered or calculated value is not the file's. */
+export async function listChangedWidgets(
+  services: FormServices,
+  { id, modifiedAt }: Document,
+  pdf: PdfDocument,
+  pdfPageIndex: number,
+): Promise<ChangedWidget[]> {
+  const previous = evaluationsByPdf.get(pdf);
+  const evaluation =
+    previous?.modifiedAt === modifiedAt
+      ? previous
+      : { ...previous, modifiedAt, widgets: undefined };
+  evaluationsByPdf.set(pdf, evaluation);
+  evaluation.widgets ??= evaluateWidgets(services, id, () => (evaluation.form ??= pdf.readForm()));
+  try {
+    return (await evaluation.widgets).filter(({ widget }) => widget.pageIndex === pdfPageIndex);
+  } catch (error) {
+    // Lets the next call retry.
+    evaluationsByPdf.delete(pdf);
+    throw error;
+  }
+}

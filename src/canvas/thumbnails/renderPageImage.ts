@@ -1,0 +1,158 @@
+import { ImageFormat, Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
+import type { DrawCommand } from '../../domain/drawing/drawCommands';
+import { paintCommand } from '../../domain/drawing/Painter';
+import type { PaperStyle } from '../../domain/entities';
+import { getWidgetAppearance } from '../../domain/forms/widgetAppearance';
+import type { Rect } from '../../domain/geometry/geometry';
+import { invertMatrix, type Matrix } from '../../domain/geometry/matrix';
+import {
+  getContentToPageMatrix,
+  getDisplayedSize,
+  getPageToDisplayMatrix,
+  type PageGeometry,
+} from '../../domain/geometry/pageGeometry';
+import { getNoteBadgeAnchor } from '../../domain/items/itemOperations';
+import type { PageItem } from '../../domain/items/pageItems';
+import { addDarkRegionPasses } from '../../domain/rendering/darkRegionPass';
+import { buildDisplayList } from '../../domain/rendering/displayList';
+import { listNoteBadgeCommands } from '../../domain/rendering/noteBadges';
+import { throwIfAborted } from '../../domain/task';
+import { visitInTimeSlices } from '../../domain/timeSlices';
+import type { PdfDocument } from '../../engine/PdfDocument';
+import type { EncodedImage } from '../../engine/rpc/types';
+import { drawScaledImage } from '../drawing/imageCodec';
+import { getImageSidePx, loadImagePicture } from '../drawing/imagePictures';
+import { drawPaper, drawPdfPage } from '../drawing/paperDrawing';
+import { drawTransformedPicture, recordPicture, toSkiaMatrix } from '../drawing/picture';
+import { SkiaPainter } from '../drawing/SkiaPainter';
+import { loadTextPicture } from '../drawing/textPictures';
+import type { DrawingServices } from '../scene/PageOverlay';
+import { getButtonState, loadPatchPicture, loadValuePicture } from '../scene/widgetPictures';
+import { rasteriseImage } from '../tiles/rasteriser';
+import { decodeTile } from '../tiles/tileServices';
+import type { ChangedWidget } from './listChangedWidgets';
+
+export const THUMBNAIL_SIZE_PX = 360;
+const JPEG_QUALITY = 85;
+
+interface PdfPageSource {
+  readonly pdf: PdfDocument;
+  /** The whole page of the file, as displayed. */
+  readonly image: EncodedImage;
+  readonly widgets: readonly ChangedWidget[];
+  readonly darkRegions: readonly Rect[];
+}
+
+interface PageDescription {
+  readonly geometry: PageGeometry;
+  readonly source: PaperStyle | PdfPageSource;
+  readonly items: readonly PageItem[];
+}
+
+/** Passes a PDF page and its changed widgets to `addPicture`, with matrices to source points. */
+async function loadSourcePictures(
+  services: DrawingServices,
+  { pdf, image, widgets }: PdfPageSource,
+  geometry: PageGeometry,
+  { pixelsPerPoint, signal }: { pixelsPerPoint: number; signal: AbortSignal },
+  addPicture: (picture: SkPicture, matrix: Matrix) => void,
+): Promise<void> {
+  const sourceGeometry = { ...geometry, space: undefined };
+  const decodedImage = decodeTile(services, image);
+  addPicture(
+    recordPicture((canvas) =>
+      drawScaledImage(canvas, decodedImage, getDisplayedSize(sourceGeometry)),
+    ),
+    invertMatrix(getPageToDisplayMatrix(sourceGeometry)),
+  );
+  decodedImage.dispose();
+  const renderTile: PdfDocument['renderTile'] = (request) =>
+    pdf.renderTile(request, { priority: 'thumbnail', signal });
+  for (const { field, widget, value } of widgets) {
+    const buttonState = getButtonState(widget, value);
+    addPicture(
+      await loadPatchPicture(services, { renderTile }, widget, buttonState, pixelsPerPoint),
+      [1, 0, 0, 1, 0, 0],
+    );
+    if (buttonState !== null) continue;
+    const appearance = getWidgetAppearance(field, widget, value);
+    addPicture(
+      await loadValuePicture(services.pdfEngine, appearance, widget.textColor),
+      getContentToPageMatrix(widget.rect),
+    );
+  }
+}
+
+/** Renders a whole page as displayed. All pictures load first, so that no ink tile waits for one. */
+export async function renderPageImage(
+  services: DrawingServices,
+  { geometry, source, items }: PageDescription,
+  signal: AbortSignal,
+): Promise<EncodedImage> {
+  const sizePt = getDisplayedSize(geometry);
+  const pixelsPerPoint = THUMBNAIL_SIZE_PX / Math.max(sizePt.width, sizePt.height);
+  const [width, height] = [sizePt.width, sizePt.height].map((sidePt) =>
+    Math.max(1, Math.round(sidePt * pixelsPerPoint)),
+  );
+  const isPaper = typeof source === 'string';
+  const badgeAnchors = items.flatMap((item) => getNoteBadgeAnchor(item) ?? []);
+  const commands = [
+    ...addDarkRegionPasses(buildDisplayList(items), () => (isPaper ? [] : source.darkRegions)),
+    ...listNoteBadgeCommands(badgeAnchors, geometry, pixelsPerPoint),
+  ];
+  const matricesBySourcePicture = new Map<SkPicture, Matrix>();
+  const picturesByCommand = new Map<DrawCommand, SkPicture>();
+
+  async function loadPictures(): Promise<void> {
+    if (!isPaper) {
+      await loadSourcePictures(
+        services,
+        source,
+        geometry,
+        { pixelsPerPoint, signal },
+        (picture, matrix) => matricesBySourcePicture.set(picture, matrix),
+      );
+    }
+    const images = commands.filter((command) => command.kind === 'image');
+    for (const command of images) {
+      throwIfAborted(signal);
+      const sidePx = getImageSidePx(command, pixelsPerPoint, images.length);
+      picturesByCommand.set(command, await loadImagePicture(services, command.fileId, sidePx));
+    }
+    for (const command of commands.filter((candidate) => candidate.kind === 'text')) {
+      throwIfAborted(signal);
+      picturesByCommand.set(command, await loadTextPicture(services.pdfEngine, command));
+    }
+  }
+
+  async function drawPage(canvas: SkCanvas): Promise<void> {
+    canvas.clear(Skia.Color('white'));
+    canvas.scale(pixelsPerPoint, pixelsPerPoint);
+    canvas.concat(toSkiaMatrix(getPageToDisplayMatrix(geometry)));
+    const drawSource = (): void =>
+      matricesBySourcePicture.forEach((matrix, picture) =>
+        drawTransformedPicture(canvas, picture, matrix),
+      );
+    if (isPaper) drawPaper(canvas, geometry, source);
+    else drawPdfPage(canvas, geometry, drawSource);
+    const painter = new SkiaPainter(canvas, pixelsPerPoint, picturesByCommand);
+    await visitInTimeSlices(commands, (command) => {
+      throwIfAborted(signal);
+      paintCommand(painter, command);
+    }).finally(() => painter.dispose());
+  }
+
+  try {
+    await loadPictures();
+    const image = await rasteriseImage({ width, height }, drawPage, {
+      priority: 'thumbnail',
+      signal,
+    });
+    const base64 = image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
+    image.dispose();
+    return { mimeType: 'image/jpeg', base64 };
+  } finally {
+    for (const picture of [...matricesBySourcePicture.keys(), ...picturesByCommand.values()])
+      picture.dispose();
+  }
+}
