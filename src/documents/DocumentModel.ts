@@ -68,12 +68,12 @@ export class DocumentModel {
     return this.pageIndexesById.get(pageId) ?? -1;
   }
 
-  setPageGeometries(startIndex: number, geometries: readonly PageGeometry[]): void {
-    this.pages = this.pages.map((page, index) => {
-      const isMeasured = index >= startIndex && index < startIndex + geometries.length;
-      return isMeasured && !page.geometry
-        ? { ...page, geometry: geometries[index - startIndex] }
-        : page;
+  /** `pdfStartIndex` is an index into the file. */
+  setPageGeometries(pdfStartIndex: number, geometries: readonly PageGeometry[]): void {
+    this.pages = this.pages.map((page) => {
+      const offset = (page.pdfPageIndex ?? -1) - pdfStartIndex;
+      const isMeasured = offset >= 0 && offset < geometries.length;
+      return isMeasured && !page.geometry ? { ...page, geometry: geometries[offset] } : page;
     });
   }
 

@@ -1,13 +1,15 @@
-import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import PQueue from 'p-queue';
 import { hasPageChanges } from '../domain/changes/changeSet';
 import type { Document, Page, ReadingPosition } from '../domain/entities';
+import { haveEqualSources } from '../domain/pages/page';
 import type { PdfSession, PdfSessions } from './PdfSessions';
 import type { CommitEvent, CommittedChange } from '../storage/api/commits';
 import type { Storage } from '../storage/api/Storage';
 import { getStorageErrorCode, requireRow } from '../storage/StorageError';
 import { DocumentModel } from './DocumentModel';
 import { PageMeasurer } from './PageMeasurer';
+import { PdfPageAdapter } from './PdfPageAdapter';
 
 export interface SessionServices {
   readonly storage: Pick<Storage, 'items' | 'library' | 'pages' | 'subscribe'>;
@@ -53,13 +55,20 @@ export class DocumentSession {
     this.model = new DocumentModel(document.id, pages, services.storage.items);
     this.state = { status: document.kind === 'pdf' ? 'loading' : 'ready' };
     this.readingPosition = document.readingPosition;
-    makeObservable<this, 'setState'>(this, {
+    makeObservable<this, 'setState' | 'sourcePages'>(this, {
       document: observableRef,
       state: observableRef,
       pdfSession: observableRef,
       pageEditCount: observable,
+      sourcePages: computed({ equals: haveEqualSources }),
+      pdfPages: computed({ keepAlive: true }),
       setState: action,
     });
+  }
+
+  /** `pdfSession` with the indexes and coordinates of `model.pages`. Views read the PDF through it. */
+  get pdfPages(): PdfPageAdapter | null {
+    return this.pdfSession && new PdfPageAdapter(this.pdfSession, this.sourcePages);
   }
 
   /** Opens the PDF, asking for its password, or tries again after a failure. Never rejects. */
@@ -114,6 +123,10 @@ export class DocumentSession {
       this.setState({ status: 'loading' });
       this.replacePdfSession(null);
     });
+  }
+
+  private get sourcePages(): readonly Page[] {
+    return this.model.pages;
   }
 
   private enqueueTask(runTask: () => Promise<void>): Promise<void> {
