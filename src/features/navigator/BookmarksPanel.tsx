@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, IconButton, ListRow, spacing, VirtualList } from '../../ui';
-import { PdfThumbnail } from '../../canvas/thumbnails/PdfThumbnail';
+import { OpenPageThumbnail } from '../../canvas/thumbnails/PageThumbnail';
 import { renameBookmark, toggleBookmark } from './bookmarkActions';
 import type { NavigatorProps } from './NavigatorProps';
 
@@ -44,9 +44,9 @@ export const BookmarksPanel = observer(function BookmarksPanel({
           title={label || pageName}
           subtitle={label && pageName}
           leading={
-            <PdfThumbnail
+            <OpenPageThumbnail
               document={state.editor.session.document}
-              pageIndex={pageIndex}
+              page={navigation.pages[pageIndex]}
               style={styles.thumbnail}
             />
           }

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { clampValue, type Size } from '../../domain/geometry/geometry';
 import { createThemedStyles, Icon, radii, spacing, Text, Touchable } from '../../ui';
-import { PdfThumbnail } from '../../canvas/thumbnails/PdfThumbnail';
+import { OpenPageThumbnail } from '../../canvas/thumbnails/PageThumbnail';
 import type { NavigatorProps } from './NavigatorProps';
 
 const MIN_CELL_WIDTH = 112;
@@ -28,9 +28,9 @@ const ThumbnailCell = observer(function ThumbnailCell({
       onPress={() => void navigation.jumpTo({ pageIndex, point: null })}
       style={[styles.cell, size, isCurrent && styles.currentCell]}
     >
-      <PdfThumbnail
+      <OpenPageThumbnail
         document={state.editor.session.document}
-        pageIndex={pageIndex}
+        page={navigation.pages[pageIndex]}
         style={styles.thumbnail}
       />
       <View style={styles.caption}>
