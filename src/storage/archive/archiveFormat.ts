@@ -1,7 +1,11 @@
 /** The form of a library outside its database, shared by backups and snapshots: see docs/backup.md. */
 import { z } from 'zod';
 import { MAX_PAGE_COUNT, MAX_PAGE_SIDE_PT } from '../../domain/limits';
-import type { Annotation, PageItem, Stroke } from '../../domain/items/pageItems';
+import { inkDrawingSchema, inkStyleSchema } from '../../domain/ink/inkSchemas';
+import { entityIdSchema as id } from '../../domain/items/ItemDefinition';
+import { rotationSchema as rotation } from '../../domain/items/rectItem';
+import { storedItemSchema } from '../../domain/items/storedItemSchema';
+import { stroke } from '../../domain/items/stroke';
 import type { PageOrigin } from '../operations/trashedPages';
 import { FALLBACK_STROKE_STYLE } from '../rows/packedStrokes';
 import { StorageError } from '../StorageError';
@@ -11,68 +15,11 @@ export const ARCHIVE_VERSION = 3;
 /** Cloud accounts and transfers belong to one device. */
 export const DEVICE_SETTING_PREFIX = 'cloud.';
 
-const id = z.string().regex(/^[\w-]{1,64}$/);
 const index = z.int().nonnegative();
 const time = z.number();
-const color = z.string().regex(/^#[\da-f]{6}$/i);
-const rotation = z.literal([0, 90, 180, 270]);
-const size = z.object({ width: z.number(), height: z.number() });
-const rect = size.extend({ x: z.number(), y: z.number(), rotation });
-const encodedPoints = z
-  .string()
-  .regex(/^[\dA-F]*$/)
-  .refine((digits) => digits.length % 2 === 0);
-const inkStyle = z.object({ tool: z.enum(['pen', 'marker']), color, widthPt: z.number() });
-const drawing = z.object({ strokes: z.array(inkStyle.extend({ encodedPoints })), size });
-
-// Items are loose objects, so an optional field that is added to an item survives a restore.
-const itemBase = z.looseObject({ id: z.string(), zIndex: z.number(), createdAt: time });
-const annotationBase = itemBase.extend({
-  kind: z.literal('annotation'),
-  color,
-  rects: z.array(rect),
-  noteText: z.string().nullable(),
-  updatedAt: time,
-});
-
-const textMarkup = annotationBase.extend({ quotedText: z.string().nullable() });
-
-/** A new kind of item or type of annotation does not compile until it has a schema. */
-type ItemSchemas = Record<
-  Annotation['type'] | Exclude<PageItem, Stroke | Annotation>['kind'],
-  z.ZodType
->;
-
-const itemSchemas = {
-  highlight: textMarkup.extend({ type: z.literal('highlight') }),
-  underline: textMarkup.extend({ type: z.literal('underline') }),
-  squiggly: textMarkup.extend({ type: z.literal('squiggly') }),
-  strikeout: textMarkup.extend({ type: z.literal('strikeout') }),
-  sticky: annotationBase.extend({ type: z.literal('sticky') }),
-  ink: annotationBase.extend({ type: z.literal('ink') }),
-  signature: annotationBase.extend({ type: z.literal('signature'), drawing }),
-  handwrittenInsert: annotationBase.extend({
-    type: z.literal('handwrittenInsert'),
-    linkedNotebookId: id,
-    hasCreatedNotebook: z.boolean(),
-  }),
-  textBox: itemBase.extend({
-    kind: z.literal('textBox'),
-    rect,
-    text: z.string(),
-    fontSizePt: z.number(),
-    shrinkFactor: z.number().positive().optional(),
-    color,
-  }),
-  image: itemBase.extend({ kind: z.literal('image'), rect, fileId: id }),
-  formValue: itemBase.extend({ kind: z.literal('formValue'), rect, value: z.string() }),
-} satisfies ItemSchemas;
-
 const pageSidePt = z.number().positive().max(MAX_PAGE_SIDE_PT);
-const strokeStyle = inkStyle.extend({
-  audioClipId: z.string().nullable(),
-  annotationId: z.string().nullable(),
-});
+const { audioClipId, annotationId, encodedPoints } = stroke.schema.shape;
+const strokeStyle = z.object({ ...inkStyleSchema.shape, audioClipId, annotationId });
 const marginPt = z.number().nonnegative().max(MAX_PAGE_SIDE_PT);
 const pageSpace = z.object({
   marginsPt: z.object({ left: marginPt, top: marginPt, right: marginPt, bottom: marginPt }),
@@ -80,7 +27,7 @@ const pageSpace = z.object({
 });
 const pageSchema = z.object({
   // Formats 1 and 2 have no `id`, `pdfPageIndex` or `space`. A page without a valid ID gets a new one.
-  id: id.optional().catch(undefined),
+  id: z.optional(id).catch(undefined),
   pageIndex: index,
   pdfPageIndex: index.nullish(),
   space: pageSpace.nullish(),
@@ -90,7 +37,7 @@ const pageSchema = z.object({
   styles: z.array(z.tuple([index, time, strokeStyle.catch(FALLBACK_STROKE_STYLE)])),
   strokes: z.array(z.tuple([z.string(), index, z.number(), time, time.nullable(), encodedPoints])),
   // An invalid item becomes null, because one bad item must not make a whole backup useless.
-  items: z.array(z.union(Object.values(itemSchemas)).nullable().catch(null)),
+  items: z.array(z.nullable(storedItemSchema).catch(null)),
 });
 
 const entry = z.object({
@@ -98,8 +45,8 @@ const entry = z.object({
   name: z.string(),
   createdAt: time,
   deletedAt: time.nullable(),
-  trashRootId: id.nullable(),
-  originalId: id.nullish(),
+  trashRootId: z.nullable(id),
+  originalId: z.nullish(id),
 });
 const pageOrigin = z.object({
   notebookId: id,
@@ -110,8 +57,8 @@ const pageOrigin = z.object({
 }) satisfies z.ZodType<PageOrigin>;
 const documentSchema = entry.extend({
   kind: z.enum(['pdf', 'notebook']),
-  folderId: id.nullable(),
-  fileId: id.nullable(),
+  folderId: z.nullable(id),
+  fileId: z.nullable(id),
   modifiedAt: time,
   lastOpenedAt: time.nullable(),
   readingPosition: z
@@ -124,19 +71,19 @@ const documentSchema = entry.extend({
   repairCount: index.optional(),
   pageOrigin: pageOrigin.nullish(),
   /** Gives the ID of each page that the pages file does not list. */
-  pageIdPrefix: id.nullish(),
+  pageIdPrefix: z.nullish(id),
   hasPagesFile: z.boolean(),
 });
 const headerSchema = z.object({ format: z.literal(ARCHIVE_FORMAT), version: z.int().positive() });
 const manifestSchema = headerSchema.extend({
   createdAt: time,
-  folders: z.array(entry.extend({ parentId: id.nullable() })),
+  folders: z.array(entry.extend({ parentId: z.nullable(id) })),
   documents: z.array(documentSchema),
   clips: z.array(
     z.object({ id, documentId: id, fileId: id, durationMs: time.nullable(), startedAt: time }),
   ),
   files: z.array(z.object({ id, path: z.string().regex(/^files\/[\w-]{1,64}\.[a-z\d]{1,8}$/) })),
-  signatures: z.array(drawing.extend({ id, createdAt: time })),
+  signatures: z.array(z.object({ ...inkDrawingSchema.shape, id, createdAt: time })),
   settings: z.record(z.string(), z.unknown()),
 });
 

@@ -1,4 +1,5 @@
 /** Extracts and validates the text entries of a backup. */
+import { getItemFileId } from '../../domain/items/itemOperations';
 import type { FileRange } from '../../domain/zip';
 import type { FileReader, FileSystem } from '../../platform/FileSystem';
 import {
@@ -82,8 +83,9 @@ export class ExtractedPages {
           const items = page.items.filter((item) => item !== null);
           inventory.rowCount +=
             page.strokes.length + items.length + Number(page.bookmarkLabel !== null);
-          for (const { id, fileId } of items) {
-            if (typeof fileId === 'string') inventory.fileIdsByItemId.set(id, fileId);
+          for (const item of items) {
+            const fileId = getItemFileId({ ...item, pageId: '' });
+            if (fileId !== null) inventory.fileIdsByItemId.set(item.id, fileId);
           }
         });
         inventories.set(document.id, inventory);
