@@ -1,4 +1,4 @@
-import type { ReaderContext } from '../../editor/ReaderContext';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { BookmarkStore } from './BookmarkStore';
 import type { OutlineStore } from './OutlineStore';
 

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, createThemedStyles, IconButton, radii, shadows, spacing } from '../../ui';
-import type { ReaderContext } from '../../editor/ReaderContext';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
 
 export const ReturnButton = observer(function ReturnButton({
   reader: { navigation, editor },

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
-import type { ReaderContext } from '../../editor/ReaderContext';
-import type { ReaderFeature } from '../../editor/ReaderFeature';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 import { usePane } from '../../editor/usePane';
 import { useServices } from '../../services/AppServices';
 import { IconButton, type MenuItem } from '../../ui';

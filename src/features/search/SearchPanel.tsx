@@ -14,7 +14,7 @@ import {
   Text,
   TextField,
 } from '../../ui';
-import type { SearchSummary, SearchTab } from '../../editor/ReaderFeature';
+import type { SearchSummary, SearchTab } from '../../editor/reader/ReaderFeature';
 import { SearchHitList } from './SearchHitList';
 import type { SearchResults } from './SearchResults';
 import type { SearchStore } from './SearchStore';

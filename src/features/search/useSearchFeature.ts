@@ -1,7 +1,7 @@
 import { reaction, when } from 'mobx';
 import { useEffect, useState } from 'react';
 import type { EditorFeature } from '../../editor/EditorFeature';
-import type { ReaderContext } from '../../editor/ReaderContext';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { useShortcut } from '../../editor/useShortcut';
 import { createSearchOverlay } from './searchOverlay';
 import { SearchStore } from './SearchStore';

@@ -4,7 +4,7 @@ import type { Folder } from '../../domain/entities';
 import { ROOT_FOLDER_NAME } from '../../domain/library/names';
 import type { LibraryRepository } from '../../storage/api/library';
 import { Banner, Breadcrumb, EmptyState, ListRow, spacing, VirtualList } from '../../ui';
-import { EntryCover } from '../../canvas/thumbnails/EntryCover';
+import { EntryCover } from '../../features/libraryEntries/EntryCover';
 import { formatEntryDetails } from '../../features/libraryEntries/formatEntry';
 import {
   createDocumentEntry,

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { Document } from '../../domain/entities';
 import { Button, ListRow, Sheet, Text } from '../../ui';
-import { EntryCover } from '../../canvas/thumbnails/EntryCover';
+import { EntryCover } from '../../features/libraryEntries/EntryCover';
 import { formatDocumentSize } from '../../features/libraryEntries/formatEntry';
 import type { DocumentEntry } from '../../domain/library/libraryEntry';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../documents/export/exportOptions';

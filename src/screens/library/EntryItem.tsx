@@ -11,7 +11,7 @@ import {
   TOUCH_TARGET_SIZE,
   Touchable,
 } from '../../ui';
-import { EntryCover } from '../../canvas/thumbnails/EntryCover';
+import { EntryCover } from '../../features/libraryEntries/EntryCover';
 import { formatEntryDetails, formatEntryKind } from '../../features/libraryEntries/formatEntry';
 import type { LibraryEntry } from '../../domain/library/libraryEntry';
 import { openDocument } from '../../features/routing/documentRoutes';

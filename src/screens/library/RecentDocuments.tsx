@@ -11,7 +11,7 @@ import {
   Touchable,
   useScreenMargin,
 } from '../../ui';
-import { EntryCover } from '../../canvas/thumbnails/EntryCover';
+import { EntryCover } from '../../features/libraryEntries/EntryCover';
 import { ROW_COVER_SIZE } from './EntryItem';
 import { createDocumentEntry } from '../../domain/library/libraryEntry';
 import { openDocument } from '../../features/routing/documentRoutes';

@@ -25,6 +25,7 @@ import {
 import { formatEntryNames } from '../../features/libraryEntries/formatEntry';
 import { useLibraryQuery } from '../../services/useLibraryQuery';
 import { useServices } from '../../services/AppServices';
+import { describePlacements } from './describePlacements';
 
 const RETENTION_MESSAGE = `Deleted items stay here for ${TRASH_RETENTION_DAYS} days, then they are deleted forever.`;
 
@@ -33,11 +34,11 @@ function listTrashEntries({ trash }: Storage): Promise<TrashEntry[]> {
 }
 
 async function restoreEntry({ trash }: Storage, entry: TrashEntry): Promise<void> {
-  const [{ name, folderName, pageIndex }] = await trash.restoreEntries([entry]);
-  const renaming = name === entry.name ? '' : ` as “${name}”`;
+  const placements = await trash.restoreEntries([entry]);
+  const [{ name, folderName, pageIndex }] = placements;
   showToast(
     pageIndex === undefined
-      ? `Restored “${entry.name}” to ${folderName}${renaming}`
+      ? describePlacements('Restored', [entry], placements)
       : `Restored as page ${pageIndex + 1} of “${name}” in ${folderName}`,
   );
 }

@@ -2,8 +2,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl, Sheet, spacing } from '../../ui';
-import type { ReaderPanel } from '../../editor/ReaderFeature';
-import type { PanelStore } from '../../editor/PanelStore';
+import type { ReaderPanel } from '../../editor/reader/ReaderFeature';
+import type { PanelStore } from '../../editor/reader/PanelStore';
 
 interface PanelSheetProps {
   readonly store: PanelStore;

@@ -4,8 +4,8 @@ import { IconButton } from '../../ui';
 import { usePane } from '../../editor/usePane';
 import type { NavigationStore } from '../../editor/navigation/NavigationStore';
 import { showGoToPageDialog } from '../../features/navigator/showGoToPageDialog';
-import type { ReaderFeature, ReaderPanel } from '../../editor/ReaderFeature';
-import type { ReaderContext } from '../../editor/ReaderContext';
+import type { ReaderFeature, ReaderPanel } from '../../editor/reader/ReaderFeature';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { DocumentTopBar } from './DocumentTopBar';
 
 /** The other panels are under More, and are tabs of this one's sheet. */

@@ -2,8 +2,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, IconButton, spacing, Text } from '../../ui';
-import type { ReaderPanel } from '../../editor/ReaderFeature';
-import type { PanelStore } from '../../editor/PanelStore';
+import type { ReaderPanel } from '../../editor/reader/ReaderFeature';
+import type { PanelStore } from '../../editor/reader/PanelStore';
 
 const PANEL_WIDTH = 320;
 

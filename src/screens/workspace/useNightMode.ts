@@ -1,6 +1,6 @@
 import { SETTINGS } from '../../domain/settings';
 import { useSetting } from '../../services/useSetting';
-import type { ReaderFeature } from '../../editor/ReaderFeature';
+import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 
 export function useNightMode(): ReaderFeature & { readonly isEnabled: boolean } {
   const [isEnabled, saveIsEnabled] = useSetting(SETTINGS.isNightMode);

@@ -3,8 +3,8 @@ import { useCallback, useEffect, useState } from 'react';
 import type { Editor } from '../../editor/Editor';
 import type { PdfSession } from '../../documents/PdfSessions';
 import { NavigationStore } from '../../editor/navigation/NavigationStore';
-import { PanelStore } from '../../editor/PanelStore';
-import type { ReaderContext } from '../../editor/ReaderContext';
+import { PanelStore } from '../../editor/reader/PanelStore';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { TextSelectionStore } from '../../editor/textSelection/TextSelectionStore';
 import { usePagePrefetch } from '../../editor/usePagePrefetch';
 import { showError } from '../../ui';
@@ -19,7 +19,6 @@ function createReaderContext(editor: Editor, { pdf, textSource }: PdfSession): R
     editor,
     pdf,
     textSource,
-    textLayouts: textSource,
     panels,
     navigation: new NavigationStore(editor, () => panels.handleJump()),
     textSelection: new TextSelectionStore(textSource, reportError),

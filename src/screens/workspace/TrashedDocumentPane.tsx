@@ -1,1 +1,0 @@
-export { TrashedDocumentPane } from '../../features/trash/TrashedDocumentPane';
