@@ -12,9 +12,7 @@ import { revealChange } from '../canvas/viewport/revealChange';
 import { Viewport } from '../canvas/viewport/Viewport';
 import { Toolbox } from './Toolbox';
 import { SceneState } from '../canvas/scene/SceneState';
-
-/** Returns the recording position at `epochMs`, or null when nothing was being recorded. */
-export type AudioClock = (epochMs: number) => { clipId: string; offsetMs: number } | null;
+import type { AudioClock } from '../documents/recording/RecordingStore';
 
 export interface EditorOptions {
   readonly session: DocumentSession;
