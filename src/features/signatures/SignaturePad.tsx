@@ -14,7 +14,8 @@ import type { Contour } from '../../domain/ink/contour';
 import type { PointerSample } from '../../domain/input/pointerEvent';
 import { PAPER_LINE_COLOR } from '../../domain/paper';
 import { createThemedStyles, radii, shadows, spacing } from '../../ui';
-import { formatOutline, StrokePath } from '../../canvas/thumbnails/InkPreview';
+import { StrokePath } from '../../canvas/thumbnails/InkPreview';
+import { formatOutline } from '../../canvas/thumbnails/svgPainter';
 import { SIGNATURE_STYLE, type SignatureDraft } from './SignatureDraft';
 
 const MIN_HEIGHT_DP = 100;
