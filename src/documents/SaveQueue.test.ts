@@ -52,7 +52,7 @@ it('stores changes and bookmarks before waiting cache writes, which do not count
   let cacheWriteCount = 0;
   const cacheWrites = Array.from({ length: 50 }, (_, sizePx) =>
     storage.thumbnails
-      .saveThumbnail({ document: notebook, pageIndex: 0, sizePx }, 'image')
+      .saveThumbnail({ document: notebook, pageId, sizePx }, 'image')
       .then(() => cacheWriteCount++),
   );
   expect(storage.saveStatus.isSaved).toBe(true);

@@ -169,7 +169,7 @@ it('stores nothing derived from the content of an encrypted document', async () 
     { pageId: pages[0].id, ...createPageText('pdfium', 'classified') },
   ]);
   await storage.thumbnails.saveThumbnail(
-    { document: lockedPdf, pageIndex: 0, sizePx: 64 },
+    { document: lockedPdf, pageId: pages[0].id, sizePx: 64 },
     'classified',
   );
   await storage.pages.savePageGeometries(lockedPdf, [{ id: pages[0].id, geometry }]);
