@@ -11,6 +11,7 @@ import {
   type EmbeddedNoteSource,
   type NoteEntry,
 } from '../notes/noteEntry';
+import { PdfPageAdapter } from '../PdfPageAdapter';
 import { openSession, reloadDocument, type ExportServices } from './exportDocument';
 import { formatSummary, type SummaryPage } from './formatSummary';
 
@@ -41,8 +42,10 @@ async function listSummaryPages(
   document: Document,
   { signal, onProgress }: TaskOptions,
 ): Promise<SummaryPage[]> {
-  const { pdf, textSource, release } = await openSession(services, document);
+  const session = await openSession(services, document);
   try {
+    const storedPages = await services.storage.pages.listPages(document.id);
+    const { pdf, textSource } = new PdfPageAdapter(session, storedPages);
     const pageLabels = await pdf.getPageLabels();
     const entriesByPage = await readPageEntries(services.storage, document.id, pdf, signal);
     const pages: SummaryPage[] = [];
@@ -57,7 +60,7 @@ async function listSummaryPages(
     }
     return pages;
   } finally {
-    release();
+    session.release();
   }
 }
 
