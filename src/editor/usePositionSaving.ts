@@ -3,13 +3,13 @@ import { reaction } from 'mobx';
 import { useEffect } from 'react';
 import type { Editor } from './Editor';
 import type { Unsubscribe } from '../domain/task';
-import { useServices, type Services } from '../services/AppServices';
+import { useServices, type AppServices } from '../services/AppServices';
 
 const POSITION_SAVE_DELAY_MS = 200;
 
 function startPositionSaving(
   { session, viewport }: Editor,
-  { storage, lifecycle }: Pick<Services, 'storage' | 'lifecycle'>,
+  { storage, lifecycle }: Pick<AppServices, 'storage' | 'lifecycle'>,
 ): Unsubscribe {
   let endWrite: Unsubscribe | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { compareShallow, computed, reaction } from 'mobx';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Button, IconButton, spacing, useBackHandler } from '../../ui';
-import type { ReaderFeature } from '../../editor/ReaderFeature';
+import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 import { useServices } from '../../services/AppServices';
 import { AnnotationHandler } from './AnnotationHandler';
 import { AnnotationStore } from './AnnotationStore';
@@ -12,7 +12,7 @@ import { openLinkedNotebook, startMarkerTracking } from './linkedNotebook';
 import { MarkupTool } from './MarkupTool';
 import { NoteSheet } from './NoteSheet';
 import type { Document } from '../../domain/entities';
-import type { ReaderContext } from '../../editor/ReaderContext';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { usePlacementTools } from './usePlacementTools';
 import { createCommentBadgeOverlay } from './commentBadgeOverlay';
 

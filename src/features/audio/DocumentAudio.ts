@@ -3,13 +3,13 @@ import type { Editor } from '../../editor/Editor';
 import type { AudioClip } from '../../domain/entities';
 import type { Unsubscribe } from '../../domain/task';
 import { showError, showToast } from '../../ui';
-import type { Services } from '../../services/AppServices';
+import type { AppServices } from '../../services/AppServices';
 import { isFinishedClip } from './review/ClipTimeline';
 import { loadReview, type Review } from './review/Review';
 import { ReviewTool } from './review/ReviewTool';
 
 type DocumentAudioServices = Pick<
-  Services,
+  AppServices,
   'storage' | 'audioPlatform' | 'lifecycle' | 'clipStore' | 'recordingStore' | 'playbackOwner'
 >;
 

@@ -1,10 +1,10 @@
 import type { AudioClip } from '../../domain/entities';
 import { shareTemporaryFile } from '../../documents/export/shareTemporaryFile';
-import type { Services } from '../../services/AppServices';
+import type { AppServices } from '../../services/AppServices';
 
 /** Shares a copy named `baseName`. A clip that could not be finished is shared as it was recorded. */
 export async function shareClip(
-  services: Pick<Services, 'storage' | 'fileSystem' | 'documentOutput' | 'lifecycle'>,
+  services: Pick<AppServices, 'storage' | 'fileSystem' | 'documentOutput' | 'lifecycle'>,
   clip: AudioClip,
   baseName: string,
 ): Promise<void> {

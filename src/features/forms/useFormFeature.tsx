@@ -6,7 +6,7 @@ import { useServices } from '../../services/AppServices';
 import { FieldPanel } from './FieldPanel';
 import { createFormOverlay } from './formOverlay';
 import { FormStore } from './FormStore';
-import type { ReaderContext } from '../../editor/ReaderContext';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { createFieldHandler, createFocusHandler } from './formHandlers';
 
 /** `onSign` receives a tapped signature field, and must be memoised. Call it from an observer. */

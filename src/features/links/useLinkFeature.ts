@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { PageCache } from '../../domain/PageCache';
 import type { EditorFeature } from '../../editor/EditorFeature';
-import type { ReaderContext } from '../../editor/ReaderContext';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { usePagePrefetch } from '../../editor/usePagePrefetch';
 import { useServices } from '../../services/AppServices';
 import { LinkHandler } from './LinkHandler';

@@ -16,7 +16,7 @@ import {
   useTheme,
   type BannerProps,
 } from '../../../ui';
-import { useServices, type Services } from '../../../services/AppServices';
+import { useServices, type AppServices } from '../../../services/AppServices';
 import type { RecordingNotice } from '../../../documents/recording/RecordingStore';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -46,7 +46,7 @@ function describeNotice({ reason, error, documentName, isDiscarded }: RecordingN
 }
 
 function getNoticeAction(
-  { documents, linkOpener, recordingStore, storage }: Services,
+  { documents, linkOpener, recordingStore, storage }: AppServices,
   { reason, documentId }: RecordingNotice,
   openDocument: (document: Document) => void,
 ): BannerProps['action'] {

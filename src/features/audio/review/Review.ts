@@ -2,7 +2,7 @@ import { untracked } from 'mobx';
 import type { Editor } from '../../../editor/Editor';
 import type { Unsubscribe } from '../../../domain/task';
 import { showError } from '../../../ui';
-import type { Services } from '../../../services/AppServices';
+import type { AppServices } from '../../../services/AppServices';
 import { ClipTimeline, type FinishedClip } from './ClipTimeline';
 import { followPlayback } from './followPlayback';
 import { InkReplay } from './InkReplay';
@@ -43,7 +43,7 @@ export class Review {
 
 /** The review is paused at the first clip with ink on the current page, or else at the last clip. */
 export async function loadReview(
-  { storage, audioPlatform }: Pick<Services, 'storage' | 'audioPlatform'>,
+  { storage, audioPlatform }: Pick<AppServices, 'storage' | 'audioPlatform'>,
   editor: Editor,
   clips: readonly FinishedClip[],
 ): Promise<Review> {
