@@ -6,7 +6,7 @@ import { findCyclicEdges } from './directoryCycles';
 const MAX_LISTED_IMPORT_COUNT = 4;
 
 const options = await extractDepcruiseOptions('./.dependency-cruiser.js');
-const result = (await cruise(['index.ts', 'src', 'dev', 'scripts'], options))
+const result = (await cruise(['index.ts', 'src', 'dev', 'scripts', 'test', 'bench'], options))
   .output as ICruiseResult;
 console.log((await format(result, { outputType: 'err' })).output);
 

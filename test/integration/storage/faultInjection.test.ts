@@ -8,13 +8,13 @@ import { FaultInjector, type FaultMode } from '../../fakes/FaultInjector';
 import { MemoryFileSystem } from '../../fakes/MemoryFileSystem';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
 import {
-  addSampleLibrary,
   buildAnnotation,
   buildImage,
   buildPaperPages,
   buildStroke,
   sampleFileInspector,
 } from '../../fixtures/sampleLibrary';
+import { addSampleLibrary } from '../../support/sampleStorage';
 import { BACKUP_OPTIONS } from '../../support/backup';
 import { buildPagePlan, describeLibrary, getEntryRef } from '../../support/libraryState';
 import { createTestStorage, writeTemporaryFile } from '../../support/testStorage';

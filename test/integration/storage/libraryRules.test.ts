@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { openSampleLibrary } from '../../fixtures/sampleLibrary';
+import { openSampleLibrary } from '../../support/sampleStorage';
 import { describeLibrary, getEntryRef, listDocumentNames } from '../../support/libraryState';
 import { restartTestStorage } from '../../support/testStorage';
 

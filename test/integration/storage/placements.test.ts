@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { describePlacements } from '../../../src/screens/library/describePlacements';
-import { openSampleLibrary } from '../../fixtures/sampleLibrary';
+import { openSampleLibrary } from '../../support/sampleStorage';
 import { getEntryRef, listDocumentNames } from '../../support/libraryState';
 
 it('reports the resulting names and folder of a copy and a move', async () => {

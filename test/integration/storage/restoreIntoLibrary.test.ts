@@ -1,7 +1,8 @@
 import { reaction } from 'mobx';
 import { afterEach, expect, it, vi } from 'vitest';
 import { SETTINGS, TOOL_SETTINGS } from '../../../src/domain/settings';
-import { buildStroke, openSampleLibrary } from '../../fixtures/sampleLibrary';
+import { buildStroke } from '../../fixtures/sampleLibrary';
+import { openSampleLibrary } from '../../support/sampleStorage';
 import { restoreBytes, writeBackupBytes } from '../../support/backup';
 import { describeLibrary, getEntryRef } from '../../support/libraryState';
 import { createTestStorage, restartTestStorage } from '../../support/testStorage';

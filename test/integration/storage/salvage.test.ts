@@ -5,12 +5,12 @@ import { recoverLibrary } from '../../../src/storage/recovery/recoverLibrary';
 import { MemoryFileSystem } from '../../fakes/MemoryFileSystem';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
 import {
-  addSampleLibrary,
   buildAnnotation,
   buildPaperPages,
   buildStroke,
   sampleFileInspector,
 } from '../../fixtures/sampleLibrary';
+import { addSampleLibrary } from '../../support/sampleStorage';
 import { describeLibrary, getEntryRef, getRawDatabase } from '../../support/libraryState';
 import { createTestStorage } from '../../support/testStorage';
 import { createTemporaryDirectory } from './createTemporaryDirectory';

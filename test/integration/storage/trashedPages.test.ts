@@ -4,12 +4,8 @@ import { invertChangeSet } from '../../../src/domain/changes/changeSet';
 import { recoverLibrary } from '../../../src/storage/recovery/recoverLibrary';
 import type { Storage } from '../../../src/storage/api/Storage';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
-import {
-  buildPaperPages,
-  buildStroke,
-  openSampleLibrary,
-  sampleFileInspector,
-} from '../../fixtures/sampleLibrary';
+import { buildPaperPages, buildStroke, sampleFileInspector } from '../../fixtures/sampleLibrary';
+import { openSampleLibrary } from '../../support/sampleStorage';
 import { restoreBytes, writeBackupBytes } from '../../support/backup';
 import { describeLibrary, getEntryRef, listDocumentNames } from '../../support/libraryState';
 import { createTestStorage, restartTestStorage, type TestStorage } from '../../support/testStorage';

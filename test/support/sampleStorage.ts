@@ -1,0 +1,114 @@
+/** Stores a small library that has every kind of entry and item. */
+import { createId } from '../../src/domain/id';
+import { createPageText } from '../../src/domain/text/pageText';
+import {
+  buildAnnotation,
+  buildItemBase,
+  buildImage,
+  buildPaperPages,
+  buildStroke,
+  SAMPLE_DRAWING,
+  SAMPLE_RECT,
+} from '../fixtures/sampleLibrary';
+import { SAMPLE_SETTING } from './libraryState';
+import { createTestStorage, type TestStorage } from './testStorage';
+
+function buildInsert(pageId: string, linkedNotebookId: string) {
+  const type = 'handwrittenInsert';
+  return buildAnnotation(pageId, { type, linkedNotebookId, hasCreatedNotebook: true });
+}
+
+async function addNotebook({ storage, writeTemporaryFile }: TestStorage, folderId: string) {
+  const pages = buildPaperPages(2);
+  const notebook = await storage.library.createNotebook('Lecture', folderId, pages);
+  const audioFile = await writeTemporaryFile('m4a', Buffer.from('audio bytes'));
+  const imageFile = await writeTemporaryFile('png', Buffer.from('image bytes'));
+  const timing = { durationMs: 9000, startedAt: Date.now() };
+  const clip = { id: createId(), documentId: notebook.id, fileId: audioFile.id, ...timing };
+  await storage.clips.saveClip(clip);
+  const textStyle = { fontSizePt: 14, color: '#1a1a1a' };
+  await storage.items.commitChange(notebook.id, {
+    removed: [],
+    added: [
+      buildStroke(pages[0].id, { audioClipId: clip.id, audioOffsetMs: 5000 }),
+      buildStroke(pages[1].id, { tool: 'marker', color: '#ffd400', widthPt: 12, zIndex: 1 }),
+      {
+        kind: 'textBox',
+        ...buildItemBase(pages[1].id, 2),
+        ...textStyle,
+        rect: SAMPLE_RECT,
+        text: 'Zażółć 🙂',
+      },
+      buildImage(pages[1].id, imageFile.id),
+    ],
+  });
+  return { notebook, notebookPages: pages, clip };
+}
+
+async function addAnnotatedPdf(
+  { storage, addPdf }: TestStorage,
+  folderId: string,
+  notebookId: string,
+) {
+  const pdf = await addPdf(Buffer.from('%PDF paper'), { name: 'Paper', folderId, pageCount: 3 });
+  const pdfPages = await storage.pages.listPages(pdf.id);
+  const [first, second, third] = pdfPages.map((page) => page.id);
+  const ink = buildAnnotation(second, { type: 'ink', noteText: 'Sketch', zIndex: 1 });
+  const markupTypes = ['highlight', 'underline', 'squiggly', 'strikeout'] as const;
+  await storage.items.commitChange(pdf.id, {
+    removed: [],
+    added: [
+      ...markupTypes.map((type, zIndex) =>
+        buildAnnotation(first, { type, zIndex, quotedText: `Quoted ${type}` }),
+      ),
+      buildAnnotation(second, { type: 'sticky', noteText: 'Check the Résumé' }),
+      ink,
+      buildStroke(second, { annotationId: ink.id, zIndex: 2 }),
+      buildInsert(third, notebookId),
+      buildAnnotation(third, { type: 'signature', drawing: SAMPLE_DRAWING, zIndex: 1 }),
+      { kind: 'formValue', ...buildItemBase(third, 2), rect: SAMPLE_RECT, value: 'Ada' },
+    ],
+  });
+  const geometry = { widthPt: 612, heightPt: 792, rotation: 0 } as const;
+  await storage.pages.savePageGeometries(pdf, [{ id: first, geometry }]);
+  await storage.pageTexts.savePageTexts(pdf.id, [
+    { pageId: first, ...createPageText('pdfium', 'Mitochondria and more mitochondria') },
+    { pageId: second, ...createPageText('pdfium', 'Ribosome') },
+    { pageId: third, ...createPageText('pdfium', 'Nucleus near the mitochondria') },
+  ]);
+  await storage.bookmarks.saveBookmark({ pageId: second, label: 'Methods' });
+  const position = { pageId: second, xFraction: 0, yFraction: 0.25, zoom: 1.5 };
+  await storage.library.saveReadingPosition(pdf.id, position);
+  return { pdf, pdfPages };
+}
+
+export async function addSampleLibrary(testStorage: TestStorage) {
+  const { storage, addPdf } = testStorage;
+  const work = await storage.library.createFolder('Work', null);
+  const biology = await storage.library.createFolder('Biology', work.id);
+  const notebookParts = await addNotebook(testStorage, biology.id);
+  const pdfParts = await addAnnotatedPdf(testStorage, work.id, notebookParts.notebook.id);
+  const lockedPdf = await addPdf(Buffer.from('%PDF locked'), {
+    name: 'Locked',
+    pageCount: 0,
+    encrypted: true,
+  });
+  const oldFolder = await storage.library.createFolder('Old', null);
+  const draftPdf = await addPdf(Buffer.from('%PDF draft'), {
+    name: 'Draft',
+    folderId: oldFolder.id,
+  });
+  await storage.trash.trashEntries([{ type: 'folder', id: oldFolder.id }]);
+  await storage.signatures.saveSignature({
+    id: createId(),
+    createdAt: Date.now(),
+    ...SAMPLE_DRAWING,
+  });
+  await storage.settings.saveSetting(SAMPLE_SETTING, { isEnabled: true });
+  return { work, biology, oldFolder, lockedPdf, draftPdf, ...notebookParts, ...pdfParts };
+}
+
+export async function openSampleLibrary() {
+  const testStorage = await createTestStorage();
+  return { ...testStorage, ...(await addSampleLibrary(testStorage)) };
+}
