@@ -4,7 +4,7 @@ import { transformRect } from '../../src/domain/geometry/matrix';
 import { getPageToDisplayMatrix } from '../../src/domain/geometry/pageGeometry';
 import type { TextBox } from '../../src/domain/items/pageItems';
 import { getLayoutRequest, resizeTextBox } from '../../src/domain/items/textBox';
-import { transformItem } from '../../src/domain/items/itemTransform';
+import { transformItem } from '../../src/domain/items/itemOperations';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { createPdf } from '../fixtures/pdf';
 import { SCRIPT_SAMPLES } from '../fixtures/scriptSamples';

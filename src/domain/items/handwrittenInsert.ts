@@ -5,7 +5,7 @@ import {
   type AnnotationDefinition,
 } from './AnnotationDefinition';
 import { entityIdSchema, type InferItem } from './ItemDefinition';
-import { listNoteIconCommands } from './noteIcon';
+import { listIconCommands } from './iconCommands';
 
 const schema = z.extend(annotationSchema, {
   type: z.literal('handwrittenInsert'),
@@ -13,6 +13,12 @@ const schema = z.extend(annotationSchema, {
   /** False when the notebook existed before the link; it is then not exported by default. */
   hasCreatedNotebook: z.boolean(),
 });
+
+const ICON = [
+  [0.5, 0.5, 23.5, 0.5, 23.5, 23.5, 0.5, 23.5, 0.5, 0.5],
+  [5, 0.5, 5, 23.5],
+  [9, 17.5, 9.8, 14, 17, 6.5, 19.7, 9.2, 12.5, 16.7, 9, 17.5],
+];
 
 /** A marker that links a position in a PDF to a notebook. */
 export const handwrittenInsert = {
@@ -25,7 +31,7 @@ export const handwrittenInsert = {
   manipulation: 'move',
   isIcon: true,
   getLayer: () => 'objects',
-  listDrawCommands: ({ type, rects, color }) => listNoteIconCommands(type, rects[0], color),
+  listDrawCommands: ({ rects, color }) => listIconCommands(ICON, rects[0], color),
   getCoverage: () => 'opaque',
   mapReferences: (item, { mapDocumentId }) =>
     mapDocumentId ? { ...item, linkedNotebookId: mapDocumentId(item.linkedNotebookId) } : item,

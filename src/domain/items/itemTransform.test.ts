@@ -4,7 +4,8 @@ import { buildAnnotation, buildImage } from '../../../test/fixtures/sampleLibrar
 import { decodePoints } from '../ink/pointCodec';
 import { getContentSize } from '../geometry/pageGeometry';
 import type { ImageItem, Stroke } from './pageItems';
-import { copyItems, getMinScale, getScalingMatrix, transformItem } from './itemTransform';
+import { copyItems, getMinScale, getScalingMatrix } from './itemTransform';
+import { transformItem } from './itemOperations';
 
 const geometry = { widthPt: 600, heightPt: 800, rotation: 0 } as const;
 const destination = { pageId: 'target', geometry, center: { x: 300, y: 300 }, firstZIndex: 7 };

@@ -19,8 +19,6 @@ import {
 } from './itemOperations';
 import type { PageItem } from './pageItems';
 
-export { confineToPage, transformItem };
-
 /** Items taken from a page that was shown at `rotation`. */
 export interface ItemGroup {
   readonly items: readonly PageItem[];

@@ -6,9 +6,8 @@ import type { InkUpdate } from '../../documents/PageContent';
 import { getRectUnion } from '../../domain/geometry/geometry';
 import { createId } from '../../domain/id';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
-import { transformItem } from '../../domain/items/itemTransform';
+import { isAnnotation, transformItem } from '../../domain/items/itemOperations';
 import { SaveStatus } from '../../storage/SaveStatus';
-import { isAnnotation } from '../../editor/annotationTypes';
 import { deriveInkGrouping } from './inkGrouping';
 
 async function openPage() {

@@ -1,1 +1,0 @@
-export { getItemBounds } from './itemOperations';
