@@ -1,6 +1,6 @@
-import type { Document } from '../../domain/entities';
+import type { Document, Page } from '../../domain/entities';
+import type { PageItem } from '../../domain/items/pageItems';
 import { throwIfAborted, type TaskOptions } from '../../domain/task';
-import type { Storage } from '../../storage/api/Storage';
 import {
   createItemEntries,
   lacksQuotedText,
@@ -17,12 +17,11 @@ import { formatSummary, type SummaryPage } from './formatSummary';
 
 /** Returns the entries that have a quote or a note, by page index. */
 async function readPageEntries(
-  storage: Pick<Storage, 'pages' | 'items'>,
-  documentId: string,
+  pages: readonly Page[],
+  items: readonly PageItem[],
   pdf: EmbeddedNoteSource,
   signal: AbortSignal | undefined,
 ): Promise<NoteEntry[][]> {
-  const pages = await storage.pages.listPages(documentId);
   const indexesById = new Map(pages.map(({ id }, pageIndex) => [id, pageIndex]));
   const entriesByPage = pages.map((): NoteEntry[] => []);
   function addEntries(entries: readonly NoteEntry[]): void {
@@ -31,7 +30,6 @@ async function readPageEntries(
       if (hasText && entry.pageIndex >= 0) entriesByPage[entry.pageIndex].push(entry);
     }
   }
-  const items = await readNoteItems(storage.items, documentId);
   addEntries(createItemEntries(items, (pageId) => indexesById.get(pageId) ?? -1));
   await readEmbeddedEntries(pdf, signal, addEntries);
   return entriesByPage;
@@ -47,7 +45,8 @@ async function listSummaryPages(
     const storedPages = await services.storage.pages.listPages(document.id);
     const { pdf, textSource } = new PdfPageAdapter(session, storedPages);
     const pageLabels = await pdf.getPageLabels();
-    const entriesByPage = await readPageEntries(services.storage, document.id, pdf, signal);
+    const items = await readNoteItems(services.storage.items, document.id);
+    const entriesByPage = await readPageEntries(storedPages, items, pdf, signal);
     const pages: SummaryPage[] = [];
     for (const [pageIndex, pageEntries] of entriesByPage.entries()) {
       if (pageEntries.length === 0) continue;

@@ -1,12 +1,20 @@
 import { createOpaquePaint, type DrawCommand } from '../drawing/drawCommands';
 import { transformPoint } from '../geometry/matrix';
-import { getContentSize, getContentToPageMatrix, type OrientedRect } from '../geometry/pageGeometry';
+import {
+  getContentSize,
+  getContentToPageMatrix,
+  type OrientedRect,
+} from '../geometry/pageGeometry';
 
 const LINE_COLOR = '#2b2f2c';
 const GRID_SIZE = 24;
 
 /** `icon` holds polylines as `x, y` pairs on the grid. The first is closed, and filled with `color`. */
-export function listIconCommands(icon: readonly (readonly number[])[], rect: OrientedRect, color: string): DrawCommand[] {
+export function listIconCommands(
+  icon: readonly (readonly number[])[],
+  rect: OrientedRect,
+  color: string,
+): DrawCommand[] {
   const { width, height } = getContentSize(rect);
   const matrix = getContentToPageMatrix(rect);
   const polylines = icon.map((coordinates) =>
