@@ -20,7 +20,7 @@ const TYPES_BY_SUBTYPE = new Map<string | null, AnnotationType>([
   ['Ink', 'ink'],
   ['Widget', 'widget'],
 ]);
-const FPDF_ANNOT_LINK = 2;
+export const FPDF_ANNOT_LINK = 2;
 const HIDDEN_OR_NO_VIEW_FLAGS = 0x02 | 0x20;
 const LOCKED_FLAG = 0x80;
 

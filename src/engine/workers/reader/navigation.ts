@@ -6,10 +6,11 @@ import {
   getPageToDisplayMatrix,
   getUserToPageMatrix,
 } from '../../../domain/geometry/pageGeometry';
+import { resolvePageAction } from '../../../domain/pageActions';
 import type { Destination, OutlineItem, PdfLink } from '../../../domain/pdfContent';
 import type { Pdfium } from '../pdfium/Pdfium';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';
-import { readTextEntry } from './annotationEntries';
+import { listLinkHandles, readPageAction } from './actions';
 import type { PageLoader } from './PageLoader';
 
 const PDFACTION_GOTO = 1;
@@ -68,25 +69,13 @@ function isLocalAction({ api }: Pdfium, action: number): boolean {
 
 /** Returns the target of a named action that turns the page, if the document has that page. */
 function readNamedDestination(
-  loader: PageLoader,
+  { pdfium, pageCount }: PdfiumFile,
   sourcePageIndex: number,
   action: number,
 ): Destination | null {
-  const { pdfium, handle } = loader.getPage(sourcePageIndex);
-  const { pageCount } = loader.file;
-  // PDFium has no getter for an action's name. The handles of actions and of links are both plain
-  // dictionaries, so an action can be wrapped, and then read, like a link annotation.
-  const dictionary = pdfium.api.FPDFLink_GetAnnot(handle, action);
-  const name = readTextEntry(pdfium, dictionary, 'N');
-  pdfium.api.FPDFPage_CloseAnnot(dictionary);
-  const pageIndexesByName = new Map<string | null, number>([
-    ['FirstPage', 0],
-    ['PrevPage', sourcePageIndex - 1],
-    ['NextPage', sourcePageIndex + 1],
-    ['LastPage', pageCount - 1],
-  ]);
-  const pageIndex = pageIndexesByName.get(name) ?? -1;
-  return pageIndex >= 0 && pageIndex < pageCount ? { pageIndex, point: null } : null;
+  const pageAction = readPageAction(pdfium, action);
+  const pageIndex = pageAction && resolvePageAction(pageAction, sourcePageIndex, pageCount);
+  return pageIndex === null ? null : { pageIndex, point: null };
 }
 
 function readLinkTarget(
@@ -100,7 +89,7 @@ function readLinkTarget(
   if (api.FPDFAction_GetType(action) !== PDFACTION_URI) {
     const destination = isLocalAction(pdfium, action)
       ? readDestination(loader, api.FPDFLink_GetDest(handle, link))
-      : readNamedDestination(loader, pageIndex, action);
+      : readNamedDestination(loader.file, pageIndex, action);
     return destination && { type: 'internal', destination };
   }
   const bytes = pdfium.readBuffer((...buffer) =>
@@ -110,20 +99,18 @@ function readLinkTarget(
   return uri === '' ? null : { type: 'external', uri };
 }
 
-/** Omits links that run a script, launch a file or have no valid destination. */
+/** Includes push buttons. Omits those that run a script, launch a file or have no valid destination. */
 export function readLinks(loader: PageLoader, pageIndex: number): PdfLink[] {
-  const { pdfium, handle, getFrame } = loader.getPage(pageIndex);
+  const page = loader.getPage(pageIndex);
+  const { pdfium, getFrame } = page;
   const userToPage = getUserToPageMatrix(getFrame());
   const links: PdfLink[] = [];
-  const cursor = pdfium.allocateStruct([0]);
-  while (pdfium.api.FPDFLink_Enumerate(handle, cursor, pdfium.scratch)) {
-    const link = pdfium.getScratchInteger(0);
+  for (const link of listLinkHandles(page)) {
     const target = readLinkTarget(loader, pageIndex, link);
     if (target && pdfium.api.FPDFLink_GetAnnotRect(link, pdfium.scratch)) {
       links.push({ rect: transformRect(userToPage, pdfium.getScratchRect()), target });
     }
   }
-  pdfium.freePointer(cursor);
   return links;
 }
 
@@ -139,10 +126,11 @@ export function readOutline(loader: PageLoader): OutlineItem[] {
     if (visitedBookmarks.has(bookmark)) continue;
     visitedBookmarks.add(bookmark);
     const title = pdfium.readString((...buffer) => api.FPDFBookmark_GetTitle(bookmark, ...buffer));
-    const destination = isLocalAction(pdfium, api.FPDFBookmark_GetAction(bookmark))
-      ? readDestination(loader, api.FPDFBookmark_GetDest(handle, bookmark))
-      : null;
-    items.push({ title: title.trim(), depth: Math.min(depth, MAX_OUTLINE_DEPTH - 1), destination });
+    const action = api.FPDFBookmark_GetAction(bookmark);
+    const target = isLocalAction(pdfium, action)
+      ? { destination: readDestination(loader, api.FPDFBookmark_GetDest(handle, bookmark)) }
+      : { destination: null, pageAction: readPageAction(pdfium, action) ?? undefined };
+    items.push({ title: title.trim(), depth: Math.min(depth, MAX_OUTLINE_DEPTH - 1), ...target });
     stack.push(
       { bookmark: api.FPDFBookmark_GetNextSibling(handle, bookmark), depth },
       { bookmark: api.FPDFBookmark_GetFirstChild(handle, bookmark), depth: depth + 1 },
