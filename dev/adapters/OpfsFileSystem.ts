@@ -84,6 +84,11 @@ export class OpfsFileSystem implements FileSystem {
     };
   }
 
+  async readBase64(path: string, offset: number, length: number): Promise<string> {
+    const reader = await this.openReader(path);
+    return (await reader.readBytes(offset, length)).toBase64();
+  }
+
   /** The browser commits the appended bytes on `close`. */
   async openWriter(path: string): Promise<FileWriter> {
     const handle = await getFileHandle(path, true);

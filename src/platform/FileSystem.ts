@@ -19,6 +19,8 @@ export interface FileSystem {
   /** Copies a file from a picker or another app. */
   importFile(sourceUri: string, path: string): Promise<void>;
   openReader(path: string): Promise<FileReader>;
+  /** Like `FileReader.readBytes`, but encodes natively, which Hermes would do byte by byte. */
+  readBase64(path: string, offset: number, length: number): Promise<string>;
   /** Appends to the file, and creates it if it does not exist. */
   openWriter(path: string): Promise<FileWriter>;
   copyFile(sourcePath: string, targetPath: string): Promise<void>;

@@ -88,6 +88,20 @@ export const DEVICE_CONTRACT: {
     },
   },
   {
+    title: 'FileSystem reads ranges as base64, and truncates them at the end of the file',
+    expected: ['YmM=', 'ZWY=', '', ''],
+    async runCase({ fileSystem }) {
+      const path = `base64/${AWKWARD_NAME}`;
+      await appendText(fileSystem, path, 'abcdef');
+      return Promise.all([
+        fileSystem.readBase64(path, 1, 2),
+        fileSystem.readBase64(path, 4, 9),
+        fileSystem.readBase64(path, 7, 1),
+        fileSystem.readBase64(path, 2 ** 31, 1),
+      ]);
+    },
+  },
+  {
     title: 'FileSystem syncs a file whose name has reserved URL characters',
     expected: 'durable',
     async runCase({ fileSystem }) {

@@ -72,6 +72,7 @@ export class FaultInjector {
       });
     return {
       openReader: (path) => this.runRead(() => fileSystem.openReader(path)),
+      readBase64: (...request) => this.runRead(() => fileSystem.readBase64(...request)),
       getFileSize: (path) => this.runRead(() => fileSystem.getFileSize(path)),
       listFiles: (directory) => this.runRead(() => fileSystem.listFiles(directory)),
       getFileUrl: (path) => this.runRead(() => fileSystem.getFileUrl(path)),

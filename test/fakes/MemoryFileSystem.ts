@@ -40,6 +40,10 @@ export class MemoryFileSystem implements FileSystem {
     };
   }
 
+  async readBase64(path: string, offset: number, length: number): Promise<string> {
+    return Buffer.from(this.readFile(path).subarray(offset, offset + length)).toString('base64');
+  }
+
   async openWriter(path: string): Promise<FileWriter> {
     if (!this.files.has(path)) this.files.set(path, new Uint8Array());
     const appendBytes = async (bytes: Uint8Array) => {

@@ -145,6 +145,12 @@ export class File extends Entry {
   }
 }
 
+/** The function of `expo-file-system/legacy`. */
+export async function readAsStringAsync(url: string, { encoding, position, length }) {
+  const handle = Object.assign(new File(url).open(), { offset: position | 0 });
+  return Buffer.from(await handle.readBytes(length)).toString(encoding);
+}
+
 export const FileMode = { ReadOnly: 'r', Append: 'wa' };
 
 export const Paths = {

@@ -19,7 +19,8 @@ function openPdf(catalogEntries: string, annotations: string, extraObjects: stri
     `<</Type/Pages/Count ${PAGE_COUNT}/Kids[${formatReferences(3, PAGE_COUNT)}]>>`,
     ...Array.from(
       { length: PAGE_COUNT },
-      (_, index) => `<</Type/Page/Parent 2 0 R/MediaBox[0 0 100 100]/Annots[${index === 2 ? annotations : ''}]>>`,
+      (_, index) =>
+        `<</Type/Page/Parent 2 0 R/MediaBox[0 0 100 100]/Annots[${index === 2 ? annotations : ''}]>>`,
     ),
     formatStream('0 0 1 1 re f', '/Subtype/Form/BBox[0 0 1 1]'),
     ...extraObjects,
@@ -62,5 +63,8 @@ it('reads the page action of an outline item', async () => {
     (name, index) => `<</Title(${name})/Next ${10 + index} 0 R${formatAction(name)}>>`,
   );
   const outline = await (await openPdf('/Outlines<</First 9 0 R>>', '', items)).getOutline();
-  expect(outline.map(({ pageAction }) => pageAction)).toEqual([...ACTION_NAMES.slice(0, 4), undefined]);
+  expect(outline.map(({ pageAction }) => pageAction)).toEqual([
+    ...ACTION_NAMES.slice(0, 4),
+    undefined,
+  ]);
 });

@@ -12,7 +12,7 @@ import { installFallbackFonts } from '../../src/engine/workers/pdfium/fallbackFo
 import { Pdfium } from '../../src/engine/workers/pdfium/Pdfium';
 import { encodePng } from '../../src/engine/workers/rendering/encodePng';
 import { ReadingService } from '../../src/engine/workers/reading/ReadingService';
-import { createDarkRegionReader } from '../../src/engine/workers/writing/createDarkRegionReader';
+import { SourceLoaders } from '../../src/engine/workers/writing/SourceLoaders';
 import { serveEngine } from '../../src/engine/workers/scheduler/serveEngine';
 import type { EngineWorker } from '../../src/engine/workers/scheduler/WorkerQueue';
 import { serveMethods } from '../../src/engine/workers/serveMethods';
@@ -140,10 +140,16 @@ export function findInkBounds(bitmap: Bitmap) {
   return findChangedBounds(blankBitmap, bitmap, { x: 0, y: 0, width, height });
 }
 
+async function runWithSources<Result>(operation: (sources: SourceLoaders) => Promise<Result>) {
+  const sources = new SourceLoaders(await getPdfium());
+  return operation(sources).finally(() => sources.close());
+}
+
 export function createWriteContext(files: FilesByPath = {}): WriteContext {
   return {
     ...createRepairMethods(getPdfium),
-    readDarkRegions: createDarkRegionReader(getPdfium),
+    readDarkRegions: (...request) =>
+      runWithSources((sources) => sources.readDarkRegions(...request)),
     openFile: async (path) => files[path],
     readFile: async (path) => files[path],
     readFont: async (script) => readFont(script),
@@ -155,12 +161,17 @@ export function createWriteContext(files: FilesByPath = {}): WriteContext {
 }
 
 export async function verifyWithPdfium(job: WriteJob, output: WriteOutput, files: FilesByPath) {
-  await verifyOutput(await getPdfium(), job, output, async (path) => files[path]);
+  await runWithSources((sources) =>
+    verifyOutput(sources, job, output, async (path) => files[path]),
+  );
 }
 
 /** Runs `job` and verifies its output with PDFium, as the writing worker does. */
-export async function runVerifiedJob(job: WriteJob, files: FilesByPath = {}) {
-  const output = await runWriteJob(job, createWriteContext(files));
-  await verifyWithPdfium(job, output, files);
-  return { ...output, bytes: readAllBytes(output.bytes) };
+export function runVerifiedJob(job: WriteJob, files: FilesByPath = {}) {
+  return runWithSources(async (sources) => {
+    const context = { ...createWriteContext(files), readDarkRegions: sources.readDarkRegions };
+    const output = await runWriteJob(job, context);
+    await verifyOutput(sources, job, output, context.openFile);
+    return { ...output, bytes: readAllBytes(output.bytes) };
+  });
 }

@@ -1,7 +1,7 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { strToU8 } from 'fflate';
 import * as z from 'zod/mini';
 import { decodeHex } from '../encoding';
-import { encodeBase64 } from '../../domain/base64';
 import type { HttpRequest } from '../http/fetchWithIdleTimeout';
 import { parseReply } from '../http/reply';
 import type { ProtocolContext, Upload } from './DriveProtocol';
@@ -81,7 +81,7 @@ async function uploadInParts(
       method: 'PUT',
       headers: {
         'Content-Range': formatContentRange(part, offset, reader.sizeBytes),
-        Digest: `sha=${encodeBase64(await digestBytes('SHA-1', part))}`,
+        Digest: `sha=${toBase64(await digestBytes('SHA-1', part))}`,
       },
       ...describeBody(part),
       signal,
@@ -98,7 +98,7 @@ async function uploadInParts(
     await http.sendRequestOnce({
       url: endpoints.commit,
       method: 'POST',
-      headers: { Digest: `sha=${encodeBase64(decodeHex(contentHash))}` },
+      headers: { Digest: `sha=${toBase64(decodeHex(contentHash))}` },
       json: { parts: parseReply(partListReply, partListSchema).entries },
       signal,
     });

@@ -1,5 +1,5 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import type { FileReader } from '../../platform/FileSystem';
-import { encodeBase64 } from '../../domain/base64';
 import { visitBlocks } from './fileBlocks';
 
 const REGISTER_SIZE_BYTES = 20;
@@ -39,5 +39,5 @@ export async function computeQuickXorHash(reader: FileReader): Promise<string> {
     register[byteOffset] ^= shiftedByte;
     register[(byteOffset + 1) % REGISTER_SIZE_BYTES] ^= shiftedByte >> 8;
   });
-  return encodeBase64(register);
+  return toBase64(register);
 }

@@ -1,4 +1,4 @@
-import { encodeBase64 } from '../../domain/base64';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { MAX_IMPORT_SIZE_BYTES } from '../../domain/limits';
 import type { FileSystem } from '../../platform/FileSystem';
 import type { FileAccess, FileLocation } from '../rpc/protocol';
@@ -85,7 +85,7 @@ export class FileLocator {
     const reader = await fileSystem.openReader(path);
     const bytes = await reader.readBytes(0, reader.sizeBytes).finally(() => reader.close());
     await fileSystem.deletePath(path);
-    return this.host.createBlobUrl(encodeBase64(bytes));
+    return this.host.createBlobUrl(toBase64(bytes));
   }
 
   private async readCheckedSize(path: string): Promise<number> {
@@ -150,7 +150,7 @@ export class FileLocator {
     const { host } = this;
     const urls: string[] = [];
     const location = splitFile(this.fileSystem, path, async (bytes) => {
-      const url = await host.createBlobUrl(encodeBase64(bytes));
+      const url = await host.createBlobUrl(toBase64(bytes));
       urls.push(url);
       return url;
     });

@@ -1,4 +1,4 @@
-import type { Paint } from '../../domain/drawing/drawCommands';
+import type { InkCommand, Paint } from '../../domain/drawing/drawCommands';
 import type { InkPath } from '../../domain/ink/inkPath';
 import type { EncodedImage, TileRequest } from './types';
 
@@ -12,5 +12,5 @@ export interface InkTileRequest extends Pick<TileRequest, 'pixelsPerPoint' | 'pi
 export interface InkMethods {
   renderInkTile(request: InkTileRequest): Promise<EncodedImage>;
   /** Only the writing worker calls this, so its binary result never crosses the string bridge. */
-  encodeInk(paths: readonly InkPath[]): Uint8Array;
+  encodeInk(commands: readonly InkCommand[]): Uint8Array;
 }

@@ -1,11 +1,10 @@
-import { encodeBase64 } from '../../domain/base64';
 import { throwIfAborted } from '../../domain/task';
 import type { ZipFileAccess } from '../../domain/zip';
 import type { FileSystem, FileWriter } from '../../platform/FileSystem';
 
 interface FileAccessOptions {
   readonly signal?: AbortSignal;
-  /** Receives the number of bytes that the codec has read so far. */
+  /** Receives the number of bytes that the codec has read so far, with base64's padding. */
   readonly onRead?: (totalBytes: number) => void;
 }
 
@@ -27,10 +26,9 @@ export async function runWithFileAccess<Result>(
   return callCodec({
     async readBase64({ path, offset, sizeBytes }) {
       throwIfAborted(signal);
-      const reader = await fileSystem.openReader(path);
-      const bytes = await reader.readBytes(offset, sizeBytes).finally(() => reader.close());
-      onRead?.((totalBytes += bytes.length));
-      return encodeBase64(bytes);
+      const base64 = await fileSystem.readBase64(path, offset, sizeBytes);
+      onRead?.((totalBytes += (base64.length / 4) * 3));
+      return base64;
     },
     async startFile(path) {
       throwIfAborted(signal);

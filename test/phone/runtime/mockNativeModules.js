@@ -5,6 +5,7 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(),
 }));
+jest.mock('expo-file-system/legacy', () => require('../../fakes/expoFileSystem'));
 jest.mock('expo-file-system', () => require('../../fakes/expoFileSystem'));
 jest.mock('../../../src/platform/expo/files/fileSyncModule', () => ({
   fileSyncModule: { syncPath: jest.fn(require('../../fakes/expoFileSystem').syncPath) },

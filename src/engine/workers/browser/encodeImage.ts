@@ -1,4 +1,4 @@
-import { encodeBase64 } from '../../../domain/base64';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import type { EncodedImage } from '../../rpc/types';
 import { encodePng } from '../rendering/encodePng';
 import { viewColors, type Bitmap } from '../pdfium/Bitmap';
@@ -33,5 +33,5 @@ function encodeJpeg(bitmap: Bitmap): Promise<EncodedImage> {
 export async function encodeImage(bitmap: Bitmap): Promise<EncodedImage> {
   return isContinuousTone(bitmap)
     ? encodeJpeg(bitmap)
-    : { mimeType: 'image/png', base64: encodeBase64(await encodePng(bitmap)) };
+    : { mimeType: 'image/png', base64: toBase64(await encodePng(bitmap)) };
 }

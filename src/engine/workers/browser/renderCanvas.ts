@@ -1,4 +1,4 @@
-import { encodeBase64 } from '../../../domain/base64';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import type { Size } from '../../../domain/geometry/geometry';
 import type { EncodedImage } from '../../rpc/types';
 
@@ -16,5 +16,5 @@ export async function renderCanvas(
   const blob = await canvas.convertToBlob(encodeOptions);
   // WebKit counts a canvas against a fixed memory limit until it is collected or emptied.
   canvas.width = 0;
-  return { mimeType: blob.type, base64: encodeBase64(new Uint8Array(await blob.arrayBuffer())) };
+  return { mimeType: blob.type, base64: toBase64(new Uint8Array(await blob.arrayBuffer())) };
 }

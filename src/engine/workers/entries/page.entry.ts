@@ -1,5 +1,5 @@
 /** The engine page's script. The build embeds PDFium and the workers as data blocks. */
-import { decodeBase64 } from '../../../domain/base64';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { clampValue } from '../../../domain/geometry/geometry';
 import type { RpcPort } from '../../rpc/createRpc';
 import type { WorkerName } from '../../rpc/services';
@@ -20,7 +20,7 @@ function takeDataBlock(id: string): Uint8Array<ArrayBuffer> {
   const element = document.getElementById(id);
   if (!element) throw new Error(`the engine page has no element with id ${id}`);
   element.remove();
-  return decodeBase64(element.textContent);
+  return fromBase64(element.textContent);
 }
 
 /** The script is decoded for the first worker, so an unused service costs nothing at start-up. */
@@ -72,7 +72,7 @@ serveEngine(hostPort, {
   pageMethods: {
     configure: (fontUrls) => receiveFontUrls(fontUrls),
     probeFileAccess,
-    createBlobUrl: (base64) => URL.createObjectURL(new Blob([decodeBase64(base64)])),
+    createBlobUrl: (base64) => URL.createObjectURL(new Blob([fromBase64(base64)])),
     revokeBlobUrls: (urls) => urls.forEach((url) => URL.revokeObjectURL(url)),
   },
 });

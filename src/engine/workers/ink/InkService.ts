@@ -1,5 +1,5 @@
 import type { Size } from '../../../domain/geometry/geometry';
-import type { InkPath } from '../../../domain/ink/inkPath';
+import type { InkCommand } from '../../../domain/drawing/drawCommands';
 import type { InkMethods, InkTileRequest } from '../../rpc/inkMethods';
 import type { EncodedImage } from '../../rpc/types';
 import { encodeInk } from '../writer/drawing/drawInk';
@@ -15,8 +15,8 @@ export type CanvasRenderer = (
 export class InkService implements InkMethods {
   constructor(private readonly renderCanvas: CanvasRenderer) {}
 
-  encodeInk(paths: readonly InkPath[]): Uint8Array {
-    return encodeInk(paths);
+  encodeInk(commands: readonly InkCommand[]): Uint8Array {
+    return encodeInk(commands);
   }
 
   renderInkTile(request: InkTileRequest): Promise<EncodedImage> {

@@ -27,9 +27,13 @@ export function readPageAction(pdfium: Pdfium, action: number): PageAction | nul
 function isPushButton({ pdfium, formHandle }: LoadedPage, annotation: number): boolean {
   const { api, scratch } = pdfium;
   if (readVisibleType(pdfium, annotation) !== 'widget') return false;
-  if (api.FPDFAnnot_GetFormFieldType(formHandle, annotation) === FPDF_FORMFIELD_PUSHBUTTON) return true;
+  if (api.FPDFAnnot_GetFormFieldType(formHandle, annotation) === FPDF_FORMFIELD_PUSHBUTTON)
+    return true;
   // A widget that the document's field tree does not list has no field type.
-  return api.FPDFAnnot_GetNumberValue(annotation, 'Ff', scratch) && (pdfium.getScratchFloat(0) & PUSH_BUTTON_FLAG) !== 0;
+  return (
+    api.FPDFAnnot_GetNumberValue(annotation, 'Ff', scratch) &&
+    (pdfium.getScratchFloat(0) & PUSH_BUTTON_FLAG) !== 0
+  );
 }
 
 /** Makes `widget` the action of a temporary link, whose getter then returns its dictionary. */
@@ -49,7 +53,8 @@ export function listLinkHandles(page: LoadedPage): number[] {
   const { api } = pdfium;
   const links: number[] = [];
   const cursor = pdfium.allocateStruct([0]);
-  while (api.FPDFLink_Enumerate(handle, cursor, pdfium.scratch)) links.push(pdfium.getScratchInteger(0));
+  while (api.FPDFLink_Enumerate(handle, cursor, pdfium.scratch))
+    links.push(pdfium.getScratchInteger(0));
   pdfium.freePointer(cursor);
   const annotationCount = api.FPDFPage_GetAnnotCount(handle);
   if (annotationCount === links.length) return links;

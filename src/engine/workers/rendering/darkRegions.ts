@@ -33,15 +33,19 @@ function accumulateTable(table: Int32Array, stride: number): void {
   }
 }
 
+function markDarkPixels(pixels: Uint8Array, maskRow: Int32Array): void {
+  for (let offset = 0; offset < pixels.length; offset += 4) {
+    const luminance = 30 * pixels[offset] + 59 * pixels[offset + 1] + 11 * pixels[offset + 2];
+    maskRow[offset >> 2] = luminance <= 100 * MAX_DARK_LUMINANCE ? 1 : 0;
+  }
+}
+
 /** Returns 1 for each dark pixel, after a first row and column of zeros. */
 function createDarkMask({ width, height, pixels }: RgbaImage): Int32Array {
   const mask = new Int32Array((width + 1) * (height + 1));
-  for (let y = 1, offset = 0; y <= height; y++) {
-    for (let x = 1; x <= width; x++, offset += 4) {
-      const luminance =
-        0.3 * pixels[offset] + 0.59 * pixels[offset + 1] + 0.11 * pixels[offset + 2];
-      if (luminance <= MAX_DARK_LUMINANCE) mask[y * (width + 1) + x] = 1;
-    }
+  for (let y = 0; y < height; y++) {
+    const row = pixels.subarray(4 * y * width, 4 * (y + 1) * width);
+    markDarkPixels(row, mask.subarray((y + 1) * (width + 1) + 1));
   }
   return mask;
 }

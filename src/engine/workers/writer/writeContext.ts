@@ -1,5 +1,6 @@
 import type { InkCommand } from '../../../domain/drawing/drawCommands';
 import type { Rect } from '../../../domain/geometry/geometry';
+import type { PdfPageFrame } from '../../../domain/geometry/pageGeometry';
 import type { PageItem } from '../../../domain/items/pageItems';
 import type { FontScript } from '../../rpc/fonts';
 import type { LazyBytes } from '../bytes/LazyBytes';
@@ -20,11 +21,12 @@ export interface WriteContext {
   listPageObjectNumbers(bytes: LazyBytes, options: { password: string | null }): Promise<number[]>;
   /** Returns the deflated operations that `drawInk` writes for `commands`. */
   encodeInk(commands: readonly InkCommand[]): Promise<Uint8Array>;
-  /** Returns, by page index, the regions that `PdfDocument.getDarkRegions` gives the screen. */
+  /** Returns the regions that `PdfDocument.getDarkRegions` gives the screen. */
   readDarkRegions(
-    bytes: LazyBytes,
-    options: { password: string | null; pageIndexes: readonly number[] },
-  ): Promise<Map<number, Rect[]>>;
+    file: { bytes: LazyBytes; password: string | null },
+    pageIndex: number,
+    frame: PdfPageFrame,
+  ): Promise<Rect[]>;
   readonly callService: ServiceCaller;
   reportProgress(fraction: number): void;
 }

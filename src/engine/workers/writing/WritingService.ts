@@ -1,5 +1,5 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { LRUCache } from 'lru-cache';
-import { encodeBase64 } from '../../../domain/base64';
 import type { Form } from '../../../domain/forms/formField';
 import { MAX_IMPORT_SIZE_BYTES } from '../../../domain/limits';
 import { PdfError, type PdfSource } from '../../rpc/types';
@@ -14,15 +14,15 @@ import type {
 import { readAllBytes, readWindow, type LazyBytes } from '../bytes/LazyBytes';
 import { toLazyBytes } from '../pdfium/ByteSource';
 import { PageLoader } from '../reader/PageLoader';
-import { createDarkRegionReader } from './createDarkRegionReader';
 import type { ServiceCaller } from '../serveMethods';
 import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
 import { describeForm } from '../writer/forms/readForm';
 import { runWithSourceFiles } from '../writer/objects/sourceFile';
 import { runWriteJob } from './runWriteJob';
-import type { WriteContext } from '../writer/writeContext';
+import type { WriteContext, WriteOutput } from '../writer/writeContext';
 import { comparePage, COMPLETE_DEPTH, type LoaderPage } from './comparePage';
 import { createRepairMethods } from './createRepairMethods';
+import { SourceLoaders } from './SourceLoaders';
 import { verifyOutput } from './verifyOutput';
 
 /** One MiB of base64: small enough to parse and append without blocking the app's thread. */
@@ -41,6 +41,29 @@ function createProgressReporter(app: OutputCallbacks): ProgressReporter {
     // This rejects only after a cancellation, which also ends the write.
     void Promise.allSettled([app.reportProgress(fraction)]);
   };
+}
+
+async function runVerifiedJob(
+  job: WriteJob,
+  context: WriteContext,
+  sources: SourceLoaders,
+  app: OutputCallbacks,
+): Promise<WriteOutput> {
+  const output = await runWriteJob(job, context);
+  const { bytes, prefix } = output;
+  if (job.type === 'pagePlan' && bytes.length > MAX_IMPORT_SIZE_BYTES) {
+    const message = `output sizeBytes ${bytes.length} exceeds ${MAX_IMPORT_SIZE_BYTES}`;
+    throw new PdfError('FILE_TOO_LARGE', message);
+  }
+  // The app copies the unchanged prefix meanwhile. New bytes follow only after verification.
+  const steps = [
+    app.startOutput(prefix?.path ?? null),
+    verifyOutput(sources, job, output, context.openFile),
+  ];
+  // `sources` must stay open until verification ends, also if the copy fails.
+  await Promise.allSettled(steps);
+  await Promise.all(steps);
+  return output;
 }
 
 /** Runs a job, verifies its output and streams that to the app. */
@@ -67,24 +90,17 @@ export class WritingService implements WritingMethods {
   }
 
   async writePdf(job: WriteJob, app: OutputCallbacks): Promise<{ pageCount: number }> {
-    const environment = await this.environment;
     const reportProgress = createProgressReporter(app);
+    const sources = new SourceLoaders((await this.environment).pdfium);
     const context: WriteContext = {
       ...this.createContext(app),
+      readDarkRegions: sources.readDarkRegions,
       readPageItems: app.readPageItems,
       reportProgress: (fraction) => reportProgress(fraction * PROGRESS_AFTER_JOB),
     };
-    const output = await runWriteJob(job, context);
-    const { bytes, prefix, expected } = output;
-    if (job.type === 'pagePlan' && bytes.length > MAX_IMPORT_SIZE_BYTES) {
-      const message = `output sizeBytes ${bytes.length} exceeds ${MAX_IMPORT_SIZE_BYTES}`;
-      throw new PdfError('FILE_TOO_LARGE', message);
-    }
-    // The app copies the unchanged prefix meanwhile. New bytes follow only after verification.
-    await Promise.all([
-      app.startOutput(prefix?.path ?? null),
-      verifyOutput(environment.pdfium, job, output, context.openFile),
-    ]);
+    const { bytes, prefix, expected } = await runVerifiedJob(job, context, sources, app).finally(
+      () => sources.close(),
+    );
 
     const startOffset = prefix?.sizeBytes ?? 0;
     // Each chunk is read and encoded while the app writes the previous one.
@@ -92,7 +108,7 @@ export class WritingService implements WritingMethods {
     for (let offset = startOffset; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
       const fraction = (offset - startOffset) / (bytes.length - startOffset);
       reportProgress(PROGRESS_AFTER_JOB + fraction * (1 - PROGRESS_AFTER_JOB));
-      const base64 = encodeBase64(readWindow(bytes, offset, CHUNK_SIZE_BYTES));
+      const base64 = toBase64(readWindow(bytes, offset, CHUNK_SIZE_BYTES));
       await previousCall;
       previousCall = app.appendOutput(base64);
     }
@@ -116,7 +132,7 @@ export class WritingService implements WritingMethods {
     }
   }
 
-  private createContext(app: FileCallbacks): WriteContext {
+  private createContext(app: FileCallbacks): Omit<WriteContext, 'readDarkRegions'> {
     const { environment } = this;
     // Verification reads the sources again, and shares their caches.
     const files = new Map<string, LazyBytes>();
@@ -124,7 +140,6 @@ export class WritingService implements WritingMethods {
       toLazyBytes((await environment).openSource(await app.locateFile(path)));
     return {
       ...createRepairMethods(async () => (await environment).pdfium),
-      readDarkRegions: createDarkRegionReader(async () => (await environment).pdfium),
       openFile: async (path) => {
         const bytes = files.get(path) ?? (await loadFile(path));
         files.set(path, bytes);
@@ -133,7 +148,7 @@ export class WritingService implements WritingMethods {
       readFile: async (path) => readAllBytes(await loadFile(path)),
       readFont: async (script) => (await environment).readFont(script),
       callService: this.callService,
-      encodeInk: (commands) => this.callService('ink', 'encodeInk', commands as never, 'index'),
+      encodeInk: (commands) => this.callService('ink', 'encodeInk', commands, 'index'),
       reportProgress: () => undefined,
     };
   }

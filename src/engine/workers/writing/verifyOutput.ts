@@ -8,6 +8,7 @@ import type { PdfiumFile } from '../pdfium/PdfiumFile';
 import { PageLoader } from '../reader/PageLoader';
 import type { WriteOutput } from '../writer/writeContext';
 import { comparePage, failVerification, SAMPLED_DEPTH } from './comparePage';
+import type { SourceLoaders } from './SourceLoaders';
 
 const MAX_SAMPLED_PAGE_COUNT = 12;
 const MIN_SAMPLED_PAGE_COUNT = 2;
@@ -60,7 +61,7 @@ function samplePageIndexes(pageIndexes: readonly number[], sampleCount: number):
  * is selected if that differs. A generated page has no source, and need only load.
  */
 async function selectPageIndexes(
-  { pdfium, handle, pageCount }: PdfiumFile,
+  { file: { pdfium, handle, pageCount }, frames }: PageLoader,
   { prefix }: WriteOutput,
   origins: readonly (PageOrigin | undefined)[],
   openSource: SourceOpener,
@@ -77,10 +78,9 @@ async function selectPageIndexes(
     } else if (!origin) {
       generatedIndexes.push(pageIndex);
     } else if (prefix && origin.isFirstSource) {
-      const { file: sourceFile } = await openSource(origin.source);
+      const { frames: sourceFrames } = await openSource(origin.source);
       const isSameObject =
-        api.EPDFDoc_GetPageObjectNumberByIndex(handle, pageIndex) ===
-        api.EPDFDoc_GetPageObjectNumberByIndex(sourceFile.handle, origin.pageIndex);
+        frames.getObjectNumber(pageIndex) === sourceFrames.getObjectNumber(origin.pageIndex);
       (isSameObject ? retainedIndexes : mismatchedIndexes).push(pageIndex);
     } else {
       copiedIndexes.push(pageIndex);
@@ -118,25 +118,18 @@ function checkDocument(file: PdfiumFile, expected: WriteOutput['expected']): voi
 
 /** Opens `output` with PDFium and compares a sample of its pages with their sources. Throws `PdfError`. */
 export async function verifyOutput(
-  pdfium: Pdfium,
+  sources: SourceLoaders,
   job: WriteJob,
   output: WriteOutput,
   openFile: (path: string) => Promise<LazyBytes>,
 ): Promise<void> {
-  const sourceLoaders = new Map<string, PageLoader>();
-  const openSource: SourceOpener = async ({ path, password }) => {
-    const sourceLoader =
-      sourceLoaders.get(path) ??
-      new PageLoader(pdfium, toByteSource(await openFile(path)), password);
-    sourceLoaders.set(path, sourceLoader);
-    return sourceLoader;
-  };
-
-  const loader = openOutput(pdfium, output);
+  const openSource: SourceOpener = async ({ path, password }) =>
+    sources.getLoader(await openFile(path), password);
+  const loader = openOutput(sources.pdfium, output);
   try {
     checkDocument(loader.file, output.expected);
     const origins = await listPageOrigins(job, openSource);
-    for (const pageIndex of await selectPageIndexes(loader.file, output, origins, openSource)) {
+    for (const pageIndex of await selectPageIndexes(loader, output, origins, openSource)) {
       const origin = origins[pageIndex];
       const expected = origin
         ? { loader: await openSource(origin.source), pageIndex: origin.pageIndex }
@@ -144,6 +137,6 @@ export async function verifyOutput(
       comparePage({ loader, pageIndex }, expected, SAMPLED_DEPTH);
     }
   } finally {
-    for (const openLoader of [loader, ...sourceLoaders.values()]) openLoader.close();
+    loader.close();
   }
 }

@@ -1,5 +1,5 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { LRUCache } from 'lru-cache';
-import { decodeBase64, encodeBase64 } from '../../../domain/base64';
 import type { FileRange, ZipFileAccess } from '../../../domain/zip';
 
 /** One MiB of base64: small enough to transfer without blocking the app's thread. */
@@ -67,7 +67,8 @@ export class BufferedFiles {
     const key = `${offset} ${path}`;
     const range = { path, offset, sizeBytes: BLOCK_SIZE_BYTES };
     const block =
-      this.blocks.get(key) ?? this.recordFailure(this.access.readBase64(range).then(decodeBase64));
+      this.blocks.get(key) ??
+      this.recordFailure(this.access.readBase64(range).then((base64) => fromBase64(base64)));
     this.blocks.set(key, block);
     return block;
   }
@@ -84,7 +85,7 @@ export class BufferedFiles {
 
   /** Each block is encoded while the app writes the previous one. */
   private async sendBuffer(): Promise<void> {
-    const base64 = encodeBase64(this.buffer.subarray(0, this.bufferedBytes));
+    const base64 = toBase64(this.buffer.subarray(0, this.bufferedBytes));
     this.bufferedBytes = 0;
     await this.lastAppend;
     this.lastAppend = this.recordFailure(this.access.appendBase64(base64));

@@ -1,10 +1,14 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
 import PQueue from 'p-queue';
 import type { FileReader, FileSystem, FileWriter } from '../../FileSystem';
 import { fileSyncModule } from './fileSyncModule';
 
 const DATA_DIRECTORY = 'library';
 const RESERVED_SPACE_BYTES = 8 * 1024 * 1024;
+/** On Android, `position` is a 32-bit integer. Only a backup can be larger. */
+const MAX_NATIVE_POSITION = 2 ** 31 - 1;
 
 /** Android passes a URL to `java.net.URI`, which rejects the `[`, `]` and `|` that `Paths.join` leaves. */
 export function resolveFileUrl(path: string): string {
@@ -42,6 +46,15 @@ async function openReader(path: string): Promise<FileReader> {
       }),
     close: () => queue.add(async () => handle.close()),
   };
+}
+
+/** `File.base64` reads whole files only. */
+async function readBase64(path: string, position: number, length: number): Promise<string> {
+  if (position <= MAX_NATIVE_POSITION) {
+    return readAsStringAsync(resolveFileUrl(path), { encoding: 'base64', position, length });
+  }
+  const reader = await openReader(path);
+  return toBase64(await reader.readBytes(position, length).finally(() => reader.close()));
 }
 
 async function openWriter(path: string): Promise<FileWriter> {
@@ -82,6 +95,7 @@ function listFiles(directoryPath: string): string[] {
 
 export const expoFileSystem: FileSystem = {
   openReader,
+  readBase64,
   openWriter,
   importFile: async (sourceUri, path) => copyToPath(new File(sourceUri), path),
   copyFile: async (sourcePath, targetPath) => copyToPath(getFile(sourcePath), targetPath),

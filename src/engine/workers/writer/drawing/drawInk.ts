@@ -59,8 +59,8 @@ export function drawInk(content: ContentStream, commands: readonly InkCommand[],
 }
 
 /** Implements `WriteContext.encodeInk`. */
-export function encodeInk(commands: readonly unknown[]): Uint8Array {
+export function encodeInk(commands: readonly InkCommand[]): Uint8Array {
   const content = new ContentStream();
-  drawInk(content, commands as InkCommand[]);
+  drawInk(content, commands);
   return deflateContent(content.takeBytes());
 }

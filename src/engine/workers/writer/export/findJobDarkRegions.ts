@@ -2,6 +2,7 @@ import { isBlendedItem } from '../../../../domain/items/itemOperations';
 import type { Rect } from '../../../../domain/geometry/geometry';
 import type { AnnotatedJob } from '../../../rpc/writeJob';
 import type { CosDict } from '../objects/model';
+import { readPageFrame } from '../objects/pageFrame';
 import type { SourceFile } from '../objects/sourceFile';
 import type { WriteContext } from '../writeContext';
 import { readPageContent } from '../editing/isolateContent';
@@ -21,12 +22,15 @@ function canPaintArea(page: CosDict): boolean {
 /** Returns the dark regions by page index. Pages that hold only text are not rendered. */
 export async function findJobDarkRegions(
   job: AnnotatedJob,
-  { bytes, password, pages }: SourceFile,
+  file: SourceFile,
   context: WriteContext,
 ): Promise<Map<number, Rect[]>> {
-  const pageIndexes = job.pages
-    .filter(({ items, pageIndex }) => items.some(isBlendedItem) && canPaintArea(pages[pageIndex]))
-    .map(({ pageIndex }) => pageIndex);
-  if (pageIndexes.length === 0) return new Map();
-  return context.readDarkRegions(bytes, { password, pageIndexes });
+  const regionsByPageIndex = new Map<number, Rect[]>();
+  for (const { items, pageIndex } of job.pages) {
+    const page = file.pages[pageIndex];
+    if (!items.some(isBlendedItem) || !canPaintArea(page)) continue;
+    const regions = await context.readDarkRegions(file, pageIndex, readPageFrame(page));
+    regionsByPageIndex.set(pageIndex, regions);
+  }
+  return regionsByPageIndex;
 }

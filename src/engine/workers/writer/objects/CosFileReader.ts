@@ -8,12 +8,6 @@ import { CosDict, CosReference, CosStream, resolveNumber, type CosValue } from '
 import { Parser } from './Parser';
 import { decodeStream } from './streamFilters';
 
-interface Entry {
-  readonly type: number;
-  /** A byte offset, or the object number of the containing object stream. */
-  readonly location: number;
-}
-
 interface ObjectStream {
   readonly data: Uint8Array;
   readonly offsetsByNumber: Map<number, number>;
@@ -38,7 +32,10 @@ export class CosFileReader {
   securityHandler: SecurityHandler | null = null;
 
   private readonly bytes: LazyBytes;
-  private readonly entries = new Map<number, Entry>();
+  /** By object number. Two arrays fill several times faster than a map of objects. */
+  private readonly entryTypes: number[] = [];
+  /** A byte offset, or the object number of the containing object stream. */
+  private readonly entryLocations: number[] = [];
   private readonly references = new Map<number, CosReference>();
   private readonly objectStreams = new LRUCache<number, ObjectStream>({
     maxSize: OBJECT_STREAM_CACHE_SIZE_BYTES,
@@ -75,7 +72,7 @@ export class CosFileReader {
   readonly getReference = (objectNumber: number, generation: number): CosReference => {
     let reference = this.references.get(objectNumber);
     if (!reference) {
-      reference = new CosReference(() => this.readObject(objectNumber), objectNumber, generation);
+      reference = new CosReference(this.readObject, objectNumber, generation);
       this.references.set(objectNumber, reference);
     }
     return reference;
@@ -99,7 +96,8 @@ export class CosFileReader {
   }
 
   private addEntry(objectNumber: number, type: number, location: number): void {
-    if (!this.entries.has(objectNumber)) this.entries.set(objectNumber, { type, location });
+    this.entryTypes[objectNumber] ??= type;
+    this.entryLocations[objectNumber] ??= location;
     this.maxObjectNumber = Math.max(this.maxObjectNumber, objectNumber);
   }
 
@@ -150,19 +148,20 @@ export class CosFileReader {
   }
 
   /** Parses the object anew at each call. */
-  readObject(objectNumber: number): CosValue {
-    const entry = this.entries.get(objectNumber);
-    if (entry?.type === ENTRY_TYPE.uncompressed) {
-      return this.readObjectAt(entry.location, objectNumber);
+  readonly readObject = (objectNumber: number): CosValue => {
+    const type = this.entryTypes[objectNumber];
+    const location = this.entryLocations[objectNumber];
+    if (type === ENTRY_TYPE.uncompressed) {
+      return this.readObjectAt(location, objectNumber);
     }
-    if (entry?.type !== ENTRY_TYPE.compressed) return null;
-    const { data, offsetsByNumber } = this.getObjectStream(entry.location);
+    if (type !== ENTRY_TYPE.compressed) return null;
+    const { data, offsetsByNumber } = this.getObjectStream(location);
     const offset = offsetsByNumber.get(objectNumber);
     if (offset === undefined) {
-      throw new SyntaxError(`object ${objectNumber} is not in object stream ${entry.location}`);
+      throw new SyntaxError(`object ${objectNumber} is not in object stream ${location}`);
     }
     return new Parser(data, offset, this.getReference).readValue();
-  }
+  };
 
   private getObjectStream(streamNumber: number): ObjectStream {
     let objectStream = this.objectStreams.get(streamNumber);

@@ -22,7 +22,7 @@ export class CosReference {
   private target: CosObject | undefined;
 
   constructor(
-    private readonly loadTarget: () => CosValue,
+    private readonly loadTarget: (sourceNumber: number) => CosValue,
     /** The object number in the file that the reference was read from; 0 for a new object. */
     readonly sourceNumber = 0,
     readonly sourceGeneration = 0,
@@ -36,7 +36,7 @@ export class CosReference {
     if (this.target === undefined) {
       // An object that depends on itself resolves to null instead of recursing.
       this.target = null;
-      this.target = resolveValue(this.loadTarget());
+      this.target = resolveValue(this.loadTarget(this.sourceNumber));
       if (this.target instanceof CosDict) this.target.reference ??= this;
     }
     return this.target;

@@ -18,6 +18,8 @@ export interface SourceFile extends PageTree {
   readonly catalog: CosDict;
 }
 
+type SourceContext = Pick<WriteContext, 'openFile' | 'rewriteWithPdfium' | 'listPageObjectNumbers'>;
+
 /** In the order in which they are tried. */
 const REPAIR_METHODS = ['none', 'reindex', 'rewrite'] as const;
 type RepairMethod = (typeof REPAIR_METHODS)[number];
@@ -28,7 +30,7 @@ const MAX_REWRITE_FIRST_SIZE_BYTES = 32_000_000;
 async function repairFile(
   bytes: LazyBytes,
   password: string | null,
-  context: WriteContext,
+  context: SourceContext,
   method: RepairMethod,
 ): Promise<LazyBytes> {
   if (method === 'none') return bytes;
@@ -39,7 +41,7 @@ async function repairFile(
 
 async function openSourceFile(
   { path, password }: PdfSource,
-  context: WriteContext,
+  context: SourceContext,
   repairMethod: RepairMethod,
 ): Promise<SourceFile> {
   const bytes = await repairFile(await context.openFile(path), password, context, repairMethod);
@@ -66,7 +68,7 @@ async function openSourceFile(
  */
 export async function runWithSourceFiles<Result>(
   sources: readonly PdfSource[],
-  context: WriteContext,
+  context: SourceContext,
   writeOutput: (files: SourceFile[]) => Promise<Result>,
 ): Promise<Result> {
   let message = '';

@@ -3,6 +3,7 @@ import {
   CosString,
   createDict,
   isAbsent,
+  resolveDict,
   resolveNumber,
   resolveValue,
   toReferences,
@@ -72,11 +73,42 @@ function buildTree(sortedEntries: [CosValue, CosValue][], arrayKey: string): Cos
   return root.toReference();
 }
 
+function resolveName(value: CosValue): string | null {
+  const key = resolveValue(value);
+  return key instanceof CosString ? key.value : null;
+}
+
 export function readNameTree(root: CosDict | null): Map<string, CosValue> {
-  return readTree(root, 'Names', (value) => {
-    const key = resolveValue(value);
-    return key instanceof CosString ? key.value : null;
-  });
+  return readTree(root, 'Names', resolveName);
+}
+
+/** Bisects the children of `node` for the one whose /Limits include `name`. */
+function findChild(node: CosDict, name: string): CosDict | null {
+  const children = node.getArray('Kids');
+  for (let start = 0, end = children.length; start < end;) {
+    const index = (start + end) >> 1;
+    const child = resolveDict(children[index]);
+    const [firstName, lastName] = child?.getArray('Limits').map(resolveName) ?? [];
+    if (name < (firstName ?? '')) end = index;
+    else if (name > (lastName ?? '')) start = index + 1;
+    else return child;
+  }
+  return null;
+}
+
+/** Reads only the nodes that /Limits lead to, and the whole tree if a name is not there. */
+export function createNameLookup(root: CosDict | null): (name: string) => CosValue {
+  const entriesByNode = new Map<CosDict | null, Map<string, CosValue>>();
+  const findBelow = (node: CosDict | null, name: string): CosValue => {
+    const entries = entriesByNode.get(node) ?? readNameTree(node);
+    entriesByNode.set(node, entries);
+    return entries.get(name) ?? null;
+  };
+  return (name) => {
+    const path = new Set(root ? [root] : []);
+    for (const node of path) path.add(findChild(node, name) ?? node);
+    return findBelow([...path].at(-1) ?? null, name) ?? findBelow(root, name);
+  };
 }
 
 export function readNumberTree(root: CosDict | null): Map<number, CosValue> {

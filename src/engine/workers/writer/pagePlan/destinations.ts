@@ -11,7 +11,7 @@ import {
 } from '../objects/model';
 import { decodeName } from '../objects/Parser';
 import type { SourceFile } from '../objects/sourceFile';
-import { buildNameTree, readNameTree } from '../objects/trees';
+import { buildNameTree, createNameLookup, readNameTree } from '../objects/trees';
 import { reserveNames } from './renaming';
 import { listAnnotations, type PlanSource } from './planSource';
 
@@ -25,16 +25,17 @@ function findPage([target = null]: readonly CosValue[], { pages }: SourceFile): 
   return resolveDict(target) ?? pages[resolveNumber(target) ?? -1] ?? null;
 }
 
-function readDestinationTree(catalog: CosDict): Map<string, CosValue> {
-  return readNameTree(catalog.getDict('Names')?.getDict('Dests') ?? null);
+function getDestinationTree(catalog: CosDict): CosDict | null {
+  return catalog.getDict('Names')?.getDict('Dests') ?? null;
 }
 
 /** Returns a function from a link or an outline item to the page of `file` that it leads to. */
 export function createTargetPageFinder(file: SourceFile): (owner: CosDict) => CosDict | null {
   const { catalog } = file;
-  const namedDestinations = readDestinationTree(catalog);
+  const findInTree = createNameLookup(getDestinationTree(catalog));
+  const dictEntries = new Map<string, CosValue>();
   for (const [key, value] of catalog.getDict('Dests')?.entries ?? []) {
-    namedDestinations.set(decodeName(key), value);
+    dictEntries.set(decodeName(key), value);
   }
   return (owner) => {
     const action = owner.getDict('A');
@@ -43,7 +44,7 @@ export function createTargetPageFinder(file: SourceFile): (owner: CosDict) => Co
       return findPage(resolveDestination(target), file);
     }
     const name = typeof target === 'string' ? decodeName(target.slice(1)) : target.value;
-    return findPage(resolveDestination(namedDestinations.get(name) ?? null), file);
+    return findPage(resolveDestination(dictEntries.get(name) ?? findInTree(name)), file);
   };
 }
 
@@ -121,7 +122,7 @@ export class DestinationTable {
     const { catalog } = source;
     const filterKept = (entries: Iterable<[string, CosValue]>): [string, CosValue][] =>
       [...entries].filter(([, value]) => keepDestination(value, source));
-    const treeEntries = filterKept(readDestinationTree(catalog));
+    const treeEntries = filterKept(readNameTree(getDestinationTree(catalog)));
     const dictEntries = filterKept(catalog.getDict('Dests')?.entries ?? []);
     const names = new Set([
       ...treeEntries.map(([name]) => name),
