@@ -156,8 +156,7 @@ export class PdfPageAdapter {
     readPdfPage: (pdfIndex: number, page: Page) => Result,
   ): PaperResult | Result {
     const page = this.pages[pageIndex];
-    const { pdfPageIndex = null } = page;
-    return pdfPageIndex === null ? paperResult : readPdfPage(pdfPageIndex, page);
+    return page.paperStyle === null ? readPdfPage(page.pdfPageIndex, page) : paperResult;
   }
 
   private requirePdfIndex(pageIndex: number): number {

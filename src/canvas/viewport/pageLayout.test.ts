@@ -21,6 +21,7 @@ function createLayout(geometries: (PageGeometry | null)[], width = 316) {
     id: String(index),
     geometry,
     paperStyle: null,
+    pdfPageIndex: index,
   }));
   return createPageLayout(pages, { width, height: 600 });
 }

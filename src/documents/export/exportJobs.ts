@@ -13,8 +13,10 @@ import type {
 import type { Storage } from '../../storage/api/Storage';
 import { isNotebookIncluded, listLinkedNotebooks, type ExportOptions } from './exportOptions';
 
+type ExportStorage = Pick<Storage, 'files' | 'items' | 'library' | 'pages'>;
+
 async function readPages(
-  storage: Storage,
+  storage: ExportStorage,
   documentId: string,
 ): Promise<(Page & { items: PageItem[] })[]> {
   const pages = await storage.pages.listPages(documentId);
@@ -32,7 +34,7 @@ function getPaper({ id, geometry, paperStyle }: Page): Omit<NotebookExportPage, 
 }
 
 async function readNotebookPages(
-  storage: Storage,
+  storage: ExportStorage,
   notebookId: string,
 ): Promise<NotebookExportPage[]> {
   const pages = await readPages(storage, notebookId);
@@ -40,7 +42,7 @@ async function readNotebookPages(
 }
 
 async function getImagePaths(
-  storage: Storage,
+  storage: ExportStorage,
   pages: readonly { items: readonly PageItem[] }[],
 ): Promise<Record<string, string>> {
   const paths: Record<string, string> = {};
@@ -50,7 +52,10 @@ async function getImagePaths(
   return paths;
 }
 
-export async function buildNotebookJob(storage: Storage, notebook: Document): Promise<NotebookJob> {
+export async function buildNotebookJob(
+  storage: ExportStorage,
+  notebook: Document,
+): Promise<NotebookJob> {
   const storedPages = await storage.pages.listPages(notebook.id);
   assertExportablePages(storedPages);
   const pages = storedPages.map((page) => ({ ...getPaper(page), pageId: page.id }));
@@ -77,7 +82,7 @@ function buildAnnotatedPage(
 }
 
 export async function buildAnnotatedJob(
-  storage: Storage,
+  storage: ExportStorage,
   documentId: string,
   target: { source: PdfSource; mode: AnnotatedJob['mode'] },
   options: ExportOptions,

@@ -1,4 +1,4 @@
-/** Undoable edits of a notebook's page list. */
+/** Undoable edits of a page list. A PDF supports inserted paper and `updatePage`. */
 import type { DocumentModel } from '../DocumentModel';
 import type { Page } from '../../domain/entities';
 import { createId } from '../../domain/id';
@@ -49,8 +49,8 @@ export async function deletePage(model: DocumentModel, page: Page): Promise<(() 
   };
 }
 
-/** Gives `page` the paper of `template`, and keeps its items. */
-export function replacePaper(model: DocumentModel, page: Page, template: Page): void {
+/** Gives `page` the source and space of `template`, and keeps its items. */
+export function updatePage(model: DocumentModel, page: Page, template: Page): void {
   const pageIndex = model.getPageIndex(page.id);
   model.applyChange({
     removedPages: [{ page, pageIndex }],

@@ -123,8 +123,3 @@ export function getContentToPageMatrix(rect: OrientedRect): Matrix {
   const contentToRect = invertMatrix(getPageToDisplayMatrix(getRectGeometry(rect)));
   return multiplyMatrices(contentToRect, [1, 0, 0, 1, rect.x, rect.y]);
 }
-
-export function getPageRect(geometry: PageGeometry): Rect {
-  'worklet';
-  return getWritableRect(geometry);
-}

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import type { Editor } from '../../editor/Editor';
-import { replacePaper } from '../../documents/notebooks/notebookPages';
+import { updatePage } from '../../documents/notebooks/notebookPages';
 import { createPaperPage, getPaperFormat, type PaperFormat } from '../../domain/paper';
 import { SETTINGS } from '../../domain/settings';
 import { SegmentedControl, Sheet, Text } from '../../ui';
@@ -42,11 +42,8 @@ export const PaperSheet = observer(function PaperSheet({
   const isEmpty = content?.strokeCount === 0 && content.objects.length === 0;
   const updateFormat = (update: Partial<PaperFormat>): void => {
     const newFormat = { ...format, ...update };
-    replacePaper(
-      model,
-      page,
-      isEmpty ? createPaperPage(newFormat) : { ...page, paperStyle: newFormat.style },
-    );
+    const paper = { ...createPaperPage(newFormat), space: page.space };
+    updatePage(model, page, isEmpty ? paper : { ...paper, geometry: page.geometry });
     viewport.scrollToPage(pageIndex);
     storage.settings.saveSetting(SETTINGS.paperFormat, newFormat).catch(editor.reportError);
   };

@@ -1,0 +1,196 @@
+import { expect, it } from 'vitest';
+import {
+  createPageLayout,
+  findPageIndex,
+  getPageToScreenMatrix,
+} from '../../src/canvas/viewport/pageLayout';
+import type { DocumentModel } from '../../src/documents/DocumentModel';
+import { DocumentRegistry } from '../../src/documents/DocumentRegistry';
+import { exportDocument } from '../../src/documents/export/exportDocument';
+import { DEFAULT_EXPORT_OPTIONS } from '../../src/documents/export/exportOptions';
+import { insertPage, updatePage } from '../../src/documents/notebooks/notebookPages';
+import { executePagePlan } from '../../src/documents/pagePlans/executePagePlan';
+import { PdfSessions } from '../../src/documents/PdfSessions';
+import { invertMatrix, transformPoint } from '../../src/domain/geometry/matrix';
+import type { PageSpace } from '../../src/domain/geometry/pageGeometry';
+import { confineToPage } from '../../src/domain/items/confineToPage';
+import { getPageGeometry } from '../../src/domain/pages/page';
+import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
+import { findMatchRects } from '../../src/domain/text/pageText';
+import { FormValues } from '../../src/features/forms/FormValues';
+import { createFormPdf } from '../fixtures/formPdf';
+import { createPdf } from '../fixtures/pdf';
+import { buildStroke } from '../fixtures/sampleLibrary';
+import { buildPagePlan } from '../support/libraryState';
+import { createNodeEngine } from '../support/nodeEngine';
+import { createTestStorage } from '../support/testStorage';
+
+const GAP_SIZE_PT = 80;
+/** The gap lies between the first two lines of a fixture page. */
+const SPACE: PageSpace = {
+  marginsPt: { left: 188, top: 0, right: 0, bottom: 0 },
+  gaps: [{ axis: 'y', offsetPt: 106, sizePt: GAP_SIZE_PT }],
+};
+const LINK_RECT = { x: 72, y: 110, width: 50, height: 16 };
+const { signal } = new AbortController();
+
+function createSlides(password?: string) {
+  return createPdf({
+    pages: [
+      {},
+      { lines: ['above', 'below'], links: [{ rect: LINK_RECT, target: { pageIndex: 2 } }] },
+      { widthPt: 300 },
+    ],
+    outline: [{ title: 'Below', pageIndex: 1, topPt: 110 }],
+    pageLabels: [{ startIndex: 0, style: 'r' }],
+    password,
+  });
+}
+
+async function openPdf(bytes: Uint8Array, properties = { pageCount: 3, encrypted: false }) {
+  const { storage, fileSystem, addPdf } = await createTestStorage();
+  const pdfEngine = createNodeEngine(fileSystem);
+  const pdfSessions = new PdfSessions(storage, pdfEngine, (_, verifyPassword) =>
+    verifyPassword('secret'),
+  );
+  const services = { storage, fileSystem, pdfEngine, pdfSessions };
+  const document = await addPdf(bytes, properties);
+  const session = await new DocumentRegistry(services).openSession(document.id, signal);
+  await session.loadContent();
+  return { services, storage, document, session, model: session.model };
+}
+
+function addPaper(model: DocumentModel, pageIndex: number) {
+  insertPage(model, pageIndex, createPaperPage(DEFAULT_PAPER_FORMAT));
+}
+
+function addSpace(model: DocumentModel, pageIndex: number) {
+  updatePage(model, model.pages[pageIndex], { ...model.pages[pageIndex], space: SPACE });
+}
+
+/** Returns slide 1, paper, slide 2 with `SPACE`, and slide 3. */
+async function openEditedSlides() {
+  const opened = await openPdf(await createSlides());
+  addSpace(opened.model, 1);
+  addPaper(opened.model, 1);
+  await opened.model.saveQueue.flush();
+  return opened;
+}
+
+it.each([false, true])(
+  'stores paper and space without changing the file or the ink (encrypted: %s)',
+  async (encrypted) => {
+    const { storage, document, session, model } = await openPdf(
+      await createSlides(encrypted ? 'secret' : undefined),
+      { pageCount: encrypted ? 0 : 3, encrypted },
+    );
+    await session.pageMeasurer!.measureRemainingPages(signal);
+    const stroke = buildStroke(model.pages[1].id);
+    model.applyChange({ added: [stroke], removed: [] });
+    addSpace(model, 1);
+    addPaper(model, 1);
+    await model.saveQueue.flush();
+    const pages = await storage.pages.listPages(document.id);
+    expect(pages.map((page) => page.paperStyle ?? page.pdfPageIndex)).toEqual([0, 'lined', 1, 2]);
+    expect(pages[2].space).toEqual(SPACE);
+    expect(pages[2].geometry === null).toBe(encrypted);
+    expect(await storage.library.getDocument(document.id)).toMatchObject({
+      fileId: document.fileId,
+      pageCount: 4,
+    });
+    expect(await storage.items.listPageItems(stroke.pageId)).toEqual([stroke]);
+    expect(await storage.checkIntegrity()).toEqual([]);
+  },
+);
+
+it('translates links, destinations and labels', async () => {
+  const { pdf } = (await openEditedSlides()).session.pdfPages!;
+  expect(pdf.pageCount).toBe(4);
+  expect(await pdf.getPageLabels()).toEqual(['i', '', 'ii', 'iii']);
+  expect(await pdf.getLinks(1)).toEqual([]);
+  expect(await pdf.getLinks(2)).toMatchObject([
+    { rect: { ...LINK_RECT, y: 110 + GAP_SIZE_PT }, target: { destination: { pageIndex: 3 } } },
+  ]);
+  expect(await pdf.getOutline()).toMatchObject([
+    { destination: { pageIndex: 2, point: { y: 110 + GAP_SIZE_PT } } },
+  ]);
+});
+
+it.each([
+  ['above', 0],
+  ['below', GAP_SIZE_PT],
+])('finds "%s" on its document page, moved by %i points', async (query, offsetPt) => {
+  const { pdfSession, pdfPages } = (await openEditedSlides()).session;
+  const pageIndexes: number[] = [];
+  await pdfPages!.textSource.search(query, signal, ({ pages }) =>
+    pageIndexes.push(...pages.map((page) => page.pageIndex)),
+  );
+  expect(pageIndexes).toEqual([2]);
+  const [[sourceRect]] = findMatchRects(await pdfSession!.textSource.loadLayout(1), [], query);
+  const [[rect]] = findMatchRects(await pdfPages!.textSource.loadLayout(2), [], query);
+  expect(rect).toMatchObject({ x: sourceRect.x, y: expect.closeTo(sourceRect.y + offsetPt) });
+  expect(await pdfPages!.textSource.getCoverage()).toEqual({ hasText: true, failedPageCount: 0 });
+});
+
+it('moves form fields with a gap and keeps their values', async () => {
+  const { storage, session, model } = await openPdf(await createFormPdf(), {
+    pageCount: 2,
+    encrypted: false,
+  });
+  const readField = async () =>
+    (await session.pdfPages!.pdf.readForm()).fields.find(({ name }) => name === 'person.code')!;
+  const values = new FormValues(model);
+  await values.loadValues(storage.items);
+  const field = await readField();
+  values.setValue(field, 'AB12');
+  addSpace(model, 0);
+  addPaper(model, 0);
+  const movedField = await readField();
+  expect(movedField.widgets).toMatchObject([
+    { pageIndex: 1, rect: { y: field.widgets[0].rect.y + GAP_SIZE_PT } },
+  ]);
+  expect(values.getValue(movedField)).toBe('AB12');
+});
+
+it('measures, lays out, hit-tests and confines to the writable rectangle', async () => {
+  const { session, model } = await openEditedSlides();
+  await session.pageMeasurer!.measureRemainingPages(signal);
+  expect(model.pages.map((page) => page.geometry?.widthPt)).toEqual([612, 595.28, 612, 300]);
+  // The page with `SPACE` is 800 points wide, so it has one dp per point.
+  const layout = createPageLayout(model.pages, { width: 832, height: 600 });
+  const camera = { x: 0, y: 0, zoom: 1 };
+  const pageToScreen = getPageToScreenMatrix(layout, camera, 2);
+  const { y } = transformPoint(pageToScreen, { x: 0, y: 792 + GAP_SIZE_PT });
+  expect(transformPoint(invertMatrix(pageToScreen), { x: 16, y }).x).toBe(-188);
+  expect([y, y + 16].map((screenY) => findPageIndex(layout, camera, screenY))).toEqual([2, 3]);
+  const bounds = { x: 0, y: 0, width: 10, height: 10 };
+  const matrix = confineToPage([1, 0, 0, 1, -999, 999], bounds, getPageGeometry(model.pages[2])!);
+  expect(transformPoint(matrix, bounds)).toEqual({ x: -188, y: 782 + GAP_SIZE_PT });
+});
+
+it('keeps the adapter when pages are measured, and replaces it on undo', async () => {
+  const { session, model } = await openEditedSlides();
+  const { pdfPages } = session;
+  await session.pageMeasurer!.measureRemainingPages(signal);
+  expect(session.pdfPages).toBe(pdfPages);
+  model.undo();
+  model.undo();
+  expect(await session.pdfPages!.pdf.getLinks(1)).toEqual(
+    await session.pdfSession!.pdf.getLinks(1),
+  );
+});
+
+it.each([
+  ['paper', addPaper],
+  ['space', addSpace],
+])('rejects the export and the page plan of a PDF with %s', async (_, editPages) => {
+  const { services, document, session, model } = await openPdf(await createSlides());
+  editPages(model, 1);
+  await model.saveQueue.flush();
+  await expect(exportDocument(services, document, DEFAULT_EXPORT_OPTIONS)).rejects.toThrow(
+    'pages[1]',
+  );
+  await expect(
+    executePagePlan(services, buildPagePlan([document], [[2, 0]]), [session.pdfSession!.source]),
+  ).rejects.toThrow('pages[1]');
+});
