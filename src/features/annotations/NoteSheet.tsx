@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
+import { getItemNote } from '../../domain/items/itemOperations';
 import type { Annotation } from '../../domain/items/pageItems';
 import { Button, Sheet, Text, TextField } from '../../ui';
 import { MissingCharactersNotice } from '../../editor/MissingCharactersNotice';
@@ -41,6 +42,7 @@ export const NoteSheet = observer(function NoteSheet({
 }): ReactNode {
   const annotation = annotations.noteEditAnnotation;
   if (annotation === null) return null;
+  const quotedText = getItemNote(annotation)?.quotedText ?? null;
   const closeSheet = (): void => annotations.endNoteEdit();
   return (
     <Sheet
@@ -50,9 +52,9 @@ export const NoteSheet = observer(function NoteSheet({
       onClose={closeSheet}
       footer={<Button testID="dialog-confirm" label="Done" onPress={closeSheet} />}
     >
-      {'quotedText' in annotation && annotation.quotedText !== null && (
+      {quotedText !== null && (
         <Text variant="caption" color="textMuted" numberOfLines={2}>
-          “{annotation.quotedText}”
+          “{quotedText}”
         </Text>
       )}
       <NoteField annotations={annotations} annotation={annotation} />
