@@ -33,8 +33,10 @@ const OutlineRowView = observer(function OutlineRowView({
   state,
   row,
   rowIndex,
-  item: { title, depth, destination },
+  item,
 }: OutlineRowViewProps): ReactNode {
+  const { title, depth, destination, pageAction } = item;
+  const hasTarget = Boolean(destination ?? pageAction);
   const styles = useStyles();
   const isCurrent = state.outline.currentRowIndex === rowIndex;
   const toggleExpansion = (): void => state.outline.toggleExpansion(row.itemIndex);
@@ -57,11 +59,9 @@ const OutlineRowView = observer(function OutlineRowView({
       <Touchable
         testID="outline-item"
         isActive={isCurrent}
-        isDisabled={destination === null && !row.hasChildren}
+        isDisabled={!hasTarget && !row.hasChildren}
         onPress={
-          destination === null
-            ? toggleExpansion
-            : () => void state.outline.jumpToSection(row.itemIndex, destination)
+          hasTarget ? () => void state.outline.jumpToSection(row.itemIndex, item) : toggleExpansion
         }
         style={[styles.content, !row.hasChildren && styles.leafContent]}
       >

@@ -1,5 +1,6 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
-import type { Destination, OutlineItem } from '../../domain/pdfContent';
+import { resolvePageAction } from '../../domain/pageActions';
+import type { OutlineItem } from '../../domain/pdfContent';
 import type { PdfDocument } from '../../engine/PdfDocument';
 import type { NavigationStore } from '../../editor/navigation/NavigationStore';
 import {
@@ -56,9 +57,16 @@ export class OutlineStore {
     if (!this.expandedIndexes.delete(itemIndex)) this.expandedIndexes.add(itemIndex);
   }
 
-  async jumpToSection(itemIndex: number, destination: Destination): Promise<void> {
-    await this.navigation.jumpTo(destination);
-    runInAction(() => (this.lastJump = { itemIndex, position: this.navigation.currentPosition }));
+  async jumpToSection(itemIndex: number, { destination, pageAction }: OutlineItem): Promise<void> {
+    const { navigation } = this;
+    if (destination) {
+      await navigation.jumpTo(destination);
+      runInAction(() => (this.lastJump = { itemIndex, position: navigation.currentPosition }));
+    } else if (pageAction) {
+      const { currentPageIndex, pages } = navigation;
+      const pageIndex = resolvePageAction(pageAction, currentPageIndex, pages.length);
+      if (pageIndex !== null) await navigation.jumpTo({ pageIndex, point: null });
+    }
   }
 
   private findCurrentSectionIndex(): number | null {
