@@ -162,7 +162,11 @@ it('undoes a paper change and a page deletion without reverting a later reorder 
   const { pages, model, keepPages } = await openNotebook(3);
   await model.contents.loadContent(pages[1].id);
   changePages(model, 1, model.pages[1]);
-  changePages(model, 0, model.pages[0], { ...model.pages[0], paperStyle: 'grid' });
+  changePages(model, 0, model.pages[0], {
+    ...model.pages[0],
+    paperStyle: 'grid',
+    pdfPageIndex: null,
+  });
   await keepPages([1, 0], 90);
   model.undo();
   model.undo();
@@ -189,7 +193,7 @@ it('stores what it shows after random edits, page edits, undo and redo', async (
         else if (operation === 'insert')
           changePages(model, pageIndex, undefined, buildPaperPages(1)[0]);
         else if (operation === 'paper')
-          changePages(model, pageIndex, page, { ...page, paperStyle: 'grid' });
+          changePages(model, pageIndex, page, { ...page, paperStyle: 'grid', pdfPageIndex: null });
         else if (model.pages.length === 1) continue;
         else if (operation === 'delete') changePages(model, pageIndex, page);
         else await keepPages([...model.pages.keys()].toSpliced(pageIndex, value % 2).reverse());
