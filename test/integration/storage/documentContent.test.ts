@@ -2,12 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { invertChangeSet } from '../../../src/domain/changes/changeSet';
 import { createPageText } from '../../../src/domain/text/pageText';
 import { encodePoints } from '../../../src/domain/ink/pointCodec';
-import {
-  buildAnnotation,
-  buildPaperPages,
-  buildStroke,
-  openSampleLibrary,
-} from '../../fixtures/sampleLibrary';
+import { buildAnnotation, buildPaperPages, buildStroke } from '../../fixtures/sampleLibrary';
+import { openSampleLibrary } from '../../support/sampleStorage';
 import { getRawDatabase } from '../../support/libraryState';
 import { restartTestStorage } from '../../support/testStorage';
 
