@@ -3,7 +3,7 @@ import type { DocumentModel } from '../documents/DocumentModel';
 import type { DocumentSession } from '../documents/DocumentSession';
 import type { PageMeasurer } from '../documents/PageMeasurer';
 import type { Unsubscribe } from '../domain/task';
-import type { PdfDocument } from '../engine/PdfDocument';
+import type { DocumentPdf } from '../documents/PdfPageAdapter';
 import type { Storage } from '../storage/api/Storage';
 import type { DrawnStroke } from '../canvas/input/pagePointer';
 import { ItemSelection } from './ItemSelection';
@@ -73,8 +73,8 @@ export class Editor {
   }
 
   /** Null for a notebook. A page edit replaces it. */
-  get pdf(): PdfDocument | null {
-    return this.session.pdfSession?.pdf ?? null;
+  get pdf(): DocumentPdf | null {
+    return this.session.pdfPages?.pdf ?? null;
   }
 
   get pageMeasurer(): PageMeasurer | null {

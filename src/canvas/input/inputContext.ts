@@ -8,7 +8,7 @@ import type { LiveCamera } from '../viewport/liveCamera';
 import type { Camera } from '../viewport/pageLayout';
 import { createActiveInk, type ActiveInk, type ActiveStroke } from './activeInk';
 
-/** What the UI thread needs in order to route a pointer without asking the JavaScript thread. */
+/** The state with which the UI thread routes a pointer without a call to the JavaScript thread. */
 export interface InputConfig {
   readonly toolInput: ToolInput;
   readonly canFingerUseTool: boolean;
@@ -18,7 +18,7 @@ export interface InputConfig {
   readonly dragTargets: readonly DragArea[];
 }
 
-/** What the UI thread reports to the JavaScript thread. `camera` is the one that the sample saw. */
+/** What the UI thread reports to the JavaScript thread. `camera` is its value at the sample. */
 export type CanvasEvent =
   | {
       readonly type: 'strokeHeld' | 'strokeFinished';

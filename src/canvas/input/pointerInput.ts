@@ -1,4 +1,4 @@
-/** Routes pointer samples and carries out the resulting actions, on the UI thread. */
+/** Routes pointer samples and performs the resulting actions, on the UI thread. */
 import { scheduleOnRN } from 'react-native-worklets';
 import { containsPoint, type Point } from '../../domain/geometry/geometry';
 import type { InputAction, PointerSample } from '../../domain/input/pointerEvent';
@@ -128,7 +128,7 @@ export function handlePointerSamples(
   });
 }
 
-/** Reverts what a palm did on this canvas before a stylus landed on another. */
+/** Reverts the palm input on this canvas that preceded a stylus `down` on another. */
 export function rejectPalm(context: InputContext): void {
   'worklet';
   performActions(context, rejectTouches(context.state.get().router, Date.now()));

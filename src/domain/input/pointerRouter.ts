@@ -106,7 +106,7 @@ function cancelCapture(router: PointerRouter, capture: Capture): InputAction[] {
   return continueCapture(router, capture, { ...capture.latest, phase: 'cancel' });
 }
 
-/** Reverts what a palm did before the stylus landed. */
+/** Reverts the palm input that preceded the stylus's `down` sample. */
 export function rejectTouches(router: PointerRouter, timeMs: number): InputAction[] {
   'worklet';
   const { capture, navigation } = router;

@@ -162,7 +162,7 @@ export class DocumentAudio {
     let stopReview: Unsubscribe | undefined;
     loadReview(this.services, this.editor, this.clips.filter(isFinishedClip)).then((review) => {
       if (isClosed) return;
-      stopReview = review.start();
+      stopReview = review.startReactions();
       runInAction(() => (this.review = review));
       this.playRequestedClip();
     }, reportLoadError);

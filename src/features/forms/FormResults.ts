@@ -11,7 +11,7 @@ interface Evaluation {
   readonly result: FieldResult;
 }
 
-/** What the form's scripts make of the entered values, observable per field. It is never stored. */
+/** The output of the form's scripts for the entered values, observable per field. It is never stored. */
 export class FormResults {
   private readonly evaluations = observable.map<FormField, Evaluation>([], { deep: false });
 
@@ -49,7 +49,7 @@ export class FormResults {
     );
   }
 
-  /** Until the scripts have seen a newly entered value, the result is that value. */
+  /** Until the scripts have evaluated a newly entered value, the result is that value. */
   getResult(field: FormField): FieldResult {
     const evaluation = this.evaluations.get(field);
     return evaluation?.enteredValue === this.values.getEnteredValue(field)

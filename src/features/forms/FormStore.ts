@@ -12,7 +12,7 @@ import {
 import { containsPoint, getRectCenter, inflateRect } from '../../domain/geometry/geometry';
 import { createId } from '../../domain/id';
 import type { PdfEngine } from '../../engine/PdfEngine';
-import type { PdfDocument } from '../../engine/PdfDocument';
+import type { DocumentPdf } from '../../documents/PdfPageAdapter';
 import type { ItemRepository } from '../../storage/api/items';
 import { showError } from '../../ui';
 import { describeProblem } from './describeProblem';
@@ -46,9 +46,9 @@ export class FormStore {
 
   constructor(
     readonly editor: Editor,
-    readonly pdf: PdfDocument,
+    readonly pdf: DocumentPdf,
     readonly textSource: LayoutSource,
-    readonly engine: Pick<PdfEngine, 'readFormFields' | 'callService'>,
+    readonly engine: Pick<PdfEngine, 'callService'>,
   ) {
     this.values = new FormValues(editor.model);
     this.results = new FormResults(this.values, engine);
@@ -87,7 +87,7 @@ export class FormStore {
     // The reader reports a file that does not open.
     const info = await this.pdf.getFormInfo().catch(() => null);
     if (!info?.hasForm) return;
-    const form = await this.engine.readFormFields(this.pdf.source);
+    const form = await this.pdf.readForm();
     await this.values.loadValues(items, signal);
     runInAction(() => (this.form = form));
     this.results.startEvaluating(form, signal, (error) =>

@@ -23,7 +23,7 @@ export class Review {
     this.replay = new InkReplay(editor, player);
   }
 
-  start(): Unsubscribe {
+  startReactions(): Unsubscribe {
     const stopReplay = this.replay.start();
     const stopFollowing = followPlayback(this.editor, this.player, this.replay, () =>
       this.findPlayingPageId(),
