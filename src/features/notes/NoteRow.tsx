@@ -9,7 +9,7 @@ import { createSnippet, findNoteMatches } from '../../domain/text/textSearch';
 import { ColorSwatch, radii, showError, spacing, Text, Touchable, useTheme } from '../../ui';
 import { InkPreview } from '../../canvas/thumbnails/InkPreview';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
-import type { ReaderContext } from '../../editor/ReaderContext';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { SnippetText } from '../../ui/components/SnippetText';
 import type { NoteEntry } from '../../documents/notes/noteEntry';
 import type { NoteList } from '../../documents/notes/NoteList';

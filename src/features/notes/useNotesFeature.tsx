@@ -1,8 +1,8 @@
 import { computed } from 'mobx';
 import { Observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import type { ReaderContext } from '../../editor/ReaderContext';
-import type { ReaderFeature } from '../../editor/ReaderFeature';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 import { useServices } from '../../services/AppServices';
 import { matchesEntry } from '../../documents/notes/noteEntry';
 import { NoteList } from '../../documents/notes/NoteList';
