@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { openSampleLibrary } from '../../fixtures/sampleLibrary';
+import { openSampleLibrary } from '../../support/sampleStorage';
 import { buildPagePlan, describeLibrary } from '../../support/libraryState';
 
 describe('applyPagePlan', () => {
