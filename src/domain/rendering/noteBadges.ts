@@ -8,7 +8,7 @@ import {
   type OrientedRect,
   type PageGeometry,
 } from '../geometry/pageGeometry';
-import { listNoteIconCommands } from '../items/noteIcon';
+import { listStickyCommands } from '../items/sticky';
 
 const MIN_SIZE_PT = 9;
 const MIN_SIZE_DP = 9;
@@ -34,6 +34,6 @@ export function listNoteBadgeCommands(
     });
     const x = clampValue(rect.x, bounds.x, bounds.x + bounds.width - sizePt);
     const y = clampValue(rect.y, bounds.y, bounds.y + bounds.height - sizePt);
-    return listNoteIconCommands('sticky', { ...anchor, ...rect, x, y }, BADGE_COLOR);
+    return listStickyCommands({ ...anchor, ...rect, x, y }, BADGE_COLOR);
   });
 }
