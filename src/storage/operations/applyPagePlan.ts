@@ -12,9 +12,10 @@ import {
   recomputeTotals,
 } from '../rows/documentRows';
 import { createPageIds } from '../rows/pageIds';
-import { readPages, replacePages, upsertPages } from '../rows/pageRows';
+import { readPages, upsertPages } from '../rows/pageRows';
 import { requireRow } from '../StorageError';
 import { copyClips, copyDocuments, copyPageContent, type IdPair } from './copyContent';
+import { replacePages } from './replacePages';
 
 interface Source {
   readonly document: Document;

@@ -9,7 +9,8 @@ import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 import { sumItemSizes } from '../rows/documentRows';
 import { deleteItems, insertItems, readPageKey } from '../rows/itemRows';
-import { readPages, replacePages } from '../rows/pageRows';
+import { readPages } from '../rows/pageRows';
+import { replacePages } from './replacePages';
 import { deleteTrashedPages, trashPages } from './trashedPages';
 
 function groupByPageId(items: readonly PageItem[]): Map<string, PageItem[]> {

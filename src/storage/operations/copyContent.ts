@@ -1,11 +1,11 @@
 /** Copies rows between documents. Files are immutable, so a copy shares them. */
-import type { Document, Page } from '../../domain/entities';
+import type { Document } from '../../domain/entities';
 import { splitIntoBatches } from '../database/batches';
 import { sql, type Query } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 import { ASSIGN_TOTALS, insertDocuments, type NewDocument } from '../rows/documentRows';
 import { createPageIds } from '../rows/pageIds';
-import { PAGE_JSON, upsertPageRows, type PageRow } from '../rows/pageRows';
+import { PAGE_TUPLE, unpackPage, upsertPageRows, type PageRow, type PageTuple } from '../rows/pageRows';
 import { PAGE_TEXT_COLUMNS } from '../rows/pageTextRows';
 import { IS_PAGE_STROKE, SEQUENCE_BIT_COUNT } from '../rows/strokeRows';
 import { PAGE_ORDER } from '../rows/pageOrder';
@@ -84,15 +84,15 @@ export async function copyClips(
 
 async function copyBatch(transaction: Transaction, copies: readonly DocumentCopy[]): Promise<void> {
   const documentIdPairs = copies.map(({ sourceId, id }): IdPair => [sourceId, id]);
-  const sourcePageLists = await transaction.selectRows<Page[]>(sql`
+  const sourcePageLists = await transaction.selectRows<PageTuple[]>(sql`
     SELECT (
-      SELECT json_group_array(json(${PAGE_JSON}) ORDER BY ${PAGE_ORDER}) FROM pages
+      SELECT json_group_array(${PAGE_TUPLE} ORDER BY ${PAGE_ORDER}) FROM pages
       WHERE document_id = value ->> 0)
     FROM json_each(${documentIdPairs})`);
   const pageRows: PageRow[] = [];
   const pageIdPairs: IdPair[] = [];
   const documents = copies.map((copy, copyIndex): NewDocument => {
-    const pages = sourcePageLists[copyIndex];
+    const pages = sourcePageLists[copyIndex].map(unpackPage);
     const pageIds = createPageIds(pages.length);
     pages.forEach((page, pageIndex) => {
       pageRows.push({ documentId: copy.id, page: { ...page, id: pageIds[pageIndex] }, pageIndex });

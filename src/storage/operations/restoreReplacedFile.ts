@@ -2,9 +2,10 @@ import type { Document } from '../../domain/entities';
 import { getBaseName } from '../../domain/library/names';
 import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
-import { buildDocument, insertDocuments, recomputeTotals } from '../rows/documentRows';
-import { buildPdfPages, readPages, upsertPages } from '../rows/pageRows';
+import { recomputeTotals } from '../rows/documentRows';
+import { readPages } from '../rows/pageRows';
 import { copyClips, copyPageContent, type IdPair } from './copyContent';
+import { insertPdf } from './createDocument';
 
 /**
  * Adds the file that a page plan replaced as a document beside `document`, which stays as it is.
@@ -26,13 +27,11 @@ export async function restoreReplacedFile(
   const contentPageIds = remainingIds.map((id, index) => id ?? trashedPages.at(index)?.id);
   const { folderId, encrypted } = document;
   const name = `${getBaseName(document.name, 'pdf')} (previous version).pdf`;
-  const restored = buildDocument({ name, folderId, fileId, encrypted });
-  const pages = buildPdfPages(oldPageIds.length);
-  await insertDocuments(transaction, [restored]);
-  await upsertPages(transaction, restored.id, pages);
+  const restored = await insertPdf(transaction, fileId, { name, folderId, encrypted, pageCount: oldPageIds.length });
+  const pages = await readPages(transaction, restored.id);
   await copyPageContent(
     transaction,
-    contentPageIds.flatMap((id, index): IdPair[] => (id ? [[id, pages[index].page.id]] : [])),
+    contentPageIds.flatMap((id, index): IdPair[] => (id ? [[id, pages[index].id]] : [])),
   );
   await copyClips(transaction, [[document.id, restored.id]], 'all');
   return recomputeTotals(transaction, restored.id);

@@ -15,9 +15,10 @@ import {
 } from '../rows/documentRows';
 import { HAS_ITEMS } from '../rows/itemRows';
 import { createPageIds } from '../rows/pageIds';
-import { readPages, replacePages, upsertPages } from '../rows/pageRows';
+import { readPages, upsertPages } from '../rows/pageRows';
 import { PAGE_ORDER } from '../rows/pageOrder';
 import { copyClips, copyPageContent } from './copyContent';
+import { replacePages } from './replacePages';
 
 export interface PageOrigin {
   readonly notebookId: string;
@@ -153,14 +154,13 @@ export async function restoreTrashedPage(
   );
   // The page keeps the ID of its copy, so an undo of the deletion cannot collide with it.
   const restoredPages = await readPages(transaction, documentId);
-  const lastKey = await transaction.selectRow<string>(
-    sql`SELECT json_quote(max(order_key)) FROM pages WHERE document_id = ${notebookId}`,
-  );
-  await transaction.runStatement(
-    sql`
-    UPDATE pages SET document_id = ${notebookId}, order_key = ${generateKeyBetween(lastKey, null)}
-    WHERE document_id = ${documentId}`,
-  );
+  const [[lastKey, lastBaseIndex]] = await transaction.selectRows<[string, number]>(sql`
+    SELECT json_array(max(order_key), base_index) FROM pages WHERE document_id = ${notebookId}`);
+  // It becomes the last page, and then moves to its index.
+  await transaction.runStatement(sql`
+    UPDATE pages SET document_id = ${notebookId}, order_key = ${generateKeyBetween(lastKey, null)},
+      base_index = ${lastBaseIndex + 1}
+    WHERE document_id = ${documentId}`);
   const newPages = [...pages.slice(0, pageIndex), ...restoredPages, ...pages.slice(pageIndex)];
   await replacePages(transaction, notebookId, [...pages, ...restoredPages], newPages);
   await copyClips(transaction, [[documentId, notebookId]], 'all');

@@ -11,7 +11,7 @@ import { FILES_DIRECTORY, OUTGOING_DIRECTORY, SELECT_FILES } from '../rows/fileR
 import { insertRecord, SELECT_SETTING_ENTRIES } from '../rows/recordRows';
 import type { StorageServices } from '../api/Storage';
 import { getStorageErrorCode, StorageError, type StorageErrorCode } from '../StorageError';
-import { adoptFiles, type FileInspector } from './adoptFiles';
+import { importUnreferencedFiles, type FileInspector } from './importUnreferencedFiles';
 import { getDatabaseName, readGeneration, saveGeneration } from './currentDatabase';
 import { openSalvageSource, openSnapshotSource, type RecoverySource } from './recoverySources';
 import { copyLibraryTables, readTableDefinitions } from './salvage/copyLibraryTables';
@@ -99,7 +99,7 @@ async function importLibrary(
   const unknownFiles = await transaction.selectRows<StoredFile>(
     sql`${SELECT_FILES} WHERE state = 'temporary' AND path GLOB ${`${FILES_DIRECTORY}/*`} ORDER BY rowid`,
   );
-  await adoptFiles(transaction, unknownFiles, inspector);
+  await importUnreferencedFiles(transaction, unknownFiles, inspector);
   return incompleteNames;
 }
 

@@ -1,9 +1,9 @@
 import { findNameError, type EntryKind } from '../../domain/library/names';
 import { sql } from '../database/sql';
 import { copyEntries } from '../operations/copyEntries';
-import { createDocument } from '../operations/createDocument';
+import { insertNotebook, insertPdf } from '../operations/createDocument';
 import { findDuplicatePdf } from '../operations/findDuplicatePdf';
-import { buildDocument, findDocument, SELECT_DOCUMENTS } from '../rows/documentRows';
+import { findDocument, SELECT_DOCUMENTS } from '../rows/documentRows';
 import { readEntry, updateEntry } from '../rows/entryRows';
 import {
   assertValidTarget,
@@ -14,7 +14,6 @@ import {
   SELECT_COUNTED_FOLDERS,
   selectSubtreeIds,
 } from '../rows/folderRows';
-import { buildPdfPages } from '../rows/pageRows';
 import { readPlacements, selectFolderName } from '../rows/placementRows';
 import { PAGE_INDEX } from '../rows/pageOrder';
 import type { LibraryRepository } from '../api/library';
@@ -93,20 +92,13 @@ export function createLibraryRepository({
         );
       }),
 
-    createNotebook(name, folderId, pages) {
-      const document = buildDocument({ name, folderId, fileId: null, encrypted: false });
-      const indexedPages = pages.map((page, pageIndex) => ({ page, pageIndex }));
-      return database.commitOperation((transaction) =>
-        createDocument(transaction, document, indexedPages),
-      );
-    },
+    createNotebook: (name, folderId, pages) => database.commitOperation((transaction) => insertNotebook(transaction, { name, folderId }, pages)),
 
-    async createPdf({ name, folderId, file, pageCount, leadingGeometries, encrypted }) {
+    async createPdf({ file, ...fields }) {
       await files.syncFile(file);
       return database.commitOperation(async (transaction) => {
         requireRow(await files.recordFileSize(transaction, file.id), `path ${file.path}`);
-        const document = buildDocument({ name, folderId, fileId: file.id, encrypted });
-        return createDocument(transaction, document, buildPdfPages(pageCount, leadingGeometries));
+        return insertPdf(transaction, file.id, fields);
       });
     },
 

@@ -1,8 +1,7 @@
 import { sql } from '../database/sql';
 import { applyPagePlan } from '../operations/applyPagePlan';
 import { readDocument, recomputeTotals } from '../rows/documentRows';
-import { buildPdfPages, PAGE_JSON, readPages, upsertPages } from '../rows/pageRows';
-import { PAGE_ORDER } from '../rows/pageOrder';
+import { insertPdfPages, readPages } from '../rows/pageRows';
 import type { PageRepository } from '../api/pages';
 import { requireRow } from '../StorageError';
 import type { StorageContext } from './StorageContext';
@@ -11,16 +10,13 @@ export function createPageRepository({ database, files }: StorageContext): PageR
   return {
     listPages: (documentId) => database.runTask((session) => readPages(session, documentId)),
 
-    getFirstPage: (documentId) =>
-      database.selectRow(sql`
-        SELECT ${PAGE_JSON} FROM pages
-        WHERE document_id = ${documentId} ORDER BY ${PAGE_ORDER} LIMIT 1`),
+    getFirstPage: (documentId) => database.runTask(async (session) => (await readPages(session, documentId, 1)).at(0) ?? null),
 
     ensurePdfPages: (documentId, pageCount) =>
       database.commitOperation(async (transaction) => {
         if ((await readDocument(transaction, documentId)).pageCount > 0) return;
         transaction.recordChange({ type: 'pages', documentId });
-        await upsertPages(transaction, documentId, buildPdfPages(pageCount));
+        await insertPdfPages(transaction, documentId, pageCount);
         await recomputeTotals(transaction, documentId);
       }),
 

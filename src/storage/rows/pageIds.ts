@@ -3,7 +3,7 @@
  * a native call per page, keeps the index dense, and lets an archive store only the prefix.
  */
 import { createId } from '../../domain/id';
-import { sql } from '../database/sql';
+import { sql, type Query } from '../database/sql';
 import { PAGE_ORDER } from './pageOrder';
 
 const COUNTER_DIGIT_COUNT = 5;
@@ -14,6 +14,11 @@ export function createPageIdPrefix(): string {
 
 export function formatPageId(prefix: string, pageIndex: number): string {
   return prefix + pageIndex.toString(16).padStart(COUNTER_DIGIT_COUNT, '0');
+}
+
+/** `formatPageId` as an SQL expression. */
+export function selectPageId(prefix: string, pageIndex: Query): Query {
+  return sql`format(${`${prefix}%0${COUNTER_DIGIT_COUNT}x`}, ${pageIndex})`;
 }
 
 /** Returns null unless the counter of `pageId` is `pageIndex`. */

@@ -43,10 +43,10 @@ function findLongestAscendingSubsequence(keys: readonly string[]): Set<string> {
 }
 
 /**
- * `oldPositions` lists the pages in their new order, with undefined for a new page. The result keeps
- * the position of as many pages as possible.
+ * `oldPositions` lists the pages from `startIndex` on in their new order, with undefined for a new
+ * page. The result keeps the position of as many of them as possible.
  */
-export function assignPositions(oldPositions: readonly (PagePosition | undefined)[]): {
+export function assignPositions(oldPositions: readonly (PagePosition | undefined)[], startIndex: number, precedingPosition: PagePosition | undefined): {
   positions: PagePosition[];
   indexOffsets: IndexOffset[];
 } {
@@ -55,26 +55,26 @@ export function assignPositions(oldPositions: readonly (PagePosition | undefined
   );
   const positions: PagePosition[] = [];
   const indexOffsets: IndexOffset[] = [];
-  let indexOffset = 0;
+  let indexOffset = precedingPosition ? startIndex - 1 - precedingPosition.baseIndex : 0;
 
   function generatePositions(endIndex: number, nextKey: string | null): void {
     if (endIndex === positions.length) return;
-    const previousKey = positions.at(-1)?.orderKey ?? null;
+    const previousKey = (positions.at(-1) ?? precedingPosition)?.orderKey ?? null;
     for (const orderKey of generateNKeysBetween(
       previousKey,
       nextKey,
       endIndex - positions.length,
     )) {
-      positions.push({ orderKey, baseIndex: positions.length - indexOffset });
+      positions.push({ orderKey, baseIndex: startIndex + positions.length - indexOffset });
     }
   }
 
-  oldPositions.forEach((position, pageIndex) => {
+  oldPositions.forEach((position, index) => {
     if (!position || !keptKeys.has(position.orderKey)) return;
-    generatePositions(pageIndex, position.orderKey);
+    generatePositions(index, position.orderKey);
     positions.push(position);
-    if (position.baseIndex + indexOffset === pageIndex) return;
-    indexOffset = pageIndex - position.baseIndex;
+    if (position.baseIndex + indexOffset === startIndex + index) return;
+    indexOffset = startIndex + index - position.baseIndex;
     indexOffsets.push([position.orderKey, indexOffset]);
   });
   generatePositions(oldPositions.length, null);

@@ -1,13 +1,12 @@
 import type { IndexedPage } from '../../domain/changes/changeSet';
-import type { Page, ReadingPosition } from '../../domain/entities';
+import type { Page } from '../../domain/entities';
 import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { Session } from '../database/Session';
 import { Query, sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 import { buildInitialOrderKey } from '../database/version3/pages';
-import { readDocument } from './documentRows';
-import { createPageIds, PAGE_ID_PREFIX, parsePageIdPrefix } from './pageIds';
-import { assignPositions, PAGE_ORDER, type PagePosition } from './pageOrder';
+import { createPageIdPrefix, PAGE_ID_PREFIX, parsePageIdPrefix, selectPageId } from './pageIds';
+import { PAGE_ORDER, type PagePosition } from './pageOrder';
 
 export interface PageRow extends IndexedPage {
   readonly documentId: string;
@@ -16,37 +15,42 @@ export interface PageRow extends IndexedPage {
   readonly position?: PagePosition;
 }
 
-const PAGE_FIELDS = sql`'id', pages.id, 'geometry', json(geometry), 'paperStyle', paper_style,
-  'pdfPageIndex', pdf_page_index`;
+/** Shorter than a `Page` as JSON, which matters when a long document opens. */
+export type PageTuple = readonly [Page['id'], Page['geometry'], Page['paperStyle'], Page['pdfPageIndex'], Page['space']];
 
-/** The current row of `pages` as a `Page`. */
-export const PAGE_JSON = sql`iif(space IS NULL,
-  json_object(${PAGE_FIELDS}), json_object(${PAGE_FIELDS}, 'space', json(space)))`;
+/** The current row of `pages` as a `PageTuple`. */
+export const PAGE_TUPLE = sql`json_array(pages.id, json(geometry), paper_style, pdf_page_index, json(space))`;
 
-const INITIAL_ORDER_KEY = new Query(buildInitialOrderKey('value ->> 2'));
+export function unpackPage({ 0: id, 1: geometry, 2: paperStyle, 3: pdfPageIndex, 4: space }: PageTuple): Page {
+  const page = { id, geometry, paperStyle, pdfPageIndex } as Page;
+  return space ? { ...page, space } : page;
+}
 
-export function buildPdfPages(
+export async function readPages(session: Session, documentId: string, limit = -1): Promise<Page[]> {
+  const tuples = await session.selectRows<PageTuple>(sql`
+    SELECT ${PAGE_TUPLE} FROM pages WHERE document_id = ${documentId}
+    ORDER BY ${PAGE_ORDER} LIMIT ${limit}`);
+  return tuples.map(unpackPage);
+}
+
+/** Gives a document that has no pages those of its file. */
+export async function insertPdfPages(
+  transaction: Transaction,
+  documentId: string,
   pageCount: number,
   leadingGeometries: readonly PageGeometry[] = [],
-): IndexedPage[] {
-  return createPageIds(pageCount).map((id, pageIndex) => ({
-    page: {
-      id,
-      geometry: leadingGeometries.at(pageIndex) ?? null,
-      paperStyle: null,
-      pdfPageIndex: pageIndex,
-    },
-    pageIndex,
-  }));
+): Promise<void> {
+  await transaction.runStatement(sql`
+    WITH RECURSIVE counter (file_index) AS (
+      SELECT 0 UNION ALL SELECT file_index + 1 FROM counter LIMIT ${pageCount})
+    INSERT INTO pages (id, document_id, base_index, order_key, pdf_page_index, geometry)
+    SELECT ${selectPageId(createPageIdPrefix(), sql`file_index`)}, ${documentId}, file_index,
+      ${new Query(buildInitialOrderKey('file_index'))}, file_index,
+      iif(file_index < ${leadingGeometries.length}, ${leadingGeometries} ->> file_index, NULL)
+    FROM counter`);
 }
 
-export function readPages(session: Session, documentId: string): Promise<Page[]> {
-  return session.selectRows(sql`
-    SELECT ${PAGE_JSON} FROM pages WHERE document_id = ${documentId}
-    ORDER BY ${PAGE_ORDER}`);
-}
-
-/** Sets `has_edited_pages` unless each row is what `buildPdfPages` gave its document at that index. */
+/** Sets `has_edited_pages` unless each row is what `insertPdfPages` gives its document at that index. */
 async function markEditedDocuments(
   transaction: Transaction,
   rows: readonly PageRow[],
@@ -85,7 +89,8 @@ export async function upsertPageRows(
   await transaction.runStatement(sql`
     INSERT INTO pages (id, document_id, base_index, order_key, geometry, paper_style, pdf_page_index,
       space, bookmark_label)
-    SELECT value ->> 0, value ->> 1, value ->> 2, coalesce(value ->> 3, ${INITIAL_ORDER_KEY}),
+    SELECT value ->> 0, value ->> 1, value ->> 2,
+      coalesce(value ->> 3, ${new Query(buildInitialOrderKey('value ->> 2'))}),
       value ->> 4, value ->> 5, value ->> 6, value ->> 7, value ->> 8
     FROM json_each(${values}) WHERE true
     ON CONFLICT (id) DO UPDATE SET (base_index, order_key, geometry, paper_style, pdf_page_index, space) =
@@ -106,70 +111,3 @@ export function upsertPages(
   );
 }
 
-/** A position on a deleted page moves to the top of the next remaining page, or else the last. */
-function mapReadingPosition(
-  position: ReadingPosition | null,
-  oldPages: readonly Page[],
-  remainingIds: ReadonlySet<string>,
-): ReadingPosition | null {
-  if (position === null || remainingIds.has(position.pageId)) return position;
-  const isRemaining = (page: Page): boolean => remainingIds.has(page.id);
-  const oldIndex = oldPages.findIndex((page) => page.id === position.pageId);
-  const page = oldPages.slice(oldIndex).find(isRemaining) ?? oldPages.findLast(isRemaining);
-  return page ? { ...position, pageId: page.id, yFraction: 0 } : null;
-}
-
-/** Returns the new positions, after storing the index offsets that go with them. */
-async function updatePositions(
-  transaction: Transaction,
-  documentId: string,
-  oldPositions: readonly (PagePosition | undefined)[],
-): Promise<PagePosition[]> {
-  const { positions, indexOffsets } = assignPositions(oldPositions);
-  await transaction.runStatement(
-    sql`DELETE FROM page_index_offsets WHERE document_id = ${documentId}`,
-  );
-  await transaction.runStatement(sql`
-    INSERT INTO page_index_offsets (document_id, order_key, index_offset)
-    SELECT ${documentId}, value ->> 0, value ->> 1 FROM json_each(${indexOffsets})`);
-  return positions;
-}
-
-/**
- * Changes the page list from `oldPages`, which are the stored ones, to `newPages`. It writes only
- * the pages that are new, moved or not identical to their old object.
- */
-export async function replacePages(
-  transaction: Transaction,
-  documentId: string,
-  oldPages: readonly Page[],
-  newPages: readonly Page[],
-): Promise<void> {
-  const { readingPosition, encrypted } = await readDocument(transaction, documentId);
-  const storedPositions = await transaction.selectRows<PagePosition>(sql`
-    SELECT json_object('orderKey', order_key, 'baseIndex', base_index) FROM pages
-    WHERE document_id = ${documentId} ORDER BY ${PAGE_ORDER}`);
-  const oldIndexesById = new Map(oldPages.map(({ id }, index) => [id, index]));
-  const oldIndexes = newPages.map(({ id }) => oldIndexesById.get(id) ?? -1);
-  const oldPositions = oldIndexes.map((index) => (index < 0 ? undefined : storedPositions[index]));
-  const positions = await updatePositions(transaction, documentId, oldPositions);
-  const changedRows: PageRow[] = [];
-  newPages.forEach((page, pageIndex) => {
-    const position = positions[pageIndex];
-    if (position === oldPositions[pageIndex] && page === oldPages[oldIndexes[pageIndex]]) return;
-    // The size of an encrypted PDF's page derives from its content.
-    const storedPage = encrypted && page.paperStyle === null ? { ...page, geometry: null } : page;
-    changedRows.push({ documentId, page: storedPage, pageIndex, position });
-  });
-  const remainingIds = new Set(newPages.map(({ id }) => id));
-  const deletedIds = oldPages.map(({ id }) => id).filter((id) => !remainingIds.has(id));
-  await transaction.runStatement(
-    sql`DELETE FROM pages WHERE id IN (SELECT value FROM json_each(${deletedIds}))`,
-  );
-  await upsertPageRows(transaction, changedRows);
-  await transaction.runStatement(sql`
-    UPDATE documents SET page_count = ${newPages.length},
-      has_edited_pages = has_edited_pages OR ${deletedIds.length > 0},
-      reading_position = ${mapReadingPosition(readingPosition, oldPages, remainingIds)}
-    WHERE id = ${documentId}`);
-}

@@ -36,18 +36,18 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))(
       expect(await testStorage.storage.checkIntegrity()).toEqual([]);
     }
 
-    it('opens whole', async () => {
+    it('loads every fixture row', async () => {
       await expectWholeLibrary(await createTestStorage(createDevice()));
     });
 
-    it('recovers whole from its snapshot', async () => {
+    it('recovers every fixture row from its snapshot', async () => {
       const device = createDevice();
       rmSync(device.databasePath);
       await recoverLibrary(device, sampleFileInspector);
       await expectWholeLibrary(await createTestStorage(device));
     });
 
-    it('recovers whole again from the snapshot taken after a recovery', async () => {
+    it('recovers every fixture row from the snapshot taken after a recovery', async () => {
       const device = createDevice();
       await recoverLibrary(device, sampleFileInspector);
       const { storage } = await createTestStorage(device);
@@ -57,7 +57,7 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))(
       await expectWholeLibrary(await createTestStorage(device));
     });
 
-    it('restores whole from its backup', async () => {
+    it('restores every fixture row from its backup', async () => {
       const target = await createTestStorage({
         fileSystem: new MemoryFileSystem([['backup.zip', readFixture('backup')]]),
       });

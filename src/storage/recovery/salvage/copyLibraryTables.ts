@@ -25,9 +25,9 @@ const TABLE_NAMES = [
 
 const RENUMBER_PAGES = `
   DELETE FROM temp.page_index_offsets;
-  UPDATE temp.pages SET base_index = page_index FROM (
+  UPDATE temp.pages SET base_index = page_rank FROM (
     SELECT page_key AS ranked_key,
-      row_number() OVER (PARTITION BY document_id ORDER BY order_key) - 1 AS page_index
+      row_number() OVER (PARTITION BY document_id ORDER BY order_key) - 1 AS page_rank
     FROM temp.pages) WHERE page_key = ranked_key`;
 
 export interface Damage {

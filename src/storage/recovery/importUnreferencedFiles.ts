@@ -5,11 +5,10 @@ import type { ImageItem } from '../../domain/items/pageItems';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
 import type { Transaction } from '../database/Transaction';
 import { commitChange } from '../operations/commitChange';
-import { createDocument } from '../operations/createDocument';
+import { insertNotebook, insertPdf } from '../operations/createDocument';
 import { upsertClip } from '../rows/clipRows';
-import { buildDocument, recomputeTotals } from '../rows/documentRows';
+import { recomputeTotals } from '../rows/documentRows';
 import { buildFolder, insertFolder } from '../rows/folderRows';
-import { buildPdfPages } from '../rows/pageRows';
 import type { NewPdf } from '../api/library';
 import type { StoredFile } from '../api/files';
 
@@ -43,13 +42,12 @@ async function createBlankNotebook(
   folderId: string,
 ): Promise<{ documentId: string; pageId: string }> {
   const page = createPaperPage({ ...DEFAULT_PAPER_FORMAT, style: 'blank' });
-  const document = buildDocument({ name, folderId, fileId: null, encrypted: false });
-  await createDocument(transaction, document, [{ page, pageIndex: 0 }]);
+  const document = await insertNotebook(transaction, { name, folderId }, [page]);
   return { documentId: document.id, pageId: page.id };
 }
 
 /** The clip is unfinished, so clip recovery measures it as it does after a kill. */
-async function adoptAudio(
+async function importAudio(
   transaction: Transaction,
   { file, folderId, ordinal }: UnknownFile,
 ): Promise<void> {
@@ -59,7 +57,7 @@ async function adoptAudio(
   await recomputeTotals(transaction, documentId);
 }
 
-async function adoptImage(
+async function importImage(
   transaction: Transaction,
   { file, folderId, ordinal }: UnknownFile,
   inspector: FileInspector,
@@ -74,7 +72,7 @@ async function adoptImage(
   await commitChange(transaction, documentId, { added, removed: [] });
 }
 
-async function adoptPdf(
+async function importPdf(
   transaction: Transaction,
   { file, folderId, ordinal }: UnknownFile,
   inspector: FileInspector,
@@ -83,11 +81,10 @@ async function adoptPdf(
     .inspectPdf(file.path)
     .catch(() => ({ pageCount: 0, encrypted: false }));
   const name = `Document ${ordinal}`;
-  const document = buildDocument({ name, folderId, fileId: file.id, encrypted });
-  await createDocument(transaction, document, buildPdfPages(pageCount));
+  await insertPdf(transaction, file.id, { name, folderId, encrypted, pageCount });
 }
 
-export async function adoptFiles(
+export async function importUnreferencedFiles(
   transaction: Transaction,
   files: readonly StoredFile[],
   inspector: FileInspector,
@@ -96,9 +93,9 @@ export async function adoptFiles(
   const folder = await insertFolder(transaction, buildFolder('Recovered', null));
   for (const [index, file] of files.entries()) {
     const unknownFile = { file, folderId: folder.id, ordinal: index + 1 };
-    if (AUDIO_PATH_PATTERN.test(file.path)) await adoptAudio(transaction, unknownFile);
+    if (AUDIO_PATH_PATTERN.test(file.path)) await importAudio(transaction, unknownFile);
     else if (IMAGE_PATH_PATTERN.test(file.path))
-      await adoptImage(transaction, unknownFile, inspector);
-    else await adoptPdf(transaction, unknownFile, inspector);
+      await importImage(transaction, unknownFile, inspector);
+    else await importPdf(transaction, unknownFile, inspector);
   }
 }
