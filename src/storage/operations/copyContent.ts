@@ -5,7 +5,13 @@ import { sql, type Query } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 import { ASSIGN_TOTALS, insertDocuments, type NewDocument } from '../rows/documentRows';
 import { createPageIds } from '../rows/pageIds';
-import { PAGE_TUPLE, unpackPage, upsertPageRows, type PageRow, type PageTuple } from '../rows/pageRows';
+import {
+  PAGE_TUPLE,
+  unpackPage,
+  upsertPageRows,
+  type PageRow,
+  type PageTuple,
+} from '../rows/pageRows';
 import { PAGE_TEXT_COLUMNS } from '../rows/pageTextRows';
 import { IS_PAGE_STROKE, SEQUENCE_BIT_COUNT } from '../rows/strokeRows';
 import { PAGE_ORDER } from '../rows/pageOrder';

@@ -11,7 +11,11 @@ export async function insertNotebook(
 ): Promise<Document> {
   const document = buildDocument({ name, folderId, fileId: null, encrypted: false });
   await insertDocuments(transaction, [document]);
-  await upsertPages(transaction, document.id, pages.map((page, pageIndex) => ({ page, pageIndex })));
+  await upsertPages(
+    transaction,
+    document.id,
+    pages.map((page, pageIndex) => ({ page, pageIndex })),
+  );
   return recomputeTotals(transaction, document.id);
 }
 

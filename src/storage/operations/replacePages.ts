@@ -33,10 +33,17 @@ async function repositionPages(
     WHERE document_id = ${documentId} ORDER BY ${PAGE_ORDER} DESC LIMIT ${oldTail.length + 1}`);
   const precedingPosition = descendingPositions.at(oldTail.length);
   const oldRowsById = new Map(
-    oldTail.map((page, index) => [page.id, { page, position: descendingPositions[oldTail.length - 1 - index] }]),
+    oldTail.map((page, index) => [
+      page.id,
+      { page, position: descendingPositions[oldTail.length - 1 - index] },
+    ]),
   );
   const oldRows = newTail.map(({ id }) => oldRowsById.get(id));
-  const { positions, indexOffsets } = assignPositions(oldRows.map((row) => row?.position), startIndex, precedingPosition);
+  const { positions, indexOffsets } = assignPositions(
+    oldRows.map((row) => row?.position),
+    startIndex,
+    precedingPosition,
+  );
   await transaction.runStatement(sql`
     DELETE FROM page_index_offsets
     WHERE document_id = ${documentId} AND order_key > ${precedingPosition?.orderKey ?? ''}`);
@@ -68,7 +75,8 @@ export async function replacePages(
 ): Promise<void> {
   const { readingPosition, encrypted } = await readDocument(transaction, documentId);
   let startIndex = 0;
-  while (startIndex < oldPages.length && oldPages[startIndex] === newPages[startIndex]) startIndex++;
+  while (startIndex < oldPages.length && oldPages[startIndex] === newPages[startIndex])
+    startIndex++;
   const oldTail = oldPages.slice(startIndex);
   const newTail = newPages.slice(startIndex);
   const rows = await repositionPages(transaction, documentId, startIndex, [oldTail, newTail]);

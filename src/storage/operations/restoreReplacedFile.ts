@@ -27,7 +27,12 @@ export async function restoreReplacedFile(
   const contentPageIds = remainingIds.map((id, index) => id ?? trashedPages.at(index)?.id);
   const { folderId, encrypted } = document;
   const name = `${getBaseName(document.name, 'pdf')} (previous version).pdf`;
-  const restored = await insertPdf(transaction, fileId, { name, folderId, encrypted, pageCount: oldPageIds.length });
+  const restored = await insertPdf(transaction, fileId, {
+    name,
+    folderId,
+    encrypted,
+    pageCount: oldPageIds.length,
+  });
   const pages = await readPages(transaction, restored.id);
   await copyPageContent(
     transaction,

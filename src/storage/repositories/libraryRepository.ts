@@ -92,7 +92,10 @@ export function createLibraryRepository({
         );
       }),
 
-    createNotebook: (name, folderId, pages) => database.commitOperation((transaction) => insertNotebook(transaction, { name, folderId }, pages)),
+    createNotebook: (name, folderId, pages) =>
+      database.commitOperation((transaction) =>
+        insertNotebook(transaction, { name, folderId }, pages),
+      ),
 
     async createPdf({ file, ...fields }) {
       await files.syncFile(file);

@@ -10,7 +10,8 @@ export function createPageRepository({ database, files }: StorageContext): PageR
   return {
     listPages: (documentId) => database.runTask((session) => readPages(session, documentId)),
 
-    getFirstPage: (documentId) => database.runTask(async (session) => (await readPages(session, documentId, 1)).at(0) ?? null),
+    getFirstPage: (documentId) =>
+      database.runTask(async (session) => (await readPages(session, documentId, 1)).at(0) ?? null),
 
     ensurePdfPages: (documentId, pageCount) =>
       database.commitOperation(async (transaction) => {

@@ -46,7 +46,11 @@ function findLongestAscendingSubsequence(keys: readonly string[]): Set<string> {
  * `oldPositions` lists the pages from `startIndex` on in their new order, with undefined for a new
  * page. The result keeps the position of as many of them as possible.
  */
-export function assignPositions(oldPositions: readonly (PagePosition | undefined)[], startIndex: number, precedingPosition: PagePosition | undefined): {
+export function assignPositions(
+  oldPositions: readonly (PagePosition | undefined)[],
+  startIndex: number,
+  precedingPosition: PagePosition | undefined,
+): {
   positions: PagePosition[];
   indexOffsets: IndexOffset[];
 } {

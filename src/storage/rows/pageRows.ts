@@ -16,12 +16,24 @@ export interface PageRow extends IndexedPage {
 }
 
 /** Shorter than a `Page` as JSON, which matters when a long document opens. */
-export type PageTuple = readonly [Page['id'], Page['geometry'], Page['paperStyle'], Page['pdfPageIndex'], Page['space']];
+export type PageTuple = readonly [
+  Page['id'],
+  Page['geometry'],
+  Page['paperStyle'],
+  Page['pdfPageIndex'],
+  Page['space'],
+];
 
 /** The current row of `pages` as a `PageTuple`. */
 export const PAGE_TUPLE = sql`json_array(pages.id, json(geometry), paper_style, pdf_page_index, json(space))`;
 
-export function unpackPage({ 0: id, 1: geometry, 2: paperStyle, 3: pdfPageIndex, 4: space }: PageTuple): Page {
+export function unpackPage({
+  0: id,
+  1: geometry,
+  2: paperStyle,
+  3: pdfPageIndex,
+  4: space,
+}: PageTuple): Page {
   const page = { id, geometry, paperStyle, pdfPageIndex } as Page;
   return space ? { ...page, space } : page;
 }
@@ -110,4 +122,3 @@ export function upsertPages(
     pages.map((page) => ({ ...page, documentId })),
   );
 }
-

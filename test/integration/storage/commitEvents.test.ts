@@ -8,9 +8,10 @@ import { openDatabase } from '../../../src/storage/database/openDatabase';
 import { sql } from '../../../src/storage/database/sql';
 import { MemoryFileSystem } from '../../fakes/MemoryFileSystem';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
-import { buildPaperPages, buildStroke, openSampleLibrary } from '../../fixtures/sampleLibrary';
+import { buildPaperPages, buildStroke } from '../../fixtures/sampleLibrary';
 import { restoreBytes, writeBackupBytes } from '../../support/backup';
 import { buildPagePlan, getEntryRef, SAMPLE_SETTING } from '../../support/libraryState';
+import { openSampleLibrary } from '../../support/sampleStorage';
 import { createTestStorage } from '../../support/testStorage';
 
 async function captureEvent(source: CommitSource, runOperation: () => Promise<unknown>) {
@@ -43,20 +44,65 @@ it('publishes one event that describes each write of user data', async () => {
   const reversedIndexes = [...notebookPages.keys()].reverse();
   const [notebookRef, folderRef] = [notebook, oldFolder].map(getEntryRef);
 
-  await expectChanges(() => items.commitChange(documentId, changeSet), { type: 'content', documentId, changeSet });
-  await expectChanges(() => bookmarks.saveBookmark({ pageId, label: 'A' }), { type: 'bookmark', documentId, pageId, label: 'A' });
-  await expectChanges(() => clips.deleteClip(clip), { type: 'clip', documentId: clip.documentId, clipId: clip.id });
-  await expectChanges(() => pages.applyPagePlan(buildPagePlan([notebook], [reversedIndexes]), null), { type: 'pages', documentId });
-  await expectChanges(() => library.saveReadingPosition(documentId, null), { type: 'readingPosition', documentId });
-  await expectChanges(() => signatures.deleteSignature(signatureId), { type: 'signature', signatureId });
-  await expectChanges(() => settings.saveSetting(SAMPLE_SETTING, null), { type: 'setting', key: SAMPLE_SETTING.key, value: null });
-  await expectChanges(() => library.renameEntry(notebookRef, 'B'), buildEntriesChange('updated', documentId));
-  await expectChanges(() => library.moveEntries([notebookRef], null), buildEntriesChange('updated', documentId));
-  await expectChanges(() => library.copyEntries([notebookRef], null), buildEntriesChange('created', expect.any(String)));
+  await expectChanges(() => items.commitChange(documentId, changeSet), {
+    type: 'content',
+    documentId,
+    changeSet,
+  });
+  await expectChanges(() => bookmarks.saveBookmark({ pageId, label: 'A' }), {
+    type: 'bookmark',
+    documentId,
+    pageId,
+    label: 'A',
+  });
+  await expectChanges(() => clips.deleteClip(clip), {
+    type: 'clip',
+    documentId: clip.documentId,
+    clipId: clip.id,
+  });
+  await expectChanges(
+    () => pages.applyPagePlan(buildPagePlan([notebook], [reversedIndexes]), null),
+    { type: 'pages', documentId },
+  );
+  await expectChanges(() => library.saveReadingPosition(documentId, null), {
+    type: 'readingPosition',
+    documentId,
+  });
+  await expectChanges(() => signatures.deleteSignature(signatureId), {
+    type: 'signature',
+    signatureId,
+  });
+  await expectChanges(() => settings.saveSetting(SAMPLE_SETTING, null), {
+    type: 'setting',
+    key: SAMPLE_SETTING.key,
+    value: null,
+  });
+  await expectChanges(
+    () => library.renameEntry(notebookRef, 'B'),
+    buildEntriesChange('updated', documentId),
+  );
+  await expectChanges(
+    () => library.moveEntries([notebookRef], null),
+    buildEntriesChange('updated', documentId),
+  );
+  await expectChanges(
+    () => library.copyEntries([notebookRef], null),
+    buildEntriesChange('created', expect.any(String)),
+  );
   const entryIds = [oldFolder.id, draftPdf.id];
-  await expectChanges(() => trash.restoreEntries([folderRef]), buildEntriesChange('updated', oldFolder.id), buildEntriesChange('restored', ...entryIds));
-  await expectChanges(() => trash.trashEntries([folderRef]), buildEntriesChange('trashed', ...entryIds));
-  await expectChanges(() => trash.purgeEntries([folderRef]), buildEntriesChange('purged', ...entryIds));
+  await expectChanges(
+    () => trash.restoreEntries([folderRef]),
+    buildEntriesChange('updated', oldFolder.id),
+    buildEntriesChange('restored', ...entryIds),
+  );
+  await expectChanges(
+    () => trash.trashEntries([folderRef]),
+    buildEntriesChange('trashed', ...entryIds),
+  );
+  await expectChanges(
+    () => trash.purgeEntries([folderRef]),
+    buildEntriesChange('purged', ...entryIds),
+  );
 });
 
 it('publishes one event for a restore', async () => {
@@ -76,9 +122,13 @@ it('rejects a write of user data that no event would describe', async () => {
   const listener = vi.fn();
   database.subscribe(listener);
   const query = sql`INSERT INTO settings (id, data) VALUES ('a', '1')`;
-  await expect(database.writeCache((session) => session.runStatement(query))).rejects.toThrow('outside commitOperation');
+  await expect(database.writeCache((session) => session.runStatement(query))).rejects.toThrow(
+    'outside commitOperation',
+  );
   await expect(database.selectRows(sql`${query} RETURNING data`)).rejects.toThrow('syntax error');
-  await expect(database.commitOperation((transaction) => transaction.runStatement(query))).rejects.toThrow('recorded no change');
+  await expect(
+    database.commitOperation((transaction) => transaction.runStatement(query)),
+  ).rejects.toThrow('recorded no change');
   expect(await database.selectNumber(sql`SELECT count(*) FROM settings`)).toBe(0);
   expect(listener).not.toHaveBeenCalled();
 });
@@ -104,7 +154,11 @@ it('shows the items and pages of another writer in a session, without an undo st
   const content = await model.contents.loadContent(notebookPages[0].id);
   const stroke = buildStroke(notebookPages[0].id);
   const [page] = buildPaperPages(1);
-  await storage.items.commitChange(notebook.id, { added: [stroke], removed: [], insertedPages: [{ page, pageIndex: 0 }] });
+  await storage.items.commitChange(notebook.id, {
+    added: [stroke],
+    removed: [],
+    insertedPages: [{ page, pageIndex: 0 }],
+  });
   expect(content.strokeIndex.listStrokes()).toContainEqual(stroke);
   await when(() => model.getPageIndex(page.id) === 0);
   expect(model.canUndo).toBe(false);
@@ -117,7 +171,9 @@ it('removes a handwritten insert from an open PDF when its notebook is purged', 
   model.subscribe(listener);
   await storage.trash.trashEntries([getEntryRef(notebook)]);
   await storage.trash.purgeEntries([getEntryRef(notebook)]);
-  expect(listener.mock.calls).toMatchObject([[{ added: [], removed: [{ linkedNotebookId: notebook.id }] }]]);
+  expect(listener.mock.calls).toMatchObject([
+    [{ added: [], removed: [{ linkedNotebookId: notebook.id }] }],
+  ]);
 });
 
 it('keeps two bookmark stores of one document equal', async () => {

@@ -3,9 +3,10 @@ import { expect, it } from 'vitest';
 import type { Page } from '../../../src/domain/entities';
 import { recoverLibrary } from '../../../src/storage/recovery/recoverLibrary';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
-import { addSampleLibrary, buildPaperPages, buildStroke, sampleFileInspector } from '../../fixtures/sampleLibrary';
+import { buildPaperPages, buildStroke, sampleFileInspector } from '../../fixtures/sampleLibrary';
 import { restoreBytes, writeBackupBytes } from '../../support/backup';
 import { buildPagePlan, BY_NAME, getEntryRef, getRawDatabase } from '../../support/libraryState';
+import { addSampleLibrary } from '../../support/sampleStorage';
 import { createTestStorage, type TestStorage } from '../../support/testStorage';
 import { createTemporaryDirectory } from './createTemporaryDirectory';
 
@@ -16,7 +17,12 @@ const SPACE = {
 
 function insertPage({ storage }: TestStorage, documentId: string, page: Page, pageIndex: number) {
   const pages = [{ page, pageIndex }];
-  return storage.items.commitChange(documentId, { added: [], removed: [], removedPages: pages, insertedPages: pages });
+  return storage.items.commitChange(documentId, {
+    added: [],
+    removed: [],
+    removedPages: pages,
+    insertedPages: pages,
+  });
 }
 
 function listAllPages(device: TestStorage) {
@@ -26,7 +32,9 @@ function listAllPages(device: TestStorage) {
 
 /** Its sample PDF has a paper page and a page with space. Another PDF is unedited. */
 async function createEditedLibrary() {
-  const device = await createTestStorage({ sqlDriver: new NodeSqlDriver(createTemporaryDirectory()) });
+  const device = await createTestStorage({
+    sqlDriver: new NodeSqlDriver(createTemporaryDirectory()),
+  });
   const sample = await addSampleLibrary(device);
   await device.addPdf(Buffer.from('%PDF unedited'), { pageCount: 20 });
   await insertPage(device, sample.pdf.id, { ...sample.pdfPages[0], space: SPACE }, 0);
@@ -40,7 +48,11 @@ it('changes no other page row when it inserts or moves a page', async () => {
   const { id } = await device.storage.library.createNotebook('Notes', null, pages);
   const readOtherRows = (page: Page) =>
     getRawDatabase(device).prepare('SELECT * FROM pages WHERE id != ?').all(page.id);
-  for (const [page, pageIndex] of [[buildPaperPages(1)[0], 0], [buildPaperPages(1)[0], 63], [pages[0], 90]] as const) {
+  for (const [page, pageIndex] of [
+    [buildPaperPages(1)[0], 0],
+    [buildPaperPages(1)[0], 63],
+    [pages[0], 90],
+  ] as const) {
     const expectedRows = readOtherRows(page);
     await insertPage(device, id, page, pageIndex);
     expect(readOtherRows(page)).toEqual(expectedRows);
@@ -78,14 +90,18 @@ it('keeps the ID, source and space of every page through a backup', async () => 
   expect(await listAllPages(target)).toEqual(source.expectedPages);
 });
 
-it.each(['snapshot', 'database'])('keeps every page through a recovery from the %s', async (sourceName) => {
-  const device = await createEditedLibrary();
-  if (sourceName === 'snapshot') await device.storage.updateSnapshot();
-  await device.storage.close();
-  const services = sourceName === 'snapshot' ? { ...device, sqlDriver: new NodeSqlDriver() } : device;
-  await recoverLibrary(services, sampleFileInspector);
-  expect(await listAllPages(await createTestStorage(services))).toEqual(device.expectedPages);
-});
+it.each(['snapshot', 'database'])(
+  'keeps every page through a recovery from the %s',
+  async (sourceName) => {
+    const device = await createEditedLibrary();
+    if (sourceName === 'snapshot') await device.storage.updateSnapshot();
+    await device.storage.close();
+    const services =
+      sourceName === 'snapshot' ? { ...device, sqlDriver: new NodeSqlDriver() } : device;
+    await recoverLibrary(services, sampleFileInspector);
+    expect(await listAllPages(await createTestStorage(services))).toEqual(device.expectedPages);
+  },
+);
 
 it('gives new page IDs to a copy, and to a restored version of a document that still exists', async () => {
   const device = await createEditedLibrary();
@@ -99,7 +115,9 @@ it('gives new page IDs to a copy, and to a restored version of a document that s
   const pageLists = await Promise.all(
     documents.filter(({ kind }) => kind === 'pdf').map(({ id }) => storage.pages.listPages(id)),
   );
-  expect(pageLists).toEqual(Array(3).fill(pages.map((page) => ({ ...page, id: expect.any(String) }))));
+  expect(pageLists).toEqual(
+    Array(3).fill(pages.map((page) => ({ ...page, id: expect.any(String) }))),
+  );
   expect(new Set(pageLists.flat().map(({ id }) => id)).size).toBe(3 * pages.length);
   expect(await storage.pages.listPages(pdf.id)).toEqual(pages);
   expect(await storage.checkIntegrity()).toEqual([]);
