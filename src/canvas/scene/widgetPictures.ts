@@ -6,6 +6,7 @@ import { scaleRect } from '../tiles/tileGrid';
 import { decodeTile, type TileServices } from '../tiles/tileServices';
 import type { FormWidget } from '../../domain/forms/formField';
 import type { WidgetAppearance } from '../../domain/forms/widgetAppearance';
+import { translateRect } from '../../domain/geometry/geometry';
 import type { PdfEngine } from '../../engine/PdfEngine';
 import type { PdfDocument } from '../../engine/PdfDocument';
 import { recordTextPicture } from '../drawing/textPictures';
@@ -24,7 +25,7 @@ export function getButtonState({ onValue }: FormWidget, value: string): string |
 export async function loadPatchPicture(
   services: TileServices,
   pdf: Pick<PdfDocument, 'renderTile'>,
-  { pageIndex, annotationIndex, rect }: FormWidget,
+  { pageIndex, annotationIndex, rect, sourceRect = rect }: FormWidget,
   appearanceState: string | null,
   screenPixelsPerPoint: number,
 ): Promise<SkPicture> {
@@ -32,7 +33,7 @@ export async function loadPatchPicture(
     screenPixelsPerPoint,
     MAX_PATCH_SIDE_PX / Math.max(rect.width, rect.height),
   );
-  const { x, y, width, height } = scaleRect(rect, pixelsPerPoint);
+  const { x, y, width, height } = scaleRect(sourceRect, pixelsPerPoint);
   const pixelRect = {
     x: Math.floor(x),
     y: Math.floor(y),
@@ -42,11 +43,12 @@ export async function loadPatchPicture(
   const widgetOverride = { annotationIndex, appearanceState };
   const tile = await pdf.renderTile({ pageIndex, pixelsPerPoint, pixelRect, widgetOverride });
   const image = decodeTile(services, tile);
+  const offset = { x: rect.x - sourceRect.x, y: rect.y - sourceRect.y };
   const frame = {
     key: '',
     pixelsPerPoint,
     pixelRect,
-    rect: scaleRect(pixelRect, 1 / pixelsPerPoint),
+    rect: translateRect(scaleRect(pixelRect, 1 / pixelsPerPoint), offset),
   };
   const picture = recordPicture((canvas) =>
     drawTilePatches(canvas, [{ image, frame, rect }], BlendMode.SrcOver),

@@ -6,7 +6,6 @@ import {
   type FormField,
   type FormWidget,
 } from '../../domain/forms/formField';
-import { mapSourceRect } from '../../domain/geometry/sourceMapping';
 import type { PdfDocument } from '../../engine/PdfDocument';
 import type { PdfEngine } from '../../engine/PdfEngine';
 import { evaluateForm } from '../../engine/rpc/formScriptMethods';
@@ -38,14 +37,12 @@ async function evaluateWidgets(
   const items = await storage.items.listDocumentItems(documentId, ['formValue']);
   if (items.length === 0) return [];
   const [form, pages] = await Promise.all([loadForm(), storage.pages.listPages(documentId)]);
-  const pagesByPdfIndex = new Map(pages.map((page) => [page.pdfPageIndex, page]));
+  const pageIdsByPdfIndex = new Map(pages.map(({ id, pdfPageIndex }) => [pdfPageIndex, id]));
   const valuesByLocation = new Map(
     items.map(({ pageId, rect, value }) => [`${pageId} ${getWidgetKey(rect)}`, value]),
   );
-  const findValue = ({ pageIndex, rect }: FormWidget): string | undefined => {
-    const page = pagesByPdfIndex.get(pageIndex);
-    return page && valuesByLocation.get(`${page.id} ${getWidgetKey(mapSourceRect(page, rect))}`);
-  };
+  const findValue = ({ pageIndex, rect }: FormWidget): string | undefined =>
+    valuesByLocation.get(`${pageIdsByPdfIndex.get(pageIndex)} ${getWidgetKey(rect)}`);
   const enteredValues = form.fields.map((field) => {
     const widgets = acceptsEnteredValue(field) ? field.widgets : [];
     return widgets.map(findValue).find((value) => value !== undefined) ?? null;

@@ -1,6 +1,7 @@
 import type { AudioClip } from '../../../domain/entities';
 import { clampValue } from '../../../domain/geometry/geometry';
 import type { Stroke } from '../../../domain/items/pageItems';
+import { countStarted } from '../../../domain/rendering/StrokeTimeline';
 
 export type FinishedClip = AudioClip & { readonly durationMs: number };
 
@@ -11,17 +12,6 @@ export interface ClipPosition {
 
 export function isFinishedClip(clip: AudioClip): clip is FinishedClip {
   return clip.durationMs !== null;
-}
-
-/** Returns how many of `entries`, which ascend by `startMs`, start at or before `timeMs`. */
-export function countStarted(entries: readonly { startMs: number }[], timeMs: number): number {
-  let [low, high] = [0, entries.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (entries[middle].startMs <= timeMs) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 /** Places one or more clips end to end. A `timeMs` counts from the start of the first. */
