@@ -59,4 +59,3 @@ export function InkPreview({ strokes, rotation = 0, height }: InkPreviewProps): 
     </View>
   );
 }
-export { formatOutline } from './svgPainter';

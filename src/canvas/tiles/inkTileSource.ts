@@ -9,9 +9,9 @@ import {
   type Rect,
 } from '../../domain/geometry/geometry';
 import { paintCommand } from '../../domain/drawing/Painter';
-import { getStrokeBounds, getStrokeCover } from '../../domain/ink/strokeGeometry';
+import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
 import type { ItemLayer } from '../../domain/items/ItemDefinition';
-import { getItemLayer } from '../../domain/items/itemOperations';
+import { getItemLayer, listItemPartBounds } from '../../domain/items/itemOperations';
 import type { Stroke } from '../../domain/items/pageItems';
 import { buildDisplayList } from '../../domain/rendering/displayList';
 import type { ReplayTime } from '../../domain/rendering/StrokeTimeline';
@@ -72,7 +72,7 @@ function getCornerPixels({ pixelRect, pixelsPerPoint }: TileFrame): Rect[] {
 function canHaveInkInRect(stroke: Stroke, rect: Rect): boolean {
   return (
     containsPoint(rect, getRectCenter(getStrokeBounds(stroke))) ||
-    getStrokeCover(stroke).some((box) => intersectsRect(box, rect))
+    listItemPartBounds(stroke).some((box) => intersectsRect(box, rect))
   );
 }
 
@@ -143,7 +143,7 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     }
     const damageRects = updates
       .filter((update) => !update.isAppended)
-      .flatMap(({ stroke }) => getStrokeCover(stroke))
+      .flatMap(({ stroke }) => listItemPartBounds(stroke))
       .flatMap(
         (box) => getRectIntersection(getDamageRect(box, frame.pixelsPerPoint), frame.rect) ?? [],
       );
