@@ -11,7 +11,7 @@ import { SaveStatus } from '../../storage/SaveStatus';
 import { deriveInkGrouping } from './inkGrouping';
 
 async function openPage() {
-  const pages = [{ id: 'page', geometry: null, paperStyle: null }];
+  const pages = [{ id: 'page', geometry: null, paperStyle: null, pdfPageIndex: 0 }];
   const model = new DocumentModel(createId(), pages, {
     listPageItems: async () => [],
     saveStatus: new SaveStatus(),
