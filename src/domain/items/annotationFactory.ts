@@ -53,7 +53,7 @@ export function createStampRect(
 
 /** Returns the rectangle of a sticky note or a notebook marker. */
 export function createIconRect(geometry: PageGeometry, center: Point): OrientedRect {
-  const { width, height } = getDisplayedSize(geometry);
+  const { width, height } = getDisplayedSize({ ...geometry, space: undefined });
   const fractionOfShortSide = (ICON_SIZE_TO_PAGE_WIDTH * width) / Math.min(width, height);
   const side = Math.min(fractionOfShortSide, 1) * LETTER_WIDTH_PT;
   return createStampRect(geometry, center, { width: side, height: side });
