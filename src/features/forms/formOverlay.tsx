@@ -1,14 +1,17 @@
 import { Oval, Rect } from '@shopify/react-native-skia';
 import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactNode } from 'react';
-import { PixelRatio } from 'react-native';
 import { AsyncPicture, reportDrawingError } from '../../canvas/drawing/AsyncPicture';
 import { getWidgetAppearance } from '../../domain/forms/widgetAppearance';
 import type { Matrix } from '../../domain/geometry/matrix';
 import { getContentToPageMatrix } from '../../domain/geometry/pageGeometry';
 import { lightColors } from '../../ui/theme/tokens';
 import type { FieldWidget, FormStore } from './FormStore';
-import { loadPatchPicture, loadValuePicture } from '../../canvas/scene/widgetPictures';
+import {
+  getButtonState,
+  loadPatchPicture,
+  loadValuePicture,
+} from '../../canvas/scene/widgetPictures';
 import type { PageOverlay } from '../../canvas/scene/PageOverlay';
 
 const TINT_COLOR = '#1f9d63';
@@ -23,7 +26,7 @@ interface WidgetProps extends FieldWidget {
 function ChangedWidget(props: WidgetProps & { readonly value: string }): ReactNode {
   const { store, field, widget, value, pixelsPerPoint } = props;
   const { pdf, engine, editor } = store;
-  const buttonState = widget.onValue && (widget.onValue === value ? value : 'Off');
+  const buttonState = getButtonState(widget, value);
   const loadPatch = useCallback(
     () => loadPatchPicture(editor.tileServices, pdf, widget, buttonState, pixelsPerPoint),
     [editor, pdf, widget, buttonState, pixelsPerPoint],
@@ -68,9 +71,9 @@ const WidgetNode = observer(function WidgetNode(props: WidgetProps): ReactNode {
 /** Draws the fields under the user's marks. */
 export function createFormOverlay(store: FormStore): PageOverlay {
   return {
-    renderPageLayer(layer, { pageIndex, scale }) {
+    renderPageLayer(layer, { pageIndex, pixelsPerPoint }) {
       if (layer !== 'images') return null;
-      const sharedProps = { store, pixelsPerPoint: scale * PixelRatio.get() };
+      const sharedProps = { store, pixelsPerPoint };
       return (
         <>
           {store.listWidgets(pageIndex).map((props) => (
