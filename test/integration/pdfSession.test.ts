@@ -11,7 +11,7 @@ import { createPdf } from '../fixtures/pdf';
 import { createNodeEngine } from '../support/nodeEngine';
 import { createTestStorage } from '../support/testStorage';
 import { readPageTexts } from '../support/pageTexts';
-import { PanelStore } from '../../src/editor/PanelStore';
+import { PanelStore } from '../../src/editor/reader/PanelStore';
 
 const PASSWORD = 'pässwörd';
 const { signal } = new AbortController();

@@ -1,7 +1,7 @@
 import { action, makeObservable, observable, observableRef, when } from 'mobx';
 import { foldQuery } from '../../domain/text/textSearch';
 import { SearchResults } from './SearchResults';
-import type { ReaderContext } from '../../editor/ReaderContext';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
 
 /** Short enough to feel immediate; it keeps fast typing from queueing one scan per keystroke. */
 const DEBOUNCE_DELAY_MS = 50;

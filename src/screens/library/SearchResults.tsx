@@ -16,7 +16,7 @@ import {
   useScreenMargin,
 } from '../../ui';
 import { useServices } from '../../services/AppServices';
-import { EntryCover } from '../../canvas/thumbnails/EntryCover';
+import { EntryCover } from '../../features/libraryEntries/EntryCover';
 import { ROW_COVER_SIZE } from './EntryItem';
 import { getParentId } from './folderPath';
 import { formatEntryDetails, formatEntryNames } from '../../features/libraryEntries/formatEntry';
