@@ -5,13 +5,13 @@ import type { PdfDocument } from '../engine/PdfDocument';
 import type { PdfSource } from '../engine/rpc/types';
 import type { Storage } from '../storage/api/Storage';
 import { createDocumentStore } from '../search/createDocumentStore';
-import { PageTextSource } from '../search/PageTextSource';
+import { FileTextSource } from '../search/FileTextSource';
 import { openWithPassword, openWithPrompt, type PasswordPrompt } from './unlockPdf';
 
 interface SharedPdf {
   readonly pdf: PdfDocument;
   readonly source: PdfSource;
-  readonly textSource: PageTextSource;
+  readonly textSource: FileTextSource;
   /** Aborts when the last session of this file is released. */
   readonly closeSignal: AbortSignal;
 }
@@ -125,7 +125,7 @@ export class PdfSessions {
     if (document.pageCount === 0)
       await this.storage.pages.ensurePdfPages(document.id, pdf.pageCount);
     const textStore = createDocumentStore(this.storage, document, pdf.pageCount);
-    return { pdf, source: pdf.source, textSource: new PageTextSource(pdf, textStore), closeSignal };
+    return { pdf, source: pdf.source, textSource: new FileTextSource(pdf, textStore), closeSignal };
   }
 
   private async openFile(

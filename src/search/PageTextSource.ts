@@ -1,18 +1,6 @@
-import { PageCache } from '../domain/PageCache';
-import { throwIfAborted } from '../domain/task';
-import { FAILED_PAGE_TEXT, type SearchablePage } from '../domain/text/pageText';
+import type { SearchablePage } from '../domain/text/pageText';
 import type { TextLayout } from '../domain/text/textLayout';
-import type { PdfDocument } from '../engine/PdfDocument';
 import type { PageHitCount } from '../storage/api/search';
-import type { PageTextStore } from './PageTextStore';
-
-const BATCH_PAGE_COUNT = 16;
-/** Enough for the visible pages of two views. */
-const CACHED_LAYOUT_COUNT = 24;
-/** Keeps the engine busy while a finished batch is being stored and searched. */
-const SEARCH_CONCURRENT_BATCH_COUNT = 8;
-/** Each report costs a query and a render, behind which the storing of batches waits. */
-const REPORT_INTERVAL_MS = 250;
 
 export interface SearchProgress {
   /** The next pages that have hits, in page order. */
@@ -20,126 +8,28 @@ export interface SearchProgress {
   readonly fraction: number;
 }
 
-/** The text of one open PDF, whatever extracted it. Each page is extracted once, into `store`. */
-export class PageTextSource extends PageCache<TextLayout> {
-  private readonly batchCount: number;
-  private readonly runningBatches = new Map<number, Promise<void>>();
-  private missingBatches: Set<number> | null = null;
+export interface TextCoverage {
+  readonly hasText: boolean;
+  readonly failedPageCount: number;
+}
 
-  constructor(
-    private readonly pdf: Pick<PdfDocument, 'pageCount' | 'extractPageTexts' | 'getTextLayout'>,
-    private readonly store: PageTextStore,
-  ) {
-    super(CACHED_LAYOUT_COUNT, (pageIndex) =>
-      pdf.getTextLayout(pageIndex, { priority: 'prefetch' }),
-    );
-    this.batchCount = Math.ceil(pdf.pageCount / BATCH_PAGE_COUNT);
-  }
-
-  /** Extracts one batch at a time, so that other engine requests wait for one batch at most. */
-  async indexMissingPages(
-    signal: AbortSignal,
-    beforeBatch?: () => Promise<void> | void,
-  ): Promise<void> {
-    for (const batchIndex of await this.getMissingBatches()) {
-      await beforeBatch?.();
-      throwIfAborted(signal);
-      await this.indexBatch(batchIndex);
-    }
-  }
-
-  /** Reports hits in page order, and extracts the text that the store lacks on the way. */
-  async search(
+/** The text and text geometry of one document's pages, whatever extracted them. */
+export interface PageTextSource {
+  indexMissingPages(signal: AbortSignal, beforeBatch?: () => Promise<void> | void): Promise<void>;
+  /** Reports hits in page order, and indexes the missing pages on the way. */
+  search(
     foldedQuery: string,
     signal: AbortSignal,
     onProgress: (progress: SearchProgress) => void,
-  ): Promise<void> {
-    const missingBatches = await this.getMissingBatches();
-    let nextReportTimeMs = 0;
-    for (let startBatch = 0, endBatch = 0; endBatch < this.batchCount;) {
-      throwIfAborted(signal);
-      const batches = Array.from({ length: SEARCH_CONCURRENT_BATCH_COUNT }, (_, offset) =>
-        this.indexBatch(endBatch + offset),
-      );
-      // A later batch that fails stays missing, so the loop retries it and then throws.
-      void Promise.allSettled(batches);
-      await batches[0];
-      endBatch++;
-      while (endBatch < this.batchCount && !missingBatches.has(endBatch)) endBatch++;
-      if (endBatch < this.batchCount && Date.now() < nextReportTimeMs) continue;
-      const pages = await this.store.countMatches(
-        foldedQuery,
-        startBatch * BATCH_PAGE_COUNT,
-        endBatch * BATCH_PAGE_COUNT,
-      );
-      throwIfAborted(signal);
-      onProgress({ pages, fraction: endBatch / this.batchCount });
-      startBatch = endBatch;
-      nextReportTimeMs = Date.now() + REPORT_INTERVAL_MS;
-    }
-  }
-
+  ): Promise<void>;
   /** For an indexed page. */
-  async loadPageText(pageIndex: number): Promise<SearchablePage> {
-    return (await this.store.getPageText(pageIndex)) ?? FAILED_PAGE_TEXT;
-  }
-
-  /**
-   * Geometry is not stored: the engine derives it from the same source as the page's text. A caller
-   * that only prefetches may ignore the promise.
-   */
-  loadLayout(pageIndex: number, _options?: object): Promise<TextLayout> {
-    return this.loadValue(pageIndex);
-  }
-
+  loadPageText(pageIndex: number): Promise<SearchablePage>;
+  /** A caller that only prefetches may ignore the promise. */
+  loadLayout(pageIndex: number): Promise<TextLayout>;
   /** For a gesture that cannot wait for `loadLayout`. */
-  getLoadedLayout(pageIndex: number): TextLayout | undefined {
-    return this.getLoadedValue(pageIndex);
-  }
-
+  getLoadedLayout(pageIndex: number): TextLayout | undefined;
   /** Describes the indexed pages. */
-  async getCoverage(): Promise<{ hasText: boolean; failedPageCount: number }> {
-    const [hasText, failedPageCount] = await Promise.all([
-      this.store.hasText(),
-      this.store.countFailedPages(),
-    ]);
-    return { hasText, failedPageCount };
-  }
-
+  getCoverage(): Promise<TextCoverage>;
   /** Lets the next search extract the failed pages again. Nothing else repeats an extraction. */
-  async resetFailedPages(): Promise<void> {
-    await this.store.deleteFailedPages();
-    const missingBatches = await this.getMissingBatches();
-    for (const batchIndex of await this.listMissingBatches()) missingBatches.add(batchIndex);
-  }
-
-  private async listMissingBatches(): Promise<number[]> {
-    const pageIndexes = await this.store.listMissingPageIndexes();
-    return pageIndexes.map((pageIndex) => Math.floor(pageIndex / BATCH_PAGE_COUNT));
-  }
-
-  private async getMissingBatches(): Promise<Set<number>> {
-    if (this.missingBatches !== null) return this.missingBatches;
-    const batchIndexes = await this.listMissingBatches();
-    this.missingBatches ??= new Set(batchIndexes);
-    return this.missingBatches;
-  }
-
-  private async indexBatch(batchIndex: number): Promise<void> {
-    if (this.missingBatches?.has(batchIndex) && !this.runningBatches.has(batchIndex)) {
-      this.runningBatches.set(
-        batchIndex,
-        this.extractBatch(batchIndex).finally(() => this.runningBatches.delete(batchIndex)),
-      );
-    }
-    await this.runningBatches.get(batchIndex);
-  }
-
-  private async extractBatch(batchIndex: number): Promise<void> {
-    const startIndex = batchIndex * BATCH_PAGE_COUNT;
-    const pageCount = Math.min(BATCH_PAGE_COUNT, this.pdf.pageCount - startIndex);
-    const texts = await this.pdf.extractPageTexts(startIndex, pageCount, { priority: 'index' });
-    await this.store.savePageTexts(startIndex, texts);
-    this.missingBatches?.delete(batchIndex);
-  }
+  resetFailedPages(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import type { Document } from '../domain/entities';
 import { AbortError } from '../domain/task';
-import type { EnteredValue } from '../domain/text/pageText';
+import type { EnteredValue } from '../domain/forms/enteredValues';
 import type { Storage } from '../storage/api/Storage';
 import { getStorageErrorCode } from '../storage/StorageError';
 import { createMemoryStore, type EnteredValuesByPageIndex } from './createMemoryStore';

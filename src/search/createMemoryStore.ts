@@ -1,8 +1,7 @@
+import { applyEnteredValues, type EnteredValue } from '../domain/forms/enteredValues';
 import { foldText } from '../domain/text/foldText';
 import {
-  applyEnteredValues,
   getSearchableText,
-  type EnteredValue,
   type PageText,
 } from '../domain/text/pageText';
 import { findMatches, listQueryHyphenations, removeHyphens } from '../domain/text/textSearch';

@@ -8,7 +8,7 @@ import { findWordAtPoint, getQuotedText } from '../../src/domain/text/textSelect
 import { findMatches, foldQuery } from '../../src/domain/text/textSearch';
 import type { PdfDocument } from '../../src/engine/PdfDocument';
 import { createMemoryStore } from '../../src/search/createMemoryStore';
-import { PageTextSource } from '../../src/search/PageTextSource';
+import { FileTextSource } from '../../src/search/FileTextSource';
 import type { PageHitCount } from '../../src/storage/api/search';
 import { openPdfBytes } from '../support/nodeEngine';
 import { CORPUS, readCorpusFile } from './manifest';
@@ -17,11 +17,11 @@ const TOLERANCE_PT = 1.5;
 
 describe.each(CORPUS.filter((entry) => entry.searchProbes?.length))('$file', (entry) => {
   let pdf: PdfDocument;
-  let textSource: PageTextSource;
+  let textSource: FileTextSource;
 
   beforeAll(async () => {
     pdf = await openPdfBytes(readCorpusFile(entry.file), entry.password);
-    textSource = new PageTextSource(pdf, createMemoryStore(pdf.pageCount));
+    textSource = new FileTextSource(pdf, createMemoryStore(pdf.pageCount));
   });
   afterAll(() => pdf.close());
 
@@ -35,7 +35,7 @@ describe.each(CORPUS.filter((entry) => entry.searchProbes?.length))('$file', (en
       );
       expect(hitPages).toContainEqual({ pageIndex, hitCount: expected.hitCount });
 
-      const layout = await pdf.getTextLayout(pageIndex);
+      const layout = await textSource.loadLayout(pageIndex);
       const ranges = findMatches(layout.text, foldedQuery);
       expect(ranges).toHaveLength(expected.hitCount);
       const rects = getRangeRects(layout, ranges[0]);

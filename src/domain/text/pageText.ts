@@ -1,7 +1,4 @@
-import { splitOptionValues } from '../forms/formField';
-import { containsPoint, getRectCenter } from '../geometry/geometry';
 import type { OrientedRect } from '../geometry/pageGeometry';
-import type { FormValue } from '../items/pageItems';
 import { getRangeRects } from './textGeometry';
 import type { TextLayout } from './textLayout';
 import { findMatches } from './textSearch';
@@ -39,26 +36,6 @@ export function createPageText(source: PageText['source'], text: string): PageTe
 export const FAILED_PAGE_TEXT = createPageText(null, '');
 
 export type SearchablePage = Pick<PageText, 'text' | 'blocks'>;
-export type EnteredValue = Pick<FormValue, 'rect' | 'value'>;
-
-/** Replaces the file's field values with those that the user has entered. */
-export function applyEnteredValues(
-  { text, blocks }: SearchablePage,
-  enteredValues: readonly EnteredValue[],
-): SearchablePage {
-  const applyValue = (block: TextBlock): TextBlock => {
-    const entered = enteredValues.find(
-      ({ rect }) =>
-        containsPoint(block.rect, getRectCenter(rect)) &&
-        containsPoint(rect, getRectCenter(block.rect)),
-    );
-    return entered ? { ...block, text: splitOptionValues(entered.value).join('\n') } : block;
-  };
-  return {
-    text,
-    blocks: blocks.map((block) => (block.type === 'field' ? applyValue(block) : block)),
-  };
-}
 
 /** Returns the page's content, followed by each block on a line of its own. */
 export function getSearchableText({ text, blocks }: SearchablePage): string {

@@ -2,10 +2,9 @@ import { action, makeObservable, observable, observableRef, runInAction } from '
 import type { OrientedRect } from '../../domain/geometry/pageGeometry';
 import type { TextRange } from '../../domain/text/foldText';
 import { findMatchRects, getSearchableText, type TextBlock } from '../../domain/text/pageText';
-import type { TextLayout } from '../../domain/text/textLayout';
 import { createSnippet, findMatches, type Snippet } from '../../domain/text/textSearch';
 import type { PageTextSource, SearchProgress } from '../../search/PageTextSource';
-import { PageCache } from '../../documents/PageCache';
+import { PageCache } from '../../domain/PageCache';
 
 const CACHED_PAGE_COUNT = 64;
 
@@ -40,7 +39,6 @@ export class SearchResults {
 
   constructor(
     private readonly textSource: PageTextSource,
-    private readonly textLayouts: PageCache<TextLayout>,
     readonly foldedQuery: string,
   ) {
     this.pageMatches = new PageCache(CACHED_PAGE_COUNT, async (pageIndex) => {
@@ -102,7 +100,7 @@ export class SearchResults {
   /** Returns the line rectangles of each hit on the page. */
   async loadHitRects(pageIndex: number): Promise<OrientedRect[][]> {
     const [layout, { blocks }] = await Promise.all([
-      this.textLayouts.loadValue(pageIndex),
+      this.textSource.loadLayout(pageIndex),
       this.pageMatches.loadValue(pageIndex),
     ]);
     return findMatchRects(layout, blocks, this.foldedQuery);

@@ -85,7 +85,7 @@ export class SearchStore {
     this.results = null;
     const foldedQuery = foldQuery(this.query);
     if (foldedQuery === null) return;
-    const results = new SearchResults(this.reader.textSource, this.reader.textSource, foldedQuery);
+    const results = new SearchResults(this.reader.textSource, foldedQuery);
     const controller = new AbortController();
     const timer = setTimeout(() => void results.runSearch(controller.signal), DEBOUNCE_DELAY_MS);
     this.results = results;
