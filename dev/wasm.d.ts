@@ -1,4 +1,4 @@
-declare module 'canvaskit-wasm/bin/full/canvaskit.wasm' {
+declare module '*.wasm' {
   const assetId: number;
   export default assetId;
 }

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { publishFakeCloud } from '../dev/cloud/server/publishFakeCloud';
 import { APP_PORT } from './appPort';
 import { buildEngine } from './buildEngine';
+import { buildSqlWorker } from './buildSqlWorker';
 import { DEV_DIRECTORY, OFFLINE_ENVIRONMENT, runExpo } from './expoCli';
 import { runScript } from './runScript';
 
@@ -30,6 +31,7 @@ runScript(async () => {
     await buildEngine();
     await runExpo(['export', '--platform', 'web'], DEV_DIRECTORY, OFFLINE_ENVIRONMENT);
   }
+  await buildSqlWorker(OUTPUT_DIRECTORY);
   await publishFakeCloud(OUTPUT_DIRECTORY, APP_PORT);
   serve({ fetch: createPreviewApp().fetch, port: APP_PORT, hostname: '127.0.0.1' }, () =>
     console.log(`Serving the app on http://localhost:${APP_PORT}`),

@@ -1,4 +1,3 @@
-import { expoSqlDriver } from '../../src/platform/expo/expoSqlDriver';
 import type { PlatformServices } from '../../src/platform/PlatformServices';
 import { createBrowserCloudPlatform } from '../cloud/createBrowserCloudPlatform';
 import { browserDesktopInput } from './browserDesktopInput';
@@ -9,6 +8,7 @@ import { createBrowserAudioPlatform } from './createBrowserAudioPlatform';
 import { createBrowserScreenLock } from './createBrowserScreenLock';
 import { IframeEngineHost } from './IframeEngineHost';
 import { OpfsFileSystem } from './OpfsFileSystem';
+import { createBrowserSqlDriver } from './sqlite/createBrowserSqlDriver';
 
 /** The services that can be created before Skia has loaded. */
 export type BrowserServices = Omit<PlatformServices, 'decodeBase64'>;
@@ -17,7 +17,7 @@ export function createBrowserServices(): BrowserServices {
   const fileSystem = new OpfsFileSystem();
   return {
     fileSystem,
-    sqlDriver: expoSqlDriver,
+    sqlDriver: createBrowserSqlDriver(),
     EngineHost: IframeEngineHost,
     filePicker: browserFilePicker,
     incomingFiles: createDroppedFiles(),

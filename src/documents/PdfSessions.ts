@@ -6,12 +6,13 @@ import type { PdfSource } from '../engine/rpc/types';
 import type { Storage } from '../storage/api/Storage';
 import { createDocumentStore } from '../search/createDocumentStore';
 import { FileTextSource } from '../search/FileTextSource';
+import type { PageTextSource } from '../search/PageTextSource';
 import { openWithPassword, openWithPrompt, type PasswordPrompt } from './unlockPdf';
 
 interface SharedPdf {
   readonly pdf: PdfDocument;
   readonly source: PdfSource;
-  readonly textSource: FileTextSource;
+  readonly textSource: PageTextSource;
   /** Aborts when the last session of this file is released. */
   readonly closeSignal: AbortSignal;
 }

@@ -15,7 +15,8 @@ const SEARCH_CONCURRENT_BATCH_COUNT = 8;
 const REPORT_INTERVAL_MS = 250;
 
 /** The text of one open PDF, by the file's page indexes. Each page is extracted once, into `store`. */
-export class FileTextSource extends PageCache<TextLayout> implements PageTextSource {
+export class FileTextSource implements PageTextSource {
+  private readonly layouts: PageCache<TextLayout>;
   private readonly batchCount: number;
   private readonly runningBatches = new Map<number, Promise<void>>();
   private missingBatches: Set<number> | null = null;
@@ -24,7 +25,7 @@ export class FileTextSource extends PageCache<TextLayout> implements PageTextSou
     private readonly pdf: Pick<PdfDocument, 'pageCount' | 'extractPageTexts' | 'getTextLayout'>,
     private readonly store: PageTextStore,
   ) {
-    super(CACHED_LAYOUT_COUNT, (pageIndex) =>
+    this.layouts = new PageCache(CACHED_LAYOUT_COUNT, (pageIndex) =>
       pdf.getTextLayout(pageIndex, { priority: 'prefetch' }),
     );
     this.batchCount = Math.ceil(pdf.pageCount / BATCH_PAGE_COUNT);
@@ -77,12 +78,12 @@ export class FileTextSource extends PageCache<TextLayout> implements PageTextSou
   }
 
   /** Geometry is not stored: the engine derives it from the same source as the page's text. */
-  loadLayout(pageIndex: number, _options?: object): Promise<TextLayout> {
-    return this.loadValue(pageIndex);
+  loadLayout(pageIndex: number): Promise<TextLayout> {
+    return this.layouts.loadValue(pageIndex);
   }
 
   getLoadedLayout(pageIndex: number): TextLayout | undefined {
-    return this.getLoadedValue(pageIndex);
+    return this.layouts.getLoadedValue(pageIndex);
   }
 
   async getCoverage(): Promise<TextCoverage> {

@@ -4,7 +4,7 @@ import { isAbortError, type Unsubscribe } from '../domain/task';
 import type { PdfEngine } from '../engine/PdfEngine';
 import type { Storage } from '../storage/api/Storage';
 import { createDiskStore } from './createDocumentStore';
-import { PageTextSource } from './PageTextSource';
+import { FileTextSource } from './FileTextSource';
 
 const DEFAULT_IDLE_DELAY_MS = 1000;
 /** Each report makes a visible library search run again. */
@@ -26,7 +26,7 @@ export interface IndexStatus {
   readonly error: unknown;
 }
 
-/** Extracts the text of every unencrypted PDF, for library search. */
+/** Extracts the text of every unencrypted PDF, and then adds it to the library's search index. */
 export class LibraryIndexer {
   /** Increases when the stored text or the status has changed. */
   revision = 0;
@@ -101,6 +101,7 @@ export class LibraryIndexer {
     const { signal } = this.controller;
     this.timer = setTimeout(() => {
       void this.indexDocuments(signal)
+        .then(() => this.updateSearchIndex(signal))
         .catch((error: unknown) => (this.runError = error))
         .finally(() => this.reportChange());
     }, this.idleDelayMs);
@@ -129,13 +130,17 @@ export class LibraryIndexer {
     const path = await storage.files.getFilePath(document.fileId);
     const pdf = await pdfEngine.openDocument({ path, password: null });
     try {
-      const source = new PageTextSource(pdf, createDiskStore(storage, document));
+      const source = new FileTextSource(pdf, createDiskStore(storage, document));
       await source.indexMissingPages(signal, () => {
         if (Date.now() >= this.nextReportTimeMs) this.reportChange();
       });
     } finally {
       pdf.close();
     }
+  }
+
+  private async updateSearchIndex(signal: AbortSignal): Promise<void> {
+    while (!signal.aborted && (await this.options.storage.pageTexts.updateSearchIndex()));
   }
 
   private reportChange(): void {

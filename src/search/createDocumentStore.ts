@@ -6,11 +6,11 @@ import { getStorageErrorCode } from '../storage/StorageError';
 import { createMemoryStore, type EnteredValuesByPageIndex } from './createMemoryStore';
 import type { PageTextStore } from './PageTextStore';
 
-/** Rejects with `AbortError` if a page edit has replaced the file, whose indexes then differ. */
+/** By index in the file. Rejects with `AbortError` if a page edit has replaced that file. */
 async function listPageIds(storage: Storage, { id, fileId }: Document): Promise<string[]> {
   const pages = await storage.pages.listPages(id);
   if ((await storage.library.getDocument(id))?.fileId !== fileId) throw new AbortError();
-  return pages.map((page) => page.id);
+  return pages.filter((page) => page.paperStyle === null).map((page) => page.id);
 }
 
 async function loadEnteredValues(

@@ -1,9 +1,6 @@
 import { applyEnteredValues, type EnteredValue } from '../domain/forms/enteredValues';
 import { foldText } from '../domain/text/foldText';
-import {
-  getSearchableText,
-  type PageText,
-} from '../domain/text/pageText';
+import { getSearchableText, type PageText } from '../domain/text/pageText';
 import { findMatches, listQueryHyphenations, removeHyphens } from '../domain/text/textSearch';
 import { visitInTimeSlices } from '../domain/timeSlices';
 import type { PageHitCount } from '../storage/api/search';

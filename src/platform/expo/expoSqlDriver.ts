@@ -50,7 +50,6 @@ class ExpoSqlConnection implements SqlConnection {
   }
 }
 
-/** Serves iOS, Android and the browser. */
 export const expoSqlDriver: SqlDriver = {
   async openConnection(databaseName) {
     return new ExpoSqlConnection(await openDatabaseAsync(databaseName));

@@ -13,6 +13,11 @@ export interface PageTextCache {
     documentId: string,
     pages: readonly (PageText & { pageId: string })[],
   ): Promise<void>;
+  /**
+   * Does one short step of adding saved text to the index of `LibrarySearch`, which scans that text
+   * until then. Resolves to false if nothing was left to do.
+   */
+  updateSearchIndex(): Promise<boolean>;
   getPageText(pageId: string): Promise<SearchablePage | null>;
   /** In page order. A page whose extraction failed counts as indexed. */
   listUnindexedPageIds(documentId: string): Promise<string[]>;
@@ -23,7 +28,7 @@ export interface PageTextCache {
   countFailedPages(documentId: string): Promise<number>;
   /** Makes the failed pages unindexed again. */
   deleteFailedPages(documentId: string): Promise<void>;
-  /** Counts within [startPageIndex, endPageIndex). Returns the pages with a hit, in page order. */
+  /** Returns the pages of the file in [startPageIndex, endPageIndex) that have a hit, in order. */
   countOccurrences(
     documentId: string,
     foldedQuery: string,

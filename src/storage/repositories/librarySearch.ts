@@ -7,15 +7,20 @@ import type { Database } from '../database/Database';
 import { sql, type Query } from '../database/sql';
 import { DOCUMENT_FIELDS, SELECT_DOCUMENTS } from '../rows/documentRows';
 import { SELECT_COUNTED_FOLDERS } from '../rows/folderRows';
+import { PAGE_INDEX, PAGE_ORDER } from '../rows/pageOrder';
 import {
   buildNeedsMatcher,
   countPageMatches,
   readSearchablePages,
+  selectCandidateKeys,
   selectCandidatePages,
 } from '../rows/pageTextRows';
 import { buildFoldedFilter, buildUnfoldedFilter } from '../rows/textFilters';
 
 const NAME_WORD = /[^\s_.,-]+/g;
+/** Grouping more candidates by document takes longer than scanning the most recent documents. */
+const FREQUENT_QUERY_PAGE_COUNT = 4000;
+const SCANNED_DOCUMENTS_PER_RESULT = 2;
 
 type CandidatePage = readonly [pageKey: number, pageIndex: number, needsMatcher: number];
 
@@ -74,12 +79,12 @@ async function searchShortTexts(
     (limitClause) =>
       database.selectRows<Omit<PageHit, 'text'> & { texts: (string | null)[] }>(sql`
         WITH candidates AS MATERIALIZED (${selectTexts(foldedQuery)})
-        SELECT json_object('document', json_object(${DOCUMENT_FIELDS}), 'pageIndex', page_index,
+        SELECT json_object('document', json_object(${DOCUMENT_FIELDS}), 'pageIndex', ${PAGE_INDEX},
           'texts', json(texts))
         FROM candidates CROSS JOIN pages USING (page_key)
         CROSS JOIN documents ON documents.id = document_id
         WHERE documents.deleted_at IS NULL AND NOT is_encrypted
-        ORDER BY modified_at DESC, document_id, page_index, texts ${limitClause}`),
+        ORDER BY modified_at DESC, document_id, ${PAGE_ORDER}, texts ${limitClause}`),
     ({ texts, ...hit }) => {
       const text = texts.find((entry) => entry && findNoteMatches(entry, foldedQuery).length > 0);
       return text ? { ...hit, text } : null;
@@ -87,25 +92,54 @@ async function searchShortTexts(
   );
 }
 
-function findMatchingDocuments(
+/** The part of the library whose text a search reads. */
+interface SearchScope {
+  /** Selects the `id` of each document, the most recently changed first. */
+  readonly documents: Query;
+  /** Selects among `pages`, given a row of `documents` as `recent`. */
+  readonly pageCondition: Query;
+}
+
+function createRecentScope(documentCount: number): SearchScope {
+  return {
+    documents: sql`
+      SELECT id FROM documents WHERE kind = 'pdf' AND trash_root_id IS NULL
+      ORDER BY modified_at DESC, id LIMIT ${documentCount}`,
+    pageCondition: sql`document_id = recent.id`,
+  };
+}
+
+function createCandidateScope(pageKeys: Query, documentCondition = sql`TRUE`): SearchScope {
+  return {
+    documents: sql`
+      SELECT id, page_keys FROM (
+        SELECT document_id, json_group_array(page_key) AS page_keys
+        FROM (${pageKeys}) CROSS JOIN pages USING (page_key) GROUP BY document_id)
+      CROSS JOIN documents ON id = document_id
+      WHERE trash_root_id IS NULL AND ${documentCondition}
+      ORDER BY modified_at DESC, id LIMIT -1`,
+    pageCondition: sql`pages.page_key IN (SELECT value FROM json_each(recent.page_keys))`,
+  };
+}
+
+function searchScope(
   database: Database,
+  { documents, pageCondition }: SearchScope,
   foldedQuery: string,
   limit: number,
 ): Promise<CandidateDocument[]> {
-  const candidatePages = selectCandidatePages(sql`recent.id`, foldedQuery);
+  const candidatePages = selectCandidatePages(pageCondition, foldedQuery);
   return collectMatches(
     limit,
     // The documents are sorted first, so the scan of their text stops at the limit.
     (limitClause) =>
       database.selectRows<CandidateDocument>(sql`
-        WITH sorted AS MATERIALIZED (
-          SELECT id FROM documents WHERE kind = 'pdf' AND trash_root_id IS NULL
-          ORDER BY modified_at DESC, id LIMIT -1
-        ), candidates AS MATERIALIZED (
-          SELECT id FROM sorted AS recent WHERE (SELECT 1 ${candidatePages}) ${limitClause})
+        WITH sorted AS MATERIALIZED (${documents}), candidates AS MATERIALIZED (
+          SELECT * FROM sorted AS recent WHERE (SELECT 1 ${candidatePages}) ${limitClause})
         SELECT json_object('document', json_object(${DOCUMENT_FIELDS}), 'pages', json((
           SELECT json_group_array(
-            json_array(page_key, page_index, ${buildNeedsMatcher(foldedQuery)}) ORDER BY page_index)
+            json_array(page_key, ${PAGE_INDEX}, ${buildNeedsMatcher(foldedQuery)})
+            ORDER BY ${PAGE_ORDER})
           ${candidatePages})))
         FROM candidates AS recent CROSS JOIN documents ON documents.id = recent.id
         ORDER BY modified_at DESC, documents.id`),
@@ -118,6 +152,28 @@ function findMatchingDocuments(
       }
       return pages.length > 0 ? { document, pages } : null;
     },
+  );
+}
+
+async function findMatchingDocuments(
+  database: Database,
+  foldedQuery: string,
+  limit: number,
+): Promise<CandidateDocument[]> {
+  const candidateKeys = selectCandidateKeys(foldedQuery);
+  const firstKeys = await database.selectRows<number>(
+    sql`${candidateKeys} LIMIT ${FREQUENT_QUERY_PAGE_COUNT}`,
+  );
+  if (firstKeys.length < FREQUENT_QUERY_PAGE_COUNT) {
+    const scope = createCandidateScope(sql`SELECT value AS page_key FROM json_each(${firstKeys})`);
+    return searchScope(database, scope, foldedQuery, limit);
+  }
+  const recentScope = createRecentScope(SCANNED_DOCUMENTS_PER_RESULT * limit);
+  const matches = await searchScope(database, recentScope, foldedQuery, limit);
+  if (matches.length === limit) return matches;
+  const olderScope = createCandidateScope(candidateKeys, sql`id NOT IN (${recentScope.documents})`);
+  return matches.concat(
+    await searchScope(database, olderScope, foldedQuery, limit - matches.length),
   );
 }
 

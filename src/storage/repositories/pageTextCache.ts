@@ -5,6 +5,8 @@ import type { PageHitCount, PageTextCache } from '../api/search';
 import type { Database } from '../database/Database';
 import { sql, type Query } from '../database/sql';
 import { COMPUTED_IS_INDEXED, SELECT_DOCUMENTS } from '../rows/documentRows';
+import { PAGE_ORDER } from '../rows/pageOrder';
+import { indexQueuedPages, mergeIndexSegments } from '../rows/pageTextIndex';
 import {
   buildNeedsMatcher,
   countPageMatches,
@@ -53,6 +55,11 @@ export function createPageTextCache(database: Database): PageTextCache {
       });
     },
 
+    updateSearchIndex: () =>
+      database.writeCache(
+        async (session) => (await mergeIndexSegments(session)) || indexQueuedPages(session),
+      ),
+
     async getPageText(pageId) {
       const [page = null] = (await readSearchablePages(database, sql`id = ${pageId}`)).values();
       return page;
@@ -62,7 +69,7 @@ export function createPageTextCache(database: Database): PageTextCache {
       database.selectRows(sql`
         SELECT json_quote(pages.id) FROM documents CROSS JOIN pages ON document_id = documents.id
         WHERE documents.id = ${documentId} AND NOT is_indexed AND NOT ${IS_PAGE_INDEXED}
-        ORDER BY page_index`),
+        ORDER BY ${PAGE_ORDER}`),
 
     listUnindexedDocuments: (limit) =>
       database.selectRows(sql`
@@ -90,12 +97,12 @@ export function createPageTextCache(database: Database): PageTextCache {
 
     async countOccurrences(documentId, foldedQuery, startPageIndex, endPageIndex) {
       const candidates = await database.selectRows<[number, number, number | null]>(sql`
-        SELECT json_array(page_key, page_index, iif(${buildNeedsMatcher(foldedQuery)}, NULL,
+        SELECT json_array(page_key, pdf_page_index, iif(${buildNeedsMatcher(foldedQuery)}, NULL,
           (octet_length(text) - octet_length(replace(text, ${foldedQuery}, '')))
             / octet_length(${foldedQuery})))
-        ${selectCandidatePages(documentId, foldedQuery)}
-          AND page_index >= ${startPageIndex} AND page_index < ${endPageIndex}
-        ORDER BY page_index`);
+        ${selectCandidatePages(sql`document_id = ${documentId}`, foldedQuery)}
+          AND pdf_page_index >= ${startPageIndex} AND pdf_page_index < ${endPageIndex}
+        ORDER BY ${PAGE_ORDER}`);
       const pages: PageHitCount[] = [];
       for (const [pageKey, pageIndex, knownHitCount] of candidates) {
         const hitCount = knownHitCount ?? (await countPageMatches(database, pageKey, foldedQuery));
@@ -110,10 +117,10 @@ export function createPageTextCache(database: Database): PageTextCache {
         WHERE document_id = ${documentId}`),
 
     async hasText(documentId) {
-      const pageIndex = await database.selectRow<number>(sql`
-        SELECT page_index FROM pages CROSS JOIN folded_page_texts USING (page_key)
+      const pageKey = await database.selectRow<number>(sql`
+        SELECT page_key FROM pages CROSS JOIN folded_page_texts USING (page_key)
         WHERE document_id = ${documentId} AND trim(text) != '' LIMIT 1`);
-      return pageIndex !== null;
+      return pageKey !== null;
     },
   };
 }

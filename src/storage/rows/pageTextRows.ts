@@ -1,14 +1,14 @@
 /** SQL selects the candidate pages of a query. `findMatches` decides those that SQL cannot. */
+import { applyEnteredValues, type EnteredValue } from '../../domain/forms/enteredValues';
 import {
-  applyEnteredValues,
   getSearchableText,
   PAGE_TEXT_VERSION,
-  type EnteredValue,
   type SearchablePage,
 } from '../../domain/text/pageText';
 import { findMatches, listQueryHyphenations } from '../../domain/text/textSearch';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
+import { selectIndexCandidates } from './pageTextIndex';
 import { buildFoldedFilter, buildUnfoldedFilter } from './textFilters';
 
 type RowReader = Pick<Session, 'selectRows'>;
@@ -16,9 +16,9 @@ type RowReader = Pick<Session, 'selectRows'>;
 /** The columns of `page_texts` other than its key. */
 export const PAGE_TEXT_COLUMNS = sql`version, source, annotation_count, hyphenations, comments, blocks, text`;
 
-/** For the current row of `pages`. */
-export const IS_PAGE_INDEXED = sql`EXISTS (
-  SELECT 1 FROM page_texts WHERE page_key = pages.page_key AND version = ${PAGE_TEXT_VERSION})`;
+/** For the current row of `pages`. A paper page has no text to extract. */
+export const IS_PAGE_INDEXED = sql`(pages.pdf_page_index IS NULL OR EXISTS (
+  SELECT 1 FROM page_texts WHERE page_key = pages.page_key AND version = ${PAGE_TEXT_VERSION}))`;
 
 const FROM_ENTERED_VALUES = sql`FROM items WHERE kind = 'formValue' AND json_valid(data)`;
 
@@ -38,13 +38,23 @@ export function buildNeedsMatcher(foldedQuery: string): Query {
     OR ${buildMayBeHyphenated(foldedQuery)})`;
 }
 
+function selectEnteredValueCandidates(foldedQuery: string): Query {
+  return sql`SELECT page_key ${FROM_ENTERED_VALUES}
+    AND ${buildUnfoldedFilter(sql`data ->> 'value'`, foldedQuery)}`;
+}
+
+/** Selects a `page_key` for each page that may match, without reading any page's text. */
+export function selectCandidateKeys(foldedQuery: string): Query {
+  return sql`${selectIndexCandidates(foldedQuery)}
+    UNION ALL ${selectEnteredValueCandidates(foldedQuery)}`;
+}
+
 /** A FROM clause with a WHERE clause that further conditions can follow. */
-export function selectCandidatePages(documentId: Query | string, foldedQuery: string): Query {
+export function selectCandidatePages(pageCondition: Query, foldedQuery: string): Query {
   return sql`FROM pages CROSS JOIN folded_page_texts USING (page_key)
-    WHERE document_id = ${documentId} AND (instr(text, ${foldedQuery})
+    WHERE ${pageCondition} AND (instr(text, ${foldedQuery})
       OR ${buildMayBeHyphenated(foldedQuery)}
-      OR +pages.page_key IN (SELECT page_key ${FROM_ENTERED_VALUES}
-        AND ${buildUnfoldedFilter(sql`data ->> 'value'`, foldedQuery)}))`;
+      OR +pages.page_key IN (${selectEnteredValueCandidates(foldedQuery)}))`;
 }
 
 /** Returns the cached pages that match `pageCondition` by page key, with their entered values. */

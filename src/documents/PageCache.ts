@@ -1,1 +1,0 @@
-export { PageCache } from '../domain/PageCache';
