@@ -24,5 +24,3 @@ export function useServices(): AppServices {
   if (!services) throw new Error('useServices was called outside ServicesContext');
   return services;
 }
-
-export type Services = AppServices;

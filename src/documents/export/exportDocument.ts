@@ -12,7 +12,7 @@ import type { ExportOptions } from './exportOptions';
 import { discardOnFailure } from './shareTemporaryFile';
 
 export interface ExportServices {
-  readonly storage: Storage;
+  readonly storage: Pick<Storage, 'files' | 'items' | 'library' | 'pages'>;
   readonly fileSystem: FileSystem;
   readonly pdfEngine: Pick<PdfEngine, 'writePdf'>;
   readonly pdfSessions: Pick<PdfSessions, 'open'>;
@@ -41,7 +41,10 @@ export async function openSession(
 }
 
 /** A screen's copy of `document` may predate a rename or a page edit. */
-export async function reloadDocument(storage: Storage, document: Document): Promise<Document> {
+export async function reloadDocument(
+  storage: Pick<Storage, 'library'>,
+  document: Document,
+): Promise<Document> {
   const current = await storage.library.getDocument(document.id);
   if (!current) throw new RangeError(`document ${document.id} does not exist`);
   return current;
