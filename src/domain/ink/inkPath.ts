@@ -24,7 +24,3 @@ export function getDrawnWidth({ widthPt }: InkStyle): number {
   'worklet';
   return Math.max(MIN_DRAWN_WIDTH_PT, widthPt);
 }
-
-export function getInkOpacity({ tool }: InkStyle): number {
-  return tool === 'marker' ? MARKER_OPACITY : 1;
-}

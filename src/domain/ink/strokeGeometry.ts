@@ -15,7 +15,7 @@ const MAX_RADIUS_PER_WIDTH = 0.8;
 const MAX_SINGLE_BOX_AREA = 24 * 24;
 const POINTS_PER_BOX = 6;
 
-const coversByPath = new WeakMap<InkPath, Rect[]>();
+const segmentBoundsByPath = new WeakMap<InkPath, Rect[]>();
 const boundsByPath = new WeakMap<InkPath, Rect>();
 
 /** Returns a box that contains the outline. A path without a decodable point has an empty box. */
@@ -32,22 +32,22 @@ export function getStrokeBounds(path: InkPath): Rect {
 }
 
 /** Returns boxes that together contain the outline, and follow a large stroke closely. */
-export function getStrokeCover(path: InkPath): readonly Rect[] {
+export function listSegmentBounds(path: InkPath): readonly Rect[] {
   const bounds = getStrokeBounds(path);
   if (bounds.width * bounds.height < MAX_SINGLE_BOX_AREA) return [bounds];
-  let cover = coversByPath.get(path);
-  if (!cover) {
+  let segmentBounds = segmentBoundsByPath.get(path);
+  if (!segmentBounds) {
     const points = decodePoints(path.encodedPoints);
     // Neighbouring boxes share three points, since a curve segment lies within the hull of three.
-    cover = Array.from({ length: Math.ceil(points.length / POINTS_PER_BOX) }, (_, index) =>
+    segmentBounds = Array.from({ length: Math.ceil(points.length / POINTS_PER_BOX) }, (_, index) =>
       inflateRect(
         getPointBounds(points.slice(index * POINTS_PER_BOX, (index + 1) * POINTS_PER_BOX + 3)),
         getDrawnWidth(path) * MAX_RADIUS_PER_WIDTH + MAX_NODE_SPACING_PT,
       ),
     );
-    coversByPath.set(path, cover);
+    segmentBoundsByPath.set(path, segmentBounds);
   }
-  return cover;
+  return segmentBounds;
 }
 
 /** Returns the distance from `segment` to the edge of the ink, which is negative inside it. */

@@ -41,7 +41,6 @@ export type TextMarkupAnnotation = ItemOfType<TextMarkupType>;
 export type Stroke = ItemOfType<'stroke'>;
 export type StickyAnnotation = ItemOfType<'sticky'>;
 export type InkAnnotation = ItemOfType<'ink'>;
-export type SignatureAnnotation = ItemOfType<'signature'>;
 export type HandwrittenInsertAnnotation = ItemOfType<'handwrittenInsert'>;
 export type TextBox = ItemOfType<'textBox'>;
 export type ImageItem = ItemOfType<'image'>;

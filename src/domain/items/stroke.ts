@@ -4,7 +4,7 @@ import type { Point } from '../geometry/geometry';
 import { multiplyMatrices, transformPoint, type Matrix } from '../geometry/matrix';
 import { inkPathSchema } from '../ink/inkSchemas';
 import { decodePoints, encodePoints } from '../ink/pointCodec';
-import { getDistanceToStroke, getStrokeBounds, getStrokeCover } from '../ink/strokeGeometry';
+import { getDistanceToStroke, getStrokeBounds, listSegmentBounds } from '../ink/strokeGeometry';
 import {
   itemSchema,
   type InferItem,
@@ -73,7 +73,7 @@ export const stroke = {
   manipulation: 'moveAndResize',
   isGroup: false,
   getBounds: getStrokeBounds,
-  listPartBounds: getStrokeCover,
+  listPartBounds: listSegmentBounds,
   isHit: (item, point, tolerancePt) =>
     getDistanceToStroke(item, { start: point, end: point }) <= tolerancePt,
   applyMatrix,

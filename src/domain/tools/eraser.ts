@@ -29,10 +29,14 @@ function interpolatePoint(start: InkPoint, end: InkPoint, fraction: number): Ink
   };
 }
 
-/** Returns the runs of `points` that are further than `reachPt` from `path`. */
-function splitPoints(points: readonly InkPoint[], path: Segment, reachPt: number): InkPoint[][] {
+/** Returns the runs of `points` that are further than `hitRadiusPt` from `path`. */
+function splitPoints(
+  points: readonly InkPoint[],
+  path: Segment,
+  hitRadiusPt: number,
+): InkPoint[][] {
   const isErased = (point: InkPoint): boolean =>
-    getDistanceToSegment(point, path.start, path.end) <= reachPt;
+    getDistanceToSegment(point, path.start, path.end) <= hitRadiusPt;
   /** Returns the last point that remains on the way from `start` to `end`, if it is not `start`. */
   const findCut = (start: InkPoint, end: InkPoint): InkPoint[] => {
     const stepCount = Math.ceil(getDistance(start, end) / CUT_STEP_PT);
@@ -43,7 +47,7 @@ function splitPoints(points: readonly InkPoint[], path: Segment, reachPt: number
   const runs: InkPoint[][] = [[]];
   points.forEach((end, index) => {
     const start = points[Math.max(0, index - 1)];
-    if (getSegmentDistance({ start, end }, path) <= reachPt) {
+    if (getSegmentDistance({ start, end }, path) <= hitRadiusPt) {
       runs[runs.length - 1].push(...findCut(start, end));
       runs.push(findCut(end, start));
     }
@@ -55,8 +59,8 @@ function splitPoints(points: readonly InkPoint[], path: Segment, reachPt: number
 /** Each remaining piece keeps the time at which it was written, and so its audio position. */
 function cutStroke(stroke: Stroke, path: Segment, radiusPt: number): Stroke[] {
   // The extra step keeps a cut end, once quantised, out of reach of the same eraser position.
-  const reachPt = radiusPt + stroke.widthPt / 2 + CUT_STEP_PT;
-  return splitPoints(decodePoints(stroke.encodedPoints), path, reachPt).map((run) => {
+  const hitRadiusPt = radiusPt + stroke.widthPt / 2 + CUT_STEP_PT;
+  return splitPoints(decodePoints(stroke.encodedPoints), path, hitRadiusPt).map((run) => {
     const startMs = Math.round(run[0].timeMs);
     return {
       ...stroke,
