@@ -33,6 +33,7 @@ const MESSAGE_PATTERNS: readonly [StorageErrorCode, RegExp][] = [
     'DATABASE_DAMAGED',
     /image is malformed|malformed database|not a database|unsupported file format/,
   ],
+  ['DATABASE_DAMAGED', /fts5: corrupt|invalid fts5 file format|vtable constructor failed/],
   ['DATABASE_LOCKED', /database is locked|another open Access Handle|NoModificationAllowed/i],
 ];
 

@@ -109,11 +109,14 @@ export class Database implements CommitSource {
 
   /**
    * `secure_delete` overwrites deleted rows, but neither the copies that b-tree rebalancing left in
-   * free space nor the older page images in the log.
+   * free space nor the older page images in the log. FTS5 keeps a deleted row's terms until a merge.
    */
   eraseDeletedContent(): Promise<void> {
     return this.enqueueTask(async () => {
       try {
+        await this.executeScript(
+          `INSERT INTO page_text_index (page_text_index) VALUES ('optimize')`,
+        );
         // VACUUM makes a temporary copy of the whole database, which might not fit in memory.
         await this.executeScript(`${getTemporaryFilePragmas(this.services.sqlDriver)} VACUUM`);
       } finally {
