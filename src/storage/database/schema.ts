@@ -1,7 +1,7 @@
 /** docs/storage.md explains the tables. */
 import { ENTRY_MIGRATION } from './version3/entries';
 import { PAGE_MIGRATION } from './version3/pages';
-import { TEXT_MIGRATION } from './version3/text';
+import { PAGE_TEXT_MIGRATION } from './version3/pageTexts';
 import { VERIFICATION_MIGRATION } from './version3/verifications';
 
 const ENTRY_COLUMNS = `
@@ -177,7 +177,7 @@ const VERSION_1 = `
 /** Changes no table: new strokes have an encoding that an app of version 1 would misread. */
 const VERSION_2 = '';
 
-const VERSION_3 = ENTRY_MIGRATION + PAGE_MIGRATION + TEXT_MIGRATION + VERIFICATION_MIGRATION;
+const VERSION_3 = ENTRY_MIGRATION + PAGE_MIGRATION + PAGE_TEXT_MIGRATION + VERIFICATION_MIGRATION;
 
 /** `MIGRATIONS[n]` upgrades a database whose `user_version` is n. Released entries never change. */
 export const MIGRATIONS: readonly string[] = [VERSION_1, VERSION_2, VERSION_3];

@@ -1,5 +1,5 @@
 /** Signatures and settings are JSON values under a key. */
-import { sql, type Query } from '../database/sql';
+import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 
 export const SELECT_SIGNATURES = sql`SELECT data FROM signatures WHERE json_valid(data) ORDER BY rowid`;

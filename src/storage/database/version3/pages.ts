@@ -31,7 +31,6 @@ export const PAGE_MIGRATION = `
   CREATE INDEX pages_by_document ON pages (document_id, order_key, base_index);
   CREATE INDEX pages_with_bookmark ON pages (document_id, order_key)
     WHERE bookmark_label IS NOT NULL;
-  ALTER TABLE pages ADD COLUMN page_index INTEGER AS (base_index);
 
   -- From order_key up to the next row, the index of a page is its base_index plus index_offset.
   CREATE TABLE page_index_offsets (

@@ -1,5 +1,5 @@
 /** The text of format 2 depended on page rotation and stored a failed page as empty. */
-export const TEXT_MIGRATION = `
+export const PAGE_TEXT_MIGRATION = `
   DROP TABLE page_texts;
   DELETE FROM folded_page_texts;
   UPDATE documents SET is_indexed = 0 WHERE page_count > 0;
