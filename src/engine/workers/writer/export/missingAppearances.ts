@@ -8,7 +8,7 @@ import {
   type Point,
   type Rect,
 } from '../../../../domain/geometry/geometry';
-import { listNoteIconCommands } from '../../../../domain/items/noteIcon';
+import { listStickyCommands } from '../../../../domain/items/sticky';
 import { TEXT_MARKUP_DEFINITIONS, type TextMarkupType } from '../../../../domain/items/pageItems';
 import { transformPoint, type Matrix } from '../../../../domain/geometry/matrix';
 import type { OrientedRect } from '../../../../domain/geometry/pageGeometry';
@@ -193,7 +193,7 @@ function formatCaret(annotation: CosDict, rect: Rect): string {
 
 function listIconCommands(annotation: CosDict, rect: Rect): DrawCommand[] {
   const color = readColor(annotation, 'C') ?? DEFAULT_NOTE_COLOR;
-  const commands = listNoteIconCommands('sticky', { ...rect, rotation: 0 }, color);
+  const commands = listStickyCommands({ ...rect, rotation: 0 }, color);
   return [{ kind: 'group', matrix: [1, 0, 0, -1, 0, 2 * rect.y + rect.height], commands }];
 }
 

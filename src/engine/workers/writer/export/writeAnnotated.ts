@@ -1,7 +1,7 @@
 import type { DrawCommand } from '../../../../domain/drawing/drawCommands';
 import type { Rect } from '../../../../domain/geometry/geometry';
 import { getFrameGeometry, getPageToUserMatrix } from '../../../../domain/geometry/pageGeometry';
-import { getItemType, isAnnotation } from '../../../../domain/items/itemOperations';
+import { isGroupItem, isAnnotation } from '../../../../domain/items/itemOperations';
 import type { PageItem, StickyAnnotation } from '../../../../domain/items/pageItems';
 import { buildDarkRegionPass, isMultiplied } from '../../../../domain/rendering/darkRegionPass';
 import { buildDisplayList } from '../../../../domain/rendering/displayList';
@@ -170,7 +170,7 @@ export async function writeAnnotated(
   let outputIndex = 0;
   for (const [pageIndex, dict] of file.pages.entries()) {
     const { items: allItems = [], insertedPages = [] } = jobPages.get(pageIndex) ?? {};
-    const items = allItems.filter((item) => getItemType(item) !== 'formValue');
+    const items = allItems.filter((item) => isGroupItem(item) || getAnnotationMapping(item));
     const darkRegions = darkRegionsByPageIndex.get(pageIndex) ?? [];
     const sourcePage = { dict, outputIndex: outputIndex++, items, darkRegions };
     if (job.mode !== 'notes') await flattenPage(state, sourcePage);
