@@ -2,12 +2,11 @@ import { AlphaType, ColorType, ImageFormat, type SkImage } from '@shopify/react-
 import { imageDimensionsFromData } from 'image-dimensions';
 import type { Size } from '../../domain/geometry/geometry';
 import type { ExternalFile } from '../../platform/DocumentInput';
-import type { FileSystem } from '../../platform/FileSystem';
 import { writeFile } from '../../storage/fileContent';
-import type { Storage } from '../../storage/api/Storage';
 import { UserFacingError } from '../../ui/errorMessages/describeError';
 import { formatSize } from '../../ui/formatting/format';
 import { decodeImage, readImageFile, reduceImage } from '../../canvas/drawing/imageCodec';
+import type { ImageServices } from '../../canvas/drawing/imagePictures';
 
 const MAX_SOURCE_SIZE_BYTES = 50_000_000;
 const MAX_SOURCE_MEGAPIXELS = 65;
@@ -16,11 +15,6 @@ const MAX_STORED_SIDE_PX = 2400;
 const JPEG_QUALITY = 90;
 const UNREADABLE_MESSAGE =
   'The file is damaged or isn’t a JPEG, PNG, WebP or GIF image. Choose another.';
-
-export interface ImageServices {
-  readonly storage: Pick<Storage, 'files'>;
-  readonly fileSystem: FileSystem;
-}
 
 export interface ImportedImage {
   /** A temporary file until an item refers to it. */
