@@ -6,7 +6,7 @@ import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 import { useServices } from '../../services/AppServices';
 import { AnnotationHandler } from './AnnotationHandler';
 import { AnnotationStore } from './AnnotationStore';
-import { isTextMarkupType, MARK_TYPES, TEXT_MARKUP_TYPES } from '../../domain/items/markTypes';
+import { MARK_TYPES, TEXT_MARKUP_TYPES } from '../../domain/items/markTypes';
 import { CommentCache } from './CommentCache';
 import { openLinkedNotebook, startMarkerTracking } from './linkedNotebook';
 import { MarkupTool } from './MarkupTool';
