@@ -11,7 +11,7 @@ import { InputDispatcher } from './InputDispatcher';
 vi.mock('react-native', () => import('../../../test/fakes/uiThread'));
 vi.mock('react-native-reanimated', () => import('../../../test/fakes/uiThread'));
 vi.mock('react-native-worklets', () => import('../../../test/fakes/uiThread'));
-vi.mock('@shopify/react-native-skia', () => ({ PathVerb: {} }));
+vi.mock('@shopify/react-native-skia', () => ({ PathVerb: {}, BlendMode: {} }));
 vi.mock('../tools/EraserOptions', () => ({ EraserOptions: () => null }));
 
 async function createDispatcher() {
