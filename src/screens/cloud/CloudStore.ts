@@ -2,6 +2,7 @@ import { makeObservable, observable, runInAction } from 'mobx';
 import { createCloudDrive, type CloudDriveServices } from '../../cloud/client/createCloudDrive';
 import { TransferQueue } from '../../cloud/transfers/TransferQueue';
 import type { CloudProvider } from '../../platform/CloudPlatform';
+import type { Storage } from '../../storage/api/Storage';
 import { CloudAccount } from './CloudAccount';
 import { describeCloudError } from './cloudMessages';
 import {
@@ -12,6 +13,9 @@ import {
   type TransferResult,
   type TransferServices,
 } from './transferJobs';
+
+type CloudServices = CloudDriveServices &
+  TransferServices & { readonly storage: Pick<Storage, 'settings'> };
 
 interface CloudListeners {
   readonly onSettled: (transfer: CloudTransfer) => void;
@@ -24,7 +28,7 @@ export class CloudStore {
   readonly queue: TransferQueue<TransferJob, TransferResult>;
   isOnline = true;
 
-  constructor(services: CloudDriveServices & TransferServices, listeners: CloudListeners) {
+  constructor(services: CloudServices, listeners: CloudListeners) {
     const { settings } = services.storage;
     const createAccount = (provider: CloudProvider): CloudAccount =>
       new CloudAccount(provider, createCloudDrive(provider, services), settings);

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,8 +15,10 @@ export const PanelSheet = observer(function PanelSheet({
   store,
   panels,
 }: PanelSheetProps): ReactNode {
+  // A sheet is drawn above every screen, also above one that covers the reader.
+  const isFocused = useIsFocused();
   const panel = panels.find(({ name }) => name === store.activePanel);
-  if (panel === undefined || store.hasJumped) return null;
+  if (!isFocused || panel === undefined || store.hasJumped) return null;
   return (
     <Sheet isVisible layout="fill" title={panel.label} onClose={() => store.showPanel(null)}>
       <SegmentedControl
