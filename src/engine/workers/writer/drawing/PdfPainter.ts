@@ -85,7 +85,7 @@ class PdfPainter implements Painter<void | Promise<void>> {
     );
     for (const command of commands) {
       if (command.kind !== 'ink') await painter.flushInk();
-      await paintCommand(painter, command);
+      await paintCommand<void | Promise<void>>(painter, command);
     }
     await painter.flushInk();
     content.writeText('Q\n');

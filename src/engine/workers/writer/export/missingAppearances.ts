@@ -24,7 +24,6 @@ import {
   formatOperation,
   formatPolyline,
   formatRect,
-  formatTransform,
   toPoints,
   type BorderStyle,
 } from '../content/operators';

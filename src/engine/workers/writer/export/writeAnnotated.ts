@@ -105,7 +105,7 @@ async function numberNotes(
 }
 
 /** As on screen, each highlight has a pass of its own, and all marker strokes share one. */
-function addDarkRegionPasses(
+function insertDarkRegionPasses(
   commands: readonly DrawCommand[],
   darkRegions: readonly Rect[],
 ): DrawCommand[] {
@@ -129,7 +129,7 @@ async function flattenPage(state: ExportState, page: SourcePage): Promise<void> 
   lowerCoveringAnnotations(editor, content, { page: dict, items, isFlattened: true });
   if (content.length + items.length + notes.length === 0) return;
   content.writeText(formatTransform(getPageToUserMatrix(frame)));
-  const commands = addDarkRegionPasses(buildDisplayList(items), darkRegions);
+  const commands = insertDarkRegionPasses(buildDisplayList(items), darkRegions);
   await writeDrawCommands(content, commands, assets);
   await numberNotes(state, content, page, notes);
   editor.appendContent(dict, content);
