@@ -59,13 +59,15 @@ export class ContentStream extends ByteBuffer {
   }
 
   /** Returns the operation that sets the opacity and blend mode of `paint`; "" for the defaults. */
-  addBlendState({ opacity, blendMode }: Paint): string {
+  addBlendState({ opacity, blendMode }: Paint, isStroked = false): string {
     if (opacity === 1 && blendMode === 'normal') return '';
     const mode = BLEND_MODE_NAMES[blendMode];
-    const alpha = String(opacity);
-    const state = createDict({ CA: alpha, ca: alpha, BM: `/${mode}` });
-    getOrCreateDict(this.resources, 'ExtGState').set(mode + alpha, state);
-    return `/${mode}${alpha} gs\n`;
+    const opacityKey = isStroked ? 'CA' : 'ca';
+    // An ink worker and the form that holds its output must derive the same name.
+    const name = `${opacityKey}${opacity}${mode[0]}`;
+    const state = createDict({ [opacityKey]: String(opacity), BM: `/${mode}` });
+    getOrCreateDict(this.resources, 'ExtGState').set(name, state);
+    return `/${name} gs\n`;
   }
 
   takeStream(): CosStream {

@@ -52,7 +52,7 @@ class PdfPainter implements Painter<void | Promise<void>> {
           ];
     if (style !== this.pathStyle) this.content.writeText(style);
     this.pathStyle = style;
-    const blending = this.content.addBlendState(paint);
+    const blending = this.content.addBlendState(paint, lineWidthPt !== undefined);
     this.content.writeText(blending ? `q\n${blending}${path}Q\n` : path);
   }
 
