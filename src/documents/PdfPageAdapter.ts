@@ -22,8 +22,6 @@ export type DocumentPdf = Pick<
   | 'getEmbeddedAnnotations'
 >;
 
-type TextMethods = Omit<PageTextSource, 'loadValue' | 'getLoadedValue'>;
-
 const PAPER_TEXT: SearchablePage = { text: '', blocks: [] };
 const PAPER_LAYOUT = createTextLayout([]);
 
@@ -55,7 +53,7 @@ export class PdfPageAdapter {
   /** Whatever caches a result by page index must not outlive this key. */
   readonly key = createId();
   readonly pdf: DocumentPdf;
-  readonly textSource: TextMethods;
+  readonly textSource: PageTextSource;
   private readonly pageIndexesByPdfIndex: number[] = [];
 
   constructor(
@@ -112,7 +110,7 @@ export class PdfPageAdapter {
     };
   }
 
-  private adaptTextSource(source: PageTextSource): TextMethods {
+  private adaptTextSource(source: PageTextSource): PageTextSource {
     // A selection drag asks for the layout at each pointer sample.
     const mappedLayouts = new WeakMap<TextLayout, TextLayout>();
     const getMappedLayout = (page: Page, layout: TextLayout): TextLayout => {

@@ -43,17 +43,18 @@ export interface Document {
 
 export type PaperStyle = 'blank' | 'lined' | 'grid';
 
+type PageSource =
+  /** `pdfPageIndex` is the page's index in the document's file. */
+  | { readonly pdfPageIndex: number; readonly paperStyle: null }
+  | { readonly pdfPageIndex?: null; readonly paperStyle: PaperStyle };
+
 /** A page's index is its position in the document's page list, which need not be the file's. */
-export interface Page {
+export type Page = PageSource & {
   readonly id: string;
   /** Null for a PDF page that the engine has not measured yet. `getPageGeometry` adds `space`. */
   readonly geometry: SourceGeometry | null;
-  /** Null for a PDF page. */
-  readonly paperStyle: PaperStyle | null;
-  /** The page's index in the document's file. Null for paper. */
-  readonly pdfPageIndex?: number | null;
   readonly space?: PageSpace | null;
-}
+};
 
 export interface AudioClip {
   /** Unique within a document; a copy of the document keeps it. */

@@ -16,7 +16,6 @@ export const DEFAULT_PAPER_FORMAT: PaperFormat = {
 };
 
 export const PAPER_LINE_COLOR = '#c9d3d9';
-export const PAPER_LINE_WIDTH_PT = 0.6;
 
 const PAPER_SIDES_PT = { a4: [595.28, 841.89], letter: [612, 792] };
 const LINE_SPACING_PT = 24;

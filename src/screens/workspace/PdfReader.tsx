@@ -13,7 +13,7 @@ import { EditorBody } from '../../editor/body/EditorBody';
 import { useSharedFeatures } from './useSharedFeatures';
 import { useFormFeature } from '../../features/forms/useFormFeature';
 import { useNotesFeature } from '../../features/notes/useNotesFeature';
-import type { PdfSession } from '../../documents/PdfSessions';
+import type { PdfPageAdapter } from '../../documents/PdfPageAdapter';
 import { useSignatureFeature } from '../../features/signatures/useSignatureFeature';
 import { useSplitViewFeature } from './useSplitViewFeature';
 import { ReturnButton } from '../../features/navigator/ReturnButton';
@@ -46,17 +46,17 @@ function useModeExits(reader: ReaderContext, isPanelInline: boolean): void {
   useBackHandler(isFocused && hasSelection, () => reader.textSelection.clearSelection());
 }
 
-/** Composes the reader from features. It is mounted once for each file. */
+/** Composes the reader from features. It is mounted once for each `pdfPages.key`. */
 export const PdfReader = observer(function PdfReader({
   editor,
-  pdfSession,
+  pdfPages,
 }: {
   readonly editor: Editor;
-  readonly pdfSession: PdfSession;
+  readonly pdfPages: PdfPageAdapter;
 }): ReactNode {
   const { document } = editor.session;
   const { isWide } = usePane();
-  const reader = useReaderContext(editor, pdfSession);
+  const reader = useReaderContext(editor, pdfPages);
   const search = useSearchFeature(reader);
   const { activePanel } = reader.panels;
   const isPhoneSearch = !isWide && activePanel === 'search';

@@ -27,12 +27,12 @@ const SessionOpeningState = observer(function SessionOpeningState({
   );
 });
 
-/** The editor outlives the reader, which is mounted once for each file of the document. */
+/** The editor outlives the reader, which is mounted once for each `pdfPages.key`. */
 const SessionView = observer(function SessionView({ session }: SessionProps): ReactNode {
   const editor = useEditor(session);
-  const { document, state, pdfSession } = session;
-  if (state.status !== 'ready' || !pdfSession) return <SessionOpeningState session={session} />;
-  return <PdfReader key={document.fileId} editor={editor} pdfSession={pdfSession} />;
+  const { state, pdfPages } = session;
+  if (state.status !== 'ready' || !pdfPages) return <SessionOpeningState session={session} />;
+  return <PdfReader key={pdfPages.key} editor={editor} pdfPages={pdfPages} />;
 });
 
 const PdfLoader = observer(function PdfLoader({ session }: SessionProps): ReactNode {

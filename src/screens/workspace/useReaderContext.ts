@@ -1,7 +1,7 @@
 import { when } from 'mobx';
 import { useCallback, useEffect, useState } from 'react';
 import type { Editor } from '../../editor/Editor';
-import type { PdfSession } from '../../documents/PdfSessions';
+import type { PdfPageAdapter } from '../../documents/PdfPageAdapter';
 import { NavigationStore } from '../../editor/navigation/NavigationStore';
 import { PanelStore } from '../../editor/reader/PanelStore';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
@@ -13,7 +13,7 @@ function reportError(error: unknown): void {
   showError(error, 'Couldn’t read the PDF');
 }
 
-function createReaderContext(editor: Editor, { pdf, textSource }: PdfSession): ReaderContext {
+function createReaderContext(editor: Editor, { pdf, textSource }: PdfPageAdapter): ReaderContext {
   const panels = new PanelStore();
   return {
     editor,
@@ -27,8 +27,8 @@ function createReaderContext(editor: Editor, { pdf, textSource }: PdfSession): R
 }
 
 /** Neither argument may change while the caller is mounted. */
-export function useReaderContext(editor: Editor, pdfSession: PdfSession): ReaderContext {
-  const [reader] = useState(() => createReaderContext(editor, pdfSession));
+export function useReaderContext(editor: Editor, pdfPages: PdfPageAdapter): ReaderContext {
+  const [reader] = useState(() => createReaderContext(editor, pdfPages));
   usePagePrefetch(
     editor,
     useCallback((pageIndex) => reader.textSource.loadLayout(pageIndex), [reader]),
