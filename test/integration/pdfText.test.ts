@@ -72,6 +72,15 @@ describe('text direction', () => {
   });
 });
 
+it.each([
+  [1.14, '1 Preliminary'],
+  [0.3, '1Preliminary'],
+])('reads a superscript number %f points before a word as "%s"', async (gapPt, expected) => {
+  const number = 'BT /F 5.5 Tf 40 202 Td (1) Tj ET';
+  const word = `BT /F 8 Tf ${43.3 + gapPt} 200 Td (Preliminary) Tj ET`;
+  expect((await extractFirstPage(await openContent(`${number} ${word}`))).text).toBe(expected);
+});
+
 describe('separately drawn accents', () => {
   it.each([
     ['before the letter', 'BT /F 20 Tf 40 240 Td [(tr`) 600 (es bien)] TJ ET', 'très bien'],

@@ -1,5 +1,5 @@
 import { getRectCenter, type Rect } from '../../../domain/geometry/geometry';
-import { GENERATED_SPACE, MIN_SPACE_WIDTH } from './repairLines';
+import { CASED_LETTER, GENERATED_SPACE, MIN_SPACE_WIDTH } from './repairLines';
 import type { PageCharacter, TextPage } from './TextPage';
 
 const SPACING_ACCENTS = '`´^ˆ~˜¯ˉ˘˙¨˚˝ˇ¸˛';
@@ -11,7 +11,6 @@ const MARKS_BY_CODE_UNIT = new Map(
     COMBINING_ACCENTS[index % COMBINING_ACCENTS.length],
   ]),
 );
-const BASE_LETTER = /[\p{Ll}\p{Lu}]/u;
 /** An accent may be drawn after the rest of its line. */
 const MAX_BASE_DISTANCE = 120;
 
@@ -35,7 +34,7 @@ function findBaseIndex(
       const index = accentIndex + step * distance;
       if (index < 0 || index >= characters.length) break;
       const { text, glyphIndex } = characters[index];
-      if (!BASE_LETTER.test(text)) continue;
+      if (!CASED_LETTER.test(text)) continue;
       const box = textPage.getBox(glyphIndex);
       const offset = getRectCenter(box).x - accentX;
       if (!isOnLineOf(box, accentBox)) break;

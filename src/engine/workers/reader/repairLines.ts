@@ -8,6 +8,7 @@ export const GENERATED_SPACE: PageCharacter = { text: ' ', glyphIndex: NO_GLYPH 
 /** As a fraction of the line height. */
 export const MIN_SPACE_WIDTH = 0.15;
 const MAX_KERNING = 0.03;
+export const CASED_LETTER = /[\p{Ll}\p{Lu}]/u;
 const LIGATURE_ENDINGS = new Set('fb ff fh fi fj fk fl ft Th ct sp st ti tt'.split(' '));
 const RIGHT_TO_LEFT_PATTERN = /[\p{Script=Hebrew}\p{Script=Arabic}]/u;
 const CJK_PATTERN =
@@ -57,6 +58,25 @@ function isSpaceUnderLigature(textPage: TextPage, line: Line, index: number): bo
 /** InDesign pads a ligature with a space glyph that lies under it, in the middle of a word. */
 export function removeLigaturePadding(textPage: TextPage, line: Line): Line {
   return line.filter((_, index) => !isSpaceUnderLigature(textPage, line, index));
+}
+
+function followsThinSpace(textPage: TextPage, line: Line, index: number): boolean {
+  const previous = line[index - 1];
+  const isDigitOrComma = previous.text <= '9' && (previous.text >= '0' || previous.text === ',');
+  if (!isDigitOrComma || !CASED_LETTER.test(line[index].text)) return false;
+  const end = textPage.getBox(previous.glyphIndex);
+  const start = textPage.getBox(line[index].glyphIndex);
+  return start.x - end.x - end.width > MIN_SPACE_WIDTH * Math.min(end.height, start.height);
+}
+
+/** PDFium omits the thin space after a footnote's number, or after a comma in a formula. */
+export function insertThinSpaces(textPage: TextPage, line: Line): Line {
+  const spacedLine = line.slice(0, 1);
+  for (let index = 1; index < line.length; index++) {
+    if (followsThinSpace(textPage, line, index)) spacedLine.push(GENERATED_SPACE);
+    spacedLine.push(line[index]);
+  }
+  return spacedLine;
 }
 
 function hasBalancedBrackets(line: Line): boolean {
