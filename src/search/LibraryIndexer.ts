@@ -3,7 +3,7 @@ import type { Document } from '../domain/entities';
 import { isAbortError, type Unsubscribe } from '../domain/task';
 import type { PdfEngine } from '../engine/PdfEngine';
 import type { Storage } from '../storage/api/Storage';
-import { createDiskStore } from './createDocumentStore';
+import { createDiskStore, type TextStorage } from './createDocumentStore';
 import { FileTextSource } from './FileTextSource';
 
 const DEFAULT_IDLE_DELAY_MS = 1000;
@@ -11,7 +11,7 @@ const DEFAULT_IDLE_DELAY_MS = 1000;
 const REPORT_INTERVAL_MS = 1000;
 
 interface IndexerOptions {
-  readonly storage: Storage;
+  readonly storage: TextStorage & Pick<Storage, 'files'>;
   readonly pdfEngine: Pick<PdfEngine, 'openDocument'>;
   /** Observable. True while an open PDF needs the engine. */
   readonly isPaused: () => boolean;

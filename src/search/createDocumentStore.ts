@@ -6,15 +6,17 @@ import { getStorageErrorCode } from '../storage/StorageError';
 import { createMemoryStore, type EnteredValuesByPageIndex } from './createMemoryStore';
 import type { PageTextStore } from './PageTextStore';
 
+export type TextStorage = Pick<Storage, 'library' | 'pages' | 'items' | 'pageTexts'>;
+
 /** By index in the file. Rejects with `AbortError` if a page edit has replaced that file. */
-async function listPageIds(storage: Storage, { id, fileId }: Document): Promise<string[]> {
+async function listPageIds(storage: TextStorage, { id, fileId }: Document): Promise<string[]> {
   const pages = await storage.pages.listPages(id);
   if ((await storage.library.getDocument(id))?.fileId !== fileId) throw new AbortError();
   return pages.filter((page) => page.paperStyle === null).map((page) => page.id);
 }
 
 async function loadEnteredValues(
-  storage: Storage,
+  storage: TextStorage,
   document: Document,
 ): Promise<EnteredValuesByPageIndex> {
   const items = await storage.items.listDocumentItems(document.id, ['formValue']);
@@ -24,7 +26,7 @@ async function loadEnteredValues(
   return new Map([...valuesByPageId.values()].entries());
 }
 
-export function createDiskStore(storage: Storage, document: Document): PageTextStore {
+export function createDiskStore(storage: TextStorage, document: Document): PageTextStore {
   const { pageTexts: cache } = storage;
   let pageIds: string[] | undefined;
   const loadPageIds = async (): Promise<string[]> =>
@@ -81,7 +83,7 @@ function createOverflowStore(disk: PageTextStore, memory: PageTextStore): PageTe
 
 /** The store of an open PDF. The text of an encrypted one never reaches the disk. */
 export function createDocumentStore(
-  storage: Storage,
+  storage: TextStorage,
   document: Document,
   pageCount: number,
 ): PageTextStore {

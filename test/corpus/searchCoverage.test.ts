@@ -30,14 +30,18 @@ function extractWithPdfJs(bytes: Uint8Array, password: string | null) {
   const extractTexts = (document: PDFDocumentProxy) =>
     Array.fromAsync({ length: Math.min(PAGE_COUNT, document.numPages) }, async (_, pageIndex) => {
       const { items } = await (await document.getPage(pageIndex + 1)).getTextContent();
-      return items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('');
+      return items
+        .map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''))
+        .join('');
     });
   return withPdfJs(bytes, extractTexts, password);
 }
 
 function extractWithPoppler(file: string, password: string | null) {
   const options = ['-q', '-l', `${PAGE_COUNT}`, ...(password ? ['-upw', password] : [])];
-  return execFileSync('pdftotext', [...options, getCorpusPath(file), '-']).toString().split('\f');
+  return execFileSync('pdftotext', [...options, getCorpusPath(file), '-'])
+    .toString()
+    .split('\f');
 }
 
 /**

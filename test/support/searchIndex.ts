@@ -19,3 +19,7 @@ export async function addTextPdf(testStorage: TestStorage, name: string, texts: 
   await saveTexts(testStorage, document.id, texts);
   return document;
 }
+
+export async function buildSearchIndex({ storage }: TestStorage) {
+  while (await storage.pageTexts.updateSearchIndex());
+}

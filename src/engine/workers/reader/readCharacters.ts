@@ -36,7 +36,9 @@ function readLines(textPage: TextPage): PageCharacter[][] {
 /** Returns the page's characters in logical order, with "\n" between lines. */
 export function readCharacters(textPage: TextPage): PageCharacter[] {
   const joinedLines = joinSplitLines(textPage, orderVerticalColumns(textPage, readLines(textPage)));
-  const lines = joinedLines.map((line) => unmirrorBrackets(insertThinSpaces(textPage, removeLigaturePadding(textPage, line))));
+  const lines = joinedLines.map((line) =>
+    unmirrorBrackets(insertThinSpaces(textPage, removeLigaturePadding(textPage, line))),
+  );
   const characters: PageCharacter[] = [];
   for (const line of lines) {
     if (characters.length > 0) characters.push(LINE_BREAK);
