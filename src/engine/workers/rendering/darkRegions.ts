@@ -22,14 +22,18 @@ const MIN_DARK_EDGE_FRACTION = 0.8;
 
 type RgbaImage = Size & { readonly pixels: Uint8Array };
 
+function accumulateRow(row: Int32Array, columnSums: Int32Array): void {
+  for (let index = 0, rowSum = 0; index < row.length; index++) {
+    rowSum += row[index];
+    row[index] = columnSums[index] += rowSum;
+  }
+}
+
 /** Replaces each entry with the sum of those above and left of it, inclusive. */
 function accumulateTable(table: Int32Array, stride: number): void {
+  const columnSums = new Int32Array(stride);
   for (let offset = 0; offset < table.length; offset += stride) {
-    let rowSum = 0;
-    for (let index = offset; index < offset + stride; index++) {
-      rowSum += table[index];
-      table[index] = rowSum + (offset > 0 ? table[index - stride] : 0);
-    }
+    accumulateRow(table.subarray(offset, offset + stride), columnSums);
   }
 }
 
