@@ -22,7 +22,7 @@ function describeFailure(scene: Scene, pageId: string): string | null {
   return `Couldn’t show your notes on this page. ${describeError(view.itemFailure.cause)}`;
 }
 
-/** Covers each visible page with an element for screen readers, and shows a page's error. */
+/** Overlays each visible page with an element for screen readers, and shows a page's error. */
 export const PageFrames = observer(function PageFrames({
   model,
   viewport,

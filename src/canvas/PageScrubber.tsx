@@ -15,7 +15,7 @@ const HIDE_DELAY_MS = 2000;
 const MIN_PAGE_COUNT = 3;
 
 /**
- * A thumb that appears while the view moves, and can be dragged through the whole document. The
+ * A thumb that appears while the view moves, and can be dragged to any page. The
  * canvas receives its touches, so that a pen writes under it and a palm does not drag it.
  */
 export const PageScrubber = observer(function PageScrubber({
@@ -23,10 +23,11 @@ export const PageScrubber = observer(function PageScrubber({
   getPageLabel,
 }: PageScrubberProps): ReactNode {
   const styles = useStyles();
-  const { live, isAtRest, currentPageIndex, layout } = viewport;
-  const [isHeld, setIsHeld] = useState(false);
+  const { currentPageIndex, layout } = viewport;
+  const sharedCamera = viewport.live;
+  const [isDragging, setIsDragging] = useState(false);
   const [isVisible, setIsVisible] = useState(false);
-  const isInUse = isHeld || !isAtRest;
+  const isInUse = isDragging || !viewport.isAtRest;
   if (isInUse && !isVisible) setIsVisible(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsVisible(isInUse), HIDE_DELAY_MS);
@@ -34,14 +35,17 @@ export const PageScrubber = observer(function PageScrubber({
   }, [isInUse]);
 
   useAnimatedReaction(
-    () => live.isScrubbing.get(),
-    (isScrubbing) => scheduleOnRN(setIsHeld, isScrubbing),
+    () => sharedCamera.isScrubbing.get(),
+    (isScrubbing) => scheduleOnRN(setIsDragging, isScrubbing),
   );
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: getThumbRect(live).y }],
+    transform: [{ translateY: getThumbRect(sharedCamera).y }],
   }));
   const isShown = isVisible && layout.pageCount >= MIN_PAGE_COUNT;
-  useEffect(() => (isShown ? () => live.thumbWidthDp.set(0) : undefined), [live, isShown]);
+  useEffect(
+    () => (isShown ? () => sharedCamera.thumbWidthDp.set(0) : undefined),
+    [sharedCamera, isShown],
+  );
 
   if (!isShown) return null;
   const label = getPageLabel?.(currentPageIndex) ?? String(currentPageIndex + 1);
@@ -53,7 +57,7 @@ export const PageScrubber = observer(function PageScrubber({
       aria-valuemin={1}
       aria-valuemax={layout.pageCount}
       aria-valuenow={currentPageIndex + 1}
-      onLayout={({ nativeEvent }) => live.thumbWidthDp.set(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => sharedCamera.thumbWidthDp.set(nativeEvent.layout.width)}
       style={[styles.thumb, thumbStyle]}
     >
       <Text variant="label" color="onAccent" isTabular numberOfLines={1}>

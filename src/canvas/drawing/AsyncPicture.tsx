@@ -30,7 +30,7 @@ export function AsyncPicture({ loadPicture, matrix, onError }: AsyncPictureProps
   useLayoutEffect(() => {
     let isSuperseded = false;
     isMounted.current = true;
-    // Loads run singly and skip superseded loaders, so fast typing builds no backlog.
+    // Loads run sequentially and skip superseded loaders, so fast typing builds no backlog.
     const load: Promise<void> = lastLoad.current
       .then(async () => {
         if (isSuperseded) return;

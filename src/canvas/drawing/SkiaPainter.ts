@@ -28,7 +28,7 @@ const BLEND_MODES = {
   screen: BlendMode.Screen,
 };
 
-/** Returns an opaque paint of the colour that `paint` leaves on white. The caller disposes it. */
+/** Returns an opaque paint of the colour of `paint` composited over white. The caller disposes it. */
 export function createTintPaint({ color, opacity }: Paint, blendMode: BlendMode): SkPaint {
   'worklet';
   const tint = Skia.Color(color);
@@ -125,7 +125,7 @@ export class SkiaPainter implements Painter {
   }
 }
 
-/** Draws a few commands at once, none of them text or an image. Page ink goes through tiles. */
+/** Draws a few commands synchronously, none of them text or an image. Page ink is drawn in tiles. */
 export function drawCommands(canvas: SkCanvas, commands: readonly DrawCommand[]): void {
   const painter = new SkiaPainter(canvas);
   for (const command of commands) paintCommand(painter, command);

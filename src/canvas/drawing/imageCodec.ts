@@ -38,7 +38,7 @@ export function drawScaledImage(canvas: SkCanvas, image: SkImage, size: Size): v
   paint.dispose();
 }
 
-/** Returns the pixels of `image`, reduced to at most `maxSidePx`. The caller disposes both. */
+/** Returns the pixels of `image`, downscaled to at most `maxSidePx`. The caller disposes both. */
 export function reduceImage(image: SkImage, maxSidePx: number): SkImage {
   const scale = Math.min(1, maxSidePx / Math.max(image.width(), image.height()));
   const [width, height] = [image.width(), image.height()].map((sidePx) =>

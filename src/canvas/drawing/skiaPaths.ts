@@ -55,7 +55,7 @@ function appendContourCommands(commands: number[][], contour: Contour, tolerance
   }
 }
 
-/** One call for the whole path: a call into Skia costs more than the segment that it adds. */
+/** One call per path: a call into Skia costs more than the segment that it adds. */
 function createPath(commands: number[][]): SkPath {
   'worklet';
   const path = Skia.Path.MakeFromCmds(commands);

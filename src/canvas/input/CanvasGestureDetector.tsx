@@ -32,7 +32,7 @@ function handlePointerDown(context: InputContext, sample: PointerSample): void {
     scheduleOnRN(context.sendEvent, {
       type: 'secondaryClick',
       sample,
-      camera: readCamera(context.live),
+      camera: readCamera(context.sharedCamera),
     });
     return;
   }
@@ -40,7 +40,7 @@ function handlePointerDown(context: InputContext, sample: PointerSample): void {
   setTimeout(() => handlePointerSample(context, { ...sample, phase: 'hold' }), LONG_PRESS_DELAY_MS);
 }
 
-/** One gesture receives every pointer, so that the router alone decides what each one does. */
+/** One gesture receives every pointer, so that only the router assigns each one its action. */
 function useRoutedPointers(context: InputContext): ManualGesture {
   useAnimatedReaction(
     () => lastStylusMs.get(),
@@ -64,7 +64,7 @@ function PointerDetector({ context, children }: DetectorProps): ReactNode {
 
 /** iOS reports a trackpad or a mouse wheel as a pan without pointers. */
 function PointerAndScrollDetector({ context, children }: DetectorProps): ReactNode {
-  const { live } = context;
+  const { sharedCamera } = context;
   const isScrolling = useSharedValue(false);
   const scrollGesture = usePanGesture({
     enableTrackpadTwoFingerGesture: true,
@@ -75,17 +75,18 @@ function PointerAndScrollDetector({ context, children }: DetectorProps): ReactNo
     },
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
-      if (isScrolling.get()) moveCamera(live, { x: 0, y: 0 }, { x: changeX, y: changeY }, 1);
+      if (isScrolling.get())
+        moveCamera(sharedCamera, { x: 0, y: 0 }, { x: changeX, y: changeY }, 1);
     },
     onDeactivate: ({ velocityX, velocityY }) => {
       'worklet';
-      if (isScrolling.get()) flingCamera(live, { x: velocityX, y: velocityY });
+      if (isScrolling.get()) flingCamera(sharedCamera, { x: velocityX, y: velocityY });
     },
   });
   const gesture = useSimultaneousGestures(useRoutedPointers(context), scrollGesture);
   return <GestureDetector gesture={gesture}>{children}</GestureDetector>;
 }
 
-/** Elsewhere, `DesktopInput` reports the wheel. */
+/** On other platforms, `DesktopInput` reports the wheel. */
 export const CanvasGestureDetector =
   Platform.OS === 'ios' ? PointerAndScrollDetector : PointerDetector;

@@ -22,7 +22,7 @@ import { getWritableRect } from '../../domain/geometry/pageGeometry';
 import { getDarkRegionPaint } from '../../domain/rendering/darkRegionPass';
 import { createTintPaint } from '../drawing/SkiaPainter';
 import { clipToRects, createOutlinePath } from '../drawing/skiaPaths';
-import { getPageDrawMatrix, type LiveCamera } from '../viewport/liveCamera';
+import { getPageDrawMatrix, type SharedCamera } from '../viewport/liveCamera';
 import { getLayoutGeometry } from '../viewport/pageLayout';
 
 /**
@@ -126,7 +126,7 @@ export type DarkRegionsByPageIndex = Readonly<Partial<Record<number, readonly Re
 export function drawActiveInk(
   canvas: SkCanvas,
   ink: ActiveInk,
-  live: LiveCamera,
+  sharedCamera: SharedCamera,
   tool: InkStyle['tool'],
   darkRegions?: DarkRegionsByPageIndex,
 ): void {
@@ -134,9 +134,9 @@ export function drawActiveInk(
   for (const { pageIndex, finishedPath, outline, paint, style } of ink.strokes.get()) {
     if (style.tool !== tool) continue;
     canvas.save();
-    canvas.concat(getPageDrawMatrix(live, pageIndex));
+    canvas.concat(getPageDrawMatrix(sharedCamera, pageIndex));
     canvas.clipRect(
-      getWritableRect(getLayoutGeometry(live.layout.get(), pageIndex)),
+      getWritableRect(getLayoutGeometry(sharedCamera.layout.get(), pageIndex)),
       ClipOp.Intersect,
       false,
     );

@@ -32,7 +32,7 @@ function sendStroke(
 }
 
 /** Reports each pause of the pen once. A motionless pointer sends no samples, hence the timer. */
-function watchForHold(context: InputContext, capture: InkCapture): void {
+function startHoldDetection(context: InputContext, capture: InkCapture): void {
   'worklet';
   let reportedSample: PointerSample | null = null;
   const timer = setInterval(() => {
@@ -50,8 +50,8 @@ function watchForHold(context: InputContext, capture: InkCapture): void {
 
 function beginInkCapture(context: InputContext, sample: PointerSample): InkCapture {
   'worklet';
-  const layout = context.live.layout.get();
-  const camera = readCamera(context.live);
+  const layout = context.sharedCamera.layout.get();
+  const camera = readCamera(context.sharedCamera);
   const pageIndex = findPageIndex(layout, camera, sample.y);
   const screenToPage = invertMatrix(getPageToScreenMatrix(layout, camera, pageIndex));
   const capture = {
@@ -60,7 +60,7 @@ function beginInkCapture(context: InputContext, sample: PointerSample): InkCaptu
     holdSample: sample,
     shapePoints: null,
   };
-  watchForHold(context, capture);
+  startHoldDetection(context, capture);
   const { sequenceNumber } = capture.stroke;
   scheduleOnRN(context.sendEvent, { type: 'strokeBegan', sequenceNumber, pageIndex });
   return capture;

@@ -4,7 +4,7 @@ import type { StrokeSampler } from '../../domain/ink/strokeSampler';
 import type { CaptureKind, PointerSample, ToolInput } from '../../domain/input/pointerEvent';
 import { createPointerRouter, type PointerRouter } from '../../domain/input/pointerRouter';
 import type { DragArea, DrawnStroke } from './pagePointer';
-import type { LiveCamera } from '../viewport/liveCamera';
+import type { SharedCamera } from '../viewport/liveCamera';
 import type { Camera } from '../viewport/pageLayout';
 import { createActiveInk, type ActiveInk, type ActiveStroke } from './activeInk';
 
@@ -58,7 +58,7 @@ interface InputState {
 }
 
 export interface InputContext {
-  readonly live: LiveCamera;
+  readonly sharedCamera: SharedCamera;
   readonly ink: ActiveInk;
   readonly config: SharedValue<InputConfig>;
   /** Read and mutated in place on the UI thread only. */
@@ -67,7 +67,7 @@ export interface InputContext {
 }
 
 export function createInputContext(
-  live: LiveCamera,
+  sharedCamera: SharedCamera,
   config: InputConfig,
   sendEvent: (event: CanvasEvent) => void,
 ): InputContext {
@@ -79,7 +79,7 @@ export function createInputContext(
     scrubStart: null,
   };
   return {
-    live,
+    sharedCamera,
     ink: createActiveInk(),
     config: makeMutable(config),
     state: makeMutable(state),

@@ -27,6 +27,6 @@ export interface DrawnStroke {
 export interface DragArea {
   readonly pageIndex: number;
   readonly rect: Rect;
-  /** A pointer that can use the active tool does so, and only the others drag. */
+  /** If true, only pointers that cannot use the active tool drag the area. */
   readonly yieldsToTool?: boolean;
 }

@@ -49,42 +49,47 @@ export function findDragTarget<Target extends InputConfig['dragTargets'][number]
 
 function performAction(context: InputContext, action: InputAction): void {
   'worklet';
-  const { live, sendEvent } = context;
+  const { sharedCamera, sendEvent } = context;
   const state = context.state.get();
   switch (action.type) {
     case 'capture':
-      if (action.sample.phase === 'down') stopCamera(live);
+      if (action.sample.phase === 'down') stopCamera(sharedCamera);
       if (action.kind === 'ink') return handleInkSample(context, action.sample);
       if (action.kind === 'scrub') return handleScrubSample(context, action.sample);
-      return scheduleOnRN(sendEvent, { ...action, camera: readCamera(live) });
+      return scheduleOnRN(sendEvent, { ...action, camera: readCamera(sharedCamera) });
     case 'tap':
-      return scheduleOnRN(sendEvent, { ...action, camera: readCamera(live) });
+      return scheduleOnRN(sendEvent, { ...action, camera: readCamera(sharedCamera) });
     case 'multiFingerTap':
       return scheduleOnRN(sendEvent, action);
     case 'stylusDetected':
       return scheduleOnRN(sendEvent, { type: 'stylusDetected' });
     case 'beginNavigation':
-      state.cameraBeforeNavigation = readCamera(live);
-      state.unclampedZoom = live.zoom.get();
-      return stopCamera(live);
+      state.cameraBeforeNavigation = readCamera(sharedCamera);
+      state.unclampedZoom = sharedCamera.zoom.get();
+      return stopCamera(sharedCamera);
     case 'revertNavigation':
-      writeCamera(live, state.cameraBeforeNavigation ?? readCamera(live), false);
-      state.unclampedZoom = live.zoom.get();
+      writeCamera(sharedCamera, state.cameraBeforeNavigation ?? readCamera(sharedCamera), false);
+      state.unclampedZoom = sharedCamera.zoom.get();
       return;
     case 'moveView':
       state.unclampedZoom *= action.scale;
-      return moveCamera(live, action.from, action.to, state.unclampedZoom / live.zoom.get());
+      return moveCamera(
+        sharedCamera,
+        action.from,
+        action.to,
+        state.unclampedZoom / sharedCamera.zoom.get(),
+      );
     case 'fling':
-      return flingCamera(live, action.velocity);
+      return flingCamera(sharedCamera, action.velocity);
   }
 }
 
-function isOnDragTarget({ live, config }: InputContext, sample: PointerSample): boolean {
+function isOnDragTarget({ sharedCamera, config }: InputContext, sample: PointerSample): boolean {
   'worklet';
   const target = findDragTarget(
     config.get().dragTargets,
-    live.layout.get(),
-    readCamera(live),
+    sharedCamera.layout.get(),
+    readCamera(sharedCamera),
     sample,
   );
   return target !== undefined && !(target.yieldsToTool && canUseTool(sample, config.get()));
@@ -93,12 +98,12 @@ function isOnDragTarget({ live, config }: InputContext, sample: PointerSample): 
 function performActions(context: InputContext, actions: readonly InputAction[]): void {
   'worklet';
   for (const action of actions) performAction(context, action);
-  context.live.isHeld.set(context.state.get().router.navigation?.isMoving ?? false);
+  context.sharedCamera.isHeld.set(context.state.get().router.navigation?.isMoving ?? false);
 }
 
 export function handlePointerSample(context: InputContext, sample: PointerSample): void {
   'worklet';
-  const { live } = context;
+  const { sharedCamera } = context;
   const { toolInput, canFingerUseTool } = context.config.get();
   const isDown = sample.phase === 'down';
   const { router } = context.state.get();
@@ -108,7 +113,9 @@ export function handlePointerSample(context: InputContext, sample: PointerSample
     canFingerUseTool,
     isOnTarget: isDown && isOnDragTarget(context, sample),
     isOnScrubber:
-      isDown && live.thumbWidthDp.get() > 0 && containsPoint(getThumbRect(live), sample),
+      isDown &&
+      sharedCamera.thumbWidthDp.get() > 0 &&
+      containsPoint(getThumbRect(sharedCamera), sample),
     lastStylusMs: lastStylusMs.get(),
   });
   if (wasStylusDown !== isStylusDown(router))
@@ -116,7 +123,7 @@ export function handlePointerSample(context: InputContext, sample: PointerSample
   performActions(context, actions);
 }
 
-/** Ink takes every sample of an event. Anything else needs only the last of each pointer. */
+/** Ink capture uses every sample of an event. Other input needs only the last of each pointer. */
 export function handlePointerSamples(
   context: InputContext,
   samples: readonly PointerSample[],

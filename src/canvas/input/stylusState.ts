@@ -1,4 +1,4 @@
-/** The writing hand can rest on another canvas than the one under the stylus, so all share this. */
+/** A palm can touch a canvas other than the one under the stylus, so all canvases share this state. */
 import { makeMutable } from 'react-native-reanimated';
 import { PALM_TIMEOUT_MS } from '../../domain/input/pointerRouter';
 

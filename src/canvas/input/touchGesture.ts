@@ -1,4 +1,4 @@
-/** Turns gesture-handler's raw touches into pointer samples. */
+/** Converts gesture-handler's raw touches into pointer samples. */
 import {
   GestureStateManager,
   PointerType,
@@ -51,7 +51,7 @@ export function updateGestureState({
 
 /**
  * `handleEvent` is a worklet that ends with `updateGestureState`. On iOS, only a manual gesture
- * receives a stylus while a hand rests on the view.
+ * receives a stylus while a palm touches the view.
  */
 export function useTouchGesture(handleEvent: (event: GestureTouchEvent) => void): ManualGesture {
   return useManualGesture({

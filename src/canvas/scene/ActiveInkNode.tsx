@@ -4,11 +4,11 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import type { InkStyle } from '../../domain/ink/inkPath';
 import { recordPicture } from '../drawing/picture';
 import { drawActiveInk, type ActiveInk, type DarkRegionsByPageIndex } from '../input/activeInk';
-import { readCamera, type LiveCamera } from '../viewport/liveCamera';
+import { readCamera, type SharedCamera } from '../viewport/liveCamera';
 
 interface ActiveInkNodeProps {
   readonly ink: ActiveInk;
-  readonly live: LiveCamera;
+  readonly sharedCamera: SharedCamera;
   readonly tool?: InkStyle['tool'];
   readonly darkRegions?: DarkRegionsByPageIndex;
 }
@@ -20,7 +20,7 @@ const DISPOSAL_DELAY_MS = 3000;
 /** Redraws one tool's active strokes once per frame in which they or the camera changed, without React. */
 export function ActiveInkNode({
   ink,
-  live,
+  sharedCamera,
   tool = 'pen',
   darkRegions,
 }: ActiveInkNodeProps): ReactNode {
@@ -31,18 +31,18 @@ export function ActiveInkNode({
   useAnimatedReaction(
     () =>
       ink.strokes.get().some(({ style }) => style.tool === tool)
-        ? [ink.revision.get(), readCamera(live)]
+        ? [ink.revision.get(), readCamera(sharedCamera)]
         : null,
-    (state, previousState) => {
-      if (!state && !previousState) return;
+    (inputs, previousInputs) => {
+      if (!inputs && !previousInputs) return;
       const latestPicture = recordPicture((canvas) =>
-        drawActiveInk(canvas, ink, live, tool, darkRegions),
+        drawActiveInk(canvas, ink, sharedCamera, tool, darkRegions),
       );
       const pictures = recordedPictures.get();
-      if (!state || pictures.length >= MAX_REPLACED_PICTURE_COUNT) {
+      if (!inputs || pictures.length >= MAX_REPLACED_PICTURE_COUNT) {
         const replacedPictures = pictures.splice(0);
         setTimeout(
-          () => replacedPictures.forEach((replaced) => replaced.dispose()),
+          () => replacedPictures.forEach((replacedPicture) => replacedPicture.dispose()),
           DISPOSAL_DELAY_MS,
         );
       }

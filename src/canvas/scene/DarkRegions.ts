@@ -3,7 +3,7 @@ import type { Rect } from '../../domain/geometry/geometry';
 
 const NO_RECTS: readonly Rect[] = [];
 
-/** A page's dark backgrounds. The first read requests them, so a page without a marker costs nothing. */
+/** A page's dark backgrounds. The first read requests them, so a page without a marker makes no request. */
 export class DarkRegions {
   private readonly rects = observable.box(NO_RECTS, { deep: false });
   private isRequested = false;

@@ -22,7 +22,7 @@ interface Segment {
   readonly commands: DrawCommand[];
 }
 
-/** A key follows its item, so that an edited item keeps its picture until the next has loaded. */
+/** A key contains its item's ID, so that an edited item keeps its picture until the next has loaded. */
 function listSegments(items: readonly PageItem[]): Segment[] {
   const segments: Segment[] = [];
   for (const item of sortInDrawingOrder(items)) {

@@ -9,7 +9,7 @@ import { getItemLayer, getNoteBadgeAnchor } from '../../domain/items/itemOperati
 import { Drawing } from '../drawing/Drawing';
 import { drawBlankPaper, drawPaper, drawPdfPage } from '../drawing/paperDrawing';
 import { drawTilePatches } from '../tiles/tileDrawing';
-import { getPageDrawMatrix, type LiveCamera } from '../viewport/liveCamera';
+import { getPageDrawMatrix, type SharedCamera } from '../viewport/liveCamera';
 import { ItemsNode, NoteBadgesNode } from './ItemsNode';
 import {
   isOverlayLayer,
@@ -56,7 +56,7 @@ interface PageNodeProps {
   readonly pageIndex: number;
   readonly paperStyle: PaperStyle;
   readonly scale: number;
-  readonly live: LiveCamera;
+  readonly sharedCamera: SharedCamera;
   readonly services: DrawingServices;
   readonly sceneState: SceneState;
   readonly overlays: readonly PageOverlay[];
@@ -64,9 +64,10 @@ interface PageNodeProps {
 
 /** Draws one page's layers. Scrolling and zooming change only `matrix`, on the UI thread. */
 export const PageNode = observer(function PageNode(props: PageNodeProps): ReactNode {
-  const { view, pageIndex, paperStyle, scale, live, services, sceneState, overlays } = props;
+  const { view, pageIndex, paperStyle, scale, sharedCamera, services, sceneState, overlays } =
+    props;
   const { pageId, geometry, background, ink } = view;
-  const matrix = useDerivedValue(() => getPageDrawMatrix(live, pageIndex));
+  const matrix = useDerivedValue(() => getPageDrawMatrix(sharedCamera, pageIndex));
 
   // Skia draws a committed tree in the next animation frame.
   useLayoutEffect(() => void requestAnimationFrame(() => view.markPresented()), [view]);
@@ -91,7 +92,7 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
       content,
       scale,
       services,
-      pixelsPerPoint: scale * live.pixelRatio,
+      pixelsPerPoint: scale * sharedCamera.pixelRatio,
       getDarkRegions: view.darkRegions.getRects,
     };
     const renderOverlays = (layer: PageLayerName): ReactNode =>

@@ -26,7 +26,7 @@ export interface RenderedPage {
   readonly scale: number;
   readonly pixelsPerPoint: number;
   readonly services: DrawingServices;
-  /** Observable. Empty until the engine has answered the first call. */
+  /** Observable. Empty until the request of the first call resolves. */
   readonly getDarkRegions: () => readonly Rect[];
 }
 

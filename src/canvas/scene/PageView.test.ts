@@ -13,7 +13,7 @@ const geometry = { widthPt: 600, heightPt: 600, rotation: 0 } as const;
 const rect = getWritableRect(geometry);
 const tileView = { pixelsPerPoint: 1, visibleRect: rect, prefetchRect: rect, isBaseScale: true };
 
-it('renders a draft only until the scroll first slows, and is not drawn before that', async () => {
+it('renders a draft, with isDrawn false, only until isScrollingFast is first false', async () => {
   const resolutions: number[] = [];
   const view = new PageView(
     { pdfEngine: { callService: vi.fn() }, decodeBase64: vi.fn() },

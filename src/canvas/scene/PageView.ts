@@ -70,7 +70,7 @@ export class PageView {
     return this.ink?.failure ?? this.loadFailure;
   }
 
-  /** A page that arrives during a fast scroll has a draft background until the scroll slows. */
+  /** A page that enters the view during a fast scroll has a draft background until the scroll slows. */
   setTileView(view: TileView, isScrollingFast: boolean): void {
     this.tileView = view;
     this.isDraft &&= isScrollingFast;

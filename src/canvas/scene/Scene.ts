@@ -24,20 +24,20 @@ interface SceneSource {
   readonly sceneState: SceneState;
 }
 
-/** Fractions of the view's size that are drawn ahead on each side. */
+/** Fractions of the view's size that are prefetched on each side. */
 const PREFETCH_WIDTH_FRACTION = 0.2;
 const PREFETCH_HEIGHT_FRACTION = 0.5;
 /** Zooming out further than this redraws during the pinch, which bounds the tile count. */
 const MIN_ZOOM_PER_TILE_ZOOM = 0.7;
 
-/** Keeps a `PageView` for each page in or near a viewport, and tells it which tiles to hold. */
+/** Keeps a `PageView` for each page in or near a viewport, and sets its `TileView`. */
 export class Scene {
   /** In page order. */
   pageViews: readonly PageView[] = [];
   /** The zoom at which tiles are drawn. */
   tileZoom = 1;
   readonly measuringFailuresByPageId = observable.map<string, DrawingFailure>([], { deep: false });
-  /** Off until the first view is drawn, and after a memory warning until the view moves. */
+  /** False until the first view is drawn, and after a memory warning until the view moves. */
   isPrefetching = false;
 
   constructor(

@@ -48,7 +48,7 @@ const PageNodes = observer(function PageNodes({
         pageIndex={pageIndex}
         paperStyle={model.pages[pageIndex].paperStyle ?? 'blank'}
         scale={getPageScale(viewport.layout, scene.tileZoom, pageIndex)}
-        live={viewport.live}
+        sharedCamera={viewport.live}
         services={services}
         sceneState={sceneState}
         overlays={overlays}
@@ -68,7 +68,9 @@ const ActiveMarkerNode = observer(function ActiveMarkerNode({
   const darkRegions = Object.fromEntries(
     views.map((view) => [model.getPageIndex(view.pageId), view.darkRegions.getRects()]),
   );
-  return <ActiveInkNode ink={ink} live={viewport.live} tool="marker" darkRegions={darkRegions} />;
+  return (
+    <ActiveInkNode ink={ink} sharedCamera={viewport.live} tool="marker" darkRegions={darkRegions} />
+  );
 });
 
 /**
@@ -86,7 +88,7 @@ export const SceneCanvas = observer(function SceneCanvas({
 }: SceneCanvasProps): ReactNode {
   const services = useServices();
   const hasPenSurface = activeInkType === 'pen' && scene.isPrefetching;
-  const penNode = <ActiveInkNode ink={ink} live={viewport.live} tool="pen" />;
+  const penNode = <ActiveInkNode ink={ink} sharedCamera={viewport.live} tool="pen" />;
   return (
     <>
       <Canvas style={styles.canvas} colorSpace="srgb">

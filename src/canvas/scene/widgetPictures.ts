@@ -2,7 +2,7 @@
 import { BlendMode, Skia, type SkPicture } from '@shopify/react-native-skia';
 import { recordPicture } from '../drawing/picture';
 import { drawTilePatches } from '../tiles/tileDrawing';
-import { scaleRect } from '../tiles/tileGrid';
+import { expandToPixelGrid, scaleRect } from '../tiles/tileGrid';
 import { decodeTile, type TileServices } from '../tiles/tileServices';
 import type { FormWidget } from '../../domain/forms/formField';
 import type { WidgetAppearance } from '../../domain/forms/widgetAppearance';
@@ -19,7 +19,7 @@ export function getButtonState({ onValue }: FormWidget, value: string): string |
 }
 
 /**
- * Renders the part of the page under `widget`, in page points, to cover the file's value in the
+ * Renders the part of the page under `widget`, in page points, to occlude the file's value in the
  * tiles. A button is drawn in `appearanceState`; null omits the widget.
  */
 export async function loadPatchPicture(
@@ -33,13 +33,7 @@ export async function loadPatchPicture(
     screenPixelsPerPoint,
     MAX_PATCH_SIDE_PX / Math.max(rect.width, rect.height),
   );
-  const { x, y, width, height } = scaleRect(sourceRect, pixelsPerPoint);
-  const pixelRect = {
-    x: Math.floor(x),
-    y: Math.floor(y),
-    width: Math.ceil(width) + 1,
-    height: Math.ceil(height) + 1,
-  };
+  const pixelRect = expandToPixelGrid(scaleRect(sourceRect, pixelsPerPoint));
   const widgetOverride = { annotationIndex, appearanceState };
   const tile = await pdf.renderTile({ pageIndex, pixelsPerPoint, pixelRect, widgetOverride });
   const image = decodeTile(services, tile);

@@ -10,7 +10,7 @@ import { getPageToDisplayMatrix, type Rotation } from '../../domain/geometry/pag
 import { radii, spacing, useTheme } from '../../ui';
 import { svgPainter } from './svgPainter';
 
-/** Bounds the cost of one preview. A longer drawing is shown by its beginning. */
+/** Bounds the cost of one preview. A longer drawing is truncated. */
 const MAX_STROKE_COUNT = 80;
 
 export const StrokePath = memo(function StrokePath({
@@ -33,7 +33,7 @@ export function InkPreview({ strokes, rotation = 0, height }: InkPreviewProps): 
   const { colors } = useTheme();
   const shownStrokes = strokes.slice(0, MAX_STROKE_COUNT);
   const matrix = getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation });
-  const box =
+  const viewBox =
     shownStrokes.length > 0 &&
     inflateRect(transformRect(matrix, getRectUnion(shownStrokes.map(getStrokeBounds))), 2);
   return (
@@ -47,8 +47,12 @@ export function InkPreview({ strokes, rotation = 0, height }: InkPreviewProps): 
         backgroundColor: colors.paper,
       }}
     >
-      {box && (
-        <Svg width="100%" height="100%" viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}>
+      {viewBox && (
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`}
+        >
           <G transform={`rotate(${rotation})`}>
             {shownStrokes.map((stroke, index) => (
               <StrokePath key={index} stroke={stroke} />

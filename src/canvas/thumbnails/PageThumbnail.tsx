@@ -73,7 +73,7 @@ export function PageThumbnail({ document, page, ...frameProps }: PageThumbnailPr
   );
 }
 
-/** A page of an open document. It follows the edits of that page. */
+/** A page of an open document. It updates after each edit of that page. */
 export function OpenPageThumbnail(
   props: FrameProps & { readonly document: Document; readonly page: Page },
 ): ReactNode {

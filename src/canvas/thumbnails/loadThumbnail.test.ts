@@ -121,7 +121,7 @@ it('shows a form value in each widget of its field, also on a rotated page witho
   );
 });
 
-it('asks for no password, and stores nothing of an encrypted PDF', async () => {
+it('shows no password prompt, and stores nothing of an encrypted PDF', async () => {
   const { storage, services, showPrompt, addPdf, readThumbnail, editFirstPage } =
     await createLibrary();
   const bytes = await createPdf({ pages: 1, password: PASSWORD });

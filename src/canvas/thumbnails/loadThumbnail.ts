@@ -26,9 +26,9 @@ export interface Thumbnail {
 }
 
 interface CacheEntry extends Thumbnail {
-  /** That of the document when `image` was rendered. */
+  /** The document's `modifiedAt` when `image` was rendered. */
   readonly modifiedAt: number;
-  /** The PDF page alone, if `image` shows more. An edit does not outdate it. */
+  /** The PDF page alone, if `image` shows more. An edit does not invalidate it. */
   readonly pdfImage?: EncodedImage;
 }
 
@@ -66,7 +66,7 @@ async function renderEntry(
   services: ThumbnailServices,
   document: Document,
   page: Page | null,
-  outdatedEntry: CacheEntry | null,
+  staleEntry: CacheEntry | null,
   signal: AbortSignal,
 ): Promise<RenderedEntry | null> {
   const { storage, pdfSessions } = services;
@@ -83,14 +83,14 @@ async function renderEntry(
   }
   const session = await pdfSessions.open(document);
   if (!session) return null;
-  const pdfImage = outdatedEntry?.pdfImage ?? outdatedEntry?.image;
+  const pdfImage = staleEntry?.pdfImage ?? staleEntry?.image;
   return renderPdfPage(services, { document, page, pdf: session.pdf }, pdfImage, signal).finally(
     () => session.release(),
   );
 }
 
 /**
- * Returns `page`, by default the first, with everything on it. Never asks for a password: it
+ * Returns `page`, by default the first, with everything on it. Never prompts for a password: it
  * returns null for a locked document.
  */
 export async function loadThumbnail(

@@ -37,7 +37,7 @@ const JPEG_QUALITY = 85;
 
 interface PdfPageSource {
   readonly pdf: PdfDocument;
-  /** The whole page of the file, as displayed. */
+  /** The entire page of the file, as displayed. */
   readonly image: EncodedImage;
   readonly widgets: readonly ChangedWidget[];
   readonly darkRegions: readonly Rect[];
@@ -83,7 +83,7 @@ async function loadSourcePictures(
   }
 }
 
-/** Renders a whole page as displayed. All pictures load first, so that no ink tile waits for one. */
+/** Renders an entire page as displayed. All pictures load first, so that no ink tile waits for one. */
 export async function renderPageImage(
   services: DrawingServices,
   { geometry, source, items }: PageDescription,

@@ -15,7 +15,7 @@ function affectsPage(change: CommittedChange, documentId: string, pageId: string
 }
 
 /**
- * Returns `document` with a `modifiedAt` that follows the edits of one page, which a session's
+ * Returns `document` with a `modifiedAt` that tracks the edits of one page, which a session's
  * document does not. Undefined until it has been read.
  */
 export function useLatestDocument(document: Document, pageId: string): Document | undefined {

@@ -16,7 +16,7 @@ const VERSION_FIELDS = ['id', 'fileId', 'modifiedAt'] as const;
 /** Loads `page`, by default the first. After an edit, the previous image stays until the next has loaded. */
 export function useThumbnail(latestDocument: Document | undefined, page?: Page): ThumbnailState {
   const services = useServices();
-  // Each refresh of a listing yields a new object for the same content, which must not reload it.
+  // Each refresh of a listing returns a new object for the same content, which must not reload it.
   const [document, setDocument] = useState(latestDocument);
   if (VERSION_FIELDS.some((field) => document?.[field] !== latestDocument?.[field]))
     setDocument(latestDocument);

@@ -92,7 +92,7 @@ it.each([
     }),
   ],
 ])(
-  'gives the exact pixels of a full redraw after removing and restoring %s strokes',
+  'produces the exact pixels of a full redraw after removing and restoring %s strokes',
   async (_, getFields) => {
     const strokes = buildStrokeGrid(1500).map((stroke, index) =>
       index % 11 ? stroke : ({ ...stroke, ...getFields(index) } as Stroke),
@@ -129,7 +129,7 @@ it('keeps the cause of a failed tile until an update redraws it', async () => {
   expect(getPixel(readBitmap(layers), { x: 50, y: 50 })).toEqual([0, 0, 0]);
 });
 
-it('draws dense tiles in the engine, with the colours and order that Skia gives them', async () => {
+it('draws dense tiles in the engine, with the colours and order of a Skia rendering', async () => {
   const markerStyle = { tool: 'marker', color: '#ffd60a', widthPt: 8 } as const;
   const strokes = buildStrokeGrid(4000).map((stroke, index) =>
     index % 3 ? { ...stroke, widthPt: 5 } : { ...stroke, ...markerStyle },
@@ -153,7 +153,7 @@ it('draws dense tiles in the engine, with the colours and order that Skia gives 
   expect(errors.filter((error) => error > 100)).toHaveLength(0);
 });
 
-it('draws dense tiles itself when the engine does not reply', async () => {
+it('falls back to Skia for dense tiles when the engine times out', async () => {
   const layers = await drawPage(buildStrokeGrid(1000), new PdfEngineClient(new MemoryFileSystem()));
   expect(layers.failure).toBeNull();
   expect(readBitmap(layers).data.filter((value) => value === 0).length).toBeGreaterThan(10_000);

@@ -102,7 +102,7 @@ export class InkLayers {
     if (blendMode === BlendMode.Modulate) this.drawDarkRegionPass(canvas, patches);
   }
 
-  /** The raster form of `buildDarkRegionPass`, which saves a second set of tiles. */
+  /** The raster form of `buildDarkRegionPass`, which avoids a second set of tiles. */
   private drawDarkRegionPass(canvas: SkCanvas, patches: readonly TilePatch<SkImage>[]): void {
     const darkRegions = this.getDarkRegions();
     if (darkRegions.length === 0) return;

@@ -65,7 +65,7 @@ interface Tile<Image, Update> {
 export class TileLayer<Image extends TileImage, Update = never> {
   /** Whether every visible tile is up to date. */
   isComplete = false;
-  /** That of a visible tile. It lasts until an update or another scale redraws the tile. */
+  /** The failure of a visible tile. It persists until an update or another scale redraws the tile. */
   failure: DrawingFailure | null = null;
   private readonly tiles = new Map<string, Tile<Image, Update>>();
   private readonly imagesAtom = createAtom('tileImages');
@@ -107,7 +107,7 @@ export class TileLayer<Image extends TileImage, Update = never> {
     this.refreshTiles();
   }
 
-  /** Redraws only the tiles that the bounds of an update touch. */
+  /** Redraws only the tiles that intersect the bounds of an update. */
   applyUpdates(updates: readonly Update[], getBounds: (update: Update) => Rect): void {
     for (const tile of this.tiles.values()) {
       const rect = inflateRect(tile.frame.rect, 1 / tile.frame.pixelsPerPoint);
@@ -118,7 +118,7 @@ export class TileLayer<Image extends TileImage, Update = never> {
     this.refreshTiles();
   }
 
-  /** Observable. Patches never overlap, and `gaps` are the parts of the page that no tile covers. */
+  /** Observable. Patches never overlap, and `gaps` are the parts of the page without a drawn tile. */
   getCoverage(): { patches: TilePatch<Image>[]; gaps: Rect[] } {
     this.imagesAtom.reportObserved();
     const getRank = ({ frame }: Tile<Image, Update>): number =>
@@ -146,7 +146,7 @@ export class TileLayer<Image extends TileImage, Update = never> {
   private refreshTiles(): void {
     const { view } = this;
     if (!view) return;
-    // A tile is rounded up to whole pixels, so it can touch the view although its page does not.
+    // A tile is rounded up to integer pixels, so it can intersect the view although its page does not.
     const visibleRect = inflateRect(view.visibleRect, -1 / view.pixelsPerPoint);
     const isVisible = ({ frame }: Tile<Image, Update>): boolean =>
       frame.pixelsPerPoint === view.pixelsPerPoint && intersectsRect(frame.rect, visibleRect);

@@ -21,7 +21,7 @@ import { SkiaPainter } from '../drawing/SkiaPainter';
 import { clipToRects } from '../drawing/skiaPaths';
 import type { InkUpdate, PageContent } from '../../documents/PageContent';
 import { RASTER_SIZE_PX, rasteriseImage } from './rasteriser';
-import { scaleRect, type TileFrame } from './tileGrid';
+import { expandToPixelGrid, scaleRect, type TileFrame } from './tileGrid';
 import type { TileJob, TileSource } from './TileLayer';
 import { decodeTile, type TileServices } from './tileServices';
 
@@ -33,7 +33,7 @@ interface DrawingPlan {
   /** Cleared after that, and filled with `damagedStrokes`. */
   readonly damageRects: readonly Rect[];
   readonly damagedStrokes: Stroke[];
-  /** How many strokes differ from the previous image. */
+  /** The number of strokes that differ from the previous image. */
   readonly changedCount: number;
 }
 
@@ -44,15 +44,9 @@ interface DrawingPlan {
 const MIN_ENGINE_STROKE_COUNTS = { changed: 200, drawn: 600 };
 const ENGINE_TIMEOUT_MS = 2000;
 
-/** Returns the whole pixels that ink inside `rect` can touch, in page points. */
+/** Returns the pixel-aligned rectangle that ink inside `rect` can change, in page points. */
 function getDamageRect(rect: Rect, pixelsPerPoint: number): Rect {
-  const { x, y, width, height } = inflateRect(scaleRect(rect, pixelsPerPoint), 1);
-  const pixelRect = {
-    x: Math.floor(x),
-    y: Math.floor(y),
-    width: Math.ceil(width) + 1,
-    height: Math.ceil(height) + 1,
-  };
+  const pixelRect = expandToPixelGrid(inflateRect(scaleRect(rect, pixelsPerPoint), 1));
   return scaleRect(pixelRect, 1 / pixelsPerPoint);
 }
 
@@ -79,7 +73,7 @@ function canHaveInkInRect(stroke: Stroke, rect: Rect): boolean {
 /**
  * Draws one layer's strokes. A new stroke is drawn over the previous image, and any other update
  * redraws only the strokes under its bounds, so neither cost grows with the page. When many strokes
- * must be drawn, the engine's workers render the whole tile instead.
+ * must be drawn, the engine's workers render the entire tile instead.
  */
 export class InkTileSource implements TileSource<SkImage, InkUpdate> {
   readonly tileSizePx = RASTER_SIZE_PX;

@@ -27,10 +27,10 @@ const PRIORITIES = { visible: 2, prefetch: 1, thumbnail: 0 };
 /** A stroke at a tile corner changes four tiles. */
 const MAX_TARGET_COUNT = 4;
 
-// Jobs take turns on a few CPU surfaces: a GPU surface costs a WebGL context in the browser, and
+// Jobs run sequentially on a pool of CPU surfaces: a GPU surface costs a WebGL context in the browser, and
 // belongs to one thread on a phone.
 const jobQueue = new PQueue({ concurrency: 1 });
-/** Those without an image first, then in order of use. */
+/** Targets without an image first, then from least to most recently used. */
 const targets: RasterTarget[] = [];
 
 function createTarget(): RasterTarget {
@@ -39,8 +39,8 @@ function createTarget(): RasterTarget {
   return { surface, image: null };
 }
 
-/** Prefers a surface that still holds `baseImage`, which saves copying it. */
-function takeTarget(baseImage: SkImage | null): RasterTarget {
+/** Prefers a surface that still holds `baseImage`, which avoids a copy. */
+function acquireTarget(baseImage: SkImage | null): RasterTarget {
   const index = targets.findIndex(({ image }) => image === baseImage);
   if (index >= 0) return targets.splice(index, 1)[0];
   const target = targets.length < MAX_TARGET_COUNT ? createTarget() : targets.splice(0, 1)[0];
@@ -64,7 +64,7 @@ export function rasteriseImage(
 ): Promise<SkImage> {
   const runJob = async (): Promise<SkImage> => {
     throwIfAborted(signal);
-    const target = takeTarget(baseImage);
+    const target = acquireTarget(baseImage);
     const canvas = target.surface.getCanvas();
     const saveCount = canvas.save();
     target.image = null;

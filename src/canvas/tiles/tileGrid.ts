@@ -12,7 +12,17 @@ export function scaleRect({ x, y, width, height }: Rect, scale: number): Rect {
   return { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
 }
 
-/** Returns the tiles that cover the part of `bounds` inside `region`, row by row. */
+/** Returns a rectangle with integer edges that contains the given one, which is in pixels. */
+export function expandToPixelGrid({ x, y, width, height }: Rect): Rect {
+  return {
+    x: Math.floor(x),
+    y: Math.floor(y),
+    width: Math.ceil(width) + 1,
+    height: Math.ceil(height) + 1,
+  };
+}
+
+/** Returns the tiles that intersect the part of `bounds` inside `region`, row by row. */
 export function listTileFrames(
   bounds: Rect,
   region: Rect,
@@ -21,7 +31,7 @@ export function listTileFrames(
 ): TileFrame[] {
   const overlap = getRectIntersection(bounds, region);
   if (!overlap) return [];
-  const area = scaleRect(overlap, pixelsPerPoint);
+  const overlapPx = scaleRect(overlap, pixelsPerPoint);
   const [left, top, right, bottom] = [
     bounds.x,
     bounds.y,
@@ -42,8 +52,8 @@ export function listTileFrames(
     return intervals;
   };
   const frames: TileFrame[] = [];
-  for (const [y, height] of listIntervals(top, bottom, area.y, area.height)) {
-    for (const [x, width] of listIntervals(left, right, area.x, area.width)) {
+  for (const [y, height] of listIntervals(top, bottom, overlapPx.y, overlapPx.height)) {
+    for (const [x, width] of listIntervals(left, right, overlapPx.x, overlapPx.width)) {
       const pixelRect = { x, y, width, height };
       const rect = scaleRect(pixelRect, 1 / pixelsPerPoint);
       frames.push({ key: `${pixelsPerPoint}:${x}:${y}`, pixelsPerPoint, pixelRect, rect });

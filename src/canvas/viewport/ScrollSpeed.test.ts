@@ -11,7 +11,7 @@ function recordSteps(speed: ScrollSpeed, intervalMs: number) {
   }
 }
 
-it('is fast during a fling, and no longer once it has slowed down', () => {
+it('sets isFast during a fling, and clears it below the speed threshold', () => {
   const speed = new ScrollSpeed();
   recordSteps(speed, 16);
   expect(speed.isFast).toBe(true);
@@ -19,7 +19,7 @@ it('is fast during a fling, and no longer once it has slowed down', () => {
   expect(speed.isFast).toBe(false);
 });
 
-it('is no longer fast when the scrubber is held still', () => {
+it('clears isFast when no step is recorded within the timeout', () => {
   const speed = new ScrollSpeed();
   recordSteps(speed, 16);
   vi.advanceTimersByTime(200);

@@ -58,7 +58,7 @@ describe('revealChange', () => {
     },
   );
 
-  it('scrolls to strokes whose common bounds surround the view', () => {
+  it('scrolls to strokes whose bounding box contains the view', () => {
     const view = createDocumentView();
     view.viewport.setCamera({ x: 800, y: 1200, zoom: 5 });
     const removed = ['5,5', '390,590'].map((points) => buildStrokeThrough('page-0', points));

@@ -21,12 +21,12 @@ import { getWritableRect, type PageGeometry } from '../../domain/geometry/pageGe
 import type { Unsubscribe } from '../../domain/task';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import {
-  createLiveCamera,
+  createSharedCamera,
   jumpCamera,
   moveCamera,
   replaceLayout,
   writeCamera,
-  type LiveCamera,
+  type SharedCamera,
 } from './liveCamera';
 import * as pageLayout from './pageLayout';
 import type { Camera, PageLayout } from './pageLayout';
@@ -34,7 +34,7 @@ import { ScrollSpeed } from './ScrollSpeed';
 
 export type PageList = Pick<DocumentModel, 'pages' | 'getPageIndex'>;
 
-const REST_DELAY_MS = 90;
+const IDLE_DELAY_MS = 90;
 const PUBLISH_DISTANCE_DP = 120;
 const DOUBLE_TAP_ZOOM = 2.5;
 const REVEAL_MARGIN_DP = 48;
@@ -45,18 +45,18 @@ const INITIAL_VIEW_SIZE = { width: 400, height: 1 };
 
 /** One view of a document: its layout, and a copy of the UI thread's camera. All of it is observable. */
 export class Viewport {
-  readonly live: LiveCamera;
+  readonly live: SharedCamera;
   readonly dispose: Unsubscribe;
   layout: PageLayout;
-  /** Exact while `isAtRest`; during movement it is updated in steps. */
+  /** Exact while the view is idle; during movement it is updated in steps. */
   camera: Camera = { x: 0, y: 0, zoom: 1 };
-  /** Where the view last stopped. */
+  /** The camera when the view was last idle. */
   restCamera = this.camera;
   isAtRest = true;
   readonly scrollSpeed = new ScrollSpeed();
   private latestCamera = this.camera;
   private jumpCount = 0;
-  private restTimer: ReturnType<typeof setTimeout> | undefined;
+  private idleTimer: ReturnType<typeof setTimeout> | undefined;
   private focusedPageId: string | null = null;
   private scrollSinceFocusDp = 0;
   private pendingJump: (() => void) | null = null;
@@ -66,12 +66,12 @@ export class Viewport {
     maxZoom: number,
   ) {
     this.layout = pageLayout.createPageLayout(model.pages, INITIAL_VIEW_SIZE);
-    this.live = createLiveCamera(this.layout, maxZoom, PixelRatio.get());
+    this.live = createSharedCamera(this.layout, maxZoom, PixelRatio.get());
     this.dispose = reaction(
       () => model.pages,
       (_pages, previousPages) => this.updateLayout(this.layout.viewSize, previousPages),
     );
-    makeAutoObservable<this, 'model' | 'latestCamera' | 'restTimer' | 'pendingJump'>(
+    makeAutoObservable<this, 'model' | 'latestCamera' | 'idleTimer' | 'pendingJump'>(
       this,
       {
         layout: observableRef,
@@ -82,7 +82,7 @@ export class Viewport {
         dispose: false,
         model: false,
         latestCamera: false,
-        restTimer: false,
+        idleTimer: false,
         pendingJump: false,
       },
       { autoBind: true },
@@ -93,7 +93,7 @@ export class Viewport {
     return this.layout.viewSize !== INITIAL_VIEW_SIZE;
   }
 
-  /** The page that was last touched or jumped to, or -1 once the view has scrolled on. */
+  /** The page that was last touched or jumped to, or -1 after a scroll has cleared the focus. */
   get focusedPageIndex(): number {
     return this.focusedPageId === null ? -1 : this.model.getPageIndex(this.focusedPageId);
   }
@@ -124,7 +124,7 @@ export class Viewport {
     return Array.from({ length }, (_, offset) => firstIndex + offset);
   }
 
-  /** Returns the middle of the part of the page that is in view, in page points. */
+  /** Returns the centre of the part of the page that is in view, in page points. */
   getVisibleCenter(pageIndex: number): Point {
     const pageRect = getWritableRect(this.getPageGeometry(pageIndex));
     return getRectCenter(
@@ -160,9 +160,9 @@ export class Viewport {
     this.scrollSinceFocusDp = 0;
   }
 
-  /** Places the top of the page, or `point` in page points, at the top of the view. */
+  /** Aligns the top of the page, or `point` in page points, with the top of the view. */
   scrollToPage(pageIndex: number, point: Point | null = null): void {
-    this.jumpTo(pageIndex, ({ layout, camera }) => {
+    this.jumpToPage(pageIndex, ({ layout, camera }) => {
       const pageRect = pageLayout.getPageScreenRect(layout, camera, pageIndex);
       const target = point
         ? transformPoint(this.getPageToScreenMatrix(pageIndex), point)
@@ -173,9 +173,9 @@ export class Viewport {
     });
   }
 
-  /** Scrolls `pageRect` to the middle of the view, along each axis on which it is not fully visible. */
+  /** Scrolls `pageRect` to the centre of the view, along each axis on which it is not fully visible. */
   revealRect(pageIndex: number, pageRect: Rect, marginDp = REVEAL_MARGIN_DP): void {
-    this.jumpTo(pageIndex, ({ layout: { viewSize }, camera }) => {
+    this.jumpToPage(pageIndex, ({ layout: { viewSize }, camera }) => {
       // The inset absorbs the rounding error of a rectangle that is flush with an edge.
       const rect = inflateRect(this.mapRectToScreen(pageIndex, pageRect), -0.01);
       const center = getRectCenter(rect);
@@ -193,7 +193,9 @@ export class Viewport {
   setPosition(position: ReadingPosition): void {
     const pageIndex = this.model.getPageIndex(position.pageId);
     const anchor = { ...position, zoom: clampValue(position.zoom, 1, this.live.maxZoom) };
-    this.jumpTo(pageIndex, ({ layout }) => pageLayout.getAnchoredCamera(layout, anchor, pageIndex));
+    this.jumpToPage(pageIndex, ({ layout }) =>
+      pageLayout.getAnchoredCamera(layout, anchor, pageIndex),
+    );
   }
 
   setCamera(camera: Camera): void {
@@ -235,7 +237,7 @@ export class Viewport {
   }
 
   /** Receives each frame's camera from the UI thread. Most frames change nothing observable. */
-  handleCameraChange(camera: Camera, isHeld: boolean, jumpCount: number): void {
+  handleCameraChange(camera: Camera, isGestureActive: boolean, jumpCount: number): void {
     // A report from before the latest jump would move the view back.
     if (jumpCount < this.jumpCount) return;
     const { x, y, zoom } = this.latestCamera;
@@ -250,9 +252,9 @@ export class Viewport {
       this.scrollSpeed.recordStep(distanceDp);
       this.camera = camera;
     }
-    clearTimeout(this.restTimer);
-    if (!isHeld)
-      this.restTimer = setTimeout(() => this.publishCamera(this.latestCamera), REST_DELAY_MS);
+    clearTimeout(this.idleTimer);
+    if (!isGestureActive)
+      this.idleTimer = setTimeout(() => this.publishCamera(this.latestCamera), IDLE_DELAY_MS);
   }
 
   private get zoom(): number {
@@ -271,16 +273,16 @@ export class Viewport {
   }
 
   private publishCamera(camera: Camera): void {
-    clearTimeout(this.restTimer);
+    clearTimeout(this.idleTimer);
     this.camera = this.restCamera = this.latestCamera = camera;
     this.isAtRest = true;
   }
 
-  private jumpTo(pageIndex: number, getCamera: (viewport: Viewport) => Camera): void {
+  private jumpToPage(pageIndex: number, getCamera: (viewport: Viewport) => Camera): void {
     if (!(pageIndex in this.model.pages)) return;
     this.focusPage(pageIndex);
     if (!this.isMeasured) {
-      this.pendingJump = () => this.jumpTo(pageIndex, getCamera);
+      this.pendingJump = () => this.jumpToPage(pageIndex, getCamera);
       return;
     }
     this.camera = this.latestCamera;

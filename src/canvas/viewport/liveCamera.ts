@@ -1,4 +1,4 @@
-/** The camera as the UI thread sees and moves it. */
+/** The camera in shared values, which the UI thread reads and writes. */
 import {
   cancelAnimation,
   makeMutable,
@@ -20,7 +20,7 @@ import {
   type PageLayout,
 } from './pageLayout';
 
-export interface LiveCamera {
+export interface SharedCamera {
   readonly x: SharedValue<number>;
   readonly y: SharedValue<number>;
   readonly zoom: SharedValue<number>;
@@ -38,11 +38,11 @@ export interface LiveCamera {
 
 const ANIMATION_DURATION_MS = 220;
 
-export function createLiveCamera(
+export function createSharedCamera(
   layout: PageLayout,
   maxZoom: number,
   pixelRatio: number,
-): LiveCamera {
+): SharedCamera {
   return {
     x: makeMutable(0),
     y: makeMutable(0),
@@ -57,72 +57,79 @@ export function createLiveCamera(
   };
 }
 
-export function readCamera(live: LiveCamera): Camera {
+export function readCamera(sharedCamera: SharedCamera): Camera {
   'worklet';
-  return { x: live.x.get(), y: live.y.get(), zoom: live.zoom.get() };
+  return { x: sharedCamera.x.get(), y: sharedCamera.y.get(), zoom: sharedCamera.zoom.get() };
 }
 
-export function writeCamera(live: LiveCamera, camera: Camera, isAnimated: boolean): void {
+export function writeCamera(sharedCamera: SharedCamera, camera: Camera, isAnimated: boolean): void {
   'worklet';
-  const clamped = clampCamera(live.layout.get(), camera);
+  const clampedCamera = clampCamera(sharedCamera.layout.get(), camera);
   for (const key of ['x', 'y', 'zoom'] as const) {
-    live[key].set(
-      isAnimated ? withTiming(clamped[key], { duration: ANIMATION_DURATION_MS }) : clamped[key],
+    sharedCamera[key].set(
+      isAnimated
+        ? withTiming(clampedCamera[key], { duration: ANIMATION_DURATION_MS })
+        : clampedCamera[key],
     );
   }
 }
 
-export function jumpCamera(live: LiveCamera, camera: Camera, jumpCount: number): void {
+export function jumpCamera(sharedCamera: SharedCamera, camera: Camera, jumpCount: number): void {
   'worklet';
-  writeCamera(live, camera, false);
-  live.jumpCount.set(jumpCount);
+  writeCamera(sharedCamera, camera, false);
+  sharedCamera.jumpCount.set(jumpCount);
 }
 
-export function moveCamera(live: LiveCamera, from: Point, to: Point, scale: number): void {
+export function moveCamera(
+  sharedCamera: SharedCamera,
+  from: Point,
+  to: Point,
+  scale: number,
+): void {
   'worklet';
-  const camera = readCamera(live);
+  const camera = readCamera(sharedCamera);
   writeCamera(
-    live,
-    zoomCamera(camera, clampValue(camera.zoom * scale, 1, live.maxZoom), from, to),
+    sharedCamera,
+    zoomCamera(camera, clampValue(camera.zoom * scale, 1, sharedCamera.maxZoom), from, to),
     false,
   );
 }
 
-export function flingCamera(live: LiveCamera, velocity: Point): void {
+export function flingCamera(sharedCamera: SharedCamera, velocity: Point): void {
   'worklet';
-  const maxOffset = getMaxOffset(live.layout.get(), live.zoom.get());
+  const maxOffset = getMaxOffset(sharedCamera.layout.get(), sharedCamera.zoom.get());
   for (const axis of ['x', 'y'] as const) {
     if (maxOffset[axis] === 0) continue;
     // The system's own scroll views keep their momentum under "Reduce motion" too.
     const reduceMotion = ReduceMotion.Never;
-    live[axis].set(
+    sharedCamera[axis].set(
       withDecay({ velocity: -velocity[axis], clamp: [0, maxOffset[axis]], reduceMotion }),
     );
   }
 }
 
-export function stopCamera(live: LiveCamera): void {
+export function stopCamera(sharedCamera: SharedCamera): void {
   'worklet';
-  for (const value of [live.x, live.y, live.zoom]) cancelAnimation(value);
+  for (const value of [sharedCamera.x, sharedCamera.y, sharedCamera.zoom]) cancelAnimation(value);
 }
 
-/** Replaces the layout and keeps one page in place, without ending a fling if nothing moved. */
+/** Replaces the layout and preserves the screen position of one page. A fling continues if the offset is unchanged. */
 export function replaceLayout(
-  live: LiveCamera,
+  sharedCamera: SharedCamera,
   layout: PageLayout,
   oldIndex: number,
   newIndex: number,
 ): void {
   'worklet';
-  const camera = readCamera(live);
-  const target = getAnchoredCamera(
+  const camera = readCamera(sharedCamera);
+  const targetCamera = getAnchoredCamera(
     layout,
-    getViewAnchor(live.layout.get(), camera, oldIndex),
+    getViewAnchor(sharedCamera.layout.get(), camera, oldIndex),
     newIndex,
   );
-  live.layout.set(layout);
-  if (Math.abs(target.x - camera.x) + Math.abs(target.y - camera.y) > 0.01)
-    writeCamera(live, target, false);
+  sharedCamera.layout.set(layout);
+  if (Math.abs(targetCamera.x - camera.x) + Math.abs(targetCamera.y - camera.y) > 0.01)
+    writeCamera(sharedCamera, targetCamera, false);
 }
 
 /**
@@ -130,9 +137,13 @@ export function replaceLayout(
  * of Skia's 32-bit floats, so each page has its own transform. The origin is on a device pixel, so
  * that tiles are not resampled.
  */
-export function getPageDrawMatrix(live: LiveCamera, pageIndex: number): number[] {
+export function getPageDrawMatrix(sharedCamera: SharedCamera, pageIndex: number): number[] {
   'worklet';
-  const [a, b, c, d, e, f] = getPageToScreenMatrix(live.layout.get(), readCamera(live), pageIndex);
-  const ratio = live.pixelRatio;
+  const [a, b, c, d, e, f] = getPageToScreenMatrix(
+    sharedCamera.layout.get(),
+    readCamera(sharedCamera),
+    pageIndex,
+  );
+  const ratio = sharedCamera.pixelRatio;
   return toSkiaMatrix([a, b, c, d, Math.round(e * ratio) / ratio, Math.round(f * ratio) / ratio]);
 }

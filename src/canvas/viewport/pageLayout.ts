@@ -1,4 +1,4 @@
-/** Places pages in one column. Each page fills the column's width, so none waits for another's size. */
+/** Lays pages out in one column. Each fills its width, so no page's scale depends on another page. */
 import type { Page } from '../../domain/entities';
 import { clampValue, type Point, type Rect, type Size } from '../../domain/geometry/geometry';
 import { multiplyMatrices, type Matrix } from '../../domain/geometry/matrix';
@@ -165,7 +165,7 @@ export function getAnchoredCamera(
   return clampCamera(layout, { x: x + xFraction * width, y: y + yFraction * height, zoom });
 }
 
-/** Returns the page in the middle of the view. That line moves to the edge at either end. */
+/** Returns the page at a reference line: the view's centre, or its edge at either end of the document. */
 export function findCurrentPageIndex(layout: PageLayout, camera: Camera): number {
   const { height } = layout.viewSize;
   const remainingDp = getMaxOffset(layout, camera.zoom).y - camera.y;

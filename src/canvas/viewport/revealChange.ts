@@ -34,7 +34,7 @@ export function revealItems({ model, viewport }: DocumentView, items: readonly P
   }
 }
 
-/** `change` is already applied. A removed page is represented by the one that took its index. */
+/** `change` is already applied. A removed page is represented by the one that now has its index. */
 export function revealChange(view: DocumentView, change: ChangeSet | null): void {
   if (!change) return;
   const changedPage = change.insertedPages?.at(0) ?? change.removedPages?.at(0);

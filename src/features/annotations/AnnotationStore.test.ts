@@ -54,7 +54,7 @@ it('marks no text twice in one style, and keeps the note of a contained mark', a
   expect(content.objects).toMatchObject([{ noteText: 'check' }, { noteText: null }]);
 });
 
-it('activates overlapping marks and a comment in turn, and then passes the tap on', async () => {
+it('activates overlapping marks and a comment in sequence, and then leaves the tap unhandled', async () => {
   const { store, pageId, addMarkup } = await openMarkedPdf();
   await addMarkup('highlight', LINE);
   await addMarkup('underline', LINE);
@@ -74,7 +74,7 @@ it('activates overlapping marks and a comment in turn, and then passes the tap o
   expect(outcomes).toEqual(['underline', 'highlight', 'Why?', false, 'underline']);
 });
 
-it('turns the note of an erased drawing into a sticky note, in the same undo step', async () => {
+it('converts the note of an erased drawing into a sticky note, in the same undo step', async () => {
   const { store, content, pageId, model } = await openMarkedPdf();
   model.applyChange({
     added: [createPolylineStroke([WORD, { x: 150, y: 150 }], { pageId })],
@@ -88,7 +88,7 @@ it('turns the note of an erased drawing into a sticky note, in the same undo ste
   expect(content.objects).toMatchObject([{ type: 'ink', noteText: 'check' }]);
 });
 
-it('gives an icon the same share of the width on a slide and on a portrait page', () => {
+it('sizes an icon to the same fraction of the width on a slide and on a portrait page', () => {
   const getWidthFraction = (widthPt: number, heightPt: number) =>
     createIconRect({ widthPt, heightPt, rotation: 0 }, WORD).width / widthPt;
   expect(getWidthFraction(960, 540)).toBeCloseTo(0.055);

@@ -121,19 +121,19 @@ export class AnnotationStore {
   ): Promise<Annotation> {
     const { model } = this.editor;
     const content = await model.contents.loadContent(pageId);
-    const created = {
+    const newAnnotation = {
       ...createAnnotationFields(content, rects, this.getLastColor(fields.type)),
       ...fields,
     };
-    const { change, annotation } = isTextMarkupType(created.type)
-      ? planMarkupChange(content.objects.filter(isAnnotation), created)
-      : { change: { added: [created], removed: [] }, annotation: created };
+    const { change, annotation } = isTextMarkupType(newAnnotation.type)
+      ? planMarkupChange(content.objects.filter(isAnnotation), newAnnotation)
+      : { change: { added: [newAnnotation], removed: [] }, annotation: newAnnotation };
     model.applyChange(change);
     this.activateAnnotation(annotation);
     return annotation;
   }
 
-  /** Turns the text of `selection` into markup, and clears it. */
+  /** Converts the text of `selection` into markup, and clears it. */
   markSelection(type: TextMarkupType, selection: TextSelectionStore): void {
     const { activeSelection, rects } = selection;
     selection.clearSelection();
@@ -175,10 +175,14 @@ export class AnnotationStore {
   setNoteText(text: string): void {
     const annotation = this.noteEditAnnotation;
     if (annotation === null) return;
-    const updated = { ...annotation, noteText: text.trim() || null, updatedAt: Date.now() };
-    if (updated.noteText === annotation.noteText) return;
+    const updatedAnnotation = {
+      ...annotation,
+      noteText: text.trim() || null,
+      updatedAt: Date.now(),
+    };
+    if (updatedAnnotation.noteText === annotation.noteText) return;
     this.editor.model.applyChange(
-      { removed: [annotation].filter(isStorable), added: [updated].filter(isStorable) },
+      { removed: [annotation].filter(isStorable), added: [updatedAnnotation].filter(isStorable) },
       this.noteEdit?.mergeKey,
     );
   }

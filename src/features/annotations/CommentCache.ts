@@ -2,12 +2,12 @@ import { observable, runInAction } from 'mobx';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import type { PdfDocument } from '../../engine/PdfDocument';
 
-/** Free text is no comment in this sense, because it is legible on the page. */
+/** False for free text, which is already visible on the page. */
 export function hasHiddenText({ type, noteText }: EmbeddedAnnotation): boolean {
   return type !== 'freeText' && !!noteText;
 }
 
-/** The comments that other apps left on the visible pages. */
+/** The comments that other apps added to the visible pages. */
 export class CommentCache {
   private readonly commentsByPageIndex = observable.map<number, readonly EmbeddedAnnotation[]>([], {
     deep: false,

@@ -8,7 +8,7 @@ type Tap = Pick<PagePointer, 'pageId' | 'pageIndex' | 'point' | 'scale'>;
 
 /**
  * Repeated taps on overlapping marks activate one at a time, from the top: the user's annotations,
- * then other apps' comments. The tap after the last reaches a link or form field beneath them.
+ * then other apps' comments. The next tap propagates to a link or form field beneath them.
  */
 export class MarkTapCycle {
   private lastTappedId: string | null = null;
@@ -51,10 +51,10 @@ export class MarkTapCycle {
       store.activateComments(comments);
       return true;
     }
-    // An icon or a signature hides what is beneath it, so the cycle restarts there.
-    const next = annotations.at(previousIndex + 1) ?? annotations.find(isItemMovable);
-    this.lastTappedId = next?.id ?? null;
-    store.activateAnnotation(next ?? null);
-    return next !== undefined;
+    // An icon or a signature occludes the marks beneath it, so the cycle restarts there.
+    const nextAnnotation = annotations.at(previousIndex + 1) ?? annotations.find(isItemMovable);
+    this.lastTappedId = nextAnnotation?.id ?? null;
+    store.activateAnnotation(nextAnnotation ?? null);
+    return nextAnnotation !== undefined;
   }
 }

@@ -46,7 +46,7 @@ export class MarkupTool implements Tool {
 
   beginDrag(start: PagePointer): Drag {
     const type = this.markupType;
-    // A finger cannot aim at one character.
+    // A touch is too imprecise to select one character.
     const findAnchor = start.pointerType === 'touch' ? findWordAtPoint : findCharacterAtPoint;
     let drag: Drag | null = null;
     return {
@@ -90,7 +90,7 @@ export class MarkupTool implements Tool {
     );
   }
 
-  /** A null `type` discards the draft. It is complete only once the page's layout has arrived. */
+  /** A null `type` discards the draft. It is complete only once the page's layout has loaded. */
   private async commitDraft(type: TextMarkupType | null, pageIndex: number): Promise<void> {
     const [layout] = await Promise.allSettled([this.textSource.loadLayout(pageIndex)]);
     if (type === null || layout.status === 'rejected') return this.draft.clearSelection();

@@ -22,7 +22,7 @@ export function openLinkedNotebook(
   });
 }
 
-/** Removes a still empty notebook together with its marker, also on undo, and restores it on redo. */
+/** Removes an empty notebook together with its marker, also on undo, and restores it on redo. */
 export function startMarkerTracking({ model, reportError }: Editor, storage: Storage): Unsubscribe {
   const queue = new PQueue({ concurrency: 1 });
   return model.subscribe((change) => {

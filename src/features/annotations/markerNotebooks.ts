@@ -5,7 +5,7 @@ import type { Storage } from '../../storage/api/Storage';
 
 type NotebookStorage = Pick<Storage, 'library' | 'trash' | 'items' | 'clips'>;
 
-/** Leaves out a marker that `change` only updates. */
+/** Omits a marker that `change` only updates. */
 export function listMarkerChanges(
   change: ChangeSet,
 ): Record<'added' | 'removed', HandwrittenInsertAnnotation[]> {
@@ -19,7 +19,7 @@ export function listMarkerChanges(
 
 /**
  * Moves an empty notebook that `marker` created to the trash once no stored marker links to it,
- * and back when one does again. Returns true when the notebook is then in the library.
+ * and restores it when one does again. Returns true when the notebook is then in the library.
  */
 export async function reconcileMarkerNotebook(
   { library, trash, items, clips }: NotebookStorage,

@@ -23,13 +23,13 @@ export function useAnnotationStore({ editor, textSelection }: ReaderContext): An
   const hasActiveMark = computed(() => annotations.hasActiveMark).get();
   useBackHandler(useIsFocused() && hasActiveMark, () => annotations.activateAnnotation(null));
   useEffect(() => {
-    const deactivate = (): void => annotations.activateAnnotation(null);
+    const deactivateAnnotation = (): void => annotations.activateAnnotation(null);
     const unsubscribers = [
       annotations.startInkGrouping(),
       startMarkerTracking(editor, storage),
       reaction(
         () => textSelection.activeSelection !== null,
-        (hasSelection) => hasSelection && deactivate(),
+        (hasSelection) => hasSelection && deactivateAnnotation(),
       ),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
@@ -37,7 +37,7 @@ export function useAnnotationStore({ editor, textSelection }: ReaderContext): An
   return annotations;
 }
 
-/** A tap must know at once whether it is on a comment, so the visible pages load in advance. */
+/** Hit testing is synchronous, so the comments of the visible pages are prefetched. */
 function useCommentCache({ editor, pdf }: ReaderContext): CommentCache {
   const [comments] = useState(() => new CommentCache(pdf));
   useEffect(

@@ -28,7 +28,7 @@ export class DocumentAudio {
   review: Review | null = null;
   isClipListVisible = false;
   private readonly reviewTool: ReviewTool;
-  /** Where to play from once that clip is finished and loaded. */
+  /** The playback start position, pending until its clip is finished and loaded. */
   private playRequest: { clipId: string; offsetMs: number; pageId?: string } | null = null;
 
   constructor(
@@ -118,7 +118,7 @@ export class DocumentAudio {
   }
 
   enterReview(): void {
-    // Reloaded first, because a recording may have stopped a moment ago.
+    // Reloaded first, because a recording may have stopped since the last load.
     void this.reloadClips().then(() =>
       this.clips.length > 0
         ? this.editor.tools.selectTool(this.reviewTool)

@@ -26,7 +26,7 @@ const Scrubber = observer(function Scrubber({ player }: PlayerProps): ReactNode 
   const { clip, clipIndex, displayOffsetMs, timeline } = player;
   const position = formatDuration(displayOffsetMs);
   const duration = formatDuration(clip.durationMs);
-  // Paused during a drag, because reaching the end would start the next clip under the finger.
+  // Paused during a drag, because a seek to the end would start the next clip.
   const shouldResume = useRef(false);
   const handleChange = (offsetMs: number): void => {
     shouldResume.current ||= player.isPlaying;

@@ -29,12 +29,12 @@ interface BackupServices extends Pick<
 
 const ZIP_MIME_TYPE = 'application/zip';
 
-function joinDigits(...values: number[]): string {
+function joinZeroPadded(...values: number[]): string {
   return values.map((value) => String(value).padStart(2, '0')).join('-');
 }
 
 function getBackupBaseName(date: Date): string {
-  return `Notes backup ${joinDigits(date.getFullYear(), date.getMonth() + 1, date.getDate())}`;
+  return `Notes backup ${joinZeroPadded(date.getFullYear(), date.getMonth() + 1, date.getDate())}`;
 }
 
 async function writeBackupFile(
@@ -43,7 +43,7 @@ async function writeBackupFile(
 ): Promise<void> {
   const encryptsAll = storage.settings.getSetting(SETTINGS.encryptsWholeBackup);
   const { missingFileCount } = await runWithProgress('Backing up', async (options) => {
-    // Finishing replaces a clip's file, which the backup would then miss.
+    // Finishing replaces a clip's file, which the backup would then omit.
     await clipStore.finishClips();
     return storage.backups.writeBackup(path, {
       ...options,
@@ -64,7 +64,7 @@ async function saveBackupToDevice(services: BackupServices): Promise<void> {
   const { storage, documentOutput } = services;
   const now = new Date();
   // The time keeps two backups of one day from conflicting in the chosen directory.
-  const name = `${getBackupBaseName(now)} ${joinDigits(now.getHours(), now.getMinutes(), now.getSeconds())}.zip`;
+  const name = `${getBackupBaseName(now)} ${joinZeroPadded(now.getHours(), now.getMinutes(), now.getSeconds())}.zip`;
   const file = await storage.files.createOutgoingFile(name);
   try {
     await writeBackupFile(services, file.path);

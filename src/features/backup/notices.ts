@@ -12,12 +12,12 @@ export function formatShortList(texts: readonly string[]): string {
 
 export function describeRestore(summary: RestoreSummary): string {
   const { addedCount, unchangedCount, repairedCount, incompleteNames, lockedNames } = summary;
-  const isWhole = incompleteNames.length + lockedNames.length === 0;
+  const isComplete = incompleteNames.length + lockedNames.length === 0;
   const sentences = [
     addedCount > 0 && `Restored ${formatCount(addedCount, 'document')}.`,
     repairedCount > 0 &&
       `Put back what was missing from ${formatCount(repairedCount, 'document')}.`,
-    isWhole &&
+    isComplete &&
       addedCount > 0 &&
       unchangedCount > repairedCount &&
       'Your library already had the rest.',

@@ -24,30 +24,30 @@ async function showPasswordDialog({
   return text && text.normalize('NFC');
 }
 
-/** `protectedNames` is null when the whole backup is encrypted. Rejects with `AbortError` on cancel. */
+/** `protectedNames` is null when the entire backup is encrypted. Rejects with `AbortError` on cancel. */
 export async function promptForNewPassword(
   protectedNames: readonly string[] | null,
 ): Promise<string> {
-  const pdfs =
+  const protectedPdfText =
     protectedNames?.length === 1
       ? `the protected PDF “${protectedNames[0]}”`
       : protectedNames && formatCount(protectedNames.length, 'protected PDF');
   const password = await showPasswordDialog({
     title: 'Choose a password',
-    message: pdfs
-      ? `It encrypts what you added to ${pdfs}. Everything else restores without it.`
+    message: protectedPdfText
+      ? `It encrypts what you added to ${protectedPdfText}. Everything else restores without it.`
       : 'It encrypts the whole backup. A long one is safest.',
     confirmLabel: 'Continue',
     findError: () => null,
   });
   if (password === null) throw new AbortError();
-  const repetition = await showPasswordDialog({
+  const confirmation = await showPasswordDialog({
     title: 'Repeat the password',
     message: 'Keep it somewhere safe. The app doesn’t store it and can’t recover it.',
     confirmLabel: 'Back up',
     findError: (value) => (value === password ? null : 'The passwords don’t match.'),
   });
-  if (repetition === null) throw new AbortError();
+  if (confirmation === null) throw new AbortError();
   return password;
 }
 

@@ -32,7 +32,7 @@ interface FieldProps {
   readonly field: FormField;
   readonly label: string;
   readonly value: string;
-  /** In a low window, the input shares the header's row and the options form one row. */
+  /** In a short window, the input shares the header's row and the options form one row. */
   readonly isCompact: boolean;
 }
 
@@ -140,7 +140,7 @@ function formatStatus({ store: { fields }, field, value }: FieldProps): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Sits between the canvas and the keyboard. The page shows the value as it is entered. */
+/** Rendered between the canvas and the keyboard. The page shows the value as it is entered. */
 export const FieldPanel = observer(function FieldPanel({
   store,
   field,

@@ -22,7 +22,7 @@ export class FormResults {
     makeObservable<this, 'setEvaluations'>(this, { setEvaluations: action });
   }
 
-  /** Evaluations run singly and skip superseded values, so fast typing builds no backlog. */
+  /** Evaluations run sequentially and skip superseded values, so fast typing builds no backlog. */
   startEvaluating(form: Form, signal: AbortSignal, reportError: (error: unknown) => void): void {
     if (!hasScripts(form)) return;
     let lastEvaluation = Promise.resolve();

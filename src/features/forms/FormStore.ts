@@ -20,7 +20,7 @@ import { FormResults } from './FormResults';
 import { FormValues } from './FormValues';
 import type { LayoutSource } from '../../editor/textSelection/TextSelectionStore';
 
-/** Tried in order, so that the nearest of several small widgets wins. */
+/** Tried in order, so that the nearest of several small widgets takes precedence. */
 const TAP_TOLERANCES_DP = [0, 2, 4, 7, 10, 14, 18];
 const LEGIBLE_DP_PER_POINT = 1.1;
 /** Leaves room for the printed label beside a field. */
@@ -68,7 +68,7 @@ export class FormStore {
     return this.form.fields.filter((field) => this.isFillable(field) && field.widgets.length > 0);
   }
 
-  /** Describes the problem of the focused field, or else of the first field that one leaves empty. */
+  /** Describes the problem of the focused field, or else of the first field that is empty because of one. */
   get problemMessage(): string | undefined {
     const focusedProblem = this.focus && this.results.getProblem(this.focus.field);
     if (focusedProblem) return describeProblem(focusedProblem);
@@ -79,7 +79,7 @@ export class FormStore {
     return undefined;
   }
 
-  /** Follows the document's values until `signal` aborts. */
+  /** Observes the document's values until `signal` aborts. */
   async loadForm(
     items: Pick<ItemRepository, 'listDocumentItems'>,
     signal: AbortSignal,
@@ -148,7 +148,7 @@ export class FormStore {
   finishEditing(): void {
     const { automaticZoom, focus } = this;
     if (focus && automaticZoom?.to === this.editor.viewport.camera.zoom) {
-      this.zoomAbout(focus.widget, automaticZoom.from);
+      this.zoomAtWidget(focus.widget, automaticZoom.from);
     }
     this.automaticZoom = null;
     this.clearFocus();
@@ -190,11 +190,11 @@ export class FormStore {
       (MAX_VIEW_WIDTH_FRACTION * viewport.layout.viewSize.width) / widthDp,
     );
     const from = this.automaticZoom?.to === zoom ? this.automaticZoom.from : zoom;
-    this.zoomAbout(widget, Math.min(Math.max(from, zoom * factor), viewport.live.maxZoom));
+    this.zoomAtWidget(widget, Math.min(Math.max(from, zoom * factor), viewport.live.maxZoom));
     this.automaticZoom = { from, to: viewport.camera.zoom };
   }
 
-  private zoomAbout({ pageIndex, rect }: FormWidget, zoom: number): void {
+  private zoomAtWidget({ pageIndex, rect }: FormWidget, zoom: number): void {
     const { viewport } = this.editor;
     const center = getRectCenter(viewport.mapRectToScreen(pageIndex, rect));
     const target = { x: viewport.layout.viewSize.width * MAX_VIEW_WIDTH_FRACTION, y: center.y };

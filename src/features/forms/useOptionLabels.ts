@@ -20,21 +20,21 @@ async function loadPrintedLabels(
   );
 }
 
-/** Returns the label of each option. A button takes the text that is printed beside it. */
+/** Returns the label of each option. A button's label is the text that is printed beside it. */
 export function useOptionLabels(
   textSource: LayoutSource,
   field: FormField,
   fieldLabel: string,
 ): string[] {
-  const [printed, setPrinted] = useState<{ field: FormField; labels: string[] | null }>();
+  const [loadedLabels, setLoadedLabels] = useState<{ field: FormField; labels: string[] | null }>();
   useEffect(() => {
     if (!isButtonField(field)) return;
     loadPrintedLabels(textSource, field).then(
-      (labels) => setPrinted({ field, labels }),
+      (labels) => setLoadedLabels({ field, labels }),
       (error: unknown) => showError(error, 'Couldn’t read the names of the options'),
     );
   }, [textSource, field]);
-  const printedLabels = printed?.field === field ? printed.labels : null;
+  const printedLabels = loadedLabels?.field === field ? loadedLabels.labels : null;
   return field.options.map(({ value, label }, index) => {
     if (!isButtonField(field)) return label;
     const printedLabel =

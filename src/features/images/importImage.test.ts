@@ -39,7 +39,7 @@ function createPngWithDeclaredSide(sidePx: number) {
   return png;
 }
 
-it('stores a large photo upright, reduced and without metadata', async () => {
+it('stores a large photo upright, downscaled and without metadata', async () => {
   const { bytes, sizePx, bitmap } = await importBytes(createRotatedPhoto(2600));
   expect(sizePx).toEqual({ width: 1200, height: 2400 });
   expect(getColorDistance(getPixel(bitmap, { x: 600, y: 100 }), [255, 0, 0])).toBeLessThan(5);

@@ -10,7 +10,7 @@ import type { ImageServices } from '../../canvas/drawing/imagePictures';
 
 const MAX_SOURCE_SIZE_BYTES = 50_000_000;
 const MAX_SOURCE_MEGAPIXELS = 65;
-/** About 200 dpi on a whole A4 page. */
+/** About 200 dpi on an entire A4 page. */
 const MAX_STORED_SIDE_PX = 2400;
 const JPEG_QUALITY = 90;
 const UNREADABLE_MESSAGE =
@@ -67,7 +67,7 @@ function checkPixels(image: SkImage): void {
     throw new UserFacingError(UNREADABLE_MESSAGE);
 }
 
-/** Encodes the pixels alone, which leaves all metadata behind. */
+/** Encodes only the pixels, which strips all metadata. */
 function reencodeImage(original: SkImage): { bytes: Uint8Array; extension: string; sizePx: Size } {
   const isOpaque = original.getImageInfo().alphaType === AlphaType.Opaque;
   const image = reduceImage(original, MAX_STORED_SIDE_PX);
@@ -82,7 +82,7 @@ function reencodeImage(original: SkImage): { bytes: Uint8Array; extension: strin
   }
 }
 
-/** Stores an upright, reduced copy of `source` without metadata, and releases `source`. */
+/** Stores an upright, downscaled copy of `source` without metadata, and releases `source`. */
 export async function importImage(
   services: ImageServices,
   source: ExternalFile,

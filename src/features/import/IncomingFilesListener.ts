@@ -28,7 +28,7 @@ async function receiveFiles(
   }
 }
 
-/** Imports files from other apps into the library root, and opens a file that arrives alone. */
+/** Imports files from other apps into the library root, and opens the file of a single-file delivery. */
 export function IncomingFilesListener({
   onOpenDocument,
 }: {

@@ -8,7 +8,7 @@ import {
 } from '../../documents/import/importFiles';
 import { promptForDuplicates } from './promptForDuplicates';
 
-/** Imports `files` with progress, asks once about duplicates, and releases the files. */
+/** Imports `files` with progress, prompts once about duplicates, and releases the files. */
 export async function runImport(
   services: FileImportServices,
   files: readonly ExternalFile[],

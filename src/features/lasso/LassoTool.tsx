@@ -29,10 +29,10 @@ export class LassoTool implements ToolbarTool {
   private readonly loopPath = makeMutable('M0 0');
 
   constructor(private readonly editor: Editor) {
-    makeObservable<this, 'loopPageId' | 'pastePointer' | 'pasteAt'>(this, {
+    makeObservable<this, 'loopPageId' | 'pastePointer' | 'pasteAtPointer'>(this, {
       loopPageId: observableRef,
       pastePointer: observableRef,
-      pasteAt: action,
+      pasteAtPointer: action,
     });
   }
 
@@ -108,13 +108,13 @@ export class LassoTool implements ToolbarTool {
           variant="plain"
           icon="paste"
           label="Paste"
-          onPress={() => this.pasteAt(pastePointer)}
+          onPress={() => this.pasteAtPointer(pastePointer)}
         />
       </SelectionMenu>
     );
   }
 
-  private pasteAt({ pageId, point }: PagePointer): void {
+  private pasteAtPointer({ pageId, point }: PagePointer): void {
     const pageIndex = this.editor.model.getPageIndex(pageId);
     this.pastePointer = null;
     if (pageIndex >= 0) pasteItems(this.editor, pageIndex, point);

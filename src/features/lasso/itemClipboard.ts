@@ -47,7 +47,7 @@ function insertItems(
     .catch(editor.reportError);
 }
 
-/** Pastes in the middle of the view by default. */
+/** Pastes at the centre of the view by default. */
 export function pasteItems(
   editor: Editor,
   pageIndex = editor.viewport.currentPageIndex,

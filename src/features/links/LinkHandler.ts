@@ -9,7 +9,7 @@ import { getOpenableUrl } from './externalLink';
 import type { NavigationStore } from '../../editor/navigation/NavigationStore';
 import { INPUT_PRIORITY, type InputHandler } from '../../editor/tools/InputHandler';
 
-/** Tried in order, so that the nearest of several small links wins. */
+/** Tried in order, so that the nearest of several small links takes precedence. */
 const TAP_TOLERANCES_DP = [0, 3, 6, 10];
 
 function findTappedLink(links: readonly PdfLink[], { point, scale }: PagePointer): PdfLink | null {

@@ -2,9 +2,9 @@ import { observable, runInAction } from 'mobx';
 import type { Unsubscribe } from '../../domain/task';
 import type { Storage } from '../../storage/api/Storage';
 
-/** Follows the commits, so it never shows an unsaved bookmark. */
+/** Updates from commits, so it never shows an unsaved bookmark. */
 export class BookmarkStore {
-  /** An empty label stands for the page's number, which changes when pages are reordered. */
+  /** An empty label represents the page's number, which changes when pages are reordered. */
   readonly labelsByPageId = observable.map<string, string>();
 
   constructor(private readonly storage: Pick<Storage, 'bookmarks' | 'subscribe'>) {}

@@ -7,7 +7,7 @@ import { createThemedStyles, Icon, radii, spacing, Text, Touchable } from '../..
 import { OpenPageThumbnail } from '../../canvas/thumbnails/PageThumbnail';
 import type { NavigatorProps } from './NavigatorProps';
 
-const MIN_CELL_WIDTH = 112;
+const MIN_CELL_WIDTH_DP = 112;
 const CELL_ASPECT_RATIO = 1.45;
 
 const ThumbnailCell = observer(function ThumbnailCell({
@@ -48,17 +48,17 @@ const ThumbnailCell = observer(function ThumbnailCell({
   );
 });
 
-/** Rows have one known height, because an estimated one misses a distant page by many rows. */
+/** Rows have a fixed height, because the error of an estimate grows with the row index. */
 function ThumbnailGrid({ state, size }: NavigatorProps & { readonly size: Size }): ReactNode {
   const { navigation } = state;
-  const columnCount = Math.max(2, Math.floor(size.width / MIN_CELL_WIDTH));
-  const cellWidth = Math.floor(size.width / columnCount);
-  const rowHeight = Math.round(cellWidth * CELL_ASPECT_RATIO);
+  const columnCount = Math.max(2, Math.floor(size.width / MIN_CELL_WIDTH_DP));
+  const cellWidthDp = Math.floor(size.width / columnCount);
+  const rowHeightDp = Math.round(cellWidthDp * CELL_ASPECT_RATIO);
   const listRef = useRef<FlatList<number>>(null);
-  const scrollOffset = useRef(0);
+  const scrollOffsetDp = useRef(0);
   const [pageIndexes] = useState(() => Array.from(navigation.pages.keys()));
   const [initialRowIndex] = useState(() => {
-    const visibleRowCount = Math.ceil(size.height / rowHeight);
+    const visibleRowCount = Math.ceil(size.height / rowHeightDp);
     const lastTopRowIndex = Math.ceil(pageIndexes.length / columnCount) - visibleRowCount + 1;
     const currentRowIndex = Math.floor(navigation.currentPageIndex / columnCount);
     const rowCountAbove = Math.floor((visibleRowCount - 1) / 2);
@@ -67,17 +67,20 @@ function ThumbnailGrid({ state, size }: NavigatorProps & { readonly size: Size }
   useEffect(
     () =>
       reaction(
-        () => Math.floor(navigation.currentPageIndex / columnCount) * rowHeight,
-        (rowTop) => {
-          const spareHeight = size.height - rowHeight;
-          if (rowTop >= scrollOffset.current && rowTop <= scrollOffset.current + spareHeight)
+        () => Math.floor(navigation.currentPageIndex / columnCount) * rowHeightDp,
+        (rowTopDp) => {
+          const remainingHeightDp = size.height - rowHeightDp;
+          if (
+            rowTopDp >= scrollOffsetDp.current &&
+            rowTopDp <= scrollOffsetDp.current + remainingHeightDp
+          )
             return;
-          const offset = Math.max(0, rowTop - spareHeight / 2);
+          const offset = Math.max(0, rowTopDp - remainingHeightDp / 2);
           listRef.current?.scrollToOffset({ offset, animated: false });
         },
         { delay: 200 },
       ),
-    [navigation, columnCount, rowHeight, size.height],
+    [navigation, columnCount, rowHeightDp, size.height],
   );
   return (
     <FlatList
@@ -85,16 +88,16 @@ function ThumbnailGrid({ state, size }: NavigatorProps & { readonly size: Size }
       data={pageIndexes}
       keyExtractor={String}
       numColumns={columnCount}
-      getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+      getItemLayout={(_, index) => ({ index, length: rowHeightDp, offset: index * rowHeightDp })}
       initialScrollIndex={initialRowIndex}
-      initialNumToRender={Math.ceil(size.height / rowHeight)}
+      initialNumToRender={Math.ceil(size.height / rowHeightDp)}
       windowSize={3}
-      onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent }) => (scrollOffsetDp.current = nativeEvent.contentOffset.y)}
       renderItem={({ item }) => (
         <ThumbnailCell
           state={state}
           pageIndex={item}
-          size={{ width: cellWidth, height: rowHeight }}
+          size={{ width: cellWidthDp, height: rowHeightDp }}
         />
       )}
     />
@@ -107,7 +110,7 @@ export function ThumbnailsPanel({ state }: NavigatorProps): ReactNode {
   return (
     <View
       style={styles.panel}
-      // A covered screen measures 0.
+      // A screen that is hidden behind another has a width of 0.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
     >
       {size && <ThumbnailGrid key={size.width} state={state} size={size} />}

@@ -39,7 +39,7 @@ export function listAncestorIndexes(items: readonly OutlineItem[], itemIndex: nu
 }
 
 /**
- * Returns the index of the section that holds `position`, or null before the first section. A
+ * Returns the index of the section that contains `position`, or null before the first section. A
  * position is a page index plus the fraction of that page above it; `startPositions` need not ascend.
  */
 export function findSectionIndex(

@@ -14,7 +14,7 @@ import { SnippetText } from '../../ui/components/SnippetText';
 import type { NoteEntry } from '../../documents/notes/noteEntry';
 import type { NoteList } from '../../documents/notes/NoteList';
 
-const PREVIEW_HEIGHT = 56;
+const PREVIEW_HEIGHT_DP = 56;
 
 export interface NoteHandlers {
   readonly onActivateAnnotation: (annotation: Annotation) => void;
@@ -51,7 +51,7 @@ function AnnotationPreview({
     <InkPreview
       strokes={preview?.strokes ?? []}
       rotation={preview?.rotation}
-      height={PREVIEW_HEIGHT}
+      height={PREVIEW_HEIGHT_DP}
     />
   );
 }

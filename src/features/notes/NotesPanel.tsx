@@ -18,30 +18,30 @@ function getColorName(color: string): string {
 }
 
 export const NotesPanel = observer(function NotesPanel(props: NotesProps): ReactNode {
-  const [chosenType, setChosenType] = useState<MarkType | null>(null);
-  const [chosenColor, setChosenColor] = useState<string | null>(null);
+  const [selectedType, setSelectedType] = useState<MarkType | null>(null);
+  const [selectedColor, setSelectedColor] = useState<string | null>(null);
   const { entries } = props.notes;
-  // A filter lapses with its last entry, so the list is never empty for a reason that is not shown.
+  // A filter that matches no entry is ignored, because its control is no longer shown.
   const types = [...new Set(entries.map((entry) => entry.type))];
-  const activeType = types.find((type) => type === chosenType);
+  const activeType = types.find((type) => type === selectedType);
   const typeEntries = entries.filter(({ type }) => !activeType || type === activeType);
   const colors = [...new Set(typeEntries.flatMap((entry) => entry.color ?? []))].slice(
     0,
     MAX_COLOR_FILTER_COUNT,
   );
-  const activeColor = colors.find((color) => color === chosenColor);
-  const shownEntries = typeEntries.filter(({ color }) => !activeColor || color === activeColor);
+  const activeColor = colors.find((color) => color === selectedColor);
+  const filteredEntries = typeEntries.filter(({ color }) => !activeColor || color === activeColor);
   const typeItems = [
     {
       label: 'All types',
       icon: 'notes' as const,
       isChecked: !activeType,
-      onPress: () => setChosenType(null),
+      onPress: () => setSelectedType(null),
     },
     ...types.map((type) => ({
       ...MARK_TYPES[type],
       isChecked: type === activeType,
-      onPress: () => setChosenType(type),
+      onPress: () => setSelectedType(type),
     })),
   ];
   return (
@@ -50,7 +50,7 @@ export const NotesPanel = observer(function NotesPanel(props: NotesProps): React
         <View style={styles.filters}>
           <Text testID="note-count" variant="caption" color="textMuted" isTabular>
             {activeType || activeColor
-              ? `${shownEntries.length} of ${entries.length}`
+              ? `${filteredEntries.length} of ${entries.length}`
               : formatCount(entries.length, 'note')}
           </Text>
           <ScrollView
@@ -64,7 +64,7 @@ export const NotesPanel = observer(function NotesPanel(props: NotesProps): React
                 name={`Only ${getColorName(color)}`}
                 color={color}
                 isActive={color === activeColor}
-                onPress={() => setChosenColor(color === activeColor ? null : color)}
+                onPress={() => setSelectedColor(color === activeColor ? null : color)}
               />
             ))}
           </ScrollView>
@@ -78,7 +78,7 @@ export const NotesPanel = observer(function NotesPanel(props: NotesProps): React
       )}
       <NoteRows
         {...props}
-        entries={shownEntries}
+        entries={filteredEntries}
         emptyState={
           <EmptyState
             icon="notes"

@@ -35,7 +35,7 @@ export const PhoneSearchBar = observer(function PhoneSearchBar(props: SearchProp
   );
 });
 
-/** Covers the page until a hit is chosen. */
+/** Overlays the page until a hit is selected. */
 export const PhoneSearchResults = observer(function PhoneSearchResults(
   props: SearchProps,
 ): ReactNode {

@@ -8,7 +8,7 @@ import { SnippetText } from '../../ui/components/SnippetText';
 import type { SearchStore } from './SearchStore';
 
 /** One caption line and two snippet lines at the default font size. */
-const ROW_TEXT_HEIGHT = 58;
+const ROW_TEXT_HEIGHT_DP = 58;
 const MAX_FONT_SCALE = 2;
 
 interface SearchHitListProps {
@@ -62,31 +62,31 @@ export const SearchHitList = observer(function SearchHitList({
   const styles = useStyles();
   const listRef = useRef<InstanceType<typeof VirtualizedList>>(null);
   const { fontScale } = useWindowDimensions();
-  const rowHeight =
-    Math.ceil(ROW_TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * spacing.sm;
+  const rowHeightDp =
+    Math.ceil(ROW_TEXT_HEIGHT_DP * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * spacing.sm;
   const { activeHitIndex } = search;
-  const [listHeight, setListHeight] = useState(0);
-  const scrollOffset = useRef(0);
+  const [listHeightDp, setListHeightDp] = useState(0);
+  const scrollOffsetDp = useRef(0);
   useEffect(() => {
-    if (activeHitIndex === null || listHeight === 0) return;
-    const rowTop = activeHitIndex * rowHeight - scrollOffset.current;
-    if (rowTop >= 0 && rowTop + rowHeight <= listHeight) return;
+    if (activeHitIndex === null || listHeightDp === 0) return;
+    const rowTopDp = activeHitIndex * rowHeightDp - scrollOffsetDp.current;
+    if (rowTopDp >= 0 && rowTopDp + rowHeightDp <= listHeightDp) return;
     listRef.current?.scrollToIndex({ index: activeHitIndex, viewPosition: 0.5, animated: false });
-  }, [activeHitIndex, listHeight, rowHeight]);
+  }, [activeHitIndex, listHeightDp, rowHeightDp]);
   return (
     <VirtualizedList
       ref={listRef}
       data={results.hitCount}
       getItemCount={(hitCount: number) => hitCount}
       getItem={(_, hitIndex) => hitIndex}
-      getItemLayout={(_, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
+      getItemLayout={(_, index) => ({ length: rowHeightDp, offset: rowHeightDp * index, index })}
       keyExtractor={String}
       renderItem={({ item }) => (
-        <SearchHitRow search={search} results={results} hitIndex={item} height={rowHeight} />
+        <SearchHitRow search={search} results={results} hitIndex={item} height={rowHeightDp} />
       )}
-      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setListHeightDp(nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => {
-        scrollOffset.current = nativeEvent.contentOffset.y;
+        scrollOffsetDp.current = nativeEvent.contentOffset.y;
       }}
       initialNumToRender={14}
       windowSize={5}

@@ -3,7 +3,7 @@ import { foldQuery } from '../../domain/text/textSearch';
 import { SearchResults } from './SearchResults';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 
-/** Short enough to feel immediate; it keeps fast typing from queueing one scan per keystroke. */
+/** Imperceptible, but prevents one scan per keystroke during fast typing. */
 const DEBOUNCE_DELAY_MS = 50;
 /** The target of a hit whose glyphs have no size. */
 const PAGE_ORIGIN_RECT = { x: 0, y: 0, width: 0, height: 0 };
@@ -54,7 +54,7 @@ export class SearchStore {
     this.reader.textSelection.clearSelection();
   }
 
-  /** Searches for `query`, and reveals its first hit on the page once the search reaches it. */
+  /** Searches for `query`, and reveals its first hit on the page once that page has been searched. */
   findTextOnPage(query: string, pageIndex: number): void {
     this.findText(query);
     const { results } = this;

@@ -6,7 +6,7 @@ import { useShortcut } from '../../editor/useShortcut';
 import { createSearchOverlay } from './searchOverlay';
 import { SearchStore } from './SearchStore';
 
-/** Lets the tile requests of a new view reach the engine first. */
+/** Lets a new view's tile requests precede indexing in the engine's queue. */
 const INDEXING_DELAY_MS = 1000;
 
 /** A search extracts the pages that this leaves unindexed, and reports their failure. */

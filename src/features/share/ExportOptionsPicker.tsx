@@ -63,7 +63,7 @@ function LinkedNotebookList({ document, value, onChange }: ExportOptionsPickerPr
   );
 }
 
-/** Chooses what the export of a PDF holds. Renders nothing for a notebook. */
+/** Selects the content of a PDF export. Renders nothing for a notebook. */
 export function ExportOptionsPicker(props: ExportOptionsPickerProps): ReactNode {
   const { document, value, onChange } = props;
   if (document.kind === 'notebook') return null;
@@ -86,7 +86,7 @@ export function ExportOptionsPicker(props: ExportOptionsPickerProps): ReactNode 
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.sm },
-  // Two lines, so that the controls stay still when the description changes.
+  // Two lines, so that the controls do not move when the description changes.
   description: { minHeight: 36 },
   notebooks: { gap: spacing.xs },
 });

@@ -67,12 +67,13 @@ function confirmPlainTextSummary(): Promise<boolean> {
 function ShareSheetContent({ document, onClose }: Omit<ShareSheetProps, 'isVisible'>): ReactNode {
   const styles = useStyles();
   const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
+  const appServices = useServices();
   const services: SendServices = {
-    ...useServices(),
+    ...appServices,
     confirmSignatureRemoval,
     runTask: (task) => runWithProgress('Preparing the file…', task),
   };
-  const { pdfEngine } = useServices();
+  const { pdfEngine } = appServices;
   useEffect(() => pdfEngine.prepareWriter(), [pdfEngine]);
 
   const handleSend = async (requestedDestination: Destination): Promise<void> => {
@@ -130,7 +131,7 @@ function ShareSheetContent({ document, onClose }: Omit<ShareSheetProps, 'isVisib
   );
 }
 
-/** Every opening starts from the default options, so a private notebook never stays ticked. */
+/** Every opening starts from the default options, so a private notebook never stays selected. */
 export function ShareSheet({ document, isVisible, onClose }: ShareSheetProps): ReactNode {
   return (
     <Sheet

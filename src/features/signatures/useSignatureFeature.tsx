@@ -49,8 +49,8 @@ function centerInField({ rect }: WidgetLocation, size: Size): OrientedRect {
   return { ...rect, ...transformRect(getContentToPageMatrix(rect), contentRect) };
 }
 
-/** Without a `field`, the signature goes in the middle of the view. */
-function placeSignature(
+/** Without a `field`, the signature is centred in the view. */
+function insertSignature(
   annotations: SignatureAnnotations,
   { strokes, size }: SignatureDrawing,
   field?: WidgetLocation,
@@ -96,7 +96,7 @@ export function useSignatureFeature(
         onClose={() => setSheet(null)}
         onSelect={(drawing) => {
           setSheet(null);
-          placeSignature(annotations, drawing, sheet.field);
+          insertSignature(annotations, drawing, sheet.field);
         }}
       />
     ),

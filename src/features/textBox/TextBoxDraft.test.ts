@@ -49,7 +49,7 @@ it('records no undo step for a box that stays blank', async () => {
   expect(model.canUndo).toBe(false);
 });
 
-it('does not restore an undone box when its layout arrives', async () => {
+it('does not restore an undone box when its layout resolves', async () => {
   const { draft, model, listStoredItems } = await openDraft();
   draft.updateBox({ text: 'One' });
   draft.updateBox({ text: 'One\nTwo' });

@@ -114,7 +114,7 @@ export class TextBoxDraft {
     const requestedBox = this.hasAutomaticWidth
       ? setAutomaticWrapWidth(this.requestedBox, geometry)
       : this.requestedBox;
-    const fittedBox = await fitToPage(requestedBox, geometry, (request) => loadLayout(request));
+    const fittedBox = await fitToPage(requestedBox, geometry, loadLayout);
     if (box === this.box && !this.isStale && !hasEqualGeometry(box, fittedBox))
       this.storeBox(fittedBox);
   }

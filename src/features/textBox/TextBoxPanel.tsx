@@ -74,7 +74,7 @@ function StyleControls({ textStyle, fontScale, onChange }: StyleControlsProps): 
   );
 }
 
-/** Sits between the canvas and the keyboard. The page shows the text as it is typed. */
+/** Rendered between the canvas and the keyboard. The page shows the text as it is typed. */
 export const TextBoxPanel = observer(function TextBoxPanel({
   store,
   draft,

@@ -6,7 +6,7 @@ import type { Editor } from '../../editor/Editor';
 import { clampValue } from '../../domain/geometry/geometry';
 import { createThemedStyles, IconButton, spacing, Text } from '../../ui';
 import { useServices } from '../../services/AppServices';
-import { ADVANCE_ZONE_START, type ZoomWindow } from './ZoomWindow';
+import { ADVANCE_ZONE_START_FRACTION, type ZoomWindow } from './ZoomWindow';
 
 interface ZoomStripProps {
   readonly editor: Editor;
@@ -82,7 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
     top: 0,
     right: 0,
     bottom: 0,
-    left: `${100 * ADVANCE_ZONE_START}%`,
+    left: `${100 * ADVANCE_ZONE_START_FRACTION}%`,
     backgroundColor: colors.notebookSpine,
     opacity: 0.08,
     pointerEvents: 'none',

@@ -36,9 +36,9 @@ const ADVANCE_DELAY_MS = 650;
 const LONG_ADVANCE_DELAY_MS = 2000;
 const MIN_STEM_HEIGHT_PER_WIDTH = 2;
 // Fractions of the strip's width.
-export const ADVANCE_ZONE_START = 0.72;
-const POSITION_AFTER_ADVANCE = 0.2;
-const MIN_ADVANCE = 0.05;
+export const ADVANCE_ZONE_START_FRACTION = 0.72;
+const INK_END_FRACTION_AFTER_ADVANCE = 0.2;
+const MIN_ADVANCE_FRACTION = 0.05;
 
 /** A second, magnified view of the document that follows the handwriting along the line. */
 export class ZoomWindow {
@@ -46,7 +46,7 @@ export class ZoomWindow {
   private advanceTimer: ReturnType<typeof setTimeout> | undefined;
   /** The right edge of the ink written since the strip last moved, as a fraction of its width. */
   private inkEndFraction = 0;
-  private isFrameHeld = false;
+  private isDraggingFrame = false;
   /** Where the frame was before the main view scrolled away from it, until the next stroke. */
   private returnTarget: { position: ReadingPosition; rect: Rect } | null = null;
 
@@ -69,7 +69,7 @@ export class ZoomWindow {
     return { pageIndex, rect: this.viewport.mapRectToPage(pageIndex, screenRect) };
   }
 
-  /** How far along the line the strip last stopped. */
+  /** The strip's last idle position, as a percentage of the page's width. */
   get linePercent(): number {
     const { layout, restCamera } = this.viewport;
     return Math.max(0, Math.round(100 * getViewAnchor(layout, restCamera, 0).xFraction));
@@ -90,16 +90,16 @@ export class ZoomWindow {
   startReactions(): Unsubscribe {
     const stopStripReaction = reaction(
       () => this.viewport.restCamera,
-      () => this.isFrameHeld || this.settleFrame(),
+      () => this.isDraggingFrame || this.clampAndRevealFrame(),
       { equals: compareStructural },
     );
     const stopMainReaction = reaction(
       () => this.mainView.viewport.restCamera,
-      () => this.isFrameHeld || this.followMainView(),
+      () => this.isDraggingFrame || this.followMainView(),
       // Both viewports must have updated their layouts after a page change.
       { scheduler: (run) => void Promise.resolve().then(run) },
     );
-    this.settleFrame();
+    this.clampAndRevealFrame();
     return () => {
       clearTimeout(this.advanceTimer);
       stopStripReaction();
@@ -134,20 +134,20 @@ export class ZoomWindow {
   beginFrameDrag(start: PagePointer): Drag {
     const { viewport } = this;
     const { x, y, zoom } = viewport.camera;
-    const ratio = viewport.getPageScale(start.pageIndex) / start.scale;
-    this.isFrameHeld = true;
-    const releaseFrame = (): void => {
-      this.isFrameHeld = false;
+    const scaleRatio = viewport.getPageScale(start.pageIndex) / start.scale;
+    this.isDraggingFrame = true;
+    const endFrameDrag = (): void => {
+      this.isDraggingFrame = false;
       this.returnTarget = null;
-      this.settleFrame();
+      this.clampAndRevealFrame();
     };
     return {
-      end: releaseFrame,
-      cancel: releaseFrame,
+      end: endFrameDrag,
+      cancel: endFrameDrag,
       move: ({ screenPoint }) =>
         viewport.setCamera({
-          x: x + ratio * (screenPoint.x - start.screenPoint.x),
-          y: y + ratio * (screenPoint.y - start.screenPoint.y),
+          x: x + scaleRatio * (screenPoint.x - start.screenPoint.x),
+          y: y + scaleRatio * (screenPoint.y - start.screenPoint.y),
           zoom,
         }),
     };
@@ -171,7 +171,7 @@ export class ZoomWindow {
     });
   }
 
-  /** Whether the main view shows `rect`, and has not been sent to another page. */
+  /** Whether the main view shows `rect`, and no other page has its focus. */
   private isInMainView(pageIndex: number, rect: Rect): boolean {
     const { viewport } = this.mainView;
     if (pageIndex < 0 || ![-1, pageIndex].includes(viewport.focusedPageIndex)) return false;
@@ -197,13 +197,13 @@ export class ZoomWindow {
     }
   }
 
-  private settleFrame(): void {
+  private clampAndRevealFrame(): void {
     const { viewport, pageRect } = this;
     if (!viewport.isMeasured) return;
     this.cancelAdvance();
     const { camera, screenRect } = viewport;
-    const overhangDp = clampValue(0, pageRect.y, pageRect.y + pageRect.height - screenRect.height);
-    if (Math.abs(overhangDp) > 1) viewport.setCamera({ ...camera, y: camera.y + overhangDp });
+    const overflowDp = clampValue(0, pageRect.y, pageRect.y + pageRect.height - screenRect.height);
+    if (Math.abs(overflowDp) > 1) viewport.setCamera({ ...camera, y: camera.y + overflowDp });
     this.revealFrame();
   }
 
@@ -221,13 +221,13 @@ export class ZoomWindow {
     const stripWidthDp = viewport.screenRect.width;
     const { x, width, height } = viewport.mapRectToScreen(pageIndex, getPointBounds(points));
     this.inkEndFraction = Math.max(this.inkEndFraction, (x + width) / stripWidthDp);
-    if (this.inkEndFraction < ADVANCE_ZONE_START) return;
+    if (this.inkEndFraction < ADVANCE_ZONE_START_FRACTION) return;
     const remainingFraction = (pageRect.x + pageRect.width) / stripWidthDp - 1;
     const advanceFraction = Math.min(
       remainingFraction,
-      this.inkEndFraction - POSITION_AFTER_ADVANCE,
+      this.inkEndFraction - INK_END_FRACTION_AFTER_ADVANCE,
     );
-    const shouldWrap = advanceFraction < MIN_ADVANCE;
+    const shouldWrap = advanceFraction < MIN_ADVANCE_FRACTION;
     const isStem = height > MIN_STEM_HEIGHT_PER_WIDTH * width;
     this.advanceTimer = setTimeout(
       () => (shouldWrap ? this.moveToNextLine() : this.moveAlongLine(advanceFraction)),

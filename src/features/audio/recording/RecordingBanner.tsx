@@ -64,7 +64,7 @@ function getNoticeAction(
       };
 }
 
-/** Goes below the navigator, so that it shows on every screen and never moves a page under the pen. */
+/** Rendered below the navigator, so that it shows on every screen and never moves a page under the pen. */
 export const RecordingBanner = observer(function RecordingBanner({
   onOpenDocument,
 }: {
@@ -87,7 +87,7 @@ export const RecordingBanner = observer(function RecordingBanner({
         setToastFooterHeight(nativeEvent.layout.height - insets.bottom)
       }
       style={{
-        // Covers the padding that the screen keeps for the home bar.
+        // Overlaps the padding that the screen reserves for the home bar.
         marginTop: -insets.bottom,
         paddingBottom: insets.bottom + spacing.xs,
         paddingTop: spacing.xs,

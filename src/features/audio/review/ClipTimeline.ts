@@ -14,7 +14,7 @@ export function isFinishedClip(clip: AudioClip): clip is FinishedClip {
   return clip.durationMs !== null;
 }
 
-/** Places one or more clips end to end. A `timeMs` counts from the start of the first. */
+/** Concatenates one or more clips. A `timeMs` is relative to the start of the first. */
 export class ClipTimeline {
   private readonly spans: { startMs: number }[] = [];
   private readonly clipIndexesById: Map<string | null, number>;

@@ -18,7 +18,7 @@ interface ReplayEditor {
 /** More strokes than this at once come from a seek, and were not being drawn above the tiles. */
 const MAX_PENDING_STROKE_COUNT = 4;
 
-/** Keeps the pages in and beside the view at the player's time. Other pages cost nothing. */
+/** Keeps the pages in and beside the view at the player's time. Other pages are not updated. */
 export class InkReplay implements Replay {
   private readonly replaysByPageId = observable.map<string, PageReplay>([], { deep: false });
   /** Complete strokes that their tiles still show as faded. */

@@ -6,18 +6,18 @@ import type { ClipPosition, ClipTimeline, FinishedClip } from './ClipTimeline';
 
 type OpenPlayback = (clip: FinishedClip, listener: PlaybackListener) => Promise<Playback>;
 
-/** A seek to the very end would make a native player report that it has finished. */
+/** A seek to `durationMs` would make a native player report that it has finished. */
 const END_MARGIN_MS = 100;
 const DISPLAY_STEP_MS = 200;
 
-/** Plays a timeline. The observable state changes at once, and the native player follows it. */
+/** Plays a timeline. The observable state changes synchronously, and the native player asynchronously. */
 export class PlayerStore {
   offsetMs = 0;
   isPlaying = false;
   rate = 1;
   /** Increases with each seek. */
   seekCount = 0;
-  private loaded: { clip: FinishedClip; playback: Playback } | null = null;
+  private loadedClip: { clip: FinishedClip; playback: Playback } | null = null;
   private isSeeking = false;
   private frameId: number | null = null;
   private readonly queue = new PQueue({ concurrency: 1 });
@@ -28,8 +28,8 @@ export class PlayerStore {
     private readonly openPlayback: OpenPlayback,
     private readonly reportError: (error: unknown) => void,
   ) {
-    makeAutoObservable<this, 'loaded' | 'isSeeking' | 'frameId'>(this, {
-      loaded: false,
+    makeAutoObservable<this, 'loadedClip' | 'isSeeking' | 'frameId'>(this, {
+      loadedClip: false,
       isSeeking: false,
       frameId: false,
     });
@@ -56,7 +56,7 @@ export class PlayerStore {
 
   pause(): void {
     this.setPlaying(false);
-    this.loaded?.playback.pause();
+    this.loadedClip?.playback.pause();
   }
 
   skipBy(deltaMs: number): void {
@@ -75,7 +75,7 @@ export class PlayerStore {
 
   setRate(rate: number): void {
     this.rate = rate;
-    this.loaded?.playback.setRate(rate);
+    this.loadedClip?.playback.setRate(rate);
   }
 
   /** Pauses and releases the native player. A later `play` loads it again. */
@@ -94,7 +94,8 @@ export class PlayerStore {
   private async runSeek(isLatest: () => boolean): Promise<void> {
     if (!isLatest()) return;
     const { clip, offsetMs } = this;
-    const playback = this.loaded?.clip === clip ? this.loaded.playback : await this.loadClip(clip);
+    const playback =
+      this.loadedClip?.clip === clip ? this.loadedClip.playback : await this.loadClip(clip);
     await playback.seekTo(clampValue(offsetMs, 0, Math.max(0, clip.durationMs - END_MARGIN_MS)));
     if (!isLatest()) return;
     this.isSeeking = false;
@@ -109,13 +110,13 @@ export class PlayerStore {
       handleEnd: () => this.isSeeking || this.handleClipEnd(),
       handleError: (error) => this.handleError(error),
     });
-    this.loaded = { clip, playback };
+    this.loadedClip = { clip, playback };
     return playback;
   }
 
   private closePlayback(): void {
-    this.loaded?.playback.close();
-    this.loaded = null;
+    this.loadedClip?.playback.close();
+    this.loadedClip = null;
   }
 
   private handleClipEnd(): void {
@@ -138,10 +139,10 @@ export class PlayerStore {
 
   private handleFrame(): void {
     this.frameId = requestAnimationFrame(() => this.handleFrame());
-    if (!this.loaded || this.isSeeking) return;
-    // Never backwards: jitter in the reported position would make strokes flicker.
+    if (!this.loadedClip || this.isSeeking) return;
+    // Monotonic: jitter in the reported position would make strokes flicker.
     this.offsetMs = clampValue(
-      this.loaded.playback.getPositionMs(),
+      this.loadedClip.playback.getPositionMs(),
       this.offsetMs,
       this.clip.durationMs,
     );

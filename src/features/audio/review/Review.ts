@@ -9,7 +9,7 @@ import { InkReplay } from './InkReplay';
 import { findPageIdAt, type PageSpan } from './pageSpans';
 import { PlayerStore } from './PlayerStore';
 
-/** Makes the ink and the view follow a player. */
+/** Synchronises the ink and the view with a player. */
 export class Review {
   /** The page of the stroke that was tapped last. */
   tappedPageId: string | undefined;

@@ -6,7 +6,7 @@ export interface PageSpan {
   readonly pageIds: readonly string[];
 }
 
-/** Returns the page being written at `timeMs`. Among copies, the first of `preferredPageIds` wins. */
+/** Returns the page being written at `timeMs`. Among copies, `preferredPageIds` gives the precedence. */
 export function findPageIdAt(
   spans: readonly PageSpan[],
   timeMs: number,
