@@ -1,4 +1,4 @@
-/** No system URL is a route: files go to `IncomingFiles`, and sign-in redirects to their session. */
+/** No system URL is a route: `IncomingFiles` handles files, and the auth session its redirects. */
 export function redirectSystemPath({ initial }: { path: string; initial: boolean }): string | null {
   return initial ? '/' : null;
 }

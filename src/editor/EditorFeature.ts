@@ -10,13 +10,13 @@ export interface EditorFeature {
   readonly toolbarTools?: readonly ToolbarTool[];
   /** They receive input by their priority, whichever tool is active. */
   readonly handlers?: readonly InputHandler[];
-  /** Drawing on the pages that takes no input. */
+  /** Page layers that receive no input. */
   readonly overlays?: readonly PageOverlay[];
   /** Positioned absolutely over the canvas. */
   readonly canvasControls?: ReactNode;
   /** Buttons in the top bar. */
   readonly barActions?: ReactNode;
-  /** A button in the toolbar. On a phone, it yields its slot to the ink options. */
+  /** A button in the toolbar. On a phone, the ink options replace it while an ink tool is active. */
   readonly toolButton?: ReactNode;
   /** Entries of the top bar's "More" menu. */
   readonly menuItems?: readonly MenuItem[];
@@ -24,6 +24,6 @@ export interface EditorFeature {
   readonly insertItems?: readonly MenuItem[];
   /** Above the canvas. */
   readonly header?: ReactNode;
-  /** Below the canvas. A feature's sheets go here too. */
+  /** Below the canvas. Also holds the feature's sheets. */
   readonly footer?: ReactNode;
 }

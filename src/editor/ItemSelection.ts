@@ -37,7 +37,7 @@ export class ItemSelection {
     this.model.applyChange({ added: [], removed: this.items });
   }
 
-  /** Follows updated items and drops deleted ones. */
+  /** Replaces updated items and removes deleted ones. */
   private refreshItems(): void {
     if (this.items.length === 0) return;
     const content = this.model.contents.getContent(this.items[0].pageId);

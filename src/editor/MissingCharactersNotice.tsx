@@ -3,8 +3,8 @@ import type { TextProps } from 'react-native';
 import { showError, Text } from '../ui';
 import { useServices } from '../services/AppServices';
 
-/** The Latin font has all others, so most text needs no call to the engine. */
-const UNCERTAIN_CHARACTER = /[^\p{ASCII}\u00a0-\u017f]/gu;
+/** The Latin font has every other character, so most text needs no engine call. */
+const NON_LATIN_CHARACTER_PATTERN = /[^\p{ASCII}\u00a0-\u017f]/gu;
 const MAX_LISTED_CHARACTER_COUNT = 8;
 
 interface MissingCharactersNoticeProps {
@@ -22,7 +22,7 @@ export function MissingCharactersNotice({
 }: MissingCharactersNoticeProps): ReactNode {
   const { pdfEngine } = useServices();
   const [missingCharacters, setMissingCharacters] = useState<string[]>([]);
-  const candidates = [...new Set(text.match(UNCERTAIN_CHARACTER))].join('');
+  const candidates = [...new Set(text.match(NON_LATIN_CHARACTER_PATTERN))].join('');
   useEffect(() => {
     if (!candidates) return undefined;
     const controller = new AbortController();

@@ -8,12 +8,12 @@ const MAX_QUERIED_DOCUMENT_COUNT = 500;
 const MAX_LISTED_NOTEBOOK_COUNT = 20;
 
 interface NotebookPickerProps {
-  /** Null asks for a new notebook. */
+  /** `notebook` is null for "New notebook". */
   readonly onSelect: (notebook: Document | null) => void;
   readonly onClose: () => void;
 }
 
-/** Offers a new notebook, the recently opened ones, and any other by name. */
+/** Selects a new notebook, a recently opened one, or one found by name. */
 export function NotebookPicker({ onSelect, onClose }: NotebookPickerProps): ReactNode {
   const { storage } = useServices();
   const [query, setQuery] = useState('');

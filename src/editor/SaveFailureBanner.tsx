@@ -6,7 +6,7 @@ import { Banner, describeError, type BannerProps } from '../ui';
 import { useServices } from '../services/AppServices';
 
 interface SaveFailureBannerProps extends Pick<BannerProps, 'style'> {
-  /** Also reports failed maintenance, which is not urgent enough to cover a page. */
+  /** Also reports maintenance errors. The editor omits them, because its banner overlaps the page. */
   readonly showsMaintenance?: boolean;
 }
 

@@ -25,10 +25,10 @@ interface SelectionMenuProps {
   readonly children: ReactNode;
 }
 
-/** Leaves a selection's handles uncovered. */
+/** Keeps the menu from overlapping a selection's handles. */
 const GAP_DP = 26;
 
-/** A row of actions above `rect`, or below it where there is no room. Hidden while the view moves. */
+/** A row of actions above `rect`, or below it if it does not fit. Hidden while the view moves. */
 export const SelectionMenu = observer(function SelectionMenu({
   viewport,
   pageIndex,

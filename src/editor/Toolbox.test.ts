@@ -8,7 +8,7 @@ vi.mock('./tools/InkOptions', () => ({ InkOptions: () => null }));
 
 const createFeatureTool = () => ({ input: 'none', priority: 1 }) as const;
 
-it('returns through nested tools to the one that was active first', () => {
+it('restores the previous tool on each exitTool call of nested tools', () => {
   const tools = new Toolbox({} as never, false);
   const [outerTool, innerTool] = [createFeatureTool(), createFeatureTool()];
   for (const tool of [tools.marker, outerTool, innerTool, innerTool]) tools.selectTool(tool);

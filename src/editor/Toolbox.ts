@@ -41,7 +41,7 @@ export class Toolbox {
     return this.isActive(this.read);
   }
 
-  /** The active tool if it writes, or else the pen. */
+  /** The active tool if it is an `InkTool`, otherwise the pen. */
   get inkTool(): InkTool {
     return this.activeTool instanceof InkTool ? this.activeTool : this.pen;
   }

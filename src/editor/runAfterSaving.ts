@@ -1,7 +1,7 @@
 import type { Editor } from './Editor';
 import { showError } from '../ui';
 
-/** Runs an action that reads the document from storage, once all of its changes are there. */
+/** Flushes the save queue, then calls `runAction`, which may read the document from storage. */
 export function runAfterSaving(editor: Editor, errorTitle: string, runAction: () => unknown): void {
   editor.model.saveQueue
     .flush()

@@ -2,7 +2,7 @@ import { reaction, when } from 'mobx';
 import { useEffect } from 'react';
 import type { Editor } from './Editor';
 
-/** Lets the tile requests of a new view reach the engine first. */
+/** Queues the prefetch after the tile requests of a new view. */
 const PREFETCH_DELAY_MS = 250;
 
 /**

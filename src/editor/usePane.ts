@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { useIsTablet } from '../ui';
 
 interface Pane {
-  /** Whether there is room for a tablet's bars and side panel. */
+  /** Whether the pane is wide enough for a tablet's bars and side panel. */
   readonly isWide: boolean;
   /** Whether keyboard shortcuts apply to this pane. */
   readonly isActive: boolean;

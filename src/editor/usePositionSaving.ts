@@ -25,9 +25,9 @@ function startPositionSaving(
   const disposers = [
     reaction(
       () => viewport.isAtRest && viewport.restCamera,
-      (restCamera) => {
+      (idleCamera) => {
         endWrite ??= storage.saveStatus.beginWrite();
-        if (restCamera) timer ??= setTimeout(savePosition, POSITION_SAVE_DELAY_MS);
+        if (idleCamera) timer ??= setTimeout(savePosition, POSITION_SAVE_DELAY_MS);
       },
     ),
     lifecycle.subscribe('background', savePosition),
@@ -36,7 +36,7 @@ function startPositionSaving(
   return () => disposers.forEach((dispose) => dispose());
 }
 
-/** Saves the position on opening, whenever the view stops, on backgrounding and on leaving. */
+/** Saves the position on focus, when scrolling ends, on backgrounding and on blur. */
 export function usePositionSaving(editor: Editor): void {
   const { storage, lifecycle } = useServices();
   const isFocused = useIsFocused();

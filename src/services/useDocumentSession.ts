@@ -3,7 +3,7 @@ import type { DocumentSession, SessionState } from '../documents/DocumentSession
 import { useAsyncValue } from '../ui/hooks/useAsyncValue';
 import { useServices } from './AppServices';
 
-/** Holds the document's session while the calling observer is mounted. */
+/** Retains the document's session while the calling observer is mounted. */
 export function useDocumentSession(documentId: string): {
   readonly session?: DocumentSession;
   readonly state: SessionState;

@@ -4,7 +4,7 @@ import { describeError } from '../ui';
 import { useServices } from './AppServices';
 
 interface QueryState<Result> {
-  /** The latest result. It stays while a newer query runs. */
+  /** The latest result. It is retained while a newer query runs. */
   readonly result: Result | null;
   readonly errorMessage: string | null;
 }

@@ -3,15 +3,14 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { Platform, useColorScheme, View, type ViewStyle } from 'react-native';
+import { useColorScheme, View, type ViewStyle } from 'react-native';
 import { DialogHost } from './overlay/dialogs';
 import { OverlayHost } from './overlay/Overlay';
 import { ToastHost } from './overlay/toasts';
-import { getThemePreference, IsDarkContext } from './theme/theme';
+import { CLIPPED_OVERFLOW, getThemePreference, IsDarkContext } from './theme/theme';
 import { TITLE_FONT_FAMILY } from './theme/tokens';
 
-// A browser can still scroll `hidden` overflow, which would shift the app as a sheet or toast enters.
-const ROOT_STYLE = { flex: 1, overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
+const ROOT_STYLE: ViewStyle = { flex: 1, overflow: CLIPPED_OVERFLOW };
 
 /** Mount it inside the gesture root, the safe-area provider and every context that sheets use. */
 export const UiProvider = observer(function UiProvider({

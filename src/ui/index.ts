@@ -46,7 +46,7 @@ export {
   useTheme,
   type ThemePreference,
 } from './theme/theme';
-export { radii, shadows, spacing, TOUCH_TARGET_SIZE } from './theme/tokens';
+export { radii, shadows, spacing, TOUCH_TARGET_SIZE, TOUCH_TARGET_STYLE } from './theme/tokens';
 export { TopBar } from './components/TopBar';
 export { Touchable } from './components/Touchable';
 export { UiProvider } from './UiProvider';

@@ -32,13 +32,13 @@ import type { InputHandler } from '../tools/InputHandler';
 import { canFingerUseTool } from '../tools/stylusMode';
 import { TOOL_SETTINGS } from '../../domain/settings';
 
-/** The JavaScript thread's half of one canvas: it configures the UI thread and acts on its events. */
+/** Runs on the JavaScript thread: configures one canvas's UI-thread input and handles its events. */
 export class CanvasController {
   readonly scene: Scene;
   readonly inputContext: InputContext;
-  /** Without the active tool. */
+  /** Excludes the active tool. */
   handlers: readonly InputHandler[] = [];
-  /** A tool change leaves this list as it is, so that no page is rendered again. */
+  /** Referentially stable across tool changes, so that no page re-renders. */
   overlays: readonly PageOverlay[] = [];
   private readonly toolOverlay: PageOverlay = {
     renderPageLayer: (layer, page) => this.editor.tools.activeTool.renderPageLayer?.(layer, page),
@@ -55,7 +55,7 @@ export class CanvasController {
   ) {
     this.scene = new Scene(editor, viewport);
     this.selectionHandler = new SelectionHandler(editor);
-    this.dispatcher = new InputDispatcher(editor.model, viewport, () => this.listReceivers());
+    this.dispatcher = new InputDispatcher(editor.model, viewport, () => this.listInputHandlers());
     this.inputContext = createInputContext(viewport.live, this.getInputConfig(), (event) =>
       this.handleEvent(event),
     );
@@ -104,7 +104,7 @@ export class CanvasController {
     };
   }
 
-  private listReceivers(): InputHandler[] {
+  private listInputHandlers(): InputHandler[] {
     return [this.editor.tools.activeTool, ...this.handlers];
   }
 
@@ -112,7 +112,11 @@ export class CanvasController {
     const { tools, settings, model } = this.editor;
     const dragTargets = this.dispatcher
       .listDragTargets()
-      .map(({ pageIndex, rect, yieldsToTool }) => ({ pageIndex, rect: { ...rect }, yieldsToTool }));
+      .map((target) => ({
+        pageIndex: target.pageIndex,
+        rect: { ...target.rect },
+        yieldsToTool: target.yieldsToTool,
+      }));
     return {
       toolInput: tools.activeTool.input,
       canFingerUseTool: canFingerUseTool(settings),
@@ -157,10 +161,10 @@ export class CanvasController {
   }
 
   private handleStrokeStart(sequenceNumber: number, pageIndex: number): void {
-    if (this.listReceivers().some(({ hasSelection }) => hasSelection))
+    if (this.listInputHandlers().some(({ hasSelection }) => hasSelection))
       this.deselectingSequenceNumber = sequenceNumber;
     this.editor.viewport.focusPage(pageIndex);
-    for (const handler of this.listReceivers()) handler.handleStrokeStart?.();
+    for (const handler of this.listInputHandlers()) handler.handleStrokeStart?.();
   }
 
   private isTap({ points, pageIndex }: DrawnStroke): boolean {
@@ -170,7 +174,7 @@ export class CanvasController {
 
   /** The UI thread keeps drawing the stroke until its tiles are on screen. */
   private async commitStroke(sequenceNumber: number, stroke: DrawnStroke): Promise<void> {
-    for (const handler of this.listReceivers()) handler.handleStrokeEnd?.(stroke);
+    for (const handler of this.listInputHandlers()) handler.handleStrokeEnd?.(stroke);
     await this.editor.addStroke(stroke);
     await this.editor.waitUntilInkDrawn();
     await waitForPresentation();

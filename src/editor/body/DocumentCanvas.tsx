@@ -7,11 +7,12 @@ import {
   type ComponentRef,
   type ReactNode,
 } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { AppLifecycle } from '../../platform/system';
 import { useTheme } from '../../ui';
+import { CLIPPED_OVERFLOW } from '../../ui/theme/theme';
 import { darkColors } from '../../ui/theme/tokens';
 import { CanvasController } from './CanvasController';
 import type { Editor } from '../Editor';
@@ -36,18 +37,17 @@ interface DocumentCanvasProps {
   readonly children?: ReactNode;
 }
 
-// A browser scrolls an `overflow: hidden` box to reveal a child, which would shift the canvas.
-const CLIPPED_OVERFLOW = (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden';
-
-function useCameraReports({ live, handleCameraChange }: Viewport): void {
+function useCameraSync(viewport: Viewport): void {
+  const sharedCamera = viewport.live;
+  const { handleCameraChange } = viewport;
   useAnimatedReaction(
     () => ({
-      camera: readCamera(live),
-      isHeld: live.isHeld.get(),
-      jumpCount: live.jumpCount.get(),
+      camera: readCamera(sharedCamera),
+      isGestureActive: sharedCamera.isHeld.get(),
+      jumpCount: sharedCamera.jumpCount.get(),
     }),
-    ({ camera, isHeld, jumpCount }, previous) => {
-      if (previous) scheduleOnRN(handleCameraChange, camera, isHeld, jumpCount);
+    ({ camera, isGestureActive, jumpCount }, previous) => {
+      if (previous) scheduleOnRN(handleCameraChange, camera, isGestureActive, jumpCount);
     },
   );
 }
@@ -89,7 +89,7 @@ export const DocumentCanvas = observer(function DocumentCanvas({
   const controller = useMemo(() => new CanvasController(editor, viewport), [editor, viewport]);
   const { scene, inputContext } = controller;
   const containerRef = useRef<ComponentRef<typeof View>>(null);
-  useCameraReports(viewport);
+  useCameraSync(viewport);
   useLayoutEffect(
     () => controller.setHandlers(handlers, overlays ?? []),
     [controller, handlers, overlays],

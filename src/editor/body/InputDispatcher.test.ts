@@ -45,7 +45,7 @@ async function createDispatcher() {
 }
 
 it.each([[[1, 2, 3]], [[3, 2, 1]], [[2, 1, 3]]])(
-  'offers a tap by descending priority until it is handled, for the order %j',
+  'dispatches a tap by descending priority until it is handled, for the order %j',
   async (priorities) => {
     const { handlers, sendTap } = await createDispatcher();
     const handleTap = vi.fn((priority) => priority <= 2);
@@ -76,17 +76,20 @@ it('applies the change that a tap returns', async () => {
 it.each([
   ['up', { countAfterDrag: 0, countAfterUndo: 2 }],
   ['cancel', { countAfterDrag: 2, countAfterUndo: 0 }],
-])('shows each change of a drag, and treats them as one step on %s', async (phase, expected) => {
-  const { handlers, eraser, sendDragSample, createVerticalStroke, content, model } =
-    await createDispatcher();
-  handlers.push(eraser);
-  model.applyChange({ added: [100, 200].map(createVerticalStroke), removed: [] });
-  sendDragSample('down', 100);
-  expect(content.strokeCount).toBe(1);
-  sendDragSample('move', 250);
-  expect(content.strokeCount).toBe(0);
-  sendDragSample(phase, 250);
-  const countAfterDrag = content.strokeCount;
-  model.undo();
-  expect({ countAfterDrag, countAfterUndo: content.strokeCount }).toEqual(expected);
-});
+])(
+  'applies each change of a drag immediately, and commits or reverts them atomically on %s',
+  async (phase, expected) => {
+    const { handlers, eraser, sendDragSample, createVerticalStroke, content, model } =
+      await createDispatcher();
+    handlers.push(eraser);
+    model.applyChange({ added: [100, 200].map(createVerticalStroke), removed: [] });
+    sendDragSample('down', 100);
+    expect(content.strokeCount).toBe(1);
+    sendDragSample('move', 250);
+    expect(content.strokeCount).toBe(0);
+    sendDragSample(phase, 250);
+    const countAfterDrag = content.strokeCount;
+    model.undo();
+    expect({ countAfterDrag, countAfterUndo: content.strokeCount }).toEqual(expected);
+  },
+);

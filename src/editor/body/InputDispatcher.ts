@@ -11,14 +11,14 @@ import type { Drag, DragTarget, InputHandler } from '../tools/InputHandler';
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 const DOUBLE_TAP_DISTANCE_DP = 32;
 
-/** Throws on a shared priority, which would let the order of `handlers` decide. */
+/** Throws on a duplicate priority, which would make the result depend on the order of `handlers`. */
 function sortByPriority(handlers: readonly InputHandler[]): InputHandler[] {
-  const sorted = [...handlers].sort((first, second) => second.priority - first.priority);
-  const duplicate = sorted.find(
-    ({ priority }, index) => priority === sorted.at(index + 1)?.priority,
+  const sortedHandlers = [...handlers].sort((first, second) => second.priority - first.priority);
+  const duplicate = sortedHandlers.find(
+    ({ priority }, index) => priority === sortedHandlers.at(index + 1)?.priority,
   );
   if (duplicate) throw new RangeError(`Two input handlers have priority ${duplicate.priority}`);
-  return sorted;
+  return sortedHandlers;
 }
 
 /** Delivers taps and drags to a canvas's handlers by priority, and applies their changes. */
@@ -40,7 +40,7 @@ export class InputDispatcher {
   handleCapture(kind: CaptureKind, sample: PointerSample, camera: Camera): void {
     if (sample.phase === 'down') return this.beginDrag(kind, sample, camera);
     if (sample.phase === 'cancel') return this.cancelDrag();
-    this.showChange(this.activeDrag?.move(this.locatePointer(sample, camera)));
+    this.applyPendingChange(this.activeDrag?.move(this.createPagePointer(sample, camera)));
     if (sample.phase !== 'up') return;
     this.endDrag();
   }
@@ -61,7 +61,7 @@ export class InputDispatcher {
     if (isDoubleTap && sample.pointerType === 'mouse')
       return this.handleSecondaryClick(sample, camera);
     if (isDoubleTap) return this.viewport.toggleZoom({ x: sample.x, y: sample.y });
-    const pointer = this.locatePointer(sample, camera);
+    const pointer = this.createPagePointer(sample, camera);
     this.viewport.focusPage(pointer.pageIndex);
     for (const handler of sortByPriority(this.getHandlers())) {
       const result = handler.handleTap?.(pointer);
@@ -72,7 +72,7 @@ export class InputDispatcher {
   }
 
   handleSecondaryClick(sample: PointerSample, camera: Camera): void {
-    const pointer = this.locatePointer(sample, camera);
+    const pointer = this.createPagePointer(sample, camera);
     this.viewport.focusPage(pointer.pageIndex);
     if (this.activeDrag) return;
     this.activateDrag(this.requestDrag('handleLongPress', pointer));
@@ -83,7 +83,7 @@ export class InputDispatcher {
     this.cancelDrag();
     const targets = kind === 'target' ? this.listDragTargets() : [];
     const target = findDragTarget(targets, this.viewport.layout, camera, sample);
-    const pointer = this.locatePointer(sample, camera, target?.pageIndex);
+    const pointer = this.createPagePointer(sample, camera, target?.pageIndex);
     this.viewport.focusPage(pointer.pageIndex);
     this.activateDrag(
       target?.beginDrag(pointer) ??
@@ -94,11 +94,11 @@ export class InputDispatcher {
 
   private activateDrag(drag: Drag | null): void {
     this.activeDrag = drag;
-    this.showChange(drag?.initialChange);
+    this.applyPendingChange(drag?.initialChange);
   }
 
   private endDrag(): void {
-    this.showChange(this.activeDrag?.end?.());
+    this.applyPendingChange(this.activeDrag?.end?.());
     this.releaseDrag()?.commit();
   }
 
@@ -110,7 +110,7 @@ export class InputDispatcher {
     return pendingEdit;
   }
 
-  private showChange(change: ChangeSet | void): void {
+  private applyPendingChange(change: ChangeSet | void): void {
     if (!change) return;
     this.pendingEdit ??= this.model.beginEdit();
     this.pendingEdit.applyChange(change);
@@ -124,7 +124,7 @@ export class InputDispatcher {
     return null;
   }
 
-  /** A captured pointer that no handler takes scrolls the view. */
+  /** A captured pointer that no handler consumes scrolls the view. */
   private beginScrollDrag(start: PagePointer): Drag {
     let previous = start.screenPoint;
     return {
@@ -135,7 +135,7 @@ export class InputDispatcher {
     };
   }
 
-  private locatePointer(
+  private createPagePointer(
     sample: PointerSample,
     camera: Camera,
     pageIndex = findPageIndex(this.viewport.layout, camera, sample.y),

@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ColorSwatch, Icon, Sheet, TOUCH_TARGET_SIZE, Touchable, useAnchorRef } from '../../ui';
+import { ColorSwatch, Icon, Sheet, TOUCH_TARGET_STYLE, Touchable, useAnchorRef } from '../../ui';
 import type { Toolbox } from '../Toolbox';
 
 interface ToolOptionsButtonProps {
@@ -23,7 +22,7 @@ export const ToolOptionsButton = observer(function ToolOptionsButton({
         ref={anchorRef}
         aria-label={title}
         onPress={() => setIsVisible(true)}
-        style={styles.button}
+        style={TOUCH_TARGET_STYLE}
       >
         {color === undefined || isColorHidden ? (
           <Icon name="sliders" />
@@ -41,13 +40,4 @@ export const ToolOptionsButton = observer(function ToolOptionsButton({
       </Sheet>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -9,7 +9,7 @@ import {
   MenuButton,
   radii,
   spacing,
-  TOUCH_TARGET_SIZE,
+  TOUCH_TARGET_STYLE,
   Touchable,
 } from '../../ui';
 import type { EditorFeature } from '../EditorFeature';
@@ -25,9 +25,9 @@ interface ToolbarProps {
 }
 
 const MIN_FULL_WIDTH_DP = 720;
-const QUICK_COLOR_COUNT = 4;
+const PRESET_COLOR_COUNT = 4;
 
-const QuickColors = observer(function QuickColors({ tools }: { tools: Toolbox }): ReactNode {
+const PresetColors = observer(function PresetColors({ tools }: { tools: Toolbox }): ReactNode {
   const styles = useStyles();
   const { inkTool } = tools;
   const inkStyle = inkTool.style;
@@ -35,7 +35,7 @@ const QuickColors = observer(function QuickColors({ tools }: { tools: Toolbox })
     inkTool.setColor(color);
     tools.selectTool(inkTool);
   };
-  const presets = inkTool.colors.slice(0, QUICK_COLOR_COUNT);
+  const presets = inkTool.colors.slice(0, PRESET_COLOR_COUNT);
   const swatches = presets.map(({ name, color }) => (
     <Touchable
       key={color}
@@ -66,7 +66,7 @@ export const Toolbar = observer(function Toolbar({
 }: ToolbarProps): ReactNode {
   const styles = useStyles();
   const { tools, model } = editor;
-  const isFull = widthDp >= MIN_FULL_WIDTH_DP;
+  const isFullWidth = widthDp >= MIN_FULL_WIDTH_DP;
   const isPdf = editor.pdf !== null;
   const { isReading } = tools;
   const inkTools = [
@@ -114,7 +114,7 @@ export const Toolbar = observer(function Toolbar({
     </>
   );
 
-  if (!isFull) {
+  if (!isFullWidth) {
     return (
       <View role="toolbar" aria-label="Tools" style={styles.narrowBar}>
         {inkButtons}
@@ -133,7 +133,7 @@ export const Toolbar = observer(function Toolbar({
         {insertButton}
       </View>
       <View style={styles.tray}>
-        <QuickColors tools={tools} />
+        <PresetColors tools={tools} />
       </View>
       <View style={styles.tray}>{historyButtons}</View>
     </View>
@@ -155,10 +155,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   activeSwatch: { borderRadius: radii.control, backgroundColor: colors.accentSoft },
-  swatch: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  swatch: TOUCH_TARGET_STYLE,
 }));

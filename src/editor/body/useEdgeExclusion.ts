@@ -5,10 +5,10 @@ import type { GestureResponderEvent } from 'react-native';
 import { useServices } from '../../services/AppServices';
 import type { Toolbox } from '../Toolbox';
 
-/** About where the first line of a page is, in dp. */
-const FIRST_LINE_WINDOW_Y = 170;
+/** The approximate window position of a page's first line. */
+const FIRST_LINE_WINDOW_Y_DP = 170;
 
-/** Returns a touch handler that keeps the Back gesture away from the lines being written. */
+/** Returns a touch handler that excludes the Back gesture around the touch position. */
 export function useEdgeExclusion(tools: Toolbox): (event: GestureResponderEvent) => void {
   const { edgeGestures } = useServices();
   const isFocused = useIsFocused();
@@ -17,7 +17,9 @@ export function useEdgeExclusion(tools: Toolbox): (event: GestureResponderEvent)
     const stopReaction = reaction(
       () => tools.activeTool.input === 'none',
       (isReading) =>
-        isReading ? edgeGestures.clearExclusion() : edgeGestures.excludeNear(FIRST_LINE_WINDOW_Y),
+        isReading
+          ? edgeGestures.clearExclusion()
+          : edgeGestures.excludeNear(FIRST_LINE_WINDOW_Y_DP),
       { fireImmediately: true },
     );
     return () => {

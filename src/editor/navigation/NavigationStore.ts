@@ -8,12 +8,12 @@ import type { Destination } from '../../domain/pdfContent';
 import type { PdfDocument } from '../../engine/PdfDocument';
 import { getPageLabel, type PageLabels } from './pageLabels';
 
-/** A heading this far below the top of the view, as a fraction of the page, has been reached. */
+/** A heading within this fraction of the page below the top of the view counts as current. */
 const LOOKAHEAD_FRACTION = 0.03;
-/** A heading within a page's top margin is reached as soon as that page is current. */
+/** A heading within a page's top margin counts as current as soon as that page does. */
 const TOP_MARGIN_FRACTION = 0.15;
 const MAX_PAGE_FRACTION = 0.999;
-/** Further than this from a jump's target, the user is reading on and no return is offered. */
+/** Beyond this distance from a jump's target, `returnPageIndex` is null. */
 const MAX_RETURN_DISTANCE_PAGES = 3;
 
 interface Jump {
@@ -21,7 +21,7 @@ interface Jump {
   readonly targetPageIndex: number;
 }
 
-/** The current page, page labels, and jumps that can be retraced. */
+/** The current page, page labels, and the jump history. */
 export class NavigationStore {
   pageLabels: PageLabels = null;
   private jumps: readonly Jump[] = [];
@@ -52,7 +52,7 @@ export class NavigationStore {
     return this.pages[this.currentPageIndex];
   }
 
-  /** The current page's index plus the fraction of that page that has been reached. */
+  /** The current page's index plus the scroll position as a fraction of that page. */
   get currentPosition(): number {
     const fraction = this.editor.viewport.position.yFraction + LOOKAHEAD_FRACTION;
     return this.currentPageIndex + clampValue(fraction, TOP_MARGIN_FRACTION, MAX_PAGE_FRACTION);

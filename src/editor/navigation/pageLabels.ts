@@ -1,4 +1,4 @@
-/** Null when the PDF defines no labels. A page with an empty label is known by its position. */
+/** Null when the PDF defines no labels. An empty label falls back to the page number. */
 export type PageLabels = readonly string[] | null;
 
 export function getPageLabel(labels: PageLabels, pageIndex: number): string {

@@ -5,7 +5,7 @@ export type PanelName = 'outline' | 'thumbnails' | 'bookmarks' | 'notes' | 'sear
 /** The panel that one view of a document shows. */
 export class PanelStore {
   activePanel: PanelName | null = null;
-  /** Set by a jump. A phone then hides the panel, which would cover the jump's target. */
+  /** Set by a jump. A phone then hides the panel, which would overlap the jump's target. */
   hasJumped = false;
 
   constructor() {

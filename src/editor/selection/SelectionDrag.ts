@@ -13,11 +13,11 @@ import type { ChangeSet } from '../../domain/changes/changeSet';
 import type { Drag } from '../tools/InputHandler';
 import { isGroupItem, isStroke, transformItem } from '../../domain/items/itemOperations';
 
-const MIN_TRAVEL_DP = 4;
+const MIN_DRAG_DISTANCE_DP = 4;
 
 /**
- * Moves the selection, or scales it around `fixedCorner`. Strokes leave the page for the duration
- * and are shown as tiles under `previewMatrix`, so a frame costs the same for any number of them.
+ * Moves the selection, or scales it around `fixedCorner`. During the drag, strokes are removed from
+ * the page and drawn as tiles under `previewMatrix`, so the frame cost is independent of their count.
  */
 export class SelectionDrag implements Drag {
   private matrix: Matrix = [1, 0, 0, 1, 0, 0];
@@ -26,48 +26,52 @@ export class SelectionDrag implements Drag {
   private readonly objects: readonly PageItem[];
   private readonly geometry: PageGeometry;
   private readonly minScale: number;
-  private shownItems: readonly PageItem[];
+  private displayedItems: readonly PageItem[];
   private hasMoved = false;
-  private latest: PagePointer;
+  private latestPointer: PagePointer;
 
   constructor(
     private readonly editor: Editor,
-    private readonly start: PagePointer,
+    private readonly startPointer: PagePointer,
     readonly bounds: Rect,
     private readonly fixedCorner: Point | null,
   ) {
-    this.items = this.shownItems = editor.selection.items;
+    this.items = this.displayedItems = editor.selection.items;
     this.objects = this.items.filter((item) => !isStroke(item));
-    this.geometry = editor.viewport.getPageGeometry(start.pageIndex);
+    this.geometry = editor.viewport.getPageGeometry(startPointer.pageIndex);
     this.minScale = fixedCorner ? getMinScale(this.items) : 1;
-    this.latest = start;
+    this.latestPointer = startPointer;
   }
 
   move(pointer: PagePointer): ChangeSet | undefined {
-    this.hasMoved ||= getDistance(this.start.screenPoint, pointer.screenPoint) >= MIN_TRAVEL_DP;
+    this.hasMoved ||=
+      getDistance(this.startPointer.screenPoint, pointer.screenPoint) >= MIN_DRAG_DISTANCE_DP;
     if (!this.hasMoved) return undefined;
     this.editor.selection.setDragging(true);
-    this.latest = pointer;
-    this.setMatrix(this.computeMatrix(pointer.mapToPage(this.start.pageIndex)));
-    return this.replaceShownItems(this.objects.map((item) => transformItem(item, this.matrix)));
+    this.latestPointer = pointer;
+    this.setMatrix(this.computeMatrix(pointer.mapToPage(this.startPointer.pageIndex)));
+    return this.replaceDisplayedItems(this.objects.map((item) => transformItem(item, this.matrix)));
   }
 
   end(): ChangeSet | undefined {
     if (!this.hasMoved) return undefined;
-    const items = this.placeOnOtherPage() ?? this.placeOnSamePage();
+    const items = this.transferToTargetPage() ?? this.transformOnSourcePage();
     this.editor.selection.selectItems(items.filter((item) => !isGroupItem(item)));
     this.editor.viewport.focusPage(this.editor.model.getPageIndex(items[0].pageId));
-    return this.replaceShownItems(items);
+    return this.replaceDisplayedItems(items);
   }
 
   private computeMatrix(point: Point): Matrix {
-    const { start, fixedCorner, bounds, geometry } = this;
-    if (!fixedCorner) return [1, 0, 0, 1, point.x - start.point.x, point.y - start.point.y];
+    const { startPointer, fixedCorner, bounds, geometry } = this;
+    if (!fixedCorner)
+      return [1, 0, 0, 1, point.x - startPointer.point.x, point.y - startPointer.point.y];
     const center = getRectCenter(bounds);
     const diagonal = { x: 2 * (center.x - fixedCorner.x), y: 2 * (center.y - fixedCorner.y) };
     const lengthPt = Math.hypot(diagonal.x, diagonal.y);
     const growthPt =
-      ((point.x - start.point.x) * diagonal.x + (point.y - start.point.y) * diagonal.y) / lengthPt;
+      ((point.x - startPointer.point.x) * diagonal.x +
+        (point.y - startPointer.point.y) * diagonal.y) /
+      lengthPt;
     const { width, height } = getWritableRect(geometry);
     const maxScale = Math.min(width / bounds.width, height / bounds.height);
     return getScalingMatrix(
@@ -76,17 +80,17 @@ export class SelectionDrag implements Drag {
     );
   }
 
-  private placeOnSamePage(): PageItem[] {
+  private transformOnSourcePage(): PageItem[] {
     this.setMatrix(confineToPage(this.matrix, this.bounds, this.geometry));
     return this.items.map((item) => transformItem(item, this.matrix));
   }
 
-  private placeOnOtherPage(): PageItem[] | null {
-    const { editor, start, latest } = this;
-    const content = editor.model.contents.getContent(latest.pageId);
-    if (this.fixedCorner || latest.pageId === start.pageId || !content) return null;
+  private transferToTargetPage(): PageItem[] | null {
+    const { editor, startPointer, latestPointer } = this;
+    const content = editor.model.contents.getContent(latestPointer.pageId);
+    if (this.fixedCorner || latestPointer.pageId === startPointer.pageId || !content) return null;
     const center = transformPoint(this.matrix, getRectCenter(this.bounds));
-    const screenRect = editor.viewport.mapRectToScreen(start.pageIndex, {
+    const screenRect = editor.viewport.mapRectToScreen(startPointer.pageIndex, {
       ...center,
       width: 0,
       height: 0,
@@ -95,7 +99,7 @@ export class SelectionDrag implements Drag {
       editor,
       collectItems(editor, this.items),
       content,
-      editor.viewport.mapRectToPage(latest.pageIndex, screenRect),
+      editor.viewport.mapRectToPage(latestPointer.pageIndex, screenRect),
     );
   }
 
@@ -104,9 +108,9 @@ export class SelectionDrag implements Drag {
     this.previewMatrix.set(toSkiaMatrix(matrix));
   }
 
-  private replaceShownItems(items: readonly PageItem[]): ChangeSet {
-    const change = { removed: this.shownItems, added: items };
-    this.shownItems = items;
+  private replaceDisplayedItems(items: readonly PageItem[]): ChangeSet {
+    const change = { removed: this.displayedItems, added: items };
+    this.displayedItems = items;
     return change;
   }
 }

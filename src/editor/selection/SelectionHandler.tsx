@@ -17,7 +17,12 @@ import type { Editor } from '../Editor';
 import { PageContent } from '../../documents/PageContent';
 import { InkLayers } from '../../canvas/tiles/InkLayers';
 import { SelectionDrag } from './SelectionDrag';
-import { FRAME_MARGIN_DP, getMoveHandle, renderFrame, renderMoveHandle } from './selectionFrame';
+import {
+  FRAME_MARGIN_DP,
+  getMoveHandleCenter,
+  renderFrame,
+  renderMoveHandle,
+} from './selectionFrame';
 import type { PageLayerName, RenderedPage } from '../../canvas/scene/PageOverlay';
 import {
   INPUT_PRIORITY,
@@ -30,12 +35,12 @@ import { isItemResizable } from '../../domain/items/itemOperations';
 const MAX_PREVIEW_SIDE_PX = 2048;
 
 /**
- * Draws the frame of `editor.selection`, and drags it by its inside or by a corner. An ink tool
- * writes on the inside instead, and the frame then has a handle that moves it.
+ * Draws the frame of `editor.selection`, and drags it by its interior or by a corner. An ink tool
+ * draws in the interior instead, and the frame then has a handle that moves it.
  */
 export class SelectionHandler implements InputHandler {
   readonly priority = INPUT_PRIORITY.itemSelection;
-  /** The selected strokes, drawn in advance so that a drag starts without a gap. */
+  /** The selected strokes, pre-rendered so that a drag starts without a blank frame. */
   private previewInk: InkLayers | null = null;
   private activeDrag: { readonly drag: SelectionDrag; readonly pageId: string } | null = null;
 
@@ -79,15 +84,15 @@ export class SelectionHandler implements InputHandler {
       Math.min(frame.rect.width * scale, frame.rect.height * scale, TOUCH_TARGET_SIZE) / 4;
     const createHandle = (center: Point, fixedCorner: Point | null): DragTarget =>
       createTarget({ ...center, width: 0, height: 0 }, TOUCH_TARGET_SIZE / 2, fixedCorner);
-    const yieldsToTool = this.isInkToolActive;
+    const { isInkToolActive } = this;
     return [
-      ...(yieldsToTool ? [createHandle(getMoveHandle(frame.rect, scale), null)] : []),
-      // The middle precedes the corners, so that those of a small selection do not cover it.
-      { ...createTarget(frame.rect, -insetDp, null), yieldsToTool },
+      ...(isInkToolActive ? [createHandle(getMoveHandleCenter(frame.rect, scale), null)] : []),
+      // The centre precedes the corner targets, which overlap it in a small selection.
+      { ...createTarget(frame.rect, -insetDp, null), yieldsToTool: isInkToolActive },
       ...handles.map((handle, index) =>
         createHandle(handle, getRectCorners(frame.rect)[(index + 2) % 4]),
       ),
-      { ...createTarget(frame.rect, 2 * FRAME_MARGIN_DP, null), yieldsToTool },
+      { ...createTarget(frame.rect, 2 * FRAME_MARGIN_DP, null), yieldsToTool: isInkToolActive },
     ];
   }
 
@@ -95,7 +100,7 @@ export class SelectionHandler implements InputHandler {
     this.editor.selection.clear();
   }
 
-  /** A tap outside the selection clears it, and is still offered to the other handlers. */
+  /** A tap outside the selection clears it, and still propagates to the other handlers. */
   handleTap(pointer: PagePointer): boolean {
     const isInside = this.dragTargets.some(({ pageIndex, rect }) =>
       containsPoint(rect, pointer.mapToPage(pageIndex)),

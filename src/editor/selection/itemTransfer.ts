@@ -1,4 +1,4 @@
-/** Takes items from one page and places them on another, for dragging, pasting and duplicating. */
+/** Copies items between pages, for dragging, pasting and duplicating. */
 import type { Point } from '../../domain/geometry/geometry';
 import { getItemGroupId, isGroupItem, mapItemReferences } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
@@ -10,11 +10,7 @@ export interface TransferredItems extends ItemGroup {
   readonly documentId: string;
 }
 
-export function isInkAnnotation(item: PageItem): boolean {
-  return isGroupItem(item);
-}
-
-/** Includes the ink annotations of the strokes, so that their notes travel with them. */
+/** Includes the ink annotations of the strokes, so that their notes are copied too. */
 export function collectItems(
   { model, viewport }: Editor,
   items: readonly PageItem[],
@@ -31,7 +27,7 @@ export function collectItems(
   };
 }
 
-/** Returns the items to add to `content`. Audio links hold only within their own document. */
+/** Returns the items to add to `content`. Audio links are kept only within the same document. */
 export function placeItems(
   editor: Editor,
   source: TransferredItems,

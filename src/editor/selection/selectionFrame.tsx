@@ -40,13 +40,13 @@ export function renderFrame(bounds: Rect, scale: number, hasHandles: boolean): R
   );
 }
 
-export function getMoveHandle({ x, y, width, height }: Rect, scale: number): Point {
+export function getMoveHandleCenter({ x, y, width, height }: Rect, scale: number): Point {
   return { x: x + width / 2, y: y + height + FRAME_MARGIN_DP / scale };
 }
 
 export function renderMoveHandle(bounds: Rect, scale: number): ReactNode {
   return renderHandle(
-    getMoveHandle(bounds, scale),
+    getMoveHandleCenter(bounds, scale),
     MOVE_HANDLE_RADIUS_DP,
     scale,
     <Path

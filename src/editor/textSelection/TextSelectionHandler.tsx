@@ -32,7 +32,7 @@ import {
 /** These are drawn on the page, which has one colour in both themes. */
 const SELECTION_COLOR = '#1f8a6245';
 const HANDLE_COLOR = '#1b7553';
-const KNOB_RADIUS_DP = 6;
+const HANDLE_RADIUS_DP = 6;
 const MAX_TEXT_DISTANCE_DP = 24;
 
 interface Handle {
@@ -73,7 +73,7 @@ export class TextSelectionHandler implements InputHandler {
     return handles.map((handle) => ({
       pageIndex: activeSelection.pageIndex,
       rect: inflateRect(
-        { ...handle.getOuterPoint(KNOB_RADIUS_DP), width: 0, height: 0 },
+        { ...handle.getOuterPoint(HANDLE_RADIUS_DP), width: 0, height: 0 },
         TOUCH_TARGET_SIZE / 2 / scale,
       ),
       beginDrag: (pointer) => this.beginHandleDrag(activeSelection, handles, pointer),
@@ -106,7 +106,7 @@ export class TextSelectionHandler implements InputHandler {
         {listHandles(this.selection.activeSelection, scale).map((handle) => (
           <Group key={handle.edge} color={HANDLE_COLOR}>
             <Line p1={handle.caret.start} p2={handle.caret.end} strokeWidth={2 / scale} />
-            <Circle c={handle.getOuterPoint(KNOB_RADIUS_DP - 1)} r={KNOB_RADIUS_DP / scale} />
+            <Circle c={handle.getOuterPoint(HANDLE_RADIUS_DP - 1)} r={HANDLE_RADIUS_DP / scale} />
           </Group>
         ))}
       </>
@@ -122,16 +122,16 @@ export class TextSelectionHandler implements InputHandler {
     return this.selection.beginSelectionDrag(pointer, findAnchor);
   }
 
-  /** The two targets overlap on a short word, so the nearer knob decides. */
+  /** The two targets overlap on a short word, so the nearer handle is selected. */
   private beginHandleDrag(
     { layout, range }: TextSelection,
     handles: readonly Handle[],
     pointer: PagePointer,
   ): Drag {
-    const getKnobDistance = (handle: Handle): number =>
-      getDistance(handle.getOuterPoint(KNOB_RADIUS_DP), pointer.point);
+    const getHandleDistance = (handle: Handle): number =>
+      getDistance(handle.getOuterPoint(HANDLE_RADIUS_DP), pointer.point);
     const { edge } = handles.reduce((first, second) =>
-      getKnobDistance(first) < getKnobDistance(second) ? first : second,
+      getHandleDistance(first) < getHandleDistance(second) ? first : second,
     );
     const [focusOffset, anchorOffset] =
       edge === 'start' ? [range.start, range.end - 1] : [range.end - 1, range.start];

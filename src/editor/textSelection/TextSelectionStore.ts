@@ -13,7 +13,7 @@ import {
 import type { PageTextSource } from '../../search/PageTextSource';
 import type { Drag } from '../tools/InputHandler';
 
-/** A held finger drifts by this much without meaning to extend the selection. */
+/** Pointer movement up to this distance does not extend the selection. */
 const TOUCH_SLOP_DP = 6;
 
 export type LayoutSource = Pick<PageTextSource, 'loadLayout' | 'getLoadedLayout'>;
@@ -62,7 +62,7 @@ export class TextSelectionStore {
 
   /**
    * Selects from the range that `findAnchor` returns to the pointer, or to `initialFocus` moved as
-   * far as the pointer has. The page's layout may arrive during the drag or after it.
+   * far as the pointer has. The page's layout may load during the drag or after it.
    */
   beginSelectionDrag(
     start: PagePointer,
@@ -71,7 +71,7 @@ export class TextSelectionStore {
   ): Drag {
     const { pageId, pageIndex } = start;
     const slopDp = start.pointerType === 'mouse' ? 0 : TOUCH_SLOP_DP;
-    // A finger cannot aim at one character.
+    // Touch input is too imprecise for character granularity.
     const extendRange = start.pointerType === 'touch' ? extendRangeToWord : extendRangeToPoint;
     const origin = initialFocus ?? start.point;
     let focus = initialFocus;

@@ -42,15 +42,20 @@ export class EraserTool implements ToolbarTool {
   }
 
   beginDrag(start: PagePointer): Drag {
-    let previous = start;
-    const eraseTo = (pointer: PagePointer): ChangeSet => {
-      const change = this.eraseBetween(previous, pointer);
+    let previousPointer = start;
+    const eraseToPointer = (pointer: PagePointer): ChangeSet => {
+      const change = this.eraseSegment(previousPointer, pointer);
       this.moveCursor(pointer);
-      previous = pointer;
+      previousPointer = pointer;
       return change;
     };
     const hideCursor = (): void => this.moveCursor(null);
-    return { initialChange: eraseTo(start), move: eraseTo, end: hideCursor, cancel: hideCursor };
+    return {
+      initialChange: eraseToPointer(start),
+      move: eraseToPointer,
+      end: hideCursor,
+      cancel: hideCursor,
+    };
   }
 
   renderPageLayer(layer: PageLayerName, { pageId, scale }: RenderedPage): ReactNode {
@@ -70,7 +75,7 @@ export class EraserTool implements ToolbarTool {
     );
   }
 
-  private eraseBetween(start: PagePointer, end: PagePointer): ChangeSet {
+  private eraseSegment(start: PagePointer, end: PagePointer): ChangeSet {
     const { radiusDp, ...options } = this.settings.getSetting(TOOL_SETTINGS.eraser);
     // A fast swipe can cross a page boundary between two samples.
     const pointers = start.pageId === end.pageId ? [end] : [start, end];

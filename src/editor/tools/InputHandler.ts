@@ -5,7 +5,7 @@ import type { ChangeSet } from '../../domain/changes/changeSet';
 
 /** Input goes to the highest priority first. Two handlers of one canvas cannot share a value. */
 export const INPUT_PRIORITY = {
-  /** A tool that hides its input from every handler. */
+  /** A tool that consumes its input before every handler. */
   exclusiveTool: 110,
   // A tap clears a selection or a focus before it does anything else.
   itemSelection: 100,
@@ -30,7 +30,7 @@ export interface Drag {
   readonly initialChange?: ChangeSet;
   move(pointer: PagePointer): ChangeSet | void;
   end?(): ChangeSet | void;
-  /** Called when a second finger or the system takes the pointer. */
+  /** Called when a second finger or the system cancels the pointer. */
   cancel?(): void;
 }
 
@@ -48,9 +48,9 @@ export interface InputHandler extends PageOverlay {
   readonly dragTargets?: readonly DragTarget[];
   /** Whether `handleStrokeStart` would dismiss something. A pen tap that does so leaves no dot. */
   readonly hasSelection?: boolean;
-  /** Returns false to pass the tap on. A drag that does not move is followed by a tap. */
+  /** Returns false to propagate the tap. A drag that does not move is followed by a tap. */
   handleTap?(pointer: PagePointer): ChangeSet | boolean;
-  /** Also receives a right click and a double click. The drag follows the held pointer. */
+  /** Also receives a right click and a double click. The drag tracks the pressed pointer. */
   handleLongPress?(pointer: PagePointer): Drag | null;
   /** Receives the pointer of a `drag` tool, and a mouse drag while the tool's input is `none`. */
   beginDrag?(pointer: PagePointer): Drag | null;

@@ -1,7 +1,7 @@
 import { INPUT_PRIORITY } from './InputHandler';
 import type { ToolbarTool } from './Tool';
 
-/** Takes no input itself, and leaves every target on the page interactive. */
+/** Consumes no input, and leaves every target on the page interactive. */
 export const READ_TOOL: ToolbarTool = {
   input: 'none',
   priority: INPUT_PRIORITY.tool,

@@ -39,7 +39,7 @@ export class CloudAccount {
     });
   }
 
-  /** False when the provider could not be told to revoke the deleted tokens. */
+  /** Resolves to false when the revocation request for the deleted tokens failed. */
   disconnectDrive(): Promise<boolean> {
     return this.runWhileBusy(async (drive) => {
       const isRevoked = await drive.signOut();
@@ -48,7 +48,7 @@ export class CloudAccount {
     });
   }
 
-  /** Marks the account as expired when `operation` finds that it is. */
+  /** Marks the account as expired when `operation` rejects with `SIGN_IN_EXPIRED`. */
   async runOnDrive<Result>(operation: (drive: CloudDrive) => Promise<Result>): Promise<Result> {
     if (!this.drive)
       throw new CloudError('SIGN_IN_FAILED', `provider ${this.provider} has no client ID`);
@@ -66,7 +66,7 @@ export class CloudAccount {
     return this.runOnDrive(operation).finally(() => runInAction(() => (this.isBusy = false)));
   }
 
-  /** Shows the status only once it is stored, or has failed to be, so that a restart agrees. */
+  /** Publishes `status` only after the write settles, so that it matches the value after a restart. */
   private saveStatus(status: AccountStatus): Promise<void> {
     return this.settings
       .saveSetting(this.statusSetting, status)

@@ -49,7 +49,7 @@ export const CloudScreen = observer(function CloudScreen(): ReactNode {
           {(isTablet || !location) && (
             <View style={isTablet ? styles.sidePane : styles.mainPane}>
               <DriveOverview
-                openAccount={location?.account ?? null}
+                selectedAccount={location?.account ?? null}
                 onBrowse={(account) => setLocation({ account, folderPath: [] })}
               />
             </View>

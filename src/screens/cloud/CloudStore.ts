@@ -22,7 +22,7 @@ interface CloudListeners {
   readonly onSaveError: (error: unknown) => void;
 }
 
-/** Accounts and transfers. It lives as long as the app, so transfers continue on other screens. */
+/** Accounts and transfers. It has the app's lifetime, so transfers continue on other screens. */
 export class CloudStore {
   readonly accounts: Record<CloudProvider, CloudAccount>;
   readonly queue: TransferQueue<TransferJob, TransferResult>;
@@ -58,7 +58,7 @@ export class CloudStore {
     });
   }
 
-  /** Also drops the drive's transfers, which must not reach an account that is connected later. */
+  /** Also removes the drive's transfers, which must not run on an account that is connected later. */
   disconnectAccount(account: CloudAccount): Promise<boolean> {
     this.queue.removeTransfers(({ job }) => job.provider === account.provider);
     return account.disconnectDrive();

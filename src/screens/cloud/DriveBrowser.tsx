@@ -16,7 +16,7 @@ interface DriveBrowserProps {
   readonly onNavigate: (folderPath: readonly CloudEntry[]) => void;
 }
 
-/** The folder is unmounted while it cannot be listed, so it loads again by itself afterwards. */
+/** The folder is unmounted while it cannot be listed, so it reloads on the next mount. */
 export const DriveBrowser = observer(function DriveBrowser({
   account,
   folderPath,

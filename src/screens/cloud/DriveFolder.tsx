@@ -27,9 +27,9 @@ interface DriveFolderProps {
   readonly account: CloudAccount;
   /** Null is the drive's root. */
   readonly remoteFolderId: string | null;
-  /** Where downloads go. */
+  /** The destination of downloads. */
   readonly libraryFolderId: string | null;
-  /** Changing it lists the folder again. */
+  /** A change reloads the listing. */
   readonly refreshCount: number;
   readonly onRefresh: () => void;
   readonly onOpenFolder: (folder: CloudEntry) => void;

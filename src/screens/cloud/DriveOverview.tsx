@@ -9,7 +9,7 @@ import { TransferRow } from './TransferRow';
 import { useCloudStore } from './useCloudStore';
 
 interface DriveOverviewProps {
-  readonly openAccount: CloudAccount | null;
+  readonly selectedAccount: CloudAccount | null;
   readonly onBrowse: (account: CloudAccount) => void;
 }
 
@@ -19,7 +19,7 @@ function isCompleted({ state }: CloudTransfer): boolean {
 
 /** The four drives, then the transfers. */
 export const DriveOverview = observer(function DriveOverview({
-  openAccount,
+  selectedAccount,
   onBrowse,
 }: DriveOverviewProps): ReactNode {
   const { accounts, queue } = useCloudStore();
@@ -29,7 +29,7 @@ export const DriveOverview = observer(function DriveOverview({
         <DriveRow
           key={account.provider}
           account={account}
-          isSelected={account === openAccount}
+          isSelected={account === selectedAccount}
           onBrowse={() => onBrowse(account)}
         />
       ))}

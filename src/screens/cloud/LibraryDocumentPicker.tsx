@@ -14,7 +14,7 @@ import {
 } from '../../domain/library/libraryEntry';
 import { useLibraryQuery } from '../../services/useLibraryQuery';
 
-export const COVER_SIZE = 44;
+export const COVER_SIZE_DP = 44;
 const INITIAL_DOCUMENT_LIMIT = 100;
 
 interface LibraryDocumentPickerProps {
@@ -53,7 +53,7 @@ export function LibraryDocumentPicker({
       testID="upload-item"
       title={entry.name}
       subtitle={formatEntryDetails(entry).join(' · ')}
-      leading={<EntryCover entry={entry} size={COVER_SIZE} />}
+      leading={<EntryCover entry={entry} size={COVER_SIZE_DP} />}
       onPress={() => (entry.type === 'folder' ? setFolderId(entry.id) : onPick(entry))}
     />
   );

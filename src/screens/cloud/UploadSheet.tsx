@@ -6,7 +6,7 @@ import { formatDocumentSize } from '../../features/libraryEntries/formatEntry';
 import type { DocumentEntry } from '../../domain/library/libraryEntry';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../documents/export/exportOptions';
 import { ExportOptionsPicker } from '../../features/share/ExportOptionsPicker';
-import { COVER_SIZE, LibraryDocumentPicker } from './LibraryDocumentPicker';
+import { COVER_SIZE_DP, LibraryDocumentPicker } from './LibraryDocumentPicker';
 
 interface UploadSheetProps {
   readonly driveName: string;
@@ -15,7 +15,7 @@ interface UploadSheetProps {
   readonly onClose: () => void;
 }
 
-/** Picks a library document, then what its upload holds. */
+/** Picks a library document, then its export options. */
 export function UploadSheet({
   driveName,
   initialFolderId,
@@ -42,7 +42,7 @@ export function UploadSheet({
       <ListRow
         title={document.name}
         subtitle={formatDocumentSize(document)}
-        leading={<EntryCover entry={document} size={COVER_SIZE} />}
+        leading={<EntryCover entry={document} size={COVER_SIZE_DP} />}
       />
       <ExportOptionsPicker document={document} value={options} onChange={setOptions} />
       {document.kind === 'notebook' && (

@@ -11,7 +11,7 @@ export const PROVIDER_NAMES: Record<CloudProvider, string> = {
   box: 'Box',
 };
 
-/** Says what happened and what to do, in the user's words. */
+/** Returns the user-facing message for `error`: its cause and the next action. */
 export function describeCloudError(error: unknown, provider: CloudProvider): string {
   if (!(error instanceof CloudError)) return describeError(error);
   const drive = PROVIDER_NAMES[provider];

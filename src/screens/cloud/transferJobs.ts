@@ -11,8 +11,8 @@ import { discardOnFailure } from '../../documents/export/shareTemporaryFile';
 
 export type TransferServices = ImportServices &
   ExportServices & {
-    /** Resolves to true when the user wants a second copy of `existing`. */
-    confirmDuplicate(existing: Document): Promise<boolean>;
+    /** Resolves to true when the user confirms a second copy of `existingDocument`. */
+    confirmDuplicate(existingDocument: Document): Promise<boolean>;
   };
 
 interface BaseJob {
@@ -57,8 +57,9 @@ export async function runDownload(
   const file = await storage.files.createTemporaryFile('pdf');
   await discardOnFailure(storage, file, async () => {
     await drive.downloadFile(job.remoteFileId, file.path, context);
-    const existing = await storage.library.findDuplicatePdf(file);
-    if (existing && !(await services.confirmDuplicate(existing))) throw new AbortError();
+    const existingDocument = await storage.library.findDuplicatePdf(file);
+    if (existingDocument && !(await services.confirmDuplicate(existingDocument)))
+      throw new AbortError();
   });
   const document = await importPdf(
     services,

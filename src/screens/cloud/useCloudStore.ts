@@ -28,9 +28,9 @@ function announceTransfer({ job, state }: CloudTransfer, store: CloudStore): voi
   }
 }
 
-async function confirmDuplicate(existing: Document): Promise<boolean> {
-  const choice = await promptForDuplicates([{ existing }]);
-  if (choice === 'open') openDocument(existing);
+async function confirmDuplicate(existingDocument: Document): Promise<boolean> {
+  const choice = await promptForDuplicates([{ existing: existingDocument }]);
+  if (choice === 'open') openDocument(existingDocument);
   return choice === 'keep';
 }
 

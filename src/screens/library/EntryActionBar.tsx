@@ -25,21 +25,21 @@ interface EntryActionBarProps {
   readonly hidesUnavailable?: boolean;
   readonly onOpenSheet: (sheet: LibrarySheet) => void;
   /** Called after a rename or a deletion. */
-  readonly onDone: () => void;
+  readonly onComplete: () => void;
 }
 
 export function EntryActionBar({
   entries,
   hidesUnavailable,
   onOpenSheet,
-  onDone,
+  onComplete,
 }: EntryActionBarProps): ReactNode {
   const { storage } = useServices();
   const documents = entries.filter((entry) => entry.type === 'document');
   const pdfs = documents.filter(({ kind }) => kind === 'pdf');
   const hasEntries = entries.length > 0;
   const awaitPrompt = (prompt: Promise<boolean>): void => {
-    prompt.then((isDone) => isDone && onDone(), showError);
+    prompt.then((isConfirmed) => isConfirmed && onComplete(), showError);
   };
   const actions: EntryAction[] = [
     {

@@ -9,6 +9,7 @@ import {
   spacing,
   Text,
   TOUCH_TARGET_SIZE,
+  TOUCH_TARGET_STYLE,
   Touchable,
 } from '../../ui';
 import { EntryCover } from '../../features/libraryEntries/EntryCover';
@@ -24,7 +25,7 @@ interface EntryItemProps {
   readonly store: LibraryStore;
   readonly entry: LibraryEntry;
   /** The side of a grid tile's cover. Null draws a list row. */
-  readonly tileCoverSize: number | null;
+  readonly tileCoverSizeDp: number | null;
   readonly testID: string | undefined;
   readonly onShowInfo: (entry: LibraryEntry) => void;
 }
@@ -32,14 +33,14 @@ interface EntryItemProps {
 export const EntryItem = observer(function EntryItem({
   store,
   entry,
-  tileCoverSize,
+  tileCoverSizeDp,
   testID,
   onShowInfo,
 }: EntryItemProps): ReactNode {
   const styles = useStyles();
   const { isSelecting } = store;
   const isSelected = store.selectedIds.has(entry.id);
-  const isTile = tileCoverSize !== null;
+  const isTile = tileCoverSizeDp !== null;
   const details = formatEntryDetails(entry);
   const accessoryStyle = [styles.accessory, isTile && styles.tileAccessory];
 
@@ -64,12 +65,12 @@ export const EntryItem = observer(function EntryItem({
           style={
             isTile && [
               styles.tileCover,
-              { height: tileCoverSize + 2 * spacing.lg },
+              { height: tileCoverSizeDp + 2 * spacing.lg },
               entry.type === 'folder' && styles.folderCover,
             ]
           }
         >
-          <EntryCover entry={entry} size={tileCoverSize ?? ROW_COVER_SIZE} />
+          <EntryCover entry={entry} size={tileCoverSizeDp ?? ROW_COVER_SIZE} />
         </View>
         <View style={isTile ? styles.tileTexts : styles.rowTexts}>
           <Text variant="label" numberOfLines={2}>
@@ -133,12 +134,5 @@ const useStyles = createThemedStyles((colors) => ({
   tileDetails: { paddingRight: spacing.lg },
   tileAccessory: { right: -spacing.xs, bottom: -spacing.xs },
   selected: { backgroundColor: colors.accentSoft },
-  accessory: {
-    position: 'absolute',
-    right: 0,
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  accessory: { ...TOUCH_TARGET_STYLE, position: 'absolute', right: 0 },
 }));

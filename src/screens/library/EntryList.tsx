@@ -79,7 +79,7 @@ export const EntryList = observer(function EntryList({
           <EntryItem
             store={store}
             entry={item}
-            tileCoverSize={isGrid ? tile.coverSize : null}
+            tileCoverSizeDp={isGrid ? tile.coverSize : null}
             // The screens of ancestor folders stay mounted beneath the current one.
             testID={isFocused ? 'library-item' : undefined}
             onShowInfo={onShowInfo}

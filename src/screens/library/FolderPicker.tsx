@@ -18,7 +18,7 @@ import { formatEntryNames } from '../../features/libraryEntries/formatEntry';
 import { getParentId, type LibraryEntry } from '../../domain/library/libraryEntry';
 import { useLibraryQuery } from '../../services/useLibraryQuery';
 
-const MAX_INDENT = 128;
+const MAX_INDENT_DP = 128;
 const VERBS = {
   move: { imperative: 'Move', past: 'Moved' },
   copy: { imperative: 'Copy', past: 'Copied' },
@@ -30,7 +30,7 @@ interface FolderPickerProps {
   /** The IDs from the outermost ancestor to the folder that is selected at first. */
   readonly currentPathIds: readonly string[];
   readonly onClose: () => void;
-  readonly onDone: () => void;
+  readonly onComplete: () => void;
 }
 
 /** Moves or copies `entries` to a folder chosen from the tree. */
@@ -39,7 +39,7 @@ export function FolderPicker({
   entries,
   currentPathIds,
   onClose,
-  onDone,
+  onComplete,
 }: FolderPickerProps): ReactNode {
   const { storage } = useServices();
   const sourceId = getParentId(entries[0]);
@@ -58,7 +58,7 @@ export function FolderPicker({
   );
   const rows = result ?? [ROOT_ROW];
   const maxDepth = rows.reduce((depth, row) => Math.max(depth, row.depth), 1);
-  const indentStep = Math.min(spacing.lg, MAX_INDENT / maxDepth);
+  const indentStepDp = Math.min(spacing.lg, MAX_INDENT_DP / maxDepth);
   const verbs = VERBS[operation];
   const message = failureMessage ?? errorMessage;
 
@@ -98,7 +98,7 @@ export function FolderPicker({
     try {
       const placements = await storage.library[`${operation}Entries`](entries, targetId);
       showToast(describePlacements(verbs.past, entries, placements));
-      onDone();
+      onComplete();
     } catch (error) {
       setFailureMessage(describeError(error));
       setIsBusy(false);
@@ -114,7 +114,7 @@ export function FolderPicker({
         isSelected={id === targetId}
         isActive={id === targetId}
         onPress={() => selectTarget(id)}
-        style={{ marginLeft: depth * indentStep }}
+        style={{ marginLeft: depth * indentStepDp }}
         actions={
           id !== null &&
           !isLeaf && (
@@ -135,7 +135,7 @@ export function FolderPicker({
       isVisible
       layout="fill"
       title={`${verbs.imperative} ${formatEntryNames(entries)}`}
-      // The sheet stays until the transaction ends, because it shows the failure.
+      // The sheet stays open until the transaction ends, because it shows the failure.
       onClose={() => !isBusy && onClose()}
       footer={
         <>

@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from 'expo-router';
 import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
 import { LibraryScreen } from './LibraryScreen';
 
-/** These keep their scroll position. The screens of more distant ancestors are mounted again on return. */
+/** Mounted folder screens keep their scroll position. Those lower in the stack remount on return. */
 const MAX_MOUNTED_FOLDER_COUNT = 4;
 
 export function FolderScreen(): ReactNode {
@@ -12,12 +12,12 @@ export function FolderScreen(): ReactNode {
     (listener: () => void) => navigation.addListener('state', listener),
     [navigation],
   );
-  const isDistant = useSyncExternalStore(subscribe, () =>
+  const exceedsMountLimit = useSyncExternalStore(subscribe, () =>
     navigation
       .getState()
       ?.routes.filter((route) => route.name === name)
       .slice(0, -MAX_MOUNTED_FOLDER_COUNT)
       .some((route) => route.key === key),
   );
-  return isDistant ? null : <LibraryScreen />;
+  return exceedsMountLimit ? null : <LibraryScreen />;
 }

@@ -43,7 +43,7 @@ async function loadProperties({ library }: Storage, entry: LibraryEntry): Promis
   ];
 }
 
-/** Loads apart from the other properties, because it may have to read the file. */
+/** Loads separately from the other properties, because it may have to read the file. */
 function useAnnotationProperties(entry: LibraryEntry): Property[] {
   const { pdfEngine } = useServices();
   const { result, errorMessage } = useLibraryQuery(

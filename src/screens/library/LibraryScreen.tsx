@@ -35,7 +35,7 @@ import { SearchResults } from './SearchResults';
 import { SortButton } from './SortButton';
 
 /** A phone in landscape is as wide as a tablet, but too short to default to the grid. */
-const GRID_MIN_WINDOW_HEIGHT = 520;
+const GRID_MIN_WINDOW_HEIGHT_DP = 520;
 
 export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
   const { folderId = null } = useLocalSearchParams<{ folderId?: string }>();
@@ -48,7 +48,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
   const store = useMemo(() => new LibraryStore(storage.library, folderId), [storage, folderId]);
   const [sortOrder, saveSortOrder] = useSetting(SETTINGS.sortOrder);
   const [prefersGrid, saveIsGrid] = useSetting(SETTINGS.isGrid);
-  const isGrid = prefersGrid ?? (isTablet && height >= GRID_MIN_WINDOW_HEIGHT);
+  const isGrid = prefersGrid ?? (isTablet && height >= GRID_MIN_WINDOW_HEIGHT_DP);
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<LibrarySheet | null>(null);
   const [importFailure, setImportFailure] = useState<string | null>(null);
@@ -143,7 +143,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
           <EntryActionBar
             entries={store.selectedEntries}
             onOpenSheet={setSheet}
-            onDone={() => store.endSelection()}
+            onComplete={() => store.endSelection()}
           />
         </View>
       )}

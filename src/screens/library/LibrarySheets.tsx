@@ -34,7 +34,7 @@ export const LibrarySheets = observer(function LibrarySheets({
               entries={[sheet.entry]}
               hidesUnavailable
               onOpenSheet={onChange}
-              onDone={finishAction}
+              onComplete={finishAction}
             />
           }
         />
@@ -47,7 +47,7 @@ export const LibrarySheets = observer(function LibrarySheets({
           entries={sheet.entries}
           currentPathIds={store.listing?.path.map(({ id }) => id) ?? []}
           onClose={closeSheet}
-          onDone={finishAction}
+          onComplete={finishAction}
         />
       );
     case 'merge':

@@ -29,7 +29,7 @@ describe('LibraryStore', () => {
     expect(store.selectedEntries).toHaveLength(names.length);
   });
 
-  it('keeps the selection order, and drops an entry that left the folder', async () => {
+  it('keeps the selection order, and omits an entry that was removed from the folder', async () => {
     const { storage, store } = await createStore(3);
     const [first, second, third] = store.listing!.entries;
     for (const { id } of [third, second, first]) store.toggleSelection(id);
@@ -37,7 +37,7 @@ describe('LibraryStore', () => {
     await vi.waitFor(() => expect(store.selectedEntries).toEqual([third, first]));
   });
 
-  it('runs no query while it is not watching', async () => {
+  it('runs no query after unsubscribing', async () => {
     const { storage, stopWatching } = await createStore(1);
     const listSpy = vi.spyOn(storage.library, 'listDocuments');
     stopWatching();

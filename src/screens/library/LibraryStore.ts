@@ -69,7 +69,7 @@ export class LibraryStore {
     return this.library.subscribe(() => void this.refreshListing());
   }
 
-  /** Calls made during a load cause one further load. Failures go to `loadError`. */
+  /** Calls made during a load cause one further load. A failure sets `loadError`. */
   refreshListing(): Promise<void> {
     this.isStale = true;
     this.runningRefresh ??= this.loadWhileStale();

@@ -20,8 +20,8 @@ import { mergeDocuments, type DocumentPair } from '../../documents/pagePlans/mer
 import { formatDocumentSize } from '../../features/libraryEntries/formatEntry';
 
 interface MergeSheetProps {
-  /** In selection order. Null hides the sheet. */
-  readonly documents: DocumentPair | null;
+  /** In selection order. */
+  readonly documents: DocumentPair;
   readonly onClose: () => void;
   /** Called after `onClose`. */
   readonly onMerged: (document: Document) => void;
@@ -51,11 +51,7 @@ function DocumentRow({
   );
 }
 
-function MergeForm({
-  documents,
-  onClose,
-  onMerged,
-}: MergeSheetProps & { readonly documents: DocumentPair }): ReactNode {
+export function MergeSheet({ documents, onClose, onMerged }: MergeSheetProps): ReactNode {
   const services = useServices();
   const styles = useStyles();
   const [pair, setPair] = useState(documents);
@@ -68,13 +64,13 @@ function MergeForm({
   const handleMerge = async (): Promise<void> => {
     setIsMerging(true);
     try {
-      const merged = await runWithProgress('Merging', (options) =>
+      const mergedDocument = await runWithProgress('Merging', (options) =>
         mergeDocuments(services, pair, options),
       );
-      const folderName = await services.storage.library.getFolderName(merged.folderId);
-      showToast(`Created “${merged.name}” in ${folderName}.`);
+      const folderName = await services.storage.library.getFolderName(mergedDocument.folderId);
+      showToast(`Created “${mergedDocument.name}” in ${folderName}.`);
       onClose();
-      onMerged(merged);
+      onMerged(mergedDocument);
     } catch (error) {
       showError(error, 'Couldn’t merge');
       setIsMerging(false);
@@ -114,10 +110,6 @@ function MergeForm({
       </View>
     </Sheet>
   );
-}
-
-export function MergeSheet({ documents, ...props }: MergeSheetProps): ReactNode {
-  return documents && <MergeForm documents={documents} {...props} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

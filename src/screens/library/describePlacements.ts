@@ -4,7 +4,7 @@ import { formatEntryNames } from '../../features/libraryEntries/formatEntry';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
-/** Reports where `entries` went, and each name that changed. `placements` has the same order. */
+/** Describes the destination and any new name of each entry. `placements` has the same order. */
 export function describePlacements(
   pastVerb: string,
   entries: readonly { name: string }[],

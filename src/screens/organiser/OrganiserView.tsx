@@ -28,7 +28,12 @@ import {
 import { useShortcut } from '../../editor/useShortcut';
 import { useServices } from '../../services/AppServices';
 import { PageGrid } from './grid/PageGrid';
-import { deleteSelectedPages, goToPage, saveChanges, selectPageRanges } from './organiserCommands';
+import {
+  deleteSelectedPages,
+  promptForScrollTarget,
+  saveChanges,
+  selectPageRanges,
+} from './organiserCommands';
 import type { OrganiserStore } from './state/OrganiserStore';
 import { OrganiserToolbar } from './OrganiserToolbar';
 
@@ -37,7 +42,7 @@ interface StoreProps {
 }
 
 /** Resolves to whether the screen may close. */
-async function confirmLeaving(store: OrganiserStore): Promise<boolean> {
+async function confirmClose(store: OrganiserStore): Promise<boolean> {
   const choice = await showChoiceDialog({
     title: 'Save your changes?',
     message: 'The document stays as it was unless you save.',
@@ -82,7 +87,7 @@ export const OrganiserView = observer(function OrganiserView({ store }: StorePro
   const [viewport, setViewport] = useState<Size | null>(null);
   const [isClosing, setIsClosing] = useState(false);
   const { pdfEngine } = useServices();
-  // An idle writing worker stops, so each change of the draft renews it.
+  // The writer worker terminates when idle, so each change of the draft resets its timeout.
   useEffect(() => {
     if (store.session) pdfEngine.prepareWriter();
   }, [pdfEngine, store, draft]);
@@ -95,7 +100,7 @@ export const OrganiserView = observer(function OrganiserView({ store }: StorePro
     closeScreen();
   };
   const disablePrevention = usePreventRemove(hasChanges(draft) && !isClosing, ({ repeat }) => {
-    if (!store.isWriting) void closeIfAllowed(confirmLeaving(store), repeat);
+    if (!store.isWriting) void closeIfAllowed(confirmClose(store), repeat);
   });
   const handleSave = (): void =>
     void closeIfAllowed(saveChanges(store), () => {
@@ -128,7 +133,11 @@ export const OrganiserView = observer(function OrganiserView({ store }: StorePro
         />
         <MenuButton
           items={[
-            { label: 'Go to page', icon: 'arrowRight', onPress: () => void goToPage(store) },
+            {
+              label: 'Go to page',
+              icon: 'arrowRight',
+              onPress: () => void promptForScrollTarget(store),
+            },
             {
               label: 'Select by number',
               icon: 'selectAll',

@@ -47,7 +47,7 @@ export async function moveSelectionToPosition(store: OrganiserStore): Promise<vo
   store.scrollToPage(index);
 }
 
-export async function goToPage(store: OrganiserStore): Promise<void> {
+export async function promptForScrollTarget(store: OrganiserStore): Promise<void> {
   const index = await promptForPageIndex(store, { title: 'Go to page', confirmLabel: 'Go' });
   if (index !== null) store.scrollToPage(index);
 }
@@ -104,7 +104,7 @@ async function confirmSignatureLoss({ session }: OrganiserStore): Promise<boolea
   });
 }
 
-/** Asks only if the draft deletes pages of a PDF that has attachments. Resolves to null on cancel. */
+/** Prompts only if the draft deletes pages of a PDF with attachments. Null means cancelled. */
 async function promptForAttachments({
   session,
   draft,

@@ -13,7 +13,9 @@ import licences from './licences.json';
 
 export function LicencesScreen(): ReactNode {
   const columnStyle = useColumnStyle();
-  const [openPackage, setOpenPackage] = useState<(typeof licences.packages)[number] | null>(null);
+  const [selectedPackage, setSelectedPackage] = useState<(typeof licences.packages)[number] | null>(
+    null,
+  );
   return (
     <Screen>
       <TopBar title="Third-party licences" />
@@ -24,24 +26,26 @@ export function LicencesScreen(): ReactNode {
           <ListRow
             title={item.name}
             subtitle={item.licence}
-            onPress={() => setOpenPackage(item)}
+            onPress={() => setSelectedPackage(item)}
             style={{ marginBottom: spacing.sm }}
           />
         )}
         contentContainerStyle={columnStyle}
       />
-      {openPackage && (
+      {selectedPackage && (
         <Sheet
           isVisible
-          title={openPackage.name}
+          title={selectedPackage.name}
           tabletWidth={620}
-          onClose={() => setOpenPackage(null)}
+          onClose={() => setSelectedPackage(null)}
         >
           <Text variant="caption" color="textMuted" selectable>
-            Licence: {openPackage.licence}. Source: npmjs.com/package/{openPackage.name}
+            Licence: {selectedPackage.licence}. Source: npmjs.com/package/{selectedPackage.name}
           </Text>
           <Text variant="caption" selectable>
-            {openPackage.paragraphIndexes.map((index) => licences.paragraphs[index]).join('\n\n')}
+            {selectedPackage.paragraphIndexes
+              .map((index) => licences.paragraphs[index])
+              .join('\n\n')}
           </Text>
         </Sheet>
       )}

@@ -71,7 +71,7 @@ function loadUsage(storage: Storage): ReturnType<Storage['getUsage']> {
 function StorageUsage(): ReactNode {
   const { result, errorMessage } = useLibraryQuery(loadUsage);
   if (errorMessage) return <Banner tone="error" message={errorMessage} />;
-  // The rows precede their values, so that the buttons below do not move under a finger.
+  // The rows render before their values load, which avoids a layout shift.
   const properties = USAGE_ROWS.map(([label, key]): Property => [
     label,
     result ? formatSize(result[key]) : '…',

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTheme } from '../../ui';
 import { RouteErrorScreen } from './errorScreens';
 
-/** On these routes, iOS's back swipe would take over a stroke or a page drag. */
+/** On these routes, iOS's back swipe would intercept a stroke or a page drag. */
 const DRAG_ROUTE_PATTERN = /^(notebook|reader|organiser)\//;
 
 export function AppStack(): ReactNode {

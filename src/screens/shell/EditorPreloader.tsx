@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { WarmUpCanvas } from '../../canvas/scene/WarmUpCanvas';
 import { useServices } from '../../services/AppServices';
 
-/** Lets the first screen load before this work starts. */
+/** Defers the preload until the first screen has loaded. */
 const PRELOAD_DELAY_MS = 300;
 const WARM_UP_DURATION_MS = 500;
 
@@ -11,7 +11,7 @@ export interface EditorPreloaderProps {
   readonly loadWorkspace: () => void;
 }
 
-/** Does once, after start-up, the work that would otherwise delay the first document. */
+/** Runs once, after start-up, the initialisation that would otherwise delay the first document. */
 export function EditorPreloader({ loadWorkspace }: EditorPreloaderProps): ReactNode {
   const services = useServices();
   const [isWarmingUp, setIsWarmingUp] = useState(false);

@@ -8,7 +8,7 @@ interface PdfEngineMountProps {
   readonly Host: EngineHost;
 }
 
-/** Belongs at the app's root: a WebView inside an inactive screen can be frozen. */
+/** Must be mounted at the app's root: a WebView inside an inactive screen can be frozen. */
 export const PdfEngineMount = observer(function PdfEngineMount({
   client: { channel },
   Host,

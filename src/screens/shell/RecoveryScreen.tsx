@@ -78,7 +78,7 @@ function describeRecovery(summary: RecoverySummary): string {
 }
 
 async function runRecovery({ services, pdfEngine }: RecoveryScreenProps): Promise<void> {
-  // Recovery sees only the library's files, and an unfinished recording is not among them yet.
+  // Recovery reads only the library's files, and an unfinished recording is not among them yet.
   const { recorder } = services.audioPlatform;
   for (const path of await recorder.listStagedPaths()) await recorder.collectRecording(path);
   const summary = await recoverLibrary(services, {
@@ -107,7 +107,7 @@ export function RecoveryScreen(props: RecoveryScreenProps): ReactNode {
   }
 
   return (
-    <Screen hasBottomInset>
+    <Screen>
       <EmptyState {...explainError(error)}>
         {getStorageErrorCode(error) === 'DATABASE_DAMAGED' ? (
           <Button

@@ -46,7 +46,7 @@ export function NotFoundScreen(): ReactNode {
   );
 }
 
-/** Replaces the root layout, so it brings its own providers and cannot navigate. */
+/** Replaces the root layout, so it mounts its own providers and cannot navigate. */
 export function RootErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <GestureHandlerRootView>

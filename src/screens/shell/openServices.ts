@@ -15,7 +15,7 @@ import { showPasswordPrompt } from './showPasswordPrompt';
 import type { AppServices } from '../../services/AppServices';
 import { showVerificationFailure } from './showVerificationFailure';
 
-function reportWakeLockRefusal(error: unknown): void {
+function reportWakeLockFailure(error: unknown): void {
   console.warn(error);
   showToast('Couldn’t keep the screen on. If it locks, recording stops and other work pauses.', {
     tone: 'error',
@@ -35,7 +35,7 @@ export async function openServices(
     ...platformServices,
     filePicker: systemUi.trackAdapter(platformServices.filePicker),
     documentOutput: systemUi.trackAdapter(platformServices.documentOutput),
-    wakeLock: new WakeLock(platformServices.screenLock, reportWakeLockRefusal),
+    wakeLock: new WakeLock(platformServices.screenLock, reportWakeLockFailure),
     storage,
     pdfEngine,
     pdfSessions,

@@ -1,5 +1,5 @@
 import type { VerificationFailure } from '../../storage/api/verifications';
-import { showChoiceDialog } from '../../ui';
+import { showNotice } from '../../features/backup/notices';
 
 export async function showVerificationFailure({
   documentName,
@@ -9,10 +9,8 @@ export async function showVerificationFailure({
     restored === null
       ? 'The PDFs it was made from weren’t changed, so keep using those.'
       : `The version from before your page changes is next to it, with your notes, as “${restored.name}”.`;
-  await showChoiceDialog({
-    title: 'A page wasn’t saved correctly',
-    message: `A check of “${documentName}” found a page that differs from the original. ${advice}`,
-    choices: [{ value: true, label: 'OK' }],
-    cancelLabel: null,
-  });
+  await showNotice(
+    'A page wasn’t saved correctly',
+    `A check of “${documentName}” found a page that differs from the original. ${advice}`,
+  );
 }

@@ -11,7 +11,7 @@ interface DocumentPaneProps extends Pick<OpeningStateProps, 'kind' | 'onBack' | 
   readonly children: (session: DocumentSession) => ReactNode;
 }
 
-/** Holds the session of a notebook or a PDF while it is mounted. */
+/** Retains the session of a notebook or a PDF while it is mounted. */
 export const DocumentPane = observer(function DocumentPane({
   documentId,
   children,

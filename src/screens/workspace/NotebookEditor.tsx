@@ -3,7 +3,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import type { DocumentSession } from '../../documents/DocumentSession';
 import type { Document } from '../../domain/entities';
 import type { LibraryRepository } from '../../storage/api/library';
-import { describeError, IconButton, showTextDialog } from '../../ui';
+import { IconButton, showTextDialog } from '../../ui';
 import { EditorBody } from '../../editor/body/EditorBody';
 import { useEditor } from '../../editor/useEditor';
 import { useSharedFeatures } from './useSharedFeatures';
@@ -19,14 +19,14 @@ export interface NotebookOptions {
 }
 
 function showRenameDialog(library: LibraryRepository, { id, name }: Document): void {
-  const submitName = (newName: string): Promise<string | null> =>
-    library.renameEntry({ type: 'document', id }, newName).then(() => null, describeError);
   void showTextDialog({
     title: 'Rename notebook',
     label: 'Name',
     initialValue: name,
     confirmLabel: 'Rename',
-    onSubmit: submitName,
+    async onSubmit(newName) {
+      await library.renameEntry({ type: 'document', id }, newName);
+    },
   });
 }
 

@@ -15,7 +15,7 @@ export const PanelSheet = observer(function PanelSheet({
   store,
   panels,
 }: PanelSheetProps): ReactNode {
-  // A sheet is drawn above every screen, also above one that covers the reader.
+  // A sheet is drawn above every screen, including one stacked above the reader.
   const isFocused = useIsFocused();
   const panel = panels.find(({ name }) => name === store.activePanel);
   if (!isFocused || panel === undefined || store.hasJumped) return null;

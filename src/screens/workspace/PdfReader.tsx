@@ -36,8 +36,8 @@ import { useLinkFeature } from '../../features/links/useLinkFeature';
 import { useTextSelectionFeature } from '../../editor/textSelection/useTextSelectionFeature';
 import { openNotebookBeside } from './openNotebookBeside';
 
-/** Back and Escape leave the most recently entered of these modes. */
-function useModeExits(reader: ReaderContext, isPanelInline: boolean): void {
+/** Back and Escape exit the most recently entered of these modes. */
+function useModeBackHandlers(reader: ReaderContext, isPanelInline: boolean): void {
   const { tools } = reader.editor;
   const isFocused = useIsFocused();
   const hasSelection = computed(() => reader.textSelection.activeSelection !== null).get();
@@ -61,7 +61,7 @@ export const PdfReader = observer(function PdfReader({
   const { activePanel } = reader.panels;
   const isPhoneSearch = !isWide && activePanel === 'search';
   useRouteTarget(editor, search.store);
-  useModeExits(reader, isWide ? activePanel !== null : isPhoneSearch);
+  useModeBackHandlers(reader, isWide ? activePanel !== null : isPhoneSearch);
 
   const annotations = useAnnotationStore(reader);
   const signatures = useSignatureFeature(annotations);

@@ -40,10 +40,10 @@ const PdfLoader = observer(function PdfLoader({ session }: SessionProps): ReactN
   const [hasOpened, setHasOpened] = useState(false);
   if (status === 'ready' && !hasOpened) setHasOpened(true);
   useEffect(() => void session.loadContent(), [session]);
-  const shouldLeave = useIsFocused() && status === 'cancelled';
+  const shouldNavigateBack = useIsFocused() && status === 'cancelled';
   useEffect(() => {
-    if (shouldLeave) navigateBack();
-  }, [shouldLeave]);
+    if (shouldNavigateBack) navigateBack();
+  }, [shouldNavigateBack]);
   return hasOpened ? <SessionView session={session} /> : <SessionOpeningState session={session} />;
 });
 

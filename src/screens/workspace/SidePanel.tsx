@@ -5,7 +5,7 @@ import { createThemedStyles, IconButton, spacing, Text } from '../../ui';
 import type { ReaderPanel } from '../../editor/reader/ReaderFeature';
 import type { PanelStore } from '../../editor/reader/PanelStore';
 
-const PANEL_WIDTH = 320;
+const PANEL_WIDTH_DP = 320;
 
 interface SidePanelProps {
   readonly store: PanelStore;
@@ -35,7 +35,7 @@ export const SidePanel = observer(function SidePanel({ store, panels }: SidePane
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: { width: PANEL_WIDTH, maxWidth: '38%', backgroundColor: colors.surface },
+  panel: { width: PANEL_WIDTH_DP, maxWidth: '38%', backgroundColor: colors.surface },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

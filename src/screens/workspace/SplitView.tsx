@@ -5,7 +5,7 @@ import { isStylusInUse } from '../../canvas/input/stylusState';
 import { useBackHandler } from '../../ui';
 import { PaneContext } from '../../editor/usePane';
 import { NotebookPane } from './NotebookPane';
-import { MIN_SPLIT_SIZE } from './openNotebookBeside';
+import { MIN_SPLIT_SIZE_DP } from './openNotebookBeside';
 
 function closeNotebook(): void {
   router.setParams({ notebookId: undefined });
@@ -15,11 +15,11 @@ function closeNotebook(): void {
 export function SplitView({ children }: { readonly children: ReactNode }): ReactNode {
   const { notebookId } = useLocalSearchParams<{ notebookId?: string }>();
   const [activeIndex, setActiveIndex] = useState(0);
-  const flexDirection = useWindowDimensions().width >= MIN_SPLIT_SIZE.width ? 'row' : 'column';
+  const flexDirection = useWindowDimensions().width >= MIN_SPLIT_SIZE_DP.width ? 'row' : 'column';
   useBackHandler(useIsFocused() && !!notebookId, closeNotebook);
   const renderPane = (index: number, content: ReactNode): ReactNode => {
     const activatePane = (): void => setActiveIndex(index);
-    // A palm activates nothing. The canvas reports the stylus itself.
+    // A touch during stylus use is a palm, and is ignored. The canvas reports the stylus itself.
     const handlePress = (): void => {
       if (notebookId && !isStylusInUse()) activatePane();
     };

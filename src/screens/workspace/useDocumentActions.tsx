@@ -11,11 +11,11 @@ import { IconButton, type MenuItem } from '../../ui';
 export function useDocumentActions(editor: Editor, pageItems: readonly MenuItem[]): EditorFeature {
   const { document } = editor.session;
   const { isWide } = usePane();
-  const [isSharing, setIsSharing] = useState(false);
+  const [isShareSheetVisible, setIsShareSheetVisible] = useState(false);
   const shareItem = {
     label: 'Share',
     icon: 'share',
-    onPress: () => runAfterSaving(editor, 'Couldn’t share', () => setIsSharing(true)),
+    onPress: () => runAfterSaving(editor, 'Couldn’t share', () => setIsShareSheetVisible(true)),
   } satisfies MenuItem;
   const openOrganiser = (): void => router.push(`/organiser/${document.id}`);
   return {
@@ -30,7 +30,11 @@ export function useDocumentActions(editor: Editor, pageItems: readonly MenuItem[
       },
     ],
     footer: (
-      <ShareSheet document={document} isVisible={isSharing} onClose={() => setIsSharing(false)} />
+      <ShareSheet
+        document={document}
+        isVisible={isShareSheetVisible}
+        onClose={() => setIsShareSheetVisible(false)}
+      />
     ),
   };
 }

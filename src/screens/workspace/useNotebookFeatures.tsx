@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import type { Editor } from '../../editor/Editor';
 import type { Document } from '../../domain/entities';
@@ -9,6 +8,7 @@ import { exportNotebookToLibrary } from '../../documents/export/exportDocument';
 import { useServices, type AppServices } from '../../services/AppServices';
 import { PaperSheet } from '../../features/paper/PaperSheet';
 import { usePageCommands } from '../../features/paper/usePageCommands';
+import { openDocument } from '../../features/routing/documentRoutes';
 import { useDocumentActions } from './useDocumentActions';
 
 async function exportToPdf(services: AppServices, notebook: Document): Promise<void> {
@@ -17,21 +17,21 @@ async function exportToPdf(services: AppServices, notebook: Document): Promise<v
   );
   const folderName = await services.storage.library.getFolderName(pdf.folderId);
   showToast(`Saved “${pdf.name}” (${formatSize(pdf.sizeBytes)}) in ${folderName}`, {
-    action: { label: 'Open', onPress: () => router.push(`/reader/${pdf.id}`) },
+    action: { label: 'Open', onPress: () => openDocument(pdf) },
   });
 }
 
 /** The page, export and share actions of a notebook. Call it from an observer. */
 export function useNotebookFeatures(editor: Editor): EditorFeature[] {
   const services = useServices();
-  const [isChoosingPaper, setIsChoosingPaper] = useState(false);
+  const [isPaperSheetVisible, setIsPaperSheetVisible] = useState(false);
   const { appendPage, pageItems } = usePageCommands(editor);
   const exportNotebook = (): Promise<void> => exportToPdf(services, editor.session.document);
   return [
     {
       barActions: <IconButton icon="addPage" label="Add page" onPress={appendPage} />,
-      footer: isChoosingPaper && (
-        <PaperSheet editor={editor} onClose={() => setIsChoosingPaper(false)} />
+      footer: isPaperSheetVisible && (
+        <PaperSheet editor={editor} onClose={() => setIsPaperSheetVisible(false)} />
       ),
     },
     useDocumentActions(editor, [
@@ -43,7 +43,7 @@ export function useNotebookFeatures(editor: Editor): EditorFeature[] {
       {
         label: `Paper for page ${editor.viewport.currentPageIndex + 1}`,
         icon: 'paper',
-        onPress: () => setIsChoosingPaper(true),
+        onPress: () => setIsPaperSheetVisible(true),
       },
       ...pageItems,
     ]),

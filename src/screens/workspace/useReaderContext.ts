@@ -38,7 +38,7 @@ export function useReaderContext(editor: Editor, pdfPages: PdfPageAdapter): Read
     const { signal } = controller;
     const loadPageMetadata = (): void => {
       reader.navigation.loadPageLabels(reader.pdf).catch(reportError);
-      // The scene measures a page that this leaves out, and shows its failure.
+      // The scene measures a page that this call skips, and shows its failure.
       void Promise.allSettled([editor.pageMeasurer?.measureRemainingPages(signal)]);
     };
     when(() => editor.hasDrawnView, loadPageMetadata, { signal });

@@ -10,10 +10,10 @@ import { canSplitWindow, openNotebookBeside } from './openNotebookBeside';
 
 export function useSplitViewFeature(pdf: Document): EditorFeature {
   const { storage } = useServices();
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const canSplit = canSplitWindow(useWindowDimensions());
   const openNotebook = (notebook: Document | null): void => {
-    setIsPicking(false);
+    setIsPickerVisible(false);
     Promise.resolve(notebook ?? createNotebookForPdf(storage, pdf)).then(
       openNotebookBeside,
       (error: unknown) => showError(error, 'Couldn’t create a notebook'),
@@ -21,10 +21,10 @@ export function useSplitViewFeature(pdf: Document): EditorFeature {
   };
   return {
     menuItems: canSplit
-      ? [{ label: 'Split view', icon: 'splitView', onPress: () => setIsPicking(true) }]
+      ? [{ label: 'Split view', icon: 'splitView', onPress: () => setIsPickerVisible(true) }]
       : [],
-    footer: isPicking && (
-      <NotebookPicker onSelect={openNotebook} onClose={() => setIsPicking(false)} />
+    footer: isPickerVisible && (
+      <NotebookPicker onSelect={openNotebook} onClose={() => setIsPickerVisible(false)} />
     ),
   };
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { TOUCH_TARGET_STYLE } from '../theme/tokens';
 import { ColorSwatch } from './ColorPicker';
 import { Touchable } from './Touchable';
 
@@ -13,17 +12,8 @@ interface ColorButtonProps {
 
 export function ColorButton({ name, color, isActive, onPress }: ColorButtonProps): ReactNode {
   return (
-    <Touchable aria-label={name} isActive={isActive} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={name} isActive={isActive} onPress={onPress} style={TOUCH_TARGET_STYLE}>
       <ColorSwatch color={color} size={26} icon={isActive ? 'check' : undefined} />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

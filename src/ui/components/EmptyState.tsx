@@ -5,8 +5,8 @@ import { Illustration } from './Illustration';
 import { Text } from './Text';
 import { spacing } from '../theme/tokens';
 
-const ILLUSTRATION_MIN_WINDOW_HEIGHT = 520;
-const TITLE_MAX_WIDTH = 270;
+const ILLUSTRATION_MIN_WINDOW_HEIGHT_DP = 520;
+const TITLE_MAX_WIDTH_DP = 270;
 
 interface EmptyStateProps {
   readonly icon?: IconName;
@@ -24,13 +24,13 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
     >
-      {height >= ILLUSTRATION_MIN_WINDOW_HEIGHT && <Illustration icon={icon} />}
+      {height >= ILLUSTRATION_MIN_WINDOW_HEIGHT_DP && <Illustration icon={icon} />}
       <View style={styles.texts}>
         <Text
           variant="title"
           role="heading"
           isCentered
-          style={{ maxWidth: TITLE_MAX_WIDTH * fontScale }}
+          style={{ maxWidth: TITLE_MAX_WIDTH_DP * fontScale }}
         >
           {title}
         </Text>

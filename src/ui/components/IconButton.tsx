@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { createThemedStyles } from '../theme/theme';
-import { radii, TOUCH_TARGET_SIZE, type ColorName } from '../theme/tokens';
+import { radii, TOUCH_TARGET_STYLE, type ColorName } from '../theme/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends TouchableProps {
@@ -38,12 +38,6 @@ export function IconButton({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-  },
+  button: { ...TOUCH_TARGET_STYLE, borderRadius: radii.control },
   active: { backgroundColor: colors.accent },
 }));

@@ -4,7 +4,7 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { lightColors, radii, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { lightColors, radii, TOUCH_TARGET_STYLE } from '../theme/tokens';
 
 /** A highlighted page behind a handwritten one. `icon` adds a badge that names the subject. */
 export function Illustration({ icon }: { readonly icon?: IconName }): ReactNode {
@@ -63,10 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     right: 20,
     bottom: 8,
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...TOUCH_TARGET_STYLE,
     borderRadius: radii.control,
     backgroundColor: colors.accent,
   },

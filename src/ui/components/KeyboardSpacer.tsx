@@ -3,23 +3,23 @@ import { Dimensions, Keyboard, View, type KeyboardMetrics } from 'react-native';
 import { getKeyboardTopDp } from './keyboardTop';
 
 /**
- * Grows until the views above it clear the keyboard. `KeyboardAvoidingView` cannot do that here,
+ * Offsets the views above it by the keyboard's overlap. `KeyboardAvoidingView` cannot,
  * because it measures itself against its parent and not the window.
  */
 export function KeyboardSpacer(): ReactNode {
   const bottomRef = useRef<ComponentRef<typeof View>>(null);
   const [heightDp, setHeightDp] = useState(0);
   useEffect(() => {
-    const avoidKeyboard = (metrics: KeyboardMetrics): void => {
+    const updateHeight = (metrics: KeyboardMetrics): void => {
       const keyboardTopDp = getKeyboardTopDp(metrics, Dimensions.get('window').height);
       bottomRef.current?.measureInWindow((_x, y) => setHeightDp(Math.max(0, y - keyboardTopDp)));
     };
     const initialMetrics = Keyboard.isVisible() && Keyboard.metrics();
-    if (initialMetrics) avoidKeyboard(initialMetrics);
+    if (initialMetrics) updateHeight(initialMetrics);
     const subscriptions = [
       // Android sends only the second event.
       ...(['keyboardWillShow', 'keyboardDidShow'] as const).map((eventName) =>
-        Keyboard.addListener(eventName, (event) => avoidKeyboard(event.endCoordinates)),
+        Keyboard.addListener(eventName, (event) => updateHeight(event.endCoordinates)),
       ),
       Keyboard.addListener('keyboardDidHide', () => setHeightDp(0)),
     ];

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ViewHandle } from './Touchable';
 
 /**
- * A list that mounts only the rows near its viewport. A covered screen can be taken out of the
+ * A list that mounts only the rows near its viewport. An unfocused screen can be removed from the
  * layout. Its rows then measure 0, and a bare `FlashList` would mount every one of them.
  */
 export function VirtualList<Item>(props: FlashListProps<Item>): ReactNode {

@@ -1,32 +1,24 @@
 // One import per icon: Metro does not tree-shake the package's index.
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import BookMarked from 'lucide-react-native/icons/book-marked';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
-import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Clock from 'lucide-react-native/icons/clock';
 import Cloud from 'lucide-react-native/icons/cloud';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Combine from 'lucide-react-native/icons/combine';
 import Copy from 'lucide-react-native/icons/copy';
@@ -37,8 +29,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eraser from 'lucide-react-native/icons/eraser';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import FilePlus from 'lucide-react-native/icons/file-plus';
@@ -48,7 +38,6 @@ import Folder from 'lucide-react-native/icons/folder';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Funnel from 'lucide-react-native/icons/funnel';
-import Gauge from 'lucide-react-native/icons/gauge';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Hand from 'lucide-react-native/icons/hand';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
@@ -65,7 +54,6 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
@@ -74,7 +62,6 @@ import Moon from 'lucide-react-native/icons/moon';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Palette from 'lucide-react-native/icons/palette';
-import PanelLeft from 'lucide-react-native/icons/panel-left';
 import Pause from 'lucide-react-native/icons/pause';
 import Pen from 'lucide-react-native/icons/pen';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -90,17 +77,12 @@ import Scale from 'lucide-react-native/icons/scale';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import Shapes from 'lucide-react-native/icons/shapes';
 import Share from 'lucide-react-native/icons/share';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signature from 'lucide-react-native/icons/signature';
-import SkipBack from 'lucide-react-native/icons/skip-back';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Square from 'lucide-react-native/icons/square';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
-import Sun from 'lucide-react-native/icons/sun';
 import TableOfContents from 'lucide-react-native/icons/table-of-contents';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
@@ -112,7 +94,6 @@ import Upload from 'lucide-react-native/icons/upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { SquigglyIcon } from './SquigglyIcon';
 
 export const icons = {
@@ -120,29 +101,22 @@ export const icons = {
   addPage: FilePlus,
   alert: CircleAlert,
   arrow: MoveUpRight,
-  arrowDown: ArrowDown,
   arrowLeft: ArrowLeft,
   arrowRight: ArrowRight,
-  arrowUp: ArrowUp,
   audio: AudioLines,
   backup: Archive,
   bookmark: Bookmark,
-  bookmarkAdd: BookmarkPlus,
   bookmarks: BookMarked,
-  calendar: Calendar,
   check: Check,
   checkCircle: CircleCheck,
   chevronDown: ChevronDown,
   chevronLeft: ChevronLeft,
   chevronRight: ChevronRight,
   chevronUp: ChevronUp,
-  circle: Circle,
   clock: Clock,
   close: X,
   cloud: Cloud,
-  cloudDownload: CloudDownload,
   cloudOff: CloudOff,
-  cloudUpload: CloudUpload,
   copy: Copy,
   cut: Scissors,
   disconnect: LogOut,
@@ -155,10 +129,8 @@ export const icons = {
   filter: Funnel,
   folder: Folder,
   folderAdd: FolderPlus,
-  fullScreen: Maximize2,
   grid: LayoutGrid,
   hand: Hand,
-  hide: EyeOff,
   highlighter: Highlighter,
   image: Image,
   import: FileDown,
@@ -194,8 +166,6 @@ export const icons = {
   pen: Pen,
   play: Play,
   printer: Printer,
-  privacy: ShieldCheck,
-  read: BookOpen,
   redo: Redo2,
   rename: TextCursorInput,
   restore: ArchiveRestore,
@@ -205,23 +175,16 @@ export const icons = {
   search: Search,
   selectAll: ListChecks,
   settings: Settings,
-  shapes: Shapes,
   share: Share,
-  show: Eye,
-  sidePanel: PanelLeft,
   signature: Signature,
-  skipBack: SkipBack,
-  skipForward: SkipForward,
   sliders: SlidersHorizontal,
   sort: ArrowUpDown,
-  speed: Gauge,
   splitView: Columns2,
   squiggly: SquigglyIcon,
   stickyNote: StickyNote,
   stop: Square,
   storage: HardDrive,
   strikethrough: Strikethrough,
-  sun: Sun,
   swap: ArrowLeftRight,
   text: Type,
   trash: Trash,
@@ -230,7 +193,6 @@ export const icons = {
   upload: Upload,
   warning: TriangleAlert,
   zoomIn: ZoomIn,
-  zoomOut: ZoomOut,
 };
 
 export type IconName = keyof typeof icons;

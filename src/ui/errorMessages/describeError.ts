@@ -7,7 +7,7 @@ import { PDF_ERROR_MESSAGES } from './pdfErrorMessages';
 import { STORAGE_ERROR_MESSAGES } from './storageErrorMessages';
 import { formatCount, formatSize } from '../formatting/format';
 
-/** An error whose `message` is already in the user's words. */
+/** An error whose `message` is user-facing text. */
 export class UserFacingError extends Error {
   override readonly name = 'UserFacingError';
 }
@@ -18,7 +18,7 @@ const NAME_ERROR_MESSAGES: Record<NameErrorCode, string> = {
   NAME_TOO_LONG: `A name can have up to ${MAX_NAME_LENGTH} characters.`,
 };
 
-/** Says what happened and what to do, in the user's words. */
+/** Returns the user-facing message for `error`: its cause and the next action. */
 export function describeError(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
   if (error instanceof PdfError) return PDF_ERROR_MESSAGES[error.code];

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/theme';
 import { MOTION_DURATION_MS, radii, spacing } from '../theme/tokens';
 
-const HANDLE_HEIGHT = 24;
+const HANDLE_HEIGHT_DP = 24;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
 interface BottomPanelProps {
@@ -34,7 +34,7 @@ export function BottomPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [frameHeight, setFrameHeight] = useState(0);
-  const maxHeight = frameHeight - insets.top - spacing.xl - HANDLE_HEIGHT;
+  const maxHeight = frameHeight - insets.top - spacing.xl - HANDLE_HEIGHT_DP;
   const contentStyle = {
     maxHeight,
     height: isFullHeight ? maxHeight : undefined,
@@ -77,7 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
   frame: { flex: 1, pointerEvents: 'box-none' },
   content: { backgroundColor: colors.surface },
   handle: {
-    height: HANDLE_HEIGHT,
+    height: HANDLE_HEIGHT_DP,
     alignItems: 'center',
     justifyContent: 'center',
     borderTopLeftRadius: radii.sheet,

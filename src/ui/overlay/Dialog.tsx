@@ -8,7 +8,7 @@ import { Overlay } from './Overlay';
 interface DialogProps {
   readonly title: string;
   readonly message?: string;
-  /** Called by Back and Escape. A backdrop press is ignored, so a stray touch loses no input. */
+  /** Called by Back and Escape. A backdrop press is ignored, so an accidental touch loses no input. */
   readonly onClose: () => void;
   readonly buttons: ReactNode;
   readonly children?: ReactNode;

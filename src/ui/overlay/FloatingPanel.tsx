@@ -17,7 +17,7 @@ interface FloatingPanelProps {
   readonly children: ReactNode;
 }
 
-/** Aligns a panel above or below the anchor, whichever side has more room. */
+/** Aligns a panel above or below the anchor, whichever side has more space. */
 function useAnchoredFrameStyle(
   anchorRef: AnchorRef | undefined,
   panelWidth: number,

@@ -14,7 +14,7 @@ const overlays = observable.map<string, ReactNode>([], { deep: false });
 
 const sheetCloseHandlers = new Set<() => void>();
 
-/** Closes every sheet and menu. A dialog stays, because it can hold typed text. */
+/** Closes every sheet and menu. A dialog stays open, because it can contain typed text. */
 export function closeSheets(): void {
   for (const closeSheet of [...sheetCloseHandlers]) closeSheet();
 }
@@ -27,7 +27,7 @@ interface OverlayProps {
   readonly children: ReactNode;
 }
 
-/** Shows its children in the part of the window that the keyboard leaves free. */
+/** Shows its children in the part of the window that the keyboard does not overlap. */
 export function Overlay({
   onClose,
   isDimmed = true,
@@ -66,12 +66,12 @@ export function Overlay({
   return null;
 }
 
-function Layer({ isCovered, children }: { isCovered: boolean; children: ReactNode }): ReactNode {
-  // `inert` removes a covered layer from the browser's tab order.
+function Layer({ isInert, children }: { isInert: boolean; children: ReactNode }): ReactNode {
+  // `inert` removes a lower layer from the browser's tab order.
   return (
     <View
-      aria-hidden={isCovered}
-      {...{ inert: isCovered }}
+      aria-hidden={isInert}
+      {...{ inert: isInert }}
       collapsable={false}
       style={StyleSheet.absoluteFill}
     >
@@ -88,9 +88,9 @@ export const OverlayHost = observer(function OverlayHost({
 }): ReactNode {
   return (
     <>
-      <Layer isCovered={overlays.size > 0}>{children}</Layer>
+      <Layer isInert={overlays.size > 0}>{children}</Layer>
       {[...overlays].map(([id, element], index) => (
-        <Layer key={id} isCovered={index < overlays.size - 1}>
+        <Layer key={id} isInert={index < overlays.size - 1}>
           {element}
         </Layer>
       ))}

@@ -9,7 +9,7 @@ import { FloatingPanel, type AnchorRef } from './FloatingPanel';
 import { Overlay } from './Overlay';
 import { hideToast } from './toasts';
 
-const FULL_PANEL_HEIGHT = 680;
+const FULL_PANEL_HEIGHT_DP = 680;
 
 interface SheetProps {
   readonly isVisible: boolean;
@@ -43,7 +43,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const isTablet = useIsTablet();
   useEffect(() => {
-    // An earlier toast would cover the sheet's rows.
+    // An earlier toast would overlap the sheet's rows.
     if (isVisible) hideToast();
   }, [isVisible]);
   if (!isVisible) return null;
@@ -80,7 +80,7 @@ export function Sheet({
         <FloatingPanel
           label={title}
           width={tabletWidth}
-          height={isFullHeight ? FULL_PANEL_HEIGHT : undefined}
+          height={isFullHeight ? FULL_PANEL_HEIGHT_DP : undefined}
           anchorRef={anchorRef}
         >
           {content}

@@ -102,8 +102,8 @@ export function showTextDialog(options: TextDialogOptions): Promise<string | nul
 }
 
 /**
- * Settles as `runTask` does. After 300 ms a dialog shows the progress, and its Cancel button aborts
- * the task's signal.
+ * Settles as `runTask` does. After `PROGRESS_DELAY_MS` a dialog shows the progress, and its Cancel
+ * button aborts the task's signal.
  */
 export async function runWithProgress<Result>(
   label: string,
@@ -131,12 +131,12 @@ export async function runWithProgress<Result>(
   }
 }
 
-/** Observable. True while a task of `runWithProgress` has lasted long enough to show its dialog. */
+/** Observable. True while a task of `runWithProgress` has run longer than `PROGRESS_DELAY_MS`. */
 export function hasSlowTask(): boolean {
   return slowTasks.length > 0;
 }
 
-/** Shows one dialog at a time. A question precedes progress, because the task may await its answer. */
+/** Shows one dialog at a time. A prompt precedes progress, because the task may await its result. */
 export const DialogHost = observer(function DialogHost(): ReactNode {
   const request = dialogQueue.at(0);
   if (request) return <Fragment key={request.id}>{request.element}</Fragment>;

@@ -9,10 +9,10 @@ import { Banner, type BannerProps } from '../components/Banner';
 import { describeError } from '../errorMessages/describeError';
 import { shadows, spacing } from '../theme/tokens';
 
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 8000;
-/** Clears a bottom toolbar. */
-const BOTTOM_OFFSET = 84;
+const DEFAULT_DURATION_MS = 3000;
+const EXTENDED_DURATION_MS = 8000;
+/** Positions toasts above a bottom toolbar. */
+const BOTTOM_OFFSET_DP = 84;
 
 let latestMessage: string | undefined;
 
@@ -31,18 +31,18 @@ export function showToast(
       },
     },
   };
-  const visibilityTime = action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  const visibilityTime = action || tone === 'error' ? EXTENDED_DURATION_MS : DEFAULT_DURATION_MS;
   latestMessage = message;
   Toast.show({ type: 'banner', props, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** With `message`, a later toast that has replaced that one stays. */
+/** Does nothing if a later toast has replaced the one with `message`. */
 export function hideToast(message = latestMessage): void {
   if (message === latestMessage) Toast.hide();
 }
 
-/** `summary` says what failed, such as "Couldn’t save the page". A cancellation shows nothing. */
+/** `summary` names the failed action, such as "Couldn’t save". An abort error shows nothing. */
 export function showError(error: unknown, summary?: string): void {
   if (isAbortError(error)) return;
   const description = describeError(error);
@@ -56,11 +56,11 @@ const toastConfig: ToastConfig = {
     ),
 };
 
-const footerHeight = observable.box(0);
+const footerHeightDp = observable.box(0);
 
 /** Raises toasts by the height of a bar that is shown below every screen. */
 export function setToastFooterHeight(heightDp: number): void {
-  runInAction(() => footerHeight.set(heightDp));
+  runInAction(() => footerHeightDp.set(heightDp));
 }
 
 export const ToastHost = observer(function ToastHost(): ReactNode {
@@ -69,7 +69,7 @@ export const ToastHost = observer(function ToastHost(): ReactNode {
     <Toast
       config={toastConfig}
       position="bottom"
-      bottomOffset={bottom + footerHeight.get() + BOTTOM_OFFSET}
+      bottomOffset={bottom + footerHeightDp.get() + BOTTOM_OFFSET_DP}
     />
   );
 });

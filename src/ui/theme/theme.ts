@@ -2,11 +2,14 @@ import { action, observable } from 'mobx';
 import { createContext, useContext } from 'react';
 import { Appearance, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { darkColors, lightColors, spacing, TABLET_MIN_WIDTH, type Colors } from './tokens';
+import { darkColors, lightColors, spacing, TABLET_MIN_WIDTH_DP, type Colors } from './tokens';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
-const COLUMN_MAX_WIDTH = 680;
+const COLUMN_MAX_WIDTH_DP = 680;
+
+/** A browser can still scroll `overflow: hidden` to reveal a child, which shifts the content. */
+export const CLIPPED_OVERFLOW = (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden';
 
 const themePreference = observable.box<ThemePreference>('system');
 
@@ -42,7 +45,7 @@ export function createThemedStyles<const Styles extends Parameters<typeof StyleS
 }
 
 export function useIsTablet(): boolean {
-  return useWindowDimensions().width >= TABLET_MIN_WIDTH;
+  return useWindowDimensions().width >= TABLET_MIN_WIDTH_DP;
 }
 
 export function useScreenMargin(): number {
@@ -52,7 +55,7 @@ export function useScreenMargin(): number {
 /** The content style of a scrolling screen whose single column is centred on a wide window. */
 export function useColumnStyle(): { paddingHorizontal: number; paddingBottom: number } {
   const { left, right } = useSafeAreaInsets();
-  const centeringMargin = (useWindowDimensions().width - left - right - COLUMN_MAX_WIDTH) / 2;
+  const centeringMargin = (useWindowDimensions().width - left - right - COLUMN_MAX_WIDTH_DP) / 2;
   return {
     paddingHorizontal: Math.max(useScreenMargin(), centeringMargin),
     paddingBottom: spacing.xl,

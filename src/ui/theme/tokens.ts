@@ -52,7 +52,14 @@ export const shadows = {
 } as const;
 
 export const TOUCH_TARGET_SIZE = 44;
-export const TABLET_MIN_WIDTH = 700;
+/** A square touch target that centres its content. */
+export const TOUCH_TARGET_STYLE = {
+  width: TOUCH_TARGET_SIZE,
+  height: TOUCH_TARGET_SIZE,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
+export const TABLET_MIN_WIDTH_DP = 700;
 export const MOTION_DURATION_MS = 180;
 export const TITLE_FONT_FAMILY = 'ZillaSlab_600SemiBold';
 

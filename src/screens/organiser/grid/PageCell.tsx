@@ -8,7 +8,7 @@ import type { OrganiserStore } from '../state/OrganiserStore';
 import { CELL_FOOTER_HEIGHT_DP, getCellOrigin, type GridLayout } from './gridLayout';
 import { PagePreview } from './PagePreview';
 
-const CELL_PADDING = spacing.sm + 2;
+const CELL_PADDING_DP = spacing.sm + 2;
 
 interface PageCardProps {
   readonly store: OrganiserStore;
@@ -25,8 +25,8 @@ export function PageCard({ store, layout, page, caption, isSelected }: PageCardP
       <PagePreview
         store={store}
         page={page.content}
-        width={layout.cellWidth - 2 * CELL_PADDING}
-        height={layout.cellHeight - CELL_FOOTER_HEIGHT_DP - CELL_PADDING}
+        width={layout.cellWidth - 2 * CELL_PADDING_DP}
+        height={layout.cellHeight - CELL_FOOTER_HEIGHT_DP - CELL_PADDING_DP}
       />
       <View style={styles.footer}>
         <Text
@@ -95,7 +95,7 @@ export const PageCell = memo(function PageCell(props: PageCellProps): ReactNode 
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { position: 'absolute', left: 0, top: 0, padding: CELL_PADDING - spacing.sm },
+  cell: { position: 'absolute', left: 0, top: 0, padding: CELL_PADDING_DP - spacing.sm },
   button: { flex: 1, borderRadius: radii.control },
   dropTarget: { backgroundColor: colors.canvas },
   card: {

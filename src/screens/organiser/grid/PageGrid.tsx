@@ -36,7 +36,7 @@ function getDraggedKeys({ pages, selectedKeys }: PageDraft, drag: GridDrag): Rea
 }
 
 /** Returns the index of the page in each cell. The dragged pages share the target cell. */
-function listCellContents(draft: PageDraft, drag: GridDrag | null): number[] {
+function listPageIndexesByCell(draft: PageDraft, drag: GridDrag | null): number[] {
   const indexes = draft.pages.map((_, index) => index);
   if (!drag) return indexes;
   const draggedKeys = getDraggedKeys(draft, drag);
@@ -50,17 +50,17 @@ export const PageGrid = observer(function PageGrid({ store, viewport }: PageGrid
   const { draft } = store;
   const styles = useStyles();
   const margin = useScreenMargin() - spacing.xs;
-  const minCellWidth = clampValue(
+  const minCellWidthDp = clampValue(
     viewport.height * MAX_CELL_WIDTH_TO_VIEWPORT_HEIGHT,
     MIN_CELL_WIDTH_DP.phone,
     MIN_CELL_WIDTH_DP[useIsTablet() ? 'tablet' : 'phone'],
   );
   const layout = useMemo(
-    () => createGridLayout(viewport, margin, minCellWidth),
-    [viewport, margin, minCellWidth],
+    () => createGridLayout(viewport, margin, minCellWidthDp),
+    [viewport, margin, minCellWidthDp],
   );
 
-  const { scrollRef, scrollOffset, firstRow, scrollViewProps } = useGridScroll(
+  const { scrollRef, scrollOffset, firstRowIndex, scrollViewProps } = useGridScroll(
     layout,
     draft.pages.length,
     store.scrollTarget,
@@ -94,13 +94,15 @@ export const PageGrid = observer(function PageGrid({ store, viewport }: PageGrid
     },
   });
 
-  const cellContents = useMemo(() => listCellContents(draft, drag), [draft, drag]);
-  const [startCell, endCell] = getMountedRange(layout, firstRow);
+  const pageIndexesByCell = useMemo(() => listPageIndexesByCell(draft, drag), [draft, drag]);
+  const [startCellIndex, endCellIndex] = getMountedRange(layout, firstRowIndex);
   const cellIndexes = new Map(
-    cellContents.slice(startCell, endCell).map((index, offset) => [index, startCell + offset]),
+    pageIndexesByCell
+      .slice(startCellIndex, endCellIndex)
+      .map((index, offset) => [index, startCellIndex + offset]),
   );
   // The view under the pointer must stay mounted and keep its sibling order, or the drag is cancelled.
-  if (drag) cellIndexes.set(drag.startIndex, cellContents.indexOf(drag.startIndex));
+  if (drag) cellIndexes.set(drag.startIndex, pageIndexesByCell.indexOf(drag.startIndex));
   const mountedCells = [...cellIndexes].sort(([first], [second]) => first - second);
   const draggedCount = drag ? getDraggedKeys(draft, drag).size : 0;
 

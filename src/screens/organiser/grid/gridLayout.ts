@@ -5,7 +5,7 @@ export const CELL_FOOTER_HEIGHT_DP = 28;
 const CELL_ASPECT_RATIO = 1.28;
 const OVERSCAN_ROW_COUNT = 1;
 const AUTO_SCROLL_EDGE_DP = 64;
-const AUTO_SCROLL_SPEED_PER_MS = 0.8;
+const AUTO_SCROLL_SPEED_DP_PER_MS = 0.8;
 /** While the pointer stays at an edge, each interval adds the initial speed, up to the limit. */
 const AUTO_SCROLL_RAMP_MS = 700;
 const MAX_AUTO_SCROLL_FACTOR = 6;
@@ -18,9 +18,13 @@ export interface GridLayout {
   readonly viewportHeight: number;
 }
 
-export function createGridLayout(viewport: Size, margin: number, minCellWidth: number): GridLayout {
+export function createGridLayout(
+  viewport: Size,
+  margin: number,
+  minCellWidthDp: number,
+): GridLayout {
   const availableWidth = viewport.width - 2 * margin;
-  const columnCount = Math.max(2, Math.floor(availableWidth / minCellWidth));
+  const columnCount = Math.max(2, Math.floor(availableWidth / minCellWidthDp));
   const cellWidth = Math.floor(availableWidth / columnCount);
   return {
     columnCount,
@@ -51,12 +55,12 @@ export function getCellIndex(layout: GridLayout, point: Point): number {
   return row * layout.columnCount + clampValue(column, 0, layout.columnCount - 1);
 }
 
-/** Returns the half-open range of cell indexes to mount while `firstRow` is at the top. */
-export function getMountedRange(layout: GridLayout, firstRow: number): [number, number] {
+/** Returns the half-open range of cell indexes to mount while `firstRowIndex` is at the top. */
+export function getMountedRange(layout: GridLayout, firstRowIndex: number): [number, number] {
   const rowCount = Math.ceil(layout.viewportHeight / layout.cellHeight) + 1;
   return [
-    Math.max(0, firstRow - OVERSCAN_ROW_COUNT) * layout.columnCount,
-    (firstRow + rowCount + OVERSCAN_ROW_COUNT) * layout.columnCount,
+    Math.max(0, firstRowIndex - OVERSCAN_ROW_COUNT) * layout.columnCount,
+    (firstRowIndex + rowCount + OVERSCAN_ROW_COUNT) * layout.columnCount,
   ];
 }
 
@@ -74,5 +78,5 @@ export function getAutoScrollVelocity(
   );
   const edgeFraction = clampValue((pointerY - innerY) / AUTO_SCROLL_EDGE_DP, -1, 1);
   const factor = Math.min(1 + elapsedMs / AUTO_SCROLL_RAMP_MS, MAX_AUTO_SCROLL_FACTOR);
-  return edgeFraction * factor * AUTO_SCROLL_SPEED_PER_MS;
+  return edgeFraction * factor * AUTO_SCROLL_SPEED_DP_PER_MS;
 }

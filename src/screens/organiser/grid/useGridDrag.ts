@@ -25,7 +25,7 @@ import {
   type GridLayout,
 } from './gridLayout';
 
-const LONG_PRESS_MS = 250;
+const LONG_PRESS_DURATION_MS = 250;
 const MIN_DRAG_DISTANCE_DP = 8;
 
 export interface GridDrag {
@@ -65,24 +65,26 @@ export function useGridDrag(options: GridDragOptions): GridDragResult {
 
   const updateTarget = (): void => {
     'worklet';
-    const current = activeDrag.get();
-    if (!current) return;
+    const currentDrag = activeDrag.get();
+    if (!currentDrag) return;
     const { x, y } = pointer.get();
     const isStationary = getDistance({ x, y }, startPointer.get()) < MIN_DRAG_DISTANCE_DP;
-    if (current.targetIndex === null && isStationary) return;
+    if (currentDrag.targetIndex === null && isStationary) return;
     const targetIndex = getCellIndex(layout, { x, y: y + scrollOffset.get() });
-    if (targetIndex === current.targetIndex) return;
-    activeDrag.set({ startIndex: current.startIndex, targetIndex });
+    if (targetIndex === currentDrag.targetIndex) return;
+    activeDrag.set({ startIndex: currentDrag.startIndex, targetIndex });
     scheduleOnRN(setDrag, activeDrag.get());
   };
 
   const autoScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
     if (activeDrag.get()?.targetIndex == null) return;
-    const frameMs = timeSincePreviousFrame ?? 0;
+    const frameDurationMs = timeSincePreviousFrame ?? 0;
     const velocity = getAutoScrollVelocity(layout, pointer.get().y, autoScrollElapsedMs.get());
-    autoScrollElapsedMs.set(velocity === 0 ? 0 : autoScrollElapsedMs.get() + frameMs);
+    autoScrollElapsedMs.set(velocity === 0 ? 0 : autoScrollElapsedMs.get() + frameDurationMs);
     if (velocity === 0) return;
-    scrollOffset.set(clampValue(scrollOffset.get() + velocity * frameMs, 0, maxScrollOffset));
+    scrollOffset.set(
+      clampValue(scrollOffset.get() + velocity * frameDurationMs, 0, maxScrollOffset),
+    );
     scrollTo(scrollRef, 0, scrollOffset.get(), false);
     updateTarget();
   }, false);
@@ -132,7 +134,9 @@ export function useGridDrag(options: GridDragOptions): GridDragResult {
     hitSlop: { horizontal: -layout.left },
     ...overrides,
   });
-  const longPressPan = usePanGesture(createConfig({ activateAfterLongPress: LONG_PRESS_MS }));
+  const longPressPan = usePanGesture(
+    createConfig({ activateAfterLongPress: LONG_PRESS_DURATION_MS }),
+  );
   const mousePan = usePanGesture(
     createConfig({
       minDistance: MIN_DRAG_DISTANCE_DP,

@@ -15,7 +15,7 @@ import { getCellOrigin, getContentHeight, type GridLayout } from './gridLayout';
 interface GridScroll {
   readonly scrollRef: AnimatedRef<Animated.ScrollView>;
   readonly scrollOffset: SharedValue<number>;
-  readonly firstRow: number;
+  readonly firstRowIndex: number;
   readonly scrollViewProps: AnimatedScrollViewProps;
 }
 
@@ -28,11 +28,11 @@ export function useGridScroll(
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  const [firstRow, setFirstRow] = useState(0);
+  const [firstRowIndex, setFirstRowIndex] = useState(0);
   useAnimatedReaction(
     () => Math.max(0, Math.floor(scrollOffset.get() / layout.cellHeight)),
-    (row, previousRow) => {
-      if (row !== previousRow) scheduleOnRN(setFirstRow, row);
+    (rowIndex, previousRowIndex) => {
+      if (rowIndex !== previousRowIndex) scheduleOnRN(setFirstRowIndex, rowIndex);
     },
   );
 
@@ -53,7 +53,7 @@ export function useGridScroll(
   return {
     scrollRef,
     scrollOffset,
-    firstRow,
+    firstRowIndex,
     scrollViewProps: {
       onScroll,
       scrollEventThrottle: 16,

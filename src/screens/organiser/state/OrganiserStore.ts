@@ -82,7 +82,7 @@ export class OrganiserStore {
     this.scrollTarget = { index };
   }
 
-  /** The new page is upright, and as large as the page before it appears. */
+  /** The new page has rotation 0 and the displayed size of the preceding page. */
   async insertPaper(paperStyle: PaperStyle): Promise<void> {
     assertPageCount(this.draft.pages.length + 1);
     const previousPage = this.draft.pages[getInsertionIndex(this.draft) - 1];
