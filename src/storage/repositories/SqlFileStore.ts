@@ -104,18 +104,22 @@ export class SqlFileStore implements FileStore {
 
   /** Holds the queue throughout, so no transaction can refer to a file that is being deleted. */
   private deleteFiles(selection: Query): Promise<void> {
-    const condition = sql`(${selection}) AND id NOT IN retained_files`;
+    const query = sql`${SELECT_FILES} WHERE (${selection}) AND id NOT IN retained_files`;
     return this.database.writeBookkeeping(async (session) => {
-      const files = await session.selectRows<StoredFile>(sql`${SELECT_FILES} WHERE ${condition}`);
-      if (files.length === 0) return;
-      for (const { path } of files) {
-        // For an outgoing file, the child is the directory that holds only that file.
-        const [directory, child] = path.split('/');
-        await this.fileSystem.deletePath(
-          directory === OUTGOING_DIRECTORY ? `${directory}/${child}` : path,
-        );
+      // Deleting an unverified file removes its sources from `retained_files`, so the query repeats.
+      for (;;) {
+        const files = await session.selectRows<StoredFile>(query);
+        if (files.length === 0) return;
+        for (const { path } of files) {
+          // For an outgoing file, the child is the directory that holds only that file.
+          const [directory, child] = path.split('/');
+          await this.fileSystem.deletePath(
+            directory === OUTGOING_DIRECTORY ? `${directory}/${child}` : path,
+          );
+        }
+        await session.runStatement(sql`
+          DELETE FROM files WHERE id IN (SELECT value ->> 'id' FROM json_each(${files}))`);
       }
-      await session.runStatement(sql`DELETE FROM files WHERE ${condition}`);
     });
   }
 }
