@@ -34,7 +34,7 @@ export interface CloudDrive {
   readonly rootFolderId: string;
   /** False when the user cancels. */
   signIn(): Promise<boolean>;
-  /** Deletes the tokens in any case. False when the provider could not be told to revoke them. */
+  /** Deletes the tokens in any case. False when the revocation request failed. */
   signOut(): Promise<boolean>;
   /** Every folder and PDF, from all pages of the listing. */
   listFolder(folderId: string, signal?: AbortSignal): Promise<CloudEntry[]>;

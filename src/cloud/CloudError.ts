@@ -24,7 +24,7 @@ interface CloudErrorOptions extends ErrorOptions {
   readonly retryAfterMs?: number;
 }
 
-/** `message` never holds a token, a URL or a reply body, because it can reach the device log. */
+/** `message` never holds a token, a URL or a response body, because it can reach the device log. */
 export class CloudError extends Error {
   override readonly name = 'CloudError';
   readonly retryAfterMs: number;

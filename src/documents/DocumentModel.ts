@@ -77,7 +77,7 @@ export class DocumentModel {
     });
   }
 
-  /** Adopts pages that were changed in the database, and keeps the undo steps valid for them. */
+  /** Replaces `pages` with `storedPages`, and rebases the undo steps onto them. */
   replacePages(storedPages: readonly Page[]): void {
     const storedIds = new Set(storedPages.map(({ id }) => id));
     this.contents.discardPages((pageId) => !storedIds.has(pageId) || this.getPageIndex(pageId) < 0);

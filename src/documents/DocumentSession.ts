@@ -71,7 +71,7 @@ export class DocumentSession {
     return this.pdfSession && new PdfPageAdapter(this.pdfSession, this.sourcePages);
   }
 
-  /** Opens the PDF, asking for its password, or tries again after a failure. Never rejects. */
+  /** Opens the PDF, prompting for its password, or retries after a failure. Never rejects. */
   loadContent(): Promise<void> {
     return this.enqueueTask(async () => {
       if (this.state.status === 'ready') return;
@@ -96,7 +96,7 @@ export class DocumentSession {
     return result;
   }
 
-  /** Follows the changes to this document. The session's own item changes cause no read. */
+  /** Applies the changes to this document. The session's own item changes cause no read. */
   handleCommit({ changes }: CommitEvent): void {
     for (const change of changes) this.handleChange(change);
     if (this.staleParts.size === 0) return;
@@ -110,7 +110,7 @@ export class DocumentSession {
 
   saveReadingPosition(position: ReadingPosition): void {
     this.readingPosition = position;
-    // The position is a convenience: on a full disk, reading goes on without a message per scroll.
+    // A failure is ignored, because a full disk would otherwise show an error for each scroll.
     this.services.storage.library
       .saveReadingPosition(this.document.id, position)
       .catch(() => undefined);

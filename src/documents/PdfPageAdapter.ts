@@ -111,7 +111,7 @@ export class PdfPageAdapter {
   }
 
   private adaptTextSource(source: PageTextSource): PageTextSource {
-    // A selection drag asks for the layout at each pointer sample.
+    // A selection drag requests the layout at each pointer sample.
     const mappedLayouts = new WeakMap<TextLayout, TextLayout>();
     const getMappedLayout = (page: Page, layout: TextLayout): TextLayout => {
       const mappedLayout = mappedLayouts.get(layout) ?? mapLayout(page, layout);

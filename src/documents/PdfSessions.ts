@@ -4,7 +4,7 @@ import type { PdfEngine } from '../engine/PdfEngine';
 import type { PdfDocument } from '../engine/PdfDocument';
 import type { PdfSource } from '../engine/rpc/types';
 import type { Storage } from '../storage/api/Storage';
-import { createDocumentStore } from '../search/createDocumentStore';
+import { createDocumentStore, type TextStorage } from '../search/createDocumentStore';
 import { FileTextSource } from '../search/FileTextSource';
 import type { PageTextSource } from '../search/PageTextSource';
 import { openWithPassword, openWithPrompt, type PasswordPrompt } from './unlockPdf';
@@ -38,7 +38,7 @@ export class PdfSessions {
   private readonly openListeners = new Set<() => void>();
 
   constructor(
-    private readonly storage: Storage,
+    private readonly storage: TextStorage & Pick<Storage, 'files'>,
     private readonly pdfEngine: Pick<PdfEngine, 'openDocument'>,
     private readonly showPasswordPrompt: PasswordPrompt,
   ) {
@@ -49,12 +49,12 @@ export class PdfSessions {
     });
   }
 
-  /** Whether `open` would ask for a password. */
+  /** Whether `open` would prompt for a password. */
   isLocked({ id, encrypted }: Document): boolean {
     return encrypted && this.findPassword(id) === null;
   }
 
-  /** Asks for the password if `document` needs one, and resolves to null if the user cancels. */
+  /** Prompts for the password if `document` needs one, and resolves to null if the user cancels. */
   async open(document: Document): Promise<PdfSession | null> {
     const entry = this.acquireEntry(document);
     let isReleased = false;
@@ -73,7 +73,7 @@ export class PdfSessions {
     }
   }
 
-  /** Resolves once the document is unlocked. It never asks for the password itself. */
+  /** Resolves once the document is unlocked. It never prompts for the password. */
   waitForPassword(documentId: string): Promise<string> {
     return new Promise((resolve) => {
       const checkPassword = (): void => {

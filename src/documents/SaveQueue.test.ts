@@ -77,7 +77,7 @@ it('stores later changes while one always fails, and is saved once that one is u
   expect(storage.saveStatus.isSaved).toBe(true);
 });
 
-it('stores the result of the changes in order, whichever of them fail at first', async () => {
+it('stores the result of the changes in order, whichever of them fail on the first attempt', async () => {
   const step = fc.record({ removedIndex: fc.nat(9), addsPage: fc.boolean(), fails: fc.boolean() });
   const property = fc.asyncProperty(fc.array(step, { minLength: 8 }), async (steps) => {
     const { storage, notebook, pageId, queue, rejectedItems, listStoredIds } = await openQueue();

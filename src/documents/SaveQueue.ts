@@ -100,7 +100,7 @@ export class SaveQueue {
   }
 
   private handleFailure(entry: QueueEntry, error: unknown): void {
-    // The page or document is gone, so no retry can succeed.
+    // The page or document was deleted, so no retry can succeed.
     if (getStorageErrorCode(error) === 'NOT_FOUND') {
       this.entries.delete(entry);
       this.discardError = error;

@@ -2,7 +2,7 @@ import { getItemKey, type ChangeSet } from '../domain/changes/changeSet';
 import type { PageItem } from '../domain/items/pageItems';
 import { visitInTimeSlices } from '../domain/timeSlices';
 
-const BATCH_SIZE = 400;
+const BATCH_ITEM_COUNT = 400;
 
 interface ItemRead {
   queryStoredItems(): Promise<PageItem[]>;
@@ -17,7 +17,7 @@ export class UnsavedItems {
   private readonly versionsByKey = new Map<string, { item: PageItem; isRemoved: boolean }>();
   private activeReadCount = 0;
 
-  /** `isSaved` tells whether the database holds every change tracked so far. */
+  /** `isSaved` returns whether the database holds every change tracked so far. */
   constructor(private readonly isSaved: () => boolean) {}
 
   trackChange({ added, removed }: ChangeSet): void {
@@ -30,8 +30,9 @@ export class UnsavedItems {
     this.activeReadCount++;
     try {
       const items = await queryStoredItems();
-      const batches = Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
-        items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+      const batches = Array.from(
+        { length: Math.ceil(items.length / BATCH_ITEM_COUNT) },
+        (_, index) => items.slice(index * BATCH_ITEM_COUNT, (index + 1) * BATCH_ITEM_COUNT),
       );
       await visitInTimeSlices(batches, (batch) =>
         applyChange({ added: this.omitOverriddenItems(batch), removed: [] }),

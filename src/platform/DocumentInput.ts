@@ -11,7 +11,7 @@ export interface ExternalFile {
   release(): Promise<void>;
 }
 
-/** Cancelling yields no file and is not an error. */
+/** Cancelling returns no file and is not an error. */
 export interface FilePicker {
   pickDocuments(): Promise<ExternalFile[]>;
   pickBackup(): Promise<ExternalFile | null>;

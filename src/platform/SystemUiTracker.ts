@@ -5,7 +5,7 @@ const LAUNCH_TIMEOUT_MS = 3000;
 
 type AsyncMethod = (...parameters: never[]) => Promise<unknown>;
 
-/** Tells a picker or dialog that the app opened, which Android reports as backgrounding, from leaving. */
+/** Tracks the pickers and dialogs that the app opens, which Android reports as backgrounding. */
 export class SystemUiTracker {
   private pendingCallCount = 0;
   private foregroundCount = 0;

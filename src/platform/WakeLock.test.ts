@@ -8,8 +8,8 @@ function createWakeLock() {
     preventAutoLock: vi.fn(async () => {}),
     allowAutoLock: vi.fn(async () => {}),
   };
-  const reportRefusal = vi.fn();
-  return { ...screenLock, reportRefusal, wakeLock: new WakeLock(screenLock, reportRefusal) };
+  const reportLockError = vi.fn();
+  return { ...screenLock, reportLockError, wakeLock: new WakeLock(screenLock, reportLockError) };
 }
 
 it('allows auto-lock only after the last holder releases the lock', async () => {
@@ -27,11 +27,11 @@ it('allows auto-lock only after the last holder releases the lock', async () => 
   expect(allowAutoLock).toHaveBeenCalledOnce();
 });
 
-it('reports a refused lock', async () => {
-  const { wakeLock, preventAutoLock, reportRefusal } = createWakeLock();
+it('reports the error when preventAutoLock rejects', async () => {
+  const { wakeLock, preventAutoLock, reportLockError } = createWakeLock();
   const error = new Error('no current activity');
   preventAutoLock.mockRejectedValue(error);
   wakeLock.acquireLock();
   await flushPromises();
-  expect(reportRefusal).toHaveBeenCalledExactlyOnceWith(error);
+  expect(reportLockError).toHaveBeenCalledExactlyOnceWith(error);
 });

@@ -12,20 +12,20 @@ export class WakeLock {
   private readonly holders = new Set<symbol>();
   private readonly queue = new PQueue({ concurrency: 1 });
 
-  /** `reportRefusal` receives the error when the system does not keep the screen on. */
+  /** `reportLockError` receives the error when the system does not keep the screen on. */
   constructor(
     private readonly screenLock: ScreenLock,
-    private readonly reportRefusal: (error: unknown) => void,
+    private readonly reportLockError: (error: unknown) => void,
   ) {}
 
   /** The returned function is idempotent. */
   acquireLock(): Unsubscribe {
     const holder = Symbol();
     if (this.holders.add(holder).size === 1)
-      this.queue.add(() => this.screenLock.preventAutoLock()).catch(this.reportRefusal);
+      this.queue.add(() => this.screenLock.preventAutoLock()).catch(this.reportLockError);
     return () => {
       if (!this.holders.delete(holder) || this.holders.size > 0) return;
-      // It fails only when the lock was refused or its window is gone, so nothing is left to release.
+      // It fails only when the lock was denied or its window was destroyed, so no lock is held.
       void Promise.allSettled([this.queue.add(() => this.screenLock.allowAutoLock())]);
     };
   }

@@ -26,7 +26,7 @@ export interface AudioRecorder {
   readonly fileExtension: string;
   /** Prompts if the user has not decided yet. Resolves to false on denial. */
   requestPermission(): Promise<boolean>;
-  /** The audio goes to a staging location that survives a kill, until `collectRecording(path)`. */
+  /** Writes to a staging location that survives a kill, until `collectRecording(path)`. */
   startRecording(path: string): Promise<Recording>;
   /** Moves the audio staged for the `FileSystem` path `path` there. Without any, does nothing. */
   collectRecording(path: string): Promise<void>;

@@ -11,7 +11,7 @@ const LIBRARY_WIDE_ERROR_CODES: readonly (StorageErrorCode | null)[] = [
   'DATABASE_DAMAGED',
 ];
 
-/** Observable. Says whether all of the user's data is stored, and what prevents storing it. */
+/** Observable. Reports whether all of the user's data is stored, and what prevents storing it. */
 export class SaveStatus {
   /** The error of each save queue that has a change it cannot store. */
   readonly saveErrors = observable.map<object, unknown>([], { deep: false });

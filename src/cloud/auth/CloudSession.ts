@@ -1,7 +1,7 @@
 import { hasErrorCode } from '../CloudError';
 import type { AccessTokenSource } from '../http/HttpClient';
 
-/** The long-lived half of a sign-in. */
+/** The persistent grant from which access tokens are obtained. */
 export interface Credentials {
   /** Returns the first access token, or null when the user cancels. */
   signIn(): Promise<string | null>;
@@ -28,7 +28,7 @@ export class CloudSession implements AccessTokenSource {
     return true;
   }
 
-  /** Returns false when the provider may still honour the deleted credentials. */
+  /** Returns false when the provider may still accept the deleted credentials. */
   async signOut(): Promise<boolean> {
     // A renewal that finished later would store its token again.
     await Promise.allSettled(this.pendingRenewals.values());

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 import type { AppRegistration, CloudPlatform } from '../../platform/CloudPlatform';
 import { CloudError, hasErrorCode } from '../CloudError';
-import { encodeParameters } from '../encoding';
+import { encodeParameters } from '../encodeParameters';
 import type { HttpClient } from '../http/HttpClient';
-import { parseReply, type HttpReply } from '../http/reply';
+import { parseResponse, type HttpResponse } from '../http/response';
 import type { Credentials } from './CloudSession';
 
 export interface OAuthConfig {
@@ -76,10 +76,10 @@ export class OAuthCredentials implements Credentials {
       refresh_token: await this.readRefreshToken(),
     };
     if (!resourceOrigin) return this.requestTokens(parameters);
-    // This reply's refresh token would default to `resourceOrigin`, so the stored one stays.
+    // This response's refresh token would default to `resourceOrigin`, so the stored one stays.
     const scope = `${resourceOrigin}/.default`;
-    const reply = await this.postForm(this.options.config.tokenUrl, { ...parameters, scope });
-    return parseReply(reply, tokenSchema).access_token;
+    const response = await this.postForm(this.options.config.tokenUrl, { ...parameters, scope });
+    return parseResponse(response, tokenSchema).access_token;
   }
 
   async revokeAccess(): Promise<void> {
@@ -103,17 +103,17 @@ export class OAuthCredentials implements Credentials {
     return refreshToken;
   }
 
-  /** Takes no signal: abandoning the reply would lose a rotated refresh token. */
+  /** Takes no signal: abandoning the response would lose a rotated refresh token. */
   private async requestTokens(parameters: FormParameters): Promise<string> {
     const { config, secureStorage, tokenRef } = this.options;
-    const tokens = parseReply(await this.postForm(config.tokenUrl, parameters), tokenSchema);
+    const tokens = parseResponse(await this.postForm(config.tokenUrl, parameters), tokenSchema);
     if (config.hasOptionalScopes && tokens.scope)
       assertScopesGranted(config.scopes, tokens.scope.split(' '));
     if (tokens.refresh_token) await secureStorage.saveSecret(tokenRef, tokens.refresh_token);
     return tokens.access_token;
   }
 
-  private postForm(url: string, parameters: FormParameters): Promise<HttpReply> {
+  private postForm(url: string, parameters: FormParameters): Promise<HttpResponse> {
     const { clientId, clientSecret } = this.options.registration;
     return this.options.http.sendRequest({
       url,

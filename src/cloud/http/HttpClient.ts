@@ -3,12 +3,12 @@ import { AbortError } from '../../domain/task';
 import type { FetchFunction } from '../../platform/CloudPlatform';
 import { CloudError, hasErrorCode, type CloudErrorCode } from '../CloudError';
 import { fetchWithIdleTimeout, type HttpRequest } from './fetchWithIdleTimeout';
-import { createReplyError, type HttpReply } from './reply';
+import { createResponseError, type HttpResponse } from './response';
 
 const MAX_RETRY_COUNT = 3;
 const FIRST_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
-/** A longer `Retry-After` fails the request, so that the user sees why nothing moves. */
+/** A longer `Retry-After` fails the request, so that the user sees an error instead of a stall. */
 const MAX_RETRY_AFTER_MS = 300_000;
 const SUCCESS_STATUSES = [200, 201, 204, 206];
 
@@ -40,7 +40,7 @@ interface RetryOptions {
   readonly maxRetryCount?: number;
 }
 
-/** Errors whose retries are spent. An enclosing retry loop must not multiply them. */
+/** Errors whose retries are exhausted. An enclosing retry loop must not multiply them. */
 const exhaustedErrors = new WeakSet<Error>();
 
 /** Adds the bearer token, one refresh after a 401, the idle timeout and retries to `fetch`. */
@@ -51,22 +51,22 @@ export class HttpClient {
     private readonly tokenSource?: AccessTokenSource,
   ) {}
 
-  sendRequest(request: HttpRequest): Promise<HttpReply> {
+  sendRequest(request: HttpRequest): Promise<HttpResponse> {
     return this.runWithRetries(() => this.sendRequestOnce(request), { signal: request.signal });
   }
 
-  async sendRequestOnce(request: HttpRequest): Promise<HttpReply> {
-    const reply = await this.fetchAuthorized(request);
+  async sendRequestOnce(request: HttpRequest): Promise<HttpResponse> {
+    const response = await this.fetchWithAuthorization(request);
     if (
-      SUCCESS_STATUSES.includes(reply.status) ||
-      request.acceptedStatuses?.includes(reply.status)
+      SUCCESS_STATUSES.includes(response.status) ||
+      request.acceptedStatuses?.includes(response.status)
     ) {
-      return reply;
+      return response;
     }
-    if (reply.status === 401 && request.isPreauthenticated) {
+    if (response.status === 401 && request.isPreauthenticated) {
       throw new CloudError('UNAVAILABLE', 'pre-authenticated URL has expired');
     }
-    throw createReplyError(reply);
+    throw createResponseError(response);
   }
 
   /** Retries lost connections, throttling, server errors and `extraCodes`. */
@@ -93,18 +93,18 @@ export class HttpClient {
     });
   }
 
-  private async fetchAuthorized(request: HttpRequest): Promise<HttpReply> {
+  private async fetchWithAuthorization(request: HttpRequest): Promise<HttpResponse> {
     const { fetch, timing, tokenSource } = this;
     if (!tokenSource || request.isPreauthenticated) {
       return fetchWithIdleTimeout(fetch, request, timing.idleTimeoutMs);
     }
-    const fetchWithToken = (token: string): Promise<HttpReply> => {
+    const fetchWithToken = (token: string): Promise<HttpResponse> => {
       const headers = { ...request.headers, Authorization: `Bearer ${token}` };
       return fetchWithIdleTimeout(fetch, { ...request, headers }, timing.idleTimeoutMs);
     };
     const token = await tokenSource.getAccessToken(request.resourceOrigin);
-    const reply = await fetchWithToken(token);
-    if (reply.status !== 401) return reply;
+    const response = await fetchWithToken(token);
+    if (response.status !== 401) return response;
     return fetchWithToken(await tokenSource.getAccessToken(request.resourceOrigin, token));
   }
 }

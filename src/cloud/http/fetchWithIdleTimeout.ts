@@ -2,7 +2,7 @@ import { DecodeUTF8 } from 'fflate';
 import { AbortError, throwIfAborted } from '../../domain/task';
 import type { FetchFunction } from '../../platform/CloudPlatform';
 import { CloudError } from '../CloudError';
-import type { HttpReply, ReplyHead } from './reply';
+import type { HttpResponse, ResponseHead } from './response';
 
 export interface HttpRequest {
   readonly url: string;
@@ -20,8 +20,8 @@ export interface HttpRequest {
   readonly acceptedStatuses?: readonly number[];
   /** Multiplies the idle timeout, for a large body: `fetch` reports no upload progress. */
   readonly timeoutFactor?: number;
-  /** Returns the consumer of a 200 or 206 reply's body, which then is not in `HttpReply.text`. */
-  readonly openBody?: (head: ReplyHead) => (chunk: Uint8Array) => Promise<void>;
+  /** Returns the consumer of a 200 or 206 response's body, which then is not in `HttpResponse.text`. */
+  readonly openBody?: (head: ResponseHead) => (chunk: Uint8Array) => Promise<void>;
 }
 
 function buildHeaders({ headers, json, body }: HttpRequest): Record<string, string> {
@@ -40,7 +40,7 @@ export async function fetchWithIdleTimeout(
   fetch: FetchFunction,
   request: HttpRequest,
   idleTimeoutMs: number,
-): Promise<HttpReply> {
+): Promise<HttpResponse> {
   const { url, method = 'GET', json, signal, timeoutFactor = 1, openBody } = request;
   throwIfAborted(signal);
   const timeoutMs = idleTimeoutMs * timeoutFactor;

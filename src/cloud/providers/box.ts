@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { CloudEntry } from '../CloudDrive';
-import { encodeParameters } from '../encoding';
-import { parseReply } from '../http/reply';
+import { encodeParameters } from '../encodeParameters';
+import { parseResponse } from '../http/response';
 import { uploadToBox } from './boxUpload';
 import { getFileKind, type DriveProtocol } from './DriveProtocol';
 
@@ -21,7 +21,7 @@ const listingSchema = z.object({
   next_marker: z.nullish(z.string()),
 });
 
-function toEntry(item: z.infer<typeof itemSchema>): CloudEntry {
+function convertToEntry(item: z.infer<typeof itemSchema>): CloudEntry {
   const { id, name, type } = item;
   if (type !== 'file') return { id, name, kind: type === 'folder' ? 'folder' : 'other' };
   return {
@@ -53,14 +53,17 @@ export const boxProtocol: DriveProtocol = {
       marker: cursor,
     });
     const url = `${API_URL}/folders/${encodeURIComponent(folderId)}/items?${query}`;
-    const page = parseReply(await http.sendRequest({ url, signal }), listingSchema);
-    return { entries: page.entries.map(toEntry), nextCursor: page.next_marker };
+    const page = parseResponse(await http.sendRequest({ url, signal }), listingSchema);
+    return { entries: page.entries.map(convertToEntry), nextCursor: page.next_marker };
   },
 
   async getFile(http, fileId, signal) {
     const url = `${API_URL}/files/${encodeURIComponent(fileId)}`;
-    const reply = await http.sendRequest({ url: `${url}?fields=${ITEM_FIELDS}`, signal });
-    return { ...toEntry(parseReply(reply, itemSchema)), contentRequest: { url: `${url}/content` } };
+    const response = await http.sendRequest({ url: `${url}?fields=${ITEM_FIELDS}`, signal });
+    return {
+      ...convertToEntry(parseResponse(response, itemSchema)),
+      contentRequest: { url: `${url}/content` },
+    };
   },
 
   computeContentHash: ({ fileSystem }, path) => fileSystem.computeDigest(path, 'SHA-1'),

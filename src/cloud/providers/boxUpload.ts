@@ -1,15 +1,15 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { fromHex } from '@exodus/bytes/hex.js';
 import { strToU8 } from 'fflate';
 import * as z from 'zod/mini';
-import { decodeHex } from '../encoding';
 import type { HttpRequest } from '../http/fetchWithIdleTimeout';
-import { parseReply } from '../http/reply';
+import { parseResponse } from '../http/response';
 import type { ProtocolContext, Upload } from './DriveProtocol';
 import { visitBlocks } from './fileBlocks';
 import { discardSession, formatContentRange } from './sendChunks';
 
 const UPLOAD_URL = 'https://upload.box.com/api/2.0/files';
-/** Box refuses an upload session for a smaller file. */
+/** Box rejects an upload session for a smaller file. */
 const MIN_SESSION_SIZE_BYTES = 20_000_000;
 const READ_BLOCK_SIZE_BYTES = 256 * 1024;
 /** Box dictates request sizes, so a request gets one idle timeout for each of these. */
@@ -29,12 +29,12 @@ const sessionSchema = z.object({
 });
 const partListSchema = z.object({ entries: z.array(z.unknown()) });
 
-function describeBody(body: Uint8Array): Pick<HttpRequest, 'body' | 'timeoutFactor'> {
+function buildBodyOptions(body: Uint8Array): Pick<HttpRequest, 'body' | 'timeoutFactor'> {
   return { body, timeoutFactor: Math.ceil(body.length / BYTES_PER_IDLE_TIMEOUT) };
 }
 
 /** Builds the form in one buffer: React Native's `FormData` cannot hold bytes. */
-async function uploadWholeFile({ http }: ProtocolContext, upload: Upload): Promise<void> {
+async function uploadInOneRequest({ http }: ProtocolContext, upload: Upload): Promise<void> {
   const { reader, name, folderId, contentHash, signal } = upload;
   // A file cannot contain its own hash.
   const boundary = contentHash;
@@ -65,7 +65,7 @@ async function uploadWholeFile({ http }: ProtocolContext, upload: Upload): Promi
       'Content-Type': `multipart/form-data; boundary=${boundary}`,
       'Content-MD5': contentHash,
     },
-    ...describeBody(body),
+    ...buildBodyOptions(body),
     signal,
   });
 }
@@ -83,23 +83,23 @@ async function uploadInParts(
         'Content-Range': formatContentRange(part, offset, reader.sizeBytes),
         Digest: `sha=${toBase64(await digestBytes('SHA-1', part))}`,
       },
-      ...describeBody(part),
+      ...buildBodyOptions(part),
       signal,
-      // The part arrived earlier, but its reply was lost.
+      // The part arrived earlier, but its response was lost.
       acceptedStatuses: [416],
     });
     onProgress?.((offset + part.length) / reader.sizeBytes);
   });
   async function commitParts(): Promise<void> {
-    const partListReply = await http.sendRequest({
+    const partListResponse = await http.sendRequest({
       url: `${endpoints.list_parts}?limit=1000`,
       signal,
     });
     await http.sendRequestOnce({
       url: endpoints.commit,
       method: 'POST',
-      headers: { Digest: `sha=${toBase64(decodeHex(contentHash))}` },
-      json: { parts: parseReply(partListReply, partListSchema).entries },
+      headers: { Digest: `sha=${toBase64(fromHex(contentHash))}` },
+      json: { parts: parseResponse(partListResponse, partListSchema).entries },
       signal,
     });
   }
@@ -108,14 +108,14 @@ async function uploadInParts(
 
 export async function uploadToBox(context: ProtocolContext, upload: Upload): Promise<void> {
   const { reader, name, folderId, signal } = upload;
-  if (reader.sizeBytes < MIN_SESSION_SIZE_BYTES) return uploadWholeFile(context, upload);
-  const reply = await context.http.sendRequest({
+  if (reader.sizeBytes < MIN_SESSION_SIZE_BYTES) return uploadInOneRequest(context, upload);
+  const response = await context.http.sendRequest({
     url: `${UPLOAD_URL}/upload_sessions`,
     method: 'POST',
     json: { folder_id: folderId, file_size: reader.sizeBytes, file_name: name },
     signal,
   });
-  const session = parseReply(reply, sessionSchema);
+  const session = parseResponse(response, sessionSchema);
   try {
     await uploadInParts(context, upload, session);
   } catch (error) {

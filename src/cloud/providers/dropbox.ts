@@ -1,9 +1,9 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import * as z from 'zod/mini';
 import type { CloudEntry } from '../CloudDrive';
-import { encodeHex } from '../encoding';
 import type { HttpRequest } from '../http/fetchWithIdleTimeout';
 import type { HttpClient } from '../http/HttpClient';
-import { createReplyError, parseReply, tryParseReply } from '../http/reply';
+import { createResponseError, parseResponse, tryParseResponse } from '../http/response';
 import { getFileKind, type DriveProtocol } from './DriveProtocol';
 import { runWithReader, visitBlocks } from './fileBlocks';
 import { sendChunks } from './sendChunks';
@@ -31,7 +31,7 @@ const accountSchema = z.object({ root_info: z.object({ root_namespace_id: z.stri
 const sessionSchema = z.object({ session_id: z.string() });
 const incorrectOffsetSchema = z.object({ error: z.object({ correct_offset: z.number() }) });
 
-function toEntry(metadata: z.infer<typeof metadataSchema>): CloudEntry {
+function convertToEntry(metadata: z.infer<typeof metadataSchema>): CloudEntry {
   const { id, name } = metadata;
   if (metadata['.tag'] === 'folder') return { id, name, kind: 'folder' };
   return {
@@ -54,14 +54,14 @@ function encodeHeader(argument: object): string {
 
 type BuildRequest = (route: string, argument: object) => HttpRequest;
 
-/** Requests name the account's root namespace. The default one leaves out a team's folders. */
+/** Requests name the account's root namespace. The default one omits a team's folders. */
 async function createRequestBuilder(
   http: HttpClient,
   signal: AbortSignal | undefined,
 ): Promise<Record<'buildRpcRequest' | 'buildContentRequest', BuildRequest>> {
   const url = `${API_URL}/users/get_current_account`;
-  const reply = await http.sendRequest({ url, method: 'POST', json: null, signal });
-  const root = parseReply(reply, accountSchema).root_info.root_namespace_id;
+  const response = await http.sendRequest({ url, method: 'POST', json: null, signal });
+  const root = parseResponse(response, accountSchema).root_info.root_namespace_id;
   const headers = { 'Dropbox-API-Path-Root': encodeHeader({ '.tag': 'root', root }) };
   return {
     buildRpcRequest: (route, json) => ({
@@ -101,18 +101,18 @@ export const dropboxProtocol: DriveProtocol = {
     const request = cursor
       ? buildRpcRequest('list_folder/continue', { cursor })
       : buildRpcRequest('list_folder', { path: folderId, limit: 2000 });
-    const page = parseReply(await http.sendRequest(request), listingSchema);
+    const page = parseResponse(await http.sendRequest(request), listingSchema);
     return {
-      entries: page.entries.filter((entry) => 'id' in entry).map(toEntry),
+      entries: page.entries.filter((entry) => 'id' in entry).map(convertToEntry),
       nextCursor: page.has_more ? page.cursor : null,
     };
   },
 
   async getFile(http, fileId, signal) {
     const { buildRpcRequest, buildContentRequest } = await createRequestBuilder(http, signal);
-    const reply = await http.sendRequest(buildRpcRequest('get_metadata', { path: fileId }));
+    const response = await http.sendRequest(buildRpcRequest('get_metadata', { path: fileId }));
     return {
-      ...toEntry(parseReply(reply, metadataSchema)),
+      ...convertToEntry(parseResponse(response, metadataSchema)),
       // A GET, because iOS can give a POST without a body a content type that Dropbox rejects.
       contentRequest: buildContentRequest('download', { path: fileId }),
     };
@@ -125,7 +125,7 @@ export const dropboxProtocol: DriveProtocol = {
         blockDigests.push(...(await digestBytes('SHA-256', block)));
       }),
     );
-    return encodeHex(await digestBytes('SHA-256', Uint8Array.from(blockDigests)));
+    return toHex(await digestBytes('SHA-256', Uint8Array.from(blockDigests)));
   },
 
   async uploadFile({ http }, upload) {
@@ -140,7 +140,7 @@ export const dropboxProtocol: DriveProtocol = {
       method: 'POST',
       body,
     });
-    const session = parseReply(
+    const session = parseResponse(
       await http.sendRequest(buildSessionRequest('start', {})),
       sessionSchema,
     );
@@ -148,10 +148,10 @@ export const dropboxProtocol: DriveProtocol = {
       chunkUnitBytes: 256 * 1024,
       async sendChunk(chunk, offset) {
         const request = buildSessionRequest('append_v2', { cursor: { ...session, offset } }, chunk);
-        const reply = await http.sendRequestOnce({ ...request, acceptedStatuses: [409] });
-        if (reply.status !== 409) return offset + chunk.length;
-        const correction = tryParseReply(reply, incorrectOffsetSchema);
-        if (!correction) throw createReplyError(reply);
+        const response = await http.sendRequestOnce({ ...request, acceptedStatuses: [409] });
+        if (response.status !== 409) return offset + chunk.length;
+        const correction = tryParseResponse(response, incorrectOffsetSchema);
+        if (!correction) throw createResponseError(response);
         return correction.error.correct_offset;
       },
     });

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 import type { CloudEntry } from '../CloudDrive';
 import { CloudError } from '../CloudError';
-import { encodeParameters } from '../encoding';
+import { encodeParameters } from '../encodeParameters';
 import type { HttpClient } from '../http/HttpClient';
-import { parseReply } from '../http/reply';
+import { parseResponse } from '../http/response';
 import { getFileKind, type DriveProtocol, type Upload } from './DriveProtocol';
 import { formatContentRange, sendChunks } from './sendChunks';
 
@@ -39,7 +39,7 @@ function parseEntryId(entryId: string): { id: string; headers: Record<string, st
   return { id, headers: resourceKey ? { 'X-Goog-Drive-Resource-Keys': entryId } : {} };
 }
 
-function toEntry(file: z.infer<typeof fileSchema>): CloudEntry {
+function convertToEntry(file: z.infer<typeof fileSchema>): CloudEntry {
   const { name, shortcutDetails } = file;
   const idParts = shortcutDetails
     ? [shortcutDetails.targetId, shortcutDetails.targetResourceKey]
@@ -64,7 +64,7 @@ async function createSessionUrl(
   { reader, name, folderId, signal }: Upload,
 ): Promise<string> {
   const folder = parseEntryId(folderId);
-  const reply = await http.sendRequest({
+  const response = await http.sendRequest({
     url: `${UPLOAD_URL}?uploadType=resumable&supportsAllDrives=true`,
     method: 'POST',
     headers: {
@@ -75,8 +75,9 @@ async function createSessionUrl(
     json: { name, parents: [folder.id], mimeType: 'application/pdf' },
     signal,
   });
-  const url = reply.headers.get('Location');
-  if (!url) throw new CloudError('UNEXPECTED_REPLY', 'upload session reply has no Location header');
+  const url = response.headers.get('Location');
+  if (!url)
+    throw new CloudError('UNEXPECTED_REPLY', 'upload session response has no Location header');
   return url;
 }
 
@@ -102,19 +103,23 @@ export const googleDriveProtocol: DriveProtocol = {
       supportsAllDrives: 'true',
       includeItemsFromAllDrives: 'true',
     });
-    const page = parseReply(
+    const page = parseResponse(
       await http.sendRequest({ url: `${FILES_URL}?${query}`, headers, signal }),
       listingSchema,
     );
-    return { entries: page.files.map(toEntry), nextCursor: page.nextPageToken };
+    return { entries: page.files.map(convertToEntry), nextCursor: page.nextPageToken };
   },
 
   async getFile(http, fileId, signal) {
     const { id, headers } = parseEntryId(fileId);
     const url = `${FILES_URL}/${encodeURIComponent(id)}?supportsAllDrives=true`;
-    const reply = await http.sendRequest({ url: `${url}&fields=${FILE_FIELDS}`, headers, signal });
+    const response = await http.sendRequest({
+      url: `${url}&fields=${FILE_FIELDS}`,
+      headers,
+      signal,
+    });
     return {
-      ...toEntry(parseReply(reply, fileSchema)),
+      ...convertToEntry(parseResponse(response, fileSchema)),
       contentRequest: { url: `${url}&alt=media`, headers },
     };
   },
@@ -126,8 +131,8 @@ export const googleDriveProtocol: DriveProtocol = {
     const url = await createSessionUrl(http, upload);
     async function putRange(contentRange: string, body?: Uint8Array): Promise<number> {
       const headers = { 'Content-Range': contentRange };
-      // Here 308 means "continue", and `Range` says how much the server has kept.
-      const reply = await http.sendRequestOnce({
+      // Here 308 means "continue", and `Range` gives the bytes that the server has stored.
+      const response = await http.sendRequestOnce({
         url,
         method: 'PUT',
         headers,
@@ -135,8 +140,8 @@ export const googleDriveProtocol: DriveProtocol = {
         signal: upload.signal,
         acceptedStatuses: [308],
       });
-      if (reply.status !== 308) return sizeBytes;
-      const lastOffset = reply.headers.get('Range')?.split('-')[1];
+      if (response.status !== 308) return sizeBytes;
+      const lastOffset = response.headers.get('Range')?.split('-')[1];
       return lastOffset ? Number(lastOffset) + 1 : 0;
     }
     await sendChunks(http, upload, {

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { CloudEntry } from '../CloudDrive';
 import type { HttpRequest } from '../http/fetchWithIdleTimeout';
-import { parseReply, type HttpReply } from '../http/reply';
+import { parseResponse, type HttpResponse } from '../http/response';
 import { getFileKind, type DriveProtocol } from './DriveProtocol';
 import { runWithReader } from './fileBlocks';
 import { computeQuickXorHash } from './quickXorHash';
@@ -40,8 +40,8 @@ const listingSchema = z.object({
 const sessionSchema = z.object({ uploadUrl: z.string() });
 const progressSchema = z.object({ nextExpectedRanges: z.array(z.string()).check(z.minLength(1)) });
 
-/** An entry's ID is its Graph path, because a shared item lives in another drive. */
-function toEntry(item: z.infer<typeof itemSchema>): CloudEntry {
+/** An entry's ID is its Graph path, because a shared item belongs to another drive. */
+function convertToEntry(item: z.infer<typeof itemSchema>): CloudEntry {
   const { name, remoteItem } = item;
   const facets = remoteItem ?? item;
   const driveId = facets.parentReference?.driveId;
@@ -61,7 +61,7 @@ function toEntry(item: z.infer<typeof itemSchema>): CloudEntry {
   };
 }
 
-/** Gives a URL from a reply the token that its host needs. Any other host receives none. */
+/** Gives a URL from a response the token that its host needs. Any other host receives none. */
 function createTarget(url: string): HttpRequest {
   if (url.startsWith(`${GRAPH_ORIGIN}/`)) return { url };
   const resourceOrigin = SHAREPOINT_ORIGIN_PATTERN.exec(url)?.[0];
@@ -70,8 +70,8 @@ function createTarget(url: string): HttpRequest {
     : { url, isPreauthenticated: true };
 }
 
-function parseNextOffset(reply: HttpReply): number {
-  return parseInt(parseReply(reply, progressSchema).nextExpectedRanges[0], 10);
+function parseNextOffset(response: HttpResponse): number {
+  return parseInt(parseResponse(response, progressSchema).nextExpectedRanges[0], 10);
 }
 
 export const oneDriveProtocol: DriveProtocol = {
@@ -87,21 +87,21 @@ export const oneDriveProtocol: DriveProtocol = {
 
   async listPage(http, folderId, cursor, signal) {
     const url = cursor ?? `${API_URL}/${folderId}/children?$top=1000`;
-    const page = parseReply(
+    const page = parseResponse(
       await http.sendRequest({ ...createTarget(url), signal }),
       listingSchema,
     );
-    return { entries: page.value.map(toEntry), nextCursor: page['@odata.nextLink'] };
+    return { entries: page.value.map(convertToEntry), nextCursor: page['@odata.nextLink'] };
   },
 
   async getFile(http, fileId, signal) {
-    const item = parseReply(
+    const item = parseResponse(
       await http.sendRequest({ url: `${API_URL}/${fileId}`, signal }),
       downloadSchema,
     );
-    // `/content` redirects to this URL, which answers 401 if the bearer token is forwarded.
+    // `/content` redirects to this URL, which returns 401 if the bearer token is forwarded.
     return {
-      ...toEntry(item),
+      ...convertToEntry(item),
       contentRequest: createTarget(item['@microsoft.graph.downloadUrl']),
     };
   },
@@ -111,13 +111,13 @@ export const oneDriveProtocol: DriveProtocol = {
 
   async uploadFile({ http }, upload) {
     const { reader, folderId, name, signal } = upload;
-    const sessionReply = await http.sendRequest({
+    const sessionResponse = await http.sendRequest({
       url: `${API_URL}/${folderId}:/${encodeURIComponent(name)}:/createUploadSession`,
       method: 'POST',
       json: { item: { '@microsoft.graph.conflictBehavior': 'fail' } },
       signal,
     });
-    const target = createTarget(parseReply(sessionReply, sessionSchema).uploadUrl);
+    const target = createTarget(parseResponse(sessionResponse, sessionSchema).uploadUrl);
     const queryOffset = async (): Promise<number> =>
       parseNextOffset(await http.sendRequestOnce({ ...target, signal }));
     try {
@@ -125,7 +125,7 @@ export const oneDriveProtocol: DriveProtocol = {
         chunkUnitBytes: 320 * 1024,
         async sendChunk(body, offset) {
           const headers = { 'Content-Range': formatContentRange(body, offset, reader.sizeBytes) };
-          const reply = await http.sendRequestOnce({
+          const response = await http.sendRequestOnce({
             ...target,
             method: 'PUT',
             headers,
@@ -133,9 +133,9 @@ export const oneDriveProtocol: DriveProtocol = {
             signal,
             acceptedStatuses: [202, 416],
           });
-          // The fragment arrived earlier, but its reply was lost.
-          if (reply.status === 416) return queryOffset();
-          return reply.status === 202 ? parseNextOffset(reply) : reader.sizeBytes;
+          // The fragment arrived earlier, but its response was lost.
+          if (response.status === 416) return queryOffset();
+          return response.status === 202 ? parseNextOffset(response) : reader.sizeBytes;
         },
         queryOffset,
       });

@@ -4,7 +4,7 @@ import { visitBlocks } from './fileBlocks';
 
 const REGISTER_SIZE_BYTES = 20;
 const SHIFT_BITS = 11;
-/** Input bytes this far apart land on the same register bits. */
+/** Input bytes this far apart map to the same register bits. */
 const PERIOD_BYTES = 160;
 const PERIOD_WORDS = PERIOD_BYTES / 4;
 /** Small enough for an interpreter to fold within a frame. */

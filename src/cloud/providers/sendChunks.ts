@@ -20,7 +20,7 @@ export function formatContentRange(chunk: Uint8Array, offset: number, totalBytes
   return `bytes ${offset}-${offset + chunk.length - 1}/${totalBytes}`;
 }
 
-/** Frees the name and space of a failed session. If this fails too, the session expires unaided. */
+/** Frees the name and space of a failed session. If this fails too, the server expires the session. */
 export function discardSession(
   http: HttpClient,
   request: Pick<HttpRequest, 'url' | 'isPreauthenticated' | 'resourceOrigin'>,
@@ -28,7 +28,7 @@ export function discardSession(
   void Promise.allSettled([http.sendRequestOnce({ ...request, method: 'DELETE' })]);
 }
 
-/** Sends the whole file in chunks sized to the measured speed, and resumes after a failure. */
+/** Sends the file in chunks sized to the measured speed, and resumes after a failure. */
 export async function sendChunks(
   http: HttpClient,
   upload: Upload,

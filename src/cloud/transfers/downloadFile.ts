@@ -1,7 +1,7 @@
 import { MAX_IMPORT_SIZE_BYTES } from '../../domain/limits';
 import type { TaskOptions } from '../../domain/task';
 import { CloudError, hasErrorCode } from '../CloudError';
-import type { ReplyHead } from '../http/reply';
+import type { ResponseHead } from '../http/response';
 import type { DriveProtocol, ProtocolContext } from '../providers/DriveProtocol';
 import { BufferedWriter } from './BufferedWriter';
 
@@ -25,9 +25,9 @@ function assertSizeLimit(sizeBytes: number): void {
   throw new CloudError('DOWNLOAD_TOO_LARGE', message);
 }
 
-/** The size in a file's metadata can be wrong, so it counts only where the reply states none. */
+/** The size in a file's metadata can be wrong, so it counts only where the response states none. */
 function parseContentRange(
-  { status, headers }: ReplyHead,
+  { status, headers }: ResponseHead,
   metadataSizeBytes: number,
 ): ContentRange {
   const entityTag = headers.get('ETag');
@@ -56,7 +56,7 @@ async function downloadVersion(
   let firstRange: ContentRange | null = null;
   const isComplete = (): boolean => output.totalBytes === firstRange?.totalBytes;
 
-  function openBody(head: ReplyHead): (chunk: Uint8Array) => Promise<void> {
+  function openBody(head: ResponseHead): (chunk: Uint8Array) => Promise<void> {
     const range = parseContentRange(head, file.sizeBytes ?? 0);
     const { totalBytes } = range;
     assertSizeLimit(totalBytes);
@@ -81,7 +81,7 @@ async function downloadVersion(
     const headers = {
       ...request.headers,
       Range: `bytes=${offset}-${offset + RANGE_SIZE_BYTES - 1}`,
-      // A range of a compressed reply would count compressed bytes.
+      // A range of a compressed response would count compressed bytes.
       'Accept-Encoding': 'identity',
     };
     const rangeRequest = { ...request, headers, signal, openBody, acceptedStatuses: [416] };
@@ -91,7 +91,7 @@ async function downloadVersion(
     // No range of an empty file is satisfiable.
     if (status === 416) firstRange = { startOffset: 0, totalBytes: 0, entityTag: null };
     if (output.totalBytes === offset && !isComplete())
-      throw new CloudError('CONTENT_MISMATCH', `reply for offset ${offset} has no content`);
+      throw new CloudError('CONTENT_MISMATCH', `response for offset ${offset} has no content`);
   }
 
   try {

@@ -7,8 +7,8 @@ import type { DriveProtocol, ProtocolContext } from '../providers/DriveProtocol'
 import { runWithReader } from '../providers/fileBlocks';
 
 /**
- * Uploads under a name that is free in the folder, and records that name and the hash first. When
- * the reply to a commit is lost, the next attempt finds the file in the listing and sends nothing.
+ * Uploads under a name that is unused in the folder, and records that name and the hash first. When
+ * the response to a commit is lost, the next attempt finds the file in the listing and sends nothing.
  */
 export async function uploadFile(
   protocol: DriveProtocol,
@@ -24,7 +24,7 @@ export async function uploadFile(
     : request.name;
   const contentHash = await protocol.computeContentHash(context, path);
   /** An abandoned upload session can hold a name that no listing shows. */
-  const refusedNames: string[] = [];
+  const conflictingNames: string[] = [];
   let { checkpoint } = request;
 
   const matchesCheckpoint = (entry: CloudEntry): boolean =>
@@ -34,7 +34,7 @@ export async function uploadFile(
     const entries = await listAllEntries(protocol, http, folderId, taskOptions.signal);
     const uploadedEntry = entries.find(matchesCheckpoint);
     if (uploadedEntry) return uploadedEntry.name;
-    const siblingNames = entries.map((entry) => entry.name).concat(refusedNames);
+    const siblingNames = entries.map((entry) => entry.name).concat(conflictingNames);
     const name = resolveNameConflict(validName.normalize(), 'pdf', siblingNames);
     checkpoint = { name, contentHash };
     await request.saveCheckpoint(checkpoint);
@@ -44,7 +44,7 @@ export async function uploadFile(
       );
       return name;
     } catch (error) {
-      if (hasErrorCode(error, 'NAME_CONFLICT')) refusedNames.push(name);
+      if (hasErrorCode(error, 'NAME_CONFLICT')) conflictingNames.push(name);
       throw error;
     }
   }

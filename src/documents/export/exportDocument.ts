@@ -6,10 +6,10 @@ import type { WriteJob } from '../../engine/rpc/writeJob';
 import type { FileSystem } from '../../platform/FileSystem';
 import type { Storage } from '../../storage/api/Storage';
 import type { StoredFile } from '../../storage/api/files';
+import { discardOnFailure } from '../discardOnFailure';
 import type { PdfSession, PdfSessions } from '../PdfSessions';
 import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
 import type { ExportOptions } from './exportOptions';
-import { discardOnFailure } from './shareTemporaryFile';
 
 export interface ExportServices {
   readonly storage: Pick<Storage, 'files' | 'items' | 'library' | 'pages'>;
@@ -80,7 +80,7 @@ function writePdf(
   });
 }
 
-/** Only the writer knows whether a signature survives, so a job that it refuses runs twice. */
+/** Only the writer detects that a signature would be removed, so a job that it rejects runs twice. */
 async function writeWithSignatureConsent(
   services: ExportServices,
   document: Document,
@@ -101,7 +101,7 @@ function getPdfName({ kind, name }: Document): string {
   return kind === 'pdf' ? name : `${name}.pdf`;
 }
 
-/** Writes the file that printing, email, sharing and upload send. Asks for a password if needed. */
+/** Writes the file that printing, email, sharing and upload send. Prompts for any password. */
 export async function exportDocument(
   services: ExportServices,
   requestedDocument: Document,

@@ -1,5 +1,6 @@
 import type { Document, Page } from '../../domain/entities';
 import type { PageItem } from '../../domain/items/pageItems';
+import { getBaseName } from '../../domain/library/names';
 import { throwIfAborted, type TaskOptions } from '../../domain/task';
 import {
   createItemEntries,
@@ -72,6 +73,6 @@ export async function buildSummary(
   const document = await reloadDocument(services.storage, requestedDocument);
   const pages = await listSummaryPages(services, document, taskOptions);
   if (pages.length === 0) return null;
-  const title = document.name.replace(/\.pdf$/i, '');
+  const title = getBaseName(document.name, 'pdf');
   return { name: `${title}.md`, markdown: formatSummary(title, pages) };
 }

@@ -1,8 +1,8 @@
-import { strToU8 } from 'fflate';
 import type { Document } from '../../domain/entities';
 import type { TaskOptions } from '../../domain/task';
 import type { DocumentOutput, OutgoingFile } from '../../platform/DocumentOutput';
 import type { AppLifecycle } from '../../platform/system';
+import { streamText, writeFile } from '../../storage/fileContent';
 import {
   exportDocument,
   openSession,
@@ -81,13 +81,8 @@ export async function sendDocument(
 export async function sendSummary(services: SendServices, document: Document): Promise<boolean> {
   const summary = await services.runTask((task) => buildSummary(services, document, task));
   if (!summary) return false;
-  await shareTemporaryFile(
-    services,
-    { name: summary.name, mimeType: 'text/markdown' },
-    async (path) => {
-      const writer = await services.fileSystem.openWriter(path);
-      await writer.appendBytes(strToU8(summary.markdown)).finally(() => writer.close());
-    },
+  await shareTemporaryFile(services, { name: summary.name, mimeType: 'text/markdown' }, (path) =>
+    writeFile(services.fileSystem, path, streamText(summary.markdown)),
   );
   return true;
 }

@@ -1,7 +1,10 @@
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { Storage } from '../../storage/api/Storage';
 import type { StoredFile } from '../../storage/api/files';
+import { discardOnFailure } from '../discardOnFailure';
 import { runSystemUi } from './runSystemUi';
+
+export { discardOnFailure };
 
 /** Another app can take this long to upload a large file. The next start deletes it in any case. */
 const SENT_FILE_LIFETIME_MS = 60 * 60 * 1000;
@@ -17,20 +20,7 @@ export function discardInBackground({ files }: FileStorage, file: StoredFile): v
   files.discardTemporaryFile(file).catch(console.warn);
 }
 
-export async function discardOnFailure<Result>(
-  { files }: FileStorage,
-  file: StoredFile,
-  runTask: () => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await runTask();
-  } catch (error) {
-    await files.discardTemporaryFile(file);
-    throw error;
-  }
-}
-
-/** Hands `file` to the system. It is deleted later, or at once after a failure. */
+/** Passes `file` to the system. It is deleted later, or at once after a failure. */
 export function sendTemporaryFile(
   { storage, lifecycle }: ShareServices,
   file: StoredFile,

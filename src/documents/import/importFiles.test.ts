@@ -23,7 +23,7 @@ async function createServices() {
 }
 
 describe('importFiles', () => {
-  it('reports the cause for each bad file, stores none of them and imports the rest', async () => {
+  it('reports the cause for each invalid file, stores none of them and imports the rest', async () => {
     const services = await createServices();
     const files = [
       buildFile('empty.pdf', ''),
@@ -83,7 +83,7 @@ describe('importFiles', () => {
     expect(services.countPdfFiles()).toBe(1);
   });
 
-  it('refuses a file over the size limit without copying it', async () => {
+  it('rejects a file over the size limit without copying it', async () => {
     const services = await createServices();
     const copySpy = vi.spyOn(services.fileSystem, 'importFile');
     const file = { ...buildFile('large.pdf', ''), sizeBytes: 2 * MAX_IMPORT_SIZE_BYTES };

@@ -4,6 +4,7 @@ import type { PdfEngine } from '../../engine/PdfEngine';
 import { hasPdfErrorCode } from '../../engine/rpc/types';
 import type { Storage } from '../../storage/api/Storage';
 import type { NewPdf } from '../../storage/api/library';
+import { discardOnFailure } from '../discardOnFailure';
 
 export interface ImportServices {
   readonly storage: Pick<Storage, 'files' | 'library'>;
@@ -33,17 +34,14 @@ export async function inspectPdf(
  * Adds the temporary `file` to the library if its content is a PDF, whatever its `name`. On failure
  * or cancellation the file is discarded.
  */
-export async function importPdf(
+export function importPdf(
   { storage, pdfEngine }: ImportServices,
   pdf: Pick<NewPdf, 'file' | 'name' | 'folderId'>,
   signal?: AbortSignal,
 ): Promise<Document> {
-  try {
+  return discardOnFailure(storage, pdf.file, async () => {
     const properties = await inspectPdf(pdfEngine, pdf.file.path);
     throwIfAborted(signal);
-    return await storage.library.createPdf({ ...pdf, ...properties });
-  } catch (error) {
-    await storage.files.discardTemporaryFile(pdf.file);
-    throw error;
-  }
+    return storage.library.createPdf({ ...pdf, ...properties });
+  });
 }

@@ -1,4 +1,5 @@
 import type { Document } from '../../domain/entities';
+import { getBaseName } from '../../domain/library/names';
 import { createPaperPage } from '../../domain/paper';
 import { SETTINGS } from '../../domain/settings';
 import type { Storage } from '../../storage/api/Storage';
@@ -17,5 +18,5 @@ export function createNotebook(
 }
 
 export function createNotebookForPdf(storage: NotebookStorage, pdf: Document): Promise<Document> {
-  return createNotebook(storage, `Notes on ${pdf.name.replace(/\.pdf$/i, '')}`, pdf.folderId);
+  return createNotebook(storage, `Notes on ${getBaseName(pdf.name, 'pdf')}`, pdf.folderId);
 }

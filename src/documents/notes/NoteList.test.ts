@@ -59,7 +59,7 @@ it.each([false, true])(
   },
 );
 
-it('follows changes made before, during and after loading', async () => {
+it('lists changes made before, during and after loading', async () => {
   const { model, notes, addHighlight } = await openNotes(false);
   const listQuotes = () => notes.entries.flatMap(({ quotedText }) => quotedText ?? []);
   addHighlight(72, 86, 'first');

@@ -25,7 +25,7 @@ interface NoteSources {
 
 /** Every mark of a PDF, the user's and other apps'. Nothing is read until it is first shown. */
 export class NoteList {
-  /** The share of the pages whose marks are all listed. */
+  /** The fraction of the pages whose marks are all listed. */
   fraction = 0;
   failure: { readonly error: unknown } | null = null;
   /** Increases with each change of `entriesByPage`, which is too large to observe per page. */

@@ -84,15 +84,15 @@ export function createEmbeddedEntry(embedded: EmbeddedAnnotation, index: number)
   return createEntry({ ...embedded, key: `${embedded.pageIndex}/${index}`, annotation: null });
 }
 
-/** Reads other apps' marks in batches of pages. `fraction` is the share of the pages read. */
+/** Reads other apps' marks in batches of pages. `fraction` is the proportion of pages read. */
 export async function readEmbeddedEntries(
   pdf: EmbeddedNoteSource,
   signal: AbortSignal | undefined,
   handleBatch: (entries: NoteEntry[], fraction: number) => Promise<void> | void,
 ): Promise<void> {
   for (let startIndex = 0; startIndex < pdf.pageCount; startIndex += EMBEDDED_BATCH_PAGE_COUNT) {
-    const count = Math.min(EMBEDDED_BATCH_PAGE_COUNT, pdf.pageCount - startIndex);
-    const marks = await pdf.getEmbeddedAnnotations(startIndex, count, {
+    const batchPageCount = Math.min(EMBEDDED_BATCH_PAGE_COUNT, pdf.pageCount - startIndex);
+    const marks = await pdf.getEmbeddedAnnotations(startIndex, batchPageCount, {
       priority: 'thumbnail',
       signal,
     });
@@ -101,7 +101,7 @@ export async function readEmbeddedEntries(
       entries.push(createEmbeddedEntry(mark, index));
     });
     throwIfAborted(signal);
-    await handleBatch(entries, (startIndex + count) / pdf.pageCount);
+    await handleBatch(entries, (startIndex + batchPageCount) / pdf.pageCount);
   }
 }
 

@@ -7,6 +7,7 @@ import type { PdfEngine } from '../../engine/PdfEngine';
 import type { PdfSource } from '../../engine/rpc/types';
 import type { PagePlanJob } from '../../engine/rpc/writeJob';
 import type { Storage } from '../../storage/api/Storage';
+import { discardOnFailure } from '../discardOnFailure';
 
 export type PagePlanServices = VerificationServices & {
   readonly storage: Pick<Storage, 'pages'>;
@@ -32,7 +33,7 @@ export async function executePagePlan(
   const { pages, shouldRemoveAttachments } = plan;
   const job: PagePlanJob = { type: 'pagePlan', sources, pages, shouldRemoveAttachments };
   const file = await storage.files.createTemporaryFile('pdf');
-  try {
+  return discardOnFailure(storage, file, async () => {
     await pdfEngine.writePdf(job, file.path, options);
     throwIfAborted(options.signal);
     await storage.verifications.addVerification(file.id, plan);
@@ -40,8 +41,5 @@ export async function executePagePlan(
     // The next start resumes a verification that reaches no result.
     void Promise.allSettled([completeVerification(services, file.id, job)]);
     return document;
-  } catch (error) {
-    await storage.files.discardTemporaryFile(file);
-    throw error;
-  }
+  });
 }

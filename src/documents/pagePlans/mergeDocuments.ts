@@ -16,7 +16,7 @@ interface MergeInput {
   readonly source: PdfSource;
 }
 
-/** Asks for the password of each locked file. Rejects with `AbortError` if the user declines. */
+/** Prompts for the password of each locked file. Rejects with `AbortError` if the user declines. */
 export async function mergeDocuments(
   services: OrganiserServices,
   documents: DocumentPair,

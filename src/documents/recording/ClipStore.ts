@@ -27,7 +27,7 @@ export class ClipStore {
     return () => this.listeners.delete(listener);
   }
 
-  /** Leaves out a clip that is being recorded or deleted. */
+  /** Omits a clip that is being recorded or deleted. */
   async listClips(documentId: string): Promise<AudioClip[]> {
     const clips = await this.services.storage.clips.listClips(documentId);
     return clips.filter(
@@ -75,7 +75,7 @@ export class ClipStore {
     });
   }
 
-  /** Lists and players drop the clip before its file goes, and get it back if the deletion fails. */
+  /** `listClips` omits the clip before its file is deleted, and includes it again after a failure. */
   async deleteClip(clip: AudioClip): Promise<void> {
     this.deletingClipIds.add(clip.id);
     this.notifyListeners();
@@ -89,7 +89,7 @@ export class ClipStore {
     }
   }
 
-  /** A failure goes to `errorsByFileId`. */
+  /** A failure is recorded in `errorsByFileId`. */
   private async finishFile(fileId: string): Promise<AudioClip[] | null> {
     runInAction(() => this.errorsByFileId.delete(fileId));
     try {

@@ -165,17 +165,17 @@ export class RecordingStore {
       lifecycle.subscribe('background', () => this.handleBackground()),
       lifecycle.subscribe('foreground', () => this.handleForeground()),
     ];
-    let opened: { clip: AudioClip; path: string } | undefined;
+    let openedClip: { clip: AudioClip; path: string } | undefined;
     try {
-      opened = await this.clipStore.openClip(documentId, recorder.fileExtension);
-      const recording = await recorder.startRecording(opened.path);
+      openedClip = await this.clipStore.openClip(documentId, recorder.fileExtension);
+      const recording = await recorder.startRecording(openedClip.path);
       const timer = setInterval(() => this.pollStatus(), POLL_INTERVAL_MS);
       const disposers = [...subscriptions, wakeLock.acquireLock(), () => clearInterval(timer)];
-      return { clip: opened.clip, recording, disposers };
+      return { clip: openedClip.clip, recording, disposers };
     } catch (error) {
       for (const unsubscribe of subscriptions) unsubscribe();
       // The clip is empty. If deleting it fails too, the next start deletes it.
-      if (opened) void Promise.allSettled([this.clipStore.closeClip(opened.clip)]);
+      if (openedClip) void Promise.allSettled([this.clipStore.closeClip(openedClip.clip)]);
       throw error;
     }
   }
@@ -224,7 +224,7 @@ export class RecordingStore {
       const { positionMs, levelDb, isInterrupted } = recording.readStatus();
       if (isInterrupted) return void this.stopRecording({ reason: 'interrupted' });
       this.progress = { positionMs, levelDb };
-      // Derived anew each time, so that the wall clock cannot drift from the audio.
+      // Recomputed at each poll, so that the wall clock cannot drift from the audio.
       this.timeline = { clip, startEpochMs: Date.now() - positionMs, endEpochMs: Infinity };
       if (positionMs >= MAX_RECORDING_DURATION_MS) void this.stopRecording({ reason: 'limit' });
     } catch (error) {

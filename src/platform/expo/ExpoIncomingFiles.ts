@@ -11,7 +11,7 @@ const STAGING_DIRECTORY = 'incoming';
 const SHARE_URL_PATTERN = /^[\w.+-]+:\/\/expo-sharing\/?$/;
 const INBOX_URL_PATTERN = /[/-]Inbox\/[^/]+$/;
 
-/** iOS copies an incoming file into the app's inbox. A file anywhere else is not ours to delete. */
+/** iOS copies an incoming file into the app's inbox. A file at any other URL must not be deleted. */
 function createInboxFile(url: string): ExternalFile {
   const file = new File(url);
   return {

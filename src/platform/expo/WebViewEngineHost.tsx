@@ -24,7 +24,7 @@ export function WebViewEngineHost({
     );
   }, [onConnect, onTerminate]);
 
-  // Android requires a WebView to be destroyed once its render process is gone.
+  // Android requires a WebView to be destroyed once its render process has terminated.
   const handleFailure = (reason: string): void => {
     setPageUrl(null);
     onTerminate(reason);

@@ -21,7 +21,7 @@ function createPickedFile(uri: string, name: string, sizeBytes: number | undefin
 }
 
 async function pickFiles(mimeType: string, isMultiple: boolean): Promise<ExternalFile[]> {
-  // The module would copy on the main thread, and fail the whole selection for one bad file.
+  // The module would copy on the main thread, and fail the whole selection for one unreadable file.
   const { assets } = await getDocumentAsync({
     type: mimeType,
     multiple: isMultiple,

@@ -28,7 +28,7 @@ export interface BackupSummary {
   readonly missingFileCount: number;
 }
 
-/** What became of the backup's documents. */
+/** The outcome of a restore for the backup's documents. */
 export interface RestoreSummary {
   readonly addedCount: number;
   /** Not added, because the library has the same version. */

@@ -18,7 +18,7 @@ export interface EntryRef {
   readonly id: string;
 }
 
-/** Where an operation left an entry, after any name conflict was resolved. */
+/** An entry's name and folder after an operation has resolved any name conflict. */
 export interface Placement {
   readonly name: string;
   readonly folderName: string;

@@ -1,4 +1,4 @@
-/** The form of a library outside its database, shared by backups and snapshots: see docs/backup.md. */
+/** The format of backups and snapshots: see docs/developer/backup-format.md. */
 import { z } from 'zod';
 import { MAX_PAGE_COUNT, MAX_PAGE_SIDE_PT } from '../../domain/limits';
 import { inkDrawingSchema, inkStyleSchema } from '../../domain/ink/inkSchemas';
@@ -36,7 +36,7 @@ const pageSchema = z.object({
   bookmarkLabel: z.string().nullable(),
   styles: z.array(z.tuple([index, time, strokeStyle.catch(FALLBACK_STROKE_STYLE)])),
   strokes: z.array(z.tuple([z.string(), index, z.number(), time, time.nullable(), encodedPoints])),
-  // An invalid item becomes null, because one bad item must not make a whole backup useless.
+  // An invalid item becomes null, because one invalid item must not fail the restore.
   items: z.array(z.nullable(storedItemSchema).catch(null)),
 });
 

@@ -64,7 +64,7 @@ export async function readManifest(session: Session): Promise<Manifest> {
   };
 }
 
-/** Leaves out the pages of an unedited PDF that have no item and no bookmark. */
+/** Omits the pages of an unedited PDF that have no item and no bookmark. */
 function listArchivedPages(
   session: Session,
   documents: readonly ArchivedDocument[],

@@ -31,7 +31,7 @@ function getVersionKey(entry: EntryVersion): string {
   return `${originalId ?? id} ${modifiedAt} ${revision - repairCount}`;
 }
 
-/** Leaves out the folders that the library has, and the documents that it has unchanged. */
+/** Omits the folders that the library has, and the documents that it has unchanged. */
 export async function planImport(session: Session, manifest: Manifest): Promise<RestorePlan> {
   const storedEntries = await session.selectRows<EntryVersion>(sql`
     SELECT json_object(${ENTRY_FIELDS}) FROM folders

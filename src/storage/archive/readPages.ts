@@ -22,7 +22,10 @@ async function readLines(
   await produceChunks(async (chunk) => {
     decoder.push(chunk);
     for (const line of lines.splice(0, lines.length - 1)) await handleLine(line);
-    assertValidArchive(lines[0].length <= MAX_LINE_LENGTH, `a line exceeds ${MAX_LINE_LENGTH}`);
+    assertValidArchive(
+      lines[0].length <= MAX_LINE_LENGTH,
+      `line length ${lines[0].length} exceeds ${MAX_LINE_LENGTH}`,
+    );
   });
   assertValidArchive(lines[0] === '', 'the pages file does not end with a line break');
 }

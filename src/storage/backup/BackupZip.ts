@@ -9,7 +9,7 @@ import { runWithFileAccess } from './runWithFileAccess';
 /** An entry that exceeds both is a decompression bomb, and counts as damaged. */
 const MAX_COMPRESSION_RATIO = 200;
 const MAX_UNCHECKED_SIZE_BYTES = 64_000_000;
-/** More than one, so that a damaged entry does not make the right password look wrong. */
+/** More than one, so that a damaged entry does not cause the correct password to be rejected. */
 const PASSWORD_SAMPLE_COUNT = 3;
 
 /** Keys the entries by their path from the manifest's directory, which re-zipping may have nested. */
@@ -37,7 +37,7 @@ function indexEntries(entries: readonly ZipEntryInfo[]): Map<string, ZipEntryInf
   return entriesByName;
 }
 
-/** The entries of a backup, by their names in docs/backup.md. */
+/** The entries of a backup, by their names in docs/developer/backup-format.md. */
 export class BackupZip {
   private password: string | undefined;
 

@@ -31,7 +31,10 @@ export async function extractManifest(
 ): Promise<Manifest> {
   const readEntry = async (name: string): Promise<Manifest> => {
     const sizeBytes = zip.getEntrySize(name);
-    assertValidArchive(sizeBytes <= MAX_MANIFEST_SIZE_BYTES, `${name} has ${sizeBytes} bytes`);
+    assertValidArchive(
+      sizeBytes <= MAX_MANIFEST_SIZE_BYTES,
+      `sizeBytes ${sizeBytes} of entry ${name} exceeds ${MAX_MANIFEST_SIZE_BYTES}`,
+    );
     const ranges = await zip.extractEntries([{ name, path: scratchPath }]);
     assertValidArchive(ranges.has(name), `entry ${name} is missing or damaged`);
     return parseManifest(await readText(streamFile(fileSystem, scratchPath)));

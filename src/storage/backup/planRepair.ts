@@ -1,4 +1,4 @@
-/** Finds what the library has lost and a backup still has. */
+/** Finds the rows and files that a backup contains and the library lacks. */
 import type { FileSystem } from '../../platform/FileSystem';
 import type { ArchivedDocument, Manifest } from '../archive/archiveFormat';
 import { mapEntryId, type RestorePlan } from '../archive/planImport';

@@ -14,14 +14,14 @@ import { ExtractedPages, extractManifest } from './extractTexts';
 import { planRepair } from './planRepair';
 
 /** The part of the progress bar that each phase fills. */
-const PHASE_SPANS = {
+const PHASE_PROGRESS_RANGES = {
   extractPages: [0, 0.05],
   validatePages: [0.05, 0.2],
   extractFiles: [0.2, 0.75],
   importRows: [0.75, 1],
 };
 
-type Phase = keyof typeof PHASE_SPANS;
+type Phase = keyof typeof PHASE_PROGRESS_RANGES;
 
 function listNames(documents: readonly ArchivedDocument[]): string[] {
   return documents.map(({ name, kind }) => repairName(name, kind));
@@ -143,7 +143,7 @@ class BackupRestorer {
 
   /** Returns a function that reports a fraction of `phase`, and throws after a cancellation. */
   private trackPhase(phase: Phase): (fraction: number) => void {
-    const [start, end] = PHASE_SPANS[phase];
+    const [start, end] = PHASE_PROGRESS_RANGES[phase];
     return (fraction) => {
       this.options.onProgress?.(start + fraction * (end - start));
       throwIfAborted(this.options.signal);

@@ -15,7 +15,7 @@ export function isUserDataWrite({ text }: Query): boolean {
   return USER_DATA_WRITE.test(text);
 }
 
-/** Writes caches and this device's bookkeeping, and refuses to write user data. */
+/** Writes caches and this device's bookkeeping, and throws for a write of user data. */
 export class CacheSession extends Session {
   /** Returns the number of changed rows. */
   async runStatement(query: Query): Promise<number> {

@@ -18,7 +18,7 @@ interface CommitOptions {
   readonly reservePurpose?: ReservePurpose;
 }
 
-/** A page in view and a change to a document overtake every other waiting task. */
+/** Reads of visible pages and document changes run before every other queued task. */
 export const CANVAS_PRIORITY = 1;
 /** Cache writes and snapshots wait for every other task. */
 export const BACKGROUND_PRIORITY = -1;

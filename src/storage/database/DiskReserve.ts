@@ -8,7 +8,7 @@ export type ReservePurpose = 'save' | 'deletion';
 
 const BLOCK_SIZE_BYTES = 2 << 20;
 const BLOCK_PATHS = Array.from({ length: 8 }, (_, index) => `reserve/${index}`);
-/** Saves leave most blocks alone, because another app can take the space that is released. */
+/** A save releases few blocks, because another app can consume the space that is released. */
 const RETAINED_BLOCK_COUNTS: Record<ReservePurpose, number> = { save: 6, deletion: 0 };
 const STARTUP_DELAY_MS = 1500;
 const REFILL_INTERVAL_MS = 3000;

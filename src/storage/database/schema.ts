@@ -1,4 +1,4 @@
-/** docs/storage.md explains the tables. */
+/** docs/developer/storage.md explains the tables. */
 import { ENTRY_MIGRATION } from './version3/entries';
 import { PAGE_MIGRATION } from './version3/pages';
 import { PAGE_TEXT_MIGRATION } from './version3/pageTexts';

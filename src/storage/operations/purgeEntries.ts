@@ -83,7 +83,7 @@ async function deleteLastPages(transaction: Transaction, entry: EntryRef): Promi
   return true;
 }
 
-/** A transaction logs about as much as it deletes, so on a full disk a large entry goes in steps. */
+/** A transaction logs about as much as it deletes, so a full disk requires several transactions. */
 export function purgeEntries(database: Database, entries: readonly EntryRef[]): Promise<void> {
   const commitDeletion = (): Promise<void> =>
     database.commitOperation((transaction) => deleteEntries(transaction, entries));

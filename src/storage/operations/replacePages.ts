@@ -20,7 +20,7 @@ function mapReadingPosition(
 
 /**
  * Returns the rows that turn `oldTail`, the stored pages from `startIndex` on, into `newTail`. Also
- * stores the index offsets that go with them.
+ * stores their index offsets.
  */
 async function repositionPages(
   transaction: Transaction,

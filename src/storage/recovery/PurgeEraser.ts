@@ -15,7 +15,7 @@ export class PurgeEraser {
   ) {}
 
   async erasePurgedContent(): Promise<void> {
-    // Files go first, because the later steps need free space.
+    // Files are deleted first, because the later steps need free space.
     await this.context.files.deleteReleasedFiles();
     await this.maintenance.runTask('erasure', async () => {
       await writeMarker(this.context.fileSystem, MARKER_PATH);

@@ -34,11 +34,11 @@ async function assertNoLibraryFiles(fileSystem: FileSystem): Promise<void> {
   }
 }
 
-/** Checks the whole database only after a query has met damage, so start-up time stays constant. */
+/** Runs `integrity_check` only after a query has detected damage, so start-up time stays constant. */
 export async function openCurrentDatabase(services: StorageServices): Promise<Database> {
   const { fileSystem } = services;
   const integrityCheckMarkerPath = `${MARKER_DIRECTORY}/check-required`;
-  const [generation, markerSize] = await Promise.all([
+  const [generation, markerSizeBytes] = await Promise.all([
     readGeneration(fileSystem),
     fileSystem.getFileSize(integrityCheckMarkerPath),
   ]);
@@ -47,7 +47,7 @@ export async function openCurrentDatabase(services: StorageServices): Promise<Da
     getDatabaseName(generation),
     async (unverifiedDatabase, storedVersion) => {
       if (storedVersion === 0) await assertNoLibraryFiles(fileSystem);
-      if (markerSize === null) return;
+      if (markerSizeBytes === null) return;
       await unverifiedDatabase.runTask(assertDatabaseIntact);
       await fileSystem.deletePath(integrityCheckMarkerPath);
     },

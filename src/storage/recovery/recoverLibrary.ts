@@ -22,7 +22,7 @@ export interface RecoverySummary {
   readonly isSalvaged: boolean;
   /** Null when there was no snapshot. */
   readonly snapshotTime: number | null;
-  /** The documents that could not be recovered whole. */
+  /** The documents that could not be recovered completely. */
   readonly incompleteNames: readonly string[];
 }
 
@@ -81,7 +81,7 @@ async function recordFiles(
   return filesById;
 }
 
-/** Returns the names of the documents that could not be recovered whole. */
+/** Returns the names of the documents that could not be recovered completely. */
 async function importLibrary(
   transaction: Transaction,
   { fileSystem, snapshot, inspector }: RecoveryContext,
@@ -123,7 +123,7 @@ async function salvageDatabase(context: RecoveryContext, databaseName: string): 
           () => false,
         ),
     });
-    // An archive leaves out the settings that belong to this device.
+    // An archive omits the settings that belong to this device.
     const settings = await scratch.selectRows<[string, unknown]>(SELECT_SETTING_ENTRIES);
     return await database.commitOperation(async (transaction) => {
       for (const entry of settings) await insertRecord(transaction, 'setting', entry, 'keep');
@@ -134,7 +134,7 @@ async function salvageDatabase(context: RecoveryContext, databaseName: string): 
   }
 }
 
-async function fillDatabase(
+async function populateDatabase(
   context: RecoveryContext,
   damagedDatabaseName: string,
 ): Promise<Omit<RecoverySummary, 'snapshotTime'>> {
@@ -144,7 +144,7 @@ async function fillDatabase(
       incompleteNames: await salvageDatabase(context, damagedDatabaseName),
     };
   } catch (error) {
-    // Any other error says that the file is missing, or too damaged to read.
+    // Any other error means that the file is missing, or too damaged to read.
     if (TRANSIENT_ERROR_CODES.includes(getStorageErrorCode(error))) throw error;
   }
   const { fileSystem, database, snapshot } = context;
@@ -171,7 +171,7 @@ export async function recoverLibrary(
   while (!database) database = await openEmptyDatabase(services, getDatabaseName(++generation));
   try {
     const context = { ...services, database, snapshot, inspector };
-    const summary = await fillDatabase(context, getDatabaseName(damagedGeneration));
+    const summary = await populateDatabase(context, getDatabaseName(damagedGeneration));
     await saveGeneration(fileSystem, generation);
     return { ...summary, snapshotTime: snapshot?.createdAt ?? null };
   } finally {

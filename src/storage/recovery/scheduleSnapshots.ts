@@ -11,7 +11,7 @@ function isFileChange({ type }: CommittedChange): boolean {
   return type === 'file' || type === 'clip';
 }
 
-/** Takes a snapshot after start-up, after changes, and when the app leaves the screen with changes. */
+/** Takes a snapshot after start-up, after changes, and on backgrounding with pending changes. */
 export function scheduleSnapshots(
   commits: CommitSource,
   updateSnapshot: () => void,

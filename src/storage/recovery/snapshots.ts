@@ -10,7 +10,7 @@ import { getStorageErrorCode } from '../StorageError';
 
 export const SNAPSHOT_DIRECTORY = 'snapshot';
 
-/** Snapshots alternate between two manifests, so an interrupted one leaves the last one whole. */
+/** Snapshots alternate between two manifests, so an interrupted one leaves the last one intact. */
 const MANIFEST_PATHS = ['a', 'b'].map((slot) => `${SNAPSHOT_DIRECTORY}/manifest-${slot}.json`);
 
 interface Snapshot {
@@ -82,7 +82,7 @@ export class SnapshotWriter {
 
   /** Returns a manifest whose pages files are all complete. */
   private async writeChangedDocuments(completePaths: Set<string>): Promise<Manifest> {
-    const listChanged = ({ documents }: Manifest): ArchivedDocument[] =>
+    const listChangedDocuments = ({ documents }: Manifest): ArchivedDocument[] =>
       documents.filter(
         (document) => document.hasPagesFile && !completePaths.has(getSnapshotPagesPath(document)),
       );
@@ -96,17 +96,18 @@ export class SnapshotWriter {
     };
     // One task per document lets strokes commit in between.
     const manifest = await this.database.runTask(readManifest, BACKGROUND_PRIORITY);
-    for (const document of listChanged(manifest)) {
+    for (const document of listChangedDocuments(manifest)) {
       await this.database.runTask(
         (session) => writeDocument(session, document),
         BACKGROUND_PRIORITY,
       );
     }
-    if (listChanged(manifest).length === 0) return manifest;
-    // A document changed meanwhile. One task covers the remainder, so the snapshot always ends.
+    if (listChangedDocuments(manifest).length === 0) return manifest;
+    // A document changed meanwhile. One task writes the remainder, so the snapshot terminates.
     return this.database.runTask(async (session) => {
       const currentManifest = await readManifest(session);
-      for (const document of listChanged(currentManifest)) await writeDocument(session, document);
+      for (const document of listChangedDocuments(currentManifest))
+        await writeDocument(session, document);
       return currentManifest;
     }, BACKGROUND_PRIORITY);
   }

@@ -15,7 +15,7 @@ const AFFECTS_LISTINGS: Record<CommittedChange['type'], boolean> = {
   verificationFailure: false,
 };
 
-/** Passes on the commits that a library listing can show. */
+/** Forwards the commits that a library listing can show. */
 export class ListingNotifier {
   private readonly deferredListeners = new Set<() => void>();
   private deferralCount = 0;

@@ -10,13 +10,13 @@ import { PAGE_ORDER } from './pageOrder';
 import { requireRow } from '../StorageError';
 import {
   findAvailableName,
-  findTakenSiblingKeys,
+  findStoredSiblingKeys,
   getSiblingKey,
   listNameValues,
   NAME_COLUMNS,
   type Entry,
 } from './entryRows';
-import { findLiveFolderIds } from './folderRows';
+import { findUntrashedFolderIds } from './folderRows';
 import { IS_PAGE_INDEXED } from './pageTextRows';
 import { IS_PAGE_STROKE } from './strokeRows';
 
@@ -89,13 +89,13 @@ async function insertDocumentRows(
 
 /**
  * Repairs the names and resolves their conflicts in order. A document whose folder was deleted
- * meanwhile, as during a download, goes to the root.
+ * meanwhile, as during a download, is inserted at the root.
  */
 export async function insertDocuments(
   transaction: Transaction,
   documents: readonly NewDocument[],
 ): Promise<void> {
-  const folderIds = await findLiveFolderIds(
+  const folderIds = await findUntrashedFolderIds(
     transaction,
     documents.map(({ folderId }) => folderId),
   );
@@ -104,17 +104,17 @@ export async function insertDocuments(
     name: repairName(document.name, document.kind),
     parentId: document.trashRootId || folderIds.has(document.folderId) ? document.folderId : null,
   }));
-  const takenKeys = await findTakenSiblingKeys(transaction, entries);
+  const usedKeys = await findStoredSiblingKeys(transaction, entries);
   let insertedCount = 0;
   for (const [index, entry] of entries.entries()) {
     if (entry.trashRootId) continue;
-    if (takenKeys.has(getSiblingKey(entry))) {
+    if (usedKeys.has(getSiblingKey(entry))) {
       // `findAvailableName` must see the preceding entries.
       await insertDocumentRows(transaction, entries.slice(insertedCount, index));
       insertedCount = index;
       entry.name = await findAvailableName(transaction, entry);
     }
-    takenKeys.add(getSiblingKey(entry));
+    usedKeys.add(getSiblingKey(entry));
   }
   await insertDocumentRows(transaction, entries.slice(insertedCount));
 }

@@ -36,7 +36,7 @@ export function listNameValues(name: string, kind: EntryKind): string[] {
   return [name, getNameKey(name), getSortKey(name, kind), foldText(name)];
 }
 
-export function getNameValues(name: string, kind: EntryKind): Query {
+export function bindNameValues(name: string, kind: EntryKind): Query {
   const [, nameKey, sortKey, foldedName] = listNameValues(name, kind);
   return sql`${name}, ${nameKey}, ${sortKey}, ${foldedName}`;
 }
@@ -47,7 +47,7 @@ export function getSiblingKey({ parentId, name }: Pick<Entry, 'parentId' | 'name
 }
 
 /** Returns those sibling keys of `entries` that a stored entry outside the trash has. */
-export async function findTakenSiblingKeys(
+export async function findStoredSiblingKeys(
   session: Session,
   entries: readonly Entry[],
 ): Promise<Set<string>> {
@@ -94,7 +94,7 @@ export async function updateEntry(transaction: Transaction, entry: Entry): Promi
   transaction.recordChange({ type: 'entries', action: 'updated', entryIds: [entry.id] });
   await transaction.runStatement(sql`
     UPDATE ${ENTRY_TABLES[entry.kind === 'folder' ? 'folder' : 'document']}
-    SET parent_id = ${entry.parentId}, (${NAME_COLUMNS}) = (${getNameValues(name, entry.kind)})
+    SET parent_id = ${entry.parentId}, (${NAME_COLUMNS}) = (${bindNameValues(name, entry.kind)})
     WHERE id = ${entry.id}`);
   return name;
 }

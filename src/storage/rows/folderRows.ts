@@ -5,7 +5,7 @@ import { sql, type Query } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 import type { EntryRef } from '../api/library';
 import { StorageError } from '../StorageError';
-import { findAvailableName, getNameValues, NAME_COLUMNS } from './entryRows';
+import { findAvailableName, bindNameValues, NAME_COLUMNS } from './entryRows';
 
 export const FOLDER_FIELDS = sql`
   'id', folders.id, 'name', folders.name, 'parentId', folders.parent_id,
@@ -35,7 +35,7 @@ export function readFolderPath(session: Session, folderId: string): Promise<Fold
 }
 
 /** Returns those of `folderIds` that exist outside the trash. */
-export async function findLiveFolderIds(
+export async function findUntrashedFolderIds(
   session: Session,
   folderIds: readonly (string | null)[],
 ): Promise<Set<string | null>> {
@@ -52,7 +52,7 @@ export async function resolveParentId(
   session: Session,
   folderId: string | null,
 ): Promise<string | null> {
-  return (await findLiveFolderIds(session, [folderId])).has(folderId) ? folderId : null;
+  return (await findUntrashedFolderIds(session, [folderId])).has(folderId) ? folderId : null;
 }
 
 /** Throws unless `entries` can be moved or copied into `folderId`. */
@@ -86,7 +86,7 @@ export async function insertFolder(
   transaction.recordChange({ type: 'entries', action: 'created', entryIds: [folder.id] });
   await transaction.runStatement(sql`
     INSERT INTO folders (id, parent_id, ${NAME_COLUMNS}, created_at, deleted_at, trash_root_id)
-    VALUES (${folder.id}, ${folder.parentId}, ${getNameValues(name, 'folder')},
+    VALUES (${folder.id}, ${folder.parentId}, ${bindNameValues(name, 'folder')},
       ${folder.createdAt}, ${folder.deletedAt}, ${trashRootId})`);
   return { ...folder, name };
 }

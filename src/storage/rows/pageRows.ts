@@ -11,7 +11,7 @@ import { PAGE_ORDER, type PagePosition } from './pageOrder';
 export interface PageRow extends IndexedPage {
   readonly documentId: string;
   readonly bookmarkLabel?: string | null;
-  /** Left out for the pages that a document starts with. */
+  /** Omitted for the pages that a document starts with. */
   readonly position?: PagePosition;
 }
 

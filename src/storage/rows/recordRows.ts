@@ -10,7 +10,7 @@ export const SELECT_SETTING_ENTRIES = sql`
 const RECORD_TABLES = { signature: sql`signatures`, setting: sql`settings` };
 const CONFLICT_ACTIONS = { replace: sql`UPDATE SET data = excluded.data`, keep: sql`NOTHING` };
 
-/** `onConflict` says what becomes of a stored record with the same `key`. */
+/** `onConflict` selects the action for a stored record with the same `key`. */
 export async function insertRecord(
   transaction: Transaction,
   type: keyof typeof RECORD_TABLES,

@@ -48,8 +48,8 @@ export const expoSecureStorage: SecureStorage = {
       slot: previousIndex?.slot === 'a' ? 'b' : 'a',
       chunkCount: chunks.length,
     };
-    for (const [position, chunkKey] of listChunkKeys(key, index).entries()) {
-      await writeItem(chunkKey, chunks[position]);
+    for (const [chunkIndex, chunkKey] of listChunkKeys(key, index).entries()) {
+      await writeItem(chunkKey, chunks[chunkIndex]);
     }
     await writeItem(key, JSON.stringify(index));
     await deleteChunks(key, previousIndex);

@@ -48,7 +48,7 @@ async function openReader(path: string): Promise<FileReader> {
   };
 }
 
-/** `File.base64` reads whole files only. */
+/** `File.base64` cannot read a byte range. */
 async function readBase64(path: string, position: number, length: number): Promise<string> {
   if (position <= MAX_NATIVE_POSITION) {
     return readAsStringAsync(resolveFileUrl(path), { encoding: 'base64', position, length });

@@ -16,7 +16,7 @@ const FINE_STEP_FRACTION = 1 / 64;
 /** Bounds the time spent on a large table that is mostly unreadable. */
 const MAX_FINE_PROBE_COUNT = 50_000;
 
-/** Resolves to undefined if `query` meets damage. */
+/** Resolves to undefined if `query` fails with DATABASE_DAMAGED or IO_ERROR. */
 export async function ignoreDamage<Result>(query: Promise<Result>): Promise<Result | undefined> {
   try {
     return await query;
@@ -69,7 +69,7 @@ export class TableCopier {
     return (await ignoreDamage(this.scratch.runStatement(statement))) !== undefined;
   }
 
-  /** Copies the rows in `[firstKey, lastKey]` around any damage. Returns false if it met some. */
+  /** Copies the readable rows in `[firstKey, lastKey]`. Returns false if any is unreadable. */
   async copyReadableRows(firstKey = 0, lastKey = Number.MAX_SAFE_INTEGER): Promise<boolean> {
     if (await this.tryCopyRows(firstKey, lastKey)) return true;
     for (let key = firstKey; key <= lastKey;) {

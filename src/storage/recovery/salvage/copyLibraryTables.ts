@@ -1,5 +1,5 @@
 /**
- * Copies the readable rows of a damaged database to temporary tables. Those hide the tables of the
+ * Copies the readable rows of a damaged database to temporary tables. Those shadow the tables of the
  * same name, so every later query on the connection reads and writes only the copies.
  */
 import { createId } from '../../../domain/id';
@@ -45,7 +45,7 @@ export function readTableDefinitions(session: Session): Promise<string> {
   return session.selectJoinedText(query, ';');
 }
 
-/** Takes a lost page's position from an index. Without that, its content goes to a new document. */
+/** Reads a lost page's position from an index, or else assigns its content to a new document. */
 async function rebuildPages(scratch: Transaction, hasOrderKeys: boolean): Promise<void> {
   // The ID is invalid in an archive, so the page gets that of the snapshot, or a new one.
   const insertPages = sql`

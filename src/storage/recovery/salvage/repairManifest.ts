@@ -80,7 +80,7 @@ async function rebuildDocuments(context: RepairContext): Promise<void> {
 /** Detaches each entry from a folder that is lost, or whose trash state contradicts its own. */
 function repairTree({ folders, documents }: Manifest): Pick<Manifest, 'folders' | 'documents'> {
   const trashRootIds = new Map<string | null, string | null>([[null, null]]);
-  function placeEntry(
+  function resolveAncestry(
     entry: Pick<ArchivedDocument, 'id' | 'trashRootId'>,
     parentId: string | null,
   ): { parentId: string | null; trashRootId: string | null } {
@@ -92,9 +92,9 @@ function repairTree({ folders, documents }: Manifest): Pick<Manifest, 'folders' 
     return { parentId: isAttached ? parentId : null, trashRootId };
   }
   return {
-    folders: folders.map((folder) => ({ ...folder, ...placeEntry(folder, folder.parentId) })),
+    folders: folders.map((folder) => ({ ...folder, ...resolveAncestry(folder, folder.parentId) })),
     documents: documents.map((document) => {
-      const { parentId, trashRootId } = placeEntry(document, document.folderId);
+      const { parentId, trashRootId } = resolveAncestry(document, document.folderId);
       return { ...document, folderId: parentId, trashRootId };
     }),
   };

@@ -48,7 +48,7 @@ function createPageMatcher(pages: readonly ArchivedPage[]): (oldPage: ArchivedPa
   return (oldPage) => {
     const pageIndex = oldPage.id === undefined ? undefined : pageIndexesById.get(oldPage.id);
     if (pageIndex !== undefined) return pageIndex;
-    // The sort is stable, so this entry wins a tie with a duplicate of the page.
+    // The sort is stable, so this entry precedes a duplicate of the page with an equal count.
     const matchCounts = new Map([[oldPage.pageIndex, 0]]);
     for (const index of listContentKeys(oldPage).flatMap(
       (key) => pageIndexesByKey.get(key) ?? [],

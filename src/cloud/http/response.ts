@@ -1,17 +1,20 @@
 import * as z from 'zod/mini';
 import { CloudError, type CloudErrorCode } from '../CloudError';
 
-export interface ReplyHead {
+export interface ResponseHead {
   readonly status: number;
   readonly headers: { get(name: string): string | null };
 }
 
-export interface HttpReply extends ReplyHead {
+export interface HttpResponse extends ResponseHead {
   readonly text: string;
 }
 
 /** Null when the body is not JSON of this shape. */
-export function tryParseReply<Body>({ text }: HttpReply, schema: z.ZodMiniType<Body>): Body | null {
+export function tryParseResponse<Body>(
+  { text }: HttpResponse,
+  schema: z.ZodMiniType<Body>,
+): Body | null {
   try {
     return schema.parse(JSON.parse(text));
   } catch {
@@ -19,12 +22,12 @@ export function tryParseReply<Body>({ text }: HttpReply, schema: z.ZodMiniType<B
   }
 }
 
-export function parseReply<Body>(reply: HttpReply, schema: z.ZodMiniType<Body>): Body {
-  const body = tryParseReply(reply, schema);
+export function parseResponse<Body>(response: HttpResponse, schema: z.ZodMiniType<Body>): Body {
+  const body = tryParseResponse(response, schema);
   if (body === null) {
     throw new CloudError(
       'UNEXPECTED_REPLY',
-      `body of a reply with status ${reply.status} does not match its schema`,
+      `body of a response with status ${response.status} does not match its schema`,
     );
   }
   return body;
@@ -91,13 +94,17 @@ function parseRetryAfterMs(header: string | null): number {
   return delayMs > 0 ? delayMs : 0;
 }
 
-export function createReplyError(reply: HttpReply): CloudError {
-  const reason = tryParseReply(reply, errorReasonSchema) ?? '';
+export function createResponseError(response: HttpResponse): CloudError {
+  const reason = tryParseResponse(response, errorReasonSchema) ?? '';
   const code =
     CODES_BY_REASON.find(([pattern]) => pattern.test(reason))?.[1] ??
-    CODES_BY_STATUS[reply.status] ??
-    (reply.status >= 500 ? 'UNAVAILABLE' : 'UNEXPECTED_REPLY');
-  return new CloudError(code, `request failed with status ${reply.status} and reason "${reason}"`, {
-    retryAfterMs: parseRetryAfterMs(reply.headers.get('Retry-After')),
-  });
+    CODES_BY_STATUS[response.status] ??
+    (response.status >= 500 ? 'UNAVAILABLE' : 'UNEXPECTED_REPLY');
+  return new CloudError(
+    code,
+    `request failed with status ${response.status} and reason "${reason}"`,
+    {
+      retryAfterMs: parseRetryAfterMs(response.headers.get('Retry-After')),
+    },
+  );
 }
