@@ -4,7 +4,7 @@ import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { writeFile } from 'node:fs/promises';
 import { PDFDocument, rgb, StandardFonts } from 'pdf-lib';
 import { expect, getButton, setDeviceSize, test } from '../support/app';
-import { dragOnPage, waitForPage } from '../support/canvas';
+import { dragOnPage } from '../support/canvas';
 import { pressAction, showOrganiser } from '../support/editor';
 import {
   createFolder,
