@@ -6,7 +6,7 @@ import { streamText, writeFile } from '../../src/storage/fileContent';
 
 export interface AudioDevice extends AudioPlatform {
   fileSystem: FileSystem;
-  /** Takes the microphone away, as a call does. */
+  /** Interrupts audio capture, as a phone call does. */
   interruptRecording(): void;
 }
 

@@ -29,9 +29,9 @@ export interface Device extends Pick<
   getOpenedUrl(): string;
 }
 
-const AWKWARD_NAME = 'Re\u0301sumé [100%] #1 | 日本?.pdf';
+const SPECIAL_CHARACTER_NAME = 'Re\u0301sumé [100%] #1 | 日本?.pdf';
 const FILES = [
-  { name: AWKWARD_NAME, text: 'first' },
+  { name: SPECIAL_CHARACTER_NAME, text: 'first' },
   { name: 'no extension', text: 'second' },
 ];
 
@@ -91,7 +91,7 @@ export const DEVICE_CONTRACT: {
     title: 'FileSystem reads ranges as base64, and truncates them at the end of the file',
     expected: ['YmM=', 'ZWY=', '', ''],
     async runCase({ fileSystem }) {
-      const path = `base64/${AWKWARD_NAME}`;
+      const path = `base64/${SPECIAL_CHARACTER_NAME}`;
       await appendText(fileSystem, path, 'abcdef');
       return Promise.all([
         fileSystem.readBase64(path, 1, 2),
@@ -105,7 +105,7 @@ export const DEVICE_CONTRACT: {
     title: 'FileSystem syncs a file whose name has reserved URL characters',
     expected: 'durable',
     async runCase({ fileSystem }) {
-      const path = `sync/${AWKWARD_NAME}`;
+      const path = `sync/${SPECIAL_CHARACTER_NAME}`;
       await appendText(fileSystem, path, 'durable');
       await fileSystem.syncFile(path);
       return readText(fileSystem, path);
@@ -137,9 +137,9 @@ export const DEVICE_CONTRACT: {
   },
   {
     title: 'FileSystem lists and deletes recursively, with any characters in a name',
-    expected: [[`tree/[a]/${AWKWARD_NAME}`, 'tree/b'], ['tree/b']],
+    expected: [[`tree/[a]/${SPECIAL_CHARACTER_NAME}`, 'tree/b'], ['tree/b']],
     async runCase({ fileSystem }) {
-      await appendText(fileSystem, `tree/[a]/${AWKWARD_NAME}`, 'a');
+      await appendText(fileSystem, `tree/[a]/${SPECIAL_CHARACTER_NAME}`, 'a');
       await appendText(fileSystem, 'tree/b', '');
       const paths = (await fileSystem.listFiles('tree')).sort();
       await fileSystem.deletePath('tree/[a]');
@@ -244,9 +244,9 @@ export const DEVICE_CONTRACT: {
   },
   {
     title: 'Clipboard and LinkOpener pass text unchanged',
-    expected: [AWKWARD_NAME, 'https://example.org/?a=1&b=%20'],
+    expected: [SPECIAL_CHARACTER_NAME, 'https://example.org/?a=1&b=%20'],
     async runCase({ clipboard, linkOpener, readClipboard, getOpenedUrl }) {
-      await clipboard.copyText(AWKWARD_NAME);
+      await clipboard.copyText(SPECIAL_CHARACTER_NAME);
       await linkOpener.openUrl('https://example.org/?a=1&b=%20');
       return [await readClipboard(), getOpenedUrl()];
     },

@@ -26,7 +26,7 @@ describeMarkVisibility(renderWithPoppler);
 describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
   const original = readCorpusFile(file);
 
-  it('takes every type of mark, and shows each in Poppler and pdf.js', async () => {
+  it('exports every type of mark, and shows each in Poppler and pdf.js', async () => {
     const pdf = await openPdfBytes(original, password);
     const [geometry] = await pdf.getPageGeometries(0, 1);
     pdf.close();

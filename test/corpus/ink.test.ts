@@ -6,7 +6,7 @@ import { SHAPE_HOLD_MS, SHAPE_HOLD_RADIUS_DP } from '../../src/domain/tools/shap
 import { recogniseShape } from '../../src/domain/tools/shapeRecognition';
 import { readInkRecording } from '../support/inkRecordings';
 
-/** Returns the stroke as it stood at each pause that is long enough to offer it for snapping. */
+/** Returns the prefix of `points` before each pause of at least `SHAPE_HOLD_MS`. */
 function listHeldPrefixes(points: InkPoint[], scale: number) {
   let holdStart = points[0];
   return points.flatMap((point, index) => {

@@ -8,7 +8,7 @@ import { listQpdfProblems } from '../support/pdfTools';
 import { CORPUS, readCorpusFile } from './manifest';
 
 const MAX_SIZE_RATIO = 1.15;
-/** The object and cross-reference streams outweigh the ratio in a file of a few hundred bytes. */
+/** The object and cross-reference streams exceed `MAX_SIZE_RATIO` in a file of a few hundred bytes. */
 const SIZE_ALLOWANCE_BYTES = 300;
 
 /** Renders every page with Poppler, and returns a digest of each bitmap. */
@@ -31,7 +31,7 @@ const linkedPdf = await createLinkedPdf('A', 2);
 const linkedHashes = hashPages(linkedPdf, null);
 
 describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
-  it('survives reverse, delete, extract and merge', async () => {
+  it('renders identical pages after reverse, delete, extract and merge', async () => {
     const bytes = readCorpusFile(file);
     const hashes = hashPages(bytes, password);
     const knownProblems = listProblemKinds(bytes, password);
@@ -76,7 +76,7 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
       [...pickPages(indexes, 0), ...pickPages(indexes, 1)],
       [password, password],
     );
-    const summarise = (
+    const summariseStructure = (
       { outline, pages }: Awaited<ReturnType<typeof readPdfStructure>>,
       offset: number,
     ) => ({
@@ -91,8 +91,8 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
       })),
     });
     const original = await readPdfStructure(bytes, password);
-    const halves = [summarise(original, 0), summarise(original, pageCount)];
-    expect(summarise(await readPdfStructure(output, password), 0)).toEqual({
+    const halves = [summariseStructure(original, 0), summariseStructure(original, pageCount)];
+    expect(summariseStructure(await readPdfStructure(output, password), 0)).toEqual({
       outline: halves.flatMap((half) => half.outline),
       pages: halves.flatMap((half) => half.pages),
     });

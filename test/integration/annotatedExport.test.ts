@@ -47,8 +47,8 @@ describe.each([0, 90, 180, 270] as const)('on a cropped page rotated by %i degre
     const pdfiumBitmap = await renderWithPdfium(output, 520);
     for (const mark of marks) {
       // pdf.js applies the NoRotate flag only in its viewer, not when it renders to one canvas.
-      const isPinned = mode === 'notes' && mark.isIcon;
-      for (const after of isPinned ? [pdfiumBitmap] : [pdfJsBitmap, pdfiumBitmap]) {
+      const hasNoRotateFlag = mode === 'notes' && mark.isIcon;
+      for (const after of hasNoRotateFlag ? [pdfiumBitmap] : [pdfJsBitmap, pdfiumBitmap]) {
         const errorPt = measureMarkErrorPt(mark, { geometry, pixelsPerPoint: 2, before, after });
         expect(errorPt, mark.type).toBeLessThan(1);
       }
@@ -137,7 +137,7 @@ describe('export with notes', () => {
     expect(imported.map(({ noteText }) => noteText)).toEqual([...noteTexts, 'new']);
   });
 
-  it('places notebook pages after their page and keeps the page labels', async () => {
+  it('inserts notebook pages after their page and keeps the page labels', async () => {
     const original = await createPdf({
       pages: 4,
       pageLabels: [

@@ -42,7 +42,7 @@ async function createApp() {
     ...{ id, testStorage, device, recorder, events, wakeLock, store },
     closeDocument: () => viewController.abort(),
     getAudioPosition: store.createAudioClock(id),
-    recordFor(durationMs: number) {
+    advanceRecording(durationMs: number) {
       recorder.status.positionMs += durationMs;
       vi.advanceTimersByTime(durationMs);
     },
@@ -68,7 +68,7 @@ it('creates no clip when the permission is denied or the recorder fails to start
 });
 
 it('saves the clip on a call and on backgrounding, and times strokes within each of three clips', async () => {
-  const { id, store, recorder, events, recordFor, getAudioPosition, listSavedClips } =
+  const { id, store, recorder, events, advanceRecording, getAudioPosition, listSavedClips } =
     await createApp();
   const stopActions = [
     () => (recorder.status.isInterrupted = true),
@@ -78,9 +78,9 @@ it('saves the clip on a call and on backgrounding, and times strokes within each
   const results: unknown[] = [];
   for (const [index, stopRecording] of stopActions.entries()) {
     await store.startRecording(id);
-    recordFor(1000 * (index + 1));
+    advanceRecording(1000 * (index + 1));
     const strokeStartMs = Date.now();
-    recordFor(1000);
+    advanceRecording(1000);
     await stopRecording();
     vi.advanceTimersByTime(100);
     await listSavedClips();
@@ -104,19 +104,19 @@ it('runs one recording at a time, and links only the strokes of its document', a
   expect(store.createAudioClock('other')(Date.now())).toBeNull();
 });
 
-it('follows the audio when the wall clock is changed', async () => {
-  const { id, store, recordFor, getAudioPosition } = await createApp();
+it('uses the recorder position when the system time changes', async () => {
+  const { id, store, advanceRecording, getAudioPosition } = await createApp();
   await store.startRecording(id);
   vi.setSystemTime(Date.now() + 3_600_000);
-  recordFor(500);
+  advanceRecording(500);
   expect(getAudioPosition(Date.now())?.offsetMs).toBe(500);
 });
 
-it('keeps the audio so far when the recorder fails', async () => {
-  const { id, store, recorder, recordFor, listSavedClips } = await createApp();
+it('keeps the captured audio when the recorder fails', async () => {
+  const { id, store, recorder, advanceRecording, listSavedClips } = await createApp();
   await store.startRecording(id);
   recorder.writeError = new Error('ENOSPC');
-  recordFor(1000);
+  advanceRecording(1000);
   expect(await listSavedClips()).toMatchObject([{ durationMs: 1022 }]);
   expect(store.notice).toEqual({
     reason: 'writeFailed',
@@ -138,9 +138,9 @@ it.each([
 });
 
 it('recovers and announces the clip at the start after a kill', async () => {
-  const { id, store, testStorage, device, recordFor } = await createApp();
+  const { id, store, testStorage, device, advanceRecording } = await createApp();
   await store.startRecording(id);
-  recordFor(1000);
+  advanceRecording(1000);
   const restarted = await restartTestStorage(testStorage);
   const { recordingStore } = startAudioServices({ ...device, ...restarted });
   await when(() => recordingStore.notice !== null);
@@ -153,33 +153,33 @@ it('recovers and announces the clip at the start after a kill', async () => {
 });
 
 it('stops when the last view of its document closes', async () => {
-  const { id, store, device, recordFor, closeDocument, listSavedClips } = await createApp();
+  const { id, store, device, advanceRecording, closeDocument, listSavedClips } = await createApp();
   const secondView = new AbortController();
   await device.documents.openSession(id, secondView.signal);
   await store.startRecording(id);
   closeDocument();
   await vi.advanceTimersByTimeAsync(100);
   expect(store.documentId).toBe(id);
-  recordFor(2000);
+  advanceRecording(2000);
   secondView.abort();
   expect(await listSavedClips()).toHaveLength(1);
   expect(device.showMessage).toHaveBeenCalledExactlyOnceWith('Recording stopped and saved.');
 });
 
 it('keeps the notice, with its document, after that document closes', async () => {
-  const { id, store, events, recordFor, closeDocument, listSavedClips } = await createApp();
+  const { id, store, events, advanceRecording, closeDocument, listSavedClips } = await createApp();
   await store.startRecording(id);
-  recordFor(2000);
+  advanceRecording(2000);
   events.emit('background');
   await listSavedClips();
   closeDocument();
   expect(store.notice).toEqual({ reason: 'background', documentId: id });
 });
 
-it('discards a clip shorter than a second, and says so', async () => {
-  const { id, store, device, recordFor, listSavedClips } = await createApp();
+it('discards a clip shorter than a second, and shows a message', async () => {
+  const { id, store, device, advanceRecording, listSavedClips } = await createApp();
   await store.startRecording(id);
-  recordFor(900);
+  advanceRecording(900);
   await store.stopRecording();
   expect(await listSavedClips()).toEqual([]);
   expect(device.showMessage).toHaveBeenCalledWith('The recording was too short to keep.');
@@ -189,7 +189,7 @@ it.each([
   ['resolves on return', () => new Promise<void>(() => {})],
   ['resolves before its screen appears', async () => {}],
 ])('continues behind system UI whose call %s, until the timeout', async (_, openDialog) => {
-  const { id, store, device, recorder, events, recordFor, listSavedClips } = await createApp();
+  const { id, store, device, recorder, events, advanceRecording, listSavedClips } = await createApp();
   const adapter = device.systemUi.trackAdapter({ openDialog });
   const showDialog = async () => {
     void adapter.openDialog();
@@ -199,7 +199,7 @@ it.each([
   await store.startRecording(id);
   await showDialog();
   expect(recorder.captureTimeoutMs).toBe(SYSTEM_UI_TIMEOUT_MS);
-  recordFor(SYSTEM_UI_TIMEOUT_MS - 1);
+  advanceRecording(SYSTEM_UI_TIMEOUT_MS - 1);
   events.emit('foreground');
   await vi.advanceTimersByTimeAsync(1000);
   expect([store.documentId, recorder.captureTimeoutMs]).toEqual([id, null]);

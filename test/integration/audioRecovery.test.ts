@@ -30,9 +30,9 @@ function listBoxes(bytes: Uint8Array) {
 
 it.each([1, 100, 275])(
   'recovers every complete frame of a recording that lacks its last %i bytes',
-  async (missingSize) => {
+  async (missingSizeBytes) => {
     const { clipStore, readClips, clip, storage, fileSystem } = await createLibrary(
-      createAdtsRecording(600 * ADTS_FRAME_DURATION_MS).slice(0, -missingSize),
+      createAdtsRecording(600 * ADTS_FRAME_DURATION_MS).slice(0, -missingSizeBytes),
     );
     await clipStore.finishClips();
     expect(await readClips()).toMatchObject([
@@ -71,16 +71,16 @@ it('writes an index of every fragment, and under 30 MB an hour', async () => {
 it.each([
   ['intact', 4500, 0],
   ['too large to buffer in memory', 15_000, 0],
-  ['cut one frame after the demuxer is replaced', 2049, 0],
+  ['truncated one frame after the demuxer is replaced', 2049, 0],
   ['damaged in the middle', 4500, 1000],
-])('keeps each frame once in a long recording that is %s', async (_, frameCount, junkSize) => {
+])('keeps each frame once in a long recording that is %s', async (_, frameCount, corruptSizeBytes) => {
   const recording = createAdtsRecording(frameCount * ADTS_FRAME_DURATION_MS).slice(0, -270);
-  const junkOffset = createAdtsRecording(10_000).length;
+  const corruptOffset = createAdtsRecording(10_000).length;
   const { clipStore, readClips } = await createLibrary(
     Buffer.concat([
-      recording.slice(0, junkOffset),
-      Buffer.alloc(junkSize),
-      recording.slice(junkOffset),
+      recording.slice(0, corruptOffset),
+      Buffer.alloc(corruptSizeBytes),
+      recording.slice(corruptOffset),
     ]),
   );
   await clipStore.finishClips();
@@ -88,13 +88,13 @@ it.each([
   expect(durationMs).toBe(Math.round((frameCount - 1) * ADTS_FRAME_DURATION_MS));
 });
 
-it('measures a finished file that database recovery adopted', async () => {
+it('measures a finished file that database recovery registered', async () => {
   const original = await createLibrary(createAdtsRecording(25_000));
   await original.clipStore.finishClips();
   const [{ bytes, durationMs }] = await original.readClips();
-  const adopted = await createLibrary(bytes, 'm4a');
-  await adopted.clipStore.finishClips();
-  expect(await adopted.readClips()).toMatchObject([{ durationMs }]);
+  const recovered = await createLibrary(bytes, 'm4a');
+  await recovered.clipStore.finishClips();
+  expect(await recovered.readClips()).toMatchObject([{ durationMs }]);
 });
 
 it('keeps a recording that does not parse, and deletes only an empty one', async () => {

@@ -59,7 +59,7 @@ function createPlayer() {
   return { player, listeners, frameCallbacks, reportError, takeCalls };
 }
 
-it('plays on from clip to clip at the same rate, and requests no frame after the end', async () => {
+it('plays consecutive clips at the same rate, and requests no frame after the end', async () => {
   const { player, listeners, frameCallbacks, takeCalls } = createPlayer();
   player.setRate(1.5);
   player.play({ clipIndex: 1, offsetMs: 5000 });

@@ -105,7 +105,7 @@ describe.each([
     expect(device.items.size).toBe(0);
   });
 
-  it.each([0, 1, 2, 3, 4])('holds one whole value when write %i fails', async (writeIndex) => {
+  it.each([0, 1, 2, 3, 4])('stores a value atomically when write %i fails', async (writeIndex) => {
     const [previousValue, nextValue] = ['a'.repeat(5000), 'b'.repeat(5000)];
     await storage.saveSecret('key', previousValue);
     device.remainingWriteCount = writeIndex;
@@ -140,7 +140,7 @@ describe.each([
 describe('Play services sign-in', () => {
   const scopes = ['drive'];
 
-  it('survives a restart, replaces a rejected token and ends on revocation', async () => {
+  it('persists across a restart, replaces a rejected token and ends on revocation', async () => {
     expect(await playServicesSignIn.signIn(scopes)).toEqual(scopes);
     device.google.scopes = null;
     const token = await playServicesSignIn.getAccessToken(scopes, null);

@@ -111,7 +111,7 @@ describe.each(['dropbox', 'gdrive', 'onedrive', 'box'] as const)('%s', (provider
       expect(remote.listChildren(remote.rootId)[1].content!.equals(LARGE_CONTENT)).toBe(true);
     });
 
-    it('asks for a new sign-in when the grant is revoked, and works after it', async () => {
+    it('requires a new sign-in when the grant is revoked, and works after it', async () => {
       const { client, oauth, listRoot } = await connectDrive(provider);
       oauth.revokeAllGrants();
       await expect(listRoot()).rejects.toMatchObject({ code: 'SIGN_IN_EXPIRED' });
@@ -187,7 +187,7 @@ describe.each(['dropbox', 'gdrive', 'onedrive', 'box'] as const)('%s', (provider
   });
 
   describe('interrupted transfers', () => {
-    it('resumes a download after a cut, with progress that never falls', async () => {
+    it('resumes a download after a disconnection, with monotonic progress', async () => {
       const { faults, delaysMs, downloadContent } = await connectDrive(provider);
       faults.injectFault({ pattern: DOWNLOAD_PATTERN, effect: { type: 'cut' }, skipCount: 1 });
       const fractions: number[] = [];
@@ -225,7 +225,7 @@ describe.each(['dropbox', 'gdrive', 'onedrive', 'box'] as const)('%s', (provider
       await expect(uploadContent(SMALL_CONTENT)).rejects.toMatchObject({ code: 'TIMEOUT' });
     });
 
-    it('cancels a stalled download at once', async () => {
+    it('cancels a stalled download immediately', async () => {
       const { faults, downloadContent } = await connectDrive(provider);
       faults.injectFault({ pattern: DOWNLOAD_PATTERN, effect: { type: 'stall' } });
       const controller = new AbortController();
@@ -258,7 +258,7 @@ describe.each(['dropbox', 'gdrive', 'onedrive', 'box'] as const)('%s', (provider
   });
 });
 
-describe('provider particulars', () => {
+describe('provider-specific behaviour', () => {
   const NOT_READY = { type: 'reply', status: 202, headers: { 'Retry-After': '5' } } as const;
 
   it('uploads to Box in parts, through a lost reply and a commit that is not ready', async () => {
@@ -277,7 +277,7 @@ describe('provider particulars', () => {
     expect(delaysMs).toEqual([5000]);
   });
 
-  it('asks OneDrive for a new download URL when the first expires', async () => {
+  it('requests a new OneDrive download URL when the first expires', async () => {
     const { faults, downloadContent } = await connectDrive('onedrive');
     faults.injectFault({ pattern: DOWNLOAD_PATTERN, effect: { type: 'reply', status: 401 } });
     await downloadContent(SMALL_CONTENT);
@@ -339,7 +339,7 @@ describe('provider particulars', () => {
     expect((await listRoot()).map(({ kind, id }) => `${kind} ${id}`)).toEqual(expectedEntries);
   });
 
-  it('refuses a Google sign-in without the Drive scope', async () => {
+  it('rejects a Google sign-in without the Drive scope', async () => {
     const { client, oauth, secrets } = await connectDrive('gdrive');
     await client.signOut();
     oauth.grantedScope = 'openid';

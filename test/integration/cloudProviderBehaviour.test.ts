@@ -64,7 +64,7 @@ describe('OneDrive', () => {
     return drive;
   }
 
-  it('downloads the whole file when its metadata understates the size', async () => {
+  it('downloads the complete file when its metadata understates the size', async () => {
     await (await connectWithWrongMetadata()).downloadContent(LARGE_CONTENT);
   });
 

@@ -134,7 +134,7 @@ it('retries after a restart without duplicating an upload that had committed', a
   store.queue.removeTransfers(() => true);
 });
 
-it('waits while offline and continues by itself', async () => {
+it('pauses while offline and resumes automatically', async () => {
   const { store, setOnline, downloadJob, listLocalNames } = await connectStore();
   store.queue.enqueueJobs([downloadJob]);
   await when(() => store.queue.transfers[0].state.status === 'running');
@@ -145,7 +145,7 @@ it('waits while offline and continues by itself', async () => {
   expect(await listLocalNames()).toEqual(['Remote.pdf']);
 });
 
-it('says that the drive is full, and succeeds on a retry', async () => {
+it('reports a full drive, and succeeds on a retry', async () => {
   const { store, remote, uploadJob } = await connectStore();
   remote.freeBytes = 0;
   store.queue.enqueueJobs([uploadJob]);
@@ -171,7 +171,7 @@ it('keeps the cause of a failure across restarts, and ranks newer transfers abov
   });
 });
 
-it('asks before downloading a file that the library has, and adds nothing if declined', async () => {
+it('requests confirmation for a duplicate download, and adds nothing if declined', async () => {
   const { store, fileSystem, confirmDuplicate, downloadJob, listLocalNames } = await connectStore();
   const initialFileCount = fileSystem.files.size;
   confirmDuplicate.mockResolvedValue(false);
@@ -182,7 +182,7 @@ it('asks before downloading a file that the library has, and adds nothing if dec
   expect(fileSystem.files.size).toBe(initialFileCount);
 });
 
-it('does not upload a document that was deleted while it waited', async () => {
+it('does not upload a document that was deleted while it was queued', async () => {
   const { store, storage, uploadJob, listRemoteNames } = await connectStore();
   await storage.trash.trashEntries([{ type: 'document', id: uploadJob.documentId }]);
   store.queue.enqueueJobs([uploadJob]);

@@ -30,7 +30,7 @@ const TOO_LARGE = { code: 'STREAM_TOO_LARGE' };
 const tableFile = toText(createTwoPagePdf());
 const objectStreamFile = toText(await (await PDFDocument.load(createTwoPagePdf())).save());
 
-const cutAt = (file: string, marker: string) => file.slice(0, file.lastIndexOf(marker));
+const truncateAtMarker = (file: string, marker: string) => file.slice(0, file.lastIndexOf(marker));
 
 async function readTexts(bytes: Uint8Array, password?: string) {
   return (await readPdfPages(bytes, password)).map(({ text }) => text);
@@ -47,14 +47,14 @@ async function exportWithNote(bytes: Uint8Array, pageIndex: number) {
 }
 
 it.each([
-  ['a truncated trailer', `${cutAt(tableFile, '>>')}/ID[<0123`],
-  ['a truncated /Root', cutAt(tableFile, ' 0 R>>')],
-  ['no cross-reference table', cutAt(tableFile, '\nxref')],
-  ['a truncated cross-reference stream', cutAt(objectStreamFile, '/Root')],
+  ['a truncated trailer', `${truncateAtMarker(tableFile, '>>')}/ID[<0123`],
+  ['a truncated /Root', truncateAtMarker(tableFile, ' 0 R>>')],
+  ['no cross-reference table', truncateAtMarker(tableFile, '\nxref')],
+  ['a truncated cross-reference stream', truncateAtMarker(objectStreamFile, '/Root')],
   ['an overwritten header', tableFile.replace('%PDF-1.7', '%       ')],
   ['no header line', tableFile.replace('%PDF-1.7\n', '')],
   ['no header, and object streams', objectStreamFile.slice(objectStreamFile.search(/\d+ 0 obj/))],
-  ['neither header nor trailer', cutAt(tableFile, 'trailer').replace('%PDF-1.7\n', '')],
+  ['neither header nor trailer', truncateAtMarker(tableFile, 'trailer').replace('%PDF-1.7\n', '')],
 ])('reads, exports and reorders a file with %s', async (_name, file) => {
   const bytes = fromText(file);
   expect((await (await openPdfBytes(bytes)).getTextLayout(1)).text).toBe('Second');
@@ -68,8 +68,8 @@ it.each([
 it.each([
   ['NOT_PDF', 'plain text', 'Minutes of the meeting'],
   ['NOT_PDF', 'text about PDF syntax', 'Write 1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj'],
-  ['DAMAGED', 'a download that ends between objects', cutAt(tableFile, '6 0 obj')],
-  ['DAMAGED', 'a download that ends in a stream', cutAt(tableFile, 'Second')],
+  ['DAMAGED', 'a download that ends between objects', truncateAtMarker(tableFile, '6 0 obj')],
+  ['DAMAGED', 'a download that ends in a stream', truncateAtMarker(tableFile, 'Second')],
 ])('rejects with %s for %s', async (code, _name, file) => {
   await expect(openPdfBytes(fromText(file))).rejects.toMatchObject({ code });
 });
@@ -132,7 +132,7 @@ describe('MAX_DECODED_STREAM_SIZE_BYTES', () => {
     return { client, countLargeHeaps };
   }
 
-  it('remembers an oversized page, also across a restart, and reads the other pages', async () => {
+  it('caches the failure of an oversized page, also across a restart, and reads the other pages', async () => {
     const fileSystem = new MemoryFileSystem([[SOURCE.path, bytes]]);
     // The first failure is confirmed on a new worker.
     for (const expectedCount of [2, 0]) {
@@ -154,7 +154,7 @@ describe('MAX_DECODED_STREAM_SIZE_BYTES', () => {
     expect((await (await client.openDocument(SOURCE)).getTextLayout(0)).text).toBe('');
   });
 
-  it('refuses a merge, and leaves no output', async () => {
+  it('rejects a merge, and leaves no output', async () => {
     const other = { path: 'other.pdf', password: null };
     const fileSystem = new MemoryFileSystem([
       [SOURCE.path, bytes],
@@ -186,7 +186,7 @@ describe('MAX_DECODED_STREAM_SIZE_BYTES', () => {
     ],
     ['/RunLengthDecode', () => new Uint8Array(MAX_DECODED_STREAM_SIZE_BYTES / 64 + 2).fill(129)],
     ['/LZWDecode', () => createLzwRun(60_000)],
-  ])('refuses to decode a larger %s stream for a write', (filter, createData) => {
+  ])('rejects to decode a larger %s stream for a write', (filter, createData) => {
     expect(() => decodeStream(new CosStream(createDict({ Filter: filter }), createData))).toThrow(
       expect.objectContaining(TOO_LARGE),
     );

@@ -112,7 +112,7 @@ describe('export', () => {
     });
   });
 
-  it.each(['Ada', ''])('leaves no trace of a value replaced by "%s"', async (name) => {
+  it.each(['Ada', ''])('leaves no copy of a value replaced by "%s"', async (name) => {
     expect(await dumpPdfObjects(original)).toContain(OLD_NAME);
     const bytes = await exportValues({ name });
     const hexName = Buffer.from(OLD_NAME).toString('hex');
@@ -163,7 +163,7 @@ describe('export', () => {
     });
   });
 
-  it('keeps the values of two merged copies of a form apart', async () => {
+  it('stores separate values for two merged copies of a form', async () => {
     const merged = await writePages(
       [original, original],
       [...pickPages([0]), ...pickPages([0], 1)],

@@ -40,7 +40,7 @@ async function createLongPdf(pageCount: number) {
   return document.save({ useObjectStreams: false, objectsPerTick: Infinity });
 }
 
-it('imports MAX_IMPORT_SIZE_BYTES and refuses one byte more', async () => {
+it('imports MAX_IMPORT_SIZE_BYTES and rejects one byte more', async () => {
   const uri = `data:;base64,${Buffer.from(await createPdf({ pages: 1 })).toString('base64')}`;
   const importWithSize = async (sizeBytes: number) =>
     importFiles(
@@ -55,7 +55,7 @@ it('imports MAX_IMPORT_SIZE_BYTES and refuses one byte more', async () => {
   });
 });
 
-it('edits MAX_IMPORT_SIZE_BYTES and refuses one byte more', async () => {
+it('edits MAX_IMPORT_SIZE_BYTES and rejects one byte more', async () => {
   async function editWithSize(sizeBytes: number) {
     const { pdfEngine, writeTemporaryFile } = await createServicesWithFileSize(sizeBytes);
     const { path } = await writeTemporaryFile('pdf', await createPdf({ pages: 2 }));
@@ -71,7 +71,7 @@ it('edits MAX_IMPORT_SIZE_BYTES and refuses one byte more', async () => {
 });
 
 describe('MAX_PAGE_COUNT', () => {
-  it('reads the last page of a PDF at the limit and refuses one page more', async () => {
+  it('reads the last page of a PDF at the limit and rejects one page more', async () => {
     const pdf = await openPdfBytes(await createLongPdf(MAX_PAGE_COUNT));
     expect(await readPageTexts(pdf, MAX_PAGE_COUNT - 1, 1)).toEqual(['Last']);
     await expect(openPdfBytes(await createLongPdf(MAX_PAGE_COUNT + 1))).rejects.toMatchObject({
@@ -79,7 +79,7 @@ describe('MAX_PAGE_COUNT', () => {
     });
   });
 
-  it('lets a notebook reach the limit, and neither its editor nor the organiser pass it', async () => {
+  it('accepts a notebook at the limit, and rejects one page more from the editor or the organiser', async () => {
     const { storage, fileSystem } = await createTestStorage();
     const pages = buildPaperPages(MAX_PAGE_COUNT - 1);
     const { id } = await storage.library.createNotebook('Notes', null, pages);
@@ -103,7 +103,7 @@ describe('MAX_PAGE_COUNT', () => {
   });
 });
 
-it('renders a page of MAX_PAGE_SIDE_PT and refuses one point more', async () => {
+it('renders a page of MAX_PAGE_SIDE_PT and rejects one point more', async () => {
   const pages = [0, 1].map((excessPt) => ({
     widthPt: MAX_PAGE_SIDE_PT,
     heightPt: MAX_PAGE_SIDE_PT + excessPt,

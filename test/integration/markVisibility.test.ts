@@ -38,7 +38,7 @@ describe('getDarkRegions', () => {
   const readRegions = async (bytes: Uint8Array) => (await openPdfBytes(bytes)).getDarkRegions(0);
 
   /** Samples the middle of the text line. */
-  async function listUncoveredPoints(content: string, fontSize: number) {
+  async function listPointsOutsideRegions(content: string, fontSize: number) {
     const regions = await readRegions(await createRawPdf({ content }));
     const points = Array.from({ length: 150 }, (_, index) => ({
       x: 2 * index,
@@ -52,14 +52,14 @@ describe('getDarkRegions', () => {
   });
 
   it.each([9, 18, 48])('includes the gaps in white text of %i pt on black', async (size) => {
-    expect(await listUncoveredPoints(`0 0 400 300 re f 1 g ${formatText(size)}`, size)).toEqual([]);
+    expect(await listPointsOutsideRegions(`0 0 400 300 re f 1 g ${formatText(size)}`, size)).toEqual([]);
   });
 
   it.each([9, 12, 18, 24])(
     'includes a bar behind one line of white text of %i pt',
     async (size) => {
       const content = `0 ${150 - 0.4 * size} 400 ${1.5 * size} re f 1 g ${formatText(size)}`;
-      expect(await listUncoveredPoints(content, size)).toEqual([]);
+      expect(await listPointsOutsideRegions(content, size)).toEqual([]);
     },
   );
 

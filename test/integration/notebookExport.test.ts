@@ -44,12 +44,12 @@ it.each(
 )(
   'gives a self-crossing marker one colour and keeps ink under it black (%s, %i dots)',
   async (mode, dotCount) => {
-    const toPoints = (pairs: number[][]) => pairs.map(([x, y]) => ({ x, y }));
-    const penPoints = toPoints([
+    const createPoints = (pairs: number[][]) => pairs.map(([x, y]) => ({ x, y }));
+    const penPoints = createPoints([
       [30, 10],
       [30, 140],
     ]);
-    const markerPoints = toPoints([
+    const markerPoints = createPoints([
       [20, 20],
       [120, 120],
       [120, 20],
@@ -77,7 +77,7 @@ it.each(
         : exportAnnotated(original, mode, [{ items }])),
     );
     const markerColor: Rgb = [255, 255, 255 * (1 - MARKER_OPACITY)];
-    for (const point of toPoints([
+    for (const point of createPoints([
       [50, 50],
       [70, 70],
       [120, 120],

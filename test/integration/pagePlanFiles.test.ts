@@ -126,7 +126,7 @@ describe('merge', () => {
     },
   );
 
-  it('carries over no earlier revision of the first file', async () => {
+  it('copies no earlier revision of the first file', async () => {
     const original = await removeForm(fileA, false);
     const revised = await writePages([original], pickPages([2, 1, 0]));
     expect(await dumpPdfObjects(revised)).toContain('unreferenced marker');

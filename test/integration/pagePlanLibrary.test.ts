@@ -197,7 +197,7 @@ describe('an interrupted save', () => {
   }
 
   it.each(['write', 'commit', 'abort'])(
-    'leaves the old document whole after a failed %s',
+    'leaves the old document intact after a failed %s',
     async (step) => {
       const { library, state, store, filesBefore } = await prepareSave();
       const controller = new AbortController();
@@ -215,7 +215,7 @@ describe('an interrupted save', () => {
     },
   );
 
-  it('leaves the old document whole when the app is killed before the commit', async () => {
+  it('leaves the old document intact when the app is killed before the commit', async () => {
     const { library, state, store, filesBefore } = await prepareSave();
     await new Promise((resolve) => {
       vi.spyOn(library.storage.pages, 'applyPagePlan').mockImplementation(

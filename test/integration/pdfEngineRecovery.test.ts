@@ -57,7 +57,7 @@ async function startEngine(bytes?: Uint8Array) {
   return { fileSystem, client, pdf, handleRender, handleText, blockNextRender };
 }
 
-/** Messages travel in microtasks, which all run before the next macrotask. */
+/** Messages are delivered in microtasks, which all run before the next macrotask. */
 const flushMessages = () => new Promise(setImmediate);
 
 afterEach(() => void vi.useRealTimers());
@@ -210,7 +210,7 @@ describe('writing', () => {
     expect(onProgress).toHaveBeenLastCalledWith(1);
   });
 
-  it('refuses inputs past MAX_IMPORT_SIZE_BYTES', async () => {
+  it('rejects inputs past MAX_IMPORT_SIZE_BYTES', async () => {
     const { client, fileSystem } = await startEngine();
     fileSystem.getFileSize = async () => MAX_IMPORT_SIZE_BYTES + 1;
     await expect(client.writePdf(EXTRACT_JOB, 'output.pdf')).rejects.toMatchObject({

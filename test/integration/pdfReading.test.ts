@@ -57,7 +57,7 @@ describe('opening', () => {
     expect(await readPageTexts(pdf, 0, 5)).toEqual(['Page 1']);
   });
 
-  it('refuses more than MAX_PAGE_COUNT pages', async () => {
+  it('rejects more than MAX_PAGE_COUNT pages', async () => {
     const document = await buildPdfDocument({ pages: 1 });
     document.catalog.Pages().set(PDFName.of('Count'), document.context.obj(MAX_PAGE_COUNT + 1));
     await expect(openPdfBytes(await document.save())).rejects.toMatchObject({
@@ -65,7 +65,7 @@ describe('opening', () => {
     });
   });
 
-  it('refuses an oversized page and keeps the other pages readable', async () => {
+  it('rejects an oversized page and keeps the other pages readable', async () => {
     const pdf = await openPdfBytes(await createPdf({ pages: [{}, { userUnit: 500 }] }));
     await expect(pdf.renderThumbnail(1, 100)).rejects.toMatchObject({ code: 'PAGE_TOO_LARGE' });
     expect(decodeImage(await pdf.renderThumbnail(0, 100)).height).toBe(100);

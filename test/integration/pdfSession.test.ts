@@ -74,7 +74,7 @@ const createNumberedPages = (pageCount: number) =>
   Array.from({ length: pageCount }, (_, pageIndex) => [`Sheet ${pageIndex} sheet`]);
 
 describe('PdfSessions', () => {
-  it('asks for a password once while any session is open, and again after the last release', async () => {
+  it('prompts for a password once while any session is open, and again after the last release', async () => {
     const { pdfSessions, showPrompt, storage, addEncryptedPdf } = await createServices();
     const document = await addEncryptedPdf();
     const [first, second] = await Promise.all([
@@ -156,7 +156,7 @@ describe('SearchStore', () => {
     expect(await runSearch('absent')).toMatchObject({ status: 'complete', hitCount: 0 });
   });
 
-  it('remembers a failed page across sessions, and extracts it again on request', async () => {
+  it('persists a page failure across sessions, and extracts it again on request', async () => {
     const { pdfSessions, addPlainPdf, failingTexts, countExtractedPages } = await createServices();
     const document = await addPlainPdf([['first word'], ['second word']]);
     failingTexts.add('second word');

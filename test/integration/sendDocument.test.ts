@@ -114,7 +114,7 @@ describe('sendDocument', () => {
     });
   });
 
-  it('includes a notebook that existed before its link only when it is ticked', async () => {
+  it('includes a notebook that existed before its link only when it is selected', async () => {
     const { storage, addPdf, addNotebook, addMark, sendFile } = await createHarness();
     const document = await addPdf(await createPdf({ pages: 1 }));
     const [created, existing] = [await addNotebook('Created', 1), await addNotebook('Diary', 2)];
@@ -189,7 +189,7 @@ describe('a signed PDF with a comment', () => {
     expect(sentFiles).toEqual([]);
   });
 
-  it('is printed, and shared with notes, without a question', async () => {
+  it('is printed, and shared with notes, without a confirmation', async () => {
     const { sendFile, document, confirmRemoval } = await addSignedPdf(false);
     await sendFile(document, 'print', { content: 'flattened' });
     expect(await dumpPdfObjects((await sendFile(document, 'share')).bytes)).toContain('ByteRange');

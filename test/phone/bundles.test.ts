@@ -35,7 +35,7 @@ describe.each(['ios', 'android'])('the %s export', (platform) => {
     const { sources } = JSON.parse(String(readOutput(`${readMetadata().bundle}.map`)));
     expect(sources).toContain('/src/registerApp.tsx');
     const forbiddenPattern =
-      /^\/(dev|test|bench|scripts|src\/pdf\/engine|node_modules\/(@libpdf|@embedpdf|canvaskit-wasm))\//;
+      /^\/(dev|test|bench|scripts|src\/engine\/workers|node_modules\/(@libpdf|@embedpdf|@zip\.js|canvaskit-wasm|harfbuzzjs|pdfjs-dist))\//;
     expect(sources.filter((source) => forbiddenPattern.test(source))).toEqual([]);
   });
 

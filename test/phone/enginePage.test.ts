@@ -6,9 +6,11 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { unzipSync } from 'fflate';
 import { autorun } from 'mobx';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
+import { createZipCodec } from '../../src/engine/createZipCodec';
 import { PdfEngineClient } from '../../src/engine/PdfEngineClient';
 import { evaluateForm } from '../../src/engine/rpc/formScriptMethods';
 import { startChromiumHost, startWebKitHost } from '../enginePage/browserHosts';
@@ -71,7 +73,7 @@ describe.each([
     return { fileSystem, client, openBytes, stopHost };
   }
 
-  /** Asks the page to open a file from a local server, and returns how often it connected. */
+  /** Opens a URL of a local server in the page, and returns the server's request count. */
   async function countNetworkRequests(html: string) {
     let requestCount = 0;
     const server = createServer((_request, response) => response.end(String(++requestCount)));
@@ -175,6 +177,38 @@ describe.each([
       (request) => engine.client.callService('formScript', 'runScripts', request),
     );
     expect(results[2].formattedValue).toBe('$200.00');
+  });
+
+  it('writes a zip, and extracts its encrypted entry only with the password', async () => {
+    const content = Buffer.alloc(3000, 'stroke');
+    const files: Record<string, Buffer> = { input: content };
+    let outputPath = '';
+    const access = {
+      readBase64: async ({ path, offset, sizeBytes }) =>
+        files[path].toString('base64', offset, offset + sizeBytes),
+      async startFile(filePath: string) {
+        outputPath = filePath;
+        files[outputPath] = Buffer.alloc(0);
+      },
+      async appendBase64(base64: string) {
+        files[outputPath] = Buffer.concat([files[outputPath], Buffer.from(base64, 'base64')]);
+      },
+    };
+    const codec = createZipCodec(engine.client);
+    const source = { path: 'input', offset: 0, sizeBytes: content.length };
+    const inputs = [
+      { name: 'plain', source, isCompressed: true },
+      { name: 'encrypted', source, isCompressed: true, password: 'secret' },
+    ];
+    await codec.writeZip({ path: 'zip', inputs }, access);
+    const { plain } = unzipSync(files.zip, { filter: ({ name }) => name === 'plain' });
+    expect(Buffer.from(plain)).toEqual(content);
+
+    const zip = { path: 'zip', offset: 0, sizeBytes: files.zip.length };
+    const targets = [{ name: 'encrypted', path: 'output' }];
+    expect(await codec.extractEntries({ zip, targets, password: 'wrong' }, access)).toEqual([null]);
+    await codec.extractEntries({ zip, targets, password: 'secret' }, access);
+    expect(files.output).toEqual(content);
   });
 
   it('renders an ink tile', async () => {

@@ -5,7 +5,7 @@ export interface ModelEntry {
   content: string;
   children: ModelEntry[];
   parent: ModelEntry | null;
-  /** Learnt from the storage's listing. */
+  /** Assigned from the storage's listing. */
   id: string | null;
 }
 
@@ -41,9 +41,9 @@ export class LibraryModel {
       .trim()
       .normalize('NFC')
       .replace(/\.pdf$/, '');
-    const takenNames = parent.children.map((sibling) => sibling.name.toUpperCase());
+    const siblingNames = parent.children.map((sibling) => sibling.name.toUpperCase());
     entry.name = stem + extension;
-    for (let counter = 2; takenNames.includes(entry.name.toUpperCase()); counter++) {
+    for (let counter = 2; siblingNames.includes(entry.name.toUpperCase()); counter++) {
       entry.name = `${stem} (${counter})${extension}`;
     }
     entry.parent = parent;

@@ -55,7 +55,7 @@ function omitEntry(namePart: string) {
 }
 
 describe('backup and restore', () => {
-  it('gives an equal library in an empty app', async () => {
+  it('restores an equal library in an empty app', async () => {
     const target = await createTestStorage();
     const summary = await restoreBytes(target, zipBytes);
     expect(summary).toEqual({ addedCount: 5, unchangedCount: 0, ...NO_FAULTS });
@@ -177,7 +177,7 @@ describe('backup and restore', () => {
       replaceInEntries(zipBytes, '"version":3', '"version":4'),
       /version 4 exceeds 3/,
     ],
-  ])('refuses %s and leaves nothing behind', async (name, bytes, expectedMessage) => {
+  ])('rejects %s and leaves the library unchanged', async (name, bytes, expectedMessage) => {
     const target = await createTestStorage();
     const before = await describeLibrary(target);
     const restore = restoreBytes(target, bytes);

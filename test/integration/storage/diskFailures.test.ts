@@ -41,7 +41,7 @@ class LimitedDisk extends MemoryFileSystem {
 
 class FailingSqlDriver extends NodeSqlDriver {
   readonly temporaryDirectory = createTemporaryDirectory();
-  /** A script that matches fails with an I/O error, as does a commit that has no room. */
+  /** A script that matches fails with an I/O error, as does a commit that exceeds `freeBytes`. */
   failurePattern: RegExp | null = null;
 
   constructor(private readonly disk: LimitedDisk) {
@@ -76,18 +76,18 @@ async function startApp() {
   await vi.advanceTimersByTimeAsync(REFILL_TIMEOUT_MS);
   const addStroke = () =>
     storage.items.commitChange(notebook.id, { added: [buildStroke(page.id)], removed: [] });
-  async function deleteForever(entry: { id: string }) {
+  async function purgeEntry(entry: { id: string }) {
     await storage.trash.trashEntries([getEntryRef(entry)]);
     await storage.trash.purgeEntries([getEntryRef(entry)]);
   }
-  return { ...services, disk, storage, notebook, addStroke, deleteForever };
+  return { ...services, disk, storage, notebook, addStroke, purgeEntry };
 }
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 describe('on a full disk', () => {
-  it('stores a pending stroke, and refuses ink until space returns', async () => {
+  it('stores a pending stroke, and rejects ink until space is available', async () => {
     const { disk, storage, notebook, addStroke } = await startApp();
     disk.fillDisk();
     await addStroke();
@@ -113,7 +113,7 @@ describe('on a full disk', () => {
       disk.fillDisk();
       await expect(app.addStroke()).rejects.toMatchObject({ code: 'DISK_FULL' });
 
-      await app.deleteForever(pdf);
+      await app.purgeEntry(pdf);
       await vi.advanceTimersByTimeAsync(0);
       expect(disk.files.has(file.path)).toBe(false);
       expect(await storage.checkIntegrity()).toEqual([]);
@@ -143,7 +143,7 @@ it('reports a failed snapshot until its retry succeeds', async () => {
 it('reports a failed vacuum, and repeats it in the temporary directory after a restart', async () => {
   const app = await startApp();
   app.sqlDriver.failurePattern = /VACUUM/;
-  await app.deleteForever(app.notebook);
+  await app.purgeEntry(app.notebook);
   expect([...app.storage.saveStatus.maintenanceErrors.keys()]).toEqual(['erasure']);
   await app.storage.close();
 

@@ -84,7 +84,7 @@ describe('commitChange', () => {
     expect(growthBytes / (added.length * points.length)).toBeLessThan(6.9);
   });
 
-  it('rejects with DISK_FULL on a full disk, and stores the same change when space returns', async () => {
+  it('rejects with DISK_FULL on a full disk, and stores the same change when space is available', async () => {
     const library = await openSampleLibrary();
     const { storage, notebook, notebookPages } = library;
     const change = { added: buildStrokes(notebookPages[0].id, 500), removed: [] };
@@ -146,7 +146,7 @@ it.each([
   [`UPDATE documents SET reading_position = '{"pageId":"x"}'`, /dangling reading_position/],
   ['UPDATE pages SET base_index = 2 * base_index', /page indexes inconsistent/],
   ['PRAGMA foreign_keys = OFF; DELETE FROM pages', /dangling foreign key/],
-])('checkIntegrity reports the fault planted by %s', async (script, expectedProblem) => {
+])('checkIntegrity reports the fault injected by %s', async (script, expectedProblem) => {
   const library = await openSampleLibrary();
   getRawDatabase(library).exec(script);
   expect((await library.storage.checkIntegrity()).join()).toMatch(expectedProblem);

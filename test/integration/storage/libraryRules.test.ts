@@ -37,7 +37,7 @@ describe('a copy', () => {
 });
 
 describe('the trash', () => {
-  it('names the PDFs that link to a notebook, and a purge leaves no dead link, even after an undo', async () => {
+  it('names the PDFs that link to a notebook, and a purge leaves no dangling link, even after an undo', async () => {
     const { storage, biology, pdf, pdfPages } = await openSampleLibrary();
     const [insert, ...otherItems] = await storage.items.listPageItems(pdfPages[2].id);
     const entries = [getEntryRef(biology)];

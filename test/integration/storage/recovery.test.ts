@@ -32,7 +32,7 @@ async function recoverAndOpen(device: Awaited<ReturnType<typeof createLibraryOnD
 }
 
 describe('a damaged database', () => {
-  it('is left unchanged, and the library returns from the snapshot with newer files in Recovered', async () => {
+  it('is left unchanged, and the library is restored from the snapshot with newer files in Recovered', async () => {
     const device = await createLibraryOnDisk();
     await device.storage.updateSnapshot();
     const expectedState = await describeLibrary(device);
@@ -50,7 +50,7 @@ describe('a damaged database', () => {
     expect(readFileSync(device.databasePath).equals(damagedBytes)).toBe(true);
   });
 
-  it('is detected at the next start after a query has met the damage', async () => {
+  it('is detected at the next start after a query has read a damaged page', async () => {
     const device = await createLibraryOnDisk();
     await device.storage.updateSnapshot();
     const expectedState = await describeLibrary(device);
@@ -109,7 +109,7 @@ describe('a damaged database', () => {
 });
 
 describe('openStorage', () => {
-  it('refuses a database from a newer version and leaves it untouched', async () => {
+  it('rejects a database from a newer version and leaves it untouched', async () => {
     const device = await createLibraryOnDisk();
     await device.writeTemporaryFile('pdf', Buffer.from('temporary'));
     getRawDatabase(device).exec('PRAGMA user_version = 1000');
@@ -120,7 +120,7 @@ describe('openStorage', () => {
     expect(device.fileSystem.files).toEqual(files);
   });
 
-  it('refuses a database that is open elsewhere', async () => {
+  it('rejects a database that is open elsewhere', async () => {
     const { directory, fileSystem } = await createLibraryOnDisk();
     const storage = openStorage({ sqlDriver: new NodeSqlDriver(directory), fileSystem });
     await expect(storage).rejects.toMatchObject({ code: 'DATABASE_LOCKED' });
@@ -145,7 +145,7 @@ describe('snapshots', () => {
     expect(await device.fileSystem.listFiles('snapshot')).toHaveLength(3);
   });
 
-  it('follow a change within two minutes, and at once when the app leaves the screen', async () => {
+  it('follow a change within two minutes, and immediately when the app enters the background', async () => {
     vi.useFakeTimers();
     onTestFinished(() => void vi.useRealTimers());
     const fileSystem = new MemoryFileSystem();
@@ -171,7 +171,7 @@ describe('purged content', () => {
   it('is in neither the database, its log, the snapshot nor any file', async () => {
     const device = await createLibraryOnDisk();
     const { storage, fileSystem, directory, sample } = device;
-    // This makes certain the stale copies that b-tree rebalancing leaves only occasionally.
+    // Forces the stale copies that b-tree rebalancing leaves only occasionally.
     getRawDatabase(device).exec('PRAGMA secure_delete = OFF');
     await storage.updateSnapshot();
     const readAllText = () =>

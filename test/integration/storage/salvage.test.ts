@@ -68,7 +68,7 @@ async function createClosedLibrary(strokesPerPage = 1) {
     return { summary, state };
   }
 
-  const recoverWithout = (damagedPages: { pageno: number }[]) =>
+  const recoverWithDamagedPages = (damagedPages: { pageno: number }[]) =>
     recoverCopy((databasePath) => {
       const bytes = Buffer.from(databaseBytes);
       for (const { pageno } of damagedPages) {
@@ -78,7 +78,7 @@ async function createClosedLibrary(strokesPerPage = 1) {
     });
   const listLeaves = (...names: string[]) =>
     btreePages.filter(({ name, pagetype }) => names.includes(name) && pagetype === 'leaf');
-  return { expectedState, btreePages, databaseBytes, listLeaves, recoverCopy, recoverWithout };
+  return { expectedState, btreePages, databaseBytes, listLeaves, recoverCopy, recoverWithDamagedPages };
 }
 
 type LibraryState = Awaited<ReturnType<typeof describeLibrary>>;
@@ -87,8 +87,8 @@ const listPageItems = ({ documents }: LibraryState, path: string) =>
   documents[path].pages.map(({ items }) => items);
 
 it('recovers every change after the snapshot when only indexes and caches are damaged', async () => {
-  const { expectedState, btreePages, recoverWithout } = await createClosedLibrary();
-  const { state, summary } = await recoverWithout(
+  const { expectedState, btreePages, recoverWithDamagedPages } = await createClosedLibrary();
+  const { state, summary } = await recoverWithDamagedPages(
     btreePages.filter(({ name }) => /_by_|autoindex|thumbnails|^files$/.test(name)),
   );
   expect(summary).toMatchObject({ isSalvaged: true, incompleteNames: [] });
@@ -96,10 +96,10 @@ it('recovers every change after the snapshot when only indexes and caches are da
 });
 
 it('loses only the new strokes that were in the damaged leaves', async () => {
-  const { expectedState, listLeaves, recoverWithout } = await createClosedLibrary(STROKES_PER_PAGE);
+  const { expectedState, listLeaves, recoverWithDamagedPages } = await createClosedLibrary(STROKES_PER_PAGE);
   const leaves = listLeaves('strokes').filter((_, index) => index % 2 === 1);
   expect(leaves.length).toBeGreaterThan(3);
-  const { state, summary } = await recoverWithout(leaves);
+  const { state, summary } = await recoverWithDamagedPages(leaves);
   const lostCount = leaves.reduce((count, { ncell }) => count + ncell, 0);
   expect(listPageItems(state, '/Later').flat()).toHaveLength(3 * STROKES_PER_PAGE - lostCount);
   expect(summary.incompleteNames).toEqual(['Later']);
@@ -122,8 +122,8 @@ it('salvages a truncated file', async () => {
 it.each(['strokes', 'items', 'stroke_styles', 'pages'])(
   'fills lost rows of %s from the snapshot, on a page that has moved since',
   async (tableName) => {
-    const { expectedState, listLeaves, recoverWithout } = await createClosedLibrary();
-    const { state, summary } = await recoverWithout(listLeaves(tableName));
+    const { expectedState, listLeaves, recoverWithDamagedPages } = await createClosedLibrary();
+    const { state, summary } = await recoverWithDamagedPages(listLeaves(tableName));
     const path = '/Renamed/Biology/Lecture';
     expect(listPageItems(state, path)[2]).toEqual(listPageItems(expectedState, path)[2]);
     expect(state.documents[path].pages[2].paper).toEqual(
@@ -134,8 +134,8 @@ it.each(['strokes', 'items', 'stroke_styles', 'pages'])(
 );
 
 it('keeps the content of documents whose own rows are lost', async () => {
-  const { expectedState, listLeaves, recoverWithout } = await createClosedLibrary();
-  const { state } = await recoverWithout(listLeaves('documents', 'folders'));
+  const { expectedState, listLeaves, recoverWithDamagedPages } = await createClosedLibrary();
+  const { state } = await recoverWithDamagedPages(listLeaves('documents', 'folders'));
   expect(listPageItems(state, '/later')).toEqual(listPageItems(expectedState, '/Later'));
   expect(listPageItems(state, '/Work/Biology/Lecture')).toEqual(
     listPageItems(expectedState, '/Renamed/Biology/Lecture'),
@@ -147,17 +147,17 @@ it('keeps the content of documents whose own rows are lost', async () => {
 });
 
 it('collects the content of pages whose document is unknown in a notebook', async () => {
-  const { expectedState, listLeaves, recoverWithout } = await createClosedLibrary();
-  const { state } = await recoverWithout(listLeaves('pages', 'pages_by_document'));
+  const { expectedState, listLeaves, recoverWithDamagedPages } = await createClosedLibrary();
+  const { state } = await recoverWithDamagedPages(listLeaves('pages', 'pages_by_document'));
   expect(listPageItems(state, '/Recovered notes').slice(-3)).toEqual(
     listPageItems(expectedState, '/Later'),
   );
 });
 
 it('builds a consistent library whichever table is damaged', async () => {
-  const { btreePages, recoverWithout } = await createClosedLibrary();
+  const { btreePages, recoverWithDamagedPages } = await createClosedLibrary();
   for (const page of btreePages.filter(({ name, ncell }) => ncell && !/_by_|sqlite_/.test(name))) {
-    const { state, summary } = await recoverWithout([page]);
+    const { state, summary } = await recoverWithDamagedPages([page]);
     expect(summary.isSalvaged, page.name).toBe(true);
     expect(state.documents['/later.pdf'].file, page.name).toBe('%PDF later');
   }

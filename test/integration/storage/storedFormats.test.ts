@@ -31,20 +31,20 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))(
       return { sqlDriver: new NodeSqlDriver(directory), fileSystem, databasePath };
     }
 
-    async function expectWholeLibrary(testStorage: TestStorage) {
+    async function expectCompleteLibrary(testStorage: TestStorage) {
       expect(await describeLibrary(testStorage)).toEqual(JSON.parse(strFromU8(expectedBytes)));
       expect(await testStorage.storage.checkIntegrity()).toEqual([]);
     }
 
     it('loads every fixture row', async () => {
-      await expectWholeLibrary(await createTestStorage(createDevice()));
+      await expectCompleteLibrary(await createTestStorage(createDevice()));
     });
 
     it('recovers every fixture row from its snapshot', async () => {
       const device = createDevice();
       rmSync(device.databasePath);
       await recoverLibrary(device, sampleFileInspector);
-      await expectWholeLibrary(await createTestStorage(device));
+      await expectCompleteLibrary(await createTestStorage(device));
     });
 
     it('recovers every fixture row from the snapshot taken after a recovery', async () => {
@@ -54,7 +54,7 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))(
       await storage.updateSnapshot();
       await storage.close();
       await recoverLibrary(device, sampleFileInspector);
-      await expectWholeLibrary(await createTestStorage(device));
+      await expectCompleteLibrary(await createTestStorage(device));
     });
 
     it('restores every fixture row from its backup', async () => {
@@ -63,7 +63,7 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))(
       });
       const summary = await target.storage.backups.restoreBackup('backup.zip', BACKUP_OPTIONS);
       expect(summary).toMatchObject({ unchangedCount: 0, incompleteNames: [] });
-      await expectWholeLibrary(target);
+      await expectCompleteLibrary(target);
     });
   },
 );

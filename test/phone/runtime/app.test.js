@@ -1,6 +1,8 @@
-import { act, fireEvent } from '@testing-library/react-native/pure';
+import { act, fireEvent, screen } from '@testing-library/react-native/pure';
+import { router } from 'expo-router';
 import { globSync } from 'node:fs';
 import { AppState, Platform } from 'react-native';
+import { deviceInputModule } from '../../../src/platform/expo/deviceInputModule';
 import { PHONE, TABLET } from '../../support/viewports';
 import {
   app,
@@ -74,6 +76,27 @@ it('records, remuxes and reviews a clip', async () => {
   await findElement('Playback position');
 });
 
+it('sends shortcuts to the pane of a split view that was touched last', async () => {
+  async function pressFindInPane(paneIndex) {
+    await fireEvent(screen.getByTestId(`pane-${paneIndex}`), 'touchStart');
+    const { calls, results } = deviceInputModule.addListener.mock;
+    const subscriptions = calls.filter(
+      ([name], index) => name === 'onKey' && results[index].value.remove.mock.calls.length === 0,
+    );
+    const keyPress = { key: 'f', isCommand: true, isShift: false };
+    await act(() => subscriptions.forEach(([, listener]) => listener(keyPress)));
+  }
+  await resizeWindow(TABLET);
+  await openRoute(READER);
+  await act(() => router.setParams({ notebookId: app.notebook.id }));
+  await findElement('Close notebook');
+
+  await pressFindInPane(1);
+  expect(screen.queryByLabelText('Find in this PDF')).toBeNull();
+  await pressFindInPane(0);
+  await screen.findByLabelText('Find in this PDF');
+});
+
 it('keeps the page on screen after a memory warning', async () => {
   AppState.addEventListener.mockClear();
   await openRoute(READER);
@@ -84,10 +107,10 @@ it('keeps the page on screen after a memory warning', async () => {
   await findElement(/^Page \d of 3/);
 });
 
-it('leads back to the library from a screen that throws', async () => {
+it('navigates to the library from a screen that throws', async () => {
   const getSetting = jest.spyOn(app.services.storage.settings, 'getSetting');
   getSetting.mockImplementation(() => {
-    throw new Error('planted fault');
+    throw new Error('injected fault');
   });
   await consoleError.withImplementation(
     () => {},

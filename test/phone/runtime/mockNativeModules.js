@@ -14,7 +14,7 @@ jest.mock('../../../src/platform/expo/deviceInputModule', () => ({
   deviceInputModule: {
     attachListeners: jest.fn(async () => {}),
     setExcludedBand: jest.fn(async () => {}),
-    addListener: jest.fn(() => ({ remove() {} })),
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
   },
 }));
 jest.mock('expo-crypto', () => ({
@@ -65,7 +65,7 @@ jest.mock('react-native-gesture-handler', () =>
   ),
 );
 
-// Lets a test reach the services of the running app.
+// Exposes the services of the running app to tests.
 jest.mock('../../../src/screens/shell/openServices', () => ({
   openServices: jest.fn(jest.requireActual('../../../src/screens/shell/openServices').openServices),
 }));

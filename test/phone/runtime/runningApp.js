@@ -27,7 +27,7 @@ jest.spyOn(console, 'warn').mockImplementation((...args) => {
 export const app = { services: null, folder: null, notebook: null, pdf: null };
 let measuredViews = new WeakSet();
 
-/** No layout engine runs under Jest, so every view that asks gets the size of the window. */
+/** No layout engine runs under Jest, so every view with `onLayout` receives the window size. */
 export async function dispatchLayout() {
   const { width, height } = Dimensions.get('window');
   const views = screen.container.queryAll(
@@ -140,4 +140,9 @@ afterEach(async () => {
   expect(screen.queryByText('Something went wrong')).toBeNull();
   expect(fractionalValues).toEqual([]);
 });
-afterAll(cleanup);
+
+afterAll(async () => {
+  await cleanup();
+  // The snapshot and maintenance timers of an open library keep the process running.
+  await app.services?.storage.close();
+});

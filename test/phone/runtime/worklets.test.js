@@ -64,7 +64,7 @@ afterEach(() => waitFor(() => expect(isStylusInUse()).toBe(false)));
 describe('a notebook', () => {
   beforeEach(() => openRoute('/notebook/[documentId]'));
 
-  it('rejects a palm that lands first, and stores the stroke of the pen', async () => {
+  it('rejects a palm that touches first, and stores the stroke of the pen', async () => {
     await sendTouches('onTouchesDown', [createFinger(1, 500, 600)]);
     await dragTouches((fraction) => [
       createPen(260 + 80 * fraction, 260 + 80 * Math.abs(((8 * fraction) % 2) - 1)),
@@ -144,7 +144,7 @@ if (Platform.OS === 'ios') {
   });
 }
 
-it('takes a signature from the pen while a hand rests on the pad', async () => {
+it('captures a signature from the pen while a palm touches the pad', async () => {
   await openRoute('/reader/[documentId]');
   for (const name of ['Insert', 'Signature']) await pressElement(name);
   await findElement('Signature pad');
@@ -171,7 +171,7 @@ it('reorders pages with a drag', async () => {
   await findElement('Page 2, was page 1');
 });
 
-it('has called every worklet that reached the UI runtime', () => {
+it('has called every worklet that was copied to the UI runtime', () => {
   expect([...workletCallCounts].filter(([, callCount]) => callCount === 0)).toEqual([]);
   expect(workletCallCounts.size).toBeGreaterThan(100);
 });
