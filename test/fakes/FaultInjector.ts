@@ -23,6 +23,10 @@ export class FaultInjector {
   /** The durable size of each file that has unsynced writes. Null if it has never been synced. */
   private readonly durableSizes = new Map<string, number | null>();
 
+  get hasUnsyncedWrites(): boolean {
+    return this.durableSizes.size > 0;
+  }
+
   armFault(mode: FaultMode, writeIndex: number): void {
     this.writeCount = 0;
     this.fault = { mode, writeIndex };

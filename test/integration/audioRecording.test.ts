@@ -189,7 +189,8 @@ it.each([
   ['resolves on return', () => new Promise<void>(() => {})],
   ['resolves before its screen appears', async () => {}],
 ])('continues behind system UI whose call %s, until the timeout', async (_, openDialog) => {
-  const { id, store, device, recorder, events, advanceRecording, listSavedClips } = await createApp();
+  const { id, store, device, recorder, events, advanceRecording, listSavedClips } =
+    await createApp();
   const adapter = device.systemUi.trackAdapter({ openDialog });
   const showDialog = async () => {
     void adapter.openDialog();

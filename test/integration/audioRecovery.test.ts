@@ -73,20 +73,23 @@ it.each([
   ['too large to buffer in memory', 15_000, 0],
   ['truncated one frame after the demuxer is replaced', 2049, 0],
   ['damaged in the middle', 4500, 1000],
-])('keeps each frame once in a long recording that is %s', async (_, frameCount, corruptSizeBytes) => {
-  const recording = createAdtsRecording(frameCount * ADTS_FRAME_DURATION_MS).slice(0, -270);
-  const corruptOffset = createAdtsRecording(10_000).length;
-  const { clipStore, readClips } = await createLibrary(
-    Buffer.concat([
-      recording.slice(0, corruptOffset),
-      Buffer.alloc(corruptSizeBytes),
-      recording.slice(corruptOffset),
-    ]),
-  );
-  await clipStore.finishClips();
-  const [{ durationMs }] = await readClips();
-  expect(durationMs).toBe(Math.round((frameCount - 1) * ADTS_FRAME_DURATION_MS));
-});
+])(
+  'keeps each frame once in a long recording that is %s',
+  async (_, frameCount, corruptSizeBytes) => {
+    const recording = createAdtsRecording(frameCount * ADTS_FRAME_DURATION_MS).slice(0, -270);
+    const corruptOffset = createAdtsRecording(10_000).length;
+    const { clipStore, readClips } = await createLibrary(
+      Buffer.concat([
+        recording.slice(0, corruptOffset),
+        Buffer.alloc(corruptSizeBytes),
+        recording.slice(corruptOffset),
+      ]),
+    );
+    await clipStore.finishClips();
+    const [{ durationMs }] = await readClips();
+    expect(durationMs).toBe(Math.round((frameCount - 1) * ADTS_FRAME_DURATION_MS));
+  },
+);
 
 it('measures a finished file that database recovery registered', async () => {
   const original = await createLibrary(createAdtsRecording(25_000));

@@ -52,7 +52,9 @@ describe('getDarkRegions', () => {
   });
 
   it.each([9, 18, 48])('includes the gaps in white text of %i pt on black', async (size) => {
-    expect(await listPointsOutsideRegions(`0 0 400 300 re f 1 g ${formatText(size)}`, size)).toEqual([]);
+    expect(
+      await listPointsOutsideRegions(`0 0 400 300 re f 1 g ${formatText(size)}`, size),
+    ).toEqual([]);
   });
 
   it.each([9, 12, 18, 24])(

@@ -191,7 +191,8 @@ async function runWithFault(scenario: Scenario, mode: FaultMode, writeIndex: num
   if (mode === 'fail') expect(openTransactions).toEqual([]);
   for (const database of openTransactions) database.exec('ROLLBACK');
   if (mode === 'powerCut') injector.dropUnsyncedWrites(device.fileSystem);
-  return { status, writeCount: injector.writeCount, state: await scenario.readState(device) };
+  const { writeCount, hasUnsyncedWrites } = injector;
+  return { status, writeCount, hasUnsyncedWrites, state: await scenario.readState(device) };
 }
 
 describe('a fault at any write', () => {
@@ -219,6 +220,8 @@ describe('a fault at any write', () => {
           if (!isUnchanged)
             expect(result.state, `${mode} at writeIndex ${writeIndex}`).toEqual(newState);
           faultPointCount++;
+          // Without unsynced writes, a power cut is identical to a kill.
+          if (mode === 'kill' && !result.hasUnsyncedWrites) break;
         }
       }
     },

@@ -78,7 +78,14 @@ async function createClosedLibrary(strokesPerPage = 1) {
     });
   const listLeaves = (...names: string[]) =>
     btreePages.filter(({ name, pagetype }) => names.includes(name) && pagetype === 'leaf');
-  return { expectedState, btreePages, databaseBytes, listLeaves, recoverCopy, recoverWithDamagedPages };
+  return {
+    expectedState,
+    btreePages,
+    databaseBytes,
+    listLeaves,
+    recoverCopy,
+    recoverWithDamagedPages,
+  };
 }
 
 type LibraryState = Awaited<ReturnType<typeof describeLibrary>>;
@@ -96,7 +103,8 @@ it('recovers every change after the snapshot when only indexes and caches are da
 });
 
 it('loses only the new strokes that were in the damaged leaves', async () => {
-  const { expectedState, listLeaves, recoverWithDamagedPages } = await createClosedLibrary(STROKES_PER_PAGE);
+  const { expectedState, listLeaves, recoverWithDamagedPages } =
+    await createClosedLibrary(STROKES_PER_PAGE);
   const leaves = listLeaves('strokes').filter((_, index) => index % 2 === 1);
   expect(leaves.length).toBeGreaterThan(3);
   const { state, summary } = await recoverWithDamagedPages(leaves);
