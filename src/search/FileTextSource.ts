@@ -11,7 +11,7 @@ const BATCH_PAGE_COUNT = 16;
 const CACHED_LAYOUT_COUNT = 24;
 /** Keeps the engine busy while a finished batch is being stored and searched. */
 const SEARCH_CONCURRENT_BATCH_COUNT = 8;
-/** Each report costs a query and a render, behind which the storing of batches waits. */
+/** Each report costs a query and a render, which delay the storing of batches. */
 const REPORT_INTERVAL_MS = 250;
 
 /** The text of one open PDF, by the file's page indexes. Each page is extracted once, into `store`. */

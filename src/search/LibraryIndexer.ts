@@ -30,7 +30,7 @@ export interface IndexStatus {
 export class LibraryIndexer {
   /** Increases when the stored text or the status has changed. */
   revision = 0;
-  /** These documents are tried again after the next start. The store remembers failed pages. */
+  /** These documents are retried after the next start. The store records failed pages. */
   private readonly errorsByDocumentId = new Map<string, unknown>();
   /** The error that ended the last run. */
   private runError: unknown;
@@ -61,16 +61,16 @@ export class LibraryIndexer {
     // The listing's limit allows only for the errors that are known when it starts.
     const knownErrors = new Map(this.errorsByDocumentId);
     const getError = ({ id }: Document): unknown => knownErrors.get(id) ?? this.runError;
-    const unindexed = await this.listUnindexedDocuments();
-    const failed = unindexed.filter(getError);
-    const incomplete = await this.options.storage.pageTexts.listFailedDocuments();
+    const unindexedDocuments = await this.listUnindexedDocuments();
+    const erroredDocuments = unindexedDocuments.filter(getError);
+    const incompleteDocuments = await this.options.storage.pageTexts.listFailedDocuments();
     const documentsById = new Map(
-      [...failed, ...incomplete].map((document) => [document.id, document]),
+      [...erroredDocuments, ...incompleteDocuments].map((document) => [document.id, document]),
     );
     return {
-      isIndexing: unindexed.length > failed.length,
+      isIndexing: unindexedDocuments.length > erroredDocuments.length,
       failedDocuments: [...documentsById.values()],
-      error: failed.map(getError).at(0),
+      error: erroredDocuments.map(getError).at(0),
     };
   }
 

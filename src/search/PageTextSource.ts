@@ -13,10 +13,10 @@ export interface TextCoverage {
   readonly failedPageCount: number;
 }
 
-/** The text and text geometry of one document's pages, whatever extracted them. */
+/** The text and text geometry of one document's pages, independent of the extraction method. */
 export interface PageTextSource {
   indexMissingPages(signal: AbortSignal, beforeBatch?: () => Promise<void> | void): Promise<void>;
-  /** Reports hits in page order, and indexes the missing pages on the way. */
+  /** Reports hits in page order, and indexes the missing pages during the search. */
   search(
     foldedQuery: string,
     signal: AbortSignal,

@@ -55,7 +55,7 @@ export function createDiskStore(storage: TextStorage, document: Document): PageT
   };
 }
 
-/** Keeps in `memory` the pages for which `disk` has no room. */
+/** Stores in `memory` the pages whose write to `disk` fails with DISK_FULL. */
 function createOverflowStore(disk: PageTextStore, memory: PageTextStore): PageTextStore {
   return {
     listMissingPageIndexes: () => disk.listMissingPageIndexes(),
@@ -81,7 +81,7 @@ function createOverflowStore(disk: PageTextStore, memory: PageTextStore): PageTe
   };
 }
 
-/** The store of an open PDF. The text of an encrypted one never reaches the disk. */
+/** The store of an open PDF. The text of an encrypted one is never written to disk. */
 export function createDocumentStore(
   storage: TextStorage,
   document: Document,

@@ -25,7 +25,7 @@ function countPageMatches(
     : page.foldedText.split(foldedQuery).length - 1;
 }
 
-/** For text that must not, or cannot, reach the disk. */
+/** For text that must not, or cannot, be written to disk. */
 export function createMemoryStore(
   pageCount: number,
   loadEnteredValues = async (): Promise<EnteredValuesByPageIndex> => new Map(),

@@ -17,7 +17,7 @@ export class SaveStatus {
   readonly saveErrors = observable.map<object, unknown>([], { deep: false });
   /** The error of each maintenance task whose latest attempt failed. */
   readonly maintenanceErrors = observable.map<MaintenanceTaskName, unknown>([], { deep: false });
-  /** True while the disk has no room for the whole `DiskReserve`. */
+  /** True while the disk lacks the space for all `DiskReserve` blocks. */
   isDiskFull = false;
   private pendingWriteCount = 0;
 

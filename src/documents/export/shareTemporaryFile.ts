@@ -4,8 +4,6 @@ import type { StoredFile } from '../../storage/api/files';
 import { discardOnFailure } from '../discardOnFailure';
 import { runSystemUi } from './runSystemUi';
 
-export { discardOnFailure };
-
 /** Another app can take this long to upload a large file. The next start deletes it in any case. */
 const SENT_FILE_LIFETIME_MS = 60 * 60 * 1000;
 

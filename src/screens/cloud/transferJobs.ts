@@ -7,7 +7,7 @@ import { UserFacingError } from '../../ui/errorMessages/describeError';
 import { importPdf, type ImportServices } from '../../documents/import/importPdf';
 import { exportDocument, type ExportServices } from '../../documents/export/exportDocument';
 import type { ExportOptions } from '../../documents/export/exportOptions';
-import { discardOnFailure } from '../../documents/export/shareTemporaryFile';
+import { discardOnFailure } from '../../documents/discardOnFailure';
 
 export type TransferServices = ImportServices &
   ExportServices & {

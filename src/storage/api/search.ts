@@ -44,7 +44,7 @@ export interface PageTextCache {
 export interface PageHit {
   readonly document: Document;
   readonly pageIndex: number;
-  /** The whole text that contains the match. */
+  /** The complete text that contains the match. */
   readonly text: string;
 }
 

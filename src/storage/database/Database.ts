@@ -117,7 +117,7 @@ export class Database implements CommitSource {
         await this.executeScript(
           `INSERT INTO page_text_index (page_text_index) VALUES ('optimize')`,
         );
-        // VACUUM makes a temporary copy of the whole database, which might not fit in memory.
+        // VACUUM makes a temporary copy of the database, which might not fit in memory.
         await this.executeScript(`${getTemporaryFilePragmas(this.services.sqlDriver)} VACUUM`);
       } finally {
         await this.executeScript('PRAGMA temp_store = MEMORY; PRAGMA wal_checkpoint(TRUNCATE)');

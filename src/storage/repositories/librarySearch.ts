@@ -65,7 +65,7 @@ function selectBookmarks(foldedQuery: string): Query {
     WHERE bookmark_label IS NOT NULL AND ${buildUnfoldedFilter(sql`bookmark_label`, foldedQuery)}`;
 }
 
-/** `selectTexts` yields a `page_key` and `texts`, a JSON array of which one entry must match. */
+/** `selectTexts` selects a `page_key` and `texts`, a JSON array of which one entry must match. */
 async function searchShortTexts(
   database: Database,
   selectTexts: (foldedQuery: string) => Query,
