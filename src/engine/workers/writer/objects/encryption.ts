@@ -1,7 +1,7 @@
 import type { PDF } from '@libpdf/core';
 import { computeLazily, readAllBytes, type LazyBytes } from '../../bytes/LazyBytes';
 import { toBytes, toByteString } from './byteStrings';
-import { resolveDict, type CosDict } from './model';
+import { resolveDict, resolveValue, type CosDict } from './model';
 
 /** libpdf's authenticated standard security handler. */
 export type SecurityHandler = NonNullable<PDF['context']['info']['securityHandler']>;
@@ -16,7 +16,7 @@ export function isStreamEncrypted(handler: SecurityHandler, stream: CosDict): bo
 /** Removes the stream's Crypt filter, whose name is only valid in its own file, and returns it. */
 function removeCryptFilter(stream: CosDict): string | null {
   const [filter, ...otherFilters] = stream.getList('Filter');
-  if (filter !== '/Crypt') return null;
+  if (resolveValue(filter) !== '/Crypt') return null;
   const [parameters = null, ...otherParameters] = stream.getList('DecodeParms');
   stream.set('Filter', otherFilters.length > 0 ? otherFilters : null);
   stream.set('DecodeParms', otherParameters.length > 0 ? otherParameters : null);
