@@ -5,6 +5,7 @@ import type { LoadedPage, PageLoader } from '../reader/PageLoader';
 const FPDF_PAGEOBJ_IMAGE = 3;
 const FPDF_PAGEOBJ_FORM = 5;
 const BOUNDS_TOLERANCE_PT = 1;
+const CHECKSUM_MULTIPLIER = 0x9e3779b1;
 
 /** How many of a page's first objects and images are compared. */
 interface ComparisonDepth {
@@ -35,18 +36,29 @@ export function failVerification(message: string): never {
   throw new PdfError('VERIFICATION_FAILED', message);
 }
 
-function computeImageChecksum(pdfium: Pdfium, image: number): number {
-  const bytes = pdfium.readBuffer((...buffer) =>
-    pdfium.api.FPDFImageObj_GetImageDataDecoded(image, ...buffer),
-  );
-  let checksum = 0;
-  for (let index = 0; index < bytes.length; index++) {
-    checksum = (Math.imul(checksum, 31) + bytes[index]) | 0;
+function computeChecksum(words: Int32Array, seed: number): number {
+  let checksum = seed;
+  for (let index = 0; index < words.length; index++) {
+    checksum = Math.imul(checksum ^ words[index], CHECKSUM_MULTIPLIER);
+    checksum ^= checksum >>> 15;
   }
   return checksum;
 }
 
-/** A form stands for its children, because an export can wrap a page's content in one. */
+/** Each call decodes `image`. The size cannot be estimated: PDFium aborts if a buffer is too small. */
+function computeImageChecksum(pdfium: Pdfium, image: number): number {
+  const sizeBytes = pdfium.api.FPDFImageObj_GetImageDataDecoded(image, 0, 0);
+  // The 4 extra bytes pad the last word with zeros.
+  const pointer = pdfium.allocateBytes(sizeBytes + 4);
+  pdfium.api.FPDFImageObj_GetImageDataDecoded(image, pointer, sizeBytes);
+  const { buffer } = pdfium.viewBytes(pointer + sizeBytes, 4).fill(0);
+  const words = new Int32Array(buffer, pointer, Math.ceil(sizeBytes / 4));
+  const checksum = computeChecksum(words, sizeBytes);
+  pdfium.freePointer(pointer);
+  return checksum;
+}
+
+/** A form is replaced by its children, because an export can wrap a page's content in one. */
 function* iterateLeafObjects(api: Pdfium['api'], object: number): Generator<number> {
   if (api.FPDFPageObj_GetType(object) !== FPDF_PAGEOBJ_FORM) return yield object;
   for (let index = 0; index < api.FPDFFormObj_CountObjects(object); index++) {
