@@ -70,7 +70,8 @@ export class EngineChannel {
 
   private handleReady(): void {
     const { connection } = this;
-    if (this.isReady || !connection) return this.close('the engine page started unexpectedly');
+    if (this.isReady || !connection)
+      return this.close(`unexpected READY_MESSAGE with isReady ${this.isReady}`);
     this.isReady = true;
     this.configurePage(connection).catch((error: unknown) => this.close(String(error)));
     for (const message of this.unsentMessages.splice(0)) connection.postMessage(message);

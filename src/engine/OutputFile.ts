@@ -2,7 +2,7 @@ import type { FileSystem, FileWriter } from '../platform/FileSystem';
 
 type OutputFileSystem = Pick<FileSystem, 'openWriter' | 'copyFile' | 'deletePath'>;
 
-/** The destination of a write. Operations run in order, so a discard never overtakes an append. */
+/** The destination of a write. Operations run in order, so `discardOutput` waits for every pending append. */
 export class OutputFile {
   private writer: FileWriter | null = null;
   private lastOperation: Promise<void> = Promise.resolve();
@@ -14,7 +14,7 @@ export class OutputFile {
   ) {}
 
   /** A retried write calls this again. */
-  start(prefixPath: string | null): Promise<void> {
+  startOutput(prefixPath: string | null): Promise<void> {
     return this.enqueueOperation(async () => {
       this.isStarted = true;
       await this.deleteFile();
@@ -25,17 +25,18 @@ export class OutputFile {
 
   appendBase64(base64: string): Promise<void> {
     return this.enqueueOperation(() => {
-      if (!this.writer) throw new Error(`appendBase64 was called before start for ${this.path}`);
+      if (!this.writer)
+        throw new Error(`appendBase64 was called before startOutput for ${this.path}`);
       return this.writer.appendBase64(base64);
     });
   }
 
-  finish(): Promise<void> {
+  finishOutput(): Promise<void> {
     return this.enqueueOperation(() => this.closeWriter());
   }
 
   /** Deletes the partial file, then rethrows any file system error, such as a full disk. */
-  async discard(): Promise<void> {
+  async discardOutput(): Promise<void> {
     try {
       await this.lastOperation;
     } finally {

@@ -135,7 +135,7 @@ export class PdfEngineClient implements PdfEngine {
         return readPageItems(pageId);
       },
       reportProgress: async (fraction) => onProgress?.(fraction),
-      startOutput: (prefixPath) => output.start(prefixPath),
+      startOutput: (prefixPath) => output.startOutput(prefixPath),
       appendOutput: (base64) => output.appendBase64(base64),
     });
     try {
@@ -145,10 +145,10 @@ export class PdfEngineClient implements PdfEngine {
           callbacks: createCallbacks(callbacks),
         }),
       );
-      await output.finish();
+      await output.finishOutput();
       return result;
     } catch (error) {
-      await output.discard();
+      await output.discardOutput();
       throw error;
     }
   }

@@ -3,7 +3,7 @@ import type { ServiceCallOptions } from './PdfEngine';
 import type { CallbackApi } from './rpc/engineApi';
 
 interface RunningCall extends ServiceCallOptions<unknown> {
-  /** The latest error of a callback, whose type is lost on its way through the engine. */
+  /** The latest error of a callback, whose type serialisation does not preserve. */
   callbackError?: unknown;
 }
 

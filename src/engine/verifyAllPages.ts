@@ -8,7 +8,7 @@ const BATCH_PAGE_COUNT = 16;
 type PairComparer = (pairs: readonly PagePair[]) => Promise<void>;
 
 /** Resolves to false if a page of `pairs` crashes PDFium or exceeds its limit. */
-async function tryComparing(comparePairs: PairComparer, pairs: PagePair[]): Promise<boolean> {
+async function tryComparePairs(comparePairs: PairComparer, pairs: PagePair[]): Promise<boolean> {
   try {
     await comparePairs(pairs);
     return true;
@@ -29,13 +29,13 @@ export async function verifyAllPages(job: PagePlanJob, comparePairs: PairCompare
   }));
   for (let startIndex = 0; startIndex < pairs.length; startIndex += BATCH_PAGE_COUNT) {
     const batch = pairs.slice(startIndex, startIndex + BATCH_PAGE_COUNT);
-    if (await tryComparing(comparePairs, batch)) continue;
+    if (await tryComparePairs(comparePairs, batch)) continue;
     for (const { actual, expected } of batch) {
-      if (await tryComparing(comparePairs, [{ actual, expected }])) continue;
-      // Throws if the engine itself is unavailable, which says nothing about the page.
+      if (await tryComparePairs(comparePairs, [{ actual, expected }])) continue;
+      // Throws if the engine itself is unavailable, which is not a failure of the page.
       await comparePairs([]);
       // A page that fails in its source too may stay so.
-      if (expected && !(await tryComparing(comparePairs, [{ actual: expected, expected }])))
+      if (expected && !(await tryComparePairs(comparePairs, [{ actual: expected, expected }])))
         continue;
       throw new PdfError('VERIFICATION_FAILED', `pageIndex ${actual.pageIndex} cannot be read`);
     }

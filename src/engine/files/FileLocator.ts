@@ -29,7 +29,7 @@ export interface FileLease {
 
 interface SplitCopy {
   readonly location: Promise<FileLocation>;
-  /** Set if the parts are blobs, which end with their page. */
+  /** Set if the parts are blobs, which are invalid after their engine page terminates. */
   readonly channelId?: number;
   deleteParts(): Promise<void>;
 }
@@ -114,7 +114,7 @@ export class FileLocator {
     return lease;
   }
 
-  /** Unused copies give their space to the new one. */
+  /** Evicts the copies that have no lease. */
   private addEntry(path: string, copy: SplitCopy): SplitEntry {
     for (const [otherPath, other] of this.entriesByPath) {
       if (other.leases.size === 0) this.deleteEntry(otherPath, other);

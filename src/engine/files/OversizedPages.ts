@@ -11,13 +11,13 @@ const MARKER_DIRECTORY = `${ENGINE_CACHE_DIRECTORY}/oversized-pages`;
  */
 export class OversizedPages {
   private readonly indexesByPath = new Map<string, number[]>();
-  private loading: Promise<void> | undefined;
+  private loadPromise: Promise<void> | undefined;
 
   constructor(private readonly fileSystem: FileSystem) {}
 
   loadMarkers(): Promise<void> {
     // Without its marker, a page only fails once more.
-    return (this.loading ??= this.readMarkers().catch(() => undefined));
+    return (this.loadPromise ??= this.readMarkers().catch(() => undefined));
   }
 
   listPageIndexes(path: string): readonly number[] {

@@ -34,14 +34,16 @@ export async function evaluateForm(
 ): Promise<FieldResult[]> {
   const { documentScripts, calculationOrder } = form;
   const fields = form.fields.map((field, index) => toScriptField(field, enteredValues[index]));
-  const plainResults = fields.map((field) => ({ value: field.enteredValue ?? field.fileValue }));
-  if (!hasScripts(form) || enteredValues.every((value) => value === null)) return plainResults;
+  const unscriptedResults = fields.map((field) => ({
+    value: field.enteredValue ?? field.fileValue,
+  }));
+  if (!hasScripts(form) || enteredValues.every((value) => value === null)) return unscriptedResults;
   try {
     return await runScripts({ fields, documentScripts, calculationOrder });
   } catch (error) {
     if (!isEngineFailure(error)) throw error;
     return fields.map(({ scripts, enteredValue }, index) =>
-      scripts.Calculate ? createFailedCalculationResult(enteredValue) : plainResults[index],
+      scripts.Calculate ? createFailedCalculationResult(enteredValue) : unscriptedResults[index],
     );
   }
 }

@@ -30,7 +30,7 @@ export interface ExtractedPage {
   readonly undecodedLayout: TextLayout | null;
 }
 
-/** What a reading worker offers. Ranges are cut at the last page. */
+/** What a reading worker offers. Ranges are clamped to the last page. */
 export interface ReadMethods {
   getInfo(parameters: null): DocumentInfo;
   /** Works for one time slice, and returns true once the whole tree is loaded. */
@@ -44,7 +44,7 @@ export interface ReadMethods {
   renderTile(parameters: TileRequest): Promise<EncodedImage>;
   /** Renders the whole page as displayed, with its rotation, as JPEG or PNG. */
   renderThumbnail(parameters: { pageIndex: number; maxSidePx: number }): Promise<EncodedImage>;
-  /** A page that fails yields `FAILED_PAGE_TEXT`. */
+  /** The text of a page that fails is `FAILED_PAGE_TEXT`. */
   extractPageTexts(parameters: PageRange): ExtractedPage[];
   getTextLayout(parameters: { pageIndex: number }): ExtractedLayout;
   getOutline(parameters: null): OutlineItem[];
@@ -60,30 +60,38 @@ type ReadParameters<Method extends ReadMethod> = Parameters<ReadMethods[Method]>
 export interface ReadMethodOptions<Name = string> {
   /** The parameters that the app passes by position. If omitted, it passes them as one object. */
   readonly argumentNames?: readonly Name[];
-  /** For a caller that names none. */
+  /** The default for `RequestOptions.priority`. */
   readonly priority: RequestPriority;
-  /** `byPageCount` selects a background worker only if the call outlasts that worker's start-up. */
+  /** `byPageCount` selects a background worker only if the call exceeds that worker's start-up time. */
   readonly worker: 'render' | 'background' | 'byPageCount';
 }
 
-const PAGE = ['pageIndex'] as const;
-const RANGE = ['startIndex', 'count'] as const;
+const PAGE_ARGUMENTS = ['pageIndex'] as const;
+const RANGE_ARGUMENTS = ['startIndex', 'count'] as const;
 
 /** `PdfDocument` gets its methods from this table, and the scheduler their routing. */
 export const READ_METHODS = {
   getInfo: { argumentNames: [], priority: 'visible', worker: 'render' },
   preloadPageTree: { argumentNames: [], priority: 'index', worker: 'render' },
   getAttachmentNames: { argumentNames: [], priority: 'visible', worker: 'render' },
-  getPageGeometries: { argumentNames: RANGE, priority: 'visible', worker: 'render' },
-  getDarkRegions: { argumentNames: PAGE, priority: 'visible', worker: 'render' },
+  getPageGeometries: { argumentNames: RANGE_ARGUMENTS, priority: 'visible', worker: 'render' },
+  getDarkRegions: { argumentNames: PAGE_ARGUMENTS, priority: 'visible', worker: 'render' },
   renderTile: { priority: 'visible', worker: 'render' },
-  renderThumbnail: { argumentNames: [...PAGE, 'maxSidePx'], priority: 'visible', worker: 'render' },
-  extractPageTexts: { argumentNames: RANGE, priority: 'visible', worker: 'background' },
-  getTextLayout: { argumentNames: PAGE, priority: 'visible', worker: 'render' },
+  renderThumbnail: {
+    argumentNames: [...PAGE_ARGUMENTS, 'maxSidePx'],
+    priority: 'visible',
+    worker: 'render',
+  },
+  extractPageTexts: { argumentNames: RANGE_ARGUMENTS, priority: 'visible', worker: 'background' },
+  getTextLayout: { argumentNames: PAGE_ARGUMENTS, priority: 'visible', worker: 'render' },
   getOutline: { argumentNames: [], priority: 'prefetch', worker: 'byPageCount' },
   getPageLabels: { argumentNames: [], priority: 'prefetch', worker: 'byPageCount' },
-  getLinks: { argumentNames: PAGE, priority: 'visible', worker: 'render' },
-  getEmbeddedAnnotations: { argumentNames: RANGE, priority: 'visible', worker: 'background' },
+  getLinks: { argumentNames: PAGE_ARGUMENTS, priority: 'visible', worker: 'render' },
+  getEmbeddedAnnotations: {
+    argumentNames: RANGE_ARGUMENTS,
+    priority: 'visible',
+    worker: 'background',
+  },
 } as const satisfies { [Method in ReadMethod]: ReadMethodOptions<keyof ReadParameters<Method>> };
 
 type PickValues<Values, Names extends readonly unknown[]> = {

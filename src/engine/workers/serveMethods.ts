@@ -25,7 +25,7 @@ export function createServiceCaller(page: WorkerHostApi): ServiceCaller {
   };
 }
 
-/** Answers the calls of one service on `port`. */
+/** Handles the calls of one service on `port`. */
 export function serveMethods(port: RpcPort, methods: object): ServiceCaller {
   const api: ServiceWorkerApi = {
     runMethod: async (requestId, method, parametersJson) => {

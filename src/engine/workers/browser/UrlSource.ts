@@ -28,7 +28,7 @@ export function requestBytes(url: string, range?: { start: number; end: number }
 
 function checkLength(bytes: Uint8Array, expectedLength: number): Uint8Array {
   if (bytes.length === expectedLength) return bytes;
-  throw new Error(`the response has ${bytes.length} bytes, expected ${expectedLength}`);
+  throw new Error(`response length ${bytes.length} differs from expectedLength ${expectedLength}`);
 }
 
 function openParts({ url, sizeBytes }: FileLocation): LazyBytes {
@@ -50,7 +50,7 @@ function openParts({ url, sizeBytes }: FileLocation): LazyBytes {
 /** Reads ranges of a `file:` or `blob:` URL, or of a series of them. */
 export class UrlSource implements ByteSource {
   readonly sizeBytes: number;
-  private wholeFile: Uint8Array | null = null;
+  private fileBytes: Uint8Array | null = null;
   private readonly parts: LazyBytes | null;
   private readonly blocks = new LRUCache<number, Uint8Array>({
     maxSize: BLOCK_CACHE_SIZE_BYTES,
@@ -61,17 +61,17 @@ export class UrlSource implements ByteSource {
     this.sizeBytes = location.sizeBytes;
     this.parts = location.isSplit ? openParts(location) : null;
     if (!this.parts && this.sizeBytes <= MAX_PRELOADED_SIZE_BYTES) {
-      this.wholeFile = checkLength(requestBytes(location.url), this.sizeBytes);
+      this.fileBytes = checkLength(requestBytes(location.url), this.sizeBytes);
     }
   }
 
   get bufferedSizeBytes(): number {
-    return this.wholeFile?.length ?? 0;
+    return this.fileBytes?.length ?? 0;
   }
 
   readRange(offset: number, length: number): Uint8Array {
     const end = offset + length;
-    if (this.wholeFile) return this.wholeFile.subarray(offset, end);
+    if (this.fileBytes) return this.fileBytes.subarray(offset, end);
     if (length === 0) return new Uint8Array();
     const blockSizeBytes = this.parts ? PART_BLOCK_SIZE_BYTES : RANGE_BLOCK_SIZE_BYTES;
     const blockStart = offset - (offset % blockSizeBytes);
@@ -88,7 +88,7 @@ export class UrlSource implements ByteSource {
     const bytes = requestBytes(this.location.url, { start, end });
     if (bytes.length !== this.sizeBytes) return checkLength(bytes, end - start);
     // WebKit ignores the Range header of a `file:` request.
-    this.wholeFile = bytes;
+    this.fileBytes = bytes;
     return bytes.subarray(start, end);
   }
 }

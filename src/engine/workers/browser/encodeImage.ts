@@ -8,16 +8,16 @@ const JPEG_QUALITY = 0.92;
 /** A prime, so that the samples do not fall into one column. */
 const SAMPLE_STRIDE_PX = 13;
 /** Dense text at thumbnail size stays above this share of flat pixels. */
-const MIN_FLAT_FRACTION = 0.5;
+const MIN_EQUAL_NEIGHBOUR_FRACTION = 0.5;
 
 /** In a photograph or scan, most pixels differ from their neighbour. */
 function isContinuousTone(bitmap: Bitmap): boolean {
   const colors = viewColors(bitmap);
-  let flatCount = 0;
+  let equalNeighbourCount = 0;
   for (let index = 1; index < colors.length; index += SAMPLE_STRIDE_PX) {
-    if (colors[index] === colors[index - 1]) flatCount++;
+    if (colors[index] === colors[index - 1]) equalNeighbourCount++;
   }
-  return flatCount * SAMPLE_STRIDE_PX < colors.length * MIN_FLAT_FRACTION;
+  return equalNeighbourCount * SAMPLE_STRIDE_PX < colors.length * MIN_EQUAL_NEIGHBOUR_FRACTION;
 }
 
 function encodeJpeg(bitmap: Bitmap): Promise<EncodedImage> {

@@ -10,7 +10,7 @@ const PROBE_SCRIPT = `onmessage = ({ data }) => {
   postMessage(request.response.byteLength);
 };`;
 
-/** Finds out how a worker can read the file at `url`, which must be longer than one byte. */
+/** Detects how a worker can read the file at `url`, which must be longer than one byte. */
 export async function probeFileAccess(url: string): Promise<FileAccess> {
   const worker = new Worker(
     URL.createObjectURL(new Blob([PROBE_SCRIPT], { type: 'text/javascript' })),

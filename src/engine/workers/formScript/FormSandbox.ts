@@ -15,7 +15,7 @@ export interface PdfJsSandbox {
   dispatchEvent(event: object): void;
 }
 
-/** `window` is all that the sandbox can reach. */
+/** `window` is the only host object that the sandbox can access. */
 export type SandboxFactory = (window: object) => Promise<PdfJsSandbox>;
 
 interface SandboxMessage {
@@ -30,7 +30,7 @@ const CALCULATION_ERROR = /^Error when executing "Calculate" for field "(\d+)/;
 
 function ignoreCall(): void {}
 
-/** Timers never fire, and questions get no answer. */
+/** Timers never fire, and `confirm` and `prompt` return as if cancelled. */
 function createWindow(messages: SandboxMessage[]): object {
   return {
     setTimeout: ignoreCall,
@@ -95,7 +95,7 @@ export class FormSandbox {
   commitValue(fieldIndex: number, value: string): string | null {
     const id = formatObjectId(fieldIndex);
     const messages = this.dispatchEvent({ id, name: 'Keystroke', value, willCommit: true });
-    // pdf.js answers a rejected value by clearing the field and its selection.
+    // pdf.js reports a rejected value by clearing the field and its selection.
     if (messages.at(-1)?.selRange) {
       const alert = messages.find(({ command }) => command === 'alert');
       return alert ? String(alert.value) : '';

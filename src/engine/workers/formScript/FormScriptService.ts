@@ -60,8 +60,8 @@ export class FormScriptService implements FormScriptMethods {
     // Without a format action, a number is drawn as it was typed.
     return results.map((result, index) => {
       const { type, enteredValue } = request.fields[index];
-      const isAsTyped = type === 'text' && result.value === fields[index].enteredValue;
-      return isAsTyped && enteredValue ? { formattedValue: enteredValue, ...result } : result;
+      const isEnteredValue = type === 'text' && result.value === fields[index].enteredValue;
+      return isEnteredValue && enteredValue ? { formattedValue: enteredValue, ...result } : result;
     });
   }
 

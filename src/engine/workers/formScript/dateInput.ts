@@ -23,7 +23,11 @@ export function findViolatedDatePattern(
 ): string | null {
   const format = DATE_FORMAT.exec(String(scripts.Format));
   if (!format || !enteredValue) return null;
-  const [entered, formatted] = [enteredValue, formattedValue].map(listDateComponents);
-  const isChanged = entered.length === formatted.length && entered.join() !== formatted.join();
+  const [enteredComponents, formattedComponents] = [enteredValue, formattedValue].map(
+    listDateComponents,
+  );
+  const isChanged =
+    enteredComponents.length === formattedComponents.length &&
+    enteredComponents.join() !== formattedComponents.join();
   return isChanged ? (format.at(1) ?? '') : null;
 }

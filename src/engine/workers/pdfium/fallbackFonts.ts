@@ -22,7 +22,7 @@ export function installFallbackFonts(
   pdfium: Pdfium,
   readFont: (script: FontScript) => Uint8Array,
 ): void {
-  // PDFium asks for the size, then for the data, and caches its copy.
+  // PDFium requests the size, then the data, and caches its copy.
   let lastFont: { script: FontScript; bytes: Uint8Array } | null = null;
 
   const mapFont = pdfium.runtime.addFunction(

@@ -1,10 +1,15 @@
 /**
  * PDFium has no getter for an action's name, or for a widget's action. Its handles of actions and
- * of links are both plain dictionaries, so the functions for links can reach them.
+ * of links are both plain dictionaries, so the functions for links accept both.
  */
 import { PAGE_ACTIONS, type PageAction } from '../../../domain/pageActions';
 import type { Pdfium } from '../pdfium/Pdfium';
-import { FPDF_ANNOT_LINK, readTextEntry, readVisibleType } from './annotationEntries';
+import {
+  FPDF_ANNOT_LINK,
+  readNumberEntry,
+  readTextEntry,
+  readVisibleType,
+} from './annotationEntries';
 import type { LoadedPage } from './PageLoader';
 
 const FPDF_FORMFIELD_PUSHBUTTON = 1;
@@ -25,15 +30,12 @@ export function readPageAction(pdfium: Pdfium, action: number): PageAction | nul
 }
 
 function isPushButton({ pdfium, formHandle }: LoadedPage, annotation: number): boolean {
-  const { api, scratch } = pdfium;
+  const { api } = pdfium;
   if (readVisibleType(pdfium, annotation) !== 'widget') return false;
   if (api.FPDFAnnot_GetFormFieldType(formHandle, annotation) === FPDF_FORMFIELD_PUSHBUTTON)
     return true;
   // A widget that the document's field tree does not list has no field type.
-  return (
-    api.FPDFAnnot_GetNumberValue(annotation, 'Ff', scratch) &&
-    (pdfium.getScratchFloat(0) & PUSH_BUTTON_FLAG) !== 0
-  );
+  return ((readNumberEntry(pdfium, annotation, 'Ff') ?? 0) & PUSH_BUTTON_FLAG) !== 0;
 }
 
 /** Makes `widget` the action of a temporary link, whose getter then returns its dictionary. */

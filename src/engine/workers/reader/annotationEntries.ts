@@ -2,6 +2,8 @@
 import type { EmbeddedAnnotation } from '../../../domain/pdfContent';
 import type { Pdfium } from '../pdfium/Pdfium';
 import { convertRichText } from '../writer/content/convertRichText';
+import { ANNOTATION_FLAGS } from '../writer/objects/annotationFlags';
+import { formatColor } from '../writer/content/defaultAppearance';
 
 type AnnotationType = EmbeddedAnnotation['type'] | 'widget';
 
@@ -21,8 +23,7 @@ const TYPES_BY_SUBTYPE = new Map<string | null, AnnotationType>([
   ['Widget', 'widget'],
 ]);
 export const FPDF_ANNOT_LINK = 2;
-const HIDDEN_OR_NO_VIEW_FLAGS = 0x02 | 0x20;
-const LOCKED_FLAG = 0x80;
+const HIDDEN_OR_NO_VIEW_FLAGS = ANNOTATION_FLAGS.hidden | ANNOTATION_FLAGS.noView;
 
 export function normaliseText(text: string): string | null {
   return text.replace(/\r\n?/g, '\n').trim() || null;
@@ -37,6 +38,18 @@ export function readTextEntry(pdfium: Pdfium, annotation: number, key: string): 
   );
 }
 
+export function readNumberEntry(pdfium: Pdfium, annotation: number, key: string): number | null {
+  const hasValue = pdfium.api.FPDFAnnot_GetNumberValue(annotation, key, pdfium.scratch);
+  return hasValue ? pdfium.getScratchFloat(0) : null;
+}
+
+/** Reads /C as "#rrggbb". */
+export function readColor(pdfium: Pdfium, annotation: number): string | null {
+  const { api, scratch } = pdfium;
+  if (!api.EPDFAnnot_GetColor(annotation, 0, scratch, scratch + 4, scratch + 8)) return null;
+  return formatColor([0, 1, 2].map((index) => pdfium.getScratchInteger(index) / 255));
+}
+
 export function readNoteText(pdfium: Pdfium, annotation: number): string | null {
   return (
     readTextEntry(pdfium, annotation, 'Contents') ??
@@ -45,8 +58,8 @@ export function readNoteText(pdfium: Pdfium, annotation: number): string | null 
 }
 
 /** True for a stamp that only adds to the appearance of another annotation, as in an export. */
-function isCompanionStamp(pdfium: Pdfium, stamp: number): boolean {
-  const isLocked = (pdfium.api.FPDFAnnot_GetFlags(stamp) & LOCKED_FLAG) !== 0;
+function isAuxiliaryStamp(pdfium: Pdfium, stamp: number): boolean {
+  const isLocked = (pdfium.api.FPDFAnnot_GetFlags(stamp) & ANNOTATION_FLAGS.locked) !== 0;
   const isGrouped = readTextEntry(pdfium, stamp, 'RT') === 'Group';
   return (isLocked || isGrouped) && readNoteText(pdfium, stamp) === null;
 }
@@ -58,6 +71,6 @@ export function readVisibleType(pdfium: Pdfium, annotation: number): AnnotationT
   if (api.FPDFAnnot_GetSubtype(annotation) === FPDF_ANNOT_LINK) return null;
   if (api.FPDFAnnot_GetFlags(annotation) & HIDDEN_OR_NO_VIEW_FLAGS) return null;
   const subtype = readTextEntry(pdfium, annotation, 'Subtype');
-  if (subtype === 'Stamp' && isCompanionStamp(pdfium, annotation)) return null;
+  if (subtype === 'Stamp' && isAuxiliaryStamp(pdfium, annotation)) return null;
   return TYPES_BY_SUBTYPE.get(subtype) ?? null;
 }

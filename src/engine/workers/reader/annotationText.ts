@@ -1,7 +1,13 @@
 import { transformRect } from '../../../domain/geometry/matrix';
 import { getUserToPageMatrix, type OrientedRect } from '../../../domain/geometry/pageGeometry';
 import type { PageText, TextBlock } from '../../../domain/text/pageText';
-import { normaliseText, readNoteText, readTextEntry, readVisibleType } from './annotationEntries';
+import {
+  normaliseText,
+  readNoteText,
+  readNumberEntry,
+  readTextEntry,
+  readVisibleType,
+} from './annotationEntries';
 import type { LoadedPage } from './PageLoader';
 
 const FPDF_FORMFIELD_COMBOBOX = 4;
@@ -26,8 +32,7 @@ function readSelectedLabels({ pdfium, formHandle }: LoadedPage, widget: number):
 }
 
 function readUnlistedFieldText({ pdfium }: LoadedPage, widget: number): string | null {
-  const hasFlags = pdfium.api.FPDFAnnot_GetNumberValue(widget, 'Ff', pdfium.scratch);
-  if (hasFlags && pdfium.getScratchFloat(0) & PASSWORD_FLAG) return null;
+  if ((readNumberEntry(pdfium, widget, 'Ff') ?? 0) & PASSWORD_FLAG) return null;
   const fieldType = readTextEntry(pdfium, widget, 'FT');
   return fieldType === 'Tx' || fieldType === 'Ch'
     ? (readTextEntry(pdfium, widget, 'V') ?? '')

@@ -1,5 +1,5 @@
 import { getRectCenter, type Rect } from '../../../domain/geometry/geometry';
-import { CASED_LETTER, GENERATED_SPACE, MIN_SPACE_WIDTH } from './repairLines';
+import { CASED_LETTER, GENERATED_SPACE, MIN_SPACE_WIDTH_RATIO } from './repairLines';
 import type { PageCharacter, TextPage } from './TextPage';
 
 const SPACING_ACCENTS = '`´^ˆ~˜¯ˉ˘˙¨˚˝ˇ¸˛';
@@ -12,9 +12,9 @@ const MARKS_BY_CODE_UNIT = new Map(
   ]),
 );
 /** An accent may be drawn after the rest of its line. */
-const MAX_BASE_DISTANCE = 120;
+const MAX_BASE_INDEX_DISTANCE = 120;
 
-function isOnLineOf(box: Rect, other: Rect): boolean {
+function isOnSameLine(box: Rect, other: Rect): boolean {
   const distance = Math.abs(getRectCenter(box).y - getRectCenter(other).y);
   return distance < Math.max(box.height, other.height) / 2;
 }
@@ -30,14 +30,14 @@ function findBaseIndex(
   let baseIndex: number | null = null;
   let minDistance = Infinity;
   for (const step of [-1, 1]) {
-    for (let distance = 1; distance <= MAX_BASE_DISTANCE; distance++) {
+    for (let distance = 1; distance <= MAX_BASE_INDEX_DISTANCE; distance++) {
       const index = accentIndex + step * distance;
       if (index < 0 || index >= characters.length) break;
       const { text, glyphIndex } = characters[index];
       if (!CASED_LETTER.test(text)) continue;
       const box = textPage.getBox(glyphIndex);
       const offset = getRectCenter(box).x - accentX;
-      if (!isOnLineOf(box, accentBox)) break;
+      if (!isOnSameLine(box, accentBox)) break;
       if (Math.abs(offset) < Math.min(minDistance, box.width / 2)) {
         baseIndex = index;
         minDistance = Math.abs(offset);
@@ -54,9 +54,9 @@ function inferSeparators(
   box: Rect,
   separators: readonly PageCharacter[],
 ): readonly PageCharacter[] {
-  if (!isOnLineOf(box, previousBox)) return separators.slice(-1);
+  if (!isOnSameLine(box, previousBox)) return separators.slice(-1);
   const gap = box.x - previousBox.x - previousBox.width;
-  return gap > MIN_SPACE_WIDTH * box.height ? [GENERATED_SPACE] : [];
+  return gap > MIN_SPACE_WIDTH_RATIO * box.height ? [GENERATED_SPACE] : [];
 }
 
 /** Merges each accent that is a glyph of its own with the letter that it overlaps. */

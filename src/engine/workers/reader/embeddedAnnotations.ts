@@ -12,6 +12,7 @@ import { getQuotedText } from '../../../domain/text/textSelection';
 import type { ExtractedLayout } from '../../rpc/readMethods';
 import type { Pdfium } from '../pdfium/Pdfium';
 import {
+  readColor,
   readNoteText,
   readTextEntry,
   readVisibleType,
@@ -19,15 +20,7 @@ import {
 } from './annotationEntries';
 import type { PageLoader } from './PageLoader';
 import { readTextLayout } from './pageText';
-
-const NO_ROTATE_FLAG = 0x10;
-
-function readColor(pdfium: Pdfium, annotation: number): string | null {
-  const { api, scratch } = pdfium;
-  if (!api.EPDFAnnot_GetColor(annotation, 0, scratch, scratch + 4, scratch + 8)) return null;
-  const channels = [0, 1, 2].map((index) => pdfium.getScratchInteger(index) & 0xff);
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
-}
+import { ANNOTATION_FLAGS } from '../writer/objects/annotationFlags';
 
 /** Returns the bounds of each quad, or else the annotation's rectangle, in user space. */
 function readRects(pdfium: Pdfium, annotation: number): Rect[] {
@@ -45,7 +38,7 @@ function readRects(pdfium: Pdfium, annotation: number): Rect[] {
   return [pdfium.getScratchRect()];
 }
 
-/** A NoRotate annotation stays upright by turning against the page about its top left corner. */
+/** A NoRotate annotation stays upright by rotating against the page about its top left corner. */
 function counterRotateRect({ x, y, width, height, rotation }: OrientedRect): OrientedRect {
   const [a, b, c, d] = invertMatrix(getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation }));
   return { ...transformRect([a, b, c, d, x, y], { x: 0, y: 0, width, height }), rotation };
@@ -83,7 +76,7 @@ export function readEmbeddedAnnotations(
             ...transformRect(userToPage, rect),
             rotation: frame.rotation,
           }))
-          .map((rect) => (flags & NO_ROTATE_FLAG ? counterRotateRect(rect) : rect)),
+          .map((rect) => (flags & ANNOTATION_FLAGS.noRotate ? counterRotateRect(rect) : rect)),
         quotedText: null,
         noteText: readNoteText(pdfium, annotation),
         author: readTextEntry(pdfium, annotation, 'T'),

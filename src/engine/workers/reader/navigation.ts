@@ -25,7 +25,7 @@ const VIEW_PARAMETER_INDEXES: Readonly<Record<number, { x?: number; y?: number }
   8: { x: 0 },
 };
 
-/** In user space. A coordinate that the destination leaves open is null. */
+/** In user space. A coordinate that the destination does not specify is null. */
 function readLocation(pdfium: Pdfium, handle: number): { x: number | null; y: number | null } {
   const { api, scratch } = pdfium;
   const [hasX, hasY, hasZoom, x, y, zoom] = [0, 1, 2, 3, 4, 5].map((index) => scratch + 4 * index);

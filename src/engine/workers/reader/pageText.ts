@@ -63,8 +63,8 @@ function readSection(
 /** Returns the longest section first, so that the order does not depend on the page's orientation. */
 function readSections(page: LoadedPage, userToPage: Matrix | null): TextSection[] {
   return runUnrotated(page, () => {
-    const wholePage = readSection(page, UPRIGHT_DIRECTION, userToPage);
-    if (wholePage.isUpright) return [wholePage];
+    const unsplitSection = readSection(page, UPRIGHT_DIRECTION, userToPage);
+    if (unsplitSection.isUpright) return [unsplitSection];
     return visitTextDirections(page, (direction) => readSection(page, direction, userToPage))
       .filter(({ text }) => text !== '')
       .sort((first, second) => second.text.length - first.text.length);

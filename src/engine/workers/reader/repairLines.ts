@@ -6,8 +6,8 @@ type Line = PageCharacter[];
 
 export const GENERATED_SPACE: PageCharacter = { text: ' ', glyphIndex: NO_GLYPH };
 /** As a fraction of the line height. */
-export const MIN_SPACE_WIDTH = 0.15;
-const MAX_KERNING = 0.03;
+export const MIN_SPACE_WIDTH_RATIO = 0.15;
+const MAX_KERNING_RATIO = 0.03;
 export const CASED_LETTER = /[\p{Ll}\p{Lu}]/u;
 const LIGATURE_ENDINGS = new Set('fb ff fh fi fj fk fl ft Th ct sp st ti tt'.split(' '));
 const RIGHT_TO_LEFT_PATTERN = /[\p{Script=Hebrew}\p{Script=Arabic}]/u;
@@ -16,7 +16,7 @@ const CJK_PATTERN =
 /** Opening brackets have even indexes. */
 const BRACKETS = '()[]{}';
 
-/** The comparison spares Latin, Greek and Cyrillic text the pattern test. */
+/** The comparison skips `pattern` for Latin, Greek and Cyrillic text. */
 function containsScript(line: Line, pattern: RegExp): boolean {
   return line.some(({ text }) => text.charCodeAt(0) >= 0x0590 && pattern.test(text));
 }
@@ -35,7 +35,7 @@ export function joinSplitLines(textPage: TextPage, lines: readonly Line[]): Line
       start.x > getRectCenter(end).x &&
       relativeGap < 1;
     if (isContinuation) {
-      if (relativeGap > MIN_SPACE_WIDTH) previousLine.push(GENERATED_SPACE);
+      if (relativeGap > MIN_SPACE_WIDTH_RATIO) previousLine.push(GENERATED_SPACE);
       for (const character of line) previousLine.push(character);
     } else {
       joinedLines.push(line);
@@ -52,7 +52,7 @@ function isSpaceUnderLigature(textPage: TextPage, line: Line, index: number): bo
   );
   const gap = textPage.getOriginX(line[index + 1].glyphIndex) - last.x - last.width;
   // The letters of a ligature share one box.
-  return penultimate.x === last.x && gap < MAX_KERNING * last.height;
+  return penultimate.x === last.x && gap < MAX_KERNING_RATIO * last.height;
 }
 
 /** InDesign pads a ligature with a space glyph that lies under it, in the middle of a word. */
@@ -66,7 +66,7 @@ function followsThinSpace(textPage: TextPage, line: Line, index: number): boolea
   if (!isDigitOrComma || !CASED_LETTER.test(line[index].text)) return false;
   const end = textPage.getBox(previous.glyphIndex);
   const start = textPage.getBox(line[index].glyphIndex);
-  return start.x - end.x - end.width > MIN_SPACE_WIDTH * Math.min(end.height, start.height);
+  return start.x - end.x - end.width > MIN_SPACE_WIDTH_RATIO * Math.min(end.height, start.height);
 }
 
 /** PDFium omits the thin space after a footnote's number, or after a comma in a formula. */

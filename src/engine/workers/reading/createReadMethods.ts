@@ -68,7 +68,7 @@ export function createReadMethods(
   layoutText: TextLayoutProvider,
 ): ReadMethods {
   const { pageCount } = loader.file;
-  const renderOnce = <Result>(
+  const renderUncachedPage = <Result>(
     pageIndex: number,
     render: (page: LoadedPage) => Result | Promise<Result>,
   ): Promise<Result> =>
@@ -91,8 +91,8 @@ export function createReadMethods(
         (page: LoadedPage) => encodeImage(renderTile(page, request)),
       ),
     renderThumbnail: ({ pageIndex, maxSidePx }) =>
-      renderOnce(pageIndex, (page) => encodeImage(renderThumbnail(page, maxSidePx))),
-    getDarkRegions: ({ pageIndex }) => renderOnce(pageIndex, readDarkRegions),
+      renderUncachedPage(pageIndex, (page) => encodeImage(renderThumbnail(page, maxSidePx))),
+    getDarkRegions: ({ pageIndex }) => renderUncachedPage(pageIndex, readDarkRegions),
     extractPageTexts: (range) =>
       listPageIndexes(range, pageCount).map((index) => loader.visitPage(index, extractPage)),
     getTextLayout: ({ pageIndex }) => loader.visitPage(pageIndex, readTextLayout),

@@ -1,4 +1,4 @@
-/** Tells a dark background from black text, which no single pixel can. */
+/** Distinguishes a dark background from black text, which no single pixel can. */
 import type { Rect, Size } from '../../../domain/geometry/geometry';
 
 const PIXELS_PER_POINT = 0.5;

@@ -5,8 +5,13 @@
 import type { FieldTextRequest } from '../../../domain/forms/widgetAppearance';
 import type { TextBoxLayout } from '../../../domain/items/textBox';
 import type { Pdfium } from '../pdfium/Pdfium';
-import { readNoteText, readTextEntry, readVisibleType } from '../reader/annotationEntries';
-import { formatColor } from '../writer/content/defaultAppearance';
+import {
+  readColor,
+  readNoteText,
+  readNumberEntry,
+  readTextEntry,
+  readVisibleType,
+} from '../reader/annotationEntries';
 import { planFreeText, type FreeTextEntries, type FreeTextPlan } from '../writer/content/freeText';
 import {
   formatFillColor,
@@ -33,15 +38,14 @@ interface MissingAppearance extends FreeTextPlan {
 
 const checkedPages = new WeakSet<PageHandle>();
 
-function readNumber(pdfium: Pdfium, annotation: number, key: string): number | null {
-  const hasValue = pdfium.api.FPDFAnnot_GetNumberValue(annotation, key, pdfium.scratch);
-  return hasValue ? pdfium.getScratchFloat(0) : null;
-}
-
-function readFloats(pdfium: Pdfium, count: number, fill: (pointer: number) => unknown): number[] {
+function readFloats(
+  pdfium: Pdfium,
+  count: number,
+  fillBuffer: (pointer: number) => unknown,
+): number[] {
   let isFilled = false;
   const bytes = pdfium.readBuffer((pointer) => {
-    isFilled = pointer !== 0 && Boolean(fill(pointer));
+    isFilled = pointer !== 0 && Boolean(fillBuffer(pointer));
     return 4 * count;
   });
   return isFilled ? [...new Float32Array(bytes.buffer)] : [];
@@ -66,9 +70,6 @@ function readEntries(pdfium: Pdfium, annotation: number): FreeTextEntries {
   const readText = (key: string): string => readTextEntry(pdfium, annotation, key) ?? '';
   api.FPDFAnnot_GetRect(annotation, scratch);
   const rect = pdfium.getScratchRect();
-  const backgroundColor = api.EPDFAnnot_GetColor(annotation, 0, scratch, scratch + 4, scratch + 8)
-    ? formatColor([0, 1, 2].map((index) => pdfium.getScratchInteger(index) / 255))
-    : null;
   const calloutPointCount = api.EPDFAnnot_GetCalloutLineCount(annotation);
   return {
     rect,
@@ -78,10 +79,10 @@ function readEntries(pdfium: Pdfium, annotation: number): FreeTextEntries {
     text: readNoteText(pdfium, annotation) ?? '',
     defaultAppearance: readText('DA'),
     defaultStyle: readText('DS'),
-    quadding: readNumber(pdfium, annotation, 'Q') ?? 0,
-    rotationDegrees: readNumber(pdfium, annotation, 'Rotate') ?? 0,
+    quadding: readNumberEntry(pdfium, annotation, 'Q') ?? 0,
+    rotationDegrees: readNumberEntry(pdfium, annotation, 'Rotate') ?? 0,
     border: readBorder(pdfium, annotation),
-    backgroundColor,
+    backgroundColor: readColor(pdfium, annotation),
     calloutPoints: toPoints(
       readFloats(pdfium, 2 * calloutPointCount, (pointer) =>
         api.EPDFAnnot_GetCalloutLine(annotation, pointer, calloutPointCount),
@@ -102,7 +103,7 @@ function listMissingAppearances({ pdfium, handle }: PageHandle): MissingAppearan
         api.FPDFAnnot_HasKey(annotation, 'PDFIUM_HasGeneratedAP')) &&
       readEntries(pdfium, annotation);
     if (entries && entries.rect.width * entries.rect.height > 0) {
-      const isTranslucent = (readNumber(pdfium, annotation, 'CA') ?? 1) < 1;
+      const isTranslucent = (readNumberEntry(pdfium, annotation, 'CA') ?? 1) < 1;
       appearances.push({ ...planFreeText(entries), annotationIndex, isTranslucent });
     }
     api.FPDFPage_CloseAnnot(annotation);

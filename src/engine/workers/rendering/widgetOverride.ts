@@ -1,8 +1,7 @@
 import type { WidgetOverride } from '../../rpc/types';
 import type { Pdfium } from '../pdfium/Pdfium';
 import type { LoadedPage } from '../reader/PageLoader';
-
-const HIDDEN_FLAG = 0x02;
+import { ANNOTATION_FLAGS } from '../writer/objects/annotationFlags';
 
 /** Returns the previous state. PDFium reads a string in /AS like a name. */
 function swapAppearanceState(pdfium: Pdfium, annotation: number, state: string): string {
@@ -29,7 +28,7 @@ export function runWithWidgetOverride<Result>(
   const flags = api.FPDFAnnot_GetFlags(annotation);
   const previousState =
     appearanceState === null ? null : swapAppearanceState(pdfium, annotation, appearanceState);
-  if (appearanceState === null) api.FPDFAnnot_SetFlags(annotation, flags | HIDDEN_FLAG);
+  if (appearanceState === null) api.FPDFAnnot_SetFlags(annotation, flags | ANNOTATION_FLAGS.hidden);
   try {
     return render();
   } finally {

@@ -84,7 +84,7 @@ export class WorkerQueue<Api extends object> {
     void this.queue.add(() => resumption, { priority: Number.MAX_SAFE_INTEGER });
   }
 
-  /** Gives the running call its whole timeout again. */
+  /** Resets the running call's timer to its `timeoutMs`. */
   restartTimeout(): void {
     clearTimeout(this.callTimer);
     const timeoutMs = this.callTimeoutMs;

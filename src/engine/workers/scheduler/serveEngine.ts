@@ -20,7 +20,7 @@ export interface EngineRuntime {
   >;
 }
 
-/** Answers the app's `EngineApi` calls on `port`. */
+/** Handles the app's `EngineApi` calls on `port`. */
 export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void {
   const abortControllers = new Map<number, AbortController>();
   const workerHost: WorkerHostApi = { callService: (call) => pools[call.service].runCall(0, call) };

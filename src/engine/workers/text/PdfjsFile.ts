@@ -11,8 +11,7 @@ import { multiplyMatrices, type Matrix } from '../../../domain/geometry/matrix';
 import { normaliseRotation, type Rotation } from '../../../domain/geometry/pageGeometry';
 import type { ByteSource } from '../pdfium/ByteSource';
 
-/** As a fraction of the font size. */
-const DESCENT = 0.2;
+const DESCENT_EM = 0.2;
 
 /** Text in one font on one line, or a separator. */
 export interface TextRun {
@@ -31,8 +30,8 @@ function convertItem(
   const [scaleX, scaleY] = [Math.hypot(a, b), Math.hypot(c, d)];
   const textToUser: Matrix = [a / scaleX, b / scaleX, c / scaleY, d / scaleY, x, y];
   const areasByDirection: Record<string, Matrix> = {
-    ltr: [width, 0, 0, height, 0, -DESCENT * height],
-    rtl: [-width, 0, 0, height, width, -DESCENT * height],
+    ltr: [width, 0, 0, height, 0, -DESCENT_EM * height],
+    rtl: [-width, 0, 0, height, width, -DESCENT_EM * height],
     ttb: [0, -height, width, 0, -width / 2, 0],
   };
   return {

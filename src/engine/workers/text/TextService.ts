@@ -3,7 +3,7 @@ import type { TextLayout } from '../../../domain/text/textLayout';
 import type { DecodeRequest, TextMethods } from '../../rpc/textMethods';
 import { PdfError } from '../../rpc/types';
 import type { ByteSource } from '../pdfium/ByteSource';
-import { layOutRuns } from './layOutRuns';
+import { layoutRuns } from './layoutRuns';
 import { PdfjsFile } from './PdfjsFile';
 
 /** pdf.js keeps every range that it has read until the document closes. */
@@ -14,7 +14,7 @@ function listWords(text: string): string[] {
 }
 
 /** Ignores where the two extractors disagree on a space. */
-function addsWord(text: string, knownText: string): boolean {
+function containsNewWord(text: string, knownText: string): boolean {
   const knownLetters = listWords(knownText).join('');
   return listWords(text).some((word) => word.length > 1 && !knownLetters.includes(word));
 }
@@ -33,8 +33,8 @@ export class TextService implements TextMethods {
         `pdf.js failed for pageIndex ${pageIndex}: ${String(error)}`,
       );
     });
-    const decodedLayout = layOutRuns(runs, layout);
-    return addsWord(decodedLayout.text, layout.text) ? decodedLayout : null;
+    const decodedLayout = layoutRuns(runs, layout);
+    return containsNewWord(decodedLayout.text, layout.text) ? decodedLayout : null;
   }
 
   private async getFile(document: DecodeRequest['document']): Promise<PdfjsFile> {

@@ -27,7 +27,7 @@ import { verifyOutput } from './verifyOutput';
 
 /** One MiB of base64: small enough to parse and append without blocking the app's thread. */
 const CHUNK_SIZE_BYTES = 3 * 256 * 1024;
-const PROGRESS_AFTER_JOB = 0.4;
+const JOB_PROGRESS_FRACTION = 0.4;
 const MIN_PROGRESS_STEP = 0.05;
 const MAX_COMPARED_DOCUMENT_COUNT = 3;
 
@@ -96,7 +96,7 @@ export class WritingService implements WritingMethods {
       ...this.createContext(app),
       readDarkRegions: sources.readDarkRegions,
       readPageItems: app.readPageItems,
-      reportProgress: (fraction) => reportProgress(fraction * PROGRESS_AFTER_JOB),
+      reportProgress: (fraction) => reportProgress(fraction * JOB_PROGRESS_FRACTION),
     };
     const { bytes, prefix, expected } = await runVerifiedJob(job, context, sources, app).finally(
       () => sources.close(),
@@ -107,7 +107,7 @@ export class WritingService implements WritingMethods {
     let previousCall = Promise.resolve();
     for (let offset = startOffset; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
       const fraction = (offset - startOffset) / (bytes.length - startOffset);
-      reportProgress(PROGRESS_AFTER_JOB + fraction * (1 - PROGRESS_AFTER_JOB));
+      reportProgress(JOB_PROGRESS_FRACTION + fraction * (1 - JOB_PROGRESS_FRACTION));
       const base64 = toBase64(readWindow(bytes, offset, CHUNK_SIZE_BYTES));
       await previousCall;
       previousCall = app.appendOutput(base64);

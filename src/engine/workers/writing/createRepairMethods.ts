@@ -21,7 +21,7 @@ function listPageObjectNumbers({ pdfium, handle, pageCount }: PdfiumFile): numbe
 export function createRepairMethods(
   getPdfium: () => Promise<Pdfium>,
 ): Pick<WriteContext, 'rewriteWithPdfium' | 'listPageObjectNumbers'> {
-  const withOpenFile =
+  const createFileMethod =
     <Result>(readFile: (file: PdfiumFile) => Result) =>
     async (bytes: LazyBytes, { password }: { password: string | null }): Promise<Result> => {
       const file = PdfiumFile.open(await getPdfium(), toByteSource(bytes), password);
@@ -32,7 +32,7 @@ export function createRepairMethods(
       }
     };
   return {
-    rewriteWithPdfium: withOpenFile(rewriteFile),
-    listPageObjectNumbers: withOpenFile(listPageObjectNumbers),
+    rewriteWithPdfium: createFileMethod(rewriteFile),
+    listPageObjectNumbers: createFileMethod(listPageObjectNumbers),
   };
 }

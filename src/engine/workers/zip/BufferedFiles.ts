@@ -14,7 +14,7 @@ export class BufferedFiles {
     max: MAX_CACHED_BLOCK_COUNT,
   });
   private readonly buffer = new Uint8Array(BLOCK_SIZE_BYTES);
-  private bufferedBytes = 0;
+  private bufferedSizeBytes = 0;
   private lastAppend = Promise.resolve();
   private accessError: unknown = null;
 
@@ -23,17 +23,17 @@ export class BufferedFiles {
   /** `index` is relative to `range`. The next block of `range` is requested meanwhile. */
   async readBytes(range: FileRange, index: number, length: number): Promise<Uint8Array> {
     const bytes = new Uint8Array(Math.max(0, Math.min(length, range.sizeBytes - index)));
-    for (let filledBytes = 0; filledBytes < bytes.length;) {
-      const offset = range.offset + index + filledBytes;
+    for (let filledSizeBytes = 0; filledSizeBytes < bytes.length;) {
+      const offset = range.offset + index + filledSizeBytes;
       const start = offset % BLOCK_SIZE_BYTES;
       const block = this.readBlock(range.path, offset - start);
       const nextOffset = offset - start + BLOCK_SIZE_BYTES;
       if (nextOffset < range.offset + range.sizeBytes) void this.readBlock(range.path, nextOffset);
-      const part = (await block).subarray(start, start + bytes.length - filledBytes);
+      const part = (await block).subarray(start, start + bytes.length - filledSizeBytes);
       if (part.length === 0)
         throw new RangeError(`offset ${offset} is past the end of ${range.path}`);
-      bytes.set(part, filledBytes);
-      filledBytes += part.length;
+      bytes.set(part, filledSizeBytes);
+      filledSizeBytes += part.length;
     }
     return bytes;
   }
@@ -54,7 +54,7 @@ export class BufferedFiles {
   }
 
   async flushOutput(): Promise<void> {
-    if (this.bufferedBytes > 0) await this.sendBuffer();
+    if (this.bufferedSizeBytes > 0) await this.sendBuffer();
     await this.lastAppend;
   }
 
@@ -75,18 +75,18 @@ export class BufferedFiles {
 
   private async bufferBytes(bytes: Uint8Array): Promise<void> {
     for (let offset = 0; offset < bytes.length;) {
-      const part = bytes.subarray(offset, offset + BLOCK_SIZE_BYTES - this.bufferedBytes);
-      this.buffer.set(part, this.bufferedBytes);
-      this.bufferedBytes += part.length;
+      const part = bytes.subarray(offset, offset + BLOCK_SIZE_BYTES - this.bufferedSizeBytes);
+      this.buffer.set(part, this.bufferedSizeBytes);
+      this.bufferedSizeBytes += part.length;
       offset += part.length;
-      if (this.bufferedBytes === BLOCK_SIZE_BYTES) await this.sendBuffer();
+      if (this.bufferedSizeBytes === BLOCK_SIZE_BYTES) await this.sendBuffer();
     }
   }
 
   /** Each block is encoded while the app writes the previous one. */
   private async sendBuffer(): Promise<void> {
-    const base64 = toBase64(this.buffer.subarray(0, this.bufferedBytes));
-    this.bufferedBytes = 0;
+    const base64 = toBase64(this.buffer.subarray(0, this.bufferedSizeBytes));
+    this.bufferedSizeBytes = 0;
     await this.lastAppend;
     this.lastAppend = this.recordFailure(this.access.appendBase64(base64));
   }

@@ -17,7 +17,7 @@ class RangeReader extends Reader<FileRange> {
 }
 
 /** Resolves to null if `operation` fails because of the zip's content. */
-async function catchDamage<Result>(
+async function catchCorruptionError<Result>(
   files: BufferedFiles,
   operation: Promise<Result>,
 ): Promise<Result | null> {
@@ -59,7 +59,7 @@ export const zipService: ZipCodec = {
 
   async listEntries({ zip }, access) {
     const files = new BufferedFiles(access);
-    const entries = await catchDamage(files, readEntries(files, zip));
+    const entries = await catchCorruptionError(files, readEntries(files, zip));
     if (!entries) return null;
     return entries.map((entry) => ({
       name: entry.filename,
@@ -80,7 +80,7 @@ export const zipService: ZipCodec = {
       const { stream, offset } = await files.openOutput(path);
       const range = { path, offset, sizeBytes: entry.uncompressedSize };
       const extraction = entry.getData(stream, { password }).then(() => range);
-      ranges.push(await catchDamage(files, extraction));
+      ranges.push(await catchCorruptionError(files, extraction));
     }
     await files.flushOutput();
     return ranges;

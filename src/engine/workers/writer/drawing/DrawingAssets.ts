@@ -8,7 +8,7 @@ import { InkForms } from './InkForms';
 function copyImageStream(pdf: PDF, ref: PdfRef): CosStream {
   const stream = pdf.getObject(ref);
   if (!(stream instanceof PdfStream))
-    throw new TypeError(`object ${ref.objectNumber} is no stream`);
+    throw new TypeError(`objectNumber ${ref.objectNumber} is not a stream`);
   const dict = createDict();
   for (const [{ value: key }, value] of stream) {
     if (value instanceof PdfName) dict.set(key, `/${value.value}`);

@@ -9,8 +9,8 @@ import { simplifyPolyline } from './simplifyPolyline';
 /** Vertices are integers in this unit. */
 const UNIT_PT = 0.08;
 /** In units. Together the two stay below 0.1 pt. */
-const FLATTENING_TOLERANCE = 0.01 / UNIT_PT;
-const SIMPLIFICATION_TOLERANCE = 0.089 / UNIT_PT;
+const FLATTENING_TOLERANCE_UNITS = 0.01 / UNIT_PT;
+const SIMPLIFICATION_TOLERANCE_UNITS = 0.089 / UNIT_PT;
 
 function writePolygon(content: ContentStream, vertices: readonly number[], origin: Point): void {
   // Filling closes the subpath, so the repeated first vertex is omitted.
@@ -44,8 +44,8 @@ export function drawInk(content: ContentStream, commands: readonly InkCommand[],
   let fillColor: string | null = null;
   for (const { path, paint } of commands) {
     const polygons = buildStrokeOutline(path).map((contour) => {
-      const samples = flattenContour(contour, 1 / unit, FLATTENING_TOLERANCE);
-      return simplifyPolyline(samples, SIMPLIFICATION_TOLERANCE);
+      const samples = flattenContour(contour, 1 / unit, FLATTENING_TOLERANCE_UNITS);
+      return simplifyPolyline(samples, SIMPLIFICATION_TOLERANCE_UNITS);
     });
     if (polygons.length === 0) continue;
     if (paint.color !== fillColor) content.writeText(formatFillColor(paint.color));

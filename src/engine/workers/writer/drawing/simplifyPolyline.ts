@@ -1,6 +1,6 @@
 /**
  * Appends the furthest integer vertex whose edge, from the last of `vertices`, passes within
- * `tolerance` of every sample on its way. Returns the offset of the sample that it reaches.
+ * `tolerance` of every intermediate sample. Returns the offset of its last sample.
  * Each sample narrows a cone of the edge's possible directions, so the cost is linear.
  */
 function appendLongestEdge(
@@ -12,9 +12,9 @@ function appendLongestEdge(
   const originX = vertices[vertices.length - 2];
   const originY = vertices[vertices.length - 1];
   const toleranceSquared = tolerance * tolerance;
-  let reachedOffset = startOffset + 2;
-  let edgeX = Math.round(samples[reachedOffset] - originX);
-  let edgeY = Math.round(samples[reachedOffset + 1] - originY);
+  let endOffset = startOffset + 2;
+  let edgeX = Math.round(samples[endOffset] - originX);
+  let edgeY = Math.round(samples[endOffset + 1] - originY);
   // The directions at the cone's lowest and highest angle. Zero vectors admit every direction.
   let lowX = 0;
   let lowY = 0;
@@ -22,7 +22,7 @@ function appendLongestEdge(
   let highY = 0;
   let maxDistanceSquared = 0;
 
-  for (let offset = reachedOffset; offset < samples.length; offset += 2) {
+  for (let offset = endOffset; offset < samples.length; offset += 2) {
     const x = samples[offset] - originX;
     const y = samples[offset + 1] - originY;
     const distanceSquared = x * x + y * y;
@@ -30,15 +30,21 @@ function appendLongestEdge(
     if (distanceSquared <= toleranceSquared) continue;
 
     // The unit tangents to the circle of radius `tolerance` around the sample.
-    const along = Math.sqrt(distanceSquared - toleranceSquared) / distanceSquared;
-    const across = tolerance / distanceSquared;
-    if (lowX * (y * along - x * across) >= lowY * (x * along + y * across)) {
-      lowX = x * along + y * across;
-      lowY = y * along - x * across;
+    const parallelScale = Math.sqrt(distanceSquared - toleranceSquared) / distanceSquared;
+    const perpendicularScale = tolerance / distanceSquared;
+    if (
+      lowX * (y * parallelScale - x * perpendicularScale) >=
+      lowY * (x * parallelScale + y * perpendicularScale)
+    ) {
+      lowX = x * parallelScale + y * perpendicularScale;
+      lowY = y * parallelScale - x * perpendicularScale;
     }
-    if (highX * (y * along + x * across) <= highY * (x * along - y * across)) {
-      highX = x * along - y * across;
-      highY = y * along + x * across;
+    if (
+      highX * (y * parallelScale + x * perpendicularScale) <=
+      highY * (x * parallelScale - y * perpendicularScale)
+    ) {
+      highX = x * parallelScale - y * perpendicularScale;
+      highY = y * parallelScale + x * perpendicularScale;
     }
     if (lowX * highY < lowY * highX) break;
 
@@ -55,13 +61,13 @@ function appendLongestEdge(
     const passesEarlierSamples = candidateX ** 2 + candidateY ** 2 >= maxDistanceSquared;
     maxDistanceSquared = distanceSquared;
     if (isInCone && isNearSample && passesEarlierSamples) {
-      reachedOffset = offset;
+      endOffset = offset;
       edgeX = candidateX;
       edgeY = candidateY;
     }
   }
   vertices.push(originX + edgeX, originY + edgeY);
-  return reachedOffset;
+  return endOffset;
 }
 
 /**

@@ -11,7 +11,7 @@ import type { WriteOutput } from '../writeContext';
 import { isolateContent } from './isolateContent';
 import { readPageFrame } from '../objects/pageFrame';
 
-/** The spare saves absorb unmatched restores inside the page's form XObjects, which pdf.js obeys. */
+/** Extra `q` operators balance unmatched `Q` in the page's form XObjects, which pdf.js executes. */
 const ISOLATION_DEPTH = 6;
 
 function createOperationStream(operations: string): CosReference {

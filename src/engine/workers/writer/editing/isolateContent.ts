@@ -1,6 +1,6 @@
 /** Keeps a page's own content from hiding, moving or aborting what is drawn after it. */
 import type { Rect } from '../../../../domain/geometry/geometry';
-import { PdfError } from '../../../rpc/types';
+import { hasPdfErrorCode } from '../../../rpc/types';
 import { concatenateBytes } from '../../bytes/concatenateBytes';
 import { createContentStream, createFormDict } from '../content/ContentStream';
 import { readContent } from '../content/readContent';
@@ -45,26 +45,26 @@ interface BalancedContent {
 export function balanceContent(data: Uint8Array, resources: CosDict | null): BalancedContent {
   const depths = { Q: 0, EMC: 0 };
   let isInText = false;
-  let hasFault = false;
+  let hasInvalidOperation = false;
   // After an unknown operator, the bytes may be image data, which must not be overwritten.
   let hasUnknownOperator = false;
   const hasValidSyntax = visitOperations(data, ({ operator, operands, offset }) => {
     const minOperandCount = MIN_OPERAND_COUNTS.get(operator);
     hasUnknownOperator ||= minOperandCount === undefined;
-    hasFault ||= operands.length < (minOperandCount ?? Infinity);
+    hasInvalidOperation ||= operands.length < (minOperandCount ?? Infinity);
     const category = RESOURCE_CATEGORIES.get(operator);
     const name = category && operands.find((operand) => typeof operand === 'string');
-    if (name) hasFault ||= !resources?.getDict(category)?.getUnresolved(name.slice(1));
+    if (name) hasInvalidOperation ||= !resources?.getDict(category)?.getUnresolved(name.slice(1));
     else if (operator === 'q') depths.Q++;
     else if (operator === 'BMC' || operator === 'BDC') depths.EMC++;
     else if (operator === 'BT' || operator === 'ET') isInText = operator === 'BT';
     if (operator !== 'Q' && operator !== 'EMC') return;
-    hasFault ||= depths[operator] === 0;
+    hasInvalidOperation ||= depths[operator] === 0;
     if (depths[operator] > 0) depths[operator]--;
     else if (!hasUnknownOperator) data.fill(SPACE, offset, offset + operator.length);
   });
   return {
-    isWellFormed: hasValidSyntax && !hasFault,
+    isWellFormed: hasValidSyntax && !hasInvalidOperation,
     closingOperations: `\n${isInText ? 'ET ' : ''}n${' EMC'.repeat(depths.EMC)}${' Q'.repeat(depths.Q)}\n`,
   };
 }
@@ -74,7 +74,7 @@ export function readPageContent(page: CosDict): ReturnType<typeof readContent> |
   try {
     return readContent(page.getList('Contents'));
   } catch (error) {
-    if (error instanceof PdfError && error.code === 'STREAM_TOO_LARGE') return null;
+    if (hasPdfErrorCode(error, 'STREAM_TOO_LARGE')) return null;
     throw error;
   }
 }

@@ -57,7 +57,7 @@ interface AnnotationShape {
 
 interface AnnotationMapping<Item> {
   readonly subtype: string;
-  /** The item is drawn into the page, and has an annotation only where something would cover it. */
+  /** The item is drawn into the page, and has an annotation only where something would occlude it. */
   readonly isPageContent?: boolean;
   /** `items` are those of one `ItemGroup`. */
   readonly describeShape: (
@@ -134,7 +134,7 @@ function describeInk(strokes: readonly Stroke[], frame: PdfPageFrame): Annotatio
   };
 }
 
-/** Readers never rotate a text annotation with its page: they pin its top left corner. */
+/** Readers never rotate a text annotation with its page: they anchor it at its top left corner. */
 function getUnrotatedRect(rect: OrientedRect, pageRotation: Rotation): OrientedRect {
   const displayedRect = { ...rect, rotation: pageRotation };
   const [topLeft] = getContentCorners(displayedRect);

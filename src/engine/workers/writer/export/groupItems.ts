@@ -19,13 +19,15 @@ export interface ItemGroup {
 }
 
 /** Whether adding `stroke` to `group` would put it beneath an older stroke of another colour. */
-function wouldBeCovered(stroke: Stroke, group: ItemGroup, groups: readonly ItemGroup[]): boolean {
+function wouldBeOccluded(stroke: Stroke, group: ItemGroup, groups: readonly ItemGroup[]): boolean {
   if (isBlendedItem(stroke) || groups.at(-1) === group) return false;
-  const coversStroke = (other: PageItem): boolean =>
+  const occludesStroke = (other: PageItem): boolean =>
     isStroke(other) &&
     other.color !== stroke.color &&
     intersectsRect(getItemBounds(other), getItemBounds(stroke));
-  return groups.slice(groups.lastIndexOf(group) + 1).some(({ items }) => items.some(coversStroke));
+  return groups
+    .slice(groups.lastIndexOf(group) + 1)
+    .some(({ items }) => items.some(occludesStroke));
 }
 
 /**
@@ -42,7 +44,7 @@ export function groupItems(items: readonly PageItem[]): ItemGroup[] {
       if (
         !group ||
         getItemLayer(group.items[0]) !== getItemLayer(item) ||
-        wouldBeCovered(item, group, groups)
+        wouldBeOccluded(item, group, groups)
       ) {
         group = { items: [], owner: item };
         lastGroups.set(groupId, group);

@@ -26,7 +26,7 @@ function hasCommentObject(revision: CosFileReader): boolean {
 
 /**
  * For a file whose pages have no comment: whether one remains in an earlier revision or as an
- * unreferenced object. Also true if the file is too large or too damaged to tell.
+ * unreferenced object. Also true if the file is too large or too damaged to scan.
  */
 export function hasDeletedComment(file: SourceFile): boolean {
   const sectionOffsets = new Set([file.reader.sectionOffset]);

@@ -1,4 +1,4 @@
-/** Numbers the notes of a printed page. Numbers stand in the margin, where they hide no text. */
+/** Numbers the notes of a printed page. Numbers are drawn in the margin, where they hide no text. */
 import {
   clampValue,
   getRectCenter,
@@ -32,7 +32,7 @@ const BADGE_COLOR = '#14523c';
 const BADGE_HEIGHT_PT = 13;
 const BADGE_FONT_SIZE_PT = 8;
 const BADGE_SPACING_PT = 15;
-/** Clear of the edge that printers cannot reach. */
+/** Exceeds a printer's unprintable margin. */
 const BADGE_INSET_PT = 26;
 /** Printing scales a page to about this width. The sizes above are those on paper. */
 const PAPER_WIDTH_PT = 612;

@@ -12,14 +12,14 @@ export interface PrintedNote extends PageNote {
   readonly pageIndex: number;
 }
 
-const A4: PageGeometry = { widthPt: 595.28, heightPt: 841.89, rotation: 0 };
-const LETTER: PageGeometry = { widthPt: 612, heightPt: 792, rotation: 0 };
+const A4_GEOMETRY: PageGeometry = { widthPt: 595.28, heightPt: 841.89, rotation: 0 };
+const LETTER_GEOMETRY: PageGeometry = { widthPt: 612, heightPt: 792, rotation: 0 };
 const MARGIN_PT = 60;
 const NOTE_GAP_PT = 12;
 
-const HEADING = { fontSizePt: 20, lineHeightPt: 36, indentPt: 0, color: '#14211a' };
-const CAPTION = { fontSizePt: 9, lineHeightPt: 14, indentPt: 28, color: '#4c5d53' };
-const BODY = { fontSizePt: 11, lineHeightPt: 17, indentPt: 28, color: '#000000' };
+const HEADING_STYLE = { fontSizePt: 20, lineHeightPt: 36, indentPt: 0, color: '#14211a' };
+const CAPTION_STYLE = { fontSizePt: 9, lineHeightPt: 14, indentPt: 28, color: '#4c5d53' };
+const BODY_STYLE = { fontSizePt: 11, lineHeightPt: 17, indentPt: 28, color: '#000000' };
 
 /** Flows paragraphs from top to bottom over as many pages as they need. */
 class TextFlow {
@@ -42,7 +42,7 @@ class TextFlow {
     return this.pages[this.pages.length - 1];
   }
 
-  async addText(text: string, style: typeof BODY): Promise<void> {
+  async addText(text: string, style: typeof BODY_STYLE): Promise<void> {
     const { fontSizePt, lineHeightPt, indentPt, color } = style;
     const [left, right] = [MARGIN_PT + indentPt, this.geometry.widthPt - MARGIN_PT];
     const lines = await layoutText(text, this.fonts, { fontSizePt, maxWidthPt: right - left });
@@ -61,15 +61,16 @@ export async function createNotesAppendix(
   lastPage: PageGeometry,
   fonts: FontSet,
 ): Promise<CosDict[]> {
-  const isLetter = Math.abs(Math.min(lastPage.widthPt, lastPage.heightPt) - LETTER.widthPt) < 5;
-  const geometry = isLetter ? LETTER : A4;
+  const isLetter =
+    Math.abs(Math.min(lastPage.widthPt, lastPage.heightPt) - LETTER_GEOMETRY.widthPt) < 5;
+  const geometry = isLetter ? LETTER_GEOMETRY : A4_GEOMETRY;
   const flow = new TextFlow(geometry, fonts);
-  await flow.addText('Notes', HEADING);
+  await flow.addText('Notes', HEADING_STYLE);
   for (const [index, { pageIndex, caption, noteText }] of notes.entries()) {
-    const content = flow.reserveHeight(2 * CAPTION.lineHeightPt + BODY.lineHeightPt);
+    const content = flow.reserveHeight(2 * CAPTION_STYLE.lineHeightPt + BODY_STYLE.lineHeightPt);
     await drawNumberBadge(content, fonts, index + 1, { x: MARGIN_PT + 9, y: flow.y + 6 });
-    await flow.addText(`Page ${pageIndex + 1}${caption && ` · ${caption}`}`, CAPTION);
-    await flow.addText(noteText, BODY);
+    await flow.addText(`Page ${pageIndex + 1}${caption && ` · ${caption}`}`, CAPTION_STYLE);
+    await flow.addText(noteText, BODY_STYLE);
     flow.y += NOTE_GAP_PT;
   }
   return flow.pages.map((content) => createPage(geometry, content));

@@ -17,7 +17,7 @@ import type { SourceFile } from '../objects/sourceFile';
 import { hasSignatureValue, removeSignatureValues } from '../pagePlan/formFields';
 import type { WriteContext, WriteOutput } from '../writeContext';
 import { getAnnotationMapping } from './annotationMappings';
-import { isItemCovered, lowerCoveringAnnotations } from './coveringAnnotations';
+import { isItemOccluded, flattenOccludingAnnotations } from './occludingAnnotations';
 import { createAnnotations } from './createAnnotations';
 import { createNotebookPage } from '../drawing/createPage';
 import { drawEmbeddedMarks, listEmbeddedNotes, removeComments } from './embeddedMarks';
@@ -70,7 +70,7 @@ async function annotatePage(
   const frame = readPageFrame(dict);
   const contentItems = items.filter(isPageContent);
   const content = new ContentStream();
-  lowerCoveringAnnotations(editor, content, { page: dict, items, isFlattened: false });
+  flattenOccludingAnnotations(editor, content, { page: dict, items, isFlattened: false });
   if (content.length + contentItems.length > 0) {
     content.writeText(formatTransform(getPageToUserMatrix(frame)));
     await writeDrawCommands(content, buildDisplayList(contentItems), assets);
@@ -80,7 +80,7 @@ async function annotatePage(
     const { owner } = group;
     if (!isPageContent(owner)) return group;
     // The annotation repeats the item above the annotations that overlap it.
-    return [...(isItemCovered(owner, dict, items) ? [group] : []), ...detachNote(owner)];
+    return [...(isItemOccluded(owner, dict, items) ? [group] : []), ...detachNote(owner)];
   });
   const annotations: CosDict[] = [];
   for (const group of groups) {
@@ -114,8 +114,8 @@ function insertDarkRegionPasses(
   );
   return commands.flatMap((command) => {
     if (command.kind === 'ink' && command !== markerCommands.at(-1)) return command;
-    const passedCommands = command.kind === 'ink' ? markerCommands : [command];
-    return [command, ...buildDarkRegionPass(passedCommands, () => darkRegions)];
+    const blendedCommands = command.kind === 'ink' ? markerCommands : [command];
+    return [command, ...buildDarkRegionPass(blendedCommands, () => darkRegions)];
   });
 }
 
@@ -126,7 +126,7 @@ async function flattenPage(state: ExportState, page: SourcePage): Promise<void> 
   const notes = printedNotes ? [...listEmbeddedNotes(dict, frame), ...listItemNotes(items)] : [];
   const content = new ContentStream();
   await drawEmbeddedMarks(content, dict, frame, assets);
-  lowerCoveringAnnotations(editor, content, { page: dict, items, isFlattened: true });
+  flattenOccludingAnnotations(editor, content, { page: dict, items, isFlattened: true });
   if (content.length + items.length + notes.length === 0) return;
   content.writeText(formatTransform(getPageToUserMatrix(frame)));
   const commands = insertDarkRegionPasses(buildDisplayList(items), darkRegions);

@@ -10,7 +10,7 @@ import { splitGraphemes } from '../text/segmentText';
 import type { PositionedLines } from '../text/textBoxLayout';
 
 const BASELINE_EM = 0.95;
-const MAX_SHRINK_STEP = 0.93;
+const MAX_SHRINK_FACTOR = 0.93;
 const TOLERANCE_PT = 0.001;
 
 interface FittedLines {
@@ -41,7 +41,7 @@ async function fitParagraphs(
     const lines = await layoutText(text.trimEnd(), fonts, options);
     const heightPt = lines.length * measureLineBox(lines).heightEm * fontSizePt;
     if (heightPt <= size.height + TOLERANCE_PT) return { lines, fontSizePt };
-    fontSizePt *= Math.min(MAX_SHRINK_STEP, Math.cbrt(size.height / heightPt));
+    fontSizePt *= Math.min(MAX_SHRINK_FACTOR, Math.cbrt(size.height / heightPt));
   }
 }
 

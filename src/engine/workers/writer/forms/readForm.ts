@@ -118,15 +118,15 @@ function readField(sources: readonly SourceWidget[], type: FormField['type']): F
 }
 
 /** A stored value names a rectangle, so of several fields in one only the last can be filled. */
-function lockCoveredFields(fields: readonly SourceField[]): SourceField[] {
+function lockOccludedFields(fields: readonly SourceField[]): SourceField[] {
   const getKey = ({ pageIndex, rect }: FormWidget): string => `${pageIndex} ${getWidgetKey(rect)}`;
   const topFields = new Map<string, FormField>();
   for (const { field } of fields) {
     if (!field.isReadOnly) for (const widget of field.widgets) topFields.set(getKey(widget), field);
   }
   return fields.map(({ field, sources }) => {
-    const isCovered = field.widgets.some((widget) => topFields.get(getKey(widget)) !== field);
-    return { field: { ...field, isReadOnly: field.isReadOnly || isCovered }, sources };
+    const isOccluded = field.widgets.some((widget) => topFields.get(getKey(widget)) !== field);
+    return { field: { ...field, isReadOnly: field.isReadOnly || isOccluded }, sources };
   });
 }
 
@@ -145,7 +145,7 @@ function readFields(widgetSources: readonly WidgetSource[], acroForm: CosDict): 
     group.sources.push({ ...source, widget: readWidget(source, type, acroForm) });
     groups.set(key, group);
   }
-  return lockCoveredFields(
+  return lockOccludedFields(
     [...groups.values()].map(({ type, sources }) => ({ field: readField(sources, type), sources })),
   );
 }

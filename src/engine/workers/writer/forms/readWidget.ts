@@ -23,7 +23,7 @@ import type { WidgetSource } from './widgetSources';
 
 /** Replaces the font size 0, which means "automatic". */
 const AUTOMATIC_FONT_SIZE = 12;
-const LEGIBLE_FONT_SIZE = 7;
+const MIN_LEGIBLE_FONT_SIZE = 7;
 
 /** Some producers write rectangles far lower than their own font, in which no text is legible. */
 function ensureLineHeight(rect: OrientedRect, fontSizePt: number): OrientedRect {
@@ -70,7 +70,7 @@ export function readWidget(
   const borderWidth = dict.getDict('BS')?.getNumber('W') ?? readNumbers(dict, 'Border').at(2) ?? 1;
   const isButton = isButtonField({ type });
   const canGrow = !isButton && !backgroundColor && !borderColor;
-  const minFontSizePt = Math.min(fontSize, LEGIBLE_FONT_SIZE) * frame.userUnit;
+  const minFontSizePt = Math.min(fontSize, MIN_LEGIBLE_FONT_SIZE) * frame.userUnit;
   return {
     ...location,
     rect: canGrow ? ensureLineHeight(rect, minFontSizePt) : rect,

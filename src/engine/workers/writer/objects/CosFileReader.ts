@@ -3,7 +3,7 @@ import { readAllBytes, readWindow, sliceLazily, type LazyBytes } from '../../byt
 import { toByteString } from './byteStrings';
 import { ENTRY_TYPE } from './crossReference';
 import { createStreamDecryptor, decryptString, type SecurityHandler } from './encryption';
-import { findStreamEnd, parseAt, readObjectOffsets } from './fileSyntax';
+import { findStreamEnd, parseAtOffset, readObjectOffsets } from './fileSyntax';
 import { CosDict, CosReference, CosStream, resolveNumber, type CosValue } from './model';
 import { Parser } from './Parser';
 import { decodeStream } from './streamFilters';
@@ -13,8 +13,8 @@ interface ObjectStream {
   readonly offsetsByNumber: Map<number, number>;
 }
 
-const HEADER_SEARCH_BYTES = 1024;
-const TRAILER_SEARCH_BYTES = 4096;
+const HEADER_SEARCH_SIZE_BYTES = 1024;
+const TRAILER_SEARCH_SIZE_BYTES = 4096;
 const OBJECT_STREAM_CACHE_SIZE_BYTES = 32_000_000;
 
 /** Reads a PDF's objects on demand. It repairs nothing: damage throws a `SyntaxError`. */
@@ -47,9 +47,9 @@ export class CosFileReader {
     private readonly acceptsWrongStreamLength: boolean,
   ) {
     const header = /%PDF-(\d\.\d)/.exec(
-      toByteString(readWindow(fileBytes, 0, HEADER_SEARCH_BYTES)),
+      toByteString(readWindow(fileBytes, 0, HEADER_SEARCH_SIZE_BYTES)),
     );
-    const footerOffset = Math.max(fileBytes.length - TRAILER_SEARCH_BYTES, 0);
+    const footerOffset = Math.max(fileBytes.length - TRAILER_SEARCH_SIZE_BYTES, 0);
     const footer = /.*startxref\s+(\d+)/sy.exec(
       toByteString(fileBytes.subarray(footerOffset, fileBytes.length)),
     );
@@ -83,7 +83,7 @@ export class CosFileReader {
     const trailers: CosDict[] = [];
     const offsets = new Set([startOffset]);
     for (const offset of offsets) {
-      const trailer = parseAt(this.bytes, offset, this.getReference, (parser) =>
+      const trailer = parseAtOffset(this.bytes, offset, this.getReference, (parser) =>
         parser.acceptKeyword('xref')
           ? this.readTableSection(parser)
           : this.readStreamSection(offset),
@@ -182,7 +182,7 @@ export class CosFileReader {
 
   private readObjectAt(offset: number, expectedNumber?: number): CosValue {
     const { bytes, securityHandler: handler } = this;
-    const object = parseAt(bytes, offset, this.getReference, (parser) =>
+    const object = parseAtOffset(bytes, offset, this.getReference, (parser) =>
       parser.readObject(handler ? (...args) => decryptString(handler, ...args) : undefined),
     );
     const { objectNumber, generation, value } = object;

@@ -7,7 +7,7 @@ import type { SectionWriter } from './SectionWriter';
 import { Serialiser } from './Serialiser';
 import { createFlateStream } from './streamFilters';
 
-/** Larger streams compress better, but a reader inflates a whole stream to reach one object. */
+/** Larger streams compress better, but a reader inflates a whole stream to read one object. */
 const OBJECT_STREAM_SIZE_BYTES = 64 * 1024;
 
 /** Packs objects into the object streams of `section`. */

@@ -36,8 +36,9 @@ export function decodeName(token: string): string {
 function normaliseName(token: string): string {
   return token.replace(/#[0-9a-f]{2}|[\x7f-\xff]/gi, (match) => {
     const code = decodeName(match).charCodeAt(0);
-    const isPlain = code > 32 && code < 127 && code !== 35 && CHARACTER_CLASSES[code] === REGULAR;
-    return isPlain ? String.fromCharCode(code) : `#${code.toString(16).padStart(2, '0')}`;
+    const isUnescaped =
+      code > 32 && code < 127 && code !== 35 && CHARACTER_CLASSES[code] === REGULAR;
+    return isUnescaped ? String.fromCharCode(code) : `#${code.toString(16).padStart(2, '0')}`;
   });
 }
 

@@ -5,19 +5,23 @@ export const ENTRY_TYPE = { free: 0, uncompressed: 1, compressed: 2 };
 
 const ENTRY_SIZE_BYTES = 7;
 
-export type Entry = readonly [type: number, location: number, generationOrIndex: number];
+export type CrossReferenceEntry = readonly [
+  type: number,
+  location: number,
+  generationOrIndex: number,
+];
 
 interface Subsection {
   readonly firstNumber: number;
-  readonly entries: Entry[];
+  readonly entries: CrossReferenceEntry[];
 }
 
 /** Returns a sparse array that is indexed by object number. */
-export function createEntryTable(): Entry[] {
+export function createEntryTable(): CrossReferenceEntry[] {
   return [[ENTRY_TYPE.free, 0, 0xffff]];
 }
 
-export function listSubsections(table: readonly Entry[]): Subsection[] {
+export function listSubsections(table: readonly CrossReferenceEntry[]): Subsection[] {
   const subsections: Subsection[] = [];
   table.forEach((entry, objectNumber) => {
     if (table[objectNumber - 1]) subsections[subsections.length - 1].entries.push(entry);
@@ -28,7 +32,7 @@ export function listSubsections(table: readonly Entry[]): Subsection[] {
 
 /** Returns the dictionary and the unencoded data of a cross-reference stream. */
 export function encodeEntryTable(
-  table: readonly Entry[],
+  table: readonly CrossReferenceEntry[],
   trailer: CosDict,
 ): { dict: CosDict; data: Uint8Array } {
   const subsections = listSubsections(table);

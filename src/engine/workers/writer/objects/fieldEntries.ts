@@ -18,7 +18,7 @@ export function findEntryOwner(node: CosDict, key: string): CosDict {
   return listAncestors(node).find((ancestor) => ancestor.get(key) !== null) ?? node;
 }
 
-/** Decodes a text string, a text stream or a name. Any other value yields "". */
+/** Decodes a text string, a text stream or a name. Returns "" for any other value. */
 export function readText(value: CosValue): string {
   const object = resolveValue(value);
   if (typeof object === 'string') return decodeText(decodeName(object.replace(/^\//, '')));

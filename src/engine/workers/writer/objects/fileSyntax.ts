@@ -16,13 +16,14 @@ const latin1Decoder = new TextDecoder('latin1');
  * Runs `parse` on a parser whose offsets are relative to `offset`. If that reaches the end of its
  * window, it runs again on a larger one.
  */
-export function parseAt<Result>(
+export function parseAtOffset<Result>(
   bytes: LazyBytes,
   offset: number,
   getReference: ReferenceFactory | undefined,
   parse: (parser: Parser) => Result,
 ): Result {
-  if (!Number.isInteger(offset) || offset < 0) throw new SyntaxError(`invalid offset ${offset}`);
+  if (!Number.isInteger(offset) || offset < 0)
+    throw new SyntaxError(`offset ${offset} is not a non-negative integer`);
   for (let sizeBytes = MIN_WINDOW_SIZE_BYTES; ; sizeBytes *= WINDOW_GROWTH_FACTOR) {
     const parser = new Parser(readWindow(bytes, offset, sizeBytes), 0, getReference);
     const canGrow = offset + sizeBytes < bytes.length && sizeBytes < MAX_DECODED_STREAM_SIZE_BYTES;
@@ -56,7 +57,7 @@ export function findStreamEnd(
   isLenient: boolean,
 ): number {
   const endOffset = dataOffset + Math.max(Math.trunc(dict.getNumber('Length') ?? 0), 0);
-  if (parseAt(bytes, endOffset, undefined, (parser) => parser.acceptKeyword('endstream'))) {
+  if (parseAtOffset(bytes, endOffset, undefined, (parser) => parser.acceptKeyword('endstream'))) {
     return endOffset;
   }
   const keywordOffset = isLenient ? findPattern(bytes, /\r?\n?endstream/, dataOffset) : -1;
@@ -69,7 +70,7 @@ export function readObjectOffsets(stream: CosDict, data: Uint8Array): Map<number
   const parser = new Parser(data, 0);
   const firstOffset = stream.getNumber('First') ?? 0;
   const offsetsByNumber = new Map<number, number>();
-  for (let remaining = stream.getNumber('N') ?? 0; remaining > 0; remaining--) {
+  for (let remainingCount = stream.getNumber('N') ?? 0; remainingCount > 0; remainingCount--) {
     offsetsByNumber.set(parser.readInteger(), firstOffset + parser.readInteger());
   }
   return offsetsByNumber;

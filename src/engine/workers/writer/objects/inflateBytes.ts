@@ -3,7 +3,7 @@ import { MAX_DECODED_STREAM_SIZE_BYTES } from '../../../../domain/limits';
 import { PdfError } from '../../../rpc/types';
 import { concatenateBytes } from '../../bytes/concatenateBytes';
 
-/** Deflate expands at most 1,032 times, so one slice yields at most 34 MB. */
+/** Deflate expands at most 1,032 times, so one slice inflates to at most 34 MB. */
 const SLICE_SIZE_BYTES = 32 * 1024;
 
 /** Reused, because fflate otherwise allocates 128 KB for each stream, however small. */
@@ -21,7 +21,7 @@ export function inflateBytes(data: Uint8Array): Uint8Array {
     const bytes = data.length <= SLICE_SIZE_BYTES && unzlibSync(data, { out: inflateBuffer });
     if (bytes && bytes.length < inflateBuffer.length) return bytes.slice();
   } catch {
-    // The streaming decoder tells truncated data from corrupt data.
+    // The streaming decoder distinguishes truncated data from corrupt data.
   }
   const chunks: Uint8Array[] = [];
   let sizeBytes = 0;

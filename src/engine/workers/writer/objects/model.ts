@@ -49,7 +49,7 @@ export class CosReference {
   }
 }
 
-/** Keys have no slash. Getters resolve references and yield an empty result for a wrong type. */
+/** Keys have no slash. Getters resolve references and return an empty result for a wrong type. */
 export class CosDict {
   reference: CosReference | null = null;
   /** Once set, every value that refers to this dictionary resolves to null. */

@@ -54,7 +54,7 @@ export function readPageTree(root: CosDict): PageTree & { readonly isWellFormed:
   return { pages: [...pages], pageTreeNodes: [...treeNodes], isWellFormed };
 }
 
-/** Gives `catalog` a new tree of `pageValues`. A value that is no page becomes a blank one. */
+/** Gives `catalog` a new tree of `pageValues`. A value that is not a page becomes a blank one. */
 export function replacePageTree(
   catalog: CosDict,
   oldTree: PageTree,

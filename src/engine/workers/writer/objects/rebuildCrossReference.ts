@@ -1,6 +1,6 @@
 import { concatenateLazily, type LazyBytes } from '../../bytes/LazyBytes';
 import { createEntryTable, encodeEntryTable, ENTRY_TYPE } from './crossReference';
-import { findPattern, findStreamEnd, parseAt, readObjectOffsets } from './fileSyntax';
+import { findPattern, findStreamEnd, parseAtOffset, readObjectOffsets } from './fileSyntax';
 import { inflateBytes } from './inflateBytes';
 import { CosDict, CosReference, createDict, type CosValue } from './model';
 import { Parser } from './Parser';
@@ -51,7 +51,7 @@ class ObjectScanner {
 
   /** Returns the offset after an "xref" or a trailer, or null if neither is at `offset`. */
   private scanCrossReference(offset: number): number | null {
-    return parseAt(this.bytes, offset, this.getReference, (parser) => {
+    return parseAtOffset(this.bytes, offset, this.getReference, (parser) => {
       const isTrailer = parser.acceptKeyword('trailer');
       if (!isTrailer && !parser.acceptKeyword('xref')) return null;
       this.endsWithCrossReference = true;
@@ -68,7 +68,7 @@ class ObjectScanner {
   private scanObject(offset: number): number {
     const { bytes } = this;
     this.endsWithCrossReference = false;
-    const object = parseAt(bytes, offset, this.getReference, (parser) => parser.readObject());
+    const object = parseAtOffset(bytes, offset, this.getReference, (parser) => parser.readObject());
     const { objectNumber, generation, value, isStream } = object;
     const dataOffset = offset + object.endOffset;
     let endOffset = dataOffset;
@@ -96,7 +96,7 @@ class ObjectScanner {
     }
   }
 
-  /** Collects what stands in for a lost trailer. */
+  /** Collects the entries from which a missing trailer is rebuilt. */
   private inspectValue(value: CosValue, objectNumber: number, generation: number): void {
     if (!(value instanceof CosDict)) return;
     const { trailer } = this;

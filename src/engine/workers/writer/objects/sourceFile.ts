@@ -24,8 +24,8 @@ type SourceContext = Pick<WriteContext, 'openFile' | 'rewriteWithPdfium' | 'list
 const REPAIR_METHODS = ['none', 'reindex', 'rewrite'] as const;
 type RepairMethod = (typeof REPAIR_METHODS)[number];
 
-/** PDFium's rewrite is held in memory, so a larger file is first reindexed where it lies. */
-const MAX_REWRITE_FIRST_SIZE_BYTES = 32_000_000;
+/** PDFium's rewrite is held in memory, so a larger file is first reindexed without a copy. */
+const REINDEX_THRESHOLD_BYTES = 32_000_000;
 
 async function repairFile(
   bytes: LazyBytes,
@@ -34,7 +34,7 @@ async function repairFile(
   method: RepairMethod,
 ): Promise<LazyBytes> {
   if (method === 'none') return bytes;
-  const shouldReindex = method === 'reindex' && bytes.length > MAX_REWRITE_FIRST_SIZE_BYTES;
+  const shouldReindex = method === 'reindex' && bytes.length > REINDEX_THRESHOLD_BYTES;
   const reindexedBytes = shouldReindex ? rebuildCrossReference(normaliseHeader(bytes)) : null;
   return reindexedBytes ?? context.rewriteWithPdfium(bytes, { password });
 }
@@ -64,7 +64,7 @@ async function openSourceFile(
 
 /**
  * Opens `sources` and runs `writeOutput` on them. Objects are parsed on demand, so damage can
- * surface at any point; `writeOutput` then runs again, on repaired copies.
+ * be detected at any point; `writeOutput` then runs again, on repaired copies.
  */
 export async function runWithSourceFiles<Result>(
   sources: readonly PdfSource[],

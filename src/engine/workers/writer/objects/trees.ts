@@ -11,7 +11,7 @@ import {
   type CosValue,
 } from './model';
 
-const MAX_NODE_SIZE = 64;
+const MAX_NODE_ENTRY_COUNT = 64;
 
 /** Lists `roots` and their descendants once each, parents before children. */
 export function listDescendants(
@@ -24,8 +24,8 @@ export function listDescendants(
 }
 
 function splitIntoNodes<Item>(items: readonly Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / MAX_NODE_SIZE) }, (_, index) =>
-    items.slice(index * MAX_NODE_SIZE, (index + 1) * MAX_NODE_SIZE),
+  return Array.from({ length: Math.ceil(items.length / MAX_NODE_ENTRY_COUNT) }, (_, index) =>
+    items.slice(index * MAX_NODE_ENTRY_COUNT, (index + 1) * MAX_NODE_ENTRY_COUNT),
   );
 }
 
@@ -99,7 +99,7 @@ function findChild(node: CosDict, name: string): CosDict | null {
 /** Reads only the nodes that /Limits lead to, and the whole tree if a name is not there. */
 export function createNameLookup(root: CosDict | null): (name: string) => CosValue {
   const entriesByNode = new Map<CosDict | null, Map<string, CosValue>>();
-  const findBelow = (node: CosDict | null, name: string): CosValue => {
+  const findInSubtree = (node: CosDict | null, name: string): CosValue => {
     const entries = entriesByNode.get(node) ?? readNameTree(node);
     entriesByNode.set(node, entries);
     return entries.get(name) ?? null;
@@ -107,7 +107,7 @@ export function createNameLookup(root: CosDict | null): (name: string) => CosVal
   return (name) => {
     const path = new Set(root ? [root] : []);
     for (const node of path) path.add(findChild(node, name) ?? node);
-    return findBelow([...path].at(-1) ?? null, name) ?? findBelow(root, name);
+    return findInSubtree([...path].at(-1) ?? null, name) ?? findInSubtree(root, name);
   };
 }
 

@@ -15,7 +15,7 @@ interface CompactFileOptions {
   readonly onProgress?: (sizeBytes: number) => void;
 }
 
-/** Writes a complete file that contains only what `catalog` and `info` reach. */
+/** Writes a complete file that contains only the objects reachable from `catalog` and `info`. */
 export function writeCompactFile(options: CompactFileOptions): Promise<LazyBytes> {
   const { catalog, info, version, protectedSource, onProgress } = options;
   const id = new CosString(toByteString(crypto.getRandomValues(new Uint8Array(16))));

@@ -9,7 +9,7 @@ const RETAINED_TRAILER_KEYS = ['Root', 'Info', 'ID', 'Encrypt'];
 
 /**
  * Returns the file's bytes, followed by its own objects among `modifiedReferences` and the new
- * objects that they reach. The original bytes are unchanged, so digital signatures still verify.
+ * objects reachable from them. The original bytes are unchanged, so digital signatures still verify.
  */
 export async function writeIncrementalUpdate(
   { bytes, reader }: SourceFile,

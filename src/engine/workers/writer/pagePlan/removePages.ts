@@ -1,4 +1,4 @@
-/** The writer emits only reachable objects, so removing content means cutting every path to it. */
+/** The writer emits only reachable objects, so removing content means deleting every reference to it. */
 import { toReferences, type CosDict } from '../objects/model';
 import { listDescendants } from '../objects/trees';
 import { editMetadata } from './editMetadata';

@@ -5,7 +5,7 @@ import { Parser } from '../objects/Parser';
 import { listFields } from './formFields';
 import { listAnnotations, type PlanSource } from './planSource';
 
-const CATEGORIES = [
+const RESOURCE_CATEGORIES = [
   'XObject',
   'Pattern',
   'Shading',
@@ -77,7 +77,7 @@ class ResourceUsage {
   }
 
   addOperands(resources: CosDict | null, operands: Set<Operand>): Operand[] {
-    const tables = CATEGORIES.flatMap((category) => {
+    const tables = RESOURCE_CATEGORIES.flatMap((category) => {
       const dict = resources?.getDict(category);
       if (!dict) return [];
       const usedNames = this.usedNames.get(dict) ?? new Set();

@@ -3,7 +3,7 @@ import type { SourceFile } from '../objects/sourceFile';
 import { createTargetPageFinder } from './destinations';
 import type { Outline } from './outline';
 
-/** A list with more steps backwards has an order of its own, as an alphabetical index does. */
+/** A list with more descending pairs has an order of its own, as an alphabetical index does. */
 const MAX_DESCENDING_FRACTION = 0.25;
 
 interface PagePosition {
@@ -44,7 +44,7 @@ function sortSiblings(
   return entries.sort((first, second) => first.newIndex - second.newIndex).map(({ item }) => item);
 }
 
-/** Puts each item's children in the order of `pages`. A heading goes with its first child. */
+/** Puts each item's children in the order of `pages`. A heading sorts as its first child. */
 export function sortOutline(outline: Outline, file: SourceFile, pages: Iterable<CosDict>): Outline {
   const pagePositions = mapPagePositions(file, pages);
   const findTargetPage = createTargetPageFinder(file);

@@ -50,14 +50,14 @@ export function pruneStructureTree({ catalog }: Pick<PlanSource, 'catalog'>): vo
     const hasContent = keptChildren
       .map(resolveDict)
       .some((child) => !child || nodesWithContent.has(child));
-    const hasLostContent = keptChildren.length < children.length;
+    const hasRemovedContent = keptChildren.length < children.length;
     if (hasContent) nodesWithContent.add(node);
-    if (hasLostContent) node.set('K', keptChildren);
-    if (hasLostContent || keptChildren.some((child) => changedNodes.has(resolveDict(child)))) {
+    if (hasRemovedContent) node.set('K', keptChildren);
+    if (hasRemovedContent || keptChildren.some((child) => changedNodes.has(resolveDict(child)))) {
       changedNodes.add(node);
       node.deleteKeys(...DESCRIPTION_KEYS);
     }
-    node.isRemoved = node !== root && !hasContent && (hasLostContent || isOnRemovedPage);
+    node.isRemoved = node !== root && !hasContent && (hasRemovedContent || isOnRemovedPage);
   }
 }
 
@@ -90,7 +90,7 @@ function offsetParentKeys(source: PlanSource, root: CosDict | null, keyOffset: n
 }
 
 function combineEntries(maps: Iterable<[string, CosValue]>[]): Map<string, CosValue> {
-  // Reversed, so that the first source wins a conflict.
+  // Reversed, so that the first source takes precedence for a duplicate key.
   return new Map(maps.reverse().flatMap((entries) => [...entries]));
 }
 

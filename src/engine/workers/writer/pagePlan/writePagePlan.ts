@@ -19,10 +19,10 @@ import { removeSignatureValues } from './formFields';
 import type { PlanSource } from './planSource';
 import { removePages } from './removePages';
 
-/** The share of the progress that precedes writing. */
-const EDIT_PROGRESS = 0.5;
+/** The fraction of the progress that precedes writing. */
+const EDIT_PROGRESS_FRACTION = 0.5;
 const PROGRESS_STEP = 0.05;
-/** An incremental update that outgrows its inputs by more is replaced with a full save. */
+/** An incremental update above this ratio to its inputs is replaced with a full save. */
 const MAX_INCREMENTAL_SIZE_RATIO = 1.1;
 
 async function collectPages(
@@ -82,7 +82,7 @@ function combineSources(
   return Math.max(...files.map((file) => file.reader.version));
 }
 
-function sumSizes(files: readonly SourceFile[]): number {
+function sumSizeBytes(files: readonly SourceFile[]): number {
   return files.reduce((sum, file) => sum + file.bytes.length, 0);
 }
 
@@ -90,10 +90,12 @@ function createProgressReporter(
   files: readonly SourceFile[],
   context: WriteContext,
 ): (sizeBytes: number) => void {
-  const inputSizeBytes = sumSizes(files);
+  const inputSizeBytes = sumSizeBytes(files);
   let reportedFraction = 0;
   return (sizeBytes) => {
-    const fraction = EDIT_PROGRESS + (1 - EDIT_PROGRESS) * Math.min(1, sizeBytes / inputSizeBytes);
+    const fraction =
+      EDIT_PROGRESS_FRACTION +
+      (1 - EDIT_PROGRESS_FRACTION) * Math.min(1, sizeBytes / inputSizeBytes);
     if (fraction - reportedFraction < PROGRESS_STEP) return;
     reportedFraction = fraction;
     context.reportProgress(fraction);
@@ -132,12 +134,12 @@ async function saveIncrementally(
   context: WriteContext,
 ): Promise<WriteOutput | null> {
   const [first] = files;
-  context.reportProgress(EDIT_PROGRESS);
+  context.reportProgress(EDIT_PROGRESS_FRACTION);
   const bytes =
     files.length > 1
       ? await appendMergedFiles(first, combineSources(files, pages, job, first))
       : await appendPageOrder(first, [...pages], job.pages);
-  if (!bytes || bytes.length > sumSizes(files) * MAX_INCREMENTAL_SIZE_RATIO) return null;
+  if (!bytes || bytes.length > sumSizeBytes(files) * MAX_INCREMENTAL_SIZE_RATIO) return null;
   const prefix = { path: job.sources[0].path, sizeBytes: first.bytes.length };
   return { bytes, prefix, expected: getExpectedResult(files, job) };
 }

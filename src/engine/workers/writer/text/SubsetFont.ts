@@ -37,7 +37,7 @@ export class SubsetFont {
     this.subset = this.face.createSubset();
   }
 
-  /** A glyph has one code, so it can stand for only one text. */
+  /** A glyph has one code, so it can map to only one text. */
   canEncodeGlyph(glyph: Glyph, text: string): boolean {
     return glyph.id !== MISSING_GLYPH_ID && (this.textsByGlyphId.get(glyph.id) ?? text) === text;
   }

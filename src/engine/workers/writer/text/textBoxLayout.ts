@@ -15,7 +15,7 @@ import { drawTextLine } from './drawTextLine';
 import type { FontSet } from './FontSet';
 import { layoutText, type TextLine } from './layoutText';
 
-/** Leaves room below for the stacked consonants of Kannada, Khmer and Burmese. */
+/** Leaves space below for the stacked consonants of Kannada, Khmer and Burmese. */
 const BASELINE_EM = 1;
 /** Exceeds the rounding of `maxWidthEm`, so that a fitted box keeps its line breaks. */
 const WIDTH_TOLERANCE_EM = 0.02;

@@ -2,7 +2,7 @@ import { toBytes } from '../objects/byteStrings';
 import { createDict, type CosStream } from '../objects/model';
 import { createFlateStream } from '../objects/streamFilters';
 
-const MAX_CMAP_BLOCK_SIZE = 100;
+const MAX_BLOCK_MAPPING_COUNT = 100;
 
 export function formatHexString(codes: readonly number[], codeSizeBytes = 2): string {
   return `<${codes.map((code) => code.toString(16).padStart(2 * codeSizeBytes, '0')).join('')}>`;
@@ -18,8 +18,8 @@ export function createToUnicodeMap(
     return text ? `${formatHexString([code], codeSizeBytes)} ${formatHexString(codeUnits)}` : [];
   });
   const blocks: string[] = [];
-  for (let index = 0; index < mappings.length; index += MAX_CMAP_BLOCK_SIZE) {
-    const block = mappings.slice(index, index + MAX_CMAP_BLOCK_SIZE);
+  for (let index = 0; index < mappings.length; index += MAX_BLOCK_MAPPING_COUNT) {
+    const block = mappings.slice(index, index + MAX_BLOCK_MAPPING_COUNT);
     blocks.push(`${block.length} beginbfchar\n${block.join('\n')}\nendbfchar`);
   }
   const codeRange = [0, 256 ** codeSizeBytes - 1].map((code) =>

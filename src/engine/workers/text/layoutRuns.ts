@@ -52,12 +52,12 @@ function findRunGlyphs(glyphIndex: RBush<Glyph>, { matrix, rotation }: TextRun):
 function distributeGlyphs(glyphs: readonly Glyph[], characterCount: number): OrientedRect[] {
   const surplusCount = characterCount - glyphs.length;
   const undecodedGlyphs = glyphs.filter(({ text }) => text === UNDECODED);
-  const canAbsorb = undecodedGlyphs.length >= Math.max(1, -surplusCount);
-  const flexibleGlyphs = new Set(canAbsorb ? undecodedGlyphs : glyphs);
+  const hasEnoughUndecodedGlyphs = undecodedGlyphs.length >= Math.max(1, -surplusCount);
+  const ligatureCandidates = new Set(hasEnoughUndecodedGlyphs ? undecodedGlyphs : glyphs);
   const rects: OrientedRect[] = [];
   let endCount = 0;
   for (const glyph of glyphs) {
-    endCount += 1 + (flexibleGlyphs.has(glyph) ? surplusCount / flexibleGlyphs.size : 0);
+    endCount += 1 + (ligatureCandidates.has(glyph) ? surplusCount / ligatureCandidates.size : 0);
     while (rects.length < Math.round(endCount)) rects.push(glyph.rect);
   }
   return rects;
@@ -71,7 +71,7 @@ function divideRun({ matrix, rotation }: TextRun, characterCount: number): Orien
   }));
 }
 
-function layOutRun(run: TextRun, glyphs: readonly Glyph[]): PositionedText[] {
+function layoutRun(run: TextRun, glyphs: readonly Glyph[]): PositionedText[] {
   const characters = Array.from(run.text.replace(/\p{Cc}/gu, UNDECODED));
   const letterCount = characters.filter((text) => text !== ' ').length;
   // PDFium does not recognise the space of a font that it cannot decode.
@@ -89,11 +89,11 @@ function layOutRun(run: TextRun, glyphs: readonly Glyph[]): PositionedText[] {
 /** pdf.js omits CJK text whose font needs a predefined CMap, which only PDFium has built in. */
 function listOmittedText(
   layout: TextLayout,
-  coveredOffsets: ReadonlySet<number>,
+  matchedOffsets: ReadonlySet<number>,
 ): PositionedText[] {
   const units = layout.text
     .split('')
-    .map((text, offset) => (coveredOffsets.has(offset) ? UNDECODED : text));
+    .map((text, offset) => (matchedOffsets.has(offset) ? UNDECODED : text));
   return Array.from(units.join('').matchAll(/[^\ufffd]+/g))
     .filter(([passage]) => CJK_LETTER.test(passage))
     .flatMap(({ 0: passage, index }) => [
@@ -105,25 +105,25 @@ function listOmittedText(
 }
 
 /** Completes the last word, which exceeds the area if the extractors disagree on a glyph's width. */
-function extendRunGlyphs(run: TextRun, glyphs: Glyph[], unclaimedGlyphs: Map<number, Glyph>): void {
+function extendRunGlyphs(run: TextRun, glyphs: Glyph[], unmatchedGlyphs: Map<number, Glyph>): void {
   const letterCount = run.text.replaceAll(' ', '').length;
   while (glyphs.length > 0 && glyphs.length < letterCount) {
-    const nextGlyph = unclaimedGlyphs.get(glyphs[glyphs.length - 1].offset + 1);
+    const nextGlyph = unmatchedGlyphs.get(glyphs[glyphs.length - 1].offset + 1);
     if (!nextGlyph || CJK_LETTER.test(nextGlyph.text)) return;
-    unclaimedGlyphs.delete(nextGlyph.offset);
+    unmatchedGlyphs.delete(nextGlyph.offset);
     glyphs.push(nextGlyph);
   }
 }
 
 /** Returns the layout of `runs`, with the glyph boxes of `pdfiumLayout` where it has them. */
-export function layOutRuns(runs: readonly TextRun[], pdfiumLayout: TextLayout): TextLayout {
+export function layoutRuns(runs: readonly TextRun[], pdfiumLayout: TextLayout): TextLayout {
   const glyphs = listGlyphs(pdfiumLayout);
   const glyphIndex = new RBush<Glyph>().load(glyphs);
   const glyphsByRun = runs.map((run) => (run.text.trim() ? findRunGlyphs(glyphIndex, run) : []));
-  const coveredOffsets = new Set(glyphsByRun.flat().map(({ offset }) => offset));
-  const unclaimedGlyphs = new Map(glyphs.map((glyph) => [glyph.offset, glyph]));
-  for (const offset of coveredOffsets) unclaimedGlyphs.delete(offset);
-  runs.forEach((run, index) => extendRunGlyphs(run, glyphsByRun[index], unclaimedGlyphs));
-  const decoded = runs.flatMap((run, index) => layOutRun(run, glyphsByRun[index]));
-  return createTextLayout([...decoded, ...listOmittedText(pdfiumLayout, coveredOffsets)]);
+  const matchedOffsets = new Set(glyphsByRun.flat().map(({ offset }) => offset));
+  const unmatchedGlyphs = new Map(glyphs.map((glyph) => [glyph.offset, glyph]));
+  for (const offset of matchedOffsets) unmatchedGlyphs.delete(offset);
+  runs.forEach((run, index) => extendRunGlyphs(run, glyphsByRun[index], unmatchedGlyphs));
+  const decoded = runs.flatMap((run, index) => layoutRun(run, glyphsByRun[index]));
+  return createTextLayout([...decoded, ...listOmittedText(pdfiumLayout, matchedOffsets)]);
 }

@@ -1,6 +1,6 @@
 /**
  * On screen the user's items lie above everything in the file. Readers draw annotations above page
- * content, and most draw form fields above other annotations. So whatever would cover an item moves
+ * content, and most draw form fields above other annotations. So whatever would occlude an item moves
  * into the page's content.
  */
 import { intersectsRect, type Rect } from '../../../../domain/geometry/geometry';
@@ -45,7 +45,7 @@ function listItemsInRect(items: readonly PageItem[], rect: Rect): PageItem[] {
   );
 }
 
-function listItemsOver(
+function listOverlappingItems(
   annotation: CosDict,
   frame: PdfPageFrame,
   items: readonly PageItem[],
@@ -54,8 +54,8 @@ function listItemsOver(
   return rect ? listItemsInRect(items, transformRect(getUserToPageMatrix(frame), rect)) : [];
 }
 
-/** Whether an annotation of the file, or another of `items`, would cover `contentItem` as page content. */
-export function isItemCovered(
+/** Whether an annotation of the file, or another of `items`, would occlude `contentItem` as page content. */
+export function isItemOccluded(
   contentItem: PageItem,
   page: CosDict,
   items: readonly PageItem[],
@@ -67,7 +67,7 @@ export function isItemCovered(
   return (
     listItemsInRect(items, getItemBounds(contentItem)).some((item) => item !== contentItem) ||
     [...listVisibleMarks(page), ...drawnAnnotations].some(
-      (annotation) => listItemsOver(annotation, frame, [contentItem]).length > 0,
+      (annotation) => listOverlappingItems(annotation, frame, [contentItem]).length > 0,
     )
   );
 }
@@ -134,18 +134,18 @@ function replaceAppearance(annotation: CosDict, appearance: CosStream): void {
   annotation.set('AP', createDict({ N: normal }));
 }
 
-function lowerAnnotation(
+function flattenAnnotation(
   content: ContentStream,
   annotation: CosDict,
   frame: PdfPageFrame,
-  { shouldLowerText }: { shouldLowerText: boolean },
+  { shouldFlattenText }: { shouldFlattenText: boolean },
 ): boolean {
   const appearance = findAppearance(annotation);
   const characteristics = annotation.getDict('MK');
   const backgroundColor = characteristics && formatColor(readNumbers(characteristics, 'BG'));
   const rect = readBox(annotation, 'Rect');
   const { lower, upper } =
-    appearance && !shouldLowerText
+    appearance && !shouldFlattenText
       ? separateBackground(appearance)
       : { lower: appearance, upper: null };
   if (!rect || (!lower && !backgroundColor)) return false;
@@ -172,7 +172,7 @@ function lowerAnnotation(
 }
 
 /** Draws into `content`, in user space. `isFlattened` says that the page's marks become content too. */
-export function lowerCoveringAnnotations(
+export function flattenOccludingAnnotations(
   editor: FileEditor,
   content: ContentStream,
   { page, items, isFlattened }: { page: CosDict; items: readonly PageItem[]; isFlattened: boolean },
@@ -182,10 +182,10 @@ export function lowerCoveringAnnotations(
   const marks = new Set(listVisibleMarks(page));
   for (const annotation of page.getDicts('Annots')) {
     if (isFlattened ? marks.has(annotation) : !isWidget(annotation)) continue;
-    const coveredItems = listItemsOver(annotation, frame, items);
-    if (coveredItems.length === 0) continue;
-    const shouldLowerText = coveredItems.some(isOpaqueItem);
-    if (!lowerAnnotation(content, annotation, frame, { shouldLowerText })) continue;
+    const occludedItems = listOverlappingItems(annotation, frame, items);
+    if (occludedItems.length === 0) continue;
+    const shouldFlattenText = occludedItems.some(isOpaqueItem);
+    if (!flattenAnnotation(content, annotation, frame, { shouldFlattenText })) continue;
     // A direct annotation is saved with its page, so the array must be direct too.
     page.set('Annots', page.getList('Annots'));
     editor.markModified(annotation, page);
