@@ -12,7 +12,7 @@ const INCOMING_MIME_TYPES = ['application/pdf', 'application/x-pdf', 'applicatio
 const config: ExpoConfig = {
   name: 'Pdf Note Taking',
   slug: 'pdf-note-taking',
-  version: '1.1.0',
+  version: '1.2.0',
   platforms: ['ios', 'android'],
   scheme: 'pdfnotetaking',
   icon: './assets/icon.png',
