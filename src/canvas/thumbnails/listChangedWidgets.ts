@@ -1,11 +1,6 @@
 import type { Document } from '../../domain/entities';
-import {
-  acceptsEnteredValue,
-  getWidgetKey,
-  type Form,
-  type FormField,
-  type FormWidget,
-} from '../../domain/forms/formField';
+import { findEnteredValue, getLocationKey } from '../../domain/forms/findEnteredValue';
+import type { Form, FormField, FormWidget } from '../../domain/forms/formField';
 import type { PdfDocument } from '../../engine/PdfDocument';
 import type { PdfEngine } from '../../engine/PdfEngine';
 import { evaluateForm } from '../../engine/rpc/formScriptMethods';
@@ -23,7 +18,7 @@ export interface ChangedWidget {
   readonly value: string;
 }
 
-/** The pages of a grid share one evaluation. It is dropped with the open file. */
+/** The pages of a grid share one evaluation. It is garbage-collected with the open file. */
 const evaluationsByPdf = new WeakMap<
   PdfDocument,
   { modifiedAt: number; form?: Promise<Form>; widgets?: Promise<ChangedWidget[]> }
@@ -38,15 +33,12 @@ async function evaluateWidgets(
   if (items.length === 0) return [];
   const [form, pages] = await Promise.all([loadForm(), storage.pages.listPages(documentId)]);
   const pageIdsByPdfIndex = new Map(pages.map(({ id, pdfPageIndex }) => [pdfPageIndex, id]));
-  const valuesByLocation = new Map(
-    items.map(({ pageId, rect, value }) => [`${pageId} ${getWidgetKey(rect)}`, value]),
+  const itemsByLocation = new Map(
+    items.map((item) => [getLocationKey(item.pageId, item.rect), item]),
   );
-  const findValue = ({ pageIndex, rect }: FormWidget): string | undefined =>
-    valuesByLocation.get(`${pageIdsByPdfIndex.get(pageIndex)} ${getWidgetKey(rect)}`);
-  const enteredValues = form.fields.map((field) => {
-    const widgets = acceptsEnteredValue(field) ? field.widgets : [];
-    return widgets.map(findValue).find((value) => value !== undefined) ?? null;
-  });
+  const enteredValues = form.fields.map((field) =>
+    findEnteredValue(field, itemsByLocation, (pageIndex) => pageIdsByPdfIndex.get(pageIndex)),
+  );
   const results = await evaluateForm(form, enteredValues, (request) =>
     pdfEngine.callService('formScript', 'runScripts', request),
   );
@@ -64,11 +56,11 @@ export async function listChangedWidgets(
   pdf: PdfDocument,
   pdfPageIndex: number,
 ): Promise<ChangedWidget[]> {
-  const previous = evaluationsByPdf.get(pdf);
+  const previousEvaluation = evaluationsByPdf.get(pdf);
   const evaluation =
-    previous?.modifiedAt === modifiedAt
-      ? previous
-      : { ...previous, modifiedAt, widgets: undefined };
+    previousEvaluation?.modifiedAt === modifiedAt
+      ? previousEvaluation
+      : { ...previousEvaluation, modifiedAt, widgets: undefined };
   evaluationsByPdf.set(pdf, evaluation);
   evaluation.widgets ??= evaluateWidgets(services, id, () => (evaluation.form ??= pdf.readForm()));
   try {

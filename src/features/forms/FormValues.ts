@@ -1,25 +1,17 @@
 import { action, makeObservable, observable } from 'mobx';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import type { ChangeSet } from '../../domain/changes/changeSet';
-import {
-  acceptsEnteredValue,
-  getWidgetKey,
-  maskPassword,
-  type FormField,
-} from '../../domain/forms/formField';
+import { findEnteredValue, getLocationKey } from '../../domain/forms/findEnteredValue';
+import { maskPassword, type FormField } from '../../domain/forms/formField';
 import { createId } from '../../domain/id';
 import type { FormValue } from '../../domain/items/pageItems';
 import type { ItemRepository } from '../../storage/api/items';
 
 type WidgetLocation = Pick<FormValue, 'pageId' | 'rect'>;
 
-function getLocationKey({ pageId, rect }: WidgetLocation): string {
-  return `${pageId} ${getWidgetKey(rect)}`;
-}
-
 /**
  * The entered values of a document's fields, observable per widget. Each widget of a field has its
- * own item, so the value survives for as long as any of their pages does.
+ * own item, so the value persists while any of their pages exists.
  */
 export class FormValues {
   private readonly itemsByLocation = observable.map<string, FormValue>([], { deep: false });
@@ -41,7 +33,7 @@ export class FormValues {
   }
 
   getEnteredValue(field: FormField): string | null {
-    return acceptsEnteredValue(field) ? (this.listItems(field).at(0)?.value ?? null) : null;
+    return findEnteredValue(field, this.itemsByLocation, (index) => this.model.pages[index].id);
   }
 
   getValue(field: FormField): string {
@@ -67,7 +59,9 @@ export class FormValues {
       pageId: pages[pageIndex].id,
       rect: sourceRect,
     }));
-    return new Map(locations.map((location) => [getLocationKey(location), location]));
+    return new Map(
+      locations.map((location) => [getLocationKey(location.pageId, location.rect), location]),
+    );
   }
 
   private listItems(field: FormField): FormValue[] {
@@ -78,10 +72,12 @@ export class FormValues {
 
   private trackChange({ added, removed }: ChangeSet): void {
     for (const item of removed) {
-      if (item.kind === 'formValue') this.itemsByLocation.delete(getLocationKey(item));
+      if (item.kind === 'formValue')
+        this.itemsByLocation.delete(getLocationKey(item.pageId, item.rect));
     }
     for (const item of added) {
-      if (item.kind === 'formValue') this.itemsByLocation.set(getLocationKey(item), item);
+      if (item.kind === 'formValue')
+        this.itemsByLocation.set(getLocationKey(item.pageId, item.rect), item);
     }
   }
 }
