@@ -60,13 +60,13 @@ export class BrowserAudioRecorder implements AudioRecorder {
       audioBitsPerSecond: RECORDING_BITS_PER_SECOND,
     });
     let chunkCount = 0;
-    let writing = Promise.resolve();
+    let pendingWrite = Promise.resolve();
     let failure: { error: unknown } | null = null;
     recorder.ondataavailable = ({ data }) => {
-      writing = writing.then(() => this.writeChunk(path, chunkCount++, data));
-      writing.catch((error: unknown) => (failure = { error }));
+      pendingWrite = pendingWrite.then(() => this.writeChunk(path, chunkCount++, data));
+      pendingWrite.catch((error: unknown) => (failure = { error }));
     };
-    const stopping = new Promise((resolve) => (recorder.onstop = resolve));
+    const stopEvent = new Promise((resolve) => (recorder.onstop = resolve));
     recorder.start(CHUNK_DURATION_MS);
     const startMs = performance.now();
     let captureTimer: ReturnType<typeof setTimeout> | undefined;
@@ -87,8 +87,8 @@ export class BrowserAudioRecorder implements AudioRecorder {
         clearTimeout(captureTimer);
         recorder.stop();
         stopTracks(stream);
-        await Promise.all([stopping, meter.close()]);
-        await writing;
+        await Promise.all([stopEvent, meter.close()]);
+        await pendingWrite;
       },
     };
   }
@@ -96,7 +96,7 @@ export class BrowserAudioRecorder implements AudioRecorder {
   async collectRecording(path: string): Promise<void> {
     const chunkPaths = await this.fileSystem.listFiles(getStagingDirectory(path));
     if (chunkPaths.length === 0) return;
-    // A file with content is complete: a kill interrupted the deletion of its chunks.
+    // A file with content is complete: process termination interrupted the deletion of its chunks.
     if (!(await this.fileSystem.getFileSize(path))) {
       const chunks = await new PQueue({ concurrency: CONCURRENT_READ_COUNT }).addAll(
         chunkPaths.sort().map((chunkPath) => () => this.readChunk(chunkPath)),

@@ -10,7 +10,7 @@ import type {
 const DATA_DIRECTORY = 'library';
 const STREAMING_HASHES = { MD5: md5, 'SHA-1': sha1, 'SHA-256': sha256 };
 const MAX_BUFFERED_SIZE_BYTES = 256 * 1024 * 1024;
-/** Chromium writes to a swap file beside the target, and a kill leaves it there. */
+/** Chromium writes to a swap file beside the target, and process termination leaves it there. */
 const SWAP_SUFFIX = '.crswap';
 
 function splitPath(path: string): string[] {

@@ -1,4 +1,4 @@
-/** What the fake cloud's server and its clients agree on. */
+/** The addresses and registrations that the fake cloud's server and its clients share. */
 import type { AppRegistration, CloudProvider } from '../../src/platform/CloudPlatform';
 
 /** The fake listens on an ephemeral port, which the app's server publishes in this file. */

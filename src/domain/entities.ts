@@ -61,7 +61,7 @@ export interface AudioClip {
   readonly id: string;
   readonly documentId: string;
   readonly fileId: string;
-  /** Null while recording, and after a kill until the clip is recovered. */
+  /** Null while recording, and after process termination until the clip is recovered. */
   readonly durationMs: number | null;
   readonly startedAt: number;
 }

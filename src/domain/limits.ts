@@ -1,4 +1,4 @@
-/** The limits that docs/limits.md states. Input past a limit is refused with its value. */
+/** The limits that docs/manual/limits.md states. The error for excess input names the limit. */
 const MEGABYTE = 1_000_000;
 
 export const MAX_IMPORT_SIZE_BYTES = 1000 * MEGABYTE;

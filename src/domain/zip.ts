@@ -17,7 +17,7 @@ export interface ZipInput {
 
 export interface ZipEntryInfo {
   readonly name: string;
-  /** As declared. Extraction never yields more. */
+  /** As declared. Extraction never outputs more. */
   readonly sizeBytes: number;
   readonly compressedSizeBytes: number;
   readonly isEncrypted: boolean;

@@ -9,7 +9,7 @@ export interface FakeItem {
   /** In the provider's own format. Undefined for a folder. */
   readonly contentHash: string | undefined;
   readonly modifiedAt: string;
-  /** Belongs to a team or another person. Each provider asks more of a request for such an item. */
+  /** Belongs to a team or another person. A request for it needs an extra header or drive ID. */
   readonly isShared: boolean;
 }
 

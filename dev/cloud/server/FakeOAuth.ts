@@ -4,7 +4,7 @@ import type { AppRegistration } from '../../../src/platform/CloudPlatform';
 import { assertRequest, RequestRejectedError } from './FakeDrive';
 import { renderConsentPage } from './renderConsentPage';
 
-type Parameters = Partial<Record<string, string>>;
+type OAuthParameters = Partial<Record<string, string>>;
 
 export interface OAuthRules {
   readonly displayName: string;
@@ -14,12 +14,12 @@ export interface OAuthRules {
   readonly revocationPath?: string;
   readonly requiredScopes: readonly string[];
   readonly refreshRotation: 'none' | 'reusable' | 'singleUse';
-  isRefreshTokenRequested(authorization: Parameters): boolean;
+  isRefreshTokenRequested(authorization: OAuthParameters): boolean;
 }
 
-/** One consent. Revoking any of its tokens ends all of them. */
+/** One consent. Revoking any of its tokens revokes all of them. */
 interface Grant {
-  readonly authorization: Parameters;
+  readonly authorization: OAuthParameters;
   isRevoked: boolean;
 }
 
@@ -95,18 +95,24 @@ export class FakeOAuth {
     if (revocationPath) app.post(revocationPath, (context) => this.handleRevocation(context));
   }
 
-  private isRegisteredClient(form: Parameters): boolean {
+  private isRegisteredClient(form: OAuthParameters): boolean {
     const { clientId, clientSecret } = this.registration;
     return form.client_id === clientId && form.client_secret === clientSecret;
   }
 
-  private checkAuthorization(query: Parameters): void {
+  private checkAuthorization(query: OAuthParameters): void {
     const scopes = query.scope?.split(' ') ?? [];
-    assertRequest(query.client_id === this.registration.clientId, 'client_id is unknown');
-    assertRequest(query.response_type === 'code', 'response_type must be code');
+    assertRequest(
+      query.client_id === this.registration.clientId,
+      `client_id "${query.client_id}" is unknown`,
+    );
+    assertRequest(
+      query.response_type === 'code',
+      `response_type "${query.response_type}" is not "code"`,
+    );
     assertRequest(
       LOOPBACK_URI_PATTERN.test(query.redirect_uri ?? ''),
-      'redirect_uri is not a loopback URI',
+      `redirect_uri "${query.redirect_uri}" is not a loopback URI`,
     );
     assertRequest(query.state, 'state is missing');
     assertRequest(!query.client_secret, 'client_secret must not be in the URL');
@@ -116,7 +122,7 @@ export class FakeOAuth {
     );
     assertRequest(
       this.registration.clientSecret || query.code_challenge_method === 'S256',
-      'code_challenge_method must be S256',
+      `code_challenge_method "${query.code_challenge_method}" is not "S256"`,
     );
   }
 
@@ -144,7 +150,7 @@ export class FakeOAuth {
     return context.body(null, 200);
   }
 
-  private redeemCode(form: Parameters): object | null {
+  private redeemCode(form: OAuthParameters): object | null {
     const grant = this.codes.get(form.code ?? '');
     this.codes.delete(form.code ?? '');
     if (!grant || form.grant_type !== 'authorization_code') return null;
@@ -156,7 +162,10 @@ export class FakeOAuth {
     return this.issueTokens(grant, this.rules.isRefreshTokenRequested(grant.authorization));
   }
 
-  private redeemRefreshToken({ refresh_token: token = '', scope = '' }: Parameters): object | null {
+  private redeemRefreshToken({
+    refresh_token: token = '',
+    scope = '',
+  }: OAuthParameters): object | null {
     this.refreshCount++;
     const grant = this.refreshTokens.get(token);
     if (!grant || grant.isRevoked) return null;
@@ -192,7 +201,7 @@ function issueToken(tokens: Map<string, Grant>, grant: Grant): string {
   return token;
 }
 
-async function readForm(context: Context): Promise<Parameters> {
+async function readForm(context: Context): Promise<OAuthParameters> {
   const contentType = context.req.header('Content-Type');
   assertRequest(
     contentType?.startsWith('application/x-www-form-urlencoded'),

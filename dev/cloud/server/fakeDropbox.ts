@@ -32,7 +32,7 @@ const REJECTION_CODES: RejectionCodes = {
   throttled: [409, 'too_many_write_operations'],
 };
 
-/** Builds the nested tagged union that a summary such as "path/not_found" stands for. */
+/** Builds the nested tagged union that a summary such as "path/not_found" represents. */
 function formatError(summary: string, details: object = {}): object {
   const formatUnion = ([tag, ...innerTags]: string[]): object => ({
     '.tag': tag,
@@ -63,13 +63,14 @@ function formatItem({
 }
 
 /** A team's items lie outside the member's own namespace, which is the default root. */
-function isReachable(context: Context, isShared: boolean): boolean {
+function isInRequestNamespace(context: Context, isShared: boolean): boolean {
   const expectedHeader = JSON.stringify({ '.tag': 'root', root: ROOT_NAMESPACE_ID });
   return !isShared || context.req.header('Dropbox-API-Path-Root') === expectedHeader;
 }
 
 function resolvePath(context: Context, drive: FakeDrive, path: string): string {
-  if (!isReachable(context, drive.isSharedItem(path))) throw new RequestRejectedError('notFound');
+  if (!isInRequestNamespace(context, drive.isSharedItem(path)))
+    throw new RequestRejectedError('notFound');
   return path;
 }
 
@@ -82,7 +83,7 @@ function listPage(
 ): files.ListFolderResult {
   const children = drive
     .listChildren(path)
-    .filter(({ isShared }) => isReachable(context, isShared));
+    .filter(({ isShared }) => isInRequestNamespace(context, isShared));
   const { items, nextOffset } = slicePage(children, offset, limit);
   return {
     entries: items.map(formatItem),

@@ -16,7 +16,7 @@ const FILES_PATH = '/www.googleapis.com/drive/v3/files';
 const UPLOAD_PATH = '/www.googleapis.com/upload/drive/v3/files';
 const CHUNK_UNIT_BYTES = 256 * 1024;
 const DEFAULT_FIELDS = 'nextPageToken,kind,id,name,mimeType';
-/** The service returns short pages whatever `pageSize` asks for. */
+/** The service returns short pages regardless of `pageSize`. */
 const MAX_PAGE_LENGTH = 460;
 
 const RESOURCE_KEY = '0-fake-resource-key';

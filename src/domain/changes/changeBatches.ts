@@ -1,4 +1,10 @@
-import { composeChangeSets, isEmptyChangeSet, type ChangeSet } from './changeSet';
+import {
+  composeChangeSets,
+  getItemKey,
+  hasPageChanges,
+  isEmptyChangeSet,
+  type ChangeSet,
+} from './changeSet';
 
 function listChangedPageIds({ insertedPages = [], removedPages = [] }: ChangeSet): string[] {
   return [...insertedPages, ...removedPages].map(({ page }) => page.id);
@@ -14,7 +20,7 @@ function isInverse(first: ChangeSet | undefined, second: ChangeSet): boolean {
   );
 }
 
-/** Returns few changes with the effect of `changes`: one per page change and per run of others. */
+/** Returns an equivalent list: each page change, and one change per run of item changes. */
 export function compactChanges(changes: readonly ChangeSet[]): ChangeSet[] {
   const effectiveChanges: ChangeSet[] = [];
   for (const change of changes) {
@@ -24,7 +30,7 @@ export function compactChanges(changes: readonly ChangeSet[]): ChangeSet[] {
   const result: ChangeSet[] = [];
   const itemChanges: ChangeSet[] = [];
   for (const change of effectiveChanges) {
-    if (listChangedPageIds(change).length === 0) itemChanges.push(change);
+    if (!hasPageChanges(change)) itemChanges.push(change);
     else result.push(composeChangeSets(itemChanges.splice(0)), change);
   }
   return [...result, composeChangeSets(itemChanges)].filter((change) => !isEmptyChangeSet(change));
@@ -37,9 +43,9 @@ export class WriteSet {
   private readonly changedPageIds = new Set<string>();
 
   addChange(change: ChangeSet): void {
-    for (const { pageId, id } of [...change.added, ...change.removed]) {
-      this.itemKeys.add(pageId + id);
-      this.itemPageIds.add(pageId);
+    for (const item of [...change.added, ...change.removed]) {
+      this.itemKeys.add(getItemKey(item));
+      this.itemPageIds.add(item.pageId);
     }
     for (const pageId of listChangedPageIds(change)) this.changedPageIds.add(pageId);
   }
@@ -53,7 +59,7 @@ export class WriteSet {
     return (
       hasPageConflict ||
       [...change.added, ...change.removed].some(
-        ({ pageId, id }) => this.changedPageIds.has(pageId) || this.itemKeys.has(pageId + id),
+        (item) => this.changedPageIds.has(item.pageId) || this.itemKeys.has(getItemKey(item)),
       )
     );
   }

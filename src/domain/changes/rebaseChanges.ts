@@ -17,14 +17,14 @@ function findEntry(entries: readonly IndexedPage[], pageId: string): IndexedPage
 }
 
 /** Adds to `page` the rotation that turned `oldPage` into `newPage`. */
-function carryRotation(page: Page, oldPage: Page, newPage: Page): Page {
+function applyRotationDelta(page: Page, oldPage: Page, newPage: Page): Page {
   if (!page.geometry || !oldPage.geometry || !newPage.geometry) return page;
   const addedRotation = newPage.geometry.rotation - oldPage.geometry.rotation;
   const rotation = normaliseRotation(page.geometry.rotation + addedRotation);
   return { ...page, geometry: { ...page.geometry, rotation } };
 }
 
-/** Applies to `newPages`, by page ID, what `change` does to `oldPages`. Never returns no page. */
+/** Applies to `newPages`, by page ID, what `change` does to `oldPages`. The result is not empty. */
 function applyPageChangesById(
   change: ChangeSet,
   oldPages: readonly Page[],
@@ -35,7 +35,7 @@ function applyPageChangesById(
     const removedPage = findEntry(removedPages, page.id)?.page;
     if (!removedPage) return page;
     const updatedPage = findEntry(insertedPages, page.id)?.page;
-    return updatedPage ? carryRotation(updatedPage, removedPage, page) : [];
+    return updatedPage ? applyRotationDelta(updatedPage, removedPage, page) : [];
   });
   const oldResult = applyPageChanges(oldPages, change);
   for (const { page, pageIndex } of insertedPages) {
@@ -79,7 +79,7 @@ export function rebaseChanges(
         pagesById: indexPagesById(pages),
       };
     }
-    // A page that came back from the trash has the items of its insertion already.
+    // A page that was restored from the trash already has the items of its insertion.
     const restoredPageIds = new Set(insertedPages.map(({ page }) => page.id));
     for (const { page } of removedPages) restoredPageIds.delete(page.id);
     const isRestored = (pageId: string): boolean =>

@@ -7,7 +7,7 @@ import type {
   TextCommand,
 } from './drawCommands';
 
-/** Translates draw commands for one graphics API. It knows nothing of items, layers or tools. */
+/** Translates draw commands for one graphics API. It is independent of items, layers and tools. */
 export interface Painter<Result = void> {
   drawInk(command: InkCommand): Result;
   drawPath(command: PathCommand): Result;

@@ -1,14 +1,14 @@
 export type FieldProblem =
-  /** A script refused the entered value. `message` is the form's own, or "". */
+  /** A script rejected the entered value. `message` is the form's own, or "". */
   | { readonly type: 'rejected'; readonly message: string }
   /** The entered value is an operand of a calculation, and could be either of `candidates`. */
   | { readonly type: 'ambiguousNumber'; readonly candidates: readonly string[] }
-  /** The entered value is no date in the field's `pattern`, which is "" if unknown. */
+  /** The entered value is not a date in the field's `pattern`, which is "" if unknown. */
   | { readonly type: 'invalidDate'; readonly pattern: string }
   /** The field's calculation threw an exception or timed out. */
   | { readonly type: 'calculationFailed' };
 
-/** What a field holds once the form's scripts have run. */
+/** The state of a field after the form's scripts have run. */
 export interface FieldResult {
   readonly value: string;
   /** Drawn instead of `value`. */

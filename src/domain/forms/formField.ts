@@ -75,7 +75,7 @@ export interface Form {
   readonly calculationOrder: readonly number[];
 }
 
-/** Identifies a widget within its page. Unlike a field name, it survives page edits and merging. */
+/** Identifies a widget within its page. Unlike a field name, page edits and merging preserve it. */
 export function getWidgetKey({ x, y, width, height }: Rect): string {
   return [x, y, width, height].map((valuePt) => Math.round(10 * valuePt)).join(' ');
 }
@@ -84,7 +84,7 @@ export function hasScripts({ fields }: Form): boolean {
   return fields.some(({ scripts }) => Object.keys(scripts).length > 0);
 }
 
-/** A read-only field is typed in when its calculation fails. */
+/** A read-only field becomes editable when its calculation fails. */
 export function acceptsEnteredValue({ isReadOnly, scripts }: FormField): boolean {
   return !isReadOnly || scripts.Calculate !== undefined;
 }

@@ -25,7 +25,7 @@ interface Phrase {
 
 interface Label {
   readonly text: string;
-  readonly distance: number;
+  readonly distancePt: number;
 }
 
 /** Splits lines at wide gaps. Rectangles are in the button's content points. */
@@ -56,29 +56,32 @@ function listPhrases({ rect: buttonRect, layout: { text, boxes } }: ButtonSurrou
 function findNearestLabels(button: ButtonSurroundings): (Label | undefined)[] {
   const { width, height } = getContentSize(button.rect);
   const phrases = listPhrases(button);
-  const findNearest = (
+  const findNearestLabel = (
     maxDistance: number,
     getDistancePt: (rect: Rect) => number | false,
   ): Label | undefined =>
     phrases
       .flatMap(({ text, rect }) => {
-        const distance = getDistancePt(rect);
-        return distance !== false && distance <= maxDistance * rect.height
-          ? { text, distance }
+        const distancePt = getDistancePt(rect);
+        return distancePt !== false && distancePt <= maxDistance * rect.height
+          ? { text, distancePt }
           : [];
       })
-      .sort((first, second) => first.distance - second.distance)
+      .sort((first, second) => first.distancePt - second.distancePt)
       .at(0);
   const isInRow = (rect: Rect): boolean =>
     Math.abs(getRectCenter(rect).y - height / 2) < Math.max(height, rect.height) / 2;
   const isInColumn = (rect: Rect): boolean => Math.abs(getRectCenter(rect).x - width / 2) < width;
   return [
-    findNearest(MAX_SIDE_DISTANCE, (rect) => isInRow(rect) && rect.x > width / 2 && rect.x - width),
-    findNearest(
+    findNearestLabel(
+      MAX_SIDE_DISTANCE,
+      (rect) => isInRow(rect) && rect.x > width / 2 && rect.x - width,
+    ),
+    findNearestLabel(
       MAX_SIDE_DISTANCE,
       (rect) => isInRow(rect) && rect.x + rect.width < width / 2 && -rect.x - rect.width,
     ),
-    findNearest(
+    findNearestLabel(
       MAX_HEADING_DISTANCE,
       (rect) => isInColumn(rect) && getRectCenter(rect).y < 0 && -rect.y - rect.height,
     ),
@@ -93,7 +96,7 @@ export function findPrintedLabels(buttons: readonly ButtonSurroundings[]): strin
   if (buttons.length < 2) return null;
   const candidates = buttons.map(findNearestLabels);
   const sumDistances = (labels: readonly Label[]): number =>
-    labels.reduce((sum, { distance }) => sum + distance, 0);
+    labels.reduce((sum, { distancePt }) => sum + distancePt, 0);
   const labels = [0, 1, 2]
     .map((sideIndex) => candidates.flatMap((sides) => sides[sideIndex] ?? []))
     .filter((side) => new Set(side.map(({ text }) => text)).size === buttons.length)

@@ -17,18 +17,18 @@ export function parseTypedNumber(
   text: string,
   preferredSeparator: DecimalSeparator | null,
 ): string[] {
-  const bareText = text
+  const normalisedText = text
     .normalize('NFKC')
     .replace(/\p{Sc}/u, '')
     .replace('\u2212', '-')
     .trim();
-  const parseWith = (separator: DecimalSeparator): string[] => {
-    const match = NUMBER_PATTERNS[separator].exec(bareText);
+  const parseWithSeparator = (separator: DecimalSeparator): string[] => {
+    const match = NUMBER_PATTERNS[separator].exec(normalisedText);
     if (!match) return [];
     const [, sign, integer, fraction] = match;
     return [`${sign}${integer.replace(/\D/g, '')}${fraction ? `.${fraction}` : ''}`];
   };
-  const preferredResults = preferredSeparator ? parseWith(preferredSeparator) : [];
+  const preferredResults = preferredSeparator ? parseWithSeparator(preferredSeparator) : [];
   if (preferredResults.length > 0) return preferredResults;
-  return [...new Set([...parseWith('.'), ...parseWith(',')])];
+  return [...new Set([...parseWithSeparator('.'), ...parseWithSeparator(',')])];
 }

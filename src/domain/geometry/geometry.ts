@@ -121,9 +121,9 @@ export function getRectIntersection(first: Rect, second: Rect): Rect | null {
   return width > EPSILON && height > EPSILON ? { x, y, width, height } : null;
 }
 
-/** Returns up to four rectangles that cover `rect` outside `hole`. */
-export function subtractRect(rect: Rect, hole: Rect): Rect[] {
-  const overlap = getRectIntersection(rect, hole);
+/** Returns up to four rectangles whose union is `rect` minus `excludedRect`. */
+export function subtractRect(rect: Rect, excludedRect: Rect): Rect[] {
+  const overlap = getRectIntersection(rect, excludedRect);
   if (!overlap) return [rect];
   const right = overlap.x + overlap.width;
   const bottom = overlap.y + overlap.height;

@@ -79,7 +79,7 @@ export function getSourceRect({ widthPt, heightPt }: SourceGeometry): Rect {
   return { x: 0, y: 0, width: widthPt, height: heightPt };
 }
 
-/** Returns the whole page, with its margins and gaps, in page points. */
+/** Returns the page's bounds, with its margins and gaps, in page points. */
 export function getWritableRect(geometry: PageGeometry): Rect {
   'worklet';
   if (!geometry.space) return getSourceRect(geometry);
@@ -98,7 +98,7 @@ export function getDisplayedSize(geometry: PageGeometry): Size {
 export function getPageToDisplayMatrix(geometry: PageGeometry): Matrix {
   'worklet';
   const { x, y, width, height } = getWritableRect(geometry);
-  // Subtraction from 0 avoids the -0 that negation yields.
+  // Subtraction from 0 avoids the -0 that negation produces.
   switch (geometry.rotation) {
     case 0:
       return [1, 0, 0, 1, 0 - x, 0 - y];

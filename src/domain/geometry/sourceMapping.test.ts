@@ -25,7 +25,7 @@ it('adds margins and gaps to the writable rectangle, and keeps the origin', () =
 });
 
 it.each([0, 90, 180, 270] as const)(
-  'displays the whole writable rectangle at rotation %i',
+  'maps the writable rectangle to the displayed size at rotation %i',
   (rotation) => {
     const geometry = { ...GEOMETRY, rotation };
     expect(transformRect(getPageToDisplayMatrix(geometry), getWritableRect(geometry))).toEqual({

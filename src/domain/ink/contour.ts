@@ -53,7 +53,7 @@ function appendSide(
     const after = directions[index];
     const outgoing = sign > 0 ? after : before;
     const mitre = (sign * node.radius) / Math.max(1, 1 + before.x * after.x + before.y * after.y);
-    // A segment ends midway to the next node, except the last, which reaches its node.
+    // A segment ends midway to the next node, except the last, which ends at its node.
     const fraction = step === lastIndex - 1 ? 1 : 0.5;
     const endRadius = sign * (node.radius + fraction * (next.radius - node.radius));
     contour.push(

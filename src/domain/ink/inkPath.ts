@@ -19,7 +19,7 @@ export const NOMINAL_PRESSURE = 0.5;
 
 const MIN_DRAWN_WIDTH_PT = 0.25;
 
-/** Shrunken ink stays visible. Its stored width is exact, so that enlarging it restores it. */
+/** Downscaled ink has a minimum width. Its stored width is exact, so upscaling restores it. */
 export function getDrawnWidth({ widthPt }: InkStyle): number {
   'worklet';
   return Math.max(MIN_DRAWN_WIDTH_PT, widthPt);

@@ -34,7 +34,7 @@ describe('outline', () => {
     expect(Math.max(...radii)).toBeLessThan(1.02);
   });
 
-  it('reaches the latest point', () => {
+  it('extends to the latest point', () => {
     const { x, width } = getPointBounds(buildEdge('0,0 30,0 70,0'));
     expect(x + width).toBeCloseTo(71, 1);
   });

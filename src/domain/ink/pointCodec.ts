@@ -1,7 +1,7 @@
 /**
- * Encodes a stroke's points; docs/backup.md describes both formats. The bytes are held as
- * upper-case hexadecimal, so a stroke is plain JSON in memory and SQLite's `hex` and `unhex` convert
- * it to and from a BLOB.
+ * Encodes a stroke's points; docs/developer/backup-format.md describes both formats. The bytes are
+ * held as upper-case hexadecimal, so a stroke is plain JSON in memory and SQLite's `hex` and `unhex`
+ * convert it to and from a BLOB.
  */
 import { clampValue, getPointBounds, type Rect } from '../geometry/geometry';
 import { decodeVarints } from './decodeVarints';
@@ -53,7 +53,7 @@ export function encodePoints(points: readonly InkPoint[]): string {
   return FORMAT_2_PREFIX + encodeGolombRows(values);
 }
 
-/** Never throws: a truncated encoding yields the complete points before its end, or none. */
+/** Never throws: for a truncated encoding, returns the complete points before its end. */
 export function decodePoints(encodedPoints: string): InkPoint[] {
   const isFormat2 = encodedPoints.startsWith(FORMAT_2_PREFIX);
   const values = isFormat2

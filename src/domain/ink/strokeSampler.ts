@@ -13,7 +13,7 @@ export interface StrokeSampler {
   pressure: number;
 }
 
-/** Closer samples add digitiser noise and no shape. The ink's radius covers the gap to the tip. */
+/** Closer samples add digitiser noise and no shape. The ink's radius spans the gap to the tip. */
 const MIN_SAMPLE_DISTANCE_DP = 1.2;
 const SLOW_FINGER_PRESSURE = 0.68;
 const FAST_FINGER_PRESSURE = 0.22;
@@ -31,11 +31,12 @@ function getPressure({ lastSample, pressure }: StrokeSampler, sample: PointerSam
   if (sample.pointerType === 'stylus')
     return sample.pressure > 0 ? Math.min(sample.pressure, 1) : pressure;
   if (sample.pointerType === 'mouse' || !lastSample) return pressure;
-  const speed = getDistance(lastSample, sample) / Math.max(1, sample.timeMs - lastSample.timeMs);
-  const speedFraction = clampValue(speed / FAST_FINGER_DP_PER_MS, 0, 1);
-  const target =
+  const speedDpPerMs =
+    getDistance(lastSample, sample) / Math.max(1, sample.timeMs - lastSample.timeMs);
+  const speedFraction = clampValue(speedDpPerMs / FAST_FINGER_DP_PER_MS, 0, 1);
+  const targetPressure =
     SLOW_FINGER_PRESSURE + speedFraction * (FAST_FINGER_PRESSURE - SLOW_FINGER_PRESSURE);
-  return pressure + FINGER_PRESSURE_RESPONSE * (target - pressure);
+  return pressure + FINGER_PRESSURE_RESPONSE * (targetPressure - pressure);
 }
 
 /** Returns the point that `sample` added, or null when it was too close to the previous one. */

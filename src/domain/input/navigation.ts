@@ -15,13 +15,13 @@ export interface Navigation {
   readonly first: PointerSample;
   pointers: NavigationPointer[];
   maxPointerCount: number;
-  /** False until a pointer leaves the slop. */
+  /** False until a pointer exceeds the touch slop. */
   isMoving: boolean;
-  /** False until the spread leaves its slop, so that a two-finger pan keeps the zoom. */
+  /** False until the spread changes by `PINCH_SLOP_DP`, so that a two-finger pan keeps the zoom. */
   isPinching: boolean;
   /** Whether the system cancelled one of the pointers, as it does with a palm. */
   hasCancelledPointer: boolean;
-  /** The furthest that any pointer has been from where it landed. */
+  /** The maximum distance of any pointer from its `down` sample. */
   travelDp: number;
   /** The centre and spread of the pointers that the view currently reflects. */
   center: Point;
@@ -35,11 +35,11 @@ const MAX_MULTI_FINGER_TAP_MS = 450;
 
 function measurePointers(navigation: Navigation): void {
   'worklet';
-  const count = navigation.pointers.length;
+  const pointerCount = navigation.pointers.length;
   const center = { x: 0, y: 0 };
   for (const { latest } of navigation.pointers) {
-    center.x += latest.x / count;
-    center.y += latest.y / count;
+    center.x += latest.x / pointerCount;
+    center.y += latest.y / pointerCount;
   }
   navigation.center = center;
   navigation.spreadDp = 0;
@@ -98,12 +98,15 @@ function getFlingActions({ recentCenters }: Navigation, endMs: number): InputAct
   if (recentCenters.length < 2) return [];
   const first = recentCenters[0];
   const last = recentCenters[recentCenters.length - 1];
-  const seconds = (last.timeMs - first.timeMs) / 1000;
-  if (seconds <= 0 || endMs - last.timeMs > VELOCITY_WINDOW_MS) return [];
+  const durationSeconds = (last.timeMs - first.timeMs) / 1000;
+  if (durationSeconds <= 0 || endMs - last.timeMs > VELOCITY_WINDOW_MS) return [];
   return [
     {
       type: 'fling',
-      velocity: { x: (last.x - first.x) / seconds, y: (last.y - first.y) / seconds },
+      velocity: {
+        x: (last.x - first.x) / durationSeconds,
+        y: (last.y - first.y) / durationSeconds,
+      },
     },
   ];
 }

@@ -26,7 +26,7 @@ export type InputAction =
   | { readonly type: 'capture'; readonly kind: CaptureKind; readonly sample: PointerSample }
   | { readonly type: 'tap'; readonly sample: PointerSample }
   | { readonly type: 'multiFingerTap'; readonly fingerCount: number }
-  /** Scales the view around `from`, then moves that point to `to`. */
+  /** Scales the view about `from`, then moves that point to `to`. */
   | { readonly type: 'moveView'; readonly from: Point; readonly to: Point; readonly scale: number }
   /** `velocity` is in dp per second. */
   | { readonly type: 'fling'; readonly velocity: Point }

@@ -43,7 +43,7 @@ function describeSteps(options: RoutingOptions, ...steps: Step[]) {
 }
 
 describe('without a stylus', () => {
-  it('cancels the stroke and pinches when a second finger lands', () => {
+  it('cancels the stroke and pinches at a second finger’s down sample', () => {
     const actions = routeSteps(
       FINGER_WRITES,
       ['finger', 'down', 0, 0],
@@ -59,7 +59,7 @@ describe('without a stylus', () => {
     });
   });
 
-  it('keeps an established stroke when a second finger lands', () => {
+  it('ignores a second finger once the stroke exceeds the time and distance thresholds', () => {
     expect(
       describeSteps(
         FINGER_WRITES,
@@ -104,7 +104,7 @@ describe('with a stylus', () => {
     ).toEqual(['ink down 10', 'ink move 20', 'ink up 30']);
   });
 
-  it('reverts the pan of a palm that slid just before the stylus landed', () => {
+  it('reverts the pan of a palm that moved just before stylus-down', () => {
     expect(
       describeSteps(
         STYLUS_WRITES,
@@ -143,7 +143,7 @@ describe('a touch that the system cancels', () => {
   it.each([
     ['cancel', 'up'],
     ['up', 'cancel'],
-  ] as const)('is no part of a tap: %s, then %s', (firstPhase, secondPhase) => {
+  ] as const)('produces no tap: %s, then %s', (firstPhase, secondPhase) => {
     expect(
       describeSteps(
         STYLUS_WRITES,
@@ -200,7 +200,7 @@ describe('on the scrubber', () => {
     },
   );
 
-  it('cancels the drag of a palm when the stylus lands', () => {
+  it('cancels the drag of a palm at stylus-down', () => {
     expect(
       describeSteps(
         { ...STYLUS_WRITES, isOnScrubber: true },
@@ -212,7 +212,7 @@ describe('on the scrubber', () => {
 });
 
 describe('in reading mode', () => {
-  it('captures a long press and follows it', () => {
+  it('captures a long press and its later moves', () => {
     expect(
       describeSteps(
         READING,
@@ -235,7 +235,7 @@ describe('in reading mode', () => {
     ).toEqual(['tap']);
   });
 
-  it('captures a mouse drag from where it began', () => {
+  it('captures a mouse drag from its down sample', () => {
     expect(
       describeSteps(
         READING,

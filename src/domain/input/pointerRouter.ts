@@ -41,13 +41,13 @@ export interface PointerRouter {
 export const LONG_PRESS_DELAY_MS = 450;
 export const SLOP_DP = 8;
 const MOUSE_SLOP_DP = 3;
-/** A hand that settles on the screen before writing shifts further than a tapping finger. */
+/** A palm contact before a stroke moves further than a tapping finger. */
 const PALM_SLOP_DP = 18;
-/** A touch this soon after a stylus stroke is the writing hand. */
+/** A touch this soon after a stylus stroke is classified as a palm. */
 export const PALM_TIMEOUT_MS = 500;
-/** A navigation that is briefer or shorter than this when the stylus lands was the palm. */
+/** A navigation that is briefer or shorter than this at stylus-down is classified as a palm. */
 const MAX_PALM_TRAVEL_DP = 90;
-/** A finger stroke that is briefer or shorter than this yields to a second finger. */
+/** A second finger cancels a finger stroke that is briefer or shorter than this. */
 const SECOND_FINGER_TIMEOUT_MS = 200;
 const SECOND_FINGER_TRAVEL_DP = 24;
 /** A finger or mouse that leaves the thumb less steeply than this uses the tool. */
@@ -155,10 +155,10 @@ function routeDown(
     return [];
   }
   if (!capture) return [routeFirstPointer(router, sample, options)];
-  const isEstablished =
+  const exceedsCancelThresholds =
     sample.timeMs - capture.first.timeMs > SECOND_FINGER_TIMEOUT_MS &&
     capture.travelDp > SECOND_FINGER_TRAVEL_DP;
-  if (isEstablished) return [];
+  if (exceedsCancelThresholds) return [];
   router.navigation = createNavigation(capture.latest);
   addNavigationPointer(router.navigation, sample);
   return [...cancelCapture(router, capture), { type: 'beginNavigation' }];
@@ -173,7 +173,7 @@ function routeHold(
   const { navigation } = router;
   if (!navigation || navigation.isMoving || navigation.maxPointerCount > 1) return [];
   if (navigation.first.timeMs !== sample.timeMs) return [];
-  // While a tool is active, a motionless touch is a resting palm.
+  // While a tool is active, a motionless touch is classified as a palm.
   return options.toolInput === 'none' ? [beginCapture(router, 'longPress', navigation.first)] : [];
 }
 
@@ -208,7 +208,7 @@ function routeCapture(
   'worklet';
   const { first, kind } = capture;
   if (sample.phase === 'cancel') {
-    // Ink survives an interruption by the system, unless it is a touch, which may have been a palm.
+    // A system cancellation commits the ink, except that of a touch, which may have been a palm.
     const phase = kind === 'ink' && first.pointerType !== 'touch' ? 'up' : 'cancel';
     return continueCapture(router, capture, { ...capture.latest, phase });
   }

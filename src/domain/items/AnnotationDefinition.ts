@@ -26,7 +26,7 @@ export interface AnnotationDefinition<Item> extends ItemDefinition<Item> {
   /** The tool whose colours are offered. */
   readonly palette: InkStyle['tool'];
   readonly defaultColor: string;
-  /** An icon stands for content that a tap opens, whichever tool is active. */
+  /** An icon represents content that a tap opens, whichever tool is active. */
   readonly isIcon: boolean;
   /** True when the annotation is stored only while it has a note. */
   readonly requiresNote: boolean;

@@ -6,14 +6,14 @@ import { getWritableRect, type PageGeometry } from '../geometry/pageGeometry';
 export function confineToPage(matrix: Matrix, bounds: Rect, geometry: PageGeometry): Matrix {
   const page = getWritableRect(geometry);
   const { x, y, width, height } = transformRect(matrix, bounds);
-  const getShift = (start: number, maxOffsetPt: number): number =>
+  const getTranslationPt = (start: number, maxOffsetPt: number): number =>
     clampValue(start, Math.min(0, maxOffsetPt), Math.max(0, maxOffsetPt)) - start;
   return multiplyMatrices(matrix, [
     1,
     0,
     0,
     1,
-    getShift(x - page.x, page.width - width),
-    getShift(y - page.y, page.height - height),
+    getTranslationPt(x - page.x, page.width - width),
+    getTranslationPt(y - page.y, page.height - height),
   ]);
 }

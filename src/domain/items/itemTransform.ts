@@ -34,7 +34,7 @@ export interface ItemDestination {
 
 const MIN_DIAGONAL_PT = 12;
 
-/** A group item is left out: it may span strokes that are not among `items`. */
+/** A group item is excluded: it may span strokes that are not among `items`. */
 export function getGroupBounds(items: readonly PageItem[]): Rect {
   return getRectUnion(items.filter((item) => !isGroupItem(item)).map(getItemBounds));
 }
@@ -59,16 +59,16 @@ export function copyItems(
   { pageId, geometry, center, firstZIndex }: ItemDestination,
 ): PageItem[] {
   const bounds = getGroupBounds(items);
-  const turn = getPageToDisplayMatrix({
+  const rotationMatrix = getPageToDisplayMatrix({
     widthPt: 0,
     heightPt: 0,
     rotation: normaliseRotation(rotation - geometry.rotation),
   });
-  const turnedBounds = transformRect(turn, bounds);
+  const rotatedBounds = transformRect(rotationMatrix, bounds);
   const page = getWritableRect(geometry);
-  const scale = Math.min(1, page.width / turnedBounds.width, page.height / turnedBounds.height);
-  const { x, y } = getRectCenter(turnedBounds);
-  const placement = multiplyMatrices(turn, [
+  const scale = Math.min(1, page.width / rotatedBounds.width, page.height / rotatedBounds.height);
+  const { x, y } = getRectCenter(rotatedBounds);
+  const placementMatrix = multiplyMatrices(rotationMatrix, [
     scale,
     0,
     0,
@@ -76,7 +76,7 @@ export function copyItems(
     center.x - scale * x,
     center.y - scale * y,
   ]);
-  const matrix = confineToPage(placement, bounds, geometry);
+  const matrix = confineToPage(placementMatrix, bounds, geometry);
   const newIds = items.map(createId);
   const newIdsById = new Map(items.map(({ id }, index) => [id, newIds[index]]));
   const copies = items.map((item, index) => ({

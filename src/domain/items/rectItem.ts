@@ -29,10 +29,10 @@ export function getMatrixScale(matrix: Matrix): number {
 }
 
 export function transformOrientedRect(matrix: Matrix, rect: OrientedRect): OrientedRect {
-  const turnDegrees = (Math.atan2(matrix[1], matrix[0]) * 180) / Math.PI;
+  const rotationDegrees = (Math.atan2(matrix[1], matrix[0]) * 180) / Math.PI;
   return {
     ...transformRect(matrix, rect),
-    rotation: normaliseRotation(rect.rotation - turnDegrees),
+    rotation: normaliseRotation(rect.rotation - rotationDegrees),
   };
 }
 

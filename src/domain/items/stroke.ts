@@ -26,7 +26,7 @@ const schema = z.extend(itemSchema, {
 
 type Stroke = InferItem<typeof schema>;
 
-/** A stored point is off by up to 0.025 pt, which is a third of this width. */
+/** A stored point has an error of up to 0.025 pt, which is a third of this width. */
 const MIN_SCALED_WIDTH_PT = 0.075;
 const WIDTH_SIGNIFICANT_DIGITS = 5;
 const MAX_TESTED_POINT_COUNT = 5;

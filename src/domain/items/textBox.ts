@@ -77,7 +77,7 @@ export interface TextBoxLayoutRequest {
 
 /** Laid-out text as glyph outlines. The origin is the top left of the box, and y is down. */
 export interface TextBoxLayout {
-  /** The smallest box, with its padding, that yields this layout. */
+  /** The smallest box, with its padding, that produces this layout. */
   readonly sizeEm: Size;
   /** SVG path data in font units, y up. */
   readonly outlines: readonly { readonly pathData: string; readonly unitsPerEm: number }[];

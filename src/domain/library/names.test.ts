@@ -35,7 +35,7 @@ describe('repairName', () => {
     expect(repairName(name, 'pdf')).toBe(expected);
   });
 
-  it('yields a valid name for any input, also after a conflict', async () => {
+  it('returns a valid name for any input, also after a conflict', async () => {
     const names = fc.string({ unit: 'binary', maxLength: 130, size: 'max' });
     const property = fc.property(names, fc.constantFrom('pdf', 'folder'), (input, kind) => {
       const name = repairName(input, kind);

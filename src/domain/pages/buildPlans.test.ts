@@ -12,7 +12,7 @@ it('names a merge after both files, within the name limit', () => {
 });
 
 it.each([{ kind: 'notebook' }, { pageCount: 0 }] as const)(
-  'refuses to merge a document with %j',
+  'throws TypeError for a merge of a document with %j',
   (fields) => {
     expect(() => buildMergePlan(createDocument('A.pdf'), createDocument('B', fields))).toThrow(
       TypeError,
@@ -29,7 +29,7 @@ it.each([
   expect(target).toEqual({ type: 'create', name, folderId: 'folder' });
 });
 
-it('refuses to extract no pages', () => {
+it('throws RangeError for an extract with empty indexes', () => {
   expect(() => buildExtractPlan(createDocument('A.pdf'), listSourcePages(2), [])).toThrow(
     RangeError,
   );

@@ -1,24 +1,20 @@
 import type { Document } from '../entities';
-import { MAX_NAME_LENGTH, repairName } from '../library/names';
+import { getBaseName, MAX_NAME_LENGTH, repairName } from '../library/names';
 import { formatPageRanges } from './pageRanges';
 import type { PagePlan, PlannedPage } from './pagePlan';
 
 const MAX_RANGE_LIST_LENGTH = 24;
 
-function getStem({ name, kind }: Document): string {
-  return kind === 'pdf' ? name.replace(/\.pdf$/i, '') : name;
-}
-
 /** If the result is too long, the stem is shortened first, but to no less than half of the limit. */
 function appendToName(document: Document, suffix: string): string {
-  const stem = Array.from(getStem(document));
+  const stem = Array.from(getBaseName(document.name, document.kind));
   const excessLength = Array.from(document.name + suffix).length - MAX_NAME_LENGTH;
   const stemLength = Math.max(MAX_NAME_LENGTH / 2, stem.length - excessLength);
   return repairName(stem.slice(0, stemLength).join('').trimEnd() + suffix, document.kind);
 }
 
 export function getMergedName(first: Document, second: Document): string {
-  return appendToName(first, ` + ${getStem(second)}`);
+  return appendToName(first, ` + ${getBaseName(second.name, second.kind)}`);
 }
 
 /** Returns the unchanged pages of one source. */
@@ -56,7 +52,9 @@ export function buildExtractPlan(
 export function buildMergePlan(first: Document, second: Document): PagePlan {
   for (const { id, kind, pageCount } of [first, second]) {
     if (kind !== 'pdf' || pageCount === 0)
-      throw new TypeError(`document ${id} is not an unlocked PDF`);
+      throw new TypeError(
+        `document ${id} is not an unlocked PDF: kind ${kind}, pageCount ${pageCount}`,
+      );
   }
   return {
     sourceDocumentIds: [first.id, second.id],

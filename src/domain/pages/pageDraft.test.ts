@@ -31,7 +31,7 @@ describe('page draft', () => {
     expect(movePages(createDraft(3), new Set([1]), 1).undoStack).toEqual([]);
   });
 
-  it('refuses to delete no page or every page', () => {
+  it('rejects the deletion of an empty selection or of all pages', () => {
     const allSelected = selectPages(createDraft(2), [0, 1]);
     expect([createDraft(2), allSelected].map(canDeleteSelection)).toEqual([false, false]);
     expect(() => deleteSelection(allSelected)).toThrow(RangeError);

@@ -9,7 +9,7 @@ import { getStrokeBounds } from '../ink/strokeGeometry';
 
 type PaintedCommand = InkCommand | PathCommand;
 
-/** A channel is lit by what the tint absorbs of the other two, which preserves the hue. */
+/** A channel increases with the tint's absorption in the other two, which preserves the hue. */
 const OWN_WEIGHT = 0.72;
 const OTHER_WEIGHT = -1.8;
 const OFFSET = -OWN_WEIGHT - 2 * OTHER_WEIGHT;
@@ -42,7 +42,10 @@ export function isMultiplied(command: DrawCommand): command is PaintedCommand {
   return 'paint' in command && command.paint.blendMode === 'multiply';
 }
 
-function createPass(commands: readonly PaintedCommand[], regions: readonly Rect[]): DrawCommand[] {
+function createScreenPass(
+  commands: readonly PaintedCommand[],
+  regions: readonly Rect[],
+): DrawCommand[] {
   if (regions.length === 0) return [];
   const bounds = commands.flatMap((command) =>
     command.kind === 'ink' ? getStrokeBounds(command.path) : command.polylines.map(getPointBounds),
@@ -65,7 +68,9 @@ export function buildDarkRegionPass(
   getDarkRegions: () => readonly Rect[],
 ): DrawCommand[] {
   const multipliedCommands = commands.filter(isMultiplied);
-  return multipliedCommands.length > 0 ? createPass(multipliedCommands, getDarkRegions()) : [];
+  return multipliedCommands.length > 0
+    ? createScreenPass(multipliedCommands, getDarkRegions())
+    : [];
 }
 
 /** Follows each multiplied command with its second pass. */

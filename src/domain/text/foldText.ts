@@ -9,8 +9,8 @@ export interface TextRange {
   readonly end: number;
 }
 
-/** Stands for a deleted code unit, so that `joinLines` preserves offsets. */
-const DELETED = '\0';
+/** Replaces a deleted code unit, so that `joinLines` preserves offsets. */
+const DELETED_UNIT = '\0';
 const NON_ASCII = /[\u0080-\uffff]/;
 const WORD_SPLIT_HYPHEN = /[-\u00ad\u2010]\n(?<=[\p{L}\p{M}].\n)(?=\p{L})/gu;
 const LINE_BREAK_AFTER_DASH = /\n(?<=\S[-\u2010-\u2014]\n)/g;
@@ -56,19 +56,19 @@ const VARIANT = new RegExp(`[${Object.keys(FOLDED_FORM_BY_VARIANT).join('')}]`, 
 /** Applies the rules that depend on neighbouring characters. The result has the length of `text`. */
 function joinLines(text: string): string {
   const joined = text
-    .replace(WORD_SPLIT_HYPHEN, DELETED + DELETED)
-    .replace(LINE_BREAK_AFTER_DASH, DELETED);
+    .replace(WORD_SPLIT_HYPHEN, DELETED_UNIT + DELETED_UNIT)
+    .replace(LINE_BREAK_AFTER_DASH, DELETED_UNIT);
   const unspaced = NON_ASCII.test(joined)
-    ? joined.replace(UNSPACED_SCRIPT_GAP, (gap) => DELETED.repeat(gap.length))
+    ? joined.replace(UNSPACED_SCRIPT_GAP, (gap) => DELETED_UNIT.repeat(gap.length))
     : joined;
   return unspaced
-    .replace(IRREGULAR_WHITESPACE, (gap) => ' '.padEnd(gap.length, DELETED))
+    .replace(IRREGULAR_WHITESPACE, (gap) => ' '.padEnd(gap.length, DELETED_UNIT))
     .replaceAll('\n', ' ');
 }
 
 /** Folds each `CLUSTER` and each ASCII character independently of its neighbours. */
 function foldCharacters(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase().replaceAll(DELETED, '');
+  if (!NON_ASCII.test(text)) return text.toLowerCase().replaceAll(DELETED_UNIT, '');
   return text
     .replace(SPACING_ACCENT, '')
     .normalize('NFKD')
@@ -77,7 +77,7 @@ function foldCharacters(text: string): string {
     .normalize('NFC')
     .replace(INVISIBLE, '')
     .replace(VARIANT, (variant) => FOLDED_FORM_BY_VARIANT[variant])
-    .replaceAll(DELETED, '');
+    .replaceAll(DELETED_UNIT, '');
 }
 
 /** Removes differences of case, accents, ligatures, quotes, dashes, line breaks and hyphenation. */

@@ -17,9 +17,9 @@ export interface TextBlock {
   readonly text: string;
 }
 
-/** What a search knows of one page. */
+/** The searchable content of one page. */
 export interface PageText {
-  /** What extracted `text`. Null if the extraction failed. */
+  /** The library that extracted `text`. Null if the extraction failed. */
   readonly source: 'pdfium' | 'pdfjs' | null;
   /** Equals the `text` of the page's layout. */
   readonly text: string;

@@ -62,7 +62,7 @@ function continuesLine(line: OrientedRect, next: OrientedRect, followsLineBreak:
   );
 }
 
-/** The box of an italic or substituted glyph can reach into the next glyph, which is not covered. */
+/** The box of an italic or substituted glyph can overlap `next`, which is outside the range. */
 function trimOverhang(rect: OrientedRect, next: OrientedRect | null): OrientedRect {
   const [axis, size] =
     rect.rotation % 180 === 0 ? (['x', 'width'] as const) : (['y', 'height'] as const);
@@ -79,7 +79,7 @@ function trimOverhang(rect: OrientedRect, next: OrientedRect | null): OrientedRe
   };
 }
 
-/** Returns one rectangle for each line that `range` covers, in reading order. */
+/** Returns one rectangle for each line that `range` spans, in reading order. */
 export function getRangeRects(layout: TextLayout, { start, end }: TextRange): OrientedRect[] {
   const runs: { rect: OrientedRect; followsLineBreak: boolean }[] = [];
   let followsLineBreak = false;
@@ -125,7 +125,7 @@ export function findGlyphOffset(
     const distanceY = Math.max(0, centreDistanceY - height / 2);
     if (distanceX > maxDistancePt || distanceY > maxDistancePt) continue;
     const crossDistance = rotations[offset] % 180 === 0 ? distanceY : distanceX;
-    // The last term decides between boxes that overlap, as those of tightly set lines do.
+    // The last term breaks ties between boxes that overlap, as those of tightly set lines do.
     const score =
       distanceX +
       distanceY +
@@ -147,10 +147,10 @@ export function findCoveredRanges(layout: TextLayout, rects: readonly Rect[]): T
     const glyphRect = getGlyphRect(layout, offset);
     if (glyphRect === null || layout.text[offset] === ' ') continue;
     const centre = getRectCenter(glyphRect);
-    const isCovered = rects.some((rect) => containsPoint(rect, centre));
-    if (isCovered && isInsideRange) ranges[ranges.length - 1].end = offset + 1;
-    else if (isCovered) ranges.push({ start: offset, end: offset + 1 });
-    isInsideRange = isCovered;
+    const isContained = rects.some((rect) => containsPoint(rect, centre));
+    if (isContained && isInsideRange) ranges[ranges.length - 1].end = offset + 1;
+    else if (isContained) ranges.push({ start: offset, end: offset + 1 });
+    isInsideRange = isContained;
   }
   return ranges;
 }

@@ -103,7 +103,7 @@ describe('mapFoldedRanges', () => {
 });
 
 describe('createSnippet', () => {
-  it('keeps short text whole, on one line', () => {
+  it('returns short text untruncated, on one line', () => {
     const text = 'An inter-\nnational\nstandard';
     expect(createSnippet(text, findMatches(text, 'international')[0])).toEqual({
       before: 'An ',

@@ -61,7 +61,7 @@ export function findMatches(text: string, foldedQuery: string): TextRange[] {
   const parts = foldedQuery.split(COMPOUND_HYPHEN);
   const ranges = findHyphenatedParts(text, parts);
   if (parts.length === 1) return ranges;
-  // The pattern's hyphens are optional only for the sake of those that end a line in `text`.
+  // The pattern's hyphens are optional only to match those that end a line in `text`.
   return ranges.filter(({ start, end }) => {
     const unwrappedMatch = foldText(text.slice(start, end).replaceAll('\n', ''));
     return countHyphens(unwrappedMatch) >= countHyphens(foldedQuery);
@@ -73,7 +73,7 @@ export function findNoteMatches(text: string, foldedQuery: string): TextRange[] 
   return findHyphenatedParts(text, Array.from(foldedQuery.split(COMPOUND_HYPHEN).join('')));
 }
 
-/** A text can match only if its folded form contains the query once both have lost their hyphens. */
+/** A text can match only if its folded form contains the query after `removeHyphens` on both. */
 export function removeHyphens(foldedText: string): string {
   return foldedText.replaceAll('-', '');
 }

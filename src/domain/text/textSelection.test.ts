@@ -72,7 +72,7 @@ describe('getRangeRects', () => {
     ]);
   });
 
-  it('does not cover the gap between table cells', () => {
+  it('excludes the gap between table cells', () => {
     expect(getRangeRects(createLayout('ab        cd'), { start: 0, end: 12 })).toHaveLength(2);
   });
 });

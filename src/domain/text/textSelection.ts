@@ -62,7 +62,7 @@ export function extendRangeToPoint(layout: TextLayout, anchor: TextRange, point:
 }
 
 /**
- * Like `extendRangeToPoint`, but ends at a word boundary. It still goes by character within the
+ * Like `extendRangeToPoint`, but ends at a word boundary. It extends by character within the
  * anchor's own word, and in scripts that do not separate their words.
  */
 export function extendRangeToWord(layout: TextLayout, anchor: TextRange, point: Point): TextRange {

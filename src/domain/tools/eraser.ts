@@ -58,7 +58,7 @@ function splitPoints(
 
 /** Each remaining piece keeps the time at which it was written, and so its audio position. */
 function cutStroke(stroke: Stroke, path: Segment, radiusPt: number): Stroke[] {
-  // The extra step keeps a cut end, once quantised, out of reach of the same eraser position.
+  // The extra step keeps a cut end, once quantised, outside the radius of the same eraser position.
   const hitRadiusPt = radiusPt + stroke.widthPt / 2 + CUT_STEP_PT;
   return splitPoints(decodePoints(stroke.encodedPoints), path, hitRadiusPt).map((run) => {
     const startMs = Math.round(run[0].timeMs);

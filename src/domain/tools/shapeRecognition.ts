@@ -20,7 +20,7 @@ const MIN_SHAPE_SIZE_DP = 44;
 const SAMPLE_COUNT = 64;
 const ELLIPSE_SEGMENT_COUNT = 72;
 const AXIS_SNAP_RADIANS = (5 * Math.PI) / 180;
-const BARB_RADIANS = Math.PI / 6;
+const ARROWHEAD_RADIANS = Math.PI / 6;
 // Fractions of the diagonal of the stroke's bounds.
 const MAX_CLOSING_GAP = 0.25;
 const MAX_OPEN_ERROR = 0.025;
@@ -91,7 +91,7 @@ function fitLine(start: Point, end: Point): Shape {
   return { type: 'line', vertices: [start, offsetPoint(start, angle, getDistance(start, end))] };
 }
 
-/** An arrow is a shaft followed by a head that reaches back on both of its sides. */
+/** An arrow is a shaft followed by a head that extends backwards on both of its sides. */
 function fitArrow(points: readonly Point[]): Shape | null {
   const start = points[0];
   const tip = findMaximum(points, (point) => getDistance(start, point));
@@ -103,8 +103,8 @@ function fitArrow(points: readonly Point[]): Shape | null {
   const depth = alignedTip.x - x;
   const narrowerSide = Math.min(alignedTip.y - y, y + height - alignedTip.y);
   if (depth > length / 2 || narrowerSide < Math.max(0.15 * depth, 0.02 * length)) return null;
-  const [left, right] = [-BARB_RADIANS, BARB_RADIANS].map((turn) =>
-    offsetPoint(tip, angle + Math.PI + turn, depth / Math.cos(BARB_RADIANS)),
+  const [left, right] = [-ARROWHEAD_RADIANS, ARROWHEAD_RADIANS].map((offsetRadians) =>
+    offsetPoint(tip, angle + Math.PI + offsetRadians, depth / Math.cos(ARROWHEAD_RADIANS)),
   );
   return { type: 'arrow', vertices: [start, tip, left, tip, right] };
 }
@@ -132,10 +132,10 @@ function fitBoxShapes(points: readonly Point[]): Shape[] {
   const corners = getRectCorners(box);
   const center = getRectCenter(box);
   const ellipse = Array.from({ length: ELLIPSE_SEGMENT_COUNT + 1 }, (_, index) => {
-    const turn = (2 * Math.PI * index) / ELLIPSE_SEGMENT_COUNT;
+    const offsetRadians = (2 * Math.PI * index) / ELLIPSE_SEGMENT_COUNT;
     return {
-      x: center.x + (box.width / 2) * Math.cos(turn),
-      y: center.y + (box.height / 2) * Math.sin(turn),
+      x: center.x + (box.width / 2) * Math.cos(offsetRadians),
+      y: center.y + (box.height / 2) * Math.sin(offsetRadians),
     };
   });
   return [
@@ -147,19 +147,19 @@ function fitBoxShapes(points: readonly Point[]): Shape[] {
 /** `scale` is the dp per page point at which the stroke was drawn. */
 export function recogniseShape(strokePoints: readonly Point[], scale: number): Shape | null {
   const bounds = getPointBounds(strokePoints);
-  const size = Math.hypot(bounds.width, bounds.height);
-  if (size * scale < MIN_SHAPE_SIZE_DP) return null;
+  const diagonalPt = Math.hypot(bounds.width, bounds.height);
+  if (diagonalPt * scale < MIN_SHAPE_SIZE_DP) return null;
   const points = resamplePolyline(strokePoints);
   const [start, end] = [points[0], points[points.length - 1]];
   // The end of a closed shape may overshoot its start.
   const isClosed = points
     .slice(0, SAMPLE_COUNT / 6)
-    .some((point) => getDistance(point, end) < MAX_CLOSING_GAP * size);
+    .some((point) => getDistance(point, end) < MAX_CLOSING_GAP * diagonalPt);
   const candidates = isClosed
     ? [fitTriangle(points), ...fitBoxShapes(points)]
     : [fitArrow(points) ?? fitLine(start, end)];
   const shape = findMaximum(candidates, (candidate) => -getFitError(points, candidate));
-  return getFitError(points, shape) <= size * (isClosed ? MAX_CLOSED_ERROR : MAX_OPEN_ERROR)
+  return getFitError(points, shape) <= diagonalPt * (isClosed ? MAX_CLOSED_ERROR : MAX_OPEN_ERROR)
     ? shape
     : null;
 }
