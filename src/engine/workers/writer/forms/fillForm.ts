@@ -1,6 +1,5 @@
+import { findEnteredValue, getLocationKey } from '../../../../domain/forms/findEnteredValue';
 import {
-  acceptsEnteredValue,
-  getWidgetKey,
   isButtonField,
   splitOptionValues,
   type FormField,
@@ -49,19 +48,14 @@ function listEnteredValues(
   { pages }: AnnotatedJob,
   fields: readonly FormField[],
 ): (string | null)[] {
-  const enteredValues = new Map<string, string>();
-  for (const { pageIndex, items } of pages) {
-    for (const { rect, value } of filterItems(items, 'formValue')) {
-      enteredValues.set(`${pageIndex} ${getWidgetKey(rect)}`, value);
-    }
-  }
-  return fields.map((field) => {
-    const { widgets, fileValue } = field;
-    const [value = fileValue] = widgets.flatMap(
-      ({ pageIndex, rect }) => enteredValues.get(`${pageIndex} ${getWidgetKey(rect)}`) ?? [],
-    );
-    return value !== fileValue && acceptsEnteredValue(field) ? value : null;
-  });
+  const itemsByLocation = new Map(
+    pages.flatMap(({ pageIndex, items }) =>
+      filterItems(items, 'formValue').map(
+        (item) => [getLocationKey(pageIndex, item.rect), item] as const,
+      ),
+    ),
+  );
+  return fields.map((field) => findEnteredValue(field, itemsByLocation));
 }
 
 function encodeValue({ field, sources }: SourceField, value: string): CosValue {
