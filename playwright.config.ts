@@ -18,7 +18,7 @@ export default defineConfig({
     baseURL: appUrl,
     viewport: PHONE,
     locale: 'en-GB',
-    permissions: ['microphone'],
+    permissions: ['microphone', 'screen-wake-lock'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,

@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 import { getRectCenter, type Point } from '../../src/domain/geometry/geometry';
 import { invertMatrix, transformPoint, transformRect } from '../../src/domain/geometry/matrix';
 import { getDisplayedSize, getPageToDisplayMatrix } from '../../src/domain/geometry/pageGeometry';
-import { expect, expectAccessible, getButton, test } from '../support/app';
+import { expect, expectAccessible, getButton, pressButtons, test } from '../support/app';
 import { findChangedBounds, type Bitmap } from '../support/bitmap';
-import { capturePage, dragOnPage, mapFractions, waitForPage } from '../support/canvas';
+import { capturePage, clickOnPage, dragOnPage, waitForPage } from '../support/canvas';
 import { expectExportToMatchScreen, pressAction, shareDocument } from '../support/editor';
 import { createNotebook, submitDialogText } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
@@ -18,16 +18,16 @@ const GEOMETRIES = ([0, 90, 180, 270] as const).map((rotation) => ({
   rotation,
 }));
 /** The word "Target" on the first fixture line, in page points. */
-const WORD = { x: 72, y: 85, width: 46.2, height: 19 };
-const TARGET = getRectCenter(WORD);
+const WORD_RECT = { x: 72, y: 85, width: 46.2, height: 19 };
+const TARGET_POINT = getRectCenter(WORD_RECT);
 
-function getFractions(pageIndex: number, point: Point): [number, number] {
+function getPageFractions(pageIndex: number, point: Point): [number, number] {
   const { x, y } = transformPoint(getPageToDisplayMatrix(GEOMETRIES[pageIndex]), point);
   const { width, height } = getDisplayedSize(GEOMETRIES[pageIndex]);
   return [x / width, y / height];
 }
 
-/** Returns the bounds, in page points, of what has changed on screen since `before`. */
+/** Returns the bounds, in page points, of the pixels that differ from `before`. */
 async function measureMark(page: Page, pageIndex: number, before: Bitmap) {
   const { width, height } = before;
   const bounds = findChangedBounds(before, await capturePage(page, pageIndex), {
@@ -43,18 +43,9 @@ async function measureMark(page: Page, pageIndex: number, before: Bitmap) {
   );
 }
 
-async function clickOnPage(page: Page, fractions: [number, number], pageIndex = 0) {
-  const [{ x, y }] = await mapFractions(page, [fractions], pageIndex);
-  await page.mouse.click(x, y);
-}
-
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) await getButton(page, name).click();
-}
-
 function dragOverWord(page: Page, pageIndex: number) {
-  const points = [WORD.x + 1, WORD.x + WORD.width - 1].map((x) =>
-    getFractions(pageIndex, { x, y: TARGET.y }),
+  const points = [WORD_RECT.x + 1, WORD_RECT.x + WORD_RECT.width - 1].map((x) =>
+    getPageFractions(pageIndex, { x, y: TARGET_POINT.y }),
   );
   return dragOnPage(page, points, pageIndex);
 }
@@ -74,7 +65,7 @@ interface TypeCase {
   /** Null for a mark that is exported as page content. */
   subtype: string | null;
   addMark(page: Page, pageIndex: number): Promise<void>;
-  /** Without it, the mark must span `WORD`. */
+  /** Without it, the mark must span `WORD_RECT`. */
   center?: Point;
 }
 
@@ -97,40 +88,40 @@ const TYPE_CASES: TypeCase[] = [
   {
     name: 'Drawing',
     subtype: 'Ink',
-    center: TARGET,
+    center: TARGET_POINT,
     async addMark(page, pageIndex) {
       await pressButtons(page, 'Pen');
       await dragOverWord(page, pageIndex);
       await pressButtons(page, 'Read');
-      await clickOnPage(page, getFractions(pageIndex, TARGET), pageIndex);
+      await clickOnPage(page, getPageFractions(pageIndex, TARGET_POINT), pageIndex);
     },
   },
   {
     name: 'Sticky note',
     subtype: 'Text',
-    center: TARGET,
+    center: TARGET_POINT,
     async addMark(page, pageIndex) {
       await pressButtons(page, 'Insert', 'Sticky note');
       await clickOnPage(page, [0.5, 0.5], pageIndex);
       await submitDialogText(page, 'Moved');
       await expect(page.getByRole('dialog')).toBeHidden();
-      await dragOnPage(page, [[0.5, 0.5], getFractions(pageIndex, TARGET)], pageIndex);
+      await dragOnPage(page, [[0.5, 0.5], getPageFractions(pageIndex, TARGET_POINT)], pageIndex);
     },
   },
   {
     name: 'Handwritten pages',
     subtype: 'Text',
-    center: TARGET,
+    center: TARGET_POINT,
     async addMark(page, pageIndex) {
       await pressButtons(page, 'Insert', 'Handwritten pages');
-      await clickOnPage(page, getFractions(pageIndex, TARGET), pageIndex);
+      await clickOnPage(page, getPageFractions(pageIndex, TARGET_POINT), pageIndex);
       if (pageIndex > 0) return page.getByText('Notes on Report').click();
       await createNotebook(page);
       await expect(getButton(page, 'Search')).toBeHidden();
       await waitForPage(page);
       await pressButtons(page, 'Back');
       await expect(getButton(page, 'Search')).toBeVisible();
-      await clickOnPage(page, getFractions(pageIndex, TARGET), pageIndex);
+      await clickOnPage(page, getPageFractions(pageIndex, TARGET_POINT), pageIndex);
     },
   },
   {
@@ -162,10 +153,12 @@ for (const { name, subtype, addMark, center } of TYPE_CASES) {
       await expect(async () => {
         const bounds = await measureMark(page, pageIndex, before);
         const { x, y } = getRectCenter(bounds);
-        expect(Math.abs(x - (center ?? TARGET).x)).toBeLessThan(1);
-        expect(Math.abs(y - (center ?? TARGET).y)).toBeLessThan(center ? 1 : WORD.height / 2);
+        expect(Math.abs(x - (center ?? TARGET_POINT).x)).toBeLessThan(1);
+        expect(Math.abs(y - (center ?? TARGET_POINT).y)).toBeLessThan(
+          center ? 1 : WORD_RECT.height / 2,
+        );
         // A line's round caps and the pixel grid add to its width.
-        if (!center) expect(Math.abs(bounds.width - WORD.width)).toBeLessThan(4);
+        if (!center) expect(Math.abs(bounds.width - WORD_RECT.width)).toBeLessThan(4);
       }).toPass({ timeout: 20_000 });
     }
     // On a single canvas, pdf.js ignores the NoRotate flag of a Text annotation.
@@ -185,6 +178,7 @@ test('lists, filters and finds a yellow highlight with a note', async ({ page })
   await pressButtons(page, 'Add note');
   await page.getByTestId('dialog-input').pressSequentially('check');
   await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await selectFirstWord(page, 4);
   await pressButtons(page, 'Underline', 'Green', 'Delete', 'Undo');
   const [{ annotations }] = await readPdfPages(await shareDocument(page));

@@ -6,7 +6,9 @@ import {
   expect,
   expectAccessible,
   getButton,
+  openBlankPage,
   PHONE,
+  simulateAppSwitch,
   TALL_PHONE,
   test,
 } from '../support/app';
@@ -84,7 +86,7 @@ async function expectTapToSeek(page: Page, log: MediaLog, y: number, expectedOff
   return playback.url;
 }
 
-async function isLineFaint(page: Page, y: number) {
+async function isLineDimmed(page: Page, y: number) {
   const bitmap = await capturePage(page);
   const { height } = await waitForPage(page);
   return [-2, -1, 0, 1, 2].every(
@@ -92,20 +94,13 @@ async function isLineFaint(page: Page, y: number) {
   );
 }
 
-function setInBackground(page: Page, isHidden: boolean) {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'hidden', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, isHidden);
-}
-
-test('acceptance check 3: a tap on a stroke drawn at 5 s plays from there', async ({ page }) => {
+test('a tap on a stroke drawn at 5 s plays from there', async ({ page }) => {
   await page.goto('/');
   await createNotebook(page);
   const log = await logMediaTimes(page);
   const pageBox = await waitForPage(page);
   await getButton(page, 'Record').click();
-  // Checked on every frame, because the fake microphone only beeps.
+  // Checked on every frame, because the fake microphone's signal is intermittent.
   await page.waitForFunction(
     () => Number(document.querySelector('[role=meter]')?.ariaValueNow) > 0,
   );
@@ -117,9 +112,9 @@ test('acceptance check 3: a tap on a stroke drawn at 5 s plays from there', asyn
   await getButton(page, 'Stop recording').click();
   await getButton(page, 'Review').click();
   await expect(page.getByTestId('playback-position')).toHaveText('0:00');
-  await expect.poll(() => isLineFaint(page, 0.3)).toBe(true);
+  await expect.poll(() => isLineDimmed(page, 0.3)).toBe(true);
   await expectTapToSeek(page, log, 0.3, strokeOffsetMs);
-  await expect.poll(() => isLineFaint(page, 0.3)).toBe(false);
+  await expect.poll(() => isLineDimmed(page, 0.3)).toBe(false);
   await expectStrokeCount(page, 1);
   await expectAccessible(page);
 
@@ -137,7 +132,7 @@ test('acceptance check 3: a tap on a stroke drawn at 5 s plays from there', asyn
   await expectStrokeCount(page, 1);
 });
 
-test('acceptance check 4: without the permission there is no clip, and the pen still draws', async ({
+test('without microphone permission there is no clip, and the pen still draws', async ({
   page,
   context,
 }) => {
@@ -168,8 +163,7 @@ test('on a PDF, each stroke seeks into its own clip and the view follows playbac
   };
   await pressAction(page, 'Record');
   await recordLine(0.3);
-  await setInBackground(page, true);
-  await setInBackground(page, false);
+  await simulateAppSwitch(page);
   await expect(page.getByText('Recording stopped when you left the app')).toBeVisible();
   await expect(page.getByRole('timer')).toBeHidden();
   await getButton(page, 'Continue').click();
@@ -201,13 +195,14 @@ test('on a PDF, each stroke seeks into its own clip and the view follows playbac
 
 test('killing the browser loses no finished stroke and at most 5 s of audio', async ({
   baseURL,
+  permissions,
 }, testInfo) => {
   const launchBrowser = () =>
     chromium.launchPersistentContext(testInfo.outputPath('profile'), {
       ...CHROMIUM_LAUNCH_OPTIONS,
       baseURL,
       viewport: PHONE,
-      permissions: ['microphone'],
+      permissions,
     });
   let context = await launchBrowser();
   try {
@@ -222,15 +217,15 @@ test('killing the browser loses no finished stroke and at most 5 s of audio', as
     const [{ x, y }] = await mapFractions(page, '0.2,0.8');
     for (const lineY of [0.2, 0.3, 0.4, 0.5, 0.6])
       await dragOnPage(page, `0.2,${lineY} 0.8,${lineY}`);
-    // The delay is the requirement itself. A sixth stroke is in progress at the kill.
+    // A stroke must be durable 250 ms after it ends. A sixth stroke is in progress at the kill.
     const [timerText] = await Promise.all([
       page.getByRole('timer').textContent(),
       page.mouse.move(x, y).then(() => page.mouse.down()),
       page.waitForTimeout(250),
     ]);
-    const closing = context.waitForEvent('close');
+    const closePromise = context.waitForEvent('close');
     for (const { id } of processInfo.toReversed()) process.kill(id, 'SIGKILL');
-    await closing;
+    await closePromise;
 
     context = await launchBrowser();
     [page] = context.pages();
@@ -256,10 +251,7 @@ test('the browser audio adapters meet the contract', async ({ page }) => {
     write: false,
     globalName: 'audioDevice',
   });
-  await page.route('/contract', (route) =>
-    route.fulfill({ contentType: 'text/html', body: '<p>Contract</p>' }),
-  );
-  await page.goto('/contract');
+  await openBlankPage(page);
   await page.addScriptTag({ content: outputFiles[0].text });
   expect(await page.evaluate('audioDevice.runAudioContract()')).toEqual(
     AUDIO_CONTRACT.map(({ expected }) => expected),

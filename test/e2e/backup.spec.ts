@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { createPdf } from '../fixtures/pdf';
-import { captureDownload, expect, expectAccessible, getButton, test } from '../support/app';
+import {
+  captureDownload,
+  expect,
+  expectAccessible,
+  getButton,
+  openBlankPage,
+  simulateAppSwitch,
+  test,
+} from '../support/app';
 import { dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import { pressAction } from '../support/editor';
 import {
@@ -10,8 +18,9 @@ import {
   openLibraryItem,
   submitDialogText,
 } from '../support/library';
+import { waitUntilSaved } from '../support/saving';
 
-/** expo-sqlite's files in the origin private file system start with a header of this size. */
+/** SQLite's pool files in the origin private file system start with a header of this size. */
 const POOL_HEADER_SIZE_BYTES = 4096;
 
 async function createNotebookWithStroke(page: Page) {
@@ -19,17 +28,12 @@ async function createNotebookWithStroke(page: Page) {
   await dragOnPage(page, '0.2,0.2 0.6,0.3');
   await expectStrokeCount(page, 1);
   await getButton(page, 'Back').click();
-}
-
-/** Ends the app and stays on its origin, where its files are accessible. */
-async function closeApp(page: Page) {
-  await page.route('**/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-  await page.goto('/closed');
+  await waitUntilSaved(page);
 }
 
 async function eraseLibrary(page: Page) {
-  await closeApp(page);
-  // The files stay locked until the app's worker has ended.
+  await openBlankPage(page);
+  // The files stay locked until the app's worker has terminated.
   await expect(() =>
     page.evaluate(async () => {
       const root = await navigator.storage.getDirectory();
@@ -55,16 +59,7 @@ async function openSettings(page: Page) {
   await pressAction(page, 'Settings');
 }
 
-async function sendToBackground(page: Page) {
-  await page.evaluate(() => {
-    for (const isHidden of [true, false]) {
-      Object.defineProperty(document, 'hidden', { value: isHidden, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }
-  });
-}
-
-test('restores a backup into an empty app, after refusing a truncated copy', async ({ page }) => {
+test('restores a backup into an empty app, after rejecting a truncated copy', async ({ page }) => {
   await page.goto('/');
   await createNotebookWithStroke(page);
   await importPdf(page, 'Paper.pdf', await createPdf({ pages: 2 }));
@@ -131,7 +126,7 @@ test('recovers a damaged database from the snapshot, with a newer PDF in Recover
 }) => {
   await page.goto('/');
   await createNotebookWithStroke(page);
-  await sendToBackground(page);
+  await simulateAppSwitch(page);
   await expect
     .poll(() =>
       page.evaluate(async () => {
@@ -146,7 +141,7 @@ test('recovers a damaged database from the snapshot, with a newer PDF in Recover
     .toBeGreaterThan(0);
   await importPdf(page, 'Later.pdf', await createPdf({ pages: 2 }));
 
-  await closeApp(page);
+  await openBlankPage(page);
   await expect(() =>
     page.evaluate(async (headerSizeBytes) => {
       const directory = await (
@@ -175,7 +170,7 @@ test('recovers a damaged database from the snapshot, with a newer PDF in Recover
   await expect(page.getByTestId('page-0')).toHaveAccessibleName(/^Page 1 of 2/);
 });
 
-test('asks a second tab to wait until the first is closed', async ({ page, context }) => {
+test('blocks a second tab until the first is closed', async ({ page, context }) => {
   await page.goto('/');
   await createNotebook(page);
   const secondTab = await context.newPage();

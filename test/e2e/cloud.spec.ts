@@ -13,6 +13,7 @@ import {
 } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
 import { searchText } from '../support/reader';
+import { reloadAfterSaving } from '../support/saving';
 
 const OFFLINE_MESSAGE = 'Offline – cloud drives unavailable';
 
@@ -51,17 +52,13 @@ async function chooseUpload(page: Page, name: string) {
   await page.getByTestId('upload-item').filter({ hasText: name }).click();
 }
 
-async function pressBack(page: Page, count: number) {
-  for (let index = 0; index < count; index++) await getButton(page, 'Back').click();
-}
-
-test('offline, Cloud says so and a PDF that was never opened still opens', async ({
+test('offline, Cloud shows its offline message and a PDF opens for the first time', async ({
   page,
   context,
 }) => {
   await page.goto('/');
   await importPdf(page, 'Local.pdf', await createPdf({ pages: 1 }));
-  // Importing used the engine, so start again without it having opened anything.
+  // The import opened the file in the engine. The reload resets the engine.
   await page.reload({ waitUntil: 'networkidle' });
   await expect(getLibraryItem(page, 'Local.pdf')).toBeVisible();
   await context.setOffline(true);
@@ -69,7 +66,7 @@ test('offline, Cloud says so and a PDF that was never opened still opens', async
   await getButton(page, 'Cloud').click();
   await expect(page.getByText(OFFLINE_MESSAGE)).toBeVisible();
   await expect(getButton(page, 'Connect Dropbox')).toBeDisabled();
-  await pressBack(page, 1);
+  await getButton(page, 'Back').click();
   await openLibraryItem(page, 'Local.pdf');
   await waitForPage(page);
   await searchText(page, 'Page 1', '1 result');
@@ -90,10 +87,12 @@ testWithSharedCloud.describe('on a tablet', () => {
       for (const driveName of ['Dropbox', 'Google Drive', 'OneDrive', 'Box']) {
         await connectAndBrowse(page, driveName);
         await downloadSample(page);
+        // Every drive has the same bytes, so each download after the first is a duplicate.
+        if (driveName !== 'Dropbox') await getButton(page, 'Keep both').click();
         await expect(page.getByText(`Downloaded from ${driveName}`)).toBeVisible();
       }
       await expectAccessible(page);
-      await pressBack(page, 1);
+      await getButton(page, 'Back').click();
       await expect(getLibraryItem(page, 'Sample (4).pdf')).toBeVisible();
 
       await page.goto('/cloud');
@@ -111,44 +110,47 @@ testWithSharedCloud.describe('on a tablet', () => {
   );
 });
 
-testWithOwnCloud('connect, download, annotate and upload', async ({ page, cloud }) => {
-  const getRemoteBytes = (name: string) =>
-    new Uint8Array(
-      cloud.drives.dropbox.listChildren('').find((item) => item.name === name)!.content!,
-    );
-  const original = getRemoteBytes('Sample.pdf');
-  await page.goto('/');
-  await createNotebook(page);
-  await dragOnPage(page, '0.3,0.3 0.7,0.3');
-  await pressBack(page, 1);
-  await getButton(page, 'Cloud').click();
-  await expect(getButton(page, 'Connect Dropbox')).toBeVisible();
-  expect(cloud.faults.requestLines).toEqual([]);
-  await connectAndBrowse(page, 'Dropbox');
-  await downloadSample(page);
+testWithOwnCloud(
+  'uploads an annotated download and a notebook as new files',
+  async ({ page, cloud }) => {
+    const getRemoteBytes = (name: string) =>
+      new Uint8Array(
+        cloud.drives.dropbox.listChildren('').find((item) => item.name === name)!.content!,
+      );
+    const original = getRemoteBytes('Sample.pdf');
+    await page.goto('/');
+    await createNotebook(page);
+    await dragOnPage(page, '0.3,0.3 0.7,0.3');
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Cloud').click();
+    await expect(getButton(page, 'Connect Dropbox')).toBeVisible();
+    expect(cloud.faults.requestLines).toEqual([]);
+    await connectAndBrowse(page, 'Dropbox');
+    await downloadSample(page);
 
-  await getButton(page, 'Open').click();
-  await getButton(page, 'Pen').click();
-  await dragOnPage(page, '0.3,0.5 0.7,0.5');
-  await expectStrokeCount(page, 1);
-  await pressBack(page, 1);
+    await getButton(page, 'Open').click();
+    await getButton(page, 'Pen').click();
+    await dragOnPage(page, '0.3,0.5 0.7,0.5');
+    await expectStrokeCount(page, 1);
+    await getButton(page, 'Back').click();
 
-  await chooseUpload(page, 'Sample.pdf');
-  await expect(page.getByRole('radio', { name: 'With notes' })).toBeChecked();
-  await getButton(page, 'Upload').click();
-  await expect(getCloudItem(page, 'Sample (2).pdf')).toBeVisible();
-  const [firstPage] = await readPdfPages(getRemoteBytes('Sample (2).pdf'));
-  expect(firstPage).toMatchObject({
-    text: expect.stringContaining('Sample, page 1'),
-    annotations: [{ subtype: 'Ink' }],
-  });
-  expect(getRemoteBytes('Sample.pdf')).toEqual(original);
+    await chooseUpload(page, 'Sample.pdf');
+    await expect(page.getByRole('radio', { name: 'With notes' })).toBeChecked();
+    await getButton(page, 'Upload').click();
+    await expect(getCloudItem(page, 'Sample (2).pdf')).toBeVisible();
+    const [firstPage] = await readPdfPages(getRemoteBytes('Sample (2).pdf'));
+    expect(firstPage).toMatchObject({
+      text: expect.stringContaining('Sample, page 1'),
+      annotations: [{ subtype: 'Ink' }],
+    });
+    expect(getRemoteBytes('Sample.pdf')).toEqual(original);
 
-  await chooseUpload(page, 'Notebook');
-  await getButton(page, 'Upload').click();
-  await expect(getCloudItem(page, 'Notebook.pdf')).toBeVisible();
-  expect(await readPdfPages(getRemoteBytes('Notebook.pdf'))).toHaveLength(1);
-});
+    await chooseUpload(page, 'Notebook');
+    await getButton(page, 'Upload').click();
+    await expect(getCloudItem(page, 'Notebook.pdf')).toBeVisible();
+    expect(await readPdfPages(getRemoteBytes('Notebook.pdf'))).toHaveLength(1);
+  },
+);
 
 testWithOwnCloud(
   'transfers are cancelled and retried, and continue outside the screen',
@@ -171,7 +173,7 @@ testWithOwnCloud(
     await expect(transferRow).toHaveCount(0);
     await downloadSample(page);
     await expect(transferRow).toContainText(/(49|50)%/);
-    await page.reload();
+    await reloadAfterSaving(page);
     await expect(transferRow).toContainText('didn’t finish');
 
     cloud.faults.clearFaults();
@@ -181,7 +183,7 @@ testWithOwnCloud(
     const libraryShown = Promise.withResolvers<void>();
     await page.route(/alt=media/, (route) => libraryShown.promise.then(() => route.continue()));
     await getButton(page, 'Retry Sample.pdf').click();
-    await pressBack(page, 1);
+    await getButton(page, 'Back').click();
     await expect(getButton(page, 'Import')).toBeVisible();
     libraryShown.resolve();
     await expect(getLibraryItem(page, 'Sample.pdf')).toBeVisible();

@@ -13,6 +13,7 @@ test('a saved page change keeps the recording, the tool and the undo history', a
   await page.getByTestId('page-thumbnail-1').click();
   await getButton(page, 'Delete').click();
   await getButton(page, 'Save').click();
+  await expect(page.getByTestId('page-0')).toHaveAccessibleName(/^Page 1 of 2, 1 stroke/);
 
   await dragOnPage(page, '0.2,0.4 0.8,0.4');
   await expect(page.getByTestId('page-0')).toHaveAccessibleName(/^Page 1 of 2, 2 strokes/);

@@ -7,19 +7,14 @@ import {
 } from '../fixtures/scriptedFormPdf';
 import { expect, getButton, TALL_PHONE, test } from '../support/app';
 import { findChangedBounds, getPixel } from '../support/bitmap';
-import { capturePage, mapFractions, waitForPage } from '../support/canvas';
+import { capturePage, clickOnPage, waitForPage } from '../support/canvas';
 import { expectExportToMatchScreen, pressAction } from '../support/editor';
 import { readWidgets } from '../support/formReader';
 import { importPdf, openLibraryItem } from '../support/library';
 
 test.use({ viewport: TALL_PHONE });
 
-async function tapOnPage(page: Page, fractions: [number, number]) {
-  const [{ x, y }] = await mapFractions(page, [fractions]);
-  await page.mouse.click(x, y);
-}
-
-const tapWidget = (page: Page, name: WidgetName) => tapOnPage(page, getWidgetFractions(name));
+const clickWidget = (page: Page, name: WidgetName) => clickOnPage(page, getWidgetFractions(name));
 
 async function openForm(page: Page, bytes: Uint8Array) {
   await page.goto('/');
@@ -56,9 +51,9 @@ test('fills in every type of field, and exports what the screen shows', async ({
   await page.getByRole('checkbox', { name: 'consent' }).click();
   await getButton(page, 'Done').click();
 
-  await tapWidget(page, 'post');
-  await tapWidget(page, 'email');
-  await tapWidget(page, 'country');
+  await clickWidget(page, 'post');
+  await clickWidget(page, 'email');
+  await clickWidget(page, 'country');
   await page.getByRole('radio', { name: 'Österreich' }).click();
   await getButton(page, 'Next field').click();
   for (const name of ['Music', 'Art']) await page.getByRole('checkbox', { name }).click();
@@ -104,7 +99,7 @@ test('validates and calculates a form, and signs into its signature field', asyn
     });
   };
 
-  await tapOnPage(page, getFieldFractions(0));
+  await clickOnPage(page, getFieldFractions(0));
   await input.fill('9000');
   await expect(page.getByRole('alert')).toContainText('5000');
   await input.fill('1,120');
@@ -117,7 +112,7 @@ test('validates and calculates a form, and signs into its signature field', asyn
   await getButton(page, 'Done').click();
   await expect.poll(() => findChangeInRow(2)).not.toBeNull();
 
-  await tapOnPage(page, getFieldFractions(3));
+  await clickOnPage(page, getFieldFractions(3));
   const pad = page.getByTestId('signature-pad');
   await pad.dragTo(pad, {
     sourcePosition: { x: 40, y: 60 },
@@ -126,7 +121,7 @@ test('validates and calculates a form, and signs into its signature field', asyn
   });
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Delete')).toBeVisible();
-  await tapOnPage(page, [0.5, 0.9]);
+  await clickOnPage(page, [0.5, 0.9]);
   await expect(getButton(page, 'Delete')).toBeHidden();
   await expect.poll(() => findChangeInRow(3)).not.toBeNull();
 

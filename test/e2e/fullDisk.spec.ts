@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createPdf } from '../fixtures/pdf';
-import { expect, expectAccessible, getButton, test } from '../support/app';
+import { expect, expectAccessible, getButton, pressButtons, test } from '../support/app';
 import { dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import {
   createNotebook,
@@ -21,35 +21,35 @@ async function waitForReserve(page: Page) {
 }
 
 /**
- * Leaves no free space. With `isOverdrawn`, neither does deleting a file, as if other apps took the
- * space at once. Resolves to a function that frees the disk again.
+ * Sets the storage quota to the current usage. With `isOverQuota` the quota is 1 byte, so deleting
+ * a file frees no space. Resolves to a function that resets the quota.
  */
-async function fillDisk(page: Page, { isOverdrawn = false } = {}) {
+async function fillDisk(page: Page, { isOverQuota = false } = {}) {
   const session = await page.context().newCDPSession(page);
   const { origin } = new URL(page.url());
   const { usage } = await session.send('Storage.getUsageAndQuota', { origin });
-  const quotaSize = isOverdrawn ? 1 : usage;
+  const quotaSize = isOverQuota ? 1 : usage;
   await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize });
   return () => session.send('Storage.overrideQuotaForOrigin', { origin });
 }
 
-function getBanner(page: Page) {
+function getStorageBanner(page: Page) {
   return page.getByRole('alert').filter({ hasText: /storage space.*writing/ });
 }
 
-/** The database's open files have some room left, so the stroke that fails may not be the first. */
+/** The database's open files have preallocated space, so several strokes may be saved first. */
 async function drawUntilDiskIsFull(page: Page) {
   const savedStatus = page.locator('[data-testid="save-status"][aria-busy="false"]');
   let strokeCount = 0;
-  while (!(await getBanner(page).isVisible())) {
+  while (!(await getStorageBanner(page).isVisible())) {
     await dragOnPage(page, '0.2,0.5 0.6,0.6');
     await expectStrokeCount(page, ++strokeCount);
-    await expect(savedStatus.or(getBanner(page)).first()).toBeAttached();
+    await expect(savedStatus.or(getStorageBanner(page)).first()).toBeAttached();
   }
   return strokeCount;
 }
 
-test('a full disk stores pending ink, refuses more, and allows searching and deletion', async ({
+test('a full disk stores pending ink, rejects new ink, and allows searching and deletion', async ({
   page,
 }) => {
   await page.goto('/');
@@ -58,39 +58,37 @@ test('a full disk stores pending ink, refuses more, and allows searching and del
   await waitForReserve(page);
   await fillDisk(page);
   const strokeCount = await drawUntilDiskIsFull(page);
-  await expect(getBanner(page)).toContainText('Your notes are saved');
+  await expect(getStorageBanner(page)).toContainText('Your notes are saved');
   await dragOnPage(page, '0.2,0.7 0.6,0.7');
   await reloadAfterSaving(page);
   await expectStrokeCount(page, strokeCount);
 
-  // Takes the space that the save released.
+  // Consumes the space that the save released.
   await fillDisk(page);
   await page.goto('/');
   await openLibraryItem(page, 'Paper.pdf');
   await waitForPage(page);
   await searchText(page, 'Page', '2 results');
   await page.goto('/');
-  await expect(getBanner(page)).toBeVisible();
+  await expect(getStorageBanner(page)).toBeVisible();
   await selectLibraryItems(page, ['Paper.pdf']);
   await getButton(page, 'Delete').click();
   await page.getByTestId('dialog-confirm').click();
-  for (const name of ['More', 'Trash', 'Delete forever: Paper.pdf']) {
-    await getButton(page, name).click();
-  }
+  await pressButtons(page, 'More', 'Trash', 'Delete forever: Paper.pdf');
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByText('The trash is empty')).toBeVisible();
 });
 
-test('ink and pages that even the reserve cannot store are saved when space returns', async ({
+test('ink and pages that the reserve cannot store are saved after the quota is reset', async ({
   page,
 }) => {
   const pdf = { name: 'Paper.pdf', bytes: await createPdf({ pages: 1 }) };
   await page.goto('/');
   await createNotebook(page);
   await waitForReserve(page);
-  const freeDisk = await fillDisk(page, { isOverdrawn: true });
+  const resetQuota = await fillDisk(page, { isOverQuota: true });
   const strokeCount = await drawUntilDiskIsFull(page);
-  await expect(getBanner(page)).toContainText('Not saved yet');
+  await expect(getStorageBanner(page)).toContainText('Not saved yet');
   await getButton(page, 'Add page').click();
   await expectStrokeCount(page, 0, 1);
   await expectAccessible(page);
@@ -98,10 +96,10 @@ test('ink and pages that even the reserve cannot store are saved when space retu
   await getButton(page, 'Back').click();
   await pickFiles(page, [pdf]);
   await expect(page.getByText(/Couldn’t import “Paper.pdf”.*storage space/)).toBeVisible();
-  await expect(getBanner(page)).toBeVisible();
+  await expect(getStorageBanner(page)).toBeVisible();
 
-  await freeDisk();
-  await expect(getBanner(page)).toBeHidden();
+  await resetQuota();
+  await expect(getStorageBanner(page)).toBeHidden();
   await reloadAfterSaving(page);
   await importPdf(page, pdf.name, pdf.bytes);
   await openLibraryItem(page, 'Notebook');

@@ -76,19 +76,20 @@ test('a held stroke snaps to a line, and the partial eraser cuts it in two', asy
   await getButton(page, 'Erasing options').click();
   await page.getByRole('radio', { name: 'Partial' }).click();
   await getButton(page, 'Cancel').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await dragOnPage(page, '0.5,0.3 0.5,0.7');
   await expectStrokeCount(page, 2);
   expect(await measureInk(page)).toEqual([1, 5, 9, 5]);
   await expectExportToMatchScreen(page);
 });
 
-test('the zoom window writes small, advances along the line and wraps', async ({ page }) => {
+test('the zoom window scales strokes down, advances along the line and wraps', async ({ page }) => {
   await pressAction(page, 'Zoom window');
-  const strip = page.getByTestId('zoom-window');
+  const zoomWindow = page.getByTestId('zoom-window');
   await waitForPage(page);
-  const { x, y, width, height } = (await strip.boundingBox())!;
+  const { x, y, width, height } = (await zoomWindow.boundingBox())!;
   const readPosition = async () =>
-    Number(/(\d+)%/.exec((await strip.getAttribute('aria-label'))!)![1]);
+    Number(/(\d+)%/.exec((await zoomWindow.getAttribute('aria-label'))!)![1]);
   const positions = [await readPosition()];
   do {
     await page.mouse.move(x + 0.3 * width, y + height / 2);

@@ -10,7 +10,7 @@ async function expectInsideSafeArea(page: Page, ...buttonNames: string[]) {
   const size = page.viewportSize()!;
   const { top, bottom, left, right } = getSafeAreaInsets(size);
   for (const name of buttonNames) {
-    const getClearance = async () => {
+    const getMinMargin = async () => {
       const { x, y, width, height } = (await getButton(page, name).boundingBox())!;
       return Math.min(
         x - left,
@@ -19,7 +19,7 @@ async function expectInsideSafeArea(page: Page, ...buttonNames: string[]) {
         size.height - bottom - y - height,
       );
     };
-    await expect.poll(getClearance, name).toBeGreaterThanOrEqual(0);
+    await expect.poll(getMinMargin, name).toBeGreaterThanOrEqual(0);
   }
 }
 
@@ -32,7 +32,7 @@ test('keeps bars and sheets inside the safe area in both orientations', async ({
   await expectInsideSafeArea(page, 'Cancel', 'Go to page 1');
 });
 
-test('opens Thumbnails at a distant page, and mounts few rows of a covered outline', async ({
+test('opens Thumbnails at a distant page, and mounts few rows of a hidden outline', async ({
   page,
 }) => {
   await setDeviceSize(page, { width: 1180, height: 820 });

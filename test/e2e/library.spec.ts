@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createPdf } from '../fixtures/pdf';
-import { expect, expectAccessible, getButton, TABLET, test } from '../support/app';
+import { expect, expectAccessible, getButton, pressButtons, TABLET, test } from '../support/app';
 import { connectPointers, waitForPage } from '../support/canvas';
 import {
   createFolder,
@@ -11,11 +11,7 @@ import {
   selectLibraryItems,
   submitDialogText,
 } from '../support/library';
-
-async function openTrash(page: Page) {
-  await getButton(page, 'More').click();
-  await getButton(page, 'Trash').click();
-}
+import { reloadAfterSaving } from '../support/saving';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -43,7 +39,7 @@ test('nests folders, shows the breadcrumb and blocks a move into a subfolder', a
   await expect(getLibraryItem(page, 'Work')).toContainText('0 files');
 
   await selectLibraryItems(page, ['Work']);
-  for (const name of ['Move', 'Work', 'A', 'Move here']) await getButton(page, name).click();
+  await pressButtons(page, 'Move', 'Work', 'A', 'Move here');
   await expect(page.getByRole('alert')).toContainText('into itself or one of its subfolders');
   await expectAccessible(page);
   await page.keyboard.press('Escape');
@@ -53,7 +49,9 @@ test('nests folders, shows the breadcrumb and blocks a move into a subfolder', a
   await expect(getLibraryItem(page, 'Work')).toBeVisible();
 });
 
-test('imports by content, names each bad file and asks about a duplicate', async ({ page }) => {
+test('imports by content, reports each invalid file and prompts on a duplicate', async ({
+  page,
+}) => {
   const items = page.getByTestId('library-item');
   const scanBytes = await createPdf({ pages: 1 });
   await pickFiles(page, [
@@ -75,7 +73,7 @@ test('imports by content, names each bad file and asks about a duplicate', async
   await getButton(page, 'Name, A to Z').click();
   const expectedNames = ['Café.pdf', 'Scan 2.pdf', 'Scan 10.pdf', 'scan 10 (2).pdf'];
   await expect(items).toContainText(expectedNames);
-  await page.reload();
+  await reloadAfterSaving(page);
   await expect(items).toContainText(expectedNames);
   await expect(items).toHaveCount(4);
 });
@@ -88,14 +86,14 @@ test('renames, copies, deletes, restores and purges', async ({ page }) => {
   await getButton(page, 'Rename').click();
   await submitDialogText(page, ' Report ');
   await selectLibraryItems(page, ['Report.pdf']);
-  for (const name of ['Copy', 'Work', 'Copy here']) await getButton(page, name).click();
+  await pressButtons(page, 'Copy', 'Work', 'Copy here');
   await expect(getLibraryItem(page, 'Work')).toContainText('1 file');
 
   await selectLibraryItems(page, ['Work', 'Report.pdf']);
   await getButton(page, 'Delete').click();
   await expect(page.getByRole('dialog')).toContainText('2 files');
   await page.getByTestId('dialog-confirm').click();
-  await openTrash(page);
+  await pressButtons(page, 'More', 'Trash');
   await getButton(page, 'Delete forever: Report.pdf').click();
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('trash-item')).toHaveCount(1);
@@ -124,7 +122,7 @@ test.describe('on a tablet', () => {
     await expect(page.getByTestId('dialog-input')).toHaveValue('Work');
   });
 
-  test('opens a dropped file in place of a menu, and opens a search hit at its page', async ({
+  test('closes a menu to open a dropped file, and opens a search hit at its page', async ({
     page,
   }) => {
     const pages = Array.from({ length: 9 }, (_, index) => ({
@@ -158,7 +156,7 @@ test.describe('on a tablet', () => {
       await page.getByRole('radio', { name }).click();
       await expect(page.getByRole('radio', { name })).toBeChecked();
     }
-    await page.reload();
+    await reloadAfterSaving(page);
     for (const name of names) await expect(page.getByRole('radio', { name })).toBeChecked();
     await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(17, 24, 21)');
     await expectAccessible(page);

@@ -17,9 +17,7 @@ test.beforeEach(async ({ page }) => {
   await createNotebook(page);
 });
 
-test('acceptance check 2: undo restores an erased stroke, and ink survives a reload', async ({
-  page,
-}) => {
+test('undo restores an erased stroke, and ink persists across a reload', async ({ page }) => {
   for (const y of [0.2, 0.4, 0.6]) await dragOnPage(page, `0.2,${y} 0.8,${y}`);
   await expectStrokeCount(page, 3);
   await getButton(page, 'Eraser').click();
@@ -30,32 +28,32 @@ test('acceptance check 2: undo restores an erased stroke, and ink survives a rel
   await page.keyboard.press('Control+Shift+z');
   await expectStrokeCount(page, 2);
   await page.keyboard.press('Control+z');
+  await expectStrokeCount(page, 3);
   await expectAccessible(page);
   await reloadAfterSaving(page);
   await expectStrokeCount(page, 3);
 });
 
-test('acceptance check 12: a two-page notebook exports to a two-page PDF beside it', async ({
-  page,
-}) => {
+test('a two-page notebook exports to a two-page PDF in the same folder', async ({ page }) => {
   await dragOnPage(page, '0.2,0.2 0.8,0.4');
+  await expectStrokeCount(page, 1);
   await pressAction(page, 'Add page');
   await pressAction(page, 'Export to PDF');
-  await expect(page.getByText(/Saved “Notebook\.pdf”/)).toBeVisible();
-  await getButton(page, 'Open').click();
+  const toast = page.getByRole('status').filter({ hasText: 'Saved “Notebook.pdf”' });
+  await toast.getByRole('button', { name: 'Open', exact: true }).click();
   await expect(page.getByRole('img', { name: 'Page 1 of 2, 0 strokes' })).toBeVisible();
   await page.goto('/');
   await expect(getLibraryItem(page, 'Notebook.pdf')).toContainText(/\d\s?(kB|KB|bytes)/);
 });
 
-test('each tool remembers its colour, and the export matches the screen', async ({ page }) => {
+test('each tool persists its colour, and the export matches the screen', async ({ page }) => {
   await getButton(page, 'Colour and width').click();
   await page.getByRole('radio', { name: 'Blue' }).click();
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Highlighter pen').click();
   await dragOnPage(page, '0.1,0.3 0.8,0.3 0.3,0.1 0.3,0.5');
   await expectExportToMatchScreen(page);
-  await page.reload();
+  await reloadAfterSaving(page);
   await dragOnPage(page, '0.5,0.2 0.5,0.8 0.502,0.2 0.498,0.8');
   const bitmap = await capturePage(page);
   const inkColor = getPixel(bitmap, { x: bitmap.width / 2, y: bitmap.height * 0.6 });
@@ -63,10 +61,11 @@ test('each tool remembers its colour, and the export matches the screen', async 
   await expectExportToMatchScreen(page);
 });
 
-test('page edits are undoable, and the notebook reopens under its new name where it was left', async ({
+test('page edits are undoable, and the notebook reopens under its new name at its saved position', async ({
   page,
 }) => {
   await dragOnPage(page, '0.2,0.2 0.8,0.4');
+  await expectStrokeCount(page, 1);
   await pressAction(page, 'Duplicate page 1');
   await expect(page.getByTestId('page-1')).toHaveAccessibleName('Page 2 of 2, 1 stroke');
   await pressAction(page, 'Delete page 2');

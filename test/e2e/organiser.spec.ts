@@ -23,6 +23,7 @@ async function getThumbnailCenter(page: Page, index: number) {
 async function openOrganiser(page: Page, pageCount: number) {
   await importPdf(page, 'Report.pdf', await createPdf({ pages: pageCount }));
   await openLibraryItem(page, 'Report.pdf');
+  await waitForPage(page);
   await showOrganiser(page);
 }
 
@@ -32,7 +33,7 @@ async function readSharedTexts(page: Page) {
 
 test.beforeEach(({ page }) => page.goto('/'));
 
-test('acceptance 7: drags page 5 to the front, deletes page 2 and saves', async ({ page }) => {
+test('drags page 5 to the front, deletes page 2 and saves', async ({ page }) => {
   await openOrganiser(page, 5);
   const [start, end] = [await getThumbnailCenter(page, 4), await getThumbnailCenter(page, 0)];
   await page.mouse.move(start.x, start.y);
@@ -50,7 +51,7 @@ test('acceptance 7: drags page 5 to the front, deletes page 2 and saves', async 
   expect(await readSharedTexts(page)).toEqual(['Page 5', 'Page 2', 'Page 3', 'Page 4']);
 });
 
-test('acceptance 8: merges a 2-page and a 3-page PDF in the chosen order', async ({ page }) => {
+test('merges a 2-page and a 3-page PDF in the chosen order', async ({ page }) => {
   const texts = { A: ['A1', 'A2'], B: ['B1', 'B2', 'B3'] };
   for (const [name, lines] of Object.entries(texts)) {
     await importPdf(
@@ -66,10 +67,11 @@ test('acceptance 8: merges a 2-page and a 3-page PDF in the chosen order', async
   await page.getByTestId('dialog-confirm').click();
 
   await openLibraryItem(page, 'A + B.pdf');
+  await waitForPage(page);
   expect(await readSharedTexts(page)).toEqual([...texts.A, ...texts.B]);
 });
 
-test('extracts without changing the document, and asks before discarding a draft', async ({
+test('extracts without changing the document, and prompts before discarding a draft', async ({
   page,
 }) => {
   await openOrganiser(page, 4);
@@ -119,10 +121,8 @@ test('a long press drags with auto-scroll, and only nearby thumbnails are mounte
 
 test('arranges the pages of a notebook without dragging', async ({ page }) => {
   await createNotebook(page);
-  await dragOnPage(page, [
-    [0.2, 0.2],
-    [0.6, 0.3],
-  ]);
+  await dragOnPage(page, '0.2,0.2 0.6,0.3');
+  await expectStrokeCount(page, 1);
   await showOrganiser(page);
   await getButton(page, 'Insert').click();
   await getButton(page, 'Grid page').click();

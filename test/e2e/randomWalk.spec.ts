@@ -1,5 +1,5 @@
 import { appendFileSync } from 'node:fs';
-import { expect, getButton, PHONE, TABLET } from '../support/app';
+import { expect, PHONE, pressButtons, TABLET } from '../support/app';
 import { testWithOwnCloud as test } from '../support/cloudFixture';
 import { RandomWalk } from '../support/walk/RandomWalk';
 import { observeErrorMessages } from '../support/walk/screenState';
@@ -9,12 +9,13 @@ const SEED = process.env.WALK_SEED ?? '1';
 const TIMEOUT_MS = 180_000 + 2000 * ACTION_COUNT;
 
 /**
- * From headless Chromium, from react-native-web for a release without a press, and from the fake
- * cloud for a token that was revoked just before a restart.
+ * Logged by react-native-web for a touch event without a touch start, and by Chromium when the
+ * fake cloud rejects a token that was revoked just before a restart.
  */
-const HARMLESS_WARNING_PATTERN = /Wake Lock permission|Cannot record touch|status of 400.*\/token$/;
+const ALLOWED_WARNING_PATTERN =
+  /^Cannot record touch (move|end) without a touch start|status of 400.*\/token$/;
 
-/** The right answers to the invalid input that the walk gives on purpose. */
+/** The validation errors for the walk's deliberately invalid inputs. */
 const EXPECTED_MESSAGE_PATTERNS = [
   /^Enter (a name|a page|a number|pages)/,
   /^A name (can’t contain|can have up to)/,
@@ -26,7 +27,11 @@ const EXPECTED_MESSAGE_PATTERNS = [
 
 for (const [sizeName, viewport] of Object.entries({ phone: PHONE, tablet: TABLET })) {
   test.describe(sizeName, () => {
-    test.use({ viewport, hasTouch: true, permissions: ['microphone', 'clipboard-write'] });
+    test.use({
+      viewport,
+      hasTouch: true,
+      permissions: ['microphone', 'screen-wake-lock', 'clipboard-write'],
+    });
 
     test(`${ACTION_COUNT} random actions of seed ${SEED} raise no error`, async ({
       page,
@@ -43,10 +48,7 @@ for (const [sizeName, viewport] of Object.entries({ phone: PHONE, tablet: TABLET
       page.on('pageerror', (error) => writeLog(`ERROR ${error.stack}`));
       page.on('console', (message) => {
         const isError = ['error', 'warning'].includes(message.type());
-        if (
-          isError &&
-          !HARMLESS_WARNING_PATTERN.test(`${message.text()} ${message.location().url}`)
-        )
+        if (isError && !ALLOWED_WARNING_PATTERN.test(`${message.text()} ${message.location().url}`))
           reportViolation(message.text());
       });
       await observeErrorMessages(page, (text) => {
@@ -55,8 +57,8 @@ for (const [sizeName, viewport] of Object.entries({ phone: PHONE, tablet: TABLET
 
       await walk.runActions(ACTION_COUNT);
 
-      await page.goto('/settings');
-      await getButton(page, 'Check library').click();
+      await walk.restartApp();
+      await pressButtons(page, 'Settings', 'Check library');
       await expect(page.getByText('No problems found.')).toBeVisible();
     });
   });

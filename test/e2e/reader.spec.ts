@@ -1,11 +1,18 @@
 import type { Page } from '@playwright/test';
 import { createPdf } from '../fixtures/pdf';
-import { expect, expectAccessible, getButton, TABLET, test } from '../support/app';
+import { expect, expectAccessible, getButton, setDeviceSize, TABLET, test } from '../support/app';
 import { findChangedBounds } from '../support/bitmap';
 import { capturePage, connectPointers, waitForPage } from '../support/canvas';
 import { pressAction } from '../support/editor';
 import { getLibraryItem, importPdf, openLibraryItem, submitDialogText } from '../support/library';
-import { locateFixtureText, openFixturePdf, searchText, selectFirstWord } from '../support/reader';
+import {
+  enterSearchQuery,
+  locateFixtureText,
+  openFixturePdf,
+  searchText,
+  selectFirstWord,
+} from '../support/reader';
+import { reloadAfterSaving } from '../support/saving';
 
 /** The pixels of a phone-sized fixture page that hold its text. */
 const TEXT_REGION = { x: 4, y: 4, width: 250, height: 200 };
@@ -40,7 +47,7 @@ async function copySelection(page: Page) {
   return page.evaluate(() => navigator.clipboard.readText());
 }
 
-test('opens an encrypted PDF with its password only, and stores neither in clear', async ({
+test('opens an encrypted PDF with its password only, and stores neither as plaintext', async ({
   page,
 }) => {
   const password = 'sésame-passphrase';
@@ -68,7 +75,7 @@ test('opens an encrypted PDF with its password only, and stores neither in clear
   await openLibraryItem(page, 'Locked.pdf');
   await getButton(page, 'Cancel').click();
   await expect(getLibraryItem(page, 'Locked.pdf')).toBeVisible();
-  // The unencrypted PDF's text shows that the scan reaches the cache. A concurrent write fails a read.
+  // The unencrypted PDF's text shows that the scan includes the cache. A concurrent write fails a read.
   const markers = ['unclassified', 'confidential', 'passphrase', thumbnailUri.slice(1000, 1400)];
   await expect(async () =>
     expect(await findStoredMarkers(page, markers)).toEqual(['unclassified']),
@@ -81,8 +88,8 @@ test('lists, highlights and steps through search hits', async ({ page }) => {
   });
   const before = await capturePage(page);
   await searchText(page, 'r', 'Type at least 2 characters');
-  await searchText(page, 'r.sum.', 'No results');
-  await searchText(page, 'resume', '3 results');
+  await enterSearchQuery(page, 'r.sum.', 'No results');
+  await enterSearchQuery(page, 'resume', '3 results');
   await expect(page.getByTestId('search-hit-3')).toHaveText([/a Resume and/, /and a resume/]);
   await expectAccessible(page);
   await page.getByTestId('search-hit-3').last().click();
@@ -98,7 +105,7 @@ test('lists, highlights and steps through search hits', async ({ page }) => {
 });
 
 test('navigates by outline, link, label and bookmark, and keeps the position', async ({ page }) => {
-  await page.setViewportSize(TABLET);
+  await setDeviceSize(page, TABLET);
   const targets = [{ pageIndex: 6, topPt: 300 }, 'https://example.com/guide', 'javascript:void(0)'];
   const links = targets.map((target, index) => ({
     target,
@@ -118,6 +125,7 @@ test('navigates by outline, link, label and bookmark, and keeps the position', a
   await clickFixtureLine(page, 1);
   await expect(page.getByText('https://example.com/guide')).toBeVisible();
   await getButton(page, 'Cancel').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await clickFixtureLine(page, 2);
   await expect(page.getByText('This link wasn’t opened')).toBeVisible();
   const firstPageBox = await waitForPage(page);
@@ -145,7 +153,7 @@ test('navigates by outline, link, label and bookmark, and keeps the position', a
   await submitDialogText(page, 'Key figures');
   await expect(page.getByTestId('bookmark-8')).toContainText('Key figures');
 
-  await page.reload();
+  await reloadAfterSaving(page);
   await expectCurrentPage(page, 'A-2 (6 of 12)');
   await pressAction(page, 'Bookmarks');
   await page.getByText('Key figures').click();
@@ -181,10 +189,10 @@ test('continues at the same position when the engine is killed while scrolling',
   page,
 }) => {
   await openFixturePdf(page, { pages: 60 });
-  const pagePitch = (await waitForPage(page, 1)).y - (await waitForPage(page, 0)).y;
+  const pageStridePx = (await waitForPage(page, 1)).y - (await waitForPage(page, 0)).y;
   await page.mouse.move(180, 300);
   for (let pageIndex = 1; pageIndex <= 20; pageIndex++) {
-    await page.mouse.wheel(0, pagePitch);
+    await page.mouse.wheel(0, pageStridePx);
     if (pageIndex === 10)
       await page.frame('pdf-engine')!.evaluate(() => void setTimeout(() => location.reload()));
   }

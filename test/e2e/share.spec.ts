@@ -20,15 +20,12 @@ async function openShareSheet(page: Page, content?: string) {
   if (content) await page.getByRole('radio', { name: content, exact: true }).click();
 }
 
-async function drawThroughCentre(page: Page) {
-  await dragOnPage(page, [
-    [0.3, 0.5],
-    [0.7, 0.5],
-  ]);
+async function drawThroughCenter(page: Page) {
+  await dragOnPage(page, '0.3,0.5 0.7,0.5');
   await expectStrokeCount(page, 1);
 }
 
-async function expectInkAtCentre(bytes: Uint8Array) {
+async function expectInkAtCenter(bytes: Uint8Array) {
   const bitmap = await renderWithPdfJs(bytes, { pixelsPerPoint: 2 });
   const [red] = getPixel(bitmap, { x: bitmap.width / 2, y: bitmap.height / 2 });
   expect(red).toBeLessThan(128);
@@ -42,7 +39,7 @@ test('a PDF is shared with its ink, and printed without notes as its original by
   await importPdf(page, 'Paper.pdf', original);
   await openLibraryItem(page, 'Paper.pdf');
   await getButton(page, 'Pen').click();
-  await drawThroughCentre(page);
+  await drawThroughCenter(page);
 
   await openShareSheet(page);
   await expect(page.getByRole('radio', { name: 'With notes' })).toBeChecked();
@@ -51,12 +48,12 @@ test('a PDF is shared with its ink, and printed without notes as its original by
   await expect(getButton(page, 'Print')).toBeHidden();
   expect(shared.name).toBe('Paper.pdf');
   expect((await readPdfPages(shared.bytes))[0].annotations).toMatchObject([{ subtype: 'Ink' }]);
-  await expectInkAtCentre(shared.bytes);
+  await expectInkAtCenter(shared.bytes);
 
   await openShareSheet(page, 'Flattened');
   const flattened = await captureDownload(page, () => getButton(page, 'Email').click());
   expect((await readPdfPages(flattened.bytes))[0].annotations).toEqual([]);
-  await expectInkAtCentre(flattened.bytes);
+  await expectInkAtCenter(flattened.bytes);
 
   await openShareSheet(page, 'Without notes');
   await getButton(page, 'Print').click();
@@ -66,16 +63,16 @@ test('a PDF is shared with its ink, and printed without notes as its original by
 test('a notebook is shared as a PDF', async ({ page }) => {
   await page.goto('/');
   await createNotebook(page);
-  await drawThroughCentre(page);
+  await drawThroughCenter(page);
   await openShareSheet(page);
   const shared = await captureDownload(page, () =>
     getButton(page, 'Send to nearby device').click(),
   );
   expect(shared.name).toBe('Notebook.pdf');
-  await expectInkAtCentre(shared.bytes);
+  await expectInkAtCenter(shared.bytes);
 });
 
-test('deleting a page asks about attachments, and a kept one is shared', async ({ page }) => {
+test('deleting a page prompts about attachments, and a kept one is shared', async ({ page }) => {
   const pdf = await buildPdfDocument({ pages: 2 });
   await pdf.attach(new TextEncoder().encode('Attached text'), 'source.txt');
   await page.goto('/');

@@ -1,6 +1,6 @@
 import { build } from 'esbuild';
 import { DEVICE_CONTRACT } from '../contracts/deviceContract';
-import { expect, expectAccessible, getButton, test } from '../support/app';
+import { expect, expectAccessible, getButton, openBlankPage, test } from '../support/app';
 
 test('the browser adapters meet the device contract', async ({ page, context }) => {
   const { outputFiles } = await build({
@@ -10,8 +10,7 @@ test('the browser adapters meet the device contract', async ({ page, context }) 
     globalName: 'browserDevice',
   });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-  await page.goto('/blank');
+  await openBlankPage(page);
   await page.addScriptTag({ content: outputFiles[0].text });
   for (const [index, { title, expected }] of DEVICE_CONTRACT.entries()) {
     expect
@@ -20,7 +19,7 @@ test('the browser adapters meet the device contract', async ({ page, context }) 
   }
 });
 
-test('an unknown route leads back to the library', async ({ page }) => {
+test('an unknown route links to the library', async ({ page }) => {
   await page.goto('/unknown/route');
   await expect(page.getByText('Nothing here')).toBeVisible();
   await expectAccessible(page);
@@ -34,12 +33,12 @@ test('the fixture records uncaught errors and requests to other origins', async 
   violations,
 }) => {
   const otherUrl = `http://other.localhost:${new URL(baseURL!).port}/`;
-  const body = `<img src="${otherUrl}"><script>Promise.reject(new Error('planted'))</script>`;
+  const body = `<img src="${otherUrl}"><script>Promise.reject(new Error('injected'))</script>`;
   await page.route('**', (route) => route.fulfill({ contentType: 'text/html', body }));
   await page.goto('/');
   await expect.poll(() => violations.length).toBe(2);
   expect(violations.splice(0).sort()).toEqual([
     `request to another origin: ${otherUrl}`,
-    expect.stringContaining('planted'),
+    expect.stringContaining('injected'),
   ]);
 });

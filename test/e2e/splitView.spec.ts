@@ -10,7 +10,6 @@ test('a PDF and a notebook side by side each keep their own position and undo hi
   page,
 }) => {
   await openFixturePdf(page, { pages: 12 });
-  await waitForPage(page);
   await pressAction(page, 'Split view');
   await getButton(page, 'New notebook').click();
   const notebookPage = page.getByTestId('pane-1').getByTestId('page-0');

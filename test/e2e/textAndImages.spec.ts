@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 import { createRotatedPhoto, GPS_MARKER } from '../fixtures/photo';
-import { expect, expectAccessible, getButton, TALL_PHONE, test } from '../support/app';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  pressButtons,
+  TALL_PHONE,
+  test,
+} from '../support/app';
 import {
   findChangedBounds,
   getColorDistance,
@@ -19,6 +26,7 @@ import { expectExportToMatchScreen } from '../support/editor';
 import { createNotebook } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
 import { openFixturePdf, searchText } from '../support/reader';
+import { reloadAfterSaving } from '../support/saving';
 
 const SENTENCE = 'Zażółć gęślą jaźń, and a sentence that is long enough to wrap at the margin.';
 
@@ -28,10 +36,6 @@ async function openNewNotebook(page: Page) {
   await page.goto('/');
   await createNotebook(page);
   await waitForPage(page);
-}
-
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) await getButton(page, name).click();
 }
 
 async function tapOnPage(page: Page, fractions: [number, number]) {
@@ -135,7 +139,7 @@ test('a photo is upright, can be written over, and is exported without GPS data'
     'DCTDecode',
   ]);
 
-  await page.reload();
+  await reloadAfterSaving(page);
   await expectColorAt(page, [0.25, 0.6], [0, 0, 255]);
   await insertImage(page, Buffer.from('plain text'));
   await expect(page.getByText(/isn’t a JPEG, PNG/)).toBeVisible();

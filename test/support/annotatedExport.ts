@@ -49,7 +49,7 @@ function getScreenBounds(type: MarkType, rect: OrientedRect): Rect {
 
 /**
  * Returns the largest distance between an edge of the mark on screen and the same edge of the
- * pixels that it changed. A mark that changed no pixel is infinitely far.
+ * pixels that it changed. Returns Infinity if no pixel changed.
  */
 export function measureMarkErrorPt(
   { type, rect }: { type: MarkType; rect: OrientedRect },

@@ -5,7 +5,7 @@ import { setDeviceSize } from './viewports';
 export { expect };
 export { PHONE, PHONE_LANDSCAPE, setDeviceSize, TABLET, TALL_PHONE } from './viewports';
 
-/** Returns a live list of the uncaught errors in `context`, and of its requests to other origins. */
+/** Returns an array that collects the uncaught errors and cross-origin requests of `context`. */
 function collectViolations(context: BrowserContext, allowedUrls: string[]) {
   const allowedOrigins = allowedUrls.map((url) => new URL(url).origin);
   const violations: string[] = [];
@@ -25,7 +25,7 @@ function collectViolations(context: BrowserContext, allowedUrls: string[]) {
 interface AppFixtures {
   /** Origins besides the app's that a test may request. Cloud tests list the fake cloud's. */
   allowedOrigins: string[];
-  /** Must be empty when the test ends. A test that provokes one asserts on it and removes it. */
+  /** Must be empty when the test ends. A test that triggers one asserts on it and removes it. */
   violations: string[];
 }
 
@@ -59,6 +59,26 @@ export async function expectAccessible(page: Page) {
 
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
+}
+
+export async function pressButtons(page: Page, ...names: string[]) {
+  for (const name of names) await getButton(page, name).click();
+}
+
+/** Moves the app to the background and then to the foreground. */
+export function simulateAppSwitch(page: Page) {
+  return page.evaluate(() => {
+    for (const isHidden of [true, false]) {
+      Object.defineProperty(document, 'hidden', { value: isHidden, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+}
+
+/** Navigates to an empty document on the app's origin, which unloads the app. */
+export async function openBlankPage(page: Page) {
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/blank');
 }
 
 /** Runs `action`, and returns the name and bytes of the file that it shares, emails or backs up. */

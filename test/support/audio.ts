@@ -11,7 +11,7 @@ export function createClipStore(services: Pick<FinishServices, 'storage' | 'file
   });
 }
 
-/** Stores `bytes` as a kill leaves a recording. */
+/** Stores `bytes` as a clip with a null `durationMs`, the state after the process is killed. */
 export async function addUnfinishedClip(
   { storage, writeTemporaryFile }: TestStorage,
   documentId: string,

@@ -8,9 +8,13 @@ export interface PenPoint extends Point {
   readonly pressure?: number;
 }
 
-/** Waits until a page is drawn and the view is at rest, and returns its box in the window. */
+function getPageElement(page: Page, pageIndex: number) {
+  return page.getByTestId(`page-${pageIndex}`).filter({ visible: true }).first();
+}
+
+/** Waits until a page is rendered and the viewport is idle, and returns its box in the window. */
 export async function waitForPage(page: Page, pageIndex = 0) {
-  const element = page.getByTestId(`page-${pageIndex}`).filter({ visible: true }).first();
+  const element = getPageElement(page, pageIndex);
   await expect(element).toHaveAttribute('aria-busy', 'false');
   return (await element.boundingBox())!;
 }
@@ -26,7 +30,7 @@ export async function mapFractions(page: Page, fractions: Fractions, pageIndex =
 }
 
 export async function expectStrokeCount(page: Page, count: number, pageIndex = 0) {
-  const element = page.getByTestId(`page-${pageIndex}`).filter({ visible: true }).first();
+  const element = getPageElement(page, pageIndex);
   await expect(element).toHaveAccessibleName(new RegExp(`, ${count} strokes?$`));
 }
 
@@ -41,6 +45,11 @@ export async function pressAlongPage(page: Page, fractions: Fractions, pageIndex
 export async function dragOnPage(page: Page, fractions: Fractions, pageIndex = 0) {
   await pressAlongPage(page, fractions, pageIndex);
   await page.mouse.up();
+}
+
+export async function clickOnPage(page: Page, fractions: [number, number], pageIndex = 0) {
+  const [{ x, y }] = await mapFractions(page, [fractions], pageIndex);
+  await page.mouse.click(x, y);
 }
 
 /** Returns a stylus and a touch screen that can be used at the same time. */

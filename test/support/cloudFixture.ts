@@ -3,7 +3,7 @@ import { FakeCloudServer } from '../../dev/cloud/server/FakeCloudServer';
 import { addSampleFiles } from '../../dev/cloud/server/sampleFiles';
 import { test } from './app';
 
-/** Uses a fake cloud of its own, which the test can inspect and make fail. */
+/** Starts one `FakeCloudServer` per test, for inspection and fault injection. */
 export const testWithOwnCloud = test.extend<{ cloud: FakeCloudServer }>({
   cloud: async ({ context }, provideCloud) => {
     const cloud = await FakeCloudServer.start();

@@ -28,7 +28,7 @@ export function createDocumentView() {
   return { model, viewport };
 }
 
-/** Scrolls as a finger does, and brings the view to rest. */
+/** Simulates a scroll gesture of `distanceDp`, after which the viewport is idle. */
 export function scrollViewport(viewport: Viewport, distanceDp: number) {
   const camera = { ...viewport.camera, y: viewport.camera.y + distanceDp };
   viewport.handleCameraChange(camera, true, Infinity);

@@ -5,18 +5,20 @@ import { capturePage } from './canvas';
 import { readPdfPages, renderWithPdfJs } from './pdfReader';
 import { renderWithPoppler } from './pdfTools';
 
-const SUPERSAMPLING = 4;
+const SUPERSAMPLING_FACTOR = 4;
 const BLOCK_SIZE_PX = 6;
-const MAX_BLOCK_DISTANCE = 40;
+const MAX_BLOCK_COLOR_DISTANCE = 40;
 
 /** Presses an action that is on screen or under "More". */
 export async function pressAction(page: Page, name: string) {
+  // A closing menu can still contain a button named `name`.
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(getButton(page, 'More')).toBeVisible();
   if (!(await getButton(page, name).isVisible())) await getButton(page, 'More').click();
   await getButton(page, name).click();
 }
 
-/** The document's own buttons, some with the same names, stay until its changes are stored. */
+/** Waits for the grid, because the document screen shares button names with the organiser. */
 export async function showOrganiser(page: Page) {
   await pressAction(page, 'Organise pages');
   await expect(page.getByTestId(/^page-thumbnail-/).first()).toBeVisible();
@@ -48,16 +50,21 @@ export async function expectExportToMatchScreen(page: Page, pageIndex = 0) {
   const renderPage = process.env.PDF_RENDERER === 'poppler' ? renderWithPoppler : renderWithPdfJs;
   const exported = await renderPage(bytes, {
     pageIndex,
-    pixelsPerPoint: (SUPERSAMPLING * screen.width) / widthPt,
+    pixelsPerPoint: (SUPERSAMPLING_FACTOR * screen.width) / widthPt,
   });
   const mismatches: object[] = [];
   for (let y = 2; y < screen.height - BLOCK_SIZE_PX - 2; y += BLOCK_SIZE_PX / 2) {
     for (let x = 2; x < screen.width - BLOCK_SIZE_PX - 2; x += BLOCK_SIZE_PX) {
       const distance = getColorDistance(
         getMeanColor(screen, x, y, BLOCK_SIZE_PX),
-        getMeanColor(exported, SUPERSAMPLING * x, SUPERSAMPLING * y, SUPERSAMPLING * BLOCK_SIZE_PX),
+        getMeanColor(
+          exported,
+          SUPERSAMPLING_FACTOR * x,
+          SUPERSAMPLING_FACTOR * y,
+          SUPERSAMPLING_FACTOR * BLOCK_SIZE_PX,
+        ),
       );
-      if (distance > MAX_BLOCK_DISTANCE) mismatches.push({ x, y, distance });
+      if (distance > MAX_BLOCK_COLOR_DISTANCE) mismatches.push({ x, y, distance });
     }
   }
   expect(mismatches.slice(0, 5)).toEqual([]);

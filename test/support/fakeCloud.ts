@@ -36,7 +36,7 @@ function createConsentingBrowser(fakeOrigin: string): SignInBrowser {
   };
 }
 
-/** A `CloudPlatform` for Node that talks to the `FakeCloudServer` at `fakeOrigin`. */
+/** A `CloudPlatform` for Node that sends its requests to the `FakeCloudServer` at `fakeOrigin`. */
 export function createNodeCloudPlatform(fakeOrigin: string) {
   const secrets = new Map<string, string>();
   const listeners = new Set<(isOnline: boolean) => void>();

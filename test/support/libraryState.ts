@@ -22,7 +22,7 @@ export async function listDocumentNames(storage: Storage, folderId: string | nul
   return (await storage.library.listDocuments(folderId, BY_NAME)).map(({ name }) => name);
 }
 
-/** `pageIndexes[n]` lists the kept pages of `sources[n]`. Without `name`, the plan replaces. */
+/** `pageIndexes[n]` lists the kept pages of `sources[n]`. Without `name`, the target is `replace`. */
 export function buildPagePlan(
   sources: { id: string }[],
   pageIndexes: number[][],
@@ -42,7 +42,7 @@ export function getRawDatabase({ sqlDriver }: Pick<TestStorage, 'sqlDriver'>) {
   return [...sqlDriver.databases.values()].at(-1)!;
 }
 
-/** Returns everything that a user can see, the trash included, without the IDs that a copy changes. */
+/** Returns all user-visible state, including the trash, without the IDs that a copy changes. */
 export async function describeLibrary(testStorage: TestStorage) {
   const { storage, fileSystem } = testStorage;
   const rows = getRawDatabase(testStorage)

@@ -9,14 +9,16 @@ import { getColorDistance, getPixel, type Bitmap } from './bitmap';
 /** Black on the left, white on the right, each with a 6 pt bar of the other colour. */
 const TWO_TONE_CONTENT = '0 0 200 300 re f 300 130 6 80 re f 1 g 100 130 6 80 re f';
 
-export function describeMarkVisibility(render: (bytes: Uint8Array) => Bitmap | Promise<Bitmap>) {
-  describe.each(['notes', 'flattened'] as const)(`mode %s in ${render.name}`, (mode) => {
+export function describeMarkVisibility(
+  renderPage: (bytes: Uint8Array) => Bitmap | Promise<Bitmap>,
+) {
+  describe.each(['notes', 'flattened'] as const)(`mode %s in ${renderPage.name}`, (mode) => {
     it.each(HIDDEN_MARK_CASES)('shows a signature and ink despite %s', async (_, createFile) => {
       const items = [
         ...createMark('signature', MARK_RECT),
         ...createMark('ink', { ...MARK_RECT, x: 120 }),
       ];
-      const bitmap = await render(await exportAnnotated(await createFile(), mode, [{ items }]));
+      const bitmap = await renderPage(await exportAnnotated(await createFile(), mode, [{ items }]));
       for (const x of [MARK_POINT.x, MARK_POINT.x + 20]) {
         expect(getPixel(bitmap, { ...MARK_POINT, x }), `x ${x}`).toEqual([224, 32, 128]);
       }
@@ -24,7 +26,9 @@ export function describeMarkVisibility(render: (bytes: Uint8Array) => Bitmap | P
 
     it('shows a signature above an image', async () => {
       const items = [...createMark('signature', MARK_RECT), ...createMark('image', MARK_RECT)];
-      const bitmap = await render(await exportAnnotated(await createRawPdf({}), mode, [{ items }]));
+      const bitmap = await renderPage(
+        await exportAnnotated(await createRawPdf({}), mode, [{ items }]),
+      );
       expect(getPixel(bitmap, MARK_POINT)).toEqual([224, 32, 128]);
     });
 
@@ -37,7 +41,9 @@ export function describeMarkVisibility(render: (bytes: Uint8Array) => Bitmap | P
           annotationId: `drawing${zIndex % 2}`,
         }),
       );
-      const bitmap = await render(await exportAnnotated(await createRawPdf({}), mode, [{ items }]));
+      const bitmap = await renderPage(
+        await exportAnnotated(await createRawPdf({}), mode, [{ items }]),
+      );
       expect(getPixel(bitmap, MARK_POINT)).toEqual([0, 0, 255]);
     });
 
@@ -50,7 +56,7 @@ export function describeMarkVisibility(render: (bytes: Uint8Array) => Bitmap | P
           { tool: 'marker', widthPt: 20 },
         ),
       ];
-      const bitmap = await render(await exportAnnotated(original, mode, [{ items }]));
+      const bitmap = await renderPage(await exportAnnotated(original, mode, [{ items }]));
       for (const y of [110, 150]) {
         const [onBlack, whiteBar, onWhite, blackBar] = [50, 103, 250, 303].map((x) =>
           getPixel(bitmap, { x, y }),

@@ -119,7 +119,7 @@ export function createNodeEngine(
   return client;
 }
 
-/** Opens `bytes` in an engine of its own. */
+/** Opens `bytes` in a new engine instance. */
 export function openPdfBytes(bytes: Uint8Array, password: string | null = null) {
   const reader = { sizeBytes: bytes.length, readBytes: async () => bytes, close: async () => {} };
   const fileSystem: Partial<FileSystem> = {

@@ -1,4 +1,4 @@
-/** The engine's services, with Node's stand-ins for what a browser worker gives them. */
+/** The engine's services, with Node implementations of their browser worker dependencies. */
 import { readFileSync } from 'node:fs';
 import { createCanvas } from '@napi-rs/canvas';
 import { FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';

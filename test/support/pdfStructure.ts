@@ -1,11 +1,11 @@
-/** Reads what refers to a PDF's pages, with libraries that share no code with the app's writer. */
+/** Reads a PDF's page references, with libraries that share no code with the app's writer. */
 import { decodePDFRawStream, PDFDocument, PDFHexString, PDFRawStream } from 'pdf-lib';
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { withPdfJs } from './pdfReader';
 
 type OutlineNodes = Awaited<ReturnType<PDFDocumentProxy['getOutline']>>;
 
-/** Returns null for a destination that reaches no page. */
+/** Returns null for a destination that resolves to no page. */
 async function resolvePageIndex(document: PDFDocumentProxy, destination: unknown) {
   const array =
     typeof destination === 'string' ? await document.getDestination(destination) : destination;

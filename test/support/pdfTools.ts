@@ -8,12 +8,15 @@ import type { Bitmap, RenderOptions } from './bitmap';
 
 const MAX_OUTPUT_BYTES = 256_000_000;
 
-function withTemporaryPdf<Result>(bytes: Uint8Array, run: (filePath: string) => Result): Result {
+function runWithTemporaryPdf<Result>(
+  bytes: Uint8Array,
+  operation: (filePath: string) => Result,
+): Result {
   const directory = mkdtempSync(path.join(tmpdir(), 'pdf-tools-'));
   try {
     const filePath = path.join(directory, 'input.pdf');
     writeFileSync(filePath, bytes);
-    return run(filePath);
+    return operation(filePath);
   } finally {
     rmSync(directory, { recursive: true });
   }
@@ -25,14 +28,14 @@ export function renderWithPoppler(bytes: Uint8Array, options: RenderOptions = {}
   const flags = ['-q', '-png', '-singlefile', '-cropbox', ...(password ? ['-upw', password] : [])];
   flags.push('-f', `${pageIndex + 1}`, '-r', `${72 * pixelsPerPoint}`);
   if (maxSidePx) flags.push('-scale-to', `${maxSidePx}`);
-  return withTemporaryPdf(bytes, (filePath) =>
+  return runWithTemporaryPdf(bytes, (filePath) =>
     PNG.sync.read(execFileSync('pdftoppm', [...flags, filePath], { maxBuffer: MAX_OUTPUT_BYTES })),
   );
 }
 
 /** Returns the warnings and errors of `qpdf --check`, without the file's path. */
 export function listQpdfProblems(bytes: Uint8Array, password?: string | null): string[] {
-  return withTemporaryPdf(bytes, (filePath) => {
+  return runWithTemporaryPdf(bytes, (filePath) => {
     const result = spawnSync('qpdf', ['--check', `--password=${password ?? ''}`, filePath], {
       encoding: 'utf8',
       maxBuffer: MAX_OUTPUT_BYTES,
@@ -44,7 +47,7 @@ export function listQpdfProblems(bytes: Uint8Array, password?: string | null): s
 
 /** Returns `pdfsig`'s verdict on each digital signature, such as "Signature is Valid." */
 export function listSignatureVerdicts(bytes: Uint8Array): string[] {
-  return withTemporaryPdf(bytes, (filePath) => {
+  return runWithTemporaryPdf(bytes, (filePath) => {
     const result = spawnSync('pdfsig', ['-nocert', filePath], { encoding: 'utf8' });
     if (result.error) throw result.error;
     return [...result.stdout.matchAll(/Signature Validation: (.*)/g)].map((match) => match[1]);

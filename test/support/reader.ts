@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+import type { Point } from '../../src/domain/geometry/geometry';
 import { createPdf, FIXTURE_TEXT, type FixtureOptions } from '../fixtures/pdf';
 import { expect, getButton } from './app';
 import { connectPointers, mapFractions, waitForPage } from './canvas';
@@ -26,18 +28,31 @@ export async function locateFixtureText(
   return point;
 }
 
+/** Fixture pages are greyscale, so a green pixel belongs to the text selection. */
+async function hasSelectionTint(page: Page, point: Point) {
+  const screenshot = await page.screenshot({ clip: { ...point, width: 2, height: 2 } });
+  const [red, green] = PNG.sync.read(screenshot).data;
+  return green - red > 15;
+}
+
 /** Long-presses the first word of a fixture line with a finger. */
 export async function selectFirstWord(page: Page, lineIndex = 0, pageIndex = 0) {
   const { touch } = await connectPointers(page);
-  await touch.down(await locateFixtureText(page, lineIndex, 8, pageIndex));
-  // A timer of the page itself cannot fire before the shorter long-press timer.
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 700)));
+  const point = await locateFixtureText(page, lineIndex, 8, pageIndex);
+  await expect.poll(() => hasSelectionTint(page, point)).toBe(false);
+  await touch.down(point);
+  await expect.poll(() => hasSelectionTint(page, point)).toBe(true);
   await touch.up();
   await expect(getButton(page, 'Copy')).toBeVisible();
 }
 
 export async function searchText(page: Page, query: string, expectedStatus: string) {
-  if (!(await page.getByTestId('search-input').isVisible())) await pressAction(page, 'Search');
+  await pressAction(page, 'Search');
+  await enterSearchQuery(page, query, expectedStatus);
+}
+
+/** Requires an open search panel. */
+export async function enterSearchQuery(page: Page, query: string, expectedStatus: string) {
   await page.getByTestId('search-input').fill(query);
   await expect(page.getByTestId('search-status')).toHaveText(expectedStatus);
 }

@@ -13,7 +13,7 @@ import {
 import { SAMPLE_SETTING } from './libraryState';
 import { createTestStorage, type TestStorage } from './testStorage';
 
-function buildInsert(pageId: string, linkedNotebookId: string) {
+function buildHandwrittenInsert(pageId: string, linkedNotebookId: string) {
   const type = 'handwrittenInsert';
   return buildAnnotation(pageId, { type, linkedNotebookId, hasCreatedNotebook: true });
 }
@@ -64,7 +64,7 @@ async function addAnnotatedPdf(
       buildAnnotation(second, { type: 'sticky', noteText: 'Check the Résumé' }),
       ink,
       buildStroke(second, { annotationId: ink.id, zIndex: 2 }),
-      buildInsert(third, notebookId),
+      buildHandwrittenInsert(third, notebookId),
       buildAnnotation(third, { type: 'signature', drawing: SAMPLE_DRAWING, zIndex: 1 }),
       { kind: 'formValue', ...buildItemBase(third, 2), rect: SAMPLE_RECT, value: 'Ada' },
     ],

@@ -2,7 +2,7 @@ import type { CDPSession, Page } from '@playwright/test';
 import type { Size } from '../../src/domain/geometry/geometry';
 
 export const PHONE = { width: 360, height: 640 };
-/** Shows a whole A4 page between the bars and the insets, which `capturePage` needs. */
+/** Fits an entire A4 page between the bars and the insets, which `capturePage` needs. */
 export const TALL_PHONE = { width: 360, height: 780 };
 export const PHONE_LANDSCAPE = { width: 640, height: 360 };
 export const TABLET = { width: 820, height: 1180 };
@@ -15,7 +15,7 @@ export function getSafeAreaInsets({ width, height }: Size) {
     : { top: 59, bottom: 34, left: 0, right: 0 };
 }
 
-/** An override lasts as long as the session that made it. */
+/** An inset override is scoped to the CDP session that set it. */
 const sessionsByPage = new WeakMap<Page, CDPSession>();
 
 /** Resizes the window, and gives it the safe-area insets of a device of that size. */

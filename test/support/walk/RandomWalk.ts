@@ -2,7 +2,7 @@ import type { Download, FileChooser, Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { expect, getButton, setDeviceSize } from '../app';
 import { connectPointers, waitForPage } from '../canvas';
-import { pressAction } from '../editor';
+import { pressAction, showOrganiser } from '../editor';
 import { createNotebook, submitDialogText } from '../library';
 import { ACTIONS, dropFile, type ActionContext } from './actions';
 import { buildInputFile, createInputFiles, type InputFile } from './inputs';
@@ -14,7 +14,7 @@ const MAX_ROUND_ACTION_COUNT = 400;
 interface Stage {
   readonly route: string;
   /** The stage's fraction of a round's actions. */
-  readonly share: number;
+  readonly actionFraction: number;
   /** Starts in the library. */
   readonly openScreen: (page: Page, openPdf: () => Promise<void>) => Promise<unknown>;
 }
@@ -31,17 +31,17 @@ async function openNewFolder(page: Page) {
 async function startSelection(page: Page) {
   await getButton(page, 'New folder').click();
   await submitDialogText(page, 'Work');
+  await expect(page.getByTestId('library-item').first()).toBeVisible();
   await getButton(page, 'Select').click();
 }
 
 async function selectTwoPdfs(page: Page) {
   await startSelection(page);
-  await expect(page.getByTestId('library-item').first()).toBeVisible();
   const entries = await page.getByTestId('library-item').filter({ hasText: '.pdf' }).all();
   for (const entry of entries.slice(0, 2)) await entry.click();
 }
 
-async function openFilledTrash(page: Page) {
+async function openNonEmptyTrash(page: Page) {
   await startSelection(page);
   await getButton(page, 'Select all').click();
   await getButton(page, 'Delete').click();
@@ -52,31 +52,31 @@ async function openFilledTrash(page: Page) {
 const STAGES: readonly Stage[] = [
   {
     route: 'notebook',
-    share: 0.25,
+    actionFraction: 0.25,
     openScreen: (page) => createNotebook(page).then(() => waitForPage(page)),
   },
-  { route: 'reader', share: 0.35, openScreen: (_, openPdf) => openPdf() },
+  { route: 'reader', actionFraction: 0.35, openScreen: (_, openPdf) => openPdf() },
   {
     route: 'organiser',
-    share: 0.1,
-    openScreen: (page, openPdf) => openPdf().then(() => pressAction(page, 'Organise pages')),
+    actionFraction: 0.1,
+    openScreen: (page, openPdf) => openPdf().then(() => showOrganiser(page)),
   },
-  { route: 'folder', share: 0.04, openScreen: openNewFolder },
-  { route: '', share: 0.14, openScreen: selectTwoPdfs },
-  { route: 'cloud', share: 0.05, openScreen: (page) => pressAction(page, 'Cloud') },
-  { route: 'trash', share: 0.03, openScreen: openFilledTrash },
-  { route: 'settings', share: 0.03, openScreen: (page) => pressAction(page, 'Settings') },
+  { route: 'folder', actionFraction: 0.04, openScreen: openNewFolder },
+  { route: '', actionFraction: 0.14, openScreen: selectTwoPdfs },
+  { route: 'cloud', actionFraction: 0.05, openScreen: (page) => pressAction(page, 'Cloud') },
+  { route: 'trash', actionFraction: 0.03, openScreen: openNonEmptyTrash },
+  { route: 'settings', actionFraction: 0.03, openScreen: (page) => pressAction(page, 'Settings') },
   {
     route: 'licences',
-    share: 0.01,
+    actionFraction: 0.01,
     openScreen: (page) =>
       pressAction(page, 'Settings').then(() => getButton(page, 'Third-party licences').click()),
   },
 ];
 
 /**
- * Runs random actions in rounds. Each round restarts the app once per screen and goes on from that
- * screen, so that a short walk covers every route too.
+ * Runs random actions in rounds. Each round restarts the app once per screen and continues from that
+ * screen, so that a short walk visits every route too.
  */
 export class RandomWalk {
   actionCount = 0;
@@ -103,7 +103,7 @@ export class RandomWalk {
       files,
       writeLog,
     );
-    walk.answerSystemPrompts(new Random(`${seed}:files`));
+    walk.registerPromptHandlers(new Random(`${seed}:files`));
     return walk;
   }
 
@@ -116,18 +116,24 @@ export class RandomWalk {
       let endCount = this.actionCount;
       for (const stage of STAGES) {
         await this.startStage(stage);
-        endCount += stage.share * roundActionCount;
+        endCount += stage.actionFraction * roundActionCount;
         while (this.actionCount < Math.round(endCount)) await this.runAction();
       }
     }
   }
 
-  private async startStage({ route, openScreen }: Stage) {
+  /** Restores the initial viewport size and loads the library screen. */
+  async restartApp() {
     const { page, viewportSize } = this.context;
-    this.writeLog(`start at /${route}`);
     await setDeviceSize(page, viewportSize);
     await page.goto('/');
     await getButton(page, 'Import').waitFor();
+  }
+
+  private async startStage({ route, openScreen }: Stage) {
+    const { page } = this.context;
+    this.writeLog(`start at /${route}`);
+    await this.restartApp();
     await openScreen(page, () => this.openNewPdf());
     await expect(page).toHaveURL(({ pathname }) => pathname.split('/')[1] === route);
   }
@@ -150,13 +156,13 @@ export class RandomWalk {
     this.writeLog(`${++this.actionCount} /${state.route} ${description}`);
   }
 
-  /** A later action can close a prompt before its answer, so a failure to answer is no fault. */
-  private answerSystemPrompts(random: Random) {
+  /** A later action can close a prompt before its handler runs, so a handler's error is only logged. */
+  private registerPromptHandlers(random: Random) {
     const { page } = this.context;
-    const logFailure = (error: Error) => this.writeLog(`unanswered prompt: ${error.message}`);
+    const logFailure = (error: Error) => this.writeLog(`prompt handler failed: ${error.message}`);
     page.on('filechooser', (chooser) => void this.chooseFile(chooser, random).catch(logFailure));
     page.on('popup', (popup) => void getButton(popup, 'Allow').click().catch(logFailure));
-    page.on('download', (download) => void this.keepBackup(download).catch(logFailure));
+    page.on('download', (download) => void this.storeBackup(download).catch(logFailure));
   }
 
   private async chooseFile(chooser: FileChooser, random: Random) {
@@ -167,7 +173,7 @@ export class RandomWalk {
     await chooser.setFiles(random.pickItem(acceptsImages ? images : this.backups));
   }
 
-  private async keepBackup(download: Download) {
+  private async storeBackup(download: Download) {
     if (!download.suggestedFilename().endsWith('.zip')) return;
     this.backups.push(buildInputFile('Backup.zip', await readFile(await download.path())));
   }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getRectCenter, type Point, type Size } from '../../../src/domain/geometry/geometry';
 import { parseCoordinates } from '../../fixtures/ink';
+import { simulateAppSwitch } from '../app';
 import type { connectPointers } from '../canvas';
 import { setDeviceSize } from '../viewports';
 import { PASSWORD, TEXT_INPUTS, type InputFile } from './inputs';
@@ -45,7 +46,11 @@ function formatPoints(points: Point[]) {
 }
 
 /** Presses a mouse, finger or stylus on `points[0]`, and releases it on the last point. */
-async function tracePath({ page, pointers, random }: ActionContext, points: Point[], holdMs = 0) {
+async function dispatchPointerPath(
+  { page, pointers, random }: ActionContext,
+  points: Point[],
+  holdMs = 0,
+) {
   const end = points[points.length - 1];
   const devices = {
     mouse: {
@@ -64,7 +69,7 @@ async function tracePath({ page, pointers, random }: ActionContext, points: Poin
   return `${deviceName} ${formatPoints(points)}`;
 }
 
-/** Prefers the controls pressed least, so that the walk does not stay among the commonest. */
+/** Weights each control inversely to its press count, to maximise coverage. */
 async function pressControl(context: ActionContext, { route, controls }: ScreenState) {
   const { page, random, pressCounts } = context;
   const getPressCount = ({ kind }: Control) => pressCounts.get(`${route}/${kind}`) ?? 0;
@@ -75,7 +80,7 @@ async function pressControl(context: ActionContext, { route, controls }: ScreenS
   pressCounts.set(`${route}/${control.kind}`, getPressCount(control) + 1);
   const point = getRectCenter(control.rect);
   if (random.drawNumber() > 0.1)
-    return `press "${control.name}" ${await tracePath(context, [point])}`;
+    return `press "${control.name}" ${await dispatchPointerPath(context, [point])}`;
   await page.mouse.dblclick(point.x, point.y);
   return `double-click "${control.name}"`;
 }
@@ -100,7 +105,7 @@ async function dragPointer(context: ActionContext, state: ScreenState) {
   );
   const holdMs = random.drawNumber() < 0.1 ? LONG_PRESS_MS : 0;
   const points = [start, { x: start.x + 12, y: start.y + 4 }, ...vertices];
-  return `drag after ${holdMs} ms ${await tracePath(context, points, holdMs)}`;
+  return `drag after ${holdMs} ms ${await dispatchPointerPath(context, points, holdMs)}`;
 }
 
 /** Encloses most of a page, which gives the lasso something to select. */
@@ -110,7 +115,7 @@ async function dragLoop(context: ActionContext, { areas }: ScreenState) {
     x: x + left * width,
     y: y + top * height,
   }));
-  return `loop ${await tracePath(context, points)}`;
+  return `loop ${await dispatchPointerPath(context, points)}`;
 }
 
 async function pressPoint(context: ActionContext, state: ScreenState) {
@@ -119,7 +124,8 @@ async function pressPoint(context: ActionContext, state: ScreenState) {
   if (kind === 'double-click') await context.page.mouse.dblclick(point.x, point.y);
   else if (kind === 'right-click')
     await context.page.mouse.click(point.x, point.y, { button: 'right' });
-  else return `${kind} ${await tracePath(context, [point], kind === 'tap' ? 0 : LONG_PRESS_MS)}`;
+  else
+    return `${kind} ${await dispatchPointerPath(context, [point], kind === 'tap' ? 0 : LONG_PRESS_MS)}`;
   return `${kind} ${formatPoints([point])}`;
 }
 
@@ -135,11 +141,11 @@ async function pinchArea(context: ActionContext, state: ScreenState) {
   return `pinch ${scale}x ${formatPoints([{ x, y }])}`;
 }
 
-async function turnWheel(context: ActionContext, state: ScreenState) {
+async function scrollWheel(context: ActionContext, state: ScreenState) {
   const { page, random } = context;
   const point = pickPoint(context, state);
   const deltaY = random.pickItem([-5000, -300, 300, 300, 5000]);
-  const isZooming = isCanvasExposed(state) && random.drawNumber() < 0.3;
+  const isZooming = isCanvasInteractive(state) && random.drawNumber() < 0.3;
   await page.mouse.move(point.x, point.y);
   if (isZooming) await page.keyboard.down('Control');
   await page.mouse.wheel(0, deltaY);
@@ -179,12 +185,7 @@ async function receiveFile({ page, random, documents }: ActionContext) {
 }
 
 async function switchApps({ page }: ActionContext) {
-  await page.evaluate(() => {
-    for (const isHidden of [true, false]) {
-      Object.defineProperty(document, 'hidden', { value: isHidden, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }
-  });
+  await simulateAppSwitch(page);
   return 'background and foreground';
 }
 
@@ -204,7 +205,7 @@ function waitForStartup(page: Page) {
   return page.getByRole('button').first().waitFor();
 }
 
-function isCanvasExposed({ route, hasDialog }: ScreenState) {
+function isCanvasInteractive({ route, hasDialog }: ScreenState) {
   return !hasDialog && ['notebook', 'reader', 'organiser'].includes(route);
 }
 
@@ -221,14 +222,14 @@ function getPressWeight({ route, controls }: ScreenState, { pressCounts }: Actio
 export const ACTIONS: readonly Action[] = [
   { runAction: pressControl, getWeight: getPressWeight },
   { runAction: typeText, getWeight: getTypingWeight },
-  { runAction: dragPointer, getWeight: (state) => (isCanvasExposed(state) ? 28 : 5) },
-  { runAction: dragLoop, getWeight: (state) => (isCanvasExposed(state) ? 8 : 0) },
-  { runAction: pressPoint, getWeight: (state) => (isCanvasExposed(state) ? 25 : 5) },
-  { runAction: pinchArea, getWeight: (state) => (isCanvasExposed(state) ? 5 : 0.5) },
-  { runAction: turnWheel, getWeight: () => 5 },
+  { runAction: dragPointer, getWeight: (state) => (isCanvasInteractive(state) ? 28 : 5) },
+  { runAction: dragLoop, getWeight: (state) => (isCanvasInteractive(state) ? 8 : 0) },
+  { runAction: pressPoint, getWeight: (state) => (isCanvasInteractive(state) ? 25 : 5) },
+  { runAction: pinchArea, getWeight: (state) => (isCanvasInteractive(state) ? 5 : 0.5) },
+  { runAction: scrollWheel, getWeight: () => 5 },
   {
     runAction: pressKey,
-    getWeight: (state) => (isCanvasExposed(state) || state.hasDialog ? 10 : 3),
+    getWeight: (state) => (isCanvasInteractive(state) || state.hasDialog ? 10 : 3),
   },
   { runAction: resizeWindow, getWeight: () => 1.5 },
   { runAction: receiveFile, getWeight: () => 0.4 },

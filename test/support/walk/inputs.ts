@@ -40,7 +40,7 @@ export function buildInputFile(name: string, bytes: Uint8Array): InputFile {
   return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) };
 }
 
-/** The name of each file that the app must refuse starts with "Invalid". */
+/** The name of each file that the app must reject starts with "Invalid". */
 export async function createInputFiles() {
   const lines = Array.from(
     { length: 26 },

@@ -13,13 +13,13 @@ export interface ScreenState {
   /** The first segment of the route, which is empty for the library. */
   readonly route: string;
   readonly hasDialog: boolean;
-  /** The enabled controls that a pointer can reach. */
+  /** The enabled controls that pass a hit test at their centre. */
   readonly controls: readonly Control[];
   /** The visible parts of the topmost dialog, or else of the pages, or else the window. */
   readonly areas: readonly Rect[];
 }
 
-/** Runs in the page, so it captures nothing. */
+/** Runs in the page, so it must not reference module scope. */
 async function collectScreenState(): Promise<ScreenState> {
   const listElements = (selector: string) =>
     [...document.querySelectorAll<HTMLElement>(selector)].filter(
