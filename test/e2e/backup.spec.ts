@@ -31,6 +31,35 @@ async function createNotebookWithStroke(page: Page) {
   await waitUntilSaved(page);
 }
 
+function listPoolFiles(page: Page) {
+  return page.evaluateHandle(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    return Array.fromAsync(pool.keys(), (name) => pool.getFileHandle(name));
+  });
+}
+
+/** `createWritable` rejects until the SQLite worker of an unloaded app has terminated. */
+async function waitForDatabaseUnlock(page: Page) {
+  const poolFiles = await listPoolFiles(page);
+  await expect(() =>
+    poolFiles.evaluate(async (files) => {
+      for (const file of files) await (await file.createWritable()).abort();
+    }),
+  ).toPass();
+}
+
+async function corruptDatabase(page: Page) {
+  await waitForDatabaseUnlock(page);
+  const poolFiles = await listPoolFiles(page);
+  await poolFiles.evaluate(async (files, position) => {
+    for (const file of files) {
+      const stream = await file.createWritable({ keepExistingData: true });
+      await stream.write({ type: 'write', position, data: 'x'.repeat(4096) });
+      await stream.close();
+    }
+  }, POOL_HEADER_SIZE_BYTES);
+}
+
 async function eraseLibrary(page: Page) {
   await openBlankPage(page);
   // The files stay locked until the app's worker has terminated.
@@ -142,20 +171,7 @@ test('recovers a damaged database from the snapshot, with a newer PDF in Recover
   await importPdf(page, 'Later.pdf', await createPdf({ pages: 2 }));
 
   await openBlankPage(page);
-  await expect(() =>
-    page.evaluate(async (headerSizeBytes) => {
-      const directory = await (
-        await navigator.storage.getDirectory()
-      ).getDirectoryHandle('expo-sqlite');
-      for (const name of await Array.fromAsync(directory.keys())) {
-        const stream = await (
-          await directory.getFileHandle(name)
-        ).createWritable({ keepExistingData: true });
-        await stream.write({ type: 'write', position: headerSizeBytes, data: 'x'.repeat(4096) });
-        await stream.close();
-      }
-    }, POOL_HEADER_SIZE_BYTES),
-  ).toPass();
+  await corruptDatabase(page);
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Your library needs repair' })).toBeVisible();
   await expectAccessible(page);
@@ -177,9 +193,7 @@ test('blocks a second tab until the first is closed', async ({ page, context }) 
   await secondTab.goto('/');
   await expect(secondTab.getByRole('heading', { name: 'Open in another tab' })).toBeVisible();
   await page.close();
-  await expect(async () => {
-    if (await getButton(secondTab, 'Try again').isVisible())
-      await getButton(secondTab, 'Try again').click();
-    await expect(getLibraryItem(secondTab, 'Notebook')).toBeVisible({ timeout: 2000 });
-  }).toPass();
+  await waitForDatabaseUnlock(secondTab);
+  await getButton(secondTab, 'Try again').click();
+  await expect(getLibraryItem(secondTab, 'Notebook')).toBeVisible();
 });

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { createPdf } from '../fixtures/pdf';
 import { expect, expectAccessible, getButton, pressButtons, TABLET, test } from '../support/app';
 import { connectPointers, waitForPage } from '../support/canvas';
