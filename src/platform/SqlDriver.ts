@@ -16,4 +16,6 @@ export interface SqlDriver {
   readonly temporaryDirectory?: string;
   /** Creates the database if it does not exist. */
   openConnection(databaseName: string): Promise<SqlConnection>;
+  /** Deletes a closed database with its journal and log. Missing files are not an error. */
+  deleteDatabase(databaseName: string): Promise<void>;
 }

@@ -50,6 +50,7 @@ export class FaultInjector {
 
   wrapSqlDriver(sqlDriver: SqlDriver): SqlDriver {
     return {
+      deleteDatabase: (databaseName) => this.runWrite(() => sqlDriver.deleteDatabase(databaseName)),
       openConnection: async (databaseName) => {
         const connection = await this.runWrite(() => sqlDriver.openConnection(databaseName));
         return {

@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import type { SqlConnection, SqlDriver, SqlValue } from '../../src/platform/SqlDriver';
@@ -18,6 +19,14 @@ export class NodeSqlDriver implements SqlDriver {
     // These header bytes select the rollback journal, because memory cannot hold a WAL database.
     database.deserialize(Uint8Array.from(bytes).fill(1, 18, 20));
     this.databases.set(databaseName, database);
+  }
+
+  async deleteDatabase(databaseName: string): Promise<void> {
+    this.databases.delete(databaseName);
+    if (!this.directory) return;
+    for (const suffix of ['', '-journal', '-wal', '-shm']) {
+      rmSync(join(this.directory, databaseName + suffix), { force: true });
+    }
   }
 
   async openConnection(databaseName: string): Promise<SqlConnection> {

@@ -20,5 +20,10 @@ export function createBrowserSqlDriver(): SqlDriver {
         close: () => worker.closeDatabase(handle),
       };
     },
+
+    async deleteDatabase(databaseName) {
+      await loading;
+      await worker.deleteDatabase(databaseName);
+    },
   };
 }

@@ -21,6 +21,7 @@ export interface SqlWorkerMethods {
     parameters: readonly SqlValue[],
   ): Promise<StatementResult>;
   closeDatabase(handle: number): Promise<void>;
+  deleteDatabase(databaseName: string): Promise<void>;
 }
 
 interface Port {

@@ -1,7 +1,7 @@
 /** Runs SQLite on the origin private file system, whose synchronous handles only a worker has. */
 import { Factory, SQLITE_ROW } from '@journeyapps/wa-sqlite';
 import createModule from '@journeyapps/wa-sqlite/dist/wa-sqlite.mjs';
-import { AccessHandlePoolVFS } from '@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js';
+import { AccessHandlePoolVFS, type AccessHandlePool } from '@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js';
 import type { SqlValue } from '../../../src/platform/SqlDriver';
 import { createSqlRpc, type SqlWorkerMethods } from './sqlRpc';
 
@@ -10,9 +10,18 @@ const POOL_DIRECTORY = 'expo-sqlite';
 
 let wasmModule: unknown;
 let sqlite: SQLiteAPI;
-let pool: SQLiteVFS | undefined;
+let pool: AccessHandlePool | undefined;
 /** Values are always bound, so the set of statement texts is small and fixed. */
 const statementsByHandle: Record<number, Map<string, number>> = {};
+
+async function openPool(): Promise<AccessHandlePool> {
+  if (!pool) {
+    // Rejects while another tab holds the files.
+    pool = await AccessHandlePoolVFS.create(POOL_DIRECTORY, wasmModule);
+    sqlite.vfs_register(pool, true);
+  }
+  return pool;
+}
 
 async function prepareStatement(handle: number, statement: string): Promise<number> {
   for await (const prepared of sqlite.statements(handle, statement, { unscoped: true })) {
@@ -29,11 +38,7 @@ createSqlRpc(self, {
   },
 
   async openDatabase(databaseName) {
-    if (!pool) {
-      // Rejects while another tab holds the files.
-      pool = await AccessHandlePoolVFS.create(POOL_DIRECTORY, wasmModule);
-      sqlite.vfs_register(pool, true);
-    }
+    await openPool();
     const handle = await sqlite.open_v2(databaseName);
     statementsByHandle[handle] = new Map();
     return handle;
@@ -63,5 +68,10 @@ createSqlRpc(self, {
     for (const prepared of statementsByHandle[handle].values()) await sqlite.finalize(prepared);
     statementsByHandle[handle].clear();
     await sqlite.close(handle);
+  },
+
+  async deleteDatabase(databaseName) {
+    const vfs = await openPool();
+    for (const suffix of ['-journal', '-wal', '']) vfs.jDelete(databaseName + suffix, 1);
   },
 } satisfies SqlWorkerMethods);

@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 import type { SqlConnection, SqlDriver, SqlValue } from '../SqlDriver';
 
 class ExpoSqlConnection implements SqlConnection {
@@ -53,5 +53,11 @@ class ExpoSqlConnection implements SqlConnection {
 export const expoSqlDriver: SqlDriver = {
   async openConnection(databaseName) {
     return new ExpoSqlConnection(await openDatabaseAsync(databaseName));
+  },
+
+  async deleteDatabase(databaseName) {
+    // Without the main file, which opening creates, expo-sqlite rejects and keeps the log.
+    await (await openDatabaseAsync(databaseName)).closeAsync();
+    await deleteDatabaseAsync(databaseName);
   },
 };

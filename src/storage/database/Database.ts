@@ -7,6 +7,7 @@ import { SaveStatus } from '../SaveStatus';
 import { getStorageErrorCode, StorageError } from '../StorageError';
 import { CacheSession } from './CacheSession';
 import { DiskReserve, type ReservePurpose } from './DiskReserve';
+import { DELETE_ERASURE_MARKER_SCRIPT } from './erasureMarker';
 import { isDiskFull } from './isDiskFull';
 import { Session, throwStorageError } from './Session';
 import type { Query } from './sql';
@@ -122,6 +123,8 @@ export class Database implements CommitSource {
       } finally {
         await this.executeScript('PRAGMA temp_store = MEMORY; PRAGMA wal_checkpoint(TRUNCATE)');
       }
+      // Within this task, no purge can commit between the vacuum and the marker's deletion.
+      await this.executeScript(DELETE_ERASURE_MARKER_SCRIPT);
     });
   }
 

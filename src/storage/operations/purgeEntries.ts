@@ -1,6 +1,7 @@
 import type { PageItem } from '../../domain/items/pageItems';
 import type { EntryRef } from '../api/library';
 import type { Database } from '../database/Database';
+import { INSERT_ERASURE_MARKER } from '../database/erasureMarker';
 import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 import { ASSIGN_TOTALS } from '../rows/documentRows';
@@ -60,9 +61,10 @@ export async function deleteEntries(
     entries.map(({ id }) => id),
   );
   for (const table of [ENTRY_TABLES.document, ENTRY_TABLES.folder]) {
-    await transaction.runStatement(
+    const rowCount = await transaction.runStatement(
       sql`DELETE FROM ${table} WHERE trash_root_id IN (${selectEntryIds(entries)})`,
     );
+    if (rowCount > 0) await transaction.runStatement(INSERT_ERASURE_MARKER);
   }
 }
 

@@ -1,5 +1,5 @@
 /**
- * A damaged database is never moved or changed. Recovery builds the next generation beside it, and
+ * Recovery never moves or changes a damaged database. It builds the next generation beside it, and
  * an empty marker file then makes that generation the current one.
  */
 import type { FileSystem } from '../../platform/FileSystem';
@@ -25,6 +25,14 @@ export async function readGeneration(fileSystem: FileSystem): Promise<number> {
 
 export function saveGeneration(fileSystem: FileSystem, generation: number): Promise<void> {
   return writeMarker(fileSystem, `${MARKER_DIRECTORY}/generation-${generation}`);
+}
+
+/** Deletes the damaged databases and those of interrupted recoveries. */
+export async function deleteEarlierGenerations({ sqlDriver, fileSystem }: StorageServices): Promise<void> {
+  const currentGeneration = await readGeneration(fileSystem);
+  for (let generation = 0; generation < currentGeneration; generation++) {
+    await sqlDriver.deleteDatabase(getDatabaseName(generation));
+  }
 }
 
 async function assertNoLibraryFiles(fileSystem: FileSystem): Promise<void> {

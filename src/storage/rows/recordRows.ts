@@ -1,11 +1,13 @@
 /** Signatures and settings are JSON values under a key. */
+import { ERASURE_MARKER_ID } from '../database/erasureMarker';
 import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 
 export const SELECT_SIGNATURES = sql`SELECT data FROM signatures WHERE json_valid(data) ORDER BY rowid`;
 
 export const SELECT_SETTING_ENTRIES = sql`
-  SELECT json_array(id, json(data)) FROM settings WHERE json_valid(data)`;
+  SELECT json_array(id, json(data)) FROM settings
+  WHERE json_valid(data) AND id <> ${ERASURE_MARKER_ID}`;
 
 const RECORD_TABLES = { signature: sql`signatures`, setting: sql`settings` };
 const CONFLICT_ACTIONS = { replace: sql`UPDATE SET data = excluded.data`, keep: sql`NOTHING` };

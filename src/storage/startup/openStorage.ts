@@ -27,14 +27,14 @@ import type { Storage, StorageServices } from '../api/Storage';
 
 async function createStorage(
   database: Database,
-  { fileSystem, lifecycle }: StorageServices,
+  { sqlDriver, fileSystem, lifecycle }: StorageServices,
 ): Promise<Storage> {
   const maintenance = new Maintenance(database.saveStatus);
   const files = new SqlFileStore(database, fileSystem, maintenance);
   const context = { database, fileSystem, files };
   const settings = new SqlSettingsRepository(database);
   const snapshotWriter = new SnapshotWriter(database, fileSystem);
-  const eraser = new PurgeEraser(context, snapshotWriter, maintenance);
+  const eraser = new PurgeEraser(context, sqlDriver, snapshotWriter, maintenance);
   const trash = createTrashRepository(database, () => eraser.erasePurgedContent());
   await settings.loadSettings();
   await files.deleteUnreferencedFiles();
