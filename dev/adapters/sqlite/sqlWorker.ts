@@ -1,7 +1,10 @@
 /** Runs SQLite on the origin private file system, whose synchronous handles only a worker has. */
 import { Factory, SQLITE_ROW } from '@journeyapps/wa-sqlite';
 import createModule from '@journeyapps/wa-sqlite/dist/wa-sqlite.mjs';
-import { AccessHandlePoolVFS, type AccessHandlePool } from '@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js';
+import {
+  AccessHandlePoolVFS,
+  type AccessHandlePool,
+} from '@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js';
 import type { SqlValue } from '../../../src/platform/SqlDriver';
 import { createSqlRpc, type SqlWorkerMethods } from './sqlRpc';
 

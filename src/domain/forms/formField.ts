@@ -27,8 +27,9 @@ export interface FormWidget extends WidgetLocation {
   readonly backgroundColor: string | null;
   readonly borderColor: string | null;
   readonly borderWidthPt: number;
-  /** True when only the bottom border is drawn. */
-  readonly isUnderlined: boolean;
+  readonly borderStyle: 'solid' | 'dashed' | 'bevelled' | 'inset' | 'underline';
+  /** Alternating dash and gap lengths. Used only by the `dashed` style. */
+  readonly dashPatternPt: readonly number[];
 }
 
 export interface FormOption {

@@ -1,7 +1,8 @@
 /** The one appearance of a text or choice widget, for screen and export, in content points. */
-import { inflateRect, subtractRect, type Rect, type Size } from '../geometry/geometry';
+import { inflateRect, type Rect, type Size } from '../geometry/geometry';
 import { getContentSize } from '../geometry/pageGeometry';
 import { splitOptionValues, maskPassword, type FormField, type FormWidget } from './formField';
+import { hasShadedBorder, listBorderFills, type FilledRect } from './widgetBorder';
 
 export const FIELD_LINE_HEIGHT_EM = 1.2;
 const PADDING_PT = 1.5;
@@ -18,11 +19,6 @@ export interface FieldTextRequest {
   readonly cellCount: number;
 }
 
-export interface FilledRect {
-  readonly rect: Rect;
-  readonly color: string;
-}
-
 export interface WidgetAppearance {
   /** Background, border, comb dividers and selected rows, in drawing order. */
   readonly fills: readonly FilledRect[];
@@ -30,21 +26,18 @@ export interface WidgetAppearance {
   readonly textRequest: FieldTextRequest;
 }
 
-function listFrameFills(widget: FormWidget, interior: Rect, cellCount: number): FilledRect[] {
+function listFrameFills(widget: FormWidget, widthPt: number, cellCount: number): FilledRect[] {
   const { backgroundColor, borderColor: color } = widget;
   const bounds = { x: 0, y: 0, ...getContentSize(widget.rect) };
-  const widthPt = interior.x;
   const background = backgroundColor ? [{ rect: bounds, color: backgroundColor }] : [];
   if (!color || widthPt === 0) return background;
-  const borders = widget.isUnderlined
-    ? [{ ...bounds, y: bounds.height - widthPt, height: widthPt }]
-    : subtractRect(bounds, interior);
+  const borders = listBorderFills(widget, bounds, widthPt, color);
   const dividers = Array.from({ length: cellCount - 1 }, (_, index) => ({
     ...bounds,
     x: ((index + 1) * bounds.width) / cellCount - widthPt / 2,
     width: widthPt,
   }));
-  return [...background, ...[...borders, ...dividers].map((rect) => ({ rect, color }))];
+  return [...background, ...borders, ...dividers.map((rect) => ({ rect, color }))];
 }
 
 /** Scrolls the list just far enough to show its first selected option. */
@@ -88,7 +81,8 @@ export function getWidgetAppearance(
   value: string,
 ): WidgetAppearance {
   const { width, height } = getContentSize(widget.rect);
-  const borderWidthPt = Math.min(widget.borderWidthPt, width / 4, height / 4);
+  const bandCount = hasShadedBorder(widget) ? 2 : 1;
+  const borderWidthPt = Math.min(bandCount * widget.borderWidthPt, width / 4, height / 4);
   const interior = inflateRect({ x: 0, y: 0, width, height }, -borderWidthPt);
   const maxFontSizePt = Math.min(widget.fontSizePt, interior.height / FIELD_LINE_HEIGHT_EM);
   const mode = getTextMode(field);
@@ -100,7 +94,7 @@ export function getWidgetAppearance(
       ? layoutListRows(field, value, interior, maxFontSizePt)
       : { text: getDisplayedText(field, value), fills: [] };
   return {
-    fills: [...listFrameFills(widget, interior, cellCount), ...fills],
+    fills: [...listFrameFills(widget, borderWidthPt / bandCount, cellCount), ...fills],
     textRect: { x, y: interior.y, ...size },
     textRequest: { text, mode, size, maxFontSizePt, alignment: widget.alignment, cellCount },
   };

@@ -28,7 +28,10 @@ export function saveGeneration(fileSystem: FileSystem, generation: number): Prom
 }
 
 /** Deletes the damaged databases and those of interrupted recoveries. */
-export async function deleteEarlierGenerations({ sqlDriver, fileSystem }: StorageServices): Promise<void> {
+export async function deleteEarlierGenerations({
+  sqlDriver,
+  fileSystem,
+}: StorageServices): Promise<void> {
   const currentGeneration = await readGeneration(fileSystem);
   for (let generation = 0; generation < currentGeneration; generation++) {
     await sqlDriver.deleteDatabase(getDatabaseName(generation));

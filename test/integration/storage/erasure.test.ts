@@ -24,7 +24,9 @@ async function createRecoveredLibrary() {
   await recoverLibrary(device, sampleFileInspector);
   writeFileSync(join(directory, 'library-0.db-wal'), SECRET_NAME);
   const listFilesWithSecret = () =>
-    readdirSync(directory).filter((name) => readFileSync(join(directory, name)).includes(SECRET_NAME));
+    readdirSync(directory).filter((name) =>
+      readFileSync(join(directory, name)).includes(SECRET_NAME),
+    );
   return { device, entries, listFilesWithSecret };
 }
 
@@ -40,7 +42,12 @@ async function runStartupMaintenance(device: TestStorage) {
 it('keeps earlier generations after a recovery, and deletes them with their logs at the first purge', async () => {
   const { device, entries, listFilesWithSecret } = await createRecoveredLibrary();
   await runStartupMaintenance(device);
-  expect(listFilesWithSecret()).toEqual(['library-0.db', 'library-0.db-wal', 'library-1.db', 'library-2.db']);
+  expect(listFilesWithSecret()).toEqual([
+    'library-0.db',
+    'library-0.db-wal',
+    'library-1.db',
+    'library-2.db',
+  ]);
 
   const storage = await openStorage(device);
   await storage.trash.purgeEntries(entries);

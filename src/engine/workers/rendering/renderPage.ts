@@ -8,7 +8,7 @@ import { PdfError, type TileRequest } from '../../rpc/types';
 import type { Bitmap } from '../pdfium/Bitmap';
 import { findDarkRegions } from './darkRegions';
 import type { LoadedPage } from '../reader/PageLoader';
-import { runWithWidgetOverride } from './widgetOverride';
+import { loadWidgets, runWithWidgetOverride } from './widgetOverride';
 
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
@@ -25,11 +25,12 @@ function scaleSize({ width, height }: Size, scale: number): Size {
 
 /** Renders `pixelRect` of the displayed page, turned by `quarterTurns` and scaled to `pageSizePx`. */
 function renderRegion(
-  { pdfium, handle, formHandle }: LoadedPage,
+  page: LoadedPage,
   pageSizePx: Size,
   quarterTurns: number,
   { x, y, width, height }: Rect,
 ): Bitmap {
+  const { pdfium, handle, formHandle } = page;
   const { api } = pdfium;
   const sizeBytes = width * height * 4;
   const pointer = pdfium.reservePixelBuffer(sizeBytes);
@@ -39,7 +40,7 @@ function renderRegion(
   }
   api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
   const placement = [-x, -y, pageSizePx.width, pageSizePx.height, quarterTurns] as const;
-  if (formHandle !== 0) api.FORM_OnAfterLoadPage(handle, formHandle);
+  loadWidgets(page);
   api.FPDF_RenderPageBitmap(bitmap, handle, ...placement, RENDER_FLAGS);
   if (formHandle !== 0) api.FPDF_FFLDraw(formHandle, bitmap, handle, ...placement, RENDER_FLAGS);
   api.FPDFBitmap_Destroy(bitmap);

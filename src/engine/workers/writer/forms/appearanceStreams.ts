@@ -1,5 +1,6 @@
 import type { FormField, FormWidget } from '../../../../domain/forms/formField';
-import { getWidgetAppearance, type FilledRect } from '../../../../domain/forms/widgetAppearance';
+import { getWidgetAppearance } from '../../../../domain/forms/widgetAppearance';
+import type { FilledRect } from '../../../../domain/forms/widgetBorder';
 import { multiplyMatrices, transformRect } from '../../../../domain/geometry/matrix';
 import {
   getContentSize,

@@ -17,13 +17,38 @@ import {
 import { formatColor, parseDefaultAppearance } from '../content/defaultAppearance';
 import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
 import { readBox, readNumbers } from '../objects/pageFrame';
-import { createDict, type CosDict } from '../objects/model';
+import { createDict, type CosDict, type CosValue } from '../objects/model';
 import { findEntryOwner, readOnState, readText } from '../objects/fieldEntries';
 import type { WidgetSource } from './widgetSources';
 
 /** Replaces the font size 0, which means "automatic". */
 const AUTOMATIC_FONT_SIZE = 12;
 const MIN_LEGIBLE_FONT_SIZE = 7;
+const DEFAULT_DASH_PATTERN = [3];
+const BORDER_STYLES = new Map<CosValue, FormWidget['borderStyle']>([
+  ['/D', 'dashed'],
+  ['/B', 'bevelled'],
+  ['/I', 'inset'],
+  ['/U', 'underline'],
+]);
+
+/** /BS overrides /Border, whose fourth element is a dash pattern (ISO 32000-2, 12.5.4). */
+function readBorderStyle({
+  dict,
+  frame,
+}: WidgetSource): Pick<FormWidget, 'borderStyle' | 'dashPatternPt'> {
+  const borderDashes = dict.getArray('Border').at(3) ?? null;
+  const style = dict.getDict('BS');
+  const dashPattern = readNumbers(style ?? createDict({ D: borderDashes }), 'D');
+  const hasPattern = dashPattern.length > 0;
+  const styleName = style ? style.get('S') : hasPattern ? '/D' : null;
+  return {
+    borderStyle: BORDER_STYLES.get(styleName) ?? 'solid',
+    dashPatternPt: (hasPattern ? dashPattern : DEFAULT_DASH_PATTERN).map(
+      (length) => Math.max(0, length) * frame.userUnit,
+    ),
+  };
+}
 
 /** Some producers write rectangles far lower than their own font, in which no text is legible. */
 function ensureLineHeight(rect: OrientedRect, fontSizePt: number): OrientedRect {
@@ -81,6 +106,6 @@ export function readWidget(
     backgroundColor,
     borderColor,
     borderWidthPt: borderColor ? Math.max(0, borderWidth) * frame.userUnit : 0,
-    isUnderlined: dict.getDict('BS')?.get('S') === '/U',
+    ...readBorderStyle(source),
   };
 }

@@ -6,7 +6,7 @@ import { decodeStream } from './streamFilters';
 import { listDescendants } from './trees';
 
 export const OFF_STATE = 'Off';
-const DEFAULT_ON_STATE = 'Yes';
+export const DEFAULT_ON_STATE = 'Yes';
 
 /** Lists `node` and its ancestors, nearest first. */
 export function listAncestors(node: CosDict): CosDict[] {
