@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { createPdf } from '../fixtures/pdf';
-import { expect, expectAccessible, getButton, setDeviceSize, TABLET, test } from '../support/app';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  setDeviceSize,
+  TABLET,
+  TALL_PHONE,
+  test,
+} from '../support/app';
 import { findChangedBounds } from '../support/bitmap';
 import { capturePage, connectPointers, waitForPage } from '../support/canvas';
 import { pressAction } from '../support/editor';
@@ -188,6 +196,7 @@ test('selects text by long press, handle and mouse drag, and copies it', async (
 test('continues at the same position when the engine is killed while scrolling', async ({
   page,
 }) => {
+  await setDeviceSize(page, TALL_PHONE);
   await openFixturePdf(page, { pages: 60 });
   const pageStridePx = (await waitForPage(page, 1)).y - (await waitForPage(page, 0)).y;
   await page.mouse.move(180, 300);
