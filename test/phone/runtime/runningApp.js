@@ -20,7 +20,9 @@ export const consoleError = jest.spyOn(console, 'error');
 const consoleWarn = jest.fn();
 // In a debug build, Reanimated warns about @gorhom/bottom-sheet's dependency arrays, which it ignores.
 jest.spyOn(console, 'warn').mockImplementation((...args) => {
-  const isFromSheetLibrary = /reanimated[^\n]*\n[^\n]*@gorhom.bottom-sheet/.test(new Error().stack);
+  // The simulated UI runtime adds a frame between a hook and its caller.
+  const stack = new Error().stack.replace(/.*uiRuntime\.js.*\n/g, '');
+  const isFromSheetLibrary = /reanimated[^\n]*\n[^\n]*@gorhom.bottom-sheet/.test(stack);
   if (!isFromSheetLibrary || !/Dependencies should only be used on the web/.test(args[0]))
     consoleWarn(...args);
 });
