@@ -180,6 +180,8 @@ testWithOwnCloud(
     cloud.oauth.gdrive.revokeAllGrants();
     await getButton(page, 'Retry Sample.pdf').click();
     await signIn(page, 'Reconnect Google Drive');
+    // The token exchange ends after the popup closes. Until then, Retry starts another sign-in.
+    await expect(getButton(page, 'Browse Google Drive')).toBeVisible();
     const libraryShown = Promise.withResolvers<void>();
     await page.route(/alt=media/, (route) => libraryShown.promise.then(() => route.continue()));
     await getButton(page, 'Retry Sample.pdf').click();
