@@ -1,6 +1,5 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS } from './scripts/chromium';
-import { PHONE } from './test/support/viewports';
 
 // Offset from the app's port, so that tests can run beside `npm run dev`.
 const TEST_PORT = Number(process.env.PORT || 8081) + 10;
@@ -16,7 +15,6 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: appUrl,
-    viewport: PHONE,
     locale: 'en-GB',
     permissions: ['microphone', 'screen-wake-lock'],
     actionTimeout: 20_000,

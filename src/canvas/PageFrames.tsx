@@ -29,14 +29,14 @@ export const PageFrames = observer(function PageFrames({
   scene,
 }: PageFramesProps): ReactNode {
   if (!viewport.isMeasured) return null;
-  const { restCamera } = viewport;
-  return viewport.listPageIndexes(viewport.screenRect, restCamera).map((pageIndex) => {
+  const { idleCamera } = viewport;
+  return viewport.listPageIndexes(viewport.screenRect, idleCamera).map((pageIndex) => {
     const pageId = model.pages[pageIndex].id;
     const view = scene.getPageView(pageId);
     const errorMessage = describeFailure(scene, pageId);
     const hasFailed = errorMessage !== null;
     const strokeCount = model.contents.getContent(pageId)?.strokeCount ?? 0;
-    const { x, y, width, height } = getPageScreenRect(viewport.layout, restCamera, pageIndex);
+    const { x, y, width, height } = getPageScreenRect(viewport.layout, idleCamera, pageIndex);
     return (
       <View
         key={pageId}
@@ -44,7 +44,7 @@ export const PageFrames = observer(function PageFrames({
         accessible={!hasFailed}
         role={hasFailed ? 'group' : 'img'}
         aria-label={`Page ${pageIndex + 1} of ${model.pages.length}, ${strokeCount} ${strokeCount === 1 ? 'stroke' : 'strokes'}`}
-        aria-busy={!viewport.isAtRest || isLoadingPictures() || !(hasFailed || view?.isDrawn)}
+        aria-busy={!viewport.isIdle || isLoadingPictures() || !(hasFailed || view?.isDrawn)}
         style={{ position: 'absolute', left: x, top: y, width, height, justifyContent: 'center' }}
       >
         {hasFailed && <Banner tone="error" message={errorMessage} style={{ margin: spacing.xl }} />}

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createThemedStyles, radii, shadows, spacing, Text, TOUCH_TARGET_SIZE } from '../ui';
+import { createThemedStyles, radii, shadows, spacing, Text, TOUCH_TARGET_SIZE_DP } from '../ui';
 import { getThumbRect } from './input/scrubbing';
 import type { Viewport } from './viewport/Viewport';
 
@@ -24,10 +24,10 @@ export const PageScrubber = observer(function PageScrubber({
 }: PageScrubberProps): ReactNode {
   const styles = useStyles();
   const { currentPageIndex, layout } = viewport;
-  const sharedCamera = viewport.live;
+  const sharedCamera = viewport.sharedCamera;
   const [isDragging, setIsDragging] = useState(false);
   const [isVisible, setIsVisible] = useState(false);
-  const isInUse = isDragging || !viewport.isAtRest;
+  const isInUse = isDragging || !viewport.isIdle;
   if (isInUse && !isVisible) setIsVisible(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsVisible(isInUse), HIDE_DELAY_MS);
@@ -73,8 +73,8 @@ const useStyles = createThemedStyles((colors) => ({
     top: 0,
     right: 0,
     maxWidth: '50%',
-    minWidth: TOUCH_TARGET_SIZE,
-    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE_DP,
+    minHeight: TOUCH_TARGET_SIZE_DP,
     paddingHorizontal: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',

@@ -94,5 +94,5 @@ it('loads a page that has an undecodable stroke', async () => {
   const added = [buildStroke(pageId, { encodedPoints: 'FFFFFF' }), stroke];
   await storage.items.commitChange(model.documentId, { added, removed: [] });
   const { strokeIndex } = await model.contents.loadContent(pageId);
-  expect(strokeIndex.findInRect({ x: 1, y: 1, width: 600, height: 800 })).toEqual([stroke]);
+  expect(strokeIndex.findStrokesInRect({ x: 1, y: 1, width: 600, height: 800 })).toEqual([stroke]);
 });

@@ -13,7 +13,7 @@ import { PdfPageAdapter } from './PdfPageAdapter';
 
 export interface SessionServices {
   readonly storage: Pick<Storage, 'items' | 'library' | 'pages' | 'subscribe'>;
-  readonly pdfSessions: Pick<PdfSessions, 'open'>;
+  readonly pdfSessions: Pick<PdfSessions, 'openSession'>;
 }
 
 /** `cancelled` means that the user declined to enter the password. */
@@ -196,7 +196,7 @@ export class DocumentSession {
   /** Resolves to false if the user declines to enter the password. */
   private async openPdf(document: Document): Promise<boolean> {
     // The previous file is still open, so a file that replaces it inherits its password.
-    const pdfSession = await this.services.pdfSessions.open(document);
+    const pdfSession = await this.services.pdfSessions.openSession(document);
     this.replacePdfSession(pdfSession);
     this.pageMeasurer =
       pdfSession &&

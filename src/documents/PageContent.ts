@@ -60,7 +60,7 @@ export class PageContent {
   listGroupMembers(group: PageItem): Stroke[] {
     if (!isGroupItem(group)) return [];
     return this.strokeIndex
-      .findInRect(getItemBounds(group))
+      .findStrokesInRect(getItemBounds(group))
       .filter(({ annotationId }) => annotationId === group.id)
       .sort((first, second) => first.zIndex - second.zIndex);
   }
@@ -91,7 +91,7 @@ export class PageContent {
   private canDrawOnTop(stroke: Stroke): boolean {
     if (stroke.zIndex >= this.nextZIndex || stroke.tool === 'marker') return true;
     return this.strokeIndex
-      .findInRect(getStrokeBounds(stroke))
+      .findStrokesInRect(getStrokeBounds(stroke))
       .every(
         ({ zIndex, tool, color }) =>
           zIndex < stroke.zIndex || tool === 'marker' || color === stroke.color,

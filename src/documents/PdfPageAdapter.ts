@@ -122,8 +122,8 @@ export class PdfPageAdapter {
       indexMissingPages: (...args) => source.indexMissingPages(...args),
       getCoverage: () => source.getCoverage(),
       resetFailedPages: () => source.resetFailedPages(),
-      search: (foldedQuery, signal, onProgress) =>
-        source.search(foldedQuery, signal, ({ pages, fraction }) =>
+      searchPages: (foldedQuery, signal, onProgress) =>
+        source.searchPages(foldedQuery, signal, ({ pages, fraction }) =>
           onProgress({ pages: pages.map((hits) => this.mapPageIndex(hits)), fraction }),
         ),
       loadPageText: async (pageIndex) =>

@@ -55,7 +55,7 @@ export class PdfSessions {
   }
 
   /** Prompts for the password if `document` needs one, and resolves to null if the user cancels. */
-  async open(document: Document): Promise<PdfSession | null> {
+  async openSession(document: Document): Promise<PdfSession | null> {
     const entry = this.acquireEntry(document);
     let isReleased = false;
     const release = (): void => {

@@ -34,7 +34,7 @@ export function createPaperPage({ style, size, orientation }: PaperFormat): Page
 }
 
 /** Returns the distance from one line of handwriting to the next. */
-export function getLineSpacing(style: PaperStyle | null): number {
+export function getLineSpacingPt(style: PaperStyle | null): number {
   return style === 'grid' ? 2 * GRID_SPACING_PT : LINE_SPACING_PT;
 }
 

@@ -9,8 +9,6 @@ export interface Setting<Value> {
   readonly defaultValue: Value;
 }
 
-export type SettingValue<Definition extends Setting<unknown>> = Definition['defaultValue'];
-
 export function defineSetting<Value>(
   key: string,
   schema: z.core.$ZodType<Value>,

@@ -42,7 +42,7 @@ export const SelectionMenu = observer(function SelectionMenu({
   const [size, setSize] = useState<Size | null>(null);
   const { screenRect } = viewport;
   const target = viewport.mapRectToScreen(pageIndex, rect);
-  const isVisible = viewport.isAtRest && intersectsRect(target, screenRect);
+  const isVisible = viewport.isIdle && intersectsRect(target, screenRect);
   useShortcut('cut', () => onCut?.(), isVisible && !!onCut);
   useShortcut('delete', () => onDelete?.(), isVisible && !!onDelete);
   if (!isVisible) return null;

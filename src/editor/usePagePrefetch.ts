@@ -18,12 +18,12 @@ export function usePagePrefetch(
     const controller = new AbortController();
     const { signal } = controller;
     const loadVisiblePages = (): void => {
-      if (!viewport.isAtRest) return;
+      if (!viewport.isIdle) return;
       // The gesture that needs a failed page loads it again, and reports the error.
       void Promise.allSettled(viewport.listPageIndexes().map((pageIndex) => loadPage(pageIndex)));
     };
     when(() => editor.hasDrawnView, loadVisiblePages, { signal });
-    reaction(() => viewport.restCamera, loadVisiblePages, { delay: PREFETCH_DELAY_MS, signal });
+    reaction(() => viewport.idleCamera, loadVisiblePages, { delay: PREFETCH_DELAY_MS, signal });
     return () => controller.abort();
   }, [editor, loadPage]);
 }

@@ -24,7 +24,7 @@ function startPositionSaving(
   savePosition();
   const disposers = [
     reaction(
-      () => viewport.isAtRest && viewport.restCamera,
+      () => viewport.isIdle && viewport.idleCamera,
       (idleCamera) => {
         endWrite ??= storage.saveStatus.beginWrite();
         if (idleCamera) timer ??= setTimeout(savePosition, POSITION_SAVE_DELAY_MS);

@@ -1,6 +1,6 @@
 /** Android's Back gesture, which intercepts a stroke that begins at the left or right edge. */
 export interface EdgeGestures {
   /** Disables the gesture in a band around `windowY`, in dp, instead of the previous band. */
-  excludeNear(windowY: number): void;
+  setExclusionBand(windowY: number): void;
   clearExclusion(): void;
 }

@@ -15,7 +15,7 @@ function createWakeLock() {
 it('allows auto-lock only after the last holder releases the lock', async () => {
   const { wakeLock, preventAutoLock, allowAutoLock } = createWakeLock();
   const isNeeded = observable.box(true);
-  wakeLock.holdWhile(() => isNeeded.get());
+  wakeLock.acquireLockWhile(() => isNeeded.get());
   const releaseLock = wakeLock.acquireLock();
   releaseLock();
   releaseLock();

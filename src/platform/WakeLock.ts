@@ -31,7 +31,7 @@ export class WakeLock {
   }
 
   /** Holds the lock whenever the observable `isNeeded` returns true. */
-  holdWhile(isNeeded: () => boolean): Unsubscribe {
+  acquireLockWhile(isNeeded: () => boolean): Unsubscribe {
     let releaseLock: Unsubscribe | undefined;
     const stopReaction = reaction(
       isNeeded,

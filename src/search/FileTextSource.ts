@@ -43,7 +43,7 @@ export class FileTextSource implements PageTextSource {
     }
   }
 
-  async search(
+  async searchPages(
     foldedQuery: string,
     signal: AbortSignal,
     onProgress: (progress: SearchProgress) => void,

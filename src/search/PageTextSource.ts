@@ -17,7 +17,7 @@ export interface TextCoverage {
 export interface PageTextSource {
   indexMissingPages(signal: AbortSignal, beforeBatch?: () => Promise<void> | void): Promise<void>;
   /** Reports hits in page order, and indexes the missing pages during the search. */
-  search(
+  searchPages(
     foldedQuery: string,
     signal: AbortSignal,
     onProgress: (progress: SearchProgress) => void,

@@ -44,9 +44,8 @@ export {
   useIsTablet,
   useScreenMargin,
   useTheme,
-  type ThemePreference,
 } from './theme/theme';
-export { radii, shadows, spacing, TOUCH_TARGET_SIZE, TOUCH_TARGET_STYLE } from './theme/tokens';
+export { radii, shadows, spacing, TOUCH_TARGET_SIZE_DP, TOUCH_TARGET_STYLE } from './theme/tokens';
 export { TopBar } from './components/TopBar';
 export { Touchable } from './components/Touchable';
 export { UiProvider } from './UiProvider';

@@ -4,7 +4,7 @@ import { createAllMarks } from '../fixtures/marks';
 import { exportAnnotated, measureMarkErrorPt } from '../support/annotatedExport';
 import { describeMarkVisibility } from '../support/markVisibility';
 import { openPdfBytes } from '../support/nodeEngine';
-import { readAnnotations, renderWithPdfJs, withPdfJs } from '../support/pdfReader';
+import { readAnnotations, renderWithPdfJs, runWithPdfJs } from '../support/pdfReader';
 import { listQpdfProblems, listSignatureVerdicts, renderWithPoppler } from '../support/pdfTools';
 import { CORPUS, readCorpusFile } from './manifest';
 
@@ -66,7 +66,7 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount }) => {
       }
     }
 
-    await withPdfJs(
+    await runWithPdfJs(
       annotated,
       async (document) => {
         expect(document.numPages).toBe(pageCount + 1);

@@ -30,7 +30,7 @@ describe.each(CORPUS.filter((entry) => entry.searchProbes?.length))('$file', (en
     async ({ query, pageIndex, ...expected }) => {
       const foldedQuery = foldQuery(query)!;
       const hitPages: PageHitCount[] = [];
-      await textSource.search(foldedQuery, new AbortController().signal, ({ pages }) =>
+      await textSource.searchPages(foldedQuery, new AbortController().signal, ({ pages }) =>
         hitPages.push(...pages),
       );
       expect(hitPages).toContainEqual({ pageIndex, hitCount: expected.hitCount });

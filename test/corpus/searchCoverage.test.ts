@@ -5,7 +5,7 @@ import { foldText } from '../../src/domain/text/foldText';
 import { getSearchableText } from '../../src/domain/text/pageText';
 import { findMatches } from '../../src/domain/text/textSearch';
 import { openPdfBytes } from '../support/nodeEngine';
-import { withPdfJs } from '../support/pdfReader';
+import { runWithPdfJs } from '../support/pdfReader';
 import { CORPUS, getCorpusPath, readCorpusFile } from './manifest';
 
 const PAGE_COUNT = 3;
@@ -34,7 +34,7 @@ function extractWithPdfJs(bytes: Uint8Array, password: string | null) {
         .map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''))
         .join('');
     });
-  return withPdfJs(bytes, extractTexts, password);
+  return runWithPdfJs(bytes, extractTexts, password);
 }
 
 function extractWithPoppler(file: string, password: string | null) {

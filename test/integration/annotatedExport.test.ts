@@ -11,7 +11,7 @@ import {
 } from '../support/annotatedExport';
 import { getColorDistance, getPixel } from '../support/bitmap';
 import { openPdfBytes, runVerifiedJob } from '../support/nodeEngine';
-import { readPdfPages, renderWithPdfJs, withPdfJs } from '../support/pdfReader';
+import { readPdfPages, renderWithPdfJs, runWithPdfJs } from '../support/pdfReader';
 
 const RECT = { x: 100, y: 200, width: 80, height: 20, rotation: 0 } as const;
 const ALL_ITEMS = createAllMarks().flatMap((mark) => mark.items);
@@ -156,7 +156,7 @@ describe('export with notes', () => {
     ]);
     const texts = (await readPdfPages(output)).map((page) => page.text);
     expect(texts).toEqual(['Page 1', '', '', 'Page 2', 'Page 3', 'Page 4', '']);
-    expect(await withPdfJs(output, (pdf) => pdf.getPageLabels())).toEqual([
+    expect(await runWithPdfJs(output, (pdf) => pdf.getPageLabels())).toEqual([
       'i',
       '',
       '',

@@ -26,7 +26,7 @@ async function createApp() {
       return () => void events.off(event, listener);
     },
   };
-  const documents = new DocumentRegistry({ storage, pdfSessions: { open: vi.fn() } });
+  const documents = new DocumentRegistry({ storage, pdfSessions: { openSession: vi.fn() } });
   const viewController = new AbortController();
   await documents.openSession(id, viewController.signal);
   const device = {

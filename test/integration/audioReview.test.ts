@@ -12,7 +12,7 @@ import { findPageIdAt } from '../../src/features/audio/review/pageSpans';
 import { PlayerStore } from '../../src/features/audio/review/PlayerStore';
 import type { PlaybackListener } from '../../src/platform/audio';
 import { SaveStatus } from '../../src/storage/SaveStatus';
-import { buildStrokeThrough } from '../fixtures/ink';
+import { buildStrokeFromCoordinates } from '../fixtures/ink';
 import { buildPaperPages, buildStroke } from '../fixtures/sampleLibrary';
 import { createTestStorage } from '../support/testStorage';
 
@@ -105,7 +105,7 @@ it('lists only the strokes at which the writing of a clip moves to another page'
   const pages = buildPaperPages(2);
   const { id } = await storage.library.createNotebook('Lecture', null, pages);
   const added = [0, 0, 1, 1, 0, 0, 0].map((pageIndex, index) =>
-    buildStrokeThrough(pages[pageIndex].id, '0,0', {
+    buildStrokeFromCoordinates(pages[pageIndex].id, '0,0', {
       zIndex: index,
       audioClipId: index < 5 ? 'first' : 'second',
       audioOffsetMs: index,
@@ -141,7 +141,7 @@ it('draws a stroke along its length, redraws only what changed, and restores the
   const pages = buildPaperPages(1);
   const pageId = pages[0].id;
   const buildTimedStroke = (audioClipId: string | null, audioOffsetMs: number) =>
-    buildStrokeThrough(pageId, '0,0 10,0 20,0 30,0', { audioClipId, audioOffsetMs });
+    buildStrokeFromCoordinates(pageId, '0,0 10,0 20,0 30,0', { audioClipId, audioOffsetMs });
   const timedStrokes = Array.from({ length: 500 }, (_, index) =>
     buildTimedStroke('second', 100 * index),
   );

@@ -36,7 +36,7 @@ async function connectStore() {
             }) as unknown as PdfDocument,
           writePdf: vi.fn(),
         },
-        pdfSessions: { open: vi.fn() },
+        pdfSessions: { openSession: vi.fn() },
       },
       { onSettled: () => {}, onSaveError: (error) => expect.unreachable(String(error)) },
     );
@@ -160,11 +160,11 @@ it('keeps the cause of a failure across restarts, and ranks newer transfers abov
   remote.freeBytes = 0;
   store.queue.enqueueJobs([uploadJob]);
   await waitForStates(store);
-  expect(store.queue.foremostTransfer?.job.name).toBe('Local.pdf');
+  expect(store.queue.primaryTransfer?.job.name).toBe('Local.pdf');
   store.queue.enqueueJobs([downloadJob]);
-  expect(store.queue.foremostTransfer?.job.name).toBe('Remote.pdf');
+  expect(store.queue.primaryTransfer?.job.name).toBe('Remote.pdf');
   await waitForStates(store);
-  expect(store.queue.foremostTransfer).toBeUndefined();
+  expect(store.queue.primaryTransfer).toBeUndefined();
   expect(createStore().queue.transfers[0].state).toEqual({
     status: 'interrupted',
     failureMessage: expect.stringContaining('Your Dropbox is full'),

@@ -11,8 +11,8 @@ import {
   createTwoPagePdf,
   formatCompressedStream,
   formatStream,
-  fromText,
-  toText,
+  encodeLatin1,
+  decodeLatin1,
 } from '../fixtures/pdfSyntax';
 import { buildAnnotation } from '../fixtures/sampleLibrary';
 import {
@@ -22,13 +22,13 @@ import {
   openPdfBytes,
   runVerifiedJob,
 } from '../support/nodeEngine';
-import { pickPages, writePages } from '../support/pagePlanJobs';
+import { buildSourcePages, writePages } from '../support/pagePlanJobs';
 import { readPdfPages } from '../support/pdfReader';
 
 const SOURCE = { path: 'files/input.pdf', password: null };
 const TOO_LARGE = { code: 'STREAM_TOO_LARGE' };
-const tableFile = toText(createTwoPagePdf());
-const objectStreamFile = toText(await (await PDFDocument.load(createTwoPagePdf())).save());
+const tableFile = decodeLatin1(createTwoPagePdf());
+const objectStreamFile = decodeLatin1(await (await PDFDocument.load(createTwoPagePdf())).save());
 
 const truncateAtMarker = (file: string, marker: string) => file.slice(0, file.lastIndexOf(marker));
 
@@ -56,10 +56,10 @@ it.each([
   ['no header, and object streams', objectStreamFile.slice(objectStreamFile.search(/\d+ 0 obj/))],
   ['neither header nor trailer', truncateAtMarker(tableFile, 'trailer').replace('%PDF-1.7\n', '')],
 ])('reads, exports and reorders a file with %s', async (_name, file) => {
-  const bytes = fromText(file);
+  const bytes = encodeLatin1(file);
   expect((await (await openPdfBytes(bytes)).getTextLayout(1)).text).toBe('Second');
   expect(await exportWithNote(bytes, 0)).toMatchObject([{ text: 'First' }, { text: 'Second' }]);
-  expect(await readTexts(await writePages([bytes], pickPages([1, 0])))).toEqual([
+  expect(await readTexts(await writePages([bytes], buildSourcePages([1, 0])))).toEqual([
     'Second',
     'First',
   ]);
@@ -71,7 +71,7 @@ it.each([
   ['DAMAGED', 'a download that ends between objects', truncateAtMarker(tableFile, '6 0 obj')],
   ['DAMAGED', 'a download that ends in a stream', truncateAtMarker(tableFile, 'Second')],
 ])('rejects with %s for %s', async (code, _name, file) => {
-  await expect(openPdfBytes(fromText(file))).rejects.toMatchObject({ code });
+  await expect(openPdfBytes(encodeLatin1(file))).rejects.toMatchObject({ code });
 });
 
 it.each([
@@ -93,24 +93,24 @@ it.each([
 });
 
 it('deletes a page of a file whose crypt filters are an indirect object', async () => {
-  const file = toText(await encryptPdf(createTwoPagePdf(), 'secret'));
+  const file = decodeLatin1(await encryptPdf(createTwoPagePdf(), 'secret'));
   const [entry, filters] = /\/CF\s*(<<.*?>>\s*>>)/s.exec(file)!;
   const [, trailer, sectionOffset] = /trailer\s*<<(.*)>>\s*startxref\s*(\d+)/s.exec(file)!;
   const body = `${file.replace(entry, '/CF 99 0 R'.padEnd(entry.length))}\n99 0 obj${filters}endobj\n`;
   const update = `xref\n99 1\n${String(file.length + 1).padStart(10, '0')} 00000 n \ntrailer
     <<${trailer}/Size 100/Prev ${sectionOffset}>>\nstartxref\n${body.length}\n%%EOF`;
-  const output = await writePages([fromText(body + update)], pickPages([1]), ['secret']);
+  const output = await writePages([encodeLatin1(body + update)], buildSourcePages([1]), ['secret']);
   expect(await readTexts(output, 'secret')).toEqual(['Second']);
 });
 
 it('repairs a large file without rewriting it in memory', async () => {
-  const file = toText(createTwoPagePdf({ extraObjects: [formatStream('x'.repeat(33e6))] }));
+  const file = decodeLatin1(createTwoPagePdf({ extraObjects: [formatStream('x'.repeat(33e6))] }));
   const damagedFile = file
     .replace('\n1 0 obj', '\n\n\n\n\n1 0 obj')
     .replace('/Length 3', '/Length 1');
-  const context = createWriteContext({ [SOURCE.path]: fromText(damagedFile) });
+  const context = createWriteContext({ [SOURCE.path]: encodeLatin1(damagedFile) });
   const rewriteWithPdfium = vi.spyOn(context, 'rewriteWithPdfium');
-  const pages = pickPages([1, 0]);
+  const pages = buildSourcePages([1, 0]);
   const { bytes } = await runWriteJob({ type: 'pagePlan', sources: [SOURCE], pages }, context);
   expect(await readTexts(readAllBytes(bytes))).toEqual(['Second', 'First']);
   expect(rewriteWithPdfium).not.toHaveBeenCalled();
@@ -160,7 +160,7 @@ describe('MAX_DECODED_STREAM_SIZE_BYTES', () => {
       [SOURCE.path, bytes],
       [other.path, createTwoPagePdf()],
     ]);
-    const pages = [...pickPages([0, 1]), ...pickPages([0, 1], 1)];
+    const pages = [...buildSourcePages([0, 1]), ...buildSourcePages([0, 1], 1)];
     const job = { type: 'pagePlan', sources: [SOURCE, other], pages } as const;
     await expect(startEngine(fileSystem).client.writePdf(job, 'output.pdf')).rejects.toMatchObject(
       TOO_LARGE,
@@ -182,7 +182,7 @@ describe('MAX_DECODED_STREAM_SIZE_BYTES', () => {
   it.each([
     [
       '/FlateDecode',
-      () => fromText(/stream\n(.*)\nendstream/s.exec(formatCompressedStream(201))![1]),
+      () => encodeLatin1(/stream\n(.*)\nendstream/s.exec(formatCompressedStream(201))![1]),
     ],
     ['/RunLengthDecode', () => new Uint8Array(MAX_DECODED_STREAM_SIZE_BYTES / 64 + 2).fill(129)],
     ['/LZWDecode', () => createLzwRun(60_000)],

@@ -9,7 +9,7 @@ import { findChangedBounds } from '../support/bitmap';
 import { readWidgets } from '../support/formReader';
 import { createFilledPages, readFormFields } from '../support/forms';
 import { decodeImage, findInkBounds, openPdfBytes } from '../support/nodeEngine';
-import { pickPages, writePages } from '../support/pagePlanJobs';
+import { buildSourcePages, writePages } from '../support/pagePlanJobs';
 import { renderWithPdfJs } from '../support/pdfReader';
 import { dumpPdfObjects } from '../support/pdfStructure';
 
@@ -166,7 +166,7 @@ describe('export', () => {
   it('stores separate values for two merged copies of a form', async () => {
     const merged = await writePages(
       [original, original],
-      [...pickPages([0]), ...pickPages([0], 1)],
+      [...buildSourcePages([0]), ...buildSourcePages([0], 1)],
     );
     const pages = ['Ada', 'Grace'].map((name, pageIndex) => ({
       ...fillPages({ name })[0],

@@ -12,10 +12,11 @@ import {
 import { importFiles } from '../../src/documents/import/importFiles';
 import { duplicatePage, insertPage } from '../../src/documents/notebooks/notebookPages';
 import { OrganiserStore } from '../../src/screens/organiser/state/OrganiserStore';
+import { describeError } from '../../src/ui/errorMessages/describeError';
 import { buildPdfDocument, createPdf, type FixtureOutlineItem } from '../fixtures/pdf';
 import { buildPaperPages } from '../fixtures/sampleLibrary';
 import { createNodeEngine, decodeImage, openPdfBytes } from '../support/nodeEngine';
-import { pickPages } from '../support/pagePlanJobs';
+import { buildSourcePages } from '../support/pagePlanJobs';
 import { createTestStorage } from '../support/testStorage';
 import { readPageTexts } from '../support/pageTexts';
 
@@ -49,10 +50,11 @@ it('imports MAX_IMPORT_SIZE_BYTES and rejects one byte more', async () => {
       { folderId: null, allowsDuplicates: true },
     );
   expect((await importWithSize(MAX_IMPORT_SIZE_BYTES)).documents).toHaveLength(1);
-  expect(await importWithSize(MAX_IMPORT_SIZE_BYTES + 1)).toMatchObject({
-    documents: [],
-    failures: [{ error: { message: expect.stringContaining('over the limit') } }],
-  });
+  const { documents, failures } = await importWithSize(MAX_IMPORT_SIZE_BYTES + 1);
+  expect(documents).toEqual([]);
+  expect(failures.map(({ error }) => describeError(error))).toEqual([
+    expect.stringContaining('over the limit'),
+  ]);
 });
 
 it('edits MAX_IMPORT_SIZE_BYTES and rejects one byte more', async () => {
@@ -60,7 +62,10 @@ it('edits MAX_IMPORT_SIZE_BYTES and rejects one byte more', async () => {
     const { pdfEngine, writeTemporaryFile } = await createServicesWithFileSize(sizeBytes);
     const { path } = await writeTemporaryFile('pdf', await createPdf({ pages: 2 }));
     const sources = [{ path, password: null }];
-    await pdfEngine.writePdf({ type: 'pagePlan', sources, pages: pickPages([1]) }, 'output.pdf');
+    await pdfEngine.writePdf(
+      { type: 'pagePlan', sources, pages: buildSourcePages([1]) },
+      'output.pdf',
+    );
     const output = await pdfEngine.openDocument({ path: 'output.pdf', password: null });
     return readPageTexts(output, 0, 2);
   }
@@ -94,7 +99,7 @@ describe('MAX_PAGE_COUNT', () => {
       {
         storage,
         pdfEngine: createNodeEngine(fileSystem),
-        pdfSessions: { open: async () => null },
+        pdfSessions: { openSession: async () => null },
         documents: { runPageEdit: (_, editPages) => editPages() },
       },
       id,

@@ -6,7 +6,7 @@ import { createPdf } from '../fixtures/pdf';
 import { exportAnnotated } from '../support/annotatedExport';
 import { getColorDistance, getPixel, type Rgb } from '../support/bitmap';
 import { runVerifiedJob } from '../support/nodeEngine';
-import { readPdfPages, renderWithPdfJs, withPdfJs } from '../support/pdfReader';
+import { readPdfPages, renderWithPdfJs, runWithPdfJs } from '../support/pdfReader';
 
 const GEOMETRY = { widthPt: 200, heightPt: 150, rotation: 0 } as const;
 
@@ -32,7 +32,7 @@ it('writes one page per notebook page, with its size and paper', async () => {
   const bitmap = await renderWithPdfJs(output, { pixelsPerPoint: 4 });
   expect(getPixel(bitmap, { x: 400, y: 4 * 72 })).toEqual([0xc9, 0xd3, 0xd9]);
   expect(getPixel(bitmap, { x: 400, y: 4 * 84 })).toEqual([255, 255, 255]);
-  const { info } = await withPdfJs(output, (pdf) => pdf.getMetadata());
+  const { info } = await runWithPdfJs(output, (pdf) => pdf.getMetadata());
   expect(info).toMatchObject({ Title: 'Wykład (1)' });
 });
 

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createCorruptStream } from '../fixtures/hiddenMarks';
 import { buildPdfDocument } from '../fixtures/pdf';
 import { startsWithBytes } from '../support/annotatedExport';
-import { pickPages, writePages } from '../support/pagePlanJobs';
+import { buildSourcePages, writePages } from '../support/pagePlanJobs';
 import { dumpPdfObjects, readPdfStructure } from '../support/pdfStructure';
 
 it('drops the resources of a removed page when the kept page is corrupt', async () => {
@@ -27,7 +27,7 @@ it('drops the resources of a removed page when the kept page is corrupt', async 
     node.set(PDFName.of('Resources'), resources);
     node.set(PDFName.of('Contents'), streams[index]);
   }
-  const output = await writePages([await document.save()], pickPages([0]));
+  const output = await writePages([await document.save()], buildSourcePages([0]));
   expect(
     Buffer.from(output)
       .toString('latin1')
@@ -37,7 +37,7 @@ it('drops the resources of a removed page when the kept page is corrupt', async 
   document
     .getPage(0)
     .node.set(PDFName.of('Contents'), context.register(context.stream('/First Do')));
-  const intactOutput = await writePages([await document.save()], pickPages([0]));
+  const intactOutput = await writePages([await document.save()], buildSourcePages([0]));
   expect(await dumpPdfObjects(intactOutput)).not.toContain('Removed');
 });
 
@@ -57,7 +57,7 @@ describe.each([
     });
     document.context.register(document.context.stream(' '.repeat(40_000)));
     const original = await document.save();
-    const output = await writePages([original], pickPages(order));
+    const output = await writePages([original], buildSourcePages(order));
     const { outline } = await readPdfStructure(output);
     expect(outline.map(({ title, pageIndex }) => `${title}:${pageIndex}`).join(' ')).toBe(
       'Two:1 section3:0 section2:1 One:2 index1:3 index3:0 index2:1 index0:2',

@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { listSourcePages } from '../../src/domain/pages/buildPlans';
 import { createLinkedPdf, MARKER_LOCATIONS } from '../fixtures/linkedPdf';
 import { buildPdfDocument, createPdf } from '../fixtures/pdf';
-import { pickPages, writePages } from '../support/pagePlanJobs';
-import { readPdfPages, withPdfJs } from '../support/pdfReader';
+import { buildSourcePages, writePages } from '../support/pagePlanJobs';
+import { readPdfPages, runWithPdfJs } from '../support/pdfReader';
 import { dumpPdfObjects, readPdfStructure } from '../support/pdfStructure';
 
 const MERGED_PAGES = [...listSourcePages(3, 0), ...listSourcePages(3, 1)];
@@ -26,7 +26,7 @@ describe('removed pages', () => {
   it.each([[[1, 2]], [[0, 2]], [[1, 0]], [[1]]])(
     'leave no marker when indexes %j are kept',
     async (keptIndexes) => {
-      const dump = await dumpPdfObjects(await writePages([fileA], pickPages(keptIndexes)));
+      const dump = await dumpPdfObjects(await writePages([fileA], buildSourcePages(keptIndexes)));
       const expected = keptIndexes.flatMap((index) =>
         MARKER_LOCATIONS.map((location) => `A${index}:${location}`),
       );
@@ -36,7 +36,7 @@ describe('removed pages', () => {
   );
 
   it('lose their links, outline items, destinations and open action', async () => {
-    const output = await writePages([fileA], pickPages([1]));
+    const output = await writePages([fileA], buildSourcePages([1]));
     expect(await readPdfStructure(output)).toEqual({
       labels: ['A-2'],
       outline: [{ title: 'A1:outline', depth: 0, pageIndex: 0 }],
@@ -48,7 +48,7 @@ describe('removed pages', () => {
   it('leave no earlier revision of the file behind', async () => {
     const document = await buildPdfDocument({ pages: 2 });
     document.context.register(document.context.stream('unreferenced marker'));
-    const output = await writePages([await document.save()], pickPages([0]));
+    const output = await writePages([await document.save()], buildSourcePages([0]));
     expect(await dumpPdfObjects(output)).not.toContain('unreferenced marker');
   });
 });
@@ -78,7 +78,7 @@ it('appends a reorder, and keeps what each page inherited from its old parent', 
     [2, 0, 3, 1],
     [3, 1],
   ]) {
-    const output = await writePages([bytes], pickPages(order));
+    const output = await writePages([bytes], buildSourcePages(order));
     expect(await readPdfPages(output)).toEqual(order.map((index) => originalPages[index]));
     expect(Buffer.from(output).indexOf(bytes)).toBe(order.length === 4 ? 0 : -1);
   }
@@ -119,7 +119,7 @@ describe('merge', () => {
       const expected = await readPdfStructure(await writePages([fileA, fileB], MERGED_PAGES));
       expect([labels, outline]).toEqual([expected.labels, expected.outline]);
       expect(pages.flatMap((page) => page.linkTargets)).toEqual([1, 2, 0, 4, 5, 3]);
-      const structureTree = await withPdfJs(output, async (pdf) =>
+      const structureTree = await runWithPdfJs(output, async (pdf) =>
         (await pdf.getPage(4)).getStructTree(),
       );
       expect(structureTree?.children).toMatchObject([{ alt: 'B0:tag' }]);
@@ -128,7 +128,7 @@ describe('merge', () => {
 
   it('copies no earlier revision of the first file', async () => {
     const original = await removeForm(fileA, false);
-    const revised = await writePages([original], pickPages([2, 1, 0]));
+    const revised = await writePages([original], buildSourcePages([2, 1, 0]));
     expect(await dumpPdfObjects(revised)).toContain('unreferenced marker');
     const output = await writePages([revised, original], MERGED_PAGES);
     expect(await dumpPdfObjects(output)).not.toContain('unreferenced marker');
@@ -137,9 +137,9 @@ describe('merge', () => {
   it('gives each page its own structure elements', async () => {
     const output = await writePages(
       [fileA, fileB],
-      [...pickPages([2], 0), ...pickPages([2, 0], 1)],
+      [...buildSourcePages([2], 0), ...buildSourcePages([2, 0], 1)],
     );
-    const descriptions = await withPdfJs(output, (document) =>
+    const descriptions = await runWithPdfJs(output, (document) =>
       Promise.all(
         [1, 2, 3].map(
           async (number) => (await (await document.getPage(number)).getStructTree())?.children,
@@ -168,7 +168,7 @@ describe('merge', () => {
     };
     const files = [await createLayeredPdf('Shown', false), await createLayeredPdf('Hidden', true)];
     const output = await writePages(files, MERGED_PAGES);
-    const groups = await withPdfJs(output, async (document) => [
+    const groups = await runWithPdfJs(output, async (document) => [
       ...(await document.getOptionalContentConfig()),
     ]);
     expect(groups.map(([, group]) => [group.name, group.visible])).toEqual([
@@ -216,7 +216,7 @@ describe('source files', () => {
       document.context.obj({ '\x82\xa0 x': 0.00048828125 }),
     );
     const output = await PDFDocument.load(
-      await writePages([await document.save()], pickPages([1])),
+      await writePages([await document.save()], buildSourcePages([1])),
     );
     expect(String(output.catalog.lookup(PDFName.of('Custom'), PDFDict))).toMatch(/0\.00048828125/);
     expect(String(output.catalog).replaceAll('#23', '#')).toMatch(/#82#a0#20x/i);
@@ -229,7 +229,7 @@ describe('source files', () => {
   ])('reads a file with %s', async (_, damageText) => {
     const bytes = await (await buildPdfDocument({ pages: 3 })).save({ useObjectStreams: false });
     const damaged = Buffer.from(damageText(Buffer.from(bytes).toString('latin1')), 'latin1');
-    expect(await readTexts(await writePages([damaged], pickPages([2, 0])))).toEqual([
+    expect(await readTexts(await writePages([damaged], buildSourcePages([2, 0])))).toEqual([
       'Page 3',
       'Page 1',
     ]);
@@ -244,7 +244,7 @@ describe('source files', () => {
   });
 
   it.each([[[]], [[0, 0]], [[3]]])('rejects the page indexes %j', async (pageIndexes) => {
-    await expect(writePages([fileA], pickPages(pageIndexes))).rejects.toThrow(
+    await expect(writePages([fileA], buildSourcePages(pageIndexes))).rejects.toThrow(
       /leaves is empty|pageIndex/,
     );
   });

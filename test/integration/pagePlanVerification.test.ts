@@ -8,7 +8,7 @@ import { encryptPdf } from '../fixtures/pdf';
 import { createNoisePdf } from '../fixtures/pdfScan';
 import { buildAnnotation } from '../fixtures/sampleLibrary';
 import { createNodeEngine } from '../support/nodeEngine';
-import { pickPages } from '../support/pagePlanJobs';
+import { buildSourcePages } from '../support/pagePlanJobs';
 import { createTestStorage, restartTestStorage, type TestStorage } from '../support/testStorage';
 
 const PASSWORD = 'secret';
@@ -37,7 +37,7 @@ async function editScan({
   const pdfEngine = createNodeEngine(fileSystem);
   if (!isVerified) vi.spyOn(pdfEngine, 'verifyAllPages').mockReturnValue(new Promise(() => {}));
   const oldPath = await storage.files.getFilePath(fileId!);
-  const plan = { sourceDocumentIds: [id], pages: pickPages(pageIndexes), target };
+  const plan = { sourceDocumentIds: [id], pages: buildSourcePages(pageIndexes), target };
   const document = await executePagePlan({ storage, pdfEngine }, plan, [
     { path: oldPath, password },
   ]);
@@ -73,7 +73,7 @@ it('keeps the replaced file across a restart, and verifies a locked one after it
   const [{ lockedDocumentId }] = await storage.verifications.listVerifications();
   const verification = resumeVerification();
   expect(edit.fileSystem.files.has(edit.oldPath)).toBe(true);
-  await pdfSessions.open((await storage.library.getDocument(lockedDocumentId!))!);
+  await pdfSessions.openSession((await storage.library.getDocument(lockedDocumentId!))!);
   await verification;
   expect(edit.fileSystem.files.has(edit.oldPath)).toBe(false);
 });

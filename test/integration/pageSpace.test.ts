@@ -122,7 +122,7 @@ it.each([
 ])('finds "%s" on its document page, moved by %i points', async (query, offsetPt) => {
   const { pdfSession, pdfPages } = (await openEditedSlides()).session;
   const pageIndexes: number[] = [];
-  await pdfPages!.textSource.search(query, signal, ({ pages }) =>
+  await pdfPages!.textSource.searchPages(query, signal, ({ pages }) =>
     pageIndexes.push(...pages.map((page) => page.pageIndex)),
   );
   expect(pageIndexes).toEqual([2]);

@@ -11,7 +11,7 @@ import {
   runVerifiedJob,
   verifyWithPdfium,
 } from '../support/nodeEngine';
-import { pickPages } from '../support/pagePlanJobs';
+import { buildSourcePages } from '../support/pagePlanJobs';
 import { readPageTexts } from '../support/pageTexts';
 
 const SOURCE = { path: 'input.pdf', password: null };
@@ -258,7 +258,7 @@ describe('writing', () => {
     const files = { [SOURCE.path]: await createNoisePdf(5) };
     const createJob = (pageIndexes: number[]) => ({
       ...EXTRACT_JOB,
-      pages: pickPages(pageIndexes),
+      pages: buildSourcePages(pageIndexes),
     });
     const output = await runVerifiedJob(createJob([0, 2, 1, 3, 4]), files);
     expect(output.prefix).not.toBeNull();

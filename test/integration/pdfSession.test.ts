@@ -78,8 +78,8 @@ describe('PdfSessions', () => {
     const { pdfSessions, showPrompt, storage, addEncryptedPdf } = await createServices();
     const document = await addEncryptedPdf();
     const [first, second] = await Promise.all([
-      pdfSessions.open(document),
-      pdfSessions.open(document),
+      pdfSessions.openSession(document),
+      pdfSessions.openSession(document),
     ]);
     expect(showPrompt).toHaveBeenCalledTimes(1);
     expect(await storage.pages.listPages(document.id)).toHaveLength(2);
@@ -92,14 +92,14 @@ describe('PdfSessions', () => {
     showPrompt.mockImplementationOnce(async (_, verifyPassword) =>
       expect(await verifyPassword('wrong')).toBe(false),
     );
-    expect(await pdfSessions.open(document)).toBeNull();
+    expect(await pdfSessions.openSession(document)).toBeNull();
     expect(pdfSessions.sessionCount).toBe(0);
   });
 
   it('caches no text of an encrypted PDF', async () => {
     const { pdfSessions, storage, addEncryptedPdf } = await createServices();
     const document = await addEncryptedPdf();
-    const session = (await pdfSessions.open(document))!;
+    const session = (await pdfSessions.openSession(document))!;
     expect((await createSearchStore(session).runSearch('page')).hitCount).toBe(2);
     expect(await storage.pageTexts.hasText(document.id)).toBe(false);
   });
@@ -109,7 +109,7 @@ describe('SearchStore', () => {
   it('streams hits, drops a replaced query and extracts each page once', async () => {
     const { pdfSessions, addPlainPdf, onExtract, countExtractedPages } = await createServices();
     const document = await addPlainPdf(createNumberedPages(70));
-    const session = (await pdfSessions.open(document))!;
+    const session = (await pdfSessions.openSession(document))!;
     const { search, runSearch } = createSearchStore(session);
     const barrier = Promise.withResolvers<void>();
     onExtract.mockImplementation((startIndex) => startIndex > 0 && barrier.promise);
@@ -124,7 +124,7 @@ describe('SearchStore', () => {
     expect((await results).hitCount).toBe(11);
     expect(replacedResults.hitCount).toBe(partialHitCount);
     session.release();
-    const reopened = createSearchStore((await pdfSessions.open(document))!);
+    const reopened = createSearchStore((await pdfSessions.openSession(document))!);
     expect((await reopened.runSearch('SHEET')).hitCount).toBe(140);
     expect(countExtractedPages()).toBe(70);
   });
@@ -133,7 +133,7 @@ describe('SearchStore', () => {
     const { pdfSessions, addPlainPdf } = await createServices();
     const document = await addPlainPdf([['a well-', 'known fact'], ['wellknown'], ['Well-known']]);
     const { search, runSearch, navigation } = createSearchStore(
-      (await pdfSessions.open(document))!,
+      (await pdfSessions.openSession(document))!,
       1,
     );
     expect((await runSearch('well-known')).hitCount).toBe(2);
@@ -148,7 +148,7 @@ describe('SearchStore', () => {
   it('reports a failed extraction, and completes on retry', async () => {
     const { pdfSessions, addPlainPdf, onExtract } = await createServices();
     const { search, runSearch } = createSearchStore(
-      (await pdfSessions.open(await addPlainPdf([['text']])))!,
+      (await pdfSessions.openSession(await addPlainPdf([['text']])))!,
     );
     onExtract.mockRejectedValueOnce(new Error('injected failure'));
     expect((await runSearch('absent')).status).toBe('failed');
@@ -160,12 +160,12 @@ describe('SearchStore', () => {
     const { pdfSessions, addPlainPdf, failingTexts, countExtractedPages } = await createServices();
     const document = await addPlainPdf([['first word'], ['second word']]);
     failingTexts.add('second word');
-    const session = (await pdfSessions.open(document))!;
+    const session = (await pdfSessions.openSession(document))!;
     await session.textSource.indexMissingPages(signal);
     session.release();
 
     failingTexts.clear();
-    const { search, runSearch } = createSearchStore((await pdfSessions.open(document))!);
+    const { search, runSearch } = createSearchStore((await pdfSessions.openSession(document))!);
     const results = await runSearch('word');
     expect(results).toMatchObject({ status: 'complete', hitCount: 1, failedPageCount: 1 });
     expect(countExtractedPages()).toBe(2);
@@ -176,7 +176,7 @@ describe('SearchStore', () => {
 
   it('searches the pages that a full disk cannot store', async () => {
     const { storage, pdfSessions, addPlainPdf } = await createServices();
-    const session = (await pdfSessions.open(await addPlainPdf(createNumberedPages(20))))!;
+    const session = (await pdfSessions.openSession(await addPlainPdf(createNumberedPages(20))))!;
     vi.spyOn(storage.pageTexts, 'savePageTexts').mockRejectedValueOnce(
       new StorageError('DISK_FULL', 'injected failure'),
     );
@@ -188,7 +188,9 @@ describe('SearchStore', () => {
 
   it('reports noText for a PDF without a text layer', async () => {
     const { pdfSessions, addPlainPdf } = await createServices();
-    const { runSearch } = createSearchStore((await pdfSessions.open(await addPlainPdf([[], []])))!);
+    const { runSearch } = createSearchStore(
+      (await pdfSessions.openSession(await addPlainPdf([[], []])))!,
+    );
     expect((await runSearch('text')).status).toBe('noText');
   });
 });

@@ -203,7 +203,7 @@ describe('the decrypted print copy', () => {
     const document = await harness.addPdf(await createPdf({ pages: 1, password: PASSWORD }), {
       encrypted: true,
     });
-    const readerSession = (await harness.services.pdfSessions.open(document))!;
+    const readerSession = (await harness.services.pdfSessions.openSession(document))!;
     vi.useFakeTimers({ shouldAdvanceTime: true });
     const file = await harness.sendFile(document, 'print', { content: 'original' });
     return { harness, readerSession, file, hasCopy: () => harness.fileSystem.files.has(file.path) };

@@ -15,14 +15,14 @@ import { PdfEngineClient } from '../../src/engine/PdfEngineClient';
 import { evaluateForm } from '../../src/engine/rpc/formScriptMethods';
 import { startChromiumHost, startWebKitHost } from '../enginePage/browserHosts';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
-import { buildStrokeThrough } from '../fixtures/ink';
+import { buildStrokeFromCoordinates } from '../fixtures/ink';
 import { createContentPdf, createLigatureFont, showText } from '../fixtures/contentPdf';
 import { createJapanesePdf, createPdf } from '../fixtures/pdf';
 import { createNoisePdf } from '../fixtures/pdfScan';
 import { createScriptedFormPdf, EXPENSE_FIELDS } from '../fixtures/scriptedFormPdf';
 import { getPixel } from '../support/bitmap';
 import { decodeImage, findInkBounds } from '../support/nodeEngine';
-import { pickPages } from '../support/pagePlanJobs';
+import { buildSourcePages } from '../support/pagePlanJobs';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
 import { readPageTexts } from '../support/pageTexts';
 
@@ -135,7 +135,11 @@ describe.each([
 
   it('edits a large file, which it reads in parts where ranges are ignored', async () => {
     const pdf = await engine.openBytes(await createNoisePdf(33));
-    const job = { type: 'pagePlan', sources: [pdf.source], pages: pickPages([32, 7]) } as const;
+    const job = {
+      type: 'pagePlan',
+      sources: [pdf.source],
+      pages: buildSourcePages([32, 7]),
+    } as const;
     await engine.client.writePdf(job, 'edited.pdf');
     await engine.client.verifyAllPages(job, 'edited.pdf');
     const output = await engine.client.openDocument({ path: 'edited.pdf', password: null });
@@ -212,7 +216,10 @@ describe.each([
   });
 
   it('renders an ink tile', async () => {
-    const stroke = buildStrokeThrough('page', '20,30 60,30', { color: '#ff0000', widthPt: 9.6 });
+    const stroke = buildStrokeFromCoordinates('page', '20,30 60,30', {
+      color: '#ff0000',
+      widthPt: 9.6,
+    });
     const bitmap = decodeImage(
       await engine.client.callService('ink', 'renderInkTile', {
         pixelsPerPoint: 2,
@@ -227,7 +234,7 @@ describe.each([
 
   it('exports a dense page through its ink workers', async () => {
     const items = Array.from({ length: 300 }, (_, y) =>
-      buildStrokeThrough('page', `20,${y} 60,${y}`, { color: '#ff0000', widthPt: 4 }),
+      buildStrokeFromCoordinates('page', `20,${y} 60,${y}`, { color: '#ff0000', widthPt: 4 }),
     );
     const geometry = { widthPt: 100, heightPt: 300, rotation: 0 } as const;
     const pages = [{ geometry, paperStyle: 'blank', items } as const];

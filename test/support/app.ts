@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
-import { setDeviceSize } from './viewports';
+import { PHONE, setDeviceSize } from './viewports';
 
 export { expect };
 export { PHONE, PHONE_LANDSCAPE, setDeviceSize, TABLET, TALL_PHONE } from './viewports';
@@ -31,6 +31,7 @@ interface AppFixtures {
 
 export const test = base.extend<AppFixtures>({
   allowedOrigins: [[], { option: true }],
+  viewport: PHONE,
   page: async ({ page }, runTest) => {
     await setDeviceSize(page, page.viewportSize()!);
     await runTest(page);

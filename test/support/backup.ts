@@ -12,7 +12,7 @@ export async function writeBackupBytes({ storage, fileSystem }: TestStorage, opt
   return fileSystem.readFile(BACKUP_PATH);
 }
 
-export function restoreBytes(
+export function restoreBackupBytes(
   { storage, fileSystem }: TestStorage,
   zipBytes: Uint8Array,
   options: Partial<RestoreOptions> = {},

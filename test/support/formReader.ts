@@ -1,5 +1,5 @@
 import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { withPdfJs } from './pdfReader';
+import { runWithPdfJs } from './pdfReader';
 
 /** Returns the text that pdf.js draws for each annotation, by annotation ID. */
 async function readDrawnTexts(page: PDFPageProxy) {
@@ -18,7 +18,7 @@ async function readDrawnTexts(page: PDFPageProxy) {
 
 /** Reads a page's widgets with pdf.js. Both results are keyed by qualified field name. */
 export function readWidgets(bytes: Uint8Array, pageIndex = 0, password?: string) {
-  return withPdfJs(
+  return runWithPdfJs(
     bytes,
     async (document) => {
       const page = await document.getPage(pageIndex + 1);

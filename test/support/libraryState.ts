@@ -12,14 +12,19 @@ export const SAMPLE_SETTING = defineSetting(
   null,
 );
 
-export const BY_NAME = { sortKey: 'name', isDescending: false, limit: 10_000, offset: 0 } as const;
+export const SORT_BY_NAME = {
+  sortKey: 'name',
+  isDescending: false,
+  limit: 10_000,
+  offset: 0,
+} as const;
 
 export function getEntryRef(entry: { id: string; kind?: string }): EntryRef {
   return { type: (entry.kind ?? 'folder') === 'folder' ? 'folder' : 'document', id: entry.id };
 }
 
 export async function listDocumentNames(storage: Storage, folderId: string | null = null) {
-  return (await storage.library.listDocuments(folderId, BY_NAME)).map(({ name }) => name);
+  return (await storage.library.listDocuments(folderId, SORT_BY_NAME)).map(({ name }) => name);
 }
 
 /** `pageIndexes[n]` lists the kept pages of `sources[n]`. Without `name`, the target is `replace`. */

@@ -34,7 +34,7 @@ type FilesByPath = Readonly<Record<string, Uint8Array>>;
 let pdfiumPromise: Promise<Pdfium> | undefined;
 
 export async function createPdfium() {
-  const pdfium = await Pdfium.instantiate(
+  const pdfium = await Pdfium.instantiateModule(
     await WebAssembly.compile(readFileSync(PDFIUM_WASM_PATH)),
   );
   installFallbackFonts(pdfium, readFont);

@@ -1,7 +1,7 @@
 import type { PlannedPage } from '../../src/domain/pages/pagePlan';
 import { runVerifiedJob } from './nodeEngine';
 
-export function pickPages(pageIndexes: readonly number[], sourceIndex = 0): PlannedPage[] {
+export function buildSourcePages(pageIndexes: readonly number[], sourceIndex = 0): PlannedPage[] {
   return pageIndexes.map((pageIndex) => ({
     type: 'source',
     sourceIndex,

@@ -36,7 +36,7 @@ export interface ReadPage {
 }
 
 /** Passes the open pdf.js document to `read`, and closes it afterwards. */
-export async function withPdfJs<Result>(
+export async function runWithPdfJs<Result>(
   bytes: Uint8Array,
   read: (document: PDFDocumentProxy) => Promise<Result>,
   password?: string | null,
@@ -89,7 +89,7 @@ export function readPdfPages(bytes: Uint8Array, password?: string | null): Promi
         document.getPage(index + 1).then(readPage),
       ),
     );
-  return withPdfJs(bytes, readPages, password);
+  return runWithPdfJs(bytes, readPages, password);
 }
 
 /** Renders a page as displayed, with its annotations. */
@@ -105,5 +105,5 @@ export function renderWithPdfJs(bytes: Uint8Array, options: RenderOptions = {}):
     await page.render({ canvas: canvas as unknown as HTMLCanvasElement, viewport }).promise;
     return { width, height, data: canvas.getContext('2d').getImageData(0, 0, width, height).data };
   };
-  return withPdfJs(bytes, renderPage, password);
+  return runWithPdfJs(bytes, renderPage, password);
 }

@@ -1,7 +1,7 @@
 /** Reads a PDF's page references, with libraries that share no code with the app's writer. */
 import { decodePDFRawStream, PDFDocument, PDFHexString, PDFRawStream } from 'pdf-lib';
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { withPdfJs } from './pdfReader';
+import { runWithPdfJs } from './pdfReader';
 
 type OutlineNodes = Awaited<ReturnType<PDFDocumentProxy['getOutline']>>;
 
@@ -53,7 +53,7 @@ export function readPdfStructure(bytes: Uint8Array, password?: string | null) {
       Array.from({ length: document.numPages }, (_, index) => readPageStructure(document, index)),
     ),
   });
-  return withPdfJs(bytes, readStructure, password);
+  return runWithPdfJs(bytes, readStructure, password);
 }
 
 /** Returns every object of an unencrypted file, reachable or not, with streams decoded and UTF-16 read as ASCII. */

@@ -2,7 +2,7 @@ import { createPageText } from '../../src/domain/text/pageText';
 import type { TestStorage } from './testStorage';
 
 /** Stores `texts` as the extracted text of the document's first pages. */
-export async function saveTexts(
+export async function savePageTexts(
   { storage }: TestStorage,
   documentId: string,
   texts: readonly string[],
@@ -16,7 +16,7 @@ export async function saveTexts(
 
 export async function addTextPdf(testStorage: TestStorage, name: string, texts: readonly string[]) {
   const document = await testStorage.addPdf(Buffer.from(name), { name, pageCount: texts.length });
-  await saveTexts(testStorage, document.id, texts);
+  await savePageTexts(testStorage, document.id, texts);
   return document;
 }
 

@@ -10,7 +10,7 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import type { PointerSample } from '../../domain/input/pointerEvent';
 import { LONG_PRESS_DELAY_MS } from '../../domain/input/pointerRouter';
-import { flingCamera, moveCamera, readCamera } from '../viewport/liveCamera';
+import { flingCamera, moveCamera, readCamera } from '../viewport/sharedCamera';
 import type { InputContext } from './inputContext';
 import {
   handlePointerSample,

@@ -22,7 +22,7 @@ import { getWritableRect } from '../../domain/geometry/pageGeometry';
 import { getDarkRegionPaint } from '../../domain/rendering/darkRegionPass';
 import { createTintPaint } from '../drawing/SkiaPainter';
 import { clipToRects, createOutlinePath } from '../drawing/skiaPaths';
-import { getPageDrawMatrix, type SharedCamera } from '../viewport/liveCamera';
+import { getPageDrawMatrix, type SharedCamera } from '../viewport/sharedCamera';
 import { getLayoutGeometry } from '../viewport/pageLayout';
 
 /**

@@ -26,8 +26,10 @@ function createPenInput() {
     canStoreInk: true,
     dragTargets: [],
   } as const;
-  const context = createInputContext(createDocumentView().viewport.live, config, ({ type }) =>
-    eventTypes.push(type),
+  const context = createInputContext(
+    createDocumentView().viewport.sharedCamera,
+    config,
+    ({ type }) => eventTypes.push(type),
   );
   const sample = {
     pointerId: 1,

@@ -6,7 +6,7 @@ import { appendStrokeSample, createStrokeSampler } from '../../domain/ink/stroke
 import type { PointerSample } from '../../domain/input/pointerEvent';
 import { invertMatrix } from '../../domain/geometry/matrix';
 import { SHAPE_HOLD_MS, SHAPE_HOLD_RADIUS_DP } from '../../domain/tools/shapeHold';
-import { readCamera } from '../viewport/liveCamera';
+import { readCamera } from '../viewport/sharedCamera';
 import { findPageIndex, getPageToScreenMatrix } from '../viewport/pageLayout';
 import {
   addActiveStroke,

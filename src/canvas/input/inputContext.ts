@@ -4,7 +4,7 @@ import type { StrokeSampler } from '../../domain/ink/strokeSampler';
 import type { CaptureKind, PointerSample, ToolInput } from '../../domain/input/pointerEvent';
 import { createPointerRouter, type PointerRouter } from '../../domain/input/pointerRouter';
 import type { DragArea, DrawnStroke } from './pagePointer';
-import type { SharedCamera } from '../viewport/liveCamera';
+import type { SharedCamera } from '../viewport/sharedCamera';
 import type { Camera } from '../viewport/pageLayout';
 import { createActiveInk, type ActiveInk, type ActiveStroke } from './activeInk';
 

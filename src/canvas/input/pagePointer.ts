@@ -28,5 +28,5 @@ export interface DragArea {
   readonly pageIndex: number;
   readonly rect: Rect;
   /** If true, only pointers that cannot use the active tool drag the area. */
-  readonly yieldsToTool?: boolean;
+  readonly hasToolPrecedence?: boolean;
 }

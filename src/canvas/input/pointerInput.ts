@@ -15,7 +15,7 @@ import {
   readCamera,
   stopCamera,
   writeCamera,
-} from '../viewport/liveCamera';
+} from '../viewport/sharedCamera';
 import { getPageToScreenMatrix, type Camera, type PageLayout } from '../viewport/pageLayout';
 import { handleInkSample } from './inkCapture';
 import type { InputConfig, InputContext } from './inputContext';
@@ -92,13 +92,15 @@ function isOnDragTarget({ sharedCamera, config }: InputContext, sample: PointerS
     readCamera(sharedCamera),
     sample,
   );
-  return target !== undefined && !(target.yieldsToTool && canUseTool(sample, config.get()));
+  return target !== undefined && !(target.hasToolPrecedence && canUseTool(sample, config.get()));
 }
 
 function performActions(context: InputContext, actions: readonly InputAction[]): void {
   'worklet';
   for (const action of actions) performAction(context, action);
-  context.sharedCamera.isHeld.set(context.state.get().router.navigation?.isMoving ?? false);
+  context.sharedCamera.isGestureActive.set(
+    context.state.get().router.navigation?.isMoving ?? false,
+  );
 }
 
 export function handlePointerSample(context: InputContext, sample: PointerSample): void {

@@ -1,8 +1,8 @@
 /** Positions the scrubber's thumb and scrolls with the pointer that drags it, on the UI thread. */
 import type { Rect } from '../../domain/geometry/geometry';
 import type { PointerSample } from '../../domain/input/pointerEvent';
-import { TOUCH_TARGET_SIZE } from '../../ui/theme/tokens';
-import { readCamera, writeCamera, type SharedCamera } from '../viewport/liveCamera';
+import { TOUCH_TARGET_SIZE_DP } from '../../ui/theme/tokens';
+import { readCamera, writeCamera, type SharedCamera } from '../viewport/sharedCamera';
 import { getMaxOffset } from '../viewport/pageLayout';
 import type { InputContext } from './inputContext';
 
@@ -26,7 +26,7 @@ export function getThumbRect(sharedCamera: SharedCamera): Rect {
     x: sharedCamera.layout.get().viewSize.width - width,
     y: TRACK_TOP_DP + sharedCamera.y.get() / getScrollRatio(sharedCamera),
     width,
-    height: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE_DP,
   };
 }
 

@@ -22,7 +22,10 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 function recordStrokeFrames(frameCount: number) {
-  void ActiveInkNode({ ink: createActiveInk(), sharedCamera: createDocumentView().viewport.live });
+  void ActiveInkNode({
+    ink: createActiveInk(),
+    sharedCamera: createDocumentView().viewport.sharedCamera,
+  });
   const [, runReaction] = useAnimatedReaction.mock.lastCall!;
   const disposedIndexes: number[] = [];
   let pictureCount = 0;

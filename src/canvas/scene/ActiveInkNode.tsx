@@ -4,7 +4,7 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import type { InkStyle } from '../../domain/ink/inkPath';
 import { recordPicture } from '../drawing/picture';
 import { drawActiveInk, type ActiveInk, type DarkRegionsByPageIndex } from '../input/activeInk';
-import { readCamera, type SharedCamera } from '../viewport/liveCamera';
+import { readCamera, type SharedCamera } from '../viewport/sharedCamera';
 
 interface ActiveInkNodeProps {
   readonly ink: ActiveInk;

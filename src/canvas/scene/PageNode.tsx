@@ -9,7 +9,7 @@ import { getItemLayer, getNoteBadgeAnchor } from '../../domain/items/itemOperati
 import { Drawing } from '../drawing/Drawing';
 import { drawBlankPaper, drawPaper, drawPdfPage } from '../drawing/paperDrawing';
 import { drawTilePatches } from '../tiles/tileDrawing';
-import { getPageDrawMatrix, type SharedCamera } from '../viewport/liveCamera';
+import { getPageDrawMatrix, type SharedCamera } from '../viewport/sharedCamera';
 import { ItemsNode, NoteBadgesNode } from './ItemsNode';
 import {
   isOverlayLayer,

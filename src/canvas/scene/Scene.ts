@@ -64,8 +64,8 @@ export class Scene {
   start(): Unsubscribe {
     const { viewport } = this;
     const stopViewUpdates = reaction(
-      () => [viewport.layout, viewport.camera, viewport.isAtRest, viewport.scrollSpeed.isFast],
-      () => this.updateViews(this.isPrefetching || !viewport.isAtRest),
+      () => [viewport.layout, viewport.camera, viewport.isIdle, viewport.scrollSpeed.isFast],
+      () => this.updateViews(this.isPrefetching || !viewport.isIdle),
       { fireImmediately: true },
     );
     const stopPrefetchStart = reaction(
@@ -92,7 +92,7 @@ export class Scene {
     if (!viewport.isMeasured) return;
     this.isPrefetching = isPrefetching;
     const { zoom } = viewport.camera;
-    if (viewport.isAtRest) this.tileZoom = zoom;
+    if (viewport.isIdle) this.tileZoom = zoom;
     else if (zoom < this.tileZoom * MIN_ZOOM_PER_TILE_ZOOM)
       this.tileZoom = Math.max(1, zoom * MIN_ZOOM_PER_TILE_ZOOM);
     const prefetchRect = this.getPrefetchRect();
@@ -100,7 +100,8 @@ export class Scene {
       const view = this.ensurePageView(pageIndex);
       const tileView = {
         pixelsPerPoint:
-          getPageScale(viewport.layout, this.tileZoom, pageIndex) * viewport.live.pixelRatio,
+          getPageScale(viewport.layout, this.tileZoom, pageIndex) *
+          viewport.sharedCamera.pixelRatio,
         visibleRect: viewport.mapRectToPage(pageIndex, viewport.screenRect),
         prefetchRect: viewport.mapRectToPage(pageIndex, prefetchRect),
         isBaseScale: this.tileZoom === 1,

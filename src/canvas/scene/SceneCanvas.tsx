@@ -48,7 +48,7 @@ const PageNodes = observer(function PageNodes({
         pageIndex={pageIndex}
         paperStyle={model.pages[pageIndex].paperStyle ?? 'blank'}
         scale={getPageScale(viewport.layout, scene.tileZoom, pageIndex)}
-        sharedCamera={viewport.live}
+        sharedCamera={viewport.sharedCamera}
         services={services}
         sceneState={sceneState}
         overlays={overlays}
@@ -69,7 +69,12 @@ const ActiveMarkerNode = observer(function ActiveMarkerNode({
     views.map((view) => [model.getPageIndex(view.pageId), view.darkRegions.getRects()]),
   );
   return (
-    <ActiveInkNode ink={ink} sharedCamera={viewport.live} tool="marker" darkRegions={darkRegions} />
+    <ActiveInkNode
+      ink={ink}
+      sharedCamera={viewport.sharedCamera}
+      tool="marker"
+      darkRegions={darkRegions}
+    />
   );
 });
 
@@ -88,7 +93,7 @@ export const SceneCanvas = observer(function SceneCanvas({
 }: SceneCanvasProps): ReactNode {
   const services = useServices();
   const hasPenSurface = activeInkType === 'pen' && scene.isPrefetching;
-  const penNode = <ActiveInkNode ink={ink} sharedCamera={viewport.live} tool="pen" />;
+  const penNode = <ActiveInkNode ink={ink} sharedCamera={viewport.sharedCamera} tool="pen" />;
   return (
     <>
       <Canvas style={styles.canvas} colorSpace="srgb">

@@ -129,7 +129,7 @@ it('shows no password prompt, and stores nothing of an encrypted PDF', async () 
   expect(await loadThumbnail(services, document, undefined, signal)).toBeNull();
   expect(showPrompt).not.toHaveBeenCalled();
 
-  const session = (await services.pdfSessions.open(document))!;
+  const session = (await services.pdfSessions.openSession(document))!;
   const saveSpy = vi.spyOn(storage.thumbnails, 'saveThumbnail');
   const before = await readThumbnail(document);
   await editFirstPage(document, 'added', createMark('highlight', RECT));

@@ -16,7 +16,7 @@ import { renderPageImage, THUMBNAIL_SIZE_PX } from './renderPageImage';
 
 interface ThumbnailServices extends DrawingServices {
   readonly storage: Pick<Storage, 'files' | 'items' | 'pages' | 'thumbnails'>;
-  readonly pdfSessions: Pick<PdfSessions, 'isLocked' | 'open'>;
+  readonly pdfSessions: Pick<PdfSessions, 'isLocked' | 'openSession'>;
 }
 
 export interface Thumbnail {
@@ -81,7 +81,7 @@ async function renderEntry(
     );
     return { image, sizePt: getDisplayedSize(geometry) };
   }
-  const session = await pdfSessions.open(document);
+  const session = await pdfSessions.openSession(document);
   if (!session) return null;
   const pdfImage = staleEntry?.pdfImage ?? staleEntry?.image;
   return renderPdfPage(services, { document, page, pdf: session.pdf }, pdfImage, signal).finally(

@@ -2,7 +2,11 @@ import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { observable, runInAction, when } from 'mobx';
 import { expect, it, vi } from 'vitest';
 import { MemoryFileSystem } from '../../../test/fakes/MemoryFileSystem';
-import { buildPoints, buildStrokeThrough, listEllipseVertices } from '../../../test/fixtures/ink';
+import {
+  buildPoints,
+  buildStrokeFromCoordinates,
+  listEllipseVertices,
+} from '../../../test/fixtures/ink';
 import { getColorDistance, getPixel } from '../../../test/support/bitmap';
 import { renderInkTiles } from '../../../test/support/inkTiles';
 import { createNodeEngine } from '../../../test/support/nodeEngine';
@@ -58,7 +62,7 @@ function readBitmap(layers: InkLayers) {
 function buildStrokeGrid(length: number) {
   return Array.from({ length }, (_, zIndex) => {
     const [x, y] = [(zIndex * 37) % 590, (zIndex * 101) % 587];
-    return buildStrokeThrough('page', `${x},${y} ${x + 9},${y + 12}`, {
+    return buildStrokeFromCoordinates('page', `${x},${y} ${x + 9},${y + 12}`, {
       zIndex,
       color: zIndex % 2 ? '#ff0000' : '#0000ff',
     });
@@ -70,7 +74,7 @@ it.each([10, 10_000])(
   async (strokeCount) => {
     const layers = await drawPage(buildStrokeGrid(strokeCount));
     const drawSpy = vi.spyOn(SkiaPainter.prototype, 'drawInk');
-    const stroke = buildStrokeThrough('page', '20,20 400,400', {
+    const stroke = buildStrokeFromCoordinates('page', '20,20 400,400', {
       zIndex: layers.content.nextZIndex,
     });
     layers.content.applyChange({ added: [stroke], removed: [] });
@@ -119,11 +123,14 @@ it('keeps the cause of a failed tile until an update redraws it', async () => {
     throw cause;
   });
   const layers = await drawPage([
-    buildStrokeThrough('page', '0,50 100,50', { color: '#000000', widthPt: 6 }),
+    buildStrokeFromCoordinates('page', '0,50 100,50', { color: '#000000', widthPt: 6 }),
   ]);
   drawSpy.mockRestore();
   expect(layers.failure).toEqual({ cause });
-  layers.content.applyChange({ added: [buildStrokeThrough('page', '200,200')], removed: [] });
+  layers.content.applyChange({
+    added: [buildStrokeFromCoordinates('page', '200,200')],
+    removed: [],
+  });
   await when(() => layers.isComplete);
   expect(layers.failure).toBeNull();
   expect(getPixel(readBitmap(layers), { x: 50, y: 50 })).toEqual([0, 0, 0]);
@@ -160,9 +167,12 @@ it('falls back to Skia for dense tiles when the engine times out', async () => {
 });
 
 it('draws a self-crossing marker stroke in one colour, and keeps earlier black ink black', async () => {
-  const pen = buildStrokeThrough('page', '150,50 150,150', { color: '#000000', widthPt: 6 });
+  const pen = buildStrokeFromCoordinates('page', '150,50 150,150', {
+    color: '#000000',
+    widthPt: 6,
+  });
   const markerStyle = { tool: 'marker', color: '#ffd60a', widthPt: 16, zIndex: 1 } as const;
-  const marker = buildStrokeThrough('page', '100,100 400,100 300,20 300,200', markerStyle);
+  const marker = buildStrokeFromCoordinates('page', '100,100 400,100 300,20 300,200', markerStyle);
   const bitmap = readBitmap(await drawPage([pen, marker]));
   expect(getColorDistance(getPixel(bitmap, { x: 200, y: 100 }), [255, 237, 145])).toBeLessThan(3);
   expect(getPixel(bitmap, { x: 300, y: 100 })).toEqual(getPixel(bitmap, { x: 200, y: 100 }));
@@ -171,7 +181,7 @@ it('draws a self-crossing marker stroke in one colour, and keeps earlier black i
 
 it('shows the old tiles until those of a new scale are drawn', async () => {
   const layers = await drawPage([
-    buildStrokeThrough('page', '0,50 100,50', { color: '#000000', widthPt: 6 }),
+    buildStrokeFromCoordinates('page', '0,50 100,50', { color: '#000000', widthPt: 6 }),
   ]);
   layers.setView({
     pixelsPerPoint: 2,

@@ -153,7 +153,7 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
   private findStrokes(rects: readonly Rect[]): Stroke[] {
     const strokes = new Set<Stroke>();
     for (const rect of rects) {
-      for (const stroke of this.content.strokeIndex.findInRect(rect)) {
+      for (const stroke of this.content.strokeIndex.findStrokesInRect(rect)) {
         if (getItemLayer(stroke) !== this.layer || strokes.has(stroke)) continue;
         if (canHaveInkInRect(stroke, rect)) strokes.add(stroke);
       }

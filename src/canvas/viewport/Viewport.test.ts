@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { buildStrokeThrough } from '../../../test/fixtures/ink';
+import { buildStrokeFromCoordinates } from '../../../test/fixtures/ink';
 import { createDocumentView, scrollViewport } from '../../../test/support/documentView';
 import { revealChange } from './revealChange';
 
@@ -48,7 +48,7 @@ describe('revealChange', () => {
     (_, zoom, pageId, points, expected) => {
       const view = createDocumentView();
       view.viewport.setCamera({ x: 0, y: 0, zoom });
-      revealChange(view, { added: [], removed: [buildStrokeThrough(pageId, points)] });
+      revealChange(view, { added: [], removed: [buildStrokeFromCoordinates(pageId, points)] });
       expect(view.viewport.camera).toEqual({
         x: expect.closeTo(expected.x),
         y: expect.closeTo(expected.y),
@@ -61,7 +61,9 @@ describe('revealChange', () => {
   it('scrolls to strokes whose bounding box contains the view', () => {
     const view = createDocumentView();
     view.viewport.setCamera({ x: 800, y: 1200, zoom: 5 });
-    const removed = ['5,5', '390,590'].map((points) => buildStrokeThrough('page-0', points));
+    const removed = ['5,5', '390,590'].map((points) =>
+      buildStrokeFromCoordinates('page-0', points),
+    );
     revealChange(view, { added: [], removed });
     expect(view.viewport.camera).toEqual({ x: 0, y: 0, zoom: 5 });
   });

@@ -27,7 +27,7 @@ import {
   replaceLayout,
   writeCamera,
   type SharedCamera,
-} from './liveCamera';
+} from './sharedCamera';
 import * as pageLayout from './pageLayout';
 import type { Camera, PageLayout } from './pageLayout';
 import { ScrollSpeed } from './ScrollSpeed';
@@ -45,14 +45,14 @@ const INITIAL_VIEW_SIZE = { width: 400, height: 1 };
 
 /** One view of a document: its layout, and a copy of the UI thread's camera. All of it is observable. */
 export class Viewport {
-  readonly live: SharedCamera;
+  readonly sharedCamera: SharedCamera;
   readonly dispose: Unsubscribe;
   layout: PageLayout;
   /** Exact while the view is idle; during movement it is updated in steps. */
   camera: Camera = { x: 0, y: 0, zoom: 1 };
   /** The camera when the view was last idle. */
-  restCamera = this.camera;
-  isAtRest = true;
+  idleCamera = this.camera;
+  isIdle = true;
   readonly scrollSpeed = new ScrollSpeed();
   private latestCamera = this.camera;
   private jumpCount = 0;
@@ -66,7 +66,7 @@ export class Viewport {
     maxZoom: number,
   ) {
     this.layout = pageLayout.createPageLayout(model.pages, INITIAL_VIEW_SIZE);
-    this.live = createSharedCamera(this.layout, maxZoom, PixelRatio.get());
+    this.sharedCamera = createSharedCamera(this.layout, maxZoom, PixelRatio.get());
     this.dispose = reaction(
       () => model.pages,
       (_pages, previousPages) => this.updateLayout(this.layout.viewSize, previousPages),
@@ -76,8 +76,8 @@ export class Viewport {
       {
         layout: observableRef,
         camera: observableRef,
-        restCamera: observableRef,
-        live: false,
+        idleCamera: observableRef,
+        sharedCamera: false,
         scrollSpeed: false,
         dispose: false,
         model: false,
@@ -192,7 +192,7 @@ export class Viewport {
   /** Ignores a position whose page is no longer in the document. */
   setPosition(position: ReadingPosition): void {
     const pageIndex = this.model.getPageIndex(position.pageId);
-    const anchor = { ...position, zoom: clampValue(position.zoom, 1, this.live.maxZoom) };
+    const anchor = { ...position, zoom: clampValue(position.zoom, 1, this.sharedCamera.maxZoom) };
     this.jumpToPage(pageIndex, ({ layout }) =>
       pageLayout.getAnchoredCamera(layout, anchor, pageIndex),
     );
@@ -200,27 +200,27 @@ export class Viewport {
 
   setCamera(camera: Camera): void {
     this.publishCamera(pageLayout.clampCamera(this.layout, camera));
-    scheduleOnUI(jumpCamera, this.live, this.camera, ++this.jumpCount);
+    scheduleOnUI(jumpCamera, this.sharedCamera, this.camera, ++this.jumpCount);
   }
 
   scrollBy(offset: Point): void {
-    scheduleOnUI(moveCamera, this.live, offset, { x: 0, y: 0 }, 1);
+    scheduleOnUI(moveCamera, this.sharedCamera, offset, { x: 0, y: 0 }, 1);
   }
 
   animateScrollBy(offset: Point): void {
     const { x, y, zoom } = this.latestCamera;
-    scheduleOnUI(writeCamera, this.live, { x: x + offset.x, y: y + offset.y, zoom }, true);
+    scheduleOnUI(writeCamera, this.sharedCamera, { x: x + offset.x, y: y + offset.y, zoom }, true);
   }
 
   zoomBy(scale: number, focus: Point): void {
-    scheduleOnUI(moveCamera, this.live, focus, focus, scale);
+    scheduleOnUI(moveCamera, this.sharedCamera, focus, focus, scale);
   }
 
   toggleZoom(focus: Point): void {
     const zoom = this.latestCamera.zoom > 1.05 ? 1 : DOUBLE_TAP_ZOOM;
     scheduleOnUI(
       writeCamera,
-      this.live,
+      this.sharedCamera,
       pageLayout.zoomCamera(this.latestCamera, zoom, focus, focus),
       true,
     );
@@ -243,9 +243,9 @@ export class Viewport {
     const { x, y, zoom } = this.latestCamera;
     const difference =
       Math.abs(camera.x - x) + Math.abs(camera.y - y) + Math.abs(camera.zoom - zoom);
-    if (this.isAtRest && difference < 1e-4) return;
+    if (this.isIdle && difference < 1e-4) return;
     this.latestCamera = camera;
-    this.isAtRest = false;
+    this.isIdle = false;
     this.updateFocus(camera.y - (y * camera.zoom) / zoom);
     const distanceDp = Math.abs(camera.x - this.camera.x) + Math.abs(camera.y - this.camera.y);
     if (distanceDp > PUBLISH_DISTANCE_DP) {
@@ -274,8 +274,8 @@ export class Viewport {
 
   private publishCamera(camera: Camera): void {
     clearTimeout(this.idleTimer);
-    this.camera = this.restCamera = this.latestCamera = camera;
-    this.isAtRest = true;
+    this.camera = this.idleCamera = this.latestCamera = camera;
+    this.isIdle = true;
   }
 
   private jumpToPage(pageIndex: number, getCamera: (viewport: Viewport) => Camera): void {
@@ -300,7 +300,7 @@ export class Viewport {
     const anchor = pageLayout.getViewAnchor(this.layout, this.latestCamera, oldIndex);
     this.layout = pageLayout.createPageLayout(this.model.pages, viewSize);
     this.camera = this.latestCamera = pageLayout.getAnchoredCamera(this.layout, anchor, newIndex);
-    if (this.isAtRest) this.restCamera = this.camera;
-    scheduleOnUI(replaceLayout, this.live, this.layout, oldIndex, newIndex);
+    if (this.isIdle) this.idleCamera = this.camera;
+    scheduleOnUI(replaceLayout, this.sharedCamera, this.layout, oldIndex, newIndex);
   }
 }

@@ -67,7 +67,7 @@ export class TransferQueue<Job, Result> {
   }
 
   /** An active transfer, or else an unsuccessful one of those that were added last. */
-  get foremostTransfer(): Transfer<Job, Result> | undefined {
+  get primaryTransfer(): Transfer<Job, Result> | undefined {
     const { transfers } = this;
     return (
       transfers.find(({ state }) => state.status === 'running') ??

@@ -15,7 +15,7 @@ export interface ExportServices {
   readonly storage: Pick<Storage, 'files' | 'items' | 'library' | 'pages'>;
   readonly fileSystem: FileSystem;
   readonly pdfEngine: Pick<PdfEngine, 'writePdf'>;
-  readonly pdfSessions: Pick<PdfSessions, 'open'>;
+  readonly pdfSessions: Pick<PdfSessions, 'openSession'>;
   /** Without it, an export that would remove a digital signature fails. */
   confirmSignatureRemoval?(document: Document): Promise<boolean>;
 }
@@ -31,11 +31,11 @@ export interface ExportedFile extends StoredFile {
 }
 
 /** Rejects with `AbortError` when the user cancels the password prompt. */
-export async function openSession(
+export async function requirePdfSession(
   { pdfSessions }: Pick<ExportServices, 'pdfSessions'>,
   document: Document,
 ): Promise<PdfSession> {
-  const session = await pdfSessions.open(document);
+  const session = await pdfSessions.openSession(document);
   if (!session) throw new AbortError();
   return session;
 }
@@ -60,7 +60,7 @@ async function buildExportJob(
   if (document.kind === 'notebook') return buildNotebookJob(storage, document);
   const needsDecryption = isForPrint && document.encrypted;
   if (options.content === 'original' && !needsDecryption) return null;
-  const { source, release } = await openSession(services, document);
+  const { source, release } = await requirePdfSession(services, document);
   release();
   if (options.content === 'original') return { type: 'decrypted', source };
   const mode = isForPrint ? 'print' : options.content;

@@ -1,6 +1,10 @@
 /** Builds write jobs from the database alone, so that pages never shown export like the others. */
 import type { Document, Page } from '../../domain/entities';
-import { filterItems, listItemFileIds, listKindsWith } from '../../domain/items/itemOperations';
+import {
+  filterItems,
+  listItemFileIds,
+  listKindsWithOperation,
+} from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { assertExportablePages } from '../../domain/pages/page';
 import type { PdfSource } from '../../engine/rpc/types';
@@ -59,7 +63,10 @@ export async function buildNotebookJob(
   const storedPages = await storage.pages.listPages(notebook.id);
   assertExportablePages(storedPages);
   const pages = storedPages.map((page) => ({ ...getPaper(page), pageId: page.id }));
-  const items = await storage.items.listDocumentItems(notebook.id, listKindsWith('getFileId'));
+  const items = await storage.items.listDocumentItems(
+    notebook.id,
+    listKindsWithOperation('getFileId'),
+  );
   const imagePathsByFileId = await getImagePaths(storage, [{ items }]);
   return { type: 'notebook', title: notebook.name, pages, imagePathsByFileId };
 }

@@ -13,7 +13,7 @@ import {
   type NoteEntry,
 } from '../notes/noteEntry';
 import { PdfPageAdapter } from '../PdfPageAdapter';
-import { openSession, reloadDocument, type ExportServices } from './exportDocument';
+import { requirePdfSession, reloadDocument, type ExportServices } from './exportDocument';
 import { formatSummary, type SummaryPage } from './formatSummary';
 
 /** Returns the entries that have a quote or a note, by page index. */
@@ -41,7 +41,7 @@ async function listSummaryPages(
   document: Document,
   { signal, onProgress }: TaskOptions,
 ): Promise<SummaryPage[]> {
-  const session = await openSession(services, document);
+  const session = await requirePdfSession(services, document);
   try {
     const storedPages = await services.storage.pages.listPages(document.id);
     const { pdf, textSource } = new PdfPageAdapter(session, storedPages);

@@ -5,7 +5,7 @@ import type { AppLifecycle } from '../../platform/system';
 import { streamText, writeFile } from '../../storage/fileContent';
 import {
   exportDocument,
-  openSession,
+  requirePdfSession,
   type ExportedFile,
   type ExportServices,
 } from './exportDocument';
@@ -47,7 +47,7 @@ async function printEncryptedPdf(
   document: Document,
   exportFile: () => Promise<ExportedFile & OutgoingFile>,
 ): Promise<void> {
-  const { closeSignal, release } = await openSession(services, document);
+  const { closeSignal, release } = await requirePdfSession(services, document);
   const file = await exportFile().catch((error: unknown) => {
     release();
     throw error;

@@ -2,7 +2,11 @@
 import { getRectCenter } from '../../domain/geometry/geometry';
 import { transformRect } from '../../domain/geometry/matrix';
 import { getPageToDisplayMatrix } from '../../domain/geometry/pageGeometry';
-import { getItemNote, isAnnotation, listKindsWith } from '../../domain/items/itemOperations';
+import {
+  getItemNote,
+  isAnnotation,
+  listKindsWithOperation,
+} from '../../domain/items/itemOperations';
 import { isTextMarkupType, type MarkType } from '../../domain/items/markTypes';
 import type { Annotation, PageItem } from '../../domain/items/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
@@ -59,7 +63,7 @@ function createEntry(fields: NoteFields): NoteEntry {
 }
 
 export function readNoteItems(items: NoteItemSource, documentId: string): Promise<PageItem[]> {
-  return items.listDocumentItems(documentId, listKindsWith('getNote'));
+  return items.listDocumentItems(documentId, listKindsWithOperation('getNote'));
 }
 
 /** Omits the items that are not listed, such as strokes. */

@@ -6,7 +6,7 @@ import type { PdfSession, PdfSessions } from '../PdfSessions';
 import { executePagePlan, type PagePlanServices } from './executePagePlan';
 
 export interface OrganiserServices extends PagePlanServices {
-  readonly pdfSessions: Pick<PdfSessions, 'open'>;
+  readonly pdfSessions: Pick<PdfSessions, 'openSession'>;
 }
 
 export type DocumentPair = readonly [Document, Document];
@@ -29,7 +29,7 @@ export async function mergeDocuments(
       const path = await services.storage.files.getFilePath(document.fileId);
       return { document, source: { path, password: null } };
     }
-    const session = await services.pdfSessions.open(document);
+    const session = await services.pdfSessions.openSession(document);
     if (!session) throw new AbortError();
     sessions.push(session);
     return { document: { ...document, pageCount: session.pdf.pageCount }, source: session.source };

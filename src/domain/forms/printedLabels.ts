@@ -13,7 +13,7 @@ const MAX_WORD_GAP = 0.9;
 const MAX_SIDE_DISTANCE = 4;
 const MAX_HEADING_DISTANCE = 25;
 
-export interface ButtonSurroundings {
+export interface ButtonContext {
   readonly rect: OrientedRect;
   readonly layout: TextLayout;
 }
@@ -29,7 +29,7 @@ interface Label {
 }
 
 /** Splits lines at wide gaps. Rectangles are in the button's content points. */
-function listPhrases({ rect: buttonRect, layout: { text, boxes } }: ButtonSurroundings): Phrase[] {
+function listPhrases({ rect: buttonRect, layout: { text, boxes } }: ButtonContext): Phrase[] {
   const pageToContent = invertMatrix(getContentToPageMatrix(buttonRect));
   const getBox = (index: number): Rect => {
     const [x, y, width, height] = boxes.slice(4 * index, 4 * index + 4);
@@ -53,7 +53,7 @@ function listPhrases({ rect: buttonRect, layout: { text, boxes } }: ButtonSurrou
 }
 
 /** Returns the nearest phrases to the right of the button, to its left and above it. */
-function findNearestLabels(button: ButtonSurroundings): (Label | undefined)[] {
+function findNearestLabels(button: ButtonContext): (Label | undefined)[] {
   const { width, height } = getContentSize(button.rect);
   const phrases = listPhrases(button);
   const findNearestLabel = (
@@ -92,7 +92,7 @@ function findNearestLabels(button: ButtonSurroundings): (Label | undefined)[] {
  * Returns a different label for each button of a group, all from the same side. Returns null if no
  * side has one for each. Only a group can confirm a side, so a single button has none.
  */
-export function findPrintedLabels(buttons: readonly ButtonSurroundings[]): string[] | null {
+export function findPrintedLabels(buttons: readonly ButtonContext[]): string[] | null {
   if (buttons.length < 2) return null;
   const candidates = buttons.map(findNearestLabels);
   const sumDistances = (labels: readonly Label[]): number =>

@@ -20,7 +20,7 @@ export const NOMINAL_PRESSURE = 0.5;
 const MIN_DRAWN_WIDTH_PT = 0.25;
 
 /** Downscaled ink has a minimum width. Its stored width is exact, so upscaling restores it. */
-export function getDrawnWidth({ widthPt }: InkStyle): number {
+export function getDrawnWidthPt({ widthPt }: InkStyle): number {
   'worklet';
   return Math.max(MIN_DRAWN_WIDTH_PT, widthPt);
 }

@@ -5,7 +5,7 @@
 import { getDistance } from '../geometry/geometry';
 import { buildContour, getMidpointNode, type CentrelineNode, type Contour } from './contour';
 import {
-  getDrawnWidth,
+  getDrawnWidthPt,
   NOMINAL_PRESSURE,
   type InkPath,
   type InkPoint,
@@ -38,7 +38,7 @@ const MAX_CONTOUR_NODE_COUNT = 32;
 export function createOutlineBuilder(style: InkStyle): OutlineBuilder {
   'worklet';
   return {
-    nominalRadius: getDrawnWidth(style) / 2,
+    nominalRadius: getDrawnWidthPt(style) / 2,
     pressureGain: style.tool === 'pen' ? PEN_PRESSURE_GAIN : 0,
     finishedContours: [],
     nodes: [],

@@ -5,7 +5,7 @@ import {
   type Rect,
   type Segment,
 } from '../geometry/geometry';
-import { getDrawnWidth, type InkPath } from './inkPath';
+import { getDrawnWidthPt, type InkPath } from './inkPath';
 import { MAX_NODE_SPACING_PT } from './outline';
 import { decodePointBounds, decodePoints } from './pointCodec';
 
@@ -24,7 +24,7 @@ export function getStrokeBounds(path: InkPath): Rect {
   if (!bounds) {
     const pointBounds = decodePointBounds(path.encodedPoints);
     bounds = pointBounds
-      ? inflateRect(pointBounds, getDrawnWidth(path) * MAX_RADIUS_PER_WIDTH)
+      ? inflateRect(pointBounds, getDrawnWidthPt(path) * MAX_RADIUS_PER_WIDTH)
       : { x: 0, y: 0, width: 0, height: 0 };
     boundsByPath.set(path, bounds);
   }
@@ -42,7 +42,7 @@ export function listSegmentBounds(path: InkPath): readonly Rect[] {
     segmentBounds = Array.from({ length: Math.ceil(points.length / POINTS_PER_BOX) }, (_, index) =>
       inflateRect(
         getPointBounds(points.slice(index * POINTS_PER_BOX, (index + 1) * POINTS_PER_BOX + 3)),
-        getDrawnWidth(path) * MAX_RADIUS_PER_WIDTH + MAX_NODE_SPACING_PT,
+        getDrawnWidthPt(path) * MAX_RADIUS_PER_WIDTH + MAX_NODE_SPACING_PT,
       ),
     );
     segmentBoundsByPath.set(path, segmentBounds);
@@ -58,5 +58,5 @@ export function getDistanceToStroke(path: InkPath, segment: Segment): number {
     const start = points[Math.max(0, index - 1)];
     distance = Math.min(distance, getSegmentDistance(segment, { start, end }));
   });
-  return distance - getDrawnWidth(path) / 2;
+  return distance - getDrawnWidthPt(path) / 2;
 }

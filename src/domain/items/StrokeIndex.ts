@@ -44,16 +44,16 @@ export class StrokeIndex {
   }
 
   /** Returns the strokes whose bounds intersect the rectangle, in no particular order. */
-  findInRect({ x, y, width, height }: Rect): Stroke[] {
+  findStrokesInRect({ x, y, width, height }: Rect): Stroke[] {
     return this.tree
       .search({ minX: x, minY: y, maxX: x + width, maxY: y + height })
       .map(({ stroke }) => stroke);
   }
 
   /** Returns the strokes whose ink is within `radiusPt` of `segment`. */
-  findIntersecting(segment: Segment, radiusPt: number): Stroke[] {
+  findIntersectingStrokes(segment: Segment, radiusPt: number): Stroke[] {
     const bounds = inflateRect(getPointBounds([segment.start, segment.end]), radiusPt);
-    return this.findInRect(bounds).filter(
+    return this.findStrokesInRect(bounds).filter(
       (stroke) => getDistanceToStroke(stroke, segment) <= radiusPt,
     );
   }

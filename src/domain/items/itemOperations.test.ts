@@ -9,7 +9,7 @@ import {
   isItemHit,
   listDrawCommands,
   listItemFileIds,
-  listKindsWith,
+  listKindsWithOperation,
   mapItemReferences,
   recolorItem,
   transformItem,
@@ -76,9 +76,11 @@ it('hits every item at its centre, except an L-shaped stroke and its group', () 
 });
 
 it('lists the stored kinds that have a note or a file', () => {
-  expect(listKindsWith('getNote')).toEqual(expect.arrayContaining(['annotation', 'textBox']));
-  expect(listKindsWith('getNote')).not.toContain('stroke');
-  expect(listKindsWith('getFileId')).toContain('image');
+  expect(listKindsWithOperation('getNote')).toEqual(
+    expect.arrayContaining(['annotation', 'textBox']),
+  );
+  expect(listKindsWithOperation('getNote')).not.toContain('stroke');
+  expect(listKindsWithOperation('getFileId')).toContain('image');
 });
 
 describe('mapItemReferences', () => {

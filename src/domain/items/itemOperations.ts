@@ -42,7 +42,7 @@ export function getDefinition(item: PageItem): unknown {
 }
 
 /** Returns the kinds to read from storage for every item whose definition has `operation`. */
-export function listKindsWith(operation: 'getNote' | 'getFileId'): PageItem['kind'][] {
+export function listKindsWithOperation(operation: 'getNote' | 'getFileId'): PageItem['kind'][] {
   const definitions = Object.values(ITEM_DEFINITIONS).filter((definition) => definition[operation]);
   return [...new Set(definitions.map(({ schema }) => schema.shape.kind.def.values[0]))];
 }

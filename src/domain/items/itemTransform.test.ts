@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildStrokeThrough } from '../../../test/fixtures/ink';
+import { buildStrokeFromCoordinates } from '../../../test/fixtures/ink';
 import { buildAnnotation, buildImage } from '../../../test/fixtures/sampleLibrary';
 import { decodePoints } from '../ink/pointCodec';
 import { getContentSize } from '../geometry/pageGeometry';
@@ -11,7 +11,7 @@ const geometry = { widthPt: 600, heightPt: 800, rotation: 0 } as const;
 const destination = { pageId: 'target', geometry, center: { x: 300, y: 300 }, firstZIndex: 7 };
 
 it('scales the points and width of a stroke, and keeps its audio link', () => {
-  const stroke = buildStrokeThrough('page', '10,10 20,30', {
+  const stroke = buildStrokeFromCoordinates('page', '10,10 20,30', {
     widthPt: 2,
     audioClipId: 'clip',
     audioOffsetMs: 5,
@@ -30,7 +30,7 @@ it('scales the points and width of a stroke, and keeps its audio link', () => {
 });
 
 it.each([1.7, 6, 18])('restores a stroke that is reduced %f times and enlarged again', (factor) => {
-  const stroke = buildStrokeThrough('page', '10.35,10.7 220.15,330.45 401.3,90.85', {
+  const stroke = buildStrokeFromCoordinates('page', '10.35,10.7 220.15,330.45 401.3,90.85', {
     widthPt: 1.5,
   });
   const reduced = transformItem(stroke, getScalingMatrix(1 / factor, { x: 5, y: 5 }));
@@ -42,10 +42,10 @@ it.each([1.7, 6, 18])('restores a stroke that is reduced %f times and enlarged a
 
 it('limits a reduction by the thinnest stroke, and never forces an enlargement', () => {
   const strokes = [1.5, 14].map((widthPt) =>
-    buildStrokeThrough('page', '0,0 500,500', { widthPt }),
+    buildStrokeFromCoordinates('page', '0,0 500,500', { widthPt }),
   );
   expect(getMinScale(strokes)).toBeCloseTo(1 / 20);
-  expect(getMinScale([buildStrokeThrough('page', '5,5')])).toBe(1);
+  expect(getMinScale([buildStrokeFromCoordinates('page', '5,5')])).toBe(1);
 });
 
 it.each([0, 90, 180, 270] as const)(
@@ -64,7 +64,7 @@ it.each([0, 90, 180, 270] as const)(
 
 it('links a copied stroke to the copy of its annotation', () => {
   const annotation = buildAnnotation('page', { type: 'ink', noteText: 'note' });
-  const stroke = buildStrokeThrough('page', '10,10', { annotationId: annotation.id });
+  const stroke = buildStrokeFromCoordinates('page', '10,10', { annotationId: annotation.id });
   const [strokeCopy, annotationCopy] = copyItems(
     { items: [stroke, annotation], rotation: 0 },
     destination,

@@ -139,7 +139,7 @@ export function restoreFontSize({ shrinkFactor = 1, ...box }: TextBox): TextBox 
  * Gives `requestedBox` the height of its text. Text that would pass the right margin or the bottom
  * of the page moves left or up, and text taller than the page gets a smaller font.
  */
-export async function fitToPage(
+export async function fitTextBoxToPage(
   requestedBox: TextBox,
   geometry: PageGeometry,
   loadLayout: (request: TextBoxLayoutRequest) => Promise<TextBoxLayout>,
@@ -151,7 +151,7 @@ export async function fitToPage(
   const pageHeightPt = getDisplayedSize({ ...geometry, rotation: box.rect.rotation }).height;
   const fontScale = Math.sqrt(pageHeightPt / (sizeEm.height * fontSizePt));
   if (fontScale < 1) {
-    return fitToPage(
+    return fitTextBoxToPage(
       requestedBox,
       geometry,
       loadLayout,

@@ -6,7 +6,10 @@ interface TimedStroke {
 }
 
 /** Returns how many of `entries`, which ascend by `startMs`, start at or before `timeMs`. */
-export function countStarted(entries: readonly { startMs: number }[], timeMs: number): number {
+export function countStartedEntries(
+  entries: readonly { startMs: number }[],
+  timeMs: number,
+): number {
   let [low, high] = [0, entries.length];
   while (low < high) {
     const middle = (low + high) >> 1;
@@ -37,7 +40,7 @@ export class StrokeTimeline {
   /** Returns the strokes that start in the interval (`afterMs`, `untilMs`]. */
   listStrokes(afterMs: number, untilMs: number): Stroke[] {
     return this.entries
-      .slice(countStarted(this.entries, afterMs), countStarted(this.entries, untilMs))
+      .slice(countStartedEntries(this.entries, afterMs), countStartedEntries(this.entries, untilMs))
       .map(({ stroke }) => stroke);
   }
 }

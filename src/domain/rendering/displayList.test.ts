@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildStrokeThrough } from '../../../test/fixtures/ink';
+import { buildStrokeFromCoordinates } from '../../../test/fixtures/ink';
 import { createMark } from '../../../test/fixtures/marks';
 import { getPointBounds } from '../geometry/geometry';
 import { listDrawCommands } from '../items/itemOperations';
@@ -12,9 +12,9 @@ it('orders commands by layer, then by zIndex', () => {
   const items = [
     ...createMark('image', rect),
     ...createMark('highlight', rect),
-    buildStrokeThrough('page', '0,0', { tool: 'marker', zIndex: 9 }),
-    buildStrokeThrough('page', '1,1', { tool: 'pen', zIndex: 1 }),
-    buildStrokeThrough('page', '2,2', { tool: 'pen', zIndex: 2 }),
+    buildStrokeFromCoordinates('page', '0,0', { tool: 'marker', zIndex: 9 }),
+    buildStrokeFromCoordinates('page', '1,1', { tool: 'pen', zIndex: 1 }),
+    buildStrokeFromCoordinates('page', '2,2', { tool: 'pen', zIndex: 2 }),
     ...createMark('signature', rect),
   ];
   expect(buildDisplayList(items.toReversed())).toEqual(items.flatMap(listDrawCommands));
@@ -22,7 +22,7 @@ it('orders commands by layer, then by zIndex', () => {
 
 it('lists exactly the strokes whose commands differ between two times', () => {
   const strokes = [null, 0, 100, 100, 200].map((audioOffsetMs, zIndex) =>
-    buildStrokeThrough('page', '0,0', { audioOffsetMs, zIndex }),
+    buildStrokeFromCoordinates('page', '0,0', { audioOffsetMs, zIndex }),
   );
   const createTimes = () => {
     const timeline = new StrokeTimeline(strokes, (stroke) => stroke.audioOffsetMs);

@@ -140,7 +140,7 @@ export function findGlyphOffset(
 }
 
 /** Returns the ranges whose glyphs have their centre in one of `rects`, in ascending order. */
-export function findCoveredRanges(layout: TextLayout, rects: readonly Rect[]): TextRange[] {
+export function findRangesInRects(layout: TextLayout, rects: readonly Rect[]): TextRange[] {
   const ranges: { start: number; end: number }[] = [];
   let isInsideRange = false;
   for (let offset = 0; offset < layout.text.length; offset++) {

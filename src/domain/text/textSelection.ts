@@ -2,7 +2,7 @@ import type { Point, Rect, Segment } from '../geometry/geometry';
 import { transformPoint } from '../geometry/matrix';
 import { getContentSize, getContentToPageMatrix } from '../geometry/pageGeometry';
 import type { TextRange } from './foldText';
-import { findCoveredRanges, findGlyphOffset, getGlyphRect } from './textGeometry';
+import { findRangesInRects, findGlyphOffset, getGlyphRect } from './textGeometry';
 import type { TextLayout } from './textLayout';
 import { unwrapLines } from './unwrapLines';
 
@@ -102,7 +102,7 @@ export function getRangeText({ text }: TextLayout, { start, end }: TextRange): s
 
 /** Returns the text under `rects` on one line, which is the `quotedText` of a text markup. */
 export function getQuotedText(layout: TextLayout, rects: readonly Rect[]): string {
-  const ranges = findCoveredRanges(layout, rects);
+  const ranges = findRangesInRects(layout, rects);
   const texts = ranges.map((range, index) => {
     // Some apps end a line's rectangle before its hyphen.
     const gap = layout.text.slice(range.end, ranges.at(index + 1)?.start ?? range.end);

@@ -1,18 +1,18 @@
 import { expect, it } from 'vitest';
-import { buildStrokeThrough } from '../../../test/fixtures/ink';
+import { buildStrokeFromCoordinates } from '../../../test/fixtures/ink';
 import { decodePoints } from '../ink/pointCodec';
 import { StrokeIndex } from '../items/StrokeIndex';
 import type { Stroke } from '../items/pageItems';
 import { eraseAlongSegment, type EraserOptions } from './eraser';
 
-const pen = buildStrokeThrough('page', '0,50 100,50', {
+const pen = buildStrokeFromCoordinates('page', '0,50 100,50', {
   widthPt: 2,
   audioClipId: 'clip',
   audioOffsetMs: 1000,
 });
-const marker = buildStrokeThrough('page', '0,80 100,80', { tool: 'marker' });
-const dot = buildStrokeThrough('page', '53,20');
-const surroundingStroke = buildStrokeThrough('page', '0,0 0,200 100,200');
+const marker = buildStrokeFromCoordinates('page', '0,80 100,80', { tool: 'marker' });
+const dot = buildStrokeFromCoordinates('page', '53,20');
+const surroundingStroke = buildStrokeFromCoordinates('page', '0,0 0,200 100,200');
 
 function eraseVertically(options: Partial<EraserOptions>) {
   const index = new StrokeIndex();

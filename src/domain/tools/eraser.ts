@@ -80,7 +80,7 @@ export function eraseAlongSegment(
   options: EraserOptions,
 ): ChangeSet {
   const removed = index
-    .findIntersecting(path, options.radiusPt)
+    .findIntersectingStrokes(path, options.radiusPt)
     .filter((stroke) => !options.isMarkerOnly || stroke.tool === 'marker');
   const added =
     options.mode === 'partial'

@@ -26,7 +26,7 @@ export function findEnclosedItems(
   polygon: readonly Point[],
 ): PageItem[] {
   const isInside = (point: Point): boolean => isInsidePolygon(point, polygon);
-  return [...strokeIndex.findInRect(getPointBounds(polygon)), ...objects]
+  return [...strokeIndex.findStrokesInRect(getPointBounds(polygon)), ...objects]
     .filter((item) => getDefinition(item).isEnclosed?.(item, isInside))
     .sort((first, second) => first.zIndex - second.zIndex);
 }

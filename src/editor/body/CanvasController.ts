@@ -56,7 +56,7 @@ export class CanvasController {
     this.scene = new Scene(editor, viewport);
     this.selectionHandler = new SelectionHandler(editor);
     this.dispatcher = new InputDispatcher(editor.model, viewport, () => this.listInputHandlers());
-    this.inputContext = createInputContext(viewport.live, this.getInputConfig(), (event) =>
+    this.inputContext = createInputContext(viewport.sharedCamera, this.getInputConfig(), (event) =>
       this.handleEvent(event),
     );
     makeObservable<this, 'handleEvent'>(this, {
@@ -110,13 +110,11 @@ export class CanvasController {
 
   private getInputConfig(): InputConfig {
     const { tools, settings, model } = this.editor;
-    const dragTargets = this.dispatcher
-      .listDragTargets()
-      .map((target) => ({
-        pageIndex: target.pageIndex,
-        rect: { ...target.rect },
-        yieldsToTool: target.yieldsToTool,
-      }));
+    const dragTargets = this.dispatcher.listDragTargets().map((target) => ({
+      pageIndex: target.pageIndex,
+      rect: { ...target.rect },
+      hasToolPrecedence: target.hasToolPrecedence,
+    }));
     return {
       toolInput: tools.activeTool.input,
       canFingerUseTool: canFingerUseTool(settings),

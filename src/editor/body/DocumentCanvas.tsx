@@ -19,7 +19,7 @@ import type { Editor } from '../Editor';
 import { CanvasGestureDetector } from '../../canvas/input/CanvasGestureDetector';
 import { PageFrames } from '../../canvas/PageFrames';
 import { SceneCanvas } from '../../canvas/scene/SceneCanvas';
-import { readCamera } from '../../canvas/viewport/liveCamera';
+import { readCamera } from '../../canvas/viewport/sharedCamera';
 import type { Viewport } from '../../canvas/viewport/Viewport';
 import type { PageOverlay } from '../../canvas/scene/PageOverlay';
 import type { InputHandler } from '../tools/InputHandler';
@@ -38,12 +38,12 @@ interface DocumentCanvasProps {
 }
 
 function useCameraSync(viewport: Viewport): void {
-  const sharedCamera = viewport.live;
+  const sharedCamera = viewport.sharedCamera;
   const { handleCameraChange } = viewport;
   useAnimatedReaction(
     () => ({
       camera: readCamera(sharedCamera),
-      isGestureActive: sharedCamera.isHeld.get(),
+      isGestureActive: sharedCamera.isGestureActive.get(),
       jumpCount: sharedCamera.jumpCount.get(),
     }),
     ({ camera, isGestureActive, jumpCount }, previous) => {

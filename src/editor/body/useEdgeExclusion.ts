@@ -19,7 +19,7 @@ export function useEdgeExclusion(tools: Toolbox): (event: GestureResponderEvent)
       (isReading) =>
         isReading
           ? edgeGestures.clearExclusion()
-          : edgeGestures.excludeNear(FIRST_LINE_WINDOW_Y_DP),
+          : edgeGestures.setExclusionBand(FIRST_LINE_WINDOW_Y_DP),
       { fireImmediately: true },
     );
     return () => {
@@ -28,6 +28,6 @@ export function useEdgeExclusion(tools: Toolbox): (event: GestureResponderEvent)
     };
   }, [edgeGestures, isFocused, tools]);
   return ({ nativeEvent }) => {
-    if (tools.activeTool.input !== 'none') edgeGestures?.excludeNear(nativeEvent.pageY);
+    if (tools.activeTool.input !== 'none') edgeGestures?.setExclusionBand(nativeEvent.pageY);
   };
 }

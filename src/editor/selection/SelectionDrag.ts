@@ -8,7 +8,7 @@ import { confineToPage } from '../../domain/items/confineToPage';
 import type { PagePointer } from '../../canvas/input/pagePointer';
 import { toSkiaMatrix } from '../../canvas/drawing/picture';
 import type { Editor } from '../Editor';
-import { collectItems, placeItems } from './itemTransfer';
+import { collectItems, copyItemsToPage } from './itemTransfer';
 import type { ChangeSet } from '../../domain/changes/changeSet';
 import type { Drag } from '../tools/InputHandler';
 import { isGroupItem, isStroke, transformItem } from '../../domain/items/itemOperations';
@@ -95,7 +95,7 @@ export class SelectionDrag implements Drag {
       width: 0,
       height: 0,
     });
-    return placeItems(
+    return copyItemsToPage(
       editor,
       collectItems(editor, this.items),
       content,

@@ -10,7 +10,7 @@ import {
 } from '../../domain/geometry/geometry';
 import type { PageItem } from '../../domain/items/pageItems';
 import type { Unsubscribe } from '../../domain/task';
-import { TOUCH_TARGET_SIZE } from '../../ui/theme/tokens';
+import { TOUCH_TARGET_SIZE_DP } from '../../ui/theme/tokens';
 import type { PagePointer } from '../../canvas/input/pagePointer';
 import { Drawing } from '../../canvas/drawing/Drawing';
 import type { Editor } from '../Editor';
@@ -81,18 +81,21 @@ export class SelectionHandler implements InputHandler {
       ? getRectCorners(inflateRect(frame.rect, FRAME_MARGIN_DP / scale))
       : [];
     const insetDp =
-      Math.min(frame.rect.width * scale, frame.rect.height * scale, TOUCH_TARGET_SIZE) / 4;
+      Math.min(frame.rect.width * scale, frame.rect.height * scale, TOUCH_TARGET_SIZE_DP) / 4;
     const createHandle = (center: Point, fixedCorner: Point | null): DragTarget =>
-      createTarget({ ...center, width: 0, height: 0 }, TOUCH_TARGET_SIZE / 2, fixedCorner);
+      createTarget({ ...center, width: 0, height: 0 }, TOUCH_TARGET_SIZE_DP / 2, fixedCorner);
     const { isInkToolActive } = this;
     return [
       ...(isInkToolActive ? [createHandle(getMoveHandleCenter(frame.rect, scale), null)] : []),
       // The centre precedes the corner targets, which overlap it in a small selection.
-      { ...createTarget(frame.rect, -insetDp, null), yieldsToTool: isInkToolActive },
+      { ...createTarget(frame.rect, -insetDp, null), hasToolPrecedence: isInkToolActive },
       ...handles.map((handle, index) =>
         createHandle(handle, getRectCorners(frame.rect)[(index + 2) % 4]),
       ),
-      { ...createTarget(frame.rect, 2 * FRAME_MARGIN_DP, null), yieldsToTool: isInkToolActive },
+      {
+        ...createTarget(frame.rect, 2 * FRAME_MARGIN_DP, null),
+        hasToolPrecedence: isInkToolActive,
+      },
     ];
   }
 
@@ -145,7 +148,7 @@ export class SelectionHandler implements InputHandler {
     const content = new PageContent(pageId);
     content.applyChange({ added: items, removed: [] });
     const pixelsPerPoint = Math.min(
-      viewport.getPageScale(pageIndex) * viewport.live.pixelRatio,
+      viewport.getPageScale(pageIndex) * viewport.sharedCamera.pixelRatio,
       MAX_PREVIEW_SIDE_PX / Math.max(rect.width, rect.height),
     );
     this.previewInk = new InkLayers(

@@ -28,7 +28,7 @@ export function collectItems(
 }
 
 /** Returns the items to add to `content`. Audio links are kept only within the same document. */
-export function placeItems(
+export function copyItemsToPage(
   editor: Editor,
   source: TransferredItems,
   content: PageContent,

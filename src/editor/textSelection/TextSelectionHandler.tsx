@@ -18,7 +18,7 @@ import {
   getCharacterRange,
   getRangeCaret,
 } from '../../domain/text/textSelection';
-import { TOUCH_TARGET_SIZE } from '../../ui';
+import { TOUCH_TARGET_SIZE_DP } from '../../ui';
 import { TextTint } from './TextTint';
 import type { LayoutSource, TextSelectionStore, TextSelection } from './TextSelectionStore';
 import type { PageLayerName, RenderedPage } from '../../canvas/scene/PageOverlay';
@@ -74,7 +74,7 @@ export class TextSelectionHandler implements InputHandler {
       pageIndex: activeSelection.pageIndex,
       rect: inflateRect(
         { ...handle.getOuterPoint(HANDLE_RADIUS_DP), width: 0, height: 0 },
-        TOUCH_TARGET_SIZE / 2 / scale,
+        TOUCH_TARGET_SIZE_DP / 2 / scale,
       ),
       beginDrag: (pointer) => this.beginHandleDrag(activeSelection, handles, pointer),
     }));

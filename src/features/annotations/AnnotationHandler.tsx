@@ -45,7 +45,7 @@ export class AnnotationHandler implements InputHandler {
 
   get dragTargets(): DragTarget[] {
     const { tools, viewport, model } = this.annotations.editor;
-    if (tools.activeTool.targets?.annotations !== 'drag' || !viewport.isAtRest) return [];
+    if (tools.activeTool.targets?.annotations !== 'drag' || !viewport.isIdle) return [];
     return viewport.listPageIndexes().flatMap((pageIndex) =>
       (model.contents.getContent(model.pages[pageIndex].id)?.objects ?? [])
         .filter(isAnnotation)

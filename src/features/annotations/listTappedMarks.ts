@@ -25,7 +25,10 @@ export function listTappedMarks(
   const pageAnnotations = sortInDrawingOrder(content.objects).filter(isAnnotation).reverse();
   for (const toleranceDp of TAP_TOLERANCES_DP) {
     const tolerancePt = toleranceDp / scale;
-    const strokes = content.strokeIndex.findIntersecting({ start: point, end: point }, tolerancePt);
+    const strokes = content.strokeIndex.findIntersectingStrokes(
+      { start: point, end: point },
+      tolerancePt,
+    );
     const annotations = pageAnnotations.filter(
       (annotation) =>
         isItemHit(annotation, point, tolerancePt) ||

@@ -47,7 +47,7 @@ function useCommentCache({ editor, pdf }: ReaderContext): CommentCache {
   useEffect(
     () =>
       reaction(
-        () => editor.hasDrawnView && editor.viewport.isAtRest && editor.viewport.listPageIndexes(),
+        () => editor.hasDrawnView && editor.viewport.isIdle && editor.viewport.listPageIndexes(),
         // A page that cannot be read shows its own error.
         (pageIndexes) => pageIndexes && void Promise.allSettled([comments.loadPages(pageIndexes)]),
         { fireImmediately: true, equals: compareShallow },

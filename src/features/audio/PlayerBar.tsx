@@ -9,7 +9,7 @@ import {
   Slider,
   spacing,
   Text,
-  TOUCH_TARGET_SIZE,
+  TOUCH_TARGET_SIZE_DP,
   useTheme,
 } from '../../ui';
 import { usePane } from '../../editor/usePane';
@@ -122,7 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE_DP,
     paddingLeft: spacing.md,
   },
   controls: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },

@@ -190,7 +190,10 @@ export class FormStore {
       (MAX_VIEW_WIDTH_FRACTION * viewport.layout.viewSize.width) / widthDp,
     );
     const from = this.automaticZoom?.to === zoom ? this.automaticZoom.from : zoom;
-    this.zoomAtWidget(widget, Math.min(Math.max(from, zoom * factor), viewport.live.maxZoom));
+    this.zoomAtWidget(
+      widget,
+      Math.min(Math.max(from, zoom * factor), viewport.sharedCamera.maxZoom),
+    );
     this.automaticZoom = { from, to: viewport.camera.zoom };
   }
 

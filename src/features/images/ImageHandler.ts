@@ -20,7 +20,9 @@ export class ImageHandler implements InputHandler {
     );
     if (!content || !image) return false;
     const segment = { start: point, end: point };
-    if (content.strokeIndex.findIntersecting(segment, STROKE_TAP_RADIUS_DP / scale).length > 0)
+    if (
+      content.strokeIndex.findIntersectingStrokes(segment, STROKE_TAP_RADIUS_DP / scale).length > 0
+    )
       return false;
     if (!selection.frame) selection.selectItems([image]);
     return true;

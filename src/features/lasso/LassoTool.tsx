@@ -71,7 +71,8 @@ export class LassoTool implements ToolbarTool {
     const { point, pageId, scale } = pointer;
     const strokeIndex = model.contents.getContent(pageId)?.strokeIndex;
     const strokes =
-      strokeIndex?.findIntersecting({ start: point, end: point }, TAP_RADIUS_DP / scale) ?? [];
+      strokeIndex?.findIntersectingStrokes({ start: point, end: point }, TAP_RADIUS_DP / scale) ??
+      [];
     selection.selectItems(
       strokes.sort((first, second) => second.zIndex - first.zIndex).slice(0, 1),
     );

@@ -2,7 +2,7 @@ import { action, observable, runInAction } from 'mobx';
 import type { Editor } from '../../editor/Editor';
 import {
   collectItems,
-  placeItems,
+  copyItemsToPage,
   type TransferredItems,
 } from '../../editor/selection/itemTransfer';
 import { revealItems } from '../../canvas/viewport/revealChange';
@@ -38,7 +38,7 @@ function insertItems(
     .loadContent(model.pages[pageIndex].id)
     .then((content) =>
       runInAction(() => {
-        const added = placeItems(editor, source, content, center);
+        const added = copyItemsToPage(editor, source, content, center);
         selection.selectItems(added.filter((item) => !isGroupItem(item)));
         model.applyChange({ added, removed: [] });
         revealItems(editor, added);

@@ -58,7 +58,7 @@ export class SearchResults {
 
   async runSearch(signal: AbortSignal): Promise<void> {
     try {
-      await this.textSource.search(this.foldedQuery, signal, (progress) =>
+      await this.textSource.searchPages(this.foldedQuery, signal, (progress) =>
         this.appendHits(progress),
       );
       const { hasText, failedPageCount } = await this.textSource.getCoverage();

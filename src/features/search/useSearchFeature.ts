@@ -14,7 +14,7 @@ function useBackgroundIndexing({ editor, textSource }: ReaderContext): void {
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    const waitUntilIdle = (): Promise<void> => when(() => editor.viewport.isAtRest, { signal });
+    const waitUntilIdle = (): Promise<void> => when(() => editor.viewport.isIdle, { signal });
     const indexPages = (): void =>
       void Promise.allSettled([textSource.indexMissingPages(signal, waitUntilIdle)]);
     let timer: ReturnType<typeof setTimeout> | undefined;

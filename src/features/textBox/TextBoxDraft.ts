@@ -4,7 +4,7 @@ import { createId } from '../../domain/id';
 import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { TextBox } from '../../domain/items/pageItems';
 import {
-  fitToPage,
+  fitTextBoxToPage,
   getLayoutRequest,
   getSizeEm,
   hasWrappedLines,
@@ -114,7 +114,7 @@ export class TextBoxDraft {
     const requestedBox = this.hasAutomaticWidth
       ? setAutomaticWrapWidth(this.requestedBox, geometry)
       : this.requestedBox;
-    const fittedBox = await fitToPage(requestedBox, geometry, loadLayout);
+    const fittedBox = await fitTextBoxToPage(requestedBox, geometry, loadLayout);
     if (box === this.box && !this.isStale && !hasEqualGeometry(box, fittedBox))
       this.storeBox(fittedBox);
   }

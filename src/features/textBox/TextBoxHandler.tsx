@@ -5,7 +5,7 @@ import { inflateRect, type Point } from '../../domain/geometry/geometry';
 import { invertMatrix, transformPoint } from '../../domain/geometry/matrix';
 import type { TextBox } from '../../domain/items/pageItems';
 import { getEmToPageMatrix, getSizeEm } from '../../domain/items/textBox';
-import { TOUCH_TARGET_SIZE } from '../../ui';
+import { TOUCH_TARGET_SIZE_DP } from '../../ui';
 import { lightColors } from '../../ui/theme/tokens';
 import type { TextBoxStore } from './TextBoxStore';
 import type { PageLayerName, RenderedPage } from '../../canvas/scene/PageOverlay';
@@ -44,7 +44,7 @@ export class TextBoxHandler implements InputHandler {
       move: (pointer) =>
         draft.setWrapWidth(transformPoint(pageToEm, pointer.mapToPage(pageIndex)).x),
     };
-    const radiusPt = TOUCH_TARGET_SIZE / 2 / editor.viewport.getPageScale(pageIndex);
+    const radiusPt = TOUCH_TARGET_SIZE_DP / 2 / editor.viewport.getPageScale(pageIndex);
     const rect = inflateRect({ ...getWidthHandle(draft.box), width: 0, height: 0 }, radiusPt);
     return [{ pageIndex, rect, beginDrag: () => drag }];
   }

@@ -25,7 +25,7 @@ export const ZoomStrip = observer(function ZoomStrip({
   const stripRef = useRef<ComponentRef<typeof View>>(null);
   const excludeBackGesture = (): void => {
     if (stripRef.current)
-      edgeGestures?.excludeNear(stripRef.current.getBoundingClientRect().y + height / 3);
+      edgeGestures?.setExclusionBand(stripRef.current.getBoundingClientRect().y + height / 3);
   };
   useEffect(() => zoomWindow.startReactions(), [zoomWindow]);
   return (

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { createDocumentView, scrollViewport } from '../../../test/support/documentView';
-import { readCamera } from '../../canvas/viewport/liveCamera';
+import { readCamera } from '../../canvas/viewport/sharedCamera';
 import { appendPage } from '../../documents/notebooks/notebookPages';
 import { containsPoint, getRectCorners, inflateRect } from '../../domain/geometry/geometry';
 import { ZoomWindow } from './ZoomWindow';
@@ -30,7 +30,7 @@ function openZoomWindow(view = createDocumentView(), handleDocumentEnd = () => {
     },
     async advanceTime(durationMs: number) {
       await vi.advanceTimersByTimeAsync(durationMs);
-      strip.handleCameraChange(readCamera(strip.live), false, Infinity);
+      strip.handleCameraChange(readCamera(strip.sharedCamera), false, Infinity);
       await vi.advanceTimersByTimeAsync(100);
     },
     isFrameVisible() {

@@ -16,7 +16,7 @@ import {
   getRectCenter,
   type Rect,
 } from '../../domain/geometry/geometry';
-import { getLineSpacing } from '../../domain/paper';
+import { getLineSpacingPt } from '../../domain/paper';
 import type { Unsubscribe } from '../../domain/task';
 import { lightColors } from '../../ui/theme/tokens';
 import { INPUT_PRIORITY, type Drag, type InputHandler } from '../../editor/tools/InputHandler';
@@ -71,8 +71,8 @@ export class ZoomWindow {
 
   /** The strip's last idle position, as a percentage of the page's width. */
   get linePercent(): number {
-    const { layout, restCamera } = this.viewport;
-    return Math.max(0, Math.round(100 * getViewAnchor(layout, restCamera, 0).xFraction));
+    const { layout, idleCamera } = this.viewport;
+    return Math.max(0, Math.round(100 * getViewAnchor(layout, idleCamera, 0).xFraction));
   }
 
   /** For the strip's canvas. */
@@ -89,12 +89,12 @@ export class ZoomWindow {
   /** Keeps the frame on its page and in the main view, whichever of the two moves. */
   startReactions(): Unsubscribe {
     const stopStripReaction = reaction(
-      () => this.viewport.restCamera,
+      () => this.viewport.idleCamera,
       () => this.isDraggingFrame || this.clampAndRevealFrame(),
       { equals: compareStructural },
     );
     const stopMainReaction = reaction(
-      () => this.mainView.viewport.restCamera,
+      () => this.mainView.viewport.idleCamera,
       () => this.isDraggingFrame || this.followMainView(),
       // Both viewports must have updated their layouts after a page change.
       { scheduler: (run) => void Promise.resolve().then(run) },
@@ -118,7 +118,7 @@ export class ZoomWindow {
     const { viewport, frame, pageRect } = this;
     const { model } = this.mainView;
     const spacingDp =
-      getLineSpacing(model.pages[frame.pageIndex].paperStyle) *
+      getLineSpacingPt(model.pages[frame.pageIndex].paperStyle) *
       viewport.getPageScale(frame.pageIndex);
     if (pageRect.y + pageRect.height - viewport.screenRect.height >= spacingDp) {
       viewport.animateScrollBy({ x: pageRect.x, y: spacingDp });

@@ -43,7 +43,7 @@ export const expoDesktopInput: DesktopInput = {
 
 export const expoEdgeGestures: EdgeGestures | undefined = Platform.select({
   android: {
-    excludeNear: (windowY: number) =>
+    setExclusionBand: (windowY: number) =>
       void deviceInputModule.setExcludedBand(windowY - EXCLUDED_ABOVE_DP, EXCLUDED_HEIGHT_DP),
     clearExclusion: () => void deviceInputModule.setExcludedBand(0, 0),
   },

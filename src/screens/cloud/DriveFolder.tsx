@@ -47,7 +47,7 @@ function useLibraryFolderName(folderId: string | null): string {
 
 /** Replaces the transfer list, which a phone cannot show beside a drive. */
 const CurrentTransfer = observer(function CurrentTransfer(): ReactNode {
-  const transfer = useCloudStore().queue.foremostTransfer;
+  const transfer = useCloudStore().queue.primaryTransfer;
   return transfer && <TransferRow transfer={transfer} />;
 });
 

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, spacing, Text, TOUCH_TARGET_SIZE } from '../../ui';
+import { Button, spacing, Text, TOUCH_TARGET_SIZE_DP } from '../../ui';
 import type { CloudAccount } from './CloudAccount';
 import { DriveRow } from './DriveRow';
 import type { CloudTransfer } from './transferJobs';
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingBottom: spacing.lg },
   note: { padding: spacing.sm },
   heading: {
-    minHeight: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE_DP,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -46,7 +46,9 @@ export function useCloudStore(): CloudStore {
       onSaveError: (error) => showError(error, 'Couldn’t save the list of transfers'),
     },
   );
-  services.wakeLock.holdWhile(() => store.isOnline && store.queue.transfers.some(isTransferActive));
+  services.wakeLock.acquireLockWhile(
+    () => store.isOnline && store.queue.transfers.some(isTransferActive),
+  );
   storesByServices.set(services, store);
   return store;
 }

@@ -8,7 +8,7 @@ import {
   radii,
   spacing,
   Text,
-  TOUCH_TARGET_SIZE,
+  TOUCH_TARGET_SIZE_DP,
   TOUCH_TARGET_STYLE,
   Touchable,
 } from '../../ui';
@@ -19,7 +19,7 @@ import { openDocument } from '../../features/routing/documentRoutes';
 import { openFolder } from './folderRoutes';
 import type { LibraryStore } from './LibraryStore';
 
-export const ROW_COVER_SIZE = 52;
+export const ROW_COVER_SIZE_DP = 52;
 
 interface EntryItemProps {
   readonly store: LibraryStore;
@@ -70,7 +70,7 @@ export const EntryItem = observer(function EntryItem({
             ]
           }
         >
-          <EntryCover entry={entry} size={tileCoverSizeDp ?? ROW_COVER_SIZE} />
+          <EntryCover entry={entry} size={tileCoverSizeDp ?? ROW_COVER_SIZE_DP} />
         </View>
         <View style={isTile ? styles.tileTexts : styles.rowTexts}>
           <Text variant="label" numberOfLines={2}>
@@ -102,12 +102,12 @@ export const EntryItem = observer(function EntryItem({
 const useStyles = createThemedStyles((colors) => ({
   item: { flexGrow: 1, justifyContent: 'center', margin: spacing.xs },
   row: {
-    minHeight: ROW_COVER_SIZE + 20,
+    minHeight: ROW_COVER_SIZE_DP + 20,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.sm,
-    paddingRight: TOUCH_TARGET_SIZE,
+    paddingRight: TOUCH_TARGET_SIZE_DP,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },

@@ -12,7 +12,7 @@ import {
   useScreenMargin,
 } from '../../ui';
 import { EntryCover } from '../../features/libraryEntries/EntryCover';
-import { ROW_COVER_SIZE } from './EntryItem';
+import { ROW_COVER_SIZE_DP } from './EntryItem';
 import { createDocumentEntry } from '../../domain/library/libraryEntry';
 import { openDocument } from '../../features/routing/documentRoutes';
 
@@ -42,7 +42,7 @@ export function RecentDocuments({ documents, isDisabled }: RecentDocumentsProps)
             onPress={() => openDocument(document)}
             style={styles.card}
           >
-            <EntryCover entry={createDocumentEntry(document)} size={ROW_COVER_SIZE} />
+            <EntryCover entry={createDocumentEntry(document)} size={ROW_COVER_SIZE_DP} />
             <View style={styles.texts}>
               <Text variant="label" numberOfLines={1}>
                 {document.name}

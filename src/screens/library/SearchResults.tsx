@@ -17,7 +17,7 @@ import {
 } from '../../ui';
 import { useServices } from '../../services/AppServices';
 import { EntryCover } from '../../features/libraryEntries/EntryCover';
-import { ROW_COVER_SIZE } from './EntryItem';
+import { ROW_COVER_SIZE_DP } from './EntryItem';
 import { getParentId } from './folderPath';
 import { formatEntryDetails, formatEntryNames } from '../../features/libraryEntries/formatEntry';
 import type { LibraryEntry } from '../../domain/library/libraryEntry';
@@ -47,7 +47,7 @@ function HitRow({
     <ListRow
       testID="library-hit"
       title={entry.name}
-      leading={<EntryCover entry={entry} size={ROW_COVER_SIZE} />}
+      leading={<EntryCover entry={entry} size={ROW_COVER_SIZE_DP} />}
       subtitle={
         target && snippet ? (
           <>

@@ -47,7 +47,7 @@ export async function openServices(
     }),
   };
   autorun(() => setThemePreference(storage.settings.getSetting(SETTINGS.theme)));
-  services.wakeLock.holdWhile(hasSlowTask);
+  services.wakeLock.acquireLockWhile(hasSlowTask);
   services.libraryIndexer.startIndexing();
   startPagePlanVerification(services, showVerificationFailure).catch((error: unknown) =>
     showError(error, 'Couldn’t finish checking an edited PDF'),

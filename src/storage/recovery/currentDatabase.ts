@@ -12,7 +12,7 @@ import type { StorageServices } from '../api/Storage';
 import { StorageError } from '../StorageError';
 import { SNAPSHOT_DIRECTORY } from './snapshots';
 
-export const MARKER_DIRECTORY = 'database';
+const MARKER_DIRECTORY = 'database';
 
 export function getDatabaseName(generation: number): string {
   return `library-${generation}.db`;

@@ -1,7 +1,7 @@
 import { Fragment, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { spacing, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { spacing, TOUCH_TARGET_SIZE_DP } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
 interface BreadcrumbProps {
@@ -59,9 +59,9 @@ const styles = StyleSheet.create({
   container: { marginHorizontal: -spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   segment: {
-    minWidth: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE_DP,
     maxWidth: 240,
-    minHeight: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE_DP,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

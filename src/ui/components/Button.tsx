@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
 import { useTheme } from '../theme/theme';
-import { radii, spacing, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { radii, spacing, TOUCH_TARGET_SIZE_DP } from '../theme/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const VARIANT_COLORS = {
@@ -51,7 +51,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE_DP,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

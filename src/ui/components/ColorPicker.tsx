@@ -4,7 +4,7 @@ import CustomColorPicker, { colorKit, HueSlider, Panel1 } from 'reanimated-color
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { lightColors, radii, spacing, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { lightColors, radii, spacing, TOUCH_TARGET_SIZE_DP } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
 interface ColorSwatchProps {
@@ -79,7 +79,7 @@ export function ColorPicker({
           value={value}
           onCompleteJS={({ hex }) => onChange(hex.slice(0, 7).toLowerCase())}
           thumbSize={28}
-          sliderThickness={TOUCH_TARGET_SIZE}
+          sliderThickness={TOUCH_TARGET_SIZE_DP}
           boundedThumb
           style={styles.column}
         >
@@ -96,15 +96,15 @@ const useStyles = createThemedStyles((colors) => ({
   swatches: { flexDirection: 'row', flexWrap: 'wrap' },
   target: {
     width: '20%',
-    minWidth: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE_DP,
+    height: TOUCH_TARGET_SIZE_DP,
     alignItems: 'center',
     justifyContent: 'center',
   },
   swatch: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: TOUCH_TARGET_SIZE,
+    borderRadius: TOUCH_TARGET_SIZE_DP,
     boxShadow: `inset 0 0 0 1px ${colors.text}40`,
   },
   panel: { height: 140, borderRadius: radii.control },

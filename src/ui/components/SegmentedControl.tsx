@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
 import { createThemedStyles } from '../theme/theme';
-import { radii, spacing, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { radii, spacing, TOUCH_TARGET_SIZE_DP } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -69,8 +69,8 @@ const useStyles = createThemedStyles((colors) => ({
   option: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: TOUCH_TARGET_SIZE,
-    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE_DP,
+    minHeight: TOUCH_TARGET_SIZE_DP,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.xs,

@@ -2,7 +2,7 @@ import NativeSlider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useTheme } from '../theme/theme';
-import { TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { TOUCH_TARGET_SIZE_DP } from '../theme/tokens';
 
 interface SliderProps {
   /** The accessible name. */
@@ -47,7 +47,7 @@ export function Slider({
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.accentSoft}
         thumbTintColor={colors.accent}
-        style={{ height: TOUCH_TARGET_SIZE }}
+        style={{ height: TOUCH_TARGET_SIZE_DP }}
       />
     </View>
   );

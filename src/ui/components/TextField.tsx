@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { radii, spacing, TOUCH_TARGET_SIZE, typography } from '../theme/tokens';
+import { radii, spacing, TOUCH_TARGET_SIZE_DP, typography } from '../theme/tokens';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   readonly ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -85,14 +85,14 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE_DP,
     paddingRight: spacing.md,
     fontSize: typography.body.fontSize,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  compact: { minHeight: TOUCH_TARGET_SIZE, maxHeight: TOUCH_TARGET_SIZE },
+  compact: { minHeight: TOUCH_TARGET_SIZE_DP, maxHeight: TOUCH_TARGET_SIZE_DP },
   multiline: {
     minHeight: 112,
     maxHeight: 220,

@@ -4,7 +4,7 @@ import { IconButton } from './IconButton';
 import { navigateBack } from '../hooks/navigateBack';
 import { Text } from './Text';
 import { useIsTablet } from '../theme/theme';
-import { spacing, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { spacing, TOUCH_TARGET_SIZE_DP } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
 interface TopBarProps {
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   tabletBar: { minHeight: 56, gap: spacing.xs, paddingHorizontal: spacing.md },
   titles: {
     flex: 1,
-    minHeight: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE_DP,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
   },

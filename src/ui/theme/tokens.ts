@@ -51,11 +51,11 @@ export const shadows = {
   floating: '0 6px 24px rgba(4, 14, 9, 0.26), 0 0 0 1px rgba(255, 255, 255, 0.12)',
 } as const;
 
-export const TOUCH_TARGET_SIZE = 44;
+export const TOUCH_TARGET_SIZE_DP = 44;
 /** A square touch target that centres its content. */
 export const TOUCH_TARGET_STYLE = {
-  width: TOUCH_TARGET_SIZE,
-  height: TOUCH_TARGET_SIZE,
+  width: TOUCH_TARGET_SIZE_DP,
+  height: TOUCH_TARGET_SIZE_DP,
   alignItems: 'center',
   justifyContent: 'center',
 } as const;

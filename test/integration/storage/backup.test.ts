@@ -4,7 +4,12 @@ import { z } from 'zod';
 import { defineSetting } from '../../../src/domain/settings';
 import { buildStroke } from '../../fixtures/sampleLibrary';
 import { addSampleLibrary } from '../../support/sampleStorage';
-import { BACKUP_OPTIONS, BACKUP_PATH, restoreBytes, writeBackupBytes } from '../../support/backup';
+import {
+  BACKUP_OPTIONS,
+  BACKUP_PATH,
+  restoreBackupBytes,
+  writeBackupBytes,
+} from '../../support/backup';
 import { describeLibrary, getEntryRef, listDocumentNames } from '../../support/libraryState';
 import { createTestStorage } from '../../support/testStorage';
 
@@ -57,7 +62,7 @@ function omitEntry(namePart: string) {
 describe('backup and restore', () => {
   it('restores an equal library in an empty app', async () => {
     const target = await createTestStorage();
-    const summary = await restoreBytes(target, zipBytes);
+    const summary = await restoreBackupBytes(target, zipBytes);
     expect(summary).toEqual({ addedCount: 5, unchangedCount: 0, ...NO_FAULTS });
     expect(await describeLibrary(target)).toEqual(await describeLibrary(source));
     expect(await target.storage.checkIntegrity()).toEqual([]);
@@ -80,7 +85,7 @@ describe('backup and restore', () => {
     await storage.trash.trashEntries([getEntryRef(sample.pdf)]);
     const before = await describeLibrary(source);
 
-    expect(await restoreBytes(source, zipBytes)).toMatchObject({
+    expect(await restoreBackupBytes(source, zipBytes)).toMatchObject({
       addedCount: 2,
       unchangedCount: 3,
     });
@@ -101,7 +106,7 @@ describe('backup and restore', () => {
     );
     await source.storage.items.commitChange(sample.notebook.id, { added, removed: [] });
     const target = await createTestStorage();
-    await restoreBytes(target, await writeBackupBytes(source));
+    await restoreBackupBytes(target, await writeBackupBytes(source));
     expect(await describeLibrary(target)).toEqual(await describeLibrary(source));
   });
 
@@ -113,7 +118,7 @@ describe('backup and restore', () => {
     expect(await source.storage.backups.writeBackup(BACKUP_PATH, BACKUP_OPTIONS)).toEqual({
       missingFileCount: 1,
     });
-    const summary = await restoreBytes(
+    const summary = await restoreBackupBytes(
       await createTestStorage(),
       source.fileSystem.readFile(BACKUP_PATH),
     );
@@ -126,7 +131,7 @@ describe('backup and restore', () => {
 
   it('restores everything else when one item is invalid, and names its document', async () => {
     const target = await createTestStorage();
-    const summary = await restoreBytes(
+    const summary = await restoreBackupBytes(
       target,
       replaceInEntries(zipBytes, '"value":"Ada"', '"value":1'),
     );
@@ -139,7 +144,7 @@ describe('backup and restore', () => {
     const target = await createTestStorage();
     const controller = new AbortController();
     const onProgress = (fraction: number) => fraction >= 0.75 && controller.abort();
-    const restore = restoreBytes(target, zipBytes, { signal: controller.signal, onProgress });
+    const restore = restoreBackupBytes(target, zipBytes, { signal: controller.signal, onProgress });
     await expect(restore).rejects.toMatchObject({ name: 'AbortError' });
     expect(await describeLibrary(target)).toEqual(await describeLibrary(await createTestStorage()));
     expect([...target.fileSystem.files.keys()]).toEqual([BACKUP_PATH]);
@@ -180,7 +185,7 @@ describe('backup and restore', () => {
   ])('rejects %s and leaves the library unchanged', async (name, bytes, expectedMessage) => {
     const target = await createTestStorage();
     const before = await describeLibrary(target);
-    const restore = restoreBytes(target, bytes);
+    const restore = restoreBackupBytes(target, bytes);
     await expect(restore).rejects.toThrow(expectedMessage);
     await expect(restore).rejects.toMatchObject({
       code: name === 'a newer version' ? 'BACKUP_TOO_NEW' : 'BACKUP_INVALID',
@@ -206,7 +211,7 @@ describe('a backup that was zipped again', () => {
     ['zip with a relative path', renameEntries((name) => `../Kopie/Zażółć/${name}`)],
   ])('restores every document from the layout of %s', async (_, entries) => {
     const target = await createTestStorage();
-    expect(await restoreBytes(target, zipSync(entries))).toMatchObject(NO_FAULTS);
+    expect(await restoreBackupBytes(target, zipSync(entries))).toMatchObject(NO_FAULTS);
     expect(await describeLibrary(target)).toEqual(await describeLibrary(source));
   });
 
@@ -215,7 +220,9 @@ describe('a backup that was zipped again', () => {
       ...renameEntries((name) => `a/${name}`),
       ...renameEntries((name) => `b/${name}`),
     };
-    await expect(restoreBytes(await createTestStorage(), zipSync(entries))).rejects.toMatchObject({
+    await expect(
+      restoreBackupBytes(await createTestStorage(), zipSync(entries)),
+    ).rejects.toMatchObject({
       name: 'AmbiguousBackupError',
     });
   });
@@ -251,13 +258,24 @@ describe('a damaged backup', () => {
     'restores the rest despite %s, and an intact backup completes it',
     async (_, bytes, addedCount, incompleteNames) => {
       const target = await createTestStorage();
-      expect(await restoreBytes(target, bytes)).toMatchObject({ addedCount, incompleteNames });
+      expect(await restoreBackupBytes(target, bytes)).toMatchObject({
+        addedCount,
+        incompleteNames,
+      });
       expect(await target.storage.checkIntegrity()).toEqual([]);
-      expect(await restoreBytes(target, bytes)).toMatchObject({ addedCount: 0, repairedCount: 0 });
+      expect(await restoreBackupBytes(target, bytes)).toMatchObject({
+        addedCount: 0,
+        repairedCount: 0,
+      });
 
-      expect(await restoreBytes(target, zipBytes)).toMatchObject({ addedCount: 5 - addedCount });
+      expect(await restoreBackupBytes(target, zipBytes)).toMatchObject({
+        addedCount: 5 - addedCount,
+      });
       expect(await describeLibrary(target)).toEqual(await describeLibrary(source));
-      expect(await restoreBytes(target, zipBytes)).toMatchObject({ addedCount: 0, ...NO_FAULTS });
+      expect(await restoreBackupBytes(target, zipBytes)).toMatchObject({
+        addedCount: 0,
+        ...NO_FAULTS,
+      });
       expect(await target.storage.checkIntegrity()).toEqual([]);
     },
   );

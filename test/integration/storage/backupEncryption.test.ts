@@ -4,7 +4,7 @@ import { createId } from '../../../src/domain/id';
 import type { PasswordRequest } from '../../../src/storage/api/backups';
 import { buildAnnotation, buildImage } from '../../fixtures/sampleLibrary';
 import { openSampleLibrary } from '../../support/sampleStorage';
-import { BACKUP_OPTIONS, restoreBytes, writeBackupBytes } from '../../support/backup';
+import { BACKUP_OPTIONS, restoreBackupBytes, writeBackupBytes } from '../../support/backup';
 import { describeLibrary } from '../../support/libraryState';
 import { createTestStorage } from '../../support/testStorage';
 
@@ -45,7 +45,7 @@ const source = await createLibraryWithSecrets();
 it('requests no password when nothing was added to a protected PDF', async () => {
   const requestPassword = vi.fn();
   const zipBytes = await writeBackupBytes(await openSampleLibrary(), { requestPassword });
-  await restoreBytes(await createTestStorage(), zipBytes, { requestPassword });
+  await restoreBackupBytes(await createTestStorage(), zipBytes, { requestPassword });
   expect(requestPassword).not.toHaveBeenCalled();
 });
 
@@ -61,20 +61,20 @@ it('encrypts the notes, bookmarks, images and recordings of a protected PDF with
 it('restores everything else without the password, and the rest once it is given', async () => {
   const zipBytes = await writeBackupBytes(source);
   const target = await createTestStorage();
-  expect(await restoreBytes(target, zipBytes, { requestPassword: async () => null })).toMatchObject(
-    {
-      addedCount: 4,
-      incompleteNames: [],
-      lockedNames: ['Locked.pdf'],
-    },
-  );
+  expect(
+    await restoreBackupBytes(target, zipBytes, { requestPassword: async () => null }),
+  ).toMatchObject({
+    addedCount: 4,
+    incompleteNames: [],
+    lockedNames: ['Locked.pdf'],
+  });
   const expected = await describeLibrary(source);
   expect((await describeLibrary(target)).documents).toMatchObject({
     ...expected.documents,
     '/Locked.pdf': { file: '%PDF locked', clips: [], pages: [{ items: [] }] },
   });
 
-  expect(await restoreBytes(target, zipBytes)).toMatchObject({
+  expect(await restoreBackupBytes(target, zipBytes)).toMatchObject({
     addedCount: 0,
     repairedCount: 1,
     lockedNames: [],
@@ -88,7 +88,7 @@ it('encrypts every entry with encryptsAll, and accepts only the right password',
   expect(readPlainEntries(zipBytes)).toEqual([]);
   const target = await createTestStorage();
   await expect(
-    restoreBytes(target, zipBytes, { requestPassword: async () => null }),
+    restoreBackupBytes(target, zipBytes, { requestPassword: async () => null }),
   ).rejects.toMatchObject({ name: 'AbortError' });
 
   async function requestPassword({ isRequired, checkPassword }: PasswordRequest) {
@@ -100,6 +100,6 @@ it('encrypts every entry with encryptsAll, and accepts only the right password',
     ]);
     return password;
   }
-  await restoreBytes(target, zipBytes, { requestPassword });
+  await restoreBackupBytes(target, zipBytes, { requestPassword });
   expect(await describeLibrary(target)).toEqual(await describeLibrary(source));
 });

@@ -9,7 +9,7 @@ import { sql } from '../../../src/storage/database/sql';
 import { MemoryFileSystem } from '../../fakes/MemoryFileSystem';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
 import { buildPaperPages, buildStroke } from '../../fixtures/sampleLibrary';
-import { restoreBytes, writeBackupBytes } from '../../support/backup';
+import { restoreBackupBytes, writeBackupBytes } from '../../support/backup';
 import { buildPagePlan, getEntryRef, SAMPLE_SETTING } from '../../support/libraryState';
 import { openSampleLibrary } from '../../support/sampleStorage';
 import { createTestStorage } from '../../support/testStorage';
@@ -24,7 +24,7 @@ async function captureEvent(source: CommitSource, runOperation: () => Promise<un
 }
 
 function openSession(storage: Storage, documentId: string) {
-  const documents = new DocumentRegistry({ storage, pdfSessions: { open: vi.fn() } });
+  const documents = new DocumentRegistry({ storage, pdfSessions: { openSession: vi.fn() } });
   return documents.openSession(documentId, new AbortController().signal);
 }
 
@@ -109,7 +109,7 @@ it('publishes one event for a restore', async () => {
   const source = await openSampleLibrary();
   const zipBytes = await writeBackupBytes(source);
   const target = await createTestStorage();
-  const changes = await captureEvent(target.storage, () => restoreBytes(target, zipBytes));
+  const changes = await captureEvent(target.storage, () => restoreBackupBytes(target, zipBytes));
   expect(changes.flatMap((change) => (change.type === 'entries' ? change.entryIds : []))).toEqual(
     expect.arrayContaining([source.work.id, source.notebook.id, source.pdf.id]),
   );

@@ -4,8 +4,13 @@ import type { Page } from '../../../src/domain/entities';
 import { recoverLibrary } from '../../../src/storage/recovery/recoverLibrary';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
 import { buildPaperPages, buildStroke, sampleFileInspector } from '../../fixtures/sampleLibrary';
-import { restoreBytes, writeBackupBytes } from '../../support/backup';
-import { buildPagePlan, BY_NAME, getEntryRef, getRawDatabase } from '../../support/libraryState';
+import { restoreBackupBytes, writeBackupBytes } from '../../support/backup';
+import {
+  buildPagePlan,
+  SORT_BY_NAME,
+  getEntryRef,
+  getRawDatabase,
+} from '../../support/libraryState';
 import { addSampleLibrary } from '../../support/sampleStorage';
 import { createTestStorage, type TestStorage } from '../../support/testStorage';
 import { createTemporaryDirectory } from './createTemporaryDirectory';
@@ -86,7 +91,7 @@ it('keeps the page order and indexes through insertions, deletions and permutati
 it('keeps the ID, source and space of every page through a backup', async () => {
   const source = await createEditedLibrary();
   const target = await createTestStorage();
-  await restoreBytes(target, await writeBackupBytes(source));
+  await restoreBackupBytes(target, await writeBackupBytes(source));
   expect(await listAllPages(target)).toEqual(source.expectedPages);
 });
 
@@ -109,9 +114,9 @@ it('gives new page IDs to a copy, and to a restored version of a document that s
   const pages = await storage.pages.listPages(pdf.id);
   const zipBytes = await writeBackupBytes(device);
   await storage.items.commitChange(pdf.id, { added: [buildStroke(pages[0].id)], removed: [] });
-  await restoreBytes(device, zipBytes);
+  await restoreBackupBytes(device, zipBytes);
   await storage.library.copyEntries([getEntryRef(pdf)], pdf.folderId);
-  const documents = await storage.library.listDocuments(pdf.folderId, BY_NAME);
+  const documents = await storage.library.listDocuments(pdf.folderId, SORT_BY_NAME);
   const pageLists = await Promise.all(
     documents.filter(({ kind }) => kind === 'pdf').map(({ id }) => storage.pages.listPages(id)),
   );

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { buildPaperPages } from '../../fixtures/sampleLibrary';
-import { BY_NAME, getEntryRef, getRawDatabase } from '../../support/libraryState';
+import { SORT_BY_NAME, getEntryRef, getRawDatabase } from '../../support/libraryState';
 import { createTestStorage, type TestStorage } from '../../support/testStorage';
 import { LibraryModel, listSubtree, type ModelEntry } from './LibraryModel';
 
@@ -92,7 +92,7 @@ async function expectEqualFolder(testStorage: TestStorage, folder: ModelEntry) {
   const { storage, fileSystem } = testStorage;
   const children = [
     ...(await storage.library.listFolders(folder.id)),
-    ...(await storage.library.listDocuments(folder.id, BY_NAME)),
+    ...(await storage.library.listDocuments(folder.id, SORT_BY_NAME)),
   ];
   expect(children.map(({ name }) => name).sort()).toEqual(
     folder.children.map(({ name }) => name).sort(),

@@ -3,7 +3,7 @@ import { afterEach, expect, it, vi } from 'vitest';
 import { SETTINGS, TOOL_SETTINGS } from '../../../src/domain/settings';
 import { buildStroke } from '../../fixtures/sampleLibrary';
 import { openSampleLibrary } from '../../support/sampleStorage';
-import { restoreBytes, writeBackupBytes } from '../../support/backup';
+import { restoreBackupBytes, writeBackupBytes } from '../../support/backup';
 import { describeLibrary, getEntryRef } from '../../support/libraryState';
 import { createTestStorage, restartTestStorage } from '../../support/testStorage';
 
@@ -21,18 +21,21 @@ it('adds nothing on a second restore, also after the changed originals are purge
   });
   await storage.trash.trashEntries([getEntryRef(work)]);
   await storage.trash.restoreEntries([getEntryRef(oldFolder)]);
-  expect(await restoreBytes(library, zipBytes)).toMatchObject({ addedCount: 2 });
+  expect(await restoreBackupBytes(library, zipBytes)).toMatchObject({ addedCount: 2 });
 
   const expected = await describeLibrary(library);
-  expect(await restoreBytes(library, zipBytes)).toMatchObject({ addedCount: 0, unchangedCount: 4 });
+  expect(await restoreBackupBytes(library, zipBytes)).toMatchObject({
+    addedCount: 0,
+    unchangedCount: 4,
+  });
   expect(await describeLibrary(library)).toEqual(expected);
   expect(await storage.trash.listEntries()).toHaveLength(2);
   await storage.trash.purgeEntries([getEntryRef(work)]);
-  expect(await restoreBytes(library, zipBytes)).toMatchObject({ addedCount: 0 });
+  expect(await restoreBackupBytes(library, zipBytes)).toMatchObject({ addedCount: 0 });
 
   const otherDevice = await createTestStorage();
-  await restoreBytes(otherDevice, await writeBackupBytes(library));
-  expect(await restoreBytes(otherDevice, zipBytes)).toMatchObject({ addedCount: 0 });
+  await restoreBackupBytes(otherDevice, await writeBackupBytes(library));
+  expect(await restoreBackupBytes(otherDevice, zipBytes)).toMatchObject({ addedCount: 0 });
   expect(await storage.checkIntegrity()).toEqual([]);
 });
 
@@ -40,12 +43,15 @@ it('rewrites missing and truncated files, whose IDs differ from those in the bac
   const source = await openSampleLibrary();
   const zipBytes = await writeBackupBytes(source);
   const target = await createTestStorage();
-  await restoreBytes(target, zipBytes);
+  await restoreBackupBytes(target, zipBytes);
   for (const path of await target.fileSystem.listFiles('files')) {
     if (path.endsWith('.pdf')) target.fileSystem.files.set(path, new Uint8Array(2));
     else await target.fileSystem.deletePath(path);
   }
-  expect(await restoreBytes(target, zipBytes)).toMatchObject({ addedCount: 0, repairedCount: 4 });
+  expect(await restoreBackupBytes(target, zipBytes)).toMatchObject({
+    addedCount: 0,
+    repairedCount: 4,
+  });
   expect(await describeLibrary(target)).toEqual(await describeLibrary(source));
   expect(await target.storage.checkIntegrity()).toEqual([]);
 });
@@ -60,7 +66,10 @@ it('rewrites the lost recording of a notebook that changed after the backup', as
   });
   const path = await storage.files.getFilePath(clip.fileId);
   await fileSystem.deletePath(path);
-  expect(await restoreBytes(library, zipBytes)).toMatchObject({ addedCount: 1, repairedCount: 1 });
+  expect(await restoreBackupBytes(library, zipBytes)).toMatchObject({
+    addedCount: 1,
+    repairedCount: 1,
+  });
   expect(Buffer.from(fileSystem.readFile(path)).toString()).toBe('audio bytes');
 });
 
@@ -69,7 +78,7 @@ it('starts the retention period of restored trash at the restore', async () => {
   const zipBytes = await writeBackupBytes(await openSampleLibrary());
   vi.advanceTimersByTime(90 * DAY_MS);
   let target = await createTestStorage();
-  await restoreBytes(target, zipBytes);
+  await restoreBackupBytes(target, zipBytes);
   for (const [dayCount, entryCount] of [
     [29, 1],
     [2, 0],
@@ -91,7 +100,7 @@ it('notifies observers of a restored setting, and reads an invalid one as its de
     () => settings.getSetting(SETTINGS.theme),
     (theme) => themes.push(theme),
   );
-  await restoreBytes(target, await writeBackupBytes(source));
+  await restoreBackupBytes(target, await writeBackupBytes(source));
   dispose();
   expect(themes).toEqual(['dark']);
   expect(settings.getSetting(TOOL_SETTINGS.pen)).toBe(TOOL_SETTINGS.pen.defaultValue);

@@ -12,7 +12,7 @@ import { selectIndexCandidates } from '../../../src/storage/rows/pageTextIndex';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
 import { sampleFileInspector } from '../../fixtures/sampleLibrary';
 import { getEntryRef, getRawDatabase } from '../../support/libraryState';
-import { addTextPdf, buildSearchIndex, saveTexts } from '../../support/searchIndex';
+import { addTextPdf, buildSearchIndex, savePageTexts } from '../../support/searchIndex';
 import { createTestStorage, restartTestStorage, type TestStorage } from '../../support/testStorage';
 import { createTemporaryDirectory } from './createTemporaryDirectory';
 
@@ -57,7 +57,7 @@ it('finds the pages and counts that a scan with findMatches finds', async () => 
       await device.storage.trash.purgeEntries(purged);
       const document = await addTextPdf(device, 'Kept.pdf', initialTexts);
       await buildSearchIndex(device);
-      await saveTexts(device, document.id, [replacementText]);
+      await savePageTexts(device, document.id, [replacementText]);
       if (isReplacementIndexed) await buildSearchIndex(device);
 
       const texts = initialTexts.with(0, replacementText);
@@ -124,7 +124,7 @@ it('leaves no trigram of a purged or encrypted document on disk', async () => {
   await addTextPdf(device, 'Kept.pdf', ['plum']);
   const plain = await addTextPdf(device, 'Plain.pdf', [trigram]);
   const encrypted = await device.addPdf(Buffer.from('%PDF'), { encrypted: true });
-  await saveTexts(device, encrypted.id, [trigram]);
+  await savePageTexts(device, encrypted.id, [trigram]);
   await storage.pages.applyPagePlan(
     {
       sourceDocumentIds: [plain.id, encrypted.id],
@@ -170,7 +170,7 @@ it.each([
   await recoverLibrary(damaged, sampleFileInspector);
   const recovered = await createTestStorage(damaged);
   expect(await recovered.storage.pageTexts.listUnindexedDocuments(2)).toMatchObject([{ id }]);
-  await saveTexts(recovered, id, ['plum']);
+  await savePageTexts(recovered, id, ['plum']);
   await buildSearchIndex(recovered);
   expect(await listHits(recovered, 'plum')).toEqual(['Fruit.pdf 0']);
   await recovered.storage.close();

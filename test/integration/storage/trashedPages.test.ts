@@ -6,7 +6,7 @@ import type { Storage } from '../../../src/storage/api/Storage';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
 import { buildPaperPages, buildStroke, sampleFileInspector } from '../../fixtures/sampleLibrary';
 import { openSampleLibrary } from '../../support/sampleStorage';
-import { restoreBytes, writeBackupBytes } from '../../support/backup';
+import { restoreBackupBytes, writeBackupBytes } from '../../support/backup';
 import { describeLibrary, getEntryRef, listDocumentNames } from '../../support/libraryState';
 import { createTestStorage, restartTestStorage, type TestStorage } from '../../support/testStorage';
 
@@ -70,7 +70,7 @@ it.each(
     'a restart': restartTestStorage,
     async 'a backup'(library: TestStorage) {
       const target = await createTestStorage();
-      await restoreBytes(target, await writeBackupBytes(library));
+      await restoreBackupBytes(target, await writeBackupBytes(library));
       return target;
     },
     async 'a recovery'({ storage, fileSystem }: TestStorage) {

@@ -34,7 +34,7 @@ it('reports the wheel only over the view, relative to it', () => {
 });
 
 it('excludes a band of 200 dp from the Back gesture, on Android only', () => {
-  expoEdgeGestures?.excludeNear(300);
+  expoEdgeGestures?.setExclusionBand(300);
   expoEdgeGestures?.clearExclusion();
   expect(deviceInputModule.setExcludedBand.mock.calls).toEqual(
     Platform.OS === 'android'

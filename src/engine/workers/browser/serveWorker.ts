@@ -13,7 +13,7 @@ async function createEnvironment({
   fontUrls,
 }: WorkerSetup): Promise<WorkerEnvironment> {
   if (!wasmModule) throw new PdfError('WEBASSEMBLY_DISABLED', 'the page has no WebAssembly object');
-  const pdfium = await Pdfium.instantiate(wasmModule);
+  const pdfium = await Pdfium.instantiateModule(wasmModule);
   const readFont = (script: FontScript): Uint8Array => requestBytes(fontUrls[script]);
   installFallbackFonts(pdfium, readFont);
   return {

@@ -43,7 +43,7 @@ export class Pdfium {
     this.scratch = this.allocateBytes(SCRATCH_SIZE_BYTES);
   }
 
-  static async instantiate(wasmModule: WebAssembly.Module): Promise<Pdfium> {
+  static async instantiateModule(wasmModule: WebAssembly.Module): Promise<Pdfium> {
     const api = await new Promise<Awaited<ReturnType<typeof init>>>((resolve, reject) => {
       init({
         // Emscripten resolves the binary's name even when it is given an instance.

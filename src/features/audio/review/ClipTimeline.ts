@@ -1,7 +1,7 @@
 import type { AudioClip } from '../../../domain/entities';
 import { clampValue } from '../../../domain/geometry/geometry';
 import type { Stroke } from '../../../domain/items/pageItems';
-import { countStarted } from '../../../domain/rendering/StrokeTimeline';
+import { countStartedEntries } from '../../../domain/rendering/StrokeTimeline';
 
 export type FinishedClip = AudioClip & { readonly durationMs: number };
 
@@ -34,7 +34,7 @@ export class ClipTimeline {
 
   /** Clamps `timeMs` to the timeline. */
   getPosition(timeMs: number): ClipPosition {
-    const clipIndex = Math.max(0, countStarted(this.spans, timeMs) - 1);
+    const clipIndex = Math.max(0, countStartedEntries(this.spans, timeMs) - 1);
     const offsetMs = timeMs - this.spans[clipIndex].startMs;
     return { clipIndex, offsetMs: clampValue(offsetMs, 0, this.clips[clipIndex].durationMs) };
   }

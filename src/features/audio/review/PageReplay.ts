@@ -4,7 +4,7 @@ import type { InkPoint } from '../../../domain/ink/inkPath';
 import { decodePoints, encodePoints } from '../../../domain/ink/pointCodec';
 import type { Stroke } from '../../../domain/items/pageItems';
 import {
-  countStarted,
+  countStartedEntries,
   StrokeTimeline,
   type ReplayTime,
 } from '../../../domain/rendering/StrokeTimeline';
@@ -47,7 +47,7 @@ export class PageReplay {
   /** Returns the strokes that this call completed. */
   setTime(timeMs: number): Stroke[] {
     const { timeline, timeMs: previousTileTimeMs } = this.tileTime;
-    const latestIndex = countStarted(timeline.entries, timeMs) - 1;
+    const latestIndex = countStartedEntries(timeline.entries, timeMs) - 1;
     const { stroke, startMs } =
       latestIndex < 0 ? { stroke: null, startMs: -Infinity } : timeline.entries[latestIndex];
     const isSameStroke = stroke === this.latestStroke;

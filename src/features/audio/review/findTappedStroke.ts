@@ -17,7 +17,7 @@ export function findTappedStroke(
   const getDistancePt = (stroke: Stroke): number =>
     getDistanceToStroke(stroke, segment) + stroke.widthPt / 2;
   return content.strokeIndex
-    .findIntersecting(segment, TAP_RADIUS_DP / scale)
+    .findIntersectingStrokes(segment, TAP_RADIUS_DP / scale)
     .filter(({ audioClipId }) => clips.some(({ id }) => id === audioClipId))
     .sort((first, second) => getDistancePt(first) - getDistancePt(second))
     .at(0);

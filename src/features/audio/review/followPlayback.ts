@@ -27,8 +27,8 @@ export function followPlayback(
   }
 
   const stopScrollDetection = reaction(
-    () => viewport.isAtRest,
-    (isAtRest) => (isFollowing &&= isAtRest),
+    () => viewport.isIdle,
+    (isIdle) => (isFollowing &&= isIdle),
   );
   const stopFollowing = reaction(
     () => {
@@ -38,7 +38,7 @@ export function followPlayback(
     ({ pageId, stroke, seekCount }, previous) => {
       isFollowing ||= seekCount !== previous.seekCount;
       const pageIndex = model.getPageIndex(pageId);
-      if (pageIndex < 0 || !viewport.isAtRest) return;
+      if (pageIndex < 0 || !viewport.isIdle) return;
       if (stroke) revealStroke(pageIndex, stroke);
       else if (isFollowing && pageIndex !== viewport.currentPageIndex)
         viewport.scrollToPage(pageIndex);

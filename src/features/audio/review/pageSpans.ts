@@ -1,4 +1,4 @@
-import { countStarted } from '../../../domain/rendering/StrokeTimeline';
+import { countStartedEntries } from '../../../domain/rendering/StrokeTimeline';
 
 /** From `startMs` on the timeline until the next span, the writing is on each of these pages. */
 export interface PageSpan {
@@ -12,7 +12,7 @@ export function findPageIdAt(
   timeMs: number,
   preferredPageIds: readonly (string | undefined)[],
 ): string | undefined {
-  const spanCount = countStarted(spans, timeMs);
+  const spanCount = countStartedEntries(spans, timeMs);
   if (spanCount === 0) return undefined;
   const { pageIds } = spans[spanCount - 1];
   return preferredPageIds.find((pageId) => pageId && pageIds.includes(pageId)) ?? pageIds[0];

@@ -7,7 +7,7 @@ import {
   Menu,
   radii,
   Text,
-  TOUCH_TARGET_SIZE,
+  TOUCH_TARGET_SIZE_DP,
   Touchable,
   useAnchorRef,
 } from '../../../ui';
@@ -83,8 +83,8 @@ export const SpeedButton = observer(function SpeedButton({ player }: PlayerProps
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
-    minWidth: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE_DP,
+    height: TOUCH_TARGET_SIZE_DP,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

@@ -59,7 +59,8 @@ export class OrganiserStore {
   static async open(services: StoreServices, documentId: string): Promise<OrganiserStore | null> {
     const document = await services.storage.library.getDocument(documentId);
     if (!document) throw new UserFacingError('This document is no longer in your library.');
-    const session = document.kind === 'pdf' ? await services.pdfSessions.open(document) : null;
+    const session =
+      document.kind === 'pdf' ? await services.pdfSessions.openSession(document) : null;
     if (document.kind === 'pdf' && !session) return null;
     try {
       const pages = await services.storage.pages.listPages(documentId);

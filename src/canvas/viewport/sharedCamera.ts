@@ -26,7 +26,7 @@ export interface SharedCamera {
   readonly zoom: SharedValue<number>;
   readonly layout: SharedValue<PageLayout>;
   /** Whether fingers are moving the view. */
-  readonly isHeld: SharedValue<boolean>;
+  readonly isGestureActive: SharedValue<boolean>;
   /** The width of the scrubber's thumb, which is 0 while it is hidden. */
   readonly thumbWidthDp: SharedValue<number>;
   readonly isScrubbing: SharedValue<boolean>;
@@ -48,7 +48,7 @@ export function createSharedCamera(
     y: makeMutable(0),
     zoom: makeMutable(1),
     layout: makeMutable(layout),
-    isHeld: makeMutable(false),
+    isGestureActive: makeMutable(false),
     thumbWidthDp: makeMutable(0),
     isScrubbing: makeMutable(false),
     jumpCount: makeMutable(0),
