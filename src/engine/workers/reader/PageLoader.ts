@@ -76,6 +76,13 @@ export class PageLoader {
     }
   }
 
+  /** Discards everything that PDFium has cached of the file. */
+  reopenFile(): void {
+    const reopenedFile = PdfiumFile.open(this.pdfium, this.file.source, this.file.acceptedPassword);
+    this.close();
+    this.file = reopenedFile;
+  }
+
   close(): void {
     this.cachedPages.clear();
     if (this.form) {
@@ -90,15 +97,7 @@ export class PageLoader {
     if (this.oversizedPageIndexes.includes(pageIndex)) {
       throw new PdfError('STREAM_TOO_LARGE', `pageIndex ${pageIndex} exceeded the limit before`);
     }
-    if (this.file.readSizeBytes > REOPEN_THRESHOLD_BYTES) {
-      const reopenedFile = PdfiumFile.open(
-        this.pdfium,
-        this.file.source,
-        this.file.acceptedPassword,
-      );
-      this.close();
-      this.file = reopenedFile;
-    }
+    if (this.file.readSizeBytes > REOPEN_THRESHOLD_BYTES) this.reopenFile();
     const { api } = this.pdfium;
     // By index, a reopened file would read the dictionaries of all preceding pages again.
     const objectNumber = this.frames.getObjectNumber(pageIndex);

@@ -105,6 +105,19 @@ function isSameObject(expected: ObjectFingerprint, actual: ObjectFingerprint | u
   );
 }
 
+function hasSameContent(
+  actual: LoaderPage,
+  expected: LoaderPage | null,
+  depth: ComparisonDepth,
+): boolean {
+  const expectedObjects = expected ? readFingerprint(expected, depth) : [];
+  // A page that was unreadable in its source may stay so.
+  if (!expectedObjects) return true;
+  const objects = readFingerprint(actual, depth);
+  if (!objects) failVerification(`pageIndex ${actual.pageIndex} does not load`);
+  return expectedObjects.every((object, index) => isSameObject(object, objects[index]));
+}
+
 /**
  * Throws unless `actual` starts with the content of `expected`; flattened annotations may follow.
  * A generated page has no `expected`, and need only load.
@@ -114,12 +127,10 @@ export function comparePage(
   expected: LoaderPage | null,
   depth: ComparisonDepth,
 ): void {
-  const expectedObjects = expected ? readFingerprint(expected, depth) : [];
-  // A page that was unreadable in its source may stay so.
-  if (!expectedObjects) return;
-  const objects = readFingerprint(actual, depth);
-  if (!objects) failVerification(`pageIndex ${actual.pageIndex} does not load`);
-  if (!expectedObjects.every((object, index) => isSameObject(object, objects[index]))) {
+  if (hasSameContent(actual, expected, depth)) return;
+  // Any rendering changes the glyph bounds of PDFium's shared substitute font, and an open file
+  // keeps the bounds that it saw first. Reopened together, both files see the same ones.
+  for (const page of [actual, expected]) page?.loader.reopenFile();
+  if (!hasSameContent(actual, expected, depth))
     failVerification(`the content of pageIndex ${actual.pageIndex} differs from its source`);
-  }
 }
