@@ -11,7 +11,7 @@ import { FALLBACK_STROKE_STYLE } from '../rows/packedStrokes';
 import { StorageError } from '../StorageError';
 
 export const ARCHIVE_FORMAT = 'pdf-note-taking-library';
-export const ARCHIVE_VERSION = 3;
+export const ARCHIVE_VERSION = 4;
 /** Cloud accounts and transfers belong to one device. */
 export const DEVICE_SETTING_PREFIX = 'cloud.';
 

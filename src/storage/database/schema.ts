@@ -179,5 +179,12 @@ const VERSION_2 = '';
 
 const VERSION_3 = ENTRY_MIGRATION + PAGE_MIGRATION + PAGE_TEXT_MIGRATION + VERIFICATION_MIGRATION;
 
+const VERSION_4_PARTS: readonly string[] = [];
+
 /** `MIGRATIONS[n]` upgrades a database whose `user_version` is n. Released entries never change. */
-export const MIGRATIONS: readonly string[] = [VERSION_1, VERSION_2, VERSION_3];
+export const MIGRATIONS: readonly string[] = [
+  VERSION_1,
+  VERSION_2,
+  VERSION_3,
+  VERSION_4_PARTS.join(''),
+];
