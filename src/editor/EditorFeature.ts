@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
+import type { Document } from '../domain/entities';
 import type { MenuItem } from '../ui';
 import type { PageOverlay } from '../canvas/scene/PageOverlay';
 import type { InputHandler } from './tools/InputHandler';
 import type { ToolbarTool } from './tools/Tool';
 
-/** What one feature, such as audio or the lasso, adds to a notebook or reader screen. */
+/** What one feature, such as audio or the lasso, adds to a view of a document. */
 export interface EditorFeature {
+  /** In the other kind of document the whole feature is ignored, though its hook still runs. */
+  readonly appliesTo?: Document['kind'];
   /** Each gets a button beside the pen. Any other tool is passed to `editor.tools.selectTool`. */
   readonly toolbarTools?: readonly ToolbarTool[];
   /** They receive input by their priority, whichever tool is active. */
@@ -14,14 +17,21 @@ export interface EditorFeature {
   readonly overlays?: readonly PageOverlay[];
   /** Positioned absolutely over the canvas. */
   readonly canvasControls?: ReactNode;
-  /** Buttons in the top bar. */
+  /** Replaces the top bar. */
+  readonly topBar?: ReactNode;
+  /** Buttons in the top bar, which has room only for frequent actions. */
   readonly barActions?: ReactNode;
   /** A button in the toolbar. On a phone, the ink options replace it while an ink tool is active. */
   readonly toolButton?: ReactNode;
-  /** Entries of the top bar's "More" menu. */
+  /** Entries of the top bar's "More" menu, each in one of `MORE_GROUPS`. */
   readonly menuItems?: readonly MenuItem[];
-  /** Entries of the toolbar's "Insert" menu. */
+  /** Entries of the toolbar's "Insert" menu, each in one of `INSERT_GROUPS`. */
   readonly insertItems?: readonly MenuItem[];
+  readonly isToolbarHidden?: boolean;
+  /** Draws the pages with inverted lightness. */
+  readonly isNightMode?: boolean;
+  /** To the left of the canvas. */
+  readonly sidePanel?: ReactNode;
   /** Above the canvas. */
   readonly header?: ReactNode;
   /** Below the canvas. Also holds the feature's sheets. */

@@ -3,7 +3,7 @@ import type { EditorFeature } from './EditorFeature';
 
 interface FeatureSlotProps {
   readonly features: readonly EditorFeature[];
-  readonly slot: 'barActions' | 'toolButton' | 'header' | 'canvasControls' | 'footer';
+  readonly slot: 'barActions' | 'toolButton' | 'header' | 'sidePanel' | 'canvasControls' | 'footer';
 }
 
 export function FeatureSlot({ features, slot }: FeatureSlotProps): ReactNode {

@@ -25,7 +25,8 @@ export {
   showConfirmDialog,
   showTextDialog,
 } from './overlay/dialogs';
-export { Menu, MenuButton, useAnchorRef, type MenuItem } from './overlay/Menu';
+export { Menu, MenuButton, useAnchorRef } from './overlay/Menu';
+export type { MenuGroup, MenuItem } from './overlay/MenuItem';
 export { closeSheets } from './overlay/Overlay';
 export { Sheet } from './overlay/Sheet';
 export { hideToast, setToastFooterHeight, showError, showToast } from './overlay/toasts';

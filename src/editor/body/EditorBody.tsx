@@ -6,6 +6,7 @@ import type { Editor } from '../Editor';
 import { PageScrubber } from '../../canvas/PageScrubber';
 import { clampValue } from '../../domain/geometry/geometry';
 import { shadows, spacing, useIsTablet } from '../../ui';
+import { CLIPPED_OVERFLOW } from '../../ui/theme/theme';
 import { useServices } from '../../services/AppServices';
 import type { EditorFeature } from '../EditorFeature';
 import { FeatureSlot } from '../FeatureSlot';
@@ -18,25 +19,13 @@ import { useShortcut } from '../useShortcut';
 interface EditorBodyProps {
   readonly editor: Editor;
   readonly features: readonly EditorFeature[];
-  readonly isNightMode?: boolean;
   readonly getPageLabel?: (pageIndex: number) => string;
-  /** To the left of the canvas. */
-  readonly sidePanel?: ReactNode;
-  /** Placed absolutely over the canvas. */
-  readonly children?: ReactNode;
 }
 
 const ZOOM_PER_WHEEL_DP = 0.005;
 
 /** Everything below the top bar of a notebook or reader screen. */
-export function EditorBody({
-  editor,
-  features,
-  isNightMode,
-  getPageLabel,
-  sidePanel,
-  children,
-}: EditorBodyProps): ReactNode {
+export function EditorBody({ editor, features, getPageLabel }: EditorBodyProps): ReactNode {
   const { lifecycle, desktopInput } = useServices();
   const { activatePane } = usePane();
   const { viewport } = editor;
@@ -59,26 +48,26 @@ export function EditorBody({
 
   // On a phone the tools are under the thumb. On a tablet the writing hand rests there.
   const isToolbarOnTop = useIsTablet();
-  const toolbar = <Toolbar editor={editor} features={features} widthDp={widthDp} />;
+  const toolbar = !features.some(({ isToolbarHidden }) => isToolbarHidden) && (
+    <Toolbar editor={editor} features={features} widthDp={widthDp} />
+  );
   return (
     <View style={styles.fill} onLayout={({ nativeEvent }) => setWidthDp(nativeEvent.layout.width)}>
       {isToolbarOnTop && toolbar}
       <FeatureSlot features={features} slot="header" />
       <View style={styles.row}>
-        {sidePanel}
-        <View ref={canvasRef} style={styles.fill} onTouchStart={handleTouchStart}>
+        <FeatureSlot features={features} slot="sidePanel" />
+        <View ref={canvasRef} style={styles.canvas} onTouchStart={handleTouchStart}>
           <DocumentCanvas
             editor={editor}
             handlers={features.flatMap(({ handlers }) => handlers ?? [])}
             overlays={features.flatMap(({ overlays }) => overlays ?? [])}
             lifecycle={lifecycle}
             onStylusDown={activatePane}
-            isNightMode={isNightMode}
-          >
-            <FeatureSlot features={features} slot="canvasControls" />
-          </DocumentCanvas>
+            isNightMode={features.some(({ isNightMode }) => isNightMode)}
+          />
           <PageScrubber viewport={viewport} getPageLabel={getPageLabel} />
-          {children}
+          <FeatureSlot features={features} slot="canvasControls" />
           <SaveFailureBanner style={styles.banner} />
         </View>
       </View>
@@ -90,6 +79,7 @@ export function EditorBody({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  canvas: { flex: 1, overflow: CLIPPED_OVERFLOW },
   row: { flex: 1, flexDirection: 'row' },
   // Floats, so that the page does not move under the pen.
   banner: {

@@ -25,7 +25,7 @@ export interface SearchTab {
   getProgress(): SearchSummary;
 }
 
-/** What one feature adds to the reader. */
+/** What a feature that has a `ReaderContext` can add besides. */
 export interface ReaderFeature extends EditorFeature {
   readonly searchTab?: SearchTab;
   readonly panels?: readonly ReaderPanel[];

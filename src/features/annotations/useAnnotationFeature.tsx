@@ -23,6 +23,8 @@ export function useAnnotationStore({ editor, textSelection }: ReaderContext): An
   const hasActiveMark = computed(() => annotations.hasActiveMark).get();
   useBackHandler(useIsFocused() && hasActiveMark, () => annotations.activateAnnotation(null));
   useEffect(() => {
+    // A notebook's strokes belong to no annotation.
+    if (!editor.pdf) return undefined;
     const deactivateAnnotation = (): void => annotations.activateAnnotation(null);
     const unsubscribers = [
       annotations.startInkGrouping(),
@@ -85,6 +87,7 @@ export function useAnnotationFeature(
     onPress: () => annotations.markSelection(type, textSelection),
   }));
   return {
+    appliesTo: 'pdf',
     ...usePlacementTools(annotations, openNotebook),
     handlers: [handler],
     selectionActions: (

@@ -3,6 +3,7 @@ import { createNotebookForPdf } from '../../documents/notebooks/createNotebook';
 import type { Document } from '../../domain/entities';
 import { MARK_TYPES } from '../../domain/items/markTypes';
 import type { EditorFeature } from '../../editor/EditorFeature';
+import { INSERT_GROUPS } from '../../editor/menuGroups';
 import { NotebookPicker } from '../../editor/NotebookPicker';
 import { useServices } from '../../services/AppServices';
 import type { AnnotationStore } from './AnnotationStore';
@@ -42,8 +43,16 @@ export function usePlacementTools(
 
   return {
     insertItems: [
-      { ...MARK_TYPES.sticky, onPress: () => editor.tools.selectTool(stickyTool) },
-      { ...MARK_TYPES.handwrittenInsert, onPress: () => editor.tools.selectTool(insertTool) },
+      {
+        ...MARK_TYPES.sticky,
+        group: INSERT_GROUPS.notes,
+        onPress: () => editor.tools.selectTool(stickyTool),
+      },
+      {
+        ...MARK_TYPES.handwrittenInsert,
+        group: INSERT_GROUPS.notes,
+        onPress: () => editor.tools.selectTool(insertTool),
+      },
     ],
     canvasControls: pendingInsert && (
       <NotebookPicker

@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import type { WidgetLocation } from '../../domain/forms/formField';
 import { hideToast, showError, showToast, useBackHandler } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
+import { MORE_GROUPS } from '../../editor/menuGroups';
 import { useServices } from '../../services/AppServices';
 import { FieldPanel } from './FieldPanel';
 import { createFormOverlay } from './formOverlay';
@@ -42,7 +43,10 @@ export function useFormFeature(
   const onPress = (): void => store.focusFirstField();
   return {
     handlers,
-    menuItems: fields.length > 0 ? [{ label: 'Fill in form', icon: 'rename', onPress }] : [],
+    menuItems:
+      fields.length > 0
+        ? [{ label: 'Fill in form', icon: 'rename', group: MORE_GROUPS.document, onPress }]
+        : [],
     footer: focus && <FieldPanel store={store} {...focus} />,
   };
 }

@@ -7,6 +7,7 @@ import { throwIfAborted } from '../../domain/task';
 import { runWithProgress, showError } from '../../ui';
 import { createStampRect } from '../../domain/items/annotationFactory';
 import type { EditorFeature } from '../../editor/EditorFeature';
+import { INSERT_GROUPS } from '../../editor/menuGroups';
 import { useServices } from '../../services/AppServices';
 import { ImageHandler } from './ImageHandler';
 import { importImage, type ImportedImage } from './importImage';
@@ -63,8 +64,18 @@ export function useImageFeature(editor: Editor): EditorFeature {
   return {
     handlers: [handler],
     insertItems: [
-      { label: 'Photo', icon: 'image', onPress: () => void insertImage('photos') },
-      { label: 'Image file', icon: 'folder', onPress: () => void insertImage('files') },
+      {
+        label: 'Photo',
+        icon: 'image',
+        group: INSERT_GROUPS.images,
+        onPress: () => void insertImage('photos'),
+      },
+      {
+        label: 'Image file',
+        icon: 'folder',
+        group: INSERT_GROUPS.images,
+        onPress: () => void insertImage('files'),
+      },
     ],
   };
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { Editor } from '../../editor/Editor';
 import { useBackHandler } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
+import { INSERT_GROUPS } from '../../editor/menuGroups';
 import { useShortcut } from '../../editor/useShortcut';
 import { canPasteItems, copySelection, pasteItems } from './itemClipboard';
 import { LassoTool } from './LassoTool';
@@ -21,7 +22,13 @@ export function useLassoFeature(editor: Editor): EditorFeature {
     toolbarTools: [tool],
     canvasControls: hasSelection && <LassoMenu editor={editor} />,
     insertItems: [
-      { label: 'Paste', icon: 'paste', isDisabled: !canPaste, onPress: () => pasteItems(editor) },
+      {
+        label: 'Paste',
+        icon: 'paste',
+        group: INSERT_GROUPS.images,
+        isDisabled: !canPaste,
+        onPress: () => pasteItems(editor),
+      },
     ],
   };
 }

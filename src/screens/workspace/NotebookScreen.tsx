@@ -4,16 +4,10 @@ import { Screen } from '../../ui';
 import { NotebookPane } from './NotebookPane';
 
 export function NotebookScreen(): ReactNode {
-  const { documentId, pageIndex } = useLocalSearchParams<{
-    documentId: string;
-    pageIndex?: string;
-  }>();
+  const { documentId } = useLocalSearchParams<{ documentId: string }>();
   return (
     <Screen>
-      <NotebookPane
-        documentId={documentId}
-        targetPageIndex={pageIndex ? Number(pageIndex) : undefined}
-      />
+      <NotebookPane documentId={documentId} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import type { DocumentSession } from '../../documents/DocumentSession';
 import { navigateBack, Screen } from '../../ui';
 import { useEditor } from '../../editor/useEditor';
 import { SplitView } from './SplitView';
-import { PdfReader } from './PdfReader';
+import { DocumentView } from './DocumentView';
 import { DocumentPane } from './DocumentPane';
 import { OpeningState } from './OpeningState';
 
@@ -32,7 +32,7 @@ const SessionView = observer(function SessionView({ session }: SessionProps): Re
   const editor = useEditor(session);
   const { state, pdfPages } = session;
   if (state.status !== 'ready' || !pdfPages) return <SessionOpeningState session={session} />;
-  return <PdfReader key={pdfPages.key} editor={editor} pdfPages={pdfPages} />;
+  return <DocumentView key={pdfPages.key} editor={editor} />;
 });
 
 const PdfLoader = observer(function PdfLoader({ session }: SessionProps): ReactNode {

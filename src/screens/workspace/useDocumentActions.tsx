@@ -1,34 +1,62 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import type { Editor } from '../../editor/Editor';
+import { exportNotebookToLibrary } from '../../documents/export/exportDocument';
+import type { Document } from '../../domain/entities';
 import type { EditorFeature } from '../../editor/EditorFeature';
+import { MORE_GROUPS } from '../../editor/menuGroups';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { runAfterSaving } from '../../editor/runAfterSaving';
-import { usePane } from '../../editor/usePane';
+import { openDocument } from '../../features/routing/documentRoutes';
 import { ShareSheet } from '../../features/share/ShareSheet';
-import { IconButton, type MenuItem } from '../../ui';
+import { useServices, type AppServices } from '../../services/AppServices';
+import {
+  formatSize,
+  IconButton,
+  runWithProgress,
+  showToast,
+  useIsTablet,
+  type MenuItem,
+} from '../../ui';
 
-/** "Share" and "Organise pages", with `pageItems` between them. Call it from an observer. */
-export function useDocumentActions(editor: Editor, pageItems: readonly MenuItem[]): EditorFeature {
+async function exportToPdf(services: AppServices, notebook: Document): Promise<void> {
+  const pdf = await runWithProgress('Exporting to PDF', (options) =>
+    exportNotebookToLibrary(services, notebook, options),
+  );
+  const folderName = await services.storage.library.getFolderName(pdf.folderId);
+  showToast(`Saved “${pdf.name}” (${formatSize(pdf.sizeBytes)}) in ${folderName}`, {
+    action: { label: 'Open', onPress: () => openDocument(pdf) },
+  });
+}
+
+/** "Share", "Export to PDF" and "Organise pages". Call it from an observer. */
+export function useDocumentActions({ editor }: ReaderContext): EditorFeature {
+  const services = useServices();
   const { document } = editor.session;
-  const { isWide } = usePane();
+  const isTablet = useIsTablet();
   const [isShareSheetVisible, setIsShareSheetVisible] = useState(false);
   const shareItem = {
     label: 'Share',
     icon: 'share',
     onPress: () => runAfterSaving(editor, 'Couldn’t share', () => setIsShareSheetVisible(true)),
   } satisfies MenuItem;
+  const exportItem: MenuItem = {
+    label: 'Export to PDF',
+    icon: 'pdf',
+    onPress: () => runAfterSaving(editor, 'Couldn’t export', () => exportToPdf(services, document)),
+  };
   const openOrganiser = (): void => router.push(`/organiser/${document.id}`);
+  const menuItems: MenuItem[] = [
+    ...(isTablet ? [] : [shareItem]),
+    ...(document.kind === 'notebook' ? [exportItem] : []),
+    {
+      label: 'Organise pages',
+      icon: 'pages',
+      onPress: () => runAfterSaving(editor, 'Couldn’t open the pages', openOrganiser),
+    },
+  ];
   return {
-    barActions: isWide && <IconButton {...shareItem} />,
-    menuItems: [
-      ...(isWide ? [] : [shareItem]),
-      ...pageItems,
-      {
-        label: 'Organise pages',
-        icon: 'pages',
-        onPress: () => runAfterSaving(editor, 'Couldn’t open the pages', openOrganiser),
-      },
-    ],
+    barActions: isTablet && <IconButton {...shareItem} />,
+    menuItems: menuItems.map((item) => ({ ...item, group: MORE_GROUPS.document })),
     footer: (
       <ShareSheet
         document={document}

@@ -1,7 +1,8 @@
 import { when } from 'mobx';
 import { useCallback, useEffect, useState } from 'react';
 import type { Editor } from '../../editor/Editor';
-import type { PdfPageAdapter } from '../../documents/PdfPageAdapter';
+import { createPaperContent } from '../../editor/reader/createPaperContent';
+import type { Workspace } from '../../editor/reader/Workspace';
 import { NavigationStore } from '../../editor/navigation/NavigationStore';
 import { PanelStore } from '../../editor/reader/PanelStore';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
@@ -10,25 +11,27 @@ import { usePagePrefetch } from '../../editor/usePagePrefetch';
 import { showError } from '../../ui';
 
 function reportError(error: unknown): void {
-  showError(error, 'Couldn’t read the PDF');
+  showError(error, 'Couldn’t read the document');
 }
 
-function createReaderContext(editor: Editor, { pdf, textSource }: PdfPageAdapter): ReaderContext {
+function createReaderContext(editor: Editor, workspace: Workspace): ReaderContext {
+  const { pdf, textSource } = editor.session.pdfPages ?? createPaperContent(editor.model);
   const panels = new PanelStore();
   return {
     editor,
     pdf,
     textSource,
     panels,
+    workspace,
     navigation: new NavigationStore(editor, () => panels.handleJump()),
     textSelection: new TextSelectionStore(textSource, reportError),
     reportError,
   };
 }
 
-/** Neither argument may change while the caller is mounted. */
-export function useReaderContext(editor: Editor, pdfPages: PdfPageAdapter): ReaderContext {
-  const [reader] = useState(() => createReaderContext(editor, pdfPages));
+/** Neither argument nor the session's `pdfPages` may change while the caller is mounted. */
+export function useReaderContext(editor: Editor, workspace: Workspace): ReaderContext {
+  const [reader] = useState(() => createReaderContext(editor, workspace));
   usePagePrefetch(
     editor,
     useCallback((pageIndex) => reader.textSource.loadLayout(pageIndex), [reader]),

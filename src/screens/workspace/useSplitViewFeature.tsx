@@ -5,6 +5,7 @@ import { showError } from '../../ui';
 import { NotebookPicker } from '../../editor/NotebookPicker';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { createNotebookForPdf } from '../../documents/notebooks/createNotebook';
+import { MORE_GROUPS } from '../../editor/menuGroups';
 import { useServices } from '../../services/AppServices';
 import { canSplitWindow, openNotebookBeside } from './openNotebookBeside';
 
@@ -20,8 +21,16 @@ export function useSplitViewFeature(pdf: Document): EditorFeature {
     );
   };
   return {
+    appliesTo: 'pdf',
     menuItems: canSplit
-      ? [{ label: 'Split view', icon: 'splitView', onPress: () => setIsPickerVisible(true) }]
+      ? [
+          {
+            label: 'Split view',
+            icon: 'splitView',
+            group: MORE_GROUPS.view,
+            onPress: () => setIsPickerVisible(true),
+          },
+        ]
       : [],
     footer: isPickerVisible && (
       <NotebookPicker onSelect={openNotebook} onClose={() => setIsPickerVisible(false)} />

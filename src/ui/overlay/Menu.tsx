@@ -8,16 +8,9 @@ import { useIsTablet } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 import type { ViewHandle } from '../components/Touchable';
 import type { AnchorRef } from './FloatingPanel';
+import { MenuGrid } from './MenuGrid';
+import type { MenuItem } from './MenuItem';
 import { Sheet } from './Sheet';
-
-export interface MenuItem {
-  readonly label: string;
-  readonly icon?: IconName;
-  readonly onPress: () => void;
-  readonly isChecked?: boolean;
-  readonly isDisabled?: boolean;
-  readonly isDestructive?: boolean;
-}
 
 interface MenuProps {
   readonly isVisible: boolean;
@@ -32,26 +25,37 @@ export function useAnchorRef(): AnchorRef {
   return useRef<ViewHandle>(null);
 }
 
+/** A list of rows, or a `MenuGrid` if the items have groups. */
 export function Menu({ items, ...props }: MenuProps): ReactNode {
   const isTablet = useIsTablet();
+  const hasGroups = items.some(({ group }) => group);
+  const pressItem = (item: MenuItem): void => {
+    props.onClose();
+    item.onPress();
+  };
   return (
-    <Sheet {...props} isHeaderHidden={isTablet && !!props.anchorRef} tabletWidth={280}>
+    <Sheet
+      {...props}
+      isHeaderHidden={isTablet && !!props.anchorRef}
+      tabletWidth={hasGroups ? 400 : 280}
+    >
       <View style={!isTablet && { marginHorizontal: -spacing.md }}>
-        {items.map((item) => (
-          <ListRow
-            key={item.label}
-            title={item.label}
-            icon={item.icon}
-            isActive={item.isChecked}
-            isDisabled={item.isDisabled}
-            isDestructive={item.isDestructive}
-            trailing={item.isChecked && <Icon name="check" color="accent" />}
-            onPress={() => {
-              props.onClose();
-              item.onPress();
-            }}
-          />
-        ))}
+        {hasGroups ? (
+          <MenuGrid items={items} onPressItem={pressItem} />
+        ) : (
+          items.map((item) => (
+            <ListRow
+              key={item.label}
+              title={item.label}
+              icon={item.icon}
+              isActive={item.isChecked}
+              isDisabled={item.isDisabled}
+              isDestructive={item.isDestructive}
+              trailing={item.isChecked && <Icon name="check" color="accent" />}
+              onPress={() => pressItem(item)}
+            />
+          ))
+        )}
       </View>
     </Sheet>
   );

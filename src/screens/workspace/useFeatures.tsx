@@ -1,0 +1,71 @@
+import { useCallback } from 'react';
+import type { Document } from '../../domain/entities';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
+import { useTextSelectionFeature } from '../../editor/textSelection/useTextSelectionFeature';
+import {
+  useAnnotationFeature,
+  useAnnotationStore,
+} from '../../features/annotations/useAnnotationFeature';
+import { useAudioFeature } from '../../features/audio/useAudioFeature';
+import { useFormFeature } from '../../features/forms/useFormFeature';
+import { useImageFeature } from '../../features/images/useImageFeature';
+import { useLassoFeature } from '../../features/lasso/useLassoFeature';
+import { useLinkFeature } from '../../features/links/useLinkFeature';
+import { useNavigatorFeature } from '../../features/navigator/useNavigatorFeature';
+import { useNotesFeature } from '../../features/notes/useNotesFeature';
+import { useSearchFeature } from '../../features/search/useSearchFeature';
+import { useSignatureFeature } from '../../features/signatures/useSignatureFeature';
+import { useTextBoxFeature } from '../../features/textBox/useTextBoxFeature';
+import { useZoomWindowFeature } from '../../features/zoomWindow/useZoomWindowFeature';
+import { createSelectionMenuFeature } from './createSelectionMenuFeature';
+import { useDocumentActions } from './useDocumentActions';
+import { useNightMode } from './useNightMode';
+import { useNotebookPageFeature } from './useNotebookPageFeature';
+import { usePanelFeature } from './usePanelFeature';
+import { useRouteTarget } from './useRouteTarget';
+import { useSplitViewFeature } from './useSplitViewFeature';
+
+/** The features of one view of a notebook or a PDF. Call it from an observer. */
+export function useFeatures(reader: ReaderContext): ReaderFeature[] {
+  const { editor, workspace } = reader;
+  const { document } = editor.session;
+  const search = useSearchFeature(reader);
+  const annotations = useAnnotationStore(reader);
+  const signatures = useSignatureFeature(annotations);
+  const openBeside = useCallback(({ id }: Document) => workspace.openBeside(id), [workspace]);
+  useRouteTarget(editor, search.store);
+
+  // Bar buttons, panels, footers and the entries of one menu group appear in this order.
+  const allFeatures: ReaderFeature[] = [
+    useTextSelectionFeature(reader),
+    useNavigatorFeature(reader),
+    useNotebookPageFeature(editor),
+    useTextBoxFeature(editor),
+    useAnnotationFeature(reader, annotations, openBeside),
+    { ...signatures, appliesTo: 'pdf' },
+    useNotesFeature(reader, {
+      getFoldedQuery: () => search.store.results?.foldedQuery,
+      onActivateAnnotation: (annotation) => annotations.activateAnnotation(annotation),
+      onActivateComment: (comment) => annotations.activateComments([comment]),
+    }),
+    useAudioFeature(editor, document),
+    useDocumentActions(reader),
+    useImageFeature(editor),
+    useLassoFeature(editor),
+    useNightMode(),
+    useZoomWindowFeature(editor),
+    useLinkFeature(reader),
+    useFormFeature(reader, signatures.openSheet),
+    search,
+    useSplitViewFeature(document),
+  ];
+  const features = allFeatures.filter(
+    ({ appliesTo = document.kind }) => appliesTo === document.kind,
+  );
+  return [
+    usePanelFeature(reader, search.store, features),
+    ...features,
+    createSelectionMenuFeature(reader, search.store, features),
+  ];
+}

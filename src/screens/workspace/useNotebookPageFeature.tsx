@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import type { Editor } from '../../editor/Editor';
+import type { EditorFeature } from '../../editor/EditorFeature';
+import { MORE_GROUPS } from '../../editor/menuGroups';
+import { PaperSheet } from '../../features/paper/PaperSheet';
+import { usePageCommands } from '../../features/paper/usePageCommands';
+import { IconButton, type MenuItem } from '../../ui';
+
+/** The page commands of a notebook. Call it from an observer. */
+export function useNotebookPageFeature(editor: Editor): EditorFeature {
+  const [isPaperSheetVisible, setIsPaperSheetVisible] = useState(false);
+  const { appendPage, pageItems } = usePageCommands(editor);
+  const paperItem: MenuItem = {
+    label: `Paper for page ${editor.viewport.currentPageIndex + 1}`,
+    icon: 'paper',
+    onPress: () => setIsPaperSheetVisible(true),
+  };
+  return {
+    appliesTo: 'notebook',
+    barActions: <IconButton icon="addPage" label="Add page" onPress={appendPage} />,
+    menuItems: [paperItem, ...pageItems].map((item) => ({ ...item, group: MORE_GROUPS.page })),
+    footer: isPaperSheetVisible && (
+      <PaperSheet editor={editor} onClose={() => setIsPaperSheetVisible(false)} />
+    ),
+  };
+}

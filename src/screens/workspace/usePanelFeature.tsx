@@ -1,0 +1,77 @@
+import { useIsFocused } from 'expo-router';
+import type { EditorFeature } from '../../editor/EditorFeature';
+import { MORE_GROUPS } from '../../editor/menuGroups';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
+import { usePane } from '../../editor/usePane';
+import { ReturnButton } from '../../features/navigator/ReturnButton';
+import { showGoToPageDialog } from '../../features/navigator/showGoToPageDialog';
+import { PhoneSearchBar, PhoneSearchResults } from '../../features/search/PhoneSearch';
+import { SearchPanel } from '../../features/search/SearchPanel';
+import type { SearchStore } from '../../features/search/SearchStore';
+import { IconButton, useBackHandler, useIsTablet, type MenuItem } from '../../ui';
+import { PanelSheet } from './PanelSheet';
+import { SidePanel } from './SidePanel';
+
+/** Presents search and the `panels` of `features`. Call it from an observer. */
+export function usePanelFeature(
+  reader: ReaderContext,
+  search: SearchStore,
+  features: readonly ReaderFeature[],
+): EditorFeature {
+  const { isWide } = usePane();
+  const store = reader.panels;
+  const { activePanel } = store;
+  const isPhoneSearch = !isWide && activePanel === 'search';
+  const isPanelInline = isWide ? activePanel !== null : isPhoneSearch;
+  useBackHandler(useIsFocused() && isPanelInline, () => store.showPanel(null));
+  // A notebook's bar on a phone is filled by Add page and Record.
+  const hasSearchButton = useIsTablet() || reader.editor.pdf !== null;
+
+  const panels = features.flatMap((feature) => feature.panels ?? []);
+  const searchProps = {
+    search,
+    searchTab: features.find((feature) => feature.searchTab)?.searchTab,
+  };
+  const searchPanel = {
+    name: 'search',
+    label: 'Search',
+    content: <SearchPanel {...searchProps} />,
+  } as const;
+  const searchAction = {
+    label: 'Search',
+    icon: 'search',
+    onPress: () => search.focusField(),
+  } satisfies MenuItem;
+  const menuItems: MenuItem[] = [
+    ...panels.map(({ name, label, icon }) => ({
+      label,
+      icon,
+      onPress: () => store.showPanel(name),
+    })),
+    ...(hasSearchButton ? [] : [searchAction]),
+  ];
+  return {
+    topBar: isPhoneSearch && <PhoneSearchBar {...searchProps} />,
+    barActions: hasSearchButton && (
+      <IconButton {...searchAction} isActive={activePanel === 'search'} />
+    ),
+    menuItems: [
+      ...menuItems.map((item) => ({ ...item, group: MORE_GROUPS.browse })),
+      {
+        label: 'Go to page',
+        icon: 'arrowRight',
+        group: MORE_GROUPS.page,
+        onPress: () => void showGoToPageDialog(reader.navigation),
+      },
+    ],
+    sidePanel: isWide && <SidePanel store={store} panels={[...panels, searchPanel]} />,
+    canvasControls: (
+      <>
+        <ReturnButton reader={reader} />
+        {isPhoneSearch && <PhoneSearchResults {...searchProps} />}
+      </>
+    ),
+    footer: !isWide && <PanelSheet store={store} panels={panels} />,
+  };
+}
