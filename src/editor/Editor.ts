@@ -49,7 +49,7 @@ export class Editor {
     this.model = session.model;
     this.settings = storage.settings;
     this.selection = new ItemSelection(this.model);
-    this.viewport = new Viewport(this.model, MAX_ZOOM[kind]);
+    this.viewport = new Viewport(this.model, MAX_ZOOM[kind], { canZoomOut: kind === 'pdf' });
     this.tools = new Toolbox(this, kind === 'pdf');
     this.restorePosition();
     this.disposers = [

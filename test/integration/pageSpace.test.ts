@@ -162,7 +162,9 @@ it('measures, lays out, hit-tests and confines to the writable rectangle', async
   const pageToScreen = getPageToScreenMatrix(layout, camera, 2);
   const { y } = transformPoint(pageToScreen, { x: 0, y: 792 + GAP_SIZE_PT });
   expect(transformPoint(invertMatrix(pageToScreen), { x: 16, y }).x).toBe(-188);
-  expect([y, y + 16].map((screenY) => findPageIndex(layout, camera, screenY))).toEqual([2, 3]);
+  expect([y, y + 16].map((screenY) => findPageIndex(layout, camera, { x: 0, y: screenY }))).toEqual(
+    [2, 3],
+  );
   const bounds = { x: 0, y: 0, width: 10, height: 10 };
   const matrix = confineToPage([1, 0, 0, 1, -999, 999], bounds, getPageGeometry(model.pages[2])!);
   expect(transformPoint(matrix, bounds)).toEqual({ x: -188, y: 782 + GAP_SIZE_PT });

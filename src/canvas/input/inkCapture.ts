@@ -52,7 +52,7 @@ function beginInkCapture(context: InputContext, sample: PointerSample): InkCaptu
   'worklet';
   const layout = context.sharedCamera.layout.get();
   const camera = readCamera(context.sharedCamera);
-  const pageIndex = findPageIndex(layout, camera, sample.y);
+  const pageIndex = findPageIndex(layout, camera, sample);
   const screenToPage = invertMatrix(getPageToScreenMatrix(layout, camera, pageIndex));
   const capture = {
     stroke: addActiveStroke(context.ink, pageIndex, context.config.get().inkStyle),

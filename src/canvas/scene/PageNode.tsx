@@ -4,6 +4,7 @@ import { Observer, observer } from 'mobx-react-lite';
 import { Fragment, useCallback, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import type { PaperStyle } from '../../domain/entities';
+import type { Rect } from '../../domain/geometry/geometry';
 import { ITEM_LAYERS, type ItemLayer } from '../../domain/items/ItemDefinition';
 import { getItemLayer, getNoteBadgeAnchor } from '../../domain/items/itemOperations';
 import { Drawing } from '../drawing/Drawing';
@@ -56,6 +57,8 @@ interface PageNodeProps {
   readonly pageIndex: number;
   readonly paperStyle: PaperStyle;
   readonly scale: number;
+  /** Clips only the background: a crop contains all of the page's items. */
+  readonly cropRect: Rect | null;
   readonly sharedCamera: SharedCamera;
   readonly services: DrawingServices;
   readonly sceneState: SceneState;
@@ -119,7 +122,9 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
 
   return (
     <Group matrix={matrix}>
-      <Drawing draw={drawBackground} />
+      <Group clip={props.cropRect ?? undefined}>
+        <Drawing draw={drawBackground} />
+      </Group>
       {ink && renderContent(ink)}
     </Group>
   );

@@ -94,7 +94,7 @@ export class Scene {
     const { zoom } = viewport.camera;
     if (viewport.isIdle) this.tileZoom = zoom;
     else if (zoom < this.tileZoom * MIN_ZOOM_PER_TILE_ZOOM)
-      this.tileZoom = Math.max(1, zoom * MIN_ZOOM_PER_TILE_ZOOM);
+      this.tileZoom = Math.max(viewport.layout.minZoom, zoom * MIN_ZOOM_PER_TILE_ZOOM);
     const prefetchRect = this.getPrefetchRect();
     const views = viewport.listPageIndexes(prefetchRect).flatMap((pageIndex) => {
       const view = this.ensurePageView(pageIndex);

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { InkStyle } from '../../domain/ink/inkPath';
 import { useServices } from '../../services/AppServices';
 import type { ActiveInk } from '../input/activeInk';
-import { getPageScale } from '../viewport/pageLayout';
+import { getLayoutCropRect, getPageScale } from '../viewport/pageLayout';
 import type { Viewport } from '../viewport/Viewport';
 import { ActiveInkNode } from './ActiveInkNode';
 import { NightFilter } from './NightFilter';
@@ -48,6 +48,7 @@ const PageNodes = observer(function PageNodes({
         pageIndex={pageIndex}
         paperStyle={model.pages[pageIndex].paperStyle ?? 'blank'}
         scale={getPageScale(viewport.layout, scene.tileZoom, pageIndex)}
+        cropRect={getLayoutCropRect(viewport.layout, pageIndex)}
         sharedCamera={viewport.sharedCamera}
         services={services}
         sceneState={sceneState}

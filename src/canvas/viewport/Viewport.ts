@@ -29,7 +29,7 @@ import {
   type SharedCamera,
 } from './sharedCamera';
 import * as pageLayout from './pageLayout';
-import type { Camera, PageLayout } from './pageLayout';
+import type { Camera, LayoutOptions, PageLayout } from './pageLayout';
 import { ScrollSpeed } from './ScrollSpeed';
 
 export type PageList = Pick<DocumentModel, 'pages' | 'getPageIndex'>;
@@ -42,6 +42,10 @@ const REVEAL_MARGIN_DP = 48;
 const MAX_FOCUS_SCROLL_FRACTION = 0.25;
 /** Lets positions be set before the canvas is measured. */
 const INITIAL_VIEW_SIZE = { width: 400, height: 1 };
+
+export function isZoomedIn({ zoom }: Camera): boolean {
+  return zoom > 1.05;
+}
 
 /** One view of a document: its layout, and a copy of the UI thread's camera. All of it is observable. */
 export class Viewport {
@@ -64,14 +68,15 @@ export class Viewport {
   constructor(
     private readonly model: PageList,
     maxZoom: number,
+    private options: LayoutOptions = {},
   ) {
-    this.layout = pageLayout.createPageLayout(model.pages, INITIAL_VIEW_SIZE);
+    this.layout = pageLayout.createPageLayout(model.pages, INITIAL_VIEW_SIZE, options);
     this.sharedCamera = createSharedCamera(this.layout, maxZoom, PixelRatio.get());
     this.dispose = reaction(
       () => model.pages,
       (_pages, previousPages) => this.updateLayout(this.layout.viewSize, previousPages),
     );
-    makeAutoObservable<this, 'model' | 'latestCamera' | 'idleTimer' | 'pendingJump'>(
+    makeAutoObservable<this, 'model' | 'options' | 'latestCamera' | 'idleTimer' | 'pendingJump'>(
       this,
       {
         layout: observableRef,
@@ -81,6 +86,7 @@ export class Viewport {
         scrollSpeed: false,
         dispose: false,
         model: false,
+        options: false,
         latestCamera: false,
         idleTimer: false,
         pendingJump: false,
@@ -118,8 +124,8 @@ export class Viewport {
 
   /** Returns the pages that `screenRect` spans vertically; by default, the visible ones. */
   listPageIndexes({ y, height }: Rect = this.screenRect, camera = this.camera): number[] {
-    const firstIndex = pageLayout.findPageIndex(this.layout, camera, y);
-    const lastIndex = pageLayout.findPageIndex(this.layout, camera, y + height);
+    const firstIndex = pageLayout.findPageIndex(this.layout, camera, { x: -Infinity, y });
+    const lastIndex = pageLayout.findPageIndex(this.layout, camera, { x: Infinity, y: y + height });
     const length = Math.min(lastIndex + 1, this.model.pages.length) - firstIndex;
     return Array.from({ length }, (_, offset) => firstIndex + offset);
   }
@@ -192,7 +198,7 @@ export class Viewport {
   /** Ignores a position whose page is no longer in the document. */
   setPosition(position: ReadingPosition): void {
     const pageIndex = this.model.getPageIndex(position.pageId);
-    const anchor = { ...position, zoom: clampValue(position.zoom, 1, this.sharedCamera.maxZoom) };
+    const anchor = { ...position, zoom: Math.min(position.zoom, this.sharedCamera.maxZoom) };
     this.jumpToPage(pageIndex, ({ layout }) =>
       pageLayout.getAnchoredCamera(layout, anchor, pageIndex),
     );
@@ -203,13 +209,17 @@ export class Viewport {
     scheduleOnUI(jumpCamera, this.sharedCamera, this.camera, ++this.jumpCount);
   }
 
+  /** Animates to the camera that `getCamera` derives from the exact current one. */
+  animateCamera(getCamera: (camera: Camera) => Camera): void {
+    scheduleOnUI(writeCamera, this.sharedCamera, getCamera(this.latestCamera), true);
+  }
+
   scrollBy(offset: Point): void {
     scheduleOnUI(moveCamera, this.sharedCamera, offset, { x: 0, y: 0 }, 1);
   }
 
   animateScrollBy(offset: Point): void {
-    const { x, y, zoom } = this.latestCamera;
-    scheduleOnUI(writeCamera, this.sharedCamera, { x: x + offset.x, y: y + offset.y, zoom }, true);
+    this.animateCamera(({ x, y, zoom }) => ({ x: x + offset.x, y: y + offset.y, zoom }));
   }
 
   zoomBy(scale: number, focus: Point): void {
@@ -217,13 +227,15 @@ export class Viewport {
   }
 
   toggleZoom(focus: Point): void {
-    const zoom = this.latestCamera.zoom > 1.05 ? 1 : DOUBLE_TAP_ZOOM;
-    scheduleOnUI(
-      writeCamera,
-      this.sharedCamera,
-      pageLayout.zoomCamera(this.latestCamera, zoom, focus, focus),
-      true,
+    this.animateCamera((camera) =>
+      pageLayout.zoomCamera(camera, isZoomedIn(camera) ? 1 : DOUBLE_TAP_ZOOM, focus, focus),
     );
+  }
+
+  /** Keeps the options that `options` omits, and the position of the current page. */
+  updateLayoutOptions(options: LayoutOptions): void {
+    this.options = { ...this.options, ...options };
+    this.updateLayout(this.layout.viewSize, this.model.pages);
   }
 
   /** Ignores the empty size of a screen that is hidden behind another. */
@@ -298,7 +310,7 @@ export class Viewport {
     const movedIndex = this.model.getPageIndex(previousPages[oldIndex].id);
     const newIndex = movedIndex >= 0 ? movedIndex : Math.min(oldIndex, this.model.pages.length - 1);
     const anchor = pageLayout.getViewAnchor(this.layout, this.latestCamera, oldIndex);
-    this.layout = pageLayout.createPageLayout(this.model.pages, viewSize);
+    this.layout = pageLayout.createPageLayout(this.model.pages, viewSize, this.options);
     this.camera = this.latestCamera = pageLayout.getAnchoredCamera(this.layout, anchor, newIndex);
     if (this.isIdle) this.idleCamera = this.camera;
     scheduleOnUI(replaceLayout, this.sharedCamera, this.layout, oldIndex, newIndex);

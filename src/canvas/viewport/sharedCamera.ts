@@ -88,11 +88,9 @@ export function moveCamera(
 ): void {
   'worklet';
   const camera = readCamera(sharedCamera);
-  writeCamera(
-    sharedCamera,
-    zoomCamera(camera, clampValue(camera.zoom * scale, 1, sharedCamera.maxZoom), from, to),
-    false,
-  );
+  const { minZoom } = sharedCamera.layout.get();
+  const zoom = clampValue(camera.zoom * scale, minZoom, sharedCamera.maxZoom);
+  writeCamera(sharedCamera, zoomCamera(camera, zoom, from, to), false);
 }
 
 export function flingCamera(sharedCamera: SharedCamera, velocity: Point): void {

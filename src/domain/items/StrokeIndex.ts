@@ -16,6 +16,12 @@ export class StrokeIndex {
     return this.entriesById.size;
   }
 
+  /** The bounding box of all strokes, or null if there are none. */
+  get bounds(): Rect | null {
+    const { minX, minY, maxX, maxY } = this.tree.toJSON() as BBox;
+    return this.size > 0 ? { x: minX, y: minY, width: maxX - minX, height: maxY - minY } : null;
+  }
+
   getStroke(strokeId: string): Stroke | undefined {
     return this.entriesById.get(strokeId)?.stroke;
   }

@@ -60,8 +60,8 @@ export class InputDispatcher {
       getDistance(previous, sample) < DOUBLE_TAP_DISTANCE_DP;
     if (isDoubleTap && sample.pointerType === 'mouse')
       return this.handleSecondaryClick(sample, camera);
-    if (isDoubleTap) return this.viewport.toggleZoom({ x: sample.x, y: sample.y });
     const pointer = this.createPagePointer(sample, camera);
+    if (isDoubleTap) return this.handleDoubleTap(pointer);
     this.viewport.focusPage(pointer.pageIndex);
     for (const handler of sortByPriority(this.getHandlers())) {
       const result = handler.handleTap?.(pointer);
@@ -77,6 +77,11 @@ export class InputDispatcher {
     if (this.activeDrag) return;
     this.activateDrag(this.requestDrag('handleLongPress', pointer));
     this.endDrag();
+  }
+
+  private handleDoubleTap(pointer: PagePointer): void {
+    if (!sortByPriority(this.getHandlers()).some((handler) => handler.handleDoubleTap?.(pointer)))
+      this.viewport.toggleZoom(pointer.screenPoint);
   }
 
   private beginDrag(kind: CaptureKind, sample: PointerSample, camera: Camera): void {
@@ -138,7 +143,7 @@ export class InputDispatcher {
   private createPagePointer(
     sample: PointerSample,
     camera: Camera,
-    pageIndex = findPageIndex(this.viewport.layout, camera, sample.y),
+    pageIndex = findPageIndex(this.viewport.layout, camera, sample),
   ): PagePointer {
     const { layout } = this.viewport;
     return {

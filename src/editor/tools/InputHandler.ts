@@ -10,6 +10,7 @@ export const INPUT_PRIORITY = {
   // A tap clears a selection or a focus before it does anything else.
   itemSelection: 100,
   formFocus: 90,
+  preview: 85,
   textSelection: 80,
   // The user's items, from the top layer down.
   annotation: 70,
@@ -20,6 +21,7 @@ export const INPUT_PRIORITY = {
   // The PDF's own content lies beneath everything else.
   link: 20,
   formField: 10,
+  columns: 6,
 } as const;
 
 /**
@@ -50,6 +52,8 @@ export interface InputHandler extends PageOverlay {
   readonly hasSelection?: boolean;
   /** Returns false to propagate the tap. A drag that does not move is followed by a tap. */
   handleTap?(pointer: PagePointer): ChangeSet | boolean;
+  /** Receives the second of two taps, if nothing handled the first. By default it toggles the zoom. */
+  handleDoubleTap?(pointer: PagePointer): boolean;
   /** Also receives a right click and a double click. The drag tracks the pressed pointer. */
   handleLongPress?(pointer: PagePointer): Drag | null;
   /** Receives the pointer of a `drag` tool, and a mouse drag while the tool's input is `none`. */

@@ -65,7 +65,7 @@ export class ZoomWindow {
   /** The part of a page that the strip shows. */
   get frame(): { pageIndex: number; rect: Rect } {
     const { layout, camera, screenRect } = this.viewport;
-    const pageIndex = findPageIndex(layout, camera, screenRect.height / 2);
+    const pageIndex = findPageIndex(layout, camera, getRectCenter(screenRect));
     return { pageIndex, rect: this.viewport.mapRectToPage(pageIndex, screenRect) };
   }
 
