@@ -56,14 +56,40 @@ export type Page = PageSource & {
   readonly space?: PageSpace | null;
 };
 
+/** A moment of a recording that the user marked. */
+export interface AudioFlag {
+  readonly id: string;
+  readonly offsetMs: number;
+}
+
+/** From `offsetMs` in a recording until its next visit, the user had this page in view. */
+export interface PageVisit {
+  readonly pageId: string;
+  readonly offsetMs: number;
+}
+
+/** Where listening stopped. */
+export interface ResumePoint {
+  readonly offsetMs: number;
+  readonly playedAt: number;
+}
+
+/** A recording, as one of its documents has it. Only `documentId` and `pageVisits` differ among them. */
 export interface AudioClip {
-  /** Unique within a document; a copy of the document keeps it. */
+  /** Identifies the recording. Each of its documents has it, and so does a copy of one. */
   readonly id: string;
   readonly documentId: string;
   readonly fileId: string;
   /** Null while recording, and after process termination until the clip is recovered. */
   readonly durationMs: number | null;
   readonly startedAt: number;
+  /** Null until the user renames it. */
+  readonly name: string | null;
+  /** Ascending by `offsetMs`. */
+  readonly flags: readonly AudioFlag[];
+  /** Of this document, ascending by `offsetMs`. A visit may name a page that is deleted. */
+  readonly pageVisits: readonly PageVisit[];
+  readonly resumePoint: ResumePoint | null;
 }
 
 export interface Bookmark {

@@ -23,6 +23,7 @@ const timeline = new ClipTimeline(
     fileId: id,
     durationMs: 60_000,
     startedAt: 0,
+    ...{ name: null, flags: [], pageVisits: [], resumePoint: null },
   })),
 );
 

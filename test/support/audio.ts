@@ -19,7 +19,7 @@ export async function addUnfinishedClip(
   extension = 'aac',
 ) {
   const { id: fileId } = await writeTemporaryFile(extension, bytes);
-  const clip = { id: createId(), documentId, fileId, durationMs: null, startedAt: Date.now() };
-  await storage.clips.saveClip(clip);
-  return clip;
+  const id = createId();
+  await storage.clips.saveClip({ id, documentId, fileId, durationMs: null, startedAt: Date.now() });
+  return (await storage.clips.listClips(documentId)).find((clip) => clip.id === id)!;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { AudioClip, Page } from '../../src/domain/entities';
 import type { PageItem } from '../../src/domain/items/pageItems';
 import type { PagePlan } from '../../src/domain/pages/pagePlan';
 import { defineSetting } from '../../src/domain/settings';
@@ -47,6 +48,16 @@ export function getRawDatabase({ sqlDriver }: Pick<TestStorage, 'sqlDriver'>) {
   return [...sqlDriver.databases.values()].at(-1)!;
 }
 
+function describePageVisits({ pageVisits }: AudioClip, pages: readonly Page[]) {
+  const views = pageVisits
+    .map(({ pageId, offsetMs }) => ({
+      pageIndex: pages.findIndex(({ id }) => id === pageId),
+      offsetMs,
+    }))
+    .filter(({ pageIndex }) => pageIndex >= 0);
+  return views.length > 0 ? views : undefined;
+}
+
 /** Returns all user-visible state, including the trash, without the IDs that a copy changes. */
 export async function describeLibrary(testStorage: TestStorage) {
   const { storage, fileSystem } = testStorage;
@@ -86,6 +97,11 @@ export async function describeLibrary(testStorage: TestStorage) {
           ...clip,
           documentId: undefined,
           fileId: await readFile(clip.fileId),
+          // Undefined when empty, as in the expected state of formats 1 to 3.
+          name: clip.name ?? undefined,
+          resumePoint: clip.resumePoint ?? undefined,
+          flags: clip.flags.length > 0 ? clip.flags : undefined,
+          pageVisits: describePageVisits(clip, pages),
         })),
       ),
       pages: await Promise.all(

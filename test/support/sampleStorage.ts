@@ -25,7 +25,13 @@ async function addNotebook({ storage, writeTemporaryFile }: TestStorage, folderI
   const imageFile = await writeTemporaryFile('png', Buffer.from('image bytes'));
   const timing = { durationMs: 9000, startedAt: Date.now() };
   const clip = { id: createId(), documentId: notebook.id, fileId: audioFile.id, ...timing };
-  await storage.clips.saveClip(clip);
+  await storage.clips.saveClip({
+    ...clip,
+    name: 'Cell biology',
+    flags: [{ id: createId(), offsetMs: 4000 }],
+    pageVisits: [0, 6000].map((offsetMs) => ({ pageId: pages[0].id, offsetMs })),
+    resumePoint: { offsetMs: 2000, playedAt: Date.now() },
+  });
   const textStyle = { fontSizePt: 14, color: '#1a1a1a' };
   await storage.items.commitChange(notebook.id, {
     removed: [],
@@ -61,7 +67,12 @@ async function addAnnotatedPdf(
       ...markupTypes.map((type, zIndex) =>
         buildAnnotation(first, { type, zIndex, quotedText: `Quoted ${type}` }),
       ),
-      buildAnnotation(second, { type: 'sticky', noteText: 'Check the Résumé' }),
+      buildAnnotation(second, {
+        type: 'sticky',
+        noteText: 'Check the Résumé',
+        audioClipId: 'deleted',
+        audioOffsetMs: 7000,
+      }),
       ink,
       buildStroke(second, { annotationId: ink.id, zIndex: 2 }),
       buildHandwrittenInsert(third, notebookId),

@@ -42,7 +42,15 @@ export class ClipStore {
   ): Promise<{ clip: AudioClip; path: string }> {
     const { clips, files } = this.services.storage;
     const { id: fileId, path } = await files.createTemporaryFile(extension);
-    const clip = { id: createId(), documentId, fileId, durationMs: null, startedAt: Date.now() };
+    const details = { name: null, flags: [], pageVisits: [], resumePoint: null };
+    const clip = {
+      id: createId(),
+      documentId,
+      fileId,
+      durationMs: null,
+      startedAt: Date.now(),
+      ...details,
+    };
     this.openFileIds.add(fileId);
     await clips.saveClip(clip);
     return { clip, path };

@@ -62,10 +62,10 @@ export async function finishRecording(
 ): Promise<AudioClip[] | null> {
   const { clips, files } = services.storage;
   // Listed at the last moment, because a clip can be copied or deleted during the remux.
-  const listClips = async (): Promise<AudioClip[]> =>
-    (await clips.listUnfinishedClips()).filter((clip) => clip.fileId === fileId);
   const deleteClips = async (): Promise<null> => {
-    for (const clip of await listClips()) await clips.deleteClip(clip);
+    for (const clip of await clips.listUnfinishedClips()) {
+      if (clip.fileId === fileId) await clips.deleteClip(clip);
+    }
     return null;
   };
 
@@ -80,13 +80,7 @@ export async function finishRecording(
     ).finally(() => reader.close());
     if (durationMs < MIN_CLIP_DURATION_MS && reader.sizeBytes <= MAX_SHORT_CLIP_SIZE_BYTES)
       return await deleteClips();
-    const finishedClips = (await listClips()).map((clip) => ({
-      ...clip,
-      fileId: file.id,
-      durationMs,
-    }));
-    for (const clip of finishedClips) await clips.saveClip(clip);
-    return finishedClips;
+    return await clips.finishClips(fileId, file.id, durationMs);
   } finally {
     await files.discardTemporaryFile(file);
   }

@@ -20,6 +20,13 @@ export const itemSchema = z.object({
   createdAt: z.number(),
 });
 
+/** The fields of an item, other than a stroke, that was added while a recording ran or played. */
+export const audioLinkShape = {
+  /** May name a deleted clip, in which case the item has no audio. */
+  audioClipId: z.optional(z.string()),
+  audioOffsetMs: z.optional(z.number()),
+};
+
 /** A stored item has no `pageId`, because its page contains it. */
 export type InferItem<Schema extends z.ZodMiniType> = Readonly<
   z.infer<Schema> & { pageId: string }

@@ -1,9 +1,16 @@
 import * as z from 'zod/mini';
 import { getUnitSquareToPageMatrix } from './imageGeometry';
-import { entityIdSchema, itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
+import {
+  audioLinkShape,
+  entityIdSchema,
+  itemSchema,
+  type InferItem,
+  type ItemDefinition,
+} from './ItemDefinition';
 import { orientedRectSchema, RECT_GEOMETRY } from './rectItem';
 
 const schema = z.extend(itemSchema, {
+  ...audioLinkShape,
   kind: z.literal('image'),
   rect: orientedRectSchema,
   /** An upright JPEG or PNG without metadata. */

@@ -19,10 +19,11 @@ import {
 } from '../geometry/pageGeometry';
 import { colorSchema } from '../ink/inkSchemas';
 import { confineToPage } from './confineToPage';
-import { itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
+import { audioLinkShape, itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
 import { getMatrixScale, orientedRectSchema, RECT_GEOMETRY } from './rectItem';
 
 const schema = z.extend(itemSchema, {
+  ...audioLinkShape,
   kind: z.literal('textBox'),
   rect: orientedRectSchema,
   text: z.string(),

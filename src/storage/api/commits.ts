@@ -17,7 +17,13 @@ type DocumentChange = { readonly documentId: string } & (
   | { readonly type: 'file'; readonly fileId: string }
   /** `label` is null for a deleted bookmark. */
   | { readonly type: 'bookmark'; readonly pageId: string; readonly label: string | null }
+  /** A clip was added, finished or deleted. */
   | { readonly type: 'clip'; readonly clipId: string }
+  | {
+      readonly type: 'clipField';
+      readonly clipId: string;
+      readonly field: 'name' | 'flags' | 'pageVisits' | 'resumePoint';
+    }
   | { readonly type: 'readingPosition' }
 );
 

@@ -3,7 +3,7 @@ import { splitIntoBatches } from '../database/batches';
 import { sql, type Query } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 import type { ChunkProducer } from '../fileContent';
-import { upsertClip } from '../rows/clipRows';
+import { upsertClips } from '../rows/clipRows';
 import { ASSIGN_TOTALS, insertDocuments, type NewDocument } from '../rows/documentRows';
 import { insertFolder } from '../rows/folderRows';
 import { insertRecord } from '../rows/recordRows';
@@ -132,11 +132,12 @@ export class ArchiveImporter {
       const fileId = this.files.get(clip.fileId)?.id;
       if (!fileId) this.pageImporter.incompleteIds.add(clip.documentId);
       if (!fileId || !this.importedIds.has(clip.documentId)) continue;
-      await upsertClip(this.transaction, {
-        ...clip,
-        documentId: this.mapId(clip.documentId),
-        fileId,
-      });
+      const pageVisits = clip.pageVisits.map((visit) => ({
+        ...visit,
+        pageId: this.pageImporter.mapPageId(clip.documentId, visit.pageId),
+      }));
+      const documentId = this.mapId(clip.documentId);
+      await upsertClips(this.transaction, [{ ...clip, documentId, fileId, pageVisits }]);
     }
   }
 

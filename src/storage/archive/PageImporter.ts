@@ -39,6 +39,8 @@ export class PageImporter {
   /** Keyed by the archive's document IDs. */
   readonly readingPositions = new Map<string, ReadingPosition>();
   private readonly pendingPages: PendingPage[] = [];
+  /** Keyed by the archive's document ID and page ID. */
+  private readonly replacementPageIds = new Map<string, string>();
   private pendingRowCount = 0;
 
   constructor(
@@ -87,6 +89,11 @@ export class PageImporter {
     await insertItems(this.transaction, items);
   }
 
+  /** Returns the library's ID of a flushed page. Both parameters are IDs of the archive. */
+  mapPageId(documentId: string, pageId: string): string {
+    return this.replacementPageIds.get(`${documentId}/${pageId}`) ?? pageId;
+  }
+
   private async replaceConflictingIds(pages: readonly PendingPage[]): Promise<void> {
     const usedIds = new Set(
       await this.transaction.selectRows<string>(sql`
@@ -94,7 +101,11 @@ export class PageImporter {
         FROM json_each(${pages.map(({ id }) => id)}) CROSS JOIN pages ON pages.id = value`),
     );
     for (const page of pages) {
-      if (usedIds.has(page.id)) page.id = formatPageId(page.unusedIdPrefix, page.pageIndex);
+      if (usedIds.has(page.id)) {
+        const id = formatPageId(page.unusedIdPrefix, page.pageIndex);
+        this.replacementPageIds.set(`${page.document.id}/${page.id}`, id);
+        page.id = id;
+      }
       usedIds.add(page.id);
     }
   }

@@ -74,14 +74,24 @@ const documentSchema = entry.extend({
   pageIdPrefix: z.nullish(id),
   hasPagesFile: z.boolean(),
 });
+const clipSchema = z.object({
+  id,
+  documentId: id,
+  fileId: id,
+  durationMs: time.nullable(),
+  startedAt: time,
+  // Formats 1 to 3 have none of the following. An invalid value must not cost the audio.
+  name: z.string().nullable().catch(null),
+  flags: z.readonly(z.array(z.object({ id, offsetMs: index }))).catch([]),
+  pageVisits: z.readonly(z.array(z.object({ pageId: z.string(), offsetMs: index }))).catch([]),
+  resumePoint: z.object({ offsetMs: index, playedAt: time }).nullable().catch(null),
+});
 const headerSchema = z.object({ format: z.literal(ARCHIVE_FORMAT), version: z.int().positive() });
 const manifestSchema = headerSchema.extend({
   createdAt: time,
   folders: z.array(entry.extend({ parentId: z.nullable(id) })),
   documents: z.array(documentSchema),
-  clips: z.array(
-    z.object({ id, documentId: id, fileId: id, durationMs: time.nullable(), startedAt: time }),
-  ),
+  clips: z.array(clipSchema),
   files: z.array(z.object({ id, path: z.string().regex(/^files\/[\w-]{1,64}\.[a-z\d]{1,8}$/) })),
   signatures: z.array(z.object({ ...inkDrawingSchema.shape, id, createdAt: time })),
   settings: z.record(z.string(), z.unknown()),

@@ -7,7 +7,7 @@ import { readPages as readArchivedPages } from '../archive/readPages';
 import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 import type { ChunkProducer } from '../fileContent';
-import { upsertClip } from '../rows/clipRows';
+import { upsertClips } from '../rows/clipRows';
 import { recomputeTotals } from '../rows/documentRows';
 import { insertItems, readItems } from '../rows/itemRows';
 import { readPages } from '../rows/pageRows';
@@ -65,7 +65,7 @@ export async function repairDocuments(
     if (!file) continue;
     const documentId = mapEntryId(mapping.plan, clip.documentId);
     transaction.recordChange({ type: 'clip', documentId, clipId: clip.id });
-    await upsertClip(transaction, { ...clip, documentId, fileId: file.id });
+    await upsertClips(transaction, [{ ...clip, documentId, fileId: file.id }]);
     repairedIds.add(documentId);
   }
   for (const id of repairedIds) {

@@ -14,7 +14,8 @@ import {
 import { createPageIds } from '../rows/pageIds';
 import { readPages, upsertPages } from '../rows/pageRows';
 import { requireRow } from '../StorageError';
-import { copyClips, copyDocuments, copyPageContent, type IdPair } from './copyContent';
+import { copyClips } from './copyClips';
+import { copyDocuments, copyPageContent, type IdPair } from './copyContent';
 import { replacePages } from './replacePages';
 
 interface Source {
@@ -100,6 +101,7 @@ async function createFromSources(
     await copyClips(
       transaction,
       [[source.document.id, document.id]],
+      pageIdPairs,
       source.isComplete ? 'all' : 'linked',
     );
   }

@@ -15,6 +15,7 @@ import {
 import { PAGE_TEXT_COLUMNS } from '../rows/pageTextRows';
 import { IS_PAGE_STROKE, SEQUENCE_BIT_COUNT } from '../rows/strokeRows';
 import { PAGE_ORDER } from '../rows/pageOrder';
+import { copyClips } from './copyClips';
 
 export type IdPair = readonly [sourceId: string, targetId: string];
 
@@ -70,24 +71,6 @@ export async function copyPageContent(
   }
 }
 
-/** With `scope` "linked", copies only the clips that a stroke of the target refers to. */
-export async function copyClips(
-  transaction: Transaction,
-  documentIdPairs: readonly IdPair[],
-  scope: 'all' | 'linked',
-): Promise<void> {
-  await transaction.runStatement(sql`
-    INSERT INTO clips (document_id, id, file_id, duration_ms, started_at)
-    SELECT value ->> 1, clips.id, file_id, duration_ms, started_at
-    FROM json_each(${documentIdPairs}) CROSS JOIN clips ON document_id = value ->> 0
-    WHERE ${scope === 'all'} OR EXISTS (
-      SELECT 1 FROM pages CROSS JOIN stroke_styles USING (page_key)
-      WHERE pages.document_id = value ->> 1 AND style ->> 'audioClipId' = clips.id AND EXISTS (
-        SELECT 1 FROM strokes
-        WHERE ${IS_PAGE_STROKE} AND strokes.style_index = stroke_styles.style_index))
-    ON CONFLICT DO NOTHING`);
-}
-
 async function copyBatch(transaction: Transaction, copies: readonly DocumentCopy[]): Promise<void> {
   const documentIdPairs = copies.map(({ sourceId, id }): IdPair => [sourceId, id]);
   const sourcePageLists = await transaction.selectRows<PageTuple[]>(sql`
@@ -112,7 +95,7 @@ async function copyBatch(transaction: Transaction, copies: readonly DocumentCopy
   await insertDocuments(transaction, documents);
   await upsertPageRows(transaction, pageRows);
   await copyPageContent(transaction, pageIdPairs);
-  await copyClips(transaction, documentIdPairs, 'all');
+  await copyClips(transaction, documentIdPairs, pageIdPairs, 'all');
   await transaction.runStatement(sql`
     UPDATE documents SET ${ASSIGN_TOTALS}
     WHERE id IN (SELECT value ->> 1 FROM json_each(${documentIdPairs}))`);

@@ -4,7 +4,8 @@ import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 import { recomputeTotals } from '../rows/documentRows';
 import { readPages } from '../rows/pageRows';
-import { copyClips, copyPageContent, type IdPair } from './copyContent';
+import { copyClips } from './copyClips';
+import { copyPageContent, type IdPair } from './copyContent';
 import { insertPdf } from './createDocument';
 
 /**
@@ -38,6 +39,7 @@ export async function restoreReplacedFile(
     transaction,
     contentPageIds.flatMap((id, index): IdPair[] => (id ? [[id, pages[index].id]] : [])),
   );
-  await copyClips(transaction, [[document.id, restored.id]], 'all');
+  const pageIdPairs = oldPageIds.map((id, index): IdPair => [id, pages[index].id]);
+  await copyClips(transaction, [[document.id, restored.id]], pageIdPairs, 'all');
   return recomputeTotals(transaction, restored.id);
 }

@@ -17,7 +17,8 @@ import { HAS_ITEMS } from '../rows/itemRows';
 import { createPageIds } from '../rows/pageIds';
 import { readPages, upsertPages } from '../rows/pageRows';
 import { PAGE_ORDER } from '../rows/pageOrder';
-import { copyClips, copyPageContent } from './copyContent';
+import { copyClips } from './copyClips';
+import { copyPageContent } from './copyContent';
 import { replacePages } from './replacePages';
 
 export interface PageOrigin {
@@ -69,7 +70,7 @@ async function trashPage(
   ]);
   await upsertPages(transaction, copy.id, [{ page, pageIndex: 0 }]);
   await copyPageContent(transaction, [[pageId, page.id]]);
-  await copyClips(transaction, [[notebookId, copy.id]], 'linked');
+  await copyClips(transaction, [[notebookId, copy.id]], [[pageId, page.id]], 'linked');
   // The file of a running recording is about to be replaced. The strokes keep their link to it.
   await transaction.runStatement(
     sql`DELETE FROM clips WHERE document_id = ${copy.id} AND duration_ms IS NULL`,
@@ -163,7 +164,8 @@ export async function restoreTrashedPage(
     WHERE document_id = ${documentId}`);
   const newPages = [...pages.slice(0, pageIndex), ...restoredPages, ...pages.slice(pageIndex)];
   await replacePages(transaction, notebookId, [...pages, ...restoredPages], newPages);
-  await copyClips(transaction, [[documentId, notebookId]], 'all');
+  const pageIdPairs = restoredPages.map(({ id }) => [id, id] as const);
+  await copyClips(transaction, [[documentId, notebookId]], pageIdPairs, 'all');
   transaction.recordChange({ type: 'pages', documentId: notebookId });
   const clipIds = await transaction.selectRows<string>(
     sql`SELECT json_quote(id) FROM clips WHERE document_id = ${documentId}`,

@@ -6,7 +6,7 @@ import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
 import type { Transaction } from '../database/Transaction';
 import { commitChange } from '../operations/commitChange';
 import { insertNotebook, insertPdf } from '../operations/createDocument';
-import { upsertClip } from '../rows/clipRows';
+import { upsertClips } from '../rows/clipRows';
 import { recomputeTotals } from '../rows/documentRows';
 import { buildFolder, insertFolder } from '../rows/folderRows';
 import type { NewPdf } from '../api/library';
@@ -53,7 +53,7 @@ async function importAudio(
 ): Promise<void> {
   const { documentId } = await createBlankNotebook(transaction, `Recording ${ordinal}`, folderId);
   const timing = { durationMs: null, startedAt: Date.now() };
-  await upsertClip(transaction, { id: createId(), documentId, fileId: file.id, ...timing });
+  await upsertClips(transaction, [{ id: createId(), documentId, fileId: file.id, ...timing }]);
   await recomputeTotals(transaction, documentId);
 }
 

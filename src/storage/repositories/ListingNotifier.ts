@@ -10,6 +10,7 @@ const AFFECTS_LISTINGS: Record<CommittedChange['type'], boolean> = {
   clip: true,
   readingPosition: true,
   bookmark: false,
+  clipField: false,
   signature: false,
   setting: false,
   verificationFailure: false,

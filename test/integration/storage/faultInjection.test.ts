@@ -67,6 +67,9 @@ const OPERATIONS: Record<
   bookmark: ({ bookmarks }) => bookmarks.deleteBookmark(pdfPages[1].id),
   'save clip': async (storage, services) =>
     storage.clips.saveClip({ ...clip, fileId: (await writeFile(storage, services, 'm4a')).id }),
+  'attach document to clip': ({ clips }) =>
+    clips.attachDocument(clip.id, pdf.id, [{ pageId: pdfPages[1].id, offsetMs: 3000 }]),
+  flag: ({ clips }) => clips.addFlag(clip.id, { id: 'flag', offsetMs: 1000 }),
   'delete clip': ({ clips }) => clips.deleteClip(clip),
   'new folder': ({ library }) => library.createFolder('New', work.id),
   'new notebook': ({ library }) => library.createNotebook('New', work.id, [newPage]),

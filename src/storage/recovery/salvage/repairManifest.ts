@@ -3,7 +3,7 @@ import type { ArchivedDocument, Manifest } from '../../archive/archiveFormat';
 import { readManifest } from '../../archive/exportArchive';
 import { sql, type Query } from '../../database/sql';
 import type { Transaction } from '../../database/Transaction';
-import { upsertClip } from '../../rows/clipRows';
+import { getClipKey, readClips, upsertClips } from '../../rows/clipRows';
 import { buildDocument, insertDocuments, type NewDocument } from '../../rows/documentRows';
 import { insertFolder } from '../../rows/folderRows';
 import { PAGE_INDEX } from '../../rows/pageOrder';
@@ -28,6 +28,9 @@ const DISCARD_INVALID_VALUES = `
   UPDATE documents SET page_origin = NULL WHERE NOT json_valid(page_origin);
   UPDATE documents SET page_count = max(page_count, kind = 'notebook',
     (SELECT coalesce(max(${PAGE_INDEX.text}) + 1, 0) FROM pages WHERE document_id = documents.id));
+  UPDATE clips SET flags = '[]' WHERE NOT json_valid(flags);
+  UPDATE clips SET page_visits = '[]' WHERE NOT json_valid(page_visits);
+  UPDATE clips SET resume_point = NULL WHERE NOT json_valid(resume_point);
   UPDATE pages SET geometry = NULL WHERE NOT json_valid(geometry);
   UPDATE pages SET space = NULL WHERE NOT json_valid(space);`;
 
@@ -110,12 +113,14 @@ export async function repairManifest(context: RepairContext): Promise<Manifest> 
     }
   }
   if (tableNames.has('documents') || tableNames.has('pages')) await rebuildDocuments(context);
-  if (tableNames.has('clips')) {
-    for (const clip of await listMissingRows(scratch, sql`clips`, snapshot?.clips)) {
-      await upsertClip(scratch, clip);
-    }
-  }
   await scratch.executeScript(DISCARD_INVALID_VALUES);
+  if (tableNames.has('clips') && snapshot) {
+    const clipKeys = new Set((await readClips(scratch, sql`true`)).map(getClipKey));
+    await upsertClips(
+      scratch,
+      snapshot.clips.filter((clip) => !clipKeys.has(getClipKey(clip))),
+    );
+  }
   const manifest = await readManifest(scratch);
   if (tableNames.has('signatures')) {
     manifest.signatures.push(
