@@ -41,7 +41,10 @@ export interface Document {
   readonly deletedAt: number | null;
 }
 
-export type PaperStyle = 'blank' | 'lined' | 'grid';
+export type PaperRuling = 'blank' | 'lined' | 'grid' | 'dotted' | 'cornell' | 'music';
+export type PaperColor = 'white' | 'cream' | 'dark';
+/** A ruling alone is on white paper. */
+export type PaperStyle = PaperRuling | `${PaperRuling}-${Exclude<PaperColor, 'white'>}`;
 
 type PageSource =
   /** `pdfPageIndex` is the page's index in the document's file. */

@@ -1,7 +1,5 @@
-import type { Page, PaperStyle } from './entities';
-import { getRectCorners, type Segment } from './geometry/geometry';
+import type { Page, PaperColor, PaperRuling, PaperStyle } from './entities';
 import { createId } from './id';
-import { getWritableRect, type PageGeometry } from './geometry/pageGeometry';
 
 export interface PaperFormat {
   readonly style: PaperStyle;
@@ -15,12 +13,46 @@ export const DEFAULT_PAPER_FORMAT: PaperFormat = {
   orientation: 'portrait',
 };
 
-export const PAPER_LINE_COLOR = '#c9d3d9';
+/** `guide` is the colour of dots, staves and the dividers of a Cornell page. */
+export const PAPER_PALETTES = {
+  white: { background: '#ffffff', line: '#c9d3d9', guide: '#93a1ab' },
+  cream: { background: '#fbf4df', line: '#d8cdb0', guide: '#a99c79' },
+  dark: { background: '#202523', line: '#454e4a', guide: '#727e78' },
+} satisfies Record<PaperColor, object>;
+
+export const LINE_SPACING_PT = 24;
+export const GRID_SPACING_PT = (5 * 72) / 25.4;
+export const STAFF_SPACING_PT = 62;
 
 const PAPER_SIDES_PT = { a4: [595.28, 841.89], letter: [612, 792] };
-const LINE_SPACING_PT = 24;
-const LINED_TOP_MARGIN_PT = 72;
-const GRID_SPACING_PT = (5 * 72) / 25.4;
+/** The distance from one line of handwriting to the next. */
+const LINE_SPACINGS_PT: Record<PaperRuling, number> = {
+  blank: LINE_SPACING_PT,
+  lined: LINE_SPACING_PT,
+  grid: 2 * GRID_SPACING_PT,
+  dotted: 2 * GRID_SPACING_PT,
+  cornell: LINE_SPACING_PT,
+  music: STAFF_SPACING_PT,
+};
+
+export const PAPER_RULINGS = Object.keys(LINE_SPACINGS_PT) as PaperRuling[];
+export const PAPER_COLORS = Object.keys(PAPER_PALETTES) as PaperColor[];
+export const PAPER_STYLES = PAPER_COLORS.flatMap((color) =>
+  PAPER_RULINGS.map((ruling) => createPaperStyle(ruling, color)),
+);
+
+export function createPaperStyle(ruling: PaperRuling, color: PaperColor): PaperStyle {
+  return color === 'white' ? ruling : `${ruling}-${color}`;
+}
+
+export function parsePaperStyle(style: PaperStyle): { ruling: PaperRuling; color: PaperColor } {
+  const [ruling, color = 'white'] = style.split('-') as [PaperRuling, PaperColor?];
+  return { ruling, color };
+}
+
+export function isDarkPaper(style: PaperStyle | null): boolean {
+  return style !== null && parsePaperStyle(style).color === 'dark';
+}
 
 export function createPaperPage({ style, size, orientation }: PaperFormat): Page {
   const [shortPt, longPt] = PAPER_SIDES_PT[size];
@@ -35,36 +67,7 @@ export function createPaperPage({ style, size, orientation }: PaperFormat): Page
 
 /** Returns the distance from one line of handwriting to the next. */
 export function getLineSpacingPt(style: PaperStyle | null): number {
-  return style === 'grid' ? 2 * GRID_SPACING_PT : LINE_SPACING_PT;
-}
-
-/** Returns the multiples of `spacingPt` in [`startPt`, `endPt`). */
-function listOffsets(startPt: number, endPt: number, spacingPt: number): number[] {
-  const firstIndex = Math.ceil(startPt / spacingPt);
-  const length = Math.max(0, Math.ceil(endPt / spacingPt) - firstIndex);
-  return Array.from({ length }, (_, index) => (firstIndex + index) * spacingPt);
-}
-
-/** Returns the ruling in page points. It is aligned to the origin, so a margin moves no line. */
-export function getPaperLines(style: PaperStyle, geometry: PageGeometry): Segment[] {
-  const [{ x: left, y: top }, , { x: right, y: bottom }] = getRectCorners(
-    getWritableRect(geometry),
-  );
-  const createRow = (y: number): Segment => ({ start: { x: left, y }, end: { x: right, y } });
-  const createColumn = (x: number): Segment => ({ start: { x, y: top }, end: { x, y: bottom } });
-  switch (style) {
-    case 'blank':
-      return [];
-    case 'lined':
-      return listOffsets(top + LINED_TOP_MARGIN_PT, bottom - LINE_SPACING_PT, LINE_SPACING_PT).map(
-        createRow,
-      );
-    case 'grid':
-      return [
-        ...listOffsets(top + 1, bottom - 1, GRID_SPACING_PT).map(createRow),
-        ...listOffsets(left + 1, right - 1, GRID_SPACING_PT).map(createColumn),
-      ];
-  }
+  return LINE_SPACINGS_PT[parsePaperStyle(style ?? 'blank').ruling];
 }
 
 /** Returns the format that is nearest to the unrotated `page`. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { colorSchema as color, inkStyleSchema } from './ink/inkSchemas';
-import { DEFAULT_PAPER_FORMAT } from './paper';
+import { DEFAULT_PAPER_FORMAT, PAPER_STYLES } from './paper';
 
 /** A stored value that `schema` rejects reads as `defaultValue`. */
 export interface Setting<Value> {
@@ -53,7 +53,7 @@ export const SETTINGS = {
   paperFormat: defineSetting(
     'paperFormat',
     z.object({
-      style: z.enum(['blank', 'lined', 'grid']),
+      style: z.enum(PAPER_STYLES),
       size: z.enum(['a4', 'letter']),
       orientation: z.enum(['portrait', 'landscape']),
     }),

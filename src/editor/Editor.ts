@@ -2,6 +2,9 @@ import { observable, reaction, when } from 'mobx';
 import type { DocumentModel } from '../documents/DocumentModel';
 import type { DocumentSession } from '../documents/DocumentSession';
 import type { PageMeasurer } from '../documents/PageMeasurer';
+import type { PaperStyle } from '../domain/entities';
+import { isDarkPaper, parsePaperStyle } from '../domain/paper';
+import { SETTINGS } from '../domain/settings';
 import type { Unsubscribe } from '../domain/task';
 import type { DocumentPdf } from '../documents/PdfPageAdapter';
 import type { Storage } from '../storage/api/Storage';
@@ -84,6 +87,16 @@ export class Editor {
   /** Background work waits for this, so that it never delays the first view. */
   get hasDrawnView(): boolean {
     return [...this.scenes].some((scene) => scene.isPrefetching);
+  }
+
+  get isNightMode(): boolean {
+    return this.settings.getSetting(SETTINGS.isNightMode);
+  }
+
+  /** Night mode inverts the canvas, so it draws dark paper as white paper. */
+  getDrawnPaperStyle(pageIndex: number): PaperStyle | null {
+    const style = this.model.pages.at(pageIndex)?.paperStyle ?? null;
+    return style && isDarkPaper(style) && this.isNightMode ? parsePaperStyle(style).ruling : style;
   }
 
   setAudioClock(clock: AudioClock | null): void {

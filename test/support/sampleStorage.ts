@@ -1,5 +1,6 @@
 /** Stores a small library that has every kind of entry and item. */
 import { createId } from '../../src/domain/id';
+import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
 import { createPageText } from '../../src/domain/text/pageText';
 import {
   buildAnnotation,
@@ -19,7 +20,10 @@ function buildHandwrittenInsert(pageId: string, linkedNotebookId: string) {
 }
 
 async function addNotebook({ storage, writeTemporaryFile }: TestStorage, folderId: string) {
-  const pages = buildPaperPages(2);
+  const pages = [
+    ...buildPaperPages(1),
+    createPaperPage({ ...DEFAULT_PAPER_FORMAT, style: 'dotted-dark' }),
+  ];
   const notebook = await storage.library.createNotebook('Lecture', folderId, pages);
   const audioFile = await writeTemporaryFile('m4a', Buffer.from('audio bytes'));
   const imageFile = await writeTemporaryFile('png', Buffer.from('image bytes'));

@@ -1,15 +1,20 @@
-import { action, observable } from 'mobx';
+import { action, observable, type IObservableValue } from 'mobx';
 import type { Rect } from '../../domain/geometry/geometry';
 
 const NO_RECTS: readonly Rect[] = [];
 
 /** A page's dark backgrounds. The first read requests them, so a page without a marker makes no request. */
 export class DarkRegions {
-  private readonly rects = observable.box(NO_RECTS, { deep: false });
+  private readonly rects: IObservableValue<readonly Rect[]>;
   private isRequested = false;
 
-  /** `loadRects` is null for paper. */
-  constructor(private readonly loadRects: (() => Promise<Rect[]>) | null) {}
+  /** `loadRects` is null for paper, whose regions are `initialRects`. */
+  constructor(
+    private readonly loadRects: (() => Promise<Rect[]>) | null,
+    initialRects = NO_RECTS,
+  ) {
+    this.rects = observable.box(initialRects, { deep: false });
+  }
 
   readonly getRects = (): readonly Rect[] => {
     if (!this.isRequested) {

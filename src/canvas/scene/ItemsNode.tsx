@@ -6,6 +6,7 @@ import type { PageItem } from '../../domain/items/pageItems';
 import { addDarkRegionPasses } from '../../domain/rendering/darkRegionPass';
 import { buildDisplayList, sortInDrawingOrder } from '../../domain/rendering/displayList';
 import { listNoteBadgeCommands } from '../../domain/rendering/noteBadges';
+import { adaptItemsToPaper } from '../../domain/rendering/paperCommands';
 import { AsyncPicture, reportDrawingError } from '../drawing/AsyncPicture';
 import { Drawing } from '../drawing/Drawing';
 import { getImageSidePx, loadImagePicture } from '../drawing/imagePictures';
@@ -74,7 +75,11 @@ export function CommandsNode({
 
 /** Draws `items` without tiles. They need not be stored on the page. */
 export function ItemsNode({ items, page }: NodeProps<{ items: readonly PageItem[] }>): ReactNode {
-  const segments = useMemo(() => listSegments(items), [items]);
+  const { paperStyle } = page;
+  const segments = useMemo(
+    () => listSegments(adaptItemsToPaper(items, paperStyle)),
+    [items, paperStyle],
+  );
   const imageCount = segments.filter(({ commands }) => commands[0].kind === 'image').length;
   return segments.map(({ key, commands }) => {
     const [command] = commands;

@@ -3,8 +3,8 @@ import { compareShallow, computed } from 'mobx';
 import { Observer, observer } from 'mobx-react-lite';
 import { Fragment, useCallback, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import type { PaperStyle } from '../../domain/entities';
 import type { Rect } from '../../domain/geometry/geometry';
+import { getItemKey } from '../../domain/changes/changeSet';
 import { ITEM_LAYERS, type ItemLayer } from '../../domain/items/ItemDefinition';
 import { getItemLayer, getNoteBadgeAnchor } from '../../domain/items/itemOperations';
 import { Drawing } from '../drawing/Drawing';
@@ -20,27 +20,34 @@ import {
   type RenderedPage,
 } from './PageOverlay';
 import type { PageView } from './PageView';
-import type { Replay, SceneState } from './SceneState';
+import type { SceneState } from './SceneState';
 
 interface LayerNodeProps {
   readonly layer: ItemLayer;
   readonly page: RenderedPage;
-  readonly replay: Replay | null;
+  readonly sceneState: SceneState;
 }
 
 /** The items of one layer that are not in tiles. A change in another layer records nothing here. */
-const LayerNode = observer(function LayerNode({ layer, page, replay }: LayerNodeProps): ReactNode {
+const LayerNode = observer(function LayerNode({
+  layer,
+  page,
+  sceneState,
+}: LayerNodeProps): ReactNode {
   const { content } = page;
   const items = useMemo(
     () =>
       computed(
         () =>
-          [...content.objects, ...(replay?.listOverlayStrokes(content.pageId) ?? [])].filter(
-            (item) => getItemLayer(item) === layer,
+          [
+            ...content.objects,
+            ...(sceneState.replay?.listOverlayStrokes(content.pageId) ?? []),
+          ].filter(
+            (item) => getItemLayer(item) === layer && getItemKey(item) !== sceneState.hiddenItemKey,
           ),
         { equals: compareShallow },
       ),
-    [content, layer, replay],
+    [content, layer, sceneState],
   ).get();
   return items.length > 0 && <ItemsNode items={items} page={page} />;
 });
@@ -55,7 +62,6 @@ const BadgeLayerNode = observer(function BadgeLayerNode({
 interface PageNodeProps {
   readonly view: PageView;
   readonly pageIndex: number;
-  readonly paperStyle: PaperStyle;
   readonly scale: number;
   /** Clips only the background: a crop contains all of the page's items. */
   readonly cropRect: Rect | null;
@@ -67,9 +73,8 @@ interface PageNodeProps {
 
 /** Draws one page's layers. Scrolling and zooming change only `matrix`, on the UI thread. */
 export const PageNode = observer(function PageNode(props: PageNodeProps): ReactNode {
-  const { view, pageIndex, paperStyle, scale, sharedCamera, services, sceneState, overlays } =
-    props;
-  const { pageId, geometry, background, ink } = view;
+  const { view, pageIndex, scale, sharedCamera, services, sceneState, overlays } = props;
+  const { pageId, geometry, paperStyle, background, ink } = view;
   const matrix = useDerivedValue(() => getPageDrawMatrix(sharedCamera, pageIndex));
 
   // Skia draws a committed tree in the next animation frame.
@@ -77,7 +82,7 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
 
   const drawBackground = useCallback(
     (canvas: SkCanvas) => {
-      if (!background) return drawPaper(canvas, geometry, paperStyle);
+      if (!background) return drawPaper(canvas, geometry, paperStyle ?? 'blank');
       const { patches, gaps } = background.getCoverage();
       drawPdfPage(canvas, geometry, () => {
         drawBlankPaper(canvas, gaps);
@@ -92,6 +97,7 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
       pageId,
       pageIndex,
       geometry,
+      paperStyle,
       content,
       scale,
       services,
@@ -111,7 +117,7 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
           <Fragment key={layer}>
             {isOverlayLayer(layer) && renderOverlays(layer)}
             {drawFunctionsByLayer[layer] && <Drawing draw={drawFunctionsByLayer[layer]} />}
-            <LayerNode layer={layer} page={page} replay={sceneState.replay} />
+            <LayerNode layer={layer} page={page} sceneState={sceneState} />
           </Fragment>
         ))}
         <BadgeLayerNode page={page} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { PageContent } from '../../documents/PageContent';
+import type { PaperStyle } from '../../domain/entities';
 import type { Rect } from '../../domain/geometry/geometry';
 import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { ItemLayer } from '../../domain/items/ItemDefinition';
@@ -21,6 +22,8 @@ export interface RenderedPage {
   readonly pageId: string;
   readonly pageIndex: number;
   readonly geometry: PageGeometry;
+  /** Null for a PDF page. */
+  readonly paperStyle: PaperStyle | null;
   readonly content: PageContent;
   /** The dp per page point when the view was last idle. */
   readonly scale: number;

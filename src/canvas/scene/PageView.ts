@@ -1,5 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { makeAutoObservable, observableRef } from 'mobx';
+import type { PaperStyle } from '../../domain/entities';
 import { getSourceRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
 import { mapRectToSource } from '../../domain/geometry/sourceMapping';
 import type { ReplayTime } from '../../domain/rendering/StrokeTimeline';
@@ -33,6 +34,7 @@ export class PageView {
     backgroundSource: TileSource<SkImage> | null,
     readonly darkRegions = new DarkRegions(null),
     private readonly getTime?: () => ReplayTime | null,
+    readonly paperStyle: PaperStyle | null = null,
   ) {
     this.background = backgroundSource && new TileLayer(getSourceRect(geometry), backgroundSource);
     this.releasePage = contents.retainPage(pageId);
@@ -43,6 +45,7 @@ export class PageView {
         loadFailure: observableRef,
         services: false,
         geometry: false,
+        paperStyle: false,
         background: false,
         darkRegions: false,
         tileView: false,
@@ -96,8 +99,15 @@ export class PageView {
 
   private attachContent(content: PageContent): void {
     if (!this.tileView) return;
-    const { services, geometry, darkRegions, getTime } = this;
-    this.ink = new InkLayers(services, geometry, content, darkRegions.getRects, getTime);
+    const { services, geometry, darkRegions, getTime, paperStyle } = this;
+    this.ink = new InkLayers(
+      services,
+      geometry,
+      content,
+      darkRegions.getRects,
+      getTime,
+      paperStyle,
+    );
     this.ink.setView(this.tileView);
   }
 

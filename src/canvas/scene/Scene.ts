@@ -1,8 +1,10 @@
 import { action, makeObservable, observable, observableRef, reaction } from 'mobx';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import type { PageMeasurer } from '../../documents/PageMeasurer';
+import type { PaperStyle } from '../../domain/entities';
 import type { Rect } from '../../domain/geometry/geometry';
 import { getPageGeometry } from '../../domain/pages/page';
+import { listPaperDarkRegions } from '../../domain/rendering/paperCommands';
 import type { Unsubscribe } from '../../domain/task';
 import type { PdfDocument } from '../../engine/PdfDocument';
 import { clearImageCache } from '../drawing/imagePictures';
@@ -22,6 +24,9 @@ interface SceneSource {
   readonly pageMeasurer: PageMeasurer | null;
   readonly tileServices: TileServices;
   readonly sceneState: SceneState;
+  /** Observable. Returns the paper on which a page is drawn, or null for a PDF page. */
+  getDrawnPaperStyle(pageIndex: number): PaperStyle | null;
+  readonly isNightMode: boolean;
 }
 
 /** Fractions of the view's size that are prefetched on each side. */
@@ -64,7 +69,13 @@ export class Scene {
   start(): Unsubscribe {
     const { viewport } = this;
     const stopViewUpdates = reaction(
-      () => [viewport.layout, viewport.camera, viewport.isIdle, viewport.scrollSpeed.isFast],
+      () => [
+        viewport.layout,
+        viewport.camera,
+        viewport.isIdle,
+        viewport.scrollSpeed.isFast,
+        this.source.isNightMode,
+      ],
       () => this.updateViews(this.isPrefetching || !viewport.isIdle),
       { fireImmediately: true },
     );
@@ -122,7 +133,8 @@ export class Scene {
   /** Returns null for a page that must be measured first, which then changes the layout. */
   private ensurePageView(pageIndex: number): PageView | null {
     const { model, pageMeasurer, tileServices, sceneState } = this.source;
-    const { id, paperStyle } = model.pages[pageIndex];
+    const { id } = model.pages[pageIndex];
+    const paperStyle = this.source.getDrawnPaperStyle(pageIndex);
     const geometry = getPageGeometry(model.pages[pageIndex]);
     if (!geometry) {
       pageMeasurer
@@ -131,10 +143,13 @@ export class Scene {
       return null;
     }
     const view = this.getPageView(id);
-    if (view?.geometry === geometry) return view;
+    if (view?.geometry === geometry && view.paperStyle === paperStyle) return view;
     const pdf = paperStyle ? null : this.source.pdf;
     const backgroundSource = pdf && createPdfTileSource(tileServices, pdf, pageIndex);
-    const darkRegions = new DarkRegions(pdf && (() => pdf.getDarkRegions(pageIndex)));
+    const darkRegions = new DarkRegions(
+      pdf && (() => pdf.getDarkRegions(pageIndex)),
+      listPaperDarkRegions(paperStyle, geometry),
+    );
     return new PageView(
       tileServices,
       id,
@@ -143,6 +158,7 @@ export class Scene {
       backgroundSource,
       darkRegions,
       () => sceneState.replay?.getTileTime(id) ?? null,
+      paperStyle,
     );
   }
 

@@ -46,7 +46,6 @@ const PageNodes = observer(function PageNodes({
         key={view.pageId}
         view={view}
         pageIndex={pageIndex}
-        paperStyle={model.pages[pageIndex].paperStyle ?? 'blank'}
         scale={getPageScale(viewport.layout, scene.tileZoom, pageIndex)}
         cropRect={getLayoutCropRect(viewport.layout, pageIndex)}
         sharedCamera={viewport.sharedCamera}

@@ -17,11 +17,15 @@ export class SceneState {
   replay: Replay | null = null;
   /** Page content that is no item, such as form fields. */
   overlays: readonly PageOverlay[] = [];
+  /** The `getItemKey` of an item that an input field covers while it is edited. */
+  hiddenItemKey: string | null = null;
 
   constructor() {
     makeObservable(this, {
       replay: observableRef,
       overlays: observableRef,
+      hiddenItemKey: observableRef,
+      setHiddenItem: action,
       setReplay: action,
       addOverlay: action,
     });
@@ -29,6 +33,10 @@ export class SceneState {
 
   setReplay(replay: Replay | null): void {
     this.replay = replay;
+  }
+
+  setHiddenItem(itemKey: string | null): void {
+    this.hiddenItemKey = itemKey;
   }
 
   addOverlay(overlay: PageOverlay): Unsubscribe {

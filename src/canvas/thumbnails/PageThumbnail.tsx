@@ -17,7 +17,7 @@ import { useThumbnail } from './useThumbnail';
 
 const A4_SIZE_PT = { width: 595, height: 842 };
 /** The ruling is drawn wider than on the page, where it would be invisible at this scale. */
-const LINE_WIDTH_TO_PAGE_WIDTH = 1 / 250;
+const RULING_WIDTH_FACTOR = 3.5;
 
 interface FrameProps {
   /** Added to the page's own rotation. */
@@ -92,13 +92,17 @@ export function PaperThumbnail({
 }): ReactNode {
   const styles = useStyles();
   const { widthPt, heightPt, rotation } = geometry;
-  const lineWidthPt = widthPt * LINE_WIDTH_TO_PAGE_WIDTH;
   return (
     <PageFrame sizePt={getSourceRect(geometry)} rotation={rotation} style={style}>
       <View style={[styles.image, styles.paper]}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${widthPt} ${heightPt}`}>
           {listPaperCommands(paperStyle, geometry).map((command, index) => (
-            <Fragment key={index}>{svgPainter.drawPath({ ...command, lineWidthPt })}</Fragment>
+            <Fragment key={index}>
+              {svgPainter.drawPath({
+                ...command,
+                lineWidthPt: command.lineWidthPt && command.lineWidthPt * RULING_WIDTH_FACTOR,
+              })}
+            </Fragment>
           ))}
         </Svg>
       </View>

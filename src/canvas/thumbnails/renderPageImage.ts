@@ -16,6 +16,7 @@ import type { PageItem } from '../../domain/items/pageItems';
 import { addDarkRegionPasses } from '../../domain/rendering/darkRegionPass';
 import { buildDisplayList } from '../../domain/rendering/displayList';
 import { listNoteBadgeCommands } from '../../domain/rendering/noteBadges';
+import { adaptItemsToPaper, listPaperDarkRegions } from '../../domain/rendering/paperCommands';
 import { throwIfAborted } from '../../domain/task';
 import { visitInTimeSlices } from '../../domain/timeSlices';
 import type { PdfDocument } from '../../engine/PdfDocument';
@@ -97,7 +98,10 @@ export async function renderPageImage(
   const isPaper = typeof source === 'string';
   const badgeAnchors = items.flatMap((item) => getNoteBadgeAnchor(item) ?? []);
   const commands = [
-    ...addDarkRegionPasses(buildDisplayList(items), () => (isPaper ? [] : source.darkRegions)),
+    ...addDarkRegionPasses(
+      buildDisplayList(isPaper ? adaptItemsToPaper(items, source) : items),
+      () => (isPaper ? listPaperDarkRegions(source, geometry) : source.darkRegions),
+    ),
     ...listNoteBadgeCommands(badgeAnchors, geometry, pixelsPerPoint),
   ];
   const matricesBySourcePicture = new Map<SkPicture, Matrix>();

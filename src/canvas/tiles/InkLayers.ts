@@ -1,6 +1,7 @@
 import { BlendMode, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import { reaction } from 'mobx';
 import type { InkUpdate, PageContent } from '../../documents/PageContent';
+import type { PaperStyle } from '../../domain/entities';
 import { getRectIntersection, inflateRect, type Rect } from '../../domain/geometry/geometry';
 import { getWritableRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
@@ -42,11 +43,19 @@ export class InkLayers {
     readonly content: PageContent,
     private readonly getDarkRegions: () => readonly Rect[] = () => [],
     getTime: () => ReplayTime | null = () => null,
+    paperStyle: PaperStyle | null = null,
   ) {
     for (const name of ITEM_LAYERS) {
       if (!TILE_STYLES[name]) continue;
       const { backgroundColor, blendMode } = TILE_STYLES[name];
-      const source = new InkTileSource(services, content, name, backgroundColor, getTime);
+      const source = new InkTileSource(
+        services,
+        content,
+        name,
+        backgroundColor,
+        getTime,
+        paperStyle,
+      );
       const tiles = new TileLayer(getWritableRect(geometry), source);
       const layer = { name, blendMode, source, tiles };
       this.layers.push(layer);

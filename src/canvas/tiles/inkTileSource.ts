@@ -8,12 +8,15 @@ import {
   intersectsRect,
   type Rect,
 } from '../../domain/geometry/geometry';
+import type { DrawCommand } from '../../domain/drawing/drawCommands';
+import type { PaperStyle } from '../../domain/entities';
 import { paintCommand } from '../../domain/drawing/Painter';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
 import type { ItemLayer } from '../../domain/items/ItemDefinition';
 import { getItemLayer, listItemPartBounds } from '../../domain/items/itemOperations';
 import type { Stroke } from '../../domain/items/pageItems';
 import { buildDisplayList } from '../../domain/rendering/displayList';
+import { adaptItemsToPaper } from '../../domain/rendering/paperCommands';
 import type { ReplayTime } from '../../domain/rendering/StrokeTimeline';
 import { throwIfAborted } from '../../domain/task';
 import { runInTimeSlice, visitInTimeSlices } from '../../domain/timeSlices';
@@ -85,6 +88,7 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     private readonly layer: ItemLayer,
     private readonly backgroundColor: string,
     private readonly getTime: () => ReplayTime | null,
+    private readonly paperStyle: PaperStyle | null,
   ) {}
 
   renderTile(job: InkTileJob): Promise<SkImage | null> {
@@ -161,9 +165,13 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     return [...strokes];
   }
 
+  private listCommands(strokes: Stroke[]): DrawCommand[] {
+    return buildDisplayList(adaptItemsToPaper(strokes, this.paperStyle), this.getTime());
+  }
+
   private async renderInEngine(strokes: Stroke[], job: InkTileJob): Promise<SkImage> {
     const { pixelRect, pixelsPerPoint } = job.frame;
-    const paths = buildDisplayList(strokes, this.getTime())
+    const paths = this.listCommands(strokes)
       .filter((command) => command.kind === 'ink')
       .map(({ path: { tool, widthPt, encodedPoints }, paint }) => ({
         tool,
@@ -201,7 +209,7 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
     { signal, frame }: InkTileJob,
   ): Promise<void> {
     const painter = new SkiaPainter(canvas, frame.pixelsPerPoint);
-    await visitInTimeSlices(buildDisplayList(strokes, this.getTime()), (command) => {
+    await visitInTimeSlices(this.listCommands(strokes), (command) => {
       throwIfAborted(signal);
       paintCommand(painter, command);
     }).finally(() => painter.dispose());

@@ -9,6 +9,7 @@ import {
   type Rect,
 } from '../../domain/geometry/geometry';
 import type { PageItem } from '../../domain/items/pageItems';
+import { listPaperDarkRegions } from '../../domain/rendering/paperCommands';
 import type { Unsubscribe } from '../../domain/task';
 import { TOUCH_TARGET_SIZE_DP } from '../../ui/theme/tokens';
 import type { PagePointer } from '../../canvas/input/pagePointer';
@@ -151,10 +152,15 @@ export class SelectionHandler implements InputHandler {
       viewport.getPageScale(pageIndex) * viewport.sharedCamera.pixelRatio,
       MAX_PREVIEW_SIDE_PX / Math.max(rect.width, rect.height),
     );
+    const geometry = viewport.getPageGeometry(pageIndex);
+    const paperStyle = this.editor.getDrawnPaperStyle(pageIndex);
     this.previewInk = new InkLayers(
       this.editor.tileServices,
-      viewport.getPageGeometry(pageIndex),
+      geometry,
       content,
+      () => listPaperDarkRegions(paperStyle, geometry),
+      () => null,
+      paperStyle,
     );
     this.previewInk.setView({
       pixelsPerPoint,

@@ -2,7 +2,7 @@
 import { Circle, DashPathEffect, Group, Path, Rect as RectShape } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { getRectCorners, inflateRect, type Point, type Rect } from '../../domain/geometry/geometry';
-import { lightColors } from '../../ui/theme/tokens';
+import { lightColors, PAGE_ACCENT_COLOR } from '../../ui/theme/tokens';
 import { toSkiaMatrix } from '../../canvas/drawing/picture';
 
 export const FRAME_MARGIN_DP = 6;
@@ -21,7 +21,7 @@ function renderHandle(
   return (
     <Group key={`${x} ${y}`} matrix={toSkiaMatrix([1 / scale, 0, 0, 1 / scale, x, y])}>
       <Circle cx={0} cy={0} r={radiusDp + 1.5} color={lightColors.paper} />
-      <Circle cx={0} cy={0} r={radiusDp} color={lightColors.accent} />
+      <Circle cx={0} cy={0} r={radiusDp} color={PAGE_ACCENT_COLOR} />
       {icon}
     </Group>
   );
@@ -31,7 +31,7 @@ export function renderFrame(bounds: Rect, scale: number, hasHandles: boolean): R
   const rect = inflateRect(bounds, FRAME_MARGIN_DP / scale);
   return (
     <>
-      <RectShape rect={rect} style="stroke" strokeWidth={1.5 / scale} color={lightColors.accent}>
+      <RectShape rect={rect} style="stroke" strokeWidth={1.5 / scale} color={PAGE_ACCENT_COLOR}>
         <DashPathEffect intervals={[5 / scale, 4 / scale]} />
       </RectShape>
       {hasHandles &&

@@ -4,7 +4,7 @@ import type { PagePointer } from '../../canvas/input/pagePointer';
 import { SelectionDrag } from '../../editor/selection/SelectionDrag';
 import { getRectUnion, inflateRect, type Rect } from '../../domain/geometry/geometry';
 import type { Annotation } from '../../domain/items/pageItems';
-import { lightColors } from '../../ui/theme/tokens';
+import { PAGE_ACCENT_COLOR } from '../../ui/theme/tokens';
 import { AnnotationMenu } from './AnnotationMenu';
 import type { AnnotationStore } from './AnnotationStore';
 import { isAnnotation, isIconAnnotation } from '../../domain/items/itemOperations';
@@ -26,7 +26,7 @@ const FRAME_MARGIN_DP = 3;
 function renderFrame(rects: readonly Rect[], scale: number): ReactNode {
   const rect = inflateRect(getRectUnion(rects), FRAME_MARGIN_DP / scale);
   return (
-    <RectShape rect={rect} style="stroke" strokeWidth={1.2 / scale} color={lightColors.accent} />
+    <RectShape rect={rect} style="stroke" strokeWidth={1.2 / scale} color={PAGE_ACCENT_COLOR} />
   );
 }
 

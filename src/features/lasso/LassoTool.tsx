@@ -7,7 +7,7 @@ import type { Editor } from '../../editor/Editor';
 import { getDistance } from '../../domain/geometry/geometry';
 import { findEnclosedItems } from '../../domain/tools/lasso';
 import { Button } from '../../ui';
-import { lightColors } from '../../ui/theme/tokens';
+import { PAGE_ACCENT_COLOR } from '../../ui/theme/tokens';
 import { SelectionMenu } from '../../editor/SelectionMenu';
 import { canPasteItems, pasteItems } from './itemClipboard';
 import type { PageLayerName, RenderedPage } from '../../canvas/scene/PageOverlay';
@@ -83,12 +83,7 @@ export class LassoTool implements ToolbarTool {
   renderPageLayer(layer: PageLayerName, { pageId, scale }: RenderedPage): ReactNode {
     if (layer !== 'selection' || pageId !== this.loopPageId) return null;
     return (
-      <Path
-        path={this.loopPath}
-        style="stroke"
-        strokeWidth={1.5 / scale}
-        color={lightColors.accent}
-      >
+      <Path path={this.loopPath} style="stroke" strokeWidth={1.5 / scale} color={PAGE_ACCENT_COLOR}>
         <DashPathEffect intervals={[5 / scale, 4 / scale]} />
       </Path>
     );

@@ -6,17 +6,12 @@ import { createPaperPage, getPaperFormat, type PaperFormat } from '../../domain/
 import { SETTINGS } from '../../domain/settings';
 import { SegmentedControl, Sheet, Text } from '../../ui';
 import { useServices } from '../../services/AppServices';
+import { PaperPicker } from './PaperPicker';
 
 interface PaperSheetProps {
   readonly editor: Editor;
   readonly onClose: () => void;
 }
-
-const STYLES = [
-  { value: 'blank', label: 'Blank' },
-  { value: 'lined', label: 'Lined' },
-  { value: 'grid', label: 'Grid' },
-] as const;
 
 const SIZES = [
   { value: 'a4', label: 'A4' },
@@ -49,12 +44,7 @@ export const PaperSheet = observer(function PaperSheet({
   };
   return (
     <Sheet isVisible onClose={onClose} closeLabel="Done" title={`Paper for page ${pageIndex + 1}`}>
-      <SegmentedControl
-        label="Ruling"
-        options={STYLES}
-        value={format.style}
-        onChange={(style) => updateFormat({ style })}
-      />
+      <PaperPicker value={format.style} onChange={(style) => updateFormat({ style })} />
       {isEmpty && (
         <>
           <SegmentedControl

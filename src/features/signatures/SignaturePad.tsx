@@ -12,7 +12,7 @@ import {
 import { clampValue } from '../../domain/geometry/geometry';
 import type { Contour } from '../../domain/ink/contour';
 import type { PointerSample } from '../../domain/input/pointerEvent';
-import { PAPER_LINE_COLOR } from '../../domain/paper';
+import { PAPER_PALETTES } from '../../domain/paper';
 import { createThemedStyles, radii, shadows, spacing } from '../../ui';
 import { StrokePath } from '../../canvas/thumbnails/InkPreview';
 import { formatOutline } from '../../canvas/thumbnails/svgPainter';
@@ -94,7 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
     right: spacing.xl,
     bottom: '27%',
     height: 1,
-    backgroundColor: PAPER_LINE_COLOR,
+    backgroundColor: PAPER_PALETTES.white.line,
     zIndex: -1,
   },
 }));

@@ -6,7 +6,7 @@ import { invertMatrix, transformPoint } from '../../domain/geometry/matrix';
 import type { TextBox } from '../../domain/items/pageItems';
 import { getEmToPageMatrix, getSizeEm } from '../../domain/items/textBox';
 import { TOUCH_TARGET_SIZE_DP } from '../../ui';
-import { lightColors } from '../../ui/theme/tokens';
+import { PAGE_ACCENT_COLOR } from '../../ui/theme/tokens';
 import type { TextBoxStore } from './TextBoxStore';
 import type { PageLayerName, RenderedPage } from '../../canvas/scene/PageOverlay';
 import {
@@ -84,9 +84,9 @@ export class TextBoxHandler implements InputHandler {
           rect={box.rect}
           style="stroke"
           strokeWidth={1 / scale}
-          color={lightColors.accent}
+          color={PAGE_ACCENT_COLOR}
         />
-        <Circle c={getWidthHandle(box)} r={HANDLE_RADIUS_DP / scale} color={lightColors.accent} />
+        <Circle c={getWidthHandle(box)} r={HANDLE_RADIUS_DP / scale} color={PAGE_ACCENT_COLOR} />
       </>
     );
   }

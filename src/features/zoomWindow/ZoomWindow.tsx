@@ -18,7 +18,7 @@ import {
 } from '../../domain/geometry/geometry';
 import { getLineSpacingPt } from '../../domain/paper';
 import type { Unsubscribe } from '../../domain/task';
-import { lightColors } from '../../ui/theme/tokens';
+import { PAGE_ACCENT_COLOR } from '../../ui/theme/tokens';
 import { INPUT_PRIORITY, type Drag, type InputHandler } from '../../editor/tools/InputHandler';
 import type { DrawnStroke, PagePointer } from '../../canvas/input/pagePointer';
 
@@ -250,7 +250,7 @@ export function createFrameHandler(zoomWindow: ZoomWindow): InputHandler {
     },
     renderPageLayer(layer, { pageIndex, scale }) {
       if (layer !== 'selection' || pageIndex !== zoomWindow.frame.pageIndex) return null;
-      const shape = { ...zoomWindow.frame.rect, r: 4 / scale, color: lightColors.accent };
+      const shape = { ...zoomWindow.frame.rect, r: 4 / scale, color: PAGE_ACCENT_COLOR };
       return (
         <>
           <RoundedRect {...shape} opacity={0.08} />

@@ -6,6 +6,7 @@ import { entityIdSchema as id } from '../../domain/items/ItemDefinition';
 import { rotationSchema as rotation } from '../../domain/items/rectItem';
 import { storedItemSchema } from '../../domain/items/storedItemSchema';
 import { stroke } from '../../domain/items/stroke';
+import { PAPER_STYLES } from '../../domain/paper';
 import type { PageOrigin } from '../operations/trashedPages';
 import { FALLBACK_STROKE_STYLE } from '../rows/packedStrokes';
 import { StorageError } from '../StorageError';
@@ -32,7 +33,7 @@ const pageSchema = z.object({
   pdfPageIndex: index.nullish(),
   space: pageSpace.nullish(),
   geometry: z.object({ widthPt: pageSidePt, heightPt: pageSidePt, rotation }).nullable(),
-  paperStyle: z.enum(['blank', 'lined', 'grid']).nullable(),
+  paperStyle: z.enum(PAPER_STYLES).nullable(),
   bookmarkLabel: z.string().nullable(),
   styles: z.array(z.tuple([index, time, strokeStyle.catch(FALLBACK_STROKE_STYLE)])),
   strokes: z.array(z.tuple([z.string(), index, z.number(), time, time.nullable(), encodedPoints])),

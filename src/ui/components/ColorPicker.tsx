@@ -13,11 +13,21 @@ interface ColorSwatchProps {
   readonly icon?: IconName;
 }
 
-/** A non-interactive disc, outlined so that black shows on a dark surface and white on a light one. */
+const MIN_SWATCH_CONTRAST = 3;
+
+/** A non-interactive disc. It has a solid outline unless it contrasts with the theme's surfaces. */
 export function ColorSwatch({ color, size = 32, icon }: ColorSwatchProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const isOutlined = colorKit.contrastRatio(color, colors.accentSoft) < MIN_SWATCH_CONTRAST;
   return (
-    <View style={[styles.swatch, { width: size, height: size, backgroundColor: color }]}>
+    <View
+      style={[
+        styles.swatch,
+        isOutlined && styles.outline,
+        { width: size, height: size, backgroundColor: color },
+      ]}
+    >
       {icon && (
         <Icon
           name={icon}
@@ -105,8 +115,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: TOUCH_TARGET_SIZE_DP,
-    boxShadow: `inset 0 0 0 1px ${colors.text}40`,
   },
+  outline: { borderWidth: 1.5, borderColor: colors.textMuted },
   panel: { height: 140, borderRadius: radii.control },
   hueSlider: { borderRadius: radii.control },
 }));

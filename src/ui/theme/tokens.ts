@@ -40,6 +40,9 @@ export const darkColors: Colors = {
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 
+/** Frames and handles on a page. It has a contrast above 3 on white, cream and dark paper. */
+export const PAGE_ACCENT_COLOR = '#1f8a62';
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = { page: 4, control: 14, sheet: 22 } as const;

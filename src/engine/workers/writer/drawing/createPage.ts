@@ -1,6 +1,11 @@
 import type { PageGeometry } from '../../../../domain/geometry/pageGeometry';
+import { addDarkRegionPasses } from '../../../../domain/rendering/darkRegionPass';
 import { buildDisplayList } from '../../../../domain/rendering/displayList';
-import { listPaperCommands } from '../../../../domain/rendering/paperCommands';
+import {
+  adaptItemsToPaper,
+  listPaperCommands,
+  listPaperDarkRegions,
+} from '../../../../domain/rendering/paperCommands';
 import type { NotebookExportPage } from '../../../rpc/writeJob';
 import { ContentStream } from '../content/ContentStream';
 import type { DrawingAssets } from './DrawingAssets';
@@ -27,7 +32,12 @@ export async function createNotebookPage(
 ): Promise<CosDict> {
   const content = new ContentStream();
   content.writeText(`q\n${formatTransform([1, 0, 0, -1, 0, geometry.heightPt])}`);
-  const commands = [...listPaperCommands(paperStyle, geometry), ...buildDisplayList(items)];
+  const commands = [
+    ...listPaperCommands(paperStyle, geometry),
+    ...addDarkRegionPasses(buildDisplayList(adaptItemsToPaper(items, paperStyle)), () =>
+      listPaperDarkRegions(paperStyle, geometry),
+    ),
+  ];
   await writeDrawCommands(content, commands, assets);
   content.writeText('Q\n');
   return createPage(geometry, content);
