@@ -38,6 +38,10 @@ export interface Document {
   readonly pageCount: number;
   /** True when opening needs a password. An owner password alone does not count. */
   readonly encrypted: boolean;
+  readonly isFavourite: boolean;
+  /** Whether any page has one of `NOTE_ITEM_KINDS`. */
+  readonly hasNotes: boolean;
+  readonly hasRecording: boolean;
   readonly deletedAt: number | null;
 }
 

@@ -91,6 +91,10 @@ export async function describeLibrary(testStorage: TestStorage) {
       ...document,
       id: undefined,
       folderId: undefined,
+      // The stored libraries of earlier formats lack these. `checkIntegrity` covers `hasNotes`.
+      isFavourite: document.isFavourite || undefined,
+      hasNotes: undefined,
+      hasRecording: undefined,
       file: await readFile(fileId),
       clips: await Promise.all(
         (await storage.clips.listClips(id)).map(async (clip) => ({

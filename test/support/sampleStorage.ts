@@ -6,8 +6,10 @@ import {
   buildAnnotation,
   buildItemBase,
   buildImage,
+  buildOutlineEntry,
   buildPaperPages,
   buildStroke,
+  buildTape,
   SAMPLE_DRAWING,
   SAMPLE_RECT,
 } from '../fixtures/sampleLibrary';
@@ -50,8 +52,11 @@ async function addNotebook({ storage, writeTemporaryFile }: TestStorage, folderI
         text: 'Zażółć 🙂',
       },
       buildImage(pages[1].id, imageFile.id),
+      buildTape(pages[1].id),
+      buildOutlineEntry(pages[1].id, 'Summary'),
     ],
   });
+  await storage.library.saveFavourites([notebook.id], true);
   return { notebook, notebookPages: pages, clip };
 }
 

@@ -11,7 +11,11 @@ import {
   getPageToDisplayMatrix,
   type PageGeometry,
 } from '../../domain/geometry/pageGeometry';
-import { getNoteBadgeAnchor } from '../../domain/items/itemOperations';
+import {
+  filterItems,
+  getNoteBadgeAnchor,
+  listDrawCommands,
+} from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { addDarkRegionPasses } from '../../domain/rendering/darkRegionPass';
 import { buildDisplayList } from '../../domain/rendering/displayList';
@@ -103,6 +107,7 @@ export async function renderPageImage(
       () => (isPaper ? listPaperDarkRegions(source, geometry) : source.darkRegions),
     ),
     ...listNoteBadgeCommands(badgeAnchors, geometry, pixelsPerPoint),
+    ...filterItems(items, 'tape').flatMap(listDrawCommands),
   ];
   const matricesBySourcePicture = new Map<SkPicture, Matrix>();
   const picturesByCommand = new Map<DrawCommand, SkPicture>();

@@ -2,11 +2,12 @@ import type { Document } from '../../domain/entities';
 import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { PdfEngine } from '../../engine/PdfEngine';
 import { PdfError } from '../../engine/rpc/types';
-import type { WriteJob } from '../../engine/rpc/writeJob';
+import type { ExportOutline, WriteJob } from '../../engine/rpc/writeJob';
 import type { FileSystem } from '../../platform/FileSystem';
 import type { Storage } from '../../storage/api/Storage';
 import type { StoredFile } from '../../storage/api/files';
 import { discardOnFailure } from '../discardOnFailure';
+import { loadExportOutline } from '../outline/loadExportOutline';
 import type { PdfSession, PdfSessions } from '../PdfSessions';
 import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
 import type { ExportOptions } from './exportOptions';
@@ -50,6 +51,14 @@ export async function reloadDocument(
   return current;
 }
 
+async function buildOutlinedNotebookJob(
+  storage: ExportServices['storage'],
+  notebook: Document,
+): Promise<WriteJob> {
+  const job = await buildNotebookJob(storage, notebook);
+  return { ...job, outline: await loadExportOutline(storage, notebook.id, null) };
+}
+
 /** Returns null when the export is the original bytes. */
 async function buildExportJob(
   services: ExportServices,
@@ -57,15 +66,21 @@ async function buildExportJob(
   { isForPrint, ...options }: ExportRequest,
 ): Promise<WriteJob | null> {
   const { storage } = services;
-  if (document.kind === 'notebook') return buildNotebookJob(storage, document);
+  if (document.kind === 'notebook') return buildOutlinedNotebookJob(storage, document);
   const needsDecryption = isForPrint && document.encrypted;
   if (options.content === 'original' && !needsDecryption) return null;
-  const { source, release } = await requirePdfSession(services, document);
-  release();
+  const session = await requirePdfSession(services, document);
+  const { source } = session;
+  let outline: ExportOutline | undefined;
+  try {
+    if (!isForPrint) outline = await loadExportOutline(storage, document.id, session);
+  } finally {
+    session.release();
+  }
   if (options.content === 'original') return { type: 'decrypted', source };
   const mode = isForPrint ? 'print' : options.content;
   const job = await buildAnnotatedJob(storage, document.id, { source, mode }, options);
-  return job.pages.length > 0 || mode !== 'notes' ? job : null;
+  return job.pages.length > 0 || outline || mode !== 'notes' ? { ...job, outline } : null;
 }
 
 function writePdf(
@@ -130,7 +145,7 @@ export async function exportNotebookToLibrary(
   taskOptions: TaskOptions = {},
 ): Promise<Document> {
   const notebook = await reloadDocument(storage, requestedNotebook);
-  const job = await buildNotebookJob(storage, notebook);
+  const job = await buildOutlinedNotebookJob(storage, notebook);
   const file = await storage.files.createTemporaryFile('pdf');
   return discardOnFailure(storage, file, async () => {
     const { pageCount } = await writePdf({ storage, pdfEngine }, job, file.path, taskOptions);

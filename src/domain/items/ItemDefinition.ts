@@ -5,7 +5,15 @@ import type { Matrix } from '../geometry/matrix';
 import type { EmbeddedAnnotation } from '../pdfContent';
 
 /** In drawing order, from the bottom. */
-export const ITEM_LAYERS = ['images', 'markup', 'marker', 'pen', 'objects', 'text'] as const;
+export const ITEM_LAYERS = [
+  'images',
+  'markup',
+  'marker',
+  'pen',
+  'objects',
+  'text',
+  'tape',
+] as const;
 
 export type ItemLayer = (typeof ITEM_LAYERS)[number];
 

@@ -23,6 +23,7 @@ const items: PageItem[] = [
   ...createAllMarks().flatMap((mark) => mark.items),
   { ...fields, kind: 'textBox', text: 'Text', fontSizePt: 16, color: '#000000' },
   { ...fields, kind: 'formValue', value: 'Value' },
+  { ...fields, kind: 'tape', color: '#ffd60a' },
 ];
 
 function listColors(command: DrawCommand): string[] {

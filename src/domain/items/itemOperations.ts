@@ -47,6 +47,17 @@ export function listKindsWithOperation(operation: 'getNote' | 'getFileId'): Page
   return [...new Set(definitions.map(({ schema }) => schema.shape.kind.def.values[0]))];
 }
 
+/** The kinds that count as the user's notes. Form values, tape and outline entries do not. */
+export const NOTE_ITEM_KINDS: readonly PageItem['kind'][] = [
+  'stroke',
+  ...listKindsWithOperation('getNote'),
+  ...listKindsWithOperation('getFileId'),
+];
+
+export function isNoteItem(item: PageItem): boolean {
+  return NOTE_ITEM_KINDS.includes(item.kind);
+}
+
 export function isGroupItem(item: PageItem): boolean {
   return getDefinition(item).isGroup;
 }

@@ -5,11 +5,13 @@ import { highlight } from './highlight';
 import { image } from './image';
 import { ink } from './ink';
 import type { InferItem } from './ItemDefinition';
+import { outlineEntry } from './outlineEntry';
 import { signature } from './signature';
 import { squiggly } from './squiggly';
 import { sticky } from './sticky';
 import { strikeout } from './strikeout';
 import { stroke } from './stroke';
+import { tape } from './tape';
 import { textBox } from './textBox';
 import { underline } from './underline';
 
@@ -25,7 +27,15 @@ export const ANNOTATION_DEFINITIONS = {
 };
 
 /** Keyed by an annotation's `type`, and by any other item's `kind`. */
-export const ITEM_DEFINITIONS = { ...ANNOTATION_DEFINITIONS, stroke, textBox, image, formValue };
+export const ITEM_DEFINITIONS = {
+  ...ANNOTATION_DEFINITIONS,
+  stroke,
+  textBox,
+  image,
+  formValue,
+  tape,
+  outlineEntry,
+};
 
 export type TextMarkupType = keyof typeof TEXT_MARKUP_DEFINITIONS;
 export type AnnotationType = keyof typeof ANNOTATION_DEFINITIONS;
@@ -45,3 +55,5 @@ export type HandwrittenInsertAnnotation = ItemOfType<'handwrittenInsert'>;
 export type TextBox = ItemOfType<'textBox'>;
 export type ImageItem = ItemOfType<'image'>;
 export type FormValue = ItemOfType<'formValue'>;
+export type Tape = ItemOfType<'tape'>;
+export type OutlineEntryItem = ItemOfType<'outlineEntry'>;

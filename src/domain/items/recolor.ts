@@ -4,7 +4,7 @@ import type { PageItem } from './pageItems';
 
 /**
  * Returns the items that take a new colour, and the tool whose palette suits them. Marker strokes
- * keep theirs beside other items, which would be illegible on a highlight of their own colour.
+ * and tape keep theirs beside other items, which would be illegible on their own colour.
  */
 export function findRecolorableItems(items: readonly PageItem[]): {
   coloredItems: Extract<PageItem, { color: string }>[];
@@ -13,7 +13,7 @@ export function findRecolorableItems(items: readonly PageItem[]): {
   const coloredItems = items.filter(
     (item): item is Extract<PageItem, { color: string }> => getDefinition(item).applyColor !== null,
   );
-  const opaqueItems = coloredItems.filter((item) => !isBlendedItem(item));
+  const opaqueItems = coloredItems.filter((item) => !isBlendedItem(item) && item.kind !== 'tape');
   return opaqueItems.length > 0
     ? { coloredItems: opaqueItems, tool: 'pen' }
     : { coloredItems, tool: 'marker' };

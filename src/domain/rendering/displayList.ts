@@ -19,13 +19,16 @@ function fadeCommand(command: DrawCommand): DrawCommand {
   return { ...command, paint: { ...command.paint, opacity } };
 }
 
-/** Returns the commands that draw `items`, bottom first. A stroke that starts after `time` is faded. */
+/**
+ * Returns the commands that draw `items`, bottom first. A stroke that starts after `time` is faded.
+ * Tape is omitted, so that no export can contain it; a view draws it on top.
+ */
 export function buildDisplayList(
   items: readonly PageItem[],
   time: ReplayTime | null = null,
 ): DrawCommand[] {
   return sortInDrawingOrder(items).flatMap((item) => {
-    const commands = listDrawCommands(item);
+    const commands = getItemLayer(item) === 'tape' ? [] : listDrawCommands(item);
     return isStroke(item) && isFutureStroke(item, time) ? commands.map(fadeCommand) : commands;
   });
 }

@@ -2,6 +2,7 @@ import type { PaperStyle } from '../../domain/entities';
 import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { PageItem } from '../../domain/items/pageItems';
 import type { PlannedPage } from '../../domain/pages/pagePlan';
+import type { OutlineItem } from '../../domain/pdfContent';
 import type { PdfSource } from './types';
 
 export interface NotebookExportPage {
@@ -22,8 +23,17 @@ export interface AnnotatedExportPage {
   readonly insertedPages: readonly NotebookExportPage[];
 }
 
+/** Replaces the file's outline. Destinations have the document's page indexes and page points. */
+export interface ExportOutline {
+  /** An item with a `sourceIndex` keeps the target and the style of that item of the file. */
+  readonly items: readonly (OutlineItem & { readonly sourceIndex: number | null })[];
+  /** The number of items that the reader found in the file. */
+  readonly sourceItemCount: number;
+}
+
 export interface NotebookJob {
   readonly type: 'notebook';
+  readonly outline?: ExportOutline;
   readonly title: string;
   readonly pages: readonly (NotebookExportPage | StoredNotebookPage)[];
   readonly imagePathsByFileId: Readonly<Record<string, string>>;
@@ -31,6 +41,7 @@ export interface NotebookJob {
 
 export interface AnnotatedJob {
   readonly type: 'annotated';
+  readonly outline?: ExportOutline;
   readonly source: PdfSource;
   /** `print` flattens, numbers and appends the notes, and removes encryption. */
   readonly mode: 'notes' | 'flattened' | 'print';

@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../domain/task';
 
 interface EntriesChange {
   readonly type: 'entries';
-  /** `updated` is a rename or a move. */
+  /** `updated` is a rename, a move or a change of `isFavourite`. */
   readonly action: 'created' | 'updated' | 'trashed' | 'restored' | 'purged';
   /** Folders and documents, including those that were trashed, restored or purged with a folder. */
   readonly entryIds: readonly string[];

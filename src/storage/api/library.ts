@@ -44,6 +44,8 @@ export interface LibraryRepository {
   getDocument(documentId: string): Promise<Document | null>;
   listDocuments(folderId: string | null, query: DocumentQuery): Promise<Document[]>;
   listRecentDocuments(limit: number): Promise<Document[]>;
+  /** By name. Omits those in the trash. */
+  listFavouriteDocuments(): Promise<Document[]>;
   /** `fileCount` counts direct files only. */
   listFolders(parentId: string | null): Promise<(Folder & { fileCount: number })[]>;
   /** From the outermost ancestor to the folder itself. */
@@ -61,6 +63,7 @@ export interface LibraryRepository {
   createPdf(pdf: NewPdf): Promise<Document>;
   /** Returns the stored name. */
   renameEntry(entry: EntryRef, name: string): Promise<string>;
+  saveFavourites(documentIds: readonly string[], isFavourite: boolean): Promise<void>;
   moveEntries(entries: readonly EntryRef[], folderId: string | null): Promise<Placement[]>;
   copyEntries(entries: readonly EntryRef[], folderId: string | null): Promise<Placement[]>;
   /** Sets `lastOpenedAt`, and the reading position unless it is null. */

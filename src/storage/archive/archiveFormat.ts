@@ -68,6 +68,7 @@ const documentSchema = entry.extend({
     .catch(null),
   pageCount: index.max(MAX_PAGE_COUNT),
   encrypted: z.boolean(),
+  isFavourite: z.boolean().default(false),
   revision: index,
   repairCount: index.optional(),
   pageOrigin: pageOrigin.nullish(),

@@ -1,7 +1,7 @@
 import type { FileSystem } from '../../platform/FileSystem';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
-import { COMPUTED_PAGE_COUNT, COMPUTED_SIZE_BYTES } from '../rows/documentRows';
+import { COMPUTED_PAGE_COUNT, COMPUTED_SIZE_BYTES, selectHasNotes } from '../rows/documentRows';
 import { FILES_DIRECTORY, OUTGOING_DIRECTORY } from '../rows/fileRows';
 import { SEQUENCE_BIT_COUNT } from '../rows/strokeRows';
 import { PAGE_INDEX, PAGE_ORDER } from '../rows/pageOrder';
@@ -31,6 +31,7 @@ const ROW_CHECKS: Readonly<Record<string, Query>> = {
   'wrong page_count or size_bytes of document': sql`
     SELECT id FROM documents
     WHERE page_count != ${COMPUTED_PAGE_COUNT} OR size_bytes != ${COMPUTED_SIZE_BYTES}`,
+  'wrong has_notes of document': sql`SELECT id FROM documents WHERE has_notes != ${selectHasNotes()}`,
   'page indexes inconsistent with the order keys of document': sql`
     SELECT DISTINCT document_id AS id FROM (
       SELECT document_id, ${PAGE_INDEX} AS stored_index,

@@ -4,10 +4,11 @@ import {
   type ChangeSet,
   type IndexedPage,
 } from '../../domain/changes/changeSet';
+import { isNoteItem } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
-import { sql } from '../database/sql';
+import { sql, type Query } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
-import { sumItemSizes } from '../rows/documentRows';
+import { selectHasNotes, sumItemSizes } from '../rows/documentRows';
 import { deleteItems, insertItems, readPageKey } from '../rows/itemRows';
 import { readPages } from '../rows/pageRows';
 import { replacePages } from './replacePages';
@@ -30,6 +31,15 @@ function subtractPages(
 ): IndexedPage[] {
   const excludedIds = new Set(excludedPages.map(({ page }) => page.id));
   return pages.filter(({ page }) => !excludedIds.has(page.id));
+}
+
+/** Scans the document only when the change leaves the pages that it touches without a note. */
+function selectNewHasNotes({ added, removed, removedPages = [] }: ChangeSet): Query {
+  if (added.some(isNoteItem)) return sql`1`;
+  if (!removed.some(isNoteItem) && removedPages.length === 0) return sql`has_notes`;
+  const pageIds = [...groupByPageId(removed).keys()];
+  const isChangedPage = sql`pages.id IN (SELECT value FROM json_each(${pageIds}))`;
+  return sql`iif(has_notes, iif(${selectHasNotes(isChangedPage)}, 1, ${selectHasNotes()}), 0)`;
 }
 
 export async function commitChange(
@@ -61,6 +71,7 @@ export async function commitChange(
   const sizeChange = sql`${sumItemSizes(change.added)} - ${sumItemSizes(change.removed)}`;
   await transaction.runStatement(sql`
     UPDATE documents SET modified_at = ${Date.now()}, revision = revision + 1,
-      size_bytes = size_bytes + iif(kind = 'notebook', ${sizeChange}, 0)
+      size_bytes = size_bytes + iif(kind = 'notebook', ${sizeChange}, 0),
+      has_notes = ${selectNewHasNotes(change)}
     WHERE id = ${documentId}`);
 }

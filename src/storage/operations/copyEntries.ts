@@ -12,7 +12,7 @@ import { copyDocuments, type DocumentCopy } from './copyContent';
 /** The copy is outside the trash even if `source`, a linked notebook, is in it. */
 function buildCopy(source: Document, folderId: string | null): DocumentCopy {
   const times = { createdAt: Date.now(), lastOpenedAt: null, deletedAt: null };
-  return { ...source, ...times, sourceId: source.id, id: createId(), folderId };
+  return { ...source, ...times, sourceId: source.id, id: createId(), folderId, isFavourite: false };
 }
 
 /** Inserts copies of a folder and its subfolders, and returns the copies to make of their documents. */

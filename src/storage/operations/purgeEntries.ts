@@ -4,7 +4,7 @@ import type { Database } from '../database/Database';
 import { INSERT_ERASURE_MARKER } from '../database/erasureMarker';
 import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
-import { ASSIGN_TOTALS } from '../rows/documentRows';
+import { ASSIGN_TOTALS, selectHasNotes } from '../rows/documentRows';
 import { ENTRY_TABLES, recordTrashChange, selectEntryIds } from '../rows/entryRows';
 import { ITEM_JSON } from '../rows/itemRows';
 import { PAGE_ORDER } from '../rows/pageOrder';
@@ -32,11 +32,14 @@ export async function retainLinkedNotebooks(
   return new Set(notebookIds);
 }
 
-/** Deleting a notebook cascades to the handwritten inserts that link to it from other documents. */
+/**
+ * Deleting a notebook cascades to the handwritten inserts that link to it from other documents.
+ * Returns the IDs of those documents.
+ */
 async function recordRemovedInserts(
   transaction: Transaction,
   entries: readonly EntryRef[],
-): Promise<void> {
+): Promise<string[]> {
   const rows = await transaction.selectRows<[documentId: string, removed: PageItem[]]>(sql`
     SELECT json_array(document_id, json_group_array(${ITEM_JSON})) FROM items JOIN pages USING (page_key)
     WHERE json_valid(data) AND linked_notebook_id IN (
@@ -48,13 +51,14 @@ async function recordRemovedInserts(
       sql`UPDATE documents SET revision = revision + 1 WHERE id = ${documentId}`,
     );
   }
+  return rows.map(([documentId]) => documentId);
 }
 
 export async function deleteEntries(
   transaction: Transaction,
   entries: readonly EntryRef[],
 ): Promise<void> {
-  await recordRemovedInserts(transaction, entries);
+  const linkingDocumentIds = await recordRemovedInserts(transaction, entries);
   await recordTrashChange(
     transaction,
     'purged',
@@ -66,6 +70,9 @@ export async function deleteEntries(
     );
     if (rowCount > 0) await transaction.runStatement(INSERT_ERASURE_MARKER);
   }
+  await transaction.runStatement(sql`
+    UPDATE documents SET has_notes = ${selectHasNotes()}
+    WHERE id IN (SELECT value FROM json_each(${linkingDocumentIds}))`);
 }
 
 /** Deletes the last pages of one document in a trash entry. Returns false if each has one page left. */

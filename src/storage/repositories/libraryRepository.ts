@@ -54,6 +54,11 @@ export function createLibraryRepository({
         ${SELECT_DOCUMENTS} WHERE deleted_at IS NULL AND last_opened_at IS NOT NULL
         ORDER BY last_opened_at DESC LIMIT ${limit}`),
 
+    listFavouriteDocuments: () =>
+      database.selectRows(
+        sql`${SELECT_DOCUMENTS} WHERE is_favourite AND deleted_at IS NULL ORDER BY sort_key`,
+      ),
+
     listFolders: (parentId) =>
       database.selectRows(sql`
         ${SELECT_COUNTED_FOLDERS} WHERE parent_id IS ${parentId} AND deleted_at IS NULL
@@ -110,6 +115,14 @@ export function createLibraryRepository({
         const entry = await readEntry(transaction, entryRef);
         assertValidName(name, entry.kind);
         return updateEntry(transaction, { ...entry, name });
+      }),
+
+    saveFavourites: (documentIds, isFavourite) =>
+      database.commitOperation(async (transaction) => {
+        transaction.recordChange({ type: 'entries', action: 'updated', entryIds: documentIds });
+        await transaction.runStatement(sql`
+          UPDATE documents SET is_favourite = ${isFavourite}
+          WHERE id IN (SELECT value FROM json_each(${documentIds}))`);
       }),
 
     moveEntries: (entryRefs, parentId) =>

@@ -1,7 +1,7 @@
 import type { Document } from '../../domain/entities';
 import { createId } from '../../domain/id';
 import { repairName } from '../../domain/library/names';
-import { isStroke, listItemFileIds } from '../../domain/items/itemOperations';
+import { isStroke, listItemFileIds, NOTE_ITEM_KINDS } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
@@ -20,18 +20,28 @@ import { findUntrashedFolderIds } from './folderRows';
 import { IS_PAGE_INDEXED } from './pageTextRows';
 import { IS_PAGE_STROKE } from './strokeRows';
 
-export type NewDocument = Document & { readonly trashRootId?: string | null };
+export type NewDocument = Omit<Document, 'hasNotes' | 'hasRecording'> & {
+  readonly trashRootId?: string | null;
+};
 
 /** Typical stored sizes: a stroke's row without its points, and the row of any other item. */
 const STROKE_OVERHEAD_BYTES = 38;
 const ITEM_SIZE_BYTES = 400;
+
+const HAS_RECORDING = sql`EXISTS (SELECT 1 FROM clips WHERE clips.document_id = documents.id)`;
+
+function selectBoolean(condition: Query): Query {
+  return sql`json(iif(${condition}, 'true', 'false'))`;
+}
 
 export const DOCUMENT_FIELDS = sql`
   'id', documents.id, 'kind', documents.kind, 'name', documents.name,
   'folderId', documents.parent_id, 'fileId', documents.file_id, 'sizeBytes', documents.size_bytes,
   'createdAt', documents.created_at, 'modifiedAt', modified_at, 'lastOpenedAt', last_opened_at,
   'readingPosition', json(reading_position), 'pageCount', page_count,
-  'encrypted', json(iif(is_encrypted, 'true', 'false')), 'deletedAt', documents.deleted_at`;
+  'encrypted', ${selectBoolean(sql`is_encrypted`)}, 'deletedAt', documents.deleted_at,
+  'isFavourite', ${selectBoolean(sql`is_favourite`)}, 'hasNotes', ${selectBoolean(sql`has_notes`)},
+  'hasRecording', ${selectBoolean(HAS_RECORDING)}`;
 
 export const SELECT_DOCUMENTS = sql`SELECT json_object(${DOCUMENT_FIELDS}) FROM documents`;
 
@@ -57,6 +67,9 @@ export function buildDocument(
     lastOpenedAt: null,
     readingPosition: null,
     pageCount: 0,
+    isFavourite: false,
+    hasNotes: false,
+    hasRecording: false,
     deletedAt: null,
   };
 }
@@ -78,12 +91,12 @@ async function insertDocumentRows(
   await transaction.runStatement(sql`
     INSERT INTO documents (id, parent_id, ${NAME_COLUMNS}, created_at, deleted_at, trash_root_id,
       kind, file_id, size_bytes, modified_at, last_opened_at, page_count, is_encrypted,
-      reading_position)
+      reading_position, is_favourite)
     SELECT value ->> 'id', value ->> 'parentId', value ->> '$.names[0]', value ->> '$.names[1]',
       value ->> '$.names[2]', value ->> '$.names[3]', value ->> 'createdAt', value ->> 'deletedAt',
       value ->> 'trashRootId', value ->> 'kind', value ->> 'fileId', value ->> 'sizeBytes',
       value ->> 'modifiedAt', value ->> 'lastOpenedAt', value ->> 'pageCount',
-      value ->> 'encrypted', value ->> 'readingPosition'
+      value ->> 'encrypted', value ->> 'readingPosition', value ->> 'isFavourite'
     FROM json_each(${rows})`);
 }
 
@@ -151,9 +164,18 @@ export const COMPUTED_IS_INDEXED = sql`(NOT is_encrypted AND (
   WHERE document_id = documents.id AND NOT ${IS_PAGE_INDEXED}
   ORDER BY ${PAGE_ORDER} DESC LIMIT 1) IS NULL)`;
 
+/** Whether a page that matches `pageCondition`, by default one of the current document, has a note. */
+export function selectHasNotes(pageCondition = sql`document_id = documents.id`): Query {
+  return sql`EXISTS (SELECT 1 FROM pages WHERE ${pageCondition} AND (
+    EXISTS (SELECT 1 FROM strokes WHERE ${IS_PAGE_STROKE}) OR EXISTS (
+      SELECT 1 FROM items WHERE page_key = pages.page_key
+        AND items.kind IN (SELECT value FROM json_each(${NOTE_ITEM_KINDS})))))`;
+}
+
 /** Assigns the derived columns of `documents` from all of the document's rows. */
 export const ASSIGN_TOTALS = sql`size_bytes = ${COMPUTED_SIZE_BYTES},
-  page_count = ${COMPUTED_PAGE_COUNT}, is_indexed = ${COMPUTED_IS_INDEXED}`;
+  page_count = ${COMPUTED_PAGE_COUNT}, is_indexed = ${COMPUTED_IS_INDEXED},
+  has_notes = ${selectHasNotes()}`;
 
 export async function recomputeTotals(
   transaction: Transaction,

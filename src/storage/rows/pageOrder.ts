@@ -3,6 +3,7 @@
  * are derived from them, so that the index of a page takes one lookup instead of a count.
  */
 import { generateNKeysBetween } from 'fractional-indexing';
+import { findLongestAscendingSubsequence } from '../../domain/ascendingSubsequence';
 import { sql } from '../database/sql';
 
 export interface PagePosition {
@@ -20,27 +21,6 @@ export const PAGE_INDEX = sql`(pages.base_index + coalesce((
   SELECT index_offset FROM page_index_offsets AS offsets
   WHERE offsets.document_id = pages.document_id AND offsets.order_key <= pages.order_key
   ORDER BY offsets.order_key DESC LIMIT 1), 0))`;
-
-function findLongestAscendingSubsequence(keys: readonly string[]): Set<string> {
-  // `lastKeys[n]` is the smallest key that ends a subsequence of length n + 1.
-  const lastKeys: string[] = [];
-  const predecessors = new Map<string, string | undefined>();
-  for (const key of keys) {
-    let lowIndex = 0;
-    for (let highIndex = lastKeys.length; lowIndex < highIndex;) {
-      const middleIndex = (lowIndex + highIndex) >> 1;
-      if (lastKeys[middleIndex] < key) lowIndex = middleIndex + 1;
-      else highIndex = middleIndex;
-    }
-    predecessors.set(key, lastKeys[lowIndex - 1]);
-    lastKeys[lowIndex] = key;
-  }
-  const subsequence = new Set<string>();
-  for (let key = lastKeys.at(-1); key !== undefined; key = predecessors.get(key)) {
-    subsequence.add(key);
-  }
-  return subsequence;
-}
 
 /**
  * `oldPositions` lists the pages from `startIndex` on in their new order, with undefined for a new

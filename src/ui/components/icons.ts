@@ -51,6 +51,8 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListIndentDecrease from 'lucide-react-native/icons/list-indent-decrease';
+import ListIndentIncrease from 'lucide-react-native/icons/list-indent-increase';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
@@ -69,6 +71,7 @@ import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import Radio from 'lucide-react-native/icons/radio';
+import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -81,6 +84,7 @@ import Share from 'lucide-react-native/icons/share';
 import Signature from 'lucide-react-native/icons/signature';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Square from 'lucide-react-native/icons/square';
+import Star from 'lucide-react-native/icons/star';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import TableOfContents from 'lucide-react-native/icons/table-of-contents';
@@ -134,6 +138,7 @@ export const icons = {
   highlighter: Highlighter,
   image: Image,
   import: FileDown,
+  indent: ListIndentIncrease,
   info: Info,
   lasso: Lasso,
   layers: Layers,
@@ -156,6 +161,7 @@ export const icons = {
   notebook: NotebookPen,
   notes: MessageSquareText,
   offline: WifiOff,
+  outdent: ListIndentDecrease,
   outline: TableOfContents,
   pages: Files,
   palette: Palette,
@@ -181,11 +187,13 @@ export const icons = {
   sort: ArrowUpDown,
   splitView: Columns2,
   squiggly: SquigglyIcon,
+  star: Star,
   stickyNote: StickyNote,
   stop: Square,
   storage: HardDrive,
   strikethrough: Strikethrough,
   swap: ArrowLeftRight,
+  tape: RectangleEllipsis,
   text: Type,
   trash: Trash,
   underline: Underline,

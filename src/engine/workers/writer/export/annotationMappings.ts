@@ -187,6 +187,10 @@ const ANNOTATION_MAPPINGS: { [Type in ItemType]: AnnotationMapping<ItemOfType<Ty
   ink: null,
   // `fillForm` writes it into its field.
   formValue: null,
+  // `writeOutline` writes it into the outline.
+  outlineEntry: null,
+  // It is never exported, because a reader could take it for a redaction.
+  tape: null,
 };
 
 /** Returns null for an item that has no annotation of its own. */

@@ -27,6 +27,7 @@ import { groupItems, type ItemGroup } from './groupItems';
 import { hasDeletedComment } from './hasDeletedComment';
 import { drawNoteNumbers, listItemNotes, type PageNote } from './noteNumbers';
 import { createNotesAppendix, type PrintedNote } from './notesAppendix';
+import { writeOutline } from './writeOutline';
 import { readPageFrame } from '../objects/pageFrame';
 
 const DETACHED_NOTE = { sizePt: 16, color: '#ffe066' };
@@ -192,6 +193,10 @@ export async function writeAnnotated(
     );
   }
   await assets.finishAssets();
+  if (job.outline) {
+    for (const dict of writeOutline(file.catalog, job.outline, file.pages))
+      editor.markModified(dict);
+  }
   if (job.mode !== 'notes' && removeComments(file)) editor.requiresFullSave = true;
   // Comments that another app deleted can remain in an earlier revision or as unreferenced objects.
   if (job.mode === 'flattened') editor.requiresFullSave ||= !isSigned || hasDeletedComment(file);

@@ -6,6 +6,7 @@ import { buildPageTree } from '../objects/pageTree';
 import { writeCompactFile } from '../objects/writeCompactFile';
 import type { WriteContext, WriteOutput } from '../writeContext';
 import { createNotebookPage } from '../drawing/createPage';
+import { writeOutline } from './writeOutline';
 
 async function loadPage(
   page: NotebookJob['pages'][number],
@@ -40,8 +41,10 @@ export async function writeNotebook(job: NotebookJob, context: WriteContext): Pr
     context.reportProgress(pages.length / job.pages.length);
   }
   await assets.finishAssets();
+  const catalog = createDict({ Type: '/Catalog', Pages: buildPageTree(pages) });
+  if (job.outline) writeOutline(catalog, job.outline, pages);
   const bytes = await writeCompactFile({
-    catalog: createDict({ Type: '/Catalog', Pages: buildPageTree(pages) }),
+    catalog,
     info: createDict({ Title: new CosString(encodeText(job.title)) }),
     version: 1.7,
     protectedSource: null,

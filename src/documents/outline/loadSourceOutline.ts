@@ -1,0 +1,17 @@
+import type { OutlineItem } from '../../domain/pdfContent';
+import type { PdfPageAdapter } from '../PdfPageAdapter';
+
+/** The outline that the user's edits apply to. */
+export interface SourceOutline {
+  readonly items: readonly OutlineItem[];
+  /** True when `items` are not in the file, so that an export must create them. */
+  readonly isDerived: boolean;
+}
+
+/** `pdfPages` is null for a notebook. The navigator and the export must get the same result. */
+export async function loadSourceOutline(
+  pdfPages: PdfPageAdapter | null,
+  signal?: AbortSignal,
+): Promise<SourceOutline> {
+  return { items: (await pdfPages?.pdf.getOutline({ signal })) ?? [], isDerived: false };
+}
