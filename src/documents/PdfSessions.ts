@@ -135,7 +135,8 @@ export class PdfSessions {
     knownPassword: string | null,
   ): Promise<PdfDocument | null> {
     if (!document.encrypted) {
-      return this.pdfEngine.openDocument({ path, password: null }, document.pageCount || undefined);
+      const pageCount = await this.storage.pages.countPdfPages(document);
+      return this.pdfEngine.openDocument({ path, password: null }, pageCount || undefined);
     }
     const pdf =
       knownPassword === null ? null : await openWithPassword(this.pdfEngine, path, knownPassword);

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import {
   createPageLayout,
   findPageIndex,
@@ -10,18 +10,22 @@ import { exportDocument } from '../../src/documents/export/exportDocument';
 import { DEFAULT_EXPORT_OPTIONS } from '../../src/documents/export/exportOptions';
 import { insertPage, updatePage } from '../../src/documents/notebooks/notebookPages';
 import { executePagePlan } from '../../src/documents/pagePlans/executePagePlan';
+import { mergeDocuments } from '../../src/documents/pagePlans/mergeDocuments';
 import { PdfSessions } from '../../src/documents/PdfSessions';
 import { invertMatrix, transformPoint } from '../../src/domain/geometry/matrix';
 import type { PageSpace } from '../../src/domain/geometry/pageGeometry';
 import { confineToPage } from '../../src/domain/items/confineToPage';
+import { buildExtractPlan, buildReplacePlan } from '../../src/domain/pages/buildPlans';
 import { getPageGeometry } from '../../src/domain/pages/page';
+import { isFileChanged } from '../../src/domain/pages/pagePlan';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
 import { findMatchRects } from '../../src/domain/text/pageText';
 import { FormValues } from '../../src/features/forms/FormValues';
 import { createFormPdf } from '../fixtures/formPdf';
 import { createPdf } from '../fixtures/pdf';
-import { buildStroke } from '../fixtures/sampleLibrary';
-import { buildPagePlan } from '../support/libraryState';
+import { buildAnnotation, buildStroke } from '../fixtures/sampleLibrary';
+import { buildSourcePages } from '../support/pagePlanJobs';
+import { readPdfPages } from '../support/pdfReader';
 import { createNodeEngine } from '../support/nodeEngine';
 import { createTestStorage } from '../support/testStorage';
 
@@ -182,17 +186,110 @@ it('keeps the adapter when pages are measured, and replaces it on undo', async (
   );
 });
 
-it.each([
-  ['paper', addPaper],
-  ['space', addSpace],
-])('rejects the export and the page plan of a PDF with %s', async (_, editPages) => {
-  const { services, document, session, model } = await openPdf(await createSlides());
-  editPages(model, 1);
-  await model.saveQueue.flush();
-  await expect(exportDocument(services, document, DEFAULT_EXPORT_OPTIONS)).rejects.toThrow(
-    'pages[1]',
+type OpenedPdf = Awaited<ReturnType<typeof openPdf>>;
+
+async function readExport(
+  { services, document }: Pick<OpenedPdf, 'services' | 'document'>,
+  content: 'notes' | 'flattened' | 'original',
+) {
+  const file = await exportDocument(services, document, { ...DEFAULT_EXPORT_OPTIONS, content });
+  return readPdfPages(services.fileSystem.readFile(file.path));
+}
+
+async function listSources({ storage }: OpenedPdf, documentId: string) {
+  const pages = await storage.pages.listPages(documentId);
+  return pages.map((page) => `${page.paperStyle ?? page.pdfPageIndex}${page.space ? '+' : ''}`);
+}
+
+it('opens the file with its own page count', async () => {
+  const { services, storage, document, session } = await openEditedSlides();
+  await session.closePdf();
+  const reopened = await services.pdfSessions.openSession(
+    (await storage.library.getDocument(document.id))!,
   );
-  await expect(
-    executePagePlan(services, buildPagePlan([document], [[2, 0]]), [session.pdfSession!.source]),
-  ).rejects.toThrow('pages[1]');
+  expect(reopened!.pdf.pageCount).toBe(3);
+});
+
+it('exports paper and space with notes, and neither without', async () => {
+  const opened = await openEditedSlides();
+  const { model } = opened;
+  addPaper(model, 0);
+  const rects = [{ x: -100, y: 50, width: 20, height: 20, rotation: 0 as const }];
+  const added = [0, 3].map((pageIndex) =>
+    buildAnnotation(model.pages[pageIndex].id, { type: 'sticky', noteText: 'Note', rects }),
+  );
+  model.applyChange({ added, removed: [] });
+  await model.saveQueue.flush();
+  for (const content of ['notes', 'flattened'] as const) {
+    const pages = await readExport(opened, content);
+    expect(pages.map(({ widthPt }) => widthPt)).toEqual([595.28, 612, 595.28, 800, 300]);
+    expect(pages[3]).toMatchObject({ heightPt: 792 + GAP_SIZE_PT, text: 'above\nbelow' });
+  }
+  const pages = await readExport(opened, 'notes');
+  expect(pages[0].annotations).toMatchObject([{ contents: 'Note' }]);
+  expect(pages[3].annotations.at(-1)?.rect).toEqual([-100, 722, -80, 742]);
+  expect(await readExport(opened, 'original')).toHaveLength(3);
+});
+
+it('keeps paper and space through a reorder, and undoes them afterwards', async () => {
+  const opened = await openEditedSlides();
+  const { services, document, session, model } = opened;
+  const plan = buildReplacePlan(document, buildSourcePages([2, 3, 1, 0]));
+  await session.runPageEdit(() => executePagePlan(services, plan, [session.pdfSession!.source]));
+  expect(await listSources(opened, document.id)).toEqual(['0+', '1', 'lined', '2']);
+  expect((await readExport(opened, 'notes')).map(({ text }) => text)).toEqual([
+    'above\nbelow',
+    'Page 3',
+    '',
+    'Page 1',
+  ]);
+  model.undo();
+  model.undo();
+  await model.saveQueue.flush();
+  expect(await listSources(opened, document.id)).toEqual(['0', '1', '2']);
+});
+
+it('deletes paper without a new file', async () => {
+  const opened = await openEditedSlides();
+  const plan = buildReplacePlan(opened.document, buildSourcePages([0, 2, 3]));
+  expect(isFileChanged(plan.pages, opened.model.pages)).toBe(false);
+  const { fileId } = await executePagePlan(opened.services, plan, []);
+  expect(fileId).toBe(opened.document.fileId);
+  expect(await listSources(opened, opened.document.id)).toEqual(['0', '1+', '2']);
+});
+
+it.each([
+  [
+    [1, 2],
+    ['lined', '0+'],
+  ],
+  [[1], ['0']],
+])('extracts the pages %j', async (indexes, expected) => {
+  const opened = await openEditedSlides();
+  const { services, document, session } = opened;
+  const plan = buildExtractPlan(document, buildSourcePages([0, 1, 2, 3]), indexes);
+  const extract = await executePagePlan(services, plan, [session.pdfSession!.source]);
+  expect(await listSources(opened, extract.id)).toEqual(expected);
+  expect(await readExport({ services, document: extract }, 'notes')).toHaveLength(indexes.length);
+});
+
+it('merges documents with paper and space', async () => {
+  const opened = await openEditedSlides();
+  const document = (await opened.storage.library.getDocument(opened.document.id))!;
+  const plan = buildExtractPlan(document, buildSourcePages([0, 1, 2, 3]), [1, 2]);
+  const extract = await executePagePlan(opened.services, plan, [opened.session.pdfSession!.source]);
+  const merged = await mergeDocuments(opened.services, [extract, document]);
+  expect((await listSources(opened, merged.id)).join()).toBe('lined,0+,1,lined,2+,3');
+});
+
+it('restores paper and space with the previous version after a failed verification', async () => {
+  const opened = await openEditedSlides();
+  const { services, storage, document, session } = opened;
+  vi.spyOn(services.pdfEngine, 'verifyAllPages').mockReturnValue(new Promise(() => {}));
+  const plan = buildReplacePlan(document, buildSourcePages([3, 2, 0]));
+  const { fileId } = await executePagePlan(services, plan, [session.pdfSession!.source]);
+  await storage.verifications.failVerification(fileId!);
+  const [{ restored }] = await storage.verifications.listFailures();
+  expect(await listSources(opened, restored!.id)).toEqual(['0', 'lined', '1+', '2']);
+  expect(await storage.checkIntegrity()).toEqual([]);
 });

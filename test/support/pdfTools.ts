@@ -53,3 +53,11 @@ export function listSignatureVerdicts(bytes: Uint8Array): string[] {
     return [...result.stdout.matchAll(/Signature Validation: (.*)/g)].map((match) => match[1]);
   });
 }
+
+/** Returns the first page's text in the order of its content stream. */
+export function extractTextWithPoppler(bytes: Uint8Array, password?: string | null): string {
+  const flags = ['-q', '-raw', '-l', '1', ...(password ? ['-upw', password] : [])];
+  return runWithTemporaryPdf(bytes, (filePath) =>
+    execFileSync('pdftotext', [...flags, filePath, '-'], { encoding: 'utf8' }),
+  );
+}

@@ -80,7 +80,8 @@ async function buildExportJob(
   if (options.content === 'original') return { type: 'decrypted', source };
   const mode = isForPrint ? 'print' : options.content;
   const job = await buildAnnotatedJob(storage, document.id, { source, mode }, options);
-  return job.pages.length > 0 || outline || mode !== 'notes' ? { ...job, outline } : null;
+  const isChanged = job.pages.length > 0 || job.paperPages?.length || outline;
+  return isChanged || mode !== 'notes' ? { ...job, outline } : null;
 }
 
 function writePdf(

@@ -6,13 +6,14 @@ import {
   listKindsWithOperation,
 } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
-import { assertExportablePages } from '../../domain/pages/page';
+import { getPageGeometry } from '../../domain/pages/page';
 import type { PdfSource } from '../../engine/rpc/types';
 import type {
   AnnotatedExportPage,
   AnnotatedJob,
   NotebookExportPage,
   NotebookJob,
+  PaperExportPage,
 } from '../../engine/rpc/writeJob';
 import type { Storage } from '../../storage/api/Storage';
 import { isNotebookIncluded, listLinkedNotebooks, type ExportOptions } from './exportOptions';
@@ -24,7 +25,6 @@ async function readPages(
   documentId: string,
 ): Promise<(Page & { items: PageItem[] })[]> {
   const pages = await storage.pages.listPages(documentId);
-  assertExportablePages(pages);
   const pagesById = new Map(pages.map((page) => [page.id, { ...page, items: [] as PageItem[] }]));
   for (const item of await storage.items.listDocumentItems(documentId)) {
     pagesById.get(item.pageId)?.items.push(item);
@@ -32,7 +32,9 @@ async function readPages(
   return [...pagesById.values()];
 }
 
-function getPaper({ id, geometry, paperStyle }: Page): Omit<NotebookExportPage, 'items'> {
+function getPaper(page: Page): Omit<NotebookExportPage, 'items'> {
+  const { id, paperStyle } = page;
+  const geometry = getPageGeometry(page);
   if (!geometry || !paperStyle) throw new TypeError(`page ${id} has no geometry or paperStyle`);
   return { geometry, paperStyle };
 }
@@ -61,7 +63,6 @@ export async function buildNotebookJob(
   notebook: Document,
 ): Promise<NotebookJob> {
   const storedPages = await storage.pages.listPages(notebook.id);
-  assertExportablePages(storedPages);
   const pages = storedPages.map((page) => ({ ...getPaper(page), pageId: page.id }));
   const items = await storage.items.listDocumentItems(
     notebook.id,
@@ -71,11 +72,10 @@ export async function buildNotebookJob(
   return { type: 'notebook', title: notebook.name, pages, imagePathsByFileId };
 }
 
-function buildAnnotatedPage(
-  pageIndex: number,
+function resolveMarkers(
   pageItems: readonly PageItem[],
   pagesByNotebookId: ReadonlyMap<string, NotebookExportPage[]>,
-): AnnotatedExportPage {
+): Pick<AnnotatedExportPage, 'items' | 'insertedPages'> {
   const insertedNotebooks = new Set<NotebookExportPage[]>();
   const replacementsByMarker = new Map<PageItem, PageItem[]>();
   for (const marker of filterItems(pageItems, 'handwrittenInsert')) {
@@ -85,7 +85,7 @@ function buildAnnotatedPage(
     else replacementsByMarker.set(marker, marker.noteText ? [{ ...marker, type: 'sticky' }] : []);
   }
   const items = pageItems.flatMap((item) => replacementsByMarker.get(item) ?? item);
-  return { pageIndex, items, insertedPages: [...insertedNotebooks].flat() };
+  return { items, insertedPages: [...insertedNotebooks].flat() };
 }
 
 export async function buildAnnotatedJob(
@@ -99,10 +99,24 @@ export async function buildAnnotatedJob(
     if (!isNotebookIncluded(link, options)) continue;
     pagesByNotebookId.set(link.notebook.id, await readNotebookPages(storage, link.notebook.id));
   }
-  const pages = (await readPages(storage, documentId))
-    .map((page, pageIndex) => buildAnnotatedPage(pageIndex, page.items, pagesByNotebookId))
-    .filter((page) => page.items.length > 0);
+  const pages: AnnotatedExportPage[] = [];
+  const paperPages: PaperExportPage[] = [];
+  let pageIndex = -1;
+  for (const page of await readPages(storage, documentId)) {
+    const content = resolveMarkers(page.items, pagesByNotebookId);
+    if (page.paperStyle !== null) {
+      paperPages.push({ ...getPaper(page), ...content, precedingPageIndex: pageIndex });
+      continue;
+    }
+    pageIndex = page.pdfPageIndex;
+    const { space } = page;
+    if (content.items.length > 0 || space) pages.push({ pageIndex, space, ...content });
+  }
   const insertedPages = [...pagesByNotebookId.values()].flat();
-  const imagePathsByFileId = await getImagePaths(storage, [...pages, ...insertedPages]);
-  return { type: 'annotated', ...target, pages, imagePathsByFileId };
+  const imagePathsByFileId = await getImagePaths(storage, [
+    ...pages,
+    ...paperPages,
+    ...insertedPages,
+  ]);
+  return { type: 'annotated', ...target, pages, paperPages, imagePathsByFileId };
 }

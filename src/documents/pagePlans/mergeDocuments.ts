@@ -32,7 +32,8 @@ export async function mergeDocuments(
     const session = await services.pdfSessions.openSession(document);
     if (!session) throw new AbortError();
     sessions.push(session);
-    return { document: { ...document, pageCount: session.pdf.pageCount }, source: session.source };
+    const { length: pageCount } = await services.storage.pages.listPages(document.id);
+    return { document: { ...document, pageCount }, source: session.source };
   };
   try {
     const first = await resolveInput(documents[0]);

@@ -12,8 +12,8 @@ function indexPagesById(pages: readonly Page[]): Map<string, IndexedPage> {
   return new Map(pages.map((page, pageIndex) => [page.id, { page, pageIndex }]));
 }
 
-function findEntry(entries: readonly IndexedPage[], pageId: string): IndexedPage | undefined {
-  return entries.find(({ page }) => page.id === pageId);
+function indexEntriesById(entries: readonly IndexedPage[]): Map<string, IndexedPage> {
+  return new Map(entries.map((entry) => [entry.page.id, entry]));
 }
 
 /** Adds to `page` the rotation that turned `oldPage` into `newPage`. */
@@ -31,16 +31,20 @@ function applyPageChangesById(
   newPages: readonly Page[],
 ): readonly Page[] {
   const { insertedPages = [], removedPages = [] } = change;
-  const result = newPages.flatMap((page) => {
-    const removedPage = findEntry(removedPages, page.id)?.page;
+  const [insertedById, removedById] = [insertedPages, removedPages].map(indexEntriesById);
+  const result = newPages.flatMap((page): Page | Page[] => {
+    const removedPage = removedById.get(page.id)?.page;
     if (!removedPage) return page;
-    const updatedPage = findEntry(insertedPages, page.id)?.page;
+    const updatedPage = insertedById.get(page.id)?.page;
+    // Only a page plan changes which pages a file has, their indexes and their rotation.
+    if (page.paperStyle === null) return updatedPage ? { ...page, space: updatedPage.space } : page;
     return updatedPage ? applyRotationDelta(updatedPage, removedPage, page) : [];
   });
   const oldResult = applyPageChanges(oldPages, change);
   for (const { page, pageIndex } of insertedPages) {
+    if (removedById.has(page.id)) continue;
     const resultById = indexPagesById(result);
-    if (resultById.has(page.id) || findEntry(removedPages, page.id)) continue;
+    if (resultById.has(page.id)) continue;
     const predecessor = oldResult.slice(0, pageIndex).findLast(({ id }) => resultById.has(id));
     result.splice(result.findIndex(({ id }) => id === predecessor?.id) + 1, 0, page);
   }
@@ -53,9 +57,10 @@ function listDifferentPages(
   originalEntries: readonly IndexedPage[],
 ): IndexedPage[] {
   if (pagesById === otherPagesById) return [];
+  const originalsById = indexEntriesById(originalEntries);
   return [...pagesById.values()]
     .filter(({ page }) => otherPagesById.get(page.id)?.page !== page)
-    .map((entry) => ({ ...findEntry(originalEntries, entry.page.id), ...entry }));
+    .map((entry) => ({ ...originalsById.get(entry.page.id), ...entry }));
 }
 
 /**

@@ -9,7 +9,7 @@
  * - Displayed points: origin at the top left of the writable rectangle after the page's rotation.
  * - Content points: origin at the top left of an `OrientedRect`'s upright content.
  */
-import type { Rect, Size } from './geometry';
+import type { Point, Rect, Size } from './geometry';
 import { invertMatrix, multiplyMatrices, type Matrix } from './matrix';
 
 /** Clockwise, in degrees. */
@@ -29,9 +29,14 @@ export interface PageGap {
   readonly sizePt: number;
 }
 
+/** Clockwise. */
+export const PAGE_SIDES = ['left', 'top', 'right', 'bottom'] as const;
+
+export type PageSide = (typeof PAGE_SIDES)[number];
+
 /** Writable area that is added to a source. Sides and axes are those of the unrotated page. */
 export interface PageSpace {
-  readonly marginsPt: Readonly<Record<'left' | 'top' | 'right' | 'bottom', number>>;
+  readonly marginsPt: Readonly<Record<PageSide, number>>;
   readonly gaps: readonly PageGap[];
 }
 
@@ -87,6 +92,11 @@ export function getWritableRect(geometry: PageGeometry): Rect {
   const size = { x: left + geometry.widthPt + right, y: top + geometry.heightPt + bottom };
   for (const { axis, sizePt } of geometry.space.gaps) size[axis] += sizePt;
   return { x: 0 - left, y: 0 - top, width: size.x, height: size.y };
+}
+
+/** Returns the distance from the top left of the writable rectangle to the origin of page points. */
+export function getMarginOffset(space?: PageSpace | null): Point {
+  return { x: space?.marginsPt.left ?? 0, y: space?.marginsPt.top ?? 0 };
 }
 
 export function getDisplayedSize(geometry: PageGeometry): Size {

@@ -69,6 +69,13 @@ export function listSourceSlices(geometry: PageGeometry): SourceSlice[] {
   return sliceRect(geometry, getSourceRect(geometry));
 }
 
+/** Returns the index of the slice that is nearest to `sourcePoint`. */
+export function findSliceIndex(slices: readonly SourceSlice[], sourcePoint: Point): number {
+  const [x, y] = [Math.max(0, sourcePoint.x), Math.max(0, sourcePoint.y)];
+  const index = slices.findLastIndex(({ sourceRect }) => x >= sourceRect.x && y >= sourceRect.y);
+  return Math.max(0, index);
+}
+
 /** Returns the parts into which the gaps divide `sourceRect`, in page points. */
 export function splitSourceRect(page: SpacedPage, sourceRect: Rect): Rect[] {
   return sliceRect(page, sourceRect).map((slice) => translateRect(slice.sourceRect, slice.offset));

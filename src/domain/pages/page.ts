@@ -1,5 +1,10 @@
 import type { Page } from '../entities';
-import type { PageGeometry } from '../geometry/pageGeometry';
+import {
+  PAGE_SIDES,
+  type PageGap,
+  type PageGeometry,
+  type PageSpace,
+} from '../geometry/pageGeometry';
 
 const geometriesByPage = new WeakMap<Page, PageGeometry>();
 
@@ -15,20 +20,26 @@ export function getPageGeometry(page: Page): PageGeometry | null {
   return pageGeometry;
 }
 
-/** Whether both lists show the same PDF pages at the same indexes and coordinates. */
-export function haveEqualSources(first: readonly Page[], second: readonly Page[]): boolean {
-  const isEqual = ({ pdfPageIndex, space }: Page, index: number): boolean =>
-    pdfPageIndex === second[index].pdfPageIndex && space?.gaps === second[index].space?.gaps;
+function haveEqualGaps(first: readonly PageGap[] = [], second: readonly PageGap[] = []): boolean {
+  const isEqual = ({ axis, offsetPt, sizePt }: PageGap, index: number): boolean =>
+    axis === second[index].axis &&
+    offsetPt === second[index].offsetPt &&
+    sizePt === second[index].sizePt;
   return first.length === second.length && first.every(isEqual);
 }
 
-/** The PDF writer handles neither added space nor paper among the pages of a file. */
-export function assertExportablePages(pages: readonly Page[]): void {
-  const hasPdfPages = pages.some((page) => page.paperStyle === null);
-  const pageIndex = pages.findIndex((page) => page.space || (hasPdfPages && page.paperStyle));
-  if (pageIndex >= 0) {
-    throw new TypeError(
-      `pages[${pageIndex}] has space or is paper in a PDF, which the writer does not support`,
-    );
-  }
+export function haveEqualSpace(first?: PageSpace | null, second?: PageSpace | null): boolean {
+  if (!first || !second) return !first && !second;
+  return (
+    PAGE_SIDES.every((side) => first.marginsPt[side] === second.marginsPt[side]) &&
+    haveEqualGaps(first.gaps, second.gaps)
+  );
+}
+
+/** Whether both lists show the same PDF pages at the same indexes and coordinates. */
+export function haveEqualSources(first: readonly Page[], second: readonly Page[]): boolean {
+  const isEqual = ({ pdfPageIndex = null, space }: Page, index: number): boolean =>
+    pdfPageIndex === (second[index].pdfPageIndex ?? null) &&
+    haveEqualGaps(space?.gaps, second[index].space?.gaps);
+  return first.length === second.length && first.every(isEqual);
 }

@@ -1,5 +1,5 @@
 import type { PaperStyle } from '../../domain/entities';
-import type { PageGeometry } from '../../domain/geometry/pageGeometry';
+import type { PageGeometry, PageSpace } from '../../domain/geometry/pageGeometry';
 import type { PageItem } from '../../domain/items/pageItems';
 import type { PlannedPage } from '../../domain/pages/pagePlan';
 import type { OutlineItem } from '../../domain/pdfContent';
@@ -17,9 +17,18 @@ interface StoredNotebookPage extends Omit<NotebookExportPage, 'items'> {
 }
 
 export interface AnnotatedExportPage {
+  /** In the file. */
   readonly pageIndex: number;
+  readonly space?: PageSpace | null;
   readonly items: readonly PageItem[];
   /** Pages of linked notebooks, placed after this page. */
+  readonly insertedPages: readonly NotebookExportPage[];
+}
+
+/** Paper that the user added to a PDF. Its items are exported like those of the file's pages. */
+export interface PaperExportPage extends NotebookExportPage {
+  /** The page of the file that it follows, or -1. */
+  readonly precedingPageIndex: number;
   readonly insertedPages: readonly NotebookExportPage[];
 }
 
@@ -47,8 +56,10 @@ export interface AnnotatedJob {
   readonly mode: 'notes' | 'flattened' | 'print';
   /** Without it, a job that would remove a digital signature fails with SIGNATURE_AT_RISK. */
   readonly canRemoveSignatures?: boolean;
-  /** Only the pages that have items. */
+  /** Only the pages that have items or space. */
   readonly pages: readonly AnnotatedExportPage[];
+  /** In page order. */
+  readonly paperPages?: readonly PaperExportPage[];
   readonly imagePathsByFileId: Readonly<Record<string, string>>;
 }
 

@@ -93,8 +93,8 @@ export async function extractSelectedPages(
   }
 }
 
-async function confirmSignatureLoss({ session }: OrganiserStore): Promise<boolean> {
-  if (!(await session?.pdf.getFormInfo())?.signatureCount) return true;
+async function confirmSignatureLoss({ rewrittenPdf }: OrganiserStore): Promise<boolean> {
+  if (!(await rewrittenPdf?.pdf.getFormInfo())?.signatureCount) return true;
   return showConfirmDialog({
     title: 'Change a signed PDF?',
     message:
@@ -106,10 +106,10 @@ async function confirmSignatureLoss({ session }: OrganiserStore): Promise<boolea
 
 /** Prompts only if the draft deletes pages of a PDF with attachments. Null means cancelled. */
 async function promptForAttachments({
-  session,
+  rewrittenPdf,
   draft,
 }: OrganiserStore): Promise<'keep' | 'remove' | null> {
-  const names = hasDeletedPages(draft) ? await session?.pdf.getAttachmentNames() : null;
+  const names = hasDeletedPages(draft) ? await rewrittenPdf?.pdf.getAttachmentNames() : null;
   if (!names?.length) return 'remove';
   const isSingle = names.length === 1;
   const subject = `“${names[0]}” ${isSingle ? 'is' : `and ${formatCount(names.length - 1, 'other file')} are`}`;

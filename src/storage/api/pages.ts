@@ -6,6 +6,8 @@ import type { StoredFile } from './files';
 export interface PageRepository {
   listPages(documentId: string): Promise<Page[]>;
   getFirstPage(documentId: string): Promise<Page | null>;
+  /** The page count of the document's file, without added paper. 0 once that file is replaced. */
+  countPdfPages(document: Pick<Document, 'id' | 'fileId'>): Promise<number>;
   /** Creates the page rows of an encrypted PDF when it is first unlocked. Idempotent. */
   ensurePdfPages(documentId: string, pageCount: number): Promise<void>;
   /** Does nothing for an encrypted document, or once a page edit has replaced the measured file. */
@@ -14,7 +16,7 @@ export interface PageRepository {
     pages: readonly { id: string; geometry: PageGeometry }[],
   ): Promise<void>;
   /**
-   * Applies `plan` to the database. `file` is the verified output, or null for a notebook.
+   * Applies `plan` to the database. `file` is the verified output, or null if no file changes.
    * A replaced document keeps its ID and the IDs of its remaining pages.
    */
   applyPagePlan(plan: PagePlan, file: StoredFile | null): Promise<Document>;

@@ -2,7 +2,7 @@ import type { Document } from '../../domain/entities';
 import type { PagePlan } from '../../domain/pages/pagePlan';
 
 export interface PendingVerification {
-  /** The file that `plan` produced. */
+  /** The file that `plan` produced. Its page indexes are those of the source files. */
   readonly fileId: string;
   readonly plan: PagePlan;
   readonly sourceFileIds: readonly string[];

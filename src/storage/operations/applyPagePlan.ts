@@ -1,7 +1,7 @@
 import type { Document, Page } from '../../domain/entities';
 import { createId } from '../../domain/id';
 import { normaliseRotation } from '../../domain/geometry/pageGeometry';
-import type { PagePlan, PlannedPage } from '../../domain/pages/pagePlan';
+import { listFilePages, type PagePlan, type PlannedPage } from '../../domain/pages/pagePlan';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
@@ -54,7 +54,7 @@ function resolvePage(planned: PlannedPage, sources: readonly Source[]): Page {
   return { ...page, geometry: { ...page.geometry, rotation } };
 }
 
-/** Returns `page` as a page of the written file, which also holds the plan's paper pages. */
+/** Returns `page` as a page of the written file, which also holds the paper that the plan inserts. */
 function convertToPdfPage(page: Page, pdfPageIndex: number, isEncrypted: boolean): Page {
   const geometry = isEncrypted ? null : page.geometry;
   if (page.pdfPageIndex === pdfPageIndex && page.geometry === geometry) return page;
@@ -77,7 +77,7 @@ async function replaceDocument(
   if (fileId !== null) transaction.recordChange({ type: 'file', documentId: document.id, fileId });
   await replacePages(transaction, document.id, oldPages, pages);
   await transaction.runStatement(
-    sql`UPDATE documents SET file_id = ${fileId}, modified_at = ${now} WHERE id = ${document.id}`,
+    sql`UPDATE documents SET file_id = coalesce(${fileId}, file_id), modified_at = ${now} WHERE id = ${document.id}`,
   );
   return recomputeTotals(transaction, document.id);
 }
@@ -115,9 +115,15 @@ export async function applyPagePlan(
 ): Promise<Document> {
   const sources = await readSources(transaction, plan);
   const encrypted = sources.some((source) => source.document.encrypted);
+  const filePages = listFilePages(
+    plan.pages,
+    sources.map((source) => source.pages),
+  );
+  let pdfPageCount = 0;
   const pages = plan.pages.map((planned, pageIndex) => {
     const page = resolvePage(planned, sources);
-    return fileId === null ? page : convertToPdfPage(page, pageIndex, encrypted);
+    const isInFile = fileId !== null && filePages[pageIndex] !== null;
+    return isInFile ? convertToPdfPage(page, pdfPageCount++, encrypted) : page;
   });
   const distinctPageCount = new Set(pages.map((page) => page.id)).size;
   if (pages.length === 0 || distinctPageCount !== pages.length) {

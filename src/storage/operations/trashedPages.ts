@@ -1,4 +1,4 @@
-/** A deleted notebook page is kept as a trashed notebook of one page, with a `page_origin`. */
+/** A deleted page of paper is kept as a trashed notebook of one page, with a `page_origin`. */
 import { generateKeyBetween } from 'fractional-indexing';
 import type { IndexedPage } from '../../domain/changes/changeSet';
 import type { Page } from '../../domain/entities';
@@ -145,7 +145,7 @@ export async function restoreTrashedPage(
   await transaction.runStatement(
     sql`UPDATE documents SET page_origin = NULL WHERE id = ${documentId}`,
   );
-  if ((await findDocument(transaction, notebookId))?.kind !== 'notebook') return null;
+  if (!(await findDocument(transaction, notebookId))) return null;
   const pages = await readPages(transaction, notebookId);
   assertPageCount(pages.length + 1);
   const pageIndex = findInsertionIndex(

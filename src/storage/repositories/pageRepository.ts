@@ -13,6 +13,14 @@ export function createPageRepository({ database, files }: StorageContext): PageR
     getFirstPage: (documentId) =>
       database.runTask(async (session) => (await readPages(session, documentId, 1)).at(0) ?? null),
 
+    async countPdfPages({ id, fileId }) {
+      const [pageCount = 0] = await database.selectRows<number>(sql`
+        SELECT iif(has_edited_pages, (
+          SELECT count(pdf_page_index) FROM pages WHERE document_id = documents.id), page_count)
+        FROM documents WHERE id = ${id} AND file_id = ${fileId}`);
+      return pageCount;
+    },
+
     ensurePdfPages: (documentId, pageCount) =>
       database.commitOperation(async (transaction) => {
         if ((await readDocument(transaction, documentId)).pageCount > 0) return;

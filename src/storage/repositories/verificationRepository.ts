@@ -3,9 +3,10 @@ import type { VerificationFailure, VerificationRepository } from '../api/verific
 import type { CacheSession } from '../database/CacheSession';
 import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
-import { restoreReplacedFile } from '../operations/restoreReplacedFile';
+import { restoreReplacedFile, type ReplacedPage } from '../operations/restoreReplacedFile';
 import { findDocument } from '../rows/documentRows';
 import { PAGE_ORDER } from '../rows/pageOrder';
+import { PAGE_TUPLE } from '../rows/pageRows';
 import type { StorageContext } from './StorageContext';
 
 /** A replaced document keeps its ID, also when a later plan has given it yet another file. */
@@ -17,19 +18,19 @@ interface VerificationRow {
   readonly documentId: string | null;
   readonly targetType: PagePlan['target']['type'];
   readonly sourceFileId: string;
-  readonly sourcePageIds: readonly string[];
+  readonly sourcePages: readonly ReplacedPage[];
 }
 
 async function recordFailure(transaction: Transaction, fileId: string): Promise<void> {
   const row = await transaction.selectRow<VerificationRow>(sql`
     SELECT json_object('documentId', ${OUTPUT_DOCUMENT_ID}, 'targetType', plan ->> '$.target.type',
-      'sourceFileId', source_file_ids ->> 0, 'sourcePageIds', json(source_page_ids))
+      'sourceFileId', source_file_ids ->> 0, 'sourcePages', json(source_page_ids))
     FROM pending_verifications WHERE file_id = ${fileId}`);
   const document = row?.documentId && (await findDocument(transaction, row.documentId));
   if (!row || !document) return;
   const restored =
     row.targetType === 'replace'
-      ? await restoreReplacedFile(transaction, document, row.sourceFileId, row.sourcePageIds)
+      ? await restoreReplacedFile(transaction, document, row.sourceFileId, row.sourcePages)
       : null;
   const failure: VerificationFailure = {
     fileId,
@@ -57,8 +58,8 @@ export function createVerificationRepository({
         VALUES (${fileId}, ${plan},
           (SELECT json_group_array(file_id ORDER BY key) FROM json_each(${plan.sourceDocumentIds})
             CROSS JOIN documents ON documents.id = value),
-          (SELECT json_group_array(id ORDER BY ${PAGE_ORDER}) FROM pages
-            WHERE document_id = ${plan.sourceDocumentIds[0]}))`),
+          (SELECT json_group_array(iif(paper_style IS NULL, id, ${PAGE_TUPLE}) ORDER BY ${PAGE_ORDER})
+            FROM pages WHERE document_id = ${plan.sourceDocumentIds[0]}))`),
       ),
 
     listVerifications: () =>

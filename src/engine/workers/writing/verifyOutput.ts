@@ -22,7 +22,7 @@ interface PageOrigin {
 
 type SourceOpener = (source: PdfSource) => Promise<PageLoader>;
 
-/** Lists the source page of each output page. A generated page has none. */
+/** Lists the source page of each output page. A generated page, or one with gaps, has none. */
 async function listPageOrigins(
   job: WriteJob,
   openSource: SourceOpener,
@@ -40,13 +40,21 @@ async function listPageOrigins(
     );
   }
   const { source } = job;
-  const annotatedPages = job.type === 'annotated' ? job.pages : [];
-  const insertedPages = new Map(annotatedPages.map((page) => [page.pageIndex, page.insertedPages]));
   const { pageCount } = (await openSource(source)).file;
-  return Array.from({ length: pageCount }, (_, pageIndex) => [
-    { source, pageIndex, isFirstSource: true },
-    ...(insertedPages.get(pageIndex) ?? []).map(() => undefined),
-  ]).flat();
+  const { pages = [], paperPages = [] } = job.type === 'annotated' ? job : {};
+  // The group at index 0 holds the paper before the first page.
+  const groups = Array.from({ length: pageCount + 1 }, (_, index): (PageOrigin | undefined)[] =>
+    index === 0 ? [] : [{ source, pageIndex: index - 1, isFirstSource: true }],
+  );
+  for (const { pageIndex, space, insertedPages } of pages) {
+    // Gaps move and repeat the page's objects.
+    if (space?.gaps.length) groups[pageIndex + 1] = [undefined];
+    groups[pageIndex + 1].push(...insertedPages.map(() => undefined));
+  }
+  for (const { precedingPageIndex, insertedPages } of paperPages) {
+    groups[precedingPageIndex + 1].push(undefined, ...insertedPages.map(() => undefined));
+  }
+  return groups.flat();
 }
 
 function samplePageIndexes(pageIndexes: readonly number[], sampleCount: number): number[] {

@@ -12,7 +12,7 @@ import {
   listSelectedIndexes,
   type PageDraft,
 } from '../../../domain/pages/pageDraft';
-import type { PagePlan, PlannedPage } from '../../../domain/pages/pagePlan';
+import { isFileChanged, type PagePlan, type PlannedPage } from '../../../domain/pages/pagePlan';
 import {
   getDisplayedSize,
   normaliseRotation,
@@ -71,6 +71,11 @@ export class OrganiserStore {
     }
   }
 
+  /** The session, if saving the draft writes a new file. */
+  get rewrittenPdf(): PdfSession | null {
+    return isFileChanged(listPlannedPages(this.draft), this.sourcePages) ? this.session : null;
+  }
+
   dispose(): void {
     this.session?.release();
   }
@@ -110,7 +115,8 @@ export class OrganiserStore {
   }
 
   private async executePlan(plan: PagePlan, options?: TaskOptions): Promise<Document> {
-    const sources = this.session ? [this.session.source] : [];
+    const session = plan.target.type === 'create' ? this.session : this.rewrittenPdf;
+    const sources = session ? [session.source] : [];
     runInAction(() => (this.isWriting = true));
     try {
       const writePlan = (): Promise<Document> =>
@@ -125,9 +131,9 @@ export class OrganiserStore {
   private async getGeometry(page: PlannedPage): Promise<PageGeometry> {
     if (page.type === 'paper') return page.geometry;
     const { pageIndex, addedRotation } = page;
+    const { geometry: storedGeometry, pdfPageIndex } = this.sourcePages[pageIndex];
     const geometry =
-      this.sourcePages[pageIndex].geometry ??
-      (await this.session?.pdf.getPageGeometries(pageIndex, 1))?.[0];
+      storedGeometry ?? (await this.session?.pdf.getPageGeometries(pdfPageIndex!, 1))?.[0];
     if (!geometry) throw new TypeError(`pageIndex ${pageIndex} has no geometry`);
     return { ...geometry, rotation: normaliseRotation(geometry.rotation + addedRotation) };
   }

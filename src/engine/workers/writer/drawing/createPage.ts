@@ -1,4 +1,4 @@
-import type { PageGeometry } from '../../../../domain/geometry/pageGeometry';
+import { getWritableRect, type PageGeometry } from '../../../../domain/geometry/pageGeometry';
 import { addDarkRegionPasses } from '../../../../domain/rendering/darkRegionPass';
 import { buildDisplayList } from '../../../../domain/rendering/displayList';
 import {
@@ -15,7 +15,8 @@ import { createDict, type CosDict } from '../objects/model';
 
 /** Sets every inheritable attribute, so the page can join any page tree. */
 export function createPage(geometry: PageGeometry, content: ContentStream): CosDict {
-  const box = toNumberArray([0, 0, geometry.widthPt, geometry.heightPt]);
+  const { width, height } = getWritableRect(geometry);
+  const box = toNumberArray([0, 0, width, height]);
   return createDict({
     Type: '/Page',
     MediaBox: box,
@@ -31,7 +32,8 @@ export async function createNotebookPage(
   assets: DrawingAssets,
 ): Promise<CosDict> {
   const content = new ContentStream();
-  content.writeText(`q\n${formatTransform([1, 0, 0, -1, 0, geometry.heightPt])}`);
+  const { x, y, height } = getWritableRect(geometry);
+  content.writeText(`q\n${formatTransform([1, 0, 0, -1, -x, y + height])}`);
   const commands = [
     ...listPaperCommands(paperStyle, geometry),
     ...addDarkRegionPasses(buildDisplayList(adaptItemsToPaper(items, paperStyle)), () =>

@@ -1,7 +1,7 @@
 import { createContentStream, getOrCreateDict, type ContentStream } from '../content/ContentStream';
 import { findEntryOwner } from '../objects/fieldEntries';
 import { toBytes } from '../objects/byteStrings';
-import { CosDict, CosStream, toReferences, type CosReference } from '../objects/model';
+import { CosDict, CosReference, CosStream, toReferences } from '../objects/model';
 import { buildPageTree } from '../objects/pageTree';
 import type { SourceFile } from '../objects/sourceFile';
 import { writeCompactFile } from '../objects/writeCompactFile';
@@ -37,15 +37,15 @@ function registerForm(xObjects: CosDict, form: CosStream): string {
 export class FileEditor {
   /** Set when the output must not contain the file's earlier revisions. */
   requiresFullSave = false;
-  private readonly modifiedDicts = new Set<CosDict>();
-  private readonly insertedPages = new Map<CosDict, CosDict[]>();
+  private readonly modifiedObjects = new Set<CosDict | CosReference>();
+  private readonly insertedPages = new Map<CosDict | null, CosDict[]>();
   private readonly saveStateStream = createOperationStream('q\n'.repeat(ISOLATION_DEPTH));
 
   constructor(private readonly file: SourceFile) {}
 
   /** After changing a direct dictionary, also pass the indirect one that contains it. */
-  markModified(...dicts: CosDict[]): void {
-    for (const dict of dicts) this.modifiedDicts.add(dict);
+  markModified(...objects: (CosDict | CosReference)[]): void {
+    for (const object of objects) this.modifiedObjects.add(object);
   }
 
   /** False when the save rewrites the whole file, which invalidates any digital signature. */
@@ -92,8 +92,8 @@ export class FileEditor {
     this.markModified(page);
   }
 
-  /** Places `newPages` after `page` and after the pages already inserted there. */
-  insertPages(page: CosDict, newPages: readonly CosDict[]): void {
+  /** Places `newPages` after `page`, or at the start for null, and after the pages already inserted there. */
+  insertPages(page: CosDict | null, newPages: readonly CosDict[]): void {
     if (newPages.length === 0) return;
     this.insertedPages.set(page, [...(this.insertedPages.get(page) ?? []), ...newPages]);
   }
@@ -116,7 +116,10 @@ export class FileEditor {
       this.updatePageLabels();
     }
     if (this.canSaveIncrementally && !(isEncrypted && shouldDecrypt)) {
-      const bytes = await writeIncrementalUpdate(file, toReferences(this.modifiedDicts));
+      const references = Array.from(this.modifiedObjects, (object) =>
+        object instanceof CosReference ? object : object.toReference(),
+      );
+      const bytes = await writeIncrementalUpdate(file, references);
       return { bytes, prefix: { path: sourcePath, sizeBytes: file.bytes.length }, expected };
     }
     const bytes = await writeCompactFile({
@@ -129,7 +132,11 @@ export class FileEditor {
   }
 
   private expandPages(nodes: readonly CosDict[]): CosDict[] {
-    return nodes.flatMap((node) => [node, ...(this.insertedPages.get(node) ?? [])]);
+    return nodes.flatMap((node) => [
+      ...((node === this.file.pages[0] && this.insertedPages.get(null)) || []),
+      node,
+      ...(this.insertedPages.get(node) ?? []),
+    ]);
   }
 
   /** Changes only the ancestors of inserted pages. */
@@ -149,10 +156,13 @@ export class FileEditor {
   }
 
   private updatePageLabels(): void {
-    const plan = this.file.pages.flatMap((page, pageIndex) => [
-      { type: 'source' as const, sourceIndex: 0, pageIndex },
-      ...(this.insertedPages.get(page) ?? []).map(() => ({ type: 'paper' as const })),
-    ]);
+    const indexesByPage = new Map(this.file.pages.map((page, pageIndex) => [page, pageIndex]));
+    const plan = this.expandPages(this.file.pages).map((page) => {
+      const pageIndex = indexesByPage.get(page);
+      return pageIndex === undefined
+        ? { type: 'paper' as const }
+        : { type: 'source' as const, sourceIndex: 0, pageIndex };
+    });
     const labels = buildPageLabels([this.file], plan);
     if (labels === null) return;
     this.file.catalog.set('PageLabels', labels);

@@ -12,10 +12,12 @@ const NON_OPERATOR = /^(\/|true$|false$)/;
 
 interface ContentOperation {
   readonly operator: string;
-  /** Numbers are not parsed, and appear as null. */
   readonly operands: readonly CosValue[];
   /** The byte offset of the operator. */
   readonly offset: number;
+  /** The range of the operands and the operator, or of a whole inline image. */
+  readonly startOffset: number;
+  readonly endOffset: number;
 }
 
 /** Image data has no length, so its end is the first "EI" that text follows. */
@@ -30,30 +32,40 @@ function findInlineImageEnd(data: Uint8Array, startOffset: number): number {
   throw new SyntaxError(`inline image at offset ${startOffset} has no "EI"`);
 }
 
-/** Visits the operations of a content stream up to its first syntax error. Returns false after one. */
+/**
+ * Visits the operations of a content stream up to its first syntax error. Returns false after one.
+ * Without `readNumber`, each number among the operands is null.
+ */
 export function visitOperations(
   data: Uint8Array,
   visitor: (operation: ContentOperation) => void,
+  readNumber: (startOffset: number, endOffset: number) => CosValue = () => null,
 ): boolean {
   const parser = new Parser(data, 0);
   let operands: CosValue[] = [];
+  let startOffset = -1;
   try {
     for (let code = parser.peekByte(); code >= 0; code = parser.peekByte()) {
       const { offset } = parser;
+      if (startOffset < 0) startOffset = offset;
       while (NUMBER_CODES.has(data[parser.offset])) parser.offset++;
-      const value = parser.offset > offset ? null : parser.readValue();
-      if (typeof value !== 'string' || NON_OPERATOR.test(value)) {
+      const isNumber = parser.offset > offset;
+      const value = isNumber ? readNumber(offset, parser.offset) : parser.readValue();
+      if (isNumber || typeof value !== 'string' || NON_OPERATOR.test(value)) {
         operands.push(value);
         continue;
       }
+      if (value === 'BI') continue;
       if (value === 'ID') parser.offset = findInlineImageEnd(data, parser.offset);
-      else visitor({ operator: value, operands, offset });
+      const operator = value === 'ID' ? 'BI' : value;
+      visitor({ operator, operands, offset, startOffset, endOffset: parser.offset });
       operands = [];
+      startOffset = -1;
     }
   } catch (error) {
     // Deeply nested arrays overflow the stack with a RangeError.
     if (error instanceof SyntaxError || error instanceof RangeError) return false;
     throw error;
   }
-  return operands.length === 0;
+  return startOffset < 0;
 }

@@ -9,7 +9,13 @@ import type { SourceFile } from '../objects/sourceFile';
 import { editMetadata } from '../pagePlan/editMetadata';
 import { pruneStructureTree } from '../pagePlan/structureTree';
 import type { DrawingAssets } from '../drawing/DrawingAssets';
-import { beginAnnotation, drawAppearance, findAppearance, hasFlag, isHidden } from './appearances';
+import {
+  beginAnnotation,
+  drawAppearance,
+  findAppearance,
+  hasFlag,
+  isHidden,
+} from '../content/appearances';
 import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
 import { drawMissingAppearance, readCommentText } from './missingAppearances';
 import type { PageNote } from './noteNumbers';

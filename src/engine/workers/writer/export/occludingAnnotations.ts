@@ -21,7 +21,7 @@ import { readContent } from '../content/readContent';
 import { findEntryOwner, findStateAppearances, OFF_STATE } from '../objects/fieldEntries';
 import { decodeText, toBytes } from '../objects/byteStrings';
 import { CosDict, CosString, createDict, type CosStream, type CosValue } from '../objects/model';
-import { beginAnnotation, drawAppearance, findAppearance, isHidden } from './appearances';
+import { beginAnnotation, drawAppearance, findAppearance, isHidden } from '../content/appearances';
 import { visitOperations } from '../editing/contentOperations';
 import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
 import { listVisibleMarks } from './embeddedMarks';

@@ -1,12 +1,21 @@
 import type { DrawCommand } from '../../../../domain/drawing/drawCommands';
-import type { Rect } from '../../../../domain/geometry/geometry';
-import { getFrameGeometry, getPageToUserMatrix } from '../../../../domain/geometry/pageGeometry';
-import { isGroupItem, isAnnotation } from '../../../../domain/items/itemOperations';
+import { translateRect, type Rect } from '../../../../domain/geometry/geometry';
+import {
+  getFrameGeometry,
+  getMarginOffset,
+  getPageToUserMatrix,
+} from '../../../../domain/geometry/pageGeometry';
+import { splitSourceRect } from '../../../../domain/geometry/sourceMapping';
+import { isGroupItem, isAnnotation, transformItem } from '../../../../domain/items/itemOperations';
 import type { PageItem, StickyAnnotation } from '../../../../domain/items/pageItems';
 import { buildDarkRegionPass, isMultiplied } from '../../../../domain/rendering/darkRegionPass';
 import { buildDisplayList } from '../../../../domain/rendering/displayList';
+import {
+  adaptItemsToPaper,
+  listPaperDarkRegions,
+} from '../../../../domain/rendering/paperCommands';
 import { PdfError } from '../../../rpc/types';
-import type { AnnotatedJob, NotebookExportPage } from '../../../rpc/writeJob';
+import type { AnnotatedExportPage, AnnotatedJob, NotebookExportPage } from '../../../rpc/writeJob';
 import { ContentStream } from '../content/ContentStream';
 import { DrawingAssets } from '../drawing/DrawingAssets';
 import { writeDrawCommands } from '../drawing/PdfPainter';
@@ -15,6 +24,7 @@ import { fillForm } from '../forms/fillForm';
 import type { CosDict } from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
 import { hasSignatureValue, removeSignatureValues } from '../pagePlan/formFields';
+import { applyPageSpaces } from '../space/applyPageSpaces';
 import type { WriteContext, WriteOutput } from '../writeContext';
 import { getAnnotationMapping } from './annotationMappings';
 import { isItemOccluded, flattenOccludingAnnotations } from './occludingAnnotations';
@@ -45,8 +55,17 @@ interface OutputPage {
   readonly outputIndex: number;
 }
 
+/** Its coordinates start at the top left of the page's frame, which includes the margins. */
 interface SourcePage extends OutputPage {
   readonly items: readonly PageItem[];
+  readonly darkRegions: readonly Rect[];
+}
+
+/** A page as the app shows it, in page points. */
+interface DocumentPage extends Omit<AnnotatedExportPage, 'pageIndex'> {
+  readonly dict: CosDict;
+  /** The page of the file that it is or follows. Null before the first one. */
+  readonly filePage: CosDict | null;
   readonly darkRegions: readonly Rect[];
 }
 
@@ -142,13 +161,53 @@ async function createInsertedPage(
   outputIndex: number,
 ): Promise<CosDict> {
   const dict = await createNotebookPage(page, state.assets);
-  const notes = state.printedNotes ? listItemNotes(page.items) : [];
+  const notes = (state.printedNotes ? listItemNotes(page.items) : []).map((note) => ({
+    ...note,
+    rect: translateRect(note.rect, getMarginOffset(page.geometry.space)),
+  }));
   if (notes.length === 0) return dict;
   const content = new ContentStream();
   content.writeText(formatTransform(getPageToUserMatrix(readPageFrame(dict))));
   await numberNotes(state, content, { dict, outputIndex }, notes);
   state.editor.appendContent(dict, content);
   return dict;
+}
+
+/** Lists the file's pages and the paper between them, which it creates. */
+async function listDocumentPages(
+  job: AnnotatedJob,
+  file: SourceFile,
+  darkRegionsByPageIndex: ReadonlyMap<number, readonly Rect[]>,
+  assets: DrawingAssets,
+): Promise<DocumentPage[]> {
+  const jobPages = new Map(job.pages.map((page) => [page.pageIndex, page]));
+  const pageGroups = file.pages.map((dict, pageIndex): DocumentPage[] => {
+    const page = jobPages.get(pageIndex) ?? { items: [], insertedPages: [], space: null };
+    const sourceRegions = darkRegionsByPageIndex.get(pageIndex) ?? [];
+    const darkRegions = sourceRegions.flatMap((rect) => splitSourceRect(page, rect));
+    return [{ ...page, dict, filePage: dict, darkRegions }];
+  });
+  pageGroups.unshift([]);
+  for (const paper of job.paperPages ?? []) {
+    pageGroups[paper.precedingPageIndex + 1].push({
+      ...paper,
+      space: paper.geometry.space,
+      items: adaptItemsToPaper(paper.items, paper.paperStyle),
+      dict: await createNotebookPage({ ...paper, items: [] }, assets),
+      filePage: file.pages[paper.precedingPageIndex] ?? null,
+      darkRegions: listPaperDarkRegions(paper.paperStyle, paper.geometry),
+    });
+  }
+  return pageGroups.flat();
+}
+
+function createSourcePage(page: DocumentPage, outputIndex: number): SourcePage {
+  const { x, y } = getMarginOffset(page.space);
+  const items = page.items
+    .filter((item) => isGroupItem(item) || getAnnotationMapping(item))
+    .map((item) => (x === 0 && y === 0 ? item : transformItem(item, [1, 0, 0, 1, x, y])));
+  const darkRegions = page.darkRegions.map((rect) => translateRect(rect, { x, y }));
+  return { dict: page.dict, outputIndex, items, darkRegions };
 }
 
 export async function writeAnnotated(
@@ -163,25 +222,24 @@ export async function writeAnnotated(
   const editor = new FileEditor(file);
   const assets = new DrawingAssets(context, job.imagePathsByFileId);
   const state: ExportState = { editor, assets, printedNotes: job.mode === 'print' ? [] : null };
-  const jobPages = new Map(job.pages.map((page) => [page.pageIndex, page]));
   const darkRegionsByPageIndex = await findJobDarkRegions(job, file, context);
   const isSigned = hasSignatureValue(file);
   await fillForm(job, file, editor, assets.fonts, context);
+  applyPageSpaces(editor, file, job.pages);
 
+  const pages = await listDocumentPages(job, file, darkRegionsByPageIndex, assets);
   let outputIndex = 0;
-  for (const [pageIndex, dict] of file.pages.entries()) {
-    const { items: allItems = [], insertedPages = [] } = jobPages.get(pageIndex) ?? {};
-    const items = allItems.filter((item) => isGroupItem(item) || getAnnotationMapping(item));
-    const darkRegions = darkRegionsByPageIndex.get(pageIndex) ?? [];
-    const sourcePage = { dict, outputIndex: outputIndex++, items, darkRegions };
+  for (const [pageIndex, page] of pages.entries()) {
+    const sourcePage = createSourcePage(page, outputIndex++);
+    const hasItems = sourcePage.items.length > 0;
     if (job.mode !== 'notes') await flattenPage(state, sourcePage);
-    else if (items.length > 0) await annotatePage(state, sourcePage);
-    const notebookPages: CosDict[] = [];
-    for (const page of insertedPages) {
-      notebookPages.push(await createInsertedPage(state, page, outputIndex++));
+    else if (hasItems) await annotatePage(state, sourcePage);
+    const newPages = page.dict === page.filePage ? [] : [page.dict];
+    for (const notebookPage of page.insertedPages) {
+      newPages.push(await createInsertedPage(state, notebookPage, outputIndex++));
     }
-    editor.insertPages(dict, notebookPages);
-    if (items.length > 0) context.reportProgress(pageIndex / file.pages.length);
+    editor.insertPages(page.filePage, newPages);
+    if (hasItems) context.reportProgress(pageIndex / pages.length);
   }
 
   if (state.printedNotes?.length) {
@@ -194,8 +252,7 @@ export async function writeAnnotated(
   }
   await assets.finishAssets();
   if (job.outline) {
-    for (const dict of writeOutline(file.catalog, job.outline, file.pages))
-      editor.markModified(dict);
+    for (const dict of writeOutline(file.catalog, job.outline, pages)) editor.markModified(dict);
   }
   if (job.mode !== 'notes' && removeComments(file)) editor.requiresFullSave = true;
   // Comments that another app deleted can remain in an earlier revision or as unreferenced objects.

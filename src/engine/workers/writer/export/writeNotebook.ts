@@ -42,7 +42,11 @@ export async function writeNotebook(job: NotebookJob, context: WriteContext): Pr
   }
   await assets.finishAssets();
   const catalog = createDict({ Type: '/Catalog', Pages: buildPageTree(pages) });
-  if (job.outline) writeOutline(catalog, job.outline, pages);
+  const writtenPages = pages.map((dict, index) => ({
+    dict,
+    space: job.pages[index].geometry.space,
+  }));
+  if (job.outline) writeOutline(catalog, job.outline, writtenPages);
   const bytes = await writeCompactFile({
     catalog,
     info: createDict({ Title: new CosString(encodeText(job.title)) }),

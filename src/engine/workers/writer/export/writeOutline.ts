@@ -1,5 +1,9 @@
 import { transformPoint } from '../../../../domain/geometry/matrix';
-import { getPageToUserMatrix } from '../../../../domain/geometry/pageGeometry';
+import {
+  getMarginOffset,
+  getPageToUserMatrix,
+  type PageSpace,
+} from '../../../../domain/geometry/pageGeometry';
 import type { Destination } from '../../../../domain/pdfContent';
 import type { ExportOutline } from '../../../rpc/writeJob';
 import { toNumberArray } from '../content/operators';
@@ -8,11 +12,22 @@ import { CosString, createDict, type CosDict, type CosValue } from '../objects/m
 import { readPageFrame } from '../objects/pageFrame';
 import { buildOutline, readOutline } from '../pagePlan/outline';
 
+/** `dict` already includes `space`. */
+interface WrittenPage {
+  readonly dict: CosDict;
+  readonly space?: PageSpace | null;
+}
+
 /** The null parameter of /XYZ keeps the zoom. */
-function createDestination({ pageIndex, point }: Destination, pages: readonly CosDict[]): CosValue {
-  const page = pages[pageIndex];
+function createDestination(
+  { pageIndex, point }: Destination,
+  pages: readonly WrittenPage[],
+): CosValue {
+  const { dict: page, space } = pages[pageIndex];
   if (point === null) return [page.toReference(), '/Fit'];
-  const { x, y } = transformPoint(getPageToUserMatrix(readPageFrame(page)), point);
+  const offset = getMarginOffset(space);
+  const framePoint = { x: point.x + offset.x, y: point.y + offset.y };
+  const { x, y } = transformPoint(getPageToUserMatrix(readPageFrame(page)), framePoint);
   return [page.toReference(), '/XYZ', ...toNumberArray([x, y]), null];
 }
 
@@ -20,7 +35,7 @@ function createDestination({ pageIndex, point }: Destination, pages: readonly Co
 export function writeOutline(
   catalog: CosDict,
   { items, sourceItemCount }: ExportOutline,
-  pages: readonly CosDict[],
+  pages: readonly WrittenPage[],
 ): CosDict[] {
   const fileItems = [...readOutline(catalog).keys()];
   // PDFium may traverse a damaged outline differently, and its indexes then identify nothing.

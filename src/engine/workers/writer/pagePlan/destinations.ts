@@ -21,7 +21,11 @@ function resolveDestination(value: CosValue): CosValue[] {
   return Array.isArray(destination) ? destination : [];
 }
 
-function findPage([target = null]: readonly CosValue[], { pages }: SourceFile): CosDict | null {
+/** Returns the page of an explicit destination. */
+export function findPage(
+  [target = null]: readonly CosValue[],
+  { pages }: SourceFile,
+): CosDict | null {
   return resolveDict(target) ?? pages[resolveNumber(target) ?? -1] ?? null;
 }
 

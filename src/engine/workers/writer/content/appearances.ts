@@ -2,8 +2,8 @@
 import type { Rect } from '../../../../domain/geometry/geometry';
 import { multiplyMatrices, transformRect, type Matrix } from '../../../../domain/geometry/matrix';
 import type { PdfPageFrame } from '../../../../domain/geometry/pageGeometry';
-import type { ContentStream } from '../content/ContentStream';
-import { formatTransform } from '../content/operators';
+import type { ContentStream } from './ContentStream';
+import { formatTransform } from './operators';
 import { CosDict, CosStream, createDict } from '../objects/model';
 import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
 import { readBox, readNumbers } from '../objects/pageFrame';
