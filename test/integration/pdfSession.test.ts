@@ -3,6 +3,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { FAILED_PAGE_TEXT } from '../../src/domain/text/pageText';
 import { PdfSessions, type PdfSession } from '../../src/documents/PdfSessions';
 import type { PasswordPrompt } from '../../src/documents/unlockPdf';
+import { createPageTextHitSource } from '../../src/features/search/pageTextHits';
 import { SearchStore } from '../../src/features/search/SearchStore';
 import type { PdfEngine } from '../../src/engine/PdfEngine';
 import { LibraryIndexer } from '../../src/search/LibraryIndexer';
@@ -55,13 +56,14 @@ async function createServices() {
 
 function createSearchStore({ textSource }: PdfSession, currentPageIndex = 0) {
   const navigation = { currentPageIndex, getPageLabel: String, revealRect: vi.fn(async () => {}) };
-  const search = new SearchStore({
+  const reader = {
     textSource,
     navigation,
     panels: new PanelStore(),
     textSelection: { clearSelection: vi.fn() },
-    reportError: (error) => expect.unreachable(String(error)),
-  });
+    reportError: (error: unknown) => expect.unreachable(String(error)),
+  };
+  const search = new SearchStore(reader, 'pdf', [createPageTextHitSource(textSource)]);
   async function runSearch(query: string) {
     search.setQuery(query);
     await when(() => search.results!.status !== 'searching');

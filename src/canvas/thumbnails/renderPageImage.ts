@@ -12,8 +12,8 @@ import {
   type PageGeometry,
 } from '../../domain/geometry/pageGeometry';
 import {
-  filterItems,
   getNoteBadgeAnchor,
+  isScreenOnlyItem,
   listDrawCommands,
 } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
@@ -107,7 +107,7 @@ export async function renderPageImage(
       () => (isPaper ? listPaperDarkRegions(source, geometry) : source.darkRegions),
     ),
     ...listNoteBadgeCommands(badgeAnchors, geometry, pixelsPerPoint),
-    ...filterItems(items, 'tape').flatMap(listDrawCommands),
+    ...items.filter(isScreenOnlyItem).flatMap(listDrawCommands),
   ];
   const matricesBySourcePicture = new Map<SkPicture, Matrix>();
   const picturesByCommand = new Map<DrawCommand, SkPicture>();

@@ -7,6 +7,8 @@ import { openPdfBytes } from '../../../test/support/nodeEngine';
 import { createTestStorage } from '../../../test/support/testStorage';
 import { DocumentModel } from '../DocumentModel';
 import { createId } from '../../domain/id';
+import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
+import { insertPage } from '../notebooks/notebookPages';
 import { NoteList } from './NoteList';
 
 /** Page 1 has two columns. Page 2 has another app's comment. */
@@ -89,4 +91,14 @@ it('lists a text box once, with its latest text', async () => {
   expect(notes.entries[0].noteText).toBe('Draft');
   model.applyChange({ added: [{ ...textBox, text: 'Final' }], removed: [textBox] });
   expect(notes.entries.map(({ foldedText }) => foldedText.trim())).toEqual(['final', 'deja vu']);
+});
+
+it('follows its pages when a page is inserted before them', async () => {
+  const { model, notes, addHighlight } = await openNotes(false);
+  addHighlight(72, 86, 'first');
+  notes.ensureLoading();
+  await when(() => notes.fraction === 1);
+  insertPage(model, 0, createPaperPage(DEFAULT_PAPER_FORMAT));
+  await when(() => notes.fraction === 1);
+  expect(notes.entries.find(({ quotedText }) => quotedText === 'first')?.pageIndex).toBe(1);
 });

@@ -1,6 +1,7 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { DocumentModel } from '../DocumentModel';
 import type { ChangeSet } from '../../domain/changes/changeSet';
+import type { Page } from '../../domain/entities';
 import { throwIfAborted } from '../../domain/task';
 import { visitInTimeSlices } from '../../domain/timeSlices';
 import type { PageTextSource } from '../../search/PageTextSource';
@@ -23,7 +24,7 @@ interface NoteSources {
   readonly textSource: Pick<PageTextSource, 'loadLayout'>;
 }
 
-/** Every mark of a PDF, the user's and other apps'. Nothing is read until it is first shown. */
+/** Every mark of a document, the user's and other apps'. Nothing is read until it is first shown. */
 export class NoteList {
   /** The fraction of the pages whose marks are all listed. */
   fraction = 0;
@@ -31,15 +32,16 @@ export class NoteList {
   /** Increases with each change of `entriesByPage`, which is too large to observe per page. */
   private revision = 0;
   private entriesByPage: NoteEntry[][] = [];
+  private listedPages: readonly Page[] = [];
   private controller: AbortController | null = null;
 
   constructor(private readonly sources: NoteSources) {
-    makeObservable<this, 'revision' | 'publishEntries'>(this, {
+    makeObservable<this, 'revision' | 'restartLoading' | 'publishEntries'>(this, {
       fraction: observable,
       failure: observableRef,
       revision: observable,
       entries: computed,
-      ensureLoading: action,
+      restartLoading: action,
       publishEntries: action,
     });
   }
@@ -52,15 +54,7 @@ export class NoteList {
   /** Starts loading, or starts again after a failure. */
   ensureLoading(): void {
     if (this.controller !== null && this.failure === null) return;
-    this.stopLoading();
-    this.controller = new AbortController();
-    this.failure = null;
-    this.fraction = 0;
-    this.entriesByPage = this.sources.model.pages.map(() => []);
-    const { signal } = this.controller;
-    this.loadItems(signal)
-      .then(() => this.loadEmbeddedAnnotations(signal))
-      .catch(action((error: unknown) => signal.aborted || (this.failure = { error })));
+    this.restartLoading();
   }
 
   stopLoading(): void {
@@ -70,12 +64,25 @@ export class NoteList {
 
   /** Reads a page's layout only where its entries need one. */
   async locateEntries(pageIndex: number): Promise<void> {
-    if (!needsLayout(this.entriesByPage[pageIndex])) return;
+    if (!needsLayout(this.entriesByPage[pageIndex] ?? [])) return;
     const layout = await this.sources.textSource.loadLayout(pageIndex);
-    const entries = this.entriesByPage[pageIndex];
+    const entries = this.entriesByPage[pageIndex] ?? [];
     if (!needsLayout(entries)) return;
     this.entriesByPage[pageIndex] = orderEntries(entries, layout);
     this.publishEntries();
+  }
+
+  private restartLoading(): void {
+    this.stopLoading();
+    this.controller = new AbortController();
+    this.failure = null;
+    this.fraction = 0;
+    this.listedPages = this.sources.model.pages;
+    this.entriesByPage = this.listedPages.map(() => []);
+    const { signal } = this.controller;
+    this.loadItems(signal)
+      .then(() => this.loadEmbeddedAnnotations(signal))
+      .catch(action((error: unknown) => signal.aborted || (this.failure = { error })));
   }
 
   private async loadItems(signal: AbortSignal): Promise<void> {
@@ -84,11 +91,13 @@ export class NoteList {
     await model.observeItems(
       () => readNoteItems(items, model.documentId),
       (change) => {
+        if (!this.hasCurrentPages()) return this.restartLoading();
         this.applyChange(change);
         if (isLoaded) this.publishEntries();
       },
       signal,
     );
+    throwIfAborted(signal);
     isLoaded = true;
     this.publishEntries();
     await this.loadMissingQuotes(signal);
@@ -114,9 +123,22 @@ export class NoteList {
     });
   }
 
+  /** Measuring a page replaces the model's list without moving any page. */
+  private hasCurrentPages(): boolean {
+    const { pages } = this.sources.model;
+    const isCurrent =
+      pages === this.listedPages ||
+      (pages.length === this.listedPages.length &&
+        pages.every(({ id }, index) => id === this.listedPages[index].id));
+    if (isCurrent) this.listedPages = pages;
+    return isCurrent;
+  }
+
   private applyChange(change: ChangeSet): void {
     const [added, removed] = [change.added, change.removed].map((items) =>
-      createItemEntries(items, (pageId) => this.sources.model.getPageIndex(pageId)),
+      createItemEntries(items, (pageId) => this.sources.model.getPageIndex(pageId)).filter(
+        ({ pageIndex }) => pageIndex >= 0,
+      ),
     );
     for (const { pageIndex, key } of [...removed, ...added]) {
       this.entriesByPage[pageIndex] = this.entriesByPage[pageIndex].filter(

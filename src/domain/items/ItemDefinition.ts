@@ -5,15 +5,7 @@ import type { Matrix } from '../geometry/matrix';
 import type { EmbeddedAnnotation } from '../pdfContent';
 
 /** In drawing order, from the bottom. */
-export const ITEM_LAYERS = [
-  'images',
-  'markup',
-  'marker',
-  'pen',
-  'objects',
-  'text',
-  'tape',
-] as const;
+export const ITEM_LAYERS = ['images', 'markup', 'marker', 'pen', 'objects', 'text'] as const;
 
 export type ItemLayer = (typeof ITEM_LAYERS)[number];
 
@@ -71,8 +63,11 @@ export interface ItemDefinition<Item> {
   readonly applyMatrix: (item: Item, matrix: Matrix) => Item;
   readonly getLayer: (item: Item) => ItemLayer;
   readonly listDrawCommands: (item: Item) => DrawCommand[];
-  /** Text stays legible beneath a `blended` item, which multiplies, and beneath a `sparse` one. */
-  readonly getCoverage: (item: Item) => 'opaque' | 'blended' | 'sparse';
+  /**
+   * Text stays legible beneath a `blended` item, which multiplies, and beneath a `sparse` one. A
+   * `screenOnly` item hides it in the app's views, and is in no export.
+   */
+  readonly getCoverage: (item: Item) => 'opaque' | 'blended' | 'sparse' | 'screenOnly';
 
   // Each of the following is null for a type to which it does not apply.
 

@@ -113,6 +113,10 @@ export function isOpaqueItem(item: PageItem): boolean {
   return getDefinition(item).getCoverage(item) === 'opaque';
 }
 
+export function isScreenOnlyItem(item: PageItem): boolean {
+  return getDefinition(item).getCoverage(item) === 'screenOnly';
+}
+
 export function transformItem(item: PageItem, matrix: Matrix): PageItem {
   return getDefinition(item).applyMatrix(item, matrix);
 }

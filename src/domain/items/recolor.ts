@@ -1,5 +1,5 @@
 import type { InkStyle } from '../ink/inkPath';
-import { getDefinition, isBlendedItem } from './itemOperations';
+import { getDefinition, isBlendedItem, isScreenOnlyItem } from './itemOperations';
 import type { PageItem } from './pageItems';
 
 /**
@@ -13,7 +13,9 @@ export function findRecolorableItems(items: readonly PageItem[]): {
   const coloredItems = items.filter(
     (item): item is Extract<PageItem, { color: string }> => getDefinition(item).applyColor !== null,
   );
-  const opaqueItems = coloredItems.filter((item) => !isBlendedItem(item) && item.kind !== 'tape');
+  const opaqueItems = coloredItems.filter(
+    (item) => !isBlendedItem(item) && !isScreenOnlyItem(item),
+  );
   return opaqueItems.length > 0
     ? { coloredItems: opaqueItems, tool: 'pen' }
     : { coloredItems, tool: 'marker' };

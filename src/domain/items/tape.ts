@@ -54,12 +54,12 @@ export function listRevealedTapeCommands({ rect, color }: Tape): DrawCommand[] {
   ];
 }
 
-/** A strip that covers content on screen until it is tapped. `buildDisplayList` omits its layer. */
+/** A strip that covers content on screen until it is tapped. */
 export const tape = {
   ...RECT_GEOMETRY,
   schema,
   manipulation: 'moveAndResize',
-  getLayer: () => 'tape',
+  getLayer: () => 'objects',
   listDrawCommands: ({ rect, color }): DrawCommand[] => [
     { kind: 'path', polylines: [getRectCorners(rect)], paint: createOpaquePaint(color) },
     {
@@ -68,7 +68,7 @@ export const tape = {
       commands: [{ kind: 'path', polylines: listStripes(rect), paint: STRIPE_PAINT }],
     },
   ],
-  getCoverage: () => 'opaque',
+  getCoverage: () => 'screenOnly',
   applyColor: (item, color) => ({ ...item, color }),
   getNote: null,
   getFileId: null,

@@ -1,6 +1,11 @@
 import type { DrawCommand } from '../drawing/drawCommands';
 import { ITEM_LAYERS } from '../items/ItemDefinition';
-import { getItemLayer, isStroke, listDrawCommands } from '../items/itemOperations';
+import {
+  getItemLayer,
+  isScreenOnlyItem,
+  isStroke,
+  listDrawCommands,
+} from '../items/itemOperations';
 import type { PageItem } from '../items/pageItems';
 import { isFutureStroke, type ReplayTime } from './StrokeTimeline';
 
@@ -21,14 +26,14 @@ function fadeCommand(command: DrawCommand): DrawCommand {
 
 /**
  * Returns the commands that draw `items`, bottom first. A stroke that starts after `time` is faded.
- * Tape is omitted, so that no export can contain it; a view draws it on top.
+ * A screen-only item is omitted, so that no export can contain it; a view draws it on top.
  */
 export function buildDisplayList(
   items: readonly PageItem[],
   time: ReplayTime | null = null,
 ): DrawCommand[] {
   return sortInDrawingOrder(items).flatMap((item) => {
-    const commands = getItemLayer(item) === 'tape' ? [] : listDrawCommands(item);
+    const commands = isScreenOnlyItem(item) ? [] : listDrawCommands(item);
     return isStroke(item) && isFutureStroke(item, time) ? commands.map(fadeCommand) : commands;
   });
 }

@@ -1,8 +1,8 @@
 import { action, computed, makeObservable, observableRef, runInAction } from 'mobx';
 import type { Editor } from '../Editor';
 import type { Page, ReadingPosition } from '../../domain/entities';
-import { clampValue, type Rect } from '../../domain/geometry/geometry';
-import { transformPoint } from '../../domain/geometry/matrix';
+import { clampValue, getDistance, type Rect } from '../../domain/geometry/geometry';
+import { invertMatrix, transformPoint, transformRect } from '../../domain/geometry/matrix';
 import { getDisplayedSize, getPageToDisplayMatrix } from '../../domain/geometry/pageGeometry';
 import type { Destination } from '../../domain/pdfContent';
 import type { PdfDocument } from '../../engine/PdfDocument';
@@ -15,10 +15,13 @@ const TOP_MARGIN_FRACTION = 0.15;
 const MAX_PAGE_FRACTION = 0.999;
 /** Beyond this distance from a jump's target, `returnPageIndex` is null. */
 const MAX_RETURN_DISTANCE_PAGES = 3;
+const MIN_JUMP_DISTANCE_DP = 1;
 
 interface Jump {
   readonly origin: ReadingPosition;
-  readonly targetPageIndex: number;
+  readonly targetPageId: string;
+  /** Consecutive reveals, as through search hits, share the first one's origin. */
+  readonly isReveal: boolean;
 }
 
 /** The current page, page labels, and the jump history. */
@@ -58,12 +61,31 @@ export class NavigationStore {
     return this.currentPageIndex + clampValue(fraction, TOP_MARGIN_FRACTION, MAX_PAGE_FRACTION);
   }
 
+  /** The top of the view, or the whole current page while its top is in or near the view. */
+  get currentDestination(): Destination {
+    const { viewport } = this.editor;
+    const pageIndex = this.currentPageIndex;
+    const geometry = viewport.getPageGeometry(pageIndex);
+    const pageToDisplay = getPageToDisplayMatrix(geometry);
+    const { y } = transformRect(
+      pageToDisplay,
+      viewport.mapRectToPage(pageIndex, viewport.screenRect),
+    );
+    const isNearTop = y < LOOKAHEAD_FRACTION * getDisplayedSize(geometry).height;
+    return {
+      pageIndex,
+      point: isNearTop ? null : transformPoint(invertMatrix(pageToDisplay), { x: 0, y }),
+    };
+  }
+
   /** The page from which the last jump began. */
   get returnPageIndex(): number | null {
     const jump = this.jumps.at(-1);
-    if (!jump || Math.abs(jump.targetPageIndex - this.currentPageIndex) > MAX_RETURN_DISTANCE_PAGES)
-      return null;
-    return this.editor.model.getPageIndex(jump.origin.pageId);
+    if (!jump) return null;
+    const { model } = this.editor;
+    const distance = Math.abs(model.getPageIndex(jump.targetPageId) - this.currentPageIndex);
+    const originIndex = model.getPageIndex(jump.origin.pageId);
+    return originIndex < 0 || distance > MAX_RETURN_DISTANCE_PAGES ? null : originIndex;
   }
 
   async loadPageLabels(pdf: Pick<PdfDocument, 'getPageLabels'>): Promise<void> {
@@ -83,19 +105,17 @@ export class NavigationStore {
     return pageIndex + clampValue(y / getDisplayedSize(geometry).height, 0, MAX_PAGE_FRACTION);
   }
 
-  async jumpTo({ pageIndex, point }: Destination): Promise<void> {
-    const { viewport } = this.editor;
-    await this.prepareJump(pageIndex);
-    runInAction(() => {
-      this.jumps = [...this.jumps, { origin: viewport.position, targetPageIndex: pageIndex }];
-      viewport.scrollToPage(pageIndex, point);
-    });
+  jumpTo({ pageIndex, point }: Destination): Promise<void> {
+    return this.performJump(pageIndex, false, () =>
+      this.editor.viewport.scrollToPage(pageIndex, point),
+    );
   }
 
-  /** Unlike `jumpTo`, this adds no history entry. */
-  async revealRect(pageIndex: number, rect: Rect): Promise<void> {
-    await this.prepareJump(pageIndex);
-    this.editor.viewport.revealRect(pageIndex, rect);
+  /** Unlike `jumpTo`, this scrolls only if `rect` is out of view. */
+  revealRect(pageIndex: number, rect: Rect): Promise<void> {
+    return this.performJump(pageIndex, true, () =>
+      this.editor.viewport.revealRect(pageIndex, rect),
+    );
   }
 
   returnFromJump(): void {
@@ -108,10 +128,26 @@ export class NavigationStore {
     this.jumps = [];
   }
 
-  /** A position within a page depends on that page's own size and rotation. */
-  private async prepareJump(pageIndex: number): Promise<void> {
+  private async performJump(
+    pageIndex: number,
+    isReveal: boolean,
+    moveView: () => void,
+  ): Promise<void> {
+    const { viewport, pageMeasurer } = this.editor;
+    const targetPageId = this.pages[pageIndex].id;
     this.onJump();
-    // A page that cannot be measured is still a valid target, and shows its own error.
-    await Promise.allSettled([this.editor.pageMeasurer?.measurePage(pageIndex)]);
+    // A position within a page depends on that page's own size and rotation. A page that cannot be
+    // measured is still a valid target, and shows its own error.
+    await Promise.allSettled([pageMeasurer?.measurePage(pageIndex)]);
+    runInAction(() => {
+      const { position, camera } = viewport;
+      const lastJump = this.returnPageIndex === null ? undefined : this.jumps.at(-1);
+      moveView();
+      if (isReveal && lastJump?.isReveal) {
+        this.jumps = [...this.jumps.slice(0, -1), { ...lastJump, targetPageId }];
+      } else if (getDistance(camera, viewport.camera) >= MIN_JUMP_DISTANCE_DP) {
+        this.jumps = [...this.jumps, { origin: position, targetPageId, isReveal }];
+      }
+    });
   }
 }

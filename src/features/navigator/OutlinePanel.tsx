@@ -1,152 +1,112 @@
 import { observer } from 'mobx-react-lite';
-import { useCallback, type ReactNode } from 'react';
-import { View } from 'react-native';
-import type { OutlineItem } from '../../domain/pdfContent';
-import {
-  Button,
-  createThemedStyles,
-  describeError,
-  EmptyState,
-  IconButton,
-  LoadingState,
-  radii,
-  spacing,
-  Text,
-  TOUCH_TARGET_SIZE_DP,
-  Touchable,
-  VirtualList,
-} from '../../ui';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, describeError, EmptyState, LoadingState, spacing, VirtualList } from '../../ui';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
-import type { OutlineRow } from './outlineTree';
 import type { NavigatorProps } from './NavigatorProps';
+import { OutlineActionBar } from './OutlineActionBar';
+import { deleteEntryWithUndo, promptForNewEntry } from './outlineActions';
+import { OutlineRowView } from './OutlineRowView';
 
-const MAX_INDENT_DEPTH = 6;
 const ROW_COUNT_ABOVE_CURRENT = 3;
 
-interface OutlineRowViewProps extends NavigatorProps {
-  readonly row: OutlineRow;
-  readonly rowIndex: number;
-  readonly item: OutlineItem;
+interface OutlineListProps extends NavigatorProps {
+  readonly onDelete: (entryIndex: number) => void;
 }
 
-const OutlineRowView = observer(function OutlineRowView({
+const OutlineList = observer(function OutlineList({
   state,
-  row,
-  rowIndex,
-  item,
-}: OutlineRowViewProps): ReactNode {
-  const { title, depth, destination, pageAction } = item;
-  const hasTarget = Boolean(destination ?? pageAction);
-  const styles = useStyles();
-  const isCurrent = state.outline.currentRowIndex === rowIndex;
-  const toggleExpansion = (): void => state.outline.toggleExpansion(row.itemIndex);
+  onDelete,
+}: OutlineListProps): ReactNode {
+  const { outline } = state;
+  const [initialRowIndex] = useState(() =>
+    Math.max(0, outline.currentRowIndex - ROW_COUNT_ABOVE_CURRENT),
+  );
+  /** Null outside edit mode. */
+  const [selection, setSelection] = useState<{ key: string | null } | null>(null);
+  const toggleEditing = (): void =>
+    setSelection(
+      selection ? null : { key: outline.rows[outline.currentRowIndex]?.entry.key ?? null },
+    );
   return (
-    <View
-      style={[
-        styles.row,
-        isCurrent && styles.currentRow,
-        { paddingLeft: Math.min(depth, MAX_INDENT_DEPTH) * spacing.md },
-      ]}
-    >
-      {row.hasChildren && (
-        <IconButton
-          icon={row.isExpanded ? 'chevronDown' : 'chevronRight'}
-          color="textMuted"
-          label={`${row.isExpanded ? 'Collapse' : 'Expand'} ${title}`}
-          onPress={toggleExpansion}
+    <>
+      <View style={styles.commands}>
+        <Button
+          label="Add entry"
+          icon="add"
+          variant="plain"
+          onPress={() => void promptForNewEntry(state)}
         />
+        <Button
+          label={selection ? 'Done' : 'Edit'}
+          variant={selection ? 'secondary' : 'plain'}
+          onPress={toggleEditing}
+        />
+      </View>
+      {selection && (
+        <OutlineActionBar outline={outline} selectedKey={selection.key} onDelete={onDelete} />
       )}
-      <Touchable
-        testID="outline-item"
-        isActive={isCurrent}
-        isDisabled={!hasTarget && !row.hasChildren}
-        onPress={
-          hasTarget ? () => void state.outline.jumpToSection(row.itemIndex, item) : toggleExpansion
-        }
-        style={[styles.content, !row.hasChildren && styles.leafContent]}
-      >
-        <Text
-          variant="label"
-          numberOfLines={3}
-          style={[styles.title, depth > 0 && styles.nestedTitle]}
-        >
-          {title.trim() || 'Untitled section'}
-        </Text>
-        <Text
-          variant="caption"
-          color="textMuted"
-          isTabular
-          numberOfLines={1}
-          style={styles.pageLabel}
-        >
-          {destination && state.navigation.getPageLabel(destination.pageIndex)}
-        </Text>
-      </Touchable>
-    </View>
+      <VirtualList
+        data={outline.rows}
+        // With an entry's key, a moved row would keep its old screen-reader and tab order.
+        keyExtractor={(_, rowIndex) => String(rowIndex)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: row, index }) => (
+          <OutlineRowView
+            state={state}
+            row={row}
+            rowIndex={index}
+            isSelected={selection && selection.key === row.entry.key}
+            onSelect={() => setSelection({ key: row.entry.key })}
+          />
+        )}
+        initialScrollIndex={initialRowIndex}
+        contentContainerStyle={styles.list}
+      />
+    </>
   );
 });
 
 export const OutlinePanel = observer(function OutlinePanel({ state }: NavigatorProps): ReactNode {
-  const styles = useStyles();
   const { outline } = state;
   const { value, error } = useAsyncValue(
-    useCallback(async () => {
-      const items = await outline.revealCurrentSection();
-      return {
-        items,
-        initialRowIndex: Math.max(0, outline.currentRowIndex - ROW_COUNT_ABOVE_CURRENT),
-      };
-    }, [outline]),
+    useCallback(
+      async (signal: AbortSignal) => {
+        await outline.observeOutline(signal);
+        return { unmountSignal: signal };
+      },
+      [outline],
+    ),
   );
   if (error !== undefined)
     return (
       <EmptyState icon="alert" title="Couldn’t read the outline" message={describeError(error)} />
     );
   if (value === undefined) return <LoadingState />;
-  if (value.items.length === 0) {
+  if (outline.entries.length === 0) {
     return (
-      <EmptyState icon="outline" title="No outline" message="This PDF has no table of contents.">
+      <EmptyState
+        icon="outline"
+        title="No outline"
+        message="Add an entry for this page to start a table of contents."
+      >
         <Button
-          label="Browse pages"
+          label="Add entry"
           variant="secondary"
-          onPress={() => state.panels.showPanel('thumbnails')}
+          onPress={() => void promptForNewEntry(state)}
         />
       </EmptyState>
     );
   }
   return (
-    <VirtualList
-      data={outline.rows}
-      keyExtractor={(row) => String(row.itemIndex)}
-      renderItem={({ item: row, index }) => (
-        <OutlineRowView
-          state={state}
-          row={row}
-          rowIndex={index}
-          item={value.items[row.itemIndex]}
-        />
-      )}
-      initialScrollIndex={value.initialRowIndex}
-      contentContainerStyle={styles.list}
+    <OutlineList
+      state={state}
+      onDelete={(entryIndex) => deleteEntryWithUndo(outline, entryIndex, value.unmountSignal)}
     />
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
+  commands: { flexDirection: 'row', justifyContent: 'space-between', paddingRight: spacing.lg },
   list: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.control },
-  currentRow: { backgroundColor: colors.accentSoft },
-  content: {
-    flex: 1,
-    minHeight: TOUCH_TARGET_SIZE_DP,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-    paddingRight: spacing.md,
-  },
-  leafContent: { paddingLeft: TOUCH_TARGET_SIZE_DP },
-  title: { flex: 1 },
-  nestedTitle: { fontWeight: '400' },
-  pageLabel: { maxWidth: 72 },
-}));
+});

@@ -1,8 +1,13 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import { observeItemsOfType } from '../../documents/observeItemsOfType';
+import { loadSourceOutline, type SourceOutline } from '../../documents/outline/loadSourceOutline';
+import type { OutlineEntryItem } from '../../domain/items/pageItems';
+import { EditedOutline, type OutlineEntry } from '../../domain/outline/EditedOutline';
+import { insertEntry } from '../../domain/outline/outlineEdits';
 import { resolvePageAction } from '../../domain/pageActions';
-import type { OutlineItem } from '../../domain/pdfContent';
-import type { PdfDocument } from '../../engine/PdfDocument';
-import type { NavigationStore } from '../../editor/navigation/NavigationStore';
+import type { Destination } from '../../domain/pdfContent';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import type { ItemRepository } from '../../storage/api/items';
 import {
   findSectionIndex,
   listAncestorIndexes,
@@ -10,58 +15,86 @@ import {
   type OutlineRow,
 } from './outlineTree';
 
+/** The outline as one view shows it. Its edits are undo steps of the document. */
 export class OutlineStore {
-  /** Null until loaded. */
-  items: readonly OutlineItem[] | null = null;
+  private source: SourceOutline | null = null;
+  private items: readonly OutlineEntryItem[] = [];
   /** Sections can share a position, so the chosen one stays current until the view moves. */
-  private lastJump: { itemIndex: number; position: number } | null = null;
-  private readonly expandedIndexes = observable.set<number>();
+  private lastJump: { key: string; position: number } | null = null;
+  /** An entry that is not listed is expanded if the user added it. */
+  private readonly expansionsByKey = observable.map<string, boolean>();
 
   constructor(
-    private readonly pdf: Pick<PdfDocument, 'getOutline'>,
-    private readonly navigation: NavigationStore,
+    private readonly reader: Pick<ReaderContext, 'editor' | 'navigation'>,
+    private readonly itemRepository: Pick<ItemRepository, 'listDocumentItems'>,
   ) {
-    makeObservable<this, 'lastJump' | 'startPositions'>(this, {
+    makeObservable<this, 'source' | 'items' | 'lastJump' | 'outline' | 'startPositions'>(this, {
+      source: observableRef,
       items: observableRef,
       lastJump: observableRef,
+      outline: computed,
       startPositions: computed,
       rows: computed,
       currentRowIndex: computed,
-      toggleExpansion: action,
+      setExpansion: action,
+      saveEntries: action,
     });
   }
 
+  get entries(): readonly OutlineEntry[] {
+    return this.outline.entries;
+  }
+
   get rows(): OutlineRow[] {
-    return listVisibleRows(this.items ?? [], new Set(this.expandedIndexes));
+    return listVisibleRows(
+      this.entries,
+      ({ key, sourceIndex }) => this.expansionsByKey.get(key) ?? sourceIndex === null,
+    );
   }
 
   /** The row of the current section or of its nearest visible ancestor; -1 if there is none. */
   get currentRowIndex(): number {
     const sectionIndex = this.findCurrentSectionIndex() ?? -1;
-    return this.rows.findLastIndex(({ itemIndex }) => itemIndex <= sectionIndex);
+    return this.rows.findLastIndex(({ entryIndex }) => entryIndex <= sectionIndex);
   }
 
-  /** Loads the outline once, and expands the ancestors of the current section. */
-  async revealCurrentSection(): Promise<readonly OutlineItem[]> {
-    const items = this.items ?? (await this.pdf.getOutline());
+  /** Loads the outline, expands the current section's ancestors, and follows edits until `signal` aborts. */
+  async observeOutline(signal: AbortSignal): Promise<void> {
+    const { model, session } = this.reader.editor;
+    const source = this.source ?? (await loadSourceOutline(session.pdfPages, signal));
+    const setItems = action((items: OutlineEntryItem[]) => (this.items = items));
+    await observeItemsOfType(model, this.itemRepository, 'outlineEntry', setItems, signal);
     runInAction(() => {
-      this.items = items;
+      this.source = source;
       const sectionIndex = this.findCurrentSectionIndex();
-      if (sectionIndex === null) return;
-      for (const index of listAncestorIndexes(items, sectionIndex)) this.expandedIndexes.add(index);
+      if (sectionIndex !== null) this.expandAncestors(this.entries, sectionIndex);
     });
-    return items;
   }
 
-  toggleExpansion(itemIndex: number): void {
-    if (!this.expandedIndexes.delete(itemIndex)) this.expandedIndexes.add(itemIndex);
+  setExpansion(key: string, isExpanded: boolean): void {
+    this.expansionsByKey.set(key, isExpanded);
   }
 
-  async jumpToSection(itemIndex: number, { destination, pageAction }: OutlineItem): Promise<void> {
-    const { navigation } = this;
+  /** Adds an entry after the section that contains `destination`. */
+  addEntry(title: string, destination: Destination): void {
+    const position = this.reader.navigation.getDestinationPosition(destination);
+    const index = (findSectionIndex(this.startPositions, position) ?? -1) + 1;
+    const entry = this.outline.createEntry(title, destination);
+    this.saveEntries(insertEntry(this.entries, index, entry), entry.key);
+  }
+
+  /** Replaces `entries`, and keeps the entry that has `revealedKey` visible. */
+  saveEntries(entries: readonly OutlineEntry[], revealedKey?: string): void {
+    this.reader.editor.model.applyChange(this.outline.buildChange(entries));
+    const revealedIndex = entries.findIndex(({ key }) => key === revealedKey);
+    if (revealedIndex >= 0) this.expandAncestors(entries, revealedIndex);
+  }
+
+  async jumpToSection({ key, destination, pageAction }: OutlineEntry): Promise<void> {
+    const { navigation } = this.reader;
     if (destination) {
       await navigation.jumpTo(destination);
-      runInAction(() => (this.lastJump = { itemIndex, position: navigation.currentPosition }));
+      runInAction(() => (this.lastJump = { key, position: navigation.currentPosition }));
     } else if (pageAction) {
       const { currentPageIndex, pages } = navigation;
       const pageIndex = resolvePageAction(pageAction, currentPageIndex, pages.length);
@@ -69,16 +102,29 @@ export class OutlineStore {
     }
   }
 
-  private findCurrentSectionIndex(): number | null {
-    const position = this.navigation.currentPosition;
-    return this.lastJump?.position === position
-      ? this.lastJump.itemIndex
-      : findSectionIndex(this.startPositions, position);
+  private get outline(): EditedOutline {
+    return new EditedOutline(this.source?.items ?? [], this.items, this.reader.navigation.pages);
   }
 
   private get startPositions(): (number | null)[] {
-    return (this.items ?? []).map(
-      ({ destination }) => destination && this.navigation.getDestinationPosition(destination),
+    return this.entries.map(
+      ({ destination }) =>
+        destination && this.reader.navigation.getDestinationPosition(destination),
     );
+  }
+
+  private expandAncestors(entries: readonly OutlineEntry[], entryIndex: number): void {
+    for (const index of listAncestorIndexes(entries, entryIndex))
+      this.expansionsByKey.set(entries[index].key, true);
+  }
+
+  private findCurrentSectionIndex(): number | null {
+    const { lastJump } = this;
+    const position = this.reader.navigation.currentPosition;
+    const jumpIndex =
+      lastJump?.position === position
+        ? this.entries.findIndex(({ key }) => key === lastJump.key)
+        : -1;
+    return jumpIndex >= 0 ? jumpIndex : findSectionIndex(this.startPositions, position);
   }
 }

@@ -1,24 +1,32 @@
 import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import type { Page } from '../../domain/entities';
 import { clampValue, type Size } from '../../domain/geometry/geometry';
 import { createThemedStyles, Icon, radii, spacing, Text, Touchable } from '../../ui';
 import { OpenPageThumbnail } from '../../canvas/thumbnails/PageThumbnail';
 import type { NavigatorProps } from './NavigatorProps';
+import { layOutThumbnails, type ThumbnailRow } from './thumbnailLayout';
 
-const MIN_CELL_WIDTH_DP = 112;
-const CELL_ASPECT_RATIO = 1.45;
+const CAPTION_HEIGHT_DP = 18;
+
+interface ThumbnailCellProps extends NavigatorProps {
+  readonly page: Page;
+  readonly pageIndex: number;
+  readonly size: Size;
+}
 
 const ThumbnailCell = observer(function ThumbnailCell({
   state,
+  page,
   pageIndex,
   size,
-}: NavigatorProps & { readonly pageIndex: number; readonly size: Size }): ReactNode {
+}: ThumbnailCellProps): ReactNode {
   const styles = useStyles();
   const { navigation, bookmarks } = state;
   const isCurrent = navigation.currentPageIndex === pageIndex;
-  const isBookmarked = bookmarks.labelsByPageId.has(navigation.pages[pageIndex].id);
+  const isBookmarked = bookmarks.labelsByPageId.has(page.id);
   const label = navigation.getPageLabel(pageIndex);
   return (
     <Touchable
@@ -30,7 +38,7 @@ const ThumbnailCell = observer(function ThumbnailCell({
     >
       <OpenPageThumbnail
         document={state.editor.session.document}
-        page={navigation.pages[pageIndex]}
+        page={page}
         style={styles.thumbnail}
       />
       <View style={styles.caption}>
@@ -48,61 +56,74 @@ const ThumbnailCell = observer(function ThumbnailCell({
   );
 });
 
-/** Rows have a fixed height, because the error of an estimate grows with the row index. */
-function ThumbnailGrid({ state, size }: NavigatorProps & { readonly size: Size }): ReactNode {
+/** Row heights are computed, because the error of an estimate grows with the row index. */
+const ThumbnailGrid = observer(function ThumbnailGrid({
+  state,
+  size,
+}: NavigatorProps & { readonly size: Size }): ReactNode {
+  const styles = useStyles();
   const { navigation } = state;
-  const columnCount = Math.max(2, Math.floor(size.width / MIN_CELL_WIDTH_DP));
-  const cellWidthDp = Math.floor(size.width / columnCount);
-  const rowHeightDp = Math.round(cellWidthDp * CELL_ASPECT_RATIO);
-  const listRef = useRef<FlatList<number>>(null);
+  const { pages } = navigation;
+  const { fontScale } = useWindowDimensions();
+  const { columnCount, cellWidthDp, rows } = useMemo(() => {
+    const height = 2 * spacing.sm + spacing.xs + CAPTION_HEIGHT_DP * fontScale;
+    return layOutThumbnails(pages, size.width, { width: 2 * spacing.sm, height });
+  }, [pages, size.width, fontScale]);
+  const listRef = useRef<FlatList<ThumbnailRow>>(null);
   const scrollOffsetDp = useRef(0);
-  const [pageIndexes] = useState(() => Array.from(navigation.pages.keys()));
-  const [initialRowIndex] = useState(() => {
-    const visibleRowCount = Math.ceil(size.height / rowHeightDp);
-    const lastTopRowIndex = Math.ceil(pageIndexes.length / columnCount) - visibleRowCount + 1;
+  const [initialRows] = useState(() => {
     const currentRowIndex = Math.floor(navigation.currentPageIndex / columnCount);
-    const rowCountAbove = Math.floor((visibleRowCount - 1) / 2);
-    return clampValue(currentRowIndex - rowCountAbove, 0, Math.max(0, lastTopRowIndex));
+    const count = Math.ceil(size.height / rows[currentRowIndex].heightDp);
+    const lastTopRowIndex = Math.max(0, rows.length - count + 1);
+    const firstIndex = currentRowIndex - Math.floor((count - 1) / 2);
+    return { count, firstIndex: clampValue(firstIndex, 0, lastTopRowIndex) };
   });
   useEffect(
     () =>
       reaction(
-        () => Math.floor(navigation.currentPageIndex / columnCount) * rowHeightDp,
-        (rowTopDp) => {
-          const remainingHeightDp = size.height - rowHeightDp;
-          if (
-            rowTopDp >= scrollOffsetDp.current &&
-            rowTopDp <= scrollOffsetDp.current + remainingHeightDp
-          )
-            return;
-          const offset = Math.max(0, rowTopDp - remainingHeightDp / 2);
+        () => rows.at(Math.floor(navigation.currentPageIndex / columnCount)),
+        (row) => {
+          if (!row) return;
+          const remainingHeightDp = size.height - row.heightDp;
+          const rowTopDp = row.offsetDp - scrollOffsetDp.current;
+          if (rowTopDp >= 0 && rowTopDp <= remainingHeightDp) return;
+          const offset = Math.max(0, row.offsetDp - remainingHeightDp / 2);
           listRef.current?.scrollToOffset({ offset, animated: false });
         },
         { delay: 200 },
       ),
-    [navigation, columnCount, rowHeightDp, size.height],
+    [navigation, columnCount, rows, size.height],
   );
   return (
     <FlatList
       ref={listRef}
-      data={pageIndexes}
-      keyExtractor={String}
-      numColumns={columnCount}
-      getItemLayout={(_, index) => ({ index, length: rowHeightDp, offset: index * rowHeightDp })}
-      initialScrollIndex={initialRowIndex}
-      initialNumToRender={Math.ceil(size.height / rowHeightDp)}
+      data={rows}
+      keyExtractor={(_, rowIndex) => String(rowIndex)}
+      getItemLayout={(_, index) => ({
+        index,
+        length: rows[index].heightDp,
+        offset: rows[index].offsetDp,
+      })}
+      initialScrollIndex={initialRows.firstIndex}
+      initialNumToRender={initialRows.count}
       windowSize={3}
       onScroll={({ nativeEvent }) => (scrollOffsetDp.current = nativeEvent.contentOffset.y)}
-      renderItem={({ item }) => (
-        <ThumbnailCell
-          state={state}
-          pageIndex={item}
-          size={{ width: cellWidthDp, height: rowHeightDp }}
-        />
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {row.cells.map(({ pageIndex, heightDp }) => (
+            <ThumbnailCell
+              key={pageIndex}
+              state={state}
+              page={pages[pageIndex]}
+              pageIndex={pageIndex}
+              size={{ width: cellWidthDp, height: heightDp }}
+            />
+          ))}
+        </View>
       )}
     />
   );
-}
+});
 
 export function ThumbnailsPanel({ state }: NavigatorProps): ReactNode {
   const styles = useStyles();
@@ -120,6 +141,7 @@ export function ThumbnailsPanel({ state }: NavigatorProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { flex: 1, marginHorizontal: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
   cell: { gap: spacing.xs, padding: spacing.sm, borderRadius: radii.control },
   currentCell: { backgroundColor: colors.accentSoft },
   thumbnail: { flex: 1 },

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
 import { getOpenableUrl } from '../links/externalLink';
 import { findSectionIndex, listAncestorIndexes, listVisibleRows } from './outlineTree';
+import { layOutThumbnails } from './thumbnailLayout';
 import { findLabelledPageIndex, getPageLabel } from '../../editor/navigation/pageLabels';
 
 describe('getOpenableUrl', () => {
@@ -58,7 +60,9 @@ describe('outline tree', () => {
 
   it('hides every descendant of a collapsed item', () => {
     const listIndexes = (expanded: number[]) =>
-      listVisibleRows(items, new Set(expanded)).map((row) => row.itemIndex);
+      listVisibleRows(items, (item) => expanded.includes(items.indexOf(item))).map(
+        (row) => row.entryIndex,
+      );
     expect(listIndexes([1])).toEqual([0, 4]);
     expect(listIndexes([0])).toEqual([0, 1, 3, 4]);
     expect(listIndexes(listAncestorIndexes(items, 2))).toEqual([0, 1, 2, 3, 4]);
@@ -73,4 +77,21 @@ describe('outline tree', () => {
       3,
     ]);
   });
+});
+
+it('gives each thumbnail cell the shape of its page, or of the measured page before it', () => {
+  const page = createPaperPage(DEFAULT_PAPER_FORMAT);
+  const geometries = [
+    { widthPt: 800, heightPt: 400, rotation: 0 },
+    { widthPt: 600, heightPt: 400, rotation: 90 },
+    null,
+    { widthPt: 100, heightPt: 9000, rotation: 0 },
+  ] as const;
+  const pages = geometries.map((geometry) => ({ ...page, geometry }));
+  const { rows } = layOutThumbnails(pages, 240, { width: 20, height: 30 });
+  expect(rows.map(({ cells }) => cells.map(({ heightDp }) => heightDp))).toEqual([
+    [80, 180],
+    [180, 230],
+  ]);
+  expect(rows[1].offsetDp).toBe(180);
 });

@@ -1,28 +1,27 @@
 /** Views of the flat outline as a collapsible tree. */
+import type { OutlineEntry } from '../../domain/outline/EditedOutline';
 import type { OutlineItem } from '../../domain/pdfContent';
 
-export interface OutlineRow {
-  readonly itemIndex: number;
+export interface OutlineRow<Entry = OutlineEntry> {
+  readonly entry: Entry;
+  readonly entryIndex: number;
   readonly hasChildren: boolean;
   readonly isExpanded: boolean;
 }
 
-/** Returns the items whose ancestors are all in `expandedIndexes`. */
-export function listVisibleRows(
-  items: readonly OutlineItem[],
-  expandedIndexes: ReadonlySet<number>,
-): OutlineRow[] {
-  const rows: OutlineRow[] = [];
+/** Returns the entries whose ancestors are all expanded. */
+export function listVisibleRows<Entry extends OutlineItem>(
+  entries: readonly Entry[],
+  isEntryExpanded: (entry: Entry) => boolean,
+): OutlineRow<Entry>[] {
+  const rows: OutlineRow<Entry>[] = [];
   let collapsedDepth = Infinity;
-  items.forEach(({ depth }, itemIndex) => {
-    if (depth > collapsedDepth) return;
-    const isExpanded = expandedIndexes.has(itemIndex);
-    collapsedDepth = isExpanded ? Infinity : depth;
-    rows.push({
-      itemIndex,
-      isExpanded,
-      hasChildren: (items.at(itemIndex + 1)?.depth ?? 0) > depth,
-    });
+  entries.forEach((entry, entryIndex) => {
+    if (entry.depth > collapsedDepth) return;
+    const hasChildren = (entries.at(entryIndex + 1)?.depth ?? 0) > entry.depth;
+    const isExpanded = hasChildren && isEntryExpanded(entry);
+    collapsedDepth = isExpanded ? Infinity : entry.depth;
+    rows.push({ entry, entryIndex, hasChildren, isExpanded });
   });
   return rows;
 }

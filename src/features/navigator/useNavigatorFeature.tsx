@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { MORE_GROUPS } from '../../editor/menuGroups';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
-import { usePane } from '../../editor/usePane';
 import { useServices } from '../../services/AppServices';
-import { IconButton, type MenuItem } from '../../ui';
+import { IconButton, useIsTablet, type MenuItem } from '../../ui';
 import { toggleBookmark } from './bookmarkActions';
 import { createBookmarkOverlay } from './bookmarkOverlay';
 import { BookmarksPanel } from './BookmarksPanel';
@@ -12,6 +12,8 @@ import { BookmarkStore } from './BookmarkStore';
 import type { NavigatorProps, NavigatorState } from './NavigatorProps';
 import { OutlinePanel } from './OutlinePanel';
 import { OutlineStore } from './OutlineStore';
+import { ReturnBar } from './ReturnBar';
+import { showGoToPageDialog } from './showGoToPageDialog';
 import { ThumbnailsPanel } from './ThumbnailsPanel';
 
 function isPageBookmarked({ bookmarks, navigation }: NavigatorState): boolean {
@@ -27,57 +29,62 @@ function createBookmarkItem(state: NavigatorState): MenuItem & { readonly icon: 
       return isPageBookmarked(state) ? `Remove bookmark from ${pageName}` : `Bookmark ${pageName}`;
     },
     icon: 'bookmark',
+    group: MORE_GROUPS.page,
     onPress: () => void toggleBookmark(bookmarks, navigation),
   };
 }
 
 const BookmarkButton = observer(function BookmarkButton({ state }: NavigatorProps): ReactNode {
   const isFilled = isPageBookmarked(state);
+  const { label, icon, onPress } = createBookmarkItem(state);
   return (
     <IconButton
-      {...createBookmarkItem(state)}
+      {...{ label, icon, onPress }}
       isFilled={isFilled}
       color={isFilled ? 'accent' : 'text'}
     />
   );
 });
 
-/** The outline, thumbnails and bookmarks. */
-export function useNavigatorFeature({
-  editor,
-  pdf,
-  navigation,
-  panels,
-  reportError,
-}: ReaderContext): ReaderFeature {
+/** The thumbnails, outline and bookmarks, and the way back from a jump. */
+export function useNavigatorFeature(reader: ReaderContext): ReaderFeature {
+  const { editor, navigation, reportError } = reader;
   const { storage } = useServices();
-  const { isWide } = usePane();
-  const [state] = useState<NavigatorState>(() => ({
-    editor,
-    navigation,
-    panels,
-    outline: new OutlineStore(pdf, navigation),
-    bookmarks: new BookmarkStore(storage),
-  }));
-  const [overlay] = useState(() => createBookmarkOverlay(state.bookmarks));
+  const isTablet = useIsTablet();
+  const state = useMemo<NavigatorState>(
+    () => ({
+      editor: reader.editor,
+      navigation: reader.navigation,
+      outline: new OutlineStore(reader, storage.items),
+      bookmarks: new BookmarkStore(storage),
+    }),
+    [reader, storage],
+  );
+  const overlay = useMemo(() => createBookmarkOverlay(state.bookmarks), [state]);
   useEffect(
     () => state.bookmarks.observeBookmarks(editor.session.document.id, reportError),
     [state, editor, reportError],
   );
+  const goToPageItem: MenuItem = {
+    label: 'Go to page',
+    icon: 'arrowRight',
+    group: MORE_GROUPS.page,
+    onPress: () => void showGoToPageDialog(navigation),
+  };
   return {
     overlays: [overlay],
     panels: [
-      {
-        name: 'outline',
-        label: 'Outline',
-        icon: 'outline',
-        content: <OutlinePanel state={state} />,
-      },
       {
         name: 'thumbnails',
         label: 'Thumbnails',
         icon: 'grid',
         content: <ThumbnailsPanel state={state} />,
+      },
+      {
+        name: 'outline',
+        label: 'Outline',
+        icon: 'outline',
+        content: <OutlinePanel state={state} />,
       },
       {
         name: 'bookmarks',
@@ -86,7 +93,8 @@ export function useNavigatorFeature({
         content: <BookmarksPanel state={state} />,
       },
     ],
-    barActions: isWide && <BookmarkButton state={state} />,
-    menuItems: isWide ? [] : [createBookmarkItem(state)],
+    barActions: isTablet && <BookmarkButton state={state} />,
+    menuItems: isTablet ? [goToPageItem] : [createBookmarkItem(state), goToPageItem],
+    footer: <ReturnBar navigation={navigation} />,
   };
 }

@@ -78,6 +78,7 @@ export function NoteRow({
   async function revealEntry(): Promise<void> {
     Keyboard.dismiss();
     await reader.navigation.revealRect(pageIndex, rects[0]);
+    if (reader.editor.session.document.kind === 'notebook') return;
     reader.editor.tools.selectTool(reader.editor.tools.read);
     if (annotation) onActivateAnnotation(annotation);
     else onActivateComment(entry as EmbeddedAnnotation);

@@ -9,6 +9,10 @@ import type { NotesProps } from './NoteRow';
 import { NoteRows } from './NoteRows';
 
 const MAX_COLOR_FILTER_COUNT = 32;
+const EMPTY_MESSAGES = {
+  pdf: 'Touch and hold a word to highlight it, or write on the page with the pen.',
+  notebook: 'The text boxes that you add to this notebook are listed here.',
+};
 
 function getColorName(color: string): string {
   const preset = [...INK_COLORS.marker, ...INK_COLORS.pen].find(
@@ -83,7 +87,7 @@ export const NotesPanel = observer(function NotesPanel(props: NotesProps): React
           <EmptyState
             icon="notes"
             title="No notes yet"
-            message="Touch and hold a word to highlight it, or write on the page with the pen."
+            message={EMPTY_MESSAGES[props.reader.editor.session.document.kind]}
           />
         }
       />

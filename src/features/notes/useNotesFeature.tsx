@@ -1,8 +1,8 @@
 import { computed } from 'mobx';
 import { Observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
-import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
+import type { ReaderFeature, SearchTab } from '../../editor/reader/ReaderFeature';
 import { useServices } from '../../services/AppServices';
 import { matchesEntry } from '../../documents/notes/noteEntry';
 import { NoteList } from '../../documents/notes/NoteList';
@@ -22,28 +22,31 @@ export function useNotesFeature(
 ): ReaderFeature {
   const { items } = useServices().storage;
   const { editor, pdf, textSource } = reader;
-  const [notes] = useState(() => new NoteList({ model: editor.model, items, pdf, textSource }));
-  const [hits] = useState(() =>
-    computed(() => {
-      const foldedQuery = getFoldedQuery();
-      return foldedQuery ? notes.entries.filter((entry) => matchesEntry(entry, foldedQuery)) : [];
-    }),
+  const notes = useMemo(
+    () => new NoteList({ model: editor.model, items, pdf, textSource }),
+    [editor, items, pdf, textSource],
   );
+  const hits = computed(() => {
+    const foldedQuery = getFoldedQuery();
+    return foldedQuery ? notes.entries.filter((entry) => matchesEntry(entry, foldedQuery)) : [];
+  });
   useEffect(() => () => notes.stopLoading(), [notes]);
   const props = { reader, notes, ...handlers };
+  const searchTab: SearchTab = {
+    label: 'Notes',
+    getProgress: () => {
+      const status = notes.fraction < 1 ? 'searching' : 'complete';
+      return { status: notes.failure ? 'failed' : status, hitCount: hits.get().length };
+    },
+    content: (
+      <Observer>
+        {() => <NoteRows {...props} entries={hits.get()} foldedQuery={getFoldedQuery()} />}
+      </Observer>
+    ),
+  };
   return {
     panels: [{ name: 'notes', label: 'Notes', icon: 'notes', content: <NotesPanel {...props} /> }],
-    searchTab: {
-      label: 'Notes',
-      getProgress: () => {
-        const status = notes.fraction < 1 ? 'searching' : 'complete';
-        return { status: notes.failure ? 'failed' : status, hitCount: hits.get().length };
-      },
-      content: (
-        <Observer>
-          {() => <NoteRows {...props} entries={hits.get()} foldedQuery={getFoldedQuery()} />}
-        </Observer>
-      ),
-    },
+    // A notebook's only notes are its text boxes, which the main search finds.
+    searchTab: editor.session.document.kind === 'pdf' ? searchTab : undefined,
   };
 }

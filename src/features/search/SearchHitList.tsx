@@ -28,9 +28,12 @@ const SearchHitRow = observer(function SearchHitRow({
   height,
 }: SearchHitRowProps): ReactNode {
   const styles = useStyles();
-  const { pageIndex } = results.getHit(hitIndex);
+  const { pageIndex, indexInPage } = results.getHit(hitIndex);
   const { value: snippet, error } = useAsyncValue(
-    useCallback(() => results.loadSnippet(results.getHit(hitIndex)), [results, hitIndex]),
+    useCallback(
+      () => results.loadSnippet({ pageIndex, indexInPage }),
+      [results, pageIndex, indexInPage],
+    ),
   );
   const isActive = search.activeHitIndex === hitIndex;
   return (

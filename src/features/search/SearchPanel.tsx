@@ -16,7 +16,6 @@ import {
 } from '../../ui';
 import type { SearchSummary, SearchTab } from '../../editor/reader/ReaderFeature';
 import { SearchHitList } from './SearchHitList';
-import type { SearchResults } from './SearchResults';
 import type { SearchStore } from './SearchStore';
 
 const MAX_QUERY_LENGTH = 1000;
@@ -40,10 +39,15 @@ function getStatusText(results: SearchSummary | null): string {
   }
 }
 
-function getAdviceText(results: SearchResults | null): string | null {
+const NO_RESULT_ADVICE = {
+  pdf: 'Check the spelling, or try a shorter phrase.',
+  notebook: 'Search finds the words in text boxes. Check the spelling, or try a shorter phrase.',
+};
+
+function getAdviceText({ results, documentKind }: SearchStore): string | null {
   switch (results?.status) {
     case 'complete':
-      return results.hitCount === 0 ? 'Check the spelling, or try a shorter phrase.' : null;
+      return results.hitCount === 0 ? NO_RESULT_ADVICE[documentKind] : null;
     case 'noText':
       return 'The pages of this PDF are pictures, as in a scan. You can still write on them.';
     case 'failed':
@@ -56,12 +60,13 @@ function getAdviceText(results: SearchResults | null): string | null {
 export const SearchField = observer(function SearchField({
   search,
 }: Pick<SearchProps, 'search'>): ReactNode {
+  const label = `Find in this ${search.documentKind === 'pdf' ? 'PDF' : 'notebook'}`;
   return (
     <TextField
       key={search.focusRequestCount}
       testID="search-input"
-      label="Find in this PDF"
-      placeholder="Find in this PDF"
+      label={label}
+      placeholder={label}
       isLabelHidden
       icon="search"
       value={search.query}
@@ -183,7 +188,7 @@ export const SearchResultsView = observer(function SearchResultsView({
 }: SearchProps): ReactNode {
   if (search.scope === 'featureTab') return searchTab?.content;
   const { results } = search;
-  const adviceText = getAdviceText(results);
+  const adviceText = getAdviceText(search);
   return (
     <View style={styles.fill}>
       {!!results?.failedPageCount && (

@@ -1,67 +1,69 @@
 import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { OrientedRect } from '../../domain/geometry/pageGeometry';
-import type { TextRange } from '../../domain/text/foldText';
-import { findMatchRects, getSearchableText, type TextBlock } from '../../domain/text/pageText';
-import { createSnippet, findMatches, type Snippet } from '../../domain/text/textSearch';
-import type { PageTextSource, SearchProgress } from '../../search/PageTextSource';
-import { PageCache } from '../../domain/PageCache';
+import type { Snippet } from '../../domain/text/textSearch';
+import type { SearchProgress } from '../../search/PageTextSource';
+import type { HitSource, SourceSearch } from './HitSource';
 
-const CACHED_PAGE_COUNT = 64;
-
-interface SearchHit {
+/** A page's hits are in the order of their sources. */
+export interface SearchHit {
   readonly pageIndex: number;
   readonly indexInPage: number;
 }
 
-interface HitPage {
+/** The hits of one source on one page. */
+interface HitGroup {
   readonly pageIndex: number;
-  readonly firstHitIndex: number;
+  readonly sourceIndex: number;
+  readonly hitCount: number;
+  firstHitIndex: number;
+}
+
+function compareGroups(first: HitGroup, second: HitGroup): number {
+  return first.pageIndex - second.pageIndex || first.sourceIndex - second.sourceIndex;
 }
 
 /**
- * The hits of one query. It holds only a count per page, and locates a page's hits when they are
- * shown, so its cost does not depend on `hitCount`.
+ * The hits of one query, in page order. It holds only a count per page and source, and locates a
+ * page's hits when they are shown, so its cost does not depend on `hitCount`.
  */
 export class SearchResults {
   status: 'searching' | 'complete' | 'noText' | 'failed' = 'searching';
   error: unknown = null;
   hitCount = 0;
+  /** The progress of the slowest source. */
   fraction = 0;
   /** The number of pages whose text could not be extracted. Set when the search completes. */
   failedPageCount = 0;
-  private readonly hitPages: HitPage[] = [];
-  private readonly hitPageIndexes = observable.set<number>();
-  private readonly pageMatches: PageCache<{
-    text: string;
-    blocks: readonly TextBlock[];
-    ranges: TextRange[];
-  }>;
+  private readonly searches: readonly SourceSearch[];
+  private readonly sourceFractions: number[];
+  private readonly groups: HitGroup[] = [];
+  private readonly hitCountsByPageIndex = observable.map<number, number>();
 
   constructor(
-    private readonly textSource: PageTextSource,
+    sources: readonly HitSource[],
     readonly foldedQuery: string,
   ) {
-    this.pageMatches = new PageCache(CACHED_PAGE_COUNT, async (pageIndex) => {
-      const page = await textSource.loadPageText(pageIndex);
-      const text = getSearchableText(page);
-      return { text, blocks: page.blocks, ranges: findMatches(text, foldedQuery) };
-    });
-    makeObservable<this, 'appendHits'>(this, {
+    this.searches = sources.map((source) => source.createSearch(foldedQuery));
+    this.sourceFractions = sources.map(() => 0);
+    makeObservable<this, 'addHits'>(this, {
       status: observable,
       error: observableRef,
       hitCount: observable,
       fraction: observable,
       failedPageCount: observable,
-      appendHits: action,
+      addHits: action,
     });
   }
 
   async runSearch(signal: AbortSignal): Promise<void> {
     try {
-      await this.textSource.searchPages(this.foldedQuery, signal, (progress) =>
-        this.appendHits(progress),
+      const coverages = await Promise.all(
+        this.searches.map((search, sourceIndex) =>
+          search.searchPages(signal, (progress) => this.addHits(sourceIndex, progress)),
+        ),
       );
-      const { hasText, failedPageCount } = await this.textSource.getCoverage();
+      const hasText = coverages.some((coverage) => coverage.hasText);
+      const failedPageCount = Math.max(...coverages.map((coverage) => coverage.failedPageCount));
       runInAction(() => {
         this.failedPageCount = failedPageCount;
         this.status = hasText || this.hitCount > 0 || failedPageCount > 0 ? 'complete' : 'noText';
@@ -74,49 +76,72 @@ export class SearchResults {
     }
   }
 
-  hasHitsOnPage(pageIndex: number): boolean {
-    return this.hitPageIndexes.has(pageIndex);
+  countHitsOnPage(pageIndex: number): number {
+    return this.hitCountsByPageIndex.get(pageIndex) ?? 0;
+  }
+
+  countHitsBeforePage(pageIndex: number): number {
+    // Reading `hitCount` first makes the result observable.
+    const { hitCount } = this;
+    const groupIndex = this.findFirstGroup((group) => group.pageIndex >= pageIndex);
+    return this.groups.at(groupIndex)?.firstHitIndex ?? hitCount;
   }
 
   /** `hitIndex` is in `[0, hitCount)`. */
   getHit(hitIndex: number): SearchHit {
-    let low = 0;
-    let high = this.hitPages.length - 1;
-    while (low < high) {
-      const middle = Math.ceil((low + high) / 2);
-      if (this.hitPages[middle].firstHitIndex <= hitIndex) low = middle;
-      else high = middle - 1;
-    }
-    const { pageIndex, firstHitIndex } = this.hitPages[low];
-    return { pageIndex, indexInPage: hitIndex - firstHitIndex };
-  }
-
-  countHitsBeforePage(pageIndex: number): number {
-    return (
-      this.hitPages.find((page) => page.pageIndex >= pageIndex)?.firstHitIndex ?? this.hitCount
-    );
+    const { pageIndex } = this.getGroupOfHit(hitIndex);
+    return { pageIndex, indexInPage: hitIndex - this.countHitsBeforePage(pageIndex) };
   }
 
   /** Returns the line rectangles of each hit on the page. */
   async loadHitRects(pageIndex: number): Promise<OrientedRect[][]> {
-    const [layout, { blocks }] = await Promise.all([
-      this.textSource.loadLayout(pageIndex),
-      this.pageMatches.loadValue(pageIndex),
-    ]);
-    return findMatchRects(layout, blocks, this.foldedQuery);
+    const groups = this.groups.slice(
+      this.findFirstGroup((group) => group.pageIndex >= pageIndex),
+      this.findFirstGroup((group) => group.pageIndex > pageIndex),
+    );
+    const rectLists = await Promise.all(
+      groups.map(({ sourceIndex }) => this.searches[sourceIndex].loadHitRects(pageIndex)),
+    );
+    return rectLists.flat();
   }
 
-  async loadSnippet({ pageIndex, indexInPage }: SearchHit): Promise<Snippet> {
-    const { text, ranges } = await this.pageMatches.loadValue(pageIndex);
-    return createSnippet(text, ranges[indexInPage]);
+  loadSnippet({ pageIndex, indexInPage }: SearchHit): Promise<Snippet> {
+    const hitIndex = this.countHitsBeforePage(pageIndex) + indexInPage;
+    const { sourceIndex, firstHitIndex } = this.getGroupOfHit(hitIndex);
+    return this.searches[sourceIndex].loadSnippet(pageIndex, hitIndex - firstHitIndex);
   }
 
-  private appendHits({ pages, fraction }: SearchProgress): void {
-    for (const { pageIndex, hitCount } of pages) {
-      this.hitPages.push({ pageIndex, firstHitIndex: this.hitCount });
-      this.hitPageIndexes.add(pageIndex);
+  private getGroupOfHit(hitIndex: number): HitGroup {
+    return this.groups[this.findFirstGroup((group) => group.firstHitIndex > hitIndex) - 1];
+  }
+
+  /** `isMatch` must be false for a prefix of the groups and true for the rest. */
+  private findFirstGroup(isMatch: (group: HitGroup) => boolean): number {
+    let low = 0;
+    for (let high = this.groups.length; low < high;) {
+      const middle = (low + high) >> 1;
+      if (isMatch(this.groups[middle])) high = middle;
+      else low = middle + 1;
+    }
+    return low;
+  }
+
+  private addHits(sourceIndex: number, { pages, fraction }: SearchProgress): void {
+    const { groups } = this;
+    const newGroups = pages.map((page) => ({ ...page, sourceIndex, firstHitIndex: 0 }));
+    let firstChangedIndex = groups.length;
+    for (const group of newGroups.sort(compareGroups)) {
+      const index = this.findFirstGroup((other) => compareGroups(other, group) > 0);
+      groups.splice(index, 0, group);
+      firstChangedIndex = Math.min(firstChangedIndex, index);
+      const { pageIndex, hitCount } = group;
+      this.hitCountsByPageIndex.set(pageIndex, this.countHitsOnPage(pageIndex) + hitCount);
       this.hitCount += hitCount;
     }
-    this.fraction = fraction;
+    for (let index = Math.max(1, firstChangedIndex); index < groups.length; index++) {
+      groups[index].firstHitIndex = groups[index - 1].firstHitIndex + groups[index - 1].hitCount;
+    }
+    this.sourceFractions[sourceIndex] = fraction;
+    this.fraction = Math.min(...this.sourceFractions);
   }
 }

@@ -1,6 +1,8 @@
-import { action, makeObservable, observable, observableRef, when } from 'mobx';
+import { action, computed, makeObservable, observable, observableRef, when } from 'mobx';
+import type { Document } from '../../domain/entities';
 import { foldQuery } from '../../domain/text/textSearch';
-import { SearchResults } from './SearchResults';
+import type { HitSource } from './HitSource';
+import { SearchResults, type SearchHit } from './SearchResults';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 
 /** Imperceptible, but prevents one scan per keystroke during fast typing. */
@@ -21,18 +23,23 @@ export class SearchStore {
   scope: 'pageText' | 'featureTab' = 'pageText';
   /** Null while `query` is too short. */
   results: SearchResults | null = null;
-  activeHitIndex: number | null = null;
   /** Increases each time that the search field must take the focus. */
   focusRequestCount = 0;
+  private activeHit: SearchHit | null = null;
   private cancelSearch: (() => void) | null = null;
 
-  constructor(readonly reader: SearchContext) {
-    makeObservable(this, {
+  constructor(
+    readonly reader: SearchContext,
+    readonly documentKind: Document['kind'],
+    private readonly sources: readonly HitSource[],
+  ) {
+    makeObservable<this, 'activeHit'>(this, {
       query: observable,
       scope: observable,
       setScope: action,
       results: observableRef,
-      activeHitIndex: observable,
+      activeHit: observableRef,
+      activeHitIndex: computed,
       focusRequestCount: observable,
       focusField: action,
       findText: action,
@@ -41,6 +48,13 @@ export class SearchStore {
       restartSearch: action,
       activateHit: action,
     });
+  }
+
+  /** Increases when a slower source reports hits on an earlier page. */
+  get activeHitIndex(): number | null {
+    const { results, activeHit } = this;
+    if (results === null || activeHit === null) return null;
+    return results.countHitsBeforePage(activeHit.pageIndex) + activeHit.indexInPage;
   }
 
   focusField(): void {
@@ -59,7 +73,7 @@ export class SearchStore {
     this.findText(query);
     const { results } = this;
     when(
-      () => results === this.results && results?.hasHitsOnPage(pageIndex) === true,
+      () => results === this.results && !!results?.countHitsOnPage(pageIndex),
       () => results && this.activateHit(results.countHitsBeforePage(pageIndex)),
     );
   }
@@ -81,15 +95,19 @@ export class SearchStore {
 
   restartSearch(): void {
     this.cancelSearch?.();
-    this.activeHitIndex = null;
+    this.activeHit = null;
     this.results = null;
     const foldedQuery = foldQuery(this.query);
     if (foldedQuery === null) return;
-    const results = new SearchResults(this.reader.textSource, foldedQuery);
+    const results = new SearchResults(this.sources, foldedQuery);
     const controller = new AbortController();
     const timer = setTimeout(() => void results.runSearch(controller.signal), DEBOUNCE_DELAY_MS);
+    const unsubscribers = this.sources.map((source) =>
+      source.subscribe?.(() => this.restartSearch()),
+    );
     this.results = results;
     this.cancelSearch = () => {
+      for (const unsubscribe of unsubscribers) unsubscribe?.();
       clearTimeout(timer);
       controller.abort();
     };
@@ -103,8 +121,8 @@ export class SearchStore {
 
   activateHit(hitIndex: number): void {
     if (this.results === null) return;
-    this.activeHitIndex = hitIndex;
-    this.revealHit(this.results, hitIndex).catch(this.reader.reportError);
+    this.activeHit = this.results.getHit(hitIndex);
+    this.revealHit(this.results, this.activeHit).catch(this.reader.reportError);
   }
 
   /** Wraps around. Without an active hit, it starts from the current page. */
@@ -119,10 +137,10 @@ export class SearchStore {
     this.activateHit((hitIndex + hitCount) % hitCount);
   }
 
-  private async revealHit(results: SearchResults, hitIndex: number): Promise<void> {
-    const { pageIndex, indexInPage } = results.getHit(hitIndex);
+  private async revealHit(results: SearchResults, hit: SearchHit): Promise<void> {
+    const { pageIndex, indexInPage } = hit;
     const rectsByHit = await results.loadHitRects(pageIndex);
-    if (results !== this.results || hitIndex !== this.activeHitIndex) return;
+    if (hit !== this.activeHit) return;
     await this.reader.navigation.revealRect(
       pageIndex,
       rectsByHit.at(indexInPage)?.at(0) ?? PAGE_ORIGIN_RECT,

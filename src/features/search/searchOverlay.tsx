@@ -26,22 +26,31 @@ const PageHighlights = observer(function PageHighlights({
     useCallback(() => results.loadHitRects(pageIndex), [results, pageIndex]),
   );
   const firstHitIndex = results.countHitsBeforePage(pageIndex);
-  return rectsByHit?.map((rects, indexInPage) => (
-    <TextTint
-      key={indexInPage}
-      rects={rects}
-      color={firstHitIndex + indexInPage === search.activeHitIndex ? ACTIVE_HIT_COLOR : HIT_COLOR}
-    />
-  ));
+  const activeRects = rectsByHit?.[(search.activeHitIndex ?? -1) - firstHitIndex];
+  // Hits in one text box share its rectangle, which is tinted once.
+  const otherRects = new Set(rectsByHit?.flat());
+  for (const rect of activeRects ?? []) otherRects.delete(rect);
+  return (
+    <>
+      <TextTint rects={[...otherRects]} color={HIT_COLOR} />
+      {activeRects && <TextTint rects={activeRects} color={ACTIVE_HIT_COLOR} />}
+    </>
+  );
 });
 
 export function createSearchOverlay(search: SearchStore): PageOverlay {
   return {
-    renderPageLayer: (layer, { pageIndex }) =>
-      layer === 'selection' &&
-      search.scope === 'pageText' &&
-      search.results?.hasHitsOnPage(pageIndex) && (
-        <PageHighlights search={search} results={search.results} pageIndex={pageIndex} />
-      ),
+    renderPageLayer(layer, { pageIndex }) {
+      if (layer !== 'selection' || search.scope !== 'pageText') return null;
+      const { results } = search;
+      const hitCount = results?.countHitsOnPage(pageIndex) ?? 0;
+      // The key reloads the rectangles when another source reports the page.
+      return (
+        results &&
+        hitCount > 0 && (
+          <PageHighlights key={hitCount} search={search} results={results} pageIndex={pageIndex} />
+        )
+      );
+    },
   };
 }

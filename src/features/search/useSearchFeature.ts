@@ -1,10 +1,15 @@
 import { reaction, when } from 'mobx';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { useShortcut } from '../../editor/useShortcut';
+import { useServices } from '../../services/AppServices';
+import type { Storage } from '../../storage/api/Storage';
+import type { HitSource } from './HitSource';
+import { createPageTextHitSource } from './pageTextHits';
 import { createSearchOverlay } from './searchOverlay';
 import { SearchStore } from './SearchStore';
+import { createTextBoxHitSource } from './textBoxHits';
 
 /** Lets a new view's tile requests precede indexing in the engine's queue. */
 const INDEXING_DELAY_MS = 1000;
@@ -30,14 +35,23 @@ function useBackgroundIndexing({ editor, textSource }: ReaderContext): void {
   }, [editor, textSource]);
 }
 
+/** A PDF's text boxes are found in the Notes tab. */
+function listHitSources({ editor, textSource }: ReaderContext, storage: Storage): HitSource[] {
+  return editor.session.document.kind === 'pdf'
+    ? [createPageTextHitSource(textSource)]
+    : [createTextBoxHitSource(editor.model, storage.items)];
+}
+
 /** Searches the open document. Leaving the search panel ends the search. */
 export function useSearchFeature(
   reader: ReaderContext,
 ): EditorFeature & { readonly store: SearchStore } {
-  const [feature] = useState(() => {
-    const store = new SearchStore(reader);
+  const { storage } = useServices();
+  const feature = useMemo(() => {
+    const { kind } = reader.editor.session.document;
+    const store = new SearchStore(reader, kind, listHitSources(reader, storage));
     return { store, overlays: [createSearchOverlay(store)] };
-  });
+  }, [reader, storage]);
   const { store } = feature;
   useShortcut('find', () => store.focusField());
   useBackgroundIndexing(reader);

@@ -2,25 +2,23 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, IconButton, spacing, Text } from '../../ui';
-import type { ReaderPanel } from '../../editor/reader/ReaderFeature';
-import type { PanelStore } from '../../editor/reader/PanelStore';
+import { PanelTabs, type PanelListProps } from './PanelTabs';
 
 const PANEL_WIDTH_DP = 320;
 
-interface SidePanelProps {
-  readonly store: PanelStore;
-  readonly panels: readonly Omit<ReaderPanel, 'icon'>[];
-}
-
-export const SidePanel = observer(function SidePanel({ store, panels }: SidePanelProps): ReactNode {
+export const SidePanel = observer(function SidePanel({
+  store,
+  panels,
+  searchContent,
+}: PanelListProps & { readonly searchContent: ReactNode }): ReactNode {
   const styles = useStyles();
+  if (store.activePanel === null) return null;
   const panel = panels.find(({ name }) => name === store.activePanel);
-  if (panel === undefined) return null;
   return (
     <View style={styles.panel}>
       <View style={styles.header}>
         <Text variant="title" role="heading" style={styles.title}>
-          {panel.label}
+          {panel?.label ?? 'Search'}
         </Text>
         <IconButton
           icon="close"
@@ -29,13 +27,14 @@ export const SidePanel = observer(function SidePanel({ store, panels }: SidePane
           onPress={() => store.showPanel(null)}
         />
       </View>
-      {panel.content}
+      {panel && <PanelTabs store={store} panels={panels} />}
+      {panel?.content ?? searchContent}
     </View>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: { width: PANEL_WIDTH_DP, maxWidth: '38%', backgroundColor: colors.surface },
+  panel: { width: PANEL_WIDTH_DP, maxWidth: '46%', backgroundColor: colors.surface },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

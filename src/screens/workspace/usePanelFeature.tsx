@@ -4,8 +4,6 @@ import { MORE_GROUPS } from '../../editor/menuGroups';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 import { usePane } from '../../editor/usePane';
-import { ReturnButton } from '../../features/navigator/ReturnButton';
-import { showGoToPageDialog } from '../../features/navigator/showGoToPageDialog';
 import { PhoneSearchBar, PhoneSearchResults } from '../../features/search/PhoneSearch';
 import { SearchPanel } from '../../features/search/SearchPanel';
 import type { SearchStore } from '../../features/search/SearchStore';
@@ -25,19 +23,16 @@ export function usePanelFeature(
   const isPhoneSearch = !isWide && activePanel === 'search';
   const isPanelInline = isWide ? activePanel !== null : isPhoneSearch;
   useBackHandler(useIsFocused() && isPanelInline, () => store.showPanel(null));
+  const isTablet = useIsTablet();
   // A notebook's bar on a phone is filled by Add page and Record.
-  const hasSearchButton = useIsTablet() || reader.editor.pdf !== null;
+  const hasSearchButton = isTablet || reader.editor.pdf !== null;
 
   const panels = features.flatMap((feature) => feature.panels ?? []);
+  const isBrowsing = isWide && panels.some(({ name }) => name === activePanel);
   const searchProps = {
     search,
     searchTab: features.find((feature) => feature.searchTab)?.searchTab,
   };
-  const searchPanel = {
-    name: 'search',
-    label: 'Search',
-    content: <SearchPanel {...searchProps} />,
-  } as const;
   const searchAction = {
     label: 'Search',
     icon: 'search',
@@ -53,25 +48,24 @@ export function usePanelFeature(
   ];
   return {
     topBar: isPhoneSearch && <PhoneSearchBar {...searchProps} />,
-    barActions: hasSearchButton && (
-      <IconButton {...searchAction} isActive={activePanel === 'search'} />
-    ),
-    menuItems: [
-      ...menuItems.map((item) => ({ ...item, group: MORE_GROUPS.browse })),
-      {
-        label: 'Go to page',
-        icon: 'arrowRight',
-        group: MORE_GROUPS.page,
-        onPress: () => void showGoToPageDialog(reader.navigation),
-      },
-    ],
-    sidePanel: isWide && <SidePanel store={store} panels={[...panels, searchPanel]} />,
-    canvasControls: (
+    barActions: (
       <>
-        <ReturnButton reader={reader} />
-        {isPhoneSearch && <PhoneSearchResults {...searchProps} />}
+        {isTablet && (
+          <IconButton
+            icon="sidePanel"
+            label="Browse"
+            isActive={isBrowsing}
+            onPress={() => (isBrowsing ? store.showPanel(null) : store.showNavigator())}
+          />
+        )}
+        {hasSearchButton && <IconButton {...searchAction} isActive={activePanel === 'search'} />}
       </>
     ),
+    menuItems: menuItems.map((item) => ({ ...item, group: MORE_GROUPS.browse })),
+    sidePanel: isWide && (
+      <SidePanel store={store} panels={panels} searchContent={<SearchPanel {...searchProps} />} />
+    ),
+    canvasControls: isPhoneSearch && <PhoneSearchResults {...searchProps} />,
     footer: !isWide && <PanelSheet store={store} panels={panels} />,
   };
 }

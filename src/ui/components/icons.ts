@@ -64,6 +64,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Palette from 'lucide-react-native/icons/palette';
+import PanelLeft from 'lucide-react-native/icons/panel-left';
 import Pause from 'lucide-react-native/icons/pause';
 import Pen from 'lucide-react-native/icons/pen';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -182,6 +183,7 @@ export const icons = {
   selectAll: ListChecks,
   settings: Settings,
   share: Share,
+  sidePanel: PanelLeft,
   signature: Signature,
   sliders: SlidersHorizontal,
   sort: ArrowUpDown,

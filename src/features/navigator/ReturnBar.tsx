@@ -1,22 +1,23 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, createThemedStyles, IconButton, radii, shadows, spacing } from '../../ui';
-import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import type { NavigationStore } from '../../editor/navigation/NavigationStore';
+import { Button, createThemedStyles, IconButton, spacing } from '../../ui';
 
-export const ReturnButton = observer(function ReturnButton({
-  reader: { navigation, editor },
+/** Offers the way back from a jump. It takes a row of its own, so that it covers no text. */
+export const ReturnBar = observer(function ReturnBar({
+  navigation,
 }: {
-  readonly reader: ReaderContext;
+  readonly navigation: NavigationStore;
 }): ReactNode {
   const styles = useStyles();
   const { returnPageIndex } = navigation;
-  if (returnPageIndex === null || !editor.tools.isReading) return null;
+  if (returnPageIndex === null) return null;
   return (
-    <View style={styles.container}>
+    <View style={styles.bar}>
       <Button
         variant="plain"
-        icon="undo"
+        icon="arrowLeft"
         label={`Return to page ${navigation.getPageLabel(returnPageIndex)}`}
         onPress={() => navigation.returnFromJump()}
         style={styles.button}
@@ -32,14 +33,11 @@ export const ReturnButton = observer(function ReturnButton({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  container: {
-    position: 'absolute',
-    left: spacing.md,
-    bottom: spacing.md,
+  bar: {
     flexDirection: 'row',
-    borderRadius: radii.control,
+    justifyContent: 'space-between',
+    paddingRight: spacing.xs,
     backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
   },
-  button: { paddingLeft: spacing.md, paddingRight: 0 },
+  button: { flexShrink: 1 },
 }));

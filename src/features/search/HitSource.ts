@@ -1,0 +1,23 @@
+import type { OrientedRect } from '../../domain/geometry/pageGeometry';
+import type { Unsubscribe } from '../../domain/task';
+import type { Snippet } from '../../domain/text/textSearch';
+import type { SearchProgress, TextCoverage } from '../../search/PageTextSource';
+
+/** One source's search for one query. Both loaders are called only for a page that it reported. */
+export interface SourceSearch {
+  /** Reports each page that has hits once. */
+  searchPages(
+    signal: AbortSignal,
+    onProgress: (progress: SearchProgress) => void,
+  ): Promise<TextCoverage>;
+  loadSnippet(pageIndex: number, indexInPage: number): Promise<Snippet>;
+  /** Returns the line rectangles of each hit on the page, in page points. */
+  loadHitRects(pageIndex: number): Promise<OrientedRect[][]>;
+}
+
+/** One kind of searchable content in a document, such as a PDF's text or the text boxes. */
+export interface HitSource {
+  createSearch(foldedQuery: string): SourceSearch;
+  /** Notifies when the hits of an earlier search may be out of date. Null if they never are. */
+  readonly subscribe: ((listener: () => void) => Unsubscribe) | null;
+}
