@@ -5,7 +5,7 @@ export { RootErrorScreen as ErrorBoundary } from '../screens/shell/errorScreens'
 
 function loadWorkspace(): void {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- import() would split the bundle.
-  require('../screens/workspace/ReaderScreen');
+  require('../screens/workspace/WorkspaceScreen');
 }
 
 export default function Layout(): ReactNode {

@@ -1,11 +1,12 @@
-import { observable, runInAction, when } from 'mobx';
-import { throwIfAborted } from '../domain/task';
+import { action, observable, runInAction, when } from 'mobx';
+import { throwIfAborted, type Unsubscribe } from '../domain/task';
 import { DocumentSession, readDocument, type SessionServices } from './DocumentSession';
 
-/** Keeps one session per document, while it has a reference or an unsaved change. */
+/** Keeps one session per document, while it has a reference, a tab or an unsaved change. */
 export class DocumentRegistry {
   private readonly sessionsById = observable.map<string, DocumentSession>([], { deep: false });
   private readonly referenceCountsById = observable.map<string, number>();
+  private readonly retainedIds = observable.set<string>();
 
   constructor(private readonly services: SessionServices) {
     services.storage.subscribe((event) => {
@@ -30,6 +31,18 @@ export class DocumentRegistry {
     });
     signal.addEventListener('abort', () => runInAction(() => this.releaseSession(session)));
     return session;
+  }
+
+  /** Keeps the undo history after the last reference is released. The PDF still closes then. */
+  retainSession(documentId: string): Unsubscribe {
+    runInAction(() => this.retainedIds.add(documentId));
+    return action(() => void this.retainedIds.delete(documentId));
+  }
+
+  /** Discards the password of an encrypted PDF, whatever references its session has. */
+  lockSession(documentId: string): void {
+    const session = this.sessionsById.get(documentId);
+    if (session?.document.encrypted) void session.closePdf();
   }
 
   /** Runs `editPages`, which changes the document's pages in the database, through its session. */
@@ -64,7 +77,7 @@ export class DocumentRegistry {
     await session.closePdf();
     session.model.contents.evictPages(0);
     when(
-      () => this.isOpen(id) || session.model.saveQueue.isSaved,
+      () => this.isOpen(id) || (session.model.saveQueue.isSaved && !this.retainedIds.has(id)),
       () => this.isOpen(id) || this.sessionsById.delete(id),
     );
   }

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, shadows, spacing } from '../ui';
-import { usePane } from './usePane';
+import { createThemedStyles, radii, shadows, spacing, useIsTablet } from '../ui';
 
 /** Floats over the canvas, on the toolbar's side, while a tool is active. */
 export function ToolTray({ children }: { readonly children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <View
-      style={[styles.container, usePane().isWide ? { top: spacing.sm } : { bottom: spacing.sm }]}
-    >
+    <View style={[styles.container, useIsTablet() ? { top: spacing.sm } : { bottom: spacing.sm }]}>
       <View style={styles.tray}>{children}</View>
     </View>
   );

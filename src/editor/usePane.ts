@@ -2,14 +2,13 @@ import { createContext, use } from 'react';
 import { useIsTablet } from '../ui';
 
 interface Pane {
-  /** Whether the pane is wide enough for a tablet's bars and side panel. */
+  /** Whether the pane is wide enough for a side panel. The bars always span the window. */
   readonly isWide: boolean;
-  /** Whether keyboard shortcuts apply to this pane. */
+  /** Whether the bars and keyboard shortcuts apply to this pane. */
   readonly isActive: boolean;
-  readonly activatePane?: () => void;
 }
 
-/** Null unless the screen is split. */
+/** Null in a sheet, which is rendered above every pane. */
 export const PaneContext = createContext<Pane | null>(null);
 
 /** Describes the part of the screen that holds the calling editor. */

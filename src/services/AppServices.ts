@@ -7,6 +7,7 @@ import type { LibraryIndexer } from '../search/LibraryIndexer';
 import type { Storage } from '../storage/api/Storage';
 import type { AudioServices } from '../documents/recording/startAudioServices';
 import type { PdfSessions } from '../documents/PdfSessions';
+import type { TabStore } from '../documents/TabStore';
 
 export interface AppServices extends PlatformServices, AudioServices {
   readonly storage: Storage;
@@ -14,6 +15,7 @@ export interface AppServices extends PlatformServices, AudioServices {
   readonly pdfEngine: PdfEngine;
   readonly pdfSessions: PdfSessions;
   readonly documents: DocumentRegistry;
+  readonly tabs: TabStore;
   readonly wakeLock: WakeLock;
 }
 

@@ -6,10 +6,11 @@ import { expect, expectAccessible, getButton, pressButtons, test } from '../supp
 import { findChangedBounds, type Bitmap } from '../support/bitmap';
 import { capturePage, clickOnPage, dragOnPage, waitForPage } from '../support/canvas';
 import { expectExportToMatchScreen, pressAction, shareDocument } from '../support/editor';
-import { createNotebook, submitDialogText } from '../support/library';
+import { submitDialogText } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
 import { reloadAfterSaving } from '../support/saving';
 import { openFixturePdf, searchText, selectFirstWord } from '../support/reader';
+import { switchToDocument } from '../support/workspace';
 
 const CROP_BOX = { x: 31, y: 57, width: 344, height: 300 };
 const GEOMETRIES = ([0, 90, 180, 270] as const).map((rotation) => ({
@@ -116,10 +117,10 @@ const TYPE_CASES: TypeCase[] = [
       await pressButtons(page, 'Insert', 'Handwritten pages');
       await clickOnPage(page, getPageFractions(pageIndex, TARGET_POINT), pageIndex);
       if (pageIndex > 0) return page.getByText('Notes on Report').click();
-      await createNotebook(page);
+      await pressButtons(page, 'New notebook');
       await expect(getButton(page, 'Search')).toBeHidden();
       await waitForPage(page);
-      await pressButtons(page, 'Back');
+      await switchToDocument(page, 'Report.pdf');
       await expect(getButton(page, 'Search')).toBeVisible();
       await clickOnPage(page, getPageFractions(pageIndex, TARGET_POINT), pageIndex);
     },

@@ -38,7 +38,7 @@ test('opens Thumbnails at a distant page, and mounts few rows of a hidden outlin
   await setDeviceSize(page, { width: 1180, height: 820 });
   const outline = Array.from({ length: 900 }, (_, pageIndex) => ({ title: 'Section', pageIndex }));
   await openFixturePdf(page, { pages: 900, outline });
-  await page.getByRole('button', { name: 'Report.pdf' }).click();
+  await page.getByRole('button', { name: 'Report.pdf, 1 of 900' }).click();
   await submitDialogText(page, '700');
   await waitForPage(page, 699);
   await pressAction(page, 'Thumbnails');

@@ -3,6 +3,7 @@ import { reloadAfterSaving } from '../support/saving';
 import { connectPointers, waitForPage } from '../support/canvas';
 import { pressAction } from '../support/editor';
 import { openFixturePdf } from '../support/reader';
+import { pickDocument } from '../support/workspace';
 
 test.use({ viewport: TABLET, hasTouch: true });
 
@@ -33,7 +34,7 @@ test('a PDF and a notebook side by side each keep their own position and undo hi
   await reloadAfterSaving(page);
   await expect(notebookPage).toHaveAccessibleName('Page 1 of 1, 2 strokes');
   await expect(pdfPage).toBeVisible();
-  await getButton(page, 'Close notebook').click();
+  await page.getByTestId('pane-1').getByRole('button', { name: 'Close this side' }).click();
   await expect(notebookPage).toBeHidden();
   await expect(pdfPage).toBeVisible();
 });
@@ -59,7 +60,30 @@ test('a palm on the other pane neither moves it nor ends the stylus stroke', asy
   await expect(notebookPage).toHaveAccessibleName('Page 1 of 1, 1 stroke');
   await expect.poll(() => waitForPage(page)).toEqual(pdfBox);
 
-  await page.getByTestId('pane-1').getByRole('button', { name: 'Eraser', exact: true }).click();
+  await getButton(page, 'Eraser').click();
   await page.mouse.click(750, 400);
   await expect(notebookPage).toHaveAccessibleName('Page 1 of 1, 0 strokes');
+});
+
+test('one document on both sides shares its ink and tool, and the divider resizes them', async ({
+  page,
+}) => {
+  await openFixturePdf(page, { pages: 3 });
+  await pressAction(page, 'Split view');
+  await pickDocument(page, 'Report.pdf');
+  const pages = page.getByTestId('page-0');
+  await expect(pages).toHaveCount(2);
+  await getButton(page, 'Pen').click();
+  for (const x of [200, 600]) await page.mouse.click(x, 400);
+  for (const index of [0, 1]) await expect(pages.nth(index)).toHaveAccessibleName(/ 2 strokes$/);
+  await getButton(page, 'Undo').click();
+  await expect(pages.first()).toHaveAccessibleName(/ 1 stroke$/);
+
+  const getPaneWidth = async () => (await page.getByTestId('pane-0').boundingBox())!.width;
+  const width = await getPaneWidth();
+  await page.getByRole('slider', { name: 'Divider' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(TABLET.width / 2 + 100, 600, { steps: 2 });
+  await page.mouse.up();
+  await expect.poll(getPaneWidth).toBe(width + 100);
 });

@@ -1,1 +1,1 @@
-export { NotebookScreen as default } from '../../screens/workspace/NotebookScreen';
+export { WorkspaceScreen as default } from '../../screens/workspace/WorkspaceScreen';

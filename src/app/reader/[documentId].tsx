@@ -1,1 +1,1 @@
-export { ReaderScreen as default } from '../../screens/workspace/ReaderScreen';
+export { WorkspaceScreen as default } from '../../screens/workspace/WorkspaceScreen';

@@ -23,6 +23,8 @@ import { createSamples, updateGestureState, useTouchGesture } from './touchGestu
 
 interface DetectorProps {
   readonly context: InputContext;
+  /** The position of the viewport's top edge within `children`. */
+  readonly originYDp: number;
   readonly children: ReactNode;
 }
 
@@ -41,7 +43,7 @@ function handlePointerDown(context: InputContext, sample: PointerSample): void {
 }
 
 /** One gesture receives every pointer, so that only the router assigns each one its action. */
-function useRoutedPointers(context: InputContext): ManualGesture {
+function useRoutedPointers(context: InputContext, originYDp: number): ManualGesture {
   useAnimatedReaction(
     () => lastStylusMs.get(),
     (timeMs, previousTimeMs) => {
@@ -51,19 +53,21 @@ function useRoutedPointers(context: InputContext): ManualGesture {
   useEffect(() => () => scheduleOnUI(releaseStylus, context), [context]);
   return useTouchGesture((event) => {
     'worklet';
-    const samples = createSamples(event);
+    const samples = createSamples(event, originYDp);
     if (samples.at(0)?.phase !== 'down') handlePointerSamples(context, samples);
     else for (const sample of samples) handlePointerDown(context, sample);
     updateGestureState(event);
   });
 }
 
-function PointerDetector({ context, children }: DetectorProps): ReactNode {
-  return <GestureDetector gesture={useRoutedPointers(context)}>{children}</GestureDetector>;
+function PointerDetector({ context, originYDp, children }: DetectorProps): ReactNode {
+  return (
+    <GestureDetector gesture={useRoutedPointers(context, originYDp)}>{children}</GestureDetector>
+  );
 }
 
 /** iOS reports a trackpad or a mouse wheel as a pan without pointers. */
-function PointerAndScrollDetector({ context, children }: DetectorProps): ReactNode {
+function PointerAndScrollDetector({ context, originYDp, children }: DetectorProps): ReactNode {
   const { sharedCamera } = context;
   const isScrolling = useSharedValue(false);
   const scrollGesture = usePanGesture({
@@ -83,7 +87,7 @@ function PointerAndScrollDetector({ context, children }: DetectorProps): ReactNo
       if (isScrolling.get()) flingCamera(sharedCamera, { x: velocityX, y: velocityY });
     },
   });
-  const gesture = useSimultaneousGestures(useRoutedPointers(context), scrollGesture);
+  const gesture = useSimultaneousGestures(useRoutedPointers(context, originYDp), scrollGesture);
   return <GestureDetector gesture={gesture}>{children}</GestureDetector>;
 }
 

@@ -17,7 +17,7 @@ const PHASES = ['cancel', 'down', 'move', 'up', 'cancel'] as const;
  * An event can hold several consecutive samples of one pointer, oldest first. Every field of a
  * touch but its ID and position comes from this project's gesture-handler patch.
  */
-export function createSamples(event: GestureTouchEvent): PointerSample[] {
+export function createSamples(event: GestureTouchEvent, originYDp = 0): PointerSample[] {
   'worklet';
   const nowMs = Date.now();
   const phase = PHASES[event.eventType];
@@ -28,7 +28,7 @@ export function createSamples(event: GestureTouchEvent): PointerSample[] {
       pointerType: touch.pointerType === PointerType.STYLUS ? 'stylus' : deviceType,
       phase: phase === 'up' && touch.isCancelled ? 'cancel' : phase,
       x: touch.x,
-      y: touch.y,
+      y: touch.y - originYDp,
       pressure: touch.pressure ?? 0,
       timeMs: nowMs - Math.round(touch.ageMs ?? 0),
       isSecondaryButton: deviceType === 'mouse' && touch.buttons === SECONDARY_BUTTON,

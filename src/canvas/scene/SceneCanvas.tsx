@@ -1,6 +1,6 @@
-import { Canvas } from '@shopify/react-native-skia';
+import { Canvas, Group } from '@shopify/react-native-skia';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { InkStyle } from '../../domain/ink/inkPath';
 import { useServices } from '../../services/AppServices';
@@ -14,7 +14,9 @@ import type { DrawingServices, PageOverlay } from './PageOverlay';
 import type { PageView } from './PageView';
 import type { Scene } from './Scene';
 
-interface SceneCanvasProps {
+interface SceneContent {
+  /** Unique to `scene`. */
+  readonly key: string;
   readonly scene: Scene;
   readonly viewport: Viewport;
   readonly ink: ActiveInk;
@@ -23,7 +25,14 @@ interface SceneCanvasProps {
   /** Drawn last, so that a selection on it can be dragged over other pages. */
   readonly topPageId?: string | null;
   readonly activeInkType: InkStyle['tool'] | null;
+}
+
+interface SceneCanvasProps {
+  /** Null leaves the surfaces empty. */
+  readonly content: SceneContent | null;
   readonly isNightMode: boolean;
+  /** The position of the viewport's top edge on the surfaces. */
+  readonly originYDp: number;
 }
 
 const PageNodes = observer(function PageNodes({
@@ -32,7 +41,7 @@ const PageNodes = observer(function PageNodes({
   overlays,
   topPageId,
   services,
-}: Pick<SceneCanvasProps, 'scene' | 'viewport' | 'overlays' | 'topPageId'> & {
+}: Pick<SceneContent, 'scene' | 'viewport' | 'overlays' | 'topPageId'> & {
   readonly services: DrawingServices;
 }): ReactNode {
   const { model, sceneState } = scene.source;
@@ -62,7 +71,7 @@ const ActiveMarkerNode = observer(function ActiveMarkerNode({
   viewport,
   ink,
   activeInkType,
-}: Pick<SceneCanvasProps, 'scene' | 'viewport' | 'ink' | 'activeInkType'>): ReactNode {
+}: Pick<SceneContent, 'scene' | 'viewport' | 'ink' | 'activeInkType'>): ReactNode {
   const { model } = scene.source;
   const views = activeInkType === 'marker' ? scene.pageViews : [];
   const darkRegions = Object.fromEntries(
@@ -81,33 +90,43 @@ const ActiveMarkerNode = observer(function ActiveMarkerNode({
 /**
  * The pen has a surface of its own, so that a sample redraws nothing of the pages. That surface is
  * created after the first view is drawn. The marker stays on the pages' surface, to blend with them.
+ * Both surfaces outlive `content`, so another document needs no new graphics context.
  */
 export const SceneCanvas = observer(function SceneCanvas({
-  scene,
-  viewport,
-  ink,
-  overlays,
-  topPageId,
-  activeInkType,
+  content,
   isNightMode,
+  originYDp,
 }: SceneCanvasProps): ReactNode {
   const services = useServices();
-  const hasPenSurface = activeInkType === 'pen' && scene.isPrefetching;
-  const penNode = <ActiveInkNode ink={ink} sharedCamera={viewport.sharedCamera} tool="pen" />;
+  const [hasPenSurface, setHasPenSurface] = useState(false);
+  if (!hasPenSurface && content?.activeInkType === 'pen' && content.scene.isPrefetching)
+    setHasPenSurface(true);
+  const renderSurface = (renderNodes: (content: SceneContent) => ReactNode): ReactNode => (
+    <Canvas style={styles.canvas} colorSpace="srgb">
+      <NightFilter isEnabled={isNightMode}>
+        <Group key={content?.key} transform={[{ translateY: originYDp }]}>
+          {content && renderNodes(content)}
+        </Group>
+      </NightFilter>
+    </Canvas>
+  );
+  const renderPen = ({ ink, viewport }: SceneContent): ReactNode => (
+    <ActiveInkNode ink={ink} sharedCamera={viewport.sharedCamera} tool="pen" />
+  );
+  const renderPages = (sceneContent: SceneContent): ReactNode => {
+    const { scene, viewport, ink, overlays, topPageId, activeInkType } = sceneContent;
+    return (
+      <>
+        <PageNodes {...{ scene, viewport, overlays, topPageId, services }} />
+        <ActiveMarkerNode {...{ scene, viewport, ink, activeInkType }} />
+        {!hasPenSurface && renderPen(sceneContent)}
+      </>
+    );
+  };
   return (
     <>
-      <Canvas style={styles.canvas} colorSpace="srgb">
-        <NightFilter isEnabled={isNightMode}>
-          <PageNodes {...{ scene, viewport, overlays, topPageId, services }} />
-          <ActiveMarkerNode {...{ scene, viewport, ink, activeInkType }} />
-          {!hasPenSurface && penNode}
-        </NightFilter>
-      </Canvas>
-      {hasPenSurface && (
-        <Canvas style={styles.canvas} colorSpace="srgb">
-          <NightFilter isEnabled={isNightMode}>{penNode}</NightFilter>
-        </Canvas>
-      )}
+      {renderSurface(renderPages)}
+      {hasPenSurface && renderSurface(renderPen)}
     </>
   );
 });

@@ -9,6 +9,7 @@ import {
 } from 'mobx';
 import { scheduleOnUI } from 'react-native-worklets';
 import { getDistance } from '../../domain/geometry/geometry';
+import { createId } from '../../domain/id';
 import { SLOP_DP } from '../../domain/input/pointerRouter';
 import type { Unsubscribe } from '../../domain/task';
 import { createShapePoints, recogniseShape } from '../../domain/tools/shapeRecognition';
@@ -34,6 +35,7 @@ import { TOOL_SETTINGS } from '../../domain/settings';
 
 /** Runs on the JavaScript thread: configures one canvas's UI-thread input and handles its events. */
 export class CanvasController {
+  readonly key = createId();
   readonly scene: Scene;
   readonly inputContext: InputContext;
   /** Excludes the active tool. */

@@ -24,16 +24,28 @@ import type { Viewport } from '../../canvas/viewport/Viewport';
 import type { PageOverlay } from '../../canvas/scene/PageOverlay';
 import type { InputHandler } from '../tools/InputHandler';
 
+export interface VerticalInsets {
+  readonly top: number;
+  readonly bottom: number;
+}
+
+export const ZERO_INSETS: VerticalInsets = { top: 0, bottom: 0 };
+
 interface DocumentCanvasProps {
-  readonly editor: Editor;
+  /** It can be replaced, or null between two documents, at no cost of a graphics context. */
+  readonly editor: Editor | null;
   /** A second view of the document has its own viewport, and no page elements. */
   readonly viewport?: Viewport;
   readonly handlers: readonly InputHandler[];
   readonly overlays?: readonly PageOverlay[];
   readonly lifecycle: AppLifecycle;
   readonly isNightMode?: boolean;
+  /** How far drawing and input extend beyond the viewport. Only the part within `padding` shows. */
+  readonly overscan?: VerticalInsets;
+  /** Between the canvas's edges and the viewport. Hiding a bar adds its height, so no page moves. */
+  readonly padding?: VerticalInsets;
   readonly onStylusDown?: () => void;
-  /** Positioned absolutely over the canvas. */
+  /** Positioned absolutely over the viewport. */
   readonly children?: ReactNode;
 }
 
@@ -55,90 +67,131 @@ function useCameraSync(viewport: Viewport): void {
 /** Separate, so that a change of tool or selection does not render the gesture detector again. */
 const EditorScene = observer(function EditorScene({
   controller,
-  isNightMode,
+  ...props
+}: {
+  readonly controller: CanvasController | null;
+  readonly isNightMode: boolean;
+  readonly originYDp: number;
+}): ReactNode {
+  if (!controller?.viewport.isMeasured) return <SceneCanvas {...props} content={null} />;
+  const { key, editor, scene, viewport, overlays, inputContext } = controller;
+  const { tools, selection } = editor;
+  const content = {
+    ...{ key, scene, viewport, overlays },
+    ink: inputContext.ink,
+    // A selection can be dragged over other pages.
+    topPageId: selection.items.at(0)?.pageId,
+    activeInkType: tools.isActive(tools.inkTool) ? tools.inkTool.style.tool : null,
+  };
+  return <SceneCanvas {...props} content={content} />;
+});
+
+/** It is mounted once for each `controller`. */
+function InputArea({
+  controller: { editor, viewport, scene, inputContext },
+  originYDp,
 }: {
   readonly controller: CanvasController;
-  readonly isNightMode: boolean;
+  readonly originYDp: number;
 }): ReactNode {
-  const { editor, scene, viewport, overlays, inputContext } = controller;
-  const { tools, selection } = editor;
+  useCameraSync(viewport);
   return (
-    <SceneCanvas
-      {...{ scene, viewport, overlays, isNightMode }}
-      ink={inputContext.ink}
-      // A selection can be dragged over other pages.
-      topPageId={selection.items.at(0)?.pageId}
-      activeInkType={tools.isActive(tools.inkTool) ? tools.inkTool.style.tool : null}
-    />
+    <CanvasGestureDetector context={inputContext} originYDp={originYDp}>
+      <View
+        collapsable={false}
+        style={styles.fill}
+        // A browser follows a tap with mouse events, which would blur a field that the tap opened.
+        onTouchEnd={(event) => event.cancelable && event.preventDefault()}
+      >
+        {viewport === editor.viewport && (
+          <View style={[styles.layer, { top: originYDp, bottom: 0 }]}>
+            <PageFrames model={editor.model} viewport={viewport} scene={scene} />
+          </View>
+        )}
+      </View>
+    </CanvasGestureDetector>
+  );
+}
+
+const HandlerControls = observer(function HandlerControls({
+  controller,
+}: {
+  readonly controller: CanvasController;
+}): ReactNode {
+  return [controller.editor.tools.activeTool, ...controller.handlers].map(
+    (handler, index) =>
+      handler.renderControls && (
+        <Observer key={index}>{() => <>{handler.renderControls?.()}</>}</Observer>
+      ),
   );
 });
 
 /** The scrolling, zooming column of pages that notebooks and PDFs share. */
-export const DocumentCanvas = observer(function DocumentCanvas({
+export function DocumentCanvas({
   editor,
-  viewport = editor.viewport,
+  viewport = editor?.viewport,
   handlers,
   overlays,
   lifecycle,
   isNightMode = false,
+  overscan = ZERO_INSETS,
+  padding = ZERO_INSETS,
   onStylusDown,
   children,
 }: DocumentCanvasProps): ReactNode {
   const { colors } = useTheme();
-  const { model } = editor;
-  const controller = useMemo(() => new CanvasController(editor, viewport), [editor, viewport]);
-  const { scene, inputContext } = controller;
-  const containerRef = useRef<ComponentRef<typeof View>>(null);
-  useCameraSync(viewport);
+  const controller = useMemo(
+    () => (editor && viewport ? new CanvasController(editor, viewport) : null),
+    [editor, viewport],
+  );
+  const viewportRef = useRef<ComponentRef<typeof View>>(null);
   useLayoutEffect(
-    () => controller.setHandlers(handlers, overlays ?? []),
+    () => controller?.setHandlers(handlers, overlays ?? []),
     [controller, handlers, overlays],
   );
-  useLayoutEffect(() => controller.setStylusListener(onStylusDown), [controller, onStylusDown]);
-  useLayoutEffect(() => controller.startReactions(), [controller]);
+  useLayoutEffect(() => controller?.setStylusListener(onStylusDown), [controller, onStylusDown]);
   // `onLayout` would delay the first tile requests by a frame.
   useLayoutEffect(() => {
-    if (containerRef.current) viewport.setViewSize(containerRef.current.getBoundingClientRect());
+    if (viewportRef.current) viewport?.setViewSize(viewportRef.current.getBoundingClientRect());
   }, [viewport]);
+  useLayoutEffect(() => controller?.startReactions(), [controller]);
   useEffect(
-    () => lifecycle.subscribe('memoryWarning', () => scene.releaseMemory()),
-    [lifecycle, scene],
+    () => lifecycle.subscribe('memoryWarning', () => controller?.scene.releaseMemory()),
+    [lifecycle, controller],
   );
 
+  const surfaceInsets = {
+    top: padding.top - overscan.top,
+    bottom: padding.bottom - overscan.bottom,
+  };
   return (
     <View
-      ref={containerRef}
       style={[
         styles.container,
         { backgroundColor: isNightMode ? darkColors.canvas : colors.canvas },
       ]}
-      onLayout={({ nativeEvent }) => viewport.setViewSize(nativeEvent.layout)}
     >
-      {viewport.isMeasured && <EditorScene controller={controller} isNightMode={isNightMode} />}
-      <CanvasGestureDetector context={inputContext}>
-        <View
-          collapsable={false}
-          style={styles.inputArea}
-          // A browser follows a tap with mouse events, which would blur a field that the tap opened.
-          onTouchEnd={(event) => event.cancelable && event.preventDefault()}
-        >
-          {viewport === editor.viewport && <PageFrames {...{ model, viewport, scene }} />}
-        </View>
-      </CanvasGestureDetector>
-      <Observer>{() => <>{editor.tools.activeTool.renderControls?.()}</>}</Observer>
-      {controller.handlers.map(
-        (handler, index) =>
-          handler.renderControls && (
-            <Observer key={index}>{() => <>{handler.renderControls?.()}</>}</Observer>
-          ),
-      )}
-      {children}
+      <View style={[styles.layer, surfaceInsets]}>
+        <EditorScene controller={controller} isNightMode={isNightMode} originYDp={overscan.top} />
+        {controller && (
+          <InputArea key={controller.key} controller={controller} originYDp={overscan.top} />
+        )}
+      </View>
+      <View
+        ref={viewportRef}
+        style={[styles.layer, styles.controls, padding]}
+        onLayout={({ nativeEvent }) => viewport?.setViewSize(nativeEvent.layout)}
+      >
+        {controller && <HandlerControls key={controller.key} controller={controller} />}
+        {children}
+      </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: CLIPPED_OVERFLOW },
-
-  inputArea: { flex: 1 },
+  layer: { position: 'absolute', left: 0, right: 0 },
+  controls: { pointerEvents: 'box-none' },
+  fill: { flex: 1 },
 });

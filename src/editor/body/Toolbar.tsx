@@ -22,6 +22,8 @@ interface ToolbarProps {
   readonly editor: Editor;
   readonly features: readonly EditorFeature[];
   readonly widthDp: number;
+  /** Called after each press of a tool's button, even if that tool was active. */
+  readonly onToolPress: (tool: ToolbarTool) => void;
 }
 
 const MIN_FULL_WIDTH_DP = 720;
@@ -63,6 +65,7 @@ export const Toolbar = observer(function Toolbar({
   editor,
   features,
   widthDp,
+  onToolPress,
 }: ToolbarProps): ReactNode {
   const styles = useStyles();
   const { tools, model } = editor;
@@ -82,7 +85,10 @@ export const Toolbar = observer(function Toolbar({
       key={tool.button.label}
       {...tool.button}
       isActive={tools.isActive(tool)}
-      onPress={() => tools.selectTool(tool)}
+      onPress={() => {
+        tools.selectTool(tool);
+        onToolPress(tool);
+      }}
     />
   );
   const readButton = renderToolButton(tools.read);

@@ -9,11 +9,13 @@ import type { Toolbox } from '../Toolbox';
 const FIRST_LINE_WINDOW_Y_DP = 170;
 
 /** Returns a touch handler that excludes the Back gesture around the touch position. */
-export function useEdgeExclusion(tools: Toolbox): (event: GestureResponderEvent) => void {
+export function useEdgeExclusion(
+  tools: Toolbox | undefined,
+): (event: GestureResponderEvent) => void {
   const { edgeGestures } = useServices();
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (!edgeGestures || !isFocused) return undefined;
+    if (!edgeGestures || !isFocused || !tools) return undefined;
     const stopReaction = reaction(
       () => tools.activeTool.input === 'none',
       (isReading) =>
@@ -28,6 +30,7 @@ export function useEdgeExclusion(tools: Toolbox): (event: GestureResponderEvent)
     };
   }, [edgeGestures, isFocused, tools]);
   return ({ nativeEvent }) => {
-    if (tools.activeTool.input !== 'none') edgeGestures?.setExclusionBand(nativeEvent.pageY);
+    if (tools && tools.activeTool.input !== 'none')
+      edgeGestures?.setExclusionBand(nativeEvent.pageY);
   };
 }

@@ -5,6 +5,8 @@ import type { ChangeSet } from '../../domain/changes/changeSet';
 
 /** Input goes to the highest priority first. Two handlers of one canvas cannot share a value. */
 export const INPUT_PRIORITY = {
+  /** Observes double taps, and consumes nothing. */
+  barToggleCancellation: 200,
   /** A tool that consumes its input before every handler. */
   exclusiveTool: 110,
   // A tap clears a selection or a focus before it does anything else.
@@ -22,6 +24,7 @@ export const INPUT_PRIORITY = {
   link: 20,
   formField: 10,
   columns: 6,
+  barToggle: 1,
 } as const;
 
 /**

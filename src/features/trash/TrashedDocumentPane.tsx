@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import type { DocumentSession } from '../../documents/DocumentSession';
-import { Button, EmptyState, showError, showToast, TopBar } from '../../ui';
+import { Button, EmptyState, showError, showToast } from '../../ui';
 import { useServices } from '../../services/AppServices';
 
 interface TrashedDocumentPaneProps {
   readonly session: DocumentSession;
-  readonly onBack?: () => void;
 }
 
 /** Replaces the editor of a document whose `deletedAt` is set. */
-export function TrashedDocumentPane({ session, onBack }: TrashedDocumentPaneProps): ReactNode {
+export function TrashedDocumentPane({ session }: TrashedDocumentPaneProps): ReactNode {
   const { document } = session;
   const { trash } = useServices().storage;
   const [isBusy, setIsBusy] = useState(false);
@@ -29,15 +28,12 @@ export function TrashedDocumentPane({ session, onBack }: TrashedDocumentPaneProp
   }
 
   return (
-    <>
-      <TopBar title={document.name} onBack={onBack} />
-      <EmptyState
-        icon="trash"
-        title={`This ${document.kind === 'pdf' ? 'PDF' : 'notebook'} is in the trash`}
-        message="Restore it to read it or write on it."
-      >
-        <Button label="Restore" isBusy={isBusy} onPress={() => void restoreDocument()} />
-      </EmptyState>
-    </>
+    <EmptyState
+      icon="trash"
+      title={`This ${document.kind === 'pdf' ? 'PDF' : 'notebook'} is in the trash`}
+      message="Restore it to read it or write on it."
+    >
+      <Button label="Restore" isBusy={isBusy} onPress={() => void restoreDocument()} />
+    </EmptyState>
   );
 }

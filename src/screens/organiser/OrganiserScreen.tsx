@@ -64,6 +64,7 @@ export const OrganiserScreen = observer(function OrganiserScreen(): ReactNode {
   if (session.document.deletedAt === null) return <OrganiserLoader documentId={documentId} />;
   return (
     <Screen>
+      <TopBar title={session.document.name} />
       <TrashedDocumentPane session={session} />
     </Screen>
   );

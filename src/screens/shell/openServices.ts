@@ -2,6 +2,7 @@ import { autorun } from 'mobx';
 import { DocumentRegistry } from '../../documents/DocumentRegistry';
 import { PdfSessions } from '../../documents/PdfSessions';
 import { startPagePlanVerification } from '../../documents/pagePlans/pagePlanVerification';
+import { TabStore } from '../../documents/TabStore';
 import { SETTINGS } from '../../domain/settings';
 import type { PdfEngine } from '../../engine/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
@@ -40,6 +41,7 @@ export async function openServices(
     pdfEngine,
     pdfSessions,
     documents,
+    tabs: new TabStore(storage, documents),
     libraryIndexer: new LibraryIndexer({
       storage,
       pdfEngine,

@@ -17,6 +17,7 @@ import {
   useIsTablet,
   type MenuItem,
 } from '../../ui';
+import { showRenameDialog } from './tabs/showRenameDialog';
 
 async function exportToPdf(services: AppServices, notebook: Document): Promise<void> {
   const pdf = await runWithProgress('Exporting to PDF', (options) =>
@@ -28,7 +29,7 @@ async function exportToPdf(services: AppServices, notebook: Document): Promise<v
   });
 }
 
-/** "Share", "Export to PDF" and "Organise pages". Call it from an observer. */
+/** Sharing, exporting, renaming and organising. Call it from an observer. */
 export function useDocumentActions({ editor }: ReaderContext): EditorFeature {
   const services = useServices();
   const { document } = editor.session;
@@ -44,10 +45,15 @@ export function useDocumentActions({ editor }: ReaderContext): EditorFeature {
     icon: 'pdf',
     onPress: () => runAfterSaving(editor, 'Couldn’t export', () => exportToPdf(services, document)),
   };
+  const renameItem: MenuItem = {
+    label: 'Rename',
+    icon: 'rename',
+    onPress: () => showRenameDialog(services.storage.library, document),
+  };
   const openOrganiser = (): void => router.push(`/organiser/${document.id}`);
   const menuItems: MenuItem[] = [
     ...(isTablet ? [] : [shareItem]),
-    ...(document.kind === 'notebook' ? [exportItem] : []),
+    ...(document.kind === 'notebook' ? [exportItem, renameItem] : []),
     {
       label: 'Organise pages',
       icon: 'pages',

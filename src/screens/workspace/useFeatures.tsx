@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import type { Document } from '../../domain/entities';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
+import type { DocumentTarget } from '../../editor/reader/Workspace';
 import { useTextSelectionFeature } from '../../editor/textSelection/useTextSelectionFeature';
 import {
   useAnnotationFeature,
@@ -20,21 +21,20 @@ import { useTextBoxFeature } from '../../features/textBox/useTextBoxFeature';
 import { useZoomWindowFeature } from '../../features/zoomWindow/useZoomWindowFeature';
 import { createSelectionMenuFeature } from './createSelectionMenuFeature';
 import { useDocumentActions } from './useDocumentActions';
+import { useDocumentTarget } from './useDocumentTarget';
 import { useNightMode } from './useNightMode';
 import { useNotebookPageFeature } from './useNotebookPageFeature';
 import { usePanelFeature } from './usePanelFeature';
-import { useRouteTarget } from './useRouteTarget';
-import { useSplitViewFeature } from './useSplitViewFeature';
 
 /** The features of one view of a notebook or a PDF. Call it from an observer. */
-export function useFeatures(reader: ReaderContext): ReaderFeature[] {
+export function useFeatures(reader: ReaderContext, target: DocumentTarget | null): ReaderFeature[] {
   const { editor, workspace } = reader;
   const { document } = editor.session;
   const search = useSearchFeature(reader);
   const annotations = useAnnotationStore(reader);
   const signatures = useSignatureFeature(annotations);
   const openBeside = useCallback(({ id }: Document) => workspace.openBeside(id), [workspace]);
-  useRouteTarget(editor, search.store);
+  useDocumentTarget(reader, search.store, target);
 
   // Bar buttons, panels, footers and the entries of one menu group appear in this order.
   const allFeatures: ReaderFeature[] = [
@@ -58,7 +58,6 @@ export function useFeatures(reader: ReaderContext): ReaderFeature[] {
     useLinkFeature(reader),
     useFormFeature(reader, signatures.openSheet),
     search,
-    useSplitViewFeature(document),
   ];
   const features = allFeatures.filter(
     ({ appliesTo = document.kind }) => appliesTo === document.kind,

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native/pure';
-import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native/pure';
 import { globSync } from 'node:fs';
 import { AppState, Platform } from 'react-native';
 import { deviceInputModule } from '../../../src/platform/expo/deviceInputModule';
@@ -31,6 +30,7 @@ const SHEETS = [
   [NOTEBOOK, ['Paper for page 1'], 'Landscape'],
   [NOTEBOOK, ['Share'], 'Print'],
   [NOTEBOOK, ['Zoom window'], 'Next line'],
+  [READER, [/^(Tabs|Open another document)$/], 'Find a document'],
   [READER, ['Outline'], 'Introduction'],
   [READER, ['Thumbnails'], 'Go to page 3'],
   [READER, ['Bookmarks'], /^No bookmarks/],
@@ -88,13 +88,16 @@ it('sends shortcuts to the pane of a split view that was touched last', async ()
   }
   await resizeWindow(TABLET);
   await openRoute(READER);
-  await act(() => router.setParams({ notebookId: app.notebook.id }));
-  await findElement('Close notebook');
+  await act(() => app.services.tabs.showBeside(app.notebook.id));
+  await waitFor(async () => expect(await screen.findAllByText(/^\d of \d$/)).toHaveLength(2));
+  const queryField = (paneIndex) =>
+    within(screen.getByTestId(`pane-${paneIndex}`)).queryByTestId('search-input');
 
   await pressFindInPane(1);
-  expect(screen.queryByLabelText('Find in this PDF')).toBeNull();
+  expect([0, 1].map((paneIndex) => queryField(paneIndex) !== null)).toEqual([false, true]);
   await pressFindInPane(0);
-  await screen.findByLabelText('Find in this PDF');
+  expect(queryField(0)).not.toBeNull();
+  await act(() => app.services.tabs.closeTabs([app.notebook.id]));
 });
 
 it('keeps the page on screen after a memory warning', async () => {

@@ -1,0 +1,70 @@
+import { useIsFocused } from 'expo-router';
+import { computed } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { Editor } from '../../editor/Editor';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import { usePane } from '../../editor/usePane';
+import { usePositionSaving } from '../../editor/usePositionSaving';
+import { useShortcut } from '../../editor/useShortcut';
+import { useBackHandler } from '../../ui';
+import type { Pane } from './state/Pane';
+import { canSplitWindow } from './state/splitWindow';
+import type { WorkspaceStore } from './state/WorkspaceStore';
+import { useBarToggleFeature } from './useBarToggleFeature';
+import { useFeatures } from './useFeatures';
+import { useReaderContext } from './useReaderContext';
+
+interface PaneFeaturesProps {
+  readonly store: WorkspaceStore;
+  readonly pane: Pane;
+}
+
+/** Back and Escape exit the most recently entered of these modes. */
+function useModeBackHandlers({ editor, textSelection }: ReaderContext): void {
+  const { tools, pdf } = editor;
+  const { isActive } = usePane();
+  const isListening = useIsFocused() && isActive;
+  const hasSelection = computed(() => textSelection.activeSelection !== null).get();
+  const hasTool = pdf !== null && !tools.isReading;
+  useBackHandler(isListening && hasTool, () => tools.selectTool(tools.read));
+  useBackHandler(isListening && hasSelection, () => textSelection.clearSelection());
+}
+
+const DocumentFeatures = observer(function DocumentFeatures({
+  store,
+  pane,
+  editor,
+}: PaneFeaturesProps & { readonly editor: Editor }): null {
+  const key = useId();
+  const target = usePane().isActive ? store.target : null;
+  const reader = useReaderContext(editor, store);
+  usePositionSaving(editor);
+  useModeBackHandlers(reader);
+  useShortcut('undo', () => editor.undo());
+  useShortcut('redo', () => editor.redo());
+  useEffect(() => () => editor.tools.releaseFeatureTool(), [editor]);
+  const features = useFeatures(reader, target);
+  const isPhone = !canSplitWindow(useWindowDimensions());
+  const needsBars = store.tabs.isSplit || features.some(({ topBar }) => topBar);
+  const barToggle = useBarToggleFeature(reader, store, isPhone && !needsBars);
+  useLayoutEffect(() => {
+    if (target) store.clearTarget();
+  }, [store, target]);
+  useLayoutEffect(() => pane.setView({ key, reader, features: [...features, barToggle] }));
+  useLayoutEffect(() => () => pane.setView(null), [pane]);
+  return null;
+});
+
+/**
+ * Runs the feature hooks of the pane's document, and stores their result in `pane.view`. The bars
+ * and the canvas render that result elsewhere, so they stay mounted when the document changes.
+ */
+export const PaneFeatures = observer(function PaneFeatures(props: PaneFeaturesProps): ReactNode {
+  const { editor, tab } = props.pane;
+  const session = tab?.readySession;
+  if (!editor || !session) return null;
+  const key = session.pdfPages?.key ?? session.document.id;
+  return <DocumentFeatures key={key} {...props} editor={editor} />;
+});

@@ -1,0 +1,76 @@
+import { action, makeObservable, observableRef } from 'mobx';
+import type { DocumentSession, SessionState } from '../../../documents/DocumentSession';
+import { Editor } from '../../../editor/Editor';
+import type { AppServices } from '../../../services/AppServices';
+import { showError } from '../../../ui';
+
+/** A tab that holds a reference to its session, and so keeps its PDF open and unlocked. */
+export class LoadedTab {
+  session: DocumentSession | null = null;
+  private failure: SessionState | null = null;
+  /** Keeps the position, tool and selection while no pane shows the tab. It has no scene. */
+  private hiddenEditor: Editor | null = null;
+  private readonly controller = new AbortController();
+
+  constructor(
+    private readonly services: AppServices,
+    readonly documentId: string,
+  ) {
+    makeObservable<this, 'failure'>(this, {
+      session: observableRef,
+      failure: observableRef,
+      loadContent: action,
+    });
+    this.loadContent();
+  }
+
+  get state(): SessionState {
+    return this.session?.state ?? this.failure ?? { status: 'loading' };
+  }
+
+  /** Null until the document can be edited, and while its pages are being replaced. */
+  get readySession(): DocumentSession | null {
+    const { session } = this;
+    return session?.state.status === 'ready' && session.document.deletedAt === null
+      ? session
+      : null;
+  }
+
+  /** Opens the session or, once that is open, its PDF. Also retries after a failure. */
+  loadContent(): void {
+    if (this.session) return void this.session.loadContent();
+    this.failure = null;
+    this.services.documents.openSession(this.documentId, this.controller.signal).then(
+      action((session: DocumentSession) => (this.session = session)),
+      action((error: unknown) => (this.failure = { status: 'failed', error })),
+    );
+  }
+
+  /** Creates a second editor for a document that both panes show. */
+  acquireEditor(session: DocumentSession): Editor {
+    const { hiddenEditor, services } = this;
+    this.hiddenEditor = null;
+    return (
+      hiddenEditor ??
+      new Editor({
+        session,
+        storage: services.storage,
+        tileServices: services,
+        reportError: (error) => showError(error, 'Couldn’t save'),
+      })
+    );
+  }
+
+  releaseEditor(editor: Editor): void {
+    const { viewport } = editor;
+    // A fling would continue on the UI thread, where nothing reports it any more.
+    if (!viewport.isIdle) viewport.setPosition(viewport.position);
+    this.hiddenEditor?.dispose();
+    this.hiddenEditor = editor;
+  }
+
+  dispose(): void {
+    this.hiddenEditor?.dispose();
+    this.controller.abort();
+  }
+}

@@ -1,0 +1,125 @@
+import { action, makeObservable, observable, observableRef, reaction, when } from 'mobx';
+import { Dimensions } from 'react-native';
+import type { TabStore } from '../../../documents/TabStore';
+import type { Unsubscribe } from '../../../domain/task';
+import type { DocumentTarget, Workspace } from '../../../editor/reader/Workspace';
+import type { AppServices } from '../../../services/AppServices';
+import { LoadedTab } from './LoadedTab';
+import { Pane } from './Pane';
+import { canSplitWindow } from './splitWindow';
+
+/** Other hidden tabs close their PDF, which bounds the engine's memory, and keep only their undo history. */
+const MAX_LOADED_HIDDEN_TAB_COUNT = 3;
+
+/** The panes and loaded tabs of one visit to the workspace. `TabStore` holds what outlasts it. */
+export class WorkspaceStore implements Workspace {
+  readonly tabs: TabStore;
+  /** The target of the active pane's document, until its features have applied it. */
+  target: DocumentTarget | null = null;
+  areBarsHidden = false;
+  private readonly panesByKey = [new Pane(0), new Pane(1)];
+  private readonly loadedTabsById = new Map<string, LoadedTab>();
+  private phase: 'created' | 'opening' | 'opened' = 'created';
+
+  constructor(private readonly services: AppServices) {
+    this.tabs = services.tabs;
+    makeObservable<this, 'phase' | 'loadTabs'>(this, {
+      target: observableRef,
+      areBarsHidden: observable,
+      phase: observable,
+      start: action,
+      openTab: action,
+      openBeside: action,
+      clearTarget: action,
+      setBarsHidden: action,
+      loadTabs: action,
+    });
+  }
+
+  /** Never empty, so that a canvas exists before the first document does. */
+  get panes(): Pane[] {
+    const { panes } = this.tabs;
+    return panes.length > 0 ? panes.map(({ key }) => this.panesByKey[key]) : [this.activePane];
+  }
+
+  get activePane(): Pane {
+    return this.panesByKey[this.tabs.activePaneKey];
+  }
+
+  /** True once the last tab is closed, or the user has declined the first document's password. */
+  get shouldClose(): boolean {
+    if (this.phase === 'created') return false;
+    const isDeclined =
+      this.phase === 'opening' && this.activePane.tab?.state.status === 'cancelled';
+    return this.tabs.panes.length === 0 || (isDeclined && !this.tabs.isSplit);
+  }
+
+  /** Shows the first document. The result releases every session, which locks protected PDFs. */
+  start(documentId: string, target?: DocumentTarget): Unsubscribe {
+    this.phase = 'opening';
+    this.tabs.hidePanes();
+    this.openTab(documentId, target);
+    const disposers = [
+      reaction(
+        () => [this.tabs.panes, this.tabs.recentIds],
+        () => this.loadTabs(MAX_LOADED_HIDDEN_TAB_COUNT),
+        { fireImmediately: true },
+      ),
+      when(
+        () => this.activePane.editor !== null,
+        () => (this.phase = 'opened'),
+      ),
+      this.services.lifecycle.subscribe('memoryWarning', () => this.loadTabs(0)),
+    ];
+    return action(() => {
+      for (const dispose of disposers) dispose();
+      for (const pane of this.panesByKey) pane.setTab(null);
+      for (const tab of this.loadedTabsById.values()) tab.dispose();
+      this.loadedTabsById.clear();
+      this.tabs.hidePanes();
+    });
+  }
+
+  openTab(documentId: string, target?: DocumentTarget): void {
+    this.tabs.selectTab(documentId);
+    this.target = target ?? null;
+  }
+
+  openBeside(documentId: string, target?: DocumentTarget): void {
+    if (!this.tabs.isSplit && !canSplitWindow(Dimensions.get('window')))
+      return this.openTab(documentId, target);
+    this.tabs.showBeside(documentId);
+    this.target = target ?? null;
+  }
+
+  clearTarget(): void {
+    this.target = null;
+  }
+
+  setBarsHidden(areHidden: boolean): void {
+    this.areBarsHidden = areHidden;
+  }
+
+  /** Loads the shown tabs, and unloads all but the latest `maxHiddenCount` of the hidden ones. */
+  private loadTabs(maxHiddenCount: number): void {
+    const { panes, recentIds } = this.tabs;
+    const shownIds = panes.map(({ documentId }) => documentId);
+    for (const id of shownIds) {
+      if (!this.loadedTabsById.has(id))
+        this.loadedTabsById.set(id, new LoadedTab(this.services, id));
+    }
+    for (const pane of this.panesByKey) {
+      const documentId = panes.find(({ key }) => key === pane.key)?.documentId;
+      pane.setTab(this.loadedTabsById.get(documentId ?? '') ?? null);
+    }
+    const hiddenIds = recentIds.filter((id) => !shownIds.includes(id));
+    for (const [id, tab] of this.loadedTabsById) {
+      const hiddenIndex = hiddenIds.indexOf(id);
+      // Unloading would discard the password.
+      const isKept = hiddenIndex < maxHiddenCount || tab.session?.document.encrypted;
+      if (recentIds.includes(id) && isKept) continue;
+      tab.dispose();
+      this.loadedTabsById.delete(id);
+    }
+  }
+}
