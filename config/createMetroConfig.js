@@ -22,6 +22,8 @@ function createMetroConfig(projectDirectory) {
   config.resolver.blockList.push(
     new RegExp(`^${rootPattern}${pathPattern.replaceAll('/', '[\\\\/]')}`),
   );
+  // The assets of the engine's services.
+  config.resolver.assetExts.push('bin');
   return config;
 }
 

@@ -3,13 +3,16 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
-import { WORKER_NAMES } from '../src/engine/rpc/services';
-import { FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from './engineInputs';
+import { getScriptName, listAssetNames } from '../src/engine/rpc/assets';
+import { WORKER_NAMES, type WorkerName } from '../src/engine/rpc/services';
+import { ASSET_PATHS, FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from './engineInputs';
 import { ROOT_DIRECTORY } from './expoCli';
 import { INLINE_WASM_PLUGIN } from './inlineWasm';
 
 export const ENGINE_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/generated');
-const WORKER_ENTRY_NAMES = WORKER_NAMES.map((name) => `${name}Worker`);
+const hasAssets = (name: WorkerName): boolean => listAssetNames(name).length > 0;
+const EMBEDDED_SCRIPT_NAMES = WORKER_NAMES.filter((name) => !hasAssets(name)).map(getScriptName);
+const ASSET_SCRIPT_NAMES = WORKER_NAMES.filter(hasAssets).map(getScriptName);
 
 async function bundleScript(entryName: string): Promise<string> {
   const { outputFiles } = await build({
@@ -21,8 +24,8 @@ async function bundleScript(entryName: string): Promise<string> {
     format: 'esm',
     banner: { js: '(() => { "use strict";' },
     footer: { js: '})();' },
-    // harfbuzzjs imports this Node module only under Node.
-    external: ['module'],
+    // harfbuzzjs and Tesseract import these Node modules only under Node.
+    external: ['module', 'fs', 'path', 'crypto'],
     plugins: [INLINE_WASM_PLUGIN],
     target: ['safari16.4', 'chrome111'],
     define: { 'import.meta.url': 'location.href' },
@@ -38,10 +41,10 @@ function formatDataBlock(id: string, content: string | Uint8Array): string {
 
 async function createEnginePage(): Promise<string> {
   const [pageScript, ...workerScripts] = await Promise.all(
-    ['page', ...WORKER_ENTRY_NAMES].map(bundleScript),
+    ['page', ...EMBEDDED_SCRIPT_NAMES].map(bundleScript),
   );
   const scriptHash = createHash('sha256').update(pageScript).digest('base64');
-  // Workers inherit the policy. 'self' serves the fonts in the browser; on a phone it is `file:`.
+  // Workers inherit the policy. 'self' serves the assets in the browser; on a phone it is `file:`.
   // `data:` serves the WebAssembly that is inlined in a worker.
   const policy = [
     "default-src 'none'",
@@ -55,7 +58,7 @@ async function createEnginePage(): Promise<string> {
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
     '<title>PDF engine</title>',
     formatDataBlock('pdfium', await readFile(PDFIUM_WASM_PATH)),
-    ...WORKER_ENTRY_NAMES.map((name, index) => formatDataBlock(name, workerScripts[index])),
+    ...EMBEDDED_SCRIPT_NAMES.map((name, index) => formatDataBlock(name, workerScripts[index])),
     `<script>${pageScript}</script>`,
   ].join('\n');
 }
@@ -67,11 +70,17 @@ async function writeAsset(fileName: string, content: Buffer): Promise<void> {
   await writeFile(filePath, content);
 }
 
-/** Writes the engine page and its fallback fonts to `ENGINE_OUTPUT_DIRECTORY`. */
+/** Writes the engine page, its fallback fonts and its services' assets to `ENGINE_OUTPUT_DIRECTORY`. */
 export async function buildEngine(): Promise<void> {
   await mkdir(ENGINE_OUTPUT_DIRECTORY, { recursive: true });
   await writeAsset('engine.html', Buffer.from(await createEnginePage()));
   for (const [script, fontPath] of Object.entries(FALLBACK_FONT_PATHS)) {
     await writeAsset(`fallback_${script}${path.extname(fontPath)}`, await readFile(fontPath));
+  }
+  for (const name of ASSET_SCRIPT_NAMES) {
+    await writeAsset(`${name}.bin`, Buffer.from(await bundleScript(name)));
+  }
+  for (const [name, assetPath] of Object.entries(ASSET_PATHS)) {
+    await writeAsset(`${name}.bin`, await readFile(assetPath));
   }
 }

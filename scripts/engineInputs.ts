@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import type { AssetName } from '../src/engine/rpc/assets';
 import type { FontScript } from '../src/engine/rpc/fonts';
 
 const { resolve: resolveModule } = createRequire(__filename);
@@ -11,6 +12,10 @@ function locateFont(script: FontScript, fileName: string): string {
 function locateGoogleFont(family: string): string {
   const packageName = `@expo-google-fonts/${family.toLowerCase().replaceAll(' ', '-')}`;
   return resolveModule(`${packageName}/400Regular/${family.replaceAll(' ', '')}_400Regular.ttf`);
+}
+
+function locateLanguageModel(language: string): string {
+  return resolveModule(`@tesseract.js-data/${language}/4.0.0_best_int/${language}.traineddata.gz`);
 }
 
 export const PDFIUM_WASM_PATH = resolveModule('@embedpdf/pdfium/pdfium.wasm');
@@ -40,4 +45,15 @@ export const FALLBACK_FONT_PATHS: Record<FontScript, string> = {
   tc: locateFont('tc', 'NotoSansHant-Regular.otf'),
   telugu: locateGoogleFont('Noto Sans Telugu'),
   thai: locateGoogleFont('Noto Sans Thai'),
+};
+
+export const ASSET_PATHS: Record<AssetName, string> = {
+  tessdata_deu: locateLanguageModel('deu'),
+  tessdata_eng: locateLanguageModel('eng'),
+  tessdata_fra: locateLanguageModel('fra'),
+  tessdata_ita: locateLanguageModel('ita'),
+  tessdata_por: locateLanguageModel('por'),
+  tessdata_spa: locateLanguageModel('spa'),
+  tesseractRelaxedSimd: resolveModule('tesseract.js-core/tesseract-core-relaxedsimd-lstm.wasm'),
+  tesseractSimd: resolveModule('tesseract.js-core/tesseract-core-simd-lstm.wasm'),
 };

@@ -3,6 +3,10 @@ declare module '*.html' {
   export default assetId;
 }
 
+declare module '*.bin' {
+  export { default } from '*.html';
+}
+
 declare module '*.otf' {
   export { default } from '*.html';
 }

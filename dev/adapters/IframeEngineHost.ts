@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { useEffect } from 'react';
-import { ENGINE_PAGE_ASSET_ID, FONT_ASSET_IDS } from '../../src/platform/engineAssets';
+import { ENGINE_PAGE_ASSET_ID, FONT_ASSET_IDS, SERVICE_ASSET_IDS } from '../../src/platform/engineAssets';
 import type { EngineHostProps } from '../../src/platform/EngineHost';
 
 /** Absolute, because a worker that starts from a `blob:` URL cannot resolve a relative one. */
@@ -28,6 +28,7 @@ export function IframeEngineHost({ onConnect, onMessage }: EngineHostProps): nul
       fontUrls: Object.fromEntries(
         Object.entries(FONT_ASSET_IDS).map(([script, assetId]) => [script, getAssetUrl(assetId)]),
       ),
+      locateAsset: async (name) => getAssetUrl(SERVICE_ASSET_IDS[name]),
     });
     document.body.append(iframe);
     return () => iframe.remove();

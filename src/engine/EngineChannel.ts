@@ -1,6 +1,6 @@
 import type { EngineConnection, EngineHostProps } from '../platform/EngineHost';
 import { createJsonPort, createRpc, type Rpc } from './rpc/createRpc';
-import { READY_MESSAGE, type CallbackApi, type EngineApi } from './rpc/engineApi';
+import { READY_MESSAGE, type AssetApi, type CallbackApi, type EngineApi } from './rpc/engineApi';
 import { PdfError } from './rpc/types';
 
 const HEARTBEAT_INTERVAL_MS = 5000;
@@ -43,7 +43,11 @@ export class EngineChannel {
       },
       setListener: (listener) => (this.listener = listener),
     });
-    this.rpc = createRpc<EngineApi>(port, callbacks);
+    const appApi: CallbackApi & AssetApi = {
+      invokeCallback: (...args) => callbacks.invokeCallback(...args),
+      locateAssets: (names) => this.locateAssets(names),
+    };
+    this.rpc = createRpc<EngineApi>(port, appApi);
   }
 
   get isClosed(): boolean {
@@ -84,6 +88,16 @@ export class EngineChannel {
         fontUrls[name] = await this.sendAsset(url);
     }
     await this.rpc.configure.asEvent(fontUrls);
+  }
+
+  private async locateAssets(names: readonly string[]): Promise<Record<string, string>> {
+    if (!this.connection) throw new Error('locateAssets was called before onConnect');
+    const urls: Record<string, string> = {};
+    for (const name of names) {
+      const url = await this.connection.locateAsset(name);
+      urls[name] = this.sendAsset ? await this.sendAsset(url) : url;
+    }
+    return urls;
   }
 
   private sendHeartbeat(): void {

@@ -1,5 +1,6 @@
 import type { Form } from '../domain/forms/formField';
 import type { ReadArguments, ReadMethods, ReadResult } from './rpc/readMethods';
+import type { RecognisedPage, RecognitionRequest } from './rpc/recognitionMethods';
 import type { FormInfo, PdfSource, RequestPriority } from './rpc/types';
 
 export interface RequestOptions {
@@ -22,5 +23,9 @@ export interface PdfDocument extends Omit<RemoteReadMethods, 'getInfo' | 'preloa
   /** Rejects if the file does not open. */
   getFormInfo(): Promise<FormInfo>;
   readForm(): Promise<Form>;
+  recognisePage(
+    request: Omit<RecognitionRequest, 'source'>,
+    signal?: AbortSignal,
+  ): Promise<RecognisedPage>;
   close(): void;
 }

@@ -86,6 +86,10 @@ export class PdfEngineClient implements PdfEngine {
         });
       },
       readForm: (openedSource) => this.readFormFields(openedSource),
+      recognisePage: (request, signal) =>
+        this.serveFiles((callbacks) =>
+          this.callService('recognition', 'recognisePage', request, { signal, callbacks }),
+        ),
       close: () => {
         isClosed = true;
         release();

@@ -1,11 +1,13 @@
 import type { Form } from '../domain/forms/formField';
 import type { PdfDocument, RemoteReadMethods, RequestOptions } from './PdfDocument';
 import { READ_METHODS, type ReadCall, type ReadMethodOptions } from './rpc/readMethods';
+import type { RecognisedPage, RecognitionRequest } from './rpc/recognitionMethods';
 import type { PdfSource, RequestPriority } from './rpc/types';
 
 interface DocumentTransport {
   sendCall(call: ReadCall, priority: RequestPriority, signal?: AbortSignal): Promise<unknown>;
   readForm(source: PdfSource): Promise<Form>;
+  recognisePage(request: RecognitionRequest, signal?: AbortSignal): Promise<RecognisedPage>;
   close(): void;
 }
 
@@ -52,6 +54,7 @@ export async function openRemoteDocument(
     source,
     getFormInfo: () => infoRequest,
     readForm: () => transport.readForm(source),
+    recognisePage: (request, signal) => transport.recognisePage({ ...request, source }, signal),
     close: () => transport.close(),
   };
 }

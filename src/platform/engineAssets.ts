@@ -24,6 +24,15 @@ import tamil from '../../assets/generated/fallback_tamil.ttf';
 import tc from '../../assets/generated/fallback_tc.otf';
 import telugu from '../../assets/generated/fallback_telugu.ttf';
 import thai from '../../assets/generated/fallback_thai.ttf';
+import recognitionWorker from '../../assets/generated/recognitionWorker.bin';
+import tessdata_deu from '../../assets/generated/tessdata_deu.bin';
+import tessdata_eng from '../../assets/generated/tessdata_eng.bin';
+import tessdata_fra from '../../assets/generated/tessdata_fra.bin';
+import tessdata_ita from '../../assets/generated/tessdata_ita.bin';
+import tessdata_por from '../../assets/generated/tessdata_por.bin';
+import tessdata_spa from '../../assets/generated/tessdata_spa.bin';
+import tesseractRelaxedSimd from '../../assets/generated/tesseractRelaxedSimd.bin';
+import tesseractSimd from '../../assets/generated/tesseractSimd.bin';
 
 export const ENGINE_PAGE_ASSET_ID = page;
 export const FONT_ASSET_IDS = {
@@ -51,4 +60,16 @@ export const FONT_ASSET_IDS = {
   tc,
   telugu,
   thai,
+};
+/** By the names of `listAssetNames`. */
+export const SERVICE_ASSET_IDS: Readonly<Record<string, number>> = {
+  recognitionWorker,
+  tessdata_deu,
+  tessdata_eng,
+  tessdata_fra,
+  tessdata_ita,
+  tessdata_por,
+  tessdata_spa,
+  tesseractRelaxedSimd,
+  tesseractSimd,
 };

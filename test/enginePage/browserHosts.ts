@@ -17,17 +17,17 @@ export type BrowserHost = (
   props: EngineHostProps,
 ) => Promise<() => Promise<void>>;
 
-/** Returns the URLs of the built page and its fonts. */
+/** Returns the URLs of the built page, its fonts and its assets. */
 export function getEngineFiles(): EngineFiles {
   const getUrl = (name: string) => pathToFileURL(path.join(ENGINE_OUTPUT_DIRECTORY, name)).href;
   const fontEntries = readdirSync(ENGINE_OUTPUT_DIRECTORY).flatMap((name) => {
     const script = /^fallback_(\w+)\./.exec(name)?.[1];
     return script ? [[script, getUrl(name)]] : [];
   });
-  return { pageUrl: getUrl('engine.html'), fontUrls: Object.fromEntries(fontEntries) };
+  return { pageUrl: getUrl('engine.html'), fontUrls: Object.fromEntries(fontEntries), locateAsset: async (name) => getUrl(`${name}.bin`) };
 }
 
-export const startChromiumHost: BrowserHost = async ({ pageUrl, fontUrls }, props) => {
+export const startChromiumHost: BrowserHost = async ({ pageUrl, ...assets }, props) => {
   const browser = await chromium.launch({
     executablePath: CHROMIUM_LAUNCH_OPTIONS.executablePath,
     args: ['--allow-file-access-from-files'],
@@ -37,7 +37,7 @@ export const startChromiumHost: BrowserHost = async ({ pageUrl, fontUrls }, prop
   await page.exposeFunction('postToApp', props.onMessage);
   await page.addInitScript('window.ReactNativeWebView = { postMessage: postToApp }');
   props.onConnect({
-    fontUrls,
+    ...assets,
     postMessage: (data) => {
       page
         .evaluate(
@@ -50,7 +50,7 @@ export const startChromiumHost: BrowserHost = async ({ pageUrl, fontUrls }, prop
   return () => browser.close();
 };
 
-export const startWebKitHost: BrowserHost = async ({ pageUrl, fontUrls }, props) => {
+export const startWebKitHost: BrowserHost = async ({ pageUrl, ...assets }, props) => {
   const child = spawn(
     'xvfb-run',
     ['--auto-servernum', 'gjs', `${__dirname}/webKitHost.js`, pageUrl],
@@ -69,7 +69,7 @@ export const startWebKitHost: BrowserHost = async ({ pageUrl, fontUrls }, props)
     props.onTerminate(`gjs exited with code ${code}`),
   );
   createInterface(child.stdout).on('line', props.onMessage);
-  props.onConnect({ fontUrls, postMessage: (message) => child.stdin.write(`${message}\n`) });
+  props.onConnect({ ...assets, postMessage: (message) => child.stdin.write(`${message}\n`) });
   return () => {
     child.stdin.end();
     return exit;

@@ -3,6 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
+import { listAssetNames } from '../../src/engine/rpc/assets';
+import { WORKER_NAMES } from '../../src/engine/rpc/services';
 import { OFFLINE_ENVIRONMENT, ROOT_DIRECTORY, runExpo } from '../../scripts/expoCli';
 
 const HERMES_MAGIC_HEX = 'c61fbc03c103191f';
@@ -43,5 +45,11 @@ describe.each(['ios', 'android'])('the %s export', (platform) => {
     const expected = readFileSync(path.join(ENGINE_OUTPUT_DIRECTORY, 'engine.html'));
     const pages = readMetadata().assets.filter((asset) => asset.ext === 'html');
     expect(pages.map((asset) => readOutput(asset.path).equals(expected))).toEqual([true]);
+  });
+
+  it.each(WORKER_NAMES.flatMap(listAssetNames))('has the engine asset %s', (name) => {
+    const expected = readFileSync(path.join(ENGINE_OUTPUT_DIRECTORY, `${name}.bin`));
+    const assets = readMetadata().assets.filter((asset) => asset.ext === 'bin');
+    expect(assets.some((asset) => readOutput(asset.path).equals(expected))).toBe(true);
   });
 });

@@ -13,12 +13,13 @@ import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
 import { createZipCodec } from '../../src/engine/createZipCodec';
 import { PdfEngineClient } from '../../src/engine/PdfEngineClient';
 import { evaluateForm } from '../../src/engine/rpc/formScriptMethods';
-import { startChromiumHost, startWebKitHost } from '../enginePage/browserHosts';
+import { getEngineFiles, startChromiumHost, startWebKitHost } from '../enginePage/browserHosts';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { buildStrokeFromCoordinates } from '../fixtures/ink';
 import { createContentPdf, createLigatureFont, showText } from '../fixtures/contentPdf';
 import { createJapanesePdf, createPdf } from '../fixtures/pdf';
 import { createNoisePdf } from '../fixtures/pdfScan';
+import { createScannedPdf } from '../fixtures/scannedPdf';
 import { createScriptedFormPdf, EXPENSE_FIELDS } from '../fixtures/scriptedFormPdf';
 import { getPixel } from '../support/bitmap';
 import { decodeImage, findInkBounds } from '../support/nodeEngine';
@@ -59,7 +60,7 @@ describe.each([
     const pageUrl = writeTemporaryFile('html', html);
     const hosts: ReturnType<typeof startHost>[] = [];
     const stopMounting = autorun(() => {
-      hosts.push(startHost({ pageUrl, fontUrls }, client.channel.hostProps));
+      hosts.push(startHost({ ...getEngineFiles(), pageUrl, fontUrls }, client.channel.hostProps));
     });
     await client.probeHost();
     const stopHost = async () => {
@@ -88,6 +89,12 @@ describe.each([
     return requestCount;
   }
 
+  async function expectRecognition({ openBytes }: Awaited<ReturnType<typeof startEngine>>) {
+    const pdf = await openBytes(await createScannedPdf([{ lines: ['Quarterly report'] }]));
+    const { lines } = await pdf.recognisePage({ pageIndex: 0, defaultLanguage: 'eng' });
+    expect(lines).toMatchObject([{ text: 'Quarterly report' }]);
+  }
+
   let engine: Awaited<ReturnType<typeof startEngine>>;
   beforeAll(async () => {
     engine = await startEngine(pageHtml);
@@ -108,6 +115,10 @@ describe.each([
     const pdf = await engine.openBytes(await createContentPdf(showText('pro\\036t'), options));
     expect(await pdf.extractPageTexts(0, 1)).toMatchObject([{ source: 'pdfjs', text: 'profit' }]);
   });
+
+  it('recognises a scan with the assets beside the page', async () => {
+    await expectRecognition(engine);
+  }, 60_000);
 
   it('loads a fallback font', async () => {
     const pdf = await engine.openBytes(await createJapanesePdf('日本語'));

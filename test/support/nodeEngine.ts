@@ -12,6 +12,7 @@ import { installFallbackFonts } from '../../src/engine/workers/pdfium/fallbackFo
 import { Pdfium } from '../../src/engine/workers/pdfium/Pdfium';
 import { encodePng } from '../../src/engine/workers/rendering/encodePng';
 import { ReadingService } from '../../src/engine/workers/reading/ReadingService';
+import { RecognitionService } from '../../src/engine/workers/recognition/RecognitionService';
 import { SourceLoaders } from '../../src/engine/workers/writing/SourceLoaders';
 import { serveEngine } from '../../src/engine/workers/scheduler/serveEngine';
 import type { EngineWorker } from '../../src/engine/workers/scheduler/WorkerQueue';
@@ -27,7 +28,7 @@ import type { EncodedImage } from '../../src/engine/rpc/types';
 import type { WriteJob } from '../../src/engine/rpc/writeJob';
 import type { FileSystem } from '../../src/platform/FileSystem';
 import { findChangedBounds, type Bitmap } from './bitmap';
-import { NODE_SERVICES, readFont } from './nodeServices';
+import { NODE_SERVICES, readAsset, readFont } from './nodeServices';
 
 type FilesByPath = Readonly<Record<string, Uint8Array>>;
 
@@ -94,13 +95,17 @@ export function createNodeEngine(
     serveEngine(
       {
         postMessage: (message) => queueMicrotask(() => onMessage(message)),
-        setListener: (postMessage) => onConnect({ postMessage, fontUrls: {} }),
+        setListener: (postMessage) => onConnect({ postMessage, fontUrls: {}, locateAsset: async (name) => name }),
       },
       {
         getWorkerFactory: (name) => () =>
           startWorker((port) => {
             if (name === 'reading') return new ReadingService(port, getEnvironment());
             if (name === 'writing') return serveWriting(port, getEnvironment());
+            if (name === 'recognition') {
+              const service = new RecognitionService(getEnvironment(), Promise.resolve(readAsset));
+              return serveMethods(port, service);
+            }
             return serveMethods(
               port,
               NODE_SERVICES[name](({ url }) => createMemorySource(filesByUrl.get(url)!)),

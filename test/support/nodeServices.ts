@@ -1,13 +1,14 @@
 /** The engine's services, with Node implementations of their browser worker dependencies. */
 import { readFileSync } from 'node:fs';
 import { createCanvas } from '@napi-rs/canvas';
-import { FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
+import { ASSET_PATHS, FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
 import { FormScriptService } from '../../src/engine/workers/formScript/FormScriptService';
 import { InkService, type CanvasRenderer } from '../../src/engine/workers/ink/InkService';
 import { TextService } from '../../src/engine/workers/text/TextService';
 import type { WorkerEnvironment } from '../../src/engine/workers/pdfium/WorkerEnvironment';
 import { LayoutService } from '../../src/engine/workers/layout/LayoutService';
 import { zipService } from '../../src/engine/workers/zip/zipService';
+import type { AssetName } from '../../src/engine/rpc/assets';
 import type { FontScript } from '../../src/engine/rpc/fonts';
 import type { EngineServices, ServiceName } from '../../src/engine/rpc/services';
 import { createNodeSandbox } from './nodeSandbox';
@@ -16,15 +17,19 @@ export function readFont(script: FontScript) {
   return new Uint8Array(readFileSync(FALLBACK_FONT_PATHS[script]));
 }
 
+export function readAsset(name: AssetName) {
+  return new Uint8Array(readFileSync(ASSET_PATHS[name]));
+}
+
 const renderCanvas: CanvasRenderer = async ({ width, height }, draw) => {
   const canvas = createCanvas(width, height);
   draw(canvas.getContext('2d') as unknown as OffscreenCanvasRenderingContext2D);
   return { mimeType: 'image/png', base64: canvas.toBuffer('image/png').toString('base64') };
 };
 
-/** `createNodeEngine` adds the writing service, which needs its files. */
+/** `createNodeEngine` adds the services that need PDFium. */
 export const NODE_SERVICES: {
-  [Service in Exclude<ServiceName, 'writing'>]: (
+  [Service in Exclude<ServiceName, 'writing' | 'recognition'>]: (
     openSource: WorkerEnvironment['openSource'],
   ) => EngineServices[Service];
 } = {

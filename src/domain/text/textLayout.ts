@@ -11,6 +11,8 @@ export interface TextLayout {
   readonly boxes: readonly number[];
   /** For each code unit, the page rotation at which its glyph is upright. */
   readonly rotations: readonly Rotation[];
+  /** Set for a scan, whose lines need not be parallel to the page's edges. */
+  readonly hasSkewedLines?: boolean;
 }
 
 export interface PositionedText {

@@ -19,6 +19,12 @@ export interface CallbackApi {
   invokeCallback(requestId: number, name: string, args: unknown[]): Promise<unknown>;
 }
 
+/** What the app offers to the page before a service's first worker starts. */
+export interface AssetApi {
+  /** Returns a URL that workers can read for each of `names`. */
+  locateAssets(names: readonly string[]): Promise<Readonly<Record<string, string>>>;
+}
+
 /** What the engine page offers to every worker. The result can be binary. */
 export interface WorkerHostApi {
   callService(call: ServiceCall): Promise<unknown>;

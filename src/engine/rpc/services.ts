@@ -3,6 +3,7 @@ import type { ZipCodec } from '../../domain/zip';
 import type { FormScriptMethods } from './formScriptMethods';
 import type { InkMethods } from './inkMethods';
 import type { LayoutMethods } from './layoutMethods';
+import type { RecognitionMethods } from './recognitionMethods';
 import type { TextMethods } from './textMethods';
 import type { WritingMethods } from './writingMethods';
 
@@ -17,6 +18,7 @@ export interface EngineServices {
   readonly formScript: FormScriptMethods;
   readonly zip: ZipCodec;
   readonly text: TextMethods;
+  readonly recognition: RecognitionMethods;
 }
 
 interface ServiceOptions {
@@ -35,6 +37,7 @@ export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
   formScript: { timeoutMs: 8000, isInterruptible: true },
   zip: { timeoutMs: 120_000 },
   text: { timeoutMs: 60_000 },
+  recognition: { timeoutMs: 180_000, isParallel: true, isInterruptible: true },
 };
 
 export type ServiceName = keyof EngineServices;

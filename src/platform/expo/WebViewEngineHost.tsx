@@ -17,7 +17,7 @@ export function WebViewEngineHost({
     installEngineFiles().then(
       (files) => {
         const postMessage = (message: string): void => webViewRef.current?.postMessage(message);
-        onConnect({ postMessage, fontUrls: files.fontUrls });
+        onConnect({ postMessage, fontUrls: files.fontUrls, locateAsset: files.locateAsset });
         setPageUrl(files.pageUrl);
       },
       (error: unknown) => onTerminate(`installEngineFiles failed: ${String(error)}`),

@@ -1,16 +1,22 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
-import { ENGINE_PAGE_ASSET_ID, FONT_ASSET_IDS } from '../engineAssets';
+import { ENGINE_PAGE_ASSET_ID, FONT_ASSET_IDS, SERVICE_ASSET_IDS } from '../engineAssets';
 
 export interface EngineFiles {
   readonly pageUrl: string;
   readonly fontUrls: Readonly<Record<string, string>>;
+  /** Copies a service's asset at its first use, so that an unused one takes no further space. */
+  locateAsset(name: string): Promise<string>;
 }
 
 /** Names the copy by content hash, so that each version is copied once. */
+function getCopyName({ name, hash, type }: Asset): string {
+  return `${name}-${hash}.${type}`;
+}
+
 async function installAsset(assetId: number, directory: Directory): Promise<File> {
   const asset = Asset.fromModule(assetId);
-  const file = new File(directory, `${asset.name}-${asset.hash}.${asset.type}`);
+  const file = new File(directory, getCopyName(asset));
   if (file.exists) return file;
   const { localUri } = await asset.downloadAsync();
   if (!localUri) throw new Error(`asset ${asset.name} has no localUri after downloadAsync`);
@@ -30,7 +36,8 @@ export async function installEngineFiles(): Promise<EngineFiles> {
   const directory = new Directory(Paths.document, 'engine');
   directory.create({ idempotent: true, intermediates: true });
   const page = await installAsset(ENGINE_PAGE_ASSET_ID, directory);
-  const currentNames = new Set([page.name]);
+  const serviceAssets = Object.values(SERVICE_ASSET_IDS).map((id) => Asset.fromModule(id));
+  const currentNames = new Set([page.name, ...serviceAssets.map(getCopyName)]);
   const fontUrls: Record<string, string> = {};
   for (const [script, assetId] of Object.entries(FONT_ASSET_IDS)) {
     const font = await installAsset(assetId, directory);
@@ -38,5 +45,7 @@ export async function installEngineFiles(): Promise<EngineFiles> {
     fontUrls[script] = font.uri;
   }
   for (const entry of directory.list()) if (!currentNames.has(entry.name)) entry.delete();
-  return { pageUrl: page.uri, fontUrls };
+  const locateAsset = async (name: string): Promise<string> =>
+    (await installAsset(SERVICE_ASSET_IDS[name], directory)).uri;
+  return { pageUrl: page.uri, fontUrls, locateAsset };
 }

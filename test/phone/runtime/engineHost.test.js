@@ -8,6 +8,7 @@ jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('../../../src/platform/engineAssets', () => ({
   ENGINE_PAGE_ASSET_ID: 'engine.html',
   FONT_ASSET_IDS: { latin: 'latin.ttf' },
+  SERVICE_ASSET_IDS: { model: 'model.bin' },
 }));
 
 const downloadAsset = jest.fn(async () => ({ localUri: 'file:///bundle/asset' }));
@@ -52,6 +53,16 @@ it('copies each version once and deletes the previous one', async () => {
   await mountHost('second');
   expect(downloadAsset).not.toHaveBeenCalled();
   expect(new File(previousUrl).exists).toBe(false);
+});
+
+it('copies the asset of a service at its first use, and keeps it at the next start', async () => {
+  const { webView, onConnect } = await mountHost('lazy');
+  const copy = new File(Paths.document, 'engine', 'model-lazy.bin');
+  expect(copy.exists).toBe(false);
+  expect(await onConnect.mock.lastCall[0].locateAsset('model')).toBe(copy.uri);
+  expect(copy.uri.startsWith(webView.props.allowingReadAccessToURL)).toBe(true);
+  await mountHost('lazy');
+  expect(copy.exists).toBe(true);
 });
 
 it('deletes the copy of an asset that expo-asset extracted into the cache', async () => {

@@ -1,3 +1,4 @@
+import type { AssetReader } from '../../rpc/assets';
 import type { RpcPort } from '../../rpc/createRpc';
 import type { FontScript } from '../../rpc/fonts';
 import { PdfError } from '../../rpc/types';
@@ -26,8 +27,8 @@ async function createEnvironment({
 
 /** Connects a service that needs PDFium to the global scope of the current worker. */
 export function serveWorker(
-  startService: (port: RpcPort, environment: Promise<WorkerEnvironment>) => unknown,
+  startService: (port: RpcPort, environment: Promise<WorkerEnvironment>, readAsset: Promise<AssetReader>) => unknown,
 ): void {
-  const { port, setup } = connectWorker();
-  startService(port, setup.then(createEnvironment));
+  const { port, setup, readAsset } = connectWorker();
+  startService(port, setup.then(createEnvironment), readAsset);
 }

@@ -1,12 +1,11 @@
-/** The engine page's script. The build embeds PDFium and the workers as data blocks. */
+/** The engine page's script. The build embeds PDFium and most workers as data blocks. */
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { clampValue } from '../../../domain/geometry/geometry';
 import type { RpcPort } from '../../rpc/createRpc';
-import type { WorkerName } from '../../rpc/services';
 import type { WorkerSetup } from '../browser/connectWorker';
+import { createWorkerFactory } from '../browser/createWorkerFactory';
 import { probeFileAccess } from '../browser/probeFileAccess';
 import { serveEngine } from '../scheduler/serveEngine';
-import type { WorkerFactory } from '../scheduler/WorkerQueue';
 
 /** react-native-webview adds this to the window, and the browser's host to the iframe element. */
 interface BridgeOwner {
@@ -21,25 +20,6 @@ function takeDataBlock(id: string): Uint8Array<ArrayBuffer> {
   if (!element) throw new Error(`the engine page has no element with id ${id}`);
   element.remove();
   return fromBase64(element.textContent);
-}
-
-/** The script is decoded for the first worker, so an unused service costs nothing at start-up. */
-function createWorkerFactory(name: WorkerName, setup: Promise<WorkerSetup>): WorkerFactory {
-  const id = `${name}Worker`;
-  let scriptUrl: string | undefined;
-  return (onError) => {
-    scriptUrl ??= URL.createObjectURL(new Blob([takeDataBlock(id)], { type: 'text/javascript' }));
-    const worker = new Worker(scriptUrl, { name: id });
-    worker.onerror = (event) => onError(event.message);
-    setup
-      .then((message) => worker.postMessage(message))
-      .catch((error: unknown) => onError(String(error)));
-    return {
-      postMessage: (message) => worker.postMessage(message),
-      setListener: (listener) => (worker.onmessage = ({ data }) => listener(data)),
-      terminate: () => worker.terminate(),
-    };
-  };
 }
 
 const bridgeOwner = (window.frameElement ?? window) as unknown as BridgeOwner;
@@ -63,7 +43,7 @@ const workerSetup = Promise.all([
 ]).then(([wasmModule, fontUrls]) => ({ wasmModule, fontUrls }));
 
 serveEngine(hostPort, {
-  getWorkerFactory: (name) => createWorkerFactory(name, workerSetup),
+  getWorkerFactory: (name, assets) => createWorkerFactory(name, { ...assets, setup: workerSetup, takeDataBlock }),
   backgroundWorkerCount: clampValue(
     navigator.hardwareConcurrency - 1,
     1,

@@ -2,6 +2,7 @@ import { throwIfAborted } from '../../../domain/task';
 import { createJsonPort, createRpc, type RpcPort } from '../../rpc/createRpc';
 import {
   READY_MESSAGE,
+  type AssetApi,
   type CallbackApi,
   type EngineApi,
   type WorkerHostApi,
@@ -12,7 +13,7 @@ import { ServicePool } from './ServicePool';
 import type { WorkerFactory } from './WorkerQueue';
 
 export interface EngineRuntime {
-  getWorkerFactory(name: WorkerName): WorkerFactory;
+  getWorkerFactory(name: WorkerName, assets: AssetApi): WorkerFactory;
   readonly backgroundWorkerCount: number;
   readonly pageMethods: Pick<
     EngineApi,
@@ -24,8 +25,9 @@ export interface EngineRuntime {
 export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void {
   const abortControllers = new Map<number, AbortController>();
   const workerHost: WorkerHostApi = { callService: (call) => pools[call.service].runCall(0, call) };
+  const assets: AssetApi = { locateAssets: (names) => app.locateAssets(names) };
   const readScheduler = new ReadScheduler(
-    runtime.getWorkerFactory('reading'),
+    runtime.getWorkerFactory('reading', assets),
     runtime.backgroundWorkerCount,
     workerHost,
   );
@@ -51,13 +53,13 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
     cancelRequest: (requestId) => abortControllers.get(requestId)?.abort(),
     closeDocument: (documentId) => readScheduler.closeDocument(documentId),
   };
-  const app = createRpc<CallbackApi>(createJsonPort(port), api);
+  const app = createRpc<CallbackApi & AssetApi>(createJsonPort(port), api);
   const pools = Object.fromEntries(
     SERVICE_NAMES.map((name) => [
       name,
       new ServicePool(
         name,
-        runtime.getWorkerFactory(name),
+        runtime.getWorkerFactory(name, assets),
         runtime.backgroundWorkerCount,
         app,
         workerHost,

@@ -1,0 +1,69 @@
+/** Turns born-digital pages into scans, and scores recognised text against Poppler's. */
+import { execFileSync } from 'node:child_process';
+import { createCanvas, loadImage } from '@napi-rs/canvas';
+import { PDFDocument } from 'pdf-lib';
+import { addScannedPage, type ScanDefects } from '../fixtures/scannedPdf';
+
+export interface SourcePage {
+  readonly filePath: string;
+  readonly pageNumber: number;
+}
+
+export const DEGRADED_SCAN: ScanDefects = { angleDegrees: 2, isDegraded: true };
+
+function runPoppler(program: string, { filePath, pageNumber }: SourcePage, flags: string[]) {
+  const pageFlags = ['-q', '-f', `${pageNumber}`, '-l', `${pageNumber}`];
+  const outputPaths = program === 'pdftotext' ? ['-'] : [];
+  return execFileSync(program, [...pageFlags, ...flags, filePath, ...outputPaths], {
+    maxBuffer: Infinity,
+  });
+}
+
+/** Returns the text in the order of the content stream, which is the author's reading order. */
+export function readExpectedText(page: SourcePage): string {
+  return String(runPoppler('pdftotext', page, ['-raw']));
+}
+
+export async function rasterisePages(pages: readonly SourcePage[], defects: ScanDefects = {}) {
+  const document = await PDFDocument.create();
+  for (const page of pages) {
+    const flags = ['-gray', '-jpeg', '-jpegopt', 'quality=100', '-r', '200', '-singlefile'];
+    const image = await loadImage(runPoppler('pdftoppm', page, flags));
+    const picture = createCanvas(image.width, image.height);
+    picture.getContext('2d').drawImage(image, 0, 0);
+    await addScannedPage(document, picture, defects);
+  }
+  return document.save();
+}
+
+/** Words of three letters or more, without case and accents. */
+function listScoredWords(text: string): string[] {
+  const plainText = text.normalize('NFKD').replace(/\p{M}|-\n/gu, '');
+  return plainText.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
+}
+
+function measureCommonSubsequence(first: readonly string[], second: readonly string[]): number {
+  let lengths = new Uint16Array(second.length + 1);
+  for (const word of first) {
+    const previous = lengths;
+    lengths = new Uint16Array(second.length + 1);
+    second.forEach((other, index) => {
+      lengths[index + 1] =
+        word === other ? previous[index] + 1 : Math.max(previous[index + 1], lengths[index]);
+    });
+  }
+  return lengths[second.length];
+}
+
+/** Returns the fraction of the expected words that were found on their page, and in their order. */
+export function measureRecall(expectedTexts: readonly string[], actualTexts: readonly string[]) {
+  let [wordCount, foundCount, orderedCount] = [0, 0, 0];
+  expectedTexts.forEach((expectedText, pageIndex) => {
+    const expected = listScoredWords(expectedText);
+    const actual = listScoredWords(actualTexts[pageIndex]);
+    wordCount += expected.length;
+    orderedCount += measureCommonSubsequence(expected, actual);
+    foundCount += measureCommonSubsequence(expected.toSorted(), actual.toSorted());
+  });
+  return { wordCount, recall: foundCount / wordCount, orderedRecall: orderedCount / wordCount };
+}
