@@ -1,6 +1,10 @@
 import { Asset } from 'expo-asset';
 import { useEffect } from 'react';
-import { ENGINE_PAGE_ASSET_ID, FONT_ASSET_IDS, SERVICE_ASSET_IDS } from '../../src/platform/engineAssets';
+import {
+  ENGINE_PAGE_ASSET_ID,
+  FONT_ASSET_IDS,
+  SERVICE_ASSET_IDS,
+} from '../../src/platform/engineAssets';
 import type { EngineHostProps } from '../../src/platform/EngineHost';
 
 /** Absolute, because a worker that starts from a `blob:` URL cannot resolve a relative one. */

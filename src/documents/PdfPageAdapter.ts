@@ -122,6 +122,8 @@ export class PdfPageAdapter {
       indexMissingPages: (...args) => source.indexMissingPages(...args),
       getCoverage: () => source.getCoverage(),
       resetFailedPages: () => source.resetFailedPages(),
+      subscribe: (listener) =>
+        source.subscribe((pdfIndex) => listener(this.pageIndexesByPdfIndex[pdfIndex])),
       searchPages: (foldedQuery, signal, onProgress) =>
         source.searchPages(foldedQuery, signal, ({ pages, fraction }) =>
           onProgress({ pages: pages.map((hits) => this.mapPageIndex(hits)), fraction }),

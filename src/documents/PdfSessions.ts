@@ -6,13 +6,12 @@ import type { PdfSource } from '../engine/rpc/types';
 import type { Storage } from '../storage/api/Storage';
 import { createDocumentStore, type TextStorage } from '../search/createDocumentStore';
 import { FileTextSource } from '../search/FileTextSource';
-import type { PageTextSource } from '../search/PageTextSource';
 import { openWithPassword, openWithPrompt, type PasswordPrompt } from './unlockPdf';
 
 interface SharedPdf {
   readonly pdf: PdfDocument;
   readonly source: PdfSource;
-  readonly textSource: PageTextSource;
+  readonly textSource: FileTextSource;
   /** Aborts when the last session of this file is released. */
   readonly closeSignal: AbortSignal;
 }

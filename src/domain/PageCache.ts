@@ -20,6 +20,11 @@ export class PageCache<Value> {
     return this.entries.get(pageIndex)?.value;
   }
 
+  /** Returns false if the page's value was neither loaded nor loading. */
+  deleteValue(pageIndex: number): boolean {
+    return this.entries.delete(pageIndex);
+  }
+
   /** A caller that only prefetches may ignore the promise: its rejection is handled here. */
   loadValue(pageIndex: number): Promise<Value> {
     const cachedEntry = this.entries.get(pageIndex);

@@ -66,5 +66,6 @@ export const SETTINGS = {
   ),
   /** Null lets the window size decide. */
   isGrid: defineSetting('library.isGrid', z.boolean().nullable(), null),
+  recognisesImports: defineSetting('recognition.isAutomatic', z.boolean(), false),
   encryptsWholeBackup: defineSetting('backup.encryptsAll', z.boolean(), false),
 };

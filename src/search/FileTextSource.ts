@@ -1,6 +1,11 @@
 import { PageCache } from '../domain/PageCache';
-import { throwIfAborted } from '../domain/task';
-import { FAILED_PAGE_TEXT, type SearchablePage } from '../domain/text/pageText';
+import { throwIfAborted, type Unsubscribe } from '../domain/task';
+import {
+  FAILED_PAGE_TEXT,
+  MAX_SCAN_TEXT_LENGTH,
+  type SearchablePage,
+} from '../domain/text/pageText';
+import { appendRecognisedLayout, type RecognisedLine } from '../domain/text/recognisedText';
 import type { TextLayout } from '../domain/text/textLayout';
 import type { PdfDocument } from '../engine/PdfDocument';
 import type { PageTextSource, SearchProgress, TextCoverage } from './PageTextSource';
@@ -19,15 +24,14 @@ export class FileTextSource implements PageTextSource {
   private readonly layouts: PageCache<TextLayout>;
   private readonly batchCount: number;
   private readonly runningBatches = new Map<number, Promise<void>>();
+  private readonly listeners = new Set<(pageIndex: number) => void>();
   private missingBatches: Set<number> | null = null;
 
   constructor(
     private readonly pdf: Pick<PdfDocument, 'pageCount' | 'extractPageTexts' | 'getTextLayout'>,
     private readonly store: PageTextStore,
   ) {
-    this.layouts = new PageCache(CACHED_LAYOUT_COUNT, (pageIndex) =>
-      pdf.getTextLayout(pageIndex, { priority: 'prefetch' }),
-    );
+    this.layouts = new PageCache(CACHED_LAYOUT_COUNT, (pageIndex) => this.readLayout(pageIndex));
     this.batchCount = Math.ceil(pdf.pageCount / BATCH_PAGE_COUNT);
   }
 
@@ -77,7 +81,7 @@ export class FileTextSource implements PageTextSource {
     return (await this.store.getPageText(pageIndex)) ?? FAILED_PAGE_TEXT;
   }
 
-  /** Geometry is not stored: the engine derives it from the same source as the page's text. */
+  /** Only recognised geometry is stored. The engine derives the rest as it does the page's text. */
   loadLayout(pageIndex: number): Promise<TextLayout> {
     return this.layouts.loadValue(pageIndex);
   }
@@ -87,17 +91,45 @@ export class FileTextSource implements PageTextSource {
   }
 
   async getCoverage(): Promise<TextCoverage> {
-    const [hasText, failedPageCount] = await Promise.all([
+    const [hasText, failedPageCount, unrecognisedIndexes] = await Promise.all([
       this.store.hasText(),
       this.store.countFailedPages(),
+      this.store.listUnrecognisedPageIndexes(),
     ]);
-    return { hasText, failedPageCount };
+    return { hasText, failedPageCount, unrecognisedPageCount: unrecognisedIndexes.length };
   }
 
   async resetFailedPages(): Promise<void> {
     await this.store.deleteFailedPages();
     const missingBatches = await this.getMissingBatches();
     for (const batchIndex of await this.listMissingBatches()) missingBatches.add(batchIndex);
+  }
+
+  subscribe(listener: (pageIndex: number) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Complete once `indexMissingPages` has resolved. */
+  listUnrecognisedPageIndexes(): Promise<number[]> {
+    return this.store.listUnrecognisedPageIndexes();
+  }
+
+  listRecognisedPages(): Promise<ReadonlyMap<number, readonly RecognisedLine[]>> {
+    return this.store.listRecognisedPages();
+  }
+
+  async saveRecognisedLines(pageIndex: number, lines: readonly RecognisedLine[]): Promise<void> {
+    await this.store.saveRecognisedLines(pageIndex, lines);
+    // A visible page keeps a loaded layout, which a long press needs at once.
+    if (this.layouts.deleteValue(pageIndex)) void this.layouts.loadValue(pageIndex);
+    for (const listener of this.listeners) listener(pageIndex);
+  }
+
+  private async readLayout(pageIndex: number): Promise<TextLayout> {
+    const layout = await this.pdf.getTextLayout(pageIndex, { priority: 'prefetch' });
+    if (layout.text.length > MAX_SCAN_TEXT_LENGTH) return layout;
+    return appendRecognisedLayout(layout, await this.store.getRecognisedLines(pageIndex));
   }
 
   private async listMissingBatches(): Promise<number[]> {

@@ -11,7 +11,7 @@ const DEFAULT_IDLE_DELAY_MS = 1000;
 const REPORT_INTERVAL_MS = 1000;
 
 interface IndexerOptions {
-  readonly storage: TextStorage & Pick<Storage, 'files'>;
+  readonly storage: TextStorage & Pick<Storage, 'files' | 'subscribe'>;
   readonly pdfEngine: Pick<PdfEngine, 'openDocument'>;
   /** Observable. True while an open PDF needs the engine. */
   readonly isPaused: () => boolean;
@@ -50,7 +50,11 @@ export class LibraryIndexer {
     const scheduleRun = (): void => this.scheduleRun();
     const unsubscribe = this.options.storage.library.subscribe(scheduleRun);
     const stopReaction = reaction(this.options.isPaused, scheduleRun, { fireImmediately: true });
+    const stopReporting = this.options.storage.subscribe(({ changes }) => {
+      if (changes.some(({ type }) => type === 'recognisedText')) this.reportChange();
+    });
     return () => {
+      stopReporting();
       unsubscribe();
       stopReaction();
       this.cancelRun();

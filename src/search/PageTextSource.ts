@@ -1,3 +1,4 @@
+import type { Unsubscribe } from '../domain/task';
 import type { SearchablePage } from '../domain/text/pageText';
 import type { TextLayout } from '../domain/text/textLayout';
 import type { PageHitCount } from '../storage/api/search';
@@ -11,6 +12,8 @@ export interface SearchProgress {
 export interface TextCoverage {
   readonly hasText: boolean;
   readonly failedPageCount: number;
+  /** Scanned pages whose text has not been recognised. */
+  readonly unrecognisedPageCount: number;
 }
 
 /** The text and text geometry of one document's pages, independent of the extraction method. */
@@ -32,4 +35,6 @@ export interface PageTextSource {
   getCoverage(): Promise<TextCoverage>;
   /** Lets the next search extract the failed pages again. Nothing else repeats an extraction. */
   resetFailedPages(): Promise<void>;
+  /** Notifies when recognition has changed the text and the layout of a page. */
+  subscribe(listener: (pageIndex: number) => void): Unsubscribe;
 }

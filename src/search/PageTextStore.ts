@@ -1,4 +1,5 @@
 import type { PageText, SearchablePage } from '../domain/text/pageText';
+import type { RecognisedLine } from '../domain/text/recognisedText';
 import type { PageHitCount } from '../storage/api/search';
 
 /** The extracted text of one PDF's pages. Its reads apply the form values that the user entered. */
@@ -13,4 +14,11 @@ export interface PageTextStore {
   /** Makes the failed pages missing. */
   deleteFailedPages(): Promise<void>;
   hasText(): Promise<boolean>;
+  /** Ascending, and only among the pages that are not missing. */
+  listUnrecognisedPageIndexes(): Promise<number[]>;
+  /** Appends `lines` to the text of a page of `listUnrecognisedPageIndexes`. */
+  saveRecognisedLines(pageIndex: number, lines: readonly RecognisedLine[]): Promise<void>;
+  /** Empty for a page that has not been recognised. */
+  getRecognisedLines(pageIndex: number): Promise<readonly RecognisedLine[]>;
+  listRecognisedPages(): Promise<ReadonlyMap<number, readonly RecognisedLine[]>>;
 }

@@ -6,7 +6,10 @@ import { getStorageErrorCode } from '../storage/StorageError';
 import { createMemoryStore, type EnteredValuesByPageIndex } from './createMemoryStore';
 import type { PageTextStore } from './PageTextStore';
 
-export type TextStorage = Pick<Storage, 'library' | 'pages' | 'items' | 'pageTexts'>;
+export type TextStorage = Pick<
+  Storage,
+  'library' | 'pages' | 'items' | 'pageTexts' | 'recognition'
+>;
 
 /** By index in the file. Rejects with `AbortError` if a page edit has replaced that file. */
 async function listPageIds(storage: TextStorage, { id, fileId }: Document): Promise<string[]> {
@@ -27,7 +30,7 @@ async function loadEnteredValues(
 }
 
 export function createDiskStore(storage: TextStorage, document: Document): PageTextStore {
-  const { pageTexts: cache } = storage;
+  const { pageTexts: cache, recognition } = storage;
   let pageIds: string[] | undefined;
   const loadPageIds = async (): Promise<string[]> =>
     (pageIds ??= await listPageIds(storage, document));
@@ -52,13 +55,19 @@ export function createDiskStore(storage: TextStorage, document: Document): PageT
     countFailedPages: () => cache.countFailedPages(document.id),
     deleteFailedPages: () => cache.deleteFailedPages(document.id),
     hasText: () => cache.hasText(document.id),
+    listUnrecognisedPageIndexes: () => recognition.listUnrecognisedPageIndexes(document.id),
+    saveRecognisedLines: async (pageIndex, lines) =>
+      recognition.saveLines(document, (await loadPageIds())[pageIndex], lines),
+    getRecognisedLines: async (pageIndex) =>
+      (await recognition.getLines((await loadPageIds())[pageIndex])) ?? [],
+    listRecognisedPages: async () => new Map(await recognition.listDocumentLines(document.id)),
   };
 }
 
-/** Stores in `memory` the pages whose write to `disk` fails with DISK_FULL. */
+/** Stores in `memory` the extracted pages whose write to `disk` fails with DISK_FULL. */
 function createOverflowStore(disk: PageTextStore, memory: PageTextStore): PageTextStore {
   return {
-    listMissingPageIndexes: () => disk.listMissingPageIndexes(),
+    ...disk,
     savePageTexts: (startIndex, pageTexts) =>
       disk.savePageTexts(startIndex, pageTexts).catch((error: unknown) => {
         if (getStorageErrorCode(error) !== 'DISK_FULL') throw error;

@@ -1,6 +1,7 @@
 import { applyEnteredValues, type EnteredValue } from '../domain/forms/enteredValues';
 import { foldText } from '../domain/text/foldText';
 import { getSearchableText, type PageText } from '../domain/text/pageText';
+import { appendRecognisedText, type RecognisedLine } from '../domain/text/recognisedText';
 import { findMatches, listQueryHyphenations, removeHyphens } from '../domain/text/textSearch';
 import { visitInTimeSlices } from '../domain/timeSlices';
 import type { PageHitCount } from '../storage/api/search';
@@ -31,12 +32,16 @@ export function createMemoryStore(
   loadEnteredValues = async (): Promise<EnteredValuesByPageIndex> => new Map(),
 ): PageTextStore {
   let pages = new Array<MemoryPage | null>(pageCount).fill(null);
+  const linesByPageIndex = new Map<number, readonly RecognisedLine[]>();
+  const savePage = (pageIndex: number, page: PageText): void => {
+    const text = appendRecognisedText(page.text, linesByPageIndex.get(pageIndex) ?? []);
+    const foldedText = foldText(getSearchableText({ ...page, text }));
+    pages[pageIndex] = { ...page, text, foldedText };
+  };
   return {
     listMissingPageIndexes: async () => pages.flatMap((page, pageIndex) => (page ? [] : pageIndex)),
     savePageTexts: async (startIndex, pageTexts) =>
-      pageTexts.forEach((page, offset) => {
-        pages[startIndex + offset] = { ...page, foldedText: foldText(getSearchableText(page)) };
-      }),
+      pageTexts.forEach((page, offset) => savePage(startIndex + offset, page)),
     async getPageText(pageIndex) {
       const page = pages[pageIndex];
       return page && applyEnteredValues(page, (await loadEnteredValues()).get(pageIndex) ?? []);
@@ -59,5 +64,15 @@ export function createMemoryStore(
       pages = pages.map((page) => (page?.source ? page : null));
     },
     hasText: async () => pages.some((page) => page?.foldedText.trim()),
+    listUnrecognisedPageIndexes: async () =>
+      pages.flatMap((page, index) => (page?.isScan && !linesByPageIndex.has(index) ? index : [])),
+    async saveRecognisedLines(pageIndex, lines) {
+      const page = pages[pageIndex];
+      if (!page || linesByPageIndex.has(pageIndex)) return;
+      linesByPageIndex.set(pageIndex, lines);
+      savePage(pageIndex, page);
+    },
+    getRecognisedLines: async (pageIndex) => linesByPageIndex.get(pageIndex) ?? [],
+    listRecognisedPages: async () => linesByPageIndex,
   };
 }

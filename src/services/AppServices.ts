@@ -6,12 +6,14 @@ import type { WakeLock } from '../platform/WakeLock';
 import type { LibraryIndexer } from '../search/LibraryIndexer';
 import type { Storage } from '../storage/api/Storage';
 import type { AudioServices } from '../documents/recording/startAudioServices';
+import type { TextRecogniser } from '../documents/recognition/TextRecogniser';
 import type { PdfSessions } from '../documents/PdfSessions';
 import type { TabStore } from '../documents/TabStore';
 
 export interface AppServices extends PlatformServices, AudioServices {
   readonly storage: Storage;
   readonly libraryIndexer: LibraryIndexer;
+  readonly textRecogniser: TextRecogniser;
   readonly pdfEngine: PdfEngine;
   readonly pdfSessions: PdfSessions;
   readonly documents: DocumentRegistry;

@@ -24,7 +24,11 @@ export function getEngineFiles(): EngineFiles {
     const script = /^fallback_(\w+)\./.exec(name)?.[1];
     return script ? [[script, getUrl(name)]] : [];
   });
-  return { pageUrl: getUrl('engine.html'), fontUrls: Object.fromEntries(fontEntries), locateAsset: async (name) => getUrl(`${name}.bin`) };
+  return {
+    pageUrl: getUrl('engine.html'),
+    fontUrls: Object.fromEntries(fontEntries),
+    locateAsset: async (name) => getUrl(`${name}.bin`),
+  };
 }
 
 export const startChromiumHost: BrowserHost = async ({ pageUrl, ...assets }, props) => {

@@ -113,6 +113,7 @@ export async function describeLibrary(testStorage: TestStorage) {
           // The geometry of a PDF page is only a cache.
           paper: page.paperStyle && { style: page.paperStyle, ...page.geometry },
           bookmark: bookmarks.find(({ pageId }) => pageId === page.id)?.label,
+          recognisedLines: (await storage.recognition.getLines(page.id)) ?? undefined,
           readingPosition:
             readingPosition?.pageId === page.id
               ? { ...readingPosition, pageId: undefined }

@@ -95,7 +95,8 @@ export function createNodeEngine(
     serveEngine(
       {
         postMessage: (message) => queueMicrotask(() => onMessage(message)),
-        setListener: (postMessage) => onConnect({ postMessage, fontUrls: {}, locateAsset: async (name) => name }),
+        setListener: (postMessage) =>
+          onConnect({ postMessage, fontUrls: {}, locateAsset: async (name) => name }),
       },
       {
         getWorkerFactory: (name) => () =>

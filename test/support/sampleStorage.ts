@@ -11,6 +11,7 @@ import {
   buildStroke,
   buildTape,
   SAMPLE_DRAWING,
+  SAMPLE_RECOGNISED_LINE,
   SAMPLE_RECT,
 } from '../fixtures/sampleLibrary';
 import { SAMPLE_SETTING } from './libraryState';
@@ -93,9 +94,10 @@ async function addAnnotatedPdf(
   await storage.pages.savePageGeometries(pdf, [{ id: first, geometry }]);
   await storage.pageTexts.savePageTexts(pdf.id, [
     { pageId: first, ...createPageText('pdfium', 'Mitochondria and more mitochondria') },
-    { pageId: second, ...createPageText('pdfium', 'Ribosome') },
+    { pageId: second, ...createPageText('pdfium', ''), isScan: true },
     { pageId: third, ...createPageText('pdfium', 'Nucleus near the mitochondria') },
   ]);
+  await storage.recognition.saveLines(pdf, second, [SAMPLE_RECOGNISED_LINE]);
   await storage.bookmarks.saveBookmark({ pageId: second, label: 'Methods' });
   const position = { pageId: second, xFraction: 0, yFraction: 0.25, zoom: 1.5 };
   await storage.library.saveReadingPosition(pdf.id, position);

@@ -9,6 +9,9 @@ import { findMatches } from './textSearch';
  */
 export const PAGE_TEXT_VERSION = 1;
 
+/** A page with more text of its own is never taken for a scan. */
+export const MAX_SCAN_TEXT_LENGTH = 200;
+
 /** Visible text that an annotation draws over the page's content. */
 export interface TextBlock {
   readonly type: 'field' | 'freeText';
@@ -27,6 +30,8 @@ export interface PageText {
   /** The author and note of each of the file's own annotations that has either. */
   readonly comments: readonly string[];
   readonly annotationCount: number;
+  /** True if recognition may find further text on the page. */
+  readonly isScan?: boolean;
 }
 
 export function createPageText(source: PageText['source'], text: string): PageText {

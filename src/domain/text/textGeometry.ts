@@ -13,6 +13,8 @@ import type { TextLayout } from './textLayout';
 /** A wider gap, in line heights, separates table cells or columns. */
 const MAX_WORD_GAP_RATIO = 2.5;
 const MAX_VERTICAL_GLYPH_GAP_RATIO = 0.6;
+/** A skewed line's rectangle ends at this thickness, in line heights, to spare the next line. */
+const MAX_SKEWED_THICKNESS_RATIO = 1.2;
 
 /** Returns null for a generated space or line break. */
 export function getGlyphRect(
@@ -62,6 +64,11 @@ function continuesLine(line: OrientedRect, next: OrientedRect, followsLineBreak:
   );
 }
 
+function hasDrifted(run: OrientedRect, next: OrientedRect): boolean {
+  const size = run.rotation % 180 === 0 ? 'height' : 'width';
+  return getRectUnion([run, next])[size] > MAX_SKEWED_THICKNESS_RATIO * next[size];
+}
+
 /** The box of an italic or substituted glyph can overlap `next`, which is outside the range. */
 function trimOverhang(rect: OrientedRect, next: OrientedRect | null): OrientedRect {
   const [axis, size] =
@@ -88,10 +95,12 @@ export function getRangeRects(layout: TextLayout, { start, end }: TextRange): Or
     let rect = getGlyphRect(layout, offset);
     if (rect === null || layout.text[offset].trim() === '') continue;
     if (offset === end - 1) rect = trimOverhang(rect, getGlyphRect(layout, end));
+    const lastRect = runs.at(-1)?.rect;
+    const startsRun = layout.hasSkewedLines && lastRect && hasDrifted(lastRect, rect);
     // In mixed-direction text a run can grow until it reaches the run before it.
     for (
       let run = runs.at(-1);
-      run && continuesLine(run.rect, rect, followsLineBreak);
+      run && !startsRun && continuesLine(run.rect, rect, followsLineBreak);
       run = runs.at(-1)
     ) {
       rect = { ...getRectUnion([run.rect, rect]), rotation: run.rect.rotation };

@@ -13,6 +13,7 @@ import { createId } from '../../domain/id';
 import { SLOP_DP } from '../../domain/input/pointerRouter';
 import type { Unsubscribe } from '../../domain/task';
 import { createShapePoints, recogniseShape } from '../../domain/tools/shapeRecognition';
+import { reportStrokeStart, reportUserActivity } from '../../domain/userActivity';
 import type { DrawnStroke } from '../../canvas/input/pagePointer';
 import { waitForPresentation } from '../../canvas/drawing/picture';
 import type { Editor } from '../Editor';
@@ -96,7 +97,12 @@ export class CanvasController {
       (config) => this.inputContext.config.set(config),
       { equals: compareStructural, fireImmediately: true },
     );
+    const stopActivityReports = reaction(
+      () => !this.viewport.isIdle && this.viewport.camera,
+      () => reportUserActivity(),
+    );
     return () => {
+      stopActivityReports();
       this.dispatcher.cancelDrag();
       runInAction(() => this.editor.scenes.delete(this.scene));
       stopConfigUpdates();
@@ -127,6 +133,8 @@ export class CanvasController {
   }
 
   private handleEvent(event: CanvasEvent): void {
+    if (event.type === 'strokeBegan' || event.type === 'strokeHeld') reportStrokeStart();
+    else if (event.type !== 'stylusDetected') reportUserActivity();
     switch (event.type) {
       case 'strokeBegan':
         return this.handleStrokeStart(event.sequenceNumber, event.pageIndex);

@@ -3,6 +3,7 @@ import { DocumentRegistry } from '../../documents/DocumentRegistry';
 import { PdfSessions } from '../../documents/PdfSessions';
 import { startPagePlanVerification } from '../../documents/pagePlans/pagePlanVerification';
 import { TabStore } from '../../documents/TabStore';
+import { TextRecogniser } from '../../documents/recognition/TextRecogniser';
 import { SETTINGS } from '../../domain/settings';
 import type { PdfEngine } from '../../engine/PdfEngine';
 import type { PlatformServices } from '../../platform/PlatformServices';
@@ -31,6 +32,7 @@ export async function openServices(
   const storage = await openStorage(platformServices);
   const pdfSessions = new PdfSessions(storage, pdfEngine, showPasswordPrompt);
   const documents = new DocumentRegistry({ storage, pdfSessions });
+  const textRecogniser = new TextRecogniser({ storage, pdfSessions, documents });
   const systemUi = new SystemUiTracker(platformServices.lifecycle);
   const services = {
     ...platformServices,
@@ -42,15 +44,18 @@ export async function openServices(
     pdfSessions,
     documents,
     tabs: new TabStore(storage, documents),
+    textRecogniser,
     libraryIndexer: new LibraryIndexer({
       storage,
       pdfEngine,
-      isPaused: () => pdfSessions.sessionCount > 0,
+      // Recognition can hold its session for an hour, and needs no background worker.
+      isPaused: () => pdfSessions.sessionCount > Number(textRecogniser.isRunning),
     }),
   };
   autorun(() => setThemePreference(storage.settings.getSetting(SETTINGS.theme)));
   services.wakeLock.acquireLockWhile(hasSlowTask);
   services.libraryIndexer.startIndexing();
+  textRecogniser.startRecognising();
   startPagePlanVerification(services, showVerificationFailure).catch((error: unknown) =>
     showError(error, 'Couldn’t finish checking an edited PDF'),
   );

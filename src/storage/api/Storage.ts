@@ -10,6 +10,7 @@ import type { FileStore } from './files';
 import type { ItemRepository } from './items';
 import type { LibraryRepository } from './library';
 import type { PageRepository } from './pages';
+import type { RecognitionRepository } from './recognition';
 import type { SettingsRepository, SignatureRepository } from './records';
 import type { LibrarySearch, PageTextCache } from './search';
 import type { ThumbnailCache } from './thumbnails';
@@ -48,6 +49,7 @@ export interface Storage extends CommitSource {
   readonly signatures: SignatureRepository;
   readonly settings: SettingsRepository;
   readonly pageTexts: PageTextCache;
+  readonly recognition: RecognitionRepository;
   readonly thumbnails: ThumbnailCache;
   readonly search: LibrarySearch;
   readonly backups: BackupService;

@@ -8,7 +8,7 @@ export interface PageHitCount {
 
 /** Stores nothing for an encrypted document. Its reads apply the form values that the user entered. */
 export interface PageTextCache {
-  /** Skips pages that no longer exist. */
+  /** Appends each page's recognised text. Skips pages that no longer exist. */
   savePageTexts(
     documentId: string,
     pages: readonly (PageText & { pageId: string })[],

@@ -6,6 +6,11 @@ import type { ChunkProducer } from '../fileContent';
 import { insertItems } from '../rows/itemRows';
 import { createPageIdPrefix, formatPageId } from '../rows/pageIds';
 import { upsertPageRows, type PageRow } from '../rows/pageRows';
+import {
+  insertRecognisedPages,
+  RECOGNISED_PAGE_ROW_COUNT,
+  type RecognisedPageRow,
+} from '../rows/recognisedTextRows';
 import type { ArchivedDocument, ArchivedPage } from './archiveFormat';
 import { mapPageItems, type ArchiveMapping } from './mapPageItems';
 import { mapEntryId } from './planImport';
@@ -55,6 +60,7 @@ export class PageImporter {
       const id = content?.id ?? formatPageId(document.pageIdPrefix ?? unusedIdPrefix, pageIndex);
       this.pendingPages.push({ id, pageIndex, document, unusedIdPrefix, content });
       this.pendingRowCount += 1 + countItems(content);
+      if (content?.recognisedLines) this.pendingRowCount += RECOGNISED_PAGE_ROW_COUNT;
     };
     const listedIndexes = new Set<number>();
     await readPages(document, pagesFile, (page) => {
@@ -87,6 +93,12 @@ export class PageImporter {
     for (const page of pages) this.collectReadingPosition(page);
     await upsertPageRows(this.transaction, rows);
     await insertItems(this.transaction, items);
+    await insertRecognisedPages(
+      this.transaction,
+      pages.flatMap(({ id, content }): RecognisedPageRow[] =>
+        content?.recognisedLines ? [[id, content.recognisedLines]] : [],
+      ),
+    );
   }
 
   /** Returns the library's ID of a flushed page. Both parameters are IDs of the archive. */

@@ -7,6 +7,7 @@ import { rotationSchema as rotation } from '../../domain/items/rectItem';
 import { storedItemSchema } from '../../domain/items/storedItemSchema';
 import { stroke } from '../../domain/items/stroke';
 import { PAPER_STYLES } from '../../domain/paper';
+import { recognisedLineSchema } from '../../domain/text/recognisedText';
 import type { PageOrigin } from '../operations/trashedPages';
 import { FALLBACK_STROKE_STYLE } from '../rows/packedStrokes';
 import { StorageError } from '../StorageError';
@@ -35,6 +36,8 @@ const pageSchema = z.object({
   geometry: z.object({ widthPt: pageSidePt, heightPt: pageSidePt, rotation }).nullable(),
   paperStyle: z.enum(PAPER_STYLES).nullable(),
   bookmarkLabel: z.string().nullable(),
+  // Invalid recognised text is omitted, so the page can be recognised again.
+  recognisedLines: z.array(recognisedLineSchema).nullish().catch(null),
   styles: z.array(z.tuple([index, time, strokeStyle.catch(FALLBACK_STROKE_STYLE)])),
   strokes: z.array(z.tuple([z.string(), index, z.number(), time, time.nullable(), encodedPoints])),
   // An invalid item becomes null, because one invalid item must not fail the restore.

@@ -9,6 +9,11 @@ import { SELECT_FILES } from '../rows/fileRows';
 import { FOLDER_FIELDS } from '../rows/folderRows';
 import { HAS_ITEMS, selectItemsField } from '../rows/itemRows';
 import { PAGE_ID_PREFIX } from '../rows/pageIds';
+import {
+  IS_PAGE_RECOGNISED,
+  RECOGNISED_LINES,
+  RECOGNISED_PAGE_ROW_COUNT,
+} from '../rows/recognisedTextRows';
 import { SELECT_SETTING_ENTRIES, SELECT_SIGNATURES } from '../rows/recordRows';
 import { IS_PAGE_STROKE, PACKED_STROKE_FIELDS } from '../rows/strokeRows';
 import { PAGE_INDEX, PAGE_ORDER } from '../rows/pageOrder';
@@ -36,7 +41,8 @@ const SELECT_ARCHIVED_DOCUMENTS = sql`
   WITH marked (id) AS (
     SELECT document_id FROM pages WHERE bookmark_label IS NOT NULL
     UNION SELECT document_id FROM pages
-    WHERE page_key IN (SELECT page_key FROM items UNION SELECT page_key FROM stroke_styles))
+    WHERE page_key IN (SELECT page_key FROM items UNION SELECT page_key FROM stroke_styles
+      UNION SELECT page_key FROM recognised_texts))
   SELECT json_set(json_object(${DOCUMENT_FIELDS}),
     '$.trashRootId', trash_root_id, '$.revision', revision, '$.repairCount', repair_count,
     '$.originalId', original_id, '$.pageOrigin', json(page_origin),
@@ -64,7 +70,7 @@ export async function readManifest(session: Session): Promise<Manifest> {
   };
 }
 
-/** Omits the pages of an unedited PDF that have no item and no bookmark. */
+/** Omits the pages of an unedited PDF that have no item, bookmark or recognised text. */
 function listArchivedPages(
   session: Session,
   documents: readonly ArchivedDocument[],
@@ -74,9 +80,10 @@ function listArchivedPages(
     WITH listed (key, document_id, lists_all_pages) AS MATERIALIZED (
       SELECT key, value ->> 0, value ->> 1 FROM json_each(${rows}))
     SELECT json_array(page_key, key, 1 + (SELECT count(*) FROM strokes WHERE ${IS_PAGE_STROKE})
-      + (SELECT count(*) FROM items WHERE page_key = pages.page_key))
+      + (SELECT count(*) FROM items WHERE page_key = pages.page_key)
+      + ${RECOGNISED_PAGE_ROW_COUNT} * ${IS_PAGE_RECOGNISED})
     FROM listed CROSS JOIN pages USING (document_id)
-    WHERE lists_all_pages OR bookmark_label IS NOT NULL OR ${HAS_ITEMS}
+    WHERE lists_all_pages OR bookmark_label IS NOT NULL OR ${HAS_ITEMS} OR ${IS_PAGE_RECOGNISED}
     ORDER BY key, ${PAGE_ORDER}`);
 }
 
@@ -89,7 +96,7 @@ async function readPageLines(
     SELECT json_object('id', pages.id, 'pageIndex', ${PAGE_INDEX}, 'pdfPageIndex', pdf_page_index,
       'geometry', json(iif(paper_style IS NULL, NULL, geometry)),
       'paperStyle', paper_style, 'space', json(space), 'bookmarkLabel', bookmark_label,
-      ${PACKED_STROKE_FIELDS}, ${selectItemsField()})
+      'recognisedLines', ${RECOGNISED_LINES}, ${PACKED_STROKE_FIELDS}, ${selectItemsField()})
     FROM json_each(${pages}) CROSS JOIN pages ON page_key = value ->> 0`;
   const lines = (await session.selectJoinedText(query, '\n')).split('\n');
   const texts = new Map<number, string>();

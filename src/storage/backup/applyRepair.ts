@@ -11,6 +11,7 @@ import { upsertClips } from '../rows/clipRows';
 import { recomputeTotals } from '../rows/documentRows';
 import { insertItems, readItems } from '../rows/itemRows';
 import { readPages } from '../rows/pageRows';
+import { addRecognisedPage } from '../rows/recognisedTextRows';
 import { countContentRows, type LostFile, type RepairPlan } from './planRepair';
 
 /** Returns true if it added a row. */
@@ -23,6 +24,7 @@ async function addMissingRows(
   const documentId = mapEntryId(mapping.plan, document.id);
   const pages = await readPages(transaction, documentId);
   const [oldRowCount] = await countContentRows(transaction, [documentId]);
+  let recognisedPageCount = 0;
   await readArchivedPages(document, pagesFile, async (page) => {
     const pageId = pages.at(page.pageIndex)?.id;
     if (pageId === undefined) return;
@@ -37,6 +39,10 @@ async function addMissingRows(
       });
       await insertItems(transaction, items);
     }
+    const lines = page.recognisedLines;
+    if (lines && (await addRecognisedPage(transaction, documentId, [pageId, lines]))) {
+      recognisedPageCount++;
+    }
     const label = page.bookmarkLabel;
     if (label === null) return;
     const rowCount = await transaction.runStatement(sql`
@@ -44,7 +50,7 @@ async function addMissingRows(
     if (rowCount > 0) transaction.recordChange({ type: 'bookmark', documentId, pageId, label });
   });
   const [newRowCount] = await countContentRows(transaction, [documentId]);
-  return newRowCount > oldRowCount;
+  return newRowCount + recognisedPageCount > oldRowCount;
 }
 
 /** Adds the missing rows, and returns the IDs of their documents. */

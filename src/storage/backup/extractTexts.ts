@@ -21,6 +21,7 @@ const MAX_MANIFEST_SIZE_BYTES = 128_000_000;
 export interface PagesInventory {
   /** Strokes, other items and bookmarks. */
   rowCount: number;
+  recognisedPageCount: number;
   readonly fileIdsByItemId: Map<string, string>;
 }
 
@@ -80,12 +81,17 @@ export class ExtractedPages {
   ): Promise<Map<string, PagesInventory>> {
     const inventories = new Map<string, PagesInventory>();
     for (const document of documents) {
-      const inventory: PagesInventory = { rowCount: 0, fileIdsByItemId: new Map() };
+      const inventory: PagesInventory = {
+        rowCount: 0,
+        recognisedPageCount: 0,
+        fileIdsByItemId: new Map(),
+      };
       try {
         await readPages(document, this.openPagesFile(document), (page) => {
           const items = page.items.filter((item) => item !== null);
           inventory.rowCount +=
             page.strokes.length + items.length + Number(page.bookmarkLabel !== null);
+          if (page.recognisedLines) inventory.recognisedPageCount++;
           for (const item of items) {
             const fileId = getItemFileId({ ...item, pageId: '' });
             if (fileId !== null) inventory.fileIdsByItemId.set(item.id, fileId);

@@ -4,6 +4,7 @@ import type { ArchivedDocument, Manifest } from '../archive/archiveFormat';
 import { mapEntryId, type RestorePlan } from '../archive/planImport';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
+import { IS_PAGE_RECOGNISED } from '../rows/recognisedTextRows';
 import { IS_PAGE_STROKE } from '../rows/strokeRows';
 import type { PagesInventory } from './extractTexts';
 
@@ -17,7 +18,7 @@ export interface LostFile {
 
 /** The documents and clips have the archive's IDs. */
 export interface RepairPlan {
-  /** Unchanged documents that have fewer strokes, items or bookmarks than in the backup. */
+  /** Unchanged documents that have fewer strokes, items, bookmarks or recognised pages than in the backup. */
   readonly documents: readonly ArchivedDocument[];
   /** The clips that unchanged documents lack. */
   readonly clips: Manifest['clips'];
@@ -83,6 +84,10 @@ export async function planRepair(
   const { unchangedDocuments } = plan;
   const storedIds = unchangedDocuments.map(({ id }) => mapEntryId(plan, id));
   const rowCounts = await countContentRows(session, storedIds);
+  // Counted apart, because recognition adds pages without making a document another version.
+  const recognisedPageCounts = await session.selectRows<number>(sql`
+    SELECT (SELECT count(*) FROM pages WHERE document_id = value AND ${IS_PAGE_RECOGNISED})
+    FROM json_each(${storedIds})`);
   const unchangedIds = new Set(unchangedDocuments.map(({ id }) => id));
   const clipKeys = new Set(
     await session.selectRows(sql`SELECT json_quote(document_id || '/' || id) FROM clips`),
@@ -96,7 +101,9 @@ export async function planRepair(
   ]);
   return {
     documents: unchangedDocuments.filter(
-      ({ id }, index) => rowCounts[index] < (inventories.get(id)?.rowCount ?? 0),
+      ({ id }, index) =>
+        rowCounts[index] < (inventories.get(id)?.rowCount ?? 0) ||
+        recognisedPageCounts[index] < (inventories.get(id)?.recognisedPageCount ?? 0),
     ),
     clips: manifest.clips.filter(
       ({ id, documentId }) =>

@@ -3,7 +3,7 @@ import type { Query } from './sql';
 
 /** Every other table is a cache or bookkeeping of this device, and is in no snapshot or backup. */
 const USER_TABLES =
-  'folders|documents|pages|page_index_offsets|strokes|stroke_styles|items|clips|signatures|settings';
+  'folders|documents|pages|page_index_offsets|strokes|stroke_styles|items|recognised_texts|clips|signatures|settings';
 /** The cached columns of those tables. */
 const CACHED_COLUMNS = 'is_indexed|geometry';
 const USER_DATA_WRITE = new RegExp(

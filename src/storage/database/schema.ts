@@ -5,6 +5,7 @@ import { PAGE_TEXT_MIGRATION } from './version3/pageTexts';
 import { VERIFICATION_MIGRATION } from './version3/verifications';
 import { CLIP_MIGRATION } from './version4/clips';
 import { LIBRARY_FLAG_MIGRATION } from './version4/libraryFlags';
+import { RECOGNITION_MIGRATION } from './version4/recognition';
 
 const ENTRY_COLUMNS = `
   id TEXT NOT NULL PRIMARY KEY,
@@ -181,7 +182,11 @@ const VERSION_2 = '';
 
 const VERSION_3 = ENTRY_MIGRATION + PAGE_MIGRATION + PAGE_TEXT_MIGRATION + VERIFICATION_MIGRATION;
 
-const VERSION_4_PARTS: readonly string[] = [CLIP_MIGRATION, LIBRARY_FLAG_MIGRATION];
+const VERSION_4_PARTS: readonly string[] = [
+  CLIP_MIGRATION,
+  LIBRARY_FLAG_MIGRATION,
+  RECOGNITION_MIGRATION,
+];
 
 /** `MIGRATIONS[n]` upgrades a database whose `user_version` is n. Released entries never change. */
 export const MIGRATIONS: readonly string[] = [

@@ -21,7 +21,7 @@ export type IdPair = readonly [sourceId: string, targetId: string];
 
 export type DocumentCopy = Document & { readonly sourceId: string };
 
-/** Copies items, bookmarks and cached text onto existing, empty pages. */
+/** Copies items, bookmarks, recognised text and cached text onto existing, empty pages. */
 export async function copyPageContent(
   transaction: Transaction,
   pageIdPairs: readonly IdPair[],
@@ -59,6 +59,9 @@ export async function copyPageContent(
       iif(is_encrypted, NULL, folded_quote),
       iif(is_encrypted, json_replace(data, '$.quotedText', NULL), data)
     FROM ${joinRows(sql`items`)} ORDER BY items.rowid`);
+  await transaction.runStatement(sql`
+    INSERT INTO recognised_texts (page_key, lines)
+    SELECT target.page_key, lines FROM ${joinRows(sql`recognised_texts`)} WHERE NOT is_encrypted`);
   // A document in the trash is not searched, and is indexed again if it is restored.
   for (const [table, columns] of [
     [sql`page_texts`, PAGE_TEXT_COLUMNS],

@@ -11,6 +11,7 @@ const AFFECTS_LISTINGS: Record<CommittedChange['type'], boolean> = {
   readingPosition: true,
   bookmark: false,
   clipField: false,
+  recognisedText: false,
   signature: false,
   setting: false,
   verificationFailure: false,

@@ -1,6 +1,3 @@
-import { foldText } from '../../domain/text/foldText';
-import { getSearchableText, PAGE_TEXT_VERSION } from '../../domain/text/pageText';
-import { listHyphenations } from '../../domain/text/textSearch';
 import type { PageHitCount, PageTextCache } from '../api/search';
 import type { Database } from '../database/Database';
 import { sql, type Query } from '../database/sql';
@@ -11,18 +8,11 @@ import {
   buildNeedsMatcher,
   countPageMatches,
   IS_PAGE_INDEXED,
-  PAGE_TEXT_COLUMNS,
   readSearchablePages,
   selectCandidatePages,
+  upsertPageTexts,
 } from '../rows/pageTextRows';
-
-/** Each of `rows` starts with a page ID. */
-function joinStorablePages(documentId: string, rows: readonly unknown[][]): Query {
-  return sql`
-    FROM json_each(${rows}) CROSS JOIN pages ON pages.id = value ->> 0
-    CROSS JOIN documents ON documents.id = document_id
-    WHERE documents.id = ${documentId} AND NOT is_encrypted`;
-}
+import { appendStoredLines } from '../rows/recognisedTextRows';
 
 function updateIsIndexed(documentId: string): Query {
   return sql`UPDATE documents SET is_indexed = ${COMPUTED_IS_INDEXED} WHERE id = ${documentId}`;
@@ -32,28 +22,11 @@ const FROM_FAILED_PAGES = sql`FROM page_texts CROSS JOIN pages USING (page_key) 
 
 export function createPageTextCache(database: Database): PageTextCache {
   return {
-    savePageTexts(documentId, pages) {
-      const rows = pages.map(({ pageId, source, annotationCount, comments, blocks, text }) => [
-        pageId,
-        source,
-        annotationCount,
-        listHyphenations(getSearchableText({ text, blocks })),
-        comments.map((comment) => [comment, foldText(comment)]),
-        blocks,
-        text,
-      ]);
-      const foldedRows = pages.map((page) => [page.pageId, foldText(getSearchableText(page))]);
-      return database.writeCache(async (session) => {
-        await session.runStatement(sql`
-          INSERT OR REPLACE INTO page_texts (page_key, ${PAGE_TEXT_COLUMNS})
-          SELECT page_key, ${PAGE_TEXT_VERSION}, value ->> 1, value ->> 2, value ->> 3, value -> 4,
-            value -> 5, value ->> 6 ${joinStorablePages(documentId, rows)}`);
-        await session.runStatement(sql`
-          INSERT OR REPLACE INTO folded_page_texts (page_key, text)
-          SELECT page_key, value ->> 1 ${joinStorablePages(documentId, foldedRows)}`);
+    savePageTexts: (documentId, pages) =>
+      database.writeCache(async (session) => {
+        await upsertPageTexts(session, documentId, await appendStoredLines(session, pages));
         await session.runStatement(updateIsIndexed(documentId));
-      });
-    },
+      }),
 
     updateSearchIndex: () =>
       database.writeCache(

@@ -1,11 +1,14 @@
 /** SQL selects the candidate pages of a query. `findMatches` decides those that SQL cannot. */
 import { applyEnteredValues, type EnteredValue } from '../../domain/forms/enteredValues';
+import { foldText } from '../../domain/text/foldText';
 import {
   getSearchableText,
   PAGE_TEXT_VERSION,
+  type PageText,
   type SearchablePage,
 } from '../../domain/text/pageText';
-import { findMatches, listQueryHyphenations } from '../../domain/text/textSearch';
+import { findMatches, listHyphenations, listQueryHyphenations } from '../../domain/text/textSearch';
+import type { CacheSession } from '../database/CacheSession';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
 import { selectIndexCandidates } from './pageTextIndex';
@@ -13,14 +16,59 @@ import { buildFoldedFilter, buildUnfoldedFilter } from './textFilters';
 
 type RowReader = Pick<Session, 'selectRows'>;
 
+export type StoredPageText = PageText & { readonly pageId: string };
+
 /** The columns of `page_texts` other than its key. */
-export const PAGE_TEXT_COLUMNS = sql`version, source, annotation_count, hyphenations, comments, blocks, text`;
+export const PAGE_TEXT_COLUMNS = sql`version, source, annotation_count, hyphenations, comments, blocks, text, is_scan`;
 
 /** For the current row of `pages`. A paper page has no text to extract. */
 export const IS_PAGE_INDEXED = sql`(pages.pdf_page_index IS NULL OR EXISTS (
   SELECT 1 FROM page_texts WHERE page_key = pages.page_key AND version = ${PAGE_TEXT_VERSION}))`;
 
 const FROM_ENTERED_VALUES = sql`FROM items WHERE kind = 'formValue' AND json_valid(data)`;
+
+/** Each of `rows` starts with a page ID. */
+function joinStorablePages(documentId: string, rows: readonly unknown[][]): Query {
+  return sql`
+    FROM json_each(${rows}) CROSS JOIN pages ON pages.id = value ->> 0
+    CROSS JOIN documents ON documents.id = document_id
+    WHERE documents.id = ${documentId} AND NOT is_encrypted`;
+}
+
+export async function upsertPageTexts(
+  session: Pick<CacheSession, 'runStatement'>,
+  documentId: string,
+  pages: readonly StoredPageText[],
+): Promise<void> {
+  const rows = pages.map(({ pageId, source, annotationCount, comments, blocks, text, isScan }) => [
+    pageId,
+    source,
+    annotationCount,
+    listHyphenations(getSearchableText({ text, blocks })),
+    comments.map((comment) => [comment, foldText(comment)]),
+    blocks,
+    text,
+    isScan ?? false,
+  ]);
+  const foldedRows = pages.map((page) => [page.pageId, foldText(getSearchableText(page))]);
+  await session.runStatement(sql`
+    INSERT OR REPLACE INTO page_texts (page_key, ${PAGE_TEXT_COLUMNS})
+    SELECT page_key, ${PAGE_TEXT_VERSION}, value ->> 1, value ->> 2, value ->> 3, value -> 4,
+      value -> 5, value ->> 6, value ->> 7 ${joinStorablePages(documentId, rows)}`);
+  await session.runStatement(sql`
+    INSERT OR REPLACE INTO folded_page_texts (page_key, text)
+    SELECT page_key, value ->> 1 ${joinStorablePages(documentId, foldedRows)}`);
+}
+
+/** Returns the current cached text of the pages that match `pageCondition`, as it was saved. */
+export function readPageTexts(reader: RowReader, pageCondition: Query): Promise<StoredPageText[]> {
+  return reader.selectRows(sql`
+    SELECT json_object('pageId', pages.id, 'source', source, 'annotationCount', annotation_count,
+      'comments', json((SELECT json_group_array(value ->> 0) FROM json_each(comments))),
+      'blocks', json(blocks), 'text', text, 'isScan', json(iif(is_scan, 'true', 'false')))
+    FROM pages CROSS JOIN page_texts USING (page_key)
+    WHERE ${pageCondition} AND version = ${PAGE_TEXT_VERSION}`);
+}
 
 /** True if a hyphen of the query may end a line, where folding has removed it. */
 function buildMayBeHyphenated(foldedQuery: string): Query {

@@ -15,6 +15,7 @@ import { createLibraryRepository } from '../repositories/libraryRepository';
 import { createLibrarySearch } from '../repositories/librarySearch';
 import { createPageRepository } from '../repositories/pageRepository';
 import { createPageTextCache } from '../repositories/pageTextCache';
+import { createRecognitionRepository } from '../repositories/recognitionRepository';
 import {
   createSignatureRepository,
   SqlSettingsRepository,
@@ -60,6 +61,7 @@ async function createStorage(
     bookmarks: createBookmarkRepository(database),
     signatures: createSignatureRepository(database),
     pageTexts: createPageTextCache(database),
+    recognition: createRecognitionRepository(database),
     thumbnails: createThumbnailCache(database),
     search: createLibrarySearch(database),
     backups: {

@@ -37,7 +37,12 @@ function createProject(platform) {
     moduleNameMapper: { ...preset.moduleNameMapper, ...SOURCE_ENTRIES },
     testEnvironment: require.resolve('./environment'),
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { ...preset.transform, [SCRIPT_PATTERN]: transformer, '\\.mjs$': transformer, '\\.bin$': require.resolve('jest-expo/src/preset/assetFileTransformer.js') },
+    transform: {
+      ...preset.transform,
+      [SCRIPT_PATTERN]: transformer,
+      '\\.mjs$': transformer,
+      '\\.bin$': require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES})`,
       ...preset.transformIgnorePatterns.slice(1),

@@ -15,7 +15,10 @@ const BLOCK_CACHE_SIZE_BYTES = 14_000_000;
 const MAX_CACHED_PART_COUNT = 32;
 
 /** Synchronous, because PDFium's read callback cannot wait. */
-export function requestBytes(url: string, range?: { start: number; end: number }): Uint8Array<ArrayBuffer> {
+export function requestBytes(
+  url: string,
+  range?: { start: number; end: number },
+): Uint8Array<ArrayBuffer> {
   const request = new XMLHttpRequest();
   request.open('GET', url, false);
   request.responseType = 'arraybuffer';

@@ -28,6 +28,10 @@ export function connectWorker(): WorkerConnection {
         'wasmModule' in data ? receiveSetup(data as WorkerSetup) : listener(data);
     },
   };
-  const readAsset = setup.then<AssetReader>(({ assetUrls }) => (name) => requestBytes(assetUrls[name]));
+  const readAsset = setup.then<AssetReader>(
+    ({ assetUrls }) =>
+      (name) =>
+        requestBytes(assetUrls[name]),
+  );
   return { port, setup, readAsset };
 }

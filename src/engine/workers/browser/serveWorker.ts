@@ -27,7 +27,11 @@ async function createEnvironment({
 
 /** Connects a service that needs PDFium to the global scope of the current worker. */
 export function serveWorker(
-  startService: (port: RpcPort, environment: Promise<WorkerEnvironment>, readAsset: Promise<AssetReader>) => unknown,
+  startService: (
+    port: RpcPort,
+    environment: Promise<WorkerEnvironment>,
+    readAsset: Promise<AssetReader>,
+  ) => unknown,
 ): void {
   const { port, setup, readAsset } = connectWorker();
   startService(port, setup.then(createEnvironment), readAsset);

@@ -43,7 +43,8 @@ const workerSetup = Promise.all([
 ]).then(([wasmModule, fontUrls]) => ({ wasmModule, fontUrls }));
 
 serveEngine(hostPort, {
-  getWorkerFactory: (name, assets) => createWorkerFactory(name, { ...assets, setup: workerSetup, takeDataBlock }),
+  getWorkerFactory: (name, assets) =>
+    createWorkerFactory(name, { ...assets, setup: workerSetup, takeDataBlock }),
   backgroundWorkerCount: clampValue(
     navigator.hardwareConcurrency - 1,
     1,

@@ -18,6 +18,7 @@ import {
 } from '../reader/PageLoader';
 import { readContentText, readTextLayout } from '../reader/pageText';
 import { readDarkRegions, renderThumbnail, renderTile } from '../rendering/renderPage';
+import { isScannedPage } from './isScannedPage';
 
 function countSignatures({ pdfium: { api }, handle }: PdfiumFile): number {
   const fields = Array.from({ length: api.FPDF_GetSignatureCount(handle) }, (_, index) =>
@@ -57,7 +58,12 @@ function readInfo({ file, frames, source }: PageLoader): DocumentInfo {
 function extractPage(page: LoadedPage): ExtractedPage {
   const { text, hasUndecodedText } = readContentText(page);
   return {
-    pageText: { source: 'pdfium', text, ...readAnnotationText(page) },
+    pageText: {
+      source: 'pdfium',
+      text,
+      ...readAnnotationText(page),
+      isScan: isScannedPage(page, text),
+    },
     undecodedLayout: hasUndecodedText ? readTextLayout(page).layout : null,
   };
 }

@@ -5,6 +5,8 @@ import type { TesseractLine, TesseractWord } from './Tesseract';
 
 /** Pictures, handwriting and other scripts give lines of nonsense, with less confidence than this. */
 const MIN_LINE_CONFIDENCE = 35;
+/** For a line without a real word: a page number, or noise. */
+const MIN_FRAGMENT_CONFIDENCE = 75;
 /** A font's ascent and descent exceed those of its letters by about this much. */
 const LINE_HEIGHT_RATIO = 1.12;
 const MIN_SIZE_PT = 0.1;
@@ -15,17 +17,15 @@ function roundLength(lengthPt: number): number {
 }
 
 function isLegible(words: readonly TesseractWord[]): boolean {
-  const excess = words.reduce(
-    (sum, { text, confidence }) => sum + text.length * (confidence - MIN_LINE_CONFIDENCE),
-    0,
-  );
-  return excess > 0 && words.some(({ text }) => /[\p{L}\p{N}]/u.test(text));
+  const text = words.map((word) => word.text).join('');
+  const confidence =
+    words.reduce((sum, word) => sum + word.text.length * word.confidence, 0) / text.length;
+  return words.some((word) => /[\p{L}\p{N}]{3}/u.test(word.text))
+    ? confidence >= MIN_LINE_CONFIDENCE
+    : confidence >= MIN_FRAGMENT_CONFIDENCE && /[\p{L}\p{N}]/u.test(text);
 }
 
-function convertLine(
-  { words, baseline, height }: TesseractLine,
-  matrix: Matrix,
-): RecognisedLine {
+function convertLine({ words, baseline, height }: TesseractLine, matrix: Matrix): RecognisedLine {
   const start = transformPoint(matrix, { x: baseline.x0, y: baseline.y0 });
   const end = transformPoint(matrix, { x: baseline.x1, y: baseline.y1 });
   const angle = Math.atan2(end.y - start.y, end.x - start.x);

@@ -53,7 +53,6 @@ function findUprightSample(
       const lines = tesseract.recogniseImage(sampleImage, language, 'block');
       const text = joinWords(lines);
       const sample = { pageRegion, text, confidentCharacterCount: countConfidentCharacters(lines) };
-      if (process.env.DBG) console.log('  sample', (angleDegrees + turnDegrees).toFixed(2), sample.confidentCharacterCount, text.length, performance.now() | 0); // EXP
       const { characterCount, fraction } = MIN_UPRIGHT_SAMPLE;
       if (sample.confidentCharacterCount >= Math.max(characterCount, fraction * text.length)) {
         return sample;
@@ -95,7 +94,6 @@ export function recogniseScan(
   const sampleLanguage = detectLanguage(text, defaultLanguage);
   let lines = tesseract.recogniseImage(image, sampleLanguage, 'page');
   const language = detectLanguage(joinWords(lines), sampleLanguage);
-  if (process.env.DBG) console.log('  page', sampleLanguage, language, performance.now() | 0); // EXP
   if (language !== sampleLanguage) lines = tesseract.recogniseImage(image, language, 'page');
   lines.push(...recogniseRemainder(tesseract, image, lines, language));
   const pointsPerPixel = 1 / scan.pixelsPerPoint;

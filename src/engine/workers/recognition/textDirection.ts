@@ -24,7 +24,7 @@ const MAX_IGNORED_SKEW_DEGREES = 0.2;
 /** Of the page's long side: about six lines of seven words. */
 const SAMPLE_SIZE_RATIOS = { width: 0.3, height: 0.07 };
 /** Tesseract's time follows the width of a line, and it reads condensed letters as well. */
-const WIDTH_SCALE = Number(process.env.SQ);
+const WIDTH_SCALE = 0.85;
 
 export interface TextAxis {
   /** Clockwise from the image's x axis. The text runs either this way or the opposite way. */

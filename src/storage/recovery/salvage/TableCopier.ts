@@ -5,6 +5,7 @@ import { getStorageErrorCode } from '../../StorageError';
 /** The column that orders a table's b-tree, where it is not `rowid`. */
 const KEY_COLUMNS: Readonly<Record<string, string>> = {
   pages: 'page_key',
+  recognised_texts: 'page_key',
   stroke_styles: 'page_key',
   strokes: 'stroke_key',
 };

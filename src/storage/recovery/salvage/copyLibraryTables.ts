@@ -18,6 +18,7 @@ const TABLE_NAMES = [
   'page_index_offsets',
   'stroke_styles',
   'items',
+  'recognised_texts',
   'clips',
   'signatures',
   'settings',
@@ -93,7 +94,11 @@ export async function copyLibraryTables(
     )) > 0;
   const tableNames = new Set<(typeof TABLE_NAMES)[number]>();
   for (const tableName of TABLE_NAMES) {
-    if (tableName === 'page_index_offsets' && !hasOrderKeys) continue;
+    // An earlier format lacks some tables.
+    const columnCount = await scratch.selectNumber(
+      sql`SELECT count(*) FROM pragma_table_info(${tableName}, 'main')`,
+    );
+    if (columnCount === 0) continue;
     const derivedColumns = tableName === 'pages' && !hasOrderKeys ? MIGRATED_PAGE_COLUMNS : {};
     const copier = await TableCopier.create(scratch, tableName, derivedColumns);
     if (!(await copier.copyReadableRows())) tableNames.add(tableName);

@@ -109,6 +109,7 @@ export async function salvagePages(
       Object.assign(page, { id, paperStyle, space, pdfPageIndex: hasMoved ? null : pdfPageIndex });
     }
     if (hasLostPages) page.bookmarkLabel ??= oldPage.bookmarkLabel;
+    if (tableNames.has('recognised_texts')) page.recognisedLines ??= oldPage.recognisedLines;
     if (tableNames.has('items')) addMissingRows(page.items, oldPage.items, (item) => item?.id);
     if (damagedStrokeIndexes.has(pageIndex)) {
       addMissingRows(page.strokes, oldPage.strokes, ([id]) => id);
