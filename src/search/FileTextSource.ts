@@ -115,8 +115,9 @@ export class FileTextSource implements PageTextSource {
     return this.store.listUnrecognisedPageIndexes();
   }
 
-  listRecognisedPages(): Promise<ReadonlyMap<number, readonly RecognisedLine[]>> {
-    return this.store.listRecognisedPages();
+  /** Omits the pages on which nothing was found. */
+  async listRecognisedPages(): Promise<[pageIndex: number, readonly RecognisedLine[]][]> {
+    return [...(await this.store.listRecognisedPages())].filter(([, lines]) => lines.length > 0);
   }
 
   async saveRecognisedLines(pageIndex: number, lines: readonly RecognisedLine[]): Promise<void> {

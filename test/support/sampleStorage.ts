@@ -94,7 +94,7 @@ async function addAnnotatedPdf(
   await storage.pages.savePageGeometries(pdf, [{ id: first, geometry }]);
   await storage.pageTexts.savePageTexts(pdf.id, [
     { pageId: first, ...createPageText('pdfium', 'Mitochondria and more mitochondria') },
-    { pageId: second, ...createPageText('pdfium', ''), isScan: true },
+    { pageId: second, ...createPageText('pdfium', 'Ribosome'), isScan: true },
     { pageId: third, ...createPageText('pdfium', 'Nucleus near the mitochondria') },
   ]);
   await storage.recognition.saveLines(pdf, second, [SAMPLE_RECOGNISED_LINE]);

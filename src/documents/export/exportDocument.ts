@@ -2,7 +2,7 @@ import type { Document } from '../../domain/entities';
 import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { PdfEngine } from '../../engine/PdfEngine';
 import { PdfError } from '../../engine/rpc/types';
-import type { ExportOutline, WriteJob } from '../../engine/rpc/writeJob';
+import type { AnnotatedJob, ExportOutline, WriteJob } from '../../engine/rpc/writeJob';
 import type { FileSystem } from '../../platform/FileSystem';
 import type { Storage } from '../../storage/api/Storage';
 import type { StoredFile } from '../../storage/api/files';
@@ -72,16 +72,19 @@ async function buildExportJob(
   const session = await requirePdfSession(services, document);
   const { source } = session;
   let outline: ExportOutline | undefined;
+  let recognisedPages: AnnotatedJob['recognisedPages'];
   try {
     if (!isForPrint) outline = await loadExportOutline(storage, document.id, session);
+    if (!isForPrint) recognisedPages = await session.textSource.listRecognisedPages();
   } finally {
     session.release();
   }
   if (options.content === 'original') return { type: 'decrypted', source };
   const mode = isForPrint ? 'print' : options.content;
   const job = await buildAnnotatedJob(storage, document.id, { source, mode }, options);
-  const isChanged = job.pages.length > 0 || job.paperPages?.length || outline;
-  return isChanged || mode !== 'notes' ? { ...job, outline } : null;
+  const isChanged =
+    job.pages.length > 0 || job.paperPages?.length || outline || recognisedPages?.length;
+  return isChanged || mode !== 'notes' ? { ...job, outline, recognisedPages } : null;
 }
 
 function writePdf(

@@ -64,9 +64,9 @@ function continuesLine(line: OrientedRect, next: OrientedRect, followsLineBreak:
   );
 }
 
-function hasDrifted(run: OrientedRect, next: OrientedRect): boolean {
+function hasDrifted(run: OrientedRect, next: OrientedRect, glyph: Rect): boolean {
   const size = run.rotation % 180 === 0 ? 'height' : 'width';
-  return getRectUnion([run, next])[size] > MAX_SKEWED_THICKNESS_RATIO * next[size];
+  return getRectUnion([run, next])[size] > MAX_SKEWED_THICKNESS_RATIO * glyph[size];
 }
 
 /** The box of an italic or substituted glyph can overlap `next`, which is outside the range. */
@@ -95,14 +95,14 @@ export function getRangeRects(layout: TextLayout, { start, end }: TextRange): Or
     let rect = getGlyphRect(layout, offset);
     if (rect === null || layout.text[offset].trim() === '') continue;
     if (offset === end - 1) rect = trimOverhang(rect, getGlyphRect(layout, end));
-    const lastRect = runs.at(-1)?.rect;
-    const startsRun = layout.hasSkewedLines && lastRect && hasDrifted(lastRect, rect);
+    const glyphRect = rect;
     // In mixed-direction text a run can grow until it reaches the run before it.
     for (
       let run = runs.at(-1);
-      run && !startsRun && continuesLine(run.rect, rect, followsLineBreak);
+      run && continuesLine(run.rect, rect, followsLineBreak);
       run = runs.at(-1)
     ) {
+      if (layout.hasSkewedLines && hasDrifted(run.rect, rect, glyphRect)) break;
       rect = { ...getRectUnion([run.rect, rect]), rotation: run.rect.rotation };
       followsLineBreak = run.followsLineBreak;
       runs.pop();

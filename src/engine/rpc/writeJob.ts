@@ -3,6 +3,7 @@ import type { PageGeometry, PageSpace } from '../../domain/geometry/pageGeometry
 import type { PageItem } from '../../domain/items/pageItems';
 import type { PlannedPage } from '../../domain/pages/pagePlan';
 import type { OutlineItem } from '../../domain/pdfContent';
+import type { RecognisedLine } from '../../domain/text/recognisedText';
 import type { PdfSource } from './types';
 
 export interface NotebookExportPage {
@@ -58,6 +59,8 @@ export interface AnnotatedJob {
   readonly canRemoveSignatures?: boolean;
   /** Only the pages that have items or space. */
   readonly pages: readonly AnnotatedExportPage[];
+  /** Written as invisible text. `pageIndex` is in the file. */
+  readonly recognisedPages?: readonly (readonly [pageIndex: number, readonly RecognisedLine[]])[];
   /** In page order. */
   readonly paperPages?: readonly PaperExportPage[];
   readonly imagePathsByFileId: Readonly<Record<string, string>>;

@@ -86,6 +86,7 @@ export function SettingsScreen(): ReactNode {
   const [theme, saveTheme] = useSetting(SETTINGS.theme);
   const [stylusMode, saveStylusMode] = useSetting(TOOL_SETTINGS.stylusMode);
   const [, saveHasDetectedStylus] = useSetting(TOOL_SETTINGS.hasDetectedStylus);
+  const [recognisesImports, saveRecognisesImports] = useSetting(SETTINGS.recognisesImports);
   return (
     <Screen>
       <TopBar title="Settings" />
@@ -111,6 +112,15 @@ export function SettingsScreen(): ReactNode {
               }}
             />
           ))}
+        </View>
+        <SectionHeading title="Scans" />
+        <View style={styles.card}>
+          <Checkbox
+            label="Recognise text in every import"
+            description="Makes scanned pages searchable without asking. It runs on this device and uses battery."
+            isChecked={recognisesImports}
+            onChange={saveRecognisesImports}
+          />
         </View>
         <SectionHeading title="Storage used" />
         <View style={styles.card}>

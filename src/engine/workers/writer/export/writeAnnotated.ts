@@ -26,6 +26,7 @@ import type { SourceFile } from '../objects/sourceFile';
 import { hasSignatureValue, removeSignatureValues } from '../pagePlan/formFields';
 import { applyPageSpaces } from '../space/applyPageSpaces';
 import type { WriteContext, WriteOutput } from '../writeContext';
+import { addRecognisedText } from './addRecognisedText';
 import { getAnnotationMapping } from './annotationMappings';
 import { isItemOccluded, flattenOccludingAnnotations } from './occludingAnnotations';
 import { createAnnotations } from './createAnnotations';
@@ -225,6 +226,7 @@ export async function writeAnnotated(
   const darkRegionsByPageIndex = await findJobDarkRegions(job, file, context);
   const isSigned = hasSignatureValue(file);
   await fillForm(job, file, editor, assets.fonts, context);
+  await addRecognisedText(job, file, editor, assets.fonts);
   applyPageSpaces(editor, file, job.pages);
 
   const pages = await listDocumentPages(job, file, darkRegionsByPageIndex, assets);
