@@ -13,7 +13,7 @@ export interface TextCoverage {
   readonly hasText: boolean;
   readonly failedPageCount: number;
   /** Scanned pages whose text has not been recognised. */
-  readonly unrecognisedPageCount: number;
+  readonly unrecognisedPageCount?: number;
 }
 
 /** The text and text geometry of one document's pages, independent of the extraction method. */

@@ -27,7 +27,7 @@ export function createPaperContent(model: Pick<DocumentModel, 'pages'>): Documen
       loadPageText: async () => ({ text: '', blocks: [] }),
       loadLayout: async () => EMPTY_LAYOUT,
       getLoadedLayout: () => EMPTY_LAYOUT,
-      getCoverage: async () => ({ hasText: false, failedPageCount: 0, unrecognisedPageCount: 0 }),
+      getCoverage: async () => ({ hasText: false, failedPageCount: 0 }),
       resetFailedPages: async () => {},
       subscribe: () => () => {},
     },

@@ -18,13 +18,13 @@ type DocumentChange = { readonly documentId: string } & (
   /** `label` is null for a deleted bookmark. */
   | { readonly type: 'bookmark'; readonly pageId: string; readonly label: string | null }
   /** A clip was added, finished or deleted. */
-  | { readonly type: 'recognisedText'; readonly pageId: string }
   | { readonly type: 'clip'; readonly clipId: string }
   | {
       readonly type: 'clipField';
       readonly clipId: string;
       readonly field: 'name' | 'flags' | 'pageVisits' | 'resumePoint';
     }
+  | { readonly type: 'recognisedText'; readonly pageId: string }
   | { readonly type: 'readingPosition' }
 );
 
