@@ -15,6 +15,7 @@ import {
   TextField,
 } from '../../ui';
 import type { SearchSummary, SearchTab } from '../../editor/reader/ReaderFeature';
+import { RecognitionPrompt } from './RecognitionPrompt';
 import { SearchHitList } from './SearchHitList';
 import type { SearchStore } from './SearchStore';
 
@@ -39,12 +40,20 @@ function getStatusText(results: SearchSummary | null): string {
   }
 }
 
+/** A search is unfinished for as long as further hits may arrive. */
+function getPageTextSummary(search: SearchStore): SearchSummary | null {
+  const { results } = search;
+  const isUnfinished = search.isRecognising || search.isRefreshing;
+  return results && isUnfinished ? { status: 'searching', hitCount: results.hitCount } : results;
+}
+
 const NO_RESULT_ADVICE = {
   pdf: 'Check the spelling, or try a shorter phrase.',
   notebook: 'Search finds the words in text boxes. Check the spelling, or try a shorter phrase.',
 };
 
 function getAdviceText({ results, documentKind }: SearchStore): string | null {
+  if (results?.unrecognisedPageCount) return null;
   switch (results?.status) {
     case 'complete':
       return results.hitCount === 0 ? NO_RESULT_ADVICE[documentKind] : null;
@@ -158,7 +167,9 @@ export const SearchStatusBar = observer(function SearchStatusBar({
 }: SearchProps & { readonly children?: ReactNode }): ReactNode {
   const { results, scope } = search;
   const progress =
-    results && searchTab && scope === 'featureTab' ? searchTab.getProgress() : results;
+    results && searchTab && scope === 'featureTab'
+      ? searchTab.getProgress()
+      : getPageTextSummary(search);
   const isSearching = progress?.status === 'searching';
   return (
     <View style={styles.statusBar}>
@@ -172,7 +183,7 @@ export const SearchStatusBar = observer(function SearchStatusBar({
         >
           {getStatusText(progress)}
         </Text>
-        {isSearching && scope === 'pageText' && !!results?.fraction && (
+        {results?.status === 'searching' && scope === 'pageText' && !!results?.fraction && (
           <ProgressBar label="Search progress" fraction={results.fraction} />
         )}
       </View>
@@ -187,7 +198,7 @@ export const SearchResultsView = observer(function SearchResultsView({
   searchTab,
 }: SearchProps): ReactNode {
   if (search.scope === 'featureTab') return searchTab?.content;
-  const { results } = search;
+  const { results, recognition } = search;
   const adviceText = getAdviceText(search);
   return (
     <View style={styles.fill}>
@@ -197,6 +208,13 @@ export const SearchResultsView = observer(function SearchResultsView({
           message={`${formatCount(results.failedPageCount, 'page')} couldn’t be searched.`}
           action={{ label: 'Try again', onPress: () => search.retryFailedPages() }}
           style={styles.banner}
+        />
+      )}
+      {recognition && !!results?.unrecognisedPageCount && (
+        <RecognitionPrompt
+          recognition={recognition}
+          unrecognisedPageCount={results.unrecognisedPageCount}
+          hasText={results.status !== 'noText'}
         />
       )}
       {adviceText !== null && (

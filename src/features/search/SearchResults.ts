@@ -34,6 +34,8 @@ export class SearchResults {
   fraction = 0;
   /** The number of pages whose text could not be extracted. Set when the search completes. */
   failedPageCount = 0;
+  /** The number of scanned pages that recognition could make searchable. Set likewise. */
+  unrecognisedPageCount = 0;
   private readonly searches: readonly SourceSearch[];
   private readonly sourceFractions: number[];
   private readonly groups: HitGroup[] = [];
@@ -51,6 +53,7 @@ export class SearchResults {
       hitCount: observable,
       fraction: observable,
       failedPageCount: observable,
+      unrecognisedPageCount: observable,
       addHits: action,
     });
   }
@@ -66,6 +69,9 @@ export class SearchResults {
       const failedPageCount = Math.max(...coverages.map((coverage) => coverage.failedPageCount));
       runInAction(() => {
         this.failedPageCount = failedPageCount;
+        this.unrecognisedPageCount = Math.max(
+          ...coverages.map((coverage) => coverage.unrecognisedPageCount ?? 0),
+        );
         this.status = hasText || this.hitCount > 0 || failedPageCount > 0 ? 'complete' : 'noText';
       });
     } catch (error) {

@@ -1,6 +1,15 @@
-import { action, computed, makeObservable, observable, observableRef, when } from 'mobx';
+import {
+  action,
+  computed,
+  makeObservable,
+  observable,
+  observableRef,
+  runInAction,
+  when,
+} from 'mobx';
 import type { Document } from '../../domain/entities';
 import { foldQuery } from '../../domain/text/textSearch';
+import type { DocumentRecognition } from './DocumentRecognition';
 import type { HitSource } from './HitSource';
 import { SearchResults, type SearchHit } from './SearchResults';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
@@ -25,19 +34,25 @@ export class SearchStore {
   results: SearchResults | null = null;
   /** Increases each time that the search field must take the focus. */
   focusRequestCount = 0;
+  /** True while a search runs whose results will replace `results`. */
+  isRefreshing = false;
   private activeHit: SearchHit | null = null;
   private cancelSearch: (() => void) | null = null;
+  private latestRefresh: SearchResults | null = null;
 
   constructor(
     readonly reader: SearchContext,
     readonly documentKind: Document['kind'],
     private readonly sources: readonly HitSource[],
+    readonly recognition: DocumentRecognition | null = null,
   ) {
     makeObservable<this, 'activeHit'>(this, {
       query: observable,
       scope: observable,
       setScope: action,
       results: observableRef,
+      isRefreshing: observable,
+      isRecognising: computed,
       activeHit: observableRef,
       activeHitIndex: computed,
       focusRequestCount: observable,
@@ -55,6 +70,11 @@ export class SearchStore {
     const { results, activeHit } = this;
     if (results === null || activeHit === null) return null;
     return results.countHitsBeforePage(activeHit.pageIndex) + activeHit.indexInPage;
+  }
+
+  /** True while recognition may still add hits. */
+  get isRecognising(): boolean {
+    return this.recognition?.job !== undefined && !!this.results?.unrecognisedPageCount;
   }
 
   focusField(): void {
@@ -97,13 +117,14 @@ export class SearchStore {
     this.cancelSearch?.();
     this.activeHit = null;
     this.results = null;
+    this.isRefreshing = false;
     const foldedQuery = foldQuery(this.query);
     if (foldedQuery === null) return;
     const results = new SearchResults(this.sources, foldedQuery);
     const controller = new AbortController();
     const timer = setTimeout(() => void results.runSearch(controller.signal), DEBOUNCE_DELAY_MS);
     const unsubscribers = this.sources.map((source) =>
-      source.subscribe?.(() => this.restartSearch()),
+      source.subscribe?.(() => void this.refreshResults(foldedQuery, controller.signal)),
     );
     this.results = results;
     this.cancelSearch = () => {
@@ -135,6 +156,22 @@ export class SearchStore {
           Math.min(direction, 0)
         : this.activeHitIndex + direction;
     this.activateHit((hitIndex + hitCount) % hitCount);
+  }
+
+  /** Keeps the current hits on screen, and the active one active, until the new ones are complete. */
+  private async refreshResults(foldedQuery: string, signal: AbortSignal): Promise<void> {
+    const results = (this.latestRefresh = new SearchResults(this.sources, foldedQuery));
+    runInAction(() => (this.isRefreshing = true));
+    await results.runSearch(signal);
+    if (signal.aborted || results !== this.latestRefresh) return;
+    runInAction(() => {
+      const { activeHit } = this;
+      if (activeHit && activeHit.indexInPage >= results.countHitsOnPage(activeHit.pageIndex)) {
+        this.activeHit = null;
+      }
+      this.results = results;
+      this.isRefreshing = false;
+    });
   }
 
   private async revealHit(results: SearchResults, hit: SearchHit): Promise<void> {

@@ -33,5 +33,8 @@ function createSearch(textSource: PageTextSource, foldedQuery: string): SourceSe
 
 /** Finds the text of a PDF's pages. */
 export function createPageTextHitSource(textSource: PageTextSource): HitSource {
-  return { createSearch: (foldedQuery) => createSearch(textSource, foldedQuery), subscribe: null };
+  return {
+    createSearch: (foldedQuery) => createSearch(textSource, foldedQuery),
+    subscribe: (listener) => textSource.subscribe(listener),
+  };
 }

@@ -5,6 +5,7 @@ import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { useShortcut } from '../../editor/useShortcut';
 import { useServices } from '../../services/AppServices';
 import type { Storage } from '../../storage/api/Storage';
+import { DocumentRecognition } from './DocumentRecognition';
 import type { HitSource } from './HitSource';
 import { createPageTextHitSource } from './pageTextHits';
 import { createSearchOverlay } from './searchOverlay';
@@ -46,12 +47,13 @@ function listHitSources({ editor, textSource }: ReaderContext, storage: Storage)
 export function useSearchFeature(
   reader: ReaderContext,
 ): EditorFeature & { readonly store: SearchStore } {
-  const { storage } = useServices();
+  const { storage, textRecogniser } = useServices();
   const feature = useMemo(() => {
     const { kind } = reader.editor.session.document;
-    const store = new SearchStore(reader, kind, listHitSources(reader, storage));
+    const recognition = new DocumentRecognition(textRecogniser, reader.editor);
+    const store = new SearchStore(reader, kind, listHitSources(reader, storage), recognition);
     return { store, overlays: [createSearchOverlay(store)] };
-  }, [reader, storage]);
+  }, [reader, storage, textRecogniser]);
   const { store } = feature;
   useShortcut('find', () => store.focusField());
   useBackgroundIndexing(reader);
@@ -65,5 +67,14 @@ export function useSearchFeature(
       store.resetSearch();
     };
   }, [reader, store]);
+  // A search does not wait for the other documents in the recognition queue.
+  useEffect(
+    () =>
+      reaction(
+        () => store.isRecognising,
+        (isRecognising) => isRecognising && store.recognition?.startAtCurrentPage(),
+      ),
+    [store],
+  );
   return feature;
 }
