@@ -19,6 +19,11 @@ export class DocumentRegistry {
     return this.referenceCountsById.has(documentId);
   }
 
+  /** Observable. False once the last view has closed, or `lockSession` has closed the PDF. */
+  hasOpenPdf(documentId: string): boolean {
+    return !!this.sessionsById.get(documentId)?.pdfSession;
+  }
+
   /** Holds a reference to the document's session until `signal` aborts. */
   async openSession(documentId: string, signal: AbortSignal): Promise<DocumentSession> {
     const loadedSession = this.sessionsById.get(documentId) ?? (await this.loadSession(documentId));

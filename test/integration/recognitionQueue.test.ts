@@ -199,6 +199,19 @@ it('keeps the text of a protected PDF in memory, and exports it while it is open
   expect(await app.readTexts(session.document)).toEqual(['']);
 });
 
+it('ends the job of a protected PDF that is locked, and discards its password', async () => {
+  const app = startApp(await createTestStorage());
+  const scan = await app.addScan(1, PASSWORD);
+  const session = await app.documents.openSession(scan.id, signal);
+  await session.loadContent();
+  app.onRecognise.mockImplementation(() => session.closePdf());
+  app.recogniser.prioritiseDocument(scan.id, session.model.pages[0].id);
+  await when(() => app.pdfSessions.sessionCount === 0);
+  expect(app.pdfSessions.isLocked(scan)).toBe(true);
+  expect(app.recogniser.getJob(scan.id)).toBeUndefined();
+  expect(app.recogniser.getFailure(scan.id)).toBeUndefined();
+});
+
 it('starts no page during a stroke', async () => {
   const app = startApp(await createTestStorage());
   const scan = await app.addScan(1);

@@ -89,7 +89,7 @@ describe.each([
     return requestCount;
   }
 
-  async function expectRecognition({ openBytes }: Awaited<ReturnType<typeof startEngine>>) {
+  async function expectRecognition(openBytes: typeof engine.openBytes) {
     const pdf = await openBytes(await createScannedPdf([{ lines: ['Quarterly report'] }]));
     const { lines } = await pdf.recognisePage({ pageIndex: 0, defaultLanguage: 'eng' });
     expect(lines).toMatchObject([{ text: 'Quarterly report' }]);
@@ -117,7 +117,7 @@ describe.each([
   });
 
   it('recognises a scan with the assets beside the page', async () => {
-    await expectRecognition(engine);
+    await expectRecognition(engine.openBytes);
   }, 60_000);
 
   it('loads a fallback font', async () => {
@@ -159,14 +159,15 @@ describe.each([
     expect(partPaths.length > 0).toBe(hostName === 'WebKitGTK');
   });
 
-  it('receives files and fonts over the bridge if its workers cannot read them', async () => {
+  it('receives files, fonts and assets over the bridge if its workers cannot read them', async () => {
     const { openBytes, stopHost } = await startEngine(
       pageHtml.replace("connect-src 'self' blob: file:", 'connect-src blob:'),
     );
     onTestFinished(stopHost);
+    await expectRecognition(openBytes);
     const pdf = await openBytes(await createJapanesePdf('日本語'));
     expect(findInkBounds(decodeImage(await pdf.renderThumbnail(0, 400)))).not.toBeNull();
-  });
+  }, 120_000);
 
   it('fails with WEBASSEMBLY_DISABLED without WebAssembly, as in Lockdown Mode', async () => {
     const { openBytes, stopHost } = await startEngine(

@@ -33,6 +33,14 @@ export function renderWithPoppler(bytes: Uint8Array, options: RenderOptions = {}
   );
 }
 
+/** Returns `pdftotext`'s text of each page. */
+export function extractWithPoppler(bytes: Uint8Array, flags: readonly string[] = []): string[] {
+  const output = runWithTemporaryPdf(bytes, (filePath) =>
+    execFileSync('pdftotext', ['-q', ...flags, filePath, '-'], { maxBuffer: MAX_OUTPUT_BYTES }),
+  );
+  return String(output).split('\f').slice(0, -1);
+}
+
 /** Returns the warnings and errors of `qpdf --check`, without the file's path. */
 export function listQpdfProblems(bytes: Uint8Array, password?: string | null): string[] {
   return runWithTemporaryPdf(bytes, (filePath) => {

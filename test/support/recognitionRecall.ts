@@ -1,15 +1,38 @@
 /** Turns born-digital pages into scans, and scores recognised text against Poppler's. */
 import { execFileSync } from 'node:child_process';
+import path from 'node:path';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { PDFDocument } from 'pdf-lib';
 import { addScannedPage, type ScanDefects } from '../fixtures/scannedPdf';
 
-export interface SourcePage {
+interface SourcePage {
   readonly filePath: string;
   readonly pageNumber: number;
 }
 
 export const DEGRADED_SCAN: ScanDefects = { angleDegrees: 2, isDegraded: true };
+
+/** No constant of the recogniser was chosen on these pages. */
+const EVALUATION_PAGES = [
+  ['word-data-model-report.pdf', 5],
+  ['latex-two-column-conference-paper.pdf', 8],
+  ['signed-federal-register-three-column.pdf', 3],
+  ['indesign-us-constitution.pdf', 4],
+  ['encrypted-owner-only-copyright-summary.pdf', 3],
+  ['chrome-printed-wikipedia-article.pdf', 1],
+  ['word-two-column-marked-up.pdf', 2],
+  ['latex-plain-four-pages.pdf', 2],
+  ['latex-german-textbook-117-pages.pdf', 2],
+  ['latex-german-textbook-117-pages.pdf', 69],
+] as const;
+
+/** `directory` holds the corpus's PDFs. */
+export function listEvaluationPages(directory: string): SourcePage[] {
+  return EVALUATION_PAGES.map(([file, pageNumber]) => ({
+    filePath: path.join(directory, file),
+    pageNumber,
+  }));
+}
 
 function runPoppler(program: string, { filePath, pageNumber }: SourcePage, flags: string[]) {
   const pageFlags = ['-q', '-f', `${pageNumber}`, '-l', `${pageNumber}`];

@@ -11,7 +11,7 @@ import { orderFromPage, recognisePages } from './recognisePages';
 interface RecogniserServices {
   readonly storage: Pick<Storage, 'library' | 'pages' | 'recognition' | 'settings' | 'subscribe'>;
   readonly pdfSessions: Pick<PdfSessions, 'openSession' | 'isLocked'>;
-  readonly documents: Pick<DocumentRegistry, 'isOpen'>;
+  readonly documents: Pick<DocumentRegistry, 'hasOpenPdf'>;
 }
 
 /** Observable. */
@@ -166,7 +166,7 @@ export class TextRecogniser {
     if (document.encrypted) {
       // Closing a protected PDF must discard its password and its text.
       when(
-        () => !documents.isOpen(document.id),
+        () => !documents.hasOpenPdf(document.id),
         () => this.cancelJob(document.id),
         { signal },
       );

@@ -95,5 +95,5 @@ const useStyles = createThemedStyles((colors) => ({
   progress: { flex: 1, gap: spacing.sm },
   partialOffer: { justifyContent: 'space-between' },
   offer: { alignItems: 'center', gap: spacing.lg, padding: spacing.xl },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, fontSize: 15 },
 }));
