@@ -1,5 +1,6 @@
 import { action, computed, makeObservable, observableRef, observe } from 'mobx';
 import type { DocumentModel } from '../documents/DocumentModel';
+import type { InkStyle } from '../domain/ink/inkPath';
 import { TOOL_SETTINGS } from '../domain/settings';
 import type { Unsubscribe } from '../domain/task';
 import { INK_COLORS } from './inkColors';
@@ -18,19 +19,26 @@ export class Toolbox {
   readonly marker: InkTool;
   readonly eraser: EraserTool;
   activeTool: Tool;
+  /** The pen or the marker, whichever was active last. */
+  inkTool: InkTool;
   private readonly initialTool: Tool;
   private readonly previousTools = new WeakMap<Tool, Tool>();
 
-  constructor(context: InkToolContext & { readonly model: DocumentModel }, startsReading: boolean) {
+  constructor(
+    private readonly context: InkToolContext & { readonly model: DocumentModel },
+    startsReading: boolean,
+  ) {
     this.pen = new InkTool(context, PEN_BUTTON, TOOL_SETTINGS.pen, INK_COLORS.pen);
     this.marker = new InkTool(context, MARKER_BUTTON, TOOL_SETTINGS.marker, INK_COLORS.marker);
     this.eraser = new EraserTool(context.model, context.settings);
     this.initialTool = startsReading ? this.read : this.pen;
     this.activeTool = this.initialTool;
+    this.inkTool = this.pen;
     makeObservable(this, {
       activeTool: observableRef,
       isReading: computed,
-      inkTool: computed,
+      inkTool: observableRef,
+      activeInkType: computed,
       selectTool: action,
       exitTool: action,
       releaseFeatureTool: action,
@@ -41,9 +49,11 @@ export class Toolbox {
     return this.isActive(this.read);
   }
 
-  /** The active tool if it is an `InkTool`, otherwise the pen. */
-  get inkTool(): InkTool {
-    return this.activeTool instanceof InkTool ? this.activeTool : this.pen;
+  /** The kind of ink to expect next. Null while no pointer that the user is known to have writes. */
+  get activeInkType(): InkStyle['tool'] | null {
+    const { input, canStylusWrite } = this.activeTool;
+    const hasStylus = this.context.settings.getSetting(TOOL_SETTINGS.hasDetectedStylus);
+    return input === 'ink' || (canStylusWrite && hasStylus) ? this.inkTool.style.tool : null;
   }
 
   isActive(tool: Tool): boolean {
@@ -54,6 +64,7 @@ export class Toolbox {
     if (this.isActive(tool)) return;
     this.previousTools.set(tool, this.activeTool);
     this.activeTool = tool;
+    if (tool instanceof InkTool) this.inkTool = tool;
   }
 
   /** If `tool` is active, returns to the one from which it was selected. */

@@ -19,6 +19,7 @@ import {
   type OutlineBuilder,
 } from '../../domain/ink/outline';
 import { getWritableRect } from '../../domain/geometry/pageGeometry';
+import { getDarkPaperInkColor } from '../../domain/rendering/darkPaperInk';
 import { getDarkRegionPaint } from '../../domain/rendering/darkRegionPass';
 import { createTintPaint } from '../drawing/SkiaPainter';
 import { clipToRects, createOutlinePath } from '../drawing/skiaPaths';
@@ -66,13 +67,20 @@ function createActivePaint(paint: Paint): SkPaint {
   return createTintPaint(paint, BLEND_MODES[paint.blendMode]);
 }
 
-export function addActiveStroke(ink: ActiveInk, pageIndex: number, style: InkStyle): ActiveStroke {
+export function addActiveStroke(
+  ink: ActiveInk,
+  pageIndex: number,
+  style: InkStyle,
+  isOnDarkPaper = false,
+): ActiveStroke {
   'worklet';
+  const isLightened = isOnDarkPaper && style.tool === 'pen';
+  const color = isLightened ? getDarkPaperInkColor(style.color) : style.color;
   const stroke = {
     sequenceNumber: incrementRevision(ink),
     pageIndex,
     style,
-    paint: createActivePaint(getInkPaint(style)),
+    paint: createActivePaint(getInkPaint({ ...style, color })),
     finishedBuilder: Skia.PathBuilder.Make(),
     finishedPath: null,
     outline: createOutlineBuilder(style),

@@ -23,6 +23,8 @@ function createPenInput() {
     toolInput: 'ink',
     canFingerUseTool: false,
     inkStyle: { tool: 'pen', color: '#000000', widthPt: 2 },
+    canStylusWrite: false,
+    darkPageIndexes: [],
     canStoreInk: true,
     dragTargets: [],
   } as const;

@@ -54,15 +54,15 @@ function beginInkCapture(context: InputContext, sample: PointerSample): InkCaptu
   const camera = readCamera(context.sharedCamera);
   const pageIndex = findPageIndex(layout, camera, sample);
   const screenToPage = invertMatrix(getPageToScreenMatrix(layout, camera, pageIndex));
+  const { inkStyle, darkPageIndexes } = context.config.get();
   const capture = {
-    stroke: addActiveStroke(context.ink, pageIndex, context.config.get().inkStyle),
+    stroke: addActiveStroke(context.ink, pageIndex, inkStyle, darkPageIndexes.includes(pageIndex)),
     sampler: createStrokeSampler(screenToPage, sample.timeMs),
     holdSample: sample,
     shapePoints: null,
   };
   startHoldDetection(context, capture);
-  const { sequenceNumber } = capture.stroke;
-  scheduleOnRN(context.sendEvent, { type: 'strokeBegan', sequenceNumber, pageIndex });
+  scheduleOnRN(context.sendEvent, { type: 'strokeBegan', pageIndex });
   return capture;
 }
 

@@ -12,7 +12,10 @@ import { createActiveInk, type ActiveInk, type ActiveStroke } from './activeInk'
 export interface InputConfig {
   readonly toolInput: ToolInput;
   readonly canFingerUseTool: boolean;
+  readonly canStylusWrite: boolean;
   readonly inkStyle: InkStyle;
+  /** The pages near the view that are drawn on dark paper. */
+  readonly darkPageIndexes: readonly number[];
   /** While false, no stroke begins. */
   readonly canStoreInk: boolean;
   readonly dragTargets: readonly DragArea[];
@@ -37,7 +40,7 @@ export type CanvasEvent =
       readonly camera: Camera;
     }
   | { readonly type: 'multiFingerTap'; readonly fingerCount: number }
-  | { readonly type: 'strokeBegan'; readonly sequenceNumber: number; readonly pageIndex: number }
+  | { readonly type: 'strokeBegan'; readonly pageIndex: number }
   | { readonly type: 'stylusDetected' };
 
 export interface InkCapture {

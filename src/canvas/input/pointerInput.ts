@@ -106,13 +106,14 @@ function performActions(context: InputContext, actions: readonly InputAction[]):
 export function handlePointerSample(context: InputContext, sample: PointerSample): void {
   'worklet';
   const { sharedCamera } = context;
-  const { toolInput, canFingerUseTool } = context.config.get();
+  const { toolInput, canFingerUseTool, canStylusWrite } = context.config.get();
   const isDown = sample.phase === 'down';
   const { router } = context.state.get();
   const wasStylusDown = isStylusDown(router);
   const actions = routePointerSample(router, sample, {
     toolInput,
     canFingerUseTool,
+    canStylusWrite,
     isOnTarget: isDown && isOnDragTarget(context, sample),
     isOnScrubber:
       isDown &&

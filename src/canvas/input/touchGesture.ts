@@ -9,7 +9,9 @@ import {
 } from 'react-native-gesture-handler';
 import type { PointerSample } from '../../domain/input/pointerEvent';
 
+/** Bits of `PointerEvent.buttons`. A stylus's barrel button is the secondary one. */
 const SECONDARY_BUTTON = 2;
+const ERASER_BUTTON = 32;
 /** Indexed by gesture-handler's `TouchEventType`, which it does not export. */
 const PHASES = ['cancel', 'down', 'move', 'up', 'cancel'] as const;
 
@@ -23,15 +25,17 @@ export function createSamples(event: GestureTouchEvent, originYDp = 0): PointerS
   const phase = PHASES[event.eventType];
   return event.changedTouches.map((touch) => {
     const deviceType = touch.pointerType === PointerType.MOUSE ? 'mouse' : 'touch';
+    const isStylus = touch.pointerType === PointerType.STYLUS;
     return {
       pointerId: touch.id,
-      pointerType: touch.pointerType === PointerType.STYLUS ? 'stylus' : deviceType,
+      pointerType: isStylus ? 'stylus' : deviceType,
       phase: phase === 'up' && touch.isCancelled ? 'cancel' : phase,
       x: touch.x,
       y: touch.y - originYDp,
       pressure: touch.pressure ?? 0,
       timeMs: nowMs - Math.round(touch.ageMs ?? 0),
       isSecondaryButton: deviceType === 'mouse' && touch.buttons === SECONDARY_BUTTON,
+      isErasing: isStylus && ((touch.buttons ?? 0) & (SECONDARY_BUTTON | ERASER_BUTTON)) !== 0,
     };
   });
 }

@@ -14,13 +14,18 @@ export interface PointerSample extends Point {
   readonly timeMs: number;
   /** Whether a mouse's right button is pressed. */
   readonly isSecondaryButton?: boolean;
+  /** Whether a stylus touches with its eraser end, or with its button pressed. */
+  readonly isErasing?: boolean;
 }
 
 /** What the active tool does with a pointer that operates it. */
 export type ToolInput = 'ink' | 'drag' | 'none';
 
-/** `target` began on a handle or a selection, and `scrub` on the scrubber's thumb. */
-export type CaptureKind = 'ink' | 'drag' | 'target' | 'longPress' | 'scrub';
+/**
+ * `target` began on a handle or a selection, and `scrub` on the scrubber's thumb. `erase` is a
+ * stylus while its samples have `isErasing`.
+ */
+export type CaptureKind = 'ink' | 'drag' | 'target' | 'longPress' | 'scrub' | 'erase';
 
 export type InputAction =
   | { readonly type: 'capture'; readonly kind: CaptureKind; readonly sample: PointerSample }

@@ -4,6 +4,7 @@ import { createPointerRouter, routePointerSample, type RoutingOptions } from './
 
 const POINTERS = {
   stylus: { pointerId: 0, pointerType: 'stylus' },
+  eraser: { pointerId: 0, pointerType: 'stylus', isErasing: true },
   finger: { pointerId: 1, pointerType: 'touch' },
   secondFinger: { pointerId: 2, pointerType: 'touch' },
   mouse: { pointerId: 3, pointerType: 'mouse' },
@@ -244,5 +245,66 @@ describe('in reading mode', () => {
         ['mouse', 'up', 10, 40],
       ),
     ).toEqual(['drag down 5', 'drag move 10', 'drag up 10']);
+  });
+});
+
+describe('a stylus in reading mode', () => {
+  const options = { ...READING, canStylusWrite: true };
+
+  it('writes, while a finger scrolls', () => {
+    expect(
+      describeSteps(
+        options,
+        ['stylus', 'down', 0, 0],
+        ['stylus', 'hold', 0, 0],
+        ['stylus', 'up', 40, 600],
+        ['finger', 'down', 0, 2000],
+        ['finger', 'move', 40, 2010],
+      ),
+    ).toEqual(['ink down 0', 'ink up 40', 'moveView']);
+  });
+
+  it('drags a target instead of writing on it', () => {
+    const steps = describeSteps({ ...options, isOnTarget: true }, ['stylus', 'down', 0, 0]);
+    expect(steps).toEqual(['target down 0']);
+  });
+});
+
+describe('the button of a stylus', () => {
+  it.each([STYLUS_WRITES, READING])('erases with tool input $toolInput', (options) => {
+    expect(
+      describeSteps(
+        options,
+        ['eraser', 'down', 0, 0],
+        ['eraser', 'move', 2, 10],
+        ['stylus', 'up', 2, 20],
+      ),
+    ).toEqual(['erase down 0', 'erase move 2', 'erase up 2']);
+  });
+
+  it('commits the stroke when pressed, and ignores the stylus and a palm after its release', () => {
+    expect(
+      describeSteps(
+        STYLUS_WRITES,
+        ['stylus', 'down', 0, 0],
+        ['stylus', 'move', 20, 10],
+        ['eraser', 'move', 40, 20],
+        ['stylus', 'move', 60, 30],
+        ['finger', 'down', 0, 900],
+        ['finger', 'move', 90, 910],
+        ['stylus', 'move', 80, 920],
+        ['eraser', 'move', 100, 930],
+        ['stylus', 'move', 120, 940],
+        ['stylus', 'up', 120, 950],
+      ),
+    ).toEqual([
+      'ink down 0',
+      'ink move 20',
+      'ink up 20',
+      'erase down 40',
+      'erase up 40',
+      'erase down 100',
+      'erase up 100',
+    ]);
   });
 });

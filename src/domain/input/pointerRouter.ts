@@ -15,6 +15,8 @@ import type { CaptureKind, InputAction, PointerSample, ToolInput } from './point
 export interface RoutingOptions {
   readonly toolInput: ToolInput;
   readonly canFingerUseTool: boolean;
+  /** Whether a stylus writes although `toolInput` is `none`. */
+  readonly canStylusWrite?: boolean;
   /** Whether a `down` sample is on a drag target. */
   readonly isOnTarget: boolean;
   /** Whether a `down` sample is on the scrubber's thumb. */
@@ -30,6 +32,8 @@ interface Capture {
   travelDp: number;
   /** Began on the scrubber's thumb, and its direction is not known yet. */
   canScrub: boolean;
+  /** The stylus's button was released. Until it is pressed again, the samples have no effect. */
+  isSuspended?: boolean;
 }
 
 export interface PointerRouter {
@@ -93,6 +97,7 @@ function continueCapture(
   capture.travelDp = Math.max(capture.travelDp, getDistance(capture.first, sample));
   if (sample.pointerType === 'stylus') router.lastStylusMs = sample.timeMs;
   if (sample.phase !== 'move') router.capture = null;
+  if (capture.isSuspended) return [];
   const actions: InputAction[] = [{ type: 'capture', kind: capture.kind, sample }];
   const canTap = capture.kind === 'drag' || capture.kind === 'target';
   if (canTap && sample.phase === 'up' && capture.travelDp <= SLOP_DP) {
@@ -126,10 +131,13 @@ function routeFirstPointer(
 ): InputAction {
   'worklet';
   const { toolInput, isOnTarget, isOnScrubber = false } = options;
+  if (sample.isErasing) return beginCapture(router, 'erase', sample);
   if (isOnTarget && !isOnScrubber) return beginCapture(router, 'target', sample);
   if (toolInput !== 'none' && canUseTool(sample, options))
     return beginCapture(router, toolInput, sample, isOnScrubber && sample.pointerType !== 'stylus');
   if (isOnScrubber) return beginCapture(router, 'scrub', sample);
+  if (sample.pointerType === 'stylus' && options.canStylusWrite)
+    return beginCapture(router, 'ink', sample);
   router.navigation = createNavigation(sample);
   return { type: 'beginNavigation' };
 }
@@ -200,6 +208,22 @@ function routeNavigation(
   return moveNavigationPointer(navigation, sample, expectsPalm ? PALM_SLOP_DP : SLOP_DP);
 }
 
+/**
+ * Ends the capture when the stylus's button changes during a contact. A release does not resume the
+ * tool, because a user who lifts the stylus a moment later would leave a stray stroke.
+ */
+function switchErasing(
+  router: PointerRouter,
+  capture: Capture,
+  sample: PointerSample,
+): InputAction[] {
+  'worklet';
+  const actions = continueCapture(router, capture, { ...capture.latest, phase: 'up' }).slice(0, 1);
+  if (sample.isErasing) actions.push(beginCapture(router, 'erase', { ...sample, phase: 'down' }));
+  else router.capture = { ...capture, latest: sample, isSuspended: true };
+  return actions;
+}
+
 function routeCapture(
   router: PointerRouter,
   capture: Capture,
@@ -212,6 +236,8 @@ function routeCapture(
     const phase = kind === 'ink' && first.pointerType !== 'touch' ? 'up' : 'cancel';
     return continueCapture(router, capture, { ...capture.latest, phase });
   }
+  if (sample.phase === 'move' && !sample.isErasing !== !capture.latest.isErasing)
+    return switchErasing(router, capture, sample);
   if (capture.canScrub && getDistance(first, sample) > SLOP_DP) {
     capture.canScrub = false;
     if (Math.abs(sample.y - first.y) > MIN_SCRUB_SLOPE * Math.abs(sample.x - first.x)) {

@@ -8,9 +8,8 @@ import {
   runInAction,
 } from 'mobx';
 import { scheduleOnUI } from 'react-native-worklets';
-import { getDistance } from '../../domain/geometry/geometry';
 import { createId } from '../../domain/id';
-import { SLOP_DP } from '../../domain/input/pointerRouter';
+import { isDarkPaper } from '../../domain/paper';
 import type { Unsubscribe } from '../../domain/task';
 import { createShapePoints, recogniseShape } from '../../domain/tools/shapeRecognition';
 import { reportStrokeStart, reportUserActivity } from '../../domain/userActivity';
@@ -19,6 +18,7 @@ import { waitForPresentation } from '../../canvas/drawing/picture';
 import type { Editor } from '../Editor';
 import { removeActiveStroke } from '../../canvas/input/activeInk';
 import { InputDispatcher } from './InputDispatcher';
+import { StrokeDispatcher } from './StrokeDispatcher';
 import { snapActiveStroke } from '../../canvas/input/inkCapture';
 import {
   createInputContext,
@@ -44,13 +44,16 @@ export class CanvasController {
   /** Referentially stable across tool changes, so that no page re-renders. */
   overlays: readonly PageOverlay[] = [];
   private readonly toolOverlay: PageOverlay = {
-    renderPageLayer: (layer, page) => this.editor.tools.activeTool.renderPageLayer?.(layer, page),
+    renderPageLayer: (layer, page) => {
+      const { activeTool, eraser } = this.editor.tools;
+      // A stylus's button erases whichever tool is active.
+      return (eraser.isErasing ? eraser : activeTool).renderPageLayer?.(layer, page);
+    },
   };
   private readonly selectionHandler: SelectionHandler;
   private readonly dispatcher: InputDispatcher;
+  private readonly strokeDispatcher: StrokeDispatcher;
   private stylusListener: (() => void) | undefined;
-  /** The `sequenceNumber` of the last stroke that cleared a selection. */
-  private deselectingSequenceNumber: number | null = null;
 
   constructor(
     readonly editor: Editor,
@@ -58,7 +61,9 @@ export class CanvasController {
   ) {
     this.scene = new Scene(editor, viewport);
     this.selectionHandler = new SelectionHandler(editor);
-    this.dispatcher = new InputDispatcher(editor.model, viewport, () => this.listInputHandlers());
+    const getHandlers = (): InputHandler[] => this.listInputHandlers();
+    this.dispatcher = new InputDispatcher(editor.model, viewport, getHandlers, editor.tools.eraser);
+    this.strokeDispatcher = new StrokeDispatcher(viewport, this.dispatcher, getHandlers);
     this.inputContext = createInputContext(viewport.sharedCamera, this.getInputConfig(), (event) =>
       this.handleEvent(event),
     );
@@ -126,7 +131,11 @@ export class CanvasController {
     return {
       toolInput: tools.activeTool.input,
       canFingerUseTool: canFingerUseTool(settings),
+      canStylusWrite: tools.activeTool.canStylusWrite ?? false,
       inkStyle: tools.inkTool.style,
+      darkPageIndexes: this.scene.pageViews
+        .filter(({ paperStyle }) => isDarkPaper(paperStyle))
+        .map(({ pageId }) => model.getPageIndex(pageId)),
       canStoreInk: model.saveQueue.status.canStoreInk,
       dragTargets,
     };
@@ -137,9 +146,10 @@ export class CanvasController {
     else if (event.type !== 'stylusDetected') reportUserActivity();
     switch (event.type) {
       case 'strokeBegan':
-        return this.handleStrokeStart(event.sequenceNumber, event.pageIndex);
+        this.editor.viewport.focusPage(event.pageIndex);
+        return this.strokeDispatcher.handleStrokeStart(this.editor.tools.isReading);
       case 'strokeFinished':
-        if (event.sequenceNumber === this.deselectingSequenceNumber && this.isTap(event.stroke))
+        if (!this.strokeDispatcher.handleStrokeEnd(event.stroke))
           return scheduleOnUI(removeActiveStroke, this.inputContext.ink, event.sequenceNumber);
         return void this.commitStroke(event.sequenceNumber, event.stroke).catch(
           this.editor.reportError,
@@ -168,21 +178,8 @@ export class CanvasController {
       settings.saveSetting(TOOL_SETTINGS.hasDetectedStylus, true).catch(reportError);
   }
 
-  private handleStrokeStart(sequenceNumber: number, pageIndex: number): void {
-    if (this.listInputHandlers().some(({ hasSelection }) => hasSelection))
-      this.deselectingSequenceNumber = sequenceNumber;
-    this.editor.viewport.focusPage(pageIndex);
-    for (const handler of this.listInputHandlers()) handler.handleStrokeStart?.();
-  }
-
-  private isTap({ points, pageIndex }: DrawnStroke): boolean {
-    const slopPt = SLOP_DP / this.viewport.getPageScale(pageIndex);
-    return points.every((point) => getDistance(points[0], point) <= slopPt);
-  }
-
   /** The UI thread keeps drawing the stroke until its tiles are on screen. */
   private async commitStroke(sequenceNumber: number, stroke: DrawnStroke): Promise<void> {
-    for (const handler of this.listInputHandlers()) handler.handleStrokeEnd?.(stroke);
     await this.editor.addStroke(stroke);
     await this.editor.waitUntilInkDrawn();
     await waitForPresentation();

@@ -81,7 +81,7 @@ const EditorScene = observer(function EditorScene({
     ink: inputContext.ink,
     // A selection can be dragged over other pages.
     topPageId: selection.items.at(0)?.pageId,
-    activeInkType: tools.isActive(tools.inkTool) ? tools.inkTool.style.tool : null,
+    activeInkType: tools.activeInkType,
   };
   return <SceneCanvas {...props} content={content} />;
 });

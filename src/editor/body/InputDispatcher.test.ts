@@ -23,7 +23,8 @@ async function createDispatcher() {
   const viewport = new Viewport(model, 5);
   viewport.setViewSize({ width: 416, height: 500 });
   const handlers: InputHandler[] = [];
-  const dispatcher = new InputDispatcher(model, viewport, () => handlers);
+  const eraser = new EraserTool(model, storage.settings);
+  const dispatcher = new InputDispatcher(model, viewport, () => handlers, eraser);
   const createSample = (phase, xPt: number) => {
     const { x, y } = viewport.mapRectToScreen(0, { x: xPt, y: 100, width: 0, height: 0 });
     return { pointerId: 1, pointerType: 'stylus', phase, x, y, pressure: 1, timeMs: 0 } as const;
@@ -32,7 +33,7 @@ async function createDispatcher() {
     model,
     content,
     handlers,
-    eraser: new EraserTool(model, storage.settings),
+    eraser,
     createVerticalStroke: (x: number) =>
       createPolylineStroke(
         [50, 150].map((y) => ({ x, y })),

@@ -1,4 +1,5 @@
-import { getDistance } from '../../domain/geometry/geometry';
+import { getDistance, type Point } from '../../domain/geometry/geometry';
+import { transformPoint } from '../../domain/geometry/matrix';
 import type { CaptureKind, PointerSample } from '../../domain/input/pointerEvent';
 import type { PagePointer } from '../../canvas/input/pagePointer';
 import type { DocumentModel, PendingEdit } from '../../documents/DocumentModel';
@@ -31,6 +32,7 @@ export class InputDispatcher {
     private readonly model: DocumentModel,
     private readonly viewport: Viewport,
     private readonly getHandlers: () => readonly InputHandler[],
+    private readonly eraser: Pick<InputHandler, 'beginDrag'>,
   ) {}
 
   listDragTargets(): DragTarget[] {
@@ -63,12 +65,14 @@ export class InputDispatcher {
     const pointer = this.createPagePointer(sample, camera);
     if (isDoubleTap) return this.handleDoubleTap(pointer);
     this.viewport.focusPage(pointer.pageIndex);
-    for (const handler of sortByPriority(this.getHandlers())) {
-      const result = handler.handleTap?.(pointer);
-      if (typeof result === 'object') this.model.applyChange(result);
-      if (result) return;
-    }
-    this.unhandledTap = sample;
+    if (!this.dispatchTap(pointer)) this.unhandledTap = sample;
+  }
+
+  /** Returns whether a handler consumed the tap at `point`, which was captured as a stroke. */
+  handleStylusTap(pageIndex: number, point: Point): boolean {
+    const screenPoint = transformPoint(this.viewport.getPageToScreenMatrix(pageIndex), point);
+    const sample = { ...screenPoint, pointerType: 'stylus' } as const;
+    return this.dispatchTap(this.createPagePointer(sample, this.viewport.camera, pageIndex));
   }
 
   handleSecondaryClick(sample: PointerSample, camera: Camera): void {
@@ -77,6 +81,14 @@ export class InputDispatcher {
     if (this.activeDrag) return;
     this.activateDrag(this.requestDrag('handleLongPress', pointer));
     this.endDrag();
+  }
+
+  private dispatchTap(pointer: PagePointer): boolean {
+    return sortByPriority(this.getHandlers()).some((handler) => {
+      const result = handler.handleTap?.(pointer);
+      if (typeof result === 'object') this.model.applyChange(result);
+      return result;
+    });
   }
 
   private handleDoubleTap(pointer: PagePointer): void {
@@ -91,7 +103,7 @@ export class InputDispatcher {
     const pointer = this.createPagePointer(sample, camera, target?.pageIndex);
     this.viewport.focusPage(pointer.pageIndex);
     this.activateDrag(
-      target?.beginDrag(pointer) ??
+      (kind === 'erase' ? this.eraser : target)?.beginDrag?.(pointer) ??
         this.requestDrag(kind === 'longPress' ? 'handleLongPress' : 'beginDrag', pointer) ??
         this.beginScrollDrag(pointer),
     );
@@ -141,7 +153,7 @@ export class InputDispatcher {
   }
 
   private createPagePointer(
-    sample: PointerSample,
+    sample: Pick<PointerSample, 'x' | 'y' | 'pointerType'>,
     camera: Camera,
     pageIndex = findPageIndex(this.viewport.layout, camera, sample),
   ): PagePointer {

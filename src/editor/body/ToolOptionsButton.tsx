@@ -8,14 +8,14 @@ interface ToolOptionsButtonProps {
   readonly isColorHidden?: boolean;
 }
 
-/** Opens the options of the active tool, or those of the pen if it has none. */
+/** Opens the options of the active tool, or those of the last ink tool if it has none. */
 export const ToolOptionsButton = observer(function ToolOptionsButton({
   tools,
   isColorHidden,
 }: ToolOptionsButtonProps): ReactNode {
   const anchorRef = useAnchorRef();
   const [isVisible, setIsVisible] = useState(false);
-  const { title, color, content } = tools.activeTool.options ?? tools.pen.options;
+  const { title, color, content } = tools.activeTool.options ?? tools.inkTool.options;
   return (
     <>
       <Touchable

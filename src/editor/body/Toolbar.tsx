@@ -3,19 +3,17 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Editor } from '../Editor';
 import {
-  ColorSwatch,
   createThemedStyles,
   IconButton,
   MenuButton,
   radii,
   spacing,
-  TOUCH_TARGET_STYLE,
-  Touchable,
+  TOUCH_TARGET_SIZE_DP,
 } from '../../ui';
 import type { EditorFeature } from '../EditorFeature';
 import { FeatureSlot } from '../FeatureSlot';
+import { InkPresets } from './InkPresets';
 import { ToolOptionsButton } from './ToolOptionsButton';
-import type { Toolbox } from '../Toolbox';
 import type { ToolbarTool } from '../tools/Tool';
 
 interface ToolbarProps {
@@ -27,38 +25,10 @@ interface ToolbarProps {
 }
 
 const MIN_FULL_WIDTH_DP = 720;
-const PRESET_COLOR_COUNT = 4;
-
-const PresetColors = observer(function PresetColors({ tools }: { tools: Toolbox }): ReactNode {
-  const styles = useStyles();
-  const { inkTool } = tools;
-  const inkStyle = inkTool.style;
-  const selectColor = (color: string): void => {
-    inkTool.setColor(color);
-    tools.selectTool(inkTool);
-  };
-  const presets = inkTool.colors.slice(0, PRESET_COLOR_COUNT);
-  const swatches = presets.map(({ name, color }) => (
-    <Touchable
-      key={color}
-      aria-label={`${name} ink`}
-      isActive={color === inkStyle.color}
-      onPress={() => selectColor(color)}
-      style={[styles.swatch, color === inkStyle.color && styles.activeSwatch]}
-    >
-      <ColorSwatch color={color} size={color === inkStyle.color ? 26 : 18} />
-    </Touchable>
-  ));
-  return (
-    <>
-      {swatches}
-      <ToolOptionsButton
-        tools={tools}
-        isColorHidden={presets.some(({ color }) => color === inkStyle.color)}
-      />
-    </>
-  );
-});
+/** Insert, Undo and Redo. */
+const FIXED_BUTTON_COUNT = 3;
+/** The gaps between the three trays, and beside them. */
+const TRAY_SPACING_DP = 4 * spacing.sm;
 
 /** One row. Where it is narrow it has eight slots, two of which change with a PDF's active tool. */
 export const Toolbar = observer(function Toolbar({
@@ -130,6 +100,9 @@ export const Toolbar = observer(function Toolbar({
       </View>
     );
   }
+  const slotCount = Math.floor((widthDp - TRAY_SPACING_DP) / TOUCH_TARGET_SIZE_DP);
+  const featureButtonCount = features.filter(({ toolButton }) => toolButton).length;
+  const usedSlotCount = Number(isPdf) + inkTools.length + featureButtonCount + FIXED_BUTTON_COUNT;
   return (
     <View role="toolbar" aria-label="Tools" style={styles.fullBar}>
       <View style={styles.tray}>
@@ -139,7 +112,7 @@ export const Toolbar = observer(function Toolbar({
         {insertButton}
       </View>
       <View style={styles.tray}>
-        <PresetColors tools={tools} />
+        <InkPresets tools={tools} slotCount={slotCount - usedSlotCount} />
       </View>
       <View style={styles.tray}>{historyButtons}</View>
     </View>
@@ -151,15 +124,12 @@ const useStyles = createThemedStyles((colors) => ({
   fullBar: {
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: spacing.lg,
+    gap: spacing.sm,
     paddingBottom: spacing.sm,
   },
   tray: {
     flexDirection: 'row',
-    gap: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
-  activeSwatch: { borderRadius: radii.control, backgroundColor: colors.accentSoft },
-  swatch: TOUCH_TARGET_STYLE,
 }));

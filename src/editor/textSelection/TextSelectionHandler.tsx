@@ -86,6 +86,10 @@ export class TextSelectionHandler implements InputHandler {
     return hadSelection;
   }
 
+  handleStrokeStart(): void {
+    this.selection.clearSelection();
+  }
+
   handleToolChange(): void {
     this.selection.clearSelection();
   }

@@ -36,6 +36,10 @@ export class EraserTool implements ToolbarTool {
     });
   }
 
+  get isErasing(): boolean {
+    return this.cursorPageId !== null;
+  }
+
   /** The drag that precedes a tap has already erased under it. */
   handleTap(): boolean {
     return true;

@@ -8,6 +8,7 @@ import { useServices } from '../../services/AppServices';
 import { useSetting } from '../../services/useSetting';
 import { Checkbox, ColorPicker, createThemedStyles, radii, Slider, spacing, Text } from '../../ui';
 import { canFingerUseTool } from './stylusMode';
+import { WidthPresets } from './WidthPresets';
 
 export interface InkOptionsProps {
   readonly setting: Setting<InkStyle>;
@@ -24,6 +25,7 @@ export const InkOptions = observer(function InkOptions({
   const [isShapeSnapEnabled, setShapeSnapEnabled] = useSetting(TOOL_SETTINGS.isShapeSnapEnabled);
   const [, setStylusMode] = useSetting(TOOL_SETTINGS.stylusMode);
   const { tool, color, widthPt } = inkStyle;
+  const setWidth = (value: number): void => setInkStyle({ ...inkStyle, widthPt: value });
   return (
     <>
       <View aria-hidden style={styles.preview}>
@@ -44,7 +46,12 @@ export const InkOptions = observer(function InkOptions({
         onChange={(value) => setInkStyle({ ...inkStyle, color: value })}
       />
       <View style={styles.row}>
-        <Text variant="label">Width</Text>
+        <Text variant="label" style={styles.fill}>
+          Width
+        </Text>
+        <WidthPresets inkStyle={inkStyle} onChange={setWidth} />
+      </View>
+      <View style={styles.row}>
         <Slider
           label="Width"
           value={widthPt}
@@ -52,8 +59,8 @@ export const InkOptions = observer(function InkOptions({
           min={1}
           max={20}
           step={0.5}
-          onChange={(value) => setInkStyle({ ...inkStyle, widthPt: value })}
-          style={styles.slider}
+          onChange={setWidth}
+          style={styles.fill}
         />
         <Text isTabular style={styles.widthText}>{`${widthPt} pt`}</Text>
       </View>
@@ -76,6 +83,6 @@ export const InkOptions = observer(function InkOptions({
 const useStyles = createThemedStyles((colors) => ({
   preview: { alignItems: 'center', borderRadius: radii.control, backgroundColor: colors.paper },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  slider: { flex: 1 },
+  fill: { flex: 1 },
   widthText: { minWidth: 56, textAlign: 'right' },
 }));

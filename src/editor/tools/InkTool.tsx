@@ -45,9 +45,9 @@ export class InkTool implements ToolbarTool {
     };
   }
 
-  setColor(color: string): void {
+  updateStyle(fields: Partial<InkStyle>): void {
     const { settings, reportError } = this.context;
-    settings.saveSetting(this.setting, { ...this.style, color }).catch(reportError);
+    settings.saveSetting(this.setting, { ...this.style, ...fields }).catch(reportError);
   }
 
   /** Returns null for a stroke that lies entirely outside its page. */

@@ -30,6 +30,8 @@ export interface ToolOptions {
 export interface Tool extends InputHandler {
   /** With `none`, every pointer navigates, and handlers receive taps and long presses. */
   readonly input: ToolInput;
+  /** With input `none`: a stylus writes with `Toolbox.inkTool`, and only its taps reach handlers. */
+  readonly canStylusWrite?: boolean;
   readonly targets?: ToolTargets;
   readonly options?: ToolOptions;
 }

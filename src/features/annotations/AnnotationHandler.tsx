@@ -67,6 +67,10 @@ export class AnnotationHandler implements InputHandler {
     return interaction !== undefined && this.tapCycle.handleTap(pointer);
   }
 
+  handleStrokeStart(): void {
+    this.annotations.activateAnnotation(null);
+  }
+
   handleToolChange(): void {
     this.annotations.activateAnnotation(null);
   }

@@ -68,6 +68,7 @@ it('activates overlapping marks and a comment in sequence, and then leaves the t
       pageIndex: 0,
       point: { x: 110, y: 105 },
       scale: 1,
+      pointerType: 'touch',
     });
     return isHandled && (store.activeAnnotation?.type ?? store.activeComments[0].noteText);
   });

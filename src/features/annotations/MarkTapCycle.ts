@@ -4,7 +4,7 @@ import type { CommentCache } from './CommentCache';
 import { listTappedMarks } from './listTappedMarks';
 import { isIconAnnotation, isItemMovable } from '../../domain/items/itemOperations';
 
-type Tap = Pick<PagePointer, 'pageId' | 'pageIndex' | 'point' | 'scale'>;
+type Tap = Pick<PagePointer, 'pageId' | 'pageIndex' | 'point' | 'scale' | 'pointerType'>;
 
 /**
  * Repeated taps on overlapping marks activate one at a time, from the top: the user's annotations,

@@ -1,5 +1,5 @@
+import type { PagePointer } from '../../canvas/input/pagePointer';
 import type { PageContent } from '../../documents/PageContent';
-import type { Point } from '../../domain/geometry/geometry';
 import { isAnnotation, isItemHit } from '../../domain/items/itemOperations';
 import type { Annotation } from '../../domain/items/pageItems';
 import { isAnyRectHit } from '../../domain/items/rectItem';
@@ -8,6 +8,8 @@ import { sortInDrawingOrder } from '../../domain/rendering/displayList';
 
 /** Tried in order, so that a mark under the pointer takes precedence over one beside it. */
 const TAP_TOLERANCES_DP = [0, 6, 14];
+/** A stylus is precise, and its tap beside a mark writes a dot. */
+const STYLUS_TAP_TOLERANCES_DP = [0, 2];
 
 export interface TappedMarks {
   /** From top to bottom. */
@@ -20,10 +22,12 @@ export interface TappedMarks {
 export function listTappedMarks(
   content: PageContent,
   pageComments: readonly EmbeddedAnnotation[],
-  { point, scale }: { readonly point: Point; readonly scale: number },
+  { point, scale, pointerType }: Pick<PagePointer, 'point' | 'scale' | 'pointerType'>,
 ): TappedMarks {
   const pageAnnotations = sortInDrawingOrder(content.objects).filter(isAnnotation).reverse();
-  for (const toleranceDp of TAP_TOLERANCES_DP) {
+  for (const toleranceDp of pointerType === 'stylus'
+    ? STYLUS_TAP_TOLERANCES_DP
+    : TAP_TOLERANCES_DP) {
     const tolerancePt = toleranceDp / scale;
     const strokes = content.strokeIndex.findIntersectingStrokes(
       { start: point, end: point },

@@ -62,6 +62,7 @@ export const ZoomStrip = observer(function ZoomStrip({
           viewport={zoomWindow.viewport}
           handlers={[zoomWindow.stripHandler]}
           lifecycle={lifecycle}
+          isNightMode={editor.isNightMode}
         />
         <View style={styles.advanceZone} />
       </View>
