@@ -36,6 +36,8 @@ export const PageFrames = observer(function PageFrames({
     const errorMessage = describeFailure(scene, pageId);
     const hasFailed = errorMessage !== null;
     const strokeCount = model.contents.getContent(pageId)?.strokeCount ?? 0;
+    const pageCount = model.storedPages.length;
+    const name = pageIndex < pageCount ? `Page ${pageIndex + 1} of ${pageCount}` : 'New page';
     const { x, y, width, height } = getPageScreenRect(viewport.layout, idleCamera, pageIndex);
     return (
       <View
@@ -43,7 +45,7 @@ export const PageFrames = observer(function PageFrames({
         testID={`page-${pageIndex}`}
         accessible={!hasFailed}
         role={hasFailed ? 'group' : 'img'}
-        aria-label={`Page ${pageIndex + 1} of ${model.pages.length}, ${strokeCount} ${strokeCount === 1 ? 'stroke' : 'strokes'}`}
+        aria-label={`${name}, ${strokeCount} ${strokeCount === 1 ? 'stroke' : 'strokes'}`}
         aria-busy={!viewport.isIdle || isLoadingPictures() || !(hasFailed || view?.isDrawn)}
         style={{ position: 'absolute', left: x, top: y, width, height, justifyContent: 'center' }}
       >

@@ -2,6 +2,7 @@ import { action, computed, makeObservable, observable, observableRef, untracked 
 import {
   applyPageChanges,
   composeChangeSets,
+  hasPageChanges,
   invertChangeSet,
   isEmptyChangeSet,
   type ChangeSet,
@@ -32,6 +33,8 @@ export class DocumentModel {
   readonly saveQueue: SaveQueue;
   canUndo = false;
   canRedo = false;
+  /** If set, the last of `pages`. The first change that adds an item to it stores it. */
+  provisionalPage: Page | null = null;
   private readonly history = new UndoHistory();
   private readonly listeners = new Set<(change: ChangeSet) => void>();
   private readonly changeRules = new Set<ChangeRule>();
@@ -47,8 +50,11 @@ export class DocumentModel {
   ) {
     this.saveQueue = createSaveQueue(items, documentId);
     this.contents = new PageContentCache(items, this.unsavedItems);
-    makeObservable<this, 'pageIndexesById' | 'showChange' | 'storeChange'>(this, {
+    makeObservable<this, 'pageIndexesById' | 'showChange' | 'recordChange' | 'storeChange'>(this, {
       pages: observableRef,
+      provisionalPage: observableRef,
+      storedPages: computed({ keepAlive: true }),
+      offerPage: action,
       canUndo: observable,
       canRedo: observable,
       pageIndexesById: computed({ keepAlive: true }),
@@ -59,8 +65,21 @@ export class DocumentModel {
       undo: action,
       redo: action,
       showChange: action,
+      recordChange: action,
       storeChange: action,
     });
+  }
+
+  /** `pages` without `provisionalPage`: those to count, list and edit. */
+  get storedPages(): readonly Page[] {
+    return this.provisionalPage ? this.pages.slice(0, -1) : this.pages;
+  }
+
+  /** Makes `page` the `provisionalPage`, unless there is one. Any change of the pages withdraws it. */
+  offerPage(page: Page): void {
+    if (this.provisionalPage) return;
+    this.provisionalPage = page;
+    this.pages = [...this.pages, page];
   }
 
   /** Returns -1 for a page that is not in the document. */
@@ -82,7 +101,8 @@ export class DocumentModel {
     const storedIds = new Set(storedPages.map(({ id }) => id));
     this.contents.discardPages((pageId) => !storedIds.has(pageId) || this.getPageIndex(pageId) < 0);
     this.unsavedItems.dropSavedVersions();
-    this.history.rebaseSteps(this.pages, storedPages);
+    this.history.rebaseSteps(this.storedPages, storedPages);
+    this.provisionalPage = null;
     this.pages = storedPages;
     this.publishChange({ added: [], removed: [] });
   }
@@ -167,22 +187,31 @@ export class DocumentModel {
   }
 
   private replayChange(change: ChangeSet | null): ChangeSet | null {
-    if (change) {
-      this.showChange(change);
-      this.storeChange(change);
+    if (!change) return null;
+    const { added, removed, insertedPages = [], removedPages = [] } = change;
+    this.showChange(change);
+    for (const { page, pageIndex, wasProvisional } of removedPages) {
+      if (wasProvisional && pageIndex === this.pages.length) this.offerPage(page);
     }
-    return change;
+    this.storeChange(change);
+    // A page that only becomes or stops being provisional is no visible change.
+    return [...insertedPages, ...removedPages].some((entry) => entry.wasProvisional)
+      ? { added, removed }
+      : change;
   }
 
   private showChange(change: ChangeSet): void {
-    this.pages = applyPageChanges(this.pages, change);
+    if (hasPageChanges(change)) {
+      this.pages = applyPageChanges(this.storedPages, change);
+      this.provisionalPage = null;
+    }
     this.unsavedItems.trackChange(change);
     this.contents.applyChange(change);
   }
 
   private recordChange(shownChange: ChangeSet, mergeKey?: string): void {
     if (isEmptyChangeSet(shownChange)) return;
-    let change = shownChange;
+    let change = this.includeProvisionalPage(shownChange);
     for (const deriveChange of this.changeRules) {
       const derivedChange = deriveChange(change);
       this.showChange(derivedChange);
@@ -190,6 +219,18 @@ export class DocumentModel {
     }
     this.history.recordChange(change, mergeKey);
     this.storeChange(change);
+  }
+
+  /** Adds the insertion of `provisionalPage` to a change that puts an item on it. */
+  private includeProvisionalPage(change: ChangeSet): ChangeSet {
+    const page = this.provisionalPage;
+    if (!page || !change.added.some(({ pageId }) => pageId === page.id)) return change;
+    const pageIndex = this.pages.length - 1;
+    this.provisionalPage = null;
+    return {
+      ...change,
+      insertedPages: [{ page, pageIndex, isCreated: true, wasProvisional: true }],
+    };
   }
 
   private storeChange(change: ChangeSet): void {

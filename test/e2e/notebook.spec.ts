@@ -1,7 +1,7 @@
 import { expect, expectAccessible, getButton, TALL_PHONE, test } from '../support/app';
 import { reloadAfterSaving } from '../support/saving';
 import { capturePage, dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
-import { expectExportToMatchScreen, pressAction } from '../support/editor';
+import { expectExportToMatchScreen, pressAction, shareDocument } from '../support/editor';
 import {
   createNotebook,
   getLibraryItem,
@@ -9,6 +9,7 @@ import {
   submitDialogText,
 } from '../support/library';
 import { getPixel } from '../support/bitmap';
+import { readPdfPages } from '../support/pdfReader';
 
 test.use({ viewport: TALL_PHONE });
 
@@ -85,4 +86,22 @@ test('page edits are undoable, and the notebook reopens under its new name at it
   const { width, height } = await waitForPage(page, 2);
   expect(width / height).toBeCloseTo(792 / 612, 2);
   await expect(page.getByTestId('page-0')).toBeHidden();
+});
+
+test('the next page is offered near the end and by a pull, and counts once written on', async ({
+  page,
+}) => {
+  const nextPage = page.getByTestId('page-1');
+  await dragOnPage(page, '0.2,0.9 0.8,0.9');
+  await expect(nextPage).toHaveAccessibleName('New page, 0 strokes');
+  await expect(page.getByTestId('page-0')).toHaveAccessibleName('Page 1 of 1, 1 stroke');
+  await page.mouse.wheel(0, 2000);
+  await expect.poll(async () => (await waitForPage(page, 1)).y).toBeLessThan(300);
+  await dragOnPage(page, '0.2,0.2 0.8,0.2', 1);
+  await expect(nextPage).toHaveAccessibleName('Page 2 of 2, 1 stroke');
+  await page.mouse.wheel(0, 200);
+  await expect(page.getByTestId('page-2')).toHaveAccessibleName('New page, 0 strokes');
+  await getButton(page, 'Undo').click();
+  await expect(nextPage).toHaveAccessibleName('New page, 0 strokes');
+  expect(await readPdfPages(await shareDocument(page))).toHaveLength(1);
 });

@@ -15,6 +15,9 @@ export function createDocumentView() {
   const model = observable(
     {
       pages,
+      get storedPages(): readonly Page[] {
+        return model.pages;
+      },
       getPageIndex: (pageId: string): number => model.pages.findIndex(({ id }) => id === pageId),
       applyChange(change: ChangeSet) {
         model.pages = applyPageChanges(model.pages, change);

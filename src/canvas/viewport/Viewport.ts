@@ -32,7 +32,7 @@ import * as pageLayout from './pageLayout';
 import type { Camera, LayoutOptions, PageLayout } from './pageLayout';
 import { ScrollSpeed } from './ScrollSpeed';
 
-export type PageList = Pick<DocumentModel, 'pages' | 'getPageIndex'>;
+export type PageList = Pick<DocumentModel, 'pages' | 'storedPages' | 'getPageIndex'>;
 
 const IDLE_DELAY_MS = 90;
 const PUBLISH_DISTANCE_DP = 120;
@@ -104,8 +104,13 @@ export class Viewport {
     return this.focusedPageId === null ? -1 : this.model.getPageIndex(this.focusedPageId);
   }
 
-  /** The page on which page commands act. */
+  /** The page on which page commands act. It is never the provisional page. */
   get currentPageIndex(): number {
+    return Math.min(this.insertionPageIndex, this.model.storedPages.length - 1);
+  }
+
+  /** The page that receives an item which is not placed by a pointer. */
+  get insertionPageIndex(): number {
     if (this.focusedPageIndex >= 0) return this.focusedPageIndex;
     return Math.min(
       pageLayout.findCurrentPageIndex(this.layout, this.camera),
@@ -114,8 +119,7 @@ export class Viewport {
   }
 
   get position(): ReadingPosition {
-    const anchor = pageLayout.getViewAnchor(this.layout, this.camera, this.currentPageIndex);
-    return { pageId: this.model.pages[this.currentPageIndex].id, ...anchor };
+    return this.getPositionOnPage(this.currentPageIndex);
   }
 
   get screenRect(): Rect {
@@ -128,6 +132,11 @@ export class Viewport {
     const lastIndex = pageLayout.findPageIndex(this.layout, camera, { x: Infinity, y: y + height });
     const length = Math.min(lastIndex + 1, this.model.pages.length) - firstIndex;
     return Array.from({ length }, (_, offset) => firstIndex + offset);
+  }
+
+  getPositionOnPage(pageIndex: number): ReadingPosition {
+    const anchor = pageLayout.getViewAnchor(this.layout, this.camera, pageIndex);
+    return { pageId: this.model.pages[pageIndex].id, ...anchor };
   }
 
   /** Returns the centre of the part of the page that is in view, in page points. */

@@ -30,6 +30,8 @@ export interface SharedCamera {
   /** The width of the scrubber's thumb, which is 0 while it is hidden. */
   readonly thumbWidthDp: SharedValue<number>;
   readonly isScrubbing: SharedValue<boolean>;
+  /** How far the user has scrolled past the end of the document without moving the view. */
+  readonly pullDp: SharedValue<number>;
   /** The number of jumps from the JavaScript thread that the camera reflects. */
   readonly jumpCount: SharedValue<number>;
   readonly maxZoom: number;
@@ -51,6 +53,7 @@ export function createSharedCamera(
     isGestureActive: makeMutable(false),
     thumbWidthDp: makeMutable(0),
     isScrubbing: makeMutable(false),
+    pullDp: makeMutable(0),
     jumpCount: makeMutable(0),
     maxZoom,
     pixelRatio,
@@ -90,7 +93,10 @@ export function moveCamera(
   const camera = readCamera(sharedCamera);
   const { minZoom } = sharedCamera.layout.get();
   const zoom = clampValue(camera.zoom * scale, minZoom, sharedCamera.maxZoom);
-  writeCamera(sharedCamera, zoomCamera(camera, zoom, from, to), false);
+  const target = zoomCamera(camera, zoom, from, to);
+  const excessDp = target.y - getMaxOffset(sharedCamera.layout.get(), zoom).y;
+  sharedCamera.pullDp.set(scale === 1 ? Math.max(0, sharedCamera.pullDp.get() + excessDp) : 0);
+  writeCamera(sharedCamera, target, false);
 }
 
 export function flingCamera(sharedCamera: SharedCamera, velocity: Point): void {

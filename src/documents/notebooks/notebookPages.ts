@@ -1,9 +1,16 @@
 /** Undoable edits of a page list. A PDF supports inserted paper and `updatePage`. */
 import type { DocumentModel } from '../DocumentModel';
 import type { Page } from '../../domain/entities';
+import { transformRect } from '../../domain/geometry/matrix';
+import { getDisplayedSize, getPageToDisplayMatrix } from '../../domain/geometry/pageGeometry';
 import { createId } from '../../domain/id';
-import { assertPageCount } from '../../domain/limits';
+import { getItemBounds } from '../../domain/items/itemOperations';
+import { assertPageCount, MAX_PAGE_COUNT } from '../../domain/limits';
 import type { PageItem } from '../../domain/items/pageItems';
+import { getPageGeometry } from '../../domain/pages/page';
+
+/** The part of the last page's height below which an item is near the end of the document. */
+const END_ZONE_START_FRACTION = 0.75;
 
 async function loadPageItems(model: DocumentModel, page: Page): Promise<PageItem[]> {
   const content = await model.contents.loadContent(page.id);
@@ -17,7 +24,7 @@ export function insertPage(
   template: Page,
   items: readonly PageItem[] = [],
 ): void {
-  assertPageCount(model.pages.length + 1);
+  assertPageCount(model.storedPages.length + 1);
   const page = { ...template, id: createId() };
   model.applyChange({
     insertedPages: [{ page, pageIndex, isCreated: true }],
@@ -28,7 +35,22 @@ export function insertPage(
 
 /** Appends an empty page with the paper of the last one. */
 export function appendPage(model: DocumentModel): void {
-  insertPage(model, model.pages.length, model.pages[model.pages.length - 1]);
+  insertPage(model, model.storedPages.length, model.storedPages[model.storedPages.length - 1]);
+}
+
+/** Shows a provisional page with the paper of the last one. */
+export function offerNextPage(model: DocumentModel): void {
+  const { pages } = model;
+  if (pages.length < MAX_PAGE_COUNT)
+    model.offerPage({ ...pages[pages.length - 1], id: createId() });
+}
+
+export function isNearDocumentEnd({ pages }: DocumentModel, item: PageItem): boolean {
+  const page = pages[pages.length - 1];
+  const geometry = item.pageId === page.id && getPageGeometry(page);
+  if (!geometry) return false;
+  const { y, height } = transformRect(getPageToDisplayMatrix(geometry), getItemBounds(item));
+  return y + height > END_ZONE_START_FRACTION * getDisplayedSize(geometry).height;
 }
 
 export async function duplicatePage(model: DocumentModel, page: Page): Promise<void> {
@@ -40,11 +62,11 @@ export async function duplicatePage(model: DocumentModel, page: Page): Promise<v
 export async function deletePage(model: DocumentModel, page: Page): Promise<(() => void) | null> {
   const items = await loadPageItems(model, page);
   const pageIndex = model.getPageIndex(page.id);
-  if (pageIndex < 0 || model.pages.length === 1) return null;
+  if (pageIndex < 0 || model.storedPages.length === 1) return null;
   model.applyChange({ removedPages: [{ page, pageIndex }], removed: items, added: [] });
   return () => {
     if (model.getPageIndex(page.id) >= 0) return;
-    const insertedPages = [{ page, pageIndex: Math.min(pageIndex, model.pages.length) }];
+    const insertedPages = [{ page, pageIndex: Math.min(pageIndex, model.storedPages.length) }];
     model.applyChange({ insertedPages, added: items, removed: [] });
   };
 }

@@ -21,11 +21,11 @@ export class UndoHistory {
     return this.stacks.redoStack.length > 0;
   }
 
-  /** Consecutive changes with the same `mergeKey` become one step, or none if they cancel out. */
+  /** Consecutive changes with the same `mergeKey` become one step, or none if they cancel out. Only the first may change pages. */
   recordChange(change: ChangeSet, mergeKey?: string): void {
     const undoStack = [...this.stacks.undoStack];
     const previous = mergeKey && mergeKey === this.lastMergeKey ? undoStack.pop() : undefined;
-    const step = previous ? composeChangeSets([previous, change]) : change;
+    const step = previous ? { ...previous, ...composeChangeSets([previous, change]) } : change;
     const isEmpty = isEmptyChangeSet(step);
     const stacks = { undoStack, redoStack: [] };
     this.stacks = isEmpty ? stacks : pushStep(stacks, step);

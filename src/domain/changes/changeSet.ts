@@ -6,6 +6,8 @@ export interface IndexedPage {
   readonly pageIndex: number;
   /** Set by the change that creates the page. Its inverse puts nothing in the trash. */
   readonly isCreated?: boolean;
+  /** The page was provisional before this change, and is again after its inverse. */
+  readonly wasProvisional?: boolean;
 }
 
 /**

@@ -44,7 +44,7 @@ export class NavigationStore {
   }
 
   get pages(): readonly Page[] {
-    return this.editor.model.pages;
+    return this.editor.model.storedPages;
   }
 
   get currentPageIndex(): number {

@@ -17,7 +17,7 @@ const INITIAL_SIDE_PT = 340;
 
 async function addImage(editor: Editor, { fileId, sizePx }: ImportedImage): Promise<void> {
   const { model, viewport, selection } = editor;
-  const pageIndex = viewport.currentPageIndex;
+  const pageIndex = viewport.insertionPageIndex;
   const { width, height } = viewport.screenRect;
   const visibleFraction = Math.min(1, height / width) / viewport.camera.zoom;
   const scale = (INITIAL_SIDE_PT * visibleFraction) / Math.max(sizePx.width, sizePx.height);

@@ -50,7 +50,7 @@ function insertItems(
 /** Pastes at the centre of the view by default. */
 export function pasteItems(
   editor: Editor,
-  pageIndex = editor.viewport.currentPageIndex,
+  pageIndex = editor.viewport.insertionPageIndex,
   center = editor.viewport.getVisibleCenter(pageIndex),
 ): void {
   const source = clipboard.get();

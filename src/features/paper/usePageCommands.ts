@@ -51,7 +51,7 @@ export function usePageCommands(editor: Editor): PageCommands {
   }
 
   return {
-    appendPage: () => void addPage(editor, model.pages.length, () => appendPage(model)),
+    appendPage: () => void addPage(editor, model.storedPages.length, () => appendPage(model)),
     pageItems: [
       {
         label: `Insert page after page ${pageNumber}`,
@@ -67,7 +67,7 @@ export function usePageCommands(editor: Editor): PageCommands {
       {
         label: `Delete page ${pageNumber}`,
         icon: 'trash',
-        isDisabled: model.pages.length === 1,
+        isDisabled: model.storedPages.length === 1,
         onPress: () =>
           void deleteWithUndo().catch((error: unknown) =>
             showError(error, `Couldn’t delete page ${pageNumber}`),

@@ -159,7 +159,10 @@ export class ZoomWindow {
   }
 
   private moveIntoMainView(minZoom: number): void {
-    const { pageId, xFraction, yFraction, zoom } = this.mainView.viewport.position;
+    const { viewport } = this.mainView;
+    const { pageId, xFraction, yFraction, zoom } = viewport.getPositionOnPage(
+      viewport.insertionPageIndex,
+    );
     this.viewport.setPosition({
       pageId,
       xFraction: Math.max(0, xFraction),
@@ -192,7 +195,10 @@ export class ZoomWindow {
       this.returnTarget = null;
       viewport.setPosition(returnTarget.position);
     } else if (!this.isInMainView(frame.pageIndex, frame.rect)) {
-      this.returnTarget ??= { position: viewport.position, rect: frame.rect };
+      this.returnTarget ??= {
+        position: viewport.getPositionOnPage(frame.pageIndex),
+        rect: frame.rect,
+      };
       this.moveIntoMainView(viewport.camera.zoom);
     }
   }

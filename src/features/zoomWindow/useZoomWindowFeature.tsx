@@ -1,19 +1,15 @@
 import { untracked } from 'mobx';
 import { useMemo, useState } from 'react';
 import type { Editor } from '../../editor/Editor';
-import { appendPage } from '../../documents/notebooks/notebookPages';
-import { showError, showToast, useBackHandler } from '../../ui';
+import { offerNextPage } from '../../documents/notebooks/notebookPages';
+import { showToast, useBackHandler } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { ZoomStrip } from './ZoomStrip';
 import { createFrameHandler, ZoomWindow } from './ZoomWindow';
 
 function handleDocumentEnd({ model, pdf }: Editor): void {
-  try {
-    if (pdf) showToast('This is the last line of the last page');
-    else appendPage(model);
-  } catch (error) {
-    showError(error, 'Couldn’t add a page');
-  }
+  if (pdf) showToast('This is the last line of the last page');
+  else offerNextPage(model);
 }
 
 export function useZoomWindowFeature(editor: Editor): EditorFeature {

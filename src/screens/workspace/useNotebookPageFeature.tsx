@@ -3,6 +3,7 @@ import type { Editor } from '../../editor/Editor';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
 import { PaperSheet } from '../../features/paper/PaperSheet';
+import { useNextPageOffer } from '../../features/paper/useNextPageOffer';
 import { usePageCommands } from '../../features/paper/usePageCommands';
 import { IconButton, type MenuItem } from '../../ui';
 
@@ -10,6 +11,7 @@ import { IconButton, type MenuItem } from '../../ui';
 export function useNotebookPageFeature(editor: Editor): EditorFeature {
   const [isPaperSheetVisible, setIsPaperSheetVisible] = useState(false);
   const { appendPage, pageItems } = usePageCommands(editor);
+  useNextPageOffer(editor);
   const paperItem: MenuItem = {
     label: `Paper for page ${editor.viewport.currentPageIndex + 1}`,
     icon: 'paper',
