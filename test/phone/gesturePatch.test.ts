@@ -42,17 +42,24 @@ it('fills every field of the generated iOS touch structs, in order', () => {
 });
 
 it.each([
-  ['apple/RNGestureHandlerPointerTracker.mm', /@"(\w+)" :/g, 'coalescedTouchesForTouch'],
+  [
+    'apple/RNGestureHandlerPointerTracker.mm',
+    /@"(\w+)" :/g,
+    'coalescedTouchesForTouch',
+    TOUCH_FIELDS,
+  ],
   [
     'android/src/main/java/com/swmansion/gesturehandler/core/GestureHandler.kt',
     /put\w+\("(\w+)"/g,
     'getHistoricalEventTime',
+    // An Apple Pencil has no button.
+    TOUCH_FIELDS.toSpliced(TOUCH_FIELDS.indexOf('x'), 0, 'buttons'),
   ],
 ])(
   'reports every field, and the samples between two frames, in %s',
-  (path, keyPattern, historyApi) => {
+  (path, keyPattern, historyApi, expectedFields) => {
     const source = readSource(path);
-    expect(listMatches(source, keyPattern)).toEqual(TOUCH_FIELDS);
+    expect(listMatches(source, keyPattern)).toEqual(expectedFields);
     expect(source).toContain(historyApi);
   },
 );
