@@ -62,7 +62,11 @@ export class Toolbox {
 
   selectTool(tool: Tool): void {
     if (this.isActive(tool)) return;
-    this.previousTools.set(tool, this.activeTool);
+    const { activeTool, previousTools } = this;
+    previousTools.set(
+      tool,
+      (activeTool.isTransient && previousTools.get(activeTool)) || activeTool,
+    );
     this.activeTool = tool;
     if (tool instanceof InkTool) this.inkTool = tool;
   }

@@ -128,12 +128,12 @@ const TYPE_CASES: TypeCase[] = [
   {
     name: 'Signature',
     subtype: null,
-    center: { x: CROP_BOX.width / 2, y: CROP_BOX.height / 2 },
+    center: TARGET_POINT,
     async addMark(page, pageIndex) {
-      await page.getByRole('button', { name: 'Report.pdf' }).click();
-      await submitDialogText(page, String(pageIndex + 1));
       await pressButtons(page, 'Insert', 'Signature');
       await (pageIndex === 0 ? drawSignature(page) : pressButtons(page, 'Place signature 1'));
+      await expect(page.getByRole('dialog')).toBeHidden();
+      await clickOnPage(page, getPageFractions(pageIndex, TARGET_POINT), pageIndex);
     },
   },
 ];
@@ -212,6 +212,8 @@ test('keeps a placed signature when the saved one is deleted', async ({ page }) 
   await openFixturePdf(page, { pages: 1 });
   await pressButtons(page, 'Insert', 'Signature');
   await drawSignature(page);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await clickOnPage(page, [0.5, 0.5]);
   await pressButtons(page, 'Insert', 'Signature', 'Delete signature 1');
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('signature-pad')).toBeVisible();

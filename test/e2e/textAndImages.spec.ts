@@ -106,14 +106,27 @@ test('a text box on a rotated PDF page is edited by a tap, and disappears when e
   await expect(input).toBeFocused();
   await page.keyboard.type(' twice');
   await expect(input).toHaveValue('Approved twice');
+  const [start] = await mapFractions(page, [[0.2, 0.5]]);
+  const inputBox = (await input.boundingBox())!;
+  expect(Math.hypot(inputBox.x - start.x, inputBox.y + inputBox.height / 2 - start.y)).toBeLessThan(
+    4,
+  );
   await input.fill('');
   await pressButtons(page, 'Done');
   await expect.poll(() => hasPageChanged(page, blankPage)).toBe(false);
   await pressButtons(page, 'Undo');
   await expect.poll(() => hasPageChanged(page, blankPage)).toBe(true);
 
+  await pressButtons(page, 'Insert', 'Tick');
+  await tapOnPage(page, [0.7, 0.7]);
+  await expect(getButton(page, 'Duplicate')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Duplicate')).toBeHidden();
+
   const [{ annotations }] = await readPdfPages(await expectExportToMatchScreen(page));
-  expect(annotations).toMatchObject([{ subtype: 'FreeText', contents: 'Approved' }]);
+  expect(annotations).toMatchObject(
+    ['Approved', '✔'].map((contents) => ({ subtype: 'FreeText', contents })),
+  );
 
   await searchText(page, 'approved', 'No results');
   await page.getByRole('tab', { name: 'Notes' }).click();

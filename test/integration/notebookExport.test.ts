@@ -36,6 +36,27 @@ it('writes one page per notebook page, with its size and paper', async () => {
   expect(info).toMatchObject({ Title: 'Wykład (1)' });
 });
 
+it('draws the colour and the dots of paper, and legible ink on dark paper', async () => {
+  const items = [
+    createPolylineStroke([{ x: 50, y: 50 }], { color: '#000000', widthPt: 8 }),
+    createPolylineStroke([{ x: 106, y: 50 }], { tool: 'marker', color: '#ffd60a', widthPt: 14 }),
+  ];
+  const output = await exportNotebook([
+    { paperStyle: 'blank-dark', items },
+    { paperStyle: 'dotted-cream', items },
+  ]);
+  const [dark, cream] = await Promise.all(
+    [0, 1].map((pageIndex) => renderWithPdfJs(output, { pageIndex, pixelsPerPoint: 4 })),
+  );
+  const paperColor = getPixel(dark, { x: 20, y: 20 });
+  expect(paperColor).toEqual([0x20, 0x25, 0x23]);
+  expect(Math.min(...getPixel(dark, { x: 200, y: 200 }))).toBeGreaterThan(230);
+  expect(getColorDistance(getPixel(dark, { x: 424, y: 200 }), paperColor)).toBeGreaterThan(50);
+  expect(getPixel(cream, { x: 200, y: 200 })).toEqual([0, 0, 0]);
+  expect(getPixel(cream, { x: 85, y: 56 })).toEqual([0xfb, 0xf4, 0xdf]);
+  expect(getPixel(cream, { x: 56, y: 56 })).toEqual([0xa9, 0x9c, 0x79]);
+});
+
 // From 200 strokes of one tool, the ink workers draw them.
 it.each(
   (['notebook', 'notes', 'flattened'] as const).flatMap((mode) =>

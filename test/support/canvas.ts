@@ -6,6 +6,7 @@ import type { Bitmap } from './bitmap';
 
 export interface PenPoint extends Point {
   readonly pressure?: number;
+  readonly isButtonPressed?: boolean;
 }
 
 function getPageElement(page: Page, pageIndex: number) {
@@ -57,15 +58,15 @@ export async function connectPointers(page: Page) {
   const session = await page.context().newCDPSession(page);
   const sendPenEvent = (
     type: 'mousePressed' | 'mouseMoved' | 'mouseReleased',
-    { x, y, pressure = 0.5 }: PenPoint,
+    { x, y, pressure = 0.5, isButtonPressed }: PenPoint,
   ) =>
     session.send('Input.dispatchMouseEvent', {
       type,
       x,
       y,
       pointerType: 'pen',
-      button: 'left',
-      buttons: type === 'mouseReleased' ? 0 : 1,
+      button: isButtonPressed ? 'right' : 'left',
+      buttons: type === 'mouseReleased' ? 0 : 1 + Number(isButtonPressed ?? 0),
       clickCount: type === 'mouseMoved' ? 0 : 1,
       force: type === 'mouseReleased' ? 0 : pressure,
     });

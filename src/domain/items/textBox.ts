@@ -1,6 +1,6 @@
 /** A text box is laid out in ems, so moving or scaling it never changes its layout. */
 import * as z from 'zod/mini';
-import { clampValue, type Point, type Size } from '../geometry/geometry';
+import { clampValue, type Point, type Rect, type Size } from '../geometry/geometry';
 import {
   invertMatrix,
   multiplyMatrices,
@@ -88,6 +88,13 @@ export interface TextBoxLayout {
 export function getLayoutRequest(box: TextBox): TextBoxLayoutRequest {
   // Rounding removes the floating-point error of a resize.
   return { text: box.text, maxWidthEm: Math.round(100 * getSizeEm(box).width) / 100 };
+}
+
+/** Returns a rectangle, in ems, that holds the last glyph of `layout` and a caret after it. */
+export function getEndCaretRect({ sizeEm, glyphs }: TextBoxLayout): Rect {
+  const y = sizeEm.height - PADDING_EM - LINE_HEIGHT_EM;
+  const [, xEm = 0, baselineEm = 0] = glyphs.at(-1) ?? [];
+  return { x: baselineEm > y ? xEm : 0, y, width: 1 + PADDING_EM, height: LINE_HEIGHT_EM };
 }
 
 export function getEmToPageMatrix({ rect, fontSizePt }: TextBox): Matrix {

@@ -32,6 +32,8 @@ export interface Tool extends InputHandler {
   readonly input: ToolInput;
   /** With input `none`: a stylus writes with `Toolbox.inkTool`, and only its taps reach handlers. */
   readonly canStylusWrite?: boolean;
+  /** `exitTool` never returns to a transient tool. */
+  readonly isTransient?: boolean;
   readonly targets?: ToolTargets;
   readonly options?: ToolOptions;
 }

@@ -1,13 +1,31 @@
 import { useState } from 'react';
 import { createNotebookForPdf } from '../../documents/notebooks/createNotebook';
 import type { Document } from '../../domain/entities';
+import type { OrientedRect } from '../../domain/geometry/pageGeometry';
+import { createIconRect } from '../../domain/items/annotationFactory';
 import { MARK_TYPES } from '../../domain/items/markTypes';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { INSERT_GROUPS } from '../../editor/menuGroups';
 import { NotebookPicker } from '../../editor/NotebookPicker';
+import { PlacementTool } from '../../editor/tools/PlacementTool';
 import { useServices } from '../../services/AppServices';
 import type { AnnotationStore } from './AnnotationStore';
-import { PlacementTool, type Placement } from './PlacementTool';
+
+interface Placement {
+  readonly pageId: string;
+  readonly rect: OrientedRect;
+}
+
+function createIconTool(
+  { editor: { tools, viewport } }: AnnotationStore,
+  prompt: string,
+  handlePlacement: (placement: Placement) => void,
+): PlacementTool {
+  return new PlacementTool(tools, prompt, ({ pageId, pageIndex, point }) => {
+    tools.selectTool(tools.read);
+    handlePlacement({ pageId, rect: createIconRect(viewport.getPageGeometry(pageIndex), point) });
+  });
+}
 
 /** Inserts sticky notes and the markers of handwritten inserts. */
 export function usePlacementTools(
@@ -19,10 +37,10 @@ export function usePlacementTools(
   // An insert whose notebook is being chosen.
   const [pendingInsert, setPendingInsert] = useState<Placement | null>(null);
   const [{ stickyTool, insertTool }] = useState(() => ({
-    stickyTool: new PlacementTool(editor, 'Tap where the note goes', ({ pageId, rect }) => {
+    stickyTool: createIconTool(annotations, 'Tap where the note goes', ({ pageId, rect }) => {
       annotations.beginStickyNote(pageId, rect).catch(editor.reportError);
     }),
-    insertTool: new PlacementTool(editor, 'Tap where the marker goes', setPendingInsert),
+    insertTool: createIconTool(annotations, 'Tap where the marker goes', setPendingInsert),
   }));
 
   async function addInsert(

@@ -116,7 +116,7 @@ export function SignatureSheet({
         />
       }
     >
-      <Text color="textMuted">Tap one to place it on this page.</Text>
+      <Text color="textMuted">Choose the one to sign with.</Text>
       {signatures.map(({ id, strokes, size }, index) => (
         <View key={id} style={styles.row}>
           <Touchable

@@ -13,6 +13,8 @@ import { showError } from '../../ui';
 import { createStampRect } from '../../domain/items/annotationFactory';
 import { MARK_TYPES } from '../../domain/items/markTypes';
 import type { EditorFeature } from '../../editor/EditorFeature';
+import { INSERT_GROUPS } from '../../editor/menuGroups';
+import { PlacementTool } from '../../editor/tools/PlacementTool';
 import { useServices } from '../../services/AppServices';
 import { SignatureSheet } from './SignatureSheet';
 import type { Editor } from '../../editor/Editor';
@@ -49,27 +51,37 @@ function centerInField({ rect }: WidgetLocation, size: Size): OrientedRect {
   return { ...rect, ...transformRect(getContentToPageMatrix(rect), contentRect) };
 }
 
-/** Without a `field`, the signature is centred in the view. */
-function insertSignature(
+function addSignature(
   annotations: SignatureAnnotations,
   { strokes, size }: SignatureDrawing,
-  field?: WidgetLocation,
+  pageIndex: number,
+  rect: OrientedRect,
 ): void {
-  const { viewport, model, tools, reportError } = annotations.editor;
-  const pageIndex = field?.pageIndex ?? viewport.currentPageIndex;
-  const rect = field
-    ? centerInField(field, size)
-    : createStampRect(
-        viewport.getPageGeometry(pageIndex),
-        viewport.getVisibleCenter(pageIndex),
-        scaleToFit(size, MAX_STAMP_SIZE),
-      );
+  const { model, tools, reportError } = annotations.editor;
   const color = annotations.getLastColor('signature');
   const drawing = { size, strokes: strokes.map((stroke) => ({ ...stroke, color })) };
   tools.selectTool(tools.read);
   annotations
     .addAnnotation(model.pages[pageIndex].id, [rect], { type: 'signature', drawing })
     .then((signature) => revealItems(annotations.editor, [signature]), reportError);
+}
+
+/** Without a `field`, the next tap is the signature's centre. */
+function placeSignature(
+  annotations: SignatureAnnotations,
+  drawing: SignatureDrawing,
+  field?: WidgetLocation,
+): void {
+  if (field)
+    return addSignature(annotations, drawing, field.pageIndex, centerInField(field, drawing.size));
+  const { tools, viewport } = annotations.editor;
+  const size = scaleToFit(drawing.size, MAX_STAMP_SIZE);
+  tools.selectTool(
+    new PlacementTool(tools, 'Tap where the signature goes', ({ pageIndex, point }) => {
+      const rect = createStampRect(viewport.getPageGeometry(pageIndex), point, size);
+      addSignature(annotations, drawing, pageIndex, rect);
+    }),
+  );
 }
 
 export function useSignatureFeature(
@@ -89,14 +101,16 @@ export function useSignatureFeature(
   );
   return {
     openSheet,
-    insertItems: [{ ...MARK_TYPES.signature, onPress: () => openSheet() }],
+    insertItems: [
+      { ...MARK_TYPES.signature, group: INSERT_GROUPS.sign, onPress: () => openSheet() },
+    ],
     footer: sheet && (
       <SignatureSheet
         initialSignatures={sheet.signatures}
         onClose={() => setSheet(null)}
         onSelect={(drawing) => {
           setSheet(null);
-          insertSignature(annotations, drawing, sheet.field);
+          placeSignature(annotations, drawing, sheet.field);
         }}
       />
     ),

@@ -1,12 +1,13 @@
-import { Circle, Rect as RectShape } from '@shopify/react-native-skia';
+import { Circle, Line, Rect as RectShape } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import type { PagePointer } from '../../canvas/input/pagePointer';
-import { inflateRect, type Point } from '../../domain/geometry/geometry';
+import { inflateRect, type Segment } from '../../domain/geometry/geometry';
 import { invertMatrix, transformPoint } from '../../domain/geometry/matrix';
 import type { TextBox } from '../../domain/items/pageItems';
 import { getEmToPageMatrix, getSizeEm } from '../../domain/items/textBox';
 import { TOUCH_TARGET_SIZE_DP } from '../../ui';
 import { PAGE_ACCENT_COLOR } from '../../ui/theme/tokens';
+import { TextBoxInput } from './TextBoxInput';
 import type { TextBoxStore } from './TextBoxStore';
 import type { PageLayerName, RenderedPage } from '../../canvas/scene/PageOverlay';
 import {
@@ -19,10 +20,16 @@ import { filterItems, isItemHit } from '../../domain/items/itemOperations';
 
 const TAP_MARGIN_DP = 8;
 const HANDLE_RADIUS_DP = 6;
+/** The input covers the box and receives its touches, so the handle lies below it. */
+const HANDLE_OFFSET_DP = 18;
 
-function getWidthHandle(box: TextBox): Point {
+/** Returns the line from the box's bottom right corner to the handle's centre. */
+function getWidthHandle(box: TextBox, scale: number): Segment {
   const { width, height } = getSizeEm(box);
-  return transformPoint(getEmToPageMatrix(box), { x: width, y: height / 2 });
+  const [start, end] = [0, HANDLE_OFFSET_DP / scale / box.fontSizePt].map((offsetEm) =>
+    transformPoint(getEmToPageMatrix(box), { x: width, y: height + offsetEm }),
+  );
+  return { start, end };
 }
 
 /** Opens or selects a tapped text box, and frames the open one with a handle for its width. */
@@ -44,8 +51,12 @@ export class TextBoxHandler implements InputHandler {
       move: (pointer) =>
         draft.setWrapWidth(transformPoint(pageToEm, pointer.mapToPage(pageIndex)).x),
     };
-    const radiusPt = TOUCH_TARGET_SIZE_DP / 2 / editor.viewport.getPageScale(pageIndex);
-    const rect = inflateRect({ ...getWidthHandle(draft.box), width: 0, height: 0 }, radiusPt);
+    const scale = editor.viewport.getPageScale(pageIndex);
+    const radiusPt = TOUCH_TARGET_SIZE_DP / 2 / scale;
+    const rect = inflateRect(
+      { ...getWidthHandle(draft.box, scale).end, width: 0, height: 0 },
+      radiusPt,
+    );
     return [{ pageIndex, rect, beginDrag: () => drag }];
   }
 
@@ -75,9 +86,18 @@ export class TextBoxHandler implements InputHandler {
     this.store.closeDraft();
   }
 
+  renderControls(): ReactNode {
+    const { store } = this;
+    const { editor, draft, loadLayout } = store;
+    if (!draft) return null;
+    const onEscape = (): void => store.finishEditing();
+    return <TextBoxInput key={draft.id} {...{ editor, draft, loadLayout, onEscape }} />;
+  }
+
   renderPageLayer(layer: PageLayerName, { pageId, scale }: RenderedPage): ReactNode {
     const box = layer === 'selection' ? this.store.draft?.box : undefined;
     if (box?.pageId !== pageId) return null;
+    const { start, end } = getWidthHandle(box, scale);
     return (
       <>
         <RectShape
@@ -86,7 +106,8 @@ export class TextBoxHandler implements InputHandler {
           strokeWidth={1 / scale}
           color={PAGE_ACCENT_COLOR}
         />
-        <Circle c={getWidthHandle(box)} r={HANDLE_RADIUS_DP / scale} color={PAGE_ACCENT_COLOR} />
+        <Line p1={start} p2={end} strokeWidth={1 / scale} color={PAGE_ACCENT_COLOR} />
+        <Circle c={end} r={HANDLE_RADIUS_DP / scale} color={PAGE_ACCENT_COLOR} />
       </>
     );
   }

@@ -20,7 +20,7 @@ export class TextBoxStore {
 
   constructor(
     readonly editor: Editor,
-    private readonly loadLayout: LayoutLoader,
+    readonly loadLayout: LayoutLoader,
     private readonly settings: Storage['settings'],
   ) {
     makeObservable(this, {

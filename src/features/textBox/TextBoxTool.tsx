@@ -5,6 +5,7 @@ import { INPUT_PRIORITY } from '../../editor/tools/InputHandler';
 import type { Tool } from '../../editor/tools/Tool';
 
 interface TextBoxEditing {
+  readonly draft: object | null;
   createBox(pointer: PagePointer): void;
   finishEditing(): void;
 }
@@ -13,6 +14,7 @@ interface TextBoxEditing {
 export class TextBoxTool implements Tool {
   readonly input = 'none';
   readonly priority = INPUT_PRIORITY.tool;
+  readonly isTransient = true;
   readonly targets = { textBoxes: 'edit' } as const;
 
   constructor(private readonly editing: TextBoxEditing) {}
@@ -23,6 +25,7 @@ export class TextBoxTool implements Tool {
   }
 
   renderControls(): ReactNode {
+    if (this.editing.draft) return null;
     return (
       <PlacementTray
         prompt="Tap where the text goes"

@@ -2,10 +2,12 @@ import { useEffect, useMemo } from 'react';
 import type { Editor } from '../../editor/Editor';
 import { useBackHandler } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
+import { INSERT_GROUPS } from '../../editor/menuGroups';
 import { useServices } from '../../services/AppServices';
+import { listStampItems } from './stamps';
 import { TextBoxHandler } from './TextBoxHandler';
-import { TextBoxPanel } from './TextBoxPanel';
 import { TextBoxStore } from './TextBoxStore';
+import { TextStyleBar } from './TextStyleBar';
 import { loadTextLayout } from '../../canvas/drawing/textPictures';
 
 export function useTextBoxFeature(editor: Editor): EditorFeature {
@@ -16,12 +18,21 @@ export function useTextBoxFeature(editor: Editor): EditorFeature {
     [editor, pdfEngine, storage],
   );
   const handler = useMemo(() => new TextBoxHandler(store), [store]);
+  const stampItems = useMemo(() => listStampItems(editor, store.loadLayout), [editor, store]);
   const { draft } = store;
   useEffect(() => store.subscribeToModel(), [store]);
   useBackHandler(store.isActive, () => store.finishEditing());
   return {
     handlers: [handler],
-    insertItems: [{ label: 'Text box', icon: 'text', onPress: () => store.activateTool() }],
-    footer: draft && <TextBoxPanel key={draft.id} store={store} draft={draft} />,
+    insertItems: [
+      {
+        label: 'Text box',
+        icon: 'text',
+        group: INSERT_GROUPS.notes,
+        onPress: () => store.activateTool(),
+      },
+      ...stampItems,
+    ],
+    footer: draft && <TextStyleBar key={draft.id} store={store} draft={draft} />,
   };
 }

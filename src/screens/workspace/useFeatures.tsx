@@ -41,9 +41,9 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     useTextSelectionFeature(reader),
     useNavigatorFeature(reader),
     useNotebookPageFeature(editor),
+    { ...signatures, appliesTo: 'pdf' },
     useTextBoxFeature(editor),
     useAnnotationFeature(reader, annotations, openBeside),
-    { ...signatures, appliesTo: 'pdf' },
     useNotesFeature(reader, {
       getFoldedQuery: () => search.store.results?.foldedQuery,
       onActivateAnnotation: (annotation) => annotations.activateAnnotation(annotation),

@@ -8,6 +8,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -112,6 +113,7 @@ export const icons = {
   backup: Archive,
   bookmark: Bookmark,
   bookmarks: BookMarked,
+  calendar: Calendar,
   check: Check,
   checkCircle: CircleCheck,
   chevronDown: ChevronDown,

@@ -1,18 +1,8 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { ScrollView, TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { MAX_TEXT_BOX_LENGTH } from '../../domain/items/textBox';
-import {
-  Button,
-  createThemedStyles,
-  formatCount,
-  IconButton,
-  radii,
-  spacing,
-  Text,
-  useTheme,
-} from '../../ui';
-import { typography } from '../../ui/theme/tokens';
+import { Button, createThemedStyles, formatCount, IconButton, spacing, Text } from '../../ui';
 import { ColorButton } from '../../ui/components/ColorButton';
 import { INK_COLORS } from '../../editor/inkColors';
 import { MissingCharactersNotice } from '../../editor/MissingCharactersNotice';
@@ -74,8 +64,8 @@ function StyleControls({ textStyle, fontScale, onChange }: StyleControlsProps): 
   );
 }
 
-/** Rendered between the canvas and the keyboard. The page shows the text as it is typed. */
-export const TextBoxPanel = observer(function TextBoxPanel({
+/** Rendered between the canvas and the keyboard, so that the canvas ends above both. */
+export const TextStyleBar = observer(function TextStyleBar({
   store,
   draft,
 }: {
@@ -83,41 +73,10 @@ export const TextBoxPanel = observer(function TextBoxPanel({
   readonly draft: TextBoxDraft;
 }): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const { viewport, model } = store.editor;
-  const { viewSize } = viewport.layout;
   const { box } = draft;
-  // Only the initial caret position is controlled.
-  const [selection, setSelection] = useState<TextInputProps['selection']>({
-    start: box.text.length,
-    end: box.text.length,
-  });
-  useEffect(
-    () => viewport.revealRect(model.getPageIndex(box.pageId), box.rect),
-    [viewport, model, box, viewSize],
-  );
   return (
     <View style={styles.panel}>
       <View style={styles.content}>
-        <TextInput
-          ref={inputRef}
-          testID="text-box-input"
-          aria-label="Text"
-          placeholder="Type here"
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.accent}
-          maxFontSizeMultiplier={2}
-          multiline
-          autoFocus
-          maxLength={MAX_TEXT_BOX_LENGTH}
-          value={box.text}
-          selection={selection}
-          onSelectionChange={() => setSelection(undefined)}
-          onChangeText={(text) => draft.updateBox({ text })}
-          onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && store.finishEditing()}
-          style={styles.input}
-        />
         <View role="toolbar" aria-label="Text style" style={styles.toolbar}>
           <ScrollView
             horizontal
@@ -128,15 +87,12 @@ export const TextBoxPanel = observer(function TextBoxPanel({
             <StyleControls
               textStyle={box}
               fontScale={store.getFontScale(box.pageId)}
-              onChange={(fields) => {
-                store.updateStyle(fields);
-                inputRef.current?.focus();
-              }}
+              onChange={(fields) => store.updateStyle(fields)}
             />
           </ScrollView>
           <Button label="Done" onPress={() => store.finishEditing()} />
         </View>
-        <MissingCharactersNotice text={box.text} destination="on the page" style={styles.notice} />
+        <MissingCharactersNotice text={box.text} destination="on the page" />
         {box.text.length >= MAX_TEXT_BOX_LENGTH && (
           <Text variant="caption" color="danger" role="alert">
             A text box holds up to {formatCount(MAX_TEXT_BOX_LENGTH, 'character')}. Put the rest in
@@ -153,35 +109,12 @@ const useStyles = createThemedStyles((colors) => ({
   panel: { backgroundColor: colors.background },
   content: {
     width: '100%',
-    maxWidth: 900,
+    maxWidth: 520,
     alignSelf: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
   },
-  input: {
-    flexGrow: 100,
-    flexBasis: 280,
-    height: 76,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
-    backgroundColor: colors.surfaceMuted,
-    color: colors.text,
-    fontSize: typography.body.fontSize,
-    textAlignVertical: 'top',
-    outlineColor: colors.accent,
-  },
-  toolbar: {
-    flexGrow: 1,
-    flexBasis: 300,
-    gap: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  notice: { width: '100%' },
+  toolbar: { gap: spacing.sm, flexDirection: 'row', alignItems: 'center' },
   controls: { alignItems: 'center' },
   fontSize: { minWidth: 44, textAlign: 'center' },
 }));

@@ -1,0 +1,67 @@
+/** A stamp is a text box, so it moves, scales, recolours and exports like one. */
+import type { PagePointer } from '../../canvas/input/pagePointer';
+import { getContentSize } from '../../domain/geometry/pageGeometry';
+import { createId } from '../../domain/id';
+import { createStampRect } from '../../domain/items/annotationFactory';
+import type { TextBox } from '../../domain/items/pageItems';
+import { SETTINGS } from '../../domain/settings';
+import type { Editor } from '../../editor/Editor';
+import { INSERT_GROUPS } from '../../editor/menuGroups';
+import { PlacementTool } from '../../editor/tools/PlacementTool';
+import { formatDate, showError, type MenuItem } from '../../ui';
+import type { LayoutLoader } from './TextBoxDraft';
+
+/** `fontSizePt` is the size on US Letter. The tick and the cross fit a printed check box. */
+const STAMPS = [
+  { label: 'Date', icon: 'calendar', fontSizePt: 12, getText: () => formatDate(Date.now()) },
+  { label: 'Tick', icon: 'check', fontSizePt: 11, getText: () => '✔' },
+  { label: 'Cross', icon: 'close', fontSizePt: 11, getText: () => '✖' },
+] as const;
+
+/** Exceeds the width of a date in any locale. */
+const MAX_WIDTH_EM = 40;
+
+/** Adds `stamp`, centred on `point`, and selects it. */
+async function addStamp(
+  { model, viewport, selection, settings }: Editor,
+  loadLayout: LayoutLoader,
+  stamp: (typeof STAMPS)[number],
+  { pageId, pageIndex, point }: PagePointer,
+): Promise<void> {
+  const text = stamp.getText();
+  const geometry = viewport.getPageGeometry(pageIndex);
+  const { sizeEm } = await loadLayout({ text, maxWidthEm: MAX_WIDTH_EM });
+  const { nextZIndex } = await model.contents.loadContent(pageId);
+  if (model.getPageIndex(pageId) < 0) return;
+  const rect = createStampRect(geometry, point, {
+    width: sizeEm.width * stamp.fontSizePt,
+    height: sizeEm.height * stamp.fontSizePt,
+  });
+  const box: TextBox = {
+    kind: 'textBox',
+    id: createId(),
+    pageId,
+    zIndex: nextZIndex,
+    createdAt: Date.now(),
+    rect,
+    text,
+    fontSizePt: getContentSize(rect).height / sizeEm.height,
+    color: settings.getSetting(SETTINGS.textStyle).color,
+  };
+  model.applyChange({ added: [box], removed: [] });
+  selection.selectItems([box]);
+}
+
+export function listStampItems(editor: Editor, loadLayout: LayoutLoader): MenuItem[] {
+  const { tools, model } = editor;
+  return STAMPS.map((stamp) => {
+    const name = stamp.label.toLowerCase();
+    const tool = new PlacementTool(tools, `Tap where the ${name} goes`, (pointer) => {
+      model.saveQueue.status
+        .trackWrite(addStamp(editor, loadLayout, stamp, pointer))
+        .catch((error: unknown) => showError(error, `Couldn’t add the ${name}`));
+    });
+    const { label, icon } = stamp;
+    return { label, icon, group: INSERT_GROUPS.sign, onPress: () => tools.selectTool(tool) };
+  });
+}
