@@ -1,18 +1,21 @@
-import { expect, TALL_PHONE, test } from '../support/app';
+import type { Page } from '@playwright/test';
+import { expect, getButton, TALL_PHONE, test } from '../support/app';
 import { findChangedBounds } from '../support/bitmap';
 import { capturePage, connectPointers, expectStrokeCount, waitForPage } from '../support/canvas';
 import { createNotebook } from '../support/library';
+import { locateFixtureText, openFixturePdf } from '../support/reader';
 
 test.use({ viewport: TALL_PHONE, hasTouch: true });
 
-test.beforeEach(async ({ page }) => {
+async function openNewNotebook(page: Page) {
   await page.goto('/');
   await createNotebook(page);
-});
+}
 
 test('one finger writes, two pinch to 5x without a dot, and a two-finger tap undoes', async ({
   page,
 }) => {
+  await openNewNotebook(page);
   const { touch } = await connectPointers(page);
   const box = await waitForPage(page);
   await touch.down({ x: 60, y: 200 });
@@ -33,6 +36,7 @@ test('one finger writes, two pinch to 5x without a dot, and a two-finger tap und
 test('a palm before, during and after a stylus stroke changes neither it nor the view', async ({
   page,
 }) => {
+  await openNewNotebook(page);
   const { pen, touch } = await connectPointers(page);
   const box = await waitForPage(page);
   const emptyBitmap = await capturePage(page);
@@ -56,4 +60,21 @@ test('a palm before, during and after a stylus stroke changes neither it nor the
   })!;
   expect(Math.abs(inkBounds.width - 201)).toBeLessThanOrEqual(2);
   expect(inkBounds.height).toBeLessThanOrEqual(3);
+});
+
+test('a stylus writes on a PDF in reading mode, erases with its button and taps a link', async ({
+  page,
+}) => {
+  const link = { target: 'https://example.com/', rect: { x: 72, y: 86, width: 100, height: 18 } };
+  await openFixturePdf(page, { pages: [{ lines: ['Link'], links: [link] }] });
+  const { pen } = await connectPointers(page);
+  for (const y of [300, 360]) await pen.drawStroke([60, 160, 260].map((x) => ({ x, y })));
+  await expectStrokeCount(page, 2);
+  await pen.drawStroke([280, 300, 320].map((y) => ({ x: 160, y, isButtonPressed: true })));
+  await expectStrokeCount(page, 1);
+  await pen.drawStroke([await locateFixtureText(page, 0, 8)]);
+  await expect(page.getByText(link.target)).toBeVisible();
+  await getButton(page, 'Cancel').click();
+  await expectStrokeCount(page, 1);
+  await expect(getButton(page, 'Pen')).toHaveAttribute('aria-pressed', 'false');
 });
