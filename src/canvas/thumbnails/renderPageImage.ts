@@ -17,6 +17,7 @@ import {
   listDrawCommands,
 } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
+import { PAPER_PALETTES, parsePaperStyle } from '../../domain/paper';
 import { addDarkRegionPasses } from '../../domain/rendering/darkRegionPass';
 import { buildDisplayList } from '../../domain/rendering/displayList';
 import { listNoteBadgeCommands } from '../../domain/rendering/noteBadges';
@@ -135,7 +136,9 @@ export async function renderPageImage(
   }
 
   async function drawPage(canvas: SkCanvas): Promise<void> {
-    canvas.clear(Skia.Color('white'));
+    // The image's size is rounded, so its last row can lie beyond the page.
+    const palette = PAPER_PALETTES[isPaper ? parsePaperStyle(source).color : 'white'];
+    canvas.clear(Skia.Color(palette.background));
     canvas.scale(pixelsPerPoint, pixelsPerPoint);
     canvas.concat(toSkiaMatrix(getPageToDisplayMatrix(geometry)));
     const drawSource = (): void =>
