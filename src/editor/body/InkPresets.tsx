@@ -4,6 +4,7 @@ import { clampValue } from '../../domain/geometry/geometry';
 import type { InkStyle } from '../../domain/ink/inkPath';
 import { ColorSwatch, createThemedStyles, radii, TOUCH_TARGET_STYLE, Touchable } from '../../ui';
 import type { Toolbox } from '../Toolbox';
+import type { ToolbarTool } from '../tools/Tool';
 import { WIDTH_PRESET_COUNT, WidthPresets } from '../tools/WidthPresets';
 import { ToolOptionsButton } from './ToolOptionsButton';
 
@@ -11,6 +12,7 @@ interface InkPresetsProps {
   readonly tools: Toolbox;
   /** The number of buttons that fit. The colours take those that the others leave. */
   readonly slotCount: number;
+  readonly onSelectTool: (tool: ToolbarTool) => void;
 }
 
 const MIN_COLOR_COUNT = 2;
@@ -20,13 +22,14 @@ const MAX_COLOR_COUNT = 4;
 export const InkPresets = observer(function InkPresets({
   tools,
   slotCount,
+  onSelectTool,
 }: InkPresetsProps): ReactNode {
   const styles = useStyles();
   const { inkTool } = tools;
   const inkStyle = inkTool.style;
   const updateStyle = (fields: Partial<InkStyle>): void => {
     inkTool.updateStyle(fields);
-    if (!tools.activeInkType) tools.selectTool(inkTool);
+    if (!tools.activeInkType) onSelectTool(inkTool);
   };
   const presets = inkTool.colors.slice(
     0,

@@ -50,15 +50,16 @@ export const Toolbar = observer(function Toolbar({
   ];
   const hasInkOptions = !isPdf || inkTools.some((tool) => tools.isActive(tool));
 
+  const selectTool = (tool: ToolbarTool): void => {
+    tools.selectTool(tool);
+    onToolPress(tool);
+  };
   const renderToolButton = (tool: ToolbarTool): ReactNode => (
     <IconButton
       key={tool.button.label}
       {...tool.button}
       isActive={tools.isActive(tool)}
-      onPress={() => {
-        tools.selectTool(tool);
-        onToolPress(tool);
-      }}
+      onPress={() => selectTool(tool)}
     />
   );
   const readButton = renderToolButton(tools.read);
@@ -112,7 +113,7 @@ export const Toolbar = observer(function Toolbar({
         {insertButton}
       </View>
       <View style={styles.tray}>
-        <InkPresets tools={tools} slotCount={slotCount - usedSlotCount} />
+        <InkPresets tools={tools} slotCount={slotCount - usedSlotCount} onSelectTool={selectTool} />
       </View>
       <View style={styles.tray}>{historyButtons}</View>
     </View>
