@@ -102,7 +102,7 @@ export const Toolbar = observer(function Toolbar({
     );
   }
   const slotCount = Math.floor((widthDp - TRAY_SPACING_DP) / TOUCH_TARGET_SIZE_DP);
-  const featureButtonCount = features.filter(({ toolButton }) => toolButton).length;
+  const featureButtonCount = features.filter(({ toolButton }) => Boolean(toolButton)).length;
   const usedSlotCount = Number(isPdf) + inkTools.length + featureButtonCount + FIXED_BUTTON_COUNT;
   return (
     <View role="toolbar" aria-label="Tools" style={styles.fullBar}>

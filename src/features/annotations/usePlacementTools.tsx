@@ -7,7 +7,7 @@ import { MARK_TYPES } from '../../domain/items/markTypes';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { INSERT_GROUPS } from '../../editor/menuGroups';
 import { NotebookPicker } from '../../editor/NotebookPicker';
-import { PlacementTool } from '../../editor/tools/PlacementTool';
+import { PlacementTool } from '../../editor/PlacementTool';
 import { useServices } from '../../services/AppServices';
 import type { AnnotationStore } from './AnnotationStore';
 

@@ -14,7 +14,7 @@ import { createStampRect } from '../../domain/items/annotationFactory';
 import { MARK_TYPES } from '../../domain/items/markTypes';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { INSERT_GROUPS } from '../../editor/menuGroups';
-import { PlacementTool } from '../../editor/tools/PlacementTool';
+import { PlacementTool } from '../../editor/PlacementTool';
 import { useServices } from '../../services/AppServices';
 import { SignatureSheet } from './SignatureSheet';
 import type { Editor } from '../../editor/Editor';

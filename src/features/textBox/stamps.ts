@@ -7,7 +7,7 @@ import type { TextBox } from '../../domain/items/pageItems';
 import { SETTINGS } from '../../domain/settings';
 import type { Editor } from '../../editor/Editor';
 import { INSERT_GROUPS } from '../../editor/menuGroups';
-import { PlacementTool } from '../../editor/tools/PlacementTool';
+import { PlacementTool } from '../../editor/PlacementTool';
 import { formatDate, showError, type MenuItem } from '../../ui';
 import type { LayoutLoader } from './TextBoxDraft';
 

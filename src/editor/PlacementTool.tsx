@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { PagePointer } from '../../canvas/input/pagePointer';
-import { PlacementTray } from '../PlacementTray';
-import { INPUT_PRIORITY } from './InputHandler';
-import type { Tool } from './Tool';
+import type { PagePointer } from '../canvas/input/pagePointer';
+import { PlacementTray } from './PlacementTray';
+import { INPUT_PRIORITY } from './tools/InputHandler';
+import type { Tool } from './tools/Tool';
 
 /** Takes the position of a new item from one tap, and returns to the previous tool. */
 export class PlacementTool implements Tool {
