@@ -4,7 +4,7 @@ import { connectPointers, dragOnPage, expectStrokeCount, waitForPage } from '../
 import { importPdf, openLibraryItem, submitDialogText } from '../support/library';
 import { openFixturePdf } from '../support/reader';
 import { waitUntilSaved } from '../support/saving';
-import { getTab, pickDocument, switchToDocument } from '../support/workspace';
+import { getTab, openSwitcher, pickDocument, switchToDocument } from '../support/workspace';
 
 test.describe('tablet', () => {
   test.use({ viewport: TABLET });
@@ -58,7 +58,7 @@ test.describe('phone', () => {
     await page.goto('/');
     await importPdf(page, 'Locked.pdf', await createPdf({ pages: 2, password: 'secret' }));
     await getButton(page, 'New notebook').click();
-    await getButton(page, 'Tabs').click();
+    await openSwitcher(page);
     await pickDocument(page, 'Locked.pdf');
     await submitDialogText(page, 'secret');
     await expect(page.getByTestId('page-0')).toHaveAccessibleName(/^Page 1 of 2/);
@@ -66,7 +66,8 @@ test.describe('phone', () => {
     await switchToDocument(page, 'Locked.pdf');
     await expect(page.getByTestId('page-0')).toHaveAccessibleName(/^Page 1 of 2/);
 
-    await pressButtons(page, 'Tabs', 'Close Locked.pdf');
+    await openSwitcher(page);
+    await getButton(page, 'Close Locked.pdf').click();
     await expectAccessible(page);
     await pickDocument(page, 'Locked.pdf');
     await page.getByRole('dialog').filter({ hasText: 'Password' }).getByText('Cancel').click();

@@ -1,10 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { BarButton } from '../../editor/BarButton';
 import { MORE_GROUPS } from '../../editor/menuGroups';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 import { useServices } from '../../services/AppServices';
-import { IconButton, useIsTablet, type MenuItem } from '../../ui';
+import { useIsTablet, type MenuItem } from '../../ui';
 import { toggleBookmark } from './bookmarkActions';
 import { createBookmarkOverlay } from './bookmarkOverlay';
 import { BookmarksPanel } from './BookmarksPanel';
@@ -38,7 +39,8 @@ const BookmarkButton = observer(function BookmarkButton({ state }: NavigatorProp
   const isFilled = isPageBookmarked(state);
   const { label, icon, onPress } = createBookmarkItem(state);
   return (
-    <IconButton
+    <BarButton
+      caption="Bookmark"
       {...{ label, icon, onPress }}
       isFilled={isFilled}
       color={isFilled ? 'accent' : 'text'}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { exportNotebookToLibrary } from '../../documents/export/exportDocument';
 import type { Document } from '../../domain/entities';
+import { BarButton } from '../../editor/BarButton';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
@@ -9,14 +10,7 @@ import { runAfterSaving } from '../../editor/runAfterSaving';
 import { openDocument } from '../../features/routing/documentRoutes';
 import { ShareSheet } from '../../features/share/ShareSheet';
 import { useServices, type AppServices } from '../../services/AppServices';
-import {
-  formatSize,
-  IconButton,
-  runWithProgress,
-  showToast,
-  useIsTablet,
-  type MenuItem,
-} from '../../ui';
+import { formatSize, runWithProgress, showToast, useIsTablet, type MenuItem } from '../../ui';
 import { showRenameDialog } from './tabs/showRenameDialog';
 
 async function exportToPdf(services: AppServices, notebook: Document): Promise<void> {
@@ -61,7 +55,7 @@ export function useDocumentActions({ editor }: ReaderContext): EditorFeature {
     },
   ];
   return {
-    barActions: isTablet && <IconButton {...shareItem} />,
+    barActions: isTablet && <BarButton {...shareItem} />,
     menuItems: menuItems.map((item) => ({ ...item, group: MORE_GROUPS.document })),
     footer: (
       <ShareSheet

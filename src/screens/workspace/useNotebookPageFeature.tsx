@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import type { Editor } from '../../editor/Editor';
+import { BarButton } from '../../editor/BarButton';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
 import { PaperSheet } from '../../features/paper/PaperSheet';
 import { useNextPageOffer } from '../../features/paper/useNextPageOffer';
 import { usePageCommands } from '../../features/paper/usePageCommands';
-import { IconButton, type MenuItem } from '../../ui';
+import type { MenuItem } from '../../ui';
 
 /** The page commands of a notebook. Call it from an observer. */
 export function useNotebookPageFeature(editor: Editor): EditorFeature {
@@ -19,7 +20,7 @@ export function useNotebookPageFeature(editor: Editor): EditorFeature {
   };
   return {
     appliesTo: 'notebook',
-    barActions: <IconButton icon="addPage" label="Add page" onPress={appendPage} />,
+    barActions: <BarButton icon="addPage" label="Add page" onPress={appendPage} />,
     menuItems: [paperItem, ...pageItems].map((item) => ({ ...item, group: MORE_GROUPS.page })),
     footer: isPaperSheetVisible && (
       <PaperSheet editor={editor} onClose={() => setIsPaperSheetVisible(false)} />

@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { BarButton } from '../../editor/BarButton';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
@@ -7,7 +8,7 @@ import { usePane } from '../../editor/usePane';
 import { PhoneSearchBar, PhoneSearchResults } from '../../features/search/PhoneSearch';
 import { SearchPanel } from '../../features/search/SearchPanel';
 import type { SearchStore } from '../../features/search/SearchStore';
-import { IconButton, useBackHandler, useIsTablet, type MenuItem } from '../../ui';
+import { useBackHandler, useIsTablet, type MenuItem } from '../../ui';
 import { PanelSheet } from './PanelSheet';
 import { SidePanel } from './SidePanel';
 
@@ -51,14 +52,14 @@ export function usePanelFeature(
     barActions: (
       <>
         {isTablet && (
-          <IconButton
+          <BarButton
             icon="sidePanel"
             label="Browse"
             isActive={isBrowsing}
             onPress={() => (isBrowsing ? store.showPanel(null) : store.showNavigator())}
           />
         )}
-        {hasSearchButton && <IconButton {...searchAction} isActive={activePanel === 'search'} />}
+        {hasSearchButton && <BarButton {...searchAction} isActive={activePanel === 'search'} />}
       </>
     ),
     menuItems: menuItems.map((item) => ({ ...item, group: MORE_GROUPS.browse })),

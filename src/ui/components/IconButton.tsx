@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { Text } from './Text';
 import { createThemedStyles } from '../theme/theme';
-import { radii, TOUCH_TARGET_STYLE, type ColorName } from '../theme/tokens';
+import { radii, spacing, TOUCH_TARGET_STYLE, type ColorName } from '../theme/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends TouchableProps {
   readonly icon: IconName;
   /** The accessible name. */
   readonly label: string;
+  /** Shown below the icon. */
+  readonly caption?: string;
   readonly color?: ColorName;
   readonly isFilled?: boolean;
 }
@@ -16,6 +19,7 @@ interface IconButtonProps extends TouchableProps {
 export function IconButton({
   icon,
   label,
+  caption,
   color,
   isActive,
   isFilled,
@@ -29,9 +33,18 @@ export function IconButton({
       aria-label={label}
       isActive={isActive}
       {...props}
-      style={[styles.button, isActive && styles.active, style]}
+      style={[styles.button, !!caption && styles.captionedButton, isActive && styles.active, style]}
     >
       <Icon name={icon} color={isActive ? 'onAccent' : color} isFilled={isFilled} />
+      {caption ? (
+        <Text
+          color={isActive ? 'onAccent' : 'textMuted'}
+          maxFontSizeMultiplier={1.3}
+          style={styles.caption}
+        >
+          {caption}
+        </Text>
+      ) : null}
       {children}
     </Touchable>
   );
@@ -39,5 +52,13 @@ export function IconButton({
 
 const useStyles = createThemedStyles((colors) => ({
   button: { ...TOUCH_TARGET_STYLE, borderRadius: radii.control },
+  captionedButton: {
+    width: 'auto',
+    height: 'auto',
+    minWidth: 56,
+    minHeight: 48,
+    paddingHorizontal: spacing.xs,
+  },
+  caption: { fontSize: 11, lineHeight: 15 },
   active: { backgroundColor: colors.accent },
 }));

@@ -66,6 +66,8 @@ interface MenuButtonProps {
   readonly label?: string;
   readonly icon?: IconName;
   readonly title?: string;
+  /** Replaces `IconButton`. */
+  readonly Button?: typeof IconButton;
 }
 
 /** An icon button with its menu; by default the "More" overflow menu. */
@@ -74,12 +76,13 @@ export function MenuButton({
   label = 'More',
   icon = 'more',
   title = 'Options',
+  Button = IconButton,
 }: MenuButtonProps): ReactNode {
   const anchorRef = useAnchorRef();
   const [isVisible, setIsVisible] = useState(false);
   return (
     <>
-      <IconButton ref={anchorRef} icon={icon} label={label} onPress={() => setIsVisible(true)} />
+      <Button ref={anchorRef} icon={icon} label={label} onPress={() => setIsVisible(true)} />
       <Menu
         isVisible={isVisible}
         onClose={() => setIsVisible(false)}

@@ -5,7 +5,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
-import type { MenuItem } from './MenuItem';
+import type { MenuGroup, MenuItem } from './MenuItem';
 
 const COLUMN_COUNT = 4;
 const MIN_COLUMN_COUNT = 2;
@@ -15,53 +15,64 @@ interface MenuGridProps {
   readonly onPressItem: (item: MenuItem) => void;
 }
 
-/** Shows each group as a title above rows of labelled icons, so that a long menu needs no scrolling. */
+/** Shows each group as a title above rows of labelled icons. It omits disabled items. */
 export function MenuGrid({ items, onPressItem }: MenuGridProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(COLUMN_COUNT / Math.max(1, fontScale)));
-  const groups = [...new Set(items.map(({ group }) => group))].sort(
+  const enabledItems = items.filter(({ isDisabled }) => !isDisabled);
+  const groups = [...new Set(enabledItems.map(({ group }) => group))].sort(
     (first, second) => (first?.order ?? 0) - (second?.order ?? 0),
   );
-  const renderItem = (item: MenuItem): ReactNode => (
+  const renderItem = (item: MenuItem, groupColumnCount: number): ReactNode => (
     <Touchable
       key={item.label}
       isActive={item.isChecked}
-      isDisabled={item.isDisabled}
       onPress={() => onPressItem(item)}
-      style={[styles.item, { width: `${100 / columnCount}%` }]}
+      style={[styles.item, { width: `${100 / groupColumnCount}%` }]}
     >
       <View style={[styles.icon, item.isChecked && styles.checkedIcon]}>
-        {item.icon && (
-          <Icon
-            name={item.icon}
-            color={item.isChecked ? 'onAccent' : item.isDestructive ? 'danger' : 'accent'}
-          />
-        )}
+        {item.icon && <Icon name={item.icon} color={item.isChecked ? 'onAccent' : 'accent'} />}
       </View>
-      <Text variant="caption" color={item.isDestructive ? 'danger' : 'text'} isCentered>
+      <Text variant="caption" isCentered style={styles.label}>
         {item.label}
       </Text>
     </Touchable>
   );
-  return groups.map((group) => (
-    <View key={group?.title ?? ''} role="group" aria-label={group?.title}>
-      {group && (
+  const renderGroup = (group: MenuGroup | undefined): ReactNode => {
+    const groupItems = enabledItems.filter((item) => item.group === group);
+    // Two short groups share a row.
+    const isShort = columnCount === COLUMN_COUNT && groupItems.length <= COLUMN_COUNT / 2;
+    return (
+      <View
+        key={group?.title ?? ''}
+        role="group"
+        aria-label={group?.title}
+        style={{ width: isShort ? '50%' : '100%' }}
+      >
         <Text variant="caption" color="textMuted" aria-hidden style={styles.title}>
-          {group.title}
+          {group?.title}
         </Text>
-      )}
-      <View style={styles.items}>
-        {items.filter((item) => item.group === group).map(renderItem)}
+        <View style={styles.row}>
+          {groupItems.map((item) => renderItem(item, isShort ? columnCount / 2 : columnCount))}
+        </View>
       </View>
-    </View>
-  ));
+    );
+  };
+  return <View style={[styles.row, styles.groups]}>{groups.map(renderGroup)}</View>;
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  title: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, fontWeight: '600' },
-  items: { flexDirection: 'row', flexWrap: 'wrap' },
-  item: { alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingVertical: spacing.xs },
+  title: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, fontWeight: '600' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  groups: { rowGap: spacing.xs },
+  label: { fontSize: 12, lineHeight: 15 },
+  item: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
   icon: {
     width: 56,
     height: 36,

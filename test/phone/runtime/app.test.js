@@ -30,7 +30,7 @@ const SHEETS = [
   [NOTEBOOK, ['Paper for page 1'], 'Landscape'],
   [NOTEBOOK, ['Share'], 'Print'],
   [NOTEBOOK, ['Zoom window'], 'Next line'],
-  [READER, [/^(Tabs|Open another document)$/], 'Find a document'],
+  [READER, [/^(\d tabs?|Open another document)$/], 'Find a document'],
   [READER, ['Outline'], 'Introduction'],
   [READER, ['Thumbnails'], 'Go to page 3'],
   [READER, ['Bookmarks'], /^No bookmarks/],

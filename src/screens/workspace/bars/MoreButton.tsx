@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { BarButton } from '../../../editor/BarButton';
 import type { EditorFeature } from '../../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../../editor/menuGroups';
 import { MenuButton, type MenuItem } from '../../../ui';
@@ -37,7 +38,7 @@ export const MoreButton = observer(function MoreButton({
     items.push({ label: 'Swap sides', icon: 'swap', group, onPress: () => tabs.swapPanes() });
   return (
     <>
-      <MenuButton items={items} />
+      <MenuButton items={items} Button={BarButton} />
       {isPickerVisible && (
         <DocumentPicker
           title="Show beside"

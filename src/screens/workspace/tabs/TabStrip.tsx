@@ -73,9 +73,10 @@ export const TabStrip = observer(function TabStrip({
   const [widthDp, setWidthDp] = useState(0);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrollOffsetDp = useRef(0);
+  const availableWidthDp = widthDp || Infinity;
   const tabWidthDp = clampValue(
-    Math.floor((widthDp || Infinity) / Math.max(1, documents.length)),
-    MIN_TAB_WIDTH_DP,
+    Math.floor(availableWidthDp / Math.max(1, documents.length)),
+    Math.min(MIN_TAB_WIDTH_DP, availableWidthDp),
     MAX_TAB_WIDTH_DP,
   );
   const activeLeftDp = tabWidthDp * documents.findIndex(({ id }) => id === activeDocumentId);

@@ -1,7 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, IconButton, Text, TOUCH_TARGET_STYLE, Touchable } from '../../../ui';
+import {
+  createThemedStyles,
+  formatCount,
+  IconButton,
+  Text,
+  TOUCH_TARGET_STYLE,
+  Touchable,
+} from '../../../ui';
 import type { WorkspaceStore } from '../state/WorkspaceStore';
 import { DocumentPicker } from './DocumentPicker';
 
@@ -18,16 +25,21 @@ export const TabsButton = observer(function TabsButton({
 }: TabsButtonProps): ReactNode {
   const styles = useStyles();
   const [isVisible, setIsVisible] = useState(false);
+  const tabCount = store.tabs.recentIds.length;
   const onPress = (): void => setIsVisible(true);
   return (
     <>
       {hasStrip ? (
         <IconButton icon="add" label="Open another document" onPress={onPress} />
       ) : (
-        <Touchable aria-label="Tabs" onPress={onPress} style={TOUCH_TARGET_STYLE}>
+        <Touchable
+          aria-label={formatCount(tabCount, 'tab')}
+          onPress={onPress}
+          style={TOUCH_TARGET_STYLE}
+        >
           <View style={styles.frame}>
             <Text variant="caption" isTabular maxFontSizeMultiplier={1} style={styles.count}>
-              {store.tabs.recentIds.length}
+              {tabCount}
             </Text>
           </View>
         </Touchable>

@@ -1,0 +1,18 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { IconButton } from '../ui';
+import { usePane } from './usePane';
+
+/** Excludes a phone in landscape. */
+const MIN_CAPTION_WINDOW_HEIGHT_DP = 500;
+
+/** A button of `barActions`. Where the bar has room it shows `caption`, which `label` must contain. */
+export function BarButton({
+  label,
+  caption = label,
+  ...props
+}: ComponentProps<typeof IconButton>): ReactNode {
+  const { height } = useWindowDimensions();
+  const hasCaption = usePane().isWide && height >= MIN_CAPTION_WINDOW_HEIGHT_DP;
+  return <IconButton {...props} label={label} caption={hasCaption ? caption : undefined} />;
+}
