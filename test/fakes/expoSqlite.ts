@@ -27,8 +27,17 @@ function wrapStatement(statement: StatementSync) {
   };
 }
 
-export async function openDatabaseAsync() {
+/** The last connection to each database that exists. */
+const databasesByName = new Map<string, DatabaseSync>();
+
+export async function deleteDatabaseAsync(databaseName: string) {
+  if (databasesByName.get(databaseName)?.isOpen) throw new Error(`${databaseName} is open`);
+  if (!databasesByName.delete(databaseName)) throw new Error(`${databaseName} does not exist`);
+}
+
+export async function openDatabaseAsync(databaseName: string) {
   const database = new DatabaseSync(':memory:', { enableForeignKeyConstraints: false });
+  databasesByName.set(databaseName, database);
   return {
     execAsync: async (script: string) => database.exec(script),
     prepareAsync: async (statement: string) => wrapStatement(database.prepare(statement)),

@@ -1,4 +1,4 @@
-/** The browser runs the same adapter, so the other implementation is the one behind the Node tests. */
+/** Compares the phone's adapter with the driver behind the Node tests. */
 import { expoSqlDriver } from '../../../src/platform/expo/expoSqlDriver';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
 
@@ -37,5 +37,12 @@ describe.each([
     for (const id of [1, 2]) await connection.runStatement(INSERT, [id, id]);
     expect(await connection.selectValue(SELECT, [1])).toBe(1);
     await connection.executeScript('DROP TABLE entries');
+  });
+
+  it('deletes a closed database, and resolves for a missing one', async () => {
+    const driver = createDriver();
+    await (await driver.openConnection('earlier.db')).close();
+    await expect(driver.deleteDatabase('earlier.db')).resolves.toBeUndefined();
+    await expect(driver.deleteDatabase('missing.db')).resolves.toBeUndefined();
   });
 });
