@@ -4,6 +4,7 @@ import type { Editor } from '../../editor/Editor';
 import { offerNextPage } from '../../documents/notebooks/notebookPages';
 import { showToast, useBackHandler } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
+import { MORE_GROUPS } from '../../editor/menuGroups';
 import { ZoomStrip } from './ZoomStrip';
 import { createFrameHandler, ZoomWindow } from './ZoomWindow';
 
@@ -32,6 +33,14 @@ export function useZoomWindowFeature(editor: Editor): EditorFeature {
   };
   return {
     ...openFeature,
-    menuItems: [{ label: 'Zoom window', icon: 'zoomIn', isChecked: isOpen, onPress: toggleWindow }],
+    menuItems: [
+      {
+        label: 'Zoom window',
+        icon: 'zoomIn',
+        group: MORE_GROUPS.view,
+        isChecked: isOpen,
+        onPress: toggleWindow,
+      },
+    ],
   };
 }

@@ -27,6 +27,7 @@ export function MenuGrid({ items, onPressItem }: MenuGridProps): ReactNode {
   const renderItem = (item: MenuItem, groupColumnCount: number): ReactNode => (
     <Touchable
       key={item.label}
+      aria-label={item.label}
       isActive={item.isChecked}
       onPress={() => onPressItem(item)}
       style={[styles.item, { width: `${100 / groupColumnCount}%` }]}
@@ -35,7 +36,8 @@ export function MenuGrid({ items, onPressItem }: MenuGridProps): ReactNode {
         {item.icon && <Icon name={item.icon} color={item.isChecked ? 'onAccent' : 'accent'} />}
       </View>
       <Text variant="caption" isCentered style={styles.label}>
-        {item.label}
+        {/* A number stays on the line of the word before it. */}
+        {item.label.replace(/ (?=\d+$)/, '\u00a0')}
       </Text>
     </Touchable>
   );
