@@ -20,27 +20,15 @@ import {
   mapFractions,
   waitForPage,
 } from '../support/canvas';
+import { parseSeconds, waitForTimer } from '../support/recording';
 import { CHROMIUM_LAUNCH_OPTIONS } from '../../scripts/chromium';
 import { pressAction } from '../support/editor';
-import { createNotebook, openLibraryItem } from '../support/library';
+import { createNotebook } from '../support/library';
 import { openFixturePdf } from '../support/reader';
 
 test.use({ viewport: TALL_PHONE });
 
 const MAX_SEEK_ERROR_MS = 150;
-
-function parseSeconds(text: string | null) {
-  const [minutes, seconds] = text!.split(':').map(Number);
-  return 60 * minutes + seconds;
-}
-
-async function waitForTimer(page: Page, seconds: number) {
-  await expect
-    .poll(async () => parseSeconds(await page.getByRole('timer').textContent()), {
-      intervals: [100],
-    })
-    .toBeGreaterThanOrEqual(seconds);
-}
 
 /** Logs, independently of the app, each press's time in the recording and each playback's start. */
 function logMediaTimes(page: Page) {
@@ -127,8 +115,7 @@ test('a tap on a stroke drawn at 5 s plays from there', async ({ page }) => {
   expect((download.bytes.length / durationSeconds) * 3600).toBeLessThan(30e6);
   await getButton(page, 'Delete Recording 1').click();
   await page.getByTestId('dialog-confirm').click();
-  await expect(page.getByText('No recordings', { exact: true })).toBeVisible();
-  await page.keyboard.press('Escape');
+  await expect(page.getByRole('group', { name: 'Audio player' })).toBeHidden();
   await expectStrokeCount(page, 1);
 });
 
@@ -145,7 +132,7 @@ test('without microphone permission there is no clip, and the pen still draws', 
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   await dragOnPage(page, '0.2,0.3 0.8,0.3');
   await expectStrokeCount(page, 1);
-  await getButton(page, 'Review').click();
+  await pressAction(page, 'Review');
   await expect(page.getByText('No recordings yet')).toBeVisible();
 });
 
@@ -168,15 +155,12 @@ test('on a PDF, each stroke seeks into its own clip and the view follows playbac
   await expect(page.getByRole('timer')).toBeHidden();
   await getButton(page, 'Continue').click();
   await recordLine(0.45);
-  await getButton(page, 'Back').click();
-  await openLibraryItem(page, 'Report.pdf');
-  await waitForPage(page);
+  await getButton(page, 'Stop recording').click();
+  await expect(page.getByRole('timer')).toBeHidden();
   await pressAction(page, 'Record');
   await recordLine(0.6);
   await page.mouse.wheel(0, 10_000);
   await dragOnPage(page, '0.2,0.5 0.8,0.5', 5);
-  await page.mouse.wheel(0, -10_000);
-  await waitForPage(page);
   await getButton(page, 'Stop recording').click();
   await expect(page.getByRole('timer')).toBeHidden();
 

@@ -29,3 +29,18 @@ export function waitForPresentation(): Promise<void> {
     requestAnimationFrame(() => requestAnimationFrame(() => resolve())),
   );
 }
+
+/** Returns `picture` at `opacity`, and takes over its disposal. */
+export function applyOpacity(picture: SkPicture, opacity: number): SkPicture {
+  if (opacity === 1) return picture;
+  const paint = Skia.Paint();
+  paint.setAlphaf(opacity);
+  const result = recordPicture((canvas) => {
+    canvas.saveLayer(paint);
+    canvas.drawPicture(picture);
+    canvas.restore();
+  });
+  paint.dispose();
+  picture.dispose();
+  return result;
+}

@@ -4,12 +4,18 @@ import type { DrawCommand, ImageCommand, TextCommand } from '../../domain/drawin
 import type { OrientedRect } from '../../domain/geometry/pageGeometry';
 import type { PageItem } from '../../domain/items/pageItems';
 import { addDarkRegionPasses } from '../../domain/rendering/darkRegionPass';
-import { buildDisplayList, sortInDrawingOrder } from '../../domain/rendering/displayList';
+import {
+  buildDisplayList,
+  fadeCommand,
+  FUTURE_ITEM_OPACITY,
+  sortInDrawingOrder,
+} from '../../domain/rendering/displayList';
 import { listNoteBadgeCommands } from '../../domain/rendering/noteBadges';
 import { adaptItemsToPaper } from '../../domain/rendering/paperCommands';
 import { AsyncPicture, reportDrawingError } from '../drawing/AsyncPicture';
 import { Drawing } from '../drawing/Drawing';
 import { getImageSidePx, loadImagePicture } from '../drawing/imagePictures';
+import { applyOpacity } from '../drawing/picture';
 import { drawCommands } from '../drawing/SkiaPainter';
 import { loadTextPicture } from '../drawing/textPictures';
 import type { RenderedPage } from './PageOverlay';
@@ -20,29 +26,44 @@ type NodeProps<Props> = Readonly<Props & { page: RenderedPage }>;
 interface Segment {
   readonly key: string;
   readonly isAsynchronous: boolean;
+  /** Of text or an image. Any other command has its own. */
+  readonly opacity: number;
   readonly commands: DrawCommand[];
 }
 
 /** A key contains its item's ID, so that an edited item keeps its picture until the next has loaded. */
-function listSegments(items: readonly PageItem[]): Segment[] {
+function listSegments(
+  items: readonly PageItem[],
+  futureItems: readonly PageItem[] = [],
+): Segment[] {
+  const futureIds = new Set(futureItems.map(({ id }) => id));
   const segments: Segment[] = [];
   for (const item of sortInDrawingOrder(items)) {
-    for (const [index, command] of buildDisplayList([item]).entries()) {
+    const isFuture = futureIds.has(item.id);
+    const opacity = isFuture ? FUTURE_ITEM_OPACITY : 1;
+    const commands = buildDisplayList([item]);
+    for (const [index, command] of (isFuture ? commands.map(fadeCommand) : commands).entries()) {
       const isAsynchronous = command.kind === 'text' || command.kind === 'image';
       const lastSegment = segments.at(-1);
       if (lastSegment?.isAsynchronous === false && !isAsynchronous)
         lastSegment.commands.push(command);
-      else segments.push({ key: `${item.id} ${index}`, isAsynchronous, commands: [command] });
+      else
+        segments.push({ key: `${item.id} ${index}`, isAsynchronous, opacity, commands: [command] });
     }
   }
   return segments;
 }
 
-function TextNode({ command, page: { services } }: NodeProps<{ command: TextCommand }>): ReactNode {
+function TextNode({
+  command,
+  opacity,
+  page: { services },
+}: NodeProps<{ command: TextCommand; opacity: number }>): ReactNode {
   const { text, maxWidthEm, color, matrix } = command;
   const loadPicture = useCallback(
-    () => loadTextPicture(services.pdfEngine, { text, maxWidthEm, color }),
-    [services, text, maxWidthEm, color],
+    async () =>
+      applyOpacity(await loadTextPicture(services.pdfEngine, { text, maxWidthEm, color }), opacity),
+    [services, text, maxWidthEm, color, opacity],
   );
   return <AsyncPicture loadPicture={loadPicture} matrix={matrix} onError={reportDrawingError} />;
 }
@@ -50,13 +71,14 @@ function TextNode({ command, page: { services } }: NodeProps<{ command: TextComm
 function ImageNode({
   command,
   imageCount,
+  opacity,
   page: { services, pixelsPerPoint },
-}: NodeProps<{ command: ImageCommand; imageCount: number }>): ReactNode {
+}: NodeProps<{ command: ImageCommand; imageCount: number; opacity: number }>): ReactNode {
   const { fileId, matrix } = command;
   const maxSidePx = getImageSidePx(command, pixelsPerPoint, imageCount);
   const loadPicture = useCallback(
-    () => loadImagePicture(services, fileId, maxSidePx),
-    [services, fileId, maxSidePx],
+    async () => applyOpacity(await loadImagePicture(services, fileId, maxSidePx), opacity),
+    [services, fileId, maxSidePx, opacity],
   );
   return <AsyncPicture loadPicture={loadPicture} matrix={matrix} onError={reportDrawingError} />;
 }
@@ -73,19 +95,32 @@ export function CommandsNode({
   return commands.length > 0 && <Drawing draw={draw} />;
 }
 
-/** Draws `items` without tiles. They need not be stored on the page. */
-export function ItemsNode({ items, page }: NodeProps<{ items: readonly PageItem[] }>): ReactNode {
+/** Draws `items` without tiles. They need not be stored on the page. `futureItems` are faded. */
+export function ItemsNode({
+  items,
+  futureItems,
+  page,
+}: NodeProps<{ items: readonly PageItem[]; futureItems?: readonly PageItem[] }>): ReactNode {
   const { paperStyle } = page;
   const segments = useMemo(
-    () => listSegments(adaptItemsToPaper(items, paperStyle)),
-    [items, paperStyle],
+    () => listSegments(adaptItemsToPaper(items, paperStyle), futureItems),
+    [items, futureItems, paperStyle],
   );
   const imageCount = segments.filter(({ commands }) => commands[0].kind === 'image').length;
-  return segments.map(({ key, commands }) => {
+  return segments.map(({ key, commands, opacity }) => {
     const [command] = commands;
-    if (command.kind === 'text') return <TextNode key={key} command={command} page={page} />;
+    if (command.kind === 'text')
+      return <TextNode key={key} command={command} opacity={opacity} page={page} />;
     if (command.kind === 'image')
-      return <ImageNode key={key} command={command} imageCount={imageCount} page={page} />;
+      return (
+        <ImageNode
+          key={key}
+          command={command}
+          imageCount={imageCount}
+          opacity={opacity}
+          page={page}
+        />
+      );
     return <CommandsNode key={key} commands={commands} page={page} />;
   });
 }

@@ -49,7 +49,18 @@ const LayerNode = observer(function LayerNode({
       ),
     [content, layer, sceneState],
   ).get();
-  return items.length > 0 && <ItemsNode items={items} page={page} />;
+  const futureItems = useMemo(
+    () =>
+      computed(
+        () =>
+          sceneState.replay
+            ?.listFutureObjects(content.pageId)
+            .filter((item) => getItemLayer(item) === layer),
+        { equals: compareShallow },
+      ),
+    [content, layer, sceneState],
+  ).get();
+  return items.length > 0 && <ItemsNode items={items} futureItems={futureItems} page={page} />;
 });
 
 const BadgeLayerNode = observer(function BadgeLayerNode({

@@ -1,15 +1,17 @@
 import { action, makeObservable, observableRef } from 'mobx';
-import type { Stroke } from '../../domain/items/pageItems';
+import type { PageItem, Stroke } from '../../domain/items/pageItems';
 import type { ReplayTime } from '../../domain/rendering/StrokeTimeline';
 import type { Unsubscribe } from '../../domain/task';
 import type { PageOverlay } from './PageOverlay';
 
-/** Both methods are observable. */
+/** Every method is observable. */
 export interface Replay {
   /** The time at which the page's tiles are drawn. It advances by whole strokes. */
   getTileTime(pageId: string): ReplayTime | null;
   /** The ink that has been written but is not in the tiles yet. */
   listOverlayStrokes(pageId: string): Stroke[];
+  /** The items, other than strokes, that have not been added yet. They are drawn faded. */
+  listFutureObjects(pageId: string): PageItem[];
 }
 
 /** What the main view and the zoom window both show, besides the document's pages and items. */

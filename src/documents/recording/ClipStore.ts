@@ -3,7 +3,17 @@ import PQueue from 'p-queue';
 import type { AudioClip } from '../../domain/entities';
 import { createId } from '../../domain/id';
 import type { Unsubscribe } from '../../domain/task';
+import type { ClipSelector } from '../../storage/api/clips';
+import type { CommittedChange } from '../../storage/api/commits';
 import { finishRecording, type FinishServices } from './finishRecording';
+
+/** Page visits and resume points change often, and no list shows them. */
+function isListedChange(change: CommittedChange): boolean {
+  return (
+    change.type === 'clip' ||
+    (change.type === 'clipField' && (change.field === 'name' || change.field === 'flags'))
+  );
+}
 
 /** Creates, finishes and deletes the clips of all documents. It outlives every screen. */
 export class ClipStore {
@@ -17,7 +27,7 @@ export class ClipStore {
 
   constructor(private readonly services: FinishServices) {
     services.storage.subscribe(({ changes }) => {
-      if (changes.some(({ type }) => type === 'clip')) this.notifyListeners();
+      if (changes.some(isListedChange)) this.notifyListeners();
     });
   }
 
@@ -70,6 +80,19 @@ export class ClipStore {
     return finishedClips !== null;
   }
 
+  /** Whether a document still has the clip. The last one can be deleted forever during a recording. */
+  async isClipStored({ fileId }: AudioClip): Promise<boolean> {
+    const clips = await this.services.storage.clips.listUnfinishedClips();
+    return clips.some((clip) => clip.fileId === fileId);
+  }
+
+  /** Deletes the audio of a stopped clip that no document has. `path` is that of `openClip`. */
+  async discardClip({ fileId }: AudioClip, path: string): Promise<void> {
+    this.openFileIds.delete(fileId);
+    await this.services.audioPlatform.recorder.collectRecording(path);
+    await this.services.fileSystem.deletePath(path);
+  }
+
   /** Finishes and returns the clips that a kill, a restore or an earlier failure left unfinished. */
   finishClips(): Promise<AudioClip[]> {
     return this.finishQueue.add(async () => {
@@ -84,7 +107,7 @@ export class ClipStore {
   }
 
   /** `listClips` omits the clip before its file is deleted, and includes it again after a failure. */
-  async deleteClip(clip: AudioClip): Promise<void> {
+  async deleteClip(clip: ClipSelector): Promise<void> {
     this.deletingClipIds.add(clip.id);
     this.notifyListeners();
     try {

@@ -1,7 +1,8 @@
-import { action, makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
+import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import PQueue from 'p-queue';
 import type { DocumentRegistry } from '../DocumentRegistry';
 import type { AudioClip } from '../../domain/entities';
+import type { AudioPosition } from '../../domain/items/audioLink';
 import { MAX_RECORDING_DURATION_MS } from '../../domain/limits';
 import type { Unsubscribe } from '../../domain/task';
 import type { AudioPlatform, Recording } from '../../platform/audio';
@@ -10,7 +11,10 @@ import type { SystemUiTracker } from '../../platform/SystemUiTracker';
 import type { WakeLock } from '../../platform/WakeLock';
 import type { Storage } from '../../storage/api/Storage';
 import type { ClipStore } from './ClipStore';
+import { createPdfRetainer } from './createPdfRetainer';
 import { loadRemuxer } from './finishRecording';
+import { RecordingTimeline } from './RecordingTimeline';
+import type { PageRef } from './Review';
 
 /** Why a recording did not start, ended without the user's request, or cannot be played yet. */
 export interface RecordingNotice {
@@ -20,11 +24,12 @@ export interface RecordingNotice {
     | 'background'
     | 'interrupted'
     | 'limit'
+    | 'deleted'
     | 'writeFailed'
     | 'finishFailed'
     | 'recovered'
     | 'recoveryFailed';
-  /** The recording's document, in which Continue records. */
+  /** The document that the recording used last, in which Continue records. */
   readonly documentId?: string;
   readonly documentName?: string;
   /** True when the clip was too short to keep. */
@@ -34,20 +39,22 @@ export interface RecordingNotice {
 
 export interface RecordingServices {
   readonly audioPlatform: Pick<AudioPlatform, 'recorder'>;
-  readonly documents: Pick<DocumentRegistry, 'isOpen'>;
+  readonly documents: Pick<DocumentRegistry, 'isOpen' | 'openSession'>;
   readonly lifecycle: AppLifecycle;
-  readonly storage: Pick<Storage, 'library'>;
+  readonly storage: Pick<Storage, 'clips' | 'library' | 'subscribe'>;
   readonly systemUi: Pick<SystemUiTracker, 'isSystemUiOpen'>;
   readonly wakeLock: Pick<WakeLock, 'acquireLock'>;
   readonly showMessage: (message: string) => void;
 }
 
-/** Returns the position in the running recording at `epochMs`, or null outside one. */
-export type AudioClock = (epochMs: number) => { clipId: string; offsetMs: number } | null;
+/** Returns the position at `epochMs` in the recording that was running or playing, if there was one. */
+export type AudioClock = (epochMs: number) => AudioPosition | null;
 
 interface Capture {
   readonly clip: AudioClip;
+  readonly path: string;
   readonly recording: Recording;
+  readonly retainUnlockedPdf: (documentId: string) => void;
   readonly disposers: readonly Unsubscribe[];
 }
 
@@ -55,17 +62,17 @@ const POLL_INTERVAL_MS = 100;
 /** The user can leave from inside a picker, which the app cannot detect. */
 export const SYSTEM_UI_TIMEOUT_MS = 2 * 60 * 1000;
 
-/** The app's one recording. Starts and stops run in the order of their calls. */
+/** The app's one recording, which no document or screen owns. Starts and stops run in the order of their calls. */
 export class RecordingStore {
-  /** The document that is being recorded, or for which a recording is starting. */
+  /** The document that the recording used last. Null unless one is starting or running. */
   documentId: string | null = null;
   /** Null unless audio is being captured. */
   progress: { readonly positionMs: number; readonly levelDb: number } | null = null;
   /** Stays until the user dismisses it or records again. */
   notice: RecordingNotice | null = null;
+  /** Of the latest recording. */
+  timeline: RecordingTimeline | null = null;
   private capture: Capture | null = null;
-  /** Outlives the capture, for a stroke that is still being drawn when the recording ends. */
-  private timeline: { clip: AudioClip; startEpochMs: number; endEpochMs: number } | null = null;
   /** Set while the recording continues behind a picker or dialog of the system. */
   private backgroundDeadlineMs: number | null = null;
   private readonly queue = new PQueue({ concurrency: 1 });
@@ -78,13 +85,20 @@ export class RecordingStore {
       documentId: observable,
       progress: observableRef,
       notice: observableRef,
+      timeline: observableRef,
+      isRecording: computed,
       setNotice: action,
+      recordVisit: action,
       pollStatus: action,
     });
-    reaction(
-      () => this.documentId !== null && !services.documents.isOpen(this.documentId),
-      (isClosed) => isClosed && void this.stopRecording(),
-    );
+    services.storage.subscribe(({ changes }) => {
+      if (changes.some((change) => change.type === 'entries' && change.action === 'purged'))
+        this.stopIfDeleted().catch(console.warn);
+    });
+  }
+
+  get isRecording(): boolean {
+    return this.progress !== null;
   }
 
   setNotice(notice: RecordingNotice | null): void {
@@ -94,8 +108,10 @@ export class RecordingStore {
   /** Finishes the clips that a kill left unfinished, and announces the latest. */
   async recoverRecordings(): Promise<void> {
     try {
-      const clip = (await this.clipStore.finishClips()).at(-1);
-      const document = clip && (await this.services.storage.library.getDocument(clip.documentId));
+      const { clips, library } = this.services.storage;
+      const clipId = (await this.clipStore.finishClips()).at(-1)?.id;
+      const clip = clipId && (await clips.listSharedClips([clipId])).at(0);
+      const document = clip && (await library.getDocument(clip.documentId));
       if (document)
         this.setNotice({
           reason: 'recovered',
@@ -116,6 +132,8 @@ export class RecordingStore {
       try {
         if (await this.services.audioPlatform.recorder.requestPermission()) {
           this.capture = await this.startCapture(documentId);
+          const timeline = new RecordingTimeline(this.services.storage, this.capture.clip.id);
+          runInAction(() => (this.timeline = timeline));
           // Loaded early, so that Stop does not wait for it. Finishing reports any failure.
           void Promise.allSettled([loadRemuxer()]);
           return this.pollStatus();
@@ -132,29 +150,38 @@ export class RecordingStore {
   stopRecording(notice: RecordingNotice | null = null): Promise<void> {
     return this.queue.add(async () => {
       if (!this.capture) return;
-      const { clip, recording, disposers } = this.capture;
+      const { clip, path, recording, disposers } = this.capture;
       this.capture = this.backgroundDeadlineMs = null;
-      if (this.timeline) this.timeline.endEpochMs = Math.min(this.timeline.endEpochMs, Date.now());
+      this.timeline?.stopClock();
       for (const dispose of disposers) dispose();
       const finalNotice = await recording.stop().then(
         () => notice,
         (error: unknown): RecordingNotice => ({ reason: 'writeFailed', error }),
       );
+      const isDeleted = notice?.reason === 'deleted';
+      const documentId = isDeleted ? undefined : (this.documentId ?? undefined);
       runInAction(() => {
         this.documentId = this.progress = null;
-        if (finalNotice) this.notice = { ...finalNotice, documentId: clip.documentId };
+        if (finalNotice) this.notice = { ...finalNotice, documentId };
       });
-      void this.finishClip(clip);
+      if (isDeleted) this.clipStore.discardClip(clip, path).catch(console.warn);
+      else void this.finishClip(clip);
     });
   }
 
-  createAudioClock(documentId: string): AudioClock {
-    return (epochMs) => {
-      if (this.timeline?.clip.documentId !== documentId) return null;
-      const { clip, startEpochMs, endEpochMs } = this.timeline;
-      if (epochMs < startEpochMs || epochMs > endEpochMs) return null;
-      return { clipId: clip.id, offsetMs: Math.round(epochMs - startEpochMs) };
-    };
+  /** Returns the position in the latest recording at `epochMs`, or null outside it. */
+  getAudioPosition(epochMs: number): AudioPosition | null {
+    return this.timeline?.getPosition(epochMs) ?? null;
+  }
+
+  /** Adds the page, and with it its document, to the timeline. Ignores a `time` outside it. */
+  recordVisit({ documentId, pageId }: PageRef, time: number | 'start'): void {
+    const offsetMs = time === 'start' ? 0 : this.getAudioPosition(time)?.offsetMs;
+    if (offsetMs === undefined) return;
+    this.timeline?.addVisit(documentId, pageId, offsetMs);
+    if (!this.capture) return;
+    this.documentId = documentId;
+    this.capture.retainUnlockedPdf(documentId);
   }
 
   private async startCapture(documentId: string): Promise<Capture> {
@@ -170,8 +197,14 @@ export class RecordingStore {
       openedClip = await this.clipStore.openClip(documentId, recorder.fileExtension);
       const recording = await recorder.startRecording(openedClip.path);
       const timer = setInterval(() => this.pollStatus(), POLL_INTERVAL_MS);
-      const disposers = [...subscriptions, wakeLock.acquireLock(), () => clearInterval(timer)];
-      return { clip: openedClip.clip, recording, disposers };
+      const { retainUnlockedPdf, releasePdfs } = createPdfRetainer(this.services.documents);
+      const disposers = [
+        ...subscriptions,
+        wakeLock.acquireLock(),
+        () => clearInterval(timer),
+        releasePdfs,
+      ];
+      return { ...openedClip, recording, retainUnlockedPdf, disposers };
     } catch (error) {
       for (const unsubscribe of subscriptions) unsubscribe();
       // The clip is empty. If deleting it fails too, the next start deletes it.
@@ -202,10 +235,15 @@ export class RecordingStore {
     }
   }
 
+  private async stopIfDeleted(): Promise<void> {
+    const { capture } = this;
+    if (!capture || (await this.clipStore.isClipStored(capture.clip))) return;
+    if (capture === this.capture) await this.stopRecording({ reason: 'deleted' });
+  }
+
   private async finishClip(clip: AudioClip): Promise<void> {
-    const { documents, showMessage } = this.services;
+    const { showMessage } = this.services;
     const { notice } = this;
-    if (!documents.isOpen(clip.documentId)) showMessage('Recording stopped and saved.');
     try {
       if (await this.clipStore.closeClip(clip)) return;
       if (notice && notice === this.notice) this.setNotice({ ...notice, isDiscarded: true });
@@ -217,15 +255,14 @@ export class RecordingStore {
 
   private pollStatus(): void {
     if (!this.capture) return;
-    const { clip, recording } = this.capture;
+    const { recording } = this.capture;
     if (Date.now() >= (this.backgroundDeadlineMs ?? Infinity))
       return void this.stopRecording({ reason: 'background' });
     try {
       const { positionMs, levelDb, isInterrupted } = recording.readStatus();
       if (isInterrupted) return void this.stopRecording({ reason: 'interrupted' });
       this.progress = { positionMs, levelDb };
-      // Recomputed at each poll, so that the wall clock cannot drift from the audio.
-      this.timeline = { clip, startEpochMs: Date.now() - positionMs, endEpochMs: Infinity };
+      this.timeline?.synchroniseClock(positionMs);
       if (positionMs >= MAX_RECORDING_DURATION_MS) void this.stopRecording({ reason: 'limit' });
     } catch (error) {
       void this.stopRecording({ reason: 'writeFailed', error });

@@ -9,7 +9,10 @@ import {
 import type { PageItem } from '../items/pageItems';
 import { isFutureStroke, type ReplayTime } from './StrokeTimeline';
 
-const FUTURE_STROKE_OPACITY = 0.18;
+/** Of an item that a replay has not reached. */
+export const FUTURE_ITEM_OPACITY = 0.18;
+/** A highlight is light already, and must stay visible enough to tap. */
+export const FUTURE_HIGHLIGHT_OPACITY = 0.35;
 
 /** Sorts by layer, then by `zIndex`. */
 export function sortInDrawingOrder<Item extends PageItem>(items: readonly Item[]): Item[] {
@@ -18,9 +21,13 @@ export function sortInDrawingOrder<Item extends PageItem>(items: readonly Item[]
   return layers.flatMap((layer) => layer.sort((first, second) => first.zIndex - second.zIndex));
 }
 
-function fadeCommand(command: DrawCommand): DrawCommand {
+/** Text and images have no paint, so their painter applies `FUTURE_ITEM_OPACITY`. */
+export function fadeCommand(command: DrawCommand): DrawCommand {
+  if (command.kind === 'group') return { ...command, commands: command.commands.map(fadeCommand) };
   if (!('paint' in command)) return command;
-  const opacity = command.paint.opacity * FUTURE_STROKE_OPACITY;
+  const isHighlight = command.paint.blendMode === 'multiply';
+  const opacity =
+    command.paint.opacity * (isHighlight ? FUTURE_HIGHLIGHT_OPACITY : FUTURE_ITEM_OPACITY);
   return { ...command, paint: { ...command.paint, opacity } };
 }
 

@@ -19,6 +19,7 @@ export const INPUT_PRIORITY = {
   textBox: 60,
   image: 50,
   tool: 40,
+  playback: 35,
   zoomWindow: 30,
   // The PDF's own content lies beneath everything else.
   link: 20,

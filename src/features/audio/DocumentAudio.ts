@@ -1,176 +1,195 @@
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
-import type { Editor } from '../../editor/Editor';
+import { makeAutoObservable, observableRef, reaction } from 'mobx';
+import { createAudioLinkRule } from '../../documents/recording/createAudioLinkRule';
+import type { PageRef, Review } from '../../documents/recording/Review';
 import type { AudioClip } from '../../domain/entities';
+import type { AudioPosition } from '../../domain/items/audioLink';
+import type { PageItem } from '../../domain/items/pageItems';
 import type { Unsubscribe } from '../../domain/task';
-import { showError, showToast } from '../../ui';
+import type { Editor } from '../../editor/Editor';
+import type { Workspace } from '../../editor/reader/Workspace';
+import { INPUT_PRIORITY, type InputHandler } from '../../editor/tools/InputHandler';
 import type { AppServices } from '../../services/AppServices';
-import { isFinishedClip } from './review/ClipTimeline';
-import { loadReview, type Review } from './review/Review';
+import { showError, showToast } from '../../ui';
+import { recordPageVisits } from './recording/recordPageVisits';
+import { followPlayback } from './review/followPlayback';
+import { InkReplay } from './review/InkReplay';
 import { ReviewTool } from './review/ReviewTool';
 
 type DocumentAudioServices = Pick<
   AppServices,
-  'storage' | 'audioPlatform' | 'lifecycle' | 'clipStore' | 'recordingStore' | 'playbackOwner'
+  'storage' | 'pdfSessions' | 'clipStore' | 'recordingStore' | 'reviewStore'
 >;
-
-export interface DocumentAudioProps {
-  readonly audio: DocumentAudio;
-}
 
 function reportLoadError(error: unknown): void {
   showError(error, 'Couldn’t load the recordings');
 }
 
-/** The recordings of one open document, and its review mode. */
+/** Connects one view of a document to the app's recording and to its review. */
 export class DocumentAudio {
   clips: readonly AudioClip[] = [];
-  /** Null outside review mode, and in it until a finished clip is loaded. */
-  review: Review | null = null;
   isClipListVisible = false;
+  /** While a stylus writes, a finger's tap on earlier writing still seeks. */
+  readonly fingerTapHandler: InputHandler;
   private readonly reviewTool: ReviewTool;
-  /** The playback start position, pending until its clip is finished and loaded. */
-  private playRequest: { clipId: string; offsetMs: number; pageId?: string } | null = null;
 
   constructor(
     private readonly services: DocumentAudioServices,
     private readonly editor: Editor,
+    private readonly workspace: Workspace,
   ) {
     this.reviewTool = new ReviewTool(editor.model, this);
-    makeAutoObservable<this, 'services'>(
+    this.fingerTapHandler = {
+      priority: INPUT_PRIORITY.playback,
+      handleTap: (pointer) =>
+        services.reviewStore.isOpen &&
+        editor.tools.activeTool.input === 'ink' &&
+        this.reviewTool.handleTap(pointer),
+    };
+    makeAutoObservable<this, 'services' | 'workspace'>(
       this,
-      { services: false, clips: observableRef, review: observableRef },
+      { services: false, workspace: false, fingerTapHandler: false, clips: observableRef },
       { autoBind: true },
     );
   }
 
-  get isReviewing(): boolean {
+  get isReviewToolActive(): boolean {
     return this.editor.tools.isActive(this.reviewTool);
   }
 
-  /** True for a recording of any document. */
-  get isRecording(): boolean {
-    return this.services.recordingStore.progress !== null;
-  }
-
-  /** The recording belongs to the other pane, or to the screen beneath this one. */
-  get isRecordingElsewhere(): boolean {
-    return (
-      this.isRecording && this.services.recordingStore.documentId !== this.editor.model.documentId
-    );
-  }
-
-  get isFinishing(): boolean {
-    return this.clips.some(
-      (clip) => !isFinishedClip(clip) && !this.services.clipStore.errorsByFileId.has(clip.fileId),
-    );
+  /** True while a review is open that has a recording of this document. */
+  get isInReview(): boolean {
+    const clipIds = new Set(this.services.reviewStore.clips.map(({ id }) => id));
+    return this.clips.some(({ id }) => clipIds.has(id));
   }
 
   startReactions(): Unsubscribe {
-    const { clipStore, recordingStore, playbackOwner, lifecycle } = this.services;
-    this.editor.setAudioClock(recordingStore.createAudioClock(this.editor.model.documentId));
+    const { clipStore, recordingStore, reviewStore } = this.services;
+    const { editor } = this;
+    const getAudioPosition = (epochMs: number): AudioPosition | null =>
+      recordingStore.getAudioPosition(epochMs) ?? reviewStore.getAudioPosition(epochMs);
+    editor.setAudioClock(getAudioPosition);
     void this.reloadClips();
     // A restore adds unfinished clips, and one that failed for lack of space may succeed now.
     clipStore.finishClips().catch(reportLoadError);
-    let closeReview: Unsubscribe | null = null;
+    let stopReplay: Unsubscribe | undefined;
     const disposers = [
       clipStore.subscribe(() => void this.reloadClips()),
-      lifecycle.subscribe('background', this.pausePlayback),
+      reviewStore.addVisibleDocument(editor.model.documentId),
+      editor.model.addChangeRule(createAudioLinkRule(getAudioPosition, this.handleLinkedItem)),
+      recordPageVisits(editor, recordingStore),
+      this.synchroniseTool(),
       reaction(
-        () => this.review?.player.isPlaying,
-        (isPlaying) => isPlaying && playbackOwner.set(this),
-      ),
-      reaction(
-        () => playbackOwner.get(),
-        (owner) => owner === this || this.pausePlayback(),
-      ),
-      reaction(
-        () => this.isReviewing && recordingStore.documentId !== null,
-        (hasConflict) => hasConflict && this.exitReview(),
-      ),
-      reaction(
-        () =>
-          this.isReviewing &&
-          this.clips
-            .filter(isFinishedClip)
-            .map(({ id }) => id)
-            .join(),
-        (clipIds) => {
-          if (!this.isReviewing) this.playRequest = null;
-          // Playback continues when another clip is finished or deleted.
-          const player = this.review?.player;
-          if (clipIds && player?.isPlaying)
-            this.playRequest ??= { clipId: player.clip.id, offsetMs: player.offsetMs };
-          closeReview?.();
-          closeReview = clipIds ? this.openReview() : null;
+        () => reviewStore.review,
+        (review) => {
+          stopReplay?.();
+          stopReplay = review ? this.startReplay(review) : undefined;
         },
         { fireImmediately: true },
       ),
+      () => stopReplay?.(),
     ];
-    return () => {
-      for (const dispose of disposers) dispose();
-      closeReview?.();
-    };
+    return () => disposers.forEach((dispose) => dispose());
   }
 
   startRecording(): void {
-    if (this.isRecordingElsewhere) void this.services.recordingStore.stopRecording();
     void this.services.recordingStore.startRecording(this.editor.model.documentId);
   }
 
-  enterReview(): void {
-    // Reloaded first, because a recording may have stopped since the last load.
+  /** Returns to the review tool from any other, and from that tool closes the review. */
+  toggleReview(): void {
+    const { reviewStore } = this.services;
+    if (this.isReviewToolActive) return reviewStore.closeReview();
+    // Reloaded first, for the latest resume points and for a recording that has just stopped.
     void this.reloadClips().then(() =>
       this.clips.length > 0
-        ? this.editor.tools.selectTool(this.reviewTool)
+        ? reviewStore.openReview(this.getCurrentPage(), this.clips)
         : showToast('No recordings yet. Tap Record and write as you listen.'),
     );
   }
 
-  exitReview(): void {
-    this.editor.tools.exitTool(this.reviewTool);
-  }
-
-  playClip(clipId: string, offsetMs = 0, pageId?: string): void {
-    this.playRequest = { clipId, offsetMs, pageId };
+  playClip(position: AudioPosition): void {
     this.isClipListVisible = false;
-    this.editor.tools.selectTool(this.reviewTool);
-    this.playRequestedClip();
+    this.services.reviewStore.playClip(this.getCurrentPage(), this.clips, position);
   }
 
-  pausePlayback(): void {
-    this.playRequest = null;
-    this.review?.player.pause();
+  playItem(link: AudioPosition, pageId: string): void {
+    const page = { documentId: this.editor.model.documentId, pageId };
+    this.services.reviewStore.playClip(page, this.clips, link, true);
+  }
+
+  /** Shows a document of the review at the page that the lecture is on. */
+  showLectureDocument(documentId: string): void {
+    const page = this.services.reviewStore.review?.findPage({ documentId, pageId: '' });
+    this.workspace.openTab(documentId, { pageId: page?.pageId });
   }
 
   setClipListVisible(isVisible: boolean): void {
     this.isClipListVisible = isVisible;
+    if (isVisible) void this.reloadClips();
   }
 
-  private playRequestedClip(): void {
-    if (!this.review || !this.playRequest) return;
-    const { player } = this.review;
-    const { clipId, offsetMs, pageId } = this.playRequest;
-    const clipIndex = player.timeline.clips.findIndex(({ id }) => id === clipId);
-    if (clipIndex < 0) return;
-    this.playRequest = null;
-    this.review.tappedPageId = pageId;
-    player.play({ clipIndex, offsetMs });
-  }
-
-  private openReview(): Unsubscribe {
-    let isClosed = false;
-    let stopReview: Unsubscribe | undefined;
-    loadReview(this.services, this.editor, this.clips.filter(isFinishedClip)).then((review) => {
-      if (isClosed) return;
-      stopReview = review.startReactions();
-      runInAction(() => (this.review = review));
-      this.playRequestedClip();
-    }, reportLoadError);
-    return () => {
-      isClosed = true;
-      stopReview?.();
-      runInAction(() => (this.review = null));
+  private getCurrentPage(): PageRef {
+    return {
+      documentId: this.editor.model.documentId,
+      pageId: this.editor.viewport.position.pageId,
     };
+  }
+
+  /** Adds this document to the recording that a new item refers to. */
+  private handleLinkedItem({ pageId, createdAt }: PageItem, { clipId }: AudioPosition): void {
+    const { recordingStore, storage } = this.services;
+    const { documentId } = this.editor.model;
+    if (recordingStore.getAudioPosition(createdAt)) {
+      recordingStore.recordVisit({ documentId, pageId }, createdAt);
+    } else if (!this.clips.some(({ id }) => id === clipId)) {
+      storage.clips
+        .attachDocument(clipId, documentId, [])
+        .catch((error: unknown) => showError(error, 'Couldn’t link your notes to the recording'));
+    }
+  }
+
+  /** Selects the review tool for a review, and tells the review when the user picks another. */
+  private synchroniseTool(): Unsubscribe {
+    const { reviewStore } = this.services;
+    const { tools } = this.editor;
+    let isMounted = true;
+    const disposers = [
+      reaction(
+        () => (this.isInReview ? reviewStore.openCount : null),
+        (openCount) => {
+          if (openCount === null) tools.exitTool(this.reviewTool);
+          else if (!reviewStore.isWriting) tools.selectTool(this.reviewTool);
+        },
+        { fireImmediately: true },
+      ),
+      reaction(
+        () => tools.activeTool,
+        // Deferred, because an unmounting view also releases its tool.
+        (tool) =>
+          void Promise.resolve().then(
+            () =>
+              isMounted && reviewStore.setWriting(tool !== this.reviewTool && tool !== tools.read),
+          ),
+      ),
+      () => (isMounted = false),
+    ];
+    return () => disposers.forEach((dispose) => dispose());
+  }
+
+  private startReplay(review: Review): Unsubscribe {
+    const { reviewStore, pdfSessions } = this.services;
+    const replay = new InkReplay(this.editor, review.player, reviewStore.openedAt);
+    const showDocument = (documentId: string): void => {
+      const document = review.documentsById.get(documentId);
+      // Playback never causes a password prompt.
+      if (document && this.isInReview && !pdfSessions.isLocked(document))
+        this.showLectureDocument(documentId);
+    };
+    const disposers = [
+      replay.start(),
+      followPlayback(this.editor, { reviewStore, review, replay, showDocument }),
+    ];
+    return () => disposers.forEach((dispose) => dispose());
   }
 
   private reloadClips(): Promise<void> {
@@ -181,6 +200,5 @@ export class DocumentAudio {
 
   private setClips(clips: readonly AudioClip[]): void {
     this.clips = clips;
-    if (clips.length === 0) this.exitReview();
   }
 }

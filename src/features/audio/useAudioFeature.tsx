@@ -1,77 +1,78 @@
-import { useIsFocused } from 'expo-router';
 import { untracked } from 'mobx';
-import { useEffect, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import type { Editor } from '../../editor/Editor';
-import type { Document } from '../../domain/entities';
-import { Banner, IconButton, spacing, useBackHandler, type MenuItem } from '../../ui';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { BarButton } from '../../editor/BarButton';
 import type { EditorFeature } from '../../editor/EditorFeature';
-import { usePane } from '../../editor/usePane';
+import { MORE_GROUPS } from '../../editor/menuGroups';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { useServices } from '../../services/AppServices';
-import { ClipListSheet } from './ClipListSheet';
+import { useIsTablet, type MenuItem } from '../../ui';
+import { ClipListSheet } from './clips/ClipListSheet';
+import { FlagList } from './clips/FlagList';
 import { DocumentAudio } from './DocumentAudio';
-import { RecordingIndicator } from './recording/RecordingIndicator';
-import { PlayerBar } from './PlayerBar';
+import { TopBarRecordingControls } from './recording/RecordingControls';
+import { ReviewStatus } from './ReviewStatus';
+
+interface AudioFeature extends EditorFeature {
+  /** For the top of the notes list. Null unless a recording of the document has a flag. */
+  readonly flagList: ReactElement | null;
+}
 
 /** Recording and review. Call it from an observer. */
-export function useAudioFeature(editor: Editor, document: Document): EditorFeature {
+export function useAudioFeature({ editor, workspace, panels }: ReaderContext): AudioFeature {
   const services = useServices();
-  const isFocused = useIsFocused();
-  const pane = usePane();
-  const hasBarSpace = pane.isWide || document.kind === 'notebook';
+  const isTablet = useIsTablet();
   const audio = useMemo(
-    () => untracked(() => new DocumentAudio(services, editor)),
-    [services, editor],
+    () => untracked(() => new DocumentAudio(services, editor, workspace)),
+    [services, editor, workspace],
   );
-  const { isRecording, isRecordingElsewhere, isReviewing } = audio;
   useEffect(() => audio.startReactions(), [audio]);
-  useEffect(() => (isFocused ? audio.pausePlayback : undefined), [audio, isFocused]);
-  useBackHandler(isFocused && pane.isActive && isReviewing, audio.exitReview);
+  const { document } = editor.session;
+  const { isRecording } = services.recordingStore;
+  const { clips, isInReview, isReviewToolActive } = audio;
 
   const recordItem = { label: 'Record', icon: 'mic', onPress: audio.startRecording } as const;
-  const reviewItem = {
-    label: 'Review',
-    icon: 'audio',
-    onPress: isReviewing ? audio.exitReview : audio.enterReview,
-  } as const;
-  const menuItems: MenuItem[] = hasBarSpace || isRecording ? [] : [recordItem, reviewItem];
-  if (audio.clips.length > 0 && !isReviewing) {
+  const reviewItem = { label: 'Review', icon: 'headphones', onPress: audio.toggleReview } as const;
+  // A phone's bar has room for Record in a notebook, and for Review in its place during a review.
+  const hasBarSpace = isTablet || (document.kind === 'notebook' && !isInReview);
+  const isRecordInBar = !isRecording && hasBarSpace;
+  const isReviewInBar = isInReview || (isRecordInBar && clips.length > 0);
+  const menuItems: MenuItem[] = isRecording
+    ? []
+    : [recordItem, { ...reviewItem, isChecked: isReviewToolActive || undefined }];
+  if (clips.length > 0)
     menuItems.push({
       label: 'Recordings',
       icon: 'list',
       onPress: () => audio.setClipListVisible(true),
     });
-  }
-  const barActions = isRecording ? (
-    !isRecordingElsewhere && <RecordingIndicator />
-  ) : (
-    <>
-      <IconButton {...recordItem} />
-      <IconButton {...reviewItem} isActive={isReviewing} />
-    </>
-  );
+
   return {
-    barActions: hasBarSpace && barActions,
-    menuItems,
-    // Below the canvas, so that nothing here moves the page under the pen when it appears.
-    footer: (
+    handlers: [audio.fingerTapHandler],
+    barActions: (
       <>
-        {isRecordingElsewhere && !editor.tools.isReading && (
-          <Banner
-            icon="mic"
-            message="Recording in the other document."
-            action={{ label: 'Record here', onPress: audio.startRecording }}
-            style={styles.strip}
-          />
-        )}
-        {isRecording && !isRecordingElsewhere && !hasBarSpace && (
-          <RecordingIndicator style={styles.strip} />
-        )}
-        {isReviewing && <PlayerBar audio={audio} />}
-        <ClipListSheet audio={audio} documentName={document.name} />
+        {isRecordInBar && <BarButton {...recordItem} />}
+        {isReviewInBar && <BarButton {...reviewItem} isActive={isReviewToolActive} />}
+        {isRecording && isTablet && <TopBarRecordingControls />}
       </>
     ),
+    menuItems: menuItems.map((item) => ({ ...item, group: MORE_GROUPS.audio })),
+    canvasControls: isInReview && <ReviewStatus audio={audio} />,
+    footer: (
+      <ClipListSheet
+        clips={clips}
+        isVisible={audio.isClipListVisible}
+        onPlay={audio.playClip}
+        onClose={() => audio.setClipListVisible(false)}
+      />
+    ),
+    flagList: clips.some(({ flags }) => flags.length > 0) ? (
+      <FlagList
+        clips={clips}
+        onPlay={(position) => {
+          panels.handleJump();
+          audio.playClip(position);
+        }}
+      />
+    ) : null,
   };
 }
-
-const styles = StyleSheet.create({ strip: { margin: spacing.sm, marginBottom: spacing.xs } });

@@ -10,9 +10,11 @@ import {
   formatCount,
   runWithProgress,
   showChoiceDialog,
+  showConfirmDialog,
   showToast,
   UserFacingError,
 } from '../../ui';
+import type { RecordingStore } from '../../documents/recording/RecordingStore';
 import type { ClipStore } from '../../documents/recording/ClipStore';
 import { shareTemporaryFile } from '../../documents/export/shareTemporaryFile';
 import { describeRestore, formatShortList, showNotice } from './notices';
@@ -23,6 +25,7 @@ interface BackupServices extends Pick<
   'documentOutput' | 'filePicker' | 'fileSystem' | 'lifecycle'
 > {
   readonly clipStore: Pick<ClipStore, 'finishClips'>;
+  readonly recordingStore: Pick<RecordingStore, 'isRecording' | 'stopRecording'>;
   readonly storage: Pick<Storage, 'backups' | 'checkIntegrity' | 'files' | 'settings'>;
   readonly pdfEngine: Pick<PdfEngine, 'callService'>;
 }
@@ -85,6 +88,15 @@ function shareBackup(services: BackupServices): Promise<void> {
 }
 
 export async function backUpLibrary(services: BackupServices): Promise<void> {
+  if (services.recordingStore.isRecording) {
+    const isConfirmed = await showConfirmDialog({
+      title: 'Stop recording first?',
+      message: 'A backup can hold a recording only once it has stopped.',
+      confirmLabel: 'Stop and back up',
+    });
+    if (!isConfirmed) return;
+    await services.recordingStore.stopRecording();
+  }
   if (!services.documentOutput.saveFile) return shareBackup(services);
   const deliverBackup = await showChoiceDialog({
     title: 'Where should the backup go?',

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Banner, describeError, ProgressBar, spacing, VirtualList } from '../../ui';
 import type { NoteEntry } from '../../documents/notes/noteEntry';
@@ -10,21 +10,25 @@ interface NoteRowsProps extends NotesProps {
   readonly foldedQuery?: string;
   /** Shown when loading has ended without an entry. */
   readonly emptyState?: ReactNode;
+  /** Rows above the entries. */
+  readonly header?: ReactElement | null;
 }
 
 /** Loads the notes, and lists `entries` under the progress or the failure. */
 export const NoteRows = observer(function NoteRows({
   entries,
   emptyState,
+  header,
   ...rowProps
 }: NoteRowsProps): ReactNode {
   const { notes } = rowProps;
   useEffect(() => notes.ensureLoading(), [notes]);
-  if (entries.length === 0 && notes.fraction === 1) return emptyState;
+  if (entries.length === 0 && !header && notes.fraction === 1) return emptyState;
   return (
     <>
       <VirtualList
         data={entries}
+        ListHeaderComponent={header}
         keyExtractor={(entry) => entry.key}
         renderItem={({ item }) => <NoteRow {...rowProps} entry={item} />}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState, formatCount, MenuButton, spacing, Text } from '../../ui';
 import { MARK_TYPES, type MarkType } from '../../domain/items/markTypes';
@@ -21,7 +21,14 @@ function getColorName(color: string): string {
   return preset?.name.toLowerCase() ?? color;
 }
 
-export const NotesPanel = observer(function NotesPanel(props: NotesProps): ReactNode {
+interface NotesPanelProps extends NotesProps {
+  readonly flagList: ReactElement | null;
+}
+
+export const NotesPanel = observer(function NotesPanel({
+  flagList,
+  ...props
+}: NotesPanelProps): ReactNode {
   const [selectedType, setSelectedType] = useState<MarkType | null>(null);
   const [selectedColor, setSelectedColor] = useState<string | null>(null);
   const { entries } = props.notes;
@@ -83,6 +90,7 @@ export const NotesPanel = observer(function NotesPanel(props: NotesProps): React
       <NoteRows
         {...props}
         entries={filteredEntries}
+        header={activeType || activeColor ? null : flagList}
         emptyState={
           <EmptyState
             icon="notes"

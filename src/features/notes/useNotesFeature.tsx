@@ -1,6 +1,6 @@
 import { computed } from 'mobx';
 import { Observer } from 'mobx-react-lite';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { ReaderFeature, SearchTab } from '../../editor/reader/ReaderFeature';
 import { useServices } from '../../services/AppServices';
@@ -13,12 +13,14 @@ import { NotesPanel } from './NotesPanel';
 interface NotesOptions extends NoteHandlers {
   /** Returns the observable query of the reader's search. */
   readonly getFoldedQuery: () => string | undefined;
+  /** The flagged moments of the document's recordings. */
+  readonly flagList: ReactElement | null;
 }
 
 /** The Notes panel and the notes tab of search. */
 export function useNotesFeature(
   reader: ReaderContext,
-  { getFoldedQuery, ...handlers }: NotesOptions,
+  { getFoldedQuery, flagList, ...handlers }: NotesOptions,
 ): ReaderFeature {
   const { items } = useServices().storage;
   const { editor, pdf, textSource } = reader;
@@ -45,7 +47,14 @@ export function useNotesFeature(
     ),
   };
   return {
-    panels: [{ name: 'notes', label: 'Notes', icon: 'notes', content: <NotesPanel {...props} /> }],
+    panels: [
+      {
+        name: 'notes',
+        label: 'Notes',
+        icon: 'notes',
+        content: <NotesPanel {...props} flagList={flagList} />,
+      },
+    ],
     // A notebook's only notes are its text boxes, which the main search finds.
     searchTab: editor.session.document.kind === 'pdf' ? searchTab : undefined,
   };

@@ -2,6 +2,7 @@ import { action, compareStructural, makeObservable, observableRef } from 'mobx';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import { createId } from '../../domain/id';
 import type { PageGeometry } from '../../domain/geometry/pageGeometry';
+import { omitAudioLink } from '../../domain/items/audioLink';
 import type { TextBox } from '../../domain/items/pageItems';
 import {
   fitTextBoxToPage,
@@ -68,7 +69,11 @@ export class TextBoxDraft {
   get isStale(): boolean {
     const { pageId, id } = this.box;
     const content = this.context.model.contents.getContent(pageId);
-    return !!content && !compareStructural(content.getItem(id), this.storedBox);
+    // The model links a new box to a running recording, which is no edit.
+    const [actual, expected] = [content?.getItem(id), this.storedBox].map(
+      (item) => item && omitAudioLink(item),
+    );
+    return !!content && !compareStructural(actual, expected);
   }
 
   updateBox(fields: Partial<TextStyle & Pick<TextBox, 'text'>>): void {

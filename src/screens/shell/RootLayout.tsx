@@ -4,12 +4,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PdfEngineMount } from './PdfEngineMount';
 import { UiProvider } from '../../ui';
-import { RecordingBanner } from '../../features/audio/recording/RecordingBanner';
 import { SaveStatusMarker } from './SaveStatusMarker';
 import { IncomingFilesListener } from '../../features/import/IncomingFilesListener';
 import { openDocument } from '../../features/routing/documentRoutes';
 import { RecoveryScreen } from './RecoveryScreen';
 import { AppStack } from './AppStack';
+import { AudioDockMount } from './AudioDockMount';
 import { EditorPreloader, type EditorPreloaderProps } from './EditorPreloader';
 import { ServicesContext } from '../../services/AppServices';
 import { StartupContext } from './Startup';
@@ -33,7 +33,7 @@ export const RootLayout = observer(function RootLayout({
               <>
                 <EditorPreloader loadWorkspace={loadWorkspace} />
                 <AppStack />
-                <RecordingBanner onOpenDocument={openDocument} />
+                <AudioDockMount />
                 <IncomingFilesListener onOpenDocument={openDocument} />
                 <SaveStatusMarker />
               </>

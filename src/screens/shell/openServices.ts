@@ -59,5 +59,8 @@ export async function openServices(
   startPagePlanVerification(services, showVerificationFailure).catch((error: unknown) =>
     showError(error, 'Couldn’t finish checking an edited PDF'),
   );
-  return { ...services, ...startAudioServices({ ...services, systemUi, showMessage: showToast }) };
+  return {
+    ...services,
+    ...startAudioServices({ ...services, systemUi, showMessage: showToast, showError }),
+  };
 }

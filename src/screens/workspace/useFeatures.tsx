@@ -32,6 +32,7 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
   const { document } = editor.session;
   const search = useSearchFeature(reader);
   const annotations = useAnnotationStore(reader);
+  const audio = useAudioFeature(reader);
   const signatures = useSignatureFeature(annotations);
   const openBeside = useCallback(({ id }: Document) => workspace.openBeside(id), [workspace]);
   useDocumentTarget(reader, search.store, target);
@@ -45,11 +46,12 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     useTextBoxFeature(editor),
     useAnnotationFeature(reader, annotations, openBeside),
     useNotesFeature(reader, {
+      flagList: audio.flagList,
       getFoldedQuery: () => search.store.results?.foldedQuery,
       onActivateAnnotation: (annotation) => annotations.activateAnnotation(annotation),
       onActivateComment: (comment) => annotations.activateComments([comment]),
     }),
-    useAudioFeature(editor, document),
+    audio,
     useDocumentActions(reader),
     useImageFeature(editor),
     useLassoFeature(editor),

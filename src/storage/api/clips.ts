@@ -3,6 +3,12 @@ import type { AudioClip, AudioFlag, PageVisit, ResumePoint } from '../../domain/
 export type NewClip = Pick<AudioClip, 'id' | 'documentId' | 'fileId' | 'durationMs' | 'startedAt'> &
   Partial<AudioClip>;
 
+/** Without `documentId`, it selects the clip in every document. */
+export interface ClipSelector {
+  readonly id: string;
+  readonly documentId?: string;
+}
+
 /** From `offsetMs` until the next transition, the writing is on each of `pageIds`. */
 export interface PageTransition {
   readonly clipId: string;
@@ -35,8 +41,8 @@ export interface ClipRepository {
   addFlag(clipId: string, flag: AudioFlag): Promise<void>;
   deleteFlag(clipId: string, flagId: string): Promise<void>;
   saveResumePoint(clipId: string, resumePoint: ResumePoint): Promise<void>;
-  /** Without `documentId`, deletes it from every document. The last deletion releases the file. */
-  deleteClip(clip: { readonly id: string; readonly documentId?: string }): Promise<void>;
+  /** The deletion from the last document releases the file. */
+  deleteClip(clip: ClipSelector): Promise<void>;
   /**
    * The first stroke of each clip, and each stroke on other pages than the one before it in its
    * clip. A stroke that was copied is on several pages. Ascending by `offsetMs`.

@@ -35,6 +35,7 @@ import FileOutput from 'lucide-react-native/icons/file-output';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Files from 'lucide-react-native/icons/files';
+import Flag from 'lucide-react-native/icons/flag';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
@@ -42,6 +43,7 @@ import Funnel from 'lucide-react-native/icons/funnel';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Hand from 'lucide-react-native/icons/hand';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Headphones from 'lucide-react-native/icons/headphones';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
@@ -134,10 +136,12 @@ export const icons = {
   externalLink: ExternalLink,
   extract: FileOutput,
   filter: Funnel,
+  flag: Flag,
   folder: Folder,
   folderAdd: FolderPlus,
   grid: LayoutGrid,
   hand: Hand,
+  headphones: Headphones,
   highlighter: Highlighter,
   image: Image,
   import: FileDown,

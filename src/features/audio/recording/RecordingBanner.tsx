@@ -1,21 +1,10 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 import { readDocument } from '../../../documents/DocumentSession';
 import type { Document } from '../../../domain/entities';
 import { MAX_RECORDING_DURATION_MS } from '../../../domain/limits';
 import { getStorageErrorCode } from '../../../storage/StorageError';
-import {
-  Banner,
-  describeError,
-  formatCount,
-  setToastFooterHeight,
-  showError,
-  spacing,
-  useTheme,
-  type BannerProps,
-} from '../../../ui';
+import { Banner, describeError, formatCount, showError, type BannerProps } from '../../../ui';
 import { useServices, type AppServices } from '../../../services/AppServices';
 import type { RecordingNotice } from '../../../documents/recording/RecordingStore';
 
@@ -34,6 +23,8 @@ function describeNotice({ reason, error, documentName, isDiscarded }: RecordingN
       return `Recording stopped for a call or another app. ${outcome}`;
     case 'limit':
       return `Recording stopped at the limit of ${formatCount(MAX_RECORDING_DURATION_MS / HOUR_MS, 'hour')}. ${outcome}`;
+    case 'deleted':
+      return 'Recording stopped, because you deleted its documents forever.';
     case 'writeFailed':
       return `Recording stopped${isDiscarded ? '' : ', and the audio so far is kept'}. ${describeError(error)}`;
     case 'finishFailed':
@@ -64,45 +55,22 @@ function getNoticeAction(
       };
 }
 
-/** Rendered below the navigator, so that it shows on every screen and never moves a page under the pen. */
 export const RecordingBanner = observer(function RecordingBanner({
+  notice,
   onOpenDocument,
 }: {
+  readonly notice: RecordingNotice;
   readonly onOpenDocument: (document: Document) => void;
 }): ReactNode {
   const services = useServices();
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const { notice } = services.recordingStore;
-  useEffect(() => {
-    if (!notice) setToastFooterHeight(0);
-  }, [notice]);
-  if (!notice) return null;
   const isFailure = 'error' in notice;
   return (
-    <View
-      role="region"
-      aria-label="Recording notice"
-      onLayout={({ nativeEvent }) =>
-        setToastFooterHeight(nativeEvent.layout.height - insets.bottom)
-      }
-      style={{
-        // Overlaps the padding that the screen reserves for the home bar.
-        marginTop: -insets.bottom,
-        paddingBottom: insets.bottom + spacing.xs,
-        paddingTop: spacing.xs,
-        paddingLeft: insets.left + spacing.sm,
-        paddingRight: insets.right + spacing.sm,
-        backgroundColor: colors.background,
-      }}
-    >
-      <Banner
-        icon={notice.reason === 'recovered' ? 'audio' : 'micOff'}
-        tone={isFailure ? 'error' : 'info'}
-        message={describeNotice(notice)}
-        action={isFailure ? undefined : getNoticeAction(services, notice, onOpenDocument)}
-        onDismiss={() => services.recordingStore.setNotice(null)}
-      />
-    </View>
+    <Banner
+      icon={notice.reason === 'recovered' ? 'audio' : 'micOff'}
+      tone={isFailure ? 'error' : 'info'}
+      message={describeNotice(notice)}
+      action={isFailure ? undefined : getNoticeAction(services, notice, onOpenDocument)}
+      onDismiss={() => services.recordingStore.setNotice(null)}
+    />
   );
 });

@@ -2,11 +2,11 @@ import { action, compareShallow, makeObservable, observable, reaction } from 'mo
 import type { Replay, SceneState } from '../../../canvas/scene/SceneState';
 import type { DocumentModel } from '../../../documents/DocumentModel';
 import type { PageContent } from '../../../documents/PageContent';
-import type { Stroke } from '../../../domain/items/pageItems';
+import type { PlayerStore } from '../../../documents/recording/PlayerStore';
+import type { PageItem, Stroke } from '../../../domain/items/pageItems';
 import type { ReplayTime } from '../../../domain/rendering/StrokeTimeline';
 import type { Unsubscribe } from '../../../domain/task';
 import { PageReplay } from './PageReplay';
-import type { PlayerStore } from './PlayerStore';
 
 interface ReplayEditor {
   readonly model: DocumentModel;
@@ -24,9 +24,11 @@ export class InkReplay implements Replay {
   /** Complete strokes that their tiles still show as faded. */
   private readonly pendingStrokes = observable.set<Stroke>([], { deep: false });
 
+  /** An item that was created from `openedAt` on is being written now, and so is never faded. */
   constructor(
     private readonly editor: ReplayEditor,
     private readonly player: Pick<PlayerStore, 'timeline' | 'timeMs'>,
+    private readonly openedAt: number,
   ) {
     makeObservable<this, 'setPages'>(this, { setPages: action });
   }
@@ -42,7 +44,7 @@ export class InkReplay implements Replay {
         () => this.player.timeMs,
         (timeMs) => this.setTime(timeMs),
       ),
-      // Undo and redo can change the strokes during a review.
+      // The user can write during a review.
       this.editor.model.subscribe(
         action(() => {
           this.setPages([]);
@@ -59,8 +61,12 @@ export class InkReplay implements Replay {
   }
 
   /** Null for a page that is not near the view. */
-  getLatestStroke(pageId: string): Stroke | null {
-    return this.replaysByPageId.get(pageId)?.latestStroke ?? null;
+  getLatestItem(pageId: string, sinceMs: number): PageItem | null {
+    return this.replaysByPageId.get(pageId)?.getLatestItem(sinceMs) ?? null;
+  }
+
+  listFutureObjects(pageId: string): PageItem[] {
+    return this.replaysByPageId.get(pageId)?.listFutureObjects() ?? [];
   }
 
   getTileTime(pageId: string): ReplayTime | null {
@@ -86,7 +92,9 @@ export class InkReplay implements Replay {
     }
     for (const content of contents) {
       if (this.replaysByPageId.has(content.pageId)) continue;
-      const replay = new PageReplay(content, this.player.timeline);
+      const replay = new PageReplay(content, (item) =>
+        item.createdAt < this.openedAt ? this.player.timeline.findItemTimeMs(item) : null,
+      );
       replay.setTime(this.player.timeMs);
       this.replaysByPageId.set(content.pageId, replay);
     }

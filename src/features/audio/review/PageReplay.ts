@@ -1,14 +1,13 @@
-import { action, makeObservable, observableRef } from 'mobx';
+import { action, makeObservable, observable, observableRef } from 'mobx';
 import type { PageContent } from '../../../documents/PageContent';
 import type { InkPoint } from '../../../domain/ink/inkPath';
 import { decodePoints, encodePoints } from '../../../domain/ink/pointCodec';
-import type { Stroke } from '../../../domain/items/pageItems';
+import type { PageItem, Stroke } from '../../../domain/items/pageItems';
 import {
   countStartedEntries,
   StrokeTimeline,
   type ReplayTime,
 } from '../../../domain/rendering/StrokeTimeline';
-import type { ClipTimeline } from './ClipTimeline';
 
 /** Less than the difference between any two distinct start times. */
 const EPSILON_MS = 1e-3;
@@ -20,6 +19,10 @@ const EPSILON_MS = 1e-3;
 export class PageReplay {
   /** The stroke that began last. */
   latestStroke: Stroke | null = null;
+  /** How many of `objectEntries` have been added. */
+  private addedObjectCount = 0;
+  /** The other items that have a time, ascending by it. */
+  private readonly objectEntries: readonly { item: PageItem; startMs: number }[];
   /** Precedes the start of `latestStroke` until that is complete. */
   tileTime: ReplayTime;
   /** The written part of an incomplete `latestStroke`, and the strokes with the same start. */
@@ -27,16 +30,21 @@ export class PageReplay {
   private latestPoints: readonly InkPoint[] = [];
   private writtenPointCount = 0;
 
+  /** `getStartMs` returns null for an item that is shown at every time. */
   constructor(
     readonly content: PageContent,
-    clipTimeline: ClipTimeline,
+    private readonly getStartMs: (item: PageItem) => number | null,
   ) {
-    const timeline = new StrokeTimeline(content.strokeIndex.listStrokes(), (stroke) => {
-      const position = clipTimeline.getStrokePosition(stroke);
-      return position && clipTimeline.getTimeMs(position);
-    });
+    const timeline = new StrokeTimeline(content.strokeIndex.listStrokes(), getStartMs);
+    this.objectEntries = content.objects
+      .flatMap((item) => {
+        const startMs = getStartMs(item);
+        return startMs === null ? [] : { item, startMs };
+      })
+      .sort((first, second) => first.startMs - second.startMs);
     this.tileTime = { timeline, timeMs: -Infinity };
-    makeObservable(this, {
+    makeObservable<this, 'addedObjectCount'>(this, {
+      addedObjectCount: observable,
       latestStroke: observableRef,
       tileTime: observableRef,
       overlayStrokes: observableRef,
@@ -44,8 +52,22 @@ export class PageReplay {
     });
   }
 
+  listFutureObjects(): PageItem[] {
+    return this.objectEntries.slice(this.addedObjectCount).map(({ item }) => item);
+  }
+
+  /** Returns the item that began last, unless that was before `sinceMs`. */
+  getLatestItem(sinceMs: number): PageItem | null {
+    const { latestStroke, addedObjectCount } = this;
+    const strokeStartMs = (latestStroke && this.getStartMs(latestStroke)) ?? -Infinity;
+    const entry = addedObjectCount > 0 ? this.objectEntries[addedObjectCount - 1] : null;
+    if (entry && entry.startMs > strokeStartMs) return entry.startMs >= sinceMs ? entry.item : null;
+    return strokeStartMs >= sinceMs ? latestStroke : null;
+  }
+
   /** Returns the strokes that this call completed. */
   setTime(timeMs: number): Stroke[] {
+    this.addedObjectCount = countStartedEntries(this.objectEntries, timeMs);
     const { timeline, timeMs: previousTileTimeMs } = this.tileTime;
     const latestIndex = countStartedEntries(timeline.entries, timeMs) - 1;
     const { stroke, startMs } =

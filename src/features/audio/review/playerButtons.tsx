@@ -11,14 +11,14 @@ import {
   Touchable,
   useAnchorRef,
 } from '../../../ui';
-import type { PlayerStore } from './PlayerStore';
+import type { PlayerStore } from '../../../documents/recording/PlayerStore';
+import { PLAYBACK_RATES } from '../../../documents/recording/Review';
 
 export interface PlayerProps {
   readonly player: PlayerStore;
 }
 
 const SKIP_SECONDS = 10;
-const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 1.75, 2];
 
 export const PlayButton = observer(function PlayButton({ player }: PlayerProps): ReactNode {
   const styles = useStyles();
@@ -89,6 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
-  playButton: { width: 64, backgroundColor: colors.accent },
+  playButton: { width: 56, backgroundColor: colors.accent },
   skipText: { position: 'absolute', top: 18, fontSize: 10, lineHeight: 12, fontWeight: '700' },
 }));

@@ -1,7 +1,7 @@
 import { makeAutoObservable } from 'mobx';
 import PQueue from 'p-queue';
-import { clampValue } from '../../../domain/geometry/geometry';
-import type { Playback, PlaybackListener } from '../../../platform/audio';
+import { clampValue } from '../../domain/geometry/geometry';
+import type { Playback, PlaybackListener } from '../../platform/audio';
 import type { ClipPosition, ClipTimeline, FinishedClip } from './ClipTimeline';
 
 type OpenPlayback = (clip: FinishedClip, listener: PlaybackListener) => Promise<Playback>;
@@ -12,7 +12,8 @@ const DISPLAY_STEP_MS = 200;
 
 /** Plays a timeline. The observable state changes synchronously, and the native player asynchronously. */
 export class PlayerStore {
-  offsetMs = 0;
+  clipIndex: number;
+  offsetMs: number;
   isPlaying = false;
   rate = 1;
   /** Increases with each seek. */
@@ -24,10 +25,12 @@ export class PlayerStore {
 
   constructor(
     readonly timeline: ClipTimeline,
-    public clipIndex: number,
+    startPosition: ClipPosition,
     private readonly openPlayback: OpenPlayback,
     private readonly reportError: (error: unknown) => void,
   ) {
+    this.clipIndex = startPosition.clipIndex;
+    this.offsetMs = startPosition.offsetMs;
     makeAutoObservable<this, 'loadedClip' | 'isSeeking' | 'frameId'>(this, {
       loadedClip: false,
       isSeeking: false,
@@ -37,6 +40,12 @@ export class PlayerStore {
 
   get clip(): FinishedClip {
     return this.timeline.clips[this.clipIndex];
+  }
+
+  get isAtEnd(): boolean {
+    return (
+      this.clipIndex === this.timeline.clips.length - 1 && this.offsetMs >= this.clip.durationMs
+    );
   }
 
   /** Infinity at the end, so that ink written after the last stored audio is complete too. */
@@ -83,12 +92,6 @@ export class PlayerStore {
     this.pause();
     this.seekCount++;
     void this.queue.add(() => this.closePlayback());
-  }
-
-  private get isAtEnd(): boolean {
-    return (
-      this.clipIndex === this.timeline.clips.length - 1 && this.offsetMs >= this.clip.durationMs
-    );
   }
 
   private async runSeek(isLatest: () => boolean): Promise<void> {

@@ -1,7 +1,8 @@
-import type { AudioClip } from '../../../domain/entities';
-import { clampValue } from '../../../domain/geometry/geometry';
-import type { Stroke } from '../../../domain/items/pageItems';
-import { countStartedEntries } from '../../../domain/rendering/StrokeTimeline';
+import type { AudioClip } from '../../domain/entities';
+import { clampValue } from '../../domain/geometry/geometry';
+import { getAudioLink, type AudioPosition } from '../../domain/items/audioLink';
+import type { PageItem } from '../../domain/items/pageItems';
+import { countStartedEntries } from '../../domain/rendering/StrokeTimeline';
 
 export type FinishedClip = AudioClip & { readonly durationMs: number };
 
@@ -16,8 +17,9 @@ export function isFinishedClip(clip: AudioClip): clip is FinishedClip {
 
 /** Concatenates one or more clips. A `timeMs` is relative to the start of the first. */
 export class ClipTimeline {
+  readonly durationMs: number;
   private readonly spans: { startMs: number }[] = [];
-  private readonly clipIndexesById: Map<string | null, number>;
+  private readonly clipIndexesById: Map<string, number>;
 
   constructor(readonly clips: readonly FinishedClip[]) {
     this.clipIndexesById = new Map(clips.map(({ id }, index) => [id, index]));
@@ -26,6 +28,7 @@ export class ClipTimeline {
       this.spans.push({ startMs });
       startMs += durationMs;
     }
+    this.durationMs = startMs;
   }
 
   getTimeMs({ clipIndex, offsetMs }: ClipPosition): number {
@@ -39,9 +42,16 @@ export class ClipTimeline {
     return { clipIndex, offsetMs: clampValue(offsetMs, 0, this.clips[clipIndex].durationMs) };
   }
 
-  /** Returns null for a stroke that was written without a recording, or whose clip is deleted. */
-  getStrokePosition({ audioClipId, audioOffsetMs: offsetMs }: Stroke): ClipPosition | null {
-    const clipIndex = this.clipIndexesById.get(audioClipId);
-    return clipIndex === undefined || offsetMs === null ? null : { clipIndex, offsetMs };
+  /** Returns null for a clip that is deleted, or that belongs to other documents. */
+  findPosition({ clipId, offsetMs }: AudioPosition): ClipPosition | null {
+    const clipIndex = this.clipIndexesById.get(clipId);
+    return clipIndex === undefined ? null : { clipIndex, offsetMs };
+  }
+
+  /** Returns the time at which `item` was added, or null if that was during none of the clips. */
+  findItemTimeMs(item: PageItem): number | null {
+    const link = getAudioLink(item);
+    const position = link && this.findPosition(link);
+    return position && this.getTimeMs(position);
   }
 }

@@ -1,13 +1,28 @@
+import { useIsFocused } from 'expo-router';
+import { action, observable } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { clampValue } from '../../../domain/geometry/geometry';
-import { createThemedStyles, formatDuration, IconButton, radii, spacing, Text } from '../../../ui';
+import {
+  createThemedStyles,
+  formatCount,
+  formatDuration,
+  IconButton,
+  radii,
+  spacing,
+  Text,
+} from '../../../ui';
 import { useServices } from '../../../services/AppServices';
+import { FlagButton } from '../clips/FlagButton';
 
 const SILENCE_DB = -55;
 const MIN_BAR_HEIGHT_DP = 3;
 const MAX_BAR_HEIGHTS_DP = [12, 22, 16, 9];
+/** The top bar has no controls while the next document mounts, and the strip must not flash. */
+const TAB_SWITCH_DURATION_MS = 300;
+
+const topBarControlCount = observable.box(0);
 
 /** The only component that renders on each poll of the recorder. */
 const MeterAndTimer = observer(function MeterAndTimer(): ReactNode {
@@ -41,22 +56,46 @@ const MeterAndTimer = observer(function MeterAndTimer(): ReactNode {
   );
 });
 
-export function RecordingIndicator({ style }: Pick<ViewProps, 'style'>): ReactNode {
+/** The timer, Flag and Stop of the running recording. */
+export const RecordingControls = observer(function RecordingControls(): ReactNode {
   const styles = useStyles();
   const { recordingStore } = useServices();
+  const { timeline } = recordingStore;
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <MeterAndTimer />
+      <Text variant="caption" color="textMuted" isTabular style={styles.flagCount}>
+        {timeline?.flagCount ? formatCount(timeline.flagCount, 'flag') : ''}
+      </Text>
+      <FlagButton addFlag={async () => timeline?.addFlag()} />
       <IconButton
         icon="stop"
         label="Stop recording"
         color="danger"
         isFilled
-        style={styles.stopButton}
         onPress={() => void recordingStore.stopRecording()}
       />
     </View>
   );
+});
+
+/** Observable. While it is false, the controls are shown below the screen. */
+export function hasTopBarControls(): boolean {
+  return topBarControlCount.get() > 0;
+}
+
+/** For a tablet, where the writing hand rests on the bottom edge and could press Stop. */
+export function TopBarRecordingControls(): ReactNode {
+  const isFocused = useIsFocused();
+  useLayoutEffect(() => {
+    if (!isFocused) return undefined;
+    const addToCount = action((count: number) =>
+      topBarControlCount.set(topBarControlCount.get() + count),
+    );
+    addToCount(1);
+    return () => void setTimeout(() => addToCount(-1), TAB_SWITCH_DURATION_MS);
+  }, [isFocused]);
+  return isFocused && <RecordingControls />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -75,5 +114,5 @@ const useStyles = createThemedStyles((colors) => ({
     marginRight: spacing.sm,
   },
   bar: { width: 3, borderRadius: 2, backgroundColor: colors.danger },
-  stopButton: { marginLeft: 'auto' },
+  flagCount: { flexGrow: 1, marginLeft: spacing.sm, textAlign: 'right' },
 }));
