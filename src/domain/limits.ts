@@ -9,6 +9,8 @@ export const MAX_PAGE_COUNT = 20_000;
 export const MAX_PAGE_SIDE_PT = 72_000;
 export const MAX_OUTLINE_DEPTH = 64;
 export const MAX_RECORDING_DURATION_MS = 8 * 60 * 60 * 1000;
+/** In one shared lecture, which is then about 300 MB. A browser holds all of it in memory. */
+export const MAX_SHARED_AUDIO_DURATION_MS = 10 * 60 * 60 * 1000;
 
 export class PageLimitError extends RangeError {
   override readonly name = 'PageLimitError';

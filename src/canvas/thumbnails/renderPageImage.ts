@@ -39,7 +39,7 @@ import { decodeTile } from '../tiles/tileServices';
 import type { ChangedWidget } from './listChangedWidgets';
 
 export const THUMBNAIL_SIZE_PX = 360;
-const JPEG_QUALITY = 85;
+const THUMBNAIL_ENCODING = { sidePx: THUMBNAIL_SIZE_PX, quality: 85 };
 
 interface PdfPageSource {
   readonly pdf: PdfDocument;
@@ -94,9 +94,10 @@ export async function renderPageImage(
   services: DrawingServices,
   { geometry, source, items }: PageDescription,
   signal: AbortSignal,
+  encoding = THUMBNAIL_ENCODING,
 ): Promise<EncodedImage> {
   const sizePt = getDisplayedSize(geometry);
-  const pixelsPerPoint = THUMBNAIL_SIZE_PX / Math.max(sizePt.width, sizePt.height);
+  const pixelsPerPoint = encoding.sidePx / Math.max(sizePt.width, sizePt.height);
   const [width, height] = [sizePt.width, sizePt.height].map((sidePt) =>
     Math.max(1, Math.round(sidePt * pixelsPerPoint)),
   );
@@ -160,7 +161,7 @@ export async function renderPageImage(
       priority: 'thumbnail',
       signal,
     });
-    const base64 = image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
+    const base64 = image.encodeToBase64(ImageFormat.JPEG, encoding.quality);
     image.dispose();
     return { mimeType: 'image/jpeg', base64 };
   } finally {

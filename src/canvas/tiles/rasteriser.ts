@@ -33,10 +33,25 @@ const jobQueue = new PQueue({ concurrency: 1 });
 /** Targets without an image first, then from least to most recently used. */
 const targets: RasterTarget[] = [];
 
-function createTarget(): RasterTarget {
-  const surface = Skia.Surface.Make(RASTER_SIZE_PX, RASTER_SIZE_PX);
-  if (!surface) throw new Error(`Skia.Surface.Make failed for size ${RASTER_SIZE_PX} px`);
+function createTarget(
+  { width, height }: Size = { width: RASTER_SIZE_PX, height: RASTER_SIZE_PX },
+): RasterTarget {
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`Skia.Surface.Make failed for ${width} x ${height} px`);
   return { surface, image: null };
+}
+
+async function rasteriseLargeImage(
+  size: Size,
+  draw: (canvas: SkCanvas) => Promise<void>,
+): Promise<SkImage> {
+  const { surface } = createTarget(size);
+  try {
+    await draw(surface.getCanvas());
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
 }
 
 /** Prefers a surface that still holds `baseImage`, which avoids a copy. */
@@ -54,8 +69,8 @@ function acquireTarget(baseImage: SkImage | null): RasterTarget {
 }
 
 /**
- * Returns what `draw` drew. `size` is at most `RASTER_SIZE_PX` square. The canvas starts as
- * `baseImage`; without one, `draw` must clear it.
+ * Returns what `draw` drew. The canvas starts as `baseImage`; without one, `draw` must clear it. A
+ * `size` beyond `RASTER_SIZE_PX` square has a surface of its own, and no `baseImage`.
  */
 export function rasteriseImage(
   size: Size,
@@ -64,6 +79,7 @@ export function rasteriseImage(
 ): Promise<SkImage> {
   const runJob = async (): Promise<SkImage> => {
     throwIfAborted(signal);
+    if (Math.max(size.width, size.height) > RASTER_SIZE_PX) return rasteriseLargeImage(size, draw);
     const target = acquireTarget(baseImage);
     const canvas = target.surface.getCanvas();
     const saveCount = canvas.save();

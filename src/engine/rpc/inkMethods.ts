@@ -9,7 +9,11 @@ export interface InkTileRequest extends Pick<TileRequest, 'pixelsPerPoint' | 'pi
   readonly paths: readonly (InkPath & Paint)[];
 }
 
+export const SVG_INK_UNITS_PER_POINT = 20;
+
 export interface InkMethods {
+  /** Returns each outline as SVG path data, in units of 1 / `SVG_INK_UNITS_PER_POINT`. */
+  formatInkPaths(paths: readonly InkPath[]): string[];
   renderInkTile(request: InkTileRequest): Promise<EncodedImage>;
   /** Only the writing worker calls this, so its binary result never crosses the string bridge. */
   encodeInk(commands: readonly InkCommand[]): Uint8Array;

@@ -20,6 +20,7 @@ import { useServices } from '../../services/AppServices';
 import { confirmSignatureRemoval } from './confirmSignatureRemoval';
 import { DEFAULT_EXPORT_OPTIONS } from '../../documents/export/exportOptions';
 import { ExportOptionsPicker } from './ExportOptionsPicker';
+import { ShareLectureSection } from './lecture/ShareLectureSection';
 import {
   sendDocument,
   sendSummary,
@@ -127,6 +128,7 @@ function ShareSheetContent({ document, onClose }: Omit<ShareSheetProps, 'isVisib
           onPress={() => void handleSummary()}
         />
       )}
+      <ShareLectureSection document={document} onClose={onClose} />
     </>
   );
 }

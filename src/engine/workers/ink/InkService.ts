@@ -1,9 +1,11 @@
 import type { Size } from '../../../domain/geometry/geometry';
 import type { InkCommand } from '../../../domain/drawing/drawCommands';
 import type { InkMethods, InkTileRequest } from '../../rpc/inkMethods';
+import type { InkPath } from '../../../domain/ink/inkPath';
 import type { EncodedImage } from '../../rpc/types';
 import { encodeInk } from '../writer/drawing/drawInk';
 import { Canvas2dPainter } from './Canvas2dPainter';
+import { formatInkPath } from './formatInkPath';
 
 /** Runs `draw` on a transparent canvas, and encodes the result as PNG. */
 export type CanvasRenderer = (
@@ -17,6 +19,10 @@ export class InkService implements InkMethods {
 
   encodeInk(commands: readonly InkCommand[]): Uint8Array {
     return encodeInk(commands);
+  }
+
+  formatInkPaths(paths: readonly InkPath[]): string[] {
+    return paths.map(formatInkPath);
   }
 
   renderInkTile(request: InkTileRequest): Promise<EncodedImage> {
