@@ -12,7 +12,7 @@ import { PlayerStore } from '../../src/documents/recording/PlayerStore';
 import type { PlaybackListener } from '../../src/platform/audio';
 import { SaveStatus } from '../../src/storage/SaveStatus';
 import { buildStrokeFromCoordinates } from '../fixtures/ink';
-import { buildPaperPages, buildStroke } from '../fixtures/sampleLibrary';
+import { buildPaperPages } from '../fixtures/sampleLibrary';
 import { createTestStorage } from '../support/testStorage';
 
 const timeline = new ClipTimeline(

@@ -59,7 +59,7 @@ export class Review {
       reaction(
         () => player.rate,
         (rate) =>
-          storage.settings
+          void storage.settings
             .saveSetting(PLAYBACK_RATE_SETTING, rate)
             .catch((error: unknown) => showError(error, 'Couldn’t save the speed')),
       ),
