@@ -35,7 +35,7 @@ export class DocumentModel {
   canRedo = false;
   /** If set, the last of `pages`. The first change that adds an item to it stores it. */
   provisionalPage: Page | null = null;
-  private readonly history = new UndoHistory();
+  private history = new UndoHistory();
   private readonly listeners = new Set<(change: ChangeSet) => void>();
   private readonly changeRules = new Set<ChangeRule>();
   private pendingEditCount = 0;
@@ -105,6 +105,13 @@ export class DocumentModel {
     this.provisionalPage = null;
     this.pages = storedPages;
     this.publishChange({ added: [], removed: [] });
+  }
+
+  /** Forgets the loaded items and the undo steps, once a new version has moved the items. */
+  discardItems(): void {
+    this.contents.discardPages(() => true);
+    this.unsavedItems.dropSavedVersions();
+    this.history = new UndoHistory();
   }
 
   /** Shows the item changes that another writer has stored. They are no undo step. */

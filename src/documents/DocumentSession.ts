@@ -44,7 +44,7 @@ export class DocumentSession {
   /** Increases whenever the pages are replaced by those in the database. */
   pageEditCount = 0;
   /** What a commit has changed since the session last read it. */
-  private readonly staleParts = new Set<'document' | 'pages' | 'file'>();
+  private readonly staleParts = new Set<'document' | 'pages' | 'file' | 'version'>();
   private readonly queue = new PQueue({ concurrency: 1 });
 
   constructor(
@@ -103,6 +103,7 @@ export class DocumentSession {
     void this.enqueueTask(async () => {
       const parts = new Set(this.staleParts);
       this.staleParts.clear();
+      if (parts.has('version')) this.model.discardItems();
       if (parts.has('pages') || parts.has('file')) await this.reloadPages();
       else if (parts.has('document')) await this.reloadDocument();
     });
@@ -143,7 +144,8 @@ export class DocumentSession {
     const { id } = this.document;
     if (change.type === 'entries' && change.entryIds.includes(id)) this.staleParts.add('document');
     if (!('documentId' in change) || change.documentId !== id) return;
-    if (change.type === 'pages' || change.type === 'file') this.staleParts.add(change.type);
+    if (change.type === 'pages' || change.type === 'file' || change.type === 'version')
+      this.staleParts.add(change.type);
     if (change.type !== 'content') return;
     const isExternal = !this.model.saveQueue.hasSubmitted(change.changeSet);
     if (isExternal) this.model.applyExternalChange(change.changeSet);

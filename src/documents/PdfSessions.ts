@@ -2,7 +2,7 @@ import { action, makeObservable, observable } from 'mobx';
 import type { Document } from '../domain/entities';
 import type { PdfEngine } from '../engine/PdfEngine';
 import type { PdfDocument } from '../engine/PdfDocument';
-import type { PdfSource } from '../engine/rpc/types';
+import { hasPdfErrorCode, type PdfSource } from '../engine/rpc/types';
 import type { Storage } from '../storage/api/Storage';
 import { createDocumentStore, type TextStorage } from '../search/createDocumentStore';
 import { FileTextSource } from '../search/FileTextSource';
@@ -34,6 +34,7 @@ interface SessionEntry {
 export class PdfSessions {
   sessionCount = 0;
   private readonly entries = new Set<SessionEntry>();
+  private readonly passwordsByFileId = new Map<string, string | null>();
   private readonly openListeners = new Set<() => void>();
 
   constructor(
@@ -72,6 +73,30 @@ export class PdfSessions {
     }
   }
 
+  /** Opens a file that is to replace the document's. Resolves to null if the user cancels a prompt. */
+  async openNewVersion(
+    documentId: string,
+    path: string,
+    name: string,
+  ): Promise<PdfDocument | null> {
+    try {
+      return await this.pdfEngine.openDocument({ path, password: null });
+    } catch (error) {
+      if (!hasPdfErrorCode(error, 'PASSWORD_REQUIRED')) throw error;
+      return this.unlockFile(path, name, this.findPassword(documentId));
+    }
+  }
+
+  /** While `runTask` runs, a session of the file opens with `password` instead of a prompt. */
+  async runWithPassword<Result>(
+    fileId: string,
+    password: string | null,
+    runTask: () => Promise<Result>,
+  ): Promise<Result> {
+    this.passwordsByFileId.set(fileId, password);
+    return runTask().finally(() => this.passwordsByFileId.delete(fileId));
+  }
+
   /** Resolves once the document is unlocked. It never prompts for the password. */
   waitForPassword(documentId: string): Promise<string> {
     return new Promise((resolve) => {
@@ -94,7 +119,7 @@ export class PdfSessions {
     );
     if (entry === undefined) {
       // A page edit replaces the file and keeps its password.
-      const knownPassword = this.findPassword(documentId);
+      const knownPassword = this.passwordsByFileId.get(fileId) ?? this.findPassword(documentId);
       const closeController = new AbortController();
       const sharedPdf = this.openSharedPdf(document, fileId, knownPassword, closeController.signal);
       entry = { documentId, fileId, sharedPdf, closeController, password: null, referenceCount: 0 };
@@ -137,9 +162,17 @@ export class PdfSessions {
       const pageCount = await this.storage.pages.countPdfPages(document);
       return this.pdfEngine.openDocument({ path, password: null }, pageCount || undefined);
     }
+    return this.unlockFile(path, document.name, knownPassword);
+  }
+
+  private async unlockFile(
+    path: string,
+    name: string,
+    knownPassword: string | null,
+  ): Promise<PdfDocument | null> {
     const pdf =
       knownPassword === null ? null : await openWithPassword(this.pdfEngine, path, knownPassword);
-    return pdf ?? openWithPrompt(this.pdfEngine, path, document.name, this.showPasswordPrompt);
+    return pdf ?? openWithPrompt(this.pdfEngine, path, name, this.showPasswordPrompt);
   }
 
   private findPassword(documentId: string): string | null {

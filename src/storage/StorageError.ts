@@ -4,6 +4,8 @@ export type StorageErrorCode =
   | 'IO_ERROR'
   /** The folder, document, page or file no longer exists. */
   | 'NOT_FOUND'
+  /** The document was edited after the operation had read it. */
+  | 'DOCUMENT_CHANGED'
   /** The target of a move or copy is the folder itself or one of its descendants. */
   | 'FOLDER_CYCLE'
   | 'DATABASE_DAMAGED'

@@ -6,6 +6,7 @@ import { FormScriptService } from '../../src/engine/workers/formScript/FormScrip
 import { InkService, type CanvasRenderer } from '../../src/engine/workers/ink/InkService';
 import { TextService } from '../../src/engine/workers/text/TextService';
 import type { WorkerEnvironment } from '../../src/engine/workers/pdfium/WorkerEnvironment';
+import { revisionService } from '../../src/engine/workers/revision/revisionService';
 import { LayoutService } from '../../src/engine/workers/layout/LayoutService';
 import { zipService } from '../../src/engine/workers/zip/zipService';
 import type { AssetName } from '../../src/engine/rpc/assets';
@@ -36,6 +37,7 @@ export const NODE_SERVICES: {
   text: (openSource) => new TextService(openSource),
   ink: () => new InkService(renderCanvas),
   layout: () => new LayoutService(async (script) => readFont(script)),
+  revision: () => revisionService,
   formScript: () => new FormScriptService(createNodeSandbox),
   zip: () => zipService,
 };

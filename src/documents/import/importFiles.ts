@@ -2,6 +2,8 @@ import type { Document } from '../../domain/entities';
 import { isAbortError, type TaskOptions } from '../../domain/task';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import type { FileSystem } from '../../platform/FileSystem';
+import type { StoredFile } from '../../storage/api/files';
+import { discardOnFailure } from '../discardOnFailure';
 import { importPdf, type ImportServices } from './importPdf';
 import { assertImportableSize } from './importSizeLimit';
 
@@ -21,18 +23,29 @@ export interface ImportResult {
   readonly failures: { file: ExternalFile; error: unknown }[];
 }
 
+/** Copies `source` to a temporary file, unless it exceeds the size limit. */
+export async function copyExternalPdf(
+  { storage, fileSystem }: Pick<FileImportServices, 'storage' | 'fileSystem'>,
+  source: ExternalFile,
+): Promise<StoredFile> {
+  assertImportableSize(source.sizeBytes);
+  const file = await storage.files.createTemporaryFile('pdf');
+  await discardOnFailure(storage, file, async () => {
+    await fileSystem.importFile(source.uri, file.path);
+    // The other app's `sizeBytes` can be missing or wrong.
+    assertImportableSize(await fileSystem.getFileSize(file.path));
+  });
+  return file;
+}
+
 async function importFile(
   services: FileImportServices,
   source: ExternalFile,
   { folderId, allowsDuplicates, signal }: ImportOptions,
 ): Promise<{ document: Document; isDuplicate: boolean }> {
-  const { storage, fileSystem } = services;
-  assertImportableSize(source.sizeBytes);
-  const file = await storage.files.createTemporaryFile('pdf');
+  const { storage } = services;
+  const file = await copyExternalPdf(services, source);
   try {
-    await fileSystem.importFile(source.uri, file.path);
-    // The other app's `sizeBytes` can be missing or wrong.
-    assertImportableSize(await fileSystem.getFileSize(file.path));
     const existing = allowsDuplicates ? null : await storage.library.findDuplicatePdf(file);
     const document =
       existing ?? (await importPdf(services, { file, name: source.name, folderId }, signal));

@@ -1,4 +1,5 @@
 /** The registry of item types. Items are immutable, JSON-serialisable and in page points. */
+import { detachedMark } from './detachedMark';
 import { formValue } from './formValue';
 import { handwrittenInsert } from './handwrittenInsert';
 import { highlight } from './highlight';
@@ -24,6 +25,7 @@ export const ANNOTATION_DEFINITIONS = {
   ink,
   signature,
   handwrittenInsert,
+  detachedMark,
 };
 
 /** Keyed by an annotation's `type`, and by any other item's `kind`. */

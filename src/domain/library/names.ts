@@ -69,6 +69,10 @@ export function getBaseName(name: string, kind: EntryKind): string {
   return splitName(name, kind).stem;
 }
 
+export function getPreviousVersionName(pdfName: string): string {
+  return `${getBaseName(pdfName, 'pdf')} (previous version).pdf`;
+}
+
 /**
  * Returns `name`, or on a conflict the first unused one of "A (2).pdf", "A (3).pdf" and so on. A
  * number that `name` ends with, as in "Lecture (12)", may be part of the title and is never changed.

@@ -44,6 +44,8 @@ export interface ReadMethods {
   renderTile(parameters: TileRequest): Promise<EncodedImage>;
   /** Renders the whole page as displayed, with its rotation, as JPEG or PNG. */
   renderThumbnail(parameters: { pageIndex: number; maxSidePx: number }): Promise<EncodedImage>;
+  /** The base64 of the page's fingerprint, by which versions of a page without text are matched. */
+  renderFingerprint(parameters: { pageIndex: number }): string;
   /** The text of a page that fails is `FAILED_PAGE_TEXT`. */
   extractPageTexts(parameters: PageRange): ExtractedPage[];
   getTextLayout(parameters: { pageIndex: number }): ExtractedLayout;
@@ -82,6 +84,7 @@ export const READ_METHODS = {
     priority: 'visible',
     worker: 'render',
   },
+  renderFingerprint: { argumentNames: PAGE_ARGUMENTS, priority: 'prefetch', worker: 'render' },
   extractPageTexts: { argumentNames: RANGE_ARGUMENTS, priority: 'visible', worker: 'background' },
   getTextLayout: { argumentNames: PAGE_ARGUMENTS, priority: 'visible', worker: 'render' },
   getOutline: { argumentNames: [], priority: 'prefetch', worker: 'byPageCount' },

@@ -4,6 +4,7 @@ import type { FormScriptMethods } from './formScriptMethods';
 import type { InkMethods } from './inkMethods';
 import type { LayoutMethods } from './layoutMethods';
 import type { RecognitionMethods } from './recognitionMethods';
+import type { RevisionMethods } from './revisionMethods';
 import type { TextMethods } from './textMethods';
 import type { WritingMethods } from './writingMethods';
 
@@ -16,6 +17,7 @@ export interface EngineServices {
   readonly ink: InkMethods;
   readonly layout: LayoutMethods;
   readonly formScript: FormScriptMethods;
+  readonly revision: RevisionMethods;
   readonly zip: ZipCodec;
   readonly text: TextMethods;
   readonly recognition: RecognitionMethods;
@@ -35,6 +37,7 @@ export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
   ink: { timeoutMs: 30_000, isParallel: true },
   layout: { timeoutMs: 30_000 },
   formScript: { timeoutMs: 8000, isInterruptible: true },
+  revision: { timeoutMs: 300_000, isInterruptible: true },
   zip: { timeoutMs: 120_000 },
   text: { timeoutMs: 60_000 },
   recognition: { timeoutMs: 180_000, isParallel: true, isInterruptible: true },

@@ -36,6 +36,12 @@ export function AnnotationMenu({
       onDelete={deleteAnnotation}
     >
       <View style={styles.column}>
+        {type === 'detachedMark' && (
+          <Text variant="caption" color="textMuted" numberOfLines={5} style={styles.note}>
+            {MARK_TYPES[type].label}
+            {annotation.quotedText && `: “${annotation.quotedText}”`}
+          </Text>
+        )}
         {noteText !== null && (
           <Text numberOfLines={4} style={styles.note}>
             {noteText}

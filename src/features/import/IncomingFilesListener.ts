@@ -2,8 +2,7 @@ import PQueue from 'p-queue';
 import { useEffect } from 'react';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import { showConfirmDialog, showError } from '../../ui';
-import { useServices } from '../../services/AppServices';
-import type { FileImportServices } from '../../documents/import/importFiles';
+import { useServices, type AppServices } from '../../services/AppServices';
 import { runImport } from './runImport';
 import type { Document } from '../../domain/entities';
 
@@ -11,7 +10,7 @@ import type { Document } from '../../domain/entities';
 const deliveryQueue = new PQueue({ concurrency: 1 });
 
 async function receiveFiles(
-  services: FileImportServices,
+  services: AppServices,
   files: ExternalFile[],
   openDocument: (document: Document) => void,
 ): Promise<void> {

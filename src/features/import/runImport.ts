@@ -1,16 +1,14 @@
 import type { Document } from '../../domain/entities';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import { describeError, formatCount, runWithProgress, showToast } from '../../ui';
-import {
-  importFiles,
-  type FileImportServices,
-  type ImportResult,
-} from '../../documents/import/importFiles';
+import { importFiles, type ImportResult } from '../../documents/import/importFiles';
+import type { AppServices } from '../../services/AppServices';
+import { offerUpdate } from './newVersion/updateFlow';
 import { promptForDuplicates } from './promptForDuplicates';
 
 /** Imports `files` with progress, prompts once about duplicates, and releases the files. */
 export async function runImport(
-  services: FileImportServices,
+  services: AppServices,
   files: readonly ExternalFile[],
   folderId: string | null,
   openDocument: (document: Document) => void,
@@ -39,6 +37,8 @@ export async function runImport(
         documents.length === 1 ? `“${documents[0].name}”` : formatCount(documents.length, 'file');
       const folderName = await services.storage.library.getFolderName(documents[0].folderId);
       showToast(`Imported ${subject} to ${folderName}`);
+      // The files are imported either way, so a failure to compare them shows nothing.
+      void Promise.allSettled([offerUpdate(services, documents)]);
     }
     const messages = failures.map(
       ({ file, error }) =>

@@ -6,6 +6,7 @@ import { PdfEngineMount } from './PdfEngineMount';
 import { UiProvider } from '../../ui';
 import { SaveStatusMarker } from './SaveStatusMarker';
 import { IncomingFilesListener } from '../../features/import/IncomingFilesListener';
+import { UpdateSheets } from '../../features/import/newVersion/UpdateSheets';
 import { openDocument } from '../../features/routing/documentRoutes';
 import { RecoveryScreen } from './RecoveryScreen';
 import { AppStack } from './AppStack';
@@ -35,6 +36,7 @@ export const RootLayout = observer(function RootLayout({
                 <AppStack />
                 <AudioDockMount />
                 <IncomingFilesListener onOpenDocument={openDocument} />
+                <UpdateSheets onOpenDocument={openDocument} />
                 <SaveStatusMarker />
               </>
             )}

@@ -7,6 +7,7 @@ import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { runAfterSaving } from '../../editor/runAfterSaving';
+import { chooseNewVersion } from '../../features/import/newVersion/updateFlow';
 import { openDocument } from '../../features/routing/documentRoutes';
 import { ShareSheet } from '../../features/share/ShareSheet';
 import { useServices, type AppServices } from '../../services/AppServices';
@@ -44,6 +45,11 @@ export function useDocumentActions({ editor }: ReaderContext): EditorFeature {
     icon: 'rename',
     onPress: () => showRenameDialog(services.storage.library, document),
   };
+  const updateItem: MenuItem = {
+    label: 'Update to new version',
+    icon: 'retry',
+    onPress: () => runAfterSaving(editor, 'Couldn’t update', () => chooseNewVersion(document)),
+  };
   const openOrganiser = (): void => router.push(`/organiser/${document.id}`);
   const menuItems: MenuItem[] = [
     ...(isTablet ? [] : [shareItem]),
@@ -53,6 +59,7 @@ export function useDocumentActions({ editor }: ReaderContext): EditorFeature {
       icon: 'pages',
       onPress: () => runAfterSaving(editor, 'Couldn’t open the pages', openOrganiser),
     },
+    ...(document.kind === 'pdf' ? [updateItem] : []),
   ];
   return {
     barActions: isTablet && <BarButton {...shareItem} />,

@@ -12,6 +12,7 @@ import type { LibraryRepository } from './library';
 import type { PageRepository } from './pages';
 import type { RecognitionRepository } from './recognition';
 import type { SettingsRepository, SignatureRepository } from './records';
+import type { RevisionRepository } from './revisions';
 import type { LibrarySearch, PageTextCache } from './search';
 import type { ThumbnailCache } from './thumbnails';
 import type { TrashRepository } from './trash';
@@ -42,6 +43,7 @@ export interface Storage extends CommitSource {
   readonly library: LibraryRepository;
   readonly trash: TrashRepository;
   readonly pages: PageRepository;
+  readonly revisions: RevisionRepository;
   readonly verifications: VerificationRepository;
   readonly items: ItemRepository;
   readonly bookmarks: BookmarkRepository;

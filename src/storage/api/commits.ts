@@ -15,6 +15,8 @@ type DocumentChange = { readonly documentId: string } & (
   | { readonly type: 'pages' }
   /** The PDF was replaced. A `pages` change precedes it. */
   | { readonly type: 'file'; readonly fileId: string }
+  /** A new version replaced any of the items and bookmarks. A `file` change precedes it. */
+  | { readonly type: 'version' }
   /** `label` is null for a deleted bookmark. */
   | { readonly type: 'bookmark'; readonly pageId: string; readonly label: string | null }
   /** A clip was added, finished or deleted. */

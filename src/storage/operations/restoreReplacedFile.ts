@@ -1,6 +1,6 @@
 import type { Document, Page } from '../../domain/entities';
 import { createId } from '../../domain/id';
-import { getBaseName } from '../../domain/library/names';
+import { getPreviousVersionName } from '../../domain/library/names';
 import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 import { recomputeTotals } from '../rows/documentRows';
@@ -37,7 +37,7 @@ export async function restoreReplacedFile(
   );
   const contentPageIds = contentPages.map((page) => page?.id);
   const { folderId, encrypted } = document;
-  const name = `${getBaseName(document.name, 'pdf')} (previous version).pdf`;
+  const name = getPreviousVersionName(document.name);
   const restored = await insertPdf(transaction, fileId, {
     name,
     folderId,

@@ -7,6 +7,7 @@ const AFFECTS_LISTINGS: Record<CommittedChange['type'], boolean> = {
   content: true,
   pages: true,
   file: true,
+  version: true,
   clip: true,
   readingPosition: true,
   bookmark: false,

@@ -21,6 +21,7 @@ import {
   SqlSettingsRepository,
 } from '../repositories/recordRepositories';
 import { SqlFileStore } from '../repositories/SqlFileStore';
+import { createRevisionRepository } from '../repositories/revisionRepository';
 import { createThumbnailCache } from '../repositories/thumbnailCache';
 import { createTrashRepository } from '../repositories/trashRepository';
 import { createVerificationRepository } from '../repositories/verificationRepository';
@@ -55,6 +56,7 @@ async function createStorage(
     trash,
     library: createLibraryRepository(context),
     pages: createPageRepository(context),
+    revisions: createRevisionRepository(context),
     verifications: createVerificationRepository(context),
     items: createItemRepository(context),
     clips: createClipRepository(context),

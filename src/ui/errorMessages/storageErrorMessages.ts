@@ -5,6 +5,7 @@ export const STORAGE_ERROR_MESSAGES: Record<StorageErrorCode, string> = {
   IO_ERROR:
     'This device’s storage isn’t responding. Try again, and restart the device if it keeps happening.',
   NOT_FOUND: 'It is no longer in the library.',
+  DOCUMENT_CHANGED: 'The document has changed in the meantime. Cancel, then try again.',
   FOLDER_CYCLE:
     'A folder can’t be moved or copied into itself or one of its subfolders. Choose another folder.',
   DATABASE_DAMAGED:

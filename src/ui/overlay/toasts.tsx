@@ -18,7 +18,7 @@ let latestMessage: string | undefined;
 
 export function showToast(
   message: string,
-  { tone, action }: Pick<BannerProps, 'tone' | 'action'> = {},
+  { tone, action, durationMs }: Pick<BannerProps, 'tone' | 'action'> & { durationMs?: number } = {},
 ): void {
   const props: BannerProps = {
     message,
@@ -31,7 +31,8 @@ export function showToast(
       },
     },
   };
-  const visibilityTime = action || tone === 'error' ? EXTENDED_DURATION_MS : DEFAULT_DURATION_MS;
+  const visibilityTime =
+    durationMs ?? (action || tone === 'error' ? EXTENDED_DURATION_MS : DEFAULT_DURATION_MS);
   latestMessage = message;
   Toast.show({ type: 'banner', props, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);

@@ -105,6 +105,27 @@ const OPERATIONS: Record<
       buildPagePlan([pdf, sample.draftPdf], [[0, 1, 2], [0]], 'Merged'),
       await writeFile(storage, services, 'pdf'),
     ),
+  async 'update to new version'(storage, services) {
+    const [first, second, third] = pdfPages;
+    const items = await storage.items.listPageItems(second.id);
+    await storage.revisions.applyUpdate({
+      document: (await storage.library.getDocument(pdf.id))!,
+      plan: {
+        pages: [third, first].map((page, pdfPageIndex) => ({
+          ...page,
+          paperStyle: null,
+          pdfPageIndex,
+        })),
+        filePages: [0, 1].map((pageIndex) => ({ version: 'new', pageIndex })),
+        successorIds: { [second.id]: first.id },
+        bookmarks: [{ pageId: first.id, label: 'Start · Methods' }],
+      },
+      itemsByPageId: new Map([[first.id, items.map((item) => ({ ...item, pageId: first.id }))]]),
+      file: await writeFile(storage, services, 'pdf'),
+      isEncrypted: false,
+      importedDocumentId: sample.lockedPdf.id,
+    });
+  },
   'restore from backup': ({ backups }) => backups.restoreBackup('backup.zip', BACKUP_OPTIONS),
 };
 

@@ -6,6 +6,7 @@ import { listPageIndexes } from '../listPageIndexes';
 import type { ImageEncoder } from '../pdfium/Bitmap';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';
 import { renderWithFreeText, type TextLayoutProvider } from '../rendering/freeTextAppearances';
+import { renderFingerprint } from '../rendering/renderFingerprint';
 import { readAnnotationText } from '../reader/annotationText';
 import { readEmbeddedAnnotations } from '../reader/embeddedAnnotations';
 import { readLinks, readOutline, readPageLabels } from '../reader/navigation';
@@ -98,6 +99,7 @@ export function createReadMethods(
       ),
     renderThumbnail: ({ pageIndex, maxSidePx }) =>
       renderUncachedPage(pageIndex, (page) => encodeImage(renderThumbnail(page, maxSidePx))),
+    renderFingerprint: ({ pageIndex }) => loader.visitPage(pageIndex, renderFingerprint),
     getDarkRegions: ({ pageIndex }) => renderUncachedPage(pageIndex, readDarkRegions),
     extractPageTexts: (range) =>
       listPageIndexes(range, pageCount).map((index) => loader.visitPage(index, extractPage)),

@@ -149,6 +149,18 @@ function describeIcon([icon]: readonly Annotation[], frame: PdfPageFrame): Annot
   return { bounds, entries, drawnItems: [{ ...icon, rects: [bounds] }] };
 }
 
+/** The page lacks the quoted text, so the note begins with it. */
+function describeDetachedMark(
+  marks: readonly ItemOfType<'detachedMark'>[],
+  frame: PdfPageFrame,
+): AnnotationShape {
+  const [{ quotedText, noteText }] = marks;
+  const contents = [quotedText && `Removed text: “${quotedText}”`, noteText].filter(Boolean);
+  const shape = describeIcon(marks, frame);
+  const entries = { ...shape.entries, Contents: new CosString(encodeText(contents.join('\n'))) };
+  return { ...shape, entries };
+}
+
 function describeSignature([signature]: readonly Annotation[]): AnnotationShape {
   const entries = { ...describePaint(signature), F: String(LOCKED_FLAGS), Contents: null };
   return { bounds: signature.rects[0], entries };
@@ -179,6 +191,7 @@ const ANNOTATION_MAPPINGS: { [Type in ItemType]: AnnotationMapping<ItemOfType<Ty
   strikeout: { subtype: '/StrikeOut', describeShape: describeMarkup },
   sticky: { subtype: '/Text', describeShape: describeIcon },
   handwrittenInsert: { subtype: '/Text', describeShape: describeIcon },
+  detachedMark: { subtype: '/Text', describeShape: describeDetachedMark },
   signature: { subtype: '/Stamp', describeShape: describeSignature, isPageContent: true },
   stroke: { subtype: '/Ink', describeShape: describeInk },
   textBox: { subtype: '/FreeText', describeShape: describeTextBox },
