@@ -1,7 +1,6 @@
 import type { Page } from '../domain/entities';
 import type { Form, WidgetLocation } from '../domain/forms/formField';
 import { mapSourcePoint, mapSourceRect, splitSourceRect } from '../domain/geometry/sourceMapping';
-import { createId } from '../domain/id';
 import type { Destination, EmbeddedAnnotation, PdfLink } from '../domain/pdfContent';
 import type { SearchablePage } from '../domain/text/pageText';
 import { createTextLayout, type TextLayout } from '../domain/text/textLayout';
@@ -25,6 +24,15 @@ export type DocumentPdf = Pick<
 const PAPER_TEXT: SearchablePage = { text: '', blocks: [] };
 const PAPER_LAYOUT = createTextLayout([]);
 
+/** Each added page or gap replaces the adapter, and must not parse the form again. */
+const formsByPdf = new WeakMap<PdfDocument, Form>();
+
+async function loadForm(pdf: PdfDocument): Promise<Form> {
+  const form = formsByPdf.get(pdf) ?? (await pdf.readForm());
+  formsByPdf.set(pdf, form);
+  return form;
+}
+
 function mapLayout(page: Page, layout: TextLayout): TextLayout {
   if (!page.space?.gaps.length) return layout;
   const boxes = [...layout.boxes];
@@ -47,11 +55,9 @@ function mapBlocks(page: Page, pageText: SearchablePage): SearchablePage {
 /**
  * Presents a file as the document's `pages`: `pdf` and `textSource` use indexes into `pages`, and
  * page points. Only tiles stay in source points. `pages` must hold each page of the file
- * once, in the file's order.
+ * once, in the file's order. Whatever caches a result by page index must not outlive the adapter.
  */
 export class PdfPageAdapter {
-  /** Whatever caches a result by page index must not outlive this key. */
-  readonly key = createId();
   readonly pdf: DocumentPdf;
   readonly textSource: PageTextSource;
   private readonly pageIndexesByPdfIndex: number[] = [];
@@ -106,7 +112,7 @@ export class PdfPageAdapter {
           this.pages.map((_, index) => this.readPage(index, '', (pdfIndex) => labels[pdfIndex]))
         );
       },
-      readForm: async () => this.mapForm(await pdf.readForm()),
+      readForm: async () => this.mapForm(await loadForm(pdf)),
     };
   }
 

@@ -3,6 +3,7 @@ import { expect, it, vi } from 'vitest';
 import { getWritableRect } from '../../domain/geometry/pageGeometry';
 import { PageContentCache } from '../../documents/PageContentCache';
 import { UnsavedItems } from '../../documents/UnsavedItems';
+import { TileLayer } from '../tiles/TileLayer';
 import { PageView } from './PageView';
 
 vi.mock('@shopify/react-native-skia', async () =>
@@ -20,13 +21,13 @@ it('renders a draft, with isDrawn false, only until isScrollingFast is first fal
     'page',
     geometry,
     new PageContentCache({ listPageItems: async () => [] }, new UnsavedItems(() => true)),
-    {
+    new TileLayer(rect, {
       tileSizePx: 1024,
       async renderTile({ frame }) {
         resolutions.push(frame.pixelsPerPoint);
         return null;
       },
-    },
+    }),
   );
   view.markPresented();
   const drawnStates: boolean[] = [];

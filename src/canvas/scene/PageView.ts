@@ -1,14 +1,14 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { PaperStyle } from '../../domain/entities';
-import { getSourceRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
+import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import { mapRectToSource } from '../../domain/geometry/sourceMapping';
 import type { ReplayTime } from '../../domain/rendering/StrokeTimeline';
 import type { Unsubscribe } from '../../domain/task';
 import type { PageContent } from '../../documents/PageContent';
 import type { PageContentCache } from '../../documents/PageContentCache';
 import { InkLayers } from '../tiles/InkLayers';
-import { TileLayer, type DrawingFailure, type TileSource, type TileView } from '../tiles/TileLayer';
+import type { DrawingFailure, TileLayer, TileView } from '../tiles/TileLayer';
 import type { TileServices } from '../tiles/tileServices';
 import { DarkRegions } from './DarkRegions';
 
@@ -16,8 +16,6 @@ const DRAFT_RESOLUTION_FRACTION = 0.4;
 
 /** The tile layers of a page that is in or near the view. */
 export class PageView {
-  /** In source points. Null for paper. */
-  readonly background: TileLayer<SkImage> | null;
   /** Null until the page's items are loaded. */
   ink: InkLayers | null = null;
   private loadFailure: DrawingFailure | null = null;
@@ -31,12 +29,12 @@ export class PageView {
     readonly pageId: string,
     readonly geometry: PageGeometry,
     contents: PageContentCache,
-    backgroundSource: TileSource<SkImage> | null,
+    /** In source points. Null for paper. The next view of the page may take it over. */
+    readonly background: TileLayer<SkImage> | null,
     readonly darkRegions = new DarkRegions(null),
     private readonly getTime?: () => ReplayTime | null,
     readonly paperStyle: PaperStyle | null = null,
   ) {
-    this.background = backgroundSource && new TileLayer(getSourceRect(geometry), backgroundSource);
     this.releasePage = contents.retainPage(pageId);
     makeAutoObservable<this, 'services' | 'loadFailure' | 'tileView' | 'releasePage' | 'getTime'>(
       this,
@@ -90,10 +88,10 @@ export class PageView {
     this.isPresented = true;
   }
 
-  dispose(): void {
+  dispose(shouldKeepBackground = false): void {
     this.tileView = null;
     this.releasePage();
-    this.background?.dispose();
+    if (!shouldKeepBackground) this.background?.dispose();
     this.ink?.dispose();
   }
 

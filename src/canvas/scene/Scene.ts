@@ -1,15 +1,18 @@
+import type { SkImage } from '@shopify/react-native-skia';
 import { action, makeObservable, observable, observableRef, reaction } from 'mobx';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import type { PageMeasurer } from '../../documents/PageMeasurer';
 import type { PaperStyle } from '../../domain/entities';
+import type { Page } from '../../domain/entities';
 import type { Rect } from '../../domain/geometry/geometry';
+import { getSourceRect } from '../../domain/geometry/pageGeometry';
 import { getPageGeometry } from '../../domain/pages/page';
 import { listPaperDarkRegions } from '../../domain/rendering/paperCommands';
 import type { Unsubscribe } from '../../domain/task';
 import type { PdfDocument } from '../../engine/PdfDocument';
 import { clearImageCache } from '../drawing/imagePictures';
 import { createPdfTileSource } from '../tiles/pdfTileSource';
-import type { DrawingFailure } from '../tiles/TileLayer';
+import { TileLayer, type DrawingFailure } from '../tiles/TileLayer';
 import type { TileServices } from '../tiles/tileServices';
 import { getPageScale } from '../viewport/pageLayout';
 import type { Viewport } from '../viewport/Viewport';
@@ -44,6 +47,7 @@ export class Scene {
   readonly measuringFailuresByPageId = observable.map<string, DrawingFailure>([], { deep: false });
   /** False until the first view is drawn, and after a memory warning until the view moves. */
   isPrefetching = false;
+  private readonly geometriesByBackground = new WeakMap<TileLayer<SkImage>, Page['geometry']>();
 
   constructor(
     readonly source: SceneSource,
@@ -145,7 +149,14 @@ export class Scene {
     const view = this.getPageView(id);
     if (view?.geometry === geometry && view.paperStyle === paperStyle) return view;
     const pdf = paperStyle ? null : this.source.pdf;
-    const backgroundSource = pdf && createPdfTileSource(tileServices, pdf, pageIndex);
+    const background =
+      pdf &&
+      this.ensureBackground(
+        model.pages[pageIndex].geometry,
+        view,
+        () =>
+          new TileLayer(getSourceRect(geometry), createPdfTileSource(tileServices, pdf, pageIndex)),
+      );
     const darkRegions = new DarkRegions(
       pdf && (() => pdf.getDarkRegions(pageIndex)),
       listPaperDarkRegions(paperStyle, geometry),
@@ -155,16 +166,30 @@ export class Scene {
       id,
       geometry,
       model.contents,
-      backgroundSource,
+      background,
       darkRegions,
       () => sceneState.replay?.getTileTime(id) ?? null,
       paperStyle,
     );
   }
 
+  /** A margin or a gap leaves `sourceGeometry` identical, and with it the page's tiles. */
+  private ensureBackground(
+    sourceGeometry: Page['geometry'],
+    previousView: PageView | undefined,
+    createBackground: () => TileLayer<SkImage>,
+  ): TileLayer<SkImage> {
+    const previous = previousView?.background;
+    if (previous && this.geometriesByBackground.get(previous) === sourceGeometry) return previous;
+    const background = createBackground();
+    this.geometriesByBackground.set(background, sourceGeometry);
+    return background;
+  }
+
   private replaceViews(views: readonly PageView[]): void {
     const removedViews = this.pageViews.filter((view) => !views.includes(view));
     if (removedViews.length > 0 || views.length !== this.pageViews.length) this.pageViews = views;
-    for (const view of removedViews) view.dispose();
+    for (const view of removedViews)
+      view.dispose(views.some(({ background }) => background === view.background));
   }
 }

@@ -18,6 +18,7 @@ import {
   type Matrix,
 } from '../../domain/geometry/matrix';
 import { getWritableRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
+import { haveEqualSpace } from '../../domain/pages/page';
 import type { Unsubscribe } from '../../domain/task';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import {
@@ -319,9 +320,18 @@ export class Viewport {
     const movedIndex = this.model.getPageIndex(previousPages[oldIndex].id);
     const newIndex = movedIndex >= 0 ? movedIndex : Math.min(oldIndex, this.model.pages.length - 1);
     const anchor = pageLayout.getViewAnchor(this.layout, this.latestCamera, oldIndex);
+    const { layout: oldLayout, latestCamera: oldCamera } = this;
     this.layout = pageLayout.createPageLayout(this.model.pages, viewSize, this.options);
     this.camera = this.latestCamera = pageLayout.getAnchoredCamera(this.layout, anchor, newIndex);
     if (this.isIdle) this.idleCamera = this.camera;
     scheduleOnUI(replaceLayout, this.sharedCamera, this.layout, oldIndex, newIndex);
+    if (haveEqualSpace(previousPages[oldIndex].space, this.model.pages[newIndex].space)) return;
+    // Inserted space changes only the page's height, and what lies above it must not move.
+    const oldRect = pageLayout.getPageScreenRect(oldLayout, oldCamera, oldIndex);
+    const newRect = pageLayout.getPageScreenRect(this.layout, this.camera, newIndex);
+    const getScale = (layout: PageLayout, index: number): number =>
+      pageLayout.getPageScale(layout, 1, index);
+    if (getScale(oldLayout, oldIndex) === getScale(this.layout, newIndex))
+      this.setCamera({ ...this.camera, y: this.camera.y + newRect.y - oldRect.y });
   }
 }

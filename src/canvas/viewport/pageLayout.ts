@@ -10,6 +10,7 @@ import {
   getPageToDisplayMatrix,
   type PageGeometry,
 } from '../../domain/geometry/pageGeometry';
+import { haveEqualSpace } from '../../domain/pages/page';
 
 export interface LayoutOptions {
   /** Whether the zoom may fall below 1, until the tallest page fits the view. */
@@ -72,7 +73,7 @@ function isSameShape(first: PageShape, second: PageShape): boolean {
     first.geometry.widthPt === second.geometry.widthPt &&
     first.geometry.heightPt === second.geometry.heightPt &&
     first.geometry.rotation === second.geometry.rotation &&
-    first.geometry.space === second.geometry.space &&
+    haveEqualSpace(first.geometry.space, second.geometry.space) &&
     first.cropRect?.x === second.cropRect?.x &&
     first.cropRect?.y === second.cropRect?.y &&
     first.cropRect?.width === second.cropRect?.width &&

@@ -1,5 +1,5 @@
 /** Scrolls to changes that the user did not make at the pointer, such as an undo or a paste. */
-import type { ChangeSet } from '../../domain/changes/changeSet';
+import type { ChangeSet, IndexedPage } from '../../domain/changes/changeSet';
 import {
   containsPoint,
   getRectCenter,
@@ -37,6 +37,10 @@ export function revealItems({ model, viewport }: DocumentView, items: readonly P
 /** `change` is already applied. A removed page is represented by the one that now has its index. */
 export function revealChange(view: DocumentView, change: ChangeSet | null): void {
   if (!change) return;
+  const visibleIndexes = view.viewport.listPageIndexes();
+  const isUpdatedInView = ({ page, pageIndex }: IndexedPage, index: number): boolean =>
+    visibleIndexes.includes(pageIndex) && change.removedPages?.at(index)?.page.id === page.id;
+  if (change.insertedPages?.some(isUpdatedInView)) return;
   const changedPage = change.insertedPages?.at(0) ?? change.removedPages?.at(0);
   if (changedPage)
     view.viewport.scrollToPage(Math.min(changedPage.pageIndex, view.model.pages.length - 1));

@@ -13,6 +13,7 @@ import { MarkupTool } from './MarkupTool';
 import { NoteSheet } from './NoteSheet';
 import type { Document } from '../../domain/entities';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import type { LayoutSource } from '../../editor/textSelection/TextSelectionStore';
 import { usePlacementTools } from './usePlacementTools';
 import { createCommentBadgeOverlay } from './commentBadgeOverlay';
 
@@ -27,6 +28,7 @@ export function useAnnotationStore({ editor, textSelection }: ReaderContext): An
     if (!editor.pdf) return undefined;
     const deactivateAnnotation = (): void => annotations.activateAnnotation(null);
     const unsubscribers = [
+      deactivateAnnotation,
       annotations.startInkGrouping(),
       startMarkerTracking(editor, storage),
       reaction(
@@ -41,7 +43,7 @@ export function useAnnotationStore({ editor, textSelection }: ReaderContext): An
 
 /** Hit testing is synchronous, so the comments of the visible pages are prefetched. */
 function useCommentCache({ editor, pdf }: ReaderContext): CommentCache {
-  const [comments] = useState(() => new CommentCache(pdf));
+  const comments = useMemo(() => new CommentCache(pdf), [pdf]);
   useEffect(
     () => editor.sceneState.addOverlay(createCommentBadgeOverlay(comments)),
     [comments, editor],
@@ -80,7 +82,14 @@ export function useAnnotationFeature(
     () => new AnnotationHandler(annotations, comments, openNotebook),
     [annotations, comments, openNotebook],
   );
-  const [markupTool] = useState(() => new MarkupTool(annotations, textSource));
+  const [markupTool] = useState(() => {
+    // The tool stays active when a change of the pages replaces `reader`.
+    const getSource = (): LayoutSource => editor.session.pdfPages?.textSource ?? textSource;
+    return new MarkupTool(annotations, {
+      loadLayout: (pageIndex) => getSource().loadLayout(pageIndex),
+      getLoadedLayout: (pageIndex) => getSource().getLoadedLayout(pageIndex),
+    });
+  });
   const isMarking = tools.isActive(markupTool);
   const [highlightAction, ...lineActions] = TEXT_MARKUP_TYPES.map((type) => ({
     ...MARK_TYPES[type],

@@ -33,7 +33,9 @@ export class FormValues {
   }
 
   getEnteredValue(field: FormField): string | null {
-    return findEnteredValue(field, this.itemsByLocation, (index) => this.model.pages[index].id);
+    // After a page is removed, a field has its old page indexes until the form is read again.
+    const getPageId = (pageIndex: number): string => this.model.pages.at(pageIndex)?.id ?? '';
+    return findEnteredValue(field, this.itemsByLocation, getPageId);
   }
 
   getValue(field: FormField): string {

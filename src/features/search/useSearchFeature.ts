@@ -1,5 +1,5 @@
 import { reaction, when } from 'mobx';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { useShortcut } from '../../editor/useShortcut';
@@ -57,13 +57,17 @@ export function useSearchFeature(
   const { store } = feature;
   useShortcut('find', () => store.focusField());
   useBackgroundIndexing(reader);
+  // A change of the pages replaces the store, and the open search runs again.
+  const lastQuery = useRef('');
   useEffect(() => {
+    if (lastQuery.current) store.setQuery(lastQuery.current);
     const unsubscribe = reaction(
       () => reader.panels.activePanel === 'search',
       (isOpen) => isOpen || store.resetSearch(),
     );
     return () => {
       unsubscribe();
+      lastQuery.current = store.query;
       store.resetSearch();
     };
   }, [reader, store]);

@@ -38,7 +38,8 @@ const DocumentFeatures = observer(function DocumentFeatures({
   editor,
 }: PaneFeaturesProps & { readonly editor: Editor }): null {
   const key = useId();
-  const target = usePane().isActive ? store.target : null;
+  const isReady = editor.session.state.status === 'ready';
+  const target = usePane().isActive && isReady ? store.target : null;
   const reader = useReaderContext(editor, store);
   usePositionSaving(editor);
   useModeBackHandlers(reader);
@@ -52,7 +53,9 @@ const DocumentFeatures = observer(function DocumentFeatures({
   useLayoutEffect(() => {
     if (target) store.clearTarget();
   }, [store, target]);
-  useLayoutEffect(() => pane.setView({ key, reader, features: [...features, barToggle] }));
+  useLayoutEffect(() =>
+    pane.setView(isReady ? { key, reader, features: [...features, barToggle] } : null),
+  );
   useLayoutEffect(() => () => pane.setView(null), [pane]);
   return null;
 });
@@ -63,8 +66,11 @@ const DocumentFeatures = observer(function DocumentFeatures({
  */
 export const PaneFeatures = observer(function PaneFeatures(props: PaneFeaturesProps): ReactNode {
   const { editor, tab } = props.pane;
-  const session = tab?.readySession;
-  if (!editor || !session) return null;
-  const key = session.pdfPages?.key ?? session.document.id;
-  return <DocumentFeatures key={key} {...props} editor={editor} />;
+  if (!editor) return null;
+  const { document, state, pdfSession } = editor.session;
+  // The hooks, and so the active tool, outlast the moment in which a page edit replaces the file.
+  const isReloading =
+    state.status === 'loading' && pdfSession !== null && document.deletedAt === null;
+  if (!tab?.readySession && !isReloading) return null;
+  return <DocumentFeatures key={document.id} {...props} editor={editor} />;
 });

@@ -17,6 +17,7 @@ import { useNavigatorFeature } from '../../features/navigator/useNavigatorFeatur
 import { useNotesFeature } from '../../features/notes/useNotesFeature';
 import { useSearchFeature } from '../../features/search/useSearchFeature';
 import { useSignatureFeature } from '../../features/signatures/useSignatureFeature';
+import { useSpaceFeature } from '../../features/space/useSpaceFeature';
 import { useTextBoxFeature } from '../../features/textBox/useTextBoxFeature';
 import { useZoomWindowFeature } from '../../features/zoomWindow/useZoomWindowFeature';
 import { createSelectionMenuFeature } from './createSelectionMenuFeature';
@@ -55,6 +56,7 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     useDocumentActions(reader),
     useImageFeature(editor),
     useLassoFeature(editor),
+    useSpaceFeature(editor),
     useNightMode(),
     useZoomWindowFeature(editor),
     useLinkFeature(reader),

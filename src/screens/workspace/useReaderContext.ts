@@ -1,11 +1,11 @@
 import { when } from 'mobx';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Editor } from '../../editor/Editor';
 import { createPaperContent } from '../../editor/reader/createPaperContent';
 import type { Workspace } from '../../editor/reader/Workspace';
 import { NavigationStore } from '../../editor/navigation/NavigationStore';
 import { PanelStore } from '../../editor/reader/PanelStore';
-import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import type { DocumentContent, ReaderContext } from '../../editor/reader/ReaderContext';
 import { TextSelectionStore } from '../../editor/textSelection/TextSelectionStore';
 import { usePagePrefetch } from '../../editor/usePagePrefetch';
 import { showError } from '../../ui';
@@ -14,24 +14,27 @@ function reportError(error: unknown): void {
   showError(error, 'Couldn’t read the document');
 }
 
-function createReaderContext(editor: Editor, workspace: Workspace): ReaderContext {
-  const { pdf, textSource } = editor.session.pdfPages ?? createPaperContent(editor.model);
-  const panels = new PanelStore();
-  return {
-    editor,
-    pdf,
-    textSource,
-    panels,
-    workspace,
-    navigation: new NavigationStore(editor, () => panels.handleJump()),
-    textSelection: new TextSelectionStore(textSource, reportError),
-    reportError,
-  };
+/** While a page edit replaces the file, the previous content stays. */
+function useDocumentContent({ session, model }: Editor): DocumentContent {
+  const [content, setContent] = useState(() => session.pdfPages ?? createPaperContent(model));
+  const readyContent = (session.state.status === 'ready' && session.pdfPages) || content;
+  if (readyContent !== content) setContent(readyContent);
+  return readyContent;
 }
 
-/** Neither argument nor the session's `pdfPages` may change while the caller is mounted. */
+/** Neither argument may change while the caller is mounted. Call it from an observer. */
 export function useReaderContext(editor: Editor, workspace: Workspace): ReaderContext {
-  const [reader] = useState(() => createReaderContext(editor, workspace));
+  const [view] = useState(() => {
+    const panels = new PanelStore();
+    const navigation = new NavigationStore(editor, () => panels.handleJump());
+    return { editor, workspace, panels, navigation, reportError };
+  });
+  const content = useDocumentContent(editor);
+  const reader = useMemo((): ReaderContext => {
+    const { pdf, textSource } = content;
+    const textSelection = new TextSelectionStore(textSource, reportError);
+    return { ...view, pdf, textSource, textSelection };
+  }, [view, content]);
   usePagePrefetch(
     editor,
     useCallback((pageIndex) => reader.textSource.loadLayout(pageIndex), [reader]),

@@ -24,17 +24,19 @@ interface PendingPage {
   readonly unusedIdPrefix: string;
   /** Undefined for a PDF page that the pages file does not list. */
   readonly content?: ArchivedPage;
+  /** For a PDF page whose own index in the file is not listed, or is lost. */
+  readonly defaultPdfIndex: number;
 }
 
 function countItems(page: ArchivedPage | undefined): number {
   return page ? page.items.length + page.strokes.length : 0;
 }
 
-function buildPage({ id, pageIndex, content }: PendingPage): Page {
+function buildPage({ id, defaultPdfIndex, content }: PendingPage): Page {
   const { geometry = null, paperStyle = null, pdfPageIndex, space } = content ?? {};
   return paperStyle && geometry
     ? { id, geometry, paperStyle, pdfPageIndex: null, space }
-    : { id, geometry, paperStyle: null, pdfPageIndex: pdfPageIndex ?? pageIndex, space };
+    : { id, geometry, paperStyle: null, pdfPageIndex: pdfPageIndex ?? defaultPdfIndex, space };
 }
 
 /** Inserts archived pages and their items in batches. A page keeps its ID unless that is in use. */
@@ -56,9 +58,12 @@ export class PageImporter {
   /** The row of `document` must exist. Some pages stay pending until `flushPages`. */
   async importPages(document: ArchivedDocument, pagesFile: ChunkProducer): Promise<void> {
     const unusedIdPrefix = createPageIdPrefix();
+    const paperIndexes: number[] = [];
     const addPage = (pageIndex: number, content?: ArchivedPage): void => {
       const id = content?.id ?? formatPageId(document.pageIdPrefix ?? unusedIdPrefix, pageIndex);
-      this.pendingPages.push({ id, pageIndex, document, unusedIdPrefix, content });
+      if (content?.paperStyle && document.kind === 'pdf') paperIndexes.push(pageIndex);
+      const defaultPdfIndex = pageIndex - paperIndexes.filter((index) => index < pageIndex).length;
+      this.pendingPages.push({ id, pageIndex, defaultPdfIndex, document, unusedIdPrefix, content });
       this.pendingRowCount += 1 + countItems(content);
       if (content?.recognisedLines) this.pendingRowCount += RECOGNISED_PAGE_ROW_COUNT;
     };

@@ -6,6 +6,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import BetweenHorizontalStart from 'lucide-react-native/icons/between-horizontal-start';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -68,6 +69,7 @@ import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Palette from 'lucide-react-native/icons/palette';
 import PanelLeft from 'lucide-react-native/icons/panel-left';
+import PanelRight from 'lucide-react-native/icons/panel-right';
 import Pause from 'lucide-react-native/icons/pause';
 import Pen from 'lucide-react-native/icons/pen';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -147,6 +149,7 @@ export const icons = {
   import: FileDown,
   indent: ListIndentIncrease,
   info: Info,
+  insertSpace: BetweenHorizontalStart,
   lasso: Lasso,
   layers: Layers,
   library: LibraryBig,
@@ -155,6 +158,7 @@ export const icons = {
   list: List,
   lock: Lock,
   mail: Mail,
+  margin: PanelRight,
   merge: Combine,
   mic: Mic,
   micOff: MicOff,
