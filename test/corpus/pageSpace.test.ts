@@ -37,9 +37,15 @@ it.each(CORPUS)('exports $file with margins and gaps', async ({ file, password }
     geometry.rotation % 180 === 0
       ? (['y', geometry.heightPt] as const)
       : (['x', geometry.widthPt] as const);
+  const detours = [{ startPt: 300, endPt: 500, shiftPt: 5 }];
   const space: PageSpace = {
     marginsPt: { left: 60, top: 40, right: 80, bottom: 20 },
-    gaps: [0.2, 0.55].map((fraction) => ({ axis, offsetPt: fraction * lengthPt, sizePt: 90 })),
+    gaps: [0.2, 0.55].map((fraction) => ({
+      axis,
+      offsetPt: fraction * lengthPt,
+      sizePt: 90,
+      detours,
+    })),
   };
   const output = await exportAnnotated(original, 'notes', [{ space }], password);
 

@@ -65,6 +65,16 @@ it.each([
   expect(await measureMismatch(original, output, RAW_PAGE)).toBe(0);
 });
 
+it('follows a detour around a line of the second column', async () => {
+  const content = `0.8 g 0 0 400 400 re f 0 g ${showText('one', 40, 210)} ${showText('two', 240, 196)} ${showText('three', 40, 180)}`;
+  const original = await createContentPdf(content);
+  const detours = [{ startPt: 230, endPt: 300, shiftPt: 12 }];
+  const space = { ...SPACE, gaps: [{ ...SPACE.gaps[0], detours }] };
+  const output = await exportAnnotated(original, 'notes', [{ space }]);
+  expect(await readText(output)).toBe('onetwothree');
+  expect(await measureMismatch(original, output, { space })).toBe(0);
+});
+
 it.each([0, 90, 180, 270] as const)(
   'hides what an offset crop box hides, at rotation %i',
   async (rotation) => {

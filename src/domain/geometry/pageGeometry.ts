@@ -22,11 +22,20 @@ export interface SourceGeometry {
   readonly rotation: Rotation;
 }
 
+/** Between `startPt` and `endPt` on the other axis, a gap begins `shiftPt` later. */
+export interface GapDetour {
+  readonly startPt: number;
+  readonly endPt: number;
+  readonly shiftPt: number;
+}
+
 /** Moves the source from `offsetPt` on, in source points, by `sizePt` along `axis`. */
 export interface PageGap {
   readonly axis: 'x' | 'y';
   readonly offsetPt: number;
   readonly sizePt: number;
+  /** They keep a line whole in a column whose lines are not level with its neighbour's. */
+  readonly detours?: readonly GapDetour[];
 }
 
 /** Clockwise. */

@@ -21,10 +21,11 @@ export function getPageGeometry(page: Page): PageGeometry | null {
 }
 
 function haveEqualGaps(first: readonly PageGap[] = [], second: readonly PageGap[] = []): boolean {
-  const isEqual = ({ axis, offsetPt, sizePt }: PageGap, index: number): boolean =>
+  const isEqual = ({ axis, offsetPt, sizePt, detours }: PageGap, index: number): boolean =>
     axis === second[index].axis &&
     offsetPt === second[index].offsetPt &&
-    sizePt === second[index].sizePt;
+    sizePt === second[index].sizePt &&
+    JSON.stringify(detours) === JSON.stringify(second[index].detours);
   return first.length === second.length && first.every(isEqual);
 }
 

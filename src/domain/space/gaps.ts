@@ -1,13 +1,20 @@
 import type { ChangeSet } from '../changes/changeSet';
 import type { Page } from '../entities';
-import { clampValue, getRectUnion, translateRect, type Rect } from '../geometry/geometry';
+import {
+  clampValue,
+  getRectCenter,
+  getRectUnion,
+  translateRect,
+  type Point,
+  type Rect,
+} from '../geometry/geometry';
 import {
   getSourceRect,
   getWritableRect,
   type PageGap,
   type PageGeometry,
 } from '../geometry/pageGeometry';
-import { mapRectToSource } from '../geometry/sourceMapping';
+import { getGapShiftPt, mapRectToSource } from '../geometry/sourceMapping';
 import {
   getItemBounds,
   getItemGroupId,
@@ -30,12 +37,15 @@ import {
 
 /** Less than this between two notes is their line spacing, which closing a gap keeps. */
 const MIN_FREE_LENGTH_PT = 12;
+const TOLERANCE_PT = 0.01;
 
 /** Moves what lies beyond `positionPt`, in page points. A negative `sizePt` shrinks a gap. */
 export interface GapEdit {
   readonly axis: Axis;
   readonly positionPt: number;
   readonly sizePt: number;
+  /** Applies only if the edit opens a new gap. */
+  readonly detours?: PageGap['detours'];
 }
 
 /** Returns the axis of the displayed page's vertical, and 1 if it points down or -1 if up. */
@@ -72,6 +82,13 @@ function findNearest<T extends Interval>(intervals: readonly T[], valuePt: numbe
     .at(0);
 }
 
+/** Returns the extent of `rect` along the axis of `gap`, as if the gap had no detours. */
+function getStraightInterval(geometry: PageGeometry, gap: PageGap, rect: Rect): Interval {
+  const shiftPt = getGapShiftPt(gap, getRectCenter(mapRectToSource(geometry, rect)));
+  const { startPt, endPt } = getInterval(rect, gap.axis);
+  return { startPt: startPt - shiftPt, endPt: endPt - shiftPt };
+}
+
 /** Returns the parts of `gap` that hold no note. */
 function listFreeIntervals(gap: Interval, notes: readonly Interval[]): Interval[] {
   const innerNotes = notes
@@ -100,7 +117,9 @@ export function findClosableInterval(
   const { axis } = getVerticalAxis(geometry);
   const gap = findNearest(listGapIntervals(geometry, axis), positionPt);
   if (!gap) return null;
-  const notes = listVisibleBounds(items).map((bounds) => getInterval(bounds, axis));
+  const notes = listVisibleBounds(items).map((bounds) =>
+    getStraightInterval(geometry, gap.gap, bounds),
+  );
   const interval = findNearest(listFreeIntervals(gap, notes), positionPt);
   if (!interval) return { startPt: gap.startPt, endPt: gap.startPt };
   const page = getInterval(getWritableRect(geometry), axis);
@@ -117,8 +136,8 @@ export function findClosableInterval(
   return { startPt: interval.startPt, endPt: interval.startPt + Math.max(0, lengthPt) };
 }
 
-function resizeGap(page: Page, geometry: PageGeometry, edit: GapEdit): Page {
-  const { axis, positionPt } = edit;
+/** Returns the gap that `edit` changes. A new one has no size. */
+function findEditedGap(geometry: PageGeometry, { axis, positionPt, detours }: GapEdit): PageGap {
   const position = { x: positionPt, y: positionPt, width: 0, height: 0 };
   // Space that is opened in a margin belongs to the nearer edge, so it outlasts that margin.
   const offsetPt = clampValue(
@@ -126,17 +145,15 @@ function resizeGap(page: Page, geometry: PageGeometry, edit: GapEdit): Page {
     0,
     getInterval(getSourceRect(geometry), axis).endPt,
   );
-  const { gaps } = getPageSpace(page);
-  const oldGap = gaps.find((gap) => gap.axis === axis && Math.abs(gap.offsetPt - offsetPt) < 0.01);
-  const sizePt = (oldGap?.sizePt ?? 0) + edit.sizePt;
-  const newGaps = sizePt > 0.01 ? [{ axis, offsetPt, ...oldGap, sizePt }] : [];
-  return updateSpace(page, { gaps: [...gaps.filter((gap) => gap !== oldGap), ...newGaps] });
+  return (
+    getPageSpace(geometry).gaps.find(
+      (gap) => gap.axis === axis && Math.abs(gap.offsetPt - offsetPt) < TOLERANCE_PT,
+    ) ?? { axis, offsetPt, sizePt: 0, ...(detours?.length ? { detours } : {}) }
+  );
 }
 
 /** An item moves whole, with its centre. Each line of a text mark moves with its own. */
-function moveItem(item: PageItem, { axis, positionPt, sizePt }: GapEdit): PageItem {
-  const offset = { x: 0, y: 0, [axis]: sizePt };
-  const isBeyond = (rect: Rect): boolean => getMidpoint(getInterval(rect, axis)) > positionPt;
+function moveItem(item: PageItem, offset: Point, isBeyond: (rect: Rect) => boolean): PageItem {
   if (isAnnotation(item)) {
     const rects = item.rects.map((rect) => (isBeyond(rect) ? translateRect(rect, offset) : rect));
     return item.rects.some(isBeyond) ? { ...item, rects } : item;
@@ -146,8 +163,14 @@ function moveItem(item: PageItem, { axis, positionPt, sizePt }: GapEdit): PageIt
     : item;
 }
 
-function moveItems(items: readonly PageItem[], edit: GapEdit): PageItem[] {
-  const movedItems = items.map((item) => (isGroupItem(item) ? item : moveItem(item, edit)));
+function moveItems(
+  items: readonly PageItem[],
+  offset: Point,
+  isBeyond: (rect: Rect) => boolean,
+): PageItem[] {
+  const movedItems = items.map((item) =>
+    isGroupItem(item) ? item : moveItem(item, offset, isBeyond),
+  );
   const movedGroupIds = new Set(
     movedItems.filter((item, index) => item !== items[index]).map(getItemGroupId),
   );
@@ -165,11 +188,19 @@ export function buildGapChange(
   items: readonly PageItem[],
   edit: GapEdit,
 ): ChangeSet {
-  const movedItems = moveItems(items, edit);
+  const gap = findEditedGap(geometry, edit);
+  const sizePt = gap.sizePt + edit.sizePt;
+  const gaps = getPageSpace(geometry).gaps.filter((other) => other !== gap);
+  if (sizePt > TOLERANCE_PT) gaps.push({ ...gap, sizePt });
+  const movedItems = moveItems(
+    items,
+    { x: 0, y: 0, [edit.axis]: edit.sizePt },
+    (rect) => getMidpoint(getStraightInterval(geometry, gap, rect)) > edit.positionPt,
+  );
   const isMoved = (_: PageItem, index: number): boolean => movedItems[index] !== items[index];
   return {
     removedPages: [{ page, pageIndex }],
-    insertedPages: [{ page: resizeGap(page, geometry, edit), pageIndex }],
+    insertedPages: [{ page: updateSpace(page, { gaps }), pageIndex }],
     removed: items.filter(isMoved),
     added: movedItems.filter(isMoved),
   };

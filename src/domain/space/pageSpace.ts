@@ -1,7 +1,7 @@
 import type { Page } from '../entities';
 import type { Rect } from '../geometry/geometry';
 import { PAGE_SIDES, type PageGap, type PageSpace } from '../geometry/pageGeometry';
-import { getItemBounds, isGroupItem } from '../items/itemOperations';
+import { getItemBounds, isAnnotation, isGroupItem } from '../items/itemOperations';
 import type { PageItem } from '../items/pageItems';
 
 export type Axis = PageGap['axis'];
@@ -41,10 +41,10 @@ export function isInPagePoints(item: PageItem): boolean {
   return item.kind !== 'formValue';
 }
 
-/** Returns the bounds of what the user sees of `items`. */
+/** Returns the bounds of what the user sees of `items`, with one for each line of a text mark. */
 export function listVisibleBounds(items: readonly PageItem[]): Rect[] {
   return items
     .filter((item) => isInPagePoints(item) && !isGroupItem(item))
-    .map(getItemBounds)
+    .flatMap((item) => (isAnnotation(item) ? item.rects : getItemBounds(item)))
     .filter(({ width, height }) => width > 0 || height > 0);
 }

@@ -8,7 +8,7 @@ import type { Interval } from './pageSpace';
 const MIN_SIZE_PT = 8;
 
 /** What is known when a drag begins. */
-export interface GapOrigin {
+export interface GapOrigin extends Pick<GapEdit, 'detours'> {
   readonly geometry: PageGeometry;
   readonly paperStyle: PaperStyle | null;
   /** Where a drag downwards opens the page. */
@@ -24,7 +24,7 @@ export interface GapPlan extends GapEdit {
 
 /** `distancePt` is positive downwards. On ruled paper the size is whole lines, which keeps ink on them. */
 export function planGapEdit(origin: GapOrigin, distancePt: number): GapPlan {
-  const { geometry, paperStyle, positionPt, closableInterval } = origin;
+  const { geometry, paperStyle, positionPt, detours, closableInterval } = origin;
   const { axis, direction } = getVerticalAxis(geometry);
   const isRuled = paperStyle !== null && parsePaperStyle(paperStyle).ruling !== 'blank';
   const stepPt = isRuled ? getLineSpacingPt(paperStyle) : 1;
@@ -38,7 +38,7 @@ export function planGapEdit(origin: GapOrigin, distancePt: number): GapPlan {
   });
   if (distancePt >= 0 || !closableInterval) {
     const sizePt = distancePt > 0 ? lengthPt : 0;
-    return { axis, positionPt, sizePt, band: createBand(positionPt, direction * sizePt) };
+    return { axis, positionPt, detours, sizePt, band: createBand(positionPt, direction * sizePt) };
   }
   const { startPt, endPt } = closableInterval;
   const freePt = endPt - startPt;

@@ -1,8 +1,9 @@
-import { clampValue, type Rect } from '../geometry/geometry';
-import type { PageGeometry } from '../geometry/pageGeometry';
+import { clampValue, type Point, type Rect } from '../geometry/geometry';
+import type { GapDetour, PageGeometry } from '../geometry/pageGeometry';
+import { getCrossAxis, mapRectToSource } from '../geometry/sourceMapping';
 import type { TextLayout } from '../text/textLayout';
-import { getVerticalAxis, listGapIntervals } from './gaps';
-import { getInterval } from './pageSpace';
+import { getVerticalAxis, listGapIntervals, type GapEdit } from './gaps';
+import { getInterval, type Axis, type Interval } from './pageSpace';
 
 const SEARCH_RADIUS_PT = 36;
 const STEP_PT = 0.25;
@@ -10,10 +11,24 @@ const STEP_PT = 0.25;
 const COST_PER_DISTANCE = 0.1;
 /** In a wide opening the gap stays at the pointer, but no nearer than this to the content. */
 const CLEARANCE_PT = 8;
+/** A straight gap is preferred to one with detours up to this distance from the pointer. */
+const STRAIGHT_REACH_PT = 24;
+/** The content within this distance on each side of the pointer counts as its column. */
+const COLUMN_REACH_PT = 60;
+/** Wider than a word space, and narrower than the gutter between columns. */
+const MAX_WORD_SPACE_PT = 9;
 /** A pointer this near to a gap resizes it instead of opening another. */
 const GAP_REACH_PT = 10;
 /** A glyph's box spans its font's ascent and descent, so those of adjacent lines often overlap. */
 const GLYPH_INSETS = { top: 0.25, bottom: 0.1 };
+/** How far ascenders and descenders reach past an inset box, per height of that box. */
+const EXTENDER_FRACTION = 0.2;
+const MIN_SHIFT_PT = 0.5;
+
+interface Opening extends Interval {
+  readonly positionPt: number;
+  readonly isClear: boolean;
+}
 
 /** Returns the boxes of the glyphs that are upright on the displayed page, without their leading. */
 export function listGlyphRects({ boxes, rotations }: TextLayout, geometry: PageGeometry): Rect[] {
@@ -32,24 +47,19 @@ export function listGlyphRects({ boxes, rotations }: TextLayout, geometry: PageG
   });
 }
 
-/** Returns the position near `pointerPt` at which a gap cuts through the least of `obstacles`. */
-export function snapGapPosition(
-  geometry: PageGeometry,
-  obstacles: readonly Rect[],
-  pointerPt: number,
-): number {
-  const { axis } = getVerticalAxis(geometry);
+/** Returns the range near `targetPt` in which a straight cut passes through the least of `obstacles`. */
+function findOpening(obstacles: readonly Rect[], axis: Axis, targetPt: number): Opening {
   const radiusCount = SEARCH_RADIUS_PT / STEP_PT;
-  const getPosition = (index: number): number => pointerPt + (index - radiusCount) * STEP_PT;
+  const getPosition = (index: number): number => targetPt + (index - radiusCount) * STEP_PT;
   const cutWidths = new Float64Array(2 * radiusCount + 1);
   for (const rect of obstacles) {
     const { startPt, endPt } = getInterval(rect, axis);
-    const startIndex = Math.max(0, Math.ceil((startPt - pointerPt) / STEP_PT) + radiusCount);
+    const startIndex = Math.max(0, Math.ceil((startPt - targetPt) / STEP_PT) + radiusCount);
     for (let index = startIndex; index < cutWidths.length && getPosition(index) <= endPt; index++)
       cutWidths[index] += axis === 'y' ? rect.width : rect.height;
   }
   const getCost = (index: number): number =>
-    cutWidths[index] + COST_PER_DISTANCE * Math.abs(getPosition(index) - pointerPt);
+    cutWidths[index] + COST_PER_DISTANCE * Math.abs(getPosition(index) - targetPt);
   const bestIndex = cutWidths.reduce(
     (best, _, index) => (getCost(index) < getCost(best) ? index : best),
     radiusCount,
@@ -59,12 +69,82 @@ export function snapGapPosition(
   while (cutWidths[lastIndex + 1] === cutWidths[bestIndex]) lastIndex++;
   const [startPt, endPt] = [getPosition(firstIndex), getPosition(lastIndex)];
   const clearancePt = Math.min(CLEARANCE_PT, (endPt - startPt) / 2);
-  const positionPt = clampValue(pointerPt, startPt + clearancePt, endPt - clearancePt);
+  const positionPt = clampValue(targetPt, startPt + clearancePt, endPt - clearancePt);
+  return { startPt, endPt, positionPt, isClear: cutWidths[bestIndex] === 0 };
+}
 
-  const gapPositionsPt = listGapIntervals(geometry, axis).map((gap) =>
-    clampValue(positionPt, gap.startPt, gap.endPt),
-  );
-  const isInReach = (valuePt: number): boolean =>
-    Math.abs(valuePt - positionPt) <= GAP_REACH_PT && valuePt >= startPt && valuePt <= endPt;
-  return gapPositionsPt.find(isInReach) ?? positionPt;
+function filterByRange(rects: readonly Rect[], axis: Axis, range: Interval): Rect[] {
+  return rects.filter((rect) => {
+    const { startPt, endPt } = getInterval(rect, axis);
+    return endPt >= range.startPt && startPt <= range.endPt;
+  });
+}
+
+/** Returns a detour for each line of `pdfRects` that a straight cut at `positionPt` would damage. */
+function listDetours(
+  geometry: PageGeometry,
+  pdfRects: readonly Rect[],
+  positionPt: number,
+): GapDetour[] {
+  const { axis } = getVerticalAxis(geometry);
+  const crossAxis = getCrossAxis(axis);
+  const isCut = (rect: Rect): boolean => {
+    const { startPt, endPt } = getInterval(rect, axis);
+    const extenderPt = EXTENDER_FRACTION * (endPt - startPt);
+    return positionPt > startPt - extenderPt && positionPt < endPt + extenderPt;
+  };
+  const lines: { startPt: number; endPt: number }[] = [];
+  const cutRects = pdfRects
+    .filter(isCut)
+    .sort((first, second) => first[crossAxis] - second[crossAxis]);
+  for (const rect of cutRects) {
+    const { startPt, endPt } = getInterval(rect, crossAxis);
+    const line = lines.at(-1);
+    if (line && startPt - line.endPt <= MAX_WORD_SPACE_PT) line.endPt = Math.max(line.endPt, endPt);
+    else lines.push({ startPt, endPt });
+  }
+  const toSource = (valuePt: number): number =>
+    mapRectToSource(geometry, { x: valuePt, y: valuePt, width: 0, height: 0 })[crossAxis];
+  return lines.flatMap((line) => {
+    const opening = findOpening(filterByRange(pdfRects, crossAxis, line), axis, positionPt);
+    const shiftPt = opening.positionPt - positionPt;
+    if (!opening.isClear || Math.abs(shiftPt) < MIN_SHIFT_PT) return [];
+    const paddingPt = MAX_WORD_SPACE_PT / 2;
+    return {
+      startPt: toSource(line.startPt - paddingPt),
+      endPt: toSource(line.endPt + paddingPt),
+      shiftPt,
+    };
+  });
+}
+
+/**
+ * Returns the cut near `pointer` that passes between lines. `pdfRects` are what a gap would divide;
+ * `noteRects` move whole.
+ */
+export function snapGap(
+  geometry: PageGeometry,
+  { pdfRects, noteRects }: Record<'pdfRects' | 'noteRects', readonly Rect[]>,
+  pointer: Point,
+): Pick<GapEdit, 'positionPt' | 'detours'> {
+  const { axis } = getVerticalAxis(geometry);
+  const crossAxis = getCrossAxis(axis);
+  const obstacles = [...pdfRects, ...noteRects];
+  const straight = findOpening(obstacles, axis, pointer[axis]);
+  const column = {
+    startPt: pointer[crossAxis] - COLUMN_REACH_PT,
+    endPt: pointer[crossAxis] + COLUMN_REACH_PT,
+  };
+  const { startPt, endPt, positionPt } =
+    straight.isClear && Math.abs(straight.positionPt - pointer[axis]) <= STRAIGHT_REACH_PT
+      ? straight
+      : findOpening(filterByRange(obstacles, crossAxis, column), axis, pointer[axis]);
+  const gapPositionPt = listGapIntervals(geometry, axis)
+    .map((gap) => clampValue(positionPt, gap.startPt, gap.endPt))
+    .find(
+      (valuePt) =>
+        Math.abs(valuePt - positionPt) <= GAP_REACH_PT && valuePt >= startPt && valuePt <= endPt,
+    );
+  if (gapPositionPt !== undefined) return { positionPt: gapPositionPt };
+  return { positionPt, detours: listDetours(geometry, pdfRects, positionPt) };
 }

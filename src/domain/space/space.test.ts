@@ -3,6 +3,8 @@ import { buildAnnotation } from '../../../test/fixtures/sampleLibrary';
 import type { Page } from '../entities';
 import { getDisplayedSize, getPageToDisplayMatrix, type Rotation } from '../geometry/pageGeometry';
 import { invertMatrix, transformRect } from '../geometry/matrix';
+import type { Rect } from '../geometry/geometry';
+import { listSourceSlices, mapSourceRect, splitSourceRect } from '../geometry/sourceMapping';
 import { getItemBounds } from '../items/itemOperations';
 import type { PageItem } from '../items/pageItems';
 import { getPageGeometry } from '../pages/page';
@@ -10,7 +12,7 @@ import { createTextLayout } from '../text/textLayout';
 import { buildGapChange, findClosableInterval, getVerticalAxis } from './gaps';
 import { getEnlargedMarginPt, getOccupiedMarginPt, setMargin } from './margins';
 import { planGapEdit } from './planGapEdit';
-import { listGlyphRects, snapGapPosition } from './snapGap';
+import { listGlyphRects, snapGap } from './snapGap';
 
 /** A square page, which is edited and measured in displayed points. */
 class DisplayedPage {
@@ -53,11 +55,11 @@ class DisplayedPage {
     );
   }
 
-  drag(y: number, distancePt: number) {
+  drag(y: number, distancePt: number, pdfRects: Rect[] = []) {
     const { geometry, page, items } = this;
-    const positionPt = this.getPageRect(y, 0)[getVerticalAxis(geometry).axis];
-    const closableInterval = findClosableInterval(geometry, items, positionPt);
-    const origin = { geometry, paperStyle: page.paperStyle, positionPt, closableInterval };
+    const cut = snapGap(geometry, { pdfRects, noteRects: [] }, this.getPageRect(y, 0));
+    const closableInterval = findClosableInterval(geometry, items, cut.positionPt);
+    const origin = { geometry, paperStyle: page.paperStyle, ...cut, closableInterval };
     const plan = planGapEdit(origin, distancePt);
     const change = buildGapChange({ page, pageIndex: 0 }, geometry, items, plan);
     this.page = change.insertedPages![0].page;
@@ -93,9 +95,25 @@ describe.each([0, 90, 180, 270] as const)('at rotation %i', (rotation) => {
     const glyphs = [100, 112].map((y) => ({ text: 'a', rect: page.getPageRect(y, 14) }));
     const { geometry } = page;
     const { axis } = getVerticalAxis(geometry);
-    const obstacles = listGlyphRects(createTextLayout(glyphs), geometry);
-    const positionPt = snapGapPosition(geometry, obstacles, page.getPageRect(110, 0)[axis]);
+    const pdfRects = listGlyphRects(createTextLayout(glyphs), geometry);
+    const { positionPt } = snapGap(geometry, { pdfRects, noteRects: [] }, page.getPageRect(110, 0));
     expect(positionPt).toBeCloseTo(page.getPageRect(114, 0)[axis], 0);
+  });
+
+  it('keeps the lines of two columns whole although they are not level', () => {
+    const page = new DisplayedPage(rotation);
+    const tops = Array.from({ length: 9 }, (_, index) => 52 + 12 * index);
+    const lines = tops.flatMap((y) => [page.getPageRect(y, 10), page.getPageRect(y + 5, 10, 250)]);
+    page.addMark([93, 105], 250);
+    page.drag(99, 60, lines);
+    const { geometry } = page;
+    expect(listSourceSlices(geometry)).toHaveLength(5);
+    expect(lines.flatMap((line) => splitSourceRect(geometry, line))).toHaveLength(lines.length);
+    expect(page.items[0]).toMatchObject({
+      rects: [lines[7], lines[9]].map((line) => mapSourceRect(geometry, line)),
+    });
+    page.drag(130, -500);
+    expect([page.page.space, page.listTops()]).toEqual([null, [93, 105]]);
   });
 
   it('adds a margin at the displayed side, and keeps the part that holds notes', () => {

@@ -17,7 +17,7 @@ import {
 } from '../../domain/space/gaps';
 import { getInterval, listVisibleBounds, type Interval } from '../../domain/space/pageSpace';
 import { planGapEdit, type GapOrigin, type GapPlan } from '../../domain/space/planGapEdit';
-import { listGlyphRects, snapGapPosition } from '../../domain/space/snapGap';
+import { listGlyphRects, snapGap } from '../../domain/space/snapGap';
 import type { Editor } from '../../editor/Editor';
 import { PlacementTray } from '../../editor/PlacementTray';
 import { INPUT_PRIORITY, type Drag } from '../../editor/tools/InputHandler';
@@ -146,7 +146,7 @@ export class InsertSpaceTool implements Tool {
   }
 
   /** Returns the PDF's text and form fields. Where they cannot be read, the gap does not snap. */
-  private async loadPdfObstacles(pageIndex: number, geometry: PageGeometry): Promise<Rect[]> {
+  private async loadPdfRects(pageIndex: number, geometry: PageGeometry): Promise<Rect[]> {
     const { pdfPages } = this.editor.session;
     if (!pdfPages) return [];
     const { pdf, textSource } = pdfPages;
@@ -167,9 +167,9 @@ export class InsertSpaceTool implements Tool {
     const { paperStyle } = model.pages[pageIndex];
     await pageMeasurer?.measurePage(pageIndex);
     const geometry = viewport.getPageGeometry(pageIndex);
-    const [content, pdfObstacles] = await Promise.all([
+    const [content, pdfRects] = await Promise.all([
       model.contents.loadContent(pageId),
-      this.loadPdfObstacles(pageIndex, geometry),
+      this.loadPdfRects(pageIndex, geometry),
     ]);
     const items = listItems(content);
     // A text mark lies on glyphs, and may be divided between its lines.
@@ -177,12 +177,12 @@ export class InsertSpaceTool implements Tool {
     const { axis } = getVerticalAxis(geometry);
     const { startPt, endPt } = getInterval(getWritableRect(geometry), axis);
     const pointerPt = clampValue(point[axis], startPt, endPt);
-    const obstacles = [...pdfObstacles, ...listVisibleBounds(notes)];
+    const obstacles = { pdfRects, noteRects: listVisibleBounds(notes) };
     return {
       geometry,
       paperStyle,
       content,
-      positionPt: snapGapPosition(geometry, obstacles, pointerPt),
+      ...snapGap(geometry, obstacles, { ...point, [axis]: pointerPt }),
       closableInterval: findClosableInterval(geometry, items, pointerPt),
     };
   }

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { enlargeMargins, removeMargins } from '../../documents/pageMargins';
 import type { PageSide } from '../../domain/geometry/pageGeometry';
 import { getPageGeometry } from '../../domain/pages/page';
@@ -14,6 +15,7 @@ import {
   Sheet,
   showError,
   showToast,
+  spacing,
 } from '../../ui';
 import { MarginPreview } from './MarginPreview';
 
@@ -21,6 +23,8 @@ interface MarginSheetProps {
   readonly editor: Editor;
   readonly onClose: () => void;
 }
+
+const MIN_PREVIEW_WINDOW_HEIGHT_DP = 500;
 
 const SIDES = [
   { value: 'left', label: 'Left' },
@@ -50,6 +54,7 @@ export const MarginSheet = observer(function MarginSheet({
   const [side, setSide] = useState<PageSide>('right');
   const [fraction, setFraction] = useState(SIZES[1].value);
   const [isAllPages, setIsAllPages] = useState(false);
+  const hasPreview = useWindowDimensions().height >= MIN_PREVIEW_WINDOW_HEIGHT_DP;
   const pageIndex = viewport.currentPageIndex;
   const page = model.pages[pageIndex];
   const target = { side, pageId: isAllPages ? null : page.id };
@@ -78,9 +83,27 @@ export const MarginSheet = observer(function MarginSheet({
     showToast(`The part of the margin that holds your notes stays${pages}.`);
   }
 
+  const footer = (
+    <View style={{ flexDirection: 'row', gap: spacing.sm }}>
+      {canRemove && (
+        <Button
+          variant="secondary"
+          label="Remove margin"
+          style={{ flexGrow: 1 }}
+          onPress={() => changeMargins(removeMargin)}
+        />
+      )}
+      <Button
+        label="Add margin"
+        testID="dialog-confirm"
+        style={{ flexGrow: 1 }}
+        onPress={() => changeMargins(() => enlargeMargins(model, target, marginPt))}
+      />
+    </View>
+  );
   return (
-    <Sheet isVisible onClose={onClose} title="Margin">
-      <MarginPreview geometry={geometry} side={side} marginPt={marginPt} />
+    <Sheet isVisible onClose={onClose} title="Margin" footer={footer}>
+      {hasPreview && <MarginPreview geometry={geometry} side={side} marginPt={marginPt} />}
       <SegmentedControl label="Side" options={SIDES} value={side} onChange={setSide} />
       <SegmentedControl label="Size" options={SIZES} value={fraction} onChange={setFraction} />
       {model.pages.length > 1 && (
@@ -90,14 +113,6 @@ export const MarginSheet = observer(function MarginSheet({
           value={isAllPages}
           onChange={setIsAllPages}
         />
-      )}
-      <Button
-        label="Add margin"
-        testID="dialog-confirm"
-        onPress={() => changeMargins(() => enlargeMargins(model, target, marginPt))}
-      />
-      {canRemove && (
-        <Button variant="plain" label="Remove margin" onPress={() => changeMargins(removeMargin)} />
       )}
     </Sheet>
   );

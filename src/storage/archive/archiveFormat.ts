@@ -23,9 +23,17 @@ const pageSidePt = z.number().positive().max(MAX_PAGE_SIDE_PT);
 const { audioClipId, annotationId, encodedPoints } = stroke.schema.shape;
 const strokeStyle = z.object({ ...inkStyleSchema.shape, audioClipId, annotationId });
 const marginPt = z.number().nonnegative().max(MAX_PAGE_SIDE_PT);
+const gapDetour = z.object({ startPt: z.number(), endPt: z.number(), shiftPt: z.number() });
 const pageSpace = z.object({
   marginsPt: z.object({ left: marginPt, top: marginPt, right: marginPt, bottom: marginPt }),
-  gaps: z.array(z.object({ axis: z.enum(['x', 'y']), offsetPt: z.number(), sizePt: marginPt })),
+  gaps: z.array(
+    z.object({
+      axis: z.enum(['x', 'y']),
+      offsetPt: z.number(),
+      sizePt: marginPt,
+      detours: z.array(gapDetour).optional(),
+    }),
+  ),
 });
 const pageSchema = z.object({
   // Formats 1 and 2 have no `id`, `pdfPageIndex` or `space`. A page without a valid ID gets a new one.

@@ -17,7 +17,9 @@ import { createTemporaryDirectory } from './createTemporaryDirectory';
 
 const SPACE = {
   marginsPt: { left: 0, top: 0, right: 120, bottom: 0 },
-  gaps: [{ axis: 'y', offsetPt: 300, sizePt: 80 }],
+  gaps: [
+    { axis: 'y', offsetPt: 300, sizePt: 80, detours: [{ startPt: 300, endPt: 500, shiftPt: -4 }] },
+  ],
 } as const;
 
 function insertPage({ storage }: TestStorage, documentId: string, page: Page, pageIndex: number) {

@@ -218,8 +218,8 @@ class ContentSlicer {
     const { matrix, clipSliceIndex } = this.state;
     if (clipSliceIndex !== null) return [clipSliceIndex];
     const userBounds = bounds && transformRect(matrix, bounds);
-    const indexes = this.gaps.slices.flatMap(({ rect }, index) =>
-      !userBounds || intersectsRect(rect, userBounds) ? index : [],
+    const indexes = this.gaps.slices.flatMap(({ rects }, index) =>
+      !userBounds || rects.some((rect) => intersectsRect(rect, userBounds)) ? index : [],
     );
     return userBounds && indexes.length === 0
       ? [this.gaps.findSliceIndex(getRectCenter(userBounds))]
@@ -232,10 +232,12 @@ class ContentSlicer {
     const userToCurrent = invertMatrix(this.state.matrix);
     if (!userToCurrent.every(Number.isFinite)) return;
     for (const sliceIndex of sliceIndexes) {
-      const clipPath = getRectCorners(this.gaps.slices[sliceIndex].rect).map((corner, index) => {
-        const { x, y } = transformPoint(userToCurrent, corner);
-        return `${toNumberArray([x, y], 6).join(' ')} ${index === 0 ? 'm' : 'l'}`;
-      });
+      const clipPath = this.gaps.slices[sliceIndex].rects
+        .flatMap(getRectCorners)
+        .map((corner, index) => {
+          const { x, y } = transformPoint(userToCurrent, corner);
+          return `${toNumberArray([x, y], 6).join(' ')} ${index % 4 === 0 ? 'm' : 'l'}`;
+        });
       this.writer.paint(sliceIndex, `q ${clipPath.join(' ')} h W n\n${text}\nQ`, hasText);
     }
   }
@@ -271,12 +273,16 @@ export function sliceContent(
   gaps: UserSpaceGaps,
 ): { data: Uint8Array; resources: CosDict } {
   const slicer = new ContentSlicer(gaps, resources, INITIAL_STATE, []);
-  const cropRect = getRectUnion(gaps.slices.map(({ rect }) => rect));
+  const cropRect = getRectUnion(gaps.slices.flatMap(({ rects }) => rects));
   const addForm = (formData: Uint8Array): string =>
     slicer.addForm(formData, createFormDict(cropRect, slicer.resources.toReference()));
-  const drawInSlice = (sliceIndex: number, clipRect: Rect, operations: string): string => {
+  const drawInSlice = (
+    sliceIndex: number,
+    clipRects: readonly Rect[],
+    operations: string,
+  ): string => {
     const { x, y } = gaps.slices[sliceIndex].offset;
-    return `q\n${formatTransform([1, 0, 0, 1, x, y])}${formatRect(clipRect)}W n\n${operations}\nQ\n`;
+    return `q\n${formatTransform([1, 0, 0, 1, x, y])}${clipRects.map(formatRect).join('')}W n\n${operations}\nQ\n`;
   };
   const runs = slicer.sliceStream(data);
   const unslicedForm = runs ? '' : addForm(data);
@@ -285,9 +291,9 @@ export function sliceContent(
       // A pattern is anchored to the page or to a form, and does not follow `cm`.
       drawInSlice(
         sliceIndex,
-        cropRect,
+        [cropRect],
         slicer.usesPatterns ? addForm(toBytes(operations)) : operations,
       ),
-    ) ?? gaps.slices.map(({ rect }, sliceIndex) => drawInSlice(sliceIndex, rect, unslicedForm));
+    ) ?? gaps.slices.map(({ rects }, sliceIndex) => drawInSlice(sliceIndex, rects, unslicedForm));
   return { data: toBytes(parts.join('')), resources: slicer.resources };
 }

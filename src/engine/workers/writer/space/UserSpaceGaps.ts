@@ -11,7 +11,8 @@ import { findSliceIndex, listSourceSlices } from '../../../../domain/geometry/so
 
 /** A part of the page that no gap divides, and the distance that it moves. Both are in user space. */
 interface UserSlice {
-  readonly rect: Rect;
+  /** Several if a gap has detours. */
+  readonly rects: readonly Rect[];
   readonly offset: Point;
 }
 
@@ -24,20 +25,21 @@ export class UserSpaceGaps {
   constructor(frame: PdfPageFrame, space: PageSpace) {
     const [pageToUser, userToPage] = [getPageToUserMatrix(frame), getUserToPageMatrix(frame)];
     const sourceSlices = listSourceSlices({ ...getFrameGeometry(frame), space });
-    this.slices = sourceSlices.map(({ sourceRect, offset }) => ({
-      rect: transformRect(pageToUser, sourceRect),
-      offset: { x: offset.x / frame.userUnit, y: -offset.y / frame.userUnit },
-    }));
+    const keys = sourceSlices.map(({ offset }) => `${offset.x} ${offset.y}`);
+    const distinctKeys = [...new Set(keys)];
+    this.slices = distinctKeys.map((key) => {
+      const parts = sourceSlices.filter((_, index) => keys[index] === key);
+      const { x, y } = parts[0].offset;
+      return {
+        rects: parts.map(({ sourceRect }) => transformRect(pageToUser, sourceRect)),
+        offset: { x: x / frame.userUnit, y: -y / frame.userUnit },
+      };
+    });
     this.findSliceIndex = (point) =>
-      findSliceIndex(sourceSlices, transformPoint(userToPage, point));
+      distinctKeys.indexOf(keys[findSliceIndex(sourceSlices, transformPoint(userToPage, point))]);
   }
 
   getOffset(point: Point): Point {
     return this.slices[this.findSliceIndex(point)].offset;
-  }
-
-  movePoint(point: Point): Point {
-    const { x, y } = this.getOffset(point);
-    return { x: point.x + x, y: point.y + y };
   }
 }

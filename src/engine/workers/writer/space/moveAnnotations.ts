@@ -58,9 +58,10 @@ function listMovedParts(rect: Rect, gaps: UserSpaceGaps): Rect[] {
     (['width', 'height'] as const).some(
       (side) => part[side] < Math.min(MAX_OVERHANG_UNITS, rect[side] / 2),
     );
-  return gaps.slices.flatMap((slice) => {
-    const part = getRectIntersection(rect, slice.rect);
-    return part && !isOverhang(part) ? translateRect(part, slice.offset) : [];
+  return gaps.slices.flatMap(({ rects, offset }) => {
+    const pieces = rects.flatMap((sliceRect) => getRectIntersection(rect, sliceRect) ?? []);
+    const part = pieces.length > 0 && getRectUnion(pieces);
+    return part && !isOverhang(part) ? translateRect(part, offset) : [];
   });
 }
 

@@ -39,8 +39,11 @@ function moveDestination(destination: CosValue[], gaps: UserSpaceGaps): boolean 
   let hasMoved = false;
   axes.forEach((axis, index) => {
     const value = resolveNumber(destination[index + 2] ?? null);
-    const offset = value === null ? 0 : gaps.getOffset({ x: value, y: value })[axis];
-    if (value === null || offset === 0) return;
+    if (value === null) return;
+    // Coordinates come in pairs. One that has no partner applies to the page's edge.
+    const partner = resolveNumber(destination[(index ^ 1) + 2] ?? null) ?? 0;
+    const offset = gaps.getOffset({ x: partner, y: partner, [axis]: value })[axis];
+    if (offset === 0) return;
     [destination[index + 2]] = toNumberArray([value + offset]);
     hasMoved = true;
   });
