@@ -21,7 +21,7 @@ function resizeMargins(
 ): void {
   const removedPages: IndexedPage[] = [];
   const insertedPages: IndexedPage[] = [];
-  model.pages.forEach((page, pageIndex) => {
+  (pageId === null ? model.storedPages : model.pages).forEach((page, pageIndex) => {
     if (pageId !== null && page.id !== pageId) return;
     const geometry = getPageGeometry(page);
     if (!geometry) throw new TypeError(`pageIndex ${pageIndex} is not measured`);

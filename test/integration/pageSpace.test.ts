@@ -8,7 +8,8 @@ import type { DocumentModel } from '../../src/documents/DocumentModel';
 import { DocumentRegistry } from '../../src/documents/DocumentRegistry';
 import { exportDocument } from '../../src/documents/export/exportDocument';
 import { DEFAULT_EXPORT_OPTIONS } from '../../src/documents/export/exportOptions';
-import { insertPage, updatePage } from '../../src/documents/notebooks/notebookPages';
+import { deletePage, insertPage, updatePage } from '../../src/documents/notebooks/notebookPages';
+import { enlargeMargins, removeMargins } from '../../src/documents/pageMargins';
 import { executePagePlan } from '../../src/documents/pagePlans/executePagePlan';
 import { mergeDocuments } from '../../src/documents/pagePlans/mergeDocuments';
 import { PdfSessions } from '../../src/documents/PdfSessions';
@@ -133,7 +134,11 @@ it.each([
   const [[sourceRect]] = findMatchRects(await pdfSession!.textSource.loadLayout(1), [], query);
   const [[rect]] = findMatchRects(await pdfPages!.textSource.loadLayout(2), [], query);
   expect(rect).toMatchObject({ x: sourceRect.x, y: expect.closeTo(sourceRect.y + offsetPt) });
-  expect(await pdfPages!.textSource.getCoverage()).toEqual({ hasText: true, failedPageCount: 0 });
+  expect(await pdfPages!.textSource.getCoverage()).toEqual({
+    hasText: true,
+    failedPageCount: 0,
+    unrecognisedPageCount: 0,
+  });
 });
 
 it('moves form fields with a gap and keeps their values', async () => {
@@ -291,5 +296,34 @@ it('restores paper and space with the previous version after a failed verificati
   await storage.verifications.failVerification(fileId!);
   const [{ restored }] = await storage.verifications.listFailures();
   expect(await listSources(opened, restored!.id)).toEqual(['0', 'lined', '1+', '2']);
+  expect(await storage.checkIntegrity()).toEqual([]);
+});
+
+it('changes the margins of all pages in one step, and keeps the part that holds unsaved ink', async () => {
+  const { storage, session, model } = await openPdf(await createSlides());
+  await session.pageMeasurer!.measureRemainingPages(signal);
+  const { pdfPages } = session;
+  const target = { side: 'left', pageId: null } as const;
+  const listMargins = () => model.pages.map(({ space }) => space?.marginsPt.left ?? 0);
+  enlargeMargins(model, target, 200);
+  const rects = [{ x: -100, y: 50, width: 20, height: 20, rotation: 0 as const }];
+  const note = buildAnnotation(model.pages[1].id, { type: 'sticky', noteText: 'Note', rects });
+  model.applyChange({ added: [note], removed: [] });
+  expect(await removeMargins(model, storage.items, target)).toBe(1);
+  expect(listMargins()).toEqual([0, 104, 0]);
+  model.undo();
+  expect(listMargins()).toEqual([200, 200, 200]);
+  expect(session.pdfPages).toBe(pdfPages);
+});
+
+it('restores deleted paper from the trash into its PDF', async () => {
+  const opened = await openEditedSlides();
+  const { storage, document, model } = opened;
+  model.applyChange({ added: [buildStroke(model.pages[1].id)], removed: [] });
+  await deletePage(model, model.pages[1]);
+  await model.saveQueue.flush();
+  const [{ id }] = await storage.trash.listEntries();
+  await storage.trash.restoreEntries([{ type: 'document', id }]);
+  expect(await listSources(opened, document.id)).toEqual(['0', 'lined', '1+', '2']);
   expect(await storage.checkIntegrity()).toEqual([]);
 });

@@ -8,6 +8,7 @@ import { getItemBounds } from '../../domain/items/itemOperations';
 import { assertPageCount, MAX_PAGE_COUNT } from '../../domain/limits';
 import type { PageItem } from '../../domain/items/pageItems';
 import { getPageGeometry } from '../../domain/pages/page';
+import { updateSpace } from '../../domain/space/pageSpace';
 
 /** The part of the last page's height below which an item is near the end of the document. */
 const END_ZONE_START_FRACTION = 0.75;
@@ -15,6 +16,11 @@ const END_ZONE_START_FRACTION = 0.75;
 async function loadPageItems(model: DocumentModel, page: Page): Promise<PageItem[]> {
   const content = await model.contents.loadContent(page.id);
   return [...content.strokeIndex.listStrokes(), ...content.objects];
+}
+
+/** An empty page has the margins of `template`, but not the gaps between its notes. */
+function createEmptyPage(template: Page): Page {
+  return { ...(template.space ? updateSpace(template, { gaps: [] }) : template), id: createId() };
 }
 
 /** Inserts a page with the paper of `template`, and copies of `items`. */
@@ -25,7 +31,7 @@ export function insertPage(
   items: readonly PageItem[] = [],
 ): void {
   assertPageCount(model.storedPages.length + 1);
-  const page = { ...template, id: createId() };
+  const page = items.length > 0 ? { ...template, id: createId() } : createEmptyPage(template);
   model.applyChange({
     insertedPages: [{ page, pageIndex, isCreated: true }],
     added: items.map((item) => ({ ...item, pageId: page.id })),
@@ -41,8 +47,7 @@ export function appendPage(model: DocumentModel): void {
 /** Shows a provisional page with the paper of the last one. */
 export function offerNextPage(model: DocumentModel): void {
   const { pages } = model;
-  if (pages.length < MAX_PAGE_COUNT)
-    model.offerPage({ ...pages[pages.length - 1], id: createId() });
+  if (pages.length < MAX_PAGE_COUNT) model.offerPage(createEmptyPage(pages[pages.length - 1]));
 }
 
 export function isNearDocumentEnd({ pages }: DocumentModel, item: PageItem): boolean {

@@ -106,7 +106,7 @@ export const MarginSheet = observer(function MarginSheet({
       {hasPreview && <MarginPreview geometry={geometry} side={side} marginPt={marginPt} />}
       <SegmentedControl label="Side" options={SIDES} value={side} onChange={setSide} />
       <SegmentedControl label="Size" options={SIZES} value={fraction} onChange={setFraction} />
-      {model.pages.length > 1 && (
+      {model.storedPages.length > 1 && (
         <SegmentedControl
           label="Pages"
           options={SCOPES}

@@ -8,7 +8,7 @@ import { useNextPageOffer } from '../../features/paper/useNextPageOffer';
 import { usePageCommands } from '../../features/paper/usePageCommands';
 import type { MenuItem } from '../../ui';
 
-/** The page commands of a notebook. Call it from an observer. */
+/** The page commands of a notebook, and of paper that was added to a PDF. Call it from an observer. */
 export function useNotebookPageFeature(editor: Editor): EditorFeature {
   const [isPaperSheetVisible, setIsPaperSheetVisible] = useState(false);
   const { appendPage, pageItems } = usePageCommands(editor);
@@ -18,9 +18,12 @@ export function useNotebookPageFeature(editor: Editor): EditorFeature {
     icon: 'paper',
     onPress: () => setIsPaperSheetVisible(true),
   };
+  const isPaper = editor.model.pages[editor.viewport.currentPageIndex].paperStyle !== null;
   return {
-    appliesTo: 'notebook',
-    barActions: <BarButton icon="addPage" label="Add page" onPress={appendPage} />,
+    appliesTo: isPaper ? undefined : 'notebook',
+    barActions: editor.session.document.kind === 'notebook' && (
+      <BarButton icon="addPage" label="Add page" onPress={appendPage} />
+    ),
     menuItems: [paperItem, ...pageItems].map((item) => ({ ...item, group: MORE_GROUPS.page })),
     footer: isPaperSheetVisible && (
       <PaperSheet editor={editor} onClose={() => setIsPaperSheetVisible(false)} />
