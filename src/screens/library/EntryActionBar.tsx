@@ -3,6 +3,7 @@ import type { Document } from '../../domain/entities';
 import { ActionBar, ActionButton, showError, type IconName } from '../../ui';
 import { useServices } from '../../services/AppServices';
 import { promptForDeletion, promptForRename } from './entryPrompts';
+import { createFavouriteAction } from './favouriteAction';
 import type { LibraryEntry } from '../../domain/library/libraryEntry';
 
 export type LibrarySheet =
@@ -15,6 +16,7 @@ interface EntryAction {
   readonly label: string;
   readonly icon: IconName;
   readonly isAvailable: boolean;
+  readonly isActive?: boolean;
   readonly isDestructive?: boolean;
   readonly onPress: () => void;
 }
@@ -24,13 +26,16 @@ interface EntryActionBarProps {
   /** Omits the actions that do not apply to `entries`, instead of disabling them. */
   readonly hidesUnavailable?: boolean;
   readonly onOpenSheet: (sheet: LibrarySheet) => void;
-  /** Called after a rename or a deletion. */
+  /** Select mode has no room for it here, and offers it in its header. */
+  readonly offersFavourite?: boolean;
+  /** Called after a change of favourites, a rename or a deletion. */
   readonly onComplete: () => void;
 }
 
 export function EntryActionBar({
   entries,
   hidesUnavailable,
+  offersFavourite,
   onOpenSheet,
   onComplete,
 }: EntryActionBarProps): ReactNode {
@@ -41,7 +46,9 @@ export function EntryActionBar({
   const awaitPrompt = (prompt: Promise<boolean>): void => {
     prompt.then((isConfirmed) => isConfirmed && onComplete(), showError);
   };
+  const starAction = createFavouriteAction(storage.library, entries, onComplete);
   const actions: EntryAction[] = [
+    ...(offersFavourite ? [starAction] : []),
     {
       label: 'Share',
       icon: 'share',

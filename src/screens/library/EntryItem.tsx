@@ -16,6 +16,7 @@ import { EntryCover } from '../../features/libraryEntries/EntryCover';
 import { formatEntryDetails, formatEntryKind } from '../../features/libraryEntries/formatEntry';
 import type { LibraryEntry } from '../../domain/library/libraryEntry';
 import { openDocument } from '../../features/routing/documentRoutes';
+import { DocumentBadges, listBadges } from './DocumentBadges';
 import { openFolder } from './folderRoutes';
 import type { LibraryStore } from './LibraryStore';
 
@@ -42,6 +43,7 @@ export const EntryItem = observer(function EntryItem({
   const isSelected = store.selectedIds.has(entry.id);
   const isTile = tileCoverSizeDp !== null;
   const details = formatEntryDetails(entry);
+  const badges = entry.type === 'document' ? listBadges(entry) : [];
   const accessoryStyle = [styles.accessory, isTile && styles.tileAccessory];
 
   function handlePress(): void {
@@ -56,7 +58,12 @@ export const EntryItem = observer(function EntryItem({
         testID={testID}
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelecting ? isSelected : undefined}
-        aria-label={[entry.name, ...details, formatEntryKind(entry)].join(', ')}
+        aria-label={[
+          entry.name,
+          ...details,
+          formatEntryKind(entry),
+          ...badges.map(({ label }) => label),
+        ].join(', ')}
         onPress={handlePress}
         onLongPress={isSelecting ? undefined : () => onShowInfo(entry)}
         style={[isTile ? styles.tile : styles.row, isSelected && styles.selected]}
@@ -71,11 +78,15 @@ export const EntryItem = observer(function EntryItem({
           }
         >
           <EntryCover entry={entry} size={tileCoverSizeDp ?? ROW_COVER_SIZE_DP} />
+          {isTile && <DocumentBadges badges={badges} style={styles.tileBadges} />}
         </View>
         <View style={isTile ? styles.tileTexts : styles.rowTexts}>
-          <Text variant="label" numberOfLines={2}>
-            {entry.name}
-          </Text>
+          <View style={styles.nameRow}>
+            <Text variant="label" numberOfLines={2} style={styles.name}>
+              {entry.name}
+            </Text>
+            {!isTile && <DocumentBadges badges={badges} />}
+          </View>
           <Text variant="caption" color="textMuted" style={isTile && styles.tileDetails}>
             {details.join(isTile ? '\n' : ' · ')}
           </Text>
@@ -112,6 +123,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   rowTexts: { flex: 1, gap: 2 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flexShrink: 1 },
   tile: {
     flexGrow: 1,
     overflow: 'hidden',
@@ -122,6 +135,15 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.surfaceMuted,
+  },
+  tileBadges: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.accentSoft,
   },
   folderCover: { backgroundColor: colors.accentSoft },
   tileTexts: {

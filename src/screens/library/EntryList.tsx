@@ -15,7 +15,7 @@ import {
 import { EntryItem } from './EntryItem';
 import type { LibraryEntry } from '../../domain/library/libraryEntry';
 import type { LibraryStore } from './LibraryStore';
-import { RecentDocuments } from './RecentDocuments';
+import { DocumentShelves } from './DocumentShelves';
 
 const PHONE_TILE = { minWidth: 156, coverSize: 124 };
 const TABLET_TILE = { minWidth: 188, coverSize: 156 };
@@ -87,7 +87,12 @@ export const EntryList = observer(function EntryList({
         </View>
       )}
       ListHeaderComponent={
-        <RecentDocuments documents={listing.recentDocuments} isDisabled={store.isSelecting} />
+        <DocumentShelves
+          favouriteDocuments={listing.favouriteDocuments}
+          recentDocuments={listing.recentDocuments}
+          isDisabled={store.isSelecting}
+          onShowInfo={onShowInfo}
+        />
       }
       onEndReached={() => void store.loadMoreDocuments()}
       contentContainerStyle={{ paddingHorizontal, paddingBottom: spacing.lg }}

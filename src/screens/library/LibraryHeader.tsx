@@ -13,6 +13,8 @@ import {
   useScreenMargin,
   type MenuItem,
 } from '../../ui';
+import { useServices } from '../../services/AppServices';
+import { createFavouriteAction } from './favouriteAction';
 import { useReturnToFolder } from './folderRoutes';
 import type { LibraryStore } from './LibraryStore';
 
@@ -27,6 +29,7 @@ export const LibraryHeader = observer(function LibraryHeader({
   isGrid,
   onToggleGrid,
 }: LibraryHeaderProps): ReactNode {
+  const { library } = useServices().storage;
   const isFocused = useIsFocused();
   const returnToFolder = useReturnToFolder();
   const barStyle = [styles.bar, { paddingHorizontal: useScreenMargin() - spacing.md }];
@@ -36,6 +39,11 @@ export const LibraryHeader = observer(function LibraryHeader({
   const folder = store.listing?.path.at(-1);
 
   if (store.isSelecting) {
+    const { isAvailable, ...starButton } = createFavouriteAction(
+      library,
+      store.selectedEntries,
+      () => store.endSelection(),
+    );
     return (
       <View style={barStyle}>
         <IconButton icon="close" label="Cancel" onPress={() => store.endSelection()} />
@@ -48,6 +56,7 @@ export const LibraryHeader = observer(function LibraryHeader({
         >
           {store.selectedEntries.length} selected
         </Text>
+        <IconButton {...starButton} color="accent" isDisabled={!isAvailable} />
         <Button variant="plain" label="Select all" onPress={() => void store.selectAllEntries()} />
       </View>
     );

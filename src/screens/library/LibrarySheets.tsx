@@ -33,6 +33,7 @@ export const LibrarySheets = observer(function LibrarySheets({
             <EntryActionBar
               entries={[sheet.entry]}
               hidesUnavailable
+              offersFavourite
               onOpenSheet={onChange}
               onComplete={finishAction}
             />

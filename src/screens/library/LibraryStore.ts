@@ -19,6 +19,7 @@ interface Listing {
   readonly path: readonly Folder[];
   /** Folders, then the documents loaded so far. */
   readonly entries: readonly LibraryEntry[];
+  readonly favouriteDocuments: readonly Document[];
   readonly recentDocuments: readonly Document[];
   readonly hasMoreDocuments: boolean;
 }
@@ -124,16 +125,18 @@ export class LibraryStore {
 
   private async loadListing(): Promise<Listing> {
     const { library, folderId, documentLimit } = this;
-    const [path, folders, documents, recentDocuments] = await Promise.all([
+    const [path, folders, documents, favouriteDocuments, recentDocuments] = await Promise.all([
       folderId === null ? [] : library.getFolderPath(folderId),
       library.listFolders(folderId),
       library.listDocuments(folderId, { ...this.sortOrder, limit: documentLimit, offset: 0 }),
+      folderId === null ? library.listFavouriteDocuments() : [],
       folderId === null ? library.listRecentDocuments(RECENT_DOCUMENT_COUNT) : [],
     ]);
     if (this.sortOrder.sortKey === 'name' && this.sortOrder.isDescending) folders.reverse();
     return {
       path,
       entries: [...folders.map(createFolderEntry), ...documents.map(createDocumentEntry)],
+      favouriteDocuments,
       recentDocuments,
       hasMoreDocuments: documents.length === documentLimit,
     };

@@ -26,7 +26,7 @@ export function ActionButton({
   const color = isDestructive ? 'danger' : 'accent';
   return (
     <Touchable {...props} style={styles.button}>
-      <Icon name={icon} color={color} />
+      <Icon name={icon} color={color} isFilled={props.isActive} />
       <Text variant="caption" color={color}>
         {label}
       </Text>

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import type { Document } from '../../domain/entities';
+import {
+  createThemedStyles,
+  formatDate,
+  radii,
+  SectionHeading,
+  spacing,
+  Text,
+  Touchable,
+  useScreenMargin,
+} from '../../ui';
+import { EntryCover } from '../../features/libraryEntries/EntryCover';
+import { ROW_COVER_SIZE_DP } from './EntryItem';
+import { createDocumentEntry, type LibraryEntry } from '../../domain/library/libraryEntry';
+import { openDocument } from '../../features/routing/documentRoutes';
+
+interface ShelfProps {
+  readonly title: string;
+  readonly documents: readonly Document[];
+  readonly itemTestID: string;
+  readonly isDisabled: boolean;
+  readonly onShowInfo: (entry: LibraryEntry) => void;
+}
+
+function Shelf({ title, documents, itemTestID, isDisabled, onShowInfo }: ShelfProps): ReactNode {
+  const styles = useStyles();
+  const margin = useScreenMargin();
+  if (documents.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title={title} />
+      <FlatList
+        horizontal
+        data={documents.map(createDocumentEntry)}
+        keyExtractor={(entry) => entry.id}
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -margin }}
+        contentContainerStyle={{ gap: spacing.sm, paddingHorizontal: margin }}
+        renderItem={({ item: entry }) => (
+          <Touchable
+            testID={itemTestID}
+            isDisabled={isDisabled}
+            onPress={() => openDocument(entry)}
+            onLongPress={() => onShowInfo(entry)}
+            style={styles.card}
+          >
+            <EntryCover entry={entry} size={ROW_COVER_SIZE_DP} />
+            <View style={styles.texts}>
+              <Text variant="label" numberOfLines={1}>
+                {entry.name}
+              </Text>
+              <Text variant="caption" color="textMuted" numberOfLines={1}>
+                {formatDate(entry.lastOpenedAt ?? entry.modifiedAt)}
+              </Text>
+            </View>
+          </Touchable>
+        )}
+      />
+    </>
+  );
+}
+
+interface DocumentShelvesProps extends Pick<ShelfProps, 'isDisabled' | 'onShowInfo'> {
+  readonly favouriteDocuments: readonly Document[];
+  readonly recentDocuments: readonly Document[];
+}
+
+/** Documents of any folder, above the root folder's own entries. */
+export function DocumentShelves({
+  favouriteDocuments,
+  recentDocuments,
+  ...props
+}: DocumentShelvesProps): ReactNode {
+  const styles = useStyles();
+  if (favouriteDocuments.length + recentDocuments.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      <Shelf
+        {...props}
+        title="Favourites"
+        itemTestID="favourite-item"
+        documents={favouriteDocuments}
+      />
+      <Shelf {...props} title="Recent" itemTestID="recent-item" documents={recentDocuments} />
+      <SectionHeading title="Folders and files" />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  section: { paddingHorizontal: spacing.xs },
+  card: {
+    width: 216,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    paddingLeft: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.accentSoft,
+  },
+  texts: { flex: 1 },
+}));
