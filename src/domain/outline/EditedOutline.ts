@@ -17,8 +17,6 @@ export interface OutlineEntry extends OutlineItem {
   readonly item: OutlineEntryItem | null;
 }
 
-type StoredEntry = OutlineEntry & { readonly item: OutlineEntryItem };
-
 function createItem(pageId: string): OutlineEntryItem {
   const identity = { id: createId(), pageId, zIndex: 0, createdAt: Date.now() };
   const source = { sourceRank: null, quotedText: null, isDeleted: false };
@@ -50,10 +48,6 @@ function limitDepths(entries: readonly OutlineEntry[]): OutlineEntry[] {
 /** Gives entries with one destination an order that is independent of how their items were read. */
 function compareItems(first: OutlineEntryItem, second: OutlineEntryItem): number {
   return first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1);
-}
-
-function hasEdit({ title, depth, placement, isDeleted }: OutlineEntryItem): boolean {
-  return title !== null || depth !== null || placement !== null || isDeleted;
 }
 
 function serialiseEdit({ id, title, depth, placement, isDeleted }: OutlineEntryItem): string {
@@ -138,53 +132,53 @@ export class EditedOutline {
     };
   }
 
-  /** Returns whether each of `entries` is in the longest subsequence that is in page order. */
-  private findUnmovedEntries(entries: readonly StoredEntry[]): boolean[] {
+  /**
+   * Returns, for each of `entries`, the index of the neighbour that its placement must name. That is
+   * null within the longest subsequence that is in page order.
+   */
+  private listNeighbourIndexes(entries: readonly OutlineEntry[]): (number | null)[] {
     const addedEntries = entries
-      .filter(({ sourceIndex }) => sourceIndex === null)
+      .flatMap(({ item, ...entry }) =>
+        item && entry.sourceIndex === null ? { ...entry, item } : [],
+      )
       .sort((first, second) => compareItems(first.item, second.item));
-    const ranksByKey = new Map(
-      mergeInPageOrder(this.sourceEntries, addedEntries).map(({ key }, rank) => [key, rank]),
-    );
+    const orderedEntries = mergeInPageOrder<OutlineEntry>(this.sourceEntries, addedEntries);
+    const ranksByKey = new Map(orderedEntries.map(({ key }, rank) => [key, rank]));
     const ranks = entries.map(({ key }) => ranksByKey.get(key) ?? -1);
     const unmovedRanks = findLongestAscendingSubsequence(ranks);
-    return ranks.map((rank) => unmovedRanks.has(rank));
+    const firstUnmovedIndex = ranks.findIndex((rank) => unmovedRanks.has(rank));
+    return ranks.map((rank, index) =>
+      unmovedRanks.has(rank) ? null : index + (index < firstUnmovedIndex ? 1 : -1),
+    );
   }
 
   /** Omits each entry of the PDF that has no edit and is no other entry's neighbour. */
-  private buildItems(newEntries: readonly OutlineEntry[]): Map<string, OutlineEntryItem> {
-    // A copy of a page keeps its items' IDs, but a placement needs a unique one.
+  private buildItems(entries: readonly OutlineEntry[]): Map<string, OutlineEntryItem> {
+    const neighbourIndexes = this.listNeighbourIndexes(entries);
+    const referencedIndexes = new Set(neighbourIndexes);
     const usedIds = new Set<string>();
-    const entries = newEntries.map((entry): StoredEntry => {
+    const items = entries.map((entry, index): OutlineEntryItem | null => {
+      const original = entry.sourceIndex === null ? null : this.source[entry.sourceIndex];
+      const title = entry.title === original?.title ? null : entry.title;
+      const depth = entry.depth === original?.depth ? null : entry.depth;
+      const isLinked = neighbourIndexes[index] !== null || referencedIndexes.has(index);
+      if (title === null && depth === null && !isLinked) return null;
       const item = this.getOrCreateItem(entry);
+      // A copy of a page keeps its items' IDs, but a placement needs a unique one.
       const id = usedIds.has(item.id) ? createId() : item.id;
       usedIds.add(id);
-      return { ...entry, item: { ...item, id } };
+      return { ...item, id, title, depth, isDeleted: false };
     });
-    const isUnmoved = this.findUnmovedEntries(entries);
-    const firstUnmovedIndex = isUnmoved.indexOf(true);
-    const neighbourIndexes = isUnmoved.map((isEntryUnmoved, index) =>
-      isEntryUnmoved ? null : index + (index < firstUnmovedIndex ? 1 : -1),
-    );
-    const referencedIndexes = new Set(neighbourIndexes);
     const itemsByKey = new Map<string, OutlineEntryItem>();
-    entries.forEach(({ key, title, depth, sourceIndex }, index) => {
-      const original = sourceIndex === null ? null : this.source[sourceIndex];
-      const neighbourIndex = neighbourIndexes[index];
-      const item: OutlineEntryItem = {
-        ...entries[index].item,
-        title: title === original?.title ? null : title,
-        depth: depth === original?.depth ? null : depth,
-        placement:
-          neighbourIndex === null
-            ? null
-            : {
-                side: neighbourIndex > index ? 'before' : 'after',
-                entryId: entries[neighbourIndex].item.id,
-              },
-        isDeleted: false,
-      };
-      if (hasEdit(item) || referencedIndexes.has(index)) itemsByKey.set(key, item);
+    items.forEach((item, index) => {
+      const neighbourIndex = neighbourIndexes[index] ?? -1;
+      const entryId = items[neighbourIndex]?.id;
+      const side = neighbourIndex > index ? 'before' : 'after';
+      if (item)
+        itemsByKey.set(entries[index].key, {
+          ...item,
+          placement: entryId ? { side, entryId } : null,
+        });
     });
     return itemsByKey;
   }

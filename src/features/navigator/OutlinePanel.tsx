@@ -1,7 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, describeError, EmptyState, LoadingState, spacing, VirtualList } from '../../ui';
+import {
+  Button,
+  describeError,
+  EmptyState,
+  LoadingState,
+  spacing,
+  Text,
+  VirtualList,
+} from '../../ui';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
 import type { NavigatorProps } from './NavigatorProps';
 import { OutlineActionBar } from './OutlineActionBar';
@@ -60,6 +68,13 @@ const OutlineList = observer(function OutlineList({
             onSelect={() => setSelection({ key: row.entry.key })}
           />
         )}
+        ListFooterComponent={
+          outline.isDerived ? (
+            <Text variant="caption" color="textMuted" style={styles.remark}>
+              This PDF has no outline of its own. These are its headings.
+            </Text>
+          ) : null
+        }
         initialScrollIndex={initialRowIndex}
         contentContainerStyle={styles.list}
       />
@@ -108,5 +123,6 @@ export const OutlinePanel = observer(function OutlinePanel({ state }: NavigatorP
 
 const styles = StyleSheet.create({
   commands: { flexDirection: 'row', justifyContent: 'space-between', paddingRight: spacing.lg },
+  remark: { padding: spacing.md },
   list: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
 });

@@ -45,6 +45,11 @@ export class OutlineStore {
     return this.outline.entries;
   }
 
+  /** Whether the source outline comes from the PDF's headings, and may be incomplete. */
+  get isDerived(): boolean {
+    return this.source !== null && this.source.isDerived && this.source.items.length > 0;
+  }
+
   get rows(): OutlineRow[] {
     return listVisibleRows(
       this.entries,
