@@ -36,10 +36,11 @@ export class StrokeDispatcher {
   handleStrokeEnd(stroke: DrawnStroke): boolean {
     const { isReading, hadSelection } = this.currentStroke;
     if (this.isTap(stroke)) {
-      const isHandled =
-        isReading &&
-        !this.isDotOfPreviousStroke(stroke) &&
-        this.tapDispatcher.handleStylusTap(stroke.pageIndex, stroke.points[0]);
+      const { pageIndex, points } = stroke;
+      const isDot = this.isDotOfPreviousStroke(stroke);
+      const isHandled = isReading
+        ? !isDot && this.tapDispatcher.handleStylusTap(pageIndex, points[0])
+        : this.getHandlers().some((handler) => handler.handleInkTap?.(pageIndex, points[0], isDot));
       if (isHandled || hadSelection) return false;
     }
     if (isReading) this.notifyStrokeStart();

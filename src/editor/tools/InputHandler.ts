@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import type { DragArea, DrawnStroke, PagePointer } from '../../canvas/input/pagePointer';
 import type { PageOverlay } from '../../canvas/scene/PageOverlay';
 import type { ChangeSet } from '../../domain/changes/changeSet';
+import type { Point } from '../../domain/geometry/geometry';
 
 /** Input goes to the highest priority first. Two handlers of one canvas cannot share a value. */
 export const INPUT_PRIORITY = {
   /** Observes double taps, and consumes nothing. */
   barToggleCancellation: 200,
+  /** A tap on tape operates it whichever tool is active. */
+  tape: 120,
   /** A tool that consumes its input before every handler. */
   exclusiveTool: 110,
   // A tap clears a selection or a focus before it does anything else.
@@ -58,6 +61,11 @@ export interface InputHandler extends PageOverlay {
   handleTap?(pointer: PagePointer): ChangeSet | boolean;
   /** Receives the second of two taps, if nothing handled the first. By default it toggles the zoom. */
   handleDoubleTap?(pointer: PagePointer): boolean;
+  /**
+   * Offered an ink tool's tap. Returns true to consume it, so that it leaves no dot. `followsStroke`
+   * is true for what is probably a dot of the handwriting just before it.
+   */
+  handleInkTap?(pageIndex: number, point: Point, followsStroke: boolean): boolean;
   /** Also receives a right click and a double click. The drag tracks the pressed pointer. */
   handleLongPress?(pointer: PagePointer): Drag | null;
   /** Receives the pointer of a `drag` tool, and a mouse drag while the tool's input is `none`. */

@@ -2,7 +2,7 @@ import { Path } from '@shopify/react-native-skia';
 import type { PageOverlay, RenderedPage } from '../../canvas/scene/PageOverlay';
 import { invertMatrix, transformPoint } from '../../domain/geometry/matrix';
 import { getDisplayedSize, getPageToDisplayMatrix } from '../../domain/geometry/pageGeometry';
-import { lightColors } from '../../ui/theme/tokens';
+import { PAGE_ACCENT_COLOR } from '../../ui/theme/tokens';
 import type { BookmarkStore } from './BookmarkStore';
 
 /** In dp from the top right of the displayed page. */
@@ -29,7 +29,7 @@ export function createBookmarkOverlay(bookmarks: BookmarkStore): PageOverlay {
     renderPageLayer: (layer, page) =>
       layer === 'selection' &&
       bookmarks.labelsByPageId.has(page.pageId) && (
-        <Path path={getRibbonPath(page)} color={lightColors.accent} />
+        <Path path={getRibbonPath(page)} color={PAGE_ACCENT_COLOR} />
       ),
   };
 }

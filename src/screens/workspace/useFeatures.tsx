@@ -18,6 +18,7 @@ import { useNotesFeature } from '../../features/notes/useNotesFeature';
 import { useSearchFeature } from '../../features/search/useSearchFeature';
 import { useSignatureFeature } from '../../features/signatures/useSignatureFeature';
 import { useSpaceFeature } from '../../features/space/useSpaceFeature';
+import { useTapeFeature } from '../../features/tape/useTapeFeature';
 import { useTextBoxFeature } from '../../features/textBox/useTextBoxFeature';
 import { useZoomWindowFeature } from '../../features/zoomWindow/useZoomWindowFeature';
 import { createSelectionMenuFeature } from './createSelectionMenuFeature';
@@ -54,6 +55,7 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     }),
     audio,
     useDocumentActions(reader),
+    useTapeFeature(editor),
     useImageFeature(editor),
     useLassoFeature(editor),
     useSpaceFeature(editor),
