@@ -62,6 +62,8 @@ const useStyles = createThemedStyles((colors) => ({
   results: {
     position: 'absolute',
     inset: 0,
+    // Above the menus and trays of the page beneath.
+    zIndex: 1,
     paddingTop: spacing.xs,
     backgroundColor: colors.surface,
   },
