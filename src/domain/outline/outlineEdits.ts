@@ -14,7 +14,7 @@ export type OutlineEdit = <Item extends Entry>(
 ) => Item[] | null;
 
 /** Returns the index after the last descendant. */
-export function findSubtreeEnd(entries: readonly Entry[], index: number): number {
+function findSubtreeEnd(entries: readonly Entry[], index: number): number {
   let endIndex = index + 1;
   while (endIndex < entries.length && entries[endIndex].depth > entries[index].depth) endIndex++;
   return endIndex;

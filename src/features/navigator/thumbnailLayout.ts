@@ -15,7 +15,7 @@ export interface ThumbnailRow {
   readonly cells: readonly { readonly pageIndex: number; readonly heightDp: number }[];
 }
 
-export interface ThumbnailLayout {
+interface ThumbnailLayout {
   readonly columnCount: number;
   readonly cellWidthDp: number;
   readonly rows: readonly ThumbnailRow[];
