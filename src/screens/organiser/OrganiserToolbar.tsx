@@ -11,9 +11,12 @@ import {
 import type { OrganiserStore } from './state/OrganiserStore';
 
 const PAPER_OPTIONS = [
-  { paperStyle: 'blank', label: 'Blank page', icon: 'addPage' },
-  { paperStyle: 'lined', label: 'Lined page', icon: 'pdf' },
-  { paperStyle: 'grid', label: 'Grid page', icon: 'paper' },
+  { ruling: 'blank', label: 'Blank page', icon: 'addPage' },
+  { ruling: 'lined', label: 'Lined page', icon: 'pdf' },
+  { ruling: 'grid', label: 'Grid page', icon: 'paper' },
+  { ruling: 'dotted', label: 'Dotted page', icon: 'dots' },
+  { ruling: 'cornell', label: 'Cornell page', icon: 'cornell' },
+  { ruling: 'music', label: 'Music page', icon: 'music' },
 ] as const;
 
 export const OrganiserToolbar = observer(function OrganiserToolbar({
@@ -64,11 +67,11 @@ export const OrganiserToolbar = observer(function OrganiserToolbar({
         onClose={() => setIsPaperMenuVisible(false)}
         title={store.draft.selectedKeys.size > 0 ? 'Insert after selection' : 'Insert at the end'}
         anchorRef={insertButtonRef}
-        items={PAPER_OPTIONS.map(({ paperStyle, ...item }) => ({
+        items={PAPER_OPTIONS.map(({ ruling, ...item }) => ({
           ...item,
           onPress: () =>
             void store
-              .insertPaper(paperStyle)
+              .insertPaper(ruling)
               .catch((error) => showError(error, 'Couldn’t insert the page')),
         }))}
       />

@@ -58,11 +58,12 @@ export class PageImporter {
   /** The row of `document` must exist. Some pages stay pending until `flushPages`. */
   async importPages(document: ArchivedDocument, pagesFile: ChunkProducer): Promise<void> {
     const unusedIdPrefix = createPageIdPrefix();
-    const paperIndexes: number[] = [];
+    const paperIndexes = new Set<number>();
+    // Both passes add pages in ascending order.
+    let precedingPaperCount = 0;
     const addPage = (pageIndex: number, content?: ArchivedPage): void => {
       const id = content?.id ?? formatPageId(document.pageIdPrefix ?? unusedIdPrefix, pageIndex);
-      if (content?.paperStyle && document.kind === 'pdf') paperIndexes.push(pageIndex);
-      const defaultPdfIndex = pageIndex - paperIndexes.filter((index) => index < pageIndex).length;
+      const defaultPdfIndex = pageIndex - precedingPaperCount;
       this.pendingPages.push({ id, pageIndex, defaultPdfIndex, document, unusedIdPrefix, content });
       this.pendingRowCount += 1 + countItems(content);
       if (content?.recognisedLines) this.pendingRowCount += RECOGNISED_PAGE_ROW_COUNT;
@@ -71,9 +72,12 @@ export class PageImporter {
     await readPages(document, pagesFile, (page) => {
       listedIndexes.add(page.pageIndex);
       addPage(page.pageIndex, page);
+      if (page.paperStyle) precedingPaperCount = paperIndexes.add(page.pageIndex).size;
       return this.flushPages(BATCH_ROW_COUNT);
     });
+    precedingPaperCount = 0;
     for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex++) {
+      if (paperIndexes.has(pageIndex)) precedingPaperCount++;
       if (!listedIndexes.has(pageIndex)) addPage(pageIndex);
     }
     await this.flushPages(BATCH_ROW_COUNT);

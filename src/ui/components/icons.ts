@@ -42,6 +42,7 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Funnel from 'lucide-react-native/icons/funnel';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Grip from 'lucide-react-native/icons/grip';
 import Hand from 'lucide-react-native/icons/hand';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Headphones from 'lucide-react-native/icons/headphones';
@@ -66,9 +67,11 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
+import Music from 'lucide-react-native/icons/music';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Palette from 'lucide-react-native/icons/palette';
 import PanelLeft from 'lucide-react-native/icons/panel-left';
+import PanelsLeftBottom from 'lucide-react-native/icons/panels-left-bottom';
 import PanelRight from 'lucide-react-native/icons/panel-right';
 import Pause from 'lucide-react-native/icons/pause';
 import Pen from 'lucide-react-native/icons/pen';
@@ -129,8 +132,10 @@ export const icons = {
   cloud: Cloud,
   cloudOff: CloudOff,
   copy: Copy,
+  cornell: PanelsLeftBottom,
   cut: Scissors,
   disconnect: LogOut,
+  dots: Grip,
   download: Download,
   duplicate: CopyPlus,
   edit: Pencil,
@@ -167,6 +172,7 @@ export const icons = {
   more: Ellipsis,
   moreVertical: EllipsisVertical,
   move: FolderInput,
+  music: Music,
   nearby: Radio,
   newLine: CornerDownLeft,
   notebook: NotebookPen,

@@ -1,6 +1,6 @@
 import { action, makeObservable, observableRef, runInAction } from 'mobx';
 import type { DocumentRegistry } from '../../../documents/DocumentRegistry';
-import type { Document, Page, PaperStyle } from '../../../domain/entities';
+import type { Document, Page, PaperRuling } from '../../../domain/entities';
 import { assertPageCount } from '../../../domain/limits';
 import { buildExtractPlan, buildReplacePlan } from '../../../domain/pages/buildPlans';
 import {
@@ -18,6 +18,7 @@ import {
   normaliseRotation,
   type PageGeometry,
 } from '../../../domain/geometry/pageGeometry';
+import { createPaperStyle, parsePaperStyle } from '../../../domain/paper';
 import type { TaskOptions } from '../../../domain/task';
 import { UserFacingError } from '../../../ui/errorMessages/describeError';
 import type { PdfSession } from '../../../documents/PdfSessions';
@@ -88,12 +89,17 @@ export class OrganiserStore {
     this.scrollTarget = { index };
   }
 
-  /** The new page has rotation 0 and the displayed size of the preceding page. */
-  async insertPaper(paperStyle: PaperStyle): Promise<void> {
+  /** The new page has rotation 0 and the displayed size of the preceding page, and in a notebook its colour. */
+  async insertPaper(ruling: PaperRuling): Promise<void> {
     assertPageCount(this.draft.pages.length + 1);
     const previousPage = this.draft.pages[getInsertionIndex(this.draft) - 1];
     const { width, height } = getDisplayedSize(await this.getGeometry(previousPage.content));
     const geometry: PageGeometry = { widthPt: width, heightPt: height, rotation: 0 };
+    const { content } = previousPage;
+    const previous = content.type === 'paper' ? content : this.sourcePages[content.pageIndex];
+    // A page of a PDF's file has no paper style, so dark paper there would hide dark ink.
+    const { color } = parsePaperStyle((!this.session && previous.paperStyle) || 'blank');
+    const paperStyle = createPaperStyle(ruling, color);
     this.scrollToPage(getInsertionIndex(this.draft));
     this.updateDraft((draft) => insertPaper(draft, paperStyle, geometry));
   }
