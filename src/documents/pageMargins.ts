@@ -7,7 +7,7 @@ import { getMarginPt, getOccupiedMarginPt, setMargin } from '../domain/space/mar
 import type { ItemRepository } from '../storage/api/items';
 import type { DocumentModel } from './DocumentModel';
 
-export interface MarginTarget {
+interface MarginTarget {
   /** As displayed. */
   readonly side: PageSide;
   /** Null for all pages. */
