@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Document } from '../domain/entities';
-import type { MenuItem } from '../ui';
+import type { GroupedMenuItem } from '../ui';
 import type { PageOverlay } from '../canvas/scene/PageOverlay';
 import type { InputHandler } from './tools/InputHandler';
 import type { ToolbarTool } from './tools/Tool';
@@ -24,9 +24,9 @@ export interface EditorFeature {
   /** A button in the toolbar. On a phone, the ink options replace it while an ink tool is active. */
   readonly toolButton?: ReactNode;
   /** Entries of the top bar's "More" menu, each in one of `MORE_GROUPS`. */
-  readonly menuItems?: readonly MenuItem[];
+  readonly menuItems?: readonly GroupedMenuItem[];
   /** Entries of the toolbar's "Insert" menu, each in one of `INSERT_GROUPS`. */
-  readonly insertItems?: readonly MenuItem[];
+  readonly insertItems?: readonly GroupedMenuItem[];
   readonly isToolbarHidden?: boolean;
   /** Draws the pages with inverted lightness. */
   readonly isNightMode?: boolean;

@@ -26,7 +26,7 @@ export {
   showTextDialog,
 } from './overlay/dialogs';
 export { Menu, MenuButton, useAnchorRef } from './overlay/Menu';
-export type { MenuGroup, MenuItem } from './overlay/MenuItem';
+export type { GroupedMenuItem, MenuGroup, MenuItem } from './overlay/MenuItem';
 export { closeSheets } from './overlay/Overlay';
 export { Sheet } from './overlay/Sheet';
 export { hideToast, setToastFooterHeight, showError, showToast } from './overlay/toasts';

@@ -178,11 +178,12 @@ export function DocumentCanvas({
         )}
       </View>
       <View
+        key={controller?.key}
         ref={viewportRef}
         style={[styles.layer, styles.controls, padding]}
         onLayout={({ nativeEvent }) => viewport?.setViewSize(nativeEvent.layout)}
       >
-        {controller && <HandlerControls key={controller.key} controller={controller} />}
+        {controller && <HandlerControls controller={controller} />}
         {children}
       </View>
     </View>

@@ -5,7 +5,7 @@ import { MORE_GROUPS } from '../../editor/menuGroups';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 import { useServices } from '../../services/AppServices';
-import { useIsTablet, type MenuItem } from '../../ui';
+import { useIsTablet, type GroupedMenuItem } from '../../ui';
 import { toggleBookmark } from './bookmarkActions';
 import { createBookmarkOverlay } from './bookmarkOverlay';
 import { BookmarksPanel } from './BookmarksPanel';
@@ -21,7 +21,9 @@ function isPageBookmarked({ bookmarks, navigation }: NavigatorState): boolean {
   return bookmarks.labelsByPageId.has(navigation.currentPage.id);
 }
 
-function createBookmarkItem(state: NavigatorState): MenuItem & { readonly icon: 'bookmark' } {
+function createBookmarkItem(
+  state: NavigatorState,
+): GroupedMenuItem & { readonly icon: 'bookmark' } {
   const { bookmarks, navigation } = state;
   return {
     // A getter, so that scrolling to another page renders only the top bar.
@@ -67,7 +69,7 @@ export function useNavigatorFeature(reader: ReaderContext): ReaderFeature {
     () => state.bookmarks.observeBookmarks(editor.session.document.id, reportError),
     [state, editor, reportError],
   );
-  const goToPageItem: MenuItem = {
+  const goToPageItem: GroupedMenuItem = {
     label: 'Go to page',
     icon: 'arrowRight',
     group: MORE_GROUPS.page,

@@ -8,7 +8,7 @@ import { SETTINGS } from '../../domain/settings';
 import type { Editor } from '../../editor/Editor';
 import { INSERT_GROUPS } from '../../editor/menuGroups';
 import { PlacementTool } from '../../editor/PlacementTool';
-import { formatDate, showError, type MenuItem } from '../../ui';
+import { formatDate, showError, type GroupedMenuItem } from '../../ui';
 import type { LayoutLoader } from './TextBoxDraft';
 
 /** `fontSizePt` is the size on US Letter. The tick and the cross fit a printed check box. */
@@ -52,7 +52,7 @@ async function addStamp(
   selection.selectItems([box]);
 }
 
-export function listStampItems(editor: Editor, loadLayout: LayoutLoader): MenuItem[] {
+export function listStampItems(editor: Editor, loadLayout: LayoutLoader): GroupedMenuItem[] {
   const { tools, model } = editor;
   return STAMPS.map((stamp) => {
     const name = stamp.label.toLowerCase();

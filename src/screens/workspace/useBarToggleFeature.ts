@@ -1,4 +1,5 @@
 import { useEffect, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { INPUT_PRIORITY, type InputHandler } from '../../editor/tools/InputHandler';
@@ -41,12 +42,14 @@ export function useBarToggleFeature(
 ): EditorFeature {
   const toggle = useMemo(() => createBarToggle(store), [store]);
   const canHideBars = isEnabled && editor.tools.isReading;
+  // A rotation shows the bars, whose heights cannot be measured while they are hidden.
+  const { width } = useWindowDimensions();
   useEffect(() => {
     if (!canHideBars) return undefined;
     return () => {
       toggle.cancelToggle();
       store.setBarsHidden(false);
     };
-  }, [canHideBars, store, toggle]);
+  }, [canHideBars, store, toggle, width]);
   return { handlers: canHideBars ? toggle.handlers : [] };
 }

@@ -65,8 +65,9 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     useFormFeature(reader, signatures.openSheet),
     search,
   ];
-  const features = allFeatures.filter(
-    ({ appliesTo = document.kind }) => appliesTo === document.kind,
+  // Slots are keyed by index, which must not shift when a feature's `appliesTo` changes.
+  const features = allFeatures.map((feature) =>
+    (feature.appliesTo ?? document.kind) === document.kind ? feature : {},
   );
   return [
     usePanelFeature(reader, search.store, features),

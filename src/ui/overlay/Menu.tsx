@@ -9,7 +9,7 @@ import { spacing } from '../theme/tokens';
 import type { ViewHandle } from '../components/Touchable';
 import type { AnchorRef } from './FloatingPanel';
 import { MenuGrid } from './MenuGrid';
-import type { MenuItem } from './MenuItem';
+import type { GroupedMenuItem, MenuItem } from './MenuItem';
 import { Sheet } from './Sheet';
 
 interface MenuProps {
@@ -28,7 +28,7 @@ export function useAnchorRef(): AnchorRef {
 /** A list of rows, or a `MenuGrid` if the items have groups. */
 export function Menu({ items, ...props }: MenuProps): ReactNode {
   const isTablet = useIsTablet();
-  const hasGroups = items.some(({ group }) => group);
+  const hasGroups = items.every((item): item is GroupedMenuItem => 'group' in item);
   const pressItem = (item: MenuItem): void => {
     props.onClose();
     item.onPress();

@@ -5,13 +5,13 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
-import type { MenuGroup, MenuItem } from './MenuItem';
+import type { GroupedMenuItem, MenuGroup, MenuItem } from './MenuItem';
 
 const COLUMN_COUNT = 4;
 const MIN_COLUMN_COUNT = 2;
 
 interface MenuGridProps {
-  readonly items: readonly MenuItem[];
+  readonly items: readonly GroupedMenuItem[];
   readonly onPressItem: (item: MenuItem) => void;
 }
 
@@ -22,7 +22,7 @@ export function MenuGrid({ items, onPressItem }: MenuGridProps): ReactNode {
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(COLUMN_COUNT / Math.max(1, fontScale)));
   const enabledItems = items.filter(({ isDisabled }) => !isDisabled);
   const groups = [...new Set(enabledItems.map(({ group }) => group))].sort(
-    (first, second) => (first?.order ?? 0) - (second?.order ?? 0),
+    (first, second) => first.order - second.order,
   );
   const renderItem = (item: MenuItem, groupColumnCount: number): ReactNode => (
     <Touchable
@@ -41,19 +41,19 @@ export function MenuGrid({ items, onPressItem }: MenuGridProps): ReactNode {
       </Text>
     </Touchable>
   );
-  const renderGroup = (group: MenuGroup | undefined): ReactNode => {
+  const renderGroup = (group: MenuGroup): ReactNode => {
     const groupItems = enabledItems.filter((item) => item.group === group);
     // Two short groups share a row.
     const isShort = columnCount === COLUMN_COUNT && groupItems.length <= COLUMN_COUNT / 2;
     return (
       <View
-        key={group?.title ?? ''}
+        key={group.title}
         role="group"
-        aria-label={group?.title}
+        aria-label={group.title}
         style={{ width: isShort ? '50%' : '100%' }}
       >
         <Text variant="caption" color="textMuted" aria-hidden style={styles.title}>
-          {group?.title}
+          {group.title}
         </Text>
         <View style={styles.row}>
           {groupItems.map((item) => renderItem(item, isShort ? columnCount / 2 : columnCount))}

@@ -9,9 +9,12 @@ export interface MenuGroup {
 export interface MenuItem {
   readonly label: string;
   readonly icon?: IconName;
-  readonly group?: MenuGroup;
   readonly onPress: () => void;
   readonly isChecked?: boolean;
   readonly isDisabled?: boolean;
   readonly isDestructive?: boolean;
+}
+
+export interface GroupedMenuItem extends MenuItem {
+  readonly group: MenuGroup;
 }

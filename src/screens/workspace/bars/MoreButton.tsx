@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { BarButton } from '../../../editor/BarButton';
 import type { EditorFeature } from '../../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../../editor/menuGroups';
-import { MenuButton, type MenuItem } from '../../../ui';
+import { MenuButton } from '../../../ui';
 import { canSplitWindow } from '../state/splitWindow';
 import type { WorkspaceStore } from '../state/WorkspaceStore';
 import { DocumentPicker } from '../tabs/DocumentPicker';
@@ -23,7 +23,7 @@ export const MoreButton = observer(function MoreButton({
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const canSplit = canSplitWindow(useWindowDimensions());
   const group = MORE_GROUPS.view;
-  const items: MenuItem[] = features.flatMap(({ menuItems }) => menuItems ?? []);
+  const items = features.flatMap(({ menuItems }) => menuItems ?? []);
   if (canSplit || tabs.isSplit) {
     items.push({
       label: 'Split view',
