@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { isValidElement, type ReactElement, type ReactNode } from 'react';
 import type { Document } from '../domain/entities';
 import type { GroupedMenuItem } from '../ui';
 import type { PageOverlay } from '../canvas/scene/PageOverlay';
@@ -36,4 +36,9 @@ export interface EditorFeature {
   readonly header?: ReactNode;
   /** Below the canvas. Also holds the feature's sheets. */
   readonly footer?: ReactNode;
+}
+
+/** Returns the element that replaces the top bar, if a feature has one. */
+export function findTopBar(features: readonly EditorFeature[] = []): ReactElement | undefined {
+  return features.map(({ topBar }) => topBar).find((topBar) => isValidElement(topBar));
 }

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Editor } from '../../editor/Editor';
+import { findTopBar } from '../../editor/EditorFeature';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { usePane } from '../../editor/usePane';
 import { usePositionSaving } from '../../editor/usePositionSaving';
@@ -48,7 +49,7 @@ const DocumentFeatures = observer(function DocumentFeatures({
   useEffect(() => () => editor.tools.releaseFeatureTool(), [editor]);
   const features = useFeatures(reader, target);
   const isPhone = !canSplitWindow(useWindowDimensions());
-  const needsBars = store.tabs.isSplit || features.some(({ topBar }) => topBar);
+  const needsBars = store.tabs.isSplit || findTopBar(features) !== undefined;
   const barToggle = useBarToggleFeature(reader, store, isPhone && !needsBars);
   useLayoutEffect(() => {
     if (target) store.clearTarget();

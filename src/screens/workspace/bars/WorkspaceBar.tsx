@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { Fragment, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { findTopBar } from '../../../editor/EditorFeature';
 import { FeatureSlot } from '../../../editor/FeatureSlot';
 import type { ReaderContext } from '../../../editor/reader/ReaderContext';
 import { showGoToPageDialog } from '../../../features/navigator/showGoToPageDialog';
@@ -77,7 +78,7 @@ export const WorkspaceBar = observer(function WorkspaceBar({ store }: BarProps):
   const { view } = store.activePane;
   const hasStrip = windowSize.width >= MIN_STRIP_WIDTH_DP;
   // In a split view, it replaces the pane's header instead.
-  const topBar = !isSplit && view?.features.find((feature) => feature.topBar)?.topBar;
+  const topBar = !isSplit && findTopBar(view?.features);
   if (topBar) return <Fragment key={view?.key}>{topBar}</Fragment>;
 
   const actions = (

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { findTopBar } from '../../../editor/EditorFeature';
 import { usePane } from '../../../editor/usePane';
 import {
   createThemedStyles,
@@ -21,8 +22,8 @@ export const PaneHeader = observer(function PaneHeader({ store, pane }: PaneProp
   const { isActive } = usePane();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { view, tab } = pane;
-  const topBar = view?.features.find((feature) => feature.topBar)?.topBar;
-  if (topBar) return <Fragment key={view.key}>{topBar}</Fragment>;
+  const topBar = findTopBar(view?.features);
+  if (topBar) return <Fragment key={view?.key}>{topBar}</Fragment>;
   const color = isActive ? 'accent' : 'textMuted';
   const name = tabs.getDocument(tab?.documentId ?? '')?.name ?? 'Document';
   return (
