@@ -36,9 +36,9 @@ export function useAudioFeature({ editor, workspace, panels }: ReaderContext): A
   const hasBarSpace = isTablet || (document.kind === 'notebook' && !isInReview);
   const isRecordInBar = !isRecording && hasBarSpace;
   const isReviewInBar = isInReview || (isRecordInBar && clips.length > 0);
-  const menuItems: MenuItem[] = isRecording
-    ? []
-    : [recordItem, { ...reviewItem, isChecked: isReviewToolActive || undefined }];
+  const menuItems: MenuItem[] = isRecording || isRecordInBar ? [] : [recordItem];
+  // Also while it is in the bar, which it enters only once the clips are loaded.
+  if (!isRecording) menuItems.push({ ...reviewItem, isChecked: isReviewToolActive || undefined });
   if (clips.length > 0)
     menuItems.push({
       label: 'Recordings',
