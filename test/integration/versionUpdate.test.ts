@@ -89,7 +89,7 @@ describe('generated revisions', () => {
       const score = await measureAnchoring(
         generateRevision({ ...options, sectionCount: 10, markCount: 100 }),
       );
-      expect(score.misplacedIndexes).toEqual([]);
+      expect(score).toMatchObject({ misplacedIndexes: [], overextendedIndexes: [] });
       expect(score.missedIndexes.length).toBeLessThanOrEqual(0.02 * score.survivingCount);
     },
   );

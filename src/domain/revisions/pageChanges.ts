@@ -7,6 +7,7 @@ import { countWords, type WordRange, type WordSequence } from './alignment/WordS
 const CONTEXT_WORD_COUNT = 4;
 const MAX_LISTED_EDIT_COUNT = 20;
 const MAX_EXCERPT_LENGTH = 240;
+const MAX_EXCERPT_LINE_COUNT = 4;
 
 /** Replaced words, with the words around them. `removed` or `added` may be empty. */
 export type WordEdit = Readonly<Record<'before' | 'removed' | 'added' | 'after', string>>;
@@ -24,10 +25,24 @@ export interface PageChange {
 
 function getExcerpt(words: WordSequence, range: WordRange): string {
   if (countWords(range) <= 0) return '';
-  const characters = [...words.getText(range).replace(/\s+/g, ' ')];
+  const characters = [
+    ...words
+      .getText(range)
+      .split('\n', MAX_EXCERPT_LINE_COUNT + 1)
+      .fill('…', MAX_EXCERPT_LINE_COUNT)
+      .join('\n'),
+  ];
   return characters.length > MAX_EXCERPT_LENGTH
     ? `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…`
     : characters.join('');
+}
+
+/** Context stays within its line and sentence. */
+function findContextEdge(words: WordSequence, wordIndex: number, step: number): number {
+  let index = wordIndex;
+  while (Math.abs(index - wordIndex) < CONTEXT_WORD_COUNT && !words.isBoundary(index))
+    index += step;
+  return index;
 }
 
 function listUnlinkedRanges(linkedIndexes: Int32Array, { start, end }: WordRange): WordRange[] {
@@ -78,8 +93,8 @@ function describeEdits(
     .slice(0, MAX_LISTED_EDIT_COUNT)
     .map((start) => {
       const end = addedEnds.get(start) ?? start;
-      const contextStart = Math.max(body.start, start - CONTEXT_WORD_COUNT);
-      const contextEnd = Math.min(body.end, end + CONTEXT_WORD_COUNT);
+      const contextStart = findContextEdge(words.new, start, -1);
+      const contextEnd = findContextEdge(words.new, end, 1);
       return {
         before: getExcerpt(words.new, { start: contextStart, end: start }),
         removed: removedTexts.get(start) ?? '',

@@ -93,7 +93,8 @@ export class WordSequence {
   /** Whether a page, line or sentence ends before the word. `wordIndex` may be the word count. */
   isBoundary(wordIndex: number): boolean {
     const pageIndex = this.pageIndexes[wordIndex];
-    if (pageIndex !== this.pageIndexes[wordIndex - 1]) return true;
+    if (pageIndex !== this.pageIndexes[wordIndex - 1] || wordIndex === this.bodyWordCount)
+      return true;
     const text = this.texts[pageIndex];
     const previousEnd = this.endOffsets[wordIndex - 1];
     return (
