@@ -7,8 +7,10 @@ import type { PageTextSource } from '../../search/PageTextSource';
 
 export interface VersionFile {
   readonly pdf: PdfDocument;
-  /** A library document's, which has its text stored, and also any recognised text. */
+  /** A library document's, which also has any recognised text. */
   readonly textSource?: PageTextSource;
+  /** Reads a range of the file's pages in one query. It omits those whose text is not stored. */
+  readonly listStoredTexts?: (startIndex: number, count: number) => Promise<string[]>;
 }
 
 type VersionReaders = Pick<
@@ -37,7 +39,9 @@ export function createVersionReaders(
     startIndex: number,
     count: number,
   ): Promise<{ text: string }[]> {
-    const { pdf, textSource } = files[version];
+    const { pdf, textSource, listStoredTexts } = files[version];
+    const storedTexts = await listStoredTexts?.(startIndex, count);
+    if (storedTexts?.length === count) return storedTexts.map((text) => ({ text }));
     if (!textSource) return pdf.extractPageTexts(startIndex, count, { signal });
     await (indexingTasks[version] ??= textSource.indexMissingPages(signal));
     return Promise.all(

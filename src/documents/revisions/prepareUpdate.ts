@@ -17,6 +17,7 @@ import { createVersionReaders } from './createVersionReaders';
 
 /** The fraction of the progress that reading the text takes. */
 const TEXT_PROGRESS_FRACTION = 0.8;
+const PROGRESS_STEP = 0.05;
 
 export interface UpdateServices extends Pick<FileImportServices, 'fileSystem'> {
   readonly storage: Pick<
@@ -66,10 +67,14 @@ async function computePlan(
   };
   const pageCounts = { old: oldFile.pdf.pageCount, new: newPdf.pageCount };
   let readPageCount = 0;
-  const readers = createVersionReaders({ old: oldFile, new: { pdf: newPdf } }, signal, (count) => {
+  const pageIds = request.pages.flatMap((page) => (page.paperStyle === null ? page.id : []));
+  const listStoredTexts = (startIndex: number, count: number): Promise<string[]> =>
+    storage.revisions.listPageTexts(pageIds.slice(startIndex, startIndex + count));
+  const files = { old: { ...oldFile, listStoredTexts }, new: { pdf: newPdf } };
+  const readers = createVersionReaders(files, signal, (count) => {
     readPageCount += count;
     const fraction = Math.min(1, readPageCount / (pageCounts.old + pageCounts.new));
-    onProgress(TEXT_PROGRESS_FRACTION * fraction);
+    onProgress(PROGRESS_STEP * Math.floor((TEXT_PROGRESS_FRACTION * fraction) / PROGRESS_STEP));
   });
   const receivedItems = new Map<string, readonly PageItem[]>();
   const callbacks = {
@@ -85,8 +90,8 @@ async function computePlan(
   });
   assertPageCount(plan.pages.length);
   // A call that restarted has also sent the items of pages whose IDs it has since replaced.
-  const pageIds = new Set(plan.pages.map(({ id }) => id));
-  return { plan, itemsByPageId: new Map([...receivedItems].filter(([id]) => pageIds.has(id))) };
+  const plannedIds = new Set(plan.pages.map(({ id }) => id));
+  return { plan, itemsByPageId: new Map([...receivedItems].filter(([id]) => plannedIds.has(id))) };
 }
 
 /** Compares a PDF with its new version. Rejects with `AbortError` if the user declines a password. */

@@ -16,6 +16,8 @@ export interface VersionUpdate {
 
 export interface RevisionRepository {
   listItemPageIds(documentId: string): Promise<string[]>;
+  /** Omits the pages whose text is not stored. */
+  listPageTexts(pageIds: readonly string[]): Promise<string[]>;
   /** Unencrypted PDFs outside the trash that have an item. */
   listAnnotatedPdfIds(): Promise<string[]>;
   /** Returns those of `documentIds` whose extracted text contains `foldedPhrase`. */

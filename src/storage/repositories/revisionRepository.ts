@@ -1,3 +1,4 @@
+import { PAGE_TEXT_VERSION } from '../../domain/text/pageText';
 import type { RevisionRepository } from '../api/revisions';
 import { sql } from '../database/sql';
 import { applyVersionUpdate } from '../operations/applyVersionUpdate';
@@ -12,6 +13,11 @@ export function createRevisionRepository({ database, files }: StorageContext): R
       database.selectRows(
         sql`SELECT json_quote(id) FROM pages WHERE document_id = ${documentId} AND ${HAS_ITEMS}`,
       ),
+
+    listPageTexts: (pageIds) =>
+      database.selectRows(sql`
+        SELECT json_quote(text) FROM json_each(${pageIds}) CROSS JOIN pages ON pages.id = value
+        CROSS JOIN page_texts USING (page_key) WHERE version = ${PAGE_TEXT_VERSION} ORDER BY key`),
 
     // Each stroke of a PDF belongs to an item, so the strokes need not be read.
     listAnnotatedPdfIds: () =>
