@@ -12,6 +12,7 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vites
 import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
 import { createZipCodec } from '../../src/engine/createZipCodec';
 import { PdfEngineClient } from '../../src/engine/PdfEngineClient';
+import { createVersionReaders } from '../../src/documents/revisions/createVersionReaders';
 import { evaluateForm } from '../../src/engine/rpc/formScriptMethods';
 import { getEngineFiles, startChromiumHost, startWebKitHost } from '../enginePage/browserHosts';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
@@ -193,6 +194,35 @@ describe.each([
       (request) => engine.client.callService('formScript', 'runScripts', request),
     );
     expect(results[2].formattedValue).toBe('$200.00');
+  });
+
+  it('matches the pages of two versions, also one without text', async () => {
+    const pages = [{ lines: ['Every cell has a membrane'] }, { lines: [] }];
+    const files = {
+      old: { pdf: await engine.openBytes(await createPdf({ pages })) },
+      new: { pdf: await engine.openBytes(await createPdf({ pages: pages.toReversed() })) },
+    };
+    const request = {
+      pages: ['text', 'blank'].map((id, pdfPageIndex) => ({
+        id,
+        pdfPageIndex,
+        paperStyle: null,
+        geometry: null,
+      })),
+      itemPageIds: [],
+      bookmarks: [],
+      canStoreQuotes: true,
+    };
+    const callbacks = {
+      ...createVersionReaders(files, new AbortController().signal, () => undefined),
+      readPageItems: async () => [],
+      replacePageItems: async () => undefined,
+    };
+    const parameters = { request, pageCounts: { old: 2, new: 2 } };
+    const plan = await engine.client.callService('revision', 'planUpdate', parameters, {
+      callbacks,
+    });
+    expect(plan.pages.map(({ id }) => id)).toEqual(['blank', 'text']);
   });
 
   it('writes a zip, and extracts its encrypted entry only with the password', async () => {

@@ -8,7 +8,7 @@ import { createNotebook, submitDialogText } from '../library';
 import { openSwitcher } from '../workspace';
 import { ACTIONS, dropFile, type ActionContext } from './actions';
 import { buildInputFile, createInputFiles, type InputFile } from './inputs';
-import { Random } from './Random';
+import { Random } from '../../fixtures/Random';
 import { readScreenState } from './screenState';
 
 const MAX_ROUND_ACTION_COUNT = 400;

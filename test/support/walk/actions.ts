@@ -5,7 +5,7 @@ import { simulateAppSwitch } from '../app';
 import type { connectPointers } from '../canvas';
 import { setDeviceSize } from '../viewports';
 import { PASSWORD, TEXT_INPUTS, type InputFile } from './inputs';
-import type { Random } from './Random';
+import type { Random } from '../../fixtures/Random';
 import type { Control, ScreenState } from './screenState';
 
 export interface ActionContext {
