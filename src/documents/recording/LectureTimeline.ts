@@ -5,7 +5,7 @@ import type { Storage } from '../../storage/api/Storage';
 import type { ClipTimeline } from './ClipTimeline';
 
 /** From `startMs` until the next span, the lecture is on each of `ids`, which are copies. */
-export interface Span {
+interface Span {
   readonly startMs: number;
   readonly ids: readonly string[];
 }

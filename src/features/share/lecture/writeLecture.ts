@@ -22,7 +22,7 @@ import {
 import { MarkupPainter } from './MarkupPainter';
 import { planLecture, type LecturePlan, type LectureSource } from './planLecture';
 
-export type LectureServices = ImageServices & Pick<AppServices, 'pdfSessions'>;
+type LectureServices = ImageServices & Pick<AppServices, 'pdfSessions'>;
 
 export interface LectureRequest {
   /** The shared document, and then those that the user ticked. */
