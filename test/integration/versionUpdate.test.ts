@@ -152,6 +152,42 @@ describe('an update', () => {
     }
   });
 
+  it('redirects the bookmark, outline entry and page visit of an animation step to its slide', async () => {
+    const slides = await openSlides(await createSlides([CELLS.slice(0, 2), CELLS, ENERGY]));
+    const { storage, document, pages: oldPages } = slides;
+    const [{ id: pageId }, { id: slideId }] = oldPages;
+    await storage.bookmarks.saveBookmark({ pageId, label: 'Step' });
+    await storage.bookmarks.saveBookmark({ pageId: slideId, label: 'Slide' });
+    const file = await slides.writeTemporaryFile('m4a', Buffer.from('audio'));
+    await storage.clips.saveClip({
+      id: 'clip',
+      documentId: document.id,
+      fileId: file.id,
+      durationMs: 9000,
+      startedAt: 1,
+      pageVisits: [{ pageId, offsetMs: 0 }],
+    });
+    slides.addItems({
+      kind: 'outlineEntry',
+      ...buildItemBase(pageId),
+      title: 'Membranes',
+      depth: 0,
+      point: null,
+      placement: null,
+      sourceRank: null,
+      quotedText: null,
+      isDeleted: false,
+    });
+    const { itemsByPage } = await slides.updateTo(await createSlides([ENERGY, CELLS]));
+    expect(itemsByPage).toMatchObject([[], [{ title: 'Membranes', pageId: slideId }]]);
+    expect(await storage.bookmarks.listBookmarks(document.id)).toEqual([
+      { pageId: slideId, label: 'Step · Slide' },
+    ]);
+    expect(await storage.clips.listClips(document.id)).toMatchObject([
+      { pageVisits: [{ pageId: slideId, offsetMs: 0 }] },
+    ]);
+  });
+
   it('keeps and labels a removed page with notes once, and drops one without', async () => {
     const slides = await openSlides(await createSlides([CELLS, ENERGY, DIVISION, VIRUSES]));
     const highlight = await slides.addHighlight(1, 'the');

@@ -198,9 +198,13 @@ describe.each([
 
   it('matches the pages of two versions, also one without text', async () => {
     const pages = [{ lines: ['Every cell has a membrane'] }, { lines: [] }];
+    const openVersion = async (path: string, versionPages: typeof pages) => {
+      engine.fileSystem.files.set(path, await createPdf({ pages: versionPages }));
+      return { pdf: await engine.client.openDocument({ path, password: null }) };
+    };
     const files = {
-      old: { pdf: await engine.openBytes(await createPdf({ pages })) },
-      new: { pdf: await engine.openBytes(await createPdf({ pages: pages.toReversed() })) },
+      old: await openVersion('old.pdf', pages),
+      new: await openVersion('new.pdf', pages.toReversed()),
     };
     const request = {
       pages: ['text', 'blank'].map((id, pdfPageIndex) => ({
