@@ -14,6 +14,9 @@ Portions of this software are copyright © The FreeType Project (www.freetype.or
 
 This software is based in part on the work of the Independent JPEG Group.`;
 
+/** The same for Tesseract, and for its models, whose packages have no licence file. */
+const TESSERACT_CREDITS = `Includes Tesseract and its language models (Apache License 2.0), Leptonica (BSD 2-Clause License, copyright © Leptonica), libjpeg, libpng, libtiff, libwebp and zlib.`;
+
 interface Manifest {
   name: string;
   license?: string;
@@ -49,6 +52,7 @@ function readLicenceParagraphs(name: string, directory: string): string[] {
   if (name === 'pdfjs-dist')
     texts.push(readFileSync(path.join(directory, 'wasm/LICENSE_QUICKJS'), 'utf8'));
   if (name === '@embedpdf/pdfium') texts.push(PDFIUM_CREDITS);
+  if (name === 'tesseract.js-core') texts.push(TESSERACT_CREDITS);
   return texts
     .flatMap((text) => text.replace(/^\/\/ ?/gm, '').split(/\n\s*\n/))
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())

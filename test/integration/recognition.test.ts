@@ -12,11 +12,17 @@ import { createTextLayout } from '../../src/domain/text/textLayout';
 import { getQuotedText } from '../../src/domain/text/textSelection';
 import type { PdfDocument } from '../../src/engine/PdfDocument';
 import type { AnnotatedJob } from '../../src/engine/rpc/writeJob';
+import { createMemorySource } from '../../src/engine/workers/pdfium/ByteSource';
+import { PageLoader } from '../../src/engine/workers/reader/PageLoader';
 import { detectLanguage } from '../../src/engine/workers/recognition/detectLanguage';
+import { recogniseScan } from '../../src/engine/workers/recognition/recogniseScan';
+import { renderScan } from '../../src/engine/workers/recognition/renderScan';
+import { Tesseract } from '../../src/engine/workers/recognition/Tesseract';
 import { createPdf } from '../fixtures/pdf';
 import { createScannedPdf, SCANNED_TEXT_ORIGIN, type ScannedPage } from '../fixtures/scannedPdf';
 import { startsWithBytes } from '../support/annotatedExport';
-import { openPdfBytes, runVerifiedJob } from '../support/nodeEngine';
+import { getPdfium, openPdfBytes, runVerifiedJob } from '../support/nodeEngine';
+import { readAsset } from '../support/nodeServices';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
 
 const ENGLISH_LINES = [
@@ -31,7 +37,7 @@ const FOOTER = 'Scanned with a phone';
 const PAGES: ScannedPage[] = [
   { lines: ENGLISH_LINES, footer: FOOTER },
   { lines: ENGLISH_LINES, angleDegrees: 3, isDegraded: true },
-  { lines: ENGLISH_LINES, angleDegrees: 178 },
+  { lines: ENGLISH_LINES, angleDegrees: 178, hasShadow: true },
   { lines: GERMAN_LINES, angleDegrees: 270, rotation: 180 },
   { lines: [] },
 ];
@@ -66,7 +72,7 @@ function expectNearCentre(actual: Rect, expected: { x: number; y: number }) {
 }
 
 describe('recognisePage', () => {
-  it('reads each orientation and language, and omits the real text of the page', () => {
+  it('reads each orientation and language, also in shadow, and omits the real text of the page', () => {
     expect(linesByPage.map((lines) => lines.map(({ text }) => text))).toEqual(
       PAGES.map(({ lines }) => lines),
     );
@@ -94,6 +100,15 @@ describe('recognisePage', () => {
     expect(layout.text).toBe(appendRecognisedText(FOOTER, linesByPage[0]));
     expect(layout.boxes).toHaveLength(4 * layout.text.length);
   });
+});
+
+it('uses the plain SIMD build where the relaxed one is invalid, as in WebKit', async () => {
+  const tesseract = await Tesseract.create((name) =>
+    name === 'tesseractRelaxedSimd' ? new Uint8Array() : readAsset(name),
+  );
+  const loader = new PageLoader(await getPdfium(), createMemorySource(bytes), null);
+  const { lines } = recogniseScan(tesseract, loader.visitPage(0, renderScan), 'eng');
+  expect(lines.map(({ text }) => text)).toEqual(ENGLISH_LINES);
 });
 
 it('takes a picture with a footer for a scan, but no blank page and no page of text', async () => {

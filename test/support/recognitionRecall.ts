@@ -42,9 +42,12 @@ function runPoppler(program: string, { filePath, pageNumber }: SourcePage, flags
   });
 }
 
-/** Returns the text in the order of the content stream, which is the author's reading order. */
-export function readExpectedText(page: SourcePage): string {
-  return String(runPoppler('pdftotext', page, ['-raw']));
+/**
+ * Returns the text in the content stream's order and in that of Poppler's layout analysis. Either
+ * can be wrong: some producers write footnotes first, and Poppler joins some columns.
+ */
+export function readExpectedTexts(page: SourcePage): string[] {
+  return [['-raw'], []].map((flags) => String(runPoppler('pdftotext', page, flags)));
 }
 
 export async function rasterisePages(pages: readonly SourcePage[], defects: ScanDefects = {}) {
@@ -78,15 +81,24 @@ function measureCommonSubsequence(first: readonly string[], second: readonly str
   return lengths[second.length];
 }
 
-/** Returns the fraction of the expected words that were found on their page, and in their order. */
-export function measureRecall(expectedTexts: readonly string[], actualTexts: readonly string[]) {
+/**
+ * Returns the fraction of the expected words that were found on their page, and the fraction found
+ * in order. `expectedTexts` has each page's acceptable orders, of which the closest counts.
+ */
+export function measureRecall(
+  expectedTexts: readonly (readonly string[])[],
+  actualTexts: readonly string[],
+) {
   let [wordCount, foundCount, orderedCount] = [0, 0, 0];
-  expectedTexts.forEach((expectedText, pageIndex) => {
-    const expected = listScoredWords(expectedText);
+  expectedTexts.forEach((texts, pageIndex) => {
     const actual = listScoredWords(actualTexts[pageIndex]);
+    const [{ expected, commonCount }] = texts
+      .map(listScoredWords)
+      .map((words) => ({ expected: words, commonCount: measureCommonSubsequence(words, actual) }))
+      .sort((first, second) => second.commonCount - first.commonCount);
     wordCount += expected.length;
-    orderedCount += measureCommonSubsequence(expected, actual);
+    orderedCount += commonCount;
     foundCount += measureCommonSubsequence(expected.toSorted(), actual.toSorted());
   });
-  return { wordCount, recall: foundCount / wordCount, orderedRecall: orderedCount / wordCount };
+  return { recall: foundCount / wordCount, orderedRecall: orderedCount / wordCount };
 }

@@ -46,7 +46,7 @@ const ROW_CHECKS: Readonly<Record<string, Query>> = {
     SELECT DISTINCT documents.id FROM documents JOIN pages ON document_id = documents.id
     WHERE is_encrypted AND page_key IN (
       SELECT page_key FROM page_texts UNION ALL SELECT page_key FROM folded_page_texts
-      UNION ALL SELECT page_key FROM thumbnails
+      UNION ALL SELECT page_key FROM thumbnails UNION ALL SELECT page_key FROM recognised_texts
       UNION ALL SELECT page_key FROM items WHERE folded_quote IS NOT NULL)`,
   'missing page or style of stroke_key': sql`
     SELECT stroke_key AS id FROM strokes WHERE NOT EXISTS (

@@ -5,6 +5,7 @@ import { PdfError } from '../../rpc/types';
 import type { LoadedPage } from '../reader/PageLoader';
 import { readTextLayout } from '../reader/pageText';
 import { eraseRect, WHITE, type GreyImage } from './greyImage';
+import { removeShadows } from './removeShadows';
 
 const PIXELS_PER_POINT = 250 / 72;
 /** The page size of a photograph says nothing about the size of its text. */
@@ -40,6 +41,7 @@ export function renderScan(page: LoadedPage): Scan {
   api.FPDF_RenderPageBitmap(bitmap, handle, 0, 0, width, height, ((360 - rotation) / 90) % 4, 0);
   api.FPDFBitmap_Destroy(bitmap);
   const image = { width, height, pixels: pdfium.viewBytes(pointer, width * height).slice() };
+  removeShadows(image);
 
   const { layout } = readTextLayout(page);
   for (let offset = 0; offset < layout.text.length; offset++) {

@@ -1,11 +1,13 @@
 import { clampValue } from '../../../../domain/geometry/geometry';
+import { transformPoint } from '../../../../domain/geometry/matrix';
+import { normaliseRotation } from '../../../../domain/geometry/pageGeometry';
 import {
   getLineMatrix,
   listWords,
   type RecognisedLine,
 } from '../../../../domain/text/recognisedText';
 import type { ContentStream } from '../content/ContentStream';
-import { formatOperation, toNumberArray } from '../content/operators';
+import { formatOperation } from '../content/operators';
 import type { FontSet } from './FontSet';
 import type { SubsetFont } from './SubsetFont';
 
@@ -14,6 +16,8 @@ const INVISIBLE_RENDER_MODE = 3;
 const MIN_WORD_GAP_EM = 0.2;
 /** Readers take wider letter spacing for spaces, and narrower for overprinted letters. */
 const LETTER_SPACING_RANGE_EM = [-0.15, 0.08] as const;
+/** Limits the font size of a line with wide letters, relative to the line's height. */
+const MAX_HEIGHT_RATIO = 1.3;
 
 interface EncodedWord {
   readonly operand: string;
@@ -36,31 +40,40 @@ function encodeWord(font: SubsetFont, text: string): EncodedWord {
 }
 
 /**
- * Stretches the line as a whole, and fits each word by its letter spacing. pdf.js would break a
- * skewed line at each change of the horizontal scale.
+ * Each word of a skewed line is level, because Poppler splits a word whose baseline slopes. The y
+ * axis keeps the skew, and both axes have one scale, because pdf.js derives line breaks from them.
+ * So the font size fits the line's width, and letter spacing fits each word to its picture.
  */
-function formatLine(font: SubsetFont, fontName: string, line: RecognisedLine): string {
+function formatLine(font: SubsetFont, line: RecognisedLine): string {
   const { ascent, descent, unitsPerEm } = font.face;
-  const sizePt = (line.heightPt * unitsPerEm) / (ascent - descent);
+  const maxSizePt = (MAX_HEIGHT_RATIO * line.heightPt * unitsPerEm) / (ascent - descent);
   const words = listWords(line)
     .map((word) => ({ ...word, ...encodeWord(font, word.text) }))
     .filter(({ advanceEm, startPt, endPt }) => advanceEm > 0 && endPt > startPt);
   if (words.length === 0) return '';
-  const emWidthPt =
+  const fittingSizePt =
     words.reduce((sum, { startPt, endPt }) => sum + endPt - startPt, 0) /
     words.reduce((sum, { advanceEm }) => sum + advanceEm, 0);
-  const [a, b, c, d, x, y] = getLineMatrix(line);
-  const matrix = [a * emWidthPt, b * emWidthPt, -c * sizePt, -d * sizePt, x, y];
+  const sizePt = Math.min(fittingSizePt, maxSizePt);
+  const lineMatrix = getLineMatrix(line);
+  const [cosine, sine] = getLineMatrix({
+    ...line,
+    angleDegrees: normaliseRotation(line.angleDegrees),
+  });
+  const [, , downX, downY] = lineMatrix;
+  const axes = [cosine, sine, -downX, -downY].map((value) => value * sizePt);
   const space = encodeWord(font, ' ').operand;
   const operations = words.map(({ operand, glyphCount, advanceEm, startPt, endPt }, index) => {
-    const maxEndPt = (words.at(index + 1)?.startPt ?? Infinity) - MIN_WORD_GAP_EM * emWidthPt;
-    const excessEm = (Math.min(endPt, maxEndPt) - startPt) / emWidthPt - advanceEm;
+    const maxEndPt = (words.at(index + 1)?.startPt ?? Infinity) - MIN_WORD_GAP_EM * sizePt;
+    const excessEm = (Math.min(endPt, maxEndPt) - startPt) / sizePt - advanceEm;
     const spacingEm = clampValue(excessEm / glyphCount, ...LETTER_SPACING_RANGE_EM);
-    const offsetEm = (startPt - (words[index - 1]?.startPt ?? 0)) / emWidthPt;
+    const halfWidthPt = (endPt - startPt) / 2;
+    const centre = transformPoint(lineMatrix, { x: startPt + halfWidthPt, y: 0 });
+    const origin = [centre.x - cosine * halfWidthPt, centre.y - sine * halfWidthPt];
     const separator = index < words.length - 1 ? `${space}Tj` : '';
-    return `${formatOperation('Td', offsetEm, 0)}${formatOperation('Tc', spacingEm)}${operand}Tj${separator}\n`;
+    return `${formatOperation('Tm', ...axes, ...origin)}${formatOperation('Tc', spacingEm)}${operand}Tj${separator}\n`;
   });
-  return `${fontName} 1 Tf ${toNumberArray(matrix, 4).join(' ')} Tm\n${operations.join('')}`;
+  return operations.join('');
 }
 
 /**
@@ -75,7 +88,7 @@ export async function drawInvisibleText(
   // It has every letter of the recognised languages.
   const font = await fonts.findFont(' ', ['latin']);
   const fontName = content.addResource('Font', font.dict);
-  content.writeText(`q BT ${formatOperation('Tr', INVISIBLE_RENDER_MODE)}`);
-  for (const line of lines) content.writeText(formatLine(font, fontName, line));
+  content.writeText(`q BT ${fontName} 1 Tf ${formatOperation('Tr', INVISIBLE_RENDER_MODE)}`);
+  for (const line of lines) content.writeText(formatLine(font, line));
   content.writeText('ET Q\n');
 }
