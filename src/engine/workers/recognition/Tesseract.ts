@@ -73,10 +73,11 @@ export class Tesseract {
       : [createSimdModule, readAsset('tesseractSimd')];
     const module = await new Promise<TesseractModule>((resolve, reject) => {
       createModule({
-        instantiateWasm: (imports, receiveInstance) =>
+        instantiateWasm: (imports, receiveInstance) => {
           WebAssembly.instantiate(bytes, imports)
             .then(({ instance }) => receiveInstance(instance))
-            .catch(reject),
+            .catch(reject);
+        },
         // Tesseract logs ordinary findings, such as an empty page, as errors.
         printErr: () => undefined,
       }).then(resolve, reject);
