@@ -1,6 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
+import { ARCHIVE_VERSION } from '../../../src/storage/archive/archiveFormat';
 import { defineSetting } from '../../../src/domain/settings';
 import { buildStroke } from '../../fixtures/sampleLibrary';
 import { addSampleLibrary } from '../../support/sampleStorage';
@@ -179,8 +180,8 @@ describe('backup and restore', () => {
     ],
     [
       'a newer version',
-      replaceInEntries(zipBytes, '"version":3', '"version":4'),
-      /version 4 exceeds 3/,
+      replaceInEntries(zipBytes, `"version":${ARCHIVE_VERSION}`, '"version":9'),
+      `version 9 exceeds ${ARCHIVE_VERSION}`,
     ],
   ])('rejects %s and leaves the library unchanged', async (name, bytes, expectedMessage) => {
     const target = await createTestStorage();
