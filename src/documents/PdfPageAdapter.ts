@@ -6,6 +6,7 @@ import type { SearchablePage } from '../domain/text/pageText';
 import { createTextLayout, type TextLayout } from '../domain/text/textLayout';
 import type { PdfDocument } from '../engine/PdfDocument';
 import type { PageTextSource } from '../search/PageTextSource';
+import { createStructureSource, type PageStructureSource } from './PageStructureSource';
 import type { PdfSession } from './PdfSessions';
 
 export type DocumentPdf = Pick<
@@ -60,6 +61,7 @@ function mapBlocks(page: Page, pageText: SearchablePage): SearchablePage {
 export class PdfPageAdapter {
   readonly pdf: DocumentPdf;
   readonly textSource: PageTextSource;
+  readonly structureSource: PageStructureSource;
   private readonly pageIndexesByPdfIndex: number[] = [];
 
   constructor(
@@ -71,6 +73,7 @@ export class PdfPageAdapter {
     });
     this.pdf = this.adaptPdf(file.pdf);
     this.textSource = this.adaptTextSource(file.textSource);
+    this.structureSource = createStructureSource(file, pages, this.textSource);
   }
 
   private adaptPdf(pdf: PdfDocument): DocumentPdf {

@@ -25,6 +25,13 @@ export interface PdfLink {
     | { readonly type: 'external'; readonly uri: string };
 }
 
+/** A connected part of what a page draws besides its text. */
+export interface PageGraphic {
+  readonly rect: Rect;
+  /** The number of thin horizontal lines that span it: two for a frame, more for a table. */
+  readonly ruleCount: number;
+}
+
 /** A comment or mark that is part of the file's bytes. Tiles already show it. */
 export interface EmbeddedAnnotation {
   readonly pageIndex: number;

@@ -13,5 +13,7 @@ export async function loadSourceOutline(
   pdfPages: PdfPageAdapter | null,
   signal?: AbortSignal,
 ): Promise<SourceOutline> {
-  return { items: (await pdfPages?.pdf.getOutline({ signal })) ?? [], isDerived: false };
+  const items = (await pdfPages?.pdf.getOutline({ signal })) ?? [];
+  if (!pdfPages || items.length > 0) return { items, isDerived: false };
+  return { items: await pdfPages.structureSource.deriveOutline(signal), isDerived: true };
 }

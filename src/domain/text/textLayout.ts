@@ -1,5 +1,19 @@
 import type { OrientedRect, Rotation } from '../geometry/pageGeometry';
 
+export interface TextStyle {
+  readonly sizePt: number;
+  readonly isBold: boolean;
+  readonly isItalic: boolean;
+  readonly face: 'text' | 'monospace' | 'math';
+}
+
+/** Lasts until the `start` of the next run. */
+export interface TextStyleRun {
+  readonly start: number;
+  /** Null where the font is unknown, as in a scan. */
+  readonly style: TextStyle | null;
+}
+
 /** A page's text with the box of each UTF-16 code unit. */
 export interface TextLayout {
   /** In logical order, with "\n" between lines. A line-end hyphen appears as "-\n". */
@@ -13,12 +27,15 @@ export interface TextLayout {
   readonly rotations: readonly Rotation[];
   /** Set for a scan, whose lines need not be parallel to the page's edges. */
   readonly hasSkewedLines?: boolean;
+  /** Ascending. Text before the first run has no known style. */
+  readonly styleRuns?: readonly TextStyleRun[];
 }
 
 export interface PositionedText {
   readonly text: string;
   /** Null for a generated space or line break. */
   readonly rect: OrientedRect | null;
+  readonly style?: TextStyle | null;
 }
 
 /** Hundredths of a point keep the JSON short. */
@@ -26,11 +43,23 @@ function roundCoordinate(valuePt: number): number {
   return Number.isFinite(valuePt) ? Math.round(valuePt * 100) / 100 : 0;
 }
 
+function isSameStyle(first: TextStyle | null, second: TextStyle | null): boolean {
+  return (
+    first?.sizePt === second?.sizePt &&
+    first?.isBold === second?.isBold &&
+    first?.isItalic === second?.isItalic &&
+    first?.face === second?.face
+  );
+}
+
 export function createTextLayout(glyphs: readonly PositionedText[]): TextLayout {
   const boxes: number[] = [];
   const rotations: Rotation[] = [];
+  const styleRuns: TextStyleRun[] = [];
   let rotation: Rotation = 0;
-  for (const { text, rect } of glyphs) {
+  for (const { text, rect, style = null } of glyphs) {
+    if (rect && !isSameStyle(style, styleRuns.at(-1)?.style ?? null))
+      styleRuns.push({ start: rotations.length, style });
     const box = rect
       ? [rect.x, rect.y, rect.width, rect.height].map(roundCoordinate)
       : [0, 0, 0, 0];
@@ -40,5 +69,5 @@ export function createTextLayout(glyphs: readonly PositionedText[]): TextLayout 
       rotations.push(rotation);
     }
   }
-  return { text: glyphs.map(({ text }) => text).join(''), boxes, rotations };
+  return { text: glyphs.map(({ text }) => text).join(''), boxes, rotations, styleRuns };
 }

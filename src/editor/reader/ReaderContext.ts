@@ -6,7 +6,7 @@ import type { PanelStore } from './PanelStore';
 import type { Workspace } from './Workspace';
 
 /** What lies beneath a document's items. For a notebook, see `createPaperContent`. */
-export type DocumentContent = Pick<PdfPageAdapter, 'pdf' | 'textSource'>;
+export type DocumentContent = Pick<PdfPageAdapter, 'pdf' | 'textSource' | 'structureSource'>;
 
 /**
  * What the features of one view of a document share. Each feature owns the rest of its state.

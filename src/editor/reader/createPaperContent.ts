@@ -1,4 +1,5 @@
 import type { DocumentModel } from '../../documents/DocumentModel';
+import { PAPER_STRUCTURE_SOURCE } from '../../documents/PageStructureSource';
 import { createTextLayout } from '../../domain/text/textLayout';
 import type { DocumentContent } from './ReaderContext';
 
@@ -21,6 +22,7 @@ export function createPaperContent(model: Pick<DocumentModel, 'pages'>): Documen
       getPageLabels: async () => null,
       getEmbeddedAnnotations: async () => [],
     },
+    structureSource: PAPER_STRUCTURE_SOURCE,
     textSource: {
       indexMissingPages: async () => {},
       searchPages: async (_query, _signal, onProgress) => onProgress({ pages: [], fraction: 1 }),

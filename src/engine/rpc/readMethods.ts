@@ -1,6 +1,12 @@
 import type { Rect } from '../../domain/geometry/geometry';
 import type { PageGeometry } from '../../domain/geometry/pageGeometry';
-import type { EmbeddedAnnotation, OutlineItem, PdfLink } from '../../domain/pdfContent';
+import type {
+  EmbeddedAnnotation,
+  OutlineItem,
+  PageGraphic,
+  PdfLink,
+} from '../../domain/pdfContent';
+import type { Heading } from '../../domain/structure/headings';
 import type { PageText } from '../../domain/text/pageText';
 import type { TextLayout } from '../../domain/text/textLayout';
 import type { EncodedImage, FormInfo, RequestPriority, TileRequest } from './types';
@@ -41,6 +47,10 @@ export interface ReadMethods {
   getPageGeometries(parameters: PageRange): PageGeometry[];
   /** Disjoint rectangles, in page points, where the page's background is dark. */
   getDarkRegions(parameters: { pageIndex: number }): Promise<Rect[]>;
+  /** The bounding box of everything that a tile shows of the page, or null if it is blank. */
+  getContentBounds(parameters: { pageIndex: number }): Promise<Rect | null>;
+  /** What the page's content draws outside `textRects`. */
+  getGraphics(parameters: { pageIndex: number; textRects: readonly Rect[] }): PageGraphic[];
   renderTile(parameters: TileRequest): Promise<EncodedImage>;
   /** Renders the whole page as displayed, with its rotation, as JPEG or PNG. */
   renderThumbnail(parameters: { pageIndex: number; maxSidePx: number }): Promise<EncodedImage>;
@@ -50,6 +60,8 @@ export interface ReadMethods {
   extractPageTexts(parameters: PageRange): ExtractedPage[];
   getTextLayout(parameters: { pageIndex: number }): ExtractedLayout;
   getOutline(parameters: null): OutlineItem[];
+  /** Null for a page whose text must come from elsewhere: it has none, or some is undecoded. */
+  findHeadings(parameters: PageRange): (Heading[] | null)[];
   /** One label per page, or null when the file defines none. */
   getPageLabels(parameters: null): string[] | null;
   getLinks(parameters: { pageIndex: number }): PdfLink[];
@@ -78,6 +90,12 @@ export const READ_METHODS = {
   getAttachmentNames: { argumentNames: [], priority: 'visible', worker: 'render' },
   getPageGeometries: { argumentNames: RANGE_ARGUMENTS, priority: 'visible', worker: 'render' },
   getDarkRegions: { argumentNames: PAGE_ARGUMENTS, priority: 'visible', worker: 'render' },
+  getContentBounds: { argumentNames: PAGE_ARGUMENTS, priority: 'visible', worker: 'render' },
+  getGraphics: {
+    argumentNames: [...PAGE_ARGUMENTS, 'textRects'],
+    priority: 'visible',
+    worker: 'render',
+  },
   renderTile: { priority: 'visible', worker: 'render' },
   renderThumbnail: {
     argumentNames: [...PAGE_ARGUMENTS, 'maxSidePx'],
@@ -88,6 +106,7 @@ export const READ_METHODS = {
   extractPageTexts: { argumentNames: RANGE_ARGUMENTS, priority: 'visible', worker: 'background' },
   getTextLayout: { argumentNames: PAGE_ARGUMENTS, priority: 'visible', worker: 'render' },
   getOutline: { argumentNames: [], priority: 'prefetch', worker: 'byPageCount' },
+  findHeadings: { argumentNames: RANGE_ARGUMENTS, priority: 'prefetch', worker: 'background' },
   getPageLabels: { argumentNames: [], priority: 'prefetch', worker: 'byPageCount' },
   getLinks: { argumentNames: PAGE_ARGUMENTS, priority: 'visible', worker: 'render' },
   getEmbeddedAnnotations: {

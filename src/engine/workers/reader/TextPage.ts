@@ -2,8 +2,10 @@ import type { Methods } from '@embedpdf/pdfium';
 import type { Rect } from '../../../domain/geometry/geometry';
 import type { Matrix } from '../../../domain/geometry/matrix';
 import { normaliseRotation, type Rotation } from '../../../domain/geometry/pageGeometry';
+import type { TextStyle } from '../../../domain/text/textLayout';
 import type { Pdfium } from '../pdfium/Pdfium';
 import type { LoadedPage } from './PageLoader';
+import { TextStyleReader } from './textStyles';
 
 export const NO_GLYPH = -1;
 
@@ -86,6 +88,22 @@ export class TextPage {
     const fontSize = exports.FPDFText_GetFontSize(handle, glyphIndex);
     exports.FPDFText_GetMatrix(handle, glyphIndex, pdfium.scratch);
     return getTextRotation(getScratchMatrix(pdfium), fontSize);
+  }
+
+  /** Returns a function that gives a glyph's style. Glyphs of one text object share the result. */
+  createStyleGetter(userUnit: number): (glyphIndex: number) => TextStyle | null {
+    const { pdfium, exports, handle } = this;
+    const reader = new TextStyleReader(pdfium, userUnit);
+    let previous = { objectHandle: 0, style: null as TextStyle | null };
+    return (glyphIndex) => {
+      const objectHandle = exports.FPDFText_GetTextObject(handle, glyphIndex);
+      if (objectHandle === previous.objectHandle) return previous.style;
+      const fontSize = exports.FPDFText_GetFontSize(handle, glyphIndex);
+      exports.FPDFText_GetMatrix(handle, glyphIndex, pdfium.scratch);
+      const style = reader.readStyle(objectHandle, fontSize, getScratchMatrix(pdfium));
+      previous = { objectHandle, style };
+      return style;
+    };
   }
 
   close(): void {

@@ -4,7 +4,7 @@ import {
   transformRect,
   type Matrix,
 } from '../../../domain/geometry/matrix';
-import { getUserToPageMatrix } from '../../../domain/geometry/pageGeometry';
+import { getUserToPageMatrix, type Rotation } from '../../../domain/geometry/pageGeometry';
 import { createTextLayout, type PositionedText } from '../../../domain/text/textLayout';
 import type { ExtractedLayout } from '../../rpc/readMethods';
 import type { LoadedPage } from './PageLoader';
@@ -37,6 +37,20 @@ function startsRotatedWord(
   return startsWord && textPage.getRotation(glyphIndex) !== 0;
 }
 
+function positionCharacters(
+  textPage: TextPage,
+  characters: readonly PageCharacter[],
+  matrix: Matrix,
+  rotation: Rotation,
+): PositionedText[] {
+  const getStyle = textPage.createStyleGetter(Math.hypot(matrix[0], matrix[1]));
+  return characters.map(({ text, glyphIndex }) => {
+    if (textPage.isGenerated(glyphIndex)) return { text, rect: null };
+    const rect = { ...transformRect(matrix, textPage.getBox(glyphIndex)), rotation };
+    return { text, rect, style: getStyle(glyphIndex) };
+  });
+}
+
 function readSection(
   page: LoadedPage,
   { rotation, userToUpright }: TextDirection,
@@ -46,14 +60,7 @@ function readSection(
   const characters = readCharacters(textPage);
   const text = joinCharacters(characters);
   const matrix = userToPage && multiplyMatrices(invertMatrix(userToUpright), userToPage);
-  const glyphs = matrix
-    ? characters.map(({ text, glyphIndex }) => ({
-        text,
-        rect: textPage.isGenerated(glyphIndex)
-          ? null
-          : { ...transformRect(matrix, textPage.getBox(glyphIndex)), rotation },
-      }))
-    : [];
+  const glyphs = matrix ? positionCharacters(textPage, characters, matrix, rotation) : [];
   const isUpright = !characters.some((_, index) => startsRotatedWord(textPage, characters, index));
   const hasUndecodedText = containsUndecodedText(textPage, characters, text);
   textPage.close();

@@ -9,6 +9,7 @@ import { renderWithFreeText, type TextLayoutProvider } from '../rendering/freeTe
 import { renderFingerprint } from '../rendering/renderFingerprint';
 import { readAnnotationText } from '../reader/annotationText';
 import { readEmbeddedAnnotations } from '../reader/embeddedAnnotations';
+import { readHeadings } from '../reader/readHeadings';
 import { readLinks, readOutline, readPageLabels } from '../reader/navigation';
 import { DEFAULT_FRAME } from '../reader/PageFrames';
 import {
@@ -18,7 +19,13 @@ import {
   type PageLoader,
 } from '../reader/PageLoader';
 import { readContentText, readTextLayout } from '../reader/pageText';
-import { readDarkRegions, renderThumbnail, renderTile } from '../rendering/renderPage';
+import {
+  readContentBounds,
+  readDarkRegions,
+  readGraphics,
+  renderThumbnail,
+  renderTile,
+} from '../rendering/renderPage';
 import { isScannedPage } from './isScannedPage';
 
 function countSignatures({ pdfium: { api }, handle }: PdfiumFile): number {
@@ -101,10 +108,14 @@ export function createReadMethods(
       renderUncachedPage(pageIndex, (page) => encodeImage(renderThumbnail(page, maxSidePx))),
     renderFingerprint: ({ pageIndex }) => loader.visitPage(pageIndex, renderFingerprint),
     getDarkRegions: ({ pageIndex }) => renderUncachedPage(pageIndex, readDarkRegions),
+    getContentBounds: ({ pageIndex }) => renderUncachedPage(pageIndex, readContentBounds),
+    getGraphics: ({ pageIndex, textRects }) =>
+      loader.visitPage(pageIndex, (page) => readGraphics(page, textRects)),
     extractPageTexts: (range) =>
       listPageIndexes(range, pageCount).map((index) => loader.visitPage(index, extractPage)),
     getTextLayout: ({ pageIndex }) => loader.visitPage(pageIndex, readTextLayout),
     getOutline: () => readOutline(loader),
+    findHeadings: (range) => readHeadings(loader, range),
     getPageLabels: () => readPageLabels(loader.file),
     getLinks: ({ pageIndex }) => readLinks(loader, pageIndex),
     getEmbeddedAnnotations: (range) =>

@@ -4,15 +4,17 @@ import {
   getFrameGeometry,
   getSourceRect,
 } from '../../../domain/geometry/pageGeometry';
+import type { PageGraphic } from '../../../domain/pdfContent';
 import { PdfError, type TileRequest } from '../../rpc/types';
 import type { Bitmap } from '../pdfium/Bitmap';
 import { findDarkRegions } from './darkRegions';
+import { findContentBounds, findGraphics } from './graphics';
 import type { LoadedPage } from '../reader/PageLoader';
+import { readBars } from '../reader/readBars';
 import { loadWidgets, runWithWidgetOverride } from './widgetOverride';
 
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
-const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
 const FPDF_BITMAP_BGRA = 4;
 const OPAQUE_WHITE = 0xffffffff;
 
@@ -29,6 +31,7 @@ function renderRegion(
   pageSizePx: Size,
   quarterTurns: number,
   { x, y, width, height }: Rect,
+  hasAnnotations = true,
 ): Bitmap {
   const { pdfium, handle, formHandle } = page;
   const { api } = pdfium;
@@ -41,8 +44,10 @@ function renderRegion(
   api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
   const placement = [-x, -y, pageSizePx.width, pageSizePx.height, quarterTurns] as const;
   loadWidgets(page);
-  api.FPDF_RenderPageBitmap(bitmap, handle, ...placement, RENDER_FLAGS);
-  if (formHandle !== 0) api.FPDF_FFLDraw(formHandle, bitmap, handle, ...placement, RENDER_FLAGS);
+  const flags = FPDF_REVERSE_BYTE_ORDER | (hasAnnotations ? FPDF_ANNOT : 0);
+  api.FPDF_RenderPageBitmap(bitmap, handle, ...placement, flags);
+  if (hasAnnotations && formHandle !== 0)
+    api.FPDF_FFLDraw(formHandle, bitmap, handle, ...placement, flags);
   api.FPDFBitmap_Destroy(bitmap);
   return {
     width,
@@ -65,12 +70,27 @@ export function renderTile(
   return widgetOverride ? runWithWidgetOverride(page, widgetOverride, render) : render();
 }
 
+function getPageSize(page: LoadedPage): Size {
+  return getSourceRect(getFrameGeometry(page.getFrame()));
+}
+
+function renderUnrotatedPage(page: LoadedPage, scale: number, hasAnnotations = true): Bitmap {
+  const sizePx = scaleSize(getPageSize(page), scale);
+  const quarterTurns = ((360 - page.getFrame().rotation) / 90) % 4;
+  return renderRegion(page, sizePx, quarterTurns, { x: 0, y: 0, ...sizePx }, hasAnnotations);
+}
+
 export function readDarkRegions(page: LoadedPage): Rect[] {
-  const sizePt = getSourceRect(getFrameGeometry(page.getFrame()));
-  return findDarkRegions(sizePt, (pixelsPerPoint) => {
-    const pixelRect = { x: 0, y: 0, ...scaleSize(sizePt, pixelsPerPoint) };
-    return renderTile(page, { pixelsPerPoint, pixelRect });
-  });
+  return findDarkRegions(getPageSize(page), (scale) => renderUnrotatedPage(page, scale));
+}
+
+export function readContentBounds(page: LoadedPage): Rect | null {
+  return findContentBounds(getPageSize(page), (scale) => renderUnrotatedPage(page, scale));
+}
+
+export function readGraphics(page: LoadedPage, textRects: readonly Rect[]): PageGraphic[] {
+  const renderImage = (scale: number): Bitmap => renderUnrotatedPage(page, scale, false);
+  return [...findGraphics(getPageSize(page), textRects, renderImage), ...readBars(page)];
 }
 
 export function renderThumbnail(page: LoadedPage, maxSidePx: number): Bitmap {

@@ -1,0 +1,56 @@
+import type { Matrix } from '../../../domain/geometry/matrix';
+import type { TextStyle } from '../../../domain/text/textLayout';
+import type { Pdfium } from '../pdfium/Pdfium';
+
+const FPDF_TEXTRENDERMODE_FILL_STROKE = 2;
+const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
+const ITALIC_FLAG = 0x40;
+const FORCE_BOLD_FLAG = 0x40000;
+// A descriptor's weight is often derived from a wrong stem width, so the font's name decides.
+const BOLD_NAME = /bold|black|heavy|demi|-medi(?!um)|[-.]bd|^(?:cm|sf|ec)(?:bx|b\d|ssbx|sx|bi)/i;
+const ITALIC_NAME = /ital|obli|-it$|^(?:cm|sf|ec)(?:ti|sl|bxti|bi|mi)/i;
+const MONOSPACE_NAME = /mono(?!type)|courier|consol|menlo|nimbusmon|^(?:cm|sf|ec|tx)i?tt/i;
+const MATH_NAME = /math|^(?:cm|lm|tx|px|mt)(?:b?sy|mi|ex)|^ms[ab]m|^eu[fsr]m|^rsfs|^symbol/i;
+
+/** Reads the style of text objects, and each font only once. */
+export class TextStyleReader {
+  private readonly stylesByFont = new Map<number, Omit<TextStyle, 'sizePt'>>();
+
+  constructor(
+    private readonly pdfium: Pdfium,
+    private readonly userUnit: number,
+  ) {}
+
+  /** Returns null for the invisible text of a scan, whose fonts say little about the picture. */
+  readStyle(objectHandle: number, fontSize: number, [a, b, c, d]: Matrix): TextStyle | null {
+    const { api } = this.pdfium;
+    const renderMode = api.FPDFTextObj_GetTextRenderMode(objectHandle);
+    if (renderMode === FPDF_TEXTRENDERMODE_INVISIBLE) return null;
+    const fontStyle = this.readFontStyle(api.FPDFTextObj_GetFont(objectHandle));
+    const sizePt = Math.abs((fontSize * (a * d - b * c)) / Math.hypot(a, b)) * this.userUnit;
+    return {
+      ...fontStyle,
+      sizePt: Math.round(10 * sizePt) / 10 || 0,
+      isBold: fontStyle.isBold || renderMode === FPDF_TEXTRENDERMODE_FILL_STROKE,
+    };
+  }
+
+  private readFontStyle(font: number): Omit<TextStyle, 'sizePt'> {
+    const cachedStyle = this.stylesByFont.get(font);
+    if (cachedStyle) return cachedStyle;
+    const { api } = this.pdfium;
+    const bytes = this.pdfium.readBuffer((...buffer) =>
+      api.FPDFFont_GetBaseFontName(font, ...buffer),
+    );
+    const name = new TextDecoder().decode(bytes.subarray(0, -1)).replace(/^[A-Z]{6}\+/, '');
+    const flags = Math.max(0, api.FPDFFont_GetFlags(font));
+    const textFace = MONOSPACE_NAME.test(name) ? 'monospace' : 'text';
+    const style = {
+      isBold: BOLD_NAME.test(name) || (flags & FORCE_BOLD_FLAG) !== 0,
+      isItalic: ITALIC_NAME.test(name) || (!MATH_NAME.test(name) && (flags & ITALIC_FLAG) !== 0),
+      face: MATH_NAME.test(name) ? 'math' : textFace,
+    } as const;
+    this.stylesByFont.set(font, style);
+    return style;
+  }
+}
