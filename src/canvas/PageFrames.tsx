@@ -28,7 +28,7 @@ export const PageFrames = observer(function PageFrames({
   viewport,
   scene,
 }: PageFramesProps): ReactNode {
-  if (!viewport.isMeasured) return null;
+  if (!viewport.isMeasured || viewport.isReflowed) return null;
   const { idleCamera } = viewport;
   return viewport.listPageIndexes(viewport.screenRect, idleCamera).map((pageIndex) => {
     const pageId = model.pages[pageIndex].id;

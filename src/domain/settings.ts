@@ -44,6 +44,9 @@ export const TOOL_SETTINGS = {
 export const SETTINGS = {
   theme: defineSetting('theme', z.enum(['system', 'light', 'dark']), 'system'),
   isNightMode: defineSetting('isNightMode', z.boolean(), false),
+  isCropEnabled: defineSetting('reading.isCropEnabled', z.boolean(), false),
+  isTwoPageView: defineSetting('reading.isTwoPageView', z.boolean(), false),
+  textViewFontSizeDp: defineSetting('reading.textViewFontSizeDp', positiveNumber, 17),
   /** The last colour of each annotation type. */
   annotationColors: defineSetting('annotationColors', z.record(z.string(), z.optional(color)), {}),
   textStyle: defineSetting('textStyle', z.object({ fontSizePt: positiveNumber, color }), {

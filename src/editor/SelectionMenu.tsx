@@ -41,7 +41,10 @@ export const SelectionMenu = observer(function SelectionMenu({
   const styles = useStyles();
   const [size, setSize] = useState<Size | null>(null);
   const { screenRect } = viewport;
-  const target = viewport.mapRectToScreen(pageIndex, rect);
+  // The text view does not show `rect` where the page has it, so the menu lies at the bottom.
+  const target = viewport.isReflowed
+    ? { ...screenRect, y: GAP_DP, height: screenRect.height }
+    : viewport.mapRectToScreen(pageIndex, rect);
   const isVisible = viewport.isIdle && intersectsRect(target, screenRect);
   useShortcut('cut', () => onCut?.(), isVisible && !!onCut);
   useShortcut('delete', () => onDelete?.(), isVisible && !!onDelete);

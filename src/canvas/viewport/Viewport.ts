@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, reaction } from 'mobx';
+import { compareShallow, makeAutoObservable, observableRef, reaction } from 'mobx';
 import { PixelRatio } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { Page, ReadingPosition } from '../../domain/entities';
@@ -19,6 +19,7 @@ import {
 } from '../../domain/geometry/matrix';
 import { getWritableRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
 import { haveEqualSpace } from '../../domain/pages/page';
+import type { Destination } from '../../domain/pdfContent';
 import type { Unsubscribe } from '../../domain/task';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import {
@@ -29,6 +30,7 @@ import {
   writeCamera,
   type SharedCamera,
 } from './sharedCamera';
+import { getColumnRevealCamera } from './columnCamera';
 import * as pageLayout from './pageLayout';
 import type { Camera, LayoutOptions, PageLayout } from './pageLayout';
 import { ScrollSpeed } from './ScrollSpeed';
@@ -58,6 +60,10 @@ export class Viewport {
   /** The camera when the view was last idle. */
   idleCamera = this.camera;
   isIdle = true;
+  /** True while the text view is shown instead of the pages. */
+  isReflowed = false;
+  /** What the latest jump showed. Unlike the camera, it tells two columns apart. */
+  jumpTarget: Destination | null = null;
   readonly scrollSpeed = new ScrollSpeed();
   private latestCamera = this.camera;
   private jumpCount = 0;
@@ -71,6 +77,7 @@ export class Viewport {
     maxZoom: number,
     private options: LayoutOptions = {},
   ) {
+    this.options = { isTwoPageView: false, ...options };
     this.layout = pageLayout.createPageLayout(model.pages, INITIAL_VIEW_SIZE, options);
     this.sharedCamera = createSharedCamera(this.layout, maxZoom, PixelRatio.get());
     this.dispose = reaction(
@@ -83,6 +90,7 @@ export class Viewport {
         layout: observableRef,
         camera: observableRef,
         idleCamera: observableRef,
+        jumpTarget: observableRef,
         sharedCamera: false,
         scrollSpeed: false,
         dispose: false,
@@ -148,6 +156,11 @@ export class Viewport {
     );
   }
 
+  /** Returns the top left of the view, in the page's points. */
+  getViewOrigin(pageIndex: number): Point {
+    return transformPoint(invertMatrix(this.getPageToScreenMatrix(pageIndex)), { x: 0, y: 0 });
+  }
+
   /** An estimate for a PDF page that is not measured yet. */
   getPageGeometry(pageIndex: number): PageGeometry {
     return pageLayout.getLayoutGeometry(this.layout, pageIndex);
@@ -178,7 +191,7 @@ export class Viewport {
 
   /** Aligns the top of the page, or `point` in page points, with the top of the view. */
   scrollToPage(pageIndex: number, point: Point | null = null): void {
-    this.jumpToPage(pageIndex, ({ layout, camera }) => {
+    this.jumpToPage({ pageIndex, point }, ({ layout, camera }) => {
       const pageRect = pageLayout.getPageScreenRect(layout, camera, pageIndex);
       const target = point
         ? transformPoint(this.getPageToScreenMatrix(pageIndex), point)
@@ -191,7 +204,7 @@ export class Viewport {
 
   /** Scrolls `pageRect` to the centre of the view, along each axis on which it is not fully visible. */
   revealRect(pageIndex: number, pageRect: Rect, marginDp = REVEAL_MARGIN_DP): void {
-    this.jumpToPage(pageIndex, ({ layout: { viewSize }, camera }) => {
+    this.jumpToPage({ pageIndex, point: pageRect }, ({ layout: { viewSize }, camera }) => {
       // The inset absorbs the rounding error of a rectangle that is flush with an edge.
       const rect = inflateRect(this.mapRectToScreen(pageIndex, pageRect), -0.01);
       const center = getRectCenter(rect);
@@ -205,13 +218,25 @@ export class Viewport {
     });
   }
 
+  /** Like `revealRect`, and then zooms out and pans as far as needed to show the column's width. */
+  revealRectInColumn(pageIndex: number, pageRect: Rect, columnRect: Rect): void {
+    this.jumpToPage({ pageIndex, point: pageRect }, ({ layout, camera }) =>
+      getColumnRevealCamera(layout, camera, pageIndex, columnRect, pageRect),
+    );
+    this.revealRect(pageIndex, pageRect);
+  }
+
   /** Ignores a position whose page is no longer in the document. */
   setPosition(position: ReadingPosition): void {
     const pageIndex = this.model.getPageIndex(position.pageId);
     const anchor = { ...position, zoom: Math.min(position.zoom, this.sharedCamera.maxZoom) };
-    this.jumpToPage(pageIndex, ({ layout }) =>
+    this.jumpToPage({ pageIndex }, ({ layout }) =>
       pageLayout.getAnchoredCamera(layout, anchor, pageIndex),
     );
+  }
+
+  setReflowed(isReflowed: boolean): void {
+    this.isReflowed = isReflowed;
   }
 
   setCamera(camera: Camera): void {
@@ -244,7 +269,13 @@ export class Viewport {
 
   /** Keeps the options that `options` omits, and the position of the current page. */
   updateLayoutOptions(options: LayoutOptions): void {
-    this.options = { ...this.options, ...options };
+    const previousOptions = this.options;
+    this.options = { ...previousOptions, ...options };
+    if (!compareShallow(this.options, previousOptions)) this.refreshLayout();
+  }
+
+  /** For a change in the results of `getCropRect`. */
+  refreshLayout(): void {
     this.updateLayout(this.layout.viewSize, this.model.pages);
   }
 
@@ -300,15 +331,21 @@ export class Viewport {
     this.isIdle = true;
   }
 
-  private jumpToPage(pageIndex: number, getCamera: (viewport: Viewport) => Camera): void {
+  /** Without a `point`, the target is the top left of the resulting view. */
+  private jumpToPage(
+    target: Pick<Destination, 'pageIndex'> & Partial<Destination>,
+    getCamera: (viewport: Viewport) => Camera,
+  ): void {
+    const { pageIndex, point } = target;
     if (!(pageIndex in this.model.pages)) return;
     this.focusPage(pageIndex);
     if (!this.isMeasured) {
-      this.pendingJump = () => this.jumpToPage(pageIndex, getCamera);
+      this.pendingJump = () => this.jumpToPage(target, getCamera);
       return;
     }
     this.camera = this.latestCamera;
     this.setCamera(getCamera(this));
+    this.jumpTarget = { pageIndex, point: point === undefined ? this.getViewOrigin(pageIndex) : point };
   }
 
   private updateLayout(viewSize: Size, previousPages: readonly Page[]): void {

@@ -2,6 +2,7 @@
 import type { Point, Rect } from '../geometry/geometry';
 import { invertMatrix, transformPoint, transformRect } from '../geometry/matrix';
 import type { TextRange } from '../text/foldText';
+import { appendRange } from '../text/textSelection';
 import { toBox } from './box';
 import { continuesParagraph, type ContentBlock, type PageStructure } from './pageStructure';
 import { getUprightMatrix } from './textLines';
@@ -84,10 +85,7 @@ export function listFlowRanges(
     if (index < firstIndex || (lastIndex >= 0 && index > lastIndex)) continue;
     const start = index === firstIndex ? startOffset! : line.start;
     const end = index === lastIndex ? endOffset! : line.end;
-    const previous = ranges.at(-1);
-    const isContiguous =
-      previous && previous.end <= start && layout.text.slice(previous.end, start).trim() === '';
-    ranges.push({ start: isContiguous ? ranges.pop()!.start : start, end });
+    appendRange(layout.text, ranges, { start, end });
   }
   return ranges;
 }

@@ -17,6 +17,8 @@ export interface CrossReference {
   /** Tests a line of a page's text, which is cheaper than an analysis of the page. */
   startsTarget(line: string): boolean;
   isTarget(block: ContentBlock): boolean;
+  /** Whether a target counts only if the document has no other. */
+  isWeakTarget?(block: ContentBlock): boolean;
 }
 
 const CONTEXT_LENGTH = 90;
@@ -55,6 +57,7 @@ function findKeyCitation(text: string, offset: number): CrossReference | null {
     queries: [`[${key}]`, `${key}. `].map(foldText),
     isCitation: true,
     startsTarget,
+    isWeakTarget: (block) => !block.text.startsWith('['),
     // A numbered list item is an entry only if it has a year. A sentence can start with a citation.
     isTarget: ({ type, text: entry }) =>
       type !== 'heading' &&

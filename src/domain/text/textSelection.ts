@@ -110,3 +110,10 @@ export function getQuotedText(layout: TextLayout, rects: readonly Rect[]): strin
   });
   return unwrapLines(texts.join(''), layout.text).trim();
 }
+
+/** Adds `range` to `ranges`, as part of the last one if only white space lies between them. */
+export function appendRange(text: string, ranges: TextRange[], range: TextRange): void {
+  const last = ranges.at(-1);
+  const isContiguous = last && last.end <= range.start && text.slice(last.end, range.start).trim() === '';
+  ranges.push(isContiguous ? { start: ranges.pop()!.start, end: range.end } : range);
+}

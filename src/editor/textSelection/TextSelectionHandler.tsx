@@ -20,7 +20,7 @@ import {
 } from '../../domain/text/textSelection';
 import { TOUCH_TARGET_SIZE_DP } from '../../ui';
 import { TextTint } from './TextTint';
-import type { LayoutSource, TextSelectionStore, TextSelection } from './TextSelectionStore';
+import type { LayoutSource, SelectionPart, TextSelectionStore } from './TextSelectionStore';
 import type { PageLayerName, RenderedPage } from '../../canvas/scene/PageOverlay';
 import {
   INPUT_PRIORITY,
@@ -42,10 +42,18 @@ interface Handle {
   getOuterPoint(distanceDp: number): Point;
 }
 
-function listHandles({ layout, range }: TextSelection, scale: number): Handle[] {
+/** Returns the part and the character at one end of a selection. */
+function getEnd(parts: readonly SelectionPart[], edge: keyof TextRange): [SelectionPart, TextRange] {
+  const index = edge === 'start' ? 0 : -1;
+  const part = parts.at(index)!;
+  return [part, getCharacterRange(part.layout, part.ranges.at(index)![edge] + index)];
+}
+
+function listHandles(parts: readonly SelectionPart[], pageIndex: number, scale: number): Handle[] {
   return (['start', 'end'] as const).flatMap((edge) => {
-    const caret = getRangeCaret(layout, range, edge);
-    if (caret === null) return [];
+    const [part] = getEnd(parts, edge);
+    const caret = getRangeCaret(part.layout, part.ranges.at(edge === 'start' ? 0 : -1)!, edge);
+    if (caret === null || part.pageIndex !== pageIndex) return [];
     const [tip, base] = edge === 'start' ? [caret.start, caret.end] : [caret.end, caret.start];
     const getOuterPoint = (distanceDp: number): Point => {
       const fraction = distanceDp / scale / getDistance(tip, base);
@@ -67,17 +75,18 @@ export class TextSelectionHandler implements InputHandler {
 
   get dragTargets(): DragTarget[] {
     const { activeSelection } = this.selection;
-    if (activeSelection === null) return [];
-    const scale = this.editor.viewport.getPageScale(activeSelection.pageIndex);
-    const handles = listHandles(activeSelection, scale);
-    return handles.map((handle) => ({
-      pageIndex: activeSelection.pageIndex,
-      rect: inflateRect(
-        { ...handle.getOuterPoint(HANDLE_RADIUS_DP), width: 0, height: 0 },
-        TOUCH_TARGET_SIZE_DP / 2 / scale,
-      ),
-      beginDrag: (pointer) => this.beginHandleDrag(activeSelection, handles, pointer),
-    }));
+    return (activeSelection ?? []).flatMap(({ pageIndex }, _, parts) => {
+      const scale = this.editor.viewport.getPageScale(pageIndex);
+      const handles = listHandles(parts, pageIndex, scale);
+      return handles.map((handle) => ({
+        pageIndex,
+        rect: inflateRect(
+          { ...handle.getOuterPoint(HANDLE_RADIUS_DP), width: 0, height: 0 },
+          TOUCH_TARGET_SIZE_DP / 2 / scale,
+        ),
+        beginDrag: (pointer: PagePointer) => this.beginHandleDrag(parts, handles, pointer),
+      }));
+    });
   }
 
   handleTap(): boolean {
@@ -102,12 +111,13 @@ export class TextSelectionHandler implements InputHandler {
     return this.beginSelection(pointer, findCharacterAtPoint);
   }
 
-  renderPageLayer(layer: PageLayerName, { pageId, scale }: RenderedPage): ReactNode {
-    if (layer !== 'selection' || this.selection.activeSelection?.pageId !== pageId) return null;
+  renderPageLayer(layer: PageLayerName, { pageIndex, scale }: RenderedPage): ReactNode {
+    const part = layer === 'selection' && this.selection.getPart(pageIndex);
+    if (!part) return null;
     return (
       <>
-        <TextTint rects={this.selection.rects} color={SELECTION_COLOR} />
-        {listHandles(this.selection.activeSelection, scale).map((handle) => (
+        <TextTint rects={part.rects} color={SELECTION_COLOR} />
+        {listHandles(this.selection.activeSelection!, pageIndex, scale).map((handle) => (
           <Group key={handle.edge} color={HANDLE_COLOR}>
             <Line p1={handle.caret.start} p2={handle.caret.end} strokeWidth={2 / scale} />
             <Circle c={handle.getOuterPoint(HANDLE_RADIUS_DP - 1)} r={HANDLE_RADIUS_DP / scale} />
@@ -128,7 +138,7 @@ export class TextSelectionHandler implements InputHandler {
 
   /** The two targets overlap on a short word, so the nearer handle is selected. */
   private beginHandleDrag(
-    { layout, range }: TextSelection,
+    parts: readonly SelectionPart[],
     handles: readonly Handle[],
     pointer: PagePointer,
   ): Drag {
@@ -137,14 +147,12 @@ export class TextSelectionHandler implements InputHandler {
     const { edge } = handles.reduce((first, second) =>
       getHandleDistance(first) < getHandleDistance(second) ? first : second,
     );
-    const [focusOffset, anchorOffset] =
-      edge === 'start' ? [range.start, range.end - 1] : [range.end - 1, range.start];
-    const focusRect = getGlyphRect(layout, focusOffset);
-    const focus = focusRect ? getRectCenter(focusRect) : pointer.point;
-    return this.selection.beginSelectionDrag(
-      pointer,
-      () => getCharacterRange(layout, anchorOffset),
-      focus,
-    );
+    const [focusPart, focusRange] = getEnd(parts, edge);
+    const [anchorPart, anchorRange] = getEnd(parts, edge === 'start' ? 'end' : 'start');
+    const focusRect = getGlyphRect(focusPart.layout, focusRange.start);
+    return this.selection.beginSelectionDrag(pointer, () => anchorRange, {
+      anchorPageIndex: anchorPart.pageIndex,
+      focus: focusRect ? getRectCenter(focusRect) : pointer.point,
+    });
   }
 }

@@ -1,13 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { getRectUnion } from '../../domain/geometry/geometry';
+import { getRectUnion, intersectsRect, type Rect } from '../../domain/geometry/geometry';
 import { unwrapLines } from '../../domain/text/unwrapLines';
 import { IconButton, showError, showToast } from '../../ui';
 import { SelectionMenu } from '../SelectionMenu';
 import { useShortcut } from '../useShortcut';
 import { useServices } from '../../services/AppServices';
 import type { Viewport } from '../../canvas/viewport/Viewport';
-import type { TextSelectionStore } from './TextSelectionStore';
+import type { SelectionPart, TextSelectionStore } from './TextSelectionStore';
 
 interface TextSelectionMenuProps {
   readonly viewport: Viewport;
@@ -40,13 +40,16 @@ export const TextSelectionMenu = observer(function TextSelectionMenu({
   }
 
   useShortcut('copy', copySelection, selection.activeSelection !== null);
-  if (selection.activeSelection === null || selection.isDragging || selection.rects.length === 0)
-    return null;
+  const parts = selection.isDragging ? [] : (selection.activeSelection ?? []);
+  const getScreenRect = ({ pageIndex, rects }: SelectionPart): Rect =>
+    viewport.mapRectToScreen(pageIndex, getRectUnion(rects));
+  const part = parts.find((other) => intersectsRect(getScreenRect(other), viewport.screenRect)) ?? parts.at(0);
+  if (!part) return null;
   return (
     <SelectionMenu
       viewport={viewport}
-      pageIndex={selection.activeSelection.pageIndex}
-      rect={getRectUnion(selection.rects)}
+      pageIndex={part.pageIndex}
+      rect={viewport.mapRectToPage(part.pageIndex, getRectUnion(parts.map(getScreenRect)))}
       label="Selected text"
     >
       {children}

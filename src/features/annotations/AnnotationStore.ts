@@ -1,6 +1,7 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { Editor } from '../../editor/Editor';
 import type { OrientedRect } from '../../domain/geometry/pageGeometry';
+import { createId } from '../../domain/id';
 import {
   ANNOTATION_DEFINITIONS,
   type Annotation,
@@ -118,6 +119,7 @@ export class AnnotationStore {
     pageId: string,
     rects: readonly OrientedRect[],
     fields: TypeFields,
+    mergeKey?: string,
   ): Promise<Annotation> {
     const { model } = this.editor;
     const content = await model.contents.loadContent(pageId);
@@ -128,20 +130,20 @@ export class AnnotationStore {
     const { change, annotation } = isTextMarkupType(newAnnotation.type)
       ? planMarkupChange(content.objects.filter(isAnnotation), newAnnotation)
       : { change: { added: [newAnnotation], removed: [] }, annotation: newAnnotation };
-    model.applyChange(change);
+    model.applyChange(change, mergeKey);
     this.activateAnnotation(annotation);
     return annotation;
   }
 
-  /** Converts the text of `selection` into markup, and clears it. */
+  /** Converts the text of `selection` into one markup per page, in one undo step, and clears it. */
   markSelection(type: TextMarkupType, selection: TextSelectionStore): void {
-    const { activeSelection, rects } = selection;
+    const mergeKey = `markup/${createId()}`;
+    const annotations = (selection.activeSelection ?? []).map(({ pageIndex, layout, rects }) => {
+      const fields = { type, quotedText: getQuotedText(layout, rects) };
+      return this.addAnnotation(this.editor.model.pages[pageIndex].id, rects, fields, mergeKey);
+    });
     selection.clearSelection();
-    if (activeSelection === null || rects.length === 0) return;
-    this.addAnnotation(activeSelection.pageId, rects, {
-      type,
-      quotedText: getQuotedText(activeSelection.layout, rects),
-    }).catch(this.editor.reportError);
+    Promise.all(annotations).catch(this.editor.reportError);
   }
 
   recolorAnnotation(annotation: Annotation, color: string): void {

@@ -6,7 +6,7 @@ import { findCharacterAtPoint, findWordAtPoint } from '../../domain/text/textSel
 import { showError, showToast } from '../../ui';
 import {
   TextSelectionStore,
-  type LayoutSource,
+  type SelectionSources,
 } from '../../editor/textSelection/TextSelectionStore';
 import type { AnnotationStore } from './AnnotationStore';
 import { MarkupTray } from './MarkupTray';
@@ -30,9 +30,9 @@ export class MarkupTool implements Tool {
 
   constructor(
     private readonly annotations: AnnotationStore,
-    private readonly textSource: LayoutSource,
+    private readonly sources: SelectionSources,
   ) {
-    this.draft = new TextSelectionStore(textSource, (error) =>
+    this.draft = new TextSelectionStore(sources, (error) =>
       showError(error, 'Couldn’t mark the text'),
     );
     makeObservable(this, { markupType: observable, activateWithType: action });
@@ -72,9 +72,10 @@ export class MarkupTool implements Tool {
   }
 
   renderPageLayer(layer: PageLayerName, page: RenderedPage): ReactNode {
-    if (layer !== 'markup' || this.draft.activeSelection?.pageId !== page.pageId) return null;
+    const part = layer === 'markup' && this.draft.getPart(page.pageIndex);
+    if (!part) return null;
     const type = this.markupType;
-    const lines = { color: this.annotations.getLastColor(type), rects: this.draft.rects };
+    const lines = { color: this.annotations.getLastColor(type), rects: part.rects };
     return (
       <CommandsNode commands={TEXT_MARKUP_DEFINITIONS[type].listDrawCommands(lines)} page={page} />
     );
@@ -92,7 +93,7 @@ export class MarkupTool implements Tool {
 
   /** A null `type` discards the draft. It is complete only once the page's layout has loaded. */
   private async commitDraft(type: TextMarkupType | null, pageIndex: number): Promise<void> {
-    const [layout] = await Promise.allSettled([this.textSource.loadLayout(pageIndex)]);
+    const [layout] = await Promise.allSettled([this.sources.textSource.loadLayout(pageIndex), this.draft.waitForPages()]);
     if (type === null || layout.status === 'rejected') return this.draft.clearSelection();
     if (layout.value.text.trim() !== '') return this.annotations.markSelection(type, this.draft);
     const { tools } = this.annotations.editor;

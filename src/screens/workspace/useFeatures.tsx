@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { Document } from '../../domain/entities';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
@@ -9,17 +9,21 @@ import {
   useAnnotationStore,
 } from '../../features/annotations/useAnnotationFeature';
 import { useAudioFeature } from '../../features/audio/useAudioFeature';
+import { useColumnFeature } from '../../features/columns/useColumnFeature';
 import { useFormFeature } from '../../features/forms/useFormFeature';
 import { useImageFeature } from '../../features/images/useImageFeature';
 import { useLassoFeature } from '../../features/lasso/useLassoFeature';
 import { useLinkFeature } from '../../features/links/useLinkFeature';
 import { useNavigatorFeature } from '../../features/navigator/useNavigatorFeature';
 import { useNotesFeature } from '../../features/notes/useNotesFeature';
+import { usePageViewFeature } from '../../features/pageView/usePageViewFeature';
 import { useSearchFeature } from '../../features/search/useSearchFeature';
 import { useSignatureFeature } from '../../features/signatures/useSignatureFeature';
 import { useSpaceFeature } from '../../features/space/useSpaceFeature';
 import { useTapeFeature } from '../../features/tape/useTapeFeature';
 import { useTextBoxFeature } from '../../features/textBox/useTextBoxFeature';
+import type { TextViewCallbacks } from '../../features/textView/TextView';
+import { useTextViewFeature } from '../../features/textView/useTextViewFeature';
 import { useZoomWindowFeature } from '../../features/zoomWindow/useZoomWindowFeature';
 import { createSelectionMenuFeature } from './createSelectionMenuFeature';
 import { useDocumentActions } from './useDocumentActions';
@@ -35,13 +39,24 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
   const search = useSearchFeature(reader);
   const annotations = useAnnotationStore(reader);
   const audio = useAudioFeature(reader);
+  const links = useLinkFeature(reader);
+  const textViewCallbacks = useMemo(
+    (): TextViewCallbacks => ({
+      onActivateMark: (mark) => annotations.activateAnnotation(mark),
+      onPressWord: links.showPreview,
+    }),
+    [annotations, links],
+  );
   const signatures = useSignatureFeature(annotations);
   const openBeside = useCallback(({ id }: Document) => workspace.openBeside(id), [workspace]);
   useDocumentTarget(reader, search.store, target);
 
   // Bar buttons, panels, footers and the entries of one menu group appear in this order.
   const allFeatures: ReaderFeature[] = [
+    useTextViewFeature(reader, textViewCallbacks),
     useTextSelectionFeature(reader),
+    useColumnFeature(reader),
+    usePageViewFeature(reader),
     useNavigatorFeature(reader),
     useNotebookPageFeature(editor),
     { ...signatures, appliesTo: 'pdf' },
@@ -61,7 +76,7 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     useSpaceFeature(editor),
     useNightMode(),
     useZoomWindowFeature(editor),
-    useLinkFeature(reader),
+    links,
     useFormFeature(reader, signatures.openSheet),
     search,
   ];

@@ -1,4 +1,6 @@
 // One import per icon: Metro does not tree-shake the package's index.
+import AArrowDown from 'lucide-react-native/icons/a-arrow-down';
+import AArrowUp from 'lucide-react-native/icons/a-arrow-up';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
@@ -8,6 +10,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import BetweenHorizontalStart from 'lucide-react-native/icons/between-horizontal-start';
 import BookMarked from 'lucide-react-native/icons/book-marked';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
@@ -26,6 +29,7 @@ import Combine from 'lucide-react-native/icons/combine';
 import Copy from 'lucide-react-native/icons/copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
+import Crop from 'lucide-react-native/icons/crop';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -98,6 +102,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import TableOfContents from 'lucide-react-native/icons/table-of-contents';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import TextInitial from 'lucide-react-native/icons/text-initial';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Type from 'lucide-react-native/icons/type';
@@ -133,6 +138,7 @@ export const icons = {
   cloudOff: CloudOff,
   copy: Copy,
   cornell: PanelsLeftBottom,
+  crop: Crop,
   cut: Scissors,
   disconnect: LogOut,
   dots: Grip,
@@ -213,7 +219,11 @@ export const icons = {
   swap: ArrowLeftRight,
   tape: RectangleEllipsis,
   text: Type,
+  textLarger: AArrowUp,
+  textSmaller: AArrowDown,
+  textView: TextInitial,
   trash: Trash,
+  twoPages: BookOpen,
   underline: Underline,
   undo: Undo2,
   upload: Upload,

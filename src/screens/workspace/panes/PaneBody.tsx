@@ -34,17 +34,18 @@ export const PaneBody = observer(function PaneBody({
   const features = view?.features ?? [];
   const editor = view?.reader.editor ?? null;
   const viewport = editor?.viewport;
+  const isReflowed = viewport?.isReflowed;
   const canvasRef = useRef<ComponentRef<typeof View>>(null);
   const isFocused = useIsFocused();
   const handleTouchStart = useEdgeExclusion(editor?.tools);
   useEffect(() => {
-    if (!canvasRef.current || !isFocused || !viewport) return undefined;
+    if (!canvasRef.current || !isFocused || !viewport || isReflowed) return undefined;
     return desktopInput?.subscribeToWheel(canvasRef.current, ({ position, delta, isZooming }) => {
       if (!isZooming) return viewport.scrollBy(delta);
       const scale = Math.exp(clampValue(-delta.y * ZOOM_PER_WHEEL_DP, -2, 2));
       viewport.zoomBy(scale, { x: position.x, y: position.y - padding.top });
     });
-  }, [desktopInput, isFocused, viewport, padding.top]);
+  }, [desktopInput, isFocused, viewport, isReflowed, padding.top]);
 
   const renderSlot = (slot: 'header' | 'sidePanel' | 'footer'): ReactNode => (
     <FeatureSlot key={`${slot}/${view?.key}`} features={features} slot={slot} />

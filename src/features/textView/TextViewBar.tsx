@@ -1,0 +1,56 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SETTINGS } from '../../domain/settings';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import { useSetting } from '../../services/useSetting';
+import { Button, createThemedStyles, IconButton, spacing, Text } from '../../ui';
+
+const FONT_SIZES_DP = [13, 15, 17, 19, 22, 26, 30];
+
+/** Replaces the toolbar in the text view. */
+export const TextViewBar = observer(function TextViewBar({
+  reader: { editor, textSelection },
+}: {
+  readonly reader: ReaderContext;
+}): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [fontSizeDp, saveFontSizeDp] = useSetting(SETTINGS.textViewFontSizeDp);
+  const sizeButtons = [
+    { icon: 'textSmaller', label: 'Smaller text', sizeDp: FONT_SIZES_DP.findLast((size) => size < fontSizeDp) },
+    { icon: 'textLarger', label: 'Larger text', sizeDp: FONT_SIZES_DP.find((size) => size > fontSizeDp) },
+  ] as const;
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.xs }]}>
+      {textSelection.activeSelection ? (
+        <Text variant="caption" color="textMuted" style={styles.hint}>
+          Tap another word to select up to it.
+        </Text>
+      ) : (
+        <View style={styles.tools}>
+          {sizeButtons.map(({ sizeDp, ...button }) => (
+            <IconButton key={button.label} {...button} isDisabled={!sizeDp} onPress={() => sizeDp && saveFontSizeDp(sizeDp)} />
+          ))}
+          <IconButton icon="undo" label="Undo" isDisabled={!editor.model.canUndo} onPress={() => editor.model.undo()} />
+          <IconButton icon="redo" label="Redo" isDisabled={!editor.model.canRedo} onPress={() => editor.model.redo()} />
+        </View>
+      )}
+      <Button variant="secondary" label="Page view" onPress={() => editor.viewport.setReflowed(false)} />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    backgroundColor: colors.background,
+  },
+  tools: { flexDirection: 'row' },
+  hint: { flexShrink: 1, paddingHorizontal: spacing.sm },
+}));
