@@ -137,6 +137,11 @@ export class PdfPageAdapter {
         source.searchPages(foldedQuery, signal, ({ pages, fraction }) =>
           onProgress({ pages: pages.map((hits) => this.mapPageIndex(hits)), fraction }),
         ),
+      findPageBreakMatches: async (foldedQuery) =>
+        (await source.findPageBreakMatches(foldedQuery)).map((match) => ({
+          ...this.mapPageIndex(match),
+          nextPageIndex: this.pageIndexesByPdfIndex[match.nextPageIndex],
+        })),
       loadPageText: async (pageIndex) =>
         this.readPage(pageIndex, PAPER_TEXT, async (pdfIndex, page) =>
           mapBlocks(page, await source.loadPageText(pdfIndex)),

@@ -1,5 +1,6 @@
 import { PageCache } from '../domain/PageCache';
 import { throwIfAborted, type Unsubscribe } from '../domain/task';
+import { findPageBreakMatch, splitQuery, type PageBreakMatch } from '../domain/text/pageBreaks';
 import {
   FAILED_PAGE_TEXT,
   MAX_SCAN_TEXT_LENGTH,
@@ -7,6 +8,7 @@ import {
 } from '../domain/text/pageText';
 import { appendRecognisedLayout, type RecognisedLine } from '../domain/text/recognisedText';
 import type { TextLayout } from '../domain/text/textLayout';
+import { visitInTimeSlices } from '../domain/timeSlices';
 import type { PdfDocument } from '../engine/PdfDocument';
 import type { PageTextSource, SearchProgress, TextCoverage } from './PageTextSource';
 import type { PageTextStore } from './PageTextStore';
@@ -75,6 +77,17 @@ export class FileTextSource implements PageTextSource {
       startBatch = endBatch;
       nextReportTimeMs = Date.now() + REPORT_INTERVAL_MS;
     }
+  }
+
+  async findPageBreakMatches(foldedQuery: string): Promise<PageBreakMatch[]> {
+    const halves = splitQuery(foldedQuery);
+    const pages = halves ? await this.store.listPageEdges(...halves) : [];
+    const matches: PageBreakMatch[] = [];
+    await visitInTimeSlices(pages.keys(), (index) => {
+      const match = findPageBreakMatch(pages, index, foldedQuery);
+      if (match) matches.push(match);
+    });
+    return matches;
   }
 
   async loadPageText(pageIndex: number): Promise<SearchablePage> {

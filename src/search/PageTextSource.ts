@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../domain/task';
+import type { PageBreakMatch } from '../domain/text/pageBreaks';
 import type { SearchablePage } from '../domain/text/pageText';
 import type { TextLayout } from '../domain/text/textLayout';
 import type { PageHitCount } from '../storage/api/search';
@@ -25,6 +26,8 @@ export interface PageTextSource {
     signal: AbortSignal,
     onProgress: (progress: SearchProgress) => void,
   ): Promise<void>;
+  /** Finds the matches that continue from one indexed page onto the next, in page order. */
+  findPageBreakMatches(foldedQuery: string): Promise<PageBreakMatch[]>;
   /** For an indexed page. */
   loadPageText(pageIndex: number): Promise<SearchablePage>;
   /** A caller that only prefetches may ignore the promise. */

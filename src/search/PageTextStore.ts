@@ -1,3 +1,4 @@
+import type { PageEdges } from '../domain/text/pageBreaks';
 import type { PageText, SearchablePage } from '../domain/text/pageText';
 import type { RecognisedLine } from '../domain/text/recognisedText';
 import type { PageHitCount } from '../storage/api/search';
@@ -10,6 +11,8 @@ export interface PageTextStore {
   getPageText(pageIndex: number): Promise<SearchablePage | null>;
   /** Counts on pages `[startIndex, endIndex)`, in page order, and omits pages without a match. */
   countMatches(foldedQuery: string, startIndex: number, endIndex: number): Promise<PageHitCount[]>;
+  /** See `PageTextCache.listPageEdges`. */
+  listPageEdges(foldedTail: string, foldedHead: string): Promise<PageEdges[]>;
   countFailedPages(): Promise<number>;
   /** Makes the failed pages missing. */
   deleteFailedPages(): Promise<void>;

@@ -52,6 +52,7 @@ export function createDiskStore(storage: TextStorage, document: Document): PageT
     getPageText: async (pageIndex) => cache.getPageText((await loadPageIds())[pageIndex]),
     countMatches: (foldedQuery, startIndex, endIndex) =>
       cache.countOccurrences(document.id, foldedQuery, startIndex, endIndex),
+    listPageEdges: (...args) => cache.listPageEdges(document.id, ...args),
     countFailedPages: () => cache.countFailedPages(document.id),
     deleteFailedPages: () => cache.deleteFailedPages(document.id),
     hasText: () => cache.hasText(document.id),

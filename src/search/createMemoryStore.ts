@@ -1,5 +1,6 @@
 import { applyEnteredValues, type EnteredValue } from '../domain/forms/enteredValues';
 import { foldText } from '../domain/text/foldText';
+import { PAGE_EDGE_LENGTH } from '../domain/text/pageBreaks';
 import { getSearchableText, type PageText } from '../domain/text/pageText';
 import { appendRecognisedText, type RecognisedLine } from '../domain/text/recognisedText';
 import { findMatches, listQueryHyphenations, removeHyphens } from '../domain/text/textSearch';
@@ -58,6 +59,18 @@ export function createMemoryStore(
         if (hitCount) hitPages.push({ pageIndex, hitCount });
       });
       return hitPages;
+    },
+    async listPageEdges(foldedTail, foldedHead) {
+      const isMatch = pages.map(
+        (page) =>
+          page?.foldedText.slice(-PAGE_EDGE_LENGTH).includes(foldedTail) ||
+          page?.foldedText.slice(0, PAGE_EDGE_LENGTH).includes(foldedHead),
+      );
+      return pages.flatMap((page, pageIndex) =>
+        page && isMatch.slice(Math.max(0, pageIndex - 2), pageIndex + 3).includes(true)
+          ? { pageIndex, head: page.text.slice(0, PAGE_EDGE_LENGTH), tail: page.text.slice(-PAGE_EDGE_LENGTH) }
+          : [],
+      );
     },
     countFailedPages: async () => pages.filter((page) => page?.source === null).length,
     async deleteFailedPages() {

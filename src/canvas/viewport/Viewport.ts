@@ -46,10 +46,6 @@ const MAX_FOCUS_SCROLL_FRACTION = 0.25;
 /** Lets positions be set before the canvas is measured. */
 const INITIAL_VIEW_SIZE = { width: 400, height: 1 };
 
-export function isZoomedIn({ zoom }: Camera): boolean {
-  return zoom > 1.05;
-}
-
 /** One view of a document: its layout, and a copy of the UI thread's camera. All of it is observable. */
 export class Viewport {
   readonly sharedCamera: SharedCamera;
@@ -263,7 +259,7 @@ export class Viewport {
 
   toggleZoom(focus: Point): void {
     this.animateCamera((camera) =>
-      pageLayout.zoomCamera(camera, isZoomedIn(camera) ? 1 : DOUBLE_TAP_ZOOM, focus, focus),
+      pageLayout.zoomCamera(camera, pageLayout.isZoomedIn(camera) ? 1 : DOUBLE_TAP_ZOOM, focus, focus),
     );
   }
 

@@ -247,6 +247,10 @@ export function getMaxOffset({ viewSize, contentHeightDp }: PageLayout, zoom: nu
   };
 }
 
+export function isZoomedIn({ zoom }: Camera): boolean {
+  return zoom > 1.05;
+}
+
 /** Content that is narrower than the view is centred. */
 export function clampCamera(layout: PageLayout, { x, y, zoom }: Camera): Camera {
   'worklet';

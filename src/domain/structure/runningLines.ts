@@ -1,6 +1,7 @@
 /** Finds running headers and footers, and page and line numbers. */
+import { getRunningKey, PAGE_NUMBER } from '../text/runningText';
 import { getBoxUnion, getHeight, getOverlapX, getOverlapY, type Box } from './box';
-import { getRunningKey, PAGE_NUMBER, parseCaptionLabel } from './labels';
+import { parseCaptionLabel } from './labels';
 import { groupRows, type TextRow } from './rows';
 import { isProse, type TextLine } from './textLines';
 

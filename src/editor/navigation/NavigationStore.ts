@@ -1,7 +1,9 @@
 import { action, computed, makeObservable, observableRef, runInAction } from 'mobx';
 import type { Editor } from '../Editor';
+import { isZoomedIn } from '../../canvas/viewport/pageLayout';
+import { PAPER_STRUCTURE_SOURCE } from '../../documents/PageStructureSource';
 import type { Page, ReadingPosition } from '../../domain/entities';
-import { clampValue, getDistance, type Rect } from '../../domain/geometry/geometry';
+import { clampValue, containsPoint, getDistance, getRectCenter, type Rect } from '../../domain/geometry/geometry';
 import { invertMatrix, transformPoint, transformRect } from '../../domain/geometry/matrix';
 import { getDisplayedSize, getPageToDisplayMatrix } from '../../domain/geometry/pageGeometry';
 import type { Destination } from '../../domain/pdfContent';
@@ -28,10 +30,12 @@ interface Jump {
 export class NavigationStore {
   pageLabels: PageLabels = null;
   private jumps: readonly Jump[] = [];
+  private revealCount = 0;
 
   constructor(
     private readonly editor: Pick<Editor, 'model' | 'viewport' | 'pageMeasurer'>,
     private readonly onJump: () => void,
+    private readonly structureSource = PAPER_STRUCTURE_SOURCE,
   ) {
     makeObservable<this, 'jumps'>(this, {
       pageLabels: observableRef,
@@ -111,10 +115,19 @@ export class NavigationStore {
     );
   }
 
-  /** Unlike `jumpTo`, this scrolls only if `rect` is out of view. */
-  revealRect(pageIndex: number, rect: Rect): Promise<void> {
+  /** Unlike `jumpTo`, this scrolls only if `rect`, or the width of its column, is out of view. */
+  async revealRect(pageIndex: number, rect: Rect): Promise<void> {
+    const { viewport } = this.editor;
+    const revealCount = ++this.revealCount;
+    // A page that cannot be analysed shows its own error.
+    const [structure] = await Promise.allSettled(
+      isZoomedIn(viewport.camera) ? [this.structureSource.loadStructure(pageIndex)] : [],
+    );
+    if (revealCount !== this.revealCount) return;
+    const columns = structure?.status === 'fulfilled' ? structure.value.columns : [];
+    const column = columns.findLast((other) => containsPoint(other, getRectCenter(rect)));
     return this.performJump(pageIndex, true, () =>
-      this.editor.viewport.revealRect(pageIndex, rect),
+      column ? viewport.revealRectInColumn(pageIndex, rect, column) : viewport.revealRect(pageIndex, rect),
     );
   }
 

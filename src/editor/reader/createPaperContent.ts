@@ -26,6 +26,7 @@ export function createPaperContent(model: Pick<DocumentModel, 'pages'>): Documen
     textSource: {
       indexMissingPages: async () => {},
       searchPages: async (_query, _signal, onProgress) => onProgress({ pages: [], fraction: 1 }),
+      findPageBreakMatches: async () => [],
       loadPageText: async () => ({ text: '', blocks: [] }),
       loadLayout: async () => EMPTY_LAYOUT,
       getLoadedLayout: () => EMPTY_LAYOUT,

@@ -5,8 +5,8 @@ import {
   getFitZoom,
   getScreenRect,
 } from '../../canvas/viewport/columnCamera';
-import { clampCamera, type Camera } from '../../canvas/viewport/pageLayout';
-import { isZoomedIn, type Viewport } from '../../canvas/viewport/Viewport';
+import { clampCamera, isZoomedIn, type Camera } from '../../canvas/viewport/pageLayout';
+import type { Viewport } from '../../canvas/viewport/Viewport';
 import type { PageStructureSource } from '../../documents/PageStructureSource';
 import { getRectIntersection, type Rect } from '../../domain/geometry/geometry';
 import { findNearestBlock } from '../../domain/structure/readingOrder';

@@ -13,6 +13,8 @@ export interface SourceSearch {
   loadSnippet(pageIndex: number, indexInPage: number): Promise<Snippet>;
   /** Returns the line rectangles of each hit on the page, in page points. */
   loadHitRects(pageIndex: number): Promise<OrientedRect[][]>;
+  /** Returns the rest of the previous page's last hit, if it continues on `pageIndex`. */
+  loadContinuedRects?(pageIndex: number): Promise<OrientedRect[]>;
 }
 
 /** One kind of searchable content in a document, such as a PDF's text or the text boxes. */

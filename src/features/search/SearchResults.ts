@@ -111,6 +111,12 @@ export class SearchResults {
     return rectLists.flat();
   }
 
+  /** Returns the rest of the previous page's last hit, if it continues on `pageIndex`. */
+  async loadContinuedRects(pageIndex: number): Promise<OrientedRect[]> {
+    const rectLists = this.searches.flatMap((search) => search.loadContinuedRects?.(pageIndex) ?? []);
+    return (await Promise.all(rectLists)).flat();
+  }
+
   loadSnippet({ pageIndex, indexInPage }: SearchHit): Promise<Snippet> {
     const hitIndex = this.countHitsBeforePage(pageIndex) + indexInPage;
     const { sourceIndex, firstHitIndex } = this.getGroupOfHit(hitIndex);

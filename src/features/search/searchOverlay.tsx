@@ -23,9 +23,13 @@ const PageHighlights = observer(function PageHighlights({
 }: PageHighlightsProps): ReactNode {
   // A page whose layout cannot be read shows its own error.
   const { value: rectsByHit } = useAsyncValue(
-    useCallback(() => results.loadHitRects(pageIndex), [results, pageIndex]),
+    useCallback(
+      async () => [await results.loadContinuedRects(pageIndex), ...(await results.loadHitRects(pageIndex))],
+      [results, pageIndex],
+    ),
   );
-  const firstHitIndex = results.countHitsBeforePage(pageIndex);
+  // The first entry is the rest of the previous hit.
+  const firstHitIndex = results.countHitsBeforePage(pageIndex) - 1;
   const activeRects = rectsByHit?.[(search.activeHitIndex ?? -1) - firstHitIndex];
   // Hits in one text box share its rectangle, which is tinted once.
   const otherRects = new Set(rectsByHit?.flat());
@@ -43,7 +47,7 @@ export function createSearchOverlay(search: SearchStore): PageOverlay {
     renderPageLayer(layer, { pageIndex }) {
       if (layer !== 'selection' || search.scope !== 'pageText') return null;
       const { results } = search;
-      const hitCount = results?.countHitsOnPage(pageIndex) ?? 0;
+      const hitCount = results ? results.countHitsOnPage(pageIndex - 1) + results.countHitsOnPage(pageIndex) : 0;
       // The key reloads the rectangles when another source reports the page.
       return (
         results &&

@@ -7,6 +7,7 @@ import { useServices } from '../../services/AppServices';
 import type { Storage } from '../../storage/api/Storage';
 import { DocumentRecognition } from './DocumentRecognition';
 import type { HitSource } from './HitSource';
+import { createPageBreakHitSource } from './pageBreakHits';
 import { createPageTextHitSource } from './pageTextHits';
 import { createSearchOverlay } from './searchOverlay';
 import { SearchStore } from './SearchStore';
@@ -39,7 +40,7 @@ function useBackgroundIndexing({ editor, textSource }: ReaderContext): void {
 /** A PDF's text boxes are found in the Notes tab. */
 function listHitSources({ editor, textSource }: ReaderContext, storage: Storage): HitSource[] {
   return editor.session.document.kind === 'pdf'
-    ? [createPageTextHitSource(textSource)]
+    ? [createPageTextHitSource(textSource), createPageBreakHitSource(textSource)]
     : [createTextBoxHitSource(editor.model, storage.items)];
 }
 

@@ -1,4 +1,5 @@
 import type { Document, Folder } from '../../domain/entities';
+import type { PageEdges } from '../../domain/text/pageBreaks';
 import type { PageText, SearchablePage } from '../../domain/text/pageText';
 
 export interface PageHitCount {
@@ -35,6 +36,11 @@ export interface PageTextCache {
     startPageIndex: number,
     endPageIndex: number,
   ): Promise<PageHitCount[]>;
+  /**
+   * Returns, in order, the pages of the file within two of one whose folded text has `foldedTail`
+   * near its end or `foldedHead` near its start.
+   */
+  listPageEdges(documentId: string, foldedTail: string, foldedHead: string): Promise<PageEdges[]>;
   /** Counts the file's own annotations on the indexed pages. */
   countEmbeddedAnnotations(documentId: string): Promise<number>;
   /** True when a cached page has text other than white space. */

@@ -1,3 +1,4 @@
+import { PAGE_EDGE_LENGTH } from '../../domain/text/pageBreaks';
 import type { PageHitCount, PageTextCache } from '../api/search';
 import type { Database } from '../database/Database';
 import { sql, type Query } from '../database/sql';
@@ -83,6 +84,20 @@ export function createPageTextCache(database: Database): PageTextCache {
       }
       return pages;
     },
+
+    // As a blob, a text's end is found without decoding all of it.
+    listPageEdges: (documentId, foldedTail, foldedHead) =>
+      database.selectRows(sql`
+        SELECT json_object('pageIndex', pdf_page_index, 'head', substr(text, 1, ${PAGE_EDGE_LENGTH}),
+          'tail', substr(text, ${-PAGE_EDGE_LENGTH}))
+        FROM pages CROSS JOIN page_texts USING (page_key)
+        WHERE document_id = ${documentId} AND +pdf_page_index IN (
+          SELECT pdf_page_index + value
+          FROM pages CROSS JOIN folded_page_texts USING (page_key) CROSS JOIN json_each('[-2,-1,0,1,2]')
+          WHERE document_id = ${documentId} AND (
+            instr(substr(CAST(text AS BLOB), ${-2 * PAGE_EDGE_LENGTH}), CAST(${foldedTail} AS BLOB))
+            OR instr(substr(text, 1, ${PAGE_EDGE_LENGTH}), ${foldedHead})))
+        ORDER BY pdf_page_index`),
 
     countEmbeddedAnnotations: (documentId) =>
       database.selectNumber(sql`
