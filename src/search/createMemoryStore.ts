@@ -68,7 +68,11 @@ export function createMemoryStore(
       );
       return pages.flatMap((page, pageIndex) =>
         page && isMatch.slice(Math.max(0, pageIndex - 2), pageIndex + 3).includes(true)
-          ? { pageIndex, head: page.text.slice(0, PAGE_EDGE_LENGTH), tail: page.text.slice(-PAGE_EDGE_LENGTH) }
+          ? {
+              pageIndex,
+              head: page.text.slice(0, PAGE_EDGE_LENGTH),
+              tail: page.text.slice(-PAGE_EDGE_LENGTH),
+            }
           : [],
       );
     },

@@ -259,7 +259,12 @@ export class Viewport {
 
   toggleZoom(focus: Point): void {
     this.animateCamera((camera) =>
-      pageLayout.zoomCamera(camera, pageLayout.isZoomedIn(camera) ? 1 : DOUBLE_TAP_ZOOM, focus, focus),
+      pageLayout.zoomCamera(
+        camera,
+        pageLayout.isZoomedIn(camera) ? 1 : DOUBLE_TAP_ZOOM,
+        focus,
+        focus,
+      ),
     );
   }
 
@@ -341,7 +346,10 @@ export class Viewport {
     }
     this.camera = this.latestCamera;
     this.setCamera(getCamera(this));
-    this.jumpTarget = { pageIndex, point: point === undefined ? this.getViewOrigin(pageIndex) : point };
+    this.jumpTarget = {
+      pageIndex,
+      point: point === undefined ? this.getViewOrigin(pageIndex) : point,
+    };
   }
 
   private updateLayout(viewSize: Size, previousPages: readonly Page[]): void {

@@ -57,5 +57,9 @@ export function getColumnRevealCamera(
   if (maxX >= COLUMN_PADDING_DP)
     return { ...camera, x: camera.x + x - clampValue(x, COLUMN_PADDING_DP, maxX) };
   const { y } = getScreenRect(layout, camera, pageIndex, target);
-  return getFitCamera(layout, camera, pageIndex, column, { fromY: y, toY: y, maxZoom: camera.zoom });
+  return getFitCamera(layout, camera, pageIndex, column, {
+    fromY: y,
+    toY: y,
+    maxZoom: camera.zoom,
+  });
 }

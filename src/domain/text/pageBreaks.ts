@@ -49,7 +49,9 @@ function listRunningLengths(lines: readonly string[], otherEdges: readonly strin
       PAGE_NUMBER.test(line) ||
       (index === 0 && NUMBERED_HEADER.test(line)) ||
       (key !== '' &&
-        otherEdges.some((other) => other.slice(0, MAX_RUNNING_LINE_COUNT).some((text) => getRunningKey(text) === key)));
+        otherEdges.some((other) =>
+          other.slice(0, MAX_RUNNING_LINE_COUNT).some((text) => getRunningKey(text) === key),
+        ));
     if (!isRunning) break;
     lengths.push(lengths[index] + rawLine.length + 1);
   }

@@ -114,6 +114,7 @@ export function getQuotedText(layout: TextLayout, rects: readonly Rect[]): strin
 /** Adds `range` to `ranges`, as part of the last one if only white space lies between them. */
 export function appendRange(text: string, ranges: TextRange[], range: TextRange): void {
   const last = ranges.at(-1);
-  const isContiguous = last && last.end <= range.start && text.slice(last.end, range.start).trim() === '';
+  const isContiguous =
+    last && last.end <= range.start && text.slice(last.end, range.start).trim() === '';
   ranges.push(isContiguous ? { start: ranges.pop()!.start, end: range.end } : range);
 }

@@ -1,9 +1,15 @@
 import { action, computed, makeObservable, observableRef, runInAction } from 'mobx';
 import type { Editor } from '../Editor';
 import { isZoomedIn } from '../../canvas/viewport/pageLayout';
-import { PAPER_STRUCTURE_SOURCE } from '../../documents/PageStructureSource';
+import type { PageStructureSource } from '../../documents/PageStructureSource';
 import type { Page, ReadingPosition } from '../../domain/entities';
-import { clampValue, containsPoint, getDistance, getRectCenter, type Rect } from '../../domain/geometry/geometry';
+import {
+  clampValue,
+  containsPoint,
+  getDistance,
+  getRectCenter,
+  type Rect,
+} from '../../domain/geometry/geometry';
 import { invertMatrix, transformPoint, transformRect } from '../../domain/geometry/matrix';
 import { getDisplayedSize, getPageToDisplayMatrix } from '../../domain/geometry/pageGeometry';
 import type { Destination } from '../../domain/pdfContent';
@@ -35,7 +41,7 @@ export class NavigationStore {
   constructor(
     private readonly editor: Pick<Editor, 'model' | 'viewport' | 'pageMeasurer'>,
     private readonly onJump: () => void,
-    private readonly structureSource = PAPER_STRUCTURE_SOURCE,
+    private readonly getStructureSource?: () => PageStructureSource | undefined,
   ) {
     makeObservable<this, 'jumps'>(this, {
       pageLabels: observableRef,
@@ -120,14 +126,16 @@ export class NavigationStore {
     const { viewport } = this.editor;
     const revealCount = ++this.revealCount;
     // A page that cannot be analysed shows its own error.
-    const [structure] = await Promise.allSettled(
-      isZoomedIn(viewport.camera) ? [this.structureSource.loadStructure(pageIndex)] : [],
-    );
+    const [structure] = await Promise.allSettled([
+      isZoomedIn(viewport.camera) ? this.getStructureSource?.()?.loadStructure(pageIndex) : null,
+    ]);
     if (revealCount !== this.revealCount) return;
-    const columns = structure?.status === 'fulfilled' ? structure.value.columns : [];
+    const columns = structure.status === 'fulfilled' ? (structure.value?.columns ?? []) : [];
     const column = columns.findLast((other) => containsPoint(other, getRectCenter(rect)));
     return this.performJump(pageIndex, true, () =>
-      column ? viewport.revealRectInColumn(pageIndex, rect, column) : viewport.revealRect(pageIndex, rect),
+      column
+        ? viewport.revealRectInColumn(pageIndex, rect, column)
+        : viewport.revealRect(pageIndex, rect),
     );
   }
 

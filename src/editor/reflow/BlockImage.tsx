@@ -51,7 +51,10 @@ export function BlockImage({ reader, block, fontSizeDp, maxWidthDp }: BlockImage
       role="img"
       aria-label={`Figure ${block.text.slice(0, MAX_LABEL_LENGTH)}`.trim()}
       aria-busy={!tile}
-      style={[styles.frame, { width: uprightSize.width * scale, height: uprightSize.height * scale }]}
+      style={[
+        styles.frame,
+        { width: uprightSize.width * scale, height: uprightSize.height * scale },
+      ]}
     >
       {tile && (
         <Image

@@ -25,7 +25,8 @@ function getRelativeSize({ type, sizePt, bodySizePt }: ReflowedBlock): number {
 }
 
 function getWordStyle({ style, isSmall }: Word, fontSize: number): TextStyle | undefined {
-  if (!style?.isBold && !style?.isItalic && style?.face !== 'monospace' && !isSmall) return undefined;
+  if (!style?.isBold && !style?.isItalic && style?.face !== 'monospace' && !isSmall)
+    return undefined;
   return {
     ...(style?.isBold && { fontWeight: '700' }),
     ...(style?.isItalic && { fontStyle: 'italic' }),
@@ -35,7 +36,12 @@ function getWordStyle({ style, isSmall }: Word, fontSize: number): TextStyle | u
 }
 
 /** Shows the words of a paragraph, a heading, a caption or a footnote at the width of its parent. */
-export function BlockText({ block, fontSizeDp, getDecoration, onTouchWord }: BlockTextProps): ReactNode {
+export function BlockText({
+  block,
+  fontSizeDp,
+  getDecoration,
+  onTouchWord,
+}: BlockTextProps): ReactNode {
   const { type, words } = block;
   const isHeading = type === 'heading';
   const fontSize = fontSizeDp * getRelativeSize(block);

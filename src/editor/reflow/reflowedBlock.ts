@@ -4,7 +4,8 @@ import { getStartPoint } from '../../domain/structure/readingOrder';
 import { listBlockWords, type Word } from '../../domain/structure/words';
 
 /** A block with all that showing it needs. It does not retain the page's layout. */
-export interface ReflowedBlock extends ContentBlock, Pick<PageStructure, 'rotation' | 'bodySizePt'> {
+export interface ReflowedBlock
+  extends ContentBlock, Pick<PageStructure, 'rotation' | 'bodySizePt'> {
   readonly pageIndex: number;
   readonly startPoint: Point;
   /** Empty for a figure. */
@@ -18,5 +19,12 @@ export function createReflowedBlock(
 ): ReflowedBlock {
   const { layout, rotation, bodySizePt } = structure;
   const words = block.type === 'figure' ? [] : listBlockWords(layout, block);
-  return { ...block, pageIndex, rotation, bodySizePt, words, startPoint: getStartPoint(structure, block) };
+  return {
+    ...block,
+    pageIndex,
+    rotation,
+    bodySizePt,
+    words,
+    startPoint: getStartPoint(structure, block),
+  };
 }

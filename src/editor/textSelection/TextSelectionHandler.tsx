@@ -43,7 +43,10 @@ interface Handle {
 }
 
 /** Returns the part and the character at one end of a selection. */
-function getEnd(parts: readonly SelectionPart[], edge: keyof TextRange): [SelectionPart, TextRange] {
+function getEnd(
+  parts: readonly SelectionPart[],
+  edge: keyof TextRange,
+): [SelectionPart, TextRange] {
   const index = edge === 'start' ? 0 : -1;
   const part = parts.at(index)!;
   return [part, getCharacterRange(part.layout, part.ranges.at(index)![edge] + index)];

@@ -43,7 +43,8 @@ export const TextSelectionMenu = observer(function TextSelectionMenu({
   const parts = selection.isDragging ? [] : (selection.activeSelection ?? []);
   const getScreenRect = ({ pageIndex, rects }: SelectionPart): Rect =>
     viewport.mapRectToScreen(pageIndex, getRectUnion(rects));
-  const part = parts.find((other) => intersectsRect(getScreenRect(other), viewport.screenRect)) ?? parts.at(0);
+  const part =
+    parts.find((other) => intersectsRect(getScreenRect(other), viewport.screenRect)) ?? parts.at(0);
   if (!part) return null;
   return (
     <SelectionMenu

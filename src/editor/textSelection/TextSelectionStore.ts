@@ -63,7 +63,7 @@ export class TextSelectionStore {
   private version = 0;
 
   constructor(
-    private readonly sources: SelectionSources,
+    private readonly getSources: () => SelectionSources,
     private readonly reportError: (error: unknown) => void,
   ) {
     makeObservable(this, {
@@ -130,19 +130,24 @@ export class TextSelectionStore {
     });
     const updateSelection = async (): Promise<void> => {
       const version = ++this.version;
-      const { textSource } = this.sources;
-      const layout = textSource.getLoadedLayout(pageIndex) ?? (await textSource.loadLayout(pageIndex));
+      const { textSource } = this.getSources();
+      const layout =
+        textSource.getLoadedLayout(pageIndex) ?? (await textSource.loadLayout(pageIndex));
       const anchor = findAnchor(layout);
       let pages: PageRanges[] | null = null;
       if (anchor && pointer && pointer.pageIndex !== pageIndex) {
         const { pageIndex: focusIndex, point } = pointer;
         if (Math.abs(focusIndex - pageIndex) >= MAX_PAGE_COUNT) return;
         const range = findRange(await textSource.loadLayout(focusIndex), getFocus(point), Infinity);
-        pages = range && (await this.loadRanges({ pageIndex, range: anchor }, { pageIndex: focusIndex, range }));
+        pages =
+          range &&
+          (await this.loadRanges({ pageIndex, range: anchor }, { pageIndex: focusIndex, range }));
       }
       if (version !== this.version) return;
       const range =
-        anchor && pointer ? extendRange(layout, anchor, getFocus(pointer.mapToPage(pageIndex))) : anchor;
+        anchor && pointer
+          ? extendRange(layout, anchor, getFocus(pointer.mapToPage(pageIndex)))
+          : anchor;
       this.selectRanges(pages ?? [{ pageIndex, layout, ranges: range ? [range] : [] }]);
     };
     const requestUpdate = (): void => {
@@ -155,7 +160,8 @@ export class TextSelectionStore {
     requestUpdate();
     return {
       move: (latest) => {
-        if (pointer === null && getDistance(start.screenPoint, latest.screenPoint) <= slopDp) return;
+        if (pointer === null && getDistance(start.screenPoint, latest.screenPoint) <= slopDp)
+          return;
         pointer = latest;
         requestUpdate();
       },
@@ -170,7 +176,7 @@ export class TextSelectionStore {
     return Promise.all(
       Array.from({ length: last.pageIndex + 1 - first.pageIndex }, async (_, offset) => {
         const pageIndex = first.pageIndex + offset;
-        const structure = await this.sources.structureSource.loadStructure(pageIndex);
+        const structure = await this.getSources().structureSource.loadStructure(pageIndex);
         const startOffset = offset === 0 ? first.range.start : null;
         const endOffset = pageIndex === last.pageIndex ? last.range.end : null;
         const ranges = listFlowRanges(structure, startOffset, endOffset);

@@ -30,9 +30,9 @@ export class MarkupTool implements Tool {
 
   constructor(
     private readonly annotations: AnnotationStore,
-    private readonly sources: SelectionSources,
+    private readonly getSources: () => SelectionSources,
   ) {
-    this.draft = new TextSelectionStore(sources, (error) =>
+    this.draft = new TextSelectionStore(getSources, (error) =>
       showError(error, 'Couldn’t mark the text'),
     );
     makeObservable(this, { markupType: observable, activateWithType: action });
@@ -93,7 +93,10 @@ export class MarkupTool implements Tool {
 
   /** A null `type` discards the draft. It is complete only once the page's layout has loaded. */
   private async commitDraft(type: TextMarkupType | null, pageIndex: number): Promise<void> {
-    const [layout] = await Promise.allSettled([this.sources.textSource.loadLayout(pageIndex), this.draft.waitForPages()]);
+    const [layout] = await Promise.allSettled([
+      this.getSources().textSource.loadLayout(pageIndex),
+      this.draft.waitForPages(),
+    ]);
     if (type === null || layout.status === 'rejected') return this.draft.clearSelection();
     if (layout.value.text.trim() !== '') return this.annotations.markSelection(type, this.draft);
     const { tools } = this.annotations.editor;

@@ -13,7 +13,6 @@ import { MarkupTool } from './MarkupTool';
 import { NoteSheet } from './NoteSheet';
 import type { Document } from '../../domain/entities';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
-import type { LayoutSource } from '../../editor/textSelection/TextSelectionStore';
 import { usePlacementTools } from './usePlacementTools';
 import { createCommentBadgeOverlay } from './commentBadgeOverlay';
 
@@ -71,7 +70,7 @@ export function useAnnotationFeature(
   onOpenNotebook: (notebook: Document) => void,
 ): ReaderFeature {
   const { storage } = useServices();
-  const { editor, textSource, textSelection } = reader;
+  const { editor, textSelection } = reader;
   const { tools } = editor;
   const comments = useCommentCache(reader);
   const openNotebook = useCallback(
@@ -82,14 +81,10 @@ export function useAnnotationFeature(
     () => new AnnotationHandler(annotations, comments, openNotebook),
     [annotations, comments, openNotebook],
   );
-  const [markupTool] = useState(() => {
-    // The tool stays active when a change of the pages replaces `reader`.
-    const getSource = (): LayoutSource => editor.session.pdfPages?.textSource ?? textSource;
-    return new MarkupTool(annotations, {
-      loadLayout: (pageIndex) => getSource().loadLayout(pageIndex),
-      getLoadedLayout: (pageIndex) => getSource().getLoadedLayout(pageIndex),
-    });
-  });
+  // The tool stays active when a change of the pages replaces `reader`.
+  const [markupTool] = useState(
+    () => new MarkupTool(annotations, () => editor.session.pdfPages ?? reader),
+  );
   const isMarking = tools.isActive(markupTool);
   const [highlightAction, ...lineActions] = TEXT_MARKUP_TYPES.map((type) => ({
     ...MARK_TYPES[type],

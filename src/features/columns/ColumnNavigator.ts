@@ -40,7 +40,11 @@ export class ColumnNavigator {
   }
 
   /** Fits the column at `pointer`, or returns to the page's width if the view is zoomed in. */
-  async toggleFit({ pageIndex, point, screenPoint }: Pick<PagePointer, 'pageIndex' | 'point' | 'screenPoint'>): Promise<void> {
+  async toggleFit({
+    pageIndex,
+    point,
+    screenPoint,
+  }: Pick<PagePointer, 'pageIndex' | 'point' | 'screenPoint'>): Promise<void> {
     const { viewport } = this;
     const wasZoomedIn = isZoomedIn(this.active?.camera ?? viewport.camera);
     this.active = null;
@@ -73,16 +77,25 @@ export class ColumnNavigator {
     if (isSame('zoom') && isSame('x') && isSame('y')) return;
     if (!isSame('zoom')) this.active = null;
     if (!isSame('zoom') && !isZoomedIn(camera)) return;
-    const pages = await Promise.all(viewport.listPageIndexes().map((index) => this.listColumns(index)));
+    const pages = await Promise.all(
+      viewport.listPageIndexes().map((index) => this.listColumns(index)),
+    );
     if (camera !== viewport.idleCamera || !viewport.isIdle) return;
     const getVisibleArea = ({ pageIndex, rect }: PageColumn): number => {
-      const overlap = getRectIntersection(viewport.mapRectToScreen(pageIndex, rect), viewport.screenRect);
+      const overlap = getRectIntersection(
+        viewport.mapRectToScreen(pageIndex, rect),
+        viewport.screenRect,
+      );
       return overlap ? overlap.width * overlap.height : 0;
     };
-    const column = pages.flat().sort((first, second) => getVisibleArea(second) - getVisibleArea(first)).at(0);
+    const column = pages
+      .flat()
+      .sort((first, second) => getVisibleArea(second) - getVisibleArea(first))
+      .at(0);
     const isFitted =
       column &&
-      Math.abs(camera.zoom / getFitZoom(viewport.layout, column.pageIndex, column.rect) - 1) < ZOOM_TOLERANCE;
+      Math.abs(camera.zoom / getFitZoom(viewport.layout, column.pageIndex, column.rect) - 1) <
+        ZOOM_TOLERANCE;
     this.active = column && (isSame('zoom') || isFitted) ? { ...column, camera } : null;
   }
 
@@ -101,7 +114,12 @@ export class ColumnNavigator {
     if (!column || this.active === null) return;
     const rect = getScreenRect(viewport.layout, camera, column.pageIndex, column.rect);
     const topCamera = this.getCamera(column, camera, rect.y, COLUMN_PADDING_DP);
-    const endCamera = this.getCamera(column, camera, rect.y + rect.height, viewHeightDp - COLUMN_PADDING_DP);
+    const endCamera = this.getCamera(
+      column,
+      camera,
+      rect.y + rect.height,
+      viewHeightDp - COLUMN_PADDING_DP,
+    );
     this.showColumn(column, direction < 0 && endCamera.y > topCamera.y ? endCamera : topCamera);
   }
 
@@ -110,8 +128,12 @@ export class ColumnNavigator {
     return columns.map((rect, columnIndex) => ({ pageIndex, columnIndex, rect }));
   }
 
-  private async findAdjacentColumn(from: PageColumn, direction: 1 | -1): Promise<PageColumn | undefined> {
-    let column = (await this.listColumns(from.pageIndex))[from.columnIndex + direction] as PageColumn | undefined;
+  private async findAdjacentColumn(
+    from: PageColumn,
+    direction: 1 | -1,
+  ): Promise<PageColumn | undefined> {
+    let column = (await this.listColumns(from.pageIndex))[from.columnIndex + direction] as
+      PageColumn | undefined;
     for (let distance = 1; !column && distance <= MAX_SKIPPED_PAGE_COUNT; distance++) {
       const pageIndex = from.pageIndex + direction * distance;
       if (pageIndex < 0 || pageIndex >= this.viewport.layout.pageCount) break;
@@ -120,9 +142,18 @@ export class ColumnNavigator {
     return column;
   }
 
-  private getCamera({ pageIndex, rect }: PageColumn, camera: Camera, fromY: number, toY: number): Camera {
+  private getCamera(
+    { pageIndex, rect }: PageColumn,
+    camera: Camera,
+    fromY: number,
+    toY: number,
+  ): Camera {
     const { layout, sharedCamera } = this.viewport;
-    return getFitCamera(layout, camera, pageIndex, rect, { fromY, toY, maxZoom: sharedCamera.maxZoom });
+    return getFitCamera(layout, camera, pageIndex, rect, {
+      fromY,
+      toY,
+      maxZoom: sharedCamera.maxZoom,
+    });
   }
 
   private showColumn(column: PageColumn, camera: Camera): void {

@@ -8,13 +8,18 @@ import { ColumnNavigator } from './ColumnNavigator';
 const EDGE_WIDTH_FRACTION = 0.18;
 const MAX_EDGE_WIDTH_DP = 120;
 
-function createColumnHandler({ editor, reportError }: ReaderContext, columns: ColumnNavigator): InputHandler {
+function createColumnHandler(
+  { editor, reportError }: ReaderContext,
+  columns: ColumnNavigator,
+): InputHandler {
   return {
     priority: INPUT_PRIORITY.columns,
     handleTap({ screenPoint: { x }, pointerType }) {
       const { width } = editor.viewport.screenRect;
-      const isAtEdge = Math.min(x, width - x) < Math.min(MAX_EDGE_WIDTH_DP, EDGE_WIDTH_FRACTION * width);
-      const isStep = isAtEdge && pointerType === 'touch' && editor.tools.isReading && columns.hasActiveColumn;
+      const isAtEdge =
+        Math.min(x, width - x) < Math.min(MAX_EDGE_WIDTH_DP, EDGE_WIDTH_FRACTION * width);
+      const isStep =
+        isAtEdge && pointerType === 'touch' && editor.tools.isReading && columns.hasActiveColumn;
       if (isStep) columns.step(x > width / 2 ? 1 : -1).catch(reportError);
       return isStep;
     },
@@ -30,7 +35,10 @@ function createColumnHandler({ editor, reportError }: ReaderContext, columns: Co
 export function useColumnFeature(reader: ReaderContext): EditorFeature {
   const { editor, structureSource } = reader;
   const { viewport } = editor;
-  const columns = useMemo(() => new ColumnNavigator(viewport, structureSource), [viewport, structureSource]);
+  const columns = useMemo(
+    () => new ColumnNavigator(viewport, structureSource),
+    [viewport, structureSource],
+  );
   useEffect(
     () =>
       reaction(

@@ -12,7 +12,10 @@ import { INPUT_PRIORITY, type InputHandler } from '../../editor/tools/InputHandl
 /** Tried in order, so that the nearest of several small links takes precedence. */
 const TAP_TOLERANCES_DP = [0, 3, 6, 10];
 
-export function findTappedLink(links: readonly PdfLink[], { point, scale }: Pick<PagePointer, 'point' | 'scale'>): PdfLink | null {
+export function findTappedLink(
+  links: readonly PdfLink[],
+  { point, scale }: Pick<PagePointer, 'point' | 'scale'>,
+): PdfLink | null {
   for (const toleranceDp of TAP_TOLERANCES_DP) {
     const link = links.findLast(({ rect }) =>
       containsPoint(inflateRect(rect, toleranceDp / scale), point),

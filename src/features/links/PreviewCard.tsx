@@ -7,7 +7,16 @@ import { transformPoint } from '../../domain/geometry/matrix';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { BlockImage } from '../../editor/reflow/BlockImage';
 import { BlockText } from '../../editor/reflow/BlockText';
-import { Button, createThemedStyles, IconButton, radii, shadows, spacing, Text, useBackHandler } from '../../ui';
+import {
+  Button,
+  createThemedStyles,
+  IconButton,
+  radii,
+  shadows,
+  spacing,
+  Text,
+  useBackHandler,
+} from '../../ui';
 import type { PreviewOrigin, PreviewStore } from './PreviewStore';
 
 const MAX_WIDTH_DP = 480;
@@ -18,7 +27,10 @@ const MENU_CLEARANCE_DP = 92;
 const HANDLE_CLEARANCE_DP = 30;
 
 /** Places the card on the side of the pressed word that has more room. */
-function getPlacement(viewport: Viewport, { pageIndex, point }: PreviewOrigin): ViewStyle & { width: number } {
+function getPlacement(
+  viewport: Viewport,
+  { pageIndex, point }: PreviewOrigin,
+): ViewStyle & { width: number } {
   const view = viewport.screenRect;
   const width = Math.min(MAX_WIDTH_DP, view.width - 2 * spacing.sm);
   if (viewport.isReflowed)
@@ -28,7 +40,12 @@ function getPlacement(viewport: Viewport, { pageIndex, point }: PreviewOrigin): 
   const top = y + (y < MENU_CLEARANCE_DP ? MENU_CLEARANCE_DP : HANDLE_CLEARANCE_DP);
   const [heightAbove, heightBelow] = [y - MENU_CLEARANCE_DP, view.height - top];
   const maxHeight = Math.min(MAX_HEIGHT_DP, Math.max(heightAbove, heightBelow) - spacing.sm);
-  return { left, width, maxHeight, ...(heightAbove > heightBelow ? { bottom: view.height - heightAbove } : { top }) };
+  return {
+    left,
+    width,
+    maxHeight,
+    ...(heightAbove > heightBelow ? { bottom: view.height - heightAbove } : { top }),
+  };
 }
 
 interface PreviewCardProps {
@@ -36,7 +53,10 @@ interface PreviewCardProps {
   readonly store: PreviewStore;
 }
 
-export const PreviewCard = observer(function PreviewCard({ reader, store }: PreviewCardProps): ReactNode {
+export const PreviewCard = observer(function PreviewCard({
+  reader,
+  store,
+}: PreviewCardProps): ReactNode {
   const styles = useStyles();
   const { editor, navigation, textSelection } = reader;
   const { preview } = store;

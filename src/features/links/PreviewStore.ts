@@ -30,7 +30,8 @@ export class PreviewStore {
     this.closePreview();
     const { signal } = (this.controller = new AbortController());
     this.findPreview(origin, signal).then(
-      (preview) => signal.aborted || runInAction(() => (this.preview = preview && { ...preview, origin })),
+      (preview) =>
+        signal.aborted || runInAction(() => (this.preview = preview && { ...preview, origin })),
       (error: unknown) => isAbortError(error) || this.reader.reportError(error),
     );
   }
@@ -50,6 +51,8 @@ export class PreviewStore {
     if (target?.type === 'internal') return loadLinkPreview(this.reader, target.destination);
     const offset = findGlyphOffset(layout, point, MAX_TEXT_DISTANCE_DP / scale);
     const reference = offset !== null && findCrossReference(layout.text, offset);
-    return reference ? findReferencePreview(this.reader, reference, { pageIndex, offset }, signal) : null;
+    return reference
+      ? findReferencePreview(this.reader, reference, { pageIndex, offset }, signal)
+      : null;
   }
 }

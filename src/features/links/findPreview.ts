@@ -73,7 +73,9 @@ export async function findReferencePreview(
 ): Promise<Preview | null> {
   const getRank = (pageIndex: number): number => {
     const distance = pageIndex - origin.pageIndex;
-    return reference.isCitation && distance < 0 ? Number.MAX_SAFE_INTEGER - pageIndex : Math.abs(distance);
+    return reference.isCitation && distance < 0
+      ? Number.MAX_SAFE_INTEGER - pageIndex
+      : Math.abs(distance);
   };
   const pageIndexes = await listPageIndexes(sources, reference.queries, signal);
   pageIndexes.sort((first, second) => getRank(first) - getRank(second));
@@ -85,9 +87,12 @@ export async function findReferencePreview(
     if (!text.split('\n').some((line) => reference.startsTarget(line.trim()))) continue;
     if (analysedPageCount++ === MAX_ANALYSED_PAGE_COUNT) break;
     const structure = await sources.structureSource.loadStructure(pageIndex);
-    const targets = structure.blocks.filter((block) => block.type !== 'running' && reference.isTarget(block));
+    const targets = structure.blocks.filter(
+      (block) => block.type !== 'running' && reference.isTarget(block),
+    );
     const isOrigin = ({ ranges }: ContentBlock): boolean =>
-      pageIndex === origin.pageIndex && ranges.some(({ start, end }) => origin.offset >= start && origin.offset < end);
+      pageIndex === origin.pageIndex &&
+      ranges.some(({ start, end }) => origin.offset >= start && origin.offset < end);
     if (targets.some(isOrigin)) return null;
     const target = targets.find((block) => !reference.isWeakTarget?.(block)) ?? targets.at(0);
     if (!target) continue;

@@ -13,7 +13,10 @@ import { PreviewStore, type PreviewOrigin } from './PreviewStore';
 const CACHED_PAGE_COUNT = 12;
 
 /** It does not consume the long press, which also selects the word. */
-function createPreviewHandler({ editor, textSelection }: ReaderContext, store: PreviewStore): InputHandler {
+function createPreviewHandler(
+  { editor, textSelection }: ReaderContext,
+  store: PreviewStore,
+): InputHandler {
   return {
     priority: INPUT_PRIORITY.preview,
     handleLongPress(pointer) {
@@ -69,7 +72,10 @@ export function useLinkFeature(
   usePreviewClosing(reader, store);
   return useMemo(
     () => ({
-      handlers: [new LinkHandler(editor, links, navigation, linkOpener), createPreviewHandler(reader, store)],
+      handlers: [
+        new LinkHandler(editor, links, navigation, linkOpener),
+        createPreviewHandler(reader, store),
+      ],
       canvasControls: <PreviewCard reader={reader} store={store} />,
       showPreview: (origin) => store.showPreview(origin),
     }),

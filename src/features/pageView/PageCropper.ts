@@ -49,7 +49,10 @@ export class PageCropper {
         (camera) => camera && void checkNearPages(),
       ),
       reaction(
-        () => this.listNearPageIndexes().map((index) => model.contents.getContent(model.pages[index].id)),
+        () =>
+          this.listNearPageIndexes().map((index) =>
+            model.contents.getContent(model.pages[index].id),
+          ),
         () => this.updateLayout(),
       ),
       model.subscribe(() => this.updateLayout()),
@@ -102,7 +105,9 @@ export class PageCropper {
         const contentBounds = await this.loadBounds(source, pageIndex);
         await Promise.allSettled([pageMeasurer?.measurePage(pageIndex)]);
         const { pdfPageIndex = null, geometry } = model.pages[pageIndex] ?? {};
-        return contentBounds && geometry && pdfPageIndex !== null ? [{ pdfPageIndex, geometry, contentBounds }] : [];
+        return contentBounds && geometry && pdfPageIndex !== null
+          ? [{ pdfPageIndex, geometry, contentBounds }]
+          : [];
       }),
     );
     this.margins = getUsualMargins(samples.flat());
@@ -127,7 +132,10 @@ export class PageCropper {
     this.collectItemBounds();
     const hasChanged = this.listNearPageIndexes().some((pageIndex) => {
       const shownRect = getLayoutCropRect(viewport.layout, pageIndex);
-      const rect = this.getPageCropRect(model.pages[pageIndex], viewport.getPageGeometry(pageIndex));
+      const rect = this.getPageCropRect(
+        model.pages[pageIndex],
+        viewport.getPageGeometry(pageIndex),
+      );
       return shownRect !== null && JSON.stringify(rect) !== JSON.stringify(shownRect);
     });
     if (hasChanged) viewport.refreshLayout();

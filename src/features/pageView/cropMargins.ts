@@ -1,6 +1,15 @@
 /** Decides how much of a page to show. Pages are cropped alike, so that their text has one size. */
-import { getRectIntersection, getRectUnion, inflateRect, type Rect } from '../../domain/geometry/geometry';
-import { getWritableRect, type PageGeometry, type SourceGeometry } from '../../domain/geometry/pageGeometry';
+import {
+  getRectIntersection,
+  getRectUnion,
+  inflateRect,
+  type Rect,
+} from '../../domain/geometry/geometry';
+import {
+  getWritableRect,
+  type PageGeometry,
+  type SourceGeometry,
+} from '../../domain/geometry/pageGeometry';
 import { splitSourceRect } from '../../domain/geometry/sourceMapping';
 
 const SIDES = ['left', 'top', 'right', 'bottom'] as const;
@@ -29,7 +38,9 @@ function getMargins({ geometry: { widthPt, heightPt }, contentBounds }: PageSamp
 
 /** Ignores the smallest margin of several, which may be that of a cover or of a wide table. */
 function getUsualMargin(samples: readonly PageSample[], side: keyof CropMargins): number {
-  const margins = samples.map((sample) => getMargins(sample)[side]).sort((first, second) => first - second);
+  const margins = samples
+    .map((sample) => getMargins(sample)[side])
+    .sort((first, second) => first - second);
   const margin = margins[margins.length > 2 ? 1 : 0] ?? 0;
   return Math.min(MAX_MARGIN_FRACTION, Math.max(0, margin));
 }
@@ -100,5 +111,10 @@ export function getCropRect(
 }
 
 function containsRect(outer: Rect, { x, y, width, height }: Rect): boolean {
-  return x >= outer.x && y >= outer.y && x + width <= outer.x + outer.width && y + height <= outer.y + outer.height;
+  return (
+    x >= outer.x &&
+    y >= outer.y &&
+    x + width <= outer.x + outer.width &&
+    y + height <= outer.y + outer.height
+  );
 }

@@ -16,7 +16,8 @@ const croppersByEditor = new WeakMap<Editor, PageCropper>();
 function useCropping({ editor, structureSource }: ReaderContext, isEnabled: boolean): void {
   useLayoutEffect(() => {
     if (!isEnabled) {
-      if (croppersByEditor.delete(editor)) editor.viewport.updateLayoutOptions({ getCropRect: undefined });
+      if (croppersByEditor.delete(editor))
+        editor.viewport.updateLayoutOptions({ getCropRect: undefined });
       return undefined;
     }
     const cropper = croppersByEditor.get(editor) ?? new PageCropper(editor);

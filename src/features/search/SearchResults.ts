@@ -113,7 +113,9 @@ export class SearchResults {
 
   /** Returns the rest of the previous page's last hit, if it continues on `pageIndex`. */
   async loadContinuedRects(pageIndex: number): Promise<OrientedRect[]> {
-    const rectLists = this.searches.flatMap((search) => search.loadContinuedRects?.(pageIndex) ?? []);
+    const rectLists = this.searches.flatMap(
+      (search) => search.loadContinuedRects?.(pageIndex) ?? [],
+    );
     return (await Promise.all(rectLists)).flat();
   }
 

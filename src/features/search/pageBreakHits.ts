@@ -12,7 +12,10 @@ function createSearch(textSource: PageTextSource, foldedQuery: string): SourceSe
       await textSource.indexMissingPages(signal);
       const matches = await textSource.findPageBreakMatches(foldedQuery);
       for (const match of matches) matchesByPageIndex.set(match.pageIndex, match);
-      onProgress({ pages: matches.map(({ pageIndex }) => ({ pageIndex, hitCount: 1 })), fraction: 1 });
+      onProgress({
+        pages: matches.map(({ pageIndex }) => ({ pageIndex, hitCount: 1 })),
+        fraction: 1,
+      });
       return { hasText: false, failedPageCount: 0 };
     },
     loadSnippet: async (pageIndex) => matchesByPageIndex.get(pageIndex)!.snippet,

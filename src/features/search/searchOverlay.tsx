@@ -24,7 +24,10 @@ const PageHighlights = observer(function PageHighlights({
   // A page whose layout cannot be read shows its own error.
   const { value: rectsByHit } = useAsyncValue(
     useCallback(
-      async () => [await results.loadContinuedRects(pageIndex), ...(await results.loadHitRects(pageIndex))],
+      async () => [
+        await results.loadContinuedRects(pageIndex),
+        ...(await results.loadHitRects(pageIndex)),
+      ],
       [results, pageIndex],
     ),
   );
@@ -47,7 +50,9 @@ export function createSearchOverlay(search: SearchStore): PageOverlay {
     renderPageLayer(layer, { pageIndex }) {
       if (layer !== 'selection' || search.scope !== 'pageText') return null;
       const { results } = search;
-      const hitCount = results ? results.countHitsOnPage(pageIndex - 1) + results.countHitsOnPage(pageIndex) : 0;
+      const hitCount = results
+        ? results.countHitsOnPage(pageIndex - 1) + results.countHitsOnPage(pageIndex)
+        : 0;
       // The key reloads the rectangles when another source reports the page.
       return (
         results &&

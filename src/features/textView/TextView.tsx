@@ -57,7 +57,10 @@ function usePositionSync({ editor: { viewport }, textSource }: ReaderContext): {
   handleFirstEntryChange: (entry: TextViewEntry) => void;
 } {
   const [destination, setDestination] = useState(() => getViewDestination(viewport));
-  const sync = useRef({ timer: undefined as ReturnType<typeof setTimeout> | undefined, isSyncing: false });
+  const sync = useRef({
+    timer: undefined as ReturnType<typeof setTimeout> | undefined,
+    isSyncing: false,
+  });
   const reload = useCallback(
     () => setDestination({ ...(viewport.jumpTarget ?? getViewDestination(viewport)) }),
     [viewport],
@@ -93,20 +96,31 @@ function usePositionSync({ editor: { viewport }, textSource }: ReaderContext): {
 }
 
 /** A press selects a word or activates its mark. A tap on another word then extends the selection. */
-function useWordPress({ reader, onActivateMark, onPressWord }: TextViewProps, store: TextViewStore): (press: WordPress) => void {
+function useWordPress(
+  { reader, onActivateMark, onPressWord }: TextViewProps,
+  store: TextViewStore,
+): (press: WordPress) => void {
   const anchor = useRef<WordPosition | null>(null);
   return ({ mark, isLongPress, ...position }) => {
     const { textSelection, textSource, reportError } = reader;
     const blocks = store.entries.flatMap(({ block }) => block ?? []);
     const isExtending =
-      !isLongPress && textSelection.activeSelection !== null && blocks.some((block) => block === anchor.current?.block);
-    if (isExtending && position.word === anchor.current?.word) return textSelection.clearSelection();
+      !isLongPress &&
+      textSelection.activeSelection !== null &&
+      blocks.some((block) => block === anchor.current?.block);
+    if (isExtending && position.word === anchor.current?.word)
+      return textSelection.clearSelection();
     onActivateMark(isExtending || isLongPress ? null : (mark ?? null));
     if (!isExtending && !isLongPress && mark) return;
     if (!isExtending) anchor.current = position;
     loadWordRanges(textSource, blocks, anchor.current!, position).then((pages) => {
       textSelection.selectRanges(pages);
-      if (!isExtending) onPressWord({ pageIndex: position.block.pageIndex, point: position.word.center, scale: EXACT_SCALE });
+      if (!isExtending)
+        onPressWord({
+          pageIndex: position.block.pageIndex,
+          point: position.word.center,
+          scale: EXACT_SCALE,
+        });
     }, reportError);
   };
 }
@@ -120,12 +134,19 @@ export const TextView = observer(function TextView(props: TextViewProps): ReactN
   const [fontSizeDp] = useSetting(SETTINGS.textViewFontSizeDp);
   const { destination, reload, handleFirstEntryChange } = usePositionSync(reader);
   const { store, key } = useMemo(
-    () => ({ store: new TextViewStore(structureSource, pdf.pageCount), key: createId(), destination }),
+    () => ({
+      store: new TextViewStore(structureSource, pdf.pageCount),
+      key: createId(),
+      destination,
+    }),
     [structureSource, pdf, destination],
   );
   useEffect(() => void store.loadDestination(destination), [store, destination]);
   const handlePressWord = useWordPress(props, store);
-  const widthDp = Math.min(viewport.layout.viewSize.width - 2 * spacing.lg, MAX_LINE_WIDTH * fontSizeDp);
+  const widthDp = Math.min(
+    viewport.layout.viewSize.width - 2 * spacing.lg,
+    MAX_LINE_WIDTH * fontSizeDp,
+  );
 
   function renderEntry({ pageIndex, block, error }: TextViewEntry): ReactNode {
     if (!block) {
@@ -134,11 +155,14 @@ export const TextView = observer(function TextView(props: TextViewProps): ReactN
           <Text variant="caption" color="textMuted" isCentered>
             Page {navigation.getPageLabel(pageIndex)}
           </Text>
-          {error !== undefined && <Text color="danger">Couldn’t show the page. {describeError(error)}</Text>}
+          {error !== undefined && (
+            <Text color="danger">Couldn’t show the page. {describeError(error)}</Text>
+          )}
         </View>
       );
     }
-    if (block.type !== 'figure') return <TextViewBlock {...{ reader, block, fontSizeDp }} onPressWord={handlePressWord} />;
+    if (block.type !== 'figure')
+      return <TextViewBlock {...{ reader, block, fontSizeDp }} onPressWord={handlePressWord} />;
     const showOnPage = (): void => {
       viewport.setReflowed(false);
       viewport.revealRect(pageIndex, block.rect);
@@ -153,7 +177,11 @@ export const TextView = observer(function TextView(props: TextViewProps): ReactN
   function renderContent(): ReactNode {
     if (store.error !== null) {
       return (
-        <EmptyState icon="alert" title="Couldn’t show the text" message={describeError(store.error)}>
+        <EmptyState
+          icon="alert"
+          title="Couldn’t show the text"
+          message={describeError(store.error)}
+        >
           <Button label="Try again" onPress={reload} />
         </EmptyState>
       );
@@ -168,7 +196,15 @@ export const TextView = observer(function TextView(props: TextViewProps): ReactN
         keyExtractor={(entry) => entry.key}
         getItemType={({ block }) => block?.type ?? 'page'}
         renderItem={({ item }) => (
-          <View style={[styles.entry, { width: widthDp, paddingTop: (item.block?.type === 'heading' ? 1.2 : 0.7) * fontSizeDp }]}>
+          <View
+            style={[
+              styles.entry,
+              {
+                width: widthDp,
+                paddingTop: (item.block?.type === 'heading' ? 1.2 : 0.7) * fontSizeDp,
+              },
+            ]}
+          >
             {renderEntry(item)}
           </View>
         )}
@@ -176,7 +212,9 @@ export const TextView = observer(function TextView(props: TextViewProps): ReactN
         onEndReached={() => void store.loadMore(1)}
         onStartReachedThreshold={1}
         onEndReachedThreshold={2}
-        onViewableItemsChanged={({ viewableItems }) => viewableItems.length > 0 && handleFirstEntryChange(viewableItems[0].item)}
+        onViewableItemsChanged={({ viewableItems }) =>
+          viewableItems.length > 0 && handleFirstEntryChange(viewableItems[0].item)
+        }
         viewabilityConfig={VIEWABILITY_CONFIG}
         onScrollBeginDrag={() => props.onActivateMark(null)}
         contentContainerStyle={styles.list}

@@ -19,8 +19,16 @@ export const TextViewBar = observer(function TextViewBar({
   const insets = useSafeAreaInsets();
   const [fontSizeDp, saveFontSizeDp] = useSetting(SETTINGS.textViewFontSizeDp);
   const sizeButtons = [
-    { icon: 'textSmaller', label: 'Smaller text', sizeDp: FONT_SIZES_DP.findLast((size) => size < fontSizeDp) },
-    { icon: 'textLarger', label: 'Larger text', sizeDp: FONT_SIZES_DP.find((size) => size > fontSizeDp) },
+    {
+      icon: 'textSmaller',
+      label: 'Smaller text',
+      sizeDp: FONT_SIZES_DP.findLast((size) => size < fontSizeDp),
+    },
+    {
+      icon: 'textLarger',
+      label: 'Larger text',
+      sizeDp: FONT_SIZES_DP.find((size) => size > fontSizeDp),
+    },
   ] as const;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.xs }]}>
@@ -31,13 +39,32 @@ export const TextViewBar = observer(function TextViewBar({
       ) : (
         <View style={styles.tools}>
           {sizeButtons.map(({ sizeDp, ...button }) => (
-            <IconButton key={button.label} {...button} isDisabled={!sizeDp} onPress={() => sizeDp && saveFontSizeDp(sizeDp)} />
+            <IconButton
+              key={button.label}
+              {...button}
+              isDisabled={!sizeDp}
+              onPress={() => sizeDp && saveFontSizeDp(sizeDp)}
+            />
           ))}
-          <IconButton icon="undo" label="Undo" isDisabled={!editor.model.canUndo} onPress={() => editor.model.undo()} />
-          <IconButton icon="redo" label="Redo" isDisabled={!editor.model.canRedo} onPress={() => editor.model.redo()} />
+          <IconButton
+            icon="undo"
+            label="Undo"
+            isDisabled={!editor.model.canUndo}
+            onPress={() => editor.model.undo()}
+          />
+          <IconButton
+            icon="redo"
+            label="Redo"
+            isDisabled={!editor.model.canRedo}
+            onPress={() => editor.model.redo()}
+          />
         </View>
       )}
-      <Button variant="secondary" label="Page view" onPress={() => editor.viewport.setReflowed(false)} />
+      <Button
+        variant="secondary"
+        label="Page view"
+        onPress={() => editor.viewport.setReflowed(false)}
+      />
     </View>
   );
 });

@@ -62,14 +62,17 @@ export const TextViewBlock = observer(function TextViewBlock({
   const { isDark } = useTheme();
   const touchedWord = useRef<Word | null>(null);
   const marks = useTextMarks(reader, block.pageIndex);
-  const selectedRanges = computed(() => reader.textSelection.getPart(block.pageIndex)?.ranges).get();
+  const selectedRanges = computed(
+    () => reader.textSelection.getPart(block.pageIndex)?.ranges,
+  ).get();
   const markStyles = new Map(marks.map((mark) => [mark, getMarkStyle(mark, isDark)]));
   const findMark = ({ center }: Word): Annotation | undefined =>
     marks.findLast(({ rects }) => rects.some((rect) => containsPoint(rect, center)));
 
   function getDecoration(word: Word): TextStyle | undefined {
     const { start } = word.range;
-    if (selectedRanges?.some((range) => start >= range.start && start < range.end)) return SELECTION_STYLE;
+    if (selectedRanges?.some((range) => start >= range.start && start < range.end))
+      return SELECTION_STYLE;
     const mark = findMark(word);
     return mark && markStyles.get(mark);
   }
@@ -77,7 +80,8 @@ export const TextViewBlock = observer(function TextViewBlock({
   function handlePress(isLongPress: boolean): void {
     const word = touchedWord.current;
     touchedWord.current = null;
-    if (word && block.words.includes(word)) onPressWord({ block, word, mark: findMark(word), isLongPress });
+    if (word && block.words.includes(word))
+      onPressWord({ block, word, mark: findMark(word), isLongPress });
     else reader.textSelection.clearSelection();
   }
 

@@ -48,15 +48,21 @@ export class TextViewStore {
       const structure = point && hasBlocks && (await this.structureSource.loadStructure(pageIndex));
       const target = structure && findBlockFrom(structure, point);
       const isTarget = ({ block }: TextViewEntry): boolean =>
-        !!target && block?.pageIndex === pageIndex && (block.rect === target.rect || block.ranges.includes(target.ranges[0]));
+        !!target &&
+        block?.pageIndex === pageIndex &&
+        (block.rect === target.rect || block.ranges.includes(target.ranges[0]));
       const targetIndex = entries.findIndex(isTarget);
       // A point below the last block continues on the next page.
-      const nextPageIndex = structure ? entries.findIndex((entry) => entry.pageIndex > pageIndex) : 0;
+      const nextPageIndex = structure
+        ? entries.findIndex((entry) => entry.pageIndex > pageIndex)
+        : 0;
       const index = targetIndex === 1 ? 0 : targetIndex;
       const previousEntries = await this.loadEntries(pageIndex - 1, -1);
       runInAction(() => {
         this.entries = [...previousEntries, ...entries];
-        this.initialIndex = previousEntries.length + (index >= 0 ? index : nextPageIndex >= 0 ? nextPageIndex : entries.length - 1);
+        this.initialIndex =
+          previousEntries.length +
+          (index >= 0 ? index : nextPageIndex >= 0 ? nextPageIndex : entries.length - 1);
       });
     } catch (error) {
       this.setError(error);
@@ -72,7 +78,8 @@ export class TextViewStore {
       const entries = await this.loadEntries(edgeEntry.pageIndex + direction, direction);
       if (entries.length === 0) return;
       runInAction(() => {
-        this.entries = direction > 0 ? [...this.entries, ...entries] : [...entries, ...this.entries];
+        this.entries =
+          direction > 0 ? [...this.entries, ...entries] : [...entries, ...this.entries];
       });
     } catch (error) {
       this.setError(error);
@@ -87,7 +94,11 @@ export class TextViewStore {
 
   private async loadEntries(startIndex: number, direction: 1 | -1): Promise<TextViewEntry[]> {
     const pages: TextViewEntry[][] = [];
-    for (let pageIndex = startIndex; pageIndex >= 0 && pageIndex < this.pageCount; pageIndex += direction) {
+    for (
+      let pageIndex = startIndex;
+      pageIndex >= 0 && pageIndex < this.pageCount;
+      pageIndex += direction
+    ) {
       pages.push(await this.loadPage(pageIndex));
       if (pages.flat().length >= MIN_LOAD_ENTRY_COUNT) break;
     }

@@ -44,7 +44,10 @@ function usePageViewSwitching({ editor, panels, textSelection }: ReaderContext):
  * A PDF's text, reflowed. List it before other features, so that their menus lie above it.
  * `callbacks` must be memoised. Call it from an observer.
  */
-export function useTextViewFeature(reader: ReaderContext, callbacks: TextViewCallbacks): EditorFeature {
+export function useTextViewFeature(
+  reader: ReaderContext,
+  callbacks: TextViewCallbacks,
+): EditorFeature {
   const { viewport } = reader.editor;
   const { isReflowed } = viewport;
   const { isActive } = usePane();

@@ -10,13 +10,24 @@ export interface WordPosition {
 }
 
 /** Returns the words from one position to the other, without the captions and footnotes between them. */
-function listWordsBetween(blocks: readonly ReflowedBlock[], anchor: WordPosition, focus: WordPosition): WordPosition[] {
+function listWordsBetween(
+  blocks: readonly ReflowedBlock[],
+  anchor: WordPosition,
+  focus: WordPosition,
+): WordPosition[] {
   const blockIndexes = [anchor, focus].map(({ block }) => blocks.indexOf(block));
   const positions = blocks
     .slice(Math.min(...blockIndexes), Math.max(...blockIndexes) + 1)
-    .filter((block) => ['paragraph', 'heading'].includes(block.type) || block === anchor.block || block === focus.block)
+    .filter(
+      (block) =>
+        ['paragraph', 'heading'].includes(block.type) ||
+        block === anchor.block ||
+        block === focus.block,
+    )
     .flatMap((block) => block.words.map((word) => ({ block, word })));
-  const indexes = [anchor, focus].map((end) => positions.findIndex(({ word }) => word === end.word));
+  const indexes = [anchor, focus].map((end) =>
+    positions.findIndex(({ word }) => word === end.word),
+  );
   return positions.slice(Math.min(...indexes), Math.max(...indexes) + 1);
 }
 

@@ -26,14 +26,18 @@ function useDocumentContent({ session, model }: Editor): DocumentContent {
 export function useReaderContext(editor: Editor, workspace: Workspace): ReaderContext {
   const [view] = useState(() => {
     const panels = new PanelStore();
-    const navigation = new NavigationStore(editor, () => panels.handleJump());
+    const navigation = new NavigationStore(
+      editor,
+      () => panels.handleJump(),
+      () => editor.session.pdfPages?.structureSource,
+    );
     return { editor, workspace, panels, navigation, reportError };
   });
   const content = useDocumentContent(editor);
   const reader = useMemo((): ReaderContext => {
-    const { pdf, textSource } = content;
-    const textSelection = new TextSelectionStore(textSource, reportError);
-    return { ...view, pdf, textSource, textSelection };
+    const { pdf, textSource, structureSource } = content;
+    const textSelection = new TextSelectionStore(() => content, reportError);
+    return { ...view, pdf, textSource, structureSource, textSelection };
   }, [view, content]);
   usePagePrefetch(
     editor,
