@@ -27,7 +27,7 @@ export const PageScrubber = observer(function PageScrubber({
   const sharedCamera = viewport.sharedCamera;
   const [isDragging, setIsDragging] = useState(false);
   const [isVisible, setIsVisible] = useState(false);
-  const isInUse = isDragging || !viewport.isIdle;
+  const isInUse = isDragging || (!viewport.isIdle && !viewport.isAnimating);
   if (isInUse && !isVisible) setIsVisible(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsVisible(isInUse), HIDE_DELAY_MS);

@@ -56,6 +56,8 @@ export class Viewport {
   /** The camera when the view was last idle. */
   idleCamera = this.camera;
   isIdle = true;
+  /** Whether the view's current movement is an animation, and not the user's scrolling. */
+  isAnimating = false;
   /** True while the text view is shown instead of the pages. */
   isReflowed = false;
   /** What the latest jump showed. Unlike the camera, it tells two columns apart. */
@@ -242,6 +244,7 @@ export class Viewport {
 
   /** Animates to the camera that `getCamera` derives from the exact current one. */
   animateCamera(getCamera: (camera: Camera) => Camera): void {
+    this.isAnimating = true;
     scheduleOnUI(writeCamera, this.sharedCamera, getCamera(this.latestCamera), true);
   }
 
@@ -300,6 +303,7 @@ export class Viewport {
     if (this.isIdle && difference < 1e-4) return;
     this.latestCamera = camera;
     this.isIdle = false;
+    if (isGestureActive) this.isAnimating = false;
     this.updateFocus(camera.y - (y * camera.zoom) / zoom);
     const distanceDp = Math.abs(camera.x - this.camera.x) + Math.abs(camera.y - this.camera.y);
     if (distanceDp > PUBLISH_DISTANCE_DP) {
@@ -330,6 +334,7 @@ export class Viewport {
     clearTimeout(this.idleTimer);
     this.camera = this.idleCamera = this.latestCamera = camera;
     this.isIdle = true;
+    this.isAnimating = false;
   }
 
   /** Without a `point`, the target is the top left of the resulting view. */

@@ -23,7 +23,9 @@ export interface CrossReference {
 
 const CONTEXT_LENGTH = 90;
 const BRACKETS = /\[([^[\]]{1,80})\]/g;
-const CITATION_KEY = /^(?:\d{1,3}|\p{Lu}[\p{L}+]{1,6}\d{2}[a-z]?)$/u;
+const PARENTHESISED_NUMBERS = /(?<!\b(?:eqs?\.|equations?)\s*|\S)\(([\d\s,;–-]{1,40})\)/gi;
+const BRACKETED_CITATION = /[^\n]\[\d{1,3}[\],;–-]/;
+const CITATION_KEY = /^(?:[1-9]\d{0,2}|\p{Lu}[\p{L}+]{1,6}\d{2}[a-z]?)$/u;
 const LABEL = new RegExp(LABEL_PATTERN, 'gu');
 const NAME = "\\p{Lu}[\\p{L}\\p{M}'’-]+";
 const YEAR = '(?:1[6-9]|20)\\d\\d';
@@ -33,6 +35,7 @@ const AUTHOR_YEAR = new RegExp(
 );
 /** How far into an entry its first author's surname ends. */
 const MAX_AUTHOR_LENGTH = 40;
+const MIN_ENTRY_LENGTH = 40;
 const ENTRY_MARKER = /^\[[^\]]+\]\s/;
 const MAX_PREVIEW_LENGTH = 500;
 const MAX_PREVIEW_BLOCK_COUNT = 6;
@@ -43,8 +46,8 @@ function findMatchAt(text: string, pattern: RegExp, offset: number): RegExpExecA
   );
 }
 
-function findKeyCitation(text: string, offset: number): CrossReference | null {
-  const brackets = findMatchAt(text, BRACKETS, offset);
+function findKeyCitation(text: string, offset: number, pattern: RegExp): CrossReference | null {
+  const brackets = findMatchAt(text, pattern, offset);
   const keys = [...(brackets?.[1].matchAll(/[\p{L}\d+]+/gu) ?? [])];
   if (!brackets || keys.length === 0 || !CITATION_KEY.test(keys[0][0])) return null;
   const [key] =
@@ -52,7 +55,7 @@ function findKeyCitation(text: string, offset: number): CrossReference | null {
       (match) => CITATION_KEY.test(match[0]) && brackets.index + 1 + match.index <= offset,
     ) ?? keys[0];
   const startsTarget = (line: string): boolean =>
-    line.startsWith(`[${key}]`) || line.startsWith(`${key}. `) || line === `${key}.`;
+    line.startsWith(`[${key}]`) || (pattern === BRACKETS && `${line} `.startsWith(`${key}. `));
   return {
     queries: [`[${key}]`, `${key}. `].map(foldText),
     isCitation: true,
@@ -63,7 +66,7 @@ function findKeyCitation(text: string, offset: number): CrossReference | null {
       type !== 'heading' &&
       (entry.startsWith(`[${key}]`)
         ? !/^\[[^\]]+\]\s*(?:[,.;)]|\p{Ll}+ \p{Ll})/u.test(entry)
-        : startsTarget(entry) && new RegExp(YEAR).test(entry)),
+        : startsTarget(entry) && entry.length > MIN_ENTRY_LENGTH && new RegExp(YEAR).test(entry)),
   };
 }
 
@@ -89,7 +92,14 @@ function findLabelReference(text: string, offset: number): CrossReference | null
   return {
     queries: queries.map(foldText),
     isCitation: false,
-    startsTarget,
+    // The text of a figure can precede its caption without a line break.
+    startsTarget: (line) =>
+      startsTarget(line) ||
+      [...line.matchAll(LABEL)].some(
+        ({ index }) => kind !== 'section' && startsTarget(line.slice(index)),
+      ),
+    // Each article of a law can have a "Section 2".
+    isWeakTarget: ({ text: title }) => kind === 'section' && /^sec/i.test(title),
     isTarget: (block) =>
       block.type === (kind === 'section' ? 'heading' : 'caption') && startsTarget(block.text),
   };
@@ -133,9 +143,13 @@ export function findCrossReference(pageText: string, offset: number): CrossRefer
   const before = unwrap(pageText.slice(start, offset));
   const text = before + unwrap(pageText.slice(offset, offset + CONTEXT_LENGTH));
   return (
-    findKeyCitation(text, before.length) ??
+    findKeyCitation(text, before.length, BRACKETS) ??
     findLabelReference(text, before.length) ??
-    findAuthorCitation(text, before.length)
+    findAuthorCitation(text, before.length) ??
+    // Where citations have brackets, a number in parentheses is an equation's or a list item's.
+    (BRACKETED_CITATION.test(pageText)
+      ? null
+      : findKeyCitation(text, before.length, PARENTHESISED_NUMBERS))
   );
 }
 

@@ -10,7 +10,7 @@ import { lightColors } from '../../ui/theme/tokens';
 import type { ReaderContext } from '../reader/ReaderContext';
 import type { ReflowedBlock } from './reflowedBlock';
 
-const PADDING_PT = 2;
+const PADDING_PT = 1;
 const MAX_SIDE_PX = 2400;
 const MAX_LABEL_LENGTH = 200;
 

@@ -28,8 +28,6 @@ export const INPUT_PRIORITY = {
   link: 20,
   formField: 10,
   columns: 6,
-  /** Covers the canvas, so it receives no input from it. */
-  textView: 5,
   barToggle: 1,
 } as const;
 

@@ -3,6 +3,7 @@ import type { PagePointer } from '../../canvas/input/pagePointer';
 import type { PageCache } from '../../domain/PageCache';
 import type { PdfLink } from '../../domain/pdfContent';
 import { findCrossReference } from '../../domain/structure/references';
+import { splitByStyle } from '../../domain/structure/textLines';
 import { isAbortError } from '../../domain/task';
 import { findGlyphOffset } from '../../domain/text/textGeometry';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
@@ -50,7 +51,13 @@ export class PreviewStore {
     const target = findTappedLink(links, origin)?.target;
     if (target?.type === 'internal') return loadLinkPreview(this.reader, target.destination);
     const offset = findGlyphOffset(layout, point, MAX_TEXT_DISTANCE_DP / scale);
-    const reference = offset !== null && findCrossReference(layout.text, offset);
+    // In program code, "[4]" is an index.
+    if (
+      offset === null ||
+      splitByStyle(layout, { start: offset, end: offset + 1 })[0].style?.face === 'monospace'
+    )
+      return null;
+    const reference = findCrossReference(layout.text, offset);
     return reference
       ? findReferencePreview(this.reader, reference, { pageIndex, offset }, signal)
       : null;

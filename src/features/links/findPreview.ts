@@ -79,7 +79,7 @@ export async function findReferencePreview(
   };
   const pageIndexes = await listPageIndexes(sources, reference.queries, signal);
   pageIndexes.sort((first, second) => getRank(first) - getRank(second));
-  let fallback: Preview | null = null;
+  const weakPreviews: Preview[] = [];
   let analysedPageCount = 0;
   for (const pageIndex of pageIndexes.slice(0, MAX_READ_PAGE_COUNT)) {
     throwIfAborted(signal);
@@ -94,12 +94,12 @@ export async function findReferencePreview(
       pageIndex === origin.pageIndex &&
       ranges.some(({ start, end }) => origin.offset >= start && origin.offset < end);
     if (targets.some(isOrigin)) return null;
-    const target = targets.find((block) => !reference.isWeakTarget?.(block)) ?? targets.at(0);
-    if (!target) continue;
-    const blocks = listBlocks(structure, pageIndex, target, reference.isCitation);
-    const preview = { destination: { pageIndex, point: blocks[0].startPoint }, blocks };
-    if (!reference.isWeakTarget?.(target)) return preview;
-    fallback ??= preview;
+    for (const target of targets) {
+      const blocks = listBlocks(structure, pageIndex, target, reference.isCitation);
+      const preview = { destination: { pageIndex, point: blocks[0].startPoint }, blocks };
+      if (!reference.isWeakTarget?.(target)) return preview;
+      weakPreviews.push(preview);
+    }
   }
-  return fallback;
+  return weakPreviews.length === 1 ? weakPreviews[0] : null;
 }

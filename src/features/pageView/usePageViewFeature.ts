@@ -7,7 +7,7 @@ import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { useSetting } from '../../services/useSetting';
-import type { MenuItem } from '../../ui';
+import type { GroupedMenuItem } from '../../ui';
 import { PageCropper } from './PageCropper';
 
 /** An editor outlives its features while its tab is hidden. */
@@ -40,14 +40,14 @@ export function usePageViewFeature(reader: ReaderContext): EditorFeature {
     () => viewport.layout.viewSize.width >= MIN_TWO_PAGE_WIDTH_DP && viewport.layout.pageCount > 1,
   ).get();
   const group = MORE_GROUPS.view;
-  const cropItem: MenuItem = {
+  const cropItem: GroupedMenuItem = {
     label: 'Crop margins',
     icon: 'crop',
     group,
     isChecked: isCropEnabled,
     onPress: () => saveIsCropEnabled(!isCropEnabled),
   };
-  const twoPageItem: MenuItem = {
+  const twoPageItem: GroupedMenuItem = {
     label: 'Two pages',
     icon: 'twoPages',
     group,

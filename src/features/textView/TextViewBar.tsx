@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SETTINGS } from '../../domain/settings';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { useSetting } from '../../services/useSetting';
@@ -16,7 +15,6 @@ export const TextViewBar = observer(function TextViewBar({
   readonly reader: ReaderContext;
 }): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [fontSizeDp, saveFontSizeDp] = useSetting(SETTINGS.textViewFontSizeDp);
   const sizeButtons = [
     {
@@ -31,7 +29,7 @@ export const TextViewBar = observer(function TextViewBar({
     },
   ] as const;
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.xs }]}>
+    <View style={styles.bar}>
       {textSelection.activeSelection ? (
         <Text variant="caption" color="textMuted" style={styles.hint}>
           Tap another word to select up to it.
@@ -74,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingTop: spacing.xs,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
     backgroundColor: colors.background,
   },

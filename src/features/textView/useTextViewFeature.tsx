@@ -1,14 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { reaction } from 'mobx';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
-import { INPUT_PRIORITY, type InputHandler } from '../../editor/tools/InputHandler';
 import { usePane } from '../../editor/usePane';
 import { useBackHandler } from '../../ui';
-import { TextView, type TextViewCallbacks } from './TextView';
+import { TextView } from './TextView';
 import { TextViewBar } from './TextViewBar';
+import type { TextViewCallbacks } from './useWordPress';
 
 /** Search hits and tools need the page. The text view returns when the search ends. */
 function usePageViewSwitching({ editor, panels, textSelection }: ReaderContext): void {
@@ -40,10 +40,7 @@ function usePageViewSwitching({ editor, panels, textSelection }: ReaderContext):
   }, [editor, panels, textSelection]);
 }
 
-/**
- * A PDF's text, reflowed. List it before other features, so that their menus lie above it.
- * `callbacks` must be memoised. Call it from an observer.
- */
+/** A PDF's text, reflowed. Call it from an observer. */
 export function useTextViewFeature(
   reader: ReaderContext,
   callbacks: TextViewCallbacks,
@@ -53,16 +50,9 @@ export function useTextViewFeature(
   const { isActive } = usePane();
   usePageViewSwitching(reader);
   useBackHandler(useIsFocused() && isActive && isReflowed, () => viewport.setReflowed(false));
-  const handler = useMemo(
-    (): InputHandler => ({
-      priority: INPUT_PRIORITY.textView,
-      renderControls: () => viewport.isReflowed && <TextView reader={reader} {...callbacks} />,
-    }),
-    [reader, viewport, callbacks],
-  );
   return {
     appliesTo: 'pdf',
-    handlers: [handler],
+    canvasControls: isReflowed && <TextView reader={reader} {...callbacks} />,
     isToolbarHidden: isReflowed,
     footer: isReflowed && <TextViewBar reader={reader} />,
     menuItems: [

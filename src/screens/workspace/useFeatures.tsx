@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import type { Document } from '../../domain/entities';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
@@ -22,7 +22,6 @@ import { useSignatureFeature } from '../../features/signatures/useSignatureFeatu
 import { useSpaceFeature } from '../../features/space/useSpaceFeature';
 import { useTapeFeature } from '../../features/tape/useTapeFeature';
 import { useTextBoxFeature } from '../../features/textBox/useTextBoxFeature';
-import type { TextViewCallbacks } from '../../features/textView/TextView';
 import { useTextViewFeature } from '../../features/textView/useTextViewFeature';
 import { useZoomWindowFeature } from '../../features/zoomWindow/useZoomWindowFeature';
 import { createSelectionMenuFeature } from './createSelectionMenuFeature';
@@ -40,20 +39,16 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
   const annotations = useAnnotationStore(reader);
   const audio = useAudioFeature(reader);
   const links = useLinkFeature(reader);
-  const textViewCallbacks = useMemo(
-    (): TextViewCallbacks => ({
-      onActivateMark: (mark) => annotations.activateAnnotation(mark),
-      onPressWord: links.showPreview,
-    }),
-    [annotations, links],
-  );
   const signatures = useSignatureFeature(annotations);
   const openBeside = useCallback(({ id }: Document) => workspace.openBeside(id), [workspace]);
   useDocumentTarget(reader, search.store, target);
 
   // Bar buttons, panels, footers and the entries of one menu group appear in this order.
   const allFeatures: ReaderFeature[] = [
-    useTextViewFeature(reader, textViewCallbacks),
+    useTextViewFeature(reader, {
+      onActivateMark: (mark) => annotations.activateAnnotation(mark),
+      onPressWord: links.showPreview,
+    }),
     useTextSelectionFeature(reader),
     useColumnFeature(reader),
     usePageViewFeature(reader),

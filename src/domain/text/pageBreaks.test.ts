@@ -1,0 +1,34 @@
+import { expect, it } from 'vitest';
+import { findPageBreakMatch, splitQuery } from './pageBreaks';
+
+function findMatchedTexts(texts: string[], query: string) {
+  const pages = texts.map((text, pageIndex) => ({ pageIndex, head: text, tail: text }));
+  const match = findPageBreakMatch(pages, 0, query);
+  if (!match) return null;
+  const { tailRange, headRange } = match;
+  return [
+    texts[0].slice(texts[0].length + tailRange.start, texts[0].length + tailRange.end),
+    texts[1].slice(headRange.start, headRange.end),
+  ];
+}
+
+it.each([
+  ['a phrase', ['starts here and', 'Finishes there'], 'and finishes', ['and', 'Finishes']],
+  ['a hyphenated word', ['an inter-', 'national one'], 'international', ['inter-', 'national']],
+  ['page numbers', ['one two\n- 7 -', 'Page 8\nthree'], 'two three', ['two', 'three']],
+  [
+    'repeated lines',
+    ['Title\none two\nDraft 7', 'Title\nthree\nDraft 8'],
+    'two three',
+    ['two', 'three'],
+  ],
+  ['Chinese', ['第一遮', '断第二'], '遮断', ['遮', '断']],
+  ['body text between the parts', ['one two\nmore text', 'three'], 'two three', null],
+  ['a match within one page', ['one two', 'three'], 'one two', null],
+])('handles %s', (_, texts, query, expected) => {
+  expect(findMatchedTexts(texts, query)).toEqual(expected);
+});
+
+it('does not split a word that is too short to be hyphenated', () => {
+  expect(['the', 'a b', '遮断'].map(splitQuery)).toEqual([null, ['a', 'b'], ['遮', '断']]);
+});

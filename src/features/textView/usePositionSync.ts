@@ -1,0 +1,61 @@
+import { reaction } from 'mobx';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { Viewport } from '../../canvas/viewport/Viewport';
+import type { Destination } from '../../domain/pdfContent';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import type { TextViewEntry } from './TextViewStore';
+
+const POSITION_SYNC_DELAY_MS = 250;
+
+function getViewDestination(viewport: Viewport): Destination {
+  const pageIndex = viewport.currentPageIndex;
+  return { pageIndex, point: viewport.getViewOrigin(pageIndex) };
+}
+
+/**
+ * Keeps the hidden pages at the first visible block, so that the title, the saved position and the
+ * page view follow. Any other jump of the viewport becomes the destination.
+ */
+export function usePositionSync({ editor: { viewport }, textSource }: ReaderContext): {
+  destination: Destination;
+  reload: () => void;
+  handleFirstEntryChange: (entry: TextViewEntry) => void;
+} {
+  const [destination, setDestination] = useState(() => getViewDestination(viewport));
+  const sync = useRef({
+    timer: undefined as ReturnType<typeof setTimeout> | undefined,
+    isSyncing: false,
+  });
+  const reload = useCallback(
+    () => setDestination({ ...(viewport.jumpTarget ?? getViewDestination(viewport)) }),
+    [viewport],
+  );
+  useEffect(() => {
+    const state = sync.current;
+    const disposers = [
+      () => clearTimeout(state.timer),
+      reaction(
+        () => viewport.jumpTarget,
+        () => {
+          clearTimeout(state.timer);
+          if (!state.isSyncing) reload();
+        },
+      ),
+      textSource.subscribe((pageIndex) => pageIndex === viewport.currentPageIndex && reload()),
+    ];
+    return () => disposers.forEach((dispose) => dispose());
+  }, [viewport, textSource, reload]);
+  const handleFirstEntryChange = useCallback(
+    ({ pageIndex, block }: TextViewEntry) => {
+      const state = sync.current;
+      clearTimeout(state.timer);
+      state.timer = setTimeout(() => {
+        state.isSyncing = true;
+        viewport.scrollToPage(pageIndex, block?.startPoint);
+        state.isSyncing = false;
+      }, POSITION_SYNC_DELAY_MS);
+    },
+    [viewport],
+  );
+  return { destination, reload, handleFirstEntryChange };
+}

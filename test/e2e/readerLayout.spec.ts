@@ -1,0 +1,85 @@
+import type { Locator, Page } from '@playwright/test';
+import { createPaperPdf, PAPER_COLUMNS } from '../fixtures/paperPdf';
+import { expect, getButton, setDeviceSize, test } from '../support/app';
+import {
+  connectPointers,
+  dragOnPage,
+  expectStrokeCount,
+  mapFractions,
+  waitForPage,
+} from '../support/canvas';
+import { pressAction } from '../support/editor';
+import { importPdf, openLibraryItem } from '../support/library';
+import { searchText } from '../support/reader';
+
+async function openPaper(page: Page) {
+  await page.goto('/');
+  await importPdf(page, 'Paper.pdf', await createPaperPdf());
+  await openLibraryItem(page, 'Paper.pdf');
+  return waitForPage(page);
+}
+
+/** Returns the window position of the left edge of a column of the first page. */
+async function getColumnLeft(page: Page, columnIndex: number) {
+  const { x, width } = await waitForPage(page);
+  return Math.round(x + (width * PAPER_COLUMNS.leftPt[columnIndex]) / 612);
+}
+
+async function pressUntilVisible(page: Page, point: { x: number; y: number }, result: Locator) {
+  const { touch } = await connectPointers(page);
+  await touch.down(point);
+  await expect(result).toBeVisible();
+  await touch.up();
+}
+
+test('previews a citation, fits and steps through columns, and searches across pages', async ({
+  page,
+}) => {
+  await openPaper(page);
+  const [citation, leftColumn] = await mapFractions(page, [
+    [114 / 612, 171 / 792],
+    [0.25, 0.5],
+  ]);
+  const preview = page.getByTestId('link-preview');
+  await pressUntilVisible(page, citation, preview);
+  await expect(preview).toContainText('[2] B. Okafor. Columns on small screens');
+  await getButton(page, 'Close preview').click();
+
+  const { touch } = await connectPointers(page);
+  // Sent together, so that a slow machine does not separate the two taps.
+  await Promise.all([touch.down(leftColumn), touch.up(), touch.down(leftColumn), touch.up()]);
+  await expect.poll(() => getColumnLeft(page, 0)).toBe(8);
+  const edge = { x: 350, y: 300 };
+  await Promise.all([touch.down(edge), touch.up(), touch.down(edge), touch.up()]);
+  await expect.poll(() => getColumnLeft(page, 1)).toBe(8);
+
+  await searchText(page, 'here and finishes', '1 result');
+});
+
+test('highlights in the text view, and crops and pairs pages without hiding ink', async ({
+  page,
+}) => {
+  await setDeviceSize(page, { width: 1024, height: 768 });
+  await openPaper(page);
+  await pressAction(page, 'Text view');
+  const textView = page.getByTestId('text-view');
+  await textView.getByText('Earlier', { exact: true }).click();
+  await expect(getButton(page, 'Highlight')).toBeVisible();
+  await textView.getByText('survey', { exact: true }).first().click();
+  await getButton(page, 'Highlight').click();
+  await getButton(page, 'Page view').click();
+
+  await pressAction(page, 'Two pages');
+  await expect(page.getByTestId('page-1')).toBeVisible();
+  await getButton(page, 'Pen').click();
+  await dragOnPage(page, '0.01,0.5 0.02,0.55', 1);
+  await expectStrokeCount(page, 1, 1);
+  await pressAction(page, 'Crop margins');
+  // Both pages are cropped alike, except that the second keeps its left margin for the stroke.
+  const getHeightRatio = async () =>
+    (await waitForPage(page, 0)).height / (await waitForPage(page, 1)).height;
+  await expect.poll(getHeightRatio).toBeGreaterThan(1.07);
+
+  await pressAction(page, 'Notes');
+  await expect(page.getByText('Earlier work [2] and a survey')).toBeVisible();
+});
