@@ -108,6 +108,18 @@ describe('PdfSessions', () => {
 });
 
 describe('SearchStore', () => {
+  it('finds a match across a page break in the stored text, past the running lines', async () => {
+    const { pdfSessions, addPlainPdf } = await createServices();
+    const bodies = ['one', 'two', 'three', 'four', 'it starts here', 'and ends there', 'seven'];
+    const document = await addPlainPdf(bodies.map((body, index) => ['Report', body, `${index}`]));
+    const { textSource } = (await pdfSessions.openSession(document))!;
+    await textSource.indexMissingPages(new AbortController().signal);
+    expect(await textSource.findPageBreakMatches('here and ends')).toMatchObject([
+      { pageIndex: 4, nextPageIndex: 5, snippet: { match: 'here and ends' } },
+    ]);
+    expect(await textSource.findPageBreakMatches('four and ends')).toEqual([]);
+  });
+
   it('streams hits, drops a replaced query and extracts each page once', async () => {
     const { pdfSessions, addPlainPdf, onExtract, countExtractedPages } = await createServices();
     const document = await addPlainPdf(createNumberedPages(70));
