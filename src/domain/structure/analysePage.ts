@@ -52,7 +52,7 @@ export function analysePage(page: PageContents): PageStructure {
     );
   const flowLines = bodyLines
     .filter((line) => !figureLines.has(line))
-    .map((line) => (hasBar(line) ? { ...line, hasBar: true } : line));
+    .map((line) => (hasBar(line) ? { ...line, isIncomplete: true } : line));
 
   function createContentBlock(block: ColumnBlock, columnIndex: number): ContentBlock {
     const { type, rows, hasStartMark, hasFullLastLine } = block;

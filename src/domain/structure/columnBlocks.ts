@@ -50,8 +50,8 @@ function isFormula(rows: readonly TextRow[], index: number, columnBox: Box): boo
   const hasSmallerRow = [previous, next].some(
     (other) => other && !other.isProse && other.sizePt < 0.85 * row.sizePt && isTouching(other),
   );
-  const hasBar = row.lines.some((line) => line.hasBar);
-  if (row.isStacked || hasBar || hasSmallerRow || UNDECODED_GLYPH.test(row.text)) return true;
+  const isIncomplete = row.lines.some((line) => line.isIncomplete);
+  if (row.isStacked || isIncomplete || hasSmallerRow || UNDECODED_GLYPH.test(row.text)) return true;
   const isWrapped =
     previous?.isProse && isTouching(previous) && row.left - previous.left < 3 * row.sizePt;
   const isDisplayed = row.left - columnBox.left > 3.5 * row.sizePt && !LIST_MARKER.test(row.text);

@@ -19,8 +19,8 @@ export interface TextLine extends Box {
   readonly isItalic: boolean;
   readonly isMonospace: boolean;
   readonly mathGlyphCount: number;
-  /** Whether a bar is drawn within the line, as over a root or in a fraction. */
-  readonly hasBar?: boolean;
+  /** Whether `text` lacks part of a formula: a symbol is not decoded, or a bar is drawn in it. */
+  readonly isIncomplete: boolean;
   /** False for a line that runs in another direction than most of the page's text. */
   readonly isUpright: boolean;
 }
@@ -83,6 +83,10 @@ function splitLineRanges({ text, boxes, rotations }: TextLayout): TextRange[] {
   return ranges;
 }
 
+export function isMathStyle(style: TextStyle | null): boolean {
+  return style?.face === 'math' || style?.face === 'symbol';
+}
+
 interface StyledRange extends TextRange {
   readonly style: TextStyle | null;
 }
@@ -134,7 +138,7 @@ function createLine(
   isUpright: boolean,
 ): TextLine {
   const parts = splitByStyle(layout, range);
-  const textParts = parts.filter(({ style }) => style?.face !== 'math');
+  const textParts = parts.filter(({ style }) => !isMathStyle(style));
   const countGlyphs = (isMatch: (style: TextStyle) => boolean): number =>
     parts.reduce(
       (sum, { start, end, style }) => sum + (style && isMatch(style) ? end - start : 0),
@@ -154,7 +158,7 @@ function createLine(
   const heightPt = isUpright ? bottom - top : bounds.right - bounds.left;
   // The size of a Type 3 font is in arbitrary units.
   const hasSize = style !== null && style.sizePt > heightPt / 4 && style.sizePt < 2 * heightPt;
-  const mathGlyphCount = countGlyphs(({ face }) => face === 'math');
+  const mathGlyphCount = countGlyphs(isMathStyle);
   const minCount = Math.max(1, 0.85 * (range.end - range.start - mathGlyphCount));
   return {
     ...bounds,
@@ -167,9 +171,13 @@ function createLine(
       : (bounds.bottom - bounds.top) / HEIGHT_PER_FONT_SIZE,
     isSizeEstimated: !hasSize,
     isBold: countGlyphs(({ isBold }) => isBold) >= minCount,
-    isItalic: countGlyphs(({ isItalic, face }) => isItalic && face !== 'math') >= minCount,
+    isItalic: countGlyphs((part) => part.isItalic && !isMathStyle(part)) >= minCount,
     isMonospace: countGlyphs(({ face }) => face === 'monospace') >= minCount,
     mathGlyphCount,
+    isIncomplete: parts.some(
+      (part) =>
+        part.style?.face === 'symbol' && /[\da-z]/.test(layout.text.slice(part.start, part.end)),
+    ),
     isUpright,
   };
 }

@@ -7,7 +7,7 @@ import type { TextLayout, TextStyle } from '../text/textLayout';
 import { getRangeText } from '../text/textSelection';
 import { unwrapLines } from '../text/unwrapLines';
 import type { ContentBlock } from './pageStructure';
-import { getUprightMatrix, splitByStyle } from './textLines';
+import { getUprightMatrix, isMathStyle, splitByStyle } from './textLines';
 
 /** A word, or the part of it that has one style. */
 export interface Word {
@@ -29,8 +29,8 @@ const SCRIPT_CHARACTERS = '0123456789+−-=()ni';
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾ⁿⁱ';
 const SUBSCRIPTS = '₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎ₙᵢ';
 const MAX_SCRIPT_SIZE = 0.8;
-/** What TeX's overstruck symbols and a symbol font's bullet extract as. */
-const REPLACEMENTS: Record<string, string> = { '6=': '≠', '7→': '↦', '\uf0b7': '•', '\uf0a7': '▪' };
+/** What the bullets of symbol fonts extract as. */
+const REPLACEMENTS: Record<string, string> = { '\uf0b7': '•', '\uf0a7': '▪' };
 
 function getUprightMiddle(layout: TextLayout, offset: number): number | null {
   const rect = getGlyphRect(layout, offset);
@@ -48,7 +48,7 @@ function listLineWords(layout: TextLayout, line: TextRange, sizePt: number): Wor
   const isSmallStyle = (style: TextStyle | null): boolean =>
     style !== null && style.sizePt < MAX_SCRIPT_SIZE * sizePt && style.sizePt > sizePt / 3;
   const basePart = splitByStyle(layout, line).find(
-    ({ style }) => !isSmallStyle(style) && style?.face !== 'math',
+    ({ style }) => !isSmallStyle(style) && !isMathStyle(style),
   );
   const baseMiddle = basePart ? getUprightMiddle(layout, basePart.start) : null;
   return [...layout.text.slice(line.start, line.end).matchAll(TOKEN)].flatMap((match) => {

@@ -4,7 +4,8 @@ export interface TextStyle {
   readonly sizePt: number;
   readonly isBold: boolean;
   readonly isItalic: boolean;
-  readonly face: 'text' | 'monospace' | 'math';
+  /** `symbol` is a font of operators, in which a digit or a small letter is a decoding error. */
+  readonly face: 'text' | 'monospace' | 'math' | 'symbol';
 }
 
 /** Lasts until the `start` of the next run. */

@@ -1,34 +1,40 @@
 import { reaction } from 'mobx';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { Viewport } from '../../canvas/viewport/Viewport';
+import { isZoomedIn } from '../../canvas/viewport/pageLayout';
 import type { Destination } from '../../domain/pdfContent';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { TextViewEntry } from './TextViewStore';
 
 const POSITION_SYNC_DELAY_MS = 250;
 
-function getViewDestination(viewport: Viewport): Destination {
-  const pageIndex = viewport.currentPageIndex;
-  return { pageIndex, point: viewport.getViewOrigin(pageIndex) };
+function getViewDestination({ editor: { viewport }, navigation }: ReaderContext): Destination {
+  const { pageIndex, point } = navigation.currentDestination;
+  // The view's left edge tells which column a zoomed view shows.
+  return {
+    pageIndex,
+    point: isZoomedIn(viewport.camera) ? viewport.getViewOrigin(pageIndex) : point,
+  };
 }
 
 /**
  * Keeps the hidden pages at the first visible block, so that the title, the saved position and the
  * page view follow. Any other jump of the viewport becomes the destination.
  */
-export function usePositionSync({ editor: { viewport }, textSource }: ReaderContext): {
+export function usePositionSync(reader: ReaderContext): {
   destination: Destination;
   reload: () => void;
   handleFirstEntryChange: (entry: TextViewEntry) => void;
 } {
-  const [destination, setDestination] = useState(() => getViewDestination(viewport));
+  const { editor, textSource } = reader;
+  const { viewport } = editor;
+  const [destination, setDestination] = useState(() => getViewDestination(reader));
   const sync = useRef({
     timer: undefined as ReturnType<typeof setTimeout> | undefined,
     isSyncing: false,
   });
   const reload = useCallback(
-    () => setDestination({ ...(viewport.jumpTarget ?? getViewDestination(viewport)) }),
-    [viewport],
+    () => setDestination({ ...(viewport.jumpTarget ?? getViewDestination(reader)) }),
+    [viewport, reader],
   );
   useEffect(() => {
     const state = sync.current;

@@ -9,8 +9,11 @@ const FORCE_BOLD_FLAG = 0x40000;
 // A descriptor's weight is often derived from a wrong stem width, so the font's name decides.
 const BOLD_NAME = /bold|black|heavy|demi|-medi(?!um)|[-.]bd|^(?:cm|sf|ec)(?:bx|b\d|ssbx|sx|bi)/i;
 const ITALIC_NAME = /ital|obli|-it$|^(?:cm|sf|ec)(?:ti|sl|bxti|bi|mi)/i;
-const MONOSPACE_NAME = /mono(?!type)|courier|consol|menlo|nimbusmon|^(?:cm|sf|ec|tx)i?tt/i;
-const MATH_NAME = /math|^(?:cm|lm|tx|px|mt)(?:b?sy|mi|ex)|^ms[ab]m|^eu[fsr]m|^rsfs|^symbol/i;
+const FACE_NAMES = [
+  ['symbol', /^(?:cm|lm|tx|px|mt)(?:b?sy|ex)|^msam|math(?:symbols|extension)/i],
+  ['math', /math|^(?:cm|lm|tx|px|mt)mi|^msbm|^eu[fsr]m|^rsfs|^symbol/i],
+  ['monospace', /mono(?!type)|courier|consol|menlo|nimbusmon|^(?:cm|sf|ec|tx)i?tt/i],
+] as const;
 
 /** Reads the style of text objects, and each font only once. */
 export class TextStyleReader {
@@ -44,11 +47,11 @@ export class TextStyleReader {
     );
     const name = new TextDecoder().decode(bytes.subarray(0, -1)).replace(/^[A-Z]{6}\+/, '');
     const flags = Math.max(0, api.FPDFFont_GetFlags(font));
-    const textFace = MONOSPACE_NAME.test(name) ? 'monospace' : 'text';
+    const face = FACE_NAMES.find(([, pattern]) => pattern.test(name))?.[0] ?? 'text';
     const style = {
       isBold: BOLD_NAME.test(name) || (flags & FORCE_BOLD_FLAG) !== 0,
-      isItalic: ITALIC_NAME.test(name) || (!MATH_NAME.test(name) && (flags & ITALIC_FLAG) !== 0),
-      face: MATH_NAME.test(name) ? 'math' : textFace,
+      isItalic: ITALIC_NAME.test(name) || (face === 'text' && (flags & ITALIC_FLAG) !== 0),
+      face,
     } as const;
     this.stylesByFont.set(font, style);
     return style;
