@@ -153,8 +153,11 @@ export function findFigures(
     ...rules.filter((rule) => drawings.some((box) => getOverlapY(box, rule) > 0)),
     ...lines.filter(isLabel),
   ];
-  return growSeeds(seeds, parts, MAX_PART_DISTANCE * bodySizePt).map((drawing) => {
-    const box = getBoxUnion([drawing, ...listOuterCells(drawing, lines)]);
+  const boxes = growSeeds(seeds, parts, MAX_PART_DISTANCE * bodySizePt).map((box) =>
+    getBoxUnion([box, ...listOuterCells(box, lines)]),
+  );
+  // Once they are disjoint, no two boxes cover most of one line.
+  return growSeeds(boxes, [], 0).map((box) => {
     const innerLines = lines.filter(
       (line) => coversBox(box, line) && !parseCaptionLabel(line.text),
     );
