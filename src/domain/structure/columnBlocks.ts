@@ -31,7 +31,8 @@ function countCells({ lines, text }: TextRow): number {
   if (lines.length === 1 || DOT_LEADER.test(text)) return 1;
   const firstCell = `${lines[0].text} x`;
   const hasMarker =
-    lines[0].text.length < 10 && (LIST_MARKER.test(firstCell) || SECTION_NUMBER.test(firstCell));
+    lines[0].text.length < 10 &&
+    [LIST_MARKER, SECTION_NUMBER, /^[^\p{L}\d] /u].some((marker) => marker.test(firstCell));
   const cellCount = lines.length - Number(hasMarker);
   const isContentsEntry = cellCount === 2 && /\p{L}{3}.* \d+$/u.test(text) && lines[0].isBold;
   return isContentsEntry ? 1 : cellCount;
@@ -86,7 +87,9 @@ function isHeading(rows: readonly TextRow[], text: string, body: BodyStyle): boo
   const title = text.replace(SECTION_NUMBER, '');
   if (rows.length > 2 || /[.:]$/.test(title) || !/^\p{Lu}/u.test(title)) return false;
   const isUpperCase = /\p{Lu}{4}/u.test(title) && !/[\p{Ll}\d]/u.test(title);
-  return isUpperCase || (title !== text && isItalic);
+  const isSubsection =
+    /^\d+\.\d/.test(text) && rows.length === 1 && /^[\p{L}\s()'’-]{3,60}$/u.test(title);
+  return isUpperCase || (title !== text && (isItalic || isSubsection));
 }
 
 function classifyParagraph({ rows }: Paragraph, body: BodyStyle): BlockType {

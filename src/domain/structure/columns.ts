@@ -29,7 +29,7 @@ const MIN_SECTION_GAP = 1.2;
 const MIN_EDGE_WEIGHT = 2;
 const MIN_INTERLEAVED_WEIGHT = 5;
 /** Of a short line with words, as in an index. */
-const SHORT_LINE_WEIGHT = 0.2;
+const SHORT_LINE_WEIGHT = 0.25;
 const MAX_DEPTH = 8;
 
 function getWeight(elements: readonly Element[]): number {
@@ -133,7 +133,8 @@ function createSplit(run: readonly Element[], x: number, emPt: number): Split | 
     (!isInterleaved &&
       minorWeight > MIN_EDGE_WEIGHT &&
       major.some(({ figure }) => figure && getOverlapY(figure, minorBox) > 0)) ||
-    minor.some((element) => element.figure && getWeightBeside(element) > MIN_INTERLEAVED_WEIGHT);
+    (!isInterleaved &&
+      minor.some((element) => element.figure && getWeightBeside(element) > MIN_INTERLEAVED_WEIGHT));
   return isColumn ? { left, right, score: minorWeight + majorWeight / 2 } : null;
 }
 
