@@ -6,7 +6,7 @@ import { TouchEventType } from 'react-native-gesture-handler/src/TouchEventType'
 import { isStylusInUse } from '../../../src/canvas/input/stylusState';
 import { decodePoints } from '../../../src/domain/ink/pointCodec';
 import { TABLET } from '../../support/viewports';
-import { app, findElement, openRoute, pressElement, resizeWindow } from './runningApp';
+import { app, findElement, openRoute, pressAction, pressElement, resizeWindow } from './runningApp';
 import { uiCallsByHost, workletCallCounts } from './uiRuntime';
 
 // Every page has a dark background, so that a marker stroke runs both of its passes.
@@ -106,6 +106,17 @@ describe('a notebook', () => {
     await waitFor(async () => expect(await listStoredStrokes()).toHaveLength(1));
     const [, ...points] = decodePoints((await listStoredStrokes())[0].encodedPoints);
     expect(points.map(({ timeMs }) => timeMs - points[0].timeMs)).toEqual([0, 4, 8, 12]);
+  });
+
+  it('writes on dark paper, and erases from the moment the stylus button is pressed', async () => {
+    await pressAction('Paper for page 1');
+    for (const name of ['Dark', 'Done', 'Pen']) await pressElement(name);
+    await dragTouches((fraction) => [createPen(100 + 100 * fraction, 400)]);
+    await findElement('Page 1 of 1, 2 strokes');
+    await dragTouches((fraction) => [
+      { ...createPen(400 - 320 * fraction, 400), buttons: fraction > 0.4 ? 2 : 0 },
+    ]);
+    await findElement('Page 1 of 1, 1 stroke');
   });
 
   it('zooms with a pinch', async () => {
