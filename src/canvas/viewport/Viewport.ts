@@ -60,7 +60,7 @@ export class Viewport {
   isAnimating = false;
   /** True while the text view is shown instead of the pages. */
   isReflowed = false;
-  /** What the latest jump showed. Unlike the camera, it tells two columns apart. */
+  /** What the latest jump showed, until the view moves. Unlike the camera, it tells two columns apart. */
   jumpTarget: Destination | null = null;
   readonly scrollSpeed = new ScrollSpeed();
   private latestCamera = this.camera;
@@ -228,7 +228,7 @@ export class Viewport {
   setPosition(position: ReadingPosition): void {
     const pageIndex = this.model.getPageIndex(position.pageId);
     const anchor = { ...position, zoom: Math.min(position.zoom, this.sharedCamera.maxZoom) };
-    this.jumpToPage({ pageIndex }, ({ layout }) =>
+    this.jumpToPage({ pageIndex, point: null }, ({ layout }) =>
       pageLayout.getAnchoredCamera(layout, anchor, pageIndex),
     );
   }
@@ -303,6 +303,7 @@ export class Viewport {
     if (this.isIdle && difference < 1e-4) return;
     this.latestCamera = camera;
     this.isIdle = false;
+    this.jumpTarget = null;
     if (isGestureActive) this.isAnimating = false;
     this.updateFocus(camera.y - (y * camera.zoom) / zoom);
     const distanceDp = Math.abs(camera.x - this.camera.x) + Math.abs(camera.y - this.camera.y);
@@ -337,12 +338,8 @@ export class Viewport {
     this.isAnimating = false;
   }
 
-  /** Without a `point`, the target is the top left of the resulting view. */
-  private jumpToPage(
-    target: Pick<Destination, 'pageIndex'> & Partial<Destination>,
-    getCamera: (viewport: Viewport) => Camera,
-  ): void {
-    const { pageIndex, point } = target;
+  private jumpToPage(target: Destination, getCamera: (viewport: Viewport) => Camera): void {
+    const { pageIndex } = target;
     if (!(pageIndex in this.model.pages)) return;
     this.focusPage(pageIndex);
     if (!this.isMeasured) {
@@ -351,10 +348,7 @@ export class Viewport {
     }
     this.camera = this.latestCamera;
     this.setCamera(getCamera(this));
-    this.jumpTarget = {
-      pageIndex,
-      point: point === undefined ? this.getViewOrigin(pageIndex) : point,
-    };
+    this.jumpTarget = target;
   }
 
   private updateLayout(viewSize: Size, previousPages: readonly Page[]): void {

@@ -105,7 +105,8 @@ function isFigureText({ type, rows }: ColumnBlock, body: BodyStyle): boolean {
   const isSmall = rows[0].sizePt < 0.93 * body.sizePt && !rows[0].isSizeEstimated;
   if (type === 'heading') return isSmall;
   if (rows[0].isMonospace && !body.isMonospace) return true;
-  return rows.every((row) => !row.isProse) || (isSmall && rows.length === 1);
+  const isSubcaption = /^\([a-z]\) /.test(rows[0].text);
+  return rows.every((row) => !row.isProse) || (isSmall && (rows.length === 1 || isSubcaption));
 }
 
 /** Merges adjacent figures and their text. A caption shows that the text above it is a figure. */

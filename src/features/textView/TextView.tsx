@@ -34,7 +34,7 @@ interface TextViewProps extends TextViewCallbacks {
 export const TextView = observer(function TextView(props: TextViewProps): ReactNode {
   const styles = useStyles();
   const { reader } = props;
-  const { editor, navigation, structureSource, pdf } = reader;
+  const { editor, navigation, structureSource, textSource, pdf } = reader;
   const { viewport } = editor;
   const [fontSizeDp] = useSetting(SETTINGS.textViewFontSizeDp);
   const { destination, reload, handleFirstEntryChange } = usePositionSync(reader);
@@ -47,19 +47,28 @@ export const TextView = observer(function TextView(props: TextViewProps): ReactN
     [structureSource, pdf, destination],
   );
   useEffect(() => void store.loadDestination(destination), [store, destination]);
+  useEffect(
+    () => textSource.subscribe((pageIndex) => void store.reloadPage(pageIndex)),
+    [store, textSource],
+  );
   const handlePressWord = useWordPress(props, store);
   const widthDp = Math.min(
     viewport.layout.viewSize.width - 2 * spacing.lg,
     MAX_LINE_WIDTH * fontSizeDp,
   );
 
-  function renderEntry({ pageIndex, block, error }: TextViewEntry): ReactNode {
+  function renderEntry({ pageIndex, block, isPicture, error }: TextViewEntry): ReactNode {
     if (!block) {
       return (
         <View style={styles.pageStart}>
           <Text variant="caption" color="textMuted" isCentered>
             Page {navigation.getPageLabel(pageIndex)}
           </Text>
+          {isPicture && (
+            <Text variant="caption" color="textMuted" isCentered>
+              This page is a picture. Search offers to recognise its text.
+            </Text>
+          )}
           {error !== undefined && (
             <Text color="danger">Couldn’t show the page. {describeError(error)}</Text>
           )}

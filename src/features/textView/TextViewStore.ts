@@ -14,6 +14,8 @@ export interface TextViewEntry {
   readonly pageIndex: number;
   /** Null for the entry that starts a page. */
   readonly block: ReflowedBlock | null;
+  /** Whether the page shows something but has no text, as a scan does. */
+  readonly isPicture?: boolean;
   /** Why the page has no blocks. */
   readonly error?: unknown;
 }
@@ -88,6 +90,23 @@ export class TextViewStore {
     }
   }
 
+  /** Replaces a loaded page's entries after its text has changed. Never rejects. */
+  async reloadPage(pageIndex: number): Promise<void> {
+    if (!this.entries.some((entry) => entry.pageIndex === pageIndex)) return;
+    try {
+      const entries = await this.loadPage(pageIndex);
+      runInAction(() => {
+        this.entries = [
+          ...this.entries.filter((entry) => entry.pageIndex < pageIndex),
+          ...entries,
+          ...this.entries.filter((entry) => entry.pageIndex > pageIndex),
+        ];
+      });
+    } catch (error) {
+      this.setError(error);
+    }
+  }
+
   private setError(error: unknown): void {
     this.error = error;
   }
@@ -116,7 +135,8 @@ export class TextViewStore {
           block: createReflowedBlock(structure, pageIndex, block),
         })),
       );
-      return [pageStart, ...entries];
+      const isPicture = entries.length > 0 && structure.layout.text.trim() === '';
+      return [{ ...pageStart, isPicture }, ...entries];
     } catch (error) {
       if (!hasPdfErrorCode(error, 'PAGE_FAILED', 'PAGE_TOO_LARGE', 'STREAM_TOO_LARGE')) throw error;
       return [{ ...pageStart, error }];

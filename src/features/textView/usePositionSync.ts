@@ -8,6 +8,7 @@ import type { TextViewEntry } from './TextViewStore';
 const POSITION_SYNC_DELAY_MS = 250;
 
 function getViewDestination({ editor: { viewport }, navigation }: ReaderContext): Destination {
+  if (viewport.jumpTarget?.point) return { ...viewport.jumpTarget };
   const { pageIndex, point } = navigation.currentDestination;
   // The view's left edge tells which column a zoomed view shows.
   return {
@@ -25,32 +26,28 @@ export function usePositionSync(reader: ReaderContext): {
   reload: () => void;
   handleFirstEntryChange: (entry: TextViewEntry) => void;
 } {
-  const { editor, textSource } = reader;
-  const { viewport } = editor;
+  const { viewport } = reader.editor;
   const [destination, setDestination] = useState(() => getViewDestination(reader));
   const sync = useRef({
     timer: undefined as ReturnType<typeof setTimeout> | undefined,
     isSyncing: false,
   });
-  const reload = useCallback(
-    () => setDestination({ ...(viewport.jumpTarget ?? getViewDestination(reader)) }),
-    [viewport, reader],
-  );
+  const reload = useCallback(() => setDestination(getViewDestination(reader)), [reader]);
   useEffect(() => {
     const state = sync.current;
     const disposers = [
       () => clearTimeout(state.timer),
       reaction(
         () => viewport.jumpTarget,
-        () => {
+        (target) => {
+          if (!target || state.isSyncing) return;
           clearTimeout(state.timer);
-          if (!state.isSyncing) reload();
+          reload();
         },
       ),
-      textSource.subscribe((pageIndex) => pageIndex === viewport.currentPageIndex && reload()),
     ];
     return () => disposers.forEach((dispose) => dispose());
-  }, [viewport, textSource, reload]);
+  }, [viewport, reload]);
   const handleFirstEntryChange = useCallback(
     ({ pageIndex, block }: TextViewEntry) => {
       const state = sync.current;
