@@ -13,7 +13,7 @@ import { parseCaptionLabel } from './labels';
 import { groupRows } from './rows';
 import { isProse, type TextLine } from './textLines';
 
-export interface Graphic extends Box {
+interface Graphic extends Box {
   readonly ruleCount: number;
 }
 

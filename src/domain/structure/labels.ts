@@ -1,6 +1,6 @@
 /** The words and numbers with which documents label their parts. */
 
-export type LabelKind = 'figure' | 'table' | 'listing' | 'section';
+type LabelKind = 'figure' | 'table' | 'listing' | 'section';
 
 /** In lower case. An abbreviation may be followed by a full stop. */
 export const LABEL_WORDS: Record<LabelKind, readonly string[]> = {

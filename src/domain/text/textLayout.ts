@@ -9,7 +9,7 @@ export interface TextStyle {
 }
 
 /** Lasts until the `start` of the next run. */
-export interface TextStyleRun {
+interface TextStyleRun {
   readonly start: number;
   /** Null where the font is unknown, as in a scan. */
   readonly style: TextStyle | null;

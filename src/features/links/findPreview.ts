@@ -12,7 +12,7 @@ import type { PageTextSource } from '../../search/PageTextSource';
 const MAX_READ_PAGE_COUNT = 200;
 const MAX_ANALYSED_PAGE_COUNT = 12;
 
-export interface PreviewSources {
+interface PreviewSources {
   readonly textSource: Pick<PageTextSource, 'searchPages' | 'loadPageText'>;
   readonly structureSource: Pick<PageStructureSource, 'loadStructure'>;
 }
