@@ -47,7 +47,6 @@ const config: ExpoConfig = {
     },
     blockedPermissions: [
       'ACCESS_WIFI_STATE',
-      'CAMERA',
       // The recording service runs without it.
       'POST_NOTIFICATIONS',
       'READ_EXTERNAL_STORAGE',
@@ -77,11 +76,20 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        // App Store Connect requires both texts, because the picker links both permission requests.
-        photosPermission: 'Choose photos to put on your pages.',
-        cameraPermission: 'Take photos to put on your pages.',
+        // App Store Connect requires this text, because the picker links the permission request.
+        photosPermission: 'Choose photos to put on your pages, or to make a PDF from.',
       },
     ],
+    [
+      'expo-camera',
+      {
+        cameraPermission:
+          'Scan paper into a PDF, or read the sync code on your other device. Pictures are processed on this device.',
+        // It would link ML Kit, which reports usage.
+        barcodeScannerEnabled: false,
+      },
+    ],
+    './plugins/withPlainCamera',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-sharing',

@@ -1,7 +1,7 @@
 import type { ExternalFile, FilePicker, IncomingFiles } from '../../src/platform/DocumentInput';
 import { IncomingFileQueue } from '../../src/platform/IncomingFileQueue';
 
-function createExternalFile(file: File): ExternalFile {
+export function createExternalFile(file: File): ExternalFile {
   const uri = URL.createObjectURL(file);
   return {
     uri,
@@ -35,6 +35,7 @@ export const browserFilePicker: FilePicker = {
   pickDocuments: () => showFileChooser({ multiple: true }),
   pickBackup: async () => (await showFileChooser({})).at(0) ?? null,
   pickImage: async () => (await showFileChooser({ accept: 'image/*' })).at(0) ?? null,
+  pickImages: () => showFileChooser({ accept: 'image/*,.heic,.heif', multiple: true }),
 };
 
 /** Files dropped on the window stand in for "Open in" and share-to-app. */

@@ -1,5 +1,6 @@
 import type { PlatformServices } from '../../src/platform/PlatformServices';
 import { createBrowserCloudPlatform } from '../cloud/createBrowserCloudPlatform';
+import { browserCameraPermission, BrowserCameraPreview } from './browserCamera';
 import { browserDesktopInput } from './browserDesktopInput';
 import { BrowserDocumentOutput } from './BrowserDocumentOutput';
 import { browserFilePicker, createDroppedFiles } from './browserDocumentInput';
@@ -20,6 +21,8 @@ export function createBrowserServices(): BrowserServices {
     sqlDriver: createBrowserSqlDriver(),
     EngineHost: IframeEngineHost,
     filePicker: browserFilePicker,
+    cameraPermission: browserCameraPermission,
+    CameraPreview: BrowserCameraPreview,
     incomingFiles: createDroppedFiles(),
     documentOutput: new BrowserDocumentOutput(fileSystem),
     lifecycle: browserLifecycle,

@@ -16,6 +16,8 @@ export interface FilePicker {
   pickDocuments(): Promise<ExternalFile[]>;
   pickBackup(): Promise<ExternalFile | null>;
   pickImage(source: 'photos' | 'files'): Promise<ExternalFile | null>;
+  /** In the order of selection. Unlike `pickImage`, it can return HEIC. */
+  pickImages(source: 'photos' | 'files'): Promise<ExternalFile[]>;
 }
 
 /** "Open in", share-to-app and, in the browser, dropped files. */

@@ -1,5 +1,6 @@
 import type { AudioPlatform } from './audio';
 import type { Base64Decoder } from './Base64Decoder';
+import type { CameraPermission, CameraPreview } from './Camera';
 import type { CloudPlatform } from './CloudPlatform';
 import type { DesktopInput } from './DesktopInput';
 import type { FilePicker, IncomingFiles } from './DocumentInput';
@@ -18,6 +19,8 @@ export interface PlatformServices {
   readonly EngineHost: EngineHost;
   readonly decodeBase64: Base64Decoder;
   readonly filePicker: FilePicker;
+  readonly cameraPermission: CameraPermission;
+  readonly CameraPreview: CameraPreview;
   readonly incomingFiles: IncomingFiles;
   readonly documentOutput: DocumentOutput;
   readonly lifecycle: AppLifecycle;

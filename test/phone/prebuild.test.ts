@@ -14,6 +14,13 @@ const readProjectFile = (pattern: string) =>
   readFileSync(globSync(path.join(projectDirectory, pattern))[0], 'utf8');
 const listAttribute = (elements, name: string): string[] =>
   elements.map((element) => element.$[`android:${name}`]);
+const ML_KIT_PATTERN = /mlkit|code-scanner/i;
+const listMlKitLines = (pattern: string) =>
+  globSync(pattern).flatMap((filePath) =>
+    readFileSync(filePath, 'utf8')
+      .split('\n')
+      .filter((line) => ML_KIT_PATTERN.test(line)),
+  );
 
 beforeAll(async () => {
   for (const name of ['package.json', 'app.config.ts', 'plugins', 'assets']) {
@@ -47,6 +54,18 @@ describe('the iOS project', () => {
     const projectPath = path.join(projectDirectory, 'ios/PdfNoteTaking.xcodeproj/project.pbxproj');
     expect(readFileSync(projectPath, 'utf8')).toContain('Strip Local Network Keys for Release');
     expect(readInfo().UIBackgroundModes).toBeUndefined();
+  });
+
+  it('says what the camera and the microphone are used for', () => {
+    expect(readInfo().NSCameraUsageDescription).toMatch(/^Scan paper/);
+    expect(readInfo().NSMicrophoneUsageDescription).toMatch(/^Record audio/);
+  });
+
+  it('links no ML Kit and no barcode scanner', () => {
+    const properties = JSON.parse(readProjectFile('ios/Podfile.properties.json'));
+    expect(properties['expo.camera.barcode-scanner-enabled']).toBe('false');
+    expect(listMlKitLines('node_modules/{*,@*/*}/{,ios/,apple/}*.podspec')).toEqual([]);
+    expect(readProjectFile('ios/Podfile')).not.toMatch(ML_KIT_PATTERN);
   });
 
   it('declares its export compliance', () => {
@@ -90,7 +109,7 @@ describe('the Android project', () => {
       )
       .flatMap((filter) => filter.data);
 
-  it('has the microphone as its only runtime permission, after merging library manifests', () => {
+  it('has the camera and the microphone as its only runtime permissions, after merging library manifests', () => {
     const libraryPermissions = globSync(
       'node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml',
     ).flatMap(
@@ -107,12 +126,46 @@ describe('the Android project', () => {
     );
     expect([...requested.difference(removed)].sort()).toEqual([
       'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.CAMERA',
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.FOREGROUND_SERVICE_MICROPHONE',
       'android.permission.INTERNET',
       'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.RECORD_AUDIO',
     ]);
+  });
+
+  it('links no ML Kit in a release build', () => {
+    const cameraBuild = readProjectFile('node_modules/expo-camera/android/build.gradle');
+    // The development client scans QR codes with it.
+    const mlKitLines = listMlKitLines('node_modules/{*,@*/*}/android/build.gradle{,.kts}').filter(
+      (line) => !/^\s*debugOnly\b/.test(line),
+    );
+    expect(mlKitLines).not.toEqual([]);
+    for (const line of mlKitLines) {
+      // Follows each dependency to the property that makes it `compileOnly`.
+      const configuration = /add\((\w+),/.exec(line)?.[1];
+      const findDefinition = (pattern: string) => new RegExp(pattern).exec(cameraBuild)?.[1];
+      const flag = findDefinition(`${configuration} = (\\w+) \\? "implementation" : "compileOnly"`);
+      const variable = findDefinition(`${flag} = \\((\\w+) .* != "false"`);
+      const property = findDefinition(`${variable} = findProperty\\('(.+)'\\)`);
+      expect(readProjectFile('android/gradle.properties'), line).toContain(`\n${property}=false`);
+    }
+    // A prebuilt module ignores those properties, and brings the dependencies of its POM.
+    const { buildFromSource } = JSON.parse(readProjectFile('package.json')).expo.autolinking
+      .android;
+    for (const pomPath of globSync('node_modules/{*,@*/*}/local-maven-repo/**/*.pom')) {
+      if (ML_KIT_PATTERN.test(readFileSync(pomPath, 'utf8')))
+        expect(buildFromSource).toContain(pomPath.split(path.sep)[1]);
+    }
+    expect(listMlKitLines(path.join(projectDirectory, 'android/{,app/}build.gradle'))).toEqual([]);
+    expect(manifest.application[0]['meta-data']).toContainEqual({
+      $: { 'android:name': 'com.google.mlkit.vision.DEPENDENCIES', 'tools:node': 'remove' },
+    });
+  });
+
+  it('installs on a device without a camera', () => {
+    expect(listAttribute(manifest['uses-feature'], 'required')).toEqual(['false', 'false']);
   });
 
   it('discards the intent of a launch from Recents before React Native reads it', () => {

@@ -3,6 +3,7 @@ import { Paths } from 'expo-file-system';
 import type { PlatformServices } from '../PlatformServices';
 import { expoAudioPlatform } from './audio/expoAudioPlatform';
 import { createExpoCloudPlatform } from './cloud/createExpoCloudPlatform';
+import { expoCameraPermission, ExpoCameraPreview } from './expoCamera';
 import { expoDesktopInput, expoEdgeGestures } from './expoDeviceInput';
 import { expoDocumentOutput } from './expoDocumentOutput';
 import { expoFilePicker } from './expoFilePicker';
@@ -20,6 +21,8 @@ export function createExpoServices(): PlatformServices {
     EngineHost: WebViewEngineHost,
     decodeBase64: (base64) => Skia.Data.fromBase64(base64),
     filePicker: expoFilePicker,
+    cameraPermission: expoCameraPermission,
+    CameraPreview: ExpoCameraPreview,
     incomingFiles: new ExpoIncomingFiles(),
     documentOutput: expoDocumentOutput,
     lifecycle: expoLifecycle,

@@ -1,24 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import type { ExternalFile, FilePicker } from '../DocumentInput';
-
-/** A picker returns either a `file:` copy made for the app, or the user's own `content:` document. */
-function createPickedFile(uri: string, name: string, sizeBytes: number | undefined): ExternalFile {
-  return {
-    uri,
-    name,
-    sizeBytes: sizeBytes ?? null,
-    async release() {
-      if (!uri.startsWith('file:')) return;
-      const copy = new File(uri);
-      if (copy.exists) copy.delete();
-    },
-  };
-}
+import { createExternalFile } from './createExternalFile';
 
 async function pickFiles(mimeType: string, isMultiple: boolean): Promise<ExternalFile[]> {
   // The module would copy on the main thread, and fail the whole selection for one unreadable file.
@@ -27,20 +13,22 @@ async function pickFiles(mimeType: string, isMultiple: boolean): Promise<Externa
     multiple: isMultiple,
     copyToCacheDirectory: false,
   });
-  return (assets ?? []).map((asset) => createPickedFile(asset.uri, asset.name, asset.size));
+  return (assets ?? []).map((asset) => createExternalFile(asset.uri, asset.name, asset.size));
 }
 
 /** The system's photo picker runs outside the app, so it needs no permission. */
-async function pickPhotos(): Promise<ExternalFile[]> {
+async function pickPhotos(isMultiple: boolean): Promise<ExternalFile[]> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
+    allowsMultipleSelection: isMultiple,
+    orderedSelection: isMultiple,
     // Below 1, Android re-encodes the photo, which converts HEIC to JPEG.
     quality: 0.95,
     // Makes iOS convert HEIC, which Skia cannot decode.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
   return (assets ?? []).map((asset) =>
-    createPickedFile(asset.uri, asset.fileName ?? '', asset.fileSize),
+    createExternalFile(asset.uri, asset.fileName ?? '', asset.fileSize),
   );
 }
 
@@ -49,5 +37,6 @@ export const expoFilePicker: FilePicker = {
   pickDocuments: () => pickFiles('*/*', true),
   pickBackup: async () => (await pickFiles('*/*', false)).at(0) ?? null,
   pickImage: async (source) =>
-    (await (source === 'photos' ? pickPhotos() : pickFiles('image/*', false))).at(0) ?? null,
+    (await (source === 'photos' ? pickPhotos(false) : pickFiles('image/*', false))).at(0) ?? null,
+  pickImages: (source) => (source === 'photos' ? pickPhotos(true) : pickFiles('image/*', true)),
 };

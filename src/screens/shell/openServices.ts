@@ -37,6 +37,7 @@ export async function openServices(
   const services = {
     ...platformServices,
     filePicker: systemUi.trackAdapter(platformServices.filePicker),
+    cameraPermission: systemUi.trackAdapter(platformServices.cameraPermission),
     documentOutput: systemUi.trackAdapter(platformServices.documentOutput),
     wakeLock: new WakeLock(platformServices.screenLock, reportWakeLockFailure),
     storage,

@@ -1,4 +1,5 @@
 jest.mock('expo-audio', () => require('../../fakes/expoAudio'));
+jest.mock('expo-camera', () => require('../../fakes/expoCamera'));
 jest.mock('expo-sqlite', () => require('../../fakes/expoSqlite'));
 jest.mock('expo-keep-awake', () => ({
   useKeepAwake() {},
