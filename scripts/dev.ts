@@ -10,7 +10,7 @@ runScript(async () => {
   await buildEngine();
   const publicDirectory = path.join(DEV_DIRECTORY, 'public');
   await buildSqlWorker(publicDirectory);
-  await publishFakeCloud(publicDirectory, APP_PORT);
+  await publishFakeCloud(publicDirectory, APP_PORT, { hasServiceLimits: true });
   await runExpo(
     ['start', '--web', '--port', String(APP_PORT), ...process.argv.slice(2)],
     DEV_DIRECTORY,

@@ -32,7 +32,7 @@ runScript(async () => {
     await runExpo(['export', '--platform', 'web'], DEV_DIRECTORY, OFFLINE_ENVIRONMENT);
   }
   await buildSqlWorker(OUTPUT_DIRECTORY);
-  await publishFakeCloud(OUTPUT_DIRECTORY, APP_PORT);
+  await publishFakeCloud(OUTPUT_DIRECTORY, APP_PORT, { hasServiceLimits: false });
   serve({ fetch: createPreviewApp().fetch, port: APP_PORT, hostname: '127.0.0.1' }, () =>
     console.log(`Serving the app on http://localhost:${APP_PORT}`),
   );

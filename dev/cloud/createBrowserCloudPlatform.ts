@@ -7,6 +7,7 @@ import {
   browserNetworkMonitor,
   browserSecureStorage,
   digestWithWebCrypto,
+  webCryptography,
 } from './browserCloudAdapters';
 import { createFakeRegistrations, getAddressFileName, toFakeCloudUrl } from './fakeCloudAddress';
 
@@ -53,6 +54,7 @@ export function createBrowserCloudPlatform(): CloudPlatform {
     registrations: createFakeRegistrations(`${location.origin}/oauth-redirect.html`),
     fetch: async (url, options) => fetch(await resolveFakeCloudUrl(url), options),
     digestBytes: digestWithWebCrypto,
+    cryptography: webCryptography,
     secureStorage: browserSecureStorage,
     networkMonitor: browserNetworkMonitor,
     signInBrowser: createSignInBrowser(promptInPopup),

@@ -22,7 +22,7 @@ export interface SecureStorage {
 
 export interface NetworkMonitor {
   /** Reports the current state, possibly asynchronously, and then each change. */
-  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+  subscribe(listener: (isOnline: boolean, isCellular: boolean) => void): Unsubscribe;
 }
 
 interface AuthorizationRequest extends Omit<AppRegistration, 'clientSecret'> {
@@ -49,7 +49,6 @@ export interface NativeGoogleSignIn {
   signIn(scopes: readonly string[]): Promise<readonly string[] | null>;
   /** Never returns `rejectedToken`. Null when the user must sign in again. */
   getAccessToken(scopes: readonly string[], rejectedToken: string | null): Promise<string | null>;
-  revokeAccess(scopes: readonly string[]): Promise<void>;
   signOut(scopes: readonly string[]): Promise<void>;
 }
 
@@ -76,11 +75,24 @@ export type DigestFunction = (
   bytes: Uint8Array,
 ) => Promise<Uint8Array>;
 
+/** AES-256-GCM. A ciphertext is a random 12-byte nonce, the encrypted bytes and a 16-byte tag. */
+export interface Cipher {
+  encryptBytes(plaintext: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
+  /** Rejects unless the key, `ciphertext` and `additionalData` are those of the encryption. */
+  decryptBytes(ciphertext: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
+}
+
+export interface Cryptography {
+  createRandomBytes(length: number): Uint8Array;
+  createCipher(key: Uint8Array): Promise<Cipher>;
+}
+
 export interface CloudPlatform {
   /** A provider is absent when the build has no client ID for it. */
   readonly registrations: Partial<Record<CloudProvider, AppRegistration>>;
   readonly fetch: FetchFunction;
   readonly digestBytes: DigestFunction;
+  readonly cryptography: Cryptography;
   readonly secureStorage: SecureStorage;
   readonly networkMonitor: NetworkMonitor;
   readonly signInBrowser: SignInBrowser;

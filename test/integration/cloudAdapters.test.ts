@@ -1,6 +1,11 @@
 /** One contract for the phone and browser adapters. The Expo fakes follow the modules' native sources. */
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { browserNetworkMonitor, browserSecureStorage } from '../../dev/cloud/browserCloudAdapters';
+import {
+  browserNetworkMonitor,
+  browserSecureStorage,
+  webCryptography,
+} from '../../dev/cloud/browserCloudAdapters';
+import { expoCryptography } from '../../src/platform/expo/cloud/expoCryptography';
 import { expoNetworkMonitor } from '../../src/platform/expo/cloud/expoNetworkMonitor';
 import { expoSecureStorage } from '../../src/platform/expo/cloud/expoSecureStorage';
 import { playServicesSignIn } from '../../src/platform/expo/cloud/playServicesSignIn';
@@ -42,7 +47,10 @@ vi.mock('expo-secure-store', () => ({
   },
 }));
 
+vi.mock('expo-crypto', () => import('../fakes/expoCrypto'));
+
 vi.mock('expo-network', () => ({
+  NetworkStateType: { CELLULAR: 'CELLULAR' },
   getNetworkStateAsync: async () => ({ isConnected: device.onLine, isInternetReachable: false }),
   addNetworkStateListener(listener) {
     device.networkListeners.add(listener);
@@ -72,7 +80,6 @@ vi.mock('@react-native-google-signin/google-signin', () => {
       async clearCachedAccessToken(token: string) {
         if (token === String(device.google.tokenNumber)) device.google.tokenNumber++;
       },
-      revokeAccess: signOut,
       signOut,
     },
   };
@@ -133,19 +140,60 @@ describe.each([
     monitor.subscribe(listener);
     setOnline(false);
     await new Promise(setImmediate);
-    expect(listener).toHaveBeenLastCalledWith(false);
+    expect(listener).toHaveBeenLastCalledWith(false, false);
+  });
+});
+
+it('reports a cellular connection on a phone', () => {
+  const listener = vi.fn();
+  expoNetworkMonitor.subscribe(listener);
+  for (const type of ['CELLULAR', 'WIFI'])
+    for (const notify of device.networkListeners) notify({ isConnected: true, type });
+  expect(listener.mock.calls).toEqual([
+    [true, true],
+    [true, false],
+  ]);
+});
+
+describe.each([
+  ['Expo', expoCryptography, webCryptography],
+  ['browser', webCryptography, expoCryptography],
+])('%s Cryptography', (_platform, cryptography, otherCryptography) => {
+  const key = cryptography.createRandomBytes(32);
+  const additionalData = Uint8Array.of(1, 2);
+
+  it.each([0, 1000])('encrypts %i bytes with a new nonce, for either platform', async (length) => {
+    const plaintext = cryptography.createRandomBytes(length);
+    const cipher = await cryptography.createCipher(key);
+    const ciphertext = await cipher.encryptBytes(plaintext, additionalData);
+    expect(ciphertext).toHaveLength(length + 28);
+    expect(await cipher.encryptBytes(plaintext, additionalData)).not.toEqual(ciphertext);
+    const otherCipher = await otherCryptography.createCipher(key);
+    expect(await otherCipher.decryptBytes(ciphertext, additionalData)).toEqual(plaintext);
+  });
+
+  it('rejects a wrong key, wrong additional data and a truncated ciphertext', async () => {
+    const cipher = await cryptography.createCipher(key);
+    const ciphertext = await cipher.encryptBytes(key, additionalData);
+    const otherCipher = await cryptography.createCipher(cryptography.createRandomBytes(32));
+    await expect(otherCipher.decryptBytes(ciphertext, additionalData)).rejects.toThrow();
+    await expect(cipher.decryptBytes(ciphertext, Uint8Array.of(1))).rejects.toThrow();
+    for (const length of [0, 20, 59])
+      await expect(
+        cipher.decryptBytes(ciphertext.slice(0, length), additionalData),
+      ).rejects.toThrow();
   });
 });
 
 describe('Play services sign-in', () => {
   const scopes = ['drive'];
 
-  it('persists across a restart, replaces a rejected token and ends on revocation', async () => {
+  it('persists across a restart, replaces a rejected token and ends on sign-out', async () => {
     expect(await playServicesSignIn.signIn(scopes)).toEqual(scopes);
     device.google.scopes = null;
     const token = await playServicesSignIn.getAccessToken(scopes, null);
     expect([token, await playServicesSignIn.getAccessToken(scopes, token)]).toEqual(['1', '2']);
-    await playServicesSignIn.revokeAccess(scopes);
+    await playServicesSignIn.signOut(scopes);
     expect(await playServicesSignIn.getAccessToken(scopes, null)).toBeNull();
   });
 

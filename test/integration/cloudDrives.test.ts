@@ -11,6 +11,8 @@ import {
   SMALL_CONTENT,
 } from '../support/connectDrive';
 
+const UNREVOKED_PROVIDERS = ['gdrive', 'onedrive'];
+
 describe.each(['dropbox', 'gdrive', 'onedrive', 'box'] as const)('%s', (provider) => {
   describe('listing', () => {
     it('returns all 2,500 folders and PDFs, and no other file', async () => {
@@ -135,8 +137,8 @@ describe.each(['dropbox', 'gdrive', 'onedrive', 'box'] as const)('%s', (provider
       expect(secrets.size).toBe(1);
       expect(await client.signOut()).toBe(true);
       expect(secrets.size).toBe(0);
-      // Microsoft has no revocation endpoint.
-      expect(oauth.hasActiveGrant).toBe(provider === 'onedrive');
+      // Microsoft has no revocation endpoint, and Google's would sign out other devices.
+      expect(oauth.hasActiveGrant).toBe(UNREVOKED_PROVIDERS.includes(provider));
       await expect(listRoot()).rejects.toMatchObject({ code: 'SIGN_IN_EXPIRED' });
       expect(faults.requestLines.join()).not.toMatch(/fake-token|secret/);
     });
@@ -144,7 +146,7 @@ describe.each(['dropbox', 'gdrive', 'onedrive', 'box'] as const)('%s', (provider
     it('deletes the token and reports the missing revocation when offline', async () => {
       const { client, secrets, setOnline } = await connectDrive(provider);
       setOnline(false);
-      expect(await client.signOut()).toBe(provider === 'onedrive');
+      expect(await client.signOut()).toBe(UNREVOKED_PROVIDERS.includes(provider));
       expect(secrets.size).toBe(0);
     });
   });

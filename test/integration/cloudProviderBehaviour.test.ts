@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { describeCloudError } from '../../src/screens/cloud/cloudMessages';
+import { describeCloudError } from '../../src/ui/errorMessages/cloudMessages';
 import {
   BOX_SESSION_CONTENT,
   COMMIT_PATTERN,

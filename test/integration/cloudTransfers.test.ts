@@ -2,7 +2,7 @@ import { when } from 'mobx';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { FakeCloudServer } from '../../dev/cloud/server/FakeCloudServer';
 import { isTransferActive } from '../../src/cloud/transfers/TransferQueue';
-import { describeCloudError } from '../../src/screens/cloud/cloudMessages';
+import { describeCloudError } from '../../src/ui/errorMessages/cloudMessages';
 import { CloudStore } from '../../src/screens/cloud/CloudStore';
 import type { TransferJob } from '../../src/screens/cloud/transferJobs';
 import type { PdfDocument } from '../../src/engine/PdfDocument';
@@ -215,8 +215,7 @@ it('uses Play services for Google on Android, and replaces a rejected token', as
   const nativeGoogleSignIn = {
     signIn: async (scopes) => scopes,
     getAccessToken,
-    revokeAccess: vi.fn(async () => {}),
-    signOut: async () => {},
+    signOut: vi.fn(async () => {}),
   };
   const account = createStore({ nativeGoogleSignIn }).accounts.gdrive;
   expect(await account.connectDrive()).toBe(true);
@@ -226,6 +225,7 @@ it('uses Play services for Google on Android, and replaces a rejected token', as
     null,
     await getAccessToken.mock.results[0].value,
   ]);
+  nativeGoogleSignIn.signOut.mockClear();
   await account.disconnectDrive();
-  expect(nativeGoogleSignIn.revokeAccess).toHaveBeenCalledOnce();
+  expect(nativeGoogleSignIn.signOut).toHaveBeenCalledOnce();
 });

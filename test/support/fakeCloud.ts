@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import { digestWithWebCrypto } from '../../dev/cloud/browserCloudAdapters';
+import { digestWithWebCrypto, webCryptography } from '../../dev/cloud/browserCloudAdapters';
 import { createFakeRegistrations, toFakeCloudUrl } from '../../dev/cloud/fakeCloudAddress';
 import type { CloudPlatform, SignInBrowser } from '../../src/platform/CloudPlatform';
 
@@ -39,8 +39,9 @@ function createConsentingBrowser(fakeOrigin: string): SignInBrowser {
 /** A `CloudPlatform` for Node that sends its requests to the `FakeCloudServer` at `fakeOrigin`. */
 export function createNodeCloudPlatform(fakeOrigin: string) {
   const secrets = new Map<string, string>();
-  const listeners = new Set<(isOnline: boolean) => void>();
+  const listeners = new Set<(isOnline: boolean, isCellular: boolean) => void>();
   let isOnline = true;
+  let isCellular = false;
 
   const cloudPlatform: CloudPlatform = {
     registrations: createFakeRegistrations('http://localhost/oauth-redirect.html'),
@@ -49,6 +50,7 @@ export function createNodeCloudPlatform(fakeOrigin: string) {
       return fetch(toFakeCloudUrl(fakeOrigin, url), options);
     },
     digestBytes: digestWithWebCrypto,
+    cryptography: webCryptography,
     secureStorage: {
       getSecret: async (key) => secrets.get(key) ?? null,
       saveSecret: async (key, value) => void secrets.set(key, value),
@@ -57,7 +59,7 @@ export function createNodeCloudPlatform(fakeOrigin: string) {
     networkMonitor: {
       subscribe(listener) {
         listeners.add(listener);
-        listener(isOnline);
+        listener(isOnline, isCellular);
         return () => listeners.delete(listener);
       },
     },
@@ -65,9 +67,10 @@ export function createNodeCloudPlatform(fakeOrigin: string) {
     nativeGoogleSignIn: null,
   };
 
-  function setOnline(value: boolean) {
+  function setOnline(value: boolean, options = { isCellular: false }) {
     isOnline = value;
-    for (const listener of listeners) listener(value);
+    isCellular = options.isCellular;
+    for (const listener of listeners) listener(isOnline, isCellular);
   }
 
   return { cloudPlatform, secrets, setOnline };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ChangeLog } from './ChangeLog';
 
 export interface FakeItem {
   readonly id: string;
@@ -34,6 +35,8 @@ export class RequestRejectedError extends Error {
   constructor(
     readonly reason: RejectionReason,
     message: string = reason,
+    /** The item that holds the name, for a conflict. */
+    readonly itemId?: string,
   ) {
     super(message);
   }
@@ -47,15 +50,32 @@ export interface DriveRules {
   readonly rootId: string;
   readonly idPrefix: string;
   readonly invalidNamePattern: RegExp;
+  /** The sustained rate above which the provider throttles writes. */
+  readonly writesPerSecond: number;
   computeHash(content: Buffer): string;
+}
+
+const LISTING_LAG_MS = 3000;
+/** A burst may use this much of the sustained write rate at once. */
+const WRITE_BURST_MS = 2000;
+
+function getNameKey(parentId: string, name: string): string {
+  return `${parentId}/${name.normalize().toLowerCase()}`;
 }
 
 /** One account's files, independent of the wire protocol. */
 export class FakeDrive {
   readonly rootId: string;
   freeBytes = Infinity;
-  /** Only OneDrive distinguishes them: a work account's URLs are not pre-authenticated. */
+  /** Only OneDrive distinguishes them: a work account's URLs need a token, and it keeps deletions. */
   accountType: 'personal' | 'work' = 'personal';
+  /** Deleted items that the user could still restore. */
+  readonly trashedItems = new Map<string, FakeItem>();
+  readonly changeLog = new ChangeLog<FakeItem>(() => this.timeMs);
+  private clockOffsetMs = 0;
+  private writeIntervalMs = 0;
+  private writeBacklogEndMs = 0;
+  private readonly idsByNameKey = new Map<string, string>();
   private readonly items = new Map<string, FakeItem>();
   private readonly sessions = new Map<string, FakeUploadSession>();
   private nextItemNumber = 1000;
@@ -64,19 +84,55 @@ export class FakeDrive {
     this.rootId = rules.rootId;
   }
 
+  private get timeMs(): number {
+    return Date.now() + this.clockOffsetMs;
+  }
+
+  /** From now on, listings and feeds lag writes, feeds repeat entries, and writes are throttled. */
+  enableServiceLimits(): void {
+    this.changeLog.lagMs = LISTING_LAG_MS;
+    this.writeIntervalMs = 1000 / this.rules.writesPerSecond;
+  }
+
+  advanceClock(durationMs: number): void {
+    this.clockOffsetMs += durationMs;
+  }
+
+  createItemId(): string {
+    return `${this.rules.idPrefix}${this.nextItemNumber++}`;
+  }
+
   /** Adds an item without any check, as test data. */
   addItem(
     parentId: string,
     name: string,
     content: Buffer | null,
     isShared = this.isSharedItem(parentId),
+    id = this.createItemId(),
   ): FakeItem {
-    const id = `${this.rules.idPrefix}${this.nextItemNumber++}`;
     const contentHash = content ? this.rules.computeHash(content) : undefined;
-    const modifiedAt = new Date().toISOString().replace(/\.\d+/, '');
-    const item = { id, parentId, name, content, contentHash, modifiedAt, isShared };
-    this.items.set(id, item);
-    return item;
+    const modifiedAt = new Date(this.timeMs).toISOString().replace(/\.\d+/, '');
+    return this.saveItem({ id, parentId, name, content, contentHash, modifiedAt, isShared });
+  }
+
+  renameItem(id: string, name: string): void {
+    const item = this.getItem(id);
+    this.idsByNameKey.delete(getNameKey(item.parentId, item.name));
+    this.saveItem({ ...item, name });
+  }
+
+  /** Only the item itself enters the change log, not its descendants. */
+  removeItem(id: string, mode: 'trash' | 'erase'): void {
+    const item = this.getItem(id);
+    this.dropItem(item);
+    if (mode === 'trash') this.trashedItems.set(id, item);
+    this.changeLog.recordChange({ item, type: mode });
+  }
+
+  /** `removeItem` as a request, which counts towards the write rate. */
+  deleteItem(id: string, mode: 'trash' | 'erase'): void {
+    this.countWrite();
+    this.removeItem(id, mode);
   }
 
   /** Stores a new version under the same ID. */
@@ -89,6 +145,16 @@ export class FakeDrive {
     return this.items.get(id)?.isShared ?? false;
   }
 
+  getItem(id: string): FakeItem {
+    const item = this.items.get(id);
+    if (!item) throw new RequestRejectedError('notFound');
+    return item;
+  }
+
+  getChild(parentId: string, name: string): FakeItem {
+    return this.getItem(this.findChild(parentId, name)?.id ?? '');
+  }
+
   getFile(id: string): FakeItem & { content: Buffer } {
     const item = this.items.get(id);
     if (!item?.content) throw new RequestRejectedError('notFound');
@@ -96,29 +162,43 @@ export class FakeDrive {
   }
 
   listChildren(parentId: string): FakeItem[] {
-    if (parentId !== this.rootId && this.items.get(parentId)?.content !== null) {
-      throw new RequestRejectedError('notFound');
-    }
+    this.assertFolder(parentId);
     return [...this.items.values()].filter((item) => item.parentId === parentId);
+  }
+
+  /** What a listing request returns: the children as of the last change that the feeds report. */
+  listIndexedChildren(parentId: string): FakeItem[] {
+    const children = this.changeLog.revertPendingChanges(this.listChildren(parentId));
+    return children.filter((item) => item.parentId === parentId);
   }
 
   /** Throws if storing this file would be rejected. */
   checkUpload(parentId: string, name: string, sizeBytes: number, mode: ConflictMode): void {
     if (this.rules.invalidNamePattern.test(name)) throw new RequestRejectedError('invalidName');
-    if (this.findChild(parentId, name) && mode === 'fail')
-      throw new RequestRejectedError('conflict');
+    const existingItem = this.findChild(parentId, name);
+    if (existingItem && mode === 'fail')
+      throw new RequestRejectedError('conflict', undefined, existingItem.id);
     if (sizeBytes > this.freeBytes) throw new RequestRejectedError('quota');
   }
 
-  storeFile(parentId: string, name: string, content: Buffer, mode: ConflictMode): FakeItem {
-    this.checkUpload(parentId, name, content.length, mode);
+  /** Null `content` creates a folder. */
+  storeItem(
+    parentId: string,
+    name: string,
+    content: Buffer | null,
+    mode: ConflictMode,
+    id?: string,
+  ): FakeItem {
+    if (id && this.items.has(id)) throw new RequestRejectedError('conflict');
+    this.checkUpload(parentId, name, content?.length ?? 0, mode);
     const existingItem = this.findChild(parentId, name);
     if (existingItem && mode === 'rename') {
-      return this.storeFile(parentId, name.replace(/(\.\w+)?$/, ' (1)$1'), content, mode);
+      return this.storeItem(parentId, name.replace(/(\.\w+)?$/, ' (1)$1'), content, mode);
     }
-    if (existingItem && mode === 'replace') this.items.delete(existingItem.id);
-    this.freeBytes -= content.length;
-    return this.addItem(parentId, name, content);
+    this.countWrite();
+    if (existingItem && mode === 'replace') this.dropItem(existingItem);
+    this.freeBytes -= content?.length ?? 0;
+    return this.addItem(parentId, name, content, undefined, id);
   }
 
   createSession(
@@ -156,15 +236,35 @@ export class FakeDrive {
 
   commitSession(session: FakeUploadSession): FakeItem {
     const { parentId, name, chunks, conflictMode } = session;
-    session.committedItem = this.storeFile(parentId, name, Buffer.concat(chunks), conflictMode);
+    session.committedItem = this.storeItem(parentId, name, Buffer.concat(chunks), conflictMode);
     chunks.length = 0;
     return session.committedItem;
   }
 
+  private assertFolder(id: string): void {
+    if (id !== this.rootId && this.getItem(id).content) throw new RequestRejectedError('notFound');
+  }
+
   private findChild(parentId: string, name: string): FakeItem | undefined {
-    const foldedName = name.normalize().toLowerCase();
-    return this.listChildren(parentId).find(
-      (item) => item.name.normalize().toLowerCase() === foldedName,
-    );
+    this.assertFolder(parentId);
+    return this.items.get(this.idsByNameKey.get(getNameKey(parentId, name)) ?? '');
+  }
+
+  private saveItem(item: FakeItem): FakeItem {
+    this.changeLog.recordChange({ item, type: this.items.has(item.id) ? 'rename' : 'add' });
+    this.items.set(item.id, item);
+    this.idsByNameKey.set(getNameKey(item.parentId, item.name), item.id);
+    return item;
+  }
+
+  private dropItem({ id, content }: FakeItem): void {
+    if (!content) for (const child of this.listChildren(id)) this.dropItem(child);
+    this.items.delete(id);
+  }
+
+  private countWrite(): void {
+    const backlogEndMs = Math.max(this.writeBacklogEndMs, this.timeMs) + this.writeIntervalMs;
+    if (backlogEndMs > this.timeMs + WRITE_BURST_MS) throw new RequestRejectedError('throttled');
+    this.writeBacklogEndMs = backlogEndMs;
   }
 }

@@ -29,6 +29,8 @@ export interface Fault {
 export class FaultInjector {
   /** Every request so far, in the format of `Fault.pattern`. */
   readonly requestLines: string[] = [];
+  /** The total size of their bodies. */
+  requestBodyBytes = 0;
   private readonly matchCounts = new Map<Fault, number>();
 
   injectFault(fault: Fault): void {
@@ -42,7 +44,8 @@ export class FaultInjector {
   readonly applyFaults: MiddlewareHandler<{ Bindings: HttpBindings }> = async (context, next) => {
     const effect = this.recordRequest(`${context.req.method} ${context.env.incoming.url}`);
     // Replying to a partly sent request would reset the connection instead.
-    await context.req.arrayBuffer();
+    const { byteLength } = await context.req.arrayBuffer();
+    this.requestBodyBytes += byteLength;
     if (effect?.type === 'reply') return new Response(effect.body, effect);
     await next();
     if (!effect) return;

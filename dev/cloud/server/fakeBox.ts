@@ -32,8 +32,12 @@ function sendError(
   status: ContentfulStatusCode,
   code: string,
   message = code,
+  conflictingId?: string,
 ): Response {
-  return context.json({ type: 'error', status, code, message, request_id: randomUUID() }, status);
+  const body = { type: 'error', status, code, message, request_id: randomUUID() };
+  const contextInfo = conflictingId && { conflicts: { type: 'file', id: conflictingId } };
+  if (status === 429) context.header('Retry-After', '1');
+  return context.json({ ...body, context_info: contextInfo }, status);
 }
 
 /** A listing has `size` and `modified_at` only when `fields` names them. */
@@ -98,7 +102,7 @@ async function handleMultipartUpload(context: Context, drive: FakeDrive): Promis
   if (expectedSha1 && expectedSha1 !== hash('sha1', content))
     return sendError(context, 400, 'bad_digest');
   return context.json(
-    { total_count: 1, entries: [formatItem(drive.storeFile(parent.id, name, content, 'fail'))] },
+    { total_count: 1, entries: [formatItem(drive.storeItem(parent.id, name, content, 'fail'))] },
     201,
   );
 }
@@ -151,11 +155,33 @@ function addSessionRoutes(app: Hono, drive: FakeDrive): void {
   });
 }
 
+function addItemRoutes(app: Hono, drive: FakeDrive): void {
+  app.post(`${API_PATH}/folders`, async (context) => {
+    const { name, parent } = await readJson<{ name: string; parent: { id: string } }>(context);
+    return context.json(formatItem(drive.storeItem(parent.id, name, null, 'fail')), 201);
+  });
+  app.delete(`${API_PATH}/:type/:id`, (context) => {
+    const { type, id } = context.req.param();
+    const isFolder = drive.getItem(id).content === null;
+    assertRequest(type === (isFolder ? 'folders' : 'files'), `item ${id} is not in ${type}`);
+    if (isFolder && context.req.query('recursive') !== 'true' && drive.listChildren(id).length > 0)
+      return sendError(context, 400, 'folder_not_empty');
+    drive.deleteItem(id, 'trash');
+    return context.body(null, 204);
+  });
+  app.delete(`${API_PATH}/:type/:id/trash`, (context) =>
+    drive.trashedItems.delete(context.req.param('id'))
+      ? context.body(null, 204)
+      : sendError(context, 404, 'not_found'),
+  );
+}
+
 export const fakeBox: FakeProvider = {
   driveRules: {
     rootId: '0',
     idPrefix: '',
     invalidNamePattern: /[/\\\p{Cc}]|^ | $|^$|^.{256}/u,
+    writesPerSecond: 4,
     computeHash: (content) => hash('sha1', content),
   },
 
@@ -169,22 +195,30 @@ export const fakeBox: FakeProvider = {
     isRefreshTokenRequested: () => true,
   },
 
-  formatRejection: (context, { reason, message }) =>
-    sendError(context, ...REJECTION_CODES[reason], message),
+  formatRejection: (context, { reason, message, itemId }) =>
+    sendError(context, ...REJECTION_CODES[reason], message, itemId),
 
   addRoutes(app, drive, oauth) {
     app.use(`${API_PATH}/*`, oauth.requireBearer).use(`${UPLOAD_PATH}/*`, oauth.requireBearer);
     app.get(`${API_PATH}/folders/:id/items`, (context) => {
-      const { limit = '100', marker = '0', usemarker, fields = '' } = context.req.query();
+      const {
+        limit = '100',
+        marker = '0',
+        usemarker,
+        fields = '',
+        sort,
+        direction,
+      } = context.req.query();
       assertRequest(Number(limit) <= 1000, `limit ${limit} is greater than 1000`);
-      const { items, nextOffset } = slicePage(
-        drive.listChildren(context.req.param('id')),
-        Number(marker),
-        Number(limit),
-      );
+      const children = drive.listIndexedChildren(context.req.param('id'));
+      if (sort === 'date')
+        children.sort((a, b) => Date.parse(a.modifiedAt) - Date.parse(b.modifiedAt));
+      if (direction === 'DESC') children.reverse();
+      const { items, nextOffset } = slicePage(children, Number(marker), Number(limit));
       return context.json({
         entries: items.map((item) => formatItem(item, fields)),
         limit: Number(limit),
+        total_count: usemarker === 'true' ? undefined : children.length,
         next_marker: usemarker === 'true' ? (nextOffset?.toString() ?? null) : undefined,
       });
     });
@@ -200,5 +234,6 @@ export const fakeBox: FakeProvider = {
     );
     app.post(`${UPLOAD_PATH}/files/content`, (context) => handleMultipartUpload(context, drive));
     addSessionRoutes(app, drive);
+    addItemRoutes(app, drive);
   },
 };

@@ -68,10 +68,12 @@ function isInRequestNamespace(context: Context, isShared: boolean): boolean {
   return !isShared || context.req.header('Dropbox-API-Path-Root') === expectedHeader;
 }
 
+/** `path` is "<ID>" or "<folder ID>/<name>". */
 function resolvePath(context: Context, drive: FakeDrive, path: string): string {
-  if (!isInRequestNamespace(context, drive.isSharedItem(path)))
+  const [id, name] = path.split('/');
+  if (!isInRequestNamespace(context, drive.isSharedItem(id)))
     throw new RequestRejectedError('notFound');
-  return path;
+  return name === undefined ? id : drive.getChild(id, name).id;
 }
 
 function listPage(
@@ -82,7 +84,7 @@ function listPage(
   limit: number,
 ): files.ListFolderResult {
   const children = drive
-    .listChildren(path)
+    .listIndexedChildren(path)
     .filter(({ isShared }) => isInRequestNamespace(context, isShared));
   const { items, nextOffset } = slicePage(children, offset, limit);
   return {
@@ -90,6 +92,49 @@ function listPage(
     cursor: btoa(JSON.stringify([path, nextOffset, limit])),
     has_more: nextOffset !== null,
   };
+}
+
+function formatFeedCursor(path: string, position: number): string {
+  return btoa(JSON.stringify({ path, position }));
+}
+
+function readFeed(
+  context: Context,
+  drive: FakeDrive,
+  { path, position }: { path: string; position: number },
+): Response {
+  drive.getItem(path);
+  const page = drive.changeLog.readPage(position);
+  if (!page) return context.json(formatError('reset'), 409);
+  const entries = page.changes
+    .filter(({ item }) => item.parentId === path)
+    .map(({ item, isRemoval }) =>
+      isRemoval ? ({ '.tag': 'deleted', name: item.name } as const) : formatItem(item),
+    );
+  return context.json({
+    entries,
+    cursor: formatFeedCursor(path, page.position),
+    has_more: page.hasMore,
+  } satisfies files.ListFolderResult);
+}
+
+function addItemRoutes(app: Hono, drive: FakeDrive): void {
+  app.post(`${API_PATH}/files/list_folder/get_latest_cursor`, async (context) => {
+    const { path } = await readJson<files.ListFolderArg>(context);
+    const cursor = formatFeedCursor(drive.getItem(path).id, drive.changeLog.latestPosition);
+    return context.json({ cursor } satisfies files.ListFolderGetLatestCursorResult);
+  });
+  app.post(`${API_PATH}/files/create_folder_v2`, async (context) => {
+    const { parentId, name } = parseCommit(await readJson<files.CreateFolderArg>(context));
+    const metadata = formatItem(drive.storeItem(parentId, name, null, 'fail'));
+    return context.json({ metadata });
+  });
+  app.post(`${API_PATH}/files/delete_v2`, async (context) => {
+    const { path } = await readJson<files.DeleteArg>(context);
+    const item = drive.getItem(resolvePath(context, drive, path));
+    drive.deleteItem(item.id, 'trash');
+    return context.json({ metadata: formatItem(item) } satisfies files.DeleteResult);
+  });
 }
 
 function readArgument<Argument>(context: Context): Argument {
@@ -125,7 +170,7 @@ function addUploadRoutes(app: Hono, drive: FakeDrive): void {
   app.post(`${CONTENT_PATH}/files/upload`, async (context) => {
     const { parentId, name, conflictMode } = parseCommit(readArgument(context));
     return context.json(
-      formatItem(drive.storeFile(parentId, name, await readUploadBody(context), conflictMode)),
+      formatItem(drive.storeItem(parentId, name, await readUploadBody(context), conflictMode)),
     );
   });
   app.post(`${CONTENT_PATH}/files/upload_session/start`, async (context) => {
@@ -164,6 +209,7 @@ export const fakeDropbox: FakeProvider = {
     rootId: '',
     idPrefix: 'id:',
     invalidNamePattern: /[/\\\p{Cc}]| $|^$|^.{256}/u,
+    writesPerSecond: 4,
     computeHash(content) {
       const blockSizeBytes = 4 * 1024 * 1024;
       const outerHash = createHash('sha256');
@@ -213,9 +259,10 @@ export const fakeDropbox: FakeProvider = {
     });
     app.post(`${API_PATH}/files/list_folder/continue`, async (context) => {
       const { cursor } = await readJson<files.ListFolderContinueArg>(context);
-      return context.json(
-        listPage(context, drive, ...(JSON.parse(atob(cursor)) as [string, number, number])),
-      );
+      const state = JSON.parse(atob(cursor)) as
+        [string, number, number] | Parameters<typeof readFeed>[2];
+      if (!Array.isArray(state)) return readFeed(context, drive, state);
+      return context.json(listPage(context, drive, ...state));
     });
     app.post(`${API_PATH}/files/get_metadata`, async (context) => {
       const { path } = await readJson<files.GetMetadataArg>(context);
@@ -232,5 +279,6 @@ export const fakeDropbox: FakeProvider = {
       return sendContent(context, file.content);
     });
     addUploadRoutes(app, drive);
+    addItemRoutes(app, drive);
   },
 };

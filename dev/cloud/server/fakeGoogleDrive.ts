@@ -1,5 +1,5 @@
 import type { drive_v3 } from '@googleapis/drive';
-import type { Context } from 'hono';
+import type { Context, Hono } from 'hono';
 import { hash } from 'node:crypto';
 import { assertRequest, RequestRejectedError, type FakeDrive, type FakeItem } from './FakeDrive';
 import {
@@ -14,6 +14,8 @@ import {
 
 const FILES_PATH = '/www.googleapis.com/drive/v3/files';
 const UPLOAD_PATH = '/www.googleapis.com/upload/drive/v3/files';
+const CHANGES_PATH = '/www.googleapis.com/drive/v3/changes';
+const MAX_MULTIPART_SIZE_BYTES = 5_000_000;
 const CHUNK_UNIT_BYTES = 256 * 1024;
 const DEFAULT_FIELDS = 'nextPageToken,kind,id,name,mimeType';
 /** The service returns short pages regardless of `pageSize`. */
@@ -61,6 +63,7 @@ function formatItem(item: FakeItem, fields: string[]): drive_v3.Schema$File {
     mimeType: item.content ? fileType : 'application/vnd.google-apps.folder',
     size: item.content?.length.toString(),
     modifiedTime: item.modifiedAt,
+    parents: [item.parentId],
     md5Checksum: item.contentHash,
     resourceKey: item.isShared ? RESOURCE_KEY : undefined,
   };
@@ -74,7 +77,7 @@ function listFiles(context: Context, drive: FakeDrive): drive_v3.Schema$FileList
   assertRequest(Number(pageSize) <= 1000, `pageSize ${pageSize} is greater than 1000`);
   const fields = listRequestedFields(context);
   const { items, nextOffset } = slicePage(
-    drive.listChildren(resolveId(context, drive, parentId)),
+    drive.listIndexedChildren(resolveId(context, drive, parentId)),
     Number(pageToken),
     Math.min(Number(pageSize), MAX_PAGE_LENGTH),
   );
@@ -98,12 +101,17 @@ async function handleMultipartUpload(context: Context, drive: FakeDrive): Promis
     .split(`--${boundary}`)
     .slice(1, 3)
     .map((part) => Buffer.from(part.slice(part.indexOf('\r\n\r\n') + 4, -2), 'latin1'));
-  const { name, parents } = JSON.parse(metadata.toString()) as drive_v3.Schema$File;
-  const item = drive.storeFile(
+  assertRequest(
+    content.length <= MAX_MULTIPART_SIZE_BYTES,
+    `content of ${content.length} bytes needs a resumable upload`,
+  );
+  const { id, name, parents } = JSON.parse(metadata.toString()) as drive_v3.Schema$File;
+  const item = drive.storeItem(
     parents?.[0] ?? drive.rootId,
     name ?? 'Untitled',
     content,
     'duplicate',
+    id ?? undefined,
   );
   return context.json(formatItem(item, listRequestedFields(context)));
 }
@@ -146,11 +154,51 @@ async function handleSessionChunk(context: Context, drive: FakeDrive): Promise<R
   return context.body(null, 308);
 }
 
+function listChanges(context: Context, drive: FakeDrive): drive_v3.Schema$ChangeList {
+  const page = drive.changeLog.readPage(Number(context.req.query('pageToken')));
+  assertRequest(page, 'pageToken is invalid');
+  const fields = listRequestedFields(context);
+  return {
+    changes: page.changes.map(({ item, type }) => ({
+      fileId: item.id,
+      removed: type === 'erase',
+      file:
+        type === 'erase' ? undefined : { ...formatItem(item, fields), trashed: type === 'trash' },
+    })),
+    [page.hasMore ? 'nextPageToken' : 'newStartPageToken']: String(page.position),
+  };
+}
+
+function addItemRoutes(app: Hono, drive: FakeDrive): void {
+  app.get(`${FILES_PATH}/generateIds`, (context) => {
+    const length = Number(context.req.query('count') ?? 10);
+    const ids = Array.from({ length }, () => drive.createItemId());
+    return context.json({ ids } satisfies drive_v3.Schema$GeneratedIds);
+  });
+  app.post(FILES_PATH, async (context) => {
+    const { id, name, parents, mimeType } = await readJson<drive_v3.Schema$File>(context);
+    assertRequest(mimeType?.endsWith('.folder'), `mimeType ${mimeType} is not supported`);
+    const parentId = parents?.[0] ?? drive.rootId;
+    const folder = drive.storeItem(parentId, name!, null, 'duplicate', id ?? undefined);
+    return context.json(formatItem(folder, listRequestedFields(context)));
+  });
+  app.delete(`${FILES_PATH}/:id`, (context) => {
+    drive.deleteItem(context.req.param('id'), 'erase');
+    return context.body(null, 204);
+  });
+  app.get(`${CHANGES_PATH}/startPageToken`, (context) => {
+    const startPageToken = String(drive.changeLog.latestPosition);
+    return context.json({ startPageToken } satisfies drive_v3.Schema$StartPageToken);
+  });
+  app.get(CHANGES_PATH, (context) => context.json(listChanges(context, drive)));
+}
+
 export const fakeGoogleDrive: FakeProvider = {
   driveRules: {
     rootId: 'root',
     idPrefix: '1Ab-',
     invalidNamePattern: /^$/,
+    writesPerSecond: 2,
     computeHash: (content) => hash('md5', content),
   },
 
@@ -158,7 +206,6 @@ export const fakeGoogleDrive: FakeProvider = {
     displayName: 'Google Drive',
     authorizationPath: '/accounts.google.com/o/oauth2/v2/auth',
     tokenPath: '/oauth2.googleapis.com/token',
-    revocationPath: '/oauth2.googleapis.com/revoke',
     requiredScopes: ['https://www.googleapis.com/auth/drive'],
     refreshRotation: 'none',
     isRefreshTokenRequested: () => true,
@@ -174,6 +221,7 @@ export const fakeGoogleDrive: FakeProvider = {
 
   addRoutes(app, drive, oauth) {
     app.use('/www.googleapis.com/*', oauth.requireBearer);
+    addItemRoutes(app, drive);
     app.get(FILES_PATH, (context) => context.json(listFiles(context, drive)));
     app.get(`${FILES_PATH}/:id`, (context) => {
       const file = drive.getFile(resolveId(context, drive, context.req.param('id')));

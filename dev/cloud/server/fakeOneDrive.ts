@@ -9,6 +9,7 @@ import {
   type FakeUploadSession,
 } from './FakeDrive';
 import {
+  readBody,
   readChunk,
   readJson,
   sendContent,
@@ -22,6 +23,8 @@ const SHAREPOINT_PATH = '/example-my.sharepoint.com';
 const ITEM_PATH_PATTERN = /\/(?:me\/drive|drives\/(\w+))\/(?:items\/)?([^/:]+)(.*)$/;
 /** Serves pre-authenticated URLs. */
 const CONTENT_PATH = '/my.microsoftpersonalcontent.com';
+const CONFLICT_PARAMETER = '@microsoft.graph.conflictBehavior';
+const MAX_SIMPLE_UPLOAD_BYTES = 4_000_000;
 const CHUNK_UNIT_BYTES = 320 * 1024;
 
 const REJECTION_CODES: RejectionCodes = {
@@ -91,7 +94,7 @@ function computeQuickXorHash(content: Buffer): string {
 function listChildren(context: Context, drive: FakeDrive, parentId: string): Response {
   const { $top: top = '200', $skiptoken: skipToken = '0' } = context.req.query();
   const { items, nextOffset } = slicePage(
-    drive.listChildren(parentId),
+    drive.listIndexedChildren(parentId),
     Number(skipToken),
     Math.min(Number(top), 1000),
   );
@@ -104,6 +107,53 @@ function listChildren(context: Context, drive: FakeDrive, parentId: string): Res
   });
 }
 
+/** Only the root has a delta, and a deleted item has no name, as on an older work drive. */
+function readDelta(context: Context, drive: FakeDrive): Response {
+  const token = context.req.query('token');
+  const page =
+    token === 'latest'
+      ? { changes: [], position: drive.changeLog.latestPosition, hasMore: false }
+      : drive.changeLog.readPage(Number(token));
+  if (!page) return context.json({ error: { code: 'resyncRequired' } }, 410);
+  return context.json({
+    value: page.changes.map(({ item, isRemoval }): DriveItem =>
+      isRemoval ? { id: item.id, deleted: { state: 'deleted' } } : formatItem(item),
+    ),
+    [page.hasMore ? '@odata.nextLink' : '@odata.deltaLink']:
+      `https:/${context.req.path}?token=${page.position}`,
+  });
+}
+
+function addItemRoutes(app: Hono, drive: FakeDrive): void {
+  app.get(`${GRAPH_PATH}/me/drive/root/delta`, (context) => readDelta(context, drive));
+  app.post(`${GRAPH_PATH}/me/drive/root/children`, async (context) => {
+    const body = await readJson<{ name: string; [CONFLICT_PARAMETER]?: ConflictMode }>(context);
+    const mode = body[CONFLICT_PARAMETER] ?? 'fail';
+    return context.json(formatItem(drive.storeItem(drive.rootId, body.name, null, mode)), 201);
+  });
+  app.put(`${GRAPH_PATH}/*`, async (context) => {
+    const { id: parentId, suffix } = parseItemPath(context, drive);
+    const name = /^:\/([^/:]+):\/content$/.exec(suffix)?.[1];
+    assertRequest(name, `path suffix ${suffix} is not supported`);
+    const content = await readBody(context);
+    assertRequest(
+      content.length <= MAX_SIMPLE_UPLOAD_BYTES,
+      `content of ${content.length} bytes needs an upload session`,
+    );
+    const mode = (context.req.query(CONFLICT_PARAMETER) ?? 'replace') as ConflictMode;
+    return context.json(formatItem(drive.storeItem(parentId, name, content, mode)), 201);
+  });
+  app.post(`${GRAPH_PATH}/drives/:driveId/items/:id/permanentDelete`, (context) => {
+    if (drive.accountType === 'work') return context.json({ error: { code: 'notAllowed' } }, 403);
+    drive.deleteItem(parseItemPath(context, drive).id, 'erase');
+    return context.body(null, 204);
+  });
+  app.delete(`${GRAPH_PATH}/*`, (context) => {
+    drive.deleteItem(parseItemPath(context, drive).id, 'trash');
+    return context.body(null, 204);
+  });
+}
+
 function addUploadRoutes(app: Hono, drive: FakeDrive): void {
   app.post(`${GRAPH_PATH}/*`, async (context) => {
     const { id: parentId, suffix } = parseItemPath(context, drive);
@@ -111,7 +161,7 @@ function addUploadRoutes(app: Hono, drive: FakeDrive): void {
     assertRequest(match, `path suffix ${suffix} is not supported`);
     const name = decodeURIComponent(match[1]);
     const { item } = await readJson<{ item?: Record<string, ConflictMode> }>(context);
-    const conflictMode = item?.['@microsoft.graph.conflictBehavior'] ?? 'fail';
+    const conflictMode = item?.[CONFLICT_PARAMETER] ?? 'fail';
     drive.checkUpload(parentId, name, 0, conflictMode);
     const session = drive.createSession({ parentId, name, conflictMode });
     const hostPath = drive.accountType === 'work' ? SHAREPOINT_PATH : CONTENT_PATH;
@@ -155,6 +205,7 @@ export const fakeOneDrive: FakeProvider = {
     rootId: 'root',
     idPrefix: 'A1B2C3!',
     invalidNamePattern: /["*:<>?/\\|\p{Cc}]|^[ ~]|[ .]$|^.{256}/u,
+    writesPerSecond: 10,
     computeHash: computeQuickXorHash,
   },
 
@@ -182,9 +233,12 @@ export const fakeOneDrive: FakeProvider = {
       oauth.getBearerGrant(context, `https:/${SHAREPOINT_PATH}`);
       return next();
     });
+    addItemRoutes(app, drive);
     app.get(`${GRAPH_PATH}/*`, (context) => {
       const { id, suffix } = parseItemPath(context, drive);
       if (suffix === '/children') return listChildren(context, drive, id);
+      if (suffix.startsWith(':/'))
+        return context.json(formatItem(drive.getChild(id, suffix.slice(2))));
       const file = drive.getFile(id);
       if (suffix === '/contentStream') return sendContent(context, file.content);
       const downloadPath =

@@ -33,7 +33,8 @@ export function createNativeGoogleCredentials(
       return renewAccessToken(null);
     },
     renewAccessToken,
-    revokeAccess: () => google.revokeAccess(scopes),
+    // Revoking would sign out the account's other devices.
+    revokeAccess: async () => {},
     deleteCredentials: () => google.signOut(scopes),
   };
 }

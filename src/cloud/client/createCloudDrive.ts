@@ -3,6 +3,12 @@ import { CloudSession } from '../auth/CloudSession';
 import { createNativeGoogleCredentials } from '../auth/createNativeGoogleCredentials';
 import { OAuthCredentials } from '../auth/OAuthCredentials';
 import type { CloudDrive } from '../CloudDrive';
+import { boxDirectory } from '../directory/boxDirectory';
+import { DirectoryClient } from '../directory/DirectoryClient';
+import type { DirectoryProtocol } from '../directory/DirectoryProtocol';
+import { dropboxDirectory } from '../directory/dropboxDirectory';
+import { createGoogleDirectory } from '../directory/googleDirectory';
+import { oneDriveDirectory } from '../directory/oneDriveDirectory';
 import { DEFAULT_HTTP_TIMING, HttpClient, type HttpTiming } from '../http/HttpClient';
 import { listAllEntries } from '../transfers/listAllEntries';
 import { boxProtocol } from '../providers/box';
@@ -13,12 +19,23 @@ import { oneDriveProtocol } from '../providers/oneDrive';
 import { downloadFile } from '../transfers/downloadFile';
 import { uploadFile } from '../transfers/uploadFile';
 
+const DIRECTORY_PROTOCOL_FACTORIES: Record<CloudProvider, () => DirectoryProtocol> = {
+  dropbox: () => dropboxDirectory,
+  gdrive: createGoogleDirectory,
+  onedrive: () => oneDriveDirectory,
+  box: () => boxDirectory,
+};
+
 const PROTOCOLS: Record<CloudProvider, DriveProtocol> = {
   dropbox: dropboxProtocol,
   gdrive: googleDriveProtocol,
   onedrive: oneDriveProtocol,
   box: boxProtocol,
 };
+
+export interface DriveClient extends CloudDrive {
+  readonly directoryClient: DirectoryClient;
+}
 
 export interface CloudDriveServices {
   readonly cloudPlatform: CloudPlatform;
@@ -30,7 +47,7 @@ export interface CloudDriveServices {
 export function createCloudDrive(
   provider: CloudProvider,
   { cloudPlatform, fileSystem, httpTiming = DEFAULT_HTTP_TIMING }: CloudDriveServices,
-): CloudDrive | null {
+): DriveClient | null {
   const { fetch, digestBytes, secureStorage, signInBrowser, nativeGoogleSignIn } = cloudPlatform;
   const registration = cloudPlatform.registrations[provider];
   if (!registration) return null;
@@ -50,6 +67,11 @@ export function createCloudDrive(
   const context = { http: new HttpClient(fetch, httpTiming, session), fileSystem, digestBytes };
   return {
     rootFolderId: protocol.rootFolderId,
+    directoryClient: new DirectoryClient(
+      protocol,
+      DIRECTORY_PROTOCOL_FACTORIES[provider](),
+      context,
+    ),
     signIn: () => session.signIn(),
     signOut: () => session.signOut(),
     async listFolder(folderId, signal) {

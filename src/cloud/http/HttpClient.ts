@@ -45,6 +45,9 @@ const exhaustedErrors = new WeakSet<Error>();
 
 /** Adds the bearer token, one refresh after a 401, the idle timeout and retries to `fetch`. */
 export class HttpClient {
+  /** The `Date` header of the latest response. */
+  serverTimeMs: number | null = null;
+
   constructor(
     private readonly fetch: FetchFunction,
     private readonly timing: HttpTiming,
@@ -57,6 +60,7 @@ export class HttpClient {
 
   async sendRequestOnce(request: HttpRequest): Promise<HttpResponse> {
     const response = await this.fetchWithAuthorization(request);
+    this.serverTimeMs = Date.parse(response.headers.get('Date') ?? '') || null;
     if (
       SUCCESS_STATUSES.includes(response.status) ||
       request.acceptedStatuses?.includes(response.status)

@@ -5,10 +5,10 @@ import { parseResponse } from '../http/response';
 import { uploadToBox } from './boxUpload';
 import { getFileKind, type DriveProtocol } from './DriveProtocol';
 
-const API_URL = 'https://api.box.com/2.0';
-const ITEM_FIELDS = 'name,size,modified_at,sha1';
+export const API_URL = 'https://api.box.com/2.0';
+export const ITEM_FIELDS = 'name,size,modified_at,sha1';
 
-const itemSchema = z.object({
+export const itemSchema = z.object({
   type: z.string(),
   id: z.string(),
   name: z.string(),
@@ -21,7 +21,7 @@ const listingSchema = z.object({
   next_marker: z.nullish(z.string()),
 });
 
-function convertToEntry(item: z.infer<typeof itemSchema>): CloudEntry {
+export function convertToEntry(item: z.infer<typeof itemSchema>): CloudEntry {
   const { id, name, type } = item;
   if (type !== 'file') return { id, name, kind: type === 'folder' ? 'folder' : 'other' };
   return {

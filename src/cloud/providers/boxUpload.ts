@@ -1,19 +1,16 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { fromHex } from '@exodus/bytes/hex.js';
-import { strToU8 } from 'fflate';
 import * as z from 'zod/mini';
 import type { HttpRequest } from '../http/fetchWithIdleTimeout';
 import { parseResponse } from '../http/response';
 import type { ProtocolContext, Upload } from './DriveProtocol';
 import { visitBlocks } from './fileBlocks';
+import { buildBodyOptions, buildMultipartBody } from './requestBodies';
 import { discardSession, formatContentRange } from './sendChunks';
 
 const UPLOAD_URL = 'https://upload.box.com/api/2.0/files';
 /** Box rejects an upload session for a smaller file. */
 const MIN_SESSION_SIZE_BYTES = 20_000_000;
-const READ_BLOCK_SIZE_BYTES = 256 * 1024;
-/** Box dictates request sizes, so a request gets one idle timeout for each of these. */
-const BYTES_PER_IDLE_TIMEOUT = 1024 * 1024;
 
 /** Box can take minutes to process the parts of a large file. */
 const MAX_COMMIT_RETRY_COUNT = 40;
@@ -29,35 +26,16 @@ const sessionSchema = z.object({
 });
 const partListSchema = z.object({ entries: z.array(z.unknown()) });
 
-function buildBodyOptions(body: Uint8Array): Pick<HttpRequest, 'body' | 'timeoutFactor'> {
-  return { body, timeoutFactor: Math.ceil(body.length / BYTES_PER_IDLE_TIMEOUT) };
-}
-
-/** Builds the form in one buffer: React Native's `FormData` cannot hold bytes. */
-async function uploadInOneRequest({ http }: ProtocolContext, upload: Upload): Promise<void> {
+export async function buildBoxUploadRequest(upload: Upload): Promise<HttpRequest> {
   const { reader, name, folderId, contentHash, signal } = upload;
   // A file cannot contain its own hash.
   const boundary = contentHash;
-  const head = strToU8(
-    [
-      `--${boundary}`,
-      'Content-Disposition: form-data; name="attributes"',
-      '',
-      JSON.stringify({ name, parent: { id: folderId } }),
-      `--${boundary}`,
-      'Content-Disposition: form-data; name="file"; filename="upload.pdf"',
-      'Content-Type: application/pdf',
-      '\r\n',
-    ].join('\r\n'),
-  );
-  const tail = strToU8(`\r\n--${boundary}--\r\n`);
-  const body = new Uint8Array(head.length + reader.sizeBytes + tail.length);
-  body.set(head);
-  await visitBlocks(reader, READ_BLOCK_SIZE_BYTES, (block, offset) =>
-    body.set(block, head.length + offset),
-  );
-  body.set(tail, body.length - tail.length);
-  await http.sendRequest({
+  const body = await buildMultipartBody(boundary, reader, {
+    metadata: { name, parent: { id: folderId } },
+    metadataHeader: 'Content-Disposition: form-data; name="attributes"',
+    contentHeaders: ['Content-Disposition: form-data; name="file"; filename="upload"'],
+  });
+  return {
     url: `${UPLOAD_URL}/content`,
     method: 'POST',
     // Despite its name, Box's `Content-MD5` holds a SHA-1.
@@ -67,7 +45,7 @@ async function uploadInOneRequest({ http }: ProtocolContext, upload: Upload): Pr
     },
     ...buildBodyOptions(body),
     signal,
-  });
+  };
 }
 
 async function uploadInParts(
@@ -108,7 +86,10 @@ async function uploadInParts(
 
 export async function uploadToBox(context: ProtocolContext, upload: Upload): Promise<void> {
   const { reader, name, folderId, signal } = upload;
-  if (reader.sizeBytes < MIN_SESSION_SIZE_BYTES) return uploadInOneRequest(context, upload);
+  if (reader.sizeBytes < MIN_SESSION_SIZE_BYTES) {
+    await context.http.sendRequest(await buildBoxUploadRequest(upload));
+    return;
+  }
   const response = await context.http.sendRequest({
     url: `${UPLOAD_URL}/upload_sessions`,
     method: 'POST',

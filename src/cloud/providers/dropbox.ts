@@ -8,7 +8,8 @@ import { getFileKind, type DriveProtocol } from './DriveProtocol';
 import { runWithReader, visitBlocks } from './fileBlocks';
 import { sendChunks } from './sendChunks';
 
-const API_URL = 'https://api.dropboxapi.com/2';
+export const API_URL = 'https://api.dropboxapi.com/2';
+export const CONTENT_URL = 'https://content.dropboxapi.com/2';
 const HASH_BLOCK_SIZE_BYTES = 4 * 1024 * 1024;
 
 const metadataSchema = z.object({
@@ -21,8 +22,8 @@ const metadataSchema = z.object({
   is_downloadable: z.optional(z.boolean()),
 });
 /** A later page reports an entry that was deleted during the listing, without an ID. */
-const deletionSchema = z.object({ '.tag': z.literal('deleted') });
-const listingSchema = z.object({
+const deletionSchema = z.object({ '.tag': z.literal('deleted'), name: z.optional(z.string()) });
+export const listingSchema = z.object({
   entries: z.array(z.union([deletionSchema, metadataSchema])),
   cursor: z.string(),
   has_more: z.boolean(),
@@ -31,7 +32,7 @@ const accountSchema = z.object({ root_info: z.object({ root_namespace_id: z.stri
 const sessionSchema = z.object({ session_id: z.string() });
 const incorrectOffsetSchema = z.object({ error: z.object({ correct_offset: z.number() }) });
 
-function convertToEntry(metadata: z.infer<typeof metadataSchema>): CloudEntry {
+export function convertToEntry(metadata: z.infer<typeof metadataSchema>): CloudEntry {
   const { id, name } = metadata;
   if (metadata['.tag'] === 'folder') return { id, name, kind: 'folder' };
   return {
@@ -45,7 +46,7 @@ function convertToEntry(metadata: z.infer<typeof metadataSchema>): CloudEntry {
 }
 
 /** A header must be ASCII. */
-function encodeHeader(argument: object): string {
+export function encodeHeader(argument: object): string {
   return JSON.stringify(argument).replace(
     /[\u007f-\uffff]/g,
     (codeUnit) => `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`,
@@ -72,7 +73,7 @@ async function createRequestBuilder(
       signal,
     }),
     buildContentRequest: (route, argument) => ({
-      url: `https://content.dropboxapi.com/2/files/${route}`,
+      url: `${CONTENT_URL}/files/${route}`,
       headers: { ...headers, 'Dropbox-API-Arg': encodeHeader(argument) },
       signal,
     }),

@@ -1,6 +1,14 @@
 import type { FileReader } from '../../platform/FileSystem';
 import type { DriveFileSystem } from './DriveProtocol';
 
+export function createMemoryReader(bytes: Uint8Array): FileReader {
+  return {
+    sizeBytes: bytes.length,
+    readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
+    close: async () => {},
+  };
+}
+
 export async function runWithReader<Result>(
   fileSystem: DriveFileSystem,
   path: string,

@@ -7,11 +7,11 @@ import { parseResponse } from '../http/response';
 import { getFileKind, type DriveProtocol, type Upload } from './DriveProtocol';
 import { formatContentRange, sendChunks } from './sendChunks';
 
-const FILES_URL = 'https://www.googleapis.com/drive/v3/files';
-const UPLOAD_URL = 'https://www.googleapis.com/upload/drive/v3/files';
+export const FILES_URL = 'https://www.googleapis.com/drive/v3/files';
+export const UPLOAD_URL = 'https://www.googleapis.com/upload/drive/v3/files';
 const GOOGLE_TYPE_PREFIX = 'application/vnd.google-apps.';
 
-const fileSchema = z.object({
+export const fileSchema = z.object({
   id: z.string(),
   name: z.string(),
   mimeType: z.string(),
@@ -39,7 +39,7 @@ function parseEntryId(entryId: string): { id: string; headers: Record<string, st
   return { id, headers: resourceKey ? { 'X-Goog-Drive-Resource-Keys': entryId } : {} };
 }
 
-function convertToEntry(file: z.infer<typeof fileSchema>): CloudEntry {
+export function convertToEntry(file: z.infer<typeof fileSchema>): CloudEntry {
   const { name, shortcutDetails } = file;
   const idParts = shortcutDetails
     ? [shortcutDetails.targetId, shortcutDetails.targetResourceKey]
@@ -85,7 +85,7 @@ export const googleDriveProtocol: DriveProtocol = {
   oauth: {
     authorizationUrl: 'https://accounts.google.com/o/oauth2/v2/auth',
     tokenUrl: 'https://oauth2.googleapis.com/token',
-    revocation: { url: 'https://oauth2.googleapis.com/revoke', style: 'form' },
+    // No revocation: Google's covers the account's grant, which would sign out its other devices.
     scopes: ['https://www.googleapis.com/auth/drive'],
     usesPkce: true,
     hasOptionalScopes: true,

@@ -8,7 +8,7 @@ import { computeQuickXorHash } from './quickXorHash';
 import { discardSession, formatContentRange, sendChunks } from './sendChunks';
 
 const GRAPH_ORIGIN = 'https://graph.microsoft.com';
-const API_URL = `${GRAPH_ORIGIN}/v1.0`;
+export const API_URL = `${GRAPH_ORIGIN}/v1.0`;
 const SHAREPOINT_ORIGIN_PATTERN = /^https:\/\/[a-z0-9-]+\.sharepoint\.com(?=\/)/i;
 
 const facetsShape = {
@@ -62,7 +62,7 @@ function convertToEntry(item: z.infer<typeof itemSchema>): CloudEntry {
 }
 
 /** Gives a URL from a response the token that its host needs. Any other host receives none. */
-function createTarget(url: string): HttpRequest {
+export function createTarget(url: string): HttpRequest {
   if (url.startsWith(`${GRAPH_ORIGIN}/`)) return { url };
   const resourceOrigin = SHAREPOINT_ORIGIN_PATTERN.exec(url)?.[0];
   return resourceOrigin && !/[?&]tempauth=/i.test(url)

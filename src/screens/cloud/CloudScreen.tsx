@@ -14,7 +14,7 @@ import {
   useIsTablet,
   useScreenMargin,
 } from '../../ui';
-import type { CloudAccount } from './CloudAccount';
+import type { CloudAccount } from '../../cloud/client/CloudAccount';
 import { DriveBrowser } from './DriveBrowser';
 import { DriveOverview } from './DriveOverview';
 import { useCloudStore } from './useCloudStore';

@@ -1,10 +1,9 @@
 import { makeObservable, observable, runInAction } from 'mobx';
-import { createCloudDrive, type CloudDriveServices } from '../../cloud/client/createCloudDrive';
+import { getCloudAccounts, type AccountServices } from '../../cloud/client/getCloudAccounts';
 import { TransferQueue } from '../../cloud/transfers/TransferQueue';
 import type { CloudProvider } from '../../platform/CloudPlatform';
-import type { Storage } from '../../storage/api/Storage';
-import { CloudAccount } from './CloudAccount';
-import { describeCloudError } from './cloudMessages';
+import type { CloudAccount } from '../../cloud/client/CloudAccount';
+import { describeCloudError } from '../../ui/errorMessages/cloudMessages';
 import {
   runDownload,
   runUpload,
@@ -14,8 +13,7 @@ import {
   type TransferServices,
 } from './transferJobs';
 
-type CloudServices = CloudDriveServices &
-  TransferServices & { readonly storage: Pick<Storage, 'settings'> };
+type CloudServices = AccountServices & TransferServices;
 
 interface CloudListeners {
   readonly onSettled: (transfer: CloudTransfer) => void;
@@ -30,14 +28,7 @@ export class CloudStore {
 
   constructor(services: CloudServices, listeners: CloudListeners) {
     const { settings } = services.storage;
-    const createAccount = (provider: CloudProvider): CloudAccount =>
-      new CloudAccount(provider, createCloudDrive(provider, services), settings);
-    this.accounts = {
-      dropbox: createAccount('dropbox'),
-      gdrive: createAccount('gdrive'),
-      onedrive: createAccount('onedrive'),
-      box: createAccount('box'),
-    };
+    this.accounts = getCloudAccounts(services);
     this.queue = new TransferQueue({
       ...listeners,
       settings,

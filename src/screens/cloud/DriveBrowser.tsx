@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CloudEntry } from '../../cloud/CloudDrive';
 import { Breadcrumb, Button, EmptyState, IconButton, spacing } from '../../ui';
-import { connectAccount } from './accountActions';
-import type { CloudAccount } from './CloudAccount';
+import { connectAccount } from '../../services/connectAccount';
+import type { CloudAccount } from '../../cloud/client/CloudAccount';
 import { DriveFolder } from './DriveFolder';
 import { useCloudStore } from './useCloudStore';
 

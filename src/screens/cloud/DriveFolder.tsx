@@ -15,8 +15,8 @@ import {
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
 import type { ExportOptions } from '../../documents/export/exportOptions';
 import { useServices } from '../../services/AppServices';
-import type { CloudAccount } from './CloudAccount';
-import { describeCloudError } from './cloudMessages';
+import type { CloudAccount } from '../../cloud/client/CloudAccount';
+import { describeCloudError } from '../../ui/errorMessages/cloudMessages';
 import { DriveListing } from './DriveListing';
 import { TransferRow } from './TransferRow';
 import { UploadSheet } from './UploadSheet';

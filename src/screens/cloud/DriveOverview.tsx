@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, spacing, Text, TOUCH_TARGET_SIZE_DP } from '../../ui';
-import type { CloudAccount } from './CloudAccount';
+import type { CloudAccount } from '../../cloud/client/CloudAccount';
 import { DriveRow } from './DriveRow';
 import type { CloudTransfer } from './transferJobs';
 import { TransferRow } from './TransferRow';
@@ -35,8 +35,8 @@ export const DriveOverview = observer(function DriveOverview({
       ))}
       {queue.transfers.length === 0 ? (
         <Text variant="caption" color="textMuted" style={styles.note}>
-          Nothing syncs by itself. A file moves only when you download or upload it, directly
-          between this device and your drive.
+          A PDF moves only when you download or upload it here. To keep your whole library on
+          several devices, turn on Sync in Settings.
         </Text>
       ) : (
         <View style={styles.heading}>

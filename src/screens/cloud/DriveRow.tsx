@@ -2,8 +2,11 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, createThemedStyles, Icon, IconButton, ListRow, radii, spacing } from '../../ui';
-import { confirmDisconnect, connectAccount } from './accountActions';
-import type { AccountStatus, CloudAccount } from './CloudAccount';
+import { connectAccount } from '../../services/connectAccount';
+import { useSetting } from '../../services/useSetting';
+import { SYNC_SETTINGS } from '../../sync/drive/syncSettings';
+import { confirmDisconnect } from './confirmDisconnect';
+import type { AccountStatus, CloudAccount } from '../../cloud/client/CloudAccount';
 import { useCloudStore } from './useCloudStore';
 
 const STATUS_TEXTS: Record<AccountStatus, string> = {
@@ -32,6 +35,7 @@ export const DriveRow = observer(function DriveRow({
 }: DriveRowProps): ReactNode {
   const styles = useStyles();
   const store = useCloudStore();
+  const [syncConnection] = useSetting(SYNC_SETTINGS.connection);
   const { displayName, status, isBusy } = account;
   const isConnected = status === 'connected';
   const actionLabel = ACTION_LABELS[status];
@@ -57,7 +61,13 @@ export const DriveRow = observer(function DriveRow({
               color="textMuted"
               label={`Disconnect ${displayName}`}
               isDisabled={isBusy}
-              onPress={() => void confirmDisconnect(store, account)}
+              onPress={() =>
+                void confirmDisconnect(
+                  store,
+                  account,
+                  syncConnection?.provider === account.provider,
+                )
+              }
             />
           )}
           {actionLabel && (

@@ -12,8 +12,9 @@ import {
   spacing,
 } from '../../ui';
 import { openDocument } from '../../features/routing/documentRoutes';
-import { connectAccount } from './accountActions';
-import { describeCloudError, PROVIDER_NAMES } from './cloudMessages';
+import { connectAccount } from '../../services/connectAccount';
+import { PROVIDER_NAMES } from '../../cloud/providerNames';
+import { describeCloudError } from '../../ui/errorMessages/cloudMessages';
 import type { CloudTransfer } from './transferJobs';
 import { useCloudStore } from './useCloudStore';
 

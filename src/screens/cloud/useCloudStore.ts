@@ -5,7 +5,8 @@ import { promptForDuplicates } from '../../features/import/promptForDuplicates';
 import { openDocument } from '../../features/routing/documentRoutes';
 import { confirmSignatureRemoval } from '../../features/share/confirmSignatureRemoval';
 import { useServices, type AppServices } from '../../services/AppServices';
-import { describeCloudError, PROVIDER_NAMES } from './cloudMessages';
+import { PROVIDER_NAMES } from '../../cloud/providerNames';
+import { describeCloudError } from '../../ui/errorMessages/cloudMessages';
 import { CloudStore } from './CloudStore';
 import type { CloudTransfer } from './transferJobs';
 

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import type { CloudEntry } from '../../cloud/CloudDrive';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
-import type { CloudAccount } from './CloudAccount';
+import type { CloudAccount } from '../../cloud/client/CloudAccount';
 import { sortEntries } from './sortEntries';
 import { useCloudStore } from './useCloudStore';
 

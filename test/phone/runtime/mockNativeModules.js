@@ -18,13 +18,7 @@ jest.mock('../../../src/platform/expo/deviceInputModule', () => ({
     addListener: jest.fn(() => ({ remove: jest.fn() })),
   },
 }));
-jest.mock('expo-crypto', () => ({
-  getRandomValues: (array) => require('node:crypto').randomFillSync(array),
-  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-  CryptoEncoding: { BASE64: 'base64' },
-  digestStringAsync: async (algorithm, text, { encoding }) =>
-    require('node:crypto').hash(algorithm, text, encoding),
-}));
+jest.mock('expo-crypto', () => require('../../fakes/expoCrypto'));
 jest.mock('expo-sharing', () => ({
   shareAsync: jest.fn(),
   getSharedPayloads: jest.fn(),
@@ -38,6 +32,7 @@ jest.mock('expo-linking', () => ({
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
 jest.mock('expo-network', () => ({
+  NetworkStateType: { CELLULAR: 'CELLULAR' },
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),
 }));

@@ -3,6 +3,7 @@ import { fetch } from 'expo/fetch';
 import { Platform } from 'react-native';
 import type { AppRegistration, CloudPlatform, DigestFunction } from '../../CloudPlatform';
 import { createSignInBrowser } from './createSignInBrowser';
+import { expoCryptography } from './expoCryptography';
 import { expoNetworkMonitor } from './expoNetworkMonitor';
 import { expoSecureStorage } from './expoSecureStorage';
 import { playServicesSignIn } from './playServicesSignIn';
@@ -56,6 +57,7 @@ export function createExpoCloudPlatform(): CloudPlatform {
     registrations: readRegistrations(),
     fetch,
     digestBytes,
+    cryptography: expoCryptography,
     secureStorage: expoSecureStorage,
     networkMonitor: expoNetworkMonitor,
     signInBrowser: createSignInBrowser(),

@@ -1,4 +1,9 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
 import type { NetworkMonitor } from '../../CloudPlatform';
 
 /**
@@ -8,14 +13,16 @@ import type { NetworkMonitor } from '../../CloudPlatform';
 export const expoNetworkMonitor: NetworkMonitor = {
   subscribe(listener) {
     let isInitialStateStale = false;
-    const subscription = addNetworkStateListener(({ isConnected }) => {
+    const reportState = ({ isConnected, type }: NetworkState): void =>
+      listener(isConnected !== false, type === NetworkStateType.CELLULAR);
+    const subscription = addNetworkStateListener((state) => {
       isInitialStateStale = true;
-      listener(isConnected !== false);
+      reportState(state);
     });
     void getNetworkStateAsync()
-      .catch(() => ({ isConnected: undefined }))
-      .then(({ isConnected }) => {
-        if (!isInitialStateStale) listener(isConnected !== false);
+      .catch(() => ({}))
+      .then((state) => {
+        if (!isInitialStateStale) reportState(state);
       });
     return () => {
       isInitialStateStale = true;

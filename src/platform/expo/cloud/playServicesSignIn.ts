@@ -21,11 +21,6 @@ export const playServicesSignIn: NativeGoogleSignIn = {
     return response.type === 'success' ? (await GoogleSignin.getTokens()).accessToken : null;
   },
 
-  async revokeAccess(scopes) {
-    configureClient(scopes);
-    await GoogleSignin.revokeAccess();
-  },
-
   async signOut(scopes) {
     configureClient(scopes);
     await GoogleSignin.signOut();

@@ -1,19 +1,12 @@
 import { formatCount, showConfirmDialog, showError, showToast } from '../../ui';
-import type { CloudAccount } from './CloudAccount';
-import { describeCloudError } from './cloudMessages';
+import type { CloudAccount } from '../../cloud/client/CloudAccount';
 import type { CloudStore } from './CloudStore';
 
-/** False when the user cancels, or after showing a failure. */
-export async function connectAccount(account: CloudAccount): Promise<boolean> {
-  try {
-    return await account.connectDrive();
-  } catch (error) {
-    showToast(describeCloudError(error, account.provider), { tone: 'error' });
-    return false;
-  }
-}
-
-export async function confirmDisconnect(store: CloudStore, account: CloudAccount): Promise<void> {
+export async function confirmDisconnect(
+  store: CloudStore,
+  account: CloudAccount,
+  isUsedBySync: boolean,
+): Promise<void> {
   const { displayName, provider } = account;
   const unfinishedCount = store.queue.transfers.filter(
     ({ job, state }) => job.provider === provider && state.status !== 'completed',
@@ -22,9 +15,10 @@ export async function confirmDisconnect(store: CloudStore, account: CloudAccount
     unfinishedCount > 0
       ? ` This cancels ${formatCount(unfinishedCount, 'unfinished transfer')}.`
       : '';
+  const syncWarning = isUsedBySync ? ' Sync stops until you sign in again.' : '';
   const isConfirmed = await showConfirmDialog({
     title: `Disconnect ${displayName}?`,
-    message: `Your files stay in your library and in ${displayName}.${warning}`,
+    message: `Your files stay in your library and in ${displayName}.${warning}${syncWarning}`,
     confirmLabel: 'Disconnect',
     isDestructive: true,
   });

@@ -1,11 +1,11 @@
 import { makeObservable, observable, runInAction } from 'mobx';
 import { z } from 'zod';
-import type { CloudDrive } from '../../cloud/CloudDrive';
-import { CloudError, hasErrorCode } from '../../cloud/CloudError';
+import { CloudError, hasErrorCode } from '../CloudError';
 import { defineSetting, type Setting } from '../../domain/settings';
 import type { CloudProvider } from '../../platform/CloudPlatform';
 import type { SettingsRepository } from '../../storage/api/records';
-import { PROVIDER_NAMES } from './cloudMessages';
+import { PROVIDER_NAMES } from '../providerNames';
+import type { DriveClient } from './createCloudDrive';
 
 /** `unconfigured` means that the build has no client ID for the provider. */
 const statusSchema = z.enum(['unconfigured', 'disconnected', 'connected', 'expired']);
@@ -21,13 +21,18 @@ export class CloudAccount {
 
   constructor(
     readonly provider: CloudProvider,
-    private readonly drive: CloudDrive | null,
+    private readonly drive: DriveClient | null,
     private readonly settings: SettingsRepository,
   ) {
     this.displayName = PROVIDER_NAMES[provider];
     this.statusSetting = defineSetting(`cloud.${provider}.status`, statusSchema, 'disconnected');
     if (drive) this.status = settings.getSetting(this.statusSetting);
     makeObservable(this, { status: observable, isBusy: observable });
+  }
+
+  getDrive(): DriveClient {
+    if (this.drive) return this.drive;
+    throw new CloudError('SIGN_IN_FAILED', `provider ${this.provider} has no client ID`);
   }
 
   /** False when the user cancels. */
@@ -49,11 +54,9 @@ export class CloudAccount {
   }
 
   /** Marks the account as expired when `operation` rejects with `SIGN_IN_EXPIRED`. */
-  async runOnDrive<Result>(operation: (drive: CloudDrive) => Promise<Result>): Promise<Result> {
-    if (!this.drive)
-      throw new CloudError('SIGN_IN_FAILED', `provider ${this.provider} has no client ID`);
+  async runOnDrive<Result>(operation: (drive: DriveClient) => Promise<Result>): Promise<Result> {
     try {
-      return await operation(this.drive);
+      return await operation(this.getDrive());
     } catch (error) {
       if (hasErrorCode(error, 'SIGN_IN_EXPIRED') && this.status === 'connected')
         await this.saveStatus('expired');
@@ -61,7 +64,9 @@ export class CloudAccount {
     }
   }
 
-  private async runWhileBusy(operation: (drive: CloudDrive) => Promise<boolean>): Promise<boolean> {
+  private async runWhileBusy(
+    operation: (drive: DriveClient) => Promise<boolean>,
+  ): Promise<boolean> {
     runInAction(() => (this.isBusy = true));
     return this.runOnDrive(operation).finally(() => runInAction(() => (this.isBusy = false)));
   }

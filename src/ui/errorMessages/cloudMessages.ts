@@ -1,15 +1,9 @@
 import { CloudError, type CloudErrorCode } from '../../cloud/CloudError';
+import { PROVIDER_NAMES } from '../../cloud/providerNames';
 import { MAX_IMPORT_SIZE_BYTES } from '../../domain/limits';
 import type { CloudProvider } from '../../platform/CloudPlatform';
-import { describeError } from '../../ui/errorMessages/describeError';
-import { formatSize } from '../../ui/formatting/format';
-
-export const PROVIDER_NAMES: Record<CloudProvider, string> = {
-  dropbox: 'Dropbox',
-  gdrive: 'Google Drive',
-  onedrive: 'OneDrive',
-  box: 'Box',
-};
+import { describeError } from './describeError';
+import { formatSize } from '../formatting/format';
 
 /** Returns the user-facing message for `error`: its cause and the next action. */
 export function describeCloudError(error: unknown, provider: CloudProvider): string {
