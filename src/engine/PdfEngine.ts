@@ -4,7 +4,7 @@ import type { TaskOptions } from '../domain/task';
 import type { PdfDocument, RequestOptions } from './PdfDocument';
 import type { MethodName, MethodTypes, ServiceName } from './rpc/services';
 import type { PdfSource } from './rpc/types';
-import type { PagePlanJob, WriteJob } from './rpc/writeJob';
+import type { PagePlanJob, RedactionJob, WriteJob, WriteResult } from './rpc/writeJob';
 
 export interface WriteOptions extends TaskOptions {
   /** Needed for a job with a `StoredNotebookPage`. */
@@ -34,10 +34,10 @@ export interface PdfEngine {
   prepareWriter(): void;
   /** Resolves once `outputPath` holds the complete file and PDFium has verified a sample of it. */
   writePdf(
-    job: WriteJob,
+    job: WriteJob | RedactionJob,
     outputPath: string,
     options?: WriteOptions,
-  ): Promise<{ pageCount: number }>;
+  ): Promise<WriteResult>;
   /** Compares every page of the stored output of `job` with its source, at the lowest priority. */
   verifyAllPages(job: PagePlanJob, outputPath: string): Promise<void>;
 }

@@ -15,7 +15,7 @@ import type { DocumentDescriptor } from './rpc/protocol';
 import { getOnlyPageIndex } from './rpc/getOnlyPageIndex';
 import type { MethodName, MethodTypes, ServiceName } from './rpc/services';
 import { hasPdfErrorCode, type PdfSource, type RequestPriority } from './rpc/types';
-import type { PagePlanJob, WriteJob } from './rpc/writeJob';
+import type { PagePlanJob, RedactionJob, WriteJob, WriteResult } from './rpc/writeJob';
 import type { FileCallbacks, OutputCallbacks } from './rpc/writingMethods';
 import { ServiceCallbacks } from './ServiceCallbacks';
 import { verifyAllPages } from './verifyAllPages';
@@ -127,10 +127,10 @@ export class PdfEngineClient implements PdfEngine {
   }
 
   async writePdf(
-    job: WriteJob,
+    job: WriteJob | RedactionJob,
     outputPath: string,
     { signal, onProgress, readPageItems }: WriteOptions = {},
-  ): Promise<{ pageCount: number }> {
+  ): Promise<WriteResult> {
     const output = new OutputFile(this.fileSystem, outputPath);
     const createCallbacks = (fileCallbacks: FileCallbacks): OutputCallbacks => ({
       ...fileCallbacks,

@@ -8,9 +8,16 @@ import type { Storage } from '../storage/api/Storage';
 import type { AudioServices } from '../documents/recording/startAudioServices';
 import type { TextRecogniser } from '../documents/recognition/TextRecogniser';
 import type { PdfSessions } from '../documents/PdfSessions';
+import type { RedactionServices } from '../documents/redaction/createRedactedCopy';
+import type { RedactionChoiceServices } from '../documents/redaction/runWithRedactions';
 import type { TabStore } from '../documents/TabStore';
 
-export interface AppServices extends PlatformServices, AudioServices {
+export interface AppServices
+  extends
+    PlatformServices,
+    AudioServices,
+    Pick<RedactionServices, 'reportRasterisedPages'>,
+    Pick<RedactionChoiceServices, 'promptForRedactedCopy'> {
   readonly storage: Storage;
   readonly libraryIndexer: LibraryIndexer;
   readonly textRecogniser: TextRecogniser;

@@ -38,9 +38,11 @@ async function editScan({
   if (!isVerified) vi.spyOn(pdfEngine, 'verifyAllPages').mockReturnValue(new Promise(() => {}));
   const oldPath = await storage.files.getFilePath(fileId!);
   const plan = { sourceDocumentIds: [id], pages: buildSourcePages(pageIndexes), target };
-  const document = await executePagePlan({ storage, pdfEngine }, plan, [
-    { path: oldPath, password },
-  ]);
+  const document = await executePagePlan(
+    { storage, pdfEngine, pdfSessions: { openSession: async () => null } },
+    plan,
+    [{ path: oldPath, password }],
+  );
   /** Changes one pixel of a page that is neither the first nor the last. */
   const damageOutput = async () => {
     const path = await storage.files.getFilePath(document.fileId!);

@@ -1,6 +1,6 @@
 /** Runs Poppler and qpdf. Only corpus tests may use this: `npm test` needs neither program. */
 import { execFileSync, spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PNG } from 'pngjs';
@@ -33,12 +33,16 @@ export function renderWithPoppler(bytes: Uint8Array, options: RenderOptions = {}
   );
 }
 
-/** Returns `pdftotext`'s text of each page. */
-export function extractWithPoppler(bytes: Uint8Array, flags: readonly string[] = []): string[] {
+export function runPdftotext(bytes: Uint8Array, flags: readonly string[]): string {
   const output = runWithTemporaryPdf(bytes, (filePath) =>
     execFileSync('pdftotext', ['-q', ...flags, filePath, '-'], { maxBuffer: MAX_OUTPUT_BYTES }),
   );
-  return String(output).split('\f').slice(0, -1);
+  return String(output);
+}
+
+/** Returns `pdftotext`'s text of each page. */
+export function extractWithPoppler(bytes: Uint8Array, flags: readonly string[] = []): string[] {
+  return runPdftotext(bytes, flags).split('\f').slice(0, -1);
 }
 
 /** Returns the warnings and errors of `qpdf --check`, without the file's path. */
@@ -67,5 +71,40 @@ export function extractTextWithPoppler(bytes: Uint8Array, password?: string | nu
   const flags = ['-q', '-raw', '-l', '1', ...(password ? ['-upw', password] : [])];
   return runWithTemporaryPdf(bytes, (filePath) =>
     execFileSync('pdftotext', [...flags, filePath, '-'], { encoding: 'utf8' }),
+  );
+}
+
+/** Returns every image and mask that `pdfimages` finds on a page. */
+export function extractImagesWithPoppler(bytes: Uint8Array, pageIndex: number): Bitmap[] {
+  return runWithTemporaryPdf(bytes, (filePath) => {
+    const pageNumber = `${pageIndex + 1}`;
+    execFileSync('pdfimages', [
+      '-q',
+      '-png',
+      '-f',
+      pageNumber,
+      '-l',
+      pageNumber,
+      filePath,
+      filePath,
+    ]);
+    const directory = path.dirname(filePath);
+    return readdirSync(directory)
+      .filter((name) => name.endsWith('.png'))
+      .map((name) => PNG.sync.read(readFileSync(path.join(directory, name))));
+  });
+}
+
+/** Returns the decrypted file with every object, reachable or not, and every stream decompressed. */
+export function decompressWithQpdf(bytes: Uint8Array, password?: string | null): Buffer {
+  const flags = ['--qdf', '--object-streams=disable', '--preserve-unreferenced', '--decrypt'];
+  flags.push(
+    '--normalize-content=n',
+    '--warning-exit-0',
+    '--no-warn',
+    `--password=${password ?? ''}`,
+  );
+  return runWithTemporaryPdf(bytes, (filePath) =>
+    execFileSync('qpdf', [...flags, filePath, '-'], { maxBuffer: MAX_OUTPUT_BYTES }),
   );
 }

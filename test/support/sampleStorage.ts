@@ -87,6 +87,13 @@ async function addAnnotatedPdf(
       buildStroke(second, { annotationId: ink.id, zIndex: 2 }),
       buildHandwrittenInsert(third, notebookId),
       buildAnnotation(third, { type: 'signature', drawing: SAMPLE_DRAWING, zIndex: 1 }),
+      {
+        kind: 'redaction',
+        ...buildItemBase(second, 3),
+        origin: 'search',
+        rects: [SAMPLE_RECT],
+        quotedText: 'quoted query',
+      },
       { kind: 'formValue', ...buildItemBase(third, 2), rect: SAMPLE_RECT, value: 'Ada' },
     ],
   });

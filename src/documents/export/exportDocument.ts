@@ -1,6 +1,5 @@
 import type { Document } from '../../domain/entities';
 import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task';
-import type { PdfEngine } from '../../engine/PdfEngine';
 import { PdfError } from '../../engine/rpc/types';
 import type { AnnotatedJob, ExportOutline, WriteJob } from '../../engine/rpc/writeJob';
 import type { FileSystem } from '../../platform/FileSystem';
@@ -8,20 +7,25 @@ import type { Storage } from '../../storage/api/Storage';
 import type { StoredFile } from '../../storage/api/files';
 import { discardOnFailure } from '../discardOnFailure';
 import { loadExportOutline } from '../outline/loadExportOutline';
-import type { PdfSession, PdfSessions } from '../PdfSessions';
+import type { PdfSession } from '../PdfSessions';
+import type { RedactionRequest } from '../redaction/buildRedactionJob';
+import { hasRedactionMarks, type RedactionServices } from '../redaction/createRedactedCopy';
+import {
+  runWithRedactions,
+  shouldSendRedactedCopy,
+  type RedactionChoiceServices,
+} from '../redaction/runWithRedactions';
 import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
 import type { ExportOptions } from './exportOptions';
 
-export interface ExportServices {
-  readonly storage: Pick<Storage, 'files' | 'items' | 'library' | 'pages'>;
+export interface ExportServices
+  extends RedactionServices, Omit<RedactionChoiceServices, 'storage'> {
   readonly fileSystem: FileSystem;
-  readonly pdfEngine: Pick<PdfEngine, 'writePdf'>;
-  readonly pdfSessions: Pick<PdfSessions, 'openSession'>;
   /** Without it, an export that would remove a digital signature fails. */
   confirmSignatureRemoval?(document: Document): Promise<boolean>;
 }
 
-interface ExportRequest extends ExportOptions {
+interface ExportRequest extends ExportOptions, Pick<RedactionRequest, 'erasedRegions'> {
   /** Appends the note texts and removes the password. */
   readonly isForPrint?: boolean;
 }
@@ -120,12 +124,11 @@ function getPdfName({ kind, name }: Document): string {
   return kind === 'pdf' ? name : `${name}.pdf`;
 }
 
-/** Writes the file that printing, email, sharing and upload send. Prompts for any password. */
-export async function exportDocument(
+async function writeExport(
   services: ExportServices,
   requestedDocument: Document,
   request: ExportRequest,
-  taskOptions: TaskOptions = {},
+  taskOptions: TaskOptions,
 ): Promise<ExportedFile> {
   const { storage, fileSystem } = services;
   const document = await reloadDocument(storage, requestedDocument);
@@ -140,6 +143,55 @@ export async function exportDocument(
     throwIfAborted(taskOptions.signal);
     return { ...file, name };
   });
+}
+
+/** Redaction rewrites the file, which removes any digital signature. */
+async function requireSignatureConsent(
+  services: ExportServices,
+  document: Document,
+  { pdf }: PdfSession,
+): Promise<void> {
+  if ((await pdf.getFormInfo()).signatureCount === 0) return;
+  if (!services.confirmSignatureRemoval) {
+    throw new PdfError(
+      'SIGNATURE_AT_RISK',
+      `document ${document.id} needs confirmSignatureRemoval`,
+    );
+  }
+  if (!(await services.confirmSignatureRemoval(document))) throw new AbortError();
+}
+
+/**
+ * Writes the file that printing, email, sharing and upload send, with any redaction marks applied.
+ * Prompts for any password.
+ */
+export async function exportDocument(
+  services: ExportServices,
+  requestedDocument: Document,
+  request: ExportRequest,
+  taskOptions: TaskOptions = {},
+): Promise<ExportedFile> {
+  const document = await reloadDocument(services.storage, requestedDocument);
+  const { content, erasedRegions, isForPrint } = request;
+  const isMarked =
+    content === 'original'
+      ? await shouldSendRedactedCopy(services, document)
+      : await hasRedactionMarks(services.storage, document);
+  if (!isMarked && !erasedRegions?.length)
+    return writeExport(services, document, request, taskOptions);
+  // One session spans the steps, so that a locked file prompts once.
+  const session = await requirePdfSession(services, document);
+  try {
+    if (!isForPrint) await requireSignatureConsent(services, document, session);
+    return await runWithRedactions(
+      services,
+      [document],
+      { ...taskOptions, erasedRegions },
+      (view, options) => writeExport(view, document, request, options),
+    );
+  } finally {
+    session.release();
+  }
 }
 
 /** Saves a notebook as a new PDF in its folder. */

@@ -27,6 +27,8 @@ async function readPages(
   const pages = await storage.pages.listPages(documentId);
   const pagesById = new Map(pages.map((page) => [page.id, { ...page, items: [] as PageItem[] }]));
   for (const item of await storage.items.listDocumentItems(documentId)) {
+    if (item.kind === 'redaction')
+      throw new TypeError(`document ${documentId} needs runWithRedactions`);
     pagesById.get(item.pageId)?.items.push(item);
   }
   return [...pagesById.values()];

@@ -13,6 +13,7 @@ import {
   type NoteEntry,
 } from '../notes/noteEntry';
 import { PdfPageAdapter } from '../PdfPageAdapter';
+import { runWithRedactions } from '../redaction/runWithRedactions';
 import { requirePdfSession, reloadDocument, type ExportServices } from './exportDocument';
 import { formatSummary, type SummaryPage } from './formatSummary';
 
@@ -71,7 +72,9 @@ export async function buildSummary(
   taskOptions: TaskOptions = {},
 ): Promise<{ name: string; markdown: string } | null> {
   const document = await reloadDocument(services.storage, requestedDocument);
-  const pages = await listSummaryPages(services, document, taskOptions);
+  const pages = await runWithRedactions(services, [document], taskOptions, (view, options) =>
+    listSummaryPages(view, document, options),
+  );
   if (pages.length === 0) return null;
   const title = getBaseName(document.name, 'pdf');
   return { name: `${title}.md`, markdown: formatSummary(title, pages) };

@@ -2,30 +2,27 @@ import { completeVerification, type VerificationServices } from './pagePlanVerif
 import type { Document } from '../../domain/entities';
 import { listFilePages, type PagePlan } from '../../domain/pages/pagePlan';
 import { throwIfAborted, type TaskOptions } from '../../domain/task';
-import type { PdfEngine } from '../../engine/PdfEngine';
 import type { PdfSource } from '../../engine/rpc/types';
 import type { PagePlanJob } from '../../engine/rpc/writeJob';
-import type { Storage } from '../../storage/api/Storage';
 import { discardOnFailure } from '../discardOnFailure';
+import type { RedactedCopy, RedactionServices } from '../redaction/createRedactedCopy';
+import { runWithRedactions } from '../redaction/runWithRedactions';
 
-export type PagePlanServices = VerificationServices & {
-  readonly storage: Pick<Storage, 'pages'>;
-  readonly pdfEngine: Pick<PdfEngine, 'writePdf'>;
-};
+export type PagePlanServices = VerificationServices & RedactionServices;
 
-/**
- * Writes a new file, then commits it with the page rows in one transaction. Until that commit the
- * old document is untouched, and its file remains until every page is verified in the background.
- * `sources` is empty for a notebook, and for a plan that leaves a PDF's file as it is.
- */
-export async function executePagePlan(
+async function writePlan(
   services: PagePlanServices,
   plan: PagePlan,
-  sources: readonly PdfSource[],
-  options: TaskOptions = {},
+  storedSources: readonly PdfSource[],
+  options: TaskOptions,
+  copies: readonly RedactedCopy[] = [],
 ): Promise<Document> {
   const { storage, pdfEngine } = services;
-  if (sources.length === 0) return storage.pages.applyPagePlan(plan, null);
+  const sources = storedSources.map(
+    (source, index) =>
+      copies.find(({ document }) => document.id === plan.sourceDocumentIds[index])?.session
+        .source ?? source,
+  );
   const pagesBySource = await Promise.all(
     plan.sourceDocumentIds.map((documentId) => storage.pages.listPages(documentId)),
   );
@@ -36,10 +33,40 @@ export async function executePagePlan(
   return discardOnFailure(storage, file, async () => {
     await pdfEngine.writePdf(job, file.path, options);
     throwIfAborted(options.signal);
+    if (copies.length > 0) {
+      // A redacted source is temporary, so its comparison cannot wait for the background.
+      await pdfEngine.verifyAllPages(job, file.path);
+      throwIfAborted(options.signal);
+      return storage.pages.applyPagePlan(
+        plan,
+        file,
+        copies.flatMap((copy) => copy.pages),
+      );
+    }
     await storage.verifications.addVerification(file.id, { ...plan, pages });
     const document = await storage.pages.applyPagePlan(plan, file);
     // The next start resumes a verification that reaches no result.
     void Promise.allSettled([completeVerification(services, file.id, job)]);
     return document;
   });
+}
+
+/**
+ * Writes a new file, then commits it with the page rows in one transaction. Until that commit the
+ * old document is untouched, and its file remains until every page is verified in the background.
+ * `sources` is empty for a notebook, and for a plan that leaves a PDF's file as it is. A new
+ * document has the redaction marks of its sources applied.
+ */
+export async function executePagePlan(
+  services: PagePlanServices,
+  plan: PagePlan,
+  sources: readonly PdfSource[],
+  options: TaskOptions = {},
+): Promise<Document> {
+  if (sources.length === 0) return services.storage.pages.applyPagePlan(plan, null);
+  if (plan.target.type === 'replace') return writePlan(services, plan, sources, options);
+  const documents = plan.sourceDocumentIds.map((id) => ({ id }));
+  return runWithRedactions(services, documents, options, (_, planOptions, copies) =>
+    writePlan(services, plan, sources, planOptions, copies),
+  );
 }

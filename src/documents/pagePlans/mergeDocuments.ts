@@ -2,12 +2,10 @@ import type { Document } from '../../domain/entities';
 import { buildMergePlan } from '../../domain/pages/buildPlans';
 import { AbortError, type TaskOptions } from '../../domain/task';
 import type { PdfSource } from '../../engine/rpc/types';
-import type { PdfSession, PdfSessions } from '../PdfSessions';
+import type { PdfSession } from '../PdfSessions';
 import { executePagePlan, type PagePlanServices } from './executePagePlan';
 
-export interface OrganiserServices extends PagePlanServices {
-  readonly pdfSessions: Pick<PdfSessions, 'openSession'>;
-}
+export type OrganiserServices = PagePlanServices;
 
 export type DocumentPair = readonly [Document, Document];
 

@@ -18,11 +18,13 @@ import { ITEM_DEFINITIONS, type PageItem } from './pageItems';
 import { storedItemSchema } from './storedItemSchema';
 
 const rect = { x: 10, y: 20, width: 80, height: 30, rotation: 0 } as const;
-const fields = { id: 'item', pageId: 'page', zIndex: 0, createdAt: 0, rect };
+const identity = { id: 'item', pageId: 'page', zIndex: 0, createdAt: 0 };
+const fields = { ...identity, rect };
 const items: PageItem[] = [
   ...createAllMarks().flatMap((mark) => mark.items),
   { ...fields, kind: 'textBox', text: 'Text', fontSizePt: 16, color: '#000000' },
   { ...fields, kind: 'formValue', value: 'Value' },
+  { ...identity, kind: 'redaction', origin: 'area', rects: [rect], quotedText: null },
   { ...fields, kind: 'tape', color: '#ffd60a' },
 ];
 

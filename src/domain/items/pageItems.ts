@@ -7,6 +7,7 @@ import { image } from './image';
 import { ink } from './ink';
 import type { InferItem } from './ItemDefinition';
 import { outlineEntry } from './outlineEntry';
+import { redaction } from './redaction';
 import { signature } from './signature';
 import { squiggly } from './squiggly';
 import { sticky } from './sticky';
@@ -37,6 +38,7 @@ export const ITEM_DEFINITIONS = {
   formValue,
   tape,
   outlineEntry,
+  redaction,
 };
 
 export type TextMarkupType = keyof typeof TEXT_MARKUP_DEFINITIONS;
@@ -57,5 +59,6 @@ export type HandwrittenInsertAnnotation = ItemOfType<'handwrittenInsert'>;
 export type TextBox = ItemOfType<'textBox'>;
 export type ImageItem = ItemOfType<'image'>;
 export type FormValue = ItemOfType<'formValue'>;
+export type RedactionMark = ItemOfType<'redaction'>;
 export type Tape = ItemOfType<'tape'>;
 export type OutlineEntryItem = ItemOfType<'outlineEntry'>;

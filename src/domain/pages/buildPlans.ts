@@ -48,6 +48,16 @@ export function buildExtractPlan(
   };
 }
 
+export function buildRedactionPlan(document: Document, pageCount: number): PagePlan {
+  const { id, folderId } = document;
+  const name = appendToName(document, ' (redacted)');
+  return {
+    sourceDocumentIds: [id],
+    pages: listSourcePages(pageCount),
+    target: { type: 'create', name, folderId },
+  };
+}
+
 /** Appends `second` to `first` as "<first> + <second>.pdf", in the folder of `first`. */
 export function buildMergePlan(first: Document, second: Document): PagePlan {
   for (const { id, kind, pageCount } of [first, second]) {

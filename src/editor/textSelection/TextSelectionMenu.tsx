@@ -15,6 +15,7 @@ interface TextSelectionMenuProps {
   readonly onFindText: (text: string) => void;
   /** Buttons that precede Copy. */
   readonly children?: ReactNode;
+  readonly trailingActions?: ReactNode;
 }
 
 /** The actions on selected text. */
@@ -23,6 +24,7 @@ export const TextSelectionMenu = observer(function TextSelectionMenu({
   selection,
   onFindText,
   children,
+  trailingActions,
 }: TextSelectionMenuProps): ReactNode {
   const { clipboard } = useServices();
 
@@ -56,6 +58,7 @@ export const TextSelectionMenu = observer(function TextSelectionMenu({
       {children}
       <IconButton icon="copy" label="Copy" onPress={copySelection} />
       <IconButton icon="search" label="Find this text" onPress={findSelection} />
+      {trailingActions}
     </SelectionMenu>
   );
 });

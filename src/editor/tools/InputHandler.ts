@@ -18,6 +18,7 @@ export const INPUT_PRIORITY = {
   preview: 85,
   textSelection: 80,
   // The user's items, from the top layer down.
+  redactionMark: 75,
   annotation: 70,
   textBox: 60,
   image: 50,

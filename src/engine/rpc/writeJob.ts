@@ -1,8 +1,10 @@
 import type { PaperStyle } from '../../domain/entities';
+import type { Rect } from '../../domain/geometry/geometry';
 import type { PageGeometry, PageSpace } from '../../domain/geometry/pageGeometry';
 import type { PageItem } from '../../domain/items/pageItems';
 import type { PlannedPage } from '../../domain/pages/pagePlan';
 import type { OutlineItem } from '../../domain/pdfContent';
+import type { RedactedTerms } from '../../domain/redaction/TextRedactor';
 import type { RecognisedLine } from '../../domain/text/recognisedText';
 import type { PdfSource } from './types';
 
@@ -64,6 +66,30 @@ export interface AnnotatedJob {
   /** In page order. */
   readonly paperPages?: readonly PaperExportPage[];
   readonly imagePathsByFileId: Readonly<Record<string, string>>;
+}
+
+/** Rectangles are in source points. */
+export interface RedactedPage {
+  /** In the file. */
+  readonly pageIndex: number;
+  readonly rects: readonly Rect[];
+  /** Cleared like `rects`, but not painted black. */
+  readonly unmarkedRects: readonly Rect[];
+}
+
+/** A complete rewrite without the covered content. It keeps the password, and no digital signature. */
+export interface RedactionJob {
+  readonly type: 'redaction';
+  readonly source: PdfSource;
+  readonly pages: readonly RedactedPage[];
+  readonly terms: RedactedTerms;
+  readonly shouldKeepAttachments: boolean;
+}
+
+export interface WriteResult {
+  readonly pageCount: number;
+  /** The pages that a `RedactionJob` has replaced with images. */
+  readonly rasterisedPageIndexes?: readonly number[];
 }
 
 /** A copy without encryption, which printing needs. */

@@ -2,7 +2,7 @@ import type { Form } from '../../domain/forms/formField';
 import type { PageItem } from '../../domain/items/pageItems';
 import type { DocumentDescriptor, FileLocation } from './protocol';
 import type { PdfSource } from './types';
-import type { WriteJob } from './writeJob';
+import type { RedactionJob, WriteJob, WriteResult } from './writeJob';
 
 export interface FileCallbacks {
   /** The location stays readable until the call ends. */
@@ -37,7 +37,7 @@ export interface PageComparison {
 export interface WritingMethods {
   warmUp(parameters: null): Promise<void>;
   readFormFields(source: PdfSource, callbacks: FileCallbacks): Promise<Form>;
-  writePdf(job: WriteJob, callbacks: OutputCallbacks): Promise<{ pageCount: number }>;
+  writePdf(job: WriteJob | RedactionJob, callbacks: OutputCallbacks): Promise<WriteResult>;
   /** Rejects with `VERIFICATION_FAILED` if the pages of a pair differ. */
   comparePages(comparison: PageComparison): Promise<void>;
 }

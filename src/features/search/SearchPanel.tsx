@@ -14,7 +14,7 @@ import {
   Text,
   TextField,
 } from '../../ui';
-import type { SearchSummary, SearchTab } from '../../editor/reader/ReaderFeature';
+import type { ReaderFeature, SearchSummary, SearchTab } from '../../editor/reader/ReaderFeature';
 import { RecognitionPrompt } from './RecognitionPrompt';
 import { SearchHitList } from './SearchHitList';
 import type { SearchStore } from './SearchStore';
@@ -24,6 +24,7 @@ const MAX_QUERY_LENGTH = 1000;
 export interface SearchProps {
   readonly search: SearchStore;
   readonly searchTab: SearchTab | undefined;
+  readonly renderAction: ReaderFeature['renderSearchAction'];
 }
 
 function getStatusText(results: SearchSummary | null): string {
@@ -163,6 +164,7 @@ const HitStepper = observer(function HitStepper({
 export const SearchStatusBar = observer(function SearchStatusBar({
   search,
   searchTab,
+  renderAction,
   children,
 }: SearchProps & { readonly children?: ReactNode }): ReactNode {
   const { results, scope } = search;
@@ -171,6 +173,8 @@ export const SearchStatusBar = observer(function SearchStatusBar({
       ? searchTab.getProgress()
       : getPageTextSummary(search);
   const isSearching = progress?.status === 'searching';
+  // A phone's bar has no room for both the action and `children`.
+  const hasAction = scope === 'pageText' && progress?.status === 'complete' && !children;
   return (
     <View style={styles.statusBar}>
       <View style={styles.status}>
@@ -187,6 +191,7 @@ export const SearchStatusBar = observer(function SearchStatusBar({
           <ProgressBar label="Search progress" fraction={results.fraction} />
         )}
       </View>
+      {hasAction && !!results?.hitCount && renderAction?.(results)}
       {scope === 'pageText' && <HitStepper search={search} />}
       {children}
     </View>

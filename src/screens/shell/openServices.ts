@@ -13,6 +13,7 @@ import { LibraryIndexer } from '../../search/LibraryIndexer';
 import { openStorage } from '../../storage/startup/openStorage';
 import { hasSlowTask, setThemePreference, showError, showToast } from '../../ui';
 import { startAudioServices } from '../../documents/recording/startAudioServices';
+import { promptForRedactedCopy, reportRasterisedPages } from './redactionDialogs';
 import { showPasswordPrompt } from './showPasswordPrompt';
 import type { AppServices } from '../../services/AppServices';
 import { showVerificationFailure } from './showVerificationFailure';
@@ -46,6 +47,8 @@ export async function openServices(
     documents,
     tabs: new TabStore(storage, documents),
     textRecogniser,
+    promptForRedactedCopy,
+    reportRasterisedPages,
     libraryIndexer: new LibraryIndexer({
       storage,
       pdfEngine,

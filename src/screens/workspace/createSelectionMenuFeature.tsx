@@ -17,6 +17,9 @@ export function createSelectionMenuFeature(
         viewport={reader.editor.viewport}
         selection={reader.textSelection}
         onFindText={(text) => search.findText(text)}
+        trailingActions={features.map(({ trailingSelectionActions }, index) => (
+          <Fragment key={index}>{trailingSelectionActions}</Fragment>
+        ))}
       >
         {features.map(({ selectionActions }, index) => (
           <Fragment key={index}>{selectionActions}</Fragment>

@@ -17,6 +17,7 @@ import { useLinkFeature } from '../../features/links/useLinkFeature';
 import { useNavigatorFeature } from '../../features/navigator/useNavigatorFeature';
 import { useNotesFeature } from '../../features/notes/useNotesFeature';
 import { usePageViewFeature } from '../../features/pageView/usePageViewFeature';
+import { useRedactionFeature } from '../../features/redaction/useRedactionFeature';
 import { useSearchFeature } from '../../features/search/useSearchFeature';
 import { useSignatureFeature } from '../../features/signatures/useSignatureFeature';
 import { useSpaceFeature } from '../../features/space/useSpaceFeature';
@@ -65,6 +66,7 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     }),
     audio,
     useDocumentActions(reader),
+    useRedactionFeature(reader),
     useTapeFeature(editor),
     useImageFeature(editor),
     useLassoFeature(editor),

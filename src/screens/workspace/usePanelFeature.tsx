@@ -33,6 +33,7 @@ export function usePanelFeature(
   const searchProps = {
     search,
     searchTab: features.find((feature) => feature.searchTab)?.searchTab,
+    renderAction: features.find((feature) => feature.renderSearchAction)?.renderSearchAction,
   };
   const searchAction = {
     label: 'Search',

@@ -1,7 +1,18 @@
 import type { Document, Page } from '../../domain/entities';
 import type { PageGeometry } from '../../domain/geometry/pageGeometry';
+import type { PageItem } from '../../domain/items/pageItems';
 import type { PagePlan } from '../../domain/pages/pagePlan';
+import type { RecognisedLine } from '../../domain/text/recognisedText';
 import type { StoredFile } from './files';
+
+/** What a copy gets of a page of a redacted document, in place of what is stored. */
+export interface RedactedPageContent {
+  readonly pageId: string;
+  readonly items: readonly PageItem[];
+  readonly hasChangedItems: boolean;
+  readonly recognisedLines: readonly RecognisedLine[] | null;
+  readonly bookmarkLabel: string | null;
+}
 
 export interface PageRepository {
   listPages(documentId: string): Promise<Page[]>;
@@ -17,7 +28,12 @@ export interface PageRepository {
   ): Promise<void>;
   /**
    * Applies `plan` to the database. `file` is the verified output, or null if no file changes.
-   * A replaced document keeps its ID and the IDs of its remaining pages.
+   * A replaced document keeps its ID and the IDs of its remaining pages. `redactedPages` apply to a
+   * created one.
    */
-  applyPagePlan(plan: PagePlan, file: StoredFile | null): Promise<Document>;
+  applyPagePlan(
+    plan: PagePlan,
+    file: StoredFile | null,
+    redactedPages?: readonly RedactedPageContent[],
+  ): Promise<Document>;
 }

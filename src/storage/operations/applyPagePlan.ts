@@ -2,6 +2,7 @@ import type { Document, Page } from '../../domain/entities';
 import { createId } from '../../domain/id';
 import { normaliseRotation } from '../../domain/geometry/pageGeometry';
 import { listFilePages, type PagePlan, type PlannedPage } from '../../domain/pages/pagePlan';
+import type { RedactedPageContent } from '../api/pages';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
@@ -16,6 +17,7 @@ import { readPages, upsertPages } from '../rows/pageRows';
 import { requireRow } from '../StorageError';
 import { copyClips } from './copyClips';
 import { copyDocuments, copyPageContent, type IdPair } from './copyContent';
+import { redactCopiedPages } from './replaceContent';
 import { replacePages } from './replacePages';
 
 interface Source {
@@ -87,6 +89,7 @@ async function createFromSources(
   sources: readonly Source[],
   pages: readonly Page[],
   document: Document,
+  redactedPages: readonly RedactedPageContent[],
 ): Promise<Document> {
   const pageIds = createPageIds(pages.length);
   const newPages = pages.map((page, pageIndex) => ({
@@ -97,6 +100,7 @@ async function createFromSources(
   await upsertPages(transaction, document.id, newPages);
   const pageIdPairs = pages.map((page, index): IdPair => [page.id, pageIds[index]]);
   await copyPageContent(transaction, pageIdPairs);
+  await redactCopiedPages(transaction, pageIdPairs, redactedPages);
   for (const source of sources) {
     await copyClips(
       transaction,
@@ -112,6 +116,7 @@ export async function applyPagePlan(
   transaction: Transaction,
   plan: PagePlan,
   fileId: string | null,
+  redactedPages: readonly RedactedPageContent[] = [],
 ): Promise<Document> {
   const sources = await readSources(transaction, plan);
   const encrypted = sources.some((source) => source.document.encrypted);
@@ -133,5 +138,5 @@ export async function applyPagePlan(
     return replaceDocument(transaction, sources[0], pages, fileId);
   const { name, folderId } = plan.target;
   const document = buildDocument({ name, folderId, fileId, encrypted });
-  return createFromSources(transaction, sources, pages, document);
+  return createFromSources(transaction, sources, pages, document, redactedPages);
 }

@@ -2,44 +2,15 @@ import type { Document } from '../../domain/entities';
 import { createId } from '../../domain/id';
 import { getPreviousVersionName } from '../../domain/library/names';
 import type { VersionUpdate } from '../api/revisions';
-import { splitIntoBatches } from '../database/batches';
-import { sql, type Query } from '../database/sql';
+import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 import { readDocument, recomputeTotals } from '../rows/documentRows';
 import { recordTrashChange } from '../rows/entryRows';
-import { insertItems } from '../rows/itemRows';
 import { readPages } from '../rows/pageRows';
-import { IS_PAGE_STROKE } from '../rows/strokeRows';
 import { StorageError } from '../StorageError';
 import { copyDocuments } from './copyContent';
+import { PAGE_CONTENT_TABLES, replaceItems, selectPageKeys } from './replaceContent';
 import { replacePages } from './replacePages';
-
-/** The tables whose rows derive from the content of a page of the file. */
-const PAGE_CONTENT_TABLES = [
-  sql`page_texts`,
-  sql`folded_page_texts`,
-  sql`recognised_texts`,
-  sql`thumbnails`,
-];
-
-function selectPageKeys(pageIds: readonly string[]): Query {
-  return sql`SELECT page_key FROM json_each(${pageIds}) CROSS JOIN pages ON pages.id = value`;
-}
-
-async function replaceItems(
-  transaction: Transaction,
-  { itemsByPageId }: VersionUpdate,
-): Promise<void> {
-  const pageKeys = selectPageKeys([...itemsByPageId.keys()]);
-  await transaction.runStatement(sql`
-    DELETE FROM strokes WHERE stroke_key IN (
-      SELECT stroke_key FROM pages CROSS JOIN strokes ON ${IS_PAGE_STROKE}
-      WHERE page_key IN (${pageKeys}))`);
-  for (const table of [sql`stroke_styles`, sql`items`])
-    await transaction.runStatement(sql`DELETE FROM ${table} WHERE page_key IN (${pageKeys})`);
-  for (const batch of splitIntoBatches([...itemsByPageId.values()], (items) => items.length))
-    await insertItems(transaction, batch.flat());
-}
 
 async function deleteDerivedContent(
   transaction: Transaction,
@@ -114,7 +85,7 @@ export async function applyVersionUpdate(
       reading_position = ${position}
     WHERE id = ${documentId}`);
   await replacePages(transaction, documentId, await readPages(transaction, documentId), plan.pages);
-  await replaceItems(transaction, update);
+  await replaceItems(transaction, update.itemsByPageId);
   await deleteDerivedContent(transaction, update);
   await redirectReferences(transaction, update);
   if (importedDocumentId !== null) {

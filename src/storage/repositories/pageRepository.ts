@@ -41,11 +41,11 @@ export function createPageRepository({ database, files }: StorageContext): PageR
         WHERE pages.page_key = measured.page_key`);
       }),
 
-    async applyPagePlan(plan, file) {
+    async applyPagePlan(plan, file, redactedPages) {
       if (file) await files.syncFile(file);
       const document = await database.commitOperation(async (transaction) => {
         if (file) requireRow(await files.recordFileSize(transaction, file.id), `path ${file.path}`);
-        return applyPagePlan(transaction, plan, file?.id ?? null);
+        return applyPagePlan(transaction, plan, file?.id ?? null, redactedPages);
       });
       if (plan.target.type === 'replace') await files.deleteReleasedFiles();
       return document;

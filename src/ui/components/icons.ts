@@ -35,6 +35,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eraser from 'lucide-react-native/icons/eraser';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import FilePlus from 'lucide-react-native/icons/file-plus';
@@ -217,6 +218,7 @@ export const icons = {
   storage: HardDrive,
   strikethrough: Strikethrough,
   swap: ArrowLeftRight,
+  redact: EyeOff,
   tape: RectangleEllipsis,
   text: Type,
   textLarger: AArrowUp,

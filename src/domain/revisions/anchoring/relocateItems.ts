@@ -7,7 +7,7 @@ import { createId } from '../../id';
 import { confineToPage } from '../../items/confineToPage';
 import { getItemType, transformItem } from '../../items/itemOperations';
 import { isTextMarkupType } from '../../items/markTypes';
-import type { PageItem, TextMarkupAnnotation } from '../../items/pageItems';
+import type { PageItem, RedactionMark, TextMarkupAnnotation } from '../../items/pageItems';
 import { findRangesInRects, getRangeRects } from '../../text/textGeometry';
 import { getQuotedText } from '../../text/textSelection';
 import { NO_INDEX } from '../alignment/IndexMap';
@@ -21,7 +21,10 @@ const POSITION_TOLERANCE_PT = 0.05;
 const IDENTITY_TOLERANCES: Matrix = [1e-4, 1e-4, 1e-4, 1e-4, 0.05, 0.05];
 const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];
 
-function isTextMarkup(item: PageItem): item is TextMarkupAnnotation {
+type TextMark = TextMarkupAnnotation | RedactionMark;
+
+function isTextMarkup(item: PageItem): item is TextMark {
+  if (item.kind === 'redaction') return item.origin !== 'area';
   return isTextMarkupType(getItemType(item));
 }
 
@@ -82,7 +85,7 @@ class PageRelocator {
     return { oldItems: items, placements: [{ pageIndex, items: newItems }] };
   }
 
-  async relocateMarkup(markup: TextMarkupAnnotation): Promise<Relocation> {
+  async relocateMarkup(markup: TextMark): Promise<Relocation> {
     const { context, space } = this;
     const { alignment } = context;
     const { layout } = this.page;
@@ -105,7 +108,8 @@ class PageRelocator {
       const newSpace = context.getSpace('new', pageIndex);
       const pageRects = newRects.map((rect) => mapSourceRect({ space: newSpace }, rect));
       const rects = haveEqualRects(oldRects, pageRects) ? markup.rects : pageRects;
-      const quotedText = getQuotedText(newLayout, newRects);
+      const quotedText =
+        markup.kind === 'redaction' ? markup.quotedText : getQuotedText(newLayout, newRects);
       const isUnchanged = rects === markup.rects && quotedText === markup.quotedText;
       const item = isUnchanged ? markup : { ...markup, rects, quotedText };
       // A mark that now crosses a page break continues as a second mark, without the note.
@@ -113,6 +117,8 @@ class PageRelocator {
       placements.push({ pageIndex, items: [continuation || item] });
     }
     if (placements.length > 0) return { oldItems: [markup], placements };
+    // What has replaced the marked text is likely to be as private, and no note may quote it.
+    if (markup.kind === 'redaction') return this.relocatePiece(createPiece([markup]));
     const quotedText = getQuotedText(layout, sourceRects);
     const position = await this.findVicinity(getRectUnion(markup.rects));
     return { oldItems: [markup], placements, missingText: { quotedText, position } };

@@ -38,4 +38,5 @@ export interface WriteOutput {
   readonly prefix: { readonly path: string; readonly sizeBytes: number } | null;
   /** What PDFium must find when it reopens `bytes`. A password must be both needed and accepted. */
   readonly expected: { readonly pageCount: number; readonly password: string | null };
+  readonly rasterisedPageIndexes?: readonly number[];
 }

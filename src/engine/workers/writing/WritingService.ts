@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Form } from '../../../domain/forms/formField';
 import { MAX_IMPORT_SIZE_BYTES } from '../../../domain/limits';
 import { PdfError, type PdfSource } from '../../rpc/types';
-import type { WriteJob } from '../../rpc/writeJob';
+import type { RedactionJob, WriteJob, WriteResult } from '../../rpc/writeJob';
 import type {
   FileCallbacks,
   OutputCallbacks,
@@ -14,6 +14,7 @@ import type {
 import { readAllBytes, readWindow, type LazyBytes } from '../bytes/LazyBytes';
 import { toLazyBytes } from '../pdfium/ByteSource';
 import { PageLoader } from '../reader/PageLoader';
+import { writeRedacted } from '../redaction/writeRedacted';
 import type { ServiceCaller } from '../serveMethods';
 import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
 import { describeForm } from '../writer/forms/readForm';
@@ -89,7 +90,7 @@ export class WritingService implements WritingMethods {
     );
   }
 
-  async writePdf(job: WriteJob, app: OutputCallbacks): Promise<{ pageCount: number }> {
+  async writePdf(job: WriteJob | RedactionJob, app: OutputCallbacks): Promise<WriteResult> {
     const reportProgress = createProgressReporter(app);
     const sources = new SourceLoaders((await this.environment).pdfium);
     const context: WriteContext = {
@@ -98,8 +99,12 @@ export class WritingService implements WritingMethods {
       readPageItems: app.readPageItems,
       reportProgress: (fraction) => reportProgress(fraction * JOB_PROGRESS_FRACTION),
     };
-    const { bytes, prefix, expected } = await runVerifiedJob(job, context, sources, app).finally(
-      () => sources.close(),
+    const output =
+      job.type === 'redaction'
+        ? this.runRedactionJob(job, context, sources, app)
+        : runVerifiedJob(job, context, sources, app);
+    const { bytes, prefix, expected, rasterisedPageIndexes } = await output.finally(() =>
+      sources.close(),
     );
 
     const startOffset = prefix?.sizeBytes ?? 0;
@@ -114,7 +119,7 @@ export class WritingService implements WritingMethods {
     }
     await previousCall;
     reportProgress(1);
-    return { pageCount: expected.pageCount };
+    return { pageCount: expected.pageCount, rasterisedPageIndexes };
   }
 
   async comparePages({ documents, pairs }: PageComparison): Promise<void> {
@@ -130,6 +135,22 @@ export class WritingService implements WritingMethods {
     for (const { actual, expected } of pairs) {
       comparePage(openPage(actual), expected && openPage(expected), COMPLETE_DEPTH);
     }
+  }
+
+  private async runRedactionJob(
+    job: RedactionJob,
+    context: WriteContext,
+    sources: SourceLoaders,
+    app: OutputCallbacks,
+  ): Promise<WriteOutput> {
+    const sourceLoader = sources.getLoader(
+      await context.openFile(job.source.path),
+      job.source.password,
+    );
+    const output = await writeRedacted(job, context, sourceLoader, await this.environment);
+    await verifyOutput(sources, job, output, context.openFile);
+    await app.startOutput(null);
+    return output;
   }
 
   private createContext(app: FileCallbacks): Omit<WriteContext, 'readDarkRegions'> {

@@ -1,6 +1,6 @@
 import { MAX_PAGE_COUNT } from '../../../domain/limits';
 import { PdfError, type PdfSource } from '../../rpc/types';
-import type { WriteJob } from '../../rpc/writeJob';
+import type { RedactionJob, WriteJob } from '../../rpc/writeJob';
 import type { LazyBytes } from '../bytes/LazyBytes';
 import { toByteSource } from '../pdfium/ByteSource';
 import type { Pdfium } from '../pdfium/Pdfium';
@@ -24,7 +24,7 @@ type SourceOpener = (source: PdfSource) => Promise<PageLoader>;
 
 /** Lists the source page of each output page. A generated page, or one with gaps, has none. */
 async function listPageOrigins(
-  job: WriteJob,
+  job: WriteJob | RedactionJob,
   openSource: SourceOpener,
 ): Promise<(PageOrigin | undefined)[]> {
   if (job.type === 'notebook') return [];
@@ -54,6 +54,9 @@ async function listPageOrigins(
   for (const { precedingPageIndex, insertedPages } of paperPages) {
     groups[precedingPageIndex + 1].push(undefined, ...insertedPages.map(() => undefined));
   }
+  // `writeRedacted` has verified these.
+  if (job.type === 'redaction')
+    for (const page of job.pages) groups[page.pageIndex + 1] = [undefined];
   return groups.flat();
 }
 
@@ -127,7 +130,7 @@ function checkDocument(file: PdfiumFile, expected: WriteOutput['expected']): voi
 /** Opens `output` with PDFium and compares a sample of its pages with their sources. Throws `PdfError`. */
 export async function verifyOutput(
   sources: SourceLoaders,
-  job: WriteJob,
+  job: WriteJob | RedactionJob,
   output: WriteOutput,
   openFile: (path: string) => Promise<LazyBytes>,
 ): Promise<void> {

@@ -3,11 +3,12 @@ import { readDocument } from '../../../documents/DocumentSession';
 import { requirePdfSession } from '../../../documents/export/exportDocument';
 import type { PdfSession } from '../../../documents/PdfSessions';
 import type { FinishedClip } from '../../../documents/recording/ClipTimeline';
+import type { RedactionServices } from '../../../documents/redaction/createRedactedCopy';
+import { runWithRedactions } from '../../../documents/redaction/runWithRedactions';
 import type { Document } from '../../../domain/entities';
 import { getBaseName } from '../../../domain/library/names';
 import { throwIfAborted, type TaskOptions } from '../../../domain/task';
 import type { EncodedImage } from '../../../engine/rpc/types';
-import type { AppServices } from '../../../services/AppServices';
 import { writeFile } from '../../../storage/fileContent';
 import { formatDuration } from '../../../ui/formatting/format';
 import { buildPageMarkup, type PageMarkup } from './buildPageMarkup';
@@ -22,7 +23,7 @@ import {
 import { MarkupPainter } from './MarkupPainter';
 import { planLecture, type LecturePlan, type LectureSource } from './planLecture';
 
-type LectureServices = ImageServices & Pick<AppServices, 'pdfSessions'>;
+type LectureServices = ImageServices & RedactionServices;
 
 export interface LectureRequest {
   /** The shared document, and then those that the user ticked. */
@@ -180,8 +181,7 @@ async function streamLecture(
   );
 }
 
-/** Writes the lecture as one HTML file. Prompts for the password of each locked PDF. */
-export async function writeLecture(
+async function writeLectureFile(
   services: LectureServices,
   { documents, clips }: LectureRequest,
   path: string,
@@ -203,4 +203,16 @@ export async function writeLecture(
   } finally {
     for (const session of sessions) session.release();
   }
+}
+
+/** Writes the lecture as one HTML file, with any redaction marks applied. Prompts for each password. */
+export function writeLecture(
+  services: LectureServices,
+  request: LectureRequest,
+  path: string,
+  options: Required<TaskOptions>,
+): Promise<void> {
+  return runWithRedactions(services, request.documents, options, (view, viewOptions) =>
+    writeLectureFile(view, request, path, { ...options, ...viewOptions }),
+  );
 }

@@ -1,6 +1,7 @@
 /** Formats numbers and content stream operations. Each operation ends with a line feed. */
 import type { Point, Rect } from '../../../../domain/geometry/geometry';
 import type { Matrix } from '../../../../domain/geometry/matrix';
+import type { CosValue } from '../objects/model';
 
 /** With at most six decimals a number never prints in exponent notation, which PDF lacks. */
 export function roundNumber(value: number, decimalCount = 3): number {
@@ -77,4 +78,12 @@ export function toPoints(coordinates: readonly number[]): Point[] {
 
 export function toBoxArray({ x, y, width, height }: Rect): string[] {
   return toNumberArray([x, y, x + width, y + height]);
+}
+
+export function toMatrix([a = 1, b = 0, c = 0, d = 1, e = 0, f = 0]: readonly number[]): Matrix {
+  return [a, b, c, d, e, f];
+}
+
+export function getResourceName([name]: readonly CosValue[]): string {
+  return typeof name === 'string' ? name.slice(1) : '';
 }

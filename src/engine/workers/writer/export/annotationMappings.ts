@@ -204,6 +204,8 @@ const ANNOTATION_MAPPINGS: { [Type in ItemType]: AnnotationMapping<ItemOfType<Ty
   outlineEntry: null,
   // It is never exported, because a reader could take it for a redaction.
   tape: null,
+  // It is applied before any export.
+  redaction: null,
 };
 
 /** Returns null for an item that has no annotation of its own. */

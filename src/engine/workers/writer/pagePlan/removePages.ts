@@ -43,7 +43,7 @@ function pruneThreads(catalog: CosDict): void {
 }
 
 /** Removes what authoring programs store about pages: editable copies, indexes and thumbnails. */
-function removeDerivedData({ catalog, keptPages }: PlanSource): void {
+export function removeDerivedData({ catalog, keptPages }: PlanSource): void {
   catalog.deleteKeys('PieceInfo', 'SpiderInfo', 'DPartRoot');
   catalog.getDict('Names')?.deleteKeys('IDS', 'URLS', 'AlternatePresentations');
   for (const page of keptPages) page.deleteKeys('PieceInfo', 'DPart');

@@ -17,10 +17,16 @@ import {
   multiplyMatrices,
   transformPoint,
   transformRect,
-  type Matrix,
 } from '../../../../domain/geometry/matrix';
 import { createContentStream, createFormDict } from '../content/ContentStream';
-import { formatRect, formatTransform, toNumberArray, toPoints } from '../content/operators';
+import {
+  formatRect,
+  formatTransform,
+  getResourceName,
+  toMatrix,
+  toNumberArray,
+  toPoints,
+} from '../content/operators';
 import { readContent } from '../content/readContent';
 import { visitOperations } from '../editing/contentOperations';
 import { toBytes, toByteString } from '../objects/byteStrings';
@@ -53,14 +59,6 @@ const INITIAL_STATE: GraphicsState = {
   ...{ matrix: IDENTITY_MATRIX, font: null, fontSize: 0, clipSliceIndex: null },
   ...{ w: 1, Tc: 0, Tw: 0, Tz: 100, TL: 0, Ts: 0, Tr: 0 },
 };
-
-function toMatrix([a = 1, b = 0, c = 0, d = 1, e = 0, f = 0]: readonly number[]): Matrix {
-  return [a, b, c, d, e, f];
-}
-
-function getResourceName([name]: readonly CosValue[]): string {
-  return typeof name === 'string' ? name.slice(1) : '';
-}
 
 /** Interprets one stream, of a page or of a form XObject. */
 class ContentSlicer {

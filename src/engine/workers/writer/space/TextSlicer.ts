@@ -26,7 +26,7 @@ export interface TextState {
   readonly Ts: number;
 }
 
-function formatShowOperation(elements: readonly CosValue[]): string {
+export function formatShowOperation(elements: readonly CosValue[]): string {
   const serialiser = new Serialiser(() => ' null');
   serialiser.writeValue([...elements]);
   return `${toByteString(serialiser.takeBytes())} TJ`;

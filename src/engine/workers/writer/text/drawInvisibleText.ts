@@ -6,6 +6,7 @@ import {
   listWords,
   type RecognisedLine,
 } from '../../../../domain/text/recognisedText';
+import type { FontScript } from '../../../rpc/fonts';
 import type { ContentStream } from '../content/ContentStream';
 import { formatOperation } from '../content/operators';
 import type { FontSet } from './FontSet';
@@ -84,9 +85,10 @@ export async function drawInvisibleText(
   content: ContentStream,
   lines: readonly RecognisedLine[],
   fonts: FontSet,
+  /** The Latin font has every letter of the recognised languages. */
+  fallbackOrder: readonly FontScript[] = ['latin'],
 ): Promise<void> {
-  // It has every letter of the recognised languages.
-  const font = await fonts.findFont(' ', ['latin']);
+  const font = await fonts.findFont(lines.at(0)?.text.match(/\p{L}/u)?.[0] ?? ' ', fallbackOrder);
   const fontName = content.addResource('Font', font.dict);
   content.writeText(`q BT ${fontName} 1 Tf ${formatOperation('Tr', INVISIBLE_RENDER_MODE)}`);
   for (const line of lines) content.writeText(formatLine(font, line));

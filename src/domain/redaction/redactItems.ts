@@ -1,0 +1,81 @@
+import { intersectsRect, subtractRect, type Rect } from '../geometry/geometry';
+import {
+  filterItems,
+  getItemBounds,
+  getItemGroupId,
+  getItemType,
+  isGroupItem,
+  isStroke,
+  listItemPartBounds,
+} from '../items/itemOperations';
+import { isTextMarkupType } from '../items/markTypes';
+import type { PageItem, TextMarkupAnnotation } from '../items/pageItems';
+import { overlapsObject } from './coverage';
+import type { TextRedactor } from './TextRedactor';
+
+/** The fields, at any depth of an item, that hold text. */
+const TEXT_KEY = /^(text|value|author|label)$|Text$/;
+const QUOTE_KEY = /^(title|quotedText)$/;
+/** Of a line's thickness. A smaller remainder of a highlight marks no character. */
+const MIN_REMAINDER_FRACTION = 0.5;
+
+/** Returns `value` itself if none of its text changes. */
+function redactFields(value: unknown, key: string, texts: TextRedactor): unknown {
+  if (typeof value === 'string') {
+    if (QUOTE_KEY.test(key)) return texts.redactQuote(value);
+    return TEXT_KEY.test(key) ? texts.redactText(value) : value;
+  }
+  if (typeof value !== 'object' || value === null) return value;
+  const entries = Object.entries(value);
+  const results = entries.map(([name, field]) => redactFields(field, name, texts));
+  if (results.every((result, index) => result === entries[index][1])) return value;
+  if (Array.isArray(value)) return results;
+  return Object.fromEntries(entries.map(([name], index) => [name, results[index]]));
+}
+
+export function redactItemTexts(items: readonly PageItem[], texts: TextRedactor): PageItem[] {
+  return items.map((item) => (isStroke(item) ? item : (redactFields(item, '', texts) as PageItem)));
+}
+
+/** Keeps the parts beside `areas`. A null quote is read again, from the redacted page. */
+function trimMarkup(markup: TextMarkupAnnotation, areas: readonly Rect[]): PageItem[] {
+  const rects = markup.rects.flatMap((rect) => {
+    const minSidePt = MIN_REMAINDER_FRACTION * Math.min(rect.width, rect.height);
+    return areas
+      .filter((area) => overlapsObject([area], rect))
+      .reduce<Rect[]>((parts, area) => parts.flatMap((part) => subtractRect(part, area)), [rect])
+      .filter(({ width, height }) => Math.min(width, height) >= minSidePt)
+      .map((part) => ({ ...part, rotation: rect.rotation }));
+  });
+  return rects.length > 0 ? [{ ...markup, rects, quotedText: null }] : [];
+}
+
+function isCovered(item: PageItem, areas: readonly Rect[]): boolean {
+  // An outline entry only points at the page. A value goes with its field, a group with its members.
+  if (item.kind === 'outlineEntry' || item.kind === 'formValue' || isGroupItem(item)) return false;
+  const bounds = getItemBounds(item);
+  return (
+    areas.some((area) => intersectsRect(area, bounds)) &&
+    listItemPartBounds(item).some((rect) => overlapsObject(areas, rect))
+  );
+}
+
+/**
+ * Applies the redaction marks among the items of one page, and omits them. A covered item is
+ * removed whole, except text markup. An unchanged item keeps its identity.
+ */
+export function redactItems(items: readonly PageItem[], texts: TextRedactor): PageItem[] {
+  const areas = filterItems(items, 'redaction').flatMap(({ rects }) => rects);
+  const keptItems = items.flatMap((item) => {
+    if (item.kind === 'redaction') return [];
+    if (areas.length === 0 || !isCovered(item, areas)) return item;
+    const isMarkup = isTextMarkupType(getItemType(item));
+    return isMarkup ? trimMarkup(item as TextMarkupAnnotation, areas) : [];
+  });
+  const groupIds = new Set(keptItems.map(getItemGroupId));
+  const isEmptyGroup = (item: PageItem): boolean => isGroupItem(item) && !groupIds.has(item.id);
+  return redactItemTexts(
+    keptItems.filter((item) => areas.length === 0 || !isEmptyGroup(item)),
+    texts,
+  );
+}
