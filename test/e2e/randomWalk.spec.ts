@@ -8,12 +8,14 @@ const ACTION_COUNT = Number(process.env.WALK_ACTION_COUNT ?? 70);
 const SEED = process.env.WALK_SEED ?? '1';
 const TIMEOUT_MS = 180_000 + 2000 * ACTION_COUNT;
 
-/**
- * Logged by react-native-web for a touch event without a touch start, and by Chromium when the
- * fake cloud rejects a token that was revoked just before a restart.
- */
-const ALLOWED_WARNING_PATTERN =
-  /^Cannot record touch (move|end) without a touch start|status of 400.*\/token$/;
+const ALLOWED_WARNING_PATTERNS = [
+  // From react-native-web.
+  /^Cannot record touch (move|end) without a touch start/,
+  // The fake cloud rejects a token that was revoked just before a restart.
+  /status of 400.*\/token$/,
+  // With `--disable-gpu-compositing`, Chromium reads each frame back, and logs the first four.
+  /^\[\.WebGL-\w+\]GL Driver Message .*GPU stall due to ReadPixels/,
+];
 
 /** The validation errors for the walk's deliberately invalid inputs. */
 const EXPECTED_MESSAGE_PATTERNS = [
@@ -48,7 +50,8 @@ for (const [sizeName, viewport] of Object.entries({ phone: PHONE, tablet: TABLET
       page.on('pageerror', (error) => writeLog(`ERROR ${error.stack}`));
       page.on('console', (message) => {
         const isError = ['error', 'warning'].includes(message.type());
-        if (isError && !ALLOWED_WARNING_PATTERN.test(`${message.text()} ${message.location().url}`))
+        const description = `${message.text()} ${message.location().url}`;
+        if (isError && !ALLOWED_WARNING_PATTERNS.some((pattern) => pattern.test(description)))
           reportViolation(message.text());
       });
       await observeErrorMessages(page, (text) => {
