@@ -35,7 +35,9 @@ export const PageFrames = observer(function PageFrames({
     const view = scene.getPageView(pageId);
     const errorMessage = describeFailure(scene, pageId);
     const hasFailed = errorMessage !== null;
-    const strokeCount = model.contents.getContent(pageId)?.strokeCount ?? 0;
+    const strokeCount =
+      (model.contents.getContent(pageId)?.strokeCount ?? 0) +
+      model.embeddedMarks.countStrokes(pageId);
     const pageCount = model.storedPages.length;
     const name = pageIndex < pageCount ? `Page ${pageIndex + 1} of ${pageCount}` : 'New page';
     const { x, y, width, height } = getPageScreenRect(viewport.layout, idleCamera, pageIndex);

@@ -13,6 +13,7 @@ import type { PageItem } from '../domain/items/pageItems';
 import { throwIfAborted, type Unsubscribe } from '../domain/task';
 import { UndoHistory } from '../domain/changes/UndoHistory';
 import type { ItemRepository } from '../storage/api/items';
+import { EmbeddedMarks } from './EmbeddedMarks';
 import { PageContentCache } from './PageContentCache';
 import { createSaveQueue, type SaveQueue } from './SaveQueue';
 import { UnsavedItems } from './UnsavedItems';
@@ -30,6 +31,7 @@ export type ChangeRule = (change: ChangeSet) => ChangeSet;
 /** An open document's pages and items, with undo. Every change is stored as it is made. */
 export class DocumentModel {
   readonly contents: PageContentCache;
+  readonly embeddedMarks = new EmbeddedMarks(this);
   readonly saveQueue: SaveQueue;
   canUndo = false;
   canRedo = false;
@@ -157,7 +159,8 @@ export class DocumentModel {
   }
 
   /** Consecutive changes with the same `mergeKey` are stored singly and undone together. */
-  applyChange(change: ChangeSet, mergeKey?: string): void {
+  applyChange(requestedChange: ChangeSet, mergeKey?: string): void {
+    const change = this.embeddedMarks.translateChange(requestedChange);
     this.showChange(change);
     this.recordChange(change, mergeKey);
   }
@@ -170,8 +173,9 @@ export class DocumentModel {
       return composeChangeSets(changes);
     };
     return {
-      applyChange: (change) => {
-        if (isEmptyChangeSet(change)) return;
+      applyChange: (requestedChange) => {
+        if (isEmptyChangeSet(requestedChange)) return;
+        const change = this.embeddedMarks.translateChange(requestedChange);
         changes.push(change);
         this.showChange(change);
       },

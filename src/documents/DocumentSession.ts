@@ -1,6 +1,7 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import PQueue from 'p-queue';
 import { hasPageChanges } from '../domain/changes/changeSet';
+import { listHiddenRanks } from '../domain/comments/ranks';
 import type { Document, Page, ReadingPosition } from '../domain/entities';
 import { haveEqualSources } from '../domain/pages/page';
 import type { PdfSession, PdfSessions } from './PdfSessions';
@@ -68,7 +69,11 @@ export class DocumentSession {
 
   /** `pdfSession` with the indexes and coordinates of `model.pages`. Views read the PDF through it. */
   get pdfPages(): PdfPageAdapter | null {
-    return this.pdfSession && new PdfPageAdapter(this.pdfSession, this.sourcePages);
+    const loadHiddenRanks = async (pageId: string): Promise<number[]> =>
+      listHiddenRanks((await this.model.contents.loadContent(pageId)).objects);
+    return (
+      this.pdfSession && new PdfPageAdapter(this.pdfSession, this.sourcePages, loadHiddenRanks)
+    );
   }
 
   /** Opens the PDF, prompting for its password, or retries after a failure. Never rejects. */
@@ -216,6 +221,7 @@ export class DocumentSession {
   private replacePdfSession(pdfSession: PdfSession | null): void {
     this.pageMeasurer?.dispose();
     this.pdfSession?.release();
+    this.model.embeddedMarks.setSource(pdfSession?.pdf ?? null);
     runInAction(() => (this.pdfSession = pdfSession));
   }
 }

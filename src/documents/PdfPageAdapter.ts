@@ -1,3 +1,4 @@
+import { mapAnnotation } from '../domain/comments/embeddedMark';
 import type { Page } from '../domain/entities';
 import type { Form, WidgetLocation } from '../domain/forms/formField';
 import { mapSourcePoint, mapSourceRect, splitSourceRect } from '../domain/geometry/sourceMapping';
@@ -48,7 +49,7 @@ function mapLayout(page: Page, layout: TextLayout): TextLayout {
 function mapBlocks(page: Page, pageText: SearchablePage): SearchablePage {
   const blocks = pageText.blocks.map((block) => ({
     ...block,
-    rect: mapSourceRect(page, block.rect),
+    rect: block.isInPagePoints ? block.rect : mapSourceRect(page, block.rect),
   }));
   return { ...pageText, blocks };
 }
@@ -67,6 +68,8 @@ export class PdfPageAdapter {
   constructor(
     file: Pick<PdfSession, 'pdf' | 'textSource'>,
     private readonly pages: readonly Page[],
+    /** For a tile request without `hiddenRanks`. */
+    private readonly loadHiddenRanks?: (pageId: string) => Promise<readonly number[]>,
   ) {
     pages.forEach(({ pdfPageIndex = null }, pageIndex) => {
       if (pdfPageIndex !== null) this.pageIndexesByPdfIndex[pdfPageIndex] = pageIndex;
@@ -91,8 +94,12 @@ export class PdfPageAdapter {
         );
         return annotations.map((annotation) => this.mapAnnotation(annotation));
       },
-      renderTile: async (request, options) =>
-        pdf.renderTile({ ...request, pageIndex: this.requirePdfIndex(request.pageIndex) }, options),
+      renderTile: async (request, options) => {
+        const pageIndex = this.requirePdfIndex(request.pageIndex);
+        const hiddenRanks =
+          request.hiddenRanks ?? (await this.loadHiddenRanks?.(this.pages[request.pageIndex].id));
+        return pdf.renderTile({ ...request, pageIndex, hiddenRanks }, options);
+      },
       getDarkRegions: async (pageIndex, options) =>
         this.readPage(pageIndex, [], async (pdfIndex, page) =>
           (await pdf.getDarkRegions(pdfIndex, options)).flatMap((rect) =>
@@ -204,9 +211,8 @@ export class PdfPageAdapter {
   }
 
   private mapAnnotation(annotation: EmbeddedAnnotation): EmbeddedAnnotation {
-    const page = this.getPdfPage(annotation.pageIndex);
-    const rects = annotation.rects.map((rect) => mapSourceRect(page, rect));
-    return this.mapPageIndex({ ...annotation, rects });
+    const { space } = this.getPdfPage(annotation.pageIndex);
+    return this.mapPageIndex(mapAnnotation(space, annotation));
   }
 
   private mapForm(form: Form): Form {

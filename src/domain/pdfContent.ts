@@ -2,6 +2,43 @@
 import type { Point, Rect } from './geometry/geometry';
 import type { OrientedRect } from './geometry/pageGeometry';
 import type { PageAction } from './pageActions';
+import type { InkPath } from './ink/inkPath';
+
+export type EmbeddedType =
+  | 'highlight'
+  | 'underline'
+  | 'squiggly'
+  | 'strikeout'
+  | 'sticky'
+  | 'caret'
+  | 'ink'
+  | 'freeText'
+  | 'shape'
+  | 'stamp'
+  | 'other';
+
+/** Vertices are in the unit square of the annotation's rectangle. */
+export interface TextFrame {
+  readonly fontSizePt: number;
+  /** The corners of the box around the text. */
+  readonly vertices: readonly Point[];
+  readonly calloutVertices: readonly Point[];
+  readonly lineWidthPt: number;
+  readonly lineColor: string;
+  readonly fillColor: string | null;
+}
+
+export interface ShapeGeometry {
+  readonly subtype: 'Line' | 'PolyLine' | 'Polygon' | 'Square' | 'Circle';
+  /** In the unit square of the annotation's rectangle. For a square or a circle, its box's corners. */
+  readonly vertices: readonly Point[];
+  /** 0 for a shape that is only filled. */
+  readonly lineWidthPt: number;
+  readonly fillColor: string | null;
+  readonly opacity: number;
+  /** The PDF names of a line's first and last ending. */
+  readonly lineEndings: readonly string[];
+}
 
 export interface Destination {
   readonly pageIndex: number;
@@ -32,15 +69,40 @@ export interface PageGraphic {
   readonly ruleCount: number;
 }
 
-/** A comment or mark that is part of the file's bytes. Tiles already show it. */
-export interface EmbeddedAnnotation {
+/** A comment or a reply that is part of the file's bytes. */
+export interface EmbeddedMessage {
+  /** Its index among the comments of its page. Unlike its index in /Annots, a page plan keeps it. */
+  readonly rank: number;
+  /** /NM */
+  readonly name: string | null;
+  readonly noteText: string | null;
+  readonly author: string | null;
+  readonly createdAt: number | null;
+  readonly updatedAt: number | null;
+  readonly isLocked: boolean;
+  readonly isNoteLocked: boolean;
+}
+
+/** A mark in the file, with its thread. Tiles already show it. */
+export interface EmbeddedAnnotation extends EmbeddedMessage {
   readonly pageIndex: number;
-  readonly type:
-    'highlight' | 'underline' | 'squiggly' | 'strikeout' | 'sticky' | 'ink' | 'freeText' | 'other';
+  readonly type: EmbeddedType;
+  /** For free text, that of the text. */
   readonly color: string | null;
   readonly rects: readonly OrientedRect[];
   /** Null for text markup too, if the quote must be taken from the page's layout. */
   readonly quotedText: string | null;
-  readonly noteText: string | null;
-  readonly author: string | null;
+  /** Oldest first, with the replies to replies. */
+  readonly replies: readonly EmbeddedMessage[];
+  /** The latest review state that anyone has set. */
+  readonly review: (EmbeddedMessage & { readonly state: 'resolved' | 'reopened' }) | null;
+  /** The marks that are grouped under it, such as the strikeout of a replacement. */
+  readonly groupRanks: readonly number[];
+}
+
+/** Has what is needed to redraw it, where the file gives that. */
+export interface PageAnnotation extends EmbeddedAnnotation {
+  readonly paths?: readonly InkPath[];
+  readonly geometry?: ShapeGeometry;
+  readonly frame?: TextFrame;
 }

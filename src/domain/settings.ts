@@ -43,6 +43,8 @@ export const TOOL_SETTINGS = {
 
 export const SETTINGS = {
   theme: defineSetting('theme', z.enum(['system', 'light', 'dark']), 'system'),
+  /** The author of the user's comments. Null until the user has been asked. */
+  userName: defineSetting('userName', z.string().nullable(), null),
   isNightMode: defineSetting('isNightMode', z.boolean(), false),
   isCropEnabled: defineSetting('reading.isCropEnabled', z.boolean(), false),
   isTwoPageView: defineSetting('reading.isTwoPageView', z.boolean(), false),

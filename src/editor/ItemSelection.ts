@@ -1,4 +1,5 @@
 import { makeAutoObservable, observableRef } from 'mobx';
+import { isEmbeddedItem } from '../domain/comments/translateChange';
 import type { Rect } from '../domain/geometry/geometry';
 import type { PageItem } from '../domain/items/pageItems';
 import { getGroupBounds } from '../domain/items/itemTransform';
@@ -41,6 +42,13 @@ export class ItemSelection {
   private refreshItems(): void {
     if (this.items.length === 0) return;
     const content = this.model.contents.getContent(this.items[0].pageId);
-    this.items = this.items.flatMap(({ id }) => content?.getItem(id) ?? []);
+    this.items = this.items.flatMap((item) => {
+      const storedItem = item.kind === 'embeddedEdit' ? undefined : content?.getItem(item.id);
+      return (
+        storedItem ??
+        (isEmbeddedItem(item) ? this.model.embeddedMarks.refreshItem(item) : null) ??
+        []
+      );
+    });
   }
 }

@@ -16,7 +16,8 @@ export async function countEmbeddedAnnotations(
     password: null,
   });
   try {
-    return (await pdf.getEmbeddedAnnotations(0, pdf.pageCount)).length;
+    const annotations = await pdf.getEmbeddedAnnotations(0, pdf.pageCount);
+    return annotations.reduce((sum, { replies }) => sum + 1 + replies.length, 0);
   } finally {
     pdf.close();
   }

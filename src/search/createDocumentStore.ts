@@ -1,6 +1,6 @@
 import type { Document } from '../domain/entities';
 import { AbortError } from '../domain/task';
-import type { EnteredValue } from '../domain/forms/enteredValues';
+import { ENTERED_VALUE_KINDS, type EnteredValue } from '../domain/forms/enteredValues';
 import type { Storage } from '../storage/api/Storage';
 import { getStorageErrorCode } from '../storage/StorageError';
 import { createMemoryStore, type EnteredValuesByPageIndex } from './createMemoryStore';
@@ -22,7 +22,7 @@ async function loadEnteredValues(
   storage: TextStorage,
   document: Document,
 ): Promise<EnteredValuesByPageIndex> {
-  const items = await storage.items.listDocumentItems(document.id, ['formValue']);
+  const items = await storage.items.listDocumentItems(document.id, ENTERED_VALUE_KINDS);
   const pageIds = items.length > 0 ? await listPageIds(storage, document) : [];
   const valuesByPageId = new Map(pageIds.map((pageId) => [pageId, [] as EnteredValue[]]));
   for (const item of items) valuesByPageId.get(item.pageId)?.push(item);

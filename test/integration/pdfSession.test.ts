@@ -13,6 +13,7 @@ import { createNodeEngine } from '../support/nodeEngine';
 import { createTestStorage } from '../support/testStorage';
 import { readPageTexts } from '../support/pageTexts';
 import { PanelStore } from '../../src/editor/reader/PanelStore';
+import type { DocumentModel } from '../../src/documents/DocumentModel';
 
 const PASSWORD = 'pässwörd';
 const { signal } = new AbortController();
@@ -63,7 +64,8 @@ function createSearchStore({ textSource }: PdfSession, currentPageIndex = 0) {
     textSelection: { clearSelection: vi.fn() },
     reportError: (error: unknown) => expect.unreachable(String(error)),
   };
-  const search = new SearchStore(reader, 'pdf', [createPageTextHitSource(textSource)]);
+  const model = { subscribe: () => () => {} } as unknown as DocumentModel;
+  const search = new SearchStore(reader, 'pdf', [createPageTextHitSource(textSource, model)]);
   async function runSearch(query: string) {
     search.setQuery(query);
     await when(() => search.results!.status !== 'searching');

@@ -1,7 +1,7 @@
 import { PDFHexString, PDFName, PDFString, type PDFContext } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 import { findMatchRects } from '../../src/domain/text/pageText';
-import { createEmbeddedEntry, matchesEntry } from '../../src/documents/notes/noteEntry';
+import { createPageEntries, matchesEntry } from '../../src/documents/notes/noteEntry';
 import type { PdfDocument } from '../../src/engine/PdfDocument';
 import { countEmbeddedAnnotations } from '../../src/search/countEmbeddedAnnotations';
 import { COURIER, createContentPdf, createLigatureFont, showText } from '../fixtures/contentPdf';
@@ -240,7 +240,12 @@ describe('annotations', () => {
       await openContent(content, { createAnnotations })
     ).getEmbeddedAnnotations(0, 1);
     expect(annotation.quotedText).toBe('two well-known packages');
-    const entry = createEmbeddedEntry(annotation, 0);
+    const [entry] = createPageEntries({
+      pageId: 'page',
+      pageIndex: 0,
+      items: [],
+      annotations: [annotation],
+    });
     const queries = ['well-known packages', 'wellknown', 'ann lee', 'packages ann'];
     expect(queries.map((query) => matchesEntry(entry, query))).toEqual([true, true, true, false]);
   });

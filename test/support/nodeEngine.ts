@@ -156,6 +156,8 @@ export function createWriteContext(files: FilesByPath = {}): WriteContext {
     ...createRepairMethods(getPdfium),
     readDarkRegions: (...request) =>
       runWithSources((sources) => sources.readDarkRegions(...request)),
+    readAnnotations: (...request) =>
+      runWithSources((sources) => sources.readAnnotations(...request)),
     openFile: async (path) => files[path],
     readFile: async (path) => files[path],
     readFont: async (script) => readFont(script),

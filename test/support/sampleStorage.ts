@@ -6,6 +6,7 @@ import {
   buildAnnotation,
   buildItemBase,
   buildImage,
+  buildEditedComment,
   buildOutlineEntry,
   buildPaperPages,
   buildStroke,
@@ -95,6 +96,7 @@ async function addAnnotatedPdf(
         quotedText: 'quoted query',
       },
       { kind: 'formValue', ...buildItemBase(third, 2), rect: SAMPLE_RECT, value: 'Ada' },
+      ...buildEditedComment(third),
     ],
   });
   const geometry = { widthPt: 612, heightPt: 792, rotation: 0 } as const;

@@ -50,7 +50,12 @@ export function getImageSidePx(
   return getDecodedSidePx(transformRect(matrix, UNIT_SQUARE), pixelsPerPoint, imageCount);
 }
 
-/** Returns a picture of the image in the unit square, which the caller disposes. */
+/** Returns a picture of `image` in the unit square, which the caller disposes. */
+export function recordImagePicture(image: SkImage): SkPicture {
+  return recordPicture((canvas) => drawScaledImage(canvas, image, UNIT_SQUARE));
+}
+
+/** Like `recordImagePicture`, for a stored file. */
 export function loadImagePicture(
   services: ImageServices,
   fileId: string,
@@ -60,7 +65,7 @@ export function loadImagePicture(
     const key = `${fileId} ${maxSidePx}`;
     const image = imageCache.get(key) ?? (await decodeFile(services, fileId, maxSidePx));
     imageCache.set(key, image);
-    return recordPicture((canvas) => drawScaledImage(canvas, image, UNIT_SQUARE));
+    return recordImagePicture(image);
   });
 }
 

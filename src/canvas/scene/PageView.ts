@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { PaperStyle } from '../../domain/entities';
+import type { Rect } from '../../domain/geometry/geometry';
 import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import { mapRectToSource } from '../../domain/geometry/sourceMapping';
 import type { ReplayTime } from '../../domain/rendering/StrokeTimeline';
@@ -13,6 +14,8 @@ import type { TileServices } from '../tiles/tileServices';
 import { DarkRegions } from './DarkRegions';
 
 const DRAFT_RESOLUTION_FRACTION = 0.4;
+
+export type Background = TileLayer<SkImage, Rect>;
 
 /** The tile layers of a page that is in or near the view. */
 export class PageView {
@@ -30,7 +33,7 @@ export class PageView {
     readonly geometry: PageGeometry,
     contents: PageContentCache,
     /** In source points. Null for paper. The next view of the page may take it over. */
-    readonly background: TileLayer<SkImage> | null,
+    readonly background: Background | null,
     readonly darkRegions = new DarkRegions(null),
     private readonly getTime?: () => ReplayTime | null,
     readonly paperStyle: PaperStyle | null = null,

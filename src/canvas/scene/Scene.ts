@@ -1,7 +1,7 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import { action, makeObservable, observable, observableRef, reaction } from 'mobx';
 import type { DocumentModel } from '../../documents/DocumentModel';
 import type { PageMeasurer } from '../../documents/PageMeasurer';
+import { listHiddenRanks } from '../../domain/comments/ranks';
 import type { PaperStyle } from '../../domain/entities';
 import type { Page } from '../../domain/entities';
 import type { Rect } from '../../domain/geometry/geometry';
@@ -11,13 +11,13 @@ import { listPaperDarkRegions } from '../../domain/rendering/paperCommands';
 import type { Unsubscribe } from '../../domain/task';
 import type { PdfDocument } from '../../engine/PdfDocument';
 import { clearImageCache } from '../drawing/imagePictures';
-import { createPdfTileSource } from '../tiles/pdfTileSource';
-import { TileLayer, type DrawingFailure } from '../tiles/TileLayer';
+import { PdfTileLayer } from '../tiles/PdfTileLayer';
+import type { DrawingFailure } from '../tiles/TileLayer';
 import type { TileServices } from '../tiles/tileServices';
 import { getPageScale } from '../viewport/pageLayout';
 import type { Viewport } from '../viewport/Viewport';
 import { DarkRegions } from './DarkRegions';
-import { PageView } from './PageView';
+import { PageView, type Background } from './PageView';
 import type { SceneState } from './SceneState';
 
 interface SceneSource {
@@ -47,7 +47,7 @@ export class Scene {
   readonly measuringFailuresByPageId = observable.map<string, DrawingFailure>([], { deep: false });
   /** False until the first view is drawn, and after a memory warning until the view moves. */
   isPrefetching = false;
-  private readonly geometriesByBackground = new WeakMap<TileLayer<SkImage>, Page['geometry']>();
+  private readonly geometriesByBackground = new WeakMap<Background, Page['geometry']>();
 
   constructor(
     readonly source: SceneSource,
@@ -155,7 +155,11 @@ export class Scene {
         model.pages[pageIndex].geometry,
         view,
         () =>
-          new TileLayer(getSourceRect(geometry), createPdfTileSource(tileServices, pdf, pageIndex)),
+          new PdfTileLayer(tileServices, getSourceRect(geometry), {
+            pdf,
+            pageIndex,
+            getHiddenRanks: () => listHiddenRanks(model.contents.getContent(id)?.objects ?? []),
+          }),
       );
     const darkRegions = new DarkRegions(
       pdf && (() => pdf.getDarkRegions(pageIndex)),
@@ -177,8 +181,8 @@ export class Scene {
   private ensureBackground(
     sourceGeometry: Page['geometry'],
     previousView: PageView | undefined,
-    createBackground: () => TileLayer<SkImage>,
-  ): TileLayer<SkImage> {
+    createBackground: () => Background,
+  ): Background {
     const previous = previousView?.background;
     if (previous && this.geometriesByBackground.get(previous) === sourceGeometry) return previous;
     const background = createBackground();

@@ -1,5 +1,7 @@
+import { compareShallow } from 'mobx';
 import PQueue from 'p-queue';
 import type { PdfSessions } from '../../documents/PdfSessions';
+import { listHiddenRanks } from '../../domain/comments/ranks';
 import type { Document, Page } from '../../domain/entities';
 import type { Size } from '../../domain/geometry/geometry';
 import { getDisplayedSize } from '../../domain/geometry/pageGeometry';
@@ -12,6 +14,7 @@ import type { EncodedImage } from '../../engine/rpc/types';
 import type { Storage } from '../../storage/api/Storage';
 import type { DrawingServices } from '../scene/PageOverlay';
 import { listChangedWidgets } from './listChangedWidgets';
+import { loadEmbeddedLayer, renderEditedPage } from './loadEmbeddedLayer';
 import { renderPageImage, THUMBNAIL_SIZE_PX } from './renderPageImage';
 
 interface ThumbnailServices extends DrawingServices {
@@ -28,8 +31,9 @@ export interface Thumbnail {
 interface CacheEntry extends Thumbnail {
   /** The document's `modifiedAt` when `image` was rendered. */
   readonly modifiedAt: number;
-  /** The PDF page alone, if `image` shows more. An edit does not invalidate it. */
+  /** The PDF page alone, if `image` shows more. Only other `hiddenRanks` invalidate it. */
   readonly pdfImage?: EncodedImage;
+  readonly hiddenRanks?: readonly number[];
 }
 
 type RenderedEntry = Omit<CacheEntry, 'modifiedAt'>;
@@ -40,16 +44,22 @@ const renderQueue = new PQueue({ concurrency: 2 });
 async function renderPdfPage(
   services: ThumbnailServices,
   { document, page, pdf }: { document: Document; page: Page; pdf: PdfDocument },
-  cachedPdfImage: EncodedImage | undefined,
+  staleEntry: CacheEntry | null,
   signal: AbortSignal,
 ): Promise<RenderedEntry> {
   const pageIndex = page.pdfPageIndex;
   if (typeof pageIndex !== 'number') throw new TypeError(`page ${page.id} has no pdfPageIndex`);
   const options = { priority: 'thumbnail', signal } as const;
-  const [pdfImage, [sourceGeometry], items, widgets] = await Promise.all([
-    cachedPdfImage ?? pdf.renderThumbnail(pageIndex, THUMBNAIL_SIZE_PX, options),
+  const items = await services.storage.items.listPageItems(page.id);
+  const editedPage = { pdf, pdfPageIndex: pageIndex, space: page.space, items };
+  const hiddenRanks = listHiddenRanks(items);
+  const isCached = staleEntry && compareShallow(staleEntry.hiddenRanks ?? [], hiddenRanks);
+  const [pdfImage, [sourceGeometry], embeddedLayer, widgets] = await Promise.all([
+    isCached
+      ? (staleEntry.pdfImage ?? staleEntry.image)
+      : renderEditedPage(editedPage, THUMBNAIL_SIZE_PX, options),
     pdf.getPageGeometries(pageIndex, 1, options),
-    services.storage.items.listPageItems(page.id),
+    loadEmbeddedLayer(editedPage, THUMBNAIL_SIZE_PX, options),
     listChangedWidgets(services, document, pdf, pageIndex),
   ]);
   const geometry = { ...sourceGeometry, space: page.space ?? undefined };
@@ -57,9 +67,9 @@ async function renderPdfPage(
   if (items.length === 0 && widgets.length === 0 && !page.space) return { image: pdfImage, sizePt };
   const regions = items.some(isBlendedItem) ? await pdf.getDarkRegions(pageIndex, options) : [];
   const darkRegions = regions.flatMap((region) => splitSourceRect(page, region));
-  const source = { pdf, image: pdfImage, widgets, darkRegions };
+  const source = { pdf, image: pdfImage, widgets, darkRegions, embeddedLayer };
   const image = await renderPageImage(services, { geometry, items, source }, signal);
-  return { image, sizePt, pdfImage };
+  return { image, sizePt, pdfImage, hiddenRanks };
 }
 
 async function renderEntry(
@@ -83,8 +93,7 @@ async function renderEntry(
   }
   const session = await pdfSessions.openSession(document);
   if (!session) return null;
-  const pdfImage = staleEntry?.pdfImage ?? staleEntry?.image;
-  return renderPdfPage(services, { document, page, pdf: session.pdf }, pdfImage, signal).finally(
+  return renderPdfPage(services, { document, page, pdf: session.pdf }, staleEntry, signal).finally(
     () => session.release(),
   );
 }

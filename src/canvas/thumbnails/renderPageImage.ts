@@ -27,7 +27,7 @@ import { visitInTimeSlices } from '../../domain/timeSlices';
 import type { PdfDocument } from '../../engine/PdfDocument';
 import type { EncodedImage } from '../../engine/rpc/types';
 import { drawScaledImage } from '../drawing/imageCodec';
-import { getImageSidePx, loadImagePicture } from '../drawing/imagePictures';
+import { getImageSidePx, loadImagePicture, recordImagePicture } from '../drawing/imagePictures';
 import { drawPaper, drawPdfPage } from '../drawing/paperDrawing';
 import { drawTransformedPicture, recordPicture, toSkiaMatrix } from '../drawing/picture';
 import { SkiaPainter } from '../drawing/SkiaPainter';
@@ -37,6 +37,7 @@ import { getButtonState, loadPatchPicture, loadValuePicture } from '../scene/wid
 import { rasteriseImage } from '../tiles/rasteriser';
 import { decodeTile } from '../tiles/tileServices';
 import type { ChangedWidget } from './listChangedWidgets';
+import type { EmbeddedLayer } from './loadEmbeddedLayer';
 
 export const THUMBNAIL_SIZE_PX = 360;
 const THUMBNAIL_ENCODING = { sidePx: THUMBNAIL_SIZE_PX, quality: 85 };
@@ -47,6 +48,7 @@ interface PdfPageSource {
   readonly image: EncodedImage;
   readonly widgets: readonly ChangedWidget[];
   readonly darkRegions: readonly Rect[];
+  readonly embeddedLayer: EmbeddedLayer;
 }
 
 interface PageDescription {
@@ -105,7 +107,9 @@ export async function renderPageImage(
   const badgeAnchors = items.flatMap((item) => getNoteBadgeAnchor(item) ?? []);
   const commands = [
     ...addDarkRegionPasses(
-      buildDisplayList(isPaper ? adaptItemsToPaper(items, source) : items),
+      buildDisplayList(
+        isPaper ? adaptItemsToPaper(items, source) : [...source.embeddedLayer.items, ...items],
+      ),
       () => (isPaper ? listPaperDarkRegions(source, geometry) : source.darkRegions),
     ),
     ...listNoteBadgeCommands(badgeAnchors, geometry, pixelsPerPoint),
@@ -128,7 +132,15 @@ export async function renderPageImage(
     for (const command of images) {
       throwIfAborted(signal);
       const sidePx = getImageSidePx(command, pixelsPerPoint, images.length);
-      picturesByCommand.set(command, await loadImagePicture(services, command.fileId, sidePx));
+      const encodedImage = !isPaper && source.embeddedLayer.imagesByFileId.get(command.fileId);
+      const image = encodedImage ? decodeTile(services, encodedImage) : null;
+      picturesByCommand.set(
+        command,
+        image
+          ? recordImagePicture(image)
+          : await loadImagePicture(services, command.fileId, sidePx),
+      );
+      image?.dispose();
     }
     for (const command of commands.filter((candidate) => candidate.kind === 'text')) {
       throwIfAborted(signal);

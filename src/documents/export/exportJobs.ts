@@ -1,4 +1,5 @@
 /** Builds write jobs from the database alone, so that pages never shown export like the others. */
+import { hasReplies } from '../../domain/comments/threads';
 import type { Document, Page } from '../../domain/entities';
 import {
   filterItems,
@@ -7,6 +8,7 @@ import {
 } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { getPageGeometry } from '../../domain/pages/page';
+import { SETTINGS } from '../../domain/settings';
 import type { PdfSource } from '../../engine/rpc/types';
 import type {
   AnnotatedExportPage,
@@ -84,14 +86,17 @@ function resolveMarkers(
     const notebookPages = pagesByNotebookId.get(marker.linkedNotebookId);
     if (notebookPages) insertedNotebooks.add(notebookPages);
     // A marker without its notebook has no target, so only its note remains.
-    else replacementsByMarker.set(marker, marker.noteText ? [{ ...marker, type: 'sticky' }] : []);
+    else {
+      const hasText = marker.noteText || hasReplies(pageItems, marker.id);
+      replacementsByMarker.set(marker, hasText ? [{ ...marker, type: 'sticky' }] : []);
+    }
   }
   const items = pageItems.flatMap((item) => replacementsByMarker.get(item) ?? item);
   return { items, insertedPages: [...insertedNotebooks].flat() };
 }
 
 export async function buildAnnotatedJob(
-  storage: ExportStorage,
+  storage: ExportStorage & Pick<Storage, 'settings'>,
   documentId: string,
   target: { source: PdfSource; mode: AnnotatedJob['mode'] },
   options: ExportOptions,
@@ -120,5 +125,6 @@ export async function buildAnnotatedJob(
     ...paperPages,
     ...insertedPages,
   ]);
-  return { type: 'annotated', ...target, pages, paperPages, imagePathsByFileId };
+  const userName = storage.settings.getSetting(SETTINGS.userName);
+  return { type: 'annotated', ...target, userName, pages, paperPages, imagePathsByFileId };
 }

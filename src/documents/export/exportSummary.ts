@@ -1,13 +1,16 @@
 import type { Document, Page } from '../../domain/entities';
+import { groupBy } from '../../domain/groupBy';
 import type { PageItem } from '../../domain/items/pageItems';
 import { getBaseName } from '../../domain/library/names';
+import type { EmbeddedAnnotation } from '../../domain/pdfContent';
+import { SETTINGS } from '../../domain/settings';
 import { throwIfAborted, type TaskOptions } from '../../domain/task';
 import {
-  createItemEntries,
+  createPageEntries,
   lacksQuotedText,
   needsLayout,
   orderEntries,
-  readEmbeddedEntries,
+  readEmbeddedBatches,
   readNoteItems,
   type EmbeddedNoteSource,
   type NoteEntry,
@@ -17,24 +20,27 @@ import { runWithRedactions } from '../redaction/runWithRedactions';
 import { requirePdfSession, reloadDocument, type ExportServices } from './exportDocument';
 import { formatSummary, type SummaryPage } from './formatSummary';
 
-/** Returns the entries that have a quote or a note, by page index. */
+function hasText(entry: NoteEntry): boolean {
+  const { quotedText, noteText, replies } = entry;
+  return !!(quotedText || noteText?.trim()) || lacksQuotedText(entry) || replies.length > 0;
+}
+
+/** Returns the entries that have a quote, a note or a reply, by page index. */
 async function readPageEntries(
   pages: readonly Page[],
   items: readonly PageItem[],
   pdf: EmbeddedNoteSource,
   signal: AbortSignal | undefined,
 ): Promise<NoteEntry[][]> {
-  const indexesById = new Map(pages.map(({ id }, pageIndex) => [id, pageIndex]));
-  const entriesByPage = pages.map((): NoteEntry[] => []);
-  function addEntries(entries: readonly NoteEntry[]): void {
-    for (const entry of entries) {
-      const hasText = entry.quotedText || lacksQuotedText(entry) || entry.noteText?.trim();
-      if (hasText && entry.pageIndex >= 0) entriesByPage[entry.pageIndex].push(entry);
-    }
-  }
-  addEntries(createItemEntries(items, (pageId) => indexesById.get(pageId) ?? -1));
-  await readEmbeddedEntries(pdf, signal, addEntries);
-  return entriesByPage;
+  const itemsByPageId = groupBy(items, ({ pageId }) => pageId);
+  const annotationsByPage: EmbeddedAnnotation[][] = pages.map(() => []);
+  await readEmbeddedBatches(pdf, signal, (batch) =>
+    batch.forEach((annotations, pageIndex) => (annotationsByPage[pageIndex] = annotations)),
+  );
+  return pages.map(({ id: pageId }, pageIndex) => {
+    const page = { pageId, pageIndex, annotations: annotationsByPage[pageIndex] };
+    return createPageEntries({ ...page, items: itemsByPageId.get(pageId) ?? [] }).filter(hasText);
+  });
 }
 
 async function listSummaryPages(
@@ -77,5 +83,6 @@ export async function buildSummary(
   );
   if (pages.length === 0) return null;
   const title = getBaseName(document.name, 'pdf');
-  return { name: `${title}.md`, markdown: formatSummary(title, pages) };
+  const userName = services.storage.settings.getSetting(SETTINGS.userName);
+  return { name: `${title}.md`, markdown: formatSummary(title, pages, userName) };
 }

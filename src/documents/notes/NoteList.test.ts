@@ -37,7 +37,7 @@ async function openNotes(encrypted: boolean) {
   return {
     model,
     addHighlight,
-    notes: new NoteList({ model, items: storage.items, pdf, textSource }),
+    notes: new NoteList({ model, items: storage.items, pdf, textSource, getUserName: () => null }),
   };
 }
 

@@ -1,27 +1,33 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { DocumentModel } from '../DocumentModel';
-import type { ChangeSet } from '../../domain/changes/changeSet';
+import { getItemKey, type ChangeSet } from '../../domain/changes/changeSet';
 import type { Page } from '../../domain/entities';
+import { getItemNote } from '../../domain/items/itemOperations';
+import type { PageItem } from '../../domain/items/pageItems';
+import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { throwIfAborted } from '../../domain/task';
 import { visitInTimeSlices } from '../../domain/timeSlices';
 import type { PageTextSource } from '../../search/PageTextSource';
 import {
-  createItemEntries,
+  createPageEntries,
   lacksQuotedText,
   needsLayout,
   orderEntries,
-  readEmbeddedEntries,
+  readEmbeddedBatches,
   readNoteItems,
   type EmbeddedNoteSource,
   type NoteEntry,
   type NoteItemSource,
 } from './noteEntry';
+import { filterEntries, NO_FILTER, type FilteredNotes, type NoteFilter } from './noteFilter';
 
 interface NoteSources {
   readonly model: DocumentModel;
   readonly items: NoteItemSource;
   readonly pdf: EmbeddedNoteSource;
   readonly textSource: Pick<PageTextSource, 'loadLayout'>;
+  /** Observable. */
+  readonly getUserName: () => string | null;
 }
 
 /** Every mark of a document, the user's and other apps'. Nothing is read until it is first shown. */
@@ -32,15 +38,21 @@ export class NoteList {
   /** Increases with each change of `entriesByPage`, which is too large to observe per page. */
   private revision = 0;
   private entriesByPage: NoteEntry[][] = [];
+  private itemsByPage: Map<string, PageItem>[] = [];
+  private readonly annotationsByPageIndex = new Map<number, readonly EmbeddedAnnotation[]>();
+  private filter = NO_FILTER;
   private listedPages: readonly Page[] = [];
   private controller: AbortController | null = null;
 
   constructor(private readonly sources: NoteSources) {
-    makeObservable<this, 'revision' | 'restartLoading' | 'publishEntries'>(this, {
+    makeObservable<this, 'revision' | 'filter' | 'restartLoading' | 'publishEntries'>(this, {
       fraction: observable,
       failure: observableRef,
       revision: observable,
+      filter: observableRef,
       entries: computed,
+      filtered: computed,
+      updateFilter: action,
       restartLoading: action,
       publishEntries: action,
     });
@@ -49,6 +61,24 @@ export class NoteList {
   /** In reading order. */
   get entries(): NoteEntry[] {
     return this.revision === 0 ? [] : this.entriesByPage.flat();
+  }
+
+  get filtered(): FilteredNotes {
+    return filterEntries(this.entries, this.filter, this.sources.getUserName());
+  }
+
+  updateFilter(fields: Partial<NoteFilter>): void {
+    this.filter = { ...this.filter, ...fields };
+  }
+
+  /** Returns the nearest entry before or after that of `item` that passes the filter. */
+  findAdjacentEntry(item: PageItem, direction: 1 | -1): NoteEntry | undefined {
+    const { entries } = this;
+    const index = entries.findIndex(({ key }) => key === getItemKey(item));
+    if (index < 0) return undefined;
+    const shownEntries = new Set(this.filtered.entries);
+    const candidates = direction > 0 ? entries.slice(index + 1) : entries.slice(0, index).reverse();
+    return candidates.find((entry) => shownEntries.has(entry));
   }
 
   /** Starts loading, or starts again after a failure. */
@@ -79,6 +109,8 @@ export class NoteList {
     this.fraction = 0;
     this.listedPages = this.sources.model.pages;
     this.entriesByPage = this.listedPages.map(() => []);
+    this.itemsByPage = [];
+    this.annotationsByPageIndex.clear();
     const { signal } = this.controller;
     this.loadItems(signal)
       .then(() => this.loadEmbeddedAnnotations(signal))
@@ -113,9 +145,13 @@ export class NoteList {
   }
 
   private loadEmbeddedAnnotations(signal: AbortSignal): Promise<void> {
-    return readEmbeddedEntries(this.sources.pdf, signal, async (entries, fraction) => {
-      await visitInTimeSlices(entries, (entry) => this.addEntry(entry));
-      if (entries.length > 0) {
+    return readEmbeddedBatches(this.sources.pdf, signal, async (batch, fraction) => {
+      await visitInTimeSlices(batch, ([pageIndex, annotations]) => {
+        throwIfAborted(signal);
+        this.annotationsByPageIndex.set(pageIndex, annotations);
+        this.updateEntries(pageIndex);
+      });
+      if (batch.size > 0) {
         this.publishEntries();
         await this.loadMissingQuotes(signal);
       }
@@ -134,24 +170,27 @@ export class NoteList {
     return isCurrent;
   }
 
-  private applyChange(change: ChangeSet): void {
-    const [added, removed] = [change.added, change.removed].map((items) =>
-      createItemEntries(items, (pageId) => this.sources.model.getPageIndex(pageId)).filter(
-        ({ pageIndex }) => pageIndex >= 0,
-      ),
-    );
-    for (const { pageIndex, key } of [...removed, ...added]) {
-      this.entriesByPage[pageIndex] = this.entriesByPage[pageIndex].filter(
-        (entry) => entry.key !== key,
-      );
-    }
-    for (const entry of added) this.addEntry(entry);
+  private applyChange({ added, removed }: ChangeSet): void {
+    const pageIndexes = new Set<number>();
+    const getPageItems = (item: PageItem): Map<string, PageItem> | undefined => {
+      const pageIndex = this.sources.model.getPageIndex(item.pageId);
+      if (pageIndex < 0 || !getItemNote(item)) return undefined;
+      pageIndexes.add(pageIndex);
+      return (this.itemsByPage[pageIndex] ??= new Map());
+    };
+    for (const item of removed) getPageItems(item)?.delete(item.id);
+    for (const item of added) getPageItems(item)?.set(item.id, item);
+    for (const pageIndex of pageIndexes) this.updateEntries(pageIndex);
   }
 
-  /** Inserts `entry` by its height on the page, until `locateEntries` finds its exact position. */
-  private addEntry(entry: NoteEntry): void {
-    const entries = this.entriesByPage[entry.pageIndex];
-    entries.splice(entries.findLastIndex(({ topPt }) => topPt <= entry.topPt) + 1, 0, entry);
+  private updateEntries(pageIndex: number): void {
+    const page = {
+      pageId: this.listedPages[pageIndex].id,
+      pageIndex,
+      items: [...(this.itemsByPage.at(pageIndex)?.values() ?? [])],
+      annotations: this.annotationsByPageIndex.get(pageIndex) ?? [],
+    };
+    this.entriesByPage[pageIndex] = createPageEntries(page, this.entriesByPage[pageIndex]);
   }
 
   private publishEntries(): void {

@@ -1,14 +1,15 @@
 /** Collects and orders the marks of a PDF, for the notes list and for the summary. */
+import { compareShallow } from 'mobx';
+import { getItemKey } from '../../domain/changes/changeSet';
+import { listMarks } from '../../domain/comments/embeddedMark';
+import { listThreads, type Thread } from '../../domain/comments/threads';
 import { getRectCenter } from '../../domain/geometry/geometry';
 import { transformRect } from '../../domain/geometry/matrix';
 import { getPageToDisplayMatrix } from '../../domain/geometry/pageGeometry';
-import {
-  getItemNote,
-  isAnnotation,
-  listKindsWithOperation,
-} from '../../domain/items/itemOperations';
-import { isTextMarkupType, type MarkType } from '../../domain/items/markTypes';
-import type { Annotation, PageItem } from '../../domain/items/pageItems';
+import { groupBy } from '../../domain/groupBy';
+import { listKindsWithOperation } from '../../domain/items/itemOperations';
+import { isTextMarkupType } from '../../domain/items/markTypes';
+import type { PageItem } from '../../domain/items/pageItems';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { throwIfAborted } from '../../domain/task';
 import { foldText } from '../../domain/text/foldText';
@@ -16,7 +17,6 @@ import { findGlyphOffset } from '../../domain/text/textGeometry';
 import type { TextLayout } from '../../domain/text/textLayout';
 import { findNoteMatches, removeHyphens } from '../../domain/text/textSearch';
 import { getQuotedText } from '../../domain/text/textSelection';
-import { visitInTimeSlices } from '../../domain/timeSlices';
 import type { PdfDocument } from '../../engine/PdfDocument';
 import type { ItemRepository } from '../../storage/api/items';
 
@@ -25,15 +25,13 @@ const EMBEDDED_BATCH_PAGE_COUNT = 100;
 export type NoteItemSource = Pick<ItemRepository, 'listDocumentItems'>;
 export type EmbeddedNoteSource = Pick<PdfDocument, 'pageCount' | 'getEmbeddedAnnotations'>;
 
-interface NoteFields extends Omit<EmbeddedAnnotation, 'type'> {
+interface NoteFields extends Thread {
   readonly key: string;
-  readonly type: MarkType;
-  /** Null for a text box, and for a mark that another app left in the file. */
-  readonly annotation: Annotation | null;
+  readonly pageIndex: number;
 }
 
 export interface NoteEntry extends NoteFields {
-  /** The quoted text, the note and the author, folded and without hyphens. */
+  /** The quoted text, the messages and their authors, folded and without hyphens. */
   readonly foldedText: string;
   /** The nearest character of the page, or null until its layout has been read. */
   readonly textOffset: number | null;
@@ -41,8 +39,20 @@ export interface NoteEntry extends NoteFields {
   readonly topPt: number;
 }
 
-function listSearchableTexts({ quotedText, noteText, author }: NoteFields): string[] {
-  return [quotedText, noteText, author].filter((text) => text !== null);
+/** What the entries of one page derive from. */
+export interface PageNotes {
+  readonly pageId: string;
+  readonly pageIndex: number;
+  readonly items: readonly PageItem[];
+  readonly annotations: readonly EmbeddedAnnotation[];
+}
+
+function listSearchableTexts(thread: Thread): string[] {
+  const messages = [thread, ...thread.replies].flatMap(({ noteText, author }) => [
+    noteText,
+    author,
+  ]);
+  return [thread.quotedText, ...messages].filter((text) => typeof text === 'string');
 }
 
 export function matchesEntry(entry: NoteEntry, foldedQuery: string): boolean {
@@ -66,46 +76,57 @@ export function readNoteItems(items: NoteItemSource, documentId: string): Promis
   return items.listDocumentItems(documentId, listKindsWithOperation('getNote'));
 }
 
-/** Omits the items that are not listed, such as strokes. */
-export function createItemEntries(
-  items: readonly PageItem[],
-  getPageIndex: (pageId: string) => number,
+/** Keeps what `previous` has derived from the same position and the same texts. */
+function updateEntry(fields: NoteFields, previous: NoteEntry | undefined): NoteEntry {
+  if (!previous || !compareShallow(previous.rects, fields.rects)) return createEntry(fields);
+  const { foldedText, textOffset, topPt } = previous;
+  const quoted = { ...fields, quotedText: fields.quotedText ?? previous.quotedText };
+  return compareShallow(listSearchableTexts(quoted), listSearchableTexts(previous))
+    ? { ...quoted, foldedText, textOffset, topPt }
+    : { ...createEntry(quoted), textOffset };
+}
+
+/** Sorts by text offset, which follows columns, once every entry has one. */
+function sortEntries(entries: NoteEntry[]): NoteEntry[] {
+  const isLocated = entries.every(({ textOffset }) => textOffset !== null);
+  return entries.sort(
+    (first, second) =>
+      (isLocated ? (first.textOffset ?? 0) - (second.textOffset ?? 0) : 0) ||
+      first.topPt - second.topPt,
+  );
+}
+
+/** Returns one entry per thread. `previousEntries` are an earlier result for the same page. */
+export function createPageEntries(
+  { pageId, pageIndex, items, annotations }: PageNotes,
+  previousEntries: readonly NoteEntry[] = [],
 ): NoteEntry[] {
-  return items.flatMap((item) => {
-    const note = getItemNote(item);
-    if (note === null) return [];
-    return createEntry({
-      ...note,
-      key: `${item.pageId}/${item.id}`,
-      pageIndex: getPageIndex(item.pageId),
-      author: null,
-      annotation: isAnnotation(item) ? item : null,
-    });
+  const previousByKey = new Map(previousEntries.map((entry) => [entry.key, entry]));
+  const entries = listThreads(items, listMarks(pageId, annotations, items)).map((thread) => {
+    const key = getItemKey(thread.item);
+    return updateEntry({ ...thread, key, pageIndex }, previousByKey.get(key));
   });
+  return sortEntries(entries);
 }
 
-export function createEmbeddedEntry(embedded: EmbeddedAnnotation, index: number): NoteEntry {
-  return createEntry({ ...embedded, key: `${embedded.pageIndex}/${index}`, annotation: null });
-}
-
-/** Reads other apps' marks in batches of pages. `fraction` is the proportion of pages read. */
-export async function readEmbeddedEntries(
+/** Reads the file's marks in batches of pages. `fraction` is the proportion of pages read. */
+export async function readEmbeddedBatches(
   pdf: EmbeddedNoteSource,
   signal: AbortSignal | undefined,
-  handleBatch: (entries: NoteEntry[], fraction: number) => Promise<void> | void,
+  handleBatch: (
+    annotationsByPageIndex: Map<number, EmbeddedAnnotation[]>,
+    fraction: number,
+  ) => Promise<void> | void,
 ): Promise<void> {
   for (let startIndex = 0; startIndex < pdf.pageCount; startIndex += EMBEDDED_BATCH_PAGE_COUNT) {
     const batchPageCount = Math.min(EMBEDDED_BATCH_PAGE_COUNT, pdf.pageCount - startIndex);
-    const marks = await pdf.getEmbeddedAnnotations(startIndex, batchPageCount, {
+    const annotations = await pdf.getEmbeddedAnnotations(startIndex, batchPageCount, {
       priority: 'thumbnail',
       signal,
     });
-    const entries: NoteEntry[] = [];
-    await visitInTimeSlices(marks.entries(), ([index, mark]) => {
-      entries.push(createEmbeddedEntry(mark, index));
-    });
     throwIfAborted(signal);
-    await handleBatch(entries, (startIndex + batchPageCount) / pdf.pageCount);
+    const annotationsByPageIndex = groupBy(annotations, ({ pageIndex }) => pageIndex);
+    await handleBatch(annotationsByPageIndex, (startIndex + batchPageCount) / pdf.pageCount);
   }
 }
 
@@ -129,12 +150,7 @@ export function needsLayout(entries: readonly NoteEntry[]): boolean {
   );
 }
 
-/** Completes one page's quoted texts, and sorts by text offset, which follows columns. */
+/** Completes one page's quoted texts, and sorts its entries in reading order. */
 export function orderEntries(entries: readonly NoteEntry[], layout: TextLayout): NoteEntry[] {
-  return entries
-    .map((entry) => locateEntry(entry, layout))
-    .sort(
-      (first, second) =>
-        (first.textOffset ?? 0) - (second.textOffset ?? 0) || first.topPt - second.topPt,
-    );
+  return sortEntries(entries.map((entry) => locateEntry(entry, layout)));
 }

@@ -20,7 +20,10 @@ import type { PdfSession, PdfSessions } from '../PdfSessions';
 import { buildRedactionJob, type RedactionRequest } from './buildRedactionJob';
 
 export interface RedactionServices {
-  readonly storage: Pick<Storage, 'bookmarks' | 'files' | 'items' | 'library' | 'pages'>;
+  readonly storage: Pick<
+    Storage,
+    'bookmarks' | 'files' | 'items' | 'library' | 'pages' | 'settings'
+  >;
   readonly pdfEngine: Pick<PdfEngine, 'openDocument' | 'writePdf'>;
   readonly pdfSessions: Pick<PdfSessions, 'openSession'>;
   /** Tells the user which pages, by the document's indexes, have become images. */

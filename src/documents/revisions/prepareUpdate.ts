@@ -13,6 +13,7 @@ import type { DocumentRegistry } from '../DocumentRegistry';
 import { readDocument } from '../DocumentSession';
 import { copyExternalPdf, type FileImportServices } from '../import/importFiles';
 import type { PdfSession, PdfSessions } from '../PdfSessions';
+import { carryEmbeddedEdits } from './carryEmbeddedEdits';
 import { createVersionReaders } from './createVersionReaders';
 
 /** The fraction of the progress that reading the text takes. */
@@ -76,10 +77,14 @@ async function computePlan(
     const fraction = Math.min(1, readPageCount / (pageCounts.old + pageCounts.new));
     onProgress(PROGRESS_STEP * Math.floor((TEXT_PROGRESS_FRACTION * fraction) / PROGRESS_STEP));
   });
+  const pdfs = { old: oldFile.pdf, new: newPdf };
+  const carried = await carryEmbeddedEdits(storage.items, pdfs, { ...request, documentId }, signal);
+  const readPageItems = async (pageId: string): Promise<PageItem[]> =>
+    carried.itemsByPageId.get(pageId) ?? storage.items.listPageItems(pageId);
   const receivedItems = new Map<string, readonly PageItem[]>();
   const callbacks = {
     ...readers,
-    readPageItems: (pageId: string) => storage.items.listPageItems(pageId),
+    readPageItems,
     replacePageItems: async (pageId: string, items: readonly PageItem[]) =>
       void receivedItems.set(pageId, items),
   };
@@ -91,7 +96,18 @@ async function computePlan(
   assertPageCount(plan.pages.length);
   // A call that restarted has also sent the items of pages whose IDs it has since replaced.
   const plannedIds = new Set(plan.pages.map(({ id }) => id));
-  return { plan, itemsByPageId: new Map([...receivedItems].filter(([id]) => plannedIds.has(id))) };
+  const itemsByPageId = new Map(
+    [...carried.itemsByPageId, ...receivedItems].filter(([id]) => plannedIds.has(id)),
+  );
+  const newPages = plan.pages.filter(
+    (page) => page.paperStyle === null && plan.filePages[page.pdfPageIndex]!.version === 'new',
+  );
+  for (const { pageIndex, items } of carried.placements) {
+    const pageId = newPages[pageIndex]!.id;
+    const pageItems = itemsByPageId.get(pageId) ?? (await readPageItems(pageId));
+    itemsByPageId.set(pageId, [...pageItems, ...items.map((item) => ({ ...item, pageId }))]);
+  }
+  return { plan, itemsByPageId };
 }
 
 /** Compares a PDF with its new version. Rejects with `AbortError` if the user declines a password. */

@@ -5,11 +5,18 @@ import type { Matrix } from '../geometry/matrix';
 import type { Rotation } from '../geometry/pageGeometry';
 import type { InkPath, InkStyle } from '../ink/inkPath';
 import { colorSchema } from '../ink/inkSchemas';
-import { audioLinkShape, itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
+import {
+  audioLinkShape,
+  authorShape,
+  itemSchema,
+  type InferItem,
+  type ItemDefinition,
+} from './ItemDefinition';
 import { isAnyRectHit, orientedRectSchema, transformOrientedRect } from './rectItem';
 
 export const annotationSchema = z.extend(itemSchema, {
   ...audioLinkShape,
+  ...authorShape,
   kind: z.literal('annotation'),
   color: colorSchema,
   /** One per line for text markup; exactly one for the other types. */

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import type { DrawCommand } from '../drawing/drawCommands';
 import type { Point, Rect } from '../geometry/geometry';
 import type { Matrix } from '../geometry/matrix';
-import type { EmbeddedAnnotation } from '../pdfContent';
+import type { OrientedRect } from '../geometry/pageGeometry';
 
 /** In drawing order, from the bottom. */
 export const ITEM_LAYERS = ['images', 'markup', 'marker', 'pen', 'objects', 'text'] as const;
@@ -27,14 +27,24 @@ export const audioLinkShape = {
   audioOffsetMs: z.optional(z.number()),
 };
 
+/** The field of a comment that someone else may have written. */
+export const authorShape = {
+  /** Absent for the user, whose name is a setting. Null for another person without a name. */
+  author: z.optional(z.nullable(z.string())),
+};
+
 /** A stored item has no `pageId`, because its page contains it. */
 export type InferItem<Schema extends z.ZodMiniType> = Readonly<
   z.infer<Schema> & { pageId: string }
 >;
 
 /** What the notes list, the summary and the search show of an item. */
-export interface ItemNote<Item> extends Omit<EmbeddedAnnotation, 'pageIndex' | 'type' | 'author'> {
-  readonly type: (Item extends { type: infer Type } ? Type : never) | EmbeddedAnnotation['type'];
+export interface ItemNote<Item> {
+  readonly type: (Item extends { type: infer Type } ? Type : never) | 'freeText' | 'other';
+  readonly color: string | null;
+  readonly rects: readonly OrientedRect[];
+  readonly quotedText: string | null;
+  readonly noteText: string | null;
 }
 
 /** Each function returns the new ID, or null if there is none. An absent function keeps the ID. */
@@ -46,12 +56,14 @@ export interface ReferenceMapping {
   readonly mapItemId?: (itemId: string) => string | null;
 }
 
+/** What a drag of the selected item can do. */
+export type Manipulation = 'none' | 'move' | 'moveAndResize';
+
 /** Everything that depends on an item's type. All geometry is in page points. */
 export interface ItemDefinition<Item> {
   /** Validates stored items, and is the source of `Item`. */
   readonly schema: z.ZodMiniObject;
-  /** What a drag of the selected item can do. */
-  readonly manipulation: 'none' | 'move' | 'moveAndResize';
+  readonly manipulation: Manipulation | ((item: Item) => Manipulation);
   /** A group has no shape of its own: it bounds the items whose `getGroupId` returns its ID. */
   readonly isGroup: boolean;
 

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import type { DrawCommand } from '../drawing/drawCommands';
 import { getUnitSquareToPageMatrix } from './imageGeometry';
 import {
   audioLinkShape,
@@ -6,6 +7,7 @@ import {
   itemSchema,
   type InferItem,
   type ItemDefinition,
+  type ReferenceMapping,
 } from './ItemDefinition';
 import { orientedRectSchema, RECT_GEOMETRY } from './rectItem';
 
@@ -17,20 +19,30 @@ const schema = z.extend(itemSchema, {
   fileId: entityIdSchema,
 });
 
+export function listImageCommands({
+  fileId,
+  rect,
+}: Pick<InferItem<typeof schema>, 'fileId' | 'rect'>): DrawCommand[] {
+  return [{ kind: 'image', fileId, matrix: getUnitSquareToPageMatrix(rect) }];
+}
+
+export function mapFileReference<Item extends { readonly fileId: string }>(
+  item: Item,
+  { mapFileId }: ReferenceMapping,
+): Item | null {
+  const fileId = mapFileId ? mapFileId(item.fileId) : item.fileId;
+  return fileId === null ? null : { ...item, fileId };
+}
+
 export const image = {
   ...RECT_GEOMETRY,
   schema,
   manipulation: 'moveAndResize',
   getLayer: () => 'images',
-  listDrawCommands: ({ fileId, rect }) => [
-    { kind: 'image', fileId, matrix: getUnitSquareToPageMatrix(rect) },
-  ],
+  listDrawCommands: listImageCommands,
   getCoverage: () => 'opaque',
   applyColor: null,
   getNote: null,
   getFileId: ({ fileId }) => fileId,
-  mapReferences(item, { mapFileId }) {
-    const fileId = mapFileId ? mapFileId(item.fileId) : item.fileId;
-    return fileId === null ? null : { ...item, fileId };
-  },
+  mapReferences: mapFileReference,
 } satisfies ItemDefinition<InferItem<typeof schema>>;

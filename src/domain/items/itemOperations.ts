@@ -4,7 +4,13 @@ import type { Point, Rect } from '../geometry/geometry';
 import type { Matrix } from '../geometry/matrix';
 import type { OrientedRect } from '../geometry/pageGeometry';
 import type { AnnotationDefinition } from './AnnotationDefinition';
-import type { ItemDefinition, ItemLayer, ItemNote, ReferenceMapping } from './ItemDefinition';
+import type {
+  ItemDefinition,
+  ItemLayer,
+  ItemNote,
+  Manipulation,
+  ReferenceMapping,
+} from './ItemDefinition';
 import {
   ITEM_DEFINITIONS,
   type Annotation,
@@ -70,12 +76,22 @@ export function isIconAnnotation(annotation: Annotation): boolean {
   return getDefinition(annotation).isIcon;
 }
 
+/** False for a group or a reply, which only accompany the items that they refer to. */
+export function isSelectableItem(item: PageItem): boolean {
+  return !isGroupItem(item) && item.kind !== 'reply';
+}
+
+function getManipulation(item: PageItem): Manipulation {
+  const { manipulation } = getDefinition(item);
+  return typeof manipulation === 'function' ? manipulation(item) : manipulation;
+}
+
 export function isItemMovable(item: PageItem): boolean {
-  return getDefinition(item).manipulation !== 'none';
+  return getManipulation(item) !== 'none';
 }
 
 export function isItemResizable(item: PageItem): boolean {
-  return getDefinition(item).manipulation === 'moveAndResize';
+  return getManipulation(item) === 'moveAndResize';
 }
 
 export function getItemBounds(item: PageItem): Rect {
@@ -100,9 +116,8 @@ export function listDrawCommands(item: PageItem): DrawCommand[] {
 
 /** Returns the rectangle to badge when nothing else shows that the item has a note. */
 export function getNoteBadgeAnchor(item: PageItem): OrientedRect | null {
-  return isAnnotation(item) && item.noteText !== null && !isIconAnnotation(item)
-    ? item.rects[0]
-    : null;
+  if (!isAnnotation(item) || item.noteText === null) return null;
+  return isIconAnnotation(item) || item.type === 'freeText' ? null : item.rects[0];
 }
 
 export function isBlendedItem(item: PageItem): boolean {

@@ -13,7 +13,7 @@ import { confineToPage } from './confineToPage';
 import {
   getDefinition,
   getItemBounds,
-  isGroupItem,
+  isSelectableItem,
   mapItemReferences,
   transformItem,
 } from './itemOperations';
@@ -36,7 +36,7 @@ const MIN_DIAGONAL_PT = 12;
 
 /** A group item is excluded: it may span strokes that are not among `items`. */
 export function getGroupBounds(items: readonly PageItem[]): Rect {
-  return getRectUnion(items.filter((item) => !isGroupItem(item)).map(getItemBounds));
+  return getRectUnion(items.filter(isSelectableItem).map(getItemBounds));
 }
 
 /** Returns the smallest scale from which `items` can be enlarged again with their shape intact. */

@@ -1,5 +1,4 @@
 /** A mark is an annotation of the user, or one that another app left in the file. */
-import type { EmbeddedAnnotation } from '../pdfContent';
 import {
   ANNOTATION_DEFINITIONS,
   TEXT_MARKUP_DEFINITIONS,
@@ -7,12 +6,11 @@ import {
   type TextMarkupType,
 } from './pageItems';
 
-export type MarkType = AnnotationType | EmbeddedAnnotation['type'];
+export type MarkType = AnnotationType | 'other';
 
 const DEFINITIONS = {
   ...ANNOTATION_DEFINITIONS,
-  freeText: { label: 'Text', icon: 'text' },
-  other: { label: 'Comment', icon: 'notes' },
+  other: { label: 'Attachment', icon: 'notes' },
 } as const;
 
 export const MARK_TYPES = Object.fromEntries(

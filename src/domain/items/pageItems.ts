@@ -1,6 +1,9 @@
 /** The registry of item types. Items are immutable, JSON-serialisable and in page points. */
+import { caret } from './caret';
 import { detachedMark } from './detachedMark';
+import { embeddedEdit } from './embeddedEdit';
 import { formValue } from './formValue';
+import { freeText } from './freeText';
 import { handwrittenInsert } from './handwrittenInsert';
 import { highlight } from './highlight';
 import { image } from './image';
@@ -8,8 +11,11 @@ import { ink } from './ink';
 import type { InferItem } from './ItemDefinition';
 import { outlineEntry } from './outlineEntry';
 import { redaction } from './redaction';
+import { reply } from './reply';
+import { shape } from './shape';
 import { signature } from './signature';
 import { squiggly } from './squiggly';
+import { stamp } from './stamp';
 import { sticky } from './sticky';
 import { strikeout } from './strikeout';
 import { stroke } from './stroke';
@@ -27,6 +33,10 @@ export const ANNOTATION_DEFINITIONS = {
   signature,
   handwrittenInsert,
   detachedMark,
+  shape,
+  caret,
+  freeText,
+  stamp,
 };
 
 /** Keyed by an annotation's `type`, and by any other item's `kind`. */
@@ -39,6 +49,8 @@ export const ITEM_DEFINITIONS = {
   tape,
   outlineEntry,
   redaction,
+  embeddedEdit,
+  reply,
 };
 
 export type TextMarkupType = keyof typeof TEXT_MARKUP_DEFINITIONS;
@@ -60,5 +72,7 @@ export type TextBox = ItemOfType<'textBox'>;
 export type ImageItem = ItemOfType<'image'>;
 export type FormValue = ItemOfType<'formValue'>;
 export type RedactionMark = ItemOfType<'redaction'>;
+export type EmbeddedEdit = ItemOfType<'embeddedEdit'>;
+export type Reply = ItemOfType<'reply'>;
 export type Tape = ItemOfType<'tape'>;
 export type OutlineEntryItem = ItemOfType<'outlineEntry'>;

@@ -11,7 +11,9 @@ export function findRecolorableItems(items: readonly PageItem[]): {
   tool: InkStyle['tool'];
 } {
   const coloredItems = items.filter(
-    (item): item is Extract<PageItem, { color: string }> => getDefinition(item).applyColor !== null,
+    (item): item is Extract<PageItem, { color: string }> =>
+      getDefinition(item).applyColor !== null &&
+      !(item.kind === 'embeddedEdit' && item.markType === 'stamp'),
   );
   const opaqueItems = coloredItems.filter(
     (item) => !isBlendedItem(item) && !isScreenOnlyItem(item),

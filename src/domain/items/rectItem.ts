@@ -24,6 +24,9 @@ export const orientedRectSchema: z.ZodMiniType<OrientedRect> = z.object({
   rotation: rotationSchema,
 });
 
+/** Points in the unit square of an `OrientedRect`'s upright content, which move with it. */
+export const verticesSchema = z.readonly(z.array(z.object({ x: z.number(), y: z.number() })));
+
 export function getMatrixScale(matrix: Matrix): number {
   return Math.hypot(matrix[0], matrix[1]);
 }
@@ -54,4 +57,17 @@ export const RECT_GEOMETRY = {
   }),
   getMinScale: null,
   getGroupId: null,
+};
+
+/** For an item that only adds text to a comment. Its rectangle locates that comment. */
+export const UNDRAWN_RECT_DEFAULTS = {
+  ...RECT_GEOMETRY,
+  isHit: (): boolean => false,
+  isEnclosed: null,
+  getLayer: () => 'objects' as const,
+  listDrawCommands: (): [] => [],
+  getCoverage: () => 'sparse' as const,
+  getNote: ({ rect, noteText }: RectItem & { readonly noteText: string | null }) =>
+    ({ type: 'other', color: null, rects: [rect], quotedText: null, noteText }) as const,
+  getFileId: null,
 };

@@ -65,7 +65,7 @@ export function listPaperDarkRegions(style: PaperStyle | null, geometry: PageGeo
 }
 
 function adaptItemToDarkPaper(item: PageItem): PageItem {
-  if (!('color' in item) || isBlendedItem(item)) return item;
+  if (!('color' in item && item.color !== null) || isBlendedItem(item)) return item;
   const result =
     darkPaperItemsByItem.get(item) ?? recolorItem(item, getDarkPaperInkColor(item.color));
   darkPaperItemsByItem.set(item, result);

@@ -1,10 +1,13 @@
+import { getItemKey } from '../changes/changeSet';
 import { getRectCenter, intersectsRect } from '../geometry/geometry';
 import { invertMatrix, transformPoint } from '../geometry/matrix';
 import { getDisplayedSize, getPageToDisplayMatrix } from '../geometry/pageGeometry';
+import { groupBy } from '../groupBy';
 import { createId } from '../id';
 import { createAnnotationFields, createIconRect } from '../items/annotationFactory';
 import { detachedMark } from '../items/detachedMark';
 import {
+  filterItems,
   getItemBounds,
   getItemNote,
   isAnnotation,
@@ -24,12 +27,20 @@ export class ItemDistributor {
   readonly keptPageItems = new Map<number, PageItem[]>();
   readonly missingMarks: MissingMark[] = [];
   placedCount = 0;
+  private repliesByParentKey = new Map<string, PageItem[]>();
 
   constructor(
     private readonly context: AnchoringContext,
     private readonly oldPageIndexesById: ReadonlyMap<string, number>,
     private readonly canStoreQuotes: boolean,
   ) {}
+
+  /** Call it first. A reply among `items` then goes wherever its parent goes. */
+  addReplies(items: readonly PageItem[]): void {
+    this.repliesByParentKey = groupBy(filterItems(items, 'reply'), (reply) =>
+      getItemKey({ ...reply, id: reply.parentId }),
+    );
+  }
 
   /** Give it the relocations of matched pages first: their ink has priority. */
   async addRelocation(relocation: Relocation): Promise<void> {
@@ -58,14 +69,17 @@ export class ItemDistributor {
       ? item
       : { ...createAnnotationFields(content, [], detachedMark.defaultColor), id: item.id };
     const rects = [createIconRect(geometry, center)];
+    // Storage would take a stamp's `fileId` for a reference.
+    const mark = { ...fields, fileId: undefined };
     this.addPlacement({
       pageIndex,
-      items: [{ ...fields, type: 'detachedMark', rects, quotedText }],
+      items: [{ ...mark, type: 'detachedMark', rects, quotedText }],
     });
   }
 
   /** Items from different pages can have the same ID, if one page was a copy of the other. */
-  addPlacement({ pageIndex, items }: Placement): void {
+  addPlacement({ pageIndex, items: parents }: Placement): void {
+    const items = parents.flatMap((item) => this.includeReplies(item));
     const itemsById = this.newPageItems.get(pageIndex) ?? new Map<string, PageItem>();
     this.newPageItems.set(pageIndex, itemsById);
     const newIds = new Map(
@@ -81,7 +95,13 @@ export class ItemDistributor {
     const pageIndex = this.getOldPageIndex(item);
     const items = this.keptPageItems.get(pageIndex) ?? [];
     this.keptPageItems.set(pageIndex, items);
-    items.push(item);
+    items.push(...this.includeReplies(item));
+  }
+
+  private includeReplies(item: PageItem): PageItem[] {
+    const replies =
+      item.kind === 'embeddedEdit' ? [] : this.repliesByParentKey.get(getItemKey(item));
+    return [item, ...(replies ?? [])];
   }
 
   private getOldPageIndex({ pageId }: PageItem): number {

@@ -1,3 +1,4 @@
+import { findTargetRank } from '../comments/ranks';
 import { filterItems } from '../items/itemOperations';
 import type { PageItem } from '../items/pageItems';
 import { mapConcurrently } from '../mapConcurrently';
@@ -21,6 +22,7 @@ function isOutlineEdit(item: PageItem): boolean {
 }
 
 function followsText(item: PageItem): boolean {
+  if (item.kind === 'reply' || item.kind === 'embeddedEdit') return false;
   return item.kind !== 'formValue' && !isAttachedToPage(item) && !isKeptPageLabel(item);
 }
 
@@ -55,6 +57,7 @@ export async function distributeItems(
     const forms = { old: await sources.readForm('old'), new: await sources.readForm('new') };
     relocations.push(...relocateFormValues(alignment, forms, valuesByPageIndex));
   }
+  distributor.addReplies([...itemsByPageIndex.values()].flat());
   for (const relocation of relocations) await distributor.addRelocation(relocation);
 
   for (const [oldPageIndex, items] of itemsByPageIndex) {
@@ -64,5 +67,10 @@ export async function distributeItems(
       else if (!isOutlineEdit(item) || distributor.keptPageItems.has(oldPageIndex))
         distributor.keepItem(item);
     }
+    // What concerns a comment of the old file needs the old page. A deletion alone does not.
+    const commentItems = items.filter((item) => findTargetRank(item) !== null);
+    const needsPage = commentItems.some((item) => item.kind !== 'embeddedEdit' || !item.isDeleted);
+    if (needsPage || distributor.keptPageItems.has(oldPageIndex))
+      commentItems.forEach((item) => distributor.keepItem(item));
   }
 }

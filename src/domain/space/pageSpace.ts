@@ -36,9 +36,10 @@ export function getMidpoint({ startPt, endPt }: Interval): number {
   return (startPt + endPt) / 2;
 }
 
-/** A form value is in source points, and its widget moves with the PDF. */
+/** A form value, a reply and the edit of an unmoved annotation follow something in the PDF. */
 export function isInPagePoints(item: PageItem): boolean {
-  return item.kind !== 'formValue';
+  if (item.kind === 'embeddedEdit') return item.isMoved;
+  return item.kind !== 'formValue' && item.kind !== 'reply';
 }
 
 /** Returns the bounds of what the user sees of `items`, with one for each line of a text mark. */

@@ -18,6 +18,10 @@ export interface TextBlock {
   readonly rect: OrientedRect;
   /** Empty for a field without a value. */
   readonly text: string;
+  /** Of free text; see `EmbeddedMessage`. */
+  readonly rank?: number;
+  /** True once the user has moved it. Otherwise `rect` is in source points. */
+  readonly isInPagePoints?: boolean;
 }
 
 /** The searchable content of one page. */
@@ -29,6 +33,8 @@ export interface PageText {
   readonly blocks: readonly TextBlock[];
   /** The author and note of each of the file's own annotations that has either. */
   readonly comments: readonly string[];
+  /** The rank of each of `comments`. */
+  readonly commentRanks?: readonly number[];
   readonly annotationCount: number;
   /** True if recognition may find further text on the page. */
   readonly isScan?: boolean;

@@ -1,6 +1,7 @@
-import { getPointBounds, type Point } from '../geometry/geometry';
-import { getDefinition } from '../items/itemOperations';
-import type { PageItem } from '../items/pageItems';
+import { listMarkStrokes, type EmbeddedMark } from '../comments/embeddedMark';
+import { getPointBounds, getRectCenter, intersectsRect, type Point } from '../geometry/geometry';
+import { getDefinition, isItemResizable } from '../items/itemOperations';
+import type { PageItem, Stroke } from '../items/pageItems';
 import type { StrokeIndex } from '../items/StrokeIndex';
 
 /** Uses the nonzero rule, so a loop that overlaps its own start leaves no hole. */
@@ -29,4 +30,29 @@ export function findEnclosedItems(
   return [...strokeIndex.findStrokesInRect(getPointBounds(polygon)), ...objects]
     .filter((item) => getDefinition(item).isEnclosed?.(item, isInside))
     .sort((first, second) => first.zIndex - second.zIndex);
+}
+
+/** Returns what selects `strokes` of `mark`: its edit, unless they are only a part of a drawing. */
+export function selectMarkStrokes(mark: EmbeddedMark, strokes: readonly Stroke[]): PageItem[] {
+  const isPart = mark.annotation.paths && strokes.length < listMarkStrokes(mark).length;
+  return isPart || strokes.length === 0 ? [...strokes] : [mark.edit];
+}
+
+/** Returns the drawings, shapes, texts and stamps of the file that the closed `polygon` selects. */
+export function findEnclosedMarks(
+  marks: readonly EmbeddedMark[],
+  polygon: readonly Point[],
+): PageItem[] {
+  const isInside = (point: Point): boolean => isInsidePolygon(point, polygon);
+  const bounds = getPointBounds(polygon);
+  return marks.flatMap((mark) => {
+    const { annotation, edit } = mark;
+    if (!isItemResizable(edit) || !intersectsRect(edit.rect, bounds)) return [];
+    if (annotation.type === 'stamp' || annotation.frame)
+      return isInside(getRectCenter(edit.rect)) ? edit : [];
+    const strokes = listMarkStrokes(mark).filter((item) =>
+      getDefinition(item).isEnclosed?.(item, isInside),
+    );
+    return selectMarkStrokes(mark, strokes);
+  });
 }

@@ -11,7 +11,7 @@ import type { Editor } from '../Editor';
 import { collectItems, copyItemsToPage } from './itemTransfer';
 import type { ChangeSet } from '../../domain/changes/changeSet';
 import type { Drag } from '../tools/InputHandler';
-import { isGroupItem, isStroke, transformItem } from '../../domain/items/itemOperations';
+import { isSelectableItem, isStroke, transformItem } from '../../domain/items/itemOperations';
 
 const MIN_DRAG_DISTANCE_DP = 4;
 
@@ -56,7 +56,7 @@ export class SelectionDrag implements Drag {
   end(): ChangeSet | undefined {
     if (!this.hasMoved) return undefined;
     const items = this.transferToTargetPage() ?? this.transformOnSourcePage();
-    this.editor.selection.selectItems(items.filter((item) => !isGroupItem(item)));
+    this.editor.selection.selectItems(items.filter(isSelectableItem));
     this.editor.viewport.focusPage(this.editor.model.getPageIndex(items[0].pageId));
     return this.replaceDisplayedItems(items);
   }
@@ -89,6 +89,8 @@ export class SelectionDrag implements Drag {
     const { editor, startPointer, latestPointer } = this;
     const content = editor.model.contents.getContent(latestPointer.pageId);
     if (this.fixedCorner || latestPointer.pageId === startPointer.pageId || !content) return null;
+    // An annotation of the file belongs to its page.
+    if (this.items.some(({ kind }) => kind === 'embeddedEdit')) return null;
     const center = transformPoint(this.matrix, getRectCenter(this.bounds));
     const screenRect = editor.viewport.mapRectToScreen(startPointer.pageIndex, {
       ...center,

@@ -1,6 +1,11 @@
 /** Copies items between pages, for dragging, pasting and duplicating. */
 import type { Point } from '../../domain/geometry/geometry';
-import { getItemGroupId, isGroupItem, mapItemReferences } from '../../domain/items/itemOperations';
+import {
+  filterItems,
+  getItemGroupId,
+  isGroupItem,
+  mapItemReferences,
+} from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { copyItems, type ItemGroup } from '../../domain/items/itemTransform';
 import type { Editor } from '../Editor';
@@ -10,19 +15,20 @@ export interface TransferredItems extends ItemGroup {
   readonly documentId: string;
 }
 
-/** Includes the ink annotations of the strokes, so that their notes are copied too. */
+/** Includes the ink annotations of the strokes, and any replies, so that notes are copied too. */
 export function collectItems(
   { model, viewport }: Editor,
-  items: readonly PageItem[],
+  selectedItems: readonly PageItem[],
 ): TransferredItems {
-  const { pageId } = items[0];
+  const { pageId } = selectedItems[0];
+  const objects = model.contents.getContent(pageId)?.objects ?? [];
+  const items = model.embeddedMarks.expandItems(selectedItems);
   const annotationIds = new Set(items.map(getItemGroupId));
-  const annotations = model.contents
-    .getContent(pageId)
-    ?.objects.filter(({ id }) => annotationIds.has(id));
+  items.push(...objects.filter((item) => isGroupItem(item) && annotationIds.has(item.id)));
+  const ids = new Set(items.map(({ id }) => id));
   return {
     documentId: model.documentId,
-    items: [...items, ...(annotations ?? [])],
+    items: [...items, ...filterItems(objects, 'reply').filter(({ parentId }) => ids.has(parentId))],
     rotation: viewport.getPageGeometry(model.getPageIndex(pageId)).rotation,
   };
 }

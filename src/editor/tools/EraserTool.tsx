@@ -88,10 +88,11 @@ export class EraserTool implements ToolbarTool {
         const content = this.model.contents.getContent(pageId);
         if (!content) return [];
         const segment = { start: start.mapToPage(pageIndex), end: end.mapToPage(pageIndex) };
-        return eraseAlongSegment(content.strokeIndex, segment, {
-          ...options,
-          radiusPt: radiusDp / scale,
-        });
+        return [content.strokeIndex, this.model.embeddedMarks.getStrokeIndex(pageId) ?? []]
+          .flat()
+          .map((index) =>
+            eraseAlongSegment(index, segment, { ...options, radiusPt: radiusDp / scale }),
+          );
       }),
     );
   }

@@ -3,6 +3,7 @@ import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type {
   EmbeddedAnnotation,
   OutlineItem,
+  PageAnnotation,
   PageGraphic,
   PdfLink,
 } from '../../domain/pdfContent';
@@ -54,6 +55,18 @@ export interface ReadMethods {
   renderTile(parameters: TileRequest): Promise<EncodedImage>;
   /** Renders the whole page as displayed, with its rotation, as JPEG or PNG. */
   renderThumbnail(parameters: { pageIndex: number; maxSidePx: number }): Promise<EncodedImage>;
+  /** Like `renderThumbnail`, without the comments that have `hiddenRanks`. */
+  renderEditedThumbnail(parameters: {
+    pageIndex: number;
+    maxSidePx: number;
+    hiddenRanks: readonly number[];
+  }): Promise<EncodedImage>;
+  /** Renders one comment in the bounds of its rectangles, as a PNG with transparency. */
+  renderAnnotation(parameters: {
+    pageIndex: number;
+    rank: number;
+    maxSidePx: number;
+  }): Promise<EncodedImage>;
   /** The base64 of the page's fingerprint, by which versions of a page without text are matched. */
   renderFingerprint(parameters: { pageIndex: number }): string;
   /** The text of a page that fails is `FAILED_PAGE_TEXT`. */
@@ -66,6 +79,7 @@ export interface ReadMethods {
   getPageLabels(parameters: null): string[] | null;
   getLinks(parameters: { pageIndex: number }): PdfLink[];
   getEmbeddedAnnotations(parameters: PageRange): EmbeddedAnnotation[];
+  getPageAnnotations(parameters: { pageIndex: number }): PageAnnotation[];
 }
 
 type ReadMethod = keyof ReadMethods;
@@ -102,6 +116,8 @@ export const READ_METHODS = {
     priority: 'visible',
     worker: 'render',
   },
+  renderEditedThumbnail: { priority: 'thumbnail', worker: 'render' },
+  renderAnnotation: { priority: 'visible', worker: 'render' },
   renderFingerprint: { argumentNames: PAGE_ARGUMENTS, priority: 'prefetch', worker: 'render' },
   extractPageTexts: { argumentNames: RANGE_ARGUMENTS, priority: 'visible', worker: 'background' },
   getTextLayout: { argumentNames: PAGE_ARGUMENTS, priority: 'visible', worker: 'render' },
@@ -114,6 +130,7 @@ export const READ_METHODS = {
     priority: 'visible',
     worker: 'background',
   },
+  getPageAnnotations: { argumentNames: PAGE_ARGUMENTS, priority: 'prefetch', worker: 'render' },
 } as const satisfies { [Method in ReadMethod]: ReadMethodOptions<keyof ReadParameters<Method>> };
 
 type PickValues<Values, Names extends readonly unknown[]> = {

@@ -1,5 +1,7 @@
 import type { PageItem } from '../../domain/items/pageItems';
 import type { VersionName, VersionPair } from '../../domain/revisions/alignment/VersionPair';
+import type { Placement } from '../../domain/revisions/anchoring/AnchoringContext';
+import type { CommentRequest } from '../../domain/revisions/relocateComments';
 import type { UpdatePlan, UpdateRequest, UpdateSources } from '../../domain/revisions/updatePlan';
 
 /** Each message holds a few pages at most, so that none occupies the app's thread for long. */
@@ -16,4 +18,8 @@ export interface RevisionMethods {
     parameters: { readonly request: UpdateRequest; readonly pageCounts: VersionPair<number> },
     callbacks: RevisionCallbacks,
   ): Promise<UpdatePlan>;
+  relocateComments(
+    parameters: { readonly request: CommentRequest; readonly pageCounts: VersionPair<number> },
+    callbacks: Pick<RevisionCallbacks, 'readTexts' | 'readFingerprint' | 'readPage'>,
+  ): Promise<Placement[]>;
 }

@@ -25,6 +25,8 @@ export interface TileRequest {
   /** Integer pixels from the top left of the page at `pixelsPerPoint`. */
   readonly pixelRect: Rect;
   readonly widgetOverride?: WidgetOverride;
+  /** The comments to leave out. */
+  readonly hiddenRanks?: readonly number[];
 }
 
 export interface EncodedImage {

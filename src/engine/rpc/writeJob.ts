@@ -59,6 +59,8 @@ export interface AnnotatedJob {
   readonly mode: 'notes' | 'flattened' | 'print';
   /** Without it, a job that would remove a digital signature fails with SIGNATURE_AT_RISK. */
   readonly canRemoveSignatures?: boolean;
+  /** The author of the user's comments. */
+  readonly userName?: string | null;
   /** Only the pages that have items or space. */
   readonly pages: readonly AnnotatedExportPage[];
   /** Written as invisible text. `pageIndex` is in the file. */

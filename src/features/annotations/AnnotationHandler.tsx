@@ -3,13 +3,11 @@ import type { ReactNode } from 'react';
 import type { PagePointer } from '../../canvas/input/pagePointer';
 import { SelectionDrag } from '../../editor/selection/SelectionDrag';
 import { getRectUnion, inflateRect, type Rect } from '../../domain/geometry/geometry';
-import type { Annotation } from '../../domain/items/pageItems';
 import { PAGE_ACCENT_COLOR } from '../../ui/theme/tokens';
 import { AnnotationMenu } from './AnnotationMenu';
 import type { AnnotationStore } from './AnnotationStore';
-import { isAnnotation, isIconAnnotation } from '../../domain/items/itemOperations';
-import { hasHiddenText, type CommentCache } from './CommentCache';
-import { CommentPopover } from './CommentPopover';
+import { getItemBounds, isAnnotation, isItemMovable } from '../../domain/items/itemOperations';
+import { isIconMark, type MarkItem } from './listTappedMarks';
 import { MarkTapCycle } from './MarkTapCycle';
 import type { PageLayerName, RenderedPage } from '../../canvas/scene/PageOverlay';
 import {
@@ -30,35 +28,33 @@ function renderFrame(rects: readonly Rect[], scale: number): ReactNode {
   );
 }
 
-/** Activates a tapped annotation or comment, and drags sticky notes and insert markers. */
+/** Activates a tapped mark, and drags sticky notes and insert markers. */
 export class AnnotationHandler implements InputHandler {
   readonly priority = INPUT_PRIORITY.annotation;
   private readonly tapCycle: MarkTapCycle;
 
   constructor(
     private readonly annotations: AnnotationStore,
-    private readonly comments: CommentCache,
     private readonly openNotebook: (notebookId: string) => void,
   ) {
-    this.tapCycle = new MarkTapCycle(annotations, comments);
+    this.tapCycle = new MarkTapCycle(annotations);
   }
 
   get dragTargets(): DragTarget[] {
     const { tools, viewport, model } = this.annotations.editor;
     if (tools.activeTool.targets?.annotations !== 'drag' || !viewport.isIdle) return [];
-    return viewport.listPageIndexes().flatMap((pageIndex) =>
-      (model.contents.getContent(model.pages[pageIndex].id)?.objects ?? [])
-        .filter(isAnnotation)
-        .filter(isIconAnnotation)
-        .map((annotation) => ({
+    return viewport.listPageIndexes().flatMap((pageIndex) => {
+      const pageId = model.pages[pageIndex].id;
+      const annotations = model.contents.getContent(pageId)?.objects.filter(isAnnotation) ?? [];
+      const marginPt = ICON_DRAG_MARGIN_DP / viewport.getPageScale(pageIndex);
+      return [...annotations, ...model.embeddedMarks.getMarks(pageId).map(({ edit }) => edit)]
+        .filter((mark) => isIconMark(mark) && isItemMovable(mark))
+        .map((mark) => ({
           pageIndex,
-          rect: inflateRect(
-            annotation.rects[0],
-            ICON_DRAG_MARGIN_DP / viewport.getPageScale(pageIndex),
-          ),
-          beginDrag: (pointer) => this.beginIconDrag(annotation, pointer),
-        })),
-    );
+          rect: inflateRect(getItemBounds(mark), marginPt),
+          beginDrag: (pointer) => this.beginIconDrag(mark, pointer),
+        }));
+    });
   }
 
   handleTap(pointer: PagePointer): boolean {
@@ -76,47 +72,34 @@ export class AnnotationHandler implements InputHandler {
   }
 
   renderPageLayer(layer: PageLayerName, page: RenderedPage): ReactNode {
-    const { pageId, pageIndex, content, scale } = page;
+    const { pageId, scale } = page;
     if (layer !== 'selection') return null;
-    const { activeAnnotation, activeComments, noteEditAnnotation, editor } = this.annotations;
-    if (noteEditAnnotation?.pageId === pageId && !content.getItem(noteEditAnnotation.id))
-      return <ItemsNode items={[noteEditAnnotation]} page={page} />;
-    if (activeComments.at(0)?.pageIndex === pageIndex)
-      return renderFrame(
-        activeComments.flatMap(({ rects }) => rects),
-        scale,
-      );
-    if (activeAnnotation?.pageId !== pageId || editor.selection.frame) return null;
-    return renderFrame(activeAnnotation.rects, scale);
+    const { activeThread, noteEdit, editor } = this.annotations;
+    const unstoredItem = noteEdit?.unstoredItem;
+    if (unstoredItem?.pageId === pageId) return <ItemsNode items={[unstoredItem]} page={page} />;
+    if (activeThread?.item.pageId !== pageId || editor.selection.frame) return null;
+    return renderFrame(activeThread.rects, scale);
   }
 
   renderControls(): ReactNode {
-    const { activeAnnotation, activeComments, noteEditAnnotation, editor } = this.annotations;
-    const comments = activeComments.filter(hasHiddenText);
-    if (comments.length > 0) {
-      return (
-        <CommentPopover
-          viewport={editor.viewport}
-          comments={comments}
-          onClose={() => this.annotations.activateAnnotation(null)}
-        />
-      );
-    }
-    if (!activeAnnotation || noteEditAnnotation || editor.selection.isDragging) return null;
+    const { annotations } = this;
+    const { activeThread, isThreadOpen, noteEdit, editor } = annotations;
+    if (!activeThread || isThreadOpen || noteEdit?.isActive || editor.selection.isDragging)
+      return null;
     return (
       <AnnotationMenu
-        annotations={this.annotations}
-        annotation={activeAnnotation}
+        annotations={annotations}
+        thread={activeThread}
         onOpenNotebook={this.openNotebook}
       />
     );
   }
 
-  private beginIconDrag(annotation: Annotation, start: PagePointer): Drag {
+  private beginIconDrag(annotation: MarkItem, start: PagePointer): Drag {
     const { editor } = this.annotations;
-    if (this.annotations.activeAnnotation?.id !== annotation.id) this.tapCycle.resetCycle();
+    if (this.annotations.activeThread?.item.id !== annotation.id) this.tapCycle.resetCycle();
     this.annotations.activateAnnotation(annotation);
-    const drag = new SelectionDrag(editor, start, annotation.rects[0], null);
+    const drag = new SelectionDrag(editor, start, getItemBounds(annotation), null);
     return {
       move: (pointer) => drag.move(pointer),
       end: () => {

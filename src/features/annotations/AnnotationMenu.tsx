@@ -1,90 +1,135 @@
+import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Thread } from '../../domain/comments/threads';
 import { getRectUnion } from '../../domain/geometry/geometry';
-import type { Annotation } from '../../domain/items/pageItems';
-import { Button, IconButton, spacing, Text } from '../../ui';
-import { SelectionMenu } from '../../editor/SelectionMenu';
-import type { AnnotationStore } from './AnnotationStore';
+import { isAnnotation } from '../../domain/items/itemOperations';
 import { MARK_TYPES } from '../../domain/items/markTypes';
+import { SelectionMenu } from '../../editor/SelectionMenu';
+import { Button, formatCount, Icon, IconButton, spacing, Text } from '../../ui';
 import { ColorButton } from '../../ui/components/ColorButton';
+import type { AnnotationStore } from './AnnotationStore';
+import { isNoteEditable } from './NoteEdit';
 
 /** As many as fit beside the note and delete buttons at 360 dp. */
 const MENU_COLOR_COUNT = 5;
 
-interface AnnotationMenuProps {
+interface ThreadProps {
   readonly annotations: AnnotationStore;
-  readonly annotation: Annotation;
-  readonly onOpenNotebook: (notebookId: string) => void;
+  readonly thread: Thread;
 }
 
-export function AnnotationMenu({
-  annotations,
-  annotation,
+function getNoteLabel({ type, noteText }: Thread): string {
+  if (type === 'freeText') return 'Edit text';
+  return noteText === null ? 'Add note' : 'Edit note';
+}
+
+/** The user's own mark offers no reply until it has a note, so that marking text stays plain. */
+function NotePreview({ annotations, thread }: ThreadProps): ReactNode {
+  const { item, type, noteText, author, replies, isResolved, isLocked } = thread;
+  const text = type === 'freeText' ? null : noteText;
+  if (author === undefined && text === null && replies.length === 0) return null;
+  const status = [
+    replies.length > 0 && formatCount(replies.length, 'reply', 'replies'),
+    isResolved && 'Resolved',
+    isLocked && 'Locked',
+  ];
+  const caption = [author, ...status].filter(Boolean).join(' · ');
+  return (
+    <View style={styles.preview}>
+      {isLocked && <Icon name="lock" color="textMuted" size={18} />}
+      <View style={styles.texts}>
+        {(caption !== '' || text === null) && (
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {caption || MARK_TYPES[type].label}
+          </Text>
+        )}
+        {text !== null && <Text numberOfLines={4}>{text}</Text>}
+      </View>
+      <IconButton
+        icon="reply"
+        label="Reply"
+        color="accent"
+        onPress={() => annotations.openThread(item)}
+      />
+    </View>
+  );
+}
+
+export const AnnotationMenu = observer(function AnnotationMenu({
   onOpenNotebook,
-}: AnnotationMenuProps): ReactNode {
+  ...props
+}: ThreadProps & { readonly onOpenNotebook: (notebookId: string) => void }): ReactNode {
+  const { annotations, thread } = props;
   const { editor } = annotations;
-  const { type, pageId, rects, noteText } = annotation;
-
-  const deleteAnnotation = (): void => annotations.deleteAnnotation(annotation);
-
+  const { item, type, rects, quotedText, isLocked } = thread;
+  const deleteThread = (): void => annotations.deleteThread(thread);
   return (
     <SelectionMenu
       viewport={editor.viewport}
-      pageIndex={editor.model.getPageIndex(pageId)}
+      pageIndex={editor.model.getPageIndex(item.pageId)}
       rect={getRectUnion(rects)}
       label={`${MARK_TYPES[type].label} options`}
-      onDelete={deleteAnnotation}
+      onDelete={isLocked ? undefined : deleteThread}
     >
       <View style={styles.column}>
         {type === 'detachedMark' && (
-          <Text variant="caption" color="textMuted" numberOfLines={5} style={styles.note}>
+          <Text variant="caption" color="textMuted" numberOfLines={5} style={styles.quote}>
             {MARK_TYPES[type].label}
-            {annotation.quotedText && `: “${annotation.quotedText}”`}
+            {quotedText && `: “${quotedText}”`}
           </Text>
         )}
-        {noteText !== null && (
-          <Text numberOfLines={4} style={styles.note}>
-            {noteText}
-          </Text>
-        )}
-        {type === 'handwrittenInsert' && (
+        <NotePreview {...props} />
+        {isAnnotation(item) && item.type === 'handwrittenInsert' && (
           <Button
             icon="notebook"
             label="Open notebook"
-            onPress={() => onOpenNotebook(annotation.linkedNotebookId)}
+            onPress={() => onOpenNotebook(item.linkedNotebookId)}
             style={styles.openButton}
           />
         )}
-        <View style={styles.row}>
-          {annotations
-            .getPalette(annotation)
-            .slice(0, MENU_COLOR_COUNT)
-            .map(({ name, color }) => (
-              <ColorButton
-                key={color}
-                name={name}
-                color={color}
-                isActive={color === annotation.color}
-                onPress={() => annotations.recolorAnnotation(annotation, color)}
+        {!isLocked && (
+          <View style={styles.row}>
+            {annotations
+              .getPalette(thread)
+              .slice(0, MENU_COLOR_COUNT)
+              .map(({ name, color }) => (
+                <ColorButton
+                  key={color}
+                  name={name}
+                  color={color}
+                  isActive={color === thread.color}
+                  onPress={() => annotations.recolorThread(thread, color)}
+                />
+              ))}
+            {isNoteEditable(thread) && (
+              <Button
+                variant="plain"
+                label={getNoteLabel(thread)}
+                onPress={() => annotations.beginNoteEdit(thread)}
+                style={styles.noteButton}
               />
-            ))}
-          <Button
-            variant="plain"
-            label={noteText === null ? 'Add note' : 'Edit note'}
-            onPress={() => annotations.beginNoteEdit(annotation)}
-            style={styles.noteButton}
-          />
-          <IconButton icon="trash" label="Delete" color="danger" onPress={deleteAnnotation} />
-        </View>
+            )}
+            <IconButton icon="trash" label="Delete" color="danger" onPress={deleteThread} />
+          </View>
+        )}
       </View>
     </SelectionMenu>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  note: { maxWidth: 340, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  quote: { maxWidth: 340, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  preview: {
+    maxWidth: 352,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   openButton: { margin: spacing.xs },
   noteButton: { paddingHorizontal: spacing.sm },
 });

@@ -1,8 +1,10 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createPolylineStroke } from '../../../test/fixtures/marks';
 import { createTestStorage } from '../../../test/support/testStorage';
 import type { Editor } from '../../editor/Editor';
 import { ItemSelection } from '../../editor/ItemSelection';
+import { READ_TOOL } from '../../editor/tools/readTool';
+import { listThreads } from '../../domain/comments/threads';
 import { DocumentModel } from '../../documents/DocumentModel';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../domain/paper';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
@@ -18,9 +20,13 @@ async function openMarkedPdf() {
   const { storage, addPdf } = await createTestStorage();
   const { id } = await addPdf(Buffer.from('%PDF'));
   const model = new DocumentModel(id, await storage.pages.listPages(id), storage.items);
-  const editor = { model, selection: new ItemSelection(model) } as Editor;
+  const editor = {
+    model,
+    selection: new ItemSelection(model),
+    tools: { activeTool: READ_TOOL },
+  } as unknown as Editor;
   const store = new AnnotationStore(editor, storage.settings);
-  store.startInkGrouping();
+  store.startChangeRules();
   const pageId = model.pages[0].id;
   const content = await model.contents.loadContent(pageId);
   const addMarkup = (type: 'highlight' | 'underline', rect) =>
@@ -31,11 +37,11 @@ async function openMarkedPdf() {
 it('stores a sticky note only while it has text', async () => {
   const { store, content, pageId, model } = await openMarkedPdf();
   await store.beginStickyNote(pageId, WORD);
-  store.setNoteText(' ');
+  store.noteEdit!.setText(' ');
   store.endNoteEdit();
   expect([content.objects, model.canUndo]).toEqual([[], false]);
   await store.beginStickyNote(pageId, WORD);
-  for (const text of ['a', '', 'check']) store.setNoteText(text);
+  for (const text of ['a', '', 'check']) store.noteEdit!.setText(text);
   store.endNoteEdit();
   expect(content.objects).toMatchObject([{ type: 'sticky', noteText: 'check' }]);
   model.undo();
@@ -47,30 +53,41 @@ it('marks no text twice in one style, and keeps the note of a contained mark', a
   for (const rect of [WORD, WORD, LINE, WORD]) await addMarkup('highlight', rect);
   expect(content.objects).toMatchObject([{ rects: [LINE] }]);
   store.setLastColor('highlight', '#00ff00');
-  store.beginNoteEdit(await addMarkup('highlight', LINE));
-  store.setNoteText('check');
+  await addMarkup('highlight', LINE);
+  store.beginNoteEdit(store.activeThread!);
+  store.noteEdit!.setText('check');
   expect(content.objects).toMatchObject([{ color: '#00ff00' }]);
   await addMarkup('highlight', { ...LINE, width: 400 });
   expect(content.objects).toMatchObject([{ noteText: 'check' }, { noteText: null }]);
 });
 
 it('activates overlapping marks and a comment in sequence, and then leaves the tap unhandled', async () => {
-  const { store, pageId, addMarkup } = await openMarkedPdf();
+  const { store, pageId, model, addMarkup } = await openMarkedPdf();
   await addMarkup('highlight', LINE);
   await addMarkup('underline', LINE);
   const comments = [
-    { type: 'highlight', rects: [WORD], noteText: 'Why?' } as unknown as EmbeddedAnnotation,
+    {
+      type: 'highlight',
+      rects: [WORD],
+      noteText: 'Why?',
+      rank: 0,
+      replies: [],
+    } as unknown as EmbeddedAnnotation,
   ];
-  const cycle = new MarkTapCycle(store, { getComments: () => comments });
+  model.embeddedMarks.setSource({
+    getPageAnnotations: async () => comments,
+    renderAnnotation: vi.fn(),
+  });
+  await model.embeddedMarks.loadPage(pageId);
+  const cycle = new MarkTapCycle(store);
   const outcomes = Array.from({ length: 5 }, () => {
     const isHandled = cycle.handleTap({
       pageId,
-      pageIndex: 0,
       point: { x: 110, y: 105 },
       scale: 1,
       pointerType: 'touch',
     });
-    return isHandled && (store.activeAnnotation?.type ?? store.activeComments[0].noteText);
+    return isHandled && (store.activeThread!.noteText ?? store.activeThread!.type);
   });
   expect(outcomes).toEqual(['underline', 'highlight', 'Why?', false, 'underline']);
 });
@@ -81,8 +98,8 @@ it('converts the note of an erased drawing into a sticky note, in the same undo 
     added: [createPolylineStroke([WORD, { x: 150, y: 150 }], { pageId })],
     removed: [],
   });
-  store.beginNoteEdit(content.objects.filter((item) => item.kind === 'annotation')[0]);
-  store.setNoteText('check');
+  store.beginNoteEdit(listThreads(content.objects, [])[0]);
+  store.noteEdit!.setText('check');
   model.applyChange({ added: [], removed: content.strokeIndex.listStrokes() });
   expect(content.objects).toMatchObject([{ type: 'sticky', noteText: 'check' }]);
   model.undo();

@@ -1,15 +1,26 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import type { Editor } from '../../editor/Editor';
+import { isMarkSelected } from '../../editor/selection/isMarkSelected';
+import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import type { NoteEntry } from '../../documents/notes/noteEntry';
+import {
+  createReply,
+  hasReplies,
+  listThreads,
+  type Message,
+  type Thread,
+} from '../../domain/comments/threads';
 import type { OrientedRect } from '../../domain/geometry/pageGeometry';
 import { createId } from '../../domain/id';
 import {
   ANNOTATION_DEFINITIONS,
   type Annotation,
   type AnnotationType,
+  type PageItem,
+  type Reply,
   type Stroke,
   type TextMarkupType,
 } from '../../domain/items/pageItems';
-import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { SETTINGS } from '../../domain/settings';
 import type { Unsubscribe } from '../../domain/task';
 import { getQuotedText } from '../../domain/text/textSelection';
@@ -18,68 +29,64 @@ import { INK_COLORS } from '../../editor/inkColors';
 import type { TextSelectionStore } from '../../editor/textSelection/TextSelectionStore';
 import { createAnnotationFields } from '../../domain/items/annotationFactory';
 import {
-  getDefinition,
   isAnnotation,
   isItemMovable,
+  isStroke,
   recolorItem,
 } from '../../domain/items/itemOperations';
 import { isTextMarkupType } from '../../domain/items/markTypes';
 import { deriveInkGrouping } from './inkGrouping';
+import { isNoteEditable, NoteEdit } from './NoteEdit';
+import { removeOrphanedReplies } from './removeOrphanedReplies';
 import { planMarkupChange } from './repeatedMarkup';
 
-type AnnotationRef = Pick<Annotation, 'id' | 'pageId'>;
+type ItemRef = Pick<PageItem, 'id' | 'pageId'>;
 type Palette = typeof INK_COLORS.pen;
 /** The fields that depend on the type. */
 type TypeFields<Item = Annotation> = Item extends Annotation
   ? Omit<Item, Exclude<keyof Annotation, 'type'>>
   : never;
 
-function isStorable(annotation: Annotation): boolean {
-  return annotation.noteText !== null || !getDefinition(annotation).requiresNote;
-}
-
-/** Creates and edits the annotations of one PDF. Every edit is one undoable change. */
+/** Creates and edits the marks of one PDF, the user's and the file's. Every edit is one undoable change. */
 export class AnnotationStore {
-  /** Other apps' marks, on one page, that are framed instead of an annotation. */
-  activeComments: readonly EmbeddedAnnotation[] = [];
-  /** An annotation that cannot be moved. A movable one is active by being `editor.selection`. */
-  private activeRef: AnnotationRef | null = null;
-  private noteEdit: { readonly annotation: Annotation; readonly mergeKey: string } | null = null;
+  noteEdit: NoteEdit | null = null;
+  /** Unsent texts, by `getItemKey` of their thread. */
+  readonly replyDrafts = new Map<string, string>();
+  /** A mark that is only framed. A movable one is active by being `editor.selection`. */
+  private activeRef: ItemRef | null = null;
+  private isThreadRequested = false;
 
   constructor(
     readonly editor: Editor,
     private readonly settings: SettingsRepository,
   ) {
-    makeAutoObservable<this, 'settings' | 'activeRef' | 'noteEdit'>(this, {
+    makeAutoObservable<this, 'settings' | 'activeRef'>(this, {
       editor: false,
       settings: false,
-      activeComments: observableRef,
+      replyDrafts: false,
       activeRef: observableRef,
       noteEdit: observableRef,
     });
   }
 
-  /** The annotation whose menu is shown. */
-  get activeAnnotation(): Annotation | null {
-    return this.findAnnotation(this.editor.selection.items.at(0) ?? this.activeRef);
+  /** The mark whose menu or thread is shown. */
+  get activeThread(): Thread | null {
+    const selectedItem = this.editor.selection.items.at(0);
+    if (!selectedItem) return this.findThread(this.activeRef);
+    return isMarkSelected(this.editor) ? this.findThread(selectedItem) : null;
   }
 
-  get hasActiveMark(): boolean {
-    return this.activeAnnotation !== null || this.activeComments.length > 0;
+  /** Whether the active mark shows its thread instead of its menu. */
+  get isThreadOpen(): boolean {
+    return this.isThreadRequested && this.activeThread !== null;
   }
 
-  /** A sticky note is on its page only while it has text. */
-  get noteEditAnnotation(): Annotation | null {
-    const annotation = this.noteEdit?.annotation ?? null;
-    const requiresNote = annotation !== null && getDefinition(annotation).requiresNote;
-    return (
-      this.findAnnotation(annotation) ?? (requiresNote ? { ...annotation, noteText: null } : null)
-    );
-  }
-
-  startInkGrouping(): Unsubscribe {
+  startChangeRules(): Unsubscribe {
     const { model } = this.editor;
-    return model.addChangeRule((change) => deriveInkGrouping(model, change));
+    const unsubscribers = [deriveInkGrouping, removeOrphanedReplies].map((deriveChange) =>
+      model.addChangeRule((change) => deriveChange(model, change)),
+    );
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
   getLastColor(type: AnnotationType): string {
@@ -96,22 +103,49 @@ export class AnnotationStore {
     return INK_COLORS[ANNOTATION_DEFINITIONS[type].palette];
   }
 
-  getPalette(annotation: Annotation): Palette {
-    const tool = this.listStrokes(annotation).at(0)?.tool;
-    return tool ? INK_COLORS[tool] : this.getTypePalette(annotation.type);
+  /** Empty for a mark that cannot be recoloured. */
+  getPalette({ item, type }: Thread): Palette {
+    const items = [
+      ...this.editor.model.embeddedMarks.expandItems([item]),
+      ...this.listStrokes(item),
+    ];
+    if (type === 'other' || type === 'stamp' || items[0].kind !== 'annotation') return [];
+    const tool = items.find(isStroke)?.tool;
+    return tool ? INK_COLORS[tool] : this.getTypePalette(type);
   }
 
-  activateAnnotation(annotation: Annotation | null): void {
-    const isMovable = annotation !== null && isItemMovable(annotation);
-    if (this.activeComments.length > 0) this.activeComments = [];
-    this.activeRef = isMovable ? null : annotation;
-    if (isMovable) this.editor.selection.selectItems([annotation]);
-    else if (this.editor.selection.items.some(isAnnotation)) this.editor.selection.clear();
+  /** An open thread changes to that of `item`. */
+  activateAnnotation(item: PageItem | null): void {
+    const { selection } = this.editor;
+    this.isThreadRequested = item !== null && this.isThreadOpen;
+    const isMovable = item !== null && isItemMovable(item);
+    this.activeRef = isMovable ? null : item;
+    if (isMovable) selection.selectItems([item]);
+    else if (isMarkSelected(this.editor)) selection.clear();
   }
 
-  activateComments(comments: readonly EmbeddedAnnotation[]): void {
-    this.activateAnnotation(null);
-    this.activeComments = comments;
+  openThread(item: ItemRef): void {
+    this.editor.selection.clear();
+    this.activeRef = item;
+    this.isThreadRequested = true;
+  }
+
+  /** Scrolls to `entry`, and opens its thread once its page is loaded. */
+  async revealThread(
+    { navigation }: Pick<ReaderContext, 'navigation'>,
+    entry: NoteEntry,
+  ): Promise<void> {
+    const { model, tools } = this.editor;
+    const { item, pageIndex, rects } = entry;
+    await Promise.all([
+      navigation.revealRect(pageIndex, rects[0]),
+      model.contents.loadContent(item.pageId),
+      model.embeddedMarks.loadPage(item.pageId),
+    ]);
+    runInAction(() => {
+      tools.selectTool(tools.read);
+      this.openThread(item);
+    });
   }
 
   /** Adds an annotation in its type's last colour, and activates it. */
@@ -127,10 +161,15 @@ export class AnnotationStore {
       ...createAnnotationFields(content, rects, this.getLastColor(fields.type)),
       ...fields,
     };
+    // Marking text again must neither recolour nor absorb what someone else has said.
+    const ownAnnotations = content.objects
+      .filter(isAnnotation)
+      .filter(({ id, author }) => author === undefined && !hasReplies(content.objects, id));
     const { change, annotation } = isTextMarkupType(newAnnotation.type)
-      ? planMarkupChange(content.objects.filter(isAnnotation), newAnnotation)
+      ? planMarkupChange(ownAnnotations, newAnnotation)
       : { change: { added: [newAnnotation], removed: [] }, annotation: newAnnotation };
     model.applyChange(change, mergeKey);
+    this.activateAnnotation(null);
     this.activateAnnotation(annotation);
     return annotation;
   }
@@ -146,62 +185,68 @@ export class AnnotationStore {
     Promise.all(annotations).catch(this.editor.reportError);
   }
 
-  recolorAnnotation(annotation: Annotation, color: string): void {
-    const strokes = this.listStrokes(annotation);
-    const added = [{ ...annotation, updatedAt: Date.now() }, ...strokes].map((item) =>
-      recolorItem(item, color),
+  recolorThread({ item }: Thread, color: string): void {
+    const strokes = this.listStrokes(item);
+    const added = [{ ...item, updatedAt: Date.now() }, ...strokes].map((other) =>
+      recolorItem(other, color),
     );
-    this.editor.model.applyChange({ removed: [annotation, ...strokes], added });
-    this.setLastColor(annotation.type, color);
+    this.editor.model.applyChange({ removed: [item, ...strokes], added });
+    if (isAnnotation(item)) this.setLastColor(item.type, color);
   }
 
-  deleteAnnotation(annotation: Annotation): void {
+  deleteThread({ item }: Thread): void {
     this.activateAnnotation(null);
-    this.editor.model.applyChange({
-      removed: [annotation, ...this.listStrokes(annotation)],
-      added: [],
-    });
+    this.editor.model.applyChange({ removed: [item, ...this.listStrokes(item)], added: [] });
+  }
+
+  addReply(thread: Thread, content: Pick<Reply, 'noteText' | 'state'>): void {
+    const userName = this.settings.getSetting(SETTINGS.userName);
+    const reply = createReply(thread, content, userName, this.listObjects(thread.item.pageId));
+    this.editor.model.applyChange({ added: [reply], removed: [] });
+  }
+
+  deleteReply({ item }: Message): void {
+    this.editor.model.applyChange({ removed: [item], added: [] });
   }
 
   async beginStickyNote(pageId: string, rect: OrientedRect): Promise<void> {
     const content = await this.editor.model.contents.loadContent(pageId);
     const fields = createAnnotationFields(content, [rect], this.getLastColor('sticky'));
-    this.beginNoteEdit({ ...fields, type: 'sticky' });
+    this.beginNoteEdit(listThreads([{ ...fields, type: 'sticky' }], [])[0]);
   }
 
-  /** Everything typed until `endNoteEdit` is one undo step. */
-  beginNoteEdit(annotation: Annotation): void {
-    this.noteEdit = { annotation, mergeKey: `note/${annotation.id}/${Date.now()}` };
-  }
-
-  setNoteText(text: string): void {
-    const annotation = this.noteEditAnnotation;
-    if (annotation === null) return;
-    const updatedAnnotation = {
-      ...annotation,
-      noteText: text.trim() || null,
-      updatedAt: Date.now(),
-    };
-    if (updatedAnnotation.noteText === annotation.noteText) return;
-    this.editor.model.applyChange(
-      { removed: [annotation].filter(isStorable), added: [updatedAnnotation].filter(isStorable) },
-      this.noteEdit?.mergeKey,
+  /** `message` is `thread` or one of its replies. */
+  beginNoteEdit(thread: Thread, message: Message = thread): void {
+    if (!isNoteEditable(message)) return;
+    const { type, replies, quotedText } = thread;
+    const isOnlyText = (type === 'sticky' || type === 'freeText') && replies.length === 0;
+    this.noteEdit = new NoteEdit(
+      this.editor.model,
+      message.item,
+      message.noteText,
+      quotedText,
+      message !== thread || isOnlyText,
     );
   }
 
   endNoteEdit(): void {
+    this.noteEdit?.finishEditing();
     this.noteEdit = null;
-    this.activateAnnotation(null);
+    if (!this.isThreadOpen) this.activateAnnotation(null);
   }
 
-  private findAnnotation(reference: AnnotationRef | null): Annotation | null {
-    const item =
-      reference && this.editor.model.contents.getContent(reference.pageId)?.getItem(reference.id);
-    return item && isAnnotation(item) ? item : null;
+  private listObjects(pageId: string): readonly PageItem[] {
+    return this.editor.model.contents.getContent(pageId)?.objects ?? [];
   }
 
-  private listStrokes(annotation: Annotation): Stroke[] {
-    const content = this.editor.model.contents.getContent(annotation.pageId);
-    return content?.listGroupMembers(annotation) ?? [];
+  private findThread(reference: ItemRef | null): Thread | null {
+    if (!reference) return null;
+    const { id, pageId } = reference;
+    const marks = this.editor.model.embeddedMarks.getMarks(pageId);
+    return listThreads(this.listObjects(pageId), marks).find(({ item }) => item.id === id) ?? null;
+  }
+
+  private listStrokes(item: PageItem): Stroke[] {
+    return this.editor.model.contents.getContent(item.pageId)?.listGroupMembers(item) ?? [];
   }
 }

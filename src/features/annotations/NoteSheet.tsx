@@ -1,19 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { getItemNote } from '../../domain/items/itemOperations';
-import type { Annotation } from '../../domain/items/pageItems';
 import { Button, Sheet, Text, TextField } from '../../ui';
 import { MissingCharactersNotice } from '../../editor/MissingCharactersNotice';
 import type { AnnotationStore } from './AnnotationStore';
+import type { NoteEdit } from './NoteEdit';
 
-function NoteField({
-  annotations,
-  annotation,
-}: {
-  readonly annotations: AnnotationStore;
-  readonly annotation: Annotation;
-}): ReactNode {
-  const [text, setText] = useState(annotation.noteText ?? '');
+function NoteField({ noteEdit }: { readonly noteEdit: NoteEdit }): ReactNode {
+  const [text, setText] = useState(noteEdit.initialText ?? '');
   return (
     <>
       <TextField
@@ -26,7 +19,7 @@ function NoteField({
         value={text}
         onChangeText={(value) => {
           setText(value);
-          annotations.setNoteText(value);
+          noteEdit.setText(value);
         }}
       />
       <MissingCharactersNotice text={text} destination="in a printout" />
@@ -40,9 +33,9 @@ export const NoteSheet = observer(function NoteSheet({
 }: {
   readonly annotations: AnnotationStore;
 }): ReactNode {
-  const annotation = annotations.noteEditAnnotation;
-  if (annotation === null) return null;
-  const quotedText = getItemNote(annotation)?.quotedText ?? null;
+  const { noteEdit } = annotations;
+  if (!noteEdit?.isActive) return null;
+  const { quotedText } = noteEdit;
   const closeSheet = (): void => annotations.endNoteEdit();
   return (
     <Sheet
@@ -57,7 +50,7 @@ export const NoteSheet = observer(function NoteSheet({
           “{quotedText}”
         </Text>
       )}
-      <NoteField annotations={annotations} annotation={annotation} />
+      <NoteField noteEdit={noteEdit} />
     </Sheet>
   );
 });

@@ -2,6 +2,7 @@
 import type { DocumentModel } from '../../documents/DocumentModel';
 import type { PageContent } from '../../documents/PageContent';
 import { composeChangeSets, type ChangeSet } from '../../domain/changes/changeSet';
+import { hasReplies } from '../../domain/comments/threads';
 import {
   getRectCenter,
   getRectUnion,
@@ -77,6 +78,7 @@ class PageGrouping {
     const bounds = getStrokeBounds(stroke);
     const isNearbyGroup = (item: PageItem): item is InkAnnotation =>
       isInk(item) &&
+      item.author === undefined &&
       !this.staleIds.has(item.id) &&
       Math.abs(stroke.createdAt - item.updatedAt) <= MAX_PAUSE_MS &&
       intersectsRect(item.rects[0], inflateRect(bounds, MAX_GAP_PT));
@@ -100,7 +102,7 @@ class PageGrouping {
 
   /** The note of a drawing without strokes becomes a sticky note. */
   private retainNote(annotation: InkAnnotation): Annotation[] {
-    if (annotation.noteText === null) return [];
+    if (annotation.noteText === null && !hasReplies(this.content.objects, annotation.id)) return [];
     const [bounds] = annotation.rects;
     const rect = this.geometry ? createIconRect(this.geometry, getRectCenter(bounds)) : bounds;
     return [{ ...annotation, type: 'sticky', rects: [rect], color: sticky.defaultColor }];

@@ -1,26 +1,30 @@
 import { useIsFocused } from 'expo-router';
 import { compareShallow, computed, reaction } from 'mobx';
+import { Observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { Button, IconButton, spacing, useBackHandler } from '../../ui';
+import { Button, IconButton, showError, spacing, useBackHandler } from '../../ui';
 import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 import { useServices } from '../../services/AppServices';
 import { AnnotationHandler } from './AnnotationHandler';
 import { AnnotationStore } from './AnnotationStore';
 import { MARK_TYPES, TEXT_MARKUP_TYPES } from '../../domain/items/markTypes';
-import { CommentCache } from './CommentCache';
 import { openLinkedNotebook, startMarkerTracking } from './linkedNotebook';
 import { MarkupTool } from './MarkupTool';
 import { NoteSheet } from './NoteSheet';
 import type { Document } from '../../domain/entities';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { usePlacementTools } from './usePlacementTools';
-import { createCommentBadgeOverlay } from './commentBadgeOverlay';
+import { createEmbeddedMarkOverlay } from './embeddedMarkOverlay';
+import { MORE_GROUPS } from '../../editor/menuGroups';
+import { runCommentImport } from './runCommentImport';
+import { ThreadPanel } from './ThreadPanel';
+import type { NoteList } from '../../documents/notes/NoteList';
 
 /** Call it from an observer. */
 export function useAnnotationStore({ editor, textSelection }: ReaderContext): AnnotationStore {
   const { storage } = useServices();
   const [annotations] = useState(() => new AnnotationStore(editor, storage.settings));
-  const hasActiveMark = computed(() => annotations.hasActiveMark).get();
+  const hasActiveMark = computed(() => annotations.activeThread !== null).get();
   useBackHandler(useIsFocused() && hasActiveMark, () => annotations.activateAnnotation(null));
   useEffect(() => {
     // A notebook's strokes belong to no annotation.
@@ -28,7 +32,7 @@ export function useAnnotationStore({ editor, textSelection }: ReaderContext): An
     const deactivateAnnotation = (): void => annotations.activateAnnotation(null);
     const unsubscribers = [
       deactivateAnnotation,
-      annotations.startInkGrouping(),
+      annotations.startChangeRules(),
       startMarkerTracking(editor, storage),
       reaction(
         () => textSelection.activeSelection !== null,
@@ -41,45 +45,47 @@ export function useAnnotationStore({ editor, textSelection }: ReaderContext): An
 }
 
 /** Hit testing is synchronous, so the comments of the visible pages are prefetched. */
-function useCommentCache({ editor, pdf }: ReaderContext): CommentCache {
-  const comments = useMemo(() => new CommentCache(pdf), [pdf]);
-  useEffect(
-    () => editor.sceneState.addOverlay(createCommentBadgeOverlay(comments)),
-    [comments, editor],
-  );
-  useEffect(
-    () =>
+function useEmbeddedMarks({ editor, pdf }: ReaderContext): void {
+  useEffect(() => {
+    if (!editor.pdf) return undefined;
+    const { model, viewport, sceneState } = editor;
+    const loadPage = (pageIndex: number): Promise<void> =>
+      model.embeddedMarks.loadPage(model.pages[pageIndex].id);
+    const unsubscribers = [
+      sceneState.addOverlay(createEmbeddedMarkOverlay(model.embeddedMarks)),
       reaction(
-        () => editor.hasDrawnView && editor.viewport.isIdle && editor.viewport.listPageIndexes(),
+        () => editor.hasDrawnView && viewport.isIdle && viewport.listPageIndexes(),
         // A page that cannot be read shows its own error.
-        (pageIndexes) => pageIndexes && void Promise.allSettled([comments.loadPages(pageIndexes)]),
+        (pageIndexes) => pageIndexes && void Promise.allSettled(pageIndexes.map(loadPage)),
         { fireImmediately: true, equals: compareShallow },
       ),
-    [comments, editor],
-  );
-  return comments;
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [editor, pdf]);
 }
 
 /**
- * Text markup, sticky notes, handwritten inserts and other apps' comments. `onOpenNotebook` must be
+ * Text markup, sticky notes, handwritten inserts, the file's comments, and threads. `onOpenNotebook` must be
  * memoised. Call it from an observer.
  */
 export function useAnnotationFeature(
   reader: ReaderContext,
   annotations: AnnotationStore,
+  notes: NoteList,
   onOpenNotebook: (notebook: Document) => void,
 ): ReaderFeature {
-  const { storage } = useServices();
+  const services = useServices();
+  const { storage } = services;
   const { editor, textSelection } = reader;
   const { tools } = editor;
-  const comments = useCommentCache(reader);
+  useEmbeddedMarks(reader);
   const openNotebook = useCallback(
     (notebookId: string) => openLinkedNotebook(editor, storage, notebookId, onOpenNotebook),
     [editor, storage, onOpenNotebook],
   );
   const handler = useMemo(
-    () => new AnnotationHandler(annotations, comments, openNotebook),
-    [annotations, comments, openNotebook],
+    () => new AnnotationHandler(annotations, openNotebook),
+    [annotations, openNotebook],
   );
   // The tool stays active when a change of the pages replaces `reader`.
   const [markupTool] = useState(
@@ -94,6 +100,17 @@ export function useAnnotationFeature(
     appliesTo: 'pdf',
     ...usePlacementTools(annotations, openNotebook),
     handlers: [handler],
+    menuItems: [
+      {
+        label: 'Import comments',
+        icon: 'import',
+        group: MORE_GROUPS.document,
+        onPress: () =>
+          void runCommentImport(services, reader).catch((error: unknown) =>
+            showError(error, 'Couldn’t import the comments'),
+          ),
+      },
+    ],
     selectionActions: (
       <>
         <Button
@@ -116,6 +133,16 @@ export function useAnnotationFeature(
         }
       />
     ),
-    footer: <NoteSheet annotations={annotations} />,
+    footer: (
+      <>
+        <Observer>
+          {() => {
+            const thread = annotations.isThreadOpen && annotations.activeThread;
+            return thread ? <ThreadPanel {...{ reader, annotations, notes, thread }} /> : null;
+          }}
+        </Observer>
+        <NoteSheet annotations={annotations} />
+      </>
+    ),
   };
 }

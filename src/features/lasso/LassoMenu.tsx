@@ -5,8 +5,9 @@ import { findRecolorableItems } from '../../domain/items/recolor';
 import { ColorPicker, IconButton, Sheet, useAnchorRef } from '../../ui';
 import { INK_COLORS } from '../../editor/inkColors';
 import { SelectionMenu } from '../../editor/SelectionMenu';
-import { copySelection, cutSelection, duplicateSelection } from './itemClipboard';
-import { isAnnotation, recolorItem } from '../../domain/items/itemOperations';
+import { canCopySelection, copySelection, cutSelection, duplicateSelection } from './itemClipboard';
+import { recolorItem } from '../../domain/items/itemOperations';
+import { isMarkSelected } from '../../editor/selection/isMarkSelected';
 
 /** The actions on selected strokes, text boxes and images. An annotation has a menu of its own. */
 export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Editor }): ReactNode {
@@ -14,7 +15,8 @@ export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Edito
   const [isPickingColor, setIsPickingColor] = useState(false);
   const { selection, model, viewport } = editor;
   const { frame, items, isDragging } = selection;
-  if (!frame || isDragging || isAnnotation(items[0])) return null;
+  if (!frame || isDragging || isMarkSelected(editor)) return null;
+  const canCopy = canCopySelection(editor);
   const { coloredItems, tool } = findRecolorableItems(items);
   const recolorItems = (color: string): void =>
     model.applyChange({
@@ -27,19 +29,27 @@ export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Edito
       pageIndex={frame.pageIndex}
       rect={frame.rect}
       label="Selection"
-      onCut={() => cutSelection(editor)}
+      onCut={canCopy ? () => cutSelection(editor) : undefined}
       onDelete={() => selection.deleteItems()}
     >
-      <IconButton icon="cut" label="Cut" onPress={() => cutSelection(editor)} />
-      <IconButton
-        icon="copy"
-        label="Copy"
-        onPress={() => {
-          copySelection(editor);
-          selection.clear();
-        }}
-      />
-      <IconButton icon="duplicate" label="Duplicate" onPress={() => duplicateSelection(editor)} />
+      {canCopy && (
+        <>
+          <IconButton icon="cut" label="Cut" onPress={() => cutSelection(editor)} />
+          <IconButton
+            icon="copy"
+            label="Copy"
+            onPress={() => {
+              copySelection(editor);
+              selection.clear();
+            }}
+          />
+          <IconButton
+            icon="duplicate"
+            label="Duplicate"
+            onPress={() => duplicateSelection(editor)}
+          />
+        </>
+      )}
       {coloredItems.length > 0 && (
         <IconButton
           ref={anchorRef}

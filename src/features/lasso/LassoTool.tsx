@@ -5,7 +5,7 @@ import { makeMutable } from 'react-native-reanimated';
 import type { PagePointer } from '../../canvas/input/pagePointer';
 import type { Editor } from '../../editor/Editor';
 import { getDistance } from '../../domain/geometry/geometry';
-import { findEnclosedItems } from '../../domain/tools/lasso';
+import { findEnclosedItems, findEnclosedMarks, selectMarkStrokes } from '../../domain/tools/lasso';
 import { Button } from '../../ui';
 import { PAGE_ACCENT_COLOR } from '../../ui/theme/tokens';
 import { SelectionMenu } from '../../editor/SelectionMenu';
@@ -13,6 +13,8 @@ import { canPasteItems, pasteItems } from './itemClipboard';
 import type { PageLayerName, RenderedPage } from '../../canvas/scene/PageOverlay';
 import { INPUT_PRIORITY, type Drag } from '../../editor/tools/InputHandler';
 import type { ToolbarTool } from '../../editor/tools/Tool';
+import type { Stroke } from '../../domain/items/pageItems';
+import type { StrokeIndex } from '../../domain/items/StrokeIndex';
 
 const MIN_VERTEX_DISTANCE_DP = 6;
 const TAP_RADIUS_DP = 8;
@@ -56,8 +58,11 @@ export class LassoTool implements ToolbarTool {
       end: () => {
         this.loopPageId = null;
         const content = model.contents.getContent(start.pageId);
-        if (content)
-          selection.selectItems(findEnclosedItems(content.strokeIndex, content.objects, polygon));
+        if (!content) return;
+        selection.selectItems([
+          ...findEnclosedItems(content.strokeIndex, content.objects, polygon),
+          ...findEnclosedMarks(model.embeddedMarks.getMarks(start.pageId), polygon),
+        ]);
       },
       cancel: () => {
         this.loopPageId = null;
@@ -69,14 +74,16 @@ export class LassoTool implements ToolbarTool {
     const { model, selection } = this.editor;
     if (selection.frame) return true;
     const { point, pageId, scale } = pointer;
-    const strokeIndex = model.contents.getContent(pageId)?.strokeIndex;
-    const strokes =
-      strokeIndex?.findIntersectingStrokes({ start: point, end: point }, TAP_RADIUS_DP / scale) ??
-      [];
-    selection.selectItems(
-      strokes.sort((first, second) => second.zIndex - first.zIndex).slice(0, 1),
-    );
-    this.pastePointer = strokes.length === 0 ? pointer : null;
+    const { contents, embeddedMarks } = model;
+    const findStrokes = (index: StrokeIndex | undefined): Stroke[] =>
+      (index?.findIntersectingStrokes({ start: point, end: point }, TAP_RADIUS_DP / scale) ?? [])
+        .sort((first, second) => second.zIndex - first.zIndex)
+        .slice(0, 1);
+    const strokes = findStrokes(contents.getContent(pageId)?.strokeIndex);
+    const fileStrokes = strokes.length > 0 ? [] : findStrokes(embeddedMarks.getStrokeIndex(pageId));
+    const mark = embeddedMarks.findMark(pageId, fileStrokes.at(0)?.annotationId ?? null);
+    selection.selectItems(mark ? selectMarkStrokes(mark, fileStrokes) : strokes);
+    this.pastePointer = selection.frame ? null : pointer;
     return true;
   }
 

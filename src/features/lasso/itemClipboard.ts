@@ -7,7 +7,7 @@ import {
 } from '../../editor/selection/itemTransfer';
 import { revealItems } from '../../canvas/viewport/revealChange';
 import { getRectCenter, type Point } from '../../domain/geometry/geometry';
-import { isGroupItem } from '../../domain/items/itemOperations';
+import { isAnnotation, isGroupItem, isSelectableItem } from '../../domain/items/itemOperations';
 
 const DUPLICATE_OFFSET_PT = 16;
 
@@ -16,6 +16,13 @@ const clipboard = observable.box<TransferredItems | null>(null, { deep: false })
 
 export function canPasteItems(): boolean {
   return clipboard.get() !== null;
+}
+
+/** Of the file's annotations, only a drawing has items that every document can hold. */
+export function canCopySelection({ selection, model }: Editor): boolean {
+  return model.embeddedMarks
+    .expandItems(selection.items)
+    .every((item) => item.kind !== 'embeddedEdit' && (!isAnnotation(item) || isGroupItem(item)));
 }
 
 export const copySelection = action((editor: Editor): void => {
@@ -39,7 +46,7 @@ function insertItems(
     .then((content) =>
       runInAction(() => {
         const added = copyItemsToPage(editor, source, content, center);
-        selection.selectItems(added.filter((item) => !isGroupItem(item)));
+        selection.selectItems(added.filter(isSelectableItem));
         model.applyChange({ added, removed: [] });
         revealItems(editor, added);
       }),

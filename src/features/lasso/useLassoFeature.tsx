@@ -4,16 +4,16 @@ import { useBackHandler } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { INSERT_GROUPS } from '../../editor/menuGroups';
 import { useShortcut } from '../../editor/useShortcut';
-import { canPasteItems, copySelection, pasteItems } from './itemClipboard';
+import { canCopySelection, canPasteItems, copySelection, pasteItems } from './itemClipboard';
 import { LassoTool } from './LassoTool';
 import { LassoMenu } from './LassoMenu';
-import { isAnnotation } from '../../domain/items/itemOperations';
+import { isMarkSelected } from '../../editor/selection/isMarkSelected';
 
 export function useLassoFeature(editor: Editor): EditorFeature {
   const tool = useMemo(() => new LassoTool(editor), [editor]);
   const { selection } = editor;
   const hasSelection = selection.frame !== null;
-  const canCopy = hasSelection && !isAnnotation(selection.items[0]);
+  const canCopy = hasSelection && !isMarkSelected(editor) && canCopySelection(editor);
   const canPaste = canPasteItems();
   useBackHandler(hasSelection, () => selection.clear());
   useShortcut('copy', () => copySelection(editor), canCopy);

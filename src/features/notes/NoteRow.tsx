@@ -1,12 +1,20 @@
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { DocumentModel } from '../../documents/DocumentModel';
-import { getDefinition } from '../../domain/items/itemOperations';
+import { getDefinition, isAnnotation } from '../../domain/items/itemOperations';
 import { MARK_TYPES } from '../../domain/items/markTypes';
 import type { Annotation } from '../../domain/items/pageItems';
-import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import { createSnippet, findNoteMatches } from '../../domain/text/textSearch';
-import { ColorSwatch, radii, showError, spacing, Text, Touchable, useTheme } from '../../ui';
+import {
+  ColorSwatch,
+  formatCount,
+  radii,
+  showError,
+  spacing,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../ui';
 import { InkPreview } from '../../canvas/thumbnails/InkPreview';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
@@ -17,8 +25,8 @@ import type { NoteList } from '../../documents/notes/NoteList';
 const PREVIEW_HEIGHT_DP = 56;
 
 export interface NoteHandlers {
-  readonly onActivateAnnotation: (annotation: Annotation) => void;
-  readonly onActivateComment: (comment: EmbeddedAnnotation) => void;
+  /** Also scrolls to the entry. */
+  readonly onOpenThread: (entry: NoteEntry) => Promise<void>;
 }
 
 export interface NotesProps extends NoteHandlers {
@@ -64,33 +72,39 @@ function renderMatch(text: string, foldedQuery: string | undefined): ReactNode {
 export function NoteRow({
   reader,
   notes,
-  onActivateAnnotation,
-  onActivateComment,
+  onOpenThread,
   entry,
   foldedQuery,
 }: NoteRowProps): ReactNode {
   const { colors } = useTheme();
-  const { pageIndex, type, color, rects, quotedText, noteText, author, annotation } = entry;
+  const { pageIndex, type, color, rects, quotedText, noteText, author, item, replies, isResolved } =
+    entry;
+  const annotation = isAnnotation(item) ? item : null;
+  // A search shows the reply that it has found.
+  const reply = foldedQuery
+    ? replies.find((message) => findNoteMatches(message.noteText ?? '', foldedQuery).length > 0)
+    : replies.at(-1);
+  const status = [
+    replies.length > 0 && formatCount(replies.length, 'reply', 'replies'),
+    isResolved && 'Resolved',
+  ].filter(Boolean);
   const { label, icon } = MARK_TYPES[type];
   // Without a layout, a page's entries stay in top-to-bottom order.
   useEffect(() => void Promise.allSettled([notes.locateEntries(entry.pageIndex)]), [notes, entry]);
 
   async function revealEntry(): Promise<void> {
     Keyboard.dismiss();
-    await reader.navigation.revealRect(pageIndex, rects[0]);
-    if (reader.editor.session.document.kind === 'notebook') return;
-    reader.editor.tools.selectTool(reader.editor.tools.read);
-    if (annotation) onActivateAnnotation(annotation);
-    else onActivateComment(entry as EmbeddedAnnotation);
+    if (reader.editor.pdf) await onOpenThread(entry);
+    else await reader.navigation.revealRect(pageIndex, rects[0]);
   }
 
   return (
     <Touchable
-      testID={`${foldedQuery ? 'search-hit' : 'note-item'}-${pageIndex}`}
+      testID={foldedQuery ? `search-hit-${pageIndex}` : 'note-item'}
       onPress={() => void revealEntry().catch(showError)}
       style={styles.row}
     >
-      <ColorSwatch color={color ?? colors.surfaceMuted} icon={icon} />
+      <ColorSwatch color={color ?? colors.surfaceMuted} icon={isResolved ? 'check' : icon} />
       <View style={styles.texts}>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
           {[`Page ${reader.navigation.getPageLabel(pageIndex)}`, label, author]
@@ -108,6 +122,17 @@ export function NoteRow({
         {!!noteText && (
           <Text numberOfLines={6} style={styles.text}>
             {renderMatch(noteText, foldedQuery)}
+          </Text>
+        )}
+        {reply && (
+          <Text color="textMuted" numberOfLines={2} style={styles.text}>
+            {!!reply.author && `${reply.author}: `}
+            {renderMatch(reply.noteText ?? '', foldedQuery)}
+          </Text>
+        )}
+        {status.length > 0 && (
+          <Text variant="caption" color="accent">
+            {status.join(' · ')}
           </Text>
         )}
       </View>

@@ -1,14 +1,13 @@
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { EmptyState, formatCount, MenuButton, spacing, Text } from '../../ui';
-import { MARK_TYPES, type MarkType } from '../../domain/items/markTypes';
+import { EmptyState, formatCount, IconButton, MenuButton, spacing, Text } from '../../ui';
+import { MARK_TYPES } from '../../domain/items/markTypes';
 import { ColorButton } from '../../ui/components/ColorButton';
 import { INK_COLORS } from '../../editor/inkColors';
 import type { NotesProps } from './NoteRow';
 import { NoteRows } from './NoteRows';
 
-const MAX_COLOR_FILTER_COUNT = 32;
 const EMPTY_MESSAGES = {
   pdf: 'Touch and hold a word to highlight it, or write on the page with the pen.',
   notebook: 'The text boxes that you add to this notebook are listed here.',
@@ -29,38 +28,34 @@ export const NotesPanel = observer(function NotesPanel({
   flagList,
   ...props
 }: NotesPanelProps): ReactNode {
-  const [selectedType, setSelectedType] = useState<MarkType | null>(null);
-  const [selectedColor, setSelectedColor] = useState<string | null>(null);
-  const { entries } = props.notes;
-  // A filter that matches no entry is ignored, because its control is no longer shown.
-  const types = [...new Set(entries.map((entry) => entry.type))];
-  const activeType = types.find((type) => type === selectedType);
-  const typeEntries = entries.filter(({ type }) => !activeType || type === activeType);
-  const colors = [...new Set(typeEntries.flatMap((entry) => entry.color ?? []))].slice(
-    0,
-    MAX_COLOR_FILTER_COUNT,
-  );
-  const activeColor = colors.find((color) => color === selectedColor);
-  const filteredEntries = typeEntries.filter(({ color }) => !activeColor || color === activeColor);
+  const { notes } = props;
+  const { entries } = notes;
+  const { filter, entries: filteredEntries, types, colors, authors } = notes.filtered;
+  const { type: activeType, color: activeColor, author: activeAuthor, isUnresolvedOnly } = filter;
+  const isFiltered = Object.values(filter).some(Boolean);
   const typeItems = [
-    {
-      label: 'All types',
-      icon: 'notes' as const,
-      isChecked: !activeType,
-      onPress: () => setSelectedType(null),
-    },
-    ...types.map((type) => ({
-      ...MARK_TYPES[type],
-      isChecked: type === activeType,
-      onPress: () => setSelectedType(type),
-    })),
-  ];
+    { label: 'All types', icon: 'notes' as const, type: null },
+    ...types.map((type) => ({ ...MARK_TYPES[type], type })),
+  ].map(({ type, ...item }) => ({
+    ...item,
+    isChecked: type === activeType,
+    onPress: () => notes.updateFilter({ type }),
+  }));
+  const authorItems = [null, ...authors].map((author) => ({
+    label: author ?? 'Everyone',
+    isChecked: author === activeAuthor,
+    onPress: () => notes.updateFilter({ author }),
+  }));
+  // One person's plain notes need neither control.
+  const isDiscussed =
+    authors.length > 1 ||
+    entries.some(({ item, isResolved }) => isResolved || item.kind === 'embeddedEdit');
   return (
     <>
       {entries.length > 0 && (
         <View style={styles.filters}>
           <Text testID="note-count" variant="caption" color="textMuted" isTabular>
-            {activeType || activeColor
+            {isFiltered
               ? `${filteredEntries.length} of ${entries.length}`
               : formatCount(entries.length, 'note')}
           </Text>
@@ -75,10 +70,26 @@ export const NotesPanel = observer(function NotesPanel({
                 name={`Only ${getColorName(color)}`}
                 color={color}
                 isActive={color === activeColor}
-                onPress={() => setSelectedColor(color === activeColor ? null : color)}
+                onPress={() => notes.updateFilter({ color: color === activeColor ? null : color })}
               />
             ))}
           </ScrollView>
+          {(isDiscussed || isUnresolvedOnly) && (
+            <IconButton
+              icon="unresolved"
+              label="Unresolved"
+              isActive={isUnresolvedOnly}
+              onPress={() => notes.updateFilter({ isUnresolvedOnly: !isUnresolvedOnly })}
+            />
+          )}
+          {authors.length > 1 && (
+            <MenuButton
+              label="Filter by author"
+              title="Author"
+              icon={activeAuthor ? 'userCheck' : 'user'}
+              items={authorItems}
+            />
+          )}
           <MenuButton
             label="Filter by type"
             title="Show"
@@ -90,13 +101,21 @@ export const NotesPanel = observer(function NotesPanel({
       <NoteRows
         {...props}
         entries={filteredEntries}
-        header={activeType || activeColor ? null : flagList}
+        header={isFiltered ? null : flagList}
         emptyState={
-          <EmptyState
-            icon="notes"
-            title="No notes yet"
-            message={EMPTY_MESSAGES[props.reader.editor.session.document.kind]}
-          />
+          isFiltered && entries.length > 0 ? (
+            <EmptyState
+              icon="checkCircle"
+              title="Nothing left"
+              message="No note matches these filters."
+            />
+          ) : (
+            <EmptyState
+              icon="notes"
+              title="No notes yet"
+              message={EMPTY_MESSAGES[props.reader.editor.session.document.kind]}
+            />
+          )
         }
       />
     </>

@@ -1,6 +1,7 @@
 import { computed } from 'mobx';
 import { Observer } from 'mobx-react-lite';
 import { useEffect, useMemo, type ReactElement } from 'react';
+import { SETTINGS } from '../../domain/settings';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { ReaderFeature, SearchTab } from '../../editor/reader/ReaderFeature';
 import { useServices } from '../../services/AppServices';
@@ -17,22 +18,27 @@ interface NotesOptions extends NoteHandlers {
   readonly flagList: ReactElement | null;
 }
 
+export function useNoteList({ editor, pdf, textSource }: ReaderContext): NoteList {
+  const { items, settings } = useServices().storage;
+  const notes = useMemo(() => {
+    const getUserName = (): string | null => settings.getSetting(SETTINGS.userName);
+    return new NoteList({ model: editor.model, items, pdf, textSource, getUserName });
+  }, [editor, items, settings, pdf, textSource]);
+  useEffect(() => () => notes.stopLoading(), [notes]);
+  return notes;
+}
+
 /** The Notes panel and the notes tab of search. */
 export function useNotesFeature(
   reader: ReaderContext,
+  notes: NoteList,
   { getFoldedQuery, flagList, ...handlers }: NotesOptions,
 ): ReaderFeature {
-  const { items } = useServices().storage;
-  const { editor, pdf, textSource } = reader;
-  const notes = useMemo(
-    () => new NoteList({ model: editor.model, items, pdf, textSource }),
-    [editor, items, pdf, textSource],
-  );
+  const { editor } = reader;
   const hits = computed(() => {
     const foldedQuery = getFoldedQuery();
     return foldedQuery ? notes.entries.filter((entry) => matchesEntry(entry, foldedQuery)) : [];
   });
-  useEffect(() => () => notes.stopLoading(), [notes]);
   const props = { reader, notes, ...handlers };
   const searchTab: SearchTab = {
     label: 'Notes',

@@ -1,3 +1,5 @@
+import type { DocumentModel } from '../../documents/DocumentModel';
+import { filterItems } from '../../domain/items/itemOperations';
 import { PageCache } from '../../domain/PageCache';
 import { findMatchRects, getSearchableText } from '../../domain/text/pageText';
 import { createSnippet, findMatches } from '../../domain/text/textSearch';
@@ -32,9 +34,23 @@ function createSearch(textSource: PageTextSource, foldedQuery: string): SourceSe
 }
 
 /** Finds the text of a PDF's pages. */
-export function createPageTextHitSource(textSource: PageTextSource): HitSource {
+export function createPageTextHitSource(
+  textSource: PageTextSource,
+  model: DocumentModel,
+): HitSource {
   return {
     createSearch: (foldedQuery) => createSearch(textSource, foldedQuery),
-    subscribe: (listener) => textSource.subscribe(listener),
+    subscribe(listener) {
+      const unsubscribers = [
+        textSource.subscribe(listener),
+        // The search reads the edits of the file's free text from storage.
+        model.subscribe(({ added, removed }) => {
+          const edits = filterItems([...added, ...removed], 'embeddedEdit');
+          if (edits.some(({ markType }) => markType === 'freeText'))
+            void Promise.allSettled([model.saveQueue.flush()]).then(listener);
+        }),
+      ];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
   };
 }

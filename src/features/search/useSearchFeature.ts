@@ -40,7 +40,7 @@ function useBackgroundIndexing({ editor, textSource }: ReaderContext): void {
 /** A PDF's text boxes are found in the Notes tab. */
 function listHitSources({ editor, textSource }: ReaderContext, storage: Storage): HitSource[] {
   return editor.session.document.kind === 'pdf'
-    ? [createPageTextHitSource(textSource), createPageBreakHitSource(textSource)]
+    ? [createPageTextHitSource(textSource, editor.model), createPageBreakHitSource(textSource)]
     : [createTextBoxHitSource(editor.model, storage.items)];
 }
 

@@ -51,7 +51,9 @@ function useAnnotationProperties(entry: LibraryEntry): Property[] {
       async (storage) => {
         if (entry.type === 'folder') return null;
         const { annotationCount } = await storage.library.getDocumentStatistics(entry.id);
-        return annotationCount + (await countEmbeddedAnnotations(storage, pdfEngine, entry));
+        const fileCount = await countEmbeddedAnnotations(storage, pdfEngine, entry);
+        // A protected file's comments are not counted, though their deletions are.
+        return Math.max(0, annotationCount + fileCount);
       },
       [pdfEngine, entry],
     ),

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SETTINGS, TOOL_SETTINGS } from '../../domain/settings';
 import type { Storage } from '../../storage/api/Storage';
@@ -18,6 +18,7 @@ import {
   showError,
   spacing,
   Text,
+  TextField,
   TopBar,
   useColumnStyle,
   type Property,
@@ -79,6 +80,28 @@ function StorageUsage(): ReactNode {
   return <PropertyList properties={properties} />;
 }
 
+function UserNameField(): ReactNode {
+  const [userName, saveUserName] = useSetting(SETTINGS.userName);
+  const [text, setText] = useState(userName ?? '');
+  return (
+    <>
+      <TextField
+        label="Your name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        value={text}
+        onChangeText={(value) => {
+          setText(value);
+          saveUserName(value.trim());
+        }}
+      />
+      <Text variant="caption" color="textMuted">
+        Shown as the author of your marks and replies in PDFs that you share. It can stay empty.
+      </Text>
+    </>
+  );
+}
+
 export function SettingsScreen(): ReactNode {
   const { linkOpener } = useServices();
   const styles = useStyles();
@@ -98,6 +121,10 @@ export function SettingsScreen(): ReactNode {
           value={theme}
           onChange={saveTheme}
         />
+        <SectionHeading title="Comments" />
+        <View style={[styles.card, styles.paragraphs]}>
+          <UserNameField />
+        </View>
         <SectionHeading title="Stylus" />
         <View role="radiogroup" aria-label="Stylus mode" style={styles.card}>
           {STYLUS_OPTIONS.map(({ value, ...option }) => (

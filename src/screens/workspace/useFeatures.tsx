@@ -15,7 +15,7 @@ import { useImageFeature } from '../../features/images/useImageFeature';
 import { useLassoFeature } from '../../features/lasso/useLassoFeature';
 import { useLinkFeature } from '../../features/links/useLinkFeature';
 import { useNavigatorFeature } from '../../features/navigator/useNavigatorFeature';
-import { useNotesFeature } from '../../features/notes/useNotesFeature';
+import { useNoteList, useNotesFeature } from '../../features/notes/useNotesFeature';
 import { usePageViewFeature } from '../../features/pageView/usePageViewFeature';
 import { useRedactionFeature } from '../../features/redaction/useRedactionFeature';
 import { useSearchFeature } from '../../features/search/useSearchFeature';
@@ -38,6 +38,7 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
   const { document } = editor.session;
   const search = useSearchFeature(reader);
   const annotations = useAnnotationStore(reader);
+  const notes = useNoteList(reader);
   const audio = useAudioFeature(reader);
   const links = useLinkFeature(reader);
   const signatures = useSignatureFeature(annotations);
@@ -57,12 +58,11 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     useNotebookPageFeature(editor),
     { ...signatures, appliesTo: 'pdf' },
     useTextBoxFeature(editor),
-    useAnnotationFeature(reader, annotations, openBeside),
-    useNotesFeature(reader, {
+    useAnnotationFeature(reader, annotations, notes, openBeside),
+    useNotesFeature(reader, notes, {
       flagList: audio.flagList,
       getFoldedQuery: () => search.store.results?.foldedQuery,
-      onActivateAnnotation: (annotation) => annotations.activateAnnotation(annotation),
-      onActivateComment: (comment) => annotations.activateComments([comment]),
+      onOpenThread: (entry) => annotations.revealThread(reader, entry),
     }),
     audio,
     useDocumentActions(reader),

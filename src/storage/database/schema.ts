@@ -4,6 +4,7 @@ import { PAGE_MIGRATION } from './version3/pages';
 import { PAGE_TEXT_MIGRATION } from './version3/pageTexts';
 import { VERIFICATION_MIGRATION } from './version3/verifications';
 import { CLIP_MIGRATION } from './version4/clips';
+import { COMMENT_MIGRATION } from './version4/comments';
 import { LIBRARY_FLAG_MIGRATION } from './version4/libraryFlags';
 import { RECOGNITION_MIGRATION } from './version4/recognition';
 
@@ -186,6 +187,7 @@ const VERSION_4_PARTS: readonly string[] = [
   CLIP_MIGRATION,
   LIBRARY_FLAG_MIGRATION,
   RECOGNITION_MIGRATION,
+  COMMENT_MIGRATION,
 ];
 
 /** `MIGRATIONS[n]` upgrades a database whose `user_version` is n. Released entries never change. */

@@ -81,8 +81,10 @@ export function createLibraryRepository({
         SELECT ${PAGE_INDEX} FROM documents JOIN pages ON pages.id = reading_position ->> 'pageId'
         WHERE documents.id = ${documentId}`);
       const annotationCount = await database.selectNumber(sql`
-        SELECT count(*) FROM pages JOIN items USING (page_key)
-        WHERE document_id = ${documentId} AND kind = 'annotation'`);
+        SELECT sum(CASE kind WHEN 'annotation' THEN 1
+          WHEN 'reply' THEN folded_text IS NOT NULL
+          WHEN 'embeddedEdit' THEN iif(json_valid(data), -(data ->> 'isDeleted'), 0) END)
+        FROM pages JOIN items USING (page_key) WHERE document_id = ${documentId}`);
       return { currentPageIndex, annotationCount };
     },
 

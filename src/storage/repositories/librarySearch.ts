@@ -1,3 +1,4 @@
+import { EMBEDDED_ID_PREFIX } from '../../domain/comments/ranks';
 import type { Document } from '../../domain/entities';
 import { foldText } from '../../domain/text/foldText';
 import { getSearchableText } from '../../domain/text/pageText';
@@ -47,16 +48,30 @@ async function collectMatches<Candidate, Match>(
   }
 }
 
+/** For the current row of `items`. A reply outlasts its parent until it is removed too. */
+const IS_IN_THREAD = sql`(kind != 'reply' OR coalesce((
+  SELECT NOT coalesce(parent.data ->> 'isDeleted', FALSE) FROM items AS parent
+  WHERE parent.page_key = items.page_key AND parent.id = items.data ->> 'parentId'
+    AND json_valid(parent.data)), data ->> 'parentId' LIKE ${`${EMBEDDED_ID_PREFIX}%`}))`;
+
+/** For the current `value` of a page's `comments`. */
+const IS_COMMENT_REPLACED = sql`EXISTS (
+  SELECT 1 FROM items
+  WHERE items.page_key = page_texts.page_key AND items.id = ${EMBEDDED_ID_PREFIX} || (value ->> 2)
+    AND json_valid(data) AND (data ->> 'isDeleted' OR data ->> 'noteText' IS NOT NULL))`;
+
 function selectNotes(foldedQuery: string): Query {
   return sql`
     SELECT page_key, json_array(data ->> 'noteText', data ->> 'text', data ->> 'quotedText') AS texts
     FROM items
     WHERE (${buildFoldedFilter(sql`folded_text`, foldedQuery)}
       OR ${buildFoldedFilter(sql`folded_quote`, foldedQuery)}) AND json_valid(data)
+      AND ${IS_IN_THREAD}
     UNION ALL
     SELECT page_key, json_array(value ->> 0)
     FROM page_texts INDEXED BY page_texts_annotated CROSS JOIN json_each(comments)
-    WHERE annotation_count > 0 AND ${buildFoldedFilter(sql`value ->> 1`, foldedQuery)}`;
+    WHERE annotation_count > 0 AND ${buildFoldedFilter(sql`value ->> 1`, foldedQuery)}
+      AND NOT ${IS_COMMENT_REPLACED}`;
 }
 
 function selectBookmarks(foldedQuery: string): Query {

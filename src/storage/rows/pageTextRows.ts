@@ -25,7 +25,12 @@ export const PAGE_TEXT_COLUMNS = sql`version, source, annotation_count, hyphenat
 export const IS_PAGE_INDEXED = sql`(pages.pdf_page_index IS NULL OR EXISTS (
   SELECT 1 FROM page_texts WHERE page_key = pages.page_key AND version = ${PAGE_TEXT_VERSION}))`;
 
-const FROM_ENTERED_VALUES = sql`FROM items WHERE kind = 'formValue' AND json_valid(data)`;
+/** Each part of the union has a partial index. */
+const FROM_ENTERED_VALUES = sql`FROM (
+  SELECT page_key, data, data ->> 'value' AS entered_text FROM items
+  WHERE kind = 'formValue' AND json_valid(data)
+  UNION ALL SELECT page_key, data, data ->> 'noteText' FROM items
+  WHERE kind = 'embeddedEdit' AND json_valid(data) AND data ->> 'markType' = 'freeText') WHERE TRUE`;
 
 /** Each of `rows` starts with a page ID. */
 function joinStorablePages(documentId: string, rows: readonly unknown[][]): Query {
@@ -40,16 +45,18 @@ export async function upsertPageTexts(
   documentId: string,
   pages: readonly StoredPageText[],
 ): Promise<void> {
-  const rows = pages.map(({ pageId, source, annotationCount, comments, blocks, text, isScan }) => [
-    pageId,
-    source,
-    annotationCount,
-    listHyphenations(getSearchableText({ text, blocks })),
-    comments.map((comment) => [comment, foldText(comment)]),
-    blocks,
-    text,
-    isScan ?? false,
-  ]);
+  const rows = pages.map(
+    ({ pageId, source, annotationCount, comments, commentRanks, blocks, text, isScan }) => [
+      pageId,
+      source,
+      annotationCount,
+      listHyphenations(getSearchableText({ text, blocks })),
+      comments.map((comment, index) => [comment, foldText(comment), commentRanks?.[index]]),
+      blocks,
+      text,
+      isScan ?? false,
+    ],
+  );
   const foldedRows = pages.map((page) => [page.pageId, foldText(getSearchableText(page))]);
   await session.runStatement(sql`
     INSERT OR REPLACE INTO page_texts (page_key, ${PAGE_TEXT_COLUMNS})
@@ -65,6 +72,7 @@ export function readPageTexts(reader: RowReader, pageCondition: Query): Promise<
   return reader.selectRows(sql`
     SELECT json_object('pageId', pages.id, 'source', source, 'annotationCount', annotation_count,
       'comments', json((SELECT json_group_array(value ->> 0) FROM json_each(comments))),
+      'commentRanks', json((SELECT json_group_array(value ->> 2) FROM json_each(comments))),
       'blocks', json(blocks), 'text', text, 'isScan', json(iif(is_scan, 'true', 'false')))
     FROM pages CROSS JOIN page_texts USING (page_key)
     WHERE ${pageCondition} AND version = ${PAGE_TEXT_VERSION}`);
@@ -88,7 +96,7 @@ export function buildNeedsMatcher(foldedQuery: string): Query {
 
 function selectEnteredValueCandidates(foldedQuery: string): Query {
   return sql`SELECT page_key ${FROM_ENTERED_VALUES}
-    AND ${buildUnfoldedFilter(sql`data ->> 'value'`, foldedQuery)}`;
+    AND ${buildUnfoldedFilter(sql`entered_text`, foldedQuery)}`;
 }
 
 /** Selects a `page_key` for each page that may match, without reading any page's text. */

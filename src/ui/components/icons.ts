@@ -66,6 +66,7 @@ import ListIndentIncrease from 'lucide-react-native/icons/list-indent-increase';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
@@ -88,6 +89,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Reply from 'lucide-react-native/icons/reply';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Scale from 'lucide-react-native/icons/scale';
@@ -110,6 +112,8 @@ import Type from 'lucide-react-native/icons/type';
 import Underline from 'lucide-react-native/icons/underline';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Upload from 'lucide-react-native/icons/upload';
+import User from 'lucide-react-native/icons/user';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -198,6 +202,7 @@ export const icons = {
   printer: Printer,
   redo: Redo2,
   rename: TextCursorInput,
+  reply: Reply,
   restore: ArchiveRestore,
   retry: RefreshCw,
   rotateLeft: RotateCcw,
@@ -228,7 +233,10 @@ export const icons = {
   twoPages: BookOpen,
   underline: Underline,
   undo: Undo2,
+  unresolved: MessageCircleQuestionMark,
   upload: Upload,
+  user: User,
+  userCheck: UserCheck,
   warning: TriangleAlert,
   zoomIn: ZoomIn,
 };

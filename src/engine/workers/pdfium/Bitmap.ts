@@ -1,7 +1,7 @@
 import type { Size } from '../../../domain/geometry/geometry';
 import type { EncodedImage } from '../../rpc/types';
 
-/** Opaque RGBA pixels in PDFium's heap, valid until the next render. */
+/** RGBA pixels in PDFium's heap, valid until the next render. */
 export interface Bitmap extends Size {
   readonly pixels: Uint8Array<ArrayBuffer>;
 }

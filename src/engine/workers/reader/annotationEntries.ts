@@ -1,29 +1,15 @@
 /** Reads the entries of an annotation's dictionary. */
-import type { EmbeddedAnnotation } from '../../../domain/pdfContent';
+import type { EmbeddedType } from '../../../domain/pdfContent';
 import type { Pdfium } from '../pdfium/Pdfium';
 import { convertRichText } from '../writer/content/convertRichText';
-import { ANNOTATION_FLAGS } from '../writer/objects/annotationFlags';
 import { formatColor } from '../writer/content/defaultAppearance';
+import type { BorderStyle } from '../writer/content/operators';
+import { ANNOTATION_FLAGS } from '../writer/objects/annotationFlags';
+import { COMMENT_SUBTYPES } from '../writer/objects/commentSubtypes';
 
-type AnnotationType = EmbeddedAnnotation['type'] | 'widget';
-
-export const TEXT_MARKUP_TYPES = {
-  Highlight: 'highlight',
-  Underline: 'underline',
-  Squiggly: 'squiggly',
-  StrikeOut: 'strikeout',
-} as const;
-const OTHER_SUBTYPES = 'Line Square Circle Polygon PolyLine Stamp Caret FileAttachment'.split(' ');
-const TYPES_BY_SUBTYPE = new Map<string | null, AnnotationType>([
-  ...Object.entries(TEXT_MARKUP_TYPES),
-  ...OTHER_SUBTYPES.map((subtype) => [subtype, 'other'] as const),
-  ['Text', 'sticky'],
-  ['FreeText', 'freeText'],
-  ['Ink', 'ink'],
-  ['Widget', 'widget'],
-]);
 export const FPDF_ANNOT_LINK = 2;
-const HIDDEN_OR_NO_VIEW_FLAGS = ANNOTATION_FLAGS.hidden | ANNOTATION_FLAGS.noView;
+export const HIDDEN_OR_NO_VIEW_FLAGS = ANNOTATION_FLAGS.hidden | ANNOTATION_FLAGS.noView;
+const COLOR_TYPES = { C: 0, IC: 1 };
 
 export function normaliseText(text: string): string | null {
   return text.replace(/\r\n?/g, '\n').trim() || null;
@@ -43,10 +29,15 @@ export function readNumberEntry(pdfium: Pdfium, annotation: number, key: string)
   return hasValue ? pdfium.getScratchFloat(0) : null;
 }
 
-/** Reads /C as "#rrggbb". */
-export function readColor(pdfium: Pdfium, annotation: number): string | null {
+/** Returns "#rrggbb". */
+export function readColor(
+  pdfium: Pdfium,
+  annotation: number,
+  key: keyof typeof COLOR_TYPES = 'C',
+): string | null {
   const { api, scratch } = pdfium;
-  if (!api.EPDFAnnot_GetColor(annotation, 0, scratch, scratch + 4, scratch + 8)) return null;
+  if (!api.EPDFAnnot_GetColor(annotation, COLOR_TYPES[key], scratch, scratch + 4, scratch + 8))
+    return null;
   return formatColor([0, 1, 2].map((index) => pdfium.getScratchInteger(index) / 255));
 }
 
@@ -57,20 +48,49 @@ export function readNoteText(pdfium: Pdfium, annotation: number): string | null 
   );
 }
 
-/** True for a stamp that only adds to the appearance of another annotation, as in an export. */
-function isAuxiliaryStamp(pdfium: Pdfium, stamp: number): boolean {
-  const isLocked = (pdfium.api.FPDFAnnot_GetFlags(stamp) & ANNOTATION_FLAGS.locked) !== 0;
-  const isGrouped = readTextEntry(pdfium, stamp, 'RT') === 'Group';
-  return (isLocked || isGrouped) && readNoteText(pdfium, stamp) === null;
+export function readFloats(
+  pdfium: Pdfium,
+  count: number,
+  fillBuffer: (pointer: number) => unknown,
+): number[] {
+  let isFilled = false;
+  const bytes = pdfium.readBuffer((pointer) => {
+    isFilled = pointer !== 0 && Boolean(fillBuffer(pointer));
+    return 4 * count;
+  });
+  return isFilled ? [...new Float32Array(bytes.buffer)] : [];
+}
+
+export function readBorder(pdfium: Pdfium, annotation: number): BorderStyle {
+  const { api, scratch } = pdfium;
+  const dashCount = api.EPDFAnnot_GetBorderDashPatternCount(annotation);
+  const dashPattern = readFloats(pdfium, dashCount, (pointer) =>
+    api.EPDFAnnot_GetBorderDashPattern(annotation, pointer, dashCount),
+  );
+  if (api.FPDFAnnot_HasKey(annotation, 'BS')) {
+    api.EPDFAnnot_GetBorderStyle(annotation, scratch);
+  } else if (!api.FPDFAnnot_GetBorder(annotation, scratch + 4, scratch + 8, scratch)) {
+    return { width: 1, dashPattern };
+  }
+  return { width: Math.max(0, pdfium.getScratchFloat(0)), dashPattern };
+}
+
+/** Reads /RD. */
+export function readInsets(pdfium: Pdfium, annotation: number): number[] {
+  return readFloats(pdfium, 4, (left) =>
+    pdfium.api.EPDFAnnot_GetRectangleDifferences(annotation, left, left + 4, left + 8, left + 12),
+  );
 }
 
 /** Returns null unless the annotation is a visible comment or field. */
-export function readVisibleType(pdfium: Pdfium, annotation: number): AnnotationType | null {
+export function readVisibleType(
+  pdfium: Pdfium,
+  annotation: number,
+): EmbeddedType | 'widget' | null {
   const { api } = pdfium;
   // Most annotations are links. This getter is cheap, but does not resolve a reference.
   if (api.FPDFAnnot_GetSubtype(annotation) === FPDF_ANNOT_LINK) return null;
   if (api.FPDFAnnot_GetFlags(annotation) & HIDDEN_OR_NO_VIEW_FLAGS) return null;
   const subtype = readTextEntry(pdfium, annotation, 'Subtype');
-  if (subtype === 'Stamp' && isAuxiliaryStamp(pdfium, annotation)) return null;
-  return TYPES_BY_SUBTYPE.get(subtype) ?? null;
+  return subtype === 'Widget' ? 'widget' : (COMMENT_SUBTYPES.get(subtype) ?? null);
 }

@@ -8,6 +8,7 @@ import {
   readTextEntry,
   readVisibleType,
 } from './annotationEntries';
+import { findOwner, visitPageComments, type CommentNode } from './commentNodes';
 import type { LoadedPage } from './PageLoader';
 
 const FPDF_FORMFIELD_COMBOBOX = 4;
@@ -71,32 +72,41 @@ function readRect({ pdfium, getFrame }: LoadedPage, annotation: number): Oriente
   return { ...rect, rotation: frame.rotation };
 }
 
-/** Reads the searchable text of the page's fields and comments. */
-export function readAnnotationText(page: LoadedPage): Omit<PageText, 'source' | 'text'> {
+function readFieldBlocks(page: LoadedPage): TextBlock[] {
   const { pdfium, handle } = page;
   const blocks: TextBlock[] = [];
-  const comments: string[] = [];
-
-  function addBlock(type: TextBlock['type'], annotation: number, text: string | null): void {
-    if (text !== null) blocks.push({ type, rect: readRect(page, annotation), text });
-  }
-
-  function addAnnotation(annotation: number): void {
-    const type = readVisibleType(pdfium, annotation);
-    if (type === null) return;
-    if (type === 'widget') return addBlock('field', annotation, readFieldText(page, annotation));
-    const parts = [readTextEntry(pdfium, annotation, 'T')];
-    const noteText = readNoteText(pdfium, annotation);
-    if (type === 'freeText') addBlock(type, annotation, noteText);
-    else parts.push(noteText);
-    comments.push(parts.filter(Boolean).join(': '));
-  }
-
   const entryCount = pdfium.api.FPDFPage_GetAnnotCount(handle);
   for (let index = 0; index < entryCount; index++) {
     const annotation = pdfium.api.FPDFPage_GetAnnot(handle, index);
-    addAnnotation(annotation);
+    const text =
+      readVisibleType(pdfium, annotation) === 'widget' ? readFieldText(page, annotation) : null;
+    if (text !== null) blocks.push({ type: 'field', rect: readRect(page, annotation), text });
     pdfium.api.FPDFPage_CloseAnnot(annotation);
   }
-  return { blocks, comments: comments.filter(Boolean), annotationCount: comments.length };
+  return blocks;
+}
+
+function isListed(node: CommentNode): boolean {
+  return node.role === 'mark' || (node.role === 'reply' && findOwner(node) !== null);
+}
+
+/** Reads the searchable text of the page's fields and comments. */
+export function readAnnotationText(page: LoadedPage): Omit<PageText, 'source' | 'text'> {
+  const { pdfium } = page;
+  const blocks = readFieldBlocks(page);
+  const comments: string[] = [];
+  const commentRanks: number[] = [];
+  return visitPageComments(page, (nodes) => {
+    const listedNodes = nodes.filter(isListed);
+    for (const { handle, type, rank } of listedNodes) {
+      const noteText = readNoteText(pdfium, handle);
+      const isBlock = type === 'freeText';
+      if (isBlock) blocks.push({ type, rect: readRect(page, handle), text: noteText ?? '', rank });
+      const parts = [readTextEntry(pdfium, handle, 'T'), !isBlock && noteText].filter(Boolean);
+      if (parts.length === 0) continue;
+      comments.push(parts.join(': '));
+      commentRanks.push(rank);
+    }
+    return { blocks, comments, commentRanks, annotationCount: listedNodes.length };
+  });
 }

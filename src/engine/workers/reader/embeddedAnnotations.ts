@@ -3,21 +3,24 @@ import { invertMatrix, transformRect } from '../../../domain/geometry/matrix';
 import {
   getPageToDisplayMatrix,
   getUserToPageMatrix,
+  normaliseRotation,
   type OrientedRect,
+  type PdfPageFrame,
+  type Rotation,
 } from '../../../domain/geometry/pageGeometry';
-import type { EmbeddedAnnotation } from '../../../domain/pdfContent';
+import { isTextMarkupType } from '../../../domain/items/markTypes';
+import type { PageAnnotation } from '../../../domain/pdfContent';
 import { findGlyphOffset } from '../../../domain/text/textGeometry';
 import type { TextLayout } from '../../../domain/text/textLayout';
 import { getQuotedText } from '../../../domain/text/textSelection';
 import type { ExtractedLayout } from '../../rpc/readMethods';
 import type { Pdfium } from '../pdfium/Pdfium';
-import {
-  readColor,
-  readNoteText,
-  readTextEntry,
-  readVisibleType,
-  TEXT_MARKUP_TYPES,
-} from './annotationEntries';
+import { planFreeText } from '../writer/content/freeText';
+import { readColor, readNumberEntry } from './annotationEntries';
+import { readGraphic } from './annotationGraphics';
+import { createConversationReader, readMessage } from './commentMessages';
+import { visitComments, type CommentNode } from './commentNodes';
+import { readFreeTextEntries } from './freeTextEntries';
 import type { PageLoader } from './PageLoader';
 import { readTextLayout } from './pageText';
 import { ANNOTATION_FLAGS } from '../writer/objects/annotationFlags';
@@ -39,9 +42,49 @@ function readRects(pdfium: Pdfium, annotation: number): Rect[] {
 }
 
 /** A NoRotate annotation stays upright by rotating against the page about its top left corner. */
-function counterRotateRect({ x, y, width, height, rotation }: OrientedRect): OrientedRect {
+function counterRotateRect(rect: OrientedRect, rotation: Rotation): OrientedRect {
+  const { x, y, width, height } = rect;
   const [a, b, c, d] = invertMatrix(getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation }));
-  return { ...transformRect([a, b, c, d, x, y], { x: 0, y: 0, width, height }), rotation };
+  return {
+    ...transformRect([a, b, c, d, x, y], { x: 0, y: 0, width, height }),
+    rotation: normaliseRotation(rect.rotation + rotation),
+  };
+}
+
+function isCounterRotated({ flags }: CommentNode): boolean {
+  return (flags & ANNOTATION_FLAGS.noRotate) !== 0;
+}
+
+/** Returns the rectangles in page points, before any counter-rotation. */
+function readOwnRects(pdfium: Pdfium, node: CommentNode, frame: PdfPageFrame): OrientedRect[] {
+  const defaultRotation = isCounterRotated(node) ? 0 : frame.rotation;
+  const rotation =
+    node.type === 'freeText'
+      ? normaliseRotation(readNumberEntry(pdfium, node.handle, 'Rotate') ?? 0)
+      : defaultRotation;
+  const userToPage = getUserToPageMatrix(frame);
+  return readRects(pdfium, node.handle).map((rect) => ({
+    ...transformRect(userToPage, rect),
+    rotation,
+  }));
+}
+
+/** Returns where the mark is drawn, in page points. */
+export function readMarkRects(
+  pdfium: Pdfium,
+  node: CommentNode,
+  frame: PdfPageFrame,
+): OrientedRect[] {
+  const rects = readOwnRects(pdfium, node, frame);
+  return isCounterRotated(node)
+    ? rects.map((rect) => counterRotateRect(rect, frame.rotation))
+    : rects;
+}
+
+function readMarkColor(pdfium: Pdfium, { handle, type }: CommentNode): string | null {
+  if (type === 'freeText')
+    return planFreeText(readFreeTextEntries(pdfium, handle)).textColor.toLowerCase();
+  return readColor(pdfium, handle) ?? (type === 'shape' ? readColor(pdfium, handle, 'IC') : null);
 }
 
 /** Gives `rect` the rotation of the text under it. */
@@ -54,41 +97,38 @@ function orientRect(layout: TextLayout, rect: OrientedRect): OrientedRect {
 export function readEmbeddedAnnotations(
   loader: PageLoader,
   pageIndex: number,
-): EmbeddedAnnotation[] {
+  { includesGraphics = false } = {},
+): PageAnnotation[] {
   const frame = loader.frames.getFrame(pageIndex);
   if (!frame) return [];
   const { pdfium, handle } = loader.file;
   const { api } = pdfium;
-  const userToPage = getUserToPageMatrix(frame);
-  const annotations: EmbeddedAnnotation[] = [];
-  const annotationCount = api.EPDFPage_GetAnnotCountRaw(handle, pageIndex);
-  for (let index = 0; index < annotationCount; index++) {
-    const annotation = api.EPDFPage_GetAnnotRaw(handle, pageIndex, index);
-    const type = readVisibleType(pdfium, annotation);
-    const flags = api.FPDFAnnot_GetFlags(annotation);
-    if (type && type !== 'widget') {
-      annotations.push({
+  const readMarks = (nodes: readonly CommentNode[]): PageAnnotation[] => {
+    const readConversation = createConversationReader(pdfium, nodes);
+    return nodes
+      .filter(({ role }) => role === 'mark')
+      .map((node) => ({
+        ...readMessage(pdfium, node),
+        ...readConversation(node),
         pageIndex,
-        type,
-        color: readColor(pdfium, annotation),
-        rects: readRects(pdfium, annotation)
-          .map((rect) => ({
-            ...transformRect(userToPage, rect),
-            rotation: frame.rotation,
-          }))
-          .map((rect) => (flags & ANNOTATION_FLAGS.noRotate ? counterRotateRect(rect) : rect)),
+        type: node.type,
+        color: readMarkColor(pdfium, node),
+        rects: readMarkRects(pdfium, node, frame),
         quotedText: null,
-        noteText: readNoteText(pdfium, annotation),
-        author: readTextEntry(pdfium, annotation, 'T'),
-      });
-    }
-    api.FPDFPage_CloseAnnot(annotation);
-  }
+        ...(includesGraphics &&
+          readGraphic({ pdfium, node, frame, rect: readOwnRects(pdfium, node, frame)[0] })),
+      }));
+  };
+  const annotations = visitComments(
+    pdfium,
+    api.EPDFPage_GetAnnotCountRaw(handle, pageIndex),
+    (index) => api.EPDFPage_GetAnnotRaw(handle, pageIndex, index),
+    readMarks,
+  );
 
-  const markupTypes: string[] = Object.values(TEXT_MARKUP_TYPES);
   let extracted: ExtractedLayout | undefined;
   return annotations.map((annotation) => {
-    if (!markupTypes.includes(annotation.type)) return annotation;
+    if (!isTextMarkupType(annotation.type)) return annotation;
     const { layout, hasUndecodedText } = (extracted ??= loader.visitPage(
       pageIndex,
       readTextLayout,

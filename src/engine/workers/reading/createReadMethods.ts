@@ -1,3 +1,4 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { MAX_PAGE_COUNT } from '../../../domain/limits';
 import { getFrameGeometry } from '../../../domain/geometry/pageGeometry';
 import type { DocumentInfo, ExtractedPage, ReadMethods } from '../../rpc/readMethods';
@@ -6,6 +7,8 @@ import { listPageIndexes } from '../listPageIndexes';
 import type { ImageEncoder } from '../pdfium/Bitmap';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';
 import { renderWithFreeText, type TextLayoutProvider } from '../rendering/freeTextAppearances';
+import { encodeTransparentPng } from '../rendering/encodePng';
+import { renderComment } from '../rendering/renderComments';
 import { renderFingerprint } from '../rendering/renderFingerprint';
 import { readAnnotationText } from '../reader/annotationText';
 import { readEmbeddedAnnotations } from '../reader/embeddedAnnotations';
@@ -106,6 +109,15 @@ export function createReadMethods(
       ),
     renderThumbnail: ({ pageIndex, maxSidePx }) =>
       renderUncachedPage(pageIndex, (page) => encodeImage(renderThumbnail(page, maxSidePx))),
+    renderEditedThumbnail: ({ pageIndex, maxSidePx, hiddenRanks }) =>
+      renderUncachedPage(pageIndex, (page) =>
+        encodeImage(renderThumbnail(page, maxSidePx, hiddenRanks)),
+      ),
+    renderAnnotation: ({ pageIndex, rank, maxSidePx }) =>
+      renderUncachedPage(pageIndex, async (page) => ({
+        mimeType: 'image/png',
+        base64: toBase64(await encodeTransparentPng(renderComment(page, rank, maxSidePx))),
+      })),
     renderFingerprint: ({ pageIndex }) => loader.visitPage(pageIndex, renderFingerprint),
     getDarkRegions: ({ pageIndex }) => renderUncachedPage(pageIndex, readDarkRegions),
     getContentBounds: ({ pageIndex }) => renderUncachedPage(pageIndex, readContentBounds),
@@ -120,5 +132,7 @@ export function createReadMethods(
     getLinks: ({ pageIndex }) => readLinks(loader, pageIndex),
     getEmbeddedAnnotations: (range) =>
       listPageIndexes(range, pageCount).flatMap((index) => readEmbeddedAnnotations(loader, index)),
+    getPageAnnotations: ({ pageIndex }) =>
+      readEmbeddedAnnotations(loader, pageIndex, { includesGraphics: true }),
   };
 }

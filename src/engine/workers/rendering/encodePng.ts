@@ -8,6 +8,7 @@ import { viewColors, type Bitmap } from '../pdfium/Bitmap';
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const COLOR_TYPE_GREY = 0;
 const COLOR_TYPE_RGB = 2;
+const COLOR_TYPE_RGBA = 6;
 
 const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
   let crc = byte;
@@ -60,6 +61,15 @@ function packRgbRows(bitmap: Bitmap): Uint8Array<ArrayBuffer> {
   return rows;
 }
 
+function packRgbaRows({ width, height, pixels }: Bitmap): Uint8Array<ArrayBuffer> {
+  const rowSizeBytes = 4 * width;
+  const rows = new Uint8Array((rowSizeBytes + 1) * height);
+  for (let y = 0; y < height; y++) {
+    rows.set(pixels.subarray(y * rowSizeBytes, (y + 1) * rowSizeBytes), y * (rowSizeBytes + 1) + 1);
+  }
+  return rows;
+}
+
 async function deflateBytes(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array> {
   const { readable, writable } = new CompressionStream('deflate');
   const writer = writable.getWriter();
@@ -71,17 +81,31 @@ async function deflateBytes(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array>
   return new Uint8Array(compressed);
 }
 
-export async function encodePng(bitmap: Bitmap): Promise<Uint8Array> {
-  const greyRows = packGreyRows(bitmap);
+async function encodeRows(
+  bitmap: Bitmap,
+  colorType: number,
+  rows: Uint8Array<ArrayBuffer>,
+): Promise<Uint8Array> {
   const header = new DataView(new ArrayBuffer(13));
   header.setUint32(0, bitmap.width);
   header.setUint32(4, bitmap.height);
   header.setUint8(8, 8);
-  header.setUint8(9, greyRows ? COLOR_TYPE_GREY : COLOR_TYPE_RGB);
+  header.setUint8(9, colorType);
   return concatenateBytes([
     SIGNATURE,
     createChunk('IHDR', new Uint8Array(header.buffer)),
-    createChunk('IDAT', await deflateBytes(greyRows ?? packRgbRows(bitmap))),
+    createChunk('IDAT', await deflateBytes(rows)),
     createChunk('IEND', new Uint8Array()),
   ]);
+}
+
+export function encodePng(bitmap: Bitmap): Promise<Uint8Array> {
+  const greyRows = packGreyRows(bitmap);
+  return greyRows
+    ? encodeRows(bitmap, COLOR_TYPE_GREY, greyRows)
+    : encodeRows(bitmap, COLOR_TYPE_RGB, packRgbRows(bitmap));
+}
+
+export function encodeTransparentPng(bitmap: Bitmap): Promise<Uint8Array> {
+  return encodeRows(bitmap, COLOR_TYPE_RGBA, packRgbaRows(bitmap));
 }

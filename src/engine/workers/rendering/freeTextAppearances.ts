@@ -5,21 +5,10 @@
 import type { FieldTextRequest } from '../../../domain/forms/widgetAppearance';
 import type { TextBoxLayout } from '../../../domain/items/textBox';
 import type { Pdfium } from '../pdfium/Pdfium';
-import {
-  readColor,
-  readNoteText,
-  readNumberEntry,
-  readTextEntry,
-  readVisibleType,
-} from '../reader/annotationEntries';
-import { planFreeText, type FreeTextEntries, type FreeTextPlan } from '../writer/content/freeText';
-import {
-  formatFillColor,
-  formatOperation,
-  formatTransform,
-  toPoints,
-  type BorderStyle,
-} from '../writer/content/operators';
+import { readNumberEntry, readVisibleType } from '../reader/annotationEntries';
+import { readFreeTextEntries } from '../reader/freeTextEntries';
+import { planFreeText, type FreeTextPlan } from '../writer/content/freeText';
+import { formatFillColor, formatOperation, formatTransform } from '../writer/content/operators';
 
 const NORMAL_APPEARANCE_MODE = 0;
 const PATH_OPERATORS: Readonly<Record<string, string>> = { M: 'm', L: 'l', Q: 'c', C: 'c', Z: 'h' };
@@ -38,59 +27,6 @@ interface MissingAppearance extends FreeTextPlan {
 
 const checkedPages = new WeakSet<PageHandle>();
 
-function readFloats(
-  pdfium: Pdfium,
-  count: number,
-  fillBuffer: (pointer: number) => unknown,
-): number[] {
-  let isFilled = false;
-  const bytes = pdfium.readBuffer((pointer) => {
-    isFilled = pointer !== 0 && Boolean(fillBuffer(pointer));
-    return 4 * count;
-  });
-  return isFilled ? [...new Float32Array(bytes.buffer)] : [];
-}
-
-function readBorder(pdfium: Pdfium, annotation: number): BorderStyle {
-  const { api, scratch } = pdfium;
-  const dashCount = api.EPDFAnnot_GetBorderDashPatternCount(annotation);
-  const dashPattern = readFloats(pdfium, dashCount, (pointer) =>
-    api.EPDFAnnot_GetBorderDashPattern(annotation, pointer, dashCount),
-  );
-  if (api.FPDFAnnot_HasKey(annotation, 'BS')) {
-    api.EPDFAnnot_GetBorderStyle(annotation, scratch);
-  } else if (!api.FPDFAnnot_GetBorder(annotation, scratch + 4, scratch + 8, scratch)) {
-    return { width: 1, dashPattern };
-  }
-  return { width: Math.max(0, pdfium.getScratchFloat(0)), dashPattern };
-}
-
-function readEntries(pdfium: Pdfium, annotation: number): FreeTextEntries {
-  const { api, scratch } = pdfium;
-  const readText = (key: string): string => readTextEntry(pdfium, annotation, key) ?? '';
-  api.FPDFAnnot_GetRect(annotation, scratch);
-  const rect = pdfium.getScratchRect();
-  const calloutPointCount = api.EPDFAnnot_GetCalloutLineCount(annotation);
-  return {
-    rect,
-    insets: readFloats(pdfium, 4, (left) =>
-      api.EPDFAnnot_GetRectangleDifferences(annotation, left, left + 4, left + 8, left + 12),
-    ),
-    text: readNoteText(pdfium, annotation) ?? '',
-    defaultAppearance: readText('DA'),
-    defaultStyle: readText('DS'),
-    quadding: readNumberEntry(pdfium, annotation, 'Q') ?? 0,
-    rotationDegrees: readNumberEntry(pdfium, annotation, 'Rotate') ?? 0,
-    border: readBorder(pdfium, annotation),
-    backgroundColor: readColor(pdfium, annotation),
-    calloutPoints: toPoints(
-      readFloats(pdfium, 2 * calloutPointCount, (pointer) =>
-        api.EPDFAnnot_GetCalloutLine(annotation, pointer, calloutPointCount),
-      ),
-    ),
-  };
-}
-
 function listMissingAppearances({ pdfium, handle }: PageHandle): MissingAppearance[] {
   const { api } = pdfium;
   const appearances: MissingAppearance[] = [];
@@ -101,7 +37,7 @@ function listMissingAppearances({ pdfium, handle }: PageHandle): MissingAppearan
       readVisibleType(pdfium, annotation) === 'freeText' &&
       (!api.EPDFAnnot_HasAppearanceStream(annotation, NORMAL_APPEARANCE_MODE) ||
         api.FPDFAnnot_HasKey(annotation, 'PDFIUM_HasGeneratedAP')) &&
-      readEntries(pdfium, annotation);
+      readFreeTextEntries(pdfium, annotation);
     if (entries && entries.rect.width * entries.rect.height > 0) {
       const isTranslucent = (readNumberEntry(pdfium, annotation, 'CA') ?? 1) < 1;
       appearances.push({ ...planFreeText(entries), annotationIndex, isTranslucent });

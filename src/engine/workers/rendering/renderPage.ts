@@ -5,68 +5,49 @@ import {
   getSourceRect,
 } from '../../../domain/geometry/pageGeometry';
 import type { PageGraphic } from '../../../domain/pdfContent';
-import { PdfError, type TileRequest } from '../../rpc/types';
+import type { TileRequest } from '../../rpc/types';
 import type { Bitmap } from '../pdfium/Bitmap';
 import { findDarkRegions } from './darkRegions';
 import { findContentBounds, findGraphics } from './graphics';
 import type { LoadedPage } from '../reader/PageLoader';
 import { readBars } from '../reader/readBars';
+import { drawBitmap, CONTENT_FLAGS, RENDER_FLAGS, scaleSize } from './drawBitmap';
+import { runWithHiddenComments } from './renderComments';
 import { loadWidgets, runWithWidgetOverride } from './widgetOverride';
 
-const FPDF_ANNOT = 0x01;
-const FPDF_REVERSE_BYTE_ORDER = 0x10;
-const FPDF_BITMAP_BGRA = 4;
 const OPAQUE_WHITE = 0xffffffff;
-
-function scaleSize({ width, height }: Size, scale: number): Size {
-  return {
-    width: Math.max(Math.round(width * scale), 1),
-    height: Math.max(Math.round(height * scale), 1),
-  };
-}
 
 /** Renders `pixelRect` of the displayed page, turned by `quarterTurns` and scaled to `pageSizePx`. */
 function renderRegion(
   page: LoadedPage,
   pageSizePx: Size,
   quarterTurns: number,
-  { x, y, width, height }: Rect,
-  hasAnnotations = true,
+  pixelRect: Rect,
+  hiddenRanks: readonly number[] | 'all' = [],
 ): Bitmap {
   const { pdfium, handle, formHandle } = page;
   const { api } = pdfium;
-  const sizeBytes = width * height * 4;
-  const pointer = pdfium.reservePixelBuffer(sizeBytes);
-  const bitmap = api.FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_BGRA, pointer, width * 4);
-  if (bitmap === 0) {
-    throw new PdfError('PAGE_FAILED', `FPDFBitmap_CreateEx failed for ${width} x ${height} px`);
-  }
-  api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+  const { x, y } = pixelRect;
   const placement = [-x, -y, pageSizePx.width, pageSizePx.height, quarterTurns] as const;
   loadWidgets(page);
-  const flags = FPDF_REVERSE_BYTE_ORDER | (hasAnnotations ? FPDF_ANNOT : 0);
-  api.FPDF_RenderPageBitmap(bitmap, handle, ...placement, flags);
-  if (hasAnnotations && formHandle !== 0)
-    api.FPDF_FFLDraw(formHandle, bitmap, handle, ...placement, flags);
-  api.FPDFBitmap_Destroy(bitmap);
-  return {
-    width,
-    height,
-    // Any later call into PDFium can grow the heap, which detaches existing views.
-    get pixels() {
-      return pdfium.viewBytes(pointer, sizeBytes);
-    },
-  };
+  return drawBitmap(pdfium, pixelRect, OPAQUE_WHITE, (bitmap) => {
+    if (hiddenRanks === 'all')
+      return api.FPDF_RenderPageBitmap(bitmap, handle, ...placement, CONTENT_FLAGS);
+    runWithHiddenComments(page, hiddenRanks, () =>
+      api.FPDF_RenderPageBitmap(bitmap, handle, ...placement, RENDER_FLAGS),
+    );
+    if (formHandle !== 0) api.FPDF_FFLDraw(formHandle, bitmap, handle, ...placement, RENDER_FLAGS);
+  });
 }
 
 export function renderTile(
   page: LoadedPage,
-  { pixelsPerPoint, pixelRect, widgetOverride }: Omit<TileRequest, 'pageIndex'>,
+  { pixelsPerPoint, pixelRect, widgetOverride, hiddenRanks }: Omit<TileRequest, 'pageIndex'>,
 ): Bitmap {
   const { widthPt, heightPt, rotation } = getFrameGeometry(page.getFrame());
   const pageSizePx = scaleSize({ width: widthPt, height: heightPt }, pixelsPerPoint);
   const render = (): Bitmap =>
-    renderRegion(page, pageSizePx, ((360 - rotation) / 90) % 4, pixelRect);
+    renderRegion(page, pageSizePx, ((360 - rotation) / 90) % 4, pixelRect, hiddenRanks);
   return widgetOverride ? runWithWidgetOverride(page, widgetOverride, render) : render();
 }
 
@@ -77,7 +58,13 @@ function getPageSize(page: LoadedPage): Size {
 function renderUnrotatedPage(page: LoadedPage, scale: number, hasAnnotations = true): Bitmap {
   const sizePx = scaleSize(getPageSize(page), scale);
   const quarterTurns = ((360 - page.getFrame().rotation) / 90) % 4;
-  return renderRegion(page, sizePx, quarterTurns, { x: 0, y: 0, ...sizePx }, hasAnnotations);
+  return renderRegion(
+    page,
+    sizePx,
+    quarterTurns,
+    { x: 0, y: 0, ...sizePx },
+    hasAnnotations ? [] : 'all',
+  );
 }
 
 export function readDarkRegions(page: LoadedPage): Rect[] {
@@ -93,8 +80,12 @@ export function readGraphics(page: LoadedPage, textRects: readonly Rect[]): Page
   return [...findGraphics(getPageSize(page), textRects, renderImage), ...readBars(page)];
 }
 
-export function renderThumbnail(page: LoadedPage, maxSidePx: number): Bitmap {
+export function renderThumbnail(
+  page: LoadedPage,
+  maxSidePx: number,
+  hiddenRanks?: readonly number[],
+): Bitmap {
   const sizePt = getDisplayedSize(getFrameGeometry(page.getFrame()));
   const sizePx = scaleSize(sizePt, maxSidePx / Math.max(sizePt.width, sizePt.height));
-  return renderRegion(page, sizePx, 0, { x: 0, y: 0, ...sizePx });
+  return renderRegion(page, sizePx, 0, { x: 0, y: 0, ...sizePx }, hiddenRanks);
 }

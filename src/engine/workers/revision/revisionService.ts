@@ -5,6 +5,7 @@ import type { UpdateRequest } from '../../../domain/revisions/updatePlan';
 import { alignVersions, type Alignment } from '../../../domain/revisions/alignment/alignVersions';
 import type { VersionName, VersionPair } from '../../../domain/revisions/alignment/VersionPair';
 import { planUpdate } from '../../../domain/revisions/planUpdate';
+import { relocateComments } from '../../../domain/revisions/relocateComments';
 import type { RevisionCallbacks, RevisionMethods } from '../../rpc/revisionMethods';
 
 const BATCH_PAGE_COUNT = 16;
@@ -60,4 +61,6 @@ export const revisionService: RevisionMethods = {
     await mapConcurrently([...itemsByPageId], (entry) => app.replacePageItems(...entry));
     return plan;
   },
+  relocateComments: async ({ request, pageCounts }, app) =>
+    relocateComments(await loadAlignment(pageCounts, app), request, app.readPage),
 };

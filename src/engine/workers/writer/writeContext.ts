@@ -2,6 +2,7 @@ import type { InkCommand } from '../../../domain/drawing/drawCommands';
 import type { Rect } from '../../../domain/geometry/geometry';
 import type { PdfPageFrame } from '../../../domain/geometry/pageGeometry';
 import type { PageItem } from '../../../domain/items/pageItems';
+import type { PageAnnotation } from '../../../domain/pdfContent';
 import type { FontScript } from '../../rpc/fonts';
 import type { LazyBytes } from '../bytes/LazyBytes';
 import type { ServiceCaller } from '../serveMethods';
@@ -27,6 +28,11 @@ export interface WriteContext {
     pageIndex: number,
     frame: PdfPageFrame,
   ): Promise<Rect[]>;
+  /** Returns what `PdfDocument.getPageAnnotations` gives the screen. */
+  readAnnotations(
+    file: { bytes: LazyBytes; password: string | null },
+    pageIndex: number,
+  ): Promise<PageAnnotation[]>;
   readonly callService: ServiceCaller;
   reportProgress(fraction: number): void;
 }

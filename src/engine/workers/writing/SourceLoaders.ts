@@ -4,6 +4,7 @@ import { PdfError } from '../../rpc/types';
 import type { LazyBytes } from '../bytes/LazyBytes';
 import { toByteSource } from '../pdfium/ByteSource';
 import type { Pdfium } from '../pdfium/Pdfium';
+import { readEmbeddedAnnotations } from '../reader/embeddedAnnotations';
 import { PageLoader } from '../reader/PageLoader';
 import { readDarkRegions } from '../rendering/renderPage';
 import type { WriteContext } from '../writer/writeContext';
@@ -39,6 +40,12 @@ export class SourceLoaders {
     pageIndex,
     frame,
   ) => readPageRegions(this.getLoader(bytes, password), pageIndex, frame);
+
+  readonly readAnnotations: WriteContext['readAnnotations'] = async (
+    { bytes, password },
+    pageIndex,
+  ) =>
+    readEmbeddedAnnotations(this.getLoader(bytes, password), pageIndex, { includesGraphics: true });
 
   close(): void {
     for (const loader of this.loaders.values()) loader.close();

@@ -96,6 +96,7 @@ export class WritingService implements WritingMethods {
     const context: WriteContext = {
       ...this.createContext(app),
       readDarkRegions: sources.readDarkRegions,
+      readAnnotations: sources.readAnnotations,
       readPageItems: app.readPageItems,
       reportProgress: (fraction) => reportProgress(fraction * JOB_PROGRESS_FRACTION),
     };
@@ -153,7 +154,9 @@ export class WritingService implements WritingMethods {
     return output;
   }
 
-  private createContext(app: FileCallbacks): Omit<WriteContext, 'readDarkRegions'> {
+  private createContext(
+    app: FileCallbacks,
+  ): Omit<WriteContext, 'readDarkRegions' | 'readAnnotations'> {
     const { environment } = this;
     // Verification reads the sources again, and shares their caches.
     const files = new Map<string, LazyBytes>();

@@ -7,7 +7,7 @@ import {
   type PageGeometry,
 } from '../../../domain/geometry/pageGeometry';
 import { splitSourceRect } from '../../../domain/geometry/sourceMapping';
-import { isAnnotation, isBlendedItem } from '../../../domain/items/itemOperations';
+import { filterItems, isAnnotation, isBlendedItem } from '../../../domain/items/itemOperations';
 import type { PageItem } from '../../../domain/items/pageItems';
 import { getPageGeometry } from '../../../domain/pages/page';
 import { addDarkRegionPasses } from '../../../domain/rendering/darkRegionPass';
@@ -66,7 +66,14 @@ async function loadSource(
   return {
     geometry,
     darkRegions: regions.flatMap((region) => splitSourceRect(page, region)),
-    background: { document, pdf, pdfPageIndex, geometry, imageId: `${elementId}-image` },
+    background: {
+      document,
+      pdf,
+      pdfPageIndex,
+      edits: filterItems(items, 'embeddedEdit'),
+      geometry,
+      imageId: `${elementId}-image`,
+    },
   };
 }
 

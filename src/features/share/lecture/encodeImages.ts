@@ -2,9 +2,11 @@
 import { ImageFormat } from '@shopify/react-native-skia';
 import { decodeImage, readImageFile, reduceImage } from '../../../canvas/drawing/imageCodec';
 import { listChangedWidgets } from '../../../canvas/thumbnails/listChangedWidgets';
+import { loadEmbeddedLayer, renderEditedPage } from '../../../canvas/thumbnails/loadEmbeddedLayer';
 import { renderPageImage } from '../../../canvas/thumbnails/renderPageImage';
 import type { Document } from '../../../domain/entities';
 import type { PageGeometry } from '../../../domain/geometry/pageGeometry';
+import type { EmbeddedEdit } from '../../../domain/items/pageItems';
 import type { PdfDocument } from '../../../engine/PdfDocument';
 import type { EncodedImage } from '../../../engine/rpc/types';
 import type { AppServices } from '../../../services/AppServices';
@@ -19,6 +21,8 @@ export interface PdfPageRef {
   readonly document: Document;
   readonly pdf: PdfDocument;
   readonly pdfPageIndex: number;
+  /** The page's edits of the file's annotations. */
+  readonly edits: readonly EmbeddedEdit[];
   readonly geometry: PageGeometry;
 }
 
@@ -46,16 +50,24 @@ async function encodeWithinLimit(
 /** Returns the page as displayed, with its margins, gaps and form values, but without items. */
 export async function encodePdfPage(
   services: ImageServices,
-  { document, pdf, pdfPageIndex, geometry }: PdfPageRef,
+  { document, pdf, pdfPageIndex, edits, geometry }: PdfPageRef,
   maxLength: number,
   signal: AbortSignal,
 ): Promise<EncodedImage> {
-  const [image, widgets] = await Promise.all([
-    pdf.renderThumbnail(pdfPageIndex, ENCODINGS[0].sidePx, { priority: 'thumbnail', signal }),
+  const editedPage = { pdf, pdfPageIndex, space: geometry.space, items: edits };
+  const options = { priority: 'thumbnail', signal } as const;
+  const [image, embeddedLayer, widgets] = await Promise.all([
+    renderEditedPage(editedPage, ENCODINGS[0].sidePx, options),
+    loadEmbeddedLayer(editedPage, ENCODINGS[0].sidePx, options),
     listChangedWidgets(services, document, pdf, pdfPageIndex),
   ]);
-  if (!geometry.space && widgets.length === 0 && image.base64.length <= maxLength) return image;
-  const page = { geometry, items: [], source: { pdf, image, widgets, darkRegions: [] } };
+  const isPlain = !geometry.space && widgets.length + embeddedLayer.items.length === 0;
+  if (isPlain && image.base64.length <= maxLength) return image;
+  const page = {
+    geometry,
+    items: [],
+    source: { pdf, image, widgets, darkRegions: [], embeddedLayer },
+  };
   return encodeWithinLimit(maxLength, (encoding) =>
     renderPageImage(services, page, signal, encoding),
   );

@@ -1,5 +1,6 @@
 /** Maps each item type to a standard PDF annotation. */
 import {
+  getPointBounds,
   getRectCorners,
   getRectUnion,
   inflateRect,
@@ -16,8 +17,10 @@ import {
   type PdfPageFrame,
   type Rotation,
 } from '../../../../domain/geometry/pageGeometry';
-import { MARKER_OPACITY } from '../../../../domain/ink/inkPath';
+import { MARKER_OPACITY, type InkPoint } from '../../../../domain/ink/inkPath';
 import { decodePoints } from '../../../../domain/ink/pointCodec';
+import { getFramedBox } from '../../../../domain/items/freeText';
+import { getUnitSquareToPageMatrix } from '../../../../domain/items/imageGeometry';
 import {
   getItemBounds,
   getItemType,
@@ -33,13 +36,21 @@ import type {
   TextBox,
   TextMarkupAnnotation,
 } from '../../../../domain/items/pageItems';
-import { formatFillColor, formatOperation, parseColor, toNumberArray } from '../content/operators';
+import { listShapeOutlines, listShapeVertices } from '../../../../domain/items/shape';
+import {
+  formatFillColor,
+  formatOperation,
+  parseColor,
+  toNumberArray,
+  toPoints,
+} from '../content/operators';
+import { formatStrokeStyles, STROKE_STYLES_KEY } from '../content/strokeStyles';
 import { simplifyPolyline } from '../drawing/simplifyPolyline';
 import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
-import { encodeText } from '../objects/byteStrings';
 import { CosString, createDict, type CosValue } from '../objects/model';
 import type { FontSet } from '../text/FontSet';
 import { fitTextBox } from '../text/textBoxLayout';
+import { createText } from './describeComment';
 
 /** Readers use the ink list to hit-test and edit; they draw the exact appearance stream. */
 const INK_LIST_TOLERANCE_PT = 0.2;
@@ -92,6 +103,10 @@ function describePaint(item: Annotation | Stroke): Record<string, CosValue> {
   };
 }
 
+function describeBorder(widthPt: number, { userUnit }: PdfPageFrame): CosValue {
+  return createDict({ W: toNumberArray([widthPt / userUnit])[0] });
+}
+
 function describeMarkup(
   [markup]: readonly TextMarkupAnnotation[],
   frame: PdfPageFrame,
@@ -110,28 +125,87 @@ function describeMarkup(
   };
 }
 
+/** Returns the pressure at each of `vertices`, which simplify `samples`. Both are `x, y` pairs. */
+function listVertexPressures(
+  points: readonly InkPoint[],
+  samples: readonly number[],
+  vertices: readonly number[],
+): number[] {
+  const maxDistance = INK_LIST_TOLERANCE_PT / INK_LIST_UNIT_PT + 1;
+  let index = 0;
+  return toPoints(vertices).map(({ x, y }) => {
+    const isFar = (): boolean =>
+      Math.abs(samples[2 * index] - x) > maxDistance ||
+      Math.abs(samples[2 * index + 1] - y) > maxDistance;
+    while (index < points.length - 1 && isFar()) index++;
+    return points[index].pressure;
+  });
+}
+
 function describeInk(strokes: readonly Stroke[], frame: PdfPageFrame): AnnotationShape {
   const visibleStrokes = strokes.filter((stroke) => getItemBounds(stroke).width > 0);
+  const [firstStroke = strokes[0]] = visibleStrokes;
   const unit = INK_LIST_UNIT_PT / frame.userUnit;
-  const inkList = visibleStrokes.map(({ encodedPoints }) => {
-    const samples = toUserCoordinates(decodePoints(encodedPoints), frame).map(
-      (value) => value / unit,
-    );
-    const vertices = simplifyPolyline(samples, INK_LIST_TOLERANCE_PT / INK_LIST_UNIT_PT);
+  const polylines = visibleStrokes.map(({ encodedPoints, tool, color, widthPt }) => {
+    const points = decodePoints(encodedPoints);
+    const samples = toUserCoordinates(points, frame).map((value) => value / unit);
+    const corners = simplifyPolyline(samples, INK_LIST_TOLERANCE_PT / INK_LIST_UNIT_PT);
     // Readers need two points to draw a dot.
-    return (vertices.length > 2 ? vertices : [...vertices, ...vertices]).map(
-      (value) => value * unit,
-    );
+    const vertices = corners.length > 2 ? corners : [...corners, ...corners];
+    return {
+      coordinates: toNumberArray(
+        vertices.map((value) => value * unit),
+        2,
+      ),
+      color,
+      widthRatio: widthPt / firstStroke.widthPt || 1,
+      pressures: tool === 'pen' ? listVertexPressures(points, samples, vertices) : [],
+    };
   });
-  const [width] = toNumberArray([strokes[0].widthPt / frame.userUnit]);
   return {
     bounds: getRectUnion(visibleStrokes.map(getItemBounds)),
     entries: {
-      ...describePaint(strokes[0]),
-      InkList: inkList.map((coordinates) => toNumberArray(coordinates, 2)),
-      BS: createDict({ W: width }),
+      ...describePaint(firstStroke),
+      InkList: polylines.map(({ coordinates }) => coordinates),
+      BS: describeBorder(firstStroke.widthPt, frame),
+      [STROKE_STYLES_KEY]: createText(polylines.length > 0 ? formatStrokeStyles(polylines) : null),
     },
   };
+}
+
+/** Returns the /RD entry of a `box` within the annotation's `bounds`. */
+function describeInsets(bounds: Rect, box: Rect, { userUnit }: PdfPageFrame): string[] {
+  const [left, top] = [box.x - bounds.x, box.y - bounds.y];
+  const insets = [left, bounds.height - box.height - top, bounds.width - box.width - left, top];
+  return toNumberArray(insets.map((insetPt) => Math.max(0, insetPt) / userUnit));
+}
+
+function describeFigure(
+  [item]: readonly ItemOfType<'shape'>[],
+  frame: PdfPageFrame,
+): AnnotationShape {
+  const { subtype, lineWidthPt, fillColor, opacity, lineEndings } = item.geometry;
+  const vertices = listShapeVertices(item);
+  const outlinePoints = listShapeOutlines(item).flatMap(({ points }) => points);
+  const box = inflateRect(getPointBounds(outlinePoints), lineWidthPt / 2);
+  const bounds = getRectUnion([item.rects[0], box]);
+  const coordinates = toNumberArray(toUserCoordinates(vertices, frame));
+  const isBox = subtype === 'Square' || subtype === 'Circle';
+  const entries = {
+    ...describePaint(item),
+    Subtype: `/${subtype}`,
+    IC: fillColor && toNumberArray(parseColor(fillColor)),
+    CA: toNumberArray([opacity])[0],
+    BS: describeBorder(lineWidthPt, frame),
+    LE: lineEndings.length > 0 ? lineEndings.map((name) => `/${name.replace(/\W/g, '')}`) : null,
+    RD: isBox ? describeInsets(bounds, box, frame) : null,
+    ...(!isBox && { [subtype === 'Line' ? 'L' : 'Vertices']: coordinates }),
+  };
+  return { bounds, entries };
+}
+
+function describeRect([item]: readonly Annotation[]): AnnotationShape {
+  return { bounds: item.rects[0], entries: describePaint(item) };
 }
 
 /** Readers never rotate a text annotation with its page: they anchor it at its top left corner. */
@@ -157,7 +231,7 @@ function describeDetachedMark(
   const [{ quotedText, noteText }] = marks;
   const contents = [quotedText && `Removed text: “${quotedText}”`, noteText].filter(Boolean);
   const shape = describeIcon(marks, frame);
-  const entries = { ...shape.entries, Contents: new CosString(encodeText(contents.join('\n'))) };
+  const entries = { ...shape.entries, Contents: createText(contents.join('\n')) };
   return { ...shape, entries };
 }
 
@@ -176,12 +250,35 @@ async function describeTextBox(
   // It has no /C, with which readers would fill the box.
   const entries = {
     IT: '/FreeTextTypeWriter',
-    Contents: new CosString(encodeText(text)),
+    Contents: createText(text),
     DA: new CosString(font + formatFillColor(color)),
     BS: createDict({ W: '0' }),
     Rotate: String(rect.rotation),
   };
   return { bounds: rect, entries };
+}
+
+async function describeFreeText(
+  [item]: readonly ItemOfType<'freeText'>[],
+  frame: PdfPageFrame,
+  fonts: FontSet,
+): Promise<AnnotationShape> {
+  const { calloutVertices, lineWidthPt, fillColor } = item.frame;
+  const framedBox = getFramedBox(item);
+  const textShape = await describeTextBox([framedBox], frame, fonts);
+  const box = getRectUnion([inflateRect(framedBox.rect, lineWidthPt / 2), textShape.bounds]);
+  const bounds = getRectUnion([item.rects[0], box]);
+  const matrix = getUnitSquareToPageMatrix(item.rects[0]);
+  const callout = calloutVertices.map((vertex) => transformPoint(matrix, vertex));
+  const entries = {
+    ...textShape.entries,
+    IT: callout.length > 0 ? '/FreeTextCallout' : null,
+    CL: callout.length > 0 ? toNumberArray(toUserCoordinates(callout, frame)) : null,
+    RD: describeInsets(bounds, box, frame),
+    BS: describeBorder(lineWidthPt, frame),
+    C: fillColor && toNumberArray(parseColor(fillColor)),
+  };
+  return { bounds, entries };
 }
 
 const ANNOTATION_MAPPINGS: { [Type in ItemType]: AnnotationMapping<ItemOfType<Type>> | null } = {
@@ -196,6 +293,14 @@ const ANNOTATION_MAPPINGS: { [Type in ItemType]: AnnotationMapping<ItemOfType<Ty
   stroke: { subtype: '/Ink', describeShape: describeInk },
   textBox: { subtype: '/FreeText', describeShape: describeTextBox },
   image: { subtype: '/Stamp', describeShape: ([{ rect }]) => ({ bounds: rect }) },
+  shape: { subtype: '/Polygon', describeShape: describeFigure },
+  caret: { subtype: '/Caret', describeShape: describeRect },
+  freeText: { subtype: '/FreeText', describeShape: describeFreeText },
+  stamp: { subtype: '/Stamp', describeShape: describeRect },
+  // `editComments` writes it into the annotation that it edits.
+  embeddedEdit: null,
+  // `createReplies` writes it after its parent.
+  reply: null,
   // The annotation of its strokes holds its note.
   ink: null,
   // `fillForm` writes it into its field.

@@ -2,31 +2,22 @@ import type { DrawCommand } from '../../../../domain/drawing/drawCommands';
 import type { Rect } from '../../../../domain/geometry/geometry';
 import { transformRect } from '../../../../domain/geometry/matrix';
 import { getPageToUserMatrix, type PdfPageFrame } from '../../../../domain/geometry/pageGeometry';
-import { isAnnotation, listDrawCommands } from '../../../../domain/items/itemOperations';
-import type { PageItem } from '../../../../domain/items/pageItems';
+import { listDrawCommands } from '../../../../domain/items/itemOperations';
 import { buildDarkRegionPass } from '../../../../domain/rendering/darkRegionPass';
 import { ContentStream } from '../content/ContentStream';
 import { formatTransform, toBoxArray } from '../content/operators';
 import type { DrawingAssets } from '../drawing/DrawingAssets';
 import { writeDrawCommands } from '../drawing/PdfPainter';
 import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
-import { encodeText } from '../objects/byteStrings';
-import { CosString, createDict, type CosDict, type CosValue } from '../objects/model';
+import { createDict, type CosDict, type CosValue } from '../objects/model';
 import { getAnnotationMapping } from './annotationMappings';
+import { describeComment } from './describeComment';
 import type { ItemGroup } from './groupItems';
 
-function formatDate(timeMs: number): CosString {
-  return new CosString(`D:${new Date(timeMs).toISOString().replace(/[-:T]|\.\d+/g, '')}`);
-}
-
-function describeComment(owner: PageItem): Record<string, CosValue> {
-  const annotation = isAnnotation(owner) ? owner : null;
-  return {
-    NM: new CosString(owner.id),
-    CreationDate: formatDate(owner.createdAt),
-    M: formatDate(annotation?.updatedAt ?? owner.createdAt),
-    Contents: annotation?.noteText ? new CosString(encodeText(annotation.noteText)) : null,
-  };
+interface AnnotationTarget {
+  readonly frame: PdfPageFrame;
+  readonly darkRegions: readonly Rect[];
+  readonly userName: string | null;
 }
 
 /**
@@ -35,7 +26,7 @@ function describeComment(owner: PageItem): Record<string, CosValue> {
  */
 export async function createAnnotations(
   { items, owner }: ItemGroup,
-  { frame, darkRegions }: { frame: PdfPageFrame; darkRegions: readonly Rect[] },
+  { frame, darkRegions, userName }: AnnotationTarget,
   assets: DrawingAssets,
 ): Promise<CosDict[]> {
   const mapping = getAnnotationMapping(items[0]);
@@ -61,7 +52,11 @@ export async function createAnnotations(
   };
 
   const commands = (shape.drawnItems ?? items).flatMap(listDrawCommands);
-  const entries = { Subtype: mapping.subtype, ...describeComment(owner), ...shape.entries };
+  const entries = {
+    Subtype: mapping.subtype,
+    ...describeComment(owner, userName),
+    ...shape.entries,
+  };
   const annotation = await createAnnotation(commands, entries);
   const passCommands = buildDarkRegionPass(commands, () => darkRegions);
   if (passCommands.length === 0) return [annotation];

@@ -2,10 +2,13 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { transformRect } from '../../../../domain/geometry/matrix';
 import { getUserToPageMatrix, type PdfPageFrame } from '../../../../domain/geometry/pageGeometry';
+import { groupBy } from '../../../../domain/groupBy';
 import type { ContentStream } from '../content/ContentStream';
+import { COMMENT_SUBTYPES } from '../objects/commentSubtypes';
 import { readText } from '../objects/fieldEntries';
 import { isAbsent, type CosDict } from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
+import { listDescendants } from '../objects/trees';
 import { editMetadata } from '../pagePlan/editMetadata';
 import { pruneStructureTree } from '../pagePlan/structureTree';
 import type { DrawingAssets } from '../drawing/DrawingAssets';
@@ -18,7 +21,7 @@ import {
 } from '../content/appearances';
 import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
 import { drawMissingAppearance, readCommentText } from './missingAppearances';
-import type { PageNote } from './noteNumbers';
+import { formatThreadText, type PageNote } from './noteNumbers';
 import { readBox } from '../objects/pageFrame';
 
 const MARK_SUBTYPE =
@@ -42,22 +45,45 @@ export function listVisibleMarks(page: CosDict): CosDict[] {
     .filter((annotation) => isMark(annotation) && !isHidden(annotation));
 }
 
-export function listEmbeddedNotes(page: CosDict, frame: PdfPageFrame): PageNote[] {
-  return listVisibleMarks(page).flatMap((annotation) => {
-    const noteText = readCommentText(annotation);
-    const rect = readBox(annotation, 'Rect');
-    // A free text annotation shows its text on the page.
-    if (!noteText || !rect || annotation.get('Subtype') === '/FreeText') return [];
-    const caption = readText(annotation.get('T'));
-    return { rect: transformRect(getUserToPageMatrix(frame), rect), noteText, caption };
-  });
+/** The index of each is its rank. */
+export function listRankedComments(page: CosDict): CosDict[] {
+  return page
+    .getDicts('Annots')
+    .filter((annotation) => COMMENT_SUBTYPES.has(readText(annotation.get('Subtype'))));
 }
 
 /** Readers list a reply in its thread, and do not draw it. */
-function isReply(annotation: CosDict): boolean {
+export function isReply(annotation: CosDict): boolean {
   const isUngroupedNote =
     annotation.get('Subtype') === '/Text' && annotation.get('RT') !== '/Group';
   return isUngroupedNote && annotation.getDict('IRT') !== null;
+}
+
+/** Returns the replies of each thread, by the mark that begins it. */
+function groupFileReplies(marks: readonly CosDict[]): Map<CosDict | undefined, CosDict[]> {
+  return groupBy(
+    marks.filter((mark) => isReply(mark) && !mark.get('StateModel')),
+    (reply) =>
+      listDescendants([reply], (child) => (isReply(child) ? child.getDicts('IRT') : [])).at(-1),
+  );
+}
+
+export function listEmbeddedNotes(page: CosDict, frame: PdfPageFrame): PageNote[] {
+  const marks = listVisibleMarks(page);
+  const repliesByMark = groupFileReplies(marks);
+  return marks.flatMap((annotation) => {
+    const replies = (repliesByMark.get(annotation) ?? []).map((reply) => ({
+      author: readText(reply.get('T')),
+      noteText: readCommentText(reply),
+    }));
+    // A free text annotation shows its text on the page.
+    const isShown = annotation.get('Subtype') === '/FreeText';
+    const noteText = formatThreadText(isShown ? null : readCommentText(annotation), replies);
+    const rect = readBox(annotation, 'Rect');
+    if (!noteText || !rect || isReply(annotation)) return [];
+    const caption = readText(annotation.get('T'));
+    return { rect: transformRect(getUserToPageMatrix(frame), rect), noteText, caption };
+  });
 }
 
 /** Draws the page's marks into `content`, in user space. */

@@ -1,3 +1,4 @@
+import { isRestyled } from '../../../../domain/comments/ranks';
 import { isBlendedItem } from '../../../../domain/items/itemOperations';
 import type { Rect } from '../../../../domain/geometry/geometry';
 import type { AnnotatedJob } from '../../../rpc/writeJob';
@@ -28,7 +29,10 @@ export async function findJobDarkRegions(
   const regionsByPageIndex = new Map<number, Rect[]>();
   for (const { items, pageIndex } of job.pages) {
     const page = file.pages[pageIndex];
-    if (!items.some(isBlendedItem) || !canPaintArea(page)) continue;
+    const hasMarker = items.some(
+      (item) => isBlendedItem(item) || (item.kind === 'embeddedEdit' && isRestyled(item)),
+    );
+    if (!hasMarker || !canPaintArea(page)) continue;
     const regions = await context.readDarkRegions(file, pageIndex, readPageFrame(page));
     regionsByPageIndex.set(pageIndex, regions);
   }

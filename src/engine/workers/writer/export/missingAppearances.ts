@@ -8,6 +8,7 @@ import {
   type Point,
   type Rect,
 } from '../../../../domain/geometry/geometry';
+import { listLineOutlines } from '../../../../domain/items/shape';
 import { listStickyCommands } from '../../../../domain/items/sticky';
 import { TEXT_MARKUP_DEFINITIONS, type TextMarkupType } from '../../../../domain/items/pageItems';
 import { transformPoint, type Matrix } from '../../../../domain/geometry/matrix';
@@ -29,7 +30,7 @@ import {
 } from '../content/operators';
 import { readText } from '../objects/fieldEntries';
 import { positionFieldText } from '../forms/fieldTextLayout';
-import { createDict, resolveNumber, resolveValue, type CosDict } from '../objects/model';
+import { createDict, resolveNumber, type CosDict } from '../objects/model';
 import type { FontSet } from '../text/FontSet';
 import { drawPositionedLines } from '../text/textBoxLayout';
 import { readBox, readNumbers, resolveNumbers } from '../objects/pageFrame';
@@ -40,18 +41,6 @@ const STAMP_APPEARANCE = '/Helv 72 Tf 0.75 0.1 0.1 rg';
 /** The distance of the control points of a cubic quarter circle, per unit of radius. */
 const ARC_CONTROL_DISTANCE = 0.5523;
 
-/** Polylines in line widths, for a line that ends at the origin and points along x. */
-const LINE_ENDINGS: Readonly<Partial<Record<string, readonly number[]>>> = {
-  '/OpenArrow': [-6, 3, 0, 0, -6, -3],
-  '/ClosedArrow': [-6, 3, 0, 0, -6, -3, -6, 3],
-  '/ROpenArrow': [6, 3, 0, 0, 6, -3],
-  '/RClosedArrow': [6, 3, 0, 0, 6, -3, 6, 3],
-  '/Square': [3, 3, -3, 3, -3, -3, 3, -3, 3, 3],
-  '/Diamond': [3, 0, 0, 3, -3, 0, 0, -3, 3, 0],
-  '/Butt': [0, 3, 0, -3],
-  '/Slash': [1.5, 2.6, -1.5, -2.6],
-};
-
 interface Path {
   readonly operations: string;
   readonly isClosed: boolean;
@@ -61,7 +50,7 @@ function readColor(annotation: CosDict, key: 'C' | 'IC'): string | null {
   return formatColor(readNumbers(annotation, key));
 }
 
-function readBorder(annotation: CosDict): BorderStyle {
+export function readBorder(annotation: CosDict): BorderStyle {
   const style = annotation.getDict('BS');
   const [, , arrayWidth = null, arrayDashes = null] = annotation.getArray('Border');
   const width = Math.max(0, (style ? style.getNumber('W') : resolveNumber(arrayWidth)) ?? 1);
@@ -128,25 +117,13 @@ function formatEllipse(rect: Rect): string {
   return formatOperation('m', x + radiusX, y) + arcs.join('');
 }
 
-/** Returns the polyline and its endings. */
 function listLinePaths(annotation: CosDict, points: readonly Point[], width: number): Path[] {
-  if (points.length < 2) return [];
-  const names = annotation.getArray('LE').map(resolveValue);
-  const endings = [points, [...points].reverse()].flatMap(([tip, previous], index) => {
-    if (names[index] === '/Circle') {
-      const bounds = inflateRect({ ...tip, width: 0, height: 0 }, 3 * width);
-      return { operations: formatEllipse(bounds), isClosed: true };
-    }
-    const angle = Math.atan2(tip.y - previous.y, tip.x - previous.x);
-    const [cosine, sine] = [width * Math.cos(angle), width * Math.sin(angle)];
-    const corners = toPoints(LINE_ENDINGS[String(names[index])] ?? []).map((corner) =>
-      transformPoint([cosine, sine, -sine, cosine, tip.x, tip.y], corner),
-    );
-    return corners.length > 0
-      ? { operations: formatPolyline(corners), isClosed: corners.length > 3 }
-      : [];
-  });
-  return [{ operations: formatPolyline(points), isClosed: false }, ...endings];
+  return listLineOutlines(points, annotation.getArray('LE').map(readText), width).map(
+    (outline) => ({
+      operations: formatPolyline(outline.points),
+      isClosed: outline.isClosed,
+    }),
+  );
 }
 
 function listShapePaths(annotation: CosDict, width: number): Path[] {

@@ -1,4 +1,5 @@
 /** Numbers the notes of a printed page. Numbers are drawn in the margin, where they hide no text. */
+import { getAuthorName, listThreads } from '../../../../domain/comments/threads';
 import {
   clampValue,
   getRectCenter,
@@ -12,7 +13,6 @@ import {
   getPageToDisplayMatrix,
   type PageGeometry,
 } from '../../../../domain/geometry/pageGeometry';
-import { getItemNote, isAnnotation } from '../../../../domain/items/itemOperations';
 import type { PageItem } from '../../../../domain/items/pageItems';
 import type { ContentStream } from '../content/ContentStream';
 import { formatPolyline, formatStrokeStyle, formatTransform } from '../content/operators';
@@ -38,12 +38,25 @@ const BADGE_INSET_PT = 26;
 const PAPER_WIDTH_PT = 612;
 const MAX_PAPER_SCALE = 2;
 
-export function listItemNotes(items: readonly PageItem[]): PageNote[] {
-  return items.flatMap((item) => {
-    if (!isAnnotation(item) || !item.noteText?.trim()) return [];
-    const quotedText = getItemNote(item)?.quotedText;
-    const caption = quotedText ? `“${quotedText}”` : '';
-    return { rect: item.rects[0], noteText: item.noteText.trim(), caption };
+/** Returns the note, followed by one line for each reply. */
+export function formatThreadText(
+  noteText: string | null,
+  replies: readonly { readonly author: string | null; readonly noteText: string | null }[],
+): string {
+  const lines = replies.map((reply) => `${reply.author || 'Reply'}: ${reply.noteText ?? ''}`);
+  return [noteText?.trim(), ...lines].filter(Boolean).join('\n');
+}
+
+export function listItemNotes(items: readonly PageItem[], userName: string | null): PageNote[] {
+  return listThreads(items, []).flatMap((thread) => {
+    const { type, rects, quotedText, author } = thread;
+    const replies = thread.replies.map((reply) => ({
+      ...reply,
+      author: getAuthorName(reply, userName),
+    }));
+    const noteText = formatThreadText(type === 'freeText' ? null : thread.noteText, replies);
+    const caption = [author, quotedText && `“${quotedText}”`].filter(Boolean).join(' · ');
+    return noteText ? { rect: rects[0], noteText, caption } : [];
   });
 }
 

@@ -1,3 +1,4 @@
+import { groupReplies, hasReplies } from '../../../../domain/comments/threads';
 import type { DrawCommand } from '../../../../domain/drawing/drawCommands';
 import { translateRect, type Rect } from '../../../../domain/geometry/geometry';
 import {
@@ -6,8 +7,13 @@ import {
   getPageToUserMatrix,
 } from '../../../../domain/geometry/pageGeometry';
 import { splitSourceRect } from '../../../../domain/geometry/sourceMapping';
-import { isGroupItem, isAnnotation, transformItem } from '../../../../domain/items/itemOperations';
-import type { PageItem, StickyAnnotation } from '../../../../domain/items/pageItems';
+import {
+  filterItems,
+  isGroupItem,
+  isAnnotation,
+  transformItem,
+} from '../../../../domain/items/itemOperations';
+import type { PageItem, Reply, StickyAnnotation } from '../../../../domain/items/pageItems';
 import { buildDarkRegionPass, isMultiplied } from '../../../../domain/rendering/darkRegionPass';
 import { buildDisplayList } from '../../../../domain/rendering/displayList';
 import {
@@ -30,6 +36,8 @@ import { addRecognisedText } from './addRecognisedText';
 import { getAnnotationMapping } from './annotationMappings';
 import { isItemOccluded, flattenOccludingAnnotations } from './occludingAnnotations';
 import { createAnnotations } from './createAnnotations';
+import { createReplies } from './createReplies';
+import { prepareCommentEdits } from './editComments';
 import { createNotebookPage } from '../drawing/createPage';
 import { drawEmbeddedMarks, listEmbeddedNotes, removeComments } from './embeddedMarks';
 import { FileEditor } from '../editing/FileEditor';
@@ -46,6 +54,7 @@ const DETACHED_NOTE = { sizePt: 16, color: '#ffe066' };
 interface ExportState {
   readonly editor: FileEditor;
   readonly assets: DrawingAssets;
+  readonly userName: string | null;
   /** The notes numbered so far, or null unless the export is for printing. */
   readonly printedNotes: PrintedNote[] | null;
 }
@@ -59,6 +68,7 @@ interface OutputPage {
 /** Its coordinates start at the top left of the page's frame, which includes the margins. */
 interface SourcePage extends OutputPage {
   readonly items: readonly PageItem[];
+  readonly replies: readonly Reply[];
   readonly darkRegions: readonly Rect[];
 }
 
@@ -75,8 +85,8 @@ function isPageContent(item: PageItem): boolean {
 }
 
 /** Page content cannot hold a note, so the note of `item` becomes a sticky note beside it. */
-function detachNote(item: PageItem): ItemGroup[] {
-  if (!isAnnotation(item) || !item.noteText) return [];
+function detachNote(item: PageItem, replies: readonly Reply[]): ItemGroup[] {
+  if (!isAnnotation(item) || !(item.noteText || hasReplies(replies, item.id))) return [];
   const { sizePt, color } = DETACHED_NOTE;
   const [rect] = item.rects;
   const iconRect = { ...rect, x: Math.max(0, rect.x - sizePt), width: sizePt, height: sizePt };
@@ -85,8 +95,8 @@ function detachNote(item: PageItem): ItemGroup[] {
 }
 
 async function annotatePage(
-  { editor, assets }: ExportState,
-  { dict, items, darkRegions }: SourcePage,
+  { editor, assets, userName }: ExportState,
+  { dict, items, replies, darkRegions }: SourcePage,
 ): Promise<void> {
   const frame = readPageFrame(dict);
   const contentItems = items.filter(isPageContent);
@@ -101,11 +111,18 @@ async function annotatePage(
     const { owner } = group;
     if (!isPageContent(owner)) return group;
     // The annotation repeats the item above the annotations that overlap it.
-    return [...(isItemOccluded(owner, dict, items) ? [group] : []), ...detachNote(owner)];
+    return [...(isItemOccluded(owner, dict, items) ? [group] : []), ...detachNote(owner, replies)];
   });
   const annotations: CosDict[] = [];
+  const annotationsById = new Map<string, CosDict>();
   for (const group of groups) {
-    annotations.push(...(await createAnnotations(group, { frame, darkRegions }, assets)));
+    const created = await createAnnotations(group, { frame, darkRegions, userName }, assets);
+    annotations.push(...created);
+    if (created.length > 0) annotationsById.set(group.owner.id, created[0]);
+  }
+  for (const [parentId, threadReplies] of groupReplies(replies)) {
+    const parent = annotationsById.get(parentId);
+    if (parent) annotations.push(...createReplies(parent, threadReplies, userName));
   }
   editor.addAnnotations(dict, annotations);
 }
@@ -141,10 +158,12 @@ function insertDarkRegionPasses(
 }
 
 async function flattenPage(state: ExportState, page: SourcePage): Promise<void> {
-  const { editor, assets, printedNotes } = state;
-  const { dict, items, darkRegions } = page;
+  const { editor, assets, userName, printedNotes } = state;
+  const { dict, items, replies, darkRegions } = page;
   const frame = readPageFrame(dict);
-  const notes = printedNotes ? [...listEmbeddedNotes(dict, frame), ...listItemNotes(items)] : [];
+  const notes = printedNotes
+    ? [...listEmbeddedNotes(dict, frame), ...listItemNotes([...items, ...replies], userName)]
+    : [];
   const content = new ContentStream();
   await drawEmbeddedMarks(content, dict, frame, assets);
   flattenOccludingAnnotations(editor, content, { page: dict, items, isFlattened: true });
@@ -162,10 +181,12 @@ async function createInsertedPage(
   outputIndex: number,
 ): Promise<CosDict> {
   const dict = await createNotebookPage(page, state.assets);
-  const notes = (state.printedNotes ? listItemNotes(page.items) : []).map((note) => ({
-    ...note,
-    rect: translateRect(note.rect, getMarginOffset(page.geometry.space)),
-  }));
+  const notes = (state.printedNotes ? listItemNotes(page.items, state.userName) : []).map(
+    (note) => ({
+      ...note,
+      rect: translateRect(note.rect, getMarginOffset(page.geometry.space)),
+    }),
+  );
   if (notes.length === 0) return dict;
   const content = new ContentStream();
   content.writeText(formatTransform(getPageToUserMatrix(readPageFrame(dict))));
@@ -208,7 +229,8 @@ function createSourcePage(page: DocumentPage, outputIndex: number): SourcePage {
     .filter((item) => isGroupItem(item) || getAnnotationMapping(item))
     .map((item) => (x === 0 && y === 0 ? item : transformItem(item, [1, 0, 0, 1, x, y])));
   const darkRegions = page.darkRegions.map((rect) => translateRect(rect, { x, y }));
-  return { dict: page.dict, outputIndex, items, darkRegions };
+  const replies = filterItems(page.items, 'reply');
+  return { dict: page.dict, outputIndex, items, replies, darkRegions };
 }
 
 export async function writeAnnotated(
@@ -222,12 +244,20 @@ export async function writeAnnotated(
   }
   const editor = new FileEditor(file);
   const assets = new DrawingAssets(context, job.imagePathsByFileId);
-  const state: ExportState = { editor, assets, printedNotes: job.mode === 'print' ? [] : null };
+  const { userName = null } = job;
+  const state: ExportState = {
+    editor,
+    assets,
+    userName,
+    printedNotes: job.mode === 'print' ? [] : null,
+  };
   const darkRegionsByPageIndex = await findJobDarkRegions(job, file, context);
   const isSigned = hasSignatureValue(file);
   await fillForm(job, file, editor, assets.fonts, context);
   await addRecognisedText(job, file, editor, assets.fonts);
+  const applyCommentEdits = await prepareCommentEdits(job, file, context);
   applyPageSpaces(editor, file, job.pages);
+  await applyCommentEdits({ ...state, darkRegionsByPageIndex });
 
   const pages = await listDocumentPages(job, file, darkRegionsByPageIndex, assets);
   let outputIndex = 0;

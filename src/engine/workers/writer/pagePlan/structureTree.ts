@@ -61,6 +61,18 @@ export function pruneStructureTree({ catalog }: Pick<PlanSource, 'catalog'>): vo
   }
 }
 
+/** Removes the alternative text of the elements that contain one of `annotations`. */
+export function removeDescriptions(
+  { catalog }: Pick<PlanSource, 'catalog'>,
+  annotations: ReadonlySet<CosDict | null>,
+): void {
+  const root = catalog.getDict('StructTreeRoot');
+  for (const node of root && annotations.size > 0 ? listNodes(root) : []) {
+    const hasAnnotation = node.getDicts('K').some((child) => annotations.has(child.getDict('Obj')));
+    if (hasAnnotation) node.deleteKeys(...DESCRIPTION_KEYS);
+  }
+}
+
 /** An annotation is kept by its own page, whatever page the reference to it inherits. */
 function isObjectRemoved(objectReference: CosDict, isOnRemovedPage: boolean): boolean {
   const object = objectReference.getDict('Obj');
