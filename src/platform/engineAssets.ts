@@ -24,6 +24,10 @@ import tamil from '../../assets/generated/fallback_tamil.ttf';
 import tc from '../../assets/generated/fallback_tc.otf';
 import telugu from '../../assets/generated/fallback_telugu.ttf';
 import thai from '../../assets/generated/fallback_thai.ttf';
+import handwritingDictionary from '../../assets/generated/handwritingDictionary.bin';
+import handwritingModel from '../../assets/generated/handwritingModel.bin';
+import handwritingWorker from '../../assets/generated/handwritingWorker.bin';
+import onnxRuntime from '../../assets/generated/onnxRuntime.bin';
 import recognitionWorker from '../../assets/generated/recognitionWorker.bin';
 import tessdata_deu from '../../assets/generated/tessdata_deu.bin';
 import tessdata_eng from '../../assets/generated/tessdata_eng.bin';
@@ -63,6 +67,10 @@ export const FONT_ASSET_IDS = {
 };
 /** By the names of `listAssetNames`. */
 export const SERVICE_ASSET_IDS: Readonly<Record<string, number>> = {
+  handwritingDictionary,
+  handwritingModel,
+  handwritingWorker,
+  onnxRuntime,
   recognitionWorker,
   tessdata_deu,
   tessdata_eng,

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createCanvas } from '@napi-rs/canvas';
 import { ASSET_PATHS, FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
 import { FormScriptService } from '../../src/engine/workers/formScript/FormScriptService';
+import { HandwritingService } from '../../src/engine/workers/handwriting/HandwritingService';
 import { InkService, type CanvasRenderer } from '../../src/engine/workers/ink/InkService';
 import { TextService } from '../../src/engine/workers/text/TextService';
 import type { WorkerEnvironment } from '../../src/engine/workers/pdfium/WorkerEnvironment';
@@ -35,6 +36,7 @@ export const NODE_SERVICES: {
   ) => EngineServices[Service];
 } = {
   text: (openSource) => new TextService(openSource),
+  handwriting: () => new HandwritingService(Promise.resolve(readAsset)),
   ink: () => new InkService(renderCanvas),
   layout: () => new LayoutService(async (script) => readFont(script)),
   revision: () => revisionService,

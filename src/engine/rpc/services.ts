@@ -1,6 +1,7 @@
 /** The table of engine services. Service `x` runs in the workers of `xWorker.entry.ts`. */
 import type { ZipCodec } from '../../domain/zip';
 import type { FormScriptMethods } from './formScriptMethods';
+import type { HandwritingMethods } from './handwritingMethods';
 import type { InkMethods } from './inkMethods';
 import type { LayoutMethods } from './layoutMethods';
 import type { RecognitionMethods } from './recognitionMethods';
@@ -20,6 +21,7 @@ export interface EngineServices {
   readonly revision: RevisionMethods;
   readonly zip: ZipCodec;
   readonly text: TextMethods;
+  readonly handwriting: HandwritingMethods;
   readonly recognition: RecognitionMethods;
 }
 
@@ -40,6 +42,7 @@ export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
   revision: { timeoutMs: 300_000, isInterruptible: true },
   zip: { timeoutMs: 120_000 },
   text: { timeoutMs: 60_000 },
+  handwriting: { timeoutMs: 60_000 },
   recognition: { timeoutMs: 180_000, isParallel: true, isInterruptible: true },
 };
 
