@@ -7,6 +7,7 @@ import type { LibraryIndexer } from '../search/LibraryIndexer';
 import type { Storage } from '../storage/api/Storage';
 import type { AudioServices } from '../documents/recording/startAudioServices';
 import type { TextRecogniser } from '../documents/recognition/TextRecogniser';
+import type { HandwritingIndexer } from '../documents/handwriting/HandwritingIndexer';
 import type { PdfSessions } from '../documents/PdfSessions';
 import type { RedactionServices } from '../documents/redaction/createRedactedCopy';
 import type { RedactionChoiceServices } from '../documents/redaction/runWithRedactions';
@@ -20,6 +21,7 @@ export interface AppServices
     Pick<RedactionChoiceServices, 'promptForRedactedCopy'> {
   readonly storage: Storage;
   readonly libraryIndexer: LibraryIndexer;
+  readonly handwritingIndexer: HandwritingIndexer;
   readonly textRecogniser: TextRecogniser;
   readonly pdfEngine: PdfEngine;
   readonly pdfSessions: PdfSessions;

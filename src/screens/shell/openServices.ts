@@ -1,5 +1,6 @@
 import { autorun } from 'mobx';
 import { DocumentRegistry } from '../../documents/DocumentRegistry';
+import { HandwritingIndexer } from '../../documents/handwriting/HandwritingIndexer';
 import { PdfSessions } from '../../documents/PdfSessions';
 import { startPagePlanVerification } from '../../documents/pagePlans/pagePlanVerification';
 import { TabStore } from '../../documents/TabStore';
@@ -49,6 +50,7 @@ export async function openServices(
     textRecogniser,
     promptForRedactedCopy,
     reportRasterisedPages,
+    handwritingIndexer: new HandwritingIndexer(storage, pdfEngine),
     libraryIndexer: new LibraryIndexer({
       storage,
       pdfEngine,
@@ -59,6 +61,7 @@ export async function openServices(
   autorun(() => setThemePreference(storage.settings.getSetting(SETTINGS.theme)));
   services.wakeLock.acquireLockWhile(hasSlowTask);
   services.libraryIndexer.startIndexing();
+  services.handwritingIndexer.startIndexing(platformServices.lifecycle);
   textRecogniser.startRecognising();
   startPagePlanVerification(services, showVerificationFailure).catch((error: unknown) =>
     showError(error, 'Couldn’t finish checking an edited PDF'),

@@ -7,6 +7,7 @@ import type { BookmarkRepository } from './bookmarks';
 import type { ClipRepository } from './clips';
 import type { CommitSource } from './commits';
 import type { FileStore } from './files';
+import type { HandwritingCache } from './handwriting';
 import type { ItemRepository } from './items';
 import type { LibraryRepository } from './library';
 import type { PageRepository } from './pages';
@@ -52,6 +53,7 @@ export interface Storage extends CommitSource {
   readonly settings: SettingsRepository;
   readonly pageTexts: PageTextCache;
   readonly recognition: RecognitionRepository;
+  readonly handwriting: HandwritingCache;
   readonly thumbnails: ThumbnailCache;
   readonly search: LibrarySearch;
   readonly backups: BackupService;

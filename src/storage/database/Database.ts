@@ -116,7 +116,8 @@ export class Database implements CommitSource {
     return this.enqueueTask(async () => {
       try {
         await this.executeScript(
-          `INSERT INTO page_text_index (page_text_index) VALUES ('optimize')`,
+          `INSERT INTO page_text_index (page_text_index) VALUES ('optimize');
+          INSERT INTO handwriting_index (handwriting_index) VALUES ('optimize')`,
         );
         // VACUUM makes a temporary copy of the database, which might not fit in memory.
         await this.executeScript(`${getTemporaryFilePragmas(this.services.sqlDriver)} VACUUM`);

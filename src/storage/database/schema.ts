@@ -5,6 +5,7 @@ import { PAGE_TEXT_MIGRATION } from './version3/pageTexts';
 import { VERIFICATION_MIGRATION } from './version3/verifications';
 import { CLIP_MIGRATION } from './version4/clips';
 import { COMMENT_MIGRATION } from './version4/comments';
+import { HANDWRITING_MIGRATION } from './version4/handwriting';
 import { LIBRARY_FLAG_MIGRATION } from './version4/libraryFlags';
 import { RECOGNITION_MIGRATION } from './version4/recognition';
 
@@ -188,6 +189,7 @@ const VERSION_4_PARTS: readonly string[] = [
   LIBRARY_FLAG_MIGRATION,
   RECOGNITION_MIGRATION,
   COMMENT_MIGRATION,
+  HANDWRITING_MIGRATION,
 ];
 
 /** `MIGRATIONS[n]` upgrades a database whose `user_version` is n. Released entries never change. */

@@ -10,6 +10,7 @@ import { scheduleSnapshots } from '../recovery/scheduleSnapshots';
 import { SnapshotWriter } from '../recovery/snapshots';
 import { createBookmarkRepository } from '../repositories/bookmarkRepository';
 import { createClipRepository } from '../repositories/clipRepository';
+import { createHandwritingCache } from '../repositories/handwritingCache';
 import { createItemRepository } from '../repositories/itemRepository';
 import { createLibraryRepository } from '../repositories/libraryRepository';
 import { createLibrarySearch } from '../repositories/librarySearch';
@@ -64,6 +65,7 @@ async function createStorage(
     signatures: createSignatureRepository(database),
     pageTexts: createPageTextCache(database),
     recognition: createRecognitionRepository(database),
+    handwriting: createHandwritingCache(database),
     thumbnails: createThumbnailCache(database),
     search: createLibrarySearch(database),
     backups: {
