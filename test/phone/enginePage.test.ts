@@ -22,7 +22,9 @@ import { createJapanesePdf, createPdf } from '../fixtures/pdf';
 import { createNoisePdf } from '../fixtures/pdfScan';
 import { createScannedPdf } from '../fixtures/scannedPdf';
 import { createScriptedFormPdf, EXPENSE_FIELDS } from '../fixtures/scriptedFormPdf';
+import { writeText } from '../fixtures/handwriting';
 import { getPixel } from '../support/bitmap';
+import { encodeStroke } from '../support/handwriting';
 import { decodeImage, findInkBounds } from '../support/nodeEngine';
 import { buildSourcePages } from '../support/pagePlanJobs';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
@@ -119,6 +121,15 @@ describe.each([
 
   it('recognises a scan with the assets beside the page', async () => {
     await expectRecognition(engine.openBytes);
+  }, 60_000);
+
+  it('recognises handwriting with the assets beside the page', async () => {
+    const strokes = writeText('ocean', { x: 50, y: 50 }).map(encodeStroke);
+    const line = await engine.client.callService('handwriting', 'recogniseLine', {
+      strokes,
+      rotation: 0,
+    });
+    expect(line.words).toMatchObject([{ text: 'ocean' }]);
   }, 60_000);
 
   it('loads a fallback font', async () => {

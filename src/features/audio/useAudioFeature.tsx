@@ -15,6 +15,8 @@ import { ReviewStatus } from './ReviewStatus';
 interface AudioFeature extends EditorFeature {
   /** For the top of the notes list. Null unless a recording of the document has a flag. */
   readonly flagList: ReactElement | null;
+  /** Keeps its identity for as long as the editor does. */
+  readonly playItem: DocumentAudio['playItem'];
 }
 
 /** Recording and review. Call it from an observer. */
@@ -47,6 +49,7 @@ export function useAudioFeature({ editor, workspace, panels }: ReaderContext): A
     });
 
   return {
+    playItem: audio.playItem,
     handlers: [audio.fingerTapHandler],
     barActions: (
       <>

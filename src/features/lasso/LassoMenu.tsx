@@ -5,6 +5,8 @@ import { findRecolorableItems } from '../../domain/items/recolor';
 import { ColorPicker, IconButton, Sheet, useAnchorRef } from '../../ui';
 import { INK_COLORS } from '../../editor/inkColors';
 import { SelectionMenu } from '../../editor/SelectionMenu';
+import { HandwritingActions } from './HandwritingActions';
+import { listPenStrokes } from './handwritingConversion';
 import { canCopySelection, copySelection, cutSelection, duplicateSelection } from './itemClipboard';
 import { recolorItem } from '../../domain/items/itemOperations';
 import { isMarkSelected } from '../../editor/selection/isMarkSelected';
@@ -18,6 +20,9 @@ export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Edito
   if (!frame || isDragging || isMarkSelected(editor)) return null;
   const canCopy = canCopySelection(editor);
   const { coloredItems, tool } = findRecolorableItems(items);
+  // Another app's ink is not among the page's items, so a text box could not replace it.
+  const content = model.contents.getContent(frame.pageId);
+  const penStrokes = listPenStrokes(items).filter(({ id }) => content?.getItem(id));
   const recolorItems = (color: string): void =>
     model.applyChange({
       removed: coloredItems,
@@ -58,6 +63,7 @@ export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Edito
           onPress={() => setIsPickingColor(true)}
         />
       )}
+      {penStrokes.length > 0 && <HandwritingActions editor={editor} strokes={penStrokes} />}
       <IconButton
         icon="trash"
         label="Delete"

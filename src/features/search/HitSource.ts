@@ -3,16 +3,28 @@ import type { Unsubscribe } from '../../domain/task';
 import type { Snippet } from '../../domain/text/textSearch';
 import type { SearchProgress, TextCoverage } from '../../search/PageTextSource';
 
-/** One source's search for one query. Both loaders are called only for a page that it reported. */
+export interface HitRect extends OrientedRect {
+  /** Ink has no background against which a tint alone would stand out. */
+  readonly isOutlined?: boolean;
+}
+
+export interface SourceCoverage extends TextCoverage {
+  /** True if the document has joined-up handwriting, in which a search misses many words. */
+  readonly hasJoinedWriting?: boolean;
+}
+
+/** One source's search for one query. The loaders are called only for a page that it reported. */
 export interface SourceSearch {
   /** Reports each page that has hits once. */
   searchPages(
     signal: AbortSignal,
     onProgress: (progress: SearchProgress) => void,
-  ): Promise<TextCoverage>;
+  ): Promise<SourceCoverage>;
   loadSnippet(pageIndex: number, indexInPage: number): Promise<Snippet>;
   /** Returns the line rectangles of each hit on the page, in page points. */
-  loadHitRects(pageIndex: number): Promise<OrientedRect[][]>;
+  loadHitRects(pageIndex: number): Promise<HitRect[][]>;
+  /** Resolves to a function that plays the recording from the hit, if it has one. */
+  loadPlayAction?(pageIndex: number, indexInPage: number): Promise<(() => void) | null>;
   /** Returns the rest of the previous page's last hit, if it continues on `pageIndex`. */
   loadContinuedRects?(pageIndex: number): Promise<OrientedRect[]>;
 }

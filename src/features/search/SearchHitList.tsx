@@ -1,7 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, VirtualizedList } from 'react-native';
-import { createThemedStyles, describeError, radii, spacing, Text, Touchable } from '../../ui';
+import { Keyboard, useWindowDimensions, View, VirtualizedList } from 'react-native';
+import {
+  createThemedStyles,
+  describeError,
+  IconButton,
+  radii,
+  spacing,
+  Text,
+  Touchable,
+} from '../../ui';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
 import type { SearchResults } from './SearchResults';
 import { SnippetText } from '../../ui/components/SnippetText';
@@ -35,25 +43,45 @@ const SearchHitRow = observer(function SearchHitRow({
       [results, pageIndex, indexInPage],
     ),
   );
+  const { value: playHit } = useAsyncValue(
+    useCallback(
+      () => results.loadPlayAction({ pageIndex, indexInPage }),
+      [results, pageIndex, indexInPage],
+    ),
+  );
   const isActive = search.activeHitIndex === hitIndex;
+  const activateHit = (): void => {
+    Keyboard.dismiss();
+    search.activateHit(hitIndex);
+  };
   return (
-    <Touchable
-      testID={`search-hit-${pageIndex}`}
-      isActive={isActive}
-      onPress={() => {
-        Keyboard.dismiss();
-        search.activateHit(hitIndex);
-      }}
-      style={[styles.row, { height }, isActive && styles.activeRow]}
-    >
-      <Text variant="caption" color="textMuted" isTabular numberOfLines={1}>
-        Page {search.reader.navigation.getPageLabel(pageIndex)}
-      </Text>
-      <Text numberOfLines={2} style={styles.snippet}>
-        {snippet && <SnippetText snippet={snippet} />}
-        {error !== undefined && describeError(error)}
-      </Text>
-    </Touchable>
+    <View style={[styles.row, { height }, isActive && styles.activeRow]}>
+      <Touchable
+        testID={`search-hit-${pageIndex}`}
+        isActive={isActive}
+        onPress={activateHit}
+        style={styles.hit}
+      >
+        <Text variant="caption" color="textMuted" isTabular numberOfLines={1}>
+          Page {search.reader.navigation.getPageLabel(pageIndex)}
+        </Text>
+        <Text numberOfLines={2} style={styles.snippet}>
+          {snippet && <SnippetText snippet={snippet} />}
+          {error !== undefined && describeError(error)}
+        </Text>
+      </Touchable>
+      {playHit && (
+        <IconButton
+          icon="play"
+          label="Play from here"
+          color="accent"
+          onPress={() => {
+            activateHit();
+            playHit();
+          }}
+        />
+      )}
+    </View>
   );
 });
 
@@ -102,7 +130,8 @@ export const SearchHitList = observer(function SearchHitList({
 
 const useStyles = createThemedStyles((colors) => ({
   list: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
-  row: { padding: spacing.sm, borderRadius: radii.control },
+  row: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.control },
+  hit: { flex: 1, alignSelf: 'stretch', padding: spacing.sm, borderRadius: radii.control },
   activeRow: { backgroundColor: colors.surfaceMuted },
   snippet: { fontSize: 15, lineHeight: 20 },
 }));

@@ -15,6 +15,7 @@ import {
   TextField,
 } from '../../ui';
 import type { ReaderFeature, SearchSummary, SearchTab } from '../../editor/reader/ReaderFeature';
+import { JOINED_WRITING_ADVICE } from '../../ui/formatting/searchAdvice';
 import { RecognitionPrompt } from './RecognitionPrompt';
 import { SearchHitList } from './SearchHitList';
 import type { SearchStore } from './SearchStore';
@@ -48,16 +49,12 @@ function getPageTextSummary(search: SearchStore): SearchSummary | null {
   return results && isUnfinished ? { status: 'searching', hitCount: results.hitCount } : results;
 }
 
-const NO_RESULT_ADVICE = {
-  pdf: 'Check the spelling, or try a shorter phrase.',
-  notebook: 'Search finds the words in text boxes. Check the spelling, or try a shorter phrase.',
-};
-
-function getAdviceText({ results, documentKind }: SearchStore): string | null {
+function getAdviceText({ results }: SearchStore): string | null {
+  if (results?.hasJoinedWriting && results.hitCount === 0) return JOINED_WRITING_ADVICE;
   if (results?.unrecognisedPageCount) return null;
   switch (results?.status) {
     case 'complete':
-      return results.hitCount === 0 ? NO_RESULT_ADVICE[documentKind] : null;
+      return results.hitCount === 0 ? 'Check the spelling, or try a shorter phrase.' : null;
     case 'noText':
       return 'The pages of this PDF are pictures, as in a scan. You can still write on them.';
     case 'failed':

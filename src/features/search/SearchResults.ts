@@ -1,8 +1,7 @@
 import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
-import type { OrientedRect } from '../../domain/geometry/pageGeometry';
 import type { Snippet } from '../../domain/text/textSearch';
 import type { SearchProgress } from '../../search/PageTextSource';
-import type { HitSource, SourceSearch } from './HitSource';
+import type { HitRect, HitSource, SourceSearch } from './HitSource';
 
 /** A page's hits are in the order of their sources. */
 export interface SearchHit {
@@ -36,6 +35,7 @@ export class SearchResults {
   failedPageCount = 0;
   /** The number of scanned pages that recognition could make searchable. Set likewise. */
   unrecognisedPageCount = 0;
+  hasJoinedWriting = false;
   private readonly searches: readonly SourceSearch[];
   private readonly sourceFractions: number[];
   private readonly groups: HitGroup[] = [];
@@ -54,6 +54,7 @@ export class SearchResults {
       fraction: observable,
       failedPageCount: observable,
       unrecognisedPageCount: observable,
+      hasJoinedWriting: observable,
       addHits: action,
     });
   }
@@ -72,6 +73,7 @@ export class SearchResults {
         this.unrecognisedPageCount = Math.max(
           ...coverages.map((coverage) => coverage.unrecognisedPageCount ?? 0),
         );
+        this.hasJoinedWriting = coverages.some((coverage) => coverage.hasJoinedWriting);
         this.status = hasText || this.hitCount > 0 || failedPageCount > 0 ? 'complete' : 'noText';
       });
     } catch (error) {
@@ -100,7 +102,7 @@ export class SearchResults {
   }
 
   /** Returns the line rectangles of each hit on the page. */
-  async loadHitRects(pageIndex: number): Promise<OrientedRect[][]> {
+  async loadHitRects(pageIndex: number): Promise<HitRect[][]> {
     const groups = this.groups.slice(
       this.findFirstGroup((group) => group.pageIndex >= pageIndex),
       this.findFirstGroup((group) => group.pageIndex > pageIndex),
@@ -112,17 +114,30 @@ export class SearchResults {
   }
 
   /** Returns the rest of the previous page's last hit, if it continues on `pageIndex`. */
-  async loadContinuedRects(pageIndex: number): Promise<OrientedRect[]> {
+  async loadContinuedRects(pageIndex: number): Promise<HitRect[]> {
     const rectLists = this.searches.flatMap(
       (search) => search.loadContinuedRects?.(pageIndex) ?? [],
     );
     return (await Promise.all(rectLists)).flat();
   }
 
-  loadSnippet({ pageIndex, indexInPage }: SearchHit): Promise<Snippet> {
+  loadSnippet(hit: SearchHit): Promise<Snippet> {
+    const { search, indexInSource } = this.locateHit(hit);
+    return search.loadSnippet(hit.pageIndex, indexInSource);
+  }
+
+  async loadPlayAction(hit: SearchHit): Promise<(() => void) | null> {
+    const { search, indexInSource } = this.locateHit(hit);
+    return search.loadPlayAction?.(hit.pageIndex, indexInSource) ?? null;
+  }
+
+  private locateHit({ pageIndex, indexInPage }: SearchHit): {
+    search: SourceSearch;
+    indexInSource: number;
+  } {
     const hitIndex = this.countHitsBeforePage(pageIndex) + indexInPage;
     const { sourceIndex, firstHitIndex } = this.getGroupOfHit(hitIndex);
-    return this.searches[sourceIndex].loadSnippet(pageIndex, hitIndex - firstHitIndex);
+    return { search: this.searches[sourceIndex], indexInSource: hitIndex - firstHitIndex };
   }
 
   private getGroupOfHit(hitIndex: number): HitGroup {

@@ -1,14 +1,43 @@
+import { Rect as SkiaRect } from '@shopify/react-native-skia';
 import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactNode } from 'react';
 import type { PageOverlay } from '../../canvas/scene/PageOverlay';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
 import { TextTint } from '../../editor/textSelection/TextTint';
+import type { HitRect } from './HitSource';
 import type { SearchResults } from './SearchResults';
 import type { SearchStore } from './SearchStore';
 
 /** Blue and orange, so that a hit is not taken for a yellow highlight. */
 const HIT_COLOR = '#1a8cff40';
 const ACTIVE_HIT_COLOR = '#ff7a0066';
+
+/** Relative to a hit's height, so that it suits writing of any size. */
+const OUTLINE_WIDTH_RATIO = 0.05;
+
+function HitMarks({ rects, color }: { rects: readonly HitRect[]; color: string }): ReactNode {
+  const opaqueColor = color.slice(0, '#rrggbb'.length);
+  return (
+    <>
+      <TextTint rects={rects} color={color} />
+      {rects
+        .filter(({ isOutlined }) => isOutlined)
+        .map(({ x, y, width, height }, index) => (
+          <SkiaRect
+            key={index}
+            x={x}
+            y={y}
+            width={width}
+            height={height}
+            color={opaqueColor}
+            style="stroke"
+            strokeJoin="round"
+            strokeWidth={OUTLINE_WIDTH_RATIO * Math.min(width, height)}
+          />
+        ))}
+    </>
+  );
+}
 
 interface PageHighlightsProps {
   readonly search: SearchStore;
@@ -39,8 +68,8 @@ const PageHighlights = observer(function PageHighlights({
   for (const rect of activeRects ?? []) otherRects.delete(rect);
   return (
     <>
-      <TextTint rects={[...otherRects]} color={HIT_COLOR} />
-      {activeRects && <TextTint rects={activeRects} color={ACTIVE_HIT_COLOR} />}
+      <HitMarks rects={[...otherRects]} color={HIT_COLOR} />
+      {activeRects && <HitMarks rects={activeRects} color={ACTIVE_HIT_COLOR} />}
     </>
   );
 });

@@ -4,8 +4,8 @@ import type { EditorFeature } from '../../editor/EditorFeature';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { useShortcut } from '../../editor/useShortcut';
 import { useServices } from '../../services/AppServices';
-import type { Storage } from '../../storage/api/Storage';
 import { DocumentRecognition } from './DocumentRecognition';
+import { createHandwritingHitSource, type HandwritingContext } from './handwritingHits';
 import type { HitSource } from './HitSource';
 import { createPageBreakHitSource } from './pageBreakHits';
 import { createPageTextHitSource } from './pageTextHits';
@@ -38,23 +38,33 @@ function useBackgroundIndexing({ editor, textSource }: ReaderContext): void {
 }
 
 /** A PDF's text boxes are found in the Notes tab. */
-function listHitSources({ editor, textSource }: ReaderContext, storage: Storage): HitSource[] {
+function listHitSources(
+  { editor, textSource }: ReaderContext,
+  context: HandwritingContext,
+): HitSource[] {
+  const handwriting = createHandwritingHitSource(context);
   return editor.session.document.kind === 'pdf'
-    ? [createPageTextHitSource(textSource, editor.model), createPageBreakHitSource(textSource)]
-    : [createTextBoxHitSource(editor.model, storage.items)];
+    ? [
+        createPageTextHitSource(textSource, editor.model),
+        handwriting,
+        createPageBreakHitSource(textSource),
+      ]
+    : [createTextBoxHitSource(editor.model, context.storage.items), handwriting];
 }
 
 /** Searches the open document. Leaving the search panel ends the search. */
 export function useSearchFeature(
   reader: ReaderContext,
+  playItem: HandwritingContext['playItem'],
 ): EditorFeature & { readonly store: SearchStore } {
-  const { storage, textRecogniser } = useServices();
+  const { storage, textRecogniser, handwritingIndexer } = useServices();
   const feature = useMemo(() => {
-    const { kind } = reader.editor.session.document;
+    const { session } = reader.editor;
     const recognition = new DocumentRecognition(textRecogniser, reader.editor);
-    const store = new SearchStore(reader, kind, listHitSources(reader, storage), recognition);
+    const sources = listHitSources(reader, { session, storage, handwritingIndexer, playItem });
+    const store = new SearchStore(reader, session.document.kind, sources, recognition);
     return { store, overlays: [createSearchOverlay(store)] };
-  }, [reader, storage, textRecogniser]);
+  }, [reader, storage, textRecogniser, handwritingIndexer, playItem]);
   const { store } = feature;
   useShortcut('find', () => store.focusField());
   useBackgroundIndexing(reader);

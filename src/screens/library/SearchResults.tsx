@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import type { HandwritingStatus } from '../../documents/handwriting/HandwritingIndexer';
 import type { IndexStatus } from '../../search/LibraryIndexer';
 import {
   Banner,
@@ -15,6 +16,7 @@ import {
   Text,
   useScreenMargin,
 } from '../../ui';
+import { JOINED_WRITING_ADVICE } from '../../ui/formatting/searchAdvice';
 import { useServices } from '../../services/AppServices';
 import { EntryCover } from '../../features/libraryEntries/EntryCover';
 import { ROW_COVER_SIZE_DP } from './EntryItem';
@@ -96,18 +98,36 @@ function IndexBanner({ isIndexing, failedDocuments, error }: IndexStatus): React
   );
 }
 
+function HandwritingBanner({ coverage }: HandwritingStatus): ReactNode {
+  const { handwritingIndexer } = useServices();
+  if (coverage === 'complete') return null;
+  return coverage === 'indexing' ? (
+    <Banner
+      icon="clock"
+      message="Some handwriting hasn’t been read yet, so results may be missing."
+    />
+  ) : (
+    <Banner
+      icon="warning"
+      message="Some handwriting couldn’t be searched."
+      action={{ label: 'Try again', onPress: () => handwritingIndexer.retryFailures() }}
+    />
+  );
+}
+
 export function SearchResults({ query, onShowInfo }: SearchResultsProps): ReactNode {
   const margin = useScreenMargin();
   const isFocused = useIsFocused();
-  const { libraryIndexer } = useServices();
+  const { libraryIndexer, handwritingIndexer } = useServices();
   const [request, setRequest] = useState<{ query: string; limits?: SearchLimits }>({ query });
   const { result, errorMessage } = useIndexQuery(
     useCallback(
       async (storage) => ({
         status: await libraryIndexer.getStatus(),
+        handwritingStatus: await handwritingIndexer.getStatus(),
         ...(await searchLibrary(storage, request.query, request.limits)),
       }),
-      [libraryIndexer, request],
+      [libraryIndexer, handwritingIndexer, request],
     ),
     isFocused,
   );
@@ -120,19 +140,27 @@ export function SearchResults({ query, onShowInfo }: SearchResultsProps): ReactN
   if (errorMessage)
     return <EmptyState icon="warning" title="Couldn’t search" message={errorMessage} />;
   if (!result) return <LoadingState label="Searching" />;
-  const { rows, folderPaths, status } = result;
+  const { rows, folderPaths, status, handwritingStatus } = result;
+  const banners = (
+    <View style={styles.banners}>
+      <IndexBanner {...status} />
+      <HandwritingBanner {...handwritingStatus} />
+    </View>
+  );
   const contentStyle = { paddingHorizontal: margin, paddingBottom: spacing.lg };
-  if (rows.length === 0 && !status.isIndexing) {
+  if (rows.length === 0 && !status.isIndexing && handwritingStatus.coverage !== 'indexing') {
     return (
       <>
         <EmptyState
           icon="search"
           title="No results"
-          message="Search doesn’t cover handwriting, scans or the contents of locked PDFs."
+          message={
+            handwritingStatus.hasJoinedLines
+              ? JOINED_WRITING_ADVICE
+              : 'Search doesn’t cover locked PDFs, or scans whose text hasn’t been recognised.'
+          }
         />
-        <View style={contentStyle}>
-          <IndexBanner {...status} />
-        </View>
+        <View style={contentStyle}>{banners}</View>
       </>
     );
   }
@@ -166,7 +194,7 @@ export function SearchResults({ query, onShowInfo }: SearchResultsProps): ReactN
       data={rows}
       windowSize={5}
       renderItem={({ item }) => renderRow(item)}
-      ListFooterComponent={<IndexBanner {...status} />}
+      ListFooterComponent={banners}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={contentStyle}
@@ -176,5 +204,6 @@ export function SearchResults({ query, onShowInfo }: SearchResultsProps): ReactN
 
 const styles = StyleSheet.create({
   row: { marginBottom: spacing.sm },
+  banners: { gap: spacing.sm },
   match: { fontWeight: '700' },
 });

@@ -5,6 +5,7 @@ import {
   foldQuery,
   type Snippet,
 } from '../../domain/text/textSearch';
+import { createKeyword } from '../../domain/handwriting/spotKeyword';
 import type { LibrarySearch, PageHit } from '../../storage/api/search';
 import type { Storage } from '../../storage/api/Storage';
 import { formatCount } from '../../ui/formatting/format';
@@ -19,7 +20,7 @@ const HIT_LIMIT = 50;
 const DOCUMENT_LIMIT = 10;
 const PAGE_LIMIT = 5;
 
-/** The limits that the user has raised, by section title or document ID. */
+/** The limits that the user has raised, by section title, document ID or `getHandwritingLimitKey`. */
 export type SearchLimits = Readonly<Partial<Record<string, number>>>;
 
 export interface LibraryHit {
@@ -41,6 +42,7 @@ export type ResultRow = { readonly type: 'heading'; readonly title: string } | L
 
 interface SearchRequest {
   readonly search: LibrarySearch;
+  readonly handwriting: Storage['handwriting'];
   readonly query: string;
   readonly foldedQuery: string;
   readonly limits: SearchLimits;
@@ -103,6 +105,34 @@ async function loadPageTextGroups(
   });
 }
 
+function getHandwritingLimitKey(documentId: string): string {
+  return `handwriting ${documentId}`;
+}
+
+async function loadHandwritingGroups(
+  { handwriting, query, foldedQuery, limits }: SearchRequest,
+  documentLimit: number,
+): Promise<ResultRow[][]> {
+  const keyword = createKeyword(foldedQuery);
+  if (keyword === null) return [];
+  const getPageLimit = (documentId: string): number =>
+    limits[getHandwritingLimitKey(documentId)] ?? PAGE_LIMIT;
+  const matches = await handwriting.searchLibrary(keyword, documentLimit, getPageLimit);
+  return matches.map(({ document, pages, hasMorePages }) => {
+    const entry = createDocumentEntry(document);
+    const rows = pages.map(({ pageIndex, hits }): LibraryHit => ({
+      type: 'hit',
+      entry,
+      target: { pageIndex, query },
+      snippet: hits[0].snippet,
+    }));
+    const raisedLimits = { [getHandwritingLimitKey(document.id)]: rows.length + HIT_LIMIT };
+    return hasMorePages
+      ? [...rows, { type: 'more', label: 'Show more pages', limits: raisedLimits }]
+      : rows;
+  });
+}
+
 async function loadRows(request: SearchRequest): Promise<ResultRow[]> {
   const { search, query, foldedQuery, limits } = request;
   const createNoteHits = (hits: readonly PageHit[]): LibraryHit[] =>
@@ -111,6 +141,7 @@ async function loadRows(request: SearchRequest): Promise<ResultRow[]> {
     ['Names', HIT_LIMIT, (limit) => loadNameHits(request, limit)],
     ['Notes', HIT_LIMIT, (limit) => search.searchItems(query, limit).then(createNoteHits)],
     ['Bookmarks', HIT_LIMIT, (limit) => search.searchBookmarks(query, limit).then(createNoteHits)],
+    ['Handwriting', DOCUMENT_LIMIT, (limit) => loadHandwritingGroups(request, limit)],
     ['PDF text', DOCUMENT_LIMIT, (limit) => loadPageTextGroups(request, limit)],
   ];
   const rowsBySection = sections.map(([title, defaultLimit, loadGroups]) =>
@@ -121,12 +152,13 @@ async function loadRows(request: SearchRequest): Promise<ResultRow[]> {
 
 /** Returns the rows of the non-empty sections, and the path of each hit's folder by its ID. */
 export async function searchLibrary(
-  { search, library }: Pick<Storage, 'search' | 'library'>,
+  { search, handwriting, library }: Pick<Storage, 'search' | 'handwriting' | 'library'>,
   query: string,
   limits: SearchLimits = {},
 ): Promise<{ rows: ResultRow[]; folderPaths: Map<string | null, string> }> {
   const foldedQuery = foldQuery(query);
-  const rows = foldedQuery === null ? [] : await loadRows({ search, query, foldedQuery, limits });
+  const rows =
+    foldedQuery === null ? [] : await loadRows({ search, handwriting, query, foldedQuery, limits });
   const folderIds = new Set(
     rows.flatMap((row) => (row.type === 'hit' ? [getParentId(row.entry)] : [])),
   );

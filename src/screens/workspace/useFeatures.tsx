@@ -36,10 +36,10 @@ import { usePanelFeature } from './usePanelFeature';
 export function useFeatures(reader: ReaderContext, target: DocumentTarget | null): ReaderFeature[] {
   const { editor, workspace } = reader;
   const { document } = editor.session;
-  const search = useSearchFeature(reader);
+  const audio = useAudioFeature(reader);
+  const search = useSearchFeature(reader, audio.playItem);
   const annotations = useAnnotationStore(reader);
   const notes = useNoteList(reader);
-  const audio = useAudioFeature(reader);
   const links = useLinkFeature(reader);
   const signatures = useSignatureFeature(annotations);
   const openBeside = useCallback(({ id }: Document) => workspace.openBeside(id), [workspace]);

@@ -21,6 +21,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import ClipboardType from 'lucide-react-native/icons/clipboard-type';
 import Clock from 'lucide-react-native/icons/clock';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -142,6 +143,7 @@ export const icons = {
   cloud: Cloud,
   cloudOff: CloudOff,
   copy: Copy,
+  copyText: ClipboardType,
   cornell: PanelsLeftBottom,
   crop: Crop,
   cut: Scissors,
