@@ -12,7 +12,7 @@ import { getPageToDisplayMatrix } from '../../src/domain/geometry/pageGeometry';
 import type { RedactionMark } from '../../src/domain/items/pageItems';
 import { foldText } from '../../src/domain/text/foldText';
 import { REDACTION_CASES, SECRET } from '../fixtures/redactionCases';
-import { getColorDistance, getPixel, type Bitmap } from '../support/bitmap';
+import { getColorDistance, getPixel, type Bitmap, type RenderOptions } from '../support/bitmap';
 import { readPdfPages } from '../support/pdfReader';
 import {
   decompressWithQpdf,
@@ -28,6 +28,9 @@ import { CORPUS, readCorpusFile, type CorpusEntry } from './manifest';
 const MAX_WORD_SHIFT_PT = 0.1;
 /** Poppler's boxes have other heights than PDFium's. */
 const NEIGHBOURHOOD_PT = 3;
+const BLOCK_SIDE_PT = 8;
+/** A missing letter of body text changes its block by more. */
+const MAX_BLOCK_DIFFERENCE = 24;
 const WORD_BOX = /<word xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.*?)</g;
 
 const getPasswordFlags = (password: string | null) => (password ? ['-upw', password] : []);
@@ -113,6 +116,33 @@ function expectOtherWordsInPlace(
   expect(movedWords).toEqual([]);
 }
 
+/** Compares the means of blocks, since Poppler snaps a glyph to a quarter of a pixel. */
+function listChangedBlocks(
+  files: Uint8Array[],
+  options: RenderOptions,
+  ignoredAreas: readonly Rect[],
+): Rect[] {
+  const [expected, actual] = files.map((file) => renderWithPoppler(file, options));
+  const blocks: Rect[] = [];
+  for (let y = 0; y + BLOCK_SIDE_PT < actual.height; y += BLOCK_SIDE_PT) {
+    for (let x = 0; x + BLOCK_SIDE_PT < actual.width; x += BLOCK_SIDE_PT) {
+      let difference = 0;
+      for (let index = 0; index < BLOCK_SIDE_PT ** 2; index++) {
+        const offset =
+          4 *
+          ((y + Math.floor(index / BLOCK_SIDE_PT)) * actual.width + x + (index % BLOCK_SIDE_PT));
+        difference += (expected.data[offset] - actual.data[offset]) / BLOCK_SIDE_PT ** 2;
+      }
+      if (Math.abs(difference) > MAX_BLOCK_DIFFERENCE)
+        blocks.push({ x, y, width: BLOCK_SIDE_PT, height: BLOCK_SIDE_PT });
+    }
+  }
+  return blocks.filter(
+    (block) =>
+      !ignoredAreas.some((area) => intersectsRect(inflateRect(area, NEIGHBOURHOOD_PT), block)),
+  );
+}
+
 function isEven(bitmap: Bitmap, { x, y, width, height }: Rect): boolean {
   const color = getPixel(bitmap, { x, y });
   for (let row = y; row < y + height; row++) {
@@ -130,6 +160,7 @@ function getMiddle({ width, height }: { width: number; height: number }, fractio
 
 describe.each(CORPUS)('$file', (entry) => {
   const { password } = entry;
+  const hasAnnotations = Object.keys(entry.annotationCounts ?? {}).some((type) => type !== 'Link');
   const readTexts = (bytes: Uint8Array) => extractWithPoppler(bytes, getPasswordFlags(password));
 
   // The only text of one file is in the appearance of its signature.
@@ -172,7 +203,11 @@ describe.each(CORPUS)('$file', (entry) => {
         .filter(({ pageId }) => pageId === pageIds[pageIndex])
         .flatMap((mark) => mark.rects);
       const [before, after] = [source, bytes].map((file) => readWords(file, password, pageIndex));
-      expectOtherWordsInPlace(before, after, await mapToDisplay(pageIndex, rects));
+      const areas = await mapToDisplay(pageIndex, rects);
+      expectOtherWordsInPlace(before, after, areas);
+      // An annotation under a mark goes whole.
+      if (!hasAnnotations)
+        expect(listChangedBlocks([source, bytes], { password, pageIndex }, areas)).toEqual([]);
       const sourceProblems = listQpdfProblems(source, password);
       expect(listQpdfProblems(bytes, password).length).toBeLessThanOrEqual(sourceProblems.length);
     },
@@ -189,12 +224,21 @@ describe.each(CORPUS)('$file', (entry) => {
 
     const [area] = await mapToDisplay(0, [rect]);
     const [before, after] = [source, bytes].map((file) => readWords(file, password, 0));
-    const interior = inflateRect(area, -NEIGHBOURHOOD_PT);
+    // Poppler reports a vertical glyph one em too high.
+    const errorPt = entry.file.includes('vertical') ? 10 : 0;
+    const interior = inflateRect(area, -NEIGHBOURHOOD_PT - errorPt);
     expect(after.filter((word) => containsPoint(interior, getRectCenter(word)))).toEqual([]);
-    // A field that reaches into the area goes whole. Poppler's vertical glyphs are offset by one em.
-    const vicinity = entry.file.includes('vertical') ? inflateRect(area, 10) : area;
+    // A field that reaches into the area goes whole.
+    const vicinity = inflateRect(area, errorPt);
     if (!entry.formFieldCount) expectOtherWordsInPlace(before, after, [vicinity]);
     const bitmap = renderWithPoppler(bytes, { password, maxSidePx: 400 });
+    // The fonts have lost glyphs, and other pages share them.
+    for (const pageIndex of new Set([1, entry.pageCount - 1])) {
+      if (pageIndex === 0 || pageIndex >= entry.pageCount || entry.annotationCounts?.FileAttachment)
+        continue;
+      expect(listChangedBlocks([source, bytes], { password, pageIndex }, [])).toEqual([]);
+    }
+    expect(readTexts(bytes).slice(1)).toEqual(readTexts(source).slice(1));
     expect(getPixel(bitmap, getRectCenter({ x: 0, y: 0, ...bitmap }))).toEqual([0, 0, 0]);
     expect(isEven(bitmap, getMiddle(bitmap, 0.55))).toBe(true);
     if (!entry.file.startsWith('scan-')) return;

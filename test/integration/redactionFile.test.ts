@@ -1,8 +1,18 @@
-import { PDFName, PDFString, type PDFDocument } from 'pdf-lib';
+import { create, type Font } from 'fontkit';
+import {
+  decodePDFRawStream,
+  PDFDict,
+  PDFDocument,
+  PDFName,
+  PDFRawStream,
+  PDFString,
+} from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 import { createPdf } from '../fixtures/pdf';
-import { createRawPdf, RAW_RESOURCES, type RawDict } from '../fixtures/rawPdf';
+import { createRawPdf, RAW_PAGE, RAW_RESOURCES, type RawDict } from '../fixtures/rawPdf';
 import { REDACTION_CASES, SECRET } from '../fixtures/redactionCases';
+import { buildTextBox } from '../fixtures/textBox';
+import { exportAnnotated } from '../support/annotatedExport';
 import { findChangedBounds, getPixel } from '../support/bitmap';
 import { readPdfPages, renderWithPdfJs, runWithPdfJs } from '../support/pdfReader';
 import { dumpPdfObjects, readPdfStructure } from '../support/pdfStructure';
@@ -95,6 +105,30 @@ describe('redaction of text', () => {
     expect((await readPdfPages(shared.bytes)).map(({ text }) => text)).toEqual(['', SECRET]);
     const listed = await redactPdf(await createSource(false), AREA, 2);
     expect(await dumpPdfObjects(listed.bytes)).not.toContain(SECRET);
+  });
+
+  it('removes from a subset font the glyphs that only the marked text had', async () => {
+    const box = buildTextBox(RAW_PAGE, { text: 'before 7351 after 3' });
+    const source = await exportAnnotated(await createRawPdf({}), 'flattened', [{ items: [box] }]);
+    const readGlyphs = async (bytes: Uint8Array) => {
+      const { context } = await PDFDocument.load(bytes);
+      const fonts = context.enumerateIndirectObjects().flatMap(([, object]) => {
+        const file = object instanceof PDFDict && object.lookup(PDFName.of('FontFile2'));
+        return file instanceof PDFRawStream
+          ? (create(Buffer.from(decodePDFRawStream(file).decode())) as Font)
+          : [];
+      });
+      const outlines = Array.from({ length: fonts[0].numGlyphs }, (_, id) =>
+        fonts[0].getGlyph(id).path.toSVG(),
+      );
+      const digits = (await dumpPdfObjects(bytes)).match(/(?<=> ?<003)\d(?=>)/g)?.join('');
+      return { outlineCount: outlines.filter(Boolean).length, digits };
+    };
+    const before = await readGlyphs(source);
+    expect(before.digits).toBe('7351');
+    const { bytes } = await redactPdf(source, '7351');
+    expect(await readGlyphs(bytes)).toEqual({ outlineCount: before.outlineCount - 3, digits: '3' });
+    expect((await readPdfPages(bytes))[0].text).toMatch(/^before\s+after 3$/);
   });
 
   it('keeps the password', async () => {

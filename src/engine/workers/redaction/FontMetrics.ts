@@ -79,6 +79,8 @@ export class FontMetrics {
   readonly isVertical: boolean;
   /** Negative if glyphs extend down from the baseline. */
   readonly capHeight: number;
+  /** The codes of which at least one glyph has been removed. */
+  readonly removedCodes = new Set<string>();
   private readonly codeRanges: readonly CodeRange[];
   private readonly listedAdvances: GlyphAdvances | null;
   private readonly advancesByCode = new Map<string, number>();

@@ -62,6 +62,7 @@ export class GlyphFilter {
           (advance * state.fontSize + state.Tc + (code === ' ' ? state.Tw : 0)) * scale;
         if (isCovered) {
           this.removedGlyphCount++;
+          font.removedCodes.add(code);
           continue;
         }
         if (kerning !== 0 && Number.isFinite(kerning))

@@ -29,6 +29,8 @@ const ATTACHMENT_KEYS = ['EF', 'RF', 'AF'];
 const TECHNICAL_KEY =
   /^(ColorSpace|CS|CIDSystemInfo|FontDescriptor|Panose|DA|DS|Lang|ID|CheckSum|Limits|Dests)$/;
 const DATE_KEY = /^(M|LastModified|\w+Date)$/;
+/** The entries whose text an annotation's appearance can show. */
+const SHOWN_KEY = /^(V|RV|Opt|Contents|RC)$/;
 const RICH_TEXT_KEYS = ['RC', 'RV'];
 /** The entries that make an action useless once they change. */
 const ACTION_KEYS = ['URI', 'JS', 'F'];
@@ -136,7 +138,7 @@ class ObjectRedactor {
       const result = this.redactEntry(dict, key, value);
       if (result === value) continue;
       dict.set(key, result);
-      this.changedDicts.add(dict);
+      if (SHOWN_KEY.test(key)) this.changedDicts.add(dict);
     }
     // Rich text repeats the plain text, and its tags can split a term.
     if (this.changedDicts.has(dict)) dict.deleteKeys(...RICH_TEXT_KEYS);

@@ -22,9 +22,11 @@ import { FontSet } from '../writer/text/FontSet';
 import type { WriteContext, WriteOutput } from '../writer/writeContext';
 import { redactPageContent, type RedactedContent } from './ContentRedactor';
 import { drawPageImage, readPageImage } from './drawPageImage';
+import { findOrphanedCodes } from './findOrphanedCodes';
 import { readAppearanceText } from './readAppearanceText';
 import { isGlyphHidden, readPageGlyphs } from './readPageGlyphs';
 import { redactAnnotations } from './redactAnnotations';
+import { redactFont } from './redactFont';
 import type { ImageCodec } from './redactImage';
 import { redactObjects } from './redactObjects';
 import { redactStructure, type ChangedMcids } from './redactStructure';
@@ -153,6 +155,12 @@ class FileRedactor {
     removeDerivedData(source);
     pruneResources(source);
     redactObjects(source, this.texts, shouldKeepAttachments);
+    const orphanedCodes = findOrphanedCodes(
+      file.catalog,
+      source.keptPages,
+      this.cache.metricsByFont,
+    );
+    for (const [font, codes] of orphanedCodes) redactFont(font, codes);
   }
 }
 
