@@ -160,7 +160,7 @@ function getMiddle({ width, height }: { width: number; height: number }, fractio
 
 describe.each(CORPUS)('$file', (entry) => {
   const { password } = entry;
-  const hasAnnotations = Object.keys(entry.annotationCounts ?? {}).some((type) => type !== 'Link');
+  const hasAnnotations = Object.keys(entry.annotationCounts ?? {}).length > 0;
   const readTexts = (bytes: Uint8Array) => extractWithPoppler(bytes, getPasswordFlags(password));
 
   // The only text of one file is in the appearance of its signature.

@@ -36,8 +36,17 @@ async function eraseArea(bytes: Uint8Array) {
   const { path } = await services.storage.files.createTemporaryFile('pdf');
   const pages = [{ pageIndex: 0, rects: [], unmarkedRects: [AREA] }];
   const terms = { foldedQueries: [], foldedPhrases: [] };
-  const job = { type: 'redaction', source, pages, terms, shouldKeepAttachments: true } as const;
-  expect(await services.pdfEngine.writePdf(job, path)).toMatchObject({ rasterisedPageIndexes: [] });
+  const job = {
+    type: 'redaction',
+    source,
+    pages,
+    coveredComments: [],
+    terms,
+    shouldKeepAttachments: true,
+  } as const;
+  expect(await services.pdfEngine.writePdf(job, path)).toMatchObject({
+    redaction: { rasterisedPageIndexes: [] },
+  });
   return fileSystem.readFile(path);
 }
 

@@ -131,6 +131,56 @@ describe('applyRedactions', () => {
     ]);
   });
 
+  it('keeps edits and replies with their comments, and removes a comment that was moved under a mark', async () => {
+    const { services, storage, fileSystem, openPdf } = await createRedactionHarness();
+    const annotations = ['Kx9 covered', 'Kx9 moved', 'kept'].map((text, index) => ({
+      entries: {
+        Subtype: 'Text',
+        Contents: PDFString.of(text),
+        Rect: [20 + 100 * index, 260, 40 + 100 * index, 280],
+      },
+    }));
+    const pdf = await openPdf(await createRawPdf({ annotations }));
+    const [pageId] = pdf.pageIds;
+    const rect = { x: 20, y: 20, width: 20, height: 20, rotation: 0 } as const;
+    const common = { rect, updatedAt: 0 };
+    const buildReply = (parentId: string, noteText: string) =>
+      ({
+        kind: 'reply',
+        ...buildItemBase(pageId),
+        ...common,
+        parentId,
+        noteText,
+        state: null,
+      }) as const;
+    const [sticky] = createMark('sticky', rect, { pageId, noteText: 'Kx9 note' });
+    await pdf.addItems(
+      {
+        ...{ kind: 'embeddedEdit', ...buildItemBase(pageId), ...common, id: 'embedded-1', rank: 1 },
+        ...{
+          markType: 'sticky',
+          isMoved: true,
+          isLocked: false,
+          isErased: false,
+          isDeleted: false,
+        },
+        ...{ color: null, noteText: null, erasedStrokeIndexes: [] },
+      },
+      sticky,
+      buildReply(sticky.id, 'Kx9 reply'),
+      buildReply('embedded-0', 'Kx9 reply'),
+      buildReply('embedded-2', 'kept reply'),
+    );
+    await pdf.markArea(rect);
+    const { document } = await pdf.applyMarks();
+    expect(await storage.items.listDocumentItems(document.id)).toMatchObject([
+      { parentId: 'embedded-0', noteText: 'kept reply' },
+    ]);
+    const { path } = await exportDocument(services, pdf.document, DEFAULT_EXPORT_OPTIONS);
+    const [page] = await readPdfPages(fileSystem.readFile(path));
+    expect(page.annotations.map(({ contents }) => contents)).toEqual(['kept', 'kept reply']);
+  });
+
   it('removes an entered value whose field is covered in another widget', async () => {
     const { storage, openPdf } = await createRedactionHarness();
     const createWidget = (name: string, y: number) => ({

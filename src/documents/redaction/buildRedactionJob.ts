@@ -1,8 +1,12 @@
 import type { Page } from '../../domain/entities';
 import { getRectIntersection, translateRect, type Rect } from '../../domain/geometry/geometry';
 import { listSourceSlices } from '../../domain/geometry/sourceMapping';
-import type { RedactionMark } from '../../domain/items/pageItems';
-import type { RedactedPage, RedactionJob } from '../../engine/rpc/writeJob';
+import { groupBy } from '../../domain/groupBy';
+import { filterItems } from '../../domain/items/itemOperations';
+import type { PageItem, RedactionMark } from '../../domain/items/pageItems';
+import { listCoveredRanks } from '../../domain/redaction/redactItems';
+import type { TaskOptions } from '../../domain/task';
+import type { CommentRanks, RedactedPage, RedactionJob } from '../../engine/rpc/writeJob';
 import { PdfPageAdapter } from '../PdfPageAdapter';
 import type { PdfSession } from '../PdfSessions';
 import { readTerms } from './readTerms';
@@ -40,35 +44,39 @@ async function mapToSource(
 
 export async function buildRedactionJob(
   session: PdfSession,
-  { pages, marks }: { pages: readonly Page[]; marks: readonly RedactionMark[] },
-  { erasedRegions = [], shouldKeepAttachments = marks.length === 0 }: RedactionRequest,
-  signal: AbortSignal | undefined,
+  pages: readonly Page[],
+  itemsByPageId: ReadonlyMap<string, readonly PageItem[]>,
+  { erasedRegions = [], shouldKeepAttachments, signal }: RedactionRequest & TaskOptions,
 ): Promise<RedactionJob> {
-  const indexesByPageId = new Map(pages.map(({ id }, pageIndex) => [id, pageIndex]));
+  const regionsByPdfIndex = groupBy(erasedRegions, ({ pageIndex }) => pageIndex);
   const marksByPageIndex = new Map<number, RedactionMark[]>();
-  for (const mark of marks) {
-    const pageIndex = indexesByPageId.get(mark.pageId) ?? -1;
-    marksByPageIndex.set(pageIndex, [...(marksByPageIndex.get(pageIndex) ?? []), mark]);
-  }
   const redactedPages: RedactedPage[] = [];
+  const coveredComments: CommentRanks[] = [];
   for (const [index, page] of pages.entries()) {
+    const items = itemsByPageId.get(page.id) ?? [];
+    const marks = filterItems(items, 'redaction');
+    if (marks.length > 0) marksByPageIndex.set(index, marks);
     const { pdfPageIndex: pageIndex = null } = page;
-    const pageRects = marksByPageIndex.get(index)?.flatMap(({ rects }) => rects) ?? [];
-    const unmarkedRects = erasedRegions.flatMap((region) =>
-      region.pageIndex === pageIndex ? region.rects : [],
+    const unmarkedRects =
+      regionsByPdfIndex.get(pageIndex ?? -1)?.flatMap(({ rects }) => rects) ?? [];
+    if (pageIndex === null || marks.length + unmarkedRects.length === 0) continue;
+    coveredComments.push([pageIndex, listCoveredRanks(items)]);
+    const rects = await mapToSource(
+      session,
+      page,
+      pageIndex,
+      marks.flatMap((mark) => mark.rects),
     );
-    if (pageIndex === null || pageRects.length + unmarkedRects.length === 0) continue;
-    const rects = await mapToSource(session, page, pageIndex, pageRects);
     if (rects.length + unmarkedRects.length > 0)
       redactedPages.push({ pageIndex, rects, unmarkedRects });
   }
   const { textSource } = new PdfPageAdapter(session, pages);
-  const terms = await readTerms(textSource, marksByPageIndex, signal);
   return {
     type: 'redaction',
     source: session.source,
     pages: redactedPages,
-    terms,
-    shouldKeepAttachments,
+    coveredComments,
+    terms: await readTerms(textSource, marksByPageIndex, signal),
+    shouldKeepAttachments: shouldKeepAttachments ?? marksByPageIndex.size === 0,
   };
 }

@@ -1,5 +1,7 @@
+import { removeEmbeddedRanks } from '../../domain/comments/ranks';
 import type { Document, Page } from '../../domain/entities';
 import { getLocationKey } from '../../domain/forms/findEnteredValue';
+import { groupBy } from '../../domain/groupBy';
 import { filterItems } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { redactItems } from '../../domain/redaction/redactItems';
@@ -97,12 +99,6 @@ async function dropOrphanedValues(
   );
 }
 
-function groupByPage(items: readonly PageItem[], pages: readonly Page[]): Map<string, PageItem[]> {
-  const itemsByPageId = new Map(pages.map(({ id }) => [id, [] as PageItem[]]));
-  for (const item of items) itemsByPageId.get(item.pageId)?.push(item);
-  return itemsByPageId;
-}
-
 async function writeCopy(
   services: RedactionServices,
   document: Document,
@@ -115,24 +111,31 @@ async function writeCopy(
   const items = await storage.items.listDocumentItems(document.id);
   const bookmarks = await storage.bookmarks.listBookmarks(document.id);
   const marks = filterItems(items, 'redaction');
-  const job = await buildRedactionJob(sourceSession, { pages, marks }, options, signal);
+  const storedItems = groupBy(items, ({ pageId }) => pageId);
+  const job = await buildRedactionJob(sourceSession, pages, storedItems, options);
   const lines = await redactRecognisedText(sourceSession, job);
   const texts = new TextRedactor(job.terms);
   const file = await storage.files.createTemporaryFile('pdf');
   const closeController = new AbortController();
   return discardOnFailure(storage, file, async () => {
-    const { rasterisedPageIndexes = [] } = await pdfEngine.writePdf(job, file.path, {
-      signal,
-      onProgress,
-    });
+    const { redaction } = await pdfEngine.writePdf(job, file.path, { signal, onProgress });
+    const { rasterisedPageIndexes = [], removedComments = [] } = redaction ?? {};
+    const removedRanks = new Map(removedComments);
     const pdf = await pdfEngine.openDocument({ ...job.source, path: file.path });
     closeController.signal.addEventListener('abort', () => pdf.close());
-    const storedItems = groupByPage(items, pages);
-    const remainingItems = groupByPage(await dropOrphanedValues(items, pages, pdf), pages);
+    const remainingItems = groupBy(
+      await dropOrphanedValues(items, pages, pdf),
+      ({ pageId }) => pageId,
+    );
     const labelsByPageId = new Map(bookmarks.map(({ pageId, label }) => [pageId, label]));
     const contents = pages.map(({ id: pageId, pdfPageIndex }): RedactedPageContent => {
       const oldItems = storedItems.get(pageId) ?? [];
-      const newItems = redactItems(remainingItems.get(pageId) ?? [], texts);
+      const ranks = removedRanks.get(pdfPageIndex ?? -1) ?? [];
+      const pageItems = remainingItems.get(pageId) ?? [];
+      const newItems = redactItems(
+        ranks.length > 0 ? removeEmbeddedRanks(pageItems, ranks) : pageItems,
+        texts,
+      );
       const label = labelsByPageId.get(pageId);
       return {
         pageId,

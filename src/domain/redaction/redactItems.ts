@@ -1,3 +1,4 @@
+import { findTargetRank } from '../comments/ranks';
 import { intersectsRect, subtractRect, type Rect } from '../geometry/geometry';
 import {
   filterItems,
@@ -16,6 +17,13 @@ import type { TextRedactor } from './TextRedactor';
 /** The fields, at any depth of an item, that hold text. */
 const TEXT_KEY = /^(text|value|author|label)$|Text$/;
 const QUOTE_KEY = /^(title|quotedText)$/;
+/** They are not drawn. Each goes only with what it refers to, such as its field or its comment. */
+const DEPENDENT_KINDS: readonly PageItem['kind'][] = [
+  'outlineEntry',
+  'formValue',
+  'embeddedEdit',
+  'reply',
+];
 /** Of a line's thickness. A smaller remainder of a highlight marks no character. */
 const MIN_REMAINDER_FRACTION = 0.5;
 
@@ -51,12 +59,25 @@ function trimMarkup(markup: TextMarkupAnnotation, areas: readonly Rect[]): PageI
 }
 
 function isCovered(item: PageItem, areas: readonly Rect[]): boolean {
-  // An outline entry only points at the page. A value goes with its field, a group with its members.
-  if (item.kind === 'outlineEntry' || item.kind === 'formValue' || isGroupItem(item)) return false;
+  if (DEPENDENT_KINDS.includes(item.kind) || isGroupItem(item)) return false;
   const bounds = getItemBounds(item);
   return (
     areas.some((area) => intersectsRect(area, bounds)) &&
     listItemPartBounds(item).some((rect) => overlapsObject(areas, rect))
+  );
+}
+
+function listAreas(items: readonly PageItem[]): Rect[] {
+  return filterItems(items, 'redaction').flatMap(({ rects }) => rects);
+}
+
+/** Drops each group that has lost all of its members, and each reply to an item that is gone. */
+function dropOrphans(items: readonly PageItem[]): PageItem[] {
+  const groupIds = new Set(items.map(getItemGroupId));
+  const keptItems = items.filter((item) => !isGroupItem(item) || groupIds.has(item.id));
+  const ids = new Set(keptItems.map(({ id }) => id));
+  return keptItems.filter(
+    (item) => item.kind !== 'reply' || findTargetRank(item) !== null || ids.has(item.parentId),
   );
 }
 
@@ -65,17 +86,20 @@ function isCovered(item: PageItem, areas: readonly Rect[]): boolean {
  * removed whole, except text markup. An unchanged item keeps its identity.
  */
 export function redactItems(items: readonly PageItem[], texts: TextRedactor): PageItem[] {
-  const areas = filterItems(items, 'redaction').flatMap(({ rects }) => rects);
+  const areas = listAreas(items);
   const keptItems = items.flatMap((item) => {
     if (item.kind === 'redaction') return [];
     if (areas.length === 0 || !isCovered(item, areas)) return item;
     const isMarkup = isTextMarkupType(getItemType(item));
     return isMarkup ? trimMarkup(item as TextMarkupAnnotation, areas) : [];
   });
-  const groupIds = new Set(keptItems.map(getItemGroupId));
-  const isEmptyGroup = (item: PageItem): boolean => isGroupItem(item) && !groupIds.has(item.id);
-  return redactItemTexts(
-    keptItems.filter((item) => areas.length === 0 || !isEmptyGroup(item)),
-    texts,
-  );
+  return redactItemTexts(areas.length > 0 ? dropOrphans(keptItems) : keptItems, texts);
+}
+
+/** Returns the ranks of the file's comments that the user has moved under one of the page's marks. */
+export function listCoveredRanks(items: readonly PageItem[]): number[] {
+  const areas = listAreas(items);
+  return filterItems(items, 'embeddedEdit')
+    .filter(({ isMoved, rect }) => isMoved && overlapsObject(areas, rect))
+    .map(({ rank }) => rank);
 }

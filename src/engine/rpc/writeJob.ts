@@ -79,19 +79,30 @@ export interface RedactedPage {
   readonly unmarkedRects: readonly Rect[];
 }
 
+export type CommentRanks = readonly [pageIndex: number, ranks: readonly number[]];
+
 /** A complete rewrite without the covered content. It keeps the password, and no digital signature. */
 export interface RedactionJob {
   readonly type: 'redaction';
   readonly source: PdfSource;
   readonly pages: readonly RedactedPage[];
+  /** Comments to remove wherever the file has them. */
+  readonly coveredComments: readonly CommentRanks[];
   readonly terms: RedactedTerms;
   readonly shouldKeepAttachments: boolean;
 }
 
+export interface RedactionReport {
+  /** The pages that are replaced with images. */
+  readonly rasterisedPageIndexes: readonly number[];
+  /** By their ranks in the source. */
+  readonly removedComments: readonly CommentRanks[];
+}
+
 export interface WriteResult {
   readonly pageCount: number;
-  /** The pages that a `RedactionJob` has replaced with images. */
-  readonly rasterisedPageIndexes?: readonly number[];
+  /** Of a `RedactionJob`. */
+  readonly redaction?: RedactionReport;
 }
 
 /** A copy without encryption, which printing needs. */

@@ -8,7 +8,15 @@ import type { ItemRepository } from '../../storage/api/items';
 export type MarkContent = Pick<RedactionMark, 'pageId' | 'origin' | 'rects' | 'quotedText'>;
 
 export function createMark(content: MarkContent): RedactionMark {
-  return { kind: 'redaction', id: createId(), zIndex: 0, createdAt: Date.now(), ...content };
+  // The rectangles of a search hit can have further fields.
+  const rects = content.rects.map(({ x, y, width, height, rotation }) => ({
+    x,
+    y,
+    width,
+    height,
+    rotation,
+  }));
+  return { kind: 'redaction', id: createId(), zIndex: 0, createdAt: Date.now(), ...content, rects };
 }
 
 function getLocationKey({ pageId, origin, rects }: MarkContent): string {

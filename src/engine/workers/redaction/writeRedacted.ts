@@ -3,11 +3,12 @@ import { transformRect } from '../../../domain/geometry/matrix';
 import { getPageToUserMatrix } from '../../../domain/geometry/pageGeometry';
 import { TextRedactor } from '../../../domain/redaction/TextRedactor';
 import { PdfError } from '../../rpc/types';
-import type { RedactedPage, RedactionJob } from '../../rpc/writeJob';
+import type { CommentRanks, RedactedPage, RedactionJob } from '../../rpc/writeJob';
 import { toByteSource } from '../pdfium/ByteSource';
 import { PageLoader } from '../reader/PageLoader';
 import { createContentStream } from '../writer/content/ContentStream';
 import { formatRect } from '../writer/content/operators';
+import { listRankedComments } from '../writer/export/embeddedMarks';
 import { toBytes, toByteString } from '../writer/objects/byteStrings';
 import type { CosDict } from '../writer/objects/model';
 import { readPageFrame } from '../writer/objects/pageFrame';
@@ -16,6 +17,7 @@ import { runWithSourceFiles, type SourceFile } from '../writer/objects/sourceFil
 import { writeCompactFile } from '../writer/objects/writeCompactFile';
 import { removeAttachments } from '../writer/pagePlan/attachments';
 import { removeSignatureValues } from '../writer/pagePlan/formFields';
+import type { PlanSource } from '../writer/pagePlan/planSource';
 import { removeDerivedData } from '../writer/pagePlan/removePages';
 import { pruneResources } from '../writer/pagePlan/resources';
 import { FontSet } from '../writer/text/FontSet';
@@ -69,13 +71,13 @@ class FileRedactor {
 
   async writeFile(): Promise<WriteOutput> {
     const { file } = this;
-    const { job, context } = this.state;
+    const { job, context, rasterisedIndexes } = this.state;
     for (const [index, page] of job.pages.entries()) {
       await this.redactPage(page);
       context.reportProgress((EDIT_PROGRESS_FRACTION * index) / job.pages.length);
     }
     await this.fonts.embedSubsets();
-    this.redactDocument();
+    const removedComments = this.redactDocument();
     const { catalog, reader, pages } = file;
     const info = reader.trailer.getDict('Info');
     const bytes = await writeCompactFile({
@@ -85,7 +87,8 @@ class FileRedactor {
       protectedSource: file,
     });
     const password = (reader.securityHandler && file.password) || null;
-    return { bytes, prefix: null, expected: { pageCount: pages.length, password } };
+    const redaction = { rasterisedPageIndexes: [...rasterisedIndexes], removedComments };
+    return { bytes, prefix: null, expected: { pageCount: pages.length, password }, redaction };
   }
 
   private async redactPage({ pageIndex, rects, unmarkedRects }: RedactedPage): Promise<void> {
@@ -137,7 +140,32 @@ class FileRedactor {
     }
   }
 
-  private redactDocument(): void {
+  private removeAnnotations(source: PlanSource): CommentRanks[] {
+    const { job, pdfium } = this.state;
+    const commentsByPage = source.pages.map(listRankedComments);
+    const coveredComments = new Set(
+      job.coveredComments.flatMap(([pageIndex, ranks]) =>
+        ranks.map((rank) => commentsByPage[pageIndex][rank]),
+      ),
+    );
+    redactAnnotations(
+      source,
+      this.areasByPage,
+      (annotation) =>
+        coveredComments.has(annotation) ||
+        (annotation.get('Subtype') === '/FileAttachment' && !job.shouldKeepAttachments) ||
+        this.texts.containsTerm(readAppearanceText(pdfium, annotation)),
+    );
+    return commentsByPage
+      .map((comments, pageIndex): CommentRanks => [
+        pageIndex,
+        comments.flatMap(({ isRemoved }, rank) => (isRemoved ? rank : [])),
+      ])
+      .filter(([, ranks]) => ranks.length > 0);
+  }
+
+  /** Returns the comments that it removes. */
+  private redactDocument(): CommentRanks[] {
     const { file } = this;
     const { shouldKeepAttachments } = this.state.job;
     const source = { ...file, keptPages: new Set(file.pages), removedPages: [] };
@@ -145,11 +173,7 @@ class FileRedactor {
     for (const node of file.pageTreeNodes) node.isRemoved = true;
     file.catalog.set('Pages', buildPageTree(file.pages));
     removeSignatureValues(source);
-    redactAnnotations(source, this.areasByPage, (annotation) =>
-      annotation.get('Subtype') === '/FileAttachment'
-        ? !shouldKeepAttachments
-        : this.texts.containsTerm(readAppearanceText(this.state.pdfium, annotation)),
-    );
+    const removedComments = this.removeAnnotations(source);
     if (!shouldKeepAttachments) removeAttachments(source);
     redactStructure(file.catalog, this.mcidsByPage);
     removeDerivedData(source);
@@ -161,6 +185,7 @@ class FileRedactor {
       this.cache.metricsByFont,
     );
     for (const [font, codes] of orphanedCodes) redactFont(font, codes);
+    return removedComments;
   }
 }
 
@@ -207,12 +232,7 @@ export async function writeRedacted(
       new FileRedactor(state, file).writeFile(),
     );
     const failedIndexes = listFailedIndexes(state, output);
-    if (failedIndexes.length === 0) {
-      return {
-        ...output,
-        rasterisedPageIndexes: [...rasterisedIndexes].sort((first, second) => first - second),
-      };
-    }
+    if (failedIndexes.length === 0) return output;
     for (const pageIndex of failedIndexes) rasterisedIndexes.add(pageIndex);
   }
 }

@@ -4,6 +4,7 @@ import type { PdfPageFrame } from '../../../domain/geometry/pageGeometry';
 import type { PageItem } from '../../../domain/items/pageItems';
 import type { PageAnnotation } from '../../../domain/pdfContent';
 import type { FontScript } from '../../rpc/fonts';
+import type { RedactionReport } from '../../rpc/writeJob';
 import type { LazyBytes } from '../bytes/LazyBytes';
 import type { ServiceCaller } from '../serveMethods';
 
@@ -44,5 +45,5 @@ export interface WriteOutput {
   readonly prefix: { readonly path: string; readonly sizeBytes: number } | null;
   /** What PDFium must find when it reopens `bytes`. A password must be both needed and accepted. */
   readonly expected: { readonly pageCount: number; readonly password: string | null };
-  readonly rasterisedPageIndexes?: readonly number[];
+  readonly redaction?: RedactionReport;
 }

@@ -104,9 +104,7 @@ export class WritingService implements WritingMethods {
       job.type === 'redaction'
         ? this.runRedactionJob(job, context, sources, app)
         : runVerifiedJob(job, context, sources, app);
-    const { bytes, prefix, expected, rasterisedPageIndexes } = await output.finally(() =>
-      sources.close(),
-    );
+    const { bytes, prefix, expected, redaction } = await output.finally(() => sources.close());
 
     const startOffset = prefix?.sizeBytes ?? 0;
     // Each chunk is read and encoded while the app writes the previous one.
@@ -120,7 +118,7 @@ export class WritingService implements WritingMethods {
     }
     await previousCall;
     reportProgress(1);
-    return { pageCount: expected.pageCount, rasterisedPageIndexes };
+    return { pageCount: expected.pageCount, redaction };
   }
 
   async comparePages({ documents, pairs }: PageComparison): Promise<void> {
