@@ -1,4 +1,12 @@
-import { action, computed, makeObservable, observable, observableRef, untracked } from 'mobx';
+import {
+  action,
+  compareStructural,
+  computed,
+  makeObservable,
+  observable,
+  observableRef,
+  untracked,
+} from 'mobx';
 import {
   applyPageChanges,
   composeChangeSets,
@@ -41,8 +49,8 @@ export class DocumentModel {
   private readonly listeners = new Set<(change: ChangeSet) => void>();
   private readonly changeRules = new Set<ChangeRule>();
   private pendingEditCount = 0;
-  private readonly unsavedItems = new UnsavedItems(
-    () => this.pendingEditCount === 0 && untracked(() => this.saveQueue.isSaved),
+  private readonly unsavedItems: UnsavedItems = new UnsavedItems(
+    () => !untracked(() => this.hasUnsavedChanges),
   );
 
   constructor(
@@ -62,6 +70,7 @@ export class DocumentModel {
       pageIndexesById: computed({ keepAlive: true }),
       setPageGeometries: action,
       replacePages: action,
+      mergePages: action,
       applyExternalChange: action,
       applyChange: action,
       undo: action,
@@ -75,6 +84,11 @@ export class DocumentModel {
   /** `pages` without `provisionalPage`: those to count, list and edit. */
   get storedPages(): readonly Page[] {
     return this.provisionalPage ? this.pages.slice(0, -1) : this.pages;
+  }
+
+  /** True while a change that the user sees is not in the database. */
+  get hasUnsavedChanges(): boolean {
+    return this.pendingEditCount > 0 || !this.saveQueue.isSaved;
   }
 
   /** Makes `page` the `provisionalPage`, unless there is one. Any change of the pages withdraws it. */
@@ -101,12 +115,32 @@ export class DocumentModel {
   /** Replaces `pages` with `storedPages`, and rebases the undo steps onto them. */
   replacePages(storedPages: readonly Page[]): void {
     const storedIds = new Set(storedPages.map(({ id }) => id));
-    this.contents.discardPages((pageId) => !storedIds.has(pageId) || this.getPageIndex(pageId) < 0);
+    const provisionalId = this.provisionalPage?.id;
+    this.contents.discardPages(
+      (pageId) =>
+        pageId !== provisionalId && (!storedIds.has(pageId) || this.getPageIndex(pageId) < 0),
+    );
     this.unsavedItems.dropSavedVersions();
     this.history.rebaseSteps(this.storedPages, storedPages);
     this.provisionalPage = null;
     this.pages = storedPages;
     this.publishChange({ added: [], removed: [] });
+  }
+
+  /** Like `replacePages`, for the same file. Unchanged pages and `provisionalPage` stay as they are. */
+  mergePages(storedPages: readonly Page[]): void {
+    const { provisionalPage } = this;
+    const pages = storedPages.map((page) => {
+      const oldPage = this.pages[this.getPageIndex(page.id)] as Page | undefined;
+      const isEqual = (field: 'geometry' | 'paperStyle' | 'space'): boolean =>
+        compareStructural(oldPage?.[field] ?? null, page[field] ?? null);
+      if (!oldPage || !isEqual('paperStyle')) return page;
+      // The size of a PDF page may be known only in memory.
+      if (page.paperStyle !== null && !isEqual('geometry')) return page;
+      return isEqual('space') ? oldPage : { ...oldPage, space: page.space };
+    });
+    this.replacePages(pages);
+    if (provisionalPage) this.offerPage(provisionalPage);
   }
 
   /** Forgets the loaded items and the undo steps, once a new version has moved the items. */
@@ -121,6 +155,7 @@ export class DocumentModel {
     // A page that was loaded after the commit has the added items already.
     const change = { added, removed: [...removed, ...added] };
     this.showChange(change);
+    this.history.excludeChange({ added, removed }, this.storedPages);
     this.publishChange(change);
   }
 

@@ -7,6 +7,7 @@ export class DocumentRegistry {
   private readonly sessionsById = observable.map<string, DocumentSession>([], { deep: false });
   private readonly referenceCountsById = observable.map<string, number>();
   private readonly retainedIds = observable.set<string>();
+  private readonly remoteChangeHolds = new Set<{ readonly documentId: string }>();
 
   constructor(private readonly services: SessionServices) {
     services.storage.subscribe((event) => {
@@ -22,6 +23,26 @@ export class DocumentRegistry {
   /** Observable. False once the last view has closed, or `lockSession` has closed the PDF. */
   hasOpenPdf(documentId: string): boolean {
     return !!this.sessionsById.get(documentId)?.pdfSession;
+  }
+
+  /** Observable. */
+  get openCount(): number {
+    return this.referenceCountsById.size;
+  }
+
+  /** Whether sync must not change the document now. */
+  isBeingEdited(documentId: string): boolean {
+    return (
+      !!this.sessionsById.get(documentId)?.model.hasUnsavedChanges ||
+      [...this.remoteChangeHolds].some((hold) => hold.documentId === documentId)
+    );
+  }
+
+  /** Keeps sync from changing the document, for an edit that refers to its pages by index. */
+  holdRemoteChanges(documentId: string): Unsubscribe {
+    const hold = { documentId };
+    this.remoteChangeHolds.add(hold);
+    return () => this.remoteChangeHolds.delete(hold);
   }
 
   /** Holds a reference to the document's session until `signal` aborts. */
@@ -52,7 +73,9 @@ export class DocumentRegistry {
 
   /** Runs `editPages`, which changes the document's pages in the database, through its session. */
   runPageEdit<Result>(documentId: string, editPages: () => Promise<Result>): Promise<Result> {
-    return this.sessionsById.get(documentId)?.runPageEdit(editPages) ?? editPages();
+    const releaseHold = this.holdRemoteChanges(documentId);
+    const result = this.sessionsById.get(documentId)?.runPageEdit(editPages) ?? editPages();
+    return result.finally(releaseHold);
   }
 
   private getReferenceCount(documentId: string): number {

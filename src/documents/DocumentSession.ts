@@ -45,7 +45,9 @@ export class DocumentSession {
   /** Increases whenever the pages are replaced by those in the database. */
   pageEditCount = 0;
   /** What a commit has changed since the session last read it. */
-  private readonly staleParts = new Set<'document' | 'pages' | 'file' | 'version'>();
+  private readonly staleParts = new Set<
+    'document' | 'pages' | 'file' | 'version' | 'remotePages' | 'remotePosition'
+  >();
   private readonly queue = new PQueue({ concurrency: 1 });
 
   constructor(
@@ -102,15 +104,16 @@ export class DocumentSession {
   }
 
   /** Applies the changes to this document. The session's own item changes cause no read. */
-  handleCommit({ changes }: CommitEvent): void {
-    for (const change of changes) this.handleChange(change);
+  handleCommit({ changes, isRemote = false }: CommitEvent): void {
+    for (const change of changes) this.handleChange(change, isRemote);
     if (this.staleParts.size === 0) return;
     void this.enqueueTask(async () => {
       const parts = new Set(this.staleParts);
       this.staleParts.clear();
       if (parts.has('version')) this.model.discardItems();
-      if (parts.has('pages') || parts.has('file')) await this.reloadPages();
-      else if (parts.has('document')) await this.reloadDocument();
+      if (parts.has('pages') || parts.has('file')) return this.reloadPages();
+      if (parts.has('remotePages')) await this.mergeRemotePages();
+      if (parts.size > 0) await this.reloadDocument(parts.has('remotePosition'));
     });
   }
 
@@ -145,11 +148,13 @@ export class DocumentSession {
     this.state = state;
   }
 
-  private handleChange(change: CommittedChange): void {
+  private handleChange(change: CommittedChange, isRemote: boolean): void {
     const { id } = this.document;
     if (change.type === 'entries' && change.entryIds.includes(id)) this.staleParts.add('document');
     if (!('documentId' in change) || change.documentId !== id) return;
-    if (change.type === 'pages' || change.type === 'file' || change.type === 'version')
+    if (isRemote && change.type === 'readingPosition') this.staleParts.add('remotePosition');
+    if (isRemote && change.type === 'pages') this.staleParts.add('remotePages');
+    else if (change.type === 'pages' || change.type === 'file' || change.type === 'version')
       this.staleParts.add(change.type);
     if (change.type !== 'content') return;
     const isExternal = !this.model.saveQueue.hasSubmitted(change.changeSet);
@@ -157,11 +162,12 @@ export class DocumentSession {
     if (hasPageChanges(change.changeSet)) this.staleParts.add(isExternal ? 'pages' : 'document');
   }
 
-  private async reloadDocument(): Promise<void> {
+  private async reloadDocument(hasNewPosition: boolean): Promise<void> {
     try {
       const document = await readDocument(this.services.storage, this.document.id);
       // `reloadPages` is queued, and must open a new file before any view sees its ID.
       if (this.staleParts.has('file')) return;
+      if (hasNewPosition) this.readingPosition = document.readingPosition;
       if (OBSERVED_FIELDS.some((field) => document[field] !== this.document[field]))
         runInAction(() => (this.document = document));
     } catch (error) {
@@ -181,7 +187,14 @@ export class DocumentSession {
     if (isPdfOpen) this.setState({ status: 'ready' });
   }
 
-  private async readPages(document: Document): Promise<void> {
+  /** Shows another device's page changes without opening the file again or moving a view. */
+  private async mergeRemotePages(): Promise<void> {
+    const storedPages = await this.listStoredPages();
+    // After a later commit has replaced the file, these pages do not match the open one.
+    if (!this.staleParts.has('file')) this.model.mergePages(storedPages);
+  }
+
+  private async listStoredPages(): Promise<readonly Page[]> {
     const { model } = this;
     let shownPages: readonly Page[];
     let storedPages: readonly Page[];
@@ -189,12 +202,17 @@ export class DocumentSession {
       shownPages = model.pages;
       await model.saveQueue.flush();
       this.staleParts.delete('pages');
-      storedPages = await this.services.storage.pages.listPages(document.id);
+      storedPages = await this.services.storage.pages.listPages(this.document.id);
     } while (shownPages !== model.pages);
+    return storedPages;
+  }
+
+  private async readPages(document: Document): Promise<void> {
+    const storedPages = await this.listStoredPages();
     runInAction(() => {
       this.document = { ...document, pageCount: storedPages.length };
       this.readingPosition = document.readingPosition;
-      model.replacePages(storedPages);
+      this.model.replacePages(storedPages);
     });
     // Separately, so that each viewport has laid out the new pages first.
     runInAction(() => this.pageEditCount++);

@@ -16,6 +16,10 @@ export function reportStrokeStart(): void {
   activityEndTimeMs = Date.now() + MAX_STROKE_DURATION_MS;
 }
 
+export function isUserActive(): boolean {
+  return Date.now() < activityEndTimeMs;
+}
+
 /** Resolves once there has been no activity for `idleDurationMs`. */
 export async function waitUntilUserIdle(
   idleDurationMs: number,

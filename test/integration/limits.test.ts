@@ -100,7 +100,10 @@ describe('MAX_PAGE_COUNT', () => {
         storage,
         pdfEngine: createNodeEngine(fileSystem),
         pdfSessions: { openSession: async () => null },
-        documents: { runPageEdit: (_, editPages) => editPages() },
+        documents: {
+          runPageEdit: (_, editPages) => editPages(),
+          holdRemoteChanges: () => () => {},
+        },
       },
       id,
     );

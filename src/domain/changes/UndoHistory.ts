@@ -7,6 +7,7 @@ import {
   type UndoStacks,
 } from '../undoStacks';
 import { composeChangeSets, invertChangeSet, isEmptyChangeSet, type ChangeSet } from './changeSet';
+import { excludeExternalItems } from './excludeExternalItems';
 import { rebaseChanges } from './rebaseChanges';
 
 export class UndoHistory {
@@ -33,13 +34,32 @@ export class UndoHistory {
   }
 
   /** Keeps the steps valid after an edit outside this history turned `oldPages` into `newPages`. */
-  rebaseSteps(oldPages: readonly Page[], newPages: readonly Page[]): void {
+  rebaseSteps(
+    oldPages: readonly Page[],
+    newPages: readonly Page[],
+    retainedPageIds?: ReadonlySet<string>,
+  ): void {
     const invertSequence = (changes: readonly ChangeSet[]): ChangeSet[] =>
       changes.map(invertChangeSet).reverse();
     const rebaseStack = (name: StackName): ChangeSet[] =>
-      invertSequence(rebaseChanges(invertSequence(this.stacks[name]), oldPages, newPages));
+      invertSequence(
+        rebaseChanges(invertSequence(this.stacks[name]), oldPages, newPages, retainedPageIds),
+      );
     this.stacks = { undoStack: rebaseStack('undoStack'), redoStack: rebaseStack('redoStack') };
     this.lastMergeKey = undefined;
+  }
+
+  /** Keeps the steps from reverting, duplicating or deleting what another writer's `change` did. */
+  excludeChange(change: ChangeSet, pages: readonly Page[]): void {
+    const undoStack = excludeExternalItems(this.stacks.undoStack, change);
+    const redoStack = excludeExternalItems(this.stacks.redoStack, change);
+    if (undoStack.at(-1) !== this.stacks.undoStack.at(-1)) this.lastMergeKey = undefined;
+    this.stacks = { undoStack, redoStack };
+    const pageIds = new Set(change.added.map(({ pageId }) => pageId));
+    const canRemovePage = [...undoStack, ...redoStack].some(({ insertedPages }) =>
+      insertedPages?.some(({ page }) => pageIds.has(page.id)),
+    );
+    if (canRemovePage) this.rebaseSteps(pages, pages, pageIds);
   }
 
   /** Returns the change that reverts the latest step. */

@@ -29,6 +29,7 @@ function applyPageChangesById(
   change: ChangeSet,
   oldPages: readonly Page[],
   newPages: readonly Page[],
+  retainedPageIds?: ReadonlySet<string>,
 ): readonly Page[] {
   const { insertedPages = [], removedPages = [] } = change;
   const [insertedById, removedById] = [insertedPages, removedPages].map(indexEntriesById);
@@ -38,7 +39,8 @@ function applyPageChangesById(
     const updatedPage = insertedById.get(page.id)?.page;
     // Only a page plan changes which pages a file has, their indexes and their rotation.
     if (page.paperStyle === null) return updatedPage ? { ...page, space: updatedPage.space } : page;
-    return updatedPage ? applyRotationDelta(updatedPage, removedPage, page) : [];
+    if (updatedPage) return applyRotationDelta(updatedPage, removedPage, page);
+    return retainedPageIds?.has(page.id) ? page : [];
   });
   const oldResult = applyPageChanges(oldPages, change);
   for (const { page, pageIndex } of insertedPages) {
@@ -66,18 +68,20 @@ function listDifferentPages(
 /**
  * Rewrites `changes`, which apply in order to `oldPages`, so that they apply in order to `newPages`.
  * The parts that concern a missing page are dropped, and so is a change that has no other part.
+ * No change removes a page of `retainedPageIds`.
  */
 export function rebaseChanges(
   changes: readonly ChangeSet[],
   oldPages: readonly Page[],
   newPages: readonly Page[],
+  retainedPageIds?: ReadonlySet<string>,
 ): ChangeSet[] {
   let state = { oldPages, newPages, pagesById: indexPagesById(newPages) };
   return changes.flatMap((change) => {
     const before = state;
     const { insertedPages = [], removedPages = [] } = change;
     if (hasPageChanges(change)) {
-      const pages = applyPageChangesById(change, before.oldPages, before.newPages);
+      const pages = applyPageChangesById(change, before.oldPages, before.newPages, retainedPageIds);
       state = {
         oldPages: applyPageChanges(before.oldPages, change),
         newPages: pages,

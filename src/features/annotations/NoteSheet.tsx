@@ -1,11 +1,21 @@
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useServices } from '../../services/AppServices';
 import { Button, Sheet, Text, TextField } from '../../ui';
 import { MissingCharactersNotice } from '../../editor/MissingCharactersNotice';
 import type { AnnotationStore } from './AnnotationStore';
 import type { NoteEdit } from './NoteEdit';
 
-function NoteField({ noteEdit }: { readonly noteEdit: NoteEdit }): ReactNode {
+function NoteField({
+  noteEdit,
+  documentId,
+}: {
+  readonly noteEdit: NoteEdit;
+  readonly documentId: string;
+}): ReactNode {
+  const { documents } = useServices();
+  // The next keystroke would overwrite a text that has arrived from another device.
+  useEffect(() => documents.holdRemoteChanges(documentId), [documents, documentId]);
   const [text, setText] = useState(noteEdit.initialText ?? '');
   return (
     <>
@@ -50,7 +60,7 @@ export const NoteSheet = observer(function NoteSheet({
           “{quotedText}”
         </Text>
       )}
-      <NoteField noteEdit={noteEdit} />
+      <NoteField noteEdit={noteEdit} documentId={annotations.editor.model.documentId} />
     </Sheet>
   );
 });

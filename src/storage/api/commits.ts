@@ -41,6 +41,8 @@ export type CommittedChange =
 /** What one transaction changed, in the order of its writes. */
 export interface CommitEvent {
   readonly changes: readonly CommittedChange[];
+  /** Set when the changes were merged from another device. */
+  readonly isRemote?: boolean;
 }
 
 export interface CommitSource {

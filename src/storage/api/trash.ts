@@ -36,6 +36,9 @@ export interface TrashRepository {
   restoreEntries(entries: readonly EntryRef[]): Promise<RestoredPlacement[]>;
   /** Also removes the handwritten inserts that link to a purged notebook. */
   purgeEntries(entries: readonly EntryRef[]): Promise<void>;
-  /** Runs at start-up. A notebook that another document links to does not expire. */
-  purgeExpiredEntries(): Promise<void>;
+  /**
+   * Runs at start-up, or with sync on for the `entryIds` that are old by the drive's clock too. A
+   * notebook that another document links to does not expire.
+   */
+  purgeExpiredEntries(entryIds?: readonly string[]): Promise<void>;
 }

@@ -24,7 +24,7 @@ const { audioClipId, annotationId, encodedPoints } = stroke.schema.shape;
 const strokeStyle = z.object({ ...inkStyleSchema.shape, audioClipId, annotationId });
 const marginPt = z.number().nonnegative().max(MAX_PAGE_SIDE_PT);
 const gapDetour = z.object({ startPt: z.number(), endPt: z.number(), shiftPt: z.number() });
-const pageSpace = z.object({
+export const pageSpace = z.object({
   marginsPt: z.object({ left: marginPt, top: marginPt, right: marginPt, bottom: marginPt }),
   gaps: z.array(
     z.object({
@@ -35,13 +35,14 @@ const pageSpace = z.object({
     }),
   ),
 });
+export const pageGeometry = z.object({ widthPt: pageSidePt, heightPt: pageSidePt, rotation });
 const pageSchema = z.object({
   // Formats 1 and 2 have no `id`, `pdfPageIndex` or `space`. A page without a valid ID gets a new one.
   id: z.optional(id).catch(undefined),
   pageIndex: index,
   pdfPageIndex: index.nullish(),
   space: pageSpace.nullish(),
-  geometry: z.object({ widthPt: pageSidePt, heightPt: pageSidePt, rotation }).nullable(),
+  geometry: pageGeometry.nullable(),
   paperStyle: z.enum(PAPER_STYLES).nullable(),
   bookmarkLabel: z.string().nullable(),
   // Invalid recognised text is omitted, so the page can be recognised again.
@@ -60,7 +61,7 @@ const entry = z.object({
   trashRootId: z.nullable(id),
   originalId: z.nullish(id),
 });
-const pageOrigin = z.object({
+export const pageOrigin = z.object({
   notebookId: id,
   pageId: z.string(),
   slotIndex: index,
@@ -87,7 +88,7 @@ const documentSchema = entry.extend({
   pageIdPrefix: z.nullish(id),
   hasPagesFile: z.boolean(),
 });
-const clipSchema = z.object({
+export const clipSchema = z.object({
   id,
   documentId: id,
   fileId: id,

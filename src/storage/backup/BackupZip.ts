@@ -13,14 +13,17 @@ const MAX_UNCHECKED_SIZE_BYTES = 64_000_000;
 const PASSWORD_SAMPLE_COUNT = 3;
 
 /** Keys the entries by their path from the manifest's directory, which re-zipping may have nested. */
-function indexEntries(entries: readonly ZipEntryInfo[]): Map<string, ZipEntryInfo> {
+function indexEntries(
+  entries: readonly ZipEntryInfo[],
+  manifestNames: readonly string[],
+): Map<string, ZipEntryInfo> {
   // Windows PowerShell separates with backslashes.
   const paths = entries.map(({ name }) => `/${name.replaceAll('\\', '/')}`);
   const listRoots = (name: string): string[] =>
     paths.filter((path) => path.endsWith(`/${name}`)).map((path) => path.slice(0, -name.length));
-  const roots = [...new Set([MANIFEST_ENTRY_NAME, MANIFEST_COPY_ENTRY_NAME].flatMap(listRoots))];
+  const roots = [...new Set(manifestNames.flatMap(listRoots))];
   const [root] = roots.sort((first, second) => first.length - second.length);
-  assertValidArchive(root, `entry ${MANIFEST_ENTRY_NAME} is missing`);
+  assertValidArchive(root, `entry ${manifestNames[0]} is missing`);
   if (!roots.every((otherRoot) => otherRoot.startsWith(root))) {
     throw new AmbiguousBackupError(`each of the directories ${roots.join(', ')} has a manifest`);
   }
@@ -45,13 +48,14 @@ export class BackupZip {
     fileSystem: FileSystem,
     path: string,
     options: RestoreOptions,
+    manifestNames = [MANIFEST_ENTRY_NAME, MANIFEST_COPY_ENTRY_NAME],
   ): Promise<BackupZip> {
     const zip = { path, offset: 0, sizeBytes: (await fileSystem.getFileSize(path)) ?? 0 };
     const entries = await runWithFileAccess(fileSystem, options, (access) =>
       options.zipCodec.listEntries({ zip }, access),
     );
     assertValidArchive(entries, `path ${path} has no readable central directory`);
-    return new BackupZip(fileSystem, zip, indexEntries(entries), options);
+    return new BackupZip(fileSystem, zip, indexEntries(entries, manifestNames), options);
   }
 
   private constructor(

@@ -9,6 +9,7 @@ import { CacheSession } from './CacheSession';
 import { DiskReserve, type ReservePurpose } from './DiskReserve';
 import { DELETE_ERASURE_MARKER_SCRIPT } from './erasureMarker';
 import { isDiskFull } from './isDiskFull';
+import { enqueueChanges, enqueueVersionChanges } from './outbox';
 import { Session, throwStorageError } from './Session';
 import type { Query } from './sql';
 import { Transaction } from './Transaction';
@@ -39,6 +40,10 @@ export class Database implements CommitSource {
   readonly reserve: DiskReserve;
   /** Called whenever a task fails with DATABASE_DAMAGED. */
   handleDamage?: () => void;
+  /** Whether `sync_library` has its row. Each operation then writes the outbox. */
+  isSyncEnabled = false;
+  /** While it is positive, operations write the outbox although sync is off. */
+  outboxUserCount = 0;
   private readonly queue = new PQueue({ concurrency: 1 });
   private readonly listeners = new Set<(event: CommitEvent) => void>();
 
@@ -62,20 +67,22 @@ export class Database implements CommitSource {
     operation: (transaction: Transaction) => Promise<Result>,
     { priority = 0, reservePurpose }: CommitOptions = {},
   ): Promise<Result> {
-    const attemptCommit = (): Promise<Result> =>
-      this.enqueueTask(async () => {
-        const transaction = new Transaction(this.connection);
-        const result = await this.runAtomically(async () => {
-          const operationResult = await operation(transaction);
-          transaction.assertChangesRecorded();
-          return operationResult;
-        });
-        if (transaction.changes.length > 0) this.publishEvent({ changes: transaction.changes });
-        return result;
-      }, priority);
+    const runOperation = async (transaction: Transaction): Promise<Result> => {
+      const result = await operation(transaction);
+      await (this.isSyncEnabled || this.outboxUserCount > 0
+        ? enqueueChanges(transaction, transaction.changes)
+        : enqueueVersionChanges(transaction));
+      return result;
+    };
+    const attemptCommit = (): Promise<Result> => this.enqueueCommit(runOperation, priority);
     return this.saveStatus.trackWrite(
       reservePurpose ? this.reserve.runOperation(reservePurpose, attemptCommit) : attemptCommit(),
     );
+  }
+
+  /** Like `commitOperation`, for what sync merges: it waits for other tasks and writes no outbox. */
+  commitMerge<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    return this.enqueueCommit(operation, BACKGROUND_PRIORITY, { isRemote: true });
   }
 
   /** A higher `priority` runs `task` before waiting tasks, whose writes it then does not see. */
@@ -137,6 +144,24 @@ export class Database implements CommitSource {
 
   close(): Promise<void> {
     return this.queue.add(() => this.connection.close(), { priority: BACKGROUND_PRIORITY });
+  }
+
+  private enqueueCommit<Result>(
+    operation: (transaction: Transaction) => Promise<Result>,
+    priority: number,
+    eventFields?: Omit<CommitEvent, 'changes'>,
+  ): Promise<Result> {
+    return this.enqueueTask(async () => {
+      const transaction = new Transaction(this.connection);
+      const result = await this.runAtomically(async () => {
+        const operationResult = await operation(transaction);
+        transaction.assertChangesRecorded();
+        return operationResult;
+      });
+      const { changes } = transaction;
+      if (changes.length > 0) this.publishEvent({ ...eventFields, changes });
+      return result;
+    }, priority);
   }
 
   private enqueueTask<Result>(task: () => Promise<Result>, priority = 0): Promise<Result> {

@@ -8,6 +8,7 @@ import { COMMENT_MIGRATION } from './version4/comments';
 import { HANDWRITING_MIGRATION } from './version4/handwriting';
 import { LIBRARY_FLAG_MIGRATION } from './version4/libraryFlags';
 import { RECOGNITION_MIGRATION } from './version4/recognition';
+import { SYNC_MIGRATION } from './version4/sync';
 
 const ENTRY_COLUMNS = `
   id TEXT NOT NULL PRIMARY KEY,
@@ -190,6 +191,7 @@ const VERSION_4_PARTS: readonly string[] = [
   RECOGNITION_MIGRATION,
   COMMENT_MIGRATION,
   HANDWRITING_MIGRATION,
+  SYNC_MIGRATION,
 ];
 
 /** `MIGRATIONS[n]` upgrades a database whose `user_version` is n. Released entries never change. */

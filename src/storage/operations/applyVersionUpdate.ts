@@ -9,7 +9,7 @@ import { recordTrashChange } from '../rows/entryRows';
 import { readPages } from '../rows/pageRows';
 import { StorageError } from '../StorageError';
 import { copyDocuments } from './copyContent';
-import { PAGE_CONTENT_TABLES, replaceItems, selectPageKeys } from './replaceContent';
+import { deleteFileContent, replaceItems, selectPageKeys } from './replaceContent';
 import { replacePages } from './replacePages';
 
 async function deleteDerivedContent(
@@ -21,13 +21,11 @@ async function deleteDerivedContent(
       ? page.id
       : [],
   );
-  const pageKeys = selectPageKeys(pageIds);
-  for (const table of PAGE_CONTENT_TABLES)
-    await transaction.runStatement(sql`DELETE FROM ${table} WHERE page_key IN (${pageKeys})`);
+  await deleteFileContent(transaction, pageIds);
   if (!isEncrypted) return;
   await transaction.runStatement(sql`
     UPDATE items SET folded_quote = NULL, data = json_replace(data, '$.quotedText', NULL)
-    WHERE page_key IN (${pageKeys}) AND json_valid(data)`);
+    WHERE page_key IN (${selectPageKeys(pageIds)}) AND json_valid(data)`);
 }
 
 /** Points the bookmarks, and the recordings' page visits, at the pages that have their text. */

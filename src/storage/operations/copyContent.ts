@@ -19,7 +19,7 @@ import { copyClips } from './copyClips';
 
 export type IdPair = readonly [sourceId: string, targetId: string];
 
-export type DocumentCopy = Document & { readonly sourceId: string };
+export type DocumentCopy = Document & { readonly sourceId: string; readonly pageIdPrefix?: string };
 
 /** Copies items, bookmarks, recognised text and cached text onto existing, empty pages. */
 export async function copyPageContent(
@@ -85,7 +85,7 @@ async function copyBatch(transaction: Transaction, copies: readonly DocumentCopy
   const pageIdPairs: IdPair[] = [];
   const documents = copies.map((copy, copyIndex): NewDocument => {
     const pages = sourcePageLists[copyIndex].map(unpackPage);
-    const pageIds = createPageIds(pages.length);
+    const pageIds = createPageIds(pages.length, copy.pageIdPrefix);
     pages.forEach((page, pageIndex) => {
       pageRows.push({ documentId: copy.id, page: { ...page, id: pageIds[pageIndex] }, pageIndex });
       pageIdPairs.push([page.id, pageIds[pageIndex]]);

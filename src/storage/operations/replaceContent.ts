@@ -9,7 +9,7 @@ import { IS_PAGE_STROKE } from '../rows/strokeRows';
 import type { IdPair } from './copyContent';
 
 /** The tables whose rows derive from the content of a page of the file. */
-export const PAGE_CONTENT_TABLES = [
+const PAGE_CONTENT_TABLES = [
   sql`page_texts`,
   sql`folded_page_texts`,
   sql`recognised_texts`,
@@ -18,6 +18,15 @@ export const PAGE_CONTENT_TABLES = [
 
 export function selectPageKeys(pageIds: readonly string[]): Query {
   return sql`SELECT page_key FROM json_each(${pageIds}) CROSS JOIN pages ON pages.id = value`;
+}
+
+export async function deleteFileContent(
+  transaction: Transaction,
+  pageIds: readonly string[],
+): Promise<void> {
+  const pageKeys = selectPageKeys(pageIds);
+  for (const table of PAGE_CONTENT_TABLES)
+    await transaction.runStatement(sql`DELETE FROM ${table} WHERE page_key IN (${pageKeys})`);
 }
 
 export async function replaceItems(
@@ -54,9 +63,10 @@ export async function redactCopiedPages(
     return pageId ? { ...page, pageId } : [];
   });
   if (pages.length === 0) return;
-  const pageKeys = selectPageKeys(pages.map(({ pageId }) => pageId));
-  for (const table of PAGE_CONTENT_TABLES)
-    await transaction.runStatement(sql`DELETE FROM ${table} WHERE page_key IN (${pageKeys})`);
+  await deleteFileContent(
+    transaction,
+    pages.map(({ pageId }) => pageId),
+  );
   const changedPages = pages.filter(
     ({ items, hasChangedItems }) =>
       hasChangedItems || items.some((item) => 'hasCreatedNotebook' in item),

@@ -153,19 +153,21 @@ export async function restoreTrashedPage(
     pages,
     await listSlotIndexes(transaction, notebookId),
   );
-  // The page keeps the ID of its copy, so an undo of the deletion cannot collide with it.
-  const restoredPages = await readPages(transaction, documentId);
+  // With a new ID, it collides neither with an undo of the deletion nor, on another device, with the
+  // trash entry.
+  const [trashedPage] = await readPages(transaction, documentId);
+  const page = { ...trashedPage, id: createPageIds(1)[0] };
   const [[lastKey, lastBaseIndex]] = await transaction.selectRows<[string, number]>(sql`
     SELECT json_array(max(order_key), base_index) FROM pages WHERE document_id = ${notebookId}`);
   // It becomes the last page, and then moves to its index.
   await transaction.runStatement(sql`
-    UPDATE pages SET document_id = ${notebookId}, order_key = ${generateKeyBetween(lastKey, null)},
+    UPDATE pages SET id = ${page.id}, document_id = ${notebookId},
+      order_key = ${generateKeyBetween(lastKey, null)},
       base_index = ${lastBaseIndex + 1}
-    WHERE document_id = ${documentId}`);
-  const newPages = [...pages.slice(0, pageIndex), ...restoredPages, ...pages.slice(pageIndex)];
-  await replacePages(transaction, notebookId, [...pages, ...restoredPages], newPages);
-  const pageIdPairs = restoredPages.map(({ id }) => [id, id] as const);
-  await copyClips(transaction, [[documentId, notebookId]], pageIdPairs, 'all');
+    WHERE id = ${trashedPage.id}`);
+  const newPages = [...pages.slice(0, pageIndex), page, ...pages.slice(pageIndex)];
+  await replacePages(transaction, notebookId, [...pages, page], newPages);
+  await copyClips(transaction, [[documentId, notebookId]], [[trashedPage.id, page.id]], 'all');
   transaction.recordChange({ type: 'pages', documentId: notebookId });
   const clipIds = await transaction.selectRows<string>(
     sql`SELECT json_quote(id) FROM clips WHERE document_id = ${documentId}`,

@@ -142,9 +142,10 @@ export function createTrashRepository(
       await erasePurgedContent();
     },
 
-    async purgeExpiredEntries() {
+    async purgeExpiredEntries(entryIds) {
+      const isListed = entryIds ? sql`id IN (SELECT value FROM json_each(${entryIds}))` : sql`true`;
       const query = selectTrashEntries(
-        sql`max(deleted_at, coalesce(imported_at, 0)) < ${Date.now() - RETENTION_MS}`,
+        sql`${isListed} AND max(deleted_at, coalesce(imported_at, 0)) < ${Date.now() - RETENTION_MS}`,
       );
       const entries = await database.selectRows<TrashEntry>(query);
       if (entries.length === 0) return;

@@ -3,6 +3,7 @@
  * a native call per page, keeps the index dense, and lets an archive store only the prefix.
  */
 import { createId } from '../../domain/id';
+import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
 import { PAGE_ORDER } from './pageOrder';
 
@@ -14,6 +15,12 @@ export function createPageIdPrefix(): string {
 
 export function formatPageId(prefix: string, pageIndex: number): string {
   return prefix + pageIndex.toString(16).padStart(COUNTER_DIGIT_COUNT, '0');
+}
+
+/** Returns `pageId` with the next counter. */
+export function getNextPageId(pageId: string): string {
+  const counter = parseInt(pageId.slice(-COUNTER_DIGIT_COUNT), 16);
+  return formatPageId(pageId.slice(0, -COUNTER_DIGIT_COUNT), counter + 1);
 }
 
 /** `formatPageId` as an SQL expression. */
@@ -28,8 +35,19 @@ export function parsePageIdPrefix(pageId: string, pageIndex: number): string | n
     : null;
 }
 
-export function createPageIds(pageCount: number): string[] {
-  const prefix = createPageIdPrefix();
+/** Derives from `documentId` unless that prefix is in use, so that two devices create equal pages. */
+export async function findUnusedPageIdPrefix(
+  session: Session,
+  documentId: string,
+): Promise<string> {
+  const prefix = documentId.slice(0, -COUNTER_DIGIT_COUNT);
+  const isUsed = await session.selectNumber(
+    sql`SELECT 1 FROM pages WHERE id BETWEEN ${prefix} AND ${`${prefix}g`} LIMIT 1`,
+  );
+  return isUsed ? createPageIdPrefix() : prefix;
+}
+
+export function createPageIds(pageCount: number, prefix = createPageIdPrefix()): string[] {
   return Array.from({ length: pageCount }, (_, pageIndex) => formatPageId(prefix, pageIndex));
 }
 

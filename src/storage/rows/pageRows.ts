@@ -5,7 +5,7 @@ import type { Session } from '../database/Session';
 import { Query, sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
 import { buildInitialOrderKey } from '../database/version3/pages';
-import { createPageIdPrefix, PAGE_ID_PREFIX, parsePageIdPrefix, selectPageId } from './pageIds';
+import { findUnusedPageIdPrefix, PAGE_ID_PREFIX, parsePageIdPrefix, selectPageId } from './pageIds';
 import { PAGE_ORDER, type PagePosition } from './pageOrder';
 
 export interface PageRow extends IndexedPage {
@@ -52,11 +52,12 @@ export async function insertPdfPages(
   pageCount: number,
   leadingGeometries: readonly PageGeometry[] = [],
 ): Promise<void> {
+  const prefix = await findUnusedPageIdPrefix(transaction, documentId);
   await transaction.runStatement(sql`
     WITH RECURSIVE counter (file_index) AS (
       SELECT 0 UNION ALL SELECT file_index + 1 FROM counter LIMIT ${pageCount})
     INSERT INTO pages (id, document_id, base_index, order_key, pdf_page_index, geometry)
-    SELECT ${selectPageId(createPageIdPrefix(), sql`file_index`)}, ${documentId}, file_index,
+    SELECT ${selectPageId(prefix, sql`file_index`)}, ${documentId}, file_index,
       ${new Query(buildInitialOrderKey('file_index'))}, file_index,
       iif(file_index < ${leadingGeometries.length}, ${leadingGeometries} ->> file_index, NULL)
     FROM counter`);

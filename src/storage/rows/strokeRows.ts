@@ -1,6 +1,8 @@
+import type { Stroke } from '../../domain/items/pageItems';
+import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
-import type { PackedPageStrokes } from './packedStrokes';
+import { unpackStrokes, type PackedPageStrokes, type PackedStrokes } from './packedStrokes';
 
 /** The low bits of `stroke_key` that number the strokes of one page. */
 export const SEQUENCE_BIT_COUNT = sql`28`;
@@ -13,8 +15,8 @@ function matchPageStrokes(pageKey: Query | number): Query {
 /** The join condition between `pages` and `strokes`. */
 export const IS_PAGE_STROKE = matchPageStrokes(sql`pages.page_key`);
 
-/** The fields of `PackedStrokes` for the current row of `pages`. */
-export const PACKED_STROKE_FIELDS = sql`
+function selectPackedFields(strokeCondition: Query): Query {
+  return sql`
   'styles', json((
     SELECT json_group_array(json_array(style_index, base_time, json(style))) FROM stroke_styles
     WHERE stroke_styles.page_key = pages.page_key AND json_valid(style))),
@@ -22,11 +24,34 @@ export const PACKED_STROKE_FIELDS = sql`
     SELECT json_group_array(json_array(
       iif(typeof(strokes.id) = 'blob', lower(hex(strokes.id)), strokes.id),
       style_index, z_index, time_offset_ms, audio_offset_ms, hex(points)))
-    FROM strokes WHERE ${IS_PAGE_STROKE}))`;
+    FROM strokes WHERE ${IS_PAGE_STROKE} ${strokeCondition}))`;
+}
+
+/** The fields of `PackedStrokes` for the current row of `pages`. */
+export const PACKED_STROKE_FIELDS = selectPackedFields(sql``);
 
 /** An ID of lower-case hexadecimal is stored as a BLOB of half its length, and any other as text. */
 function encodeStrokeId(id: Query): Query {
   return sql`coalesce(iif(${id} = lower(${id}), unhex(${id}), NULL), ${id})`;
+}
+
+/** Returns the strokes of a page whose `field` is one of `values`. */
+export async function readStrokes(
+  session: Session,
+  pageId: string,
+  field: 'id' | 'annotationId',
+  values: readonly string[],
+): Promise<Stroke[]> {
+  const condition =
+    field === 'id'
+      ? sql`AND strokes.id IN (SELECT ${encodeStrokeId(sql`value`)} FROM json_each(${values}))`
+      : sql`AND style_index IN (
+          SELECT style_index FROM stroke_styles WHERE page_key = pages.page_key AND json_valid(style)
+            AND style ->> 'annotationId' IN (SELECT value FROM json_each(${values})))`;
+  const packed = await session.selectRow<PackedStrokes>(
+    sql`SELECT json_object(${selectPackedFields(condition)}) FROM pages WHERE id = ${pageId}`,
+  );
+  return packed ? unpackStrokes(pageId, packed) : [];
 }
 
 export async function insertStrokes(

@@ -1,6 +1,7 @@
 import { restoreBackup } from '../backup/restoreBackup';
 import { writeBackup } from '../backup/writeBackup';
 import type { Database } from '../database/Database';
+import { sql } from '../database/sql';
 import { Maintenance } from '../Maintenance';
 import { checkIntegrity } from '../operations/checkIntegrity';
 import { measureUsage } from '../operations/measureUsage';
@@ -26,6 +27,7 @@ import { createRevisionRepository } from '../repositories/revisionRepository';
 import { createThumbnailCache } from '../repositories/thumbnailCache';
 import { createTrashRepository } from '../repositories/trashRepository';
 import { createVerificationRepository } from '../repositories/verificationRepository';
+import { registerSyncContext } from './syncContext';
 import type { Storage, StorageServices } from '../api/Storage';
 
 async function createStorage(
@@ -41,7 +43,11 @@ async function createStorage(
   const trash = createTrashRepository(database, () => eraser.erasePurgedContent());
   await settings.loadSettings();
   await files.deleteUnreferencedFiles();
-  await maintenance.runTask('trashExpiry', () => trash.purgeExpiredEntries());
+  database.isSyncEnabled = (await database.selectRow(sql`SELECT 1 FROM sync_library`)) !== null;
+  // With sync on, one device's wrong clock would empty the trash of all.
+  if (!database.isSyncEnabled) {
+    await maintenance.runTask('trashExpiry', () => trash.purgeExpiredEntries());
+  }
   const takeSnapshot = (): void =>
     void maintenance.runTask('snapshot', () => snapshotWriter.updateSnapshot());
   const stopSnapshots = lifecycle && scheduleSnapshots(database, takeSnapshot, lifecycle);
@@ -49,7 +55,7 @@ async function createStorage(
     database.reserve.scheduleRefill();
     eraser.resumeErasure();
   }
-  return {
+  const storage: Storage = {
     subscribe: (listener) => database.subscribe(listener),
     saveStatus: database.saveStatus,
     files,
@@ -83,6 +89,8 @@ async function createStorage(
       await database.close();
     },
   };
+  registerSyncContext(storage, { ...context, scheduleErasure: () => eraser.resumeErasure() });
+  return storage;
 }
 
 /** Rejects with DATABASE_DAMAGED, DATABASE_TOO_NEW or DATABASE_LOCKED without changing any data. */

@@ -20,7 +20,7 @@ export class RemoteError extends Error {
   }
 }
 
-/** It may lag behind writes and deletions, repeat names and report them out of order. */
+/** Includes this device's own writes. It may lag, repeat names and report them out of order. */
 export interface RemoteChanges {
   /** Opaque. The engine stores it, and passes it to the next call, after a restart too. */
   readonly cursor: string;

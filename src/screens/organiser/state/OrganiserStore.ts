@@ -26,7 +26,7 @@ import { executePagePlan } from '../../../documents/pagePlans/executePagePlan';
 import type { OrganiserServices } from '../../../documents/pagePlans/mergeDocuments';
 
 interface StoreServices extends OrganiserServices {
-  readonly documents: Pick<DocumentRegistry, 'runPageEdit'>;
+  readonly documents: Pick<DocumentRegistry, 'runPageEdit' | 'holdRemoteChanges'>;
 }
 
 export class OrganiserStore {
@@ -43,6 +43,7 @@ export class OrganiserStore {
     readonly sourcePages: readonly Page[],
     /** Null for a notebook. */
     readonly session: PdfSession | null,
+    private readonly releaseHold: () => void,
   ) {
     this.draft = createDraft(sourcePages.length);
     const readingIndex = sourcePages.findIndex(({ id }) => id === document.readingPosition?.pageId);
@@ -63,10 +64,12 @@ export class OrganiserStore {
     const session =
       document.kind === 'pdf' ? await services.pdfSessions.openSession(document) : null;
     if (document.kind === 'pdf' && !session) return null;
+    const releaseHold = services.documents.holdRemoteChanges(documentId);
     try {
       const pages = await services.storage.pages.listPages(documentId);
-      return new OrganiserStore(services, document, pages, session);
+      return new OrganiserStore(services, document, pages, session, releaseHold);
     } catch (error) {
+      releaseHold();
       session?.release();
       throw error;
     }
@@ -78,6 +81,7 @@ export class OrganiserStore {
   }
 
   dispose(): void {
+    this.releaseHold();
     this.session?.release();
   }
 

@@ -1,0 +1,2 @@
+export { isEditableCopy, openEditableCopy } from './openEditableCopy';
+export { writeEditableCopy } from './writeEditableCopy';

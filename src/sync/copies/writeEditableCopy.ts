@@ -1,0 +1,110 @@
+import { strToU8 } from 'fflate';
+import { throwIfAborted } from '../../domain/task';
+import type { ZipInput } from '../../domain/zip';
+import type { Storage } from '../../storage/api/Storage';
+import { runWithFileAccess } from '../../storage/backup/runWithFileAccess';
+import { sql } from '../../storage/database/sql';
+import { writeFile } from '../../storage/fileContent';
+import { readDocument } from '../../storage/rows/documentRows';
+import { getSyncContext, type SyncContext } from '../../storage/startup/syncContext';
+import { findLocalFile, parseFileRef } from '../replica/fileRefs';
+import { isPersonalKey } from '../replica/keys';
+import { formatSegment, readStoredRecords, SEGMENT_FORMAT } from '../replica/segments';
+import { captureDocument } from './captureDocuments';
+import {
+  COPY_FORMAT,
+  COPY_MANIFEST_NAME,
+  getFileEntryName,
+  getSegmentEntryName,
+  type CopyManifest,
+  type CopyOptions,
+} from './copyFormat';
+
+/** Concatenates the segments and the manifest in the file at `path`. */
+function stageTexts(
+  { database, fileSystem }: SyncContext,
+  documentIds: readonly string[],
+  path: string,
+  signal?: AbortSignal,
+): Promise<ZipInput[]> {
+  return writeFile(fileSystem, path, async (writeChunk) => {
+    const inputs: ZipInput[] = [];
+    let offset = 0;
+    async function addText(name: string, text: string): Promise<void> {
+      throwIfAborted(signal);
+      const bytes = strToU8(text);
+      inputs.push({ name, source: { path, offset, sizeBytes: bytes.length }, isCompressed: true });
+      offset += bytes.length;
+      await writeChunk(bytes);
+    }
+    const documents: CopyManifest['documents'] = [];
+    for (const id of documentIds) {
+      let segmentCount = 0;
+      for (let lastKey = ''; ;) {
+        const records = await readStoredRecords(
+          database,
+          sql`SELECT key, entries FROM sync_registers
+            WHERE scope_id = ${id} AND key > ${lastKey} AND entries != '{}' ORDER BY key`,
+        );
+        if (records.length === 0) break;
+        lastKey = records[records.length - 1][0];
+        const sharedRecords = records.filter((record) => !isPersonalKey(record[0]));
+        await addText(getSegmentEntryName(id, segmentCount++), formatSegment(id, sharedRecords));
+      }
+      documents.push({ id, segmentCount });
+    }
+    const manifest: CopyManifest = { format: COPY_FORMAT, version: SEGMENT_FORMAT, documents };
+    await addText(COPY_MANIFEST_NAME, JSON.stringify(manifest));
+    return inputs;
+  });
+}
+
+async function listFileInputs(
+  { database, fileSystem }: SyncContext,
+  documentIds: readonly string[],
+): Promise<ZipInput[]> {
+  const fileRefs = await database.selectRows<string>(sql`
+    SELECT DISTINCT json_quote(file_ref.value) FROM sync_registers, json_each(file_refs) AS file_ref
+    WHERE scope_id IN (SELECT value FROM json_each(${documentIds})) AND file_refs IS NOT NULL`);
+  const inputs: ZipInput[] = [];
+  for (const fileRef of fileRefs) {
+    const file = await findLocalFile(database, fileSystem, fileRef);
+    if (!file) continue;
+    const source = { path: file.path, offset: 0, sizeBytes: parseFileRef(fileRef).sizeBytes };
+    inputs.push({ name: getFileEntryName(fileRef), source, isCompressed: false });
+  }
+  return inputs;
+}
+
+/** Writes the stored document and its linked notebooks to `path`, unencrypted. */
+export async function writeEditableCopy(
+  publicStorage: Storage,
+  documentId: string,
+  path: string,
+  { zipCodec, signal, onProgress }: CopyOptions,
+): Promise<void> {
+  const storage = getSyncContext(publicStorage);
+  const { database, files, fileSystem } = storage;
+  const { fileId } = await database.runTask((session) => readDocument(session, documentId));
+  // Rejects if the disk has lost the PDF, without which the copy could not be opened.
+  if (fileId !== null) await (await fileSystem.openReader(await files.getFilePath(fileId))).close();
+  const notebookIds = await database.selectRows<string>(sql`
+    SELECT DISTINCT json_quote(linked_notebook_id) FROM pages CROSS JOIN items USING (page_key)
+    WHERE document_id = ${documentId} AND linked_notebook_id != ${documentId}`);
+  const documentIds = [documentId, ...notebookIds];
+  for (const id of documentIds) await captureDocument(storage, id);
+  const stagingFile = await files.createOutgoingFile('segments.json');
+  try {
+    const inputs = [
+      ...(await stageTexts(storage, documentIds, stagingFile.path, signal)),
+      ...(await listFileInputs(storage, documentIds)),
+    ];
+    const totalBytes = inputs.reduce((sum, { source }) => sum + source.sizeBytes, 0);
+    const onRead = (readBytes: number): void => onProgress?.(Math.min(1, readBytes / totalBytes));
+    await runWithFileAccess(fileSystem, { signal, onRead }, (access) =>
+      zipCodec.writeZip({ path, inputs }, access),
+    );
+  } finally {
+    await files.discardTemporaryFile(stagingFile);
+  }
+}

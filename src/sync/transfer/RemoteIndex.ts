@@ -1,0 +1,134 @@
+/** What this device knows of the drive's files. A file's absence never deletes anything local. */
+import { createId } from '../../domain/id';
+import type { Database } from '../../storage/database/Database';
+import { sql, type Query } from '../../storage/database/sql';
+import type { Transaction } from '../../storage/database/Transaction';
+import { RemoteError, type RemoteChanges, type RemoteStore } from '../api/RemoteStore';
+import { auditScopes } from '../replica/Replica';
+
+/**
+ * `stored` is a merged segment, or a blob. `missing` was listed but could not be found. `deleted`
+ * keeps a late listing from adding the name again.
+ */
+export type RemoteFileState = 'unread' | 'stored' | 'missing' | 'damaged' | 'newer' | 'deleted';
+
+export interface RemoteFile {
+  readonly name: string;
+  readonly owner: string;
+  readonly state: RemoteFileState;
+}
+
+const MINUTE_MS = 60_000;
+/** A file that the listing and the reads disagree about for this long does not exist. */
+const MAX_LISTING_LAG_MS = 10 * MINUTE_MS;
+const DELETED_NAME_RETENTION_MS = 7 * 24 * 60 * MINUTE_MS;
+
+export const SELECT_REMOTE_FILES = sql`
+  SELECT json_object('name', name, 'owner', owner, 'state', state) FROM sync_remote_files`;
+
+export function getSegmentOwner(scopeId: string): string {
+  return `s.${scopeId}`;
+}
+
+export function getOwnerId(owner: string): string {
+  return owner.slice(2);
+}
+
+export function createFileName(owner: string): string {
+  return `${owner}.${createId()}`;
+}
+
+function selectListedFiles(names: readonly string[]): Query {
+  return sql`
+    SELECT value AS name, substr(value, 1, 1 + instr(substr(value, 3), '.')) AS owner
+    FROM json_each(${names}) WHERE value GLOB '[sb].?*.?*'`;
+}
+
+/** Records a file that this device has written. */
+export async function insertOwnFile(
+  session: Pick<Transaction, 'runStatement'>,
+  owner: string,
+  name: string,
+): Promise<void> {
+  await session.runStatement(
+    sql`INSERT OR IGNORE INTO sync_remote_files VALUES (${name}, ${owner}, 'stored', 0, NULL)`,
+  );
+}
+
+export class RemoteIndex {
+  /** The provider's clock at the last listing. */
+  serverTimeMs: number | null = null;
+
+  constructor(
+    private readonly database: Database,
+    private readonly remote: RemoteStore,
+    private readonly signal: AbortSignal,
+  ) {}
+
+  async refreshListing(): Promise<void> {
+    const cursor = await this.database.selectRow<string | null>(
+      sql`SELECT json_quote(cursor) FROM sync_library`,
+    );
+    const changes = await this.remote.listChanges(cursor, this.signal);
+    this.serverTimeMs = changes.serverTimeMs;
+    await this.database.commitMerge((transaction) => this.storeChanges(transaction, changes));
+  }
+
+  async deleteFile(file: RemoteFile): Promise<void> {
+    await this.remote.deleteFile(file.name, this.signal);
+    await this.setState(file, 'deleted');
+  }
+
+  /** Records why `file` could not be read. Rethrows an error that is not about that file alone. */
+  async handleReadError(file: RemoteFile, error: unknown): Promise<void> {
+    if (!(error instanceof RemoteError)) throw error;
+    // Its deletion makes every device that has the content publish it again.
+    if (error.code === 'DAMAGED' && file.state === 'damaged') return this.deleteFile(file);
+    const states = { NOT_FOUND: 'missing', DAMAGED: 'damaged', NEWER_FORMAT: 'newer' } as const;
+    if (states[error.code] !== file.state) await this.setState(file, states[error.code]);
+  }
+
+  setState({ name }: RemoteFile, state: RemoteFileState): Promise<void> {
+    return this.database.writeBookkeeping((session) =>
+      session.runStatement(sql`
+        UPDATE sync_remote_files SET state = ${state}, noted_at = ${state === 'stored' ? null : this.timeMs}
+        WHERE name = ${name}`),
+    );
+  }
+
+  private get timeMs(): number {
+    return this.serverTimeMs ?? Date.now();
+  }
+
+  private async storeChanges(transaction: Transaction, changes: RemoteChanges): Promise<void> {
+    const { addedNames, deletedNames, isComplete, cursor } = changes;
+    const { timeMs } = this;
+    await transaction.runStatement(sql`
+      INSERT INTO sync_remote_files
+      SELECT name, owner, iif(owner GLOB 's*', 'unread', 'stored'), 1, NULL
+      FROM (${selectListedFiles(addedNames)}) WHERE true
+      ON CONFLICT DO UPDATE SET is_listed = 1, noted_at = iif(state = 'stored', NULL, noted_at)
+      WHERE NOT is_listed`);
+    await transaction.runStatement(sql`
+      UPDATE sync_remote_files SET noted_at = ${timeMs} WHERE NOT is_listed AND noted_at IS NULL`);
+    const isAbsent = isComplete
+      ? sql`is_listed AND name NOT IN (SELECT value FROM json_each(${addedNames}))`
+      : sql`false`;
+    const isLost = sql`(${isAbsent}) OR (state != 'deleted' AND (NOT is_listed OR state = 'missing')
+      AND noted_at < ${timeMs - MAX_LISTING_LAG_MS})`;
+    const scopeIds = await transaction.selectRows<string>(sql`
+      SELECT DISTINCT json_quote(substr(owner, 3)) FROM sync_remote_files
+      WHERE state = 'stored' AND owner GLOB 's*'
+        AND (${isLost} OR name IN (SELECT value FROM json_each(${deletedNames})))`);
+    await transaction.runStatement(sql`
+      DELETE FROM sync_remote_files WHERE ${isLost}
+        OR (state = 'deleted' AND noted_at < ${timeMs - DELETED_NAME_RETENTION_MS})`);
+    await transaction.runStatement(sql`
+      INSERT OR REPLACE INTO sync_remote_files
+      SELECT name, owner, 'deleted', 1, ${timeMs} FROM (${selectListedFiles(deletedNames)})`);
+    await auditScopes(transaction, scopeIds);
+    await transaction.runStatement(
+      sql`UPDATE sync_library SET cursor = ${cursor} WHERE cursor IS NOT ${cursor}`,
+    );
+  }
+}
