@@ -38,7 +38,8 @@ export function removeEmbeddedRanks(
     const rank = findTargetRank(item);
     if (rank === null) return item;
     if (removedRanks.includes(rank)) return [];
-    return setTargetRank(item, rank - removedRanks.filter((other) => other < rank).length);
+    const shift = removedRanks.filter((other) => other < rank).length;
+    return shift === 0 ? item : setTargetRank(item, rank - shift);
   });
 }
 

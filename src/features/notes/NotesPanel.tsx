@@ -54,7 +54,13 @@ export const NotesPanel = observer(function NotesPanel({
     <>
       {entries.length > 0 && (
         <View style={styles.filters}>
-          <Text testID="note-count" variant="caption" color="textMuted" isTabular>
+          <Text
+            testID="note-count"
+            variant="caption"
+            color="textMuted"
+            isTabular
+            style={styles.count}
+          >
             {isFiltered
               ? `${filteredEntries.length} of ${entries.length}`
               : formatCount(entries.length, 'note')}
@@ -123,6 +129,7 @@ export const NotesPanel = observer(function NotesPanel({
 });
 
 const styles = StyleSheet.create({
+  count: { flexShrink: 0 },
   filters: {
     flexDirection: 'row',
     alignItems: 'center',
