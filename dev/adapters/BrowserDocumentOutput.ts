@@ -3,6 +3,8 @@ import type { OpfsFileSystem } from './OpfsFileSystem';
 import { showPrintPreview } from './showPrintPreview';
 
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+/** Chromium drops the downloads of a page beyond ten a second. */
+const DOWNLOAD_INTERVAL_MS = 120;
 
 /** Shares and emails by downloading the bytes that a phone would send. */
 export class BrowserDocumentOutput implements DocumentOutput {
@@ -19,12 +21,19 @@ export class BrowserDocumentOutput implements DocumentOutput {
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_URL_LIFETIME_MS);
   }
 
+  async shareFiles(files: readonly OutgoingFile[]): Promise<void> {
+    for (const [index, file] of files.entries()) {
+      if (index > 0) await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
+      await this.shareFile(file);
+    }
+  }
+
   async canSendEmail(): Promise<boolean> {
     return true;
   }
 
-  emailFile(file: OutgoingFile): Promise<void> {
-    return this.shareFile(file);
+  emailFiles(files: readonly OutgoingFile[]): Promise<void> {
+    return this.shareFiles(files);
   }
 
   /** Copies the bytes, because the app may delete `path` before the browser has read it. */

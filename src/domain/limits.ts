@@ -11,6 +11,10 @@ export const MAX_OUTLINE_DEPTH = 64;
 export const MAX_RECORDING_DURATION_MS = 8 * 60 * 60 * 1000;
 /** In one shared lecture, which is then about 300 MB. A browser holds all of it in memory. */
 export const MAX_SHARED_AUDIO_DURATION_MS = 10 * 60 * 60 * 1000;
+/** Android passes the addresses of shared files in one message, whose size is limited. */
+export const MAX_PAGE_IMAGE_COUNT = 500;
+/** PDF readers hash no more of a password than this, in UTF-8. */
+export const MAX_PASSWORD_SIZE_BYTES = 127;
 
 export class PageLimitError extends RangeError {
   override readonly name = 'PageLimitError';

@@ -5,6 +5,7 @@ import type { PdfDocument, RequestOptions } from './PdfDocument';
 import type { MethodName, MethodTypes, ServiceName } from './rpc/services';
 import type { PdfSource } from './rpc/types';
 import type { PagePlanJob, RedactionJob, WriteJob, WriteResult } from './rpc/writeJob';
+import type { FileCallbacks } from './rpc/writingMethods';
 
 export interface WriteOptions extends TaskOptions {
   /** Needed for a job with a `StoredNotebookPage`. */
@@ -29,6 +30,8 @@ export interface PdfEngine {
     parameters: MethodTypes<Service, Method>['parameters'],
     options?: ServiceCallOptions<MethodTypes<Service, Method>['callbacks']>,
   ): Promise<MethodTypes<Service, Method>['result']>;
+  /** Keeps each file that the call locates readable until it ends. */
+  serveFiles<Result>(startCall: (callbacks: FileCallbacks) => Promise<Result>): Promise<Result>;
   readFormFields(source: PdfSource): Promise<Form>;
   /** Starts the writing worker while the user is still choosing what to write. */
   prepareWriter(): void;

@@ -158,7 +158,8 @@ export class PdfEngineClient implements PdfEngine {
   }
 
   async verifyAllPages(job: PagePlanJob, outputPath: string): Promise<void> {
-    const password = job.sources.find((source) => source.password)?.password ?? null;
+    const protectingSources = job.isInsertion ? job.sources.slice(0, 1) : job.sources;
+    const password = protectingSources.find((source) => source.password)?.password ?? null;
     const leases: DocumentLease[] = [];
     try {
       for (const source of [...job.sources, { path: outputPath, password }]) {
@@ -210,8 +211,7 @@ export class PdfEngineClient implements PdfEngine {
     };
   }
 
-  /** Keeps each file that the call locates readable until it ends. */
-  private async serveFiles<Result>(
+  async serveFiles<Result>(
     startCall: (callbacks: FileCallbacks) => Promise<Result>,
   ): Promise<Result> {
     const leases: Promise<FileLease>[] = [];

@@ -8,11 +8,13 @@ export interface OutgoingFile {
 export interface DocumentOutput {
   printFile(file: OutgoingFile): Promise<void>;
   shareFile(file: OutgoingFile): Promise<void>;
+  /** Shares several files of one type together. */
+  shareFiles(files: readonly OutgoingFile[]): Promise<void>;
   /**
    * Copies the file into a directory that the user picks, and resolves to false on cancel. It
    * rejects if that has a file of the same name. Absent where the share sheet can save files.
    */
   readonly saveFile?: (file: OutgoingFile) => Promise<boolean>;
   canSendEmail(): Promise<boolean>;
-  emailFile(file: OutgoingFile, subject: string): Promise<void>;
+  emailFiles(files: readonly OutgoingFile[], subject: string): Promise<void>;
 }

@@ -28,6 +28,7 @@ import handwritingDictionary from '../../assets/generated/handwritingDictionary.
 import handwritingModel from '../../assets/generated/handwritingModel.bin';
 import handwritingWorker from '../../assets/generated/handwritingWorker.bin';
 import onnxRuntime from '../../assets/generated/onnxRuntime.bin';
+import rasterWorker from '../../assets/generated/rasterWorker.bin';
 import recognitionWorker from '../../assets/generated/recognitionWorker.bin';
 import tessdata_deu from '../../assets/generated/tessdata_deu.bin';
 import tessdata_eng from '../../assets/generated/tessdata_eng.bin';
@@ -71,6 +72,7 @@ export const SERVICE_ASSET_IDS: Readonly<Record<string, number>> = {
   handwritingModel,
   handwritingWorker,
   onnxRuntime,
+  rasterWorker,
   recognitionWorker,
   tessdata_deu,
   tessdata_eng,

@@ -209,13 +209,15 @@ export const DEVICE_CONTRACT: {
       return Promise.all(receivedFiles.map((file) => importText(fileSystem, file)));
     },
   },
-  ...(['shareFile', 'emailFile'] as const).map((method) => ({
+  ...(['shareFile', 'shareFiles', 'emailFiles'] as const).map((method) => ({
     title: `DocumentOutput.${method} sends the name and the exact bytes`,
     expected: FILES[0],
     async runCase({ fileSystem, documentOutput, takeOutgoingFile }: Device) {
       const path = `${method}/${FILES[0].name}`;
       await appendText(fileSystem, path, FILES[0].text);
-      await documentOutput[method]({ path, mimeType: 'application/pdf' }, 'Subject');
+      const file = { path, mimeType: 'application/pdf' };
+      if (method === 'shareFile') await documentOutput.shareFile(file);
+      else await documentOutput[method]([file], 'Subject');
       return takeOutgoingFile();
     },
   })),

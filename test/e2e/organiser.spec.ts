@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createPdf } from '../fixtures/pdf';
-import { expect, expectAccessible, getButton, test } from '../support/app';
+import { expect, expectAccessible, getButton, pressButtons, test } from '../support/app';
 import { connectPointers, dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import {
   createNotebook,
@@ -69,6 +69,35 @@ test('merges a 2-page and a 3-page PDF in the chosen order', async ({ page }) =>
   await openLibraryItem(page, 'A + B.pdf');
   await waitForPage(page);
   expect(await readSharedTexts(page)).toEqual([...texts.A, ...texts.B]);
+});
+
+test('inserts a notebook’s page, with its ink, and a page of another PDF', async ({ page }) => {
+  await createNotebook(page);
+  await dragOnPage(page, '0.3,0.2 0.7,0.2');
+  await expectStrokeCount(page, 1);
+  await getButton(page, 'Back').click();
+  await importPdf(
+    page,
+    'B.pdf',
+    await createPdf({ pages: [{ lines: ['B1'] }, { lines: ['B2'] }] }),
+  );
+  await openOrganiser(page, 1);
+  for (const name of ['Notebook', 'B.pdf']) {
+    await pressButtons(page, 'Insert', 'From another document');
+    await page
+      .getByTestId('insert-item')
+      .filter({ has: page.getByText(name, { exact: true }) })
+      .click();
+  }
+  await submitDialogText(page, '2');
+  await expect(getThumbnail(page, 2)).toHaveAccessibleName('Page 3, was page 2 of B.pdf');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByTestId('page-0')).toHaveAccessibleName(/^Page 1 of 3/);
+  await page.getByTestId('page-0').hover({ force: true });
+  await page.mouse.wheel(0, 400);
+  await expectStrokeCount(page, 1, 1);
+  expect(await readSharedTexts(page)).toEqual(['Page 1', '', 'B2']);
 });
 
 test('extracts without changing the document, and prompts before discarding a draft', async ({

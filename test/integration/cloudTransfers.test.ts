@@ -34,6 +34,8 @@ async function connectStore() {
               getPageGeometries: async () => [],
               close() {},
             }) as unknown as PdfDocument,
+          callService: vi.fn(),
+          serveFiles: vi.fn(),
           writePdf: vi.fn(),
         },
         pdfSessions: { openSession: vi.fn() },

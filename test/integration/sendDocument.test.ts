@@ -1,108 +1,23 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import type { Document } from '../../src/domain/entities';
-import type { OrientedRect } from '../../src/domain/geometry/pageGeometry';
-import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
 import { AbortError } from '../../src/domain/task';
-import { PdfSessions } from '../../src/documents/PdfSessions';
 import { exportNotebookToLibrary } from '../../src/documents/export/exportDocument';
-import {
-  DEFAULT_EXPORT_OPTIONS,
-  type ExportOptions,
-} from '../../src/documents/export/exportOptions';
-import {
-  sendDocument,
-  sendSummary,
-  type Destination,
-  type SendServices,
-} from '../../src/documents/export/sendDocument';
+import { sendSummary } from '../../src/documents/export/sendDocument';
 import { PdfError } from '../../src/engine/rpc/types';
-import type { OutgoingFile } from '../../src/platform/DocumentOutput';
-import type { LifecycleEvent } from '../../src/platform/system';
-import { createMark, type MarkType } from '../fixtures/marks';
+import { createMark } from '../fixtures/marks';
 import { createPdf } from '../fixtures/pdf';
 import { createRawPdf } from '../fixtures/rawPdf';
 import { buildTextBox } from '../fixtures/textBox';
 import { exportAnnotated } from '../support/annotatedExport';
-import { createNodeEngine } from '../support/nodeEngine';
 import { readPdfPages } from '../support/pdfReader';
 import { dumpPdfObjects } from '../support/pdfStructure';
-import { createTestStorage, restartTestStorage } from '../support/testStorage';
-
-const PASSWORD = 'secret';
-const FIRST_LINE: OrientedRect = { x: 70, y: 84, width: 300, height: 20, rotation: 0 };
-
-async function createHarness() {
-  const testStorage = await createTestStorage();
-  const { storage, fileSystem } = testStorage;
-  const pdfEngine = createNodeEngine(fileSystem);
-  const lifecycleEvents = new EventTarget();
-  const sentFiles: OutgoingFile[] = [];
-  const recordFile = async (file: OutgoingFile) => void sentFiles.push(file);
-  const services: SendServices = {
-    storage,
-    fileSystem,
-    pdfEngine,
-    pdfSessions: new PdfSessions(storage, pdfEngine, (_, verifyPassword) =>
-      verifyPassword(PASSWORD),
-    ),
-    documentOutput: {
-      printFile: recordFile,
-      shareFile: recordFile,
-      emailFile: recordFile,
-      canSendEmail: async () => true,
-    },
-    lifecycle: {
-      subscribe: (event, listener) => {
-        lifecycleEvents.addEventListener(event, listener);
-        return () => lifecycleEvents.removeEventListener(event, listener);
-      },
-    },
-    runTask: (task) => task({}),
-  };
-  const readSentFile = () => {
-    const { path } = sentFiles.at(-1)!;
-    return { path, bytes: fileSystem.readFile(path) };
-  };
-  return {
-    ...testStorage,
-    services,
-    sentFiles,
-    readSentFile,
-    emitEvent: (event: LifecycleEvent) => lifecycleEvents.dispatchEvent(new Event(event)),
-    addNotebook: (name: string, pageCount: number, folderId: string | null = null) =>
-      storage.library.createNotebook(
-        name,
-        folderId,
-        Array.from({ length: pageCount }, () => createPaperPage(DEFAULT_PAPER_FORMAT)),
-      ),
-    async addMark(
-      document: Document,
-      pageIndex: number,
-      type: MarkType,
-      options: Parameters<typeof createMark>[2],
-      rect = FIRST_LINE,
-    ) {
-      const pageId = (await storage.pages.listPages(document.id))[pageIndex].id;
-      const added = createMark(type, rect, { ...options, pageId });
-      await storage.items.commitChange(document.id, { added, removed: [] });
-    },
-    async sendFile(document: Document, destination: Destination, options?: Partial<ExportOptions>) {
-      await sendDocument(
-        services,
-        document,
-        { ...DEFAULT_EXPORT_OPTIONS, ...options },
-        destination,
-      );
-      return readSentFile();
-    },
-  };
-}
+import { createSendHarness, FIRST_LINE, PASSWORD } from '../support/sendHarness';
+import { restartTestStorage } from '../support/testStorage';
 
 afterEach(() => vi.useRealTimers());
 
-describe('sendDocument', () => {
+describe('sendDocuments', () => {
   it('exports a document that was never opened, under its current name', async () => {
-    const { storage, addPdf, addMark, sendFile } = await createHarness();
+    const { storage, addPdf, addMark, sendFile } = await createSendHarness();
     const document = await addPdf(await createPdf({ pages: 30 }), { pageCount: 30 });
     await addMark(document, 29, 'ink', { noteText: 'last page' });
     await storage.library.renameEntry({ type: 'document', id: document.id }, 'Wykład 1');
@@ -115,7 +30,7 @@ describe('sendDocument', () => {
   });
 
   it('includes a notebook that existed before its link only when it is selected', async () => {
-    const { storage, addPdf, addNotebook, addMark, sendFile } = await createHarness();
+    const { storage, addPdf, addNotebook, addMark, sendFile } = await createSendHarness();
     const document = await addPdf(await createPdf({ pages: 1 }));
     const [created, existing] = [await addNotebook('Created', 1), await addNotebook('Diary', 2)];
     for (const notebook of [created, existing]) {
@@ -138,7 +53,7 @@ describe('sendDocument', () => {
   });
 
   it('sends nothing and leaves no file when verification fails', async () => {
-    const { services, fileSystem, addNotebook, sendFile, sentFiles } = await createHarness();
+    const { services, fileSystem, addNotebook, sendFile, sentFiles } = await createSendHarness();
     const notebook = await addNotebook('Notes', 1);
     const paths = [...fileSystem.files.keys()];
     vi.spyOn(services.pdfEngine, 'writePdf').mockImplementation(async (_, outputPath) => {
@@ -152,7 +67,7 @@ describe('sendDocument', () => {
   });
 
   it('deletes a shared copy after 60 minutes in the foreground', async () => {
-    const { fileSystem, addPdf, sendFile, emitEvent } = await createHarness();
+    const { fileSystem, addPdf, sendFile, emitEvent } = await createSendHarness();
     const document = await addPdf(await createPdf({ pages: 1 }));
     vi.useFakeTimers({ shouldAdvanceTime: true });
     const { path } = await sendFile(document, 'share', { content: 'original' });
@@ -167,7 +82,7 @@ describe('sendDocument', () => {
 
 describe('a signed PDF with a comment', () => {
   async function addSignedPdf(isConfirmed: boolean) {
-    const harness = await createHarness();
+    const harness = await createSendHarness();
     const confirmRemoval = vi.fn(async () => isConfirmed);
     harness.services.confirmSignatureRemoval = confirmRemoval;
     const annotations = [{ entries: { Subtype: 'Text', Rect: [10, 10, 30, 30] } }];
@@ -199,7 +114,7 @@ describe('a signed PDF with a comment', () => {
 
 describe('the decrypted print copy', () => {
   async function printProtectedPdf() {
-    const harness = await createHarness();
+    const harness = await createSendHarness();
     const document = await harness.addPdf(await createPdf({ pages: 1, password: PASSWORD }), {
       encrypted: true,
     });
@@ -231,7 +146,7 @@ describe('the decrypted print copy', () => {
 
 describe('sendSummary', () => {
   it('lists own and embedded marks in reading order, and escapes their text', async () => {
-    const { services, addPdf, addMark, readSentFile } = await createHarness();
+    const { services, addPdf, addMark, readSentFile } = await createSendHarness();
     const original = await createPdf({
       pages: [{}, { lines: ['a *starred* line', 'second line'] }],
       pageLabels: [{ startIndex: 0, style: 'r' }],
@@ -261,7 +176,7 @@ describe('sendSummary', () => {
   });
 
   it('lists text boxes', async () => {
-    const { services, storage, addPdf, readSentFile } = await createHarness();
+    const { services, storage, addPdf, readSentFile } = await createSendHarness();
     const document = await addPdf(await createPdf({ pages: 1 }));
     const [{ id: pageId }] = await storage.pages.listPages(document.id);
     const box = buildTextBox({ widthPt: 612, heightPt: 792, rotation: 0 }, { pageId, text: 'Yes' });
@@ -271,14 +186,14 @@ describe('sendSummary', () => {
   });
 
   it('sends nothing for a PDF without marks', async () => {
-    const { services, addPdf, sentFiles } = await createHarness();
+    const { services, addPdf, sentFiles } = await createSendHarness();
     expect(await sendSummary(services, await addPdf(await createPdf({ pages: 1 })))).toBe(false);
     expect(sentFiles).toEqual([]);
   });
 });
 
 it('exportNotebookToLibrary saves a PDF beside the notebook, and overwrites nothing', async () => {
-  const { services, storage, addNotebook } = await createHarness();
+  const { services, storage, addNotebook } = await createSendHarness();
   const folder = await storage.library.createFolder('Work', null);
   const notebook = await addNotebook('Lecture', 2, folder.id);
   await exportNotebookToLibrary(services, notebook);

@@ -11,6 +11,7 @@ import { createMemorySource } from '../../src/engine/workers/pdfium/ByteSource';
 import { installFallbackFonts } from '../../src/engine/workers/pdfium/fallbackFonts';
 import { Pdfium } from '../../src/engine/workers/pdfium/Pdfium';
 import { encodePng } from '../../src/engine/workers/rendering/encodePng';
+import { RasterService } from '../../src/engine/workers/raster/RasterService';
 import { ReadingService } from '../../src/engine/workers/reading/ReadingService';
 import { RecognitionService } from '../../src/engine/workers/recognition/RecognitionService';
 import { SourceLoaders } from '../../src/engine/workers/writing/SourceLoaders';
@@ -28,7 +29,7 @@ import type { EncodedImage } from '../../src/engine/rpc/types';
 import type { WriteJob } from '../../src/engine/rpc/writeJob';
 import type { FileSystem } from '../../src/platform/FileSystem';
 import { findChangedBounds, type Bitmap } from './bitmap';
-import { NODE_SERVICES, readAsset, readFont } from './nodeServices';
+import { NODE_SERVICES, nodeCanvasRuntime, readAsset, readFont } from './nodeServices';
 
 type FilesByPath = Readonly<Record<string, Uint8Array>>;
 
@@ -103,6 +104,8 @@ export function createNodeEngine(
           startWorker((port) => {
             if (name === 'reading') return new ReadingService(port, getEnvironment());
             if (name === 'writing') return serveWriting(port, getEnvironment());
+            if (name === 'raster')
+              return serveMethods(port, new RasterService(getEnvironment(), nodeCanvasRuntime));
             if (name === 'recognition') {
               const service = new RecognitionService(getEnvironment(), Promise.resolve(readAsset));
               return serveMethods(port, service);

@@ -1,10 +1,11 @@
 /** The engine's services, with Node implementations of their browser worker dependencies. */
 import { readFileSync } from 'node:fs';
-import { createCanvas } from '@napi-rs/canvas';
+import { createCanvas, loadImage, type Canvas } from '@napi-rs/canvas';
 import { ASSET_PATHS, FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
 import { FormScriptService } from '../../src/engine/workers/formScript/FormScriptService';
 import { HandwritingService } from '../../src/engine/workers/handwriting/HandwritingService';
 import { InkService, type CanvasRenderer } from '../../src/engine/workers/ink/InkService';
+import type { CanvasRuntime } from '../../src/engine/workers/raster/CanvasRuntime';
 import { TextService } from '../../src/engine/workers/text/TextService';
 import type { WorkerEnvironment } from '../../src/engine/workers/pdfium/WorkerEnvironment';
 import { revisionService } from '../../src/engine/workers/revision/revisionService';
@@ -29,9 +30,22 @@ const renderCanvas: CanvasRenderer = async ({ width, height }, draw) => {
   return { mimeType: 'image/png', base64: canvas.toBuffer('image/png').toString('base64') };
 };
 
+export const nodeCanvasRuntime: CanvasRuntime = {
+  createContext: ({ width, height }) =>
+    createCanvas(width, height).getContext('2d') as unknown as OffscreenCanvasRenderingContext2D,
+  async drawEncodedImage(context, bytes) {
+    const image = await loadImage(Buffer.from(bytes)).catch(() => null);
+    context.imageSmoothingQuality = 'high';
+    if (image) context.drawImage(image as unknown as ImageBitmap, 0, 0, 1, 1);
+    return image !== null;
+  },
+  drawJpeg: (context, bytes) => nodeCanvasRuntime.drawEncodedImage(context, bytes),
+  encodeJpeg: ({ canvas }, quality) => (canvas as unknown as Canvas).encode('jpeg', 100 * quality),
+};
+
 /** `createNodeEngine` adds the services that need PDFium. */
 export const NODE_SERVICES: {
-  [Service in Exclude<ServiceName, 'writing' | 'recognition'>]: (
+  [Service in Exclude<ServiceName, 'writing' | 'raster' | 'recognition'>]: (
     openSource: WorkerEnvironment['openSource'],
   ) => EngineServices[Service];
 } = {

@@ -59,9 +59,13 @@ export function readPdfStructure(bytes: Uint8Array, password?: string | null) {
 /** Returns every object of an unencrypted file, reachable or not, with streams decoded and UTF-16 read as ASCII. */
 export async function dumpPdfObjects(bytes: Uint8Array) {
   const { context } = await PDFDocument.load(bytes, { updateMetadata: false });
+  const decodeContents = (stream: PDFRawStream) =>
+    String(stream.dict).includes('/DCTDecode')
+      ? stream.contents
+      : decodePDFRawStream(stream).decode();
   const dumpObject = (object: object) =>
     object instanceof PDFRawStream
-      ? `${object.dict}${Buffer.from(decodePDFRawStream(object).decode()).toString('latin1')}`
+      ? `${object.dict}${Buffer.from(decodeContents(object)).toString('latin1')}`
       : String(object).replace(/<([0-9a-f]+)>/gi, (_, digits) =>
           PDFHexString.of(digits).decodeText(),
         );

@@ -1,58 +1,39 @@
 import type { Document } from '../../domain/entities';
 import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task';
+import { holdUserActivity } from '../../domain/userActivity';
 import { PdfError } from '../../engine/rpc/types';
 import type { AnnotatedJob, ExportOutline, WriteJob } from '../../engine/rpc/writeJob';
-import type { FileSystem } from '../../platform/FileSystem';
-import type { Storage } from '../../storage/api/Storage';
 import type { StoredFile } from '../../storage/api/files';
 import { discardOnFailure } from '../discardOnFailure';
 import { loadExportOutline } from '../outline/loadExportOutline';
 import type { PdfSession } from '../PdfSessions';
-import type { RedactionRequest } from '../redaction/buildRedactionJob';
-import { hasRedactionMarks, type RedactionServices } from '../redaction/createRedactedCopy';
-import {
-  runWithRedactions,
-  shouldSendRedactedCopy,
-  type RedactionChoiceServices,
-} from '../redaction/runWithRedactions';
+import type { ErasedRegion } from '../redaction/buildRedactionJob';
+import { hasRedactionMarks } from '../redaction/createRedactedCopy';
+import { runWithRedactions, shouldSendRedactedCopy } from '../redaction/runWithRedactions';
 import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
 import type { ExportOptions } from './exportOptions';
+import {
+  getPdfName,
+  reloadDocument,
+  requirePdfSession,
+  type ExportServices,
+} from './exportServices';
+import { findHiddenWords } from './findHiddenWords';
 
-export interface ExportServices
-  extends RedactionServices, Omit<RedactionChoiceServices, 'storage'> {
-  readonly fileSystem: FileSystem;
-  /** Without it, an export that would remove a digital signature fails. */
-  confirmSignatureRemoval?(document: Document): Promise<boolean>;
-}
-
-interface ExportRequest extends ExportOptions, Pick<RedactionRequest, 'erasedRegions'> {
+interface ExportRequest extends ExportOptions {
   /** Appends the note texts and removes the password. */
   readonly isForPrint?: boolean;
+  /** By default, that of the document. */
+  readonly name?: string;
+  /** For a caller that only reads the result: the stored file itself, if the export equals it. */
+  readonly canReturnStoredFile?: boolean;
 }
 
 /** A temporary file. Its receiver passes it to `discardTemporaryFile`. */
 export interface ExportedFile extends StoredFile {
   readonly name: string;
-}
-
-/** Rejects with `AbortError` when the user cancels the password prompt. */
-export async function requirePdfSession(
-  { pdfSessions }: Pick<ExportServices, 'pdfSessions'>,
-  document: Document,
-): Promise<PdfSession> {
-  const session = await pdfSessions.openSession(document);
-  if (!session) throw new AbortError();
-  return session;
-}
-
-/** A screen's copy of `document` may predate a rename or a page edit. */
-export async function reloadDocument(
-  storage: Pick<Storage, 'library'>,
-  document: Document,
-): Promise<Document> {
-  const current = await storage.library.getDocument(document.id);
-  if (!current) throw new RangeError(`document ${document.id} does not exist`);
-  return current;
+  /** Null for a copy of the stored bytes. */
+  readonly job: WriteJob | null;
 }
 
 async function buildOutlinedNotebookJob(
@@ -120,10 +101,6 @@ async function writeWithSignatureConsent(
   }
 }
 
-function getPdfName({ kind, name }: Document): string {
-  return kind === 'pdf' ? name : `${name}.pdf`;
-}
-
 async function writeExport(
   services: ExportServices,
   requestedDocument: Document,
@@ -133,7 +110,11 @@ async function writeExport(
   const { storage, fileSystem } = services;
   const document = await reloadDocument(storage, requestedDocument);
   const job = await buildExportJob(services, document, request);
-  const name = getPdfName(document);
+  const name = request.name ?? getPdfName(document);
+  if (!job && request.canReturnStoredFile) {
+    const id = document.fileId!;
+    return { id, path: await storage.files.getFilePath(id), name, job };
+  }
   const file = await storage.files.createOutgoingFile(name);
   return discardOnFailure(storage, file, async () => {
     const runJob = (attempt: WriteJob): Promise<unknown> =>
@@ -141,7 +122,7 @@ async function writeExport(
     if (job) await writeWithSignatureConsent(services, document, job, runJob);
     else await fileSystem.copyFile(await storage.files.getFilePath(document.fileId!), file.path);
     throwIfAborted(taskOptions.signal);
-    return { ...file, name };
+    return { ...file, name, job };
   });
 }
 
@@ -161,9 +142,38 @@ async function requireSignatureConsent(
   if (!(await services.confirmSignatureRemoval(document))) throw new AbortError();
 }
 
+function removesHiddenWords({ kind }: Document, { content, hiddenWords }: ExportOptions): boolean {
+  if (kind !== 'pdf' || content === 'original') return false;
+  return hiddenWords ? hiddenWords === 'remove' : content === 'flattened';
+}
+
+/** A signed PDF loses its hidden words only by the user's choice, which covers its signature too. */
+async function selectErasedRegions(
+  services: ExportServices,
+  document: Document,
+  { pdf }: PdfSession,
+  request: ExportRequest,
+  signal: AbortSignal | undefined,
+): Promise<{ erasedRegions: ErasedRegion[]; hasSignatureConsent?: boolean }> {
+  if (!removesHiddenWords(document, request)) return { erasedRegions: [] };
+  const pages = await (services.loadHiddenWords?.(document, signal) ??
+    findHiddenWords(services, document, signal));
+  const erasedRegions = pages.map(({ filePageIndex, rects }) => ({
+    pageIndex: filePageIndex,
+    rects,
+  }));
+  const isDefault = pages.length > 0 && !request.hiddenWords && !request.isForPrint;
+  if (!isDefault || !services.chooseHiddenWordRemoval || !(await pdf.getFormInfo()).signatureCount)
+    return { erasedRegions };
+  const wordCount = pages.reduce((sum, page) => sum + page.wordCount, 0);
+  const shouldRemove = await services.chooseHiddenWordRemoval(document, wordCount);
+  if (shouldRemove === null) throw new AbortError();
+  return { erasedRegions: shouldRemove ? erasedRegions : [], hasSignatureConsent: shouldRemove };
+}
+
 /**
- * Writes the file that printing, email, sharing and upload send, with any redaction marks applied.
- * Prompts for any password.
+ * Writes the file that printing, email, sharing and upload send, with any redaction marks applied
+ * and any hidden words removed. Prompts for any password.
  */
 export async function exportDocument(
   services: ExportServices,
@@ -172,24 +182,38 @@ export async function exportDocument(
   taskOptions: TaskOptions = {},
 ): Promise<ExportedFile> {
   const document = await reloadDocument(services.storage, requestedDocument);
-  const { content, erasedRegions, isForPrint } = request;
   const isMarked =
-    content === 'original'
+    request.content === 'original'
       ? await shouldSendRedactedCopy(services, document)
       : await hasRedactionMarks(services.storage, document);
-  if (!isMarked && !erasedRegions?.length)
-    return writeExport(services, document, request, taskOptions);
+  const writeUnredacted = (): Promise<ExportedFile> =>
+    writeExport(services, document, request, taskOptions);
+  if (!isMarked && !removesHiddenWords(document, request)) return writeUnredacted();
   // One session spans the steps, so that a locked file prompts once.
   const session = await requirePdfSession(services, document);
+  // Text that is recognised after the search for hidden words must not enter the export.
+  const resumeRecognition = holdUserActivity();
   try {
-    if (!isForPrint) await requireSignatureConsent(services, document, session);
+    const { erasedRegions, hasSignatureConsent } = await selectErasedRegions(
+      services,
+      document,
+      session,
+      request,
+      taskOptions.signal,
+    );
+    if (!isMarked && erasedRegions.length === 0) return await writeUnredacted();
+    if (!request.isForPrint && !hasSignatureConsent)
+      await requireSignatureConsent(services, document, session);
+    // The redacted file is deleted when the view closes.
+    const viewRequest = { ...request, canReturnStoredFile: false };
     return await runWithRedactions(
       services,
       [document],
       { ...taskOptions, erasedRegions },
-      (view, options) => writeExport(view, document, request, options),
+      (view, options) => writeExport(view, document, viewRequest, options),
     );
   } finally {
+    resumeRecognition();
     session.release();
   }
 }

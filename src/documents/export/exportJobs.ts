@@ -51,7 +51,7 @@ async function readNotebookPages(
   return pages.map((page) => ({ ...getPaper(page), items: page.items }));
 }
 
-async function getImagePaths(
+export async function getImagePaths(
   storage: ExportStorage,
   pages: readonly { items: readonly PageItem[] }[],
 ): Promise<Record<string, string>> {

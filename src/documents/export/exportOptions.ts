@@ -9,6 +9,8 @@ export interface ExportOptions {
   readonly content: ExportContent;
   /** The user's choice for a linked notebook, by its ID. The others follow their default. */
   readonly notebookChoices: Readonly<Record<string, boolean>>;
+  /** Words that the user's ink or picture hides. By default, only a flattened copy loses them. */
+  readonly hiddenWords?: 'remove' | 'keep';
 }
 
 export const DEFAULT_EXPORT_OPTIONS: ExportOptions = { content: 'notes', notebookChoices: {} };

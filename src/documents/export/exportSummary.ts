@@ -17,7 +17,7 @@ import {
 } from '../notes/noteEntry';
 import { PdfPageAdapter } from '../PdfPageAdapter';
 import { runWithRedactions } from '../redaction/runWithRedactions';
-import { requirePdfSession, reloadDocument, type ExportServices } from './exportDocument';
+import { requirePdfSession, reloadDocument, type ExportServices } from './exportServices';
 import { formatSummary, type SummaryPage } from './formatSummary';
 
 function hasText(entry: NoteEntry): boolean {

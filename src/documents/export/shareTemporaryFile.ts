@@ -18,18 +18,21 @@ export function discardInBackground({ files }: FileStorage, file: StoredFile): v
   files.discardTemporaryFile(file).catch(console.warn);
 }
 
-/** Passes `file` to the system. It is deleted later, or at once after a failure. */
-export function sendTemporaryFile(
+/** Passes `files` to the system. They are deleted later, or at once after a failure. */
+export async function sendTemporaryFiles(
   { storage, lifecycle }: ShareServices,
-  file: StoredFile,
+  files: readonly StoredFile[],
   openSystemUi: () => Promise<void>,
 ): Promise<void> {
-  return discardOnFailure(storage, file, () =>
-    runSystemUi(lifecycle, openSystemUi, {
+  try {
+    await runSystemUi(lifecycle, openSystemUi, {
       delayMs: SENT_FILE_LIFETIME_MS,
-      onIdle: () => discardInBackground(storage, file),
-    }),
-  );
+      onIdle: () => files.forEach((file) => discardInBackground(storage, file)),
+    });
+  } catch (error) {
+    for (const file of files) await storage.files.discardTemporaryFile(file);
+    throw error;
+  }
 }
 
 /** Shares the file that `writeFile` creates. */
@@ -42,5 +45,5 @@ export async function shareTemporaryFile(
   const file = await storage.files.createOutgoingFile(name);
   const { path } = file;
   await discardOnFailure(storage, file, () => writeFile(path));
-  await sendTemporaryFile(services, file, () => documentOutput.shareFile({ path, mimeType }));
+  await sendTemporaryFiles(services, [file], () => documentOutput.shareFile({ path, mimeType }));
 }

@@ -1,6 +1,11 @@
 import { completeVerification, type VerificationServices } from './pagePlanVerification';
 import type { Document } from '../../domain/entities';
-import { listFilePages, type PagePlan } from '../../domain/pages/pagePlan';
+import {
+  isInsertionPlan,
+  listFilePages,
+  selectPlanSources,
+  type PagePlan,
+} from '../../domain/pages/pagePlan';
 import { throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { PdfSource } from '../../engine/rpc/types';
 import type { PagePlanJob } from '../../engine/rpc/writeJob';
@@ -13,7 +18,7 @@ export type PagePlanServices = VerificationServices & RedactionServices;
 async function writePlan(
   services: PagePlanServices,
   plan: PagePlan,
-  storedSources: readonly PdfSource[],
+  storedSources: readonly (PdfSource | null)[],
   options: TaskOptions,
   copies: readonly RedactedCopy[] = [],
 ): Promise<Document> {
@@ -27,8 +32,14 @@ async function writePlan(
     plan.sourceDocumentIds.map((documentId) => storage.pages.listPages(documentId)),
   );
   const pages = listFilePages(plan.pages, pagesBySource).filter((page) => page !== null);
-  const { shouldRemoveAttachments } = plan;
-  const job: PagePlanJob = { type: 'pagePlan', sources, pages, shouldRemoveAttachments };
+  const filePlan = selectPlanSources({ ...plan, pages }, (index) => sources[index] !== null);
+  const job: PagePlanJob = {
+    type: 'pagePlan',
+    sources: sources.filter((source) => source !== null),
+    pages: filePlan.pages,
+    shouldRemoveAttachments: plan.shouldRemoveAttachments,
+    isInsertion: isInsertionPlan(filePlan),
+  };
   const file = await storage.files.createTemporaryFile('pdf');
   return discardOnFailure(storage, file, async () => {
     await pdfEngine.writePdf(job, file.path, options);
@@ -43,7 +54,7 @@ async function writePlan(
         copies.flatMap((copy) => copy.pages),
       );
     }
-    await storage.verifications.addVerification(file.id, { ...plan, pages });
+    await storage.verifications.addVerification(file.id, filePlan);
     const document = await storage.pages.applyPagePlan(plan, file);
     // The next start resumes a verification that reaches no result.
     void Promise.allSettled([completeVerification(services, file.id, job)]);
@@ -54,13 +65,13 @@ async function writePlan(
 /**
  * Writes a new file, then commits it with the page rows in one transaction. Until that commit the
  * old document is untouched, and its file remains until every page is verified in the background.
- * `sources` is empty for a notebook, and for a plan that leaves a PDF's file as it is. A new
- * document has the redaction marks of its sources applied.
+ * `sources` is empty for a notebook, and for a plan that leaves a PDF's file as it is. Otherwise it
+ * has an entry per source, which is null for a notebook. A new document has the redaction marks of its sources applied.
  */
 export async function executePagePlan(
   services: PagePlanServices,
   plan: PagePlan,
-  sources: readonly PdfSource[],
+  sources: readonly (PdfSource | null)[],
   options: TaskOptions = {},
 ): Promise<Document> {
   if (sources.length === 0) return services.storage.pages.applyPagePlan(plan, null);

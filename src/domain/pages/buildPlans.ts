@@ -1,7 +1,7 @@
 import type { Document } from '../entities';
 import { getBaseName, MAX_NAME_LENGTH, repairName } from '../library/names';
 import { formatPageRanges } from './pageRanges';
-import type { PagePlan, PlannedPage } from './pagePlan';
+import { selectPlanSources, type PagePlan, type PlannedPage } from './pagePlan';
 
 const MAX_RANGE_LIST_LENGTH = 24;
 
@@ -17,6 +17,14 @@ export function getMergedName(first: Document, second: Document): string {
   return appendToName(first, ` + ${getBaseName(second.name, second.kind)}`);
 }
 
+/** "A + B.pdf" for two documents, and "A + 4 more.pdf" for five. */
+export function getCombinedName([first, ...others]: readonly Document[]): string {
+  const pdf = { ...first, kind: 'pdf', name: repairName(first.name, 'pdf') } as const;
+  return others.length === 1
+    ? getMergedName(pdf, others[0])
+    : appendToName(pdf, ` + ${others.length} more`);
+}
+
 /** Returns the unchanged pages of one source. */
 export function listSourcePages(pageCount: number, sourceIndex = 0): PlannedPage[] {
   return Array.from({ length: pageCount }, (_, pageIndex) => ({
@@ -29,6 +37,19 @@ export function listSourcePages(pageCount: number, sourceIndex = 0): PlannedPage
 
 export function buildReplacePlan(document: Document, pages: readonly PlannedPage[]): PagePlan {
   return { sourceDocumentIds: [document.id], pages, target: { type: 'replace' } };
+}
+
+/**
+ * Adds to `plan` those of `otherDocumentIds` that it takes pages from. In its pages, the source
+ * index of `otherDocumentIds[index]` is `index + 1`.
+ */
+export function addPlanSources(plan: PagePlan, otherDocumentIds: readonly string[]): PagePlan {
+  const sourceDocumentIds = [...plan.sourceDocumentIds, ...otherDocumentIds];
+  const usedIndexes = new Set(plan.pages.map((page) => page.type === 'source' && page.sourceIndex));
+  return selectPlanSources(
+    { ...plan, sourceDocumentIds },
+    (index) => index === 0 || usedIndexes.has(index),
+  );
 }
 
 /** Copies `pages[index]` for each of the ascending `indexes` to a new document in the same folder. */

@@ -59,15 +59,19 @@ export function redoEdit(draft: PageDraft): PageDraft {
   return restoreSnapshot(draft, 'redoStack');
 }
 
+function isOwnPage(page: PlannedPage): page is PlannedPage & { type: 'source' } {
+  return page.type === 'source' && page.sourceIndex === 0;
+}
+
 /** Compares with the document, so edits that cancel out are not changes. */
 export function hasChanges({ pages, sourcePageCount }: PageDraft): boolean {
   const isOriginal = ({ content }: DraftPage, index: number): boolean =>
-    content.type === 'source' && content.pageIndex === index && content.addedRotation === 0;
+    isOwnPage(content) && content.pageIndex === index && content.addedRotation === 0;
   return pages.length !== sourcePageCount || !pages.every(isOriginal);
 }
 
 export function hasDeletedPages({ pages, sourcePageCount }: PageDraft): boolean {
-  return pages.filter(({ content }) => content.type === 'source').length < sourcePageCount;
+  return pages.filter(({ content }) => isOwnPage(content)).length < sourcePageCount;
 }
 
 export function listPlannedPages(draft: PageDraft): PlannedPage[] {
@@ -143,9 +147,19 @@ export function rotateSelection(draft: PageDraft, degrees: number): PageDraft {
   return commitEdit(draft, { pages });
 }
 
-/** New paper follows the last selected page, or the last page. */
+/** A new page follows the last selected page, or the last page. */
 export function getInsertionIndex(draft: PageDraft): number {
   return (listSelectedIndexes(draft).at(-1) ?? draft.pages.length - 1) + 1;
+}
+
+export function insertPages(draft: PageDraft, newPages: readonly PlannedPage[]): PageDraft {
+  const index = getInsertionIndex(draft);
+  const pages = [
+    ...draft.pages.slice(0, index),
+    ...newPages.map((content, offset) => ({ key: draft.nextKey + offset, content })),
+    ...draft.pages.slice(index),
+  ];
+  return commitEdit(draft, { pages, nextKey: draft.nextKey + newPages.length });
 }
 
 export function insertPaper(
@@ -153,10 +167,5 @@ export function insertPaper(
   paperStyle: PaperStyle,
   geometry: PageGeometry,
 ): PageDraft {
-  const pages = [...draft.pages];
-  pages.splice(getInsertionIndex(draft), 0, {
-    key: draft.nextKey,
-    content: { type: 'paper', paperStyle, geometry },
-  });
-  return commitEdit(draft, { pages, nextKey: draft.nextKey + 1 });
+  return insertPages(draft, [{ type: 'paper', paperStyle, geometry }]);
 }

@@ -18,10 +18,33 @@ export interface PagePlan {
   readonly pages: readonly PlannedPage[];
   /** A file attached to the document can hold the content of any of its pages. */
   readonly shouldRemoveAttachments?: boolean;
-  /** `replace` rewrites the only source; `create` leaves the sources unchanged. */
+  /** `replace` rewrites the first source, which gets copies of the others' pages; `create` leaves the sources unchanged. */
   readonly target:
     | { readonly type: 'replace' }
     | { readonly type: 'create'; readonly name: string; readonly folderId: string | null };
+}
+
+/** Drops the sources that `isKept` rejects, to which no page of `plan` may refer. */
+export function selectPlanSources(
+  plan: PagePlan,
+  isKept: (sourceIndex: number) => boolean,
+): PagePlan {
+  const keptIndexes = [...plan.sourceDocumentIds.keys()].filter(isKept);
+  if (keptIndexes.length === plan.sourceDocumentIds.length) return plan;
+  return {
+    ...plan,
+    sourceDocumentIds: keptIndexes.map((index) => plan.sourceDocumentIds[index]),
+    pages: plan.pages.map((page) =>
+      page.type === 'source'
+        ? { ...page, sourceIndex: keptIndexes.indexOf(page.sourceIndex) }
+        : page,
+    ),
+  };
+}
+
+/** Whether `plan` copies pages of other documents into an existing one, which keeps its protection. */
+export function isInsertionPlan({ target, sourceDocumentIds }: PagePlan): boolean {
+  return target.type === 'replace' && sourceDocumentIds.length > 1;
 }
 
 /**
@@ -47,17 +70,21 @@ export function listFilePages(
     : plannedPages.map((planned) => resolvePage(planned, true));
 }
 
-/** False if `plannedPages` only move, rotate or delete the paper among a PDF's `pages`. */
+/** False if `plannedPages` only insert, move, rotate or delete paper that is outside the first source's file. */
 export function isFileChanged(
   plannedPages: readonly PlannedPage[],
-  pages: readonly Page[],
+  pagesBySource: readonly (readonly Page[])[],
 ): boolean {
-  const filePages = listFilePages(plannedPages, [pages]).filter((page) => page !== null);
+  const [pages] = pagesBySource;
+  const filePages = listFilePages(plannedPages, pagesBySource).filter((page) => page !== null);
   return (
     filePages.length !== pages.filter((page) => page.paperStyle === null).length ||
     filePages.some(
       (page, index) =>
-        page.type === 'paper' || page.pageIndex !== index || page.addedRotation !== 0,
+        page.type === 'paper' ||
+        page.sourceIndex > 0 ||
+        page.pageIndex !== index ||
+        page.addedRotation !== 0,
     )
   );
 }

@@ -9,6 +9,8 @@ export interface DocumentTarget {
   readonly rect?: Rect;
   /** Text to search for, starting on that page. */
   readonly query?: string;
+  /** The fully qualified name of a form field, which gets the focus. */
+  readonly fieldName?: string;
 }
 
 /** Lets a feature show another document, or another page of its own. */

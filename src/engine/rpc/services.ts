@@ -4,6 +4,7 @@ import type { FormScriptMethods } from './formScriptMethods';
 import type { HandwritingMethods } from './handwritingMethods';
 import type { InkMethods } from './inkMethods';
 import type { LayoutMethods } from './layoutMethods';
+import type { RasterMethods } from './rasterMethods';
 import type { RecognitionMethods } from './recognitionMethods';
 import type { RevisionMethods } from './revisionMethods';
 import type { TextMethods } from './textMethods';
@@ -22,6 +23,7 @@ export interface EngineServices {
   readonly zip: ZipCodec;
   readonly text: TextMethods;
   readonly handwriting: HandwritingMethods;
+  readonly raster: RasterMethods;
   readonly recognition: RecognitionMethods;
 }
 
@@ -43,6 +45,7 @@ export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
   zip: { timeoutMs: 120_000 },
   text: { timeoutMs: 60_000 },
   handwriting: { timeoutMs: 60_000 },
+  raster: { timeoutMs: 120_000, isParallel: true },
   recognition: { timeoutMs: 180_000, isParallel: true, isInterruptible: true },
 };
 

@@ -117,6 +117,30 @@ export interface PagePlanJob {
   readonly sources: readonly PdfSource[];
   readonly pages: readonly PlannedPage[];
   readonly shouldRemoveAttachments?: boolean;
+  /** The other sources give only their pages to the first: no protection and no attachments. */
+  readonly isInsertion?: boolean;
 }
 
-export type WriteJob = NotebookJob | AnnotatedJob | DecryptedJob | PagePlanJob;
+interface CopyPart {
+  readonly source: PdfSource;
+  /** Of its outline item, which it gets if there are several parts. */
+  readonly title: string;
+  /** Ascending. Omitted for all pages. */
+  readonly pageIndexes?: readonly number[];
+}
+
+/** A full rewrite of exported files, so without earlier revisions and digital signatures. */
+export interface CopyJob {
+  readonly type: 'copy';
+  readonly parts: readonly CopyPart[];
+  readonly shouldRemoveComments?: boolean;
+  /** Those of the document and those of its pages. */
+  readonly shouldRemoveAttachments?: boolean;
+  readonly shouldRemoveMetadata?: boolean;
+  /** Null removes the encryption. If omitted, the first part with a password protects the output. */
+  readonly password?: string | null;
+  /** Recompresses the images, as far as is needed for this size and still legible. */
+  readonly maxSizeBytes?: number;
+}
+
+export type WriteJob = NotebookJob | AnnotatedJob | DecryptedJob | PagePlanJob | CopyJob;

@@ -34,9 +34,20 @@ export interface PageComparison {
   readonly pairs: readonly PagePair[];
 }
 
+/** What a file holds besides its pages. */
+export interface FileInspection {
+  /** `pageIndex` is null for a file that is attached to the document. */
+  readonly attachments: readonly { readonly name: string; readonly pageIndex: number | null }[];
+  /** One entry per comment. */
+  readonly commentPageIndexes: readonly number[];
+}
+
 export interface WritingMethods {
   warmUp(parameters: null): Promise<void>;
   readFormFields(source: PdfSource, callbacks: FileCallbacks): Promise<Form>;
+  inspectFile(source: PdfSource, callbacks: FileCallbacks): Promise<FileInspection>;
+  /** Returns the index of the page with the most image data. */
+  findImagePage(source: PdfSource, callbacks: FileCallbacks): Promise<number>;
   writePdf(job: WriteJob | RedactionJob, callbacks: OutputCallbacks): Promise<WriteResult>;
   /** Rejects with `VERIFICATION_FAILED` if the pages of a pair differ. */
   comparePages(comparison: PageComparison): Promise<void>;

@@ -1,4 +1,12 @@
-import { action, compareShallow, computed, makeObservable, observableRef, runInAction } from 'mobx';
+import {
+  action,
+  compareShallow,
+  computed,
+  makeObservable,
+  observableRef,
+  runInAction,
+  when,
+} from 'mobx';
 import type { PagePointer } from '../../canvas/input/pagePointer';
 import type { Editor } from '../../editor/Editor';
 import { zoomCamera } from '../../canvas/viewport/pageLayout';
@@ -134,10 +142,17 @@ export class FormStore {
     this.setFocus({ field: this.fields[index], widget: this.fields[index].widgets[0] });
   }
 
-  focusFirstField(): void {
-    const [field] = this.fields;
+  focusField(field: FormField): void {
     this.editor.tools.selectTool(this.editor.tools.read);
     this.setFocus({ field, widget: field.widgets[0] });
+  }
+
+  /** Gives the field the focus once the form is loaded. */
+  requestFocus(fieldName: string): void {
+    when(
+      () => this.fields.length > 0,
+      () => this.focusField(this.fields.find(({ name }) => name === fieldName) ?? this.fields[0]),
+    );
   }
 
   clearFocus(): void {

@@ -14,6 +14,7 @@ import { createFieldHandler, createFocusHandler } from './formHandlers';
 export function useFormFeature(
   { editor, pdf, textSource }: ReaderContext,
   onSign: (widget: WidgetLocation) => void,
+  targetFieldName?: string,
 ): EditorFeature {
   const { pdfEngine, storage } = useServices();
   const store = useMemo(
@@ -32,6 +33,9 @@ export function useFormFeature(
       .catch((error: unknown) => showError(error, 'Couldn’t read the form'));
     return () => controller.abort();
   }, [store, storage]);
+  useEffect(() => {
+    if (targetFieldName !== undefined) store.requestFocus(targetFieldName);
+  }, [store, targetFieldName]);
   useEffect(() => editor.sceneState.addOverlay(createFormOverlay(store)), [editor, store]);
   // While a field has the focus, the panel shows the message.
   const toastMessage = !focus && store.problemMessage;
@@ -40,7 +44,7 @@ export function useFormFeature(
     return toastMessage ? hideToast : undefined;
   }, [toastMessage]);
   useBackHandler(focus !== null, () => store.finishEditing());
-  const onPress = (): void => store.focusFirstField();
+  const onPress = (): void => store.focusField(fields[0]);
   return {
     handlers,
     menuItems:

@@ -17,7 +17,7 @@ export function setOpenTabHandler(handler: Workspace['openTab']): Unsubscribe {
 /** Shows `document` in the workspace, from any screen. */
 export function openDocument(
   document: Document,
-  target?: Pick<DocumentTarget, 'pageIndex' | 'query'>,
+  target?: Pick<DocumentTarget, 'pageIndex' | 'query' | 'fieldName'>,
 ): void {
   // A file from another app can arrive while a sheet of the previous document is open.
   closeSheets();

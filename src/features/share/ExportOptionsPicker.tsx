@@ -26,20 +26,43 @@ const CONTENT_DESCRIPTIONS: Record<ExportContent, string> = {
     'Leaves out your marks, notes and form entries. Page changes and comments that came with the PDF stay.',
 };
 
+const CLEAN_DESCRIPTIONS: Record<ExportContent, string> = {
+  notes:
+    'Clean: no comments or marks, not even yours, and no metadata, attachments or earlier versions. Signatures and form entries stay.',
+  flattened:
+    'Clean: marks become part of the page. No note texts, metadata, attachments or earlier versions.',
+  original:
+    'Clean: no comments, none of your marks or form entries, and no metadata, attachments or earlier versions.',
+};
+
 interface ExportOptionsPickerProps {
-  readonly document: Document;
+  readonly documents: readonly Document[];
   readonly value: ExportOptions;
-  readonly onChange: (value: ExportOptions) => void;
+  /** Describes the content of a clean copy. */
+  readonly isClean?: boolean;
+  readonly onChange: (change: Partial<ExportOptions>) => void;
 }
 
-function LinkedNotebookList({ document, value, onChange }: ExportOptionsPickerProps): ReactNode {
+/** A notebook that several PDFs link to is ticked if any of them includes it by default. */
+function joinLinks(links: readonly LinkedNotebook[]): LinkedNotebook[] {
+  const linksById = new Map<string, LinkedNotebook>();
+  for (const link of links) {
+    if (!linksById.get(link.notebook.id)?.isIncludedByDefault)
+      linksById.set(link.notebook.id, link);
+  }
+  return [...linksById.values()];
+}
+
+function LinkedNotebookList({ documents, value, onChange }: ExportOptionsPickerProps): ReactNode {
   const { storage } = useServices();
   const [links, setLinks] = useState<readonly LinkedNotebook[]>([]);
+  const documentIdList = documents.map(({ id }) => id).join();
   useEffect(() => {
-    listLinkedNotebooks(storage, document.id).then(setLinks, (error: unknown) =>
-      showError(error, 'Couldn’t list the linked notebooks'),
+    Promise.all(documentIdList.split(',').map((id) => listLinkedNotebooks(storage, id))).then(
+      (lists) => setLinks(joinLinks(lists.flat())),
+      (error: unknown) => showError(error, 'Couldn’t list the linked notebooks'),
     );
-  }, [storage, document.id]);
+  }, [storage, documentIdList]);
 
   if (links.length === 0 || value.content === 'original') return null;
   return (
@@ -54,7 +77,7 @@ function LinkedNotebookList({ document, value, onChange }: ExportOptionsPickerPr
             description={formatCount(pageCount, 'page')}
             isChecked={isNotebookIncluded(link, value)}
             onChange={(isChecked) =>
-              onChange({ ...value, notebookChoices: { ...value.notebookChoices, [id]: isChecked } })
+              onChange({ notebookChoices: { ...value.notebookChoices, [id]: isChecked } })
             }
           />
         );
@@ -63,23 +86,22 @@ function LinkedNotebookList({ document, value, onChange }: ExportOptionsPickerPr
   );
 }
 
-/** Selects the content of a PDF export. Renders nothing for a notebook. */
+/** Selects the content of a PDF export. Renders nothing for notebooks. */
 export function ExportOptionsPicker(props: ExportOptionsPickerProps): ReactNode {
-  const { document, value, onChange } = props;
-  if (document.kind === 'notebook') return null;
+  const { documents, value, isClean, onChange } = props;
+  if (documents.every(({ kind }) => kind === 'notebook')) return null;
   return (
     <View style={styles.picker}>
       <SegmentedControl
         label="Content"
         options={CONTENT_OPTIONS}
         value={value.content}
-        onChange={(content) => onChange({ ...value, content })}
+        onChange={(content) => onChange({ content })}
       />
       <Text variant="caption" color="textMuted" style={styles.description}>
-        {CONTENT_DESCRIPTIONS[value.content]}
-        {document.encrypted && ' It keeps its password, except in print.'}
+        {(isClean ? CLEAN_DESCRIPTIONS : CONTENT_DESCRIPTIONS)[value.content]}
       </Text>
-      <LinkedNotebookList key={document.id} {...props} />
+      <LinkedNotebookList {...props} />
     </View>
   );
 }

@@ -1,164 +1,157 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { needsRewrite } from '../../documents/export/shareOptions';
 import type { Document } from '../../domain/entities';
+import type { DocumentTarget } from '../../editor/reader/Workspace';
+import { useServices } from '../../services/AppServices';
 import {
-  createThemedStyles,
-  Icon,
-  ListRow,
-  radii,
+  Button,
+  formatCount,
   runWithProgress,
+  SegmentedControl,
   Sheet,
-  showConfirmDialog,
-  showError,
-  showToast,
   spacing,
-  Text,
-  Touchable,
   type IconName,
 } from '../../ui';
-import { useServices } from '../../services/AppServices';
-import { confirmSignatureRemoval } from './confirmSignatureRemoval';
-import { DEFAULT_EXPORT_OPTIONS } from '../../documents/export/exportOptions';
+import { DestinationButtons } from './DestinationButtons';
+import { DocumentOrderList } from './DocumentOrderList';
 import { ExportOptionsPicker } from './ExportOptionsPicker';
+import { EXPORT_PROMPTS } from './exportPrompts';
+import { FileRow } from './FileRow';
+import { FindingList } from './FindingList';
 import { ShareLectureSection } from './lecture/ShareLectureSection';
-import {
-  sendDocument,
-  sendSummary,
-  type Destination,
-  type SendServices,
-} from '../../documents/export/sendDocument';
+import { OptionBar } from './OptionBar';
+import { ReductionPanel } from './ReductionPanel';
+import { exportSummary, saveFile, sendFiles, sendImages, type SendContext } from './shareCommands';
+import { ShareStore } from './ShareStore';
 
-/** The system's share sheet lists both other apps and nearby devices. */
-const ACTIONS: readonly { label: string; icon: IconName; destination: Destination }[] = [
-  { label: 'Print', icon: 'printer', destination: 'print' },
-  { label: 'Email', icon: 'mail', destination: 'email' },
-  { label: 'Open in another app', icon: 'externalLink', destination: 'share' },
-  { label: 'Send to nearby device', icon: 'nearby', destination: 'share' },
+const GROUPING_OPTIONS = [
+  { value: false, label: 'Separate files' },
+  { value: true, label: 'One PDF' },
 ];
 
+/** With the gaps around it. It stays in view when the sheet scrolls to the panel below it. */
+const OPTION_BAR_HEIGHT_DP = 76;
+
 interface ShareSheetProps {
-  readonly document: Document;
-  readonly isVisible: boolean;
+  /** In selection order. Only their value at the sheet's opening counts. */
+  readonly documents: readonly Document[];
   readonly onClose: () => void;
+  readonly onOpenDocument: (document: Document, target?: DocumentTarget) => void;
 }
 
-/** Offers sharing when the device has no mail account. Resolves to null if the user declines. */
-async function resolveDestination(
-  { documentOutput }: SendServices,
-  destination: Destination,
-): Promise<Destination | null> {
-  if (destination !== 'email' || (await documentOutput.canSendEmail())) return destination;
-  const shouldShare = await showConfirmDialog({
-    title: 'No mail account',
-    message: 'Mail isn’t set up on this device. You can send the file with another app instead.',
-    confirmLabel: 'Choose an app',
-  });
-  return shouldShare ? 'share' : null;
+interface OtherFormat {
+  readonly label: string;
+  readonly icon: IconName;
+  readonly onPress: () => void;
 }
 
-function confirmPlainTextSummary(): Promise<boolean> {
-  return showConfirmDialog({
-    title: 'Export without a password?',
-    message:
-      'This PDF has a password, but its summary is plain text. Anyone who gets the summary can read the quotes and notes in it.',
-    confirmLabel: 'Export',
-  });
+function getTitle(documents: readonly Document[]): string {
+  if (documents.length > 1) return `Share ${formatCount(documents.length, 'document')}`;
+  return documents[0].kind === 'notebook' ? 'Share as PDF' : 'Share or print';
 }
 
-function ShareSheetContent({ document, onClose }: Omit<ShareSheetProps, 'isVisible'>): ReactNode {
-  const styles = useStyles();
-  const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
+/** The ways to use the copy other than sending it as a PDF. */
+function listOtherFormats(
+  context: SendContext,
+  onOpen: (document: Document) => void,
+): OtherFormat[] {
+  const { store } = context;
+  const isSingle = store.documents.length === 1;
+  const formats: (OtherFormat | false)[] = [
+    store.hasOneFile &&
+      needsRewrite(store.request) && {
+        label: 'Save to library',
+        icon: 'library',
+        onPress: () => saveFile(context, onOpen),
+      },
+    isSingle && { label: 'PNG images', icon: 'image', onPress: () => sendImages(context) },
+    isSingle &&
+      store.documents[0].kind === 'pdf' && {
+        label: 'Export summary',
+        icon: 'notes',
+        onPress: () => exportSummary(context),
+      },
+  ];
+  return formats.filter((format) => format !== false);
+}
+
+/** Mount it for each opening, so that a private notebook or a password never stays selected. */
+export const ShareSheet = observer(function ShareSheet(props: ShareSheetProps): ReactNode {
+  const { onClose, onOpenDocument } = props;
   const appServices = useServices();
-  const services: SendServices = {
-    ...appServices,
-    confirmSignatureRemoval,
-    runTask: (task) => runWithProgress('Preparing the file…', task),
-  };
-  const { pdfEngine } = appServices;
-  useEffect(() => pdfEngine.prepareWriter(), [pdfEngine]);
-
-  const handleSend = async (requestedDestination: Destination): Promise<void> => {
-    try {
-      const destination = await resolveDestination(services, requestedDestination);
-      if (destination === null) return;
-      onClose();
-      await sendDocument(services, document, options, destination);
-    } catch (error) {
-      showError(error, `Nothing was ${requestedDestination === 'print' ? 'printed' : 'sent'}`);
-    }
-  };
-
-  const handleSummary = async (): Promise<void> => {
-    if (document.encrypted && !(await confirmPlainTextSummary())) return;
-    onClose();
-    try {
-      const isSent = await sendSummary(services, document);
-      if (!isSent) showToast('Nothing to summarise yet. Highlight some text or add a note first.');
-    } catch (error) {
-      showError(error, 'Couldn’t export the summary');
-    }
-  };
-
-  return (
-    <>
-      <Text color="textMuted" numberOfLines={1} style={styles.name}>
-        {document.name}
-      </Text>
-      <ExportOptionsPicker document={document} value={options} onChange={setOptions} />
-      <View style={styles.actions}>
-        {ACTIONS.map(({ label, icon, destination }) => (
-          <Touchable
-            key={label}
-            aria-label={label}
-            style={styles.action}
-            onPress={() => void handleSend(destination)}
-          >
-            <Icon name={icon} color="accent" />
-            <Text variant="label" style={styles.actionLabel}>
-              {label}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
-      {document.kind === 'pdf' && (
-        <ListRow
-          title="Export summary"
-          subtitle="Highlights and notes as a Markdown file"
-          icon="notes"
-          onPress={() => void handleSummary()}
-        />
-      )}
-      <ShareLectureSection document={document} onClose={onClose} />
-    </>
+  const [store] = useState(
+    () => new ShareStore({ ...appServices, ...EXPORT_PROMPTS }, props.documents),
   );
-}
+  useEffect(() => store.open(), [store]);
+  useEffect(() => appServices.pdfEngine.prepareWriter(), [appServices]);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { documents, options } = store;
+  const context: SendContext = {
+    services: {
+      ...appServices,
+      ...store.services,
+      runTask: (task) => runWithProgress('Preparing the file…', task),
+    },
+    store,
+    onClose,
+  };
+  const formats = listOtherFormats(context, onOpenDocument);
 
-/** Every opening starts from the default options, so a private notebook never stays selected. */
-export function ShareSheet({ document, isVisible, onClose }: ShareSheetProps): ReactNode {
   return (
     <Sheet
-      title={document.kind === 'notebook' ? 'Share as PDF' : 'Share or print'}
-      isVisible={isVisible}
+      isVisible
+      title={getTitle(documents)}
       onClose={onClose}
+      scrollRef={scrollRef}
+      // A finding can arrive at any moment, and must not move a button under the finger.
+      footer={<DestinationButtons onSend={(destination) => sendFiles(context, destination)} />}
     >
-      <ShareSheetContent document={document} onClose={onClose} />
+      {documents.length > 1 && (
+        <SegmentedControl
+          label="Send as"
+          options={GROUPING_OPTIONS}
+          value={!!options.isCombined}
+          onChange={(isCombined) => store.updateOptions({ isCombined })}
+        />
+      )}
+      <FileRow store={store} />
+      <FindingList
+        store={store}
+        onOpenField={({ document, ...target }) => {
+          onClose();
+          onOpenDocument(document, target);
+        }}
+      />
+      {options.isCombined && <DocumentOrderList store={store} />}
+      <ExportOptionsPicker
+        documents={documents}
+        value={options}
+        isClean={options.isClean}
+        onChange={(change) => store.updateOptions(change)}
+      />
+      <OptionBar store={store} />
+      {options.maxSizeBytes !== undefined && (
+        <ReductionPanel
+          store={store}
+          maxSizeBytes={options.maxSizeBytes}
+          onAppear={(y) => scrollRef.current?.scrollTo({ y: y - OPTION_BAR_HEIGHT_DP })}
+        />
+      )}
+      {documents.length === 1 && <ShareLectureSection document={documents[0]} onClose={onClose} />}
+      {formats.length > 0 && (
+        <View style={styles.formats}>
+          {formats.map((format) => (
+            <Button key={format.label} {...format} variant="plain" style={styles.format} />
+          ))}
+        </View>
+      )}
     </Sheet>
   );
-}
+});
 
-const useStyles = createThemedStyles((colors) => ({
-  name: { marginTop: -spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: {
-    flexBasis: '40%',
-    flexGrow: 1,
-    minHeight: 64,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.control,
-    backgroundColor: colors.accentSoft,
-  },
-  actionLabel: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  formats: { flexDirection: 'row', flexWrap: 'wrap', marginBottom: -spacing.md },
+  format: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -4,7 +4,8 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { DocumentOutput, OutgoingFile } from '../DocumentOutput';
-import { resolveFileUrl } from './files/expoFileSystem';
+import { convertUrlToPath, resolveFileUrl } from './files/expoFileSystem';
+import { multiShareModule } from './multiShareModule';
 
 function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof Error && 'code' in error && error.code === code;
@@ -29,9 +30,14 @@ export const expoDocumentOutput: DocumentOutput = {
     }
   },
   shareFile: ({ path, mimeType }) => shareAsync(resolveFileUrl(path), { mimeType }),
+  shareFiles: (files) =>
+    multiShareModule.shareFiles(
+      files.map(({ path }) => convertUrlToPath(resolveFileUrl(path))),
+      files[0].mimeType,
+    ),
   saveFile: Platform.OS === 'android' ? saveFile : undefined,
   canSendEmail: () => isAvailableAsync(),
-  async emailFile({ path }, subject) {
-    await composeAsync({ subject, attachments: [resolveFileUrl(path)] });
+  async emailFiles(files, subject) {
+    await composeAsync({ subject, attachments: files.map(({ path }) => resolveFileUrl(path)) });
   },
 };

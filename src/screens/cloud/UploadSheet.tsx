@@ -6,7 +6,10 @@ import { formatDocumentSize } from '../../features/libraryEntries/formatEntry';
 import type { DocumentEntry } from '../../domain/library/libraryEntry';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../documents/export/exportOptions';
 import { ExportOptionsPicker } from '../../features/share/ExportOptionsPicker';
-import { COVER_SIZE_DP, LibraryDocumentPicker } from './LibraryDocumentPicker';
+import {
+  COVER_SIZE_DP,
+  LibraryDocumentPicker,
+} from '../../features/libraryEntries/LibraryDocumentPicker';
 
 interface UploadSheetProps {
   readonly driveName: string;
@@ -27,7 +30,12 @@ export function UploadSheet({
   if (!document) {
     return (
       <Sheet key="document" isVisible layout="fill" title="Choose a document" onClose={onClose}>
-        <LibraryDocumentPicker initialFolderId={initialFolderId} onPick={setDocument} />
+        <LibraryDocumentPicker
+          itemTestID="upload-item"
+          emptyTitle="Nothing to upload here"
+          initialFolderId={initialFolderId}
+          onPick={setDocument}
+        />
       </Sheet>
     );
   }
@@ -44,7 +52,16 @@ export function UploadSheet({
         subtitle={formatDocumentSize(document)}
         leading={<EntryCover entry={document} size={COVER_SIZE_DP} />}
       />
-      <ExportOptionsPicker document={document} value={options} onChange={setOptions} />
+      <ExportOptionsPicker
+        documents={[document]}
+        value={options}
+        onChange={(change) => setOptions({ ...options, ...change })}
+      />
+      {document.encrypted && (
+        <Text variant="caption" color="textMuted">
+          The copy keeps its password.
+        </Text>
+      )}
       {document.kind === 'notebook' && (
         <Text variant="caption" color="textMuted">
           A notebook is uploaded as a PDF, without its recordings.

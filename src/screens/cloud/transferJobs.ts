@@ -5,7 +5,8 @@ import { AbortError } from '../../domain/task';
 import type { CloudProvider } from '../../platform/CloudPlatform';
 import { UserFacingError } from '../../ui/errorMessages/describeError';
 import { importPdf, type ImportServices } from '../../documents/import/importPdf';
-import { exportDocument, type ExportServices } from '../../documents/export/exportDocument';
+import { exportDocument } from '../../documents/export/exportDocument';
+import type { ExportServices } from '../../documents/export/exportServices';
 import type { ExportOptions } from '../../documents/export/exportOptions';
 import { discardOnFailure } from '../../documents/discardOnFailure';
 

@@ -3,7 +3,7 @@ import type { Document } from '../../domain/entities';
 import { showError, showToast } from '../../ui';
 import { promptForDuplicates } from '../../features/import/promptForDuplicates';
 import { openDocument } from '../../features/routing/documentRoutes';
-import { confirmSignatureRemoval } from '../../features/share/confirmSignatureRemoval';
+import { EXPORT_PROMPTS } from '../../features/share/exportPrompts';
 import { useServices, type AppServices } from '../../services/AppServices';
 import { PROVIDER_NAMES } from '../../cloud/providerNames';
 import { describeCloudError } from '../../ui/errorMessages/cloudMessages';
@@ -41,7 +41,7 @@ export function useCloudStore(): CloudStore {
   const existingStore = storesByServices.get(services);
   if (existingStore) return existingStore;
   const store: CloudStore = new CloudStore(
-    { ...services, confirmDuplicate, confirmSignatureRemoval },
+    { ...services, ...EXPORT_PROMPTS, confirmDuplicate },
     {
       onSettled: (transfer) => announceTransfer(transfer, store),
       onSaveError: (error) => showError(error, 'Couldn’t save the list of transfers'),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Document } from '../../domain/entities';
-import { ActionBar, ActionButton, showError, type IconName } from '../../ui';
+import { ActionBar, ActionButton, showError, spacing, Text, type IconName } from '../../ui';
 import { useServices } from '../../services/AppServices';
 import { promptForDeletion, promptForRename } from './entryPrompts';
 import { createFavouriteAction } from './favouriteAction';
@@ -10,7 +11,7 @@ export type LibrarySheet =
   | { readonly type: 'info'; readonly entry: LibraryEntry }
   | { readonly type: 'move' | 'copy'; readonly entries: readonly LibraryEntry[] }
   | { readonly type: 'merge'; readonly documents: readonly [Document, Document] }
-  | { readonly type: 'share'; readonly document: Document };
+  | { readonly type: 'share'; readonly documents: readonly Document[] };
 
 interface EntryAction {
   readonly label: string;
@@ -43,6 +44,8 @@ export function EntryActionBar({
   const documents = entries.filter((entry) => entry.type === 'document');
   const pdfs = documents.filter(({ kind }) => kind === 'pdf');
   const hasEntries = entries.length > 0;
+  const canShare = hasEntries && documents.length === entries.length;
+  const canMerge = entries.length === 2 && pdfs.length === 2;
   const awaitPrompt = (prompt: Promise<boolean>): void => {
     prompt.then((isConfirmed) => isConfirmed && onComplete(), showError);
   };
@@ -52,8 +55,8 @@ export function EntryActionBar({
     {
       label: 'Share',
       icon: 'share',
-      isAvailable: entries.length === 1 && documents.length === 1,
-      onPress: () => onOpenSheet({ type: 'share', document: documents[0] }),
+      isAvailable: canShare,
+      onPress: () => onOpenSheet({ type: 'share', documents }),
     },
     {
       label: 'Copy',
@@ -76,7 +79,7 @@ export function EntryActionBar({
     {
       label: 'Merge',
       icon: 'merge',
-      isAvailable: entries.length === 2 && pdfs.length === 2,
+      isAvailable: canMerge,
       onPress: () => onOpenSheet({ type: 'merge', documents: [pdfs[0], pdfs[1]] }),
     },
     {
@@ -88,12 +91,23 @@ export function EntryActionBar({
     },
   ];
   return (
-    <ActionBar>
-      {actions
-        .filter(({ isAvailable }) => isAvailable || !hidesUnavailable)
-        .map(({ isAvailable, ...action }) => (
-          <ActionButton key={action.label} {...action} isDisabled={!isAvailable} />
-        ))}
-    </ActionBar>
+    <>
+      {!canMerge && entries.length > 1 && (
+        <Text variant="caption" color="textMuted" isCentered style={styles.hint}>
+          {`Merge takes exactly two PDFs.${canShare ? ' To join these, choose Share, then One PDF.' : ''}`}
+        </Text>
+      )}
+      <ActionBar>
+        {actions
+          .filter(({ isAvailable }) => isAvailable || !hidesUnavailable)
+          .map(({ isAvailable, ...action }) => (
+            <ActionButton key={action.label} {...action} isDisabled={!isAvailable} />
+          ))}
+      </ActionBar>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+});

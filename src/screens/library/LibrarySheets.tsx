@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { MergeSheet } from './MergeSheet';
+import { openDocument } from '../../features/routing/documentRoutes';
 import { ShareSheet } from '../../features/share/ShareSheet';
 import { EntryActionBar, type LibrarySheet } from './EntryActionBar';
 import { FolderPicker } from './FolderPicker';
@@ -56,6 +57,12 @@ export const LibrarySheets = observer(function LibrarySheets({
         <MergeSheet documents={sheet.documents} onClose={closeSheet} onMerged={finishAction} />
       );
     case 'share':
-      return <ShareSheet document={sheet.document} isVisible onClose={finishAction} />;
+      return (
+        <ShareSheet
+          documents={sheet.documents}
+          onClose={finishAction}
+          onOpenDocument={openDocument}
+        />
+      );
   }
 });

@@ -1,11 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { rotateSelection } from '../../domain/pages/pageDraft';
-import { ActionBar, ActionButton, Menu, showError, useAnchorRef } from '../../ui';
+import type { Document } from '../../domain/entities';
+import { LibraryDocumentPicker } from '../../features/libraryEntries/LibraryDocumentPicker';
+import { ActionBar, ActionButton, Menu, Sheet, showError, showToast, useAnchorRef } from '../../ui';
 import { useServices } from '../../services/AppServices';
 import {
   deleteSelectedPages,
   extractSelectedPages,
+  findInsertionProblem,
+  insertDocumentPages,
   moveSelectionToPosition,
 } from './organiserCommands';
 import type { OrganiserStore } from './state/OrganiserStore';
@@ -24,9 +28,16 @@ export const OrganiserToolbar = observer(function OrganiserToolbar({
 }: {
   readonly store: OrganiserStore;
 }): ReactNode {
-  const { storage } = useServices();
+  const services = useServices();
   const insertButtonRef = useAnchorRef();
   const [isPaperMenuVisible, setIsPaperMenuVisible] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const handlePick = (document: Document): void => {
+    const problem = findInsertionProblem(store, document);
+    if (problem) return showToast(problem);
+    setIsPickerVisible(false);
+    void insertDocumentPages(store, services, document.id);
+  };
   const isDisabled = store.draft.selectedKeys.size === 0 || store.isWriting;
   return (
     <ActionBar>
@@ -53,7 +64,7 @@ export const OrganiserToolbar = observer(function OrganiserToolbar({
         icon="extract"
         label="Extract"
         isDisabled={isDisabled}
-        onPress={() => void extractSelectedPages(store, storage)}
+        onPress={() => void extractSelectedPages(store, services.storage)}
       />
       <ActionButton
         icon="trash"
@@ -67,14 +78,34 @@ export const OrganiserToolbar = observer(function OrganiserToolbar({
         onClose={() => setIsPaperMenuVisible(false)}
         title={store.draft.selectedKeys.size > 0 ? 'Insert after selection' : 'Insert at the end'}
         anchorRef={insertButtonRef}
-        items={PAPER_OPTIONS.map(({ ruling, ...item }) => ({
-          ...item,
-          onPress: () =>
-            void store
-              .insertPaper(ruling)
-              .catch((error) => showError(error, 'Couldn’t insert the page')),
-        }))}
+        items={[
+          {
+            label: 'From another document',
+            icon: 'import',
+            onPress: () => setIsPickerVisible(true),
+          },
+          ...PAPER_OPTIONS.map(({ ruling, ...item }) => ({
+            ...item,
+            onPress: () =>
+              void store
+                .insertPaper(ruling)
+                .catch((error) => showError(error, 'Couldn’t insert the page')),
+          })),
+        ]}
       />
+      <Sheet
+        isVisible={isPickerVisible}
+        layout="fill"
+        title="Insert pages from"
+        onClose={() => setIsPickerVisible(false)}
+      >
+        <LibraryDocumentPicker
+          itemTestID="insert-item"
+          emptyTitle="No documents here"
+          initialFolderId={store.document.folderId}
+          onPick={handlePick}
+        />
+      </Sheet>
     </ActionBar>
   );
 });

@@ -1,4 +1,5 @@
 /** The organiser's actions that involve a dialog or a message. */
+import type { Document } from '../../domain/entities';
 import {
   canDeleteSelection,
   deleteSelection,
@@ -7,7 +8,7 @@ import {
   movePages,
   selectPages,
 } from '../../domain/pages/pageDraft';
-import { parsePageNumber, parsePageRanges } from '../../domain/pages/pageRanges';
+import { formatPageRanges, parsePageNumber, parsePageRanges } from '../../domain/pages/pageRanges';
 import type { Storage } from '../../storage/api/Storage';
 import {
   formatCount,
@@ -18,7 +19,12 @@ import {
   showTextDialog,
   showToast,
 } from '../../ui';
-import type { OrganiserStore } from './state/OrganiserStore';
+import {
+  openPageSource,
+  type OrganiserStore,
+  type PageSource,
+  type StoreServices,
+} from './state/OrganiserStore';
 
 async function promptForPageIndex(
   store: OrganiserStore,
@@ -52,22 +58,72 @@ export async function promptForScrollTarget(store: OrganiserStore): Promise<void
   if (index !== null) store.scrollToPage(index);
 }
 
-export async function selectPageRanges(store: OrganiserStore): Promise<void> {
-  const pageCount = store.draft.pages.length;
+async function promptForPageIndexes(
+  pageCount: number,
+  options: { title: string; message?: string; initialValue?: string; confirmLabel: string },
+): Promise<number[] | null> {
   const text = await showTextDialog({
-    title: 'Select by number',
+    ...options,
     label: 'Pages',
     placeholder: '1-3, 7',
-    confirmLabel: 'Select',
     onSubmit: (value) =>
       parsePageRanges(value, pageCount)
         ? null
         : `Enter pages from 1 to ${pageCount}, such as 1-3, 7.`,
   });
-  const indexes = parsePageRanges(text ?? '', pageCount);
+  return parsePageRanges(text ?? '', pageCount);
+}
+
+export async function selectPageRanges(store: OrganiserStore): Promise<void> {
+  const indexes = await promptForPageIndexes(store.draft.pages.length, {
+    title: 'Select by number',
+    confirmLabel: 'Select',
+  });
   if (!indexes) return;
   store.updateDraft((draft) => selectPages(draft, indexes));
   store.scrollToPage(indexes[0]);
+}
+
+/** Asks only if there is a choice of pages, or a password that they lose. */
+async function promptForInsertedPages(
+  target: Document,
+  { document, pages }: PageSource,
+): Promise<number[] | null> {
+  if (pages.length === 1 && !document.encrypted) return [0];
+  const warning = target.encrypted
+    ? `Its pages will open with the password of “${target.name}” instead of their own.`
+    : `It has a password, and “${target.name}” has none. Anyone who gets that document can read the pages that you insert.`;
+  return promptForPageIndexes(pages.length, {
+    title: `Insert from “${document.name}”`,
+    message: document.encrypted ? warning : undefined,
+    initialValue: formatPageRanges([...pages.keys()]),
+    confirmLabel: 'Insert',
+  });
+}
+
+/** Returns why the organised document cannot take pages of `document`, or null if it can. */
+export function findInsertionProblem(store: OrganiserStore, document: Document): string | null {
+  if (document.id === store.document.id)
+    return 'These pages are already here. Choose another document.';
+  return store.document.kind === 'notebook' && document.kind === 'pdf'
+    ? 'A notebook takes pages of other notebooks only. Insert its pages into the PDF instead.'
+    : null;
+}
+
+export async function insertDocumentPages(
+  store: OrganiserStore,
+  services: StoreServices,
+  documentId: string,
+): Promise<void> {
+  let source: PageSource | null = null;
+  try {
+    source = await openPageSource(services, documentId);
+    const pageIndexes = source && (await promptForInsertedPages(store.document, source));
+    if (source && pageIndexes) return store.insertSourcePages(source, pageIndexes);
+  } catch (error) {
+    showError(error, 'Couldn’t insert the pages');
+  }
+  source?.release();
 }
 
 export function deleteSelectedPages(store: OrganiserStore): void {

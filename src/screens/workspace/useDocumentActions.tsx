@@ -64,10 +64,10 @@ export function useDocumentActions({ editor }: ReaderContext): EditorFeature {
   return {
     barActions: isTablet && <BarButton {...shareItem} />,
     menuItems: menuItems.map((item) => ({ ...item, group: MORE_GROUPS.document })),
-    footer: (
+    footer: isShareSheetVisible && (
       <ShareSheet
-        document={document}
-        isVisible={isShareSheetVisible}
+        documents={[document]}
+        onOpenDocument={openDocument}
         onClose={() => setIsShareSheetVisible(false)}
       />
     ),

@@ -74,7 +74,7 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     useNightMode(),
     useZoomWindowFeature(editor),
     links,
-    useFormFeature(reader, signatures.openSheet),
+    useFormFeature(reader, signatures.openSheet, target?.fieldName),
     search,
   ];
   // Slots are keyed by index, which must not shift when a feature's `appliesTo` changes.

@@ -1,7 +1,12 @@
 import type { Document, Page } from '../../domain/entities';
 import { createId } from '../../domain/id';
 import { normaliseRotation } from '../../domain/geometry/pageGeometry';
-import { listFilePages, type PagePlan, type PlannedPage } from '../../domain/pages/pagePlan';
+import {
+  isInsertionPlan,
+  listFilePages,
+  type PagePlan,
+  type PlannedPage,
+} from '../../domain/pages/pagePlan';
 import type { RedactedPageContent } from '../api/pages';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
@@ -40,7 +45,6 @@ async function readSources(session: Session, plan: PagePlan): Promise<Source[]> 
   return sources;
 }
 
-/** A page of a source keeps its ID. */
 function resolvePage(planned: PlannedPage, sources: readonly Source[]): Page {
   if (planned.type === 'paper') {
     const { geometry, paperStyle } = planned;
@@ -63,12 +67,38 @@ function convertToPdfPage(page: Page, pdfPageIndex: number, isEncrypted: boolean
   return { ...page, geometry, paperStyle: null, pdfPageIndex };
 }
 
+/** A page of the result, and the ID of the page whose content it gets, if that is another one. */
+interface ResultPage {
+  readonly page: Page;
+  readonly origin: { readonly sourceIndex: number; readonly pageId: string } | null;
+}
+
+/** One document can be several of `sources`, so each is copied separately. */
+async function copySourceContent(
+  transaction: Transaction,
+  sources: readonly Source[],
+  resultPages: readonly ResultPage[],
+  documentId: string,
+  redactedPages: readonly RedactedPageContent[],
+): Promise<void> {
+  for (const [sourceIndex, { document, isComplete }] of sources.entries()) {
+    const pageIdPairs = resultPages.flatMap(({ page, origin }): IdPair[] =>
+      origin?.sourceIndex === sourceIndex ? [[origin.pageId, page.id]] : [],
+    );
+    if (pageIdPairs.length === 0) continue;
+    await copyPageContent(transaction, pageIdPairs);
+    await redactCopiedPages(transaction, pageIdPairs, redactedPages);
+    const scope = isComplete ? 'all' : 'linked';
+    await copyClips(transaction, [[document.id, documentId]], pageIdPairs, scope);
+  }
+}
+
 async function replaceDocument(
   transaction: Transaction,
   { document, pages: oldPages, isComplete }: Source,
   pages: readonly Page[],
   fileId: string | null,
-): Promise<Document> {
+): Promise<void> {
   const now = Date.now();
   if (!isComplete) {
     await copyDocuments(transaction, [
@@ -81,35 +111,31 @@ async function replaceDocument(
   await transaction.runStatement(
     sql`UPDATE documents SET file_id = coalesce(${fileId}, file_id), modified_at = ${now} WHERE id = ${document.id}`,
   );
-  return recomputeTotals(transaction, document.id);
 }
 
-async function createFromSources(
-  transaction: Transaction,
+/** Only the pages of a replaced document keep their IDs. */
+function listResultPages(
+  plan: PagePlan,
   sources: readonly Source[],
-  pages: readonly Page[],
-  document: Document,
-  redactedPages: readonly RedactedPageContent[],
-): Promise<Document> {
-  const pageIds = createPageIds(pages.length);
-  const newPages = pages.map((page, pageIndex) => ({
-    page: { ...page, id: pageIds[pageIndex] },
-    pageIndex,
-  }));
-  await insertDocuments(transaction, [document]);
-  await upsertPages(transaction, document.id, newPages);
-  const pageIdPairs = pages.map((page, index): IdPair => [page.id, pageIds[index]]);
-  await copyPageContent(transaction, pageIdPairs);
-  await redactCopiedPages(transaction, pageIdPairs, redactedPages);
-  for (const source of sources) {
-    await copyClips(
-      transaction,
-      [[source.document.id, document.id]],
-      pageIdPairs,
-      source.isComplete ? 'all' : 'linked',
-    );
-  }
-  return recomputeTotals(transaction, document.id);
+  fileId: string | null,
+  isEncrypted: boolean,
+): ResultPage[] {
+  const filePages = listFilePages(
+    plan.pages,
+    sources.map((source) => source.pages),
+  );
+  const isReplacement = plan.target.type === 'replace';
+  const newIds = isReplacement && !isInsertionPlan(plan) ? [] : createPageIds(plan.pages.length);
+  let pdfPageCount = 0;
+  return plan.pages.map((planned, pageIndex) => {
+    const resolved = resolvePage(planned, sources);
+    const isInFile = fileId !== null && filePages[pageIndex] !== null;
+    const page = isInFile ? convertToPdfPage(resolved, pdfPageCount++, isEncrypted) : resolved;
+    if (planned.type === 'paper' || (isReplacement && planned.sourceIndex === 0))
+      return { page, origin: null };
+    const origin = { sourceIndex: planned.sourceIndex, pageId: page.id };
+    return { page: { ...page, id: newIds[pageIndex] }, origin };
+  });
 }
 
 export async function applyPagePlan(
@@ -119,24 +145,27 @@ export async function applyPagePlan(
   redactedPages: readonly RedactedPageContent[] = [],
 ): Promise<Document> {
   const sources = await readSources(transaction, plan);
-  const encrypted = sources.some((source) => source.document.encrypted);
-  const filePages = listFilePages(
-    plan.pages,
-    sources.map((source) => source.pages),
-  );
-  let pdfPageCount = 0;
-  const pages = plan.pages.map((planned, pageIndex) => {
-    const page = resolvePage(planned, sources);
-    const isInFile = fileId !== null && filePages[pageIndex] !== null;
-    return isInFile ? convertToPdfPage(page, pdfPageCount++, encrypted) : page;
-  });
-  const distinctPageCount = new Set(pages.map((page) => page.id)).size;
+  const protectingSources = isInsertionPlan(plan) ? sources.slice(0, 1) : sources;
+  const encrypted = protectingSources.some((source) => source.document.encrypted);
+  const resultPages = listResultPages(plan, sources, fileId, encrypted);
+  const pages = resultPages.map(({ page }) => page);
+  const distinctPageCount = new Set(
+    resultPages.map(({ page, origin }) => `${origin?.sourceIndex} ${origin?.pageId ?? page.id}`),
+  ).size;
   if (pages.length === 0 || distinctPageCount !== pages.length) {
     throw new RangeError(`plan.pages has ${pages.length} pages, ${distinctPageCount} distinct`);
   }
-  if (plan.target.type === 'replace')
-    return replaceDocument(transaction, sources[0], pages, fileId);
-  const { name, folderId } = plan.target;
-  const document = buildDocument({ name, folderId, fileId, encrypted });
-  return createFromSources(transaction, sources, pages, document, redactedPages);
+  let documentId = sources[0].document.id;
+  if (plan.target.type === 'replace') {
+    await replaceDocument(transaction, sources[0], pages, fileId);
+  } else {
+    const { name, folderId } = plan.target;
+    const document = buildDocument({ name, folderId, fileId, encrypted });
+    documentId = document.id;
+    await insertDocuments(transaction, [document]);
+    const pageRows = pages.map((page, pageIndex) => ({ page, pageIndex }));
+    await upsertPages(transaction, documentId, pageRows);
+  }
+  await copySourceContent(transaction, sources, resultPages, documentId, redactedPages);
+  return recomputeTotals(transaction, documentId);
 }

@@ -12,6 +12,7 @@ import BetweenHorizontalStart from 'lucide-react-native/icons/between-horizontal
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import BrushCleaning from 'lucide-react-native/icons/brush-cleaning';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -49,6 +50,7 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Funnel from 'lucide-react-native/icons/funnel';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Grip from 'lucide-react-native/icons/grip';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Hand from 'lucide-react-native/icons/hand';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Headphones from 'lucide-react-native/icons/headphones';
@@ -65,6 +67,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListIndentDecrease from 'lucide-react-native/icons/list-indent-decrease';
 import ListIndentIncrease from 'lucide-react-native/icons/list-indent-increase';
 import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
@@ -98,6 +101,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
+import Shrink from 'lucide-react-native/icons/shrink';
 import Signature from 'lucide-react-native/icons/signature';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Square from 'lucide-react-native/icons/square';
@@ -138,6 +142,7 @@ export const icons = {
   chevronLeft: ChevronLeft,
   chevronRight: ChevronRight,
   chevronUp: ChevronUp,
+  clean: BrushCleaning,
   clock: Clock,
   close: X,
   cloud: Cloud,
@@ -150,6 +155,7 @@ export const icons = {
   disconnect: LogOut,
   dots: Grip,
   download: Download,
+  dragHandle: GripVertical,
   duplicate: CopyPlus,
   edit: Pencil,
   eraser: Eraser,
@@ -213,6 +219,7 @@ export const icons = {
   selectAll: ListChecks,
   settings: Settings,
   share: Share,
+  shrink: Shrink,
   sidePanel: PanelLeft,
   signature: Signature,
   sliders: SlidersHorizontal,
@@ -235,6 +242,7 @@ export const icons = {
   twoPages: BookOpen,
   underline: Underline,
   undo: Undo2,
+  unlock: LockOpen,
   unresolved: MessageCircleQuestionMark,
   upload: Upload,
   user: User,

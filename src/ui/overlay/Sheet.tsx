@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
@@ -25,6 +25,8 @@ interface SheetProps {
   readonly layout?: 'fit' | 'fill';
   /** Stays visible below the scrolling content. */
   readonly footer?: ReactNode;
+  /** Receives the scroll view of the `fit` layout. */
+  readonly scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   readonly children: ReactNode;
 }
 
@@ -39,6 +41,7 @@ export function Sheet({
   tabletWidth = anchorRef ? 340 : 460,
   layout = 'fit',
   footer,
+  scrollRef,
   children,
 }: SheetProps): ReactNode {
   const isTablet = useIsTablet();
@@ -62,6 +65,7 @@ export function Sheet({
         <View style={styles.fill}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollRef}
           // Lets a keyboard scroll content that has no control of its own.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"

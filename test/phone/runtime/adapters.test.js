@@ -4,6 +4,7 @@ import { addEventListener, getInitialURL, getLinkingURL } from 'expo-linking';
 import { composeAsync } from 'expo-mail-composer';
 import { printAsync } from 'expo-print';
 import { clearSharedPayloads, getSharedPayloads, shareAsync } from 'expo-sharing';
+import { multiShareModule } from '../../../src/platform/expo/multiShareModule';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { AppState, Linking, Platform } from 'react-native';
 import { createId } from '../../../src/domain/id';
@@ -57,7 +58,10 @@ function createDevice() {
     },
     sendFileToApp: (file) => sendUrl(createSystemUrl(file)),
     takeOutgoingFile() {
-      const uri = shareAsync.mock.lastCall?.[0] ?? composeAsync.mock.lastCall[0].attachments[0];
+      const sharedPath = multiShareModule.shareFiles.mock.lastCall?.[0][0];
+      const uri = sharedPath
+        ? `file://${sharedPath.split('/').map(encodeURIComponent).join('/')}`
+        : (shareAsync.mock.lastCall?.[0] ?? composeAsync.mock.lastCall[0].attachments[0]);
       return importText(services.fileSystem, { uri, name: new File(uri).name, release() {} });
     },
     async readPrintedText() {

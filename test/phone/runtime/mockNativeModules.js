@@ -19,6 +19,9 @@ jest.mock('../../../src/platform/expo/deviceInputModule', () => ({
   },
 }));
 jest.mock('expo-crypto', () => require('../../fakes/expoCrypto'));
+jest.mock('../../../src/platform/expo/multiShareModule', () => ({
+  multiShareModule: { shareFiles: jest.fn() },
+}));
 jest.mock('expo-sharing', () => ({
   shareAsync: jest.fn(),
   getSharedPayloads: jest.fn(),

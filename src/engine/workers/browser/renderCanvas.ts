@@ -2,16 +2,21 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import type { Size } from '../../../domain/geometry/geometry';
 import type { EncodedImage } from '../../rpc/types';
 
+export function createCanvasContext({ width, height }: Size): OffscreenCanvasRenderingContext2D {
+  // `willReadFrequently` keeps the canvas in main memory, which avoids a GPU round trip.
+  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error(`getContext failed for a canvas of ${width} x ${height} px`);
+  return context;
+}
+
 /** Runs `draw` on a transparent canvas, and encodes the result; by default as PNG. */
 export async function renderCanvas(
-  { width, height }: Size,
+  sizePx: Size,
   draw: (context: OffscreenCanvasRenderingContext2D) => void,
   encodeOptions?: ImageEncodeOptions,
 ): Promise<EncodedImage> {
-  const canvas = new OffscreenCanvas(width, height);
-  // `willReadFrequently` keeps the canvas in main memory, which avoids a GPU round trip.
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error(`getContext failed for a canvas of ${width} x ${height} px`);
+  const context = createCanvasContext(sizePx);
+  const { canvas } = context;
   draw(context);
   const blob = await canvas.convertToBlob(encodeOptions);
   // WebKit counts a canvas against a fixed memory limit until it is collected or emptied.

@@ -6,6 +6,7 @@ import { PdfError, type PdfSource } from '../../rpc/types';
 import type { RedactionJob, WriteJob, WriteResult } from '../../rpc/writeJob';
 import type {
   FileCallbacks,
+  FileInspection,
   OutputCallbacks,
   PageComparison,
   PageReference,
@@ -17,8 +18,9 @@ import { PageLoader } from '../reader/PageLoader';
 import { writeRedacted } from '../redaction/writeRedacted';
 import type { ServiceCaller } from '../serveMethods';
 import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
+import { findImagePageIndex, inspectFile } from '../writer/copy/inspectFile';
 import { describeForm } from '../writer/forms/readForm';
-import { runWithSourceFiles } from '../writer/objects/sourceFile';
+import { runWithSourceFiles, type SourceFile } from '../writer/objects/sourceFile';
 import { runWriteJob } from './runWriteJob';
 import type { WriteContext, WriteOutput } from '../writer/writeContext';
 import { comparePage, COMPLETE_DEPTH, type LoaderPage } from './comparePage';
@@ -85,9 +87,15 @@ export class WritingService implements WritingMethods {
   }
 
   readFormFields(source: PdfSource, app: FileCallbacks): Promise<Form> {
-    return runWithSourceFiles([source], this.createContext(app), async ([file]) =>
-      describeForm(file),
-    );
+    return this.readSourceFile(source, app, describeForm);
+  }
+
+  inspectFile(source: PdfSource, app: FileCallbacks): Promise<FileInspection> {
+    return this.readSourceFile(source, app, inspectFile);
+  }
+
+  findImagePage(source: PdfSource, app: FileCallbacks): Promise<number> {
+    return this.readSourceFile(source, app, findImagePageIndex);
   }
 
   async writePdf(job: WriteJob | RedactionJob, app: OutputCallbacks): Promise<WriteResult> {
@@ -150,6 +158,14 @@ export class WritingService implements WritingMethods {
     await verifyOutput(sources, job, output, context.openFile);
     await app.startOutput(null);
     return output;
+  }
+
+  private readSourceFile<Result>(
+    source: PdfSource,
+    app: FileCallbacks,
+    readFile: (file: SourceFile) => Result,
+  ): Promise<Result> {
+    return runWithSourceFiles([source], this.createContext(app), async ([file]) => readFile(file));
   }
 
   private createContext(

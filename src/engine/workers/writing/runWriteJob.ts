@@ -1,4 +1,5 @@
 import type { WriteJob } from '../../rpc/writeJob';
+import { writeCopy } from '../writer/copy/writeCopy';
 import { FileEditor } from '../writer/editing/FileEditor';
 import { writeAnnotated } from '../writer/export/writeAnnotated';
 import { writeNotebook } from '../writer/export/writeNotebook';
@@ -18,6 +19,8 @@ export function runWriteJob(job: WriteJob, context: WriteContext): Promise<Write
       return runWithSourceFiles([job.source], context, ([file]) =>
         new FileEditor(file).saveFile(job.source.path, { shouldDecrypt: true }),
       );
+    case 'copy':
+      return writeCopy(job, context);
     case 'pagePlan':
       return writePagePlan(job, context);
   }

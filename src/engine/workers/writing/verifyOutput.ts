@@ -6,6 +6,7 @@ import { toByteSource } from '../pdfium/ByteSource';
 import type { Pdfium } from '../pdfium/Pdfium';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';
 import { PageLoader } from '../reader/PageLoader';
+import { listCopiedPages } from '../writer/copy/writeCopy';
 import type { WriteOutput } from '../writer/writeContext';
 import { comparePage, failVerification, SAMPLED_DEPTH } from './comparePage';
 import type { SourceLoaders } from './SourceLoaders';
@@ -38,6 +39,16 @@ async function listPageOrigins(
           }
         : undefined,
     );
+  }
+  if (job.type === 'copy') {
+    const sources = job.parts.map(({ source }) => source);
+    const loaders = await Promise.all(sources.map(openSource));
+    const pageCounts = loaders.map(({ file }) => file.pageCount);
+    return listCopiedPages(job, pageCounts).map(({ sourceIndex, pageIndex }) => ({
+      source: sources[sourceIndex],
+      pageIndex,
+      isFirstSource: sourceIndex === 0,
+    }));
   }
   const { source } = job;
   const { pageCount } = (await openSource(source)).file;
@@ -140,12 +151,14 @@ export async function verifyOutput(
   try {
     checkDocument(loader.file, output.expected);
     const origins = await listPageOrigins(job, openSource);
+    const changesImages = job.type === 'copy' && (job.maxSizeBytes || job.shouldRemoveMetadata);
+    const depth = changesImages ? { ...SAMPLED_DEPTH, maxImageCount: 0 } : SAMPLED_DEPTH;
     for (const pageIndex of await selectPageIndexes(loader, output, origins, openSource)) {
       const origin = origins[pageIndex];
       const expected = origin
         ? { loader: await openSource(origin.source), pageIndex: origin.pageIndex }
         : null;
-      comparePage({ loader, pageIndex }, expected, SAMPLED_DEPTH);
+      comparePage({ loader, pageIndex }, expected, depth);
     }
   } finally {
     loader.close();

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import { readDocument } from '../../../documents/DocumentSession';
-import { requirePdfSession } from '../../../documents/export/exportDocument';
+import { requirePdfSession } from '../../../documents/export/exportServices';
 import type { PdfSession } from '../../../documents/PdfSessions';
 import type { FinishedClip } from '../../../documents/recording/ClipTimeline';
 import type { RedactionServices } from '../../../documents/redaction/createRedactedCopy';

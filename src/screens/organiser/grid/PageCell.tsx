@@ -48,10 +48,12 @@ export function PageCard({ store, layout, page, caption, isSelected }: PageCardP
   );
 }
 
-function describePage({ content }: DraftPage, index: number): string {
+function describePage({ sources }: OrganiserStore, { content }: DraftPage, index: number): string {
   const name = `Page ${index + 1}`;
   if (content.type === 'paper') return `${name}, new ${content.paperStyle} page`;
-  const origin = content.pageIndex === index ? '' : `, was page ${content.pageIndex + 1}`;
+  const { sourceIndex, pageIndex } = content;
+  const otherName = sourceIndex > 0 ? ` of ${sources[sourceIndex].document.name}` : '';
+  const origin = pageIndex === index && !otherName ? '' : `, was page ${pageIndex + 1}${otherName}`;
   return `${name}${origin}${content.addedRotation ? `, rotated ${content.addedRotation}°` : ''}`;
 }
 
@@ -82,7 +84,7 @@ export const PageCell = memo(function PageCell(props: PageCellProps): ReactNode 
       <Touchable
         testID={`page-thumbnail-${index}`}
         role="checkbox"
-        aria-label={describePage(page, index)}
+        aria-label={describePage(cardProps.store, page, index)}
         aria-checked={isSelected}
         style={[styles.button, isDragged && styles.dropTarget]}
         onPressIn={onPressIn}

@@ -17,10 +17,11 @@ export const PagePreview = memo(function PagePreview({
 }: PagePreviewProps): ReactNode {
   if (page.type === 'paper')
     return <PaperThumbnail paperStyle={page.paperStyle} geometry={page.geometry} style={frame} />;
+  const { document, pages } = store.sources[page.sourceIndex];
   return (
     <PageThumbnail
-      document={store.document}
-      page={store.sourcePages[page.pageIndex]}
+      document={document}
+      page={pages[page.pageIndex]}
       rotation={page.addedRotation}
       style={frame}
     />

@@ -2,11 +2,16 @@ import { action, makeObservable, observableRef, runInAction } from 'mobx';
 import type { DocumentRegistry } from '../../../documents/DocumentRegistry';
 import type { Document, Page, PaperRuling } from '../../../domain/entities';
 import { assertPageCount } from '../../../domain/limits';
-import { buildExtractPlan, buildReplacePlan } from '../../../domain/pages/buildPlans';
+import {
+  addPlanSources,
+  buildExtractPlan,
+  buildReplacePlan,
+} from '../../../domain/pages/buildPlans';
 import {
   createDraft,
   getInsertionIndex,
   hasDeletedPages,
+  insertPages,
   insertPaper,
   listPlannedPages,
   listSelectedIndexes,
@@ -20,16 +25,54 @@ import {
 } from '../../../domain/geometry/pageGeometry';
 import { createPaperStyle, parsePaperStyle } from '../../../domain/paper';
 import type { TaskOptions } from '../../../domain/task';
+import type { PdfSource } from '../../../engine/rpc/types';
 import { UserFacingError } from '../../../ui/errorMessages/describeError';
 import type { PdfSession } from '../../../documents/PdfSessions';
 import { executePagePlan } from '../../../documents/pagePlans/executePagePlan';
 import type { OrganiserServices } from '../../../documents/pagePlans/mergeDocuments';
 
-interface StoreServices extends OrganiserServices {
+export interface StoreServices extends OrganiserServices {
   readonly documents: Pick<DocumentRegistry, 'runPageEdit' | 'holdRemoteChanges'>;
 }
 
+/** A document whose pages the draft can hold. */
+export interface PageSource {
+  readonly document: Document;
+  /** The stored pages, which a planned page's `pageIndex` refers to. */
+  readonly pages: readonly Page[];
+  /** Null for a notebook. */
+  readonly session: PdfSession | null;
+  /** Until then, sync leaves the document as it is. */
+  release(): void;
+}
+
+/** Resolves to null if the user declines to enter the password. */
+export async function openPageSource(
+  { storage, pdfSessions, documents }: StoreServices,
+  documentId: string,
+): Promise<PageSource | null> {
+  const document = await storage.library.getDocument(documentId);
+  if (!document) throw new UserFacingError('This document is no longer in your library.');
+  const session = document.kind === 'pdf' ? await pdfSessions.openSession(document) : null;
+  if (document.kind === 'pdf' && !session) return null;
+  const releaseHold = documents.holdRemoteChanges(documentId);
+  const release = (): void => {
+    releaseHold();
+    session?.release();
+  };
+  try {
+    return { document, session, release, pages: await storage.pages.listPages(documentId) };
+  } catch (error) {
+    release();
+    throw error;
+  }
+}
+
 export class OrganiserStore {
+  readonly document: Document;
+  readonly session: PdfSession | null;
+  /** The organised document, then one entry per insertion. Entries never change. */
+  readonly sources: PageSource[];
   draft: PageDraft;
   /** True while a plan is being written, during which the draft must not change. */
   isWriting = false;
@@ -38,15 +81,14 @@ export class OrganiserStore {
 
   private constructor(
     private readonly services: StoreServices,
-    readonly document: Document,
-    /** The stored pages, which a planned page's `pageIndex` refers to. */
-    readonly sourcePages: readonly Page[],
-    /** Null for a notebook. */
-    readonly session: PdfSession | null,
-    private readonly releaseHold: () => void,
+    source: PageSource,
   ) {
-    this.draft = createDraft(sourcePages.length);
-    const readingIndex = sourcePages.findIndex(({ id }) => id === document.readingPosition?.pageId);
+    const { document, pages, session } = source;
+    this.document = document;
+    this.session = session;
+    this.sources = [source];
+    this.draft = createDraft(pages.length);
+    const readingIndex = pages.findIndex(({ id }) => id === document.readingPosition?.pageId);
     this.scrollTarget = { index: Math.max(0, readingIndex) };
     makeObservable(this, {
       draft: observableRef,
@@ -59,30 +101,18 @@ export class OrganiserStore {
 
   /** Resolves to null if the user declines to enter the password. */
   static async open(services: StoreServices, documentId: string): Promise<OrganiserStore | null> {
-    const document = await services.storage.library.getDocument(documentId);
-    if (!document) throw new UserFacingError('This document is no longer in your library.');
-    const session =
-      document.kind === 'pdf' ? await services.pdfSessions.openSession(document) : null;
-    if (document.kind === 'pdf' && !session) return null;
-    const releaseHold = services.documents.holdRemoteChanges(documentId);
-    try {
-      const pages = await services.storage.pages.listPages(documentId);
-      return new OrganiserStore(services, document, pages, session, releaseHold);
-    } catch (error) {
-      releaseHold();
-      session?.release();
-      throw error;
-    }
+    const source = await openPageSource(services, documentId);
+    return source && new OrganiserStore(services, source);
   }
 
   /** The session, if saving the draft writes a new file. */
   get rewrittenPdf(): PdfSession | null {
-    return isFileChanged(listPlannedPages(this.draft), this.sourcePages) ? this.session : null;
+    const pagesBySource = this.sources.map(({ pages }) => pages);
+    return isFileChanged(listPlannedPages(this.draft), pagesBySource) ? this.session : null;
   }
 
   dispose(): void {
-    this.releaseHold();
-    this.session?.release();
+    for (const source of this.sources) source.release();
   }
 
   updateDraft(applyEdit: (draft: PageDraft) => PageDraft): void {
@@ -100,12 +130,29 @@ export class OrganiserStore {
     const { width, height } = getDisplayedSize(await this.getGeometry(previousPage.content));
     const geometry: PageGeometry = { widthPt: width, heightPt: height, rotation: 0 };
     const { content } = previousPage;
-    const previous = content.type === 'paper' ? content : this.sourcePages[content.pageIndex];
+    const previous =
+      content.type === 'paper'
+        ? content
+        : this.sources[content.sourceIndex].pages[content.pageIndex];
     // A page of a PDF's file has no paper style, so dark paper there would hide dark ink.
     const { color } = parsePaperStyle((!this.session && previous.paperStyle) || 'blank');
     const paperStyle = createPaperStyle(ruling, color);
     this.scrollToPage(getInsertionIndex(this.draft));
     this.updateDraft((draft) => insertPaper(draft, paperStyle, geometry));
+  }
+
+  /** Takes over `source`, unless it throws. */
+  insertSourcePages(source: PageSource, pageIndexes: readonly number[]): void {
+    assertPageCount(this.draft.pages.length + pageIndexes.length);
+    const sourceIndex = this.sources.push(source) - 1;
+    const pages = pageIndexes.map((pageIndex): PlannedPage => ({
+      type: 'source',
+      sourceIndex,
+      pageIndex,
+      addedRotation: 0,
+    }));
+    this.scrollToPage(getInsertionIndex(this.draft));
+    this.updateDraft((draft) => insertPages(draft, pages));
   }
 
   /** Copies the selected pages, as they are in the draft, to a new document. */
@@ -124,9 +171,13 @@ export class OrganiserStore {
     return this.executePlan({ ...plan, shouldRemoveAttachments }, options);
   }
 
-  private async executePlan(plan: PagePlan, options?: TaskOptions): Promise<Document> {
+  private async executePlan(ownPlan: PagePlan, options?: TaskOptions): Promise<Document> {
+    const otherDocumentIds = this.sources.slice(1).map(({ document }) => document.id);
+    const plan = addPlanSources(ownPlan, otherDocumentIds);
     const session = plan.target.type === 'create' ? this.session : this.rewrittenPdf;
-    const sources = session ? [session.source] : [];
+    const getFile = (documentId: string): PdfSource | null =>
+      this.sources.find(({ document }) => document.id === documentId)?.session?.source ?? null;
+    const sources = session ? plan.sourceDocumentIds.map(getFile) : [];
     runInAction(() => (this.isWriting = true));
     try {
       const writePlan = (): Promise<Document> =>
@@ -140,10 +191,11 @@ export class OrganiserStore {
 
   private async getGeometry(page: PlannedPage): Promise<PageGeometry> {
     if (page.type === 'paper') return page.geometry;
-    const { pageIndex, addedRotation } = page;
-    const { geometry: storedGeometry, pdfPageIndex } = this.sourcePages[pageIndex];
+    const { sourceIndex, pageIndex, addedRotation } = page;
+    const { pages, session } = this.sources[sourceIndex];
+    const { geometry: storedGeometry, pdfPageIndex } = pages[pageIndex];
     const geometry =
-      storedGeometry ?? (await this.session?.pdf.getPageGeometries(pdfPageIndex!, 1))?.[0];
+      storedGeometry ?? (await session?.pdf.getPageGeometries(pdfPageIndex!, 1))?.[0];
     if (!geometry) throw new TypeError(`pageIndex ${pageIndex} has no geometry`);
     return { ...geometry, rotation: normaliseRotation(geometry.rotation + addedRotation) };
   }

@@ -2,7 +2,7 @@
  * PDF's low-level (COS) objects. A reference holds its target rather than an object number, so
  * objects of several files can be combined without renumbering.
  */
-import type { LazyBytes } from '../../bytes/LazyBytes';
+import { readAllBytes, type LazyBytes } from '../../bytes/LazyBytes';
 
 /** A number, a Boolean or a name with its slash, in PDF syntax. Numbers are never reformatted. */
 export type CosAtom = string;
@@ -115,11 +115,17 @@ export class CosStream extends CosDict {
   /** `readData` returns the decrypted, still encoded bytes. Nothing retains them. */
   constructor(
     dict: CosDict,
-    readonly readData: () => Uint8Array,
+    public readData: () => Uint8Array,
     /** Returns the same bytes without reading them yet. */
-    readonly openData: () => LazyBytes = readData,
+    public openData: () => LazyBytes = readData,
   ) {
     super(dict.entries);
+  }
+
+  /** `data` is encoded as the stream's entries say. */
+  replaceData(data: LazyBytes): void {
+    this.readData = () => readAllBytes(data);
+    this.openData = () => data;
   }
 }
 

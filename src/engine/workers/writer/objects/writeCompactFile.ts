@@ -10,7 +10,7 @@ interface CompactFileOptions {
   readonly info: CosDict | null;
   readonly version: number;
   /** The encrypted file whose passwords and permissions the output takes, if any. */
-  readonly protectedSource: SourceFile | null;
+  readonly protectedSource: Pick<SourceFile, 'reader'> | null;
   /** Receives the number of bytes written so far. */
   readonly onProgress?: (sizeBytes: number) => void;
 }

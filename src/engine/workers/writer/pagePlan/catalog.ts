@@ -4,7 +4,7 @@ import { buildNameTree, readNameTree } from '../objects/trees';
 import { DestinationTable } from './destinations';
 import { buildForm } from './form';
 import { buildOptionalContent } from './optionalContent';
-import { buildOutline, pruneOutline, readOutline } from './outline';
+import { buildOutline, nestOutline, pruneOutline, readOutline } from './outline';
 import { buildPageLabels } from './pageLabels';
 import type { PlanSource } from './planSource';
 import { reserveNames } from './renaming';
@@ -32,11 +32,13 @@ export function buildCatalog(
   sources: readonly PlanSource[],
   plannedPages: readonly PlannedPage[],
   pages: ReadonlySet<CosDict>,
+  outlineTitles?: readonly string[],
 ): CosDict {
   const destinations = new DestinationTable();
-  const outlines = sources.map((source) => {
+  const outlines = sources.map((source, sourceIndex) => {
     const outline = readOutline(source.catalog);
     const keptOutline = pruneOutline(outline, destinations.addSource(source, [...outline.keys()]));
+    if (outlineTitles) return nestOutline(keptOutline, outlineTitles[sourceIndex], source);
     return isReordered(source, pages) ? sortOutline(keptOutline, source, pages) : keptOutline;
   });
   const catalogs = sources.map((source) => source.catalog);

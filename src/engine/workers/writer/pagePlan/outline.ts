@@ -1,4 +1,6 @@
-import { createDict, type CosDict, type CosValue } from '../objects/model';
+import { encodeText } from '../objects/byteStrings';
+import { CosString, createDict, type CosDict, type CosValue } from '../objects/model';
+import type { PlanSource } from './planSource';
 
 /** Maps each item to its parent, or to null at the top level. It follows its parent and earlier siblings. */
 export type Outline = ReadonlyMap<CosDict, CosDict | null>;
@@ -33,6 +35,19 @@ export function pruneOutline(outline: Outline, danglingItems: ReadonlySet<CosDic
     keptParents.set(item, parent?.isRemoved ? (keptParents.get(parent) ?? null) : parent);
   }
   return new Map([...keptParents].filter(([item]) => !item.isRemoved));
+}
+
+/** Puts `outline` under a closed item that leads to the first kept page of `source`. */
+export function nestOutline(outline: Outline, title: string, source: PlanSource): Outline {
+  const [page] = source.keptPages;
+  const root = createDict({
+    Title: new CosString(encodeText(title)),
+    Dest: [page.toReference(), '/Fit'],
+  });
+  return new Map([
+    [root, null],
+    ...Array.from(outline, ([item, parent]) => [item, parent ?? root] as const),
+  ]);
 }
 
 /** Links the items of `outlines` under one root. Returns null when there are none. */

@@ -4,8 +4,8 @@ import type { Folder } from '../../domain/entities';
 import { ROOT_FOLDER_NAME } from '../../domain/library/names';
 import type { LibraryRepository } from '../../storage/api/library';
 import { Banner, Breadcrumb, EmptyState, ListRow, spacing, VirtualList } from '../../ui';
-import { EntryCover } from '../../features/libraryEntries/EntryCover';
-import { formatEntryDetails } from '../../features/libraryEntries/formatEntry';
+import { EntryCover } from './EntryCover';
+import { formatEntryDetails } from './formatEntry';
 import {
   createDocumentEntry,
   createFolderEntry,
@@ -19,10 +19,12 @@ const INITIAL_DOCUMENT_LIMIT = 100;
 
 interface LibraryDocumentPickerProps {
   readonly initialFolderId: string | null;
+  readonly itemTestID: string;
+  readonly emptyTitle: string;
   readonly onPick: (document: DocumentEntry) => void;
 }
 
-/** The most recently changed document comes first, because it is the likeliest upload. */
+/** The most recently changed document comes first, because it is the likeliest choice. */
 async function loadFolder(
   library: LibraryRepository,
   folderId: string | null,
@@ -39,6 +41,8 @@ async function loadFolder(
 
 export function LibraryDocumentPicker({
   initialFolderId,
+  itemTestID,
+  emptyTitle,
   onPick,
 }: LibraryDocumentPickerProps): ReactNode {
   const [folderId, setFolderId] = useState(initialFolderId);
@@ -50,7 +54,7 @@ export function LibraryDocumentPicker({
 
   const renderEntry = ({ item: entry }: { item: LibraryEntry }): ReactElement => (
     <ListRow
-      testID="upload-item"
+      testID={itemTestID}
       title={entry.name}
       subtitle={formatEntryDetails(entry).join(' · ')}
       leading={<EntryCover entry={entry} size={COVER_SIZE_DP} />}
@@ -70,7 +74,7 @@ export function LibraryDocumentPicker({
       {result?.entries.length === 0 ? (
         <EmptyState
           icon="folder"
-          title="Nothing to upload here"
+          title={emptyTitle}
           message="Create a notebook or import a PDF first."
         />
       ) : (

@@ -1,0 +1,71 @@
+import type { Document, Page } from '../../domain/entities';
+import { findEnteredValue, getLocationKey } from '../../domain/forms/findEnteredValue';
+import type { FileInspection } from '../../engine/rpc/writingMethods';
+import type { PdfSession } from '../PdfSessions';
+import type { ExportServices } from './exportServices';
+
+interface EmptyField {
+  readonly name: string;
+  readonly label: string;
+  readonly pageIndex: number;
+}
+
+/** Its page indexes are the document's. */
+export interface DocumentInspection extends FileInspection {
+  readonly isSigned: boolean;
+  /** The required form fields without a value, in tab order. */
+  readonly emptyFields: readonly EmptyField[];
+}
+
+async function listEmptyFields(
+  { storage }: ExportServices,
+  document: Document,
+  { pdf }: PdfSession,
+  filePages: readonly (Page & { index: number })[],
+): Promise<EmptyField[]> {
+  const [{ fields }, items] = await Promise.all([
+    pdf.readForm(),
+    storage.items.listDocumentItems(document.id, ['formValue']),
+  ]);
+  const values = new Map(items.map((item) => [getLocationKey(item.pageId, item.rect), item]));
+  return fields.flatMap((field) => {
+    const { name, label, widgets, isRequired, isReadOnly, scripts } = field;
+    if (!isRequired || isReadOnly || scripts.Calculate || widgets.length === 0) return [];
+    const value = findEnteredValue(field, values, (pageIndex) => filePages[pageIndex].id);
+    if ((value ?? field.fileValue).trim()) return [];
+    return { name, label, pageIndex: filePages[widgets[0].pageIndex].index };
+  });
+}
+
+/** Finds what a sender of the PDF may have overlooked, apart from hidden words. */
+export async function inspectDocument(
+  services: ExportServices,
+  document: Document,
+  session: PdfSession,
+  signal?: AbortSignal,
+): Promise<DocumentInspection> {
+  const { storage, pdfEngine } = services;
+  const [pages, { hasForm, signatureCount }, file] = await Promise.all([
+    storage.pages.listPages(document.id),
+    session.pdf.getFormInfo(),
+    pdfEngine.serveFiles((callbacks) =>
+      pdfEngine.callService('writing', 'inspectFile', session.source, {
+        signal,
+        callbacks,
+        priority: 'index',
+      }),
+    ),
+  ]);
+  const filePages = pages
+    .map((page, index) => ({ ...page, index }))
+    .filter(({ paperStyle }) => paperStyle === null);
+  return {
+    isSigned: signatureCount > 0,
+    attachments: file.attachments.map(({ name, pageIndex }) => ({
+      name,
+      pageIndex: pageIndex === null ? null : filePages[pageIndex].index,
+    })),
+    commentPageIndexes: file.commentPageIndexes.map((pageIndex) => filePages[pageIndex].index),
+    emptyFields: hasForm ? await listEmptyFields(services, document, session, filePages) : [],
+  };
+}

@@ -1,0 +1,47 @@
+import type { Rect, Size } from '../../domain/geometry/geometry';
+import type { PageSpace } from '../../domain/geometry/pageGeometry';
+import type { PageItem } from '../../domain/items/pageItems';
+import type { TextBlock } from '../../domain/text/pageText';
+import type { TextLayout } from '../../domain/text/textLayout';
+import type { PdfSource } from './types';
+import type { FileCallbacks } from './writingMethods';
+
+export interface RecompressionRequest {
+  /** `pdf` is a file whose only page shows the image, and has `sizePx` as its size in points. */
+  readonly format: 'jpeg' | 'pdf';
+  readonly base64: string;
+  readonly sourceSizePx: Size;
+  readonly sizePx: Size;
+  /** In [0, 1]. */
+  readonly quality: number;
+}
+
+export interface FilePage {
+  readonly source: PdfSource;
+  readonly pageIndex: number;
+}
+
+export interface HiddenWordRequest extends FilePage {
+  /** `layout` and `blocks` are in source points. */
+  readonly layout: TextLayout;
+  readonly blocks: readonly TextBlock[];
+  readonly space: PageSpace | null;
+  /** Pen strokes and images. */
+  readonly items: readonly PageItem[];
+  readonly imagePathsByFileId: Readonly<Record<string, string>>;
+}
+
+export interface HiddenText {
+  readonly wordCount: number;
+  /** In source points. */
+  readonly rects: readonly Rect[];
+}
+
+export interface RasterMethods {
+  /** Returns an RGB JPEG, or null if the image cannot be decoded. */
+  recompressImage(request: RecompressionRequest): Promise<Uint8Array | null>;
+  /** Returns the base64 of the page as displayed, with its annotations. */
+  renderPagePng(page: FilePage, callbacks: FileCallbacks): Promise<string>;
+  /** Finds the text whose glyphs the opaque pixels of `items` cover. */
+  findHiddenText(request: HiddenWordRequest, callbacks: FileCallbacks): Promise<HiddenText>;
+}

@@ -1,0 +1,98 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { getFrameGeometry } from '../../../domain/geometry/pageGeometry';
+import type {
+  FilePage,
+  HiddenText,
+  HiddenWordRequest,
+  RasterMethods,
+  RecompressionRequest,
+} from '../../rpc/rasterMethods';
+import type { FileCallbacks } from '../../rpc/writingMethods';
+import { readAllBytes } from '../bytes/LazyBytes';
+import { viewColors } from '../pdfium/Bitmap';
+import { createMemorySource, toLazyBytes, type ByteSource } from '../pdfium/ByteSource';
+import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
+import { PageLoader, type LoadedPage } from '../reader/PageLoader';
+import { encodePng } from '../rendering/encodePng';
+import { renderThumbnail } from '../rendering/renderPage';
+import { runWithCanvas, type CanvasContext, type CanvasRuntime } from './CanvasRuntime';
+import { findHiddenText } from './findHiddenText';
+
+const PNG_PIXELS_PER_POINT = 200 / 72;
+/** A slide's size in points says little about the screen that will show it. */
+const MIN_PNG_SIDE_PX = 1920;
+const MAX_PNG_SIDE_PX = 4096;
+const OPAQUE_WHITE = -1;
+
+/** Work on pixels that needs both PDFium and a canvas. */
+export class RasterService implements RasterMethods {
+  constructor(
+    private readonly environment: Promise<WorkerEnvironment>,
+    private readonly canvas: CanvasRuntime,
+  ) {}
+
+  recompressImage(request: RecompressionRequest): Promise<Uint8Array | null> {
+    const { format, sizePx, quality } = request;
+    const bytes = fromBase64(request.base64);
+    return runWithCanvas(this.canvas, sizePx, async (context) => {
+      context.scale(sizePx.width, sizePx.height);
+      const isDrawn = await (format === 'jpeg'
+        ? this.canvas.drawJpeg(context, bytes, request.sourceSizePx)
+        : this.drawImagePage(context, bytes));
+      return isDrawn ? this.canvas.encodeJpeg(context, quality) : null;
+    });
+  }
+
+  async renderPagePng(filePage: FilePage, callbacks: FileCallbacks): Promise<string> {
+    const file = await this.openFile(filePage.source.path, callbacks);
+    return this.runWithPage(file, filePage.source.password, filePage.pageIndex, async (page) => {
+      const { widthPt, heightPt } = getFrameGeometry(page.getFrame());
+      const sidePx = Math.max(widthPt, heightPt) * PNG_PIXELS_PER_POINT;
+      const maxSidePx = Math.min(Math.max(sidePx, MIN_PNG_SIDE_PX), MAX_PNG_SIDE_PX);
+      return toBase64(await encodePng(renderThumbnail(page, maxSidePx)));
+    });
+  }
+
+  findHiddenText(request: HiddenWordRequest, callbacks: FileCallbacks): Promise<HiddenText> {
+    const { source, pageIndex, imagePathsByFileId } = request;
+    return findHiddenText(request, {
+      canvas: this.canvas,
+      readImage: async (fileId) =>
+        readAllBytes(toLazyBytes(await this.openFile(imagePathsByFileId[fileId], callbacks))),
+      visitPage: async (visitor) => {
+        const file = await this.openFile(source.path, callbacks);
+        return this.runWithPage(file, source.password, pageIndex, visitor);
+      },
+    });
+  }
+
+  /** PDFium leaves the page white if it cannot decode the image. */
+  private drawImagePage(context: CanvasContext, bytes: Uint8Array): Promise<boolean> {
+    const { width, height } = context.canvas;
+    return this.runWithPage(createMemorySource(bytes), null, 0, (page) => {
+      const bitmap = renderThumbnail(page, Math.max(width, height));
+      const image = context.createImageData(bitmap.width, bitmap.height);
+      image.data.set(bitmap.pixels);
+      context.putImageData(image, 0, 0);
+      return viewColors(bitmap).some((color) => color !== OPAQUE_WHITE);
+    });
+  }
+
+  private async openFile(path: string, callbacks: FileCallbacks): Promise<ByteSource> {
+    return (await this.environment).openSource(await callbacks.locateFile(path));
+  }
+
+  private async runWithPage<Result>(
+    file: ByteSource,
+    password: string | null,
+    pageIndex: number,
+    visitor: (page: LoadedPage) => Result | Promise<Result>,
+  ): Promise<Result> {
+    const loader = new PageLoader((await this.environment).pdfium, file, password);
+    try {
+      return await visitor(loader.getPage(pageIndex));
+    } finally {
+      loader.close();
+    }
+  }
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { Destination } from '../../documents/export/sendDocument';
+import { createThemedStyles, Icon, radii, spacing, Text, Touchable, type IconName } from '../../ui';
+
+/** The system's share sheet lists both other apps and nearby devices. */
+const ACTIONS: readonly { label: string; icon: IconName; destination: Destination }[] = [
+  { label: 'Print', icon: 'printer', destination: 'print' },
+  { label: 'Email', icon: 'mail', destination: 'email' },
+  { label: 'Open in another app', icon: 'externalLink', destination: 'share' },
+  { label: 'Send to nearby device', icon: 'nearby', destination: 'share' },
+];
+/** In a lower window, two rows of buttons would leave no room for the options. */
+const MIN_TWO_ROW_HEIGHT_DP = 480;
+
+export function DestinationButtons({
+  onSend,
+}: {
+  readonly onSend: (destination: Destination) => void;
+}): ReactNode {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const hasOneRow = height < MIN_TWO_ROW_HEIGHT_DP && width > height;
+  return (
+    <View style={[styles.actions, hasOneRow && styles.singleRow]}>
+      {ACTIONS.map(({ label, icon, destination }) => (
+        <Touchable
+          key={label}
+          aria-label={label}
+          style={[
+            styles.action,
+            hasOneRow && (destination === 'share' ? styles.wideAction : styles.narrowAction),
+          ]}
+          onPress={() => onSend(destination)}
+        >
+          <Icon name={icon} color="accent" />
+          <Text variant="label" maxFontSizeMultiplier={1.4} style={styles.label}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  singleRow: { flexWrap: 'nowrap' },
+  action: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.accentSoft,
+  },
+  narrowAction: { flexBasis: 'auto', flexGrow: 0, gap: spacing.sm },
+  wideAction: { flexBasis: 'auto', flexShrink: 1, gap: spacing.sm, paddingRight: spacing.xs },
+  label: { flexShrink: 1 },
+}));

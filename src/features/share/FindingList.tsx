@@ -1,0 +1,65 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, createThemedStyles, Icon, radii, spacing, Text } from '../../ui';
+import { listFindings, type FieldTarget, type Finding } from './listFindings';
+import { applyOptions } from './shareCommands';
+import type { ShareStore } from './ShareStore';
+
+interface FindingListProps {
+  readonly store: ShareStore;
+  readonly onOpenField: (target: FieldTarget) => void;
+}
+
+export const FindingList = observer(function FindingList({
+  store,
+  onOpenField,
+}: FindingListProps): ReactNode {
+  const styles = useStyles();
+  const findings = listFindings(store);
+  if (findings.length === 0) return null;
+  const runAction = ({ action }: Finding): void =>
+    'fieldName' in action ? onOpenField(action) : void applyOptions(store, action);
+  return (
+    <View style={styles.list}>
+      {findings.map((finding) => (
+        <View
+          key={finding.type}
+          testID="share-finding"
+          role="status"
+          style={[styles.row, !finding.isFixed && styles.openRow]}
+        >
+          <Icon
+            name={finding.isFixed ? 'checkCircle' : 'warning'}
+            color={finding.isFixed ? 'accent' : 'danger'}
+            size={20}
+          />
+          <Text variant="caption" style={styles.message}>
+            {finding.message}
+          </Text>
+          <Button
+            variant="plain"
+            label={finding.actionLabel}
+            aria-label={finding.actionName}
+            style={styles.action}
+            onPress={() => runAction(finding)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  list: { gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.background,
+  },
+  openRow: { backgroundColor: colors.dangerSoft },
+  message: { flex: 1, padding: spacing.sm, paddingRight: 0 },
+  action: { paddingHorizontal: spacing.md },
+}));

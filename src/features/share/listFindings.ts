@@ -1,0 +1,166 @@
+/** Turns the results of the check into what the sheet lists, for the options as they are now. */
+import type { ShareOptions } from '../../documents/export/shareOptions';
+import type { Document } from '../../domain/entities';
+import { formatPageRanges } from '../../domain/pages/pageRanges';
+import { formatCount, formatSize } from '../../ui/formatting/format';
+import type { ShareStore } from './ShareStore';
+
+/** The limit of Gmail and Yahoo Mail. */
+export const EMAIL_SIZE_LIMIT_BYTES = 25_000_000;
+/** A limit that mail servers of companies still have. */
+export const SMALL_SIZE_LIMIT_BYTES = 10_000_000;
+const MAX_RANGE_LIST_LENGTH = 16;
+
+export interface FieldTarget {
+  readonly document: Document;
+  readonly pageIndex: number;
+  readonly fieldName: string;
+}
+
+export interface Finding {
+  readonly type: 'hiddenWords' | 'emptyFields' | 'size' | 'attachments' | 'comments';
+  readonly message: string;
+  /** The copy no longer has the problem, and the action brings it back. */
+  readonly isFixed: boolean;
+  readonly actionLabel: string;
+  /** Distinguishes equal labels, and contains `actionLabel`. */
+  readonly actionName: string;
+  readonly action: Partial<ShareOptions> | FieldTarget;
+}
+
+type CheckState = Pick<
+  ShareStore,
+  'documents' | 'options' | 'inspections' | 'hiddenWords' | 'size'
+>;
+
+/** Lists the entries of all documents that are on the pages to be sent. */
+function collectEntries<Entry extends { readonly pageIndex: number | null }>(
+  { documents, options }: CheckState,
+  listEntries: (documentId: string) => readonly Entry[] | undefined,
+): (Entry & { document: Document })[] {
+  const pageIndexes = options.pageIndexes && new Set<number | null>(options.pageIndexes);
+  return documents.flatMap((document) =>
+    (listEntries(document.id) ?? [])
+      .filter(({ pageIndex }) => pageIndexes?.has(pageIndex) ?? true)
+      .map((entry) => ({ ...entry, document })),
+  );
+}
+
+function describeLocation(
+  { documents }: CheckState,
+  entries: readonly { document: Document; pageIndex: number }[],
+): string {
+  if (documents.length > 1) {
+    const names = [...new Set(entries.map(({ document }) => document.name))];
+    return `in ${names.length === 1 ? `“${names[0]}”` : formatCount(names.length, 'document')}`;
+  }
+  const pageIndexes = [...new Set(entries.map(({ pageIndex }) => pageIndex))];
+  const ranges = formatPageRanges(pageIndexes.sort((first, second) => first - second));
+  if (ranges.length > MAX_RANGE_LIST_LENGTH) return `on ${formatCount(pageIndexes.length, 'page')}`;
+  return `on ${pageIndexes.length === 1 ? 'page' : 'pages'} ${ranges}`;
+}
+
+function createRemovalFinding(
+  type: Finding['type'],
+  noun: string,
+  isFixed: boolean,
+  message: string,
+  action: Partial<ShareOptions>,
+): Finding {
+  const actionLabel = isFixed ? 'Keep' : 'Remove';
+  return { type, message, isFixed, actionLabel, actionName: `${actionLabel} ${noun}`, action };
+}
+
+function findHiddenWords(state: CheckState): Finding | null {
+  const pages = collectEntries(state, (id) => state.hiddenWords.get(id));
+  const wordCount = pages.reduce((sum, page) => sum + page.wordCount, 0);
+  if (wordCount === 0) return null;
+  const { content, isClean, hiddenWords } = state.options;
+  const words = `${formatCount(wordCount, 'word')} that you covered ${describeLocation(state, pages)}`;
+  if (content === 'original' || (content === 'notes' && isClean && hiddenWords !== 'remove')) {
+    return {
+      type: 'hiddenWords',
+      message: `${words} can be read in this copy.`,
+      isFixed: false,
+      actionLabel: 'Flatten',
+      actionName: 'Flatten',
+      action: { content: 'flattened', hiddenWords: undefined },
+    };
+  }
+  const isSigned = pages.some(({ document }) => state.inspections.get(document.id)?.isSigned);
+  const isFixed = hiddenWords ? hiddenWords === 'remove' : content === 'flattened' && !isSigned;
+  const message = isFixed
+    ? `${words} will be removed from the copy.`
+    : `${words} can still be copied out.`;
+  return createRemovalFinding('hiddenWords', 'covered words', isFixed, message, {
+    hiddenWords: isFixed ? 'keep' : 'remove',
+  });
+}
+
+function findEmptyFields(state: CheckState): Finding | null {
+  const fields = collectEntries(state, (id) => state.inspections.get(id)?.emptyFields);
+  // A copy without notes has none of the user's entries, so filling one in would change nothing.
+  if (fields.length === 0 || state.options.content === 'original') return null;
+  const [{ document, pageIndex, name, label }] = fields;
+  const subject =
+    fields.length === 1
+      ? `The required field “${label}” is`
+      : `${formatCount(fields.length, 'required field')} are`;
+  return {
+    type: 'emptyFields',
+    message: `${subject} empty ${describeLocation(state, fields)}.`,
+    isFixed: false,
+    actionLabel: 'Fill in',
+    actionName: 'Fill in',
+    action: { document, pageIndex, fieldName: name },
+  };
+}
+
+function findExcessSize({ size, options, documents }: CheckState): Finding | null {
+  // The stored size of a notebook is mostly its recordings, which a PDF does not have.
+  const isKnown = size && (size.isExact || documents.every(({ kind }) => kind === 'pdf'));
+  if (!isKnown || size.sizeBytes <= EMAIL_SIZE_LIMIT_BYTES || options.maxSizeBytes) return null;
+  return {
+    type: 'size',
+    message: `Too large for email, which takes up to ${formatSize(EMAIL_SIZE_LIMIT_BYTES)}.`,
+    isFixed: false,
+    actionLabel: 'Shrink',
+    actionName: 'Shrink',
+    action: { maxSizeBytes: EMAIL_SIZE_LIMIT_BYTES },
+  };
+}
+
+function findAttachments(state: CheckState): Finding | null {
+  const attachments = collectEntries(state, (id) => state.inspections.get(id)?.attachments);
+  if (attachments.length === 0 || state.options.isClean) return null;
+  const [{ name }] = attachments;
+  const files =
+    attachments.length === 1 && name
+      ? `The attached file “${name}”`
+      : formatCount(attachments.length, 'attached file');
+  const isFixed = !!state.options.shouldRemoveAttachments;
+  const message = `${files} will be ${isFixed ? 'left out' : 'sent too'}.`;
+  return createRemovalFinding('attachments', 'attachments', isFixed, message, {
+    shouldRemoveAttachments: !isFixed,
+  });
+}
+
+function findComments(state: CheckState): Finding | null {
+  const { content, isClean, shouldRemoveFileComments: isFixed = false } = state.options;
+  if (content !== 'original' || isClean) return null;
+  const comments = collectEntries(state, (id) =>
+    state.inspections.get(id)?.commentPageIndexes.map((pageIndex) => ({ pageIndex })),
+  );
+  if (comments.length === 0) return null;
+  const message = `${formatCount(comments.length, 'comment')} that came with the PDF will be ${isFixed ? 'left out' : 'sent too'}.`;
+  return createRemovalFinding('comments', 'comments', isFixed, message, {
+    shouldRemoveFileComments: !isFixed,
+  });
+}
+
+/** Empty for a clean document. */
+export function listFindings(state: CheckState): Finding[] {
+  return [findHiddenWords, findEmptyFields, findExcessSize, findAttachments, findComments].flatMap(
+    (findProblem) => findProblem(state) ?? [],
+  );
+}

@@ -1,0 +1,207 @@
+/** The share sheet's actions that involve a dialog or a message. */
+import { strToU8 } from 'fflate';
+import {
+  saveToLibrary,
+  sendDocuments,
+  sendPageImages,
+  sendSummary,
+  type Destination,
+  type SendServices,
+} from '../../documents/export/sendDocument';
+import type { ShareOptions } from '../../documents/export/shareOptions';
+import type { Document } from '../../domain/entities';
+import { findNameError, getBaseName, repairName } from '../../domain/library/names';
+import { MAX_PAGE_IMAGE_COUNT, MAX_PASSWORD_SIZE_BYTES } from '../../domain/limits';
+import { formatPageRanges, parsePageRanges } from '../../domain/pages/pageRanges';
+import {
+  describeError,
+  formatCount,
+  formatSize,
+  showConfirmDialog,
+  showError,
+  showTextDialog,
+  showToast,
+  UserFacingError,
+} from '../../ui';
+import type { ShareStore } from './ShareStore';
+
+/** What a command needs to send, and to close the sheet once nothing can be declined in it. */
+export interface SendContext {
+  readonly services: SendServices;
+  readonly store: ShareStore;
+  readonly onClose: () => void;
+}
+
+/** An option that reads the file first prompts for the password of a locked PDF. */
+export async function applyOptions(
+  store: ShareStore,
+  change: Partial<ShareOptions>,
+): Promise<void> {
+  try {
+    if (await store.unlockDocuments()) store.updateOptions(change);
+  } catch (error) {
+    showError(error, 'Couldn’t open the PDF');
+  }
+}
+
+export async function promptForName(store: ShareStore): Promise<void> {
+  const name = await showTextDialog({
+    title: 'Name of the copy',
+    label: 'File name',
+    initialValue: getBaseName(store.name, 'pdf'),
+    onSubmit(value) {
+      const error = findNameError(value, 'pdf');
+      return error && describeError(error);
+    },
+  });
+  if (name !== null) store.renameFile(repairName(name, 'pdf'));
+}
+
+export async function promptForPages(store: ShareStore): Promise<void> {
+  if (!(await store.unlockDocuments())) return;
+  const [{ pageCount }] = store.documents;
+  const text = await showTextDialog({
+    title: 'Pages to send',
+    message: `Leave it empty for all ${formatCount(pageCount, 'page')}.`,
+    label: 'Page numbers',
+    placeholder: '1-3, 7',
+    initialValue: formatPageRanges(store.options.pageIndexes ?? []),
+    confirmLabel: 'Done',
+    onSubmit: (value) =>
+      !value.trim() || parsePageRanges(value, pageCount)
+        ? null
+        : `Enter pages from 1 to ${pageCount}, such as 1-3, 7.`,
+  });
+  if (text === null) return;
+  const indexes = parsePageRanges(text, pageCount)?.sort((first, second) => first - second);
+  store.updateOptions({ pageIndexes: indexes?.length === pageCount ? undefined : indexes });
+}
+
+export async function promptForPassword(store: ShareStore): Promise<void> {
+  const password = await showTextDialog({
+    title: 'Add a password',
+    message: 'The copy opens only with this password. Tell it to the recipient separately.',
+    label: 'Password',
+    isSecure: true,
+    confirmLabel: 'Add',
+    onSubmit(value) {
+      if (!value.trim()) return 'Enter a password.';
+      const isTooLong = strToU8(value.normalize('NFKC')).length > MAX_PASSWORD_SIZE_BYTES;
+      return isTooLong ? 'This password is too long for a PDF. Choose a shorter one.' : null;
+    },
+  });
+  if (password !== null) await applyOptions(store, { password });
+}
+
+/** Offers sharing when the device has no mail account. Resolves to null if the user declines. */
+async function resolveDestination(
+  { documentOutput }: SendServices,
+  destination: Destination,
+): Promise<Destination | null> {
+  if (destination !== 'email' || (await documentOutput.canSendEmail())) return destination;
+  const shouldShare = await showConfirmDialog({
+    title: 'No mail account',
+    message: 'Mail isn’t set up on this device. You can send the file with another app instead.',
+    confirmLabel: 'Choose an app',
+  });
+  return shouldShare ? 'share' : null;
+}
+
+/** Added paper is not in a copy without notes, so a range of only such pages would be empty. */
+async function assertRangeHasPages({ services, store }: SendContext): Promise<void> {
+  const { documents, options } = store;
+  if (!options.pageIndexes || options.content !== 'original') return;
+  const pages = await services.storage.pages.listPages(documents[0].id);
+  if (options.pageIndexes.some((pageIndex) => pages[pageIndex].paperStyle === null)) return;
+  throw new UserFacingError('You added these pages, so a copy without notes doesn’t have them.');
+}
+
+/** Closes the sheet once `confirm` has resolved to a choice, and then runs `send`. */
+function runSend<Choice>(
+  context: SendContext,
+  failureTitle: string,
+  confirm: () => Promise<Choice | null | false>,
+  send: (choice: Choice, preparation: ShareStore['preparation']) => Promise<unknown>,
+): void {
+  const sending = context.store.runSend(async (preparation) => {
+    await assertRangeHasPages(context);
+    const choice = await confirm();
+    if (!choice) return;
+    context.onClose();
+    await send(choice, preparation);
+  });
+  sending.catch((error: unknown) => showError(error, failureTitle));
+}
+
+export function sendFiles(context: SendContext, requestedDestination: Destination): void {
+  const { services, store } = context;
+  runSend(
+    context,
+    `Nothing was ${requestedDestination === 'print' ? 'printed' : 'sent'}`,
+    () => resolveDestination(services, requestedDestination),
+    (destination, preparation) => sendDocuments(services, store.request, destination, preparation),
+  );
+}
+
+export function saveFile(context: SendContext, onOpen: (document: Document) => void): void {
+  const { services, store } = context;
+  runSend(
+    context,
+    'Nothing was saved',
+    () => store.unlockDocuments(),
+    async (_, preparation) => {
+      const password = store.getOutputPassword(store.documents[0]);
+      const pdf = await saveToLibrary(services, store.request, password, preparation);
+      const folderName = await services.storage.library.getFolderName(pdf.folderId);
+      showToast(`Saved “${pdf.name}” (${formatSize(pdf.sizeBytes)}) in ${folderName}`, {
+        action: { label: 'Open', onPress: () => onOpen(pdf) },
+      });
+    },
+  );
+}
+
+function confirmUnprotectedExport(message: string): Promise<boolean> {
+  return showConfirmDialog({
+    title: 'Export without a password?',
+    message,
+    confirmLabel: 'Export',
+  });
+}
+
+export function sendImages(context: SendContext): void {
+  const { services, store } = context;
+  const confirm = async (): Promise<boolean> => {
+    if (!(await store.unlockDocuments())) return false;
+    const [document] = store.documents;
+    if ((store.options.pageIndexes?.length ?? document.pageCount) > MAX_PAGE_IMAGE_COUNT) {
+      const limit = formatCount(MAX_PAGE_IMAGE_COUNT, 'page');
+      throw new UserFacingError(
+        `Up to ${limit} can go as images at once. Choose them under Pages.`,
+      );
+    }
+    return (
+      store.getOutputPassword(document) === null ||
+      confirmUnprotectedExport(
+        'Images can’t have a password. Anyone who gets them can read the pages.',
+      )
+    );
+  };
+  runSend(context, 'Nothing was sent', confirm, (_, preparation) => {
+    preparation?.dispose();
+    return sendPageImages(services, store.request);
+  });
+}
+
+export function exportSummary(context: SendContext): void {
+  const [document] = context.store.documents;
+  const confirm = async (): Promise<boolean> =>
+    !(document.encrypted || context.store.options.password) ||
+    confirmUnprotectedExport(
+      'This PDF has a password, but its summary is plain text. Anyone who gets the summary can read the quotes and notes in it.',
+    );
+  runSend(context, 'Couldn’t export the summary', confirm, async (_, preparation) => {
+    preparation?.dispose();
+    const isSent = await sendSummary(context.services, document);
+    if (!isSent) showToast('Nothing to summarise yet. Highlight some text or add a note first.');
+  });
+}

@@ -1,0 +1,198 @@
+import { createCanvas } from '@napi-rs/canvas';
+import { PDFString } from 'pdf-lib';
+import { describe, expect, it, vi } from 'vitest';
+import { findHiddenWords } from '../../src/documents/export/findHiddenWords';
+import type { ShareOptions } from '../../src/documents/export/shareOptions';
+import type { Document } from '../../src/domain/entities';
+import { createId } from '../../src/domain/id';
+import type { PageItem, Stroke } from '../../src/domain/items/pageItems';
+import { listFindings } from '../../src/features/share/listFindings';
+import { ShareStore } from '../../src/features/share/ShareStore';
+import { createMark, createPolylineStroke } from '../fixtures/marks';
+import { createRawPdf } from '../fixtures/rawPdf';
+import { readPdfPages } from '../support/pdfReader';
+import { dumpPdfObjects } from '../support/pdfStructure';
+import { createSendHarness } from '../support/sendHarness';
+
+/** Three lines of 12 pt text, 14 pt apart. The number lies between x = 91 and x = 145. */
+const CONTENT =
+  'BT /F 12 Tf 14 TL 40 214 Td (The paying party keeps) Tj T* (Account 12345678, due today) Tj T* (Bank of Thule in England) Tj ET';
+const NUMBER_RECT = { x: 90, y: 89, width: 55.5, height: 13, rotation: 0 } as const;
+
+type Harness = Awaited<ReturnType<typeof createSendHarness>>;
+
+function createBar(overrides: Partial<Stroke> = {}, [startX, endX] = [94, 141], y = 95.5) {
+  const points = [startX, (startX + endX) / 2, endX].map((x) => ({ x, y }));
+  return createPolylineStroke(points, { widthPt: 11, color: '#000000', ...overrides });
+}
+
+async function addCoveredPdf(
+  { storage, addPdf }: Harness,
+  items: readonly PageItem[],
+  options: Parameters<typeof createRawPdf>[0] = {},
+) {
+  const document = await addPdf(await createRawPdf({ content: CONTENT, ...options }));
+  const [{ id: pageId }] = await storage.pages.listPages(document.id);
+  const added = items.map((item) => ({ ...item, pageId }));
+  await storage.items.commitChange(document.id, { added, removed: [] });
+  return document;
+}
+
+async function createPicture({ writeTemporaryFile }: Harness, color: string) {
+  const canvas = createCanvas(8, 8);
+  Object.assign(canvas.getContext('2d'), { fillStyle: color }).fillRect(0, 0, 8, 8);
+  const { id: fileId } = await writeTemporaryFile('png', canvas.toBuffer('image/png'));
+  return createMark('image', NUMBER_RECT).map((item) => ({ ...item, fileId }));
+}
+
+describe('findHiddenWords', () => {
+  const hatching = [91.5, 93.5, 95.5, 97.5, 99.5].map((y) =>
+    createBar({ widthPt: 3 }, [91, 145], y),
+  );
+  const cases: [string, number, (harness: Harness) => PageItem[] | Promise<PageItem[]>][] = [
+    ['one wide stroke', 1, () => [createBar()]],
+    ['several thin strokes', 1, () => hatching],
+    ['a stroke over two words', 2, () => [createBar({}, [42, 141])]],
+    ['a stroke over the first five digits', 1, () => [createBar({}, [94, 121])]],
+    ['an opaque picture', 1, (harness) => createPicture(harness, 'white')],
+    ['a translucent picture', 0, (harness) => createPicture(harness, 'rgba(0, 0, 0, 0.5)')],
+    ['a strike-through', 0, () => [createBar({ widthPt: 2 }, [40, 200])]],
+    ['a thick strike-through', 0, () => [createBar({ widthPt: 5 })]],
+    ['a marker stroke', 0, () => [createBar({ tool: 'marker' })]],
+    ['a signature', 0, () => createMark('signature', { ...NUMBER_RECT, y: -140, height: 245 })],
+  ];
+  it.each(cases)('under %s counts %i', async (_, wordCount, createItems) => {
+    const harness = await createSendHarness();
+    const document = await addCoveredPdf(harness, await createItems(harness));
+    const pages = await findHiddenWords(harness.services, document);
+    expect(pages.at(0)?.wordCount ?? 0).toBe(wordCount);
+  });
+
+  it('counts the invisible text of a scan only under the user’s ink', async () => {
+    const harness = await createSendHarness();
+    const content = `3 Tr ${CONTENT}`;
+    const countWords = async (stroke: Stroke) =>
+      (await findHiddenWords(harness.services, await addCoveredPdf(harness, [stroke], { content })))
+        .length;
+    expect([await countWords(createBar()), await countWords(createBar({ widthPt: 1 }))]).toEqual([
+      1, 0,
+    ]);
+  });
+});
+
+describe('words under ink', () => {
+  const readText = async (bytes: Uint8Array) =>
+    (await readPdfPages(bytes))[0].text.replace(/\s+/g, ' ');
+  const REDACTED_TEXT = /^The paying party keeps ?Account ?, due today ?Bank of Thule in England$/;
+
+  it('are removed from a flattened copy by default, and from one with notes on request', async () => {
+    const harness = await createSendHarness();
+    const document = await addCoveredPdf(harness, [createBar()]);
+    const sendText = async (options: Partial<ShareOptions>) =>
+      readText((await harness.sendFile(document, 'share', options)).bytes);
+    expect(await sendText({ content: 'flattened' })).toMatch(REDACTED_TEXT);
+    expect(await sendText({ content: 'flattened', password: null })).toMatch(REDACTED_TEXT);
+    expect(await sendText({ hiddenWords: 'remove' })).toMatch(REDACTED_TEXT);
+    expect(await sendText({})).toContain('12345678');
+    expect(await sendText({ content: 'flattened', hiddenWords: 'keep' })).toContain('12345678');
+    expect(await sendText({ content: 'original', hiddenWords: 'remove' })).toContain('12345678');
+  });
+
+  it('are removed from a form field of the file', async () => {
+    const harness = await createSendHarness();
+    const entries = {
+      Subtype: 'Widget',
+      FT: 'Tx',
+      T: PDFString.of('account'),
+      V: PDFString.of('12345678'),
+      Rect: [85, 195, 185, 215],
+    };
+    const annotations = [{ entries, appearance: 'BT /F 12 Tf 6 5 Td (12345678) Tj ET' }];
+    const document = await addCoveredPdf(harness, [createBar()], { content: '', annotations });
+    const { bytes } = await harness.sendFile(document, 'share', { content: 'flattened' });
+    expect(await dumpPdfObjects(bytes)).not.toContain('12345678');
+  });
+
+  it.each([true, false])('in a signed PDF need one question, answered %s', async (isRemoved) => {
+    const harness = await createSendHarness();
+    const choose = (harness.services.chooseHiddenWordRemoval = vi.fn(async () => isRemoved));
+    const confirm = (harness.services.confirmSignatureRemoval = vi.fn());
+    const document = await addCoveredPdf(harness, [createBar()], { isSigned: true });
+    const { bytes } = await harness.sendFile(document, 'share', { content: 'flattened' });
+    expect([choose.mock.calls.length, confirm.mock.calls.length]).toEqual([1, 0]);
+    expect((await readText(bytes)).includes('12345678')).toBe(!isRemoved);
+    expect((await dumpPdfObjects(bytes)).includes('ByteRange')).toBe(!isRemoved);
+  });
+});
+
+describe('the findings of the share sheet', () => {
+  async function openStore({ services }: Harness, document: Document) {
+    const store = new ShareStore(services, [document]);
+    const closeStore = store.open();
+    await vi.waitFor(() => expect(store.inspections.size).toBe(1), { timeout: 20_000 });
+    closeStore();
+    return store;
+  }
+  const listMessages = (store: ShareStore) => listFindings(store).map(({ message }) => message);
+
+  it('are empty for a clean document', async () => {
+    const harness = await createSendHarness();
+    const store = await openStore(
+      harness,
+      await addCoveredPdf(harness, [createBar({ widthPt: 2 })]),
+    );
+    for (const content of ['notes', 'flattened', 'original'] as const) {
+      store.updateOptions({ content });
+      expect(listMessages(store)).toEqual([]);
+    }
+    expect(harness.services.pdfSessions.sessionCount).toBe(0);
+  });
+
+  it('follow the content, and each fix changes the copy', async () => {
+    const harness = await createSendHarness();
+    const createField = (name: string, y: number) => ({
+      entries: {
+        Subtype: 'Widget',
+        FT: 'Tx',
+        Ff: 2,
+        T: PDFString.of(name),
+        Rect: [10, y, 110, y + 20],
+      },
+    });
+    const enteredValue: PageItem = {
+      id: createId(),
+      pageId: '',
+      zIndex: 0,
+      createdAt: 0,
+      kind: 'formValue',
+      rect: { x: 10, y: 240, width: 100, height: 20, rotation: 0 },
+      value: 'Ada',
+    };
+    const comment = {
+      Subtype: 'Text',
+      Rect: [300, 10, 320, 30],
+      Contents: PDFString.of('Too low'),
+    };
+    const document = await addCoveredPdf(harness, [createBar(), enteredValue], {
+      annotations: [createField('City', 10), createField('Name', 40), { entries: comment }],
+      editDocument: (pdf) => pdf.attach(new TextEncoder().encode('Salaries'), 'pay.csv'),
+    });
+    const store = await openStore(harness, document);
+    expect(listMessages(store)).toEqual([
+      '1 word that you covered on page 1 can still be copied out.',
+      'The required field “City” is empty on page 1.',
+      'The attached file “pay.csv” will be sent too.',
+    ]);
+
+    store.updateOptions({ content: 'original' });
+    const [hiddenWords, ...removals] = listFindings(store);
+    expect(hiddenWords).toMatchObject({ action: { content: 'flattened' } });
+    for (const { action } of removals) store.updateOptions(action as Partial<ShareOptions>);
+    expect(listMessages(store).slice(1)).toEqual([
+      'The attached file “pay.csv” will be left out.',
+      '1 comment that came with the PDF will be left out.',
+    ]);
+    const { bytes } = await harness.sendFile(document, 'share', store.options);
+    expect(await dumpPdfObjects(bytes)).not.toMatch(/Salaries|Too low/);
+  });
+});
