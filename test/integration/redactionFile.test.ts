@@ -313,6 +313,9 @@ describe('redaction of what a page does not draw', () => {
         const { context, catalog } = document;
         const page = document.getPage(0);
         const register = (text: string) => context.register(context.stream(text));
+        const deletedPage = context.register(
+          context.obj({ Type: 'Page', Contents: register('Kx9 deleted') }),
+        );
         document.setTitle(`Ünïcode ${SECRET}`);
         document.setAuthor('Kept Author');
         catalog.set(
@@ -321,7 +324,16 @@ describe('redaction of what a page does not draw', () => {
         );
         catalog.set(
           PDFName.of('Names'),
-          context.obj({ Dests: { Names: [toText(`to-${SECRET}`), [page.ref, 'Fit']] } }),
+          context.obj({
+            Dests: {
+              Names: [
+                toText('old'),
+                [deletedPage, 'Fit'],
+                toText(`to-${SECRET}`),
+                [page.ref, 'Fit'],
+              ],
+            },
+          }),
         );
         page.node.set(PDFName.of('Thumb'), register('Kx9 thumbnail'));
         page.node.set(

@@ -5,6 +5,7 @@ import { DEFAULT_EXPORT_OPTIONS } from '../../src/documents/export/exportOptions
 import { buildSummary } from '../../src/documents/export/exportSummary';
 import { executePagePlan } from '../../src/documents/pagePlans/executePagePlan';
 import { mergeDocuments } from '../../src/documents/pagePlans/mergeDocuments';
+import { filterItems } from '../../src/domain/items/itemOperations';
 import { buildExtractPlan, listSourcePages } from '../../src/domain/pages/buildPlans';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
 import { AbortError } from '../../src/domain/task';
@@ -17,6 +18,7 @@ import { createScannedPdf } from '../fixtures/scannedPdf';
 import { readPdfPages } from '../support/pdfReader';
 import { dumpPdfObjects } from '../support/pdfStructure';
 import { createRedactionHarness } from '../support/redaction';
+import { createUpdateServices } from '../support/versionUpdate';
 
 const SECRET_PATTERN = /zq7351|Kx9/i;
 const FIRST_LINE = { x: 72, y: 85, width: 150, height: 19, rotation: 0 } as const;
@@ -266,4 +268,45 @@ describe('marks that were never applied', () => {
       code: 'SIGNATURE_AT_RISK',
     });
   });
+});
+
+it('keeps a mark on its text in a new version, and quotes no text that is gone', async () => {
+  const { storage, importBytes, updateDocument } = await createUpdateServices();
+  const lines = [
+    'Terms of the loan',
+    `The account ${SECRET} is charged monthly`,
+    'Signed by Kx9 today',
+  ];
+  const document = await importBytes(await createPdf({ pages: [{ lines }] }));
+  const [{ id: pageId }] = await storage.pages.listPages(document.id);
+  const buildMark = (x: number, y: number, width: number) =>
+    ({
+      kind: 'redaction',
+      ...buildItemBase(pageId),
+      origin: 'selection',
+      quotedText: null,
+      rects: [{ x, y, width, height: 18, rotation: 0 }],
+    }) as const;
+  await storage.items.commitChange(document.id, {
+    added: [buildMark(165, 109, 53), buildMark(147, 133, 28)],
+    removed: [],
+  });
+  const newLines = [
+    lines[0],
+    'A new line',
+    `From now on the account ${SECRET} is charged monthly`,
+    'Signed by today',
+  ];
+  const { itemsByPage } = await updateDocument(
+    document,
+    await createPdf({ pages: [{ lines: newLines }] }),
+  );
+  const [movedMark, otherMark] = filterItems(itemsByPage[0], 'redaction').sort(
+    (first, second) => first.rects[0].y - second.rects[0].y,
+  );
+  expect(itemsByPage.flat()).toHaveLength(2);
+  expect(
+    [movedMark.rects[0].x, movedMark.rects[0].y].map((value) => Math.round(value / 10)),
+  ).toEqual([26, 13]);
+  expect(otherMark.quotedText).toBeNull();
 });

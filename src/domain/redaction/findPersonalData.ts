@@ -3,7 +3,7 @@ import type { TextRange } from '../text/foldText';
 
 export type PersonalDataType = 'email' | 'iban' | 'card' | 'phone';
 
-export interface PersonalDataMatch extends TextRange {
+interface PersonalDataMatch extends TextRange {
   readonly type: PersonalDataType;
 }
 

@@ -34,7 +34,7 @@ interface Word {
   readonly glyphs: { text: string; box: Rect }[];
 }
 
-export interface PageImage {
+interface PageImage {
   readonly raster: PageRaster;
   readonly lines: readonly RecognisedLine[];
 }

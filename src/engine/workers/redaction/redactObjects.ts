@@ -26,8 +26,7 @@ const HIDDEN_DATA_KEYS = [
 ];
 const ATTACHMENT_KEYS = ['EF', 'RF', 'AF'];
 /** Their strings are binary or have a syntax, and are not the document's text. */
-const TECHNICAL_KEY =
-  /^(ColorSpace|CS|CIDSystemInfo|FontDescriptor|Panose|DA|DS|Lang|ID|CheckSum|Limits|Dests)$/;
+const TECHNICAL_KEY = /^(ColorSpace|CS|CIDSystemInfo|FontDescriptor|Panose|DA|DS|Lang|CheckSum)$/;
 const DATE_KEY = /^(M|LastModified|\w+Date)$/;
 /** The entries whose text an annotation's appearance can show. */
 const SHOWN_KEY = /^(V|RV|Opt|Contents|RC)$/;
