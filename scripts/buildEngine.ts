@@ -6,6 +6,7 @@ import { build } from 'esbuild';
 import { getScriptName, listAssetNames } from '../src/engine/rpc/assets';
 import { WORKER_NAMES, type WorkerName } from '../src/engine/rpc/services';
 import { ASSET_PATHS, FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from './engineInputs';
+import { EVAL_FREE_OPEN_CV_PLUGIN } from './evalFreeOpenCv';
 import { ROOT_DIRECTORY } from './expoCli';
 import { INLINE_WASM_PLUGIN } from './inlineWasm';
 
@@ -20,13 +21,15 @@ async function bundleScript(entryName: string): Promise<string> {
     bundle: true,
     minify: true,
     write: false,
+    // OpenCV's WebAssembly is a string in its script, which escapes would make much longer.
+    charset: entryName === 'scanWorker' ? 'utf8' : 'ascii',
     // harfbuzzjs has a top-level `await`, which `iife` rejects although its import is dynamic.
     format: 'esm',
     banner: { js: '(() => { "use strict";' },
     footer: { js: '})();' },
     // harfbuzzjs and Tesseract import these Node modules only under Node.
     external: ['module', 'fs', 'path', 'crypto'],
-    plugins: [INLINE_WASM_PLUGIN],
+    plugins: [INLINE_WASM_PLUGIN, EVAL_FREE_OPEN_CV_PLUGIN],
     target: ['safari16.4', 'chrome111'],
     define: { 'import.meta.url': 'location.href' },
   });

@@ -55,6 +55,7 @@ export const ASSET_PATHS: Record<AssetName, string> = {
   handwritingDictionary: locateOcrModel('ppocr_keys_v1.txt'),
   handwritingModel: locateOcrModel('ch_PP-OCRv4_rec_infer.onnx'),
   onnxRuntime: resolveModule('onnxruntime-web/ort-wasm-simd-threaded.wasm'),
+  libheif: resolveModule('libheif-js/libheif-wasm/libheif.wasm'),
   tessdata_deu: locateLanguageModel('deu'),
   tessdata_eng: locateLanguageModel('eng'),
   tessdata_fra: locateLanguageModel('fra'),

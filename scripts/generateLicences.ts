@@ -25,6 +25,9 @@ const CREDITS_BY_PACKAGE: Partial<Record<string, string>> = {
   'onnxruntime-web': 'ONNX Runtime is copyright © Microsoft Corporation, under the MIT License.',
 };
 
+/** The LGPL requires this notice, its own text and the GPL's, which the binary's directory holds. */
+const LIBHEIF_CREDITS = `HEIC images are decoded by libheif and libde265, copyright © Dirk Farin and struktur AG, under the GNU Lesser General Public License, version 3. They are unmodified, and ship as the separate file libheif.bin, which you may replace with your own build. Their source code is at github.com/strukturag/libheif, github.com/strukturag/libde265 and github.com/catdad-experiments/libheif-js.`;
+
 interface Manifest {
   name: string;
   license?: string;
@@ -61,6 +64,10 @@ function readLicenceParagraphs(name: string, directory: string): string[] {
     texts.push(readFileSync(path.join(directory, 'wasm/LICENSE_QUICKJS'), 'utf8'));
   texts.push(CREDITS_BY_PACKAGE[name] ?? '');
   if (name === 'tesseract.js-core') texts.push(TESSERACT_CREDITS);
+  if (name === 'libheif-js') {
+    const binaryLicence = readFileSync(path.join(directory, 'libheif-wasm/LICENSE'), 'utf8');
+    texts.splice(0, texts.length, LIBHEIF_CREDITS, binaryLicence);
+  }
   return texts
     .flatMap((text) => text.replace(/^\/\/ ?/gm, '').split(/\n\s*\n/))
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())

@@ -7,6 +7,9 @@ export const MAX_DECODED_STREAM_SIZE_BYTES = 200 * MEGABYTE;
 export const MAX_PAGE_COUNT = 20_000;
 /** Five times the 14,400 pt that PDF allows without UserUnit. */
 export const MAX_PAGE_SIDE_PT = 72_000;
+export const MAX_IMAGE_SIZE_BYTES = 50 * MEGABYTE;
+export const MAX_IMAGE_MEGAPIXELS = 65;
+export const MAX_SCAN_PAGE_COUNT = 200;
 export const MAX_OUTLINE_DEPTH = 64;
 export const MAX_RECORDING_DURATION_MS = 8 * 60 * 60 * 1000;
 /** In one shared lecture, which is then about 300 MB. A browser holds all of it in memory. */

@@ -29,7 +29,9 @@ import handwritingModel from '../../assets/generated/handwritingModel.bin';
 import handwritingWorker from '../../assets/generated/handwritingWorker.bin';
 import onnxRuntime from '../../assets/generated/onnxRuntime.bin';
 import rasterWorker from '../../assets/generated/rasterWorker.bin';
+import libheif from '../../assets/generated/libheif.bin';
 import recognitionWorker from '../../assets/generated/recognitionWorker.bin';
+import scanWorker from '../../assets/generated/scanWorker.bin';
 import tessdata_deu from '../../assets/generated/tessdata_deu.bin';
 import tessdata_eng from '../../assets/generated/tessdata_eng.bin';
 import tessdata_fra from '../../assets/generated/tessdata_fra.bin';
@@ -73,7 +75,9 @@ export const SERVICE_ASSET_IDS: Readonly<Record<string, number>> = {
   handwritingWorker,
   onnxRuntime,
   rasterWorker,
+  libheif,
   recognitionWorker,
+  scanWorker,
   tessdata_deu,
   tessdata_eng,
   tessdata_fra,

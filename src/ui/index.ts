@@ -2,7 +2,7 @@ export { ActionBar, ActionButton } from './components/ActionBar';
 export { Banner, type BannerProps } from './components/Banner';
 export { Breadcrumb } from './components/Breadcrumb';
 export { Button } from './components/Button';
-export { CameraView } from './components/CameraView';
+export { CameraView } from './camera/CameraView';
 export { Checkbox, CheckIndicator } from './components/Checkbox';
 export { ColorPicker, ColorSwatch } from './components/ColorPicker';
 export { describeError, UserFacingError } from './errorMessages/describeError';

@@ -27,6 +27,10 @@ import { getPixel } from '../support/bitmap';
 import { encodeStroke } from '../support/handwriting';
 import { decodeImage, findInkBounds } from '../support/nodeEngine';
 import { buildSourcePages } from '../support/pagePlanJobs';
+import { PHOTO_CORNERS } from '../../src/domain/scan/scanSettings';
+import { writeFile } from '../../src/storage/fileContent';
+import { readHeicPhoto } from '../fixtures/photos';
+import { drawSheet, measureCornerError, photographSheet } from '../support/sheetPhotos';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
 import { readPageTexts } from '../support/pageTexts';
 
@@ -130,6 +134,26 @@ describe.each([
       rotation: 0,
     });
     expect(line.words).toMatchObject([{ text: 'ocean' }]);
+  }, 60_000);
+
+  it('scans a photo with OpenCV and the image codecs of the page', async () => {
+    const { client, fileSystem } = engine;
+    const photo = photographSheet(drawSheet(), { seed: 1 });
+    for (const [path, bytes] of [
+      ['photo.jpg', photo.jpeg],
+      ['photo.heic', readHeicPhoto()],
+    ] as const)
+      await writeFile(fileSystem, path, async (writeChunk) => writeChunk(bytes));
+    await client.serveFiles(async (callbacks) => {
+      const { corners } = await client.callService('scan', 'detectSheet', 'photo.jpg', {
+        callbacks,
+      });
+      expect(measureCornerError(photo.corners, corners)).toBeLessThan(0.01);
+      const request = { path: 'photo.heic', corners: PHOTO_CORNERS, filter: 'color' } as const;
+      expect(await client.callService('scan', 'scanPage', request, { callbacks })).toMatchObject({
+        sizePx: { width: 192, height: 256 },
+      });
+    });
   }, 60_000);
 
   it('loads a fallback font', async () => {

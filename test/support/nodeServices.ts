@@ -15,6 +15,7 @@ import type { AssetName } from '../../src/engine/rpc/assets';
 import type { FontScript } from '../../src/engine/rpc/fonts';
 import type { EngineServices, ServiceName } from '../../src/engine/rpc/services';
 import { createNodeSandbox } from './nodeSandbox';
+import { createScanService } from './nodeScan';
 
 export function readFont(script: FontScript) {
   return new Uint8Array(readFileSync(FALLBACK_FONT_PATHS[script]));
@@ -55,5 +56,6 @@ export const NODE_SERVICES: {
   layout: () => new LayoutService(async (script) => readFont(script)),
   revision: () => revisionService,
   formScript: () => new FormScriptService(createNodeSandbox),
+  scan: (openSource) => createScanService(openSource, readAsset),
   zip: () => zipService,
 };

@@ -34,7 +34,7 @@ export function listEvaluationPages(directory: string): SourcePage[] {
   }));
 }
 
-function runPoppler(program: string, { filePath, pageNumber }: SourcePage, flags: string[]) {
+export function runPoppler(program: string, { filePath, pageNumber }: SourcePage, flags: string[]) {
   const pageFlags = ['-q', '-f', `${pageNumber}`, '-l', `${pageNumber}`];
   const outputPaths = program === 'pdftotext' ? ['-'] : [];
   return execFileSync(program, [...pageFlags, ...flags, filePath, ...outputPaths], {

@@ -15,6 +15,7 @@ export const SERVICE_ASSETS = {
     'tessdata_ita',
     'tessdata_por',
   ],
+  scan: ['libheif'],
 } as const satisfies { [Name in WorkerName]?: readonly string[] };
 
 export type AssetName = (typeof SERVICE_ASSETS)[keyof typeof SERVICE_ASSETS][number];

@@ -7,6 +7,7 @@ import type { LayoutMethods } from './layoutMethods';
 import type { RasterMethods } from './rasterMethods';
 import type { RecognitionMethods } from './recognitionMethods';
 import type { RevisionMethods } from './revisionMethods';
+import type { ScanMethods } from './scanMethods';
 import type { TextMethods } from './textMethods';
 import type { WritingMethods } from './writingMethods';
 
@@ -20,6 +21,7 @@ export interface EngineServices {
   readonly layout: LayoutMethods;
   readonly formScript: FormScriptMethods;
   readonly revision: RevisionMethods;
+  readonly scan: ScanMethods;
   readonly zip: ZipCodec;
   readonly text: TextMethods;
   readonly handwriting: HandwritingMethods;
@@ -42,6 +44,7 @@ export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
   layout: { timeoutMs: 30_000 },
   formScript: { timeoutMs: 8000, isInterruptible: true },
   revision: { timeoutMs: 300_000, isInterruptible: true },
+  scan: { timeoutMs: 90_000 },
   zip: { timeoutMs: 120_000 },
   text: { timeoutMs: 60_000 },
   handwriting: { timeoutMs: 60_000 },

@@ -54,6 +54,9 @@ export type PdfErrorCode =
   | 'STREAM_TOO_LARGE'
   /** Only between a worker and its queue, which reports it as `STREAM_TOO_LARGE` or retries. */
   | 'HEAP_EXHAUSTED'
+  | 'IMAGE_UNREADABLE'
+  | 'IMAGE_TOO_LARGE'
+  | 'SCAN_TOO_LONG'
   | 'VERIFICATION_FAILED'
   | 'WEBASSEMBLY_DISABLED'
   | 'ENGINE_FAILED';

@@ -1,6 +1,6 @@
 import type { PaperStyle } from '../../domain/entities';
-import type { Rect } from '../../domain/geometry/geometry';
-import type { PageGeometry, PageSpace } from '../../domain/geometry/pageGeometry';
+import type { Rect, Size } from '../../domain/geometry/geometry';
+import type { PageGeometry, PageSpace, Rotation } from '../../domain/geometry/pageGeometry';
 import type { PageItem } from '../../domain/items/pageItems';
 import type { PlannedPage } from '../../domain/pages/pagePlan';
 import type { OutlineItem } from '../../domain/pdfContent';
@@ -143,4 +143,24 @@ export interface CopyJob {
   readonly maxSizeBytes?: number;
 }
 
-export type WriteJob = NotebookJob | AnnotatedJob | DecryptedJob | PagePlanJob | CopyJob;
+/** Describes the data of a PDF image. `bilevel` is deflated rows of one bit per pixel. */
+export interface PageImageFormat {
+  readonly encoding: 'jpeg' | 'bilevel';
+  readonly sizePx: Size;
+  readonly sizePt: Size;
+}
+
+export interface ImagePage extends PageImageFormat {
+  /** Of the image's data. */
+  readonly path: string;
+  readonly rotation: Rotation;
+}
+
+/** A scan: each page is one image. */
+export interface ImagesJob {
+  readonly type: 'images';
+  readonly pages: readonly ImagePage[];
+}
+
+export type WriteJob =
+  NotebookJob | AnnotatedJob | DecryptedJob | ImagesJob | PagePlanJob | CopyJob;

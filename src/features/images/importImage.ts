@@ -1,6 +1,7 @@
 import { AlphaType, ColorType, ImageFormat, type SkImage } from '@shopify/react-native-skia';
 import { imageDimensionsFromData } from 'image-dimensions';
 import type { Size } from '../../domain/geometry/geometry';
+import { MAX_IMAGE_MEGAPIXELS, MAX_IMAGE_SIZE_BYTES } from '../../domain/limits';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import { writeFile } from '../../storage/fileContent';
 import { UserFacingError } from '../../ui/errorMessages/describeError';
@@ -8,8 +9,6 @@ import { formatSize } from '../../ui/formatting/format';
 import { decodeImage, readImageFile, reduceImage } from '../../canvas/drawing/imageCodec';
 import type { ImageServices } from '../../canvas/drawing/imagePictures';
 
-const MAX_SOURCE_SIZE_BYTES = 50_000_000;
-const MAX_SOURCE_MEGAPIXELS = 65;
 /** About 200 dpi on an entire A4 page. */
 const MAX_STORED_SIDE_PX = 2400;
 const JPEG_QUALITY = 90;
@@ -23,9 +22,9 @@ export interface ImportedImage {
 }
 
 function checkFileSize(sizeBytes: number | null): void {
-  if (sizeBytes === null || sizeBytes <= MAX_SOURCE_SIZE_BYTES) return;
+  if (sizeBytes === null || sizeBytes <= MAX_IMAGE_SIZE_BYTES) return;
   throw new UserFacingError(
-    `An image can be up to ${formatSize(MAX_SOURCE_SIZE_BYTES)}. Choose a smaller copy.`,
+    `An image can be up to ${formatSize(MAX_IMAGE_SIZE_BYTES)}. Choose a smaller copy.`,
   );
 }
 
@@ -53,9 +52,9 @@ function checkHeader(bytes: Uint8Array): void {
       'A HEIC file can’t be read directly. Add it from your phone’s photo library, or save it as a JPEG.',
     );
   }
-  if (header.width * header.height > MAX_SOURCE_MEGAPIXELS * 1e6) {
+  if (header.width * header.height > MAX_IMAGE_MEGAPIXELS * 1e6) {
     throw new UserFacingError(
-      `An image can have up to ${MAX_SOURCE_MEGAPIXELS} megapixels. Choose a smaller copy.`,
+      `An image can have up to ${MAX_IMAGE_MEGAPIXELS} megapixels. Choose a smaller copy.`,
     );
   }
 }

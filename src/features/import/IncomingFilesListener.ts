@@ -9,19 +9,23 @@ import type { Document } from '../../domain/entities';
 /** Sequential, so that a file delivered twice is recognised as a duplicate. */
 const deliveryQueue = new PQueue({ concurrency: 1 });
 
+type ImageHandler = (folderId: null, imageFiles: ExternalFile[]) => void;
+
 async function receiveFiles(
   services: AppServices,
   files: ExternalFile[],
   openDocument: (document: Document) => void,
+  scanImages: ImageHandler,
 ): Promise<void> {
-  const { documents, failureMessage } = await runImport(services, files, null, openDocument);
-  if (failureMessage !== null) {
-    await showConfirmDialog({
+  const { documents, failure } = await runImport(services, files, null, openDocument);
+  if (failure) {
+    const hasImages = failure.imageFiles.length > 0;
+    const isConfirmed = await showConfirmDialog({
       title: 'Not imported',
-      message: failureMessage,
-      confirmLabel: 'OK',
-      cancelLabel: null,
+      message: failure.message,
+      ...(hasImages ? { confirmLabel: 'Make PDF' } : { confirmLabel: 'OK', cancelLabel: null }),
     });
+    if (hasImages && isConfirmed) scanImages(null, failure.imageFiles);
   } else if (files.length === 1 && documents.length === 1) {
     openDocument(documents[0]);
   }
@@ -30,16 +34,20 @@ async function receiveFiles(
 /** Imports files from other apps into the library root, and opens the file of a single-file delivery. */
 export function IncomingFilesListener({
   onOpenDocument,
+  onScanImages,
 }: {
   readonly onOpenDocument: (document: Document) => void;
+  readonly onScanImages: ImageHandler;
 }): null {
   const services = useServices();
   useEffect(
     () =>
       services.incomingFiles.subscribe((files) => {
-        deliveryQueue.add(() => receiveFiles(services, files, onOpenDocument)).catch(showError);
+        deliveryQueue
+          .add(() => receiveFiles(services, files, onOpenDocument, onScanImages))
+          .catch(showError);
       }),
-    [services, onOpenDocument],
+    [services, onOpenDocument, onScanImages],
   );
   return null;
 }

@@ -2,9 +2,37 @@ import type { Document } from '../../domain/entities';
 import type { ExternalFile } from '../../platform/DocumentInput';
 import { describeError, formatCount, runWithProgress, showToast } from '../../ui';
 import { importFiles, type ImportResult } from '../../documents/import/importFiles';
+import { retainImageFile } from '../../documents/import/retainImageFile';
+import { hasPdfErrorCode } from '../../engine/rpc/types';
 import type { AppServices } from '../../services/AppServices';
 import { offerUpdate } from './newVersion/updateFlow';
 import { promptForDuplicates } from './promptForDuplicates';
+
+export interface ImportFailure {
+  readonly message: string;
+  /** Copies of the rejected files that are images, from which a PDF can be made. */
+  readonly imageFiles: ExternalFile[];
+}
+
+async function describeFailures(
+  services: AppServices,
+  failures: ImportResult['failures'],
+): Promise<ImportFailure | null> {
+  const messages: string[] = [];
+  const imageFiles: ExternalFile[] = [];
+  for (const { file, error } of failures) {
+    // Without the copy, the message only lacks its offer.
+    const imageFile = hasPdfErrorCode(error, 'NOT_PDF')
+      ? await retainImageFile(services, file).catch(() => null)
+      : null;
+    if (imageFile) imageFiles.push(imageFile);
+    const reason = imageFile
+      ? 'The file is not a PDF, but you can make one from this image.'
+      : describeError(error);
+    messages.push(`Couldn’t import ${file.name ? `“${file.name}”` : 'a file'}. ${reason}`);
+  }
+  return messages.length > 0 ? { message: messages.join('\n\n'), imageFiles } : null;
+}
 
 /** Imports `files` with progress, prompts once about duplicates, and releases the files. */
 export async function runImport(
@@ -12,7 +40,7 @@ export async function runImport(
   files: readonly ExternalFile[],
   folderId: string | null,
   openDocument: (document: Document) => void,
-): Promise<{ documents: Document[]; failureMessage: string | null }> {
+): Promise<{ documents: Document[]; failure: ImportFailure | null }> {
   const importBatch = (
     batch: readonly ExternalFile[],
     allowsDuplicates: boolean,
@@ -40,11 +68,7 @@ export async function runImport(
       // The files are imported either way, so a failure to compare them shows nothing.
       void Promise.allSettled([offerUpdate(services, documents)]);
     }
-    const messages = failures.map(
-      ({ file, error }) =>
-        `Couldn’t import ${file.name ? `“${file.name}”` : 'a file'}. ${describeError(error)}`,
-    );
-    return { documents, failureMessage: messages.join('\n\n') || null };
+    return { documents, failure: await describeFailures(services, failures) };
   } finally {
     await Promise.all(files.map((file) => file.release()));
   }

@@ -1,21 +1,37 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, createThemedStyles, IconButton, showError, spacing, useIsTablet } from '../../ui';
-import { runImport } from '../../features/import/runImport';
+import { useWindowDimensions, View } from 'react-native';
+import {
+  Button,
+  createThemedStyles,
+  IconButton,
+  showError,
+  spacing,
+  useIsTablet,
+  type IconName,
+} from '../../ui';
+import { runImport, type ImportFailure } from '../../features/import/runImport';
 import { createNotebook } from '../../documents/notebooks/createNotebook';
 import { useServices } from '../../services/AppServices';
 import { promptForNewFolder } from './entryPrompts';
 import { openDocument } from '../../features/routing/documentRoutes';
+import { openScan } from '../../features/routing/scanRoute';
+
+/** In a narrower window, the four buttons fit in one row only without the icons of the long two. */
+const MIN_ICON_WINDOW_WIDTH_DP = 385;
+/** In a narrower one, that label would push a tablet's buttons below the search field. */
+const MIN_SCAN_LABEL_WINDOW_WIDTH_DP = 900;
 
 interface CreateActionsProps {
   readonly folderId: string | null;
   /** Receives null when every file was imported. */
-  readonly onImportFinished: (failureMessage: string | null) => void;
+  readonly onImportFinished: (failure: ImportFailure | null) => void;
 }
 
 export function CreateActions({ folderId, onImportFinished }: CreateActionsProps): ReactNode {
   const styles = useStyles();
   const isTablet = useIsTablet();
+  const { width } = useWindowDimensions();
+  const hasIcons = width >= MIN_ICON_WINDOW_WIDTH_DP;
   const services = useServices();
   const { storage, filePicker } = services;
   const [isCreating, setIsCreating] = useState(false);
@@ -34,31 +50,40 @@ export function CreateActions({ folderId, onImportFinished }: CreateActionsProps
 
   async function importPickedFiles(): Promise<void> {
     const files = await filePicker.pickDocuments();
-    const { failureMessage } = await runImport(services, files, folderId, openDocument);
-    onImportFinished(failureMessage);
+    const { failure } = await runImport(services, files, folderId, openDocument);
+    onImportFinished(failure);
   }
 
-  const folderProps = {
-    icon: 'folderAdd',
-    label: 'New folder',
-    onPress: () => void promptForNewFolder(storage, folderId),
-  } as const;
+  const renderMinorButton = (
+    hasLabel: boolean,
+    props: { icon: IconName; label: string; onPress: () => void },
+  ): ReactNode =>
+    hasLabel ? (
+      <Button variant="secondary" {...props} />
+    ) : (
+      <IconButton color="accent" style={styles.iconButton} {...props} />
+    );
   return (
     <View style={[styles.row, !isTablet && styles.dock]}>
-      {isTablet ? (
-        <Button variant="secondary" {...folderProps} />
-      ) : (
-        <IconButton color="accent" style={styles.folderButton} {...folderProps} />
-      )}
+      {renderMinorButton(isTablet, {
+        icon: 'folderAdd',
+        label: 'New folder',
+        onPress: () => void promptForNewFolder(storage, folderId),
+      })}
+      {renderMinorButton(width >= MIN_SCAN_LABEL_WINDOW_WIDTH_DP, {
+        icon: 'camera',
+        label: 'Scan',
+        onPress: () => openScan(folderId),
+      })}
       <Button
         variant="secondary"
-        icon="import"
+        icon={hasIcons ? 'import' : undefined}
         label="Import"
         onPress={() => void importPickedFiles().catch(showError)}
         style={!isTablet && styles.dockButton}
       />
       <Button
-        icon="notebook"
+        icon={hasIcons ? 'notebook' : undefined}
         label="New notebook"
         onPress={() => void openNewNotebook()}
         style={!isTablet && styles.dockButton}
@@ -71,5 +96,5 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   dock: { flexShrink: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   dockButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  folderButton: { backgroundColor: colors.accentSoft },
+  iconButton: { backgroundColor: colors.accentSoft },
 }));

@@ -7,6 +7,7 @@ import { SETTINGS } from '../../domain/settings';
 import { foldQuery } from '../../domain/text/textSearch';
 import {
   Banner,
+  Button,
   Breadcrumb,
   createThemedStyles,
   EmptyState,
@@ -23,6 +24,8 @@ import {
 import { SaveFailureBanner } from '../../editor/SaveFailureBanner';
 import { useSetting } from '../../services/useSetting';
 import { useServices } from '../../services/AppServices';
+import type { ImportFailure } from '../../features/import/runImport';
+import { openScan } from '../../features/routing/scanRoute';
 import { CreateActions } from './CreateActions';
 import { EntryActionBar, type LibrarySheet } from './EntryActionBar';
 import { EntryList } from './EntryList';
@@ -51,7 +54,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
   const isGrid = prefersGrid ?? (isTablet && height >= GRID_MIN_WINDOW_HEIGHT_DP);
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<LibrarySheet | null>(null);
-  const [importFailure, setImportFailure] = useState<string | null>(null);
+  const [importFailure, setImportFailure] = useState<ImportFailure | null>(null);
   const showInfo = useCallback((entry: LibraryEntry) => setSheet({ type: 'info', entry }), []);
   const returnToFolder = useReturnToFolder();
   const path = store.listing?.path ?? [];
@@ -122,8 +125,23 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
       <SaveFailureBanner showsMaintenance style={[styles.saveFailure, marginStyle]} />
       {importFailure !== null && (
         <ScrollView style={[styles.importFailure, marginStyle]}>
-          <Banner tone="error" message={importFailure} onDismiss={() => setImportFailure(null)} />
+          <Banner
+            tone="error"
+            message={importFailure.message}
+            onDismiss={() => setImportFailure(null)}
+          />
         </ScrollView>
+      )}
+      {importFailure !== null && importFailure.imageFiles.length > 0 && (
+        <Button
+          icon="image"
+          label="Make PDF"
+          style={[styles.importOffer, marginStyle]}
+          onPress={() => {
+            openScan(folderId, importFailure.imageFiles);
+            setImportFailure(null);
+          }}
+        />
       )}
       <View style={styles.content}>
         {isSearching ? (
@@ -168,6 +186,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: spacing.sm,
     borderRadius: radii.control,
   },
+  importOffer: { alignSelf: 'flex-end', marginBottom: spacing.sm },
   content: { flex: 1 },
   selectionBar: {
     margin: spacing.xs,

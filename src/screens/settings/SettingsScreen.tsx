@@ -54,6 +54,7 @@ const STYLUS_OPTIONS = [
 const PRIVACY_PARAGRAPHS = [
   'Your documents, notes and recordings are stored on this device. There is no account, no advertising and no analytics, and the developer collects nothing.',
   'A file leaves the app only when you share, print, upload or back it up. The app contacts a cloud drive only after you connect it. PDF and backup passwords are never stored.',
+  'The camera is on only while you scan paper or a sync code. Its pictures are processed on this device. A PDF made from photos contains neither their location nor their other details, and the app deletes its copies of the photos when you save or discard the scan.',
   'On iPhone and iPad, your iCloud or computer backup includes the library. You can turn that off for this app in the iCloud settings. On Android, the library is left out of Google’s cloud backup, but comes along in a direct transfer to a new device.',
 ];
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTheme } from '../../ui';
 import { RouteErrorScreen } from './errorScreens';
 
-/** On these routes, iOS's back swipe would intercept a stroke or a page drag. */
-const DRAG_ROUTE_PATTERN = /^(notebook|reader|organiser)\//;
+/** On these routes, iOS's back swipe would intercept a stroke or a drag. */
+const DRAG_ROUTE_PATTERN = /^(notebook|reader|organiser|scan)\b/;
 
 export function AppStack(): ReactNode {
   const { colors } = useTheme();

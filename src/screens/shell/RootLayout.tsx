@@ -8,6 +8,7 @@ import { SaveStatusMarker } from './SaveStatusMarker';
 import { IncomingFilesListener } from '../../features/import/IncomingFilesListener';
 import { UpdateSheets } from '../../features/import/newVersion/UpdateSheets';
 import { openDocument } from '../../features/routing/documentRoutes';
+import { openScan } from '../../features/routing/scanRoute';
 import { RecoveryScreen } from './RecoveryScreen';
 import { AppStack } from './AppStack';
 import { AudioDockMount } from './AudioDockMount';
@@ -35,7 +36,7 @@ export const RootLayout = observer(function RootLayout({
                 <EditorPreloader loadWorkspace={loadWorkspace} />
                 <AppStack />
                 <AudioDockMount />
-                <IncomingFilesListener onOpenDocument={openDocument} />
+                <IncomingFilesListener onOpenDocument={openDocument} onScanImages={openScan} />
                 <UpdateSheets onOpenDocument={openDocument} />
                 <SaveStatusMarker />
               </>

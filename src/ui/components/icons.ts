@@ -14,6 +14,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BrushCleaning from 'lucide-react-native/icons/brush-cleaning';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -136,6 +137,7 @@ export const icons = {
   bookmark: Bookmark,
   bookmarks: BookMarked,
   calendar: Calendar,
+  camera: Camera,
   check: Check,
   checkCircle: CircleCheck,
   chevronDown: ChevronDown,

@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { render } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { addEventListener, getInitialURL, getLinkingURL } from 'expo-linking';
 import { composeAsync } from 'expo-mail-composer';
@@ -6,11 +7,13 @@ import { printAsync } from 'expo-print';
 import { clearSharedPayloads, getSharedPayloads, shareAsync } from 'expo-sharing';
 import { multiShareModule } from '../../../src/platform/expo/multiShareModule';
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import { createElement, createRef } from 'react';
 import { AppState, Linking, Platform } from 'react-native';
 import { createId } from '../../../src/domain/id';
 import { createExpoServices } from '../../../src/platform/expo/createExpoServices';
 import '../../../src/platform/expo/installPolyfills';
 import { DEVICE_CONTRACT, importText } from '../../contracts/deviceContract';
+import { cameraState } from '../../fakes/expoCamera';
 import { addExternalFile, Directory, File, Paths } from '../../fakes/expoFileSystem';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -176,3 +179,29 @@ if (Platform.OS === 'ios') {
     expect(await receiveFiles(device)).toEqual([PAPER]);
   });
 }
+
+describe('the camera', () => {
+  it.each([true, false])('reports a permission of %s', async (isGranted) => {
+    cameraState.isGranted = isGranted;
+    const { cameraPermission } = createExpoServices();
+    expect(await cameraPermission.requestAccess()).toBe(isGranted);
+    expect(await cameraPermission.isGranted()).toBe(isGranted);
+  });
+
+  it.each([
+    ['photos', true],
+    ['frames', false],
+  ])('takes %s, and deletes each from the cache on release', async (mode, shutterSound) => {
+    const { CameraPreview, fileSystem } = createExpoServices();
+    const [ref, onReady] = [createRef(), jest.fn()];
+    Object.assign(cameraState, { isGranted: true, photoUri: `${Paths.cache.uri}/photo.jpg` });
+    addExternalFile(cameraState.photoUri, Buffer.from('pixels'), '');
+    await render(createElement(CameraPreview, { ref, mode, onReady, onError: jest.fn() }));
+    expect(onReady).toHaveBeenCalled();
+    const photo = await ref.current.takePhoto();
+    expect(cameraState.pictureOptions.at(-1)).toMatchObject({ shutterSound });
+    expect((await importText(fileSystem, photo)).text).toBe('pixels');
+    await photo.release();
+    expect(new File(cameraState.photoUri).exists).toBe(false);
+  });
+});

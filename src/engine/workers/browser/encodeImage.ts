@@ -20,12 +20,16 @@ function isContinuousTone(bitmap: Bitmap): boolean {
   return equalNeighbourCount * SAMPLE_STRIDE_PX < colors.length * MIN_EQUAL_NEIGHBOUR_FRACTION;
 }
 
-function encodeJpeg(bitmap: Bitmap): Promise<EncodedImage> {
-  const { buffer, byteOffset, length } = bitmap.pixels;
-  const image = new ImageData(new Uint8ClampedArray(buffer, byteOffset, length), bitmap.width);
+export function createImageData({ pixels, width }: Bitmap): ImageData {
+  const { buffer, byteOffset, length } = pixels;
+  return new ImageData(new Uint8ClampedArray(buffer, byteOffset, length), width);
+}
+
+export function encodeJpeg(bitmap: Bitmap, quality = JPEG_QUALITY): Promise<EncodedImage> {
+  const image = createImageData(bitmap);
   return renderCanvas(bitmap, (context) => context.putImageData(image, 0, 0), {
     type: 'image/jpeg',
-    quality: JPEG_QUALITY,
+    quality,
   });
 }
 

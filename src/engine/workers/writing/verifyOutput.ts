@@ -28,7 +28,7 @@ async function listPageOrigins(
   job: WriteJob | RedactionJob,
   openSource: SourceOpener,
 ): Promise<(PageOrigin | undefined)[]> {
-  if (job.type === 'notebook') return [];
+  if (job.type === 'notebook' || job.type === 'images') return [];
   if (job.type === 'pagePlan') {
     return job.pages.map((page) =>
       page.type === 'source'

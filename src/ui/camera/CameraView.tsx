@@ -4,10 +4,10 @@ import type { CameraHandle, CameraPreviewProps } from '../../platform/Camera';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import { showError } from '../overlay/toasts';
 import { radii } from '../theme/tokens';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import { FittedView } from './FittedView';
-import { LoadingState } from './Progress';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { FittedView } from '../components/FittedView';
+import { LoadingState } from '../components/Progress';
 
 /** That of a phone's sensor. iOS crops each photo to the shape of the preview. */
 const LANDSCAPE_ASPECT_RATIO = 4 / 3;
