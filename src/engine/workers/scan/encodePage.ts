@@ -21,6 +21,7 @@ const JPEG_SETTINGS = [
   { resolutionDpi: 180, quality: 0.3 },
   { resolutionDpi: 160, quality: 0.25 },
   { resolutionDpi: 145, quality: 0.2 },
+  { resolutionDpi: 140, quality: 0.16 },
 ];
 const PHOTO_QUALITY = 0.85;
 const PREVIEW_SIDE_PX = 1400;
