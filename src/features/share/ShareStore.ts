@@ -19,7 +19,7 @@ import { AbortError, isAbortError, type Unsubscribe } from '../../domain/task';
 import { holdUserActivity } from '../../domain/userActivity';
 import type { CommitEvent, CommitSource } from '../../storage/api/commits';
 
-export interface ShareStoreServices extends ExportServices {
+interface ShareStoreServices extends ExportServices {
   readonly storage: ExportServices['storage'] & CommitSource;
   readonly pdfSessions: Pick<PdfSessions, 'openSession' | 'isLocked'>;
 }
