@@ -14,7 +14,7 @@ const readProjectFile = (pattern: string) =>
   readFileSync(globSync(path.join(projectDirectory, pattern))[0], 'utf8');
 const listAttribute = (elements, name: string): string[] =>
   elements.map((element) => element.$[`android:${name}`]);
-const ML_KIT_PATTERN = /mlkit|code-scanner/i;
+const ML_KIT_PATTERN = /mlkit|play-services-code-scanner/i;
 const listMlKitLines = (pattern: string) =>
   globSync(pattern).flatMap((filePath) =>
     readFileSync(filePath, 'utf8')
