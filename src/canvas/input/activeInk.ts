@@ -21,6 +21,7 @@ import {
 import { getWritableRect } from '../../domain/geometry/pageGeometry';
 import { getDarkPaperInkColor } from '../../domain/rendering/darkPaperInk';
 import { getDarkRegionPaint } from '../../domain/rendering/darkRegionPass';
+import { getNightMarkerPaint } from '../../domain/rendering/nightMarkers';
 import { createTintPaint } from '../drawing/SkiaPainter';
 import { clipToRects, createOutlinePath } from '../drawing/skiaPaths';
 import { getPageDrawMatrix, type SharedCamera } from '../viewport/sharedCamera';
@@ -137,6 +138,7 @@ export function drawActiveInk(
   sharedCamera: SharedCamera,
   tool: InkStyle['tool'],
   darkRegions?: DarkRegionsByPageIndex,
+  isNightMode?: boolean,
 ): void {
   'worklet';
   for (const { pageIndex, finishedPath, outline, paint, style } of ink.strokes.get()) {
@@ -153,7 +155,9 @@ export function drawActiveInk(
       if (finishedPath) canvas.drawPath(finishedPath, shapePaint);
       canvas.drawPath(tipPath, shapePaint);
     };
-    drawShape(paint);
+    const nightPaint = isNightMode && createActivePaint(getNightMarkerPaint(getInkPaint(style)));
+    drawShape(nightPaint || paint);
+    if (nightPaint) nightPaint.dispose();
     const pageRegions = darkRegions?.[pageIndex];
     if (pageRegions?.length) {
       const passPaint = createActivePaint(getDarkRegionPaint(style.color));

@@ -11,6 +11,8 @@ interface ActiveInkNodeProps {
   readonly sharedCamera: SharedCamera;
   readonly tool?: InkStyle['tool'];
   readonly darkRegions?: DarkRegionsByPageIndex;
+  /** Affects only the marker. */
+  readonly isNightMode?: boolean;
 }
 
 const MAX_REPLACED_PICTURE_COUNT = 120;
@@ -23,6 +25,7 @@ export function ActiveInkNode({
   sharedCamera,
   tool = 'pen',
   darkRegions,
+  isNightMode,
 }: ActiveInkNodeProps): ReactNode {
   const [emptyPicture] = useState(() => recordPicture(() => undefined));
   const picture = useSharedValue(emptyPicture);
@@ -36,7 +39,7 @@ export function ActiveInkNode({
     (inputs, previousInputs) => {
       if (!inputs && !previousInputs) return;
       const latestPicture = recordPicture((canvas) =>
-        drawActiveInk(canvas, ink, sharedCamera, tool, darkRegions),
+        drawActiveInk(canvas, ink, sharedCamera, tool, darkRegions, isNightMode),
       );
       const pictures = recordedPictures.get();
       if (!inputs || pictures.length >= MAX_REPLACED_PICTURE_COUNT) {

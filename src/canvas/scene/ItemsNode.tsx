@@ -10,6 +10,7 @@ import {
   FUTURE_ITEM_OPACITY,
   sortInDrawingOrder,
 } from '../../domain/rendering/displayList';
+import { adaptCommandToNight } from '../../domain/rendering/nightMarkers';
 import { listNoteBadgeCommands } from '../../domain/rendering/noteBadges';
 import { adaptItemsToPaper } from '../../domain/rendering/paperCommands';
 import { AsyncPicture, reportDrawingError } from '../drawing/AsyncPicture';
@@ -86,11 +87,14 @@ function ImageNode({
 /** Records `commands`, none of them text or an image, as one picture. */
 export function CommandsNode({
   commands,
-  page: { getDarkRegions },
+  page: { getDarkRegions, isNightMode },
 }: NodeProps<{ commands: readonly DrawCommand[] }>): ReactNode {
   const draw = useCallback(
-    (canvas: SkCanvas) => drawCommands(canvas, addDarkRegionPasses(commands, getDarkRegions)),
-    [commands, getDarkRegions],
+    (canvas: SkCanvas) => {
+      const passes = addDarkRegionPasses(commands, getDarkRegions);
+      drawCommands(canvas, isNightMode ? passes.map(adaptCommandToNight) : passes);
+    },
+    [commands, getDarkRegions, isNightMode],
   );
   return commands.length > 0 && <Drawing draw={draw} />;
 }

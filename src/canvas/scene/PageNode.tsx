@@ -109,6 +109,7 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
       pageIndex,
       geometry,
       paperStyle,
+      isNightMode: view.getIsNightMode(),
       content,
       scale,
       services,

@@ -24,6 +24,7 @@ export interface RenderedPage {
   readonly geometry: PageGeometry;
   /** Null for a PDF page. */
   readonly paperStyle: PaperStyle | null;
+  readonly isNightMode: boolean;
   readonly content: PageContent;
   /** The dp per page point when the view was last idle. */
   readonly scale: number;

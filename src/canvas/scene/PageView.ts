@@ -37,6 +37,7 @@ export class PageView {
     readonly darkRegions = new DarkRegions(null),
     private readonly getTime?: () => ReplayTime | null,
     readonly paperStyle: PaperStyle | null = null,
+    readonly getIsNightMode = (): boolean => false,
   ) {
     this.releasePage = contents.retainPage(pageId);
     makeAutoObservable<this, 'services' | 'loadFailure' | 'tileView' | 'releasePage' | 'getTime'>(
@@ -52,6 +53,7 @@ export class PageView {
         tileView: false,
         releasePage: false,
         getTime: false,
+        getIsNightMode: false,
       },
     );
     contents.loadContent(pageId).then(
@@ -108,6 +110,7 @@ export class PageView {
       darkRegions.getRects,
       getTime,
       paperStyle,
+      this.getIsNightMode,
     );
     this.ink.setView(this.tileView);
   }

@@ -174,6 +174,7 @@ export class Scene {
       darkRegions,
       () => sceneState.replay?.getTileTime(id) ?? null,
       paperStyle,
+      () => this.source.isNightMode,
     );
   }
 

@@ -83,6 +83,7 @@ const ActiveMarkerNode = observer(function ActiveMarkerNode({
       sharedCamera={viewport.sharedCamera}
       tool="marker"
       darkRegions={darkRegions}
+      isNightMode={scene.source.isNightMode}
     />
   );
 });

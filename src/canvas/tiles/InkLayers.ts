@@ -8,6 +8,7 @@ import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
 import { ITEM_LAYERS, type ItemLayer } from '../../domain/items/ItemDefinition';
 import { getItemLayer } from '../../domain/items/itemOperations';
 import { DARK_REGION_COLOR_MATRIX } from '../../domain/rendering/darkRegionPass';
+import { NIGHT_MARKER_COLOR_MATRIX } from '../../domain/rendering/nightMarkers';
 import { listChangedStrokes, type ReplayTime } from '../../domain/rendering/StrokeTimeline';
 import type { Unsubscribe } from '../../domain/task';
 import { clipToRects } from '../drawing/skiaPaths';
@@ -36,7 +37,7 @@ export class InkLayers {
   private readonly layers: InkLayer[] = [];
   private readonly disposers: readonly Unsubscribe[];
 
-  /** `getDarkRegions` and `getTime` are observable. */
+  /** `getDarkRegions`, `getTime` and `getIsNightMode` are observable. */
   constructor(
     services: TileServices,
     geometry: PageGeometry,
@@ -44,6 +45,7 @@ export class InkLayers {
     private readonly getDarkRegions: () => readonly Rect[] = () => [],
     getTime: () => ReplayTime | null = () => null,
     paperStyle: PaperStyle | null = null,
+    private readonly getIsNightMode = (): boolean => false,
   ) {
     for (const name of ITEM_LAYERS) {
       if (!TILE_STYLES[name]) continue;
@@ -107,8 +109,13 @@ export class InkLayers {
       return rect ? { ...patch, rect } : [];
     });
     if (patches.length === 0) return;
-    drawTilePatches(canvas, patches, blendMode);
-    if (blendMode === BlendMode.Modulate) this.drawDarkRegionPass(canvas, patches);
+    if (blendMode !== BlendMode.Modulate) return drawTilePatches(canvas, patches, blendMode);
+    const colorFilter = this.getIsNightMode()
+      ? Skia.ColorFilter.MakeMatrix(NIGHT_MARKER_COLOR_MATRIX)
+      : undefined;
+    drawTilePatches(canvas, patches, blendMode, colorFilter);
+    colorFilter?.dispose();
+    this.drawDarkRegionPass(canvas, patches);
   }
 
   /** The raster form of `buildDarkRegionPass`, which avoids a second set of tiles. */

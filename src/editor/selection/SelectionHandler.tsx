@@ -161,6 +161,7 @@ export class SelectionHandler implements InputHandler {
       () => listPaperDarkRegions(paperStyle, geometry),
       () => null,
       paperStyle,
+      () => this.editor.isNightMode,
     );
     this.previewInk.setView({
       pixelsPerPoint,
