@@ -4,13 +4,14 @@ import type { MenuGroup } from '../ui';
 export const MORE_GROUPS = {
   /** The panels, and other ways to a page. */
   browse: { title: 'Browse', order: 1 },
-  /** Commands that act on the whole document. */
-  document: { title: 'Document', order: 2 },
-  /** Display modes, which change nothing in the document. */
-  view: { title: 'View', order: 3 },
+  /** Recording is a main job, so it is in view without scrolling on the smallest phone. */
+  audio: { title: 'Audio', order: 2 },
   /** Commands that act on the current page. */
-  page: { title: 'This page', order: 4 },
-  audio: { title: 'Audio', order: 5 },
+  page: { title: 'This page', order: 3 },
+  /** Commands that act on the whole document. */
+  document: { title: 'Document', order: 4 },
+  /** Display modes, which change nothing in the document. */
+  view: { title: 'View', order: 5 },
 } satisfies Record<string, MenuGroup>;
 
 /** The groups of the toolbar's "Insert" menu. */

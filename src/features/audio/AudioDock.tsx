@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Document } from '../../domain/entities';
 import { useServices } from '../../services/AppServices';
-import { setToastFooterHeight, spacing, useTheme } from '../../ui';
+import { spacing, useTheme, useToastClearance } from '../../ui';
 import { RecordingBanner } from './recording/RecordingBanner';
 import { hasTopBarControls, RecordingControls } from './recording/RecordingControls';
 import { PlayerBar } from './review/PlayerBar';
@@ -29,9 +29,7 @@ export const AudioDock = observer(function AudioDock({
   const { notice } = recordingStore;
   const hasControls = recordingStore.isRecording && !hasTopBarControls();
   const isEmpty = !notice && !hasControls && !reviewStore.isOpen;
-  useEffect(() => {
-    if (isEmpty) setToastFooterHeight(0);
-  }, [isEmpty]);
+  const handleLayout = useToastClearance(!isEmpty, insets.bottom);
   useEffect(() => {
     if (!isDocumentShown) reviewStore.closeReview();
   }, [isDocumentShown, reviewStore]);
@@ -40,9 +38,7 @@ export const AudioDock = observer(function AudioDock({
     <View
       role="region"
       aria-label="Audio"
-      onLayout={({ nativeEvent }) =>
-        setToastFooterHeight(nativeEvent.layout.height - insets.bottom)
-      }
+      onLayout={handleLayout}
       style={{
         // Overlaps the padding that the screen reserves for the home bar.
         marginTop: -insets.bottom,

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { NavigationStore } from '../../editor/navigation/NavigationStore';
-import { Button, createThemedStyles, IconButton, spacing } from '../../ui';
+import { Button, createThemedStyles, IconButton, spacing, useToastClearance } from '../../ui';
 
 /** Offers the way back from a jump. It takes a row of its own, so that it covers no text. */
 export const ReturnBar = observer(function ReturnBar({
@@ -12,9 +12,10 @@ export const ReturnBar = observer(function ReturnBar({
 }): ReactNode {
   const styles = useStyles();
   const { returnPageIndex } = navigation;
+  const handleLayout = useToastClearance(returnPageIndex !== null);
   if (returnPageIndex === null) return null;
   return (
-    <View style={styles.bar}>
+    <View style={styles.bar} onLayout={handleLayout}>
       <Button
         variant="plain"
         icon="arrowLeft"

@@ -41,10 +41,23 @@ export function MenuGrid({ items, onPressItem }: MenuGridProps): ReactNode {
       </Text>
     </Touchable>
   );
+  const listItems = (group: MenuGroup): MenuItem[] =>
+    enabledItems.filter((item) => item.group === group);
+  // Two short groups share a row, for which the second moves up.
+  const shortGroups = groups.filter(
+    (group) => columnCount === COLUMN_COUNT && listItems(group).length <= COLUMN_COUNT / 2,
+  );
+  const packedGroups = groups.flatMap((group) => {
+    const index = shortGroups.indexOf(group);
+    if (index < 0) return [group];
+    return index % 2 === 0 ? shortGroups.slice(index, index + 2) : [];
+  });
   const renderGroup = (group: MenuGroup): ReactNode => {
-    const groupItems = enabledItems.filter((item) => item.group === group);
-    // Two short groups share a row.
-    const isShort = columnCount === COLUMN_COUNT && groupItems.length <= COLUMN_COUNT / 2;
+    const groupItems = listItems(group);
+    const isShort = shortGroups.includes(group);
+    // One more column is better than a last row with a single item.
+    const hasOrphan = columnCount === COLUMN_COUNT && groupItems.length % COLUMN_COUNT === 1;
+    const groupColumnCount = isShort ? columnCount / 2 : columnCount + Number(hasOrphan);
     return (
       <View
         key={group.title}
@@ -56,12 +69,12 @@ export function MenuGrid({ items, onPressItem }: MenuGridProps): ReactNode {
           {group.title}
         </Text>
         <View style={styles.row}>
-          {groupItems.map((item) => renderItem(item, isShort ? columnCount / 2 : columnCount))}
+          {groupItems.map((item) => renderItem(item, groupColumnCount))}
         </View>
       </View>
     );
   };
-  return <View style={[styles.row, styles.groups]}>{groups.map(renderGroup)}</View>;
+  return <View style={[styles.row, styles.groups]}>{packedGroups.map(renderGroup)}</View>;
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -72,7 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
   item: {
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 1,
     paddingVertical: spacing.xs,
   },
   icon: {

@@ -1,7 +1,7 @@
 import { observable, runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useEffect, useId, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { isAbortError } from '../../domain/task';
@@ -57,25 +57,37 @@ const toastConfig: ToastConfig = {
     ),
 };
 
-const footerHeightDp = observable.box(0);
+const barHeightsById = observable.map<string, number>();
 
-/** Raises toasts by the height of a bar that is shown below every screen. */
-export function setToastFooterHeight(heightDp: number): void {
-  runInAction(() => footerHeightDp.set(heightDp));
+/**
+ * Returns the `onLayout` of a bar near the bottom of the window. While `isShown`, toasts are raised
+ * by its height, less the `overlapDp` that it shares with the safe-area inset.
+ */
+export function useToastClearance(isShown: boolean, overlapDp = 0): ViewProps['onLayout'] {
+  const id = useId();
+  useEffect(
+    () => (isShown ? () => void runInAction(() => barHeightsById.delete(id)) : undefined),
+    [id, isShown],
+  );
+  return ({ nativeEvent: { layout } }) =>
+    runInAction(() => barHeightsById.set(id, Math.max(0, layout.height - overlapDp)));
 }
 
 export const ToastHost = observer(function ToastHost(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = [...barHeightsById.values()].reduce(
+    (sumDp, heightDp) => sumDp + heightDp,
+    useSafeAreaInsets().bottom,
+  );
+  // `Toast` keeps the `bottomOffset` of its first render, so its frame moves instead.
   return (
-    <Toast
-      config={toastConfig}
-      position="bottom"
-      bottomOffset={bottom + footerHeightDp.get() + BOTTOM_OFFSET_DP}
-    />
+    <View style={[styles.frame, { bottom }]}>
+      <Toast config={toastConfig} position="bottom" bottomOffset={BOTTOM_OFFSET_DP} />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  frame: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   toast: { maxWidth: 560, marginHorizontal: spacing.lg, boxShadow: shadows.floating },
   nonInteractive: { pointerEvents: 'none' },
 });

@@ -36,7 +36,7 @@ export const PaneHeader = observer(function PaneHeader({ store, pane }: PaneProp
         <Text variant="label" color={color} numberOfLines={1} style={styles.name}>
           {name}
         </Text>
-        <Text variant="caption" color={color} isTabular>
+        <Text variant="caption" color={color} isTabular style={styles.pageNumber}>
           {view && formatCurrentPage(view.reader.navigation)}
         </Text>
       </Touchable>
@@ -75,4 +75,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.lg,
   },
   name: { flexShrink: 1 },
+  pageNumber: { flexShrink: 0 },
 }));
