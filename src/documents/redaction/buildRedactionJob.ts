@@ -1,6 +1,6 @@
 import type { Page } from '../../domain/entities';
-import { getRectIntersection, translateRect, type Rect } from '../../domain/geometry/geometry';
-import { listSourceSlices } from '../../domain/geometry/sourceMapping';
+import type { Rect } from '../../domain/geometry/geometry';
+import { listCoveredSourceRects } from '../../domain/geometry/sourceMapping';
 import { groupBy } from '../../domain/groupBy';
 import { filterItems } from '../../domain/items/itemOperations';
 import type { PageItem, RedactionMark } from '../../domain/items/pageItems';
@@ -34,12 +34,7 @@ async function mapToSource(
 ): Promise<readonly Rect[]> {
   if (!space?.gaps.length) return rects;
   const [geometry] = await pdf.getPageGeometries(pdfPageIndex, 1);
-  return listSourceSlices({ ...geometry, space }).flatMap(({ sourceRect, offset }) =>
-    rects.flatMap(
-      (rect) =>
-        getRectIntersection(translateRect(rect, { x: -offset.x, y: -offset.y }), sourceRect) ?? [],
-    ),
-  );
+  return listCoveredSourceRects({ ...geometry, space }, rects);
 }
 
 export async function buildRedactionJob(

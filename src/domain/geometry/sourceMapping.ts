@@ -5,6 +5,7 @@ import {
   getPointBounds,
   getRectCenter,
   getRectCorners,
+  getRectIntersection,
   translateRect,
   type Point,
   type Rect,
@@ -58,6 +59,18 @@ export function mapSourcePoint(page: SpacedPage, sourcePoint: Point): Point {
 /** Moves `sourceRect` with its centre and keeps its size, as a glyph or a form field needs. */
 export function mapSourceRect<T extends Rect>(page: SpacedPage, sourceRect: T): T {
   return translateRect(sourceRect, getOffset(page, getRectCenter(sourceRect)));
+}
+
+/** The inverse of `mapSourceRect`. Unlike `mapRectToSource`, it is exact beside a detour. */
+export function unmapSourceRect<T extends Rect>(page: SpacedPage, pageRect: T): T {
+  const center = getRectCenter(pageRect);
+  const offset = { x: 0, y: 0 };
+  for (const gap of [...listGaps(page, 'x'), ...listGaps(page, 'y')]) {
+    const { axis, offsetPt, sizePt } = gap;
+    const startPt = offsetPt + getGapShiftPt(gap, center);
+    if (center[axis] + offset[axis] >= startPt + sizePt / 2) offset[axis] -= sizePt;
+  }
+  return translateRect(pageRect, offset);
 }
 
 /** Returns, in ascending order, the coordinates on `axis` at which the offset can change. */
@@ -132,6 +145,16 @@ export function findSliceIndex(slices: readonly SourceSlice[], sourcePoint: Poin
 /** Returns the parts into which the gaps divide `sourceRect`, in page points. */
 export function splitSourceRect(page: SpacedPage, sourceRect: Rect): Rect[] {
   return sliceRect(page, sourceRect).map((slice) => translateRect(slice.sourceRect, slice.offset));
+}
+
+/** Returns exactly the parts of the source that `pageRects` cover, in source points. */
+export function listCoveredSourceRects(geometry: PageGeometry, pageRects: readonly Rect[]): Rect[] {
+  return listSourceSlices(geometry).flatMap(({ sourceRect, offset }) =>
+    pageRects.flatMap(
+      (rect) =>
+        getRectIntersection(translateRect(rect, { x: -offset.x, y: -offset.y }), sourceRect) ?? [],
+    ),
+  );
 }
 
 /** Converts `pageRect` to source points. An edge inside a gap maps to the gap's `offsetPt`. */

@@ -1,5 +1,5 @@
 import { clampValue, type Point, type Rect } from '../geometry/geometry';
-import type { GapDetour, PageGeometry } from '../geometry/pageGeometry';
+import type { GapDetour, PageGap, PageGeometry, SourceGeometry } from '../geometry/pageGeometry';
 import { getCrossAxis, mapRectToSource } from '../geometry/sourceMapping';
 import type { TextLayout } from '../text/textLayout';
 import { getVerticalAxis, listGapIntervals, type GapEdit } from './gaps';
@@ -118,6 +118,27 @@ function listDetours(
   });
 }
 
+function findColumnOpening(obstacles: readonly Rect[], axis: Axis, point: Point): Opening {
+  const crossAxis = getCrossAxis(axis);
+  const column = {
+    startPt: point[crossAxis] - COLUMN_REACH_PT,
+    endPt: point[crossAxis] + COLUMN_REACH_PT,
+  };
+  return findOpening(filterByRange(obstacles, crossAxis, column), axis, point[axis]);
+}
+
+/** Returns the cut between the lines at `point`, on a page without gaps. It keeps all lines whole. */
+export function fitGapToLines(
+  geometry: SourceGeometry,
+  layout: TextLayout,
+  point: Point,
+): Pick<PageGap, 'offsetPt' | 'detours'> {
+  const glyphRects = listGlyphRects(layout, geometry);
+  const { positionPt } = findColumnOpening(glyphRects, getVerticalAxis(geometry).axis, point);
+  const detours = listDetours(geometry, glyphRects, positionPt);
+  return { offsetPt: positionPt, ...(detours.length > 0 && { detours }) };
+}
+
 /**
  * Returns the cut near `pointer` that passes between lines. `pdfRects` are what a gap would divide;
  * `noteRects` move whole.
@@ -128,17 +149,12 @@ export function snapGap(
   pointer: Point,
 ): Pick<GapEdit, 'positionPt' | 'detours'> {
   const { axis } = getVerticalAxis(geometry);
-  const crossAxis = getCrossAxis(axis);
   const obstacles = [...pdfRects, ...noteRects];
   const straight = findOpening(obstacles, axis, pointer[axis]);
-  const column = {
-    startPt: pointer[crossAxis] - COLUMN_REACH_PT,
-    endPt: pointer[crossAxis] + COLUMN_REACH_PT,
-  };
   const { startPt, endPt, positionPt } =
     straight.isClear && Math.abs(straight.positionPt - pointer[axis]) <= STRAIGHT_REACH_PT
       ? straight
-      : findOpening(filterByRange(obstacles, crossAxis, column), axis, pointer[axis]);
+      : findColumnOpening(obstacles, axis, pointer);
   const gapPositionPt = listGapIntervals(geometry, axis)
     .map((gap) => clampValue(positionPt, gap.startPt, gap.endPt))
     .find(

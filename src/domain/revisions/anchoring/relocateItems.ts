@@ -1,13 +1,15 @@
 /** Moves the items of one old page to where their text is in the new version. */
-import { getRectCenter, getRectUnion, type Rect } from '../../geometry/geometry';
-import { transformRect, type Matrix } from '../../geometry/matrix';
-import type { PageGap, PageSpace } from '../../geometry/pageGeometry';
-import { mapRectToSource, mapSourceRect } from '../../geometry/sourceMapping';
+import { getRectCenter, getRectUnion, type Point, type Rect } from '../../geometry/geometry';
+import { transformPoint, transformRect, type Matrix } from '../../geometry/matrix';
+import type { PageGap, PageSpace, SourceGeometry } from '../../geometry/pageGeometry';
+import { getGapShiftPt, mapSourceRect, unmapSourceRect } from '../../geometry/sourceMapping';
 import { createId } from '../../id';
 import { confineToPage } from '../../items/confineToPage';
 import { getItemType, transformItem } from '../../items/itemOperations';
 import { isTextMarkupType } from '../../items/markTypes';
 import type { PageItem, RedactionMark, TextMarkupAnnotation } from '../../items/pageItems';
+import { getMatrixScale } from '../../items/rectItem';
+import { getVerticalAxis } from '../../space/gaps';
 import { findRangesInRects, getRangeRects } from '../../text/textGeometry';
 import { getQuotedText } from '../../text/textSelection';
 import { NO_INDEX } from '../alignment/IndexMap';
@@ -56,6 +58,13 @@ function getGapStart(
     .reduce((startPt, gap) => startPt + gap.sizePt, offsetPt);
 }
 
+/** Returns the bottom right corner of the PDF's own page, in page points. */
+function getSourceEnd({ widthPt, heightPt }: SourceGeometry, space: PageSpace | undefined): Point {
+  const end = { x: widthPt, y: heightPt };
+  for (const { axis, sizePt } of space?.gaps ?? []) end[axis] += sizePt;
+  return end;
+}
+
 class PageRelocator {
   private readonly anchors: PageAnchors;
   private readonly space: PageSpace | undefined;
@@ -89,7 +98,7 @@ class PageRelocator {
     const { context, space } = this;
     const { alignment } = context;
     const { layout } = this.page;
-    const sourceRects = markup.rects.map((rect) => mapRectToSource({ space }, rect));
+    const sourceRects = markup.rects.map((rect) => unmapSourceRect({ space }, rect));
     const oldRanges = findRangesInRects(layout, sourceRects);
     const isOnImage = alignment.words.new.texts[this.anchors.matchIndex]?.trim() === '';
     if (oldRanges.length === 0 || isOnImage) return this.relocatePiece(createPiece([markup]));
@@ -133,27 +142,34 @@ class PageRelocator {
       : { pageIndex, rect };
   }
 
-  /** What is written in a gap moves with that gap, and what is above or below the page stays there. */
+  /** What is written in a gap moves with that gap, and what is in a margin stays in it. */
   private async findTransform(bounds: Rect): Promise<PageTransform | null> {
     const center = getRectCenter(bounds);
     for (const { oldGap, pageIndex, gap } of this.gapRelocations) {
-      const startPt = getGapStart(this.space, oldGap);
+      const startPt = getGapStart(this.space, oldGap) + getGapShiftPt(oldGap, center);
       if (center[gap.axis] < startPt || center[gap.axis] > startPt + gap.sizePt) continue;
-      const newStartPt = getGapStart(this.context.getSpace('new', pageIndex), gap);
+      const newStartPt =
+        getGapStart(this.context.getSpace('new', pageIndex), gap) + getGapShiftPt(gap, center);
       return { pageIndex, matrix: createShift(gap.axis, newStartPt - startPt) };
     }
-    const { widthPt, heightPt, rotation } = this.page.geometry;
-    const axis = rotation % 180 === 0 ? 'y' : 'x';
-    const pageEnd = { axis, offsetPt: axis === 'y' ? heightPt : widthPt } as const;
-    const endPt = getGapStart(this.space, pageEnd);
-    if (center[axis] >= 0 && center[axis] <= endPt) return this.anchors.findTransform(bounds);
-    const transform = await this.anchors.getPageTransform();
-    if (!transform || center[axis] < 0) return transform;
-    const { pageIndex } = transform;
+    const oldEnd = getSourceEnd(this.page.geometry, this.space);
+    const isInMargin = (axis: PageGap['axis']): boolean =>
+      center[axis] < 0 || center[axis] > oldEnd[axis];
+    const transform = isInMargin(getVerticalAxis(this.page.geometry).axis)
+      ? await this.anchors.getPageTransform()
+      : await this.anchors.findTransform(bounds);
+    if (!transform || !(isInMargin('x') || isInMargin('y'))) return transform;
+
+    const { pageIndex, matrix } = transform;
     const { geometry } = await this.context.loadPage('new', pageIndex);
-    const newEnd = { axis, offsetPt: axis === 'y' ? geometry.heightPt : geometry.widthPt } as const;
-    const newEndPt = getGapStart(this.context.getSpace('new', pageIndex), newEnd);
-    return { pageIndex, matrix: createShift(axis, newEndPt - endPt) };
+    const newEnd = getSourceEnd(geometry, this.context.getSpace('new', pageIndex));
+    // A margin keeps its width, so what is in it cannot grow with the page.
+    const scale = Math.min(1, getMatrixScale(matrix));
+    const getTranslation = (axis: PageGap['axis']): number => {
+      if (!isInMargin(axis)) return transformPoint(matrix, center)[axis] - scale * center[axis];
+      return center[axis] < 0 ? 0 : newEnd[axis] - scale * oldEnd[axis];
+    };
+    return { pageIndex, matrix: [scale, 0, 0, scale, getTranslation('x'), getTranslation('y')] };
   }
 }
 
