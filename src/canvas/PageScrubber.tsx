@@ -1,7 +1,8 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { ReadingPosition } from '../domain/entities';
 import { createThemedStyles, radii, shadows, spacing, Text, TOUCH_TARGET_SIZE_DP } from '../ui';
 import { getThumbRect } from './input/scrubbing';
 import type { Viewport } from './viewport/Viewport';
@@ -9,6 +10,8 @@ import type { Viewport } from './viewport/Viewport';
 interface PageScrubberProps {
   readonly viewport: Viewport;
   readonly getPageLabel?: (pageIndex: number) => string;
+  /** Called once the view rests after a drag of the thumb, with the position before it. */
+  readonly onJump?: (origin: ReadingPosition) => void;
 }
 
 const HIDE_DELAY_MS = 2000;
@@ -21,6 +24,7 @@ const MIN_PAGE_COUNT = 3;
 export const PageScrubber = observer(function PageScrubber({
   viewport,
   getPageLabel,
+  onJump,
 }: PageScrubberProps): ReactNode {
   const styles = useStyles();
   const { currentPageIndex, layout } = viewport;
@@ -33,6 +37,16 @@ export const PageScrubber = observer(function PageScrubber({
     const timer = setTimeout(() => setIsVisible(isInUse), HIDE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isInUse]);
+
+  const dragOrigin = useRef<ReadingPosition | null>(null);
+  const { isIdle } = viewport;
+  const reportJump = useEffectEvent((origin: ReadingPosition) => onJump?.(origin));
+  useEffect(() => {
+    if (isDragging) dragOrigin.current ??= viewport.position;
+    if (isDragging || !isIdle || !dragOrigin.current) return;
+    if (dragOrigin.current.pageId !== viewport.position.pageId) reportJump(dragOrigin.current);
+    dragOrigin.current = null;
+  }, [viewport, isDragging, isIdle]);
 
   useAnimatedReaction(
     () => sharedCamera.isScrubbing.get(),

@@ -8,10 +8,16 @@ import type { DocumentModel } from '../documents/DocumentModel';
 /** The items, all on one page, that the canvas frames and lets the user move and resize. */
 export class ItemSelection {
   items: readonly PageItem[] = [];
+  /** The bounds of the lasso's loop, which may enclose no item. Any other selection ends it. */
+  area: { readonly pageId: string; readonly rect: Rect } | null = null;
   isDragging = false;
 
   constructor(private readonly model: DocumentModel) {
-    makeAutoObservable<this, 'model'>(this, { items: observableRef, model: false });
+    makeAutoObservable<this, 'model'>(this, {
+      items: observableRef,
+      area: observableRef,
+      model: false,
+    });
     model.subscribe(() => this.refreshItems());
   }
 
@@ -22,12 +28,14 @@ export class ItemSelection {
     return { pageId, pageIndex: this.model.getPageIndex(pageId), rect: getGroupBounds(this.items) };
   }
 
-  selectItems(items: readonly PageItem[]): void {
+  selectItems(items: readonly PageItem[], area: ItemSelection['area'] = null): void {
     this.items = items;
+    this.area = area;
   }
 
   clear(): void {
     if (this.items.length > 0) this.items = [];
+    this.area = null;
   }
 
   setDragging(isDragging: boolean): void {
@@ -35,6 +43,7 @@ export class ItemSelection {
   }
 
   deleteItems(): void {
+    this.area = null;
     this.model.applyChange({ added: [], removed: this.items });
   }
 

@@ -146,6 +146,8 @@ test.describe('on a tablet', () => {
     await expect(page.getByTestId('library-hit')).toContainText('Page 7 · The mitochondria divide');
     await page.getByTestId('library-hit').click();
     await waitForPage(page, 6);
+    await getButton(page, 'Return to page 1').click();
+    await waitForPage(page, 0);
   });
 
   test('keeps settings across a reload and shows licences', async ({ page }) => {

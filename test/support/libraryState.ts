@@ -78,7 +78,10 @@ export async function describeLibrary(testStorage: TestStorage) {
   const describeItem = async (item: PageItem) => ({
     ...item,
     pageId: undefined,
-    ...('fileId' in item && { fileId: await readFile(item.fileId) }),
+    ...('fileId' in item && item.fileId && { fileId: await readFile(item.fileId) }),
+    ...(item.kind === 'excerpt' && {
+      source: { ...item.source, documentId: getPath(item.source.documentId) },
+    }),
     ...('linkedNotebookId' in item && { linkedNotebookId: getPath(item.linkedNotebookId) }),
   });
 

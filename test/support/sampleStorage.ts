@@ -113,12 +113,39 @@ async function addAnnotatedPdf(
   return { pdf, pdfPages };
 }
 
+async function addExcerpts(
+  { storage }: TestStorage,
+  { notebook, notebookPages }: Awaited<ReturnType<typeof addNotebook>>,
+  { pdf, pdfPages }: Awaited<ReturnType<typeof addAnnotatedPdf>>,
+) {
+  const anchorFields = { kind: 'excerptAnchor', target: 'text', rects: [SAMPLE_RECT] } as const;
+  const anchor = { ...buildItemBase(pdfPages[0].id, 9), ...anchorFields };
+  await storage.items.commitChange(pdf.id, { added: [anchor], removed: [] });
+  const excerpt = {
+    kind: 'excerpt',
+    ...buildItemBase(notebookPages[1].id, 9),
+    rect: SAMPLE_RECT,
+    fontSizePt: 4,
+    color: '#000000',
+    text: 'An excerpt',
+    source: {
+      documentId: pdf.id,
+      anchorId: anchor.id,
+      name: 'Paper',
+      pageIndex: 0,
+      pageLabel: 'i',
+    },
+  } as const;
+  await storage.items.commitChange(notebook.id, { added: [excerpt], removed: [] });
+}
+
 export async function addSampleLibrary(testStorage: TestStorage) {
   const { storage, addPdf } = testStorage;
   const work = await storage.library.createFolder('Work', null);
   const biology = await storage.library.createFolder('Biology', work.id);
   const notebookParts = await addNotebook(testStorage, biology.id);
   const pdfParts = await addAnnotatedPdf(testStorage, work.id, notebookParts.notebook.id);
+  await addExcerpts(testStorage, notebookParts, pdfParts);
   const lockedPdf = await addPdf(Buffer.from('%PDF locked'), {
     name: 'Locked',
     pageCount: 0,

@@ -13,13 +13,13 @@ import { updateSpace } from '../../domain/space/pageSpace';
 /** The part of the last page's height below which an item is near the end of the document. */
 const END_ZONE_START_FRACTION = 0.75;
 
-async function loadPageItems(model: DocumentModel, page: Page): Promise<PageItem[]> {
+export async function loadPageItems(model: DocumentModel, page: Page): Promise<PageItem[]> {
   const content = await model.contents.loadContent(page.id);
   return [...content.strokeIndex.listStrokes(), ...content.objects];
 }
 
 /** An empty page has the margins of `template`, but not the gaps between its notes. */
-function createEmptyPage(template: Page): Page {
+export function createEmptyPage(template: Page): Page {
   return { ...(template.space ? updateSpace(template, { gaps: [] }) : template), id: createId() };
 }
 

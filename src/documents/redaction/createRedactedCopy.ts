@@ -128,13 +128,14 @@ async function writeCopy(
       ({ pageId }) => pageId,
     );
     const labelsByPageId = new Map(bookmarks.map(({ pageId, label }) => [pageId, label]));
-    const contents = pages.map(({ id: pageId, pdfPageIndex }): RedactedPageContent => {
+    const contents = pages.map(({ id: pageId, pdfPageIndex, space }): RedactedPageContent => {
       const oldItems = storedItems.get(pageId) ?? [];
       const ranks = removedRanks.get(pdfPageIndex ?? -1) ?? [];
       const pageItems = remainingItems.get(pageId) ?? [];
       const newItems = redactItems(
         ranks.length > 0 ? removeEmbeddedRanks(pageItems, ranks) : pageItems,
         texts,
+        { space },
       );
       const label = labelsByPageId.get(pageId);
       return {
@@ -151,14 +152,15 @@ async function writeCopy(
     );
     if (rasterisedIndexes.length > 0)
       await services.reportRasterisedPages?.(document, rasterisedIndexes);
-    const keptItemCount = contents.reduce((sum, content) => sum + content.items.length, 0);
+    const isUserVisible = ({ kind }: PageItem): boolean => kind !== 'excerptAnchor';
+    const keptItemCount = contents.flatMap((content) => content.items).filter(isUserVisible).length;
     return {
       document: { ...document, fileId: file.id },
       file,
       session: createSession(pdf, lines, closeController.signal),
       pages: contents,
       texts,
-      removedItemCount: items.length - marks.length - keptItemCount,
+      removedItemCount: items.filter(isUserVisible).length - marks.length - keptItemCount,
       release: async () => {
         closeController.abort();
         await storage.files.discardTemporaryFile(file);

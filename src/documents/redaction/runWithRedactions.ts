@@ -1,5 +1,6 @@
 /** Whatever copies a document runs on services that show it redacted, and so needs no rule of its own. */
 import type { Document } from '../../domain/entities';
+import { filterItems } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { redactItemTexts } from '../../domain/redaction/redactItems';
 import { AbortError, type TaskOptions } from '../../domain/task';
@@ -42,8 +43,20 @@ function createItemView(items: ItemRepository, copies: readonly RedactedCopy[]):
   const itemsByPageId = new Map(
     copies.flatMap(({ pages }) => pages).map((page) => [page.pageId, page.items]),
   );
+  const anchorIds = new Set(
+    filterItems([...itemsByPageId.values()].flat(), 'excerptAnchor').map(({ id }) => id),
+  );
+  // `redactItems` has removed every anchor that a mark covers, and with it goes its picture.
+  const isCoveredPicture = (item: PageItem): boolean =>
+    item.kind === 'excerpt' &&
+    item.fileId !== undefined &&
+    copies.some(({ document }) => document.id === item.source.documentId) &&
+    !anchorIds.has(item.source.anchorId);
   const redactTexts = (storedItems: PageItem[]): PageItem[] =>
-    copies.reduce((result, { texts }) => redactItemTexts(result, texts), storedItems);
+    copies.reduce(
+      (result, { texts }) => redactItemTexts(result, texts),
+      storedItems.filter((item) => !isCoveredPicture(item)),
+    );
   return {
     ...items,
     listPageItems: async (pageId) =>

@@ -38,9 +38,12 @@ export type InferItem<Schema extends z.ZodMiniType> = Readonly<
   z.infer<Schema> & { pageId: string }
 >;
 
+/** The types of note that are not an item's own `type`. */
+type SharedNoteType = 'freeText' | 'date' | 'tick' | 'cross' | 'excerpt' | 'other';
+
 /** What the notes list, the summary and the search show of an item. */
 export interface ItemNote<Item> {
-  readonly type: (Item extends { type: infer Type } ? Type : never) | 'freeText' | 'other';
+  readonly type: (Item extends { type: infer Type } ? Type : never) | SharedNoteType;
   readonly color: string | null;
   readonly rects: readonly OrientedRect[];
   readonly quotedText: string | null;
@@ -89,7 +92,7 @@ export interface ItemDefinition<Item> {
   readonly getMinScale: ((item: Item) => number) | null;
   readonly applyColor: ((item: Item, color: string) => Item) | null;
   readonly getNote: ((item: Item) => ItemNote<Item>) | null;
-  readonly getFileId: ((item: Item) => string) | null;
+  readonly getFileId: ((item: Item) => string | null) | null;
   readonly getGroupId: ((item: Item) => string | null) | null;
   /** Returns null when the item cannot exist without a reference that `mapping` drops. */
   readonly mapReferences: ((item: Item, mapping: ReferenceMapping) => Item | null) | null;

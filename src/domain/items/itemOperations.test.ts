@@ -5,6 +5,7 @@ import { getRectCenter } from '../geometry/geometry';
 import {
   filterItems,
   getItemBounds,
+  getItemNote,
   getItemType,
   isItemHit,
   listDrawCommands,
@@ -84,6 +85,16 @@ it('lists the stored kinds that have a note or a file', () => {
   );
   expect(listKindsWithOperation('getNote')).not.toContain('stroke');
   expect(listKindsWithOperation('getFileId')).toContain('image');
+});
+
+it.each([
+  ['tick', { text: '✔' }],
+  ['cross', { text: '✖' }],
+  ['date', { text: '11 Jan 2027', isDate: true }],
+  ['freeText', { text: '✔ done' }],
+])('lists a text box as a note of type %s', (type, content) => {
+  const style = { fontSizePt: 16, color: '#000000' };
+  expect(getItemNote({ ...fields, kind: 'textBox', ...style, ...content })?.type).toBe(type);
 });
 
 describe('mapItemReferences', () => {

@@ -1,15 +1,14 @@
 /** A mark is an annotation of the user, or one that another app left in the file. */
-import {
-  ANNOTATION_DEFINITIONS,
-  TEXT_MARKUP_DEFINITIONS,
-  type AnnotationType,
-  type TextMarkupType,
-} from './pageItems';
+import { ANNOTATION_DEFINITIONS, TEXT_MARKUP_DEFINITIONS, type TextMarkupType } from './pageItems';
 
-export type MarkType = AnnotationType | 'other';
+export type MarkType = keyof typeof DEFINITIONS;
 
 const DEFINITIONS = {
   ...ANNOTATION_DEFINITIONS,
+  date: { label: 'Date', icon: 'calendar' },
+  tick: { label: 'Tick', icon: 'check' },
+  cross: { label: 'Cross', icon: 'close' },
+  excerpt: { label: 'Excerpt', icon: 'excerpt' },
   other: { label: 'Attachment', icon: 'notes' },
 } as const;
 

@@ -2,6 +2,8 @@
 import { caret } from './caret';
 import { detachedMark } from './detachedMark';
 import { embeddedEdit } from './embeddedEdit';
+import { excerpt } from './excerpt';
+import { excerptAnchor } from './excerptAnchor';
 import { formValue } from './formValue';
 import { freeText } from './freeText';
 import { handwrittenInsert } from './handwrittenInsert';
@@ -45,6 +47,8 @@ export const ITEM_DEFINITIONS = {
   stroke,
   textBox,
   image,
+  excerpt,
+  excerptAnchor,
   formValue,
   tape,
   outlineEntry,
@@ -70,6 +74,8 @@ export type InkAnnotation = ItemOfType<'ink'>;
 export type HandwrittenInsertAnnotation = ItemOfType<'handwrittenInsert'>;
 export type TextBox = ItemOfType<'textBox'>;
 export type ImageItem = ItemOfType<'image'>;
+export type Excerpt = ItemOfType<'excerpt'>;
+export type ExcerptAnchor = ItemOfType<'excerptAnchor'>;
 export type FormValue = ItemOfType<'formValue'>;
 export type RedactionMark = ItemOfType<'redaction'>;
 export type EmbeddedEdit = ItemOfType<'embeddedEdit'>;

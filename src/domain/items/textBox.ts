@@ -31,29 +31,37 @@ const schema = z.extend(itemSchema, {
   /** `fontSizePt` divided by the chosen size. Present while the text is shrunk to fit the page. */
   shrinkFactor: z.optional(z.number().check(z.positive())),
   color: colorSchema,
+  /** Present on a date stamp. */
+  isDate: z.optional(z.boolean()),
 });
 
 type TextBox = InferItem<typeof schema>;
+type EmBox = Pick<TextBox, 'rect' | 'fontSizePt'>;
+
+export const STAMP_SYMBOLS = { tick: '✔', cross: '✖' } as const;
+
+function getNoteType({ text, isDate }: TextBox): 'tick' | 'cross' | 'date' | 'freeText' {
+  if (text === STAMP_SYMBOLS.tick) return 'tick';
+  if (text === STAMP_SYMBOLS.cross) return 'cross';
+  return isDate ? 'date' : 'freeText';
+}
 
 export const textBox = {
   ...RECT_GEOMETRY,
   schema,
   manipulation: 'moveAndResize',
-  applyMatrix: (item, matrix) => ({
-    ...RECT_GEOMETRY.applyMatrix(item, matrix),
-    fontSizePt: item.fontSizePt * getMatrixScale(matrix),
-  }),
+  applyMatrix: transformEmBox,
   getLayer: () => 'text',
   listDrawCommands: (item) => [
     { kind: 'text', ...getLayoutRequest(item), color: item.color, matrix: getEmToPageMatrix(item) },
   ],
   getCoverage: () => 'sparse',
   applyColor: (item, color) => ({ ...item, color }),
-  getNote: ({ color, rect, text }) => ({
-    type: 'freeText',
-    color,
-    rects: [rect],
-    noteText: text,
+  getNote: (item) => ({
+    type: getNoteType(item),
+    color: item.color,
+    rects: [item.rect],
+    noteText: item.text,
     quotedText: null,
   }),
   getFileId: null,
@@ -97,7 +105,12 @@ export function getEndCaretRect({ sizeEm, glyphs }: TextBoxLayout): Rect {
   return { x: baselineEm > y ? xEm : 0, y, width: 1 + PADDING_EM, height: LINE_HEIGHT_EM };
 }
 
-export function getEmToPageMatrix({ rect, fontSizePt }: TextBox): Matrix {
+export function transformEmBox<Item extends EmBox>(item: Item, matrix: Matrix): Item {
+  const fontSizePt = item.fontSizePt * getMatrixScale(matrix);
+  return { ...RECT_GEOMETRY.applyMatrix(item, matrix), fontSizePt };
+}
+
+export function getEmToPageMatrix({ rect, fontSizePt }: EmBox): Matrix {
   return multiplyMatrices([fontSizePt, 0, 0, fontSizePt, 0, 0], getContentToPageMatrix(rect));
 }
 
@@ -107,7 +120,7 @@ export function resizeTextBox(box: TextBox, sizeEm: Size): TextBox {
   return { ...box, rect: { ...box.rect, ...rect } };
 }
 
-export function getSizeEm({ rect, fontSizePt }: TextBox): Size {
+export function getSizeEm({ rect, fontSizePt }: EmBox): Size {
   const { width, height } = getContentSize(rect);
   return { width: width / fontSizePt, height: height / fontSizePt };
 }

@@ -1,5 +1,7 @@
 import { findTargetRank } from '../comments/ranks';
+import type { Page } from '../entities';
 import { intersectsRect, subtractRect, type Rect } from '../geometry/geometry';
+import { splitSourceRect } from '../geometry/sourceMapping';
 import {
   filterItems,
   getItemBounds,
@@ -58,7 +60,11 @@ function trimMarkup(markup: TextMarkupAnnotation, areas: readonly Rect[]): PageI
   return rects.length > 0 ? [{ ...markup, rects, quotedText: null }] : [];
 }
 
-function isCovered(item: PageItem, areas: readonly Rect[]): boolean {
+function isCovered(item: PageItem, areas: readonly Rect[], page: Pick<Page, 'space'>): boolean {
+  if (item.kind === 'excerptAnchor')
+    return item.rects
+      .flatMap((rect) => splitSourceRect(page, rect))
+      .some((rect) => overlapsObject(areas, rect));
   if (DEPENDENT_KINDS.includes(item.kind) || isGroupItem(item)) return false;
   const bounds = getItemBounds(item);
   return (
@@ -85,11 +91,15 @@ function dropOrphans(items: readonly PageItem[]): PageItem[] {
  * Applies the redaction marks among the items of one page, and omits them. A covered item is
  * removed whole, except text markup. An unchanged item keeps its identity.
  */
-export function redactItems(items: readonly PageItem[], texts: TextRedactor): PageItem[] {
+export function redactItems(
+  items: readonly PageItem[],
+  texts: TextRedactor,
+  page: Pick<Page, 'space'> = {},
+): PageItem[] {
   const areas = listAreas(items);
   const keptItems = items.flatMap((item) => {
     if (item.kind === 'redaction') return [];
-    if (areas.length === 0 || !isCovered(item, areas)) return item;
+    if (areas.length === 0 || !isCovered(item, areas, page)) return item;
     const isMarkup = isTextMarkupType(getItemType(item));
     return isMarkup ? trimMarkup(item as TextMarkupAnnotation, areas) : [];
   });

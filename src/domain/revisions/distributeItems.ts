@@ -3,7 +3,9 @@ import { filterItems } from '../items/itemOperations';
 import type { PageItem } from '../items/pageItems';
 import { mapConcurrently } from '../mapConcurrently';
 import { NO_INDEX } from './alignment/IndexMap';
+import { isInPagePoints } from '../space/pageSpace';
 import type { AnchoringContext } from './anchoring/AnchoringContext';
+import { relocateAnchor } from './anchoring/relocateAnchor';
 import { relocateFormValues } from './anchoring/relocateFormValues';
 import type { GapRelocation } from './anchoring/relocateGaps';
 import { relocateItems } from './anchoring/relocateItems';
@@ -22,8 +24,12 @@ function isOutlineEdit(item: PageItem): boolean {
 }
 
 function followsText(item: PageItem): boolean {
-  if (item.kind === 'reply' || item.kind === 'embeddedEdit') return false;
-  return item.kind !== 'formValue' && !isAttachedToPage(item) && !isKeptPageLabel(item);
+  return (
+    item.kind !== 'embeddedEdit' &&
+    isInPagePoints(item) &&
+    !isAttachedToPage(item) &&
+    !isKeptPageLabel(item)
+  );
 }
 
 /** Passes every item of the old file's pages to `distributor`. The maps are by old page. */
@@ -72,5 +78,11 @@ export async function distributeItems(
     const needsPage = commentItems.some((item) => item.kind !== 'embeddedEdit' || !item.isDeleted);
     if (needsPage || distributor.keptPageItems.has(oldPageIndex))
       commentItems.forEach((item) => distributor.keepItem(item));
+    // An anchor alone does not keep an old page. The previous version in the trash still has it.
+    for (const anchor of filterItems(items, 'excerptAnchor')) {
+      const placement = await relocateAnchor(context, oldPageIndex, anchor);
+      if (placement) distributor.addPlacement(placement);
+      else if (distributor.keptPageItems.has(oldPageIndex)) distributor.keepItem(anchor);
+    }
   }
 }

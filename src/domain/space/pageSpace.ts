@@ -36,10 +36,10 @@ export function getMidpoint({ startPt, endPt }: Interval): number {
   return (startPt + endPt) / 2;
 }
 
-/** A form value, a reply and the edit of an unmoved annotation follow something in the PDF. */
+/** A form value, a reply, an anchor and the edit of an unmoved annotation follow something in the PDF. */
 export function isInPagePoints(item: PageItem): boolean {
   if (item.kind === 'embeddedEdit') return item.isMoved;
-  return item.kind !== 'formValue' && item.kind !== 'reply';
+  return item.kind !== 'formValue' && item.kind !== 'reply' && item.kind !== 'excerptAnchor';
 }
 
 /** Returns the bounds of what the user sees of `items`, with one for each line of a text mark. */

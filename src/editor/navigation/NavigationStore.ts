@@ -48,6 +48,8 @@ export class NavigationStore {
       jumps: observableRef,
       currentPosition: computed,
       returnPageIndex: computed,
+      showPage: action,
+      recordJump: action,
       returnFromJump: action,
       clearHistory: action,
     });
@@ -137,6 +139,19 @@ export class NavigationStore {
         ? viewport.revealRectInColumn(pageIndex, rect, column)
         : viewport.revealRect(pageIndex, rect),
     );
+  }
+
+  /** Scrolls at once, unlike `jumpTo`. Reveals that follow keep `origin` as the way back. */
+  showPage(pageIndex: number, origin: ReadingPosition | null): void {
+    this.editor.viewport.scrollToPage(pageIndex);
+    if (origin) this.recordJump(origin, pageIndex, true);
+  }
+
+  /** For a move that has happened. One that stays at the top of its page is no jump. */
+  recordJump(origin: ReadingPosition, targetIndex = this.currentPageIndex, isReveal = false): void {
+    const targetPageId = this.editor.model.pages[targetIndex].id;
+    if (origin.pageId !== targetPageId || origin.yFraction > TOP_MARGIN_FRACTION)
+      this.jumps = [...this.jumps, { origin, targetPageId, isReveal }];
   }
 
   returnFromJump(): void {

@@ -5,8 +5,8 @@ export interface DocumentTarget {
   /** Takes precedence over `pageIndex`. Ignored if the page is no longer in the document. */
   readonly pageId?: string;
   readonly pageIndex?: number;
-  /** An area of that page to reveal, in page points. */
-  readonly rect?: Rect;
+  /** Lines or areas of that page to reveal and tint, in page points. */
+  readonly rects?: readonly Rect[];
   /** Text to search for, starting on that page. */
   readonly query?: string;
   /** The fully qualified name of a form field, which gets the focus. */

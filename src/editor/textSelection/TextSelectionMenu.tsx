@@ -1,16 +1,20 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { readPassage } from '../../documents/excerpts/readPassage';
 import { getRectUnion, intersectsRect, type Rect } from '../../domain/geometry/geometry';
 import { unwrapLines } from '../../domain/text/unwrapLines';
 import { IconButton, showError, showToast } from '../../ui';
+import type { Editor } from '../Editor';
+import { setClipboardContent } from '../selection/clipboard';
 import { SelectionMenu } from '../SelectionMenu';
 import { useShortcut } from '../useShortcut';
 import { useServices } from '../../services/AppServices';
-import type { Viewport } from '../../canvas/viewport/Viewport';
-import type { SelectionPart, TextSelectionStore } from './TextSelectionStore';
+import type { SelectionPart, SelectionSources, TextSelectionStore } from './TextSelectionStore';
 
 interface TextSelectionMenuProps {
-  readonly viewport: Viewport;
+  readonly editor: Editor;
+  readonly structureSource: SelectionSources['structureSource'];
   readonly selection: TextSelectionStore;
   readonly onFindText: (text: string) => void;
   /** Buttons that precede Copy. */
@@ -20,15 +24,22 @@ interface TextSelectionMenuProps {
 
 /** The actions on selected text. */
 export const TextSelectionMenu = observer(function TextSelectionMenu({
-  viewport,
+  editor,
+  structureSource,
   selection,
   onFindText,
   children,
   trailingActions,
 }: TextSelectionMenuProps): ReactNode {
   const { clipboard } = useServices();
+  const { model, viewport } = editor;
 
   function copySelection(): void {
+    const passage = readPassage(model, structureSource, selection.activeSelection ?? []);
+    const text = passage.then((joined) => joined.text);
+    // A paste reports a rejection.
+    void Promise.allSettled([text]);
+    setClipboardContent({ text });
     clipboard.copyText(selection.text).then(
       () => showToast('Copied'),
       (error: unknown) => showError(error, 'Couldn’t copy'),
@@ -58,7 +69,17 @@ export const TextSelectionMenu = observer(function TextSelectionMenu({
       {children}
       <IconButton icon="copy" label="Copy" onPress={copySelection} />
       <IconButton icon="search" label="Find this text" onPress={findSelection} />
-      {trailingActions}
+      <View style={styles.trailingActions}>{trailingActions}</View>
     </SelectionMenu>
   );
+});
+
+const styles = StyleSheet.create({
+  // They move to a second row together.
+  trailingActions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
 });

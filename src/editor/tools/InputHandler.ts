@@ -17,11 +17,14 @@ export const INPUT_PRIORITY = {
   formFocus: 90,
   preview: 85,
   textSelection: 80,
+  /** A drag to the other pane. The handles of a text selection precede it. */
+  excerptRegion: 78,
   // The user's items, from the top layer down.
   redactionMark: 75,
   annotation: 70,
   textBox: 60,
   image: 50,
+  excerpt: 45,
   tool: 40,
   playback: 35,
   zoomWindow: 30,

@@ -36,6 +36,7 @@ export class AnnotationHandler implements InputHandler {
   constructor(
     private readonly annotations: AnnotationStore,
     private readonly openNotebook: (notebookId: string) => void,
+    private readonly menuActions: ReactNode,
   ) {
     this.tapCycle = new MarkTapCycle(annotations);
   }
@@ -91,7 +92,9 @@ export class AnnotationHandler implements InputHandler {
         annotations={annotations}
         thread={activeThread}
         onOpenNotebook={this.openNotebook}
-      />
+      >
+        {this.menuActions}
+      </AnnotationMenu>
     );
   }
 

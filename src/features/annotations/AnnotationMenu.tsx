@@ -19,6 +19,12 @@ interface ThreadProps {
   readonly thread: Thread;
 }
 
+interface AnnotationMenuProps extends ThreadProps {
+  readonly onOpenNotebook: (notebookId: string) => void;
+  /** Other features' buttons, in the last row. */
+  readonly children: ReactNode;
+}
+
 function getNoteLabel({ type, noteText }: Thread): string {
   if (type === 'freeText') return 'Edit text';
   return noteText === null ? 'Add note' : 'Edit note';
@@ -58,8 +64,9 @@ function NotePreview({ annotations, thread }: ThreadProps): ReactNode {
 
 export const AnnotationMenu = observer(function AnnotationMenu({
   onOpenNotebook,
+  children,
   ...props
-}: ThreadProps & { readonly onOpenNotebook: (notebookId: string) => void }): ReactNode {
+}: AnnotationMenuProps): ReactNode {
   const { annotations, thread } = props;
   const { editor } = annotations;
   const { item, type, rects, quotedText, isLocked } = thread;
@@ -113,6 +120,7 @@ export const AnnotationMenu = observer(function AnnotationMenu({
             <IconButton icon="trash" label="Delete" color="danger" onPress={deleteThread} />
           </View>
         )}
+        {children}
       </View>
     </SelectionMenu>
   );

@@ -109,9 +109,10 @@ export class AnnotationStore {
       ...this.editor.model.embeddedMarks.expandItems([item]),
       ...this.listStrokes(item),
     ];
-    if (type === 'other' || type === 'stamp' || items[0].kind !== 'annotation') return [];
+    const [first] = items;
+    if (type === 'other' || type === 'stamp' || first.kind !== 'annotation') return [];
     const tool = items.find(isStroke)?.tool;
-    return tool ? INK_COLORS[tool] : this.getTypePalette(type);
+    return tool ? INK_COLORS[tool] : this.getTypePalette(first.type);
   }
 
   /** An open thread changes to that of `item`. */

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { compareShallow, computed, reaction } from 'mobx';
 import { Observer } from 'mobx-react-lite';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Button, IconButton, showError, spacing, useBackHandler } from '../../ui';
 import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 import { useServices } from '../../services/AppServices';
@@ -65,14 +65,15 @@ function useEmbeddedMarks({ editor, pdf }: ReaderContext): void {
 }
 
 /**
- * Text markup, sticky notes, handwritten inserts, the file's comments, and threads. `onOpenNotebook` must be
- * memoised. Call it from an observer.
+ * Text markup, sticky notes, handwritten inserts, the file's comments, and threads.
+ * `onOpenNotebook` and `menuActions` must be memoised. Call it from an observer.
  */
 export function useAnnotationFeature(
   reader: ReaderContext,
   annotations: AnnotationStore,
   notes: NoteList,
   onOpenNotebook: (notebook: Document) => void,
+  menuActions: ReactNode,
 ): ReaderFeature {
   const services = useServices();
   const { storage } = services;
@@ -84,8 +85,8 @@ export function useAnnotationFeature(
     [editor, storage, onOpenNotebook],
   );
   const handler = useMemo(
-    () => new AnnotationHandler(annotations, openNotebook),
-    [annotations, openNotebook],
+    () => new AnnotationHandler(annotations, openNotebook, menuActions),
+    [annotations, openNotebook, menuActions],
   );
   // The tool stays active when a change of the pages replaces `reader`.
   const [markupTool] = useState(

@@ -12,7 +12,13 @@ import { recolorItem } from '../../domain/items/itemOperations';
 import { isMarkSelected } from '../../editor/selection/isMarkSelected';
 
 /** The actions on selected strokes, text boxes and images. An annotation has a menu of its own. */
-export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Editor }): ReactNode {
+export const LassoMenu = observer(function LassoMenu({
+  editor,
+  children,
+}: {
+  readonly editor: Editor;
+  readonly children: ReactNode;
+}): ReactNode {
   const anchorRef = useAnchorRef();
   const [isPickingColor, setIsPickingColor] = useState(false);
   const { selection, model, viewport } = editor;
@@ -64,6 +70,7 @@ export const LassoMenu = observer(function LassoMenu({ editor }: { editor: Edito
         />
       )}
       {penStrokes.length > 0 && <HandwritingActions editor={editor} strokes={penStrokes} />}
+      {children}
       <IconButton
         icon="trash"
         label="Delete"

@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { makeMutable } from 'react-native-reanimated';
 import type { PagePointer } from '../../canvas/input/pagePointer';
 import type { Editor } from '../../editor/Editor';
-import { getDistance } from '../../domain/geometry/geometry';
+import { getDistance, getPointBounds } from '../../domain/geometry/geometry';
 import { findEnclosedItems, findEnclosedMarks, selectMarkStrokes } from '../../domain/tools/lasso';
 import { Button } from '../../ui';
 import { PAGE_ACCENT_COLOR } from '../../ui/theme/tokens';
 import { SelectionMenu } from '../../editor/SelectionMenu';
-import { canPasteItems, pasteItems } from './itemClipboard';
+import { hasClipboardContent } from '../../editor/selection/clipboard';
+import { pasteItems } from './itemClipboard';
 import type { PageLayerName, RenderedPage } from '../../canvas/scene/PageOverlay';
 import { INPUT_PRIORITY, type Drag } from '../../editor/tools/InputHandler';
 import type { ToolbarTool } from '../../editor/tools/Tool';
@@ -59,10 +60,11 @@ export class LassoTool implements ToolbarTool {
         this.loopPageId = null;
         const content = model.contents.getContent(start.pageId);
         if (!content) return;
-        selection.selectItems([
+        const items = [
           ...findEnclosedItems(content.strokeIndex, content.objects, polygon),
           ...findEnclosedMarks(model.embeddedMarks.getMarks(start.pageId), polygon),
-        ]);
+        ];
+        selection.selectItems(items, { pageId: start.pageId, rect: getPointBounds(polygon) });
       },
       cancel: () => {
         this.loopPageId = null;
@@ -98,7 +100,7 @@ export class LassoTool implements ToolbarTool {
 
   renderControls(): ReactNode {
     const { editor, pastePointer } = this;
-    if (!pastePointer || editor.selection.frame || !canPasteItems()) return null;
+    if (!pastePointer || editor.selection.frame || !hasClipboardContent()) return null;
     const rect = { ...pastePointer.point, width: 0, height: 0 };
     return (
       <SelectionMenu

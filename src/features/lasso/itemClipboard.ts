@@ -1,5 +1,6 @@
-import { action, observable, runInAction } from 'mobx';
+import { runInAction } from 'mobx';
 import type { Editor } from '../../editor/Editor';
+import { loadClipboardItems, setClipboardContent } from '../../editor/selection/clipboard';
 import {
   collectItems,
   copyItemsToPage,
@@ -8,14 +9,12 @@ import {
 import { revealItems } from '../../canvas/viewport/revealChange';
 import { getRectCenter, type Point } from '../../domain/geometry/geometry';
 import { isAnnotation, isGroupItem, isSelectableItem } from '../../domain/items/itemOperations';
+import { showError } from '../../ui';
 
 const DUPLICATE_OFFSET_PT = 16;
 
-/** One clipboard for all documents. It lasts until the app quits. */
-const clipboard = observable.box<TransferredItems | null>(null, { deep: false });
-
-export function canPasteItems(): boolean {
-  return clipboard.get() !== null;
+export function copySelection(editor: Editor): void {
+  setClipboardContent(collectItems(editor, editor.selection.items));
 }
 
 /** Of the file's annotations, only a drawing has items that every document can hold. */
@@ -24,10 +23,6 @@ export function canCopySelection({ selection, model }: Editor): boolean {
     .expandItems(selection.items)
     .every((item) => item.kind !== 'embeddedEdit' && (!isAnnotation(item) || isGroupItem(item)));
 }
-
-export const copySelection = action((editor: Editor): void => {
-  clipboard.set(collectItems(editor, editor.selection.items));
-});
 
 export function cutSelection(editor: Editor): void {
   copySelection(editor);
@@ -60,8 +55,9 @@ export function pasteItems(
   pageIndex = editor.viewport.insertionPageIndex,
   center = editor.viewport.getVisibleCenter(pageIndex),
 ): void {
-  const source = clipboard.get();
-  if (source) insertItems(editor, source, pageIndex, center);
+  loadClipboardItems(editor, pageIndex)
+    .then((source) => source && insertItems(editor, source, pageIndex, center))
+    .catch((error: unknown) => showError(error, 'Couldn’t paste'));
 }
 
 export function duplicateSelection(editor: Editor): void {

@@ -1,26 +1,29 @@
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import type { Editor } from '../../editor/Editor';
 import { useBackHandler } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { INSERT_GROUPS } from '../../editor/menuGroups';
+import { hasClipboardContent } from '../../editor/selection/clipboard';
 import { useShortcut } from '../../editor/useShortcut';
-import { canCopySelection, canPasteItems, copySelection, pasteItems } from './itemClipboard';
+import { canCopySelection, copySelection, pasteItems } from './itemClipboard';
 import { LassoTool } from './LassoTool';
 import { LassoMenu } from './LassoMenu';
 import { isMarkSelected } from '../../editor/selection/isMarkSelected';
 
-export function useLassoFeature(editor: Editor): EditorFeature {
+/** `menuActions` are other features' buttons for the menu of a selection. */
+export function useLassoFeature(editor: Editor, menuActions: ReactNode): EditorFeature {
   const tool = useMemo(() => new LassoTool(editor), [editor]);
   const { selection } = editor;
   const hasSelection = selection.frame !== null;
+  const hasArea = editor.pdf !== null && selection.area !== null;
   const canCopy = hasSelection && !isMarkSelected(editor) && canCopySelection(editor);
-  const canPaste = canPasteItems();
-  useBackHandler(hasSelection, () => selection.clear());
+  const canPaste = hasClipboardContent();
+  useBackHandler(hasSelection || hasArea, () => selection.clear());
   useShortcut('copy', () => copySelection(editor), canCopy);
   useShortcut('paste', () => pasteItems(editor), canPaste);
   return {
     toolbarTools: [tool],
-    canvasControls: hasSelection && <LassoMenu editor={editor} />,
+    canvasControls: hasSelection && <LassoMenu editor={editor}>{menuActions}</LassoMenu>,
     insertItems: [
       {
         label: 'Paste',

@@ -1,25 +1,32 @@
 import { observeItemsOfType } from '../../documents/observeItemsOfType';
 import type { DocumentModel } from '../../documents/DocumentModel';
-import { filterItems } from '../../domain/items/itemOperations';
-import type { TextBox } from '../../domain/items/pageItems';
+import type { Excerpt, PageItem, TextBox } from '../../domain/items/pageItems';
 import type { TextRange } from '../../domain/text/foldText';
 import { createSnippet, findMatches } from '../../domain/text/textSearch';
 import { visitInTimeSlices } from '../../domain/timeSlices';
 import type { ItemRepository } from '../../storage/api/items';
 import type { HitSource, SourceSearch } from './HitSource';
 
+type TextItem = TextBox | Excerpt;
+
 interface TextBoxHit {
-  readonly box: TextBox;
+  readonly box: TextItem;
   readonly range: TextRange;
 }
 
+function isTextItem({ kind }: PageItem): boolean {
+  return kind === 'textBox' || kind === 'excerpt';
+}
+
 /** Includes the boxes that are not saved yet, from the top of each page down. */
-async function listTextBoxes(model: DocumentModel, items: ItemRepository): Promise<TextBox[]> {
+async function listTextBoxes(model: DocumentModel, items: ItemRepository): Promise<TextItem[]> {
   const controller = new AbortController();
   let boxes: TextBox[] = [];
+  let excerpts: Excerpt[] = [];
   await observeItemsOfType(model, items, 'textBox', (list) => (boxes = list), controller.signal);
+  await observeItemsOfType(model, items, 'excerpt', (list) => (excerpts = list), controller.signal);
   controller.abort();
-  return boxes.sort(
+  return [...boxes, ...excerpts].sort(
     (first, second) => first.rect.y - second.rect.y || first.rect.x - second.rect.x,
   );
 }
@@ -54,7 +61,7 @@ function createSearch(
   };
 }
 
-/** Finds the text of text boxes. A hit has the rectangle of its whole box. */
+/** Finds the text of text boxes and excerpts. A hit has the rectangle of its whole box. */
 export function createTextBoxHitSource(model: DocumentModel, items: ItemRepository): HitSource {
   return {
     createSearch: (foldedQuery) => createSearch(model, items, foldedQuery),
@@ -63,7 +70,7 @@ export function createTextBoxHitSource(model: DocumentModel, items: ItemReposito
       return model.subscribe(({ added, removed }) => {
         const hasNewPages = pages !== model.pages;
         ({ pages } = model);
-        if (hasNewPages || filterItems([...added, ...removed], 'textBox').length > 0) listener();
+        if (hasNewPages || [...added, ...removed].some(isTextItem)) listener();
       });
     },
   };

@@ -3,7 +3,9 @@ import type { PagePointer } from '../../canvas/input/pagePointer';
 import { getContentSize } from '../../domain/geometry/pageGeometry';
 import { createId } from '../../domain/id';
 import { createStampRect } from '../../domain/items/annotationFactory';
+import { MARK_TYPES } from '../../domain/items/markTypes';
 import type { TextBox } from '../../domain/items/pageItems';
+import { STAMP_SYMBOLS } from '../../domain/items/textBox';
 import { SETTINGS } from '../../domain/settings';
 import type { Editor } from '../../editor/Editor';
 import { INSERT_GROUPS } from '../../editor/menuGroups';
@@ -13,9 +15,9 @@ import type { LayoutLoader } from './TextBoxDraft';
 
 /** `fontSizePt` is the size on US Letter. The tick and the cross fit a printed check box. */
 const STAMPS = [
-  { label: 'Date', icon: 'calendar', fontSizePt: 12, getText: () => formatDate(Date.now()) },
-  { label: 'Tick', icon: 'check', fontSizePt: 11, getText: () => '✔' },
-  { label: 'Cross', icon: 'close', fontSizePt: 11, getText: () => '✖' },
+  { ...MARK_TYPES.date, fontSizePt: 12, isDate: true, getText: () => formatDate(Date.now()) },
+  { ...MARK_TYPES.tick, fontSizePt: 11, getText: () => STAMP_SYMBOLS.tick },
+  { ...MARK_TYPES.cross, fontSizePt: 11, getText: () => STAMP_SYMBOLS.cross },
 ] as const;
 
 /** Exceeds the width of a date in any locale. */
@@ -47,6 +49,7 @@ async function addStamp(
     text,
     fontSizePt: getContentSize(rect).height / sizeEm.height,
     color: settings.getSetting(SETTINGS.textStyle).color,
+    ...('isDate' in stamp && { isDate: true }),
   };
   model.applyChange({ added: [box], removed: [] });
   selection.selectItems([box]);

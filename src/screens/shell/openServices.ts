@@ -1,5 +1,6 @@
 import { autorun } from 'mobx';
 import { DocumentRegistry } from '../../documents/DocumentRegistry';
+import { startSourceTracking } from '../../documents/excerpts/trackSources';
 import { HandwritingIndexer } from '../../documents/handwriting/HandwritingIndexer';
 import { PdfSessions } from '../../documents/PdfSessions';
 import { startPagePlanVerification } from '../../documents/pagePlans/pagePlanVerification';
@@ -63,6 +64,7 @@ export async function openServices(
   services.libraryIndexer.startIndexing();
   services.handwritingIndexer.startIndexing(platformServices.lifecycle);
   textRecogniser.startRecognising();
+  startSourceTracking(storage, (error) => showError(error, 'Couldn’t update an excerpt’s source'));
   startPagePlanVerification(services, showVerificationFailure).catch((error: unknown) =>
     showError(error, 'Couldn’t finish checking an edited PDF'),
   );

@@ -14,7 +14,8 @@ export function createSelectionMenuFeature(
   return {
     canvasControls: (
       <TextSelectionMenu
-        viewport={reader.editor.viewport}
+        editor={reader.editor}
+        structureSource={reader.structureSource}
         selection={reader.textSelection}
         onFindText={(text) => search.findText(text)}
         trailingActions={features.map(({ trailingSelectionActions }, index) => (

@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+import { getRectUnion } from '../../domain/geometry/geometry';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { DocumentTarget } from '../../editor/reader/Workspace';
 import type { SearchStore } from '../../features/search/SearchStore';
@@ -11,11 +12,16 @@ export function useDocumentTarget(
 ): void {
   useLayoutEffect(() => {
     if (!target) return;
-    const { pageId, rect, query } = target;
+    const { pageId, rects, query } = target;
     const pageIndex = pageId ? editor.model.getPageIndex(pageId) : (target.pageIndex ?? -1);
     if (!(pageIndex in editor.model.pages)) return;
-    editor.viewport.scrollToPage(pageIndex);
-    if (rect) void navigation.revealRect(pageIndex, rect);
+    const { viewport, session } = editor;
+    // A view that has just opened has not moved to the reading position yet.
+    navigation.showPage(
+      pageIndex,
+      viewport.isMeasured ? viewport.position : session.readingPosition,
+    );
+    if (rects) void navigation.revealRect(pageIndex, getRectUnion(rects));
     if (query) search.findTextOnPage(query, pageIndex);
   }, [editor, navigation, search, target]);
 }

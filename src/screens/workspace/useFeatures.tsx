@@ -10,6 +10,7 @@ import {
 } from '../../features/annotations/useAnnotationFeature';
 import { useAudioFeature } from '../../features/audio/useAudioFeature';
 import { useColumnFeature } from '../../features/columns/useColumnFeature';
+import { useExcerptFeature } from '../../features/excerpts/useExcerptFeature';
 import { useFormFeature } from '../../features/forms/useFormFeature';
 import { useImageFeature } from '../../features/images/useImageFeature';
 import { useLassoFeature } from '../../features/lasso/useLassoFeature';
@@ -42,6 +43,7 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
   const notes = useNoteList(reader);
   const links = useLinkFeature(reader);
   const signatures = useSignatureFeature(annotations);
+  const excerpts = useExcerptFeature(reader, annotations, target);
   const openBeside = useCallback(({ id }: Document) => workspace.openBeside(id), [workspace]);
   useDocumentTarget(reader, search.store, target);
 
@@ -58,7 +60,7 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     useNotebookPageFeature(editor),
     { ...signatures, appliesTo: 'pdf' },
     useTextBoxFeature(editor),
-    useAnnotationFeature(reader, annotations, notes, openBeside),
+    useAnnotationFeature(reader, annotations, notes, openBeside, excerpts.markActions),
     useNotesFeature(reader, notes, {
       flagList: audio.flagList,
       getFoldedQuery: () => search.store.results?.foldedQuery,
@@ -66,10 +68,11 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     }),
     audio,
     useDocumentActions(reader),
+    excerpts,
     useRedactionFeature(reader),
     useTapeFeature(editor),
     useImageFeature(editor),
-    useLassoFeature(editor),
+    useLassoFeature(editor, excerpts.lassoActions),
     useSpaceFeature(editor),
     useNightMode(),
     useZoomWindowFeature(editor),

@@ -6,6 +6,7 @@ import type { BackupService } from './backups';
 import type { BookmarkRepository } from './bookmarks';
 import type { ClipRepository } from './clips';
 import type { CommitSource } from './commits';
+import type { ExcerptRepository } from './excerpts';
 import type { FileStore } from './files';
 import type { HandwritingCache } from './handwriting';
 import type { ItemRepository } from './items';
@@ -47,6 +48,7 @@ export interface Storage extends CommitSource {
   readonly revisions: RevisionRepository;
   readonly verifications: VerificationRepository;
   readonly items: ItemRepository;
+  readonly excerpts: ExcerptRepository;
   readonly bookmarks: BookmarkRepository;
   readonly clips: ClipRepository;
   readonly signatures: SignatureRepository;

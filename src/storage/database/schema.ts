@@ -5,6 +5,7 @@ import { PAGE_TEXT_MIGRATION } from './version3/pageTexts';
 import { VERIFICATION_MIGRATION } from './version3/verifications';
 import { CLIP_MIGRATION } from './version4/clips';
 import { COMMENT_MIGRATION } from './version4/comments';
+import { EXCERPT_MIGRATION } from './version4/excerpts';
 import { HANDWRITING_MIGRATION } from './version4/handwriting';
 import { LIBRARY_FLAG_MIGRATION } from './version4/libraryFlags';
 import { RECOGNITION_MIGRATION } from './version4/recognition';
@@ -187,6 +188,7 @@ const VERSION_3 = ENTRY_MIGRATION + PAGE_MIGRATION + PAGE_TEXT_MIGRATION + VERIF
 
 const VERSION_4_PARTS: readonly string[] = [
   CLIP_MIGRATION,
+  EXCERPT_MIGRATION,
   LIBRARY_FLAG_MIGRATION,
   RECOGNITION_MIGRATION,
   COMMENT_MIGRATION,

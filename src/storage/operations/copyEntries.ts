@@ -42,12 +42,15 @@ async function copyFolderTree(
   return copies;
 }
 
-/** Points each copied insert at a copy of its notebook, made beside the PDF if there is none yet. */
+/**
+ * Points each copied insert at a copy of its notebook. If there is none yet, one is made beside the
+ * PDF and added to `copiesBySourceId`.
+ */
 async function relinkNotebooks(
   transaction: Transaction,
   copies: readonly DocumentCopy[],
+  copiesBySourceId: Map<string, DocumentCopy>,
 ): Promise<void> {
-  const copiesBySourceId = new Map(copies.map((copy) => [copy.sourceId, copy]));
   const links = await transaction.selectRows<[copyIndex: number, notebookId: string]>(sql`
     SELECT DISTINCT json_array(key, linked_notebook_id)
     FROM json_each(${copies.map(({ id }) => id)}) CROSS JOIN pages ON document_id = value
@@ -68,6 +71,20 @@ async function relinkNotebooks(
   }
 }
 
+/** Points each copied excerpt at the copy of its PDF, if the same operation made one. */
+async function relinkExcerpts(
+  transaction: Transaction,
+  copiesBySourceId: ReadonlyMap<string, DocumentCopy>,
+): Promise<void> {
+  const idPairs = Array.from(copiesBySourceId, ([sourceId, { id }]) => [sourceId, id]);
+  await transaction.runStatement(sql`
+    WITH pairs (source_id, copy_id) AS MATERIALIZED (
+      SELECT value ->> 0, value ->> 1 FROM json_each(${idPairs}))
+    UPDATE items SET data = json_set(data, '$.source.documentId', copy_id) FROM pairs
+    WHERE kind = 'excerpt' AND source_id = iif(json_valid(data), data ->> '$.source.documentId', NULL)
+      AND page_key IN (SELECT page_key FROM pairs CROSS JOIN pages ON document_id = copy_id)`);
+}
+
 export async function copyEntries(
   transaction: Transaction,
   entries: readonly EntryRef[],
@@ -85,6 +102,8 @@ export async function copyEntries(
   }
   const copies = copyLists.flat();
   await copyDocuments(transaction, copies);
-  await relinkNotebooks(transaction, copies);
+  const copiesBySourceId = new Map(copies.map((copy) => [copy.sourceId, copy]));
+  await relinkNotebooks(transaction, copies, copiesBySourceId);
+  await relinkExcerpts(transaction, copiesBySourceId);
   return readPlacements(transaction, copyIds);
 }

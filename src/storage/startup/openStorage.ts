@@ -11,6 +11,7 @@ import { scheduleSnapshots } from '../recovery/scheduleSnapshots';
 import { SnapshotWriter } from '../recovery/snapshots';
 import { createBookmarkRepository } from '../repositories/bookmarkRepository';
 import { createClipRepository } from '../repositories/clipRepository';
+import { createExcerptRepository } from '../repositories/excerptRepository';
 import { createHandwritingCache } from '../repositories/handwritingCache';
 import { createItemRepository } from '../repositories/itemRepository';
 import { createLibraryRepository } from '../repositories/libraryRepository';
@@ -67,6 +68,7 @@ async function createStorage(
     verifications: createVerificationRepository(context),
     items: createItemRepository(context),
     clips: createClipRepository(context),
+    excerpts: createExcerptRepository(database),
     bookmarks: createBookmarkRepository(database),
     signatures: createSignatureRepository(database),
     pageTexts: createPageTextCache(database),

@@ -112,6 +112,7 @@ import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import TableOfContents from 'lucide-react-native/icons/table-of-contents';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import TextInitial from 'lucide-react-native/icons/text-initial';
+import TextQuote from 'lucide-react-native/icons/text-quote';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Type from 'lucide-react-native/icons/type';
@@ -161,6 +162,7 @@ export const icons = {
   duplicate: CopyPlus,
   edit: Pencil,
   eraser: Eraser,
+  excerpt: TextQuote,
   externalLink: ExternalLink,
   extract: FileOutput,
   filter: Funnel,

@@ -138,7 +138,7 @@ describe('backup and restore', () => {
     );
     expect(summary).toMatchObject({ addedCount: 5, incompleteNames: ['Paper.pdf'] });
     const { documents } = await describeLibrary(target);
-    expect(documents['/Work/Paper.pdf'].pages.map(({ items }) => items.length)).toEqual([4, 4, 4]);
+    expect(documents['/Work/Paper.pdf'].pages.map(({ items }) => items.length)).toEqual([5, 4, 4]);
   });
 
   it('adds nothing when it is cancelled during the import', async () => {

@@ -123,7 +123,13 @@ it('opens a page that has undecodable rows, and reports them in the integrity ch
     UPDATE stroke_styles SET style = '{"tool' WHERE style LIKE '%marker%';
     UPDATE items SET data = '{"kind' WHERE kind = 'textBox';`);
   const items = await library.storage.items.listPageItems(library.notebookPages[1].id);
-  expect(items.map(({ kind }) => kind)).toEqual(['stroke', 'image', 'tape', 'outlineEntry']);
+  expect(items.map(({ kind }) => kind)).toEqual([
+    'stroke',
+    'image',
+    'tape',
+    'outlineEntry',
+    'excerpt',
+  ]);
   expect(await library.storage.checkIntegrity()).toEqual([
     expect.stringContaining('size_bytes'),
     expect.stringContaining('missing page or style'),

@@ -32,7 +32,13 @@ describe('a copy', () => {
     expect(documents['/Paper.pdf'].pages[2].items[0]).toMatchObject({
       linkedNotebookId: '/Lecture',
     });
-    expect(documents['/Lecture'].pages).toEqual(documents['/Work/Biology/Lecture'].pages);
+    const [firstPage, secondPage] = documents['/Work/Biology/Lecture'].pages;
+    const items = secondPage.items.map((item) =>
+      item.kind === 'excerpt'
+        ? { ...item, source: { ...item.source, documentId: '/Paper.pdf' } }
+        : item,
+    );
+    expect(documents['/Lecture'].pages).toEqual([firstPage, { ...secondPage, items }]);
   });
 });
 

@@ -104,7 +104,7 @@ describe('a damaged database', () => {
     const { summary, state } = await recoverAndOpen(device);
     expect(summary.incompleteNames).toEqual(['Paper.pdf']);
     expect(state.documents['/Work/Paper.pdf'].file).toBe('%PDF paper');
-    expect(state.documents['/Work/Biology/Lecture'].pages[1].items).toHaveLength(5);
+    expect(state.documents['/Work/Biology/Lecture'].pages[1].items).toHaveLength(6);
   });
 });
 

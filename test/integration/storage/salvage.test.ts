@@ -146,7 +146,13 @@ it('keeps the content of documents whose own rows are lost', async () => {
   const { state } = await recoverWithDamagedPages(listLeaves('documents', 'folders'));
   expect(listPageItems(state, '/later')).toEqual(listPageItems(expectedState, '/Later'));
   expect(listPageItems(state, '/Work/Biology/Lecture')).toEqual(
-    listPageItems(expectedState, '/Renamed/Biology/Lecture'),
+    // The path of an excerpt's source has the folder's old name too.
+    JSON.parse(
+      JSON.stringify(listPageItems(expectedState, '/Renamed/Biology/Lecture')).replace(
+        '/Renamed/',
+        '/Work/',
+      ),
+    ),
   );
   expect(state.documents['/later'].clips).toMatchObject([
     { fileId: 'unfinished', durationMs: null },

@@ -69,7 +69,7 @@ export async function describeSharedState(testStorage: TestStorage) {
     const describeItem = async (item: PageItem) => ({
       ...item,
       pageId: undefined,
-      ...('fileId' in item && { fileId: await readFile(item.fileId) }),
+      ...('fileId' in item && item.fileId && { fileId: await readFile(item.fileId) }),
     });
     const pages = (await storage.pages.listPages(id)).map(async (page) => ({
       id: getPageId(page.id),

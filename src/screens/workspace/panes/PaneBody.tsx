@@ -68,6 +68,7 @@ export const PaneBody = observer(function PaneBody({
                 <PageScrubber
                   viewport={view.reader.editor.viewport}
                   getPageLabel={(pageIndex) => view.reader.navigation.getPageLabel(pageIndex)}
+                  onJump={(origin) => view.reader.navigation.recordJump(origin)}
                 />
                 <FeatureSlot features={features} slot="canvasControls" />
                 <SaveFailureBanner style={styles.banner} />

@@ -301,6 +301,9 @@ const ANNOTATION_MAPPINGS: { [Type in ItemType]: AnnotationMapping<ItemOfType<Ty
   embeddedEdit: null,
   // `createReplies` writes it after its parent.
   reply: null,
+  excerpt: { subtype: '/Stamp', describeShape: ([{ rect }]) => ({ bounds: rect }) },
+  // It only gives an excerpt its position.
+  excerptAnchor: null,
   // The annotation of its strokes holds its note.
   ink: null,
   // `fillForm` writes it into its field.

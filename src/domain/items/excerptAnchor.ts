@@ -1,0 +1,39 @@
+import * as z from 'zod/mini';
+import { getRectUnion } from '../geometry/geometry';
+import { itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
+import { orientedRectSchema, transformOrientedRect } from './rectItem';
+
+const schema = z.extend(itemSchema, {
+  kind: z.literal('excerptAnchor'),
+  /** `removedText` is text that a new version lacks. The anchor then lies near where it was. */
+  target: z.enum(['text', 'area', 'removedText']),
+  /** In source points, so that no gap changes them. One per line of text, or the area. */
+  rects: z.readonly(z.array(orientedRectSchema).check(z.minLength(1))),
+});
+
+/**
+ * The position in a PDF from which an excerpt was taken. As an item it follows page edits, copies
+ * and new versions. It is not drawn, and holds none of the content.
+ */
+export const excerptAnchor = {
+  schema,
+  manipulation: 'none',
+  isGroup: false,
+  getBounds: ({ rects }) => getRectUnion(rects),
+  listPartBounds: ({ rects }) => rects,
+  isHit: () => false,
+  applyMatrix: (item, matrix) => ({
+    ...item,
+    rects: item.rects.map((rect) => transformOrientedRect(matrix, rect)),
+  }),
+  getLayer: () => 'objects',
+  listDrawCommands: () => [],
+  getCoverage: () => 'sparse',
+  isEnclosed: null,
+  getMinScale: null,
+  applyColor: null,
+  getNote: null,
+  getFileId: null,
+  getGroupId: null,
+  mapReferences: null,
+} satisfies ItemDefinition<InferItem<typeof schema>>;
