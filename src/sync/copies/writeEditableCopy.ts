@@ -63,9 +63,16 @@ async function listFileInputs(
   { database, fileSystem }: SyncContext,
   documentIds: readonly string[],
 ): Promise<ZipInput[]> {
+  const selectIds = sql`SELECT value FROM json_each(${documentIds})`;
+  // Only what the documents show: a concurrent version's PDF may have pages that the sender deleted.
   const fileRefs = await database.selectRows<string>(sql`
     SELECT DISTINCT json_quote(file_ref.value) FROM sync_registers, json_each(file_refs) AS file_ref
-    WHERE scope_id IN (SELECT value FROM json_each(${documentIds})) AND file_refs IS NOT NULL`);
+    WHERE scope_id IN (${selectIds}) AND file_refs IS NOT NULL AND EXISTS (
+      SELECT 1 FROM files WHERE instr(sha256, substr(file_ref.value, 1, instr(file_ref.value, '-') - 1))
+        AND files.id IN (
+          SELECT file_id FROM documents WHERE id IN (${selectIds})
+          UNION SELECT file_id FROM clips WHERE document_id IN (${selectIds})
+          UNION SELECT file_id FROM pages CROSS JOIN items USING (page_key) WHERE document_id IN (${selectIds})))`);
   const inputs: ZipInput[] = [];
   for (const fileRef of fileRefs) {
     const file = await findLocalFile(database, fileSystem, fileRef);
@@ -90,7 +97,8 @@ export async function writeEditableCopy(
   if (fileId !== null) await (await fileSystem.openReader(await files.getFilePath(fileId))).close();
   const notebookIds = await database.selectRows<string>(sql`
     SELECT DISTINCT json_quote(linked_notebook_id) FROM pages CROSS JOIN items USING (page_key)
-    WHERE document_id = ${documentId} AND linked_notebook_id != ${documentId}`);
+    CROSS JOIN documents AS notebook ON notebook.id = linked_notebook_id
+    WHERE document_id = ${documentId} AND notebook.id != ${documentId} AND notebook.deleted_at IS NULL`);
   const documentIds = [documentId, ...notebookIds];
   for (const id of documentIds) await captureDocument(storage, id);
   const stagingFile = await files.createOutgoingFile('segments.json');

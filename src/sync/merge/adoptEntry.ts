@@ -17,7 +17,7 @@ import {
 } from '../replica/keys';
 import type { Register } from '../replica/Register';
 import { matchPrefix } from '../replica/Replica';
-import { decodeValue, listValues, type LocalValues } from '../replica/values';
+import { decodeValue, type LocalValues } from '../replica/values';
 import { readClipValues } from './clipValues';
 import { saveConflictCopy } from './conflictCopies';
 import { isDocument, listEntryValues, type LocalDocument, type LocalEntry } from './entryValues';
@@ -31,7 +31,6 @@ type ValueVisitor = (register: Register, value: string, isWork: boolean) => void
 /** Whether `key` holds the user's work, as opposed to a label or an arrangement of it. */
 function isWorkKey(key: string): boolean {
   return (
-    key === LAYOUT_KEY ||
     key.startsWith(ITEM_PREFIX) ||
     key.startsWith(NOTE_PREFIX) ||
     (key.startsWith(PAGE_PREFIX) && key.endsWith('/space')) ||
@@ -39,13 +38,9 @@ function isWorkKey(key: string): boolean {
   );
 }
 
-/** Whether the two differ only in that another device has unlocked the PDF and created its pages. */
-function isLockedLayout(register: Register, value: string): boolean {
-  const layout = register.key === LAYOUT_KEY ? decodeValue(layoutSchema, value) : null;
-  return (
-    layout?.pageIdRuns.length === 0 &&
-    listValues(layoutSchema, register).some(({ fileId }) => fileId === layout.fileId)
-  );
+/** A protected PDF that was never unlocked has no pages, and so no work. */
+function isLockedLayout(value: string): boolean {
+  return decodeValue(layoutSchema, value)?.pageIdRuns.length === 0;
 }
 
 async function visitContent(
@@ -56,7 +51,13 @@ async function visitContent(
   const { replica } = context;
   const visitValues = async (values: LocalValues, isWork = isWorkKey): Promise<void> => {
     await visitInTimeSlices(values, ({ 0: key, 1: value }) => {
-      if (value !== null) visitValue(replica.getRegister(key), value, isWork(key));
+      const register = replica.getRegister(key);
+      if (value === null) return;
+      if (key !== LAYOUT_KEY) visitValue(register, value, isWork(key));
+      else if (isLockedLayout(value)) visitValue(register, value, false);
+      else if (!register.listVersions().every((version) => isLockedLayout(version.value))) {
+        visitValue(register, value, true);
+      }
     });
     await replica.unloadRegisters();
   };
@@ -88,7 +89,7 @@ export async function adoptEntry(context: ScopeContext, entry: LocalEntry): Prom
     await visitContent(context, entry, (register, value, isWork) => {
       const isKnown = Object.keys(register.entries).length > 0;
       const isEqual = register.listVersions().some((version) => version.value === value);
-      if (isWork && isKnown && !isEqual && !isLockedLayout(register, value)) conflictCount++;
+      if (isWork && isKnown && !isEqual) conflictCount++;
     });
     if (conflictCount > 0) await saveConflictCopy(context, createId());
     await visitContent(context, entry, (register, value) => {

@@ -1,15 +1,15 @@
 /** Creates, updates and deletes the row of a folder, document or signature. */
 import { z } from 'zod';
+import type { PageItem } from '../../domain/items/pageItems';
 import { INSERT_ERASURE_MARKER } from '../../storage/database/erasureMarker';
-import { enqueueChanges } from '../../storage/database/outbox';
 import { sql } from '../../storage/database/sql';
 import { deleteEntries } from '../../storage/operations/purgeEntries';
 import { buildDocument, insertDocuments, recomputeTotals } from '../../storage/rows/documentRows';
 import { insertFolder, resolveParentId } from '../../storage/rows/folderRows';
 import { insertRecord } from '../../storage/rows/recordRows';
 import type { SyncContext } from '../../storage/startup/syncContext';
-import { ENTRY_KEYS } from '../replica/keys';
-import { PURGED_VALUE } from '../replica/Replica';
+import { ENTRY_KEYS, getContentKey, ITEM_PREFIX, NOTE_PREFIX } from '../replica/keys';
+import { PURGED_VALUE, Replica } from '../replica/Replica';
 import { getValue } from '../replica/values';
 import {
   encodePosition,
@@ -22,7 +22,7 @@ import {
   type LocalDocument,
   type LocalEntry,
 } from './entryValues';
-import { findLocalPage } from './localPages';
+import { findLocalPage, getSharedPageId } from './localPages';
 import { resolveLayout } from './pageValues';
 import type { EditGuard, ScopeContext } from './ScopeContext';
 
@@ -94,6 +94,21 @@ export async function createEntry(context: ScopeContext): Promise<LocalEntry | n
   return entry;
 }
 
+/** The handwritten inserts that went with their notebook are no edit, and return if it does. */
+async function hideItems(replica: Replica, items: readonly PageItem[]): Promise<void> {
+  if (!replica.scope.isAttached) return;
+  const keys = [ITEM_PREFIX, NOTE_PREFIX].flatMap((prefix) =>
+    items.map(({ pageId, id }) => getContentKey(prefix, getSharedPageId(pageId), id)),
+  );
+  await replica.loadKeys(keys);
+  for (const register of keys.map((key) => replica.getRegister(key))) {
+    register.setBaseline({ ...register.baseline, value: null });
+    register.markPending();
+  }
+  if (replica.scope.state === 'applied') replica.scope.state = 'partial';
+  await replica.saveScope();
+}
+
 /** A folder must have no child that is to survive. */
 export async function deleteEntry(
   storage: SyncContext,
@@ -112,8 +127,13 @@ export async function deleteEntry(
       UPDATE documents SET deleted_at = ${Date.now()}, trash_root_id = id WHERE id = ${id}`);
     const changeCount = transaction.changes.length;
     await deleteEntries(transaction, [{ type: 'document', id }]);
-    // These include the handwritten inserts that it removes from other documents.
-    await enqueueChanges(transaction, transaction.changes.slice(changeCount));
+    for (const change of transaction.changes.slice(changeCount)) {
+      if (change.type !== 'content' || change.documentId === id) continue;
+      await hideItems(
+        await Replica.open(storage, transaction, change.documentId),
+        change.changeSet.removed,
+      );
+    }
   }
   await transaction.runStatement(sql`DELETE FROM sync_outbox WHERE scope_id = ${id}`);
   replica.getRegister(ENTRY_KEYS.trash).markApplied(null);

@@ -50,7 +50,7 @@ async function findLayoutChange(
   const oldLayout = await readShownLayout(replica);
   if (!oldLayout || !layout || encodeValue(oldLayout) === encodeValue(layout)) return null;
   const register = replica.getRegister(LAYOUT_KEY);
-  const isUnlocking = oldLayout.pageIdRuns.length === 0 && oldLayout.fileId === layout.fileId;
+  const isUnlocking = oldLayout.pageIdRuns.length === 0;
   const isConcurrent =
     !isUnlocking && register.listVersions().some(({ value }) => value === register.baseline.value);
   return { oldLayout, layout, isConcurrent };

@@ -34,7 +34,9 @@ export interface ApplyResult {
   readonly missingFileRefs: readonly string[];
 }
 
-const MAX_BATCH_PAGE_COUNT = 50;
+/** These bound the time for which a save or a page's load waits. */
+const MAX_BATCH_KEY_COUNT = 300;
+const MAX_BATCH_PAGE_COUNT = 20;
 /** The changes that leave what a page shows as it is. */
 const PASSIVE_CHANGE_TYPES: readonly CommittedChange['type'][] = [
   'entries',
@@ -61,7 +63,7 @@ async function updateIsPlaced(replica: Replica, entry: LocalEntry): Promise<void
 
 class ScopeApplier {
   private readonly missingFileRefs = new Set<string>();
-  /** The last content key that a transaction has tried to apply. */
+  /** The last content key that was tried. Empty until the page list is applied, and after an edit. */
   private lastKey = '';
 
   constructor(
@@ -146,7 +148,7 @@ class ScopeApplier {
     oldDocument: LocalDocument,
   ): Promise<ScopeState | 'continue'> {
     const { transaction, scopeId } = context;
-    const hasPages = await applyPages(context, oldDocument);
+    const hasPages = this.lastKey !== '' || (await applyPages(context, oldDocument));
     const document = (await readLocalEntry(transaction, scopeId)) as LocalDocument;
     const hasMore = hasPages && (await this.applyContent(context, document));
     if (hasPages && !hasMore) await applyClips(context);
@@ -173,7 +175,7 @@ class ScopeApplier {
       WHERE scope_id = ${scopeId} AND is_pending AND key > ${this.lastKey || ITEM_PREFIX}
         AND key < ${`${RECOGNITION_PREFIX}\u{10ffff}`} ORDER BY key`;
     const keys = await transaction.selectRows<string>(
-      selectSegmentRows(selectPending(), sql`json_quote(key)`),
+      selectSegmentRows(selectPending(), sql`json_quote(key)`, MAX_BATCH_KEY_COUNT),
     );
     if (keys.length === 0) return false;
     const keysByPageId = new Map<string, string[]>();

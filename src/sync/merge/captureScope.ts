@@ -7,7 +7,6 @@ import {
 } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { visitInTimeSlices } from '../../domain/timeSlices';
-import { BATCH_ROW_COUNT } from '../../storage/database/batches';
 import { insertOutboxRows, type OutboxPart } from '../../storage/database/outbox';
 import { sql } from '../../storage/database/sql';
 import type { SyncContext } from '../../storage/startup/syncContext';
@@ -42,8 +41,9 @@ import { encodePaper, readPageListValues, readShownLayout } from './pageValues';
 import { readItemValues } from './readItemValues';
 import { ScopeContext } from './ScopeContext';
 
-/** In the size of a transaction, a page's queries count as this many registers. */
-const PAGE_ROW_COUNT = 20;
+/** A transaction takes no further page beyond either. They bound the time for which a save waits. */
+const MAX_BATCH_VALUE_COUNT = 300;
+const MAX_BATCH_PAGE_COUNT = 20;
 
 /** The items of its page that `item` belongs to, such as the comment that a reply answers. */
 function listParentIds(item: PageItem): string[] {
@@ -122,11 +122,11 @@ class ScopeCapture {
     const isContentRow = sql`scope_id = ${scopeId} AND part IN ('item', 'page')`;
     const pages = await transaction.selectRows<[pageId: string, itemKeys: string[]]>(sql`
       SELECT json_array(page_id, json_group_array(item_key)) FROM sync_outbox WHERE ${isContentRow}
-      GROUP BY page_id LIMIT ${BATCH_ROW_COUNT / PAGE_ROW_COUNT}`);
+      GROUP BY page_id LIMIT ${MAX_BATCH_PAGE_COUNT}`);
     const capturedIds: string[] = [];
     let rowCount = 0;
     for (const [pageId, itemKeys] of pages) {
-      if (rowCount >= BATCH_ROW_COUNT) break;
+      if (rowCount >= MAX_BATCH_VALUE_COUNT) break;
       const isWhole = itemKeys.includes('');
       rowCount += await this.captureItems(getSharedPageId(pageId), isWhole ? undefined : itemKeys);
       capturedIds.push(pageId);

@@ -19,12 +19,16 @@ const MAX_CLOCK = 2 ** 52;
 const ACTOR_PATTERN = /^[\da-f]{0,32}$/;
 
 /** Returns as many rows of `selection`, which has the columns `key` and `entries`, as fit a segment. */
-export function selectSegmentRows(selection: Query, row: Query): Query {
+export function selectSegmentRows(
+  selection: Query,
+  row: Query,
+  maxRowCount = MAX_SEGMENT_RECORD_COUNT,
+): Query {
   return sql`
     SELECT ${row} FROM (
       SELECT key, entries, total(octet_length(entries)) OVER (
         ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING) AS preceding_length
-      FROM (${selection} LIMIT ${MAX_SEGMENT_RECORD_COUNT}))
+      FROM (${selection} LIMIT ${maxRowCount}))
     WHERE preceding_length < ${MAX_SEGMENT_LENGTH}`;
 }
 

@@ -89,7 +89,7 @@ export class BlobTransfer {
       const hasUnmergedSegment = await session.selectNumber(sql`
         SELECT 1 FROM sync_remote_files WHERE state != 'stored' AND state != 'deleted' AND owner GLOB 's*' LIMIT 1`);
       if (hasUnmergedSegment || serverTimeMs === null) return [];
-      const isBlob = sql`owner GLOB 'b*' AND state = 'stored' AND is_listed`;
+      const isBlob = sql`owner GLOB 'b*' AND state IN ('stored', 'damaged') AND is_listed`;
       await session.runStatement(sql`
         UPDATE sync_remote_files SET noted_at = iif(noted_at IS NULL, ${serverTimeMs}, NULL)
         WHERE ${isBlob} AND (noted_at IS NULL) = (owner NOT IN (SELECT owner FROM sync_blobs))`);

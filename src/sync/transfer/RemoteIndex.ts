@@ -19,8 +19,10 @@ export interface RemoteFile {
 }
 
 const MINUTE_MS = 60_000;
-/** A file that the listing and the reads disagree about for this long does not exist. */
+/** A written file that no listing has shown for this long does not exist. */
 const MAX_LISTING_LAG_MS = 10 * MINUTE_MS;
+/** Nor does a listed file that no read has found for this long. */
+const MAX_READ_LAG_MS = 24 * 60 * MINUTE_MS;
 const DELETED_NAME_RETENTION_MS = 7 * 24 * 60 * MINUTE_MS;
 
 export const SELECT_REMOTE_FILES = sql`
@@ -85,7 +87,12 @@ export class RemoteIndex {
     // Its deletion makes every device that has the content publish it again.
     if (error.code === 'DAMAGED' && file.state === 'damaged') return this.deleteFile(file);
     const states = { NOT_FOUND: 'missing', DAMAGED: 'damaged', NEWER_FORMAT: 'newer' } as const;
-    if (states[error.code] !== file.state) await this.setState(file, states[error.code]);
+    if (states[error.code] !== file.state) return this.setState(file, states[error.code]);
+    await this.database.writeBookkeeping((session) =>
+      session.runStatement(sql`
+        DELETE FROM sync_remote_files
+        WHERE name = ${file.name} AND state = 'missing' AND noted_at < ${this.timeMs - MAX_READ_LAG_MS}`),
+    );
   }
 
   setState({ name }: RemoteFile, state: RemoteFileState): Promise<void> {
@@ -114,7 +121,7 @@ export class RemoteIndex {
     const isAbsent = isComplete
       ? sql`is_listed AND name NOT IN (SELECT value FROM json_each(${addedNames}))`
       : sql`false`;
-    const isLost = sql`(${isAbsent}) OR (state != 'deleted' AND (NOT is_listed OR state = 'missing')
+    const isLost = sql`(${isAbsent}) OR (state != 'deleted' AND NOT is_listed
       AND noted_at < ${timeMs - MAX_LISTING_LAG_MS})`;
     const scopeIds = await transaction.selectRows<string>(sql`
       SELECT DISTINCT json_quote(substr(owner, 3)) FROM sync_remote_files

@@ -216,7 +216,8 @@ export class SyncRound implements RoundContext {
       SELECT json_array(
         EXISTS (SELECT 1 FROM sync_remote_files WHERE state != 'stored' AND state = 'newer'),
         EXISTS (SELECT 1 FROM sync_outbox WHERE part != 'entry')
-          OR EXISTS (SELECT 1 FROM sync_remote_files WHERE state != 'stored' AND state IN ('unread', 'damaged'))
+          OR EXISTS (SELECT 1 FROM sync_remote_files WHERE state != 'stored' AND state IN ('unread', 'damaged')
+            AND (owner GLOB 's*' OR ${absentRefs.size > 0}))
           OR EXISTS (SELECT 1 FROM sync_registers WHERE NOT is_published))`))!;
     if (hasNewerFile) return { type: 'needsUpdate' };
     if (deferredRefs.size > 0) return { type: 'waitingForNetwork', fileCount: deferredRefs.size };

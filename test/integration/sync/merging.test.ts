@@ -125,6 +125,21 @@ describe('concurrent edits of a notebook', () => {
     },
   );
 
+  it('does not count the loss of a handwritten insert with its notebook as an edit', async () => {
+    const { phone, tablet, document, syncPair } = await createPair('notebook');
+    const pdf = await phone.addPdf(Buffer.from('%PDF'));
+    const { id: pageId } = (await phone.storage.pages.getFirstPage(pdf.id))!;
+    const link = { linkedNotebookId: document.id, hasCreatedNotebook: true };
+    await phone.editItems(pdf.id, [
+      buildAnnotation(pageId, { type: 'handwrittenInsert', ...link }),
+    ]);
+    await syncPair();
+    await phone.storage.trash.trashEntries([document, pdf].map(getEntryRef));
+    await phone.storage.trash.purgeEntries([getEntryRef(document)]);
+    await syncPair();
+    expect(await listDocumentNames(tablet.storage)).toEqual([]);
+  });
+
   it('breaks a cycle of folders', async () => {
     const { phone, tablet, syncPair } = await createPair('notebook');
     const first = await phone.storage.library.createFolder('First', null);

@@ -1,6 +1,8 @@
 import { DocumentRegistry } from '../../../src/documents/DocumentRegistry';
 import type { PageItem } from '../../../src/domain/items/pageItems';
+import { zipService } from '../../../src/engine/workers/zip/zipService';
 import { getSyncContext } from '../../../src/storage/startup/syncContext';
+import { openEditableCopy, writeEditableCopy } from '../../../src/sync/copies/editableCopy';
 import { listNotices } from '../../../src/sync/merge/notices';
 import { SyncRound } from '../../../src/sync/transfer/SyncRound';
 import { MemoryRemote } from '../../fakes/MemoryRemote';
@@ -49,6 +51,22 @@ export async function syncDevices(drive: MemoryRemote, devices: readonly Device[
     if (drive.listNames().join() === oldNames && !statuses.includes('pending')) return statuses;
   }
   throw new Error(`the devices still write after ${maxPassCount} passes`);
+}
+
+export const COPY_PATH = 'copy.zip';
+
+export async function writeCopyBytes({ storage, fileSystem }: Device, documentId: string) {
+  await writeEditableCopy(storage, documentId, COPY_PATH, { zipCodec: zipService });
+  return fileSystem.readFile(COPY_PATH);
+}
+
+export function openCopyBytes(device: Device, bytes: Uint8Array, folderId: string | null = null) {
+  device.fileSystem.files.set(COPY_PATH, bytes);
+  return openEditableCopy(device, COPY_PATH, { zipCodec: zipService, folderId });
+}
+
+export async function sendEditableCopy(sender: Device, recipient: Device, documentId: string) {
+  return openCopyBytes(recipient, await writeCopyBytes(sender, documentId));
 }
 
 /** Returns what every device must agree on, by ID. Modification times may differ by milliseconds. */

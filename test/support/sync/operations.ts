@@ -1,0 +1,416 @@
+/** Every kind of write that the app has, with random arguments, on the storage interfaces. */
+import type { ChangeSet } from '../../../src/domain/changes/changeSet';
+import type { Document, Page } from '../../../src/domain/entities';
+import { createId } from '../../../src/domain/id';
+import {
+  getItemGroupId,
+  isAnnotation,
+  isStroke,
+  transformItem,
+} from '../../../src/domain/items/itemOperations';
+import type { PageItem } from '../../../src/domain/items/pageItems';
+import { buildGapChange } from '../../../src/domain/space/gaps';
+import { updateSpace } from '../../../src/domain/space/pageSpace';
+import type { EntryRef } from '../../../src/storage/api/library';
+import type { Random } from '../../fixtures/Random';
+import {
+  buildAnnotation,
+  buildImage,
+  buildItemBase,
+  buildOutlineEntry,
+  buildPaperPages,
+  buildStroke,
+  buildTape,
+  SAMPLE_DRAWING,
+  SAMPLE_RECOGNISED_LINE,
+  SAMPLE_RECT,
+} from '../../fixtures/sampleLibrary';
+import { buildPagePlan, getRawDatabase } from '../libraryState';
+import type { Device } from './devices';
+
+const NAMES = ['Maths', 'maths', 'Notes', 'Notes (2)'];
+const GEOMETRY = { widthPt: 600, heightPt: 800, rotation: 0 } as const;
+
+export interface OperationContext {
+  readonly device: Device;
+  readonly random: Random;
+  /** Returns a number that no stroke's `createdAt` and no word of a text has had. */
+  readonly createToken: () => number;
+}
+
+interface PageContext extends OperationContext {
+  readonly document: Document;
+  readonly pages: readonly Page[];
+  readonly page: Page;
+  readonly pageIndex: number;
+  readonly items: readonly PageItem[];
+  readonly commitChange: (change: Partial<ChangeSet>) => Promise<void>;
+}
+
+type Operation<Context> = readonly [weight: number, run: (context: Context) => Promise<unknown>];
+
+function pickOptional<Value>(random: Random, values: readonly Value[]) {
+  return values.length === 0 ? undefined : random.pickItem(values);
+}
+
+function pickEntry(
+  { device, random }: OperationContext,
+  condition: string,
+  type?: EntryRef['type'],
+) {
+  const entries = getRawDatabase(device)
+    .prepare(
+      `SELECT 'folder' AS type, id FROM folders WHERE ${condition}
+       UNION ALL SELECT 'document', id FROM documents WHERE ${condition}`,
+    )
+    .all() as unknown as EntryRef[];
+  return pickOptional(
+    random,
+    entries.filter((entry) => !type || entry.type === type),
+  );
+}
+
+function pickFolderId(context: OperationContext) {
+  return (
+    (context.random.drawNumber() < 0.6 && pickEntry(context, 'deleted_at IS NULL', 'folder')?.id) ||
+    null
+  );
+}
+
+function defineEntryOperation(
+  weight: number,
+  condition: string,
+  run: (entry: EntryRef, context: OperationContext) => Promise<unknown>,
+): Operation<OperationContext> {
+  return [
+    weight,
+    async (context) => {
+      const entry = pickEntry(context, condition);
+      if (entry) await run(entry, context);
+    },
+  ];
+}
+
+function writeFile({ device, createToken }: OperationContext, extension: string) {
+  return device.writeTemporaryFile(extension, Buffer.from(`${extension} ${createToken()}`));
+}
+
+function addInk({ document, page, items, createToken, commitChange, random }: PageContext) {
+  const groups = items.filter((item) => isAnnotation(item) && item.type === 'ink');
+  const oldGroup = random.drawNumber() < 0.6 ? pickOptional(random, groups) : undefined;
+  const newGroups =
+    document.kind === 'pdf' && !oldGroup ? [buildAnnotation(page.id, { type: 'ink' })] : [];
+  const annotationId = (oldGroup ?? newGroups.at(0))?.id ?? null;
+  return commitChange({
+    added: [...newGroups, buildStroke(page.id, { createdAt: createToken(), annotationId })],
+  });
+}
+
+function defineItemOperation(
+  weight: number,
+  buildChange: (item: PageItem, context: PageContext) => Partial<ChangeSet> | false,
+): Operation<PageContext> {
+  return [
+    weight,
+    async (context) => {
+      const item = pickOptional(context.random, context.items);
+      const change = item && buildChange(item, context);
+      if (change) await context.commitChange(change);
+    },
+  ];
+}
+
+async function editPageList(context: PageContext) {
+  const { device, random, document, pages } = context;
+  const indexes = [...pages.keys()]
+    .filter((index) => index === 0 || random.drawNumber() < 0.8)
+    .map((index) => [random.drawNumber(), index])
+    .sort(([first], [second]) => first - second)
+    .map(([, index]) => index);
+  const isExtraction = random.drawNumber() < 0.15;
+  const plan = buildPagePlan([document], [indexes], isExtraction ? 'Extract' : undefined);
+  await device.storage.pages.applyPagePlan(
+    plan,
+    document.kind === 'pdf' ? await writeFile(context, 'pdf') : null,
+  );
+}
+
+/** Replaces the first PDF page with a new one, and moves the items of the others. */
+async function updateVersion(context: PageContext) {
+  const { device, document, pages: oldPages } = context;
+  if (document.kind !== 'pdf') return;
+  const pages = oldPages.map((page) =>
+    page.pdfPageIndex === 0 ? { ...page, id: createId() } : page,
+  );
+  const itemsByPageId = new Map<string, PageItem[]>();
+  for (const [index, { id: pageId }] of pages.entries()) {
+    const items = await device.storage.items.listPageItems(oldPages[index].id);
+    itemsByPageId.set(
+      pageId,
+      items.map((item) => ({ ...moveItem(item), pageId })),
+    );
+  }
+  const filePages = pages.map((_, pageIndex) => ({ version: 'new', pageIndex }) as const);
+  await device.storage.revisions.applyUpdate({
+    document,
+    plan: { pages, filePages, successorIds: {}, bookmarks: [] },
+    itemsByPageId,
+    file: await writeFile(context, 'pdf'),
+    isEncrypted: document.encrypted,
+    importedDocumentId: null,
+  });
+}
+
+function moveItem(item: PageItem) {
+  return item.kind === 'formValue' ? item : transformItem(item, [1, 0, 0, 1, 3, 5]);
+}
+
+async function editClip(context: PageContext) {
+  const { device, random, document, page, createToken } = context;
+  const { clips } = device.storage;
+  const clip = pickOptional(random, await clips.listClips(document.id));
+  if (!clip || random.drawNumber() < 0.2) {
+    const { id: fileId } = await writeFile(context, 'm4a');
+    return clips.saveClip({
+      id: createId(),
+      documentId: document.id,
+      fileId,
+      durationMs: 9000,
+      startedAt: createToken(),
+    });
+  }
+  const offsetMs = createToken();
+  return random.pickItem([
+    () => clips.addFlag(clip.id, { id: createId(), offsetMs }),
+    () => clips.deleteFlag(clip.id, clip.flags.at(0)?.id ?? ''),
+    () => clips.renameClip(clip.id, random.pickItem(NAMES)),
+    () => clips.saveResumePoint(clip.id, { offsetMs, playedAt: Date.now() }),
+    () => clips.attachDocument(clip.id, document.id, [{ pageId: page.id, offsetMs }]),
+    () => clips.deleteClip(clip),
+  ])();
+}
+
+const PAGE_OPERATIONS: Record<string, Operation<PageContext>> = {
+  addInk: [12, addInk],
+  eraseItem: defineItemOperation(4, (item, { items }) => ({
+    removed: items.filter((other) => other === item || getItemGroupId(other) === item.id),
+  })),
+  erasePart: defineItemOperation(
+    1,
+    (item, { createToken }) =>
+      isStroke(item) && {
+        removed: [item],
+        added: [0, 1].map(() => ({ ...item, id: createId(), createdAt: createToken() })),
+      },
+  ),
+  moveItem: defineItemOperation(3, (item) => ({ removed: [item], added: [moveItem(item)] })),
+  editNote: defineItemOperation(8, (item, { createToken, random }) => {
+    if (!isAnnotation(item) || item.type === 'handwrittenInsert') return false;
+    const noteText = `${random.drawNumber() < 0.5 ? (item.noteText ?? '') : ''} w${createToken()}w`;
+    return { removed: [item], added: [{ ...item, noteText }] };
+  }),
+  addNote: [
+    3,
+    ({ page, createToken, commitChange }) =>
+      commitChange({
+        added: [buildAnnotation(page.id, { type: 'sticky', noteText: `w${createToken()}w` })],
+      }),
+  ],
+  fillField: [
+    2,
+    ({ page, items, createToken, commitChange }) =>
+      commitChange({
+        removed: items.filter(({ kind }) => kind === 'formValue'),
+        added: [
+          {
+            kind: 'formValue',
+            ...buildItemBase(page.id),
+            rect: SAMPLE_RECT,
+            value: String(createToken()),
+          },
+        ],
+      }),
+  ],
+  addObject: [
+    2,
+    async (context) => {
+      const { page, random, document, device } = context;
+      const entry = pickEntry(context, 'deleted_at IS NULL', 'document');
+      const linked = entry && (await device.storage.library.getDocument(entry.id));
+      const objects = [
+        buildTape(page.id),
+        buildOutlineEntry(page.id, 'Heading'),
+        buildImage(page.id, (await writeFile(context, 'png')).id),
+      ];
+      if (document.kind === 'pdf' && linked?.kind === 'notebook') {
+        objects.push(
+          buildAnnotation(page.id, {
+            type: 'handwrittenInsert',
+            linkedNotebookId: linked.id,
+            hasCreatedNotebook: false,
+          }),
+        );
+      }
+      await context.commitChange({ added: [random.pickItem(objects)] });
+    },
+  ],
+  insertPage: [
+    3,
+    ({ pageIndex, commitChange }) =>
+      commitChange({ insertedPages: [{ page: buildPaperPages(1)[0], pageIndex: pageIndex + 1 }] }),
+  ],
+  deletePage: [
+    3,
+    async ({ page, pages, pageIndex, items, commitChange }) => {
+      if (page.paperStyle && pages.length > 1)
+        await commitChange({ removed: items, removedPages: [{ page, pageIndex }] });
+    },
+  ],
+  insertGap: [
+    1,
+    ({ page, pageIndex, items, commitChange, random }) =>
+      commitChange(
+        buildGapChange(
+          { page, pageIndex },
+          { ...GEOMETRY, space: page.space ?? undefined },
+          items,
+          {
+            axis: 'y',
+            positionPt: random.pickItem([50, 150]),
+            sizePt: 40,
+          },
+        ),
+      ),
+  ],
+  addMargin: [
+    1,
+    ({ page, pageIndex, commitChange }) =>
+      commitChange({
+        removedPages: [{ page, pageIndex }],
+        insertedPages: [
+          {
+            page: updateSpace(page, { marginsPt: { left: 0, top: 0, right: 90, bottom: 0 } }),
+            pageIndex,
+          },
+        ],
+      }),
+  ],
+  editPageList: [2, editPageList],
+  updateVersion: [1, updateVersion],
+  editClip: [2, editClip],
+  toggleBookmark: [
+    1,
+    ({ device, page, random }) =>
+      random.drawNumber() < 0.6
+        ? device.storage.bookmarks.saveBookmark({ pageId: page.id, label: random.pickItem(NAMES) })
+        : device.storage.bookmarks.deleteBookmark(page.id),
+  ],
+  recognisePage: [
+    1,
+    async ({ device, document, page, createToken }) => {
+      const line = { ...SAMPLE_RECOGNISED_LINE, text: `Line${createToken()}` };
+      if (!page.paperStyle) await device.storage.recognition.saveLines(document, page.id, [line]);
+    },
+  ],
+  savePosition: [
+    1,
+    ({ device, document, page }) =>
+      device.storage.library.saveReadingPosition(document.id, {
+        pageId: page.id,
+        xFraction: 0,
+        yFraction: 0.5,
+        zoom: 1,
+      }),
+  ],
+  toggleFavourite: [
+    1,
+    ({ device, document }) =>
+      device.storage.library.saveFavourites([document.id], !document.isFavourite),
+  ],
+};
+
+async function runOnPage(context: OperationContext, run: Operation<PageContext>[1]) {
+  const { storage } = context.device;
+  const entry = pickEntry(context, 'deleted_at IS NULL', 'document');
+  if (!entry) return;
+  // This is the first unlocking of a protected PDF.
+  await storage.pages.ensurePdfPages(entry.id, 2);
+  const document = (await storage.library.getDocument(entry.id))!;
+  const pages = await storage.pages.listPages(entry.id);
+  // The first pages are the likeliest, so that devices collide often.
+  const pageIndex = Math.floor(context.random.drawNumber() ** 2 * pages.length);
+  const page = pages[pageIndex];
+  const items = await storage.items.listPageItems(page.id);
+  const commitChange = (change: Partial<ChangeSet>) =>
+    storage.items.commitChange(entry.id, { added: [], removed: [], ...change });
+  await run({ ...context, document, pages, page, pageIndex, items, commitChange });
+}
+
+export const OPERATIONS: Record<string, Operation<OperationContext>> = {
+  createNotebook: [
+    0.5,
+    (context) =>
+      context.device.storage.library.createNotebook(
+        context.random.pickItem(NAMES),
+        pickFolderId(context),
+        buildPaperPages(2),
+      ),
+  ],
+  importPdf: [
+    0.5,
+    (context) => {
+      const { device, random, createToken } = context;
+      const encrypted = random.drawNumber() < 0.2;
+      const fields = { name: random.pickItem(NAMES), folderId: pickFolderId(context), encrypted };
+      return device.addPdf(Buffer.from(`pdf ${createToken()}`), {
+        ...fields,
+        pageCount: encrypted ? 0 : 3,
+      });
+    },
+  ],
+  createFolder: [
+    1,
+    (context) =>
+      context.device.storage.library.createFolder(
+        context.random.pickItem(NAMES),
+        pickFolderId(context),
+      ),
+  ],
+  renameEntry: defineEntryOperation(1, 'deleted_at IS NULL', (entry, { device, random }) =>
+    device.storage.library.renameEntry(entry, random.pickItem(NAMES)),
+  ),
+  moveEntry: defineEntryOperation(2, 'deleted_at IS NULL', (entry, context) =>
+    context.device.storage.library.moveEntries([entry], pickFolderId(context)),
+  ),
+  copyEntry: defineEntryOperation(0.4, 'deleted_at IS NULL', (entry, context) =>
+    context.device.storage.library.copyEntries([entry], pickFolderId(context)),
+  ),
+  trashEntry: defineEntryOperation(2, 'deleted_at IS NULL', (entry, { device }) =>
+    device.storage.trash.trashEntries([entry]),
+  ),
+  restoreEntry: defineEntryOperation(1.5, 'trash_root_id = id', (entry, { device }) =>
+    device.storage.trash.restoreEntries([entry]),
+  ),
+  purgeEntry: defineEntryOperation(2, 'trash_root_id = id', (entry, { device }) =>
+    device.storage.trash.purgeEntries([entry]),
+  ),
+  toggleSignature: [
+    1,
+    async ({ device: { storage }, random }) => {
+      const signature = pickOptional(random, await storage.signatures.listSignatures());
+      if (signature) await storage.signatures.deleteSignature(signature.id);
+      else
+        await storage.signatures.saveSignature({
+          id: createId(),
+          createdAt: Date.now(),
+          ...SAMPLE_DRAWING,
+        });
+    },
+  ],
+  ...Object.fromEntries(
+    Object.entries(PAGE_OPERATIONS).map(([name, [weight, run]]) => [
+      name,
+      [weight, (context: OperationContext) => runOnPage(context, run)] as const,
+    ]),
+  ),
+};
