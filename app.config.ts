@@ -6,7 +6,8 @@ const BOX_CLIENT_ID = process.env.EXPO_PUBLIC_BOX_CLIENT_ID;
 const BOX_SCHEME = BOX_CLIENT_ID ? `boxsdk-${BOX_CLIENT_ID}` : undefined;
 /** App Store Connect issues one when it judges the app's use of AES not to be exempt. */
 const EXPORT_COMPLIANCE_CODE = process.env.EXPORT_COMPLIANCE_CODE || undefined;
-/** Mail and chat apps often label a PDF as octet-stream. */
+const EDITABLE_COPY_TYPE = `${APPLICATION_ID}.editable-copy`;
+/** Mail and chat apps often label a PDF as octet-stream, which is also an editable copy's type. */
 const INCOMING_MIME_TYPES = ['application/pdf', 'application/x-pdf', 'application/octet-stream'];
 
 const config: ExpoConfig = {
@@ -31,6 +32,20 @@ const config: ExpoConfig = {
           CFBundleTypeRole: 'Editor',
           LSHandlerRank: 'Alternate',
           LSItemContentTypes: ['com.adobe.pdf'],
+        },
+        {
+          CFBundleTypeName: 'Editable copy',
+          CFBundleTypeRole: 'Editor',
+          LSHandlerRank: 'Owner',
+          LSItemContentTypes: [EDITABLE_COPY_TYPE],
+        },
+      ],
+      UTExportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: EDITABLE_COPY_TYPE,
+          UTTypeDescription: 'Editable copy',
+          UTTypeConformsTo: ['public.data', 'public.content'],
+          UTTypeTagSpecification: { 'public.filename-extension': ['pdfnotes'] },
         },
       ],
       // iOS then delivers a copy, which the app may delete, instead of the user's original.

@@ -3,7 +3,7 @@ import { getAddressFileName } from '../../dev/cloud/fakeCloudAddress';
 import { createPdf } from '../fixtures/pdf';
 import { expect, expectAccessible, getButton, TABLET, test } from '../support/app';
 import { dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
-import { testWithOwnCloud } from '../support/cloudFixture';
+import { signIn, testWithOwnCloud } from '../support/cloudFixture';
 import {
   createFolder,
   createNotebook,
@@ -27,14 +27,6 @@ const testWithSharedCloud = test.extend({
 
 function getCloudItem(page: Page, name: string) {
   return page.getByTestId('cloud-item').filter({ has: page.getByText(name, { exact: true }) });
-}
-
-async function signIn(page: Page, buttonName: string, decision = 'Allow') {
-  const [popup] = await Promise.all([
-    page.waitForEvent('popup'),
-    getButton(page, buttonName).click(),
-  ]);
-  await Promise.all([popup.waitForEvent('close'), getButton(popup, decision).click()]);
 }
 
 async function connectAndBrowse(page: Page, driveName: string) {

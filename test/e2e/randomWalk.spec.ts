@@ -22,6 +22,7 @@ const EXPECTED_MESSAGE_PATTERNS = [
   /^Enter (a name|a page|a number|pages)/,
   /^A name (can’t contain|can have up to)/,
   /^Incorrect password/,
+  /^(A recovery key has|Sign in to .* again to keep syncing)/,
   /^(Couldn’t import “Invalid [^\n]*\n*)+$/,
   /^Couldn’t restore\. The file is damaged/,
   /^A folder can’t be moved or copied into itself/,

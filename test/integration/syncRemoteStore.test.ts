@@ -266,15 +266,18 @@ describe.each(['dropbox', 'gdrive', 'onedrive', 'box'] as const)('%s', (provider
   });
 
   it.each([false, true])('erases the library, and keeps a user’s file: %s', async (hasUserFile) => {
-    const { drive, directory, directoryId, client, store, endLag } = await startLibrary(provider);
+    const { drive, directory, directoryId, keys, client, store, endLag } =
+      await startLibrary(provider);
     await store.writeText('a', 'a');
     const userFile = hasUserFile && drive.addItem(directory.id, 'Tax.pdf', Buffer.from('x'));
     endLag();
-    await eraseLibrary(client, { directoryId });
+    await eraseLibrary(client, { directoryId, libraryId: keys.libraryId });
     expect(drive.listChildren(userFile ? directory.id : drive.rootId)).toEqual(
       userFile ? [userFile] : [],
     );
-    await eraseLibrary(client, { directoryId });
+    await eraseLibrary(client, { directoryId, libraryId: keys.libraryId });
+    await createLibrary(client, keys.libraryId);
+    expect(await findLibraries(client)).toHaveLength(1);
   });
 });
 

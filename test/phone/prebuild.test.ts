@@ -81,7 +81,13 @@ describe('the iOS project', () => {
 
   it('receives copies of PDFs', () => {
     expect(readInfo()).toMatchObject({
-      CFBundleDocumentTypes: [{ LSItemContentTypes: ['com.adobe.pdf'] }],
+      CFBundleDocumentTypes: [
+        { LSItemContentTypes: ['com.adobe.pdf'] },
+        { LSItemContentTypes: [expect.stringMatching(/\.editable-copy$/)] },
+      ],
+      UTExportedTypeDeclarations: [
+        { UTTypeTagSpecification: { 'public.filename-extension': ['pdfnotes'] } },
+      ],
       LSSupportsOpeningDocumentsInPlace: false,
     });
   });

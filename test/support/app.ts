@@ -6,7 +6,7 @@ export { expect };
 export { PHONE, PHONE_LANDSCAPE, setDeviceSize, TABLET, TALL_PHONE } from './viewports';
 
 /** Returns an array that collects the uncaught errors and cross-origin requests of `context`. */
-function collectViolations(context: BrowserContext, allowedUrls: string[]) {
+export function collectViolations(context: BrowserContext, allowedUrls: string[]) {
   const allowedOrigins = allowedUrls.map((url) => new URL(url).origin);
   const violations: string[] = [];
   context.on('weberror', (webError) => {

@@ -8,6 +8,7 @@ import { InkService, type CanvasRenderer } from '../../src/engine/workers/ink/In
 import type { CanvasRuntime } from '../../src/engine/workers/raster/CanvasRuntime';
 import { TextService } from '../../src/engine/workers/text/TextService';
 import type { WorkerEnvironment } from '../../src/engine/workers/pdfium/WorkerEnvironment';
+import { createQrCodeService } from '../../src/engine/workers/qrCode/createQrCodeService';
 import { revisionService } from '../../src/engine/workers/revision/revisionService';
 import { LayoutService } from '../../src/engine/workers/layout/LayoutService';
 import { zipService } from '../../src/engine/workers/zip/zipService';
@@ -30,6 +31,13 @@ const renderCanvas: CanvasRenderer = async ({ width, height }, draw) => {
   draw(canvas.getContext('2d') as unknown as OffscreenCanvasRenderingContext2D);
   return { mimeType: 'image/png', base64: canvas.toBuffer('image/png').toString('base64') };
 };
+
+async function decodeImage(bytes: Uint8Array) {
+  const image = await loadImage(Buffer.from(bytes));
+  const context = createCanvas(image.width, image.height).getContext('2d');
+  context.drawImage(image, 0, 0);
+  return context.getImageData(0, 0, image.width, image.height);
+}
 
 export const nodeCanvasRuntime: CanvasRuntime = {
   createContext: ({ width, height }) =>
@@ -55,6 +63,7 @@ export const NODE_SERVICES: {
   ink: () => new InkService(renderCanvas),
   layout: () => new LayoutService(async (script) => readFont(script)),
   revision: () => revisionService,
+  qrCode: () => createQrCodeService(decodeImage),
   formScript: () => new FormScriptService(createNodeSandbox),
   scan: (openSource) => createScanService(openSource, readAsset),
   zip: () => zipService,

@@ -58,12 +58,10 @@ export class DirectoryClient {
       .sort();
   }
 
-  /** Returns the ID of the existing or new directory. */
-  ensureDirectory(name: string, signal?: AbortSignal): Promise<string> {
-    return this.retryUntilListed(async () => {
-      const existingId = (await this.findDirectoryIds(name, signal)).at(0);
-      return existingId ?? this.protocol.createDirectory({ ...this.context, signal }, name);
-    }, signal);
+  /** Returns the ID of the existing or new directory. Run it in `retryUntilListed`. */
+  async ensureDirectory(name: string, signal?: AbortSignal): Promise<string> {
+    const existingId = (await this.findDirectoryIds(name, signal)).at(0);
+    return existingId ?? this.protocol.createDirectory({ ...this.context, signal }, name);
   }
 
   /** Repeats `operation` while it rejects with `NOT_FOUND` or `NAME_CONFLICT`, as a lagging listing causes. */

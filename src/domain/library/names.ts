@@ -6,6 +6,7 @@ export type EntryKind = 'folder' | 'notebook' | 'pdf';
 export type NameErrorCode = 'NAME_EMPTY' | 'NAME_HAS_SLASH' | 'NAME_TOO_LONG';
 
 /** In code points, including a PDF's extension. */
+export const EDITABLE_COPY_EXTENSION = '.pdfnotes';
 export const MAX_NAME_LENGTH = 100;
 
 export const ROOT_FOLDER_NAME = 'Library';

@@ -4,6 +4,7 @@ import type { FormScriptMethods } from './formScriptMethods';
 import type { HandwritingMethods } from './handwritingMethods';
 import type { InkMethods } from './inkMethods';
 import type { LayoutMethods } from './layoutMethods';
+import type { QrCodeMethods } from './qrCodeMethods';
 import type { RasterMethods } from './rasterMethods';
 import type { RecognitionMethods } from './recognitionMethods';
 import type { RevisionMethods } from './revisionMethods';
@@ -19,6 +20,7 @@ export interface EngineServices {
   readonly writing: WritingMethods;
   readonly ink: InkMethods;
   readonly layout: LayoutMethods;
+  readonly qrCode: QrCodeMethods;
   readonly formScript: FormScriptMethods;
   readonly revision: RevisionMethods;
   readonly scan: ScanMethods;
@@ -42,6 +44,7 @@ export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
   writing: { timeoutMs: 300_000, isInterruptible: true },
   ink: { timeoutMs: 30_000, isParallel: true },
   layout: { timeoutMs: 30_000 },
+  qrCode: { timeoutMs: 30_000 },
   formScript: { timeoutMs: 8000, isInterruptible: true },
   revision: { timeoutMs: 300_000, isInterruptible: true },
   scan: { timeoutMs: 90_000 },

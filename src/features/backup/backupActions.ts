@@ -2,7 +2,6 @@ import { SETTINGS } from '../../domain/settings';
 import type { TaskOptions } from '../../domain/task';
 import { createZipCodec } from '../../engine/createZipCodec';
 import type { PdfEngine } from '../../engine/PdfEngine';
-import type { ExternalFile } from '../../platform/DocumentInput';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { Storage } from '../../storage/api/Storage';
 import { AmbiguousBackupError, type RestoreSummary } from '../../storage/api/backups';
@@ -17,6 +16,11 @@ import {
 import type { RecordingStore } from '../../documents/recording/RecordingStore';
 import type { ClipStore } from '../../documents/recording/ClipStore';
 import { shareTemporaryFile } from '../../documents/export/shareTemporaryFile';
+import {
+  isEditableCopy,
+  receiveEditableCopy,
+  type EditableCopyServices,
+} from '../../services/sync/receiveEditableCopy';
 import { describeRestore, formatShortList, showNotice } from './notices';
 import { promptForBackupPassword, promptForNewPassword } from './passwordPrompts';
 
@@ -109,15 +113,13 @@ export async function backUpLibrary(services: BackupServices): Promise<void> {
   await deliverBackup?.(services);
 }
 
-async function restoreExternalFile(
-  { storage, fileSystem, pdfEngine }: BackupServices,
-  externalFile: ExternalFile,
+async function restoreBackupFile(
+  { storage, pdfEngine }: BackupServices,
+  path: string,
   options: TaskOptions,
 ): Promise<RestoreSummary> {
-  const file = await storage.files.createOutgoingFile('Restore.zip');
   try {
-    await fileSystem.importFile(externalFile.uri, file.path).finally(() => externalFile.release());
-    return await storage.backups.restoreBackup(file.path, {
+    return await storage.backups.restoreBackup(path, {
       ...options,
       zipCodec: createZipCodec(pdfEngine),
       requestPassword: promptForBackupPassword,
@@ -127,20 +129,36 @@ async function restoreExternalFile(
     throw new UserFacingError(
       'This file holds more than one backup. Zip and restore each one separately.',
     );
-  } finally {
-    await storage.files.discardTemporaryFile(file);
   }
 }
 
-export async function restoreFromBackup(services: BackupServices): Promise<void> {
-  const externalFile = await services.filePicker.pickBackup();
-  if (!externalFile) return;
-  const summary = await runWithProgress('Restoring', (options) =>
-    restoreExternalFile(services, externalFile, options),
-  );
+async function reportRestore(summary: RestoreSummary): Promise<void> {
   const message = describeRestore(summary);
   if (summary.incompleteNames.length + summary.lockedNames.length === 0) showToast(message);
   else await showNotice('Some content is missing', message);
+}
+
+/** Also opens an editable copy. */
+export async function restoreFromBackup(
+  services: BackupServices & EditableCopyServices,
+): Promise<void> {
+  const { storage, filePicker, fileSystem } = services;
+  const externalFile = await filePicker.pickBackup();
+  if (!externalFile) return;
+  const file = await storage.files.createOutgoingFile('Restore.zip');
+  try {
+    const summary = await runWithProgress('Restoring', async (options) => {
+      await fileSystem
+        .importFile(externalFile.uri, file.path)
+        .finally(() => externalFile.release());
+      const isCopy = await isEditableCopy(services, file.path);
+      return isCopy ? null : restoreBackupFile(services, file.path, options);
+    });
+    if (summary) await reportRestore(summary);
+    else await receiveEditableCopy(services, file.path, null);
+  } finally {
+    await storage.files.discardTemporaryFile(file);
+  }
 }
 
 export async function checkLibrary({ storage }: BackupServices): Promise<void> {

@@ -17,7 +17,9 @@ async function receiveFiles(
   openDocument: (document: Document) => void,
   scanImages: ImageHandler,
 ): Promise<void> {
-  const { documents, failure } = await runImport(services, files, null, openDocument);
+  const { documents, failure } = await runImport(services, files, null, openDocument, {
+    isFromOtherApp: true,
+  });
   if (failure) {
     const hasImages = failure.imageFiles.length > 0;
     const isConfirmed = await showConfirmDialog({

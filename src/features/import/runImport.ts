@@ -6,6 +6,7 @@ import { retainImageFile } from '../../documents/import/retainImageFile';
 import { hasPdfErrorCode } from '../../engine/rpc/types';
 import type { AppServices } from '../../services/AppServices';
 import { offerUpdate } from './newVersion/updateFlow';
+import { openRefusedCopies } from './openRefusedCopies';
 import { promptForDuplicates } from './promptForDuplicates';
 
 export interface ImportFailure {
@@ -40,6 +41,7 @@ export async function runImport(
   files: readonly ExternalFile[],
   folderId: string | null,
   openDocument: (document: Document) => void,
+  { isFromOtherApp = false } = {},
 ): Promise<{ documents: Document[]; failure: ImportFailure | null }> {
   const importBatch = (
     batch: readonly ExternalFile[],
@@ -68,7 +70,14 @@ export async function runImport(
       // The files are imported either way, so a failure to compare them shows nothing.
       void Promise.allSettled([offerUpdate(services, documents)]);
     }
-    return { documents, failure: await describeFailures(services, failures) };
+    const refused = await openRefusedCopies(services, failures, {
+      folderId,
+      asksFirst: !isFromOtherApp,
+    });
+    return {
+      documents: [...documents, ...refused.documents],
+      failure: await describeFailures(services, refused.failures),
+    };
   } finally {
     await Promise.all(files.map((file) => file.release()));
   }

@@ -23,7 +23,14 @@ import { FindingList } from './FindingList';
 import { ShareLectureSection } from './lecture/ShareLectureSection';
 import { OptionBar } from './OptionBar';
 import { ReductionPanel } from './ReductionPanel';
-import { exportSummary, saveFile, sendFiles, sendImages, type SendContext } from './shareCommands';
+import {
+  exportSummary,
+  saveFile,
+  sendEditableCopy,
+  sendFiles,
+  sendImages,
+  type SendContext,
+} from './shareCommands';
 import { ShareStore } from './ShareStore';
 
 const GROUPING_OPTIONS = [
@@ -73,6 +80,14 @@ function listOtherFormats(
         icon: 'notes',
         onPress: () => exportSummary(context),
       },
+    // It holds the whole document, so it is not offered beside an option that removes something.
+    isSingle &&
+      !needsRewrite(store.request) &&
+      store.options.content !== 'original' && {
+        label: 'Send editable copy',
+        icon: 'duplicate',
+        onPress: () => sendEditableCopy(context),
+      },
   ];
   return formats.filter((format) => format !== false);
 }
@@ -94,6 +109,7 @@ export const ShareSheet = observer(function ShareSheet(props: ShareSheetProps): 
       ...store.services,
       runTask: (task) => runWithProgress('Preparing the file…', task),
     },
+    appServices,
     store,
     onClose,
   };

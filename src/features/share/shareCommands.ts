@@ -13,6 +13,7 @@ import type { Document } from '../../domain/entities';
 import { findNameError, getBaseName, repairName } from '../../domain/library/names';
 import { MAX_PAGE_IMAGE_COUNT, MAX_PASSWORD_SIZE_BYTES } from '../../domain/limits';
 import { formatPageRanges, parsePageRanges } from '../../domain/pages/pageRanges';
+import type { AppServices } from '../../services/AppServices';
 import {
   describeError,
   formatCount,
@@ -23,11 +24,13 @@ import {
   showToast,
   UserFacingError,
 } from '../../ui';
+import { confirmEditableCopy, shareEditableCopy } from './editableCopy';
 import type { ShareStore } from './ShareStore';
 
 /** What a command needs to send, and to close the sheet once nothing can be declined in it. */
 export interface SendContext {
   readonly services: SendServices;
+  readonly appServices: AppServices;
   readonly store: ShareStore;
   readonly onClose: () => void;
 }
@@ -204,4 +207,17 @@ export function exportSummary(context: SendContext): void {
     const isSent = await sendSummary(context.services, document);
     if (!isSent) showToast('Nothing to summarise yet. Highlight some text or add a note first.');
   });
+}
+
+export function sendEditableCopy(context: SendContext): void {
+  const { appServices, store } = context;
+  runSend(
+    context,
+    'Nothing was sent',
+    () => confirmEditableCopy(appServices, store.documents[0]),
+    (request, preparation) => {
+      preparation?.dispose();
+      return shareEditableCopy(appServices, request);
+    },
+  );
 }

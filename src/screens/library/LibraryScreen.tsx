@@ -22,6 +22,7 @@ import {
   useScreenMargin,
 } from '../../ui';
 import { SaveFailureBanner } from '../../editor/SaveFailureBanner';
+import { LibrarySyncStatus } from '../../features/sync/LibrarySyncStatus';
 import { useSetting } from '../../services/useSetting';
 import { useServices } from '../../services/AppServices';
 import type { ImportFailure } from '../../features/import/runImport';
@@ -122,6 +123,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
           />
         </View>
       )}
+      {!isSearching && <LibrarySyncStatus style={marginStyle} />}
       <SaveFailureBanner showsMaintenance style={[styles.saveFailure, marginStyle]} />
       {importFailure !== null && (
         <ScrollView style={[styles.importFailure, marginStyle]}>

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { PROVIDER_NAMES } from '../../cloud/providerNames';
 import { SETTINGS, TOOL_SETTINGS } from '../../domain/settings';
 import type { Storage } from '../../storage/api/Storage';
+import { SYNC_SETTINGS } from '../../sync/drive/syncSettings';
 import {
   Banner,
   Checkbox,
@@ -53,7 +55,8 @@ const STYLUS_OPTIONS = [
 
 const PRIVACY_PARAGRAPHS = [
   'Your documents, notes and recordings are stored on this device. There is no account, no advertising and no analytics, and the developer collects nothing.',
-  'A file leaves the app only when you share, print, upload or back it up. The app contacts a cloud drive only after you connect it. PDF and backup passwords are never stored.',
+  'A file leaves the app only when you share, print, upload or back it up, or turn on sync. The app contacts a cloud drive only after you connect it. PDF and backup passwords are never stored.',
+  'Sync sends your library directly to your own drive, encrypted with your recovery key. The drive sees how many files there are, their sizes and when they change, but no name or content. The key stays on your devices.',
   'The camera is on only while you scan paper or a sync code. Its pictures are processed on this device. A PDF made from photos contains neither their location nor their other details, and the app deletes its copies of the photos when you save or discard the scan.',
   'On iPhone and iPad, your iCloud or computer backup includes the library. You can turn that off for this app in the iCloud settings. On Android, the library is left out of Google’s cloud backup, but comes along in a direct transfer to a new device.',
 ];
@@ -111,6 +114,7 @@ export function SettingsScreen(): ReactNode {
   const [stylusMode, saveStylusMode] = useSetting(TOOL_SETTINGS.stylusMode);
   const [, saveHasDetectedStylus] = useSetting(TOOL_SETTINGS.hasDetectedStylus);
   const [recognisesImports, saveRecognisesImports] = useSetting(SETTINGS.recognisesImports);
+  const [syncConnection] = useSetting(SYNC_SETTINGS.connection);
   return (
     <Screen>
       <TopBar title="Settings" />
@@ -150,6 +154,18 @@ export function SettingsScreen(): ReactNode {
             onChange={saveRecognisesImports}
           />
         </View>
+        <SectionHeading title="Other devices" />
+        <ListRow
+          icon="cloud"
+          title="Sync"
+          trailing={<Icon name="chevronRight" color="textMuted" />}
+          onPress={() => router.navigate('/sync')}
+        />
+        <Text variant="caption" color="textMuted" style={styles.footnote}>
+          {syncConnection
+            ? `On, through ${PROVIDER_NAMES[syncConnection.provider]}.`
+            : 'Off. Keep one library on your phone and tablet, through your own drive.'}
+        </Text>
         <SectionHeading title="Storage used" />
         <View style={styles.card}>
           <StorageUsage />

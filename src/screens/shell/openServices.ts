@@ -13,6 +13,8 @@ import { SystemUiTracker } from '../../platform/SystemUiTracker';
 import { WakeLock } from '../../platform/WakeLock';
 import { LibraryIndexer } from '../../search/LibraryIndexer';
 import { openStorage } from '../../storage/startup/openStorage';
+import { SYNC_SETTINGS } from '../../sync/drive/syncSettings';
+import { getSyncController } from '../../services/sync/loadSync';
 import { hasSlowTask, setThemePreference, showError, showToast } from '../../ui';
 import { startAudioServices } from '../../documents/recording/startAudioServices';
 import { promptForRedactedCopy, reportRasterisedPages } from './redactionDialogs';
@@ -65,6 +67,7 @@ export async function openServices(
   services.handwritingIndexer.startIndexing(platformServices.lifecycle);
   textRecogniser.startRecognising();
   startSourceTracking(storage, (error) => showError(error, 'Couldn’t update an excerpt’s source'));
+  if (storage.settings.getSetting(SYNC_SETTINGS.connection)) getSyncController(services);
   startPagePlanVerification(services, showVerificationFailure).catch((error: unknown) =>
     showError(error, 'Couldn’t finish checking an edited PDF'),
   );

@@ -54,12 +54,14 @@ export async function createLibrary(
   libraryId: string,
   signal?: AbortSignal,
 ): Promise<string> {
-  const directoryId = await client.ensureDirectory(DIRECTORY_NAME, signal);
   const markerName = formatMarkerName(libraryId);
-  const markerId = await client.createFile(markerName, strToU8(MARKER_TEXT), {
-    directoryId,
-    signal,
-  });
+  const { directoryId, markerId } = await client.retryUntilListed(async () => {
+    const options = { directoryId: await client.ensureDirectory(DIRECTORY_NAME, signal), signal };
+    return {
+      ...options,
+      markerId: await client.createFile(markerName, strToU8(MARKER_TEXT), options),
+    };
+  }, signal);
   const libraries = await client.retryUntilListed(async () => {
     const listedLibraries = await findLibraries(client, signal);
     if (listedLibraries.some((library) => library.libraryId === libraryId)) return listedLibraries;
@@ -70,15 +72,24 @@ export async function createLibrary(
   throw new LibraryError('CREATED_CONCURRENTLY', `the drive lists ${libraries.length} libraries`);
 }
 
-/** Deletes the directory, or only the app's files if the user has put others there. */
+/**
+ * Deletes the directory, or only the library's files if it holds others: the user's, or those of a
+ * later library. Resolves once listings no longer show the library.
+ */
 export async function eraseLibrary(
   client: DirectoryClient,
-  options: DirectoryOptions,
+  { directoryId, libraryId }: Omit<DriveLibrary, 'format'>,
+  signal?: AbortSignal,
 ): Promise<void> {
+  const options = { directoryId, signal };
   const entries = await listExistingEntries(client, options);
-  const markers = entries.filter(({ name }) => parseMarkerName(name));
-  const parts = entries.filter(({ name }) => parsePartName(name));
-  if (markers.length + parts.length === entries.length) return client.deleteDirectory(options);
+  const markers = entries.filter(({ name }) => parseMarkerName(name)?.libraryId === libraryId);
+  const parts = entries.filter(({ name }) => parsePartName(name)?.libraryId === libraryId);
+  if (markers.length + parts.length === entries.length) await client.deleteDirectory(options);
   // Markers go first, so that other devices pause instead of uploading the files again.
-  for (const { id } of [...markers, ...parts]) await client.deleteFile(id, options);
+  else for (const { id } of [...markers, ...parts]) await client.deleteFile(id, options);
+  await client.retryUntilListed(async () => {
+    if ((await findLibraries(client, signal)).some((library) => library.libraryId === libraryId))
+      throw new CloudError('NAME_CONFLICT', `library ${libraryId} is still listed`);
+  }, signal);
 }

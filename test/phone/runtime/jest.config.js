@@ -3,7 +3,7 @@ const path = require('node:path');
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 /** Name prefixes of the packages that ship ES modules, Flow or JSX. */
 const TRANSFORMED_PACKAGES =
-  '@?react-native|@?expo|@exodus|@shopify|@gorhom|standard-navigation|reanimated|lucide|mobx|uuid|birpc|fractional-indexing|rbush|quickselect|p-|is-network-error|mediabunny|image-dimensions';
+  '@?react-native|@?expo|@exodus|@shopify|@gorhom|standard-navigation|reanimated|lucide|mobx|uuid|birpc|fractional-indexing|rbush|quickselect|p-|is-network-error|mediabunny|qr/|image-dimensions';
 
 /** Metro prefers the `react-native` field. The worklets of a CommonJS build capture whole modules. */
 const SOURCE_ENTRIES = Object.fromEntries(
