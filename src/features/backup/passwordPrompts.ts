@@ -35,7 +35,7 @@ export async function promptForNewPassword(
   const password = await showPasswordDialog({
     title: 'Choose a password',
     message: protectedPdfText
-      ? `It encrypts what you added to ${protectedPdfText}. Everything else restores without it.`
+      ? `It encrypts the notes and recordings of ${protectedPdfText}. Everything else restores without it.`
       : 'It encrypts the whole backup. A long one is safest.',
     confirmLabel: 'Continue',
     findError: () => null,

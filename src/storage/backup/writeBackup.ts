@@ -17,15 +17,18 @@ interface BackupContent extends BackupSummary {
   readonly protectedDocumentNames: readonly string[];
 }
 
-/** The recordings and images that only password-protected PDFs refer to. */
+/**
+ * The images that only password-protected PDFs refer to, and the recordings that any does: viewing
+ * another document adds it to a running recording, which must not remove the protection.
+ */
 const SELECT_PROTECTED_PATHS = sql`
   SELECT json_quote(path)
   FROM (
-    SELECT document_id, file_id FROM clips
-    UNION ALL SELECT document_id, file_id FROM items JOIN pages USING (page_key)
+    SELECT document_id, file_id, 1 AS is_clip FROM clips
+    UNION ALL SELECT document_id, file_id, 0 FROM items JOIN pages USING (page_key)
     WHERE file_id IS NOT NULL) AS reference
   JOIN documents ON documents.id = document_id JOIN files ON files.id = reference.file_id
-  GROUP BY files.id HAVING min(is_encrypted)`;
+  GROUP BY files.id HAVING min(is_encrypted) OR max(is_encrypted AND is_clip)`;
 
 /** Concatenates the text entries in the file at `path`. */
 function stageTexts(

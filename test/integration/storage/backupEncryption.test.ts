@@ -103,3 +103,21 @@ it('encrypts every entry with encryptsAll, and accepts only the right password',
   await restoreBackupBytes(target, zipBytes, { requestPassword });
   expect(await describeLibrary(target)).toEqual(await describeLibrary(source));
 });
+
+it('encrypts a recording that a protected PDF shares with a notebook, and restores it to both', async () => {
+  const library = await createLibraryWithSecrets();
+  const { storage, lockedPdf, notebook } = library;
+  const [{ id: clipId }] = await storage.clips.listClips(lockedPdf.id);
+  await storage.clips.attachDocument(clipId, notebook.id, []);
+  const zipBytes = await writeBackupBytes(library);
+  expect(strFromU8(zipBytes, true)).not.toContain('Secret audio');
+
+  const target = await createTestStorage();
+  const summary = await restoreBackupBytes(target, zipBytes, { requestPassword: async () => null });
+  expect(summary.incompleteNames).toEqual([]);
+  expect([...summary.lockedNames].sort()).toEqual(['Locked.pdf', notebook.name].sort());
+  await restoreBackupBytes(target, zipBytes);
+  expect(await describeLibrary(target)).toEqual(await describeLibrary(library));
+  const clips = await target.storage.clips.listSharedClips([clipId]);
+  expect(clips.map(({ fileId }) => fileId)).toEqual([clips[0].fileId, clips[0].fileId]);
+});
