@@ -3,6 +3,7 @@ import { getRectUnion, type Rect } from '../domain/geometry/geometry';
 import { mapSourcePoint, splitSourceRect } from '../domain/geometry/sourceMapping';
 import type { OutlineItem } from '../domain/pdfContent';
 import type { PageStructure } from '../domain/structure/pageStructure';
+import type { TaskOptions } from '../domain/task';
 import { createTextLayout } from '../domain/text/textLayout';
 import { FileStructureSource } from '../search/FileStructureSource';
 import type { PageTextSource } from '../search/PageTextSource';
@@ -14,7 +15,7 @@ export interface PageStructureSource {
   /** What the PDF draws on the page, in source points. Null for a blank page and for paper. */
   loadContentBounds(pageIndex: number): Promise<Rect | null>;
   /** Reads every page. Empty if the document has no headings. */
-  deriveOutline(signal?: AbortSignal): Promise<OutlineItem[]>;
+  deriveOutline(options?: TaskOptions): Promise<OutlineItem[]>;
 }
 
 const PAPER_STRUCTURE: PageStructure = {
@@ -67,8 +68,8 @@ export function createStructureSource(
         ? getFileSource().loadContentBounds(page.pdfPageIndex)
         : null;
     },
-    async deriveOutline(signal) {
-      const items = await getFileSource().deriveOutline(signal);
+    async deriveOutline(options) {
+      const items = await getFileSource().deriveOutline(options);
       const pdfPageIndexes = pages.flatMap((page, index) =>
         page.paperStyle === null ? index : [],
       );

@@ -12,7 +12,7 @@ import {
 } from '../domain/structure/headings';
 import type { PageStructure } from '../domain/structure/pageStructure';
 import { readPageLines, type PageLines } from '../domain/structure/textLines';
-import { throwIfAborted } from '../domain/task';
+import { throwIfAborted, type TaskOptions } from '../domain/task';
 import type { TextLayout } from '../domain/text/textLayout';
 import { runInTimeSlice } from '../domain/timeSlices';
 import type { PdfDocument } from '../engine/PdfDocument';
@@ -63,11 +63,20 @@ export class FileStructureSource {
     return this.contentBounds.loadValue(pageIndex);
   }
 
-  async deriveOutline(signal?: AbortSignal): Promise<OutlineItem[]> {
+  async deriveOutline({ signal, onProgress }: TaskOptions = {}): Promise<OutlineItem[]> {
+    let readPageCount = 0;
+    const addReadPages = (pageCount: number): void => {
+      readPageCount += pageCount;
+      onProgress?.(readPageCount / this.pdf.pageCount);
+    };
     const queue = new PQueue({ concurrency: CONCURRENT_BATCH_COUNT });
     const batchCount = Math.ceil(this.pdf.pageCount / BATCH_PAGE_COUNT);
     const batches = await queue.addAll(
-      Array.from({ length: batchCount }, (_, index) => () => this.loadBatch(index, signal)),
+      Array.from({ length: batchCount }, (_, index) => async () => {
+        const pages = await this.loadBatch(index, signal);
+        addReadPages(pages.filter((page) => page !== null).length);
+        return pages;
+      }),
     );
     const headings: Heading[] = [];
     let renderedPageCount = 0;
@@ -77,6 +86,7 @@ export class FileStructureSource {
       if (pageHeadings.some(isDoubtfulHeading) && renderedPageCount++ < MAX_RENDERED_PAGE_COUNT)
         pageHeadings = await this.loadHeadings(pageIndex, true);
       headings.push(...pageHeadings);
+      if (fileHeadings === null) addReadPages(1);
     }
     return buildOutline(headings);
   }

@@ -15,9 +15,11 @@ import type { PdfDocument } from '../../src/engine/PdfDocument';
 import { ColumnNavigator } from '../../src/features/columns/ColumnNavigator';
 import { findReferencePreview, loadLinkPreview } from '../../src/features/links/findPreview';
 import { createMemoryStore } from '../../src/search/createMemoryStore';
+import { FileStructureSource } from '../../src/search/FileStructureSource';
 import { FileTextSource } from '../../src/search/FileTextSource';
 import { createContentPdf, showText } from '../fixtures/contentPdf';
 import { createPaperPdf, PAPER_COLUMNS } from '../fixtures/paperPdf';
+import { createPdf } from '../fixtures/pdf';
 import { openPdfBytes } from '../support/nodeEngine';
 
 vi.mock('react-native', () => import('../fakes/uiThread'));
@@ -138,6 +140,14 @@ describe('analysis', () => {
       ['2 Method', 0, 1],
       ['References', 0, 1],
     ]);
+  });
+
+  it('reports the progress of an outline by pages', async () => {
+    const onProgress = vi.fn();
+    const longPdf = await openPdfBytes(await createPdf({ pages: 48 }));
+    const source = new FileStructureSource(longPdf, createSources(longPdf).textSource);
+    await source.deriveOutline({ onProgress });
+    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
   });
 
   it('bounds the content from its header to its page number', async () => {

@@ -1,4 +1,5 @@
 import type { OutlineItem } from '../../domain/pdfContent';
+import type { TaskOptions } from '../../domain/task';
 import type { PdfPageAdapter } from '../PdfPageAdapter';
 
 /** The outline that the user's edits apply to. */
@@ -11,9 +12,9 @@ export interface SourceOutline {
 /** `pdfPages` is null for a notebook. The navigator and the export must get the same result. */
 export async function loadSourceOutline(
   pdfPages: PdfPageAdapter | null,
-  signal?: AbortSignal,
+  options: TaskOptions = {},
 ): Promise<SourceOutline> {
-  const items = (await pdfPages?.pdf.getOutline({ signal })) ?? [];
+  const items = (await pdfPages?.pdf.getOutline({ signal: options.signal })) ?? [];
   if (!pdfPages || items.length > 0) return { items, isDerived: false };
-  return { items: await pdfPages.structureSource.deriveOutline(signal), isDerived: true };
+  return { items: await pdfPages.structureSource.deriveOutline(options), isDerived: true };
 }

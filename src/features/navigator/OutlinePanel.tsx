@@ -6,6 +6,7 @@ import {
   describeError,
   EmptyState,
   LoadingState,
+  ProgressBar,
   spacing,
   Text,
   VirtualList,
@@ -82,6 +83,19 @@ const OutlineList = observer(function OutlineList({
   );
 });
 
+const OutlineProgress = observer(function OutlineProgress({ state }: NavigatorProps): ReactNode {
+  const { headingProgress } = state.outline;
+  if (headingProgress === null) return <LoadingState />;
+  return (
+    <View style={styles.progress}>
+      <Text color="textMuted" isCentered>
+        This PDF has no outline. Finding its headings…
+      </Text>
+      <ProgressBar label="Finding headings" fraction={headingProgress} />
+    </View>
+  );
+});
+
 export const OutlinePanel = observer(function OutlinePanel({ state }: NavigatorProps): ReactNode {
   const { outline } = state;
   const { value, error } = useAsyncValue(
@@ -97,7 +111,7 @@ export const OutlinePanel = observer(function OutlinePanel({ state }: NavigatorP
     return (
       <EmptyState icon="alert" title="Couldn’t read the outline" message={describeError(error)} />
     );
-  if (value === undefined) return <LoadingState />;
+  if (value === undefined) return <OutlineProgress state={state} />;
   if (outline.entries.length === 0) {
     return (
       <EmptyState
@@ -123,6 +137,7 @@ export const OutlinePanel = observer(function OutlinePanel({ state }: NavigatorP
 
 const styles = StyleSheet.create({
   commands: { flexDirection: 'row', justifyContent: 'space-between', paddingRight: spacing.lg },
+  progress: { flex: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
   remark: { padding: spacing.md },
   list: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
 });

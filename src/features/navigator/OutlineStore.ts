@@ -17,6 +17,8 @@ import {
 
 /** The outline as one view shows it. Its edits are undo steps of the document. */
 export class OutlineStore {
+  /** The fraction of the pages that were searched for headings. Null unless that has begun. */
+  headingProgress: number | null = null;
   private source: SourceOutline | null = null;
   private items: readonly OutlineEntryItem[] = [];
   /** Sections can share a position, so the chosen one stays current until the view moves. */
@@ -29,6 +31,7 @@ export class OutlineStore {
     private readonly itemRepository: Pick<ItemRepository, 'listDocumentItems'>,
   ) {
     makeObservable<this, 'source' | 'items' | 'lastJump' | 'outline' | 'startPositions'>(this, {
+      headingProgress: observable,
       source: observableRef,
       items: observableRef,
       lastJump: observableRef,
@@ -66,7 +69,9 @@ export class OutlineStore {
   /** Loads the outline, expands the current section's ancestors, and follows edits until `signal` aborts. */
   async observeOutline(signal: AbortSignal): Promise<void> {
     const { model, session } = this.reader.editor;
-    const source = this.source ?? (await loadSourceOutline(session.pdfPages, signal));
+    const onProgress = action((fraction: number) => (this.headingProgress = fraction));
+    const source =
+      this.source ?? (await loadSourceOutline(session.pdfPages, { signal, onProgress }));
     const setItems = action((items: OutlineEntryItem[]) => (this.items = items));
     await observeItemsOfType(model, this.itemRepository, 'outlineEntry', setItems, signal);
     runInAction(() => {
