@@ -23,7 +23,14 @@ export type SessionState =
   | { readonly status: 'failed'; readonly error: unknown };
 
 /** The other fields change with each stroke or scroll, which must not render the editor again. */
-const OBSERVED_FIELDS = ['name', 'folderId', 'fileId', 'pageCount', 'deletedAt'] as const;
+const OBSERVED_FIELDS = [
+  'name',
+  'folderId',
+  'fileId',
+  'pageCount',
+  'hasRecording',
+  'deletedAt',
+] as const;
 
 export async function readDocument(
   { library }: Pick<Storage, 'library'>,
@@ -156,6 +163,7 @@ export class DocumentSession {
     if (isRemote && change.type === 'pages') this.staleParts.add('remotePages');
     else if (change.type === 'pages' || change.type === 'file' || change.type === 'version')
       this.staleParts.add(change.type);
+    if (change.type === 'clip') this.staleParts.add('document');
     if (change.type !== 'content') return;
     const isExternal = !this.model.saveQueue.hasSubmitted(change.changeSet);
     if (isExternal) this.model.applyExternalChange(change.changeSet);

@@ -68,6 +68,8 @@ export class RecordingStore {
   documentId: string | null = null;
   /** Null unless audio is being captured. */
   progress: { readonly positionMs: number; readonly levelDb: number } | null = null;
+  /** True from the request to stop until the microphone is released. */
+  isStopping = false;
   /** Stays until the user dismisses it or records again. */
   notice: RecordingNotice | null = null;
   /** Of the latest recording. */
@@ -84,6 +86,7 @@ export class RecordingStore {
     makeObservable<this, 'pollStatus'>(this, {
       documentId: observable,
       progress: observableRef,
+      isStopping: observable,
       notice: observableRef,
       timeline: observableRef,
       isRecording: computed,
@@ -152,6 +155,7 @@ export class RecordingStore {
       if (!this.capture) return;
       const { clip, path, recording, disposers } = this.capture;
       this.capture = this.backgroundDeadlineMs = null;
+      runInAction(() => (this.isStopping = true));
       this.timeline?.stopClock();
       for (const dispose of disposers) dispose();
       const finalNotice = await recording.stop().then(
@@ -162,11 +166,17 @@ export class RecordingStore {
       const documentId = isDeleted ? undefined : (this.documentId ?? undefined);
       runInAction(() => {
         this.documentId = this.progress = null;
+        this.isStopping = false;
         if (finalNotice) this.notice = { ...finalNotice, documentId };
       });
       if (isDeleted) this.clipStore.discardClip(clip, path).catch(console.warn);
       else void this.finishClip(clip);
     });
+  }
+
+  /** Resolves once each requested start and stop has run. */
+  waitUntilIdle(): Promise<void> {
+    return this.queue.onIdle();
   }
 
   /** Returns the position in the latest recording at `epochMs`, or null outside it. */

@@ -9,7 +9,7 @@ import type { Editor } from '../../editor/Editor';
 import type { Workspace } from '../../editor/reader/Workspace';
 import { INPUT_PRIORITY, type InputHandler } from '../../editor/tools/InputHandler';
 import type { AppServices } from '../../services/AppServices';
-import { showError, showToast } from '../../ui';
+import { showError } from '../../ui';
 import { recordPageVisits } from './recording/recordPageVisits';
 import { followPlayback } from './review/followPlayback';
 import { InkReplay } from './review/InkReplay';
@@ -97,14 +97,15 @@ export class DocumentAudio {
 
   /** Returns to the review tool from any other, and from that tool closes the review. */
   toggleReview(): void {
-    const { reviewStore } = this.services;
+    const { recordingStore, reviewStore } = this.services;
     if (this.isReviewToolActive) return reviewStore.closeReview();
     // Reloaded first, for the latest resume points and for a recording that has just stopped.
-    void this.reloadClips().then(() =>
-      this.clips.length > 0
-        ? reviewStore.openReview(this.getCurrentPage(), this.clips)
-        : showToast('No recordings yet. Tap Record and write as you listen.'),
-    );
+    void recordingStore
+      .waitUntilIdle()
+      .then(this.reloadClips)
+      .then(() => {
+        if (this.clips.length > 0) reviewStore.openReview(this.getCurrentPage(), this.clips);
+      });
   }
 
   playClip(position: AudioPosition): void {

@@ -29,7 +29,7 @@ export function useAudioFeature({ editor, workspace, panels }: ReaderContext): A
   );
   useEffect(() => audio.startReactions(), [audio]);
   const { document } = editor.session;
-  const { isRecording } = services.recordingStore;
+  const { isRecording, isStopping } = services.recordingStore;
   const { clips, isInReview, isReviewToolActive } = audio;
 
   const recordItem = { label: 'Record', icon: 'mic', onPress: audio.startRecording } as const;
@@ -37,10 +37,11 @@ export function useAudioFeature({ editor, workspace, panels }: ReaderContext): A
   // A phone's bar has room for Record in a notebook, and for Review in its place during a review.
   const hasBarSpace = isTablet || (document.kind === 'notebook' && !isInReview);
   const isRecordInBar = !isRecording && hasBarSpace;
-  const isReviewInBar = isInReview || (isRecordInBar && clips.length > 0);
+  // `hasRecording` and `isStopping` wait for no read, so Review appears with the other actions.
+  const canReview = (document.hasRecording || clips.length > 0) && (!isRecording || isStopping);
+  const isReviewInBar = isInReview || (canReview && hasBarSpace);
   const menuItems: MenuItem[] = isRecording || isRecordInBar ? [] : [recordItem];
-  // Also while it is in the bar, which it enters only once the clips are loaded.
-  if (!isRecording) menuItems.push({ ...reviewItem, isChecked: isReviewToolActive || undefined });
+  if (canReview && !isReviewInBar) menuItems.push(reviewItem);
   if (clips.length > 0)
     menuItems.push({
       label: 'Recordings',
