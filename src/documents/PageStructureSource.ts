@@ -14,6 +14,8 @@ export interface PageStructureSource {
   loadStructure(pageIndex: number): Promise<PageStructure>;
   /** What the PDF draws on the page, in source points. Null for a blank page and for paper. */
   loadContentBounds(pageIndex: number): Promise<Rect | null>;
+  /** The connected components of the rendered page, in page points. Empty for paper. */
+  loadGraphicRects(pageIndex: number): Promise<Rect[]>;
   /** Reads every page. Empty if the document has no headings. */
   deriveOutline(options?: TaskOptions): Promise<OutlineItem[]>;
 }
@@ -29,6 +31,7 @@ const PAPER_STRUCTURE: PageStructure = {
 export const PAPER_STRUCTURE_SOURCE: PageStructureSource = {
   loadStructure: async () => PAPER_STRUCTURE,
   loadContentBounds: async () => null,
+  loadGraphicRects: async () => [],
   deriveOutline: async () => [],
 };
 
@@ -67,6 +70,12 @@ export function createStructureSource(
       return page?.paperStyle === null
         ? getFileSource().loadContentBounds(page.pdfPageIndex)
         : null;
+    },
+    async loadGraphicRects(pageIndex) {
+      const page = pages[pageIndex];
+      if (page?.paperStyle !== null) return [];
+      const graphics = await file.pdf.getGraphics(page.pdfPageIndex, []);
+      return graphics.flatMap(({ rect }) => splitSourceRect(page, rect));
     },
     async deriveOutline(options) {
       const items = await getFileSource().deriveOutline(options);

@@ -20,11 +20,14 @@ import { buildExtractPlan, buildReplacePlan } from '../../src/domain/pages/build
 import { getPageGeometry } from '../../src/domain/pages/page';
 import { isFileChanged } from '../../src/domain/pages/pagePlan';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
+import { snapGap } from '../../src/domain/space/snapGap';
 import { findMatchRects } from '../../src/domain/text/pageText';
 import { FormValues } from '../../src/features/forms/FormValues';
+import { loadPdfObstacles } from '../../src/features/space/loadPdfObstacles';
 import { createFormPdf } from '../fixtures/formPdf';
 import { createPdf } from '../fixtures/pdf';
 import { buildAnnotation, buildStroke } from '../fixtures/sampleLibrary';
+import { createScannedPdf, SCANNED_TEXT_ORIGIN } from '../fixtures/scannedPdf';
 import { buildSourcePages } from '../support/pagePlanJobs';
 import { readPdfPages } from '../support/pdfReader';
 import { createNodeEngine } from '../support/nodeEngine';
@@ -326,4 +329,20 @@ it('restores deleted paper from the trash into its PDF', async () => {
   await storage.trash.restoreEntries([{ type: 'document', id }]);
   expect(await listSources(opened, document.id)).toEqual(['0', 'lined', '1+', '2']);
   expect(await storage.checkIntegrity()).toEqual([]);
+});
+
+it('snaps a gap between the lines of a scan that has no text', async () => {
+  const lines = ['Harbour traffic fell all winter', 'and the harbour froze at last'];
+  const { session, model } = await openPdf(await createScannedPdf([{ lines }]), {
+    pageCount: 1,
+    encrypted: false,
+  });
+  await session.pageMeasurer!.measurePage(0);
+  const geometry = getPageGeometry(model.pages[0])!;
+  const pdfRects = await loadPdfObstacles(session.pdfPages!, 0, geometry);
+  const { x, y: baselinePt } = SCANNED_TEXT_ORIGIN;
+  const { positionPt } = snapGap(geometry, { pdfRects, noteRects: [] }, { x, y: baselinePt - 2 });
+  // The next line's ascenders begin 8 pt below the baseline.
+  expect(positionPt - baselinePt).toBeGreaterThan(1);
+  expect(positionPt - baselinePt).toBeLessThan(8);
 });

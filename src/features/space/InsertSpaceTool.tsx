@@ -17,13 +17,14 @@ import {
 } from '../../domain/space/gaps';
 import { getInterval, listVisibleBounds, type Interval } from '../../domain/space/pageSpace';
 import { planGapEdit, type GapOrigin, type GapPlan } from '../../domain/space/planGapEdit';
-import { listGlyphRects, snapGap } from '../../domain/space/snapGap';
+import { snapGap } from '../../domain/space/snapGap';
 import type { Editor } from '../../editor/Editor';
 import { PlacementTray } from '../../editor/PlacementTray';
 import { INPUT_PRIORITY, type Drag } from '../../editor/tools/InputHandler';
 import type { Tool } from '../../editor/tools/Tool';
 import { showError, showToast } from '../../ui';
 import { lightColors } from '../../ui/theme/tokens';
+import { loadPdfObstacles } from './loadPdfObstacles';
 
 /** What a tap inserts, for those who cannot drag. */
 const TAP_DISTANCE_PT = 96;
@@ -145,31 +146,14 @@ export class InsertSpaceTool implements Tool {
     this.preview = preview;
   }
 
-  /** Returns the PDF's text and form fields. Where they cannot be read, the gap does not snap. */
-  private async loadPdfRects(pageIndex: number, geometry: PageGeometry): Promise<Rect[]> {
-    const { pdfPages } = this.editor.session;
-    if (!pdfPages) return [];
-    const { pdf, textSource } = pdfPages;
-    const loadWidgetRects = async (): Promise<Rect[]> => {
-      if (!(await pdf.getFormInfo()).hasForm) return [];
-      const widgets = (await pdf.readForm()).fields.flatMap((field) => field.widgets);
-      return widgets.filter((widget) => widget.pageIndex === pageIndex).map(({ rect }) => rect);
-    };
-    const results = await Promise.allSettled([
-      textSource.loadLayout(pageIndex).then((layout) => listGlyphRects(layout, geometry)),
-      loadWidgetRects(),
-    ]);
-    return results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
-  }
-
   private async loadOrigin({ pageId, pageIndex, point }: PagePointer): Promise<PageOrigin> {
-    const { model, viewport, pageMeasurer } = this.editor;
+    const { model, viewport, pageMeasurer, session } = this.editor;
     const { paperStyle } = model.pages[pageIndex];
     await pageMeasurer?.measurePage(pageIndex);
     const geometry = viewport.getPageGeometry(pageIndex);
     const [content, pdfRects] = await Promise.all([
       model.contents.loadContent(pageId),
-      this.loadPdfRects(pageIndex, geometry),
+      session.pdfPages ? loadPdfObstacles(session.pdfPages, pageIndex, geometry) : [],
     ]);
     const items = listItems(content);
     // A text mark lies on glyphs, and may be divided between its lines.
@@ -200,6 +184,8 @@ export class InsertSpaceTool implements Tool {
     const page = model.pages.at(pageIndex);
     // An undo, or an earlier drag, can change the page while `origin` loads.
     if (pageIndex < 0 || !page || !haveEqualSpace(page.space, geometry.space)) return;
+    // A gap would store the page, which must stay provisional until it has an item.
+    if (page === model.provisionalPage) return showToast('This page is still empty.');
     const plan = planGapEdit(origin, distancePt);
     if (plan.sizePt === 0) {
       if (distancePt < 0 && closableInterval)
