@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { createPaperPdf, PAPER_COLUMNS } from '../fixtures/paperPdf';
-import { expect, getButton, setDeviceSize, test } from '../support/app';
+import { expect, getButton, pressButtons, setDeviceSize, test } from '../support/app';
 import {
   connectPointers,
   dragOnPage,
@@ -11,6 +11,9 @@ import {
 import { pressAction } from '../support/editor';
 import { importPdf, openLibraryItem } from '../support/library';
 import { searchText } from '../support/reader';
+
+const TRANSPARENT = 'rgba(0, 0, 0, 0)';
+const LONG_PRESS_MS = 700;
 
 async function openPaper(page: Page) {
   await page.goto('/');
@@ -56,14 +59,21 @@ test('previews a citation, fits and steps through columns, and searches across p
   await searchText(page, 'here and finishes', '1 result');
 });
 
-test('highlights in the text view, and crops and pairs pages without hiding ink', async ({
+test('reveals tape and highlights in the text view, and crops and pairs pages without hiding ink', async ({
   page,
 }) => {
   await setDeviceSize(page, { width: 1024, height: 768 });
   await openPaper(page);
+  await pressButtons(page, 'Insert', 'Tape');
+  await dragOnPage(page, '0.08,0.2 0.3,0.225');
+  await pressButtons(page, 'Done');
   await pressAction(page, 'Text view');
   const textView = page.getByTestId('text-view');
-  await textView.getByText('Earlier', { exact: true }).click();
+  const tapedWord = textView.getByText('Earlier', { exact: true });
+  await expect(tapedWord).toHaveCSS('color', TRANSPARENT);
+  await tapedWord.click();
+  await expect(tapedWord).not.toHaveCSS('color', TRANSPARENT);
+  await tapedWord.click({ delay: LONG_PRESS_MS });
   await expect(getButton(page, 'Highlight')).toBeVisible();
   await textView.getByText('survey', { exact: true }).first().click();
   await getButton(page, 'Highlight').click();

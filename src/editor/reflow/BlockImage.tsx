@@ -1,7 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { expandToPixelGrid, scaleRect } from '../../canvas/tiles/tileGrid';
-import { inflateRect } from '../../domain/geometry/geometry';
+import { inflateRect, type Rect } from '../../domain/geometry/geometry';
 import { getContentSize } from '../../domain/geometry/pageGeometry';
 import { mapRectToSource } from '../../domain/geometry/sourceMapping';
 import { describeError, radii, Text } from '../../ui';
@@ -19,10 +19,18 @@ interface BlockImageProps {
   readonly block: ReflowedBlock;
   readonly fontSizeDp: number;
   readonly maxWidthDp: number;
+  /** Opaque rectangles over the figure, in page points. */
+  readonly covers?: readonly { readonly rect: Rect; readonly color: string }[];
 }
 
 /** Shows a figure as the page has it, upright, with its text at `fontSizeDp` if there is room. */
-export function BlockImage({ reader, block, fontSizeDp, maxWidthDp }: BlockImageProps): ReactNode {
+export function BlockImage({
+  reader,
+  block,
+  fontSizeDp,
+  maxWidthDp,
+  covers = [],
+}: BlockImageProps): ReactNode {
   const { editor, pdf } = reader;
   const { pageIndex, rotation, bodySizePt } = block;
   const getSourceRect = useCallback(
@@ -57,22 +65,40 @@ export function BlockImage({ reader, block, fontSizeDp, maxWidthDp }: BlockImage
       ]}
     >
       {tile && (
-        <Image
-          aria-hidden
-          source={{ uri: `data:${tile.mimeType};base64,${tile.base64}` }}
-          fadeDuration={0}
+        <View
           style={{
             width: rect.width * scale,
             height: rect.height * scale,
             transform: [{ rotate: `${rotation}deg` }],
           }}
-        />
+        >
+          <Image
+            aria-hidden
+            source={{ uri: `data:${tile.mimeType};base64,${tile.base64}` }}
+            fadeDuration={0}
+            style={StyleSheet.absoluteFill}
+          />
+          {covers.map((cover, index) => {
+            const { x, y, width, height } = scaleRect(
+              mapRectToSource(editor.model.pages[pageIndex] ?? {}, cover.rect),
+              scale,
+            );
+            const position = { left: x - rect.x * scale, top: y - rect.y * scale, width, height };
+            return (
+              <View
+                key={index}
+                style={[styles.cover, position, { backgroundColor: cover.color }]}
+              />
+            );
+          })}
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  cover: { position: 'absolute' },
   frame: {
     alignSelf: 'center',
     alignItems: 'center',

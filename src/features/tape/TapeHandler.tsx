@@ -35,18 +35,17 @@ export class TapeHandler implements InputHandler {
     renderPageLayer: (layer, page) =>
       layer === 'selection' &&
       filterItems(page.content.objects, 'tape').map((tape) => (
-        <TapeNode
-          key={tape.id}
-          tape={tape}
-          isRevealed={this.revealedKeys.has(getItemKey(tape))}
-          page={page}
-        />
+        <TapeNode key={tape.id} tape={tape} isRevealed={this.isRevealed(tape)} page={page} />
       )),
   };
   private readonly revealedKeys = observable.set<string>();
 
   constructor(private readonly editor: Editor) {
     makeObservable(this, { handleInkTap: action });
+  }
+
+  isRevealed(tape: Tape): boolean {
+    return this.revealedKeys.has(getItemKey(tape));
   }
 
   handleTap({ pageIndex, point }: PagePointer): boolean {

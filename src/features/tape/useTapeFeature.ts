@@ -5,11 +5,17 @@ import { INSERT_GROUPS } from '../../editor/menuGroups';
 import { TapeHandler } from './TapeHandler';
 import { TapeTool } from './TapeTool';
 
-export function useTapeFeature(editor: Editor): EditorFeature {
+interface TapeFeature extends EditorFeature {
+  /** Holds which strips are revealed in this view. */
+  readonly handler: TapeHandler;
+}
+
+export function useTapeFeature(editor: Editor): TapeFeature {
   const handler = useMemo(() => new TapeHandler(editor), [editor]);
   const tool = useMemo(() => new TapeTool(editor, handler), [editor, handler]);
   useEffect(() => editor.sceneState.addOverlay(handler.overlay), [editor, handler]);
   return {
+    handler,
     handlers: [handler],
     insertItems: [
       {

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { createId } from '../../domain/id';
 import { SETTINGS } from '../../domain/settings';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
-import { BlockImage } from '../../editor/reflow/BlockImage';
 import { useSetting } from '../../services/useSetting';
 import {
   Button,
@@ -14,10 +13,10 @@ import {
   LoadingState,
   spacing,
   Text,
-  Touchable,
   VirtualList,
 } from '../../ui';
 import { TextViewBlock } from './TextViewBlock';
+import { TextViewFigure } from './TextViewFigure';
 import { TextViewStore, type TextViewEntry } from './TextViewStore';
 import { usePositionSync } from './usePositionSync';
 import { useWordPress, type TextViewCallbacks } from './useWordPress';
@@ -33,7 +32,7 @@ interface TextViewProps extends TextViewCallbacks {
 /** A PDF's text in one column at the reader's font size, over the canvas. */
 export const TextView = observer(function TextView(props: TextViewProps): ReactNode {
   const styles = useStyles();
-  const { reader } = props;
+  const { reader, isTapeRevealed } = props;
   const { editor, navigation, structureSource, textSource, pdf } = reader;
   const { viewport } = editor;
   const [fontSizeDp] = useSetting(SETTINGS.textViewFontSizeDp);
@@ -75,16 +74,11 @@ export const TextView = observer(function TextView(props: TextViewProps): ReactN
         </View>
       );
     }
-    if (block.type !== 'figure')
-      return <TextViewBlock {...{ reader, block, fontSizeDp }} onPressWord={handlePressWord} />;
-    const showOnPage = (): void => {
-      viewport.setReflowed(false);
-      viewport.revealRect(pageIndex, block.rect);
-    };
-    return (
-      <Touchable aria-label="Show this figure on its page" onPress={showOnPage}>
-        <BlockImage {...{ reader, block, fontSizeDp }} maxWidthDp={widthDp} />
-      </Touchable>
+    const blockProps = { reader, block, fontSizeDp, isTapeRevealed };
+    return block.type === 'figure' ? (
+      <TextViewFigure {...blockProps} maxWidthDp={widthDp} />
+    ) : (
+      <TextViewBlock {...blockProps} onPressWord={handlePressWord} />
     );
   }
 

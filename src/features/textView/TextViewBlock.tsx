@@ -1,17 +1,18 @@
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Pressable, type TextStyle } from 'react-native';
 import { containsPoint } from '../../domain/geometry/geometry';
-import { isAnnotation } from '../../domain/items/itemOperations';
+import { filterItems, isAnnotation } from '../../domain/items/itemOperations';
 import { isTextMarkupType } from '../../domain/items/markTypes';
-import type { Annotation } from '../../domain/items/pageItems';
+import type { Annotation, Tape } from '../../domain/items/pageItems';
 import type { Word } from '../../domain/structure/words';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { BlockText } from '../../editor/reflow/BlockText';
 import type { ReflowedBlock } from '../../editor/reflow/reflowedBlock';
 import { useTheme } from '../../ui';
 import { PAGE_ACCENT_COLOR } from '../../ui/theme/tokens';
+import { usePageObjects } from './usePageObjects';
 
 const SELECTION_STYLE = { backgroundColor: `${PAGE_ACCENT_COLOR}55` };
 
@@ -27,6 +28,7 @@ interface TextViewBlockProps {
   readonly reader: ReaderContext;
   readonly block: ReflowedBlock;
   readonly fontSizeDp: number;
+  readonly isTapeRevealed: (tape: Tape) => boolean;
   readonly onPressWord: (press: WordPress) => void;
 }
 
@@ -39,29 +41,28 @@ function getMarkStyle({ type, color }: Annotation, isDark: boolean): TextStyle {
   };
 }
 
-/** Returns the page's text markups, and keeps its items loaded. Call it from an observer. */
-function useTextMarks({ editor, reportError }: ReaderContext, pageIndex: number): Annotation[] {
-  const { contents, pages } = editor.model;
-  const pageId = pages.at(pageIndex)?.id;
-  useEffect(() => {
-    if (pageId === undefined) return undefined;
-    contents.loadContent(pageId).catch(reportError);
-    return contents.retainPage(pageId);
-  }, [contents, pageId, reportError]);
-  const objects = pageId === undefined ? [] : (contents.getContent(pageId)?.objects ?? []);
-  return objects.filter(isAnnotation).filter(({ type }) => isTextMarkupType(type));
+function getTapeStyle({ color }: Tape, isRevealed: boolean): TextStyle {
+  return isRevealed
+    ? { backgroundColor: `${color}30` }
+    : { backgroundColor: color, color: 'transparent' };
 }
 
-/** A block of text with its marks and its part of the selection. */
+/** A block of text with its marks, its tape and its part of the selection. */
 export const TextViewBlock = observer(function TextViewBlock({
   reader,
   block,
   fontSizeDp,
+  isTapeRevealed,
   onPressWord,
 }: TextViewBlockProps): ReactNode {
   const { isDark } = useTheme();
   const touchedWord = useRef<Word | null>(null);
-  const marks = useTextMarks(reader, block.pageIndex);
+  const objects = usePageObjects(reader, block.pageIndex);
+  const marks = objects.filter(isAnnotation).filter(({ type }) => isTextMarkupType(type));
+  const tapes = filterItems(objects, 'tape').map((tape) => {
+    const isRevealed = isTapeRevealed(tape);
+    return { rect: tape.rect, isRevealed, style: getTapeStyle(tape, isRevealed) };
+  });
   const selectedRanges = computed(
     () => reader.textSelection.getPart(block.pageIndex)?.ranges,
   ).get();
@@ -70,11 +71,14 @@ export const TextViewBlock = observer(function TextViewBlock({
     marks.findLast(({ rects }) => rects.some((rect) => containsPoint(rect, center)));
 
   function getDecoration(word: Word): TextStyle | undefined {
+    const wordTapes = tapes.filter(({ rect }) => containsPoint(rect, word.center));
+    const coveringTape = wordTapes.findLast(({ isRevealed }) => !isRevealed);
+    if (coveringTape) return coveringTape.style;
     const { start } = word.range;
     if (selectedRanges?.some((range) => start >= range.start && start < range.end))
       return SELECTION_STYLE;
     const mark = findMark(word);
-    return mark && markStyles.get(mark);
+    return mark ? markStyles.get(mark) : wordTapes.at(-1)?.style;
   }
 
   function handlePress(isLongPress: boolean): void {

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import type { PagePointer } from '../../canvas/input/pagePointer';
-import type { Annotation } from '../../domain/items/pageItems';
+import type { Point } from '../../domain/geometry/geometry';
+import type { Annotation, Tape } from '../../domain/items/pageItems';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { WordPress } from './TextViewBlock';
 import type { TextViewStore } from './TextViewStore';
@@ -13,11 +14,20 @@ export interface TextViewCallbacks {
   readonly onActivateMark: (mark: Annotation | null) => void;
   /** A press has selected the word at this point. */
   readonly onPressWord: (origin: Pick<PagePointer, 'pageIndex' | 'point' | 'scale'>) => void;
+  /** Observable. */
+  readonly isTapeRevealed: (tape: Tape) => boolean;
+  /** Reveals or covers the tape at `point`. Returns false if there is none. */
+  readonly toggleTape: (pageIndex: number, point: Point) => boolean;
 }
 
 /** A press selects a word or activates its mark. A tap on another word then extends the selection. */
 export function useWordPress(
-  { reader, onActivateMark, onPressWord }: TextViewCallbacks & { readonly reader: ReaderContext },
+  {
+    reader,
+    onActivateMark,
+    onPressWord,
+    toggleTape,
+  }: TextViewCallbacks & { readonly reader: ReaderContext },
   store: TextViewStore,
 ): (press: WordPress) => void {
   const anchor = useRef<WordPosition | null>(null);
@@ -28,6 +38,8 @@ export function useWordPress(
       !isLongPress &&
       textSelection.activeSelection !== null &&
       blocks.some((block) => block === anchor.current?.block);
+    if (!isExtending && !isLongPress && toggleTape(position.block.pageIndex, position.word.center))
+      return;
     if (isExtending && position.word === anchor.current?.word)
       return textSelection.clearSelection();
     onActivateMark(isExtending || isLongPress ? null : (mark ?? null));

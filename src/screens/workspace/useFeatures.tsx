@@ -42,6 +42,7 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
   const annotations = useAnnotationStore(reader);
   const notes = useNoteList(reader);
   const links = useLinkFeature(reader);
+  const tape = useTapeFeature(editor);
   const signatures = useSignatureFeature(annotations);
   const excerpts = useExcerptFeature(reader, annotations, target);
   const openBeside = useCallback(({ id }: Document) => workspace.openBeside(id), [workspace]);
@@ -52,6 +53,8 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     useTextViewFeature(reader, {
       onActivateMark: (mark) => annotations.activateAnnotation(mark),
       onPressWord: links.showPreview,
+      isTapeRevealed: (item) => tape.handler.isRevealed(item),
+      toggleTape: (pageIndex, point) => tape.handler.handleInkTap(pageIndex, point, false),
     }),
     useTextSelectionFeature(reader),
     useColumnFeature(reader),
@@ -70,7 +73,7 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     useDocumentActions(reader),
     excerpts,
     useRedactionFeature(reader),
-    useTapeFeature(editor),
+    tape,
     useImageFeature(editor),
     useLassoFeature(editor, excerpts.lassoActions),
     useSpaceFeature(editor),
