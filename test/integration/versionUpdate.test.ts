@@ -223,6 +223,15 @@ describe('an update', () => {
     ]);
   });
 
+  it('previews an added page with its wrapped lines joined', async () => {
+    const slides = await openSlides(await createSlides([ENERGY]));
+    const lines = ['Viruses', 'They need a liv-', 'ing host in which', 'to multiply'];
+    const { plan } = await slides.updateTo(await createSlides([ENERGY, lines]));
+    expect(plan.changes[0].edits).toMatchObject([
+      { added: 'Viruses\nThey need a living host in which to multiply' },
+    ]);
+  });
+
   it.each([[''], ['Results']])('matches pages by image under the title "%s"', async (title) => {
     async function createFigures(figureIndexes: number[]) {
       const document = await PDFDocument.create();

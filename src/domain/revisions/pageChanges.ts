@@ -1,5 +1,6 @@
 /** Describes, for the preview, how the pages of two versions differ. */
 import { diffArrays } from 'diff';
+import { unwrapLines } from '../text/unwrapLines';
 import type { Alignment } from './alignment/alignVersions';
 import { NO_INDEX } from './alignment/IndexMap';
 import { countWords, type WordRange, type WordSequence } from './alignment/WordSequence';
@@ -8,6 +9,8 @@ const CONTEXT_WORD_COUNT = 4;
 const MAX_LISTED_EDIT_COUNT = 20;
 const MAX_EXCERPT_LENGTH = 240;
 const MAX_EXCERPT_LINE_COUNT = 4;
+/** A line that starts in lower case continues the previous one. */
+const HARD_LINE_BREAK = /\n(?!\p{Ll})/u;
 
 /** Replaced words, with the words around them. `removed` or `added` may be empty. */
 export type WordEdit = Readonly<Record<'before' | 'removed' | 'added' | 'after', string>>;
@@ -28,7 +31,8 @@ function getExcerpt(words: WordSequence, range: WordRange): string {
   const characters = [
     ...words
       .getText(range)
-      .split('\n', MAX_EXCERPT_LINE_COUNT + 1)
+      .split(HARD_LINE_BREAK, MAX_EXCERPT_LINE_COUNT + 1)
+      .map((paragraph) => unwrapLines(paragraph.slice(0, 4 * MAX_EXCERPT_LENGTH)))
       .fill('…', MAX_EXCERPT_LINE_COUNT)
       .join('\n'),
   ];
