@@ -5,6 +5,8 @@ import { usePane } from './usePane';
 
 /** Excludes a phone in landscape. */
 const MIN_CAPTION_WINDOW_HEIGHT_DP = 500;
+/** In a split view, the bar also holds the tabs. */
+const MIN_SPLIT_CAPTION_WINDOW_WIDTH_DP = 1100;
 
 /** A button of `barActions`. Where the bar has room it shows `caption`, which `label` must contain. */
 export function BarButton({
@@ -12,7 +14,8 @@ export function BarButton({
   caption = label,
   ...props
 }: ComponentProps<typeof IconButton>): ReactNode {
-  const { height } = useWindowDimensions();
-  const hasCaption = usePane().isWide && height >= MIN_CAPTION_WINDOW_HEIGHT_DP;
+  const { width, height } = useWindowDimensions();
+  const isWide = usePane().isWide || width >= MIN_SPLIT_CAPTION_WINDOW_WIDTH_DP;
+  const hasCaption = isWide && height >= MIN_CAPTION_WINDOW_HEIGHT_DP;
   return <IconButton {...props} label={label} caption={hasCaption ? caption : undefined} />;
 }

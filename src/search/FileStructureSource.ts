@@ -69,6 +69,7 @@ export class FileStructureSource {
       readPageCount += pageCount;
       onProgress?.(readPageCount / this.pdf.pageCount);
     };
+    addReadPages(0);
     const queue = new PQueue({ concurrency: CONCURRENT_BATCH_COUNT });
     const batchCount = Math.ceil(this.pdf.pageCount / BATCH_PAGE_COUNT);
     const batches = await queue.addAll(

@@ -147,7 +147,7 @@ describe('analysis', () => {
     const longPdf = await openPdfBytes(await createPdf({ pages: 48 }));
     const source = new FileStructureSource(longPdf, createSources(longPdf).textSource);
     await source.deriveOutline({ onProgress });
-    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+    expect(onProgress.mock.calls).toEqual([[0], [0.5], [1]]);
   });
 
   it('bounds the content from its header to its page number', async () => {

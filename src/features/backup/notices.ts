@@ -24,7 +24,7 @@ export function describeRestore(summary: RestoreSummary): string {
     incompleteNames.length > 0 &&
       `In this backup, part or all of these is missing or damaged: ${formatShortList(incompleteNames)}. Another backup may have the rest.`,
     lockedNames.length > 0 &&
-      `To get what you added to ${formatShortList(lockedNames)}, restore this backup again with its password.`,
+      `Notes or recordings of ${formatShortList(lockedNames)} are encrypted. To get them, restore this backup again with its password.`,
   ];
   return (
     sentences.filter(Boolean).join(' ') || 'Your library already has every document in this backup.'
