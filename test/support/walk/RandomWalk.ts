@@ -51,9 +51,11 @@ async function openNonEmptyTrash(page: Page) {
   await pressAction(page, 'Trash');
 }
 
-/** Opens a notebook beside a PDF, or in a second tab where the window is too small to split. */
+/** During a recording, opens a notebook beside a PDF, or in a second tab where the window is too small to split. */
 async function openTwoDocuments(page: Page, openPdf: () => Promise<void>) {
   await openPdf();
+  await pressAction(page, 'Record');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await (canSplitWindow(page.viewportSize()!)
     ? pressAction(page, 'Split view')
     : openSwitcher(page));
@@ -179,10 +181,13 @@ export class RandomWalk {
 
   private async chooseFile(chooser: FileChooser, random: Random) {
     const { documents, images } = this.files;
-    if (chooser.isMultiple())
-      return chooser.setFiles([random.pickItem(documents), random.pickItem(documents)]);
     const acceptsImages = await chooser.element().getAttribute('accept');
-    await chooser.setFiles(random.pickItem(acceptsImages ? images : this.backups));
+    const otherFiles = chooser.isMultiple() ? documents : this.backups;
+    // An update takes exactly one file.
+    const length = chooser.isMultiple() ? random.pickItem([1, 1, 1, 2]) : 1;
+    await chooser.setFiles(
+      Array.from({ length }, () => random.pickItem(acceptsImages ? images : otherFiles)),
+    );
   }
 
   private async storeBackup(download: Download) {

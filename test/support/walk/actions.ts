@@ -6,7 +6,7 @@ import type { connectPointers } from '../canvas';
 import { setDeviceSize } from '../viewports';
 import { PASSWORD, TEXT_INPUTS, type InputFile } from './inputs';
 import type { Random } from '../../fixtures/Random';
-import type { Control, ScreenState } from './screenState';
+import { readScreenState, type Control, type ScreenState } from './screenState';
 
 export interface ActionContext {
   readonly page: Page;
@@ -60,8 +60,16 @@ async function dispatchPointerPath(
     },
     touch: pointers.touch,
     pen: { ...pointers.pen, up: () => pointers.pen.up(end) },
+    penButton: {
+      down: (point: Point) => pointers.pen.down({ ...point, isButtonPressed: true }),
+      move: (point: Point) => pointers.pen.move({ ...point, isButtonPressed: true }),
+      up: () => pointers.pen.up({ ...end, isButtonPressed: true }),
+    },
   };
-  const deviceName = random.pickItem(['mouse', 'mouse', 'touch', 'touch', 'pen'] as const);
+  const deviceName =
+    points.length > 1 && random.drawNumber() < 0.05
+      ? 'penButton'
+      : random.pickItem(['mouse', 'mouse', 'touch', 'touch', 'pen'] as const);
   await devices[deviceName].down(points[0]);
   if (holdMs > 0) await page.waitForTimeout(holdMs);
   for (const point of points.slice(1)) await devices[deviceName].move(point);
@@ -83,6 +91,20 @@ async function pressControl(context: ActionContext, { route, controls }: ScreenS
     return `press "${control.name}" ${await dispatchPointerPath(context, [point])}`;
   await page.mouse.dblclick(point.x, point.y);
   return `double-click "${control.name}"`;
+}
+
+function listMenuButtons({ controls, hasDialog }: ScreenState) {
+  return hasDialog ? [] : controls.filter(({ name }) => ['More', 'Insert'].includes(name));
+}
+
+/** Most commands are in a menu, whose button `pressControl` alone would soon neglect. */
+async function pressMenuEntry(context: ActionContext, state: ScreenState) {
+  const { name, rect } = context.random.pickItem(listMenuButtons(state));
+  const { x, y } = getRectCenter(rect);
+  await context.page.mouse.click(x, y);
+  const menuState = await readScreenState(context.page);
+  if (menuState.controls.length === 0) return `press "${name}"`;
+  return `${name} > ${await pressControl(context, menuState)}`;
 }
 
 async function typeText({ page, random }: ActionContext, { controls }: ScreenState) {
@@ -127,6 +149,18 @@ async function pressPoint(context: ActionContext, state: ScreenState) {
   else
     return `${kind} ${await dispatchPointerPath(context, [point], kind === 'tap' ? 0 : LONG_PRESS_MS)}`;
   return `${kind} ${formatPoints([point])}`;
+}
+
+/** Fits a column, and then steps through the columns from the right edge of the page. */
+async function tapColumns(context: ActionContext, state: ScreenState) {
+  const { touch } = context.pointers;
+  const point = pickPoint(context, state);
+  const { x, width } = context.random.pickItem(state.areas);
+  const edgePoint = { x: x + width - 10, y: point.y };
+  // Sent together, so that a slow machine does not separate the two taps.
+  await Promise.all([touch.down(point), touch.up(), touch.down(point), touch.up()]);
+  await Promise.all([touch.down(edgePoint), touch.up()]);
+  return `double tap and tap ${formatPoints([point, edgePoint])}`;
 }
 
 /** A scale of 1 is a two-finger tap. */
@@ -221,6 +255,12 @@ function getPressWeight({ route, controls }: ScreenState, { pressCounts }: Actio
 
 export const ACTIONS: readonly Action[] = [
   { runAction: pressControl, getWeight: getPressWeight },
+  {
+    runAction: pressMenuEntry,
+    getWeight: (state) =>
+      isCanvasInteractive(state) && listMenuButtons(state).length > 0 ? 60 : 0,
+  },
+  { runAction: tapColumns, getWeight: (state) => (isCanvasInteractive(state) ? 4 : 0) },
   { runAction: typeText, getWeight: getTypingWeight },
   { runAction: dragPointer, getWeight: (state) => (isCanvasInteractive(state) ? 28 : 5) },
   { runAction: dragLoop, getWeight: (state) => (isCanvasInteractive(state) ? 8 : 0) },

@@ -1,4 +1,5 @@
 import { createLinkedPdf } from '../../fixtures/linkedPdf';
+import { createPaperPdf } from '../../fixtures/paperPdf';
 import { createPdf } from '../../fixtures/pdf';
 import { createRotatedPhoto } from '../../fixtures/photo';
 
@@ -58,14 +59,19 @@ export async function createInputFiles() {
     outline: [{ title: 'Start', pageIndex: 0, children: [{ title: 'End', pageIndex: 4 }] }],
     pageLabels: [{ startIndex: 0, style: 'r' }],
   });
+  const revisedReport = await createPdf({
+    pages: [{ lines: ['Errata'] }, { lines: ['A new first line', ...lines.slice(2)] }, { lines }],
+  });
   const unprotectedPdfs = [
     buildInputFile('Report.pdf', report),
     buildInputFile('Form', await createLinkedPdf('Form', 3)),
+    buildInputFile('Paper.pdf', await createPaperPdf()),
   ];
   return {
     unprotectedPdfs,
     documents: [
       ...unprotectedPdfs,
+      buildInputFile('Report, revised.pdf', revisedReport),
       buildInputFile('Locked.PDF', await createPdf({ pages: [{ lines }, {}], password: PASSWORD })),
       buildInputFile(`Re\u0301sume\u0301 ${'long '.repeat(30)}.pdf`, await createPdf({ pages: 1 })),
       buildInputFile('Invalid (empty).pdf', new Uint8Array()),
