@@ -83,7 +83,8 @@ function listOtherFormats(
     // It holds the whole document, so it is not offered beside an option that removes something.
     isSingle &&
       !needsRewrite(store.request) &&
-      store.options.content !== 'original' && {
+      store.options.content === 'notes' &&
+      store.options.hiddenWords !== 'remove' && {
         label: 'Send editable copy',
         icon: 'duplicate',
         onPress: () => sendEditableCopy(context),
