@@ -38,20 +38,27 @@ export function drawScaledImage(canvas: SkCanvas, image: SkImage, size: Size): v
   paint.dispose();
 }
 
+/** Returns what `draw` draws on a transparent surface in main memory. The caller disposes it. */
+export function renderImage({ width, height }: Size, draw: (canvas: SkCanvas) => void): SkImage {
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`Skia.Surface.Make failed for ${width} x ${height} px`);
+  try {
+    const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color('transparent'));
+    draw(canvas);
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
+}
+
 /** Returns the pixels of `image`, downscaled to at most `maxSidePx`. The caller disposes both. */
 export function reduceImage(image: SkImage, maxSidePx: number): SkImage {
   const scale = Math.min(1, maxSidePx / Math.max(image.width(), image.height()));
   const [width, height] = [image.width(), image.height()].map((sidePx) =>
     Math.max(1, Math.round(sidePx * scale)),
   );
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`Skia.Surface.Make failed for ${width} x ${height} px`);
-  try {
-    const canvas = surface.getCanvas();
-    canvas.clear(Skia.Color('transparent'));
-    drawScaledImage(canvas, image, { width, height });
-    return surface.makeImageSnapshot();
-  } finally {
-    surface.dispose();
-  }
+  return renderImage({ width, height }, (canvas) =>
+    drawScaledImage(canvas, image, { width, height }),
+  );
 }

@@ -1,7 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import type { DrawCommand, ImageCommand, TextCommand } from '../../domain/drawing/drawCommands';
-import type { OrientedRect } from '../../domain/geometry/pageGeometry';
 import type { PageItem } from '../../domain/items/pageItems';
 import { addDarkRegionPasses } from '../../domain/rendering/darkRegionPass';
 import {
@@ -11,7 +10,6 @@ import {
   sortInDrawingOrder,
 } from '../../domain/rendering/displayList';
 import { adaptCommandToNight } from '../../domain/rendering/nightMarkers';
-import { listNoteBadgeCommands } from '../../domain/rendering/noteBadges';
 import { adaptItemsToPaper } from '../../domain/rendering/paperCommands';
 import { AsyncPicture, reportDrawingError } from '../drawing/AsyncPicture';
 import { Drawing } from '../drawing/Drawing';
@@ -127,12 +125,4 @@ export function ItemsNode({
       );
     return <CommandsNode key={key} commands={commands} page={page} />;
   });
-}
-
-export function NoteBadgesNode({
-  anchors,
-  page,
-}: NodeProps<{ anchors: readonly OrientedRect[] }>): ReactNode {
-  const commands = listNoteBadgeCommands(anchors, page.geometry, page.scale);
-  return <CommandsNode commands={commands} page={page} />;
 }

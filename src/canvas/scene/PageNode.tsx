@@ -11,7 +11,8 @@ import { Drawing } from '../drawing/Drawing';
 import { drawBlankPaper, drawPaper, drawPdfPage } from '../drawing/paperDrawing';
 import { drawTilePatches } from '../tiles/tileDrawing';
 import { getPageDrawMatrix, type SharedCamera } from '../viewport/sharedCamera';
-import { ItemsNode, NoteBadgesNode } from './ItemsNode';
+import { ItemsNode } from './ItemsNode';
+import { NoteBadgesNode } from './NoteBadgesNode';
 import {
   isOverlayLayer,
   type DrawingServices,

@@ -20,7 +20,7 @@ import type { PageItem } from '../../domain/items/pageItems';
 import { PAPER_PALETTES, parsePaperStyle } from '../../domain/paper';
 import { addDarkRegionPasses } from '../../domain/rendering/darkRegionPass';
 import { buildDisplayList } from '../../domain/rendering/displayList';
-import { listNoteBadgeCommands } from '../../domain/rendering/noteBadges';
+import { listNoteBadgeCommands, listNoteBadgeRects } from '../../domain/rendering/noteBadges';
 import { adaptItemsToPaper, listPaperDarkRegions } from '../../domain/rendering/paperCommands';
 import { throwIfAborted } from '../../domain/task';
 import { visitInTimeSlices } from '../../domain/timeSlices';
@@ -112,7 +112,7 @@ export async function renderPageImage(
       ),
       () => (isPaper ? listPaperDarkRegions(source, geometry) : source.darkRegions),
     ),
-    ...listNoteBadgeCommands(badgeAnchors, geometry, pixelsPerPoint),
+    ...listNoteBadgeRects(badgeAnchors, geometry, pixelsPerPoint).flatMap(listNoteBadgeCommands),
     ...items.filter(isScreenOnlyItem).flatMap(listDrawCommands),
   ];
   const matricesBySourcePicture = new Map<SkPicture, Matrix>();

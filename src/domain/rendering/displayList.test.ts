@@ -4,7 +4,7 @@ import { createMark } from '../../../test/fixtures/marks';
 import { getPointBounds } from '../geometry/geometry';
 import { listDrawCommands } from '../items/itemOperations';
 import { buildDisplayList } from './displayList';
-import { listNoteBadgeCommands } from './noteBadges';
+import { listNoteBadgeCommands, listNoteBadgeRects } from './noteBadges';
 import { listChangedStrokes, StrokeTimeline } from './StrokeTimeline';
 
 it('orders commands by layer, then by zIndex', () => {
@@ -44,7 +44,11 @@ it('lists exactly the strokes whose commands differ between two times', () => {
 it.each([612, 842, 3370])('draws a badge of 8 dp or more inside a page %i pt wide', (widthPt) => {
   const scale = 360 / widthPt;
   const anchor = { x: widthPt - 50, y: 0, width: 50, height: 10, rotation: 0 } as const;
-  const commands = listNoteBadgeCommands([anchor], { widthPt, heightPt: 600, rotation: 0 }, scale);
+  const commands = listNoteBadgeRects(
+    [anchor],
+    { widthPt, heightPt: 600, rotation: 0 },
+    scale,
+  ).flatMap(listNoteBadgeCommands);
   const { x, y, width } = getPointBounds(
     commands.flatMap((command) => (command.kind === 'path' ? command.polylines.flat() : [])),
   );
