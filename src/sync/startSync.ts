@@ -30,12 +30,14 @@ class ScheduledEngine implements SyncEngine {
   private readonly queue = new PQueue({ concurrency: 1 });
   private readonly abortController = new AbortController();
   private readonly disposers: Unsubscribe[];
-  /** The round that has not begun yet, which serves every call of `syncNow` until it does. */
+  /** The round that has not begun yet, which serves every request until it does. */
   private nextRound: Promise<void> | null = null;
   private timer: { readonly id: ReturnType<typeof setTimeout>; readonly dueAtMs: number } | null =
     null;
   private busyTimer: ReturnType<typeof setInterval> | undefined;
   private failureCount = 0;
+  /** True if the user has changed something since the latest round began. */
+  private hasNewChanges = false;
   private hasCompletedRound = false;
   private isInBackground = false;
 
@@ -51,7 +53,7 @@ class ScheduledEngine implements SyncEngine {
       ...(['foreground', 'background'] as const).map((event) =>
         lifecycle.subscribe(event, () => {
           this.isInBackground = event === 'background';
-          void this.syncNow();
+          void this.requestRound();
         }),
       ),
       reaction(
@@ -62,13 +64,9 @@ class ScheduledEngine implements SyncEngine {
   }
 
   syncNow(): Promise<void> {
-    this.nextRound ??= this.queue.add(async () => {
-      // The queue may start this task before the assignment.
-      await Promise.resolve();
-      this.nextRound = null;
-      if (!this.abortController.signal.aborted) await this.runRound();
-    });
-    return this.nextRound;
+    if (this.status.type !== 'syncing')
+      this.setStatus({ type: 'syncing', completedCount: 0, totalCount: 0 });
+    return this.requestRound();
   }
 
   async dismissNotice(noticeId: number): Promise<void> {
@@ -83,6 +81,16 @@ class ScheduledEngine implements SyncEngine {
     await this.queue.onIdle();
   }
 
+  private requestRound(): Promise<void> {
+    this.nextRound ??= this.queue.add(async () => {
+      // The queue may start this task before the assignment.
+      await Promise.resolve();
+      this.nextRound = null;
+      if (!this.abortController.signal.aborted) await this.runRound();
+    });
+    return this.nextRound;
+  }
+
   private setStatus(status: SyncStatus): void {
     this.status = status;
   }
@@ -94,6 +102,7 @@ class ScheduledEngine implements SyncEngine {
 
   private handleCommit({ changes, isRemote }: CommitEvent): void {
     if (isRemote || changes.every(({ type }) => UNSCHEDULED_TYPES.includes(type))) return;
+    this.hasNewChanges = true;
     if (this.status.type === 'upToDate') this.setStatus({ type: 'pending' });
     if (this.failureCount > 0) return;
     this.scheduleRound(this.services.documents.openCount > 0 ? EDIT_DELAY_MS : CHANGE_DELAY_MS);
@@ -105,7 +114,7 @@ class ScheduledEngine implements SyncEngine {
     if (this.abortController.signal.aborted || (this.timer && this.timer.dueAtMs <= dueAtMs))
       return;
     if (this.timer) clearTimeout(this.timer.id);
-    this.timer = { id: setTimeout(() => void this.syncNow(), delayMs), dueAtMs };
+    this.timer = { id: setTimeout(() => void this.requestRound(), delayMs), dueAtMs };
   }
 
   private cancelTimers(): void {
@@ -120,13 +129,14 @@ class ScheduledEngine implements SyncEngine {
     const busyIds = [...documentIds].filter((id) => guard.isBusy(id, true));
     if (busyIds.length === 0) return;
     this.busyTimer = setInterval(() => {
-      if (busyIds.some((id) => !guard.isBusy(id, true))) void this.syncNow();
+      if (busyIds.some((id) => !guard.isBusy(id, true))) void this.requestRound();
     }, BUSY_CHECK_INTERVAL_MS);
   }
 
   private async runRound(): Promise<void> {
     const { signal } = this.abortController;
     this.cancelTimers();
+    this.hasNewChanges = false;
     const round = new SyncRound(this.services, {
       signal,
       isFirst: !this.hasCompletedRound,
@@ -142,8 +152,9 @@ class ScheduledEngine implements SyncEngine {
       status = { type: 'failed', error };
       this.failureCount++;
     }
-    if (signal.aborted) return;
-    this.setStatus(status);
+    // The round that is waiting reports the status.
+    if (signal.aborted || this.nextRound) return;
+    this.setStatus(status.type === 'upToDate' && this.hasNewChanges ? { type: 'pending' } : status);
     this.waitForPause(round.deferredIds);
     if (this.failureCount > 0) {
       this.scheduleRound(

@@ -10,12 +10,7 @@ import type { Transaction } from './Transaction';
 export type OutboxPart =
   'all' | 'entry' | 'pages' | 'clips' | 'page' | 'item' | 'version' | 'purge';
 
-export type OutboxRow = readonly [
-  scopeId: string,
-  part: OutboxPart,
-  pageId?: string,
-  itemKey?: string,
-];
+type OutboxRow = readonly [scopeId: string, part: OutboxPart, pageId?: string, itemKey?: string];
 
 /** A larger change names its pages instead of its items. */
 const MAX_LISTED_ITEM_COUNT = 200;

@@ -1,7 +1,7 @@
 import type { TaskOptions } from '../../domain/task';
 
 /** The engine handles these per file. Any other error ends the round and becomes its status. */
-export type RemoteErrorCode =
+type RemoteErrorCode =
   | 'NOT_FOUND'
   /** The stored bytes are truncated or fail authentication. The engine deletes such a file. */
   | 'DAMAGED'

@@ -7,7 +7,7 @@ export type SyncStatus =
   | { readonly type: 'upToDate' }
   /** A round is scheduled, for changes that this device has not sent or shown yet. */
   | { readonly type: 'pending' }
-  /** The counts are of the files that the round has found to transfer so far. */
+  /** The counts are of the files that the round has found to transfer so far, which may be none. */
   | { readonly type: 'syncing'; readonly completedCount: number; readonly totalCount: number }
   /** `canTransfer` refused these files. Everything else is up to date. */
   | { readonly type: 'waitingForNetwork'; readonly fileCount: number }

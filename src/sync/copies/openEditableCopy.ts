@@ -34,7 +34,7 @@ import {
   type CopyOptions,
 } from './copyFormat';
 
-export interface OpenedCopy {
+interface OpenedCopy {
   readonly document: Document;
   /** True if the library had the document, into which the copy was merged. */
   readonly isUpdate: boolean;

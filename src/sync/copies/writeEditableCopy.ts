@@ -7,8 +7,11 @@ import { sql } from '../../storage/database/sql';
 import { writeFile } from '../../storage/fileContent';
 import { readDocument } from '../../storage/rows/documentRows';
 import { getSyncContext, type SyncContext } from '../../storage/startup/syncContext';
+import { StorageError } from '../../storage/StorageError';
+import { readShownLayout, resolveLayout } from '../merge/pageValues';
 import { findLocalFile, parseFileRef } from '../replica/fileRefs';
 import { isPersonalKey } from '../replica/keys';
+import { Replica } from '../replica/Replica';
 import { formatSegment, readStoredRecords, SEGMENT_FORMAT } from '../replica/segments';
 import { captureDocument } from './captureDocuments';
 import {
@@ -83,7 +86,10 @@ async function listFileInputs(
   return inputs;
 }
 
-/** Writes the stored document and its linked notebooks to `path`, unencrypted. */
+/**
+ * Writes the stored document and its linked notebooks to `path`, unencrypted. Rejects with
+ * DOCUMENT_CHANGED while sync has yet to download a PDF that replaces the document's.
+ */
 export async function writeEditableCopy(
   publicStorage: Storage,
   documentId: string,
@@ -101,6 +107,13 @@ export async function writeEditableCopy(
     WHERE document_id = ${documentId} AND notebook.id != ${documentId} AND notebook.deleted_at IS NULL`);
   const documentIds = [documentId, ...notebookIds];
   for (const id of documentIds) await captureDocument(storage, id);
+  const isCurrent = await database.commitMerge(async (transaction) => {
+    const replica = await Replica.open(storage, transaction, documentId);
+    return (await resolveLayout(replica))?.fileId === (await readShownLayout(replica))?.fileId;
+  });
+  if (!isCurrent) {
+    throw new StorageError('DOCUMENT_CHANGED', `documentId ${documentId} has a PDF to download`);
+  }
   const stagingFile = await files.createOutgoingFile('segments.json');
   try {
     const inputs = [

@@ -18,7 +18,7 @@ import { readStrokes } from '../../storage/rows/strokeRows';
 import { findFileRef } from '../replica/fileRefs';
 import { getContentKey, ITEM_PREFIX, NOTE_PREFIX, RECOGNITION_PREFIX } from '../replica/keys';
 import type { Register } from '../replica/Register';
-import { encodeOptional, encodeValue, listValues } from '../replica/values';
+import { encodeOptional, listValues } from '../replica/values';
 import { saveConflictCopy } from './conflictCopies';
 import type { LocalDocument } from './entryValues';
 import {
@@ -218,13 +218,15 @@ export async function applyRecognition(
     (value) => isRecognisable && value.generation === generation,
   );
   const localValue = await readRecognitionValue(transaction, page.id, generation);
-  if (result && encodeValue(result) !== localValue) {
+  const value = encodeOptional(result);
+  if (value !== localValue) {
     if (localValue !== null) await deleteFileContent(transaction, [page.id]);
-    await addRecognisedPage(transaction, documentId, [page.id, result.lines]);
+    if (result) await addRecognisedPage(transaction, documentId, [page.id, result.lines]);
+    else transaction.recordChange({ type: 'recognisedText', documentId, pageId: page.id });
     await transaction.runStatement(sql`
       UPDATE documents SET revision = revision + 1, repair_count = repair_count + 1,
         is_indexed = ${COMPUTED_IS_INDEXED}
       WHERE id = ${documentId}`);
   }
-  register.markApplied(result ? encodeValue(result) : localValue);
+  register.markApplied(value);
 }

@@ -29,7 +29,7 @@ import { findLocalPage } from './localPages';
 import { ScopeContext, type EditGuard } from './ScopeContext';
 
 /** `pending` means that the user is working in the document, so that nothing more was changed. */
-export interface ApplyResult {
+interface ApplyResult {
   readonly state: ScopeState;
   readonly missingFileRefs: readonly string[];
 }

@@ -25,7 +25,7 @@ export const recognitionSchema = z.object({
   lines: z.array(recognisedLineSchema),
 });
 
-export interface DecodedItem {
+interface DecodedItem {
   /** Its file ID is a file reference. */
   readonly item: PageItem;
   readonly gaps: readonly PageGap[];

@@ -23,7 +23,7 @@ import { findLocalPage } from './localPages';
 import { readShownLayout } from './pageValues';
 import type { ScopeContext } from './ScopeContext';
 
-export interface ItemValues {
+interface ItemValues {
   readonly values: LocalValues;
   /** Null if the document no longer has the page. */
   readonly page: Page | null;

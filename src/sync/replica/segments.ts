@@ -7,7 +7,7 @@ import type { RegisterRecord } from './Replica';
 import { parseJson } from './values';
 
 /** A key, and the JSON text of its entries. */
-export type StoredRecord = readonly [key: string, entriesText: string];
+type StoredRecord = readonly [key: string, entriesText: string];
 
 /** Raise it with any key or value that an earlier version would misread or drop. */
 export const SEGMENT_FORMAT = 1;

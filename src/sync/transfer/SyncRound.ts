@@ -16,7 +16,7 @@ import { RemoteIndex } from './RemoteIndex';
 import type { RoundContext } from './RoundContext';
 import { compactScopes, publishScope, pullSegments, selectHasSegment } from './segmentTransfer';
 
-export interface RoundOptions {
+interface RoundOptions {
   readonly signal: AbortSignal;
   /** The first round after a start retries everything that waits, and expires the trash. */
   readonly isFirst: boolean;

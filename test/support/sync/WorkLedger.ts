@@ -2,7 +2,7 @@ import { getRawDatabase } from '../libraryState';
 import type { TestStorage } from '../testStorage';
 
 /** Keyed by "<token> <document ID>". The value is true outside the trash. */
-export type WorkState = Map<string, boolean>;
+type WorkState = Map<string, boolean>;
 
 /** A token is a stroke's `createdAt`, or one word of a note. Moves and copies keep it. */
 export function readWork(device: TestStorage): WorkState {

@@ -31,7 +31,7 @@ import type { Device } from './devices';
 const NAMES = ['Maths', 'maths', 'Notes', 'Notes (2)'];
 const GEOMETRY = { widthPt: 600, heightPt: 800, rotation: 0 } as const;
 
-export interface OperationContext {
+interface OperationContext {
   readonly device: Device;
   readonly random: Random;
   /** Returns a number that no stroke's `createdAt` and no word of a text has had. */
