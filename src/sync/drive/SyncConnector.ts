@@ -122,8 +122,9 @@ export class SyncConnector {
         const { libraryId } = await this.loadKeys(provider);
         await eraseLibrary(this.getClient(provider), { directoryId, libraryId }, signal);
       }
-      await storage.settings.saveSetting(SYNC_SETTINGS.connection, null);
+      // In this order, an interruption leaves sync on, and the next engine joins again.
       await disableSync(storage);
+      await storage.settings.saveSetting(SYNC_SETTINGS.connection, null);
       if (erasesDrive) await cloudPlatform.secureStorage.deleteSecret(getKeyName(provider));
     });
   }
