@@ -1,8 +1,8 @@
 /** Runs seeded histories of three syncing devices: see docs/developer/sync.md. */
 import { parseArgs } from 'node:util';
-import { PLANTED_FAULTS } from '../test/support/sync/plantedFaults';
-import { simulateHistory } from '../test/support/sync/simulation';
-import { runScript } from './runScript';
+import { PLANTED_FAULTS } from './plantedFaults';
+import { simulateHistory } from './simulation';
+import { runScript } from '../../../scripts/runScript';
 
 const { values: options } = parseArgs({
   options: {
