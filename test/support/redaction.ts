@@ -11,7 +11,7 @@ import { buildItemBase } from '../fixtures/sampleLibrary';
 import { createNodeEngine } from './nodeEngine';
 import { createTestStorage } from './testStorage';
 
-function buildAreaMark(pageId: string, rect: Rect): RedactionMark {
+export function buildAreaMark(pageId: string, rect: Rect): RedactionMark {
   const rects = [{ ...rect, rotation: 0 as const }];
   return { kind: 'redaction', ...buildItemBase(pageId), origin: 'area', rects, quotedText: null };
 }

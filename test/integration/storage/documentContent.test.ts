@@ -58,9 +58,10 @@ describe('commitChange', () => {
       return countChanges() - initialCount;
     };
     await commitStrokes(10);
-    expect(await commitStrokes(1)).toBe(2);
+    // The stroke, its document, and its page in the handwriting queue.
+    expect(await commitStrokes(1)).toBe(3);
     await commitStrokes(10_000);
-    expect(await commitStrokes(1)).toBe(2);
+    expect(await commitStrokes(1)).toBe(3);
   });
 
   it('grows the database by under 6.9 bytes per point', async () => {
