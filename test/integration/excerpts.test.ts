@@ -2,6 +2,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { captureExcerpt } from '../../src/documents/excerpts/captureExcerpt';
 import { insertExcerpt, revertInsertion } from '../../src/documents/excerpts/insertExcerpt';
 import { startSourceTracking } from '../../src/documents/excerpts/trackSources';
+import { exportDocument } from '../../src/documents/export/exportDocument';
+import { DEFAULT_EXPORT_OPTIONS } from '../../src/documents/export/exportOptions';
 import { createNotebook } from '../../src/documents/notebooks/createNotebook';
 import { findFreeRect } from '../../src/domain/excerpts/freeSpace';
 import { getRectUnion, intersectsRect } from '../../src/domain/geometry/geometry';
@@ -17,6 +19,7 @@ import { createPdf } from '../fixtures/pdf';
 import { Random } from '../fixtures/Random';
 import { buildItemBase } from '../fixtures/sampleLibrary';
 import { buildPagePlan, getEntryRef, SORT_BY_NAME } from '../support/libraryState';
+import { readPdfPages } from '../support/pdfReader';
 import { createUpdateServices, TASK_OPTIONS } from '../support/versionUpdate';
 
 const CELLS = ['Every cell has a thin outer mem-', 'brane that is well-', 'known to biologists.'];
@@ -27,8 +30,8 @@ function createSlides(...pages: string[][]) {
   return createPdf({ pages: pages.map((lines) => ({ lines })) });
 }
 
-async function openSource(bytes: Uint8Array) {
-  const services = await createUpdateServices();
+async function openSource(bytes: Uint8Array, passwords?: string[]) {
+  const services = await createUpdateServices(passwords);
   const { storage } = services;
   startSourceTracking(storage, (error) => expect.fail(String(error)));
   const pdf = await services.importBytes(bytes, 'Cells.pdf');
@@ -112,6 +115,37 @@ describe('the text of an excerpt', () => {
     expect((await source.captureText(0, 'Mito', 'instead')).text).toBe(
       'Mitochondria make [redacted] capture light instead',
     );
+  });
+});
+
+describe('an excerpt that is older than a redaction mark', () => {
+  async function exportMarkedExcerpt(markedWords: [string, string], password?: string) {
+    const bytes = await createPdf({ pages: [{ lines: ENERGY }], password });
+    const source = await openSource(bytes, password ? [password] : []);
+    const { model } = source.session;
+    await source.sendText(0, 'Mito', 'capture');
+    const rects = await source.locateText(0, ...markedWords);
+    const fields = { kind: 'redaction', origin: 'selection', rects, quotedText: null } as const;
+    model.applyChange({ added: [{ ...buildItemBase(model.pages[0].id), ...fields }], removed: [] });
+    await model.saveQueue.flush();
+    const { path } = await exportDocument(source, source.notebook, DEFAULT_EXPORT_OPTIONS);
+    expect((await source.listExcerpts())[0].text).not.toContain('[redacted]');
+    const [{ text }] = await readPdfPages(source.fileSystem.readFile(path));
+    return text.replace(/\s+/g, ' ').replace(/ ?Cells, page 1$/, '');
+  }
+
+  it.each([
+    ['most', 'and', 'Mitochondria make [redacted] plants capture'],
+    ['of', 'of', 'Mitochondria make most [redacted] the fuel and plants capture'],
+    ['chond', 'chond', '[redacted] make most of the fuel and plants capture'],
+    ['plants', 'light', 'Mitochondria make most of the fuel and [redacted]'],
+    ['instead', 'instead', 'Mitochondria make most of the fuel and plants capture'],
+  ])('is exported without the text from "%s" to "%s"', async (first, last, expected) => {
+    expect(await exportMarkedExcerpt([first, last])).toBe(expected);
+  });
+
+  it('is exported without any text if its PDF is protected', async () => {
+    expect(await exportMarkedExcerpt(['most', 'most'], 'key')).toBe('[redacted]');
   });
 });
 

@@ -248,6 +248,14 @@ describe('marks that were never applied', () => {
     expect(markdown).not.toMatch(SECRET_PATTERN);
   });
 
+  it('are applied to the summary of a page range, which has no other page', async () => {
+    const { services, document } = await createMarkedPdf();
+    const options = { ...DEFAULT_EXPORT_OPTIONS, pageIndexes: [1] };
+    const { markdown } = (await buildSummary(services, document, options))!;
+    expect(markdown).toContain('Ask about \\[redacted\\]');
+    expect(markdown).not.toContain('kept note');
+  });
+
   it('are applied to an extract and to a merge', async () => {
     const harness = await createMarkedPdf();
     const { services, document, session, openPdf } = harness;

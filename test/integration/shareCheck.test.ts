@@ -1,15 +1,20 @@
 import { createCanvas } from '@napi-rs/canvas';
 import { PDFString } from 'pdf-lib';
 import { describe, expect, it, vi } from 'vitest';
+import { buildSummary } from '../../src/documents/export/exportSummary';
 import { findHiddenWords } from '../../src/documents/export/findHiddenWords';
-import type { ShareOptions } from '../../src/documents/export/shareOptions';
+import { DEFAULT_SHARE_OPTIONS, type ShareOptions } from '../../src/documents/export/shareOptions';
+import { applyRedactions } from '../../src/documents/redaction/applyRedactions';
 import type { Document } from '../../src/domain/entities';
+import type { OrientedRect } from '../../src/domain/geometry/pageGeometry';
 import { createId } from '../../src/domain/id';
+import { decodePoints } from '../../src/domain/ink/pointCodec';
 import type { PageItem, Stroke } from '../../src/domain/items/pageItems';
 import { listFindings } from '../../src/features/share/listFindings';
 import { ShareStore } from '../../src/features/share/ShareStore';
 import { createMark, createPolylineStroke } from '../fixtures/marks';
 import { createRawPdf } from '../fixtures/rawPdf';
+import { buildItemBase } from '../fixtures/sampleLibrary';
 import { readPdfPages } from '../support/pdfReader';
 import { dumpPdfObjects } from '../support/pdfStructure';
 import { createSendHarness } from '../support/sendHarness';
@@ -24,6 +29,14 @@ type Harness = Awaited<ReturnType<typeof createSendHarness>>;
 function createBar(overrides: Partial<Stroke> = {}, [startX, endX] = [94, 141], y = 95.5) {
   const points = [startX, (startX + endX) / 2, endX].map((x) => ({ x, y }));
   return createPolylineStroke(points, { widthPt: 11, color: '#000000', ...overrides });
+}
+
+function createRedactionMark(
+  rect: OrientedRect = NUMBER_RECT,
+  query: string | null = null,
+): PageItem {
+  const origin = query ? 'search' : 'area';
+  return { kind: 'redaction', ...buildItemBase(''), origin, rects: [rect], quotedText: query };
 }
 
 async function addCoveredPdf(
@@ -58,6 +71,7 @@ describe('findHiddenWords', () => {
     ['a translucent picture', 0, (harness) => createPicture(harness, 'rgba(0, 0, 0, 0.5)')],
     ['a strike-through', 0, () => [createBar({ widthPt: 2 }, [40, 200])]],
     ['a thick strike-through', 0, () => [createBar({ widthPt: 5 })]],
+    ['a stroke and a redaction mark', 0, () => [createBar(), createRedactionMark()]],
     ['a marker stroke', 0, () => [createBar({ tool: 'marker' })]],
     ['a signature', 0, () => createMark('signature', { ...NUMBER_RECT, y: -140, height: 245 })],
   ];
@@ -96,6 +110,32 @@ describe('words under ink', () => {
     expect(await sendText({})).toContain('12345678');
     expect(await sendText({ content: 'flattened', hiddenWords: 'keep' })).toContain('12345678');
     expect(await sendText({ content: 'original', hiddenWords: 'remove' })).toContain('12345678');
+  });
+
+  it('are not quoted in a printout or a summary from which they are removed', async () => {
+    const harness = await createSendHarness();
+    const texts = { quotedText: 'Account 12345678', noteText: 'Check this' };
+    const highlight = createMark('highlight', { ...NUMBER_RECT, x: 40, width: 105 }, texts);
+    const document = await addCoveredPdf(harness, [createBar(), ...highlight]);
+    const options = { ...DEFAULT_SHARE_OPTIONS, content: 'flattened' } as const;
+    const printedPages = await readPdfPages(
+      (await harness.sendFile(document, 'print', options)).bytes,
+    );
+    const { markdown } = (await buildSummary(harness.services, document, options))!;
+    for (const text of [printedPages.at(-1)!.text, markdown]) {
+      expect(text).toContain('Check this');
+      expect(text).not.toContain('12345678');
+    }
+  });
+
+  it('stay hidden if a redaction mark covers another part of the stroke', async () => {
+    const harness = await createSendHarness();
+    const mark = createRedactionMark({ ...NUMBER_RECT, x: 39, width: 50 });
+    const source = await addCoveredPdf(harness, [createBar({}, [42, 141]), mark]);
+    const { document } = await applyRedactions(harness.services, source);
+    expect(await findHiddenWords(harness.services, document)).toMatchObject([{ wordCount: 1 }]);
+    const [stroke] = await harness.storage.items.listDocumentItems(document.id, ['stroke']);
+    expect(decodePoints(stroke.encodedPoints)[0].x).toBeCloseTo(89.5, 0);
   });
 
   it('are removed from a form field of the file', async () => {
@@ -146,6 +186,36 @@ describe('the findings of the share sheet', () => {
       expect(listMessages(store)).toEqual([]);
     }
     expect(harness.services.pdfSessions.sessionCount).toBe(0);
+  });
+
+  it('say what redaction marks leave out and leave in', async () => {
+    const harness = await createSendHarness();
+    const signature = createMark('signature', { ...NUMBER_RECT, y: 95, height: 50 });
+    const document = await addCoveredPdf(
+      harness,
+      [createRedactionMark(NUMBER_RECT, '12345678'), ...signature],
+      {
+        content: `${CONTENT} BT /F 12 Tf 40 40 Td (Ref 12345678) Tj ET`,
+        editDocument: (pdf) => pdf.attach(new TextEncoder().encode('Salaries'), 'pay.csv'),
+      },
+    );
+    const store = await openStore(harness, document);
+    const sendDump = async () =>
+      dumpPdfObjects((await harness.sendFile(document, 'share', store.options)).bytes);
+    expect(listMessages(store)).toEqual([
+      'You redacted “12345678”, but it can still be read on page 1.',
+      'Your signature on page 1 will be left out, because a redaction mark covers a part.',
+      'The attached file “pay.csv” will be left out.',
+    ]);
+    expect(await sendDump()).not.toContain('Salaries');
+    store.updateOptions(listFindings(store)[2].action as Partial<ShareOptions>);
+    expect(await sendDump()).toContain('Salaries');
+  });
+
+  it('are empty if every hit of a redacted search is marked', async () => {
+    const harness = await createSendHarness();
+    const document = await addCoveredPdf(harness, [createRedactionMark(NUMBER_RECT, '12345678')]);
+    expect(listMessages(await openStore(harness, document))).toEqual([]);
   });
 
   it('follow the content, and each fix changes the copy', async () => {

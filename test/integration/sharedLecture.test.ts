@@ -24,10 +24,10 @@ async function createLecture(pageCount: number) {
   const { id: fileId } = await writeTemporaryFile('m4a', Buffer.from('audio'));
   const timing = { durationMs: 60_000, startedAt: 0 };
   await storage.clips.saveClip({ id: 'clip', documentId: document.id, fileId, ...timing });
-  async function planWithItems(added: PageItem[]) {
+  async function planWithItems(added: PageItem[], pageIndexes?: number[]) {
     await storage.items.commitChange(document.id, { added, removed: [] });
     const clips = (await storage.clips.listClips(document.id)) as FinishedClip[];
-    return planLecture(storage, [{ document, pdf: null }], clips);
+    return planLecture(storage, [{ document, pdf: null, pageIndexes }], clips);
   }
   return { storage, document, pages, planWithItems };
 }
@@ -60,6 +60,12 @@ it('takes the used pages of a long document, and no visit of an unticked one', a
   ]);
   expect(plan.pages.map(({ elementId }) => elementId)).toEqual(['page-7', 'page-20', 'page-30']);
   expect(plan.playerTimeline.visits).toEqual([{ startMs: 0, elementId: 'page-7' }]);
+});
+
+it('takes only the pages of a range', async () => {
+  const { pages, planWithItems } = await createLecture(3);
+  const plan = await planWithItems([buildStroke(pages[0].id)], [1]);
+  expect(plan.pages.map(({ elementId }) => elementId)).toEqual(['page-1']);
 });
 
 it('escapes a note, times its mark, and omits tape', async () => {

@@ -1,5 +1,6 @@
 import { expect, it, vi } from 'vitest';
 import { exportNotebookToLibrary } from '../../src/documents/export/exportDocument';
+import { PdfSessions } from '../../src/documents/PdfSessions';
 import { StorageError } from '../../src/storage/StorageError';
 import { buildPaperPages } from '../fixtures/sampleLibrary';
 import { buildTextBox } from '../fixtures/textBox';
@@ -17,7 +18,12 @@ async function createHarness() {
     buildTextBox(geometry!, { pageId: id, text: PAGE_TEXTS[index] }),
   );
   await storage.items.commitChange(notebook.id, { added, removed: [] });
-  const services = { storage, pdfEngine: createNodeEngine(fileSystem) };
+  const pdfEngine = createNodeEngine(fileSystem);
+  const services = {
+    storage,
+    pdfEngine,
+    pdfSessions: new PdfSessions(storage, pdfEngine, vi.fn()),
+  };
   return { storage, fileSystem, exportNotebook: () => exportNotebookToLibrary(services, notebook) };
 }
 

@@ -8,7 +8,8 @@ import { discardOnFailure } from '../discardOnFailure';
 import { loadExportOutline } from '../outline/loadExportOutline';
 import type { PdfSession } from '../PdfSessions';
 import type { ErasedRegion } from '../redaction/buildRedactionJob';
-import { hasRedactionMarks } from '../redaction/createRedactedCopy';
+import { hasRedactionMarks, type RedactionServices } from '../redaction/createRedactedCopy';
+import { redactExcerpts } from '../redaction/redactExcerpts';
 import { runWithRedactions, shouldSendRedactedCopy } from '../redaction/runWithRedactions';
 import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
 import type { ExportOptions } from './exportOptions';
@@ -18,7 +19,7 @@ import {
   requirePdfSession,
   type ExportServices,
 } from './exportServices';
-import { findHiddenWords } from './findHiddenWords';
+import { listErasedRegions, removesHiddenWords } from './findHiddenWords';
 
 interface ExportRequest extends ExportOptions {
   /** Appends the note texts and removes the password. */
@@ -73,7 +74,7 @@ async function buildExportJob(
 }
 
 function writePdf(
-  { storage, pdfEngine }: Pick<ExportServices, 'storage' | 'pdfEngine'>,
+  { storage, pdfEngine }: Pick<RedactionServices, 'storage' | 'pdfEngine'>,
   job: WriteJob,
   outputPath: string,
   taskOptions: TaskOptions,
@@ -142,11 +143,6 @@ async function requireSignatureConsent(
   if (!(await services.confirmSignatureRemoval(document))) throw new AbortError();
 }
 
-function removesHiddenWords({ kind }: Document, { content, hiddenWords }: ExportOptions): boolean {
-  if (kind !== 'pdf' || content === 'original') return false;
-  return hiddenWords ? hiddenWords === 'remove' : content === 'flattened';
-}
-
 /** A signed PDF loses its hidden words only by the user's choice, which covers its signature too. */
 async function selectErasedRegions(
   services: ExportServices,
@@ -155,17 +151,11 @@ async function selectErasedRegions(
   request: ExportRequest,
   signal: AbortSignal | undefined,
 ): Promise<{ erasedRegions: ErasedRegion[]; hasSignatureConsent?: boolean }> {
-  if (!removesHiddenWords(document, request)) return { erasedRegions: [] };
-  const pages = await (services.loadHiddenWords?.(document, signal) ??
-    findHiddenWords(services, document, signal));
-  const erasedRegions = pages.map(({ filePageIndex, rects }) => ({
-    pageIndex: filePageIndex,
-    rects,
-  }));
-  const isDefault = pages.length > 0 && !request.hiddenWords && !request.isForPrint;
+  const erasedRegions = await listErasedRegions(services, document, request, signal);
+  const isDefault = erasedRegions.length > 0 && !request.hiddenWords && !request.isForPrint;
   if (!isDefault || !services.chooseHiddenWordRemoval || !(await pdf.getFormInfo()).signatureCount)
     return { erasedRegions };
-  const wordCount = pages.reduce((sum, page) => sum + page.wordCount, 0);
+  const wordCount = erasedRegions.reduce((sum, region) => sum + region.wordCount, 0);
   const shouldRemove = await services.chooseHiddenWordRemoval(document, wordCount);
   if (shouldRemove === null) throw new AbortError();
   return { erasedRegions: shouldRemove ? erasedRegions : [], hasSignatureConsent: shouldRemove };
@@ -187,7 +177,7 @@ export async function exportDocument(
       ? await shouldSendRedactedCopy(services, document)
       : await hasRedactionMarks(services.storage, document);
   const writeUnredacted = (): Promise<ExportedFile> =>
-    writeExport(services, document, request, taskOptions);
+    writeExport(redactExcerpts(services), document, request, taskOptions);
   if (!isMarked && !removesHiddenWords(document, request)) return writeUnredacted();
   // One session spans the steps, so that a locked file prompts once.
   const session = await requirePdfSession(services, document);
@@ -209,7 +199,7 @@ export async function exportDocument(
     return await runWithRedactions(
       services,
       [document],
-      { ...taskOptions, erasedRegions },
+      { ...taskOptions, erasedRegions, shouldKeepAttachments: request.shouldKeepAttachments },
       (view, options) => writeExport(view, document, viewRequest, options),
     );
   } finally {
@@ -220,10 +210,11 @@ export async function exportDocument(
 
 /** Saves a notebook as a new PDF in its folder. */
 export async function exportNotebookToLibrary(
-  { storage, pdfEngine }: Pick<ExportServices, 'storage' | 'pdfEngine'>,
+  services: RedactionServices,
   requestedNotebook: Document,
   taskOptions: TaskOptions = {},
 ): Promise<Document> {
+  const { storage, pdfEngine } = redactExcerpts(services);
   const notebook = await reloadDocument(storage, requestedNotebook);
   const job = await buildOutlinedNotebookJob(storage, notebook);
   const file = await storage.files.createTemporaryFile('pdf');

@@ -11,6 +11,8 @@ export interface ExportOptions {
   readonly notebookChoices: Readonly<Record<string, boolean>>;
   /** Words that the user's ink or picture hides. By default, only a flattened copy loses them. */
   readonly hiddenWords?: 'remove' | 'keep';
+  /** By default, a PDF with redaction marks loses its attachments. */
+  readonly shouldKeepAttachments?: boolean;
 }
 
 export const DEFAULT_EXPORT_OPTIONS: ExportOptions = { content: 'notes', notebookChoices: {} };

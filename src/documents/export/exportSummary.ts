@@ -18,7 +18,9 @@ import {
 import { PdfPageAdapter } from '../PdfPageAdapter';
 import { runWithRedactions } from '../redaction/runWithRedactions';
 import { requirePdfSession, reloadDocument, type ExportServices } from './exportServices';
+import { listErasedRegions } from './findHiddenWords';
 import { formatSummary, type SummaryPage } from './formatSummary';
+import { DEFAULT_SHARE_OPTIONS, type ShareOptions } from './shareOptions';
 
 function hasText(entry: NoteEntry): boolean {
   const { quotedText, noteText, replies } = entry;
@@ -71,15 +73,25 @@ async function listSummaryPages(
   }
 }
 
-/** Returns a PDF's highlights and notes as Markdown, or null when it has none. */
+/** Returns the highlights and notes on the pages of `options` as Markdown, or null without any. */
 export async function buildSummary(
   services: ExportServices,
   requestedDocument: Document,
+  options: ShareOptions = DEFAULT_SHARE_OPTIONS,
   taskOptions: TaskOptions = {},
 ): Promise<{ name: string; markdown: string } | null> {
   const document = await reloadDocument(services.storage, requestedDocument);
-  const pages = await runWithRedactions(services, [document], taskOptions, (view, options) =>
-    listSummaryPages(view, document, options),
+  // One session spans the steps, so that a locked file prompts once.
+  const session = await requirePdfSession(services, document);
+  const allPages = await listErasedRegions(services, document, options, taskOptions.signal)
+    .then((erasedRegions) =>
+      runWithRedactions(services, [document], { ...taskOptions, erasedRegions }, (view, task) =>
+        listSummaryPages(view, document, task),
+      ),
+    )
+    .finally(() => session.release());
+  const pages = allPages.filter(
+    ({ pageIndex }) => options.pageIndexes?.includes(pageIndex) ?? true,
   );
   if (pages.length === 0) return null;
   const title = getBaseName(document.name, 'pdf');

@@ -1,4 +1,5 @@
 import type { Document } from '../../domain/entities';
+import { groupBy } from '../../domain/groupBy';
 import { isOpaqueItem } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { mapConcurrently } from '../../domain/mapConcurrently';
@@ -6,7 +7,9 @@ import { throwIfAborted } from '../../domain/task';
 import type { HiddenText, HiddenWordRequest } from '../../engine/rpc/rasterMethods';
 import { hasPdfErrorCode } from '../../engine/rpc/types';
 import type { PdfSession } from '../PdfSessions';
+import type { ErasedRegion } from '../redaction/buildRedactionJob';
 import { getImagePaths } from './exportJobs';
+import type { ExportOptions } from './exportOptions';
 import { requirePdfSession, type ExportServices, type HiddenWordPage } from './exportServices';
 
 async function readCoveringItems(
@@ -30,7 +33,7 @@ function ignoreUnreadablePage(error: unknown): null {
 async function findOnPage(
   { storage, pdfEngine }: ExportServices,
   { pdf, source, textSource }: PdfSession,
-  page: Pick<HiddenWordRequest, 'pageIndex' | 'space' | 'items'>,
+  page: Pick<HiddenWordRequest, 'pageIndex' | 'space' | 'items' | 'markedRects'>,
   signal?: AbortSignal,
 ): Promise<HiddenText> {
   const [layout, [{ blocks }], imagePathsByFileId] = await Promise.all([
@@ -53,11 +56,14 @@ export async function findHiddenWords(
   if (document.kind !== 'pdf') return [];
   const itemsByPageId = await readCoveringItems(services, document.id);
   if (itemsByPageId.size === 0) return [];
+  const marks = await services.storage.items.listDocumentItems(document.id, ['redaction']);
+  const marksByPageId = groupBy(marks, ({ pageId }) => pageId);
   const pages = (await services.storage.pages.listPages(document.id)).flatMap((page, pageIndex) => {
     const { id, pdfPageIndex = null, space = null } = page;
     const items = itemsByPageId.get(id);
     if (!items || pdfPageIndex === null) return [];
-    return { pageIndex, filePage: { pageIndex: pdfPageIndex, space, items } };
+    const markedRects = marksByPageId.get(id)?.flatMap(({ rects }) => rects) ?? [];
+    return { pageIndex, filePage: { pageIndex: pdfPageIndex, space, items, markedRects } };
   });
   const session = await requirePdfSession(services, document);
   try {
@@ -72,4 +78,25 @@ export async function findHiddenWords(
   } finally {
     session.release();
   }
+}
+
+export function removesHiddenWords(
+  { kind }: Document,
+  { content, hiddenWords }: ExportOptions,
+): boolean {
+  if (kind !== 'pdf' || content === 'original') return false;
+  return hiddenWords ? hiddenWords === 'remove' : content === 'flattened';
+}
+
+/** Lists the hidden words that a copy with `options` omits. */
+export async function listErasedRegions(
+  services: ExportServices,
+  document: Document,
+  options: ExportOptions,
+  signal: AbortSignal | undefined,
+): Promise<(ErasedRegion & HiddenText)[]> {
+  if (!removesHiddenWords(document, options)) return [];
+  const pages = await (services.loadHiddenWords?.(document, signal) ??
+    findHiddenWords(services, document, signal));
+  return pages.map(({ filePageIndex, ...page }) => ({ ...page, pageIndex: filePageIndex }));
 }

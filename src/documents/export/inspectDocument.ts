@@ -2,6 +2,7 @@ import type { Document, Page } from '../../domain/entities';
 import { findEnteredValue, getLocationKey } from '../../domain/forms/findEnteredValue';
 import type { FileInspection } from '../../engine/rpc/writingMethods';
 import type { PdfSession } from '../PdfSessions';
+import { inspectMarks, type MarkInspection } from '../redaction/inspectMarks';
 import type { ExportServices } from './exportServices';
 
 interface EmptyField {
@@ -11,7 +12,7 @@ interface EmptyField {
 }
 
 /** Its page indexes are the document's. */
-export interface DocumentInspection extends FileInspection {
+export interface DocumentInspection extends FileInspection, MarkInspection {
   readonly isSigned: boolean;
   /** The required form fields without a value, in tab order. */
   readonly emptyFields: readonly EmptyField[];
@@ -42,7 +43,7 @@ export async function inspectDocument(
   services: ExportServices,
   document: Document,
   session: PdfSession,
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): Promise<DocumentInspection> {
   const { storage, pdfEngine } = services;
   const [pages, { hasForm, signatureCount }, file] = await Promise.all([
@@ -60,6 +61,7 @@ export async function inspectDocument(
     .map((page, index) => ({ ...page, index }))
     .filter(({ paperStyle }) => paperStyle === null);
   return {
+    ...(await inspectMarks(storage.items, session, document.id, pages, signal)),
     isSigned: signatureCount > 0,
     attachments: file.attachments.map(({ name, pageIndex }) => ({
       name,

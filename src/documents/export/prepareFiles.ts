@@ -219,6 +219,7 @@ function getPrintRequest(request: ShareRequest): ShareRequest {
     password: undefined,
     maxSizeBytes: undefined,
     shouldRemoveAttachments: false,
+    shouldKeepAttachments: undefined,
   };
   if (!needsRewrite({ ...request, options })) return { ...request, options };
   // The notes stay annotations until `writePrintCopy`.

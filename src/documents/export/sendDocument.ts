@@ -12,7 +12,7 @@ import { requirePdfSession, type ExportServices } from './exportServices';
 import { buildSummary } from './exportSummary';
 import { listFileNames, prepareFiles, type PreparedFile } from './prepareFiles';
 import { runSystemUi } from './runSystemUi';
-import type { ShareRequest } from './shareOptions';
+import type { ShareOptions, ShareRequest } from './shareOptions';
 import { discardInBackground, sendTemporaryFiles, shareTemporaryFile } from './shareTemporaryFile';
 import { writePageImages } from './writePageImages';
 
@@ -148,8 +148,12 @@ export async function sendPageImages(services: SendServices, request: ShareReque
 }
 
 /** Resolves to false when the PDF has no highlight or note. */
-export async function sendSummary(services: SendServices, document: Document): Promise<boolean> {
-  const summary = await services.runTask((task) => buildSummary(services, document, task));
+export async function sendSummary(
+  services: SendServices,
+  document: Document,
+  options?: ShareOptions,
+): Promise<boolean> {
+  const summary = await services.runTask((task) => buildSummary(services, document, options, task));
   if (!summary) return false;
   await shareTemporaryFile(services, { name: summary.name, mimeType: 'text/markdown' }, (path) =>
     writeFile(services.fileSystem, path, streamText(summary.markdown)),

@@ -1,10 +1,11 @@
 import { removeEmbeddedRanks } from '../../domain/comments/ranks';
 import type { Document, Page } from '../../domain/entities';
 import { getLocationKey } from '../../domain/forms/findEnteredValue';
+import { splitSourceRect } from '../../domain/geometry/sourceMapping';
 import { groupBy } from '../../domain/groupBy';
 import { filterItems } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
-import { redactItems } from '../../domain/redaction/redactItems';
+import { clearQuotes, redactItems } from '../../domain/redaction/redactItems';
 import { redactLines } from '../../domain/redaction/redactLines';
 import { TextRedactor } from '../../domain/redaction/TextRedactor';
 import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task';
@@ -24,7 +25,7 @@ import { buildRedactionJob, type RedactionRequest } from './buildRedactionJob';
 export interface RedactionServices {
   readonly storage: Pick<
     Storage,
-    'bookmarks' | 'files' | 'items' | 'library' | 'pages' | 'settings'
+    'bookmarks' | 'excerpts' | 'files' | 'items' | 'library' | 'pages' | 'settings'
   >;
   readonly pdfEngine: Pick<PdfEngine, 'openDocument' | 'writePdf'>;
   readonly pdfSessions: Pick<PdfSessions, 'openSession'>;
@@ -110,7 +111,6 @@ async function writeCopy(
   const pages = await storage.pages.listPages(document.id);
   const items = await storage.items.listDocumentItems(document.id);
   const bookmarks = await storage.bookmarks.listBookmarks(document.id);
-  const marks = filterItems(items, 'redaction');
   const storedItems = groupBy(items, ({ pageId }) => pageId);
   const job = await buildRedactionJob(sourceSession, pages, storedItems, options);
   const lines = await redactRecognisedText(sourceSession, job);
@@ -128,10 +128,17 @@ async function writeCopy(
       ({ pageId }) => pageId,
     );
     const labelsByPageId = new Map(bookmarks.map(({ pageId, label }) => [pageId, label]));
+    const erasedRectsByPdfIndex = new Map(
+      job.pages.map((page) => [page.pageIndex, page.unmarkedRects]),
+    );
     const contents = pages.map(({ id: pageId, pdfPageIndex, space }): RedactedPageContent => {
       const oldItems = storedItems.get(pageId) ?? [];
       const ranks = removedRanks.get(pdfPageIndex ?? -1) ?? [];
-      const pageItems = remainingItems.get(pageId) ?? [];
+      const erasedRects = erasedRectsByPdfIndex.get(pdfPageIndex ?? -1) ?? [];
+      const pageItems = clearQuotes(
+        remainingItems.get(pageId) ?? [],
+        erasedRects.flatMap((rect) => splitSourceRect({ space }, rect)),
+      );
       const newItems = redactItems(
         ranks.length > 0 ? removeEmbeddedRanks(pageItems, ranks) : pageItems,
         texts,
@@ -152,15 +159,16 @@ async function writeCopy(
     );
     if (rasterisedIndexes.length > 0)
       await services.reportRasterisedPages?.(document, rasterisedIndexes);
-    const isUserVisible = ({ kind }: PageItem): boolean => kind !== 'excerptAnchor';
-    const keptItemCount = contents.flatMap((content) => content.items).filter(isUserVisible).length;
+    const keptIds = new Set(contents.flatMap((content) => content.items).map(({ id }) => id));
+    const isRemoved = ({ id, kind }: PageItem): boolean =>
+      kind !== 'redaction' && kind !== 'excerptAnchor' && !keptIds.has(id);
     return {
       document: { ...document, fileId: file.id },
       file,
       session: createSession(pdf, lines, closeController.signal),
       pages: contents,
       texts,
-      removedItemCount: items.filter(isUserVisible).length - marks.length - keptItemCount,
+      removedItemCount: items.filter(isRemoved).length,
       release: async () => {
         closeController.abort();
         await storage.files.discardTemporaryFile(file);

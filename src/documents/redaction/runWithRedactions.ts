@@ -1,6 +1,5 @@
 /** Whatever copies a document runs on services that show it redacted, and so needs no rule of its own. */
 import type { Document } from '../../domain/entities';
-import { filterItems } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { redactItemTexts } from '../../domain/redaction/redactItems';
 import { AbortError, type TaskOptions } from '../../domain/task';
@@ -12,6 +11,7 @@ import {
   type RedactedCopy,
   type RedactionServices,
 } from './createRedactedCopy';
+import { redactExcerpts } from './redactExcerpts';
 
 /** The fraction of the progress that redaction takes, if any document needs it. */
 const REDACTION_PROGRESS_FRACTION = 0.6;
@@ -43,20 +43,8 @@ function createItemView(items: ItemRepository, copies: readonly RedactedCopy[]):
   const itemsByPageId = new Map(
     copies.flatMap(({ pages }) => pages).map((page) => [page.pageId, page.items]),
   );
-  const anchorIds = new Set(
-    filterItems([...itemsByPageId.values()].flat(), 'excerptAnchor').map(({ id }) => id),
-  );
-  // `redactItems` has removed every anchor that a mark covers, and with it goes its picture.
-  const isCoveredPicture = (item: PageItem): boolean =>
-    item.kind === 'excerpt' &&
-    item.fileId !== undefined &&
-    copies.some(({ document }) => document.id === item.source.documentId) &&
-    !anchorIds.has(item.source.anchorId);
   const redactTexts = (storedItems: PageItem[]): PageItem[] =>
-    copies.reduce(
-      (result, { texts }) => redactItemTexts(result, texts),
-      storedItems.filter((item) => !isCoveredPicture(item)),
-    );
+    copies.reduce((result, { texts }) => redactItemTexts(result, texts), storedItems);
   return {
     ...items,
     listPageItems: async (pageId) =>
@@ -103,23 +91,26 @@ function createServiceView<Services extends RedactionServices>(
 /**
  * Runs `runTask` on services in which `documents` have their marks applied: their items, their
  * `fileId` from `library.getDocument`, and their sessions. Of `pdfSessions`, only `openSession`
- * remains. `erasedRegions` needs a single document.
+ * remains. `erasedRegions` are those of the first document.
  */
 export async function runWithRedactions<Services extends RedactionServices, Result>(
-  services: Services,
+  storedServices: Services,
   documents: readonly Pick<Document, 'id'>[],
-  { signal, onProgress, ...request }: RedactionRequest & TaskOptions,
+  { signal, onProgress, erasedRegions, ...request }: RedactionRequest & TaskOptions,
   runTask: (
     services: Services,
     options: TaskOptions,
     copies: readonly RedactedCopy[],
   ) => Promise<Result>,
 ): Promise<Result> {
+  const services = redactExcerpts(storedServices);
+  const getErasedRegions = (id: string): typeof erasedRegions =>
+    id === documents[0].id ? erasedRegions : [];
   const markedDocuments: Document[] = [];
   for (const { id } of documents) {
     const document = await services.storage.library.getDocument(id);
     if (!document) throw new RangeError(`document ${id} does not exist`);
-    if (request.erasedRegions?.length || (await hasRedactionMarks(services.storage, document))) {
+    if (getErasedRegions(id)?.length || (await hasRedactionMarks(services.storage, document))) {
       markedDocuments.push(document);
     }
   }
@@ -135,6 +126,7 @@ export async function runWithRedactions<Services extends RedactionServices, Resu
       copies.push(
         await createRedactedCopy(services, document, {
           ...request,
+          erasedRegions: getErasedRegions(document.id),
           ...createOptions(index * step, step),
         }),
       );

@@ -9,7 +9,7 @@ export interface RedactedTerms {
   readonly foldedPhrases: readonly string[];
 }
 
-const REPLACEMENT = '[redacted]';
+export const REPLACEMENT = '[redacted]';
 /** The edge of an area cuts fragments such as "and" out of lines, and those identify nothing. */
 const MIN_PHRASE_LENGTH = 4;
 /** Scripts without case, such as Chinese, may have no spaces between words. */
@@ -23,12 +23,14 @@ function isWholeWords(text: string, { start, end }: TextRange): boolean {
 }
 
 function findWholeWords(text: string, foldedPhrase: string): TextRange[] {
-  if (foldedPhrase.length < MIN_PHRASE_LENGTH) return [];
   return findMatches(text, foldedPhrase).filter((range) => isWholeWords(text, range));
 }
 
 export class TextRedactor {
-  constructor(private readonly terms: RedactedTerms) {}
+  constructor(
+    private readonly terms: RedactedTerms,
+    private readonly minPhraseLength = MIN_PHRASE_LENGTH,
+  ) {}
 
   /** Replaces each occurrence of a term. */
   redactText(text: string): string {
@@ -37,7 +39,9 @@ export class TextRedactor {
     const { foldedQueries, foldedPhrases } = this.terms;
     const ranges = [
       ...foldedQueries.filter(mayOccur).flatMap((query) => findMatches(text, query)),
-      ...foldedPhrases.filter(mayOccur).flatMap((phrase) => findWholeWords(text, phrase)),
+      ...foldedPhrases
+        .filter((phrase) => phrase.length >= this.minPhraseLength && mayOccur(phrase))
+        .flatMap((phrase) => findWholeWords(text, phrase)),
     ].sort((first, second) => first.start - second.start);
     let result = '';
     let offset = 0;
@@ -51,9 +55,11 @@ export class TextRedactor {
   /** For text that repeats a page's, such as a heading: also replaces a part of a phrase. */
   redactQuote(text: string): string {
     const foldedText = foldText(text).trim();
-    const isCovered = this.terms.foldedPhrases.some(
-      (phrase) => phrase.includes(foldedText) && findWholeWords(phrase, foldedText).length > 0,
-    );
+    const isCovered =
+      foldedText.length >= this.minPhraseLength &&
+      this.terms.foldedPhrases.some(
+        (phrase) => phrase.includes(foldedText) && findWholeWords(phrase, foldedText).length > 0,
+      );
     return isCovered ? REPLACEMENT : this.redactText(text);
   }
 

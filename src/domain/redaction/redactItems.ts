@@ -8,12 +8,14 @@ import {
   getItemGroupId,
   getItemType,
   isGroupItem,
+  isNoteItem,
   isStroke,
   listItemPartBounds,
 } from '../items/itemOperations';
 import { isTextMarkupType } from '../items/markTypes';
 import type { PageItem, TextMarkupAnnotation } from '../items/pageItems';
-import { overlapsObject } from './coverage';
+import { measureCoverage, overlapsObject } from './coverage';
+import { redactStroke } from './redactStroke';
 import type { TextRedactor } from './TextRedactor';
 
 /** The fields, at any depth of an item, that hold text. */
@@ -28,6 +30,8 @@ const DEPENDENT_KINDS: readonly PageItem['kind'][] = [
 ];
 /** Of a line's thickness. A smaller remainder of a highlight marks no character. */
 const MIN_REMAINDER_FRACTION = 0.5;
+/** With less of it under marks, the user may not expect an item to be removed. */
+const MIN_INTENDED_COVERAGE = 0.5;
 
 /** Returns `value` itself if none of its text changes. */
 function redactFields(value: unknown, key: string, texts: TextRedactor): unknown {
@@ -89,7 +93,7 @@ function dropOrphans(items: readonly PageItem[]): PageItem[] {
 
 /**
  * Applies the redaction marks among the items of one page, and omits them. A covered item is
- * removed whole, except text markup. An unchanged item keeps its identity.
+ * removed whole, except strokes and text markup. An unchanged item keeps its identity.
  */
 export function redactItems(
   items: readonly PageItem[],
@@ -100,10 +104,33 @@ export function redactItems(
   const keptItems = items.flatMap((item) => {
     if (item.kind === 'redaction') return [];
     if (areas.length === 0 || !isCovered(item, areas, page)) return item;
+    if (isStroke(item)) return redactStroke(item, areas);
     const isMarkup = isTextMarkupType(getItemType(item));
     return isMarkup ? trimMarkup(item as TextMarkupAnnotation, areas) : [];
   });
   return redactItemTexts(areas.length > 0 ? dropOrphans(keptItems) : keptItems, texts);
+}
+
+/** Returns the items of one page that `redactItems` removes whole, although they are mostly unmarked. */
+export function listPartlyCoveredItems(items: readonly PageItem[]): PageItem[] {
+  const areas = listAreas(items);
+  return items.filter(
+    (item) =>
+      isNoteItem(item) &&
+      !isStroke(item) &&
+      !isTextMarkupType(getItemType(item)) &&
+      isCovered(item, areas, {}) &&
+      measureCoverage(areas, getItemBounds(item)) < MIN_INTENDED_COVERAGE,
+  );
+}
+
+/** Clears the quote of each text markup on `areas`, so that it is read again from the new page. */
+export function clearQuotes(items: readonly PageItem[], areas: readonly Rect[]): PageItem[] {
+  return items.map((item) =>
+    isTextMarkupType(getItemType(item)) && isCovered(item, areas, {})
+      ? { ...(item as TextMarkupAnnotation), quotedText: null }
+      : item,
+  );
 }
 
 /** Returns the ranks of the file's comments that the user has moved under one of the page's marks. */

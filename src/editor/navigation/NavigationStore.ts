@@ -178,10 +178,11 @@ export class NavigationStore {
     runInAction(() => {
       const { position, camera } = viewport;
       const lastJump = this.returnPageIndex === null ? undefined : this.jumps.at(-1);
+      const isRevealOnPage = isReveal && pageIndex === this.currentPageIndex;
       moveView();
       if (isReveal && lastJump?.isReveal) {
         this.jumps = [...this.jumps.slice(0, -1), { ...lastJump, targetPageId }];
-      } else if (getDistance(camera, viewport.camera) >= MIN_JUMP_DISTANCE_DP) {
+      } else if (!isRevealOnPage && getDistance(camera, viewport.camera) >= MIN_JUMP_DISTANCE_DP) {
         this.jumps = [...this.jumps, { origin: position, targetPageId, isReveal }];
       }
     });

@@ -29,6 +29,8 @@ export interface HiddenWordRequest extends FilePage {
   /** Pen strokes and images. */
   readonly items: readonly PageItem[];
   readonly imagePathsByFileId: Readonly<Record<string, string>>;
+  /** In page points. Redaction removes the words in them, so those are not reported. */
+  readonly markedRects: readonly Rect[];
 }
 
 export interface HiddenText {

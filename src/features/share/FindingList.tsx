@@ -2,24 +2,24 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, createThemedStyles, Icon, radii, spacing, Text } from '../../ui';
-import { listFindings, type FieldTarget, type Finding } from './listFindings';
+import { listFindings, type FindingTarget, type Finding } from './listFindings';
 import { applyOptions } from './shareCommands';
 import type { ShareStore } from './ShareStore';
 
 interface FindingListProps {
   readonly store: ShareStore;
-  readonly onOpenField: (target: FieldTarget) => void;
+  readonly onOpenTarget: (target: FindingTarget) => void;
 }
 
 export const FindingList = observer(function FindingList({
   store,
-  onOpenField,
+  onOpenTarget,
 }: FindingListProps): ReactNode {
   const styles = useStyles();
   const findings = listFindings(store);
   if (findings.length === 0) return null;
   const runAction = ({ action }: Finding): void =>
-    'fieldName' in action ? onOpenField(action) : void applyOptions(store, action);
+    'document' in action ? onOpenTarget(action) : void applyOptions(store, action);
   return (
     <View style={styles.list}>
       {findings.map((finding) => (

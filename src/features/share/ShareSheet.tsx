@@ -136,7 +136,7 @@ export const ShareSheet = observer(function ShareSheet(props: ShareSheetProps): 
       <FileRow store={store} />
       <FindingList
         store={store}
-        onOpenField={({ document, ...target }) => {
+        onOpenTarget={({ document, ...target }) => {
           onClose();
           onOpenDocument(document, target);
         }}
@@ -156,7 +156,9 @@ export const ShareSheet = observer(function ShareSheet(props: ShareSheetProps): 
           onAppear={(y) => scrollRef.current?.scrollTo({ y: y - OPTION_BAR_HEIGHT_DP })}
         />
       )}
-      {documents.length === 1 && <ShareLectureSection document={documents[0]} onClose={onClose} />}
+      {documents.length === 1 && (
+        <ShareLectureSection document={documents[0]} shareOptions={options} onClose={onClose} />
+      )}
       {formats.length > 0 && (
         <View style={styles.formats}>
           {formats.map((format) => (

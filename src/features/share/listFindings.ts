@@ -1,7 +1,9 @@
 /** Turns the results of the check into what the sheet lists, for the options as they are now. */
 import type { ShareOptions } from '../../documents/export/shareOptions';
 import type { Document } from '../../domain/entities';
+import type { ItemType } from '../../domain/items/pageItems';
 import { formatPageRanges } from '../../domain/pages/pageRanges';
+import type { DocumentTarget } from '../../editor/reader/Workspace';
 import { formatCount, formatSize } from '../../ui/formatting/format';
 import type { ShareStore } from './ShareStore';
 
@@ -10,22 +12,32 @@ export const EMAIL_SIZE_LIMIT_BYTES = 25_000_000;
 /** A limit that mail servers of companies still have. */
 export const SMALL_SIZE_LIMIT_BYTES = 10_000_000;
 const MAX_RANGE_LIST_LENGTH = 16;
+const ITEM_NOUNS: Partial<Record<ItemType, string>> = {
+  signature: 'signature',
+  image: 'photo',
+  textBox: 'text box',
+};
 
-export interface FieldTarget {
+export interface FindingTarget extends DocumentTarget {
   readonly document: Document;
-  readonly pageIndex: number;
-  readonly fieldName: string;
 }
 
 export interface Finding {
-  readonly type: 'hiddenWords' | 'emptyFields' | 'size' | 'attachments' | 'comments';
+  readonly type:
+    | 'unmarkedHits'
+    | 'coveredItems'
+    | 'hiddenWords'
+    | 'emptyFields'
+    | 'size'
+    | 'attachments'
+    | 'comments';
   readonly message: string;
   /** The copy no longer has the problem, and the action brings it back. */
   readonly isFixed: boolean;
   readonly actionLabel: string;
   /** Distinguishes equal labels, and contains `actionLabel`. */
   readonly actionName: string;
-  readonly action: Partial<ShareOptions> | FieldTarget;
+  readonly action: Partial<ShareOptions> | FindingTarget;
 }
 
 type CheckState = Pick<
@@ -69,6 +81,37 @@ function createRemovalFinding(
 ): Finding {
   const actionLabel = isFixed ? 'Keep' : 'Remove';
   return { type, message, isFixed, actionLabel, actionName: `${actionLabel} ${noun}`, action };
+}
+
+function findUnmarkedHits(state: CheckState): Finding | null {
+  const allHits = collectEntries(state, (id) => state.inspections.get(id)?.unmarkedHits);
+  if (allHits.length === 0) return null;
+  const [{ document, pageIndex, query }] = allHits;
+  const hits = allHits.filter((hit) => hit.query === query);
+  return {
+    type: 'unmarkedHits',
+    message: `You redacted “${query}”, but it can still be read ${describeLocation(state, hits)}.`,
+    isFixed: false,
+    actionLabel: 'Show',
+    actionName: 'Show unmarked text',
+    action: { document, pageIndex, query },
+  };
+}
+
+function findCoveredItems(state: CheckState): Finding | null {
+  const items = collectEntries(state, (id) => state.inspections.get(id)?.partlyCoveredItems);
+  if (items.length === 0 || state.options.content === 'original') return null;
+  const [{ document, pageIndex, type, rect }] = items;
+  const subject =
+    items.length === 1 ? `Your ${ITEM_NOUNS[type] ?? 'note'}` : `${items.length} of your notes`;
+  return {
+    type: 'coveredItems',
+    message: `${subject} ${describeLocation(state, items)} will be left out, because a redaction mark covers a part.`,
+    isFixed: false,
+    actionLabel: 'Show',
+    actionName: 'Show what is left out',
+    action: { document, pageIndex, rects: [rect] },
+  };
 }
 
 function findHiddenWords(state: CheckState): Finding | null {
@@ -131,17 +174,24 @@ function findExcessSize({ size, options, documents }: CheckState): Finding | nul
 }
 
 function findAttachments(state: CheckState): Finding | null {
-  const attachments = collectEntries(state, (id) => state.inspections.get(id)?.attachments);
-  if (attachments.length === 0 || state.options.isClean) return null;
+  const { content, isClean, shouldKeepAttachments, shouldRemoveAttachments } = state.options;
+  const allAttachments = collectEntries(state, (id) => state.inspections.get(id)?.attachments);
+  if (allAttachments.length === 0 || isClean) return null;
+  // Without notes, the user may yet choose the original over the redacted copy.
+  const isKept = ({ id }: Document): boolean =>
+    !!shouldKeepAttachments || content === 'original' || !state.inspections.get(id)?.hasMarks;
+  const keptAttachments = allAttachments.filter(({ document }) => isKept(document));
+  const isFixed = !!shouldRemoveAttachments || keptAttachments.length === 0;
+  const attachments = isFixed ? allAttachments : keptAttachments;
   const [{ name }] = attachments;
   const files =
     attachments.length === 1 && name
       ? `The attached file “${name}”`
       : formatCount(attachments.length, 'attached file');
-  const isFixed = !!state.options.shouldRemoveAttachments;
   const message = `${files} will be ${isFixed ? 'left out' : 'sent too'}.`;
   return createRemovalFinding('attachments', 'attachments', isFixed, message, {
     shouldRemoveAttachments: !isFixed,
+    shouldKeepAttachments: isFixed,
   });
 }
 
@@ -160,7 +210,13 @@ function findComments(state: CheckState): Finding | null {
 
 /** Empty for a clean document. */
 export function listFindings(state: CheckState): Finding[] {
-  return [findHiddenWords, findEmptyFields, findExcessSize, findAttachments, findComments].flatMap(
-    (findProblem) => findProblem(state) ?? [],
-  );
+  return [
+    findUnmarkedHits,
+    findCoveredItems,
+    findHiddenWords,
+    findEmptyFields,
+    findExcessSize,
+    findAttachments,
+    findComments,
+  ].flatMap((findProblem) => findProblem(state) ?? []);
 }

@@ -204,7 +204,7 @@ export function exportSummary(context: SendContext): void {
     );
   runSend(context, 'Couldn’t export the summary', confirm, async (_, preparation) => {
     preparation?.dispose();
-    const isSent = await sendSummary(context.services, document);
+    const isSent = await sendSummary(context.services, document, context.store.options);
     if (!isSent) showToast('Nothing to summarise yet. Highlight some text or add a note first.');
   });
 }

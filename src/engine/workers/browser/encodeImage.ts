@@ -34,8 +34,8 @@ export function encodeJpeg(bitmap: Bitmap, quality = JPEG_QUALITY): Promise<Enco
 }
 
 /** Encodes text and line art losslessly, and continuous tone as JPEG. */
-export async function encodeImage(bitmap: Bitmap): Promise<EncodedImage> {
-  return isContinuousTone(bitmap)
-    ? encodeJpeg(bitmap)
+export async function encodeImage(bitmap: Bitmap, jpegQuality?: number): Promise<EncodedImage> {
+  return jpegQuality !== undefined || isContinuousTone(bitmap)
+    ? encodeJpeg(bitmap, jpegQuality)
     : { mimeType: 'image/png', base64: toBase64(await encodePng(bitmap)) };
 }

@@ -11,4 +11,5 @@ export function viewColors({ pixels }: Bitmap): Int32Array {
   return new Int32Array(pixels.buffer, pixels.byteOffset, pixels.length / 4);
 }
 
-export type ImageEncoder = (bitmap: Bitmap) => Promise<EncodedImage>;
+/** `jpegQuality` requests JPEG whatever the content. */
+export type ImageEncoder = (bitmap: Bitmap, jpegQuality?: number) => Promise<EncodedImage>;

@@ -9,6 +9,7 @@ import {
 import type { OrientedRect } from '../../../domain/geometry/pageGeometry';
 import { mapSourceRect } from '../../../domain/geometry/sourceMapping';
 import { getItemBounds } from '../../../domain/items/itemOperations';
+import { coversGlyph, overlapsObject } from '../../../domain/redaction/coverage';
 import { getGlyphRect, getRangeRects } from '../../../domain/text/textGeometry';
 import type { TextLayout } from '../../../domain/text/textLayout';
 import type { HiddenText, HiddenWordRequest } from '../../rpc/rasterMethods';
@@ -122,15 +123,22 @@ export async function findHiddenText(
   request: HiddenWordRequest,
   { canvas, readImage, visitPage }: HiddenTextContext,
 ): Promise<HiddenText> {
-  const { layout, items } = request;
+  const { layout, items, markedRects } = request;
   const toPageRect = <T extends Rect>(sourceRect: T): T => mapSourceRect(request, sourceRect);
   const itemBounds = items.map(getItemBounds);
   const isTouched = ({ rect }: { rect: Rect }): boolean => {
     const pageRect = toPageRect(rect);
     return itemBounds.some((bounds) => intersectsRect(bounds, pageRect));
   };
-  const touchedWords = listWords(layout).filter(isTouched);
-  const blocks = request.blocks.filter((block) => block.text.trim() && isTouched(block));
+  const touchedWords = listWords(layout)
+    .filter(isTouched)
+    .filter(
+      ({ glyphRects }) => !glyphRects.every((rect) => coversGlyph(markedRects, toPageRect(rect))),
+    );
+  const blocks = request.blocks.filter(
+    (block) =>
+      block.text.trim() && isTouched(block) && !overlapsObject(markedRects, toPageRect(block.rect)),
+  );
   const touchedRects = [...touchedWords, ...blocks].map(({ rect }) => toPageRect(rect));
   if (touchedRects.length === 0) return { wordCount: 0, rects: [] };
 

@@ -6,6 +6,7 @@ import {
   transformRect,
   type Matrix,
 } from '../../../domain/geometry/matrix';
+import type { ImageEncoder } from '../pdfium/Bitmap';
 import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
 import {
   CosStream,
@@ -23,6 +24,8 @@ import { UnsupportedContentError } from './UnsupportedContentError';
 const MAX_RASTER_SIZE_BYTES = 150_000_000;
 /** A pixel that reaches further out of an area is visible, so keeping it reveals nothing. */
 const MAX_OVERHANG_UNITS = 1;
+/** A lossless copy of a JPEG scan keeps its artefacts, and is about five times as large. */
+const JPEG_QUALITY = 0.85;
 const SAMPLE_KEYS = [
   'Width',
   'Height',
@@ -139,7 +142,8 @@ async function redactSamples(
   const raster = clearPixels(decodeImage(image, 4, codec), placement);
   const alpha = extractAlpha(raster);
   const isLossy = /DCT|JPX/.test(image.getList('Filter').map(resolveValue).join());
-  const result = await createColorImage(raster, isLossy && !alpha ? codec.encodeImage : null);
+  const encodeJpeg: ImageEncoder = (bitmap) => codec.encodeImage(bitmap, JPEG_QUALITY);
+  const result = await createColorImage(raster, isLossy && !alpha ? encodeJpeg : null);
   if (alpha) result.set('SMask', (await createGreyImage(raster, alpha)).toReference());
   return result;
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ShareOptions } from '../../../documents/export/shareOptions';
 import { shareTemporaryFile } from '../../../documents/export/shareTemporaryFile';
 import { isFinishedClip, type FinishedClip } from '../../../documents/recording/ClipTimeline';
 import { getClipTitle } from '../../../documents/recording/getClipTitle';
@@ -57,19 +58,24 @@ function describePages({ pageCount }: Document): string {
     : formatCount(pageCount, 'page');
 }
 
+function describeSentPages(document: Document, { pageIndexes }: ShareOptions): string {
+  if (pageIndexes) return 'The pages that you chose';
+  return document.pageCount > MAX_COMPLETE_PAGE_COUNT ? describePages(document) : 'The pages';
+}
+
 /** Calls `onStart` once the user has agreed to any loss of protection. */
 async function shareLecture(
   services: AppServices,
   request: LectureRequest,
   onStart: () => void,
 ): Promise<void> {
-  const { documents, clips } = request;
+  const { documents, clips, shareOptions } = request;
   if (clips.reduce((sumMs, clip) => sumMs + clip.durationMs, 0) > MAX_SHARED_AUDIO_DURATION_MS) {
     const limit = formatCount(MAX_SHARED_AUDIO_DURATION_MS / HOUR_MS, 'hour');
     throw new UserFacingError(`One file holds up to ${limit} of audio. Tick fewer recordings.`);
   }
   const protectedNames = documents
-    .filter(({ encrypted }) => encrypted)
+    .filter(({ encrypted }, index) => encrypted || (index === 0 && !!shareOptions.password))
     .map(({ name }) => `“${name}”`);
   const isConfirmed =
     protectedNames.length === 0 ||
@@ -91,9 +97,11 @@ async function shareLecture(
 /** The share sheet's part for a document with a recording. No other document is ticked at first. */
 export function ShareLectureSection({
   document,
+  shareOptions,
   onClose,
 }: {
   readonly document: Document;
+  readonly shareOptions: ShareOptions;
   readonly onClose: () => void;
 }): ReactNode {
   const services = useServices();
@@ -124,8 +132,8 @@ export function ShareLectureSection({
         isDisabled={clips.length === 0}
         style={[styles.button, { backgroundColor: colors.accentSoft }]}
         onPress={() =>
-          void shareLecture(services, { documents, clips }, onClose).catch((error: unknown) =>
-            showError(error, 'Nothing was sent'),
+          void shareLecture(services, { documents, clips, shareOptions }, onClose).catch(
+            (error: unknown) => showError(error, 'Nothing was sent'),
           )
         }
       >
@@ -133,7 +141,7 @@ export function ShareLectureSection({
         <Text variant="label">Share lecture</Text>
       </Touchable>
       <Text variant="caption" color="textMuted">
-        {`${document.pageCount > MAX_COMPLETE_PAGE_COUNT ? describePages(document) : 'The pages'}, your notes and the audio, as one file that plays in any browser.`}
+        {`${describeSentPages(document, shareOptions)}, your notes and the audio, as one file that plays in any browser.`}
       </Text>
       {choices.clips.length > 1 &&
         choices.clips.map(({ clip, title }) => (

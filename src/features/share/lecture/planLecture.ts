@@ -14,6 +14,8 @@ export interface LectureSource {
   readonly document: Document;
   /** Null for a notebook. */
   readonly pdf: PdfDocument | null;
+  /** The pages that the user chose, if any. */
+  readonly pageIndexes?: readonly number[];
 }
 
 export interface LecturePlan {
@@ -61,7 +63,7 @@ export async function planLecture(
   const pages: LecturePage[] = [];
   const elementIdsByStartMs = new Map<number, string>();
   let firstElementIndex = 0;
-  for (const { document, pdf } of sources) {
+  for (const { document, pdf, pageIndexes } of sources) {
     const spans = lecture.listPageSpans(document.id);
     const storedPages = await storage.pages.listPages(document.id);
     const usedIds =
@@ -80,7 +82,8 @@ export async function planLecture(
       }))
       .filter(
         ({ page, pageIndex }) =>
-          !usedIds || usedIds.has(page.id) || (usedIds.size === 0 && pageIndex === 0),
+          pageIndexes?.includes(pageIndex) ??
+          (!usedIds || usedIds.has(page.id) || (usedIds.size === 0 && pageIndex === 0)),
       );
     const elementIds = new Map(documentPages.map(({ page, elementId }) => [page.id, elementId]));
     for (const { startMs, ids } of spans) {

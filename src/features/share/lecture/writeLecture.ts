@@ -1,9 +1,10 @@
 import { strToU8 } from 'fflate';
 import { readDocument } from '../../../documents/DocumentSession';
-import { requirePdfSession } from '../../../documents/export/exportServices';
+import { requirePdfSession, type ExportServices } from '../../../documents/export/exportServices';
+import { listErasedRegions } from '../../../documents/export/findHiddenWords';
+import type { ShareOptions } from '../../../documents/export/shareOptions';
 import type { PdfSession } from '../../../documents/PdfSessions';
 import type { FinishedClip } from '../../../documents/recording/ClipTimeline';
-import type { RedactionServices } from '../../../documents/redaction/createRedactedCopy';
 import { runWithRedactions } from '../../../documents/redaction/runWithRedactions';
 import type { Document } from '../../../domain/entities';
 import { getBaseName } from '../../../domain/library/names';
@@ -23,12 +24,14 @@ import {
 import { MarkupPainter } from './MarkupPainter';
 import { planLecture, type LecturePlan, type LectureSource } from './planLecture';
 
-type LectureServices = ImageServices & RedactionServices;
+type LectureServices = ImageServices & ExportServices;
 
 export interface LectureRequest {
   /** The shared document, and then those that the user ticked. */
   readonly documents: readonly Document[];
   readonly clips: readonly FinishedClip[];
+  /** Its page range and its choice for hidden words apply to the first document. */
+  readonly shareOptions: ShareOptions;
 }
 
 type TextWriter = (text: string) => Promise<void> | void;
@@ -183,7 +186,7 @@ async function streamLecture(
 
 async function writeLectureFile(
   services: LectureServices,
-  { documents, clips }: LectureRequest,
+  { documents, clips, shareOptions }: LectureRequest,
   path: string,
   options: Required<TaskOptions>,
 ): Promise<void> {
@@ -194,7 +197,8 @@ async function writeLectureFile(
       const document = await readDocument(services.storage, id);
       const session = document.kind === 'pdf' ? await requirePdfSession(services, document) : null;
       if (session) sessions.push(session);
-      sources.push({ document, pdf: session?.pdf ?? null });
+      const pageIndexes = sources.length === 0 ? shareOptions.pageIndexes : undefined;
+      sources.push({ document, pdf: session?.pdf ?? null, pageIndexes });
     }
     const plan = await planLecture(services.storage, sources, clips);
     await writeFile(services.fileSystem, path, (writeChunk) =>
@@ -206,13 +210,23 @@ async function writeLectureFile(
 }
 
 /** Writes the lecture as one HTML file, with any redaction marks applied. Prompts for each password. */
-export function writeLecture(
+export async function writeLecture(
   services: LectureServices,
   request: LectureRequest,
   path: string,
   options: Required<TaskOptions>,
 ): Promise<void> {
-  return runWithRedactions(services, request.documents, options, (view, viewOptions) =>
-    writeLectureFile(view, request, path, { ...options, ...viewOptions }),
+  const { documents, shareOptions } = request;
+  const erasedRegions = await listErasedRegions(
+    services,
+    documents[0],
+    shareOptions,
+    options.signal,
+  );
+  return runWithRedactions(
+    services,
+    documents,
+    { ...options, erasedRegions },
+    (view, viewOptions) => writeLectureFile(view, request, path, { ...options, ...viewOptions }),
   );
 }
