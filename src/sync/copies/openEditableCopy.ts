@@ -7,6 +7,7 @@ import type { Storage } from '../../storage/api/Storage';
 import { assertValidArchive } from '../../storage/archive/archiveFormat';
 import { BackupZip } from '../../storage/backup/BackupZip';
 import { sql } from '../../storage/database/sql';
+import { findDocument } from '../../storage/rows/documentRows';
 import { getStorageErrorCode, StorageError } from '../../storage/StorageError';
 import { getSyncContext, type SyncContext } from '../../storage/startup/syncContext';
 import { RemoteError } from '../api/RemoteStore';
@@ -203,11 +204,21 @@ async function applyDocument(
 ): Promise<void> {
   for (let retryCount = 0; retryCount < MAX_BUSY_RETRY_COUNT; retryCount++) {
     const { state } = await applyScope(storage, guard, documentId);
-    assertValidArchive(state !== 'blocked', `documentId ${documentId} lacks its file or its pages`);
-    if (state !== 'pending') return;
+    if (state === 'applied' || state === 'partial') return;
+    if (state === 'blocked') {
+      // A stored document can be waiting for sync to download a later PDF than the copy's.
+      const document = await storage.database.runTask((session) =>
+        findDocument(session, documentId),
+      );
+      assertValidArchive(document, `documentId ${documentId} lacks its file or its pages`);
+      break;
+    }
     await new Promise<void>((resolve) => setTimeout(resolve, BUSY_RETRY_DELAY_MS));
   }
-  throw new StorageError('DOCUMENT_CHANGED', `documentId ${documentId} is being edited`);
+  throw new StorageError(
+    'DOCUMENT_CHANGED',
+    `documentId ${documentId} cannot take the changes now`,
+  );
 }
 
 export async function isEditableCopy(

@@ -37,6 +37,7 @@ import { fitGroup, joinTexts, relocateItem } from './repairItems';
 import type { ScopeContext } from './ScopeContext';
 
 const textSchema = z.string();
+const DELETED_FIELD = '"isDeleted":true';
 
 /** The item cannot be shown yet, so its register stays pending. */
 const UNRESOLVED = Symbol('unresolved');
@@ -110,8 +111,11 @@ class PageMerger {
   }
 
   private async resolveItem(itemKey: string): Promise<PageItem | null | typeof UNRESOLVED> {
-    const { value } = this.getRegister(ITEM_PREFIX, itemKey);
-    if (value === null) return null;
+    const versions = this.getRegister(ITEM_PREFIX, itemKey).listVersions();
+    // An edit of the PDF's own comment or outline entry records a deletion as a field.
+    const version = versions.find(({ value }) => !value.includes(DELETED_FIELD)) ?? versions.at(0);
+    if (!version) return null;
+    const { value } = version;
     const decoded = decodeItem(value, this.page.id, itemKey);
     if (!decoded) return UNRESOLVED;
     const gaps = this.page.space?.gaps ?? [];

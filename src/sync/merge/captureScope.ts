@@ -145,7 +145,13 @@ class ScopeCapture {
       const oldValue = replica.getRegister(key).baseline.value;
       if (value !== oldValue && key.startsWith(ITEM_PREFIX)) oldValues.set(key, oldValue);
     });
-    await this.captureValues(values, () => page === null);
+    const changedKeys = await this.captureValues(values, () => page === null);
+    // A new text needs a new version of its item, or a concurrent deletion would take both.
+    for (const noteKey of changedKeys.filter((key) => key.startsWith(NOTE_PREFIX))) {
+      const key = getContentKey(ITEM_PREFIX, pageId, parseKey(noteKey).rest);
+      const value = values.get(key);
+      if (value) replica.writeValue(key, value);
+    }
     if (oldValues.size === 0) return values.size;
     this.hasItemEdit = true;
     if (!page) return values.size;

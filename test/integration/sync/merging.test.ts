@@ -2,9 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { invertChangeSet } from '../../../src/domain/changes/changeSet';
 import { getRectUnion } from '../../../src/domain/geometry/geometry';
 import { getItemBounds, transformItem } from '../../../src/domain/items/itemOperations';
+import type { PageItem } from '../../../src/domain/items/pageItems';
 import { buildGapChange } from '../../../src/domain/space/gaps';
 import {
   buildAnnotation,
+  buildEditedComment,
   buildItemBase,
   buildPaperPages,
   buildStroke,
@@ -174,6 +176,16 @@ describe('concurrent edits of a PDF', () => {
     );
     expect(texts).toEqual([['Phone', 'Tablet'], ['Phone']]);
     expect(await listNoticeKinds(tablet)).toEqual(['mergedText']);
+  });
+
+  it("lets an edit of the file's own comment beat its deletion", async () => {
+    const { phone, tablet, document, pages, syncPair, listItems } = await createPair('pdf');
+    const [edit] = buildEditedComment(pages[0].id);
+    await tablet.editItems(document.id, [{ ...edit, noteText: 'New' } as PageItem]);
+    await tablet.runRound();
+    await phone.editItems(document.id, [{ ...edit, isDeleted: true } as PageItem]);
+    await syncPair();
+    expect(await listItems()).toMatchObject([{ noteText: 'New', isDeleted: false }]);
   });
 
   it('keeps a losing form value in a conflict copy', async () => {

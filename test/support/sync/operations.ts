@@ -15,6 +15,7 @@ import type { EntryRef } from '../../../src/storage/api/library';
 import type { Random } from '../../fixtures/Random';
 import {
   buildAnnotation,
+  buildEditedComment,
   buildImage,
   buildItemBase,
   buildOutlineEntry,
@@ -133,6 +134,7 @@ async function editPageList(context: PageContext) {
     plan,
     document.kind === 'pdf' ? await writeFile(context, 'pdf') : null,
   );
+  await device.storage.excerpts.refreshSources([document.id], false);
 }
 
 /** Replaces the first PDF page with a new one, and moves the items of the others. */
@@ -190,7 +192,78 @@ async function editClip(context: PageContext) {
   ])();
 }
 
+/** Edits the text of one of the file's comments, or replies to a note. */
+function editComment({ page, items, random, createToken, commitChange }: PageContext) {
+  const [edit, reply] = buildEditedComment(page.id);
+  const noteText = `w${createToken()}w`;
+  if (random.drawNumber() < 0.5) {
+    const removed = items.filter(({ id }) => id === edit.id);
+    return commitChange({ removed, added: [{ ...edit, noteText } as PageItem] });
+  }
+  const parentId = pickOptional(random, items.filter(isAnnotation))?.id ?? edit.id;
+  return commitChange({ added: [{ ...reply, parentId, noteText } as PageItem] });
+}
+
+async function sendExcerpt(context: PageContext) {
+  const { document, page, pageIndex, commitChange } = context;
+  const anchor = {
+    ...buildItemBase(page.id),
+    kind: 'excerptAnchor',
+    target: 'text',
+    rects: [SAMPLE_RECT],
+  } as const;
+  await commitChange({ added: [anchor] });
+  const source = {
+    documentId: document.id,
+    anchorId: anchor.id,
+    name: document.name,
+    pageIndex,
+    pageLabel: null,
+  };
+  await runOnPage(context, async (target) => {
+    const picture = context.random.drawNumber() < 0.5 && {
+      fileId: (await writeFile(context, 'png')).id,
+      pictureWidthEm: 9,
+    };
+    const fields = {
+      rect: SAMPLE_RECT,
+      fontSizePt: 4,
+      color: '#000000',
+      text: 'Quote',
+      source,
+      ...picture,
+    };
+    await target.commitChange({
+      added: [{ kind: 'excerpt', ...buildItemBase(target.page.id), ...fields }],
+    });
+  });
+}
+
+/** Marks an area, or applies the page's marks, which makes a new document without its items. */
+async function redactPage(context: PageContext) {
+  const { device, document, pages, page, items, commitChange } = context;
+  if (document.kind !== 'pdf') return;
+  if (!items.some(({ kind }) => kind === 'redaction')) {
+    const mark = {
+      kind: 'redaction',
+      origin: 'search',
+      rects: [SAMPLE_RECT],
+      quotedText: 'Secret',
+    } as const;
+    return commitChange({ added: [{ ...buildItemBase(page.id), ...mark }] });
+  }
+  const content = { items: [], hasChangedItems: true, recognisedLines: null, bookmarkLabel: null };
+  await device.storage.pages.applyPagePlan(
+    buildPagePlan([document], [[...pages.keys()]], 'Redacted'),
+    await writeFile(context, 'pdf'),
+    [{ pageId: page.id, ...content }],
+  );
+}
+
 const PAGE_OPERATIONS: Record<string, Operation<PageContext>> = {
+  editComment: [3, editComment],
+  sendExcerpt: [2, sendExcerpt],
+  redactPage: [2, redactPage],
   addInk: [12, addInk],
   eraseItem: defineItemOperation(4, (item, { items }) => ({
     removed: items.filter((other) => other === item || getItemGroupId(other) === item.id),
@@ -376,9 +449,10 @@ export const OPERATIONS: Record<string, Operation<OperationContext>> = {
         pickFolderId(context),
       ),
   ],
-  renameEntry: defineEntryOperation(1, 'deleted_at IS NULL', (entry, { device, random }) =>
-    device.storage.library.renameEntry(entry, random.pickItem(NAMES)),
-  ),
+  renameEntry: defineEntryOperation(1, 'deleted_at IS NULL', async (entry, { device, random }) => {
+    await device.storage.library.renameEntry(entry, random.pickItem(NAMES));
+    await device.storage.excerpts.refreshSources([entry.id], false);
+  }),
   moveEntry: defineEntryOperation(2, 'deleted_at IS NULL', (entry, context) =>
     context.device.storage.library.moveEntries([entry], pickFolderId(context)),
   ),
