@@ -6,6 +6,7 @@ import {
 } from '../../src/platform/audio';
 import type { FileSystem } from '../../src/platform/FileSystem';
 import { writeFile } from '../../src/storage/fileContent';
+import { stopTracks } from './stopTracks';
 
 const STAGING_DIRECTORY = 'recording';
 const CHUNK_DURATION_MS = 1000;
@@ -14,10 +15,6 @@ const MICROPHONE_CONSTRAINTS = { audio: { channelCount: 1, echoCancellation: fal
 
 function getStagingDirectory(path: string): string {
   return `${STAGING_DIRECTORY}/${path}`;
-}
-
-function stopTracks(stream: MediaStream): void {
-  for (const track of stream.getTracks()) track.stop();
 }
 
 function createLevelMeter(stream: MediaStream): { readLevelDb(): number; close(): Promise<void> } {

@@ -1,12 +1,9 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react';
 import type { CameraPermission, CameraPreviewProps } from '../../src/platform/Camera';
 import { createExternalFile } from './browserDocumentInput';
+import { stopTracks } from './stopTracks';
 
 const IDEAL_WIDTHS_PX = { photos: 4096, frames: 1280 };
-
-function stopStream(stream: MediaStream): void {
-  for (const track of stream.getTracks()) track.stop();
-}
 
 export const browserCameraPermission: CameraPermission = {
   isGranted: async () =>
@@ -14,7 +11,7 @@ export const browserCameraPermission: CameraPermission = {
   async requestAccess() {
     if (await browserCameraPermission.isGranted()) return true;
     try {
-      stopStream(await navigator.mediaDevices.getUserMedia({ video: true }));
+      stopTracks(await navigator.mediaDevices.getUserMedia({ video: true }));
       return true;
     } catch (error) {
       if (error instanceof DOMException && error.name === 'NotAllowedError') return false;
@@ -40,7 +37,7 @@ export function BrowserCameraPreview({
       (source) => (video.srcObject = source),
       (error: unknown) => handleError(error),
     );
-    return () => void Promise.allSettled([stream.then(stopStream)]);
+    return () => void Promise.allSettled([stream.then(stopTracks)]);
   }, [mode]);
   useImperativeHandle(ref, () => ({
     async takePhoto() {

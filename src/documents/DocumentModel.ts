@@ -143,7 +143,7 @@ export class DocumentModel {
     if (provisionalPage) this.offerPage(provisionalPage);
   }
 
-  /** Forgets the loaded items and the undo steps, once a new version has moved the items. */
+  /** Discards the loaded items and the undo steps, once a new version has moved the items. */
   discardItems(): void {
     this.contents.discardPages(() => true);
     this.unsavedItems.dropSavedVersions();

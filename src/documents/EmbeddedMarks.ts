@@ -86,7 +86,7 @@ export class EmbeddedMarks {
 
   constructor(private readonly model: PageSource) {}
 
-  /** Forgets what was read from the previous file. */
+  /** Clears the data cached from the previous file. */
   setSource(source: AnnotationSource | null): void {
     this.source = source;
     this.requests.clear();

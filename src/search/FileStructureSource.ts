@@ -6,7 +6,7 @@ import type { OutlineItem } from '../domain/pdfContent';
 import { analysePage, NEIGHBOUR_OFFSETS } from '../domain/structure/analysePage';
 import {
   buildOutline,
-  isDoubtfulHeading,
+  isAmbiguousHeading,
   listHeadings,
   type Heading,
 } from '../domain/structure/headings';
@@ -84,7 +84,7 @@ export class FileStructureSource {
     for (const [pageIndex, fileHeadings] of batches.flat().entries()) {
       throwIfAborted(signal);
       let pageHeadings = fileHeadings ?? (await this.loadHeadings(pageIndex, false));
-      if (pageHeadings.some(isDoubtfulHeading) && renderedPageCount++ < MAX_RENDERED_PAGE_COUNT)
+      if (pageHeadings.some(isAmbiguousHeading) && renderedPageCount++ < MAX_RENDERED_PAGE_COUNT)
         pageHeadings = await this.loadHeadings(pageIndex, true);
       headings.push(...pageHeadings);
       if (fileHeadings === null) addReadPages(1);

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { describe, expect, it } from 'vitest';
-import { scaleRect } from '../../src/canvas/tiles/tileGrid';
 import type { FormField } from '../../src/domain/forms/formField';
+import { scaleRect } from '../../src/domain/geometry/geometry';
 import { exportAnnotated } from '../support/annotatedExport';
 import { findChangedBounds } from '../support/bitmap';
 import { readWidgets } from '../support/formReader';

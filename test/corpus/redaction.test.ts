@@ -213,7 +213,7 @@ describe.each(CORPUS)('$file', (entry) => {
     },
   );
 
-  it('loses everything in the middle of its first page', async () => {
+  it('has all content in the centre of its first page redacted', async () => {
     const { source, session, markArea, applyMarks, mapToDisplay, rasterisedIndexes } =
       await openEntry(entry);
     const [{ widthPt, heightPt }] = await session.pdf.getPageGeometries(0, 1);

@@ -27,7 +27,7 @@ async function renderPage(page: (typeof PAGES)[number], resolutionDpi: number) {
 }
 
 describe('scanning', { timeout: 600_000 }, () => {
-  it('finds nine sheets in ten on each background, to 1% of the photo’s height', async () => {
+  it('detects 90% of the sheets on each background, to 1% of the photo’s height', async () => {
     const sheets = await Promise.all(PAGES.map((page) => renderPage(page, 60)));
     for (const [backgroundIndex, background] of BACKGROUNDS.entries()) {
       const errors: number[] = [];

@@ -112,7 +112,7 @@ describe.each(CORPUS)('$file', ({ file, password, pageCount, annotationCounts = 
     });
   });
 
-  it('loses a blacked-out word when flattened, and has no finding for a struck one', async (context) => {
+  it('omits an ink-covered word when flattened, and has no finding for a struck-out one', async (context) => {
     const { services, storage, sendFile, document } = await addOriginal();
     const session = (await services.pdfSessions.openSession(document))!;
     const layout = await session.textSource.loadLayout(0);

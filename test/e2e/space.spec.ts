@@ -14,7 +14,7 @@ async function getAspectRatio(page: Page) {
 
 test.use({ viewport: TABLET });
 
-test('makes room on a slide, exports it, and keeps the tool', async ({ page }) => {
+test('inserts space on a slide, exports it, and keeps the tool', async ({ page }) => {
   await openFixturePdf(page, { pages: [{ ...SLIDE, lines: ['above', 'below'] }, SLIDE] });
   await pressButtons(page, 'Pen');
   await dragOnPage(page, '0.5,0.7 0.8,0.8');

@@ -9,7 +9,7 @@ import { getTab, openSwitcher, pickDocument, switchToDocument } from '../support
 test.describe('tablet', () => {
   test.use({ viewport: TABLET });
 
-  test('each tab keeps its position, zoom and undo on one canvas, and outlasts a restart', async ({
+  test('each tab keeps its position, zoom and undo on one canvas, and persists across a restart', async ({
     page,
   }) => {
     await openFixturePdf(page, { pages: 12 });

@@ -147,7 +147,7 @@ describe('edits of the file’s annotations', () => {
     await expect(review.exportBytes()).rejects.toMatchObject({ code: 'SIGNATURE_AT_RISK' });
   });
 
-  it('erases by stroke, keeps an erased drawing’s thread, and spares a locked shape', async () => {
+  it('erases by stroke, keeps an erased drawing’s thread, and skips a locked shape', async () => {
     const review = await openForReview(original);
     await review.loadThreads();
     eraseAt(review, 60, 100);
@@ -285,7 +285,7 @@ it('keeps its own export in place over three round trips, with each stroke’s s
 });
 
 describe('Import comments', () => {
-  it('takes every type once, and exports it with its author and name', async () => {
+  it('imports every type once, and exports it with its author and name', async () => {
     const review = await openForReview(await createCommentedPdf({ hasComments: false }));
     await review.loadThreads();
     expect(await review.importCopy(original)).toEqual({
@@ -312,7 +312,7 @@ describe('Import comments', () => {
     });
   });
 
-  it('adds only what is new in an export with a margin, and revives no deleted comment', async () => {
+  it('adds only what is new in an export with a margin, and restores no deleted comment', async () => {
     const review = await openForReview(original);
     await review.session.pageMeasurer!.measurePage(0);
     enlargeMargins(review.model, { side: 'left', pageId: null }, 100);

@@ -2,12 +2,9 @@ import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getPointBounds, getRectCenter, type Point } from '../../src/domain/geometry/geometry';
 import { invertMatrix, transformPoint } from '../../src/domain/geometry/matrix';
+import { getUprightMatrix } from '../../src/domain/geometry/pageGeometry';
 import { findPageHits } from '../../src/domain/handwriting/handwritingHits';
-import {
-  getLineText,
-  getUprightMatrix,
-  type HandwrittenLine,
-} from '../../src/domain/handwriting/handwrittenLine';
+import { getLineText, type HandwrittenLine } from '../../src/domain/handwriting/handwrittenLine';
 import { createKeyword } from '../../src/domain/handwriting/spotKeyword';
 import { transcribeStrokes } from '../../src/features/lasso/handwritingConversion';
 import { writeText } from '../fixtures/handwriting';
@@ -98,7 +95,7 @@ describe('handwriting recognition', () => {
     expect((await recognisePoints(strokes)).map(getLineText)).toEqual(['ocean', 'below']);
   });
 
-  it('gives a diagram no lattice', async () => {
+  it('returns no lattice for a diagram', async () => {
     const lines = await recognisePoints([
       ...traceStrokes('20,20 120,20 120,70 20,70 20,20', '120,45 200,45', '190,38 200,45 190,52'),
       traceCircle(240, 45, 35),

@@ -111,7 +111,7 @@ it('uses the plain SIMD build where the relaxed one is invalid, as in WebKit', a
   expect(lines.map(({ text }) => text)).toEqual(ENGLISH_LINES);
 });
 
-it('takes a picture with a footer for a scan, but no blank page and no page of text', async () => {
+it('classifies an image with a footer as a scan, but no blank page and no page of text', async () => {
   const listFlags = async (file: PdfDocument) =>
     (await file.extractPageTexts(0, 2)).map(({ isScan }) => isScan);
   expect(await listFlags(pdf)).toEqual([true, true]);

@@ -162,7 +162,7 @@ it('keeps recognised text through re-extraction, a copy and a page edit', async 
   expect(app.onRecognise).toHaveBeenCalledTimes(2);
 });
 
-it('takes a recognised document for the same version as in an earlier or later backup', async () => {
+it('treats a recognised document as the same version as in an earlier or later backup', async () => {
   const app = startApp(await createTestStorage());
   const scan = await app.addScan(1);
   const earlierBackup = await writeBackupBytes(app);

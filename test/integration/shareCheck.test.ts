@@ -188,7 +188,7 @@ describe('the findings of the share sheet', () => {
     expect(harness.services.pdfSessions.sessionCount).toBe(0);
   });
 
-  it('say what redaction marks leave out and leave in', async () => {
+  it('report the text that redaction marks remove and retain', async () => {
     const harness = await createSendHarness();
     const signature = createMark('signature', { ...NUMBER_RECT, y: 95, height: 50 });
     const document = await addCoveredPdf(

@@ -204,7 +204,7 @@ describe('several documents', () => {
     return { ...harness, documents: [await harness.addNotebook('Notes', 1), pdf] };
   }
 
-  it('go as separate files with distinct names', async () => {
+  it('are sent as separate files with distinct names', async () => {
     const { sendFiles, documents } = await addDocuments();
     const files = await sendFiles(documents, 'share');
     expect(files.map(({ path }) => path.split('/').at(-1))).toEqual(['Notes.pdf', 'Notes (2).pdf']);
@@ -227,7 +227,7 @@ describe('several documents', () => {
   });
 });
 
-it('pages go as PNG images with their marks, named by page number', async () => {
+it('pages are sent as PNG images with their marks, named by page number', async () => {
   const { services, fileSystem, sentFiles, addPdf, addMark } = await createSendHarness();
   const pages = Array(3).fill({ widthPt: 400, heightPt: 100, lines: [] });
   const document = await addPdf(await createPdf({ pages, password: PASSWORD }), {
@@ -264,7 +264,7 @@ describe('BackgroundPreparation', () => {
     expect(readSentFile().bytes).toHaveLength(preparation.files![0].sizeBytes);
   });
 
-  it('asks nothing, and its file is not sent in place of the answer', async () => {
+  it('shows no prompt, and its file is not sent if a prompt was skipped', async () => {
     const { services, fileSystem, addPdf, sentFiles } = await createSendHarness();
     const confirmRemoval = (services.confirmSignatureRemoval = vi.fn(async () => false));
     const documents = [await addPdf(await createRawPdf({ isSigned: true }))];

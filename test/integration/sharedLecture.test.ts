@@ -44,7 +44,7 @@ it('formats path data whose points are within rounding of the outline', () => {
   expect(points).toEqual(contour.map((valuePt) => Math.round(valuePt * SVG_INK_UNITS_PER_POINT)));
 });
 
-it('takes the used pages of a long document, and no visit of an unticked one', async () => {
+it('includes the used pages of a long document, and no visit of a deselected one', async () => {
   const { storage, document, pages, planWithItems } = await createLecture(
     MAX_COMPLETE_PAGE_COUNT + 1,
   );
@@ -62,7 +62,7 @@ it('takes the used pages of a long document, and no visit of an unticked one', a
   expect(plan.playerTimeline.visits).toEqual([{ startMs: 0, elementId: 'page-7' }]);
 });
 
-it('takes only the pages of a range', async () => {
+it('includes only the pages of a range', async () => {
   const { pages, planWithItems } = await createLecture(3);
   const plan = await planWithItems([buildStroke(pages[0].id)], [1]);
   expect(plan.pages.map(({ elementId }) => elementId)).toEqual(['page-1']);

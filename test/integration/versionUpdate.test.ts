@@ -71,9 +71,9 @@ async function openSlides(bytes: Uint8Array, passwords: string[] = []) {
       removedPages: [{ page: model.pages[pageIndex], pageIndex }],
       insertedPages: [{ page: { ...model.pages[pageIndex], space }, pageIndex }],
     });
-  const updateTo = (newBytes: Uint8Array) => services.updateDocument(document, newBytes);
+  const updateToVersion = (newBytes: Uint8Array) => services.updateDocument(document, newBytes);
   const fields = { document, session, model, pages };
-  return { ...services, ...fields, addItems, addHighlight, addDrawing, setSpace, updateTo };
+  return { ...services, ...fields, addItems, addHighlight, addDrawing, setSpace, updateToVersion };
 }
 
 function getShiftY(items: PageItem[], oldItem: PageItem) {
@@ -106,7 +106,7 @@ describe('an update', () => {
     await model.saveQueue.flush();
     const before = (await describeLibrary(slides)).documents['/Slides.pdf'];
 
-    const { pages, plan, itemsByPage } = await slides.updateTo(
+    const { pages, plan, itemsByPage } = await slides.updateToVersion(
       await createSlides([VIRUSES, ENERGY, DIVISION, CELLS]),
     );
     const expectedPages = [oldPages[1], oldPages[2], oldPages[0], paper];
@@ -136,7 +136,7 @@ describe('an update', () => {
     const highlight = await slides.addHighlight(0, 'nucleus');
     await slides.model.contents.loadContent(slides.pages[0].id);
 
-    const { pages, itemsByPage } = await slides.updateTo(
+    const { pages, itemsByPage } = await slides.updateToVersion(
       await createSlides([[CELLS[0], 'Life is made of them', CELLS[1], 'Some lack one', CELLS[2]]]),
     );
     expect(pages[0].space?.marginsPt).toEqual(marginsPt);
@@ -178,7 +178,7 @@ describe('an update', () => {
       quotedText: null,
       isDeleted: false,
     });
-    const { itemsByPage } = await slides.updateTo(await createSlides([ENERGY, CELLS]));
+    const { itemsByPage } = await slides.updateToVersion(await createSlides([ENERGY, CELLS]));
     expect(itemsByPage).toMatchObject([[], [{ title: 'Membranes', pageId: slideId }]]);
     expect(await storage.bookmarks.listBookmarks(document.id)).toEqual([
       { pageId: slideId, label: 'Step · Slide' },
@@ -192,8 +192,8 @@ describe('an update', () => {
     const slides = await openSlides(await createSlides([CELLS, ENERGY, DIVISION, VIRUSES]));
     const highlight = await slides.addHighlight(1, 'the');
     const newBytes = await createSlides([CELLS, VIRUSES]);
-    await slides.updateTo(newBytes);
-    const { document, pages, itemsByPage } = await slides.updateTo(newBytes);
+    await slides.updateToVersion(newBytes);
+    const { document, pages, itemsByPage } = await slides.updateToVersion(newBytes);
     const bytes = slides.fileSystem.readFile(
       await slides.storage.files.getFilePath(document.fileId!),
     );
@@ -207,7 +207,7 @@ describe('an update', () => {
     const slides = await openSlides(await createSlides([[...ENERGY, 'They use phtosynthesis']]));
     const lost = await slides.addHighlight(0, 'most of the', 'How much?');
     const misspelt = await slides.addHighlight(0, 'phtosynthesis');
-    const { plan, itemsByPage } = await slides.updateTo(
+    const { plan, itemsByPage } = await slides.updateToVersion(
       await createSlides([
         [ENERGY[0], 'Mitochondria make fuel', ENERGY[2], 'They use photosynthesis'],
       ]),
@@ -226,7 +226,7 @@ describe('an update', () => {
   it('previews an added page with its wrapped lines joined', async () => {
     const slides = await openSlides(await createSlides([ENERGY]));
     const lines = ['Viruses', 'They need a liv-', 'ing host in which', 'to multiply'];
-    const { plan } = await slides.updateTo(await createSlides([ENERGY, lines]));
+    const { plan } = await slides.updateToVersion(await createSlides([ENERGY, lines]));
     expect(plan.changes[0].edits).toMatchObject([
       { added: 'Viruses\nThey need a living host in which to multiply' },
     ]);
@@ -244,7 +244,7 @@ describe('an update', () => {
     }
     const slides = await openSlides(await createFigures([0, 1, 2]));
     const strokes = [1, 2].flatMap((pageIndex) => slides.addDrawing(pageIndex, 50, [200]));
-    const { plan, itemsByPage } = await slides.updateTo(await createFigures([2, 4, 0]));
+    const { plan, itemsByPage } = await slides.updateToVersion(await createFigures([2, 4, 0]));
     expect(plan.filePages.at(-1)).toEqual({ version: 'old', pageIndex: 1 });
     expect(itemsByPage[0]).toContainEqual(strokes[1]);
     expect(itemsByPage[3]).toContainEqual(strokes[0]);
@@ -268,7 +268,7 @@ describe('an update', () => {
       const base = buildItemBase(slides.pages[0].id);
       slides.addItems({ kind: 'formValue', ...base, rect: widgets[0].rect, value: `my ${name}` });
     }
-    const { itemsByPage } = await slides.updateTo(await createForm(['email', 'name']));
+    const { itemsByPage } = await slides.updateToVersion(await createForm(['email', 'name']));
     expect(itemsByPage[0]).toMatchObject([
       { value: 'my name', rect: (await readFields())[1].widgets[0].rect },
       { type: 'detachedMark', quotedText: expect.stringContaining('my fax') },
@@ -286,7 +286,7 @@ describe('an update', () => {
       const slides = await openSlides(await createSlides([CELLS, ENERGY], oldPassword), passwords);
       await slides.addHighlight(0, 'membrane');
       await slides.addHighlight(1, 'most of the');
-      const { document, pages, itemsByPage } = await slides.updateTo(
+      const { document, pages, itemsByPage } = await slides.updateToVersion(
         await createSlides([CELLS, [ENERGY[0], 'Mitochondria make fuel', ENERGY[2]]], newPassword),
       );
       const types = itemsByPage.map((items) => items.map(getItemType));

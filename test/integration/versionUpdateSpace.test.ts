@@ -68,8 +68,16 @@ async function openColumns() {
   }
 
   const addItems = (added: PageItem[]) => model.applyChange({ added, removed: [] });
-  const updateTo = (bytes: Uint8Array) => services.updateDocument(document, bytes);
-  return { pageId: page.id, setSpace, loadGlyphRects, insertGap, locateText, addItems, updateTo };
+  const updateToVersion = (bytes: Uint8Array) => services.updateDocument(document, bytes);
+  return {
+    pageId: page.id,
+    setSpace,
+    loadGlyphRects,
+    insertGap,
+    locateText,
+    addItems,
+    updateToVersion,
+  };
 }
 
 it('keeps every highlight beside a detour of a gap on its line', async () => {
@@ -80,7 +88,7 @@ it('keeps every highlight beside a detour of a gap on its line', async () => {
     const rects = await columns.locateText(quotedText);
     columns.addItems([buildAnnotation(columns.pageId, { type: 'highlight', rects, quotedText })]);
   }
-  const { itemsByPage } = await columns.updateTo(
+  const { itemsByPage } = await columns.updateToVersion(
     await createColumns([
       ['A new opening', ...LEFT],
       ['Another one', ...RIGHT],
@@ -98,7 +106,7 @@ it('keeps every highlight beside a detour of a gap on its line', async () => {
 it.each([0, 3, 9])('cuts no line once the right column lies %d pt lower', async (offsetPt) => {
   const columns = await openColumns();
   await columns.insertGap();
-  const { pages } = await columns.updateTo(
+  const { pages } = await columns.updateToVersion(
     await createColumns([['A new opening', ...LEFT], RIGHT], offsetPt),
   );
   expect(pages[0].space?.gaps).toHaveLength(1);
@@ -124,7 +132,7 @@ it.each([
     rect: { ...position, width: 100, height: 10, rotation: 0 as const },
   }));
   columns.addItems(notes);
-  const { pages, itemsByPage } = await columns.updateTo(await createVersion());
+  const { pages, itemsByPage } = await columns.updateToVersion(await createVersion());
   const [left, right, top, bottom] = notes.map((note) =>
     getItemBounds(itemsByPage[0].find(({ id }) => id === note.id)!),
   );

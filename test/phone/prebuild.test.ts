@@ -56,7 +56,7 @@ describe('the iOS project', () => {
     expect(readInfo().UIBackgroundModes).toBeUndefined();
   });
 
-  it('says what the camera and the microphone are used for', () => {
+  it('declares usage descriptions for the camera and the microphone', () => {
     expect(readInfo().NSCameraUsageDescription).toMatch(/^Scan paper/);
     expect(readInfo().NSMicrophoneUsageDescription).toMatch(/^Record audio/);
   });

@@ -2,11 +2,11 @@
 import { BlendMode, Skia, type SkPicture } from '@shopify/react-native-skia';
 import { recordPicture } from '../drawing/picture';
 import { drawTilePatches } from '../tiles/tileDrawing';
-import { expandToPixelGrid, scaleRect } from '../tiles/tileGrid';
+import { expandToPixelGrid } from '../tiles/tileGrid';
 import { decodeTile, type TileServices } from '../tiles/tileServices';
 import type { FormWidget } from '../../domain/forms/formField';
 import type { WidgetAppearance } from '../../domain/forms/widgetAppearance';
-import { translateRect } from '../../domain/geometry/geometry';
+import { scaleRect, translateRect } from '../../domain/geometry/geometry';
 import type { PdfEngine } from '../../engine/PdfEngine';
 import type { PdfDocument } from '../../engine/PdfDocument';
 import { recordTextPicture } from '../drawing/textPictures';

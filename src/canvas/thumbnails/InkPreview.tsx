@@ -6,7 +6,7 @@ import { getRectUnion, inflateRect } from '../../domain/geometry/geometry';
 import type { InkPath } from '../../domain/ink/inkPath';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
 import { transformRect } from '../../domain/geometry/matrix';
-import { getPageToDisplayMatrix, type Rotation } from '../../domain/geometry/pageGeometry';
+import { getUprightMatrix, type Rotation } from '../../domain/geometry/pageGeometry';
 import { radii, spacing, useTheme } from '../../ui';
 import { svgPainter } from './svgPainter';
 
@@ -32,7 +32,7 @@ interface InkPreviewProps {
 export function InkPreview({ strokes, rotation = 0, height }: InkPreviewProps): ReactNode {
   const { colors } = useTheme();
   const shownStrokes = strokes.slice(0, MAX_STROKE_COUNT);
-  const matrix = getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation });
+  const matrix = getUprightMatrix(rotation);
   const viewBox =
     shownStrokes.length > 0 &&
     inflateRect(transformRect(matrix, getRectUnion(shownStrokes.map(getStrokeBounds))), 2);

@@ -10,12 +10,11 @@ import { createNodeEngine } from '../../../test/support/nodeEngine';
 import { createTestStorage } from '../../../test/support/testStorage';
 import { PdfSessions } from '../../documents/PdfSessions';
 import type { Document } from '../../domain/entities';
-import type { Rect } from '../../domain/geometry/geometry';
+import { scaleRect, type Rect } from '../../domain/geometry/geometry';
 import { transformRect } from '../../domain/geometry/matrix';
 import { getPageToDisplayMatrix } from '../../domain/geometry/pageGeometry';
 import { mapItemReferences } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
-import { scaleRect } from '../tiles/tileGrid';
 import { decodeTile } from '../tiles/tileServices';
 import { loadThumbnail } from './loadThumbnail';
 

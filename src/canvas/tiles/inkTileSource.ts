@@ -6,6 +6,7 @@ import {
   getRectUnion,
   inflateRect,
   intersectsRect,
+  scaleRect,
   type Rect,
 } from '../../domain/geometry/geometry';
 import type { DrawCommand } from '../../domain/drawing/drawCommands';
@@ -24,7 +25,7 @@ import { SkiaPainter } from '../drawing/SkiaPainter';
 import { clipToRects } from '../drawing/skiaPaths';
 import type { InkUpdate, PageContent } from '../../documents/PageContent';
 import { RASTER_SIZE_PX, rasteriseImage } from './rasteriser';
-import { expandToPixelGrid, scaleRect, type TileFrame } from './tileGrid';
+import { expandToPixelGrid, type TileFrame } from './tileGrid';
 import type { TileJob, TileSource } from './TileLayer';
 import { decodeTile, type TileServices } from './tileServices';
 

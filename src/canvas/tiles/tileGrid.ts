@@ -1,4 +1,4 @@
-import { getRectIntersection, type Rect } from '../../domain/geometry/geometry';
+import { getRectIntersection, scaleRect, type Rect } from '../../domain/geometry/geometry';
 
 export interface TileFrame {
   readonly key: string;
@@ -6,10 +6,6 @@ export interface TileFrame {
   readonly pixelRect: Rect;
   /** `pixelRect` in page points. */
   readonly rect: Rect;
-}
-
-export function scaleRect({ x, y, width, height }: Rect, scale: number): Rect {
-  return { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
 }
 
 /** Returns a rectangle with integer edges that contains the given one, which is in pixels. */

@@ -1,4 +1,5 @@
 import PQueue from 'p-queue';
+import { concatenateBytes } from '../../domain/concatenateBytes';
 import type { CloudEntry } from '../CloudDrive';
 import { CloudError } from '../CloudError';
 import type { DriveProtocol, ProtocolContext } from '../providers/DriveProtocol';
@@ -21,16 +22,6 @@ const MAX_LISTING_RETRY_COUNT = 7;
 export interface DirectoryOptions {
   readonly directoryId: string;
   readonly signal?: AbortSignal;
-}
-
-function concatenateChunks(chunks: readonly Uint8Array[], sizeBytes: number): Uint8Array {
-  const bytes = new Uint8Array(sizeBytes);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /** Directories at a drive's root that hold small, immutable files. Listings and feeds lag writes. */
@@ -141,7 +132,7 @@ export class DirectoryClient {
       const expectedSizeBytes = Number(headers.get('Content-Length'));
       if (sizeBytes < expectedSizeBytes)
         throw new CloudError('NETWORK', `received ${sizeBytes} of ${expectedSizeBytes} bytes`);
-      return concatenateChunks(chunks, sizeBytes);
+      return concatenateBytes(chunks);
     };
     return http.runWithRetries(downloadContent, { signal });
   }

@@ -26,13 +26,13 @@ export class BackgroundPreparation {
     private readonly services: ExportServices,
     readonly request: ShareRequest,
   ) {
-    const assumeYes = async (): Promise<boolean> => (this.needsUser = true);
+    const recordSkippedPrompt = async (): Promise<boolean> => (this.needsUser = true);
     const silentServices: ExportServices & Required<ExportPrompts> = {
       ...services,
-      confirmSignatureRemoval: assumeYes,
-      chooseHiddenWordRemoval: assumeYes,
-      promptForRedactedCopy: assumeYes,
-      reportRasterisedPages: async () => void (await assumeYes()),
+      confirmSignatureRemoval: recordSkippedPrompt,
+      chooseHiddenWordRemoval: recordSkippedPrompt,
+      promptForRedactedCopy: recordSkippedPrompt,
+      reportRasterisedPages: async () => void (await recordSkippedPrompt()),
     };
     const { state } = this;
     const onProgress = (fraction: number): void => {

@@ -68,7 +68,7 @@ function mapPageIndexes(
 }
 
 /** Asks at most once per document, and never if `medium` has no signature to lose. */
-function rememberConsent(services: ExportServices, medium: Medium): ExportServices {
+function cacheSignatureConsent(services: ExportServices, medium: Medium): ExportServices {
   const confirmedIds = new Set<string>();
   const { chooseHiddenWordRemoval } = services;
   return {
@@ -240,7 +240,7 @@ export async function prepareFiles(
   );
   const currentRequest = { ...shareRequest, documents };
   const request = medium === 'print' ? getPrintRequest(currentRequest) : currentRequest;
-  const preparer = new FilePreparer(rememberConsent(services, medium), request, medium, task);
+  const preparer = new FilePreparer(cacheSignatureConsent(services, medium), request, medium, task);
   let keptIds = new Set<string>();
   try {
     const isRewritten = needsRewrite(request);

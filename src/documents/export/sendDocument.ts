@@ -63,7 +63,7 @@ async function moveFile(
 }
 
 /** `preparation` must be that of `request`, apart from a name that was typed since. */
-function obtainFiles(
+function resolvePreparedFiles(
   services: SendServices,
   request: ShareRequest,
   preparation: BackgroundPreparation | null,
@@ -109,7 +109,7 @@ export async function sendDocuments(
     preparation?.dispose();
     return printDocuments(services, request);
   }
-  const files = await obtainFiles(services, request, preparation);
+  const files = await resolvePreparedFiles(services, request, preparation);
   if (destination === 'share') return shareFiles(services, files, PDF_MIME_TYPE);
   const subject = files.map(({ name }) => name).join(', ');
   await sendTemporaryFiles(services, files, () =>
@@ -125,7 +125,7 @@ export async function saveToLibrary(
   preparation: BackgroundPreparation | null = null,
 ): Promise<Document> {
   const { storage, pdfEngine } = services;
-  const [prepared] = await obtainFiles(services, request, preparation);
+  const [prepared] = await resolvePreparedFiles(services, request, preparation);
   const file = await moveFile(services, prepared, () => storage.files.createTemporaryFile('pdf'));
   return discardOnFailure(storage, file, async () => {
     const { name, sizeBytes } = prepared;

@@ -5,7 +5,7 @@ import { listMarks } from '../../domain/comments/embeddedMark';
 import { listThreads, type Thread } from '../../domain/comments/threads';
 import { getRectCenter } from '../../domain/geometry/geometry';
 import { transformRect } from '../../domain/geometry/matrix';
-import { getPageToDisplayMatrix } from '../../domain/geometry/pageGeometry';
+import { getUprightMatrix } from '../../domain/geometry/pageGeometry';
 import { groupBy } from '../../domain/groupBy';
 import { listKindsWithOperation } from '../../domain/items/itemOperations';
 import { isTextMarkupType } from '../../domain/items/markTypes';
@@ -66,7 +66,7 @@ export function matchesEntry(entry: NoteEntry, foldedQuery: string): boolean {
 
 function createEntry(fields: NoteFields): NoteEntry {
   const [rect] = fields.rects;
-  const matrix = getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation: rect.rotation });
+  const matrix = getUprightMatrix(rect.rotation);
   // No folded query contains a line break, so a match cannot span two texts.
   const foldedText = removeHyphens(listSearchableTexts(fields).map(foldText).join('\n'));
   return { ...fields, foldedText, textOffset: null, topPt: transformRect(matrix, rect).y };

@@ -28,7 +28,7 @@ const pageSchema = z
 
 export type DraftPage = z.infer<typeof pageSchema>;
 
-export function assertImageSize(sizeBytes: number | null): void {
+function assertImageSize(sizeBytes: number | null): void {
   if (sizeBytes === null || sizeBytes <= MAX_IMAGE_SIZE_BYTES) return;
   throw new PdfError('IMAGE_TOO_LARGE', `sizeBytes ${sizeBytes} exceeds ${MAX_IMAGE_SIZE_BYTES}`);
 }

@@ -134,3 +134,26 @@ export function subtractRect(rect: Rect, excludedRect: Rect): Rect[] {
     { ...rect, y: bottom, height: rect.y + rect.height - bottom },
   ].filter(({ width, height }) => width > EPSILON && height > EPSILON);
 }
+
+export function scaleRect({ x, y, width, height }: Rect, scale: number): Rect {
+  return { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
+}
+
+/** Rounds each side to whole pixels, with a minimum of 1. */
+export function scalePixelSize({ width, height }: Size, scale: number): Size {
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+export function getRectDistance(first: Rect, second: Rect): number {
+  return Math.hypot(
+    Math.max(0, first.x - second.x - second.width, second.x - first.x - first.width),
+    Math.max(0, first.y - second.y - second.height, second.y - first.y - first.height),
+  );
+}
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}

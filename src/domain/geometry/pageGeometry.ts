@@ -142,3 +142,8 @@ export function getContentToPageMatrix(rect: OrientedRect): Matrix {
   const contentToRect = invertMatrix(getPageToDisplayMatrix(getRectGeometry(rect)));
   return multiplyMatrices(contentToRect, [1, 0, 0, 1, rect.x, rect.y]);
 }
+
+/** Returns the matrix from page points to upright points, which has no translation. */
+export function getUprightMatrix(rotation: Rotation): Matrix {
+  return getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation });
+}

@@ -1,6 +1,6 @@
 import { getRectUnion, type Rect } from '../geometry/geometry';
-import { invertMatrix, transformRect, type Matrix } from '../geometry/matrix';
-import { getPageToDisplayMatrix, type OrientedRect, type Rotation } from '../geometry/pageGeometry';
+import { invertMatrix, transformRect } from '../geometry/matrix';
+import { getUprightMatrix, type OrientedRect, type Rotation } from '../geometry/pageGeometry';
 
 /** Ink between two wide gaps. `rect` is in upright points: page points turned by the line's rotation. */
 export interface HandwrittenWord {
@@ -19,11 +19,6 @@ export interface HandwrittenLine {
   readonly lattices: readonly string[];
   /** True if most of the ink is in strokes of several letters. */
   readonly isJoined: boolean;
-}
-
-/** Maps page points to the upright points of `rotation`. */
-export function getUprightMatrix(rotation: Rotation): Matrix {
-  return getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation });
 }
 
 /** Returns the bounding box of `uprightRects` in page points. */

@@ -27,7 +27,7 @@ export const audioLinkShape = {
   audioOffsetMs: z.optional(z.number()),
 };
 
-/** The field of a comment that someone else may have written. */
+/** The field of a comment that can have another author. */
 export const authorShape = {
   /** Absent for the user, whose name is a setting. Null for another person without a name. */
   author: z.optional(z.nullable(z.string())),

@@ -110,7 +110,7 @@ export class ItemDistributor {
     return pageIndex;
   }
 
-  /** Notes on two animation steps can occupy the same spot of their slide. */
+  /** Notes on two animation steps can have the same position on their slide. */
   private coversOtherInk({ oldItems: [oldItem], placements: [placement] }: Relocation): boolean {
     const { pageLinks } = this.context.alignment;
     if (pageLinks.newIndexes[this.getOldPageIndex(oldItem)] >= 0) return false;

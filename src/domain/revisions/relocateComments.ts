@@ -32,7 +32,7 @@ function findNearestPage(
   return indexes.slice(0, oldPageIndex + 1).findLast(isPage) ?? indexes.find(isPage);
 }
 
-/** What someone has written is kept, as a note beside the nearest page. A bare mark is not. */
+/** Keeps a comment's text as a note beside the nearest page, and drops a mark without text. */
 function detachComments(
   relocation: Relocation,
   pageIndex: number,

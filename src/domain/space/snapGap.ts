@@ -12,13 +12,13 @@ const COST_PER_DISTANCE = 0.1;
 /** In a wide opening the gap stays at the pointer, but no nearer than this to the content. */
 const CLEARANCE_PT = 8;
 /** A straight gap is preferred to one with detours up to this distance from the pointer. */
-const STRAIGHT_REACH_PT = 24;
+const MAX_STRAIGHT_GAP_DISTANCE_PT = 24;
 /** The content within this distance on each side of the pointer counts as its column. */
-const COLUMN_REACH_PT = 60;
+const COLUMN_HALF_WIDTH_PT = 60;
 /** Wider than a word space, and narrower than the gutter between columns. */
 const MAX_WORD_SPACE_PT = 9;
 /** A pointer this near to a gap resizes it instead of opening another. */
-const GAP_REACH_PT = 10;
+const GAP_HIT_TOLERANCE_PT = 10;
 /** A glyph's box spans its font's ascent and descent, so those of adjacent lines often overlap. */
 const GLYPH_INSETS = { top: 0.25, bottom: 0.1 };
 /** How far ascenders and descenders reach past an inset box, per height of that box. */
@@ -121,8 +121,8 @@ function listDetours(
 function findColumnOpening(obstacles: readonly Rect[], axis: Axis, point: Point): Opening {
   const crossAxis = getCrossAxis(axis);
   const column = {
-    startPt: point[crossAxis] - COLUMN_REACH_PT,
-    endPt: point[crossAxis] + COLUMN_REACH_PT,
+    startPt: point[crossAxis] - COLUMN_HALF_WIDTH_PT,
+    endPt: point[crossAxis] + COLUMN_HALF_WIDTH_PT,
   };
   return findOpening(filterByRange(obstacles, crossAxis, column), axis, point[axis]);
 }
@@ -152,14 +152,17 @@ export function snapGap(
   const obstacles = [...pdfRects, ...noteRects];
   const straight = findOpening(obstacles, axis, pointer[axis]);
   const { startPt, endPt, positionPt } =
-    straight.isClear && Math.abs(straight.positionPt - pointer[axis]) <= STRAIGHT_REACH_PT
+    straight.isClear &&
+    Math.abs(straight.positionPt - pointer[axis]) <= MAX_STRAIGHT_GAP_DISTANCE_PT
       ? straight
       : findColumnOpening(obstacles, axis, pointer);
   const gapPositionPt = listGapIntervals(geometry, axis)
     .map((gap) => clampValue(positionPt, gap.startPt, gap.endPt))
     .find(
       (valuePt) =>
-        Math.abs(valuePt - positionPt) <= GAP_REACH_PT && valuePt >= startPt && valuePt <= endPt,
+        Math.abs(valuePt - positionPt) <= GAP_HIT_TOLERANCE_PT &&
+        valuePt >= startPt &&
+        valuePt <= endPt,
     );
   if (gapPositionPt !== undefined) return { positionPt: gapPositionPt };
   return { positionPt, detours: listDetours(geometry, pdfRects, positionPt) };

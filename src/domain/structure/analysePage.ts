@@ -1,5 +1,6 @@
 import { getRectUnion, type Rect } from '../geometry/geometry';
 import { invertMatrix, transformRect } from '../geometry/matrix';
+import { getUprightMatrix } from '../geometry/pageGeometry';
 import type { PageGraphic } from '../pdfContent';
 import type { TextLayout } from '../text/textLayout';
 import { getHeight, getOverlapX, getOverlapY, toBox, toRect } from './box';
@@ -9,7 +10,7 @@ import { findFigures } from './figures';
 import type { ContentBlock, PageStructure } from './pageStructure';
 import { groupRows, isRightToLeft } from './rows';
 import { findRunningLines } from './runningLines';
-import { getBodyStyle, getUprightMatrix, type PageLines, type TextLine } from './textLines';
+import { getBodyStyle, type PageLines, type TextLine } from './textLines';
 
 /** The pages from which `neighbourLines` come, relative to the page. */
 export const NEIGHBOUR_OFFSETS = [-2, -1, 1, 2];

@@ -141,13 +141,13 @@ function markFootnotes(blocks: ColumnBlock[], body: BodyStyle): ColumnBlock[] {
   );
   const lastBodyBlock = blocks[lastBodyIndex];
   if (!lastBodyBlock) return blocks;
-  const isSetApart = (block: ColumnBlock): boolean =>
+  const isSeparatedFromBody = (block: ColumnBlock): boolean =>
     lastBodyBlock.type === 'paragraph' && block.top - lastBodyBlock.bottom > 2 * body.sizePt;
   const startIndex = blocks.findIndex(
     (block, index) =>
       index > lastBodyIndex &&
       (FOOTNOTE_MARKER.test(block.rows[0].text) ||
-        (index === lastBodyIndex + 1 && isSetApart(block))),
+        (index === lastBodyIndex + 1 && isSeparatedFromBody(block))),
   );
   return blocks.map((block, index) =>
     startIndex >= 0 && index >= startIndex ? { ...block, type: 'footnote' } : block,

@@ -83,7 +83,7 @@ function dropTitleLines(headings: readonly Heading[]): readonly Heading[] {
 }
 
 /** Whether `heading` may be a label in a figure, which only an analysis with graphics can tell. */
-export function isDoubtfulHeading(heading: Heading): boolean {
+export function isAmbiguousHeading(heading: Heading): boolean {
   return !heading.precedesText && getNumberDepth(heading) === 0;
 }
 

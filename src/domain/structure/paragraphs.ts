@@ -14,7 +14,7 @@ const MIN_INDENT = 0.6;
 const MAX_LINE_PITCH = 2.6;
 const MIN_PARAGRAPH_SPACING = 0.25;
 /** Some typesetters end a ragged line although one more word would fit. */
-const RAGGED_SLACK = 2;
+const RAGGED_LINE_TOLERANCE = 2;
 
 function isSameStyle(first: TextRow, second: TextRow): boolean {
   const tolerance = first.isSizeEstimated || second.isSizeEstimated ? 0.4 : 0.07;
@@ -113,7 +113,7 @@ function startsParagraph(
   // Justified lines beside a picture end short of the column's edge.
   const isJustified =
     row.isProse && !isSentenceEnd && Math.abs(freeSpace - frame.getFreeSpace(row)) < 0.3;
-  if (freeSpace > firstWordWidth + RAGGED_SLACK && !isJustified)
+  if (freeSpace > firstWordWidth + RAGGED_LINE_TOLERANCE && !isJustified)
     return isSentenceEnd || !startsInLowerCase || !previous.isProse;
   if (startsInLowerCase) return false;
   const shift = frame.getIndent(row) - frame.getIndent(previous);
@@ -150,7 +150,7 @@ export function groupParagraphs(
       return {
         rows: paragraphRows,
         hasStartMark: Math.abs(indent) > MIN_INDENT || LIST_MARKER.test(first.text),
-        hasFullLastLine: last.isProse && frame.getFreeSpace(last) < 2 * RAGGED_SLACK,
+        hasFullLastLine: last.isProse && frame.getFreeSpace(last) < 2 * RAGGED_LINE_TOLERANCE,
       };
     });
   });

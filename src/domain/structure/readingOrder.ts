@@ -1,11 +1,11 @@
 /** Queries over the blocks of an analysed page. */
-import type { Point, Rect } from '../geometry/geometry';
+import { getRectDistance, type Point } from '../geometry/geometry';
 import { invertMatrix, transformPoint, transformRect } from '../geometry/matrix';
+import { getUprightMatrix } from '../geometry/pageGeometry';
 import type { TextRange } from '../text/foldText';
 import { appendRange } from '../text/textSelection';
 import { toBox } from './box';
 import { continuesParagraph, type ContentBlock, type PageStructure } from './pageStructure';
-import { getUprightMatrix } from './textLines';
 
 /** A destination's point can lie this far within the last line above its target. */
 const DESTINATION_TOLERANCE_PT = 6;
@@ -24,20 +24,13 @@ export function getStartPoint({ rotation }: PageStructure, { rect }: ContentBloc
   return transformPoint(invertMatrix(matrix), transformRect(matrix, rect));
 }
 
-function getDistanceToRect({ x, y, width, height }: Rect, point: Point): number {
-  return Math.hypot(
-    Math.max(x - point.x, 0, point.x - x - width),
-    Math.max(y - point.y, 0, point.y - y - height),
-  );
-}
-
 /** Returns the nearest block that is in a column, or undefined if the page has none. */
 export function findNearestBlock(
   { blocks }: PageStructure,
   point: Point,
 ): ContentBlock | undefined {
   const distances = blocks.map(({ type, rect }) =>
-    type === 'running' ? Infinity : getDistanceToRect(rect, point),
+    type === 'running' ? Infinity : getRectDistance(rect, { ...point, width: 0, height: 0 }),
   );
   const distance = Math.min(...distances);
   return distance < Infinity ? blocks[distances.indexOf(distance)] : undefined;

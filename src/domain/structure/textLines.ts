@@ -1,7 +1,7 @@
 /** The only step of the analysis that visits each glyph. All later ones work on lines. */
 import type { Rect } from '../geometry/geometry';
 import { transformRect, type Matrix } from '../geometry/matrix';
-import { getPageToDisplayMatrix, normaliseRotation, type Rotation } from '../geometry/pageGeometry';
+import { getUprightMatrix, normaliseRotation, type Rotation } from '../geometry/pageGeometry';
 import type { TextRange } from '../text/foldText';
 import type { TextLayout, TextStyle } from '../text/textLayout';
 import { toBox, type Box } from './box';
@@ -39,11 +39,6 @@ const HEIGHT_PER_FONT_SIZE = 1.15;
 const DEFAULT_SIZE_PT = 10;
 const MIN_BODY_LINE_LENGTH = 30;
 const MIN_BODY_SIZE_PT = 6.5;
-
-/** Returns the matrix from page points to upright points, which has no translation. */
-export function getUprightMatrix(rotation: Rotation): Matrix {
-  return getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation });
-}
 
 /** Returns the value with the greatest total weight. `entries` must not be empty. */
 function findDominantValue<Value>(entries: readonly (readonly [Value, number])[]): Value {
@@ -223,12 +218,12 @@ export function getBodyStyle(allLines: readonly TextLine[]): BodyStyle {
   const sortedLines = [...lines].sort((first, second) => first.sizePt - second.sizePt);
   let remainingLength = lines.reduce((sum, { text }) => sum + text.length, 0) / 2;
   const medianLine = sortedLines.find(({ text }) => (remainingLength -= text.length) <= 0);
-  const isMostly = (key: 'isBold' | 'isMonospace'): boolean =>
+  const isMajorityStyle = (key: 'isBold' | 'isMonospace'): boolean =>
     lines.reduce((sum, line) => sum + line.text.length * (line[key] ? 1 : -1), 0) > 0;
   return {
     sizePt: medianLine?.sizePt ?? DEFAULT_SIZE_PT,
-    isBold: isMostly('isBold'),
-    isMonospace: isMostly('isMonospace'),
+    isBold: isMajorityStyle('isBold'),
+    isMonospace: isMajorityStyle('isMonospace'),
   };
 }
 

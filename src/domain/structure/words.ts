@@ -1,13 +1,14 @@
 /** Turns a block's lines into words that can be reflowed. */
 import { getRectCenter, type Point } from '../geometry/geometry';
 import { transformRect } from '../geometry/matrix';
+import { getUprightMatrix } from '../geometry/pageGeometry';
 import type { TextRange } from '../text/foldText';
 import { getGlyphRect } from '../text/textGeometry';
 import type { TextLayout, TextStyle } from '../text/textLayout';
 import { getRangeText } from '../text/textSelection';
 import { unwrapLines } from '../text/unwrapLines';
 import type { ContentBlock } from './pageStructure';
-import { getUprightMatrix, isMathStyle, splitByStyle } from './textLines';
+import { isMathStyle, splitByStyle } from './textLines';
 
 /** A word, or the part of it that has one style. */
 export interface Word {

@@ -1,7 +1,9 @@
 /** The text that optical character recognition has found on a scanned page. */
 import * as z from 'zod/mini';
+import { toRadians } from '../geometry/geometry';
 import { transformRect, type Matrix } from '../geometry/matrix';
 import { normaliseRotation } from '../geometry/pageGeometry';
+import { sumValues } from '../sumValues';
 import { createTextLayout, type PositionedText, type TextLayout } from './textLayout';
 
 /** ISO 639-2 codes, as Tesseract names its models. */
@@ -47,7 +49,7 @@ export function listWords({ text, wordEdgesPt }: RecognisedLine): RecognisedWord
 
 /** Converts to source points from a space whose x axis is the baseline, with y down. */
 export function getLineMatrix({ x, y, angleDegrees }: RecognisedLine): Matrix {
-  const angle = (angleDegrees * Math.PI) / 180;
+  const angle = toRadians(angleDegrees);
   return [Math.cos(angle), Math.sin(angle), -Math.sin(angle), Math.cos(angle), x, y];
 }
 
@@ -64,7 +66,7 @@ function listLineGlyphs(line: RecognisedLine): PositionedText[] {
   return listWords(line).flatMap(({ text, startPt, endPt }, wordIndex) => {
     const characters = Array.from(text);
     const relativeWidths = characters.map(estimateRelativeWidth);
-    const unitWidthPt = (endPt - startPt) / relativeWidths.reduce((sum, width) => sum + width, 0);
+    const unitWidthPt = (endPt - startPt) / sumValues(relativeWidths);
     let x = startPt;
     const glyphs = characters.map((character, index): PositionedText => {
       const box = { ...lineBox, x, width: relativeWidths[index] * unitWidthPt };

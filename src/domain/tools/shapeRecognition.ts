@@ -5,9 +5,11 @@ import {
   getPointBounds,
   getRectCenter,
   getRectCorners,
+  toRadians,
   type Point,
 } from '../geometry/geometry';
 import { NOMINAL_PRESSURE, type InkPoint } from '../ink/inkPath';
+import { sumValues } from '../sumValues';
 
 export interface Shape {
   readonly type: 'line' | 'arrow' | 'rectangle' | 'ellipse' | 'triangle';
@@ -19,7 +21,7 @@ export interface Shape {
 const MIN_SHAPE_SIZE_DP = 44;
 const SAMPLE_COUNT = 64;
 const ELLIPSE_SEGMENT_COUNT = 72;
-const AXIS_SNAP_RADIANS = (5 * Math.PI) / 180;
+const AXIS_SNAP_RADIANS = toRadians(5);
 const ARROWHEAD_RADIANS = Math.PI / 6;
 // Fractions of the diagonal of the stroke's bounds.
 const MAX_CLOSING_GAP = 0.25;
@@ -29,7 +31,7 @@ const MAX_CLOSED_ERROR = 0.04;
 /** Returns evenly spaced points, so that slow parts of the stroke weigh no more than fast ones. */
 function resamplePolyline(points: readonly Point[]): Point[] {
   const lengths = points.slice(1).map((point, index) => getDistance(points[index], point));
-  const step = lengths.reduce((sum, length) => sum + length, 0) / SAMPLE_COUNT;
+  const step = sumValues(lengths) / SAMPLE_COUNT;
   const samples: Point[] = [];
   let offset = 0;
   lengths.forEach((length, index) => {
@@ -57,7 +59,7 @@ function getRmsDistance(points: readonly Point[], polyline: readonly Point[]): n
     (point) =>
       Math.min(...ends.map((end, index) => getDistanceToSegment(point, polyline[index], end))) ** 2,
   );
-  return Math.sqrt(squares.reduce((sum, square) => sum + square, 0) / points.length);
+  return Math.sqrt(sumValues(squares) / points.length);
 }
 
 /** The error is symmetric, so a shape with a side that was never drawn does not match. */

@@ -1,7 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
-import { expandToPixelGrid, scaleRect } from '../../canvas/tiles/tileGrid';
-import { inflateRect, type Rect } from '../../domain/geometry/geometry';
+import { expandToPixelGrid } from '../../canvas/tiles/tileGrid';
+import { inflateRect, scaleRect, type Rect } from '../../domain/geometry/geometry';
 import { getContentSize } from '../../domain/geometry/pageGeometry';
 import { mapRectToSource } from '../../domain/geometry/sourceMapping';
 import { describeError, radii, Text } from '../../ui';

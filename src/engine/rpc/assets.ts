@@ -2,7 +2,7 @@
 import type { WorkerName } from './services';
 
 /** A service that is listed here has its worker's script as a further asset, not in the page. */
-export const SERVICE_ASSETS = {
+const SERVICE_ASSETS = {
   handwriting: ['onnxRuntime', 'handwritingModel', 'handwritingDictionary'],
   raster: [],
   recognition: [

@@ -162,7 +162,7 @@ export class AnnotationStore {
       ...createAnnotationFields(content, rects, this.getLastColor(fields.type)),
       ...fields,
     };
-    // Marking text again must neither recolour nor absorb what someone else has said.
+    // Marking text again must neither recolour nor merge with another author's comment.
     const ownAnnotations = content.objects
       .filter(isAnnotation)
       .filter(({ id, author }) => author === undefined && !hasReplies(content.objects, id));

@@ -1,10 +1,10 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import { toSkiaMatrix } from '../../canvas/drawing/picture';
-import { expandToPixelGrid, scaleRect } from '../../canvas/tiles/tileGrid';
+import { expandToPixelGrid } from '../../canvas/tiles/tileGrid';
 import { decodeTile } from '../../canvas/tiles/tileServices';
 import type { ExcerptPicture } from '../../documents/excerpts/captureExcerpt';
 import { loadRedactedRects } from '../../documents/excerpts/readPassage';
-import { inflateRect } from '../../domain/geometry/geometry';
+import { inflateRect, scaleRect } from '../../domain/geometry/geometry';
 import { invertMatrix } from '../../domain/geometry/matrix';
 import {
   getContentSize,

@@ -9,13 +9,13 @@ import {
 } from '../../domain/geometry/geometry';
 import {
   getContentSize,
+  getUprightMatrix,
   type OrientedRect,
   type PageGeometry,
 } from '../../domain/geometry/pageGeometry';
 import {
   convertToPageRect,
   getLineText,
-  getUprightMatrix,
   type HandwrittenLine,
 } from '../../domain/handwriting/handwrittenLine';
 import { createId } from '../../domain/id';

@@ -36,7 +36,7 @@ export function usePageViewFeature(reader: ReaderContext): EditorFeature {
   useLayoutEffect(() => {
     if (isPdf) viewport.updateLayoutOptions({ isTwoPageView });
   }, [viewport, isPdf, isTwoPageView]);
-  const hasRoom = computed(
+  const fitsTwoPages = computed(
     () => viewport.layout.viewSize.width >= MIN_TWO_PAGE_WIDTH_DP && viewport.layout.pageCount > 1,
   ).get();
   const group = MORE_GROUPS.view;
@@ -54,6 +54,6 @@ export function usePageViewFeature(reader: ReaderContext): EditorFeature {
     isChecked: isTwoPageView,
     onPress: () => saveIsTwoPageView(!isTwoPageView),
   };
-  const menuItems = hasRoom ? [cropItem, twoPageItem] : [cropItem];
+  const menuItems = fitsTwoPages ? [cropItem, twoPageItem] : [cropItem];
   return { appliesTo: 'pdf', menuItems: viewport.isReflowed ? [] : menuItems };
 }

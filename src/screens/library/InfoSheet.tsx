@@ -14,9 +14,9 @@ import {
   type Property,
 } from '../../ui';
 import { useServices } from '../../services/AppServices';
-import { getParentId, loadFolderPath } from './folderPath';
+import { loadFolderPath } from './folderPath';
 import { formatEntryKind } from '../../features/libraryEntries/formatEntry';
-import type { LibraryEntry } from '../../domain/library/libraryEntry';
+import { getParentId, type LibraryEntry } from '../../domain/library/libraryEntry';
 import { useLibraryQuery } from '../../services/useLibraryQuery';
 
 async function loadProperties({ library }: Storage, entry: LibraryEntry): Promise<Property[]> {

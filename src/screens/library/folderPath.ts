@@ -1,12 +1,7 @@
 import { ROOT_FOLDER_NAME } from '../../domain/library/names';
 import type { LibraryRepository } from '../../storage/api/library';
-import type { LibraryEntry } from '../../domain/library/libraryEntry';
 
 const MAX_SHOWN_DEPTH = 3;
-
-export function getParentId(entry: LibraryEntry): string | null {
-  return entry.type === 'folder' ? entry.parentId : entry.folderId;
-}
 
 /** Returns "Work › A › B", shortened at its start for a deeper folder. */
 export async function loadFolderPath(

@@ -9,10 +9,11 @@ import { createKeyword } from '../../domain/handwriting/spotKeyword';
 import type { LibrarySearch, PageHit } from '../../storage/api/search';
 import type { Storage } from '../../storage/api/Storage';
 import { formatCount } from '../../ui/formatting/format';
-import { getParentId, loadFolderPath } from './folderPath';
+import { loadFolderPath } from './folderPath';
 import {
   createDocumentEntry,
   createFolderEntry,
+  getParentId,
   type LibraryEntry,
 } from '../../domain/library/libraryEntry';
 

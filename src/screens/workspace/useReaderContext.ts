@@ -10,7 +10,7 @@ import { TextSelectionStore } from '../../editor/textSelection/TextSelectionStor
 import { usePagePrefetch } from '../../editor/usePagePrefetch';
 import { showError } from '../../ui';
 
-function reportError(error: unknown): void {
+function reportReadError(error: unknown): void {
   showError(error, 'Couldn’t read the document');
 }
 
@@ -31,12 +31,12 @@ export function useReaderContext(editor: Editor, workspace: Workspace): ReaderCo
       () => panels.handleJump(),
       () => editor.session.pdfPages?.structureSource,
     );
-    return { editor, workspace, panels, navigation, reportError };
+    return { editor, workspace, panels, navigation, reportReadError };
   });
   const content = useDocumentContent(editor);
   const reader = useMemo((): ReaderContext => {
     const { pdf, textSource, structureSource } = content;
-    const textSelection = new TextSelectionStore(() => content, reportError);
+    const textSelection = new TextSelectionStore(() => content, reportReadError);
     return { ...view, pdf, textSource, structureSource, textSelection };
   }, [view, content]);
   usePagePrefetch(
@@ -47,7 +47,7 @@ export function useReaderContext(editor: Editor, workspace: Workspace): ReaderCo
     const controller = new AbortController();
     const { signal } = controller;
     const loadPageMetadata = (): void => {
-      reader.navigation.loadPageLabels(reader.pdf).catch(reportError);
+      reader.navigation.loadPageLabels(reader.pdf).catch(reportReadError);
       // The scene measures a page that this call skips, and shows its failure.
       void Promise.allSettled([editor.pageMeasurer?.measureRemainingPages(signal)]);
     };

@@ -11,7 +11,7 @@ const MIN_ENCLOSED_WORD_SIMILARITY = 0.7;
 const MIN_DISTINCTIVE_WORD_COUNT = 30;
 /** Equal headers and footers only break ties. */
 const RUNNING_LINE_WEIGHT = 0.02;
-/** Of the pages that only an image or the order tells apart, the nearest ones are compared. */
+/** Of the pages that differ only in image or order, the nearest ones are compared. */
 const MAX_EQUAL_CANDIDATE_COUNT = 24;
 const MAX_IMAGE_CANDIDATE_COUNT = 200;
 

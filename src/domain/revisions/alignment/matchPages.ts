@@ -50,7 +50,7 @@ class PageMatcher {
 
   linkPages(): void {
     for (const candidate of this.candidates) {
-      if (candidate.score - this.getRivalScore(candidate) > SCORE_TOLERANCE)
+      if (candidate.score - this.getBestAlternativeScore(candidate) > SCORE_TOLERANCE)
         this.pages.addLink(candidate.oldIndex, candidate.newIndex);
     }
     this.linkAllNeighbours();
@@ -74,7 +74,10 @@ class PageMatcher {
     for (; this.pages.canLink(oldIndex, newIndex); oldIndex += step, newIndex += step) {
       const neighbourCount = this.isLinked(oldIndex + step, newIndex + step) ? 2 : 1;
       const score = this.scorer.scorePages(oldIndex, newIndex, neighbourCount);
-      if (score === 0 || this.getRivalScore({ oldIndex, newIndex }) - score > SCORE_TOLERANCE)
+      if (
+        score === 0 ||
+        this.getBestAlternativeScore({ oldIndex, newIndex }) - score > SCORE_TOLERANCE
+      )
         return;
       this.pages.addLink(oldIndex, newIndex);
     }
@@ -88,13 +91,13 @@ class PageMatcher {
   }
 
   /** Returns the best score that either page can still reach with another. */
-  private getRivalScore({ oldIndex, newIndex }: Omit<Candidate, 'score'>): number {
-    const isRival = (other: Candidate): boolean =>
+  private getBestAlternativeScore({ oldIndex, newIndex }: Omit<Candidate, 'score'>): number {
+    const isAlternative = (other: Candidate): boolean =>
       (other.oldIndex !== oldIndex || other.newIndex !== newIndex) &&
       this.pages.canLink(other.oldIndex, other.newIndex);
     return Math.max(
-      this.candidatesByOldIndex[oldIndex].find(isRival)?.score ?? 0,
-      this.candidatesByNewIndex[newIndex].find(isRival)?.score ?? 0,
+      this.candidatesByOldIndex[oldIndex].find(isAlternative)?.score ?? 0,
+      this.candidatesByNewIndex[newIndex].find(isAlternative)?.score ?? 0,
     );
   }
 }

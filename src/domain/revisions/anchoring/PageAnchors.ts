@@ -1,9 +1,8 @@
-import { getDistance, getRectCenter, type Rect } from '../../geometry/geometry';
+import { getDistance, getRectCenter, getRectDistance, type Rect } from '../../geometry/geometry';
 import { invertMatrix, multiplyMatrices, transformRect, type Matrix } from '../../geometry/matrix';
 import {
-  getPageToDisplayMatrix,
+  getUprightMatrix,
   type OrientedRect,
-  type Rotation,
   type SourceGeometry,
 } from '../../geometry/pageGeometry';
 import { mapSourceRect } from '../../geometry/sourceMapping';
@@ -40,22 +39,11 @@ export interface PageTransform {
   readonly matrix: Matrix;
 }
 
-function getRectDistance(first: Rect, second: Rect): number {
-  return Math.hypot(
-    Math.max(0, first.x - second.x - second.width, second.x - first.x - first.width),
-    Math.max(0, first.y - second.y - second.height, second.y - first.y - first.height),
-  );
-}
-
 /** Slides are sometimes exported again at another size. A change of paper format scales nothing. */
 function getScale(oldPage: SourceGeometry, newPage: SourceGeometry): number {
   const scale = newPage.widthPt / oldPage.widthPt;
   const aspectRatio = newPage.heightPt / oldPage.heightPt / scale;
   return Math.abs(aspectRatio - 1) <= MAX_ASPECT_DIFFERENCE ? scale : 1;
-}
-
-function getUprightMatrix(rotation: Rotation): Matrix {
-  return getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation });
 }
 
 /**

@@ -129,11 +129,13 @@ class PageRelocator {
     // What has replaced the marked text is likely to be as private, and no note may quote it.
     if (markup.kind === 'redaction') return this.relocatePiece(createPiece([markup]));
     const quotedText = getQuotedText(layout, sourceRects);
-    const position = await this.findVicinity(getRectUnion(markup.rects));
+    const position = await this.findFallbackPosition(getRectUnion(markup.rects));
     return { oldItems: [markup], placements, missingText: { quotedText, position } };
   }
 
-  private async findVicinity(rect: Rect): Promise<{ pageIndex: number; rect: Rect } | null> {
+  private async findFallbackPosition(
+    rect: Rect,
+  ): Promise<{ pageIndex: number; rect: Rect } | null> {
     const pageIndex = this.context.alignment.successorIndexes[this.pageIndex];
     if (pageIndex === NO_INDEX) return null;
     const transform = await this.anchors.findTransform(rect);

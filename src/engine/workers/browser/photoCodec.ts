@@ -1,5 +1,5 @@
+import { scalePixelSize } from '../../../domain/geometry/geometry';
 import type { PhotoCodec } from '../scan/decodePhoto';
-import { scaleSize } from '../scan/openCv';
 import { createImageData, encodeJpeg } from './encodeImage';
 
 export const photoCodec: PhotoCodec = {
@@ -9,7 +9,7 @@ export const photoCodec: PhotoCodec = {
       'pixels' in source ? createImageData(source) : new Blob([source as BlobPart]),
     );
     const scale = Math.min(1, maxSidePx / Math.max(image.width, image.height));
-    const { width, height } = scaleSize(image, scale);
+    const { width, height } = scalePixelSize(image, scale);
     const canvas = new OffscreenCanvas(width, height);
     const context = canvas.getContext('2d', { willReadFrequently: true });
     if (!context) throw new Error(`getContext failed for a canvas of ${width} x ${height} px`);

@@ -1,7 +1,6 @@
 import { getRectCenter, getRectUnion, type Rect } from '../../../domain/geometry/geometry';
 import { transformPoint } from '../../../domain/geometry/matrix';
-import type { Rotation } from '../../../domain/geometry/pageGeometry';
-import { getUprightMatrix } from '../../../domain/handwriting/handwrittenLine';
+import { getUprightMatrix, type Rotation } from '../../../domain/geometry/pageGeometry';
 import { decodePoints } from '../../../domain/ink/pointCodec';
 import type { AssetReader } from '../../rpc/assets';
 import type { HandwritingMethods, InkLine, InkRequest } from '../../rpc/handwritingMethods';
@@ -34,7 +33,7 @@ function decodeShapes(strokes: readonly string[]): InkShape[] {
   });
 }
 
-function turnUpright(shapes: readonly InkShape[], rotation: Rotation): InkShape[] {
+function rotateShapesUpright(shapes: readonly InkShape[], rotation: Rotation): InkShape[] {
   const matrix = getUprightMatrix(rotation);
   return shapes.map(({ points, index }) =>
     createShape(
@@ -93,7 +92,7 @@ export class HandwritingService implements HandwritingMethods {
   segmentInk({ strokes, rotation: pageRotation }: InkRequest): InkLine[] {
     const rows = [...groupByRotation(decodeShapes(strokes), pageRotation)].flatMap(
       ([rotation, shapes]) =>
-        arrangeInRows(segmentLines(turnUpright(shapes, rotation)).filter(canBeWriting)).map(
+        arrangeInRows(segmentLines(rotateShapesUpright(shapes, rotation)).filter(canBeWriting)).map(
           (lines) => ({ rotation, lines }),
         ),
     );
@@ -113,7 +112,7 @@ export class HandwritingService implements HandwritingMethods {
     const model = await (this.model ??= this.readAsset.then((readAsset) =>
       LineModel.create(readAsset),
     ));
-    const shapes = turnUpright(decodeShapes(strokes), rotation);
+    const shapes = rotateShapesUpright(decodeShapes(strokes), rotation);
     const line = normaliseLine(shapes);
     const isJoined = isJoinedWriting(line);
     const maxFrameSymbolCount = isJoined ? Infinity : MAX_UNJOINED_FRAME_SYMBOL_COUNT;

@@ -42,7 +42,3 @@ export function getQuantile(values: readonly number[], fraction: number): number
   const lower = sortedValues[Math.floor(rank)];
   return lower + (rank % 1) * (sortedValues[Math.ceil(rank)] - lower);
 }
-
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}

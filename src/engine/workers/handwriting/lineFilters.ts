@@ -1,7 +1,8 @@
 /** Tells writing from the parts of a diagram, before and after the model has read a line. */
 import { getDistance, getRectUnion } from '../../../domain/geometry/geometry';
 import { decodeFrames, splitLattice } from '../../../domain/handwriting/lattice';
-import { getQuantile, isStraight, sumValues, type InkShape } from './inkShape';
+import { sumValues } from '../../../domain/sumValues';
+import { getQuantile, isStraight, type InkShape } from './inkShape';
 import type { LineReading } from './LineModel';
 import { normaliseLine, type NormalisedLine } from './normaliseLine';
 

@@ -6,7 +6,8 @@ import {
   getRectUnion,
   type Point,
 } from '../../../domain/geometry/geometry';
-import { createShape, getQuantile, sumValues, type InkShape } from './inkShape';
+import { sumValues } from '../../../domain/sumValues';
+import { createShape, getQuantile, type InkShape } from './inkShape';
 
 const SAMPLE_COUNT_PER_STROKE = 40;
 const MAX_SLOPE = 0.35;

@@ -38,15 +38,15 @@ function drawSegment(
   end: Point,
   penWidthPx: number,
 ): void {
-  const reachPx = penWidthPx / 2 + 0.5;
-  const left = Math.max(0, Math.floor(Math.min(start.x, end.x) - reachPx));
-  const right = Math.min(widthPx - 1, Math.max(start.x, end.x) + reachPx);
-  const top = Math.max(0, Math.floor(Math.min(start.y, end.y) - reachPx));
-  const bottom = Math.min(LINE_HEIGHT_PX - 1, Math.max(start.y, end.y) + reachPx);
+  const radiusPx = penWidthPx / 2 + 0.5;
+  const left = Math.max(0, Math.floor(Math.min(start.x, end.x) - radiusPx));
+  const right = Math.min(widthPx - 1, Math.max(start.x, end.x) + radiusPx);
+  const top = Math.max(0, Math.floor(Math.min(start.y, end.y) - radiusPx));
+  const bottom = Math.min(LINE_HEIGHT_PX - 1, Math.max(start.y, end.y) + radiusPx);
   for (let y = top; y <= bottom; y++) {
     for (let x = left; x <= right; x++) {
       const distancePx = getDistanceToSegment({ x: x + 0.5, y: y + 0.5 }, start, end);
-      const value = 1 - 2 * clampValue(reachPx - distancePx, 0, 1);
+      const value = 1 - 2 * clampValue(radiusPx - distancePx, 0, 1);
       pixels[y * widthPx + x] = Math.min(pixels[y * widthPx + x], value);
     }
   }

@@ -1,7 +1,7 @@
 import { getPointBounds, getRectCenter, type Rect } from '../../../domain/geometry/geometry';
 import { invertMatrix, transformRect } from '../../../domain/geometry/matrix';
 import {
-  getPageToDisplayMatrix,
+  getUprightMatrix,
   getUserToPageMatrix,
   normaliseRotation,
   type OrientedRect,
@@ -44,7 +44,7 @@ function readRects(pdfium: Pdfium, annotation: number): Rect[] {
 /** A NoRotate annotation stays upright by rotating against the page about its top left corner. */
 function counterRotateRect(rect: OrientedRect, rotation: Rotation): OrientedRect {
   const { x, y, width, height } = rect;
-  const [a, b, c, d] = invertMatrix(getPageToDisplayMatrix({ widthPt: 0, heightPt: 0, rotation }));
+  const [a, b, c, d] = invertMatrix(getUprightMatrix(rotation));
   return {
     ...transformRect([a, b, c, d, x, y], { x: 0, y: 0, width, height }),
     rotation: normaliseRotation(rect.rotation + rotation),

@@ -8,10 +8,10 @@ import createSimdModule, {
   type TessBaseApi,
   type TesseractModule,
 } from 'tesseract.js-core/tesseract-core-simd-lstm.js';
+import { concatenateBytes } from '../../../domain/concatenateBytes';
 import type { Rect } from '../../../domain/geometry/geometry';
 import type { RecognitionLanguage } from '../../../domain/text/recognisedText';
 import type { AssetReader } from '../../rpc/assets';
-import { concatenateBytes } from '../bytes/concatenateBytes';
 import type { GreyImage } from './greyImage';
 
 const LSTM_ENGINE_MODE = 1;

@@ -14,7 +14,7 @@ const STOP_WORDS: Record<RecognitionLanguage, string> = {
   por: 'de do da dos das os as que em um uma para com nao no na por se ao mais como foi sao pelo pela seu sua ou esta',
 };
 /** By how many stop words a language must exceed the default. */
-const MIN_LEAD_WORD_COUNT = 3;
+const MIN_WORD_COUNT_DIFFERENCE = 3;
 
 /** Returns `defaultLanguage` unless `text` clearly has more stop words of another language. */
 export function detectLanguage(
@@ -25,7 +25,7 @@ export function detectLanguage(
   const scoreLanguage = (language: RecognitionLanguage): number => {
     const stopWords = new Set(STOP_WORDS[language].split(' '));
     const wordCount = words.filter((word) => stopWords.has(word)).length;
-    return language === defaultLanguage ? wordCount + MIN_LEAD_WORD_COUNT - 0.5 : wordCount;
+    return language === defaultLanguage ? wordCount + MIN_WORD_COUNT_DIFFERENCE - 0.5 : wordCount;
   };
   const scores = RECOGNITION_LANGUAGES.map(scoreLanguage);
   return RECOGNITION_LANGUAGES[scores.indexOf(Math.max(...scores))];

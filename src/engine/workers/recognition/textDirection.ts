@@ -2,7 +2,7 @@
  * Finds the direction of a page's lines from projection profiles. It projects the edges of the
  * letters' stems, which neither shadows nor ruled lines disturb.
  */
-import { clampValue, type Point } from '../../../domain/geometry/geometry';
+import { clampValue, toRadians, type Point } from '../../../domain/geometry/geometry';
 import {
   invertMatrix,
   multiplyMatrices,
@@ -53,7 +53,7 @@ function findEdges({ width, height, pixels }: GreyImage, axis: 'x' | 'y'): Point
 }
 
 function getRotationMatrix(angleDegrees: number): Matrix {
-  const angle = (angleDegrees * Math.PI) / 180;
+  const angle = toRadians(angleDegrees);
   return [Math.cos(angle), Math.sin(angle), -Math.sin(angle), Math.cos(angle), 0, 0];
 }
 

@@ -1,4 +1,5 @@
 import { toHex } from '@exodus/bytes/hex.js';
+import { sumValues } from '../../../domain/sumValues';
 import type { Pdfium } from '../pdfium/Pdfium';
 import { getScratchMatrix } from '../reader/TextPage';
 import { readContent } from '../writer/content/readContent';
@@ -67,7 +68,7 @@ function readCapHeight(font: CosDict): number {
   if (font.get('Subtype') !== '/Type3') return CAP_HEIGHT_EM;
   const [scaleX = 0, , , scaleY = 0] = readNumbers(font, 'FontMatrix');
   const widths = readNumbers(font, 'Widths').filter((width) => width > 0);
-  const meanWidth = widths.reduce((sum, width) => sum + width, 0) / Math.max(widths.length, 1);
+  const meanWidth = sumValues(widths) / Math.max(widths.length, 1);
   const box = readBox(font, 'FontBBox');
   const direction = Math.sign(scaleY) * (box && box.y + box.height / 2 < 0 ? -1 : 1);
   // An average glyph is half an em wide.

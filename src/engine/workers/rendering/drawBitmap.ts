@@ -10,13 +10,6 @@ const FPDF_BITMAP_BGRA = 4;
 export const CONTENT_FLAGS = FPDF_REVERSE_BYTE_ORDER;
 export const RENDER_FLAGS = CONTENT_FLAGS | FPDF_ANNOT;
 
-export function scaleSize({ width, height }: Size, scale: number): Size {
-  return {
-    width: Math.max(Math.round(width * scale), 1),
-    height: Math.max(Math.round(height * scale), 1),
-  };
-}
-
 /** Passes `draw` the handle of a bitmap that is filled with the ARGB value `background`. */
 export function drawBitmap(
   pdfium: Pdfium,

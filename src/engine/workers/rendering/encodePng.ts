@@ -2,7 +2,7 @@
  * A canvas writes only filtered colour PNGs. For text, unfiltered rows with one byte per grey
  * pixel are about a third of the size, and Skia decodes them four times faster.
  */
-import { concatenateBytes } from '../bytes/concatenateBytes';
+import { concatenateBytes } from '../../../domain/concatenateBytes';
 import { viewColors, type Bitmap } from '../pdfium/Bitmap';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);

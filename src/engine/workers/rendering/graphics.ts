@@ -1,5 +1,11 @@
 /** Finds what a page draws from its pixels, which treats drawings, pictures and scans alike. */
-import { getRectUnion, inflateRect, type Rect, type Size } from '../../../domain/geometry/geometry';
+import {
+  getRectUnion,
+  inflateRect,
+  scaleRect,
+  type Rect,
+  type Size,
+} from '../../../domain/geometry/geometry';
 import type { PageGraphic } from '../../../domain/pdfContent';
 
 const MAX_SIDE_PX = 900;
@@ -91,10 +97,6 @@ function extractComponents(mask: Uint8Array, { width, height }: Size): PageGraph
     rowCounts.fill(0, top, bottom + 1);
   }
   return components;
-}
-
-function scaleRect({ x, y, width, height }: Rect, scale: number): Rect {
-  return { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
 }
 
 function listComponents(

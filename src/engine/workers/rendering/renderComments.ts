@@ -1,5 +1,5 @@
 /** Leaves comments out of a page's rendering, and renders one alone. */
-import { getRectUnion } from '../../../domain/geometry/geometry';
+import { getRectUnion, scalePixelSize } from '../../../domain/geometry/geometry';
 import { invertMatrix, multiplyMatrices, type Matrix } from '../../../domain/geometry/matrix';
 import { getFrameGeometry, getPageToDisplayMatrix } from '../../../domain/geometry/pageGeometry';
 import { PdfError } from '../../rpc/types';
@@ -8,7 +8,7 @@ import { findOwner, visitPageComments } from '../reader/commentNodes';
 import { readMarkRects } from '../reader/embeddedAnnotations';
 import type { LoadedPage } from '../reader/PageLoader';
 import { ANNOTATION_FLAGS } from '../writer/objects/annotationFlags';
-import { drawBitmap, RENDER_FLAGS, scaleSize } from './drawBitmap';
+import { drawBitmap, RENDER_FLAGS } from './drawBitmap';
 
 const NORMAL_APPEARANCE_MODE = 0;
 const TRANSPARENT = 0;
@@ -69,7 +69,7 @@ export function renderComment(page: LoadedPage, rank: number, maxSidePx: number)
     const node = nodes.at(rank);
     if (!node) throw new PdfError('PAGE_FAILED', `rank ${rank} is outside [0, ${nodes.length})`);
     const { x, y, width, height } = getRectUnion(readMarkRects(pdfium, node, frame));
-    const sizePx = scaleSize({ width, height }, maxSidePx / Math.max(width, height, 1));
+    const sizePx = scalePixelSize({ width, height }, maxSidePx / Math.max(width, height, 1));
     const [scaleX, scaleY] = [sizePx.width / (width || 1), sizePx.height / (height || 1)];
     // PDFium first maps to the displayed page, without UserUnit.
     const matrices: Matrix[] = [

@@ -1,4 +1,4 @@
-import type { Rect, Size } from '../../../domain/geometry/geometry';
+import { scalePixelSize, type Rect, type Size } from '../../../domain/geometry/geometry';
 import {
   getDisplayedSize,
   getFrameGeometry,
@@ -11,7 +11,7 @@ import { findDarkRegions } from './darkRegions';
 import { findContentBounds, findGraphics } from './graphics';
 import type { LoadedPage } from '../reader/PageLoader';
 import { readBars } from '../reader/readBars';
-import { drawBitmap, CONTENT_FLAGS, RENDER_FLAGS, scaleSize } from './drawBitmap';
+import { drawBitmap, CONTENT_FLAGS, RENDER_FLAGS } from './drawBitmap';
 import { runWithHiddenComments } from './renderComments';
 import { loadWidgets, runWithWidgetOverride } from './widgetOverride';
 
@@ -45,7 +45,7 @@ export function renderTile(
   { pixelsPerPoint, pixelRect, widgetOverride, hiddenRanks }: Omit<TileRequest, 'pageIndex'>,
 ): Bitmap {
   const { widthPt, heightPt, rotation } = getFrameGeometry(page.getFrame());
-  const pageSizePx = scaleSize({ width: widthPt, height: heightPt }, pixelsPerPoint);
+  const pageSizePx = scalePixelSize({ width: widthPt, height: heightPt }, pixelsPerPoint);
   const render = (): Bitmap =>
     renderRegion(page, pageSizePx, ((360 - rotation) / 90) % 4, pixelRect, hiddenRanks);
   return widgetOverride ? runWithWidgetOverride(page, widgetOverride, render) : render();
@@ -56,7 +56,7 @@ function getPageSize(page: LoadedPage): Size {
 }
 
 function renderUnrotatedPage(page: LoadedPage, scale: number, hasAnnotations = true): Bitmap {
-  const sizePx = scaleSize(getPageSize(page), scale);
+  const sizePx = scalePixelSize(getPageSize(page), scale);
   const quarterTurns = ((360 - page.getFrame().rotation) / 90) % 4;
   return renderRegion(
     page,
@@ -86,6 +86,6 @@ export function renderThumbnail(
   hiddenRanks?: readonly number[],
 ): Bitmap {
   const sizePt = getDisplayedSize(getFrameGeometry(page.getFrame()));
-  const sizePx = scaleSize(sizePt, maxSidePx / Math.max(sizePt.width, sizePt.height));
+  const sizePx = scalePixelSize(sizePt, maxSidePx / Math.max(sizePt.width, sizePt.height));
   return renderRegion(page, sizePx, 0, { x: 0, y: 0, ...sizePx }, hiddenRanks);
 }

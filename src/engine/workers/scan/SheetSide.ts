@@ -90,8 +90,15 @@ export class SheetSide implements Line {
       let strength = 0;
       for (const steps of cumulativeSteps) {
         const step = (steps[end] - steps[start]) / (end - start);
-        const clarity = clampValue((Math.abs(step) - NOISE_STEP) / (CLEAR_STEP - NOISE_STEP), 0, 1);
-        strength = Math.max(strength, step > 0 ? clarity : DARKER_SHEET_WEIGHT * clarity);
+        const stepConfidence = clampValue(
+          (Math.abs(step) - NOISE_STEP) / (CLEAR_STEP - NOISE_STEP),
+          0,
+          1,
+        );
+        strength = Math.max(
+          strength,
+          step > 0 ? stepConfidence : DARKER_SHEET_WEIGHT * stepConfidence,
+        );
       }
       cumulativeEvidence[index] = cumulativeEvidence[index - 1] + weights[index] * strength;
     }

@@ -1,10 +1,10 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { zlibSync } from 'fflate';
-import type { Size } from '../../../domain/geometry/geometry';
+import { scalePixelSize, type Size } from '../../../domain/geometry/geometry';
 import type { ScanFilter } from '../../../domain/scan/scanSettings';
 import type { ScannedPage } from '../../rpc/scanMethods';
 import type { PhotoCodec } from './decodePhoto';
-import { getMatSize, scaleSize, type Mat, type MatScope } from './openCv';
+import { getMatSize, type Mat, type MatScope } from './openCv';
 
 export const RESOLUTIONS_DPI: Record<ScanFilter, number> = {
   color: 200,
@@ -67,7 +67,7 @@ async function encodeContinuousTone(
       : JPEG_SETTINGS;
   for (let index = 0; ; index++) {
     const { resolutionDpi, quality } = candidates[index];
-    const { width, height } = scaleSize(sizePt, resolutionDpi / 72);
+    const { width, height } = scalePixelSize(sizePt, resolutionDpi / 72);
     const reducedImage = scope.reduceImage(image, Math.max(width, height));
     const base64 = await encodeJpeg(scope, reducedImage, quality, codec);
     if (0.75 * base64.length <= MAX_PAGE_SIZE_BYTES || index === candidates.length - 1)

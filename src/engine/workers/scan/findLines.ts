@@ -2,7 +2,7 @@
  * A Hough transform in which an edge pixel votes only for its own direction, and by how much it
  * looks like an edge of paper. OpenCV's has neither, so wood grain and tiles outvote the sheet.
  */
-import type { Point } from '../../../domain/geometry/geometry';
+import { toRadians, type Point } from '../../../domain/geometry/geometry';
 import type { MatScope } from './openCv';
 import type { SheetImage } from './SheetImage';
 
@@ -27,10 +27,6 @@ const OFFSET_STEP_PX = 2;
 const MAX_INLIER_DISTANCE_PX = 2.5;
 const MIN_INLIER_COSINE = Math.cos(Math.PI / 9);
 const NORMALS = Array.from({ length: 180 }, (_, degrees) => createUnitVector(toRadians(degrees)));
-
-function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
 
 function createUnitVector(angleRadians: number): Point {
   return { x: Math.cos(angleRadians), y: Math.sin(angleRadians) };

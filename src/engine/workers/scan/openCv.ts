@@ -1,10 +1,10 @@
 import type * as OpenCvModule from '@techstark/opencv-js';
-import type { Size } from '../../../domain/geometry/geometry';
+import { scalePixelSize, type Size } from '../../../domain/geometry/geometry';
 
 export type OpenCv = typeof OpenCvModule;
 export type Mat = OpenCvModule.Mat;
 
-/** Owns the matrices of one operation, which live in OpenCV's heap and are never collected. */
+/** Owns the matrices of one operation, which are on OpenCV's heap and are never collected. */
 export class MatScope {
   private readonly mats: Mat[] = [];
 
@@ -37,7 +37,7 @@ export class MatScope {
   /** Never enlarges. */
   reduceImage(source: Mat, maxSidePx: number): Mat {
     const scale = maxSidePx / Math.max(source.cols, source.rows);
-    return scale < 1 ? this.resizeImage(source, scaleSize(getMatSize(source), scale)) : source;
+    return scale < 1 ? this.resizeImage(source, scalePixelSize(getMatSize(source), scale)) : source;
   }
 
   applyMorphology(source: Mat, operation: number, sidePx: number): Mat {
@@ -58,11 +58,4 @@ export class MatScope {
 
 export function getMatSize(mat: Mat): Size {
   return { width: mat.cols, height: mat.rows };
-}
-
-export function scaleSize({ width, height }: Size, scale: number): Size {
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
 }

@@ -1,6 +1,11 @@
-import { getDistance, type Point, type Size } from '../../../domain/geometry/geometry';
+import {
+  getDistance,
+  scalePixelSize,
+  type Point,
+  type Size,
+} from '../../../domain/geometry/geometry';
 import { isWholePhoto, PHOTO_CORNERS, type Corners } from '../../../domain/scan/scanSettings';
-import { getMatSize, scaleSize, type Mat, type MatScope } from './openCv';
+import { getMatSize, type Mat, type MatScope } from './openCv';
 
 /** A4 and US Letter. A sheet of any other shape gets the area of A4. */
 const STANDARD_SIZES_PT: readonly Size[] = [
@@ -77,7 +82,7 @@ export function rectifySheet(
     resolutionDpi / 72,
     sourcePixelsPerPoint * (isUncropped ? 1 : MAX_ENLARGEMENT),
   );
-  const sizePx = scaleSize(sizePt, pixelsPerPoint);
+  const sizePx = scalePixelSize(sizePt, pixelsPerPoint);
   if (isUncropped) return { image: scope.resizeImage(photo, sizePx), sizePt };
   const homography = createHomography(scope, cornersPx, convertToPixels(PHOTO_CORNERS, sizePx));
   const size = new cv.Size(sizePx.width, sizePx.height);

@@ -1,5 +1,5 @@
 /** Draws an annotation's appearance stream as page content. */
-import type { Rect } from '../../../../domain/geometry/geometry';
+import { toRadians, type Rect } from '../../../../domain/geometry/geometry';
 import { multiplyMatrices, transformRect, type Matrix } from '../../../../domain/geometry/matrix';
 import type { PdfPageFrame } from '../../../../domain/geometry/pageGeometry';
 import type { ContentStream } from './ContentStream';
@@ -36,7 +36,7 @@ function getAppearanceMatrix(appearance: CosDict, rect: Rect): Matrix | null {
 
 /** Cancels the page's rotation about the top left corner of `rect`. */
 function getUprightMatrix(rect: Rect, { rotation }: PdfPageFrame): Matrix {
-  const [cosine, sine] = [Math.cos, Math.sin].map((compute) => compute((rotation * Math.PI) / 180));
+  const [cosine, sine] = [Math.cos, Math.sin].map((compute) => compute(toRadians(rotation)));
   const [left, top] = [rect.x, rect.y + rect.height];
   return multiplyMatrices([1, 0, 0, 1, -left, -top], [cosine, sine, -sine, cosine, left, top]);
 }

@@ -1,5 +1,5 @@
 import { Unzlib } from 'fflate';
-import { concatenateBytes } from '../../bytes/concatenateBytes';
+import { concatenateBytes } from '../../../../domain/concatenateBytes';
 import { CosStream, createDict, resolveValue, type CosValue } from '../objects/model';
 import { decodeStream } from '../objects/streamFilters';
 

@@ -1,7 +1,7 @@
 /** Keeps a page's own content from hiding, moving or aborting what is drawn after it. */
+import { concatenateBytes } from '../../../../domain/concatenateBytes';
 import type { Rect } from '../../../../domain/geometry/geometry';
 import { hasPdfErrorCode } from '../../../rpc/types';
-import { concatenateBytes } from '../../bytes/concatenateBytes';
 import { createContentStream, createFormDict } from '../content/ContentStream';
 import { readContent } from '../content/readContent';
 import { toBytes } from '../objects/byteStrings';

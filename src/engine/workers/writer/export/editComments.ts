@@ -187,13 +187,15 @@ class PageCommentEditor {
     const parents = new Map(this.comments.map((comment) => [comment, comment.getDict('IRT')]));
     for (const comment of removed) {
       const ancestors = listDescendants([comment], (child) => [parents.get(child) ?? []].flat());
-      const heir = isReply(comment) ? ancestors.find((ancestor) => !removed.has(ancestor)) : null;
+      const newParent = isReply(comment)
+        ? ancestors.find((ancestor) => !removed.has(ancestor))
+        : null;
       for (const popup of this.listPopups(comment)) removed.add(popup);
       for (const child of this.listChildren(comment)) {
-        if (!heir && isAttached(child)) removed.add(child);
-        else if (heir && !removed.has(child)) {
-          child.set('IRT', heir.toReference());
-          this.childrenByParent.set(heir, [...this.listChildren(heir), child]);
+        if (!newParent && isAttached(child)) removed.add(child);
+        else if (newParent && !removed.has(child)) {
+          child.set('IRT', newParent.toReference());
+          this.childrenByParent.set(newParent, [...this.listChildren(newParent), child]);
         }
       }
     }

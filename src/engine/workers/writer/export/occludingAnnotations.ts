@@ -3,6 +3,7 @@
  * content, and most draw form fields above other annotations. So whatever would occlude an item moves
  * into the page's content.
  */
+import { concatenateBytes } from '../../../../domain/concatenateBytes';
 import { intersectsRect, type Rect } from '../../../../domain/geometry/geometry';
 import {
   getItemBounds,
@@ -13,7 +14,6 @@ import {
 import { transformRect } from '../../../../domain/geometry/matrix';
 import { getUserToPageMatrix, type PdfPageFrame } from '../../../../domain/geometry/pageGeometry';
 import type { PageItem } from '../../../../domain/items/pageItems';
-import { concatenateBytes } from '../../bytes/concatenateBytes';
 import { ContentStream, createContentStream } from '../content/ContentStream';
 import { formatColor } from '../content/defaultAppearance';
 import { formatFillColor, formatRect } from '../content/operators';

@@ -1,4 +1,4 @@
-import { concatenateBytes } from '../../bytes/concatenateBytes';
+import { concatenateBytes } from '../../../../domain/concatenateBytes';
 import { toBytes } from './byteStrings';
 import { ENTRY_TYPE } from './crossReference';
 import type { SecurityHandler } from './encryption';

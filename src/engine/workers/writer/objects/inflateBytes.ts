@@ -1,7 +1,7 @@
 import { Unzlib, unzlibSync } from 'fflate';
+import { concatenateBytes } from '../../../../domain/concatenateBytes';
 import { MAX_DECODED_STREAM_SIZE_BYTES } from '../../../../domain/limits';
 import { PdfError } from '../../../rpc/types';
-import { concatenateBytes } from '../../bytes/concatenateBytes';
 
 /** Deflate expands at most 1,032 times, so one slice inflates to at most 34 MB. */
 const SLICE_SIZE_BYTES = 32 * 1024;

@@ -37,8 +37,8 @@ import { IDENTITY_MATRIX, TextSlicer, type TextState } from './TextSlicer';
 import type { UserSpaceGaps } from './UserSpaceGaps';
 
 const UNIT_SQUARE: Rect = { x: 0, y: 0, width: 1, height: 1 };
-/** How far a stroke with the default miter limit reaches from its path, per line width. */
-const MAX_STROKE_REACH = 5;
+/** The maximum outset of a stroke from its path at the default miter limit, per line width. */
+const MAX_STROKE_OUTSET_RATIO = 5;
 const FIRST_CLIPPING_TEXT_MODE = 4;
 const FORM_KEYS = ['Type', 'Subtype', 'BBox', 'Matrix', 'Group', 'OC'];
 
@@ -205,8 +205,8 @@ class ContentSlicer {
     const { text, points, clipOperator } = this.path;
     this.path = { text: '', points: [], clipOperator: '' };
     if (operator !== 'n' && points.length > 0) {
-      const reach = /[sb]/i.test(operator) ? MAX_STROKE_REACH * Math.abs(this.state.w) : 0;
-      this.paintArea(text + operator, inflateRect(getPointBounds(points), reach));
+      const outset = /[sb]/i.test(operator) ? MAX_STROKE_OUTSET_RATIO * Math.abs(this.state.w) : 0;
+      this.paintArea(text + operator, inflateRect(getPointBounds(points), outset));
     }
     if (clipOperator) this.writer.setState(`${text}${clipOperator} n`);
   }

@@ -40,9 +40,9 @@ function moveDestination(destination: CosValue[], gaps: UserSpaceGaps): boolean 
   axes.forEach((axis, index) => {
     const value = resolveNumber(destination[index + 2] ?? null);
     if (value === null) return;
-    // Coordinates come in pairs. One that has no partner applies to the page's edge.
-    const partner = resolveNumber(destination[(index ^ 1) + 2] ?? null) ?? 0;
-    const offset = gaps.getOffset({ x: partner, y: partner, [axis]: value })[axis];
+    // Coordinates come in pairs. An unpaired one applies to the page's edge.
+    const pairedValue = resolveNumber(destination[(index ^ 1) + 2] ?? null) ?? 0;
+    const offset = gaps.getOffset({ x: pairedValue, y: pairedValue, [axis]: value })[axis];
     if (offset === 0) return;
     [destination[index + 2]] = toNumberArray([value + offset]);
     hasMoved = true;
