@@ -57,6 +57,7 @@ const PRIVACY_PARAGRAPHS = [
   'Your documents, notes and recordings are stored on this device. There is no account, no advertising and no analytics, and the developer collects nothing.',
   'A file leaves the app only when you share, print, upload or back it up, or turn on sync. The app contacts a cloud drive only after you connect it. PDF and backup passwords are never stored.',
   'Sync sends your library directly to your own drive, encrypted with your recovery key. The drive sees how many files there are, their sizes and when they change, but no name or content. The key stays on your devices.',
+  'The microphone is on only while you record. Scans and handwriting are recognised on this device.',
   'The camera is on only while you scan paper or a sync code. Its pictures are processed on this device. A PDF made from photos contains neither their location nor their other details, and the app deletes its copies of the photos when you save or discard the scan.',
   'On iPhone and iPad, your iCloud or computer backup includes the library. You can turn that off for this app in the iCloud settings. On Android, the library is left out of Google’s cloud backup, but comes along in a direct transfer to a new device.',
 ];
