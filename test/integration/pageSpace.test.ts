@@ -23,6 +23,7 @@ import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
 import { snapGap } from '../../src/domain/space/snapGap';
 import { findMatchRects } from '../../src/domain/text/pageText';
 import { FormValues } from '../../src/features/forms/FormValues';
+import { createPageBreakHitSource } from '../../src/features/search/pageBreakHits';
 import { loadPdfObstacles } from '../../src/features/space/loadPdfObstacles';
 import { createFormPdf } from '../fixtures/formPdf';
 import { createPdf } from '../fixtures/pdf';
@@ -345,4 +346,17 @@ it('snaps a gap between the lines of a scan that has no text', async () => {
   // The next line's ascenders begin 8 pt below the baseline.
   expect(positionPt - baselinePt).toBeGreaterThan(1);
   expect(positionPt - baselinePt).toBeLessThan(8);
+});
+
+it('marks both halves of a match that an added page divides', async () => {
+  const pages = [{ lines: ['It starts here and'] }, { lines: ['ends there'] }, {}];
+  const { session, model } = await openPdf(await createPdf({ pages }));
+  addPaper(model, 1);
+  const search = createPageBreakHitSource(session.pdfPages!.textSource).createSearch(
+    'here and ends',
+  );
+  await search.searchPages(signal, () => undefined);
+  expect(await search.loadHitRects(0)).toMatchObject([[{}]]);
+  expect(await search.loadContinuedRects!(1)).toEqual([]);
+  expect(await search.loadContinuedRects!(2)).toMatchObject([{ x: expect.closeTo(72, 0) }]);
 });

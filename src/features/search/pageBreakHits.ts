@@ -5,13 +5,18 @@ import type { HitSource, SourceSearch } from './HitSource';
 
 function createSearch(textSource: PageTextSource, foldedQuery: string): SourceSearch {
   const matchesByPageIndex = new Map<number, PageBreakMatch>();
+  /** Paper pages can lie between the two pages of a match. */
+  const matchesByNextPageIndex = new Map<number, PageBreakMatch>();
   return {
     async searchPages(signal, onProgress) {
       // The search of the pages' own text extracts them, and reports its progress.
       onProgress({ pages: [], fraction: 1 });
       await textSource.indexMissingPages(signal);
       const matches = await textSource.findPageBreakMatches(foldedQuery);
-      for (const match of matches) matchesByPageIndex.set(match.pageIndex, match);
+      for (const match of matches) {
+        matchesByPageIndex.set(match.pageIndex, match);
+        matchesByNextPageIndex.set(match.nextPageIndex, match);
+      }
       onProgress({
         pages: matches.map(({ pageIndex }) => ({ pageIndex, hitCount: 1 })),
         fraction: 1,
@@ -26,8 +31,8 @@ function createSearch(textSource: PageTextSource, foldedQuery: string): SourceSe
       return [getRangeRects(layout, { start: length + start, end: length + end })];
     },
     async loadContinuedRects(pageIndex) {
-      const match = matchesByPageIndex.get(pageIndex - 1);
-      if (match?.nextPageIndex !== pageIndex) return [];
+      const match = matchesByNextPageIndex.get(pageIndex);
+      if (!match) return [];
       return getRangeRects(await textSource.loadLayout(pageIndex), match.headRange);
     },
   };

@@ -2,6 +2,7 @@ import { Rect as SkiaRect } from '@shopify/react-native-skia';
 import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactNode } from 'react';
 import type { PageOverlay } from '../../canvas/scene/PageOverlay';
+import type { DocumentModel } from '../../documents/DocumentModel';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
 import { TextTint } from '../../editor/textSelection/TextTint';
 import type { HitRect } from './HitSource';
@@ -74,13 +75,20 @@ const PageHighlights = observer(function PageHighlights({
   );
 });
 
-export function createSearchOverlay(search: SearchStore): PageOverlay {
+export function createSearchOverlay(
+  search: SearchStore,
+  model: Pick<DocumentModel, 'pages'>,
+): PageOverlay {
   return {
     renderPageLayer(layer, { pageIndex }) {
       if (layer !== 'selection' || search.scope !== 'pageText') return null;
       const { results } = search;
+      // A match continues across added paper.
+      let previousIndex = pageIndex - 1;
+      while (model.pages[pageIndex]?.paperStyle === null && model.pages[previousIndex]?.paperStyle)
+        previousIndex--;
       const hitCount = results
-        ? results.countHitsOnPage(pageIndex - 1) + results.countHitsOnPage(pageIndex)
+        ? results.countHitsOnPage(previousIndex) + results.countHitsOnPage(pageIndex)
         : 0;
       // The key reloads the rectangles when another source reports the page.
       return (

@@ -63,7 +63,7 @@ export function useSearchFeature(
     const recognition = new DocumentRecognition(textRecogniser, reader.editor);
     const sources = listHitSources(reader, { session, storage, handwritingIndexer, playItem });
     const store = new SearchStore(reader, session.document.kind, sources, recognition);
-    return { store, overlays: [createSearchOverlay(store)] };
+    return { store, overlays: [createSearchOverlay(store, session.model)] };
   }, [reader, storage, textRecogniser, handwritingIndexer, playItem]);
   const { store } = feature;
   useShortcut('find', () => store.focusField());
