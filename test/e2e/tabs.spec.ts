@@ -1,8 +1,17 @@
 import { createPdf } from '../fixtures/pdf';
-import { expect, expectAccessible, getButton, pressButtons, TABLET, test } from '../support/app';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  pressButtons,
+  setDeviceSize,
+  TABLET,
+  test,
+} from '../support/app';
 import { connectPointers, dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import { importPdf, openLibraryItem, submitDialogText } from '../support/library';
 import { openFixturePdf } from '../support/reader';
+import { readTimer, waitForTimer } from '../support/recording';
 import { waitUntilSaved } from '../support/saving';
 import { getTab, openSwitcher, pickDocument, switchToDocument } from '../support/workspace';
 
@@ -94,5 +103,14 @@ test.describe('phone', () => {
     await Promise.all([touch.down(point), touch.up(), touch.down(point), touch.up()]);
     await expect.poll(async () => (await waitForPage(page)).width).toBeGreaterThan(pageBox.width);
     await expect(getButton(page, 'Back')).toBeVisible();
+
+    await test.step('the bars stay while they hold the timer and Stop', async () => {
+      await setDeviceSize(page, { width: 844, height: 390 });
+      await getButton(page, 'Record').click();
+      await waitForTimer(page, 0);
+      await tapAt({ x: 420, y: 250 });
+      await waitForTimer(page, (await readTimer(page)) + 2);
+      await expect(getButton(page, 'Stop recording')).toBeVisible();
+    });
   });
 });

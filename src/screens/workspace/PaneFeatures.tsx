@@ -9,6 +9,7 @@ import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { usePane } from '../../editor/usePane';
 import { usePositionSaving } from '../../editor/usePositionSaving';
 import { useShortcut } from '../../editor/useShortcut';
+import { hasTopBarControls } from '../../features/audio/recording/RecordingControls';
 import { useBackHandler } from '../../ui';
 import type { Pane } from './state/Pane';
 import { canSplitWindow } from './state/splitWindow';
@@ -49,7 +50,7 @@ const DocumentFeatures = observer(function DocumentFeatures({
   useEffect(() => () => editor.tools.releaseFeatureTool(), [editor]);
   const features = useFeatures(reader, target);
   const isPhone = !canSplitWindow(useWindowDimensions());
-  const needsBars = store.tabs.isSplit || findTopBar(features) !== undefined;
+  const needsBars = store.tabs.isSplit || findTopBar(features) !== undefined || hasTopBarControls();
   const barToggle = useBarToggleFeature(reader, store, isPhone && !needsBars);
   useLayoutEffect(() => {
     if (target) store.clearTarget();
