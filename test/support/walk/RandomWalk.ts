@@ -1,10 +1,11 @@
 import type { Download, FileChooser, Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { canSplitWindow } from '../../../src/screens/workspace/state/splitWindow';
-import { expect, getButton, setDeviceSize } from '../app';
+import { expect, getButton, pressButtons, setDeviceSize } from '../app';
 import { connectPointers, waitForPage } from '../canvas';
 import { pressAction, showOrganiser } from '../editor';
 import { createNotebook, submitDialogText } from '../library';
+import { waitForTimer } from '../recording';
 import { openSwitcher } from '../workspace';
 import { ACTIONS, dropFile, type ActionContext } from './actions';
 import { buildInputFile, createInputFiles, type InputFile } from './inputs';
@@ -18,7 +19,11 @@ interface Stage {
   /** The stage's fraction of a round's actions. */
   readonly actionFraction: number;
   /** Starts in the library. */
-  readonly openScreen: (page: Page, openPdf: () => Promise<void>) => Promise<unknown>;
+  readonly openScreen: (
+    page: Page,
+    openPdf: () => Promise<void>,
+    roundIndex: number,
+  ) => Promise<unknown>;
 }
 
 async function openNewFolder(page: Page) {
@@ -51,6 +56,13 @@ async function openNonEmptyTrash(page: Page) {
   await pressAction(page, 'Trash');
 }
 
+async function openReview(page: Page) {
+  await pressAction(page, 'Record');
+  await waitForTimer(page, 2);
+  await pressButtons(page, 'Flag this moment', 'Stop recording');
+  await pressAction(page, 'Review');
+}
+
 /** During a recording, opens a notebook beside a PDF, or in a second tab where the window is too small to split. */
 async function openTwoDocuments(page: Page, openPdf: () => Promise<void>) {
   await openPdf();
@@ -68,7 +80,14 @@ const STAGES: readonly Stage[] = [
     actionFraction: 0.2,
     openScreen: (page) => createNotebook(page).then(() => waitForPage(page)),
   },
-  { route: 'reader', actionFraction: 0.25, openScreen: (_, openPdf) => openPdf() },
+  {
+    route: 'reader',
+    actionFraction: 0.25,
+    openScreen: async (page, openPdf, roundIndex) => {
+      await openPdf();
+      if (roundIndex % 2 === 1) await openReview(page);
+    },
+  },
   { route: 'reader', actionFraction: 0.15, openScreen: openTwoDocuments },
   {
     route: 'organiser',
@@ -148,7 +167,8 @@ export class RandomWalk {
     const { page } = this.context;
     this.writeLog(`start at /${route}`);
     await this.restartApp();
-    await openScreen(page, () => this.openNewPdf());
+    const roundIndex = Math.floor(this.actionCount / MAX_ROUND_ACTION_COUNT);
+    await openScreen(page, () => this.openNewPdf(), roundIndex);
     await expect(page).toHaveURL(({ pathname }) => pathname.split('/')[1] === route);
   }
 
