@@ -50,6 +50,7 @@ async function buildExportJob(
   services: ExportServices,
   document: Document,
   { isForPrint, ...options }: ExportRequest,
+  signal?: AbortSignal,
 ): Promise<WriteJob | null> {
   const { storage } = services;
   if (document.kind === 'notebook') return buildOutlinedNotebookJob(storage, document);
@@ -60,7 +61,7 @@ async function buildExportJob(
   let outline: ExportOutline | undefined;
   let recognisedPages: AnnotatedJob['recognisedPages'];
   try {
-    if (!isForPrint) outline = await loadExportOutline(storage, document.id, session);
+    if (!isForPrint) outline = await loadExportOutline(storage, document.id, session, signal);
     if (!isForPrint) recognisedPages = await session.textSource.listRecognisedPages();
   } finally {
     session.release();
@@ -110,7 +111,7 @@ async function writeExport(
 ): Promise<ExportedFile> {
   const { storage, fileSystem } = services;
   const document = await reloadDocument(storage, requestedDocument);
-  const job = await buildExportJob(services, document, request);
+  const job = await buildExportJob(services, document, request, taskOptions.signal);
   const name = request.name ?? getPdfName(document);
   if (!job && request.canReturnStoredFile) {
     const id = document.fileId!;

@@ -10,11 +10,12 @@ export async function loadExportOutline(
   storage: Pick<Storage, 'items' | 'pages'>,
   documentId: string,
   session: PdfSession | null,
+  signal?: AbortSignal,
 ): Promise<ExportOutline | undefined> {
   const items = await storage.items.listDocumentItems(documentId, ['outlineEntry']);
   if (items.length === 0) return undefined;
   const pages = await storage.pages.listPages(documentId);
-  const source = await loadSourceOutline(session && new PdfPageAdapter(session, pages));
+  const source = await loadSourceOutline(session && new PdfPageAdapter(session, pages), { signal });
   const { entries } = new EditedOutline(source.items, items, pages);
   return {
     items: entries.map(({ title, depth, destination, sourceIndex }) => ({
