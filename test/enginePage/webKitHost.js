@@ -11,6 +11,11 @@ const BRIDGE_SCRIPT = `window.ReactNativeWebView = {
   postMessage: (data) => window.webkit.messageHandlers.bridge.postMessage(String(data)),
 };`;
 
+/** GJS drops every callback while an incremental collection is unfinished, so each one ends with this. */
+function finishGarbageCollection() {
+  imports.system.gc();
+}
+
 Gtk.init(null);
 const webView = new WebKit2.WebView({ is_ephemeral: true });
 webView.get_settings().set_allow_file_access_from_file_urls(true);
@@ -22,6 +27,7 @@ webView.connect('web-process-terminated', (_webView, reason) => {
 const contentManager = webView.get_user_content_manager();
 contentManager.connect('script-message-received::bridge', (_manager, result) => {
   print(result.get_js_value().to_string());
+  finishGarbageCollection();
 });
 contentManager.register_script_message_handler('bridge');
 contentManager.add_script(
@@ -43,6 +49,7 @@ function forwardNextMessage() {
     const script = `window.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data })}));`;
     webView.evaluate_javascript(script, -1, null, null, null, null);
     forwardNextMessage();
+    finishGarbageCollection();
   });
 }
 
