@@ -31,7 +31,7 @@ export function useReaderContext(editor: Editor, workspace: Workspace): ReaderCo
       () => panels.handleJump(),
       () => editor.session.pdfPages?.structureSource,
     );
-    return { editor, workspace, panels, navigation, reportReadError };
+    return { editor, workspace, panels, navigation, reportError: reportReadError };
   });
   const content = useDocumentContent(editor);
   const reader = useMemo((): ReaderContext => {
