@@ -191,7 +191,7 @@ export class TabStore {
     }
   }
 
-  /** Closes a stored tab whose document is gone. A shown one stays, and its pane says why. */
+  /** Closes a stored tab whose document is gone. A shown one stays, and its pane shows the reason. */
   private async loadDocument(documentId: string): Promise<void> {
     // After a failed read the tab stays unnamed, and its session reports the error.
     const document = await this.storage.library.getDocument(documentId).catch(() => undefined);

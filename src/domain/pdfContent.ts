@@ -94,7 +94,7 @@ export interface EmbeddedAnnotation extends EmbeddedMessage {
   readonly quotedText: string | null;
   /** Oldest first, with the replies to replies. */
   readonly replies: readonly EmbeddedMessage[];
-  /** The latest review state that anyone has set. */
+  /** The latest review state of any author. */
   readonly review: (EmbeddedMessage & { readonly state: 'resolved' | 'reopened' }) | null;
   /** The marks that are grouped under it, such as the strikeout of a replacement. */
   readonly groupRanks: readonly number[];

@@ -8,7 +8,7 @@ const MIN_CAPTION_WINDOW_HEIGHT_DP = 500;
 /** In a split view, the bar also holds the tabs. */
 const MIN_SPLIT_CAPTION_WINDOW_WIDTH_DP = 1100;
 
-/** A button of `barActions`. Where the bar has room it shows `caption`, which `label` must contain. */
+/** A button of `barActions`. In a wide bar it shows `caption`, which `label` must contain. */
 export function BarButton({
   label,
   caption = label,

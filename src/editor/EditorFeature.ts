@@ -19,7 +19,7 @@ export interface EditorFeature {
   readonly canvasControls?: ReactNode;
   /** Replaces the top bar. */
   readonly topBar?: ReactNode;
-  /** Buttons in the top bar, which has room only for frequent actions. */
+  /** Buttons in the top bar, which fits only frequent actions. */
   readonly barActions?: ReactNode;
   /** A button in the toolbar. On a phone, the ink options replace it while an ink tool is active. */
   readonly toolButton?: ReactNode;

@@ -205,7 +205,7 @@ describe.each(CORPUS)('$file', (entry) => {
       const [before, after] = [source, bytes].map((file) => readWords(file, password, pageIndex));
       const areas = await mapToDisplay(pageIndex, rects);
       expectOtherWordsInPlace(before, after, areas);
-      // An annotation under a mark goes whole.
+      // An annotation under a mark is removed entirely.
       if (!hasAnnotations)
         expect(listChangedBlocks([source, bytes], { password, pageIndex }, areas)).toEqual([]);
       const sourceProblems = listQpdfProblems(source, password);
@@ -228,7 +228,7 @@ describe.each(CORPUS)('$file', (entry) => {
     const errorPt = entry.file.includes('vertical') ? 10 : 0;
     const interior = inflateRect(area, -NEIGHBOURHOOD_PT - errorPt);
     expect(after.filter((word) => containsPoint(interior, getRectCenter(word)))).toEqual([]);
-    // A field that reaches into the area goes whole.
+    // A field that intersects the area is removed entirely.
     const vicinity = inflateRect(area, errorPt);
     if (!entry.formFieldCount) expectOtherWordsInPlace(before, after, [vicinity]);
     const bitmap = renderWithPoppler(bytes, { password, maxSidePx: 400 });

@@ -80,7 +80,7 @@ it('defers a large file on mobile data, until Wi-Fi returns or the user allows i
   }
 });
 
-it('names each obstacle, and resumes once it is gone', async () => {
+it('reports each blocking error, and resumes once it is resolved', async () => {
   const { server, drive, device } = await startLibrary();
   const { controller, getStatusMessage, waitForStatus } = device;
   device.setOnline(false);
@@ -93,7 +93,7 @@ it('names each obstacle, and resumes once it is gone', async () => {
   drive.freeBytes = Infinity;
   server.oauth.dropbox.revokeAllGrants();
   await controller.syncNow();
-  expect(getStatusMessage().remedy).toBe('signIn');
+  expect(getStatusMessage().recoveryAction).toBe('signIn');
   await controller.accounts.dropbox.connectDrive();
   await waitForStatus(/^Up to date$/);
 });
@@ -106,7 +106,7 @@ it.each(['trashed', 'emptied'])(
     for (const { id } of damage === 'trashed' ? [directory] : drive.listChildren(directory.id))
       drive.removeItem(id, 'trash');
     await device.controller.syncNow();
-    expect(device.getStatusMessage().remedy).toBe('setUp');
+    expect(device.getStatusMessage().recoveryAction).toBe('setUp');
     expect(await device.turnOnSync()).toBe(recoveryKey);
     const newDevice = await addDevice();
     await newDevice.turnOnSync(recoveryKey);
@@ -118,7 +118,7 @@ it('asks for the key again on a device whose secure storage lost it', async () =
   const { device, recoveryKey } = await startLibrary();
   device.secrets.delete('cloud.sync.key.dropbox');
   await device.connector.restartEngine();
-  expect(device.getStatusMessage().remedy).toBe('setUp');
+  expect(device.getStatusMessage().recoveryAction).toBe('setUp');
   await device.turnOnSync(recoveryKey);
   expect(device.getStatusMessage().text).toBe('Up to date');
 });
@@ -149,7 +149,7 @@ it('starts again under a new key, which pauses the old key’s devices', async (
   const newKey = await newDevice.turnOnSync();
   expect(newKey).not.toBe(recoveryKey);
   await device.controller.syncNow();
-  expect(device.getStatusMessage().remedy).toBe('setUp');
+  expect(device.getStatusMessage().recoveryAction).toBe('setUp');
   await device.turnOnSync(newKey);
   expect(await device.listNames()).toEqual(['First.pdf', 'Second.pdf']);
 });

@@ -60,7 +60,7 @@ export class Viewport {
   isAnimating = false;
   /** True while the text view is shown instead of the pages. */
   isReflowed = false;
-  /** What the latest jump showed, until the view moves. Unlike the camera, it tells two columns apart. */
+  /** The latest jump's target, until the view moves. Unlike the camera, it identifies a column. */
   jumpTarget: Destination | null = null;
   readonly scrollSpeed = new ScrollSpeed();
   private latestCamera = this.camera;

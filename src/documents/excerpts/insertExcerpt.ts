@@ -28,7 +28,7 @@ interface ExcerptServices {
 
 export interface Destination {
   readonly notebookId: string;
-  /** Without it, or without room on that page, the excerpt follows the notebook's last notes. */
+  /** Without it, or without free space on that page, the excerpt follows the notebook's last notes. */
   readonly position?: { readonly pageId: string; readonly point: Point };
 }
 

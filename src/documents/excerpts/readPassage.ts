@@ -32,7 +32,7 @@ export async function readPassage(
     ]);
     const isHidden = (offset: number): boolean => {
       if (redactedRects.length === 0) return false;
-      // A character without a box, such as the second of a ligature, goes with its neighbours.
+      // A character without a box, such as the second of a ligature, is grouped with its neighbours.
       const rect = getGlyphRect(structure.layout, offset);
       const rects = rect
         ? [rect]

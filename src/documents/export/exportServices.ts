@@ -14,7 +14,7 @@ export interface HiddenWordPage extends HiddenText {
   readonly filePageIndex: number;
 }
 
-/** Everything that an export can ask or tell the user. */
+/** The prompts and notifications of an export. */
 export interface ExportPrompts
   extends
     Pick<RedactionServices, 'reportRasterisedPages'>,

@@ -20,7 +20,7 @@ export interface PreparedFile extends StoredFile {
   readonly sizeBytes: number;
 }
 
-/** Where the files will go. Pixels and paper carry no digital signature, so its loss needs no consent. */
+/** The output medium. Images and printouts have no digital signature, so its loss needs no consent. */
 export type Medium = 'file' | 'print' | 'image';
 
 type Part = CopyJob['parts'][number] & { readonly sizeBytes: number };
@@ -211,7 +211,7 @@ class FilePreparer {
   }
 }
 
-/** A printer takes one file, without a password, and as large as it comes. */
+/** A print job is one file, with no password and no size limit. */
 function getPrintRequest(request: ShareRequest): ShareRequest {
   const options = {
     ...request.options,

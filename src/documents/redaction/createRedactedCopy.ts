@@ -83,7 +83,7 @@ function createSession(
   return { pdf, source: pdf.source, textSource, closeSignal, release: () => undefined };
 }
 
-/** The writer removes every widget of a covered field, and an entered value goes with them. */
+/** The writer removes every widget of a covered field, and an entered value is removed with them. */
 async function dropOrphanedValues(
   items: readonly PageItem[],
   pages: readonly Page[],

@@ -15,7 +15,7 @@ import type { PdfDocument } from '../../engine/PdfDocument';
 import type { ItemRepository } from '../../storage/api/items';
 
 export interface CarriedEdits {
-  /** What stands in for the stored items of an old page. */
+  /** The replacements for the stored items of an old page. */
   readonly itemsByPageId: ReadonlyMap<string, PageItem[]>;
   /** Edits and replies for comments that the new file has too, by page of that file. */
   readonly placements: readonly Placement[];

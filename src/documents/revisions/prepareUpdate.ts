@@ -30,7 +30,7 @@ export interface UpdateServices extends Pick<FileImportServices, 'fileSystem'> {
   readonly documents: Pick<DocumentRegistry, 'runPageEdit'>;
 }
 
-/** A document that `isImported` has only just arrived, and goes to the trash after the update. */
+/** A document that `isImported` is a new import, and is trashed after the update. */
 export type NewVersion =
   { readonly file: ExternalFile } | { readonly document: Document; readonly isImported: boolean };
 

@@ -120,7 +120,7 @@ export function getAuthorName(
   return author === undefined ? userName || null : author;
 }
 
-/** `siblings` are the page's items. The reply follows the thread's others, whatever their clocks said. */
+/** `siblings` are the page's items. The reply sorts last in its thread, whatever the timestamps. */
 export function createReply(
   { item, rects }: Pick<Thread, 'item' | 'rects'>,
   content: Pick<Reply, 'noteText' | 'state'>,

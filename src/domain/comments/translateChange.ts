@@ -22,7 +22,7 @@ export function createDeletion(edit: EmbeddedEdit): EmbeddedEdit {
   return { ...edit, isDeleted: true, isMoved: false, color: null, noteText: null };
 }
 
-/** A mark goes with its replies, and with the marks that are grouped under it. */
+/** A mark is removed with its replies, and with the marks that are grouped under it. */
 function listDeletions(edit: EmbeddedEdit, marks: readonly EmbeddedMark[]): EmbeddedEdit[] {
   const annotation = marks.find((mark) => mark.edit.id === edit.id)?.annotation;
   const members = marks.filter((mark) => annotation?.groupRanks.includes(mark.edit.rank));
@@ -51,7 +51,7 @@ function eraseStrokes(
   return [{ ...edit, erasedStrokeIndexes, isErased: true, color: null, rect }];
 }
 
-/** Whether `item` may stand for something in the file. */
+/** Whether `item` may represent an object in the file. */
 export function isEmbeddedItem(item: PageItem): boolean {
   if (item.kind === 'embeddedEdit') return true;
   return (

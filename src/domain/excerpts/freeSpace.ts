@@ -1,4 +1,4 @@
-/** Finds room for a card on a page. It works in displayed points, and returns page points. */
+/** Finds a free rectangle for a card. It works in displayed points, and returns page points. */
 import { clampValue, inflateRect, type Point, type Rect, type Size } from '../geometry/geometry';
 import { invertMatrix, transformPoint, transformRect } from '../geometry/matrix';
 import {

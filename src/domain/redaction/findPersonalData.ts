@@ -43,7 +43,7 @@ function isValidCard(candidate: string): boolean {
   return digits.length >= 13 && digits.length <= 19 && sum % 10 === 0;
 }
 
-/** Without a label, only a number's prefix or its grouping tells it from an amount or a date. */
+/** Only its prefix or grouping distinguishes an unlabelled number from an amount or a date. */
 function isPhoneNumber(candidate: string, before: string): boolean {
   const digitCount = listDigits(candidate).length;
   if (digitCount < 7 || digitCount > 15 || DATE.test(candidate)) return false;

@@ -21,7 +21,7 @@ import type { TextRedactor } from './TextRedactor';
 /** The fields, at any depth of an item, that hold text. */
 const TEXT_KEY = /^(text|value|author|label)$|Text$/;
 const QUOTE_KEY = /^(title|quotedText)$/;
-/** They are not drawn. Each goes only with what it refers to, such as its field or its comment. */
+/** They are not drawn. Each is removed only with its referent, such as its field or its comment. */
 const DEPENDENT_KINDS: readonly PageItem['kind'][] = [
   'outlineEntry',
   'formValue',

@@ -35,7 +35,7 @@ export class ItemDistributor {
     private readonly canStoreQuotes: boolean,
   ) {}
 
-  /** Call it first. A reply among `items` then goes wherever its parent goes. */
+  /** Call it first. A reply among `items` then moves to its parent's page. */
   addReplies(items: readonly PageItem[]): void {
     this.repliesByParentKey = groupBy(filterItems(items, 'reply'), (reply) =>
       getItemKey({ ...reply, id: reply.parentId }),

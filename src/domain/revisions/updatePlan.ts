@@ -32,7 +32,7 @@ export interface UpdatePlan {
   readonly pages: readonly Page[];
   /** The pages of the document's new file: all of the new version's, and the kept ones. */
   readonly filePages: readonly { readonly version: VersionName; readonly pageIndex: number }[];
-  /** For each page that goes, the one that has its text, if any. */
+  /** For each dropped page, the one that has its text, if any. */
   readonly successorIds: Readonly<Record<string, string>>;
   /** All of the document's. */
   readonly bookmarks: readonly Bookmark[];

@@ -82,7 +82,7 @@ function dropTitleLines(headings: readonly Heading[]): readonly Heading[] {
   return isTitle ? others : [first, ...others];
 }
 
-/** Whether `heading` may be a label in a figure, which only an analysis with graphics can tell. */
+/** Whether `heading` may be a label in a figure, which only an analysis with graphics detects. */
 export function isAmbiguousHeading(heading: Heading): boolean {
   return !heading.precedesText && getNumberDepth(heading) === 0;
 }

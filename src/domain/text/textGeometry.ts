@@ -13,7 +13,7 @@ import type { TextLayout } from './textLayout';
 /** A wider gap, in line heights, separates table cells or columns. */
 const MAX_WORD_GAP_RATIO = 2.5;
 const MAX_VERTICAL_GLYPH_GAP_RATIO = 0.6;
-/** A skewed line's rectangle ends at this thickness, in line heights, to spare the next line. */
+/** A skewed line's rectangle ends at this thickness, in line heights, to exclude the next line. */
 const MAX_SKEWED_THICKNESS_RATIO = 1.2;
 
 /** Returns null for a generated space or line break. */

@@ -23,7 +23,7 @@ interface BlockImageProps {
   readonly covers?: readonly { readonly rect: Rect; readonly color: string }[];
 }
 
-/** Shows a figure as the page has it, upright, with its text at `fontSizeDp` if there is room. */
+/** Shows a figure as the page has it, upright, with its text at `fontSizeDp` if it fits. */
 export function BlockImage({
   reader,
   block,

@@ -20,7 +20,7 @@ export class NoteEdit {
     private readonly initialItem: NoteItem,
     readonly initialText: string | null,
     readonly quotedText: string | null,
-    /** Whether what it edits is pointless without a text, and so goes once that is empty. */
+    /** Whether the edited item requires text, and is deleted when the text is empty. */
     private readonly requiresText: boolean,
   ) {}
 

@@ -149,7 +149,7 @@ export class DocumentAudio {
     }
   }
 
-  /** Selects the review tool for a review, and tells the review when the user picks another. */
+  /** Selects the review tool for a review, and notifies the review of a tool change. */
   private synchroniseTool(): Unsubscribe {
     const { reviewStore } = this.services;
     const { tools } = this.editor;

@@ -34,7 +34,7 @@ export function useAudioFeature({ editor, workspace, panels }: ReaderContext): A
 
   const recordItem = { label: 'Record', icon: 'mic', onPress: audio.startRecording } as const;
   const reviewItem = { label: 'Review', icon: 'headphones', onPress: audio.toggleReview } as const;
-  // A phone's bar has room for Record in a notebook, and for Review in its place during a review.
+  // A phone's bar fits Record in a notebook, and Review instead during a review.
   const hasBarSpace = isTablet || (document.kind === 'notebook' && !isInReview);
   const isRecordInBar = !isRecording && hasBarSpace;
   // `hasRecording` and `isStopping` wait for no read, so Review appears with the other actions.

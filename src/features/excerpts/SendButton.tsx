@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button, IconButton, spacing } from '../../ui';
 
 interface SendButtonProps {
-  /** For a menu that has room for the label. */
+  /** For a menu that is wide enough for the label. */
   readonly hasText?: boolean;
   readonly onPress: () => void;
 }

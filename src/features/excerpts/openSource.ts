@@ -6,7 +6,7 @@ import { showToast } from '../../ui';
 
 type SourceStorage = Pick<Storage, 'excerpts' | 'library'>;
 
-/** Shows where an excerpt was taken, or says why it cannot. */
+/** Opens the source of an excerpt, or reports why it is unavailable. */
 export async function openSource(
   storage: SourceStorage,
   workspace: Workspace,

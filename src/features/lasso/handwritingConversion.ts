@@ -41,7 +41,7 @@ const MIN_FONT_SIZE_PT = 6;
 
 export interface Transcription {
   readonly text: string;
-  /** The strokes that `text` stands for. Underlines and drawings are not among them. */
+  /** The strokes that `text` transcribes. Underlines and drawings are not among them. */
   readonly strokes: readonly Stroke[];
   readonly lines: readonly HandwrittenLine[];
 }

@@ -26,7 +26,7 @@ const FONT_SIZE_DP = 15;
 const MENU_CLEARANCE_DP = 92;
 const HANDLE_CLEARANCE_DP = 30;
 
-/** Places the card on the side of the pressed word that has more room. */
+/** Places the card on the side of the pressed word that has more space. */
 function getPlacement(
   viewport: Viewport,
   { pageIndex, point }: PreviewOrigin,

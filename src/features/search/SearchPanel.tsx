@@ -170,7 +170,7 @@ export const SearchStatusBar = observer(function SearchStatusBar({
       ? searchTab.getProgress()
       : getPageTextSummary(search);
   const isSearching = progress?.status === 'searching';
-  // A phone's bar has no room for both the action and `children`.
+  // A phone's bar is too narrow for both the action and `children`.
   const hasAction = scope === 'pageText' && progress?.status === 'complete' && !children;
   return (
     <View style={styles.statusBar}>

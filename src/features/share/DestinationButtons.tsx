@@ -10,7 +10,7 @@ const ACTIONS: readonly { label: string; icon: IconName; destination: Destinatio
   { label: 'Open in another app', icon: 'externalLink', destination: 'share' },
   { label: 'Send to nearby device', icon: 'nearby', destination: 'share' },
 ];
-/** In a lower window, two rows of buttons would leave no room for the options. */
+/** In a lower window, two rows of buttons would leave no space for the options. */
 const MIN_TWO_ROW_HEIGHT_DP = 480;
 
 export function DestinationButtons({

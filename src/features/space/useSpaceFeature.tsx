@@ -27,7 +27,7 @@ function addPaperPage({ model, viewport, settings }: Editor): void {
   }
 }
 
-/** Room to write: margins, inserted space, and paper between the pages of a PDF. Call it from an observer. */
+/** Writing space: margins, gaps, and paper between the pages of a PDF. Call it from an observer. */
 export function useSpaceFeature(editor: Editor): EditorFeature {
   const { tools, session } = editor;
   const [isSheetVisible, setIsSheetVisible] = useState(false);

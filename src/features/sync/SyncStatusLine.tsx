@@ -30,13 +30,16 @@ export const SyncStatusLine = observer(function SyncStatusLine({
 }: SyncStatusLineProps): ReactNode {
   const styles = useStyles();
   const controller = getSyncController(useServices());
-  const { text, icon, needsAttention, remedy } = describeSyncStatus(controller.status, provider);
+  const { text, icon, needsAttention, recoveryAction } = describeSyncStatus(
+    controller.status,
+    provider,
+  );
   const account = controller.accounts[provider];
   const action = {
     signIn: { label: 'Sign in', onPress: () => void connectAccount(account) },
     setUp: { label: 'Set up again', onPress: onSetUp },
     sync: { label: 'Sync now', onPress: () => void controller.syncNow() },
-  }[remedy ?? 'sync'];
+  }[recoveryAction ?? 'sync'];
   return (
     <View style={[styles.line, needsAttention && styles.problem, style]}>
       <Icon name={icon} size={18} color={needsAttention ? 'danger' : 'textMuted'} />

@@ -13,7 +13,7 @@ interface StatusMessage {
   readonly icon: IconName;
   /** True if sync waits for the user. */
   readonly needsAttention?: boolean;
-  readonly remedy?: 'signIn' | 'setUp';
+  readonly recoveryAction?: 'signIn' | 'setUp';
 }
 
 const UPDATE_TEXT =
@@ -38,11 +38,15 @@ function describeFailure(error: unknown, provider: CloudProvider): StatusMessage
     return { text: `${drive} isn’t responding. Sync will try again.`, icon: 'cloudOff' };
   const problem = { icon: 'alert', needsAttention: true } as const;
   if (hasErrorCode(error, 'SIGN_IN_EXPIRED'))
-    return { ...problem, text: `Sign in to ${drive} again to keep syncing.`, remedy: 'signIn' };
+    return {
+      ...problem,
+      text: `Sign in to ${drive} again to keep syncing.`,
+      recoveryAction: 'signIn',
+    };
   if (hasErrorCode(error, 'DRIVE_FULL'))
     return { ...problem, text: `Your ${drive} is full. Free some space there to keep syncing.` };
-  const remedy = error instanceof LibraryError ? 'setUp' : undefined;
-  return { ...problem, text: describeSyncError(error, provider), remedy };
+  const recoveryAction = error instanceof LibraryError ? 'setUp' : undefined;
+  return { ...problem, text: describeSyncError(error, provider), recoveryAction };
 }
 
 export function describeSyncStatus(

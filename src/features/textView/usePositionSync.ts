@@ -10,7 +10,7 @@ const POSITION_SYNC_DELAY_MS = 250;
 function getViewDestination({ editor: { viewport }, navigation }: ReaderContext): Destination {
   if (viewport.jumpTarget?.point) return { ...viewport.jumpTarget };
   const { pageIndex, point } = navigation.currentDestination;
-  // The view's left edge tells which column a zoomed view shows.
+  // The view's left edge determines which column a zoomed view shows.
   return {
     pageIndex,
     point: isZoomedIn(viewport.camera) ? viewport.getViewOrigin(pageIndex) : point,

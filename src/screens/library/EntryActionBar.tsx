@@ -27,7 +27,7 @@ interface EntryActionBarProps {
   /** Omits the actions that do not apply to `entries`, instead of disabling them. */
   readonly hidesUnavailable?: boolean;
   readonly onOpenSheet: (sheet: LibrarySheet) => void;
-  /** Select mode has no room for it here, and offers it in its header. */
+  /** Select mode has no space for it here, and offers it in its header. */
   readonly offersFavourite?: boolean;
   /** Called after a change of favourites, a rename or a deletion. */
   readonly onComplete: () => void;

@@ -28,7 +28,7 @@ import {
 } from '../../ui';
 import { JoinDialog } from './JoinDialog';
 import { RecoveryKeySheet } from './RecoveryKeySheet';
-import { beginSetup, confirmTurnOff, createLibrary, offerNewStart } from './syncActions';
+import { beginSetup, confirmTurnOff, createLibrary, promptForLibraryReset } from './syncActions';
 import { SyncNoticeList } from './SyncNoticeList';
 
 interface SectionProps {
@@ -156,7 +156,7 @@ export const SyncScreen = observer(function SyncScreen(): ReactNode {
           onJoin={(typedKey) => connector.joinLibrary(step.provider, step.libraries, typedKey)}
           onKeyLost={() => {
             closeStep();
-            void offerNewStart(connector, step.provider, step.libraries).then((nextStep) =>
+            void promptForLibraryReset(connector, step.provider, step.libraries).then((nextStep) =>
               setStep(nextStep ?? step),
             );
           }}

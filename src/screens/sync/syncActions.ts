@@ -44,7 +44,7 @@ export async function createLibrary(
 }
 
 /** Resolves to the first step of a new setup, or to null if the user keeps the drive's copy. */
-export async function offerNewStart(
+export async function promptForLibraryReset(
   connector: SyncConnector,
   provider: CloudProvider,
   libraries: readonly DriveLibrary[],

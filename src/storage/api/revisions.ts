@@ -10,7 +10,7 @@ export interface VersionUpdate {
   /** Has the plan's `filePages`. It may be another document's. */
   readonly file: StoredFile;
   readonly isEncrypted: boolean;
-  /** The new version as a document of its own, which goes to the trash. */
+  /** The new version as a document of its own, which is trashed. */
   readonly importedDocumentId: string | null;
 }
 

@@ -79,7 +79,7 @@ export function enqueueChanges(
   return insertOutboxRows(transaction, changes.flatMap(listRows));
 }
 
-/** While sync is off, the next editable copy of a document still has to know of a new version. */
+/** While sync is off, the next editable copy of a document must still record a new version. */
 export async function enqueueVersionChanges(transaction: Transaction): Promise<void> {
   for (const change of transaction.changes) {
     if (change.type !== 'version') continue;

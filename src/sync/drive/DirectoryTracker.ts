@@ -138,7 +138,7 @@ export class DirectoryTracker {
   }
 }
 
-/** A deletion names only an ID, and one of several parts says nothing of the others. */
+/** A deletion has only an ID, and deleting one part implies nothing about the others. */
 function canApply(
   { fileId, entry }: DirectoryChange,
   { markerId }: Cursor,

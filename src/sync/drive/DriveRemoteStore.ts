@@ -11,7 +11,7 @@ import { formatPartName } from './driveFileNames';
 import type { StoredPart } from './PartIndex';
 import type { LibraryKeys } from './recoveryKey';
 
-/** Leaves room for the nonce and the tag. */
+/** Reserves space for the nonce and the tag. */
 export const PART_SIZE_BYTES = MAX_FILE_SIZE_BYTES - 1024;
 /** An upload without a new part for this long is abandoned, and its parts are deleted. */
 const UPLOAD_EXPIRY_MS = 14 * 24 * 60 * 60 * 1000;

@@ -86,7 +86,7 @@ export async function eraseLibrary(
   const markers = entries.filter(({ name }) => parseMarkerName(name)?.libraryId === libraryId);
   const parts = entries.filter(({ name }) => parsePartName(name)?.libraryId === libraryId);
   if (markers.length + parts.length === entries.length) await client.deleteDirectory(options);
-  // Markers go first, so that other devices pause instead of uploading the files again.
+  // Deletes markers first, so that other devices pause instead of uploading the files again.
   else for (const { id } of [...markers, ...parts]) await client.deleteFile(id, options);
   await client.retryUntilListed(async () => {
     if ((await findLibraries(client, signal)).some((library) => library.libraryId === libraryId))

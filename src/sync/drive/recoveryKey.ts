@@ -12,7 +12,7 @@ type KeyPlatform = Pick<CloudPlatform, 'cryptography' | 'digestBytes'>;
 
 /** Everything that is derived from one recovery key. */
 export interface LibraryKeys {
-  /** Public. It starts the name of each of the library's files, and so tells a right key from a wrong one. */
+  /** Public. It prefixes the name of each of the library's files, and so detects a wrong key. */
   readonly libraryId: string;
   readonly nameSecret: string;
   readonly cipher: Cipher;

@@ -6,7 +6,7 @@ import type { SyncNoticeKind } from '../api/SyncEngine';
 import { findLocalFile, readFileRef } from '../replica/fileRefs';
 import { Replica } from '../replica/Replica';
 
-/** Tells what the user is doing with a document. */
+/** Reports the user's activity in a document. */
 export interface EditGuard {
   isOpen(documentId: string): boolean;
   /** Whether a merged change would collide with an edit that is not stored yet. */

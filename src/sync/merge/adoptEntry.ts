@@ -1,6 +1,6 @@
 /**
  * Joins a stored entry to the registers that other devices have for its ID, as after a restore or a
- * recovery. Nothing tells which side is newer, so nothing of the stored entry is dropped.
+ * recovery. It is unknown which side is newer, so nothing of the stored entry is dropped.
  */
 import { createId } from '../../domain/id';
 import { isGroupItem } from '../../domain/items/itemOperations';

@@ -202,7 +202,7 @@ async function applyPageContent(
   const page = await findLocalPage(transaction, scopeId, pageId);
   if (!page) {
     await replica.loadKeys(keys);
-    // A live value waits for its page.
+    // A live value stays pending until its page exists.
     for (const register of keys.map((key) => replica.getRegister(key))) {
       if (register.value === null) register.markApplied(null);
     }

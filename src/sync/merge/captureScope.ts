@@ -167,7 +167,7 @@ class ScopeCapture {
       }
       if (!item || isStroke(item)) return;
       for (const parentId of listParentIds(item)) parentIds.add(parentId);
-      // The text travels with each version of its item, so nobody sees only the latter.
+      // The text is written with each version of its item, so no device receives only the item.
       replica.getRegister(getContentKey(NOTE_PREFIX, pageId, itemKey)).markUnpublished();
     });
     const getKey = (itemKey: string): string => getContentKey(ITEM_PREFIX, pageId, itemKey);
@@ -188,7 +188,7 @@ class ScopeCapture {
     return values.size;
   }
 
-  /** `isRemoved` selects the keys whose seen versions go although they were hidden. */
+  /** `isRemoved` selects the keys whose seen versions are removed although they were hidden. */
   private async captureValues(
     values: LocalValues,
     isRemoved: (key: string) => boolean = () => false,

@@ -45,7 +45,7 @@ export const orderSchema = z.object({ anchorId: z.string().nullable(), key: z.st
 
 export type Layout = z.infer<typeof layoutSchema>;
 
-/** A new version beats a page edit, whose device has not moved the items to match. */
+/** A new version overrides a page edit, whose device has not moved the items to match. */
 export async function resolveLayout(replica: Replica): Promise<Layout | null> {
   await replica.loadKeys([LAYOUT_KEY]);
   const getRank = ({ generation, pageIdRuns }: Layout): number =>
@@ -111,8 +111,8 @@ function assignOrderKeys(
     }
   };
   for (const [index, key] of oldKeys.entries()) {
-    const hasRoom = index === keys.length || key !== keys.at(-1);
-    if (key === null || !keptSortKeys.has(sortKeys[index]) || !hasRoom) continue;
+    const isKeyAvailable = index === keys.length || key !== keys.at(-1);
+    if (key === null || !keptSortKeys.has(sortKeys[index]) || !isKeyAvailable) continue;
     fillKeys(index, key);
     keys.push(key);
   }

@@ -1,4 +1,4 @@
-/** Applies merged names, folders and trash states. They depend on each other, so all go together. */
+/** Applies merged names, folders and trash states. They are interdependent, so form one batch. */
 import { sql } from '../../storage/database/sql';
 import type { Transaction } from '../../storage/database/Transaction';
 import { bindNameValues, ENTRY_TABLES, NAME_COLUMNS } from '../../storage/rows/entryRows';

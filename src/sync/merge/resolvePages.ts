@@ -62,9 +62,9 @@ export async function resolvePages(
 
   const pdfPageIds = new Set(layout ? await expandIdRuns(layout.pageIdRuns) : []);
   const existingIds = new Set(listPageIds('exists'));
-  const doubtfulIds = localPageIds.filter((id) => !pdfPageIds.has(id) && !existingIds.has(id));
+  const unconfirmedIds = localPageIds.filter((id) => !pdfPageIds.has(id) && !existingIds.has(id));
   const paperIds = new Set(
-    [...existingIds, ...(await findPagesWithItems(replica, doubtfulIds))].filter(
+    [...existingIds, ...(await findPagesWithItems(replica, unconfirmedIds))].filter(
       (id) => !pdfPageIds.has(id) && PAGE_ID_PATTERN.test(id),
     ),
   );
@@ -72,7 +72,7 @@ export async function resolvePages(
     for (const id of listPageIds('paper').sort().slice(0, 1)) paperIds.add(id);
   }
 
-  // Paper without a known position, under the key undefined, goes last.
+  // Paper without a known position, under the key undefined, sorts last.
   const sortKeysByAnchorId = new Map<string | null | undefined, string[]>();
   await visitInTimeSlices(paperIds, (pageId) => {
     const order = getField(pageId, 'order', orderSchema);

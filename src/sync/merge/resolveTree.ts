@@ -3,7 +3,7 @@ import { getNameKey, resolveNameConflict } from '../../domain/library/names';
 import { visitInTimeSlices } from '../../domain/timeSlices';
 import type { TreeEntry } from './entryValues';
 
-/** Returns the folder of each cycle that goes to the root. */
+/** Returns the folder of each cycle that moves to the root. */
 function findCycleBreaks(foldersById: ReadonlyMap<string | null, TreeEntry>): Set<string> {
   const breakIds = new Set<string>();
   const visitedIds = new Set<string>();
@@ -20,7 +20,7 @@ function findCycleBreaks(foldersById: ReadonlyMap<string | null, TreeEntry>): Se
   return breakIds;
 }
 
-/** An entry outside the trash whose folder is in it, or is missing, goes to the root. */
+/** An entry outside the trash whose folder is in it, or is missing, moves to the root. */
 function attachEntry(entry: TreeEntry, parent: TreeEntry | undefined): TreeEntry {
   const parentRootId = parent?.trashRootId ?? null;
   const parentId = parent?.id ?? null;

@@ -88,7 +88,7 @@ export class Register {
     return isChanged;
   }
 
-  /** `isOnDrive` tells whether the drive has `incoming`. Returns false if nothing in it was new. */
+  /** `isOnDrive` is whether the drive has `incoming`. Returns false if nothing in it was new. */
   mergeEntries(incoming: Entries, isOnDrive: boolean): boolean {
     const entries = { ...this.entries };
     const isCovered = Object.keys(entries).every(

@@ -125,7 +125,7 @@ export class Replica {
     return this.hasRegister(sql`${matchPrefix(MARKER_PREFIX)} AND is_live`);
   }
 
-  /** Whether it was deleted forever by someone who had seen all of it. */
+  /** Whether it was deleted forever by a device that had seen all of its versions. */
   async isPurged(): Promise<boolean> {
     await this.loadKeys([ENTRY_KEYS.trash]);
     const versions = this.getRegister(ENTRY_KEYS.trash).listVersions();

@@ -14,7 +14,7 @@ export const SEGMENT_FORMAT = 1;
 export const MAX_SEGMENT_RECORD_COUNT = 1000;
 /** A segment exceeds it by at most one record. */
 const MAX_SEGMENT_LENGTH = 500_000;
-/** Leaves room for every later clock to be a safe integer. */
+/** Low enough that every later clock is a safe integer. */
 const MAX_CLOCK = 2 ** 52;
 const ACTOR_PATTERN = /^[\da-f]{0,32}$/;
 

@@ -69,7 +69,7 @@ export class BlobTransfer {
     return upload;
   }
 
-  /** The smallest go first, so that a file which the drive refuses delays no other. */
+  /** Smallest first, so that a file which the drive rejects delays no other. */
   async uploadMissingBlobs(): Promise<void> {
     const fileRefs = await this.round.storage.database.selectRows<string>(sql`
       SELECT json_quote(file_ref) FROM sync_blobs WHERE NOT ${IS_ON_DRIVE}`);

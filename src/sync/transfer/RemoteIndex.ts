@@ -1,4 +1,4 @@
-/** What this device knows of the drive's files. A file's absence never deletes anything local. */
+/** The local index of the drive's files. A file's absence never deletes anything local. */
 import { createId } from '../../domain/id';
 import type { Database } from '../../storage/database/Database';
 import { sql, type Query } from '../../storage/database/sql';

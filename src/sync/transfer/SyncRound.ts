@@ -68,7 +68,7 @@ export class SyncRound implements RoundContext {
     ]);
     await this.runStep(() => this.expireTrash());
     await this.applyScopes();
-    // Ink and notes go before any file, which can take minutes.
+    // Ink and notes sync before any file, which can take minutes.
     await this.runStep(() => this.publishScopes(false));
     await this.runStep(() => this.downloadFiles());
     await this.runStep(() => this.publishScopes(true));
@@ -123,7 +123,7 @@ export class SyncRound implements RoundContext {
     return missingFileRefs;
   }
 
-  /** Folders go first, so that a new document is created in its folder. */
+  /** Applies folders first, so that a new document is created in its folder. */
   private async applyMatchingScopes(condition: Query): Promise<void> {
     const scopeIds = await this.storage.database.selectRows<string>(sql`
       SELECT json_quote(id) FROM sync_scopes

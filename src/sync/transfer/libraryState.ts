@@ -7,7 +7,7 @@ import type { Transaction } from '../../storage/database/Transaction';
 
 const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
-function forgetDrive(transaction: Transaction): Promise<void> {
+function clearRemoteState(transaction: Transaction): Promise<void> {
   return transaction.executeScript(`
     DELETE FROM sync_library; DELETE FROM sync_remote_files; DELETE FROM sync_blobs;
     DELETE FROM sync_trash_times;`);
@@ -18,7 +18,7 @@ export async function joinLibrary(database: Database, secret: string): Promise<v
   const libraryId = deriveId(secret);
   if (await database.selectNumber(sql`SELECT 1 FROM sync_library WHERE id = ${libraryId}`)) return;
   await database.commitMerge(async (transaction) => {
-    await forgetDrive(transaction);
+    await clearRemoteState(transaction);
     await transaction.runStatement(sql`INSERT INTO sync_library (id) VALUES (${libraryId})`);
     await transaction.executeScript(`
       UPDATE sync_registers SET is_published = 0 WHERE entries != '{}';
@@ -32,7 +32,7 @@ export async function joinLibrary(database: Database, secret: string): Promise<v
 
 export async function leaveLibrary(database: Database): Promise<void> {
   await database.commitMerge(async (transaction) => {
-    await forgetDrive(transaction);
+    await clearRemoteState(transaction);
     await transaction.runStatement(
       sql`DELETE FROM sync_outbox WHERE part NOT IN ('version', 'purge')`,
     );

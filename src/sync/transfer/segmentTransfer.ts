@@ -60,7 +60,7 @@ export function selectHasSegment(scopeId: Query, states: readonly RemoteFileStat
     WHERE owner = 's.' || ${scopeId} AND state IN (SELECT value FROM json_each(${states})))`;
 }
 
-/** Deletions go last, so that an interruption publishes none without its replacement. */
+/** Deletions sort last, so that an interruption publishes none without its replacement. */
 export async function publishScope(round: RoundContext, scopeId: string): Promise<void> {
   const { database } = round.storage;
   const owner = getSegmentOwner(scopeId);

@@ -36,7 +36,7 @@ it.each(['emptied', 'damaged'])(
   },
 );
 
-it('leaves alone a document that a newer version has changed, and syncs the others', async () => {
+it('skips a document that a newer version has changed, and syncs the others', async () => {
   const { drive, phone, tablet, notebook, notebookPages, pdf } = await publishSample();
   await tablet.runRound();
   drive.addFile(`s.${notebook.id}.newer`, Buffer.from('{"format":2}'));
@@ -70,7 +70,7 @@ it('erases from the drive and the other device what was deleted forever', async 
     /Work|Lecture|Résumé|bytes|PDF paper/,
   );
   expect(await describeSharedState(tablet)).toEqual(await describeSharedState(phone));
-  // An image's file goes at the next start.
+  // An image's file is deleted at the next start.
   await restartTestStorage(tablet);
   expect(await tablet.fileSystem.listFiles('files')).toHaveLength(2);
 });
@@ -107,7 +107,7 @@ it('joins a restored backup without duplicates, and copies only a document that 
   expect(await describeSharedState(tablet)).toEqual(await describeSharedState(phone));
 });
 
-it('gives a database that was recovered from an old snapshot what it has lost', async () => {
+it('restores the missing records of a database recovered from an old snapshot', async () => {
   const { drive, phone, notebook, notebookPages } = await publishSample();
   await phone.storage.updateSnapshot();
   await phone.editItems(notebook.id, [buildStroke(notebookPages[0].id)]);

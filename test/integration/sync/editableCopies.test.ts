@@ -105,7 +105,7 @@ it('leaves deleted text out of the copy, and out of the replica after Delete for
   expect(Buffer.from(getRawDatabase(sender).serialize()).includes('Kept')).toBe(false);
 });
 
-it('tells a copy from a backup, and refuses a damaged or newer one without a change', async () => {
+it('distinguishes a copy from a backup, and rejects a damaged or newer one without a change', async () => {
   const [sender, recipient] = (await createDevices(2)).devices;
   const pdf = await sender.addPdf(Buffer.from('%PDF'));
   const entries = unzipSync(await writeCopyBytes(sender, pdf.id));

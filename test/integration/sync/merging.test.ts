@@ -54,7 +54,7 @@ async function replacePdf(device: Device, document: { id: string }, pageIndexes:
   await device.storage.pages.applyPagePlan(buildPagePlan([document], [pageIndexes]), file);
 }
 
-it('gives a second device everything in the library, and publishes nothing back', async () => {
+it('replicates the whole library to a second device, and publishes nothing back', async () => {
   const { drive, devices } = await createDevices(2);
   await addSampleLibrary(devices[0]);
   await devices[0].runRound();
@@ -73,7 +73,7 @@ it('gives a second device everything in the library, and publishes nothing back'
   expect(await devices[1].storage.checkIntegrity()).toEqual([]);
 });
 
-it('unites two libraries, and numbers equal names alike on both devices', async () => {
+it('merges two libraries, and numbers equal names identically on both devices', async () => {
   const { drive, devices } = await createDevices(2);
   for (const { storage } of devices)
     await storage.library.createNotebook('Maths', null, buildPaperPages(1));
@@ -83,7 +83,7 @@ it('unites two libraries, and numbers equal names alike on both devices', async 
 });
 
 describe('concurrent edits of a notebook', () => {
-  it('keeps the strokes of both devices, and lets a move beat an erasure', async () => {
+  it('keeps the strokes of both devices, and gives a move priority over an erasure', async () => {
     const { phone, tablet, document, pages, syncPair, listItems } = await createPair('notebook');
     const [moved, erased, ownStroke, otherStroke] = [0, 1, 2, 3].map((zIndex) =>
       buildStroke(pages[0].id, { zIndex }),
@@ -97,7 +97,7 @@ describe('concurrent edits of a notebook', () => {
     expect(await listItems()).toEqual([target, ownStroke, otherStroke]);
   });
 
-  it('brings back a deleted page with the stroke that the deleting device had not seen', async () => {
+  it('restores a deleted page with the stroke that the deleting device had not seen', async () => {
     const { phone, tablet, document, pages, syncPair, listItems } = await createPair('notebook');
     const stroke = buildStroke(pages[1].id);
     const removedPages = [{ page: pages[1], pageIndex: 1 }];
@@ -266,7 +266,7 @@ describe('concurrent edits of a PDF', () => {
     expect(await listItems()).toEqual([]);
   });
 
-  it('gives a surviving stroke the drawing that the other device deleted', async () => {
+  it('restores for a remaining stroke the drawing that the other device deleted', async () => {
     const { phone, tablet, document, pages, syncPair, listItems } = await createPair('pdf');
     const group = buildAnnotation(pages[0].id, { type: 'ink' });
     const [first, second] = [1, 2].map((zIndex) =>

@@ -70,7 +70,7 @@ it('keeps a page that the other device has written on when its creation is undon
   expect(await phone.storage.checkIntegrity()).toEqual([]);
 });
 
-it('does not duplicate a stroke by undoing an erasure that a move has beaten', async () => {
+it('does not duplicate a stroke by undoing an erasure that a move has overridden', async () => {
   const { phone, tablet, document, page, model, syncBoth } = await openSharedNotebook();
   const stroke = buildStroke(page.id);
   await tablet.editItems(document.id, [stroke]);

@@ -1,6 +1,6 @@
 /** Runs seeded histories of three syncing devices: see docs/developer/sync.md. */
 import { parseArgs } from 'node:util';
-import { PLANTED_FAULTS } from './plantedFaults';
+import { INJECTED_FAULTS } from './injectedFaults';
 import { simulateHistory } from './simulation';
 import { runScript } from '../../../scripts/runScript';
 
@@ -34,10 +34,10 @@ async function checkMerge(): Promise<boolean> {
   return failureCount === 0;
 }
 
-async function checkPlantedFaults(): Promise<boolean> {
+async function checkInjectedFaults(): Promise<boolean> {
   const failures: string[] = [];
-  for (const [name, plantFault] of Object.entries(PLANTED_FAULTS)) {
-    const removeFault = plantFault();
+  for (const [name, injectFault] of Object.entries(INJECTED_FAULTS)) {
+    const removeFault = injectFault();
     let failure = '';
     const historyCount = await runHistories(
       ({ cause }) => !!(failure = String(cause).split('\n')[0]),
@@ -50,6 +50,6 @@ async function checkPlantedFaults(): Promise<boolean> {
 }
 
 runScript(async () => {
-  const isSuccess = await (options.faults ? checkPlantedFaults() : checkMerge());
+  const isSuccess = await (options.faults ? checkInjectedFaults() : checkMerge());
   process.exit(isSuccess ? 0 : 1);
 });

@@ -132,7 +132,7 @@ class Simulation {
       ],
       turnSyncOff: [0.5, (index) => disableSync(devices[index].storage)],
       cloneDevice: [0.5, (index) => this.cloneDevice(index)],
-      loseReplica: [0.5, (index) => this.loseReplica(index)],
+      discardReplica: [0.5, (index) => this.discardReplica(index)],
       writeBackup: [
         0.6,
         async (index) => (this.backupBytes = await writeBackupBytes(devices[index])),
@@ -227,7 +227,7 @@ class Simulation {
     const sqlDriver = new KillableDriver();
     sqlDriver.loadDatabase(DATABASE_NAME, getRawDatabase(source).serialize());
     const fileSystem = new MemoryFileSystem(source.fileSystem.files);
-    await this.settleDevices([this.devices[deviceIndex], this.devices[(deviceIndex + 2) % 3]]);
+    await this.syncUntilConverged([this.devices[deviceIndex], this.devices[(deviceIndex + 2) % 3]]);
     this.drive.faultRandom = this.random;
     await this.restartDevice(deviceIndex, { sqlDriver, fileSystem });
   }
@@ -244,13 +244,13 @@ class Simulation {
   }
 
   /** As after a recovery, which rebuilds the library's tables and none of sync's. */
-  private async loseReplica(deviceIndex: number) {
+  private async discardReplica(deviceIndex: number) {
     const device = this.devices[deviceIndex];
     for (const table of SYNC_TABLES) getRawDatabase(device).exec(`DELETE FROM sync_${table}`);
     await this.restartDevice(deviceIndex, device);
   }
 
-  private async settleDevices(devices: readonly Device[]) {
+  private async syncUntilConverged(devices: readonly Device[]) {
     this.drive.faultRandom = null;
     for (const device of devices) device.network.maxFileSizeBytes = Infinity;
     await syncDevices(this.drive, devices);
@@ -261,7 +261,7 @@ class Simulation {
 
   private async assertConverged() {
     const { devices } = this;
-    await this.settleDevices(devices);
+    await this.syncUntilConverged(devices);
     // A new device sees only what the drive has.
     devices.push(await this.startDevice(new KillableDriver(), new MemoryFileSystem()));
     await syncDevices(this.drive, [devices[3], ...devices.slice(0, 3)]);

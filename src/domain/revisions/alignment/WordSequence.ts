@@ -13,7 +13,7 @@ export interface WordRange {
   readonly end: number;
 }
 
-/** Returns the form in which text is compared. Hyphens go, since line breaks add and remove them. */
+/** Normalises text for comparison. Removes hyphens, since they depend on line breaks. */
 export function foldWords(text: string): string {
   return foldText(text).replace(/-(?!$)| /g, '');
 }

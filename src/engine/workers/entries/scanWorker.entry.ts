@@ -13,7 +13,7 @@ serveMethods(
     async loadOpenCv() {
       if (!(await setup).wasmModule)
         throw new PdfError('WEBASSEMBLY_DISABLED', 'the page has no WebAssembly object');
-      // The package exports a promise, although its types do not say so.
+      // The package exports a promise, although its types do not declare one.
       return openCvModule;
     },
     codec: photoCodec,

@@ -1,4 +1,4 @@
-/** Tells writing from the parts of a diagram, before and after the model has read a line. */
+/** Distinguishes writing from the parts of a diagram, before and after the model has read a line. */
 import { getDistance, getRectUnion } from '../../../domain/geometry/geometry';
 import { decodeFrames, splitLattice } from '../../../domain/handwriting/lattice';
 import { sumValues } from '../../../domain/sumValues';

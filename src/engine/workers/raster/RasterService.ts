@@ -19,7 +19,7 @@ import { runWithCanvas, type CanvasContext, type CanvasRuntime } from './CanvasR
 import { findHiddenText } from './findHiddenText';
 
 const PNG_PIXELS_PER_POINT = 200 / 72;
-/** A slide's size in points says little about the screen that will show it. */
+/** A slide's size in points does not predict the screen that will show it. */
 const MIN_PNG_SIDE_PX = 1920;
 const MAX_PNG_SIDE_PX = 4096;
 const OPAQUE_WHITE = -1;

@@ -167,7 +167,7 @@ export async function findHiddenText(
       const points = listContrastingPoints(rendering, inflateRect(rect, -BLOCK_INSET_PT));
       return points.length > 0 && measure(points, rect) >= MIN_HIDDEN_COVERAGE;
     });
-    // A field is removed whole, so a small rectangle at its centre spares the text beside it.
+    // A field is removed whole, so a small rectangle at its centre preserves the adjacent text.
     const blockRects = hiddenBlocks.map(({ rect }) =>
       inflateRect(rect, -Math.min(rect.width, rect.height) / 3),
     );

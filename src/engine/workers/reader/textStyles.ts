@@ -24,7 +24,7 @@ export class TextStyleReader {
     private readonly userUnit: number,
   ) {}
 
-  /** Returns null for the invisible text of a scan, whose fonts say little about the picture. */
+  /** Returns null for the invisible text of a scan, whose fonts do not describe the image. */
   readStyle(objectHandle: number, fontSize: number, [a, b, c, d]: Matrix): TextStyle | null {
     const { api } = this.pdfium;
     const renderMode = api.FPDFTextObj_GetTextRenderMode(objectHandle);

@@ -8,7 +8,7 @@ import { eraseRect, WHITE, type GreyImage } from './greyImage';
 import { removeShadows } from './removeShadows';
 
 const PIXELS_PER_POINT = 250 / 72;
-/** The page size of a photograph says nothing about the size of its text. */
+/** The page size of a photograph is unrelated to the size of its text. */
 const MIN_LONG_SIDE_PX = 2000;
 /** Bounds the time and the memory for a poster. */
 const MAX_PIXEL_COUNT = 12_000_000;

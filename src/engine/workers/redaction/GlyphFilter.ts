@@ -27,7 +27,7 @@ export class GlyphFilter {
   private lineMatrix = IDENTITY_MATRIX;
   /** From the start of the line, in text space. */
   private offset = 0;
-  /** Where the output stands on this line. Null until it has the line's matrix. */
+  /** The output's position on this line. Null until it has the line's matrix. */
   private writtenOffset: number | null = null;
 
   constructor(private readonly region: CoveredRegion) {}

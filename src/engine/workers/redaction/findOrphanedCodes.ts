@@ -70,7 +70,7 @@ export function findOrphanedCodes(
         }
       }
     });
-    // Readers may go on after the error, with any of these fonts.
+    // Readers may continue after the error, with any of these fonts.
     if (!hasValidSyntax)
       for (const listedFont of listDictValues(fonts)) codesByFont.delete(listedFont);
   }

@@ -20,7 +20,7 @@ import { visitProbePage } from './probePage';
 import { renderPixels, WHITE, type Raster } from './renderPixels';
 import { UnsupportedContentError } from './UnsupportedContentError';
 
-/** An A4 page at 600 dpi in colour, with room for PDFium's own copy. */
+/** An A4 page at 600 dpi in colour, plus memory for PDFium's own copy. */
 const MAX_RASTER_SIZE_BYTES = 150_000_000;
 /** A pixel that reaches further out of an area is visible, so keeping it reveals nothing. */
 const MAX_OVERHANG_UNITS = 1;

@@ -38,7 +38,7 @@ function FileThumbnail({
   );
 }
 
-/** Lines through and under the words tell the two kinds apart without their colours. */
+/** Lines through and under the words distinguish the two kinds without their colours. */
 function EditText({ before, removed, added, after }: WordEdit): ReactNode {
   const styles = useStyles();
   const description = [

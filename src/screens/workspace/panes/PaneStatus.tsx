@@ -6,7 +6,7 @@ import type { LoadedTab } from '../state/LoadedTab';
 
 const KIND_NAMES = { pdf: 'PDF', notebook: 'notebook' };
 
-/** Says why a pane shows no pages. */
+/** Shows the reason why a pane has no pages. */
 export const PaneStatus = observer(function PaneStatus({
   tab,
 }: {

@@ -26,7 +26,7 @@ function formatStyle({ color, widthRatio, pressures }: StrokeStyle): string {
   return `${color} ${roundNumber(widthRatio)} ${digits.join('')}`;
 }
 
-/** Returns null if the standard entries say it all. */
+/** Returns null if the standard entries suffice. */
 export function formatStrokeStyles(styles: readonly StrokeStyle[]): string | null {
   const texts = styles.map(formatStyle);
   const plainText = formatStyle({ ...styles[0], pressures: [] });

@@ -3,7 +3,7 @@ import { concatenateLazily, readWindow, sliceLazily, type LazyBytes } from '../.
 const START_OF_SCAN = 0xda;
 /** Baseline, extended and progressive, which are the frames that a browser decodes. */
 const FRAME_MARKERS = new Set([0xc0, 0xc1, 0xc2]);
-/** APP0 (JFIF) and APP14 (Adobe) say how to convert the colours. The others hold only metadata. */
+/** APP0 (JFIF) and APP14 (Adobe) define the colour conversion. The others hold only metadata. */
 const isMetadataMarker = (marker: number): boolean =>
   (marker >= 0xe1 && marker <= 0xef && marker !== 0xee) || marker === 0xfe;
 

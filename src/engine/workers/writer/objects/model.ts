@@ -122,7 +122,7 @@ export class CosStream extends CosDict {
     super(dict.entries);
   }
 
-  /** `data` is encoded as the stream's entries say. */
+  /** `data` is encoded as the stream's entries specify. */
   replaceData(data: LazyBytes): void {
     this.readData = () => readAllBytes(data);
     this.openData = () => data;

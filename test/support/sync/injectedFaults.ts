@@ -12,7 +12,7 @@ function replaceMethod<Target extends object, Name extends keyof Target>(
   return () => void (target[name] = original);
 }
 
-export const PLANTED_FAULTS: Record<string, () => () => void> = {
+export const INJECTED_FAULTS: Record<string, () => () => void> = {
   'only the newest of concurrent versions counts'() {
     const { listVersions } = Register.prototype;
     return replaceMethod(Register.prototype, 'listVersions', function (this: Register) {
