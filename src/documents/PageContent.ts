@@ -74,10 +74,15 @@ export class PageContent {
   }
 
   private replaceStrokes(removed: readonly Stroke[], added: readonly Stroke[]): void {
-    for (const { id } of removed) this.strokeIndex.removeStroke(id);
+    // The tiles show the indexed strokes, from which those that another writer lists can differ.
+    const removedById = new Map<string, Stroke>();
+    for (const { id } of removed) {
+      const stroke = this.strokeIndex.getStroke(id);
+      if (stroke) removedById.set(id, stroke);
+      this.strokeIndex.removeStroke(id);
+    }
     this.strokeIndex.addStrokes(added);
     this.strokeCount = this.strokeIndex.size;
-    const removedById = new Map(removed.map((stroke) => [stroke.id, stroke]));
     const updates: InkUpdate[] = [];
     for (const stroke of added) {
       if (hasSameAppearance(stroke, removedById.get(stroke.id))) removedById.delete(stroke.id);

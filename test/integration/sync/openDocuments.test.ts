@@ -1,5 +1,7 @@
 import { when } from 'mobx';
 import { expect, it, onTestFinished, vi } from 'vitest';
+import { transformItem } from '../../../src/domain/items/itemOperations';
+import type { PageItem } from '../../../src/domain/items/pageItems';
 import { reportStrokeStart, reportUserActivity } from '../../../src/domain/userActivity';
 import { startSync } from '../../../src/sync/startSync';
 import { buildPaperPages, buildStroke } from '../../fixtures/sampleLibrary';
@@ -53,6 +55,21 @@ it("shows another device's stroke, and undoes only the user's own", async () => 
   expect(await listShownIds(page.id)).toEqual([otherStroke.id]);
   expect(await tablet.storage.items.listPageItems(page.id)).toEqual([otherStroke]);
   expect(model.canUndo).toBe(false);
+});
+
+it('redraws where another device adds a stroke, and where it moves one from and to', async () => {
+  const { tablet, document, page, model, syncBoth } = await openSharedNotebook();
+  const redrawnStrokes: PageItem[] = [];
+  (await model.contents.loadContent(page.id)).subscribeToInk((updates) =>
+    redrawnStrokes.push(...updates.map(({ stroke }) => stroke)),
+  );
+  const stroke = buildStroke(page.id);
+  const movedStroke = transformItem(stroke, [1, 0, 0, 1, 90, 0]);
+  await tablet.editItems(document.id, [stroke]);
+  await syncBoth();
+  await tablet.editItems(document.id, [movedStroke], [stroke]);
+  await syncBoth();
+  expect(redrawnStrokes).toEqual([stroke, movedStroke, stroke]);
 });
 
 it('keeps a page that the other device has written on when its creation is undone', async () => {
