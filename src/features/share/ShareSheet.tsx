@@ -38,9 +38,6 @@ const GROUPING_OPTIONS = [
   { value: true, label: 'One PDF' },
 ];
 
-/** With the gaps around it. It stays in view when the sheet scrolls to the panel below it. */
-const OPTION_BAR_HEIGHT_DP = 76;
-
 interface ShareSheetProps {
   /** In selection order. Only their value at the sheet's opening counts. */
   readonly documents: readonly Document[];
@@ -103,6 +100,8 @@ export const ShareSheet = observer(function ShareSheet(props: ShareSheetProps): 
   useEffect(() => store.open(), [store]);
   useEffect(() => appServices.pdfEngine.prepareWriter(), [appServices]);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  // The option bar stays in view when the sheet scrolls to the panel below it.
+  const optionBarHeightDp = useRef(0);
   const { documents, options } = store;
   const context: SendContext = {
     services: {
@@ -148,12 +147,12 @@ export const ShareSheet = observer(function ShareSheet(props: ShareSheetProps): 
         isClean={options.isClean}
         onChange={(change) => store.updateOptions(change)}
       />
-      <OptionBar store={store} />
+      <View onLayout={({ nativeEvent }) => (optionBarHeightDp.current = nativeEvent.layout.height)}><OptionBar store={store} /></View>
       {options.maxSizeBytes !== undefined && (
         <ReductionPanel
           store={store}
           maxSizeBytes={options.maxSizeBytes}
-          onAppear={(y) => scrollRef.current?.scrollTo({ y: y - OPTION_BAR_HEIGHT_DP })}
+          onAppear={(y) => scrollRef.current?.scrollTo({ y: y - optionBarHeightDp.current - spacing.lg })}
         />
       )}
       {documents.length === 1 && (
