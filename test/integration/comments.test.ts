@@ -1,3 +1,4 @@
+import { PDFDict, PDFName, PDFString } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 import { buildSummary } from '../../src/documents/export/exportSummary';
 import { getStrokeBounds } from '../../src/domain/ink/strokeGeometry';
@@ -8,6 +9,8 @@ import { enlargeMargins } from '../../src/documents/pageMargins';
 import { eraseAlongSegment } from '../../src/domain/tools/eraser';
 import { createCommentedPdf, RANKS } from '../fixtures/commentedPdf';
 import { createMark, createPolylineStroke } from '../fixtures/marks';
+import { createRawPdf } from '../fixtures/rawPdf';
+import { buildItemBase } from '../fixtures/sampleLibrary';
 import { startsWithBytes } from '../support/annotatedExport';
 import {
   dumpObjects,
@@ -342,6 +345,35 @@ describe('Import comments', () => {
       'New',
     ]);
     expect(threads.at(-1)).toMatchObject({ author: 'Cy', rects: [{ x: -70, y: 100 }] });
+  });
+
+  it('finds nothing new in a redacted export, also without names', async () => {
+    const createNote = (author: string, text: string) => ({
+      entries: {
+        Subtype: 'Text',
+        Rect: [300, 20, 320, 40],
+        T: PDFString.of(author),
+        Contents: PDFString.of(text),
+      },
+    });
+    const review = await openForReview(
+      await createRawPdf({
+        content: 'BT /F 12 Tf 20 260 Td (Jansen wrote this) Tj ET',
+        annotations: [createNote('Ann', 'Ask Jansen, or Jansen Ltd'), createNote('Jansen', 'Done')],
+        editDocument(pdf) {
+          const annotations = pdf.getPage(0).node.Annots()!;
+          annotations.lookup(1, PDFDict).set(PDFName.of('IRT'), annotations.get(0));
+        },
+      }),
+    );
+    await review.loadThreads();
+    const rects = [{ x: 19, y: 28, width: 42, height: 16, rotation: 0 }] as const;
+    const fields = { kind: 'redaction', origin: 'search', rects, quotedText: 'jansen' } as const;
+    const added = [{ ...buildItemBase(review.model.pages[0].id), ...fields }];
+    review.model.applyChange({ added, removed: [] });
+    const bytes = await review.exportBytes();
+    expect(await dumpObjects(bytes)).not.toContain('Jansen');
+    expect(await review.importCopy(bytes)).toMatchObject({ commentCount: 0, replyCount: 0 });
   });
 
   it('anchors the comments of another revision to their text', async () => {

@@ -5,6 +5,7 @@ import { startSourceTracking } from '../../src/documents/excerpts/trackSources';
 import { exportDocument } from '../../src/documents/export/exportDocument';
 import { DEFAULT_EXPORT_OPTIONS } from '../../src/documents/export/exportOptions';
 import { createNotebook } from '../../src/documents/notebooks/createNotebook';
+import { hasMarkedExcerpts } from '../../src/documents/redaction/redactExcerpts';
 import { findFreeRect } from '../../src/domain/excerpts/freeSpace';
 import { getRectUnion, intersectsRect } from '../../src/domain/geometry/geometry';
 import { getWritableRect } from '../../src/domain/geometry/pageGeometry';
@@ -131,6 +132,7 @@ describe('an excerpt that is older than a redaction mark', () => {
     const { path } = await exportDocument(source, source.notebook, DEFAULT_EXPORT_OPTIONS);
     expect((await source.listExcerpts())[0].text).not.toContain('[redacted]');
     const [{ text }] = await readPdfPages(source.fileSystem.readFile(path));
+    expect(await hasMarkedExcerpts(source, source.notebook.id)).toBe(text.includes('[redacted]'));
     return text.replace(/\s+/g, ' ').replace(/ ?Cells, page 1$/, '');
   }
 

@@ -1,3 +1,4 @@
+import { createCanvas, ImageData } from '@napi-rs/canvas';
 import { PDFString } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 import { exportDocument } from '../../src/documents/export/exportDocument';
@@ -131,6 +132,27 @@ describe('applyRedactions', () => {
     expect(await storage.recognition.listDocumentLines(document.id)).toMatchObject([
       [0, [{ text: 'before after', wordEdgesPt: [0, 40, 85, 114] }]],
     ]);
+  });
+
+  it('keeps a JPEG scan of mostly blank paper as small as it was', async () => {
+    const { openPdf, rasterisedIndexes } = await createRedactionHarness(null, (environment) => ({
+      ...environment,
+      async encodeImage(bitmap, jpegQuality) {
+        if (jpegQuality === undefined) return environment.encodeImage(bitmap);
+        const canvas = createCanvas(bitmap.width, bitmap.height);
+        const image = new ImageData(new Uint8ClampedArray(bitmap.pixels), bitmap.width);
+        canvas.getContext('2d').putImageData(image, 0, 0);
+        const base64 = canvas.toBuffer('image/jpeg', 100 * jpegQuality).toString('base64');
+        return { mimeType: 'image/jpeg', base64 };
+      },
+    }));
+    const scan = await createScannedPdf([{ lines: ['before secret after'] }]);
+    const pdf = await openPdf(scan);
+    await pdf.markArea({ x: 83, y: 68, width: 30, height: 16 });
+    const { bytes } = await pdf.applyMarks();
+    expect(Buffer.from(bytes).includes('/DCTDecode')).toBe(true);
+    expect(bytes.length).toBeLessThan(1.2 * scan.length);
+    expect(rasterisedIndexes).toEqual([]);
   });
 
   it('keeps edits and replies with their comments, and removes a comment that was moved under a mark', async () => {

@@ -12,9 +12,11 @@ import { decodePoints } from '../../src/domain/ink/pointCodec';
 import type { PageItem, Stroke } from '../../src/domain/items/pageItems';
 import { listFindings } from '../../src/features/share/listFindings';
 import { ShareStore } from '../../src/features/share/ShareStore';
+import { createCommentedPdf } from '../fixtures/commentedPdf';
 import { createMark, createPolylineStroke } from '../fixtures/marks';
 import { createRawPdf } from '../fixtures/rawPdf';
 import { buildItemBase } from '../fixtures/sampleLibrary';
+import { openForReview } from '../support/comments';
 import { readPdfPages } from '../support/pdfReader';
 import { dumpPdfObjects } from '../support/pdfStructure';
 import { createSendHarness } from '../support/sendHarness';
@@ -166,7 +168,10 @@ describe('words under ink', () => {
 });
 
 describe('the findings of the share sheet', () => {
-  async function openStore({ services }: Harness, document: Document) {
+  async function openStore(
+    { services }: { services: ConstructorParameters<typeof ShareStore>[0] },
+    document: Document,
+  ) {
     const store = new ShareStore(services, [document]);
     const closeStore = store.open();
     await vi.waitFor(() => expect(store.inspections.size).toBe(1), { timeout: 20_000 });
@@ -204,12 +209,23 @@ describe('the findings of the share sheet', () => {
       dumpPdfObjects((await harness.sendFile(document, 'share', store.options)).bytes);
     expect(listMessages(store)).toEqual([
       'You redacted “12345678”, but it can still be read on page 1.',
-      'Your signature on page 1 will be left out, because a redaction mark covers a part.',
+      'Your signature on page 1 will be left out: a redaction mark overlaps it.',
       'The attached file “pay.csv” will be left out.',
     ]);
     expect(await sendDump()).not.toContain('Salaries');
     store.updateOptions(listFindings(store)[2].action as Partial<ShareOptions>);
     expect(await sendDump()).toContain('Salaries');
+  });
+
+  it('say that a copy without notes has a deleted comment', async () => {
+    const review = await openForReview(await createCommentedPdf());
+    review.store.deleteThread((await review.loadThreads())[0]);
+    await review.model.saveQueue.flush();
+    const store = await openStore({ services: review }, review.document);
+    store.updateOptions({ content: 'original' });
+    expect(listMessages(store)).toEqual([
+      expect.stringMatching(/even what you deleted or rewrote/),
+    ]);
   });
 
   it('are empty if every hit of a redacted search is marked', async () => {

@@ -16,9 +16,12 @@ export function buildAreaMark(pageId: string, rect: Rect): RedactionMark {
   return { kind: 'redaction', ...buildItemBase(pageId), origin: 'area', rects, quotedText: null };
 }
 
-export async function createRedactionHarness(password: string | null = null) {
+export async function createRedactionHarness(
+  password: string | null = null,
+  overrideEnvironment?: Parameters<typeof createNodeEngine>[1],
+) {
   const { storage, fileSystem, addPdf } = await createTestStorage();
-  const pdfEngine = createNodeEngine(fileSystem);
+  const pdfEngine = createNodeEngine(fileSystem, overrideEnvironment);
   const pdfSessions = new PdfSessions(storage, pdfEngine, (_, verify) => verify(password ?? ''));
   const rasterisedIndexes: number[] = [];
   const services = {

@@ -14,6 +14,8 @@ interface EmptyField {
 /** Its page indexes are the document's. */
 export interface DocumentInspection extends FileInspection, MarkInspection {
   readonly isSigned: boolean;
+  /** One for each comment of the file that the user has deleted or rewritten. */
+  readonly replacedCommentPageIndexes: readonly number[];
   /** The required form fields without a value, in tab order. */
   readonly emptyFields: readonly EmptyField[];
 }
@@ -57,6 +59,8 @@ export async function inspectDocument(
       }),
     ),
   ]);
+  const edits = await storage.items.listDocumentItems(document.id, ['embeddedEdit']);
+  const indexesById = new Map(pages.map(({ id }, index) => [id, index]));
   const filePages = pages
     .map((page, index) => ({ ...page, index }))
     .filter(({ paperStyle }) => paperStyle === null);
@@ -68,6 +72,9 @@ export async function inspectDocument(
       pageIndex: pageIndex === null ? null : filePages[pageIndex].index,
     })),
     commentPageIndexes: file.commentPageIndexes.map((pageIndex) => filePages[pageIndex].index),
+    replacedCommentPageIndexes: edits
+      .filter(({ isDeleted, noteText }) => isDeleted || noteText !== null)
+      .map(({ pageId }) => indexesById.get(pageId)!),
     emptyFields: hasForm ? await listEmptyFields(services, document, session, filePages) : [],
   };
 }

@@ -5,9 +5,10 @@ import { splitSourceRect } from '../../domain/geometry/sourceMapping';
 import { groupBy } from '../../domain/groupBy';
 import type { Excerpt, PageItem, RedactionMark } from '../../domain/items/pageItems';
 import { overlapsObject } from '../../domain/redaction/coverage';
-import { REPLACEMENT, TextRedactor } from '../../domain/redaction/TextRedactor';
+import { TextRedactor } from '../../domain/redaction/TextRedactor';
 import { AbortError } from '../../domain/task';
 import { foldText } from '../../domain/text/foldText';
+import { REPLACEMENT } from '../../domain/text/redactedText';
 import { findRangesInRects } from '../../domain/text/textGeometry';
 import type { TextLayout } from '../../domain/text/textLayout';
 import type { AnchorLocation } from '../../storage/api/excerpts';
@@ -73,7 +74,8 @@ class ExcerptRedactor {
         ? await this.redactCoveredText(excerpt.text, location, coveredRects)
         : excerpt.text;
     // The terms also cover the part of a card that is from the next page.
-    return { ...excerpt, text: texts?.redactText(text) ?? text };
+    const result = texts?.redactText(text) ?? text;
+    return result === excerpt.text ? excerpt : { ...excerpt, text: result };
   }
 
   private async redactCoveredText(
@@ -113,6 +115,16 @@ class ExcerptRedactor {
     if (!session) throw new AbortError();
     return read(new PdfPageAdapter(session, pages).textSource).finally(() => session.release());
   }
+}
+
+/** Whether `redactExcerpts` changes an excerpt of the document. */
+export async function hasMarkedExcerpts(
+  services: RedactionServices,
+  documentId: string,
+): Promise<boolean> {
+  const excerpts = await services.storage.items.listDocumentItems(documentId, ['excerpt']);
+  const results = await new ExcerptRedactor(services).redactItems(excerpts);
+  return results.some((result, index) => result !== excerpts[index]);
 }
 
 /** Returns services in which no excerpt shows what is marked for redaction in its PDF. */

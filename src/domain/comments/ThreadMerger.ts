@@ -7,6 +7,7 @@ import { filterItems, getItemGroupId, isAnnotation, isStroke } from '../items/it
 import type { MarkType } from '../items/markTypes';
 import type { Annotation, PageItem, Reply } from '../items/pageItems';
 import type { EmbeddedAnnotation } from '../pdfContent';
+import { matchesOriginal } from '../text/redactedText';
 import { getThreadId } from './convertThread';
 import { createMark, indexEdits } from './embeddedMark';
 import { getAuthorName, listThreads, type Message, type Thread } from './threads';
@@ -29,17 +30,26 @@ interface MarkVersion extends Pick<Thread, 'type' | 'noteText' | 'author'> {
   readonly rects: readonly Rect[];
 }
 
+interface MessageText {
+  readonly author: string | null;
+  readonly noteText: string | null;
+}
+
 interface KnownThread {
   /** Null for what takes no replies: a deleted comment, or an image. */
   readonly thread: Thread | null;
   readonly versions: readonly MarkVersion[];
-  /** Every text that it has or had, as `getMessageKey`. */
-  readonly messageKeys: Set<string>;
+  /** Every text that it has or had. */
+  readonly messageTexts: MessageText[];
   stateChangedAt: number;
 }
 
-function getMessageKey(author: string | null, noteText: string | null): string {
-  return JSON.stringify([author, noteText]);
+/** A returned copy may be a redacted one. */
+function isSameMessage(message: MessageText, original: MessageText): boolean {
+  return (
+    matchesOriginal(message.noteText, original.noteText) &&
+    matchesOriginal(message.author, original.author)
+  );
 }
 
 export class ThreadMerger {
@@ -102,11 +112,10 @@ export class ThreadMerger {
       const known = {
         thread: edit?.isDeleted ? null : thread,
         versions: annotation ? [thread, annotation] : [thread],
-        messageKeys: new Set(
-          messages.map((message) =>
-            getMessageKey(getAuthorName(message, this.userName), message.noteText),
-          ),
-        ),
+        messageTexts: messages.map((message) => ({
+          author: getAuthorName(message, this.userName),
+          noteText: message.noteText,
+        })),
         stateChangedAt: Math.max(annotation?.review?.createdAt ?? 0, ...stateTimes),
       };
       pageThreads.push(known);
@@ -122,7 +131,7 @@ export class ThreadMerger {
       const versions = [
         { type: 'stamp', rects: [item.rect], noteText: null, author: undefined } as const,
       ];
-      const known = { thread: null, versions, messageKeys: new Set<string>(), stateChangedAt: 0 };
+      const known = { thread: null, versions, messageTexts: [], stateChangedAt: 0 };
       pageThreads.push(known);
       this.threadsById.set(item.id, known);
     }
@@ -139,8 +148,8 @@ export class ThreadMerger {
     const center = getRectCenter(getRectUnion(rects));
     const isEqual = (version: MarkVersion): boolean =>
       (version.type === type || (type === 'sticky' && ICON_TYPES.includes(version.type))) &&
-      version.noteText === noteText &&
-      (!author || getAuthorName(version, this.userName) === author) &&
+      matchesOriginal(noteText, version.noteText) &&
+      (!author || matchesOriginal(author, getAuthorName(version, this.userName))) &&
       getDistance(getRectCenter(getRectUnion(version.rects)), center) <= MAX_CENTER_DISTANCE_PT;
     return this.threadsByPageId.get(pageId)?.find(({ versions }) => versions.some(isEqual));
   }
@@ -153,7 +162,7 @@ export class ThreadMerger {
     const { item } = thread;
     const knownAt = 'updatedAt' in item ? item.updatedAt : item.createdAt;
     const isNewer = updatedAt > knownAt + DATE_PRECISION_MS;
-    if (!isNewer || versions.some((version) => version.noteText === noteText)) return;
+    if (!isNewer || versions.some((version) => matchesOriginal(noteText, version.noteText))) return;
     if (isAnnotation(item) && item.author === author && !this.added.includes(item)) {
       this.removed.push(item);
       this.added.push({ ...item, noteText, updatedAt });
@@ -173,16 +182,16 @@ export class ThreadMerger {
   }
 
   private mergeReply(known: KnownThread, reply: Reply): void {
-    const { thread, messageKeys } = known;
+    const { thread, messageTexts } = known;
     if (!thread || this.replyIds.has(reply.id)) return;
     if (reply.state) {
       const isSameState = (reply.state === 'resolved') === thread.isResolved;
       if (isSameState || reply.createdAt <= known.stateChangedAt) return;
       known.stateChangedAt = reply.createdAt;
     } else {
-      const key = getMessageKey(reply.author ?? null, reply.noteText);
-      if (messageKeys.has(key)) return;
-      messageKeys.add(key);
+      const message = { author: reply.author ?? null, noteText: reply.noteText };
+      if (messageTexts.some((original) => isSameMessage(message, original))) return;
+      messageTexts.push(message);
     }
     const { id: parentId, pageId } = thread.item;
     this.replyIds.add(reply.id);

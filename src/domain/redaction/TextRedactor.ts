@@ -1,4 +1,5 @@
 import { foldText, type TextRange } from '../text/foldText';
+import { REPLACEMENT } from '../text/redactedText';
 import { findMatches, removeHyphens } from '../text/textSearch';
 
 /** The redacted text that must also leave the outline, the metadata and the comments. */
@@ -9,7 +10,6 @@ export interface RedactedTerms {
   readonly foldedPhrases: readonly string[];
 }
 
-export const REPLACEMENT = '[redacted]';
 /** The edge of an area cuts fragments such as "and" out of lines, and those identify nothing. */
 const MIN_PHRASE_LENGTH = 4;
 /** Scripts without case, such as Chinese, may have no spaces between words. */

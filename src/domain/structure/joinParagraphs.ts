@@ -1,16 +1,15 @@
 /** Turns selected lines into running text. */
 import type { TextRange } from '../text/foldText';
+import { REPLACEMENT } from '../text/redactedText';
 import { unwrapLines } from '../text/unwrapLines';
 import { continuesParagraph, type ContentBlock, type PageStructure } from './pageStructure';
 import { listBlockWords } from './words';
-
-const HIDDEN_TEXT_MARKER = '[redacted]';
 
 interface QuotedPage {
   readonly structure: PageStructure;
   /** In reading order. */
   readonly ranges: readonly TextRange[];
-  /** Whether `HIDDEN_TEXT_MARKER` replaces the character at `offset`. */
+  /** Whether `REPLACEMENT` replaces the character at `offset`. */
   readonly isHidden: (offset: number) => boolean;
 }
 
@@ -54,7 +53,7 @@ function getFragmentText(
       runEnd++;
     const words = listBlockWords(layout, { ...block, ranges: [{ start, end: runEnd }] });
     text += isRunHidden
-      ? HIDDEN_TEXT_MARKER + (layout.text[runEnd - 1] === ' ' ? ' ' : '')
+      ? REPLACEMENT + (layout.text[runEnd - 1] === ' ' ? ' ' : '')
       : words.map((word) => word.text + word.separator).join('');
     start = runEnd;
   }
@@ -77,7 +76,7 @@ export function joinParagraphs(pages: readonly QuotedPage[]): JoinedText {
     paragraphs
       .map((lines) => unwrapLines(lines.join('\n'), contextText))
       .join('\n')
-      .replace(/\[redacted\]( \[redacted\])+/g, HIDDEN_TEXT_MARKER);
+      .replace(/\[redacted\]( \[redacted\])+/g, REPLACEMENT);
   let previous: Fragment | undefined;
   const pageOffsets = pages.map((page) => {
     const pageOffset = formatParagraphs().length;

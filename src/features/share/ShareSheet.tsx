@@ -147,12 +147,16 @@ export const ShareSheet = observer(function ShareSheet(props: ShareSheetProps): 
         isClean={options.isClean}
         onChange={(change) => store.updateOptions(change)}
       />
-      <View onLayout={({ nativeEvent }) => (optionBarHeightDp.current = nativeEvent.layout.height)}><OptionBar store={store} /></View>
+      <View onLayout={({ nativeEvent }) => (optionBarHeightDp.current = nativeEvent.layout.height)}>
+        <OptionBar store={store} />
+      </View>
       {options.maxSizeBytes !== undefined && (
         <ReductionPanel
           store={store}
           maxSizeBytes={options.maxSizeBytes}
-          onAppear={(y) => scrollRef.current?.scrollTo({ y: y - optionBarHeightDp.current - spacing.lg })}
+          onAppear={(y) =>
+            scrollRef.current?.scrollTo({ y: y - optionBarHeightDp.current - spacing.lg })
+          }
         />
       )}
       {documents.length === 1 && (

@@ -1,6 +1,7 @@
 import { listLinkedNotebooks } from '../../documents/export/exportOptions';
 import { shareTemporaryFile } from '../../documents/export/shareTemporaryFile';
 import { applyRedactions } from '../../documents/redaction/applyRedactions';
+import { hasMarkedExcerpts } from '../../documents/redaction/redactExcerpts';
 import { shouldSendRedactedCopy } from '../../documents/redaction/runWithRedactions';
 import type { Document } from '../../domain/entities';
 import { EDITABLE_COPY_EXTENSION, getBaseName } from '../../domain/library/names';
@@ -20,12 +21,20 @@ export async function confirmEditableCopy(
   document: Document,
 ): Promise<EditableCopyRequest | null> {
   const isRedacted = await shouldSendRedactedCopy(services, document);
-  const notebookNames = (await listLinkedNotebooks(services.storage, document.id))
+  const links = await listLinkedNotebooks(services.storage, document.id);
+  const markedExcerptFlags = await Promise.all(
+    [document, ...links.map(({ notebook }) => notebook)].map(({ id }) =>
+      hasMarkedExcerpts(services, id),
+    ),
+  );
+  const notebookNames = links
     .filter(({ isIncludedByDefault }) => isRedacted || !isIncludedByDefault)
     .map(({ notebook }) => `“${notebook.name}”`);
   const message = [
     document.encrypted &&
       'The PDF keeps its password, but anyone who gets the copy can read your notes and play your recordings.',
+    markedExcerptFlags.includes(true) &&
+      'Its excerpts still show what you marked for redaction in their PDF.',
     notebookNames.length > 0 &&
       `The copy includes everything in ${notebookNames.join(' and ')}, which this document links to.${isRedacted ? ' Nothing there is redacted.' : ''}`,
   ]

@@ -106,7 +106,7 @@ function findCoveredItems(state: CheckState): Finding | null {
     items.length === 1 ? `Your ${ITEM_NOUNS[type] ?? 'note'}` : `${items.length} of your notes`;
   return {
     type: 'coveredItems',
-    message: `${subject} ${describeLocation(state, items)} will be left out, because a redaction mark covers a part.`,
+    message: `${subject} ${describeLocation(state, items)} will be left out: a redaction mark overlaps ${items.length === 1 ? 'it' : 'them'}.`,
     isFixed: false,
     actionLabel: 'Show',
     actionName: 'Show what is left out',
@@ -198,11 +198,15 @@ function findAttachments(state: CheckState): Finding | null {
 function findComments(state: CheckState): Finding | null {
   const { content, isClean, shouldRemoveFileComments: isFixed = false } = state.options;
   if (content !== 'original' || isClean) return null;
-  const comments = collectEntries(state, (id) =>
-    state.inspections.get(id)?.commentPageIndexes.map((pageIndex) => ({ pageIndex })),
-  );
-  if (comments.length === 0) return null;
-  const message = `${formatCount(comments.length, 'comment')} that came with the PDF will be ${isFixed ? 'left out' : 'sent too'}.`;
+  const countComments = (key: 'commentPageIndexes' | 'replacedCommentPageIndexes'): number =>
+    collectEntries(state, (id) =>
+      state.inspections.get(id)?.[key].map((pageIndex) => ({ pageIndex })),
+    ).length;
+  const commentCount = countComments('commentPageIndexes');
+  if (commentCount === 0) return null;
+  const hasReplacedComments = countComments('replacedCommentPageIndexes') > 0;
+  const sentText = hasReplacedComments ? 'sent too, even what you deleted or rewrote' : 'sent too';
+  const message = `${formatCount(commentCount, 'comment')} that came with the PDF will be ${isFixed ? 'left out' : sentText}.`;
   return createRemovalFinding('comments', 'comments', isFixed, message, {
     shouldRemoveFileComments: !isFixed,
   });

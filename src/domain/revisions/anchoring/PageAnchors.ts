@@ -16,6 +16,7 @@ const MAX_DISTANCE_TO_PAGE_SIDE = 0.12;
 const MAX_ASPECT_DIFFERENCE = 0.01;
 /** In line heights. A paragraph's indent moves the start of a line by less. */
 const MIN_COLUMN_SHIFT = 3;
+const POSITION_TOLERANCE_PT = 0.05;
 
 /** A word that remains, with its old rectangle in source points. */
 export interface AnchorWord {
@@ -63,7 +64,9 @@ function getHorizontalShift(
     center.x <= oldLine.x + oldLine.width &&
     bounds.width <= Math.max(oldLine.width / 2, 3 * oldWord.width);
   if (isOnWord) return getRectCenter(newWord).x - getRectCenter(oldWord).x;
-  const startShift = newLine.x - oldLine.x;
+  // In a redacted copy a line can lack its start, although its words are where they were.
+  const isWordUnmoved = Math.abs(newWord.x - oldWord.x) <= POSITION_TOLERANCE_PT;
+  const startShift = isWordUnmoved ? 0 : newLine.x - oldLine.x;
   const shift =
     isSameLine || Math.abs(startShift) >= MIN_COLUMN_SHIFT * oldWord.height ? startShift : 0;
   const isAfterLine =
