@@ -6,8 +6,10 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { createCanvas } from '@napi-rs/canvas';
 import { unzipSync } from 'fflate';
 import { autorun } from 'mobx';
+import { encodeQR } from 'qr';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
 import { createZipCodec } from '../../src/engine/createZipCodec';
@@ -20,6 +22,7 @@ import { buildStrokeFromCoordinates } from '../fixtures/ink';
 import { createContentPdf, createLigatureFont, showText } from '../fixtures/contentPdf';
 import { createJapanesePdf, createPdf } from '../fixtures/pdf';
 import { createNoisePdf } from '../fixtures/pdfScan';
+import { createPhotoPdf, drawPhoto } from '../fixtures/photoPdf';
 import { createScannedPdf } from '../fixtures/scannedPdf';
 import { createScriptedFormPdf, EXPENSE_FIELDS } from '../fixtures/scriptedFormPdf';
 import { writeText } from '../fixtures/handwriting';
@@ -178,6 +181,39 @@ describe.each([
     await engine.client.writePdf({ type: 'decrypted', source }, 'output.pdf');
     const pages = await readPdfPages(engine.fileSystem.readFile('output.pdf'));
     expect(pages.map(({ text }) => text)).toEqual(['Page 1', 'Page 2']);
+  });
+
+  it('reduces the JPEG and lossless images of a file', async () => {
+    const canvas = drawPhoto(1800, 1200, 1);
+    const original = await createPhotoPdf([
+      { format: 'jpeg', canvas },
+      { format: 'png', canvas },
+    ]);
+    const { source } = await engine.openBytes(original);
+    const job = { type: 'copy', parts: [{ source, title: '' }], maxSizeBytes: 1e7 } as const;
+    await engine.client.writePdf(job, 'reduced.pdf');
+    const reduced = engine.fileSystem.readFile('reduced.pdf');
+    expect(
+      Buffer.from(reduced)
+        .toString('latin1')
+        .match(/\/Width ?900\b/g),
+    ).toHaveLength(2);
+    expect((await readPdfPages(reduced)).map(({ text }) => text)).toEqual(['Page 1', 'Page 2']);
+  });
+
+  it('decodes a QR code', async () => {
+    const modules = encodeQR('recovery key', 'raw', { scale: 6, border: 4 });
+    const canvas = createCanvas(modules.length, modules.length);
+    const context = canvas.getContext('2d');
+    modules.forEach((row, y) =>
+      row.forEach((isDark, x) => {
+        context.fillStyle = isDark ? 'black' : 'white';
+        context.fillRect(x, y, 1, 1);
+      }),
+    );
+    const base64 = canvas.toBuffer('image/jpeg').toString('base64');
+    const image = { mimeType: 'image/jpeg', base64 } as const;
+    expect(await engine.client.callService('qrCode', 'decodeQrCode', image)).toBe('recovery key');
   });
 
   it('edits a large file, which it reads in parts where ranges are ignored', async () => {

@@ -77,10 +77,12 @@ describe('a notebook', () => {
     });
   });
 
-  it('snaps a held marker stroke to a shape', async () => {
+  it('snaps a held marker stroke to a shape, in night mode', async () => {
+    await pressAction('Night mode');
     await pressElement('Highlighter pen');
     await drawCircle(60, () => waitForWorkletCall('snapActiveStroke'));
     await findElement('Page 1 of 1, 2 strokes');
+    await pressAction('Night mode');
   });
 
   it('selects, drags and deletes strokes with the lasso', async () => {
