@@ -78,10 +78,11 @@ export const ToastHost = observer(function ToastHost(): ReactNode {
     (sumDp, heightDp) => sumDp + heightDp,
     useSafeAreaInsets().bottom,
   );
-  // `Toast` keeps the `bottomOffset` of its first render, so its frame moves instead.
+  // `Toast` keeps the `bottomOffset` of its first render, so its frame moves instead. Without
+  // `type`, it starts with an invisible toast of its own, which would take the taps on a raised bar.
   return (
     <View style={[styles.frame, { bottom }]}>
-      <Toast config={toastConfig} position="bottom" bottomOffset={BOTTOM_OFFSET_DP} />
+      <Toast config={toastConfig} type="banner" position="bottom" bottomOffset={BOTTOM_OFFSET_DP} />
     </View>
   );
 });
