@@ -138,7 +138,7 @@ test('encrypts the notes of a protected PDF, and restores them only with the pas
   await submitDialogText(page, 'wrong');
   await expect(page.getByText('Incorrect password')).toBeVisible();
   await getButton(page, 'Cancel').click();
-  await expect(page.getByText(/Restored 1 document.*added to Locked\.pdf/)).toBeVisible();
+  await expect(page.getByText(/Restored 1 document.*of Locked\.pdf are encrypted/)).toBeVisible();
   await getButton(page, 'OK').click();
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
   await restoreBackup(page, backup.bytes);
