@@ -9,7 +9,7 @@ import {
   type Rect,
   type Size,
 } from '../domain/geometry/geometry';
-import { createThemedStyles, radii, shadows, spacing } from '../ui';
+import { createThemedStyles, radii, shadows, spacing, TOUCH_TARGET_SIZE_DP } from '../ui';
 import { useShortcut } from './useShortcut';
 
 interface SelectionMenuProps {
@@ -27,6 +27,8 @@ interface SelectionMenuProps {
 
 /** Keeps the menu from overlapping a selection's handles. */
 const GAP_DP = 26;
+/** From the selection to the far edge of a menu with two rows, as on a phone. */
+export const MENU_EXTENT_DP = GAP_DP + 2 * TOUCH_TARGET_SIZE_DP;
 
 /** A row of actions above `rect`, or below it if it does not fit. Hidden while the view moves. */
 export const SelectionMenu = observer(function SelectionMenu({

@@ -7,6 +7,7 @@ import { transformPoint } from '../../domain/geometry/matrix';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { BlockImage } from '../../editor/reflow/BlockImage';
 import { BlockText } from '../../editor/reflow/BlockText';
+import { MENU_EXTENT_DP } from '../../editor/SelectionMenu';
 import {
   Button,
   createThemedStyles,
@@ -23,7 +24,7 @@ const MAX_WIDTH_DP = 480;
 const MAX_HEIGHT_DP = 440;
 const FONT_SIZE_DP = 15;
 /** Between the pressed word and the card, on a side with the selection's menu and on one without. */
-const MENU_CLEARANCE_DP = 92;
+const MENU_CLEARANCE_DP = MENU_EXTENT_DP + spacing.xl;
 const HANDLE_CLEARANCE_DP = 30;
 
 /** Places the card on the side of the pressed word that has more space. */
