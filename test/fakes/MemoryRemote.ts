@@ -45,6 +45,7 @@ export class MemoryRemote {
       readText: (name) => this.runRequest(() => this.readFile(name).toString()),
       writeText: (name, text) => this.runRequest(() => this.addFile(name, Buffer.from(text))),
       deleteFile: (name) => this.runRequest(() => this.removeFile(name)),
+      canResumeUpload: async (name) => this.files.has(name),
       downloadFile: async (name, path) => {
         const bytes = await this.runRequest(() => this.readFile(name));
         await writeFile(fileSystem, path, async (writeChunk) => writeChunk(bytes));

@@ -153,6 +153,8 @@ describe.each(['dropbox', 'gdrive', 'onedrive', 'box'] as const)('%s', (provider
       code: 'DRIVE_FULL',
     });
     expect(await observer.pullNames()).toEqual([]);
+    expect(await createStore().canResumeUpload('blob')).toBe(true);
+    expect(await createStore().canResumeUpload('other')).toBe(false);
 
     drive.freeBytes = Infinity;
     faults.requestBodyBytes = 0;

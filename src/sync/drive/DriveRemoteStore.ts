@@ -85,6 +85,11 @@ export class DriveRemoteStore implements RemoteStore {
     );
   }
 
+  async canResumeUpload(name: string, signal?: AbortSignal): Promise<boolean> {
+    await this.tracker.loadIndex(signal);
+    return this.tracker.index.listParts(name).length > 0;
+  }
+
   async deleteFile(name: string, signal?: AbortSignal): Promise<void> {
     const { tracker } = this;
     const { client, directoryId } = this.options;

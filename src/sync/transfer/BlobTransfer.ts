@@ -133,15 +133,16 @@ export class BlobTransfer {
   private async runUpload(fileRef: string): Promise<boolean> {
     const { storage, remote, signal } = this.round;
     const { database, fileSystem } = storage;
-    // A name that the drive has listed is never written again.
     const row = await database.selectRow<[owner: string, uploadName: string | null]>(sql`
-      SELECT json_array(owner, iif(upload_name IN (SELECT name FROM sync_remote_files), NULL, upload_name))
+      SELECT json_array(owner, upload_name)
       FROM sync_blobs WHERE file_ref = ${fileRef} AND NOT ${IS_ON_DRIVE}`);
     const file = row && (await findLocalFile(database, fileSystem, fileRef));
     if (!row || !file) return true;
     if (!this.checkNetwork(fileRef)) return false;
     const [owner, uploadName] = row;
-    const name = uploadName ?? createFileName(owner);
+    // An unconfirmed upload may have completed and been deleted. Other devices then ignore its name.
+    const canResume = uploadName !== null && (await remote.canResumeUpload(uploadName, signal));
+    const name = canResume ? uploadName : createFileName(owner);
     const updateName = (newName: string | null): Query =>
       sql`UPDATE sync_blobs SET upload_name = ${newName} WHERE file_ref = ${fileRef}`;
     await database.writeBookkeeping((session) => session.runStatement(updateName(name)));

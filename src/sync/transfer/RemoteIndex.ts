@@ -118,6 +118,10 @@ export class RemoteIndex {
       WHERE NOT is_listed`);
     await transaction.runStatement(sql`
       UPDATE sync_remote_files SET noted_at = ${timeMs} WHERE NOT is_listed AND noted_at IS NULL`);
+    // A name that the drive has listed is never written again, also after its row is deleted.
+    await transaction.runStatement(sql`
+      UPDATE sync_blobs SET upload_name = NULL
+      WHERE upload_name IN (SELECT value FROM json_each(${[...addedNames, ...deletedNames]}))`);
     const isAbsent = isComplete
       ? sql`is_listed AND name NOT IN (SELECT value FROM json_each(${addedNames}))`
       : sql`false`;

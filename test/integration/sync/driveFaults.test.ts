@@ -36,6 +36,38 @@ it.each(['emptied', 'damaged'])(
   },
 );
 
+it.each([true, false])(
+  'uses a new name for a blob that is deleted after an unconfirmed upload (listed before: %s)',
+  async (isListed) => {
+    const { drive, devices } = await createDevices(2);
+    const [phone, tablet] = devices;
+    const { remote } = phone;
+    const { uploadFile, listChanges } = remote;
+    await phone.addPdf(Buffer.from('%PDF'), { pageCount: 1 });
+    remote.uploadFile = async (...parameters) => {
+      await uploadFile(...parameters);
+      throw new Error('network: the reply was lost');
+    };
+    await expect(phone.runRound()).rejects.toThrow('the reply was lost');
+    remote.uploadFile = uploadFile;
+    if (isListed) await phone.runRound();
+    await tablet.runRound();
+    const [deletedName] = drive.listNames('b.');
+    drive.removeFile(deletedName);
+    tablet.network.maxFileSizeBytes = 0;
+    await tablet.runRound();
+    // A complete listing reports no deletions.
+    remote.listChanges = () => listChanges(null);
+    await phone.runRound();
+    remote.listChanges = listChanges;
+    expect(drive.listNames('b.')).toHaveLength(1);
+    expect(drive.listNames('b.')).not.toContain(deletedName);
+    tablet.network.maxFileSizeBytes = Infinity;
+    await syncDevices(drive, devices);
+    expect(await describeSharedState(tablet)).toEqual(await describeSharedState(phone));
+  },
+);
+
 it('skips a document that a newer version has changed, and syncs the others', async () => {
   const { drive, phone, tablet, notebook, notebookPages, pdf } = await publishSample();
   await tablet.runRound();
