@@ -35,6 +35,8 @@ interface Jump {
 /** The current page, page labels, and the jump history. */
 export class NavigationStore {
   pageLabels: PageLabels = null;
+  /** The number of calls of `returnFromJump`, each of which cancels a pending reveal. */
+  returnCount = 0;
   private jumps: readonly Jump[] = [];
   private revealCount = 0;
 
@@ -155,6 +157,8 @@ export class NavigationStore {
   }
 
   returnFromJump(): void {
+    this.returnCount++;
+    this.revealCount++;
     const position = this.jumps.at(-1)?.origin;
     this.jumps = this.jumps.slice(0, -1);
     if (position) this.editor.viewport.setPosition(position);

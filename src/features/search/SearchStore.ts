@@ -22,7 +22,7 @@ const PAGE_ORIGIN_RECT = { x: 0, y: 0, width: 0, height: 0 };
 interface SearchContext extends Pick<ReaderContext, 'textSource' | 'panels' | 'reportError'> {
   readonly navigation: Pick<
     ReaderContext['navigation'],
-    'currentPageIndex' | 'getPageLabel' | 'revealRect'
+    'currentPageIndex' | 'getPageLabel' | 'returnCount' | 'revealRect'
   >;
   readonly textSelection: Pick<ReaderContext['textSelection'], 'clearSelection'>;
 }
@@ -92,9 +92,10 @@ export class SearchStore {
   findTextOnPage(query: string, pageIndex: number): void {
     this.findText(query);
     const { results } = this;
+    const { returnCount } = this.reader.navigation;
     when(
       () => results === this.results && !!results?.countHitsOnPage(pageIndex),
-      () => results && this.activateHit(results.countHitsBeforePage(pageIndex)),
+      () => results && this.activateHit(results.countHitsBeforePage(pageIndex), returnCount),
     );
   }
 
@@ -140,10 +141,11 @@ export class SearchStore {
       .then(() => this.restartSearch(), this.reader.reportError);
   }
 
-  activateHit(hitIndex: number): void {
+  /** The view stays if the user has returned from a jump since `returnCount` was read. */
+  activateHit(hitIndex: number, returnCount = this.reader.navigation.returnCount): void {
     if (this.results === null) return;
     this.activeHit = this.results.getHit(hitIndex);
-    this.revealHit(this.results, this.activeHit).catch(this.reader.reportError);
+    this.revealHit(this.results, this.activeHit, returnCount).catch(this.reader.reportError);
   }
 
   /** Wraps around. Without an active hit, it starts from the current page. */
@@ -174,10 +176,14 @@ export class SearchStore {
     });
   }
 
-  private async revealHit(results: SearchResults, hit: SearchHit): Promise<void> {
+  private async revealHit(
+    results: SearchResults,
+    hit: SearchHit,
+    returnCount: number,
+  ): Promise<void> {
     const { pageIndex, indexInPage } = hit;
     const rectsByHit = await results.loadHitRects(pageIndex);
-    if (hit !== this.activeHit) return;
+    if (hit !== this.activeHit || returnCount !== this.reader.navigation.returnCount) return;
     await this.reader.navigation.revealRect(
       pageIndex,
       rectsByHit.at(indexInPage)?.at(0) ?? PAGE_ORIGIN_RECT,
