@@ -171,6 +171,12 @@ describe.each(['dropbox', 'gdrive', 'onedrive', 'box'] as const)('%s', (provider
     expect(await observer.pullNames()).toEqual([]);
   });
 
+  it('resumes no upload whose first part is deleted', async () => {
+    const { drive, directory, keys, store } = await startLibrary(provider);
+    drive.addItem(directory.id, `${keys.libraryId}.partial.1-2.bin`, Buffer.from('x'));
+    expect(await store.canResumeUpload('partial')).toBe(false);
+  });
+
   it('deletes the parts of an abandoned upload, but not of a recent one', async () => {
     const { drive, directory, keys, store, listStoredFiles } = await startLibrary(provider);
     const addPart = (name: string) =>

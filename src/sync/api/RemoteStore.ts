@@ -47,7 +47,7 @@ export interface RemoteStore {
   /** Writes to the `FileSystem` path `path`, which does not exist, in bounded memory. */
   downloadFile(name: string, path: string, options: TaskOptions): Promise<void>;
   uploadFile(name: string, path: string, options: TaskOptions): Promise<void>;
-  /** Whether the drive has any of the content of `name`, after which `uploadFile` would continue. */
+  /** Whether the drive has a prefix of the content of `name`, after which `uploadFile` would continue. */
   canResumeUpload(name: string, signal?: AbortSignal): Promise<boolean>;
   /** A missing file is not an error. */
   deleteFile(name: string, signal?: AbortSignal): Promise<void>;

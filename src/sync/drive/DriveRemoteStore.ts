@@ -85,9 +85,11 @@ export class DriveRemoteStore implements RemoteStore {
     );
   }
 
+  /** Uploads and deletions both start at part 0, so only a deletion leaves a gap in the indexes. */
   async canResumeUpload(name: string, signal?: AbortSignal): Promise<boolean> {
     await this.tracker.loadIndex(signal);
-    return this.tracker.index.listParts(name).length > 0;
+    const partIndexes = new Set(this.tracker.index.listParts(name).map((part) => part.partIndex));
+    return partIndexes.size > 0 && [...partIndexes].every((index) => index < partIndexes.size);
   }
 
   async deleteFile(name: string, signal?: AbortSignal): Promise<void> {

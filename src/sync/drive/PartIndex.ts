@@ -41,14 +41,15 @@ export class PartIndex {
     return part;
   }
 
+  /** Sorted by `partIndex`. */
   listParts(name: string): StoredPart[] {
-    return [...(this.partsByName.get(name) ?? [])];
+    return [...(this.partsByName.get(name) ?? [])].sort((a, b) => a.partIndex - b.partIndex);
   }
 
   /** Returns one part per index, in order, or null unless all are known. */
   getCompleteParts(name: string): StoredPart[] | null {
     const partsByIndex = new Map(this.listParts(name).map((part) => [part.partIndex, part]));
-    const parts = [...partsByIndex.values()].sort((a, b) => a.partIndex - b.partIndex);
+    const parts = [...partsByIndex.values()];
     return parts.length === parts.at(0)?.partCount ? parts : null;
   }
 }
