@@ -56,7 +56,12 @@ async function createServices() {
 }
 
 function createSearchStore({ textSource }: PdfSession, currentPageIndex = 0) {
-  const navigation = { currentPageIndex, getPageLabel: String, revealRect: vi.fn(async () => {}) };
+  const navigation = {
+    currentPageIndex,
+    returnCount: 0,
+    getPageLabel: String,
+    revealRect: vi.fn(async () => {}),
+  };
   const reader = {
     textSource,
     navigation,
