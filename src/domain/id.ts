@@ -5,7 +5,7 @@ export function createId(): string {
   return v4().replaceAll('-', '');
 }
 
-/** Returns an ID that depends only on `parts`, and does not reveal them. */
-export function deriveId(...parts: readonly string[]): string {
+/** Returns an ID that depends only on the JSON of `parts`, and does not reveal them. */
+export function deriveId(...parts: readonly unknown[]): string {
   return v5(JSON.stringify(parts), v5.URL).replaceAll('-', '');
 }

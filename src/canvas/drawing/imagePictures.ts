@@ -9,13 +9,13 @@ import type { Storage } from '../../storage/api/Storage';
 import { UserFacingError } from '../../ui/errorMessages/describeError';
 import { decodeImage, drawScaledImage, readImageFile, reduceImage } from './imageCodec';
 import { recordPicture } from './picture';
+import { UNIT_SQUARE } from '../../domain/geometry/geometry';
 
 export interface ImageServices {
   readonly storage: Pick<Storage, 'files'>;
   readonly fileSystem: FileSystem;
 }
 
-const UNIT_SQUARE = { x: 0, y: 0, width: 1, height: 1 };
 /** Exceeds the largest image that `getDecodedSidePx` allows. */
 const MAX_CACHE_SIZE_BYTES = 48_000_000;
 

@@ -1,25 +1,25 @@
 /** Makes a thread of a file independent of that file. Converting it twice gives the same IDs. */
-import { v5 } from 'uuid';
 import { getRectUnion } from '../geometry/geometry';
 import { filterItems, isStroke } from '../items/itemOperations';
 import type { PageItem, Reply } from '../items/pageItems';
 import type { EmbeddedAnnotation, EmbeddedMessage } from '../pdfContent';
 import { convertAnnotation } from './convertAnnotation';
 import { getEditedNote, indexEdits, listMarkItems, type EmbeddedMark } from './embeddedMark';
+import { deriveId } from '../id';
 
 /** Some apps number their annotations from 0 on each page. A name of this length is a real ID. */
 const MIN_UNIQUE_NAME_LENGTH = 16;
 
-function deriveId({ name, author, noteText }: EmbeddedMessage, context: unknown): string {
+function getMessageId({ name, author, noteText }: EmbeddedMessage, context: unknown): string {
   if (name && name.length >= MIN_UNIQUE_NAME_LENGTH) return name;
-  return v5(JSON.stringify([name, author, noteText, context]), v5.URL).replaceAll('-', '');
+  return deriveId(name, author, noteText, context);
 }
 
 /** Identifies `annotation` in every copy of its file. */
 export function getThreadId(annotation: EmbeddedAnnotation): string {
   const { type, rects, pageIndex } = annotation;
   const { x, y } = getRectUnion(rects);
-  return deriveId(annotation, [type, pageIndex, Math.round(x), Math.round(y)]);
+  return getMessageId(annotation, [type, pageIndex, Math.round(x), Math.round(y)]);
 }
 
 function convertReplies(
@@ -38,7 +38,7 @@ function convertReplies(
     return {
       ...{ pageId: edit.pageId, rect: edit.rect, parentId, createdAt, ...content },
       kind: 'reply',
-      id: deriveId(message, [parentId, message.createdAt]),
+      id: getMessageId(message, [parentId, message.createdAt]),
       zIndex: 0,
       updatedAt: message.updatedAt ?? createdAt,
       author: message.author,

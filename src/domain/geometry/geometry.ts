@@ -157,3 +157,5 @@ export function getRectDistance(first: Rect, second: Rect): number {
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
+
+export const UNIT_SQUARE: Rect = { x: 0, y: 0, width: 1, height: 1 };

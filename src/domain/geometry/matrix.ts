@@ -42,3 +42,5 @@ export function invertMatrix([a, b, c, d, e, f]: Matrix): Matrix {
     (b * e - a * f) / determinant,
   ];
 }
+
+export const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];

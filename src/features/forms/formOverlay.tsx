@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, type ReactNode } from 'react';
 import { AsyncPicture, reportDrawingError } from '../../canvas/drawing/AsyncPicture';
 import { getWidgetAppearance } from '../../domain/forms/widgetAppearance';
-import type { Matrix } from '../../domain/geometry/matrix';
+import { IDENTITY_MATRIX } from '../../domain/geometry/matrix';
 import { getContentToPageMatrix } from '../../domain/geometry/pageGeometry';
 import { lightColors } from '../../ui/theme/tokens';
 import type { FieldWidget, FormStore } from './FormStore';
@@ -16,7 +16,6 @@ import type { PageOverlay } from '../../canvas/scene/PageOverlay';
 
 const TINT_COLOR = '#1f9d63';
 const TINT_OPACITY = { empty: 0.15, filled: 0.06 };
-const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];
 
 interface WidgetProps extends FieldWidget {
   readonly store: FormStore;

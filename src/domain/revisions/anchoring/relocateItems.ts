@@ -1,6 +1,6 @@
 /** Moves the items of one old page to where their text is in the new version. */
 import { getRectCenter, getRectUnion, type Point, type Rect } from '../../geometry/geometry';
-import { transformPoint, transformRect, type Matrix } from '../../geometry/matrix';
+import { IDENTITY_MATRIX, transformPoint, transformRect, type Matrix } from '../../geometry/matrix';
 import type { PageGap, PageSpace, SourceGeometry } from '../../geometry/pageGeometry';
 import { getGapShiftPt, mapSourceRect, unmapSourceRect } from '../../geometry/sourceMapping';
 import { createId } from '../../id';
@@ -21,7 +21,6 @@ import type { GapRelocation } from './relocateGaps';
 
 const POSITION_TOLERANCE_PT = 0.05;
 const IDENTITY_TOLERANCES: Matrix = [1e-4, 1e-4, 1e-4, 1e-4, 0.05, 0.05];
-const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];
 
 type TextMark = TextMarkupAnnotation | RedactionMark;
 

@@ -2,7 +2,7 @@
  * PDFium orders text, and finds its lines, along the axes of the displayed page. These functions
  * show it only upright text, by changing its copy of the page for the duration of a call.
  */
-import { multiplyMatrices, type Matrix } from '../../../domain/geometry/matrix';
+import { IDENTITY_MATRIX, multiplyMatrices, type Matrix } from '../../../domain/geometry/matrix';
 import {
   getPageToDisplayMatrix,
   normaliseRotation,
@@ -14,7 +14,6 @@ import { getScratchMatrix, getTextRotation } from './TextPage';
 
 const FPDF_PAGEOBJ_TEXT = 1;
 const FPDF_PAGEOBJ_FORM = 5;
-const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];
 
 export interface TextDirection {
   readonly rotation: Rotation;

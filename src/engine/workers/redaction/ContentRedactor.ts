@@ -3,19 +3,29 @@
  * the original may be drawn elsewhere. Whatever the interpreter does not understand is dropped.
  */
 import {
+  UNIT_SQUARE,
   getPointBounds,
   getRectCorners,
   getRectIntersection,
   intersectsRect,
   subtractRect,
-  type Rect,
 } from '../../../domain/geometry/geometry';
-import { multiplyMatrices, transformRect, type Matrix } from '../../../domain/geometry/matrix';
+import {
+  IDENTITY_MATRIX,
+  multiplyMatrices,
+  transformRect,
+  type Matrix,
+} from '../../../domain/geometry/matrix';
 import type { TextRedactor } from '../../../domain/redaction/TextRedactor';
 import { createContentStream } from '../writer/content/ContentStream';
 import { getResourceName, toMatrix, toNumberArray, toPoints } from '../writer/content/operators';
 import { readContent } from '../writer/content/readContent';
-import { visitOperations } from '../writer/editing/contentOperations';
+import {
+  FORM_KEYS,
+  PATH_OPERATOR,
+  PATH_PAINTING_OPERATOR,
+  visitOperations,
+} from '../writer/editing/contentOperations';
 import { toBytes, toByteString } from '../writer/objects/byteStrings';
 import { readText } from '../writer/objects/fieldEntries';
 import {
@@ -26,15 +36,13 @@ import {
   type CosValue,
 } from '../writer/objects/model';
 import { readBox, readNumbers } from '../writer/objects/pageFrame';
-import { IDENTITY_MATRIX, type TextState } from '../writer/space/TextSlicer';
+import type { TextState } from '../writer/space/TextSlicer';
 import { GlyphFilter, type CoveredRegion } from './GlyphFilter';
 import { convertInlineImage } from './redactImage';
 import { redactPath, type PathOperation } from './redactPath';
 import type { ResourceCache } from './ResourceCache';
 import { UnsupportedContentError } from './UnsupportedContentError';
 
-const UNIT_SQUARE: Rect = { x: 0, y: 0, width: 1, height: 1 };
-const FORM_KEYS = ['Type', 'Subtype', 'BBox', 'Matrix', 'Group', 'OC'];
 const DESCRIPTION_KEYS = ['ActualText', 'Alt', 'E'];
 /** Bounds the work for forms that draw each other repeatedly. */
 const MAX_FORM_COUNT = 200_000;
@@ -44,8 +52,6 @@ const MAX_PATTERN_CELL_UNITS = 36;
 /** What readers substitute for a font that the resources lack. */
 const DEFAULT_FONT = createDict({ Type: '/Font', Subtype: '/Type1', BaseFont: '/Helvetica' });
 
-const PATH_OPERATOR = /^([mlcvyh]|re)$/;
-const PATH_PAINTING_OPERATOR = /^([sSFn]|[fbB]\*?)$/;
 const COLOR_OPERATOR = /^(g|rg|k|cs|scn?)$/i;
 const TEXT_PARAMETER_OPERATOR = /^T[cwzLs]$/;
 const TEXT_OPERATOR = /^(T[dDm*jJ]|['"])$/;

@@ -1,9 +1,14 @@
 import { getDistance, type Point, type Rect } from '../../../domain/geometry/geometry';
-import { multiplyMatrices, transformPoint, type Matrix } from '../../../domain/geometry/matrix';
+import {
+  IDENTITY_MATRIX,
+  multiplyMatrices,
+  transformPoint,
+  type Matrix,
+} from '../../../domain/geometry/matrix';
 import { coversGlyph } from '../../../domain/redaction/coverage';
 import { toNumberArray } from '../writer/content/operators';
 import { CosString, resolveNumber, type CosValue } from '../writer/objects/model';
-import { formatShowOperation, IDENTITY_MATRIX, type TextState } from '../writer/space/TextSlicer';
+import { formatShowOperation, type TextState } from '../writer/space/TextSlicer';
 import type { FontMetrics } from './FontMetrics';
 
 /** Of a glyph's advance. PDFium rounds widths, so its origins drift along a line. */

@@ -1,5 +1,6 @@
 /** Checks a redacted page by what PDFium extracts and renders. It shares no interpreter with the writer. */
 import {
+  UNIT_SQUARE,
   containsPoint,
   getDistance,
   getRectCenter,
@@ -10,6 +11,7 @@ import {
   type Rect,
 } from '../../../domain/geometry/geometry';
 import {
+  IDENTITY_MATRIX,
   multiplyMatrices,
   transformPoint,
   transformRect,
@@ -19,13 +21,11 @@ import { getPageToUserMatrix, getUserToPageMatrix } from '../../../domain/geomet
 import type { RedactedPage } from '../../rpc/writeJob';
 import type { LoadedPage } from '../reader/PageLoader';
 import { getScratchMatrix } from '../reader/TextPage';
-import { IDENTITY_MATRIX } from '../writer/space/TextSlicer';
 import { isGlyphHidden, readPageGlyphs, type PageGlyph } from './readPageGlyphs';
 import { renderSourcePage, type PageRaster } from './renderPixels';
 
 const OBJECT_TYPES = { path: 2, image: 3, form: 5 };
 const FPDF_ANNOT_POPUP = 16;
-const UNIT_SQUARE: Rect = { x: 0, y: 0, width: 1, height: 1 };
 const MAX_GLYPH_SHIFT_UNITS = 0.5;
 /** A cut path keeps the points at which it crosses an area's edge. */
 const PATH_EDGE_UNITS = 0.25;

@@ -1,6 +1,11 @@
 /** pdf.js locates whole runs only. PDFium locates each glyph, also one that it cannot decode. */
 import RBush, { type BBox } from 'rbush';
-import { containsPoint, getRectCenter, type Point } from '../../../domain/geometry/geometry';
+import {
+  UNIT_SQUARE,
+  containsPoint,
+  getRectCenter,
+  type Point,
+} from '../../../domain/geometry/geometry';
 import { invertMatrix, transformPoint, transformRect } from '../../../domain/geometry/matrix';
 import type { OrientedRect } from '../../../domain/geometry/pageGeometry';
 import { getGlyphRect } from '../../../domain/text/textGeometry';
@@ -11,7 +16,6 @@ import {
 } from '../../../domain/text/textLayout';
 import type { TextRun } from './PdfjsFile';
 
-const UNIT_SQUARE = { x: 0, y: 0, width: 1, height: 1 };
 const UNDECODED = '\ufffd';
 const CJK_LETTER = /[\u3041-\u9fff\uac00-\ud7af]/;
 const LINE_BREAK: PositionedText = { text: '\n', rect: null };

@@ -1,6 +1,11 @@
 import type { CosValue } from '../objects/model';
 import { Parser } from '../objects/Parser';
 
+export const PATH_OPERATOR = /^([mlcvyh]|re)$/;
+export const PATH_PAINTING_OPERATOR = /^([sSFn]|[fbB]\*?)$/;
+/** The entries that a form XObject keeps when its content is rewritten. */
+export const FORM_KEYS = ['Type', 'Subtype', 'BBox', 'Matrix', 'Group', 'OC'];
+
 const toCodeSet = (text: string): Set<number> =>
   new Set(Array.from(text, (character) => character.charCodeAt(0)));
 

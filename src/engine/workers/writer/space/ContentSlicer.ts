@@ -3,6 +3,7 @@
  * look the same, but every reader would extract its text that many times.
  */
 import {
+  UNIT_SQUARE,
   getPointBounds,
   getRectCenter,
   getRectCorners,
@@ -13,6 +14,7 @@ import {
   type Rect,
 } from '../../../../domain/geometry/geometry';
 import {
+  IDENTITY_MATRIX,
   invertMatrix,
   multiplyMatrices,
   transformPoint,
@@ -28,22 +30,23 @@ import {
   toPoints,
 } from '../content/operators';
 import { readContent } from '../content/readContent';
-import { visitOperations } from '../editing/contentOperations';
+import {
+  FORM_KEYS,
+  PATH_OPERATOR,
+  PATH_PAINTING_OPERATOR,
+  visitOperations,
+} from '../editing/contentOperations';
 import { toBytes, toByteString } from '../objects/byteStrings';
 import { CosDict, CosStream, resolveNumber, type CosValue } from '../objects/model';
 import { readBox, readNumbers } from '../objects/pageFrame';
 import { SliceWriter, type SliceRun } from './SliceWriter';
-import { IDENTITY_MATRIX, TextSlicer, type TextState } from './TextSlicer';
+import { TextSlicer, type TextState } from './TextSlicer';
 import type { UserSpaceGaps } from './UserSpaceGaps';
 
-const UNIT_SQUARE: Rect = { x: 0, y: 0, width: 1, height: 1 };
 /** The maximum outset of a stroke from its path at the default miter limit, per line width. */
 const MAX_STROKE_OUTSET_RATIO = 5;
 const FIRST_CLIPPING_TEXT_MODE = 4;
-const FORM_KEYS = ['Type', 'Subtype', 'BBox', 'Matrix', 'Group', 'OC'];
 
-const PATH_OPERATOR = /^([mlcvyh]|re)$/;
-const PATH_PAINTING_OPERATOR = /^([sSFn]|[fbB]\*?)$/;
 const STATE_OPERATOR = /^([wJjMdi]|ri|T[cwzLrsf])$/;
 const COLOR_SPACE_OPERATOR = /^(cs|g|rg|k)$/i;
 const COLOR_OPERATOR = /^scn?$/i;

@@ -1,5 +1,10 @@
 import type { Point } from '../../../../domain/geometry/geometry';
-import { multiplyMatrices, transformPoint, type Matrix } from '../../../../domain/geometry/matrix';
+import {
+  IDENTITY_MATRIX,
+  multiplyMatrices,
+  transformPoint,
+  type Matrix,
+} from '../../../../domain/geometry/matrix';
 import { toNumberArray } from '../content/operators';
 import { CosString, resolveNumber, type CosDict, type CosValue } from '../objects/model';
 import { Serialiser } from '../objects/Serialiser';
@@ -8,7 +13,6 @@ import { readGlyphAdvances, type GlyphAdvances } from './glyphAdvances';
 import type { SliceWriter } from './SliceWriter';
 import type { UserSpaceGaps } from './UserSpaceGaps';
 
-export const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];
 /** The height above the baseline that decides a glyph's slice, per font size. */
 const GLYPH_CENTER_EM = 0.3;
 const MAX_LINE_LENGTH_UNITS = 14_400;
