@@ -38,12 +38,13 @@ export { Screen } from './components/Screen';
 export { SectionHeading } from './components/SectionHeading';
 export { SegmentedControl } from './components/SegmentedControl';
 export { Slider } from './components/Slider';
-export { Text } from './components/Text';
+export { BarTextScope, Text } from './components/Text';
 export { TextField } from './components/TextField';
 export {
   createThemedStyles,
   setThemePreference,
   useColumnStyle,
+  useFontScale,
   useIsTablet,
   useScreenMargin,
   useTheme,

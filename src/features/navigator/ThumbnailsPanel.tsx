@@ -1,10 +1,10 @@
 import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import type { Page } from '../../domain/entities';
 import { clampValue, type Size } from '../../domain/geometry/geometry';
-import { createThemedStyles, Icon, radii, spacing, Text, Touchable } from '../../ui';
+import { createThemedStyles, Icon, radii, spacing, Text, Touchable, useFontScale } from '../../ui';
 import { OpenPageThumbnail } from '../../canvas/thumbnails/PageThumbnail';
 import type { NavigatorProps } from './NavigatorProps';
 import { layOutThumbnails, type ThumbnailRow } from './thumbnailLayout';
@@ -64,7 +64,7 @@ const ThumbnailGrid = observer(function ThumbnailGrid({
   const styles = useStyles();
   const { navigation } = state;
   const { pages } = navigation;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale('caption');
   const { columnCount, cellWidthDp, rows } = useMemo(() => {
     const height = 2 * spacing.sm + spacing.xs + CAPTION_HEIGHT_DP * fontScale;
     return layOutThumbnails(pages, size.width, { width: 2 * spacing.sm, height });

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
+  BarTextScope,
   Button,
   createThemedStyles,
   IconButton,
@@ -65,29 +66,31 @@ export function CreateActions({ folderId, onImportFinished }: CreateActionsProps
     );
   return (
     <View style={[styles.row, !isTablet && styles.dock]}>
-      {renderMinorButton(isTablet, {
-        icon: 'folderAdd',
-        label: 'New folder',
-        onPress: () => void promptForNewFolder(storage, folderId),
-      })}
-      {renderMinorButton(width >= MIN_SCAN_LABEL_WINDOW_WIDTH_DP, {
-        icon: 'camera',
-        label: 'Scan',
-        onPress: () => openScan(folderId),
-      })}
-      <Button
-        variant="secondary"
-        icon={hasIcons ? 'import' : undefined}
-        label="Import"
-        onPress={() => void importPickedFiles().catch(showError)}
-        style={!isTablet && styles.dockButton}
-      />
-      <Button
-        icon={hasIcons ? 'notebook' : undefined}
-        label="New notebook"
-        onPress={() => void openNewNotebook()}
-        style={!isTablet && styles.dockButton}
-      />
+      <BarTextScope>
+        {renderMinorButton(isTablet, {
+          icon: 'folderAdd',
+          label: 'New folder',
+          onPress: () => void promptForNewFolder(storage, folderId),
+        })}
+        {renderMinorButton(width >= MIN_SCAN_LABEL_WINDOW_WIDTH_DP, {
+          icon: 'camera',
+          label: 'Scan',
+          onPress: () => openScan(folderId),
+        })}
+        <Button
+          variant="secondary"
+          icon={hasIcons ? 'import' : undefined}
+          label="Import"
+          onPress={() => void importPickedFiles().catch(showError)}
+          style={!isTablet && styles.dockButton}
+        />
+        <Button
+          icon={hasIcons ? 'notebook' : undefined}
+          label="New notebook"
+          onPress={() => void openNewNotebook()}
+          style={!isTablet && styles.dockButton}
+        />
+      </BarTextScope>{' '}
     </View>
   );
 }

@@ -9,12 +9,15 @@ import {
   spacing,
   Text,
   Touchable,
+  useFontScale,
   useScreenMargin,
 } from '../../ui';
 import { EntryCover } from '../../features/libraryEntries/EntryCover';
 import { ROW_COVER_SIZE_DP } from './EntryItem';
 import { createDocumentEntry, type LibraryEntry } from '../../domain/library/libraryEntry';
 import { openDocument } from '../../features/routing/documentRoutes';
+
+const CARD_WIDTH_DP = 216;
 
 interface ShelfProps {
   readonly title: string;
@@ -26,6 +29,7 @@ interface ShelfProps {
 
 function Shelf({ title, documents, itemTestID, isDisabled, onShowInfo }: ShelfProps): ReactNode {
   const styles = useStyles();
+  const width = CARD_WIDTH_DP * Math.sqrt(useFontScale('label'));
   const margin = useScreenMargin();
   if (documents.length === 0) return null;
   return (
@@ -44,7 +48,7 @@ function Shelf({ title, documents, itemTestID, isDisabled, onShowInfo }: ShelfPr
             isDisabled={isDisabled}
             onPress={() => openDocument(entry)}
             onLongPress={() => onShowInfo(entry)}
-            style={styles.card}
+            style={[styles.card, { width }]}
           >
             <EntryCover entry={entry} size={ROW_COVER_SIZE_DP} />
             <View style={styles.texts}>
@@ -92,7 +96,6 @@ export function DocumentShelves({
 const useStyles = createThemedStyles((colors) => ({
   section: { paddingHorizontal: spacing.xs },
   card: {
-    width: 216,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

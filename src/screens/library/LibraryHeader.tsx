@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROOT_FOLDER_NAME } from '../../domain/library/names';
 import {
+  BarTextScope,
   Button,
   IconButton,
   MenuButton,
@@ -46,18 +47,24 @@ export const LibraryHeader = observer(function LibraryHeader({
     );
     return (
       <View style={barStyle}>
-        <IconButton icon="close" label="Cancel" onPress={() => store.endSelection()} />
-        <Text
-          variant="title"
-          role="heading"
-          aria-live="polite"
-          numberOfLines={1}
-          style={styles.title}
-        >
-          {store.selectedEntries.length} selected
-        </Text>
-        <IconButton {...starButton} color="accent" isDisabled={!isAvailable} />
-        <Button variant="plain" label="Select all" onPress={() => void store.selectAllEntries()} />
+        <BarTextScope>
+          <IconButton icon="close" label="Cancel" onPress={() => store.endSelection()} />
+          <Text
+            variant="title"
+            role="heading"
+            aria-live="polite"
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {store.selectedEntries.length} selected
+          </Text>
+          <IconButton {...starButton} color="accent" isDisabled={!isAvailable} />
+          <Button
+            variant="plain"
+            label="Select all"
+            onPress={() => void store.selectAllEntries()}
+          />
+        </BarTextScope>
       </View>
     );
   }
@@ -78,38 +85,39 @@ export const LibraryHeader = observer(function LibraryHeader({
   ];
   return (
     <View style={barStyle}>
-      {!isRoot && (
+      <BarTextScope>
+        {!isRoot && (
+          <IconButton
+            icon="arrowLeft"
+            label="Back"
+            onPress={() =>
+              router.canGoBack() ? router.back() : returnToFolder(folder?.parentId ?? null)
+            }
+          />
+        )}
+        <Text
+          testID={isRoot && isFocused ? 'breadcrumb' : undefined}
+          variant={isCompact ? 'title' : 'display'}
+          role="heading"
+          numberOfLines={1}
+          style={[styles.title, isRoot && styles.rootTitle]}
+        >
+          {isRoot ? ROOT_FOLDER_NAME : folder?.name}
+        </Text>
         <IconButton
-          icon="arrowLeft"
-          label="Back"
-          onPress={() =>
-            router.canGoBack() ? router.back() : returnToFolder(folder?.parentId ?? null)
-          }
+          icon="cloud"
+          label="Cloud"
+          onPress={() => router.navigate(isRoot ? '/cloud' : `/cloud?folderId=${folderId}`)}
         />
-      )}
-      <Text
-        testID={isRoot && isFocused ? 'breadcrumb' : undefined}
-        variant={isCompact ? 'title' : 'display'}
-        role="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        style={[styles.title, isRoot && styles.rootTitle]}
-      >
-        {isRoot ? ROOT_FOLDER_NAME : folder?.name}
-      </Text>
-      <IconButton
-        icon="cloud"
-        label="Cloud"
-        onPress={() => router.navigate(isRoot ? '/cloud' : `/cloud?folderId=${folderId}`)}
-      />
-      <IconButton
-        icon="checkCircle"
-        label="Select"
-        isDisabled={!store.listing?.entries.length}
-        onPress={() => store.startSelection()}
-      />
-      {!isCompact && <IconButton {...settingsItem} />}
-      <MenuButton items={menuItems} />
+        <IconButton
+          icon="checkCircle"
+          label="Select"
+          isDisabled={!store.listing?.entries.length}
+          onPress={() => store.startSelection()}
+        />
+        {!isCompact && <IconButton {...settingsItem} />}
+        <MenuButton items={menuItems} />
+      </BarTextScope>
     </View>
   );
 });

@@ -2,13 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
-import { Text } from './Text';
+import { BarTextScope, Text } from './Text';
 import { radii, spacing } from '../theme/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** A row of `ActionButton`s that apply to a selection. */
 export function ActionBar({ children }: { readonly children: ReactNode }): ReactNode {
-  return <View style={styles.bar}>{children}</View>;
+  return (
+    <View style={styles.bar}>
+      <BarTextScope>{children}</BarTextScope>
+    </View>
+  );
 }
 
 interface ActionButtonProps extends Omit<TouchableProps, 'children' | 'style'> {

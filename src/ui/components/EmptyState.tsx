@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IconName } from './icons';
 import { Illustration } from './Illustration';
+import { useFontScale } from '../theme/theme';
 import { Text } from './Text';
 import { spacing } from '../theme/tokens';
 
@@ -17,14 +18,15 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale('title');
   return (
     <ScrollView
       contentContainerStyle={styles.container}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
     >
-      {height >= ILLUSTRATION_MIN_WINDOW_HEIGHT_DP && <Illustration icon={icon} />}
+      {height >= ILLUSTRATION_MIN_WINDOW_HEIGHT_DP * fontScale && <Illustration icon={icon} />}
       <View style={styles.texts}>
         <Text
           variant="title"

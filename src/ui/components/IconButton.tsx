@@ -3,7 +3,13 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
 import { createThemedStyles } from '../theme/theme';
-import { radii, spacing, TOUCH_TARGET_STYLE, type ColorName } from '../theme/tokens';
+import {
+  MAX_BAR_FONT_SCALE,
+  radii,
+  spacing,
+  TOUCH_TARGET_STYLE,
+  type ColorName,
+} from '../theme/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends TouchableProps {
@@ -39,7 +45,7 @@ export function IconButton({
       {caption ? (
         <Text
           color={isActive ? 'onAccent' : 'textMuted'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.caption}
         >
           {caption}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
-import { createThemedStyles } from '../theme/theme';
+import { createThemedStyles, useIsTextLarge } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -35,6 +35,8 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  const contentStyle = [styles.content, isTextLarge && styles.wideContent];
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />)}
@@ -52,17 +54,19 @@ export function ListRow({
     </>
   );
   return (
-    <View style={[styles.row, isSelected && styles.selected, style]}>
+    <View style={[styles.row, isTextLarge && styles.wrapped, isSelected && styles.selected, style]}>
       {props.onPress ? (
-        <Touchable {...props} style={styles.content}>
+        <Touchable {...props} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View testID={props.testID} style={styles.content}>
+        <View testID={props.testID} style={contentStyle}>
           {content}
         </View>
       )}
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      {actions ? (
+        <View style={[styles.actions, isTextLarge && styles.paddedActions]}>{actions}</View>
+      ) : null}
     </View>
   );
 }
@@ -79,6 +83,10 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.md,
     borderRadius: radii.control,
   },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  /** Moves actions that need more than the remaining width to a line of their own. */
+  wideContent: { minWidth: '70%' },
+  paddedActions: { paddingVertical: spacing.sm },
   texts: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
 }));

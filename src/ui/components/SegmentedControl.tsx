@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
-import { createThemedStyles } from '../theme/theme';
+import { createThemedStyles, useIsTextLarge } from '../theme/theme';
 import { radii, spacing, TOUCH_TARGET_SIZE_DP } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
@@ -27,12 +27,13 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const isTabList = optionRole === 'tab';
   return (
     <View
       role={isTabList ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.group, style]}
+      style={[styles.group, isTextLarge && styles.wrapped, style]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -66,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
+  wrapped: { flexWrap: 'wrap' },
   option: {
     flexGrow: 1,
     flexShrink: 1,

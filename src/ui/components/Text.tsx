@@ -1,14 +1,27 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '../theme/theme';
-import { typography, type ColorName } from '../theme/tokens';
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_FONT_SCALES,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '../theme/tokens';
 
 interface TextProps extends NativeTextProps {
-  readonly variant?: keyof typeof typography;
+  readonly variant?: TextVariant;
   readonly color?: ColorName;
   /** Tabular figures, for timers and page numbers. */
   readonly isTabular?: boolean;
   readonly isCentered?: boolean;
+}
+
+const IsInBarContext = createContext(false);
+
+/** Limits every `Text` among `children` to `MAX_BAR_FONT_SCALE`. */
+export function BarTextScope({ children }: { readonly children: ReactNode }): ReactNode {
+  return <IsInBarContext value>{children}</IsInBarContext>;
 }
 
 export function Text({
@@ -20,9 +33,10 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const isInBar = useContext(IsInBarContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         styles[variant],

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { radii, spacing, TOUCH_TARGET_SIZE_DP, typography } from '../theme/tokens';
+import { MAX_FONT_SCALES, radii, spacing, TOUCH_TARGET_SIZE_DP, typography } from '../theme/tokens';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   readonly ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -47,7 +47,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
           {...props}
           onFocus={(event) => {
             setIsFocused(true);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { navigateBack } from '../hooks/navigateBack';
-import { Text } from './Text';
+import { BarTextScope, Text } from './Text';
 import { useIsTablet } from '../theme/theme';
 import { spacing, TOUCH_TARGET_SIZE_DP } from '../theme/tokens';
 import { Touchable } from './Touchable';
@@ -29,23 +29,25 @@ export function TopBar({
   const TitleContainer = titleAction ? Touchable : View;
   return (
     <View style={[styles.bar, isTablet && styles.tabletBar]}>
-      {onBack && <IconButton icon="arrowLeft" label="Back" onPress={onBack} />}
-      <TitleContainer
-        {...(titleAction && { 'aria-label': titleAction.label, onPress: titleAction.onPress })}
-        style={[styles.titles, !onBack && styles.leadingTitles]}
-      >
-        {title ? (
-          <Text variant="barTitle" role="heading" numberOfLines={1}>
-            {title}
-          </Text>
-        ) : null}
-        {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </TitleContainer>
-      {children}
+      <BarTextScope>
+        {onBack && <IconButton icon="arrowLeft" label="Back" onPress={onBack} />}
+        <TitleContainer
+          {...(titleAction && { 'aria-label': titleAction.label, onPress: titleAction.onPress })}
+          style={[styles.titles, !onBack && styles.leadingTitles]}
+        >
+          {title ? (
+            <Text variant="barTitle" role="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </TitleContainer>
+        {children}
+      </BarTextScope>{' '}
     </View>
   );
 }

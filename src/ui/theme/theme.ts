@@ -2,11 +2,20 @@ import { action, observable } from 'mobx';
 import { createContext, useContext } from 'react';
 import { Appearance, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { darkColors, lightColors, spacing, TABLET_MIN_WIDTH_DP, type Colors } from './tokens';
+import {
+  darkColors,
+  lightColors,
+  MAX_FONT_SCALES,
+  spacing,
+  TABLET_MIN_WIDTH_DP,
+  type Colors,
+  type TextVariant,
+} from './tokens';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
 const COLUMN_MAX_WIDTH_DP = 680;
+const MIN_LARGE_FONT_SCALE = 1.2;
 
 /** A browser can still scroll `overflow: hidden` to reveal a child, which shifts the content. */
 export const CLIPPED_OVERFLOW = (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden';
@@ -46,6 +55,16 @@ export function createThemedStyles<const Styles extends Parameters<typeof StyleS
 
 export function useIsTablet(): boolean {
   return useWindowDimensions().width >= TABLET_MIN_WIDTH_DP;
+}
+
+/** The factor by which the system's text size enlarges `variant`. */
+export function useFontScale(variant: TextVariant): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES[variant]);
+}
+
+/** True if text is so large that controls designed for one row need to wrap. */
+export function useIsTextLarge(): boolean {
+  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
 }
 
 export function useScreenMargin(): number {

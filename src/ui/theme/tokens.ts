@@ -74,3 +74,17 @@ export const typography = {
   label: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18 },
 } as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
+
+/** Limits of the system's text size. As on both platforms, text that is already large grows less. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  display: 1.3,
+  title: 1.5,
+  barTitle: 1.6,
+  body: 2,
+  label: 1.8,
+  caption: 2,
+};
+/** The limit in a bar, whose height is taken from the page. */
+export const MAX_BAR_FONT_SCALE = 1.3;
