@@ -3,17 +3,14 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
-import { getScriptName, listAssetNames } from '../src/engine/rpc/assets';
-import { WORKER_NAMES, type WorkerName } from '../src/engine/rpc/services';
+import { getScriptName, PDFIUM_ASSET_NAME } from '../src/engine/rpc/assets';
+import { WORKER_NAMES } from '../src/engine/rpc/services';
 import { ASSET_PATHS, FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from './engineInputs';
 import { EVAL_FREE_OPEN_CV_PLUGIN } from './evalFreeOpenCv';
 import { ROOT_DIRECTORY } from './expoCli';
 import { INLINE_WASM_PLUGIN } from './inlineWasm';
 
 export const ENGINE_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/generated');
-const hasAssets = (name: WorkerName): boolean => listAssetNames(name).length > 0;
-const EMBEDDED_SCRIPT_NAMES = WORKER_NAMES.filter((name) => !hasAssets(name)).map(getScriptName);
-const ASSET_SCRIPT_NAMES = WORKER_NAMES.filter(hasAssets).map(getScriptName);
 
 async function bundleScript(entryName: string): Promise<string> {
   const { outputFiles } = await build({
@@ -36,16 +33,8 @@ async function bundleScript(entryName: string): Promise<string> {
   return outputFiles[0].text;
 }
 
-/** Base64 cannot contain markup that would end the element. */
-function formatDataBlock(id: string, content: string | Uint8Array): string {
-  const base64 = Buffer.from(content).toString('base64');
-  return `<script type="application/octet-stream" id="${id}">${base64}</script>`;
-}
-
 async function createEnginePage(): Promise<string> {
-  const [pageScript, ...workerScripts] = await Promise.all(
-    ['page', ...EMBEDDED_SCRIPT_NAMES].map(bundleScript),
-  );
+  const pageScript = await bundleScript('page');
   const scriptHash = createHash('sha256').update(pageScript).digest('base64');
   // Workers inherit the policy. 'self' serves the assets in the browser; on a phone it is `file:`.
   // `data:` serves the WebAssembly that is inlined in a worker.
@@ -60,8 +49,6 @@ async function createEnginePage(): Promise<string> {
     '<meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
     '<title>PDF engine</title>',
-    formatDataBlock('pdfium', await readFile(PDFIUM_WASM_PATH)),
-    ...EMBEDDED_SCRIPT_NAMES.map((name, index) => formatDataBlock(name, workerScripts[index])),
     `<script>${pageScript}</script>`,
   ].join('\n');
 }
@@ -73,16 +60,19 @@ async function writeAsset(fileName: string, content: Buffer): Promise<void> {
   await writeFile(filePath, content);
 }
 
-/** Writes the engine page, its fallback fonts and its services' assets to `ENGINE_OUTPUT_DIRECTORY`. */
+/** Writes the engine page, its fallback fonts and its workers' assets to `ENGINE_OUTPUT_DIRECTORY`. */
 export async function buildEngine(): Promise<void> {
   await mkdir(ENGINE_OUTPUT_DIRECTORY, { recursive: true });
   await writeAsset('engine.html', Buffer.from(await createEnginePage()));
   for (const [script, fontPath] of Object.entries(FALLBACK_FONT_PATHS)) {
     await writeAsset(`fallback_${script}${path.extname(fontPath)}`, await readFile(fontPath));
   }
-  for (const name of ASSET_SCRIPT_NAMES) {
-    await writeAsset(`${name}.bin`, Buffer.from(await bundleScript(name)));
-  }
+  await writeAsset(`${PDFIUM_ASSET_NAME}.bin`, await readFile(PDFIUM_WASM_PATH));
+  await Promise.all(
+    WORKER_NAMES.map(getScriptName).map(async (name) =>
+      writeAsset(`${name}.bin`, Buffer.from(await bundleScript(name))),
+    ),
+  );
   for (const [name, assetPath] of Object.entries(ASSET_PATHS)) {
     await writeAsset(`${name}.bin`, await readFile(assetPath));
   }

@@ -1,9 +1,14 @@
 import type { FileSystem, FileWriter } from '../platform/FileSystem';
+import type { OutputCallbacks } from './rpc/writingMethods';
 
 type OutputFileSystem = Pick<FileSystem, 'openWriter' | 'copyFile' | 'deletePath'>;
 
 /** The destination of a write. Operations run in order, so `discardOutput` waits for every pending append. */
 export class OutputFile {
+  readonly callbacks: Pick<OutputCallbacks, 'startOutput' | 'appendOutput'> = {
+    startOutput: (prefixPath) => this.startOutput(prefixPath),
+    appendOutput: (base64) => this.appendBase64(base64),
+  };
   private writer: FileWriter | null = null;
   private lastOperation: Promise<void> = Promise.resolve();
   private isStarted = false;
@@ -13,8 +18,20 @@ export class OutputFile {
     private readonly path: string,
   ) {}
 
+  /** Runs a call that writes through `callbacks`, and closes the file. A failure leaves no file. */
+  async runWrite<Result>(startCall: () => Promise<Result>): Promise<Result> {
+    try {
+      const result = await startCall();
+      await this.enqueueOperation(() => this.closeWriter());
+      return result;
+    } catch (error) {
+      await this.discardOutput();
+      throw error;
+    }
+  }
+
   /** A retried write calls this again. */
-  startOutput(prefixPath: string | null): Promise<void> {
+  private startOutput(prefixPath: string | null): Promise<void> {
     return this.enqueueOperation(async () => {
       this.isStarted = true;
       await this.deleteFile();
@@ -23,7 +40,7 @@ export class OutputFile {
     });
   }
 
-  appendBase64(base64: string): Promise<void> {
+  private appendBase64(base64: string): Promise<void> {
     return this.enqueueOperation(() => {
       if (!this.writer)
         throw new Error(`appendBase64 was called before startOutput for ${this.path}`);
@@ -31,12 +48,8 @@ export class OutputFile {
     });
   }
 
-  finishOutput(): Promise<void> {
-    return this.enqueueOperation(() => this.closeWriter());
-  }
-
   /** Deletes the partial file, then rethrows any file system error, such as a full disk. */
-  async discardOutput(): Promise<void> {
+  private async discardOutput(): Promise<void> {
     try {
       await this.lastOperation;
     } finally {

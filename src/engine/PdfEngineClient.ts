@@ -134,27 +134,21 @@ export class PdfEngineClient implements PdfEngine {
     const output = new OutputFile(this.fileSystem, outputPath);
     const createCallbacks = (fileCallbacks: FileCallbacks): OutputCallbacks => ({
       ...fileCallbacks,
+      ...output.callbacks,
       readPageItems: (pageId) => {
         if (!readPageItems) throw new TypeError(`pageId ${pageId} needs options.readPageItems`);
         return readPageItems(pageId);
       },
       reportProgress: async (fraction) => onProgress?.(fraction),
-      startOutput: (prefixPath) => output.startOutput(prefixPath),
-      appendOutput: (base64) => output.appendBase64(base64),
     });
-    try {
-      const result = await this.serveFiles((callbacks) =>
+    return output.runWrite(() =>
+      this.serveFiles((callbacks) =>
         this.callService('writing', 'writePdf', job, {
           signal,
           callbacks: createCallbacks(callbacks),
         }),
-      );
-      await output.finishOutput();
-      return result;
-    } catch (error) {
-      await output.discardOutput();
-      throw error;
-    }
+      ),
+    );
   }
 
   async verifyAllPages(job: PagePlanJob, outputPath: string): Promise<void> {

@@ -4,7 +4,7 @@ export interface EngineConnection {
   postMessage(message: string): void;
   /** URLs of the fallback fonts that the engine page can read, by script. */
   readonly fontUrls: Readonly<Record<string, string>>;
-  /** Returns a URL of a service's asset that the engine page can read. */
+  /** Returns a URL of an asset of the engine that its page can read. */
   locateAsset(name: string): Promise<string>;
 }
 

@@ -24,13 +24,21 @@ import tamil from '../../assets/generated/fallback_tamil.ttf';
 import tc from '../../assets/generated/fallback_tc.otf';
 import telugu from '../../assets/generated/fallback_telugu.ttf';
 import thai from '../../assets/generated/fallback_thai.ttf';
+import audioWorker from '../../assets/generated/audioWorker.bin';
+import formScriptWorker from '../../assets/generated/formScriptWorker.bin';
 import handwritingDictionary from '../../assets/generated/handwritingDictionary.bin';
 import handwritingModel from '../../assets/generated/handwritingModel.bin';
 import handwritingWorker from '../../assets/generated/handwritingWorker.bin';
-import onnxRuntime from '../../assets/generated/onnxRuntime.bin';
-import rasterWorker from '../../assets/generated/rasterWorker.bin';
+import inkWorker from '../../assets/generated/inkWorker.bin';
+import layoutWorker from '../../assets/generated/layoutWorker.bin';
 import libheif from '../../assets/generated/libheif.bin';
+import onnxRuntime from '../../assets/generated/onnxRuntime.bin';
+import pdfium from '../../assets/generated/pdfium.bin';
+import qrCodeWorker from '../../assets/generated/qrCodeWorker.bin';
+import rasterWorker from '../../assets/generated/rasterWorker.bin';
+import readingWorker from '../../assets/generated/readingWorker.bin';
 import recognitionWorker from '../../assets/generated/recognitionWorker.bin';
+import revisionWorker from '../../assets/generated/revisionWorker.bin';
 import scanWorker from '../../assets/generated/scanWorker.bin';
 import tessdata_deu from '../../assets/generated/tessdata_deu.bin';
 import tessdata_eng from '../../assets/generated/tessdata_eng.bin';
@@ -40,6 +48,9 @@ import tessdata_por from '../../assets/generated/tessdata_por.bin';
 import tessdata_spa from '../../assets/generated/tessdata_spa.bin';
 import tesseractRelaxedSimd from '../../assets/generated/tesseractRelaxedSimd.bin';
 import tesseractSimd from '../../assets/generated/tesseractSimd.bin';
+import textWorker from '../../assets/generated/textWorker.bin';
+import writingWorker from '../../assets/generated/writingWorker.bin';
+import zipWorker from '../../assets/generated/zipWorker.bin';
 
 export const ENGINE_PAGE_ASSET_ID = page;
 export const FONT_ASSET_IDS = {
@@ -68,15 +79,23 @@ export const FONT_ASSET_IDS = {
   telugu,
   thai,
 };
-/** By the names of `listAssetNames`. */
-export const SERVICE_ASSET_IDS: Readonly<Record<string, number>> = {
+/** By the names of `src/engine/rpc/assets.ts`. */
+export const WORKER_ASSET_IDS: Readonly<Record<string, number>> = {
+  audioWorker,
+  formScriptWorker,
   handwritingDictionary,
   handwritingModel,
   handwritingWorker,
-  onnxRuntime,
-  rasterWorker,
+  inkWorker,
+  layoutWorker,
   libheif,
+  onnxRuntime,
+  pdfium,
+  qrCodeWorker,
+  rasterWorker,
+  readingWorker,
   recognitionWorker,
+  revisionWorker,
   scanWorker,
   tessdata_deu,
   tessdata_eng,
@@ -86,4 +105,7 @@ export const SERVICE_ASSET_IDS: Readonly<Record<string, number>> = {
   tessdata_spa,
   tesseractRelaxedSimd,
   tesseractSimd,
+  textWorker,
+  writingWorker,
+  zipWorker,
 };

@@ -1,5 +1,6 @@
 /** One contract for the Expo and browser audio adapters, in the form of `DEVICE_CONTRACT`. */
-import { remuxRecording } from '../../src/documents/recording/remuxRecording';
+import { muxFragments } from '../../src/engine/workers/audio/muxFragments';
+import { createMemorySource } from '../../src/engine/workers/pdfium/ByteSource';
 import type { AudioPlatform } from '../../src/platform/audio';
 import type { FileSystem } from '../../src/platform/FileSystem';
 import { streamText, writeFile } from '../../src/storage/fileContent';
@@ -31,12 +32,12 @@ async function recordSeekableFile({ recorder, fileSystem }: AudioDevice, targetP
   // A second call, as after a kill, changes nothing.
   await recorder.collectRecording(path);
   const boxes: Uint8Array[] = [];
-  const { headerBoxes } = await remuxRecording(
-    await fileSystem.openReader(path),
-    (box) => void boxes.push(box),
-  );
+  const reader = await fileSystem.openReader(path);
+  const source = createMemorySource(await reader.readBytes(0, reader.sizeBytes));
+  await reader.close();
+  const { header } = await muxFragments(source, (box) => void boxes.push(box));
   await writeFile(fileSystem, targetPath, async (writeChunk) => {
-    for (const box of [...headerBoxes, ...boxes]) await writeChunk(box);
+    for (const box of [header, ...boxes]) await writeChunk(box);
   });
 }
 

@@ -9,6 +9,7 @@ import { SystemUiTracker } from '../../src/platform/SystemUiTracker';
 import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
 import { buildPaperPages } from '../fixtures/sampleLibrary';
 import { getEntryRef } from '../support/libraryState';
+import { createNodeEngine } from '../support/nodeEngine';
 import { createTestStorage, restartTestStorage } from '../support/testStorage';
 
 beforeEach(() => void vi.useFakeTimers({ toFake: ['Date', 'setInterval', 'clearInterval'] }));
@@ -33,6 +34,7 @@ async function createApp() {
   await documents.openSession(id, viewController.signal);
   const device = {
     audioPlatform: { recorder, player: { openPlayback: vi.fn() } },
+    pdfEngine: createNodeEngine(fileSystem),
     showError: vi.fn(),
     systemUi: new SystemUiTracker(lifecycle),
     showMessage: vi.fn(),
@@ -152,7 +154,11 @@ it('recovers the audio, page visits and flags of every document after a kill', a
   await store.timeline!.addFlag();
   await when(() => testStorage.storage.saveStatus.isSaved);
   const restarted = await restartTestStorage(testStorage);
-  const { recordingStore } = startAudioServices({ ...device, ...restarted });
+  const { recordingStore } = startAudioServices({
+    ...device,
+    ...restarted,
+    pdfEngine: createNodeEngine(restarted.fileSystem),
+  });
   await when(() => recordingStore.notice !== null);
   expect(recordingStore.notice).toEqual({
     reason: 'recovered',

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
-import { listAssetNames } from '../../src/engine/rpc/assets';
+import { listAssetNames, PDFIUM_ASSET_NAME } from '../../src/engine/rpc/assets';
 import { WORKER_NAMES } from '../../src/engine/rpc/services';
 import { OFFLINE_ENVIRONMENT, ROOT_DIRECTORY, runExpo } from '../../scripts/expoCli';
 
@@ -37,7 +37,7 @@ describe.each(['ios', 'android'])('the %s export', (platform) => {
     const { sources } = JSON.parse(String(readOutput(`${readMetadata().bundle}.map`)));
     expect(sources).toContain('/src/registerApp.tsx');
     const forbiddenPattern =
-      /^\/(dev|test|bench|scripts|src\/engine\/workers|node_modules\/(@libpdf|@embedpdf|@zip\.js|canvaskit-wasm|harfbuzzjs|pdfjs-dist))\//;
+      /^\/(dev|test|bench|scripts|src\/engine\/workers|node_modules\/(@libpdf|@embedpdf|@zip\.js|canvaskit-wasm|harfbuzzjs|mediabunny|pdfjs-dist))\//;
     expect(sources.filter((source) => forbiddenPattern.test(source))).toEqual([]);
   });
 
@@ -47,9 +47,12 @@ describe.each(['ios', 'android'])('the %s export', (platform) => {
     expect(pages.map((asset) => readOutput(asset.path).equals(expected))).toEqual([true]);
   });
 
-  it.each(WORKER_NAMES.flatMap(listAssetNames))('has the engine asset %s', (name) => {
-    const expected = readFileSync(path.join(ENGINE_OUTPUT_DIRECTORY, `${name}.bin`));
-    const assets = readMetadata().assets.filter((asset) => asset.ext === 'bin');
-    expect(assets.some((asset) => readOutput(asset.path).equals(expected))).toBe(true);
-  });
+  it.each([PDFIUM_ASSET_NAME, ...WORKER_NAMES.flatMap(listAssetNames)])(
+    'has the engine asset %s',
+    (name) => {
+      const expected = readFileSync(path.join(ENGINE_OUTPUT_DIRECTORY, `${name}.bin`));
+      const assets = readMetadata().assets.filter((asset) => asset.ext === 'bin');
+      expect(assets.some((asset) => readOutput(asset.path).equals(expected))).toBe(true);
+    },
+  );
 });

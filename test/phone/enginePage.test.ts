@@ -13,11 +13,13 @@ import { encodeQR } from 'qr';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
 import { createZipCodec } from '../../src/engine/createZipCodec';
+import { OutputFile } from '../../src/engine/OutputFile';
 import { PdfEngineClient } from '../../src/engine/PdfEngineClient';
 import { createVersionReaders } from '../../src/documents/revisions/createVersionReaders';
 import { evaluateForm } from '../../src/engine/rpc/formScriptMethods';
 import { getEngineFiles, startChromiumHost, startWebKitHost } from '../enginePage/browserHosts';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
+import { ADTS_FRAME_DURATION_MS, createAdtsRecording } from '../fixtures/adts';
 import { buildStrokeFromCoordinates } from '../fixtures/ink';
 import { createContentPdf, createLigatureFont, showText } from '../fixtures/contentPdf';
 import { createJapanesePdf, createPdf } from '../fixtures/pdf';
@@ -60,7 +62,7 @@ describe.each([
   ['Chromium', startChromiumHost],
   ['WebKitGTK', startWebKitHost],
 ])('the engine page in %s', (hostName, startHost) => {
-  async function startEngine(html: string) {
+  async function startEngine(html: string, assetUrls: Record<string, string> = {}) {
     const fileSystem = new MemoryFileSystem();
     fileSystem.getFileUrl = async (filePath) =>
       writeTemporaryFile('pdf', fileSystem.readFile(filePath));
@@ -68,9 +70,11 @@ describe.each([
       void fileSystem.files.set(filePath, fs.readFileSync(new URL(url)));
     const client = new PdfEngineClient(fileSystem);
     const pageUrl = writeTemporaryFile('html', html);
+    const locateAsset = async (name: string) =>
+      assetUrls[name] ?? getEngineFiles().locateAsset(name);
     const hosts: ReturnType<typeof startHost>[] = [];
     const stopMounting = autorun(() => {
-      hosts.push(startHost({ ...getEngineFiles(), pageUrl, fontUrls }, client.channel.hostProps));
+      hosts.push(startHost({ pageUrl, fontUrls, locateAsset }, client.channel.hostProps));
     });
     await client.probeHost();
     const stopHost = async () => {
@@ -199,6 +203,21 @@ describe.each([
         .match(/\/Width ?900\b/g),
     ).toHaveLength(2);
     expect((await readPdfPages(reduced)).map(({ text }) => text)).toEqual(['Page 1', 'Page 2']);
+  });
+
+  it('remuxes a recording', async () => {
+    const { client, fileSystem } = engine;
+    fileSystem.files.set('clip.aac', createAdtsRecording(600 * ADTS_FRAME_DURATION_MS));
+    const output = new OutputFile(fileSystem, 'clip.m4a');
+    const result = await client.serveFiles((fileCallbacks) =>
+      client.callService('audio', 'remuxRecording', 'clip.aac', {
+        callbacks: { ...fileCallbacks, ...output.callbacks },
+      }),
+    );
+    expect(result).toEqual({
+      durationMs: Math.round(600 * ADTS_FRAME_DURATION_MS),
+      sizeBytes: fileSystem.readFile('clip.m4a').length,
+    });
   });
 
   it('decodes a QR code', async () => {
@@ -371,7 +390,9 @@ describe.each([
   });
 
   it('fails with ENGINE_FAILED when the WebAssembly binary is corrupt', async () => {
-    const { openBytes, stopHost } = await startEngine(pageHtml.replace('id="pdfium">', '$&AAAA'));
+    const { openBytes, stopHost } = await startEngine(pageHtml, {
+      pdfium: writeTemporaryFile('bin', 'corrupt'),
+    });
     onTestFinished(stopHost);
     await expect(openBytes(await createPdf({ pages: 1 }))).rejects.toMatchObject({
       code: 'ENGINE_FAILED',

@@ -1,12 +1,17 @@
 import { createId } from '../../src/domain/id';
 import { ClipStore } from '../../src/documents/recording/ClipStore';
 import type { FinishServices } from '../../src/documents/recording/finishRecording';
+import { createNodeEngine } from './nodeEngine';
 import type { TestStorage } from './testStorage';
 
 /** Returns a store for recordings that are already in the library's directory. */
-export function createClipStore(services: Pick<FinishServices, 'storage' | 'fileSystem'>) {
+export function createClipStore(
+  services: Pick<FinishServices, 'storage' | 'fileSystem'>,
+  pdfEngine: FinishServices['pdfEngine'] = createNodeEngine(services.fileSystem),
+) {
   return new ClipStore({
     ...services,
+    pdfEngine,
     audioPlatform: { recorder: { collectRecording: async () => {} } },
   });
 }

@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { createCanvas, loadImage, type Canvas } from '@napi-rs/canvas';
 import { ASSET_PATHS, FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
+import { AudioService } from '../../src/engine/workers/audio/AudioService';
 import { FormScriptService } from '../../src/engine/workers/formScript/FormScriptService';
 import { HandwritingService } from '../../src/engine/workers/handwriting/HandwritingService';
 import { InkService, type CanvasRenderer } from '../../src/engine/workers/ink/InkService';
@@ -58,6 +59,7 @@ export const NODE_SERVICES: {
     openSource: WorkerEnvironment['openSource'],
   ) => EngineServices[Service];
 } = {
+  audio: (openSource) => new AudioService(openSource),
   text: (openSource) => new TextService(openSource),
   handwriting: () => new HandwritingService(Promise.resolve(readAsset)),
   ink: () => new InkService(renderCanvas),

@@ -12,7 +12,6 @@ import type { WakeLock } from '../../platform/WakeLock';
 import type { Storage } from '../../storage/api/Storage';
 import type { ClipStore } from './ClipStore';
 import { createPdfRetainer } from './createPdfRetainer';
-import { loadRemuxer } from './finishRecording';
 import { RecordingTimeline } from './RecordingTimeline';
 import type { PageRef } from './Review';
 
@@ -137,8 +136,6 @@ export class RecordingStore {
           this.capture = await this.startCapture(documentId);
           const timeline = new RecordingTimeline(this.services.storage, this.capture.clip.id);
           runInAction(() => (this.timeline = timeline));
-          // Loaded early, so that Stop does not wait for it. Finishing reports any failure.
-          void Promise.allSettled([loadRemuxer()]);
           return this.pollStatus();
         }
         this.setNotice({ reason: 'denied' });

@@ -1,54 +1,39 @@
 import type { AudioClip } from '../../domain/entities';
+import { OutputFile } from '../../engine/OutputFile';
+import type { PdfEngine } from '../../engine/PdfEngine';
 import type { AudioRecorder } from '../../platform/audio';
-import type { FileReader, FileSystem } from '../../platform/FileSystem';
-import { streamFile, writeFile, type ChunkConsumer } from '../../storage/fileContent';
+import type { FileSystem } from '../../platform/FileSystem';
 import type { Storage } from '../../storage/api/Storage';
-import type * as Remuxer from './remuxRecording';
 
 export interface FinishServices {
   readonly storage: Pick<Storage, 'clips' | 'files' | 'subscribe'>;
   readonly fileSystem: FileSystem;
+  readonly pdfEngine: Pick<PdfEngine, 'callService' | 'serveFiles'>;
   readonly audioPlatform: { readonly recorder: Pick<AudioRecorder, 'collectRecording'> };
 }
 
-const MAX_BUFFERED_SIZE_BYTES = 4_000_000;
 /** A shorter clip would be listed as 0:00. */
 const MIN_CLIP_DURATION_MS = 1000;
 /** A larger file with so little readable audio is damaged, not short. */
 const MAX_SHORT_CLIP_SIZE_BYTES = 32_000;
 
-/** Imported on demand, so that start-up does not evaluate mediabunny. */
-export function loadRemuxer(): Promise<typeof Remuxer> {
-  return import('./remuxRecording');
-}
-
-/**
- * Returns the duration in ms. The index precedes the fragments, so they are buffered: in memory, or
- * past `MAX_BUFFERED_SIZE_BYTES` in a temporary file.
- */
-async function streamSeekableFile(
-  { storage, fileSystem }: FinishServices,
-  reader: FileReader,
-  writeChunk: ChunkConsumer,
+/** Returns the duration in ms, once `outputPath` holds every byte that the engine has produced. */
+async function writeSeekableFile(
+  { fileSystem, pdfEngine }: FinishServices,
+  sourcePath: string,
+  outputPath: string,
 ): Promise<number> {
-  const { remuxRecording } = await loadRemuxer();
-  if (reader.sizeBytes <= MAX_BUFFERED_SIZE_BYTES) {
-    const boxes: Uint8Array[] = [];
-    const { headerBoxes, durationMs } = await remuxRecording(reader, (box) => void boxes.push(box));
-    for (const box of [...headerBoxes, ...boxes]) await writeChunk(box);
-    return durationMs;
-  }
-  const fragmentsFile = await storage.files.createOutgoingFile('fragments');
-  try {
-    const { headerBoxes, durationMs } = await writeFile(fileSystem, fragmentsFile.path, (write) =>
-      remuxRecording(reader, write),
-    );
-    for (const box of headerBoxes) await writeChunk(box);
-    await streamFile(fileSystem, fragmentsFile.path)(writeChunk);
-    return durationMs;
-  } finally {
-    await storage.files.discardTemporaryFile(fragmentsFile);
-  }
+  const output = new OutputFile(fileSystem, outputPath);
+  const { durationMs, sizeBytes } = await output.runWrite(() =>
+    pdfEngine.serveFiles((fileCallbacks) =>
+      pdfEngine.callService('audio', 'remuxRecording', sourcePath, {
+        callbacks: { ...fileCallbacks, ...output.callbacks },
+      }),
+    ),
+  );
+  const writtenSizeBytes = await fileSystem.getFileSize(outputPath);
+  if (writtenSizeBytes === sizeBytes) return durationMs;
+  throw new Error(`${outputPath} has ${writtenSizeBytes} bytes, expected ${sizeBytes}`);
 }
 
 /**
@@ -71,14 +56,12 @@ export async function finishRecording(
 
   const sourcePath = await files.getFilePath(fileId);
   await services.audioPlatform.recorder.collectRecording(sourcePath);
-  if (!(await services.fileSystem.getFileSize(sourcePath))) return deleteClips();
+  const sourceSizeBytes = await services.fileSystem.getFileSize(sourcePath);
+  if (!sourceSizeBytes) return deleteClips();
   const file = await files.createTemporaryFile('m4a');
   try {
-    const reader = await services.fileSystem.openReader(sourcePath);
-    const durationMs = await writeFile(services.fileSystem, file.path, (writeChunk) =>
-      streamSeekableFile(services, reader, writeChunk),
-    ).finally(() => reader.close());
-    if (durationMs < MIN_CLIP_DURATION_MS && reader.sizeBytes <= MAX_SHORT_CLIP_SIZE_BYTES)
+    const durationMs = await writeSeekableFile(services, sourcePath, file.path);
+    if (durationMs < MIN_CLIP_DURATION_MS && sourceSizeBytes <= MAX_SHORT_CLIP_SIZE_BYTES)
       return await deleteClips();
     return await clips.finishClips(fileId, file.id, durationMs);
   } finally {

@@ -1,10 +1,12 @@
-/** Large files that ship beside the engine page, and are read only by a service that is called. */
+/** The files that ship beside the engine page. Each is read only when a worker needs it. */
 import type { WorkerName } from './services';
 
-/** A service that is listed here has its worker's script as a further asset, not in the page. */
+/** The page compiles it once, for all workers. */
+export const PDFIUM_ASSET_NAME = 'pdfium';
+
+/** What a service reads besides its worker's script. */
 const SERVICE_ASSETS = {
   handwriting: ['onnxRuntime', 'handwritingModel', 'handwritingDictionary'],
-  raster: [],
   recognition: [
     'tesseractSimd',
     'tesseractRelaxedSimd',
@@ -23,14 +25,13 @@ export type AssetName = (typeof SERVICE_ASSETS)[keyof typeof SERVICE_ASSETS][num
 /** Returns an asset's bytes. It does not cache them. */
 export type AssetReader = (name: AssetName) => Uint8Array<ArrayBuffer>;
 
-/** The name of the worker's entry file, and of its script's data block or asset. */
+/** The name of the worker's entry file, and of its script's asset. */
 export function getScriptName(workerName: WorkerName): string {
   return `${workerName}Worker`;
 }
 
-/** Includes the worker's script. Empty for a worker that is embedded in the page. */
+/** The worker's script comes first. */
 export function listAssetNames(workerName: WorkerName): string[] {
   const assetsByWorker: { [Name in WorkerName]?: readonly string[] } = SERVICE_ASSETS;
-  const names = assetsByWorker[workerName];
-  return names ? [getScriptName(workerName), ...names] : [];
+  return [getScriptName(workerName), ...(assetsByWorker[workerName] ?? [])];
 }

@@ -19,7 +19,7 @@ export interface CallbackApi {
   invokeCallback(requestId: number, name: string, args: unknown[]): Promise<unknown>;
 }
 
-/** What the app offers to the page before a service's first worker starts. */
+/** What the app offers to the page for the files of `assets.ts`. */
 export interface AssetApi {
   /** Returns a URL that workers can read for each of `names`. */
   locateAssets(names: readonly string[]): Promise<Readonly<Record<string, string>>>;

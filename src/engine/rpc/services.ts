@@ -1,5 +1,6 @@
 /** The table of engine services. Service `x` runs in the workers of `xWorker.entry.ts`. */
 import type { ZipCodec } from '../../domain/zip';
+import type { AudioMethods } from './audioMethods';
 import type { FormScriptMethods } from './formScriptMethods';
 import type { HandwritingMethods } from './handwritingMethods';
 import type { InkMethods } from './inkMethods';
@@ -18,6 +19,7 @@ import type { WritingMethods } from './writingMethods';
  */
 export interface EngineServices {
   readonly writing: WritingMethods;
+  readonly audio: AudioMethods;
   readonly ink: InkMethods;
   readonly layout: LayoutMethods;
   readonly qrCode: QrCodeMethods;
@@ -42,6 +44,7 @@ interface ServiceOptions {
 
 export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
   writing: { timeoutMs: 300_000, isInterruptible: true },
+  audio: { timeoutMs: 300_000 },
   ink: { timeoutMs: 30_000, isParallel: true },
   layout: { timeoutMs: 30_000 },
   qrCode: { timeoutMs: 30_000 },

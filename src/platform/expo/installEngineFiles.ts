@@ -1,11 +1,11 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
-import { ENGINE_PAGE_ASSET_ID, FONT_ASSET_IDS, SERVICE_ASSET_IDS } from '../engineAssets';
+import { ENGINE_PAGE_ASSET_ID, FONT_ASSET_IDS, WORKER_ASSET_IDS } from '../engineAssets';
 
 export interface EngineFiles {
   readonly pageUrl: string;
   readonly fontUrls: Readonly<Record<string, string>>;
-  /** Copies a service's asset at its first use, so that an unused one takes no further space. */
+  /** Copies a worker's asset at its first use, so that an unused one takes no further space. */
   locateAsset(name: string): Promise<string>;
 }
 
@@ -36,8 +36,8 @@ export async function installEngineFiles(): Promise<EngineFiles> {
   const directory = new Directory(Paths.document, 'engine');
   directory.create({ idempotent: true, intermediates: true });
   const page = await installAsset(ENGINE_PAGE_ASSET_ID, directory);
-  const serviceAssets = Object.values(SERVICE_ASSET_IDS).map((id) => Asset.fromModule(id));
-  const currentNames = new Set([page.name, ...serviceAssets.map(getCopyName)]);
+  const workerAssets = Object.values(WORKER_ASSET_IDS).map((id) => Asset.fromModule(id));
+  const currentNames = new Set([page.name, ...workerAssets.map(getCopyName)]);
   const fontUrls: Record<string, string> = {};
   for (const [script, assetId] of Object.entries(FONT_ASSET_IDS)) {
     const font = await installAsset(assetId, directory);
@@ -46,6 +46,6 @@ export async function installEngineFiles(): Promise<EngineFiles> {
   }
   for (const entry of directory.list()) if (!currentNames.has(entry.name)) entry.delete();
   const locateAsset = async (name: string): Promise<string> =>
-    (await installAsset(SERVICE_ASSET_IDS[name], directory)).uri;
+    (await installAsset(WORKER_ASSET_IDS[name], directory)).uri;
   return { pageUrl: page.uri, fontUrls, locateAsset };
 }

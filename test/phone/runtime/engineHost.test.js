@@ -8,7 +8,7 @@ jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('../../../src/platform/engineAssets', () => ({
   ENGINE_PAGE_ASSET_ID: 'engine.html',
   FONT_ASSET_IDS: { latin: 'latin.ttf' },
-  SERVICE_ASSET_IDS: { model: 'model.bin' },
+  WORKER_ASSET_IDS: { model: 'model.bin' },
 }));
 
 const downloadAsset = jest.fn(async () => ({ localUri: 'file:///bundle/asset' }));

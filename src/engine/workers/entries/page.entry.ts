@@ -1,9 +1,12 @@
-/** The engine page's script. The build embeds PDFium and most workers as data blocks. */
+/** The engine page's script. It loads PDFium and the workers from the assets beside it. */
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { clampValue } from '../../../domain/geometry/geometry';
+import { PDFIUM_ASSET_NAME } from '../../rpc/assets';
 import type { RpcPort } from '../../rpc/createRpc';
+import type { AssetApi } from '../../rpc/engineApi';
 import type { WorkerSetup } from '../browser/connectWorker';
-import { createWorkerFactory } from '../browser/createWorkerFactory';
+import { createWorkerFactory, type PageResources } from '../browser/createWorkerFactory';
+import { memoiseLoad, requestAsset } from '../browser/pageAssets';
 import { probeFileAccess } from '../browser/probeFileAccess';
 import { serveEngine } from '../scheduler/serveEngine';
 
@@ -14,12 +17,11 @@ interface BridgeOwner {
 
 const MAX_BACKGROUND_WORKER_COUNT = 3;
 
-/** Decodes a base64 data block and removes it, so that the page does not keep its text. */
-function takeDataBlock(id: string): Uint8Array<ArrayBuffer> {
-  const element = document.getElementById(id);
-  if (!element) throw new Error(`the engine page has no element with id ${id}`);
-  element.remove();
-  return fromBase64(element.textContent);
+async function compilePdfium(app: AssetApi): Promise<WebAssembly.Module | null> {
+  // iOS Lockdown Mode removes WebAssembly. The workers without PDFium still run.
+  if (!('WebAssembly' in window)) return null;
+  const urls = await app.locateAssets([PDFIUM_ASSET_NAME]);
+  return WebAssembly.compile(await requestAsset(urls[PDFIUM_ASSET_NAME]));
 }
 
 const bridgeOwner = (window.frameElement ?? window) as unknown as BridgeOwner;
@@ -36,22 +38,24 @@ const hostPort: RpcPort<string> = {
 };
 
 let receiveFontUrls: (fontUrls: WorkerSetup['fontUrls']) => void;
-const workerSetup = Promise.all([
-  // iOS Lockdown Mode removes WebAssembly. The workers without PDFium still run.
-  'WebAssembly' in window ? WebAssembly.compile(takeDataBlock('pdfium')) : null,
-  new Promise<WorkerSetup['fontUrls']>((resolve) => (receiveFontUrls = resolve)),
-]).then(([wasmModule, fontUrls]) => ({ wasmModule, fontUrls }));
+const fontUrls = new Promise<WorkerSetup['fontUrls']>((resolve) => (receiveFontUrls = resolve));
+let loadSetup: PageResources['loadSetup'] | undefined;
 
 serveEngine(hostPort, {
-  getWorkerFactory: (name, assets) =>
-    createWorkerFactory(name, { ...assets, setup: workerSetup, takeDataBlock }),
+  getWorkerFactory(name, app) {
+    loadSetup ??= memoiseLoad(async () => ({
+      wasmModule: await compilePdfium(app),
+      fontUrls: await fontUrls,
+    }));
+    return createWorkerFactory(name, { ...app, loadSetup });
+  },
   backgroundWorkerCount: clampValue(
     navigator.hardwareConcurrency - 1,
     1,
     MAX_BACKGROUND_WORKER_COUNT,
   ),
   pageMethods: {
-    configure: (fontUrls) => receiveFontUrls(fontUrls),
+    configure: (urls) => receiveFontUrls(urls),
     probeFileAccess,
     createBlobUrl: (base64) => URL.createObjectURL(new Blob([fromBase64(base64)])),
     revokeBlobUrls: (urls) => urls.forEach((url) => URL.revokeObjectURL(url)),

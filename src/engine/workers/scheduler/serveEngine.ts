@@ -26,11 +26,6 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
   const abortControllers = new Map<number, AbortController>();
   const workerHost: WorkerHostApi = { callService: (call) => pools[call.service].runCall(0, call) };
   const assets: AssetApi = { locateAssets: (names) => app.locateAssets(names) };
-  const readScheduler = new ReadScheduler(
-    runtime.getWorkerFactory('reading', assets),
-    runtime.backgroundWorkerCount,
-    workerHost,
-  );
 
   const api: EngineApi = {
     ...runtime.pageMethods,
@@ -67,6 +62,12 @@ export function serveEngine(port: RpcPort<string>, runtime: EngineRuntime): void
     ]),
   ) as Record<ServiceName, ServicePool>;
   port.postMessage(READY_MESSAGE);
+  // Last, because its render worker starts at once and calls the app.
+  const readScheduler = new ReadScheduler(
+    runtime.getWorkerFactory('reading', assets),
+    runtime.backgroundWorkerCount,
+    workerHost,
+  );
 
   function trackRequest<Result>(
     requestId: number,

@@ -1,13 +1,15 @@
 import { EncodedAudioPacketSource, Mp4OutputFormat, NullTarget, Output } from 'mediabunny';
-import type { FileReader } from '../../platform/FileSystem';
-import type { ChunkConsumer } from '../../storage/fileContent';
+import { concatenateBytes } from '../../../domain/concatenateBytes';
+import type { RemuxResult } from '../../rpc/audioMethods';
+import type { ByteSource } from '../pdfium/ByteSource';
 import { PacketReader } from './PacketReader';
 import { encodeSegmentIndex, type Fragment } from './segmentIndex';
 
-interface RemuxResult {
+type BoxConsumer = (box: Uint8Array) => Promise<void> | void;
+
+interface MuxResult extends RemuxResult {
   /** The boxes that must precede the fragments in the file. */
-  readonly headerBoxes: readonly Uint8Array[];
-  readonly durationMs: number;
+  readonly header: Uint8Array;
 }
 
 interface FragmentMuxer {
@@ -18,7 +20,6 @@ interface FragmentMuxer {
 }
 
 const FRAGMENT_DURATION_SECONDS = 10;
-const SLICE_DURATION_MS = 12;
 
 function createFragmentMuxer(): FragmentMuxer {
   const headerBoxes: Uint8Array[] = [];
@@ -43,7 +44,7 @@ function createFragmentMuxer(): FragmentMuxer {
   return { output, headerBoxes, unwrittenBoxes, fragments };
 }
 
-async function remuxPackets(reader: PacketReader, writeChunk: ChunkConsumer): Promise<RemuxResult> {
+async function muxPackets(reader: PacketReader, handleBox: BoxConsumer): Promise<MuxResult> {
   const codec = await reader.track.getCodec();
   const decoderConfig = await reader.track.getDecoderConfig();
   let packet = await reader.readPacket();
@@ -55,29 +56,24 @@ async function remuxPackets(reader: PacketReader, writeChunk: ChunkConsumer): Pr
   await output.start();
 
   let endSeconds = 0;
-  let sliceEndMs = 0;
   for (; packet; packet = await reader.readPacket()) {
     await source.add(packet, endSeconds === 0 ? { decoderConfig } : undefined);
     endSeconds = packet.timestamp + packet.duration;
-    if (Date.now() < sliceEndMs) continue;
-    for (const box of unwrittenBoxes.splice(0)) await writeChunk(box);
-    await new Promise<void>((resolve) => setTimeout(resolve, 0));
-    sliceEndMs = Date.now() + SLICE_DURATION_MS;
+    for (const box of unwrittenBoxes.splice(0)) await handleBox(box);
   }
   await output.finalize();
-  for (const box of unwrittenBoxes) await writeChunk(box);
-  headerBoxes.push(encodeSegmentIndex(fragments, endSeconds, decoderConfig.sampleRate));
-  return { headerBoxes, durationMs: Math.round(1000 * endSeconds) };
+  for (const box of unwrittenBoxes) await handleBox(box);
+  const index = encodeSegmentIndex(fragments, endSeconds, decoderConfig.sampleRate);
+  const header = concatenateBytes([...headerBoxes, index]);
+  const sizeBytes = fragments.reduce((sum, fragment) => sum + fragment.sizeBytes, header.length);
+  return { header, sizeBytes, durationMs: Math.round(1000 * endSeconds) };
 }
 
 /**
- * Passes a recording's packets to `writeChunk` as MP4 fragments. An unfragmented file would need a
- * table of all packets, which mediabunny holds in memory and encodes in one long task.
+ * Passes a recording's packets to `handleBox` as MP4 fragments. An unfragmented file would need a
+ * table of all packets, which mediabunny holds in memory.
  */
-export async function remuxRecording(
-  file: FileReader,
-  writeChunk: ChunkConsumer,
-): Promise<RemuxResult> {
+export async function muxFragments(file: ByteSource, handleBox: BoxConsumer): Promise<MuxResult> {
   const reader = await PacketReader.open(file);
-  return remuxPackets(reader, writeChunk).finally(() => reader.close());
+  return muxPackets(reader, handleBox).finally(() => reader.close());
 }

@@ -8,7 +8,7 @@ import {
   type EncodedPacket,
   type InputAudioTrack,
 } from 'mediabunny';
-import type { FileReader } from '../../platform/FileSystem';
+import type { ByteSource } from '../pdfium/ByteSource';
 
 interface Demuxer {
   readonly track: InputAudioTrack;
@@ -20,10 +20,10 @@ interface Demuxer {
 const READ_CACHE_SIZE_BYTES = 1 << 20;
 const PACKETS_PER_DEMUXER = 2048;
 
-async function openDemuxer(file: FileReader, offset: number): Promise<Demuxer> {
+async function openDemuxer(file: ByteSource, offset: number): Promise<Demuxer> {
   const source = new CustomSource({
     getSize: () => file.sizeBytes - offset,
-    read: (start, end) => file.readBytes(offset + start, end - start),
+    read: (start, end) => file.readRange(offset + start, end - start),
     maxCacheSize: READ_CACHE_SIZE_BYTES,
     prefetchProfile: 'fileSystem',
   });
@@ -46,11 +46,11 @@ export class PacketReader {
   private demuxerStartSeconds = 0;
 
   private constructor(
-    private readonly file: FileReader,
+    private readonly file: ByteSource,
     private demuxer: Demuxer,
   ) {}
 
-  static async open(file: FileReader): Promise<PacketReader> {
+  static async open(file: ByteSource): Promise<PacketReader> {
     return new PacketReader(file, await openDemuxer(file, 0));
   }
 
