@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import type { Page } from '../../domain/entities';
 import type { Editor } from '../../editor/Editor';
 import {
   appendPage,
@@ -10,8 +11,7 @@ import { hideToast, showError, showToast, type MenuItem } from '../../ui';
 
 interface PageCommands {
   readonly appendPage: () => void;
-  /** Each acts on the page that its label names. */
-  readonly pageItems: MenuItem[];
+  readonly listPageItems: (pageIndex: number) => MenuItem[];
 }
 
 /** Scrolls to the page that `insertNewPage` inserts at `pageIndex`. */
@@ -28,17 +28,13 @@ async function addPage(
   }
 }
 
-/** Call it from an observer. */
 export function usePageCommands(editor: Editor): PageCommands {
   const { model, viewport } = editor;
-  const pageIndex = viewport.currentPageIndex;
-  const page = model.pages[pageIndex];
-  const pageNumber = pageIndex + 1;
   // The toast's action needs the open document.
   const hideUndoToast = useRef<() => void>(undefined);
   useEffect(() => () => hideUndoToast.current?.(), [editor]);
 
-  async function deleteWithUndo(): Promise<void> {
+  async function deleteWithUndo(page: Page, pageNumber: number): Promise<void> {
     const restorePage = await deletePage(model, page);
     if (!restorePage) return;
     const onPress = (): void => {
@@ -50,9 +46,10 @@ export function usePageCommands(editor: Editor): PageCommands {
     hideUndoToast.current = () => hideToast(message);
   }
 
-  return {
-    appendPage: () => void addPage(editor, model.storedPages.length, () => appendPage(model)),
-    pageItems: [
+  function listPageItems(pageIndex: number): MenuItem[] {
+    const page = model.pages[pageIndex];
+    const pageNumber = pageIndex + 1;
+    return [
       {
         label: `Insert page after page ${pageNumber}`,
         icon: 'add',
@@ -69,10 +66,15 @@ export function usePageCommands(editor: Editor): PageCommands {
         icon: 'trash',
         isDisabled: model.storedPages.length === 1,
         onPress: () =>
-          void deleteWithUndo().catch((error: unknown) =>
+          void deleteWithUndo(page, pageNumber).catch((error: unknown) =>
             showError(error, `Couldn’t delete page ${pageNumber}`),
           ),
       },
-    ],
+    ];
+  }
+
+  return {
+    appendPage: () => void addPage(editor, model.storedPages.length, () => appendPage(model)),
+    listPageItems,
   };
 }
