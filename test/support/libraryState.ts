@@ -115,6 +115,7 @@ export async function describeLibrary(testStorage: TestStorage) {
         pages.map(async (page) => ({
           // The geometry of a PDF page is only a cache.
           paper: page.paperStyle && { style: page.paperStyle, ...page.geometry },
+          space: page.space,
           bookmark: bookmarks.find(({ pageId }) => pageId === page.id)?.label,
           recognisedLines: (await storage.recognition.getLines(page.id)) ?? undefined,
           readingPosition:

@@ -4,9 +4,10 @@ import { strFromU8, unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { MIGRATIONS } from '../../../src/storage/database/schema';
 import { openStorage } from '../../../src/storage/startup/openStorage';
-import { FaultInjector, splitScript, type FaultMode } from '../../fakes/FaultInjector';
+import { splitScript } from '../../fakes/FaultInjector';
 import { MemoryFileSystem } from '../../fakes/MemoryFileSystem';
 import { NodeSqlDriver } from '../../fakes/NodeSqlDriver';
+import { createFaultRunner } from '../../support/faultScenarios';
 import { describeLibrary } from '../../support/libraryState';
 import { createTestStorage } from '../../support/testStorage';
 
@@ -23,25 +24,26 @@ it.each(EARLIER_VERSIONS)(
       readFileSync(join(__dirname, `../../fixtures/storedLibraries/format-${version}.zip`)),
     );
     const expectedState = JSON.parse(strFromU8(expectedBytes));
+    const sqlDriver = new NodeSqlDriver();
+    sqlDriver.loadDatabase('library-0.db', databaseBytes);
+    const runWithFault = createFaultRunner({
+      template: { sqlDriver, fileSystem: new MemoryFileSystem(Object.entries(files)) },
+      runOperation(services, armFault) {
+        armFault();
+        return openStorage(services);
+      },
+      async readState(device) {
+        const restarted = await createTestStorage(device);
+        expect(await describeLibrary(restarted)).toEqual(expectedState);
+        expect(await restarted.storage.checkIntegrity()).toEqual([]);
+        return {};
+      },
+    });
 
-    async function migrateWithFault(mode: FaultMode, writeIndex: number) {
-      const sqlDriver = new NodeSqlDriver();
-      sqlDriver.loadDatabase('library-0.db', databaseBytes);
-      const device = { sqlDriver, fileSystem: new MemoryFileSystem(Object.entries(files)) };
-      const injector = new FaultInjector();
-      injector.armFault(mode, writeIndex);
-      await Promise.allSettled([openStorage(injector.wrapServices(device))]);
-      const restarted = await createTestStorage(device);
-      const description = `${mode} at writeIndex ${writeIndex}`;
-      expect(await describeLibrary(restarted), description).toEqual(expectedState);
-      expect(await restarted.storage.checkIntegrity(), description).toEqual([]);
-      return injector.writeCount;
-    }
-
-    const writeCount = await migrateWithFault('fail', Infinity);
+    const { writeCount } = await runWithFault('fail', Infinity);
     expect(writeCount).toBeGreaterThan(MIGRATIONS.slice(version).flatMap(splitScript).length);
     for (let writeIndex = 0; writeIndex < writeCount; writeIndex++) {
-      for (const mode of ['fail', 'kill'] as const) await migrateWithFault(mode, writeIndex);
+      for (const mode of ['fail', 'kill'] as const) await runWithFault(mode, writeIndex);
     }
   },
 );
