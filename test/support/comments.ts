@@ -8,6 +8,8 @@ import type { Editor } from '../../src/editor/Editor';
 import { ItemSelection } from '../../src/editor/ItemSelection';
 import { READ_TOOL } from '../../src/editor/tools/readTool';
 import { AnnotationStore } from '../../src/features/annotations/AnnotationStore';
+import { RANKS } from '../fixtures/commentedPdf';
+import { dumpPdfObjects } from './pdfStructure';
 import { createUpdateServices, TASK_OPTIONS } from './versionUpdate';
 
 export async function openForReview(bytes: Uint8Array, passwords: string[] = []) {
@@ -57,6 +59,23 @@ export async function openForReview(bytes: Uint8Array, passwords: string[] = [])
   return { ...services, document, session, model, store, loadThreads, exportBytes, importCopy };
 }
 
+export type Review = Awaited<ReturnType<typeof openForReview>>;
+
+export async function findThread(review: Review, name: string) {
+  return (await review.loadThreads()).find(({ item }) => item.id === `embedded-${RANKS[name]}`)!;
+}
+
+export async function addReply(review: Review, name: string, noteText: string) {
+  review.store.addReply(await findThread(review, name), { noteText, state: null });
+}
+
+export async function listTexts(review: Review) {
+  const threads = await review.loadThreads();
+  return threads.map((thread) =>
+    [thread, ...thread.replies].map(({ noteText }) => noteText).join(' > '),
+  );
+}
+
 export function rewriteNote({ store }: { store: AnnotationStore }, thread, text: string): void {
   store.beginNoteEdit(thread);
   store.noteEdit!.setText(text);
@@ -81,9 +100,7 @@ export async function readAnnotationEntries(bytes: Uint8Array, pageIndex = 0) {
   });
 }
 
-/** Returns the syntax of every object, so that a test can look for a text that must be gone. */
-export async function dumpObjects(bytes: Uint8Array): Promise<string> {
-  const { context } = await PDFDocument.load(bytes, { updateMetadata: false });
-  const objects = context.enumerateIndirectObjects().map(([, object]) => String(object));
-  return [Buffer.from(bytes).toString('latin1'), ...objects].join('\n');
+/** Adds the raw bytes, which hold any earlier revision, to the text of the current objects. */
+export async function dumpAllRevisions(bytes: Uint8Array) {
+  return `${Buffer.from(bytes).toString('latin1')}\n${await dumpPdfObjects(bytes)}`;
 }
