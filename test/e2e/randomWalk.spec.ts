@@ -1,4 +1,4 @@
-import { appendFileSync } from 'node:fs';
+import { appendFileSync, writeFileSync } from 'node:fs';
 import { expect, PHONE, pressButtons, TABLET } from '../support/app';
 import { testWithOwnCloud as test } from '../support/cloudFixture';
 import { RandomWalk } from '../support/walk/RandomWalk';
@@ -33,7 +33,7 @@ for (const [sizeName, viewport] of Object.entries({ phone: PHONE, tablet: TABLET
     test.use({
       viewport,
       hasTouch: true,
-      permissions: ['microphone', 'screen-wake-lock', 'clipboard-write'],
+      permissions: ['microphone', 'screen-wake-lock', 'clipboard-write', 'camera'],
     });
 
     test(`${ACTION_COUNT} random actions of seed ${SEED} raise no error`, async ({
@@ -59,7 +59,11 @@ for (const [sizeName, viewport] of Object.entries({ phone: PHONE, tablet: TABLET
         if (!EXPECTED_MESSAGE_PATTERNS.some((pattern) => pattern.test(text))) reportViolation(text);
       });
 
-      await walk.runActions(ACTION_COUNT);
+      await walk
+        .runActions(ACTION_COUNT)
+        .finally(() =>
+          writeFileSync(testInfo.outputPath('coverage.txt'), walk.coverage.formatReport()),
+        );
 
       await walk.restartApp();
       await pressButtons(page, 'Settings', 'Check library');

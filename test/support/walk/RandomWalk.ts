@@ -1,119 +1,30 @@
 import type { Download, FileChooser, Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { canSplitWindow } from '../../../src/screens/workspace/state/splitWindow';
-import { expect, getButton, pressButtons, setDeviceSize } from '../app';
-import { connectPointers, waitForPage } from '../canvas';
-import { pressAction, showOrganiser } from '../editor';
-import { createNotebook, submitDialogText } from '../library';
-import { waitForTimer } from '../recording';
-import { openSwitcher } from '../workspace';
-import { ACTIONS, dropFile, type ActionContext } from './actions';
-import { buildInputFile, createInputFiles, type InputFile } from './inputs';
 import { Random } from '../../fixtures/Random';
-import { readScreenState } from './screenState';
+import { expect, getButton, setDeviceSize } from '../app';
+import { connectPointers, waitForPage } from '../canvas';
+import { buildFilePayload, dropFile, type InputFile } from '../library';
+import {
+  ACTIONS,
+  getActionKey,
+  getActionWeight,
+  observeScreen,
+  type ActionContext,
+} from './actions';
+import { Coverage } from './Coverage';
+import { createInputFiles, type PdfName } from './inputs';
+import { FEATURE_STAGES, SCREEN_STAGES, type Stage } from './stages';
 
-const MAX_ROUND_ACTION_COUNT = 400;
-
-interface Stage {
-  readonly route: string;
-  /** The stage's fraction of a round's actions. */
-  readonly actionFraction: number;
-  /** Starts in the library. */
-  readonly openScreen: (
-    page: Page,
-    openPdf: () => Promise<void>,
-    roundIndex: number,
-  ) => Promise<unknown>;
-}
-
-async function openNewFolder(page: Page) {
-  const name = `Folder ${Date.now()}`;
-  await getButton(page, 'New folder').click();
-  await submitDialogText(page, name);
-  await page.getByRole('textbox', { name: /^Search/ }).fill(name);
-  await page.getByTestId('library-hit').filter({ hasText: name }).click();
-}
-
-/** The new folder ensures that there is something to select. */
-async function startSelection(page: Page) {
-  await getButton(page, 'New folder').click();
-  await submitDialogText(page, 'Work');
-  await expect(page.getByTestId('library-item').first()).toBeVisible();
-  await getButton(page, 'Select').click();
-}
-
-async function selectTwoPdfs(page: Page) {
-  await startSelection(page);
-  const entries = await page.getByTestId('library-item').filter({ hasText: '.pdf' }).all();
-  for (const entry of entries.slice(0, 2)) await entry.click();
-}
-
-async function openNonEmptyTrash(page: Page) {
-  await startSelection(page);
-  await getButton(page, 'Select all').click();
-  await getButton(page, 'Delete').click();
-  await page.getByTestId('dialog-confirm').click();
-  await pressAction(page, 'Trash');
-}
-
-async function openReview(page: Page) {
-  await pressAction(page, 'Record');
-  await waitForTimer(page, 2);
-  await pressButtons(page, 'Flag this moment', 'Stop recording');
-  await pressAction(page, 'Review');
-}
-
-/** During a recording, opens a notebook beside a PDF, or in a second tab where the window is too small to split. */
-async function openTwoDocuments(page: Page, openPdf: () => Promise<void>) {
-  await openPdf();
-  await pressAction(page, 'Record');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-  await (canSplitWindow(page.viewportSize()!)
-    ? pressAction(page, 'Split view')
-    : openSwitcher(page));
-  await getButton(page, 'New notebook').click();
-}
-
-const STAGES: readonly Stage[] = [
-  {
-    route: 'notebook',
-    actionFraction: 0.2,
-    openScreen: (page) => createNotebook(page).then(() => waitForPage(page)),
-  },
-  {
-    route: 'reader',
-    actionFraction: 0.25,
-    openScreen: async (page, openPdf, roundIndex) => {
-      await openPdf();
-      if (roundIndex % 2 === 1) await openReview(page);
-    },
-  },
-  { route: 'reader', actionFraction: 0.15, openScreen: openTwoDocuments },
-  {
-    route: 'organiser',
-    actionFraction: 0.1,
-    openScreen: (page, openPdf) => openPdf().then(() => showOrganiser(page)),
-  },
-  { route: 'folder', actionFraction: 0.04, openScreen: openNewFolder },
-  { route: '', actionFraction: 0.14, openScreen: selectTwoPdfs },
-  { route: 'cloud', actionFraction: 0.05, openScreen: (page) => pressAction(page, 'Cloud') },
-  { route: 'trash', actionFraction: 0.03, openScreen: openNonEmptyTrash },
-  { route: 'settings', actionFraction: 0.03, openScreen: (page) => pressAction(page, 'Settings') },
-  {
-    route: 'licences',
-    actionFraction: 0.01,
-    openScreen: (page) =>
-      pressAction(page, 'Settings').then(() => getButton(page, 'Third-party licences').click()),
-  },
-];
+const MIN_LONG_WALK_ACTION_COUNT = 200;
+const MAX_ROUND_ACTION_COUNT = 700;
 
 /**
- * Runs random actions in rounds. Each round restarts the app once per screen and continues from that
- * screen, so that a short walk visits every route too.
+ * Runs random actions in rounds. Each round restarts the app once per stage and continues from that
+ * stage's screen, so that a short walk visits the main routes too.
  */
 export class RandomWalk {
   actionCount = 0;
-  private readonly backups: InputFile[] = [buildInputFile('Invalid.zip', new Uint8Array(100))];
+  private readonly backups: InputFile[] = [{ name: 'Invalid.zip', bytes: new Uint8Array(100) }];
 
   private constructor(
     private readonly context: ActionContext,
@@ -130,7 +41,7 @@ export class RandomWalk {
         random: new Random(seed),
         viewportSize: page.viewportSize()!,
         documents: files.documents,
-        pressCounts: new Map(),
+        coverage: new Coverage(),
         recentPoints: [],
       },
       files,
@@ -140,16 +51,23 @@ export class RandomWalk {
     return walk;
   }
 
+  get coverage() {
+    return this.context.coverage;
+  }
+
   async runActions(totalActionCount: number) {
+    const isLong = totalActionCount >= MIN_LONG_WALK_ACTION_COUNT;
+    const stages = isLong ? [...FEATURE_STAGES, ...SCREEN_STAGES] : SCREEN_STAGES;
+    const totalWeight = stages.reduce((sum, { weight }) => sum + weight, 0);
     while (this.actionCount < totalActionCount) {
       const roundActionCount = Math.min(
         totalActionCount - this.actionCount,
         MAX_ROUND_ACTION_COUNT,
       );
       let endCount = this.actionCount;
-      for (const stage of STAGES) {
+      for (const stage of stages) {
         await this.startStage(stage);
-        endCount += stage.actionFraction * roundActionCount;
+        endCount += (stage.weight / totalWeight) * roundActionCount;
         while (this.actionCount < Math.round(endCount)) await this.runAction();
       }
     }
@@ -167,25 +85,26 @@ export class RandomWalk {
     const { page } = this.context;
     this.writeLog(`start at /${route}`);
     await this.restartApp();
-    const roundIndex = Math.floor(this.actionCount / MAX_ROUND_ACTION_COUNT);
-    await openScreen(page, () => this.openNewPdf(), roundIndex);
+    await openScreen({ ...this.context, openPdf: (name) => this.openNewPdf(name) });
     await expect(page).toHaveURL(({ pathname }) => pathname.split('/')[1] === route);
   }
 
-  private async openNewPdf() {
+  private async openNewPdf(requestedName?: PdfName) {
     const { page, random } = this.context;
-    const { name, buffer } = random.pickItem(this.files.unprotectedPdfs);
+    const { pdfsByName } = this.files;
+    const name = requestedName ?? random.pickItem(Object.keys(pdfsByName));
     // The trailing comment keeps the file from being recognised as a duplicate.
     const comment = Buffer.from(`\n%${random.drawNumber()}\n`);
-    await dropFile(page, buildInputFile(name, Buffer.concat([buffer, comment])));
+    await dropFile(page, { name, bytes: Buffer.concat([pdfsByName[name], comment]) });
     await waitForPage(page);
   }
 
   private async runAction() {
-    const state = await readScreenState(this.context.page);
-    const action = this.context.random.pickItem(ACTIONS, ({ getWeight }) =>
-      getWeight(state, this.context),
+    const state = await observeScreen(this.context);
+    const action = this.context.random.pickItem(ACTIONS, (candidate) =>
+      getActionWeight(candidate, state, this.context),
     );
+    this.coverage.recordInput(getActionKey(action, state), state);
     const description = await action.runAction(this.context, state);
     this.writeLog(`${++this.actionCount} /${state.route} ${description}`);
   }
@@ -206,12 +125,14 @@ export class RandomWalk {
     // An update takes exactly one file.
     const length = chooser.isMultiple() ? random.pickItem([1, 1, 1, 2]) : 1;
     await chooser.setFiles(
-      Array.from({ length }, () => random.pickItem(acceptsImages ? images : otherFiles)),
+      Array.from({ length }, () =>
+        buildFilePayload(random.pickItem(acceptsImages ? images : otherFiles)),
+      ),
     );
   }
 
   private async storeBackup(download: Download) {
-    if (!download.suggestedFilename().endsWith('.zip')) return;
-    this.backups.push(buildInputFile('Backup.zip', await readFile(await download.path())));
+    if (!/\.(zip|pdfnotes)$/.test(download.suggestedFilename())) return;
+    this.backups.push({ name: 'Backup.zip', bytes: await readFile(await download.path()) });
   }
 }

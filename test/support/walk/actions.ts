@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 import { getRectCenter, type Point, type Size } from '../../../src/domain/geometry/geometry';
 import { parseCoordinates } from '../../fixtures/ink';
+import type { Random } from '../../fixtures/Random';
 import { simulateAppSwitch } from '../app';
 import type { connectPointers } from '../canvas';
+import { dropFile, type InputFile } from '../library';
 import { setDeviceSize } from '../viewports';
-import { PASSWORD, TEXT_INPUTS, type InputFile } from './inputs';
-import type { Random } from '../../fixtures/Random';
+import { getControlKey, type Coverage } from './Coverage';
+import { PASSWORD, TEXT_INPUTS } from './inputs';
 import { readScreenState, type Control, type ScreenState } from './screenState';
 
 export interface ActionContext {
@@ -14,8 +16,7 @@ export interface ActionContext {
   readonly random: Random;
   readonly viewportSize: Size;
   readonly documents: readonly InputFile[];
-  /** By route and `Control.kind`. */
-  readonly pressCounts: Map<string, number>;
+  readonly coverage: Coverage;
   /** The latest pointer positions, where marks are likely to be. */
   readonly recentPoints: Point[];
 }
@@ -28,6 +29,9 @@ interface Action {
 
 const LONG_PRESS_MS = 700;
 const RECENT_POINT_COUNT = 5;
+const MENU_NAMES = ['More', 'Insert'];
+/** Multiplies the weight of a gesture that has revealed a control which is still untried. */
+const REVEALING_WEIGHT_FACTOR = 4;
 const KEYS = [
   ...['z', 'z', 'z', 'y', 'Shift+z', 'f', 'c', 'x', 'v'].map((key) => `Control+${key}`),
   ...['Escape', 'Escape', 'Delete', 'Enter', 'Tab'],
@@ -77,42 +81,79 @@ async function dispatchPointerPath(
   return `${deviceName} ${formatPoints(points)}`;
 }
 
-/** Weights each control inversely to its press count, to maximise coverage. */
-async function pressControl(context: ActionContext, { route, controls }: ScreenState) {
-  const { page, random, pressCounts } = context;
-  const getPressCount = ({ kind }: Control) => pressCounts.get(`${route}/${kind}`) ?? 0;
-  const control = random.pickItem(
-    controls,
-    (item) => (item.name === 'Back' ? 0.2 : 1) / (1 + getPressCount(item)) ** 2,
-  );
-  pressCounts.set(`${route}/${control.kind}`, getPressCount(control) + 1);
-  const point = getRectCenter(control.rect);
+export async function observeScreen({ page, coverage }: ActionContext) {
+  const state = await readScreenState(page);
+  coverage.recordState(state);
+  return state;
+}
+
+/** Null if `control` is still covered after it has been scrolled into view. */
+async function locateControl({ page }: ActionContext, control: Control) {
+  const rect =
+    control.rect ??
+    (await readScreenState(page, control.name)).controls.find(
+      ({ name, rect }) => name === control.name && rect,
+    )?.rect;
+  return rect ? getRectCenter(rect) : null;
+}
+
+/** The controls of one kind share its weight. */
+function listControlWeights({ coverage }: ActionContext, state: ScreenState) {
+  return state.controls.map((control) => {
+    const kindCount = state.controls.filter(({ kind }) => kind === control.kind).length;
+    const weight = coverage.getWeight(getControlKey(state, control)) / kindCount;
+    // These leave the screen or the sheet whose controls are being tried.
+    return {
+      control,
+      weight: ['Back', 'Cancel'].includes(control.name) ? Math.min(weight, 0.3) : weight,
+    };
+  });
+}
+
+async function pressControl(context: ActionContext, state: ScreenState) {
+  const { page, random, coverage } = context;
+  const { control } = random.pickItem(listControlWeights(context, state), ({ weight }) => weight);
+  const point = await locateControl(context, control);
+  if (!point) return `scroll to "${control.name}"`;
+  coverage.recordPress(control, state);
   if (random.drawNumber() > 0.1)
     return `press "${control.name}" ${await dispatchPointerPath(context, [point])}`;
   await page.mouse.dblclick(point.x, point.y);
   return `double-click "${control.name}"`;
 }
 
-function listMenuButtons({ controls, hasDialog }: ScreenState) {
-  return hasDialog ? [] : controls.filter(({ name }) => ['More', 'Insert'].includes(name));
+function filterControls({ controls }: ScreenState, names: string[]) {
+  return controls.filter(({ name, rect }) => rect && names.includes(name));
 }
 
-/** Most commands are in a menu, whose button `pressControl` alone would soon neglect. */
-async function pressMenuEntry(context: ActionContext, state: ScreenState) {
-  const { name, rect } = context.random.pickItem(listMenuButtons(state));
-  const { x, y } = getRectCenter(rect);
+async function clickControl(context: ActionContext, state: ScreenState, control: Control) {
+  const { x, y } = getRectCenter(control.rect!);
+  context.coverage.recordPress(control, state);
   await context.page.mouse.click(x, y);
-  const menuState = await readScreenState(context.page);
-  if (menuState.controls.length === 0) return `press "${name}"`;
-  return `${name} > ${await pressControl(context, menuState)}`;
+  return observeScreen(context);
 }
 
-async function typeText({ page, random }: ActionContext, { controls }: ScreenState) {
-  const field = random.pickItem(controls.filter(({ isTextField }) => isTextField));
+/** Most commands are in a menu, so this opens one and presses an entry as a single action. */
+async function pressMenuEntry(context: ActionContext, state: ScreenState) {
+  const button = context.random.pickItem(filterControls(state, MENU_NAMES), (control) =>
+    context.coverage.getWeight(getControlKey(state, control)),
+  );
+  const menuState = await clickControl(context, state, button);
+  if (menuState.controls.length === 0) return `press "${button.name}"`;
+  return `${button.name} > ${await pressControl(context, menuState)}`;
+}
+
+function listTextFields({ controls }: ScreenState) {
+  return controls.filter(({ isTextField, rect }) => isTextField && rect);
+}
+
+async function typeText({ page, random, coverage }: ActionContext, state: ScreenState) {
+  const field = random.pickItem(listTextFields(state));
+  coverage.recordPress(field, state);
   const text = random.pickItem(
     field.name === 'Password' ? [PASSWORD, PASSWORD, 'wrong'] : TEXT_INPUTS,
   );
-  const { x, y } = getRectCenter(field.rect);
+  const { x, y } = getRectCenter(field.rect!);
   await page.mouse.click(x, y, { clickCount: 3 });
   await (text ? page.keyboard.insertText(text) : page.keyboard.press('Backspace'));
   const isSubmitted = random.drawNumber() < 0.6;
@@ -138,6 +179,13 @@ async function dragLoop(context: ActionContext, { areas }: ScreenState) {
     y: y + top * height,
   }));
   return `loop ${await dispatchPointerPath(context, points)}`;
+}
+
+async function selectWithLasso(context: ActionContext, state: ScreenState) {
+  const [lasso] = filterControls(state, ['Lasso']);
+  const lassoState = await clickControl(context, state, lasso);
+  context.coverage.recordInput(getActionKey({ runAction: selectWithLasso }, state), lassoState);
+  return `Lasso > ${await dragLoop(context, lassoState)}`;
 }
 
 async function pressPoint(context: ActionContext, state: ScreenState) {
@@ -201,17 +249,6 @@ async function resizeWindow({ page, random, viewportSize }: ActionContext) {
   return `resize ${size.width}x${size.height}`;
 }
 
-export async function dropFile(page: Page, { name, buffer }: InputFile) {
-  await page.evaluate(
-    ([fileName, base64]) => {
-      const dataTransfer = new DataTransfer();
-      dataTransfer.items.add(new File([Uint8Array.fromBase64(base64)], fileName));
-      dispatchEvent(new DragEvent('drop', { dataTransfer }));
-    },
-    [name, buffer.toString('base64')],
-  );
-}
-
 async function receiveFile({ page, random, documents }: ActionContext) {
   const file = random.pickItem(documents);
   await dropFile(page, file);
@@ -243,14 +280,14 @@ function isCanvasInteractive({ route, hasDialog }: ScreenState) {
   return !hasDialog && ['notebook', 'reader', 'organiser'].includes(route);
 }
 
-function getTypingWeight({ controls, hasDialog }: ScreenState) {
-  if (!controls.some(({ isTextField }) => isTextField)) return 0;
-  return hasDialog ? 60 : 10;
+function getTypingWeight(state: ScreenState) {
+  if (listTextFields(state).length === 0) return 0;
+  return state.hasDialog ? 60 : 10;
 }
 
-function getPressWeight({ route, controls }: ScreenState, { pressCounts }: ActionContext) {
-  if (controls.length === 0) return 0;
-  return controls.every(({ kind }) => pressCounts.has(`${route}/${kind}`)) ? 50 : 100;
+function getPressWeight(state: ScreenState, context: ActionContext) {
+  if (state.controls.length === 0) return 0;
+  return listControlWeights(context, state).reduce((sum, { weight }) => sum + weight, 50);
 }
 
 export const ACTIONS: readonly Action[] = [
@@ -258,12 +295,17 @@ export const ACTIONS: readonly Action[] = [
   {
     runAction: pressMenuEntry,
     getWeight: (state) =>
-      isCanvasInteractive(state) && listMenuButtons(state).length > 0 ? 60 : 0,
+      isCanvasInteractive(state) && filterControls(state, MENU_NAMES).length > 0 ? 60 : 0,
   },
   { runAction: tapColumns, getWeight: (state) => (isCanvasInteractive(state) ? 4 : 0) },
   { runAction: typeText, getWeight: getTypingWeight },
   { runAction: dragPointer, getWeight: (state) => (isCanvasInteractive(state) ? 28 : 5) },
   { runAction: dragLoop, getWeight: (state) => (isCanvasInteractive(state) ? 8 : 0) },
+  {
+    runAction: selectWithLasso,
+    getWeight: (state) =>
+      isCanvasInteractive(state) && filterControls(state, ['Lasso']).length > 0 ? 8 : 0,
+  },
   { runAction: pressPoint, getWeight: (state) => (isCanvasInteractive(state) ? 25 : 5) },
   { runAction: pinchArea, getWeight: (state) => (isCanvasInteractive(state) ? 5 : 0.5) },
   { runAction: scrollWheel, getWeight: () => 5 },
@@ -277,3 +319,12 @@ export const ACTIONS: readonly Action[] = [
   { runAction: navigateBack, getWeight: () => 0.5 },
   { runAction: reloadApp, getWeight: () => 0.4 },
 ];
+
+export function getActionKey({ runAction }: Pick<Action, 'runAction'>, { route }: ScreenState) {
+  return `/${route} ${runAction.name}()`;
+}
+
+export function getActionWeight(action: Action, state: ScreenState, context: ActionContext) {
+  const isRevealing = context.coverage.leadsToUntried(getActionKey(action, state));
+  return action.getWeight(state, context) * (isRevealing ? REVEALING_WEIGHT_FACTOR : 1);
+}

@@ -1,7 +1,10 @@
+import { createCommentedPdf } from '../../fixtures/commentedPdf';
+import { createFormPdf } from '../../fixtures/formPdf';
 import { createLinkedPdf } from '../../fixtures/linkedPdf';
 import { createPaperPdf } from '../../fixtures/paperPdf';
 import { createPdf } from '../../fixtures/pdf';
 import { createRotatedPhoto } from '../../fixtures/photo';
+import { createScannedPdf } from '../../fixtures/scannedPdf';
 
 export const PASSWORD = 'sécret';
 
@@ -31,14 +34,10 @@ export const TEXT_INPUTS = [
   'long text '.repeat(200),
 ];
 
-export interface InputFile {
-  readonly name: string;
-  readonly mimeType: string;
-  readonly buffer: Buffer;
-}
+export type PdfName = keyof Awaited<ReturnType<typeof createInputFiles>>['pdfsByName'];
 
-export function buildInputFile(name: string, bytes: Uint8Array): InputFile {
-  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) };
+function listFiles(bytesByName: Record<string, Uint8Array>) {
+  return Object.entries(bytesByName).map(([name, bytes]) => ({ name, bytes }));
 }
 
 /** The name of each file that the app must reject starts with "Invalid". */
@@ -62,24 +61,24 @@ export async function createInputFiles() {
   const revisedReport = await createPdf({
     pages: [{ lines: ['Errata'] }, { lines: ['A new first line', ...lines.slice(2)] }, { lines }],
   });
-  const unprotectedPdfs = [
-    buildInputFile('Report.pdf', report),
-    buildInputFile('Form', await createLinkedPdf('Form', 3)),
-    buildInputFile('Paper.pdf', await createPaperPdf()),
-  ];
+  const pdfsByName = {
+    'Report.pdf': report,
+    Form: await createLinkedPdf('Form', 3),
+    'Paper.pdf': await createPaperPdf(),
+    'Review.pdf': await createCommentedPdf(),
+    'Application.pdf': await createFormPdf(),
+    'Scan.pdf': await createScannedPdf([{ lines: ['Harbour traffic fell during the winter'] }]),
+  };
   return {
-    unprotectedPdfs,
-    documents: [
-      ...unprotectedPdfs,
-      buildInputFile('Report, revised.pdf', revisedReport),
-      buildInputFile('Locked.PDF', await createPdf({ pages: [{ lines }, {}], password: PASSWORD })),
-      buildInputFile(`Re\u0301sume\u0301 ${'long '.repeat(30)}.pdf`, await createPdf({ pages: 1 })),
-      buildInputFile('Invalid (empty).pdf', new Uint8Array()),
-      buildInputFile('Invalid (truncated).pdf', report.subarray(0, 200)),
-    ],
-    images: [
-      buildInputFile('Photo.jpg', createRotatedPhoto()),
-      buildInputFile('Small.jpg', createRotatedPhoto(4)),
-    ],
+    pdfsByName,
+    documents: listFiles({
+      ...pdfsByName,
+      'Report, revised.pdf': revisedReport,
+      'Locked.PDF': await createPdf({ pages: [{ lines }, {}], password: PASSWORD }),
+      [`Re\u0301sume\u0301 ${'long '.repeat(30)}.pdf`]: await createPdf({ pages: 1 }),
+      'Invalid (empty).pdf': new Uint8Array(),
+      'Invalid (truncated).pdf': report.subarray(0, 200),
+    }),
+    images: listFiles({ 'Photo.jpg': createRotatedPhoto(), 'Small.jpg': createRotatedPhoto(4) }),
   };
 }

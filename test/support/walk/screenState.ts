@@ -6,21 +6,22 @@ export interface Control {
   /** Equal for the controls of one kind, such as the rows of a list. */
   readonly kind: string;
   readonly isTextField: boolean;
-  readonly rect: Rect;
+  /** Null for a control that has to be scrolled into view. */
+  readonly rect: Rect | null;
 }
 
 export interface ScreenState {
   /** The first segment of the route, which is empty for the library. */
   readonly route: string;
   readonly hasDialog: boolean;
-  /** The enabled controls that pass a hit test at their centre. */
+  /** The enabled controls that pass a hit test at their centre, or lie outside their scroll view. */
   readonly controls: readonly Control[];
   /** The visible parts of the topmost dialog, or else of the pages, or else the window. */
   readonly areas: readonly Rect[];
 }
 
 /** Runs in the page, so it must not reference module scope. */
-async function collectScreenState(): Promise<ScreenState> {
+async function collectScreenState(revealedName: string | null): Promise<ScreenState> {
   const listElements = (selector: string) =>
     [...document.querySelectorAll<HTMLElement>(selector)].filter(
       (element) => element.checkVisibility() && !element.closest('[inert], [aria-hidden=true]'),
@@ -37,6 +38,17 @@ async function collectScreenState(): Promise<ScreenState> {
   };
   const findDialog = () => listElements('dialog, [role=dialog]').at(-1);
 
+  const isScrolledOut = (element: Element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const [centerX, centerY] = [x + width / 2, y + height / 2];
+    for (let view = element.parentElement; view; view = view.parentElement) {
+      if (!/auto|scroll/.test(getComputedStyle(view).overflow)) continue;
+      const { left, top, right, bottom } = view.getBoundingClientRect();
+      return centerX < left || centerX > right || centerY < top || centerY > bottom;
+    }
+    return false;
+  };
+
   // A sheet's controls move until it has finished opening.
   for (let frameCount = 0, previousTop; frameCount < 30; frameCount++) {
     await new Promise(requestAnimationFrame);
@@ -46,19 +58,31 @@ async function collectScreenState(): Promise<ScreenState> {
   }
 
   const roles = ['button', 'link', 'radio', 'tab', 'checkbox', 'switch', 'slider', 'treeitem'];
-  const controls = listElements(
+  const getName = (element: Element) => (element.ariaLabel ?? element.textContent).slice(0, 60);
+  const elements = listElements(
     ['input', 'textarea', 'form button', ...roles.map((role) => `[role=${role}]`)].join(),
-  ).flatMap((element) => {
+  ).filter((element) => element.ariaDisabled !== 'true');
+  elements
+    .find((element) => getName(element) === revealedName && isScrolledOut(element))
+    ?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  const controls = elements.flatMap((element) => {
     const rect = getVisibleRect(element);
     const target = document.elementFromPoint(rect.x + rect.width / 2, rect.y + rect.height / 2);
-    if (!element.contains(target) || element.ariaDisabled === 'true') return [];
-    const name = (element.ariaLabel ?? element.textContent).slice(0, 60);
+    const isHit = element.contains(target);
+    if (!isHit && !isScrolledOut(element)) return [];
+    const name = getName(element);
     const testId = element.dataset.testid?.replace('dialog-confirm', name);
-    const sharedPart = /^(Details of|Expand|Collapse)|\d+ of \d+|\d+ (pages?|files?)| \d{4}$/.exec(
-      name,
-    )?.[0];
+    const sharedPart =
+      /^(Details of|Expand|Collapse)|\d+ of \d+|\d+ (pages?|files?)| \d{4}$|\.pdf|Notebook|Notes on/.exec(
+        name,
+      )?.[0];
     const kind = (testId ?? sharedPart ?? name).replace(/\d+/g, '');
-    return { name, kind, isTextField: element.matches('input, textarea'), rect };
+    return {
+      name,
+      kind,
+      isTextField: element.matches('input, textarea'),
+      rect: isHit ? rect : null,
+    };
   });
   const dialog = findDialog();
   const areas = (dialog ? [dialog] : listElements('[data-testid^=page-]'))
@@ -72,8 +96,9 @@ async function collectScreenState(): Promise<ScreenState> {
   };
 }
 
-export function readScreenState(page: Page) {
-  return page.evaluate(collectScreenState);
+/** First scrolls the control named `revealedName` into view. */
+export function readScreenState(page: Page, revealedName: string | null = null) {
+  return page.evaluate(collectScreenState, revealedName);
 }
 
 /** Reports the text of each error message and error screen as it appears, however briefly. */
