@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_LAUNCH_OPTIONS } from './scripts/chromium';
+import { TEST_LAUNCH_OPTIONS } from './test/support/chromium';
 
 // Offset from the app's port, so that tests can run beside `npm run dev`.
 const TEST_PORT = Number(process.env.PORT || 8081) + 10;
@@ -19,7 +19,7 @@ export default defineConfig({
     permissions: ['microphone', 'screen-wake-lock'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+    launchOptions: TEST_LAUNCH_OPTIONS,
   },
   webServer: process.env.APP_URL
     ? undefined

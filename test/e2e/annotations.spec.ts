@@ -77,15 +77,16 @@ const MARKUP_SUBTYPES = {
   Strikeout: 'StrikeOut',
 };
 
-const TYPE_CASES: TypeCase[] = [
-  ...Object.entries(MARKUP_SUBTYPES).map(([name, subtype]): TypeCase => ({
-    name,
-    subtype,
-    async addMark(page, pageIndex) {
-      if (pageIndex === 0) await pressButtons(page, 'Mark text', name);
-      await dragOverWord(page, pageIndex);
-    },
-  })),
+const MARKUP_CASES = Object.entries(MARKUP_SUBTYPES).map(([name, subtype]): TypeCase => ({
+  name,
+  subtype,
+  async addMark(page, pageIndex) {
+    if (pageIndex === 0) await pressButtons(page, 'Mark text', name);
+    await dragOverWord(page, pageIndex);
+  },
+}));
+
+const POINT_CASES: TypeCase[] = [
   {
     name: 'Drawing',
     subtype: 'Ink',
@@ -138,36 +139,60 @@ const TYPE_CASES: TypeCase[] = [
   },
 ];
 
-for (const { name, subtype, addMark, center } of TYPE_CASES) {
-  test(`${name} is within 1 pt of its target on cropped pages at each rotation`, async ({
+/** `emptyPages` are the pixels of each page without a mark. */
+async function expectMarksOnTarget(
+  page: Page,
+  { name, subtype, addMark, center }: TypeCase,
+  emptyPages: Bitmap[],
+) {
+  for (const [pageIndex, before] of emptyPages.entries()) {
+    await addMark(page, pageIndex);
+    await expect(page.getByRole('toolbar', { name: `${name} options` })).toBeVisible();
+    await page.keyboard.press('Escape');
+    await expect(async () => {
+      const bounds = await measureMark(page, pageIndex, before);
+      const { x, y } = getRectCenter(bounds);
+      expect(Math.abs(x - (center ?? TARGET_POINT).x)).toBeLessThan(1);
+      expect(Math.abs(y - (center ?? TARGET_POINT).y)).toBeLessThan(
+        center ? 1 : WORD_RECT.height / 2,
+      );
+      // A line's round caps and the pixel grid add to its width.
+      if (!center) expect(Math.abs(bounds.width - WORD_RECT.width)).toBeLessThan(4);
+    }).toPass({ timeout: 20_000 });
+  }
+  // On a single canvas, pdf.js ignores the NoRotate flag of a Text annotation.
+  const bytes = await expectExportToMatchScreen(page, subtype === 'Text' ? 0 : 1);
+  const [{ annotations }] = await readPdfPages(bytes);
+  expect(
+    annotations.map((annotation) => annotation.subtype).filter((value) => value !== 'Popup'),
+  ).toEqual(subtype ? [subtype] : []);
+}
+
+/** Undoes every change, and leaves any tool. */
+async function resetDocument(page: Page) {
+  await expect(page.getByRole('dialog')).toBeHidden();
+  while (await getButton(page, 'Undo').isEnabled()) await page.keyboard.press('Control+z');
+  if (await getButton(page, 'Read').isVisible()) await pressButtons(page, 'Read');
+}
+
+for (const [kind, typeCases] of Object.entries({
+  'text markup': MARKUP_CASES,
+  'other mark': POINT_CASES,
+})) {
+  test(`each ${kind} is within 1 pt of its target on cropped pages at each rotation`, async ({
     page,
   }) => {
+    test.slow();
     await page.setViewportSize({ width: 360, height: 1760 });
     await openFixturePdf(page, {
       pages: GEOMETRIES.map(({ rotation }) => ({ lines: ['Target'], cropBox: CROP_BOX, rotation })),
     });
-    for (const pageIndex of GEOMETRIES.keys()) {
-      const before = await capturePage(page, pageIndex);
-      await addMark(page, pageIndex);
-      await expect(page.getByRole('toolbar', { name: `${name} options` })).toBeVisible();
-      await page.keyboard.press('Escape');
-      await expect(async () => {
-        const bounds = await measureMark(page, pageIndex, before);
-        const { x, y } = getRectCenter(bounds);
-        expect(Math.abs(x - (center ?? TARGET_POINT).x)).toBeLessThan(1);
-        expect(Math.abs(y - (center ?? TARGET_POINT).y)).toBeLessThan(
-          center ? 1 : WORD_RECT.height / 2,
-        );
-        // A line's round caps and the pixel grid add to its width.
-        if (!center) expect(Math.abs(bounds.width - WORD_RECT.width)).toBeLessThan(4);
-      }).toPass({ timeout: 20_000 });
+    const emptyPages: Bitmap[] = [];
+    for (const pageIndex of GEOMETRIES.keys()) emptyPages.push(await capturePage(page, pageIndex));
+    for (const typeCase of typeCases) {
+      await test.step(typeCase.name, () => expectMarksOnTarget(page, typeCase, emptyPages));
+      await resetDocument(page);
     }
-    // On a single canvas, pdf.js ignores the NoRotate flag of a Text annotation.
-    const bytes = await expectExportToMatchScreen(page, subtype === 'Text' ? 0 : 1);
-    const [{ annotations }] = await readPdfPages(bytes);
-    expect(
-      annotations.map((annotation) => annotation.subtype).filter((value) => value !== 'Popup'),
-    ).toEqual(subtype ? [subtype] : []);
   });
 }
 

@@ -21,9 +21,9 @@ import {
   waitForPage,
 } from '../support/canvas';
 import { parseSeconds, waitForTimer } from '../support/recording';
-import { CHROMIUM_LAUNCH_OPTIONS } from '../../scripts/chromium';
+import { TEST_LAUNCH_OPTIONS } from '../support/chromium';
 import { pressAction } from '../support/editor';
-import { createNotebook } from '../support/library';
+import { openNewNotebook } from '../support/library';
 import { openFixturePdf } from '../support/reader';
 
 test.use({ viewport: TALL_PHONE });
@@ -83,8 +83,7 @@ async function isLineDimmed(page: Page, y: number) {
 }
 
 test('a tap on a stroke drawn at 5 s plays from there', async ({ page }) => {
-  await page.goto('/');
-  await createNotebook(page);
+  await openNewNotebook(page);
   const log = await logMediaTimes(page);
   const pageBox = await waitForPage(page);
   await getButton(page, 'Record').click();
@@ -125,8 +124,7 @@ test('without microphone permission there is no clip, and the pen still draws', 
 }) => {
   await context.clearPermissions();
   await context.grantPermissions([]);
-  await page.goto('/');
-  await createNotebook(page);
+  await openNewNotebook(page);
   await getButton(page, 'Record').click();
   await expect(page.getByText('allow microphone access')).toBeVisible();
   await expect(getButton(page, 'Open Settings')).toBeVisible();
@@ -163,6 +161,7 @@ test('on a PDF, each stroke seeks into its own clip and the view follows playbac
   await recordLine(0.6);
   await page.mouse.wheel(0, 10_000);
   await dragOnPage(page, '0.2,0.5 0.8,0.5', 5);
+  await expectStrokeCount(page, 1, 5);
   await getButton(page, 'Stop recording').click();
   await expect(page.getByRole('timer')).toBeHidden();
 
@@ -185,7 +184,7 @@ test('killing the browser loses no finished stroke and at most 5 s of audio', as
 }, testInfo) => {
   const launchBrowser = () =>
     chromium.launchPersistentContext(testInfo.outputPath('profile'), {
-      ...CHROMIUM_LAUNCH_OPTIONS,
+      ...TEST_LAUNCH_OPTIONS,
       baseURL,
       viewport: PHONE,
       permissions,
@@ -193,8 +192,7 @@ test('killing the browser loses no finished stroke and at most 5 s of audio', as
   let context = await launchBrowser();
   try {
     let [page] = context.pages();
-    await page.goto('/');
-    await createNotebook(page);
+    await openNewNotebook(page);
     const notebookUrl = page.url();
     await getButton(page, 'Record').click();
     await waitForTimer(page, 7);

@@ -12,6 +12,7 @@ import {
 import { dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import { pressAction } from '../support/editor';
 import {
+  chooseFiles,
   createNotebook,
   getLibraryItem,
   importPdf,
@@ -71,16 +72,9 @@ async function eraseLibrary(page: Page) {
   ).toPass();
 }
 
-async function restoreBackup(page: Page, bytes: Uint8Array) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Restore from backup').click(),
-  ]);
-  await fileChooser.setFiles({
-    name: 'Backup.zip',
-    mimeType: 'application/zip',
-    buffer: Buffer.from(bytes),
-  });
+function restoreBackup(page: Page, bytes: Uint8Array) {
+  const files = [{ name: 'Backup.zip', bytes }];
+  return chooseFiles(page, () => getButton(page, 'Restore from backup').click(), files);
 }
 
 async function openSettings(page: Page) {

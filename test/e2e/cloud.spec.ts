@@ -6,10 +6,10 @@ import { dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import { signIn, testWithOwnCloud } from '../support/cloudFixture';
 import {
   createFolder,
-  createNotebook,
   getLibraryItem,
   importPdf,
   openLibraryItem,
+  openNewNotebook,
 } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
 import { searchText } from '../support/reader';
@@ -110,9 +110,9 @@ testWithOwnCloud(
         cloud.drives.dropbox.listChildren('').find((item) => item.name === name)!.content!,
       );
     const original = getRemoteBytes('Sample.pdf');
-    await page.goto('/');
-    await createNotebook(page);
+    await openNewNotebook(page);
     await dragOnPage(page, '0.3,0.3 0.7,0.3');
+    await expectStrokeCount(page, 1);
     await getButton(page, 'Back').click();
     await getButton(page, 'Cloud').click();
     await expect(getButton(page, 'Connect Dropbox')).toBeVisible();

@@ -1,26 +1,19 @@
-import type { Page } from '@playwright/test';
 import { createCommentedPdf } from '../fixtures/commentedPdf';
 import { expect, expectAccessible, getButton, pressButtons, test } from '../support/app';
 import { clickOnPage, dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import { pressAction, shareDocument } from '../support/editor';
-import { importPdf, openLibraryItem, submitDialogText } from '../support/library';
+import { chooseFiles, submitDialogText } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
+import { openPdf } from '../support/reader';
 import { reloadAfterSaving } from '../support/saving';
 
 /** Converts points of the fixture page to fractions of it. */
-const toFractions = (x: number, y: number): [number, number] => [x / 400, y / 300];
-
-async function openCommentedPdf(page: Page, hasComments: boolean) {
-  await page.goto('/');
-  await importPdf(page, 'Review.pdf', await createCommentedPdf({ hasComments }));
-  await openLibraryItem(page, 'Review.pdf');
-  await waitForPage(page);
-}
+const getFractions = (x: number, y: number): [number, number] => [x / 400, y / 300];
 
 test('replies to, moves and erases another app’s annotations', async ({ page }) => {
-  await openCommentedPdf(page, true);
+  await openPdf(page, 'Review.pdf', await createCommentedPdf());
   await expectStrokeCount(page, 2);
-  await clickOnPage(page, toFractions(40, 36));
+  await clickOnPage(page, getFractions(40, 36));
   await pressButtons(page, 'Reply');
   const thread = page.getByRole('region', { name: 'Comment' });
   await page.getByTestId('reply-input').fill('Cited now');
@@ -32,10 +25,11 @@ test('replies to, moves and erases another app’s annotations', async ({ page }
   await expect(getButton(page, 'Resolve')).toBeVisible();
   await thread.getByRole('button', { name: 'Close' }).click();
 
-  await clickOnPage(page, toFractions(200, 190));
-  await dragOnPage(page, [toFractions(200, 190), toFractions(200, 250)]);
+  await clickOnPage(page, getFractions(200, 190));
+  await expect(getButton(page, 'Delete')).toBeVisible();
+  await dragOnPage(page, [getFractions(200, 190), getFractions(200, 250)]);
   await pressButtons(page, 'Eraser');
-  await dragOnPage(page, [toFractions(60, 90), toFractions(60, 110)]);
+  await dragOnPage(page, [getFractions(60, 90), getFractions(60, 110)]);
   await expectStrokeCount(page, 1);
   await reloadAfterSaving(page);
   await waitForPage(page);
@@ -53,13 +47,9 @@ test('replies to, moves and erases another app’s annotations', async ({ page }
 });
 
 test('imports the comments of a returned copy, and filters them by author', async ({ page }) => {
-  await openCommentedPdf(page, false);
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressAction(page, 'Import comments'),
-  ]);
-  const buffer = Buffer.from(await createCommentedPdf());
-  await chooser.setFiles({ name: 'Returned.pdf', mimeType: 'application/pdf', buffer });
+  await openPdf(page, 'Review.pdf', await createCommentedPdf({ hasComments: false }));
+  const files = [{ name: 'Returned.pdf', bytes: await createCommentedPdf() }];
+  await chooseFiles(page, () => pressAction(page, 'Import comments'), files);
   await expect(page.getByText('Imported 8 comments.')).toBeVisible();
   await pressButtons(page, 'Show', 'Filter by author', 'Bob');
   await expect(page.getByTestId('note-item')).toHaveCount(4);

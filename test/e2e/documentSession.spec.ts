@@ -9,6 +9,7 @@ test('a saved page change keeps the recording, the tool and the undo history', a
   await pressAction(page, 'Record');
   await getButton(page, 'Pen').click();
   await dragOnPage(page, '0.2,0.2 0.8,0.2');
+  await expectStrokeCount(page, 1);
   await showOrganiser(page);
   await page.getByTestId('page-thumbnail-1').click();
   await getButton(page, 'Delete').click();

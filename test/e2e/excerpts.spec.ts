@@ -33,6 +33,7 @@ test('an excerpt goes to the chosen notebook, is exported and opens its source',
   await expect(getToast(page, 'Sent to “Notes on Report”')).toBeVisible();
   await dragOnPage(page, SELECTION_PATH);
   await getButton(page, 'Highlight').click();
+  await expect(page.getByRole('toolbar', { name: 'Highlight options' })).toBeVisible();
   await clickOnPage(page, [0.2, 0.12]);
   await getButton(page, 'Send to notebook').click();
   await getButton(page, 'Change').click();

@@ -10,18 +10,11 @@ import { findChangedBounds, getPixel } from '../support/bitmap';
 import { capturePage, clickOnPage, waitForPage } from '../support/canvas';
 import { expectExportToMatchScreen, pressAction } from '../support/editor';
 import { readWidgets } from '../support/formReader';
-import { importPdf, openLibraryItem } from '../support/library';
+import { openPdf } from '../support/reader';
 
 test.use({ viewport: TALL_PHONE });
 
 const clickWidget = (page: Page, name: WidgetName) => clickOnPage(page, getWidgetFractions(name));
-
-async function openForm(page: Page, bytes: Uint8Array) {
-  await page.goto('/');
-  await importPdf(page, 'Form.pdf', bytes);
-  await openLibraryItem(page, 'Form.pdf');
-  await waitForPage(page);
-}
 
 test('fills in every type of field, and exports what the screen shows', async ({ page }) => {
   const input = page.getByTestId('form-field-input');
@@ -30,7 +23,7 @@ test('fills in every type of field, and exports what the screen shows', async ({
     await expect(input).toBeFocused();
     await page.keyboard.type(text);
   };
-  await openForm(page, await createFormPdf());
+  await openPdf(page, 'Form.pdf', await createFormPdf());
 
   await pressAction(page, 'Fill in form');
   await expect(input).toHaveValue(OLD_NAME);
@@ -84,7 +77,7 @@ test('fills in every type of field, and exports what the screen shows', async ({
 
 test('validates and calculates a form, and signs into its signature field', async ({ page }) => {
   const input = page.getByTestId('form-field-input');
-  await openForm(page, await createScriptedFormPdf(EXPENSE_FIELDS));
+  await openPdf(page, 'Form.pdf', await createScriptedFormPdf(EXPENSE_FIELDS));
   // The action appears once the fields have loaded, which is after the page is drawn.
   await pressAction(page, 'Fill in form');
   await getButton(page, 'Done').click();

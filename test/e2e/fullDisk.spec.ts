@@ -6,6 +6,7 @@ import {
   createNotebook,
   importPdf,
   openLibraryItem,
+  openNewNotebook,
   pickFiles,
   selectLibraryItems,
 } from '../support/library';
@@ -83,8 +84,7 @@ test('ink and pages that the reserve cannot store are saved after the quota is r
   page,
 }) => {
   const pdf = { name: 'Paper.pdf', bytes: await createPdf({ pages: 1 }) };
-  await page.goto('/');
-  await createNotebook(page);
+  await openNewNotebook(page);
   await waitForReserve(page);
   const resetQuota = await fillDisk(page, { isOverQuota: true });
   const strokeCount = await drawUntilDiskIsFull(page);

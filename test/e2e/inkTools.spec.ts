@@ -9,7 +9,7 @@ import {
   waitForPage,
 } from '../support/canvas';
 import { expectExportToMatchScreen, pressAction } from '../support/editor';
-import { createNotebook } from '../support/library';
+import { createNotebook, openNewNotebook } from '../support/library';
 
 test.use({ viewport: TALL_PHONE });
 
@@ -30,8 +30,7 @@ async function measureInk(page: Page, pageIndex = 0) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await createNotebook(page);
+  await openNewNotebook(page);
   emptyBitmap = await capturePage(page);
 });
 
@@ -52,7 +51,7 @@ test('the lasso moves, resizes, recolours, duplicates and pastes into another no
   await expectStrokeCount(page, 2);
   await getButton(page, 'Cut').click();
   await expectStrokeCount(page, 1);
-  expect(await measureInk(page)).toEqual([3, 4, 7, 8]);
+  await expect.poll(() => measureInk(page)).toEqual([3, 4, 7, 8]);
   await expectExportToMatchScreen(page);
 
   await getButton(page, 'Back').click();
@@ -79,7 +78,7 @@ test('a held stroke snaps to a line, and the partial eraser cuts it in two', asy
   await expect(page.getByRole('dialog')).toBeHidden();
   await dragOnPage(page, '0.5,0.3 0.5,0.7');
   await expectStrokeCount(page, 2);
-  expect(await measureInk(page)).toEqual([1, 5, 9, 5]);
+  await expect.poll(() => measureInk(page)).toEqual([1, 5, 9, 5]);
   await expectExportToMatchScreen(page);
 });
 
@@ -102,6 +101,6 @@ test('the zoom window scales strokes down, advances along the line and wraps', a
   expect(positions).toEqual([0, 18, 36, 54, 73, 76, 0]);
   await getButton(page, 'Close zoom window').click();
   await expectStrokeCount(page, 6);
-  expect(await measureInk(page)).toEqual([1, 1, 10, 1]);
+  await expect.poll(() => measureInk(page)).toEqual([1, 1, 10, 1]);
   await expectExportToMatchScreen(page);
 });

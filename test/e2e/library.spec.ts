@@ -3,6 +3,7 @@ import { expect, expectAccessible, getButton, pressButtons, TABLET, test } from 
 import { connectPointers, waitForPage } from '../support/canvas';
 import {
   createFolder,
+  dropFile,
   getLibraryItem,
   importPdf,
   openLibraryItem,
@@ -127,16 +128,9 @@ test.describe('on a tablet', () => {
     const pages = Array.from({ length: 9 }, (_, index) => ({
       lines: [index === 6 ? 'The mitochondria divide' : 'Other text'],
     }));
-    const dataTransfer = await page.evaluateHandle(
-      (bytes) => {
-        const transfer = new DataTransfer();
-        transfer.items.add(new File([new Uint8Array(bytes)], 'Cells.pdf'));
-        return transfer;
-      },
-      Array.from(await createPdf({ pages })),
-    );
     await getButton(page, 'More').click();
-    await page.dispatchEvent('body', 'drop', { dataTransfer });
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await dropFile(page, { name: 'Cells.pdf', bytes: await createPdf({ pages }) });
     await waitForPage(page);
     await expect(page.getByRole('dialog')).toBeHidden();
     await getButton(page, 'Back').click();

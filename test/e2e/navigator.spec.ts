@@ -16,7 +16,7 @@ import {
   waitForPage,
 } from '../support/canvas';
 import { pressAction, shareDocument } from '../support/editor';
-import { createNotebook, getLibraryItem, submitDialogText } from '../support/library';
+import { getLibraryItem, openNewNotebook, submitDialogText } from '../support/library';
 import { readPdfStructure } from '../support/pdfStructure';
 import { openFixturePdf, searchText } from '../support/reader';
 
@@ -64,16 +64,15 @@ test('edits a PDF’s outline, shares it, and marks the PDF as a favourite', asy
 });
 
 test('searches a notebook, and returns from the hit', async ({ page }) => {
-  await page.goto('/');
-  await createNotebook(page);
-  await waitForPage(page);
+  await openNewNotebook(page);
   await pressButtons(page, 'Insert', 'Text box');
   await clickOnPage(page, [0.2, 0.1]);
   await page.getByTestId('text-box-input').fill('Krebs cycle');
   await getButton(page, 'Done').click();
-  await pressAction(page, 'Add page');
-  await pressAction(page, 'Add page');
-  await waitForPage(page, 2);
+  for (const pageIndex of [1, 2]) {
+    await pressAction(page, 'Add page');
+    await waitForPage(page, pageIndex);
+  }
   await searchText(page, 'krebs', '1 result');
   await page.getByTestId('search-hit-0').click();
   await waitForPage(page, 0);
@@ -84,9 +83,9 @@ test('searches a notebook, and returns from the hit', async ({ page }) => {
 test('reveals tape with any tool, and moves, recolours and deletes it', async ({ page }) => {
   const expectColor = (position: [number, number], color: Rgb, isExpected = true) =>
     expect.poll(() => hasColorAt(page, position, color)).toBe(isExpected);
-  await page.goto('/');
-  await createNotebook(page);
+  await openNewNotebook(page);
   await dragOnPage(page, '0.3,0.3 0.6,0.3');
+  await expectStrokeCount(page, 1);
   await pressButtons(page, 'Insert', 'Tape');
   await dragOnPage(page, '0.2,0.3 0.7,0.3');
   await expectColor([0.4, 0.3], TAPE_BLUE);

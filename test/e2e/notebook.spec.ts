@@ -3,9 +3,9 @@ import { reloadAfterSaving } from '../support/saving';
 import { capturePage, dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import { expectExportToMatchScreen, pressAction, shareDocument } from '../support/editor';
 import {
-  createNotebook,
   getLibraryItem,
   openLibraryItem,
+  openNewNotebook,
   submitDialogText,
 } from '../support/library';
 import { getPixel } from '../support/bitmap';
@@ -13,10 +13,7 @@ import { readPdfPages } from '../support/pdfReader';
 
 test.use({ viewport: TALL_PHONE });
 
-test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await createNotebook(page);
-});
+test.beforeEach(({ page }) => openNewNotebook(page));
 
 test('undo restores an erased stroke, and ink persists across a reload', async ({ page }) => {
   for (const y of [0.2, 0.4, 0.6]) await dragOnPage(page, `0.2,${y} 0.8,${y}`);
@@ -53,9 +50,11 @@ test('each tool persists its colour, and the export matches the screen', async (
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Highlighter pen').click();
   await dragOnPage(page, '0.1,0.3 0.8,0.3 0.3,0.1 0.3,0.5');
+  await expectStrokeCount(page, 1);
   await expectExportToMatchScreen(page);
   await reloadAfterSaving(page);
   await dragOnPage(page, '0.5,0.2 0.5,0.8 0.502,0.2 0.498,0.8');
+  await expectStrokeCount(page, 2);
   const bitmap = await capturePage(page);
   const inkColor = getPixel(bitmap, { x: bitmap.width / 2, y: bitmap.height * 0.6 });
   expect(inkColor[2] - inkColor[0]).toBeGreaterThan(80);
@@ -69,12 +68,14 @@ test('page edits are undoable, and the notebook reopens under its new name at it
   await expectStrokeCount(page, 1);
   await pressAction(page, 'Duplicate page 1');
   await expect(page.getByTestId('page-1')).toHaveAccessibleName('Page 2 of 2, 1 stroke');
+  await waitForPage(page, 1);
   await pressAction(page, 'Delete page 2');
   await expect(page.getByTestId('page-1')).toBeHidden();
   await page.getByRole('status').getByRole('button', { name: 'Undo' }).click();
   await expectStrokeCount(page, 1, 1);
 
   await pressAction(page, 'Add page');
+  await waitForPage(page, 2);
   await pressAction(page, 'Paper for page 3');
   for (const name of ['Grid', 'Letter', 'Landscape'])
     await page.getByRole('radio', { name }).click();

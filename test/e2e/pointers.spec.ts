@@ -1,16 +1,10 @@
-import type { Page } from '@playwright/test';
 import { expect, getButton, TALL_PHONE, test } from '../support/app';
 import { findChangedBounds } from '../support/bitmap';
 import { capturePage, connectPointers, expectStrokeCount, waitForPage } from '../support/canvas';
-import { createNotebook } from '../support/library';
+import { openNewNotebook } from '../support/library';
 import { locateFixtureText, openFixturePdf } from '../support/reader';
 
 test.use({ viewport: TALL_PHONE, hasTouch: true });
-
-async function openNewNotebook(page: Page) {
-  await page.goto('/');
-  await createNotebook(page);
-}
 
 test('one finger writes, two pinch to 5x without a dot, and a two-finger tap undoes', async ({
   page,

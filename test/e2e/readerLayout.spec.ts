@@ -9,18 +9,10 @@ import {
   waitForPage,
 } from '../support/canvas';
 import { pressAction } from '../support/editor';
-import { importPdf, openLibraryItem } from '../support/library';
-import { searchText } from '../support/reader';
+import { openPdf, searchText } from '../support/reader';
 
 const TRANSPARENT = 'rgba(0, 0, 0, 0)';
 const LONG_PRESS_MS = 700;
-
-async function openPaper(page: Page) {
-  await page.goto('/');
-  await importPdf(page, 'Paper.pdf', await createPaperPdf());
-  await openLibraryItem(page, 'Paper.pdf');
-  return waitForPage(page);
-}
 
 /** Returns the window position of the left edge of a column of the first page. */
 async function getColumnLeft(page: Page, columnIndex: number) {
@@ -38,7 +30,7 @@ async function pressUntilVisible(page: Page, point: { x: number; y: number }, re
 test('previews a citation, fits and steps through columns, and searches across pages', async ({
   page,
 }) => {
-  await openPaper(page);
+  await openPdf(page, 'Paper.pdf', await createPaperPdf());
   const [citation, leftColumn] = await mapFractions(page, [
     [114 / 612, 171 / 792],
     [0.25, 0.5],
@@ -63,7 +55,7 @@ test('reveals tape and highlights in the text view, and crops and pairs pages wi
   page,
 }) => {
   await setDeviceSize(page, { width: 1024, height: 768 });
-  await openPaper(page);
+  await openPdf(page, 'Paper.pdf', await createPaperPdf());
   await pressButtons(page, 'Insert', 'Tape');
   await dragOnPage(page, '0.08,0.2 0.3,0.225');
   await pressButtons(page, 'Done');

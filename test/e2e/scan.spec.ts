@@ -1,21 +1,15 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { CHROMIUM_LAUNCH_OPTIONS } from '../../scripts/chromium';
+import { TEST_LAUNCH_OPTIONS } from '../support/chromium';
 import { createJpegPhoto, LOCATION_TEXT, readHeicPhoto } from '../fixtures/photos';
-import {
-  captureDownload,
-  expect,
-  expectAccessible,
-  getButton,
-  pressButtons,
-  test,
-} from '../support/app';
-import { pressAction } from '../support/editor';
-import { pickFiles } from '../support/library';
+import { expect, expectAccessible, getButton, pressButtons, test } from '../support/app';
+import { waitForPage } from '../support/canvas';
+import { shareDocument } from '../support/editor';
+import { chooseFiles, pickFiles } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
 import { searchText } from '../support/reader';
-import { chooseImages, waitForScannedPage } from '../support/scan';
+import { waitForScannedPage } from '../support/scan';
 import { drawSheet, photographSheet } from '../support/sheetPhotos';
 
 /** Chromium opens it when the camera starts. An MJPEG file is a series of JPEGs. */
@@ -23,8 +17,8 @@ const VIDEO_PATH = path.join(tmpdir(), `scan-camera-${process.pid}.mjpeg`);
 
 test.use({
   launchOptions: {
-    ...CHROMIUM_LAUNCH_OPTIONS,
-    args: [...CHROMIUM_LAUNCH_OPTIONS.args, `--use-file-for-fake-video-capture=${VIDEO_PATH}`],
+    ...TEST_LAUNCH_OPTIONS,
+    args: [...TEST_LAUNCH_OPTIONS.args, `--use-file-for-fake-video-capture=${VIDEO_PATH}`],
   },
 });
 
@@ -33,11 +27,6 @@ test.beforeAll(() => {
   writeFileSync(VIDEO_PATH, photo.jpeg);
 });
 test.afterAll(() => rmSync(VIDEO_PATH, { force: true }));
-
-async function sharePdf(page) {
-  await pressAction(page, 'Share');
-  return (await captureDownload(page, () => pressButtons(page, 'Open in another app'))).bytes;
-}
 
 test('scans, edits and saves pages, which become searchable', async ({ page, context }) => {
   await context.grantPermissions(['camera']);
@@ -51,8 +40,8 @@ test('scans, edits and saves pages, which become searchable', async ({ page, con
   await expect(page.getByText('Page 2 of 2')).toBeVisible();
 
   await pressButtons(page, 'Crop');
-  const handle = (await getButton(page, 'Bottom right corner').boundingBox())!;
   await getButton(page, 'Bottom right corner').hover();
+  const handle = (await getButton(page, 'Bottom right corner').boundingBox())!;
   await page.mouse.down();
   await page.mouse.move(handle.x + 22, handle.y - 150, { steps: 2 });
   await page.mouse.up();
@@ -66,7 +55,7 @@ test('scans, edits and saves pages, which become searchable', async ({ page, con
   await pressButtons(page, 'Save', 'Open');
   await searchText(page, 'Glacier', '2 results');
   await page.keyboard.press('Escape');
-  const [editedPage, plainPage] = await readPdfPages(await sharePdf(page));
+  const [editedPage, plainPage] = await readPdfPages(await shareDocument(page));
   expect(plainPage).toMatchObject({ widthPt: 595.28, heightPt: 841.89 });
   expect(editedPage.widthPt).not.toBeCloseTo(841.89);
   expect(editedPage.widthPt).not.toBeCloseTo(595.28);
@@ -81,17 +70,18 @@ test('makes a PDF from a rejected import and a HEIC photo, without a camera', as
   await waitForScannedPage(page);
   await pressButtons(page, 'Add page');
   await expect(getButton(page, 'Open Settings')).toBeVisible();
-  await chooseImages(page, 'Choose photos', {
-    'Notes.jpg': Buffer.from('not an image'),
-    'Beach.heic': readHeicPhoto(),
-  });
+  await chooseFiles(page, () => pressButtons(page, 'Choose photos'), [
+    { name: 'Notes.jpg', bytes: Buffer.from('not an image') },
+    { name: 'Beach.heic', bytes: readHeicPhoto() },
+  ]);
   await expect(page.getByRole('alert')).toContainText('Couldn’t add “Notes.jpg”');
   await waitForScannedPage(page);
 
   await pressButtons(page, 'Back');
   await page.getByTestId('dialog-confirm').click();
   await page.getByTestId('library-item').click();
-  const bytes = await sharePdf(page);
+  await waitForPage(page);
+  const bytes = await shareDocument(page);
   const aspectRatios = (await readPdfPages(bytes)).map(
     ({ widthPt, heightPt }) => widthPt / heightPt,
   );

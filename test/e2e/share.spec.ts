@@ -15,16 +15,16 @@ import {
 import { getPixel } from '../support/bitmap';
 import { dragOnPage, expectStrokeCount } from '../support/canvas';
 import {
-  createNotebook,
   getLibraryItem,
   importPdf,
-  openLibraryItem,
+  openNewNotebook,
   selectLibraryItems,
   submitDialogText,
 } from '../support/library';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
 import { dumpPdfObjects } from '../support/pdfStructure';
-import { pressAction, showOrganiser } from '../support/editor';
+import { pressAction, shareDocument, showOrganiser } from '../support/editor';
+import { openPdf } from '../support/reader';
 
 async function openShareSheet(page: Page, content?: string) {
   await pressAction(page, 'Share');
@@ -46,9 +46,7 @@ test('a PDF is shared with its ink, and printed without notes as its original by
   page,
 }) => {
   const original = await createPdf({ pages: 2 });
-  await page.goto('/');
-  await importPdf(page, 'Paper.pdf', original);
-  await openLibraryItem(page, 'Paper.pdf');
+  await openPdf(page, 'Paper.pdf', original);
   await getButton(page, 'Pen').click();
   await drawThroughCenter(page);
 
@@ -74,8 +72,7 @@ test('a PDF is shared with its ink, and printed without notes as its original by
 });
 
 test('a notebook is shared as a PDF', async ({ page }) => {
-  await page.goto('/');
-  await createNotebook(page);
+  await openNewNotebook(page);
   await drawThroughCenter(page);
   await openShareSheet(page);
   const shared = await captureDownload(page, () =>
@@ -88,9 +85,7 @@ test('a notebook is shared as a PDF', async ({ page }) => {
 test('deleting a page prompts about attachments, and a kept one is shared', async ({ page }) => {
   const pdf = await buildPdfDocument({ pages: 2 });
   await pdf.attach(new TextEncoder().encode('Attached text'), 'source.txt');
-  await page.goto('/');
-  await importPdf(page, 'Paper.pdf', await pdf.save());
-  await openLibraryItem(page, 'Paper.pdf');
+  await openPdf(page, 'Paper.pdf', await pdf.save());
   await showOrganiser(page);
   await page.getByTestId('page-thumbnail-1').click();
   await getButton(page, 'Delete').click();
@@ -98,9 +93,7 @@ test('deleting a page prompts about attachments, and a kept one is shared', asyn
   await expect(page.getByText('“source.txt” is attached to this PDF.')).toBeVisible();
   await getButton(page, 'Keep').click();
   await expect(page.getByTestId('page-0')).toHaveAccessibleName(/^Page 1 of 1/);
-  await openShareSheet(page);
-  const shared = await captureDownload(page, () => getButton(page, 'Open in another app').click());
-  expect(await dumpPdfObjects(shared.bytes)).toContain('Attached text');
+  expect(await dumpPdfObjects(await shareDocument(page))).toContain('Attached text');
 });
 
 test('two pages are sent reduced, with a password and a new name', async ({ page }) => {
@@ -167,13 +160,11 @@ test('the check leads to an empty required field, and a flattened copy loses a c
   };
   // The default pen is wide enough for this text.
   const content = 'BT /F 2 Tf 195 149.3 Td (12345678) Tj /F 12 Tf -100 50 Td (Account) Tj ET';
-  await page.goto('/');
-  await importPdf(
+  await openPdf(
     page,
     'Form.pdf',
     await createRawPdf({ content, annotations: [{ entries: field }] }),
   );
-  await openLibraryItem(page, 'Form.pdf');
   await getButton(page, 'Pen').click();
   await drawThroughCenter(page);
   await openShareSheet(page);

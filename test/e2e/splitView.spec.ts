@@ -73,6 +73,7 @@ test('one document on both sides shares its ink and tool, and the divider resize
   await pickDocument(page, 'Report.pdf');
   const pages = page.getByTestId('page-0');
   await expect(pages).toHaveCount(2);
+  for (const index of [0, 1]) await expect(pages.nth(index)).toHaveAttribute('aria-busy', 'false');
   await getButton(page, 'Pen').click();
   for (const x of [200, 600]) await page.mouse.click(x, 400);
   for (const index of [0, 1]) await expect(pages.nth(index)).toHaveAccessibleName(/ 2 strokes$/);

@@ -15,7 +15,9 @@ import { dragOnPage, expectStrokeCount } from '../support/canvas';
 import { routeToCloud, signIn, testWithOwnCloud } from '../support/cloudFixture';
 import { pressAction } from '../support/editor';
 import {
+  chooseFiles,
   createNotebook,
+  dropFile,
   getLibraryItem,
   importPdf,
   openLibraryItem,
@@ -131,35 +133,29 @@ test('an editable copy opens after Import’s refusal, and a later one updates i
   page,
   otherPage,
 }) => {
-  async function drawAndSend(y: number) {
+  async function drawAndSend(y: number, expectedCount: number) {
     await dragOnPage(page, `0.2,${y} 0.7,${y}`);
+    await expectStrokeCount(page, expectedCount);
     await pressAction(page, 'Share');
     return captureDownload(page, () => pressButtons(page, 'Send editable copy'));
   }
 
   await Promise.all([page.goto('/'), otherPage.goto('/')]);
   await createNotebook(page);
-  const firstCopy = await drawAndSend(0.1);
+  const firstCopy = await drawAndSend(0.1, 1);
   expect(firstCopy.name).toBe('Notebook.pdfnotes');
   await pickFiles(otherPage, [firstCopy]);
   await getButton(otherPage, 'Open editable copy').click();
   await openLibraryItem(otherPage, 'Notebook');
   await drawStroke(otherPage, 0.2, 2);
 
-  const { name, bytes } = await drawAndSend(0.3);
-  const [fileChooser] = await Promise.all([
-    otherPage.waitForEvent('filechooser'),
-    pressButtons(otherPage, 'Settings', 'Restore from backup'),
+  const secondCopy = await drawAndSend(0.3, 2);
+  await chooseFiles(otherPage, () => pressButtons(otherPage, 'Settings', 'Restore from backup'), [
+    secondCopy,
   ]);
-  await fileChooser.setFiles({ name, mimeType: '', buffer: Buffer.from(bytes) });
   await expect(otherPage.getByText('Updated “Notebook”')).toBeVisible();
 
-  // A drop is the browser's "Open with".
-  await otherPage.evaluate((base64) => {
-    const dataTransfer = new DataTransfer();
-    dataTransfer.items.add(new File([Uint8Array.fromBase64(base64)], 'attachment'));
-    dispatchEvent(new DragEvent('drop', { dataTransfer }));
-  }, Buffer.from(firstCopy.bytes).toString('base64'));
+  await dropFile(otherPage, { name: 'attachment', bytes: firstCopy.bytes });
   await expectStrokeCount(otherPage, 3);
   await otherPage.goto('/');
   await expect(otherPage.getByTestId('library-item')).toHaveCount(1);

@@ -15,15 +15,9 @@ import {
   type Bitmap,
   type Rgb,
 } from '../support/bitmap';
-import {
-  capturePage,
-  dragOnPage,
-  expectStrokeCount,
-  mapFractions,
-  waitForPage,
-} from '../support/canvas';
+import { capturePage, dragOnPage, expectStrokeCount, mapFractions } from '../support/canvas';
 import { expectExportToMatchScreen } from '../support/editor';
-import { createNotebook } from '../support/library';
+import { chooseFiles, openNewNotebook } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
 import { openFixturePdf, searchText } from '../support/reader';
 import { reloadAfterSaving } from '../support/saving';
@@ -31,12 +25,6 @@ import { reloadAfterSaving } from '../support/saving';
 const SENTENCE = 'Zażółć gęślą jaźń, and a sentence that is long enough to wrap at the margin.';
 
 test.use({ viewport: TALL_PHONE, hasTouch: true });
-
-async function openNewNotebook(page: Page) {
-  await page.goto('/');
-  await createNotebook(page);
-  await waitForPage(page);
-}
 
 async function tapOnPage(page: Page, fractions: [number, number]) {
   const [{ x, y }] = await mapFractions(page, [fractions]);
@@ -50,12 +38,9 @@ async function typeInNewBox(page: Page, fractions: [number, number], text: strin
   await page.keyboard.type(text);
 }
 
-async function insertImage(page: Page, buffer: Buffer) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButtons(page, 'Insert', 'Photo'),
-  ]);
-  await fileChooser.setFiles({ name: 'IMG_0001.JPG', mimeType: 'image/jpeg', buffer });
+function insertImage(page: Page, bytes: Uint8Array) {
+  const files = [{ name: 'IMG_0001.JPG', bytes }];
+  return chooseFiles(page, () => pressButtons(page, 'Insert', 'Photo'), files);
 }
 
 async function expectColorAt(page: Page, [x, y]: number[], expected: Rgb) {
@@ -145,7 +130,7 @@ test('a photo is upright, can be written over, and is exported without GPS data'
   const before = await capturePage(page);
   await dragOnPage(page, '0.2,0.3 0.3,0.45');
   await expectStrokeCount(page, 1);
-  expect(await hasPageChanged(page, before)).toBe(true);
+  await expect.poll(() => hasPageChanged(page, before)).toBe(true);
 
   const bytes = Buffer.from(await expectExportToMatchScreen(page));
   expect(['DCTDecode', 'Exif', GPS_MARKER].filter((text) => bytes.includes(text))).toEqual([

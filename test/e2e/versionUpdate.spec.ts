@@ -2,7 +2,7 @@ import { createPdf } from '../fixtures/pdf';
 import { expect, expectAccessible, getButton, pressButtons, test } from '../support/app';
 import { waitForPage } from '../support/canvas';
 import { pressAction, shareDocument } from '../support/editor';
-import { getLibraryItem, importPdf } from '../support/library';
+import { chooseFiles, getLibraryItem, importPdf } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
 import { openFixturePdf, selectFirstWord } from '../support/reader';
 
@@ -18,15 +18,14 @@ test('updates a PDF from a file, and then from an import', async ({ page }) => {
   for (const lineIndex of [2, 1]) {
     await selectFirstWord(page, lineIndex);
     await getButton(page, 'Highlight').click();
+    await expect(page.getByRole('toolbar', { name: 'Highlight options' })).toBeVisible();
     await page.keyboard.press('Escape');
   }
   await pressAction(page, 'Update to new version');
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Choose file').click(),
+  const bytes = await createPdf({ pages: listPages(REVISED_CELLS, ENERGY, VIRUSES) });
+  await chooseFiles(page, () => pressButtons(page, 'Choose file'), [
+    { name: 'Slides 2.pdf', bytes },
   ]);
-  const buffer = Buffer.from(await createPdf({ pages: listPages(REVISED_CELLS, ENERGY, VIRUSES) }));
-  await chooser.setFiles({ name: 'Slides 2.pdf', mimeType: 'application/pdf', buffer });
   await expect(page.getByTestId('update-summary')).toHaveText('1 page changed, 1 added');
   await expect(page.getByTestId('missing-mark')).toContainText('“Usually”');
   await expect(page.getByTestId('page-change').first()).toContainText('Life is made of them');

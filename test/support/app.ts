@@ -50,7 +50,7 @@ export const test = base.extend<AppFixtures>({
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .options({ iframes: false })
+    .options({ iframes: false, resultTypes: ['violations'] })
     .analyze();
   const descriptions = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

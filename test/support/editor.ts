@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { captureDownload, expect, getButton } from './app';
-import { getColorDistance, getPixel, type Bitmap, type Rgb } from './bitmap';
+import { getColorDistance, type Bitmap, type Rgb } from './bitmap';
 import { capturePage } from './canvas';
 import { readPdfPages, renderWithPdfJs } from './pdfReader';
 import { renderWithPoppler } from './pdfTools';
@@ -30,13 +30,14 @@ export async function shareDocument(page: Page) {
   return (await captureDownload(page, () => getButton(page, 'Open in another app').click())).bytes;
 }
 
-function getMeanColor(bitmap: Bitmap, left: number, top: number, size: number) {
-  const mean: Rgb = [0, 0, 0];
-  for (let index = 0; index < size * size; index++) {
-    const pixel = getPixel(bitmap, { x: left + (index % size), y: top + index / size });
-    pixel.forEach((value, channel) => (mean[channel] += value / (size * size)));
+function getMeanColor({ width, data }: Bitmap, left: number, top: number, size: number) {
+  const sums = [0, 0, 0];
+  for (let y = top; y < top + size; y++) {
+    for (let offset = 4 * (y * width + left), x = 0; x < size; x++, offset += 4) {
+      for (let channel = 0; channel < 3; channel++) sums[channel] += data[offset + channel];
+    }
   }
-  return mean;
+  return sums.map((sum) => sum / size ** 2) as Rgb;
 }
 
 /**

@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test';
 import { expect, getButton } from './app';
+import { waitForPage } from './canvas';
 
-interface InputFile {
-  name: string;
-  bytes: Uint8Array;
+export interface InputFile {
+  readonly name: string;
+  readonly bytes: Uint8Array;
+}
+
+/** The type is generic, because the app must recognise a file by its content. */
+export function buildFilePayload({ name, bytes }: InputFile) {
+  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) };
 }
 
 /** The entry of the current folder whose name is exactly `name`. */
@@ -11,18 +17,26 @@ export function getLibraryItem(page: Page, name: string) {
   return page.getByTestId('library-item').filter({ has: page.getByText(name, { exact: true }) });
 }
 
+/** Runs `action`, which opens the file chooser, and chooses `files`. */
+export async function chooseFiles(page: Page, action: () => Promise<unknown>, files: InputFile[]) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), action()]);
+  await fileChooser.setFiles(files.map(buildFilePayload));
+}
+
 /** Presses Import and picks `files`, without waiting for the result. */
-export async function pickFiles(page: Page, files: InputFile[]) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Import').click(),
-  ]);
-  await fileChooser.setFiles(
-    files.map(({ name, bytes }) => ({
-      name,
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(bytes),
-    })),
+export function pickFiles(page: Page, files: InputFile[]) {
+  return chooseFiles(page, () => getButton(page, 'Import').click(), files);
+}
+
+/** A drop on the window is the browser's "Open in". */
+export function dropFile(page: Page, { name, bytes }: InputFile) {
+  return page.evaluate(
+    ([fileName, base64]) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([Uint8Array.fromBase64(base64)], fileName));
+      dispatchEvent(new DragEvent('drop', { dataTransfer }));
+    },
+    [name, Buffer.from(bytes).toString('base64')],
   );
 }
 
@@ -47,6 +61,13 @@ export async function openLibraryItem(page: Page, name: string) {
 export async function createNotebook(page: Page) {
   await getButton(page, 'New notebook').click();
   await expect(page).toHaveURL(/\/notebook\//);
+}
+
+/** Starts the app, creates a notebook and waits for its page. */
+export async function openNewNotebook(page: Page) {
+  await page.goto('/');
+  await createNotebook(page);
+  await waitForPage(page);
 }
 
 export async function submitDialogText(page: Page, text: string) {

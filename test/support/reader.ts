@@ -7,12 +7,16 @@ import { connectPointers, mapFractions, waitForPage } from './canvas';
 import { pressAction } from './editor';
 import { importPdf, openLibraryItem } from './library';
 
-/** Starts the app, imports a generated PDF and waits for its first page. */
-export async function openFixturePdf(page: Page, options: FixtureOptions, name = 'Report.pdf') {
+/** Starts the app, imports `bytes` and waits for the first page. */
+export async function openPdf(page: Page, name: string, bytes: Uint8Array) {
   await page.goto('/');
-  await importPdf(page, name, await createPdf(options));
+  await importPdf(page, name, bytes);
   await openLibraryItem(page, name);
   await waitForPage(page);
+}
+
+export async function openFixturePdf(page: Page, options: FixtureOptions, name = 'Report.pdf') {
+  await openPdf(page, name, await createPdf(options));
 }
 
 /** Returns the window position of a line of an unrotated fixture page, `offsetPt` along it. */
