@@ -143,8 +143,7 @@ export class PdfSessions {
     knownPassword: string | null,
     closeSignal: AbortSignal,
   ): Promise<SharedPdf | null> {
-    const path = await this.storage.files.getFilePath(fileId);
-    const pdf = await this.openFile(document, path, knownPassword);
+    const pdf = await this.openFile(document, fileId, knownPassword);
     if (pdf === null) return null;
     closeSignal.addEventListener('abort', () => pdf.close());
     if (document.pageCount === 0)
@@ -155,14 +154,15 @@ export class PdfSessions {
 
   private async openFile(
     document: Document,
-    path: string,
+    fileId: string,
     knownPassword: string | null,
   ): Promise<PdfDocument | null> {
-    if (!document.encrypted) {
-      const pageCount = await this.storage.pages.countPdfPages(document);
-      return this.pdfEngine.openDocument({ path, password: null }, pageCount || undefined);
-    }
-    return this.unlockFile(path, document.name, knownPassword);
+    const [path, pageCount] = await Promise.all([
+      this.storage.files.getFilePath(fileId),
+      this.storage.pages.countPdfPages(document),
+    ]);
+    if (document.encrypted) return this.unlockFile(path, document.name, knownPassword);
+    return this.pdfEngine.openDocument({ path, password: null }, pageCount || undefined);
   }
 
   private async unlockFile(

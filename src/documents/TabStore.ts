@@ -89,13 +89,18 @@ export class TabStore {
     return this.documentsById.get(documentId);
   }
 
+  /** Whether selecting the document restores the split view. */
+  isPaired(documentId: string): boolean {
+    return this.state.pair.includes(documentId);
+  }
+
   /** Activates a pane that shows the document, or else shows it in the active pane. */
   selectTab(documentId: string): void {
     if (documentId === this.activeDocumentId) return;
     const pane = this.panes.find((candidate) => candidate.documentId === documentId);
     if (pane) return this.activatePane(pane.key);
     const { pair } = this.state;
-    if (this.isSplit || !pair.includes(documentId))
+    if (this.isSplit || !this.isPaired(documentId))
       return this.showInPane(this.activePaneKey, documentId);
     const activeIndex = pair.indexOf(documentId);
     this.setPanes(

@@ -13,7 +13,7 @@ function isSliceExpired(): boolean {
   return Date.now() > sliceEndMs;
 }
 
-function yieldToEventLoop(): Promise<void> {
+export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 

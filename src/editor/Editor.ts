@@ -52,7 +52,10 @@ export class Editor {
     this.model = session.model;
     this.settings = storage.settings;
     this.selection = new ItemSelection(this.model);
-    this.viewport = new Viewport(this.model, MAX_ZOOM[kind], { canZoomOut: kind === 'pdf' });
+    this.viewport = new Viewport(this.model, MAX_ZOOM[kind], {
+      canZoomOut: kind === 'pdf',
+      isTwoPageView: kind === 'pdf' && this.settings.getSetting(SETTINGS.isTwoPageView),
+    });
     this.tools = new Toolbox(this, kind === 'pdf');
     this.restorePosition();
     this.disposers = [

@@ -28,8 +28,6 @@ export interface EditorFeature {
   /** Entries of the toolbar's "Insert" menu, each in one of `INSERT_GROUPS`. */
   readonly insertItems?: readonly GroupedMenuItem[];
   readonly isToolbarHidden?: boolean;
-  /** Draws the pages with inverted lightness. */
-  readonly isNightMode?: boolean;
   /** To the left of the canvas. */
   readonly sidePanel?: ReactNode;
   /** Above the canvas. */

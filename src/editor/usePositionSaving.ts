@@ -1,9 +1,9 @@
-import { useIsFocused } from 'expo-router';
 import { reaction } from 'mobx';
 import { useEffect } from 'react';
 import type { Editor } from './Editor';
 import type { Unsubscribe } from '../domain/task';
 import { useServices, type AppServices } from '../services/AppServices';
+import { useIsScreenFocused } from '../ui';
 
 const POSITION_SAVE_DELAY_MS = 200;
 
@@ -39,8 +39,7 @@ function startPositionSaving(
 /** Saves the position on focus, when scrolling ends, on backgrounding and on blur. */
 export function usePositionSaving(editor: Editor): void {
   const { storage, lifecycle } = useServices();
-  const isFocused = useIsFocused();
-  // `useFocusEffect` would render the whole editor a second time.
+  const isFocused = useIsScreenFocused();
   useEffect(
     () => (isFocused ? startPositionSaving(editor, { storage, lifecycle }) : undefined),
     [isFocused, editor, storage, lifecycle],

@@ -54,4 +54,5 @@ export { TopBar } from './components/TopBar';
 export { Touchable } from './components/Touchable';
 export { UiProvider } from './UiProvider';
 export { dispatchBack, useBackHandler } from './hooks/useBackHandler';
+export { IsScreenFocusedContext, useIsScreenFocused } from './hooks/useIsScreenFocused';
 export { VirtualList } from './components/VirtualList';

@@ -1,1 +1,1 @@
-export { WorkspaceScreen as default } from '../../screens/workspace/WorkspaceScreen';
+export { WorkspaceRoute as default } from '../../screens/workspace/WorkspaceRoute';

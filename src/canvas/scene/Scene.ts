@@ -66,6 +66,10 @@ export class Scene {
     return this.pageViews.every((view) => view.isInkDrawn);
   }
 
+  get isDrawn(): boolean {
+    return this.pageViews.length > 0 && this.pageViews.every((view) => view.isDrawn);
+  }
+
   getPageView(pageId: string): PageView | undefined {
     return this.pageViews.find((view) => view.pageId === pageId);
   }
@@ -84,7 +88,7 @@ export class Scene {
       { fireImmediately: true },
     );
     const stopPrefetchStart = reaction(
-      () => this.pageViews.length > 0 && this.pageViews.every((view) => view.isDrawn),
+      () => this.isDrawn,
       (isDrawn) => isDrawn && !this.isPrefetching && this.updateViews(true),
       { delay: 100 },
     );

@@ -13,6 +13,7 @@ import { PageNode } from './PageNode';
 import type { DrawingServices, PageOverlay } from './PageOverlay';
 import type { PageView } from './PageView';
 import type { Scene } from './Scene';
+import { WarmUpNode } from './WarmUpNode';
 
 interface SceneContent {
   /** Unique to `scene`. */
@@ -28,7 +29,7 @@ interface SceneContent {
 }
 
 interface SceneCanvasProps {
-  /** Null leaves the surfaces empty. */
+  /** Null between two documents. The caller then covers the surfaces. */
   readonly content: SceneContent | null;
   readonly isNightMode: boolean;
   /** The position of the viewport's top edge on the surfaces. */
@@ -106,7 +107,7 @@ export const SceneCanvas = observer(function SceneCanvas({
     <Canvas style={styles.canvas} colorSpace="srgb">
       <NightFilter isEnabled={isNightMode}>
         <Group key={content?.key} transform={[{ translateY: originYDp }]}>
-          {content && renderNodes(content)}
+          {content ? renderNodes(content) : <WarmUpNode services={services} />}
         </Group>
       </NightFilter>
     </Canvas>

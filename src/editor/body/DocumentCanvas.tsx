@@ -1,12 +1,5 @@
 import { Observer, observer } from 'mobx-react-lite';
-import {
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  type ComponentRef,
-  type ReactNode,
-} from 'react';
+import { useEffect, useLayoutEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -14,10 +7,8 @@ import type { AppLifecycle } from '../../platform/system';
 import { useTheme } from '../../ui';
 import { CLIPPED_OVERFLOW } from '../../ui/theme/theme';
 import { darkColors } from '../../ui/theme/tokens';
-import { CanvasController } from './CanvasController';
-import type { Editor } from '../Editor';
+import type { CanvasController } from './CanvasController';
 import { CanvasGestureDetector } from '../../canvas/input/CanvasGestureDetector';
-import { PageFrames } from '../../canvas/PageFrames';
 import { SceneCanvas } from '../../canvas/scene/SceneCanvas';
 import { readCamera } from '../../canvas/viewport/sharedCamera';
 import type { Viewport } from '../../canvas/viewport/Viewport';
@@ -32,10 +23,8 @@ export interface VerticalInsets {
 export const ZERO_INSETS: VerticalInsets = { top: 0, bottom: 0 };
 
 interface DocumentCanvasProps {
-  /** It can be replaced, or null between two documents, at no cost of a graphics context. */
-  readonly editor: Editor | null;
-  /** A second view of the document has its own viewport, and no page elements. */
-  readonly viewport?: Viewport;
+  /** The caller starts it. It can be replaced, or be null, at no cost of a graphics context. */
+  readonly controller: CanvasController | null;
   readonly handlers: readonly InputHandler[];
   readonly overlays?: readonly PageOverlay[];
   readonly lifecycle: AppLifecycle;
@@ -44,6 +33,8 @@ interface DocumentCanvasProps {
   readonly overscan?: VerticalInsets;
   /** Between the canvas's edges and the viewport. Hiding a bar adds its height, so no page moves. */
   readonly padding?: VerticalInsets;
+  /** Rendered within the input area, at the viewport's position. */
+  readonly pageFrames?: ReactNode;
   readonly onStylusDown?: () => void;
   /** Positioned absolutely over the viewport. */
   readonly children?: ReactNode;
@@ -88,11 +79,13 @@ const EditorScene = observer(function EditorScene({
 
 /** It is mounted once for each `controller`. */
 function InputArea({
-  controller: { editor, viewport, scene, inputContext },
+  controller: { viewport, inputContext },
   originYDp,
+  children,
 }: {
   readonly controller: CanvasController;
   readonly originYDp: number;
+  readonly children: ReactNode;
 }): ReactNode {
   useCameraSync(viewport);
   return (
@@ -103,11 +96,7 @@ function InputArea({
         // A browser follows a tap with mouse events, which would blur a field that the tap opened.
         onTouchEnd={(event) => event.cancelable && event.preventDefault()}
       >
-        {viewport === editor.viewport && (
-          <View style={[styles.layer, { top: originYDp, bottom: 0 }]}>
-            <PageFrames model={editor.model} viewport={viewport} scene={scene} />
-          </View>
-        )}
+        <View style={[styles.layer, { top: originYDp, bottom: 0 }]}>{children}</View>
       </View>
     </CanvasGestureDetector>
   );
@@ -128,22 +117,19 @@ const HandlerControls = observer(function HandlerControls({
 
 /** The scrolling, zooming column of pages that notebooks and PDFs share. */
 export function DocumentCanvas({
-  editor,
-  viewport = editor?.viewport,
+  controller,
   handlers,
   overlays,
   lifecycle,
   isNightMode = false,
   overscan = ZERO_INSETS,
   padding = ZERO_INSETS,
+  pageFrames,
   onStylusDown,
   children,
 }: DocumentCanvasProps): ReactNode {
   const { colors } = useTheme();
-  const controller = useMemo(
-    () => (editor && viewport ? new CanvasController(editor, viewport) : null),
-    [editor, viewport],
-  );
+  const viewport = controller?.viewport;
   const viewportRef = useRef<ComponentRef<typeof View>>(null);
   useLayoutEffect(
     () => controller?.setHandlers(handlers, overlays ?? []),
@@ -154,7 +140,6 @@ export function DocumentCanvas({
   useLayoutEffect(() => {
     if (viewportRef.current) viewport?.setViewSize(viewportRef.current.getBoundingClientRect());
   }, [viewport]);
-  useLayoutEffect(() => controller?.startReactions(), [controller]);
   useEffect(
     () => lifecycle.subscribe('memoryWarning', () => controller?.scene.releaseMemory()),
     [lifecycle, controller],
@@ -174,7 +159,9 @@ export function DocumentCanvas({
       <View style={[styles.layer, surfaceInsets]}>
         <EditorScene controller={controller} isNightMode={isNightMode} originYDp={overscan.top} />
         {controller && (
-          <InputArea key={controller.key} controller={controller} originYDp={overscan.top} />
+          <InputArea key={controller.key} controller={controller} originYDp={overscan.top}>
+            {pageFrames}
+          </InputArea>
         )}
       </View>
       <View

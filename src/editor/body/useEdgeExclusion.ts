@@ -1,8 +1,8 @@
-import { useIsFocused } from 'expo-router';
 import { reaction } from 'mobx';
 import { useEffect } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { useServices } from '../../services/AppServices';
+import { useIsScreenFocused } from '../../ui';
 import type { Toolbox } from '../Toolbox';
 
 /** The approximate window position of a page's first line. */
@@ -13,7 +13,7 @@ export function useEdgeExclusion(
   tools: Toolbox | undefined,
 ): (event: GestureResponderEvent) => void {
   const { edgeGestures } = useServices();
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   useEffect(() => {
     if (!edgeGestures || !isFocused || !tools) return undefined;
     const stopReaction = reaction(

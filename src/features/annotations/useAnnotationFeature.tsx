@@ -1,8 +1,14 @@
-import { useIsFocused } from 'expo-router';
 import { compareShallow, computed, reaction } from 'mobx';
 import { Observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { Button, IconButton, showError, spacing, useBackHandler } from '../../ui';
+import {
+  Button,
+  IconButton,
+  showError,
+  spacing,
+  useBackHandler,
+  useIsScreenFocused,
+} from '../../ui';
 import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 import { useServices } from '../../services/AppServices';
 import { AnnotationHandler } from './AnnotationHandler';
@@ -25,7 +31,7 @@ export function useAnnotationStore({ editor, textSelection }: ReaderContext): An
   const { storage } = useServices();
   const [annotations] = useState(() => new AnnotationStore(editor, storage.settings));
   const hasActiveMark = computed(() => annotations.activeThread !== null).get();
-  useBackHandler(useIsFocused() && hasActiveMark, () => annotations.activateAnnotation(null));
+  useBackHandler(useIsScreenFocused() && hasActiveMark, () => annotations.activateAnnotation(null));
   useEffect(() => {
     // A notebook's strokes belong to no annotation.
     if (!editor.pdf) return undefined;

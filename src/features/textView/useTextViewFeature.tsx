@@ -1,11 +1,10 @@
-import { useIsFocused } from 'expo-router';
 import { reaction } from 'mobx';
 import { useEffect } from 'react';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { usePane } from '../../editor/usePane';
-import { useBackHandler } from '../../ui';
+import { useBackHandler, useIsScreenFocused } from '../../ui';
 import { TextView } from './TextView';
 import { TextViewBar } from './TextViewBar';
 import type { TextViewCallbacks } from './useWordPress';
@@ -49,7 +48,7 @@ export function useTextViewFeature(
   const { isReflowed } = viewport;
   const { isActive } = usePane();
   usePageViewSwitching(reader);
-  useBackHandler(useIsFocused() && isActive && isReflowed, () => viewport.setReflowed(false));
+  useBackHandler(useIsScreenFocused() && isActive && isReflowed, () => viewport.setReflowed(false));
   return {
     appliesTo: 'pdf',
     canvasControls: isReflowed && <TextView reader={reader} {...callbacks} />,

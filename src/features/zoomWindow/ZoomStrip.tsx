@@ -1,6 +1,14 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { CanvasController } from '../../editor/body/CanvasController';
 import { DocumentCanvas } from '../../editor/body/DocumentCanvas';
 import type { Editor } from '../../editor/Editor';
 import { clampValue } from '../../domain/geometry/geometry';
@@ -27,6 +35,11 @@ export const ZoomStrip = observer(function ZoomStrip({
     if (stripRef.current)
       edgeGestures?.setExclusionBand(stripRef.current.getBoundingClientRect().y + height / 3);
   };
+  const controller = useMemo(
+    () => new CanvasController(editor, zoomWindow.viewport),
+    [editor, zoomWindow],
+  );
+  useLayoutEffect(() => controller.startReactions(), [controller]);
   useEffect(() => zoomWindow.startReactions(), [zoomWindow]);
   return (
     <View>
@@ -58,8 +71,7 @@ export const ZoomStrip = observer(function ZoomStrip({
         onTouchStart={excludeBackGesture}
       >
         <DocumentCanvas
-          editor={editor}
-          viewport={zoomWindow.viewport}
+          controller={controller}
           handlers={[zoomWindow.stripHandler]}
           lifecycle={lifecycle}
           isNightMode={editor.isNightMode}

@@ -12,14 +12,14 @@ import { openScan } from '../../features/routing/scanRoute';
 import { RecoveryScreen } from './RecoveryScreen';
 import { AppStack } from './AppStack';
 import { AudioDockMount } from './AudioDockMount';
-import { EditorPreloader, type EditorPreloaderProps } from './EditorPreloader';
 import { ServicesContext } from '../../services/AppServices';
 import { StartupContext } from './Startup';
 import { SystemAppearance } from './SystemAppearance';
+import type { WorkspaceMountProps } from './WorkspaceMount';
 
 export const RootLayout = observer(function RootLayout({
-  loadWorkspace,
-}: EditorPreloaderProps): ReactNode {
+  Workspace,
+}: WorkspaceMountProps): ReactNode {
   const startup = use(StartupContext);
   if (!startup) throw new Error('RootLayout was rendered outside StartupContext');
   const { state, platformServices, pdfEngine } = startup;
@@ -33,8 +33,7 @@ export const RootLayout = observer(function RootLayout({
             {state.status !== 'opening' && <SystemAppearance />}
             {state.status === 'ready' && (
               <>
-                <EditorPreloader loadWorkspace={loadWorkspace} />
-                <AppStack />
+                <AppStack Workspace={Workspace} />
                 <AudioDockMount />
                 <IncomingFilesListener onOpenDocument={openDocument} onScanImages={openScan} />
                 <UpdateSheets onOpenDocument={openDocument} />

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
@@ -10,9 +9,10 @@ import { usePane } from '../../editor/usePane';
 import { usePositionSaving } from '../../editor/usePositionSaving';
 import { useShortcut } from '../../editor/useShortcut';
 import { hasTopBarControls } from '../../features/audio/recording/RecordingControls';
-import { useBackHandler } from '../../ui';
+import { useBackHandler, useIsScreenFocused } from '../../ui';
 import type { Pane } from './state/Pane';
 import { canSplitWindow } from './state/splitWindow';
+import { useWorkspaceLifecycle } from './state/WorkspaceLifecycle';
 import type { WorkspaceStore } from './state/WorkspaceStore';
 import { useBarToggleFeature } from './useBarToggleFeature';
 import { useFeatures } from './useFeatures';
@@ -27,7 +27,7 @@ interface PaneFeaturesProps {
 function useModeBackHandlers({ editor, textSelection }: ReaderContext): void {
   const { tools, pdf } = editor;
   const { isActive } = usePane();
-  const isListening = useIsFocused() && isActive;
+  const isListening = useIsScreenFocused() && isActive;
   const hasSelection = computed(() => textSelection.activeSelection !== null).get();
   const hasTool = pdf !== null && !tools.isReading;
   useBackHandler(isListening && hasTool, () => tools.selectTool(tools.read));
@@ -67,6 +67,7 @@ const DocumentFeatures = observer(function DocumentFeatures({
  * and the canvas render that result elsewhere, so they stay mounted when the document changes.
  */
 export const PaneFeatures = observer(function PaneFeatures(props: PaneFeaturesProps): ReactNode {
+  if (!useWorkspaceLifecycle().isOpen) return null;
   const { editor, tab } = props.pane;
   if (!editor) return null;
   const { document, state, pdfSession } = editor.session;

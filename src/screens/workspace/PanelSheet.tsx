@@ -1,7 +1,6 @@
-import { useIsFocused } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { Sheet } from '../../ui';
+import { Sheet, useIsScreenFocused } from '../../ui';
 import { PanelTabs, type PanelListProps } from './PanelTabs';
 
 export const PanelSheet = observer(function PanelSheet({
@@ -9,7 +8,7 @@ export const PanelSheet = observer(function PanelSheet({
   panels,
 }: PanelListProps): ReactNode {
   // A sheet is drawn above every screen, including one stacked above the reader.
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   const panel = panels.find(({ name }) => name === store.activePanel);
   if (!isFocused || panel === undefined || store.hasJumped) return null;
   return (

@@ -1,17 +1,18 @@
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ZERO_INSETS, type VerticalInsets } from '../../editor/body/DocumentCanvas';
-import { useServices } from '../../services/AppServices';
-import { Screen, useIsTablet } from '../../ui';
+import { registerWorkspace } from '../../features/routing/documentRoutes';
+import { IsScreenFocusedContext, Screen, useBackHandler, useIsTablet } from '../../ui';
 import { WorkspaceBar } from './bars/WorkspaceBar';
 import { WorkspaceToolbar } from './bars/WorkspaceToolbar';
 import { PaneFeatures } from './PaneFeatures';
 import { PaneLayout } from './panes/PaneLayout';
 import { PaneProvider } from './panes/PaneProvider';
 import { canSplitWindow } from './state/splitWindow';
-import { WorkspaceStore } from './state/WorkspaceStore';
-import { useWorkspaceRoute } from './useWorkspaceRoute';
+import { useWorkspaceLifecycle } from './state/WorkspaceLifecycle';
+import type { WorkspaceStore } from './state/WorkspaceStore';
+import { WorkspaceErrorBoundary } from './WorkspaceErrorBoundary';
 
 /** At least the bars' heights. Multiples of 8 dp are whole pixels at every density. */
 const BOTH_EDGES_OVERSCAN: VerticalInsets = { top: 56, bottom: 56 };
@@ -65,10 +66,39 @@ const WorkspaceLayout = observer(function WorkspaceLayout({
   );
 });
 
-/** Shows notebooks and PDFs, as tabs in one or two panes. */
-export const WorkspaceScreen = observer(function WorkspaceScreen(): ReactNode {
-  const services = useServices();
-  const [store] = useState(() => new WorkspaceStore(services));
-  useWorkspaceRoute(store);
-  return <WorkspaceLayout store={store} />;
+export interface WorkspaceScreenProps {
+  /** Replaces the workspace after a render has thrown. */
+  readonly errorScreen: ReactNode;
+}
+
+/** Shows notebooks and PDFs, as tabs in one or two panes. Between visits it is invisible but laid out. */
+export const WorkspaceScreen = observer(function WorkspaceScreen({
+  errorScreen,
+}: WorkspaceScreenProps): ReactNode {
+  const workspace = useWorkspaceLifecycle();
+  const { isShown } = workspace;
+  useLayoutEffect(() => registerWorkspace(workspace), [workspace]);
+  useBackHandler(isShown && !workspace.hasRoute, workspace.navigateBack);
+  return (
+    <View
+      aria-hidden={!isShown}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}
+    >
+      <IsScreenFocusedContext value={isShown}>
+        <WorkspaceErrorBoundary isShown={isShown} errorScreen={errorScreen}>
+          <WorkspaceLayout store={workspace.store} />
+        </WorkspaceErrorBoundary>
+      </IsScreenFocusedContext>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // In a browser, only `visibility` also removes the content from hit tests and the tab order.
+  hidden: {
+    opacity: 0,
+    pointerEvents: 'none',
+    ...Platform.select({ web: { visibility: 'hidden' } }),
+  },
 });

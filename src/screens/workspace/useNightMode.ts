@@ -7,7 +7,6 @@ export function useNightMode(): ReaderFeature {
   const [isEnabled, saveIsEnabled] = useSetting(SETTINGS.isNightMode);
   const onPress = (): void => saveIsEnabled(!isEnabled);
   return {
-    isNightMode: isEnabled,
     menuItems: [
       { label: 'Night mode', icon: 'moon', group: MORE_GROUPS.view, isChecked: isEnabled, onPress },
     ],

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { BarButton } from '../../editor/BarButton';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
@@ -8,7 +7,7 @@ import { usePane } from '../../editor/usePane';
 import { PhoneSearchBar, PhoneSearchResults } from '../../features/search/PhoneSearch';
 import { SearchPanel } from '../../features/search/SearchPanel';
 import type { SearchStore } from '../../features/search/SearchStore';
-import { useBackHandler, useIsTablet, type MenuItem } from '../../ui';
+import { useBackHandler, useIsScreenFocused, useIsTablet, type MenuItem } from '../../ui';
 import { PanelSheet } from './PanelSheet';
 import { SidePanel } from './SidePanel';
 
@@ -23,7 +22,7 @@ export function usePanelFeature(
   const { activePanel } = store;
   const isPhoneSearch = !isWide && activePanel === 'search';
   const isPanelInline = isWide ? activePanel !== null : isPhoneSearch;
-  useBackHandler(useIsFocused() && isPanelInline, () => store.showPanel(null));
+  useBackHandler(useIsScreenFocused() && isPanelInline, () => store.showPanel(null));
   const isTablet = useIsTablet();
   // A notebook's bar on a phone is filled by Add page and Record.
   const hasSearchButton = isTablet || reader.editor.pdf !== null;

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { action, observable } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useLayoutEffect, type ReactNode } from 'react';
@@ -12,6 +11,7 @@ import {
   radii,
   spacing,
   Text,
+  useIsScreenFocused,
 } from '../../../ui';
 import { useServices } from '../../../services/AppServices';
 import { FlagButton } from '../clips/FlagButton';
@@ -86,7 +86,7 @@ export function hasTopBarControls(): boolean {
 
 /** For a tablet, where the writing hand rests on the bottom edge and could press Stop. */
 export function TopBarRecordingControls(): ReactNode {
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   useLayoutEffect(() => {
     if (!isFocused) return undefined;
     const addToCount = action((count: number) =>

@@ -1,21 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import { Fragment, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useHasBarCaptions } from '../../../editor/BarButton';
 import { findTopBar } from '../../../editor/EditorFeature';
 import { FeatureSlot } from '../../../editor/FeatureSlot';
 import type { ReaderContext } from '../../../editor/reader/ReaderContext';
 import { showGoToPageDialog } from '../../../features/navigator/showGoToPageDialog';
 import { useServices } from '../../../services/AppServices';
-import {
-  IconButton,
-  navigateBack,
-  spacing,
-  Text,
-  TopBar,
-  TOUCH_TARGET_SIZE_DP,
-  Touchable,
-} from '../../../ui';
+import { IconButton, spacing, Text, TopBar, TOUCH_TARGET_SIZE_DP, Touchable } from '../../../ui';
 import { canSplitWindow } from '../state/splitWindow';
+import { useWorkspaceLifecycle } from '../state/WorkspaceLifecycle';
 import type { WorkspaceStore } from '../state/WorkspaceStore';
 import { formatCurrentPage } from '../tabs/documentTitle';
 import { showRenameDialog } from '../tabs/showRenameDialog';
@@ -26,6 +20,7 @@ import { MoreButton } from './MoreButton';
 const MIN_STRIP_WIDTH_DP = 820;
 /** From this width, three tabs fit beside the actions. */
 const MIN_SINGLE_ROW_WIDTH_DP = 1100;
+const BLANK_TEXT = '\u00a0';
 
 interface BarProps {
   readonly store: WorkspaceStore;
@@ -40,7 +35,8 @@ const TitleBar = observer(function TitleBar({
   const reader = store.activePane.view?.reader;
   if (!reader) {
     const title = store.tabs.getDocument(store.tabs.activeDocumentId ?? '')?.name;
-    return <TopBar {...props} title={title} />;
+    // Blank text reserves its line, so that the canvas keeps its size.
+    return <TopBar {...props} title={title} subtitle={BLANK_TEXT} />;
   }
   const { document } = reader.editor.session;
   const pageText = formatCurrentPage(reader.navigation);
@@ -74,6 +70,8 @@ const PageButton = observer(function PageButton({
 /** Back, the tabs, and the title and actions of the active pane's document. */
 export const WorkspaceBar = observer(function WorkspaceBar({ store }: BarProps): ReactNode {
   const windowSize = useWindowDimensions();
+  const { navigateBack } = useWorkspaceLifecycle();
+  const hasCaptions = useHasBarCaptions();
   const { isSplit } = store.tabs;
   const { view } = store.activePane;
   const hasStrip = windowSize.width >= MIN_STRIP_WIDTH_DP;
@@ -84,16 +82,27 @@ export const WorkspaceBar = observer(function WorkspaceBar({ store }: BarProps):
   const actions = (
     <>
       {view && <FeatureSlot key={view.key} features={view.features} slot="barActions" />}
-      {!hasStrip && <TabsButton store={store} hasStrip={false} />}
+      {!hasStrip && store.tabs.panes.length > 0 && <TabsButton store={store} hasStrip={false} />}
       {view && <MoreButton store={store} features={view.features} />}
     </>
   );
-  if (!hasStrip) return <TitleBar store={store}>{actions}</TitleBar>;
+  if (!hasStrip)
+    return (
+      <TitleBar store={store} onBack={navigateBack}>
+        {actions}
+      </TitleBar>
+    );
   const isSingleRow =
     isSplit || windowSize.width >= MIN_SINGLE_ROW_WIDTH_DP || !canSplitWindow(windowSize);
   return (
     <>
-      <View style={[styles.row, isSingleRow && styles.singleRow]}>
+      <View
+        style={[
+          styles.row,
+          isSingleRow && styles.singleRow,
+          isSingleRow && hasCaptions && styles.captionedRow,
+        ]}
+      >
         <IconButton icon="arrowLeft" label="Back" onPress={navigateBack} />
         <TabStrip store={store} />
         <TabsButton store={store} hasStrip />
@@ -117,6 +126,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   singleRow: { paddingVertical: spacing.xs },
+  // The height with the document's actions, which the row has before they are mounted.
+  captionedRow: { minHeight: 56 },
   pageButton: {
     minHeight: TOUCH_TARGET_SIZE_DP,
     justifyContent: 'center',

@@ -1,15 +1,17 @@
-import { useIsFocused } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { Fragment, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { PageFrames } from '../../../canvas/PageFrames';
 import { PageScrubber } from '../../../canvas/PageScrubber';
 import { clampValue } from '../../../domain/geometry/geometry';
+import type { CanvasController } from '../../../editor/body/CanvasController';
 import { DocumentCanvas, type VerticalInsets } from '../../../editor/body/DocumentCanvas';
 import { useEdgeExclusion } from '../../../editor/body/useEdgeExclusion';
 import { FeatureSlot } from '../../../editor/FeatureSlot';
 import { SaveFailureBanner } from '../../../editor/SaveFailureBanner';
 import { useServices } from '../../../services/AppServices';
-import { createThemedStyles, shadows, spacing } from '../../../ui';
+import { createThemedStyles, shadows, spacing, useIsScreenFocused } from '../../../ui';
+import { useWorkspaceLifecycle } from '../state/WorkspaceLifecycle';
 import type { PaneProps } from './PaneProvider';
 import { PaneStatus } from './PaneStatus';
 
@@ -20,6 +22,16 @@ export interface CanvasInsets {
   readonly overscan: VerticalInsets;
   readonly padding: VerticalInsets;
 }
+
+/** While the workspace opens, assistive technology gets the pages only once they are drawn. */
+const PanePageFrames = observer(function PanePageFrames({
+  controller: { editor, viewport, scene },
+}: {
+  readonly controller: CanvasController;
+}): ReactNode {
+  const isListed = useWorkspaceLifecycle().isOpen || scene.isDrawn;
+  return isListed && <PageFrames model={editor.model} viewport={viewport} scene={scene} />;
+});
 
 /** A pane's canvas, which is never mounted again, within the slots of its document's features. */
 export const PaneBody = observer(function PaneBody({
@@ -32,11 +44,15 @@ export const PaneBody = observer(function PaneBody({
   const { lifecycle, desktopInput } = useServices();
   const { view } = pane;
   const features = view?.features ?? [];
-  const editor = view?.reader.editor ?? null;
+  const isStarted = store.tabs.panes.length > 0;
+  // The slots of the previous document, which remain for one render, would affect the canvas's size.
+  const isStale = view !== null && view.reader.editor !== pane.editor;
+  const controller = isStarted && !isStale ? pane.canvasController : null;
+  const editor = controller?.editor;
   const viewport = editor?.viewport;
   const isReflowed = viewport?.isReflowed;
   const canvasRef = useRef<ComponentRef<typeof View>>(null);
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   const handleTouchStart = useEdgeExclusion(editor?.tools);
   useEffect(() => {
     if (!canvasRef.current || !isFocused || !viewport || isReflowed) return undefined;
@@ -55,13 +71,19 @@ export const PaneBody = observer(function PaneBody({
       {renderSlot('header')}
       <View style={styles.row}>
         {renderSlot('sidePanel')}
-        <View ref={canvasRef} style={styles.fill} onTouchStart={handleTouchStart}>
+        <View
+          ref={canvasRef}
+          style={styles.fill}
+          onLayout={({ nativeEvent }) => pane.setCanvasSize(nativeEvent.layout)}
+          onTouchStart={handleTouchStart}
+        >
           <DocumentCanvas
-            {...{ editor, lifecycle, overscan, padding }}
+            {...{ controller, lifecycle, overscan, padding }}
             handlers={features.flatMap(({ handlers }) => handlers ?? [])}
             overlays={features.flatMap(({ overlays }) => overlays ?? [])}
             onStylusDown={() => store.tabs.activatePane(pane.key)}
-            isNightMode={features.some(({ isNightMode }) => isNightMode)}
+            isNightMode={editor?.isNightMode}
+            pageFrames={controller && <PanePageFrames controller={controller} />}
           >
             {view && (
               <Fragment key={view.key}>
@@ -75,7 +97,11 @@ export const PaneBody = observer(function PaneBody({
               </Fragment>
             )}
           </DocumentCanvas>
-          {!view && <View style={styles.status}>{pane.tab && <PaneStatus tab={pane.tab} />}</View>}
+          {!view && !controller && (
+            <View style={styles.status}>
+              {isFocused && pane.tab && <PaneStatus tab={pane.tab} />}
+            </View>
+          )}
         </View>
       </View>
       {renderSlot('footer')}

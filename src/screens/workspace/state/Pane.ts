@@ -1,4 +1,8 @@
-import { action, makeObservable, observableRef, when } from 'mobx';
+import { action, makeObservable, observableRef, reaction, when } from 'mobx';
+import type { DocumentSession } from '../../../documents/DocumentSession';
+import type { Size } from '../../../domain/geometry/geometry';
+import type { Unsubscribe } from '../../../domain/task';
+import { CanvasController } from '../../../editor/body/CanvasController';
 import type { Editor } from '../../../editor/Editor';
 import type { ReaderContext } from '../../../editor/reader/ReaderContext';
 import type { ReaderFeature } from '../../../editor/reader/ReaderFeature';
@@ -17,14 +21,20 @@ export class Pane {
   tab: LoadedTab | null = null;
   /** Null until `tab` is first ready. */
   editor: Editor | null = null;
+  /** Null unless `tab` is ready. It requests tiles whether or not React has rendered it yet. */
+  canvasController: CanvasController | null = null;
   /** Null while no feature hooks are mounted. */
   view: DocumentView | null = null;
+  /** The size of the canvas at its latest layout. */
+  canvasSize: Size | null = null;
+  private stopCanvas: Unsubscribe | undefined;
   private tabController: AbortController | null = null;
 
   constructor(readonly key: number) {
     makeObservable(this, {
       tab: observableRef,
       editor: observableRef,
+      canvasController: observableRef,
       view: observableRef,
       setTab: action,
       setView: action,
@@ -34,6 +44,7 @@ export class Pane {
   setTab(tab: LoadedTab | null): void {
     if (tab === this.tab) return;
     this.tabController?.abort();
+    this.replaceCanvasController(null);
     if (this.editor) this.tab?.releaseEditor(this.editor);
     this.editor = null;
     this.tab = tab;
@@ -45,14 +56,24 @@ export class Pane {
       () => tab.loadContent(),
       { signal },
     );
-    when(
-      () => tab.readySession !== null,
-      () => (this.editor = tab.readySession && tab.acquireEditor(tab.readySession)),
-      { signal },
-    );
+    const showSession = (session: DocumentSession | null): void => {
+      if (session) this.editor ??= tab.acquireEditor(session);
+      this.replaceCanvasController(session && this.editor);
+    };
+    reaction(() => tab.readySession, showSession, { fireImmediately: true, signal });
   }
 
   setView(view: DocumentView | null): void {
     this.view = view;
+  }
+
+  setCanvasSize(size: Size): void {
+    this.canvasSize = size;
+  }
+
+  private replaceCanvasController(editor: Editor | null): void {
+    this.stopCanvas?.();
+    this.canvasController = editor && new CanvasController(editor, editor.viewport);
+    this.stopCanvas = this.canvasController?.startReactions();
   }
 }

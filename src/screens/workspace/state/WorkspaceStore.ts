@@ -11,23 +11,26 @@ import { canSplitWindow } from './splitWindow';
 /** Other hidden tabs close their PDF, which bounds the engine's memory, and keep only their undo history. */
 const MAX_LOADED_HIDDEN_TAB_COUNT = 3;
 
-/** The panes and loaded tabs of one visit to the workspace. `TabStore` holds what outlasts it. */
+/** The workspace's panes and loaded tabs. `TabStore` holds what outlasts a visit. */
 export class WorkspaceStore implements Workspace {
   readonly tabs: TabStore;
   /** The target of the active pane's document, until its features have applied it. */
   target: DocumentTarget | null = null;
   areBarsHidden = false;
+  /** Whether any document of this visit has become ready. */
+  private hasShownDocument = false;
   private readonly panesByKey = [new Pane(0), new Pane(1)];
   private readonly loadedTabsById = new Map<string, LoadedTab>();
-  private phase: 'created' | 'opening' | 'opened' = 'created';
+  private disposers: readonly Unsubscribe[] = [];
 
   constructor(private readonly services: AppServices) {
     this.tabs = services.tabs;
-    makeObservable<this, 'phase' | 'loadTabs'>(this, {
+    makeObservable<this, 'hasShownDocument' | 'loadTabs'>(this, {
       target: observableRef,
       areBarsHidden: observable,
-      phase: observable,
+      hasShownDocument: observable,
       start: action,
+      stop: action,
       openTab: action,
       openBeside: action,
       clearTarget: action,
@@ -46,20 +49,21 @@ export class WorkspaceStore implements Workspace {
     return this.panesByKey[this.tabs.activePaneKey];
   }
 
-  /** True once the last tab is closed, or the user has declined the first document's password. */
-  get shouldClose(): boolean {
-    if (this.phase === 'created') return false;
-    const isDeclined =
-      this.phase === 'opening' && this.activePane.tab?.state.status === 'cancelled';
+  /** True without a shown tab, or once the user has declined the first document's password. */
+  get isEmpty(): boolean {
+    const isDeclined = !this.hasShownDocument && this.activePane.tab?.state.status === 'cancelled';
     return this.tabs.panes.length === 0 || (isDeclined && !this.tabs.isSplit);
   }
 
-  /** Shows the first document. The result releases every session, which locks protected PDFs. */
-  start(documentId: string, target?: DocumentTarget): Unsubscribe {
-    this.phase = 'opening';
-    this.tabs.hidePanes();
+  /** Loads the first document of a visit before `start` selects its tab. */
+  preloadTab(documentId: string): void {
+    this.activePane.setTab(this.ensureLoadedTab(documentId));
+  }
+
+  /** Shows the first document of a visit. */
+  start(documentId: string, target?: DocumentTarget): void {
     this.openTab(documentId, target);
-    const disposers = [
+    this.disposers = [
       reaction(
         () => [this.tabs.panes, this.tabs.recentIds],
         () => this.loadTabs(MAX_LOADED_HIDDEN_TAB_COUNT),
@@ -67,17 +71,22 @@ export class WorkspaceStore implements Workspace {
       ),
       when(
         () => this.activePane.editor !== null,
-        () => (this.phase = 'opened'),
+        () => (this.hasShownDocument = true),
       ),
       this.services.lifecycle.subscribe('memoryWarning', () => this.loadTabs(0)),
     ];
-    return action(() => {
-      for (const dispose of disposers) dispose();
-      for (const pane of this.panesByKey) pane.setTab(null);
-      for (const tab of this.loadedTabsById.values()) tab.dispose();
-      this.loadedTabsById.clear();
-      this.tabs.hidePanes();
-    });
+  }
+
+  /** Releases every session, which locks protected PDFs. */
+  stop(): void {
+    for (const dispose of this.disposers) dispose();
+    for (const pane of this.panesByKey) pane.setTab(null);
+    for (const tab of this.loadedTabsById.values()) tab.dispose();
+    this.loadedTabsById.clear();
+    this.disposers = [];
+    this.target = null;
+    this.hasShownDocument = false;
+    this.tabs.hidePanes();
   }
 
   openTab(documentId: string, target?: DocumentTarget): void {
@@ -100,17 +109,19 @@ export class WorkspaceStore implements Workspace {
     this.areBarsHidden = areHidden;
   }
 
+  private ensureLoadedTab(documentId: string): LoadedTab {
+    const tab = this.loadedTabsById.get(documentId) ?? new LoadedTab(this.services, documentId);
+    this.loadedTabsById.set(documentId, tab);
+    return tab;
+  }
+
   /** Loads the shown tabs, and unloads all but the latest `maxHiddenCount` of the hidden ones. */
   private loadTabs(maxHiddenCount: number): void {
     const { panes, recentIds } = this.tabs;
     const shownIds = panes.map(({ documentId }) => documentId);
-    for (const id of shownIds) {
-      if (!this.loadedTabsById.has(id))
-        this.loadedTabsById.set(id, new LoadedTab(this.services, id));
-    }
     for (const pane of this.panesByKey) {
       const documentId = panes.find(({ key }) => key === pane.key)?.documentId;
-      pane.setTab(this.loadedTabsById.get(documentId ?? '') ?? null);
+      pane.setTab(documentId === undefined ? null : this.ensureLoadedTab(documentId));
     }
     const hiddenIds = recentIds.filter((id) => !shownIds.includes(id));
     for (const [id, tab] of this.loadedTabsById) {

@@ -69,7 +69,8 @@ export const TabStrip = observer(function TabStrip({
   readonly store: WorkspaceStore;
 }): ReactNode {
   const styles = useStyles();
-  const { documents, panes, activeDocumentId } = store.tabs;
+  const { panes, activeDocumentId } = store.tabs;
+  const documents = panes.length > 0 ? store.tabs.documents : [];
   const [widthDp, setWidthDp] = useState(0);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrollOffsetDp = useRef(0);
@@ -83,7 +84,7 @@ export const TabStrip = observer(function TabStrip({
   const revealActiveTab = (): void => {
     if (activeLeftDp < 0 || widthDp === 0) return;
     const x = clampValue(scrollOffsetDp.current, activeLeftDp + tabWidthDp - widthDp, activeLeftDp);
-    scrollRef.current?.scrollTo({ x, animated: false });
+    if (x !== scrollOffsetDp.current) scrollRef.current?.scrollTo({ x, animated: false });
   };
   useEffect(revealActiveTab, [activeLeftDp, tabWidthDp, widthDp]);
   return (

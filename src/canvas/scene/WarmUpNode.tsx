@@ -1,6 +1,5 @@
-import { BlendMode, Canvas, type SkCanvas } from '@shopify/react-native-skia';
+import { BlendMode, type SkCanvas } from '@shopify/react-native-skia';
 import { useCallback, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { getSourceRect } from '../../domain/geometry/pageGeometry';
 import { Drawing } from '../drawing/Drawing';
 import { drawPaper } from '../drawing/paperDrawing';
@@ -23,16 +22,8 @@ function drawSamplePage(canvas: SkCanvas, services: TileServices): void {
   image.dispose();
 }
 
-/** Draws one invisible page, so that the first document waits for no GPU start-up or shader. */
-export function WarmUpCanvas({ services }: { readonly services: TileServices }): ReactNode {
+/** Draws a tiny page, so that the first document on this surface waits for no shader. */
+export function WarmUpNode({ services }: { readonly services: TileServices }): ReactNode {
   const drawPage = useCallback((canvas: SkCanvas) => drawSamplePage(canvas, services), [services]);
-  return (
-    <Canvas style={styles.canvas} colorSpace="srgb">
-      <Drawing draw={drawPage} />
-    </Canvas>
-  );
+  return <Drawing draw={drawPage} />;
 }
-
-const styles = StyleSheet.create({
-  canvas: { position: 'absolute', width: SIDE_PX, height: SIDE_PX, pointerEvents: 'none' },
-});

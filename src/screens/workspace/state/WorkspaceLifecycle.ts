@@ -1,0 +1,184 @@
+import { router } from 'expo-router';
+import { action, computed, makeObservable, observable, when } from 'mobx';
+import type { Document } from '../../../domain/entities';
+import { SETTINGS } from '../../../domain/settings';
+import type { Unsubscribe } from '../../../domain/task';
+import { yieldToEventLoop } from '../../../domain/timeSlices';
+import { pushDocumentRoute, type RouteTarget } from '../../../features/routing/documentRoutes';
+import { useServices, type AppServices } from '../../../services/AppServices';
+import { navigateBack } from '../../../ui';
+import { WorkspaceStore } from './WorkspaceStore';
+
+/** The features and the route wait at most this long for the first view. */
+const FIRST_VIEW_TIMEOUT_MS = 300;
+
+/**
+ * `loading` reads the document while the previous screen still shows. `drawing` shows the canvas,
+ * which already takes input. Only `open` has the features and a route.
+ */
+type Phase = 'closed' | 'loading' | 'drawing' | 'open';
+
+/** Opens and closes the workspace, and keeps a route in the navigator's stack while it is open. */
+export class WorkspaceLifecycle {
+  readonly store: WorkspaceStore;
+  private phase: Phase = 'closed';
+  private routeState: 'absent' | 'focused' | 'covered' = 'absent';
+  /** Set in the phases `loading` and `drawing`. */
+  private opening: { readonly document: Document; readonly controller: AbortController } | null =
+    null;
+
+  constructor(private readonly services: AppServices) {
+    this.store = new WorkspaceStore(services);
+    makeObservable<this, 'phase' | 'routeState' | 'showCanvas' | 'finishOpening' | 'close'>(this, {
+      phase: observable,
+      routeState: observable,
+      isShown: computed,
+      isOpen: computed,
+      hasRoute: computed,
+      openDocument: action,
+      attachRoute: action,
+      setRouteFocused: action,
+      showCanvas: action,
+      finishOpening: action,
+      close: action,
+    });
+  }
+
+  get isShown(): boolean {
+    return (this.phase === 'drawing' || this.phase === 'open') && this.routeState !== 'covered';
+  }
+
+  get isOpen(): boolean {
+    return this.phase === 'open';
+  }
+
+  get hasRoute(): boolean {
+    return this.routeState !== 'absent';
+  }
+
+  openDocument(document: Document, target?: RouteTarget): void {
+    if (this.phase === 'closed') {
+      if (!target && this.canDrawFirst(document)) return this.startOpening(document);
+      this.startStore(document.id, target);
+      return pushDocumentRoute(document);
+    }
+    this.finishOpening();
+    this.store.openTab(document.id, target);
+    // The organiser, if that is the covering screen, asks before discarding changes.
+    if (this.routeState === 'covered') router.back();
+  }
+
+  /** A route that `openDocument` did not push, as after a reload, opens `documentId`. */
+  attachRoute(documentId: string, target?: RouteTarget): Unsubscribe {
+    if (this.phase !== 'open') {
+      this.close();
+      this.startStore(documentId, target);
+    }
+    this.routeState = 'focused';
+    return () => this.close();
+  }
+
+  setRouteFocused(isFocused: boolean): void {
+    this.routeState = isFocused ? 'focused' : 'covered';
+  }
+
+  readonly navigateBack = (): void => {
+    if (this.hasRoute) return navigateBack();
+    // The router runs this after the push that is still in its queue.
+    if (this.isOpen) router.back();
+    this.close();
+  };
+
+  /** False where the first view depends on a feature, a prompt or the split view's layout. */
+  private canDrawFirst({ id, kind, encrypted }: Document): boolean {
+    const { storage, tabs } = this.services;
+    const isCropped = kind === 'pdf' && storage.settings.getSetting(SETTINGS.isCropEnabled);
+    return !encrypted && !isCropped && !tabs.isPaired(id);
+  }
+
+  private startStore(documentId: string, target?: RouteTarget): void {
+    this.store.start(documentId, target);
+    this.phase = 'open';
+  }
+
+  private startOpening(document: Document): void {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const pane = this.store.activePane;
+    const timer = setTimeout(() => this.finishOpening(), FIRST_VIEW_TIMEOUT_MS);
+    signal.addEventListener('abort', () => clearTimeout(timer));
+    this.opening = { document, controller };
+    this.phase = 'loading';
+    if (document.kind === 'pdf') this.preloadFile(document, signal);
+    this.store.preloadTab(document.id);
+
+    const requestFirstTiles = async (): Promise<void> => {
+      if (pane.canvasSize) pane.editor?.viewport.setViewSize(pane.canvasSize);
+      // A request is sent in a chain of microtasks, which React's render would interrupt.
+      await yieldToEventLoop();
+      if (!signal.aborted) this.showCanvas(document.id);
+    };
+    const finishAfterFrame = async (): Promise<void> => {
+      // Skia's renderer commits in a task of its own, and draws in the next frame.
+      await yieldToEventLoop();
+      await new Promise((resolve) => requestAnimationFrame(resolve));
+      await yieldToEventLoop();
+      if (!signal.aborted) this.finishOpening();
+    };
+    when(
+      () => pane.canvasController !== null,
+      () => void requestFirstTiles(),
+      { signal },
+    );
+    when(
+      () => pane.canvasController?.scene.isDrawn ?? false,
+      () => void finishAfterFrame(),
+      { signal },
+    );
+  }
+
+  /** Lets the engine parse the file while the pages are read. The tab's session reports a failure. */
+  private preloadFile(document: Document, signal: AbortSignal): void {
+    const session = this.services.pdfSessions.openSession(document).catch(() => null);
+    signal.addEventListener('abort', () => void session.then((result) => result?.release()));
+  }
+
+  private showCanvas(documentId: string): void {
+    this.store.start(documentId);
+    this.phase = 'drawing';
+  }
+
+  private finishOpening(): void {
+    if (!this.opening) return;
+    const { document } = this.opening;
+    if (this.phase === 'loading') this.showCanvas(document.id);
+    this.endOpening();
+    this.phase = 'open';
+    pushDocumentRoute(document);
+  }
+
+  private endOpening(): void {
+    this.opening?.controller.abort();
+    this.opening = null;
+  }
+
+  private close(): void {
+    this.endOpening();
+    this.store.stop();
+    this.phase = 'closed';
+    this.routeState = 'absent';
+  }
+}
+
+const lifecyclesByServices = new WeakMap<AppServices, WorkspaceLifecycle>();
+
+function getWorkspaceLifecycle(services: AppServices): WorkspaceLifecycle {
+  const lifecycle = lifecyclesByServices.get(services) ?? new WorkspaceLifecycle(services);
+  lifecyclesByServices.set(services, lifecycle);
+  return lifecycle;
+}
+
+/** Returns the one instance that the workspace and its route share. */
+export function useWorkspaceLifecycle(): WorkspaceLifecycle {
+  return getWorkspaceLifecycle(useServices());
+}
