@@ -47,7 +47,7 @@ export function TopBar({
           ) : null}
         </TitleContainer>
         {children}
-      </BarTextScope>{' '}
+      </BarTextScope>
     </View>
   );
 }
