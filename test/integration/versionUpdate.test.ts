@@ -134,11 +134,14 @@ describe('an update', () => {
     const [gapStroke] = slides.addDrawing(0, 100, [310]);
     const marginStrokes = slides.addDrawing(0, 640, [342, 362]);
     const highlight = await slides.addHighlight(0, 'nucleus');
-    await slides.model.contents.loadContent(slides.pages[0].id);
+    const oldPageId = slides.pages[0].id;
+    await slides.model.contents.loadContent(oldPageId);
 
     const { pages, itemsByPage } = await slides.updateToVersion(
       await createSlides([[CELLS[0], 'Life is made of them', CELLS[1], 'Some lack one', CELLS[2]]]),
     );
+    // Otherwise sync would add another device's concurrent ink at its old position.
+    expect(pages[0].id).not.toBe(oldPageId);
     expect(pages[0].space?.marginsPt).toEqual(marginsPt);
     expect(pages[0].space?.gaps[0].offsetPt).toBeCloseTo(130 + lineHeightPt, -1);
     expect(Math.abs(getShiftY(itemsByPage[0], gapStroke) - lineHeightPt)).toBeLessThan(4);

@@ -6,6 +6,7 @@ import type { PageItem } from '../items/pageItems';
 import { mapConcurrently } from '../mapConcurrently';
 import type { Alignment } from './alignment/alignVersions';
 import { NO_INDEX } from './alignment/IndexMap';
+import { countWords, type WordSequence } from './alignment/WordSequence';
 import { createAnchoringContext, type AnchoringContext } from './anchoring/AnchoringContext';
 import { relocateGaps } from './anchoring/relocateGaps';
 import { distributeItems } from './distributeItems';
@@ -21,6 +22,29 @@ interface FilePage {
   readonly source: UpdatePlan['filePages'][number];
   readonly space: PageSpace | undefined;
   readonly items: readonly PageItem[];
+}
+
+function getBodyText(words: WordSequence, pageIndex: number): string {
+  const body = words.bodyRanges[pageIndex];
+  return countWords(body) > 0 ? words.getText(body) : '';
+}
+
+/**
+ * Whether a position on the old page means the same on its match. Only then does the page keep its
+ * ID, under which sync adds the items that another device made before it had the new version.
+ */
+function hasSameContent(
+  { words, pageLinks, changedImageIndexes }: Alignment,
+  oldPageIndex: number,
+  oldItems: readonly PageItem[],
+  newItemsById: ReadonlyMap<string, PageItem> | undefined,
+): boolean {
+  return (
+    getBodyText(words.old, oldPageIndex) ===
+      getBodyText(words.new, pageLinks.newIndexes[oldPageIndex]) &&
+    !changedImageIndexes.has(oldPageIndex) &&
+    oldItems.every((item) => (newItemsById?.get(item.id) ?? item) === item)
+  );
 }
 
 async function createKeptPage(
@@ -120,12 +144,18 @@ export async function planUpdate(
   const distributor = new ItemDistributor(context, oldIndexesById, request.canStoreQuotes);
   await distributeItems(context, sources, oldItemsByIndex, gapRelocations, distributor);
 
-  const newPages = Array.from(pageLinks.oldIndexes, (oldPageIndex, pageIndex): FilePage => ({
-    id: oldPageIndex === NO_INDEX ? createId() : oldPages[oldPageIndex].id,
-    source: { version: 'new', pageIndex },
-    space: spaces[pageIndex],
-    items: [...(distributor.newPageItems.get(pageIndex)?.values() ?? [])],
-  }));
+  const newPages = Array.from(pageLinks.oldIndexes, (oldPageIndex, pageIndex): FilePage => {
+    const itemsById = distributor.newPageItems.get(pageIndex);
+    const keepsId =
+      oldPageIndex !== NO_INDEX &&
+      hasSameContent(alignment, oldPageIndex, oldItemsByIndex.get(oldPageIndex) ?? [], itemsById);
+    return {
+      id: keepsId ? oldPages[oldPageIndex].id : createId(),
+      source: { version: 'new', pageIndex },
+      space: spaces[pageIndex],
+      items: [...(itemsById?.values() ?? [])],
+    };
+  });
   const bookmarkedIds = new Set(request.bookmarks.map(({ pageId }) => pageId));
   const keptPages = new Map<number, FilePage>();
   const successorIds: Record<string, string> = {};
@@ -135,7 +165,9 @@ export async function planUpdate(
     if (items.length > 0 || (!successor && bookmarkedIds.has(page.id))) {
       const oldLabel = oldItemsByIndex.get(pageIndex)?.find(isKeptPageLabel);
       keptPages.set(pageIndex, await createKeptPage(context, { page, pageIndex }, items, oldLabel));
-    } else if (successor && successor.id !== page.id) successorIds[page.id] = successor.id;
+    }
+    if (successor && successor.id !== page.id && keptPages.get(pageIndex)?.id !== page.id)
+      successorIds[page.id] = successor.id;
   }
 
   const filePages: FilePage[] = [];

@@ -28,11 +28,11 @@ export interface MissingMark {
 }
 
 export interface UpdatePlan {
-  /** The document's new page list. A matched page has its old ID. */
+  /** The document's new page list. An unchanged page has its old ID. */
   readonly pages: readonly Page[];
   /** The pages of the document's new file: all of the new version's, and the kept ones. */
   readonly filePages: readonly { readonly version: VersionName; readonly pageIndex: number }[];
-  /** For each dropped page, the one that has its text, if any. */
+  /** For each dropped or changed page, the one that has its text, if any. */
   readonly successorIds: Readonly<Record<string, string>>;
   /** All of the document's. */
   readonly bookmarks: readonly Bookmark[];

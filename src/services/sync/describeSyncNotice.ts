@@ -7,6 +7,7 @@ export function describeSyncNotice({ kind, documentName, copyName }: NoticeConte
     conflictCopy: `Two changes to “${documentName}” couldn’t be combined, so both were kept. The second version is “${copyName}”.`,
     mergedText: `A text in “${documentName}” was changed on two devices. It now shows both versions.`,
     restoredPage: `A deleted page of “${documentName}” is back, because it was written on elsewhere.`,
+    detachedItems: `A page of “${documentName}” was deleted or updated while it was written on elsewhere. Those notes are on a blank page at the end.`,
     restoredDocument: `“${documentName}” is back in your library, because it was deleted on one device and changed on another.`,
   };
   return messages[kind];

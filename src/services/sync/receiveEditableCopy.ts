@@ -1,7 +1,15 @@
 import type { Document } from '../../domain/entities';
+import { AbortError } from '../../domain/task';
 import { createZipCodec } from '../../engine/createZipCodec';
+import type { PasswordRequest } from '../../storage/api/backups';
 import { getStorageErrorCode } from '../../storage/StorageError';
-import { runWithProgress, showConfirmDialog, showToast, UserFacingError } from '../../ui';
+import {
+  runWithProgress,
+  showConfirmDialog,
+  showTextDialog,
+  showToast,
+  UserFacingError,
+} from '../../ui';
 import type { AppServices } from '../AppServices';
 import { describeSyncNotice } from './describeSyncNotice';
 import { loadEditableCopyModule } from './loadSync';
@@ -31,6 +39,21 @@ function throwUserFacingError(error: unknown): never {
   }
 }
 
+/** Keyboards differ in how they compose accented letters, so the result is in NFC. */
+async function requestPassword({ checkPassword }: PasswordRequest): Promise<string> {
+  const password = await showTextDialog({
+    title: 'Enter the password',
+    message: 'This is a copy of a protected PDF. It opens with that PDF’s password.',
+    label: 'Password',
+    confirmLabel: 'Open',
+    isSecure: true,
+    onSubmit: async (text) =>
+      text !== '' && (await checkPassword(text.normalize('NFC'))) ? null : 'Incorrect password',
+  });
+  if (password === null) throw new AbortError();
+  return password.normalize('NFC');
+}
+
 /** Adds the copy's document to `folderId`, or merges it into the library's, and reports the result. */
 export async function receiveEditableCopy(
   services: EditableCopyServices,
@@ -39,7 +62,12 @@ export async function receiveEditableCopy(
 ): Promise<Document> {
   const zipCodec = createZipCodec(services.pdfEngine);
   const { document, isUpdate, notices } = await runWithProgress('Opening the copy…', (options) =>
-    loadEditableCopyModule().openEditableCopy(services, path, { ...options, zipCodec, folderId }),
+    loadEditableCopyModule().openEditableCopy(services, path, {
+      ...options,
+      zipCodec,
+      folderId,
+      requestPassword,
+    }),
   ).catch(throwUserFacingError);
   const folderName = await services.storage.library.getFolderName(document.folderId);
   const title = isUpdate

@@ -9,18 +9,19 @@ export class Query {
 
 type QueryArgument = SqlValue | boolean | object;
 
-function convertArgument(argument: QueryArgument): Query {
-  if (argument instanceof Query) return argument;
-  if (typeof argument === 'boolean') return new Query('?', [Number(argument)]);
-  const isJson = typeof argument === 'object' && argument !== null;
-  return new Query('?', [isJson ? JSON.stringify(argument) : argument]);
+function convertArgument(argument: QueryArgument): SqlValue {
+  if (typeof argument === 'boolean') return Number(argument);
+  return typeof argument === 'object' && argument !== null ? JSON.stringify(argument) : argument;
 }
 
 /** Binds each interpolated value as a parameter, arrays and objects as JSON. A `Query` is inlined. */
 export function sql(strings: TemplateStringsArray, ...queryArguments: QueryArgument[]): Query {
-  const parts = queryArguments.map(convertArgument);
-  return new Query(
-    parts.reduce((text, part, index) => text + part.text + strings[index + 1], strings[0]),
-    parts.flatMap((part) => part.parameters),
-  );
+  let text = strings[0];
+  const parameters: SqlValue[] = [];
+  queryArguments.forEach((argument, index) => {
+    if (argument instanceof Query) parameters.push(...argument.parameters);
+    else parameters.push(convertArgument(argument));
+    text += (argument instanceof Query ? argument.text : '?') + strings[index + 1];
+  });
+  return new Query(text, parameters);
 }

@@ -25,6 +25,8 @@ export type SyncNoticeKind =
   | 'mergedText'
   /** A page was deleted on one device and written on on another. It is back, with the new notes. */
   | 'restoredPage'
+  /** The same for a PDF page, also one that a new version replaced. Its new items are on paper. */
+  | 'detachedItems'
   /** The document was deleted on one device and edited on another. It is back in the library. */
   | 'restoredDocument';
 

@@ -7,6 +7,9 @@ import { entityIdSchema } from '../../domain/items/ItemDefinition';
 export const COPY_FORMAT = 'pdf-note-taking-editable-copy';
 export const COPY_MANIFEST_NAME = 'editable-copy.json';
 
+/** Version 2 can have encrypted entries. Raise it with `SEGMENT_FORMAT` too. */
+export const COPY_VERSION = 2;
+
 export interface CopyOptions extends TaskOptions {
   readonly zipCodec: ZipCodec;
 }

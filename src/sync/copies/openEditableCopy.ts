@@ -2,6 +2,7 @@ import { strFromU8 } from 'fflate';
 import type { DocumentRegistry } from '../../documents/DocumentRegistry';
 import type { Document } from '../../domain/entities';
 import type { FileRange } from '../../domain/zip';
+import type { PasswordRequest, RestoreOptions } from '../../storage/api/backups';
 import type { StoredFile } from '../../storage/api/files';
 import type { Storage } from '../../storage/api/Storage';
 import { assertValidArchive } from '../../storage/archive/archiveFormat';
@@ -22,11 +23,12 @@ import { findLocalFile, listFileRefs, parseFileRef, registerFile } from '../repl
 import { ENTRY_KEYS, isPersonalKey, LAYOUT_KEY } from '../replica/keys';
 import { Register } from '../replica/Register';
 import { Replica, type RegisterRecord } from '../replica/Replica';
-import { parseSegment, SEGMENT_FORMAT } from '../replica/segments';
+import { parseSegment } from '../replica/segments';
 import { decodeValue, listValues } from '../replica/values';
 import { captureDocument, runWithOutbox } from './captureDocuments';
 import {
   COPY_MANIFEST_NAME,
+  COPY_VERSION,
   copyHeaderSchema,
   copyManifestSchema,
   getFileEntryName,
@@ -45,6 +47,8 @@ interface OpenedCopy {
 interface OpenOptions extends CopyOptions {
   /** Receives a document that is new to the library. */
   readonly folderId: string | null;
+  /** Called for the copy of a protected PDF. It rejects if the user cancels. */
+  readonly requestPassword: (request: PasswordRequest) => Promise<string>;
 }
 
 /** Far above a full segment with one long record. */
@@ -55,10 +59,9 @@ const MAX_BUSY_RETRY_COUNT = 50;
 function openZip(
   { fileSystem }: SyncContext,
   path: string,
-  options: CopyOptions,
+  options: RestoreOptions,
 ): Promise<BackupZip> {
-  const requestPassword = (): Promise<null> => Promise.resolve(null);
-  return BackupZip.open(fileSystem, path, { ...options, requestPassword }, [COPY_MANIFEST_NAME]);
+  return BackupZip.open(fileSystem, path, options, [COPY_MANIFEST_NAME]);
 }
 
 class CopyImporter {
@@ -79,11 +82,14 @@ class CopyImporter {
       this.zip.extractEntries(names.map((name) => ({ name, path: scratchFile.path })));
     const text = await this.readText(await extractTexts([COPY_MANIFEST_NAME]), COPY_MANIFEST_NAME);
     const version = decodeValue(copyHeaderSchema, text)?.version ?? 0;
-    if (version > SEGMENT_FORMAT) {
-      throw new StorageError('BACKUP_TOO_NEW', `version ${version} exceeds ${SEGMENT_FORMAT}`);
+    if (version > COPY_VERSION) {
+      throw new StorageError('BACKUP_TOO_NEW', `version ${version} exceeds ${COPY_VERSION}`);
     }
     const manifest = decodeValue(copyManifestSchema, text);
     assertValidArchive(manifest, `entry ${COPY_MANIFEST_NAME} is invalid`);
+    const sampleFile = await this.storage.files.createOutgoingFile('sample');
+    this.temporaryFiles.push(sampleFile);
+    await this.zip.unlockEntries(sampleFile.path);
     this.segmentRanges = await extractTexts(manifest.documents.flatMap(listSegmentNames));
     const fileRefs = new Set<string>();
     const pdfRefLists: string[][] = [];
@@ -227,7 +233,7 @@ export async function isEditableCopy(
   options: CopyOptions,
 ): Promise<boolean> {
   try {
-    await openZip(getSyncContext(storage), path, options);
+    await openZip(getSyncContext(storage), path, { ...options, requestPassword: async () => null });
     return true;
   } catch (error) {
     if (getStorageErrorCode(error) === 'BACKUP_INVALID') return false;

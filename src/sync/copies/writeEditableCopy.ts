@@ -12,23 +12,29 @@ import { readShownLayout, resolveLayout } from '../merge/pageValues';
 import { findLocalFile, parseFileRef } from '../replica/fileRefs';
 import { isPersonalKey } from '../replica/keys';
 import { Replica } from '../replica/Replica';
-import { formatSegment, readStoredRecords, SEGMENT_FORMAT } from '../replica/segments';
+import { formatSegment, readStoredRecords } from '../replica/segments';
 import { captureDocument } from './captureDocuments';
 import {
   COPY_FORMAT,
   COPY_MANIFEST_NAME,
+  COPY_VERSION,
   getFileEntryName,
   getSegmentEntryName,
   type CopyManifest,
   type CopyOptions,
 } from './copyFormat';
 
+interface WriteOptions extends CopyOptions {
+  /** A protected PDF's, which encrypts all that was added to it. Null for any other document. */
+  readonly password: string | null;
+}
+
 /** Concatenates the segments and the manifest in the file at `path`. */
 function stageTexts(
   { database, fileSystem }: SyncContext,
   documentIds: readonly string[],
   path: string,
-  signal?: AbortSignal,
+  { signal, password }: WriteOptions,
 ): Promise<ZipInput[]> {
   return writeFile(fileSystem, path, async (writeChunk) => {
     const inputs: ZipInput[] = [];
@@ -56,7 +62,8 @@ function stageTexts(
       }
       documents.push({ id, segmentCount });
     }
-    const manifest: CopyManifest = { format: COPY_FORMAT, version: SEGMENT_FORMAT, documents };
+    const version = password === null ? 1 : COPY_VERSION;
+    const manifest: CopyManifest = { format: COPY_FORMAT, version, documents };
     await addText(COPY_MANIFEST_NAME, JSON.stringify(manifest));
     return inputs;
   });
@@ -86,19 +93,29 @@ async function listFileInputs(
   return inputs;
 }
 
+/** The manifest has only IDs, and the PDF has its own encryption. */
+function assignPassword(input: ZipInput, password: string | null): ZipInput {
+  const isExempt = input.name === COPY_MANIFEST_NAME || input.name.endsWith('-pdf');
+  return password === null || isExempt ? input : { ...input, password };
+}
+
 /**
- * Writes the stored document and its linked notebooks to `path`, unencrypted. Rejects with
+ * Writes the stored document and its linked notebooks to `path`. Rejects with
  * DOCUMENT_CHANGED while sync has yet to download a PDF that replaces the document's.
  */
 export async function writeEditableCopy(
   publicStorage: Storage,
   documentId: string,
   path: string,
-  { zipCodec, signal, onProgress }: CopyOptions,
+  options: WriteOptions,
 ): Promise<void> {
+  const { zipCodec, password, signal, onProgress } = options;
   const storage = getSyncContext(publicStorage);
   const { database, files, fileSystem } = storage;
-  const { fileId } = await database.runTask((session) => readDocument(session, documentId));
+  const { fileId, encrypted } = await database.runTask((session) =>
+    readDocument(session, documentId),
+  );
+  if (encrypted && !password) throw new RangeError(`documentId ${documentId} requires a password`);
   // Rejects if the disk has lost the PDF, without which the copy could not be opened.
   if (fileId !== null) await (await fileSystem.openReader(await files.getFilePath(fileId))).close();
   const notebookIds = await database.selectRows<string>(sql`
@@ -117,9 +134,9 @@ export async function writeEditableCopy(
   const stagingFile = await files.createOutgoingFile('segments.json');
   try {
     const inputs = [
-      ...(await stageTexts(storage, documentIds, stagingFile.path, signal)),
+      ...(await stageTexts(storage, documentIds, stagingFile.path, options)),
       ...(await listFileInputs(storage, documentIds)),
-    ];
+    ].map((input) => assignPassword(input, password));
     const totalBytes = inputs.reduce((sum, { source }) => sum + source.sizeBytes, 0);
     const onRead = (readBytes: number): void => onProgress?.(Math.min(1, readBytes / totalBytes));
     await runWithFileAccess(fileSystem, { signal, onRead }, (access) =>

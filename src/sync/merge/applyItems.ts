@@ -1,12 +1,7 @@
 import { z } from 'zod';
+import { groupReplies, hasReplies } from '../../domain/comments/threads';
 import type { Page } from '../../domain/entities';
-import {
-  getItemFileId,
-  getItemGroupId,
-  isGroupItem,
-  isStroke,
-  mapItemReferences,
-} from '../../domain/items/itemOperations';
+import { getItemFileId, isStroke, mapItemReferences } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { runInTimeSlice } from '../../domain/timeSlices';
 import { sql } from '../../storage/database/sql';
@@ -33,7 +28,14 @@ import {
 } from './itemValues';
 import { getSharedPageId } from './localPages';
 import { readShownLayout } from './pageValues';
-import { fitGroup, joinTexts, relocateItem } from './repairItems';
+import {
+  convertToSticky,
+  detachFromComment,
+  findParentId,
+  joinTexts,
+  relocateItem,
+  repairParent,
+} from './repairItems';
 import type { ScopeContext } from './ScopeContext';
 
 const textSchema = z.string();
@@ -51,6 +53,8 @@ class PageMerger {
   private hasMergedText = false;
   /** The form values that this device shows and that lose to a concurrent one. */
   private readonly losingValues: string[] = [];
+  /** The handwritten inserts whose notebook is purged. One with text is shown as a sticky note. */
+  private readonly unlinkedKeys = new Set<string>();
 
   constructor(
     private readonly context: ScopeContext,
@@ -63,37 +67,46 @@ class PageMerger {
   }
 
   async applyItems(itemKeys: readonly string[]): Promise<void> {
-    const groupIds = new Set<string>();
+    const parentIds = new Set<string>();
     await this.loadRegisters(itemKeys);
     for (const itemKey of itemKeys) {
       const item = await runInTimeSlice(() => this.resolveItem(itemKey));
       if (item === UNRESOLVED) continue;
       const versions = [item, this.localItems.get(itemKey)].filter((version) => !!version);
       for (const version of versions) {
-        const groupId = isGroupItem(version) ? itemKey : getItemGroupId(version);
-        if (groupId !== null) groupIds.add(groupId);
+        const parentId = findParentId(version);
+        if (parentId !== null) parentIds.add(parentId);
       }
+      if (this.unlinkedKeys.has(itemKey)) parentIds.add(itemKey);
       if (!this.localItems.has(itemKey) && !item) this.markApplied(itemKey, null, null);
-      else if (!groupIds.has(itemKey)) await this.showItem(itemKey, item);
+      else if (!parentIds.has(itemKey)) await this.showItem(itemKey, item);
     }
     await this.writeChanges();
-    await this.applyGroups([...groupIds]);
+    await this.applyParents([...parentIds]);
     if (this.hasMergedText) await this.context.addNotice('mergedText');
   }
 
-  private async applyGroups(groupIds: readonly string[]): Promise<void> {
-    if (groupIds.length === 0) return;
-    await this.loadRegisters(groupIds);
+  /** Applies the items that depend on their strokes and replies, once those are written. */
+  private async applyParents(parentIds: readonly string[]): Promise<void> {
+    if (parentIds.length === 0) return;
+    await this.loadRegisters(parentIds);
     const { transaction } = this.context;
-    const members = await readStrokes(transaction, this.page.id, 'annotationId', groupIds);
-    const membersByGroupId = new Map(groupIds.map((id) => [id, [] as typeof members]));
+    const members = await readStrokes(transaction, this.page.id, 'annotationId', parentIds);
+    const membersByGroupId = new Map(parentIds.map((id) => [id, [] as typeof members]));
     for (const member of members) membersByGroupId.get(member.annotationId!)!.push(member);
     // The first step may have written a note that is a group only because a later stroke joins it.
     const localItems = await readLocalItems(transaction, this.page.id, []);
-    for (const [groupId, groupMembers] of membersByGroupId) {
-      const item = await runInTimeSlice(() => this.resolveItem(groupId));
+    const repliesByParentId = groupReplies([...localItems.values()]);
+    for (const [id, groupMembers] of membersByGroupId) {
+      const item = await runInTimeSlice(() => this.resolveItem(id));
       if (item === UNRESOLVED) continue;
-      await this.showItem(groupId, fitGroup(groupId, item, groupMembers), localItems);
+      const hasReply = hasReplies(repliesByParentId.get(id) ?? [], id);
+      const isUnlinked = this.unlinkedKeys.has(id);
+      const isHidden = isUnlinked && !hasReply && !getItemText(item!);
+      const shownItem = isHidden ? null : repairParent(id, item, groupMembers, hasReply);
+      await this.showItem(id, shownItem, localItems);
+      // It is applied again in case the notebook returns.
+      if (isUnlinked) this.getRegister(ITEM_PREFIX, id).markPending();
     }
     await this.writeChanges();
   }
@@ -126,7 +139,7 @@ class PageMerger {
     if (texts.length > 0) item = replaceItemText(item, joinTexts(texts));
     if (this.document.encrypted && 'quotedText' in item)
       item = { ...item, quotedText: null } as PageItem;
-    return this.resolveReferences(item, itemKey, findFileRef(value));
+    return this.resolveReferences(detachFromComment(item, this.page), itemKey, findFileRef(value));
   }
 
   private async resolveReferences(
@@ -139,12 +152,10 @@ class PageMerger {
       const [hasNotebook, isErased] = (await context.transaction.selectRow<number[]>(sql`
         SELECT json_array((SELECT 1 FROM documents WHERE id = ${item.linkedNotebookId}),
           (SELECT is_erased FROM sync_scopes WHERE id = ${item.linkedNotebookId}))`))!;
-      // It counts as seen, so that deleting its page deletes it.
-      if (!hasNotebook && isErased) {
-        this.markApplied(itemKey, null, null);
-        this.getRegister(ITEM_PREFIX, itemKey).markPending();
-      }
-      if (!hasNotebook) return UNRESOLVED;
+      if (hasNotebook) return item;
+      if (!isErased) return UNRESOLVED;
+      this.unlinkedKeys.add(itemKey);
+      return convertToSticky(item, item.rects[0]);
     }
     if (getItemFileId(item) === null) return item;
     const localItem = this.localItems.get(itemKey);

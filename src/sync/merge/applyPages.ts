@@ -107,6 +107,24 @@ async function replaceFile(
   if (layout.encrypted && !oldLayout.encrypted) await replica.markPrefixPending(ITEM_PREFIX);
 }
 
+/** A new version gives a changed page another ID, so the reading position keeps its page index. */
+async function keepReadingIndex(
+  { transaction, scopeId }: ScopeContext,
+  { position }: LocalDocument,
+  oldPages: readonly Page[],
+  pages: readonly Page[],
+): Promise<void> {
+  const oldIndex = oldPages.findIndex(
+    ({ id, paperStyle }) => id === position?.pageId && !paperStyle,
+  );
+  if (oldIndex < 0 || pages.some(({ id, paperStyle }) => id === position!.pageId && !paperStyle))
+    return;
+  const { id: pageId } = pages[Math.min(oldIndex, pages.length - 1)];
+  await transaction.runStatement(
+    sql`UPDATE documents SET reading_position = ${{ ...position, pageId }} WHERE id = ${scopeId}`,
+  );
+}
+
 async function applyBookmarks(
   { transaction, scopeId: documentId }: ScopeContext,
   mergedPages: readonly MergedPage[],
@@ -174,16 +192,17 @@ export async function applyPages(context: ScopeContext, document: LocalDocument)
   if (layoutChange && (await hasLayoutConflict(replica, layoutChange, orphanedIds))) {
     await saveConflictCopy(context, encodeValue([layoutChange.oldLayout, layout]));
   }
-  const isNewlyRevived = (id: string): boolean =>
-    !oldPagesById.has(id) ||
-    replica.getRegister(getPageFieldKey(id, 'exists')).baseline.value !== null;
-  if (oldPages.length > 0 && revivedIds.some(isNewlyRevived))
-    await context.addNotice('restoredPage');
+  for (const id of oldPages.length > 0 ? revivedIds : []) {
+    const { entries, baseline } = replica.getRegister(getPageFieldKey(id, 'exists'));
+    const isNewlyRevived = !oldPagesById.get(id)?.paperStyle || baseline.value !== null;
+    const wasPaper = Object.keys(entries).length > 0;
+    if (isNewlyRevived) await context.addNotice(wasPaper ? 'restoredPage' : 'detachedItems');
+  }
 
   const newPageIds = mergedPages.flatMap(({ page }) => (oldPagesById.has(page.id) ? [] : page.id));
   const aliases = await createAliases(transaction, newPageIds);
   const pages: Page[] = [];
-  const shiftedPages: Page[] = [];
+  const stalePages: Page[] = [];
   await visitInTimeSlices(mergedPages, (merged) => {
     const { id } = merged.page;
     const oldPage = oldPagesById.get(id);
@@ -191,8 +210,9 @@ export async function applyPages(context: ScopeContext, document: LocalDocument)
       ? buildPage(merged, oldPage, layoutChange !== null)
       : { ...merged.page, id: aliases.get(id) ?? id };
     pages.push(page);
-    if (oldPage && page !== oldPage && encodeGaps(page) !== encodeGaps(oldPage))
-      shiftedPages.push(page);
+    if (!oldPage || page === oldPage) return;
+    if (encodeGaps(page) !== encodeGaps(oldPage) || !page.paperStyle !== !oldPage.paperStyle)
+      stalePages.push(page);
   });
   const isChanged =
     layoutChange !== null ||
@@ -200,6 +220,8 @@ export async function applyPages(context: ScopeContext, document: LocalDocument)
     pages.some((page, index) => page !== oldPages[index]);
   if (isChanged) transaction.recordChange({ type: 'pages', documentId });
   if (layoutChange) await replaceFile(context, fileId!, layoutChange, pages);
+  if (layoutChange && layoutChange.oldLayout.generation !== layoutChange.layout.generation)
+    await keepReadingIndex(context, document, oldPages, pages);
   if (oldPages.length === 0) {
     await upsertPages(
       transaction,
@@ -214,8 +236,8 @@ export async function applyPages(context: ScopeContext, document: LocalDocument)
   await markPagesApplied(replica, registers, mergedPages);
   if (layout) replica.getRegister(LAYOUT_KEY).markApplied(encodeValue(layout));
 
-  // The value of a stored item includes its page's gaps, so the two change in one transaction.
-  for (const page of shiftedPages) {
+  // A stored item depends on its page's gaps and source, so they change in one transaction.
+  for (const page of stalePages) {
     const prefix = getContentKey(ITEM_PREFIX, getSharedPageId(page.id));
     const itemKeys = (await replica.loadRegisters(matchPrefix(prefix))).map(
       ({ key }) => parseKey(key).rest,

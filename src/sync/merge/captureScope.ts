@@ -1,11 +1,6 @@
 /** Compares the parts that the outbox names with their baselines, and writes the differences as versions. */
-import {
-  getItemGroupId,
-  isGroupItem,
-  isStroke,
-  mapItemReferences,
-} from '../../domain/items/itemOperations';
-import type { PageItem } from '../../domain/items/pageItems';
+import { findTargetRank } from '../../domain/comments/ranks';
+import { isStroke } from '../../domain/items/itemOperations';
 import { visitInTimeSlices } from '../../domain/timeSlices';
 import { insertOutboxRows, type OutboxPart } from '../../storage/database/outbox';
 import { sql } from '../../storage/database/sql';
@@ -39,24 +34,19 @@ import { listContentPageIds } from './listContentPageIds';
 import { getSharedPageId } from './localPages';
 import { encodePaper, readPageListValues, readShownLayout } from './pageValues';
 import { readItemValues } from './readItemValues';
+import { findParentId } from './repairItems';
 import { ScopeContext } from './ScopeContext';
 
 /** A transaction takes no further page beyond either. They bound the time for which a save waits. */
 const MAX_BATCH_VALUE_COUNT = 300;
 const MAX_BATCH_PAGE_COUNT = 20;
 
-/** The items of its page that `item` belongs to, such as the comment that a reply answers. */
-function listParentIds(item: PageItem): string[] {
-  const parentIds: string[] = [];
-  mapItemReferences([item], { mapItemId: (id) => (parentIds.push(id), id) });
-  return parentIds;
-}
-
 /** One transaction of capturing one scope. */
 class ScopeCapture {
   private readonly replica: Replica;
   private hasContentEdit = false;
-  private hasItemEdit = false;
+  /** True after an edit of an item or a bookmark, which a concurrent new version cannot place. */
+  private hasPageEdit = false;
 
   constructor(private readonly context: ScopeContext) {
     this.replica = context.replica;
@@ -76,7 +66,7 @@ class ScopeCapture {
     }
     if (!entry.trash) {
       const isRestored = changedKeys.includes(trash);
-      const layout = this.hasItemEdit ? await readShownLayout(replica) : null;
+      const layout = this.hasPageEdit ? await readShownLayout(replica) : null;
       if (this.hasContentEdit || isRestored) replica.writeMarker(layout?.generation);
     } else if (changedKeys.includes(trash)) {
       await replica.deleteSeenMarkers();
@@ -153,31 +143,32 @@ class ScopeCapture {
       if (value) replica.writeValue(key, value);
     }
     if (oldValues.size === 0) return values.size;
-    this.hasItemEdit = true;
+    this.hasPageEdit = true;
     if (!page) return values.size;
 
-    const groupIds = new Set<string>();
-    const parentIds = new Set<string>();
+    const repairableIds = new Set<string>();
+    const answeredIds = new Set<string>();
     await visitInTimeSlices(oldValues, ({ 0: key, 1: oldValue }) => {
       const itemKey = parseKey(key).rest;
       const item = itemsByKey.get(itemKey);
       for (const version of [item, oldValue && decodeItem(oldValue, page.id, itemKey)?.item]) {
-        const groupId = version && (isGroupItem(version) ? itemKey : getItemGroupId(version));
-        if (groupId) groupIds.add(groupId);
+        const parentId = version && findParentId(version);
+        if (parentId) repairableIds.add(parentId);
       }
       if (!item || isStroke(item)) return;
-      for (const parentId of listParentIds(item)) parentIds.add(parentId);
+      if (item.kind === 'reply') answeredIds.add(item.parentId);
+      if (page.paperStyle && findTargetRank(item) !== null) repairableIds.add(itemKey);
       // The text is written with each version of its item, so no device receives only the item.
       replica.getRegister(getContentKey(NOTE_PREFIX, pageId, itemKey)).markUnpublished();
     });
     const getKey = (itemKey: string): string => getContentKey(ITEM_PREFIX, pageId, itemKey);
     const paperKey = getPageFieldKey(pageId, 'paper');
-    await replica.loadKeys([paperKey, ...[...groupIds, ...parentIds].map(getKey)]);
+    await replica.loadKeys([paperKey, ...[...repairableIds].map(getKey)]);
     // An undo can leave a group that no longer fits the members that another device has added.
-    for (const groupId of groupIds) replica.getRegister(getKey(groupId)).markPending();
-    if (groupIds.size > 0) replica.scope.state = 'pending';
+    for (const id of repairableIds) replica.getRegister(getKey(id)).markPending();
+    if (repairableIds.size > 0) replica.scope.state = 'pending';
     // A new version of the parent outlasts its concurrent deletion.
-    for (const key of [...parentIds].map(getKey)) {
+    for (const key of [...answeredIds].map(getKey)) {
       const { value } = replica.getRegister(key).baseline;
       if (value !== null) replica.writeValue(key, value);
     }
@@ -201,6 +192,7 @@ class ScopeCapture {
       if (!isEqual) changedKeys.push(key);
       if (!replica.writeValue(key, value)) return;
       this.hasContentEdit ||= isContentKey(key);
+      this.hasPageEdit ||= value !== null && key.endsWith('/bookmark');
       // These can change which pages are shown.
       if (value === null || key.startsWith(PAGE_PREFIX)) replica.scope.state = 'pending';
     });

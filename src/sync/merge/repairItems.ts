@@ -1,4 +1,6 @@
 /** Makes merged items consistent. Each function is pure, so that every device shows the same. */
+import { findTargetRank } from '../../domain/comments/ranks';
+import type { Page } from '../../domain/entities';
 import {
   getRectCenter,
   getRectUnion,
@@ -6,10 +8,25 @@ import {
   type Point,
   type Rect,
 } from '../../domain/geometry/geometry';
-import type { PageGap } from '../../domain/geometry/pageGeometry';
+import type { OrientedRect, PageGap } from '../../domain/geometry/pageGeometry';
 import { mapRectToSource, mapSourcePoint } from '../../domain/geometry/sourceMapping';
-import { getItemBounds, isAnnotation, transformItem } from '../../domain/items/itemOperations';
-import type { InkAnnotation, PageItem, Stroke } from '../../domain/items/pageItems';
+import { createIconRect } from '../../domain/items/annotationFactory';
+import {
+  getItemBounds,
+  getItemGroupId,
+  isAnnotation,
+  isGroupItem,
+  transformItem,
+} from '../../domain/items/itemOperations';
+import type {
+  Annotation,
+  EmbeddedEdit,
+  InkAnnotation,
+  PageItem,
+  Reply,
+  Stroke,
+} from '../../domain/items/pageItems';
+import { sticky } from '../../domain/items/sticky';
 import { getPageSpace, isInPagePoints } from '../../domain/space/pageSpace';
 
 const TOLERANCE_PT = 0.01;
@@ -43,24 +60,45 @@ export function joinTexts(texts: readonly string[]): string {
     .join('\n\n');
 }
 
+export function convertToSticky(
+  item: Annotation | Reply | EmbeddedEdit,
+  rect: OrientedRect,
+): Annotation {
+  const { id, pageId, zIndex, createdAt, updatedAt, noteText } = item;
+  return {
+    ...{ id, pageId, zIndex, createdAt, updatedAt, noteText },
+    ...('author' in item && { author: item.author }),
+    kind: 'annotation',
+    type: 'sticky',
+    color: sticky.defaultColor,
+    rects: [rect],
+  };
+}
+
+/** Paper that replaces a PDF page lacks its comments, so text that was added to one is a sticky note. */
+export function detachFromComment(item: PageItem, { paperStyle, geometry }: Page): PageItem {
+  const isMessage = item.kind === 'reply' || (item.kind === 'embeddedEdit' && !item.isDeleted);
+  if (!paperStyle || !isMessage || !item.noteText || findTargetRank(item) === null) return item;
+  return convertToSticky(item, createIconRect(geometry!, getRectCenter(item.rect)));
+}
+
+/** Returns the ID of the item that `repairParent` must check after a change of `item`. */
+export function findParentId(item: PageItem): string | null {
+  if (isGroupItem(item) || (item.kind === 'embeddedEdit' && item.isDeleted)) return item.id;
+  return item.kind === 'reply' ? item.parentId : getItemGroupId(item);
+}
+
 function containsRect(outer: Rect, inner: Rect): boolean {
   const union = getRectUnion([outer, inner]);
   return union.width + union.height - outer.width - outer.height < TOLERANCE_PT;
 }
 
-/**
- * Returns the ink annotation `groupId` for its `members`. `item` is its merged value, which another
- * device may have deleted, shrunk or turned into a sticky note. Null if it has nothing to show.
- */
-export function fitGroup(
+/** Another device may have deleted the ink `annotation`, shrunk it or turned it into a sticky note. */
+function fitGroup(
   groupId: string,
-  item: PageItem | null,
+  annotation: Annotation | null,
   members: readonly Stroke[],
-): PageItem | null {
-  const annotation = item && isAnnotation(item) ? item : null;
-  if (members.length === 0) {
-    return annotation?.type === 'ink' && annotation.noteText === null ? null : item;
-  }
+): InkAnnotation {
   const bounds = getRectUnion(members.map(getItemBounds));
   const rect = annotation?.rects.at(0);
   if (annotation?.type === 'ink' && rect && containsRect(rect, bounds)) return annotation;
@@ -75,5 +113,21 @@ export function fitGroup(
     ...annotation,
     type: 'ink',
     rects: [{ ...bounds, rotation: rect?.rotation ?? 0 }],
-  } satisfies InkAnnotation;
+  };
+}
+
+/**
+ * Returns the merged `item` so that its `members` and its replies are visible, or null if it has
+ * nothing to show. A deletion removes the replies that it has seen, so any other reply outlasts it.
+ */
+export function repairParent(
+  parentId: string,
+  item: PageItem | null,
+  members: readonly Stroke[],
+  hasReply: boolean,
+): PageItem | null {
+  const annotation = item && isAnnotation(item) ? item : null;
+  if (members.length > 0) return fitGroup(parentId, annotation, members);
+  if (hasReply) return item?.kind === 'embeddedEdit' ? { ...item, isDeleted: false } : item;
+  return annotation?.type === 'ink' && annotation.noteText === null ? null : item;
 }

@@ -142,7 +142,7 @@ export class Replica {
     return this.getRegister(key).writeValue(actor, this.getWriteClock(), value);
   }
 
-  /** `generation` is that of the PDF on which items were edited, or else -1. */
+  /** `generation` is that of the PDF on which items or bookmarks were edited, or else -1. */
   writeMarker(generation = -1): void {
     this.writeValue(`${MARKER_PREFIX}${this.actor}${this.getWriteClock()}`, String(generation));
   }

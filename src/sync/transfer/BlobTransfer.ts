@@ -14,6 +14,8 @@ const SELECT_USED_REFS = sql`
   SELECT value FROM sync_registers INDEXED BY sync_registers_with_files, json_each(file_refs)
   WHERE file_refs IS NOT NULL`;
 const IS_ON_DRIVE = sql`EXISTS (
+  SELECT 1 FROM sync_remote_files WHERE owner = sync_blobs.owner AND state NOT IN ('deleted', 'relisted'))`;
+const IS_LISTED = sql`EXISTS (
   SELECT 1 FROM sync_remote_files WHERE owner = sync_blobs.owner AND state != 'deleted')`;
 
 /** The blob transfers of one round. Each file is tried once. */
@@ -49,7 +51,7 @@ export class BlobTransfer {
     const presentRefs = new Set(
       await this.round.storage.database.selectRows<string>(sql`
         SELECT json_quote(file_ref) FROM sync_blobs
-        WHERE file_ref IN (SELECT value FROM json_each(${fileRefs})) AND ${IS_ON_DRIVE}`),
+        WHERE file_ref IN (SELECT value FROM json_each(${fileRefs})) AND ${IS_LISTED}`),
     );
     for (const fileRef of fileRefs) if (!presentRefs.has(fileRef)) this.absentRefs.add(fileRef);
     return new Set([...presentRefs].filter((fileRef) => this.checkNetwork(fileRef)));

@@ -8,9 +8,11 @@ import { auditScopes } from '../replica/Replica';
 
 /**
  * `stored` is a merged segment, or a blob. `missing` was listed but could not be found. `deleted`
- * keeps a late listing from adding the name again.
+ * keeps a late listing from adding the name again. `relisted` is a deleted blob that was listed
+ * again: by a late listing, or because an upload has resumed. Only a download can tell which.
  */
-export type RemoteFileState = 'unread' | 'stored' | 'missing' | 'damaged' | 'newer' | 'deleted';
+export type RemoteFileState =
+  'unread' | 'stored' | 'missing' | 'damaged' | 'newer' | 'deleted' | 'relisted';
 
 export interface RemoteFile {
   readonly name: string;
@@ -84,6 +86,7 @@ export class RemoteIndex {
   /** Records why `file` could not be read. Rethrows an error that is not about that file alone. */
   async handleReadError(file: RemoteFile, error: unknown): Promise<void> {
     if (!(error instanceof RemoteError)) throw error;
+    if (file.state === 'relisted') return this.setState(file, 'deleted');
     // Its deletion makes every device that has the content publish it again.
     if (error.code === 'DAMAGED' && file.state === 'damaged') return this.deleteFile(file);
     const states = { NOT_FOUND: 'missing', DAMAGED: 'damaged', NEWER_FORMAT: 'newer' } as const;
@@ -117,6 +120,9 @@ export class RemoteIndex {
       ON CONFLICT DO UPDATE SET is_listed = 1, noted_at = iif(state = 'stored', NULL, noted_at)
       WHERE NOT is_listed`);
     await transaction.runStatement(sql`
+      UPDATE sync_remote_files SET state = 'relisted'
+      WHERE name IN (SELECT value FROM json_each(${addedNames})) AND state = 'deleted' AND owner GLOB 'b*'`);
+    await transaction.runStatement(sql`
       UPDATE sync_remote_files SET noted_at = ${timeMs} WHERE NOT is_listed AND noted_at IS NULL`);
     // A name that the drive has listed is never written again, also after its row is deleted.
     await transaction.runStatement(sql`
@@ -133,7 +139,7 @@ export class RemoteIndex {
         AND (${isLost} OR name IN (SELECT value FROM json_each(${deletedNames})))`);
     await transaction.runStatement(sql`
       DELETE FROM sync_remote_files WHERE ${isLost}
-        OR (state = 'deleted' AND noted_at < ${timeMs - DELETED_NAME_RETENTION_MS})`);
+        OR (state IN ('deleted', 'relisted') AND noted_at < ${timeMs - DELETED_NAME_RETENTION_MS})`);
     await transaction.runStatement(sql`
       INSERT OR REPLACE INTO sync_remote_files
       SELECT name, owner, 'deleted', 1, ${timeMs} FROM (${selectListedFiles(deletedNames)})`);

@@ -68,6 +68,19 @@ it.each([true, false])(
   },
 );
 
+it('downloads a blob whose last parts were deleted and uploaded again', async () => {
+  const { drive, tablet, state } = await publishSample();
+  tablet.network.maxFileSizeBytes = 0;
+  const blobs = drive.listNames('b.').map((name) => [name, drive.files.get(name)!] as const);
+  await tablet.runRound();
+  for (const [name] of blobs) drive.removeFile(name);
+  await tablet.runRound();
+  for (const [name, bytes] of blobs) drive.addFile(name, bytes);
+  tablet.network.maxFileSizeBytes = Infinity;
+  await syncDevices(drive, [tablet]);
+  expect(await describeSharedState(tablet)).toEqual(state);
+});
+
 it('skips a document that a newer version has changed, and syncs the others', async () => {
   const { drive, phone, tablet, notebook, notebookPages, pdf } = await publishSample();
   await tablet.runRound();

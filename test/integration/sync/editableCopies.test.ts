@@ -1,5 +1,7 @@
+import { Uint8ArrayReader, ZipReader } from '@zip.js/zip.js';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
+import { AbortError } from '../../../src/domain/task';
 import { zipService } from '../../../src/engine/workers/zip/zipService';
 import { isEditableCopy } from '../../../src/sync/copies/editableCopy';
 import { buildAnnotation, buildPaperPages, buildStroke } from '../../fixtures/sampleLibrary';
@@ -28,7 +30,7 @@ it('carries a PDF with its notes, its linked notebook and the audio, and nothing
   const { pdf, notebook } = await addSampleLibrary(sender);
   const folder = await recipient.storage.library.createFolder('Inbox', null);
   const bytes = await writeCopyBytes(sender, pdf.id);
-  expect(await openCopyBytes(recipient, bytes, folder.id)).toMatchObject({
+  expect(await openCopyBytes(recipient, bytes, { folderId: folder.id })).toMatchObject({
     document: { name: 'Paper.pdf', folderId: folder.id, readingPosition: null },
     isUpdate: false,
     notices: [],
@@ -103,6 +105,41 @@ it('leaves deleted text out of the copy, and out of the replica after Delete for
   await sender.storage.trash.trashEntries([{ type: 'document', id }]);
   await sender.storage.trash.purgeEntries([{ type: 'document', id }]);
   expect(Buffer.from(getRawDatabase(sender).serialize()).includes('Kept')).toBe(false);
+});
+
+it('encrypts the name, notes and audio of a protected PDF with its password', async () => {
+  const [sender, recipient] = (await createDevices(2)).devices;
+  const pdf = await sender.addPdf(Buffer.from('%PDF'), { name: 'Payslip', encrypted: true });
+  const { id: pageId } = (await sender.storage.pages.getFirstPage(pdf.id))!;
+  const note = buildAnnotation(pageId, { type: 'sticky', noteText: 'Salary' });
+  await sender.editItems(pdf.id, [note]);
+  const { id: fileId } = await sender.writeTemporaryFile('m4a', Buffer.from('Spoken words'));
+  await sender.storage.clips.saveClip({
+    id: 'clip',
+    documentId: pdf.id,
+    fileId,
+    durationMs: 9000,
+    startedAt: 1,
+  });
+  const bytes = await writeCopyBytes(sender, pdf.id);
+  const entries = await new ZipReader(new Uint8ArrayReader(bytes)).getEntries();
+  expect(entries.flatMap(({ filename, encrypted }) => (encrypted ? [] : filename))).toEqual([
+    'editable-copy.json',
+    expect.stringMatching(/-pdf$/),
+  ]);
+
+  const requestPassword = async ({ checkPassword }) => {
+    expect([await checkPassword('wrong'), await checkPassword('secret')]).toEqual([false, true]);
+    throw new AbortError();
+  };
+  await expect(openCopyBytes(recipient, bytes, { requestPassword })).rejects.toThrow(AbortError);
+  expect([
+    await listDocumentNames(recipient.storage),
+    await recipient.storage.checkIntegrity(),
+  ]).toEqual([[], []]);
+  await openCopyBytes(recipient, bytes);
+  expect(await recipient.storage.items.listDocumentItems(pdf.id)).toEqual([note]);
+  expect(await recipient.storage.clips.listClips(pdf.id)).toHaveLength(1);
 });
 
 it('distinguishes a copy from a backup, and rejects a damaged or newer one without a change', async () => {

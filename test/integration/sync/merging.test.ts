@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { invertChangeSet } from '../../../src/domain/changes/changeSet';
 import { getRectUnion } from '../../../src/domain/geometry/geometry';
+import { createId } from '../../../src/domain/id';
 import { getItemBounds, transformItem } from '../../../src/domain/items/itemOperations';
 import type { PageItem } from '../../../src/domain/items/pageItems';
 import { buildGapChange } from '../../../src/domain/space/gaps';
@@ -186,6 +187,82 @@ describe('concurrent edits of a PDF', () => {
     await phone.editItems(document.id, [{ ...edit, isDeleted: true } as PageItem]);
     await syncPair();
     expect(await listItems()).toMatchObject([{ noteText: 'New', isDeleted: false }]);
+  });
+
+  it("shows the file's deleted comment for as long as it has a concurrent reply", async () => {
+    const { phone, tablet, document, pages, syncPair, listItems } = await createPair('pdf');
+    const [edit, reply] = buildEditedComment(pages[0].id);
+    await tablet.editItems(document.id, [reply]);
+    await phone.editItems(document.id, [{ ...edit, isDeleted: true } as PageItem]);
+    await syncPair();
+    expect(await listItems()).toEqual([edit, reply]);
+    await tablet.editItems(document.id, [], [reply]);
+    await syncPair();
+    expect(await listItems()).toMatchObject([{ isDeleted: true }]);
+  });
+
+  it('keeps an erased drawing for a concurrent reply', async () => {
+    const { phone, tablet, document, pages, syncPair, listItems } = await createPair('pdf');
+    const group = buildAnnotation(pages[0].id, { type: 'ink' });
+    await phone.editItems(document.id, [
+      group,
+      buildStroke(pages[0].id, { annotationId: group.id }),
+    ]);
+    await syncPair();
+    const reply = { ...buildEditedComment(pages[0].id)[1], parentId: group.id };
+    await tablet.editItems(document.id, [reply]);
+    await phone.editItems(document.id, [], await listItems());
+    await syncPair();
+    expect(await listItems()).toMatchObject([{ id: group.id }, reply]);
+  });
+
+  it('shows the concurrent note of a handwritten insert whose notebook was purged', async () => {
+    const { phone, tablet, document, pages, syncPair, listItems } = await createPair('pdf');
+    const notebook = await phone.storage.library.createNotebook('Proof', null, buildPaperPages(1));
+    const link = { linkedNotebookId: notebook.id, hasCreatedNotebook: true };
+    const insert = buildAnnotation(pages[0].id, { type: 'handwrittenInsert', ...link });
+    await phone.editItems(document.id, [insert]);
+    await syncPair();
+    await tablet.editItems(document.id, [{ ...insert, noteText: 'Note' }], [insert]);
+    await phone.storage.trash.trashEntries([getEntryRef(notebook)]);
+    await phone.storage.trash.purgeEntries([getEntryRef(notebook)]);
+    await syncPair();
+    expect(await listItems()).toMatchObject([{ type: 'sticky', noteText: 'Note' }]);
+  });
+
+  it('puts the notes of a page that a new version replaced on paper, and keeps the page index', async () => {
+    const { phone, tablet, document, pages, syncPair, listItems } = await createPair('pdf');
+    const [, reply] = buildEditedComment(pages[1].id);
+    const [keptStroke, stroke] = [0, 1].map((index) => buildStroke(pages[index].id));
+    const position = { pageId: pages[1].id, xFraction: 0, yFraction: 0.5, zoom: 1 };
+    await tablet.editItems(document.id, [keptStroke, stroke, reply]);
+    await tablet.storage.library.saveReadingPosition(document.id, position);
+    const newPages = pages.with(1, { ...pages[1], id: createId() });
+    const filePages = pages.map((_, pageIndex) => ({ version: 'new', pageIndex }) as const);
+    await phone.storage.revisions.applyUpdate({
+      document,
+      plan: { pages: newPages, filePages, successorIds: {}, bookmarks: [] },
+      itemsByPageId: new Map(),
+      file: await phone.writeTemporaryFile('pdf', Buffer.from('%PDF second')),
+      isEncrypted: false,
+      importedDocumentId: null,
+    });
+    await syncPair();
+    expect(await phone.storage.pages.listPages(document.id)).toMatchObject([
+      ...newPages,
+      { id: pages[1].id, paperStyle: 'blank' },
+    ]);
+    expect(await listItems()).toMatchObject([
+      keptStroke,
+      stroke,
+      { id: reply.id, type: 'sticky', noteText: 'Agreed' },
+    ]);
+    expect(await listNoticeKinds(tablet)).toEqual(['conflictCopy', 'detachedItems']);
+    expect(await listNoticeKinds(phone)).toEqual(['detachedItems']);
+    expect((await tablet.storage.library.getDocument(document.id))!.readingPosition).toEqual({
+      ...position,
+      pageId: newPages[1].id,
+    });
   });
 
   it('keeps a losing form value in a conflict copy', async () => {

@@ -1,27 +1,44 @@
+import type { DatabaseSync, StatementSync } from 'node:sqlite';
+import { listMarks } from '../../../src/domain/comments/embeddedMark';
+import { listThreads } from '../../../src/domain/comments/threads';
+import type { PageAnnotation } from '../../../src/domain/pdfContent';
+import { SAMPLE_RECT } from '../../fixtures/sampleLibrary';
 import { getRawDatabase } from '../libraryState';
 import type { TestStorage } from '../testStorage';
 
 /** Keyed by "<token> <document ID>". The value is true outside the trash. */
 type WorkState = Map<string, boolean>;
 
-/** A token is a stroke's `createdAt`, or one word of a note. Moves and copies keep it. */
+/** The one comment of each PDF page. */
+const FILE_COMMENT = { rank: 0, type: 'sticky', noteText: null, rects: [SAMPLE_RECT], replies: [] };
+
+const statementsByDatabase = new WeakMap<DatabaseSync, StatementSync>();
+
+/** A token is a stroke's `createdAt`, or one word that a thread shows. Moves and copies keep it. */
 export function readWork(device: TestStorage): WorkState {
-  const rows = getRawDatabase(device)
-    .prepare(
-      `SELECT text, documents.id, deleted_at IS NULL AS is_live FROM (
-         SELECT page_key, 'w' || (base_time + time_offset_ms) || 'w' AS text FROM strokes
-         JOIN stroke_styles ON page_key = stroke_key >> 28 AND stroke_styles.style_index = strokes.style_index
-         UNION ALL SELECT page_key, data ->> 'noteText' FROM items)
-       JOIN pages USING (page_key) JOIN documents ON documents.id = document_id`,
-    )
-    .all();
-  return new Map(
-    rows.flatMap(({ text, id, is_live: isLive }) =>
-      (String(text).match(/w\d+w/g) ?? []).map(
-        (token) => [`${token} ${String(id)}`, isLive === 1] as const,
-      ),
-    ),
-  );
+  const database = getRawDatabase(device);
+  const statement =
+    statementsByDatabase.get(database) ??
+    database.prepare(
+      `SELECT documents.id, deleted_at IS NULL AS is_live, paper_style,
+         (SELECT json_group_array(json(data)) FROM items WHERE page_key = pages.page_key) AS items,
+         (SELECT group_concat('w' || (base_time + time_offset_ms) || 'w') FROM stroke_styles
+           JOIN strokes USING (style_index)
+           WHERE page_key = pages.page_key AND stroke_key >> 28 = page_key) AS stroke_tokens
+       FROM pages JOIN documents ON documents.id = document_id`,
+    );
+  statementsByDatabase.set(database, statement);
+  const state: WorkState = new Map();
+  for (const page of statement.all()) {
+    const items = JSON.parse(String(page.items));
+    const annotations = page.paper_style ? [] : [FILE_COMMENT as unknown as PageAnnotation];
+    const texts = listThreads(items, listMarks('', annotations, items))
+      .flatMap((thread) => [thread, ...thread.replies])
+      .map(({ noteText }) => noteText);
+    for (const token of [page.stroke_tokens, ...texts].join().match(/w\d+w/g) ?? [])
+      state.set(`${token} ${String(page.id)}`, page.is_live === 1);
+  }
+  return state;
 }
 
 /** Follows what users add and remove, without any knowledge of how sync works. */

@@ -55,14 +55,26 @@ export async function syncDevices(drive: MemoryRemote, devices: readonly Device[
 
 export const COPY_PATH = 'copy.zip';
 
+const PDF_PASSWORD = 'secret';
+
 export async function writeCopyBytes({ storage, fileSystem }: Device, documentId: string) {
-  await writeEditableCopy(storage, documentId, COPY_PATH, { zipCodec: zipService });
+  const password = (await storage.library.getDocument(documentId))!.encrypted ? PDF_PASSWORD : null;
+  await writeEditableCopy(storage, documentId, COPY_PATH, { zipCodec: zipService, password });
   return fileSystem.readFile(COPY_PATH);
 }
 
-export function openCopyBytes(device: Device, bytes: Uint8Array, folderId: string | null = null) {
+export function openCopyBytes(
+  device: Device,
+  bytes: Uint8Array,
+  options: Partial<Parameters<typeof openEditableCopy>[2]> = {},
+) {
   device.fileSystem.files.set(COPY_PATH, bytes);
-  return openEditableCopy(device, COPY_PATH, { zipCodec: zipService, folderId });
+  return openEditableCopy(device, COPY_PATH, {
+    zipCodec: zipService,
+    folderId: null,
+    requestPassword: async () => PDF_PASSWORD,
+    ...options,
+  });
 }
 
 export async function sendEditableCopy(sender: Device, recipient: Device, documentId: string) {

@@ -19,9 +19,11 @@ import {
   syncDevices,
   type Device,
 } from './devices';
-import { OPERATIONS } from './operations';
+import { LIBRARY_OPERATIONS } from './libraryOperations';
+import { PAGE_OPERATIONS } from './pageOperations';
 import { readWork, WorkLedger } from './WorkLedger';
 
+const OPERATIONS = { ...LIBRARY_OPERATIONS, ...PAGE_OPERATIONS };
 const STEP_COUNT = 60;
 const DAY_MS = 86_400_000;
 const CLOCK_OFFSETS_MS = [0, 0, 0, 90_000, -400 * DAY_MS, 400 * DAY_MS];
@@ -36,9 +38,17 @@ const SYNC_TABLES = [
   'trash_times',
 ];
 
+/** Spares each device the migrations, which took a tenth of a history's time. */
+let emptyDatabaseBytes: Uint8Array | undefined;
+
 /** After `remainingCallCount` calls, every statement fails, as if the process had ended. */
 class KillableDriver extends NodeSqlDriver {
   remainingCallCount = Infinity;
+
+  constructor(databaseBytes: Uint8Array) {
+    super();
+    this.loadDatabase(DATABASE_NAME, databaseBytes);
+  }
 
   override async openConnection(databaseName: string): Promise<SqlConnection> {
     const connection = await super.openConnection(databaseName);
@@ -72,8 +82,7 @@ class Simulation {
 
   async run() {
     const { random, drive, devices } = this;
-    while (devices.length < 3)
-      devices.push(await this.startDevice(new KillableDriver(), new MemoryFileSystem()));
+    while (devices.length < 3) await this.addDevice();
     await this.runUserAction(0, async ({ storage, addPdf }) => {
       const notebook = await storage.library.createNotebook('Notes', null, buildPaperPages(2));
       for (const { id } of [notebook, await addPdf(Buffer.from('pdf'), { pageCount: 3 })]) {
@@ -162,6 +171,11 @@ class Simulation {
     return createDevice(this.drive, await createTestStorage({ sqlDriver, fileSystem }));
   }
 
+  private async addDevice() {
+    const sqlDriver = new KillableDriver(emptyDatabaseBytes!);
+    this.devices.push(await this.startDevice(sqlDriver, new MemoryFileSystem()));
+  }
+
   private async runUserAction(deviceIndex: number, act: (device: Device) => Promise<unknown>) {
     const listIds = () =>
       getRawDatabase(this.devices[deviceIndex])
@@ -224,8 +238,7 @@ class Simulation {
   /** The device that the clone replaces has handed over its work first. */
   private async cloneDevice(deviceIndex: number) {
     const source = this.devices[(deviceIndex + 1) % 3];
-    const sqlDriver = new KillableDriver();
-    sqlDriver.loadDatabase(DATABASE_NAME, getRawDatabase(source).serialize());
+    const sqlDriver = new KillableDriver(getRawDatabase(source).serialize());
     const fileSystem = new MemoryFileSystem(source.fileSystem.files);
     await this.syncUntilConverged([this.devices[deviceIndex], this.devices[(deviceIndex + 2) % 3]]);
     this.drive.faultRandom = this.random;
@@ -263,7 +276,7 @@ class Simulation {
     const { devices } = this;
     await this.syncUntilConverged(devices);
     // A new device sees only what the drive has.
-    devices.push(await this.startDevice(new KillableDriver(), new MemoryFileSystem()));
+    await this.addDevice();
     await syncDevices(this.drive, [devices[3], ...devices.slice(0, 3)]);
     for (const device of devices) {
       const losses = this.ledger.listLosses(readWork(device));
@@ -280,6 +293,7 @@ class Simulation {
 
 /** Rejects if the devices differ at the end, or have lost work. It replaces the clock and the IDs meanwhile. */
 export async function simulateHistory(seed: string) {
+  emptyDatabaseBytes ??= getRawDatabase(await createTestStorage()).serialize();
   const simulation = new Simulation(seed);
   const { now } = Date;
   let idCount = 0;

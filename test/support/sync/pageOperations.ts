@@ -1,5 +1,6 @@
-/** Every kind of write that the app has, with random arguments, on the storage interfaces. */
+/** Every kind of write within a document, with random arguments, on the storage interfaces. */
 import type { ChangeSet } from '../../../src/domain/changes/changeSet';
+import { createDeletion } from '../../../src/domain/comments/translateChange';
 import type { Document, Page } from '../../../src/domain/entities';
 import { createId } from '../../../src/domain/id';
 import {
@@ -8,11 +9,9 @@ import {
   isStroke,
   transformItem,
 } from '../../../src/domain/items/itemOperations';
-import type { PageItem } from '../../../src/domain/items/pageItems';
+import type { EmbeddedEdit, PageItem } from '../../../src/domain/items/pageItems';
 import { buildGapChange } from '../../../src/domain/space/gaps';
 import { updateSpace } from '../../../src/domain/space/pageSpace';
-import type { EntryRef } from '../../../src/storage/api/library';
-import type { Random } from '../../fixtures/Random';
 import {
   buildAnnotation,
   buildEditedComment,
@@ -22,22 +21,19 @@ import {
   buildPaperPages,
   buildStroke,
   buildTape,
-  SAMPLE_DRAWING,
   SAMPLE_RECOGNISED_LINE,
   SAMPLE_RECT,
 } from '../../fixtures/sampleLibrary';
-import { buildPagePlan, getRawDatabase } from '../libraryState';
-import type { Device } from './devices';
+import { buildPagePlan } from '../libraryState';
+import {
+  NAMES,
+  pickEntry,
+  pickOptional,
+  type Operation,
+  type OperationContext,
+} from './operationContext';
 
-const NAMES = ['Maths', 'maths', 'Notes', 'Notes (2)'];
 const GEOMETRY = { widthPt: 600, heightPt: 800, rotation: 0 } as const;
-
-interface OperationContext {
-  readonly device: Device;
-  readonly random: Random;
-  /** Returns a number that no stroke's `createdAt` and no word of a text has had. */
-  readonly createToken: () => number;
-}
 
 interface PageContext extends OperationContext {
   readonly document: Document;
@@ -46,50 +42,6 @@ interface PageContext extends OperationContext {
   readonly pageIndex: number;
   readonly items: readonly PageItem[];
   readonly commitChange: (change: Partial<ChangeSet>) => Promise<void>;
-}
-
-type Operation<Context> = readonly [weight: number, run: (context: Context) => Promise<unknown>];
-
-function pickOptional<Value>(random: Random, values: readonly Value[]) {
-  return values.length === 0 ? undefined : random.pickItem(values);
-}
-
-function pickEntry(
-  { device, random }: OperationContext,
-  condition: string,
-  type?: EntryRef['type'],
-) {
-  const entries = getRawDatabase(device)
-    .prepare(
-      `SELECT 'folder' AS type, id FROM folders WHERE ${condition}
-       UNION ALL SELECT 'document', id FROM documents WHERE ${condition}`,
-    )
-    .all() as unknown as EntryRef[];
-  return pickOptional(
-    random,
-    entries.filter((entry) => !type || entry.type === type),
-  );
-}
-
-function pickFolderId(context: OperationContext) {
-  return (
-    (context.random.drawNumber() < 0.6 && pickEntry(context, 'deleted_at IS NULL', 'folder')?.id) ||
-    null
-  );
-}
-
-function defineEntryOperation(
-  weight: number,
-  condition: string,
-  run: (entry: EntryRef, context: OperationContext) => Promise<unknown>,
-): Operation<OperationContext> {
-  return [
-    weight,
-    async (context) => {
-      const entry = pickEntry(context, condition);
-      if (entry) await run(entry, context);
-    },
-  ];
 }
 
 function writeFile({ device, createToken }: OperationContext, extension: string) {
@@ -192,16 +144,35 @@ async function editClip(context: PageContext) {
   ])();
 }
 
-/** Edits the text of one of the file's comments, or replies to a note. */
-function editComment({ page, items, random, createToken, commitChange }: PageContext) {
-  const [edit, reply] = buildEditedComment(page.id);
+/** As in the editor, an item goes with its strokes and replies, and a comment of the file is marked. */
+function buildDeletion(item: PageItem, items: readonly PageItem[]) {
+  const getOwnerId = (other: PageItem) =>
+    other.kind === 'reply' ? other.parentId : getItemGroupId(other);
+  return {
+    removed: items.filter((other) => other.id === item.id || getOwnerId(other) === item.id),
+    added: item.kind === 'embeddedEdit' ? [createDeletion(item)] : [],
+  };
+}
+
+/** Edits, answers or deletes the comment that each PDF page has. */
+async function editFileComment({ page, items, random, createToken, commitChange }: PageContext) {
+  const [edit, reply] = buildEditedComment(page.id) as [EmbeddedEdit, PageItem];
+  const removed = items.filter(({ id }) => id === edit.id);
+  if (page.paperStyle || removed.some((item) => 'isDeleted' in item && item.isDeleted)) return;
   const noteText = `w${createToken()}w`;
-  if (random.drawNumber() < 0.5) {
-    const removed = items.filter(({ id }) => id === edit.id);
-    return commitChange({ removed, added: [{ ...edit, noteText } as PageItem] });
-  }
-  const parentId = pickOptional(random, items.filter(isAnnotation))?.id ?? edit.id;
-  return commitChange({ added: [{ ...reply, parentId, noteText } as PageItem] });
+  await commitChange(
+    random.pickItem([
+      { removed, added: [{ ...edit, noteText }] },
+      { added: [{ ...reply, noteText } as PageItem] },
+      buildDeletion(edit, items),
+    ]),
+  );
+}
+
+function buildReplyChange(item: PageItem, { page, createToken }: PageContext) {
+  const [, reply] = buildEditedComment(page.id);
+  const noteText = `w${createToken()}w`;
+  return isAnnotation(item) && { added: [{ ...reply, parentId: item.id, noteText } as PageItem] };
 }
 
 async function sendExcerpt(context: PageContext) {
@@ -260,14 +231,13 @@ async function redactPage(context: PageContext) {
   );
 }
 
-const PAGE_OPERATIONS: Record<string, Operation<PageContext>> = {
-  editComment: [3, editComment],
+const OPERATIONS_ON_PAGE: Record<string, Operation<PageContext>> = {
+  editFileComment: [6, editFileComment],
+  addReply: defineItemOperation(3, buildReplyChange),
   sendExcerpt: [2, sendExcerpt],
   redactPage: [2, redactPage],
   addInk: [12, addInk],
-  eraseItem: defineItemOperation(4, (item, { items }) => ({
-    removed: items.filter((other) => other === item || getItemGroupId(other) === item.id),
-  })),
+  eraseItem: defineItemOperation(4, (item, { items }) => buildDeletion(item, items)),
   erasePart: defineItemOperation(
     1,
     (item, { createToken }) =>
@@ -278,7 +248,7 @@ const PAGE_OPERATIONS: Record<string, Operation<PageContext>> = {
   ),
   moveItem: defineItemOperation(3, (item) => ({ removed: [item], added: [moveItem(item)] })),
   editNote: defineItemOperation(8, (item, { createToken, random }) => {
-    if (!isAnnotation(item) || item.type === 'handwrittenInsert') return false;
+    if (!isAnnotation(item)) return false;
     const noteText = `${random.drawNumber() < 0.5 ? (item.noteText ?? '') : ''} w${createToken()}w`;
     return { removed: [item], added: [{ ...item, noteText }] };
   }),
@@ -419,72 +389,9 @@ async function runOnPage(context: OperationContext, run: Operation<PageContext>[
   await run({ ...context, document, pages, page, pageIndex, items, commitChange });
 }
 
-export const OPERATIONS: Record<string, Operation<OperationContext>> = {
-  createNotebook: [
-    0.5,
-    (context) =>
-      context.device.storage.library.createNotebook(
-        context.random.pickItem(NAMES),
-        pickFolderId(context),
-        buildPaperPages(2),
-      ),
-  ],
-  importPdf: [
-    0.5,
-    (context) => {
-      const { device, random, createToken } = context;
-      const encrypted = random.drawNumber() < 0.2;
-      const fields = { name: random.pickItem(NAMES), folderId: pickFolderId(context), encrypted };
-      return device.addPdf(Buffer.from(`pdf ${createToken()}`), {
-        ...fields,
-        pageCount: encrypted ? 0 : 3,
-      });
-    },
-  ],
-  createFolder: [
-    1,
-    (context) =>
-      context.device.storage.library.createFolder(
-        context.random.pickItem(NAMES),
-        pickFolderId(context),
-      ),
-  ],
-  renameEntry: defineEntryOperation(1, 'deleted_at IS NULL', async (entry, { device, random }) => {
-    await device.storage.library.renameEntry(entry, random.pickItem(NAMES));
-    await device.storage.excerpts.refreshSources([entry.id], false);
-  }),
-  moveEntry: defineEntryOperation(2, 'deleted_at IS NULL', (entry, context) =>
-    context.device.storage.library.moveEntries([entry], pickFolderId(context)),
-  ),
-  copyEntry: defineEntryOperation(0.4, 'deleted_at IS NULL', (entry, context) =>
-    context.device.storage.library.copyEntries([entry], pickFolderId(context)),
-  ),
-  trashEntry: defineEntryOperation(2, 'deleted_at IS NULL', (entry, { device }) =>
-    device.storage.trash.trashEntries([entry]),
-  ),
-  restoreEntry: defineEntryOperation(1.5, 'trash_root_id = id', (entry, { device }) =>
-    device.storage.trash.restoreEntries([entry]),
-  ),
-  purgeEntry: defineEntryOperation(2, 'trash_root_id = id', (entry, { device }) =>
-    device.storage.trash.purgeEntries([entry]),
-  ),
-  toggleSignature: [
-    1,
-    async ({ device: { storage }, random }) => {
-      const signature = pickOptional(random, await storage.signatures.listSignatures());
-      if (signature) await storage.signatures.deleteSignature(signature.id);
-      else
-        await storage.signatures.saveSignature({
-          id: createId(),
-          createdAt: Date.now(),
-          ...SAMPLE_DRAWING,
-        });
-    },
-  ],
-  ...Object.fromEntries(
-    Object.entries(PAGE_OPERATIONS).map(([name, [weight, run]]) => [
-      name,
-      [weight, (context: OperationContext) => runOnPage(context, run)] as const,
-    ]),
-  ),
-};
+export const PAGE_OPERATIONS = Object.fromEntries(
+  Object.entries(OPERATIONS_ON_PAGE).map(([name, [weight, run]]) => [
+    name,
+    [weight, (context: OperationContext) => runOnPage(context, run)] as const,
+  ]),
+);
