@@ -13,6 +13,8 @@ import { runWithProgress, showConfirmDialog } from '../../ui';
 interface EditableCopyRequest {
   readonly document: Document;
   readonly isRedacted: boolean;
+  /** Null unless the PDF is protected. */
+  readonly password: string | null;
 }
 
 /** Asks only if the copy reveals more than the shared PDF would by default. Null if declined. */
@@ -20,6 +22,10 @@ export async function confirmEditableCopy(
   services: AppServices,
   document: Document,
 ): Promise<EditableCopyRequest | null> {
+  const pdfSession = document.encrypted ? await services.pdfSessions.openSession(document) : null;
+  if (document.encrypted && !pdfSession) return null;
+  const password = pdfSession?.source.password?.normalize('NFC') ?? null;
+  pdfSession?.release();
   const isRedacted = await shouldSendRedactedCopy(services, document);
   const links = await listLinkedNotebooks(services.storage, document.id);
   const markedExcerptFlags = await Promise.all(
@@ -31,8 +37,6 @@ export async function confirmEditableCopy(
     .filter(({ isIncludedByDefault }) => isRedacted || !isIncludedByDefault)
     .map(({ notebook }) => `“${notebook.name}”`);
   const message = [
-    document.encrypted &&
-      'The PDF keeps its password, but anyone who gets the copy can read your notes and play your recordings.',
     markedExcerptFlags.includes(true) &&
       'Its excerpts still show what you marked for redaction in their PDF.',
     notebookNames.length > 0 &&
@@ -43,7 +47,7 @@ export async function confirmEditableCopy(
   const isConfirmed =
     !message ||
     (await showConfirmDialog({ title: 'Send all of this?', message, confirmLabel: 'Send' }));
-  return isConfirmed ? { document, isRedacted } : null;
+  return isConfirmed ? { document, isRedacted, password } : null;
 }
 
 export async function shareEditableCopy(
@@ -65,6 +69,7 @@ export async function shareEditableCopy(
       await loadEditableCopyModule().writeEditableCopy(storage, document.id, path, {
         ...options,
         zipCodec: createZipCodec(pdfEngine),
+        password: request.password,
       });
     }),
   );
