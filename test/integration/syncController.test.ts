@@ -52,6 +52,29 @@ it.each(['dropbox', 'gdrive', 'onedrive', 'box'] as const)(
   },
 );
 
+it.each(['together', 'in turn'])(
+  'asks one of two devices for the key if both continue %s',
+  async (timing) => {
+    const { device, addDevice } = await startLibrary();
+    await device.connector.turnOff({ erasesDrive: true });
+    const devices = [device, await addDevice('Second.pdf')];
+    const keys = await Promise.all(
+      devices.map(({ cloudPlatform }) => createRecoveryKey(cloudPlatform)),
+    );
+    const continueSetup = (index: number) =>
+      devices[index].connector.createLibrary('dropbox', keys[index]);
+    const steps =
+      timing === 'together'
+        ? await Promise.all([0, 1].map(continueSetup))
+        : [await continueSetup(0), await continueSetup(1)];
+    const firstIndex = steps.indexOf(null);
+    expect(steps[1 - firstIndex]).toMatchObject({ type: 'enterKey' });
+    await devices[firstIndex].controller.syncNow();
+    await devices[1 - firstIndex].turnOnSync(keys[firstIndex]);
+    expect(await devices[1 - firstIndex].listNames()).toEqual(['First.pdf', 'Second.pdf']);
+  },
+);
+
 it('changes nothing on the device or the drive for a wrong key', async () => {
   const { drive, addDevice } = await startLibrary();
   const otherDevice = await addDevice('Second.pdf');

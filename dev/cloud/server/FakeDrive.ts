@@ -115,10 +115,10 @@ export class FakeDrive {
     return this.saveItem({ id, parentId, name, content, contentHash, modifiedAt, isShared });
   }
 
-  renameItem(id: string, name: string): void {
+  renameItem(id: string, name: string, parentId = this.getItem(id).parentId): void {
     const item = this.getItem(id);
     this.idsByNameKey.delete(getNameKey(item.parentId, item.name));
-    this.saveItem({ ...item, name });
+    this.saveItem({ ...item, name, parentId });
   }
 
   /** Only the item itself enters the change log, not its descendants. */
@@ -170,6 +170,21 @@ export class FakeDrive {
   listIndexedChildren(parentId: string): FakeItem[] {
     const children = this.changeLog.revertPendingChanges(this.listChildren(parentId));
     return children.filter((item) => item.parentId === parentId);
+  }
+
+  /** Returns the indexed files in whose name each word of `query` starts a word. */
+  searchFiles(query: string): FakeItem[] {
+    const patterns = query.split(/\W+/).map((word) => new RegExp(`\\b${word}`, 'i'));
+    return this.changeLog
+      .revertPendingChanges([...this.items.values()])
+      .filter(({ name, content }) => content && patterns.every((pattern) => pattern.test(name)));
+  }
+
+  /** The names from the root to the item, each after a slash. Null once an ancestor is deleted. */
+  getPath({ name, parentId }: FakeItem): string | null {
+    const parent = this.items.get(parentId);
+    const parentPath = parentId === this.rootId ? '' : parent && this.getPath(parent);
+    return typeof parentPath === 'string' ? `${parentPath}/${name}` : null;
   }
 
   /** Throws if storing this file would be rejected. */

@@ -160,6 +160,13 @@ function addItemRoutes(app: Hono, drive: FakeDrive): void {
     const { name, parent } = await readJson<{ name: string; parent: { id: string } }>(context);
     return context.json(formatItem(drive.storeItem(parent.id, name, null, 'fail')), 201);
   });
+  app.get(`${API_PATH}/search`, (context) => {
+    const entries = drive.searchFiles(context.req.query('query') ?? '').map((item) => ({
+      ...formatItem(item, context.req.query('fields')),
+      parent: { type: 'folder', id: item.parentId },
+    }));
+    return context.json({ type: 'search_results_items', entries, total_count: entries.length });
+  });
   app.delete(`${API_PATH}/:type/:id`, (context) => {
     const { type, id } = context.req.param();
     const isFolder = drive.getItem(id).content === null;

@@ -68,12 +68,12 @@ function isInRequestNamespace(context: Context, isShared: boolean): boolean {
   return !isShared || context.req.header('Dropbox-API-Path-Root') === expectedHeader;
 }
 
-/** `path` is "<ID>" or "<folder ID>/<name>". */
+/** `path` is an ID, which is empty for the root, and then any names. */
 function resolvePath(context: Context, drive: FakeDrive, path: string): string {
-  const [id, name] = path.split('/');
+  const [id, ...names] = path.split('/');
   if (!isInRequestNamespace(context, drive.isSharedItem(id)))
     throw new RequestRejectedError('notFound');
-  return name === undefined ? id : drive.getChild(id, name).id;
+  return names.reduce((parentId, name) => drive.getChild(parentId, name).id, id);
 }
 
 function listPage(
@@ -128,6 +128,16 @@ function addItemRoutes(app: Hono, drive: FakeDrive): void {
     const { parentId, name } = parseCommit(await readJson<files.CreateFolderArg>(context));
     const metadata = formatItem(drive.storeItem(parentId, name, null, 'fail'));
     return context.json({ metadata });
+  });
+  app.post(`${API_PATH}/files/search_v2`, async (context) => {
+    const { query } = await readJson<files.SearchV2Arg>(context);
+    const matches = drive.searchFiles(query).map((item): files.SearchMatchV2 => ({
+      metadata: {
+        '.tag': 'metadata',
+        metadata: { ...formatItem(item), path_lower: drive.getPath(item)?.toLowerCase() },
+      },
+    }));
+    return context.json({ matches, has_more: false } satisfies files.SearchV2Result);
   });
   app.post(`${API_PATH}/files/delete_v2`, async (context) => {
     const { path } = await readJson<files.DeleteArg>(context);
@@ -266,7 +276,7 @@ export const fakeDropbox: FakeProvider = {
     });
     app.post(`${API_PATH}/files/get_metadata`, async (context) => {
       const { path } = await readJson<files.GetMetadataArg>(context);
-      return context.json(formatItem(drive.getFile(resolvePath(context, drive, path))));
+      return context.json(formatItem(drive.getItem(resolvePath(context, drive, path))));
     });
     app.on(['GET', 'POST'], `${CONTENT_PATH}/files/download`, (context) => {
       const { path } = readArgument<files.DownloadArg>(context);

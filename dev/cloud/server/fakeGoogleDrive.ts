@@ -72,10 +72,12 @@ function formatItem(item: FakeItem, fields: string[]): drive_v3.Schema$File {
 
 function listFiles(context: Context, drive: FakeDrive): drive_v3.Schema$FileList {
   const { q: query = '', pageSize = '100', pageToken = '0' } = context.req.query();
+  const fields = listRequestedFields(context);
+  const words = /^name contains '([^']+)' and 'me' in owners and trashed=false$/.exec(query)?.[1];
+  if (words) return { files: drive.searchFiles(words).map((item) => formatItem(item, fields)) };
   const parentId = /^'([^']+)' in parents and trashed ?= ?false$/.exec(query)?.[1];
   assertRequest(parentId, `q "${query}" is not supported`);
   assertRequest(Number(pageSize) <= 1000, `pageSize ${pageSize} is greater than 1000`);
-  const fields = listRequestedFields(context);
   const { items, nextOffset } = slicePage(
     drive.listIndexedChildren(resolveId(context, drive, parentId)),
     Number(pageToken),

@@ -237,6 +237,8 @@ export const fakeOneDrive: FakeProvider = {
     app.get(`${GRAPH_PATH}/*`, (context) => {
       const { id, suffix } = parseItemPath(context, drive);
       if (suffix === '/children') return listChildren(context, drive, id);
+      const query = /^\/search\(q='(.+)'\)$/.exec(decodeURIComponent(suffix))?.[1];
+      if (query) return context.json({ value: drive.searchFiles(query).map(formatItem) });
       if (suffix.startsWith(':/'))
         return context.json(formatItem(drive.getChild(id, suffix.slice(2))));
       const file = drive.getFile(id);

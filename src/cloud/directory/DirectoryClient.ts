@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import { concatenateBytes } from '../../domain/concatenateBytes';
 import type { CloudEntry } from '../CloudDrive';
-import { CloudError } from '../CloudError';
+import { CloudError, hasErrorCode } from '../CloudError';
 import type { DriveProtocol, ProtocolContext } from '../providers/DriveProtocol';
 import { listAllEntries } from '../transfers/listAllEntries';
 import {
@@ -11,6 +11,7 @@ import {
   type DirectoryContext,
   type DirectoryProtocol,
   type FeedPage,
+  type FileSearch,
 } from './DirectoryProtocol';
 
 /** The largest file that every provider accepts in one request. */
@@ -24,7 +25,7 @@ export interface DirectoryOptions {
   readonly signal?: AbortSignal;
 }
 
-/** Directories at a drive's root that hold small, immutable files. Listings and feeds lag writes. */
+/** Directories that hold small, immutable files. Listings and feeds lag writes. */
 export class DirectoryClient {
   /** Dropbox rejects concurrent writes, and the others throttle at a few per second. */
   private readonly writeQueue = new PQueue({ concurrency: 1 });
@@ -39,7 +40,7 @@ export class DirectoryClient {
     return this.context.http.serverTimeMs;
   }
 
-  /** Google Drive can hold several directories of one name. */
+  /** Lists the drive's root. Google Drive can hold several directories of one name. */
   async findDirectoryIds(name: string, signal?: AbortSignal): Promise<string[]> {
     const { driveProtocol, context } = this;
     const { rootFolderId } = driveProtocol;
@@ -47,6 +48,17 @@ export class DirectoryClient {
       .filter((entry) => entry.kind === 'folder' && entry.name.toLowerCase() === name.toLowerCase())
       .map(({ id }) => id)
       .sort();
+  }
+
+  /** Finds directories anywhere on the drive by a file of theirs. Some may no longer have it. */
+  searchDirectoryIds(search: FileSearch, signal?: AbortSignal): Promise<string[]> {
+    return this.protocol
+      .searchDirectoryIds({ ...this.context, signal }, search)
+      .catch((error: unknown) => {
+        // An organisation can turn search off.
+        if (hasErrorCode(error, 'FORBIDDEN', 'NOT_FOUND', 'UNEXPECTED_REPLY')) return [];
+        throw error;
+      });
   }
 
   /** Returns the ID of the existing or new directory. Run it in `retryUntilListed`. */

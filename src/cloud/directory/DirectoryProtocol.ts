@@ -29,10 +29,19 @@ export interface FeedPage {
   readonly hasMore: boolean;
 }
 
+export interface FileSearch {
+  /** Letters only. A provider matches the start of any word of a name. */
+  readonly word: string;
+  readonly extension: string;
+  readonly isMatch: (fileName: string) => boolean;
+}
+
 /** A provider's calls on one flat directory of small, immutable files with ASCII names. */
 export interface DirectoryProtocol {
   /** Creates it at the drive's root and returns its ID. May reject with `NAME_CONFLICT`. */
   createDirectory(context: RequestContext, name: string): Promise<string>;
+  /** Returns the directories of the matching files, from one page of an index that lags by minutes. */
+  searchDirectoryIds(context: RequestContext, search: FileSearch): Promise<string[]>;
   /** Deletions are permanent where the provider allows it, and may reject with `NOT_FOUND`. */
   deleteDirectory(context: DirectoryContext): Promise<void>;
   /** Converts a listed entry to the ID that the feed and the file methods use. */

@@ -14,6 +14,9 @@ import {
 const NEWEST_FILE_COUNT = 100;
 
 const newestFilesSchema = z.object({ entries: z.array(itemSchema), total_count: z.number() });
+const searchResultSchema = z.object({
+  entries: z.array(z.object({ name: z.string(), parent: z.nullish(createdItemSchema) })),
+});
 const uploadSchema = z.object({ entries: z.array(createdItemSchema).check(z.minLength(1)) });
 const conflictSchema = z.object({ context_info: z.object({ conflicts: createdItemSchema }) });
 
@@ -55,6 +58,13 @@ export const boxDirectory: DirectoryProtocol = {
     const url = `${API_URL}/folders`;
     const response = await http.sendRequest({ url, method: 'POST', json, signal });
     return parseResponse(response, createdItemSchema).id;
+  },
+
+  async searchDirectoryIds({ http, signal }, { word, extension, isMatch }) {
+    const query = `query=${word}&file_extensions=${extension}&content_types=name&fields=name,parent&limit=200`;
+    const response = await http.sendRequest({ url: `${API_URL}/search?${query}`, signal });
+    const { entries } = parseResponse(response, searchResultSchema);
+    return entries.flatMap(({ name, parent }) => (parent && isMatch(name) ? parent.id : []));
   },
 
   deleteDirectory: (context) =>

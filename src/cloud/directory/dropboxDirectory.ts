@@ -18,6 +18,15 @@ import {
 
 const folderResultSchema = z.object({ metadata: createdItemSchema });
 const cursorSchema = z.object({ cursor: z.string() });
+const searchResultSchema = z.object({
+  matches: z.array(
+    z.object({
+      metadata: z.object({
+        metadata: z.object({ name: z.string(), path_lower: z.optional(z.string()) }),
+      }),
+    }),
+  ),
+});
 
 /** Uses the default namespace, because a team's root is not writable. */
 function callRoute(
@@ -40,6 +49,20 @@ export const dropboxDirectory: DirectoryProtocol = {
   async createDirectory(context, name) {
     const response = await callRoute(context, 'create_folder_v2', { path: `/${name}` });
     return parseResponse(response, folderResultSchema).metadata.id;
+  },
+
+  async searchDirectoryIds(context, { word, extension, isMatch }) {
+    const options = { filename_only: true, file_extensions: [extension], max_results: 1000 };
+    const response = await callRoute(context, 'search_v2', { query: word, options });
+    const directoryIds: string[] = [];
+    for (const match of parseResponse(response, searchResultSchema).matches) {
+      const { name, path_lower: filePath = '' } = match.metadata.metadata;
+      const path = filePath.slice(0, filePath.lastIndexOf('/'));
+      if (!path || !isMatch(name)) continue;
+      const folder = await callRoute(context, 'get_metadata', { path }, [409]);
+      if (folder.status !== 409) directoryIds.push(parseResponse(folder, createdItemSchema).id);
+    }
+    return directoryIds;
   },
 
   // `permanently_delete` exists only for business teams.

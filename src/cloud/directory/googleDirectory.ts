@@ -18,6 +18,9 @@ const CHANGE_FIELDS = 'fileId,removed,file(id,name,mimeType,size,modifiedTime,pa
 
 const idListSchema = z.object({ ids: z.array(z.string()).check(z.minLength(1)) });
 const startTokenSchema = z.object({ startPageToken: z.string() });
+const searchResultSchema = z.object({
+  files: z.array(z.object({ name: z.string(), parents: z.optional(z.array(z.string())) })),
+});
 const changesSchema = z.array(
   z.object({
     /** Absent for a change of a shared drive. */
@@ -99,6 +102,17 @@ export function createGoogleDirectory(): DirectoryProtocol {
         acceptedStatuses: [409],
       });
       return id;
+    },
+
+    async searchDirectoryIds({ http, signal }, { word, extension, isMatch }) {
+      const query = encodeParameters({
+        q: `name contains '${word} ${extension}' and 'me' in owners and trashed=false`,
+        fields: 'files(name,parents)',
+        pageSize: '1000',
+      });
+      const response = await http.sendRequest({ url: `${FILES_URL}?${query}`, signal });
+      const { files } = parseResponse(response, searchResultSchema);
+      return files.flatMap(({ name, parents = [] }) => (isMatch(name) ? parents : []));
     },
 
     deleteDirectory: (context) => deleteItem(context, context.directoryId),

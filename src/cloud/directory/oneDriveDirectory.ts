@@ -17,6 +17,14 @@ const folderSchema = z.object({
   id: z.string(),
   parentReference: z.object({ driveId: z.string() }),
 });
+const searchResultSchema = z.object({
+  value: z.array(
+    z.object({
+      name: z.string(),
+      parentReference: z.optional(z.partial(z.object({ driveId: z.string(), id: z.string() }))),
+    }),
+  ),
+});
 /** A work account's deleted item has little but its ID. */
 const deltaItemsSchema = z.array(
   z.object({
@@ -33,7 +41,11 @@ const deltaSchema = z.union([
   z.object({ value: deltaItemsSchema, '@odata.deltaLink': z.string() }),
 ]);
 
-/** An entry's ID is the Graph path "drives/<drive ID>/items/<item ID>". */
+/** An entry's ID is its Graph path. */
+function formatEntryId(driveId: string, itemId: string): string {
+  return `drives/${encodeURIComponent(driveId)}/items/${encodeURIComponent(itemId)}`;
+}
+
 function getItemId(entryId: string): string {
   return decodeURIComponent(entryId.slice(entryId.lastIndexOf('/') + 1));
 }
@@ -86,7 +98,15 @@ export const oneDriveDirectory: DirectoryProtocol = {
       signal,
     });
     const { id, parentReference } = parseResponse(response, folderSchema);
-    return `drives/${encodeURIComponent(parentReference.driveId)}/items/${encodeURIComponent(id)}`;
+    return formatEntryId(parentReference.driveId, id);
+  },
+
+  async searchDirectoryIds({ http, signal }, { word, extension, isMatch }) {
+    const url = `${API_URL}/me/drive/root/search(q='${word}%20${extension}')?$top=500`;
+    const { value } = parseResponse(await http.sendRequest({ url, signal }), searchResultSchema);
+    return value.flatMap(({ name, parentReference: { driveId, id } = {} }) =>
+      driveId && id && isMatch(name) ? formatEntryId(driveId, id) : [],
+    );
   },
 
   deleteDirectory: (context) => deleteItem(context, context.directoryId),

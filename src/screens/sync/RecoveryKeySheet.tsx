@@ -27,8 +27,9 @@ export function RecoveryKeySheet({
       footer={onContinue && <Button label="Continue" onPress={onContinue} />}
     >
       <Text color="textMuted">
-        Scan or type this key on your other devices. Keep a copy somewhere safe: if you lose the key
-        and all your devices, nobody can recover your notes.
+        {onContinue && 'This account has no library yet, so this starts one. '}Scan or type this key
+        on your other devices. Keep a copy somewhere safe: if you lose the key and all your devices,
+        nobody can recover your notes.
       </Text>
       <View style={styles.row}>
         <QrCode text={recoveryKey} label="The recovery key as a QR code" />

@@ -145,7 +145,7 @@ export const SyncScreen = observer(function SyncScreen(): ReactNode {
           recoveryKey={step.recoveryKey}
           onContinue={() => {
             closeStep();
-            void createLibrary(connector, step.provider, step.recoveryKey);
+            void createLibrary(connector, step.provider, step.recoveryKey).then(setStep);
           }}
           onClose={closeStep}
         />

@@ -33,12 +33,13 @@ export async function beginSetup(
   );
 }
 
-export async function createLibrary(
+/** Resolves to the step that remains, if another device has created a library first. */
+export function createLibrary(
   connector: SyncConnector,
   provider: CloudProvider,
   recoveryKey: string,
-): Promise<void> {
-  await runDriveTask(provider, 'Turning on sync…', (signal) =>
+): Promise<SetupStep | null> {
+  return runDriveTask(provider, 'Turning on sync…', (signal) =>
     connector.createLibrary(provider, recoveryKey, signal),
   );
 }

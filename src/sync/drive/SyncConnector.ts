@@ -60,30 +60,39 @@ export class SyncConnector {
   /** Call it after signing in. Resolves to null if a key on this device has turned sync on. */
   async beginSetup(provider: CloudProvider, signal?: AbortSignal): Promise<SetupStep | null> {
     const libraries = await findLibraries(this.getClient(provider), signal);
-    const savedKey = await this.readRecoveryKey(provider);
-    if (libraries.length === 0) {
-      // A paused library returns under its own key, which its other devices have.
-      const pausedKey = this.connection?.provider === provider ? savedKey : null;
-      const recoveryKey = pausedKey ?? (await createRecoveryKey(this.services.cloudPlatform));
-      return { type: 'saveKey', provider, recoveryKey };
-    }
-    const directoryId = savedKey && (await this.findDirectoryId(libraries, savedKey));
-    if (!directoryId) return { type: 'enterKey', provider, libraries };
-    await this.saveConnection({ provider, directoryId });
-    return null;
+    if (libraries.length > 0) return this.joinWithSavedKey(provider, libraries);
+    // A paused library returns under its own key, which its other devices have.
+    const pausedKey =
+      this.connection?.provider === provider ? await this.readRecoveryKey(provider) : null;
+    const recoveryKey = pausedKey ?? (await createRecoveryKey(this.services.cloudPlatform));
+    return { type: 'saveKey', provider, recoveryKey };
   }
 
+  /** Resolves to null once sync is on. If another device was first, its key is needed instead. */
   async createLibrary(
     provider: CloudProvider,
     recoveryKey: string,
     signal?: AbortSignal,
-  ): Promise<void> {
+  ): Promise<SetupStep | null> {
     const { cloudPlatform } = this.services;
+    const client = this.getClient(provider);
+    const libraries = await findLibraries(client, signal);
+    if (libraries.length > 0) return this.joinWithSavedKey(provider, libraries);
     // Saved first, so that an interruption cannot leave a library that no device can open.
     await cloudPlatform.secureStorage.saveSecret(getKeyName(provider), recoveryKey);
     const { libraryId } = await deriveLibraryKeys(cloudPlatform, recoveryKey);
-    const directoryId = await createLibrary(this.getClient(provider), libraryId, signal);
-    await this.saveConnection({ provider, directoryId });
+    try {
+      const directoryId = await createLibrary(client, libraryId, signal);
+      await this.saveConnection({ provider, directoryId });
+      return null;
+    } catch (error) {
+      if (!(error instanceof LibraryError && error.code === 'CREATED_CONCURRENTLY')) throw error;
+      const others = (await findLibraries(client, signal)).filter(
+        (library) => library.libraryId !== libraryId,
+      );
+      if (others.length === 0) throw error;
+      return { type: 'enterKey', provider, libraries: others };
+    }
   }
 
   /** Rejects with `RecoveryKeyError` or `WRONG_KEY`, and then has changed nothing. */
@@ -142,6 +151,17 @@ export class SyncConnector {
     const recoveryKey = await this.readRecoveryKey(provider);
     if (!recoveryKey) throw new LibraryError('KEY_MISSING', `no key is saved for ${provider}`);
     return deriveLibraryKeys(this.services.cloudPlatform, recoveryKey);
+  }
+
+  private async joinWithSavedKey(
+    provider: CloudProvider,
+    libraries: readonly DriveLibrary[],
+  ): Promise<SetupStep | null> {
+    const savedKey = await this.readRecoveryKey(provider);
+    const directoryId = savedKey && (await this.findDirectoryId(libraries, savedKey));
+    if (!directoryId) return { type: 'enterKey', provider, libraries };
+    await this.saveConnection({ provider, directoryId });
+    return null;
   }
 
   private async findDirectoryId(

@@ -1,4 +1,5 @@
 /** The names in the drive's directory. They end in ".bin", because SharePoint rewrites known types. */
+import type { FileSearch } from '../../cloud/directory/DirectoryProtocol';
 
 export const DIRECTORY_NAME = 'Pdf Note Taking Sync';
 /** The version of the names and the encryption. */
@@ -29,6 +30,12 @@ export function parseMarkerName(fileName: string): MarkerName | null {
   const match = MARKER_NAME_PATTERN.exec(fileName);
   return match && { libraryId: match[1], format: Number(match[2]) };
 }
+
+export const MARKER_SEARCH: FileSearch = {
+  word: 'library',
+  extension: 'bin',
+  isMatch: (fileName) => MARKER_NAME_PATTERN.test(fileName),
+};
 
 export function formatPartName({ libraryId, name, partIndex, partCount }: PartName): string {
   return `${libraryId}.${name}.${partIndex}-${partCount}.bin`;

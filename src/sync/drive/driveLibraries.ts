@@ -5,6 +5,7 @@ import type { DirectoryClient, DirectoryOptions } from '../../cloud/directory/Di
 import {
   DIRECTORY_NAME,
   formatMarkerName,
+  MARKER_SEARCH,
   parseMarkerName,
   parsePartName,
   type MarkerName,
@@ -30,25 +31,56 @@ async function listExistingEntries(
   }
 }
 
-/** Writes nothing. */
+async function listLibraries(
+  client: DirectoryClient,
+  options: DirectoryOptions,
+): Promise<DriveLibrary[]> {
+  return (await listExistingEntries(client, options)).flatMap(({ name }) => {
+    const marker = parseMarkerName(name);
+    return marker ? { ...marker, directoryId: options.directoryId } : [];
+  });
+}
+
+/** Writes nothing. The libraries in a renamed, moved or copied directory come last. */
 export async function findLibraries(
   client: DirectoryClient,
   signal?: AbortSignal,
 ): Promise<DriveLibrary[]> {
+  const directoryIds = new Set([
+    ...(await client.findDirectoryIds(DIRECTORY_NAME, signal)),
+    ...(await client.searchDirectoryIds(MARKER_SEARCH, signal)),
+  ]);
   const libraries: DriveLibrary[] = [];
-  for (const directoryId of await client.findDirectoryIds(DIRECTORY_NAME, signal)) {
-    for (const { name } of await listExistingEntries(client, { directoryId, signal })) {
-      const marker = parseMarkerName(name);
-      if (marker) libraries.push({ ...marker, directoryId });
-    }
-  }
+  for (const directoryId of directoryIds)
+    libraries.push(...(await listLibraries(client, { directoryId, signal })));
   return libraries;
 }
 
 /**
- * Returns the directory's ID once listings show the library. If they show another one too, two
- * devices raced, and this one withdraws with `CREATED_CONCURRENTLY`.
+ * Resolves once listings show no library but `libraryId`. Of libraries that were created together,
+ * the lowest ID waits for the others to withdraw, which one that has seen no other never does.
  */
+async function waitUntilOnlyLibrary(
+  client: DirectoryClient,
+  libraryId: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  const checkListing = async (): Promise<void> => {
+    const ids = (await findLibraries(client, signal)).map((library) => library.libraryId);
+    if (!ids.includes(libraryId))
+      throw new CloudError('NOT_FOUND', `library ${libraryId} is not listed`);
+    if (ids.some((id) => id < libraryId))
+      throw new LibraryError('CREATED_CONCURRENTLY', `library ${libraryId} lacks the lowest ID`);
+    if (ids.some((id) => id > libraryId))
+      throw new CloudError('NAME_CONFLICT', `the drive lists ${ids.length} libraries`);
+  };
+  await client.retryUntilListed(checkListing, signal).catch((cause: unknown) => {
+    if (!hasErrorCode(cause, 'NAME_CONFLICT')) throw cause;
+    throw new LibraryError('CREATED_CONCURRENTLY', 'another library has not withdrawn', { cause });
+  });
+}
+
+/** Returns the directory's ID. If another device wins a race, it withdraws with `CREATED_CONCURRENTLY`. */
 export async function createLibrary(
   client: DirectoryClient,
   libraryId: string,
@@ -62,19 +94,18 @@ export async function createLibrary(
       markerId: await client.createFile(markerName, strToU8(MARKER_TEXT), options),
     };
   }, signal);
-  const libraries = await client.retryUntilListed(async () => {
-    const listedLibraries = await findLibraries(client, signal);
-    if (listedLibraries.some((library) => library.libraryId === libraryId)) return listedLibraries;
-    throw new CloudError('NOT_FOUND', `file ${markerName} is not listed`);
-  }, signal);
-  if (libraries.every((library) => library.libraryId === libraryId)) return directoryId;
-  await client.deleteFile(markerId, { directoryId });
-  throw new LibraryError('CREATED_CONCURRENTLY', `the drive lists ${libraries.length} libraries`);
+  try {
+    await waitUntilOnlyLibrary(client, libraryId, signal);
+    return directoryId;
+  } catch (error) {
+    await client.deleteFile(markerId, { directoryId });
+    throw error;
+  }
 }
 
 /**
  * Deletes the directory, or only the library's files if it holds others: the user's, or those of a
- * later library. Resolves once listings no longer show the library.
+ * later library. Resolves once the directory no longer lists the library.
  */
 export async function eraseLibrary(
   client: DirectoryClient,
@@ -89,7 +120,7 @@ export async function eraseLibrary(
   // Deletes markers first, so that other devices pause instead of uploading the files again.
   else for (const { id } of [...markers, ...parts]) await client.deleteFile(id, options);
   await client.retryUntilListed(async () => {
-    if ((await findLibraries(client, signal)).some((library) => library.libraryId === libraryId))
+    if ((await listLibraries(client, options)).some((library) => library.libraryId === libraryId))
       throw new CloudError('NAME_CONFLICT', `library ${libraryId} is still listed`);
   }, signal);
 }
