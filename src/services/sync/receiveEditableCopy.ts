@@ -34,6 +34,10 @@ function throwUserFacingError(error: unknown): never {
       throw new UserFacingError(
         'This editable copy is from a newer version of the app. Update the app to open it.',
       );
+    case 'DOCUMENT_CHANGED':
+      throw new UserFacingError(
+        'This document is still being changed or synced. Open the copy again once that is done.',
+      );
     default:
       throw error;
   }

@@ -209,14 +209,17 @@ async function applyDocument(
   documentId: string,
 ): Promise<void> {
   for (let retryCount = 0; retryCount < MAX_BUSY_RETRY_COUNT; retryCount++) {
-    const { state } = await applyScope(storage, guard, documentId);
+    const { state, missingFileRefs } = await applyScope(storage, guard, documentId);
     if (state === 'applied' || state === 'partial') return;
     if (state === 'blocked') {
-      // A stored document can be waiting for sync to download a later PDF than the copy's.
+      // The document can be waiting for sync to download a later PDF than the copy's.
       const document = await storage.database.runTask((session) =>
         findDocument(session, documentId),
       );
-      assertValidArchive(document, `documentId ${documentId} lacks its file or its pages`);
+      assertValidArchive(
+        document ?? missingFileRefs.at(0),
+        `documentId ${documentId} lacks its pages`,
+      );
       break;
     }
     await new Promise<void>((resolve) => setTimeout(resolve, BUSY_RETRY_DELAY_MS));

@@ -9,7 +9,7 @@ import { auditScopes } from '../replica/Replica';
 /**
  * `stored` is a merged segment, or a blob. `missing` was listed but could not be found. `deleted`
  * keeps a late listing from adding the name again. `relisted` is a deleted blob that was listed
- * again: by a late listing, or because an upload has resumed. Only a download can tell which.
+ * again, and may exist. It is tried for a download, but prevents no upload.
  */
 export type RemoteFileState =
   'unread' | 'stored' | 'missing' | 'damaged' | 'newer' | 'deleted' | 'relisted';
@@ -86,7 +86,7 @@ export class RemoteIndex {
   /** Records why `file` could not be read. Rethrows an error that is not about that file alone. */
   async handleReadError(file: RemoteFile, error: unknown): Promise<void> {
     if (!(error instanceof RemoteError)) throw error;
-    if (file.state === 'relisted') return this.setState(file, 'deleted');
+    if (file.state === 'relisted' && error.code === 'NOT_FOUND') return;
     // Its deletion makes every device that has the content publish it again.
     if (error.code === 'DAMAGED' && file.state === 'damaged') return this.deleteFile(file);
     const states = { NOT_FOUND: 'missing', DAMAGED: 'damaged', NEWER_FORMAT: 'newer' } as const;
@@ -131,21 +131,32 @@ export class RemoteIndex {
     const isAbsent = isComplete
       ? sql`is_listed AND name NOT IN (SELECT value FROM json_each(${addedNames}))`
       : sql`false`;
-    const isLost = sql`(${isAbsent}) OR (state != 'deleted' AND NOT is_listed
-      AND noted_at < ${timeMs - MAX_LISTING_LAG_MS})`;
+    const isLost = sql`state != 'deleted'
+      AND ((${isAbsent}) OR (NOT is_listed AND noted_at < ${timeMs - MAX_LISTING_LAG_MS}))`;
     const scopeIds = await transaction.selectRows<string>(sql`
       SELECT DISTINCT json_quote(substr(owner, 3)) FROM sync_remote_files
       WHERE state = 'stored' AND owner GLOB 's*'
         AND (${isLost} OR name IN (SELECT value FROM json_each(${deletedNames})))`);
     await transaction.runStatement(sql`
-      DELETE FROM sync_remote_files WHERE ${isLost}
+      UPDATE sync_remote_files SET state = 'deleted', is_listed = 1, noted_at = ${timeMs}
+      WHERE ${isLost} AND owner GLOB 'b*'`);
+    await transaction.runStatement(sql`
+      DELETE FROM sync_remote_files WHERE (${isLost})
         OR (state IN ('deleted', 'relisted') AND noted_at < ${timeMs - DELETED_NAME_RETENTION_MS})`);
     await transaction.runStatement(sql`
       INSERT OR REPLACE INTO sync_remote_files
       SELECT name, owner, 'deleted', 1, ${timeMs} FROM (${selectListedFiles(deletedNames)})`);
     await auditScopes(transaction, scopeIds);
+    // An own file that a complete listing omits may be deleted, and the feed may still report its
+    // creation. Only another complete listing can confirm it.
+    const hasOmittedFile =
+      isComplete &&
+      (await transaction.selectNumber(
+        sql`SELECT 1 FROM sync_remote_files WHERE NOT is_listed LIMIT 1`,
+      ));
+    const nextCursor = hasOmittedFile ? null : cursor;
     await transaction.runStatement(
-      sql`UPDATE sync_library SET cursor = ${cursor} WHERE cursor IS NOT ${cursor}`,
+      sql`UPDATE sync_library SET cursor = ${nextCursor} WHERE cursor IS NOT ${nextCursor}`,
     );
   }
 }

@@ -68,6 +68,34 @@ it.each([true, false])(
   },
 );
 
+it.each([false, true])(
+  'publishes deleted files again if the feed reports their creation late (listed before: %s)',
+  async (isListed) => {
+    const { drive, devices } = await createDevices(2);
+    const [phone, tablet] = devices;
+    const { remote } = phone;
+    const { listChanges } = remote;
+    await phone.addPdf(Buffer.from('%PDF'));
+    await phone.runRound();
+    if (isListed) await phone.runRound();
+    const addedNames = drive.listNames();
+    for (const name of addedNames) drive.removeFile(name);
+    phone.network.maxFileSizeBytes = 0;
+    remote.listChanges = () => listChanges(null);
+    await phone.runRound();
+    remote.listChanges = async (cursor) => ({
+      ...(await listChanges(cursor)),
+      ...(cursor && { addedNames }),
+    });
+    await phone.runRound();
+    remote.listChanges = listChanges;
+    phone.network.maxFileSizeBytes = Infinity;
+    drive.serverTimeMs += DAY_MS;
+    await syncDevices(drive, devices);
+    expect(await listDocumentNames(tablet.storage)).toEqual(['Document.pdf']);
+  },
+);
+
 it('downloads a blob whose last parts were deleted and uploaded again', async () => {
   const { drive, tablet, state } = await publishSample();
   tablet.network.maxFileSizeBytes = 0;

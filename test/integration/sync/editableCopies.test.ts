@@ -6,7 +6,12 @@ import { zipService } from '../../../src/engine/workers/zip/zipService';
 import { isEditableCopy } from '../../../src/sync/copies/editableCopy';
 import { buildAnnotation, buildPaperPages, buildStroke } from '../../fixtures/sampleLibrary';
 import { BACKUP_PATH, restoreBackupBytes, writeBackupBytes } from '../../support/backup';
-import { getEntryRef, getRawDatabase, listDocumentNames } from '../../support/libraryState';
+import {
+  buildPagePlan,
+  getEntryRef,
+  getRawDatabase,
+  listDocumentNames,
+} from '../../support/libraryState';
 import { addSampleLibrary } from '../../support/sampleStorage';
 import {
   COPY_PATH,
@@ -90,6 +95,18 @@ it('updates a document that came from a backup, without a duplicate', async () =
   await sendEditableCopy(sender, recipient, id);
   expect(await listDocumentNames(recipient.storage)).toEqual(['Notes']);
   expect(await recipient.storage.items.listDocumentItems(id)).toEqual(strokes);
+});
+
+it('does not report a copy as damaged while sync has a later PDF to download', async () => {
+  const [sender, recipient] = (await createDevices(2)).devices;
+  const pdf = await sender.addPdf(Buffer.from('%PDF'), { pageCount: 2 });
+  const bytes = await writeCopyBytes(sender, pdf.id);
+  const file = await sender.writeTemporaryFile('pdf', Buffer.from('%PDF reordered'));
+  await sender.storage.pages.applyPagePlan(buildPagePlan([pdf], [[1, 0]]), file);
+  await sender.runRound();
+  recipient.network.maxFileSizeBytes = 0;
+  await recipient.runRound();
+  await expect(openCopyBytes(recipient, bytes)).rejects.toMatchObject({ code: 'DOCUMENT_CHANGED' });
 });
 
 it('leaves deleted text out of the copy, and out of the replica after Delete forever', async () => {
