@@ -152,7 +152,7 @@ export class RemoteIndex {
     const hasOmittedFile =
       isComplete &&
       (await transaction.selectNumber(
-        sql`SELECT 1 FROM sync_remote_files WHERE NOT is_listed LIMIT 1`,
+        sql`SELECT 1 FROM sync_remote_files WHERE NOT is_listed AND state != 'deleted' LIMIT 1`,
       ));
     const nextCursor = hasOmittedFile ? null : cursor;
     await transaction.runStatement(

@@ -96,6 +96,18 @@ it.each([false, true])(
   },
 );
 
+it('returns to the feed after a complete listing omits the segments that it has compacted', async () => {
+  const { phone, work } = await publishSample();
+  await phone.storage.trash.trashEntries([getEntryRef(work)]);
+  await phone.storage.trash.purgeEntries([getEntryRef(work)]);
+  await phone.runRound();
+  const { listChanges } = phone.remote;
+  const spy = vi.spyOn(phone.remote, 'listChanges').mockImplementationOnce(() => listChanges(null));
+  await phone.runRound();
+  await phone.runRound();
+  expect(spy.mock.lastCall![0]).not.toBeNull();
+});
+
 it('downloads a blob whose last parts were deleted and uploaded again', async () => {
   const { drive, tablet, state } = await publishSample();
   tablet.network.maxFileSizeBytes = 0;
