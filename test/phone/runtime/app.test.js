@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native/pure';
+import { runInAction } from 'mobx';
 import { globSync } from 'node:fs';
 import { AppState, Platform } from 'react-native';
 import { deviceInputModule } from '../../../src/platform/expo/deviceInputModule';
+import { getSyncController } from '../../../src/services/sync/loadSync';
 import { PHONE, TABLET } from '../../support/viewports';
 import {
   app,
@@ -41,6 +43,14 @@ const SHEETS = [
   [ORGANISER, ['Insert'], 'Grid page'],
 ];
 
+/** The step that follows a sign-in, the elements to press in turn, and the one that must then appear. */
+const SYNC_SHEETS = [
+  [{ type: 'saveKey', recoveryKey: '006H-M9SM' }, [], 'The recovery key as a QR code'],
+  [{ type: 'enterKey', libraries: [] }, [], 'Recovery key'],
+  [{ type: 'enterKey', libraries: [] }, ['Scan the code'], /Show recovery key/],
+  [{ type: 'enterKey', libraries: [] }, ['Lost key?'], 'Erase and start again'],
+];
+
 describe.each([
   ['phone', PHONE],
   ['tablet', TABLET],
@@ -56,6 +66,17 @@ describe.each([
     await openRoute(route);
     await pressAction(action);
     for (const name of names) await pressElement(name);
+    await findElement(expectedName);
+  });
+
+  it.each(SYNC_SHEETS)('opens on /sync: %j %j', async (step, names, expectedName) => {
+    const { accounts, connector } = getSyncController(app.services);
+    await act(() => runInAction(() => (accounts.dropbox.status = 'disconnected')));
+    jest.spyOn(accounts.dropbox, 'connectDrive').mockResolvedValue(true);
+    jest.spyOn(connector, 'beginSetup').mockResolvedValue({ ...step, provider: 'dropbox' });
+    await openRoute('/');
+    await openRoute('/sync');
+    for (const name of ['Sync with Dropbox', ...names]) await pressElement(name);
     await findElement(expectedName);
   });
 
