@@ -90,7 +90,7 @@ export function CreateActions({ folderId, onImportFinished }: CreateActionsProps
           onPress={() => void openNewNotebook()}
           style={!isTablet && styles.dockButton}
         />
-      </BarTextScope>{' '}
+      </BarTextScope>
     </View>
   );
 }
