@@ -46,6 +46,11 @@ export default defineConfig(
             message: 'Reanimated ignores a dependency array on a phone.',
           }),
         ),
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A string outside Text throws on a phone.',
+        },
       ],
       'no-restricted-properties': [
         'error',
