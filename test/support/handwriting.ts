@@ -23,7 +23,7 @@ export function encodeStroke(points: Point[]) {
 export async function recognisePoints(strokes: Point[][]) {
   const results = await new InkRecogniser(handwritingEngine).recogniseInk(
     { strokes: strokes.map(encodeStroke), rotation: 0 },
-    { waitForTurn: async () => undefined },
+    { waitUntilIdle: async () => undefined },
   );
   return results.map(({ line }) => line);
 }

@@ -14,7 +14,7 @@ const DEFAULT_IDLE_DURATION_MS = 2500;
 const SEARCH_IDLE_DURATION_MS = 300;
 /** Each report makes a visible library search run again. */
 const REPORT_INTERVAL_MS = 1000;
-/** After so many failures in one run, the cause is the engine or the disk rather than a page. */
+/** After this number of failures in one run, the cause is the engine or the disk rather than a page. */
 const MAX_FAILURE_COUNT = 3;
 const INK_CHANGE_TYPES: readonly CommittedChange['type'][] = ['content', 'pages', 'entries'];
 
@@ -24,7 +24,7 @@ export interface HandwritingStatus {
   readonly hasJoinedLines: boolean;
 }
 
-/** Recognises the changed lines of each pending page, while the user is idle and the app is in front. */
+/** Recognises the changed lines of each pending page, while the user is idle and the app is in the foreground. */
 export class HandwritingIndexer {
   /** Increases when the stored lines or the status have changed. */
   revision = 0;
@@ -86,7 +86,7 @@ export class HandwritingIndexer {
    * Recognises `pageIds` in turn, ahead of the background run. `visitPage` receives null for a page
    * that failed. The lines of an encrypted PDF are kept for as long as `unlockedSession` is.
    */
-  async finishPages(
+  async recognisePages(
     pageIds: readonly string[],
     unlockedSession: object | null,
     signal: AbortSignal,
@@ -96,7 +96,7 @@ export class HandwritingIndexer {
     const recogniser = unlockedSession
       ? this.getProtectedRecogniser(unlockedSession)
       : this.recogniser;
-    const waitForTurn = (): Promise<void> => waitUntilUserIdle(SEARCH_IDLE_DURATION_MS, signal);
+    const waitUntilIdle = (): Promise<void> => waitUntilUserIdle(SEARCH_IDLE_DURATION_MS, signal);
     let failureCount = 0;
     const handleFailure = (error: unknown): null => {
       if (isAbortError(error)) throw error;
@@ -109,7 +109,7 @@ export class HandwritingIndexer {
       for (const pageId of pageIds) {
         const page =
           failureCount < MAX_FAILURE_COUNT
-            ? await this.recognisePage(pageId, recogniser, waitForTurn).catch(handleFailure)
+            ? await this.recognisePage(pageId, recogniser, waitUntilIdle).catch(handleFailure)
             : null;
         await visitPage(pageId, page?.lines ?? null);
         // On a full disk the page stays pending, and `recogniser` has its lines.
@@ -131,18 +131,18 @@ export class HandwritingIndexer {
   private async recognisePage(
     pageId: string,
     recogniser: InkRecogniser,
-    waitForTurn: () => Promise<void>,
+    waitUntilIdle: () => Promise<void>,
   ): Promise<{ lines: readonly HandwrittenLine[]; saveLines: () => Promise<void> }> {
     const { handwriting } = this.storage;
-    await waitForTurn();
+    await waitUntilIdle();
     const ink = await handwriting.readPageInk(pageId);
     if (!ink || ink.inkToken === null)
       return { lines: ink?.lines ?? [], saveLines: async () => undefined };
-    const results = await recogniser.recogniseInk(ink, { waitForTurn, knownLines: ink.lines });
+    const results = await recogniser.recogniseInk(ink, { waitUntilIdle, knownLines: ink.lines });
     const lines = results.map(({ line }) => line);
     return {
       lines,
-      saveLines: () => waitForTurn().then(() => handwriting.saveLines(pageId, ink, lines)),
+      saveLines: () => waitUntilIdle().then(() => handwriting.saveLines(pageId, ink, lines)),
     };
   }
 
@@ -164,14 +164,14 @@ export class HandwritingIndexer {
   }
 
   private async indexPendingPages(signal: AbortSignal): Promise<void> {
-    const waitForTurn = (): Promise<void> => waitUntilUserIdle(this.idleDurationMs, signal);
+    const waitUntilIdle = (): Promise<void> => waitUntilUserIdle(this.idleDurationMs, signal);
     let nextReportTimeMs = 0;
     for (let failureCount = 0; failureCount < MAX_FAILURE_COUNT;) {
-      await waitForTurn();
+      await waitUntilIdle();
       const pageId = await this.storage.handwriting.findPendingPageId(this.failedPageIds);
       if (pageId === null) return;
       try {
-        await (await this.recognisePage(pageId, this.recogniser, waitForTurn)).saveLines();
+        await (await this.recognisePage(pageId, this.recogniser, waitUntilIdle)).saveLines();
       } catch (error) {
         if (isAbortError(error)) return;
         this.failedPageIds.push(pageId);

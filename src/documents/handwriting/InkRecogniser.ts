@@ -13,7 +13,7 @@ interface RecognisedInkLine {
 
 interface RecognitionOptions extends Pick<TaskOptions, 'onProgress'> {
   /** Precedes each call of the engine. It can delay the call, or reject to end the recognition. */
-  readonly waitForTurn: () => Promise<void>;
+  readonly waitUntilIdle: () => Promise<void>;
   readonly knownLines?: readonly HandwrittenLine[];
 }
 
@@ -28,10 +28,10 @@ export class InkRecogniser {
   /** Returns the lines in reading order. */
   async recogniseInk(
     { strokes, rotation }: InkRequest,
-    { waitForTurn, knownLines = [], onProgress }: RecognitionOptions,
+    { waitUntilIdle, knownLines = [], onProgress }: RecognitionOptions,
   ): Promise<RecognisedInkLine[]> {
     if (strokes.length === 0) return [];
-    await waitForTurn();
+    await waitUntilIdle();
     const inkLines = await this.pdfEngine.callService('handwriting', 'segmentInk', {
       strokes,
       rotation,
@@ -40,7 +40,7 @@ export class InkRecogniser {
     const results: RecognisedInkLine[] = [];
     for (const inkLine of inkLines) {
       const { key } = inkLine;
-      if (!knownLinesByKey.has(key) && !this.linesByKey.has(key)) await waitForTurn();
+      if (!knownLinesByKey.has(key) && !this.linesByKey.has(key)) await waitUntilIdle();
       results.push({
         inkLine,
         line: knownLinesByKey.get(key) ?? (await this.loadLine(strokes, inkLine)),

@@ -12,7 +12,7 @@ export const SYMBOLS = `${BLANK}abcdefghijklmnopqrstuvwxyz0123456789`;
 
 /** A symbol's cost is ln(the frame's best probability / its own). */
 const MAX_STORED_COST = 6;
-const COST_STEP = 0.25;
+export const COST_STEP = 0.25;
 const ZERO_COST_CODE = 'A'.charCodeAt(0);
 
 /** `probabilities` has one entry per symbol of `SYMBOLS`. */

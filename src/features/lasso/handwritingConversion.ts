@@ -72,7 +72,7 @@ export async function transcribeStrokes(
 ): Promise<Transcription | null> {
   const allResults = await new InkRecogniser(pdfEngine).recogniseInk(
     { strokes: strokes.map(({ encodedPoints }) => encodedPoints), rotation },
-    { waitForTurn: async () => throwIfAborted(signal), onProgress },
+    { waitUntilIdle: async () => throwIfAborted(signal), onProgress },
   );
   throwIfAborted(signal);
   const results = allResults.filter(({ line }) => line.lattices.length > 0);

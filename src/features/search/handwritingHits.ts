@@ -75,7 +75,7 @@ function createSearch(context: HandwritingContext, foldedQuery: string): SourceS
       );
       const unlockedSession = session.document.encrypted ? (session.pdfSession ?? {}) : null;
       let finishedCount = 0;
-      await handwritingIndexer.finishPages(
+      await handwritingIndexer.recognisePages(
         pendingPageIds,
         unlockedSession,
         signal,

@@ -47,6 +47,7 @@ const ROW_CHECKS: Readonly<Record<string, Query>> = {
     WHERE is_encrypted AND page_key IN (
       SELECT page_key FROM page_texts UNION ALL SELECT page_key FROM folded_page_texts
       UNION ALL SELECT page_key FROM thumbnails UNION ALL SELECT page_key FROM recognised_texts
+      UNION ALL SELECT page_key FROM handwritten_lines
       UNION ALL SELECT page_key FROM items WHERE folded_quote IS NOT NULL)`,
   'missing page or style of stroke_key': sql`
     SELECT stroke_key AS id FROM strokes WHERE NOT EXISTS (
