@@ -1,6 +1,6 @@
 import { PageCache } from '../domain/PageCache';
 import { throwIfAborted, type Unsubscribe } from '../domain/task';
-import { findPageBreakMatch, splitQuery, type PageBreakMatch } from '../domain/text/pageBreaks';
+import { findPageBreakMatches, type PageBreakMatch } from '../domain/text/pageBreaks';
 import {
   FAILED_PAGE_TEXT,
   MAX_SCAN_TEXT_LENGTH,
@@ -8,7 +8,6 @@ import {
 } from '../domain/text/pageText';
 import { appendRecognisedLayout, type RecognisedLine } from '../domain/text/recognisedText';
 import type { TextLayout } from '../domain/text/textLayout';
-import { visitInTimeSlices } from '../domain/timeSlices';
 import type { PdfDocument } from '../engine/PdfDocument';
 import type { PageTextSource, SearchProgress, TextCoverage } from './PageTextSource';
 import type { PageTextStore } from './PageTextStore';
@@ -16,8 +15,8 @@ import type { PageTextStore } from './PageTextStore';
 const BATCH_PAGE_COUNT = 16;
 /** Enough for the visible pages of two views. */
 const CACHED_LAYOUT_COUNT = 24;
-/** Keeps the engine busy while a finished batch is being stored and searched. */
-const SEARCH_CONCURRENT_BATCH_COUNT = 8;
+/** Keeps the engine busy while the finished batches are being stored and searched. */
+const SEARCH_CONCURRENT_BATCH_COUNT = 16;
 /** Each report costs a query and a render, which delay the storing of batches. */
 const REPORT_INTERVAL_MS = 250;
 
@@ -58,12 +57,7 @@ export class FileTextSource implements PageTextSource {
     let nextReportTimeMs = 0;
     for (let startBatch = 0, endBatch = 0; endBatch < this.batchCount;) {
       throwIfAborted(signal);
-      const batches = Array.from({ length: SEARCH_CONCURRENT_BATCH_COUNT }, (_, offset) =>
-        this.indexBatch(endBatch + offset),
-      );
-      // A later batch that fails stays missing, so the loop retries it and then throws.
-      void Promise.allSettled(batches);
-      await batches[0];
+      if (missingBatches.has(endBatch)) await this.indexBatchAndPrefetch(endBatch);
       endBatch++;
       while (endBatch < this.batchCount && !missingBatches.has(endBatch)) endBatch++;
       if (endBatch < this.batchCount && Date.now() < nextReportTimeMs) continue;
@@ -79,15 +73,8 @@ export class FileTextSource implements PageTextSource {
     }
   }
 
-  async findPageBreakMatches(foldedQuery: string): Promise<PageBreakMatch[]> {
-    const halves = splitQuery(foldedQuery);
-    const pages = halves ? await this.store.listPageEdges(...halves) : [];
-    const matches: PageBreakMatch[] = [];
-    await visitInTimeSlices(pages.keys(), (index) => {
-      const match = findPageBreakMatch(pages, index, foldedQuery);
-      if (match) matches.push(match);
-    });
-    return matches;
+  findPageBreakMatches(foldedQuery: string): Promise<PageBreakMatch[]> {
+    return findPageBreakMatches(this.store, foldedQuery);
   }
 
   async loadPageText(pageIndex: number): Promise<SearchablePage> {
@@ -156,6 +143,15 @@ export class FileTextSource implements PageTextSource {
     const batchIndexes = await this.listMissingBatches();
     this.missingBatches ??= new Set(batchIndexes);
     return this.missingBatches;
+  }
+
+  private indexBatchAndPrefetch(batchIndex: number): Promise<void> {
+    const batches = Array.from({ length: SEARCH_CONCURRENT_BATCH_COUNT }, (_, offset) =>
+      this.indexBatch(batchIndex + offset),
+    );
+    // A later batch that fails stays missing, so the search retries it and then throws.
+    void Promise.allSettled(batches);
+    return batches[0];
   }
 
   private async indexBatch(batchIndex: number): Promise<void> {

@@ -1,18 +1,16 @@
-import type { PageEdges } from '../domain/text/pageBreaks';
+import type { PageEdgeReader } from '../domain/text/pageBreaks';
 import type { PageText, SearchablePage } from '../domain/text/pageText';
 import type { RecognisedLine } from '../domain/text/recognisedText';
 import type { PageHitCount } from '../storage/api/search';
 
 /** The extracted text of one PDF's pages. Its reads apply the form values that the user entered. */
-export interface PageTextStore {
+export interface PageTextStore extends PageEdgeReader {
   /** Ascending. A failed page is not missing. */
   listMissingPageIndexes(): Promise<number[]>;
   savePageTexts(startIndex: number, pageTexts: readonly PageText[]): Promise<void>;
   getPageText(pageIndex: number): Promise<SearchablePage | null>;
   /** Counts on pages `[startIndex, endIndex)`, in page order, and omits pages without a match. */
   countMatches(foldedQuery: string, startIndex: number, endIndex: number): Promise<PageHitCount[]>;
-  /** See `PageTextCache.listPageEdges`. */
-  listPageEdges(foldedTail: string, foldedHead: string): Promise<PageEdges[]>;
   countFailedPages(): Promise<number>;
   /** Makes the failed pages missing. */
   deleteFailedPages(): Promise<void>;

@@ -31,10 +31,14 @@ async function loadEnteredValues(
 
 export function createDiskStore(storage: TextStorage, document: Document): PageTextStore {
   const { pageTexts: cache, recognition } = storage;
-  let pageIds: string[] | undefined;
-  const loadPageIds = async (): Promise<string[]> =>
-    (pageIds ??= await listPageIds(storage, document));
+  let pageIds: Promise<string[]> | undefined;
+  const loadPageIds = (): Promise<string[]> =>
+    (pageIds ??= listPageIds(storage, document).catch((error: unknown) => {
+      pageIds = undefined;
+      throw error;
+    }));
   return {
+    ...cache.getEdgeReader(document.id),
     async listMissingPageIndexes() {
       const missingIds = new Set(await cache.listUnindexedPageIds(document.id));
       return (await loadPageIds()).flatMap((id, pageIndex) =>
@@ -52,7 +56,6 @@ export function createDiskStore(storage: TextStorage, document: Document): PageT
     getPageText: async (pageIndex) => cache.getPageText((await loadPageIds())[pageIndex]),
     countMatches: (foldedQuery, startIndex, endIndex) =>
       cache.countOccurrences(document.id, foldedQuery, startIndex, endIndex),
-    listPageEdges: (...args) => cache.listPageEdges(document.id, ...args),
     countFailedPages: () => cache.countFailedPages(document.id),
     deleteFailedPages: () => cache.deleteFailedPages(document.id),
     hasText: () => cache.hasText(document.id),

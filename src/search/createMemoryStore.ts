@@ -60,22 +60,25 @@ export function createMemoryStore(
       });
       return hitPages;
     },
-    async listPageEdges(foldedTail, foldedHead) {
-      const isMatch = pages.map(
-        (page) =>
-          page?.foldedText.slice(-PAGE_EDGE_LENGTH).includes(foldedTail) ||
-          page?.foldedText.slice(0, PAGE_EDGE_LENGTH).includes(foldedHead),
-      );
-      return pages.flatMap((page, pageIndex) =>
-        page && isMatch.slice(Math.max(0, pageIndex - 2), pageIndex + 3).includes(true)
-          ? {
-              pageIndex,
-              head: page.text.slice(0, PAGE_EDGE_LENGTH),
-              tail: page.text.slice(-PAGE_EDGE_LENGTH),
-            }
+    listPageTails: async (foldedTail, foldedHead) =>
+      pages.flatMap((page, pageIndex) =>
+        page &&
+        (page.foldedText.slice(-PAGE_EDGE_LENGTH).includes(foldedTail) ||
+          pages[pageIndex + 1]?.foldedText.slice(0, PAGE_EDGE_LENGTH).includes(foldedHead))
+          ? { pageIndex, tail: page.text.slice(-PAGE_EDGE_LENGTH) }
           : [],
-      );
-    },
+      ),
+    listPageEdges: async (pageIndexes) =>
+      pageIndexes.flatMap((pageIndex) => {
+        const text = pages[pageIndex]?.text;
+        return text === undefined
+          ? []
+          : {
+              pageIndex,
+              head: text.slice(0, PAGE_EDGE_LENGTH),
+              tail: text.slice(-PAGE_EDGE_LENGTH),
+            };
+      }),
     countFailedPages: async () => pages.filter((page) => page?.source === null).length,
     async deleteFailedPages() {
       pages = pages.map((page) => (page?.source ? page : null));

@@ -4,13 +4,14 @@ import {
   expect,
   expectAccessible,
   getButton,
+  pressButtons,
   setDeviceSize,
   TABLET,
   TALL_PHONE,
   test,
 } from '../support/app';
 import { findChangedBounds } from '../support/bitmap';
-import { capturePage, connectPointers, waitForPage } from '../support/canvas';
+import { capturePage, connectPointers, dragOnPage, waitForPage } from '../support/canvas';
 import { pressAction } from '../support/editor';
 import { getLibraryItem, importPdf, openLibraryItem, submitDialogText } from '../support/library';
 import {
@@ -92,13 +93,17 @@ test('opens an encrypted PDF with its password only, and stores neither as plain
 
 test('lists, highlights and steps through search hits', async ({ page }) => {
   await openFixturePdf(page, {
-    pages: [{ lines: ['Résumé'] }, {}, {}, { lines: ['a Resu-', 'me and a resume'] }],
+    pages: [{ lines: ['Résumé', 'answer'] }, {}, {}, { lines: ['a Resu-', 'me and a resume'] }],
   });
+  await pressButtons(page, 'Insert', 'Tape');
+  await dragOnPage(page, '0.2,0.6 0.7,0.6');
+  await pressButtons(page, 'Done');
   const before = await capturePage(page);
   await searchText(page, 'r', 'Type at least 2 characters');
   await enterSearchQuery(page, 'r.sum.', 'No results');
   await enterSearchQuery(page, 'resume', '3 results');
   await expect(page.getByTestId('search-hit-3')).toHaveText([/a Resume and/, /and a resume/]);
+  await expect(page.getByTestId('search-hit-0')).toHaveText(/Résumé…$/);
   await expectAccessible(page);
   await page.getByTestId('search-hit-3').last().click();
   await waitForPage(page, 3);

@@ -6,6 +6,8 @@ import type { PasswordPrompt } from '../../src/documents/unlockPdf';
 import { createPageTextHitSource } from '../../src/features/search/pageTextHits';
 import { SearchStore } from '../../src/features/search/SearchStore';
 import type { PdfEngine } from '../../src/engine/PdfEngine';
+import { createMemoryStore } from '../../src/search/createMemoryStore';
+import { FileTextSource } from '../../src/search/FileTextSource';
 import { LibraryIndexer } from '../../src/search/LibraryIndexer';
 import { StorageError } from '../../src/storage/StorageError';
 import { createPdf } from '../fixtures/pdf';
@@ -125,6 +127,19 @@ describe('SearchStore', () => {
       { pageIndex: 4, nextPageIndex: 5, snippet: { match: 'here and ends' } },
     ]);
     expect(await textSource.findPageBreakMatches('four and ends')).toEqual([]);
+  });
+
+  it('finds a word that is hyphenated across a page break, on disk and in memory', async () => {
+    const { pdfSessions, addPlainPdf } = await createServices();
+    const document = await addPlainPdf([
+      ['an inter-', '1'],
+      ['national one', '2'],
+    ]);
+    const { pdf, textSource } = (await pdfSessions.openSession(document))!;
+    for (const source of [textSource, new FileTextSource(pdf, createMemoryStore(2))]) {
+      await source.indexMissingPages(signal);
+      expect(await source.findPageBreakMatches('international')).toMatchObject([{ pageIndex: 0 }]);
+    }
   });
 
   it('streams hits, drops a replaced query and extracts each page once', async () => {

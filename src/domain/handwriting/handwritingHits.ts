@@ -1,6 +1,6 @@
 import { inflateRect, type Rect } from '../geometry/geometry';
 import type { OrientedRect } from '../geometry/pageGeometry';
-import { createSnippet, findMatches, type Snippet } from '../text/textSearch';
+import { createSnippet, findFirstMatch, type Snippet } from '../text/textSearch';
 import { visitInTimeSlices } from '../timeSlices';
 import { convertToPageRect, getLineText, type HandwrittenLine } from './handwrittenLine';
 import { decodeFrames, splitLattice } from './lattice';
@@ -66,7 +66,7 @@ function createMatchSnippet(
     getLineText({ words: words.slice(startIndex, endIndex) });
   const endIndex = match.end.wordIndex + 1;
   const transcription = getText(match.start.wordIndex, endIndex);
-  const exactRange = findMatches(transcription, foldedQuery).at(0);
+  const exactRange = findFirstMatch(transcription, foldedQuery);
   const text = exactRange ? transcription : match.prefix + foldedQuery + match.suffix;
   const range = exactRange ?? {
     start: match.prefix.length,

@@ -18,6 +18,7 @@ const IRREGULAR_WHITESPACE = /\s{2,}|[^\S \n]/g;
 /** Thai and CJK, whose lines break inside words. */
 const UNSPACED_SCRIPT =
   '[\u0e00-\u0e7f\u1100-\u11ff\u2e80-\u2fff\u3001-\u9fff\uac00-\ud7af\uf900-\ufaff\uff61-\uff9f]';
+const UNSPACED_CHARACTER = new RegExp(UNSPACED_SCRIPT);
 const UNSPACED_SCRIPT_GAP = new RegExp(`(?<=${UNSPACED_SCRIPT})\\s+(?=${UNSPACED_SCRIPT})`, 'g');
 
 /** TeX sets an accent as a spacing glyph, which NFKD would turn into a space. */
@@ -58,7 +59,7 @@ function joinLines(text: string): string {
   const joined = text
     .replace(WORD_SPLIT_HYPHEN, DELETED_UNIT + DELETED_UNIT)
     .replace(LINE_BREAK_AFTER_DASH, DELETED_UNIT);
-  const unspaced = NON_ASCII.test(joined)
+  const unspaced = hasUnspacedScript(joined)
     ? joined.replace(UNSPACED_SCRIPT_GAP, (gap) => DELETED_UNIT.repeat(gap.length))
     : joined;
   return unspaced
@@ -85,9 +86,18 @@ export function foldText(text: string): string {
   return foldCharacters(joinLines(text));
 }
 
-/** Maps ascending, disjoint, non-empty ranges of `foldText(text)` to ranges of `text`. */
-export function mapFoldedRanges(text: string, foldedRanges: readonly TextRange[]): TextRange[] {
-  const clusters = joinLines(text).matchAll(CLUSTER);
+/** True if `text` has a script whose lines break inside words. */
+export function hasUnspacedScript(text: string): boolean {
+  return UNSPACED_CHARACTER.test(text);
+}
+
+/** Yields the range of `text` for each match in `foldText(text)`. `pattern` is global, and never matches "". */
+export function* matchFoldedText(text: string, pattern: RegExp): Generator<TextRange, undefined> {
+  const joinedText = joinLines(text);
+  const matches = foldCharacters(joinedText).matchAll(pattern);
+  let match = matches.next().value;
+  if (match === undefined) return;
+  const clusters = joinedText.matchAll(CLUSTER);
   let cluster = clusters.next().value;
   /** The source offset minus the folded offset, for the ASCII run before `cluster`. */
   let offsetDelta = 0;
@@ -104,8 +114,8 @@ export function mapFoldedRanges(text: string, foldedRanges: readonly TextRange[]
     return { start: foldedOffset + offsetDelta, end: foldedOffset + offsetDelta + 1 };
   }
 
-  return foldedRanges.map(({ start, end }) => ({
-    start: getSourceRange(start).start,
-    end: getSourceRange(end - 1).end,
-  }));
+  for (; match !== undefined; match = matches.next().value) {
+    const { start } = getSourceRange(match.index);
+    yield { start, end: getSourceRange(match.index + match[0].length - 1).end };
+  }
 }

@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
-import { findPageBreakMatch, splitQuery } from './pageBreaks';
+import { findPageBreakMatches, splitQuery } from './pageBreaks';
 
-function findMatchedTexts(texts: string[], query: string) {
+async function findMatchedTexts(texts: string[], query: string) {
   const pages = texts.map((text, pageIndex) => ({ pageIndex, head: text, tail: text }));
-  const match = findPageBreakMatch(pages, 0, query);
+  const reader = { listPageTails: async () => pages, listPageEdges: async () => pages };
+  const [match] = await findPageBreakMatches(reader, query);
   if (!match) return null;
   const { tailRange, headRange } = match;
   return [
@@ -22,11 +23,20 @@ it.each([
     'two three',
     ['two', 'three'],
   ],
+  [
+    'a soft hyphen before a footer',
+    ['inter\u00ad\n7', 'national'],
+    'international',
+    ['inter\u00ad', 'national'],
+  ],
+  ['a compound', ['is well-', 'known'], 'well-known', ['well-', 'known']],
+  ['a dash that starts the page', ['one ', '– two'], 'one - two', ['one ', '– two']],
+  ['a ligature', ['sta\ufb00\n7', 'room'], 'staff room', ['sta\ufb00', 'room']],
   ['Chinese', ['第一遮', '断第二'], '遮断', ['遮', '断']],
   ['body text between the parts', ['one two\nmore text', 'three'], 'two three', null],
   ['a match within one page', ['one two', 'three'], 'one two', null],
-])('handles %s', (_, texts, query, expected) => {
-  expect(findMatchedTexts(texts, query)).toEqual(expected);
+])('handles %s', async (_, texts, query, expected) => {
+  expect(await findMatchedTexts(texts, query)).toEqual(expected);
 });
 
 it('does not split a word that is too short to be hyphenated', () => {

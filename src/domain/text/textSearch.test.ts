@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { foldText, mapFoldedRanges } from './foldText';
+import { foldText, matchFoldedText } from './foldText';
 import {
   createSnippet,
   findMatches,
@@ -84,7 +84,7 @@ describe('foldQuery', () => {
   });
 });
 
-describe('mapFoldedRanges', () => {
+describe('matchFoldedText', () => {
   it('locates a marker after any prefix', async () => {
     const fragment = fc.constantFrom(
       ...Array.from('aZ1 \n\t-=éßﬃİΣ“—´\u00ad\u00a0\u3000漢が한ﻻשй😀𝐀½…\0'),
@@ -93,8 +93,7 @@ describe('mapFoldedRanges', () => {
     await fc.assert(
       fc.property(fc.array(fragment, { maxLength: 30 }), (fragments) => {
         const text = `${fragments.join('')}#marker#`;
-        const start = foldText(text).indexOf('marker');
-        const [range] = mapFoldedRanges(text, [{ start, end: start + 6 }]);
+        const [range] = matchFoldedText(text, /marker/g);
         expect(text.slice(range.start, range.end)).toBe('marker');
       }),
       { seed: 1, numRuns: 2000 },

@@ -1,7 +1,8 @@
-import { foldText, mapFoldedRanges, type TextRange } from './foldText';
+import { foldText, matchFoldedText, type TextRange } from './foldText';
 import { unwrapLines } from './unwrapLines';
 
 export const MIN_QUERY_LENGTH = 2;
+export const MAX_QUERY_LENGTH = 1000;
 
 /** A match with the text around it, on one line. */
 export interface Snippet {
@@ -46,31 +47,35 @@ export function listQueryHyphenations(foldedQuery: string): string[] {
   return Array.from(matches, ([, before, after]) => `${before}-${after}`);
 }
 
-/** Finds `parts` in the folded text, with an optional hyphen between each two. */
-function findHyphenatedParts(text: string, parts: readonly string[]): TextRange[] {
-  const pattern = new RegExp(parts.map(escapeRegExp).join('-?'), 'g');
-  const foldedRanges = Array.from(foldText(text).matchAll(pattern), (match) => ({
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
-  return foldedRanges.length === 0 ? [] : mapFoldedRanges(text, foldedRanges);
+/** Matches `parts` with an optional hyphen between each two. */
+function createHyphenatedPattern(parts: readonly string[]): RegExp {
+  return new RegExp(parts.map(escapeRegExp).join('-?'), 'g');
+}
+
+function* iterateMatches(text: string, foldedQuery: string): Generator<TextRange, undefined> {
+  const parts = foldedQuery.split(COMPOUND_HYPHEN);
+  // The pattern's hyphens are optional only to match those that end a line in `text`.
+  const hasAllHyphens = ({ start, end }: TextRange): boolean =>
+    countHyphens(foldText(text.slice(start, end).replaceAll('\n', ''))) >=
+    countHyphens(foldedQuery);
+  for (const range of matchFoldedText(text, createHyphenatedPattern(parts))) {
+    if (parts.length === 1 || hasAllHyphens(range)) yield range;
+  }
 }
 
 /** Returns the ranges of `text` that match `foldedQuery`, in ascending order. */
 export function findMatches(text: string, foldedQuery: string): TextRange[] {
-  const parts = foldedQuery.split(COMPOUND_HYPHEN);
-  const ranges = findHyphenatedParts(text, parts);
-  if (parts.length === 1) return ranges;
-  // The pattern's hyphens are optional only to match those that end a line in `text`.
-  return ranges.filter(({ start, end }) => {
-    const unwrappedMatch = foldText(text.slice(start, end).replaceAll('\n', ''));
-    return countHyphens(unwrappedMatch) >= countHyphens(foldedQuery);
-  });
+  return Array.from(iterateMatches(text, foldedQuery));
+}
+
+export function findFirstMatch(text: string, foldedQuery: string): TextRange | undefined {
+  return iterateMatches(text, foldedQuery).next().value;
 }
 
 /** Also ignores hyphens within words, since a quote no longer shows which of them ended a line. */
 export function findNoteMatches(text: string, foldedQuery: string): TextRange[] {
-  return findHyphenatedParts(text, Array.from(foldedQuery.split(COMPOUND_HYPHEN).join('')));
+  const characters = Array.from(foldedQuery.split(COMPOUND_HYPHEN).join(''));
+  return Array.from(matchFoldedText(text, createHyphenatedPattern(characters)));
 }
 
 /** A text can match only if its folded form contains the query after `removeHyphens` on both. */
@@ -92,4 +97,9 @@ export function createSnippet(text: string, { start, end }: TextRange): Snippet 
         ? `${after.replace(/ \S{0,16}$|[\ud800-\udbff]$/, '')}…`
         : after.trimEnd(),
   };
+}
+
+/** For a page with tape, which may cover the text around the match. */
+export function omitContext({ before, match, after }: Snippet): Snippet {
+  return { before: before && '…', match, after: after && '…' };
 }

@@ -25,6 +25,8 @@ export interface SourceSearch {
   loadHitRects(pageIndex: number): Promise<HitRect[][]>;
   /** Resolves to a function that plays the recording from the hit, if it has one. */
   loadPlayAction?(pageIndex: number, indexInPage: number): Promise<(() => void) | null>;
+  /** Returns the page on which the hit of `pageIndex` ends. Absent if hits stay on one page. */
+  getEndPageIndex?(pageIndex: number): number;
   /** Returns the rest of the previous page's last hit, if it continues on `pageIndex`. */
   loadContinuedRects?(pageIndex: number): Promise<OrientedRect[]>;
 }

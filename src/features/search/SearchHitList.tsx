@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View, VirtualizedList } from 'react-native';
+import { omitContext } from '../../domain/text/textSearch';
 import {
   createThemedStyles,
   describeError,
@@ -11,7 +12,7 @@ import {
   Touchable,
 } from '../../ui';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
-import type { SearchResults } from './SearchResults';
+import type { SearchHit, SearchResults } from './SearchResults';
 import { SnippetText } from '../../ui/components/SnippetText';
 import type { SearchStore } from './SearchStore';
 
@@ -24,7 +25,9 @@ interface SearchHitListProps {
   readonly results: SearchResults;
 }
 
-interface SearchHitRowProps extends SearchHitListProps {
+/** The list locates the hit, so that a row does not render again whenever `hitCount` increases. */
+interface SearchHitRowProps extends SearchHitListProps, SearchHit {
+  readonly endPageIndex: number;
   readonly hitIndex: number;
   readonly height: number;
 }
@@ -33,10 +36,12 @@ const SearchHitRow = observer(function SearchHitRow({
   search,
   results,
   hitIndex,
+  pageIndex,
+  indexInPage,
+  endPageIndex,
   height,
 }: SearchHitRowProps): ReactNode {
   const styles = useStyles();
-  const { pageIndex, indexInPage } = results.getHit(hitIndex);
   const { value: snippet, error } = useAsyncValue(
     useCallback(
       () => results.loadSnippet({ pageIndex, indexInPage }),
@@ -49,6 +54,7 @@ const SearchHitRow = observer(function SearchHitRow({
       [results, pageIndex, indexInPage],
     ),
   );
+  const hasTape = search.tapedPages ? search.tapedPages.hasTape([pageIndex, endPageIndex]) : false;
   const isActive = search.activeHitIndex === hitIndex;
   const activateHit = (): void => {
     Keyboard.dismiss();
@@ -66,7 +72,9 @@ const SearchHitRow = observer(function SearchHitRow({
           Page {search.reader.navigation.getPageLabel(pageIndex)}
         </Text>
         <Text numberOfLines={2} style={styles.snippet}>
-          {snippet && <SnippetText snippet={snippet} />}
+          {snippet && hasTape !== undefined && (
+            <SnippetText snippet={hasTape ? omitContext(snippet) : snippet} />
+          )}
           {error !== undefined && describeError(error)}
         </Text>
       </Touchable>
@@ -99,6 +107,11 @@ export const SearchHitList = observer(function SearchHitList({
   const [listHeightDp, setListHeightDp] = useState(0);
   const scrollOffsetDp = useRef(0);
   useEffect(() => {
+    const controller = new AbortController();
+    search.tapedPages?.observeTape(controller.signal).catch(search.reader.reportError);
+    return () => controller.abort();
+  }, [search]);
+  useEffect(() => {
     if (activeHitIndex === null || listHeightDp === 0) return;
     const rowTopDp = activeHitIndex * rowHeightDp - scrollOffsetDp.current;
     if (rowTopDp >= 0 && rowTopDp + rowHeightDp <= listHeightDp) return;
@@ -112,9 +125,11 @@ export const SearchHitList = observer(function SearchHitList({
       getItem={(_, hitIndex) => hitIndex}
       getItemLayout={(_, index) => ({ length: rowHeightDp, offset: rowHeightDp * index, index })}
       keyExtractor={String}
-      renderItem={({ item }) => (
-        <SearchHitRow search={search} results={results} hitIndex={item} height={rowHeightDp} />
-      )}
+      renderItem={({ item: hitIndex }) => {
+        const hit = results.getHit(hitIndex);
+        const rowProps = { search, results, hitIndex, endPageIndex: results.getEndPageIndex(hit) };
+        return <SearchHitRow {...hit} {...rowProps} height={rowHeightDp} />;
+      }}
       onLayout={({ nativeEvent }) => setListHeightDp(nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => {
         scrollOffsetDp.current = nativeEvent.contentOffset.y;

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { MIN_QUERY_LENGTH } from '../../domain/text/textSearch';
+import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '../../domain/text/textSearch';
 import {
   Banner,
   Button,
@@ -19,8 +19,6 @@ import { JOINED_WRITING_ADVICE } from '../../ui/formatting/searchAdvice';
 import { RecognitionPrompt } from './RecognitionPrompt';
 import { SearchHitList } from './SearchHitList';
 import type { SearchStore } from './SearchStore';
-
-const MAX_QUERY_LENGTH = 1000;
 
 export interface SearchProps {
   readonly search: SearchStore;

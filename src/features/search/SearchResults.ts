@@ -121,6 +121,11 @@ export class SearchResults {
     return (await Promise.all(rectLists)).flat();
   }
 
+  /** Differs from `hit.pageIndex` for a hit that continues across a page break. */
+  getEndPageIndex(hit: SearchHit): number {
+    return this.locateHit(hit).search.getEndPageIndex?.(hit.pageIndex) ?? hit.pageIndex;
+  }
+
   loadSnippet(hit: SearchHit): Promise<Snippet> {
     const { search, indexInSource } = this.locateHit(hit);
     return search.loadSnippet(hit.pageIndex, indexInSource);

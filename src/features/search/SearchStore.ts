@@ -12,9 +12,10 @@ import { foldQuery } from '../../domain/text/textSearch';
 import type { DocumentRecognition } from './DocumentRecognition';
 import type { HitSource } from './HitSource';
 import { SearchResults, type SearchHit } from './SearchResults';
+import type { TapedPages } from './TapedPages';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 
-/** Imperceptible, but prevents one scan per keystroke during fast typing. */
+/** Applies only while the previous search runs, so that fast typing does not queue one scan per key. */
 const DEBOUNCE_DELAY_MS = 50;
 /** The target of a hit whose glyphs have no size. */
 const PAGE_ORIGIN_RECT = { x: 0, y: 0, width: 0, height: 0 };
@@ -45,6 +46,7 @@ export class SearchStore {
     readonly documentKind: Document['kind'],
     private readonly sources: readonly HitSource[],
     readonly recognition: DocumentRecognition | null = null,
+    readonly tapedPages: TapedPages | null = null,
   ) {
     makeObservable<this, 'activeHit'>(this, {
       query: observable,
@@ -115,6 +117,7 @@ export class SearchStore {
   }
 
   restartSearch(): void {
+    const isSearching = this.results?.status === 'searching';
     this.cancelSearch?.();
     this.activeHit = null;
     this.results = null;
@@ -123,7 +126,8 @@ export class SearchStore {
     if (foldedQuery === null) return;
     const results = new SearchResults(this.sources, foldedQuery);
     const controller = new AbortController();
-    const timer = setTimeout(() => void results.runSearch(controller.signal), DEBOUNCE_DELAY_MS);
+    const runSearch = (): void => void results.runSearch(controller.signal);
+    const timer = isSearching ? setTimeout(runSearch, DEBOUNCE_DELAY_MS) : undefined;
     const unsubscribers = this.sources.map((source) =>
       source.subscribe?.(() => void this.refreshResults(foldedQuery, controller.signal)),
     );
@@ -133,6 +137,7 @@ export class SearchStore {
       clearTimeout(timer);
       controller.abort();
     };
+    if (!isSearching) runSearch();
   }
 
   retryFailedPages(): void {

@@ -30,6 +30,7 @@ function createSearch(textSource: PageTextSource, foldedQuery: string): SourceSe
       const { length } = layout.text;
       return [getRangeRects(layout, { start: length + start, end: length + end })];
     },
+    getEndPageIndex: (pageIndex) => matchesByPageIndex.get(pageIndex)!.nextPageIndex,
     async loadContinuedRects(pageIndex) {
       const match = matchesByNextPageIndex.get(pageIndex);
       if (!match) return [];

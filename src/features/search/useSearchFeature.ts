@@ -11,6 +11,7 @@ import { createPageBreakHitSource } from './pageBreakHits';
 import { createPageTextHitSource } from './pageTextHits';
 import { createSearchOverlay } from './searchOverlay';
 import { SearchStore } from './SearchStore';
+import { TapedPages } from './TapedPages';
 import { createTextBoxHitSource } from './textBoxHits';
 
 /** Lets a new view's tile requests precede indexing in the engine's queue. */
@@ -62,7 +63,8 @@ export function useSearchFeature(
     const { session } = reader.editor;
     const recognition = new DocumentRecognition(textRecogniser, reader.editor);
     const sources = listHitSources(reader, { session, storage, handwritingIndexer, playItem });
-    const store = new SearchStore(reader, session.document.kind, sources, recognition);
+    const tapedPages = new TapedPages(session.model, storage.items);
+    const store = new SearchStore(reader, session.document.kind, sources, recognition, tapedPages);
     return { store, overlays: [createSearchOverlay(store, session.model)] };
   }, [reader, storage, textRecogniser, handwritingIndexer, playItem]);
   const { store } = feature;

@@ -22,6 +22,7 @@ import {
   useScreenMargin,
 } from '../../ui';
 import { SaveFailureBanner } from '../../editor/SaveFailureBanner';
+import { MAX_QUERY_LENGTH } from '../../domain/text/textSearch';
 import { LibrarySyncStatus } from '../../features/sync/LibrarySyncStatus';
 import { useSetting } from '../../services/useSetting';
 import { useServices } from '../../services/AppServices';
@@ -92,6 +93,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
           icon="search"
           placeholder="Search names, notes and text"
           value={query}
+          maxLength={MAX_QUERY_LENGTH}
           onChangeText={setQuery}
           onFocus={() => store.endSelection()}
           autoCorrect={false}

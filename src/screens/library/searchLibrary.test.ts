@@ -131,3 +131,31 @@ it('finds only the name of an encrypted PDF', async () => {
   await storage.bookmarks.saveBookmark({ pageId: pageIds[0], label: 'secret' });
   expect(await listRows('secret')).toEqual(['Names', 'Secret.pdf']);
 });
+
+it('treats the wildcards of a pattern as text', async () => {
+  const { addIndexedPdf, listRows } = await openLibrary();
+  await addIndexedPdf([{ text: 'x[i] * 2?' }, { text: 'xi and 23' }]);
+  for (const query of ['x[i]', 'x[', '] * 2', '2?'])
+    expect(await listRows(query)).toEqual(['PDF text', `0: ${query}`]);
+});
+
+it('omits the text around a match on a page with tape', async () => {
+  const { storage, addIndexedPdf } = await openLibrary();
+  const text = 'The capital is Lima';
+  const { pageIds, addItem } = await addIndexedPdf([{ text }, { text }]);
+  const rect = { x: 0, y: 0, width: 50, height: 10, rotation: 0 } as const;
+  await addItem({
+    id: createId(),
+    kind: 'tape',
+    pageId: pageIds[1],
+    rect,
+    color: '#ffcc00',
+    zIndex: 1,
+    createdAt: 0,
+  });
+  const { rows } = await searchLibrary(storage, 'capital');
+  expect(rows.flatMap((row) => (row.type === 'hit' ? row.snippet : []))).toEqual([
+    { before: 'The ', match: 'capital', after: ' is Lima' },
+    { before: '…', match: 'capital', after: '…' },
+  ]);
+});

@@ -1,10 +1,12 @@
 import {
   createSnippet,
-  findMatches,
+  findFirstMatch,
   findNoteMatches,
   foldQuery,
+  omitContext,
   type Snippet,
 } from '../../domain/text/textSearch';
+import type { TextRange } from '../../domain/text/foldText';
 import { createKeyword } from '../../domain/handwriting/spotKeyword';
 import type { LibrarySearch, PageHit } from '../../storage/api/search';
 import type { Storage } from '../../storage/api/Storage';
@@ -66,14 +68,14 @@ async function loadSection(
 
 function createPageHit(
   { document, pageIndex, text }: PageHit,
-  ranges: ReturnType<typeof findMatches>,
+  range: TextRange | undefined,
   parameters?: { query: string },
 ): LibraryHit {
   return {
     type: 'hit',
     entry: createDocumentEntry(document),
     target: { pageIndex, ...parameters },
-    snippet: createSnippet(text, ranges.at(0) ?? { start: 0, end: 0 }),
+    snippet: createSnippet(text, range ?? { start: 0, end: 0 }),
   };
 }
 
@@ -97,7 +99,7 @@ async function loadPageTextGroups(
   return Array.from(pageCountsByDocumentId, ([documentId, pageCount]) => {
     const rows = hits
       .filter((hit) => hit.document.id === documentId)
-      .map((hit) => createPageHit(hit, findMatches(hit.text, foldedQuery), { query }));
+      .map((hit) => createPageHit(hit, findFirstMatch(hit.text, foldedQuery), { query }));
     const hiddenCount = pageCount - rows.length;
     if (hiddenCount === 0) return rows;
     const prefix = hiddenCount > HIT_LIMIT ? `Show ${HIT_LIMIT} of` : 'Show';
@@ -134,10 +136,25 @@ async function loadHandwritingGroups(
   });
 }
 
+async function omitTapedContext(search: LibrarySearch, rows: ResultRow[]): Promise<ResultRow[]> {
+  const documentIds = new Set(
+    rows.flatMap((row) => (row.type === 'hit' && row.snippet ? row.entry.id : [])),
+  );
+  if (documentIds.size === 0) return rows;
+  const tapedPageKeys = new Set((await search.listTapedPages([...documentIds])).map(String));
+  return rows.map((row) =>
+    row.type === 'hit' &&
+    row.snippet &&
+    tapedPageKeys.has(String([row.entry.id, row.target?.pageIndex]))
+      ? { ...row, snippet: omitContext(row.snippet) }
+      : row,
+  );
+}
+
 async function loadRows(request: SearchRequest): Promise<ResultRow[]> {
   const { search, query, foldedQuery, limits } = request;
   const createNoteHits = (hits: readonly PageHit[]): LibraryHit[] =>
-    hits.map((hit) => createPageHit(hit, findNoteMatches(hit.text, foldedQuery)));
+    hits.map((hit) => createPageHit(hit, findNoteMatches(hit.text, foldedQuery).at(0)));
   const sections: Parameters<typeof loadSection>[] = [
     ['Names', HIT_LIMIT, (limit) => loadNameHits(request, limit)],
     ['Notes', HIT_LIMIT, (limit) => search.searchItems(query, limit).then(createNoteHits)],
@@ -148,7 +165,7 @@ async function loadRows(request: SearchRequest): Promise<ResultRow[]> {
   const rowsBySection = sections.map(([title, defaultLimit, loadGroups]) =>
     loadSection(title, limits[title] ?? defaultLimit, loadGroups),
   );
-  return (await Promise.all(rowsBySection)).flat();
+  return omitTapedContext(search, (await Promise.all(rowsBySection)).flat());
 }
 
 /** Returns the rows of the non-empty sections, and the path of each hit's folder by its ID. */

@@ -1,5 +1,5 @@
 import type { Document, Folder } from '../../domain/entities';
-import type { PageEdges } from '../../domain/text/pageBreaks';
+import type { PageEdgeReader } from '../../domain/text/pageBreaks';
 import type { PageText, SearchablePage } from '../../domain/text/pageText';
 
 export interface PageHitCount {
@@ -7,13 +7,12 @@ export interface PageHitCount {
   readonly hitCount: number;
 }
 
+export type StoredPageText = PageText & { readonly pageId: string };
+
 /** Stores nothing for an encrypted document. Its reads apply the form values that the user entered. */
 export interface PageTextCache {
   /** Appends each page's recognised text. Skips pages that no longer exist. */
-  savePageTexts(
-    documentId: string,
-    pages: readonly (PageText & { pageId: string })[],
-  ): Promise<void>;
+  savePageTexts(documentId: string, pages: readonly StoredPageText[]): Promise<void>;
   /**
    * Does one short step of adding saved text to the index of `LibrarySearch`, which scans that text
    * until then. Resolves to false if nothing was left to do.
@@ -36,11 +35,7 @@ export interface PageTextCache {
     startPageIndex: number,
     endPageIndex: number,
   ): Promise<PageHitCount[]>;
-  /**
-   * Returns, in order, the pages of the file within two of one whose folded text has `foldedTail`
-   * near its end or `foldedHead` near its start.
-   */
-  listPageEdges(documentId: string, foldedTail: string, foldedHead: string): Promise<PageEdges[]>;
+  getEdgeReader(documentId: string): PageEdgeReader;
   /** Counts the file's own annotations on the indexed pages. */
   countEmbeddedAnnotations(documentId: string): Promise<number>;
   /** True when a cached page has text other than white space. */
@@ -72,6 +67,9 @@ export interface LibrarySearch {
   /** Searches notes, quotes, text boxes and the comments in the files themselves. */
   searchItems(query: string, limit: number): Promise<PageHit[]>;
   searchBookmarks(query: string, limit: number): Promise<PageHit[]>;
+  listTapedPages(
+    documentIds: readonly string[],
+  ): Promise<[documentId: string, pageIndex: number][]>;
   /**
    * Each of up to `documentLimit` documents contributes its first `pageLimit` matching pages,
    * unless `pageLimitsByDocumentId` gives it another limit.

@@ -30,6 +30,11 @@ interface CandidateDocument {
   readonly pages: readonly CandidatePage[];
 }
 
+/** Without the unary plus, SQLite compiles the statement again each time that the limit is bound. */
+function buildLimit(rowCount: number): Query {
+  return sql`LIMIT +${rowCount}`;
+}
+
 /** Reads candidates, in batches that double, until `confirmCandidate` has accepted `limit` of them. */
 async function collectMatches<Candidate, Match>(
   limit: number,
@@ -38,7 +43,7 @@ async function collectMatches<Candidate, Match>(
 ): Promise<Match[]> {
   const matches: Match[] = [];
   for (let offset = 0, count = limit; ; offset += count, count *= 2) {
-    const candidates = await readCandidates(sql`LIMIT ${count} OFFSET ${offset}`);
+    const candidates = await readCandidates(sql`${buildLimit(count)} OFFSET ${offset}`);
     for (const candidate of candidates) {
       const match = await confirmCandidate(candidate);
       if (match !== null) matches.push(match);
@@ -52,7 +57,7 @@ async function collectMatches<Candidate, Match>(
 const IS_IN_THREAD = sql`(kind != 'reply' OR coalesce((
   SELECT NOT coalesce(parent.data ->> 'isDeleted', FALSE) FROM items AS parent
   WHERE parent.page_key = items.page_key AND parent.id = items.data ->> 'parentId'
-    AND json_valid(parent.data)), data ->> 'parentId' LIKE ${`${EMBEDDED_ID_PREFIX}%`}))`;
+    AND json_valid(parent.data)), data ->> 'parentId' LIKE ${EMBEDDED_ID_PREFIX} || '%'))`;
 
 /** For the current `value` of a page's `comments`. */
 const IS_COMMENT_REPLACED = sql`EXISTS (
@@ -119,7 +124,7 @@ function createRecentScope(documentCount: number): SearchScope {
   return {
     documents: sql`
       SELECT id FROM documents WHERE kind = 'pdf' AND trash_root_id IS NULL
-      ORDER BY modified_at DESC, id LIMIT ${documentCount}`,
+      ORDER BY modified_at DESC, id ${buildLimit(documentCount)}`,
     pageCondition: sql`document_id = recent.id`,
   };
 }
@@ -177,7 +182,7 @@ async function findMatchingDocuments(
 ): Promise<CandidateDocument[]> {
   const candidateKeys = selectCandidateKeys(foldedQuery);
   const firstKeys = await database.selectRows<number>(
-    sql`${candidateKeys} LIMIT ${FREQUENT_QUERY_PAGE_COUNT}`,
+    sql`${candidateKeys} ${buildLimit(FREQUENT_QUERY_PAGE_COUNT)}`,
   );
   if (firstKeys.length < FREQUENT_QUERY_PAGE_COUNT) {
     const scope = createCandidateScope(sql`SELECT value AS page_key FROM json_each(${firstKeys})`);
@@ -201,7 +206,7 @@ export function createLibrarySearch(database: Database): LibrarySearch {
       const filter = sql`
         WHERE trash_root_id IS NULL AND instr(folded_name, ${firstWord})
           AND NOT EXISTS (SELECT 1 FROM json_each(${otherWords}) WHERE NOT instr(folded_name, value))
-        ORDER BY NOT instr(folded_name, ${phrase}), sort_key LIMIT ${limit}`;
+        ORDER BY NOT instr(folded_name, ${phrase}), sort_key ${buildLimit(limit)}`;
       return {
         folders: await database.selectRows(sql`${SELECT_COUNTED_FOLDERS} ${filter}`),
         documents: await database.selectRows(sql`${SELECT_DOCUMENTS} ${filter}`),
@@ -210,6 +215,12 @@ export function createLibrarySearch(database: Database): LibrarySearch {
 
     searchItems: (query, limit) => searchShortTexts(database, selectNotes, query, limit),
     searchBookmarks: (query, limit) => searchShortTexts(database, selectBookmarks, query, limit),
+
+    listTapedPages: (documentIds) =>
+      database.selectRows(sql`
+        SELECT DISTINCT json_array(document_id, ${PAGE_INDEX})
+        FROM json_each(${documentIds}) CROSS JOIN pages ON document_id = value
+        CROSS JOIN items USING (page_key) WHERE kind = 'tape'`),
 
     async searchPageTexts(query, documentLimit, pageLimit, pageLimitsByDocumentId = {}) {
       const foldedQuery = foldQuery(query);
@@ -227,7 +238,8 @@ export function createLibrarySearch(database: Database): LibrarySearch {
       );
       const pagesByKey = await readSearchablePages(
         database,
-        sql`page_key IN (SELECT value FROM json_each(${hits.map((hit) => hit.pageKey)}))`,
+        sql`page_key`,
+        hits.map((hit) => hit.pageKey),
       );
       return hits.flatMap(({ pageKey, ...hit }) => {
         const page = pagesByKey.get(pageKey);

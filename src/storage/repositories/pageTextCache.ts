@@ -1,4 +1,4 @@
-import { PAGE_EDGE_LENGTH } from '../../domain/text/pageBreaks';
+import type { SearchablePage } from '../../domain/text/pageText';
 import type { PageHitCount, PageTextCache } from '../api/search';
 import type { Database } from '../database/Database';
 import { sql, type Query } from '../database/sql';
@@ -14,12 +14,27 @@ import {
   upsertPageTexts,
 } from '../rows/pageTextRows';
 import { appendStoredLines } from '../rows/recognisedTextRows';
+import { createPageEdgeReader } from './pageEdgeReader';
 
 function updateIsIndexed(documentId: string): Query {
   return sql`UPDATE documents SET is_indexed = ${COMPUTED_IS_INDEXED} WHERE id = ${documentId}`;
 }
 
 const FROM_FAILED_PAGES = sql`FROM page_texts CROSS JOIN pages USING (page_key) WHERE source IS NULL`;
+
+/** The requests that wait for the connection share one query, so a list's snippets render together. */
+function createPageTextLoader(database: Database): PageTextCache['getPageText'] {
+  const queuedIds: string[] = [];
+  let pagesById: Promise<Map<string, SearchablePage>>;
+  return async (pageId) => {
+    if (queuedIds.push(pageId) === 1) {
+      pagesById = database.runTask((session) =>
+        readSearchablePages(session, sql`id`, queuedIds.splice(0)),
+      );
+    }
+    return (await pagesById).get(pageId) ?? null;
+  };
+}
 
 export function createPageTextCache(database: Database): PageTextCache {
   return {
@@ -34,10 +49,7 @@ export function createPageTextCache(database: Database): PageTextCache {
         async (session) => (await mergeIndexSegments(session)) || indexQueuedPages(session),
       ),
 
-    async getPageText(pageId) {
-      const [page = null] = (await readSearchablePages(database, sql`id = ${pageId}`)).values();
-      return page;
-    },
+    getPageText: createPageTextLoader(database),
 
     listUnindexedPageIds: (documentId) =>
       database.selectRows(sql`
@@ -85,19 +97,7 @@ export function createPageTextCache(database: Database): PageTextCache {
       return pages;
     },
 
-    // As a blob, a text's end is found without decoding all of it.
-    listPageEdges: (documentId, foldedTail, foldedHead) =>
-      database.selectRows(sql`
-        SELECT json_object('pageIndex', pdf_page_index, 'head', substr(text, 1, ${PAGE_EDGE_LENGTH}),
-          'tail', substr(text, ${-PAGE_EDGE_LENGTH}))
-        FROM pages CROSS JOIN page_texts USING (page_key)
-        WHERE document_id = ${documentId} AND +pdf_page_index IN (
-          SELECT pdf_page_index + value
-          FROM pages CROSS JOIN folded_page_texts USING (page_key) CROSS JOIN json_each('[-2,-1,0,1,2]')
-          WHERE document_id = ${documentId} AND (
-            instr(substr(CAST(text AS BLOB), ${-2 * PAGE_EDGE_LENGTH}), CAST(${foldedTail} AS BLOB))
-            OR instr(substr(text, 1, ${PAGE_EDGE_LENGTH}), ${foldedHead})))
-        ORDER BY pdf_page_index`),
+    getEdgeReader: (documentId) => createPageEdgeReader(database, documentId),
 
     countEmbeddedAnnotations: (documentId) =>
       database.selectNumber(sql`

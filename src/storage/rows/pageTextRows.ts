@@ -4,19 +4,17 @@ import { foldText } from '../../domain/text/foldText';
 import {
   getSearchableText,
   PAGE_TEXT_VERSION,
-  type PageText,
   type SearchablePage,
 } from '../../domain/text/pageText';
 import { findMatches, listHyphenations, listQueryHyphenations } from '../../domain/text/textSearch';
+import type { StoredPageText } from '../api/search';
 import type { CacheSession } from '../database/CacheSession';
 import type { Session } from '../database/Session';
 import { sql, type Query } from '../database/sql';
 import { selectIndexCandidates } from './pageTextIndex';
-import { buildFoldedFilter, buildUnfoldedFilter } from './textFilters';
+import { buildFoldedFilter, buildSubstringFilter, buildUnfoldedFilter } from './textFilters';
 
 type RowReader = Pick<Session, 'selectRows'>;
-
-export type StoredPageText = PageText & { readonly pageId: string };
 
 /** The columns of `page_texts` other than its key. */
 export const PAGE_TEXT_COLUMNS = sql`version, source, annotation_count, hyphenations, comments, blocks, text, is_scan`;
@@ -108,23 +106,23 @@ export function selectCandidateKeys(foldedQuery: string): Query {
 /** A FROM clause with a WHERE clause that further conditions can follow. */
 export function selectCandidatePages(pageCondition: Query, foldedQuery: string): Query {
   return sql`FROM pages CROSS JOIN folded_page_texts USING (page_key)
-    WHERE ${pageCondition} AND (instr(text, ${foldedQuery})
+    WHERE ${pageCondition} AND (${buildSubstringFilter(sql`text`, foldedQuery)}
       OR ${buildMayBeHyphenated(foldedQuery)}
       OR +pages.page_key IN (${selectEnteredValueCandidates(foldedQuery)}))`;
 }
 
-/** Returns the cached pages that match `pageCondition` by page key, with their entered values. */
-export async function readSearchablePages(
+/** Returns the cached pages whose `keyColumn` is one of `keys`, with their entered values. */
+export async function readSearchablePages<Key extends number | string>(
   reader: RowReader,
-  pageCondition: Query,
-): Promise<Map<number, SearchablePage>> {
-  const rows = await reader.selectRows<[number, SearchablePage, EnteredValue[]]>(sql`
-    SELECT json_array(page_key, json_object('text', text, 'blocks', json(blocks)), json((
+  keyColumn: Query,
+  keys: readonly Key[],
+): Promise<Map<Key, SearchablePage>> {
+  const rows = await reader.selectRows<[Key, SearchablePage, EnteredValue[]]>(sql`
+    SELECT json_array(${keyColumn}, json_object('text', text, 'blocks', json(blocks)), json((
       SELECT json_group_array(json(data)) ${FROM_ENTERED_VALUES} AND page_key = pages.page_key)))
-    FROM pages CROSS JOIN page_texts USING (page_key) WHERE ${pageCondition}`);
-  return new Map(
-    rows.map(([pageKey, page, values]) => [pageKey, applyEnteredValues(page, values)]),
-  );
+    FROM pages CROSS JOIN page_texts USING (page_key)
+    WHERE ${keyColumn} IN (SELECT value FROM json_each(${keys}))`);
+  return new Map(rows.map(([key, page, values]) => [key, applyEnteredValues(page, values)]));
 }
 
 export async function countPageMatches(
@@ -132,6 +130,6 @@ export async function countPageMatches(
   pageKey: number,
   foldedQuery: string,
 ): Promise<number> {
-  const page = (await readSearchablePages(reader, sql`page_key = ${pageKey}`)).get(pageKey);
+  const page = (await readSearchablePages(reader, sql`page_key`, [pageKey])).get(pageKey);
   return page ? findMatches(getSearchableText(page), foldedQuery).length : 0;
 }

@@ -1,8 +1,9 @@
 import { appendRecognisedText, type RecognisedLine } from '../../domain/text/recognisedText';
+import type { StoredPageText } from '../api/search';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
-import { readPageTexts, upsertPageTexts, type StoredPageText } from './pageTextRows';
+import { readPageTexts, upsertPageTexts } from './pageTextRows';
 
 /** In a batch, a recognised page counts as this many strokes, which have about its size. */
 export const RECOGNISED_PAGE_ROW_COUNT = 50;

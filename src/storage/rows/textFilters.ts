@@ -2,6 +2,14 @@
 import { removeHyphens } from '../../domain/text/textSearch';
 import { sql, type Query } from '../database/sql';
 
+/**
+ * On a long `text`, GLOB is up to twice as fast as `instr`. The pattern is an expression, because
+ * binding it directly would make SQLite compile the statement again.
+ */
+export function buildSubstringFilter(text: Query, substring: string): Query {
+  return sql`${text} GLOB '*' || ${substring.replace(/[*?[]/g, '[$&]')} || '*'`;
+}
+
 export function buildFoldedFilter(foldedText: Query, foldedQuery: string): Query {
   return sql`instr(replace(${foldedText}, '-', ''), ${removeHyphens(foldedQuery)})`;
 }
