@@ -63,7 +63,7 @@ function findWordRect(pageIndex: number, word: string) {
   )[0][0];
 }
 
-function expectNearCentre(actual: Rect, expected: { x: number; y: number }) {
+function expectNearCenter(actual: Rect, expected: { x: number; y: number }) {
   const { x, y } = getRectCenter(actual);
   expect(
     Math.hypot(x - expected.x, y - expected.y),
@@ -79,10 +79,10 @@ describe('recognisePage', () => {
   });
 
   it('locates a word and its direction on the unrotated page', () => {
-    const centre = { x: SCANNED_TEXT_ORIGIN.x + 25, y: SCANNED_TEXT_ORIGIN.y - 4 };
-    expectNearCentre(findWordRect(0, 'harbour'), centre);
+    const center = { x: SCANNED_TEXT_ORIGIN.x + 25, y: SCANNED_TEXT_ORIGIN.y - 4 };
+    expectNearCenter(findWordRect(0, 'harbour'), center);
     // "Die" is 20 pt wide, and the page was turned anticlockwise.
-    expectNearCentre(findWordRect(3, 'die'), { x: centre.y, y: 420 - SCANNED_TEXT_ORIGIN.x - 10 });
+    expectNearCenter(findWordRect(3, 'die'), { x: center.y, y: 420 - SCANNED_TEXT_ORIGIN.x - 10 });
     const rotations = [findWordRect(2, 'harbour').rotation, findWordRect(3, 'die').rotation];
     expect(rotations).toEqual([180, 90]);
   });
@@ -165,7 +165,7 @@ describe('the invisible layer', () => {
     const output = await openPdfBytes(await exportScan({ mode: 'flattened' }));
     for (const [pageIndex, word] of ['winter', 'thaw', 'winter', 'ufer'].entries()) {
       const [[rect]] = findMatchRects(await output.getTextLayout(pageIndex), [], word);
-      expectNearCentre(rect, getRectCenter(findWordRect(pageIndex, word)));
+      expectNearCenter(rect, getRectCenter(findWordRect(pageIndex, word)));
     }
   });
 
@@ -177,6 +177,6 @@ describe('the invisible layer', () => {
     const matches = findMatchRects(await output.getTextLayout(0), [], 'thaw');
     const { x, y } = getRectCenter(findWordRect(0, 'thaw'));
     expect(matches).toHaveLength(1);
-    expectNearCentre(matches[0][0], { x, y: y + 100 });
+    expectNearCenter(matches[0][0], { x, y: y + 100 });
   });
 });

@@ -68,10 +68,7 @@ export function listSignatureVerdicts(bytes: Uint8Array): string[] {
 
 /** Returns the first page's text in the order of its content stream. */
 export function extractTextWithPoppler(bytes: Uint8Array, password?: string | null): string {
-  const flags = ['-q', '-raw', '-l', '1', ...(password ? ['-upw', password] : [])];
-  return runWithTemporaryPdf(bytes, (filePath) =>
-    execFileSync('pdftotext', [...flags, filePath, '-'], { encoding: 'utf8' }),
-  );
+  return runPdftotext(bytes, ['-raw', '-l', '1', ...(password ? ['-upw', password] : [])]);
 }
 
 /** Returns every image and mask that `pdfimages` finds on a page. */
