@@ -19,7 +19,9 @@ const ALLOWED_WARNING_PATTERNS = [
 
 /** The validation errors for the walk's deliberately invalid inputs. */
 const EXPECTED_MESSAGE_PATTERNS = [
-  /^Enter (a name|a page|a number|pages)/,
+  /^Enter (a name|a page|a number|a password|pages)/,
+  /^Choose only one file/,
+  /^Couldn’t (compare the versions|import the comments)\. The (file is empty|PDF is damaged)/,
   /^A name (can’t contain|can have up to)/,
   /^Incorrect password/,
   /^(A recovery key has|Sign in to .* again to keep syncing)/,

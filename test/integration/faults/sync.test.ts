@@ -6,6 +6,7 @@ import { getSyncContext } from '../../../src/storage/startup/syncContext';
 import { openEditableCopy, writeEditableCopy } from '../../../src/sync/copies/editableCopy';
 import { disableSync } from '../../../src/sync/disableSync';
 import { buildAnnotation, buildPaperPages, buildStroke } from '../../fixtures/sampleLibrary';
+import { BACKUP_OPTIONS } from '../../support/backup';
 import {
   describeDevice,
   expectOldOrNewState,
@@ -117,7 +118,7 @@ it('writes a complete editable copy after a fault at any write of the first atte
   const { received } = await expectOldOrNewState({
     template: author,
     runOperation: runOnDevice(({ storage }) =>
-      writeEditableCopy(storage, pdf.id, COPY_PATH, { zipCodec: zipService }),
+      writeEditableCopy(storage, pdf.id, COPY_PATH, { zipCodec: zipService, password: null }),
     ),
     async readState(device) {
       const restarted = await restartDevice(device);
@@ -150,7 +151,7 @@ it.each(['a new document', 'an update'])(
     }
     peer.fileSystem.files.set(COPY_PATH, await writeCopyBytes(author, pdf.id));
     const openCopy = (device: SyncDevice) =>
-      openEditableCopy(device, COPY_PATH, { zipCodec: zipService, folderId: null });
+      openEditableCopy(device, COPY_PATH, { ...BACKUP_OPTIONS, folderId: null });
     const { documents } = await expectOldOrNewState({
       template: peer,
       runOperation: runOnDevice(openCopy),

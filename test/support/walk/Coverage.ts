@@ -4,7 +4,8 @@ import type { Control, ScreenState } from './screenState';
 const MAX_SEARCH_DEPTH = 3;
 
 export function getControlKey({ route }: ScreenState, { kind }: Control) {
-  return `/${route} ${kind}`;
+  // The workspace shows either kind of document on both routes.
+  return `/${route.replace('notebook', 'reader')} ${kind}`;
 }
 
 function listControlKeys(state: ScreenState) {

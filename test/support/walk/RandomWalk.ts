@@ -9,13 +9,14 @@ import {
   getActionKey,
   getActionWeight,
   observeScreen,
+  pressControl,
   type ActionContext,
 } from './actions';
 import { Coverage } from './Coverage';
 import { createInputFiles, type PdfName } from './inputs';
-import { FEATURE_STAGES, SCREEN_STAGES, type Stage } from './stages';
+import type { ScreenState } from './screenState';
+import { listStages, type Stage } from './stages';
 
-const MIN_LONG_WALK_ACTION_COUNT = 200;
 const MAX_ROUND_ACTION_COUNT = 700;
 
 /**
@@ -56,8 +57,7 @@ export class RandomWalk {
   }
 
   async runActions(totalActionCount: number) {
-    const isLong = totalActionCount >= MIN_LONG_WALK_ACTION_COUNT;
-    const stages = isLong ? [...FEATURE_STAGES, ...SCREEN_STAGES] : SCREEN_STAGES;
+    const stages = listStages(totalActionCount, this.context.viewportSize);
     const totalWeight = stages.reduce((sum, { weight }) => sum + weight, 0);
     while (this.actionCount < totalActionCount) {
       const roundActionCount = Math.min(
@@ -81,12 +81,18 @@ export class RandomWalk {
     await getButton(page, 'Import').waitFor();
   }
 
-  private async startStage({ route, openScreen }: Stage) {
+  private async startStage({ route, openScreen, firstControlName }: Stage) {
     const { page } = this.context;
     this.writeLog(`start at /${route}`);
     await this.restartApp();
     await openScreen({ ...this.context, openPdf: (name) => this.openNewPdf(name) });
     await expect(page).toHaveURL(({ pathname }) => pathname.split('/')[1] === route);
+    if (firstControlName === undefined) return;
+    await expect(getButton(page, firstControlName).first()).toBeEnabled();
+    const state = await observeScreen(this.context);
+    const control = state.controls.find(({ name }) => name === firstControlName);
+    if (!control) throw new Error(`firstControlName "${firstControlName}" is covered`);
+    this.logAction(state, await pressControl(this.context, state, control));
   }
 
   private async openNewPdf(requestedName?: PdfName) {
@@ -105,8 +111,11 @@ export class RandomWalk {
       getActionWeight(candidate, state, this.context),
     );
     this.coverage.recordInput(getActionKey(action, state), state);
-    const description = await action.runAction(this.context, state);
-    this.writeLog(`${++this.actionCount} /${state.route} ${description}`);
+    this.logAction(state, await action.runAction(this.context, state));
+  }
+
+  private logAction({ route }: ScreenState, description: string) {
+    this.writeLog(`${++this.actionCount} /${route} ${description}`);
   }
 
   /** A later action can close a prompt before its handler runs, so a handler's error is only logged. */
@@ -122,7 +131,6 @@ export class RandomWalk {
     const { documents, images } = this.files;
     const acceptsImages = await chooser.element().getAttribute('accept');
     const otherFiles = chooser.isMultiple() ? documents : this.backups;
-    // An update takes exactly one file.
     const length = chooser.isMultiple() ? random.pickItem([1, 1, 1, 2]) : 1;
     await chooser.setFiles(
       Array.from({ length }, () =>

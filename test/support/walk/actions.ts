@@ -110,9 +110,17 @@ function listControlWeights({ coverage }: ActionContext, state: ScreenState) {
   });
 }
 
-async function pressControl(context: ActionContext, state: ScreenState) {
+function pressRandomControl(context: ActionContext, state: ScreenState) {
+  const weights = listControlWeights(context, state);
+  return pressControl(
+    context,
+    state,
+    context.random.pickItem(weights, ({ weight }) => weight).control,
+  );
+}
+
+export async function pressControl(context: ActionContext, state: ScreenState, control: Control) {
   const { page, random, coverage } = context;
-  const { control } = random.pickItem(listControlWeights(context, state), ({ weight }) => weight);
   const point = await locateControl(context, control);
   if (!point) return `scroll to "${control.name}"`;
   coverage.recordPress(control, state);
@@ -140,7 +148,7 @@ async function pressMenuEntry(context: ActionContext, state: ScreenState) {
   );
   const menuState = await clickControl(context, state, button);
   if (menuState.controls.length === 0) return `press "${button.name}"`;
-  return `${button.name} > ${await pressControl(context, menuState)}`;
+  return `${button.name} > ${await pressRandomControl(context, menuState)}`;
 }
 
 function listTextFields({ controls }: ScreenState) {
@@ -291,7 +299,7 @@ function getPressWeight(state: ScreenState, context: ActionContext) {
 }
 
 export const ACTIONS: readonly Action[] = [
-  { runAction: pressControl, getWeight: getPressWeight },
+  { runAction: pressRandomControl, getWeight: getPressWeight },
   {
     runAction: pressMenuEntry,
     getWeight: (state) =>

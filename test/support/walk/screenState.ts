@@ -73,7 +73,7 @@ async function collectScreenState(revealedName: string | null): Promise<ScreenSt
     const name = getName(element);
     const testId = element.dataset.testid?.replace('dialog-confirm', name);
     const sharedPart =
-      /^(Details of|Expand|Collapse)|\d+ of \d+|\d+ (pages?|files?)| \d{4}$|\.pdf|Notebook|Notes on/.exec(
+      /^(Details of|Expand|Collapse)|\d+ of \d+|\d+ (pages?|files?)| \d{4}$|\.pdf|Notebook|Notes on|MIT|OFL|BSD|Apache/.exec(
         name,
       )?.[0];
     const kind = (testId ?? sharedPart ?? name).replace(/\d+/g, '');

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Size } from '../../../src/domain/geometry/geometry';
 import { canSplitWindow } from '../../../src/screens/workspace/state/splitWindow';
 import { writeText } from '../../fixtures/handwriting';
 import { expect, getButton, pressButtons } from '../app';
@@ -11,6 +12,8 @@ import { openSwitcher } from '../workspace';
 import type { ActionContext } from './actions';
 import type { PdfName } from './inputs';
 
+const MIN_LONG_WALK_ACTION_COUNT = 200;
+
 interface StageContext extends ActionContext {
   /** Opens a new copy of the named PDF, or of a random one. */
   readonly openPdf: (name?: PdfName) => Promise<void>;
@@ -22,6 +25,8 @@ export interface Stage {
   readonly weight: number;
   /** Starts in the library. */
   readonly openScreen: (context: StageContext) => Promise<unknown>;
+  /** A control that is seldom on screen. The stage's first action presses it. */
+  readonly firstControlName?: string;
 }
 
 async function openNewFolder({ page }: StageContext) {
@@ -66,12 +71,14 @@ async function openTwoDocuments({ page, openPdf }: StageContext) {
   await getButton(page, 'New notebook').click();
 }
 
-async function writeWord({ page, pointers }: StageContext) {
+async function selectHandwriting({ page, pointers }: StageContext) {
   await createNotebook(page);
   const { x, y, width, height } = await waitForPage(page);
   const strokes = writeText('ocean', { x: x + 0.3 * width, y: y + 0.3 * height }, 16);
   for (const points of strokes) await pointers.pen.drawStroke(points);
   await expect(page.getByRole('img', { name: /^Page 1 of 1, [1-9]/ })).toBeVisible();
+  await pressButtons(page, 'Lasso');
+  await dragOnPage(page, '0.1,0.15 0.9,0.15 0.9,0.45 0.1,0.45 0.1,0.15');
 }
 
 /** Leaves a PDF with a stroke, a flag and a finished recording. */
@@ -104,7 +111,7 @@ function createSettingsStage(route: string, weight: number, buttonName: string):
 }
 
 /** Every walk has these. */
-export const SCREEN_STAGES: readonly Stage[] = [
+const SCREEN_STAGES: readonly Stage[] = [
   {
     route: 'notebook',
     weight: 20,
@@ -126,8 +133,13 @@ export const SCREEN_STAGES: readonly Stage[] = [
 ];
 
 /** A long walk also starts from content that random actions would seldom create. */
-export const FEATURE_STAGES: readonly Stage[] = [
-  { route: 'notebook', weight: 20, openScreen: writeWord },
+const FEATURE_STAGES: readonly Stage[] = [
+  {
+    route: 'notebook',
+    weight: 20,
+    openScreen: selectHandwriting,
+    firstControlName: 'Convert to text',
+  },
   {
     route: 'reader',
     weight: 12,
@@ -137,9 +149,11 @@ export const FEATURE_STAGES: readonly Stage[] = [
     route: 'reader',
     weight: 15,
     openScreen: (context) => recordLecture(context).then(() => pressAction(context.page, 'Share')),
+    firstControlName: 'Share lecture',
   },
-  createReaderStage('Report.pdf', 'Outline'),
-  createReaderStage('Paper.pdf', 'Text view'),
+  { ...createReaderStage('Report.pdf', 'Outline'), firstControlName: 'Add entry' },
+  { ...createReaderStage('Paper.pdf', 'More'), firstControlName: 'Text view' },
+  { ...createReaderStage('Scan.pdf', 'Share'), firstControlName: 'Reduce size' },
   createReaderStage('Paper.pdf', 'Mark for redaction'),
   createReaderStage('Review.pdf', 'Notes'),
   createReaderStage('Application.pdf', 'Fill in form'),
@@ -151,7 +165,30 @@ export const FEATURE_STAGES: readonly Stage[] = [
       await openPdf('Scan.pdf');
       await searchText(page, 'harbour', 'No searchable text');
     },
+    firstControlName: 'Recognise text',
   },
   { route: 'scan', weight: 12, openScreen: ({ page }) => pressAction(page, 'Scan') },
-  createSettingsStage('sync', 8, 'Sync'),
+  { route: '', weight: 10, openScreen: selectTwoPdfs, firstControlName: 'Favourite' },
+  { ...createSettingsStage('sync', 8, 'Sync'), firstControlName: 'Sync with Dropbox' },
 ];
+
+const SPLIT_STAGE: Stage = {
+  route: 'reader',
+  weight: 15,
+  async openScreen(context) {
+    const { page } = context;
+    await openTwoDocuments(context);
+    await expect(page.getByTestId('pane-1').getByTestId('page-0')).toBeVisible();
+    await pressButtons(page, 'More');
+  },
+  firstControlName: 'Swap sides',
+};
+
+export function listStages(actionCount: number, viewportSize: Size): readonly Stage[] {
+  if (actionCount < MIN_LONG_WALK_ACTION_COUNT) return SCREEN_STAGES;
+  return [
+    ...(canSplitWindow(viewportSize) ? [SPLIT_STAGE] : []),
+    ...FEATURE_STAGES,
+    ...SCREEN_STAGES,
+  ];
+}
