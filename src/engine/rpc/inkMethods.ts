@@ -16,5 +16,5 @@ export interface InkMethods {
   formatInkPaths(paths: readonly InkPath[]): string[];
   renderInkTile(request: InkTileRequest): Promise<EncodedImage>;
   /** Only the writing worker calls this, so its binary result never crosses the string bridge. */
-  encodeInk(commands: readonly InkCommand[]): Uint8Array;
+  encodeInk(commands: readonly InkCommand[]): Promise<Uint8Array>;
 }

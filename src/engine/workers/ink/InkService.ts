@@ -17,7 +17,7 @@ export type CanvasRenderer = (
 export class InkService implements InkMethods {
   constructor(private readonly renderCanvas: CanvasRenderer) {}
 
-  encodeInk(commands: readonly InkCommand[]): Uint8Array {
+  encodeInk(commands: readonly InkCommand[]): Promise<Uint8Array> {
     return encodeInk(commands);
   }
 

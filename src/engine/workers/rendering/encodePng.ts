@@ -2,6 +2,7 @@
  * A canvas writes only filtered colour PNGs. For text, unfiltered rows with one byte per grey
  * pixel are about a third of the size, and Skia decodes them four times faster.
  */
+import { deflateBytes } from '../bytes/deflateBytes';
 import { concatenateBytes } from '../../../domain/concatenateBytes';
 import { viewColors, type Bitmap } from '../pdfium/Bitmap';
 
@@ -68,17 +69,6 @@ function packRgbaRows({ width, height, pixels }: Bitmap): Uint8Array<ArrayBuffer
     rows.set(pixels.subarray(y * rowSizeBytes, (y + 1) * rowSizeBytes), y * (rowSizeBytes + 1) + 1);
   }
   return rows;
-}
-
-async function deflateBytes(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array> {
-  const { readable, writable } = new CompressionStream('deflate');
-  const writer = writable.getWriter();
-  const [compressed] = await Promise.all([
-    new Response(readable).arrayBuffer(),
-    writer.write(bytes),
-    writer.close(),
-  ]);
-  return new Uint8Array(compressed);
 }
 
 async function encodeRows(

@@ -10,14 +10,10 @@ const MIN_COMPRESSED_SIZE_BYTES = 400;
 
 const BLEND_MODE_NAMES = { normal: 'Normal', multiply: 'Multiply', screen: 'Screen' };
 
-export function deflateContent(data: Uint8Array): Uint8Array {
-  // On coordinates, CompressionStream's fixed level 6 takes three times as long to save 14%.
-  return zlibSync(data, { level: 1 }).slice();
-}
-
 export function createContentStream(data: Uint8Array, dict = createDict()): CosStream {
   if (data.length < MIN_COMPRESSED_SIZE_BYTES) return new CosStream(dict, () => data);
-  const encodedData = deflateContent(data);
+  // On coordinates, level 6 takes more than twice as long to save 11%.
+  const encodedData = zlibSync(data, { level: 1 }).slice();
   dict.set('Filter', '/FlateDecode');
   return new CosStream(dict, () => encodedData);
 }

@@ -1,18 +1,12 @@
 import type { InkCommand } from '../../../../domain/drawing/drawCommands';
 import type { Point } from '../../../../domain/geometry/geometry';
 import { buildStrokeOutline } from '../../../../domain/ink/outline';
-import { ContentStream, deflateContent } from '../content/ContentStream';
-import { flattenContour } from './flattenContour';
+import { deflateBytes } from '../../bytes/deflateBytes';
+import { ContentStream } from '../content/ContentStream';
 import { formatFillColor, formatTransform, roundNumber } from '../content/operators';
-import { simplifyPolyline } from './simplifyPolyline';
+import { traceOutline, UNIT_PT, type Polygon } from './traceOutline';
 
-/** Vertices are integers in this unit. */
-const UNIT_PT = 0.08;
-/** In units. Together the two stay below 0.1 pt. */
-const FLATTENING_TOLERANCE_UNITS = 0.01 / UNIT_PT;
-const SIMPLIFICATION_TOLERANCE_UNITS = 0.089 / UNIT_PT;
-
-function writePolygon(content: ContentStream, vertices: readonly number[], origin: Point): void {
+function writePolygon(content: ContentStream, vertices: Polygon, origin: Point): void {
   // Filling closes the subpath, so the repeated first vertex is omitted.
   for (let offset = 0; offset < vertices.length - 2; offset += 2) {
     content.writeOperand(vertices[offset] - origin.x);
@@ -22,7 +16,7 @@ function writePolygon(content: ContentStream, vertices: readonly number[], origi
 }
 
 /** Returns the top left of `polygons`. Relative to it, coordinates are short and have no sign. */
-function findOrigin(polygons: readonly number[][]): Point {
+function findOrigin(polygons: readonly Polygon[]): Point {
   let x = Infinity;
   let y = Infinity;
   for (const vertices of polygons) {
@@ -42,25 +36,26 @@ export function drawInk(content: ContentStream, commands: readonly InkCommand[],
   const unit = roundNumber(UNIT_PT / scale, 6);
   content.writeText(`q\n${formatTransform([unit, 0, 0, unit, 0, 0])}`);
   let fillColor: string | null = null;
+  let previousOrigin: Point = { x: 0, y: 0 };
   for (const { path, paint } of commands) {
-    const polygons = buildStrokeOutline(path).map((contour) => {
-      const samples = flattenContour(contour, 1 / unit, FLATTENING_TOLERANCE_UNITS);
-      return simplifyPolyline(samples, SIMPLIFICATION_TOLERANCE_UNITS);
-    });
+    const polygons = traceOutline(buildStrokeOutline(path), 1 / unit);
     if (polygons.length === 0) continue;
     if (paint.color !== fillColor) content.writeText(formatFillColor(paint.color));
     fillColor = paint.color;
     const origin = findOrigin(polygons);
-    content.writeText(`q 1 0 0 1 ${origin.x} ${origin.y} cm\n${content.addBlendState(paint)}`);
+    content.writeText(`1 0 0 1 ${origin.x - previousOrigin.x} ${origin.y - previousOrigin.y} cm `);
+    previousOrigin = origin;
+    const blending = content.addBlendState(paint);
+    if (blending) content.writeText(`q ${blending}`);
     for (const vertices of polygons) writePolygon(content, vertices, origin);
-    content.writeText('f Q\n');
+    content.writeText(blending ? 'f Q\n' : 'f\n');
   }
   content.writeText('Q\n');
 }
 
 /** Implements `WriteContext.encodeInk`. */
-export function encodeInk(commands: readonly InkCommand[]): Uint8Array {
+export function encodeInk(commands: readonly InkCommand[]): Promise<Uint8Array> {
   const content = new ContentStream();
   drawInk(content, commands);
-  return deflateContent(content.takeBytes());
+  return deflateBytes(content.takeBytes());
 }

@@ -12,14 +12,15 @@ export function flattenContour(contour: Contour, scale: number, tolerance: numbe
     const quadraticY = scale * contour[offset + 5] - startY - linearY;
     // With n equal steps, a chord is at most |quadratic| / (4 n²) from the curve.
     const magnitude = Math.sqrt(quadraticX * quadraticX + quadraticY * quadraticY);
-    const stepCount = Math.ceil(Math.sqrt(magnitude / (4 * tolerance))) || 1;
-    for (let step = 1; step <= stepCount; step++) {
+    const stepCount = Math.ceil(Math.sqrt(magnitude / (4 * tolerance)));
+    for (let step = 1; step < stepCount; step++) {
       const t = step / stepCount;
       samples.push(
         startX + t * (linearX + t * quadraticX),
         startY + t * (linearY + t * quadraticY),
       );
     }
+    samples.push(scale * contour[offset + 4], scale * contour[offset + 5]);
   }
   return samples;
 }

@@ -1,73 +1,113 @@
 /**
- * Appends the furthest integer vertex whose edge, from the last of `vertices`, passes within
- * `tolerance` of every intermediate sample. Returns the offset of its last sample.
- * Each sample narrows a cone of the edge's possible directions, so the cost is linear.
+ * The edge directions that pass within the tolerance of the samples so far, one cone per sample:
+ * `x, y` at the lowest and at the highest angle. It is reused, so it holds only the current edge's.
  */
-function appendLongestEdge(
-  vertices: number[],
+const cones: number[] = [];
+
+/**
+ * Fills `cones` for the edges from the last of `vertices`, and returns the offset of the last
+ * sample that one can reach. Each sample narrows the cone, so the cost is linear.
+ */
+function narrowCones(
+  vertices: readonly number[],
   samples: readonly number[],
-  startOffset: number,
+  firstOffset: number,
   tolerance: number,
 ): number {
   const originX = vertices[vertices.length - 2];
   const originY = vertices[vertices.length - 1];
   const toleranceSquared = tolerance * tolerance;
-  let endOffset = startOffset + 2;
-  let edgeX = Math.round(samples[endOffset] - originX);
-  let edgeY = Math.round(samples[endOffset + 1] - originY);
-  // The directions at the cone's lowest and highest angle. Zero vectors admit every direction.
+  // Zero vectors admit every direction.
   let lowX = 0;
   let lowY = 0;
   let highX = 0;
   let highY = 0;
   let maxDistanceSquared = 0;
-
-  for (let offset = endOffset; offset < samples.length; offset += 2) {
+  let offset = firstOffset;
+  for (; offset < samples.length; offset += 2) {
     const x = samples[offset] - originX;
     const y = samples[offset + 1] - originY;
     const distanceSquared = x * x + y * y;
     if (distanceSquared < maxDistanceSquared) break;
-    if (distanceSquared <= toleranceSquared) continue;
-
-    // The unit tangents to the circle of radius `tolerance` around the sample.
-    const parallelScale = Math.sqrt(distanceSquared - toleranceSquared) / distanceSquared;
-    const perpendicularScale = tolerance / distanceSquared;
-    if (
-      lowX * (y * parallelScale - x * perpendicularScale) >=
-      lowY * (x * parallelScale + y * perpendicularScale)
-    ) {
-      lowX = x * parallelScale + y * perpendicularScale;
-      lowY = y * parallelScale - x * perpendicularScale;
+    if (distanceSquared > toleranceSquared) {
+      maxDistanceSquared = distanceSquared;
+      // The tangents to the circle of radius `tolerance` around the sample.
+      const tangentLength = Math.sqrt(distanceSquared - toleranceSquared);
+      const lowTangentX = x * tangentLength + y * tolerance;
+      const lowTangentY = y * tangentLength - x * tolerance;
+      if (lowX * lowTangentY >= lowY * lowTangentX) {
+        lowX = lowTangentX;
+        lowY = lowTangentY;
+      }
+      const highTangentX = x * tangentLength - y * tolerance;
+      const highTangentY = y * tangentLength + x * tolerance;
+      if (highX * highTangentY <= highY * highTangentX) {
+        highX = highTangentX;
+        highY = highTangentY;
+      }
+      if (lowX * highY < lowY * highX) break;
     }
-    if (
-      highX * (y * parallelScale + x * perpendicularScale) <=
-      highY * (x * parallelScale - y * perpendicularScale)
-    ) {
-      highX = x * parallelScale - y * perpendicularScale;
-      highY = y * parallelScale + x * perpendicularScale;
-    }
-    if (lowX * highY < lowY * highX) break;
+    const coneOffset = 2 * (offset - firstOffset);
+    cones[coneOffset] = lowX;
+    cones[coneOffset + 1] = lowY;
+    cones[coneOffset + 2] = highX;
+    cones[coneOffset + 3] = highY;
+  }
+  return offset - 2;
+}
 
-    // A vertex on the cone's axis, beside the curve, allows longer edges than one on the curve.
-    const axisX = lowX + highX;
-    const axisY = lowY + highY;
-    const fraction = (x * axisX + y * axisY) / (axisX * axisX + axisY * axisY);
-    const isLast = offset === samples.length - 2;
-    const candidateX = Math.round(isLast ? x : fraction * axisX);
-    const candidateY = Math.round(isLast ? y : fraction * axisY);
-    const isInCone =
-      lowX * candidateY >= lowY * candidateX && highX * candidateY <= highY * candidateX;
-    const isNearSample = (candidateX - x) ** 2 + (candidateY - y) ** 2 <= toleranceSquared;
-    const passesEarlierSamples = candidateX ** 2 + candidateY ** 2 >= maxDistanceSquared;
-    maxDistanceSquared = distanceSquared;
-    if (isInCone && isNearSample && passesEarlierSamples) {
-      endOffset = offset;
-      edgeX = candidateX;
-      edgeY = candidateY;
+/** Appends an integer vertex within `tolerance` of the sample at `offset` and in its cone, if any. */
+function appendVertexInCone(
+  vertices: number[],
+  samples: readonly number[],
+  offset: number,
+  coneOffset: number,
+  tolerance: number,
+): boolean {
+  const originX = vertices[vertices.length - 2];
+  const originY = vertices[vertices.length - 1];
+  const sampleX = samples[offset] - originX;
+  const sampleY = samples[offset + 1] - originY;
+  const minLengthSquared =
+    (samples[offset - 2] - originX) ** 2 + (samples[offset - 1] - originY) ** 2;
+  // The last vertex is the rounded last sample.
+  const radius = offset === samples.length - 2 ? 0 : 1;
+  let maxLengthSquared = -1;
+  let edgeX = 0;
+  let edgeY = 0;
+  for (let x = Math.round(sampleX) - radius; x <= Math.round(sampleX) + radius; x++) {
+    for (let y = Math.round(sampleY) - radius; y <= Math.round(sampleY) + radius; y++) {
+      const lengthSquared = x * x + y * y;
+      const isLongest =
+        lengthSquared > maxLengthSquared &&
+        lengthSquared >= minLengthSquared &&
+        (x - sampleX) ** 2 + (y - sampleY) ** 2 <= tolerance * tolerance &&
+        cones[coneOffset] * y >= cones[coneOffset + 1] * x &&
+        cones[coneOffset + 2] * y <= cones[coneOffset + 3] * x;
+      if (!isLongest) continue;
+      maxLengthSquared = lengthSquared;
+      edgeX = x;
+      edgeY = y;
     }
   }
-  vertices.push(originX + edgeX, originY + edgeY);
-  return endOffset;
+  if (maxLengthSquared >= 0) vertices.push(originX + edgeX, originY + edgeY);
+  return maxLengthSquared >= 0;
+}
+
+/** Appends the end of the longest edge that starts before `firstOffset`, and returns its sample's offset. */
+function appendLongestEdge(
+  vertices: number[],
+  samples: readonly number[],
+  firstOffset: number,
+  tolerance: number,
+): number {
+  const lastOffset = narrowCones(vertices, samples, firstOffset, tolerance);
+  for (let offset = lastOffset; offset > firstOffset; offset -= 2) {
+    if (appendVertexInCone(vertices, samples, offset, 2 * (offset - firstOffset), tolerance))
+      return offset;
+  }
+  vertices.push(Math.round(samples[firstOffset]), Math.round(samples[firstOffset + 1]));
+  return firstOffset;
 }
 
 /**
@@ -78,7 +118,7 @@ function appendLongestEdge(
 export function simplifyPolyline(samples: readonly number[], tolerance: number): number[] {
   const vertices = [Math.round(samples[0]), Math.round(samples[1])];
   for (let offset = 0; offset < samples.length - 2;) {
-    offset = appendLongestEdge(vertices, samples, offset, tolerance);
+    offset = appendLongestEdge(vertices, samples, offset + 2, tolerance);
   }
   return vertices;
 }

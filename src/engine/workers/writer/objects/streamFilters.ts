@@ -1,5 +1,6 @@
 import { PdfDict, PdfName, PdfNumber, PdfStream } from '@libpdf/core';
 import { PdfError } from '../../../rpc/types';
+import { deflateBytes } from '../../bytes/deflateBytes';
 import { checkDecodedSize, inflateBytes } from './inflateBytes';
 import { measureDecodedSize } from './measureDecodedSize';
 import { CosStream, resolveDict, resolveValue, type CosDict } from './model';
@@ -34,14 +35,7 @@ export function decodeStream(stream: CosStream): Uint8Array | null {
 }
 
 export async function createFlateStream(dict: CosDict, data: Uint8Array): Promise<CosStream> {
-  const input = new ReadableStream({
-    start(controller) {
-      controller.enqueue(data);
-      controller.close();
-    },
-  });
-  const output = input.pipeThrough(new CompressionStream('deflate'));
-  const encodedData = new Uint8Array(await new Response(output).arrayBuffer());
+  const encodedData = await deflateBytes(data);
   dict.set('Filter', '/FlateDecode');
   return new CosStream(dict, () => encodedData);
 }
