@@ -1,13 +1,21 @@
 import type { FileSystem, FileWriter } from '../platform/FileSystem';
 import type { OutputCallbacks } from './rpc/writingMethods';
 
-type OutputFileSystem = Pick<FileSystem, 'openWriter' | 'copyFile' | 'deletePath'>;
+type OutputFileSystem = Pick<FileSystem, 'openReader' | 'openWriter' | 'copyFile' | 'deletePath'>;
 
 /** The destination of a write. Operations run in order, so `discardOutput` waits for every pending append. */
 export class OutputFile {
-  readonly callbacks: Pick<OutputCallbacks, 'startOutput' | 'appendOutput'> = {
+  readonly callbacks: Pick<OutputCallbacks, 'startOutput' | 'appendOutput' | 'appendFileRange'> = {
     startOutput: (prefixPath) => this.startOutput(prefixPath),
-    appendOutput: (base64) => this.appendBase64(base64),
+    appendOutput: (base64) => this.enqueueAppend((writer) => writer.appendBase64(base64)),
+    appendFileRange: (path, offset, length) =>
+      this.enqueueAppend(async (writer) => {
+        const reader = await this.fileSystem.openReader(path);
+        const bytes = await reader.readBytes(offset, length).finally(() => reader.close());
+        if (bytes.length !== length)
+          throw new RangeError(`${path} has no ${length} bytes at offset ${offset}`);
+        await writer.appendBytes(bytes);
+      }),
   };
   private writer: FileWriter | null = null;
   private lastOperation: Promise<void> = Promise.resolve();
@@ -40,11 +48,10 @@ export class OutputFile {
     });
   }
 
-  private appendBase64(base64: string): Promise<void> {
+  private enqueueAppend(append: (writer: FileWriter) => Promise<void>): Promise<void> {
     return this.enqueueOperation(() => {
-      if (!this.writer)
-        throw new Error(`appendBase64 was called before startOutput for ${this.path}`);
-      return this.writer.appendBase64(base64);
+      if (!this.writer) throw new Error(`an append precedes startOutput for ${this.path}`);
+      return append(this.writer);
     });
   }
 

@@ -105,7 +105,7 @@ export function createNodeEngine(
             if (name === 'reading') return new ReadingService(port, getEnvironment());
             if (name === 'writing') return serveWriting(port, getEnvironment());
             if (name === 'raster')
-              return serveMethods(port, new RasterService(getEnvironment(), nodeCanvasRuntime));
+              return serveMethods(port, new RasterService(getEnvironment, nodeCanvasRuntime));
             if (name === 'recognition') {
               const service = new RecognitionService(getEnvironment(), Promise.resolve(readAsset));
               return serveMethods(port, service);

@@ -7,7 +7,7 @@ import { discardInBackground } from './shareTemporaryFile';
 
 /**
  * Writes the files of a request while the user is still choosing, which gives their exact size and
- * makes sending immediate. It assumes the answer to any question, and then its files are not sent.
+ * makes sending immediate. It skips any prompt, and then its files are not sent.
  */
 export class BackgroundPreparation {
   private readonly state = observable<{
@@ -18,7 +18,7 @@ export class BackgroundPreparation {
   private readonly controller = new AbortController();
   private readonly result: Promise<readonly PreparedFile[] | null>;
   private onProgress: TaskOptions['onProgress'];
-  private needsUser = false;
+  private hasSkippedPrompt = false;
   private isTaken = false;
 
   /** No document of `request` may be locked. */
@@ -26,7 +26,7 @@ export class BackgroundPreparation {
     private readonly services: ExportServices,
     readonly request: ShareRequest,
   ) {
-    const recordSkippedPrompt = async (): Promise<boolean> => (this.needsUser = true);
+    const recordSkippedPrompt = async (): Promise<boolean> => (this.hasSkippedPrompt = true);
     const silentServices: ExportServices & Required<ExportPrompts> = {
       ...services,
       confirmSignatureRemoval: recordSkippedPrompt,
@@ -54,6 +54,10 @@ export class BackgroundPreparation {
     return this.state.fraction;
   }
 
+  get isRunning(): boolean {
+    return this.files === null && this.error === null;
+  }
+
   get files(): readonly PreparedFile[] | null {
     return this.state.files;
   }
@@ -62,13 +66,13 @@ export class BackgroundPreparation {
     return this.state.error;
   }
 
-  /** Hands the files to the caller. Null means that it must write them itself, and ask the user. */
+  /** Transfers ownership of the files. After null, the caller must write them, with any prompts. */
   async takeFiles({ signal, onProgress }: TaskOptions): Promise<readonly PreparedFile[] | null> {
     this.onProgress = onProgress;
     signal?.addEventListener('abort', () => this.dispose());
-    const files = this.needsUser ? null : await this.result;
+    const files = this.hasSkippedPrompt ? null : await this.result;
     throwIfAborted(signal);
-    this.isTaken = files !== null && !this.needsUser && !this.controller.signal.aborted;
+    this.isTaken = files !== null && !this.hasSkippedPrompt && !this.controller.signal.aborted;
     if (!this.isTaken) this.dispose();
     return this.isTaken ? files : null;
   }

@@ -16,12 +16,8 @@ async function readCoveringItems(
   { storage }: ExportServices,
   documentId: string,
 ): Promise<Map<string, PageItem[]>> {
-  const itemsByPageId = new Map<string, PageItem[]>();
-  for (const item of await storage.items.listDocumentItems(documentId, ['stroke', 'image'])) {
-    if (isOpaqueItem(item) && !itemsByPageId.get(item.pageId)?.push(item))
-      itemsByPageId.set(item.pageId, [item]);
-  }
-  return itemsByPageId;
+  const items = await storage.items.listDocumentItems(documentId, ['stroke', 'image']);
+  return groupBy(items.filter(isOpaqueItem), ({ pageId }) => pageId);
 }
 
 /** A page that cannot be shown has nothing that the user could have covered. */
@@ -30,7 +26,7 @@ function ignoreUnreadablePage(error: unknown): null {
   throw error;
 }
 
-async function findOnPage(
+async function findPageHiddenText(
   { storage, pdfEngine }: ExportServices,
   { pdf, source, textSource }: PdfSession,
   page: Pick<HiddenWordRequest, 'pageIndex' | 'space' | 'items' | 'markedRects'>,
@@ -47,7 +43,7 @@ async function findOnPage(
   );
 }
 
-/** Lists the pages on which the user's pen strokes or pictures hide text of the file completely. */
+/** Lists the pages on which the user's pen strokes or images hide text of the file completely. */
 export async function findHiddenWords(
   services: ExportServices,
   document: Document,
@@ -69,7 +65,7 @@ export async function findHiddenWords(
   try {
     const results = await mapConcurrently(pages, async ({ pageIndex, filePage }) => {
       throwIfAborted(signal);
-      const text = await findOnPage(services, session, filePage, signal).catch(
+      const text = await findPageHiddenText(services, session, filePage, signal).catch(
         ignoreUnreadablePage,
       );
       return text?.wordCount ? [{ ...text, pageIndex, filePageIndex: filePage.pageIndex }] : [];

@@ -1,6 +1,7 @@
 /** Exports each document, then rewrites the exports if an option of the share sheet needs that. */
 import type { Document, Page } from '../../domain/entities';
 import { getBaseName, resolveNameConflict } from '../../domain/library/names';
+import { sumValues } from '../../domain/sumValues';
 import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { CopyJob, WriteJob } from '../../engine/rpc/writeJob';
 import type { StoredFile } from '../../storage/api/files';
@@ -25,8 +26,12 @@ export type Medium = 'file' | 'print' | 'image';
 
 type Part = CopyJob['parts'][number] & { readonly sizeBytes: number };
 
-/** The share of the progress that the exports take when a rewrite follows. */
+/** The fraction of the progress that the exports take when a rewrite follows. */
 const EXPORT_PROGRESS_FRACTION = 0.3;
+
+function sumSizeBytes(files: readonly { readonly sizeBytes: number }[]): number {
+  return sumValues(files.map(({ sizeBytes }) => sizeBytes));
+}
 
 /** Returns the options of step `index` of `count` equal ones in the range from `start` to `end`. */
 function getStepOptions(
@@ -133,14 +138,12 @@ class FilePreparer {
       parts.push(await this.exportPart(document, task));
     }
     const groups = options.isCombined ? [parts] : parts.map((part) => [part]);
-    const sumSizeBytes = (group: readonly Part[]): number =>
-      group.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
     const names = listFileNames(this.request);
     const files: PreparedFile[] = [];
     for (const [index, group] of groups.entries()) {
       const { maxSizeBytes, isClean } = options;
-      const usedSizeBytes = files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-      const sizeShare = sumSizeBytes(group) / sumSizeBytes(groups.slice(index).flat());
+      const usedSizeBytes = sumSizeBytes(files);
+      const sizeFraction = sumSizeBytes(group) / sumSizeBytes(groups.slice(index).flat());
       const job: CopyJob = {
         type: 'copy',
         parts: group,
@@ -148,7 +151,7 @@ class FilePreparer {
         shouldRemoveAttachments: isClean || options.shouldRemoveAttachments,
         shouldRemoveMetadata: isClean,
         password: options.password,
-        maxSizeBytes: maxSizeBytes && Math.max(1, (maxSizeBytes - usedSizeBytes) * sizeShare),
+        maxSizeBytes: maxSizeBytes && Math.max(1, (maxSizeBytes - usedSizeBytes) * sizeFraction),
       };
       const task = getStepOptions(this.task, [EXPORT_PROGRESS_FRACTION, 1], index, groups.length);
       files.push(await this.writeFile(job, names[index], task));

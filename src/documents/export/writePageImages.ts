@@ -8,7 +8,7 @@ import { prepareFiles } from './prepareFiles';
 import type { ShareRequest } from './shareOptions';
 import { discardInBackground } from './shareTemporaryFile';
 
-/** The share of the progress that writing the PDF takes. */
+/** The fraction of the progress that writing the PDF takes. */
 const EXPORT_PROGRESS_FRACTION = 0.2;
 
 /** An image is named by its page number in the document, unless linked notebooks add pages. */

@@ -1,4 +1,3 @@
-import { completeVerification, type VerificationServices } from './pagePlanVerification';
 import type { Document } from '../../domain/entities';
 import {
   isInsertionPlan,
@@ -12,6 +11,7 @@ import type { PagePlanJob } from '../../engine/rpc/writeJob';
 import { discardOnFailure } from '../discardOnFailure';
 import type { RedactedCopy, RedactionServices } from '../redaction/createRedactedCopy';
 import { runWithRedactions } from '../redaction/runWithRedactions';
+import { completeVerification, type VerificationServices } from './pagePlanVerification';
 
 export type PagePlanServices = VerificationServices & RedactionServices;
 
@@ -66,7 +66,8 @@ async function writePlan(
  * Writes a new file, then commits it with the page rows in one transaction. Until that commit the
  * old document is untouched, and its file remains until every page is verified in the background.
  * `sources` is empty for a notebook, and for a plan that leaves a PDF's file as it is. Otherwise it
- * has an entry per source, which is null for a notebook. A new document has the redaction marks of its sources applied.
+ * has an entry per source, which is null for a notebook. A new document has the redaction marks of
+ * its sources applied.
  */
 export async function executePagePlan(
   services: PagePlanServices,

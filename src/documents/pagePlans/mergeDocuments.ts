@@ -5,8 +5,6 @@ import type { PdfSource } from '../../engine/rpc/types';
 import type { PdfSession } from '../PdfSessions';
 import { executePagePlan, type PagePlanServices } from './executePagePlan';
 
-export type OrganiserServices = PagePlanServices;
-
 export type DocumentPair = readonly [Document, Document];
 
 interface MergeInput {
@@ -16,7 +14,7 @@ interface MergeInput {
 
 /** Prompts for the password of each locked file. Rejects with `AbortError` if the user declines. */
 export async function mergeDocuments(
-  services: OrganiserServices,
+  services: PagePlanServices,
   documents: DocumentPair,
   options?: TaskOptions,
 ): Promise<Document> {

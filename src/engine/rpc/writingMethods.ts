@@ -15,6 +15,7 @@ export interface OutputCallbacks extends FileCallbacks {
   /** Starts the output as an empty file, or as a copy of `prefixPath`. */
   startOutput(prefixPath: string | null): Promise<void>;
   appendOutput(base64: string): Promise<void>;
+  appendFileRange(path: string, offset: number, length: number): Promise<void>;
 }
 
 export interface PageReference {

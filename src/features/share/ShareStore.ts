@@ -24,7 +24,7 @@ interface ShareStoreServices extends ExportServices {
   readonly pdfSessions: Pick<PdfSessions, 'openSession' | 'isLocked'>;
 }
 
-/** Lets the sheet finish moving, and a second tap replace the first, before any file is written. */
+/** Interrupting a preparation restarts its worker, so the next one waits for any further tap. */
 const PREPARATION_DELAY_MS = 250;
 /** A larger input is not copied only to learn its size, which is then an estimate. */
 const MAX_MEASURED_SIZE_BYTES = 100_000_000;
@@ -200,14 +200,19 @@ export class ShareStore {
   }
 
   private schedulePreparation(): void {
+    const isDelayed = this.preparationTimer !== undefined;
     clearTimeout(this.preparationTimer);
     if (this.isSending) return;
+    const delayMs = this.preparation?.isRunning || isDelayed ? PREPARATION_DELAY_MS : 0;
     this.preparation?.dispose();
     this.preparation = null;
     if (!this.isOpen || !this.canPrepare()) return;
     this.preparationTimer = setTimeout(
-      action(() => (this.preparation = new BackgroundPreparation(this.services, this.request))),
-      PREPARATION_DELAY_MS,
+      action(() => {
+        this.preparationTimer = undefined;
+        this.preparation = new BackgroundPreparation(this.services, this.request);
+      }),
+      delayMs,
     );
   }
 

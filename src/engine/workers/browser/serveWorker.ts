@@ -9,7 +9,7 @@ import { connectWorker, type WorkerSetup } from './connectWorker';
 import { encodeImage } from './encodeImage';
 import { requestBytes, UrlSource } from './UrlSource';
 
-async function createEnvironment({
+export async function createEnvironment({
   wasmModule,
   fontUrls,
 }: WorkerSetup): Promise<WorkerEnvironment> {

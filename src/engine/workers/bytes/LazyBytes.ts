@@ -3,6 +3,10 @@ export interface LazyBytes {
   readonly length: number;
   /** Requires 0 <= `start` <= `end` <= `length`. The caller must not modify the result. */
   subarray(start: number, end: number): Uint8Array;
+  /** Set if the bytes are a range of the file at the `FileSystem` path. */
+  readonly origin?: { readonly path: string; readonly offset: number };
+  /** Set for a concatenation. */
+  readonly chunks?: readonly LazyBytes[];
 }
 
 let lastComputed: { readonly owner: LazyBytes; readonly bytes: Uint8Array } | null = null;
@@ -17,8 +21,10 @@ export function readWindow(bytes: LazyBytes, offset: number, maxLength: number):
 }
 
 export function sliceLazily(bytes: LazyBytes, offset: number, endOffset = bytes.length): LazyBytes {
+  const { origin } = bytes;
   return {
     length: endOffset - offset,
+    origin: origin && { path: origin.path, offset: origin.offset + offset },
     subarray: (start, end) => bytes.subarray(offset + start, offset + end),
   };
 }
@@ -39,6 +45,7 @@ export function concatenateLazily(chunks: readonly LazyBytes[]): LazyBytes {
 
   return {
     length: offsets[chunks.length],
+    chunks,
     subarray(start, end) {
       const readChunk = (index: number): Uint8Array =>
         chunks[index].subarray(

@@ -1,8 +1,8 @@
 import { browserCanvasRuntime } from '../browser/browserCanvasRuntime';
-import { serveWorker } from '../browser/serveWorker';
+import { connectWorker } from '../browser/connectWorker';
+import { createEnvironment } from '../browser/serveWorker';
 import { RasterService } from '../raster/RasterService';
 import { serveMethods } from '../serveMethods';
 
-serveWorker((port, environment) =>
-  serveMethods(port, new RasterService(environment, browserCanvasRuntime)),
-);
+const { port, setup } = connectWorker();
+serveMethods(port, new RasterService(() => setup.then(createEnvironment), browserCanvasRuntime));

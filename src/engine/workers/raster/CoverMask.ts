@@ -1,4 +1,4 @@
-import { getPointBounds, type Point, type Rect } from '../../../domain/geometry/geometry';
+import { clampValue, getRectUnion, type Point, type Rect } from '../../../domain/geometry/geometry';
 import { listDrawCommands } from '../../../domain/items/itemOperations';
 import type { PageItem } from '../../../domain/items/pageItems';
 import { Canvas2dPainter } from '../ink/Canvas2dPainter';
@@ -23,14 +23,14 @@ export class CoverMask {
     canvas: CanvasRuntime,
     readImage: (fileId: string) => Promise<Uint8Array>,
   ): Promise<CoverMask> {
-    const area = getPointBounds(
-      rects.flatMap((rect) => [rect, { x: rect.x + rect.width, y: rect.y + rect.height }]),
-    );
+    const area = getRectUnion(rects);
     const scale = Math.min(
       MAX_PIXELS_PER_POINT,
       Math.sqrt(MAX_PIXEL_COUNT / (area.width * area.height)),
     );
-    const [width, height] = [area.width, area.height].map((sidePt) => Math.ceil(sidePt * scale));
+    const [width, height] = [area.width, area.height].map(
+      (sidePt) => Math.ceil(sidePt * scale) || 1,
+    );
     return runWithCanvas(canvas, { width, height }, async (context) => {
       const painter = new Canvas2dPainter(context);
       for (const command of items.flatMap(listDrawCommands)) {
@@ -46,8 +46,8 @@ export class CoverMask {
 
   isCovered(xPt: number, yPt: number): boolean {
     const { origin, pixelsPerPoint, image } = this;
-    const x = Math.min(Math.max((xPt - origin.x) * pixelsPerPoint, 0), image.width - 1) | 0;
-    const y = Math.min(Math.max((yPt - origin.y) * pixelsPerPoint, 0), image.height - 1) | 0;
+    const x = clampValue((xPt - origin.x) * pixelsPerPoint, 0, image.width - 1) | 0;
+    const y = clampValue((yPt - origin.y) * pixelsPerPoint, 0, image.height - 1) | 0;
     return image.data[4 * (y * image.width + x) + 3] >= MIN_OPAQUE_ALPHA;
   }
 

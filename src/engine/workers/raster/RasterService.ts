@@ -26,8 +26,10 @@ const OPAQUE_WHITE = -1;
 
 /** Work on pixels that needs both PDFium and a canvas. */
 export class RasterService implements RasterMethods {
+  private environment: Promise<WorkerEnvironment> | undefined;
+
   constructor(
-    private readonly environment: Promise<WorkerEnvironment>,
+    private readonly createEnvironment: () => Promise<WorkerEnvironment>,
     private readonly canvas: CanvasRuntime,
   ) {}
 
@@ -66,6 +68,11 @@ export class RasterService implements RasterMethods {
     });
   }
 
+  /** Recompressing a JPEG needs no PDFium, which takes as long to start as one scanned page. */
+  private loadEnvironment(): Promise<WorkerEnvironment> {
+    return (this.environment ??= this.createEnvironment());
+  }
+
   /** PDFium leaves the page white if it cannot decode the image. */
   private drawImagePage(context: CanvasContext, bytes: Uint8Array): Promise<boolean> {
     const { width, height } = context.canvas;
@@ -79,7 +86,7 @@ export class RasterService implements RasterMethods {
   }
 
   private async openFile(path: string, callbacks: FileCallbacks): Promise<ByteSource> {
-    return (await this.environment).openSource(await callbacks.locateFile(path));
+    return (await this.loadEnvironment()).openSource(await callbacks.locateFile(path));
   }
 
   private async runWithPage<Result>(
@@ -88,7 +95,7 @@ export class RasterService implements RasterMethods {
     pageIndex: number,
     visitor: (page: LoadedPage) => Result | Promise<Result>,
   ): Promise<Result> {
-    const loader = new PageLoader((await this.environment).pdfium, file, password);
+    const loader = new PageLoader((await this.loadEnvironment()).pdfium, file, password);
     try {
       return await visitor(loader.getPage(pageIndex));
     } finally {

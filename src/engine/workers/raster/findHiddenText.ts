@@ -18,7 +18,7 @@ import { renderTile } from '../rendering/renderPage';
 import type { CanvasRuntime } from './CanvasRuntime';
 import { CoverMask } from './CoverMask';
 import {
-  getCoreBand,
+  getBand,
   listContrastingPoints,
   listGlyphPoints,
   trimToGlyphs,
@@ -51,7 +51,7 @@ interface Word {
 }
 
 /** Returns the covered fraction of `points`, which lie in `sourceRect`. */
-type CoverageMeter = (points: readonly Point[], sourceRect: OrientedRect) => number;
+type CoverageFunction = (points: readonly Point[], sourceRect: OrientedRect) => number;
 
 function listWords(layout: TextLayout): Word[] {
   return [...layout.text.matchAll(WORD)].flatMap(({ 0: text, index: start }) => {
@@ -74,10 +74,14 @@ function renderArea(page: LoadedPage, area: Rect, pixelsPerPoint: number): PageR
 }
 
 /** Returns "1" for each hidden code unit of `word`, and "0" for the others. */
-function classifyGlyphs(word: Word, rendering: PageRendering, measure: CoverageMeter): string {
+function classifyGlyphs(
+  word: Word,
+  rendering: PageRendering,
+  measureCoverage: CoverageFunction,
+): string {
   const points = listGlyphPoints(rendering, word.rect);
   const isHidden = (rect: OrientedRect): boolean =>
-    measure(
+    measureCoverage(
       points.filter((point) => containsPoint(rect, point)),
       rect,
     ) >= MIN_HIDDEN_COVERAGE;
@@ -92,11 +96,13 @@ function findHiddenRanges(
   layout: TextLayout,
   words: readonly Word[],
   rendering: PageRendering,
-  measure: CoverageMeter,
+  measureCoverage: CoverageFunction,
 ): HiddenText {
   const ranges: { start: number; end: number }[] = [];
   for (const word of words) {
-    for (const { 0: run, index } of classifyGlyphs(word, rendering, measure).matchAll(/1+/g)) {
+    for (const { 0: run, index } of classifyGlyphs(word, rendering, measureCoverage).matchAll(
+      /1+/g,
+    )) {
       const start = word.start + index;
       const previous = ranges.at(-1);
       // The punctuation between two hidden words, as in an email address, is hidden with them.
@@ -126,31 +132,33 @@ export async function findHiddenText(
   const { layout, items, markedRects } = request;
   const toPageRect = <T extends Rect>(sourceRect: T): T => mapSourceRect(request, sourceRect);
   const itemBounds = items.map(getItemBounds);
-  const isTouched = ({ rect }: { rect: Rect }): boolean => {
+  const intersectsItems = ({ rect }: { rect: Rect }): boolean => {
     const pageRect = toPageRect(rect);
     return itemBounds.some((bounds) => intersectsRect(bounds, pageRect));
   };
-  const touchedWords = listWords(layout)
-    .filter(isTouched)
+  const overlappedWords = listWords(layout)
+    .filter(intersectsItems)
     .filter(
       ({ glyphRects }) => !glyphRects.every((rect) => coversGlyph(markedRects, toPageRect(rect))),
     );
   const blocks = request.blocks.filter(
     (block) =>
-      block.text.trim() && isTouched(block) && !overlapsObject(markedRects, toPageRect(block.rect)),
+      block.text.trim() &&
+      intersectsItems(block) &&
+      !overlapsObject(markedRects, toPageRect(block.rect)),
   );
-  const touchedRects = [...touchedWords, ...blocks].map(({ rect }) => toPageRect(rect));
-  if (touchedRects.length === 0) return { wordCount: 0, rects: [] };
+  const overlappedRects = [...overlappedWords, ...blocks].map(({ rect }) => toPageRect(rect));
+  if (overlappedRects.length === 0) return { wordCount: 0, rects: [] };
 
-  const mask = await CoverMask.render(items, touchedRects, canvas, readImage);
+  const mask = await CoverMask.render(items, overlappedRects, canvas, readImage);
   const measureBand = (rect: OrientedRect): number =>
-    mask.measureCoverage(getCoreBand(toPageRect(rect)));
-  const words = touchedWords.filter(({ glyphRects }) =>
+    mask.measureCoverage(getBand(toPageRect(rect)));
+  const words = overlappedWords.filter(({ glyphRects }) =>
     glyphRects.some((rect) => measureBand(rect) >= MIN_CANDIDATE_COVERAGE),
   );
   if (words.length + blocks.length === 0) return { wordCount: 0, rects: [] };
 
-  const measure: CoverageMeter = (points, rect) => {
+  const measureCoverage: CoverageFunction = (points, rect) => {
     // Invisible text on a blank background has only its box.
     if (points.length === 0) return measureBand(rect);
     const pageRect = toPageRect(rect);
@@ -162,10 +170,10 @@ export async function findHiddenText(
   return visitPage((page) => {
     const area = getRectUnion([...words, ...blocks].map(({ rect }) => rect));
     const rendering = renderArea(page, area, mask.pixelsPerPoint);
-    const { wordCount, rects } = findHiddenRanges(layout, words, rendering, measure);
+    const { wordCount, rects } = findHiddenRanges(layout, words, rendering, measureCoverage);
     const hiddenBlocks = blocks.filter(({ rect }) => {
       const points = listContrastingPoints(rendering, inflateRect(rect, -BLOCK_INSET_PT));
-      return points.length > 0 && measure(points, rect) >= MIN_HIDDEN_COVERAGE;
+      return points.length > 0 && measureCoverage(points, rect) >= MIN_HIDDEN_COVERAGE;
     });
     // A field is removed whole, so a small rectangle at its centre preserves the adjacent text.
     const blockRects = hiddenBlocks.map(({ rect }) =>

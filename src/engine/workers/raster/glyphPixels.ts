@@ -29,7 +29,7 @@ function isSideways({ rotation }: OrientedRect): boolean {
   return rotation % 180 !== 0;
 }
 
-export function getCoreBand(rect: OrientedRect, band = CORE_BAND): Rect {
+export function getBand(rect: OrientedRect, band = CORE_BAND): Rect {
   // Under these rotations, the top of a glyph is at the box's far side.
   const isReversed = rect.rotation === 180 || rect.rotation === 270;
   const start = isReversed ? 1 - band.end : band.start;
@@ -72,7 +72,7 @@ export function listGlyphPoints(rendering: PageRendering, wordRect: OrientedRect
   const axis = isSideways(wordRect) ? 'x' : 'y';
   const getRow = (point: Point): number => Math.floor(point[axis] * rendering.pixelsPerPoint);
   const rows = new Set(points.map(getRow));
-  const band = getCoreBand(wordRect);
+  const band = getBand(wordRect);
   let firstRow = getRow(band);
   let lastRow = getRow({ x: band.x + band.width, y: band.y + band.height });
   while (rows.has(firstRow - 1)) firstRow--;
@@ -83,6 +83,6 @@ export function listGlyphPoints(rendering: PageRendering, wordRect: OrientedRect
 /** The boxes of adjacent lines can overlap, so removing a whole box would take glyphs of both. */
 export function trimToGlyphs(rendering: PageRendering, rect: OrientedRect): Rect {
   const points = listGlyphPoints(rendering, rect);
-  const bounds = getPointBounds([...points, ...getRectCorners(getCoreBand(rect, BODY_BAND))]);
+  const bounds = getPointBounds([...points, ...getRectCorners(getBand(rect, BODY_BAND))]);
   return getRectIntersection(inflateRect(bounds, GLYPH_MARGIN_PT), rect) ?? rect;
 }

@@ -64,11 +64,18 @@ export class PageLoader {
     return page;
   }
 
-  /** Uses a page once, without evicting the visible pages from the cache. */
-  visitPage<Result>(pageIndex: number, visitor: (page: LoadedPage) => Result): Result {
+  /**
+   * Uses a page once, without evicting the visible pages from the cache. With the page's
+   * `objectNumber`, the dictionaries of the preceding pages are not read.
+   */
+  visitPage<Result>(
+    pageIndex: number,
+    visitor: (page: LoadedPage) => Result,
+    objectNumber?: number,
+  ): Result {
     const cachedPage = this.cachedPages.peek(pageIndex);
     if (cachedPage) return visitor(cachedPage);
-    const page = this.loadPage(pageIndex);
+    const page = this.loadPage(pageIndex, objectNumber);
     try {
       return visitor(page);
     } finally {
@@ -93,14 +100,14 @@ export class PageLoader {
     this.file.close();
   }
 
-  private loadPage(pageIndex: number): LoadedPage {
+  private loadPage(pageIndex: number, knownObjectNumber?: number): LoadedPage {
     if (this.oversizedPageIndexes.includes(pageIndex)) {
       throw new PdfError('STREAM_TOO_LARGE', `pageIndex ${pageIndex} exceeded the limit before`);
     }
     if (this.file.readSizeBytes > REOPEN_THRESHOLD_BYTES) this.reopenFile();
     const { api } = this.pdfium;
     // By index, a reopened file would read the dictionaries of all preceding pages again.
-    const objectNumber = this.frames.getObjectNumber(pageIndex);
+    const objectNumber = knownObjectNumber || this.frames.getObjectNumber(pageIndex);
     const handle =
       api.EPDFDoc_LoadPageByObjectNumber(this.file.handle, objectNumber) ||
       api.FPDF_LoadPage(this.file.handle, pageIndex);

@@ -1,5 +1,4 @@
 import type { Rect } from '../../../domain/geometry/geometry';
-import type { PdfPageFrame } from '../../../domain/geometry/pageGeometry';
 import { PdfError } from '../../rpc/types';
 import type { LazyBytes } from '../bytes/LazyBytes';
 import { toByteSource } from '../pdfium/ByteSource';
@@ -10,10 +9,15 @@ import { readDarkRegions } from '../rendering/renderPage';
 import type { WriteContext } from '../writer/writeContext';
 
 /** `loader` would find `frame` only by reading the frames of all preceding pages. */
-function readPageRegions(loader: PageLoader, pageIndex: number, frame: PdfPageFrame): Rect[] {
+function readPageRegions(
+  loader: PageLoader,
+  { pageIndex, objectNumber, frame }: Parameters<WriteContext['readDarkRegions']>[1],
+): Rect[] {
   try {
-    return loader.visitPage(pageIndex, (page) =>
-      readDarkRegions({ ...page, getFrame: () => frame }),
+    return loader.visitPage(
+      pageIndex,
+      (page) => readDarkRegions({ ...page, getFrame: () => frame }),
+      objectNumber,
     );
   } catch (error) {
     // A page that does not render is blank on screen, and must not block the export.
@@ -35,11 +39,8 @@ export class SourceLoaders {
     return loader;
   }
 
-  readonly readDarkRegions: WriteContext['readDarkRegions'] = async (
-    { bytes, password },
-    pageIndex,
-    frame,
-  ) => readPageRegions(this.getLoader(bytes, password), pageIndex, frame);
+  readonly readDarkRegions: WriteContext['readDarkRegions'] = async ({ bytes, password }, page) =>
+    readPageRegions(this.getLoader(bytes, password), page);
 
   readonly readAnnotations: WriteContext['readAnnotations'] = async (
     { bytes, password },

@@ -1,4 +1,3 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { LRUCache } from 'lru-cache';
 import type { Form } from '../../../domain/forms/formField';
 import { MAX_IMPORT_SIZE_BYTES } from '../../../domain/limits';
@@ -12,7 +11,7 @@ import type {
   PageReference,
   WritingMethods,
 } from '../../rpc/writingMethods';
-import { readAllBytes, readWindow, type LazyBytes } from '../bytes/LazyBytes';
+import { readAllBytes, type LazyBytes } from '../bytes/LazyBytes';
 import { toLazyBytes } from '../pdfium/ByteSource';
 import { PageLoader } from '../reader/PageLoader';
 import { writeRedacted } from '../redaction/writeRedacted';
@@ -26,10 +25,9 @@ import type { WriteContext, WriteOutput } from '../writer/writeContext';
 import { comparePage, COMPLETE_DEPTH, type LoaderPage } from './comparePage';
 import { createRepairMethods } from './createRepairMethods';
 import { SourceLoaders } from './SourceLoaders';
+import { streamOutput } from './streamOutput';
 import { verifyOutput } from './verifyOutput';
 
-/** One MiB of base64: small enough to parse and append without blocking the app's thread. */
-const CHUNK_SIZE_BYTES = 3 * 256 * 1024;
 const JOB_PROGRESS_FRACTION = 0.4;
 const MIN_PROGRESS_STEP = 0.05;
 const MAX_COMPARED_DOCUMENT_COUNT = 3;
@@ -114,17 +112,9 @@ export class WritingService implements WritingMethods {
         : runVerifiedJob(job, context, sources, app);
     const { bytes, prefix, expected, redaction } = await output.finally(() => sources.close());
 
-    const startOffset = prefix?.sizeBytes ?? 0;
-    // Each chunk is read and encoded while the app writes the previous one.
-    let previousCall = Promise.resolve();
-    for (let offset = startOffset; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
-      const fraction = (offset - startOffset) / (bytes.length - startOffset);
-      reportProgress(JOB_PROGRESS_FRACTION + fraction * (1 - JOB_PROGRESS_FRACTION));
-      const base64 = toBase64(readWindow(bytes, offset, CHUNK_SIZE_BYTES));
-      await previousCall;
-      previousCall = app.appendOutput(base64);
-    }
-    await previousCall;
+    await streamOutput(bytes, prefix?.sizeBytes ?? 0, app, (fraction) =>
+      reportProgress(JOB_PROGRESS_FRACTION + fraction * (1 - JOB_PROGRESS_FRACTION)),
+    );
     reportProgress(1);
     return { pageCount: expected.pageCount, redaction };
   }
@@ -174,8 +164,10 @@ export class WritingService implements WritingMethods {
     const { environment } = this;
     // Verification reads the sources again, and shares their caches.
     const files = new Map<string, LazyBytes>();
-    const loadFile = async (path: string): Promise<LazyBytes> =>
-      toLazyBytes((await environment).openSource(await app.locateFile(path)));
+    const loadFile = async (path: string): Promise<LazyBytes> => ({
+      ...toLazyBytes((await environment).openSource(await app.locateFile(path))),
+      origin: { path, offset: 0 },
+    });
     return {
       ...createRepairMethods(async () => (await environment).pdfium),
       openFile: async (path) => {

@@ -1,75 +1,18 @@
 import { MAX_PAGE_COUNT } from '../../../domain/limits';
-import { PdfError, type PdfSource } from '../../rpc/types';
+import { PdfError } from '../../rpc/types';
 import type { RedactionJob, WriteJob } from '../../rpc/writeJob';
 import type { LazyBytes } from '../bytes/LazyBytes';
 import { toByteSource } from '../pdfium/ByteSource';
 import type { Pdfium } from '../pdfium/Pdfium';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';
 import { PageLoader } from '../reader/PageLoader';
-import { listCopiedPages } from '../writer/copy/writeCopy';
 import type { WriteOutput } from '../writer/writeContext';
 import { comparePage, failVerification, SAMPLED_DEPTH } from './comparePage';
+import { listPageOrigins, type PageOrigin, type SourceOpener } from './pageOrigins';
 import type { SourceLoaders } from './SourceLoaders';
 
 const MAX_SAMPLED_PAGE_COUNT = 12;
 const MIN_SAMPLED_PAGE_COUNT = 2;
-
-interface PageOrigin {
-  readonly source: PdfSource;
-  readonly pageIndex: number;
-  /** An incremental save extends the first source. */
-  readonly isFirstSource: boolean;
-}
-
-type SourceOpener = (source: PdfSource) => Promise<PageLoader>;
-
-/** Lists the source page of each output page. A generated page, or one with gaps, has none. */
-async function listPageOrigins(
-  job: WriteJob | RedactionJob,
-  openSource: SourceOpener,
-): Promise<(PageOrigin | undefined)[]> {
-  if (job.type === 'notebook' || job.type === 'images') return [];
-  if (job.type === 'pagePlan') {
-    return job.pages.map((page) =>
-      page.type === 'source'
-        ? {
-            source: job.sources[page.sourceIndex],
-            pageIndex: page.pageIndex,
-            isFirstSource: page.sourceIndex === 0,
-          }
-        : undefined,
-    );
-  }
-  if (job.type === 'copy') {
-    const sources = job.parts.map(({ source }) => source);
-    const loaders = await Promise.all(sources.map(openSource));
-    const pageCounts = loaders.map(({ file }) => file.pageCount);
-    return listCopiedPages(job, pageCounts).map(({ sourceIndex, pageIndex }) => ({
-      source: sources[sourceIndex],
-      pageIndex,
-      isFirstSource: sourceIndex === 0,
-    }));
-  }
-  const { source } = job;
-  const { pageCount } = (await openSource(source)).file;
-  const { pages = [], paperPages = [] } = job.type === 'annotated' ? job : {};
-  // The group at index 0 holds the paper before the first page.
-  const groups = Array.from({ length: pageCount + 1 }, (_, index): (PageOrigin | undefined)[] =>
-    index === 0 ? [] : [{ source, pageIndex: index - 1, isFirstSource: true }],
-  );
-  for (const { pageIndex, space, insertedPages } of pages) {
-    // Gaps move and repeat the page's objects.
-    if (space?.gaps.length) groups[pageIndex + 1] = [undefined];
-    groups[pageIndex + 1].push(...insertedPages.map(() => undefined));
-  }
-  for (const { precedingPageIndex, insertedPages } of paperPages) {
-    groups[precedingPageIndex + 1].push(undefined, ...insertedPages.map(() => undefined));
-  }
-  // `writeRedacted` has verified these.
-  if (job.type === 'redaction')
-    for (const page of job.pages) groups[page.pageIndex + 1] = [undefined];
-  return groups.flat();
-}
 
 function samplePageIndexes(pageIndexes: readonly number[], sampleCount: number): number[] {
   const length = Math.min(sampleCount, pageIndexes.length);
@@ -100,9 +43,10 @@ async function selectPageIndexes(
     } else if (!origin) {
       generatedIndexes.push(pageIndex);
     } else if (prefix && origin.isFirstSource) {
-      const { frames: sourceFrames } = await openSource(origin.source);
-      const isSameObject =
-        frames.getObjectNumber(pageIndex) === sourceFrames.getObjectNumber(origin.pageIndex);
+      const sourceNumber =
+        prefix.pageObjectNumbers?.[origin.pageIndex] ??
+        (await openSource(origin.source)).frames.getObjectNumber(origin.pageIndex);
+      const isSameObject = frames.getObjectNumber(pageIndex) === sourceNumber;
       (isSameObject ? retainedIndexes : mismatchedIndexes).push(pageIndex);
     } else {
       copiedIndexes.push(pageIndex);
@@ -155,10 +99,14 @@ export async function verifyOutput(
     const depth = changesImages ? { ...SAMPLED_DEPTH, maxImageCount: 0 } : SAMPLED_DEPTH;
     for (const pageIndex of await selectPageIndexes(loader, output, origins, openSource)) {
       const origin = origins[pageIndex];
-      const expected = origin
-        ? { loader: await openSource(origin.source), pageIndex: origin.pageIndex }
-        : null;
-      comparePage({ loader, pageIndex }, expected, depth);
+      const objectNumber = loader.frames.getObjectNumber(pageIndex);
+      const expected = origin && {
+        loader: await openSource(origin.source),
+        pageIndex: origin.pageIndex,
+        objectNumber:
+          output.prefix?.pageObjectNumbers?.[pageIndex] === objectNumber ? objectNumber : 0,
+      };
+      comparePage({ loader, pageIndex }, expected ?? null, depth);
     }
   } finally {
     loader.close();

@@ -28,10 +28,12 @@ import type { TaskOptions } from '../../../domain/task';
 import type { PdfSource } from '../../../engine/rpc/types';
 import { UserFacingError } from '../../../ui/errorMessages/describeError';
 import type { PdfSession } from '../../../documents/PdfSessions';
-import { executePagePlan } from '../../../documents/pagePlans/executePagePlan';
-import type { OrganiserServices } from '../../../documents/pagePlans/mergeDocuments';
+import {
+  executePagePlan,
+  type PagePlanServices,
+} from '../../../documents/pagePlans/executePagePlan';
 
-export interface StoreServices extends OrganiserServices {
+export interface StoreServices extends PagePlanServices {
   readonly documents: Pick<DocumentRegistry, 'runPageEdit' | 'holdRemoteChanges'>;
 }
 
@@ -42,7 +44,7 @@ export interface PageSource {
   readonly pages: readonly Page[];
   /** Null for a notebook. */
   readonly session: PdfSession | null;
-  /** Until then, sync leaves the document as it is. */
+  /** Closes `session`, and lets sync change the document again. */
   release(): void;
 }
 
@@ -141,7 +143,7 @@ export class OrganiserStore {
     this.updateDraft((draft) => insertPaper(draft, paperStyle, geometry));
   }
 
-  /** Takes over `source`, unless it throws. */
+  /** Takes ownership of `source`, unless it throws. */
   insertSourcePages(source: PageSource, pageIndexes: readonly number[]): void {
     assertPageCount(this.draft.pages.length + pageIndexes.length);
     const sourceIndex = this.sources.push(source) - 1;

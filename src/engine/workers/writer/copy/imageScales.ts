@@ -1,5 +1,5 @@
 /** Finds how large each image of a file is drawn. */
-import { multiplyMatrices, type Matrix } from '../../../../domain/geometry/matrix';
+import { IDENTITY_MATRIX, multiplyMatrices, type Matrix } from '../../../../domain/geometry/matrix';
 import { findAppearance } from '../content/appearances';
 import { readContent } from '../content/readContent';
 import { visitOperations } from '../editing/contentOperations';
@@ -11,8 +11,6 @@ import { listDescendants } from '../objects/trees';
 
 /** The length of an image's pixel where it is drawn largest, in the units of its container. */
 type PixelSizes = Map<CosStream, number>;
-
-const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 
 function listXObjects(owner: CosDict): CosDict[] {
   return listDictValues(owner.getDict('Resources')?.getDict('XObject') ?? null);
@@ -77,7 +75,7 @@ class ImageScaleReader {
     const xObjects = owner.getDict('Resources')?.getDict('XObject');
     const sizes: PixelSizes = new Map();
     const savedMatrices: Matrix[] = [];
-    let matrix = IDENTITY;
+    let matrix = IDENTITY_MATRIX;
     const drawXObject = (xObject: CosStream): void => {
       if (xObject.get('Subtype') === '/Form') {
         const formScale = getMaxScale(readNumbers(xObject, 'Matrix')) || 1;

@@ -1,4 +1,5 @@
 import PQueue from 'p-queue';
+import { sumValues } from '../../../../domain/sumValues';
 import type { CosDict, CosStream } from '../objects/model';
 import type { WriteContext } from '../writeContext';
 import { measureImagePixelSizes } from './imageScales';
@@ -19,23 +20,23 @@ const LEVELS: readonly CompressionLevel[] = [
 ];
 /** One more than the raster workers, so that none is idle while the next image is read. */
 const CONCURRENCY = 4;
-/** A level is abandoned once this many images project a total of this ratio to the budget. */
+/** A level is skipped once this many images project a total of this ratio to the budget. */
 const MIN_SAMPLE_COUNT = 12;
 const MAX_PROJECTED_RATIO = 1.25;
 const GOLDEN_RATIO = 0.618034;
 
-interface PlacedImage {
+interface DrawnImage {
   readonly image: CosStream;
   readonly pixelSizePt: number;
   readonly sizeBytes: number;
 }
 
-function sumSizeBytes(images: readonly PlacedImage[]): number {
-  return images.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+function sumSizeBytes(images: readonly DrawnImage[]): number {
+  return sumValues(images.map(({ sizeBytes }) => sizeBytes));
 }
 
 /** In an order in which every prefix is an even sample of the file. */
-function listPlacedImages(pages: Iterable<CosDict>): PlacedImage[] {
+function listDrawnImages(pages: Iterable<CosDict>): DrawnImage[] {
   return [...measureImagePixelSizes(pages)]
     .filter(([image, pixelSizePt]) => pixelSizePt > 0 && canRecompress(image))
     .map(([image, pixelSizePt], index) => ({
@@ -47,9 +48,9 @@ function listPlacedImages(pages: Iterable<CosDict>): PlacedImage[] {
     .sort((first, second) => first.sortKey - second.sortKey);
 }
 
-/** Returns null as soon as it is clear that the images exceed `budgetBytes` at `level`. */
+/** Returns null as soon as the actual or the projected size exceeds `budgetBytes` at `level`. */
 async function recompressImages(
-  images: readonly PlacedImage[],
+  images: readonly DrawnImage[],
   level: CompressionLevel,
   budgetBytes: number,
   context: WriteContext,
@@ -84,7 +85,7 @@ export async function reduceImages(
   excessSizeBytes: number,
   context: WriteContext,
 ): Promise<void> {
-  const images = listPlacedImages(pages);
+  const images = listDrawnImages(pages);
   const budgetBytes = sumSizeBytes(images) - excessSizeBytes;
   for (const level of LEVELS) {
     const isFinal = budgetBytes <= 0 || level === LEVELS.at(-1);

@@ -1,7 +1,7 @@
 import { createContentStream, getOrCreateDict, type ContentStream } from '../content/ContentStream';
 import { findEntryOwner } from '../objects/fieldEntries';
 import { toBytes } from '../objects/byteStrings';
-import { CosDict, CosReference, CosStream, toReferences } from '../objects/model';
+import { CosDict, CosReference, CosStream, isAbsent, toReferences } from '../objects/model';
 import { buildPageTree } from '../objects/pageTree';
 import type { SourceFile } from '../objects/sourceFile';
 import { writeCompactFile } from '../objects/writeCompactFile';
@@ -46,6 +46,15 @@ export class FileEditor {
   /** After changing a direct dictionary, also pass the indirect one that contains it. */
   markModified(...objects: (CosDict | CosReference)[]): void {
     for (const object of objects) this.modifiedObjects.add(object);
+  }
+
+  /** A direct annotation is saved with its page, so this makes the page's array direct too. */
+  markAnnotationsModified(page: CosDict, annotations: Iterable<CosDict>): void {
+    page.set(
+      'Annots',
+      page.getList('Annots').filter((value) => !isAbsent(value)),
+    );
+    this.markModified(page, ...annotations);
   }
 
   /** False when the save rewrites the whole file, which invalidates any digital signature. */
@@ -120,7 +129,12 @@ export class FileEditor {
         object instanceof CosReference ? object : object.toReference(),
       );
       const bytes = await writeIncrementalUpdate(file, references);
-      return { bytes, prefix: { path: sourcePath, sizeBytes: file.bytes.length }, expected };
+      const pageObjectNumbers =
+        this.insertedPages.size === 0
+          ? toReferences(pages).map((page) => page.sourceNumber)
+          : undefined;
+      const prefix = { path: sourcePath, sizeBytes: file.bytes.length, pageObjectNumbers };
+      return { bytes, prefix, expected };
     }
     const bytes = await writeCompactFile({
       catalog,

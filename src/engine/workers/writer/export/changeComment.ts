@@ -12,11 +12,11 @@ import { readBorder, readCommentText } from './missingAppearances';
 
 const POINT_LIST_KEYS = ['QuadPoints', 'Vertices', 'L', 'CL'];
 const FONT_SIZE = /[\d.]+(?=\s+Tf|pt\b)/g;
-/** They draw or describe the old look. Preview prefers its own archive to the standard entries. */
+/** They describe the previous appearance. Preview prefers its own archive to the standard entries. */
 const STALE_KEYS = ['AAPL:AKExtras', 'PieceInfo'];
 const APPEARANCE_KEYS = ['Rect', 'AP', 'AS', 'C', 'IC', 'DA', 'DS', 'RD', 'BE', 'Path'];
 const GEOMETRY_KEYS = ['InkList', STROKE_STYLES_KEY, 'Vertices', 'L', 'CL'];
-/** What identifies a comment, and stays even if it repeats the text. */
+/** The entries that identify a comment. They stay even if they contain the removed text. */
 const IDENTITY_KEY = /^(T|NM|M|CreationDate|DA|DS|State|StateModel)$/;
 
 function setBorderWidth(comment: CosDict, width: number): void {
@@ -57,7 +57,7 @@ export function moveComment(comment: CosDict, matrix: Matrix): void {
   comment.deleteKeys(...STALE_KEYS);
 }
 
-/** Gives `comment` the look of `drawing`, an annotation that was created from its edited items. */
+/** Gives `comment` the appearance of `drawing`, an annotation that was created from its edited items. */
 export function restyleComment(comment: CosDict, drawing: CosDict): void {
   const subtype = drawing.get('Subtype');
   if (subtype === '/Text' && comment.get('Subtype') !== subtype) {

@@ -23,7 +23,7 @@ import { PdfError } from '../../../rpc/types';
 import type { AnnotatedExportPage, AnnotatedJob } from '../../../rpc/writeJob';
 import type { DrawingAssets } from '../drawing/DrawingAssets';
 import type { FileEditor } from '../editing/FileEditor';
-import { isAbsent, type CosDict, type CosValue } from '../objects/model';
+import type { CosDict, CosValue } from '../objects/model';
 import { readPageFrame } from '../objects/pageFrame';
 import type { SourceFile } from '../objects/sourceFile';
 import { listDescendants } from '../objects/trees';
@@ -45,8 +45,8 @@ interface EditOptions {
   readonly darkRegionsByPageIndex: ReadonlyMap<number, readonly Rect[]>;
 }
 
-/** True for what exists only for its /IRT: a reply, a state, or a stamp that adds to an appearance. */
-function isAttached(comment: CosDict): boolean {
+/** True for an annotation that depends on its /IRT: a reply, a state, or a stamp that adds to an appearance. */
+function isDependent(comment: CosDict): boolean {
   const isGroupedStamp = comment.get('Subtype') === '/Stamp' && comment.get('RT') === '/Group';
   return isReply(comment) || (isGroupedStamp && readCommentText(comment) === '');
 }
@@ -70,9 +70,11 @@ class PageCommentEditor {
   ) {
     this.frame = readPageFrame(dict);
     this.comments = listRankedComments(dict);
-    const all = dict.getDicts('Annots');
-    this.sourceEntries = new Map(all.map((comment) => [comment, new Map(comment.entries)]));
-    for (const child of all) {
+    const pageAnnotations = dict.getDicts('Annots');
+    this.sourceEntries = new Map(
+      pageAnnotations.map((comment) => [comment, new Map(comment.entries)]),
+    );
+    for (const child of pageAnnotations) {
       const parent = child.getDict(child.get('Subtype') === '/Popup' ? 'Parent' : 'IRT');
       if (parent) this.childrenByParent.set(parent, [...this.listChildren(parent), child]);
     }
@@ -92,13 +94,7 @@ class PageCommentEditor {
       edits.filter(({ isDeleted }) => isDeleted).map(({ rank }) => this.getComment(rank)),
     );
     this.addReplies(options);
-    if (this.modifiedComments.size === 0) return;
-    // A direct annotation is saved with its page, so the array must be direct too.
-    dict.set(
-      'Annots',
-      dict.getList('Annots').filter((value) => !isAbsent(value)),
-    );
-    editor.markModified(dict, ...this.modifiedComments);
+    if (this.modifiedComments.size > 0) editor.markAnnotationsModified(dict, this.modifiedComments);
   }
 
   private getComment(rank: number): CosDict {
@@ -150,7 +146,7 @@ class PageCommentEditor {
       getPageToUserMatrix(this.frame),
     ];
     const comments = listDescendants([this.beginChange(edit)], (comment) => [
-      ...this.listChildren(comment).filter(isAttached),
+      ...this.listChildren(comment).filter(isDependent),
       ...this.listPopups(comment),
     ]);
     for (const comment of comments) {
@@ -175,13 +171,13 @@ class PageCommentEditor {
     restyleComment(comment, drawing);
     this.hasRemovedContent ||= mark.edit.erasedStrokeIndexes.length > 0;
     for (const child of this.listChildren(comment)) {
-      if (isAttached(child) && !isReply(child)) child.isRemoved = true;
+      if (isDependent(child) && !isReply(child)) child.isRemoved = true;
     }
     for (const stamp of stamps) stamp.set('IRT', comment.toReference());
     this.addDependents(comment, stamps, options.editor);
   }
 
-  /** What answered a deleted reply then answers that reply's parent. */
+  /** The children of a deleted reply get its nearest remaining ancestor as their /IRT. */
   private deleteComments(comments: readonly CosDict[]): void {
     const removed = new Set(comments);
     const parents = new Map(this.comments.map((comment) => [comment, comment.getDict('IRT')]));
@@ -192,7 +188,7 @@ class PageCommentEditor {
         : null;
       for (const popup of this.listPopups(comment)) removed.add(popup);
       for (const child of this.listChildren(comment)) {
-        if (!newParent && isAttached(child)) removed.add(child);
+        if (!newParent && isDependent(child)) removed.add(child);
         else if (newParent && !removed.has(child)) {
           child.set('IRT', newParent.toReference());
           this.childrenByParent.set(newParent, [...this.listChildren(newParent), child]);

@@ -186,8 +186,6 @@ export function flattenOccludingAnnotations(
     if (occludedItems.length === 0) continue;
     const shouldFlattenText = occludedItems.some(isOpaqueItem);
     if (!flattenAnnotation(content, annotation, frame, { shouldFlattenText })) continue;
-    // A direct annotation is saved with its page, so the array must be direct too.
-    page.set('Annots', page.getList('Annots'));
-    editor.markModified(annotation, page);
+    editor.markAnnotationsModified(page, [annotation]);
   }
 }

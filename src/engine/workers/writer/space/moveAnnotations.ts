@@ -104,11 +104,9 @@ function moveAnnotation(annotation: CosDict, gaps: UserSpaceGaps): CosDict[] {
 export function moveAnnotations(editor: FileEditor, page: CosDict, gaps: UserSpaceGaps): void {
   const annotations = [...new Set(page.getDicts('Annots'))];
   if (annotations.length === 0) return;
-  // A direct annotation is saved with its page, so the array must be direct too.
-  page.set('Annots', page.getList('Annots'));
+  editor.markAnnotationsModified(page, annotations);
   editor.addAnnotations(
     page,
     annotations.flatMap((annotation) => moveAnnotation(annotation, gaps)),
   );
-  editor.markModified(page, ...annotations);
 }

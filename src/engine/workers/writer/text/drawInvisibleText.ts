@@ -43,7 +43,7 @@ function encodeWord(font: SubsetFont, text: string): EncodedWord {
 /**
  * Each word of a skewed line is level, because Poppler splits a word whose baseline slopes. The y
  * axis keeps the skew, and both axes have one scale, because pdf.js derives line breaks from them.
- * So the font size fits the line's width, and letter spacing fits each word to its picture.
+ * So the font size fits the line's width, and letter spacing fits each word to its bounds in the scan.
  */
 function formatLine(font: SubsetFont, line: RecognisedLine): string {
   const { ascent, descent, unitsPerEm } = font.face;
@@ -78,7 +78,7 @@ function formatLine(font: SubsetFont, line: RecognisedLine): string {
 }
 
 /**
- * Draws text that readers search, select and copy but do not show, with each word over its picture.
+ * Draws text that readers search, select and copy but do not show, with each word over its bounds in the scan.
  * `content` must be in the space of `lines`, whose y is down.
  */
 export async function drawInvisibleText(

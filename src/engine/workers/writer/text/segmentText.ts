@@ -6,15 +6,20 @@ const UNSPACED_TEXT = new RegExp(UNSPACED_SCRIPTS, 'u');
 /** Excludes punctuation and repetition marks, which cannot start a line. */
 const UNSPACED_WORD = new RegExp(String.raw`^(?=\p{Lo})${UNSPACED_SCRIPTS}`, 'u');
 
-const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
-const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
+/** Created on first use, because loading their data delays the start of the worker. */
+const segmenters: Partial<Record<'grapheme' | 'word', Intl.Segmenter>> = {};
+
+function listSegments(text: string, granularity: keyof typeof segmenters): Intl.SegmentData[] {
+  segmenters[granularity] ??= new Intl.Segmenter('en', { granularity });
+  return [...segmenters[granularity].segment(text)];
+}
 
 export function splitGraphemes(text: string): string[] {
-  return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
+  return listSegments(text, 'grapheme').map(({ segment }) => segment);
 }
 
 function splitUnspacedWords(text: string): string[] {
-  const wordIndexes = [...wordSegmenter.segment(text)].flatMap(({ segment, index }) =>
+  const wordIndexes = listSegments(text, 'word').flatMap(({ segment, index }) =>
     UNSPACED_WORD.test(segment) ? index : [],
   );
   const startIndexes = [0, ...wordIndexes.slice(1)];
