@@ -10,7 +10,7 @@ const cones: number[] = [];
  */
 function narrowCones(
   vertices: readonly number[],
-  samples: readonly number[],
+  samples: ArrayLike<number>,
   firstOffset: number,
   tolerance: number,
 ): number {
@@ -59,7 +59,7 @@ function narrowCones(
 /** Appends an integer vertex within `tolerance` of the sample at `offset` and in its cone, if any. */
 function appendVertexInCone(
   vertices: number[],
-  samples: readonly number[],
+  samples: ArrayLike<number>,
   offset: number,
   coneOffset: number,
   tolerance: number,
@@ -68,22 +68,28 @@ function appendVertexInCone(
   const originY = vertices[vertices.length - 1];
   const sampleX = samples[offset] - originX;
   const sampleY = samples[offset + 1] - originY;
-  const minLengthSquared =
-    (samples[offset - 2] - originX) ** 2 + (samples[offset - 1] - originY) ** 2;
+  const previousX = samples[offset - 2] - originX;
+  const previousY = samples[offset - 1] - originY;
+  const minLengthSquared = previousX * previousX + previousY * previousY;
+  const lowX = cones[coneOffset];
+  const lowY = cones[coneOffset + 1];
+  const highX = cones[coneOffset + 2];
+  const highY = cones[coneOffset + 3];
   // The last vertex is the rounded last sample.
-  const radius = offset === samples.length - 2 ? 0 : 1;
+  const radius = offset === samples.length - 2 ? 0 : Math.round(tolerance);
+  const centreX = Math.round(sampleX);
+  const centreY = Math.round(sampleY);
   let maxLengthSquared = -1;
   let edgeX = 0;
   let edgeY = 0;
-  for (let x = Math.round(sampleX) - radius; x <= Math.round(sampleX) + radius; x++) {
-    for (let y = Math.round(sampleY) - radius; y <= Math.round(sampleY) + radius; y++) {
+  for (let x = centreX - radius; x <= centreX + radius; x++) {
+    for (let y = centreY - radius; y <= centreY + radius; y++) {
+      if (lowX * y < lowY * x || highX * y > highY * x) continue;
       const lengthSquared = x * x + y * y;
       const isLongest =
         lengthSquared > maxLengthSquared &&
         lengthSquared >= minLengthSquared &&
-        (x - sampleX) ** 2 + (y - sampleY) ** 2 <= tolerance * tolerance &&
-        cones[coneOffset] * y >= cones[coneOffset + 1] * x &&
-        cones[coneOffset + 2] * y <= cones[coneOffset + 3] * x;
+        (x - sampleX) * (x - sampleX) + (y - sampleY) * (y - sampleY) <= tolerance * tolerance;
       if (!isLongest) continue;
       maxLengthSquared = lengthSquared;
       edgeX = x;
@@ -97,7 +103,7 @@ function appendVertexInCone(
 /** Appends the end of the longest edge that starts before `firstOffset`, and returns its sample's offset. */
 function appendLongestEdge(
   vertices: number[],
-  samples: readonly number[],
+  samples: ArrayLike<number>,
   firstOffset: number,
   tolerance: number,
 ): number {
@@ -115,7 +121,7 @@ function appendLongestEdge(
  * Both polylines are `x, y` pairs, with the same ends after rounding. `tolerance` must exceed the
  * rounding error of 0.71.
  */
-export function simplifyPolyline(samples: readonly number[], tolerance: number): number[] {
+export function simplifyPolyline(samples: ArrayLike<number>, tolerance: number): number[] {
   const vertices = [Math.round(samples[0]), Math.round(samples[1])];
   for (let offset = 0; offset < samples.length - 2;) {
     offset = appendLongestEdge(vertices, samples, offset + 2, tolerance);

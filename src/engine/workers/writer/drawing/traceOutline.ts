@@ -14,28 +14,39 @@ const START_CAP_LENGTH = 14;
 /** `x, y` pairs, of which the last equals the first. */
 export type Polygon = readonly number[];
 
-/** Whether the point is inside `polygon` by the nonzero rule, or within the tolerance of an edge. */
-function coversPoint(polygon: Polygon, x: number, y: number): boolean {
+/** By the nonzero rule. */
+function containsPoint(polygon: Polygon, x: number, y: number): boolean {
   let windingNumber = 0;
+  for (let offset = 0; offset < polygon.length - 2; offset += 2) {
+    const startY = polygon[offset + 1] - y;
+    const endY = polygon[offset + 3] - y;
+    if (startY > 0 === endY > 0) continue;
+    const crossProduct = (polygon[offset] - x) * endY - (polygon[offset + 2] - x) * startY;
+    if (crossProduct > 0 === endY > 0) windingNumber += endY > 0 ? 1 : -1;
+  }
+  return windingNumber !== 0;
+}
+
+function isNearEdge(polygon: Polygon, x: number, y: number): boolean {
   for (let offset = 0; offset < polygon.length - 2; offset += 2) {
     const pointX = x - polygon[offset];
     const pointY = y - polygon[offset + 1];
     const edgeX = polygon[offset + 2] - polygon[offset];
     const edgeY = polygon[offset + 3] - polygon[offset + 1];
     const projection = (pointX * edgeX + pointY * edgeY) / (edgeX * edgeX + edgeY * edgeY || 1);
-    const fraction = Math.min(Math.max(projection, 0), 1);
-    const distanceSquared = (pointX - fraction * edgeX) ** 2 + (pointY - fraction * edgeY) ** 2;
-    if (distanceSquared <= SIMPLIFICATION_TOLERANCE ** 2) return true;
-    const crossProduct = edgeX * pointY - pointX * edgeY;
-    if (pointY >= 0 && pointY < edgeY && crossProduct > 0) windingNumber++;
-    else if (pointY < 0 && pointY >= edgeY && crossProduct < 0) windingNumber--;
+    const fraction = projection < 0 ? 0 : projection > 1 ? 1 : projection;
+    const errorX = pointX - fraction * edgeX;
+    const errorY = pointY - fraction * edgeY;
+    if (errorX * errorX + errorY * errorY <= SIMPLIFICATION_TOLERANCE ** 2) return true;
   }
-  return windingNumber !== 0;
+  return false;
 }
 
-function coversSamples(polygon: Polygon, samples: readonly number[]): boolean {
+function coversSamples(polygon: Polygon, samples: Float64Array): boolean {
   for (let offset = 0; offset < samples.length; offset += 2) {
-    if (!coversPoint(polygon, samples[offset], samples[offset + 1])) return false;
+    const x = samples[offset];
+    const y = samples[offset + 1];
+    if (!containsPoint(polygon, x, y) && !isNearEdge(polygon, x, y)) return false;
   }
   return true;
 }
@@ -45,12 +56,20 @@ function isDot(contour: Contour): boolean {
   return contour[0] === contour[4] && contour[1] === contour[5];
 }
 
+/** Closes `contour` with a straight segment instead. */
+function replaceStartCap(contour: Contour): Contour {
+  const sides = contour.slice(0, 2 - START_CAP_LENGTH);
+  const [endX, endY] = sides.slice(-2);
+  sides.push((endX + contour[0]) / 2, (endY + contour[1]) / 2, contour[0], contour[1]);
+  return sides;
+}
+
 /**
  * Returns polygons whose union is within 0.1 pt of that of `contours`. They omit each dot and each
  * cap at a corner that another polygon covers. `scale` is the number of units per unit of `contours`.
  */
 export function traceOutline(contours: readonly Contour[], scale: number): Polygon[] {
-  const listSamples = (contour: Contour): number[] =>
+  const listSamples = (contour: Contour): Float64Array =>
     flattenContour(contour, scale, FLATTENING_TOLERANCE);
   const polygons: Polygon[] = [];
   for (const contour of contours) {
@@ -58,11 +77,11 @@ export function traceOutline(contours: readonly Contour[], scale: number): Polyg
     const previous = polygons.at(-1);
     const hasCoveredCap =
       previous && coversSamples(previous, listSamples(contour.slice(-START_CAP_LENGTH)));
-    const samples = listSamples(hasCoveredCap ? contour.slice(0, 2 - START_CAP_LENGTH) : contour);
-    if (hasCoveredCap) samples.push(samples[0], samples[1]);
+    const samples = listSamples(hasCoveredCap ? replaceStartCap(contour) : contour);
     polygons.push(simplifyPolyline(samples, SIMPLIFICATION_TOLERANCE));
   }
-  for (const samples of contours.filter(isDot).map(listSamples)) {
+  for (const dot of contours.filter(isDot)) {
+    const samples = listSamples(dot);
     if (polygons.some((polygon) => coversSamples(polygon, samples))) continue;
     polygons.push(simplifyPolyline(samples, SIMPLIFICATION_TOLERANCE));
   }
