@@ -9,7 +9,7 @@ import type { AudioServices } from '../documents/recording/startAudioServices';
 import type { TextRecogniser } from '../documents/recognition/TextRecogniser';
 import type { HandwritingIndexer } from '../documents/handwriting/HandwritingIndexer';
 import type { PdfSessions } from '../documents/PdfSessions';
-import type { RedactionServices } from '../documents/redaction/createRedactedCopy';
+import type { RedactionServices } from '../documents/redaction/redactionServices';
 import type { RedactionChoiceServices } from '../documents/redaction/runWithRedactions';
 import type { TabStore } from '../documents/TabStore';
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getAddressFileName } from '../../dev/cloud/fakeCloudAddress';
 import { createPdf } from '../fixtures/pdf';
+import { createRawPdf } from '../fixtures/rawPdf';
 import { expect, expectAccessible, getButton, TABLET, test } from '../support/app';
 import { dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import { signIn, testWithOwnCloud } from '../support/cloudFixture';
@@ -12,6 +13,7 @@ import {
   openNewNotebook,
 } from '../support/library';
 import { readPdfPages } from '../support/pdfReader';
+import { dumpPdfObjects } from '../support/pdfStructure';
 import { searchText } from '../support/reader';
 import { reloadAfterSaving } from '../support/saving';
 
@@ -103,7 +105,7 @@ testWithSharedCloud.describe('on a tablet', () => {
 });
 
 testWithOwnCloud(
-  'uploads an annotated download and a notebook as new files',
+  'uploads an annotated download, a notebook and a checked PDF as new files',
   async ({ page, cloud }) => {
     const getRemoteBytes = (name: string) =>
       new Uint8Array(
@@ -114,6 +116,10 @@ testWithOwnCloud(
     await dragOnPage(page, '0.3,0.3 0.7,0.3');
     await expectStrokeCount(page, 1);
     await getButton(page, 'Back').click();
+    const attachedPdf = await createRawPdf({
+      editDocument: (pdf) => pdf.attach(Buffer.from('Salaries'), 'pay.csv'),
+    });
+    await importPdf(page, 'Pay.pdf', attachedPdf);
     await getButton(page, 'Cloud').click();
     await expect(getButton(page, 'Connect Dropbox')).toBeVisible();
     expect(cloud.faults.requestLines).toEqual([]);
@@ -141,6 +147,13 @@ testWithOwnCloud(
     await getButton(page, 'Upload').click();
     await expect(getCloudItem(page, 'Notebook.pdf')).toBeVisible();
     expect(await readPdfPages(getRemoteBytes('Notebook.pdf'))).toHaveLength(1);
+
+    await chooseUpload(page, 'Pay.pdf');
+    await getButton(page, 'Remove attachments').click();
+    await expect(page.getByTestId('share-finding')).toContainText('“pay.csv” will be left out');
+    await getButton(page, 'Upload').click();
+    await expect(getCloudItem(page, 'Pay.pdf')).toBeVisible();
+    expect(await dumpPdfObjects(getRemoteBytes('Pay.pdf'))).not.toContain('Salaries');
   },
 );
 

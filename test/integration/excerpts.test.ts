@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { captureExcerpt } from '../../src/documents/excerpts/captureExcerpt';
 import { insertExcerpt, revertInsertion } from '../../src/documents/excerpts/insertExcerpt';
+import { readRedactedPassage } from '../../src/documents/excerpts/readPassage';
 import { startSourceTracking } from '../../src/documents/excerpts/trackSources';
 import { exportDocument } from '../../src/documents/export/exportDocument';
 import { DEFAULT_EXPORT_OPTIONS } from '../../src/documents/export/exportOptions';
@@ -116,6 +117,12 @@ describe('the text of an excerpt', () => {
     expect((await source.captureText(0, 'Mito', 'instead')).text).toBe(
       'Mitochondria make [redacted] capture light instead',
     );
+    const readForClipboard = (end: number) =>
+      readRedactedPassage(model, source.session.pdfPages!.structureSource, [
+        { pageIndex: 0, ranges: [{ start: 0, end }] },
+      ]);
+    expect(await readForClipboard(25)).toBe('Mitochondria make [redacted]');
+    expect(await readForClipboard(12)).toBeNull();
   });
 });
 
@@ -144,6 +151,33 @@ describe('an excerpt that is older than a redaction mark', () => {
     ['instead', 'instead', 'Mitochondria make most of the fuel and plants capture'],
   ])('is exported without the text from "%s" to "%s"', async (first, last, expected) => {
     expect(await exportMarkedExcerpt([first, last])).toBe(expected);
+  });
+
+  it.each([
+    [undefined, 'of', 'The membrane [redacted] the cell'],
+    [undefined, 'brane', 'The [redacted] of the cell'],
+    ['key', 'of', '[redacted]'],
+  ])('with password %s loses "%s" on its second page', async (password, word, expected) => {
+    const pages = [{ lines: ['The mem-'] }, { lines: ['brane of the cell'] }];
+    const source = await openSource(
+      await createPdf({ pages, password }),
+      password ? [password] : [],
+    );
+    const { session, locateText } = source;
+    const parts = [
+      { pageIndex: 0, rects: await locateText(0, 'The', '-') },
+      { pageIndex: 1, rects: await locateText(1, 'brane', 'cell') },
+    ];
+    const { structureSource } = session.pdfPages!;
+    const captured = await captureExcerpt(session, structureSource, { type: 'text', parts }, null);
+    await insertExcerpt(source, captured, { notebookId: source.notebook.id });
+    const rects = await locateText(1, word, word);
+    const fields = { kind: 'redaction', origin: 'selection', rects, quotedText: null } as const;
+    const added = [{ ...buildItemBase(session.model.pages[1].id), ...fields }];
+    await source.storage.items.commitChange(source.pdf.id, { added, removed: [] });
+    const { path } = await exportDocument(source, source.notebook, DEFAULT_EXPORT_OPTIONS);
+    const [{ text }] = await readPdfPages(source.fileSystem.readFile(path));
+    expect(text.replace(/\s+/g, ' ').replace(/ ?Cells, page 1$/, '')).toBe(expected);
   });
 
   it('is exported without any text if its PDF is protected', async () => {

@@ -98,6 +98,7 @@ describe('MAX_PAGE_COUNT', () => {
     const organiser = await OrganiserStore.open(
       {
         storage,
+        fileSystem,
         pdfEngine: createNodeEngine(fileSystem),
         pdfSessions: { openSession: async () => null },
         documents: {

@@ -39,6 +39,7 @@ async function createLibrary() {
   );
   const services = {
     storage,
+    fileSystem,
     pdfEngine,
     pdfSessions,
     documents: new DocumentRegistry({ storage, pdfSessions }),

@@ -39,7 +39,7 @@ async function editScan({
   const oldPath = await storage.files.getFilePath(fileId!);
   const plan = { sourceDocumentIds: [id], pages: buildSourcePages(pageIndexes), target };
   const document = await executePagePlan(
-    { storage, pdfEngine, pdfSessions: { openSession: async () => null } },
+    { storage, fileSystem, pdfEngine, pdfSessions: { openSession: async () => null } },
     plan,
     [{ path: oldPath, password }],
   );

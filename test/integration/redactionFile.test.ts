@@ -11,6 +11,7 @@ import { describe, expect, it } from 'vitest';
 import { createPdf } from '../fixtures/pdf';
 import { createRawPdf, RAW_PAGE, RAW_RESOURCES, type RawDict } from '../fixtures/rawPdf';
 import { REDACTION_CASES, SECRET } from '../fixtures/redactionCases';
+import { createSubsetFontPdf, decryptType1, SECRET_OUTLINE } from '../fixtures/subsetFonts';
 import { buildTextBox } from '../fixtures/textBox';
 import { exportAnnotated } from '../support/annotatedExport';
 import { findChangedBounds, getPixel } from '../support/bitmap';
@@ -41,6 +42,7 @@ async function eraseArea(bytes: Uint8Array) {
     source,
     pages,
     coveredComments: [],
+    commentEdits: [],
     terms,
     shouldKeepAttachments: true,
   } as const;
@@ -139,6 +141,34 @@ describe('redaction of text', () => {
     expect(await readGlyphs(bytes)).toEqual({ outlineCount: before.outlineCount - 3, digits: '3' });
     expect((await readPdfPages(bytes))[0].text).toMatch(/^before\s+after 3$/);
   });
+
+  it.each(['Type 1', 'CFF'] as const)(
+    'removes their names and outlines from a %s font',
+    async (format) => {
+      async function readProgram(bytes: Uint8Array) {
+        const { context } = await PDFDocument.load(bytes);
+        const key = PDFName.of(format === 'CFF' ? 'Subtype' : 'Length1');
+        const [stream] = context
+          .enumerateIndirectObjects()
+          .flatMap(([, object]) =>
+            object instanceof PDFRawStream && object.dict.has(key) ? object : [],
+          );
+        const program = Buffer.from(decodePDFRawStream(stream).decode());
+        return format === 'CFF' ? program : decryptType1(program);
+      }
+      const listSecrets = (program: Buffer) =>
+        ['Zsecret', SECRET_OUTLINE].filter((secret) => program.includes(secret));
+      const source = await createSubsetFontPdf(format);
+      expect(listSecrets(await readProgram(source))).toHaveLength(2);
+      // The composed glyph outside the area still needs the outline of the removed A.
+      const bytes = await expectOnlyAreaErased(source);
+      expect(listSecrets(await readProgram(bytes))).toEqual([]);
+      const dump = await dumpPdfObjects(bytes);
+      expect(dump).not.toContain('Zsecret');
+      expect(/beginbfchar([^]*)endbfchar/.exec(dump)?.[1].trim()).toBe('<42> <0042>');
+      expect(dump).toMatch(/FirstChar 66[^]*Widths \[ 600( 0){134} 600 \]/);
+    },
+  );
 
   it('keeps the password', async () => {
     const pages = [{ lines: [`before ${SECRET} after`] }];

@@ -21,6 +21,7 @@ async function createHarness() {
   const pdfEngine = createNodeEngine(fileSystem);
   const services = {
     storage,
+    fileSystem,
     pdfEngine,
     pdfSessions: new PdfSessions(storage, pdfEngine, vi.fn()),
   };

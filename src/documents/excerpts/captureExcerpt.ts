@@ -54,6 +54,8 @@ export async function captureExcerpt(
       ranges ?? findRangesInRects((await structureSource.loadStructure(pageIndex)).layout, rects),
   }));
   const passage = await readPassage(model, structureSource, await Promise.all(passageParts));
+  // Redaction recognises the anchors of one excerpt by their common time.
+  const createdAt = Date.now();
   const origins = parts.map(({ pageIndex, rects }, index) => {
     const page = pages[pageIndex];
     const anchor: ExcerptAnchor = {
@@ -61,7 +63,7 @@ export async function captureExcerpt(
       id: createId(),
       pageId: page.id,
       zIndex: 0,
-      createdAt: Date.now(),
+      createdAt,
       target: type,
       rects: rects.map((rect) =>
         type === 'text' ? unmapSourceRect(page, rect) : { ...rect, ...mapRectToSource(page, rect) },

@@ -4,6 +4,7 @@ import { filterItems } from '../../domain/items/itemOperations';
 import { coversGlyph } from '../../domain/redaction/coverage';
 import { joinParagraphs, type JoinedText } from '../../domain/structure/joinParagraphs';
 import type { TextRange } from '../../domain/text/foldText';
+import { REPLACEMENT } from '../../domain/text/redactedText';
 import { getGlyphRect } from '../../domain/text/textGeometry';
 import type { DocumentModel } from '../DocumentModel';
 import type { PageStructureSource } from '../PageStructureSource';
@@ -18,6 +19,20 @@ export interface PassagePart {
 export async function loadRedactedRects(model: DocumentModel, pageIndex: number): Promise<Rect[]> {
   const { objects } = await model.contents.loadContent(model.pages[pageIndex].id);
   return filterItems(objects, 'redaction').flatMap(({ rects }) => rects);
+}
+
+/** Returns the passage if a redaction mark covers any of it, and otherwise null. */
+export async function readRedactedPassage(
+  model: DocumentModel,
+  structureSource: Pick<PageStructureSource, 'loadStructure'>,
+  parts: readonly PassagePart[],
+): Promise<string | null> {
+  const rectLists = await Promise.all(
+    parts.map(({ pageIndex }) => loadRedactedRects(model, pageIndex)),
+  );
+  if (rectLists.flat().length === 0) return null;
+  const { text } = await readPassage(model, structureSource, parts);
+  return text.includes(REPLACEMENT) ? text : null;
 }
 
 export async function readPassage(

@@ -8,7 +8,11 @@ import { discardOnFailure } from '../discardOnFailure';
 import { loadExportOutline } from '../outline/loadExportOutline';
 import type { PdfSession } from '../PdfSessions';
 import type { ErasedRegion } from '../redaction/buildRedactionJob';
-import { hasRedactionMarks, type RedactionServices } from '../redaction/createRedactedCopy';
+import {
+  hasRedactionMarks,
+  hasReplacedComments,
+  type RedactionServices,
+} from '../redaction/redactionServices';
 import { redactExcerpts } from '../redaction/redactExcerpts';
 import { runWithRedactions, shouldSendRedactedCopy } from '../redaction/runWithRedactions';
 import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
@@ -24,6 +28,8 @@ import { listErasedRegions, removesHiddenWords } from './findHiddenWords';
 interface ExportRequest extends ExportOptions {
   /** Appends the note texts and removes the password. */
   readonly isForPrint?: boolean;
+  /** The result is the input of another copy, so it is not the original even without notes. */
+  readonly isIntermediate?: boolean;
   /** By default, that of the document. */
   readonly name?: string;
   /** For a caller that only reads the result: the stored file itself, if the export equals it. */
@@ -162,6 +168,18 @@ async function selectErasedRegions(
   return { erasedRegions: shouldRemove ? erasedRegions : [], hasSignatureConsent: shouldRemove };
 }
 
+/** Only the original itself, or a copy that the user chooses over the redacted one, keeps what was removed. */
+async function needsRedactedCopy(
+  services: ExportServices,
+  document: Document,
+  { content, isIntermediate }: ExportRequest,
+): Promise<boolean> {
+  const hasMarks = await hasRedactionMarks(services.storage, document);
+  if (content !== 'original') return hasMarks;
+  if (hasMarks) return shouldSendRedactedCopy(services, document);
+  return !!isIntermediate && hasReplacedComments(services.storage, document);
+}
+
 /**
  * Writes the file that printing, email, sharing and upload send, with any redaction marks applied
  * and any hidden words removed. Prompts for any password.
@@ -173,13 +191,10 @@ export async function exportDocument(
   taskOptions: TaskOptions = {},
 ): Promise<ExportedFile> {
   const document = await reloadDocument(services.storage, requestedDocument);
-  const isMarked =
-    request.content === 'original'
-      ? await shouldSendRedactedCopy(services, document)
-      : await hasRedactionMarks(services.storage, document);
+  const isCopyRequired = await needsRedactedCopy(services, document, request);
   const writeUnredacted = (): Promise<ExportedFile> =>
     writeExport(redactExcerpts(services), document, request, taskOptions);
-  if (!isMarked && !removesHiddenWords(document, request)) return writeUnredacted();
+  if (!isCopyRequired && !removesHiddenWords(document, request)) return writeUnredacted();
   // One session spans the steps, so that a locked file prompts once.
   const session = await requirePdfSession(services, document);
   // Text that is recognised after the search for hidden words must not enter the export.
@@ -192,7 +207,7 @@ export async function exportDocument(
       request,
       taskOptions.signal,
     );
-    if (!isMarked && erasedRegions.length === 0) return await writeUnredacted();
+    if (!isCopyRequired && erasedRegions.length === 0) return await writeUnredacted();
     if (!request.isForPrint && !hasSignatureConsent)
       await requireSignatureConsent(services, document, session);
     // The redacted file is deleted when the view closes.
@@ -200,7 +215,12 @@ export async function exportDocument(
     return await runWithRedactions(
       services,
       [document],
-      { ...taskOptions, erasedRegions, shouldKeepAttachments: request.shouldKeepAttachments },
+      {
+        ...taskOptions,
+        erasedRegions,
+        isCopyRequired,
+        shouldKeepAttachments: request.shouldKeepAttachments,
+      },
       (view, options) => writeExport(view, document, viewRequest, options),
     );
   } finally {

@@ -19,8 +19,10 @@ export const DEFAULT_EXPORT_OPTIONS: ExportOptions = { content: 'notes', noteboo
 
 export interface LinkedNotebook {
   readonly notebook: Document;
-  /** False for a notebook that existed before its link, because it may be private. */
+  /** False for a notebook that existed before its link, which may be private, and if `isSourceMarked`. */
   readonly isIncludedByDefault: boolean;
+  /** The PDF has redaction marks, which do not reach the notebook's handwriting. */
+  readonly isSourceMarked: boolean;
 }
 
 export function isNotebookIncluded(link: LinkedNotebook, options: ExportOptions): boolean {
@@ -33,15 +35,17 @@ export async function listLinkedNotebooks(
   documentId: string,
 ): Promise<LinkedNotebook[]> {
   const defaultsById = new Map<string, boolean>();
-  const annotations = await storage.items.listDocumentItems(documentId, ['annotation']);
-  for (const marker of filterItems(annotations, 'handwrittenInsert')) {
+  const items = await storage.items.listDocumentItems(documentId, ['annotation', 'redaction']);
+  const isSourceMarked = filterItems(items, 'redaction').length > 0;
+  for (const marker of filterItems(items, 'handwrittenInsert')) {
     const { linkedNotebookId, hasCreatedNotebook } = marker;
     defaultsById.set(linkedNotebookId, defaultsById.get(linkedNotebookId) || hasCreatedNotebook);
   }
   const links: LinkedNotebook[] = [];
-  for (const [notebookId, isIncludedByDefault] of defaultsById) {
+  for (const [notebookId, isCreatedFromPdf] of defaultsById) {
     const notebook = await storage.library.getDocument(notebookId);
-    if (notebook?.deletedAt === null) links.push({ notebook, isIncludedByDefault });
+    const isIncludedByDefault = isCreatedFromPdf && !isSourceMarked;
+    if (notebook?.deletedAt === null) links.push({ notebook, isIncludedByDefault, isSourceMarked });
   }
   return links;
 }

@@ -1,11 +1,9 @@
 import type { Document } from '../../domain/entities';
 import { AbortError } from '../../domain/task';
-import type { PdfEngine } from '../../engine/PdfEngine';
 import type { HiddenText } from '../../engine/rpc/rasterMethods';
-import type { FileSystem } from '../../platform/FileSystem';
 import type { Storage } from '../../storage/api/Storage';
 import type { PdfSession } from '../PdfSessions';
-import type { RedactionServices } from '../redaction/createRedactedCopy';
+import type { RedactionServices } from '../redaction/redactionServices';
 import type { RedactionChoiceServices } from '../redaction/runWithRedactions';
 
 export interface HiddenWordPage extends HiddenText {
@@ -26,8 +24,6 @@ export interface ExportPrompts
 }
 
 export interface ExportServices extends ExportPrompts, RedactionServices {
-  readonly fileSystem: FileSystem;
-  readonly pdfEngine: Pick<PdfEngine, 'callService' | 'openDocument' | 'serveFiles' | 'writePdf'>;
   /** Returns the result of a search that is already running, instead of a new one. */
   loadHiddenWords?(document: Document, signal?: AbortSignal): Promise<HiddenWordPage[]>;
 }

@@ -1,3 +1,4 @@
+import { replacesContent } from '../../domain/comments/ranks';
 import type { Document, Page } from '../../domain/entities';
 import { findEnteredValue, getLocationKey } from '../../domain/forms/findEnteredValue';
 import type { FileInspection } from '../../engine/rpc/writingMethods';
@@ -73,7 +74,7 @@ export async function inspectDocument(
     })),
     commentPageIndexes: file.commentPageIndexes.map((pageIndex) => filePages[pageIndex].index),
     replacedCommentPageIndexes: edits
-      .filter(({ isDeleted, noteText }) => isDeleted || noteText !== null)
+      .filter(replacesContent)
       .map(({ pageId }) => indexesById.get(pageId)!),
     emptyFields: hasForm ? await listEmptyFields(services, document, session, filePages) : [],
   };

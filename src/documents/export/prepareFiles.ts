@@ -120,7 +120,12 @@ class FilePreparer {
     const names = listFileNames(this.request);
     const files: PreparedFile[] = [];
     for (const [index, document] of documents.entries()) {
-      const request = { ...options, name: names[index], isForPrint: this.medium === 'print' };
+      const request = {
+        ...options,
+        name: names[index],
+        isForPrint: this.medium === 'print',
+        isIntermediate: this.medium === 'image',
+      };
       const task = getStepOptions(this.task, [0, 1], index, documents.length);
       const file = await exportDocument(this.services, document, request, task);
       this.temporaryFiles.push(file);
@@ -177,7 +182,7 @@ class FilePreparer {
       const file = await exportDocument(
         services,
         document,
-        { ...options, canReturnStoredFile: true },
+        { ...options, canReturnStoredFile: true, isIntermediate: true },
         task,
       );
       if (file.id !== document.fileId) this.temporaryFiles.push(file);

@@ -9,7 +9,8 @@ import { throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { PdfSource } from '../../engine/rpc/types';
 import type { PagePlanJob } from '../../engine/rpc/writeJob';
 import { discardOnFailure } from '../discardOnFailure';
-import type { RedactedCopy, RedactionServices } from '../redaction/createRedactedCopy';
+import type { RedactedCopy } from '../redaction/createRedactedCopy';
+import type { RedactionServices } from '../redaction/redactionServices';
 import { runWithRedactions } from '../redaction/runWithRedactions';
 import { completeVerification, type VerificationServices } from './pagePlanVerification';
 

@@ -2,7 +2,7 @@ import type { Document } from '../../domain/entities';
 import { buildRedactionPlan } from '../../domain/pages/buildPlans';
 import type { TaskOptions } from '../../domain/task';
 import type { RedactionRequest } from './buildRedactionJob';
-import type { RedactionServices } from './createRedactedCopy';
+import type { RedactionServices } from './redactionServices';
 import { runWithRedactions } from './runWithRedactions';
 
 /** Saves the redacted copy of `source`, which must have marks, beside it as a new document. */

@@ -1,9 +1,10 @@
+import { replacesContent } from '../../domain/comments/ranks';
 import type { Page } from '../../domain/entities';
 import type { Rect } from '../../domain/geometry/geometry';
 import { listCoveredSourceRects } from '../../domain/geometry/sourceMapping';
 import { groupBy } from '../../domain/groupBy';
 import { filterItems } from '../../domain/items/itemOperations';
-import type { PageItem, RedactionMark } from '../../domain/items/pageItems';
+import type { EmbeddedEdit, PageItem, RedactionMark } from '../../domain/items/pageItems';
 import { listCoveredRanks } from '../../domain/redaction/redactItems';
 import type { TaskOptions } from '../../domain/task';
 import type { CommentRanks, RedactedPage, RedactionJob } from '../../engine/rpc/writeJob';
@@ -21,6 +22,8 @@ export interface ErasedRegion {
 
 export interface RedactionRequest {
   readonly erasedRegions?: readonly ErasedRegion[];
+  /** Writes a copy also of a document without marks, for the comments that the user has removed. */
+  readonly isCopyRequired?: boolean;
   /** By default they are kept only if the document has no mark. */
   readonly shouldKeepAttachments?: boolean;
 }
@@ -47,11 +50,14 @@ export async function buildRedactionJob(
   const marksByPageIndex = new Map<number, RedactionMark[]>();
   const redactedPages: RedactedPage[] = [];
   const coveredComments: CommentRanks[] = [];
+  const commentEdits: [number, EmbeddedEdit[]][] = [];
   for (const [index, page] of pages.entries()) {
     const items = itemsByPageId.get(page.id) ?? [];
     const marks = filterItems(items, 'redaction');
     if (marks.length > 0) marksByPageIndex.set(index, marks);
     const { pdfPageIndex: pageIndex = null } = page;
+    const edits = filterItems(items, 'embeddedEdit').filter(replacesContent);
+    if (pageIndex !== null && edits.length > 0) commentEdits.push([pageIndex, edits]);
     const unmarkedRects =
       regionsByPdfIndex.get(pageIndex ?? -1)?.flatMap(({ rects }) => rects) ?? [];
     if (pageIndex === null || marks.length + unmarkedRects.length === 0) continue;
@@ -71,6 +77,7 @@ export async function buildRedactionJob(
     source: session.source,
     pages: redactedPages,
     coveredComments,
+    commentEdits,
     terms: await readTerms(textSource, marksByPageIndex, signal),
     shouldKeepAttachments: shouldKeepAttachments ?? marksByPageIndex.size === 0,
   };

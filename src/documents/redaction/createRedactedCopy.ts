@@ -1,37 +1,24 @@
-import { removeEmbeddedRanks } from '../../domain/comments/ranks';
 import type { Document, Page } from '../../domain/entities';
 import { getLocationKey } from '../../domain/forms/findEnteredValue';
-import { splitSourceRect } from '../../domain/geometry/sourceMapping';
 import { groupBy } from '../../domain/groupBy';
 import { filterItems } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
-import { clearQuotes, redactItems } from '../../domain/redaction/redactItems';
+import { excludeLinkedNotebooks } from '../../domain/redaction/redactItems';
 import { redactLines } from '../../domain/redaction/redactLines';
 import { TextRedactor } from '../../domain/redaction/TextRedactor';
 import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { RecognisedLine } from '../../domain/text/recognisedText';
 import type { PdfDocument } from '../../engine/PdfDocument';
-import type { PdfEngine } from '../../engine/PdfEngine';
 import type { RedactionJob } from '../../engine/rpc/writeJob';
 import { createMemoryStore } from '../../search/createMemoryStore';
 import { FileTextSource } from '../../search/FileTextSource';
 import type { StoredFile } from '../../storage/api/files';
 import type { RedactedPageContent } from '../../storage/api/pages';
-import type { Storage } from '../../storage/api/Storage';
-import { discardOnFailure } from '../discardOnFailure';
-import type { PdfSession, PdfSessions } from '../PdfSessions';
+import type { PdfSession } from '../PdfSessions';
 import { buildRedactionJob, type RedactionRequest } from './buildRedactionJob';
-
-export interface RedactionServices {
-  readonly storage: Pick<
-    Storage,
-    'bookmarks' | 'excerpts' | 'files' | 'items' | 'library' | 'pages' | 'settings'
-  >;
-  readonly pdfEngine: Pick<PdfEngine, 'openDocument' | 'writePdf'>;
-  readonly pdfSessions: Pick<PdfSessions, 'openSession'>;
-  /** Tells the user which pages, by the document's indexes, have become images. */
-  reportRasterisedPages?(document: Document, pageIndexes: readonly number[]): Promise<void>;
-}
+import type { RedactionServices } from './redactionServices';
+import { redactPageItems } from './redactPageItems';
+import { redactPictures } from './redactPictures';
 
 /** A PDF and everything that the library holds of its pages, with the redaction marks applied. */
 export interface RedactedCopy {
@@ -45,18 +32,11 @@ export interface RedactedCopy {
   readonly pages: readonly RedactedPageContent[];
   readonly texts: TextRedactor;
   readonly removedItemCount: number;
-  /** Closes `session`, and deletes `file` unless a document has taken it. */
+  /** Closes `session`, and deletes `file` and the redacted pictures unless a document has taken them. */
   release(): Promise<void>;
 }
 
 type LinesByPdfIndex = ReadonlyMap<number, readonly RecognisedLine[]>;
-
-export async function hasRedactionMarks(
-  { items }: Pick<Storage, 'items'>,
-  { id, kind }: Document,
-): Promise<boolean> {
-  return kind === 'pdf' && (await items.listDocumentItems(id, ['redaction'])).length > 0;
-}
 
 async function redactRecognisedText(
   { textSource }: PdfSession,
@@ -100,6 +80,18 @@ async function dropOrphanedValues(
   );
 }
 
+/** A mark, an anchor and the deletion of a comment are no notes of the user's. */
+function countRemovedItems(
+  items: readonly PageItem[],
+  pages: readonly RedactedPageContent[],
+): number {
+  const keptIds = new Set(pages.flatMap((page) => page.items).map(({ id }) => id));
+  return items.filter(
+    ({ id, kind }) =>
+      !['redaction', 'excerptAnchor', 'embeddedEdit'].includes(kind) && !keptIds.has(id),
+  ).length;
+}
+
 async function writeCopy(
   services: RedactionServices,
   document: Document,
@@ -117,67 +109,64 @@ async function writeCopy(
   const texts = new TextRedactor(job.terms);
   const file = await storage.files.createTemporaryFile('pdf');
   const closeController = new AbortController();
-  return discardOnFailure(storage, file, async () => {
+  const temporaryFiles = [file];
+  const release = async (): Promise<void> => {
+    closeController.abort();
+    for (const other of temporaryFiles) await storage.files.discardTemporaryFile(other);
+  };
+  try {
     const { redaction } = await pdfEngine.writePdf(job, file.path, { signal, onProgress });
     const { rasterisedPageIndexes = [], removedComments = [] } = redaction ?? {};
-    const removedRanks = new Map(removedComments);
+    const ranksByPdfIndex = new Map(removedComments);
     const pdf = await pdfEngine.openDocument({ ...job.source, path: file.path });
     closeController.signal.addEventListener('abort', () => pdf.close());
+    const hasMarks = filterItems(items, 'redaction').length > 0;
     const remainingItems = groupBy(
-      await dropOrphanedValues(items, pages, pdf),
+      await dropOrphanedValues(hasMarks ? excludeLinkedNotebooks(items) : items, pages, pdf),
       ({ pageId }) => pageId,
     );
     const labelsByPageId = new Map(bookmarks.map(({ pageId, label }) => [pageId, label]));
-    const erasedRectsByPdfIndex = new Map(
-      job.pages.map((page) => [page.pageIndex, page.unmarkedRects]),
-    );
-    const contents = pages.map(({ id: pageId, pdfPageIndex, space }): RedactedPageContent => {
-      const oldItems = storedItems.get(pageId) ?? [];
-      const ranks = removedRanks.get(pdfPageIndex ?? -1) ?? [];
-      const erasedRects = erasedRectsByPdfIndex.get(pdfPageIndex ?? -1) ?? [];
-      const pageItems = clearQuotes(
-        remainingItems.get(pageId) ?? [],
-        erasedRects.flatMap((rect) => splitSourceRect({ space }, rect)),
-      );
-      const newItems = redactItems(
-        ranks.length > 0 ? removeEmbeddedRanks(pageItems, ranks) : pageItems,
+    const jobPagesByPdfIndex = new Map(job.pages.map((page) => [page.pageIndex, page]));
+    const addFile = (picture: StoredFile): void => void temporaryFiles.push(picture);
+    const contents: RedactedPageContent[] = [];
+    for (const page of pages) {
+      const [pageId, pdfIndex] = [page.id, page.pdfPageIndex ?? -1];
+      const pageItems = remainingItems.get(pageId) ?? [];
+      const newItems = await redactPageItems(page, pageItems, {
+        pdf,
         texts,
-        { space },
-      );
+        removedRanks: ranksByPdfIndex.get(pdfIndex) ?? [],
+        erasedRects: jobPagesByPdfIndex.get(pdfIndex)?.unmarkedRects ?? [],
+        pictureFileIds: await redactPictures(services, pageItems, addFile, signal),
+      });
       const label = labelsByPageId.get(pageId);
-      return {
+      contents.push({
         pageId,
         items: newItems,
-        hasChangedItems: oldItems.some((item, index) => item !== newItems[index]),
-        recognisedLines: lines.get(pdfPageIndex ?? -1) ?? null,
+        hasChangedItems: !!storedItems.get(pageId)?.some((item, index) => item !== newItems[index]),
+        recognisedLines: lines.get(pdfIndex) ?? null,
         bookmarkLabel: label === undefined ? null : texts.redactQuote(label),
-      };
-    });
+      });
+    }
     throwIfAborted(signal);
     const rasterisedIndexes = pages.flatMap(({ pdfPageIndex }, index) =>
       rasterisedPageIndexes.includes(pdfPageIndex ?? -1) ? index : [],
     );
     if (rasterisedIndexes.length > 0)
       await services.reportRasterisedPages?.(document, rasterisedIndexes);
-    const keptIds = new Set(contents.flatMap((content) => content.items).map(({ id }) => id));
-    const isRemoved = ({ id, kind }: PageItem): boolean =>
-      kind !== 'redaction' && kind !== 'excerptAnchor' && !keptIds.has(id);
     return {
       document: { ...document, fileId: file.id },
       file,
       session: createSession(pdf, lines, closeController.signal),
       pages: contents,
       texts,
-      removedItemCount: items.filter(isRemoved).length,
-      release: async () => {
-        closeController.abort();
-        await storage.files.discardTemporaryFile(file);
-      },
+      removedItemCount: countRemovedItems(items, contents),
+      release,
     };
-  }).catch((error: unknown) => {
-    closeController.abort();
+  } catch (error) {
+    await release();
     throw error;
-  });
+  }
 }
 
 /** Prompts for any password, and rejects with `AbortError` if the user declines. */

@@ -1,51 +1,101 @@
 /** An excerpt may be older than the marks of its PDF, so they are applied whenever it is copied. */
-import type { Document } from '../../domain/entities';
+import type { Document, Page } from '../../domain/entities';
 import { getRectIntersection, type Rect } from '../../domain/geometry/geometry';
 import { splitSourceRect } from '../../domain/geometry/sourceMapping';
 import { groupBy } from '../../domain/groupBy';
-import type { Excerpt, PageItem, RedactionMark } from '../../domain/items/pageItems';
+import type { Excerpt, ExcerptAnchor, PageItem, RedactionMark } from '../../domain/items/pageItems';
 import { overlapsObject } from '../../domain/redaction/coverage';
+import { listMarkedAreas } from '../../domain/redaction/redactItems';
 import { TextRedactor } from '../../domain/redaction/TextRedactor';
 import { AbortError } from '../../domain/task';
-import { foldText } from '../../domain/text/foldText';
+import { foldText, type TextRange } from '../../domain/text/foldText';
 import { REPLACEMENT } from '../../domain/text/redactedText';
 import { findRangesInRects } from '../../domain/text/textGeometry';
-import type { TextLayout } from '../../domain/text/textLayout';
-import type { AnchorLocation } from '../../storage/api/excerpts';
 import type { ItemRepository } from '../../storage/api/items';
 import type { PageTextSource } from '../../search/PageTextSource';
 import { PdfPageAdapter } from '../PdfPageAdapter';
-import type { RedactionServices } from './createRedactedCopy';
+import type { RedactionServices } from './redactionServices';
 import { readTerms } from './readTerms';
 
 /** A hyphen at the end of a line does not end a word. */
 const WORD = /(?:[\p{L}\p{M}\p{N}]|[-\u00ad\u2010]\n)+/gu;
+/** The anchors of one excerpt are created in one loop, and those of two excerpts by two taps. */
+const MAX_ANCHOR_INTERVAL_MS = 50;
 
 interface MarkedSource {
+  readonly document: Document;
+  readonly pages: readonly Page[];
+  readonly anchors: readonly ExcerptAnchor[];
   readonly marks: readonly RedactionMark[];
   /** Null for a protected PDF, which is not opened. */
   readonly texts: TextRedactor | null;
 }
 
-/** Returns the text in `rects`, whole and by lines, with and without the rest of each cut word. */
-function listPhrases(layout: TextLayout, rects: readonly Rect[]): string[] {
-  const words = Array.from(layout.text.matchAll(WORD), ({ 0: word, index }) => ({
+/** The part of an excerpt that is from one page. Rectangles are in page points. */
+interface ExcerptPart {
+  readonly pageIndex: number;
+  readonly rects: readonly Rect[];
+  readonly coveredRects: readonly Rect[];
+}
+
+/** A card refers only to the anchor at which it begins, but its text can continue at the others. */
+function listExcerptParts(
+  { pages, anchors, marks }: MarkedSource,
+  { createdAt }: ExcerptAnchor,
+): ExcerptPart[] {
+  return anchors
+    .filter((anchor) => Math.abs(anchor.createdAt - createdAt) <= MAX_ANCHOR_INTERVAL_MS)
+    .map((anchor) => {
+      const pageIndex = pages.findIndex(({ id }) => id === anchor.pageId);
+      const areas = listMarkedAreas(marks.filter(({ pageId }) => pageId === anchor.pageId));
+      const rects = anchor.rects.flatMap((rect) => splitSourceRect(pages[pageIndex], rect));
+      const coveredRects = rects
+        .filter((rect) => overlapsObject(areas, rect))
+        .flatMap((rect) => areas.flatMap((area) => getRectIntersection(area, rect) ?? []));
+      return { pageIndex, rects, coveredRects };
+    })
+    .sort((first, second) => first.pageIndex - second.pageIndex);
+}
+
+/** Returns the text of `ranges`, with and without the rest of each cut word. */
+function listPhrases(text: string, ranges: readonly TextRange[]): string[] {
+  const words = Array.from(text.matchAll(WORD), ({ 0: word, index }) => ({
     start: index,
     end: index + word.length,
   }));
-  const findWord = (offset: number): (typeof words)[number] | undefined =>
+  const findWord = (offset: number): TextRange | undefined =>
     words.find(({ start, end }) => start < offset && offset < end);
-  return [rects, ...rects.map((rect) => [rect])]
-    .flatMap((group) => findRangesInRects(layout, group))
+  return ranges
     .flatMap(({ start, end }) => [
-      layout.text.slice(start, end),
-      layout.text.slice(findWord(start)?.start ?? start, findWord(end)?.end ?? end),
+      text.slice(start, end),
+      text.slice(findWord(start)?.start ?? start, findWord(end)?.end ?? end),
     ])
-    .map((text) => foldText(text).trim());
+    .map((phrase) => foldText(phrase).trim());
+}
+
+/** Reads the covered text whole and by lines. The parts are joined, since a word can span two pages. */
+async function readCoveredPhrases(
+  textSource: PageTextSource,
+  parts: readonly ExcerptPart[],
+): Promise<string[]> {
+  let text = '';
+  const coveredRanges: TextRange[] = [];
+  for (const { pageIndex, rects, coveredRects } of parts) {
+    const layout = await textSource.loadLayout(pageIndex);
+    const partRanges = findRangesInRects(layout, rects);
+    const [partStart, partEnd] = [partRanges.at(0)?.start ?? 0, partRanges.at(-1)?.end ?? 0];
+    const shift = text.length - partStart;
+    text += `${layout.text.slice(partStart, partEnd)}\n`;
+    for (const group of [coveredRects, ...coveredRects.map((rect) => [rect])]) {
+      for (const { start, end } of findRangesInRects(layout, group))
+        coveredRanges.push({ start: start + shift, end: end + shift });
+    }
+  }
+  return listPhrases(text, coveredRanges);
 }
 
 class ExcerptRedactor {
-  private readonly sourcesById = new Map<string, Promise<MarkedSource>>();
+  private readonly sourcesById = new Map<string, Promise<MarkedSource | null>>();
 
   constructor(private readonly services: RedactionServices) {}
 
@@ -58,62 +108,54 @@ class ExcerptRedactor {
 
   private async redactExcerpt(excerpt: Excerpt): Promise<Excerpt> {
     const location = await this.services.storage.excerpts.findAnchor(excerpt.source);
-    if (!location) return excerpt;
-    const { marks, texts } = await this.loadSource(location.document);
-    const areas = marks
-      .filter(({ pageId }) => pageId === location.anchor.pageId)
-      .flatMap(({ rects }) => rects);
-    const coveredRects = location.anchor.rects
-      .flatMap((rect) => splitSourceRect(location, rect))
-      .filter((rect) => overlapsObject(areas, rect))
-      .flatMap((rect) => areas.flatMap((area) => getRectIntersection(area, rect) ?? []));
-    if (coveredRects.length > 0 && (!texts || excerpt.fileId !== undefined))
+    const source = location && (await this.loadSource(location.document));
+    if (!source) return excerpt;
+    const { document, texts } = source;
+    const parts = listExcerptParts(source, location.anchor);
+    const isCovered = parts.some(({ coveredRects }) => coveredRects.length > 0);
+    if (isCovered && (!texts || excerpt.fileId !== undefined))
       return { ...excerpt, fileId: undefined, text: REPLACEMENT };
-    const text =
-      coveredRects.length > 0
-        ? await this.redactCoveredText(excerpt.text, location, coveredRects)
-        : excerpt.text;
-    // The terms also cover the part of a card that is from the next page.
+    const foldedPhrases = isCovered
+      ? await this.readText(document, (textSource) => readCoveredPhrases(textSource, parts))
+      : [];
+    const text = new TextRedactor({ foldedQueries: [], foldedPhrases }, 1).redactText(excerpt.text);
     const result = texts?.redactText(text) ?? text;
     return result === excerpt.text ? excerpt : { ...excerpt, text: result };
   }
 
-  private async redactCoveredText(
-    text: string,
-    { document, pageIndex }: AnchorLocation,
-    rects: readonly Rect[],
-  ): Promise<string> {
-    const layout = await this.readText(document, (source) => source.loadLayout(pageIndex));
-    const terms = { foldedQueries: [], foldedPhrases: listPhrases(layout, rects) };
-    return new TextRedactor(terms, 1).redactText(text);
-  }
-
-  private loadSource(document: Document): Promise<MarkedSource> {
+  private loadSource(document: Document): Promise<MarkedSource | null> {
     const source = this.sourcesById.get(document.id) ?? this.readSource(document);
     this.sourcesById.set(document.id, source);
     return source;
   }
 
-  private async readSource(document: Document): Promise<MarkedSource> {
-    const { items, pages } = this.services.storage;
-    const marks = await items.listDocumentItems(document.id, ['redaction']);
-    if (marks.length === 0 || document.encrypted) return { marks, texts: null };
-    const pageIds = (await pages.listPages(document.id)).map(({ id }) => id);
+  /** Resolves to null for a PDF without marks. */
+  private async readSource(document: Document): Promise<MarkedSource | null> {
+    const { storage } = this.services;
+    const marks = await storage.items.listDocumentItems(document.id, ['redaction']);
+    if (marks.length === 0) return null;
+    const anchors = await storage.items.listDocumentItems(document.id, ['excerptAnchor']);
+    const pages = await storage.pages.listPages(document.id);
+    const source = { document, pages, anchors, marks, texts: null };
+    if (document.encrypted) return source;
+    const pageIds = pages.map(({ id }) => id);
     const marksByPageIndex = groupBy(marks, ({ pageId }) => pageIds.indexOf(pageId));
-    const terms = await this.readText(document, (source) =>
-      readTerms(source, marksByPageIndex, undefined),
+    const terms = await this.readText(document, (textSource) =>
+      readTerms(textSource, marksByPageIndex, undefined),
     );
-    return { marks, texts: new TextRedactor(terms) };
+    return { ...source, texts: new TextRedactor(terms) };
   }
 
   private async readText<Result>(
     document: Document,
-    read: (textSource: PageTextSource) => Promise<Result>,
+    readSource: (textSource: PageTextSource) => Promise<Result>,
   ): Promise<Result> {
     const pages = await this.services.storage.pages.listPages(document.id);
     const session = await this.services.pdfSessions.openSession(document);
     if (!session) throw new AbortError();
-    return read(new PdfPageAdapter(session, pages).textSource).finally(() => session.release());
+    return readSource(new PdfPageAdapter(session, pages).textSource).finally(() =>
+      session.release(),
+    );
   }
 }
 

@@ -5,12 +5,8 @@ import { redactItemTexts } from '../../domain/redaction/redactItems';
 import { AbortError, type TaskOptions } from '../../domain/task';
 import type { ItemRepository } from '../../storage/api/items';
 import type { RedactionRequest } from './buildRedactionJob';
-import {
-  createRedactedCopy,
-  hasRedactionMarks,
-  type RedactedCopy,
-  type RedactionServices,
-} from './createRedactedCopy';
+import { createRedactedCopy, type RedactedCopy } from './createRedactedCopy';
+import { hasRedactionMarks, type RedactionServices } from './redactionServices';
 import { redactExcerpts } from './redactExcerpts';
 
 /** The fraction of the progress that redaction takes, if any document needs it. */
@@ -110,7 +106,8 @@ export async function runWithRedactions<Services extends RedactionServices, Resu
   for (const { id } of documents) {
     const document = await services.storage.library.getDocument(id);
     if (!document) throw new RangeError(`document ${id} does not exist`);
-    if (getErasedRegions(id)?.length || (await hasRedactionMarks(services.storage, document))) {
+    const needsCopy = request.isCopyRequired || !!getErasedRegions(id)?.length;
+    if (needsCopy || (await hasRedactionMarks(services.storage, document))) {
       markedDocuments.push(document);
     }
   }

@@ -54,6 +54,11 @@ export function isRestyled({
   return color !== null || erasedStrokeIndexes.length > 0 || hasNewText;
 }
 
+/** Whether the file still holds a comment or a text that the user has removed. */
+export function replacesContent({ isDeleted, noteText }: EmbeddedEdit): boolean {
+  return isDeleted || noteText !== null;
+}
+
 /** Whether PDFium must leave the annotation out of the page. */
 export function isHiddenInFile(edit: EmbeddedEdit): boolean {
   return edit.isDeleted || edit.isMoved || isRestyled(edit);

@@ -1,5 +1,11 @@
 /** Decides what redaction areas cover. The file and the user's items follow the same rules. */
-import { containsPoint, inflateRect, intersectsRect, type Rect } from '../geometry/geometry';
+import {
+  containsPoint,
+  inflateRect,
+  intersectsRect,
+  subtractRect,
+  type Rect,
+} from '../geometry/geometry';
 import { transformPoint, transformRect, type Matrix } from '../geometry/matrix';
 
 const SAMPLE_FRACTIONS = [0.125, 0.375, 0.625, 0.875];
@@ -31,6 +37,10 @@ export function measureCoverage(
 
 export function coversGlyph(areas: readonly Rect[], rect: Rect, matrix?: Matrix): boolean {
   return measureCoverage(areas, rect, matrix) >= MIN_GLYPH_COVERAGE;
+}
+
+export function listUncoveredParts(areas: readonly Rect[], rect: Rect): Rect[] {
+  return areas.reduce((parts, area) => parts.flatMap((part) => subtractRect(part, area)), [rect]);
 }
 
 /** For what is removed whole, such as an annotation: an overlap of more than its edge. */

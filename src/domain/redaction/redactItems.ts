@@ -1,6 +1,6 @@
 import { findTargetRank } from '../comments/ranks';
 import type { Page } from '../entities';
-import { intersectsRect, subtractRect, type Rect } from '../geometry/geometry';
+import { intersectsRect, type Rect } from '../geometry/geometry';
 import { splitSourceRect } from '../geometry/sourceMapping';
 import {
   filterItems,
@@ -11,10 +11,12 @@ import {
   isNoteItem,
   isStroke,
   listItemPartBounds,
+  mapItemReferences,
 } from '../items/itemOperations';
 import { isTextMarkupType } from '../items/markTypes';
 import type { PageItem, TextMarkupAnnotation } from '../items/pageItems';
-import { measureCoverage, overlapsObject } from './coverage';
+import { listUncoveredParts, measureCoverage, overlapsObject } from './coverage';
+import { listPictureAreas } from './pictureAreas';
 import { redactStroke } from './redactStroke';
 import type { TextRedactor } from './TextRedactor';
 
@@ -55,9 +57,8 @@ export function redactItemTexts(items: readonly PageItem[], texts: TextRedactor)
 function trimMarkup(markup: TextMarkupAnnotation, areas: readonly Rect[]): PageItem[] {
   const rects = markup.rects.flatMap((rect) => {
     const minSidePt = MIN_REMAINDER_FRACTION * Math.min(rect.width, rect.height);
-    return areas
-      .filter((area) => overlapsObject([area], rect))
-      .reduce<Rect[]>((parts, area) => parts.flatMap((part) => subtractRect(part, area)), [rect])
+    const overlappingAreas = areas.filter((area) => overlapsObject([area], rect));
+    return listUncoveredParts(overlappingAreas, rect)
       .filter(({ width, height }) => Math.min(width, height) >= minSidePt)
       .map((part) => ({ ...part, rotation: rect.rotation }));
   });
@@ -77,7 +78,7 @@ function isCovered(item: PageItem, areas: readonly Rect[], page: Pick<Page, 'spa
   );
 }
 
-function listAreas(items: readonly PageItem[]): Rect[] {
+export function listMarkedAreas(items: readonly PageItem[]): Rect[] {
   return filterItems(items, 'redaction').flatMap(({ rects }) => rects);
 }
 
@@ -93,16 +94,20 @@ function dropOrphans(items: readonly PageItem[]): PageItem[] {
 
 /**
  * Applies the redaction marks among the items of one page, and omits them. A covered item is
- * removed whole, except strokes and text markup. An unchanged item keeps its identity.
+ * removed whole, except strokes, text markup and a picture whose redacted file is in
+ * `pictureFileIds`, by item ID. An unchanged item keeps its identity.
  */
 export function redactItems(
   items: readonly PageItem[],
   texts: TextRedactor,
-  page: Pick<Page, 'space'> = {},
+  page: Pick<Page, 'space'>,
+  pictureFileIds: ReadonlyMap<string, string>,
 ): PageItem[] {
-  const areas = listAreas(items);
+  const areas = listMarkedAreas(items);
   const keptItems = items.flatMap((item) => {
     if (item.kind === 'redaction') return [];
+    const fileId = pictureFileIds.get(item.id);
+    if (fileId) return mapItemReferences([item], { mapFileId: () => fileId });
     if (areas.length === 0 || !isCovered(item, areas, page)) return item;
     if (isStroke(item)) return redactStroke(item, areas);
     const isMarkup = isTextMarkupType(getItemType(item));
@@ -113,14 +118,22 @@ export function redactItems(
 
 /** Returns the items of one page that `redactItems` removes whole, although they are mostly unmarked. */
 export function listPartlyCoveredItems(items: readonly PageItem[]): PageItem[] {
-  const areas = listAreas(items);
+  const areas = listMarkedAreas(items);
   return items.filter(
     (item) =>
       isNoteItem(item) &&
       !isStroke(item) &&
       !isTextMarkupType(getItemType(item)) &&
       isCovered(item, areas, {}) &&
+      listPictureAreas(item, areas).length === 0 &&
       measureCoverage(areas, getItemBounds(item)) < MIN_INTENDED_COVERAGE,
+  );
+}
+
+/** Handwriting cannot be redacted, so an export then includes a linked notebook only on request. */
+export function excludeLinkedNotebooks(items: readonly PageItem[]): PageItem[] {
+  return items.map((item) =>
+    'hasCreatedNotebook' in item ? { ...item, hasCreatedNotebook: false } : item,
   );
 }
 
@@ -135,7 +148,7 @@ export function clearQuotes(items: readonly PageItem[], areas: readonly Rect[]):
 
 /** Returns the ranks of the file's comments that the user has moved under one of the page's marks. */
 export function listCoveredRanks(items: readonly PageItem[]): number[] {
-  const areas = listAreas(items);
+  const areas = listMarkedAreas(items);
   return filterItems(items, 'embeddedEdit')
     .filter(({ isMoved, rect }) => isMoved && overlapsObject(areas, rect))
     .map(({ rank }) => rank);

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { readPassage } from '../../documents/excerpts/readPassage';
+import { readPassage, readRedactedPassage } from '../../documents/excerpts/readPassage';
 import { getRectUnion, intersectsRect, type Rect } from '../../domain/geometry/geometry';
 import { unwrapLines } from '../../domain/text/unwrapLines';
 import { IconButton, showError, showToast } from '../../ui';
@@ -34,15 +34,24 @@ export const TextSelectionMenu = observer(function TextSelectionMenu({
   const { clipboard } = useServices();
   const { model, viewport } = editor;
 
+  async function copyToSystemClipboard(
+    parts: readonly SelectionPart[],
+    text: string,
+  ): Promise<void> {
+    const redactedText = await readRedactedPassage(model, structureSource, parts);
+    await clipboard.copyText(redactedText ?? text);
+    showToast(redactedText === null ? 'Copied' : 'Copied without the text marked for redaction');
+  }
+
   function copySelection(): void {
-    const passage = readPassage(model, structureSource, selection.activeSelection ?? []);
+    const selectedParts = selection.activeSelection ?? [];
+    const passage = readPassage(model, structureSource, selectedParts);
     const text = passage.then((joined) => joined.text);
     // A paste reports a rejection.
     void Promise.allSettled([text]);
     setClipboardContent({ text });
-    clipboard.copyText(selection.text).then(
-      () => showToast('Copied'),
-      (error: unknown) => showError(error, 'Couldn’t copy'),
+    copyToSystemClipboard(selectedParts, selection.text).catch((error: unknown) =>
+      showError(error, 'Couldn’t copy'),
     );
     selection.clearSelection();
   }

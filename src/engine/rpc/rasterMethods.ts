@@ -39,11 +39,20 @@ export interface HiddenText {
   readonly rects: readonly Rect[];
 }
 
+export interface PictureRedactionRequest {
+  /** Of a JPEG or PNG. */
+  readonly path: string;
+  /** In the picture's unit square. */
+  readonly unitRects: readonly Rect[];
+}
+
 export interface RasterMethods {
   /** Returns an RGB JPEG, or null if the image cannot be decoded. */
   recompressImage(request: RecompressionRequest): Promise<Uint8Array | null>;
   /** Returns the base64 of the page as displayed, with its annotations. */
   renderPagePng(page: FilePage, callbacks: FileCallbacks): Promise<string>;
+  /** Returns the base64 of the picture in its own format, with `unitRects` black. */
+  redactPicture(request: PictureRedactionRequest, callbacks: FileCallbacks): Promise<string>;
   /** Finds the text whose glyphs the opaque pixels of `items` cover. */
   findHiddenText(request: HiddenWordRequest, callbacks: FileCallbacks): Promise<HiddenText>;
 }

@@ -1,7 +1,7 @@
 import type { PaperStyle } from '../../domain/entities';
 import type { Rect, Size } from '../../domain/geometry/geometry';
 import type { PageGeometry, PageSpace, Rotation } from '../../domain/geometry/pageGeometry';
-import type { PageItem } from '../../domain/items/pageItems';
+import type { EmbeddedEdit, PageItem } from '../../domain/items/pageItems';
 import type { PlannedPage } from '../../domain/pages/pagePlan';
 import type { OutlineItem } from '../../domain/pdfContent';
 import type { RedactedTerms } from '../../domain/redaction/TextRedactor';
@@ -88,6 +88,8 @@ export interface RedactionJob {
   readonly pages: readonly RedactedPage[];
   /** Comments to remove wherever the file has them. */
   readonly coveredComments: readonly CommentRanks[];
+  /** The deleted comments are removed, and the rewritten ones lose their old text. */
+  readonly commentEdits: readonly (readonly [pageIndex: number, readonly EmbeddedEdit[]])[];
   readonly terms: RedactedTerms;
   readonly shouldKeepAttachments: boolean;
 }

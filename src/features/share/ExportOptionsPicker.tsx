@@ -23,7 +23,7 @@ const CONTENT_DESCRIPTIONS: Record<ExportContent, string> = {
   flattened:
     'Everyone’s marks become part of the page. Note texts and their authors are left out, except in print.',
   original:
-    'Leaves out your marks, notes and form entries. Page changes and comments that came with the PDF stay.',
+    'The original PDF with its own comments and your page changes, but no marks, notes or form entries.',
 };
 
 const CLEAN_DESCRIPTIONS: Record<ExportContent, string> = {
@@ -74,7 +74,7 @@ function LinkedNotebookList({ documents, value, onChange }: ExportOptionsPickerP
           <Checkbox
             key={id}
             label={name}
-            description={formatCount(pageCount, 'page')}
+            description={`${formatCount(pageCount, 'page')}${link.isSourceMarked ? ' · Handwriting isn’t redacted' : ''}`}
             isChecked={isNotebookIncluded(link, value)}
             onChange={(isChecked) =>
               onChange({ notebookChoices: { ...value.notebookChoices, [id]: isChecked } })

@@ -64,6 +64,8 @@ export class ShareStore {
   constructor(
     services: ShareStoreServices,
     public documents: readonly Document[],
+    /** An upload writes its own file later, so the store only checks the documents. */
+    readonly isUpload = false,
   ) {
     this.services = {
       ...services,
@@ -194,6 +196,7 @@ export class ShareStore {
       0,
     );
     return (
+      !this.isUpload &&
       !this.documents.some((document) => this.isLocked(document)) &&
       (pdfSizeBytes <= MAX_MEASURED_SIZE_BYTES || !!maxSizeBytes || !!pageIndexes)
     );

@@ -2,6 +2,7 @@ import { listLinkedNotebooks } from '../../documents/export/exportOptions';
 import { shareTemporaryFile } from '../../documents/export/shareTemporaryFile';
 import { applyRedactions } from '../../documents/redaction/applyRedactions';
 import { hasMarkedExcerpts } from '../../documents/redaction/redactExcerpts';
+import { hasReplacedComments } from '../../documents/redaction/redactionServices';
 import { shouldSendRedactedCopy } from '../../documents/redaction/runWithRedactions';
 import type { Document } from '../../domain/entities';
 import { EDITABLE_COPY_EXTENSION, getBaseName } from '../../domain/library/names';
@@ -39,6 +40,9 @@ export async function confirmEditableCopy(
   const message = [
     markedExcerptFlags.includes(true) &&
       'Its excerpts still show what you marked for redaction in their PDF.',
+    !isRedacted &&
+      (await hasReplacedComments(services.storage, document)) &&
+      'It has the original PDF, with the comments that you deleted or rewrote.',
     notebookNames.length > 0 &&
       `The copy includes everything in ${notebookNames.join(' and ')}, which this document links to.${isRedacted ? ' Nothing there is redacted.' : ''}`,
   ]

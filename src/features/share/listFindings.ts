@@ -1,5 +1,5 @@
 /** Turns the results of the check into what the sheet lists, for the options as they are now. */
-import type { ShareOptions } from '../../documents/export/shareOptions';
+import { needsRewrite, type ShareOptions } from '../../documents/export/shareOptions';
 import type { Document } from '../../domain/entities';
 import type { ItemType } from '../../domain/items/pageItems';
 import { formatPageRanges } from '../../domain/pages/pageRanges';
@@ -14,7 +14,6 @@ export const SMALL_SIZE_LIMIT_BYTES = 10_000_000;
 const MAX_RANGE_LIST_LENGTH = 16;
 const ITEM_NOUNS: Partial<Record<ItemType, string>> = {
   signature: 'signature',
-  image: 'photo',
   textBox: 'text box',
 };
 
@@ -42,7 +41,7 @@ export interface Finding {
 
 type CheckState = Pick<
   ShareStore,
-  'documents' | 'options' | 'inspections' | 'hiddenWords' | 'size'
+  'documents' | 'options' | 'inspections' | 'hiddenWords' | 'size' | 'isUpload'
 >;
 
 /** Lists the entries of all documents that are on the pages to be sent. */
@@ -114,7 +113,7 @@ function findCoveredItems(state: CheckState): Finding | null {
   };
 }
 
-function findHiddenWords(state: CheckState): Finding | null {
+function findCoveredWords(state: CheckState): Finding | null {
   const pages = collectEntries(state, (id) => state.hiddenWords.get(id));
   const wordCount = pages.reduce((sum, page) => sum + page.wordCount, 0);
   if (wordCount === 0) return null;
@@ -159,7 +158,8 @@ function findEmptyFields(state: CheckState): Finding | null {
   };
 }
 
-function findExcessSize({ size, options, documents }: CheckState): Finding | null {
+function findExcessSize({ size, options, documents, isUpload }: CheckState): Finding | null {
+  if (isUpload) return null;
   // The stored size of a notebook is mostly its recordings, which a PDF does not have.
   const isKnown = size && (size.isExact || documents.every(({ kind }) => kind === 'pdf'));
   if (!isKnown || size.sizeBytes <= EMAIL_SIZE_LIMIT_BYTES || options.maxSizeBytes) return null;
@@ -204,9 +204,16 @@ function findComments(state: CheckState): Finding | null {
     ).length;
   const commentCount = countComments('commentPageIndexes');
   if (commentCount === 0) return null;
-  const hasReplacedComments = countComments('replacedCommentPageIndexes') > 0;
-  const sentText = hasReplacedComments ? 'sent too, even what you deleted or rewrote' : 'sent too';
-  const message = `${formatCount(commentCount, 'comment')} that came with the PDF will be ${isFixed ? 'left out' : sentText}.`;
+  const comments = `${formatCount(commentCount, 'comment')} that came with the PDF`;
+  const isOriginal =
+    !needsRewrite(state) && state.documents.some(({ id }) => !state.inspections.get(id)?.hasMarks);
+  const replacedMessage = isOriginal
+    ? `This is the original file: ${comments} will be sent too, even what you deleted or rewrote.`
+    : 'Comments that came with the PDF will be sent too, except what you deleted or rewrote.';
+  const message =
+    !isFixed && countComments('replacedCommentPageIndexes') > 0
+      ? replacedMessage
+      : `${comments} will be ${isFixed ? 'left out' : 'sent too'}.`;
   return createRemovalFinding('comments', 'comments', isFixed, message, {
     shouldRemoveFileComments: !isFixed,
   });
@@ -217,7 +224,7 @@ export function listFindings(state: CheckState): Finding[] {
   return [
     findUnmarkedHits,
     findCoveredItems,
-    findHiddenWords,
+    findCoveredWords,
     findEmptyFields,
     findExcessSize,
     findAttachments,

@@ -119,19 +119,19 @@ async function assertRangeHasPages({ services, store }: SendContext): Promise<vo
   throw new UserFacingError('You added these pages, so a copy without notes doesn’t have them.');
 }
 
-/** Closes the sheet once `confirm` has resolved to a choice, and then runs `send`. */
+/** Closes the sheet once `confirmSend` has resolved to a choice, and then runs `sendCopy`. */
 function runSend<Choice>(
   context: SendContext,
   failureTitle: string,
-  confirm: () => Promise<Choice | null | false>,
-  send: (choice: Choice, preparation: ShareStore['preparation']) => Promise<unknown>,
+  confirmSend: () => Promise<Choice | null | false>,
+  sendCopy: (choice: Choice, preparation: ShareStore['preparation']) => Promise<unknown>,
 ): void {
   const sending = context.store.runSend(async (preparation) => {
     await assertRangeHasPages(context);
-    const choice = await confirm();
+    const choice = await confirmSend();
     if (!choice) return;
     context.onClose();
-    await send(choice, preparation);
+    await sendCopy(choice, preparation);
   });
   sending.catch((error: unknown) => showError(error, failureTitle));
 }
@@ -173,7 +173,7 @@ function confirmUnprotectedExport(message: string): Promise<boolean> {
 
 export function sendImages(context: SendContext): void {
   const { services, store } = context;
-  const confirm = async (): Promise<boolean> => {
+  const confirmSend = async (): Promise<boolean> => {
     if (!(await store.unlockDocuments())) return false;
     const [document] = store.documents;
     if ((store.options.pageIndexes?.length ?? document.pageCount) > MAX_PAGE_IMAGE_COUNT) {
@@ -189,7 +189,7 @@ export function sendImages(context: SendContext): void {
       )
     );
   };
-  runSend(context, 'Nothing was sent', confirm, (_, preparation) => {
+  runSend(context, 'Nothing was sent', confirmSend, (_, preparation) => {
     preparation?.dispose();
     return sendPageImages(services, store.request);
   });
@@ -197,12 +197,12 @@ export function sendImages(context: SendContext): void {
 
 export function exportSummary(context: SendContext): void {
   const [document] = context.store.documents;
-  const confirm = async (): Promise<boolean> =>
+  const confirmSend = async (): Promise<boolean> =>
     !(document.encrypted || context.store.options.password) ||
     confirmUnprotectedExport(
       'This PDF has a password, but its summary is plain text. Anyone who gets the summary can read the quotes and notes in it.',
     );
-  runSend(context, 'Couldn’t export the summary', confirm, async (_, preparation) => {
+  runSend(context, 'Couldn’t export the summary', confirmSend, async (_, preparation) => {
     preparation?.dispose();
     const isSent = await sendSummary(context.services, document, context.store.options);
     if (!isSent) showToast('Nothing to summarise yet. Highlight some text or add a note first.');

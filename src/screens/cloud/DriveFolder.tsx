@@ -13,7 +13,7 @@ import {
   useIsTablet,
 } from '../../ui';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
-import type { ExportOptions } from '../../documents/export/exportOptions';
+import type { ShareOptions } from '../../documents/export/shareOptions';
 import { useServices } from '../../services/AppServices';
 import type { CloudAccount } from '../../cloud/client/CloudAccount';
 import { describeCloudError } from '../../ui/errorMessages/cloudMessages';
@@ -90,7 +90,7 @@ export const DriveFolder = observer(function DriveFolder({
     setSelectedIds([]);
   };
 
-  const handleUpload = ({ id, name }: Document, exportOptions: ExportOptions): void => {
+  const handleUpload = ({ id, name }: Document, exportOptions: ShareOptions): void => {
     queue.enqueueJobs([
       { direction: 'upload', provider, name, documentId: id, exportOptions, remoteFolderId },
     ]);

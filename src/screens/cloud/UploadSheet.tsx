@@ -1,10 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { Document } from '../../domain/entities';
 import { Button, ListRow, Sheet, Text } from '../../ui';
 import { EntryCover } from '../../features/libraryEntries/EntryCover';
 import { formatDocumentSize } from '../../features/libraryEntries/formatEntry';
 import type { DocumentEntry } from '../../domain/library/libraryEntry';
-import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../documents/export/exportOptions';
+import type { ShareOptions } from '../../documents/export/shareOptions';
+import { openDocument } from '../../features/routing/documentRoutes';
+import { FindingList } from '../../features/share/FindingList';
+import { ShareStore } from '../../features/share/ShareStore';
+import { useServices } from '../../services/AppServices';
 import { ExportOptionsPicker } from '../../features/share/ExportOptionsPicker';
 import {
   COVER_SIZE_DP,
@@ -14,34 +19,23 @@ import {
 interface UploadSheetProps {
   readonly driveName: string;
   readonly initialFolderId: string | null;
-  readonly onUpload: (document: Document, options: ExportOptions) => void;
+  readonly onUpload: (document: Document, options: ShareOptions) => void;
   readonly onClose: () => void;
 }
 
-/** Picks a library document, then its export options. */
-export function UploadSheet({
+/** The export options of one document, with the check of the share sheet. */
+const UploadOptionsSheet = observer(function UploadOptionsSheet({
+  document,
   driveName,
-  initialFolderId,
   onUpload,
   onClose,
-}: UploadSheetProps): ReactNode {
-  const [document, setDocument] = useState<DocumentEntry | null>(null);
-  const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
-  if (!document) {
-    return (
-      <Sheet key="document" isVisible layout="fill" title="Choose a document" onClose={onClose}>
-        <LibraryDocumentPicker
-          itemTestID="upload-item"
-          emptyTitle="Nothing to upload here"
-          initialFolderId={initialFolderId}
-          onPick={setDocument}
-        />
-      </Sheet>
-    );
-  }
+}: Omit<UploadSheetProps, 'initialFolderId'> & { readonly document: DocumentEntry }): ReactNode {
+  const services = useServices();
+  const [store] = useState(() => new ShareStore(services, [document], true));
+  useEffect(() => store.open(), [store]);
+  const { options } = store;
   return (
     <Sheet
-      key="options"
       isVisible
       title={`Upload to ${driveName}`}
       onClose={onClose}
@@ -52,10 +46,17 @@ export function UploadSheet({
         subtitle={formatDocumentSize(document)}
         leading={<EntryCover entry={document} size={COVER_SIZE_DP} />}
       />
+      <FindingList
+        store={store}
+        onOpenTarget={({ document: source, ...target }) => {
+          onClose();
+          openDocument(source, target);
+        }}
+      />
       <ExportOptionsPicker
         documents={[document]}
         value={options}
-        onChange={(change) => setOptions({ ...options, ...change })}
+        onChange={(change) => store.updateOptions(change)}
       />
       {document.encrypted && (
         <Text variant="caption" color="textMuted">
@@ -67,6 +68,22 @@ export function UploadSheet({
           A notebook is uploaded as a PDF, without its recordings.
         </Text>
       )}
+    </Sheet>
+  );
+});
+
+/** Picks a library document, then its export options. */
+export function UploadSheet({ initialFolderId, ...props }: UploadSheetProps): ReactNode {
+  const [document, setDocument] = useState<DocumentEntry | null>(null);
+  if (document) return <UploadOptionsSheet {...props} document={document} />;
+  return (
+    <Sheet isVisible layout="fill" title="Choose a document" onClose={props.onClose}>
+      <LibraryDocumentPicker
+        itemTestID="upload-item"
+        emptyTitle="Nothing to upload here"
+        initialFolderId={initialFolderId}
+        onPick={setDocument}
+      />
     </Sheet>
   );
 }

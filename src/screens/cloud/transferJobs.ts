@@ -5,9 +5,9 @@ import { AbortError } from '../../domain/task';
 import type { CloudProvider } from '../../platform/CloudPlatform';
 import { UserFacingError } from '../../ui/errorMessages/describeError';
 import { importPdf, type ImportServices } from '../../documents/import/importPdf';
-import { exportDocument } from '../../documents/export/exportDocument';
+import { prepareFiles } from '../../documents/export/prepareFiles';
 import type { ExportServices } from '../../documents/export/exportServices';
-import type { ExportOptions } from '../../documents/export/exportOptions';
+import type { ShareOptions } from '../../documents/export/shareOptions';
 import { discardOnFailure } from '../../documents/discardOnFailure';
 
 export type TransferServices = ImportServices &
@@ -30,7 +30,8 @@ interface DownloadJob extends BaseJob {
 interface UploadJob extends BaseJob {
   readonly direction: 'upload';
   readonly documentId: string;
-  readonly exportOptions: ExportOptions;
+  /** They are stored with the job, so they hold no password. */
+  readonly exportOptions: Omit<ShareOptions, 'password'>;
   /** Null is the drive's root. */
   readonly remoteFolderId: string | null;
   readonly checkpoint?: UploadCheckpoint;
@@ -81,9 +82,8 @@ export async function runUpload(
   const document = await storage.library.getDocument(job.documentId);
   if (document?.deletedAt !== null)
     throw new UserFacingError('The document is no longer in your library.');
-  const file = await exportDocument(services, document, job.exportOptions, {
-    signal: context.signal,
-  });
+  const shareRequest = { documents: [document], options: job.exportOptions };
+  const [file] = await prepareFiles(services, shareRequest, 'file', { signal: context.signal });
   const request = {
     path: file.path,
     name: file.name,

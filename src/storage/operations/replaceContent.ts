@@ -44,13 +44,6 @@ export async function replaceItems(
     await insertItems(transaction, batch.flat());
 }
 
-/** A linked notebook is not redacted, so the copy's exports include it only on request. */
-function moveItem(item: PageItem, pageId: string): PageItem {
-  return 'hasCreatedNotebook' in item
-    ? { ...item, pageId, hasCreatedNotebook: false }
-    : { ...item, pageId };
-}
-
 /** Replaces what `copyPageContent` has copied from the pages of redacted documents. */
 export async function redactCopiedPages(
   transaction: Transaction,
@@ -67,17 +60,11 @@ export async function redactCopiedPages(
     transaction,
     pages.map(({ pageId }) => pageId),
   );
-  const changedPages = pages.filter(
-    ({ items, hasChangedItems }) =>
-      hasChangedItems || items.some((item) => 'hasCreatedNotebook' in item),
-  );
+  const changedPages = pages.filter(({ hasChangedItems }) => hasChangedItems);
   await replaceItems(
     transaction,
     new Map(
-      changedPages.map(({ pageId, items }) => [
-        pageId,
-        items.map((item) => moveItem(item, pageId)),
-      ]),
+      changedPages.map(({ pageId, items }) => [pageId, items.map((item) => ({ ...item, pageId }))]),
     ),
   );
   await insertRecognisedPages(

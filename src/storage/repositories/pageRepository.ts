@@ -1,3 +1,4 @@
+import { listItemFileIds } from '../../domain/items/itemOperations';
 import { sql } from '../database/sql';
 import { applyPagePlan } from '../operations/applyPagePlan';
 import { readDocument, recomputeTotals } from '../rows/documentRows';
@@ -45,6 +46,9 @@ export function createPageRepository({ database, files }: StorageContext): PageR
       if (file) await files.syncFile(file);
       const document = await database.commitOperation(async (transaction) => {
         if (file) requireRow(await files.recordFileSize(transaction, file.id), `path ${file.path}`);
+        const redactedItems = redactedPages?.flatMap((page) => page.items) ?? [];
+        for (const fileId of new Set(listItemFileIds(redactedItems)))
+          await files.recordFileSize(transaction, fileId);
         return applyPagePlan(transaction, plan, file?.id ?? null, redactedPages);
       });
       if (plan.target.type === 'replace') await files.deleteReleasedFiles();

@@ -4,6 +4,7 @@ import type {
   FilePage,
   HiddenText,
   HiddenWordRequest,
+  PictureRedactionRequest,
   RasterMethods,
   RecompressionRequest,
 } from '../../rpc/rasterMethods';
@@ -17,6 +18,7 @@ import { encodePng } from '../rendering/encodePng';
 import { renderThumbnail } from '../rendering/renderPage';
 import { runWithCanvas, type CanvasContext, type CanvasRuntime } from './CanvasRuntime';
 import { findHiddenText } from './findHiddenText';
+import { redactPicture } from './redactPicture';
 
 const PNG_PIXELS_PER_POINT = 200 / 72;
 /** A slide's size in points does not predict the screen that will show it. */
@@ -55,12 +57,20 @@ export class RasterService implements RasterMethods {
     });
   }
 
+  async redactPicture(
+    { path, unitRects }: PictureRedactionRequest,
+    callbacks: FileCallbacks,
+  ): Promise<string> {
+    return toBase64(
+      await redactPicture(this.canvas, await this.readFile(path, callbacks), unitRects),
+    );
+  }
+
   findHiddenText(request: HiddenWordRequest, callbacks: FileCallbacks): Promise<HiddenText> {
     const { source, pageIndex, imagePathsByFileId } = request;
     return findHiddenText(request, {
       canvas: this.canvas,
-      readImage: async (fileId) =>
-        readAllBytes(toLazyBytes(await this.openFile(imagePathsByFileId[fileId], callbacks))),
+      readImage: (fileId) => this.readFile(imagePathsByFileId[fileId], callbacks),
       visitPage: async (visitor) => {
         const file = await this.openFile(source.path, callbacks);
         return this.runWithPage(file, source.password, pageIndex, visitor);
@@ -83,6 +93,10 @@ export class RasterService implements RasterMethods {
       context.putImageData(image, 0, 0);
       return viewColors(bitmap).some((color) => color !== OPAQUE_WHITE);
     });
+  }
+
+  private async readFile(path: string, callbacks: FileCallbacks): Promise<Uint8Array> {
+    return readAllBytes(toLazyBytes(await this.openFile(path, callbacks)));
   }
 
   private async openFile(path: string, callbacks: FileCallbacks): Promise<ByteSource> {

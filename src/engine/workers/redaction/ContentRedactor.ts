@@ -4,42 +4,31 @@
  */
 import {
   UNIT_SQUARE,
-  getPointBounds,
-  getRectCorners,
   getRectIntersection,
   intersectsRect,
   subtractRect,
 } from '../../../domain/geometry/geometry';
-import {
-  IDENTITY_MATRIX,
-  multiplyMatrices,
-  transformRect,
-  type Matrix,
-} from '../../../domain/geometry/matrix';
+import { multiplyMatrices, transformRect, type Matrix } from '../../../domain/geometry/matrix';
 import type { TextRedactor } from '../../../domain/redaction/TextRedactor';
+import {
+  ContentInterpreter,
+  INITIAL_GRAPHICS_STATE,
+  visitSourceOperations,
+  type ContentPath,
+  type GraphicsState,
+  type Operation,
+} from '../writer/content/ContentInterpreter';
 import { createContentStream } from '../writer/content/ContentStream';
-import { getResourceName, toMatrix, toNumberArray, toPoints } from '../writer/content/operators';
+import { toMatrix } from '../writer/content/operators';
 import { readContent } from '../writer/content/readContent';
-import {
-  FORM_KEYS,
-  PATH_OPERATOR,
-  PATH_PAINTING_OPERATOR,
-  visitOperations,
-} from '../writer/editing/contentOperations';
-import { toBytes, toByteString } from '../writer/objects/byteStrings';
+import { FORM_KEYS } from '../writer/content/contentOperations';
+import { toBytes } from '../writer/objects/byteStrings';
 import { readText } from '../writer/objects/fieldEntries';
-import {
-  CosDict,
-  CosStream,
-  createDict,
-  resolveNumber,
-  type CosValue,
-} from '../writer/objects/model';
+import { CosDict, CosStream, createDict, type CosValue } from '../writer/objects/model';
 import { readBox, readNumbers } from '../writer/objects/pageFrame';
-import type { TextState } from '../writer/space/TextSlicer';
-import { GlyphFilter, type CoveredRegion } from './GlyphFilter';
+import { isGlyphCovered, type CoveredRegion } from './isGlyphCovered';
 import { convertInlineImage } from './redactImage';
-import { redactPath, type PathOperation } from './redactPath';
+import { redactPath } from './redactPath';
 import type { ResourceCache } from './ResourceCache';
 import { UnsupportedContentError } from './UnsupportedContentError';
 
@@ -53,28 +42,18 @@ const MAX_PATTERN_CELL_UNITS = 36;
 const DEFAULT_FONT = createDict({ Type: '/Font', Subtype: '/Type1', BaseFont: '/Helvetica' });
 
 const COLOR_OPERATOR = /^(g|rg|k|cs|scn?)$/i;
-const TEXT_PARAMETER_OPERATOR = /^T[cwzLs]$/;
-const TEXT_OPERATOR = /^(T[dDm*jJ]|['"])$/;
-const UNCHANGED_OPERATOR = /^([wJjMdi]|ri|Tr|[BE]X)$/;
+const UNCHANGED_OPERATOR = /^([qQwJjMdi]|cm|ri|T[cwzLsr]|[BE]X)$/;
+const RESOURCE_OPERATOR = /^(Do|BI|gs)$/;
 
-interface Operation {
-  readonly operator: string;
-  readonly operands: readonly CosValue[];
-  /** The source of the operands and the operator. */
-  readonly text: string;
-  /** The operator's offset in `text`. */
-  readonly operatorOffset: number;
-}
-
-interface GraphicsState extends TextState {
+interface RedactorState extends GraphicsState {
   /** The `Tf` that no kept glyph has needed yet. A font with only removed glyphs is thus unused. */
   readonly pendingFontOperation: string;
   readonly isFillPictorial: boolean;
   readonly isStrokePictorial: boolean;
 }
 
-const INITIAL_STATE: GraphicsState = {
-  ...{ matrix: IDENTITY_MATRIX, font: null, fontSize: 0, Tc: 0, Tw: 0, Tz: 100, TL: 0, Ts: 0 },
+const INITIAL_STATE: RedactorState = {
+  ...INITIAL_GRAPHICS_STATE,
   ...{ pendingFontOperation: '', isFillPictorial: false, isStrokePictorial: false },
 };
 
@@ -105,49 +84,32 @@ function isPictorialShading(shading: CosDict | null | undefined): boolean {
   return ![2, 3].includes(shading?.getNumber('ShadingType') ?? 2);
 }
 
-class ContentRedactor {
+class ContentRedactor extends ContentInterpreter<RedactorState> {
   changeCount = 0;
   private readonly output: string[] = [];
-  private readonly resources: CosDict;
   private readonly changedMcids = new Set<number>();
-  private readonly glyphs: GlyphFilter;
   private readonly patternToUser: Matrix;
-  private readonly savedStates: GraphicsState[] = [];
   private readonly markedContents: MarkedContent[] = [];
   private isInText = false;
-  private path = { operations: [] as PathOperation[], text: '', clipOperator: '' };
 
   constructor(
     private readonly context: PageContext,
     resources: CosDict | null,
-    private state: GraphicsState,
+    state: RedactorState,
     private readonly ancestorForms: readonly CosDict[],
   ) {
-    this.glyphs = new GlyphFilter(context.region);
+    super(resources, state);
     this.patternToUser = state.matrix;
-    this.resources = new CosDict(new Map(resources?.entries));
-    for (const category of ['XObject', 'ExtGState']) {
-      const entries = resources?.getDict(category)?.entries;
-      if (entries) this.resources.set(category, new CosDict(new Map(entries)));
-    }
   }
 
   async redactStreams(streams: readonly CosValue[]): Promise<RedactedContent> {
     const { data, isComplete } = readContent(streams);
-    const source = toByteString(data);
     const operations: Operation[] = [];
-    const hasValidSyntax = visitOperations(
-      data,
-      ({ operator, operands, offset, startOffset, endOffset }) => {
-        const text = source.slice(startOffset, endOffset);
-        operations.push({ operator, operands, text, operatorOffset: offset - startOffset });
-      },
-      (startOffset, endOffset) => source.slice(startOffset, endOffset),
-    );
+    const hasValidSyntax = visitSourceOperations(data, (operation) => operations.push(operation));
     if (!isComplete || !hasValidSyntax) this.changeCount++;
     for (const operation of operations) {
-      if (['Do', 'BI', 'gs'].includes(operation.operator)) await this.handleResource(operation);
-      else this.handleOperation(operation);
+      this.interpretOperation(operation);
+      if (RESOURCE_OPERATOR.test(operation.operator)) await this.handleResource(operation);
     }
     const { output, resources, changedMcids } = this;
     if (this.isInText) output.push('ET');
@@ -156,47 +118,19 @@ class ContentRedactor {
     return { operations: output.join('\n'), resources, changedMcids };
   }
 
-  private handleOperation({ operator, operands, text }: Operation): void {
-    const { output, path } = this;
-    const numbers = operands.map((operand) => resolveNumber(operand) ?? 0);
-    if (PATH_OPERATOR.test(operator)) {
-      path.operations.push({ operator, numbers });
-      path.text += `${text}\n`;
-      return;
-    }
-    if (PATH_PAINTING_OPERATOR.test(operator)) return this.paintPath(operator);
-    if (TEXT_OPERATOR.test(operator)) return this.handleText(operator, operands, numbers);
-    if (TEXT_PARAMETER_OPERATOR.test(operator)) return this.setNumber(operator, numbers[0] ?? 0);
+  protected handleOperation({ operator, operands, text }: Operation): void {
+    if (RESOURCE_OPERATOR.test(operator)) return;
     switch (operator) {
-      case 'W':
-      case 'W*':
-        path.clipOperator = operator;
-        return;
       case 'Tf':
-        return this.updateState({
-          font: this.findResource('Font', operands),
-          fontSize: numbers.at(-1) ?? 0,
-          pendingFontOperation: `${text}\n`,
-        });
+        return this.updateState({ pendingFontOperation: `${text}\n` });
       case 'BMC':
       case 'BDC':
         return this.beginMarkedContent(operands, text);
       case 'EMC':
         return this.endMarkedContent();
-      case 'q':
-        this.savedStates.push(this.state);
-        break;
-      case 'Q':
-        if (this.savedStates.length === 0) return;
-        this.state = this.savedStates.pop() ?? this.state;
-        break;
-      case 'cm':
-        this.updateState({ matrix: multiplyMatrices(toMatrix(numbers), this.state.matrix) });
-        break;
       case 'BT':
       case 'ET':
         this.isInText = operator === 'BT';
-        this.glyphs.setLineMatrix(IDENTITY_MATRIX);
         break;
       case 'sh':
         if (isPictorialShading(this.findResource('Shading', operands))) {
@@ -207,16 +141,44 @@ class ContentRedactor {
         if (COLOR_OPERATOR.test(operator)) this.setColor(operator, operands);
         else if (!UNCHANGED_OPERATOR.test(operator)) return void this.changeCount++;
     }
-    output.push(text);
+    this.output.push(text);
   }
 
-  private updateState(change: Partial<GraphicsState>): void {
-    this.state = { ...this.state, ...change };
+  /** The positions of removed glyphs are not written, since their widths would identify them. */
+  protected showText(elements: readonly CosValue[]): void {
+    const { line, state } = this;
+    const { region, cache } = this.context;
+    const font = cache.getFontMetrics(state.font ?? DEFAULT_FONT);
+    const textToUser = multiplyMatrices(line.matrix, state.matrix);
+    const glyphs = line.measureGlyphs(elements, state, (code) => font.getAdvance(code));
+    const keptGlyphs = glyphs.filter(
+      (glyph) => !isGlyphCovered(region, glyph, font, state, textToUser),
+    );
+    if (keptGlyphs.length < glyphs.length) this.changeCount++;
+    if (keptGlyphs.length > 0)
+      this.output.push(this.takeFontOperation() + line.formatSpans(keptGlyphs, state));
   }
 
-  private setNumber(operator: string, value: number): void {
-    this.updateState({ [operator]: value });
-    this.output.push(`${toNumberArray([value], 6)[0]} ${operator}`);
+  protected paintPath(path: ContentPath): void {
+    const { text, clipOperator, paintOperator } = path;
+    const { matrix, isFillPictorial, isStrokePictorial } = this.state;
+    if (!path.bounds) return;
+    const bounds = transformRect(matrix, path.bounds);
+    const areas = this.context.region.areas.filter((area) => intersectsRect(area, bounds));
+    const [isFilled, isStroked] = [/[fb]/i.test(paintOperator), /[sb]/i.test(paintOperator)];
+    const isClosing = /[sb]/.test(paintOperator);
+    const operations = [...path.operations, ...(isClosing ? [{ operator: 'h', numbers: [] }] : [])];
+    const target = { matrix, areas, hasInterior: isFilled || clipOperator !== '' };
+    const remainder = areas.length > 0 ? redactPath(operations, target) : null;
+    const isPictorial = (isFilled && isFillPictorial) || (isStroked && isStrokePictorial);
+    if (areas.length > 0 && isPictorial) {
+      throw new UnsupportedContentError(`"${paintOperator}" paints a picture as a pattern`);
+    }
+    if (remainder === null) return void this.output.push(`${text}${clipOperator} ${paintOperator}`);
+    this.changeCount++;
+    const operator = isClosing ? paintOperator.toUpperCase() : paintOperator;
+    if (remainder) this.output.push(`${remainder}${clipOperator} ${operator}`);
+    else if (clipOperator) this.output.push('0 0 0 0 re W n');
   }
 
   private setColor(operator: string, operands: readonly CosValue[]): void {
@@ -235,76 +197,16 @@ class ContentRedactor {
     this.updateState({ [isFill ? 'isFillPictorial' : 'isStrokePictorial']: isPictorial });
   }
 
-  private findResource(category: string, operands: readonly CosValue[]): CosDict | null {
-    return this.resources.getDict(category)?.getDict(getResourceName(operands)) ?? null;
-  }
-
   /** Returns the name, with its slash. */
-  private addResource(category: string, resource: CosDict): string {
-    const dict = this.resources.getDict(category) ?? createDict();
-    let nameIndex = dict.entries.size;
-    while (dict.entries.has(`Redacted${nameIndex}`)) nameIndex++;
-    dict.set(`Redacted${nameIndex}`, resource.toReference());
-    this.resources.set(category, dict);
+  private addRedactedResource(category: string, resource: CosDict): string {
     this.changeCount++;
-    return `/Redacted${nameIndex}`;
+    return this.addResource(category, 'Redacted', resource);
   }
 
   private takeFontOperation(): string {
     const { pendingFontOperation } = this.state;
     if (pendingFontOperation) this.updateState({ pendingFontOperation: '' });
     return pendingFontOperation;
-  }
-
-  private handleText(
-    operator: string,
-    operands: readonly CosValue[],
-    numbers: readonly number[],
-  ): void {
-    const { glyphs } = this;
-    const [x = 0, y = 0] = numbers;
-    if (operator === 'Tm') return glyphs.setLineMatrix(toMatrix(numbers));
-    if (operator === 'TD') this.setNumber('TL', -y);
-    if (operator === 'Td' || operator === 'TD') return glyphs.moveLine(x, y);
-    if (operator === '"') {
-      this.setNumber('Tw', x);
-      this.setNumber('Tc', y);
-    }
-    if (operator !== 'Tj' && operator !== 'TJ') glyphs.moveLine(0, -this.state.TL);
-    if (operator === 'T*') return;
-    const shown = operands.at(-1) ?? [];
-    const font = this.context.cache.getFontMetrics(this.state.font ?? DEFAULT_FONT);
-    const { removedGlyphCount } = glyphs;
-    const text = glyphs.filterText(Array.isArray(shown) ? shown : [shown], this.state, font);
-    if (glyphs.removedGlyphCount > removedGlyphCount) this.changeCount++;
-    if (text) this.output.push(this.takeFontOperation() + text);
-  }
-
-  private paintPath(paintOperator: string): void {
-    const { operations, text, clipOperator } = this.path;
-    this.path = { operations: [], text: '', clipOperator: '' };
-    const { matrix, isFillPictorial, isStrokePictorial } = this.state;
-    const points = operations.flatMap(({ operator, numbers }) => {
-      const [x = 0, y = 0, width = 0, height = 0] = numbers;
-      return operator === 're' ? getRectCorners({ x, y, width, height }) : toPoints(numbers);
-    });
-    if (points.length === 0) return;
-    const bounds = transformRect(matrix, getPointBounds(points));
-    const areas = this.context.region.areas.filter((area) => intersectsRect(area, bounds));
-    const [isFilled, isStroked] = [/[fb]/i.test(paintOperator), /[sb]/i.test(paintOperator)];
-    const isClosing = /[sb]/.test(paintOperator);
-    if (isClosing) operations.push({ operator: 'h', numbers: [] });
-    const target = { matrix, areas, hasInterior: isFilled || clipOperator !== '' };
-    const remainder = areas.length > 0 ? redactPath(operations, target) : null;
-    const isPictorial = (isFilled && isFillPictorial) || (isStroked && isStrokePictorial);
-    if (areas.length > 0 && isPictorial) {
-      throw new UnsupportedContentError(`"${paintOperator}" paints a picture as a pattern`);
-    }
-    if (remainder === null) return void this.output.push(`${text}${clipOperator} ${paintOperator}`);
-    this.changeCount++;
-    const operator = isClosing ? paintOperator.toUpperCase() : paintOperator;
-    if (remainder) this.output.push(`${remainder}${clipOperator} ${operator}`);
-    else if (clipOperator) this.output.push('0 0 0 0 re W n');
   }
 
   private beginMarkedContent(operands: readonly CosValue[], text: string): void {
@@ -342,10 +244,12 @@ class ContentRedactor {
     operands,
     text,
     operatorOffset,
+    isRepaired,
   }: Operation): Promise<void> {
     if (operator === 'gs')
       return this.setGraphicsState(this.findResource('ExtGState', operands), text);
     if (operator === 'BI') {
+      if (isRepaired) this.changeCount++;
       const data = toBytes(text.slice(operatorOffset + 'ID '.length, -'EI'.length));
       return this.paintImage(convertInlineImage(operands, data, this.resources), text);
     }
@@ -355,7 +259,9 @@ class ContentRedactor {
     if (xObject.get('Subtype') === '/Image') return this.paintImage(xObject, text);
     const fontOperation = this.takeFontOperation();
     const form = await this.redactForm(xObject);
-    this.output.push(fontOperation + (form ? `${this.addResource('XObject', form)} Do` : text));
+    this.output.push(
+      fontOperation + (form ? `${this.addRedactedResource('XObject', form)} Do` : text),
+    );
   }
 
   private async paintImage(image: CosStream, text: string): Promise<void> {
@@ -372,23 +278,24 @@ class ContentRedactor {
       return;
     }
     const copy = await this.context.cache.loadRedactedImage(image, { matrix, areas });
-    this.output.push(`${this.addResource('XObject', copy)} Do`);
+    this.output.push(`${this.addRedactedResource('XObject', copy)} Do`);
   }
 
   /** A soft mask is a form, which can hold text and images. */
   private async setGraphicsState(parameters: CosDict | null, text: string): Promise<void> {
+    if (parameters?.get('Font')) this.updateState({ pendingFontOperation: '' });
     const mask = parameters?.getDict('SMask');
     const group = mask?.get('G');
     const form = group instanceof CosStream && (await this.redactForm(group));
     if (!parameters || !mask || !form) return void this.output.push(text);
     const maskCopy = new CosDict(new Map(mask.entries).set('G', form.toReference()));
     const copy = new CosDict(new Map(parameters.entries).set('SMask', maskCopy));
-    this.output.push(`${this.addResource('ExtGState', copy)} gs`);
+    this.output.push(`${this.addRedactedResource('ExtGState', copy)} gs`);
   }
 
   /** Returns null if nothing is covered. It ignores /BBox, outside which text is still extracted. */
   private async redactForm(form: CosStream): Promise<CosStream | null> {
-    const { context, ancestorForms, state } = this;
+    const { context, ancestorForms } = this;
     if (++context.formCount > MAX_FORM_COUNT || ancestorForms.length > MAX_FORM_DEPTH) {
       const message = `formCount ${context.formCount} or depth ${ancestorForms.length} exceeds its limit`;
       throw new UnsupportedContentError(message);
@@ -396,11 +303,7 @@ class ContentRedactor {
     const redactor = new ContentRedactor(
       context,
       form.getDict('Resources') ?? this.resources,
-      {
-        ...state,
-        matrix: multiplyMatrices(toMatrix(readNumbers(form, 'Matrix')), state.matrix),
-        pendingFontOperation: '',
-      },
+      { ...this.getFormState(form), pendingFontOperation: '' },
       [...ancestorForms, form],
     );
     const { operations, resources } = await redactor.redactStreams([form]);

@@ -4,7 +4,7 @@ import { redactImage, type ImageCodec, type ImagePlacement } from './redactImage
 
 /** What the pages of one file share: font metrics, and images that they redact in the same way. */
 export class ResourceCache {
-  readonly metricsByFont = new Map<CosDict, FontMetrics>();
+  private readonly metricsByFont = new Map<CosDict, FontMetrics>();
   private readonly redactedImages = new Map<CosStream, Map<string, CosStream>>();
 
   constructor(private readonly codec: ImageCodec) {}

@@ -8,6 +8,7 @@ import {
 } from '../../../domain/geometry/matrix';
 import type { ImageEncoder } from '../pdfium/Bitmap';
 import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
+import { createInlineImageDict } from '../writer/content/inlineImages';
 import {
   CosStream,
   createDict,
@@ -37,10 +38,6 @@ const SAMPLE_KEYS = [
   'DecodeParms',
   'SMaskInData',
 ];
-const INLINE_KEYS: Record<string, string> = {
-  ...{ W: 'Width', H: 'Height', BPC: 'BitsPerComponent', CS: 'ColorSpace' },
-  ...{ D: 'Decode', IM: 'ImageMask', F: 'Filter', DP: 'DecodeParms' },
-};
 
 export type ImageCodec = Pick<WorkerEnvironment, 'pdfium' | 'encodeImage'>;
 
@@ -50,17 +47,13 @@ export interface ImagePlacement {
   readonly areas: readonly Rect[];
 }
 
-/** `operands` alternate between keys and values. PDFium accepts the abbreviated values anywhere. */
+/** PDFium accepts the abbreviated values of an inline image in an XObject too. */
 export function convertInlineImage(
   operands: readonly CosValue[],
   data: Uint8Array,
   resources: CosDict,
 ): CosStream {
-  const dict = createDict();
-  for (let index = 0; index + 1 < operands.length; index += 2) {
-    const key = String(operands[index]).slice(1);
-    dict.set(INLINE_KEYS[key] ?? key, operands[index + 1]);
-  }
+  const dict = createInlineImageDict(operands);
   const colorSpace = dict.get('ColorSpace');
   const namedSpace =
     typeof colorSpace === 'string' &&

@@ -11,14 +11,10 @@ import {
   type Rect,
 } from '../../../domain/geometry/geometry';
 import { transformPoint, type Matrix } from '../../../domain/geometry/matrix';
+import type { PathOperation } from '../writer/content/ContentInterpreter';
 import { toNumberArray, toPoints } from '../writer/content/operators';
 
 const CURVE_SEGMENT_COUNT = 32;
-
-export interface PathOperation {
-  readonly operator: string;
-  readonly numbers: readonly number[];
-}
 
 /** The end of a segment. */
 interface Vertex extends Point {

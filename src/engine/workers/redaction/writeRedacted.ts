@@ -8,6 +8,7 @@ import { toByteSource } from '../pdfium/ByteSource';
 import { PageLoader } from '../reader/PageLoader';
 import { createContentStream } from '../writer/content/ContentStream';
 import { formatRect } from '../writer/content/operators';
+import { removeReplacedContent } from '../writer/export/editComments';
 import { listRankedComments } from '../writer/export/embeddedMarks';
 import { toBytes, toByteString } from '../writer/objects/byteStrings';
 import type { CosDict } from '../writer/objects/model';
@@ -24,17 +25,18 @@ import { FontSet } from '../writer/text/FontSet';
 import type { WriteContext, WriteOutput } from '../writer/writeContext';
 import { redactPageContent, type RedactedContent } from './ContentRedactor';
 import { drawPageImage, readPageImage } from './drawPageImage';
-import { findOrphanedCodes } from './findOrphanedCodes';
+import { FontUsageScanner } from './fonts/FontUsageScanner';
+import { redactFonts } from './fonts/redactFonts';
 import { readAppearanceText } from './readAppearanceText';
 import { isGlyphHidden, readPageGlyphs } from './readPageGlyphs';
 import { redactAnnotations } from './redactAnnotations';
-import { redactFont } from './redactFont';
 import type { ImageCodec } from './redactImage';
 import { redactObjects } from './redactObjects';
 import { redactStructure, type ChangedMcids } from './redactStructure';
 import { ResourceCache } from './ResourceCache';
 import { UnsupportedContentError } from './UnsupportedContentError';
 import { findPageFault } from './verifyPage';
+import { writeRepairedSource } from './writeRepairedSource';
 
 /** The fraction of the progress that precedes verification. */
 const EDIT_PROGRESS_FRACTION = 0.5;
@@ -72,12 +74,15 @@ class FileRedactor {
   async writeFile(): Promise<WriteOutput> {
     const { file } = this;
     const { job, context, rasterisedIndexes } = this.state;
+    const fontScanner = new FontUsageScanner(
+      job.pages.flatMap(({ pageIndex }) => file.pages.at(pageIndex) ?? []),
+    );
     for (const [index, page] of job.pages.entries()) {
       await this.redactPage(page);
       context.reportProgress((EDIT_PROGRESS_FRACTION * index) / job.pages.length);
     }
     await this.fonts.embedSubsets();
-    const removedComments = this.redactDocument();
+    const removedComments = this.redactDocument(fontScanner);
     const { catalog, reader, pages } = file;
     const info = reader.trailer.getDict('Info');
     const bytes = await writeCompactFile({
@@ -148,6 +153,7 @@ class FileRedactor {
         ranks.map((rank) => commentsByPage[pageIndex][rank]),
       ),
     );
+    removeReplacedContent(this.file, job.commentEdits);
     redactAnnotations(
       source,
       this.areasByPage,
@@ -165,7 +171,7 @@ class FileRedactor {
   }
 
   /** Returns the comments that it removes. */
-  private redactDocument(): CommentRanks[] {
+  private redactDocument(fontScanner: FontUsageScanner): CommentRanks[] {
     const { file } = this;
     const { shouldKeepAttachments } = this.state.job;
     const source = { ...file, keptPages: new Set(file.pages), removedPages: [] };
@@ -179,12 +185,10 @@ class FileRedactor {
     removeDerivedData(source);
     pruneResources(source);
     redactObjects(source, this.texts, shouldKeepAttachments);
-    const orphanedCodes = findOrphanedCodes(
-      file.catalog,
-      source.keptPages,
-      this.cache.metricsByFont,
-    );
-    for (const [font, codes] of orphanedCodes) redactFont(font, codes);
+    const fontUsages = fontScanner.listAffectedFonts(file.catalog, source.keptPages);
+    redactFonts(fontUsages);
+    // The procedure of a removed Type 3 glyph may have drawn an XObject.
+    if (fontUsages.some(({ font }) => font.get('CharProcs'))) pruneResources(source);
     return removedComments;
   }
 }
@@ -218,21 +222,31 @@ function listFailedIndexes(state: RedactionState, { bytes, expected }: WriteOutp
   }
 }
 
-/** Writes and verifies the redacted file. It repeats both, with images for the pages that fail. */
-export async function writeRedacted(
-  job: RedactionJob,
-  context: WriteContext,
-  sourceLoader: PageLoader,
-  { pdfium, encodeImage }: ImageCodec,
-): Promise<WriteOutput> {
-  const rasterisedIndexes = new Set<number>();
-  const state = { job, context, sourceLoader, pdfium, encodeImage, rasterisedIndexes };
+/** Writes and verifies the file. It repeats both, with images for the pages that fail. */
+async function writeVerifiedFile(state: RedactionState): Promise<WriteOutput> {
   for (;;) {
-    const output = await runWithSourceFiles([job.source], context, ([file]) =>
+    const output = await runWithSourceFiles([state.job.source], state.context, ([file]) =>
       new FileRedactor(state, file).writeFile(),
     );
     const failedIndexes = listFailedIndexes(state, output);
     if (failedIndexes.length === 0) return output;
-    for (const pageIndex of failedIndexes) rasterisedIndexes.add(pageIndex);
+    for (const pageIndex of failedIndexes) state.rasterisedIndexes.add(pageIndex);
   }
+}
+
+export async function writeRedacted(
+  job: RedactionJob,
+  context: WriteContext,
+  storedLoader: PageLoader,
+  { pdfium, encodeImage }: ImageCodec,
+): Promise<WriteOutput> {
+  const pageIndexes = job.pages.map(({ pageIndex }) => pageIndex);
+  const repairedBytes = await runWithSourceFiles([job.source], context, ([file]) =>
+    writeRepairedSource(file, pageIndexes),
+  );
+  const repairedLoader = repairedBytes && new PageLoader(pdfium, toByteSource(repairedBytes), null);
+  const sourceLoader = repairedLoader ?? storedLoader;
+  const rasterisedIndexes = new Set<number>();
+  const state = { job, context, sourceLoader, pdfium, encodeImage, rasterisedIndexes };
+  return writeVerifiedFile(state).finally(() => repairedLoader?.close());
 }

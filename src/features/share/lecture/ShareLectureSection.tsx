@@ -108,7 +108,7 @@ export function ShareLectureSection({
   const { colors } = useTheme();
   const [choices, setChoices] = useState<LectureChoices>({ clips: [], documents: [] });
   /** By the ID of a clip or a document. */
-  const [ticks, setTicks] = useState<Readonly<Record<string, boolean | undefined>>>({});
+  const [selection, setSelection] = useState<Readonly<Record<string, boolean | undefined>>>({});
   useEffect(() => {
     const reloadChoices = (): void =>
       void loadChoices(services, document.id).then(setChoices, (error: unknown) =>
@@ -119,12 +119,13 @@ export function ShareLectureSection({
   }, [services, document.id]);
   if (choices.clips.length === 0) return null;
 
-  const clips = choices.clips.map(({ clip }) => clip).filter(({ id }) => ticks[id] ?? true);
+  const clips = choices.clips.map(({ clip }) => clip).filter(({ id }) => selection[id] ?? true);
   const otherDocuments = choices.documents
     .filter(({ clipIds }) => clips.some(({ id }) => clipIds.includes(id)))
     .map((choice) => choice.document);
-  const documents = [document, ...otherDocuments.filter(({ id }) => ticks[id])];
-  const setTick = (id: string, isChecked: boolean): void => setTicks({ ...ticks, [id]: isChecked });
+  const documents = [document, ...otherDocuments.filter(({ id }) => selection[id])];
+  const setChecked = (id: string, isChecked: boolean): void =>
+    setSelection({ ...selection, [id]: isChecked });
   return (
     <View style={styles.section}>
       <Touchable
@@ -150,7 +151,7 @@ export function ShareLectureSection({
             label={title}
             description={`${formatDuration(clip.durationMs)} · ${formatDateTime(clip.startedAt)}`}
             isChecked={clips.includes(clip)}
-            onChange={(isChecked) => setTick(clip.id, isChecked)}
+            onChange={(isChecked) => setChecked(clip.id, isChecked)}
           />
         ))}
       {otherDocuments.length > 0 && <Text variant="label">Add to the lecture</Text>}
@@ -160,7 +161,7 @@ export function ShareLectureSection({
           label={other.name}
           description={describePages(other)}
           isChecked={documents.includes(other)}
-          onChange={(isChecked) => setTick(other.id, isChecked)}
+          onChange={(isChecked) => setChecked(other.id, isChecked)}
         />
       ))}
     </View>

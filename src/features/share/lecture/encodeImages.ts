@@ -38,13 +38,13 @@ const ENCODINGS = [
 /** Returns the first encoding whose base64 has at most `maxLength` characters, or else the last. */
 async function encodeWithinLimit(
   maxLength: number,
-  encode: (encoding: (typeof ENCODINGS)[number]) => Promise<EncodedImage> | EncodedImage,
+  encodeImage: (encoding: (typeof ENCODINGS)[number]) => Promise<EncodedImage> | EncodedImage,
 ): Promise<EncodedImage> {
   for (const encoding of ENCODINGS.slice(0, -1)) {
-    const image = await encode(encoding);
+    const image = await encodeImage(encoding);
     if (image.base64.length <= maxLength) return image;
   }
-  return encode(ENCODINGS[ENCODINGS.length - 1]);
+  return encodeImage(ENCODINGS[ENCODINGS.length - 1]);
 }
 
 /** Returns the page as displayed, with its margins, gaps and form values, but without items. */

@@ -2,7 +2,7 @@
 import { IDENTITY_MATRIX, multiplyMatrices, type Matrix } from '../../../../domain/geometry/matrix';
 import { findAppearance } from '../content/appearances';
 import { readContent } from '../content/readContent';
-import { visitOperations } from '../editing/contentOperations';
+import { visitOperations } from '../content/contentOperations';
 import { readPageContent } from '../editing/isolateContent';
 import { toByteString } from '../objects/byteStrings';
 import { CosStream, listDictValues, resolveNumber, type CosDict } from '../objects/model';

@@ -6,7 +6,8 @@ import { createContentStream, createFormDict } from '../content/ContentStream';
 import { readContent } from '../content/readContent';
 import { toBytes } from '../objects/byteStrings';
 import type { CosDict, CosStream } from '../objects/model';
-import { visitOperations } from './contentOperations';
+import { visitOperations } from '../content/contentOperations';
+import { lacksImageSeparator } from '../content/inlineImages';
 
 const SPACE = 0x20;
 
@@ -48,10 +49,11 @@ export function balanceContent(data: Uint8Array, resources: CosDict | null): Bal
   let hasInvalidOperation = false;
   // After an unknown operator, the bytes may be image data, which must not be overwritten.
   let hasUnknownOperator = false;
-  const hasValidSyntax = visitOperations(data, ({ operator, operands, offset }) => {
+  const hasValidSyntax = visitOperations(data, ({ operator, operands, offset, endOffset }) => {
     const minOperandCount = MIN_OPERAND_COUNTS.get(operator);
     hasUnknownOperator ||= minOperandCount === undefined;
     hasInvalidOperation ||= operands.length < (minOperandCount ?? Infinity);
+    hasInvalidOperation ||= operator === 'BI' && lacksImageSeparator(data, endOffset);
     const category = RESOURCE_CATEGORIES.get(operator);
     const name = category && operands.find((operand) => typeof operand === 'string');
     if (name) hasInvalidOperation ||= !resources?.getDict(category)?.getUnresolved(name.slice(1));

@@ -20,7 +20,7 @@ import { filterItems } from '../../../../domain/items/itemOperations';
 import type { EmbeddedEdit } from '../../../../domain/items/pageItems';
 import type { PageAnnotation } from '../../../../domain/pdfContent';
 import { PdfError } from '../../../rpc/types';
-import type { AnnotatedExportPage, AnnotatedJob } from '../../../rpc/writeJob';
+import type { AnnotatedExportPage, AnnotatedJob, RedactionJob } from '../../../rpc/writeJob';
 import type { DrawingAssets } from '../drawing/DrawingAssets';
 import type { FileEditor } from '../editing/FileEditor';
 import type { CosDict, CosValue } from '../objects/model';
@@ -90,11 +90,24 @@ class PageCommentEditor {
       if (mark.edit.isMoved) this.moveMark(mark);
       if (isRestyled(mark.edit)) await this.restyleMark(mark, options);
     }
-    this.deleteComments(
-      edits.filter(({ isDeleted }) => isDeleted).map(({ rank }) => this.getComment(rank)),
-    );
+    this.deleteComments(edits);
     this.addReplies(options);
     if (this.modifiedComments.size > 0) editor.markAnnotationsModified(dict, this.modifiedComments);
+  }
+
+  /** Writes none of the user's text. The edits of the remaining comments still apply afterwards. */
+  removeReplacedContent(): void {
+    const edits = filterItems(this.page.items, 'embeddedEdit');
+    for (const edit of edits) {
+      const oldText = readCommentText(this.getComment(edit.rank));
+      if (!edit.isDeleted && (edit.noteText ?? oldText) !== oldText)
+        this.editNote({ ...edit, noteText: '' });
+    }
+    for (const comment of this.rewrittenComments) {
+      const showsText = comment.get('Subtype') === '/FreeText' || comment.get('Cap') === 'true';
+      if (showsText) comment.deleteKeys('AP');
+    }
+    this.deleteComments(edits);
   }
 
   private getComment(rank: number): CosDict {
@@ -178,8 +191,10 @@ class PageCommentEditor {
   }
 
   /** The children of a deleted reply get its nearest remaining ancestor as their /IRT. */
-  private deleteComments(comments: readonly CosDict[]): void {
-    const removed = new Set(comments);
+  private deleteComments(edits: readonly EmbeddedEdit[]): void {
+    const removed = new Set(
+      edits.filter(({ isDeleted }) => isDeleted).map(({ rank }) => this.getComment(rank)),
+    );
     const parents = new Map(this.comments.map((comment) => [comment, comment.getDict('IRT')]));
     for (const comment of removed) {
       const ancestors = listDescendants([comment], (child) => [parents.get(child) ?? []].flat());
@@ -225,6 +240,17 @@ class PageCommentEditor {
     );
     editor.addAnnotations(this.dict, dependents);
   }
+}
+
+/** The caller must drop the removed comments from /Annots and the structure tree, and save in full. */
+export function removeReplacedContent(file: SourceFile, edits: RedactionJob['commentEdits']): void {
+  const rewrittenComments = edits.flatMap(([pageIndex, items]) => {
+    const page = { pageIndex, items, insertedPages: [] };
+    const pageEditor = new PageCommentEditor(file.pages[pageIndex], page, []);
+    pageEditor.removeReplacedContent();
+    return pageEditor.rewrittenComments;
+  });
+  removeDescriptions(file, new Set(rewrittenComments));
 }
 
 /**

@@ -22,7 +22,7 @@ import { findEntryOwner, findStateAppearances, OFF_STATE } from '../objects/fiel
 import { decodeText, toBytes } from '../objects/byteStrings';
 import { CosDict, CosString, createDict, type CosStream, type CosValue } from '../objects/model';
 import { beginAnnotation, drawAppearance, findAppearance, isHidden } from '../content/appearances';
-import { visitOperations } from '../editing/contentOperations';
+import { visitOperations } from '../content/contentOperations';
 import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
 import { listVisibleMarks } from './embeddedMarks';
 import type { FileEditor } from '../editing/FileEditor';

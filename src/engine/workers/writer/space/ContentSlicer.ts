@@ -4,43 +4,31 @@
  */
 import {
   UNIT_SQUARE,
-  getPointBounds,
   getRectCenter,
   getRectCorners,
   getRectUnion,
   inflateRect,
   intersectsRect,
-  type Point,
   type Rect,
 } from '../../../../domain/geometry/geometry';
+import { invertMatrix, transformPoint, transformRect } from '../../../../domain/geometry/matrix';
 import {
-  IDENTITY_MATRIX,
-  invertMatrix,
-  multiplyMatrices,
-  transformPoint,
-  transformRect,
-} from '../../../../domain/geometry/matrix';
+  ContentInterpreter,
+  INITIAL_GRAPHICS_STATE,
+  visitSourceOperations,
+  type ContentPath,
+  type GraphicsState,
+  type Operation,
+} from '../content/ContentInterpreter';
 import { createContentStream, createFormDict } from '../content/ContentStream';
-import {
-  formatRect,
-  formatTransform,
-  getResourceName,
-  toMatrix,
-  toNumberArray,
-  toPoints,
-} from '../content/operators';
+import { formatRect, formatTransform, toMatrix, toNumberArray } from '../content/operators';
 import { readContent } from '../content/readContent';
-import {
-  FORM_KEYS,
-  PATH_OPERATOR,
-  PATH_PAINTING_OPERATOR,
-  visitOperations,
-} from '../editing/contentOperations';
-import { toBytes, toByteString } from '../objects/byteStrings';
-import { CosDict, CosStream, resolveNumber, type CosValue } from '../objects/model';
+import { FORM_KEYS } from '../content/contentOperations';
+import { toBytes } from '../objects/byteStrings';
+import { CosDict, CosStream, type CosValue } from '../objects/model';
 import { readBox, readNumbers } from '../objects/pageFrame';
 import { SliceWriter, type SliceRun } from './SliceWriter';
-import { TextSlicer, type TextState } from './TextSlicer';
+import { TextSlicer } from './TextSlicer';
 import type { UserSpaceGaps } from './UserSpaceGaps';
 
 /** The maximum outset of a stroke from its path at the default miter limit, per line width. */
@@ -51,74 +39,44 @@ const STATE_OPERATOR = /^([wJjMdi]|ri|T[cwzLrsf])$/;
 const COLOR_SPACE_OPERATOR = /^(cs|g|rg|k)$/i;
 const COLOR_OPERATOR = /^scn?$/i;
 
-interface GraphicsState extends TextState {
-  readonly w: number;
-  readonly Tr: number;
+interface SlicerState extends GraphicsState {
   /** Glyphs that clip are in one slice, so nothing is painted in the others. */
   readonly clipSliceIndex: number | null;
 }
 
-const INITIAL_STATE: GraphicsState = {
-  ...{ matrix: IDENTITY_MATRIX, font: null, fontSize: 0, clipSliceIndex: null },
-  ...{ w: 1, Tc: 0, Tw: 0, Tz: 100, TL: 0, Ts: 0, Tr: 0 },
-};
+const INITIAL_STATE: SlicerState = { ...INITIAL_GRAPHICS_STATE, clipSliceIndex: null };
 
-/** Interprets one stream, of a page or of a form XObject. */
-class ContentSlicer {
-  /** A copy of the stream's resources, with the forms that its runs add. */
-  readonly resources: CosDict;
+class ContentSlicer extends ContentInterpreter<SlicerState> {
   usesPatterns = false;
-  private readonly xObjects: CosDict;
   private readonly writer = new SliceWriter();
   private readonly text: TextSlicer;
-  private readonly savedStates: GraphicsState[] = [];
-  private path = { text: '', points: [] as Point[], clipOperator: '' };
 
   constructor(
     private readonly gaps: UserSpaceGaps,
     resources: CosDict | null,
-    private state: GraphicsState,
+    state: SlicerState,
     private readonly ancestorForms: readonly CosDict[],
   ) {
+    super(resources, state);
     this.text = new TextSlicer(gaps, this.writer);
-    this.resources = new CosDict(new Map(resources?.entries));
-    this.xObjects = new CosDict(new Map(resources?.getDict('XObject')?.entries));
-    this.resources.set('XObject', this.xObjects);
   }
 
   /** Returns null after a syntax error, from which readers recover in different ways. */
   sliceStream(data: Uint8Array): SliceRun[] | null {
-    const source = toByteString(data);
-    const hasValidSyntax = visitOperations(
-      data,
-      ({ operator, operands, startOffset, endOffset }) =>
-        this.handleOperation(operator, operands, source.slice(startOffset, endOffset)),
-      (startOffset, endOffset) => source.slice(startOffset, endOffset),
+    const hasValidSyntax = visitSourceOperations(data, (operation) =>
+      this.interpretOperation(operation),
     );
     return hasValidSyntax ? this.writer.finishRuns() : null;
   }
 
   /** Returns the operation that draws `data` as a form with the entries of `dict`. */
   addForm(data: Uint8Array, dict: CosDict): string {
-    let nameIndex = this.xObjects.entries.size;
-    while (this.xObjects.entries.has(`Slice${nameIndex}`)) nameIndex++;
-    this.xObjects.set(`Slice${nameIndex}`, createContentStream(data, dict).toReference());
-    return `/Slice${nameIndex} Do`;
+    return `${this.addResource('XObject', 'Slice', createContentStream(data, dict))} Do`;
   }
 
-  private handleOperation(operator: string, operands: readonly CosValue[], text: string): void {
-    const { writer, path } = this;
-    const numbers = operands.map((operand) => resolveNumber(operand) ?? 0);
-    const [x = 0, y = 0, width = 0, height = 0] = numbers;
-    if (PATH_OPERATOR.test(operator)) {
-      path.text += `${text}\n`;
-      path.points.push(
-        ...(operator === 're' ? getRectCorners({ x, y, width, height }) : toPoints(numbers)),
-      );
-      return;
-    }
-    if (PATH_PAINTING_OPERATOR.test(operator)) return this.paintPath(operator);
-    if (STATE_OPERATOR.test(operator)) return this.setParameter(operator, operands, text);
+  protected handleOperation({ operator, operands, text }: Operation): void {
+    const { writer } = this;
+    if (STATE_OPERATOR.test(operator)) return writer.setState(text, operator);
     const colorKey = operator === operator.toLowerCase() ? 'fill' : 'stroke';
     if (COLOR_SPACE_OPERATOR.test(operator)) {
       writer.discardState(colorKey);
@@ -130,23 +88,18 @@ class ContentSlicer {
     }
     switch (operator) {
       case 'q':
-        this.savedStates.push(this.state);
         return writer.openScope(text, 'Q');
-      case 'Q':
-        this.state = this.savedStates.pop() ?? this.state;
-        return writer.closeScope(operator);
       case 'cm':
-        this.updateState({ matrix: multiplyMatrices(toMatrix(numbers), this.state.matrix) });
         return writer.setState(text);
       case 'gs':
         return writer.setState(text, text);
-      case 'W':
-      case 'W*':
-        path.clipOperator = operator;
-        return;
+      case 'BT':
+        writer.closeScope('ET');
+        return writer.openScope(operator, 'ET');
       case 'BMC':
       case 'BDC':
         return writer.openScope(text, 'EMC');
+      case 'Q':
       case 'ET':
       case 'EMC':
         return writer.closeScope(operator);
@@ -155,61 +108,20 @@ class ContentSlicer {
       case 'BI':
         return this.paintArea(text, UNIT_SQUARE);
       case 'Do':
-        return this.paintXObject(this.xObjects.getDict(getResourceName(operands)), text);
-      default:
-        return this.handleTextOperation(operator, operands, numbers);
+        return this.paintXObject(this.findResource('XObject', operands), text);
     }
   }
 
-  private handleTextOperation(
-    operator: string,
-    operands: readonly CosValue[],
-    numbers: readonly number[],
-  ): void {
-    const { text } = this;
-    const [x = 0, y = 0] = numbers;
-    const setNumber = (name: string, value: number): void =>
-      this.setParameter(name, [String(value)], `${toNumberArray([value], 6)[0]} ${name}`);
-    if (operator === 'BT') {
-      this.writer.closeScope('ET');
-      this.writer.openScope(operator, 'ET');
-      text.setLineMatrix(IDENTITY_MATRIX);
-    }
-    if (operator === 'Tm') text.setLineMatrix(toMatrix(numbers));
-    if (operator === 'TD') setNumber('TL', -y);
-    if (operator === 'Td' || operator === 'TD') text.moveLine(x, y);
-    if (operator === '"') {
-      setNumber('Tw', x);
-      setNumber('Tc', y);
-    }
-    if (['T*', "'", '"'].includes(operator)) text.moveLine(0, -this.state.TL);
-    if (!['Tj', 'TJ', "'", '"'].includes(operator)) return;
-    const shown = operands.at(-1) ?? [];
-    const sliceIndex = text.showText(Array.isArray(shown) ? shown : [shown], this.state);
+  protected showText(elements: readonly CosValue[]): void {
+    const sliceIndex = this.text.showText(this.line, elements, this.state);
     if (this.state.Tr >= FIRST_CLIPPING_TEXT_MODE) this.updateState({ clipSliceIndex: sliceIndex });
   }
 
-  private updateState(change: Partial<GraphicsState>): void {
-    this.state = { ...this.state, ...change };
-  }
-
-  private setParameter(operator: string, operands: readonly CosValue[], text: string): void {
-    const value = resolveNumber(operands.at(-1) ?? null) ?? 0;
-    if (operator === 'Tf') {
-      const font = this.resources.getDict('Font')?.getDict(getResourceName(operands)) ?? null;
-      this.updateState({ font, fontSize: value });
-    } else if (operator in this.state) {
-      this.updateState({ [operator]: value });
-    }
-    this.writer.setState(text, operator);
-  }
-
-  private paintPath(operator: string): void {
-    const { text, points, clipOperator } = this.path;
-    this.path = { text: '', points: [], clipOperator: '' };
-    if (operator !== 'n' && points.length > 0) {
-      const outset = /[sb]/i.test(operator) ? MAX_STROKE_OUTSET_RATIO * Math.abs(this.state.w) : 0;
-      this.paintArea(text + operator, inflateRect(getPointBounds(points), outset));
+  protected paintPath({ text, bounds, clipOperator, paintOperator }: ContentPath): void {
+    if (paintOperator !== 'n' && bounds) {
+      const isStroked = /[sb]/i.test(paintOperator);
+      const outset = isStroked ? MAX_STROKE_OUTSET_RATIO * Math.abs(this.state.w) : 0;
+      this.paintArea(text + paintOperator, inflateRect(bounds, outset));
     }
     if (clipOperator) this.writer.setState(`${text}${clipOperator} n`);
   }
@@ -246,14 +158,13 @@ class ContentSlicer {
   private paintXObject(xObject: CosDict | null, text: string): void {
     if (!(xObject instanceof CosStream) || this.ancestorForms.includes(xObject)) return;
     if (xObject.get('Subtype') !== '/Form') return this.paintArea(text, UNIT_SQUARE);
-    const formMatrix = toMatrix(readNumbers(xObject, 'Matrix'));
     const box = readBox(xObject, 'BBox');
-    const bounds = box && transformRect(formMatrix, box);
+    const bounds = box && transformRect(toMatrix(readNumbers(xObject, 'Matrix')), box);
     if (this.listSliceIndexes(bounds).length === 1) return this.paintArea(text, bounds, true);
     const slicer = new ContentSlicer(
       this.gaps,
       xObject.getDict('Resources') ?? this.resources,
-      { ...this.state, matrix: multiplyMatrices(formMatrix, this.state.matrix) },
+      this.getFormState(xObject),
       [...this.ancestorForms, xObject],
     );
     const runs = slicer.sliceStream(readContent([xObject]).data);
