@@ -6,7 +6,7 @@ import { readContent } from './readContent';
 type CodeRange = readonly [minByte: number, maxByte: number, lengthBytes: number];
 
 /** How a font's strings divide into character codes. */
-export interface CodeSpace {
+interface CodeSpace {
   readonly isVertical: boolean;
   /** Null for an unknown CMap. A code in no range has one byte. */
   readonly codeRanges: readonly CodeRange[] | null;
