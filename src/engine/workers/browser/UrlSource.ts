@@ -34,14 +34,14 @@ function checkLength(bytes: Uint8Array, expectedLength: number): Uint8Array {
   throw new Error(`response length ${bytes.length} differs from expectedLength ${expectedLength}`);
 }
 
-function openParts({ url, sizeBytes }: FileLocation): LazyBytes {
+function openParts({ url, sizeBytes }: FileLocation, requestPart: typeof requestBytes): LazyBytes {
   const partUrls = JSON.parse(new TextDecoder().decode(requestBytes(url))) as string[];
   const cache = new LRUCache<string, Uint8Array>({ max: MAX_CACHED_PART_COUNT });
   return concatenateLazily(
     partUrls.map((partUrl, index) => {
       const length = Math.min(PART_SIZE_BYTES, sizeBytes - index * PART_SIZE_BYTES);
       const subarray = (start: number, end: number): Uint8Array => {
-        const part = cache.get(partUrl) ?? checkLength(requestBytes(partUrl), length);
+        const part = cache.get(partUrl) ?? checkLength(requestPart(partUrl), length);
         cache.set(partUrl, part);
         return part.subarray(start, end);
       };
@@ -60,9 +60,9 @@ export class UrlSource implements ByteSource {
     sizeCalculation: ({ length }) => length,
   });
 
-  constructor(private readonly location: FileLocation) {
+  constructor(private readonly location: FileLocation, private readonly request = requestBytes) {
     this.sizeBytes = location.sizeBytes;
-    this.parts = location.isSplit ? openParts(location) : null;
+    this.parts = location.isSplit ? openParts(location, request) : null;
     if (!this.parts && this.sizeBytes <= MAX_PRELOADED_SIZE_BYTES) {
       this.fileBytes = checkLength(requestBytes(location.url), this.sizeBytes);
     }
@@ -80,15 +80,15 @@ export class UrlSource implements ByteSource {
     const blockStart = offset - (offset % blockSizeBytes);
     const blockEnd = Math.min(blockStart + blockSizeBytes + BLOCK_OVERLAP_BYTES, this.sizeBytes);
     if (end > blockEnd) return this.requestRange(offset, end);
-    const block = this.blocks.get(blockStart) ?? this.requestRange(blockStart, blockEnd);
+    // A copy, so that a cached block does not retain its whole part.
+    const block = this.blocks.get(blockStart) ?? this.requestRange(blockStart, blockEnd).slice();
     this.blocks.set(blockStart, block);
     return block.subarray(offset - blockStart, end - blockStart);
   }
 
   private requestRange(start: number, end: number): Uint8Array {
-    // A copy, so that a cached block does not retain its whole part.
-    if (this.parts) return this.parts.subarray(start, end).slice();
-    const bytes = requestBytes(this.location.url, { start, end });
+    if (this.parts) return this.parts.subarray(start, end);
+    const bytes = this.request(this.location.url, { start, end });
     if (bytes.length !== this.sizeBytes) return checkLength(bytes, end - start);
     // WebKit ignores the Range header of a `file:` request.
     this.fileBytes = bytes;

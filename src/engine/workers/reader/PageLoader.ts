@@ -9,14 +9,16 @@ import { DEFAULT_FRAME, PageFrames } from './PageFrames';
 
 /** A loaded page keeps its decoded images: about 25 MB for an A4 colour scan at 300 dpi. */
 const MAX_CACHED_PAGE_COUNT = 3;
-/** PDFium frees the streams that it has read only when the document closes. */
-const REOPEN_THRESHOLD_BYTES = 16_000_000;
+/** PDFium frees the streams of a closed page only when the document closes. */
+const MAX_UNUSED_STREAM_SIZE_BYTES = 6_000_000;
 
 export interface LoadedPage {
   readonly pdfium: Pdfium;
   readonly handle: number;
   /** 0 for a document without a form. */
   readonly formHandle: number;
+  /** How much of the file PDFium read to load the page. */
+  readonly readSizeBytes: number;
   /** Lazy, because text extraction does not need it. Throws for a page past the size limit. */
   readonly getFrame: () => PdfPageFrame;
 }
@@ -104,10 +106,11 @@ export class PageLoader {
     if (this.oversizedPageIndexes.includes(pageIndex)) {
       throw new PdfError('STREAM_TOO_LARGE', `pageIndex ${pageIndex} exceeded the limit before`);
     }
-    if (this.file.readSizeBytes > REOPEN_THRESHOLD_BYTES) this.reopenFile();
+    if (this.getUnusedSizeBytes() > MAX_UNUSED_STREAM_SIZE_BYTES) this.reopenFile();
     const { api } = this.pdfium;
     // By index, a reopened file would read the dictionaries of all preceding pages again.
     const objectNumber = knownObjectNumber || this.frames.getObjectNumber(pageIndex);
+    const previousSizeBytes = this.file.readSizeBytes;
     const handle =
       api.EPDFDoc_LoadPageByObjectNumber(this.file.handle, objectNumber) ||
       api.FPDF_LoadPage(this.file.handle, pageIndex);
@@ -119,7 +122,13 @@ export class PageLoader {
       checkPageSize(frame, pageIndex);
       return frame;
     };
-    return { pdfium: this.pdfium, handle, formHandle: this.getFormHandle(), getFrame };
+    const readSizeBytes = this.file.readSizeBytes - previousSizeBytes;
+    return { pdfium: this.pdfium, handle, formHandle: this.getFormHandle(), readSizeBytes, getFrame };
+  }
+
+  private getUnusedSizeBytes(): number {
+    const pages = [...this.cachedPages.values()];
+    return pages.reduce((rest, page) => rest - page.readSizeBytes, this.file.readSizeBytes);
   }
 
   /** The form environment draws field values. This build of PDFium has no JavaScript engine. */

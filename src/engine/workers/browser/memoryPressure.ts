@@ -1,0 +1,17 @@
+const PRESSURE_FACTOR = 8;
+/** A block this large is mapped on first access, so an unused one takes no physical memory. */
+const BLOCK_SIZE_BYTES = 8_000_000;
+
+let unreportedSizeBytes = 0;
+
+/**
+ * Makes the garbage collector run sooner after a response of `sizeBytes`. V8 collects after 64 MB
+ * of array buffers, and Chromium holds a second copy of each response that V8 does not count.
+ * Unused buffers count too, and JavaScript has no other way to report memory pressure.
+ */
+export function reportMemoryPressure(sizeBytes: number): void {
+  unreportedSizeBytes += PRESSURE_FACTOR * sizeBytes;
+  if (unreportedSizeBytes < BLOCK_SIZE_BYTES) return;
+  unreportedSizeBytes = 0;
+  void new ArrayBuffer(BLOCK_SIZE_BYTES);
+}
