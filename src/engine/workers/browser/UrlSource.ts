@@ -1,18 +1,24 @@
 import { LRUCache } from 'lru-cache';
+import { concatenateBytes } from '../../../domain/concatenateBytes';
 import { PART_SIZE_BYTES, type FileLocation } from '../../rpc/protocol';
-import { concatenateLazily, type LazyBytes } from '../bytes/LazyBytes';
 import type { ByteSource } from '../pdfium/ByteSource';
 
 /** Up to this size, one request for the whole file is faster than many range requests. */
 const MAX_PRELOADED_SIZE_BYTES = 16_000_000;
-const RANGE_BLOCK_SIZE_BYTES = 32 * 1024;
+/** A file that is read by range is requested in parts of this size, or in one larger range. */
+const RANGE_PART_SIZE_BYTES = 32 * 1024;
 /** A cached part serves neighbouring reads, so the block cache can hold more, smaller blocks. */
-const PART_BLOCK_SIZE_BYTES = 2048;
+const BLOCK_SIZE_BYTES = 2048;
 /** Blocks overlap by this much, so that no parser read spans two of them. */
 const BLOCK_OVERLAP_BYTES = 4096;
-/** A scan has each page dictionary in a different block. */
+/** A scan has each page dictionary in a different part. */
 const BLOCK_CACHE_SIZE_BYTES = 14_000_000;
-const MAX_CACHED_PART_COUNT = 32;
+const DEFAULT_PART_CACHE_SIZE_BYTES = 8_400_000;
+
+interface UrlSourceOptions {
+  readonly partCacheSizeBytes?: number;
+  readonly onResponse?: (sizeBytes: number) => void;
+}
 
 /** Synchronous, because PDFium's read callback cannot wait. */
 export function requestBytes(
@@ -34,38 +40,33 @@ function checkLength(bytes: Uint8Array, expectedLength: number): Uint8Array {
   throw new Error(`response length ${bytes.length} differs from expectedLength ${expectedLength}`);
 }
 
-function openParts({ url, sizeBytes }: FileLocation, requestPart: typeof requestBytes): LazyBytes {
-  const partUrls = JSON.parse(new TextDecoder().decode(requestBytes(url))) as string[];
-  const cache = new LRUCache<string, Uint8Array>({ max: MAX_CACHED_PART_COUNT });
-  return concatenateLazily(
-    partUrls.map((partUrl, index) => {
-      const length = Math.min(PART_SIZE_BYTES, sizeBytes - index * PART_SIZE_BYTES);
-      const subarray = (start: number, end: number): Uint8Array => {
-        const part = cache.get(partUrl) ?? checkLength(requestPart(partUrl), length);
-        cache.set(partUrl, part);
-        return part.subarray(start, end);
-      };
-      return { length, subarray };
-    }),
-  );
+function createByteCache(maxSize: number): LRUCache<number, Uint8Array> {
+  return new LRUCache({ maxSize, sizeCalculation: ({ length }) => length });
 }
 
 /** Reads ranges of a `file:` or `blob:` URL, or of a series of them. */
 export class UrlSource implements ByteSource {
   readonly sizeBytes: number;
   private fileBytes: Uint8Array | null = null;
-  private readonly parts: LazyBytes | null;
-  private readonly blocks = new LRUCache<number, Uint8Array>({
-    maxSize: BLOCK_CACHE_SIZE_BYTES,
-    sizeCalculation: ({ length }) => length,
-  });
+  private readonly partUrls: readonly string[] | null = null;
+  private readonly partSizeBytes: number;
+  private readonly partsByOffset: LRUCache<number, Uint8Array>;
+  private readonly blocksByOffset = createByteCache(BLOCK_CACHE_SIZE_BYTES);
 
-  constructor(private readonly location: FileLocation, private readonly request = requestBytes) {
-    this.sizeBytes = location.sizeBytes;
-    this.parts = location.isSplit ? openParts(location, request) : null;
-    if (!this.parts && this.sizeBytes <= MAX_PRELOADED_SIZE_BYTES) {
-      this.fileBytes = checkLength(requestBytes(location.url), this.sizeBytes);
-    }
+  constructor(
+    private readonly location: FileLocation,
+    private readonly options: UrlSourceOptions = {},
+  ) {
+    const { url, sizeBytes, isSplit } = location;
+    this.sizeBytes = sizeBytes;
+    this.partSizeBytes = isSplit ? PART_SIZE_BYTES : RANGE_PART_SIZE_BYTES;
+    this.partsByOffset = createByteCache(
+      options.partCacheSizeBytes ?? DEFAULT_PART_CACHE_SIZE_BYTES,
+    );
+    if (isSplit)
+      this.partUrls = JSON.parse(new TextDecoder().decode(requestBytes(url))) as string[];
+    else if (sizeBytes <= MAX_PRELOADED_SIZE_BYTES)
+      this.fileBytes = checkLength(requestBytes(url), sizeBytes);
   }
 
   get bufferedSizeBytes(): number {
@@ -76,19 +77,35 @@ export class UrlSource implements ByteSource {
     const end = offset + length;
     if (this.fileBytes) return this.fileBytes.subarray(offset, end);
     if (length === 0) return new Uint8Array();
-    const blockSizeBytes = this.parts ? PART_BLOCK_SIZE_BYTES : RANGE_BLOCK_SIZE_BYTES;
-    const blockStart = offset - (offset % blockSizeBytes);
-    const blockEnd = Math.min(blockStart + blockSizeBytes + BLOCK_OVERLAP_BYTES, this.sizeBytes);
-    if (end > blockEnd) return this.requestRange(offset, end);
-    // A copy, so that a cached block does not retain its whole part.
-    const block = this.blocks.get(blockStart) ?? this.requestRange(blockStart, blockEnd).slice();
-    this.blocks.set(blockStart, block);
+    if (!this.partUrls && length > this.partSizeBytes) return this.requestRange(offset, end);
+    const blockStart = offset - (offset % BLOCK_SIZE_BYTES);
+    const blockEnd = Math.min(blockStart + BLOCK_SIZE_BYTES + BLOCK_OVERLAP_BYTES, this.sizeBytes);
+    if (end > blockEnd) return this.copyFromParts(offset, end);
+    const block = this.blocksByOffset.get(blockStart) ?? this.copyFromParts(blockStart, blockEnd);
+    this.blocksByOffset.set(blockStart, block);
     return block.subarray(offset - blockStart, end - blockStart);
   }
 
+  private copyFromParts(start: number, end: number): Uint8Array {
+    const { partSizeBytes, sizeBytes } = this;
+    const chunks: Uint8Array[] = [];
+    for (let offset = start - (start % partSizeBytes); offset < end; offset += partSizeBytes) {
+      const part =
+        this.partsByOffset.get(offset) ??
+        this.requestRange(offset, Math.min(offset + partSizeBytes, sizeBytes));
+      this.partsByOffset.set(offset, part);
+      chunks.push(part.subarray(Math.max(start - offset, 0), end - offset));
+    }
+    return concatenateBytes(chunks);
+  }
+
+  /** Of a split file, the range must be one part. */
   private requestRange(start: number, end: number): Uint8Array {
-    if (this.parts) return this.parts.subarray(start, end);
-    const bytes = this.request(this.location.url, { start, end });
+    if (this.fileBytes) return this.fileBytes.subarray(start, end);
+    const bytes = this.partUrls
+      ? requestBytes(this.partUrls[start / PART_SIZE_BYTES])
+      : requestBytes(this.location.url, { start, end });
+    this.options.onResponse?.(bytes.length);
     if (bytes.length !== this.sizeBytes) return checkLength(bytes, end - start);
     // WebKit ignores the Range header of a `file:` request.
     this.fileBytes = bytes;

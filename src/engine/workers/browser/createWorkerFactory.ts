@@ -20,6 +20,16 @@ async function loadWorkerFiles(name: WorkerName, page: PageResources): Promise<W
   return { scriptUrl, assetUrls };
 }
 
+/**
+ * Moves the fields out of the event's data. An event is freed only by a full garbage collection,
+ * and would keep each tile's base64 until then.
+ */
+function takeMessage({ data }: MessageEvent<Record<string, unknown>>): object {
+  const message = { ...data };
+  for (const key of Object.keys(data)) data[key] = null;
+  return message;
+}
+
 /** The files are loaded for the first worker, so an unused service costs nothing at start-up. */
 export function createWorkerFactory(name: WorkerName, page: PageResources): WorkerFactory {
   const loadFiles = memoiseLoad(() => loadWorkerFiles(name, page));
@@ -39,7 +49,7 @@ export function createWorkerFactory(name: WorkerName, page: PageResources): Work
     return {
       postMessage: (message) => runWhenStarted((worker) => worker.postMessage(message)),
       setListener: (listener) =>
-        runWhenStarted((worker) => (worker.onmessage = ({ data }) => listener(data))),
+        runWhenStarted((worker) => (worker.onmessage = (event) => listener(takeMessage(event)))),
       terminate: () => runWhenStarted((worker) => worker.terminate()),
     };
   };

@@ -123,7 +123,13 @@ export class PageLoader {
       return frame;
     };
     const readSizeBytes = this.file.readSizeBytes - previousSizeBytes;
-    return { pdfium: this.pdfium, handle, formHandle: this.getFormHandle(), readSizeBytes, getFrame };
+    return {
+      pdfium: this.pdfium,
+      handle,
+      formHandle: this.getFormHandle(),
+      readSizeBytes,
+      getFrame,
+    };
   }
 
   private getUnusedSizeBytes(): number {
