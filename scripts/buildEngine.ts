@@ -5,10 +5,10 @@ import path from 'node:path';
 import { build } from 'esbuild';
 import { getScriptName, PDFIUM_ASSET_NAME } from '../src/engine/rpc/assets';
 import { WORKER_NAMES } from '../src/engine/rpc/services';
-import { ASSET_PATHS, FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from './engineInputs';
-import { EVAL_FREE_OPEN_CV_PLUGIN } from './evalFreeOpenCv';
+import { ASSET_NAMES, createAsset, FALLBACK_FONT_PATHS, PDFIUM_WASM_PATH } from './engineInputs';
 import { ROOT_DIRECTORY } from './expoCli';
 import { INLINE_WASM_PLUGIN } from './inlineWasm';
+import { OPEN_CV_PLUGIN } from './splitOpenCv';
 
 export const ENGINE_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/generated');
 
@@ -18,15 +18,13 @@ async function bundleScript(entryName: string): Promise<string> {
     bundle: true,
     minify: true,
     write: false,
-    // OpenCV's WebAssembly is a string in its script, which escapes would make much longer.
-    charset: entryName === 'scanWorker' ? 'utf8' : 'ascii',
     // harfbuzzjs has a top-level `await`, which `iife` rejects although its import is dynamic.
     format: 'esm',
     banner: { js: '(() => { "use strict";' },
     footer: { js: '})();' },
     // harfbuzzjs and Tesseract import these Node modules only under Node.
     external: ['module', 'fs', 'path', 'crypto'],
-    plugins: [INLINE_WASM_PLUGIN, EVAL_FREE_OPEN_CV_PLUGIN],
+    plugins: [INLINE_WASM_PLUGIN, OPEN_CV_PLUGIN],
     target: ['safari16.4', 'chrome111'],
     define: { 'import.meta.url': 'location.href' },
   });
@@ -54,9 +52,9 @@ async function createEnginePage(): Promise<string> {
 }
 
 /** Leaves an identical file untouched, so that Metro does not reload the app. */
-async function writeAsset(fileName: string, content: Buffer): Promise<void> {
+async function writeAsset(fileName: string, content: Uint8Array): Promise<void> {
   const filePath = path.join(ENGINE_OUTPUT_DIRECTORY, fileName);
-  if (existsSync(filePath) && content.equals(await readFile(filePath))) return;
+  if (existsSync(filePath) && (await readFile(filePath)).equals(content)) return;
   await writeFile(filePath, content);
 }
 
@@ -73,7 +71,5 @@ export async function buildEngine(): Promise<void> {
       writeAsset(`${name}.bin`, Buffer.from(await bundleScript(name))),
     ),
   );
-  for (const [name, assetPath] of Object.entries(ASSET_PATHS)) {
-    await writeAsset(`${name}.bin`, await readFile(assetPath));
-  }
+  for (const name of ASSET_NAMES) await writeAsset(`${name}.bin`, createAsset(name));
 }

@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import type { AssetName } from '../src/engine/rpc/assets';
 import type { FontScript } from '../src/engine/rpc/fonts';
+import { halveWeights } from './halveWeights';
+import { extractOpenCvBinary } from './splitOpenCv';
 
 const { resolve: resolveModule } = createRequire(__filename);
 
@@ -56,6 +59,7 @@ export const ASSET_PATHS: Record<AssetName, string> = {
   handwritingModel: locateOcrModel('ch_PP-OCRv4_rec_infer.onnx'),
   onnxRuntime: resolveModule('onnxruntime-web/ort-wasm-simd-threaded.wasm'),
   libheif: resolveModule('libheif-js/libheif-wasm/libheif.wasm'),
+  openCv: resolveModule('@techstark/opencv-js'),
   tessdata_deu: locateLanguageModel('deu'),
   tessdata_eng: locateLanguageModel('eng'),
   tessdata_fra: locateLanguageModel('fra'),
@@ -65,3 +69,16 @@ export const ASSET_PATHS: Record<AssetName, string> = {
   tesseractRelaxedSimd: resolveModule('tesseract.js-core/tesseract-core-relaxedsimd-lstm.wasm'),
   tesseractSimd: resolveModule('tesseract.js-core/tesseract-core-simd-lstm.wasm'),
 };
+
+const CONVERTERS: Partial<Record<AssetName, (source: Buffer) => Uint8Array>> = {
+  handwritingModel: halveWeights,
+  openCv: extractOpenCvBinary,
+};
+
+export const ASSET_NAMES = Object.keys(ASSET_PATHS) as AssetName[];
+
+/** Returns the bytes that ship in the app. */
+export function createAsset(name: AssetName): Uint8Array {
+  const source = readFileSync(ASSET_PATHS[name]);
+  return CONVERTERS[name]?.(source) ?? source;
+}

@@ -32,3 +32,10 @@ export async function runExpo(
   const [exitCode] = await once(child, 'exit');
   if (exitCode !== 0) throw new Error(`expo ${args.join(' ')} exited with code ${exitCode}`);
 }
+
+/** Exports the production bundles and assets of both phones. The engine must be built. */
+export function exportPhoneApps(outputDirectory: string): Promise<void> {
+  const args = ['export', '-p', 'ios', '-p', 'android', '--source-maps'];
+  const environment = { ...OFFLINE_ENVIRONMENT, NODE_ENV: 'production' };
+  return runExpo([...args, '--output-dir', outputDirectory], ROOT_DIRECTORY, environment);
+}

@@ -6,7 +6,7 @@ import {
 } from '../../src/platform/audio';
 import type { FileSystem } from '../../src/platform/FileSystem';
 import { writeFile } from '../../src/storage/fileContent';
-import { stopTracks } from './stopTracks';
+import { requestMediaAccess, stopTracks } from './mediaAccess';
 
 const STAGING_DIRECTORY = 'recording';
 const CHUNK_DURATION_MS = 1000;
@@ -37,16 +37,8 @@ export class BrowserAudioRecorder implements AudioRecorder {
 
   constructor(private readonly fileSystem: FileSystem) {}
 
-  async requestPermission(): Promise<boolean> {
-    if ((await navigator.permissions.query({ name: 'microphone' })).state === 'granted')
-      return true;
-    try {
-      stopTracks(await navigator.mediaDevices.getUserMedia(MICROPHONE_CONSTRAINTS));
-      return true;
-    } catch (error) {
-      if (error instanceof DOMException && error.name === 'NotAllowedError') return false;
-      throw error;
-    }
+  requestPermission(): Promise<boolean> {
+    return requestMediaAccess('microphone');
   }
 
   async startRecording(path: string): Promise<Recording> {

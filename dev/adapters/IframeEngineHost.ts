@@ -38,7 +38,8 @@ export function IframeEngineHost({ onConnect, onMessage }: EngineHostProps): nul
       hidden: true,
       src: getAssetUrl(ENGINE_PAGE_ASSET_ID),
       ReactNativeWebView: {
-        postMessage: (message: string) => queueMicrotask(() => onMessage(message)),
+        // Chromium retains the callback of `queueMicrotask`, and so the message, until a full collection.
+        postMessage: (message: string) => void Promise.resolve(message).then(onMessage),
       },
     });
     onConnect({

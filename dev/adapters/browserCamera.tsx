@@ -1,23 +1,13 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react';
 import type { CameraPermission, CameraPreviewProps } from '../../src/platform/Camera';
 import { createExternalFile } from './browserDocumentInput';
-import { stopTracks } from './stopTracks';
+import { isMediaAccessGranted, requestMediaAccess, stopTracks } from './mediaAccess';
 
 const IDEAL_WIDTHS_PX = { photos: 4096, frames: 1280 };
 
 export const browserCameraPermission: CameraPermission = {
-  isGranted: async () =>
-    (await navigator.permissions.query({ name: 'camera' })).state === 'granted',
-  async requestAccess() {
-    if (await browserCameraPermission.isGranted()) return true;
-    try {
-      stopTracks(await navigator.mediaDevices.getUserMedia({ video: true }));
-      return true;
-    } catch (error) {
-      if (error instanceof DOMException && error.name === 'NotAllowedError') return false;
-      throw error;
-    }
-  },
+  isGranted: () => isMediaAccessGranted('camera'),
+  requestAccess: () => requestMediaAccess('camera'),
 };
 
 export function BrowserCameraPreview({

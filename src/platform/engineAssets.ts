@@ -33,6 +33,7 @@ import inkWorker from '../../assets/generated/inkWorker.bin';
 import layoutWorker from '../../assets/generated/layoutWorker.bin';
 import libheif from '../../assets/generated/libheif.bin';
 import onnxRuntime from '../../assets/generated/onnxRuntime.bin';
+import openCv from '../../assets/generated/openCv.bin';
 import pdfium from '../../assets/generated/pdfium.bin';
 import qrCodeWorker from '../../assets/generated/qrCodeWorker.bin';
 import rasterWorker from '../../assets/generated/rasterWorker.bin';
@@ -90,6 +91,7 @@ export const WORKER_ASSET_IDS: Readonly<Record<string, number>> = {
   layoutWorker,
   libheif,
   onnxRuntime,
+  openCv,
   pdfium,
   qrCodeWorker,
   rasterWorker,

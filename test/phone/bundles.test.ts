@@ -5,24 +5,14 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
 import { listAssetNames, PDFIUM_ASSET_NAME } from '../../src/engine/rpc/assets';
 import { WORKER_NAMES } from '../../src/engine/rpc/services';
-import { OFFLINE_ENVIRONMENT, ROOT_DIRECTORY, runExpo } from '../../scripts/expoCli';
+import { exportPhoneApps } from '../../scripts/expoCli';
 
 const HERMES_MAGIC_HEX = 'c61fbc03c103191f';
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'phone-export-'));
 const readOutput = (filePath: string) => readFileSync(path.join(outputDirectory, filePath));
 
 beforeAll(async () => {
-  const args = [
-    'export',
-    '-p',
-    'ios',
-    '-p',
-    'android',
-    '--output-dir',
-    outputDirectory,
-    '--source-maps',
-  ];
-  await runExpo(args, ROOT_DIRECTORY, { ...OFFLINE_ENVIRONMENT, NODE_ENV: 'production' });
+  await exportPhoneApps(outputDirectory);
   return () => rmSync(outputDirectory, { recursive: true });
 }, 900_000);
 

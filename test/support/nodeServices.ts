@@ -1,7 +1,7 @@
 /** The engine's services, with Node implementations of their browser worker dependencies. */
 import { readFileSync } from 'node:fs';
 import { createCanvas, loadImage, type Canvas } from '@napi-rs/canvas';
-import { ASSET_PATHS, FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
+import { createAsset, FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
 import { AudioService } from '../../src/engine/workers/audio/AudioService';
 import { FormScriptService } from '../../src/engine/workers/formScript/FormScriptService';
 import { HandwritingService } from '../../src/engine/workers/handwriting/HandwritingService';
@@ -24,7 +24,7 @@ export function readFont(script: FontScript) {
 }
 
 export function readAsset(name: AssetName) {
-  return new Uint8Array(readFileSync(ASSET_PATHS[name]));
+  return new Uint8Array(createAsset(name));
 }
 
 const renderCanvas: CanvasRenderer = async ({ width, height }, draw) => {

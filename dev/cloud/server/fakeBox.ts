@@ -219,7 +219,9 @@ export const fakeBox: FakeProvider = {
       assertRequest(Number(limit) <= 1000, `limit ${limit} is greater than 1000`);
       const children = drive.listIndexedChildren(context.req.param('id'));
       if (sort === 'date')
-        children.sort((a, b) => Date.parse(a.modifiedAt) - Date.parse(b.modifiedAt));
+        children.sort(
+          (first, second) => Date.parse(first.modifiedAt) - Date.parse(second.modifiedAt),
+        );
       if (direction === 'DESC') children.reverse();
       const { items, nextOffset } = slicePage(children, Number(marker), Number(limit));
       return context.json({

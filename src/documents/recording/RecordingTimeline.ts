@@ -6,7 +6,7 @@ import type { AudioPosition } from '../../domain/items/audioLink';
 import type { Storage } from '../../storage/api/Storage';
 
 /**
- * Times what the user does during one recording, and stores each event at once. It outlives the
+ * Stores the page visits and flags of one recording, each with its offset. It outlives the
  * capture, for a stroke or a note that is still being written when the recording ends.
  */
 export class RecordingTimeline {

@@ -24,10 +24,10 @@ export interface PageRef {
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 1.75, 2];
 
 const PLAYBACK_RATE_SETTING = defineSetting('playbackRate', z.literal(PLAYBACK_RATES), 1);
-/** The most playback that a kill makes the user hear again. */
+/** The maximum duration that is played again after a kill. */
 const RESUME_POINT_INTERVAL_MS = 5000;
 
-/** A player for the recordings of one document, and where their lecture is at its time. */
+/** A player for the recordings of one document, and the page that was in view at its time. */
 export class Review {
   /** The item that was tapped last. Its page overrides the timeline until the next span. */
   private tap: (PageRef & { readonly timeMs: number }) | null = null;
@@ -125,8 +125,10 @@ function findStartPosition(
   { documentId, pageId }: PageRef,
 ): ClipPosition {
   const { clips } = timeline;
-  const usedTimes = clips.map(({ resumePoint, startedAt }) => resumePoint?.playedAt ?? startedAt);
-  const clipIndex = usedTimes.lastIndexOf(Math.max(...usedTimes));
+  const lastUseTimesMs = clips.map(
+    ({ resumePoint, startedAt }) => resumePoint?.playedAt ?? startedAt,
+  );
+  const clipIndex = lastUseTimesMs.lastIndexOf(Math.max(...lastUseTimesMs));
   const { resumePoint, durationMs } = clips[clipIndex];
   if (resumePoint && resumePoint.offsetMs < durationMs)
     return { clipIndex, offsetMs: resumePoint.offsetMs };

@@ -17,7 +17,7 @@ const SERVICE_ASSETS = {
     'tessdata_ita',
     'tessdata_por',
   ],
-  scan: ['libheif'],
+  scan: ['openCv', 'libheif'],
 } as const satisfies { [Name in WorkerName]?: readonly string[] };
 
 export type AssetName = (typeof SERVICE_ASSETS)[keyof typeof SERVICE_ASSETS][number];

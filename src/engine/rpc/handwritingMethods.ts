@@ -10,7 +10,7 @@ export interface InkRequest {
 export interface InkLine extends Pick<HandwrittenLine, 'key' | 'rotation'> {
   /** Into the request's `strokes`, ascending. */
   readonly strokeIndexes: readonly number[];
-  /** Lines that stand side by side share it. */
+  /** Horizontally adjacent lines have the same one. */
   readonly rowIndex: number;
 }
 

@@ -118,7 +118,7 @@ export class DocumentAudio {
     this.services.reviewStore.playClip(page, this.clips, link, true);
   }
 
-  /** Shows a document of the review at the page that the lecture is on. */
+  /** Shows a document of the review at the page that was in view at the player's time. */
   showLectureDocument(documentId: string): void {
     const page = this.services.reviewStore.review?.findPage({ documentId, pageId: '' });
     this.workspace.openTab(documentId, { pageId: page?.pageId });

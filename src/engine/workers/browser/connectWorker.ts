@@ -1,5 +1,6 @@
 import type { AssetReader } from '../../rpc/assets';
 import type { RpcPort } from '../../rpc/createRpc';
+import { PdfError } from '../../rpc/types';
 import { requestBytes } from './UrlSource';
 
 /** Sent once to each worker. All other messages are RPC messages. */
@@ -15,6 +16,11 @@ interface WorkerConnection {
   readonly port: RpcPort;
   readonly setup: Promise<WorkerSetup>;
   readonly readAsset: Promise<AssetReader>;
+}
+
+export function requireWasmModule({ wasmModule }: WorkerSetup): WebAssembly.Module {
+  if (!wasmModule) throw new PdfError('WEBASSEMBLY_DISABLED', 'the page has no WebAssembly object');
+  return wasmModule;
 }
 
 /** Returns the current worker's connection to the engine page. */

@@ -1,6 +1,7 @@
 import { scalePixelSize } from '../../../domain/geometry/geometry';
 import type { PhotoCodec } from '../scan/decodePhoto';
 import { createImageData, encodeJpeg } from './encodeImage';
+import { createCanvasContext, releaseCanvas } from './renderCanvas';
 
 export const photoCodec: PhotoCodec = {
   async decodeImage(source, maxSidePx) {
@@ -10,16 +11,14 @@ export const photoCodec: PhotoCodec = {
     );
     const scale = Math.min(1, maxSidePx / Math.max(image.width, image.height));
     const { width, height } = scalePixelSize(image, scale);
-    const canvas = new OffscreenCanvas(width, height);
-    const context = canvas.getContext('2d', { willReadFrequently: true });
-    if (!context) throw new Error(`getContext failed for a canvas of ${width} x ${height} px`);
+    const context = createCanvasContext({ width, height });
     context.fillStyle = 'white';
     context.fillRect(0, 0, width, height);
     context.imageSmoothingQuality = 'high';
     context.drawImage(image, 0, 0, width, height);
     image.close();
     const { data } = context.getImageData(0, 0, width, height);
-    canvas.width = 0;
+    releaseCanvas(context);
     return { width, height, pixels: new Uint8Array(data.buffer) };
   },
   encodeJpeg: async (bitmap, quality) => (await encodeJpeg(bitmap, quality)).base64,

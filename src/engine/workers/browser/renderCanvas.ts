@@ -9,6 +9,11 @@ export function createCanvasContext({ width, height }: Size): OffscreenCanvasRen
   return context;
 }
 
+/** WebKit counts a canvas against a fixed memory limit until it is collected or emptied. */
+export function releaseCanvas({ canvas }: OffscreenCanvasRenderingContext2D): void {
+  canvas.width = 0;
+}
+
 /** Runs `draw` on a transparent canvas, and encodes the result; by default as PNG. */
 export async function renderCanvas(
   sizePx: Size,
@@ -16,10 +21,8 @@ export async function renderCanvas(
   encodeOptions?: ImageEncodeOptions,
 ): Promise<EncodedImage> {
   const context = createCanvasContext(sizePx);
-  const { canvas } = context;
   draw(context);
-  const blob = await canvas.convertToBlob(encodeOptions);
-  // WebKit counts a canvas against a fixed memory limit until it is collected or emptied.
-  canvas.width = 0;
+  const blob = await context.canvas.convertToBlob(encodeOptions);
+  releaseCanvas(context);
   return { mimeType: blob.type, base64: toBase64(new Uint8Array(await blob.arrayBuffer())) };
 }

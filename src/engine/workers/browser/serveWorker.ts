@@ -1,21 +1,16 @@
 import type { AssetReader } from '../../rpc/assets';
 import type { RpcPort } from '../../rpc/createRpc';
 import type { FontScript } from '../../rpc/fonts';
-import { PdfError } from '../../rpc/types';
 import { installFallbackFonts } from '../pdfium/fallbackFonts';
 import { Pdfium } from '../pdfium/Pdfium';
 import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
-import { connectWorker, type WorkerSetup } from './connectWorker';
+import { connectWorker, requireWasmModule, type WorkerSetup } from './connectWorker';
 import { encodeImage } from './encodeImage';
 import { requestBytes, UrlSource } from './UrlSource';
 
-export async function createEnvironment({
-  wasmModule,
-  fontUrls,
-}: WorkerSetup): Promise<WorkerEnvironment> {
-  if (!wasmModule) throw new PdfError('WEBASSEMBLY_DISABLED', 'the page has no WebAssembly object');
-  const pdfium = await Pdfium.instantiateModule(wasmModule);
-  const readFont = (script: FontScript): Uint8Array => requestBytes(fontUrls[script]);
+export async function createEnvironment(setup: WorkerSetup): Promise<WorkerEnvironment> {
+  const pdfium = await Pdfium.instantiateModule(requireWasmModule(setup));
+  const readFont = (script: FontScript): Uint8Array => requestBytes(setup.fontUrls[script]);
   installFallbackFonts(pdfium, readFont);
   return {
     pdfium,

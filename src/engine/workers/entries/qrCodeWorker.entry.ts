@@ -1,17 +1,11 @@
 import { connectWorker } from '../browser/connectWorker';
-import { createCanvasContext } from '../browser/renderCanvas';
+import { createImageData } from '../browser/encodeImage';
+import { photoCodec } from '../browser/photoCodec';
 import { createQrCodeService } from '../qrCode/createQrCodeService';
 import { serveMethods } from '../serveMethods';
 
 async function decodeImage(bytes: Uint8Array<ArrayBuffer>): Promise<ImageData> {
-  const bitmap = await createImageBitmap(new Blob([bytes]));
-  const context = createCanvasContext(bitmap);
-  context.drawImage(bitmap, 0, 0);
-  const image = context.getImageData(0, 0, bitmap.width, bitmap.height);
-  bitmap.close();
-  // WebKit counts a canvas against a fixed memory limit until it is collected or emptied.
-  context.canvas.width = 0;
-  return image;
+  return createImageData(await photoCodec.decodeImage(bytes, Infinity));
 }
 
 serveMethods(connectWorker().port, createQrCodeService(decodeImage));

@@ -1,21 +1,26 @@
 import openCvModule from '@techstark/opencv-js';
-import { PdfError } from '../../rpc/types';
-import { connectWorker } from '../browser/connectWorker';
+import { connectWorker, requireWasmModule } from '../browser/connectWorker';
+import { memoiseLoad } from '../browser/pageAssets';
 import { photoCodec } from '../browser/photoCodec';
 import { UrlSource } from '../browser/UrlSource';
+import { instantiateEmscripten, type EmscriptenOptions } from '../instantiateEmscripten';
+import type { OpenCv } from '../scan/openCv';
 import { ScanService } from '../scan/ScanService';
 import { serveMethods } from '../serveMethods';
 
 const { port, setup, readAsset } = connectWorker();
+
+async function loadOpenCv(): Promise<OpenCv> {
+  requireWasmModule(await setup);
+  // scripts/splitOpenCv.ts makes the package export its factory.
+  const createModule = openCvModule as unknown as (options: EmscriptenOptions) => Promise<OpenCv>;
+  return instantiateEmscripten(createModule, (await readAsset)('openCv'));
+}
+
 serveMethods(
   port,
   new ScanService({
-    async loadOpenCv() {
-      if (!(await setup).wasmModule)
-        throw new PdfError('WEBASSEMBLY_DISABLED', 'the page has no WebAssembly object');
-      // The package exports a promise, although its types do not declare one.
-      return openCvModule;
-    },
+    loadOpenCv: memoiseLoad(loadOpenCv),
     codec: photoCodec,
     readAsset,
     openSource: (location) => new UrlSource(location),

@@ -12,6 +12,7 @@ import { concatenateBytes } from '../../../domain/concatenateBytes';
 import type { Rect } from '../../../domain/geometry/geometry';
 import type { RecognitionLanguage } from '../../../domain/text/recognisedText';
 import type { AssetReader } from '../../rpc/assets';
+import { instantiateEmscripten } from '../instantiateEmscripten';
 import type { GreyImage } from './greyImage';
 
 const LSTM_ENGINE_MODE = 1;
@@ -71,17 +72,11 @@ export class Tesseract {
     const [createModule, bytes] = WebAssembly.validate(relaxedBytes)
       ? [createRelaxedSimdModule, relaxedBytes]
       : [createSimdModule, readAsset('tesseractSimd')];
-    const module = await new Promise<TesseractModule>((resolve, reject) => {
-      createModule({
-        instantiateWasm: (imports, receiveInstance) => {
-          WebAssembly.instantiate(bytes, imports)
-            .then(({ instance }) => receiveInstance(instance))
-            .catch(reject);
-        },
-        // Tesseract logs ordinary findings, such as an empty page, as errors.
-        printErr: () => undefined,
-      }).then(resolve, reject);
-    });
+    const module = await instantiateEmscripten(
+      // Tesseract logs ordinary findings, such as an empty page, as errors.
+      (options) => createModule({ ...options, printErr: () => undefined }),
+      bytes,
+    );
     return new Tesseract(module, readAsset);
   }
 

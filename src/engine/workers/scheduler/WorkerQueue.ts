@@ -70,13 +70,22 @@ export class WorkerQueue<Api extends object> {
   }
 
   /** A call that crashes or times out runs once more, on a new worker. */
-  runCall<Result>(call: (rpc: Rpc<Api>) => Promise<Result>, options: CallOptions): Promise<Result> {
-    const runTask = (): Promise<Result> =>
-      this.runWithRetry(call, options).catch((error: unknown) => {
-        options.onError?.(error);
-        throw error;
-      });
-    return this.queue.add(runTask, { priority: options.priority ?? 0 });
+  async runCall<Result>(
+    call: (rpc: Rpc<Api>) => Promise<Result>,
+    options: CallOptions,
+  ): Promise<Result> {
+    // Chromium retains p-queue's promise until a full garbage collection, so it must hold no tile.
+    const results: Result[] = [];
+    const runTask = (): Promise<unknown> =>
+      this.runWithRetry(call, options).then(
+        (result) => results.push(result),
+        (error: unknown) => {
+          options.onError?.(error);
+          throw error;
+        },
+      );
+    await this.queue.add(runTask, { priority: options.priority ?? 0 });
+    return results.splice(0)[0];
   }
 
   /** Lets the running call finish. Other calls wait until `resumption` resolves. */

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ClipStore } from '../../../documents/recording/ClipStore';
+import { getClipTitle } from '../../../documents/recording/getClipTitle';
 import type { AudioClip } from '../../../domain/entities';
 import { findNameError, repairName } from '../../../domain/library/names';
 import { useServices, type AppServices } from '../../../services/AppServices';
@@ -22,7 +23,6 @@ import {
   spacing,
 } from '../../../ui';
 import { FlagRow, type ClipListProps } from './FlagList';
-import { getClipTitle } from '../../../documents/recording/getClipTitle';
 import { shareClip } from './shareClip';
 
 interface ClipListSheetProps extends ClipListProps {
@@ -64,7 +64,7 @@ async function confirmDeletion(
   const sharedClips = await storage.clips.listSharedClips([clip.id]);
   const otherCount = sharedClips.filter(({ documentId }) => documentId !== clip.documentId).length;
   const title = `Delete ${clipTitle}?`;
-  const everywhere = { id: clip.id };
+  const allDocumentsSelector = { id: clip.id };
   if (otherCount === 0) {
     const message = 'The audio is deleted for good. Your writing stays.';
     if (await showConfirmDialog({ title, message, confirmLabel: 'Delete', isDestructive: true }))
@@ -75,7 +75,7 @@ async function confirmDeletion(
     title,
     message: `It also belongs to ${formatCount(otherCount, 'other document')}. Your writing stays either way.`,
     choices: [
-      { value: everywhere, label: 'Delete everywhere', variant: 'danger' },
+      { value: allDocumentsSelector, label: 'Delete everywhere', variant: 'danger' },
       { value: clip, label: 'Remove from this one' },
     ],
   });

@@ -1,4 +1,9 @@
+/**
+ * The package is built with Emscripten's `SINGLE_FILE`, and without `DYNAMIC_EXECUTION=0`. This
+ * gives the script and the binary that the opposite options would. A changed package fails the build.
+ */
 import { readFile } from 'node:fs/promises';
+import { runInNewContext } from 'node:vm';
 import type { Plugin } from 'esbuild';
 
 /**
@@ -30,15 +35,32 @@ const CLOSURES_BY_EXPRESSION = {
     }`,
 };
 
-/** The package is not built with Emscripten’s `DYNAMIC_EXECUTION=0`, which would do this. */
-export const EVAL_FREE_OPEN_CV_PLUGIN: Plugin = {
-  name: 'eval-free-opencv',
+/** The binary is a string literal, with one character per byte. */
+const BINARY_PREFIX = 'function findWasmBinary(){return binaryDecode(';
+const BINARY_SUFFIX = ')}function getBinarySync(';
+
+function findBinaryLiteral(script: string): string {
+  const [start, end] = [script.indexOf(BINARY_PREFIX), script.lastIndexOf(BINARY_SUFFIX)];
+  if (start < 0 || end < start)
+    throw new Error(`the script lacks ${BINARY_PREFIX}${BINARY_SUFFIX}`);
+  return script.slice(start + BINARY_PREFIX.length, end);
+}
+
+export function extractOpenCvBinary(scriptBytes: Buffer): Uint8Array {
+  return Buffer.from(runInNewContext(findBinaryLiteral(String(scriptBytes))) as string, 'latin1');
+}
+
+/** Makes the package export Emscripten's module factory, which needs `instantiateWasm`. */
+export const OPEN_CV_PLUGIN: Plugin = {
+  name: 'split-opencv',
   setup(build) {
     build.onLoad({ filter: /[\\/]opencv\.js$/ }, async ({ path }) => {
-      let contents = await readFile(path, 'utf8');
-      for (const [expression, closure] of Object.entries(CLOSURES_BY_EXPRESSION)) {
+      const script = await readFile(path, 'utf8');
+      let contents = script.split(findBinaryLiteral(script)).join("''");
+      const replacements = { ...CLOSURES_BY_EXPRESSION, 'cv(Module)': 'cv' };
+      for (const [expression, replacement] of Object.entries(replacements)) {
         if (!contents.includes(expression)) throw new Error(`${path} lacks ${expression}`);
-        contents = contents.replace(expression, () => `(${closure})`);
+        contents = contents.replace(expression, () => `(${replacement})`);
       }
       return { contents };
     });
