@@ -2,14 +2,14 @@ import { writeText } from '../fixtures/handwriting';
 import { expect, getButton, pressButtons, test } from '../support/app';
 import { connectPointers, dragOnPage, expectStrokeCount, waitForPage } from '../support/canvas';
 import { openNewNotebook, submitDialogText } from '../support/library';
+import { recordModelRequests } from '../support/modelRequests';
 import { searchText } from '../support/reader';
 import { waitForTimer } from '../support/recording';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write', 'microphone'] });
 
 test('finds a handwritten word, plays from it, and converts it to text', async ({ page }) => {
-  const assetUrls: string[] = [];
-  page.on('request', (request) => /\.bin\b/.test(request.url()) && assetUrls.push(request.url()));
+  const assetUrls = recordModelRequests(page);
   await openNewNotebook(page);
   await pressButtons(page, 'Record');
   await expect(getButton(page, 'Stop recording')).toBeVisible();

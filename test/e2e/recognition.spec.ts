@@ -2,14 +2,14 @@ import { createScannedPdf, SCANNED_TEXT_ORIGIN } from '../fixtures/scannedPdf';
 import { expect, getButton, pressButtons, test } from '../support/app';
 import { mapFractions } from '../support/canvas';
 import { shareDocument } from '../support/editor';
+import { recordModelRequests } from '../support/modelRequests';
 import { readPdfPages } from '../support/pdfReader';
 import { openPdf, searchText } from '../support/reader';
 
 const LINES = ['Harbour traffic fell during the winter', 'and the harbour froze over'];
 
 test('recognises a scan, and then searches, highlights and exports its text', async ({ page }) => {
-  const assetUrls: string[] = [];
-  page.on('request', (request) => /\.bin\b/.test(request.url()) && assetUrls.push(request.url()));
+  const assetUrls = recordModelRequests(page);
   await openPdf(page, 'Scan.pdf', await createScannedPdf([{ lines: LINES }]));
   await searchText(page, 'harbour', 'No searchable text');
   expect(assetUrls).toEqual([]);

@@ -1,4 +1,4 @@
-const PRESSURE_FACTOR = 8;
+const PRESSURE_FACTOR = 16;
 /** A block this large is mapped on first access, so an unused one takes no physical memory. */
 const BLOCK_SIZE_BYTES = 8_000_000;
 

@@ -45,6 +45,7 @@ export class PageLoader {
   readonly frames = new PageFrames(() => this.file);
   /** Pages that are known to exceed the stream size limit. They fail without being loaded. */
   oversizedPageIndexes: readonly number[] = [];
+  private maxPageReadSizeBytes = 0;
   private form: { info: number; handle: number } | null = null;
   private readonly cachedPages = new LRUCache<number, LoadedPage>({
     max: MAX_CACHED_PAGE_COUNT,
@@ -123,6 +124,7 @@ export class PageLoader {
       return frame;
     };
     const readSizeBytes = this.file.readSizeBytes - previousSizeBytes;
+    this.maxPageReadSizeBytes = Math.max(this.maxPageReadSizeBytes, readSizeBytes);
     return {
       pdfium: this.pdfium,
       handle,
@@ -132,9 +134,11 @@ export class PageLoader {
     };
   }
 
+  /** The largest page counts as used, because the others may share its fonts and images. */
   private getUnusedSizeBytes(): number {
-    const pages = [...this.cachedPages.values()];
-    return pages.reduce((rest, page) => rest - page.readSizeBytes, this.file.readSizeBytes);
+    const sizesBytes = [...this.cachedPages.values()].map((page) => page.readSizeBytes);
+    const usedSizeBytes = sizesBytes.reduce((sum, size) => sum + size, this.maxPageReadSizeBytes);
+    return this.file.readSizeBytes - usedSizeBytes;
   }
 
   /** The form environment draws field values. This build of PDFium has no JavaScript engine. */

@@ -28,7 +28,7 @@ function describeNotice({ reason, error, documentName, isDiscarded }: RecordingN
     case 'writeFailed':
       return `Recording stopped${isDiscarded ? '' : ', and the audio so far is kept'}. ${describeError(error)}`;
     case 'finishFailed':
-      return `The recording is kept, but can’t be played yet. ${describeError(error)}`;
+      return `The recording is kept, but can’t be played yet. ${getStorageErrorCode(error) ? describeError(error) : 'Reopen the document to try again.'}`;
     case 'recovered':
       return `A recording was recovered in “${documentName}”.`;
     case 'recoveryFailed':
