@@ -3,14 +3,19 @@
 import type * as EditableCopyModule from '../../sync/copies/editableCopy';
 import type * as ControllerModule from '../../sync/drive/SyncController';
 import type { ConnectorServices } from '../../sync/drive/SyncConnector';
+import { announceNotices } from './announceNotices';
 
 const controllersByStorage = new WeakMap<object, ControllerModule.SyncController>();
 
 /** The first call creates the controller, which starts syncing if sync is on. */
 export function getSyncController(services: ConnectorServices): ControllerModule.SyncController {
   const { SyncController } = require('../../sync/drive/SyncController') as typeof ControllerModule;
-  const controller = controllersByStorage.get(services.storage) ?? new SyncController(services);
-  controllersByStorage.set(services.storage, controller);
+  let controller = controllersByStorage.get(services.storage);
+  if (!controller) {
+    controller = new SyncController(services);
+    controllersByStorage.set(services.storage, controller);
+    announceNotices(controller, services.documents);
+  }
   return controller;
 }
 

@@ -21,6 +21,8 @@ import type { RoundContext } from './RoundContext';
 const MAX_SEGMENT_COUNT = 50;
 /** Bounds what compaction uploads for each segment that it deletes. */
 const RECORDS_PER_EXTRA_SEGMENT = 100;
+/** `is_erased + 2 * is_attached` of a scope whose permanent deletion is not captured yet. */
+const ERASED_AND_ATTACHED_STATE = 3;
 
 async function pullSegment(round: RoundContext, file: RemoteFile): Promise<void> {
   const { storage, remote, index, signal } = round;
@@ -86,14 +88,14 @@ export async function publishScope(round: RoundContext, scopeId: string): Promis
 async function compactScope(round: RoundContext, scopeId: string): Promise<void> {
   const { database } = round.storage;
   const selectInputs = sql`${SELECT_REMOTE_FILES} WHERE owner = ${getSegmentOwner(scopeId)} AND state = 'stored'`;
-  const selectIsErased = sql`SELECT is_erased + 2 * is_attached FROM sync_scopes WHERE id = ${scopeId}`;
+  const selectErasureState = sql`SELECT is_erased + 2 * is_attached FROM sync_scopes WHERE id = ${scopeId}`;
   const { inputs, erasureState } = await database.writeCache(async (session) => {
     await session.runStatement(
       sql`UPDATE sync_registers SET is_published = 0 WHERE scope_id = ${scopeId} AND entries != '{}'`,
     );
     return {
       inputs: await session.selectRows<RemoteFile>(selectInputs),
-      erasureState: await session.selectNumber(selectIsErased),
+      erasureState: await session.selectNumber(selectErasureState),
     };
   });
   await publishScope(round, scopeId);
@@ -101,7 +103,8 @@ async function compactScope(round: RoundContext, scopeId: string): Promise<void>
   const storedNames = new Set(
     (await database.selectRows<RemoteFile>(selectInputs)).map(({ name }) => name),
   );
-  if ((await database.selectNumber(selectIsErased)) !== erasureState || erasureState === 3) return;
+  const newState = await database.selectNumber(selectErasureState);
+  if (newState !== erasureState || erasureState === ERASED_AND_ATTACHED_STATE) return;
   for (const file of inputs) if (storedNames.has(file.name)) await round.index.deleteFile(file);
 }
 
