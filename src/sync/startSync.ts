@@ -101,11 +101,18 @@ class ScheduledEngine implements SyncEngine {
   }
 
   private handleCommit({ changes, isRemote }: CommitEvent): void {
+    const { documents } = this.services;
+    // The rest of the round can take minutes, and its end loads the notices again.
+    if (
+      isRemote &&
+      changes.some((change) => change.type === 'pages' && documents.isOpen(change.documentId))
+    )
+      this.loadNotices().catch(console.warn);
     if (isRemote || changes.every(({ type }) => UNSCHEDULED_TYPES.includes(type))) return;
     this.hasNewChanges = true;
     if (this.status.type === 'upToDate') this.setStatus({ type: 'pending' });
     if (this.failureCount > 0) return;
-    this.scheduleRound(this.services.documents.openCount > 0 ? EDIT_DELAY_MS : CHANGE_DELAY_MS);
+    this.scheduleRound(documents.openCount > 0 ? EDIT_DELAY_MS : CHANGE_DELAY_MS);
   }
 
   /** Keeps an earlier round that is scheduled. */

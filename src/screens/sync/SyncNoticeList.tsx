@@ -15,10 +15,11 @@ export const SyncNoticeList = observer(function SyncNoticeList({
   const { library } = useServices().storage;
   if (engine.notices.length === 0) return null;
 
-  async function openSubject({ copyId, documentId }: SyncNotice): Promise<void> {
+  async function openSubject({ kind, copyId, documentId }: SyncNotice): Promise<void> {
     const document = await library.getDocument(copyId ?? documentId);
-    if (document?.deletedAt === null) openDocument(document);
-    else showToast('It is no longer in the library.');
+    if (document?.deletedAt !== null) return showToast('It is no longer in the library.');
+    const lastPage = { pageIndex: document.pageCount - 1 };
+    openDocument(document, kind === 'detachedItems' ? lastPage : undefined);
   }
 
   return (
