@@ -43,7 +43,9 @@ export class PartIndex {
 
   /** Sorted by `partIndex`. */
   listParts(name: string): StoredPart[] {
-    return [...(this.partsByName.get(name) ?? [])].sort((a, b) => a.partIndex - b.partIndex);
+    return [...(this.partsByName.get(name) ?? [])].sort(
+      (first, second) => first.partIndex - second.partIndex,
+    );
   }
 
   /** Returns one part per index, in order, or null unless all are known. */
