@@ -19,7 +19,7 @@ const ALLOWED_WARNING_PATTERNS = [
 
 /** The validation errors for the walk's deliberately invalid inputs. */
 const EXPECTED_MESSAGE_PATTERNS = [
-  /^Enter (a name|a page|a number|a password|pages)/,
+  /^Enter (a name|a page|a number|a password|a title|pages)/,
   /^Choose only one file/,
   /^Couldn’t (compare the versions|import the comments)\. The (file is empty|PDF is damaged)/,
   /^A name (can’t contain|can have up to)/,
