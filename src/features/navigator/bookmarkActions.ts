@@ -1,4 +1,5 @@
-import { showError, showTextDialog, showToast } from '../../ui';
+import { when } from 'mobx';
+import { hideToast, showError, showTextDialog, showToast } from '../../ui';
 import type { BookmarkStore } from './BookmarkStore';
 import type { NavigationStore } from '../../editor/navigation/NavigationStore';
 
@@ -20,17 +21,23 @@ export async function toggleBookmark(
   const pageLabel = navigation.getPageLabel(pageIndex);
   const label = bookmarks.labelsByPageId.get(pageId);
   const reportError = (error: unknown): void => showError(error, 'Couldn’t change the bookmark');
+  const showPageToast = (message: string, action: { label: string; onPress(): void }): void => {
+    showToast(message, { action });
+    // Undo can remove the page, which the action needs.
+    when(
+      () => !navigation.pages.some(({ id }) => id === pageId),
+      () => hideToast(message),
+    );
+  };
   try {
     if (label === undefined) {
       await bookmarks.saveBookmark(pageId, '');
       const onPress = (): void => void renameBookmark(bookmarks, pageId);
-      showToast(`Page ${pageLabel} bookmarked`, { action: { label: 'Add label', onPress } });
+      showPageToast(`Page ${pageLabel} bookmarked`, { label: 'Add label', onPress });
     } else {
       await bookmarks.deleteBookmark(pageId);
       const onPress = (): void => void bookmarks.saveBookmark(pageId, label).catch(reportError);
-      showToast(`Bookmark removed from page ${pageLabel}`, {
-        action: { label: 'Restore', onPress },
-      });
+      showPageToast(`Bookmark removed from page ${pageLabel}`, { label: 'Restore', onPress });
     }
   } catch (error) {
     reportError(error);
