@@ -20,7 +20,8 @@ const ALLOWED_WARNING_PATTERNS = [
 /** The validation errors for the walk's deliberately invalid inputs. */
 const EXPECTED_MESSAGE_PATTERNS = [
   /^Enter (a name|a page|a number|a password|a title|pages)/,
-  /^Choose only one file/,
+  /^(Choose only one file|Type the text, or cancel|Use at most \d+ characters)/,
+  /^(At least one page must stay|The passwords don’t match|The app’s fonts don’t have)/,
   /^Couldn’t (compare the versions|import the comments)\. The (file is empty|PDF is damaged)/,
   /^A name (can’t contain|can have up to)/,
   /^Incorrect password/,
