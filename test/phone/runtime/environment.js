@@ -14,18 +14,8 @@ async function loadCanvasKit() {
 
 /** Loads Skia and the PDF engine outside the sandbox: on a phone, they also run outside Hermes. */
 module.exports = class PhoneEnvironment extends NativeEnvironment {
-  timers = [];
-
   async setup() {
     await super.setup();
-    for (const name of ['setTimeout', 'setInterval']) {
-      const startTimer = this.global[name];
-      this.global[name] = (...args) => {
-        const timer = startTimer(...args);
-        this.timers.push(timer);
-        return timer;
-      };
-    }
     this.global.CanvasKit = await loadCanvasKit();
     this.global.hostModules = {
       ...tsx.require('../../support/nodeEngine.ts', __filename),
@@ -41,11 +31,5 @@ module.exports = class PhoneEnvironment extends NativeEnvironment {
     });
     // CanvasKit checks its arguments with `instanceof`.
     this.global.Float32Array = Float32Array;
-  }
-
-  /** The app's background work has no end but that of its process, so its timers would outlive Jest. */
-  async teardown() {
-    for (const timer of this.timers) clearTimeout(timer);
-    await super.teardown();
   }
 };
