@@ -5,7 +5,7 @@ import {
   type SkCanvas,
   type SkImage,
 } from '@shopify/react-native-skia';
-import type { Size } from '../../domain/geometry/geometry';
+import { scalePixelSize, type Size } from '../../domain/geometry/geometry';
 import type { FileSystem } from '../../platform/FileSystem';
 
 export async function readImageFile(
@@ -54,11 +54,7 @@ export function renderImage({ width, height }: Size, draw: (canvas: SkCanvas) =>
 
 /** Returns the pixels of `image`, downscaled to at most `maxSidePx`. The caller disposes both. */
 export function reduceImage(image: SkImage, maxSidePx: number): SkImage {
-  const scale = Math.min(1, maxSidePx / Math.max(image.width(), image.height()));
-  const [width, height] = [image.width(), image.height()].map((sidePx) =>
-    Math.max(1, Math.round(sidePx * scale)),
-  );
-  return renderImage({ width, height }, (canvas) =>
-    drawScaledImage(canvas, image, { width, height }),
-  );
+  const [width, height] = [image.width(), image.height()];
+  const size = scalePixelSize({ width, height }, Math.min(1, maxSidePx / Math.max(width, height)));
+  return renderImage(size, (canvas) => drawScaledImage(canvas, image, size));
 }

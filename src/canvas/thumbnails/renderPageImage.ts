@@ -3,8 +3,8 @@ import type { DrawCommand } from '../../domain/drawing/drawCommands';
 import { paintCommand } from '../../domain/drawing/Painter';
 import type { PaperStyle } from '../../domain/entities';
 import { getWidgetAppearance } from '../../domain/forms/widgetAppearance';
-import type { Rect } from '../../domain/geometry/geometry';
-import { invertMatrix, type Matrix } from '../../domain/geometry/matrix';
+import { scalePixelSize, type Rect } from '../../domain/geometry/geometry';
+import { IDENTITY_MATRIX, invertMatrix, type Matrix } from '../../domain/geometry/matrix';
 import {
   getContentToPageMatrix,
   getDisplayedSize,
@@ -80,7 +80,7 @@ async function loadSourcePictures(
     const buttonState = getButtonState(widget, value);
     addPicture(
       await loadPatchPicture(services, { renderTile }, widget, buttonState, pixelsPerPoint),
-      [1, 0, 0, 1, 0, 0],
+      IDENTITY_MATRIX,
     );
     if (buttonState !== null) continue;
     const appearance = getWidgetAppearance(field, widget, value);
@@ -100,9 +100,6 @@ export async function renderPageImage(
 ): Promise<EncodedImage> {
   const sizePt = getDisplayedSize(geometry);
   const pixelsPerPoint = encoding.sidePx / Math.max(sizePt.width, sizePt.height);
-  const [width, height] = [sizePt.width, sizePt.height].map((sidePt) =>
-    Math.max(1, Math.round(sidePt * pixelsPerPoint)),
-  );
   const isPaper = typeof source === 'string';
   const badgeAnchors = items.flatMap((item) => getNoteBadgeAnchor(item) ?? []);
   const commands = [
@@ -169,7 +166,7 @@ export async function renderPageImage(
 
   try {
     await loadPictures();
-    const image = await rasteriseImage({ width, height }, drawPage, {
+    const image = await rasteriseImage(scalePixelSize(sizePt, pixelsPerPoint), drawPage, {
       priority: 'thumbnail',
       signal,
     });

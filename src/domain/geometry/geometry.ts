@@ -58,7 +58,9 @@ export function getRectCenter({ x, y, width, height }: Rect): Point {
 
 /** Returns the bounding box of `rects`, which must not be empty. */
 export function getRectUnion(rects: readonly Rect[]): Rect {
-  return getPointBounds(rects.flatMap(getRectCorners));
+  const corners: Point[] = [];
+  for (const rect of rects) corners.push(rect, { x: rect.x + rect.width, y: rect.y + rect.height });
+  return getPointBounds(corners);
 }
 
 export function inflateRect({ x, y, width, height }: Rect, margin: number): Rect {
@@ -73,6 +75,12 @@ export function translateRect<T extends Rect>(rect: T, offset: Point): T {
 export function containsPoint(rect: Rect, { x, y }: Point): boolean {
   'worklet';
   return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
+}
+
+/** `inner` may extend beyond each edge of `outer` by `tolerance`. */
+export function containsRect(outer: Rect, inner: Rect, tolerance = 0): boolean {
+  const bounds = inflateRect(outer, tolerance);
+  return getRectCorners(inner).every((corner) => containsPoint(bounds, corner));
 }
 
 export function intersectsRect(first: Rect, second: Rect): boolean {

@@ -34,7 +34,7 @@ export interface PageGap {
   readonly axis: 'x' | 'y';
   readonly offsetPt: number;
   readonly sizePt: number;
-  /** They keep a line whole in a column whose lines are not level with its neighbour's. */
+  /** They avoid cutting a line in a column whose baselines differ from the adjacent column's. */
   readonly detours?: readonly GapDetour[];
 }
 

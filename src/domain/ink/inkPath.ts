@@ -19,6 +19,15 @@ export const NOMINAL_PRESSURE = 0.5;
 
 const MIN_DRAWN_WIDTH_PT = 0.25;
 
+export function interpolatePoint(start: InkPoint, end: InkPoint, fraction: number): InkPoint {
+  return {
+    x: start.x + fraction * (end.x - start.x),
+    y: start.y + fraction * (end.y - start.y),
+    pressure: start.pressure + fraction * (end.pressure - start.pressure),
+    timeMs: start.timeMs + fraction * (end.timeMs - start.timeMs),
+  };
+}
+
 /** Downscaled ink has a minimum width. Its stored width is exact, so upscaling restores it. */
 export function getDrawnWidthPt({ widthPt }: InkStyle): number {
   'worklet';

@@ -1,7 +1,5 @@
 /** An annotation is an item on a PDF page that has a colour, a note and a menu of its own. */
 import * as z from 'zod/mini';
-import { getRectUnion, type Point, type Rect } from '../geometry/geometry';
-import type { Matrix } from '../geometry/matrix';
 import type { Rotation } from '../geometry/pageGeometry';
 import type { InkPath, InkStyle } from '../ink/inkPath';
 import { colorSchema } from '../ink/inkSchemas';
@@ -12,7 +10,7 @@ import {
   type InferItem,
   type ItemDefinition,
 } from './ItemDefinition';
-import { isAnyRectHit, orientedRectSchema, transformOrientedRect } from './rectItem';
+import { orientedRectSchema, RECT_LIST_GEOMETRY } from './rectItem';
 
 export const annotationSchema = z.extend(itemSchema, {
   ...audioLinkShape,
@@ -48,17 +46,10 @@ export interface AnnotationDefinition<Item> extends ItemDefinition<Item> {
 }
 
 export const ANNOTATION_DEFAULTS = {
+  ...RECT_LIST_GEOMETRY,
   isGroup: false,
   isIcon: false,
   requiresNote: false,
-  getBounds: ({ rects }: AnnotationBase): Rect => getRectUnion(rects),
-  listPartBounds: ({ rects }: AnnotationBase): readonly Rect[] => rects,
-  isHit: ({ rects }: AnnotationBase, point: Point, tolerancePt: number): boolean =>
-    isAnyRectHit(rects, point, tolerancePt),
-  applyMatrix: <Item extends AnnotationBase>(item: Item, matrix: Matrix): Item => ({
-    ...item,
-    rects: item.rects.map((rect) => transformOrientedRect(matrix, rect)),
-  }),
   applyColor: <Item extends AnnotationBase>(item: Item, color: string): Item => ({
     ...item,
     color,

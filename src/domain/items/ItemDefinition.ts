@@ -12,6 +12,8 @@ export type ItemLayer = (typeof ITEM_LAYERS)[number];
 /** The ID of a library entry or of a stored file. It is safe in a path. */
 export const entityIdSchema = z.string().check(z.regex(/^[\w-]{1,64}$/));
 
+export const indexSchema = z.int().check(z.nonnegative());
+
 export const itemSchema = z.object({
   /** Unique within a page; a copy of the page keeps it. */
   id: z.string(),
@@ -97,3 +99,23 @@ export interface ItemDefinition<Item> {
   /** Returns null when the item cannot exist without a reference that `mapping` drops. */
   readonly mapReferences: ((item: Item, mapping: ReferenceMapping) => Item | null) | null;
 }
+
+/** For a type that no selection contains, and that has no note and no reference. */
+export const UNSELECTABLE_DEFAULTS = {
+  manipulation: 'none',
+  isGroup: false,
+  isEnclosed: null,
+  getMinScale: null,
+  applyColor: null,
+  getNote: null,
+  getFileId: null,
+  getGroupId: null,
+  mapReferences: null,
+} as const;
+
+export const UNDRAWN_DEFAULTS = {
+  isHit: (): boolean => false,
+  getLayer: () => 'objects' as const,
+  listDrawCommands: (): [] => [],
+  getCoverage: () => 'sparse' as const,
+};

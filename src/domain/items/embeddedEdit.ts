@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { colorSchema } from '../ink/inkSchemas';
 import type { EmbeddedType } from '../pdfContent';
-import { itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
+import { indexSchema, itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
 import { orientedRectSchema, UNDRAWN_RECT_DEFAULTS, RECT_GEOMETRY } from './rectItem';
 
 const MANIPULATIONS = {
@@ -18,22 +18,20 @@ const MANIPULATIONS = {
   stamp: 'moveAndResize',
 } as const satisfies Record<EmbeddedType, string>;
 
-const index = z.int().check(z.nonnegative());
-
 /** It holds nothing of the annotation's content, which may be encrypted. Null keeps the file's value. */
 const schema = z.extend(itemSchema, {
   kind: z.literal('embeddedEdit'),
   /** See `EmbeddedMessage`. The item's ID derives from it. */
-  rank: index,
+  rank: indexSchema,
   markType: z.enum(Object.keys(MANIPULATIONS) as EmbeddedType[]),
   isLocked: z.boolean(),
-  /** Unless `isMoved`, where the annotation was at its last edit. */
+  /** Unless `isMoved`, the annotation's rectangle at its last edit. */
   rect: orientedRectSchema,
   isMoved: z.boolean(),
   color: z.nullable(colorSchema),
   /** Empty for a note that the user has removed. */
   noteText: z.nullable(z.string()),
-  erasedStrokeIndexes: z.readonly(z.array(index)),
+  erasedStrokeIndexes: z.readonly(z.array(indexSchema)),
   /** All of it is erased, and its thread remains as a sticky note. */
   isErased: z.boolean(),
   isDeleted: z.boolean(),

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { getLuma, parseColor } from '../drawing/color';
 import { createOpaquePaint, type DrawCommand } from '../drawing/drawCommands';
 import {
   BAR_WIDTH_EM,
@@ -10,7 +11,13 @@ import {
 import { getRectCorners, type Point, type Rect } from '../geometry/geometry';
 import { multiplyMatrices, transformPoint, type Matrix } from '../geometry/matrix';
 import { colorSchema } from '../ink/inkSchemas';
-import { entityIdSchema, itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
+import {
+  entityIdSchema,
+  indexSchema,
+  itemSchema,
+  type InferItem,
+  type ItemDefinition,
+} from './ItemDefinition';
 import { orientedRectSchema, RECT_GEOMETRY } from './rectItem';
 import { getEmToPageMatrix, getSizeEm, transformEmBox } from './textBox';
 
@@ -20,7 +27,7 @@ const sourceSchema = z.object({
   anchorId: z.string(),
   // The caption. `refreshSources` keeps it equal to the anchor's document and page.
   name: z.string(),
-  pageIndex: z.int().check(z.nonnegative()),
+  pageIndex: indexSchema,
   /** The PDF's own label of the page, if it has one. */
   pageLabel: z.nullable(z.string()),
 });
@@ -43,6 +50,7 @@ export type ExcerptSource = Excerpt['source'];
 
 const LIGHT_CARD = { background: '#f1f6ef', accent: '#14523c' };
 const DARK_CARD = { background: '#22322a', accent: '#8fd5b2' };
+const MAX_DARK_TEXT_LUMA = 120 / 255;
 const ARROW_WIDTH_EM = 0.09;
 /** Exceeds the width of any caption, which `fitCaption` keeps on one line. */
 const UNWRAPPED_WIDTH_EM = 1000;
@@ -53,10 +61,7 @@ function formatPageSuffix({ pageIndex, pageLabel }: ExcerptSource): string {
 
 /** Dark paper lightens the text's colour, and light text gets a dark card. */
 function getCardColors(textColor: string): typeof LIGHT_CARD {
-  const [red, green, blue] = [1, 3, 5].map((offset) =>
-    parseInt(textColor.slice(offset, offset + 2), 16),
-  );
-  return 0.299 * red + 0.587 * green + 0.114 * blue > 120 ? DARK_CARD : LIGHT_CARD;
+  return getLuma(parseColor(textColor)) > MAX_DARK_TEXT_LUMA ? DARK_CARD : LIGHT_CARD;
 }
 
 function listDrawCommands(item: Excerpt): DrawCommand[] {

@@ -1,7 +1,12 @@
 import * as z from 'zod/mini';
-import { getRectUnion } from '../geometry/geometry';
-import { itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
-import { orientedRectSchema, transformOrientedRect } from './rectItem';
+import {
+  itemSchema,
+  UNDRAWN_DEFAULTS,
+  UNSELECTABLE_DEFAULTS,
+  type InferItem,
+  type ItemDefinition,
+} from './ItemDefinition';
+import { orientedRectSchema, RECT_LIST_GEOMETRY } from './rectItem';
 
 const schema = z.extend(itemSchema, {
   kind: z.literal('excerptAnchor'),
@@ -16,24 +21,8 @@ const schema = z.extend(itemSchema, {
  * and new versions. It is not drawn, and holds none of the content.
  */
 export const excerptAnchor = {
+  ...UNSELECTABLE_DEFAULTS,
+  ...RECT_LIST_GEOMETRY,
+  ...UNDRAWN_DEFAULTS,
   schema,
-  manipulation: 'none',
-  isGroup: false,
-  getBounds: ({ rects }) => getRectUnion(rects),
-  listPartBounds: ({ rects }) => rects,
-  isHit: () => false,
-  applyMatrix: (item, matrix) => ({
-    ...item,
-    rects: item.rects.map((rect) => transformOrientedRect(matrix, rect)),
-  }),
-  getLayer: () => 'objects',
-  listDrawCommands: () => [],
-  getCoverage: () => 'sparse',
-  isEnclosed: null,
-  getMinScale: null,
-  applyColor: null,
-  getNote: null,
-  getFileId: null,
-  getGroupId: null,
-  mapReferences: null,
 } satisfies ItemDefinition<InferItem<typeof schema>>;

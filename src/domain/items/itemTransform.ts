@@ -2,7 +2,7 @@
 import { getRectCenter, getRectUnion, type Point, type Rect } from '../geometry/geometry';
 import { multiplyMatrices, transformRect, type Matrix } from '../geometry/matrix';
 import {
-  getPageToDisplayMatrix,
+  getUprightMatrix,
   getWritableRect,
   normaliseRotation,
   type PageGeometry,
@@ -59,11 +59,7 @@ export function copyItems(
   { pageId, geometry, center, firstZIndex }: ItemDestination,
 ): PageItem[] {
   const bounds = getGroupBounds(items);
-  const rotationMatrix = getPageToDisplayMatrix({
-    widthPt: 0,
-    heightPt: 0,
-    rotation: normaliseRotation(rotation - geometry.rotation),
-  });
+  const rotationMatrix = getUprightMatrix(normaliseRotation(rotation - geometry.rotation));
   const rotatedBounds = transformRect(rotationMatrix, bounds);
   const page = getWritableRect(geometry);
   const scale = Math.min(1, page.width / rotatedBounds.width, page.height / rotatedBounds.height);

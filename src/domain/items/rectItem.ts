@@ -3,12 +3,18 @@ import * as z from 'zod/mini';
 import {
   containsPoint,
   getRectCenter,
+  getRectUnion,
   inflateRect,
   type Point,
   type Rect,
 } from '../geometry/geometry';
 import { transformRect, type Matrix } from '../geometry/matrix';
 import { normaliseRotation, type OrientedRect } from '../geometry/pageGeometry';
+import { UNDRAWN_DEFAULTS } from './ItemDefinition';
+
+interface RectListItem {
+  readonly rects: readonly OrientedRect[];
+}
 
 interface RectItem {
   readonly rect: OrientedRect;
@@ -31,7 +37,7 @@ export function getMatrixScale(matrix: Matrix): number {
   return Math.hypot(matrix[0], matrix[1]);
 }
 
-export function transformOrientedRect(matrix: Matrix, rect: OrientedRect): OrientedRect {
+function transformOrientedRect(matrix: Matrix, rect: OrientedRect): OrientedRect {
   const rotationDegrees = (Math.atan2(matrix[1], matrix[0]) * 180) / Math.PI;
   return {
     ...transformRect(matrix, rect),
@@ -59,14 +65,22 @@ export const RECT_GEOMETRY = {
   getGroupId: null,
 };
 
+export const RECT_LIST_GEOMETRY = {
+  getBounds: ({ rects }: RectListItem): Rect => getRectUnion(rects),
+  listPartBounds: ({ rects }: RectListItem): readonly Rect[] => rects,
+  isHit: ({ rects }: RectListItem, point: Point, tolerancePt: number): boolean =>
+    isAnyRectHit(rects, point, tolerancePt),
+  applyMatrix: <Item extends RectListItem>(item: Item, matrix: Matrix): Item => ({
+    ...item,
+    rects: item.rects.map((rect) => transformOrientedRect(matrix, rect)),
+  }),
+};
+
 /** For an item that only adds text to a comment. Its rectangle locates that comment. */
 export const UNDRAWN_RECT_DEFAULTS = {
   ...RECT_GEOMETRY,
-  isHit: (): boolean => false,
+  ...UNDRAWN_DEFAULTS,
   isEnclosed: null,
-  getLayer: () => 'objects' as const,
-  listDrawCommands: (): [] => [],
-  getCoverage: () => 'sparse' as const,
   getNote: ({ rect, noteText }: RectItem & { readonly noteText: string | null }) =>
     ({ type: 'other', color: null, rects: [rect], quotedText: null, noteText }) as const,
   getFileId: null,

@@ -1,8 +1,13 @@
 import * as z from 'zod/mini';
 import { createOpaquePaint, type DrawCommand } from '../drawing/drawCommands';
-import { getRectCorners, getRectUnion } from '../geometry/geometry';
-import { itemSchema, type InferItem, type ItemDefinition } from './ItemDefinition';
-import { isAnyRectHit, orientedRectSchema, transformOrientedRect } from './rectItem';
+import { getRectCorners } from '../geometry/geometry';
+import {
+  itemSchema,
+  UNSELECTABLE_DEFAULTS,
+  type InferItem,
+  type ItemDefinition,
+} from './ItemDefinition';
+import { orientedRectSchema, RECT_LIST_GEOMETRY } from './rectItem';
 
 const schema = z.extend(itemSchema, {
   kind: z.literal('redaction'),
@@ -19,16 +24,9 @@ const BORDER_WIDTH_PT = 1;
 
 /** Content that every copy of the document omits. It stays legible in the document itself. */
 export const redaction = {
+  ...UNSELECTABLE_DEFAULTS,
+  ...RECT_LIST_GEOMETRY,
   schema,
-  manipulation: 'none',
-  isGroup: false,
-  getBounds: ({ rects }) => getRectUnion(rects),
-  listPartBounds: ({ rects }) => rects,
-  isHit: ({ rects }, point, tolerancePt) => isAnyRectHit(rects, point, tolerancePt),
-  applyMatrix: (item, matrix) => ({
-    ...item,
-    rects: item.rects.map((rect) => transformOrientedRect(matrix, rect)),
-  }),
   getLayer: () => 'text',
   listDrawCommands: ({ rects }): DrawCommand[] => {
     const polylines = rects.map(getRectCorners).map((corners) => [...corners, corners[0]]);
@@ -38,11 +36,4 @@ export const redaction = {
     ];
   },
   getCoverage: () => 'sparse',
-  isEnclosed: null,
-  getMinScale: null,
-  applyColor: null,
-  getNote: null,
-  getFileId: null,
-  getGroupId: null,
-  mapReferences: null,
 } satisfies ItemDefinition<InferItem<typeof schema>>;

@@ -7,11 +7,11 @@ const schema = z.extend(itemSchema, {
   kind: z.literal('reply'),
   /** An item of the same page, or the ID that an edit of one of the file's annotations has. */
   parentId: z.string(),
-  /** Where the parent was at the time. Undo scrolls there. */
+  /** The parent's position when the reply was created. An undo reveals it. */
   rect: orientedRectSchema,
   /** Null for a change of state. */
   noteText: z.nullable(z.string()),
-  /** The thread's latest state counts. */
+  /** The latest non-null `state` is that of the thread. */
   state: z.nullable(z.enum(['resolved', 'reopened'])),
   updatedAt: z.number(),
 });

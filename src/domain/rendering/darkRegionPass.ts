@@ -2,6 +2,7 @@
  * A multiply blend leaves black unchanged. Inside a page's dark regions, a marker or highlight is
  * therefore drawn a second time in screen blend mode, in a colour derived from its tint on white.
  */
+import { formatColor, getTint } from '../drawing/color';
 import type { DrawCommand, InkCommand, Paint, PathCommand } from '../drawing/drawCommands';
 import { clampValue, getPointBounds, intersectsRect, type Rect } from '../geometry/geometry';
 import { MARKER_OPACITY } from '../ink/inkPath';
@@ -26,16 +27,13 @@ export const DARK_REGION_COLOR_MATRIX = [
 /** Returns the paint of the second pass of a marker or highlight of `color`. */
 export function getDarkRegionPaint(color: string): Paint {
   'worklet';
-  const tint = [1, 3, 5].map(
-    (offset) => 1 - MARKER_OPACITY * (1 - parseInt(color.slice(offset, offset + 2), 16) / 255),
-  );
+  const tint = getTint(color, MARKER_OPACITY);
   const sum = tint[0] + tint[1] + tint[2];
-  const channels = tint.map((value) => {
-    const intensity = clampValue(OWN_WEIGHT * value + OTHER_WEIGHT * (sum - value) + OFFSET, 0, 1);
-    const byte = Math.round(255 * MARKER_OPACITY * intensity);
-    return byte.toString(16).padStart(2, '0');
-  });
-  return { color: `#${channels.join('')}`, opacity: 1, blendMode: 'screen' };
+  const channels = tint.map(
+    (value) =>
+      MARKER_OPACITY * clampValue(OWN_WEIGHT * value + OTHER_WEIGHT * (sum - value) + OFFSET, 0, 1),
+  );
+  return { color: formatColor(channels), opacity: 1, blendMode: 'screen' };
 }
 
 export function isMultiplied(command: DrawCommand): command is PaintedCommand {

@@ -2,8 +2,8 @@
  * Night mode inverts lightness, so the lightest marker colours, above all yellow, would be almost
  * as dark as the page. Their tint is darkened first, in proportion to the blue and red it absorbs.
  */
+import { formatColor, getTint } from '../drawing/color';
 import type { DrawCommand, Paint } from '../drawing/drawCommands';
-import { clampValue } from '../geometry/geometry';
 import { isMultiplied } from './darkRegionPass';
 
 const RED_WEIGHT = 0.2;
@@ -23,16 +23,13 @@ export const NIGHT_MARKER_COLOR_MATRIX = [
 /** Returns the night form of the multiplying paint of a marker or a highlight. */
 export function getNightMarkerPaint({ color, opacity }: Paint): Paint {
   'worklet';
-  const tint = [1, 3, 5].map(
-    (offset) => 1 - opacity * (1 - parseInt(color.slice(offset, offset + 2), 16) / 255),
-  );
+  const tint = getTint(color, opacity);
   const shift = RED_WEIGHT * tint[0] + GREEN_WEIGHT * tint[1] + BLUE_WEIGHT * tint[2] + OFFSET;
-  const channels = tint.map((value) =>
-    Math.round(255 * clampValue(value + shift, 0, 1))
-      .toString(16)
-      .padStart(2, '0'),
-  );
-  return { color: `#${channels.join('')}`, opacity: 1, blendMode: 'multiply' };
+  return {
+    color: formatColor(tint.map((value) => value + shift)),
+    opacity: 1,
+    blendMode: 'multiply',
+  };
 }
 
 export function adaptCommandToNight(command: DrawCommand): DrawCommand {

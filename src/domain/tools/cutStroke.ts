@@ -1,6 +1,6 @@
 import { getDistance, type Point, type Segment } from '../geometry/geometry';
 import { createId } from '../id';
-import type { InkPoint } from '../ink/inkPath';
+import { interpolatePoint, type InkPoint } from '../ink/inkPath';
 import { decodePoints, encodePoints } from '../ink/pointCodec';
 import type { Stroke } from '../items/pageItems';
 
@@ -10,15 +10,6 @@ export const CUT_STEP_PT = 0.25;
 interface CutRegion {
   readonly containsPoint: (point: Point) => boolean;
   readonly intersectsSegment: (segment: Segment) => boolean;
-}
-
-function interpolatePoint(start: InkPoint, end: InkPoint, fraction: number): InkPoint {
-  return {
-    x: start.x + fraction * (end.x - start.x),
-    y: start.y + fraction * (end.y - start.y),
-    pressure: start.pressure + fraction * (end.pressure - start.pressure),
-    timeMs: start.timeMs + fraction * (end.timeMs - start.timeMs),
-  };
 }
 
 /** Returns the runs of `points` that are outside `region`. */

@@ -1,5 +1,6 @@
 /** Decides how much of a page to show. Pages are cropped alike, so that their text has one size. */
 import {
+  containsRect,
   getRectIntersection,
   getRectUnion,
   inflateRect,
@@ -107,14 +108,5 @@ export function getCropRect(
   return getRectIntersection(
     getRectUnion([grownCrop, ...listAddedRects(geometry, crop)]),
     getWritableRect(geometry),
-  );
-}
-
-function containsRect(outer: Rect, { x, y, width, height }: Rect): boolean {
-  return (
-    x >= outer.x &&
-    y >= outer.y &&
-    x + width <= outer.x + outer.width &&
-    y + height <= outer.y + outer.height
   );
 }
