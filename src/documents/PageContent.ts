@@ -83,6 +83,7 @@ export class PageContent {
     }
     this.strokeIndex.addStrokes(added);
     this.strokeCount = this.strokeIndex.size;
+    if (this.inkListeners.size === 0) return;
     const updates: InkUpdate[] = [];
     for (const stroke of added) {
       if (hasSameAppearance(stroke, removedById.get(stroke.id))) removedById.delete(stroke.id);

@@ -4,6 +4,7 @@ import {
   Skia,
   type SkCanvas,
   type SkImage,
+  type SkSurface,
 } from '@shopify/react-native-skia';
 import { scalePixelSize, type Size } from '../../domain/geometry/geometry';
 import type { FileSystem } from '../../platform/FileSystem';
@@ -38,10 +39,19 @@ export function drawScaledImage(canvas: SkCanvas, image: SkImage, size: Size): v
   paint.dispose();
 }
 
-/** Returns what `draw` draws on a transparent surface in main memory. The caller disposes it. */
-export function renderImage({ width, height }: Size, draw: (canvas: SkCanvas) => void): SkImage {
+/**
+ * Returns a surface in main memory, which the caller clears and disposes. A GPU surface costs a
+ * WebGL context in the browser, and belongs to one thread on a phone.
+ */
+export function createRasterSurface({ width, height }: Size): SkSurface {
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error(`Skia.Surface.Make failed for ${width} x ${height} px`);
+  return surface;
+}
+
+/** Returns what `draw` draws on a transparent surface. The caller disposes it. */
+export function renderImage(size: Size, draw: (canvas: SkCanvas) => void): SkImage {
+  const surface = createRasterSurface(size);
   try {
     const canvas = surface.getCanvas();
     canvas.clear(Skia.Color('transparent'));

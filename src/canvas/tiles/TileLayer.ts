@@ -24,7 +24,7 @@ export interface TileJob<Image, Update> {
 
 export interface TileSource<Image, Update = never> {
   readonly tileSizePx: number;
-  /** Resolves to null for an empty tile. */
+  /** Resolves to null for an empty tile, and to `job.image` for an unchanged one. */
   renderTile(job: TileJob<Image, Update>): Promise<Image | null>;
 }
 
@@ -175,12 +175,14 @@ export class TileLayer<Image extends TileImage, Update = never> {
     const { signal } = tile.request;
     const priority = isVisible ? 'visible' : 'prefetch';
     const takeUpdates = (): Update[] => tile.updates.splice(0);
-    this.source
-      .renderTile({ frame: tile.frame, image: tile.image, priority, signal, takeUpdates })
-      .then(
-        (image) => (signal.aborted ? image?.dispose() : this.finishTile(tile, image, null)),
-        (cause: unknown) => signal.aborted || this.finishTile(tile, null, { cause }),
-      );
+    const job = { frame: tile.frame, image: tile.image, priority, signal, takeUpdates } as const;
+    this.source.renderTile(job).then(
+      (image) => {
+        if (!signal.aborted) this.finishTile(tile, image, null);
+        else if (image !== job.image) image?.dispose();
+      },
+      (cause: unknown) => signal.aborted || this.finishTile(tile, null, { cause }),
+    );
   }
 
   private finishTile(

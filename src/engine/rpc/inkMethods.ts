@@ -1,12 +1,18 @@
 import type { InkCommand, Paint } from '../../domain/drawing/drawCommands';
-import type { InkPath } from '../../domain/ink/inkPath';
+import type { InkPath, InkStyle } from '../../domain/ink/inkPath';
 import type { EncodedImage, TileRequest } from './types';
+
+/** Consecutive ink commands that differ only in their points. */
+export interface InkRun extends Pick<InkStyle, 'tool' | 'widthPt'> {
+  readonly paint: Paint;
+  readonly encodedPaths: string[];
+}
 
 export interface InkTileRequest extends Pick<TileRequest, 'pixelsPerPoint' | 'pixelRect'> {
   /** A CSS colour. */
   readonly backgroundColor: string;
-  /** Ink commands in drawing order, each flattened to shorten the message. */
-  readonly paths: readonly (InkPath & Paint)[];
+  /** In drawing order. */
+  readonly runs: readonly InkRun[];
 }
 
 export const SVG_INK_UNITS_PER_POINT = 20;

@@ -1,6 +1,6 @@
 import { connectWorker } from '../browser/connectWorker';
-import { renderCanvas } from '../browser/renderCanvas';
+import { createCanvasContext } from '../browser/renderCanvas';
 import { InkService } from '../ink/InkService';
 import { serveMethods } from '../serveMethods';
 
-serveMethods(connectWorker().port, new InkService(renderCanvas));
+serveMethods(connectWorker().port, new InkService(createCanvasContext));

@@ -1,21 +1,19 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import type { Size } from '../../../domain/geometry/geometry';
 import type { InkCommand } from '../../../domain/drawing/drawCommands';
 import type { InkMethods, InkTileRequest } from '../../rpc/inkMethods';
 import type { InkPath } from '../../../domain/ink/inkPath';
 import type { EncodedImage } from '../../rpc/types';
+import { encodeTransparentPng } from '../rendering/encodePng';
 import { encodeInk } from '../writer/drawing/drawInk';
 import { Canvas2dPainter } from './Canvas2dPainter';
 import { formatInkPath } from './formatInkPath';
 
-/** Runs `draw` on a transparent canvas, and encodes the result as PNG. */
-export type CanvasRenderer = (
-  sizePx: Size,
-  draw: (context: OffscreenCanvasRenderingContext2D) => void,
-) => Promise<EncodedImage>;
-
 /** The API of an ink worker. Unlike the app's JavaScript thread on a phone, it has a JIT. */
 export class InkService implements InkMethods {
-  constructor(private readonly renderCanvas: CanvasRenderer) {}
+  constructor(
+    private readonly createContext: (sizePx: Size) => OffscreenCanvasRenderingContext2D,
+  ) {}
 
   encodeInk(commands: readonly InkCommand[]): Promise<Uint8Array> {
     return encodeInk(commands);
@@ -25,14 +23,22 @@ export class InkService implements InkMethods {
     return paths.map(formatInkPath);
   }
 
-  renderInkTile(request: InkTileRequest): Promise<EncodedImage> {
-    const { pixelRect, pixelsPerPoint, backgroundColor, paths } = request;
-    return this.renderCanvas(pixelRect, (context) => {
-      context.fillStyle = backgroundColor;
-      context.fillRect(0, 0, pixelRect.width, pixelRect.height);
-      context.setTransform(pixelsPerPoint, 0, 0, pixelsPerPoint, -pixelRect.x, -pixelRect.y);
-      const painter = new Canvas2dPainter(context);
-      for (const path of paths) painter.drawInk({ path, paint: path });
-    });
+  async renderInkTile(request: InkTileRequest): Promise<EncodedImage> {
+    const { pixelRect, pixelsPerPoint, backgroundColor, runs } = request;
+    const { x, y, width, height } = pixelRect;
+    const context = this.createContext(pixelRect);
+    context.fillStyle = backgroundColor;
+    context.fillRect(0, 0, width, height);
+    context.setTransform(pixelsPerPoint, 0, 0, pixelsPerPoint, -x, -y);
+    const painter = new Canvas2dPainter(context);
+    for (const { tool, widthPt, paint, encodedPaths } of runs) {
+      for (const encodedPoints of encodedPaths)
+        painter.drawInk({ path: { tool, widthPt, color: paint.color, encodedPoints }, paint });
+    }
+    const pixels = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
+    // WebKit counts a canvas against a fixed memory limit until it is collected or emptied.
+    context.canvas.width = 0;
+    const png = await encodeTransparentPng({ width, height, pixels });
+    return { mimeType: 'image/png', base64: toBase64(png) };
   }
 }

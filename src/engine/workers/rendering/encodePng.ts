@@ -9,7 +9,9 @@ import { viewColors, type Bitmap } from '../pdfium/Bitmap';
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const COLOR_TYPE_GREY = 0;
 const COLOR_TYPE_RGB = 2;
+const COLOR_TYPE_INDEXED = 3;
 const COLOR_TYPE_RGBA = 6;
+const MAX_PALETTE_SIZE = 256;
 
 const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
   let crc = byte;
@@ -47,6 +49,42 @@ function packGreyRows(bitmap: Bitmap): Uint8Array<ArrayBuffer> | null {
   return rows;
 }
 
+/** Null if `bitmap` has more than `MAX_PALETTE_SIZE` colours. */
+function packIndexedRows(
+  bitmap: Bitmap,
+): { rows: Uint8Array<ArrayBuffer>; palette: Int32Array } | null {
+  const { width, height } = bitmap;
+  const colors = viewColors(bitmap);
+  const rows = new Uint8Array((width + 1) * height);
+  let previousColor = colors[0];
+  let paletteIndex = 0;
+  const indexesByColor = new Map([[previousColor, paletteIndex]]);
+  for (let y = 0; y < height; y++) {
+    for (let index = y * width, end = index + width; index < end; index++) {
+      if (colors[index] !== previousColor) {
+        previousColor = colors[index];
+        paletteIndex = indexesByColor.get(previousColor) ?? indexesByColor.size;
+        if (paletteIndex === MAX_PALETTE_SIZE) return null;
+        if (paletteIndex === indexesByColor.size) indexesByColor.set(previousColor, paletteIndex);
+      }
+      rows[index + y + 1] = paletteIndex;
+    }
+  }
+  return { rows, palette: Int32Array.from(indexesByColor.keys()) };
+}
+
+function createPaletteChunks(palette: Int32Array): Uint8Array[] {
+  const bytes = new Uint8Array(palette.buffer);
+  const isAlpha = (_: number, offset: number): boolean => offset % 4 === 3;
+  return [
+    createChunk(
+      'PLTE',
+      bytes.filter((byte, offset) => !isAlpha(byte, offset)),
+    ),
+    createChunk('tRNS', bytes.filter(isAlpha)),
+  ];
+}
+
 function packRgbRows(bitmap: Bitmap): Uint8Array<ArrayBuffer> {
   const { width, height } = bitmap;
   const colors = viewColors(bitmap);
@@ -75,6 +113,7 @@ async function encodeRows(
   bitmap: Bitmap,
   colorType: number,
   rows: Uint8Array<ArrayBuffer>,
+  paletteChunks: readonly Uint8Array[] = [],
 ): Promise<Uint8Array> {
   const header = new DataView(new ArrayBuffer(13));
   header.setUint32(0, bitmap.width);
@@ -84,6 +123,7 @@ async function encodeRows(
   return concatenateBytes([
     SIGNATURE,
     createChunk('IHDR', new Uint8Array(header.buffer)),
+    ...paletteChunks,
     createChunk('IDAT', await deflateBytes(rows)),
     createChunk('IEND', new Uint8Array()),
   ]);
@@ -96,6 +136,10 @@ export function encodePng(bitmap: Bitmap): Promise<Uint8Array> {
     : encodeRows(bitmap, COLOR_TYPE_RGB, packRgbRows(bitmap));
 }
 
+/** Ink of one colour has at most 256 alpha values, and so one byte per pixel. */
 export function encodeTransparentPng(bitmap: Bitmap): Promise<Uint8Array> {
-  return encodeRows(bitmap, COLOR_TYPE_RGBA, packRgbaRows(bitmap));
+  const indexed = packIndexedRows(bitmap);
+  return indexed
+    ? encodeRows(bitmap, COLOR_TYPE_INDEXED, indexed.rows, createPaletteChunks(indexed.palette))
+    : encodeRows(bitmap, COLOR_TYPE_RGBA, packRgbaRows(bitmap));
 }
