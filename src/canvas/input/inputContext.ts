@@ -54,6 +54,8 @@ export interface InkCapture {
 interface InputState {
   readonly router: PointerRouter;
   inkCapture: InkCapture | null;
+  /** Moves of some of the navigating pointers, which wait for those of the others. */
+  deferredSamples: PointerSample[];
   cameraBeforeNavigation: Camera | null;
   /** The zoom of a pinch before clamping. Clamping each step instead would make the zoom drift. */
   unclampedZoom: number;
@@ -77,6 +79,7 @@ export function createInputContext(
   const state: InputState = {
     router: createPointerRouter(),
     inkCapture: null,
+    deferredSamples: [],
     cameraBeforeNavigation: null,
     unclampedZoom: 1,
     scrubStart: null,

@@ -127,15 +127,33 @@ export function handlePointerSample(context: InputContext, sample: PointerSample
 }
 
 /** Ink capture uses every sample of an event. Other input needs only the last of each pointer. */
+function flushDeferredSamples(context: InputContext): void {
+  'worklet';
+  const state = context.state.get();
+  const samples = state.deferredSamples.splice(0);
+  samples.forEach((sample, index) => {
+    const isLatest = samples.at(index + 1)?.pointerId !== sample.pointerId;
+    if (isLatest || state.inkCapture) handlePointerSample(context, sample);
+  });
+}
+
+/**
+ * Two fingers can report their moves in separate events of one frame. The first then waits for the
+ * second, at most until that frame is drawn, so that the pages are drawn once.
+ */
 export function handlePointerSamples(
   context: InputContext,
   samples: readonly PointerSample[],
 ): void {
   'worklet';
-  samples.forEach((sample, index) => {
-    const isLatest = samples.at(index + 1)?.pointerId !== sample.pointerId;
-    if (isLatest || context.state.get().inkCapture) handlePointerSample(context, sample);
-  });
+  const { deferredSamples, router } = context.state.get();
+  deferredSamples.push(...samples);
+  const isAnyPointerMissing = router.navigation?.pointers.some(({ first }) =>
+    deferredSamples.every(({ pointerId }) => pointerId !== first.pointerId),
+  );
+  if (isAnyPointerMissing && samples.every(({ phase }) => phase === 'move'))
+    requestAnimationFrame(() => flushDeferredSamples(context));
+  else flushDeferredSamples(context);
 }
 
 /** Reverts the palm input on this canvas that preceded a stylus `down` on another. */

@@ -12,7 +12,7 @@ import { createId } from '../../domain/id';
 import { isDarkPaper } from '../../domain/paper';
 import type { Unsubscribe } from '../../domain/task';
 import { createShapePoints, recogniseShape } from '../../domain/tools/shapeRecognition';
-import { reportStrokeStart, reportUserActivity } from '../../domain/userActivity';
+import { holdUserActivity, reportStrokeStart, reportUserActivity } from '../../domain/userActivity';
 import type { DrawnStroke } from '../../canvas/input/pagePointer';
 import { waitForPresentation } from '../../canvas/drawing/picture';
 import type { Editor } from '../Editor';
@@ -102,12 +102,18 @@ export class CanvasController {
       (config) => this.inputContext.config.set(config),
       { equals: compareStructural, fireImmediately: true },
     );
+    let releaseActivity: Unsubscribe | null = null;
     const stopActivityReports = reaction(
-      () => !this.viewport.isIdle && this.viewport.camera,
-      () => reportUserActivity(),
+      () => this.viewport.isIdle,
+      (isIdle) => {
+        reportUserActivity();
+        releaseActivity?.();
+        releaseActivity = isIdle ? null : holdUserActivity();
+      },
     );
     return () => {
       stopActivityReports();
+      releaseActivity?.();
       this.dispatcher.cancelDrag();
       runInAction(() => this.editor.scenes.delete(this.scene));
       stopConfigUpdates();
