@@ -10,8 +10,9 @@ import {
 } from '@shopify/react-native-skia';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { getInkPaint, type Paint } from '../../domain/drawing/drawCommands';
-import type { Rect } from '../../domain/geometry/geometry';
-import type { InkPoint, InkStyle } from '../../domain/ink/inkPath';
+import type { Point, Rect } from '../../domain/geometry/geometry';
+import { transformPoint } from '../../domain/geometry/matrix';
+import { getDrawnWidthPt, type InkPoint, type InkStyle } from '../../domain/ink/inkPath';
 import {
   appendOutlinePoint,
   buildTipContours,
@@ -24,8 +25,8 @@ import { getDarkRegionPaint } from '../../domain/rendering/darkRegionPass';
 import { getNightMarkerPaint } from '../../domain/rendering/nightMarkers';
 import { createTintPaint } from '../drawing/SkiaPainter';
 import { clipToRects, createOutlinePath } from '../drawing/skiaPaths';
-import { getPageDrawMatrix, type SharedCamera } from '../viewport/sharedCamera';
-import { getLayoutGeometry } from '../viewport/pageLayout';
+import { getPageDrawMatrix, readCamera, type SharedCamera } from '../viewport/sharedCamera';
+import { getLayoutGeometry, getPageToScreenMatrix } from '../viewport/pageLayout';
 
 /**
  * Darken equals multiply on white, and lighten equals screen on black. Both are idempotent, so a
@@ -37,6 +38,9 @@ const BLEND_MODES = {
   screen: BlendMode.Lighten,
 };
 
+/** Exceeds the anti-aliasing, the smoothing and the rounding of the page's origin. */
+const CHANGE_MARGIN_DP = 8;
+
 export interface ActiveStroke {
   readonly sequenceNumber: number;
   readonly pageIndex: number;
@@ -45,10 +49,12 @@ export interface ActiveStroke {
   readonly finishedBuilder: SkPathBuilder;
   finishedPath: SkPath | null;
   outline: OutlineBuilder;
+  /** Their convex hull contains the part of the centreline that changed since it was drawn. */
+  readonly changedPoints: Point[];
 }
 
 export interface ActiveInk {
-  /** Mutated in place; `revision` signals each change. */
+  /** `revision` signals a stroke's extension. Any other change replaces the array. */
   readonly strokes: SharedValue<ActiveStroke[]>;
   readonly revision: SharedValue<number>;
 }
@@ -85,6 +91,7 @@ export function addActiveStroke(
     finishedBuilder: Skia.PathBuilder.Make(),
     finishedPath: null,
     outline: createOutlineBuilder(style),
+    changedPoints: [],
   };
   ink.strokes.set(ink.strokes.get().concat(stroke));
   return stroke;
@@ -96,7 +103,12 @@ export function extendActiveStroke(
   points: readonly InkPoint[],
 ): void {
   'worklet';
-  for (const point of points) appendOutlinePoint(stroke.outline, point);
+  const { nodes, tip } = stroke.outline;
+  stroke.changedPoints.push(...nodes.slice(-2), ...(tip ? [tip] : []));
+  for (const point of points) {
+    appendOutlinePoint(stroke.outline, point);
+    stroke.changedPoints.push(point);
+  }
   if (stroke.outline.finishedContours.length > 0) {
     const path = createOutlinePath(stroke.outline.finishedContours.splice(0));
     stroke.finishedBuilder.addPath(path);
@@ -118,6 +130,7 @@ export function replaceActivePoints(
   stroke.finishedPath = null;
   stroke.outline = createOutlineBuilder(stroke.style);
   extendActiveStroke(ink, stroke, points);
+  ink.strokes.set(ink.strokes.get().slice());
 }
 
 export function removeActiveStroke(ink: ActiveInk, sequenceNumber: number): void {
@@ -130,19 +143,38 @@ export function removeActiveStroke(ink: ActiveInk, sequenceNumber: number): void
   stroke.finishedPath?.dispose();
 }
 
+/** Returns the y range of the viewport in which `strokes` were extended since the last call. */
+export function takeChangedRange(
+  strokes: readonly ActiveStroke[],
+  sharedCamera: SharedCamera,
+): { topDp: number; bottomDp: number } {
+  'worklet';
+  const range = { topDp: Infinity, bottomDp: -Infinity };
+  for (const { pageIndex, style, changedPoints } of strokes) {
+    const layout = sharedCamera.layout.get();
+    const matrix = getPageToScreenMatrix(layout, readCamera(sharedCamera), pageIndex);
+    const scale = Math.hypot(matrix[0], matrix[1]);
+    const marginDp = CHANGE_MARGIN_DP + 2 * scale * getDrawnWidthPt(style);
+    for (const point of changedPoints.splice(0)) {
+      const { y } = transformPoint(matrix, point);
+      range.topDp = Math.min(range.topDp, y - marginDp);
+      range.bottomDp = Math.max(range.bottomDp, y + marginDp);
+    }
+  }
+  return range;
+}
+
 export type DarkRegionsByPageIndex = Readonly<Partial<Record<number, readonly Rect[]>>>;
 
 export function drawActiveInk(
   canvas: SkCanvas,
-  ink: ActiveInk,
+  strokes: readonly ActiveStroke[],
   sharedCamera: SharedCamera,
-  tool: InkStyle['tool'],
   darkRegions?: DarkRegionsByPageIndex,
   isNightMode?: boolean,
 ): void {
   'worklet';
-  for (const { pageIndex, finishedPath, outline, paint, style } of ink.strokes.get()) {
-    if (style.tool !== tool) continue;
+  for (const { pageIndex, finishedPath, outline, paint, style } of strokes) {
     canvas.save();
     canvas.concat(getPageDrawMatrix(sharedCamera, pageIndex));
     canvas.clipRect(

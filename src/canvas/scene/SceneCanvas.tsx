@@ -12,6 +12,7 @@ import { NightFilter } from './NightFilter';
 import { PageNode } from './PageNode';
 import type { DrawingServices, PageOverlay } from './PageOverlay';
 import type { PageView } from './PageView';
+import { PenSurfaces } from './PenSurfaces';
 import type { Scene } from './Scene';
 import { WarmUpNode } from './WarmUpNode';
 
@@ -90,9 +91,9 @@ const ActiveMarkerNode = observer(function ActiveMarkerNode({
 });
 
 /**
- * The pen has a surface of its own, so that a sample redraws nothing of the pages. That surface is
- * created after the first view is drawn. The marker stays on the pages' surface, to blend with them.
- * Both surfaces outlive `content`, so another document needs no new graphics context.
+ * The pen has surfaces of its own, so that a sample redraws nothing of the pages. They are created
+ * after the first view is drawn. The marker stays on the pages' surface, to blend with them. All
+ * surfaces outlive `content`, so another document needs no new graphics context.
  */
 export const SceneCanvas = observer(function SceneCanvas({
   content,
@@ -103,32 +104,34 @@ export const SceneCanvas = observer(function SceneCanvas({
   const [hasPenSurface, setHasPenSurface] = useState(false);
   if (!hasPenSurface && content?.activeInkType === 'pen' && content.scene.isPrefetching)
     setHasPenSurface(true);
-  const renderSurface = (renderNodes: (content: SceneContent) => ReactNode): ReactNode => (
-    <Canvas style={styles.canvas} colorSpace="srgb">
-      <NightFilter isEnabled={isNightMode}>
-        <Group key={content?.key} transform={[{ translateY: originYDp }]}>
-          {content ? renderNodes(content) : <WarmUpNode services={services} />}
-        </Group>
-      </NightFilter>
-    </Canvas>
-  );
-  const renderPen = ({ ink, viewport }: SceneContent): ReactNode => (
-    <ActiveInkNode ink={ink} sharedCamera={viewport.sharedCamera} tool="pen" />
-  );
   const renderPages = (sceneContent: SceneContent): ReactNode => {
     const { scene, viewport, ink, overlays, topPageId, activeInkType } = sceneContent;
     return (
       <>
         <PageNodes {...{ scene, viewport, overlays, topPageId, services }} />
         <ActiveMarkerNode {...{ scene, viewport, ink, activeInkType }} />
-        {!hasPenSurface && renderPen(sceneContent)}
+        {!hasPenSurface && (
+          <ActiveInkNode ink={ink} sharedCamera={viewport.sharedCamera} tool="pen" />
+        )}
       </>
     );
   };
   return (
     <>
-      {renderSurface(renderPages)}
-      {hasPenSurface && renderSurface(renderPen)}
+      <Canvas style={styles.canvas} colorSpace="srgb">
+        <NightFilter isEnabled={isNightMode}>
+          <Group key={content?.key} transform={[{ translateY: originYDp }]}>
+            {content ? renderPages(content) : <WarmUpNode services={services} />}
+          </Group>
+        </NightFilter>
+      </Canvas>
+      <PenSurfaces
+        isEnabled={hasPenSurface}
+        ink={content?.ink}
+        sharedCamera={content?.viewport.sharedCamera}
+        isNightMode={isNightMode}
+        originYDp={originYDp}
+      />
     </>
   );
 });
