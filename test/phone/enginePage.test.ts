@@ -12,6 +12,7 @@ import { autorun } from 'mobx';
 import { encodeQR } from 'qr';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { ENGINE_OUTPUT_DIRECTORY } from '../../scripts/buildEngine';
+import { getInkPaint } from '../../src/domain/drawing/drawCommands';
 import { createZipCodec } from '../../src/engine/createZipCodec';
 import { OutputFile } from '../../src/engine/OutputFile';
 import { PdfEngineClient } from '../../src/engine/PdfEngineClient';
@@ -361,7 +362,7 @@ describe.each([
         pixelsPerPoint: 2,
         pixelRect: { x: 10, y: 10, width: 128, height: 128 },
         backgroundColor: 'white',
-        paths: [{ ...stroke, opacity: 1, blendMode: 'normal' }],
+        runs: [{ ...stroke, paint: getInkPaint(stroke), encodedPaths: [stroke.encodedPoints] }],
       }),
     );
     expect(findInkBounds(bitmap)).toEqual({ x: 20, y: 40, width: 100, height: 20 });
