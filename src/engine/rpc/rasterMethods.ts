@@ -47,6 +47,7 @@ export interface PictureRedactionRequest {
 }
 
 export interface RasterMethods {
+  warmUp(parameters: null): Promise<void>;
   /** Returns an RGB JPEG, or null if the image cannot be decoded. */
   recompressImage(request: RecompressionRequest): Promise<Uint8Array | null>;
   /** Returns the base64 of the page as displayed, with its annotations. */

@@ -35,6 +35,11 @@ export class RasterService implements RasterMethods {
     private readonly canvas: CanvasRuntime,
   ) {}
 
+  async warmUp(): Promise<void> {
+    const sizePx = { width: 1, height: 1 };
+    await runWithCanvas(this.canvas, sizePx, (context) => this.canvas.encodeJpeg(context, 1));
+  }
+
   recompressImage(request: RecompressionRequest): Promise<Uint8Array | null> {
     const { format, sizePx, quality } = request;
     const bytes = fromBase64(request.base64);

@@ -35,6 +35,13 @@ function sumSizeBytes(images: readonly DrawnImage[]): number {
   return sumValues(images.map(({ sizeBytes }) => sizeBytes));
 }
 
+/** Starts the raster workers while the file is read. `reduceImages` reports any failure. */
+export function prepareReduction({ callService }: WriteContext): void {
+  void Promise.allSettled(
+    Array.from({ length: CONCURRENCY - 1 }, () => callService('raster', 'warmUp', null)),
+  );
+}
+
 /** In an order in which every prefix is an even sample of the file. */
 function listDrawnImages(pages: Iterable<CosDict>): DrawnImage[] {
   return [...measureImagePixelSizes(pages)]

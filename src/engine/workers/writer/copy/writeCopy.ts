@@ -9,7 +9,7 @@ import { collectPages, combineSources, findProtectedSource } from '../pagePlan/c
 import type { WriteContext, WriteOutput } from '../writeContext';
 import { isFileAnnotation, removeAnnotations, removeMetadata } from './cleanFile';
 import { createProtection, type Protection } from './createProtection';
-import { reduceImages } from './reduceImages';
+import { prepareReduction, reduceImages } from './reduceImages';
 
 /** Covers the dictionaries of replaced images and the padding of a cipher. */
 const SIZE_MARGIN_RATIO = 0.995;
@@ -95,6 +95,7 @@ export async function writeCopy(job: CopyJob, context: WriteContext): Promise<Wr
       const protection = job.password === null ? null : (newProtection ?? protectedSource);
       return writeParts(job, files, protection, excessSizeBytes, context);
     });
+  if (job.maxSizeBytes !== undefined) prepareReduction(context);
   // An output is only a layout until it is read, so measuring this one reads no image.
   const fullOutput = await writeOutput(null);
   if (job.maxSizeBytes === undefined) return fullOutput;
