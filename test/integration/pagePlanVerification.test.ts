@@ -69,6 +69,19 @@ it('deletes the replaced file once every page is verified', async () => {
   expect(await storage.verifications.listFailures()).toEqual([]);
 });
 
+it('copies the images of the kept pages from the source into a full save', async () => {
+  const { storage, fileSystem, oldPath } = await editScan({
+    pageIndexes: [3, 1],
+    isVerified: true,
+  });
+  await vi.waitFor(
+    async () => expect(await storage.verifications.listVerifications()).toEqual([]),
+    WAIT_OPTIONS,
+  );
+  expect(await storage.verifications.listFailures()).toEqual([]);
+  expect(fileSystem.readFile(oldPath)).toHaveLength(scan.length);
+});
+
 it('keeps the replaced file across a restart, and verifies a locked one after its unlocking', async () => {
   const edit = await editScan({ password: PASSWORD });
   const { storage, pdfSessions, resumeVerification } = await restartApp(edit);

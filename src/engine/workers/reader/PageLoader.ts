@@ -67,18 +67,11 @@ export class PageLoader {
     return page;
   }
 
-  /**
-   * Uses a page once, without evicting the visible pages from the cache. With the page's
-   * `objectNumber`, the dictionaries of the preceding pages are not read.
-   */
-  visitPage<Result>(
-    pageIndex: number,
-    visitor: (page: LoadedPage) => Result,
-    objectNumber?: number,
-  ): Result {
+  /** Uses a page once, without evicting the visible pages from the cache. */
+  visitPage<Result>(pageIndex: number, visitor: (page: LoadedPage) => Result): Result {
     const cachedPage = this.cachedPages.peek(pageIndex);
     if (cachedPage) return visitor(cachedPage);
-    const page = this.loadPage(pageIndex, objectNumber);
+    const page = this.loadPage(pageIndex);
     try {
       return visitor(page);
     } finally {
@@ -103,14 +96,14 @@ export class PageLoader {
     this.file.close();
   }
 
-  private loadPage(pageIndex: number, knownObjectNumber?: number): LoadedPage {
+  private loadPage(pageIndex: number): LoadedPage {
     if (this.oversizedPageIndexes.includes(pageIndex)) {
       throw new PdfError('STREAM_TOO_LARGE', `pageIndex ${pageIndex} exceeded the limit before`);
     }
     if (this.getUnusedSizeBytes() > MAX_UNUSED_STREAM_SIZE_BYTES) this.reopenFile();
     const { api } = this.pdfium;
     // By index, a reopened file would read the dictionaries of all preceding pages again.
-    const objectNumber = knownObjectNumber || this.frames.getObjectNumber(pageIndex);
+    const objectNumber = this.frames.getObjectNumber(pageIndex);
     const previousSizeBytes = this.file.readSizeBytes;
     const handle =
       api.EPDFDoc_LoadPageByObjectNumber(this.file.handle, objectNumber) ||

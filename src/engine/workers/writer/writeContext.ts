@@ -26,7 +26,8 @@ export interface WriteContext {
   /** Returns the regions that `PdfDocument.getDarkRegions` gives the screen. */
   readDarkRegions(
     file: { bytes: LazyBytes; password: string | null },
-    page: { pageIndex: number; objectNumber?: number; frame: PdfPageFrame },
+    pageIndex: number,
+    frame: PdfPageFrame,
   ): Promise<Rect[]>;
   /** Returns what `PdfDocument.getPageAnnotations` gives the screen. */
   readAnnotations(
@@ -41,12 +42,7 @@ export interface WriteOutput {
   /** The complete file. Reading it reads the sources. */
   readonly bytes: LazyBytes;
   /** After an incremental save: the source whose bytes are a prefix of `bytes`. */
-  readonly prefix: {
-    readonly path: string;
-    readonly sizeBytes: number;
-    /** Those of the source's pages, if the update leaves its page tree as it is. */
-    readonly pageObjectNumbers?: readonly number[];
-  } | null;
+  readonly prefix: { readonly path: string; readonly sizeBytes: number } | null;
   /** What PDFium must find when it reopens `bytes`. A password must be both needed and accepted. */
   readonly expected: { readonly pageCount: number; readonly password: string | null };
   readonly redaction?: RedactionReport;

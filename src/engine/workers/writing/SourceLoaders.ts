@@ -1,4 +1,5 @@
 import type { Rect } from '../../../domain/geometry/geometry';
+import type { PdfPageFrame } from '../../../domain/geometry/pageGeometry';
 import { PdfError } from '../../rpc/types';
 import type { LazyBytes } from '../bytes/LazyBytes';
 import { toByteSource } from '../pdfium/ByteSource';
@@ -9,15 +10,10 @@ import { readDarkRegions } from '../rendering/renderPage';
 import type { WriteContext } from '../writer/writeContext';
 
 /** `loader` would find `frame` only by reading the frames of all preceding pages. */
-function readPageRegions(
-  loader: PageLoader,
-  { pageIndex, objectNumber, frame }: Parameters<WriteContext['readDarkRegions']>[1],
-): Rect[] {
+function readPageRegions(loader: PageLoader, pageIndex: number, frame: PdfPageFrame): Rect[] {
   try {
-    return loader.visitPage(
-      pageIndex,
-      (page) => readDarkRegions({ ...page, getFrame: () => frame }),
-      objectNumber,
+    return loader.visitPage(pageIndex, (page) =>
+      readDarkRegions({ ...page, getFrame: () => frame }),
     );
   } catch (error) {
     // A page that does not render is blank on screen, and must not block the export.
@@ -39,8 +35,11 @@ export class SourceLoaders {
     return loader;
   }
 
-  readonly readDarkRegions: WriteContext['readDarkRegions'] = async ({ bytes, password }, page) =>
-    readPageRegions(this.getLoader(bytes, password), page);
+  readonly readDarkRegions: WriteContext['readDarkRegions'] = async (
+    { bytes, password },
+    pageIndex,
+    frame,
+  ) => readPageRegions(this.getLoader(bytes, password), pageIndex, frame);
 
   readonly readAnnotations: WriteContext['readAnnotations'] = async (
     { bytes, password },

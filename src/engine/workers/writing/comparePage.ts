@@ -22,8 +22,6 @@ export const COMPLETE_DEPTH: ComparisonDepth = {
 export interface LoaderPage {
   readonly loader: PageLoader;
   readonly pageIndex: number;
-  /** 0 or omitted if unknown. */
-  readonly objectNumber?: number;
 }
 
 interface ObjectFingerprint {
@@ -88,12 +86,9 @@ function readObjects({ pdfium, handle }: LoadedPage, depth: ComparisonDepth): Ob
 }
 
 /** Parses the page's content. Null when the page does not load. */
-function readFingerprint(
-  { loader, pageIndex, objectNumber }: LoaderPage,
-  depth: ComparisonDepth,
-): ObjectFingerprint[] | null {
+function readFingerprint(page: LoaderPage, depth: ComparisonDepth): ObjectFingerprint[] | null {
   try {
-    return loader.visitPage(pageIndex, (page) => readObjects(page, depth), objectNumber);
+    return page.loader.visitPage(page.pageIndex, (loadedPage) => readObjects(loadedPage, depth));
   } catch (error) {
     if (hasPdfErrorCode(error, 'PAGE_FAILED')) return null;
     throw error;

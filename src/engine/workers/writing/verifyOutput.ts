@@ -43,10 +43,9 @@ async function selectPageIndexes(
     } else if (!origin) {
       generatedIndexes.push(pageIndex);
     } else if (prefix && origin.isFirstSource) {
-      const sourceNumber =
-        prefix.pageObjectNumbers?.[origin.pageIndex] ??
-        (await openSource(origin.source)).frames.getObjectNumber(origin.pageIndex);
-      const isSameObject = frames.getObjectNumber(pageIndex) === sourceNumber;
+      const { frames: sourceFrames } = await openSource(origin.source);
+      const isSameObject =
+        frames.getObjectNumber(pageIndex) === sourceFrames.getObjectNumber(origin.pageIndex);
       (isSameObject ? retainedIndexes : mismatchedIndexes).push(pageIndex);
     } else {
       copiedIndexes.push(pageIndex);
@@ -99,14 +98,10 @@ export async function verifyOutput(
     const depth = changesImages ? { ...SAMPLED_DEPTH, maxImageCount: 0 } : SAMPLED_DEPTH;
     for (const pageIndex of await selectPageIndexes(loader, output, origins, openSource)) {
       const origin = origins[pageIndex];
-      const objectNumber = loader.frames.getObjectNumber(pageIndex);
-      const expected = origin && {
-        loader: await openSource(origin.source),
-        pageIndex: origin.pageIndex,
-        objectNumber:
-          output.prefix?.pageObjectNumbers?.[pageIndex] === objectNumber ? objectNumber : 0,
-      };
-      comparePage({ loader, pageIndex }, expected ?? null, depth);
+      const expected = origin
+        ? { loader: await openSource(origin.source), pageIndex: origin.pageIndex }
+        : null;
+      comparePage({ loader, pageIndex }, expected, depth);
     }
   } finally {
     loader.close();

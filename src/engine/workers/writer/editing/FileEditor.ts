@@ -129,12 +129,7 @@ export class FileEditor {
         object instanceof CosReference ? object : object.toReference(),
       );
       const bytes = await writeIncrementalUpdate(file, references);
-      const pageObjectNumbers =
-        this.insertedPages.size === 0
-          ? toReferences(pages).map((page) => page.sourceNumber)
-          : undefined;
-      const prefix = { path: sourcePath, sizeBytes: file.bytes.length, pageObjectNumbers };
-      return { bytes, prefix, expected };
+      return { bytes, prefix: { path: sourcePath, sizeBytes: file.bytes.length }, expected };
     }
     const bytes = await writeCompactFile({
       catalog,

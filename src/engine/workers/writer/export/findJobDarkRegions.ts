@@ -33,11 +33,7 @@ export async function findJobDarkRegions(
       (item) => isBlendedItem(item) || (item.kind === 'embeddedEdit' && isRestyled(item)),
     );
     if (!hasMarker || !canPaintArea(page)) continue;
-    const regions = await context.readDarkRegions(file, {
-      pageIndex,
-      objectNumber: page.reference?.sourceNumber,
-      frame: readPageFrame(page),
-    });
+    const regions = await context.readDarkRegions(file, pageIndex, readPageFrame(page));
     regionsByPageIndex.set(pageIndex, regions);
   }
   return regionsByPageIndex;
