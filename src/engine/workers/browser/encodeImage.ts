@@ -1,24 +1,10 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import type { EncodedImage } from '../../rpc/types';
 import { encodePng } from '../rendering/encodePng';
-import { viewColors, type Bitmap } from '../pdfium/Bitmap';
+import { isContinuousTone, type Bitmap } from '../pdfium/Bitmap';
 import { renderCanvas } from './renderCanvas';
 
 const JPEG_QUALITY = 0.92;
-/** A prime, so that the samples do not fall into one column. */
-const SAMPLE_STRIDE_PX = 13;
-/** Dense text at thumbnail size stays above this share of flat pixels. */
-const MIN_EQUAL_NEIGHBOUR_FRACTION = 0.5;
-
-/** In a photograph or scan, most pixels differ from their neighbour. */
-function isContinuousTone(bitmap: Bitmap): boolean {
-  const colors = viewColors(bitmap);
-  let equalNeighbourCount = 0;
-  for (let index = 1; index < colors.length; index += SAMPLE_STRIDE_PX) {
-    if (colors[index] === colors[index - 1]) equalNeighbourCount++;
-  }
-  return equalNeighbourCount * SAMPLE_STRIDE_PX < colors.length * MIN_EQUAL_NEIGHBOUR_FRACTION;
-}
 
 export function createImageData({ pixels, width }: Bitmap): ImageData {
   const { buffer, byteOffset, length } = pixels;

@@ -8,6 +8,7 @@ import type { ImageEncoder } from '../pdfium/Bitmap';
 import type { PdfiumFile } from '../pdfium/PdfiumFile';
 import { renderWithFreeText, type TextLayoutProvider } from '../rendering/freeTextAppearances';
 import { encodeTransparentPng } from '../rendering/encodePng';
+import { encodeTile } from '../rendering/encodeTile';
 import { renderComment } from '../rendering/renderComments';
 import { renderFingerprint } from '../rendering/renderFingerprint';
 import { readAnnotationText } from '../reader/annotationText';
@@ -105,7 +106,7 @@ export function createReadMethods(
       renderWithFreeText(
         (visitor) => visitor(loader.getPage(request.pageIndex)),
         layoutText,
-        (page: LoadedPage) => encodeImage(renderTile(page, request)),
+        (page: LoadedPage) => encodeTile(renderTile(page, request), encodeImage),
       ),
     renderThumbnail: ({ pageIndex, maxSidePx }) =>
       renderUncachedPage(pageIndex, (page) => encodeImage(renderThumbnail(page, maxSidePx))),

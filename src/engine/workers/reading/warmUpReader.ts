@@ -1,6 +1,7 @@
 import { createMemorySource } from '../pdfium/ByteSource';
 import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
 import { PageLoader } from '../reader/PageLoader';
+import { encodeTile } from '../rendering/encodeTile';
 import { renderThumbnail } from '../rendering/renderPage';
 
 const WARM_UP_SIDE_PX = 512;
@@ -10,8 +11,8 @@ const WARM_UP_PDF = `%PDF-1.7
 2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1>> endobj
 3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 99 99]/Contents 4 0 R
 /Resources<</Font<</F<</Type/Font/Subtype/Type1/BaseFont/Times-Roman>>>>>>>> endobj
-4 0 obj <</Length 45>> stream
-9 9 50 50 re S BT /F 4 Tf 9 70 Td (Aag) Tj ET
+4 0 obj <</Length 54>> stream
+0 0 1 RG 9 9 50 50 re S BT /F 4 Tf 9 70 Td (Aag) Tj ET
 endstream endobj
 trailer <</Root 1 0 R>>`;
 
@@ -21,5 +22,5 @@ export async function warmUpReader({ pdfium, encodeImage }: WorkerEnvironment): 
   const loader = new PageLoader(pdfium, source, null);
   const bitmap = renderThumbnail(loader.getPage(0), WARM_UP_SIDE_PX);
   loader.close();
-  await encodeImage(bitmap);
+  await encodeTile(bitmap, encodeImage);
 }

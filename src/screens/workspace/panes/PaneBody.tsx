@@ -11,7 +11,6 @@ import { FeatureSlot } from '../../../editor/FeatureSlot';
 import { SaveFailureBanner } from '../../../editor/SaveFailureBanner';
 import { useServices } from '../../../services/AppServices';
 import { createThemedStyles, shadows, spacing, useIsScreenFocused } from '../../../ui';
-import { useWorkspaceLifecycle } from '../state/WorkspaceLifecycle';
 import type { PaneProps } from './PaneProvider';
 import { PaneStatus } from './PaneStatus';
 
@@ -23,13 +22,13 @@ export interface CanvasInsets {
   readonly padding: VerticalInsets;
 }
 
-/** While the workspace opens, assistive technology gets the pages only once they are drawn. */
+/** A hidden workspace has no page elements. */
 const PanePageFrames = observer(function PanePageFrames({
   controller: { editor, viewport, scene },
 }: {
   readonly controller: CanvasController;
 }): ReactNode {
-  const isListed = useWorkspaceLifecycle().isOpen || scene.isDrawn;
+  const isListed = useIsScreenFocused();
   return isListed && <PageFrames model={editor.model} viewport={viewport} scene={scene} />;
 });
 

@@ -13,39 +13,42 @@ import { WorkspaceStore } from './WorkspaceStore';
 const FIRST_VIEW_TIMEOUT_MS = 300;
 
 /**
- * `loading` reads the document while the previous screen still shows. `drawing` shows the canvas,
- * which already takes input. Only `open` has the features and a route.
+ * The previous screen still shows while `loading` reads the document and `drawing` renders its
+ * canvas. `drawn` shows that canvas, which already takes input. `open` adds the features and a route.
  */
-type Phase = 'closed' | 'loading' | 'drawing' | 'open';
+type Phase = 'closed' | 'loading' | 'drawing' | 'drawn' | 'open';
 
 /** Opens and closes the workspace, and keeps a route in the navigator's stack while it is open. */
 export class WorkspaceLifecycle {
   readonly store: WorkspaceStore;
   private phase: Phase = 'closed';
   private routeState: 'absent' | 'focused' | 'covered' = 'absent';
-  /** Set in the phases `loading` and `drawing`. */
+  /** Set between the phases `closed` and `open`. */
   private opening: { readonly document: Document; readonly controller: AbortController } | null =
     null;
 
   constructor(private readonly services: AppServices) {
     this.store = new WorkspaceStore(services);
-    makeObservable<this, 'phase' | 'routeState' | 'showCanvas' | 'finishOpening' | 'close'>(this, {
-      phase: observable,
-      routeState: observable,
-      isShown: computed,
-      isOpen: computed,
-      hasRoute: computed,
-      openDocument: action,
-      attachRoute: action,
-      setRouteFocused: action,
-      showCanvas: action,
-      finishOpening: action,
-      close: action,
-    });
+    makeObservable<this, 'phase' | 'routeState' | 'renderCanvas' | 'finishOpening' | 'close'>(
+      this,
+      {
+        phase: observable,
+        routeState: observable,
+        isShown: computed,
+        isOpen: computed,
+        hasRoute: computed,
+        openDocument: action,
+        attachRoute: action,
+        setRouteFocused: action,
+        renderCanvas: action,
+        finishOpening: action,
+        close: action,
+      },
+    );
   }
 
   get isShown(): boolean {
-    return (this.phase === 'drawing' || this.phase === 'open') && this.routeState !== 'covered';
+    return (this.phase === 'drawn' || this.phase === 'open') && this.routeState !== 'covered';
   }
 
   get isOpen(): boolean {
@@ -116,9 +119,10 @@ export class WorkspaceLifecycle {
       if (pane.canvasSize) pane.editor?.viewport.setViewSize(pane.canvasSize);
       // A request is sent in a chain of microtasks, which React's render would interrupt.
       await yieldToEventLoop();
-      if (!signal.aborted) this.showCanvas(document.id);
+      if (!signal.aborted) this.renderCanvas(document.id);
     };
-    const finishAfterFrame = async (): Promise<void> => {
+    const showFirstView = async (): Promise<void> => {
+      this.phase = 'drawn';
       // Skia's renderer commits in a task of its own, and draws in the next frame.
       await yieldToEventLoop();
       await new Promise((resolve) => requestAnimationFrame(resolve));
@@ -132,7 +136,7 @@ export class WorkspaceLifecycle {
     );
     when(
       () => pane.canvasController?.scene.isDrawn ?? false,
-      () => void finishAfterFrame(),
+      () => void showFirstView(),
       { signal },
     );
   }
@@ -143,7 +147,7 @@ export class WorkspaceLifecycle {
     signal.addEventListener('abort', () => void session.then((result) => result?.release()));
   }
 
-  private showCanvas(documentId: string): void {
+  private renderCanvas(documentId: string): void {
     this.store.start(documentId);
     this.phase = 'drawing';
   }
@@ -151,7 +155,7 @@ export class WorkspaceLifecycle {
   private finishOpening(): void {
     if (!this.opening) return;
     const { document } = this.opening;
-    if (this.phase === 'loading') this.showCanvas(document.id);
+    if (this.phase === 'loading') this.renderCanvas(document.id);
     this.endOpening();
     this.phase = 'open';
     pushDocumentRoute(document);
