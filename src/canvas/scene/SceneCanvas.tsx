@@ -14,7 +14,6 @@ import type { DrawingServices, PageOverlay } from './PageOverlay';
 import type { PageView } from './PageView';
 import { PenSurfaces } from './PenSurfaces';
 import type { Scene } from './Scene';
-import { WarmUpNode } from './WarmUpNode';
 
 interface SceneContent {
   /** Unique to `scene`. */
@@ -30,7 +29,7 @@ interface SceneContent {
 }
 
 interface SceneCanvasProps {
-  /** Null between two documents. The caller then covers the surfaces. */
+  /** Null leaves the surfaces empty. */
   readonly content: SceneContent | null;
   readonly isNightMode: boolean;
   /** The position of the viewport's top edge on the surfaces. */
@@ -121,7 +120,7 @@ export const SceneCanvas = observer(function SceneCanvas({
       <Canvas style={styles.canvas} colorSpace="srgb">
         <NightFilter isEnabled={isNightMode}>
           <Group key={content?.key} transform={[{ translateY: originYDp }]}>
-            {content ? renderPages(content) : <WarmUpNode services={services} />}
+            {content && renderPages(content)}
           </Group>
         </NightFilter>
       </Canvas>

@@ -1,8 +1,16 @@
 import { Observer, observer } from 'mobx-react-lite';
-import { useEffect, useLayoutEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Size } from '../../domain/geometry/geometry';
 import type { AppLifecycle } from '../../platform/system';
 import { useTheme } from '../../ui';
 import { CLIPPED_OVERFLOW } from '../../ui/theme/theme';
@@ -76,6 +84,24 @@ const EditorScene = observer(function EditorScene({
   };
   return <SceneCanvas {...props} content={content} />;
 });
+
+/**
+ * Fills its parent, and keeps its greatest height until the width changes. A bar or a keyboard then
+ * only clips the surfaces, which a resize would allocate and draw again.
+ */
+function SurfaceFrame({ children }: { readonly children: ReactNode }): ReactNode {
+  const [maxSize, setMaxSize] = useState<Size>({ width: 0, height: 0 });
+  return (
+    <View
+      style={styles.surfaceFrame}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width !== maxSize.width || layout.height > maxSize.height) setMaxSize(layout);
+      }}
+    >
+      <View style={[styles.fill, { minHeight: maxSize.height }]}>{children}</View>
+    </View>
+  );
+}
 
 /** It is mounted once for each `controller`. */
 function InputArea({
@@ -157,7 +183,9 @@ export function DocumentCanvas({
       ]}
     >
       <View style={[styles.layer, surfaceInsets]}>
-        <EditorScene controller={controller} isNightMode={isNightMode} originYDp={overscan.top} />
+        <SurfaceFrame>
+          <EditorScene controller={controller} isNightMode={isNightMode} originYDp={overscan.top} />
+        </SurfaceFrame>
         {controller && (
           <InputArea key={controller.key} controller={controller} originYDp={overscan.top}>
             {pageFrames}
@@ -180,6 +208,7 @@ export function DocumentCanvas({
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: CLIPPED_OVERFLOW },
   layer: { position: 'absolute', left: 0, right: 0 },
+  surfaceFrame: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   controls: { pointerEvents: 'box-none' },
   fill: { flex: 1 },
 });

@@ -12,13 +12,14 @@ export function findLabelledPageIndex(
   input: string,
 ): number | null {
   const text = input.trim();
-  const pageLabels = Array.from({ length: pageCount }, (_, index) => getPageLabel(labels, index));
-  const candidateIndexes = [
-    labels?.indexOf(text) ?? -1,
-    pageLabels.findIndex((label) => label.toLowerCase() === text.toLowerCase()),
-    /^\d+$/.test(text.normalize('NFKC')) ? Number(text.normalize('NFKC')) - 1 : -1,
-  ];
-  return (
-    (text === '' ? null : candidateIndexes.find((index) => index >= 0 && index < pageCount)) ?? null
-  );
+  if (text === '') return null;
+  const exactIndex = labels?.indexOf(text) ?? -1;
+  if (exactIndex >= 0 && exactIndex < pageCount) return exactIndex;
+  const lowerCaseText = text.toLowerCase();
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    if (getPageLabel(labels, pageIndex).toLowerCase() === lowerCaseText) return pageIndex;
+  }
+  const digits = text.normalize('NFKC');
+  const pageNumber = /^\d+$/.test(digits) ? Number(digits) : 0;
+  return pageNumber >= 1 && pageNumber <= pageCount ? pageNumber - 1 : null;
 }

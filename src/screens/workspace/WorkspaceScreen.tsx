@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ZERO_INSETS, type VerticalInsets } from '../../editor/body/DocumentCanvas';
 import { registerWorkspace } from '../../features/routing/documentRoutes';
@@ -77,15 +77,21 @@ export const WorkspaceScreen = observer(function WorkspaceScreen({
 }: WorkspaceScreenProps): ReactNode {
   const workspace = useWorkspaceLifecycle();
   const { isShown } = workspace;
+  const isWarmingUp = workspace.warmUpController !== null && !workspace.hasCanvas;
   useLayoutEffect(() => registerWorkspace(workspace), [workspace]);
+  useEffect(() => workspace.startWarmUp(), [workspace]);
   useBackHandler(isShown && !workspace.hasRoute, workspace.navigateBack);
   return (
     <View
       aria-hidden={!isShown}
+      {...{ inert: isWarmingUp }}
       collapsable={false}
-      style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}
+      style={[
+        StyleSheet.absoluteFill,
+        !isShown && (isWarmingUp ? styles.warmingUp : styles.hidden),
+      ]}
     >
-      <IsScreenFocusedContext value={isShown}>
+      <IsScreenFocusedContext value={isShown && workspace.isOpen}>
         <WorkspaceErrorBoundary isShown={isShown} errorScreen={errorScreen}>
           <WorkspaceLayout store={workspace.store} />
         </WorkspaceErrorBoundary>
@@ -95,6 +101,8 @@ export const WorkspaceScreen = observer(function WorkspaceScreen({
 });
 
 const styles = StyleSheet.create({
+  // Changes no pixel. At an opacity of 0, the GPU would not execute the frames.
+  warmingUp: { opacity: 0.001, pointerEvents: 'none' },
   // In a browser, only `visibility` also removes the content from hit tests and the tab order.
   hidden: {
     opacity: 0,

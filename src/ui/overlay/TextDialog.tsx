@@ -40,9 +40,10 @@ export function TextDialog({
 
   async function submitValue(): Promise<void> {
     if (isSubmitting) return;
-    setIsSubmitting(true);
     try {
-      const rejectionMessage = await onSubmit?.(value);
+      const result = onSubmit?.(value);
+      if (result instanceof Promise) setIsSubmitting(true);
+      const rejectionMessage = await result;
       if (rejectionMessage) setErrorMessage(rejectionMessage);
       else onResolve(value);
     } catch (error) {

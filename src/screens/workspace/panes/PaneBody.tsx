@@ -11,6 +11,7 @@ import { FeatureSlot } from '../../../editor/FeatureSlot';
 import { SaveFailureBanner } from '../../../editor/SaveFailureBanner';
 import { useServices } from '../../../services/AppServices';
 import { createThemedStyles, shadows, spacing, useIsScreenFocused } from '../../../ui';
+import { useWorkspaceLifecycle } from '../state/WorkspaceLifecycle';
 import type { PaneProps } from './PaneProvider';
 import { PaneStatus } from './PaneStatus';
 
@@ -22,14 +23,14 @@ export interface CanvasInsets {
   readonly padding: VerticalInsets;
 }
 
-/** A hidden workspace has no page elements. */
+/** Separate, so that revealing the workspace does not render the pane again. */
 const PanePageFrames = observer(function PanePageFrames({
   controller: { editor, viewport, scene },
 }: {
   readonly controller: CanvasController;
 }): ReactNode {
-  const isListed = useIsScreenFocused();
-  return isListed && <PageFrames model={editor.model} viewport={viewport} scene={scene} />;
+  const { isShown } = useWorkspaceLifecycle();
+  return isShown && <PageFrames model={editor.model} viewport={viewport} scene={scene} />;
 });
 
 /** A pane's canvas, which is never mounted again, within the slots of its document's features. */
@@ -43,10 +44,14 @@ export const PaneBody = observer(function PaneBody({
   const { lifecycle, desktopInput } = useServices();
   const { view } = pane;
   const features = view?.features ?? [];
-  const isStarted = store.tabs.panes.length > 0;
+  const workspace = useWorkspaceLifecycle();
   // The slots of the previous document, which remain for one render, would affect the canvas's size.
   const isStale = view !== null && view.reader.editor !== pane.editor;
-  const controller = isStarted && !isStale ? pane.canvasController : null;
+  const controller = !workspace.hasCanvas
+    ? workspace.warmUpController
+    : isStale
+      ? null
+      : pane.canvasController;
   const editor = controller?.editor;
   const viewport = editor?.viewport;
   const isReflowed = viewport?.isReflowed;
@@ -98,7 +103,7 @@ export const PaneBody = observer(function PaneBody({
           </DocumentCanvas>
           {!view && !controller && (
             <View style={styles.status}>
-              {isFocused && pane.tab && <PaneStatus tab={pane.tab} />}
+              {workspace.hasCanvas && pane.tab && <PaneStatus tab={pane.tab} />}
             </View>
           )}
         </View>

@@ -1,26 +1,34 @@
 import { router } from 'expo-router';
-import { action, computed, makeObservable, observable, when } from 'mobx';
+import { action, computed, makeObservable, observable, observableRef, when } from 'mobx';
 import type { Document } from '../../../domain/entities';
 import { SETTINGS } from '../../../domain/settings';
 import type { Unsubscribe } from '../../../domain/task';
 import { yieldToEventLoop } from '../../../domain/timeSlices';
+import { CanvasController } from '../../../editor/body/CanvasController';
 import { pushDocumentRoute, type RouteTarget } from '../../../features/routing/documentRoutes';
 import { useServices, type AppServices } from '../../../services/AppServices';
 import { navigateBack } from '../../../ui';
+import { createWarmUpEditor } from './createWarmUpEditor';
 import { WorkspaceStore } from './WorkspaceStore';
 
+/** The previous screen stays at most this long after the tap. */
+const HIDDEN_TIMEOUT_MS = 150;
 /** The features and the route wait at most this long for the first view. */
 const FIRST_VIEW_TIMEOUT_MS = 300;
+const WARM_UP_DURATION_MS = 300;
 
 /**
  * The previous screen still shows while `loading` reads the document and `drawing` renders its
- * canvas. `drawn` shows that canvas, which already takes input. `open` adds the features and a route.
+ * canvas. `shown` reveals that canvas, which already takes input. `open` adds the tab, the features
+ * and a route.
  */
-type Phase = 'closed' | 'loading' | 'drawing' | 'drawn' | 'open';
+type Phase = 'closed' | 'loading' | 'drawing' | 'shown' | 'open';
 
 /** Opens and closes the workspace, and keeps a route in the navigator's stack while it is open. */
 export class WorkspaceLifecycle {
   readonly store: WorkspaceStore;
+  /** The hidden canvas shows it for a moment after start-up. */
+  warmUpController: CanvasController | null = null;
   private phase: Phase = 'closed';
   private routeState: 'absent' | 'focused' | 'covered' = 'absent';
   /** Set between the phases `closed` and `open`. */
@@ -29,26 +37,34 @@ export class WorkspaceLifecycle {
 
   constructor(private readonly services: AppServices) {
     this.store = new WorkspaceStore(services);
-    makeObservable<this, 'phase' | 'routeState' | 'renderCanvas' | 'finishOpening' | 'close'>(
+    makeObservable<this, 'phase' | 'routeState' | 'advancePhase' | 'finishOpening' | 'close'>(
       this,
       {
+        warmUpController: observableRef,
         phase: observable,
         routeState: observable,
+        hasCanvas: computed,
         isShown: computed,
         isOpen: computed,
         hasRoute: computed,
+        startWarmUp: action,
         openDocument: action,
         attachRoute: action,
         setRouteFocused: action,
-        renderCanvas: action,
+        advancePhase: action,
         finishOpening: action,
         close: action,
       },
     );
   }
 
+  /** Whether the panes render their own canvas controllers. */
+  get hasCanvas(): boolean {
+    return this.phase !== 'closed' && this.phase !== 'loading';
+  }
+
   get isShown(): boolean {
-    return (this.phase === 'drawn' || this.phase === 'open') && this.routeState !== 'covered';
+    return (this.phase === 'shown' || this.phase === 'open') && this.routeState !== 'covered';
   }
 
   get isOpen(): boolean {
@@ -57,6 +73,20 @@ export class WorkspaceLifecycle {
 
   get hasRoute(): boolean {
     return this.routeState !== 'absent';
+  }
+
+  /** Draws an empty page, so that the first document waits for no module, worklet or shader. */
+  startWarmUp(): void {
+    if (this.phase !== 'closed' || this.warmUpController) return;
+    const editor = createWarmUpEditor(this.services);
+    this.warmUpController = new CanvasController(editor, editor.viewport);
+    const stopCanvas = this.warmUpController.startReactions();
+    const stopWarmUp = action(() => {
+      this.warmUpController = null;
+      stopCanvas();
+      editor.dispose();
+    });
+    setTimeout(stopWarmUp, WARM_UP_DURATION_MS);
   }
 
   openDocument(document: Document, target?: RouteTarget): void {
@@ -108,8 +138,11 @@ export class WorkspaceLifecycle {
     const controller = new AbortController();
     const { signal } = controller;
     const pane = this.store.activePane;
-    const timer = setTimeout(() => this.finishOpening(), FIRST_VIEW_TIMEOUT_MS);
-    signal.addEventListener('abort', () => clearTimeout(timer));
+    const timers = [
+      setTimeout(() => this.advancePhase('shown'), HIDDEN_TIMEOUT_MS),
+      setTimeout(() => this.finishOpening(), FIRST_VIEW_TIMEOUT_MS),
+    ];
+    signal.addEventListener('abort', () => timers.forEach((timer) => clearTimeout(timer)));
     this.opening = { document, controller };
     this.phase = 'loading';
     if (document.kind === 'pdf') this.preloadFile(document, signal);
@@ -119,10 +152,10 @@ export class WorkspaceLifecycle {
       if (pane.canvasSize) pane.editor?.viewport.setViewSize(pane.canvasSize);
       // A request is sent in a chain of microtasks, which React's render would interrupt.
       await yieldToEventLoop();
-      if (!signal.aborted) this.renderCanvas(document.id);
+      if (!signal.aborted) this.advancePhase('drawing');
     };
     const showFirstView = async (): Promise<void> => {
-      this.phase = 'drawn';
+      this.advancePhase('shown');
       // Skia's renderer commits in a task of its own, and draws in the next frame.
       await yieldToEventLoop();
       await new Promise((resolve) => requestAnimationFrame(resolve));
@@ -147,17 +180,15 @@ export class WorkspaceLifecycle {
     signal.addEventListener('abort', () => void session.then((result) => result?.release()));
   }
 
-  private renderCanvas(documentId: string): void {
-    this.store.start(documentId);
-    this.phase = 'drawing';
+  private advancePhase(phase: 'drawing' | 'shown'): void {
+    if (this.phase !== 'shown') this.phase = phase;
   }
 
   private finishOpening(): void {
     if (!this.opening) return;
     const { document } = this.opening;
-    if (this.phase === 'loading') this.renderCanvas(document.id);
     this.endOpening();
-    this.phase = 'open';
+    this.startStore(document.id);
     pushDocumentRoute(document);
   }
 

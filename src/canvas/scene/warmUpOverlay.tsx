@@ -1,0 +1,28 @@
+import { BlendMode, type SkCanvas } from '@shopify/react-native-skia';
+import { Drawing } from '../drawing/Drawing';
+import { drawTilePatches } from '../tiles/tileDrawing';
+import { listTileFrames } from '../tiles/tileGrid';
+import { decodeTile, type TileServices } from '../tiles/tileServices';
+import type { PageOverlay } from './PageOverlay';
+
+const BOUNDS = { x: 0, y: 0, width: 2, height: 2 };
+/** A greyscale and an indexed PNG with the size of `BOUNDS`. */
+const TILE_BASE64_STRINGS = [
+  'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACCAAAAABX3VL4AAAADklEQVR4nGP4/5/h/38AC/oD/eAlihAAAAAASUVORK5CYII=',
+  'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACCAMAAABFaP0WAAAAA1BMVEX///7QwyteAAAAC0lEQVR4nGNgAAEAAAYAAf6MZ8gAAAAASUVORK5CYII=',
+];
+
+function drawSampleTiles(canvas: SkCanvas, services: TileServices): void {
+  const [frame] = listTileFrames(BOUNDS, BOUNDS, 1, BOUNDS.width);
+  for (const base64 of TILE_BASE64_STRINGS) {
+    const image = decodeTile(services, { base64, mimeType: 'image/png' });
+    drawTilePatches(canvas, [{ image, frame, rect: frame.rect }], BlendMode.SrcOver);
+    image.dispose();
+  }
+}
+
+/** Draws a PDF tile of each pixel format, which compiles their shaders. */
+export const WARM_UP_OVERLAY: PageOverlay = {
+  renderPageLayer: (layer, { services }) =>
+    layer === 'objects' && <Drawing draw={(canvas) => drawSampleTiles(canvas, services)} />,
+};
