@@ -45,27 +45,22 @@ export const PaneBody = observer(function PaneBody({
   const { view } = pane;
   const features = view?.features ?? [];
   const workspace = useWorkspaceLifecycle();
-  // The slots of the previous document, which remain for one render, would affect the canvas's size.
-  const isStale = view !== null && view.reader.editor !== pane.editor;
-  const controller = !workspace.hasCanvas
-    ? workspace.warmUpController
-    : isStale
-      ? null
-      : pane.canvasController;
+  const controller = workspace.getCanvasController(pane);
   const editor = controller?.editor;
   const viewport = editor?.viewport;
   const isReflowed = viewport?.isReflowed;
   const canvasRef = useRef<ComponentRef<typeof View>>(null);
-  const isFocused = useIsScreenFocused();
+  // The canvas takes input before the workspace is open.
+  const isListening = useIsScreenFocused() || !workspace.isOpen;
   const handleTouchStart = useEdgeExclusion(editor?.tools);
   useEffect(() => {
-    if (!canvasRef.current || !isFocused || !viewport || isReflowed) return undefined;
+    if (!canvasRef.current || !isListening || !viewport || isReflowed) return undefined;
     return desktopInput?.subscribeToWheel(canvasRef.current, ({ position, delta, isZooming }) => {
       if (!isZooming) return viewport.scrollBy(delta);
       const scale = Math.exp(clampValue(-delta.y * ZOOM_PER_WHEEL_DP, -2, 2));
       viewport.zoomBy(scale, { x: position.x, y: position.y - padding.top });
     });
-  }, [desktopInput, isFocused, viewport, isReflowed, padding.top]);
+  }, [desktopInput, isListening, viewport, isReflowed, padding.top]);
 
   const renderSlot = (slot: 'header' | 'sidePanel' | 'footer'): ReactNode => (
     <FeatureSlot key={`${slot}/${view?.key}`} features={features} slot={slot} />

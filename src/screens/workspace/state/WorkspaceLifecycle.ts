@@ -9,6 +9,7 @@ import { pushDocumentRoute, type RouteTarget } from '../../../features/routing/d
 import { useServices, type AppServices } from '../../../services/AppServices';
 import { navigateBack } from '../../../ui';
 import { createWarmUpEditor } from './createWarmUpEditor';
+import type { Pane } from './Pane';
 import { WorkspaceStore } from './WorkspaceStore';
 
 /** The previous screen stays at most this long after the tap. */
@@ -73,6 +74,14 @@ export class WorkspaceLifecycle {
 
   get hasRoute(): boolean {
     return this.routeState !== 'absent';
+  }
+
+  /** Returns the controller that the pane's canvas renders. */
+  getCanvasController(pane: Pane): CanvasController | null {
+    if (!this.hasCanvas) return this.warmUpController;
+    // The slots of the previous document, which remain for one render, would affect the canvas's size.
+    const isViewStale = pane.view !== null && pane.view.reader.editor !== pane.editor;
+    return isViewStale ? null : pane.canvasController;
   }
 
   /** Draws an empty page, so that the first document waits for no module, worklet or shader. */
