@@ -59,6 +59,7 @@ export class Editor {
     this.tools = new Toolbox(this, kind === 'pdf');
     this.restorePosition();
     this.disposers = [
+      this.selection.dispose,
       this.tools.subscribe(() => this.selection.clear()),
       reaction(
         () => this.model.saveQueue.discardError,

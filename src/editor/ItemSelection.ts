@@ -1,6 +1,7 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 import { isEmbeddedItem } from '../domain/comments/translateChange';
 import type { Rect } from '../domain/geometry/geometry';
+import type { Unsubscribe } from '../domain/task';
 import type { PageItem } from '../domain/items/pageItems';
 import { getGroupBounds } from '../domain/items/itemTransform';
 import type { DocumentModel } from '../documents/DocumentModel';
@@ -11,14 +12,16 @@ export class ItemSelection {
   /** The bounds of the lasso's loop, which may enclose no item. Any other selection ends it. */
   area: { readonly pageId: string; readonly rect: Rect } | null = null;
   isDragging = false;
+  readonly dispose: Unsubscribe;
 
   constructor(private readonly model: DocumentModel) {
+    this.dispose = model.subscribe(() => this.refreshItems());
     makeAutoObservable<this, 'model'>(this, {
       items: observableRef,
       area: observableRef,
       model: false,
+      dispose: false,
     });
-    model.subscribe(() => this.refreshItems());
   }
 
   /** Null when nothing is selected. */

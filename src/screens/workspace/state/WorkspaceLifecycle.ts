@@ -38,25 +38,25 @@ export class WorkspaceLifecycle {
 
   constructor(private readonly services: AppServices) {
     this.store = new WorkspaceStore(services);
-    makeObservable<this, 'phase' | 'routeState' | 'advancePhase' | 'finishOpening' | 'close'>(
+    makeObservable<
       this,
-      {
-        warmUpController: observableRef,
-        phase: observable,
-        routeState: observable,
-        hasCanvas: computed,
-        isShown: computed,
-        isOpen: computed,
-        hasRoute: computed,
-        startWarmUp: action,
-        openDocument: action,
-        attachRoute: action,
-        setRouteFocused: action,
-        advancePhase: action,
-        finishOpening: action,
-        close: action,
-      },
-    );
+      'phase' | 'routeState' | 'advancePhase' | 'finishOpening' | 'closeWorkspace'
+    >(this, {
+      warmUpController: observableRef,
+      phase: observable,
+      routeState: observable,
+      hasCanvas: computed,
+      isShown: computed,
+      isOpen: computed,
+      hasRoute: computed,
+      startWarmUp: action,
+      openDocument: action,
+      attachRoute: action,
+      setRouteFocused: action,
+      advancePhase: action,
+      finishOpening: action,
+      closeWorkspace: action,
+    });
   }
 
   /** Whether the panes render their own canvas controllers. */
@@ -101,7 +101,7 @@ export class WorkspaceLifecycle {
   openDocument(document: Document, target?: RouteTarget): void {
     if (this.phase === 'closed') {
       if (!target && this.canDrawFirst(document)) return this.startOpening(document);
-      this.startStore(document.id, target);
+      this.openWorkspace(document.id, target);
       return pushDocumentRoute(document);
     }
     this.finishOpening();
@@ -113,11 +113,11 @@ export class WorkspaceLifecycle {
   /** A route that `openDocument` did not push, as after a reload, opens `documentId`. */
   attachRoute(documentId: string, target?: RouteTarget): Unsubscribe {
     if (this.phase !== 'open') {
-      this.close();
-      this.startStore(documentId, target);
+      this.closeWorkspace();
+      this.openWorkspace(documentId, target);
     }
     this.routeState = 'focused';
-    return () => this.close();
+    return () => this.closeWorkspace();
   }
 
   setRouteFocused(isFocused: boolean): void {
@@ -128,7 +128,7 @@ export class WorkspaceLifecycle {
     if (this.hasRoute) return navigateBack();
     // The router runs this after the push that is still in its queue.
     if (this.isOpen) router.back();
-    this.close();
+    this.closeWorkspace();
   };
 
   /** False where the first view depends on a feature, a prompt or the split view's layout. */
@@ -138,8 +138,8 @@ export class WorkspaceLifecycle {
     return !encrypted && !isCropped && !tabs.isPaired(id);
   }
 
-  private startStore(documentId: string, target?: RouteTarget): void {
-    this.store.start(documentId, target);
+  private openWorkspace(documentId: string, target?: RouteTarget): void {
+    this.store.startVisit(documentId, target);
     this.phase = 'open';
   }
 
@@ -197,7 +197,7 @@ export class WorkspaceLifecycle {
     if (!this.opening) return;
     const { document } = this.opening;
     this.endOpening();
-    this.startStore(document.id);
+    this.openWorkspace(document.id);
     pushDocumentRoute(document);
   }
 
@@ -206,9 +206,9 @@ export class WorkspaceLifecycle {
     this.opening = null;
   }
 
-  private close(): void {
+  private closeWorkspace(): void {
     this.endOpening();
-    this.store.stop();
+    this.store.endVisit();
     this.phase = 'closed';
     this.routeState = 'absent';
   }

@@ -29,8 +29,8 @@ export class WorkspaceStore implements Workspace {
       target: observableRef,
       areBarsHidden: observable,
       hasShownDocument: observable,
-      start: action,
-      stop: action,
+      startVisit: action,
+      endVisit: action,
       openTab: action,
       openBeside: action,
       clearTarget: action,
@@ -55,13 +55,13 @@ export class WorkspaceStore implements Workspace {
     return this.tabs.panes.length === 0 || (isDeclined && !this.tabs.isSplit);
   }
 
-  /** Loads the first document of a visit before `start` selects its tab. */
+  /** Loads the first document of a visit before `startVisit` selects its tab. */
   preloadTab(documentId: string): void {
     this.activePane.setTab(this.ensureLoadedTab(documentId));
   }
 
   /** Shows the first document of a visit. */
-  start(documentId: string, target?: DocumentTarget): void {
+  startVisit(documentId: string, target?: DocumentTarget): void {
     this.openTab(documentId, target);
     this.disposers = [
       reaction(
@@ -78,7 +78,7 @@ export class WorkspaceStore implements Workspace {
   }
 
   /** Releases every session, which locks protected PDFs. */
-  stop(): void {
+  endVisit(): void {
     for (const dispose of this.disposers) dispose();
     for (const pane of this.panesByKey) pane.setTab(null);
     for (const tab of this.loadedTabsById.values()) tab.dispose();
