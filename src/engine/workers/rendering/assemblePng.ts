@@ -29,8 +29,13 @@ function createChunk(type: string, data: Uint8Array): Uint8Array<ArrayBuffer> {
 function createPaletteChunks(palette: Int32Array): Uint8Array[] {
   const bytes = new Uint8Array(palette.buffer);
   const alphas = bytes.filter((_, offset) => offset % 4 === 3);
-  const colorChunk = createChunk('PLTE', bytes.filter((_, offset) => offset % 4 !== 3));
-  return alphas.every((alpha) => alpha === 0xff) ? [colorChunk] : [colorChunk, createChunk('tRNS', alphas)];
+  const colorChunk = createChunk(
+    'PLTE',
+    bytes.filter((_, offset) => offset % 4 !== 3),
+  );
+  return alphas.every((alpha) => alpha === 0xff)
+    ? [colorChunk]
+    : [colorChunk, createChunk('tRNS', alphas)];
 }
 
 /** Each sample has 8 bits. `palette` has the colours of `viewColors`. */

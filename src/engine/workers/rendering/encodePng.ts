@@ -55,5 +55,8 @@ export async function encodePng(bitmap: Bitmap): Promise<Uint8Array> {
 
 /** Ink of one colour has at most 256 alpha values, and so one byte per pixel. */
 export async function encodeTransparentPng(bitmap: Bitmap): Promise<Uint8Array> {
-  return encodeIndexedPng(bitmap) ?? assemblePng(bitmap, COLOR_TYPES.rgba, await deflateBytes(packRgbaRows(bitmap)));
+  return (
+    encodeIndexedPng(bitmap) ??
+    assemblePng(bitmap, COLOR_TYPES.rgba, await deflateBytes(packRgbaRows(bitmap)))
+  );
 }

@@ -16,6 +16,8 @@ function quantiseEdgeColor(color: number, runLength: number): number {
  * else is left to `encodeImage`.
  */
 export async function encodeTile(bitmap: Bitmap, encodeImage: ImageEncoder): Promise<EncodedImage> {
-  const png = isContinuousTone(bitmap) ? null : (encodeGreyPng(bitmap) ?? encodeIndexedPng(bitmap, quantiseEdgeColor));
+  const png = isContinuousTone(bitmap)
+    ? null
+    : (encodeGreyPng(bitmap) ?? encodeIndexedPng(bitmap, quantiseEdgeColor));
   return png ? { mimeType: 'image/png', base64: toBase64(png) } : encodeImage(bitmap);
 }

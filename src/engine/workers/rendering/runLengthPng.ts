@@ -23,9 +23,9 @@ function deflateRows(bitmap: Bitmap, mapToSample: RunMapper): Uint8Array | null 
   const { width, height } = bitmap;
   const colors = viewColors(bitmap);
   const deflater = new RunDeflater((width + 1) * height);
-  for (let index = 0; index < colors.length; ) {
+  for (let index = 0; index < colors.length;) {
     deflater.writeRun(FILTER_TYPE_NONE, 1);
-    for (const rowEnd = index + width; index < rowEnd; ) {
+    for (const rowEnd = index + width; index < rowEnd;) {
       const runStart = index;
       index = findRunEnd(colors, runStart, rowEnd);
       const sample = mapToSample(colors[runStart], index - runStart);
@@ -43,7 +43,10 @@ export function encodeGreyPng(bitmap: Bitmap): Uint8Array | null {
 }
 
 /** Null if `mapColor` returns more than `MAX_PALETTE_SIZE` colours. */
-export function encodeIndexedPng(bitmap: Bitmap, mapColor: RunMapper = (color) => color): Uint8Array | null {
+export function encodeIndexedPng(
+  bitmap: Bitmap,
+  mapColor: RunMapper = (color) => color,
+): Uint8Array | null {
   const indexesByColor = new Map<number, number>();
   const rows = deflateRows(bitmap, (sourceColor, runLength) => {
     const color = mapColor(sourceColor, runLength);
@@ -52,5 +55,7 @@ export function encodeIndexedPng(bitmap: Bitmap, mapColor: RunMapper = (color) =
     if (indexesByColor.size === MAX_PALETTE_SIZE) return NO_SAMPLE;
     return indexesByColor.set(color, indexesByColor.size).size - 1;
   });
-  return rows && assemblePng(bitmap, COLOR_TYPES.indexed, rows, Int32Array.from(indexesByColor.keys()));
+  return (
+    rows && assemblePng(bitmap, COLOR_TYPES.indexed, rows, Int32Array.from(indexesByColor.keys()))
+  );
 }
