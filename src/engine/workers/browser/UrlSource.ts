@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import { concatenateBytes } from '../../../domain/concatenateBytes';
 import { PART_SIZE_BYTES, type FileLocation } from '../../rpc/protocol';
 import type { ByteSource } from '../pdfium/ByteSource';
+import { freeBytes } from './responseMemory';
 
 /** Up to this size, one request for the whole file is faster than many range requests. */
 const MAX_PRELOADED_SIZE_BYTES = 16_000_000;
@@ -40,8 +40,11 @@ function checkLength(bytes: Uint8Array, expectedLength: number): Uint8Array {
   throw new Error(`response length ${bytes.length} differs from expectedLength ${expectedLength}`);
 }
 
-function createByteCache(maxSize: number): LRUCache<number, Uint8Array> {
-  return new LRUCache({ maxSize, sizeCalculation: ({ length }) => length });
+function createByteCache(
+  maxSize: number,
+  dispose?: (bytes: Uint8Array) => void,
+): LRUCache<number, Uint8Array> {
+  return new LRUCache({ maxSize, sizeCalculation: ({ length }) => length, dispose });
 }
 
 /** Reads ranges of a `file:` or `blob:` URL, or of a series of them. */
@@ -62,6 +65,8 @@ export class UrlSource implements ByteSource {
     this.partSizeBytes = isSplit ? PART_SIZE_BYTES : RANGE_PART_SIZE_BYTES;
     this.partsByOffset = createByteCache(
       options.partCacheSizeBytes ?? DEFAULT_PART_CACHE_SIZE_BYTES,
+      // Otherwise a part can be a view of `fileBytes`.
+      isSplit ? freeBytes : undefined,
     );
     if (isSplit)
       this.partUrls = JSON.parse(new TextDecoder().decode(requestBytes(url))) as string[];
@@ -88,15 +93,16 @@ export class UrlSource implements ByteSource {
 
   private copyFromParts(start: number, end: number): Uint8Array {
     const { partSizeBytes, sizeBytes } = this;
-    const chunks: Uint8Array[] = [];
+    const bytes = new Uint8Array(end - start);
     for (let offset = start - (start % partSizeBytes); offset < end; offset += partSizeBytes) {
       const part =
         this.partsByOffset.get(offset) ??
         this.requestRange(offset, Math.min(offset + partSizeBytes, sizeBytes));
       this.partsByOffset.set(offset, part);
-      chunks.push(part.subarray(Math.max(start - offset, 0), end - offset));
+      const chunk = part.subarray(Math.max(start - offset, 0), end - offset);
+      bytes.set(chunk, Math.max(offset - start, 0));
     }
-    return concatenateBytes(chunks);
+    return bytes;
   }
 
   /** Of a split file, the range must be one part. */

@@ -1,4 +1,4 @@
-import { reportMemoryPressure } from '../browser/memoryPressure';
+import { reportMemoryPressure } from '../browser/responseMemory';
 import { serveWorker } from '../browser/serveWorker';
 import { UrlSource } from '../browser/UrlSource';
 import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';

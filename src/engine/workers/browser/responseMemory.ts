@@ -1,6 +1,8 @@
+/** Frees the buffers of responses sooner. What helps in Chromium raises WebKit's peak, and vice versa. */
 const PRESSURE_FACTOR = 16;
 /** A block this large is mapped on first access, so an unused one takes no physical memory. */
 const BLOCK_SIZE_BYTES = 8_000_000;
+const IS_CHROMIUM = navigator.userAgent.includes('Chrome/');
 
 let unreportedSizeBytes = 0;
 
@@ -11,7 +13,12 @@ let unreportedSizeBytes = 0;
  */
 export function reportMemoryPressure(sizeBytes: number): void {
   unreportedSizeBytes += PRESSURE_FACTOR * sizeBytes;
-  if (unreportedSizeBytes < BLOCK_SIZE_BYTES) return;
+  if (!IS_CHROMIUM || unreportedSizeBytes < BLOCK_SIZE_BYTES) return;
   unreportedSizeBytes = 0;
   void new ArrayBuffer(BLOCK_SIZE_BYTES);
+}
+
+/** Detaches the whole buffer of `bytes`, which WebKit then frees. Safari has `transfer` from 17.4. */
+export function freeBytes({ buffer }: Uint8Array): void {
+  if (!IS_CHROMIUM) (buffer as Partial<ArrayBuffer>).transfer?.(0);
 }
