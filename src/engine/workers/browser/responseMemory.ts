@@ -20,5 +20,5 @@ export function reportMemoryPressure(sizeBytes: number): void {
 
 /** Detaches the whole buffer of `bytes`, which WebKit then frees. Safari has `transfer` from 17.4. */
 export function freeBytes({ buffer }: Uint8Array): void {
-  if (!IS_CHROMIUM) (buffer as Partial<ArrayBuffer>).transfer?.(0);
+  if (!IS_CHROMIUM) (buffer as { transfer?(sizeBytes: number): unknown }).transfer?.(0);
 }
