@@ -42,8 +42,10 @@ test.describe('tablet', () => {
     await expectAccessible(page);
 
     await getButton(page, 'Back').click();
+    await expect(page.getByTestId(/^(page-\d|document-tab)/)).toHaveCount(0);
     await openLibraryItem(page, 'Notebook');
     await expectStrokeCount(page, 1);
+    expect(await canvas.evaluate(({ isConnected }) => isConnected)).toBe(true);
     await getButton(page, 'Undo').click();
     await expectStrokeCount(page, 0);
 
