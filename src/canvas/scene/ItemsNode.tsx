@@ -17,9 +17,15 @@ import { getImageSidePx, loadImagePicture } from '../drawing/imagePictures';
 import { applyOpacity } from '../drawing/picture';
 import { drawCommands } from '../drawing/SkiaPainter';
 import { loadTextPicture } from '../drawing/textPictures';
+import { drawRasterisedCommands } from './drawRasterisedCommands';
 import type { RenderedPage } from './PageOverlay';
 
 type NodeProps<Props> = Readonly<Props & { page: RenderedPage }>;
+
+interface RasterProps {
+  /** For what changes rarely and has no transform but the page's. Omitted, paths stay scalable. */
+  readonly rasterPixelsPerPoint?: number;
+}
 
 /** One picture: a text command, an image command, or a run of the other commands. */
 interface Segment {
@@ -85,14 +91,17 @@ function ImageNode({
 /** Records `commands`, none of them text or an image, as one picture. */
 export function CommandsNode({
   commands,
+  rasterPixelsPerPoint,
   page: { getDarkRegions, isNightMode },
-}: NodeProps<{ commands: readonly DrawCommand[] }>): ReactNode {
+}: NodeProps<RasterProps & { commands: readonly DrawCommand[] }>): ReactNode {
   const draw = useCallback(
     (canvas: SkCanvas) => {
       const passes = addDarkRegionPasses(commands, getDarkRegions);
-      drawCommands(canvas, isNightMode ? passes.map(adaptCommandToNight) : passes);
+      const adaptedPasses = isNightMode ? passes.map(adaptCommandToNight) : passes;
+      if (rasterPixelsPerPoint) drawRasterisedCommands(canvas, adaptedPasses, rasterPixelsPerPoint);
+      else drawCommands(canvas, adaptedPasses);
     },
-    [commands, getDarkRegions, isNightMode],
+    [commands, getDarkRegions, isNightMode, rasterPixelsPerPoint],
   );
   return commands.length > 0 && <Drawing draw={draw} />;
 }
@@ -101,8 +110,11 @@ export function CommandsNode({
 export function ItemsNode({
   items,
   futureItems,
+  rasterPixelsPerPoint,
   page,
-}: NodeProps<{ items: readonly PageItem[]; futureItems?: readonly PageItem[] }>): ReactNode {
+}: NodeProps<
+  RasterProps & { items: readonly PageItem[]; futureItems?: readonly PageItem[] }
+>): ReactNode {
   const { paperStyle } = page;
   const segments = useMemo(
     () => listSegments(adaptItemsToPaper(items, paperStyle), futureItems),
@@ -123,6 +135,6 @@ export function ItemsNode({
           page={page}
         />
       );
-    return <CommandsNode key={key} commands={commands} page={page} />;
+    return <CommandsNode key={key} {...{ commands, rasterPixelsPerPoint, page }} />;
   });
 }

@@ -61,7 +61,16 @@ const LayerNode = observer(function LayerNode({
       ),
     [content, layer, sceneState],
   ).get();
-  return items.length > 0 && <ItemsNode items={items} futureItems={futureItems} page={page} />;
+  return (
+    items.length > 0 && (
+      <ItemsNode
+        items={items}
+        futureItems={futureItems}
+        rasterPixelsPerPoint={page.pixelsPerPoint}
+        page={page}
+      />
+    )
+  );
 });
 
 const BadgeLayerNode = observer(function BadgeLayerNode({
