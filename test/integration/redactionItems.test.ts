@@ -7,6 +7,7 @@ import { applyRedactions } from '../../src/documents/redaction/applyRedactions';
 import type { Document } from '../../src/domain/entities';
 import type { PageItem } from '../../src/domain/items/pageItems';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
+import { createBlackBoxes } from '../../src/domain/redaction/createBlackBoxes';
 import { createCommentedPdf } from '../fixtures/commentedPdf';
 import { createMark } from '../fixtures/marks';
 import { createRawPdf } from '../fixtures/rawPdf';
@@ -15,7 +16,7 @@ import { getColorDistance, getPixel, type Rgb } from '../support/bitmap';
 import { openForReview, rewriteNote } from '../support/comments';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
 import { dumpPdfObjects } from '../support/pdfStructure';
-import { buildAreaMark } from '../support/redaction';
+import { buildAreaMark, createRedactionHarness } from '../support/redaction';
 import { createSendHarness } from '../support/sendHarness';
 
 const BLACK: Rgb = [0, 0, 0];
@@ -66,6 +67,60 @@ describe('a partly marked photo', () => {
       { fileId },
     ]);
     expect(await storage.checkIntegrity()).toEqual([]);
+  });
+});
+
+describe('a partly marked cover', () => {
+  const content = 'BT /F 12 Tf 100 200 Td (Secret words) Tj 0 -60 Td (Public words) Tj ET';
+  const Rect = [90, 190, 250, 220];
+  const QuadPoints = [90, 220, 250, 220, 90, 190, 250, 190];
+  const coverRect = { x: 90, y: 80, width: 160, height: 30, rotation: 0 } as const;
+  const markRect = { x: 220, y: 70, width: 50, height: 50 };
+  const blackSquare = { entries: { Subtype: 'Square', Rect }, appearance: '0 0 160 30 re f' };
+
+  async function openCoveredPdf(annotations: Parameters<typeof createRawPdf>[0]['annotations']) {
+    const harness = await createRedactionHarness();
+    const pdf = await harness.openPdf(await createRawPdf({ content, annotations }));
+    await pdf.markArea(markRect);
+    const readText = async () =>
+      (await readPdfPages((await pdf.applyMarks()).bytes))[0].text.trim();
+    return { ...pdf, readText };
+  }
+
+  it.each([
+    ['a black rectangle', blackSquare],
+    ['a white stamp', { entries: { Subtype: 'Stamp', Rect }, appearance: '1 g 0 0 160 30 re f' }],
+    ['a black highlight', { entries: { Subtype: 'Highlight', Rect, QuadPoints, C: [0, 0, 0] } }],
+    [
+      'a wide stroke',
+      {
+        entries: { Subtype: 'Ink', Rect, InkList: [[90, 204, 250, 206]] },
+        appearance: '16 w 0 14 m 160 16 l S',
+      },
+    ],
+  ])('that is %s of the file takes the text that it hid with it', async (_, annotation) => {
+    expect(await (await openCoveredPdf([annotation])).readText()).toBe('Public words');
+  });
+
+  it.each([
+    ['a highlight', { entries: { Subtype: 'Highlight', Rect, QuadPoints, C: [1, 1, 0] } }],
+    ['a frame', { entries: { Subtype: 'Square', Rect }, appearance: '2 w 1 1 158 28 re S' }],
+  ])('that is %s of the file leaves the text within it', async (_, annotation) => {
+    expect(await (await openCoveredPdf([annotation])).readText()).toContain('Secret words');
+  });
+
+  it('also takes what a second cover hid that it overlaps', async () => {
+    const second = {
+      entries: { Subtype: 'Square', Rect: [95, 130, 145, 200] },
+      appearance: '0 0 50 70 re f',
+    };
+    expect(await (await openCoveredPdf([blackSquare, second])).readText()).toMatch(/^w?ords$/);
+  });
+
+  it('that is a filled shape of the user’s takes the text that it hid with it', async () => {
+    const { addItems, pageIds, readText } = await openCoveredPdf([]);
+    await addItems(...createBlackBoxes([buildAreaMark(pageIds[0], coverRect)], coverRect, []));
+    expect(await readText()).toBe('Public words');
   });
 });
 

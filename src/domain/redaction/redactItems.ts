@@ -1,15 +1,19 @@
 import { findTargetRank } from '../comments/ranks';
 import type { Page } from '../entities';
-import { intersectsRect, type Rect } from '../geometry/geometry';
+import { getPointBounds, intersectsRect, type Rect } from '../geometry/geometry';
 import { splitSourceRect } from '../geometry/sourceMapping';
 import {
   filterItems,
   getItemBounds,
   getItemGroupId,
   getItemType,
+  isAnnotation,
   isGroupItem,
+  isIconAnnotation,
   isNoteItem,
+  isOpaqueItem,
   isStroke,
+  listDrawCommands,
   listItemPartBounds,
   mapItemReferences,
 } from '../items/itemOperations';
@@ -34,6 +38,8 @@ const DEPENDENT_KINDS: readonly PageItem['kind'][] = [
 const MIN_REMAINDER_FRACTION = 0.5;
 /** With less of it under marks, the user may not expect an item to be removed. */
 const MIN_INTENDED_COVERAGE = 0.5;
+/** Text is illegible beneath a fill with this opacity. */
+const MIN_COVER_OPACITY = 0.875;
 
 /** Returns `value` itself if none of its text changes. */
 function redactFields(value: unknown, key: string, texts: TextRedactor): unknown {
@@ -128,6 +134,25 @@ export function listPartlyCoveredItems(items: readonly PageItem[]): PageItem[] {
       listPictureAreas(item, areas).length === 0 &&
       measureCoverage(areas, getItemBounds(item)) < MIN_INTENDED_COVERAGE,
   );
+}
+
+/** Returns the filled items of one page that `redactItems` removes, with the bounds of their fills. */
+export function listRemovedCovers(items: readonly PageItem[]): { item: PageItem; rects: Rect[] }[] {
+  const areas = listMarkedAreas(items);
+  if (areas.length === 0) return [];
+  return items
+    .filter((item) => !isStroke(item) && !(isAnnotation(item) && isIconAnnotation(item)))
+    .filter((item) => isOpaqueItem(item) && isCovered(item, areas, {}))
+    .map((item) => ({
+      item,
+      rects: listDrawCommands(item).flatMap((command) =>
+        command.kind === 'path' &&
+        !command.lineWidthPt &&
+        command.paint.opacity >= MIN_COVER_OPACITY
+          ? command.polylines.map(getPointBounds)
+          : [],
+      ),
+    }));
 }
 
 /** Handwriting cannot be redacted, so an export then includes a linked notebook only on request. */

@@ -67,6 +67,8 @@ export interface ReadMethods {
     rank: number;
     maxSidePx: number;
   }): Promise<EncodedImage>;
+  /** The parts of a comment, in source points, that hide the page beneath them. */
+  getOpaqueRects(parameters: { pageIndex: number; rank: number }): Promise<Rect[]>;
   /** The base64 of the page's fingerprint, by which versions of a page without text are matched. */
   renderFingerprint(parameters: { pageIndex: number }): string;
   /** The text of a page that fails is `FAILED_PAGE_TEXT`. */
@@ -118,6 +120,7 @@ export const READ_METHODS = {
   },
   renderEditedThumbnail: { priority: 'thumbnail', worker: 'render' },
   renderAnnotation: { priority: 'visible', worker: 'render' },
+  getOpaqueRects: { priority: 'visible', worker: 'render' },
   renderFingerprint: { argumentNames: PAGE_ARGUMENTS, priority: 'prefetch', worker: 'render' },
   extractPageTexts: { argumentNames: RANGE_ARGUMENTS, priority: 'visible', worker: 'background' },
   getTextLayout: { argumentNames: PAGE_ARGUMENTS, priority: 'visible', worker: 'render' },

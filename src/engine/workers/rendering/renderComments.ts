@@ -1,14 +1,15 @@
 /** Leaves comments out of a page's rendering, and renders one alone. */
-import { getRectUnion, scalePixelSize } from '../../../domain/geometry/geometry';
+import { getRectUnion, scalePixelSize, type Rect } from '../../../domain/geometry/geometry';
 import { invertMatrix, multiplyMatrices, type Matrix } from '../../../domain/geometry/matrix';
 import { getFrameGeometry, getPageToDisplayMatrix } from '../../../domain/geometry/pageGeometry';
 import { PdfError } from '../../rpc/types';
 import type { Bitmap } from '../pdfium/Bitmap';
-import { findOwner, visitPageComments } from '../reader/commentNodes';
+import { findOwner, visitPageComments, type CommentNode } from '../reader/commentNodes';
 import { readMarkRects } from '../reader/embeddedAnnotations';
 import type { LoadedPage } from '../reader/PageLoader';
 import { ANNOTATION_FLAGS } from '../writer/objects/annotationFlags';
 import { drawBitmap, RENDER_FLAGS } from './drawBitmap';
+import { findOpaqueRects } from './findOpaqueRects';
 
 const NORMAL_APPEARANCE_MODE = 0;
 const TRANSPARENT = 0;
@@ -61,14 +62,29 @@ export function runWithHiddenComments<Result>(
   }
 }
 
-/** Renders the bounds of the mark's rectangles, unrotated, on a transparent background. */
-export function renderComment(page: LoadedPage, rank: number, maxSidePx: number): Bitmap {
-  const { pdfium } = page;
-  const frame = page.getFrame();
+/** `visitor` also receives the bounds of the mark's rectangles. */
+function visitComment<Result>(
+  page: LoadedPage,
+  rank: number,
+  visitor: (node: CommentNode, bounds: Rect) => Result,
+): Result {
   return visitPageComments(page, (nodes) => {
     const node = nodes.at(rank);
     if (!node) throw new PdfError('PAGE_FAILED', `rank ${rank} is outside [0, ${nodes.length})`);
-    const { x, y, width, height } = getRectUnion(readMarkRects(pdfium, node, frame));
+    return visitor(node, getRectUnion(readMarkRects(page.pdfium, node, page.getFrame())));
+  });
+}
+
+/** Renders the bounds of the mark's rectangles, unrotated. `background` is an ARGB value. */
+export function renderComment(
+  page: LoadedPage,
+  rank: number,
+  maxSidePx: number,
+  background = TRANSPARENT,
+): Bitmap {
+  const { pdfium } = page;
+  const frame = page.getFrame();
+  return visitComment(page, rank, (node, { x, y, width, height }) => {
     const sizePx = scalePixelSize({ width, height }, maxSidePx / Math.max(width, height, 1));
     const [scaleX, scaleY] = [sizePx.width / (width || 1), sizePx.height / (height || 1)];
     // PDFium first maps to the displayed page, without UserUnit.
@@ -77,7 +93,7 @@ export function renderComment(page: LoadedPage, rank: number, maxSidePx: number)
       invertMatrix(getPageToDisplayMatrix(getFrameGeometry(frame))),
       [scaleX, 0, 0, scaleY, -x * scaleX, -y * scaleY],
     ];
-    return drawBitmap(pdfium, sizePx, TRANSPARENT, (bitmap) => {
+    return drawBitmap(pdfium, sizePx, background, (bitmap) => {
       const { api, runtime, scratch } = pdfium;
       runtime.HEAPF32.set(matrices.reduce(multiplyMatrices), scratch / 4);
       api.EPDF_RenderAnnotBitmap(
@@ -90,4 +106,9 @@ export function renderComment(page: LoadedPage, rank: number, maxSidePx: number)
       );
     });
   });
+}
+
+export function readOpaqueRects(page: LoadedPage, rank: number): Rect[] {
+  const bounds = visitComment(page, rank, (_, rect) => rect);
+  return findOpaqueRects(bounds, (...args) => renderComment(page, rank, ...args));
 }
