@@ -46,6 +46,7 @@ export {
   useColumnStyle,
   useFontScale,
   useIsTablet,
+  useIsTextLarge,
   useScreenMargin,
   useTheme,
 } from './theme/theme';

@@ -266,7 +266,7 @@ describe('ColumnNavigator', () => {
     const visitColumns = async (direction: 1 | -1) => {
       const visited = new Set([await getFittedColumn()]);
       for (let stepCount = 0; stepCount < 12; stepCount++) {
-        await finishAnimation(columns.step(direction));
+        await finishAnimation(columns.queueStep(direction));
         visited.add(await getFittedColumn());
       }
       return [...visited];

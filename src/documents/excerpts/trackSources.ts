@@ -12,7 +12,7 @@ function listChangedIds(change: CommittedChange): readonly string[] {
   return isPageChange ? [change.documentId] : [];
 }
 
-/** Keeps the excerpts' captions true when their PDF is renamed or its pages move. */
+/** Updates the excerpts' captions when their PDF is renamed or its pages move. */
 export function startSourceTracking(
   storage: Pick<Storage, 'excerpts' | 'subscribe'>,
   reportError: (error: unknown) => void,

@@ -169,7 +169,7 @@ export class ThreadMerger {
       this.replyCount++;
       return;
     }
-    // Whoever has typed into the user's own note has left the user's name on it.
+    // A note of the user's that someone else has edited still has the user as its author.
     this.mergeReply(known, {
       ...{ pageId, noteText, updatedAt, createdAt: updatedAt, rect: rects[0] },
       kind: 'reply',

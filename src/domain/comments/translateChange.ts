@@ -32,7 +32,7 @@ function listDeletions(edit: EmbeddedEdit, marks: readonly EmbeddedMark[]): Embe
   return [edit, ...members.map((mark) => mark.edit), ...replies].map(createDeletion);
 }
 
-/** A shape is erased whole. As with the user's own drawings, a note outlasts its last stroke. */
+/** A shape is erased whole. As with the user's own drawings, a note remains without strokes. */
 function eraseStrokes(
   mark: EmbeddedMark,
   strokeIds: ReadonlySet<string>,

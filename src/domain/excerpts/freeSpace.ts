@@ -43,16 +43,16 @@ export function findFreeRect(
     .filter((rect) => !center || (rect.x < x + size.width && rect.x + rect.width > x))
     .sort((first, second) => first.y - second.y);
 
-  // Each opening is a range of values for the card's top edge.
-  const openings: [minY: number, maxY: number][] = [];
+  // Each interval is a range of values for the card's top edge.
+  const freeIntervals: [minY: number, maxY: number][] = [];
   let freeY = usable.y;
   for (const { y, height } of obstacles) {
-    if (center) openings.push([freeY, Math.min(y - size.height, maxY)]);
+    if (center) freeIntervals.push([freeY, Math.min(y - size.height, maxY)]);
     freeY = Math.max(freeY, y + height);
   }
-  openings.push([freeY, maxY]);
+  freeIntervals.push([freeY, maxY]);
   const preferredY = center ? center.y - size.height / 2 : 0;
-  const y = openings
+  const y = freeIntervals
     .filter(([startY, endY]) => startY <= endY + TOLERANCE_PT)
     .map(([startY, endY]) => clampValue(preferredY, startY, Math.max(startY, endY)))
     .sort((first, second) => Math.abs(first - preferredY) - Math.abs(second - preferredY))

@@ -139,9 +139,9 @@ function findAuthorCitation(text: string, offset: number): CrossReference | null
 /** Returns the reference that `pageText` has at `offset`. */
 export function findCrossReference(pageText: string, offset: number): CrossReference | null {
   const start = Math.max(0, offset - CONTEXT_LENGTH);
-  const unwrap = (text: string): string => text.replace(/(?<=\p{L})-\n/gu, '');
-  const before = unwrap(pageText.slice(start, offset));
-  const text = before + unwrap(pageText.slice(offset, offset + CONTEXT_LENGTH));
+  const joinHyphenatedWords = (text: string): string => text.replace(/(?<=\p{L})-\n/gu, '');
+  const before = joinHyphenatedWords(pageText.slice(start, offset));
+  const text = before + joinHyphenatedWords(pageText.slice(offset, offset + CONTEXT_LENGTH));
   return (
     findKeyCitation(text, before.length, BRACKETS) ??
     findLabelReference(text, before.length) ??

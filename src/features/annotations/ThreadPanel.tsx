@@ -8,7 +8,14 @@ import type { Message, Thread } from '../../domain/comments/threads';
 import { MARK_TYPES } from '../../domain/items/markTypes';
 import { SETTINGS } from '../../domain/settings';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
-import { Button, createThemedStyles, IconButton, spacing, type MenuItem } from '../../ui';
+import {
+  BarTextScope,
+  Button,
+  createThemedStyles,
+  IconButton,
+  spacing,
+  type MenuItem,
+} from '../../ui';
 import { KeyboardSpacer } from '../../ui/components/KeyboardSpacer';
 import type { AnnotationStore } from './AnnotationStore';
 import { isNoteEditable } from './NoteEdit';
@@ -159,9 +166,13 @@ export function ThreadPanel(props: ThreadPanelProps): ReactNode {
       <View style={styles.content}>
         {!isStacked && <View style={styles.fill}>{messages}</View>}
         <View style={styles.fill}>
-          <ThreadActions {...props} />
+          <BarTextScope>
+            <ThreadActions {...props} />
+          </BarTextScope>
           {isStacked && messages}
-          <ReplyField key={`reply/${key}`} annotations={annotations} thread={thread} />
+          <BarTextScope>
+            <ReplyField key={`reply/${key}`} annotations={annotations} thread={thread} />
+          </BarTextScope>
         </View>
       </View>
       <KeyboardSpacer />

@@ -31,7 +31,7 @@ export async function runCommentImport(
   const result = await runWithProgress('Importing comments', (options) =>
     importComments({ ...services, confirmProtectedCopy }, editor.session, files, options),
   ).finally(() => Promise.all(files.map((file) => file.release())));
-  const hasNews = result.commentCount + result.replyCount > 0;
+  const hasImports = result.commentCount + result.replyCount > 0;
   const action = { label: 'Show', onPress: () => panels.showPanel('notes') };
-  showToast(describeResult(result), hasNews ? { action } : {});
+  showToast(describeResult(result), hasImports ? { action } : {});
 }

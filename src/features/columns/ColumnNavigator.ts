@@ -11,7 +11,7 @@ import type { PageStructureSource } from '../../documents/PageStructureSource';
 import { getRectIntersection, type Rect } from '../../domain/geometry/geometry';
 import { findNearestBlock } from '../../domain/structure/readingOrder';
 
-/** Of the previous screen, so much stays in view after a step within a column. */
+/** The height that two consecutive steps within a column have in common. */
 const STEP_OVERLAP_DP = 40;
 /** A zoom this close to a column's own counts as fitting it. */
 const ZOOM_TOLERANCE = 0.15;
@@ -26,7 +26,7 @@ interface PageColumn {
 /** Fits a page's columns to the view, and steps through them in reading order. */
 export class ColumnNavigator {
   /** The column that the view follows, with the camera at which its animation ends. */
-  private active: (PageColumn & { readonly camera: Camera }) | null = null;
+  private activeColumn: (PageColumn & { readonly camera: Camera }) | null = null;
   /** Steps run in order, each from the end of the previous one. */
   private lastStep: Promise<unknown> = Promise.resolve();
 
@@ -36,7 +36,7 @@ export class ColumnNavigator {
   ) {}
 
   get hasActiveColumn(): boolean {
-    return this.active !== null;
+    return this.activeColumn !== null;
   }
 
   /** Fits the column at `pointer`, or returns to the page's width if the view is zoomed in. */
@@ -46,8 +46,8 @@ export class ColumnNavigator {
     screenPoint,
   }: Pick<PagePointer, 'pageIndex' | 'point' | 'screenPoint'>): Promise<void> {
     const { viewport } = this;
-    const wasZoomedIn = isZoomedIn(this.active?.camera ?? viewport.camera);
-    this.active = null;
+    const wasZoomedIn = isZoomedIn(this.activeColumn?.camera ?? viewport.camera);
+    this.activeColumn = null;
     if (wasZoomedIn) return viewport.toggleZoom(screenPoint);
     const structure = await this.structureSource.loadStructure(pageIndex);
     const block = findNearestBlock(structure, point);
@@ -62,7 +62,7 @@ export class ColumnNavigator {
   }
 
   /** Scrolls by one screen within the active column, or from its end to the adjacent column. */
-  step(direction: 1 | -1): Promise<void> {
+  queueStep(direction: 1 | -1): Promise<void> {
     const step = this.lastStep.then(() => this.performStep(direction));
     this.lastStep = Promise.allSettled([step]);
     return step;
@@ -70,12 +70,12 @@ export class ColumnNavigator {
 
   /** Finds the column that the idle view shows, after the user or a jump has moved it. */
   async updateActiveColumn(): Promise<void> {
-    const { viewport, active } = this;
+    const { viewport, activeColumn: active } = this;
     const camera = viewport.idleCamera;
     const isSame = (key: keyof Camera): boolean =>
       Math.abs(camera[key] - (active?.camera[key] ?? NaN)) < (key === 'zoom' ? 0.01 : 1);
     if (isSame('zoom') && isSame('x') && isSame('y')) return;
-    if (!isSame('zoom')) this.active = null;
+    if (!isSame('zoom')) this.activeColumn = null;
     if (!isSame('zoom') && !isZoomedIn(camera)) return;
     const pages = await Promise.all(
       viewport.listPageIndexes().map((index) => this.listColumns(index)),
@@ -96,11 +96,11 @@ export class ColumnNavigator {
       column &&
       Math.abs(camera.zoom / getFitZoom(viewport.layout, column.pageIndex, column.rect) - 1) <
         ZOOM_TOLERANCE;
-    this.active = column && (isSame('zoom') || isFitted) ? { ...column, camera } : null;
+    this.activeColumn = column && (isSame('zoom') || isFitted) ? { ...column, camera } : null;
   }
 
   private async performStep(direction: 1 | -1): Promise<void> {
-    const { active, viewport } = this;
+    const { activeColumn: active, viewport } = this;
     if (!active) return;
     const { layout } = viewport;
     const viewHeightDp = layout.viewSize.height;
@@ -111,7 +111,7 @@ export class ColumnNavigator {
     const scrolledCamera = clampCamera(layout, { ...camera, y: camera.y + direction * stepDp });
     if (hiddenDp > 1) return this.showColumn(active, scrolledCamera);
     const column = await this.findAdjacentColumn(active, direction);
-    if (!column || this.active === null) return;
+    if (!column || this.activeColumn === null) return;
     const rect = getScreenRect(viewport.layout, camera, column.pageIndex, column.rect);
     const topCamera = this.getCamera(column, camera, rect.y, COLUMN_PADDING_DP);
     const endCamera = this.getCamera(
@@ -157,7 +157,7 @@ export class ColumnNavigator {
   }
 
   private showColumn(column: PageColumn, camera: Camera): void {
-    this.active = { ...column, camera };
+    this.activeColumn = { ...column, camera };
     this.viewport.animateCamera(() => camera);
   }
 }

@@ -20,7 +20,7 @@ function createColumnHandler(
         Math.min(x, width - x) < Math.min(MAX_EDGE_WIDTH_DP, EDGE_WIDTH_FRACTION * width);
       const isStep =
         isAtEdge && pointerType === 'touch' && editor.tools.isReading && columns.hasActiveColumn;
-      if (isStep) columns.step(x > width / 2 ? 1 : -1).catch(reportError);
+      if (isStep) columns.queueStep(x > width / 2 ? 1 : -1).catch(reportError);
       return isStep;
     },
     handleDoubleTap(pointer) {
@@ -31,7 +31,7 @@ function createColumnHandler(
   };
 }
 
-/** A double tap fits a column. While one is fitted, a tap at either side of the view steps on. */
+/** A double tap fits a column. While one is fitted, a tap at either side of the view takes a step. */
 export function useColumnFeature(reader: ReaderContext): EditorFeature {
   const { editor, structureSource } = reader;
   const { viewport } = editor;

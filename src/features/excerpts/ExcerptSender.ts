@@ -37,7 +37,7 @@ const ERROR_SUMMARY = 'Couldn’t send the excerpt';
 export class ExcerptSender {
   /** Set while the picker is open. It takes null for "New notebook", and undefined for Cancel. */
   resolvePicker: ((notebook: Document | null | undefined) => void) | null = null;
-  private lastMessage: string | null = null;
+  private toastMessage: string | null = null;
 
   constructor(
     private readonly services: AppServices,
@@ -58,12 +58,12 @@ export class ExcerptSender {
   }
 
   /** Its action applies to one excerpt, and needs this view's picker. */
-  hideReport(): void {
-    if (this.lastMessage !== null) hideToast(this.lastMessage);
+  hideResultToast(): void {
+    if (this.toastMessage !== null) hideToast(this.toastMessage);
   }
 
   private async transferRegion(region: Region, dropDestination?: Destination): Promise<void> {
-    this.hideReport();
+    this.hideResultToast();
     if (!(await this.confirmUnprotectedCopy())) return;
     const notebookId =
       dropDestination?.notebookId ?? (await this.findNotebookId()) ?? (await this.pickNotebookId());
@@ -79,7 +79,7 @@ export class ExcerptSender {
       },
     );
     this.revealInsertion(insertion);
-    if (!dropDestination) await this.reportInsertion(captured, insertion);
+    if (!dropDestination) await this.showResultToast(captured, insertion);
   }
 
   private async confirmUnprotectedCopy(): Promise<boolean> {
@@ -140,14 +140,14 @@ export class ExcerptSender {
     if (editor?.model.documentId === notebookId) revealItems(editor, change.added);
   }
 
-  private async reportInsertion(captured: CapturedExcerpt, insertion: Insertion): Promise<void> {
+  private async showResultToast(captured: CapturedExcerpt, insertion: Insertion): Promise<void> {
     const { name } = await readDocument(this.services.storage, insertion.notebookId);
     const onPress = (): void =>
       void this.changeNotebook(captured, insertion).catch((error: unknown) =>
         showError(error, ERROR_SUMMARY),
       );
-    this.lastMessage = `Sent to “${name}”`;
-    showToast(this.lastMessage, { action: { label: 'Change', onPress } });
+    this.toastMessage = `Sent to “${name}”`;
+    showToast(this.toastMessage, { action: { label: 'Change', onPress } });
   }
 
   /** Moves the excerpt to the notebook that the user picks, which also gets the following ones. */
@@ -157,6 +157,6 @@ export class ExcerptSender {
     const newInsertion = await insertExcerpt(this.services, captured, { notebookId });
     await revertInsertion(this.services, insertion);
     this.revealInsertion(newInsertion);
-    await this.reportInsertion(captured, newInsertion);
+    await this.showResultToast(captured, newInsertion);
   }
 }

@@ -75,7 +75,7 @@ export function useExcerptFeature(
     );
     return { sender, regionHandler, renderSendButton, markActions };
   }, [services, reader, marks]);
-  useEffect(() => () => sender.hideReport(), [sender]);
+  useEffect(() => () => sender.hideResultToast(), [sender]);
 
   const renderSourceButton = (): ReactNode => {
     const { items } = editor.selection;

@@ -4,11 +4,13 @@ import { ScrollView, View, type ViewStyle } from 'react-native';
 import type { Viewport } from '../../canvas/viewport/Viewport';
 import { clampValue } from '../../domain/geometry/geometry';
 import { transformPoint } from '../../domain/geometry/matrix';
-import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { BlockImage } from '../../editor/reflow/BlockImage';
 import { BlockText } from '../../editor/reflow/BlockText';
+import type { ReflowedBlock } from '../../editor/reflow/reflowedBlock';
+import { findCoverStyle, useTapeCovers, type TapeProps } from '../../editor/reflow/useTapeCovers';
 import { MENU_EXTENT_DP } from '../../editor/SelectionMenu';
 import {
+  BarTextScope,
   Button,
   createThemedStyles,
   IconButton,
@@ -49,14 +51,33 @@ function getPlacement(
   };
 }
 
-interface PreviewCardProps {
-  readonly reader: ReaderContext;
+const PreviewBlock = observer(function PreviewBlock({
+  block,
+  maxWidthDp,
+  ...props
+}: TapeProps & { readonly block: ReflowedBlock; readonly maxWidthDp: number }): ReactNode {
+  const { closedCovers } = useTapeCovers(props, block.pageIndex);
+  const blockProps = { block, fontSizeDp: FONT_SIZE_DP };
+  return block.type === 'figure' ? (
+    <BlockImage
+      {...blockProps}
+      reader={props.reader}
+      maxWidthDp={maxWidthDp}
+      covers={closedCovers}
+    />
+  ) : (
+    <BlockText {...blockProps} getDecoration={(word) => findCoverStyle(closedCovers, word)} />
+  );
+});
+
+interface PreviewCardProps extends TapeProps {
   readonly store: PreviewStore;
 }
 
 export const PreviewCard = observer(function PreviewCard({
   reader,
   store,
+  isTapeRevealed,
 }: PreviewCardProps): ReactNode {
   const styles = useStyles();
   const { editor, navigation, textSelection } = reader;
@@ -73,26 +94,24 @@ export const PreviewCard = observer(function PreviewCard({
   return (
     <View testID="link-preview" role="group" aria-label="Preview" style={[styles.card, placement]}>
       <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
-        {blocks.map((block, index) =>
-          block.type === 'figure' ? (
-            <BlockImage key={index} {...{ reader, block, maxWidthDp }} fontSizeDp={FONT_SIZE_DP} />
-          ) : (
-            <BlockText key={index} block={block} fontSizeDp={FONT_SIZE_DP} />
-          ),
-        )}
+        {blocks.map((block, index) => (
+          <PreviewBlock key={index} {...{ reader, block, maxWidthDp, isTapeRevealed }} />
+        ))}
         {blocks.length === 0 && <Text color="textMuted">This page is blank.</Text>}
       </ScrollView>
       <View style={styles.actions}>
-        <Button
-          variant="plain"
-          icon="arrowRight"
-          label={`Go to page ${navigation.getPageLabel(destination.pageIndex)}`}
-          onPress={() => {
-            closePreview();
-            void navigation.jumpTo(destination);
-          }}
-          style={styles.jumpButton}
-        />
+        <BarTextScope>
+          <Button
+            variant="plain"
+            icon="arrowRight"
+            label={`Go to page ${navigation.getPageLabel(destination.pageIndex)}`}
+            onPress={() => {
+              closePreview();
+              void navigation.jumpTo(destination);
+            }}
+            style={styles.jumpButton}
+          />
+        </BarTextScope>
         <IconButton icon="close" label="Close preview" onPress={closePreview} />
       </View>
     </View>

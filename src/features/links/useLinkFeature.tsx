@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { PageCache } from '../../domain/PageCache';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import type { TapeProps } from '../../editor/reflow/useTapeCovers';
 import { INPUT_PRIORITY, type InputHandler } from '../../editor/tools/InputHandler';
 import { usePagePrefetch } from '../../editor/usePagePrefetch';
 import { useServices } from '../../services/AppServices';
@@ -53,9 +54,13 @@ function usePreviewClosing({ editor, textSelection }: ReaderContext, store: Prev
   }, [editor, textSelection, store]);
 }
 
-/** Follows links, and previews the targets of links and of references such as "[12]". */
+/**
+ * Follows links, and previews the targets of links and of references such as "[12]".
+ * `isTapeRevealed` must be memoised.
+ */
 export function useLinkFeature(
   reader: ReaderContext,
+  isTapeRevealed: TapeProps['isTapeRevealed'],
 ): EditorFeature & { readonly showPreview: (origin: PreviewOrigin) => void } {
   const { editor, pdf, navigation } = reader;
   const { linkOpener } = useServices();
@@ -76,9 +81,9 @@ export function useLinkFeature(
         new LinkHandler(editor, links, navigation, linkOpener),
         createPreviewHandler(reader, store),
       ],
-      canvasControls: <PreviewCard reader={reader} store={store} />,
+      canvasControls: <PreviewCard {...{ reader, store, isTapeRevealed }} />,
       showPreview: (origin) => store.showPreview(origin),
     }),
-    [reader, editor, links, navigation, linkOpener, store],
+    [reader, editor, links, navigation, linkOpener, store, isTapeRevealed],
   );
 }

@@ -1,6 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, createThemedStyles, formatCount, Icon, IconButton, spacing, Text } from '../../ui';
+import {
+  BarTextScope,
+  Button,
+  createThemedStyles,
+  formatCount,
+  Icon,
+  IconButton,
+  spacing,
+  Text,
+  useIsTextLarge,
+} from '../../ui';
 
 interface RedactionBarProps {
   readonly markCount: number;
@@ -11,13 +21,16 @@ interface RedactionBarProps {
 /** One row above the canvas, so that marks are not mistaken for a finished redaction. */
 export function RedactionBar({ markCount, onApply, onDismiss }: RedactionBarProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.bar}>
-      <Icon name="redact" color="accent" />
-      <Text role="status" style={styles.count}>
-        {formatCount(markCount, 'mark')}
-      </Text>
-      <Button variant="plain" label="Apply redactions" onPress={onApply} style={styles.button} />
+      {!isTextLarge && <Icon name="redact" color="accent" />}
+      <BarTextScope>
+        <Text role="status" style={[styles.count, !isTextLarge && styles.indented]}>
+          {formatCount(markCount, 'mark')}
+        </Text>
+        <Button variant="plain" label="Apply redactions" onPress={onApply} style={styles.button} />
+      </BarTextScope>
       <IconButton icon="close" label="Hide this bar" onPress={onDismiss} />
     </View>
   );
@@ -27,10 +40,12 @@ const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
+    columnGap: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     backgroundColor: colors.accentSoft,
   },
-  count: { flex: 1, paddingLeft: spacing.md },
-  button: { flexShrink: 1, paddingHorizontal: spacing.md },
+  count: { flex: 1 },
+  indented: { paddingLeft: spacing.sm },
+  button: { flexShrink: 1, paddingHorizontal: spacing.sm },
 }));

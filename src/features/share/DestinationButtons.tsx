@@ -1,7 +1,18 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Destination } from '../../documents/export/sendDocument';
-import { createThemedStyles, Icon, radii, spacing, Text, Touchable, type IconName } from '../../ui';
+import {
+  BarTextScope,
+  createThemedStyles,
+  useIsTextLarge,
+  Icon,
+  radii,
+  spacing,
+  Text,
+  TOUCH_TARGET_SIZE_DP,
+  Touchable,
+  type IconName,
+} from '../../ui';
 
 /** The system's share sheet lists both other apps and nearby devices. */
 const ACTIONS: readonly { label: string; icon: IconName; destination: Destination }[] = [
@@ -20,6 +31,7 @@ export function DestinationButtons({
 }): ReactNode {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const hasOneRow = height < MIN_TWO_ROW_HEIGHT_DP && width > height;
   return (
     <View style={[styles.actions, hasOneRow && styles.singleRow]}>
@@ -29,14 +41,17 @@ export function DestinationButtons({
           aria-label={label}
           style={[
             styles.action,
+            isTextLarge && styles.textAction,
             hasOneRow && (destination === 'share' ? styles.wideAction : styles.narrowAction),
           ]}
           onPress={() => onSend(destination)}
         >
-          <Icon name={icon} color="accent" />
-          <Text variant="label" maxFontSizeMultiplier={1.4} style={styles.label}>
-            {label}
-          </Text>
+          {!isTextLarge && <Icon name={icon} color="accent" />}
+          <BarTextScope>
+            <Text variant="label" isCentered={isTextLarge} style={styles.label}>
+              {label}
+            </Text>
+          </BarTextScope>
         </Touchable>
       ))}
     </View>
@@ -57,6 +72,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.accentSoft,
+  },
+  // Without its icon, a large label needs no more lines than a small one.
+  textAction: {
+    minHeight: TOUCH_TARGET_SIZE_DP,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
   },
   narrowAction: { flexBasis: 'auto', flexGrow: 0, gap: spacing.sm },
   wideAction: { flexBasis: 'auto', flexShrink: 1, gap: spacing.sm, paddingRight: spacing.xs },

@@ -40,7 +40,7 @@ export const FileRow = observer(function FileRow({
       <Text numberOfLines={1} ellipsizeMode="middle">
         {hasOneFile ? store.name : formatCount(store.documents.length, 'PDF')}
       </Text>
-      <Text testID="share-size" variant="caption" color="textMuted" numberOfLines={1}>
+      <Text testID="share-size" variant="caption" color="textMuted">
         {[describePages(store), sizeText ?? '…'].filter(Boolean).join(' · ')}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, createThemedStyles, Icon, radii, spacing, Text } from '../../ui';
+import { Button, createThemedStyles, Icon, radii, spacing, Text, useIsTextLarge } from '../../ui';
 import { listFindings, type FindingTarget, type Finding } from './listFindings';
 import { applyOptions } from './shareCommands';
 import type { ShareStore } from './ShareStore';
@@ -16,6 +16,7 @@ export const FindingList = observer(function FindingList({
   onOpenTarget,
 }: FindingListProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const findings = listFindings(store);
   if (findings.length === 0) return null;
   const runAction = ({ action }: Finding): void =>
@@ -27,14 +28,14 @@ export const FindingList = observer(function FindingList({
           key={finding.type}
           testID="share-finding"
           role="status"
-          style={[styles.row, !finding.isFixed && styles.openRow]}
+          style={[styles.row, isTextLarge && styles.wrappedRow, !finding.isFixed && styles.openRow]}
         >
           <Icon
             name={finding.isFixed ? 'checkCircle' : 'warning'}
             color={finding.isFixed ? 'accent' : 'danger'}
             size={20}
           />
-          <Text variant="caption" style={styles.message}>
+          <Text variant="caption" style={[styles.message, isTextLarge && styles.wideMessage]}>
             {finding.message}
           </Text>
           <Button
@@ -59,7 +60,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
+  wrappedRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   openRow: { backgroundColor: colors.dangerSoft },
-  message: { flex: 1, padding: spacing.sm, paddingRight: 0 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 0, padding: spacing.sm, paddingRight: 0 },
+  // Leaves space on its line for the icon only.
+  wideMessage: { flexBasis: '85%', paddingBottom: 0 },
   action: { paddingHorizontal: spacing.md },
 }));

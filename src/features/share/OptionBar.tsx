@@ -10,6 +10,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsTextLarge,
   type IconName,
 } from '../../ui';
 import { SMALL_SIZE_LIMIT_BYTES } from './listFindings';
@@ -100,6 +101,7 @@ export const OptionBar = observer(function OptionBar({
   readonly store: ShareStore;
 }): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { password } = store.options;
   const protection = describeProtection(store);
   return (
@@ -110,7 +112,11 @@ export const OptionBar = observer(function OptionBar({
             key={label}
             aria-label={label}
             isActive={isActive}
-            style={[styles.option, isActive && styles.activeOption]}
+            style={[
+              styles.option,
+              isTextLarge && styles.wideOption,
+              isActive && styles.activeOption,
+            ]}
             onPress={() => void onPress()?.catch(showError)}
           >
             <Icon name={icon} color={isActive ? 'onAccent' : 'accent'} size={20} />
@@ -145,8 +151,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs + 2,
     borderRadius: radii.control,
   },
+  wideOption: { flexBasis: '45%' },
   activeOption: { backgroundColor: colors.accent },
-  label: { fontSize: 12 },
+  label: { fontSize: 12, textAlign: 'center' },
   password: { flexDirection: 'row', alignItems: 'center' },
   passwordText: { flex: 1 },
 }));

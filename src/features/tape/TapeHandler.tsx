@@ -44,9 +44,7 @@ export class TapeHandler implements InputHandler {
     makeObservable(this, { handleInkTap: action });
   }
 
-  isRevealed(tape: Tape): boolean {
-    return this.revealedKeys.has(getItemKey(tape));
-  }
+  readonly isRevealed = (tape: Tape): boolean => this.revealedKeys.has(getItemKey(tape));
 
   handleTap({ pageIndex, point }: PagePointer): boolean {
     const isHandled = this.handleInkTap(pageIndex, point, false);

@@ -36,7 +36,7 @@ export const TextView = observer(function TextView(props: TextViewProps): ReactN
   const { editor, navigation, structureSource, textSource, pdf } = reader;
   const { viewport } = editor;
   const [fontSizeDp] = useSetting(SETTINGS.textViewFontSizeDp);
-  const { destination, reload, handleFirstEntryChange } = usePositionSync(reader);
+  const { destination, resetDestination, handleFirstEntryChange } = usePositionSync(reader);
   const { store, key } = useMemo(
     () => ({
       store: new TextViewStore(structureSource, pdf.pageCount),
@@ -90,7 +90,7 @@ export const TextView = observer(function TextView(props: TextViewProps): ReactN
           title="Couldn’t show the text"
           message={describeError(store.error)}
         >
-          <Button label="Try again" onPress={reload} />
+          <Button label="Try again" onPress={resetDestination} />
         </EmptyState>
       );
     }

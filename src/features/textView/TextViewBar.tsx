@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SETTINGS } from '../../domain/settings';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { useSetting } from '../../services/useSetting';
-import { Button, createThemedStyles, IconButton, spacing, Text } from '../../ui';
+import { BarTextScope, Button, createThemedStyles, IconButton, spacing, Text } from '../../ui';
 
 const FONT_SIZES_DP = [13, 15, 17, 19, 22, 26, 30];
 
@@ -30,39 +30,42 @@ export const TextViewBar = observer(function TextViewBar({
   ] as const;
   return (
     <View style={styles.bar}>
-      {textSelection.activeSelection ? (
-        <Text variant="caption" color="textMuted" style={styles.hint}>
-          Tap another word to select up to it.
-        </Text>
-      ) : (
-        <View style={styles.tools}>
-          {sizeButtons.map(({ sizeDp, ...button }) => (
+      <BarTextScope>
+        {textSelection.activeSelection ? (
+          <Text variant="caption" color="textMuted" style={styles.hint}>
+            Tap another word to select up to it.
+          </Text>
+        ) : (
+          <View style={styles.tools}>
+            {sizeButtons.map(({ sizeDp, ...button }) => (
+              <IconButton
+                key={button.label}
+                {...button}
+                isDisabled={!sizeDp}
+                onPress={() => sizeDp && saveFontSizeDp(sizeDp)}
+              />
+            ))}
             <IconButton
-              key={button.label}
-              {...button}
-              isDisabled={!sizeDp}
-              onPress={() => sizeDp && saveFontSizeDp(sizeDp)}
+              icon="undo"
+              label="Undo"
+              isDisabled={!editor.model.canUndo}
+              onPress={() => editor.model.undo()}
             />
-          ))}
-          <IconButton
-            icon="undo"
-            label="Undo"
-            isDisabled={!editor.model.canUndo}
-            onPress={() => editor.model.undo()}
-          />
-          <IconButton
-            icon="redo"
-            label="Redo"
-            isDisabled={!editor.model.canRedo}
-            onPress={() => editor.model.redo()}
-          />
-        </View>
-      )}
-      <Button
-        variant="secondary"
-        label="Page view"
-        onPress={() => editor.viewport.setReflowed(false)}
-      />
+            <IconButton
+              icon="redo"
+              label="Redo"
+              isDisabled={!editor.model.canRedo}
+              onPress={() => editor.model.redo()}
+            />
+          </View>
+        )}
+        <Button
+          variant="secondary"
+          label="Page view"
+          style={styles.pageButton}
+          onPress={() => editor.viewport.setReflowed(false)}
+        />
+      </BarTextScope>
     </View>
   );
 });
@@ -76,6 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     backgroundColor: colors.background,
   },
+  pageButton: { paddingHorizontal: spacing.md },
   tools: { flexDirection: 'row' },
   hint: { flexShrink: 1, paddingHorizontal: spacing.sm },
 }));

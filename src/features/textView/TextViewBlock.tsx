@@ -2,19 +2,26 @@ import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useRef, type ReactNode } from 'react';
 import { Pressable, type TextStyle } from 'react-native';
-import { containsPoint } from '../../domain/geometry/geometry';
-import { filterItems, isAnnotation } from '../../domain/items/itemOperations';
+import { containsPoint, type Rect } from '../../domain/geometry/geometry';
+import { isAnnotation } from '../../domain/items/itemOperations';
 import { isTextMarkupType } from '../../domain/items/markTypes';
-import type { Annotation, Tape } from '../../domain/items/pageItems';
+import type { Annotation } from '../../domain/items/pageItems';
+import { listMarkedAreas } from '../../domain/redaction/redactItems';
 import type { Word } from '../../domain/structure/words';
-import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { BlockText } from '../../editor/reflow/BlockText';
 import type { ReflowedBlock } from '../../editor/reflow/reflowedBlock';
+import { usePageObjects } from '../../editor/reflow/usePageObjects';
+import { findCoverStyle, useTapeCovers, type TapeProps } from '../../editor/reflow/useTapeCovers';
 import { useTheme } from '../../ui';
 import { PAGE_ACCENT_COLOR } from '../../ui/theme/tokens';
-import { usePageObjects } from './usePageObjects';
 
 const SELECTION_STYLE = { backgroundColor: `${PAGE_ACCENT_COLOR}55` };
+/** Grey with a red edge, as on the page. */
+const REDACTION_STYLE: TextStyle = {
+  backgroundColor: '#80808070',
+  textDecorationLine: 'underline',
+  textDecorationColor: '#e5231b',
+};
 
 export interface WordPress {
   readonly block: ReflowedBlock;
@@ -24,11 +31,9 @@ export interface WordPress {
   readonly isLongPress: boolean;
 }
 
-interface TextViewBlockProps {
-  readonly reader: ReaderContext;
+interface TextViewBlockProps extends TapeProps {
   readonly block: ReflowedBlock;
   readonly fontSizeDp: number;
-  readonly isTapeRevealed: (tape: Tape) => boolean;
   readonly onPressWord: (press: WordPress) => void;
 }
 
@@ -41,10 +46,8 @@ function getMarkStyle({ type, color }: Annotation, isDark: boolean): TextStyle {
   };
 }
 
-function getTapeStyle({ color }: Tape, isRevealed: boolean): TextStyle {
-  return isRevealed
-    ? { backgroundColor: `${color}30` }
-    : { backgroundColor: color, color: 'transparent' };
+function containsWord(rects: readonly Rect[], { center }: Word): boolean {
+  return rects.some((rect) => containsPoint(rect, center));
 }
 
 /** A block of text with its marks, its tape and its part of the selection. */
@@ -59,26 +62,27 @@ export const TextViewBlock = observer(function TextViewBlock({
   const touchedWord = useRef<Word | null>(null);
   const objects = usePageObjects(reader, block.pageIndex);
   const marks = objects.filter(isAnnotation).filter(({ type }) => isTextMarkupType(type));
-  const tapes = filterItems(objects, 'tape').map((tape) => {
-    const isRevealed = isTapeRevealed(tape);
-    return { rect: tape.rect, isRevealed, style: getTapeStyle(tape, isRevealed) };
-  });
+  const redactedAreas = listMarkedAreas(objects);
+  const { closedCovers, revealedCovers } = useTapeCovers(
+    { reader, isTapeRevealed },
+    block.pageIndex,
+  );
   const selectedRanges = computed(
     () => reader.textSelection.getPart(block.pageIndex)?.ranges,
   ).get();
   const markStyles = new Map(marks.map((mark) => [mark, getMarkStyle(mark, isDark)]));
-  const findMark = ({ center }: Word): Annotation | undefined =>
-    marks.findLast(({ rects }) => rects.some((rect) => containsPoint(rect, center)));
+  const findMark = (word: Word): Annotation | undefined =>
+    marks.findLast(({ rects }) => containsWord(rects, word));
 
   function getDecoration(word: Word): TextStyle | undefined {
-    const wordTapes = tapes.filter(({ rect }) => containsPoint(rect, word.center));
-    const coveringTape = wordTapes.findLast(({ isRevealed }) => !isRevealed);
-    if (coveringTape) return coveringTape.style;
+    const coverStyle = findCoverStyle(closedCovers, word);
+    if (coverStyle) return coverStyle;
     const { start } = word.range;
     if (selectedRanges?.some((range) => start >= range.start && start < range.end))
       return SELECTION_STYLE;
+    if (containsWord(redactedAreas, word)) return REDACTION_STYLE;
     const mark = findMark(word);
-    return mark ? markStyles.get(mark) : wordTapes.at(-1)?.style;
+    return mark ? markStyles.get(mark) : findCoverStyle(revealedCovers, word);
   }
 
   function handlePress(isLongPress: boolean): void {

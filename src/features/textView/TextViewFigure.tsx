@@ -1,16 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import type { ComponentProps, ReactNode } from 'react';
-import { filterItems } from '../../domain/items/itemOperations';
-import type { Tape } from '../../domain/items/pageItems';
-import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { BlockImage } from '../../editor/reflow/BlockImage';
+import { useTapeCovers, type TapeProps } from '../../editor/reflow/useTapeCovers';
 import { Touchable } from '../../ui';
-import { usePageObjects } from './usePageObjects';
 
-interface TextViewFigureProps extends ComponentProps<typeof BlockImage> {
-  readonly reader: ReaderContext;
-  readonly isTapeRevealed: (tape: Tape) => boolean;
-}
+type TextViewFigureProps = ComponentProps<typeof BlockImage> & TapeProps;
 
 /** A figure with its tape. A press shows it on its page. */
 export const TextViewFigure = observer(function TextViewFigure({
@@ -19,14 +13,14 @@ export const TextViewFigure = observer(function TextViewFigure({
 }: TextViewFigureProps): ReactNode {
   const { reader, block } = props;
   const { viewport } = reader.editor;
-  const tapes = filterItems(usePageObjects(reader, block.pageIndex), 'tape');
+  const { closedCovers } = useTapeCovers({ reader, isTapeRevealed }, block.pageIndex);
   const showOnPage = (): void => {
     viewport.setReflowed(false);
     viewport.revealRect(block.pageIndex, block.rect);
   };
   return (
     <Touchable aria-label="Show this figure on its page" onPress={showOnPage}>
-      <BlockImage {...props} covers={tapes.filter((tape) => !isTapeRevealed(tape))} />
+      <BlockImage {...props} covers={closedCovers} />
     </Touchable>
   );
 });

@@ -23,16 +23,21 @@ function getViewDestination({ editor: { viewport }, navigation }: ReaderContext)
  */
 export function usePositionSync(reader: ReaderContext): {
   destination: Destination;
-  reload: () => void;
+  resetDestination: () => void;
   handleFirstEntryChange: (entry: TextViewEntry) => void;
 } {
   const { viewport } = reader.editor;
-  const [destination, setDestination] = useState(() => getViewDestination(reader));
+  const [origin, setOrigin] = useState(() => ({ reader, destination: getViewDestination(reader) }));
   const sync = useRef({
     timer: undefined as ReturnType<typeof setTimeout> | undefined,
     isSyncing: false,
   });
-  const reload = useCallback(() => setDestination(getViewDestination(reader)), [reader]);
+  const resetDestination = useCallback(
+    () => setOrigin({ reader, destination: getViewDestination(reader) }),
+    [reader],
+  );
+  // A change of the pages replaces `reader`, and the view then continues where it is.
+  if (origin.reader !== reader) resetDestination();
   useEffect(() => {
     const state = sync.current;
     const disposers = [
@@ -42,12 +47,12 @@ export function usePositionSync(reader: ReaderContext): {
         (target) => {
           if (!target || state.isSyncing) return;
           clearTimeout(state.timer);
-          reload();
+          resetDestination();
         },
       ),
     ];
     return () => disposers.forEach((dispose) => dispose());
-  }, [viewport, reload]);
+  }, [viewport, resetDestination]);
   const handleFirstEntryChange = useCallback(
     ({ pageIndex, block }: TextViewEntry) => {
       const state = sync.current;
@@ -60,5 +65,5 @@ export function usePositionSync(reader: ReaderContext): {
     },
     [viewport],
   );
-  return { destination, reload, handleFirstEntryChange };
+  return { destination: origin.destination, resetDestination, handleFirstEntryChange };
 }

@@ -41,8 +41,8 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
   const search = useSearchFeature(reader, audio.playItem);
   const annotations = useAnnotationStore(reader);
   const notes = useNoteList(reader);
-  const links = useLinkFeature(reader);
   const tape = useTapeFeature(editor);
+  const links = useLinkFeature(reader, tape.handler.isRevealed);
   const signatures = useSignatureFeature(annotations);
   const excerpts = useExcerptFeature(reader, annotations, target);
   const openBeside = useCallback(({ id }: Document) => workspace.openBeside(id), [workspace]);
@@ -53,7 +53,7 @@ export function useFeatures(reader: ReaderContext, target: DocumentTarget | null
     useTextViewFeature(reader, {
       onActivateMark: (mark) => annotations.activateAnnotation(mark),
       onPressWord: links.showPreview,
-      isTapeRevealed: (item) => tape.handler.isRevealed(item),
+      isTapeRevealed: tape.handler.isRevealed,
       toggleTape: (pageIndex, point) => tape.handler.handleInkTap(pageIndex, point, false),
     }),
     useTextSelectionFeature(reader),

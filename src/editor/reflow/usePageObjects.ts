@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import type { PageContent } from '../../documents/PageContent';
-import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import type { ReaderContext } from '../reader/ReaderContext';
 
 /** Returns the page's items other than strokes, and keeps them loaded. Call it from an observer. */
 export function usePageObjects(
