@@ -7,6 +7,7 @@ const listMatches = (text: string) =>
 describe('findPersonalData', () => {
   it.each([
     ['email', 'Write to ', "zoë.o'neil+tax@mail.example.co.uk", '.'],
+    ['email', 'Authors: ', '{ada, b.lee,\ncy}@example.org', ''],
     ['iban', 'IBAN: ', 'DE89 3704 0044 0532 0130 00', ' BIC COBADEFF'],
     ['iban', '', 'GB82WEST12345698765432', ', thanks'],
     ['iban', '', 'FR14 2004 1010 0505\n0001 3M02 606', ''],

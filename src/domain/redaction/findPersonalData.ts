@@ -61,7 +61,9 @@ function isPhoneNumber(candidate: string, before: string): boolean {
 const DETECTORS: readonly Detector[] = [
   {
     type: 'email',
-    pattern: /[\p{L}\d][\p{L}\d._%+'-]{0,63}@(?:[\p{L}\d-]{1,63}\.){1,8}\p{L}{2,24}/gu,
+    // A paper groups its authors' addresses, as in "{ada, bob}@example.org".
+    pattern:
+      /(?:\{[^{}@]{1,250}\} ?|[\p{L}\d][\p{L}\d._%+'-]{0,63})@(?:[\p{L}\d-]{1,63}\.){1,8}\p{L}{2,24}/gu,
     isValid: () => true,
   },
   {

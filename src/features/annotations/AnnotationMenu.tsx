@@ -6,7 +6,7 @@ import { getRectUnion } from '../../domain/geometry/geometry';
 import { isAnnotation } from '../../domain/items/itemOperations';
 import { MARK_TYPES } from '../../domain/items/markTypes';
 import { SelectionMenu } from '../../editor/SelectionMenu';
-import { Button, formatCount, Icon, IconButton, spacing, Text } from '../../ui';
+import { Button, formatCount, Icon, IconButton, spacing, Text, useIsTextLarge } from '../../ui';
 import { ColorButton } from '../../ui/components/ColorButton';
 import type { AnnotationStore } from './AnnotationStore';
 import { isNoteEditable } from './NoteEdit';
@@ -30,9 +30,20 @@ function getNoteLabel({ type, noteText }: Thread): string {
   return noteText === null ? 'Add note' : 'Edit note';
 }
 
+/** A large label would not fit beside the colours. */
+function NoteButton({ annotations, thread }: ThreadProps): ReactNode {
+  const props = { label: getNoteLabel(thread), onPress: () => annotations.beginNoteEdit(thread) };
+  return useIsTextLarge() ? (
+    <IconButton {...props} icon="edit" color="accent" />
+  ) : (
+    <Button {...props} variant="plain" style={styles.noteButton} />
+  );
+}
+
 /** The user's own mark offers no reply until it has a note, so that marking text stays plain. */
 function NotePreview({ annotations, thread }: ThreadProps): ReactNode {
   const { item, type, noteText, author, replies, isResolved, isLocked } = thread;
+  const lineCount = useIsTextLarge() ? 2 : 4;
   const text = type === 'freeText' ? null : noteText;
   if (author === undefined && text === null && replies.length === 0) return null;
   const status = [
@@ -50,7 +61,7 @@ function NotePreview({ annotations, thread }: ThreadProps): ReactNode {
             {caption || MARK_TYPES[type].label}
           </Text>
         )}
-        {text !== null && <Text numberOfLines={4}>{text}</Text>}
+        {text !== null && <Text numberOfLines={lineCount}>{text}</Text>}
       </View>
       <IconButton
         icon="reply"
@@ -109,14 +120,7 @@ export const AnnotationMenu = observer(function AnnotationMenu({
                   onPress={() => annotations.recolorThread(thread, color)}
                 />
               ))}
-            {isNoteEditable(thread) && (
-              <Button
-                variant="plain"
-                label={getNoteLabel(thread)}
-                onPress={() => annotations.beginNoteEdit(thread)}
-                style={styles.noteButton}
-              />
-            )}
+            {isNoteEditable(thread) && <NoteButton {...props} />}
             <IconButton icon="trash" label="Delete" color="danger" onPress={deleteThread} />
           </View>
         )}

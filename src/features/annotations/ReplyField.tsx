@@ -11,8 +11,7 @@ async function ensureUserName({ editor: { settings } }: AnnotationStore): Promis
   if (settings.getSetting(SETTINGS.userName) !== null) return true;
   const name = await showTextDialog({
     title: 'Your name',
-    message:
-      'It goes with your comments when you share a PDF. You can leave it empty, or change it in Settings.',
+    message: 'It goes with your comments when you share a PDF. You can leave it empty.',
     label: 'Name',
     confirmLabel: 'Continue',
     onSubmit: (value) => settings.saveSetting(SETTINGS.userName, value.trim()),

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getAuthorLabel } from '../../documents/notes/noteFilter';
 import type { Message } from '../../domain/comments/threads';
-import { formatDateTime, MenuButton, spacing, Text, type MenuItem } from '../../ui';
+import { BarTextScope, formatDateTime, MenuButton, spacing, Text, type MenuItem } from '../../ui';
 
 interface ThreadMessageProps {
   readonly message: Message;
@@ -25,14 +25,16 @@ export function ThreadMessage({
     <View role="listitem" style={styles.row}>
       <View style={styles.texts}>
         <View style={styles.byline}>
-          <Text variant="label" numberOfLines={1} style={styles.name}>
-            {getAuthorLabel(message, userName)}
-          </Text>
-          {createdAt !== null && (
-            <Text variant="caption" color="textMuted">
-              {formatDateTime(createdAt)}
+          <BarTextScope>
+            <Text variant="label" numberOfLines={1} style={styles.name}>
+              {getAuthorLabel(message, userName)}
             </Text>
-          )}
+            {createdAt !== null && (
+              <Text variant="caption" color="textMuted">
+                {formatDateTime(createdAt)}
+              </Text>
+            )}
+          </BarTextScope>
         </View>
         <Text selectable color={noteText ? 'text' : 'textMuted'}>
           {noteText || placeholder}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Destination } from '../../documents/export/sendDocument';
 import {
-  BarTextScope,
   createThemedStyles,
   useIsTextLarge,
   Icon,
@@ -47,11 +46,10 @@ export function DestinationButtons({
           onPress={() => onSend(destination)}
         >
           {!isTextLarge && <Icon name={icon} color="accent" />}
-          <BarTextScope>
-            <Text variant="label" isCentered={isTextLarge} style={styles.label}>
-              {label}
-            </Text>
-          </BarTextScope>
+
+          <Text variant="label" isCentered={isTextLarge} style={styles.label}>
+            {label}
+          </Text>
         </Touchable>
       ))}
     </View>

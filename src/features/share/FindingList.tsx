@@ -64,6 +64,6 @@ const useStyles = createThemedStyles((colors) => ({
   openRow: { backgroundColor: colors.dangerSoft },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 0, padding: spacing.sm, paddingRight: 0 },
   // Leaves space on its line for the icon only.
-  wideMessage: { flexBasis: '85%', paddingBottom: 0 },
+  wideMessage: { flexBasis: '85%', paddingRight: spacing.sm, paddingBottom: 0 },
   action: { paddingHorizontal: spacing.md },
 }));
