@@ -12,6 +12,7 @@ import {
   SegmentedControl,
   Sheet,
   spacing,
+  useIsTextLarge,
   type IconName,
 } from '../../ui';
 import { DestinationButtons } from './DestinationButtons';
@@ -100,8 +101,10 @@ export const ShareSheet = observer(function ShareSheet(props: ShareSheetProps): 
   useEffect(() => store.open(), [store]);
   useEffect(() => appServices.pdfEngine.prepareWriter(), [appServices]);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  // The option bar stays in view when the sheet scrolls to the panel below it.
+  // The option bar stays in view when the sheet scrolls to the panel below it, unless large text
+  // makes it fill the sheet.
   const optionBarHeightDp = useRef(0);
+  const isTextLarge = useIsTextLarge();
   const { documents, options } = store;
   const context: SendContext = {
     services: {
@@ -155,7 +158,9 @@ export const ShareSheet = observer(function ShareSheet(props: ShareSheetProps): 
           store={store}
           maxSizeBytes={options.maxSizeBytes}
           onAppear={(y) =>
-            scrollRef.current?.scrollTo({ y: y - optionBarHeightDp.current - spacing.lg })
+            scrollRef.current?.scrollTo({
+              y: y - (isTextLarge ? 0 : optionBarHeightDp.current) - spacing.lg,
+            })
           }
         />
       )}
