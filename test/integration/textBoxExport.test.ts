@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { transformRect } from '../../src/domain/geometry/matrix';
 import { getPageToDisplayMatrix } from '../../src/domain/geometry/pageGeometry';
 import type { TextBox } from '../../src/domain/items/pageItems';
-import { getLayoutRequest, resizeTextBox } from '../../src/domain/items/textBox';
+import { getLayoutRequest, resizeTextBox, STAMP_SYMBOLS } from '../../src/domain/items/textBox';
 import { transformItem } from '../../src/domain/items/itemOperations';
 import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { createPdf } from '../fixtures/pdf';
@@ -38,6 +38,19 @@ it.each([
     expect(bounds.height).toBeGreaterThan(54);
   },
 );
+
+it('prints stamps without note numbers or a page of notes', async () => {
+  const geometry = { widthPt: 612, heightPt: 792, rotation: 0 } as const;
+  const stamps = [
+    { text: STAMP_SYMBOLS.tick },
+    { text: STAMP_SYMBOLS.cross },
+    { text: 'May', isDate: true },
+  ];
+  const items = stamps.map((fields) => buildTextBox(geometry, { id: fields.text, ...fields }));
+  const original = await createPdf({ pages: [{ lines: [] }] });
+  const pages = await readPdfPages(await exportAnnotated(original, 'print', [{ items }]));
+  expect(pages).toMatchObject([{ text: expect.stringMatching(/^\D*May\D*$/) }]);
+});
 
 it('exports every script as text that pdf.js and PDFium extract in logical order', async () => {
   const samples = [...Object.values(SCRIPT_SAMPLES), 'مَرْحَبًا بِكُم', 'no glyph: ᏣᎳᎩ'];

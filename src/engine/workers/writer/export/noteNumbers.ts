@@ -13,6 +13,7 @@ import {
   getPageToDisplayMatrix,
   type PageGeometry,
 } from '../../../../domain/geometry/pageGeometry';
+import type { MarkType } from '../../../../domain/items/markTypes';
 import type { PageItem } from '../../../../domain/items/pageItems';
 import type { ContentStream } from '../content/ContentStream';
 import { formatPolyline, formatStrokeStyle, formatTransform } from '../content/operators';
@@ -37,6 +38,8 @@ const BADGE_INSET_PT = 26;
 /** Printing scales a page to about this width. The sizes above are those on paper. */
 const PAPER_WIDTH_PT = 612;
 const MAX_PAPER_SCALE = 2;
+/** The page shows the `noteText` of these, so only their replies need a number. */
+const VISIBLE_TEXT_TYPES: readonly MarkType[] = ['freeText', 'date', 'tick', 'cross', 'excerpt'];
 
 /** Returns the note, followed by one line for each reply. */
 export function formatThreadText(
@@ -54,7 +57,10 @@ export function listItemNotes(items: readonly PageItem[], userName: string | nul
       ...reply,
       author: getAuthorName(reply, userName),
     }));
-    const noteText = formatThreadText(type === 'freeText' ? null : thread.noteText, replies);
+    const noteText = formatThreadText(
+      VISIBLE_TEXT_TYPES.includes(type) ? null : thread.noteText,
+      replies,
+    );
     const caption = [author, quotedText && `“${quotedText}”`].filter(Boolean).join(' · ');
     return noteText ? { rect: rects[0], noteText, caption } : [];
   });
