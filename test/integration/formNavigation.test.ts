@@ -1,4 +1,4 @@
-import { PDFDocument } from 'pdf-lib';
+import { degrees, PDFDocument } from 'pdf-lib';
 import { expect, it } from 'vitest';
 import { findPrintedLabels } from '../../src/domain/forms/printedLabels';
 import { createScriptedFormPdf } from '../fixtures/scriptedFormPdf';
@@ -20,6 +20,26 @@ it.each([
   const form = await loadForm(await createScriptedFormPdf(fields, { tabOrder }));
   expect(form.fields.map(({ name }) => name).join('')).toBe(expectedOrder);
 });
+
+it.each([
+  [90, 0, 'abc'],
+  [180, 0, 'abc'],
+  [90, 90, 'cab'],
+  [0, 90, 'cab'],
+])(
+  'orders the fields of a page with /Rotate %i and /MK /R %i as %s',
+  async (rotation, R, expectedOrder) => {
+    const origins = { a: [50, 400], b: [200, 400], c: [50, 300] };
+    const fields = Object.entries(origins).map(([name, [x, y]]) => ({
+      name,
+      entries: { Rect: [x, y, x + 40, y + 40], MK: { R } },
+    }));
+    const document = await PDFDocument.load(await createScriptedFormPdf(fields));
+    document.getPage(0).setRotation(degrees(rotation));
+    const form = await loadForm(await document.save());
+    expect(form.fields.map(({ name }) => name).join('')).toBe(expectedOrder);
+  },
+);
 
 it('lists only visible signature fields without a value', async () => {
   const fields = [{ V: { Type: 'Sig' } }, {}, { F: 2 }].map((entries, index) => ({

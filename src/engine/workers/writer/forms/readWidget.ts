@@ -11,7 +11,6 @@ import {
   getContentSize,
   getContentToPageMatrix,
   getUserToPageMatrix,
-  normaliseRotation,
   type OrientedRect,
 } from '../../../../domain/geometry/pageGeometry';
 import { formatColor, parseDefaultAppearance } from '../content/defaultAppearance';
@@ -19,7 +18,7 @@ import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
 import { readBox, readNumbers } from '../objects/pageFrame';
 import { createDict, type CosDict, type CosValue } from '../objects/model';
 import { findEntryOwner, readOnState, readText } from '../objects/fieldEntries';
-import type { WidgetSource } from './widgetSources';
+import { readWidgetRotation, type WidgetSource } from './widgetSources';
 
 /** Replaces the font size 0, which means "automatic". */
 const AUTOMATIC_FONT_SIZE = 12;
@@ -71,7 +70,7 @@ export function readWidgetLocation({
   if (!box || (dict.getNumber('F') ?? 0) & hiddenFlags) return null;
   const rect = {
     ...transformRect(getUserToPageMatrix(frame), box),
-    rotation: normaliseRotation(dict.getDict('MK')?.getNumber('R') ?? 0),
+    rotation: readWidgetRotation(dict),
   };
   return { pageIndex, annotationIndex, rect };
 }

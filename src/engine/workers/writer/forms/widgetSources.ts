@@ -4,7 +4,9 @@ import {
   getFrameGeometry,
   getPageToDisplayMatrix,
   getUserToPageMatrix,
+  normaliseRotation,
   type PdfPageFrame,
+  type Rotation,
 } from '../../../../domain/geometry/pageGeometry';
 import { readBox, readPageFrame } from '../objects/pageFrame';
 import { resolveDict, type CosDict } from '../objects/model';
@@ -20,17 +22,26 @@ export interface WidgetSource {
   readonly annotationIndex: number;
 }
 
-function getDisplayedOrigin({ dict, frame }: WidgetSource): Point {
-  const pageToDisplay = getPageToDisplayMatrix(getFrameGeometry(frame));
+/** The page rotation at which the widget's text is upright. */
+export function readWidgetRotation(widget: CosDict): Rotation {
+  return normaliseRotation(widget.getDict('MK')?.getNumber('R') ?? 0);
+}
+
+function getOrigin({ dict, frame }: WidgetSource, rotation: Rotation): Point {
+  const pageToDisplay = getPageToDisplayMatrix({ ...getFrameGeometry(frame), rotation });
   const box = readBox(dict, 'Rect') ?? { x: 0, y: 0, width: 0, height: 0 };
   return transformRect(multiplyMatrices(getUserToPageMatrix(frame), pageToDisplay), box);
 }
 
-/** Sorts into rows when `primaryAxis` is y, and into columns when it is x. */
+/**
+ * Sorts into rows when `primaryAxis` is y, and into columns when it is x. The axes are those of the
+ * majority of the widgets, so rotating the page does not change the order.
+ */
 function sortByPosition(sources: readonly WidgetSource[], primaryAxis: 'x' | 'y'): WidgetSource[] {
   const secondaryAxis = primaryAxis === 'x' ? 'y' : 'x';
+  const rotation = sources.map(({ dict }) => readWidgetRotation(dict)).sort()[sources.length >> 1];
   const entries = sources
-    .map((source) => ({ source, ...getDisplayedOrigin(source) }))
+    .map((source) => ({ source, ...getOrigin(source, rotation) }))
     .sort((first, second) => first[primaryAxis] - second[primaryAxis]);
   let groupStartPt = -Infinity;
   for (const entry of entries) {
