@@ -1,6 +1,7 @@
 /** Runs the real Tesseract on small generated scans. */
 import { beforeAll, describe, expect, it } from 'vitest';
 import { getRectCenter, type Rect } from '../../src/domain/geometry/geometry';
+import { PAPER_STYLES, parsePaperStyle } from '../../src/domain/paper';
 import { findMatchRects } from '../../src/domain/text/pageText';
 import {
   appendRecognisedLayout,
@@ -19,6 +20,7 @@ import { recogniseScan } from '../../src/engine/workers/recognition/recogniseSca
 import { renderScan } from '../../src/engine/workers/recognition/renderScan';
 import { Tesseract } from '../../src/engine/workers/recognition/Tesseract';
 import { createPdf } from '../fixtures/pdf';
+import { createRawPdf } from '../fixtures/rawPdf';
 import { createScannedPdf, SCANNED_TEXT_ORIGIN, type ScannedPage } from '../fixtures/scannedPdf';
 import { startsWithBytes } from '../support/annotatedExport';
 import { getPdfium, openPdfBytes, runVerifiedJob } from '../support/nodeEngine';
@@ -119,6 +121,20 @@ it('classifies an image with a footer as a scan, but no blank page and no page o
     await createPdf({ pages: [{ lines: ['Title'] }, { lines: [] }] }),
   );
   expect(await listFlags(textPdf)).toEqual([false, false]);
+});
+
+it('classifies letters drawn as outlines as a scan, but no ruled paper', async () => {
+  const paperStyles = PAPER_STYLES.filter((style) => parsePaperStyle(style).ruling !== 'blank');
+  const geometry = { widthPt: 420, heightPt: 595, rotation: 0 } as const;
+  const pages = paperStyles.map((paperStyle) => ({ geometry, paperStyle, items: [] }));
+  const job = { type: 'notebook', title: '', pages, imagePathsByFileId: {} } as const;
+  const paperPdf = await openPdfBytes((await runVerifiedJob(job, {})).bytes);
+  const paperTexts = await paperPdf.extractPageTexts(0, pages.length);
+  expect(paperTexts.map(({ isScan }) => isScan)).toEqual(pages.map(() => false));
+
+  const content = '20 20 m 25 32 l 30 20 l f 35 20 m 40 32 l 45 20 l f';
+  const outlinePdf = await openPdfBytes(await createRawPdf({ content }));
+  expect(await outlinePdf.extractPageTexts(0, 1)).toMatchObject([{ isScan: true }]);
 });
 
 it.each([
