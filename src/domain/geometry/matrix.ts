@@ -1,4 +1,4 @@
-import { getPointBounds, getRectCorners, type Point, type Rect } from './geometry';
+import { getPointBounds, getRectCorners, toRadians, type Point, type Rect } from './geometry';
 
 /** An affine transform in PDF operand order: x' = a x + c y + e, y' = b x + d y + f. */
 export type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
@@ -41,6 +41,12 @@ export function invertMatrix([a, b, c, d, e, f]: Matrix): Matrix {
     (c * f - d * e) / determinant,
     (b * e - a * f) / determinant,
   ];
+}
+
+/** Rotates from the x axis towards the y axis, and then translates by `x` and `y`. */
+export function createRotationMatrix(angleDegrees: number, x = 0, y = 0): Matrix {
+  const angle = toRadians(angleDegrees);
+  return [Math.cos(angle), Math.sin(angle), -Math.sin(angle), Math.cos(angle), x, y];
 }
 
 export const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];

@@ -1,7 +1,6 @@
 /** The text that optical character recognition has found on a scanned page. */
 import * as z from 'zod/mini';
-import { toRadians } from '../geometry/geometry';
-import { transformRect, type Matrix } from '../geometry/matrix';
+import { createRotationMatrix, transformRect, type Matrix } from '../geometry/matrix';
 import { normaliseRotation } from '../geometry/pageGeometry';
 import { sumValues } from '../sumValues';
 import { createTextLayout, type PositionedText, type TextLayout } from './textLayout';
@@ -49,8 +48,7 @@ export function listWords({ text, wordEdgesPt }: RecognisedLine): RecognisedWord
 
 /** Converts to source points from a space whose x axis is the baseline, with y down. */
 export function getLineMatrix({ x, y, angleDegrees }: RecognisedLine): Matrix {
-  const angle = toRadians(angleDegrees);
-  return [Math.cos(angle), Math.sin(angle), -Math.sin(angle), Math.cos(angle), x, y];
+  return createRotationMatrix(angleDegrees, x, y);
 }
 
 function estimateRelativeWidth(character: string): number {

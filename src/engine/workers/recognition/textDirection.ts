@@ -2,13 +2,13 @@
  * Finds the direction of a page's lines from projection profiles. It projects the edges of the
  * letters' stems, which neither shadows nor ruled lines disturb.
  */
-import { clampValue, toRadians, type Point } from '../../../domain/geometry/geometry';
+import { clampValue, type Point } from '../../../domain/geometry/geometry';
 import {
+  createRotationMatrix,
   invertMatrix,
   multiplyMatrices,
   transformPoint,
   transformRect,
-  type Matrix,
 } from '../../../domain/geometry/matrix';
 import type { GreyImage, ImageRegion } from './greyImage';
 
@@ -52,11 +52,6 @@ function findEdges({ width, height, pixels }: GreyImage, axis: 'x' | 'y'): Point
   });
 }
 
-function getRotationMatrix(angleDegrees: number): Matrix {
-  const angle = toRadians(angleDegrees);
-  return [Math.cos(angle), Math.sin(angle), -Math.sin(angle), Math.cos(angle), 0, 0];
-}
-
 /** Sums the squared steps of `profile` in [startIndex, endIndex). */
 function measureContrast(profile: Int32Array, startIndex = 0, endIndex = profile.length): number {
   let contrast = 0;
@@ -67,7 +62,7 @@ function measureContrast(profile: Int32Array, startIndex = 0, endIndex = profile
 }
 
 function scoreAngle(image: GreyImage, edges: readonly Point[], angleDegrees: number): number {
-  const [cosine, sine] = getRotationMatrix(angleDegrees);
+  const [cosine, sine] = createRotationMatrix(angleDegrees);
   const radiusPx = image.width + image.height;
   const profile = new Int32Array(Math.ceil((2 * radiusPx) / BIN_SIZE_PX));
   for (const { x, y } of edges) profile[((y * cosine - x * sine + radiusPx) / BIN_SIZE_PX) | 0]++;
@@ -99,7 +94,7 @@ export function listTextAxes(image: GreyImage): TextAxis[] {
 
 /** Returns the region that holds all of `image`, and in which text at `angleDegrees` is upright. */
 export function getUprightRegion({ width, height }: GreyImage, angleDegrees: number): ImageRegion {
-  const rotation = getRotationMatrix(angleDegrees);
+  const rotation = createRotationMatrix(angleDegrees);
   const bounds = transformRect(invertMatrix(rotation), { x: 0, y: 0, width, height });
   return {
     width: Math.round(bounds.width * WIDTH_SCALE),

@@ -1,6 +1,11 @@
 /** Draws an annotation's appearance stream as page content. */
-import { toRadians, type Rect } from '../../../../domain/geometry/geometry';
-import { multiplyMatrices, transformRect, type Matrix } from '../../../../domain/geometry/matrix';
+import type { Rect } from '../../../../domain/geometry/geometry';
+import {
+  createRotationMatrix,
+  multiplyMatrices,
+  transformRect,
+  type Matrix,
+} from '../../../../domain/geometry/matrix';
 import type { PdfPageFrame } from '../../../../domain/geometry/pageGeometry';
 import type { ContentStream } from './ContentStream';
 import { formatTransform } from './operators';
@@ -36,9 +41,8 @@ function getAppearanceMatrix(appearance: CosDict, rect: Rect): Matrix | null {
 
 /** Cancels the page's rotation about the top left corner of `rect`. */
 function getUprightMatrix(rect: Rect, { rotation }: PdfPageFrame): Matrix {
-  const [cosine, sine] = [Math.cos, Math.sin].map((compute) => compute(toRadians(rotation)));
   const [left, top] = [rect.x, rect.y + rect.height];
-  return multiplyMatrices([1, 0, 0, 1, -left, -top], [cosine, sine, -sine, cosine, left, top]);
+  return multiplyMatrices([1, 0, 0, 1, -left, -top], createRotationMatrix(rotation, left, top));
 }
 
 /** Applies the annotation's layer, orientation and blend mode. Returns the operations that end them. */
