@@ -17,6 +17,7 @@ import {
   spacing,
   Text,
   TextField,
+  useFontScale,
 } from '../../ui';
 import { MissingCharactersNotice } from '../../editor/MissingCharactersNotice';
 import { KeyboardSpacer } from '../../ui/components/KeyboardSpacer';
@@ -26,6 +27,7 @@ import { useOptionLabels } from './useOptionLabels';
 const MAX_UNFILTERED_OPTION_COUNT = 12;
 const MAX_INPUT_LINE_COUNT = 4;
 const MIN_STACKED_LAYOUT_HEIGHT_DP = 500;
+const HORIZONTAL_OPTION_WIDTH_DP = 184;
 
 interface FieldProps {
   readonly store: FormStore;
@@ -94,6 +96,7 @@ function OptionList({
   isCompact,
 }: FieldProps & { readonly query: string }): ReactNode {
   const styles = useStyles();
+  const optionWidthDp = HORIZONTAL_OPTION_WIDTH_DP * useFontScale('body');
   const labels = useOptionLabels(store.textSource, field, label);
   const selectedValues = splitOptionValues(value);
   const foldedQuery = foldText(query);
@@ -115,7 +118,7 @@ function OptionList({
         </Text>
       }
       renderItem={({ item }) => (
-        <View style={isCompact && styles.horizontalOption}>
+        <View style={isCompact && { width: optionWidthDp }}>
           <Checkbox
             role={field.isMultiSelect || field.type === 'checkBox' ? 'checkbox' : 'radio'}
             label={item.label}
@@ -255,6 +258,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   optionsAboveKeyboard: { maxHeight: 128 },
-  horizontalOption: { width: 184 },
   emptyList: { padding: spacing.md },
 }));

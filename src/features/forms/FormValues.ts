@@ -7,7 +7,7 @@ import { createId } from '../../domain/id';
 import type { FormValue } from '../../domain/items/pageItems';
 import type { ItemRepository } from '../../storage/api/items';
 
-type WidgetLocation = Pick<FormValue, 'pageId' | 'rect'>;
+type ValueLocation = Pick<FormValue, 'pageId' | 'rect'>;
 
 /**
  * The entered values of a document's fields, observable per widget. Each widget of a field has its
@@ -55,7 +55,7 @@ export class FormValues {
     this.model.applyChange({ added, removed: this.listItems(field) }, mergeKey);
   }
 
-  private getLocations({ widgets }: FormField): Map<string, WidgetLocation> {
+  private getLocations({ widgets }: FormField): Map<string, ValueLocation> {
     const { pages } = this.model;
     const locations = widgets.map(({ pageIndex, rect, sourceRect = rect }) => ({
       pageId: pages[pageIndex].id,

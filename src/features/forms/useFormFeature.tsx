@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import type { WidgetLocation } from '../../domain/forms/formField';
-import { hideToast, showError, showToast, useBackHandler } from '../../ui';
+import { BarTextScope, hideToast, showError, showToast, useBackHandler } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
 import { useServices } from '../../services/AppServices';
@@ -51,6 +51,10 @@ export function useFormFeature(
       fields.length > 0
         ? [{ label: 'Fill in form', icon: 'rename', group: MORE_GROUPS.document, onPress }]
         : [],
-    footer: focus && <FieldPanel store={store} {...focus} />,
+    footer: focus && (
+      <BarTextScope>
+        <FieldPanel store={store} {...focus} />
+      </BarTextScope>
+    ),
   };
 }

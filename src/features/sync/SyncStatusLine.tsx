@@ -6,6 +6,7 @@ import { useServices } from '../../services/AppServices';
 import { connectAccount } from '../../services/connectAccount';
 import { getSyncController } from '../../services/sync/loadSync';
 import {
+  BarTextScope,
   Button,
   createThemedStyles,
   Icon,
@@ -42,23 +43,25 @@ export const SyncStatusLine = observer(function SyncStatusLine({
   }[recoveryAction ?? 'sync'];
   return (
     <View style={[styles.line, needsAttention && styles.problem, style]}>
-      <Icon name={icon} size={18} color={needsAttention ? 'danger' : 'textMuted'} />
-      <Text
-        testID="sync-status"
-        role={needsAttention ? 'alert' : undefined}
-        variant="caption"
-        color={needsAttention ? 'text' : 'textMuted'}
-        isTabular
-        style={styles.text}
-      >
-        {text}
-      </Text>
-      <Button
-        variant="plain"
-        {...action}
-        isDisabled={!controller.isOnline || account.isBusy}
-        style={styles.action}
-      />
+      <BarTextScope>
+        <Icon name={icon} size={18} color={needsAttention ? 'danger' : 'textMuted'} />
+        <Text
+          testID="sync-status"
+          role={needsAttention ? 'alert' : undefined}
+          variant="caption"
+          color={needsAttention ? 'text' : 'textMuted'}
+          isTabular
+          style={styles.text}
+        >
+          {text}
+        </Text>
+        <Button
+          variant="plain"
+          {...action}
+          isDisabled={!controller.isOnline || account.isBusy}
+          style={styles.action}
+        />
+      </BarTextScope>
     </View>
   );
 });

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { CameraHandle } from '../../platform/Camera';
 import { useServices } from '../../services/AppServices';
 import {
+  BarTextScope,
   Button,
   CameraView,
   createThemedStyles,
@@ -104,9 +105,11 @@ export const CameraStep = observer(function CameraStep({
               <View style={styles.thumbnail}>
                 <PagePicture draft={draft} page={lastPage} />
               </View>
-              <Text variant="caption" color="accent" maxFontSizeMultiplier={1.3}>
-                Review
-              </Text>
+              <BarTextScope>
+                <Text variant="caption" color="accent">
+                  Review
+                </Text>
+              </BarTextScope>
             </Touchable>
           )}
         </View>

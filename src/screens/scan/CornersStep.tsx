@@ -5,6 +5,7 @@ import type { DraftPage } from '../../documents/scan/ScanFiles';
 import { PHOTO_CORNERS } from '../../domain/scan/scanSettings';
 import { useServices } from '../../services/AppServices';
 import {
+  BarTextScope,
   Button,
   createThemedStyles,
   describeError,
@@ -18,6 +19,7 @@ import {
 } from '../../ui';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
 import { CornerEditor } from './CornerEditor';
+import { useIsStacked } from './useIsStacked';
 
 interface CornersStepProps {
   readonly draft: ScanDraft;
@@ -27,6 +29,7 @@ interface CornersStepProps {
 
 export function CornersStep({ draft, page, onClose }: CornersStepProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsStacked();
   const { pdfEngine } = useServices();
   const { photoPath } = page;
   const [corners, setCorners] = useState(page.corners ?? PHOTO_CORNERS);
@@ -55,43 +58,47 @@ export function CornersStep({ draft, page, onClose }: CornersStepProps): ReactNo
 
   return (
     <>
-      <TopBar title="Crop" subtitle="Drag the corners to the sheet" onBack={onClose}>
+      <TopBar title="Crop" subtitle="Drag the corners" onBack={onClose}>
         <Button label="Done" style={styles.doneButton} onPress={applyCorners} />
       </TopBar>
-      <View style={styles.canvas}>
-        {photo && (
-          <FittedView aspectRatio={photo.aspectRatio}>
-            {(size) => (
-              <CornerEditor uri={photo.uri} size={size} corners={corners} onChange={setCorners} />
-            )}
-          </FittedView>
-        )}
-        {error !== undefined && (
-          <EmptyState title="Can’t show this photo" message={describeError(error)} />
-        )}
-        {!photo && error === undefined && <LoadingState />}
-      </View>
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          label="Find sheet"
-          onPress={() => void findSheet().catch(showError)}
-        />
-        <Button variant="secondary" label="Whole photo" onPress={() => setCorners(PHOTO_CORNERS)} />
+      <View style={[styles.fill, !isStacked && styles.row]}>
+        <View style={styles.canvas}>
+          {photo && (
+            <FittedView aspectRatio={photo.aspectRatio}>
+              {(size) => (
+                <CornerEditor uri={photo.uri} size={size} corners={corners} onChange={setCorners} />
+              )}
+            </FittedView>
+          )}
+          {error !== undefined && (
+            <EmptyState title="Can’t show this photo" message={describeError(error)} />
+          )}
+          {!photo && error === undefined && <LoadingState />}
+        </View>
+        <View style={[styles.actions, isStacked && styles.row]}>
+          <BarTextScope>
+            <Button
+              variant="secondary"
+              label="Find sheet"
+              onPress={() => void findSheet().catch(showError)}
+            />
+            <Button
+              variant="secondary"
+              label="Whole photo"
+              onPress={() => setCorners(PHOTO_CORNERS)}
+            />
+          </BarTextScope>
+        </View>
       </View>
     </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
   doneButton: { marginRight: spacing.sm },
   // The padding keeps a handle clear of Android's Back gesture.
   canvas: { flex: 1, padding: spacing.xxl, backgroundColor: colors.canvas },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-  },
+  actions: { justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
 }));

@@ -41,7 +41,7 @@ export const PageStrip = observer(function PageStrip({
             <View style={styles.thumbnail}>
               <PagePicture draft={draft} page={page} />
             </View>
-            <Text variant="caption" isCentered isTabular maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" isCentered isTabular>
               {index + 1}
             </Text>
           </Touchable>

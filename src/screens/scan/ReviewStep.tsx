@@ -1,10 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import type { Rotation } from '../../domain/geometry/pageGeometry';
+import { View } from 'react-native';
+import { normaliseRotation } from '../../domain/geometry/pageGeometry';
 import {
   ActionBar,
   ActionButton,
+  BarTextScope,
   Button,
   createThemedStyles,
   describeError,
@@ -13,20 +14,24 @@ import {
   SegmentedControl,
   shadows,
   spacing,
+  useIsTextLarge,
 } from '../../ui';
 import { PagePicture } from './PagePicture';
 import { PageStrip } from './PageStrip';
 import { confirmPageDeletion } from './scanCommands';
 import type { ScanStore } from './ScanStore';
+import { useIsStacked } from './useIsStacked';
 
-/** In a lower window, the controls are beside the page. */
-const MIN_STACKED_HEIGHT_DP = 520;
 const FILTER_OPTIONS = [
   { value: 'color', label: 'Colour' },
   { value: 'grey', label: 'Grey' },
   { value: 'bilevel', label: 'Black and white' },
   { value: 'photo', label: 'Photo' },
 ] as const;
+/** These fit in one row with large text. */
+const SHORT_FILTER_OPTIONS = FILTER_OPTIONS.map((option) =>
+  option.value === 'bilevel' ? { ...option, label: 'B&W' } : option,
+);
 
 export const ReviewStep = observer(function ReviewStep({
   store,
@@ -34,7 +39,8 @@ export const ReviewStep = observer(function ReviewStep({
   readonly store: ScanStore;
 }): ReactNode {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT_DP;
+  const isStacked = useIsStacked();
+  const isTextLarge = useIsTextLarge();
   const { draft, selectedIndex, selectedPage: page } = store;
   if (!page) return <LoadingState />;
   const { photoPath, filter } = page;
@@ -62,60 +68,64 @@ export const ReviewStep = observer(function ReviewStep({
           </View>
         )}
         {page.corners && otherPages.length > 0 && (
-          <Button
-            variant="secondary"
-            label="Apply to all pages"
-            style={styles.applyButton}
-            onPress={() =>
-              otherPages.forEach((other) => draft.updatePage(other.photoPath, { filter }))
-            }
-          />
+          <BarTextScope>
+            <Button
+              variant="secondary"
+              label="Apply to all pages"
+              style={styles.applyButton}
+              onPress={() =>
+                otherPages.forEach((other) => draft.updatePage(other.photoPath, { filter }))
+              }
+            />
+          </BarTextScope>
         )}
       </View>
       <View style={[styles.controls, !isStacked && styles.sideControls]}>
-        <SegmentedControl
-          label="Look"
-          options={FILTER_OPTIONS}
-          value={filter}
-          onChange={(value) => draft.updatePage(photoPath, { filter: value })}
-        />
-        <PageStrip store={store} />
-        <ActionBar>
-          <ActionButton
-            icon="crop"
-            label="Crop"
-            isDisabled={!page.corners}
-            onPress={() => store.showStep('corners')}
+        <BarTextScope>
+          <SegmentedControl
+            label="Look"
+            options={isTextLarge ? SHORT_FILTER_OPTIONS : FILTER_OPTIONS}
+            value={filter}
+            onChange={(value) => draft.updatePage(photoPath, { filter: value })}
           />
-          <ActionButton
-            icon="rotateRight"
-            label="Rotate"
-            onPress={() =>
-              draft.updatePage(photoPath, { rotation: ((page.rotation + 90) % 360) as Rotation })
-            }
-          />
-          <ActionButton icon="camera" label="Retake" onPress={() => store.showStep('retake')} />
-          <ActionButton
-            icon="arrowLeft"
-            label="Earlier"
-            aria-label="Move earlier"
-            isDisabled={selectedIndex === 0}
-            onPress={() => store.moveSelectedPage(-1)}
-          />
-          <ActionButton
-            icon="arrowRight"
-            label="Later"
-            aria-label="Move later"
-            isDisabled={selectedIndex === draft.pages.length - 1}
-            onPress={() => store.moveSelectedPage(1)}
-          />
-          <ActionButton
-            icon="trash"
-            label="Delete"
-            isDestructive
-            onPress={() => void confirmPageDeletion(store, photoPath)}
-          />
-        </ActionBar>
+          <PageStrip store={store} />
+          <ActionBar>
+            <ActionButton
+              icon="crop"
+              label="Crop"
+              isDisabled={!page.corners}
+              onPress={() => store.showStep('corners')}
+            />
+            <ActionButton
+              icon="rotateRight"
+              label="Rotate"
+              onPress={() =>
+                draft.updatePage(photoPath, { rotation: normaliseRotation(page.rotation + 90) })
+              }
+            />
+            <ActionButton icon="camera" label="Retake" onPress={() => store.showStep('retake')} />
+            <ActionButton
+              icon="arrowLeft"
+              label="Earlier"
+              aria-label="Move earlier"
+              isDisabled={selectedIndex === 0}
+              onPress={() => store.moveSelectedPage(-1)}
+            />
+            <ActionButton
+              icon="arrowRight"
+              label="Later"
+              aria-label="Move later"
+              isDisabled={selectedIndex === draft.pages.length - 1}
+              onPress={() => store.moveSelectedPage(1)}
+            />
+            <ActionButton
+              icon="trash"
+              label="Delete"
+              isDestructive
+              onPress={() => void confirmPageDeletion(store, photoPath)}
+            />
+          </ActionBar>
+        </BarTextScope>
       </View>
     </View>
   );

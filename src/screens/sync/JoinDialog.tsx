@@ -4,7 +4,7 @@ import { PROVIDER_NAMES } from '../../cloud/providerNames';
 import { describeSyncError } from '../../features/sync/syncMessages';
 import type { CloudProvider } from '../../platform/CloudPlatform';
 import { RECOVERY_KEY_LENGTH, RecoveryKeyError } from '../../sync/drive/recoveryKey';
-import { Button, spacing, TextField } from '../../ui';
+import { Button, spacing, Text, TextField } from '../../ui';
 import { Dialog } from '../../ui/overlay/Dialog';
 import { KeyScannerSheet } from './KeyScannerSheet';
 
@@ -52,7 +52,7 @@ export function JoinDialog({ provider, onJoin, onKeyLost, onClose }: JoinDialogP
   return (
     <Dialog
       title="Enter your recovery key"
-      message={`Your library is already in ${PROVIDER_NAMES[provider]}. Your other device shows its key in Settings, under Sync.`}
+      message={`Your library is already in ${PROVIDER_NAMES[provider]}.`}
       onClose={onClose}
       buttons={
         <>
@@ -84,6 +84,9 @@ export function JoinDialog({ provider, onJoin, onKeyLost, onClose }: JoinDialogP
         }}
         onSubmitEditing={() => submitKey(typedKey)}
       />
+      <Text variant="caption" color="textMuted">
+        Your other device shows it in Settings, under Sync.
+      </Text>
       <View style={styles.alternatives}>
         <Button
           variant="secondary"

@@ -26,11 +26,6 @@ export function RecoveryKeySheet({
       onClose={onClose}
       footer={onContinue && <Button label="Continue" onPress={onContinue} />}
     >
-      <Text color="textMuted">
-        {onContinue && 'This account has no library yet, so this starts one. '}Scan or type this key
-        on your other devices. Keep a copy somewhere safe: if you lose the key and all your devices,
-        nobody can recover your notes.
-      </Text>
       <View style={styles.row}>
         <QrCode text={recoveryKey} label="The recovery key as a QR code" />
         <View style={styles.column}>
@@ -47,6 +42,11 @@ export function RecoveryKeySheet({
           />
         </View>
       </View>
+      <Text color="textMuted">
+        {onContinue && 'This account has no library yet, so this starts one. '}Scan or type this key
+        on your other devices. Keep a copy somewhere safe: if you lose the key and all your devices,
+        nobody can recover your notes.
+      </Text>
     </Sheet>
   );
 }

@@ -133,7 +133,8 @@ export const SyncScreen = observer(function SyncScreen(): ReactNode {
   return (
     <Screen>
       <TopBar title="Sync" />
-      <ScrollView contentContainerStyle={columnStyle}>
+      {/* The key resets the scroll offset when the content is replaced. */}
+      <ScrollView key={connector.connection?.provider} contentContainerStyle={columnStyle}>
         {connector.connection ? (
           <ConnectionSettings {...sectionProps} provider={connector.connection.provider} />
         ) : (
