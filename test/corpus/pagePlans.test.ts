@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createLinkedPdf } from '../fixtures/linkedPdf';
 import { buildSourcePages, writePages } from '../support/pagePlanJobs';
 import { readPdfStructure } from '../support/pdfStructure';
-import { listQpdfProblems } from '../support/pdfTools';
+import { getPasswordFlags, listQpdfProblems } from '../support/pdfTools';
 import { CORPUS, readCorpusFile } from './manifest';
 
 const MAX_SIZE_RATIO = 1.15;
@@ -13,7 +13,7 @@ const SIZE_ALLOWANCE_BYTES = 300;
 
 /** Renders every page with Poppler, and returns a digest of each bitmap. */
 function hashPages(bytes: Uint8Array, password: string | null) {
-  const flags = ['-q', '-cropbox', '-scale-to', '240', ...(password ? ['-upw', password] : [])];
+  const flags = ['-q', '-cropbox', '-scale-to', '240', ...getPasswordFlags(password)];
   const bitmaps = execFileSync('pdftoppm', [...flags, '-'], {
     input: bytes,
     maxBuffer: Infinity,

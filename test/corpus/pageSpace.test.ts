@@ -4,7 +4,7 @@ import { exportAnnotated } from '../support/annotatedExport';
 import { openPdfBytes } from '../support/nodeEngine';
 import { measureSpaceMismatch } from '../support/pageSpace';
 import { runWithPdfJs } from '../support/pdfReader';
-import { extractTextWithPoppler, renderWithPoppler } from '../support/pdfTools';
+import { extractFirstPageWithPoppler, renderWithPoppler } from '../support/pdfTools';
 import { CORPUS, readCorpusFile } from './manifest';
 
 const GLYPH_TOLERANCE_PT = 24;
@@ -17,7 +17,7 @@ const CROPPED_FILE = 'rotated-cropped-scaled-pages.pdf';
 
 const removeWhitespace = (text: string) => text.replace(/\s/g, '');
 
-function extractTextWithPdfJs(bytes: Uint8Array, password: string | null) {
+function extractFirstPageWithPdfJs(bytes: Uint8Array, password: string | null) {
   return runWithPdfJs(
     bytes,
     async (document) => {
@@ -49,8 +49,8 @@ it.each(CORPUS)('exports $file with margins and gaps', async ({ file, password }
   };
   const output = await exportAnnotated(original, 'notes', [{ space }], password);
 
-  const extractors = [extractTextWithPdfJs, extractTextWithPoppler];
-  for (const extractText of file === CROPPED_FILE ? [extractTextWithPdfJs] : extractors) {
+  const extractors = [extractFirstPageWithPdfJs, extractFirstPageWithPoppler];
+  for (const extractText of file === CROPPED_FILE ? [extractFirstPageWithPdfJs] : extractors) {
     expect
       .soft(removeWhitespace(await extractText(output, password)), extractText.name)
       .toBe(removeWhitespace(await extractText(original, password)));

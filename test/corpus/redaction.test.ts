@@ -18,6 +18,7 @@ import {
   decompressWithQpdf,
   extractImagesWithPoppler,
   extractWithPoppler,
+  getPasswordFlags,
   listQpdfProblems,
   renderWithPoppler,
   runPdftotext,
@@ -32,8 +33,6 @@ const BLOCK_SIDE_PT = 8;
 /** A missing letter of body text changes its block by more. */
 const MAX_BLOCK_DIFFERENCE = 24;
 const WORD_BOX = /<word xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.*?)</g;
-
-const getPasswordFlags = (password: string | null) => (password ? ['-upw', password] : []);
 
 /** In displayed points of the crop box. */
 function readWords(bytes: Uint8Array, password: string | null, pageIndex: number) {
@@ -98,7 +97,7 @@ function getPopplerScale(bytes: Uint8Array, widthPt: number) {
   );
 }
 
-function expectOtherWordsInPlace(
+function expectOtherWordsUnmoved(
   before: (Rect & { text: string })[],
   after: Rect[],
   areas: readonly Rect[],
@@ -143,7 +142,7 @@ function listChangedBlocks(
   );
 }
 
-function isEven(bitmap: Bitmap, { x, y, width, height }: Rect): boolean {
+function isUniform(bitmap: Bitmap, { x, y, width, height }: Rect): boolean {
   const color = getPixel(bitmap, { x, y });
   for (let row = y; row < y + height; row++) {
     for (let column = x; column < x + width; column++) {
@@ -153,7 +152,10 @@ function isEven(bitmap: Bitmap, { x, y, width, height }: Rect): boolean {
   return true;
 }
 
-function getMiddle({ width, height }: { width: number; height: number }, fraction: number): Rect {
+function getCentralRect(
+  { width, height }: { width: number; height: number },
+  fraction: number,
+): Rect {
   const [x, y] = [width, height].map((side) => (side * (1 - fraction)) / 2);
   return { x, y, width: width * fraction, height: height * fraction };
 }
@@ -204,7 +206,7 @@ describe.each(CORPUS)('$file', (entry) => {
         .flatMap((mark) => mark.rects);
       const [before, after] = [source, bytes].map((file) => readWords(file, password, pageIndex));
       const areas = await mapToDisplay(pageIndex, rects);
-      expectOtherWordsInPlace(before, after, areas);
+      expectOtherWordsUnmoved(before, after, areas);
       // An annotation under a mark is removed entirely.
       if (!hasAnnotations)
         expect(listChangedBlocks([source, bytes], { password, pageIndex }, areas)).toEqual([]);
@@ -217,7 +219,7 @@ describe.each(CORPUS)('$file', (entry) => {
     const { source, session, markArea, applyMarks, mapToDisplay, rasterisedIndexes } =
       await openEntry(entry);
     const [{ widthPt, heightPt }] = await session.pdf.getPageGeometries(0, 1);
-    const rect = getMiddle({ width: widthPt, height: heightPt }, 0.6);
+    const rect = getCentralRect({ width: widthPt, height: heightPt }, 0.6);
     await markArea(rect);
     const { bytes } = await applyMarks();
     expect(rasterisedIndexes).toEqual([]);
@@ -230,7 +232,7 @@ describe.each(CORPUS)('$file', (entry) => {
     expect(after.filter((word) => containsPoint(interior, getRectCenter(word)))).toEqual([]);
     // A field that intersects the area is removed entirely.
     const vicinity = inflateRect(area, errorPt);
-    if (!entry.formFieldCount) expectOtherWordsInPlace(before, after, [vicinity]);
+    if (!entry.formFieldCount) expectOtherWordsUnmoved(before, after, [vicinity]);
     const bitmap = renderWithPoppler(bytes, { password, maxSidePx: 400 });
     // The fonts have lost glyphs, and other pages share them.
     for (const pageIndex of new Set([1, entry.pageCount - 1])) {
@@ -240,12 +242,12 @@ describe.each(CORPUS)('$file', (entry) => {
     }
     expect(readTexts(bytes).slice(1)).toEqual(readTexts(source).slice(1));
     expect(getPixel(bitmap, getRectCenter({ x: 0, y: 0, ...bitmap }))).toEqual([0, 0, 0]);
-    expect(isEven(bitmap, getMiddle(bitmap, 0.55))).toBe(true);
+    expect(isUniform(bitmap, getCentralRect(bitmap, 0.55))).toBe(true);
     if (!entry.file.startsWith('scan-')) return;
     // The images of a scan fill most of its page.
-    const hasEvenMiddle = (image: Bitmap) => isEven(image, getMiddle(image, 0.5));
-    expect(extractImagesWithPoppler(source, 0).every(hasEvenMiddle)).toBe(false);
-    expect(extractImagesWithPoppler(bytes, 0).map(hasEvenMiddle)).not.toContain(false);
+    const hasUniformCenter = (image: Bitmap) => isUniform(image, getCentralRect(image, 0.5));
+    expect(extractImagesWithPoppler(source, 0).every(hasUniformCenter)).toBe(false);
+    expect(extractImagesWithPoppler(bytes, 0).map(hasUniformCenter)).not.toContain(false);
   });
 });
 

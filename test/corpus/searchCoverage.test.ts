@@ -6,6 +6,7 @@ import { getSearchableText } from '../../src/domain/text/pageText';
 import { findMatches } from '../../src/domain/text/textSearch';
 import { openPdfBytes } from '../support/nodeEngine';
 import { runWithPdfJs } from '../support/pdfReader';
+import { getPasswordFlags } from '../support/pdfTools';
 import { CORPUS, getCorpusPath, readCorpusFile } from './manifest';
 
 const PAGE_COUNT = 3;
@@ -38,7 +39,7 @@ function extractWithPdfJs(bytes: Uint8Array, password: string | null) {
 }
 
 function extractWithPoppler(file: string, password: string | null) {
-  const options = ['-q', '-l', `${PAGE_COUNT}`, ...(password ? ['-upw', password] : [])];
+  const options = ['-q', '-l', `${PAGE_COUNT}`, ...getPasswordFlags(password)];
   return execFileSync('pdftotext', [...options, getCorpusPath(file), '-'])
     .toString()
     .split('\f');

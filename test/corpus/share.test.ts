@@ -5,7 +5,12 @@ import { getRangeRects } from '../../src/domain/text/textGeometry';
 import { createPolylineStroke } from '../fixtures/marks';
 import type { Bitmap } from '../support/bitmap';
 import { renderWithPdfJs, runWithPdfJs } from '../support/pdfReader';
-import { extractWithPoppler, listQpdfProblems, renderWithPoppler } from '../support/pdfTools';
+import {
+  extractWithPoppler,
+  getPasswordFlags,
+  listQpdfProblems,
+  renderWithPoppler,
+} from '../support/pdfTools';
 import { createSendHarness } from '../support/sendHarness';
 import { CORPUS, readCorpusFile } from './manifest';
 
@@ -42,7 +47,7 @@ function createStrike(
 describe.each(CORPUS)('$file', ({ file, password, pageCount, annotationCounts = {} }) => {
   const original = readCorpusFile(file);
   const readTexts = (bytes: Uint8Array, userPassword: string | null) =>
-    extractWithPoppler(bytes, userPassword ? ['-upw', userPassword] : []);
+    extractWithPoppler(bytes, getPasswordFlags(userPassword));
 
   async function addOriginal() {
     const harness = await createSendHarness(password ?? '');

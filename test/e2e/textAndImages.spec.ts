@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createRotatedPhoto, GPS_MARKER } from '../fixtures/photo';
+import { createJpegPhoto, LOCATION_TEXT } from '../fixtures/photos';
 import {
   expect,
   expectAccessible,
@@ -122,23 +122,23 @@ test('a photo is upright, can be written over, and is exported without GPS data'
   page,
 }) => {
   await openFixturePdf(page, { pages: [{ lines: [], rotation: 270 }] });
-  await insertImage(page, createRotatedPhoto());
-  await expectColorAt(page, [0.5, 0.4], [255, 0, 0]);
+  await insertImage(page, createJpegPhoto(400, 200));
+  await expectColorAt(page, [0.5, 0.4], [200, 30, 30]);
   await dragOnPage(page, '0.5,0.5 0.25,0.5');
   await pressButtons(page, 'Undo', 'Undo', 'Redo', 'Redo', 'Pen');
-  await expectColorAt(page, [0.25, 0.6], [0, 0, 255]);
+  await expectColorAt(page, [0.25, 0.6], [30, 30, 200]);
   const before = await capturePage(page);
   await dragOnPage(page, '0.2,0.3 0.3,0.45');
   await expectStrokeCount(page, 1);
   await expect.poll(() => hasPageChanged(page, before)).toBe(true);
 
   const bytes = Buffer.from(await expectExportToMatchScreen(page));
-  expect(['DCTDecode', 'Exif', GPS_MARKER].filter((text) => bytes.includes(text))).toEqual([
+  expect(['DCTDecode', 'Exif', LOCATION_TEXT].filter((text) => bytes.includes(text))).toEqual([
     'DCTDecode',
   ]);
 
   await reloadAfterSaving(page);
-  await expectColorAt(page, [0.25, 0.6], [0, 0, 255]);
+  await expectColorAt(page, [0.25, 0.6], [30, 30, 200]);
   await insertImage(page, Buffer.from('plain text'));
   await expect(page.getByText(/isn’t a JPEG, PNG/)).toBeVisible();
 });

@@ -10,7 +10,7 @@ import {
 import { DEFAULT_SHARE_OPTIONS } from '../../src/documents/export/shareOptions';
 import { AbortError } from '../../src/domain/task';
 import { buildPdfDocument, createPdf, encryptPdf } from '../fixtures/pdf';
-import { createRotatedPhoto, GPS_MARKER } from '../fixtures/photo';
+import { createJpegPhoto, LOCATION_TEXT } from '../fixtures/photos';
 import { createPhotoPdf, drawPhoto } from '../fixtures/photoPdf';
 import { createRawPdf } from '../fixtures/rawPdf';
 import { getPixel } from '../support/bitmap';
@@ -108,7 +108,7 @@ it('a clean copy has no comment, metadata, attachment or earlier revision', asyn
       pdf.setAuthor('SECRET author');
       await pdf.attach(new TextEncoder().encode('SECRET attachment'), 'a.txt');
       const page = pdf.getPage(0);
-      const { ref } = await pdf.embedJpg(new Uint8Array(createRotatedPhoto(40)));
+      const { ref } = await pdf.embedJpg(new Uint8Array(createJpegPhoto(40, 20)));
       page.node.Resources()!.set(PDFName.of('XObject'), pdf.context.obj({ Photo: ref }));
       for (const owner of [pdf.catalog, page.node])
         owner.set(PDFName.of('Metadata'), pdf.context.register(pdf.context.stream('SECRET xmp')));
@@ -122,7 +122,7 @@ it('a clean copy has no comment, metadata, attachment or earlier revision', asyn
     { text: 'Visible', annotations: [{ subtype: 'Link' }] },
   ]);
   expect(await dumpPdfObjects(bytes)).not.toContain('SECRET');
-  expect([original, bytes].map((file) => toLatin1(file).includes(GPS_MARKER))).toEqual([
+  expect([original, bytes].map((file) => toLatin1(file).includes(LOCATION_TEXT))).toEqual([
     true,
     false,
   ]);

@@ -8,6 +8,10 @@ import type { Bitmap, RenderOptions } from './bitmap';
 
 const MAX_OUTPUT_BYTES = 256_000_000;
 
+export function getPasswordFlags(password?: string | null): string[] {
+  return password ? ['-upw', password] : [];
+}
+
 function runWithTemporaryPdf<Result>(
   bytes: Uint8Array,
   operation: (filePath: string) => Result,
@@ -25,7 +29,7 @@ function runWithTemporaryPdf<Result>(
 /** Renders a page's crop box as displayed, with its annotations. Poppler ignores UserUnit. */
 export function renderWithPoppler(bytes: Uint8Array, options: RenderOptions = {}): Bitmap {
   const { pageIndex = 0, pixelsPerPoint = 1, maxSidePx, password } = options;
-  const flags = ['-q', '-png', '-singlefile', '-cropbox', ...(password ? ['-upw', password] : [])];
+  const flags = ['-q', '-png', '-singlefile', '-cropbox', ...getPasswordFlags(password)];
   flags.push('-f', `${pageIndex + 1}`, '-r', `${72 * pixelsPerPoint}`);
   if (maxSidePx) flags.push('-scale-to', `${maxSidePx}`);
   return runWithTemporaryPdf(bytes, (filePath) =>
@@ -67,8 +71,8 @@ export function listSignatureVerdicts(bytes: Uint8Array): string[] {
 }
 
 /** Returns the first page's text in the order of its content stream. */
-export function extractTextWithPoppler(bytes: Uint8Array, password?: string | null): string {
-  return runPdftotext(bytes, ['-raw', '-l', '1', ...(password ? ['-upw', password] : [])]);
+export function extractFirstPageWithPoppler(bytes: Uint8Array, password?: string | null): string {
+  return runPdftotext(bytes, ['-raw', '-l', '1', ...getPasswordFlags(password)]);
 }
 
 /** Returns every image and mask that `pdfimages` finds on a page. */

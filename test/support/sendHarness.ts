@@ -8,10 +8,10 @@ import { DEFAULT_SHARE_OPTIONS, type ShareOptions } from '../../src/documents/ex
 import { PdfSessions } from '../../src/documents/PdfSessions';
 import type { Document } from '../../src/domain/entities';
 import type { OrientedRect } from '../../src/domain/geometry/pageGeometry';
-import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
 import type { OutgoingFile } from '../../src/platform/DocumentOutput';
 import type { LifecycleEvent } from '../../src/platform/system';
 import { createMark, type MarkType } from '../fixtures/marks';
+import { buildPaperPages } from '../fixtures/sampleLibrary';
 import { createNodeEngine } from './nodeEngine';
 import { createTestStorage } from './testStorage';
 
@@ -69,11 +69,7 @@ export async function createSendHarness(password = PASSWORD) {
     readSentFile: () => readFile(sentFiles.at(-1)!),
     emitEvent: (event: LifecycleEvent) => lifecycleEvents.dispatchEvent(new Event(event)),
     addNotebook: (name: string, pageCount: number, folderId: string | null = null) =>
-      storage.library.createNotebook(
-        name,
-        folderId,
-        Array.from({ length: pageCount }, () => createPaperPage(DEFAULT_PAPER_FORMAT)),
-      ),
+      storage.library.createNotebook(name, folderId, buildPaperPages(pageCount)),
     async addMark(
       document: Document,
       pageIndex: number,

@@ -2,6 +2,7 @@
 import { createCanvas, GlobalFonts, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { FALLBACK_FONT_PATHS } from '../../scripts/engineInputs';
 import type { Corners } from '../../src/domain/scan/scanSettings';
+import { Random } from '../fixtures/Random';
 
 GlobalFonts.registerFromPath(FALLBACK_FONT_PATHS.latin, 'Sheet');
 
@@ -13,20 +14,9 @@ const WORDS =
     ' ',
   );
 
-function createRandom(seed: number) {
-  let state = Math.imul(seed + 1, 0x9e3779b1);
-  return (minimum = 0, maximum = 1) => {
-    state = (state + 0x6d2b79f5) | 0;
-    let value = Math.imul(state ^ (state >>> 15), state | 1);
-    value ^= value + Math.imul(value ^ (value >>> 7), value | 61);
-    return minimum + ((maximum - minimum) * ((value ^ (value >>> 14)) >>> 0)) / 2 ** 32;
-  };
-}
-type Random = ReturnType<typeof createRandom>;
-
 /** An A4 page with a heading, 10 pt text, a ruled table and a blue picture. */
 export function drawSheet(heading = 'Glacier report', pixelsPerPoint = 2, lineCount = 37): Canvas {
-  const random = createRandom(1);
+  const random = new Random('sheet');
   const canvas = createCanvas(Math.round(595 * pixelsPerPoint), Math.round(842 * pixelsPerPoint));
   const context = canvas.getContext('2d');
   context.scale(pixelsPerPoint, pixelsPerPoint);
@@ -39,7 +29,7 @@ export function drawSheet(heading = 'Glacier report', pixelsPerPoint = 2, lineCo
   for (let y = 128; y < 128 + 13 * lineCount; y += 13) {
     let line = '';
     while (context.measureText(line).width < (y < 300 ? 200 : 420))
-      line += `${WORDS[Math.floor(random(0, WORDS.length))]} `;
+      line += `${random.pickItem(WORDS)} `;
     context.fillText(line, 64, y);
   }
   for (let y = 630; y < 760; y += 26)
@@ -57,29 +47,50 @@ function drawBackground(context: SKRSContext2D, background: string, random: Rand
   };
   const formatColor = (hue: number, saturation: number, lightness: number) =>
     `hsl(${Math.round(hue)}, ${Math.round(saturation)}%, ${Math.round(lightness)}%)`;
-  context.rotate(random(-0.4, 0.4));
-  if (background === 'dark') return fillRect(formatColor(random(0, 360), 20, random(10, 35)));
+  context.rotate(random.drawNumber(-0.4, 0.4));
+  if (background === 'dark')
+    return fillRect(formatColor(random.drawNumber(0, 360), 20, random.drawNumber(10, 35)));
   if (background === 'light')
-    return fillRect(formatColor(random(20, 220), random(0, 25), random(86, 95)));
+    return fillRect(
+      formatColor(random.drawNumber(20, 220), random.drawNumber(0, 25), random.drawNumber(86, 95)),
+    );
   if (background === 'tiles') {
     fillRect('#555');
-    const [side, lightness] = [random(0.1, 0.3), random(55, 80)];
+    const [side, lightness] = [random.drawNumber(0.1, 0.3), random.drawNumber(55, 80)];
     for (let x = -1; x < 2; x += side)
       for (let y = -1; y < 2; y += side)
-        fillRect(formatColor(40, 10, lightness + random(-6, 6)), x, y, side - 0.012, side - 0.012);
+        fillRect(
+          formatColor(40, 10, lightness + random.drawNumber(-6, 6)),
+          x,
+          y,
+          side - 0.012,
+          side - 0.012,
+        );
     return;
   }
-  const lightness = random(30, 68);
-  for (let y = -2; y < 3; y += random(0.003, 0.03))
-    fillRect(formatColor(30, 45, lightness + random(-7, 7)), -2, y);
+  const lightness = random.drawNumber(30, 68);
+  for (let y = -2; y < 3; y += random.drawNumber(0.003, 0.03))
+    fillRect(formatColor(30, 45, lightness + random.drawNumber(-7, 7)), -2, y);
   for (let index = 0; background === 'cluttered' && index < 16; index++) {
     context.save();
-    context.translate(random(-0.1, 0.9), random(-0.1, 1));
-    context.rotate(random(0, Math.PI));
+    context.translate(random.drawNumber(-0.1, 0.9), random.drawNumber(-0.1, 1));
+    context.rotate(random.drawNumber(0, Math.PI));
     // Books, pens and, one in five, other paper.
     const color =
-      index % 5 ? formatColor(random(0, 360), random(0, 80), random(10, 70)) : '#f2f2ee';
-    fillRect(color, 0, 0, random(0.1, 0.4), index % 3 ? random(0.1, 0.3) : 0.015);
+      index % 5
+        ? formatColor(
+            random.drawNumber(0, 360),
+            random.drawNumber(0, 80),
+            random.drawNumber(10, 70),
+          )
+        : '#f2f2ee';
+    fillRect(
+      color,
+      0,
+      0,
+      random.drawNumber(0.1, 0.4),
+      index % 3 ? random.drawNumber(0.1, 0.3) : 0.015,
+    );
     context.restore();
   }
 }
@@ -87,11 +98,18 @@ function drawBackground(context: SKRSContext2D, background: string, random: Rand
 /** Returns a pinhole camera's projection of sheet fractions, with every corner inside the photo. */
 function createProjection(random: Random, width: number, height: number, aspectRatio: number) {
   for (;;) {
-    const [pitch, yaw, roll] = [random(-0.1, 0.5), random(-0.25, 0.25), random(-0.3, 0.3)];
-    const focalLengthPx = random(0.7, 0.95) * height;
+    const [pitch, yaw, roll] = [
+      random.drawNumber(-0.1, 0.5),
+      random.drawNumber(-0.25, 0.25),
+      random.drawNumber(-0.3, 0.3),
+    ];
+    const focalLengthPx = random.drawNumber(0.7, 0.95) * height;
     const distance =
-      (focalLengthPx * Math.max(1, aspectRatio / 0.75)) / (random(0.55, 0.9) * height);
-    const [centerX, centerY] = [random(0.44, 0.56) * width, random(0.44, 0.56) * height];
+      (focalLengthPx * Math.max(1, aspectRatio / 0.75)) / (random.drawNumber(0.55, 0.9) * height);
+    const [centerX, centerY] = [
+      random.drawNumber(0.44, 0.56) * width,
+      random.drawNumber(0.44, 0.56) * height,
+    ];
     const projectPoint = (u: number, v: number) => {
       const [sheetX, sheetY] = [(u - 0.5) * aspectRatio, v - 0.5];
       const x = sheetX * Math.cos(roll) - sheetY * Math.sin(roll);
@@ -124,7 +142,7 @@ interface PhotoOptions {
 export function photographSheet(sheet: Canvas, options: PhotoOptions) {
   const { seed, background = 'wood', heightPx: height = 1024 } = options;
   const width = 0.75 * height;
-  const random = createRandom(seed);
+  const random = new Random(`sheet photo ${seed}`);
   const canvas = createCanvas(width, height);
   const context = canvas.getContext('2d');
   context.save();
@@ -160,18 +178,19 @@ export function photographSheet(sheet: Canvas, options: PhotoOptions) {
     context.restore();
   }
 
-  const exposure = random(0.72, 0.95);
-  const tints = [1, random(0.93, 1), random(0.8, 1)];
-  const [slopeX, slopeY] = [random(-0.25, 0.25), random(-0.25, 0.25)];
+  const exposure = random.drawNumber(0.72, 0.95);
+  const tints = [1, random.drawNumber(0.93, 1), random.drawNumber(0.8, 1)];
+  const [slopeX, slopeY] = [random.drawNumber(-0.25, 0.25), random.drawNumber(-0.25, 0.25)];
   const shadow = {
-    x: random(0, 0.75),
-    y: random(0.85, 1.1),
-    radius: random(0.3, 0.5),
-    softness: random(0.008, 0.06),
-    depth: random(0.25, 0.55),
+    x: random.drawNumber(0, 0.75),
+    y: random.drawNumber(0.85, 1.1),
+    radius: random.drawNumber(0.3, 0.5),
+    softness: random.drawNumber(0.008, 0.06),
+    depth: random.drawNumber(0.25, 0.55),
   };
   const image = context.getImageData(0, 0, width, height);
   const { data } = image;
+  const noiseBytes = random.drawBytes(width * height);
   for (let index = 0; index < width * height; index++) {
     const x = (index % width) / height;
     const y = index / width / height;
@@ -179,7 +198,7 @@ export function photographSheet(sheet: Canvas, options: PhotoOptions) {
     const coverage = Math.min(1, Math.max(0, (shadow.radius - distance) / shadow.softness));
     const light =
       exposure * (0.92 + slopeX * (x - 0.4) + slopeY * (y - 0.5)) * (1 - shadow.depth * coverage);
-    const noise = random(-5, 5);
+    const noise = (10 * noiseBytes[index]) / 255 - 5;
     for (let channel = 0; channel < 3; channel++)
       data[4 * index + channel] = data[4 * index + channel] * light * tints[channel] + noise;
   }

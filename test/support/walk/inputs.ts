@@ -3,7 +3,7 @@ import { createFormPdf } from '../../fixtures/formPdf';
 import { createLinkedPdf } from '../../fixtures/linkedPdf';
 import { createPaperPdf } from '../../fixtures/paperPdf';
 import { createPdf } from '../../fixtures/pdf';
-import { createRotatedPhoto } from '../../fixtures/photo';
+import { createJpegPhoto } from '../../fixtures/photos';
 import { createScannedPdf } from '../../fixtures/scannedPdf';
 
 export const PASSWORD = 'sécret';
@@ -79,6 +79,9 @@ export async function createInputFiles() {
       'Invalid (empty).pdf': new Uint8Array(),
       'Invalid (truncated).pdf': report.subarray(0, 200),
     }),
-    images: listFiles({ 'Photo.jpg': createRotatedPhoto(), 'Small.jpg': createRotatedPhoto(4) }),
+    images: listFiles({
+      'Photo.jpg': createJpegPhoto(400, 200),
+      'Small.jpg': createJpegPhoto(4, 2),
+    }),
   };
 }
