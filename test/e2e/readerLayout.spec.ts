@@ -73,7 +73,13 @@ test('reveals tape and highlights in the text view, and crops and pairs pages wi
 
   await pressAction(page, 'Two pages');
   await expect(page.getByTestId('page-1')).toBeVisible();
-  await getButton(page, 'Pen').click();
+  await pressButtons(page, 'Insert', 'Tape');
+  await dragOnPage(page, '0.5,0.28 0.95,0.36', 1);
+  await pressButtons(page, 'Done');
+  const preview = page.getByTestId('link-preview');
+  await pressUntilVisible(page, (await mapFractions(page, [[0.35, 171 / 792]]))[0], preview);
+  await expect(preview.getByText('previews')).toHaveCSS('color', TRANSPARENT);
+  await pressButtons(page, 'Close preview', 'Pen');
   await dragOnPage(page, '0.01,0.5 0.02,0.55', 1);
   await expectStrokeCount(page, 1, 1);
   await pressAction(page, 'Crop margins');

@@ -40,7 +40,7 @@ function listMaskRects(mask: Uint8Array, { width, height }: Size): Rect[] {
   const indexesByRun = new Map<string, number>();
   for (let y = 0; y < height; y++) {
     const row = mask.subarray(y * width, (y + 1) * width);
-    for (let x = row.indexOf(1), end = 0; x >= 0; x = row.indexOf(1, end)) {
+    for (let x = row.indexOf(1), end: number; x >= 0; x = row.indexOf(1, end)) {
       for (end = x; row[end] === 1;) end++;
       const run = { x, y, width: end - x, height: 1 };
       const index = indexesByRun.get(`${x},${end},${y - 1}`) ?? rects.length;
