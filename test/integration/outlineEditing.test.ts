@@ -122,6 +122,22 @@ describe('an edited outline', () => {
     ]);
   });
 
+  it.each([undefined, PASSWORD])(
+    'keeps the edit of a heading whose first page is deleted, with password %s',
+    async (password) => {
+      const { services, addPdf, editOutline, readExportedOutline } = await createHarness();
+      const outline = [{ title: 'Part', children: FILE_OUTLINE.slice(1) }];
+      const bytes = await createPdf({ pages: 5, outline, password });
+      const document = await addPdf(bytes, { pageCount: 5, encrypted: !!password });
+      await editOutline(document, (entries) => entries.with(0, { ...entries[0], title: 'Exam' }));
+      const session = (await services.pdfSessions.openSession(document))!;
+      const plan = buildPagePlan([document], [[0, 3, 4]]);
+      const result = await executePagePlan(services, plan, [session.source]);
+      session.release();
+      expect(await readExportedOutline(result)).toEqual(['Exam null', ' Glossary 1', ' Index 2']);
+    },
+  );
+
   it('follows a copy, and a merge of a document with its copy', async () => {
     const { storage, services, addEditedPdf, readExportedOutline } = await createHarness();
     const { document } = await addEditedPdf();

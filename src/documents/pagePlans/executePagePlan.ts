@@ -9,6 +9,7 @@ import { throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { PdfSource } from '../../engine/rpc/types';
 import type { PagePlanJob } from '../../engine/rpc/writeJob';
 import { discardOnFailure } from '../discardOnFailure';
+import { preserveHeadingEdits } from '../outline/preserveHeadingEdits';
 import type { RedactedCopy } from '../redaction/createRedactedCopy';
 import type { RedactionServices } from '../redaction/redactionServices';
 import { runWithRedactions } from '../redaction/runWithRedactions';
@@ -77,7 +78,10 @@ export async function executePagePlan(
   options: TaskOptions = {},
 ): Promise<Document> {
   if (sources.length === 0) return services.storage.pages.applyPagePlan(plan, null);
-  if (plan.target.type === 'replace') return writePlan(services, plan, sources, options);
+  if (plan.target.type === 'replace') {
+    await preserveHeadingEdits(services, plan);
+    return writePlan(services, plan, sources, options);
+  }
   const documents = plan.sourceDocumentIds.map((id) => ({ id }));
   return runWithRedactions(services, documents, options, (_, planOptions, copies) =>
     writePlan(services, plan, sources, planOptions, copies),

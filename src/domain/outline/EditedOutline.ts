@@ -108,6 +108,27 @@ export class EditedOutline {
     return { removed, added: [...newItemsByKey.values()] };
   }
 
+  /**
+   * Returns the item changes that store each heading's edit on one of `pageIndexes`, if the heading
+   * has a descendant there. They leave `entries` as it is.
+   */
+  buildHeadingMoves(pageIndexes: ReadonlySet<number>): ChangeSet {
+    const pageIds = new Set(Array.from(pageIndexes, (pageIndex) => this.pages[pageIndex].id));
+    const removed: OutlineEntryItem[] = [];
+    const added: OutlineEntryItem[] = [];
+    this.sourceEntries.forEach(({ item, destination }, sourceIndex) => {
+      if (!item || destination || pageIds.has(item.pageId)) return;
+      for (const pageIndex of pageIndexes) {
+        const sourceRank = this.sourceRanking.listPageEntries(pageIndex).indexOf(sourceIndex);
+        if (sourceRank < 0) continue;
+        removed.push(item);
+        added.push({ ...item, pageId: this.pages[pageIndex].id, sourceRank });
+        return;
+      }
+    });
+    return { removed, added };
+  }
+
   /** An edit whose entry is no longer in the PDF remains as an added entry if it has a title. */
   private applyItem(item: OutlineEntryItem, pageIndex: number): void {
     const pageEntries = this.sourceRanking.listPageEntries(pageIndex);
