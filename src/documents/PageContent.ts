@@ -52,6 +52,10 @@ export class PageContent {
     for (const item of added) this.nextZIndex = Math.max(this.nextZIndex, item.zIndex + 1);
   }
 
+  listItems(): PageItem[] {
+    return [...this.strokeIndex.listStrokes(), ...this.objects];
+  }
+
   getItem(itemId: string): PageItem | undefined {
     return this.strokeIndex.getStroke(itemId) ?? this.objects.find(({ id }) => id === itemId);
   }

@@ -14,8 +14,7 @@ import { updateSpace } from '../../domain/space/pageSpace';
 const END_ZONE_START_FRACTION = 0.75;
 
 export async function loadPageItems(model: DocumentModel, page: Page): Promise<PageItem[]> {
-  const content = await model.contents.loadContent(page.id);
-  return [...content.strokeIndex.listStrokes(), ...content.objects];
+  return (await model.contents.loadContent(page.id)).listItems();
 }
 
 /** An empty page has the margins of `template`, but not the gaps between its notes. */

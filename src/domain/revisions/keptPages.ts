@@ -8,7 +8,7 @@ import {
 } from '../geometry/pageGeometry';
 import type { PageItem, TextBox } from '../items/pageItems';
 import { LINE_HEIGHT_EM, PADDING_EM } from '../items/textBox';
-import { NO_SPACE } from './newSpaces';
+import { getPageSpace } from '../space/pageSpace';
 
 const LABEL_ID = 'kept-page-label';
 const LABEL_TEXTS = {
@@ -31,7 +31,7 @@ export function createKeptPageLabel(
 ): { label: TextBox; space: PageSpace } {
   const { width } = getDisplayedSize(geometry);
   const fontSizePt = width * FONT_SIZE_TO_PAGE_WIDTH;
-  const { marginsPt, gaps } = geometry.space ?? NO_SPACE;
+  const { marginsPt, gaps } = getPageSpace(geometry);
   const side = TOP_SIDES[geometry.rotation];
   const space = {
     gaps,

@@ -1,15 +1,11 @@
-/** Works out the margins and gaps of the new version's pages. */
+/** Computes the margins and gaps of the new version's pages. */
 import type { PageGap, PageSpace } from '../geometry/pageGeometry';
+import { getPageSpace } from '../space/pageSpace';
 import type { Alignment } from './alignment/alignVersions';
 import { NO_INDEX } from './alignment/IndexMap';
 import type { GapRelocation } from './anchoring/relocateGaps';
 
 type Margins = PageSpace['marginsPt'];
-
-export const NO_SPACE: PageSpace = {
-  marginsPt: { left: 0, top: 0, right: 0, bottom: 0 },
-  gaps: [],
-};
 
 /** Separates two gaps that now follow the same line. */
 const GAP_SEPARATION_PT = 0.01;
@@ -33,7 +29,7 @@ function listMargins(
   oldSpaces: readonly (PageSpace | undefined)[],
 ): Margins[] {
   const commonMargins = oldSpaces
-    .map((space) => (space ?? NO_SPACE).marginsPt)
+    .map((space) => getPageSpace({ space }).marginsPt)
     .reduce((first, second) => combineMargins(first, second, Math.min));
   const margins = words.new.bodyRanges.map(() => commonMargins);
   oldSpaces.forEach((space, oldPageIndex) => {

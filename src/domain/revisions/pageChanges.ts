@@ -73,10 +73,10 @@ function collectRemovedText(alignment: Alignment): Map<number, string>[] {
       const isAlone = countWords(range) === countWords(body);
       const pageIndex = isAlone ? successorIndex : words.new.pageIndexes[neighbour];
       const { start } = words.new.bodyRanges[pageIndex];
-      let position = isAlone ? start : neighbour + (isFirst ? 0 : 1);
-      while (position > start && wordLinks.oldIndexes[position - 1] === NO_INDEX) position--;
-      const texts = [removedTexts[pageIndex].get(position), getExcerpt(words.old, range)];
-      removedTexts[pageIndex].set(position, texts.filter(Boolean).join(' '));
+      let wordIndex = isAlone ? start : neighbour + (isFirst ? 0 : 1);
+      while (wordIndex > start && wordLinks.oldIndexes[wordIndex - 1] === NO_INDEX) wordIndex--;
+      const texts = [removedTexts[pageIndex].get(wordIndex), getExcerpt(words.old, range)];
+      removedTexts[pageIndex].set(wordIndex, texts.filter(Boolean).join(' '));
     }
   });
   return removedTexts;
@@ -141,11 +141,11 @@ export function listPageChanges(alignment: Alignment): PageChange[] {
   const { words, pageLinks, wordLinks, successorIndexes, changedImageIndexes } = alignment;
   const removedTexts = collectRemovedText(alignment);
   const movedPages = findMovedPages(alignment);
-  const changesByPosition = Array.from({ length: words.new.pageCount + 1 }, (): PageChange[] => []);
+  const changeGroups = Array.from({ length: words.new.pageCount + 1 }, (): PageChange[] => []);
   pageLinks.oldIndexes.forEach((matchIndex, newPageIndex) => {
     const oldPageIndex = matchIndex === NO_INDEX ? null : matchIndex;
     const { start, end } = words.new.bodyRanges[newPageIndex];
-    const changes = changesByPosition[newPageIndex + 1];
+    const changes = changeGroups[newPageIndex + 1];
     const isNew = wordLinks.oldIndexes.subarray(start, end).every((index) => index === NO_INDEX);
     if (oldPageIndex === null && isNew) {
       changes.push({
@@ -163,16 +163,16 @@ export function listPageChanges(alignment: Alignment): PageChange[] {
     if (isChanged || movedPages.has(newPageIndex))
       changes.push({ type: isChanged ? 'changed' : 'moved', oldPageIndex, newPageIndex, ...edits });
   });
-  let position = 0;
+  let groupIndex = 0;
   pageLinks.newIndexes.forEach((matchIndex, oldPageIndex) => {
-    if (matchIndex !== NO_INDEX) position = matchIndex + 1;
+    if (matchIndex !== NO_INDEX) groupIndex = matchIndex + 1;
     else if (
       successorIndexes[oldPageIndex] === NO_INDEX ||
       isRemovedStep(alignment, oldPageIndex)
     ) {
       const description = describePage(words.old, oldPageIndex, 'removed');
-      changesByPosition[position].push({ oldPageIndex, newPageIndex: null, ...description });
+      changeGroups[groupIndex].push({ oldPageIndex, newPageIndex: null, ...description });
     }
   });
-  return changesByPosition.flat();
+  return changeGroups.flat();
 }

@@ -103,7 +103,7 @@ function listDetours(
     if (line && startPt - line.endPt <= MAX_WORD_SPACE_PT) line.endPt = Math.max(line.endPt, endPt);
     else lines.push({ startPt, endPt });
   }
-  const toSource = (valuePt: number): number =>
+  const mapToSource = (valuePt: number): number =>
     mapRectToSource(geometry, { x: valuePt, y: valuePt, width: 0, height: 0 })[crossAxis];
   return lines.flatMap((line) => {
     const opening = findOpening(filterByRange(pdfRects, crossAxis, line), axis, positionPt);
@@ -111,8 +111,8 @@ function listDetours(
     if (!opening.isClear || Math.abs(shiftPt) < MIN_SHIFT_PT) return [];
     const paddingPt = MAX_WORD_SPACE_PT / 2;
     return {
-      startPt: toSource(line.startPt - paddingPt),
-      endPt: toSource(line.endPt + paddingPt),
+      startPt: mapToSource(line.startPt - paddingPt),
+      endPt: mapToSource(line.endPt + paddingPt),
       shiftPt,
     };
   });

@@ -14,7 +14,7 @@ type Failure = ImportResult['failures'][number];
 interface OpenOptions {
   readonly folderId: string | null;
   /** False for a file that the user has already opened with this app. */
-  readonly asksFirst: boolean;
+  readonly requiresConfirmation: boolean;
 }
 
 function canBeEditableCopy({ file, error }: Failure): boolean {
@@ -34,7 +34,7 @@ function confirmOpening({ name }: ExternalFile): Promise<boolean> {
 export async function openRefusedCopies(
   services: AppServices,
   failures: readonly Failure[],
-  { folderId, asksFirst }: OpenOptions,
+  { folderId, requiresConfirmation }: OpenOptions,
 ): Promise<Pick<ImportResult, 'documents' | 'failures'>> {
   const { storage, fileSystem } = services;
   const result: Pick<ImportResult, 'documents' | 'failures'> = { documents: [], failures: [] };
@@ -49,7 +49,7 @@ export async function openRefusedCopies(
       });
       // A damaged copy fails to open with a message that says so.
       if (!isCopy && !source.name.endsWith(EDITABLE_COPY_EXTENSION)) return null;
-      if (isCopy && asksFirst && !(await confirmOpening(source))) return [];
+      if (isCopy && requiresConfirmation && !(await confirmOpening(source))) return [];
       return [await receiveEditableCopy(services, file.path, folderId)];
     } finally {
       await storage.files.discardTemporaryFile(file);

@@ -72,7 +72,7 @@ export async function runImport(
     }
     const refused = await openRefusedCopies(services, failures, {
       folderId,
-      asksFirst: !isFromOtherApp,
+      requiresConfirmation: !isFromOtherApp,
     });
     return {
       documents: [...documents, ...refused.documents],

@@ -54,7 +54,7 @@ export function listPenStrokes(items: readonly PageItem[]): Stroke[] {
     .sort((first, second) => first.zIndex - second.zIndex);
 }
 
-/** True for a comma or an apostrophe that segmentation left out, and that would remain as a speck. */
+/** True for a comma or an apostrophe that segmentation left out, and that would remain after the conversion. */
 function isMarkOfLine(bounds: Rect, lineRect: OrientedRect): boolean {
   const maxSizePt = getContentSize(lineRect).height / 2;
   return (

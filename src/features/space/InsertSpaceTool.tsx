@@ -7,7 +7,6 @@ import type { PageContent } from '../../documents/PageContent';
 import { clampValue, type Rect } from '../../domain/geometry/geometry';
 import { getWritableRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
 import { isAnnotation } from '../../domain/items/itemOperations';
-import type { PageItem } from '../../domain/items/pageItems';
 import { haveEqualSpace } from '../../domain/pages/page';
 import {
   buildGapChange,
@@ -34,10 +33,6 @@ const EDGE_WIDTH_DP = 2;
 
 interface PageOrigin extends GapOrigin {
   readonly content: PageContent;
-}
-
-function listItems({ strokeIndex, objects }: PageContent): PageItem[] {
-  return [...strokeIndex.listStrokes(), ...objects];
 }
 
 function getBandRect(geometry: PageGeometry, { startPt, endPt }: Interval): Rect {
@@ -155,7 +150,7 @@ export class InsertSpaceTool implements Tool {
       model.contents.loadContent(pageId),
       session.pdfPages ? loadPdfObstacles(session.pdfPages, pageIndex, geometry) : [],
     ]);
-    const items = listItems(content);
+    const items = content.listItems();
     // A text mark lies on glyphs, and may be divided between its lines.
     const notes = items.filter((item) => !isAnnotation(item) || !('quotedText' in item));
     const { axis } = getVerticalAxis(geometry);
@@ -193,6 +188,6 @@ export class InsertSpaceTool implements Tool {
       return;
     }
     tools.exitTool(this);
-    model.applyChange(buildGapChange({ page, pageIndex }, geometry, listItems(content), plan));
+    model.applyChange(buildGapChange({ page, pageIndex }, geometry, content.listItems(), plan));
   }
 }

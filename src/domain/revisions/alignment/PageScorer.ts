@@ -1,3 +1,4 @@
+import { groupBy } from '../../groupBy';
 import { compareFingerprints } from './pageFingerprint';
 import { compareWordSets, type TextSimilarity } from './TextSimilarity';
 import { mapVersions, type VersionName, type VersionPair } from './VersionPair';
@@ -15,16 +16,6 @@ const RUNNING_LINE_WEIGHT = 0.02;
 const MAX_EQUAL_CANDIDATE_COUNT = 24;
 const MAX_IMAGE_CANDIDATE_COUNT = 200;
 
-function groupPageIndexes(keys: Iterable<readonly [number, string]>): Map<string, number[]> {
-  const groups = new Map<string, number[]>();
-  for (const [pageIndex, key] of keys) {
-    const group = groups.get(key);
-    if (group) group.push(pageIndex);
-    else groups.set(key, [pageIndex]);
-  }
-  return groups;
-}
-
 /** `pageIndexes` is ascending. */
 function selectNearest(pageIndexes: readonly number[], pageIndex: number, count: number): number[] {
   const middle = pageIndexes.findLastIndex((candidate) => candidate <= pageIndex);
@@ -40,7 +31,9 @@ export class PageScorer {
   private readonly textCandidates: readonly (readonly number[])[];
 
   constructor(private readonly text: TextSimilarity) {
-    this.pagesByBody = mapVersions(text.bodyKeys, (keys) => groupPageIndexes(keys.entries()));
+    this.pagesByBody = mapVersions(text.bodyKeys, (keys) =>
+      groupBy([...keys.keys()], (pageIndex) => keys[pageIndex]),
+    );
     this.textCandidates = text.bodyKeys.old.map((key, pageIndex) => {
       const equalPages = (key && this.pagesByBody.new.get(key)) || [];
       const nearestPages = selectNearest(equalPages, pageIndex, MAX_EQUAL_CANDIDATE_COUNT);
@@ -72,11 +65,14 @@ export class PageScorer {
 
   /** Returns, for each old page, the new pages to score. */
   listCandidates(): (readonly number[])[] {
-    const imageKeys = [...this.fingerprints.new].map(
-      ([pageIndex, fingerprint]) => [pageIndex, String.fromCharCode(...fingerprint)] as const,
+    const imageKeys = new Map(
+      Array.from(this.fingerprints.new, ([pageIndex, fingerprint]) => [
+        pageIndex,
+        String.fromCharCode(...fingerprint),
+      ]),
     );
-    const pagesByImage = groupPageIndexes(imageKeys.sort((first, second) => first[0] - second[0]));
-    const imagePages = imageKeys.map(([pageIndex]) => pageIndex);
+    const imagePages = [...imageKeys.keys()].sort((first, second) => first - second);
+    const pagesByImage = groupBy(imagePages, (pageIndex) => imageKeys.get(pageIndex));
     return this.textCandidates.map((textPages, pageIndex) => {
       const fingerprint = this.fingerprints.old.get(pageIndex);
       if (!fingerprint) return textPages;

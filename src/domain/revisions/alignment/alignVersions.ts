@@ -1,4 +1,4 @@
-/** Finds out which pages and words of two versions of a document correspond. */
+/** Determines which pages and words of two versions of a document correspond. */
 import { mapConcurrently } from '../../mapConcurrently';
 import { NO_INDEX, type IndexMap } from './IndexMap';
 import { matchPages } from './matchPages';

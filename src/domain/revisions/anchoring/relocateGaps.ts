@@ -1,8 +1,9 @@
 /** Keeps each inserted space after the line that it followed. */
-import { getRectCenter, type Rect } from '../../geometry/geometry';
+import { getRectCenter } from '../../geometry/geometry';
 import type { PageGap } from '../../geometry/pageGeometry';
 import { getGapShiftPt } from '../../geometry/sourceMapping';
 import { getVerticalAxis } from '../../space/gaps';
+import { getInterval } from '../../space/pageSpace';
 import { fitGapToLines } from '../../space/snapGap';
 import type { TextLayout } from '../../text/textLayout';
 import { NO_INDEX } from '../alignment/IndexMap';
@@ -19,10 +20,6 @@ export interface GapRelocation {
   readonly oldGap: PageGap;
   readonly pageIndex: number;
   readonly gap: PageGap;
-}
-
-function getEdge(rect: Rect, axis: PageGap['axis'], isEnd: boolean): number {
-  return rect[axis] + (isEnd ? rect[axis === 'x' ? 'width' : 'height'] : 0);
 }
 
 function haveEqualBoxes({ boxes }: TextLayout, other: TextLayout): boolean {
@@ -60,8 +57,8 @@ async function relocateGap(
     const pageIndex = anchors.matchIndex;
     return pageIndex === NO_INDEX ? null : { oldGap, pageIndex, gap: oldGap };
   }
-  const isEnd = isBefore(anchor);
-  const [oldEdgePt, newEdgePt] = positions.map(({ line }) => getEdge(line, axis, isEnd));
+  const edge = isBefore(anchor) ? 'endPt' : 'startPt';
+  const [oldEdgePt, newEdgePt] = positions.map(({ line }) => getInterval(line, axis)[edge]);
   const { pageIndex, word } = positions[1];
   const { geometry, layout } = await context.loadPage('new', pageIndex);
   const isSamePage = oldEdgePt === newEdgePt && haveEqualBoxes(layout, oldLayout);

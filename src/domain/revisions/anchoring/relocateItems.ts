@@ -84,12 +84,12 @@ class PageRelocator {
     const { pageIndex } = transform;
     const { geometry } = await this.context.loadPage('new', pageIndex);
     const space = this.context.getSpace('new', pageIndex);
-    const isInPlace =
+    const isUnmoved =
       isIdentity(transform.matrix) &&
       geometry.widthPt >= this.page.geometry.widthPt &&
       geometry.heightPt >= this.page.geometry.heightPt;
     const matrix = confineToPage(transform.matrix, bounds, { ...geometry, space });
-    const newItems = isInPlace ? items : items.map((item) => transformItem(item, matrix));
+    const newItems = isUnmoved ? items : items.map((item) => transformItem(item, matrix));
     return { oldItems: items, placements: [{ pageIndex, items: newItems }] };
   }
 
