@@ -8,7 +8,7 @@ import {
   pressAlongPage,
   waitForPage,
 } from '../support/canvas';
-import { expectExportToMatchScreen, pressAction } from '../support/editor';
+import { expectExportToMatchScreen, pressAction, showOrganiser } from '../support/editor';
 import { createNotebook, openNewNotebook } from '../support/library';
 
 test.use({ viewport: TALL_PHONE });
@@ -99,6 +99,10 @@ test('the zoom window scales strokes down, advances along the line and wraps', a
     positions.push(await readPosition());
   } while (positions.at(-1)! > 0);
   expect(positions).toEqual([0, 18, 36, 54, 73, 76, 0]);
+  // Escape on a covering screen must not reach the document's features.
+  await showOrganiser(page);
+  await page.keyboard.press('Escape');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Close zoom window').click();
   await expectStrokeCount(page, 6);
   await expect.poll(() => measureInk(page)).toEqual([1, 1, 10, 1]);

@@ -1,14 +1,7 @@
 import { compareShallow, computed, reaction } from 'mobx';
 import { Observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
-import {
-  Button,
-  IconButton,
-  showError,
-  spacing,
-  useBackHandler,
-  useIsScreenFocused,
-} from '../../ui';
+import { Button, IconButton, showError, spacing } from '../../ui';
 import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 import { useServices } from '../../services/AppServices';
 import { AnnotationHandler } from './AnnotationHandler';
@@ -22,6 +15,7 @@ import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { usePlacementTools } from './usePlacementTools';
 import { createEmbeddedMarkOverlay } from './embeddedMarkOverlay';
 import { MORE_GROUPS } from '../../editor/menuGroups';
+import { usePaneBackHandler } from '../../editor/usePaneBackHandler';
 import { runCommentImport } from './runCommentImport';
 import { ThreadPanel } from './ThreadPanel';
 import type { NoteList } from '../../documents/notes/NoteList';
@@ -31,7 +25,7 @@ export function useAnnotationStore({ editor, textSelection }: ReaderContext): An
   const { storage } = useServices();
   const [annotations] = useState(() => new AnnotationStore(editor, storage.settings));
   const hasActiveMark = computed(() => annotations.activeThread !== null).get();
-  useBackHandler(useIsScreenFocused() && hasActiveMark, () => annotations.activateAnnotation(null));
+  usePaneBackHandler(hasActiveMark, () => annotations.activateAnnotation(null));
   useEffect(() => {
     // A notebook's strokes belong to no annotation.
     if (!editor.pdf) return undefined;

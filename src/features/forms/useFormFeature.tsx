@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import type { WidgetLocation } from '../../domain/forms/formField';
-import { BarTextScope, hideToast, showError, showToast, useBackHandler } from '../../ui';
+import { BarTextScope, hideToast, showError, showToast } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
 import { useServices } from '../../services/AppServices';
@@ -8,6 +8,7 @@ import { FieldPanel } from './FieldPanel';
 import { createFormOverlay } from './formOverlay';
 import { FormStore } from './FormStore';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
+import { usePaneBackHandler } from '../../editor/usePaneBackHandler';
 import { createFieldHandler, createFocusHandler } from './formHandlers';
 
 /** `onSign` receives a tapped signature field, and must be memoised. Call it from an observer. */
@@ -43,7 +44,7 @@ export function useFormFeature(
     if (toastMessage) showToast(toastMessage, { tone: 'error' });
     return toastMessage ? hideToast : undefined;
   }, [toastMessage]);
-  useBackHandler(focus !== null, () => store.finishEditing());
+  usePaneBackHandler(focus !== null, () => store.finishEditing());
   const onPress = (): void => store.focusField(fields[0]);
   return {
     handlers,

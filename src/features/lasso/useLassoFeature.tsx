@@ -1,6 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
 import type { Editor } from '../../editor/Editor';
-import { useBackHandler } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { INSERT_GROUPS } from '../../editor/menuGroups';
 import { hasClipboardContent } from '../../editor/selection/clipboard';
@@ -9,6 +8,7 @@ import { canCopySelection, copySelection, pasteItems } from './itemClipboard';
 import { LassoTool } from './LassoTool';
 import { LassoMenu } from './LassoMenu';
 import { isMarkSelected } from '../../editor/selection/isMarkSelected';
+import { usePaneBackHandler } from '../../editor/usePaneBackHandler';
 
 /** `menuActions` are other features' buttons for the menu of a selection. */
 export function useLassoFeature(editor: Editor, menuActions: ReactNode): EditorFeature {
@@ -18,7 +18,7 @@ export function useLassoFeature(editor: Editor, menuActions: ReactNode): EditorF
   const hasArea = editor.pdf !== null && selection.area !== null;
   const canCopy = hasSelection && !isMarkSelected(editor) && canCopySelection(editor);
   const canPaste = hasClipboardContent();
-  useBackHandler(hasSelection || hasArea, () => selection.clear());
+  usePaneBackHandler(hasSelection || hasArea, () => selection.clear());
   useShortcut('copy', () => copySelection(editor), canCopy);
   useShortcut('paste', () => pasteItems(editor), canPaste);
   return {

@@ -9,6 +9,7 @@ import { BlockText } from '../../editor/reflow/BlockText';
 import type { ReflowedBlock } from '../../editor/reflow/reflowedBlock';
 import { findCoverStyle, useTapeCovers, type TapeProps } from '../../editor/reflow/useTapeCovers';
 import { MENU_EXTENT_DP } from '../../editor/SelectionMenu';
+import { usePaneBackHandler } from '../../editor/usePaneBackHandler';
 import {
   BarTextScope,
   Button,
@@ -18,7 +19,6 @@ import {
   shadows,
   spacing,
   Text,
-  useBackHandler,
 } from '../../ui';
 import type { PreviewOrigin, PreviewStore } from './PreviewStore';
 
@@ -86,7 +86,7 @@ export const PreviewCard = observer(function PreviewCard({
     store.closePreview();
     textSelection.clearSelection();
   };
-  useBackHandler(preview !== null, closePreview);
+  usePaneBackHandler(preview !== null, closePreview);
   if (!preview) return null;
   const { destination, blocks, origin } = preview;
   const placement = getPlacement(editor.viewport, origin);

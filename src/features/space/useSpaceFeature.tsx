@@ -6,7 +6,8 @@ import { SETTINGS } from '../../domain/settings';
 import type { Editor } from '../../editor/Editor';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { INSERT_GROUPS, MORE_GROUPS } from '../../editor/menuGroups';
-import { showError, useBackHandler, useIsTablet, type MenuItem } from '../../ui';
+import { usePaneBackHandler } from '../../editor/usePaneBackHandler';
+import { showError, useIsTablet, type MenuItem } from '../../ui';
 import { InsertSpaceTool } from './InsertSpaceTool';
 import { MarginSheet } from './MarginSheet';
 
@@ -32,7 +33,7 @@ export function useSpaceFeature(editor: Editor): EditorFeature {
   const { tools, session } = editor;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const tool = useMemo(() => new InsertSpaceTool(editor), [editor]);
-  useBackHandler(tools.isActive(tool), () => tools.exitTool(tool));
+  usePaneBackHandler(tools.isActive(tool), () => tools.exitTool(tool));
   const isPdf = session.document.kind === 'pdf';
   // There the Read button replaces Insert.
   const isInsertHidden = !useIsTablet() && isPdf && !tools.isReading;

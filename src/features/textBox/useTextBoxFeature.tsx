@@ -1,8 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import type { Editor } from '../../editor/Editor';
-import { useBackHandler } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { INSERT_GROUPS } from '../../editor/menuGroups';
+import { usePaneBackHandler } from '../../editor/usePaneBackHandler';
 import { useServices } from '../../services/AppServices';
 import { listStampItems } from './stamps';
 import { TextBoxHandler } from './TextBoxHandler';
@@ -21,7 +21,7 @@ export function useTextBoxFeature(editor: Editor): EditorFeature {
   const stampItems = useMemo(() => listStampItems(editor, store.loadLayout), [editor, store]);
   const { draft } = store;
   useEffect(() => store.subscribeToModel(), [store]);
-  useBackHandler(store.isActive, () => store.finishEditing());
+  usePaneBackHandler(store.isActive, () => store.finishEditing());
   return {
     handlers: [handler],
     insertItems: [

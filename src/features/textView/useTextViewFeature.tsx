@@ -3,8 +3,7 @@ import { useEffect } from 'react';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
-import { usePane } from '../../editor/usePane';
-import { useBackHandler, useIsScreenFocused } from '../../ui';
+import { usePaneBackHandler } from '../../editor/usePaneBackHandler';
 import { TextView } from './TextView';
 import { TextViewBar } from './TextViewBar';
 import type { TextViewCallbacks } from './useWordPress';
@@ -46,9 +45,8 @@ export function useTextViewFeature(
 ): EditorFeature {
   const { viewport } = reader.editor;
   const { isReflowed } = viewport;
-  const { isActive } = usePane();
   usePageViewSwitching(reader);
-  useBackHandler(useIsScreenFocused() && isActive && isReflowed, () => viewport.setReflowed(false));
+  usePaneBackHandler(isReflowed, () => viewport.setReflowed(false));
   return {
     appliesTo: 'pdf',
     canvasControls: isReflowed && <TextView reader={reader} {...callbacks} />,

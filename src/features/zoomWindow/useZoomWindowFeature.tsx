@@ -2,9 +2,10 @@ import { untracked } from 'mobx';
 import { useMemo, useState } from 'react';
 import type { Editor } from '../../editor/Editor';
 import { offerNextPage } from '../../documents/notebooks/notebookPages';
-import { showToast, useBackHandler } from '../../ui';
+import { showToast } from '../../ui';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import { MORE_GROUPS } from '../../editor/menuGroups';
+import { usePaneBackHandler } from '../../editor/usePaneBackHandler';
 import { ZoomStrip } from './ZoomStrip';
 import { createFrameHandler, ZoomWindow } from './ZoomWindow';
 
@@ -15,7 +16,7 @@ function handleDocumentEnd({ model, pdf }: Editor): void {
 
 export function useZoomWindowFeature(editor: Editor): EditorFeature {
   const [isOpen, setIsOpen] = useState(false);
-  useBackHandler(isOpen, () => setIsOpen(false));
+  usePaneBackHandler(isOpen, () => setIsOpen(false));
   const openFeature = useMemo((): EditorFeature => {
     if (!isOpen) return {};
     const zoomWindow = untracked(() => new ZoomWindow(editor, () => handleDocumentEnd(editor)));

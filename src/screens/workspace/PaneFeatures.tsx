@@ -8,8 +8,8 @@ import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { usePane } from '../../editor/usePane';
 import { usePositionSaving } from '../../editor/usePositionSaving';
 import { useShortcut } from '../../editor/useShortcut';
+import { usePaneBackHandler } from '../../editor/usePaneBackHandler';
 import { hasTopBarControls } from '../../features/audio/recording/RecordingControls';
-import { useBackHandler, useIsScreenFocused } from '../../ui';
 import type { Pane } from './state/Pane';
 import { canSplitWindow } from './state/splitWindow';
 import { useWorkspaceLifecycle } from './state/WorkspaceLifecycle';
@@ -26,12 +26,10 @@ interface PaneFeaturesProps {
 /** Back and Escape exit the most recently entered of these modes. */
 function useModeBackHandlers({ editor, textSelection }: ReaderContext): void {
   const { tools, pdf } = editor;
-  const { isActive } = usePane();
-  const isListening = useIsScreenFocused() && isActive;
   const hasSelection = computed(() => textSelection.activeSelection !== null).get();
   const hasTool = pdf !== null && !tools.isReading;
-  useBackHandler(isListening && hasTool, () => tools.selectTool(tools.read));
-  useBackHandler(isListening && hasSelection, () => textSelection.clearSelection());
+  usePaneBackHandler(hasTool, () => tools.selectTool(tools.read));
+  usePaneBackHandler(hasSelection, () => textSelection.clearSelection());
 }
 
 const DocumentFeatures = observer(function DocumentFeatures({

@@ -4,10 +4,11 @@ import { MORE_GROUPS } from '../../editor/menuGroups';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import type { ReaderFeature } from '../../editor/reader/ReaderFeature';
 import { usePane } from '../../editor/usePane';
+import { usePaneBackHandler } from '../../editor/usePaneBackHandler';
 import { PhoneSearchBar, PhoneSearchResults } from '../../features/search/PhoneSearch';
 import { SearchPanel } from '../../features/search/SearchPanel';
 import type { SearchStore } from '../../features/search/SearchStore';
-import { useBackHandler, useIsScreenFocused, useIsTablet, type MenuItem } from '../../ui';
+import { useIsTablet, type MenuItem } from '../../ui';
 import { PanelSheet } from './PanelSheet';
 import { SidePanel } from './SidePanel';
 
@@ -22,7 +23,7 @@ export function usePanelFeature(
   const { activePanel } = store;
   const isPhoneSearch = !isWide && activePanel === 'search';
   const isPanelInline = isWide ? activePanel !== null : isPhoneSearch;
-  useBackHandler(useIsScreenFocused() && isPanelInline, () => store.showPanel(null));
+  usePaneBackHandler(isPanelInline, () => store.showPanel(null));
   const isTablet = useIsTablet();
   // A notebook's bar on a phone is filled by Add page and Record.
   const hasSearchButton = isTablet || reader.editor.pdf !== null;
