@@ -3,7 +3,15 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { ReadingPosition } from '../domain/entities';
-import { createThemedStyles, radii, shadows, spacing, Text, TOUCH_TARGET_SIZE_DP } from '../ui';
+import {
+  BarTextScope,
+  createThemedStyles,
+  radii,
+  shadows,
+  spacing,
+  Text,
+  TOUCH_TARGET_SIZE_DP,
+} from '../ui';
 import { getThumbRect } from './input/scrubbing';
 import type { Viewport } from './viewport/Viewport';
 
@@ -74,9 +82,11 @@ export const PageScrubber = observer(function PageScrubber({
       onLayout={({ nativeEvent }) => sharedCamera.thumbWidthDp.set(nativeEvent.layout.width)}
       style={[styles.thumb, thumbStyle]}
     >
-      <Text variant="label" color="onAccent" isTabular numberOfLines={1}>
-        {label}
-      </Text>
+      <BarTextScope>
+        <Text variant="label" color="onAccent" isTabular numberOfLines={1}>
+          {label}
+        </Text>
+      </BarTextScope>
     </Animated.View>
   );
 });

@@ -9,7 +9,14 @@ import {
   type Rect,
   type Size,
 } from '../domain/geometry/geometry';
-import { createThemedStyles, radii, shadows, spacing, TOUCH_TARGET_SIZE_DP } from '../ui';
+import {
+  BarTextScope,
+  createThemedStyles,
+  radii,
+  shadows,
+  spacing,
+  TOUCH_TARGET_SIZE_DP,
+} from '../ui';
 import { useShortcut } from './useShortcut';
 
 interface SelectionMenuProps {
@@ -79,7 +86,7 @@ export const SelectionMenu = observer(function SelectionMenu({
         },
       ]}
     >
-      {children}
+      <BarTextScope>{children}</BarTextScope>
     </View>
   );
 });

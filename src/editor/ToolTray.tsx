@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, shadows, spacing, useIsTablet } from '../ui';
+import { BarTextScope, createThemedStyles, radii, shadows, spacing, useIsTablet } from '../ui';
 
 /** Floats over the canvas, on the toolbar's side, while a tool is active. */
 export function ToolTray({ children }: { readonly children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.container, useIsTablet() ? { top: spacing.sm } : { bottom: spacing.sm }]}>
-      <View style={styles.tray}>{children}</View>
+      <View style={styles.tray}>
+        <BarTextScope>{children}</BarTextScope>
+      </View>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Document } from '../../domain/entities';
 import { useServices } from '../../services/AppServices';
-import { spacing, useTheme, useToastClearance } from '../../ui';
+import { BarTextScope, spacing, useTheme, useToastClearance } from '../../ui';
 import { RecordingBanner } from './recording/RecordingBanner';
 import { hasTopBarControls, RecordingControls } from './recording/RecordingControls';
 import { PlayerBar } from './review/PlayerBar';
@@ -51,8 +51,10 @@ export const AudioDock = observer(function AudioDock({
       }}
     >
       {notice && <RecordingBanner notice={notice} onOpenDocument={onOpenDocument} />}
-      {hasControls && <RecordingControls />}
-      {reviewStore.isOpen && <PlayerBar />}
+      <BarTextScope>
+        {hasControls && <RecordingControls />}
+        {reviewStore.isOpen && <PlayerBar />}
+      </BarTextScope>
     </View>
   );
 });

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { usePane } from '../../editor/usePane';
 import { useServices } from '../../services/AppServices';
 import {
+  BarTextScope,
   createThemedStyles,
   Icon,
   radii,
@@ -35,9 +36,11 @@ export const ReviewStatus = observer(function ReviewStatus({
       audio.isReviewToolActive &&
       height >= MIN_HINT_WINDOW_HEIGHT_DP && (
         <View style={[styles.container, styles.nonInteractive]}>
-          <Text variant="caption" style={[styles.pill, styles.hint]}>
-            Tap your notes to hear that moment.
-          </Text>
+          <BarTextScope>
+            <Text variant="caption" style={[styles.pill, styles.hint]}>
+              Tap your notes to hear that moment.
+            </Text>
+          </BarTextScope>
         </View>
       )
     );
@@ -49,9 +52,11 @@ export const ReviewStatus = observer(function ReviewStatus({
         style={[styles.pill, styles.link]}
         onPress={() => audio.showLectureDocument(lectureDocumentId)}
       >
-        <Text variant="label" color="accent" numberOfLines={1} style={styles.name}>
-          {`Now in “${lectureDocument.name}”`}
-        </Text>
+        <BarTextScope>
+          <Text variant="label" color="accent" numberOfLines={1} style={styles.name}>
+            {`Now in “${lectureDocument.name}”`}
+          </Text>
+        </BarTextScope>
         <Icon name="arrowRight" color="accent" />
       </Touchable>
     </View>

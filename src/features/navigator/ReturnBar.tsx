@@ -2,7 +2,14 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { NavigationStore } from '../../editor/navigation/NavigationStore';
-import { Button, createThemedStyles, IconButton, spacing, useToastClearance } from '../../ui';
+import {
+  BarTextScope,
+  Button,
+  createThemedStyles,
+  IconButton,
+  spacing,
+  useToastClearance,
+} from '../../ui';
 
 /** Offers the way back from a jump. It takes a row of its own, so that it covers no text. */
 export const ReturnBar = observer(function ReturnBar({
@@ -16,13 +23,15 @@ export const ReturnBar = observer(function ReturnBar({
   if (returnPageIndex === null) return null;
   return (
     <View style={styles.bar} onLayout={handleLayout}>
-      <Button
-        variant="plain"
-        icon="arrowLeft"
-        label={`Return to page ${navigation.getPageLabel(returnPageIndex)}`}
-        onPress={() => navigation.returnFromJump()}
-        style={styles.button}
-      />
+      <BarTextScope>
+        <Button
+          variant="plain"
+          icon="arrowLeft"
+          label={`Return to page ${navigation.getPageLabel(returnPageIndex)}`}
+          onPress={() => navigation.returnFromJump()}
+          style={styles.button}
+        />
+      </BarTextScope>
       <IconButton
         icon="close"
         label="Stay on this page"

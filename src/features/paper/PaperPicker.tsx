@@ -95,14 +95,19 @@ export function PaperPicker({ value, onChange }: PaperPickerProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap' },
   option: {
-    width: '33.3%',
     minHeight: TOUCH_TARGET_SIZE_DP,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
   },
-  ruling: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  color: { flexDirection: 'row', gap: spacing.sm },
+  ruling: { width: '33.3%', gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  color: {
+    minWidth: '33.3%',
+    flexGrow: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
   selected: { backgroundColor: colors.accentSoft },
   label: { flexShrink: 1 },
   preview: { width: 68, height: 88 },

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View, VirtualizedList } from 'react-native';
+import { Keyboard, View, VirtualizedList } from 'react-native';
 import { omitContext } from '../../domain/text/textSearch';
 import {
   createThemedStyles,
@@ -10,6 +10,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useFontScale,
 } from '../../ui';
 import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
 import type { SearchHit, SearchResults } from './SearchResults';
@@ -18,7 +19,6 @@ import type { SearchStore } from './SearchStore';
 
 /** One caption line and two snippet lines at the default font size. */
 const ROW_TEXT_HEIGHT_DP = 58;
-const MAX_FONT_SCALE = 2;
 
 interface SearchHitListProps {
   readonly search: SearchStore;
@@ -100,9 +100,7 @@ export const SearchHitList = observer(function SearchHitList({
 }: SearchHitListProps): ReactNode {
   const styles = useStyles();
   const listRef = useRef<InstanceType<typeof VirtualizedList>>(null);
-  const { fontScale } = useWindowDimensions();
-  const rowHeightDp =
-    Math.ceil(ROW_TEXT_HEIGHT_DP * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * spacing.sm;
+  const rowHeightDp = Math.ceil(ROW_TEXT_HEIGHT_DP * useFontScale('body')) + 2 * spacing.sm;
   const { activeHitIndex } = search;
   const [listHeightDp, setListHeightDp] = useState(0);
   const scrollOffsetDp = useRef(0);

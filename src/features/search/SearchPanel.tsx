@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '../../domain/text/textSearch';
 import {
   Banner,
+  BarTextScope,
   Button,
   describeError,
   formatCount,
@@ -171,25 +172,27 @@ export const SearchStatusBar = observer(function SearchStatusBar({
   // A phone's bar is too narrow for both the action and `children`.
   const hasAction = scope === 'pageText' && progress?.status === 'complete' && !children;
   return (
-    <View style={styles.statusBar}>
-      <View style={styles.status}>
-        <Text
-          testID="search-status"
-          variant="caption"
-          color="textMuted"
-          isTabular
-          aria-live={isSearching ? 'off' : 'polite'}
-        >
-          {getStatusText(progress)}
-        </Text>
-        {results?.status === 'searching' && scope === 'pageText' && !!results?.fraction && (
-          <ProgressBar label="Search progress" fraction={results.fraction} />
-        )}
+    <BarTextScope>
+      <View style={styles.statusBar}>
+        <View style={styles.status}>
+          <Text
+            testID="search-status"
+            variant="caption"
+            color="textMuted"
+            isTabular
+            aria-live={isSearching ? 'off' : 'polite'}
+          >
+            {getStatusText(progress)}
+          </Text>
+          {results?.status === 'searching' && scope === 'pageText' && !!results?.fraction && (
+            <ProgressBar label="Search progress" fraction={results.fraction} />
+          )}
+        </View>
+        {hasAction && !!results?.hitCount && renderAction?.(results)}
+        {scope === 'pageText' && <HitStepper search={search} />}
+        {children}
       </View>
-      {hasAction && !!results?.hitCount && renderAction?.(results)}
-      {scope === 'pageText' && <HitStepper search={search} />}
-      {children}
-    </View>
+    </BarTextScope>
   );
 });
 

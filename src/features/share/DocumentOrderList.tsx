@@ -9,6 +9,7 @@ import {
 import type { Document } from '../../domain/entities';
 import { clampValue } from '../../domain/geometry/geometry';
 import {
+  BarTextScope,
   createThemedStyles,
   Icon,
   IconButton,
@@ -77,9 +78,11 @@ function DocumentRow({
           <Icon name="dragHandle" color="textMuted" />
         </View>
       </GestureDetector>
-      <Text numberOfLines={1} maxFontSizeMultiplier={1.6} style={styles.name}>
-        {document.name}
-      </Text>
+      <BarTextScope>
+        <Text numberOfLines={1} style={styles.name}>
+          {document.name}
+        </Text>
+      </BarTextScope>
       {index > 0 && (
         <IconButton
           icon="chevronUp"

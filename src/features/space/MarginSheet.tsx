@@ -84,7 +84,7 @@ export const MarginSheet = observer(function MarginSheet({
   }
 
   const footer = (
-    <View style={{ flexDirection: 'row', gap: spacing.sm }}>
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm }}>
       {canRemove && (
         <Button
           variant="secondary"

@@ -2,7 +2,15 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { MAX_TEXT_BOX_LENGTH } from '../../domain/items/textBox';
-import { Button, createThemedStyles, formatCount, IconButton, spacing, Text } from '../../ui';
+import {
+  BarTextScope,
+  Button,
+  createThemedStyles,
+  formatCount,
+  IconButton,
+  spacing,
+  Text,
+} from '../../ui';
 import { ColorButton } from '../../ui/components/ColorButton';
 import { INK_COLORS } from '../../editor/inkColors';
 import { MissingCharactersNotice } from '../../editor/MissingCharactersNotice';
@@ -76,30 +84,32 @@ export const TextStyleBar = observer(function TextStyleBar({
   const { box } = draft;
   return (
     <View style={styles.panel}>
-      <View style={styles.content}>
-        <View role="toolbar" aria-label="Text style" style={styles.toolbar}>
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="always"
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.controls}
-          >
-            <StyleControls
-              textStyle={box}
-              fontScale={store.getFontScale(box.pageId)}
-              onChange={(fields) => store.updateStyle(fields)}
-            />
-          </ScrollView>
-          <Button label="Done" onPress={() => store.finishEditing()} />
+      <BarTextScope>
+        <View style={styles.content}>
+          <View role="toolbar" aria-label="Text style" style={styles.toolbar}>
+            <ScrollView
+              horizontal
+              keyboardShouldPersistTaps="always"
+              showsHorizontalScrollIndicator={false}
+              contentContainerStyle={styles.controls}
+            >
+              <StyleControls
+                textStyle={box}
+                fontScale={store.getFontScale(box.pageId)}
+                onChange={(fields) => store.updateStyle(fields)}
+              />
+            </ScrollView>
+            <Button label="Done" onPress={() => store.finishEditing()} />
+          </View>
+          <MissingCharactersNotice text={box.text} destination="on the page" />
+          {box.text.length >= MAX_TEXT_BOX_LENGTH && (
+            <Text variant="caption" color="danger" role="alert">
+              A text box holds up to {formatCount(MAX_TEXT_BOX_LENGTH, 'character')}. Put the rest
+              in another.
+            </Text>
+          )}
         </View>
-        <MissingCharactersNotice text={box.text} destination="on the page" />
-        {box.text.length >= MAX_TEXT_BOX_LENGTH && (
-          <Text variant="caption" color="danger" role="alert">
-            A text box holds up to {formatCount(MAX_TEXT_BOX_LENGTH, 'character')}. Put the rest in
-            another.
-          </Text>
-        )}
-      </View>
+      </BarTextScope>
       <KeyboardSpacer />
     </View>
   );

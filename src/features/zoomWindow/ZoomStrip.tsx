@@ -12,7 +12,7 @@ import { CanvasController } from '../../editor/body/CanvasController';
 import { DocumentCanvas } from '../../editor/body/DocumentCanvas';
 import type { Editor } from '../../editor/Editor';
 import { clampValue } from '../../domain/geometry/geometry';
-import { createThemedStyles, IconButton, spacing, Text } from '../../ui';
+import { BarTextScope, createThemedStyles, IconButton, spacing, Text } from '../../ui';
 import { useServices } from '../../services/AppServices';
 import { ADVANCE_ZONE_START_FRACTION, type ZoomWindow } from './ZoomWindow';
 
@@ -44,9 +44,11 @@ export const ZoomStrip = observer(function ZoomStrip({
   return (
     <View>
       <View style={styles.header}>
-        <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.hint}>
-          Write here. Drag the frame to move.
-        </Text>
+        <BarTextScope>
+          <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.hint}>
+            Write here. Drag the frame to move.
+          </Text>
+        </BarTextScope>
         <IconButton
           icon="chevronLeft"
           label="Move left"

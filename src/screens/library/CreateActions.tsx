@@ -8,6 +8,7 @@ import {
   showError,
   spacing,
   useIsTablet,
+  useIsTextLarge,
   type IconName,
 } from '../../ui';
 import { runImport, type ImportFailure } from '../../features/import/runImport';
@@ -32,7 +33,9 @@ export function CreateActions({ folderId, onImportFinished }: CreateActionsProps
   const styles = useStyles();
   const isTablet = useIsTablet();
   const { width } = useWindowDimensions();
-  const hasIcons = width >= MIN_ICON_WINDOW_WIDTH_DP;
+  // With large text, a phone's row has space for only one label.
+  const hasOneLabel = useIsTextLarge() && !isTablet;
+  const hasIcons = width >= MIN_ICON_WINDOW_WIDTH_DP && !hasOneLabel;
   const services = useServices();
   const { storage, filePicker } = services;
   const [isCreating, setIsCreating] = useState(false);
@@ -55,6 +58,11 @@ export function CreateActions({ folderId, onImportFinished }: CreateActionsProps
     onImportFinished(failure);
   }
 
+  const importButton = {
+    icon: 'import',
+    label: 'Import',
+    onPress: () => void importPickedFiles().catch(showError),
+  } as const;
   const renderMinorButton = (
     hasLabel: boolean,
     props: { icon: IconName; label: string; onPress: () => void },
@@ -77,13 +85,16 @@ export function CreateActions({ folderId, onImportFinished }: CreateActionsProps
           label: 'Scan',
           onPress: () => openScan(folderId),
         })}
-        <Button
-          variant="secondary"
-          icon={hasIcons ? 'import' : undefined}
-          label="Import"
-          onPress={() => void importPickedFiles().catch(showError)}
-          style={!isTablet && styles.dockButton}
-        />
+        {hasOneLabel ? (
+          renderMinorButton(false, importButton)
+        ) : (
+          <Button
+            variant="secondary"
+            {...importButton}
+            icon={hasIcons ? importButton.icon : undefined}
+            style={!isTablet && styles.dockButton}
+          />
+        )}
         <Button
           icon={hasIcons ? 'notebook' : undefined}
           label="New notebook"

@@ -10,6 +10,7 @@ import {
   Text,
   Touchable,
   useFontScale,
+  useIsTablet,
   useScreenMargin,
 } from '../../ui';
 import { EntryCover } from '../../features/libraryEntries/EntryCover';
@@ -17,7 +18,7 @@ import { ROW_COVER_SIZE_DP } from './EntryItem';
 import { createDocumentEntry, type LibraryEntry } from '../../domain/library/libraryEntry';
 import { openDocument } from '../../features/routing/documentRoutes';
 
-const CARD_WIDTH_DP = 216;
+const CARD_WIDTHS_DP = { phone: 224, tablet: 300 };
 
 interface ShelfProps {
   readonly title: string;
@@ -29,7 +30,8 @@ interface ShelfProps {
 
 function Shelf({ title, documents, itemTestID, isDisabled, onShowInfo }: ShelfProps): ReactNode {
   const styles = useStyles();
-  const width = CARD_WIDTH_DP * Math.sqrt(useFontScale('label'));
+  const fontScale = useFontScale('label');
+  const width = CARD_WIDTHS_DP[useIsTablet() ? 'tablet' : 'phone'] * Math.sqrt(fontScale);
   const margin = useScreenMargin();
   if (documents.length === 0) return null;
   return (
@@ -98,9 +100,8 @@ const useStyles = createThemedStyles((colors) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     padding: spacing.sm,
-    paddingLeft: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.accentSoft,
   },

@@ -1,7 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Document } from '../../domain/entities';
-import { ActionBar, ActionButton, showError, spacing, Text, type IconName } from '../../ui';
+import {
+  ActionBar,
+  ActionButton,
+  BarTextScope,
+  showError,
+  spacing,
+  Text,
+  useToastClearance,
+  type IconName,
+} from '../../ui';
 import { useServices } from '../../services/AppServices';
 import { promptForDeletion, promptForRename } from './entryPrompts';
 import { createFavouriteAction } from './favouriteAction';
@@ -46,6 +55,8 @@ export function EntryActionBar({
   const hasEntries = entries.length > 0;
   const canShare = hasEntries && documents.length === entries.length;
   const canMerge = entries.length === 2 && pdfs.length === 2;
+  const hasHint = !canMerge && entries.length > 1;
+  const handleHintLayout = useToastClearance(hasHint);
   const awaitPrompt = (prompt: Promise<boolean>): void => {
     prompt.then((isConfirmed) => isConfirmed && onComplete(), showError);
   };
@@ -92,10 +103,18 @@ export function EntryActionBar({
   ];
   return (
     <>
-      {!canMerge && entries.length > 1 && (
-        <Text variant="caption" color="textMuted" isCentered style={styles.hint}>
-          {`Merge takes exactly two PDFs.${canShare ? ' To join these, choose Share, then One PDF.' : ''}`}
-        </Text>
+      {hasHint && (
+        <BarTextScope>
+          <Text
+            variant="caption"
+            color="textMuted"
+            isCentered
+            onLayout={handleHintLayout}
+            style={styles.hint}
+          >
+            {`Merge takes exactly two PDFs.${canShare ? ' To join these, choose Share, then One PDF.' : ''}`}
+          </Text>
+        </BarTextScope>
       )}
       <ActionBar>
         {actions

@@ -11,6 +11,7 @@ import {
   TOUCH_TARGET_SIZE_DP,
   TOUCH_TARGET_STYLE,
   Touchable,
+  useIsTextLarge,
 } from '../../ui';
 import { EntryCover } from '../../features/libraryEntries/EntryCover';
 import { formatEntryDetails, formatEntryKind } from '../../features/libraryEntries/formatEntry';
@@ -39,6 +40,7 @@ export const EntryItem = observer(function EntryItem({
   onShowInfo,
 }: EntryItemProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { isSelecting } = store;
   const isSelected = store.selectedIds.has(entry.id);
   const isTile = tileCoverSizeDp !== null;
@@ -81,8 +83,8 @@ export const EntryItem = observer(function EntryItem({
           {isTile && <DocumentBadges badges={badges} style={styles.tileBadges} />}
         </View>
         <View style={isTile ? styles.tileTexts : styles.rowTexts}>
-          <View style={styles.nameRow}>
-            <Text variant="label" numberOfLines={2} style={styles.name}>
+          <View style={isTextLarge ? styles.nameColumn : styles.nameRow}>
+            <Text variant="label" numberOfLines={isTextLarge ? 4 : 2} style={styles.name}>
               {entry.name}
             </Text>
             {!isTile && <DocumentBadges badges={badges} />}
@@ -124,6 +126,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   rowTexts: { flex: 1, gap: 2 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  nameColumn: { gap: spacing.xs },
   name: { flexShrink: 1 },
   tile: {
     flexGrow: 1,

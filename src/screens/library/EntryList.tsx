@@ -9,6 +9,7 @@ import {
   EmptyState,
   LoadingState,
   spacing,
+  useFontScale,
   useIsTablet,
   useScreenMargin,
 } from '../../ui';
@@ -36,7 +37,8 @@ export const EntryList = observer(function EntryList({
   const tile = useIsTablet() ? TABLET_TILE : PHONE_TILE;
   const paddingHorizontal = useScreenMargin() - spacing.xs;
   const width = useWindowDimensions().width - insets.left - insets.right - 2 * paddingHorizontal;
-  const columnCount = isGrid ? Math.max(2, Math.floor(width / tile.minWidth)) : 1;
+  const minTileWidth = Math.min(tile.minWidth, width / 2) * Math.sqrt(useFontScale('label'));
+  const columnCount = isGrid ? Math.max(1, Math.floor(width / minTileWidth)) : 1;
   const { listing, loadError } = store;
 
   if (loadError) {

@@ -11,6 +11,7 @@ import {
   PropertyList,
   radii,
   Sheet,
+  spacing,
   type Property,
 } from '../../ui';
 import { useServices } from '../../services/AppServices';
@@ -75,7 +76,12 @@ export function InfoSheet({ entry, actions, onClose }: InfoSheetProps): ReactNod
   );
   const annotationProperties = useAnnotationProperties(entry);
   return (
-    <Sheet isVisible title={entry.name} onClose={onClose} footer={actions}>
+    <Sheet
+      isVisible
+      title={entry.name}
+      onClose={onClose}
+      footer={<View style={styles.actions}>{actions}</View>}
+    >
       {errorMessage ? (
         <Banner tone="error" message={errorMessage} />
       ) : (
@@ -92,5 +98,6 @@ export function InfoSheet({ entry, actions, onClose }: InfoSheetProps): ReactNod
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  actions: { marginHorizontal: -spacing.md },
   card: { borderRadius: radii.control, backgroundColor: colors.background },
 }));

@@ -7,8 +7,9 @@ import { SETTINGS } from '../../domain/settings';
 import { foldQuery } from '../../domain/text/textSearch';
 import {
   Banner,
-  Button,
+  BarTextScope,
   Breadcrumb,
+  Button,
   createThemedStyles,
   EmptyState,
   IconButton,
@@ -19,6 +20,7 @@ import {
   TopBar,
   useBackHandler,
   useIsTablet,
+  useIsTextLarge,
   useScreenMargin,
 } from '../../ui';
 import { SaveFailureBanner } from '../../editor/SaveFailureBanner';
@@ -48,6 +50,7 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const isTablet = useIsTablet();
+  const isFieldNarrow = useIsTextLarge() && !isTablet;
   const { height } = useWindowDimensions();
   const marginStyle = { marginHorizontal: useScreenMargin() };
   const store = useMemo(() => new LibraryStore(storage.library, folderId), [storage, folderId]);
@@ -87,30 +90,32 @@ export const LibraryScreen = observer(function LibraryScreen(): ReactNode {
     <Screen>
       <LibraryHeader store={store} isGrid={isGrid} onToggleGrid={() => saveIsGrid(!isGrid)} />
       <View style={[styles.toolbar, marginStyle]}>
-        <TextField
-          label="Search the library"
-          isLabelHidden
-          icon="search"
-          placeholder="Search names, notes and text"
-          value={query}
-          maxLength={MAX_QUERY_LENGTH}
-          onChangeText={setQuery}
-          onFocus={() => store.endSelection()}
-          autoCorrect={false}
-          autoCapitalize="none"
-          enterKeyHint="search"
-          trailing={
-            query !== '' && (
-              <IconButton
-                icon="close"
-                color="textMuted"
-                label="Clear search"
-                onPress={() => setQuery('')}
-              />
-            )
-          }
-          style={styles.searchField}
-        />
+        <BarTextScope>
+          <TextField
+            label="Search the library"
+            isLabelHidden
+            icon="search"
+            placeholder={isFieldNarrow ? 'Search' : 'Search names, notes and text'}
+            value={query}
+            maxLength={MAX_QUERY_LENGTH}
+            onChangeText={setQuery}
+            onFocus={() => store.endSelection()}
+            autoCorrect={false}
+            autoCapitalize="none"
+            enterKeyHint="search"
+            trailing={
+              query !== '' && (
+                <IconButton
+                  icon="close"
+                  color="textMuted"
+                  label="Clear search"
+                  onPress={() => setQuery('')}
+                />
+              )
+            }
+            style={styles.searchField}
+          />
+        </BarTextScope>
         {!isSearching && !store.isSelecting && (
           <SortButton value={sortOrder} onChange={saveSortOrder} />
         )}

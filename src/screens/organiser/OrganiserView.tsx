@@ -12,6 +12,7 @@ import {
   undoEdit,
 } from '../../domain/pages/pageDraft';
 import {
+  BarTextScope,
   Button,
   formatCount,
   IconButton,
@@ -62,20 +63,22 @@ const SelectionBar = observer(function SelectionBar({ store }: StoreProps): Reac
     store.updateDraft((draft) => selectPages(draft, indexes));
   return (
     <View style={[styles.selectionBar, { paddingLeft: margin, paddingRight: margin - spacing.md }]}>
-      <Text variant="label" color="textMuted" aria-live="polite" style={styles.fill}>
-        {selectedKeys.size > 0
-          ? `${selectedKeys.size.toLocaleString()} selected`
-          : formatCount(pages.length, 'page')}
-      </Text>
-      {selectedKeys.size > 0 && (
-        <Button variant="plain" label="Deselect" onPress={() => setSelection([])} />
-      )}
-      <Button
-        variant="plain"
-        label="Select all"
-        isDisabled={isAllSelected}
-        onPress={() => setSelection(pages.keys())}
-      />
+      <BarTextScope>
+        <Text variant="label" color="textMuted" aria-live="polite" style={styles.fill}>
+          {selectedKeys.size > 0
+            ? `${selectedKeys.size.toLocaleString()} selected`
+            : formatCount(pages.length, 'page')}
+        </Text>
+        {selectedKeys.size > 0 && (
+          <Button variant="plain" label="Deselect" onPress={() => setSelection([])} />
+        )}
+        <Button
+          variant="plain"
+          label="Select all"
+          isDisabled={isAllSelected}
+          onPress={() => setSelection(pages.keys())}
+        />
+      </BarTextScope>
     </View>
   );
 });

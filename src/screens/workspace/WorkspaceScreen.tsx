@@ -3,7 +3,13 @@ import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ZERO_INSETS, type VerticalInsets } from '../../editor/body/DocumentCanvas';
 import { registerWorkspace } from '../../features/routing/documentRoutes';
-import { IsScreenFocusedContext, Screen, useBackHandler, useIsTablet } from '../../ui';
+import {
+  BarTextScope,
+  IsScreenFocusedContext,
+  Screen,
+  useBackHandler,
+  useIsTablet,
+} from '../../ui';
 import { WorkspaceBar } from './bars/WorkspaceBar';
 import { WorkspaceToolbar } from './bars/WorkspaceToolbar';
 import { PaneFeatures } from './PaneFeatures';
@@ -38,7 +44,7 @@ const WorkspaceLayout = observer(function WorkspaceLayout({
       }}
     >
       <PaneProvider store={store} pane={activePane}>
-        {bars}
+        <BarTextScope>{bars}</BarTextScope>
       </PaneProvider>
     </View>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { BarTextScope, Text } from './Text';
-import { radii, spacing } from '../theme/tokens';
+import { radii, spacing, TOUCH_TARGET_SIZE_DP } from '../theme/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** A row of `ActionButton`s that apply to a selection. */
@@ -48,9 +48,10 @@ const styles = StyleSheet.create({
   },
   button: {
     flexGrow: 1,
-    minWidth: 52,
+    minWidth: TOUCH_TARGET_SIZE_DP,
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },

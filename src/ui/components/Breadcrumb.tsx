@@ -1,6 +1,6 @@
 import { Fragment, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from './Text';
+import { BarTextScope, Text } from './Text';
 import { spacing, TOUCH_TARGET_SIZE_DP } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
@@ -46,10 +46,12 @@ export function Breadcrumb({ names, onSelect, testID }: BreadcrumbProps): ReactN
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
         contentContainerStyle={styles.row}
       >
-        {rootSegment}
-        <View testID={testID} style={styles.row}>
-          {segments}
-        </View>
+        <BarTextScope>
+          {rootSegment}
+          <View testID={testID} style={styles.row}>
+            {segments}
+          </View>
+        </BarTextScope>
       </ScrollView>
     </View>
   );

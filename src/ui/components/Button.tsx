@@ -51,6 +51,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET_SIZE_DP,
     flexDirection: 'row',
     alignItems: 'center',

@@ -41,7 +41,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />)}
       <View style={styles.texts}>
-        <Text color={isDestructive ? 'danger' : 'text'} numberOfLines={2}>
+        <Text color={isDestructive ? 'danger' : 'text'} numberOfLines={isTextLarge ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? (

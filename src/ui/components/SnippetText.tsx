@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { Text as InlineText } from 'react-native';
 import type { Snippet } from '../../domain/text/textSearch';
 import { useTheme } from '../theme/theme';
-import { Text } from './Text';
 
-/** The spans of a snippet, for use inside a `Text`. */
+/** The spans of a snippet, for use inside a `Text`, whose size they inherit. */
 export function SnippetText({
   snippet: { before, match, after },
 }: {
@@ -13,9 +13,11 @@ export function SnippetText({
   return (
     <>
       {before}
-      <Text variant="label" color="accent" style={{ backgroundColor: colors.accentSoft }}>
+      <InlineText
+        style={{ fontWeight: '600', color: colors.accent, backgroundColor: colors.accentSoft }}
+      >
         {match}
-      </Text>
+      </InlineText>
       {after}
     </>
   );

@@ -1,13 +1,7 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { useTheme } from '../theme/theme';
-import {
-  MAX_BAR_FONT_SCALE,
-  MAX_FONT_SCALES,
-  typography,
-  type ColorName,
-  type TextVariant,
-} from '../theme/tokens';
+import { IsInBarContext, useMaxFontScale, useTheme } from '../theme/theme';
+import { typography, type ColorName, type TextVariant } from '../theme/tokens';
 
 interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
@@ -17,9 +11,7 @@ interface TextProps extends NativeTextProps {
   readonly isCentered?: boolean;
 }
 
-const IsInBarContext = createContext(false);
-
-/** Limits every `Text` among `children` to `MAX_BAR_FONT_SCALE`. */
+/** Limits every `Text` and `TextField` among `children` to `MAX_BAR_FONT_SCALE`. */
 export function BarTextScope({ children }: { readonly children: ReactNode }): ReactNode {
   return <IsInBarContext value>{children}</IsInBarContext>;
 }
@@ -33,10 +25,9 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
-  const isInBar = useContext(IsInBarContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={useMaxFontScale(variant)}
       {...props}
       style={[
         styles[variant],

@@ -3,8 +3,11 @@ import { TextInput, View, type TextInputProps, type ViewProps } from 'react-nati
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
-import { createThemedStyles, useTheme } from '../theme/theme';
-import { MAX_FONT_SCALES, radii, spacing, TOUCH_TARGET_SIZE_DP, typography } from '../theme/tokens';
+import { createThemedStyles, useFontScale, useMaxFontScale, useTheme } from '../theme/theme';
+import { radii, spacing, TOUCH_TARGET_SIZE_DP, typography } from '../theme/tokens';
+
+/** A platform's default for the body font. */
+const INPUT_LINE_HEIGHT_DP = 20;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   readonly ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -33,6 +36,8 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const compactHeightDp = INPUT_LINE_HEIGHT_DP * Math.max(1, useFontScale('body')) + 2 * spacing.md;
+  const compactStyle = { minHeight: compactHeightDp, maxHeight: compactHeightDp };
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.container, style]}>
@@ -47,7 +52,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
-          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
+          maxFontSizeMultiplier={useMaxFontScale('body')}
           {...props}
           onFocus={(event) => {
             setIsFocused(true);
@@ -57,7 +62,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, props.multiline && [styles.multiline, isCompact && styles.compact]]}
+          style={[styles.input, props.multiline && [styles.multiline, isCompact && compactStyle]]}
         />
         {trailing}
       </View>
@@ -92,7 +97,6 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  compact: { minHeight: TOUCH_TARGET_SIZE_DP, maxHeight: TOUCH_TARGET_SIZE_DP },
   multiline: {
     minHeight: 112,
     maxHeight: 220,

@@ -1,7 +1,7 @@
 import { useEffect, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/IconButton';
-import { Text } from '../components/Text';
+import { BarTextScope, Text } from '../components/Text';
 import { useIsTablet } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 import { BottomPanel } from './BottomPanel';
@@ -23,7 +23,7 @@ interface SheetProps {
   readonly tabletWidth?: number;
   /** `fit` pads and scrolls the children. `fill` gives them a tall unpadded box, for a list. */
   readonly layout?: 'fit' | 'fill';
-  /** Stays visible below the scrolling content. */
+  /** Stays visible below the scrolling content, in a `BarTextScope`. */
   readonly footer?: ReactNode;
   /** Receives the scroll view of the `fit` layout. */
   readonly scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
@@ -75,7 +75,11 @@ export function Sheet({
           {children}
         </ScrollView>
       )}
-      {footer ? <View style={styles.body}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.body}>
+          <BarTextScope>{footer}</BarTextScope>
+        </View>
+      ) : null}
     </>
   );
   return (

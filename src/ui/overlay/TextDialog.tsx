@@ -58,6 +58,7 @@ export function TextDialog({
       title={title}
       message={message}
       onClose={() => onResolve(null)}
+      hasInput
       buttons={
         <>
           <Button variant="plain" label="Cancel" onPress={() => onResolve(null)} />

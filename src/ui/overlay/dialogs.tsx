@@ -55,6 +55,7 @@ export function showChoiceDialog<const Value>({
       title={title}
       message={message}
       onClose={() => resolve(null)}
+      hasManyButtons={choices.length > 1}
       buttons={
         <>
           {cancelLabel !== null && (

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   darkColors,
   lightColors,
+  MAX_BAR_FONT_SCALE,
   MAX_FONT_SCALES,
   spacing,
   TABLET_MIN_WIDTH_DP,
@@ -57,9 +58,15 @@ export function useIsTablet(): boolean {
   return useWindowDimensions().width >= TABLET_MIN_WIDTH_DP;
 }
 
+export const IsInBarContext = createContext(false);
+
+export function useMaxFontScale(variant: TextVariant): number {
+  return useContext(IsInBarContext) ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALES[variant];
+}
+
 /** The factor by which the system's text size enlarges `variant`. */
 export function useFontScale(variant: TextVariant): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES[variant]);
+  return Math.min(useWindowDimensions().fontScale, useMaxFontScale(variant));
 }
 
 /** True if text is so large that controls designed for one row need to wrap. */

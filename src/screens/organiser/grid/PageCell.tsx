@@ -2,7 +2,15 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { DraftPage } from '../../../domain/pages/pageDraft';
-import { CheckIndicator, createThemedStyles, radii, spacing, Text, Touchable } from '../../../ui';
+import {
+  BarTextScope,
+  CheckIndicator,
+  createThemedStyles,
+  radii,
+  spacing,
+  Text,
+  Touchable,
+} from '../../../ui';
 import { MOTION_DURATION_MS } from '../../../ui/theme/tokens';
 import type { OrganiserStore } from '../state/OrganiserStore';
 import { CELL_FOOTER_HEIGHT_DP, getCellOrigin, type GridLayout } from './gridLayout';
@@ -29,15 +37,16 @@ export function PageCard({ store, layout, page, caption, isSelected }: PageCardP
         height={layout.cellHeight - CELL_FOOTER_HEIGHT_DP - CELL_PADDING_DP}
       />
       <View style={styles.footer}>
-        <Text
-          variant="caption"
-          color={isSelected ? 'text' : 'textMuted'}
-          isTabular
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-        >
-          {caption}
-        </Text>
+        <BarTextScope>
+          <Text
+            variant="caption"
+            color={isSelected ? 'text' : 'textMuted'}
+            isTabular
+            numberOfLines={1}
+          >
+            {caption}
+          </Text>
+        </BarTextScope>
       </View>
       {isSelected && (
         <View style={styles.indicator}>

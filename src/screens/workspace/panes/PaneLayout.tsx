@@ -6,6 +6,7 @@ import type { Size } from '../../../domain/geometry/geometry';
 import type { Pane } from '../state/Pane';
 import { MIN_SPLIT_SIZE_DP } from '../state/splitWindow';
 import type { WorkspaceStore } from '../state/WorkspaceStore';
+import { BarTextScope } from '../../../ui';
 import { Divider, DIVIDER_SIZE_DP } from './Divider';
 import { PaneBody, type CanvasInsets } from './PaneBody';
 import { PaneHeader } from './PaneHeader';
@@ -40,7 +41,11 @@ export const PaneLayout = observer(function PaneLayout({
         onTouchStart={handlePress}
       >
         <PaneProvider store={store} pane={pane}>
-          {isSplit && <PaneHeader store={store} pane={pane} />}
+          {isSplit && (
+            <BarTextScope>
+              <PaneHeader store={store} pane={pane} />
+            </BarTextScope>
+          )}
           <PaneBody store={store} pane={pane} {...insets} />
         </PaneProvider>
       </View>
