@@ -110,6 +110,8 @@ export class CanvasController {
         releaseActivity?.();
         releaseActivity = isIdle ? null : holdUserActivity();
       },
+      // Opening a document is activity too.
+      { fireImmediately: true },
     );
     return () => {
       stopActivityReports();
