@@ -15,7 +15,7 @@ interface HandwritingActionsProps {
 
 /** The selection menu's buttons that turn handwriting into text. */
 export function HandwritingActions({ editor, strokes }: HandwritingActionsProps): ReactNode {
-  const { pdfEngine, clipboard } = useServices();
+  const { storage, pdfEngine, clipboard } = useServices();
   const { model, viewport, selection } = editor;
   const [{ pageId }] = strokes;
   const geometry = viewport.getPageGeometry(model.getPageIndex(pageId));
@@ -23,9 +23,10 @@ export function HandwritingActions({ editor, strokes }: HandwritingActionsProps)
   function runWithTranscription(
     handleResult: (transcription: Transcription) => Promise<void>,
   ): void {
-    runWithProgress('Reading handwriting', (options) =>
-      transcribeStrokes(pdfEngine, strokes, geometry, options),
-    )
+    runWithProgress('Reading handwriting', async (options) => {
+      const knownLines = (await storage.handwriting.readPageInk(pageId))?.lines;
+      return transcribeStrokes(pdfEngine, strokes, geometry, { ...options, knownLines });
+    })
       .then((transcription) =>
         transcription ? handleResult(transcription) : showToast('No legible words are selected.'),
       )

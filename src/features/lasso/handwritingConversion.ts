@@ -46,6 +46,11 @@ export interface Transcription {
   readonly lines: readonly HandwrittenLine[];
 }
 
+interface TranscriptionOptions extends TaskOptions {
+  /** The page's indexed lines. A selected line that equals one is not recognised again. */
+  readonly knownLines?: readonly HandwrittenLine[];
+}
+
 /** In writing order. */
 export function listPenStrokes(items: readonly PageItem[]): Stroke[] {
   return items
@@ -68,11 +73,11 @@ export async function transcribeStrokes(
   pdfEngine: Pick<PdfEngine, 'callService'>,
   strokes: readonly Stroke[],
   { rotation }: PageGeometry,
-  { signal, onProgress }: TaskOptions = {},
+  { signal, onProgress, knownLines }: TranscriptionOptions = {},
 ): Promise<Transcription | null> {
   const allResults = await new InkRecogniser(pdfEngine).recogniseInk(
     { strokes: strokes.map(({ encodedPoints }) => encodedPoints), rotation },
-    { waitUntilIdle: async () => throwIfAborted(signal), onProgress },
+    { waitUntilIdle: async () => throwIfAborted(signal), onProgress, knownLines },
   );
   throwIfAborted(signal);
   const results = allResults.filter(({ line }) => line.lattices.length > 0);
