@@ -6,6 +6,7 @@ import { ThreadMerger } from '../../domain/comments/ThreadMerger';
 import { groupBy } from '../../domain/groupBy';
 import { isAnnotation } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
+import { mapConcurrently } from '../../domain/mapConcurrently';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import type { Placement } from '../../domain/revisions/anchoring/AnchoringContext';
 import { SETTINGS } from '../../domain/settings';
@@ -90,19 +91,20 @@ async function mergeCopy(
   const annotations = await copy.getEmbeddedAnnotations(0, copy.pageCount, { signal });
   const placements: Placement[] = [];
   let newCount = 0;
-  for (const [pageIndex, listedAnnotations] of groupBy(
-    annotations,
-    (annotation) => annotation.pageIndex,
-  )) {
+  const pages = await mapConcurrently(
+    [...groupBy(annotations, (annotation) => annotation.pageIndex)],
+    async ([pageIndex, listedAnnotations]) => ({
+      pageIndex,
+      listedAnnotations,
+      pageAnnotations: await copy.getPageAnnotations(pageIndex, { signal }),
+    }),
+  );
+  for (const { pageIndex, listedAnnotations, pageAnnotations } of pages) {
     const idsByRank = new Map(
       listedAnnotations.map((annotation) => [annotation.rank, getThreadId(annotation)]),
     );
     const items: PageItem[] = [];
-    for (const mark of listMarks(
-      `copy/${pageIndex}`,
-      await copy.getPageAnnotations(pageIndex, { signal }),
-      [],
-    )) {
+    for (const mark of listMarks(`copy/${pageIndex}`, pageAnnotations, [])) {
       const id = idsByRank.get(mark.edit.rank) ?? getThreadId(mark.annotation);
       let threadItems = convertThread(mark, id, []);
       if (merger.hasThread(id)) {

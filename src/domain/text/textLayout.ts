@@ -39,6 +39,8 @@ export interface PositionedText {
   readonly style?: TextStyle | null;
 }
 
+const EMPTY_BOX = { x: 0, y: 0, width: 0, height: 0 };
+
 /** Hundredths of a point keep the JSON short. */
 function roundCoordinate(valuePt: number): number {
   return Number.isFinite(valuePt) ? Math.round(valuePt * 100) / 100 : 0;
@@ -61,12 +63,15 @@ export function createTextLayout(glyphs: readonly PositionedText[]): TextLayout 
   for (const { text, rect, style = null } of glyphs) {
     if (rect && !isSameStyle(style, styleRuns.at(-1)?.style ?? null))
       styleRuns.push({ start: rotations.length, style });
-    const box = rect
-      ? [rect.x, rect.y, rect.width, rect.height].map(roundCoordinate)
-      : [0, 0, 0, 0];
     rotation = rect?.rotation ?? rotation;
     for (let unitIndex = 0; unitIndex < text.length; unitIndex++) {
-      boxes.push(...box);
+      const { x, y, width, height } = rect ?? EMPTY_BOX;
+      boxes.push(
+        roundCoordinate(x),
+        roundCoordinate(y),
+        roundCoordinate(width),
+        roundCoordinate(height),
+      );
       rotations.push(rotation);
     }
   }

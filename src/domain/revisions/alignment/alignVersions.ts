@@ -147,10 +147,10 @@ export async function alignVersions(
 
   const successorIndexes = Array.from(pageLinks.newIndexes, (matchIndex, oldPageIndex) => {
     if (matchIndex !== NO_INDEX) return matchIndex;
-    const stepTarget = findStepTarget(text, pageLinks, oldPageIndex);
     const reflowTarget = findReflowTarget(words, aligner.links, oldPageIndex);
-    if (reflowTarget !== NO_INDEX || stepTarget === NO_INDEX) return reflowTarget;
-    alignStep(aligner, getBodies(words, [oldPageIndex, stepTarget]));
+    if (reflowTarget !== NO_INDEX) return reflowTarget;
+    const stepTarget = findStepTarget(text, pageLinks, oldPageIndex);
+    if (stepTarget !== NO_INDEX) alignStep(aligner, getBodies(words, [oldPageIndex, stepTarget]));
     return stepTarget;
   });
   successorIndexes.forEach((newPageIndex, oldPageIndex) => {

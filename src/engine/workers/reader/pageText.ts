@@ -46,8 +46,9 @@ function positionCharacters(
   const getStyle = textPage.createStyleGetter(Math.hypot(matrix[0], matrix[1]));
   return characters.map(({ text, glyphIndex }) => {
     if (textPage.isGenerated(glyphIndex)) return { text, rect: null };
-    const rect = { ...transformRect(matrix, textPage.getBox(glyphIndex)), rotation };
-    return { text, rect, style: getStyle(glyphIndex) };
+    // This runs for each glyph, where an object spread is several times slower.
+    const { x, y, width, height } = transformRect(matrix, textPage.getBox(glyphIndex));
+    return { text, rect: { x, y, width, height, rotation }, style: getStyle(glyphIndex) };
   });
 }
 
@@ -88,7 +89,10 @@ export function readContentText(page: LoadedPage): { text: string; hasUndecodedT
 
 export function readTextLayout(page: LoadedPage): ExtractedLayout {
   const sections = readSections(page, getUserToPageMatrix(page.getFrame()));
-  const glyphs = sections.flatMap((section) => [{ text: '\n', rect: null }, ...section.glyphs]);
+  const glyphs = sections.reduce<PositionedText[]>(
+    (joined, section) => joined.concat({ text: '\n', rect: null }, section.glyphs),
+    [],
+  );
   return {
     layout: createTextLayout(glyphs.slice(1)),
     hasUndecodedText: sections.some((section) => section.hasUndecodedText),
