@@ -1,9 +1,14 @@
-/** Lets heavy background work wait while the user writes or scrolls on any canvas. */
+/**
+ * Recognition, indexing and sync share the JavaScript thread and the database connection with the
+ * canvas, so they wait here between their steps while the user writes or scrolls.
+ */
 import { throwIfAborted, type Unsubscribe } from './task';
 
 /** A cancelled stroke reports no end, so a stroke counts as activity for at most this long. */
 const MAX_STROKE_DURATION_MS = 30_000;
 const POLL_INTERVAL_MS = 200;
+/** Longer than the gap between the strokes of a word, or between two wheel events. */
+export const INPUT_PAUSE_MS = 300;
 
 let activityEndTimeMs = 0;
 const activeHolds = new Set<object>();
@@ -28,16 +33,29 @@ export function holdUserActivity(): Unsubscribe {
   return () => activeHolds.delete(hold);
 }
 
+/** An abort does not depend on the timer, which Android suspends while the app is in the background. */
+function waitForPollInterval(signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const finish = (): void => {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', finish);
+      resolve();
+    };
+    const timer = setTimeout(finish, POLL_INTERVAL_MS);
+    signal.addEventListener('abort', finish);
+  });
+}
+
 /** Resolves once there has been no activity for `idleDurationMs`. */
 export async function waitUntilUserIdle(
-  idleDurationMs: number,
   signal: AbortSignal,
+  idleDurationMs = INPUT_PAUSE_MS,
 ): Promise<void> {
   while (
     !signal.aborted &&
     (activeHolds.size > 0 || Date.now() < activityEndTimeMs + idleDurationMs)
   ) {
-    await new Promise<void>((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await waitForPollInterval(signal);
   }
   throwIfAborted(signal);
 }

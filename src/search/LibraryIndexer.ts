@@ -1,6 +1,7 @@
 import { action, makeObservable, observable, reaction } from 'mobx';
 import type { Document } from '../domain/entities';
 import { isAbortError, type Unsubscribe } from '../domain/task';
+import { waitUntilUserIdle } from '../domain/userActivity';
 import type { PdfEngine } from '../engine/PdfEngine';
 import type { Storage } from '../storage/api/Storage';
 import { createDiskStore, type TextStorage } from './createDocumentStore';
@@ -106,7 +107,9 @@ export class LibraryIndexer {
     this.timer = setTimeout(() => {
       void this.indexDocuments(signal)
         .then(() => this.updateSearchIndex(signal))
-        .catch((error: unknown) => (this.runError = error))
+        .catch((error: unknown) => {
+          if (!isAbortError(error)) this.runError = error;
+        })
         .finally(() => this.reportChange());
     }, this.idleDelayMs);
   }
@@ -137,6 +140,7 @@ export class LibraryIndexer {
       const source = new FileTextSource(pdf, createDiskStore(storage, document));
       await source.indexMissingPages(signal, () => {
         if (Date.now() >= this.nextReportTimeMs) this.reportChange();
+        return waitUntilUserIdle(signal);
       });
     } finally {
       pdf.close();
@@ -144,7 +148,8 @@ export class LibraryIndexer {
   }
 
   private async updateSearchIndex(signal: AbortSignal): Promise<void> {
-    while (!signal.aborted && (await this.options.storage.pageTexts.updateSearchIndex()));
+    do await waitUntilUserIdle(signal);
+    while (await this.options.storage.pageTexts.updateSearchIndex());
   }
 
   private reportChange(): void {

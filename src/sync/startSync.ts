@@ -1,6 +1,7 @@
 import { action, makeObservable, observableRef, reaction, runInAction } from 'mobx';
 import PQueue from 'p-queue';
 import type { Unsubscribe } from '../domain/task';
+import { waitUntilUserIdle } from '../domain/userActivity';
 import type { CommitEvent, CommittedChange } from '../storage/api/commits';
 import { getSyncContext } from '../storage/startup/syncContext';
 import type { SyncEngine, SyncNotice, SyncServices, SyncStatus } from './api/SyncEngine';
@@ -39,7 +40,8 @@ class ScheduledEngine implements SyncEngine {
   /** True if the user has changed something since the latest round began. */
   private hasNewChanges = false;
   private hasCompletedRound = false;
-  private isInBackground = false;
+  /** Aborted while the app is in the background, where a round has only seconds and delays no input. */
+  private foregroundController = new AbortController();
 
   constructor(private readonly services: SyncServices) {
     makeObservable<this, 'setStatus'>(this, {
@@ -52,7 +54,8 @@ class ScheduledEngine implements SyncEngine {
       storage.subscribe((event) => this.handleCommit(event)),
       ...(['foreground', 'background'] as const).map((event) =>
         lifecycle.subscribe(event, () => {
-          this.isInBackground = event === 'background';
+          this.foregroundController.abort();
+          if (event === 'foreground') this.foregroundController = new AbortController();
           void this.requestRound();
         }),
       ),
@@ -76,6 +79,7 @@ class ScheduledEngine implements SyncEngine {
 
   async stop(): Promise<void> {
     this.abortController.abort();
+    this.foregroundController.abort();
     for (const dispose of this.disposers) dispose();
     this.cancelTimers();
     await this.queue.onIdle();
@@ -147,6 +151,8 @@ class ScheduledEngine implements SyncEngine {
     const round = new SyncRound(this.services, {
       signal,
       isFirst: !this.hasCompletedRound,
+      waitUntilIdle: () =>
+        Promise.allSettled([waitUntilUserIdle(this.foregroundController.signal)]),
       onProgress: (completedCount, totalCount) =>
         this.setStatus({ type: 'syncing', completedCount, totalCount }),
     });
@@ -167,7 +173,7 @@ class ScheduledEngine implements SyncEngine {
       this.scheduleRound(
         Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** (this.failureCount - 1)),
       );
-    } else if (!this.isInBackground) {
+    } else if (!this.foregroundController.signal.aborted) {
       this.scheduleRound(status.type === 'pending' ? EDIT_DELAY_MS : POLL_INTERVAL_MS);
     }
   }

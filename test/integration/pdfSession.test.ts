@@ -1,6 +1,7 @@
 import { when } from 'mobx';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { FAILED_PAGE_TEXT } from '../../src/domain/text/pageText';
+import { holdUserActivity } from '../../src/domain/userActivity';
 import { PdfSessions, type PdfSession } from '../../src/documents/PdfSessions';
 import type { PasswordPrompt } from '../../src/documents/unlockPdf';
 import { createPageTextHitSource } from '../../src/features/search/pageTextHits';
@@ -263,6 +264,19 @@ describe('LibraryIndexer', () => {
     await indexer.retryFailures();
     expect((await waitForFinalStatus()).failedDocuments).toEqual([]);
     expect(await storage.search.searchPageTexts('unreadable', 5, 5)).toHaveLength(1);
+  });
+
+  it('extracts nothing while the user scrolls', async () => {
+    const services = await createServices();
+    await services.addPlainPdf(createNumberedPages(40));
+    const releaseActivity = holdUserActivity();
+    onTestFinished(releaseActivity);
+    const { indexer, waitForFinalStatus } = startIndexer(services);
+    await when(() => indexer.revision > 0);
+    expect((await indexer.getStatus()).isIndexing).toBe(true);
+    expect(services.onExtract).not.toHaveBeenCalled();
+    releaseActivity();
+    expect((await waitForFinalStatus()).failedDocuments).toEqual([]);
   });
 
   it('reports a failed page, and does not extract it again at the next start', async () => {

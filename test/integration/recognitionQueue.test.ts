@@ -215,6 +215,8 @@ it('ends the job of a protected PDF that is locked, and discards its password', 
 it('starts no page during a stroke', async () => {
   const app = startApp(await createTestStorage());
   const scan = await app.addScan(1);
+  // The job's own extraction would wait for the stroke too.
+  await app.readTexts(scan);
   reportStrokeStart();
   await app.recogniser.queueDocument(scan.id);
   await when(() => app.recogniser.getJob(scan.id)?.pageCount === 1);

@@ -10,8 +10,6 @@ import { InkRecogniser } from './InkRecogniser';
 
 /** Longer than the pauses within a sentence, so that a line is seldom recognised unfinished. */
 const DEFAULT_IDLE_DURATION_MS = 2500;
-/** A search that is open while the user writes also waits for the pen. */
-const SEARCH_IDLE_DURATION_MS = 300;
 /** Each report makes a visible library search run again. */
 const REPORT_INTERVAL_MS = 1000;
 /** After this number of failures in one run, the cause is the engine or the disk rather than a page. */
@@ -96,7 +94,8 @@ export class HandwritingIndexer {
     const recogniser = unlockedSession
       ? this.getProtectedRecogniser(unlockedSession)
       : this.recogniser;
-    const waitUntilIdle = (): Promise<void> => waitUntilUserIdle(SEARCH_IDLE_DURATION_MS, signal);
+    // A search that is open while the user writes also waits for the pen.
+    const waitUntilIdle = (): Promise<void> => waitUntilUserIdle(signal);
     let failureCount = 0;
     const handleFailure = (error: unknown): null => {
       if (isAbortError(error)) throw error;
@@ -164,7 +163,7 @@ export class HandwritingIndexer {
   }
 
   private async indexPendingPages(signal: AbortSignal): Promise<void> {
-    const waitUntilIdle = (): Promise<void> => waitUntilUserIdle(this.idleDurationMs, signal);
+    const waitUntilIdle = (): Promise<void> => waitUntilUserIdle(signal, this.idleDurationMs);
     let nextReportTimeMs = 0;
     for (let failureCount = 0; failureCount < MAX_FAILURE_COUNT;) {
       await waitUntilIdle();

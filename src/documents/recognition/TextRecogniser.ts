@@ -2,6 +2,7 @@ import { action, makeObservable, observable, runInAction, when } from 'mobx';
 import type { Document } from '../../domain/entities';
 import { SETTINGS } from '../../domain/settings';
 import { throwIfAborted, type Unsubscribe } from '../../domain/task';
+import { waitUntilUserIdle } from '../../domain/userActivity';
 import type { CommittedChange } from '../../storage/api/commits';
 import type { Storage } from '../../storage/api/Storage';
 import type { DocumentRegistry } from '../DocumentRegistry';
@@ -187,7 +188,7 @@ export class TextRecogniser {
     session: PdfSession,
     signal: AbortSignal,
   ): Promise<void> {
-    await session.textSource.indexMissingPages(signal);
+    await session.textSource.indexMissingPages(signal, () => waitUntilUserIdle(signal));
     const pageIndexes = await session.textSource.listUnrecognisedPageIndexes();
     const pages = await this.services.storage.pages.listPages(id);
     const startPageId = job.startPageId ?? readingPosition?.pageId;

@@ -1,5 +1,5 @@
 import type { RecognitionLanguage } from '../../domain/text/recognisedText';
-import { waitUntilUserIdle } from '../../domain/userActivity';
+import { INPUT_PAUSE_MS, waitUntilUserIdle } from '../../domain/userActivity';
 import { hasPdfErrorCode } from '../../engine/rpc/types';
 import type { PdfSession } from '../PdfSessions';
 
@@ -7,7 +7,7 @@ import type { PdfSession } from '../PdfSessions';
  * One entry per page that can be in the engine at a time: how long the user must have been idle for
  * it to start. So one page at most starts between two strokes or scrolls, and none during one.
  */
-const IDLE_DURATIONS_MS = [300, 1500, 1500];
+const IDLE_DURATIONS_MS = [INPUT_PAUSE_MS, 1500, 1500];
 
 /** Returns `pageIndexes`, which ascend, from `startIndex` to the end and then from the beginning. */
 export function orderFromPage(pageIndexes: readonly number[], startIndex: number): number[] {
@@ -34,7 +34,7 @@ export async function recognisePages(
     try {
       const { language, lines } = await pdf.recognisePage({ pageIndex, defaultLanguage }, signal);
       defaultLanguage = language;
-      await waitUntilUserIdle(IDLE_DURATIONS_MS[0], signal);
+      await waitUntilUserIdle(signal);
       await textSource.saveRecognisedLines(pageIndex, lines);
       onPageEnd(false);
     } catch (error) {
@@ -47,7 +47,7 @@ export async function recognisePages(
   await Promise.all(
     IDLE_DURATIONS_MS.map(async (idleDurationMs) => {
       while (remainingIndexes.length > 0) {
-        await waitUntilUserIdle(idleDurationMs, signal);
+        await waitUntilUserIdle(signal, idleDurationMs);
         const pageIndex = remainingIndexes.shift();
         if (pageIndex !== undefined) await recognisePage(pageIndex);
       }

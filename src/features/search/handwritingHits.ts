@@ -114,7 +114,7 @@ export function createHandwritingHitSource(context: HandwritingContext): HitSour
         if (!added.some(isStroke) && !removed.some(isStroke)) return;
         controller?.abort();
         controller = new AbortController();
-        waitUntilUserIdle(REFRESH_IDLE_DURATION_MS, controller.signal).then(
+        waitUntilUserIdle(controller.signal, REFRESH_IDLE_DURATION_MS).then(
           listener,
           () => undefined,
         );

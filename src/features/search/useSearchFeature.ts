@@ -1,5 +1,6 @@
 import { reaction, when } from 'mobx';
 import { useEffect, useMemo, useRef } from 'react';
+import { waitUntilUserIdle } from '../../domain/userActivity';
 import type { EditorFeature } from '../../editor/EditorFeature';
 import type { ReaderContext } from '../../editor/reader/ReaderContext';
 import { useShortcut } from '../../editor/useShortcut';
@@ -22,7 +23,7 @@ function useBackgroundIndexing({ editor, textSource }: ReaderContext): void {
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    const waitUntilIdle = (): Promise<void> => when(() => editor.viewport.isIdle, { signal });
+    const waitUntilIdle = (): Promise<void> => waitUntilUserIdle(signal);
     const indexPages = (): void =>
       void Promise.allSettled([textSource.indexMissingPages(signal, waitUntilIdle)]);
     let timer: ReturnType<typeof setTimeout> | undefined;

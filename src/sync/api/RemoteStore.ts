@@ -32,6 +32,11 @@ export interface RemoteChanges {
   readonly serverTimeMs: number | null;
 }
 
+export interface TransferOptions extends TaskOptions {
+  /** Awaited before each part of the file, which lets the caller pause the transfer. */
+  readonly beforePart?: () => Promise<unknown>;
+}
+
 /**
  * One library's immutable files on a drive, which encrypts their content. Names match
  * `[\w.-]{1,120}`, hold only random or keyed IDs, and are never reused. Calls may overlap.
@@ -45,8 +50,8 @@ export interface RemoteStore {
   /** Resolves once the drive has confirmed the complete content. So does `uploadFile`. */
   writeText(name: string, text: string, signal?: AbortSignal): Promise<void>;
   /** Writes to the `FileSystem` path `path`, which does not exist, in bounded memory. */
-  downloadFile(name: string, path: string, options: TaskOptions): Promise<void>;
-  uploadFile(name: string, path: string, options: TaskOptions): Promise<void>;
+  downloadFile(name: string, path: string, options: TransferOptions): Promise<void>;
+  uploadFile(name: string, path: string, options: TransferOptions): Promise<void>;
   /** Whether the drive has a prefix of the content of `name`, after which `uploadFile` would continue. */
   canResumeUpload(name: string, signal?: AbortSignal): Promise<boolean>;
   /** A missing file is not an error. */

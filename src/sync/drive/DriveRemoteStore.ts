@@ -3,9 +3,13 @@ import { hasErrorCode } from '../../cloud/CloudError';
 import { MAX_FILE_SIZE_BYTES, type DirectoryClient } from '../../cloud/directory/DirectoryClient';
 import type { DriveFileSystem } from '../../cloud/providers/DriveProtocol';
 import { createMemoryReader, runWithReader } from '../../cloud/providers/fileBlocks';
-import type { TaskOptions } from '../../domain/task';
 import type { FileReader } from '../../platform/FileSystem';
-import { RemoteError, type RemoteChanges, type RemoteStore } from '../api/RemoteStore';
+import {
+  RemoteError,
+  type RemoteChanges,
+  type RemoteStore,
+  type TransferOptions,
+} from '../api/RemoteStore';
 import { DirectoryTracker } from './DirectoryTracker';
 import { formatPartName } from './driveFileNames';
 import type { StoredPart } from './PartIndex';
@@ -65,12 +69,13 @@ export class DriveRemoteStore implements RemoteStore {
   async downloadFile(
     name: string,
     path: string,
-    { signal, onProgress }: TaskOptions,
+    { signal, onProgress, beforePart }: TransferOptions,
   ): Promise<void> {
     const parts = await this.findParts(name, signal);
     const writer = await this.options.fileSystem.openWriter(path);
     try {
       for (const part of parts) {
+        await beforePart?.();
         await writer.appendBytes(await this.readPart(part, signal));
         onProgress?.((part.partIndex + 1) / parts.length);
       }
@@ -79,7 +84,7 @@ export class DriveRemoteStore implements RemoteStore {
     }
   }
 
-  uploadFile(name: string, path: string, options: TaskOptions): Promise<void> {
+  uploadFile(name: string, path: string, options: TransferOptions): Promise<void> {
     return runWithReader(this.options.fileSystem, path, (reader) =>
       this.writeParts(name, reader, options),
     );
@@ -140,7 +145,7 @@ export class DriveRemoteStore implements RemoteStore {
   private async writeParts(
     name: string,
     reader: FileReader,
-    { signal, onProgress }: TaskOptions,
+    { signal, onProgress, beforePart }: TransferOptions,
   ): Promise<void> {
     const { tracker } = this;
     const { client, directoryId, keys } = this.options;
@@ -149,6 +154,7 @@ export class DriveRemoteStore implements RemoteStore {
     const storedIndexes = new Set(tracker.index.listParts(name).map((part) => part.partIndex));
     for (let partIndex = 0; partIndex < partCount; partIndex++) {
       if (storedIndexes.has(partIndex)) continue;
+      await beforePart?.();
       const partName = formatPartName({ libraryId: keys.libraryId, name, partIndex, partCount });
       const plaintext = await reader.readBytes(partIndex * PART_SIZE_BYTES, PART_SIZE_BYTES);
       const ciphertext = await keys.cipher.encryptBytes(plaintext, strToU8(partName));

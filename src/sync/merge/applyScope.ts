@@ -72,7 +72,7 @@ class ScopeApplier {
     private readonly scopeId: string,
   ) {}
 
-  async applyScope(): Promise<ApplyResult> {
+  async applyScope(betweenBatches?: () => Promise<unknown>): Promise<ApplyResult> {
     const { storage, scopeId } = this;
     for (;;) {
       const step = await storage.database
@@ -81,11 +81,12 @@ class ScopeApplier {
         )
         .catch((error: unknown) => this.handleRollback(error));
       if (step === 'capture') {
-        await captureScope(storage, scopeId);
+        await captureScope(storage, scopeId, betweenBatches);
         this.lastKey = '';
       } else if (step !== 'continue') {
         return { state: step, missingFileRefs: [...this.missingFileRefs] };
       }
+      await betweenBatches?.();
     }
   }
 
@@ -218,6 +219,7 @@ export function applyScope(
   storage: SyncContext,
   guard: EditGuard,
   scopeId: string,
+  betweenBatches?: () => Promise<unknown>,
 ): Promise<ApplyResult> {
-  return new ScopeApplier(storage, guard, scopeId).applyScope();
+  return new ScopeApplier(storage, guard, scopeId).applyScope(betweenBatches);
 }

@@ -237,11 +237,15 @@ async function captureBatch(context: ScopeContext): Promise<boolean> {
 }
 
 /** Empties the scope's outbox. For a scope that is not attached, merge the drive's segments first. */
-export async function captureScope(storage: SyncContext, scopeId: string): Promise<void> {
+export async function captureScope(
+  storage: SyncContext,
+  scopeId: string,
+  betweenBatches?: () => Promise<unknown>,
+): Promise<void> {
   await hashDocumentFiles(storage, scopeId);
   const commitBatch = (): Promise<boolean> =>
     storage.database.commitMerge(async (transaction) =>
       captureBatch(await ScopeContext.open(storage, transaction, scopeId)),
     );
-  while (await commitBatch());
+  while (await commitBatch()) await betweenBatches?.();
 }

@@ -108,7 +108,7 @@ export class BlobTransfer {
   }
 
   private async runDownload(fileRef: string): Promise<boolean> {
-    const { storage, remote, index, signal } = this.round;
+    const { storage, remote, index, signal, waitUntilIdle: beforePart } = this.round;
     if (await findLocalFile(storage.database, storage.fileSystem, fileRef)) return true;
     if (!this.checkNetwork(fileRef)) return false;
     const remoteFiles = await storage.database.selectRows<RemoteFile>(sql`
@@ -117,7 +117,7 @@ export class BlobTransfer {
     for (const remoteFile of remoteFiles) {
       const file = await storage.files.createTemporaryFile(parseFileRef(fileRef).extension);
       try {
-        await remote.downloadFile(remoteFile.name, file.path, { signal });
+        await remote.downloadFile(remoteFile.name, file.path, { signal, beforePart });
         if (!(await registerFile(storage, file, fileRef))) {
           throw new RemoteError('DAMAGED', `the content of ${remoteFile.name} has another digest`);
         }
@@ -133,7 +133,7 @@ export class BlobTransfer {
   }
 
   private async runUpload(fileRef: string): Promise<boolean> {
-    const { storage, remote, signal } = this.round;
+    const { storage, remote, signal, waitUntilIdle: beforePart } = this.round;
     const { database, fileSystem } = storage;
     const row = await database.selectRow<[owner: string, uploadName: string | null]>(sql`
       SELECT json_array(owner, upload_name)
@@ -148,7 +148,7 @@ export class BlobTransfer {
     const updateName = (newName: string | null): Query =>
       sql`UPDATE sync_blobs SET upload_name = ${newName} WHERE file_ref = ${fileRef}`;
     await database.writeBookkeeping((session) => session.runStatement(updateName(name)));
-    await remote.uploadFile(name, file.path, { signal });
+    await remote.uploadFile(name, file.path, { signal, beforePart });
     await database.writeCache(async (session) => {
       await insertOwnFile(session, owner, name);
       await session.runStatement(updateName(null));

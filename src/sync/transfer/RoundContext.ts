@@ -9,6 +9,8 @@ export interface RoundContext {
   readonly index: RemoteIndex;
   readonly signal: AbortSignal;
   readonly canTransfer: (sizeBytes: number) => boolean;
+  /** Awaited before each batch and each part of a file, so that none starts during input. */
+  readonly waitUntilIdle: () => Promise<unknown>;
   /** Visits a few values at a time, and counts them as progress. Settles after every visit has. */
   visitAll<Value>(
     values: readonly Value[],

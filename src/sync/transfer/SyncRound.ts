@@ -20,6 +20,7 @@ interface RoundOptions {
   readonly signal: AbortSignal;
   /** The first round after a start retries everything that waits, and expires the trash. */
   readonly isFirst: boolean;
+  readonly waitUntilIdle?: RoundContext['waitUntilIdle'];
   readonly onProgress: (completedCount: number, totalCount: number) => void;
 }
 
@@ -32,6 +33,7 @@ export class SyncRound implements RoundContext {
   readonly index: RemoteIndex;
   readonly signal: AbortSignal;
   readonly canTransfer: (sizeBytes: number) => boolean;
+  readonly waitUntilIdle: () => Promise<unknown>;
   /** The documents that have merged changes, and in which the user was working. */
   readonly deferredIds = new Set<string>();
   private readonly guard: EditGuard;
@@ -49,6 +51,7 @@ export class SyncRound implements RoundContext {
     this.remote = services.remote;
     this.canTransfer = services.canTransfer;
     this.signal = options.signal;
+    this.waitUntilIdle = options.waitUntilIdle ?? (async () => {});
     this.index = new RemoteIndex(this.storage.database, this.remote, this.signal);
     this.guard = createEditGuard(services.documents);
     this.blobs = new BlobTransfer(this);
@@ -57,6 +60,7 @@ export class SyncRound implements RoundContext {
   /** Rejects with the first error. One document's error, or a full drive, stops no other step. */
   async run(): Promise<SyncStatus> {
     const { database, files } = this.storage;
+    await this.waitUntilIdle();
     await joinLibrary(database, this.remote.secret);
     // Also when offline, so that a version's clock is near the time of its edit.
     await this.captureScopes(sql`scope_id IN (SELECT id FROM sync_scopes WHERE is_attached)`);
@@ -90,6 +94,7 @@ export class SyncRound implements RoundContext {
     const errors: unknown[] = [];
     for (const value of values) {
       await queue.onSizeLessThan(1);
+      await this.waitUntilIdle();
       if (errors.length > 0 || this.signal.aborted) break;
       void queue.add(() =>
         visitValue(value).then(
@@ -104,6 +109,7 @@ export class SyncRound implements RoundContext {
   }
 
   private async runStep(step: () => Promise<unknown>): Promise<void> {
+    await this.waitUntilIdle();
     throwIfAborted(this.signal);
     await step().catch((error: unknown) => this.errors.push(error));
   }
@@ -112,11 +118,17 @@ export class SyncRound implements RoundContext {
     const scopeIds = await this.storage.database.selectRows<string>(
       sql`SELECT DISTINCT json_quote(scope_id) FROM sync_outbox WHERE ${condition}`,
     );
-    for (const scopeId of scopeIds) await this.runStep(() => captureScope(this.storage, scopeId));
+    for (const scopeId of scopeIds)
+      await this.runStep(() => captureScope(this.storage, scopeId, this.waitUntilIdle));
   }
 
   private async applyScope(scopeId: string): Promise<readonly string[]> {
-    const { state, missingFileRefs } = await applyScope(this.storage, this.guard, scopeId);
+    const { state, missingFileRefs } = await applyScope(
+      this.storage,
+      this.guard,
+      scopeId,
+      this.waitUntilIdle,
+    );
     this.hasAppliedChanges = true;
     if (state === 'pending') this.deferredIds.add(scopeId);
     else this.deferredIds.delete(scopeId);

@@ -28,7 +28,9 @@ async function pullSegment(round: RoundContext, file: RemoteFile): Promise<void>
   const { storage, remote, index, signal } = round;
   const scopeId = getOwnerId(file.owner);
   try {
-    const records = await parseSegment(await remote.readText(file.name, signal), scopeId);
+    const text = await remote.readText(file.name, signal);
+    await round.waitUntilIdle();
+    const records = await parseSegment(text, scopeId);
     await storage.database.commitMerge(async (transaction) => {
       const replica = await Replica.open(storage, transaction, scopeId);
       await replica.mergeRecords(records, true);
@@ -67,6 +69,7 @@ export async function publishScope(round: RoundContext, scopeId: string): Promis
   const { database } = round.storage;
   const owner = getSegmentOwner(scopeId);
   for (;;) {
+    await round.waitUntilIdle();
     const records = await readStoredRecords(
       database,
       sql`SELECT key, entries FROM sync_registers INDEXED BY sync_registers_unpublished

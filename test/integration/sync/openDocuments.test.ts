@@ -2,7 +2,11 @@ import { when } from 'mobx';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { transformItem } from '../../../src/domain/items/itemOperations';
 import type { PageItem } from '../../../src/domain/items/pageItems';
-import { reportStrokeStart, reportUserActivity } from '../../../src/domain/userActivity';
+import {
+  INPUT_PAUSE_MS,
+  reportStrokeStart,
+  reportUserActivity,
+} from '../../../src/domain/userActivity';
 import { startSync } from '../../../src/sync/startSync';
 import { buildPaperPages, buildStroke } from '../../fixtures/sampleLibrary';
 import { getEntryRef, listDocumentNames } from '../../support/libraryState';
@@ -154,6 +158,8 @@ it('syncs by itself after a change, reports a failure, and recovers', async () =
   const { phone, tablet, document, page } = await openSharedNotebook();
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
+  // An earlier test's input would otherwise pause the round.
+  await vi.advanceTimersByTimeAsync(INPUT_PAUSE_MS);
   const engine = startSync({ ...phone, lifecycle: { subscribe: () => () => {} } });
   await engine.syncNow();
   expect(engine.status).toEqual({ type: 'upToDate' });
@@ -168,4 +174,33 @@ it('syncs by itself after a change, reports a failure, and recovers', async () =
   await engine.stop();
   await tablet.runRound();
   expect(await tablet.storage.items.listPageItems(page.id)).toHaveLength(1);
+});
+
+it('starts no step of a round during a stroke, unless the app goes to the background', async () => {
+  const { phone, document, page } = await openSharedNotebook();
+  vi.useFakeTimers();
+  const listeners = new Map<string, () => void>();
+  const subscribe = (event: string, listener: () => void) => {
+    listeners.set(event, listener);
+    return () => {};
+  };
+  const engine = startSync({ ...phone, lifecycle: { subscribe } });
+  onTestFinished(async () => {
+    vi.useRealTimers();
+    reportUserActivity();
+    await engine.stop();
+  });
+  const writeText = vi.spyOn(phone.remote, 'writeText');
+  for (const endPause of [reportUserActivity, listeners.get('background')!]) {
+    reportStrokeStart();
+    await phone.editItems(document.id, [buildStroke(page.id)]);
+    writeText.mockClear();
+    void engine.syncNow();
+    await vi.advanceTimersByTimeAsync(20_000);
+    expect(writeText).not.toHaveBeenCalled();
+    endPause();
+    await vi.advanceTimersByTimeAsync(1000);
+    await vi.waitFor(() => expect(engine.status).toEqual({ type: 'upToDate' }));
+    expect(writeText).toHaveBeenCalled();
+  }
 });
