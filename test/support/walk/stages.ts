@@ -92,6 +92,12 @@ async function recordLecture({ page, openPdf }: StageContext) {
   await expect(page.getByRole('timer')).toBeHidden();
 }
 
+async function markAreaForRedaction({ page, openPdf }: StageContext) {
+  await openPdf('Paper.pdf');
+  await pressAction(page, 'Mark for redaction');
+  await dragOnPage(page, '0.2,0.3 0.6,0.35');
+}
+
 /** Returns a stage that opens the PDF `name` and presses `actionName` in it. */
 function createReaderStage(name: PdfName, actionName: string): Stage {
   return {
@@ -155,6 +161,12 @@ const FEATURE_STAGES: readonly Stage[] = [
   { ...createReaderStage('Paper.pdf', 'More'), firstControlName: 'Text view' },
   { ...createReaderStage('Scan.pdf', 'Share'), firstControlName: 'Reduce size' },
   createReaderStage('Paper.pdf', 'Mark for redaction'),
+  {
+    route: 'reader',
+    weight: 10,
+    openScreen: markAreaForRedaction,
+    firstControlName: 'Apply redactions',
+  },
   createReaderStage('Review.pdf', 'Notes'),
   createReaderStage('Application.pdf', 'Fill in form'),
   createReaderStage('Report.pdf', 'Update to new version'),
