@@ -1,3 +1,4 @@
+import type { CloudPlatform } from '../../src/platform/CloudPlatform';
 import type { FileSystem } from '../../src/platform/FileSystem';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
 import type { StorageServices } from '../../src/storage/api/Storage';
@@ -12,11 +13,14 @@ export type FaultMode = 'fail' | 'kill' | 'powerCut';
 /** A trigger ends at "; END;", and any other statement at its first semicolon outside a string. */
 const STATEMENT_PATTERN = /CREATE TRIGGER[^]*?;\s*END\s*;|[^\s;](?:'[^']*'|[^';])*/g;
 
+/** The URLs of Dropbox's writing requests. */
+const DRIVE_WRITE_PATTERN = /upload|create_folder|delete/;
+
 export function splitScript(script: string): string[] {
   return script.replace(/--.*/g, '').match(STATEMENT_PATTERN) ?? [];
 }
 
-/** Wraps the storage's device services, counts their writes and makes one of them fail. */
+/** Wraps the device services, counts their writes and makes one of them fail. */
 export class FaultInjector {
   writeCount = 0;
   private fault: { mode: FaultMode; writeIndex: number } | null = null;
@@ -102,6 +106,24 @@ export class FaultInjector {
           appendBase64: (base64) => appendBytes(Buffer.from(base64, 'base64')),
           close: () => this.runWrite(() => writer.close()),
         };
+      },
+    };
+  }
+
+  wrapCloudPlatform(cloudPlatform: CloudPlatform): CloudPlatform {
+    const { secureStorage } = cloudPlatform;
+    return {
+      ...cloudPlatform,
+      fetch: (url, options) => {
+        const sendRequest = () => cloudPlatform.fetch(url, options);
+        return DRIVE_WRITE_PATTERN.test(url)
+          ? this.runWrite(sendRequest)
+          : this.runRead(sendRequest);
+      },
+      secureStorage: {
+        getSecret: (key) => this.runRead(() => secureStorage.getSecret(key)),
+        saveSecret: (...entry) => this.runWrite(() => secureStorage.saveSecret(...entry)),
+        deleteSecret: (key) => this.runWrite(() => secureStorage.deleteSecret(key)),
       },
     };
   }

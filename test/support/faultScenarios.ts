@@ -74,6 +74,19 @@ function seedCrypto() {
   return () => void ([idCount, arrayCount] = [0, 0]);
 }
 
+/** Rejects every later call, and rolls back the transaction that a kill has left open. */
+export function endProcess(
+  injector: FaultInjector,
+  { databases }: NodeSqlDriver,
+  mode: FaultMode,
+  description: string,
+) {
+  injector.armFault('kill', -1);
+  const openTransactions = [...databases.values()].filter((database) => database.isTransaction);
+  if (mode === 'fail') expect(openTransactions, description).toEqual([]);
+  for (const database of openTransactions) database.exec('ROLLBACK');
+}
+
 /** Returns a function that runs the scenario with one fault, and then restarts the app. */
 export function createFaultRunner<State>(scenario: Scenario<State>) {
   const resetCrypto = seedCrypto();
@@ -91,12 +104,7 @@ export function createFaultRunner<State>(scenario: Scenario<State>) {
     // The storage's background work consists of microtasks.
     await new Promise(setImmediate);
     const { writeCount, hasUnsyncedWrites } = injector;
-    injector.armFault('kill', -1);
-    const openTransactions = [...device.sqlDriver.databases.values()].filter(
-      (database) => database.isTransaction,
-    );
-    if (mode === 'fail') expect(openTransactions, description).toEqual([]);
-    for (const database of openTransactions) database.exec('ROLLBACK');
+    endProcess(injector, device.sqlDriver, mode, description);
     if (mode === 'powerCut') injector.dropUnsyncedWrites(device.fileSystem);
     const hash = hashDevice(device);
     const state =

@@ -2,7 +2,7 @@
 import { expect, it, vi } from 'vitest';
 import { importComments } from '../../../src/documents/comments/importComments';
 import { DocumentRegistry } from '../../../src/documents/DocumentRegistry';
-import { captureExcerpt } from '../../../src/documents/excerpts/captureExcerpt';
+import { captureExcerpt, type Region } from '../../../src/documents/excerpts/captureExcerpt';
 import { insertExcerpt } from '../../../src/documents/excerpts/insertExcerpt';
 import { saveToLibrary, type SendServices } from '../../../src/documents/export/sendDocument';
 import { DEFAULT_SHARE_OPTIONS } from '../../../src/documents/export/shareOptions';
@@ -39,7 +39,7 @@ import { buildPagePlan } from '../../support/libraryState';
 import { createNodeEngine } from '../../support/nodeEngine';
 import { buildAreaMark } from '../../support/redaction';
 import { FIRST_LINE } from '../../support/sendHarness';
-import { createTestStorage } from '../../support/testStorage';
+import { createTestStorage, writeTemporaryFile } from '../../support/testStorage';
 import { createUpdateServices, TASK_OPTIONS } from '../../support/versionUpdate';
 
 type Services = ReturnType<typeof createServices>;
@@ -130,6 +130,32 @@ const template = await createTemplate();
 const { slides, secret, notebook, newSlides, review, photos, clip } = template;
 vi.advanceTimersByTime(1000);
 
+function createExcerptUseCase(type: Region['type']): UseCase {
+  return {
+    async runUseCase(services) {
+      const session = await openSession(services, slides);
+      const region = { type, parts: [{ pageIndex: 0, rects: [FIRST_LINE] }] };
+      const excerpt = await captureExcerpt(
+        session,
+        session.pdfPages!.structureSource,
+        region,
+        null,
+      );
+      // Replaces `renderArea`, which needs Skia, by the same writes.
+      const file = type === 'area' ? await writeTemporaryFile(services, 'jpg', photo) : undefined;
+      const picture = file && { fileId: file.id, sizePt: PHOTO_SIZE_PX };
+      await insertExcerpt(services, { ...excerpt, picture }, { notebookId: notebook.id });
+    },
+    // The anchor, which is invisible, precedes the excerpt.
+    listPartialStates: (oldState, { documents }) => [
+      {
+        ...oldState,
+        documents: { ...oldState.documents, '/Slides.pdf': documents['/Slides.pdf'] },
+      },
+    ],
+  };
+}
+
 const USE_CASES: Record<string, UseCase> = {
   import: {
     async runUseCase(services) {
@@ -174,26 +200,8 @@ const USE_CASES: Record<string, UseCase> = {
       await session.model.saveQueue.flush();
     },
   },
-  excerpt: {
-    async runUseCase(services) {
-      const session = await openSession(services, slides);
-      const region = { type: 'text', parts: [{ pageIndex: 0, rects: [FIRST_LINE] }] } as const;
-      const excerpt = await captureExcerpt(
-        session,
-        session.pdfPages!.structureSource,
-        region,
-        null,
-      );
-      await insertExcerpt(services, excerpt, { notebookId: notebook.id });
-    },
-    // The anchor, which is invisible, precedes the excerpt.
-    listPartialStates: (oldState, { documents }) => [
-      {
-        ...oldState,
-        documents: { ...oldState.documents, '/Slides.pdf': documents['/Slides.pdf'] },
-      },
-    ],
-  },
+  'text excerpt': createExcerptUseCase('text'),
+  'picture excerpt': createExcerptUseCase('area'),
   'Reduce size and Save to library': {
     runUseCase: (services) =>
       saveToLibrary(
