@@ -109,6 +109,8 @@ describe('words under ink', () => {
     expect(await sendText({ content: 'flattened' })).toMatch(REDACTED_TEXT);
     expect(await sendText({ content: 'flattened', password: null })).toMatch(REDACTED_TEXT);
     expect(await sendText({ hiddenWords: 'remove' })).toMatch(REDACTED_TEXT);
+    expect(await sendText({ isClean: true })).toMatch(REDACTED_TEXT);
+    expect(await sendText({ isClean: true, hiddenWords: 'keep' })).toContain('12345678');
     expect(await sendText({})).toContain('12345678');
     expect(await sendText({ content: 'flattened', hiddenWords: 'keep' })).toContain('12345678');
     expect(await sendText({ content: 'original', hiddenWords: 'remove' })).toContain('12345678');
@@ -276,7 +278,7 @@ describe('the findings of the share sheet', () => {
     for (const { action } of removals) store.updateOptions(action as Partial<ShareOptions>);
     expect(listMessages(store).slice(1)).toEqual([
       'The attached file “pay.csv” will be left out.',
-      '1 comment that came with the PDF will be left out.',
+      '1 comment that came with the PDF will be left out, along with anything that is hidden underneath.',
     ]);
     const { bytes } = await harness.sendFile(document, 'share', store.options);
     expect(await dumpPdfObjects(bytes)).not.toMatch(/Salaries|Too low/);

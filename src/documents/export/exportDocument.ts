@@ -24,12 +24,15 @@ import {
   type ExportServices,
 } from './exportServices';
 import { listErasedRegions, removesHiddenWords } from './findHiddenWords';
+import { listCoveredRegions } from './listCoveredRegions';
 
 interface ExportRequest extends ExportOptions {
   /** Appends the note texts and removes the password. */
   readonly isForPrint?: boolean;
   /** The result is the input of another copy, so it is not the original even without notes. */
   readonly isIntermediate?: boolean;
+  /** The caller removes the result's comments, so what they hide must not be in it. */
+  readonly erasesCoveredContent?: boolean;
   /** By default, that of the document. */
   readonly name?: string;
   /** For a caller that only reads the result: the stored file itself, if the export equals it. */
@@ -194,19 +197,25 @@ export async function exportDocument(
   const isCopyRequired = await needsRedactedCopy(services, document, request);
   const writeUnredacted = (): Promise<ExportedFile> =>
     writeExport(redactExcerpts(services), document, request, taskOptions);
-  if (!isCopyRequired && !removesHiddenWords(document, request)) return writeUnredacted();
+  const erasesCoveredContent = document.kind === 'pdf' && request.erasesCoveredContent;
+  if (!isCopyRequired && !erasesCoveredContent && !removesHiddenWords(document, request))
+    return writeUnredacted();
   // One session spans the steps, so that a locked file prompts once.
   const session = await requirePdfSession(services, document);
   // Text that is recognised after the search for hidden words must not enter the export.
   const resumeRecognition = holdUserActivity();
   try {
-    const { erasedRegions, hasSignatureConsent } = await selectErasedRegions(
+    const { erasedRegions: wordRegions, hasSignatureConsent } = await selectErasedRegions(
       services,
       document,
       session,
       request,
       taskOptions.signal,
     );
+    const coveredRegions = erasesCoveredContent
+      ? await listCoveredRegions(services, document, session, request.content, taskOptions.signal)
+      : [];
+    const erasedRegions = [...wordRegions, ...coveredRegions];
     if (!isCopyRequired && erasedRegions.length === 0) return await writeUnredacted();
     if (!request.isForPrint && !hasSignatureConsent)
       await requireSignatureConsent(services, document, session);
@@ -218,6 +227,7 @@ export async function exportDocument(
       {
         ...taskOptions,
         erasedRegions,
+        erasesCoveredContent,
         isCopyRequired,
         shouldKeepAttachments: request.shouldKeepAttachments,
       },

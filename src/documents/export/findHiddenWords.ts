@@ -21,7 +21,7 @@ async function readCoveringItems(
 }
 
 /** A page that cannot be shown has nothing that the user could have covered. */
-function ignoreUnreadablePage(error: unknown): null {
+export function ignoreUnreadablePage(error: unknown): null {
   if (hasPdfErrorCode(error, 'PAGE_FAILED', 'PAGE_TOO_LARGE', 'STREAM_TOO_LARGE')) return null;
   throw error;
 }

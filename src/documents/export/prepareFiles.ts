@@ -12,7 +12,12 @@ import {
   requirePdfSession,
   type ExportServices,
 } from './exportServices';
-import { needsRewrite, removesComments, type ShareRequest } from './shareOptions';
+import {
+  needsRewrite,
+  removesComments,
+  resolveHiddenWords,
+  type ShareRequest,
+} from './shareOptions';
 import { discardInBackground } from './shareTemporaryFile';
 
 /** A temporary PDF. Its receiver passes it to `discardTemporaryFile`. */
@@ -182,7 +187,14 @@ class FilePreparer {
       const file = await exportDocument(
         services,
         document,
-        { ...options, canReturnStoredFile: true, isIntermediate: true },
+        {
+          ...options,
+          hiddenWords: resolveHiddenWords(options),
+          // Flattening makes each cover a part of the page, where it stays.
+          erasesCoveredContent: removesComments(options) && options.content !== 'flattened',
+          canReturnStoredFile: true,
+          isIntermediate: true,
+        },
         task,
       );
       if (file.id !== document.fileId) this.temporaryFiles.push(file);

@@ -45,3 +45,9 @@ export function removesComments(options: ShareOptions): boolean {
     (options.content === 'original' && options.shouldRemoveFileComments)
   );
 }
+
+/** A clean copy with notes omits the user's ink, so by default it omits the words beneath it too. */
+export function resolveHiddenWords(options: ShareOptions): ShareOptions['hiddenWords'] {
+  const { hiddenWords, content, isClean } = options;
+  return hiddenWords ?? (content === 'notes' && isClean ? 'remove' : undefined);
+}

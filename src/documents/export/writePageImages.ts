@@ -62,12 +62,13 @@ export async function writePageImages(
   { signal, onProgress }: TaskOptions = {},
 ): Promise<StoredFile[]> {
   const [document] = request.documents;
-  const { content, isClean, pageIndexes } = request.options;
+  const { content, isClean, pageIndexes, hiddenWords } = request.options;
   const options = {
     ...request.options,
     // Flattening draws the comments that have no appearance of their own.
     content: content === 'notes' && !isClean ? 'flattened' : content,
-    hiddenWords: 'keep',
+    // A picture does not have the words that its ink hides.
+    hiddenWords: content === 'notes' && isClean ? hiddenWords : 'keep',
     password: undefined,
     maxSizeBytes: undefined,
   } as const;

@@ -1,19 +1,10 @@
-import { getItemKey } from '../../domain/changes/changeSet';
-import { getPlacementMatrix, listMarks, mapAnnotation } from '../../domain/comments/embeddedMark';
 import type { Page } from '../../domain/entities';
-import type { Rect } from '../../domain/geometry/geometry';
-import { transformRect } from '../../domain/geometry/matrix';
-import { splitSourceRect } from '../../domain/geometry/sourceMapping';
 import { createId } from '../../domain/id';
-import type { MarkType } from '../../domain/items/markTypes';
 import type { PageItem, RedactionMark } from '../../domain/items/pageItems';
 import { listUncoveredParts } from '../../domain/redaction/coverage';
 import { listMarkedAreas, listRemovedCovers } from '../../domain/redaction/redactItems';
-import type { PdfDocument } from '../../engine/PdfDocument';
 import type { CommentRanks } from '../../engine/rpc/writeJob';
-
-/** An icon lies on the text only by chance. */
-const ICON_TYPES: readonly MarkType[] = ['sticky', 'caret', 'other'];
+import { loadCommentCovers, type CoverSource } from './loadCommentCovers';
 
 /**
  * Derives a mark for whatever an opaque item or comment hid, if redaction removes that item or
@@ -23,7 +14,7 @@ export class CoverMarker {
   private readonly examinedKeys = new Set<string>();
 
   constructor(
-    private readonly pdf: Pick<PdfDocument, 'getPageAnnotations' | 'getOpaqueRects'>,
+    private readonly pdf: CoverSource,
     private readonly pages: readonly Page[],
     private readonly signal: AbortSignal | undefined,
   ) {}
@@ -37,12 +28,14 @@ export class CoverMarker {
     for (const page of this.pages) {
       const items = itemsByPageId.get(page.id) ?? [];
       const areas = listMarkedAreas(items);
-      const ranks = ranksByPdfIndex.get(page.pdfPageIndex ?? -1) ?? [];
+      const ranks = (ranksByPdfIndex.get(page.pdfPageIndex ?? -1) ?? []).filter((rank) =>
+        this.visitCover(page, rank),
+      );
       const rects = [
         ...listRemovedCovers(items).flatMap(({ item, rects }) =>
-          this.visitItem(item) ? rects : [],
+          this.visitCover(page, item.id) ? rects : [],
         ),
-        ...(await this.loadCommentRects(page, items, ranks)),
+        ...(await loadCommentCovers(this.pdf, page, items, { ranks, signal: this.signal })),
       ].filter((rect) => listUncoveredParts(areas, rect).length > 0);
       if (rects.length === 0) continue;
       marks.push({
@@ -55,33 +48,9 @@ export class CoverMarker {
     return marks;
   }
 
-  /** Returns false if `item` has been examined before. */
-  private visitItem(item: PageItem): boolean {
-    const key = getItemKey(item);
+  /** Returns false if the item or comment has been examined before. */
+  private visitCover(page: Page, idOrRank: string | number): boolean {
+    const key = `${page.id} ${idOrRank}`;
     return !this.examinedKeys.has(key) && !!this.examinedKeys.add(key);
-  }
-
-  /** In page points, where the comments are now. The user has already uncovered a deleted one. */
-  private async loadCommentRects(
-    page: Page,
-    items: readonly PageItem[],
-    ranks: readonly number[],
-  ): Promise<Rect[]> {
-    const { pdf, signal } = this;
-    const { pdfPageIndex: pageIndex = null } = page;
-    if (pageIndex === null || ranks.length === 0) return [];
-    const annotations = (await pdf.getPageAnnotations(pageIndex, { signal }))
-      .filter(({ rank, type }) => ranks.includes(rank) && !ICON_TYPES.includes(type))
-      .map((annotation) => mapAnnotation(page.space, annotation));
-    const rectLists = listMarks(page.id, annotations, items)
-      .filter(({ edit }) => !edit.isErased && this.visitItem(edit))
-      .map(async (mark) =>
-        (await pdf.getOpaqueRects({ pageIndex, rank: mark.edit.rank }, { signal }))
-          .flatMap((rect) => splitSourceRect(page, rect))
-          .map((rect) =>
-            mark.edit.isMoved ? transformRect(getPlacementMatrix(mark), rect) : rect,
-          ),
-      );
-    return (await Promise.all(rectLists)).flat();
   }
 }

@@ -12,7 +12,7 @@ import { PdfPageAdapter } from '../PdfPageAdapter';
 import type { PdfSession } from '../PdfSessions';
 import { readTerms } from './readTerms';
 
-/** Content of the file to remove without a black box, because the user's own item hides it. */
+/** Content of the file to remove without a black box, because an item or a comment hides it. */
 export interface ErasedRegion {
   /** In the file. */
   readonly pageIndex: number;
@@ -22,6 +22,8 @@ export interface ErasedRegion {
 
 export interface RedactionRequest {
   readonly erasedRegions?: readonly ErasedRegion[];
+  /** `erasedRegions` include all that the file's comments hide, so removing one needs no mark. */
+  readonly erasesCoveredContent?: boolean;
   /** Writes a copy also of a document without marks, for the comments that the user has removed. */
   readonly isCopyRequired?: boolean;
   /** By default they are kept only if the document has no mark. */
@@ -29,7 +31,7 @@ export interface RedactionRequest {
 }
 
 /** Converts to source points, and omits the parts in gaps. */
-async function mapToSource(
+export async function mapToSource(
   { pdf }: PdfSession,
   { space }: Page,
   pdfPageIndex: number,

@@ -116,7 +116,8 @@ async function writeFile(
       shouldKeepAttachments,
     });
     const { redaction: report } = await pdfEngine.writePdf(job, path, { signal, onProgress });
-    const marks = await marker.loadNewMarks(itemsByPageId, report?.removedComments ?? []);
+    const removedComments = options.erasesCoveredContent ? [] : (report?.removedComments ?? []);
+    const marks = await marker.loadNewMarks(itemsByPageId, removedComments);
     if (marks.length === 0) return { job, report, markedItems };
     markedItems.push(...marks);
     ({ shouldKeepAttachments } = job);

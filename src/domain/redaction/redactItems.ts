@@ -136,6 +136,14 @@ export function listPartlyCoveredItems(items: readonly PageItem[]): PageItem[] {
   );
 }
 
+export function listOpaqueFillBounds(item: PageItem): Rect[] {
+  return listDrawCommands(item).flatMap((command) =>
+    command.kind === 'path' && !command.lineWidthPt && command.paint.opacity >= MIN_COVER_OPACITY
+      ? command.polylines.map(getPointBounds)
+      : [],
+  );
+}
+
 /** Returns the filled items of one page that `redactItems` removes, with the bounds of their fills. */
 export function listRemovedCovers(items: readonly PageItem[]): { item: PageItem; rects: Rect[] }[] {
   const areas = listMarkedAreas(items);
@@ -143,16 +151,7 @@ export function listRemovedCovers(items: readonly PageItem[]): { item: PageItem;
   return items
     .filter((item) => !isStroke(item) && !(isAnnotation(item) && isIconAnnotation(item)))
     .filter((item) => isOpaqueItem(item) && isCovered(item, areas, {}))
-    .map((item) => ({
-      item,
-      rects: listDrawCommands(item).flatMap((command) =>
-        command.kind === 'path' &&
-        !command.lineWidthPt &&
-        command.paint.opacity >= MIN_COVER_OPACITY
-          ? command.polylines.map(getPointBounds)
-          : [],
-      ),
-    }));
+    .map((item) => ({ item, rects: listOpaqueFillBounds(item) }));
 }
 
 /** Handwriting cannot be redacted, so an export then includes a linked notebook only on request. */

@@ -12,6 +12,14 @@ import type { PageText } from '../../domain/text/pageText';
 import type { TextLayout } from '../../domain/text/textLayout';
 import type { EncodedImage, FormInfo, RequestPriority, TileRequest } from './types';
 
+/** A comment that hides a part of the page. */
+export interface CommentCover {
+  /** For a stamp that only adds to the appearance of a mark, that of the mark. */
+  readonly rank: number;
+  /** Its opaque parts, in source points. */
+  readonly rects: readonly Rect[];
+}
+
 export interface DocumentInfo extends FormInfo {
   readonly pageCount: number;
   /** The Unicode form of the password that opened the file, or null if it needs none. */
@@ -67,8 +75,8 @@ export interface ReadMethods {
     rank: number;
     maxSidePx: number;
   }): Promise<EncodedImage>;
-  /** The parts of a comment, in source points, that hide the page beneath them. */
-  getOpaqueRects(parameters: { pageIndex: number; rank: number }): Promise<Rect[]>;
+  /** Examines the comments with `ranks`, or all of the page's. */
+  getCovers(parameters: { pageIndex: number; ranks?: readonly number[] }): Promise<CommentCover[]>;
   /** The base64 of the page's fingerprint, by which versions of a page without text are matched. */
   renderFingerprint(parameters: { pageIndex: number }): string;
   /** The text of a page that fails is `FAILED_PAGE_TEXT`. */
@@ -120,7 +128,7 @@ export const READ_METHODS = {
   },
   renderEditedThumbnail: { priority: 'thumbnail', worker: 'render' },
   renderAnnotation: { priority: 'visible', worker: 'render' },
-  getOpaqueRects: { priority: 'visible', worker: 'render' },
+  getCovers: { priority: 'visible', worker: 'render' },
   renderFingerprint: { argumentNames: PAGE_ARGUMENTS, priority: 'prefetch', worker: 'render' },
   extractPageTexts: { argumentNames: RANGE_ARGUMENTS, priority: 'visible', worker: 'background' },
   getTextLayout: { argumentNames: PAGE_ARGUMENTS, priority: 'visible', worker: 'render' },

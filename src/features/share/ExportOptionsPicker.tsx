@@ -28,11 +28,11 @@ const CONTENT_DESCRIPTIONS: Record<ExportContent, string> = {
 
 const CLEAN_DESCRIPTIONS: Record<ExportContent, string> = {
   notes:
-    'Clean: no comments or marks, not even yours, and no metadata, attachments or earlier versions. Signatures and form entries stay.',
+    'Clean: no comments or marks, not even yours, nor what they hide. No metadata, attachments or earlier versions. Signatures and form entries stay.',
   flattened:
     'Clean: marks become part of the page. No note texts, metadata, attachments or earlier versions.',
   original:
-    'Clean: no comments, none of your marks or form entries, and no metadata, attachments or earlier versions.',
+    'Clean: no comments or what they hide, none of your marks or form entries, and no metadata, attachments or earlier versions.',
 };
 
 interface ExportOptionsPickerProps {

@@ -1,5 +1,9 @@
 /** Turns the results of the check into what the sheet lists, for the options as they are now. */
-import { needsRewrite, type ShareOptions } from '../../documents/export/shareOptions';
+import {
+  needsRewrite,
+  resolveHiddenWords,
+  type ShareOptions,
+} from '../../documents/export/shareOptions';
 import type { Document } from '../../domain/entities';
 import type { ItemType } from '../../domain/items/pageItems';
 import { formatPageRanges } from '../../domain/pages/pageRanges';
@@ -117,7 +121,8 @@ function findCoveredWords(state: CheckState): Finding | null {
   const pages = collectEntries(state, (id) => state.hiddenWords.get(id));
   const wordCount = pages.reduce((sum, page) => sum + page.wordCount, 0);
   if (wordCount === 0) return null;
-  const { content, isClean, hiddenWords } = state.options;
+  const { content, isClean } = state.options;
+  const hiddenWords = resolveHiddenWords(state.options);
   const words = `${formatCount(wordCount, 'word')} that you covered ${describeLocation(state, pages)}`;
   if (content === 'original' || (content === 'notes' && isClean && hiddenWords !== 'remove')) {
     return {
@@ -213,7 +218,7 @@ function findComments(state: CheckState): Finding | null {
   const message =
     !isFixed && countComments('replacedCommentPageIndexes') > 0
       ? replacedMessage
-      : `${comments} will be ${isFixed ? 'left out' : 'sent too'}.`;
+      : `${comments} will be ${isFixed ? 'left out, along with anything that is hidden underneath' : 'sent too'}.`;
   return createRemovalFinding('comments', 'comments', isFixed, message, {
     shouldRemoveFileComments: !isFixed,
   });

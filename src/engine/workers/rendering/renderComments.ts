@@ -2,6 +2,7 @@
 import { getRectUnion, scalePixelSize, type Rect } from '../../../domain/geometry/geometry';
 import { invertMatrix, multiplyMatrices, type Matrix } from '../../../domain/geometry/matrix';
 import { getFrameGeometry, getPageToDisplayMatrix } from '../../../domain/geometry/pageGeometry';
+import type { CommentCover } from '../../rpc/readMethods';
 import { PdfError } from '../../rpc/types';
 import type { Bitmap } from '../pdfium/Bitmap';
 import { findOwner, visitPageComments, type CommentNode } from '../reader/commentNodes';
@@ -13,6 +14,8 @@ import { findOpaqueRects } from './findOpaqueRects';
 
 const NORMAL_APPEARANCE_MODE = 0;
 const TRANSPARENT = 0;
+/** An icon lies on the text only by chance. */
+const ICON_TYPES: readonly CommentNode['type'][] = ['sticky', 'caret', 'other'];
 
 interface DrawnComment {
   readonly index: number;
@@ -22,14 +25,20 @@ interface DrawnComment {
 
 const commentsByPage = new WeakMap<LoadedPage, DrawnComment[]>();
 
+function getOwnerRank(node: CommentNode): number {
+  return (node.role === 'auxiliary' ? (findOwner(node) ?? node) : node).rank;
+}
+
 function listDrawnComments(page: LoadedPage): DrawnComment[] {
   const comments =
     commentsByPage.get(page) ??
     visitPageComments(page, (nodes) =>
       nodes.map((node) => {
         const { index, role } = node;
-        const owner = role === 'auxiliary' ? (findOwner(node) ?? node) : node;
-        return { index, ownerRank: role === 'reply' || role === 'state' ? null : owner.rank };
+        return {
+          index,
+          ownerRank: role === 'reply' || role === 'state' ? null : getOwnerRank(node),
+        };
       }),
     );
   commentsByPage.set(page, comments);
@@ -62,53 +71,64 @@ export function runWithHiddenComments<Result>(
   }
 }
 
-/** `visitor` also receives the bounds of the mark's rectangles. */
-function visitComment<Result>(
-  page: LoadedPage,
-  rank: number,
-  visitor: (node: CommentNode, bounds: Rect) => Result,
-): Result {
-  return visitPageComments(page, (nodes) => {
-    const node = nodes.at(rank);
-    if (!node) throw new PdfError('PAGE_FAILED', `rank ${rank} is outside [0, ${nodes.length})`);
-    return visitor(node, getRectUnion(readMarkRects(page.pdfium, node, page.getFrame())));
-  });
+function readBounds(page: LoadedPage, node: CommentNode): Rect {
+  return getRectUnion(readMarkRects(page.pdfium, node, page.getFrame()));
 }
 
-/** Renders the bounds of the mark's rectangles, unrotated. `background` is an ARGB value. */
-export function renderComment(
+/** `background` is an ARGB value. */
+function renderNode(
   page: LoadedPage,
-  rank: number,
+  node: CommentNode,
   maxSidePx: number,
-  background = TRANSPARENT,
+  background: number,
 ): Bitmap {
   const { pdfium } = page;
   const frame = page.getFrame();
-  return visitComment(page, rank, (node, { x, y, width, height }) => {
-    const sizePx = scalePixelSize({ width, height }, maxSidePx / Math.max(width, height, 1));
-    const [scaleX, scaleY] = [sizePx.width / (width || 1), sizePx.height / (height || 1)];
-    // PDFium first maps to the displayed page, without UserUnit.
-    const matrices: Matrix[] = [
-      [frame.userUnit, 0, 0, frame.userUnit, 0, 0],
-      invertMatrix(getPageToDisplayMatrix(getFrameGeometry(frame))),
-      [scaleX, 0, 0, scaleY, -x * scaleX, -y * scaleY],
-    ];
-    return drawBitmap(pdfium, sizePx, background, (bitmap) => {
-      const { api, runtime, scratch } = pdfium;
-      runtime.HEAPF32.set(matrices.reduce(multiplyMatrices), scratch / 4);
-      api.EPDF_RenderAnnotBitmap(
-        bitmap,
-        page.handle,
-        node.handle,
-        NORMAL_APPEARANCE_MODE,
-        scratch,
-        RENDER_FLAGS,
-      );
-    });
+  const { x, y, width, height } = readBounds(page, node);
+  const sizePx = scalePixelSize({ width, height }, maxSidePx / Math.max(width, height, 1));
+  const [scaleX, scaleY] = [sizePx.width / (width || 1), sizePx.height / (height || 1)];
+  // PDFium first maps to the displayed page, without UserUnit.
+  const matrices: Matrix[] = [
+    [frame.userUnit, 0, 0, frame.userUnit, 0, 0],
+    invertMatrix(getPageToDisplayMatrix(getFrameGeometry(frame))),
+    [scaleX, 0, 0, scaleY, -x * scaleX, -y * scaleY],
+  ];
+  return drawBitmap(pdfium, sizePx, background, (bitmap) => {
+    const { api, runtime, scratch } = pdfium;
+    runtime.HEAPF32.set(matrices.reduce(multiplyMatrices), scratch / 4);
+    api.EPDF_RenderAnnotBitmap(
+      bitmap,
+      page.handle,
+      node.handle,
+      NORMAL_APPEARANCE_MODE,
+      scratch,
+      RENDER_FLAGS,
+    );
   });
 }
 
-export function readOpaqueRects(page: LoadedPage, rank: number): Rect[] {
-  const bounds = visitComment(page, rank, (_, rect) => rect);
-  return findOpaqueRects(bounds, (...args) => renderComment(page, rank, ...args));
+/** Renders the bounds of the mark's rectangles, unrotated. */
+export function renderComment(page: LoadedPage, rank: number, maxSidePx: number): Bitmap {
+  return visitPageComments(page, (nodes) => {
+    const node = nodes.at(rank);
+    if (!node) throw new PdfError('PAGE_FAILED', `rank ${rank} is outside [0, ${nodes.length})`);
+    return renderNode(page, node, maxSidePx, TRANSPARENT);
+  });
+}
+
+export function readCovers(page: LoadedPage, ranks?: readonly number[]): CommentCover[] {
+  return visitPageComments(page, (nodes) =>
+    nodes
+      .filter(
+        ({ role, type }) => ['mark', 'auxiliary'].includes(role) && !ICON_TYPES.includes(type),
+      )
+      .filter(({ rank }) => ranks?.includes(rank) ?? true)
+      .map((node) => ({
+        rank: getOwnerRank(node),
+        rects: findOpaqueRects(readBounds(page, node), (...args) =>
+          renderNode(page, node, ...args),
+        ),
+      }))
+      .filter(({ rects }) => rects.length > 0),
+  );
 }
