@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { RecognitionJob } from '../../documents/recognition/TextRecogniser';
 import {
+  BarTextScope,
   Button,
   createThemedStyles,
   describeError,
@@ -11,6 +12,7 @@ import {
   radii,
   spacing,
   Text,
+  useIsTextLarge,
 } from '../../ui';
 import type { DocumentRecognition } from './DocumentRecognition';
 
@@ -46,26 +48,29 @@ export const RecognitionPrompt = observer(function RecognitionPrompt(
   props: RecognitionPromptProps,
 ): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { recognition, hasText } = props;
   const { job } = recognition;
   if (job) {
     return (
       <View style={[styles.card, styles.progressRow]}>
-        <View style={styles.progress}>
-          <Text variant="label" isTabular>
-            {getProgressText(job)}
-          </Text>
-          <ProgressBar
-            label="Recognition progress"
-            fraction={job.finishedPageCount / Math.max(job.pageCount, 1)}
-          />
-        </View>
-        <Button label="Cancel" variant="plain" onPress={() => recognition.cancelJob()} />
+        <BarTextScope>
+          <View style={styles.progress}>
+            <Text variant="label" isTabular>
+              {getProgressText(job)}
+            </Text>
+            <ProgressBar
+              label="Recognition progress"
+              fraction={job.finishedPageCount / Math.max(job.pageCount, 1)}
+            />
+          </View>
+          <Button label="Cancel" variant="plain" onPress={() => recognition.cancelJob()} />
+        </BarTextScope>
       </View>
     );
   }
-  return (
-    <View style={hasText ? [styles.card, styles.partialOffer] : styles.offer}>
+  const offer = (
+    <BarTextScope>
       <Text color={hasText ? 'text' : 'textMuted'} isCentered={!hasText} style={styles.message}>
         {getOfferText(props)}
         {recognition.isEncrypted && ` ${PROTECTED_NOTICE}`}
@@ -75,7 +80,19 @@ export const RecognitionPrompt = observer(function RecognitionPrompt(
         variant={hasText ? 'plain' : 'primary'}
         onPress={() => recognition.startAtCurrentPage()}
       />
-    </View>
+    </BarTextScope>
+  );
+  return hasText ? (
+    <View style={[styles.card, isTextLarge && styles.stackedOffer]}>{offer}</View>
+  ) : (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.offer}
+    >
+      {offer}
+    </ScrollView>
   );
 });
 
@@ -93,7 +110,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   progressRow: { gap: spacing.xs },
   progress: { flex: 1, gap: spacing.sm },
-  partialOffer: { justifyContent: 'space-between' },
+  stackedOffer: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: 0 },
+  scrollView: { flexGrow: 0 },
   offer: { alignItems: 'center', gap: spacing.lg, padding: spacing.xl },
-  message: { flexShrink: 1, fontSize: 15 },
+  message: { flexGrow: 1, flexShrink: 1, fontSize: 15 },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CloudEntry } from '../../cloud/CloudDrive';
 import type { Document } from '../../domain/entities';
 import {
+  BarTextScope,
   Button,
   EmptyState,
   formatCount,
@@ -119,28 +120,30 @@ export const DriveFolder = observer(function DriveFolder({
         )}
       </View>
       {!isTablet && <CurrentTransfer />}
-      <Text variant="caption" color="textMuted" numberOfLines={1} isCentered>
-        {selectedFiles.length > 0
-          ? `${formatCount(selectedFiles.length, 'PDF')} will be saved in ${destinationName}`
-          : `Select PDFs to save in ${destinationName}`}
-      </Text>
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          icon="upload"
-          label="Upload here"
-          isDisabled={!entries}
-          style={styles.action}
-          onPress={() => setUploadVisible(true)}
-        />
-        <Button
-          icon="download"
-          label="Download"
-          isDisabled={selectedFiles.length === 0}
-          style={styles.action}
-          onPress={handleDownload}
-        />
-      </View>
+      <BarTextScope>
+        <Text variant="caption" color="textMuted" numberOfLines={1} isCentered>
+          {selectedFiles.length > 0
+            ? `${formatCount(selectedFiles.length, 'PDF')} will be saved in ${destinationName}`
+            : `Select PDFs to save in ${destinationName}`}
+        </Text>
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            icon="upload"
+            label="Upload here"
+            isDisabled={!entries}
+            style={styles.action}
+            onPress={() => setUploadVisible(true)}
+          />
+          <Button
+            icon="download"
+            label="Download"
+            isDisabled={selectedFiles.length === 0}
+            style={styles.action}
+            onPress={handleDownload}
+          />
+        </View>
+      </BarTextScope>
       {isUploadVisible && (
         <UploadSheet
           driveName={account.displayName}
@@ -161,5 +164,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingBottom: spacing.lg,
   },
-  action: { flex: 1, maxWidth: 220 },
+  action: { flex: 1, maxWidth: 220, paddingHorizontal: spacing.xs },
 });

@@ -97,5 +97,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   connectedTile: { backgroundColor: colors.accentSoft },
-  actionButton: { minWidth: 88, marginRight: spacing.sm, paddingHorizontal: spacing.sm },
+  actionButton: { minWidth: 88, marginRight: spacing.sm, paddingHorizontal: spacing.md },
 }));

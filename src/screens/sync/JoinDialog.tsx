@@ -4,7 +4,7 @@ import { PROVIDER_NAMES } from '../../cloud/providerNames';
 import { describeSyncError } from '../../features/sync/syncMessages';
 import type { CloudProvider } from '../../platform/CloudPlatform';
 import { RECOVERY_KEY_LENGTH, RecoveryKeyError } from '../../sync/drive/recoveryKey';
-import { Button, spacing, Text, TextField } from '../../ui';
+import { BarTextScope, Button, spacing, Text, TextField } from '../../ui';
 import { Dialog } from '../../ui/overlay/Dialog';
 import { KeyScannerSheet } from './KeyScannerSheet';
 
@@ -66,24 +66,27 @@ export function JoinDialog({ provider, onJoin, onKeyLost, onClose }: JoinDialogP
         </>
       }
     >
-      <TextField
-        testID="dialog-input"
-        label="Recovery key"
-        value={typedKey}
-        errorMessage={errorMessage}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        spellCheck={false}
-        multiline
-        submitBehavior="submit"
-        enterKeyHint="go"
-        onChangeText={(text) => {
-          setTypedKey(text);
-          setErrorMessage(null);
-        }}
-        onSubmitEditing={() => submitKey(typedKey)}
-      />
+      {/* At a larger size, the field would show only a part of the key. */}
+      <BarTextScope>
+        <TextField
+          testID="dialog-input"
+          label="Recovery key"
+          value={typedKey}
+          errorMessage={errorMessage}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          multiline
+          submitBehavior="submit"
+          enterKeyHint="go"
+          onChangeText={(text) => {
+            setTypedKey(text);
+            setErrorMessage(null);
+          }}
+          onSubmitEditing={() => submitKey(typedKey)}
+        />
+      </BarTextScope>
       <Text variant="caption" color="textMuted">
         Your other device shows it in Settings, under Sync.
       </Text>
