@@ -33,7 +33,6 @@ export function BackupRows(): ReactNode {
   const [encryptsAll, saveEncryptsAll] = useSetting(SETTINGS.encryptsWholeBackup);
 
   function startAction({ runAction, errorTitle }: (typeof ROWS)[number]): void {
-    if (isBusy) return;
     setIsBusy(true);
     void runAction(services)
       .catch((error: unknown) => showError(error, errorTitle))
@@ -47,6 +46,7 @@ export function BackupRows(): ReactNode {
           key={row.title}
           icon={row.icon}
           title={row.title}
+          isDisabled={isBusy}
           onPress={() => startAction(row)}
         />
       ))}
