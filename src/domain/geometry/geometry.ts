@@ -77,10 +77,8 @@ export function containsPoint(rect: Rect, { x, y }: Point): boolean {
   return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
 }
 
-/** `inner` may extend beyond each edge of `outer` by `tolerance`. */
-export function containsRect(outer: Rect, inner: Rect, tolerance = 0): boolean {
-  const bounds = inflateRect(outer, tolerance);
-  return getRectCorners(inner).every((corner) => containsPoint(bounds, corner));
+export function containsRect(outer: Rect, inner: Rect): boolean {
+  return getRectCorners(inner).every((corner) => containsPoint(outer, corner));
 }
 
 export function intersectsRect(first: Rect, second: Rect): boolean {

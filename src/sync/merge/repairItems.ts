@@ -88,9 +88,10 @@ export function findParentId(item: PageItem): string | null {
   return item.kind === 'reply' ? item.parentId : getItemGroupId(item);
 }
 
-function containsRect(outer: Rect, inner: Rect): boolean {
+/** Returns how much `outer` must grow, in width plus height, to contain `inner`. */
+function getRequiredGrowth(outer: Rect, inner: Rect): number {
   const union = getRectUnion([outer, inner]);
-  return union.width + union.height - outer.width - outer.height < TOLERANCE_PT;
+  return union.width + union.height - outer.width - outer.height;
 }
 
 /** Another device may have deleted the ink `annotation`, shrunk it or turned it into a sticky note. */
@@ -101,7 +102,8 @@ function fitGroup(
 ): InkAnnotation {
   const bounds = getRectUnion(members.map(getItemBounds));
   const rect = annotation?.rects.at(0);
-  if (annotation?.type === 'ink' && rect && containsRect(rect, bounds)) return annotation;
+  if (annotation?.type === 'ink' && rect && getRequiredGrowth(rect, bounds) < TOLERANCE_PT)
+    return annotation;
   const { pageId, zIndex, color, createdAt } = members.reduce((first, second) =>
     first.id < second.id ? first : second,
   );

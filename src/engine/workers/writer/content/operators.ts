@@ -1,4 +1,5 @@
 /** Formats numbers and content stream operations. Each operation ends with a line feed. */
+import { parseColor } from '../../../../domain/drawing/color';
 import type { Point, Rect } from '../../../../domain/geometry/geometry';
 import type { Matrix } from '../../../../domain/geometry/matrix';
 import type { CosValue } from '../objects/model';
@@ -14,13 +15,6 @@ export function formatOperation(operator: string, ...operands: number[]): string
 
 export function formatTransform(matrix: Matrix): string {
   return `${matrix.map((value) => roundNumber(value, 6)).join(' ')} cm\n`;
-}
-
-/** Returns the red, green and blue components of "#rrggbb", each in [0, 1]. */
-export function parseColor(color: string): number[] {
-  return [1, 3, 5].map((offset) =>
-    roundNumber(parseInt(color.slice(offset, offset + 2), 16) / 255),
-  );
 }
 
 export function formatFillColor(color: string): string {

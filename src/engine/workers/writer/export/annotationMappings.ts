@@ -1,4 +1,5 @@
 /** Maps each item type to a standard PDF annotation. */
+import { parseColor } from '../../../../domain/drawing/color';
 import {
   getPointBounds,
   getRectCorners,
@@ -37,13 +38,7 @@ import type {
   TextMarkupAnnotation,
 } from '../../../../domain/items/pageItems';
 import { listShapeOutlines, listShapeVertices } from '../../../../domain/items/shape';
-import {
-  formatFillColor,
-  formatOperation,
-  parseColor,
-  toNumberArray,
-  toPoints,
-} from '../content/operators';
+import { formatFillColor, formatOperation, toNumberArray, toPoints } from '../content/operators';
 import { formatStrokeStyles, STROKE_STYLES_KEY } from '../content/strokeStyles';
 import { simplifyPolyline } from '../drawing/simplifyPolyline';
 import { ANNOTATION_FLAGS } from '../objects/annotationFlags';
