@@ -10,7 +10,7 @@ import { parseJson } from './values';
 type StoredRecord = readonly [key: string, entriesText: string];
 
 /** Raise it with any key or value that an earlier version would misread or drop. */
-export const SEGMENT_FORMAT = 1;
+const SEGMENT_FORMAT = 1;
 export const MAX_SEGMENT_RECORD_COUNT = 1000;
 /** A segment exceeds it by at most one record. */
 const MAX_SEGMENT_LENGTH = 500_000;
