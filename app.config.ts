@@ -13,7 +13,7 @@ const INCOMING_MIME_TYPES = ['application/pdf', 'application/x-pdf', 'applicatio
 const config: ExpoConfig = {
   name: 'Pdf Note Taking',
   slug: 'pdf-note-taking',
-  version: '1.3.0',
+  version: '1.4.0',
   platforms: ['ios', 'android'],
   scheme: 'pdfnotetaking',
   icon: './assets/icon.png',
