@@ -4,6 +4,7 @@ import { globSync } from 'node:fs';
 import { AppState, Platform } from 'react-native';
 import { deviceInputModule } from '../../../src/platform/expo/deviceInputModule';
 import { getSyncController } from '../../../src/services/sync/loadSync';
+import { CameraView } from '../../fakes/expoCamera';
 import { PHONE, TABLET } from '../../support/viewports';
 import {
   app,
@@ -74,6 +75,8 @@ describe.each([
     await act(() => runInAction(() => (accounts.dropbox.status = 'disconnected')));
     jest.spyOn(accounts.dropbox, 'connectDrive').mockResolvedValue(true);
     jest.spyOn(connector, 'beginSetup').mockResolvedValue({ ...step, provider: 'dropbox' });
+    // The scanner waits for its first frame.
+    jest.spyOn(CameraView.prototype, 'takePictureAsync').mockReturnValue(new Promise(() => {}));
     await openRoute('/');
     await openRoute('/sync');
     for (const name of ['Sync with Dropbox', ...names]) await pressElement(name);
