@@ -8,8 +8,8 @@ import { closeSheets } from '../../ui';
 export type RouteTarget = Pick<DocumentTarget, 'pageIndex' | 'query' | 'fieldName'>;
 
 interface MountedWorkspace {
-  /** Observable. Whether it covers the navigator. */
-  readonly isShown: boolean;
+  /** Observable. Whether it covers the navigator, or is about to. */
+  readonly isActive: boolean;
   openDocument(document: Document, target?: RouteTarget): void;
 }
 
@@ -23,8 +23,8 @@ export const registerWorkspace = action((workspace: MountedWorkspace): Unsubscri
 });
 
 /** Observable. */
-export function isWorkspaceShown(): boolean {
-  return mountedWorkspaces.at(-1)?.isShown ?? false;
+export function isWorkspaceActive(): boolean {
+  return mountedWorkspaces.at(-1)?.isActive ?? false;
 }
 
 export function pushDocumentRoute(document: Document, target?: RouteTarget): void {

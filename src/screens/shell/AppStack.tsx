@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isWorkspaceShown } from '../../features/routing/documentRoutes';
+import { isWorkspaceActive } from '../../features/routing/documentRoutes';
 import { useTheme } from '../../ui';
 import { RouteErrorScreen } from './errorScreens';
 import { WorkspaceMount, type WorkspaceMountProps } from './WorkspaceMount';
@@ -18,7 +18,7 @@ const NavigatorLayer = observer(function NavigatorLayer({
   readonly children: ReactNode;
 }): ReactNode {
   return (
-    <View aria-hidden={isWorkspaceShown()} collapsable={false} style={styles.fill}>
+    <View aria-hidden={isWorkspaceActive()} collapsable={false} style={styles.fill}>
       {children}
     </View>
   );

@@ -47,6 +47,7 @@ export class WorkspaceLifecycle {
       routeState: observable,
       hasCanvas: computed,
       isShown: computed,
+      isActive: computed,
       isOpen: computed,
       hasRoute: computed,
       startWarmUp: action,
@@ -66,6 +67,11 @@ export class WorkspaceLifecycle {
 
   get isShown(): boolean {
     return (this.phase === 'shown' || this.phase === 'open') && this.routeState !== 'covered';
+  }
+
+  /** True from the tap, so that assistive technology no longer offers the previous screen. */
+  get isActive(): boolean {
+    return this.isShown || this.phase === 'loading' || this.phase === 'drawing';
   }
 
   get isOpen(): boolean {
