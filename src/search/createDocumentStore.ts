@@ -1,3 +1,4 @@
+import { memoiseLoad } from '../domain/memoiseLoad';
 import type { Document } from '../domain/entities';
 import { AbortError } from '../domain/task';
 import { ENTERED_VALUE_KINDS, type EnteredValue } from '../domain/forms/enteredValues';
@@ -31,12 +32,7 @@ async function loadEnteredValues(
 
 export function createDiskStore(storage: TextStorage, document: Document): PageTextStore {
   const { pageTexts: cache, recognition } = storage;
-  let pageIds: Promise<string[]> | undefined;
-  const loadPageIds = (): Promise<string[]> =>
-    (pageIds ??= listPageIds(storage, document).catch((error: unknown) => {
-      pageIds = undefined;
-      throw error;
-    }));
+  const loadPageIds = memoiseLoad(() => listPageIds(storage, document));
   return {
     ...cache.getEdgeReader(document.id),
     async listMissingPageIndexes() {

@@ -98,7 +98,7 @@ describe('a partly marked cover', () => {
         appearance: '16 w 0 14 m 160 16 l S',
       },
     ],
-  ])('that is %s of the file takes the text that it hid with it', async (_, annotation) => {
+  ])('that is %s of the file is removed with the text that it hid', async (_, annotation) => {
     expect(await (await openCoveredPdf([annotation])).readText()).toBe('Public words');
   });
 
@@ -109,7 +109,7 @@ describe('a partly marked cover', () => {
     expect(await (await openCoveredPdf([annotation])).readText()).toContain('Secret words');
   });
 
-  it('also takes what a second cover hid that it overlaps', async () => {
+  it('also redacts what a second, overlapping cover hid', async () => {
     const second = {
       entries: { Subtype: 'Square', Rect: [95, 130, 145, 200] },
       appearance: '0 0 50 70 re f',
@@ -117,7 +117,7 @@ describe('a partly marked cover', () => {
     expect(await (await openCoveredPdf([blackSquare, second])).readText()).toMatch(/^w?ords$/);
   });
 
-  it('that is a filled shape of the user’s takes the text that it hid with it', async () => {
+  it('that is a filled shape of the user’s is removed with the text that it hid', async () => {
     const { addItems, pageIds, readText } = await openCoveredPdf([]);
     await addItems(...createBlackBoxes([buildAreaMark(pageIds[0], coverRect)], coverRect, []));
     expect(await readText()).toBe('Public words');

@@ -11,7 +11,7 @@ import { hideToast, showError, showToast, type MenuItem } from '../../ui';
 
 interface PageCommands {
   readonly appendPage: () => void;
-  readonly listPageItems: (pageIndex: number) => MenuItem[];
+  readonly listPageMenuItems: (pageIndex: number) => MenuItem[];
 }
 
 /** Scrolls to the page that `insertNewPage` inserts at `pageIndex`. */
@@ -46,7 +46,7 @@ export function usePageCommands(editor: Editor): PageCommands {
     hideUndoToast.current = () => hideToast(message);
   }
 
-  function listPageItems(pageIndex: number): MenuItem[] {
+  function listPageMenuItems(pageIndex: number): MenuItem[] {
     const page = model.pages[pageIndex];
     const pageNumber = pageIndex + 1;
     return [
@@ -75,6 +75,6 @@ export function usePageCommands(editor: Editor): PageCommands {
 
   return {
     appendPage: () => void addPage(editor, model.storedPages.length, () => appendPage(model)),
-    listPageItems,
+    listPageMenuItems,
   };
 }

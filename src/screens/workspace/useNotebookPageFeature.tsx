@@ -12,7 +12,7 @@ import type { MenuItem } from '../../ui';
 /** The page commands of a notebook, and of paper that was added to a PDF. Call it from an observer. */
 export function useNotebookPageFeature(editor: Editor): EditorFeature {
   const [isPaperSheetVisible, setIsPaperSheetVisible] = useState(false);
-  const { appendPage, listPageItems } = usePageCommands(editor);
+  const { appendPage, listPageMenuItems } = usePageCommands(editor);
   useNextPageOffer(editor);
   const isNotebook = editor.session.document.kind === 'notebook';
   // Computed, so that scrolling through the pages of a PDF does not render every feature again.
@@ -28,7 +28,7 @@ export function useNotebookPageFeature(editor: Editor): EditorFeature {
   };
   return {
     barActions: isNotebook && <BarButton icon="addPage" label="Add page" onPress={appendPage} />,
-    menuItems: [paperItem, ...listPageItems(pageIndex)].map((item) => ({
+    menuItems: [paperItem, ...listPageMenuItems(pageIndex)].map((item) => ({
       ...item,
       group: MORE_GROUPS.page,
     })),

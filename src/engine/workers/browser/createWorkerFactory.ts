@@ -3,7 +3,8 @@ import type { AssetApi } from '../../rpc/engineApi';
 import type { WorkerName } from '../../rpc/services';
 import type { EngineWorker, WorkerFactory } from '../scheduler/WorkerQueue';
 import type { WorkerSetup } from './connectWorker';
-import { memoiseLoad, requestAsset } from './pageAssets';
+import { memoiseLoad } from '../../../domain/memoiseLoad';
+import { requestAsset } from './pageAssets';
 
 export interface PageResources extends AssetApi {
   loadSetup(): Promise<Omit<WorkerSetup, 'assetUrls'>>;

@@ -1,7 +1,8 @@
 import { scalePixelSize } from '../../../domain/geometry/geometry';
 import type { PhotoCodec } from '../scan/decodePhoto';
 import { createImageData, encodeJpeg } from './encodeImage';
-import { createCanvasContext, releaseCanvas } from './renderCanvas';
+import { createCanvasContext } from './renderCanvas';
+import { releaseCanvas } from '../releaseCanvas';
 
 export const photoCodec: PhotoCodec = {
   async decodeImage(source, maxSidePx) {

@@ -1,17 +1,13 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import type { Size } from '../../../domain/geometry/geometry';
 import type { EncodedImage } from '../../rpc/types';
+import { releaseCanvas } from '../releaseCanvas';
 
 export function createCanvasContext({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   // `willReadFrequently` keeps the canvas in main memory, which avoids a GPU round trip.
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error(`getContext failed for a canvas of ${width} x ${height} px`);
   return context;
-}
-
-/** WebKit counts a canvas against a fixed memory limit until it is collected or emptied. */
-export function releaseCanvas({ canvas }: OffscreenCanvasRenderingContext2D): void {
-  canvas.width = 0;
 }
 
 /** Runs `draw` on a transparent canvas, and encodes the result; by default as PNG. */

@@ -6,7 +6,8 @@ import type { RpcPort } from '../../rpc/createRpc';
 import type { AssetApi } from '../../rpc/engineApi';
 import type { WorkerSetup } from '../browser/connectWorker';
 import { createWorkerFactory, type PageResources } from '../browser/createWorkerFactory';
-import { memoiseLoad, requestAsset } from '../browser/pageAssets';
+import { memoiseLoad } from '../../../domain/memoiseLoad';
+import { requestAsset } from '../browser/pageAssets';
 import { probeFileAccess } from '../browser/probeFileAccess';
 import { serveEngine } from '../scheduler/serveEngine';
 

@@ -1,6 +1,6 @@
 import openCvModule from '@techstark/opencv-js';
 import { connectWorker, requireWasmModule } from '../browser/connectWorker';
-import { memoiseLoad } from '../browser/pageAssets';
+import { memoiseLoad } from '../../../domain/memoiseLoad';
 import { photoCodec } from '../browser/photoCodec';
 import { UrlSource } from '../browser/UrlSource';
 import { instantiateEmscripten, type EmscriptenOptions } from '../instantiateEmscripten';

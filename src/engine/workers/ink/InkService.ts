@@ -8,6 +8,7 @@ import { encodeTransparentPng } from '../rendering/encodePng';
 import { encodeInk } from '../writer/drawing/drawInk';
 import { Canvas2dPainter } from './Canvas2dPainter';
 import { formatInkPath } from './formatInkPath';
+import { releaseCanvas } from '../releaseCanvas';
 
 /** The API of an ink worker. Unlike the app's JavaScript thread on a phone, it has a JIT. */
 export class InkService implements InkMethods {
@@ -36,8 +37,7 @@ export class InkService implements InkMethods {
         painter.drawInk({ path: { tool, widthPt, color: paint.color, encodedPoints }, paint });
     }
     const pixels = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
-    // WebKit counts a canvas against a fixed memory limit until it is collected or emptied.
-    context.canvas.width = 0;
+    releaseCanvas(context);
     const png = await encodeTransparentPng({ width, height, pixels });
     return { mimeType: 'image/png', base64: toBase64(png) };
   }

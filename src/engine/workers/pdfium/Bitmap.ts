@@ -3,7 +3,7 @@ import type { EncodedImage } from '../../rpc/types';
 
 /** A prime, so that the samples do not fall into one column. */
 const SAMPLE_STRIDE_PX = 13;
-/** Dense text at thumbnail size stays above this share of flat pixels. */
+/** Dense text at thumbnail size stays above this fraction of pixels that equal their neighbour. */
 const MIN_EQUAL_NEIGHBOUR_FRACTION = 0.5;
 
 /** RGBA pixels in PDFium's heap, valid until the next render. */

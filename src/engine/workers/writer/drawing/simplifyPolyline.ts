@@ -77,13 +77,13 @@ function appendVertexInCone(
   const highY = cones[coneOffset + 3];
   // The last vertex is the rounded last sample.
   const radius = offset === samples.length - 2 ? 0 : Math.round(tolerance);
-  const centreX = Math.round(sampleX);
-  const centreY = Math.round(sampleY);
+  const centerX = Math.round(sampleX);
+  const centerY = Math.round(sampleY);
   let maxLengthSquared = -1;
   let edgeX = 0;
   let edgeY = 0;
-  for (let x = centreX - radius; x <= centreX + radius; x++) {
-    for (let y = centreY - radius; y <= centreY + radius; y++) {
+  for (let x = centerX - radius; x <= centerX + radius; x++) {
+    for (let y = centerY - radius; y <= centerY + radius; y++) {
       if (lowX * y < lowY * x || highX * y > highY * x) continue;
       const lengthSquared = x * x + y * y;
       const isLongest =
