@@ -29,13 +29,18 @@ jest.spyOn(console, 'warn').mockImplementation((...args) => {
 export const app = { services: null, folder: null, notebook: null, pdf: null };
 let measuredViews = new WeakSet();
 
-/** No layout engine runs under Jest, so every view with `onLayout` receives the window size. */
-export async function dispatchLayout() {
+/** No layout engine runs under Jest, so every view fills the window. */
+function getViewRect() {
   const { width, height } = Dimensions.get('window');
+  return { x: 0, y: 0, left: 0, top: 0, right: width, bottom: height, width, height };
+}
+
+/** Calls `onLayout` of each view that has not received the current window size. */
+export async function dispatchLayout() {
   const views = screen.container.queryAll(
     (node) => node.props.onLayout && !measuredViews.has(node),
   );
-  const event = { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width, height } } };
+  const event = { persist() {}, nativeEvent: { layout: getViewRect() } };
   await act(async () => {
     for (const view of views) {
       measuredViews.add(view);
@@ -108,7 +113,7 @@ function listFractionalAccessibilityValues() {
 beforeAll(async () => {
   configure({ asyncUtilTimeout: 30_000 });
   // React Native's Jest mock lacks this method of a native element.
-  View.prototype.getBoundingClientRect = () => ({ left: 0, top: 0, bottom: 44, width: 44 });
+  View.prototype.getBoundingClientRect = getViewRect;
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../../index');
   await render(createElement(registerComponent.mock.lastCall[1]()));
