@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useIsTablet } from '../ui';
+import { useIsScreenFocused, useIsTablet } from '../ui';
 
 interface Pane {
   /** Whether the pane is wide enough for a side panel. The bars always span the window. */
@@ -15,4 +15,10 @@ export const PaneContext = createContext<Pane | null>(null);
 export function usePane(): Pane {
   const isTablet = useIsTablet();
   return use(PaneContext) ?? { isWide: isTablet, isActive: true };
+}
+
+/** False while another screen or pane has the focus. */
+export function useIsPaneFocused(): boolean {
+  const { isActive } = usePane();
+  return useIsScreenFocused() && isActive;
 }

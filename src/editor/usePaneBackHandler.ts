@@ -1,8 +1,7 @@
-import { useBackHandler, useIsScreenFocused } from '../ui';
-import { usePane } from './usePane';
+import { useBackHandler } from '../ui';
+import { useIsPaneFocused } from './usePane';
 
 /** Like `useBackHandler`, but inactive while another screen or pane has the focus. */
 export function usePaneBackHandler(isEnabled: boolean, onBack: () => void): void {
-  const { isActive } = usePane();
-  useBackHandler(useIsScreenFocused() && isActive && isEnabled, onBack);
+  useBackHandler(useIsPaneFocused() && isEnabled, onBack);
 }

@@ -1,14 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Shortcut } from '../platform/DesktopInput';
 import { useServices } from '../services/AppServices';
-import { useIsScreenFocused } from '../ui';
-import { usePane } from './usePane';
+import { useIsPaneFocused } from './usePane';
 
 /** Listens while the screen and pane have the focus and `isEnabled`. */
 export function useShortcut(shortcut: Shortcut, onShortcut: () => void, isEnabled = true): void {
   const { desktopInput } = useServices();
-  const { isActive } = usePane();
-  const isListening = useIsScreenFocused() && isActive && isEnabled;
+  const isListening = useIsPaneFocused() && isEnabled;
   const handleShortcut = useEffectEvent(onShortcut);
   useEffect(
     () =>
