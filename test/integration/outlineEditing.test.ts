@@ -138,6 +138,63 @@ describe('an edited outline', () => {
     },
   );
 
+  describe.each([undefined, PASSWORD])(
+    'of entries without a page, with password %s',
+    (password) => {
+      const outline = [
+        { title: 'Web' },
+        { title: 'Part', children: [FILE_OUTLINE[1], { title: 'Web' }, FILE_OUTLINE[2]] },
+        { title: 'Web' },
+        FILE_OUTLINE[3],
+        { title: 'Shop' },
+      ];
+
+      it.each([
+        ['a deletion', [[1, 3]], undefined, ['Home', 'Exam', ' Help', ' Glossary', 'Web']],
+        ['a deletion of all their pages', [[1]], undefined, ['Home', 'Exam', ' Help', 'Web']],
+        ['an extract', [[3]], 'B.pdf', ['Home', 'Exam', ' Help', ' Glossary', 'Web']],
+        [
+          'a reorder',
+          [[1, 4, 2, 3, 0]],
+          undefined,
+          ['Home', 'Index', 'Exam', ' Genes', ' Help', ' Glossary', 'Web'],
+        ],
+        [
+          'a merge',
+          [[4], [4]],
+          'B.pdf',
+          [0, 1].flatMap(() => ['Home', 'Exam', ' Help', 'Web', 'Index']),
+        ],
+      ])('survives %s', async (_, pageIndexes, name, expectedTitles) => {
+        const { storage, services, addPdf, editOutline, readExportedOutline } =
+          await createHarness();
+        const bytes = await createPdf({ pages: 5, outline, password });
+        const document = await addPdf(bytes, { pageCount: 5, encrypted: !!password });
+        const titles = ['Home', 'Exam', undefined, 'Help'];
+        await editOutline(document, (entries) =>
+          entries
+            .slice(0, -1)
+            .map((entry, index) => ({ ...entry, title: titles[index] ?? entry.title })),
+        );
+        const session = (await services.pdfSessions.openSession(document))!;
+        const plan = buildPagePlan(
+          pageIndexes.map(() => document),
+          pageIndexes,
+          name,
+        );
+        const result = await executePagePlan(
+          services,
+          plan,
+          pageIndexes.map(() => session.source),
+        );
+        session.release();
+        const lines = await readExportedOutline(result);
+        expect(lines.map((line) => line.replace(/ \w+$/, ''))).toEqual(expectedTitles);
+        expect(await storage.checkIntegrity()).toEqual([]);
+      });
+    },
+  );
+
   it('follows a copy, and a merge of a document with its copy', async () => {
     const { storage, services, addEditedPdf, readExportedOutline } = await createHarness();
     const { document } = await addEditedPdf();

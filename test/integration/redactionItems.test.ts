@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { exportDocument } from '../../src/documents/export/exportDocument';
 import { prepareFiles } from '../../src/documents/export/prepareFiles';
 import { DEFAULT_SHARE_OPTIONS, type ShareOptions } from '../../src/documents/export/shareOptions';
+import { executePagePlan } from '../../src/documents/pagePlans/executePagePlan';
 import { applyRedactions } from '../../src/documents/redaction/applyRedactions';
 import type { Document } from '../../src/domain/entities';
 import type { PageItem } from '../../src/domain/items/pageItems';
@@ -13,7 +14,8 @@ import { createMark } from '../fixtures/marks';
 import { createRawPdf } from '../fixtures/rawPdf';
 import { buildImage } from '../fixtures/sampleLibrary';
 import { getColorDistance, getPixel, type Rgb } from '../support/bitmap';
-import { openForReview, rewriteNote } from '../support/comments';
+import { dumpAllRevisions, openForReview, rewriteNote } from '../support/comments';
+import { buildPagePlan } from '../support/libraryState';
 import { readPdfPages, renderWithPdfJs } from '../support/pdfReader';
 import { dumpPdfObjects } from '../support/pdfStructure';
 import { buildAreaMark, createRedactionHarness } from '../support/redaction';
@@ -198,6 +200,56 @@ describe('comments that the user deleted or rewrote', () => {
     expect(dump).not.toMatch(REMOVED_TEXT);
     expect(dump).not.toMatch(/My (remark|words)/);
     expect(dump).toContain('Final');
+  });
+
+  it('are in no changed copy for which the user declines the redaction', async () => {
+    const review = await editComments();
+    const { model, document, fileSystem } = review;
+    const mark = buildAreaMark(model.pages[0].id, { x: 0, y: 0, width: 400, height: 300 });
+    model.applyChange({ added: [mark], removed: [] });
+    await model.saveQueue.flush();
+    const options = { ...DEFAULT_SHARE_OPTIONS, content: 'original', pageIndexes: [0] } as const;
+    const [{ path }] = await prepareFiles(
+      { ...review, promptForRedactedCopy: async () => false },
+      { documents: [document], options },
+      'file',
+    );
+    expect(await dumpPdfObjects(fileSystem.readFile(path))).not.toMatch(REMOVED_TEXT);
+    expect((await readPdfPages(fileSystem.readFile(path)))[0].text).toContain('Revenue');
+  });
+
+  it.each([
+    ['an extract', [[0]], 'Extract.pdf'],
+    ['a merge', [[0], [0]], 'Merge.pdf'],
+    ['another PDF into which their page is inserted', [[0], [0]], undefined],
+  ])('are not in the file of %s, whose notes keep the new texts', async (_, pageIndexes, name) => {
+    const review = await editComments();
+    const { storage, model, sendBytes } = review;
+    const other = await review.importBytes(await createRawPdf({}));
+    const documents = [other, review.document].slice(-pageIndexes.length);
+    const sources = await Promise.all(
+      documents.map(async ({ fileId }) => ({
+        path: await storage.files.getFilePath(fileId!),
+        password: null,
+      })),
+    );
+    const mark = buildAreaMark(model.pages[0].id, { x: 20, y: 260, width: 20, height: 20 });
+    const marks = name ? [] : [mark];
+    await storage.items.commitChange(review.document.id, { added: marks, removed: [] });
+    const listContents = async (bytes: Uint8Array) =>
+      (await readPdfPages(bytes)).at(-1)!.annotations.map(({ contents }) => contents);
+    const expectedContents = await listContents(await sendBytes({}));
+
+    const plan = buildPagePlan(documents, pageIndexes, name);
+    const result = await executePagePlan(review, plan, sources);
+    const storedBytes = review.fileSystem.readFile(await storage.files.getFilePath(result.fileId!));
+    expect(await dumpAllRevisions(storedBytes)).not.toMatch(REMOVED_TEXT);
+    expect(await listContents(await sendBytes({}, result))).toEqual(expectedContents);
+    expect(expectedContents).toEqual(expect.arrayContaining(['My remark', 'My words', 'Final']));
+    expect(await storage.items.listDocumentItems(result.id, ['redaction'])).toHaveLength(
+      marks.length,
+    );
+    expect(await storage.checkIntegrity()).toEqual([]);
   });
 
   it('are not in a redacted copy, whose notes keep the new texts', async () => {

@@ -7,14 +7,14 @@ import type { StoredFile } from '../../storage/api/files';
 import { discardOnFailure } from '../discardOnFailure';
 import { loadExportOutline } from '../outline/loadExportOutline';
 import type { PdfSession } from '../PdfSessions';
-import type { ErasedRegion } from '../redaction/buildRedactionJob';
-import {
-  hasRedactionMarks,
-  hasReplacedComments,
-  type RedactionServices,
-} from '../redaction/redactionServices';
+import type { ErasedRegion, RedactionRequest } from '../redaction/buildRedactionJob';
+import type { RedactionServices } from '../redaction/redactionServices';
 import { redactExcerpts } from '../redaction/redactExcerpts';
-import { runWithRedactions, shouldSendRedactedCopy } from '../redaction/runWithRedactions';
+import {
+  needsRedactedCopy,
+  runWithRedactions,
+  shouldSendRedactedCopy,
+} from '../redaction/runWithRedactions';
 import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
 import type { ExportOptions } from './exportOptions';
 import {
@@ -171,16 +171,19 @@ async function selectErasedRegions(
   return { erasedRegions: shouldRemove ? erasedRegions : [], hasSignatureConsent: shouldRemove };
 }
 
-/** Only the original itself, or a copy that the user chooses over the redacted one, keeps what was removed. */
-async function needsRedactedCopy(
+/** Only the user's choice keeps the marks unapplied, and only the original has a replaced comment. */
+async function chooseRedaction(
   services: ExportServices,
   document: Document,
-  { content, isIntermediate }: ExportRequest,
-): Promise<boolean> {
-  const hasMarks = await hasRedactionMarks(services.storage, document);
-  if (content !== 'original') return hasMarks;
-  if (hasMarks) return shouldSendRedactedCopy(services, document);
-  return !!isIntermediate && hasReplacedComments(services.storage, document);
+  { content, isIntermediate, erasesCoveredContent, shouldKeepAttachments }: ExportRequest,
+): Promise<RedactionRequest> {
+  const isOriginal = content === 'original';
+  return {
+    erasesCoveredContent: erasesCoveredContent && document.kind === 'pdf',
+    shouldKeepAttachments,
+    keepsMarks: isOriginal && !(await shouldSendRedactedCopy(services, document)),
+    omitsReplacedComments: isOriginal && isIntermediate,
+  };
 }
 
 /**
@@ -194,10 +197,11 @@ export async function exportDocument(
   taskOptions: TaskOptions = {},
 ): Promise<ExportedFile> {
   const document = await reloadDocument(services.storage, requestedDocument);
-  const isCopyRequired = await needsRedactedCopy(services, document, request);
+  const redaction = await chooseRedaction(services, document, request);
+  const isCopyRequired = await needsRedactedCopy(services, document, redaction);
   const writeUnredacted = (): Promise<ExportedFile> =>
     writeExport(redactExcerpts(services), document, request, taskOptions);
-  const erasesCoveredContent = document.kind === 'pdf' && request.erasesCoveredContent;
+  const { erasesCoveredContent } = redaction;
   if (!isCopyRequired && !erasesCoveredContent && !removesHiddenWords(document, request))
     return writeUnredacted();
   // One session spans the steps, so that a locked file prompts once.
@@ -224,13 +228,7 @@ export async function exportDocument(
     return await runWithRedactions(
       services,
       [document],
-      {
-        ...taskOptions,
-        erasedRegions,
-        erasesCoveredContent,
-        isCopyRequired,
-        shouldKeepAttachments: request.shouldKeepAttachments,
-      },
+      { ...taskOptions, ...redaction, erasedRegions },
       (view, options) => writeExport(view, document, viewRequest, options),
     );
   } finally {

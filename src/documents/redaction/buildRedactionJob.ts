@@ -24,8 +24,10 @@ export interface RedactionRequest {
   readonly erasedRegions?: readonly ErasedRegion[];
   /** `erasedRegions` include all that the file's comments hide, so removing one needs no mark. */
   readonly erasesCoveredContent?: boolean;
-  /** Writes a copy also of a document without marks, for the comments that the user has removed. */
-  readonly isCopyRequired?: boolean;
+  /** Writes a copy also of a document whose only change is a deleted or rewritten comment. */
+  readonly omitsReplacedComments?: boolean;
+  /** The marks stay items of the copy, and are not applied. */
+  readonly keepsMarks?: boolean;
   /** By default they are kept only if the document has no mark. */
   readonly shouldKeepAttachments?: boolean;
 }

@@ -133,7 +133,10 @@ async function writeCopy(
   const { storage, pdfEngine } = services;
   const { signal } = options;
   const pages = await storage.pages.listPages(document.id);
-  const items = await storage.items.listDocumentItems(document.id);
+  const allItems = await storage.items.listDocumentItems(document.id);
+  const isKeptMark = ({ kind }: PageItem): boolean => !!options.keepsMarks && kind === 'redaction';
+  const items = allItems.filter((item) => !isKeptMark(item));
+  const keptMarks = groupBy(allItems.filter(isKeptMark), ({ pageId }) => pageId);
   const bookmarks = await storage.bookmarks.listBookmarks(document.id);
   const file = await storage.files.createTemporaryFile('pdf');
   const closeController = new AbortController();
@@ -182,7 +185,7 @@ async function writeCopy(
       const label = labelsByPageId.get(pageId);
       contents.push({
         pageId,
-        items: newItems,
+        items: [...newItems, ...(keptMarks.get(pageId) ?? [])],
         hasChangedItems: !!storedItems.get(pageId)?.some((item, index) => item !== newItems[index]),
         recognisedLines: lines.get(pdfIndex) ?? null,
         bookmarkLabel: label === undefined ? null : texts.redactQuote(label),

@@ -6,7 +6,11 @@ import { AbortError, type TaskOptions } from '../../domain/task';
 import type { ItemRepository } from '../../storage/api/items';
 import type { RedactionRequest } from './buildRedactionJob';
 import { createRedactedCopy, type RedactedCopy } from './createRedactedCopy';
-import { hasRedactionMarks, type RedactionServices } from './redactionServices';
+import {
+  hasRedactionMarks,
+  hasReplacedComments,
+  type RedactionServices,
+} from './redactionServices';
 import { redactExcerpts } from './redactExcerpts';
 
 /** The fraction of the progress that redaction takes, if any document needs it. */
@@ -32,6 +36,18 @@ export async function shouldSendRedactedCopy(
     : true;
   if (choice === null) throw new AbortError();
   return choice;
+}
+
+/** Whether `document` has marks or comments that a copy for `request` must not have. */
+export async function needsRedactedCopy(
+  { storage }: RedactionChoiceServices,
+  document: Document,
+  { keepsMarks, omitsReplacedComments }: RedactionRequest,
+): Promise<boolean> {
+  return (
+    (!keepsMarks && (await hasRedactionMarks(storage, document))) ||
+    (!!omitsReplacedComments && hasReplacedComments(storage, document))
+  );
 }
 
 /** Any other document, such as a linked notebook, may quote the redacted text. */
@@ -106,10 +122,9 @@ export async function runWithRedactions<Services extends RedactionServices, Resu
   for (const { id } of documents) {
     const document = await services.storage.library.getDocument(id);
     if (!document) throw new RangeError(`document ${id} does not exist`);
-    const needsCopy = request.isCopyRequired || !!getErasedRegions(id)?.length;
-    if (needsCopy || (await hasRedactionMarks(services.storage, document))) {
-      markedDocuments.push(document);
-    }
+    const needsCopy =
+      !!getErasedRegions(id)?.length || (await needsRedactedCopy(services, document, request));
+    if (needsCopy) markedDocuments.push(document);
   }
   if (markedDocuments.length === 0) return runTask(services, { signal, onProgress }, []);
   const copies: RedactedCopy[] = [];

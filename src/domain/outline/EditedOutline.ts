@@ -58,9 +58,9 @@ function serialiseEdit({ id, title, depth, placement, isDeleted }: OutlineEntryI
 export class EditedOutline {
   /** A flat list in display order. */
   readonly entries: readonly OutlineEntry[];
+  /** By source index, so with the deleted ones. */
+  readonly sourceEntries: OutlineEntry[];
   private readonly sourceRanking: SourceRanking;
-  /** Includes the deleted ones. */
-  private readonly sourceEntries: OutlineEntry[];
   private readonly addedEntries: OutlineEntry[] = [];
 
   constructor(
@@ -106,27 +106,6 @@ export class EditedOutline {
       else if (item) removed.push(item);
     }
     return { removed, added: [...newItemsByKey.values()] };
-  }
-
-  /**
-   * Returns the item changes that store each heading's edit on one of `pageIndexes`, if the heading
-   * has a descendant there. They leave `entries` as it is.
-   */
-  buildHeadingMoves(pageIndexes: ReadonlySet<number>): ChangeSet {
-    const pageIds = new Set(Array.from(pageIndexes, (pageIndex) => this.pages[pageIndex].id));
-    const removed: OutlineEntryItem[] = [];
-    const added: OutlineEntryItem[] = [];
-    this.sourceEntries.forEach(({ item, destination }, sourceIndex) => {
-      if (!item || destination || pageIds.has(item.pageId)) return;
-      for (const pageIndex of pageIndexes) {
-        const sourceRank = this.sourceRanking.listPageEntries(pageIndex).indexOf(sourceIndex);
-        if (sourceRank < 0) continue;
-        removed.push(item);
-        added.push({ ...item, pageId: this.pages[pageIndex].id, sourceRank });
-        return;
-      }
-    });
-    return { removed, added };
   }
 
   /** An edit whose entry is no longer in the PDF remains as an added entry if it has a title. */

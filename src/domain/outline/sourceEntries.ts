@@ -1,6 +1,7 @@
 /**
  * Identifies each of a PDF's own outline entries by a page and a rank on that page. Page plans
- * prune, sort and concatenate outlines, but change neither, and neither reveals a title.
+ * prune, sort and concatenate outlines, but change neither for an entry with a destination, and
+ * neither reveals a title.
  */
 import type { OutlineEntryItem } from '../items/pageItems';
 import type { OutlineItem } from '../pdfContent';

@@ -210,11 +210,12 @@ function findComments(state: CheckState): Finding | null {
   const commentCount = countComments('commentPageIndexes');
   if (commentCount === 0) return null;
   const comments = `${formatCount(commentCount, 'comment')} that came with the PDF`;
-  const isOriginal =
-    !needsRewrite(state) && state.documents.some(({ id }) => !state.inspections.get(id)?.hasMarks);
-  const replacedMessage = isOriginal
-    ? `This is the original file: ${comments} will be sent too, even what you deleted or rewrote.`
-    : 'Comments that came with the PDF will be sent too, except what you deleted or rewrote.';
+  const originalMessage = state.documents.every(({ id }) => state.inspections.get(id)?.hasMarks)
+    ? 'Comments that came with the PDF will be sent too. Only the redacted copy leaves out what you deleted or rewrote.'
+    : `This is the original file: ${comments} will be sent too, even what you deleted or rewrote.`;
+  const replacedMessage = needsRewrite(state)
+    ? 'Comments that came with the PDF will be sent too, except what you deleted or rewrote.'
+    : originalMessage;
   const message =
     !isFixed && countComments('replacedCommentPageIndexes') > 0
       ? replacedMessage

@@ -1,3 +1,4 @@
+import type { ChangeSet } from '../../domain/changes/changeSet';
 import type { Document, Page } from '../../domain/entities';
 import type { PageGeometry } from '../../domain/geometry/pageGeometry';
 import type { PageItem } from '../../domain/items/pageItems';
@@ -14,6 +15,9 @@ export interface RedactedPageContent {
   readonly bookmarkLabel: string | null;
 }
 
+/** Receives the pages of a plan's result, and returns a change of their items. */
+export type PlanChangeBuilder = (pages: readonly Page[]) => ChangeSet;
+
 export interface PageRepository {
   listPages(documentId: string): Promise<Page[]>;
   getFirstPage(documentId: string): Promise<Page | null>;
@@ -28,12 +32,13 @@ export interface PageRepository {
   ): Promise<void>;
   /**
    * Applies `plan` to the database. `file` is the verified output, or null if no file changes.
-   * A replaced document keeps its ID and the IDs of its remaining pages. `redactedPages` apply to a
-   * created one.
+   * A replaced document keeps its ID and the IDs of its remaining pages. `redactedPages` apply to
+   * copied pages. The result of `buildChange` is part of the same transaction.
    */
   applyPagePlan(
     plan: PagePlan,
     file: StoredFile | null,
     redactedPages?: readonly RedactedPageContent[],
+    buildChange?: PlanChangeBuilder,
   ): Promise<Document>;
 }

@@ -7,7 +7,7 @@ import {
   type PagePlan,
   type PlannedPage,
 } from '../../domain/pages/pagePlan';
-import type { RedactedPageContent } from '../api/pages';
+import type { PlanChangeBuilder, RedactedPageContent } from '../api/pages';
 import type { Session } from '../database/Session';
 import { sql } from '../database/sql';
 import type { Transaction } from '../database/Transaction';
@@ -20,6 +20,7 @@ import {
 import { createPageIds } from '../rows/pageIds';
 import { readPages, upsertPages } from '../rows/pageRows';
 import { requireRow } from '../StorageError';
+import { commitChange } from './commitChange';
 import { copyClips } from './copyClips';
 import { copyDocuments, copyPageContent, type IdPair } from './copyContent';
 import { redactCopiedPages } from './replaceContent';
@@ -143,6 +144,7 @@ export async function applyPagePlan(
   plan: PagePlan,
   fileId: string | null,
   redactedPages: readonly RedactedPageContent[] = [],
+  buildChange?: PlanChangeBuilder,
 ): Promise<Document> {
   const sources = await readSources(transaction, plan);
   const protectingSources = isInsertionPlan(plan) ? sources.slice(0, 1) : sources;
@@ -167,5 +169,6 @@ export async function applyPagePlan(
     await upsertPages(transaction, documentId, pageRows);
   }
   await copySourceContent(transaction, sources, resultPages, documentId, redactedPages);
+  if (buildChange) await commitChange(transaction, documentId, buildChange(pages));
   return recomputeTotals(transaction, documentId);
 }

@@ -42,14 +42,14 @@ export function createPageRepository({ database, files }: StorageContext): PageR
         WHERE pages.page_key = measured.page_key`);
       }),
 
-    async applyPagePlan(plan, file, redactedPages) {
+    async applyPagePlan(plan, file, redactedPages, buildChange) {
       if (file) await files.syncFile(file);
       const document = await database.commitOperation(async (transaction) => {
         if (file) requireRow(await files.recordFileSize(transaction, file.id), `path ${file.path}`);
         const redactedItems = redactedPages?.flatMap((page) => page.items) ?? [];
         for (const fileId of new Set(listItemFileIds(redactedItems)))
           await files.recordFileSize(transaction, fileId);
-        return applyPagePlan(transaction, plan, file?.id ?? null, redactedPages);
+        return applyPagePlan(transaction, plan, file?.id ?? null, redactedPages, buildChange);
       });
       if (plan.target.type === 'replace') await files.deleteReleasedFiles();
       return document;
