@@ -5,8 +5,10 @@ import { listMarks } from '../../domain/comments/embeddedMark';
 import { ThreadMerger } from '../../domain/comments/ThreadMerger';
 import { groupBy } from '../../domain/groupBy';
 import { isAnnotation } from '../../domain/items/itemOperations';
+import { isTextMarkupType } from '../../domain/items/markTypes';
 import type { PageItem } from '../../domain/items/pageItems';
 import { mapConcurrently } from '../../domain/mapConcurrently';
+import { mapPageRanges } from '../../domain/mapPageRanges';
 import type { EmbeddedAnnotation } from '../../domain/pdfContent';
 import type { Placement } from '../../domain/revisions/anchoring/AnchoringContext';
 import { SETTINGS } from '../../domain/settings';
@@ -70,7 +72,9 @@ async function createMerger(
     await storage.items.listDocumentItems(model.documentId),
     ({ pageId }) => pageId,
   );
-  const annotations = await pdfPages.pdf.getEmbeddedAnnotations(0, model.pages.length, { signal });
+  const annotations = await mapPageRanges(model.pages.length, (...range) =>
+    pdfPages.pdf.getEmbeddedAnnotations(...range, { signal }),
+  );
   const annotationsByIndex = groupBy(annotations, ({ pageIndex }) => pageIndex);
   const pages = model.pages.map(({ id }, pageIndex) => ({
     pageId: id,
@@ -88,7 +92,9 @@ async function mergeCopy(
   merger: ThreadMerger,
   signal: AbortSignal,
 ): Promise<number> {
-  const annotations = await copy.getEmbeddedAnnotations(0, copy.pageCount, { signal });
+  const annotations = await mapPageRanges(copy.pageCount, (...range) =>
+    copy.getEmbeddedAnnotations(...range, { signal }),
+  );
   const placements: Placement[] = [];
   let newCount = 0;
   const pages = await mapConcurrently(
@@ -96,7 +102,10 @@ async function mergeCopy(
     async ([pageIndex, listedAnnotations]) => ({
       pageIndex,
       listedAnnotations,
-      pageAnnotations: await copy.getPageAnnotations(pageIndex, { signal }),
+      // Text markup has no graphic, and reading it again would lay out the page's text again.
+      pageAnnotations: listedAnnotations.every(({ type }) => isTextMarkupType(type))
+        ? listedAnnotations
+        : await copy.getPageAnnotations(pageIndex, { signal }),
     }),
   );
   for (const { pageIndex, listedAnnotations, pageAnnotations } of pages) {

@@ -8,6 +8,7 @@ import { getRectCenter, getRectUnion, translateRect } from '../../domain/geometr
 import { groupBy } from '../../domain/groupBy';
 import { filterItems } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
+import { mapPageRanges } from '../../domain/mapPageRanges';
 import type { EmbeddedAnnotation, EmbeddedMessage } from '../../domain/pdfContent';
 import type { VersionPair } from '../../domain/revisions/alignment/VersionPair';
 import type { Placement } from '../../domain/revisions/anchoring/AnchoringContext';
@@ -88,7 +89,9 @@ export async function carryEmbeddedEdits(
   );
   if (pageIds.size === 0) return { itemsByPageId, placements };
   const findMatch = createMatcher(
-    await pdfs.new.getEmbeddedAnnotations(0, pdfs.new.pageCount, { signal }),
+    await mapPageRanges(pdfs.new.pageCount, (...range) =>
+      pdfs.new.getEmbeddedAnnotations(...range, { signal }),
+    ),
   );
 
   for (const { id, pdfPageIndex = null, space } of pages) {

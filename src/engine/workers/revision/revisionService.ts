@@ -1,5 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { mapConcurrently } from '../../../domain/mapConcurrently';
+import { mapPageRanges } from '../../../domain/mapPageRanges';
 import { PageCache } from '../../../domain/PageCache';
 import type { UpdateRequest } from '../../../domain/revisions/updatePlan';
 import { alignVersions, type Alignment } from '../../../domain/revisions/alignment/alignVersions';
@@ -8,25 +9,14 @@ import { planUpdate } from '../../../domain/revisions/planUpdate';
 import { relocateComments } from '../../../domain/revisions/relocateComments';
 import type { RevisionCallbacks, RevisionMethods } from '../../rpc/revisionMethods';
 
-const BATCH_PAGE_COUNT = 16;
 const MAX_PREFETCHED_PAGE_COUNT = 160;
 
 async function loadAlignment(
   pageCounts: VersionPair<number>,
   app: Pick<RevisionCallbacks, 'readTexts' | 'readFingerprint'>,
 ): Promise<Alignment> {
-  const readAllTexts = async (version: VersionName): Promise<string[]> => {
-    const length = Math.ceil(pageCounts[version] / BATCH_PAGE_COUNT);
-    const startIndexes = Array.from({ length }, (_, index) => index * BATCH_PAGE_COUNT);
-    const batches = await mapConcurrently(startIndexes, (startIndex) =>
-      app.readTexts(
-        version,
-        startIndex,
-        Math.min(BATCH_PAGE_COUNT, pageCounts[version] - startIndex),
-      ),
-    );
-    return batches.flat();
-  };
+  const readAllTexts = (version: VersionName): Promise<string[]> =>
+    mapPageRanges(pageCounts[version], (...range) => app.readTexts(version, ...range));
   const [oldTexts, newTexts] = await Promise.all([readAllTexts('old'), readAllTexts('new')]);
   return alignVersions({ old: oldTexts, new: newTexts }, async (version, pageIndex) =>
     fromBase64(await app.readFingerprint(version, pageIndex)),
