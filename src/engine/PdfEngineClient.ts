@@ -14,6 +14,7 @@ import type { EngineApi } from './rpc/engineApi';
 import type { DocumentDescriptor } from './rpc/protocol';
 import { getOnlyPageIndex } from './rpc/getOnlyPageIndex';
 import type { MethodName, MethodTypes, ServiceName } from './rpc/services';
+import { groupStrokeRuns } from './rpc/strokeRuns';
 import { hasPdfErrorCode, type PdfSource, type RequestPriority } from './rpc/types';
 import type { PagePlanJob, RedactionJob, WriteJob, WriteResult } from './rpc/writeJob';
 import type { FileCallbacks, OutputCallbacks } from './rpc/writingMethods';
@@ -135,9 +136,9 @@ export class PdfEngineClient implements PdfEngine {
     const createCallbacks = (fileCallbacks: FileCallbacks): OutputCallbacks => ({
       ...fileCallbacks,
       ...output.callbacks,
-      readPageItems: (pageId) => {
+      readPageItems: async (pageId) => {
         if (!readPageItems) throw new TypeError(`pageId ${pageId} needs options.readPageItems`);
-        return readPageItems(pageId);
+        return groupStrokeRuns(await readPageItems(pageId));
       },
       reportProgress: async (fraction) => onProgress?.(fraction),
     });

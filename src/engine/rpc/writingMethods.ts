@@ -1,6 +1,6 @@
 import type { Form } from '../../domain/forms/formField';
-import type { PageItem } from '../../domain/items/pageItems';
 import type { DocumentDescriptor, FileLocation } from './protocol';
+import type { ItemRun } from './strokeRuns';
 import type { PdfSource } from './types';
 import type { RedactionJob, WriteJob, WriteResult } from './writeJob';
 
@@ -10,7 +10,7 @@ export interface FileCallbacks {
 }
 
 export interface OutputCallbacks extends FileCallbacks {
-  readPageItems(pageId: string): Promise<PageItem[]>;
+  readPageItems(pageId: string): Promise<ItemRun[]>;
   reportProgress(fraction: number): Promise<void>;
   /** Starts the output as an empty file, or as a copy of `prefixPath`. */
   startOutput(prefixPath: string | null): Promise<void>;

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { Form } from '../../../domain/forms/formField';
 import { MAX_IMPORT_SIZE_BYTES } from '../../../domain/limits';
+import { expandStrokeRuns } from '../../rpc/strokeRuns';
 import { PdfError, type PdfSource } from '../../rpc/types';
 import type { RedactionJob, WriteJob, WriteResult } from '../../rpc/writeJob';
 import type {
@@ -103,7 +104,7 @@ export class WritingService implements WritingMethods {
       ...this.createContext(app),
       readDarkRegions: sources.readDarkRegions,
       readAnnotations: sources.readAnnotations,
-      readPageItems: app.readPageItems,
+      readPageItems: async (pageId) => expandStrokeRuns(await app.readPageItems(pageId)),
       reportProgress: (fraction) => reportProgress(fraction * JOB_PROGRESS_FRACTION),
     };
     const output =
