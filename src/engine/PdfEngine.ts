@@ -33,7 +33,7 @@ export interface PdfEngine {
   /** Keeps each file that the call locates readable until it ends. */
   serveFiles<Result>(startCall: (callbacks: FileCallbacks) => Promise<Result>): Promise<Result>;
   readFormFields(source: PdfSource): Promise<Form>;
-  /** Starts the writing worker while the user is still choosing what to write. */
+  /** Starts the writing worker ahead of a likely write. It has no idle timeout until its first job. */
   prepareWriter(): void;
   /** Resolves once `outputPath` holds the complete file and PDFium has verified a sample of it. */
   writePdf(

@@ -210,6 +210,20 @@ describe('writing', () => {
     expect(onProgress).toHaveBeenLastCalledWith(1);
   });
 
+  it('keeps a prepared worker until the idle timeout after its first job', async () => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const fileSystem = new MemoryFileSystem([[SOURCE.path, await createPdf({ pages: 3 })]]);
+    const handleWorkerStart = vi.fn((environment) => environment);
+    const client = createNodeEngine(fileSystem, handleWorkerStart);
+    await client.callService('writing', 'warmUp', null);
+    handleWorkerStart.mockClear();
+    for (const expectedStartCount of [0, 1]) {
+      await vi.advanceTimersByTimeAsync(60_000);
+      await client.writePdf(EXTRACT_JOB, 'output.pdf');
+      expect(handleWorkerStart).toHaveBeenCalledTimes(expectedStartCount);
+    }
+  });
+
   it('rejects inputs past MAX_IMPORT_SIZE_BYTES', async () => {
     const { client, fileSystem } = await startEngine();
     fileSystem.getFileSize = async () => MAX_IMPORT_SIZE_BYTES + 1;

@@ -40,10 +40,12 @@ interface ServiceOptions {
   readonly isParallel?: boolean;
   /** Whether cancellation also ends a running call, by terminating its worker. */
   readonly isInterruptible?: boolean;
+  /** A worker that has run only this method keeps running while it is idle. */
+  readonly standbyMethod?: string;
 }
 
 export const SERVICE_OPTIONS: Record<ServiceName, ServiceOptions> = {
-  writing: { timeoutMs: 300_000, isInterruptible: true },
+  writing: { timeoutMs: 300_000, isInterruptible: true, standbyMethod: 'warmUp' },
   audio: { timeoutMs: 300_000 },
   ink: { timeoutMs: 30_000, isParallel: true },
   layout: { timeoutMs: 30_000 },

@@ -1,4 +1,4 @@
-import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import { action, makeObservable, observable, observableRef, runInAction, when } from 'mobx';
 import { BackgroundPreparation } from '../../documents/export/BackgroundPreparation';
 import {
   getPdfName,
@@ -250,7 +250,9 @@ export class ShareStore {
     const session = await this.holdSession(document);
     if (!session) return;
     const [inspection, hiddenWords] = await Promise.all([
-      inspectDocument(this.services, document, session, signal),
+      this.waitUntilWriting(signal).then(() =>
+        inspectDocument(this.services, document, session, signal),
+      ),
       this.loadHiddenWords(document),
     ]);
     if (signal.aborted) return;
@@ -258,6 +260,12 @@ export class ShareStore {
       this.inspections.set(document.id, inspection);
       this.hiddenWords.set(document.id, hiddenWords);
     });
+  }
+
+  /** The inspection shares the writing worker's queue, where it must not precede the first write. */
+  private waitUntilWriting(signal: AbortSignal): Promise<void> {
+    const hasStarted = (): boolean => this.size !== null || !!this.preparation?.fraction;
+    return when(hasStarted, { signal }).catch(() => Promise.reject(new AbortError()));
   }
 
   /** The check and every export share one search per document, unless it fails. */

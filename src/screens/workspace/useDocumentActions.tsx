@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { exportNotebookToLibrary } from '../../documents/export/exportDocument';
 import type { Document } from '../../domain/entities';
 import { BarButton } from '../../editor/BarButton';
@@ -30,6 +30,10 @@ export function useDocumentActions({ editor }: ReaderContext): EditorFeature {
   const { document } = editor.session;
   const isTablet = useIsTablet();
   const [isShareSheetVisible, setIsShareSheetVisible] = useState(false);
+  // A PDF without notes is shared as a copy of its file, which does not wait for the writer.
+  useEffect(() => {
+    if (document.hasNotes) services.pdfEngine.prepareWriter();
+  }, [services, document.hasNotes]);
   const shareItem = {
     label: 'Share',
     icon: 'share',

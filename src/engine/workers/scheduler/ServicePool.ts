@@ -35,9 +35,11 @@ export class ServicePool {
   }
 
   runCall(requestId: number, call: ServiceCall, signal?: AbortSignal): Promise<unknown> {
+    const options = SERVICE_OPTIONS[call.service];
+    const isStandby = call.method === options.standbyMethod;
     return selectShortestQueue(this.queues).runCall(
       (rpc) => rpc.runMethod(requestId, call.method, call.parametersJson),
-      { ...SERVICE_OPTIONS[call.service], priority: PRIORITIES[call.priority], signal },
+      { ...options, priority: PRIORITIES[call.priority], signal, isStandby },
     );
   }
 }

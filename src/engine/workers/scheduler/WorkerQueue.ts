@@ -26,6 +26,8 @@ interface CallOptions {
   readonly signal?: AbortSignal;
   /** Whether `signal` also ends a running call, by terminating the worker. */
   readonly isInterruptible?: boolean;
+  /** A worker that has run only such calls holds no file, and has no idle timeout. */
+  readonly isStandby?: boolean;
   /** Receives the call's final error before the next call starts. */
   readonly onError?: (error: unknown) => void;
 }
@@ -58,6 +60,7 @@ export class WorkerQueue<Api extends object> {
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
   private callTimer: ReturnType<typeof setTimeout> | undefined;
   private callTimeoutMs: number | null = null;
+  private isOnStandby = true;
 
   constructor(private readonly options: WorkerQueueOptions) {}
 
@@ -120,6 +123,7 @@ export class WorkerQueue<Api extends object> {
     this.instance?.worker.terminate();
     this.instance?.rpc.$close(reason);
     this.instance = null;
+    this.isOnStandby = true;
   }
 
   private async runWithRetry<Result>(
@@ -141,10 +145,11 @@ export class WorkerQueue<Api extends object> {
 
   private async runAttempt<Result>(
     call: (rpc: Rpc<Api>) => Promise<Result>,
-    { timeoutMs, signal, isInterruptible }: CallOptions,
+    { timeoutMs, signal, isInterruptible, isStandby = false }: CallOptions,
   ): Promise<Result> {
     throwIfAborted(signal);
     clearTimeout(this.idleTimer);
+    this.isOnStandby &&= isStandby;
     this.callTimeoutMs = timeoutMs;
     this.restartTimeout();
     const handleAbort = (): void => this.stopWorker();
@@ -160,7 +165,8 @@ export class WorkerQueue<Api extends object> {
       this.callTimeoutMs = null;
       signal?.removeEventListener('abort', handleAbort);
       const { idleTimeoutMs } = this.options;
-      if (idleTimeoutMs) this.idleTimer = setTimeout(() => this.stopWorker(), idleTimeoutMs);
+      if (idleTimeoutMs && !this.isOnStandby)
+        this.idleTimer = setTimeout(() => this.stopWorker(), idleTimeoutMs);
     }
   }
 }
