@@ -1,5 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { exportDocument } from '../../src/documents/export/exportDocument';
 import { prepareFiles } from '../../src/documents/export/prepareFiles';
 import { DEFAULT_SHARE_OPTIONS, type ShareOptions } from '../../src/documents/export/shareOptions';
@@ -8,8 +8,8 @@ import { applyRedactions } from '../../src/documents/redaction/applyRedactions';
 import type { Document } from '../../src/domain/entities';
 import type { PageItem } from '../../src/domain/items/pageItems';
 import { createPaperPage, DEFAULT_PAPER_FORMAT } from '../../src/domain/paper';
-import { createBlackBoxes } from '../../src/domain/redaction/createBlackBoxes';
 import { createCommentedPdf } from '../fixtures/commentedPdf';
+import { COVER_ITEMS } from '../fixtures/coverItems';
 import { createMark } from '../fixtures/marks';
 import { createRawPdf } from '../fixtures/rawPdf';
 import { buildImage } from '../fixtures/sampleLibrary';
@@ -86,11 +86,14 @@ describe('a partly marked cover', () => {
     await pdf.markArea(markRect);
     const readText = async () =>
       (await readPdfPages((await pdf.applyMarks()).bytes))[0].text.trim();
-    return { ...pdf, readText };
+    return { ...pdf, services: harness.services, readText };
   }
 
   it.each([
     ['a black rectangle', blackSquare],
+    ['a /Redact annotation', { ...blackSquare, entries: { Subtype: 'Redact', Rect } }],
+    ['a watermark', { ...blackSquare, entries: { Subtype: 'Watermark', Rect } }],
+    ['a button', { ...blackSquare, entries: { Subtype: 'Widget', FT: 'Btn', Ff: 65536, Rect } }],
     ['a white stamp', { entries: { Subtype: 'Stamp', Rect }, appearance: '1 g 0 0 160 30 re f' }],
     ['a black highlight', { entries: { Subtype: 'Highlight', Rect, QuadPoints, C: [0, 0, 0] } }],
     [
@@ -116,14 +119,20 @@ describe('a partly marked cover', () => {
       entries: { Subtype: 'Square', Rect: [95, 130, 145, 200] },
       appearance: '0 0 50 70 re f',
     };
-    expect(await (await openCoveredPdf([blackSquare, second])).readText()).toMatch(/^w?ords$/);
+    const { services, readText } = await openCoveredPdf([blackSquare, second]);
+    const writePdf = vi.spyOn(services.pdfEngine, 'writePdf');
+    expect(await readText()).toMatch(/^w?ords$/);
+    expect(writePdf).toHaveBeenCalledOnce();
   });
 
-  it('that is a filled shape of the user’s is removed with the text that it hid', async () => {
-    const { addItems, pageIds, readText } = await openCoveredPdf([]);
-    await addItems(...createBlackBoxes([buildAreaMark(pageIds[0], coverRect)], coverRect, []));
-    expect(await readText()).toBe('Public words');
-  });
+  it.each(Object.entries(COVER_ITEMS))(
+    'that is %s of the user’s is removed with the text that it hid',
+    async (_, createItem) => {
+      const { addItems, pageIds, readText } = await openCoveredPdf([]);
+      await addItems(createItem(pageIds[0], coverRect));
+      expect(await readText()).toBe('Public words');
+    },
+  );
 });
 
 it('paints a box for a mark on a margin, a gap and added paper', async () => {

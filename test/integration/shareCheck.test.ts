@@ -219,6 +219,21 @@ describe('the findings of the share sheet', () => {
     expect(await sendDump()).toContain('Salaries');
   });
 
+  it('report the redaction marks of another app, which a clean copy applies', async () => {
+    const harness = await createSendHarness();
+    const annotations = [{ entries: { Subtype: 'Redact', Rect: [90, 198, 145.5, 211] } }];
+    const store = await openStore(harness, await addCoveredPdf(harness, [], { annotations }));
+    const marks = 'Another app marked 1 area on page 1 for redaction';
+    expect(listFindings(store)).toMatchObject([
+      {
+        message: `${marks}, but what is there is still in the file.`,
+        action: { shouldApplyFileRedactions: true },
+      },
+    ]);
+    store.updateOptions({ isClean: true });
+    expect(listMessages(store)).toEqual([`${marks}. What is there will be removed from the copy.`]);
+  });
+
   it('say that a copy without notes has a deleted comment', async () => {
     const review = await openForReview(await createCommentedPdf());
     review.store.deleteThread((await review.loadThreads())[0]);

@@ -23,8 +23,9 @@ import {
   requirePdfSession,
   type ExportServices,
 } from './exportServices';
-import { listErasedRegions, removesHiddenWords } from './findHiddenWords';
+import { listHiddenWordRegions, removesHiddenWords } from './findHiddenWords';
 import { listCoveredRegions } from './listCoveredRegions';
+import { listFileRedactions } from './listErasedRegions';
 
 interface ExportRequest extends ExportOptions {
   /** Appends the note texts and removes the password. */
@@ -161,7 +162,7 @@ async function selectErasedRegions(
   request: ExportRequest,
   signal: AbortSignal | undefined,
 ): Promise<{ erasedRegions: ErasedRegion[]; hasSignatureConsent?: boolean }> {
-  const erasedRegions = await listErasedRegions(services, document, request, signal);
+  const erasedRegions = await listHiddenWordRegions(services, document, request, signal);
   const isDefault = erasedRegions.length > 0 && !request.hiddenWords && !request.isForPrint;
   if (!isDefault || !services.chooseHiddenWordRemoval || !(await pdf.getFormInfo()).signatureCount)
     return { erasedRegions };
@@ -179,7 +180,7 @@ async function chooseRedaction(
 ): Promise<RedactionRequest> {
   const isOriginal = content === 'original';
   return {
-    erasesCoveredContent: erasesCoveredContent && document.kind === 'pdf',
+    erasesCoveredContent,
     shouldKeepAttachments,
     keepsMarks: isOriginal && !(await shouldSendRedactedCopy(services, document)),
     omitsReplacedComments: isOriginal && isIntermediate,
@@ -202,8 +203,12 @@ export async function exportDocument(
   const writeUnredacted = (): Promise<ExportedFile> =>
     writeExport(redactExcerpts(services), document, request, taskOptions);
   const { erasesCoveredContent } = redaction;
-  if (!isCopyRequired && !erasesCoveredContent && !removesHiddenWords(document, request))
-    return writeUnredacted();
+  const mayEraseContent =
+    document.kind === 'pdf' &&
+    (erasesCoveredContent ||
+      request.shouldApplyFileRedactions ||
+      removesHiddenWords(document, request));
+  if (!isCopyRequired && !mayEraseContent) return writeUnredacted();
   // One session spans the steps, so that a locked file prompts once.
   const session = await requirePdfSession(services, document);
   // Text that is recognised after the search for hidden words must not enter the export.
@@ -217,9 +222,15 @@ export async function exportDocument(
       taskOptions.signal,
     );
     const coveredRegions = erasesCoveredContent
-      ? await listCoveredRegions(services, document, session, request.content, taskOptions.signal)
+      ? await listCoveredRegions(services, document, session, request, taskOptions.signal)
       : [];
-    const erasedRegions = [...wordRegions, ...coveredRegions];
+    const fileRedactions = await listFileRedactions(
+      services,
+      document,
+      request,
+      taskOptions.signal,
+    );
+    const erasedRegions = [...wordRegions, ...coveredRegions, ...fileRedactions];
     if (!isCopyRequired && erasedRegions.length === 0) return await writeUnredacted();
     if (!request.isForPrint && !hasSignatureConsent)
       await requireSignatureConsent(services, document, session);

@@ -1,11 +1,7 @@
 /** Builds write jobs from the database alone, so that pages never shown export like the others. */
 import { hasReplies } from '../../domain/comments/threads';
 import type { Document, Page } from '../../domain/entities';
-import {
-  filterItems,
-  listItemFileIds,
-  listKindsWithOperation,
-} from '../../domain/items/itemOperations';
+import { filterItems, listKindsWithOperation } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { getPageGeometry } from '../../domain/pages/page';
 import { SETTINGS } from '../../domain/settings';
@@ -18,6 +14,7 @@ import type {
   PaperExportPage,
 } from '../../engine/rpc/writeJob';
 import type { Storage } from '../../storage/api/Storage';
+import { getImagePaths } from '../getImagePaths';
 import { isNotebookIncluded, listLinkedNotebooks, type ExportOptions } from './exportOptions';
 
 type ExportStorage = Pick<Storage, 'files' | 'items' | 'library' | 'pages'>;
@@ -49,17 +46,6 @@ async function readNotebookPages(
 ): Promise<NotebookExportPage[]> {
   const pages = await readPages(storage, notebookId);
   return pages.map((page) => ({ ...getPaper(page), items: page.items }));
-}
-
-export async function getImagePaths(
-  storage: ExportStorage,
-  pages: readonly { items: readonly PageItem[] }[],
-): Promise<Record<string, string>> {
-  const paths: Record<string, string> = {};
-  for (const fileId of pages.flatMap((page) => listItemFileIds(page.items))) {
-    paths[fileId] ??= await storage.files.getFilePath(fileId);
-  }
-  return paths;
 }
 
 export async function buildNotebookJob(

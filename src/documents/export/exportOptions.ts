@@ -9,8 +9,10 @@ export interface ExportOptions {
   readonly content: ExportContent;
   /** The user's choice for a linked notebook, by its ID. The others follow their default. */
   readonly notebookChoices: Readonly<Record<string, boolean>>;
-  /** Words that the user's ink or image hides. By default, only a flattened copy loses them. */
+  /** Words that the user's items hide. By default, only a flattened copy loses them. */
   readonly hiddenWords?: 'remove' | 'keep';
+  /** Applies the /Redact annotations that another app has left in the file. */
+  readonly shouldApplyFileRedactions?: boolean;
   /** By default, a PDF with redaction marks loses its attachments. */
   readonly shouldKeepAttachments?: boolean;
 }

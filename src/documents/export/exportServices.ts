@@ -1,6 +1,8 @@
 import type { Document } from '../../domain/entities';
 import { AbortError } from '../../domain/task';
+import type { RequestOptions } from '../../engine/PdfDocument';
 import type { HiddenText } from '../../engine/rpc/rasterMethods';
+import type { FileInspection } from '../../engine/rpc/writingMethods';
 import type { Storage } from '../../storage/api/Storage';
 import type { PdfSession } from '../PdfSessions';
 import type { RedactionServices } from '../redaction/redactionServices';
@@ -36,6 +38,16 @@ export async function requirePdfSession(
   const session = await pdfSessions.openSession(document);
   if (!session) throw new AbortError();
   return session;
+}
+
+export function inspectFile(
+  { pdfEngine }: ExportServices,
+  { source }: PdfSession,
+  options: RequestOptions,
+): Promise<FileInspection> {
+  return pdfEngine.serveFiles((callbacks) =>
+    pdfEngine.callService('writing', 'inspectFile', source, { ...options, callbacks }),
+  );
 }
 
 /** A screen's copy of `document` may predate a rename or a page edit. */

@@ -18,7 +18,7 @@ import {
 import { PdfPageAdapter } from '../PdfPageAdapter';
 import { runWithRedactions } from '../redaction/runWithRedactions';
 import { requirePdfSession, reloadDocument, type ExportServices } from './exportServices';
-import { listErasedRegions } from './findHiddenWords';
+import { listErasedRegions } from './listErasedRegions';
 import { formatSummary, type SummaryPage } from './formatSummary';
 import { DEFAULT_SHARE_OPTIONS, type ShareOptions } from './shareOptions';
 

@@ -1,23 +1,29 @@
 import type { Document } from '../../domain/entities';
 import { groupBy } from '../../domain/groupBy';
-import { isOpaqueItem } from '../../domain/items/itemOperations';
 import type { PageItem } from '../../domain/items/pageItems';
 import { mapConcurrently } from '../../domain/mapConcurrently';
+import { isCoverItem } from '../../domain/redaction/redactItems';
 import { throwIfAborted } from '../../domain/task';
 import type { HiddenText, HiddenWordRequest } from '../../engine/rpc/rasterMethods';
 import { hasPdfErrorCode } from '../../engine/rpc/types';
+import { getImagePaths } from '../getImagePaths';
 import type { PdfSession } from '../PdfSessions';
 import type { ErasedRegion } from '../redaction/buildRedactionJob';
-import { getImagePaths } from './exportJobs';
 import type { ExportOptions } from './exportOptions';
 import { requirePdfSession, type ExportServices, type HiddenWordPage } from './exportServices';
 
-async function readCoveringItems(
+/** By page ID. */
+export async function readCoverItems(
   { storage }: ExportServices,
   documentId: string,
 ): Promise<Map<string, PageItem[]>> {
-  const items = await storage.items.listDocumentItems(documentId, ['stroke', 'image']);
-  return groupBy(items.filter(isOpaqueItem), ({ pageId }) => pageId);
+  const items = await storage.items.listDocumentItems(documentId, [
+    'stroke',
+    'image',
+    'annotation',
+    'excerpt',
+  ]);
+  return groupBy(items.filter(isCoverItem), ({ pageId }) => pageId);
 }
 
 /** A page that cannot be shown has nothing that the user could have covered. */
@@ -43,14 +49,14 @@ async function findPageHiddenText(
   );
 }
 
-/** Lists the pages on which the user's pen strokes or images hide text of the file completely. */
+/** Lists the pages on which the user's opaque items hide text of the file completely. */
 export async function findHiddenWords(
   services: ExportServices,
   document: Document,
   signal?: AbortSignal,
 ): Promise<HiddenWordPage[]> {
   if (document.kind !== 'pdf') return [];
-  const itemsByPageId = await readCoveringItems(services, document.id);
+  const itemsByPageId = await readCoverItems(services, document.id);
   if (itemsByPageId.size === 0) return [];
   const marks = await services.storage.items.listDocumentItems(document.id, ['redaction']);
   const marksByPageId = groupBy(marks, ({ pageId }) => pageId);
@@ -85,7 +91,7 @@ export function removesHiddenWords(
 }
 
 /** Lists the hidden words that a copy with `options` omits. */
-export async function listErasedRegions(
+export async function listHiddenWordRegions(
   services: ExportServices,
   document: Document,
   options: ExportOptions,

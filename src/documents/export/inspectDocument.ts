@@ -4,7 +4,7 @@ import { findEnteredValue, getLocationKey } from '../../domain/forms/findEntered
 import type { FileInspection } from '../../engine/rpc/writingMethods';
 import type { PdfSession } from '../PdfSessions';
 import { inspectMarks, type MarkInspection } from '../redaction/inspectMarks';
-import type { ExportServices } from './exportServices';
+import { inspectFile, type ExportServices } from './exportServices';
 
 interface EmptyField {
   readonly name: string;
@@ -48,17 +48,11 @@ export async function inspectDocument(
   session: PdfSession,
   signal: AbortSignal,
 ): Promise<DocumentInspection> {
-  const { storage, pdfEngine } = services;
+  const { storage } = services;
   const [pages, { hasForm, signatureCount }, file] = await Promise.all([
     storage.pages.listPages(document.id),
     session.pdf.getFormInfo(),
-    pdfEngine.serveFiles((callbacks) =>
-      pdfEngine.callService('writing', 'inspectFile', session.source, {
-        signal,
-        callbacks,
-        priority: 'index',
-      }),
-    ),
+    inspectFile(services, session, { signal, priority: 'index' }),
   ]);
   const edits = await storage.items.listDocumentItems(document.id, ['embeddedEdit']);
   const indexesById = new Map(pages.map(({ id }, index) => [id, index]));
@@ -73,6 +67,10 @@ export async function inspectDocument(
       pageIndex: pageIndex === null ? null : filePages[pageIndex].index,
     })),
     commentPageIndexes: file.commentPageIndexes.map((pageIndex) => filePages[pageIndex].index),
+    redactions: file.redactions.map((region) => ({
+      ...region,
+      pageIndex: filePages[region.pageIndex].index,
+    })),
     replacedCommentPageIndexes: edits
       .filter(replacesContent)
       .map(({ pageId }) => indexesById.get(pageId)!),

@@ -15,7 +15,7 @@ import {
 import {
   needsRewrite,
   removesComments,
-  resolveHiddenWords,
+  resolveShareOptions,
   type ShareRequest,
 } from './shareOptions';
 import { discardInBackground } from './shareTemporaryFile';
@@ -188,8 +188,7 @@ class FilePreparer {
         services,
         document,
         {
-          ...options,
-          hiddenWords: resolveHiddenWords(options),
+          ...resolveShareOptions(options),
           // Flattening makes each cover a part of the page, where it stays.
           erasesCoveredContent: removesComments(options) && options.content !== 'flattened',
           canReturnStoredFile: true,

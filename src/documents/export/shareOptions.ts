@@ -46,8 +46,15 @@ export function removesComments(options: ShareOptions): boolean {
   );
 }
 
-/** A clean copy with notes omits the user's ink, so by default it omits the words beneath it too. */
-export function resolveHiddenWords(options: ShareOptions): ShareOptions['hiddenWords'] {
-  const { hiddenWords, content, isClean } = options;
-  return hiddenWords ?? (content === 'notes' && isClean ? 'remove' : undefined);
+/**
+ * Applies the defaults that depend on the options of the share sheet. A copy that omits the user's
+ * ink, or another app's redaction marks, omits the words beneath them too.
+ */
+export function resolveShareOptions(options: ShareOptions): ShareOptions {
+  const { hiddenWords, shouldApplyFileRedactions, content, isClean } = options;
+  return {
+    ...options,
+    hiddenWords: hiddenWords ?? (content === 'notes' && isClean ? 'remove' : undefined),
+    shouldApplyFileRedactions: shouldApplyFileRedactions ?? removesComments(options),
+  };
 }

@@ -7,17 +7,19 @@ import { filterItems } from '../../domain/items/itemOperations';
 import type { EmbeddedEdit, PageItem, RedactionMark } from '../../domain/items/pageItems';
 import { listCoveredRanks } from '../../domain/redaction/redactItems';
 import type { TaskOptions } from '../../domain/task';
-import type { CommentRanks, RedactedPage, RedactionJob } from '../../engine/rpc/writeJob';
+import type { PageIndexList, RedactedPage, RedactionJob } from '../../engine/rpc/writeJob';
 import { PdfPageAdapter } from '../PdfPageAdapter';
 import type { PdfSession } from '../PdfSessions';
 import { readTerms } from './readTerms';
 
-/** Content of the file to remove without a black box, because an item or a comment hides it. */
+/** Content of the file to remove without a mark, so that the user's items above it stay. */
 export interface ErasedRegion {
   /** In the file. */
   readonly pageIndex: number;
   /** In source points. */
   readonly rects: readonly Rect[];
+  /** By default, the area stays blank. */
+  readonly hasBox?: boolean;
 }
 
 export interface RedactionRequest {
@@ -53,7 +55,7 @@ export async function buildRedactionJob(
   const regionsByPdfIndex = groupBy(erasedRegions, ({ pageIndex }) => pageIndex);
   const marksByPageIndex = new Map<number, RedactionMark[]>();
   const redactedPages: RedactedPage[] = [];
-  const coveredComments: CommentRanks[] = [];
+  const coveredComments: PageIndexList[] = [];
   const commentEdits: [number, EmbeddedEdit[]][] = [];
   for (const [index, page] of pages.entries()) {
     const items = itemsByPageId.get(page.id) ?? [];
@@ -62,16 +64,20 @@ export async function buildRedactionJob(
     const { pdfPageIndex: pageIndex = null } = page;
     const edits = filterItems(items, 'embeddedEdit').filter(replacesContent);
     if (pageIndex !== null && edits.length > 0) commentEdits.push([pageIndex, edits]);
-    const unmarkedRects =
-      regionsByPdfIndex.get(pageIndex ?? -1)?.flatMap(({ rects }) => rects) ?? [];
+    const regions = regionsByPdfIndex.get(pageIndex ?? -1) ?? [];
+    const unmarkedRects = regions.flatMap(({ rects }) => rects);
     if (pageIndex === null || marks.length + unmarkedRects.length === 0) continue;
     coveredComments.push([pageIndex, listCoveredRanks(items)]);
-    const rects = await mapToSource(
+    const markedRects = await mapToSource(
       session,
       page,
       pageIndex,
       marks.flatMap((mark) => mark.rects),
     );
+    const rects = [
+      ...markedRects,
+      ...regions.flatMap((region) => (region.hasBox ? region.rects : [])),
+    ];
     if (rects.length + unmarkedRects.length > 0)
       redactedPages.push({ pageIndex, rects, unmarkedRects });
   }

@@ -9,14 +9,14 @@ import { TextRedactor } from '../../domain/redaction/TextRedactor';
 import { AbortError, throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { RecognisedLine } from '../../domain/text/recognisedText';
 import type { PdfDocument } from '../../engine/PdfDocument';
-import type { RedactionJob, RedactionReport } from '../../engine/rpc/writeJob';
+import type { RedactionJob } from '../../engine/rpc/writeJob';
 import { createMemoryStore } from '../../search/createMemoryStore';
 import { FileTextSource } from '../../search/FileTextSource';
 import type { StoredFile } from '../../storage/api/files';
 import type { RedactedPageContent } from '../../storage/api/pages';
 import type { PdfSession } from '../PdfSessions';
-import { buildRedactionJob, type RedactionRequest } from './buildRedactionJob';
-import { CoverMarker } from './CoverMarker';
+import type { RedactionRequest } from './buildRedactionJob';
+import { CoverResolver } from './CoverResolver';
 import type { RedactionServices } from './redactionServices';
 import { redactPageItems } from './redactPageItems';
 import { redactPictures } from './redactPictures';
@@ -93,37 +93,6 @@ function countRemovedItems(
   ).length;
 }
 
-/**
- * Writes the file, and returns `items` with the marks that it has derived. Removing an opaque item
- * or comment would uncover what it hid, so the write is repeated until that is marked too.
- */
-async function writeFile(
-  { pdfEngine }: RedactionServices,
-  session: PdfSession,
-  { pages, items, path }: { pages: readonly Page[]; items: readonly PageItem[]; path: string },
-  options: RedactionRequest & TaskOptions,
-): Promise<{ job: RedactionJob; report?: RedactionReport; markedItems: readonly PageItem[] }> {
-  const { signal, onProgress } = options;
-  const groupItems = (list: readonly PageItem[]): Map<string, PageItem[]> =>
-    groupBy(list, ({ pageId }) => pageId);
-  const marker = new CoverMarker(session.pdf, pages, signal);
-  const markedItems = [...items, ...(await marker.loadNewMarks(groupItems(items), []))];
-  let { shouldKeepAttachments } = options;
-  for (;;) {
-    const itemsByPageId = groupItems(markedItems);
-    const job = await buildRedactionJob(session, pages, itemsByPageId, {
-      ...options,
-      shouldKeepAttachments,
-    });
-    const { redaction: report } = await pdfEngine.writePdf(job, path, { signal, onProgress });
-    const removedComments = options.erasesCoveredContent ? [] : (report?.removedComments ?? []);
-    const marks = await marker.loadNewMarks(itemsByPageId, removedComments);
-    if (marks.length === 0) return { job, report, markedItems };
-    markedItems.push(...marks);
-    ({ shouldKeepAttachments } = job);
-  }
-}
-
 async function writeCopy(
   services: RedactionServices,
   document: Document,
@@ -131,7 +100,7 @@ async function writeCopy(
   options: RedactionRequest & TaskOptions,
 ): Promise<RedactedCopy> {
   const { storage, pdfEngine } = services;
-  const { signal } = options;
+  const { signal, onProgress } = options;
   const pages = await storage.pages.listPages(document.id);
   const allItems = await storage.items.listDocumentItems(document.id);
   const isKeptMark = ({ kind }: PageItem): boolean => !!options.keepsMarks && kind === 'redaction';
@@ -146,12 +115,10 @@ async function writeCopy(
     for (const other of temporaryFiles) await storage.files.discardTemporaryFile(other);
   };
   try {
-    const { job, report, markedItems } = await writeFile(
-      services,
-      sourceSession,
-      { pages, items, path: file.path },
-      options,
-    );
+    const resolver = new CoverResolver(services, sourceSession, pages, items, options);
+    const job = await resolver.buildJob();
+    const markedItems = resolver.items;
+    const { redaction: report } = await pdfEngine.writePdf(job, file.path, { signal, onProgress });
     const storedItems = groupBy(markedItems, ({ pageId }) => pageId);
     const lines = await redactRecognisedText(sourceSession, job);
     const texts = new TextRedactor(job.terms);

@@ -119,3 +119,6 @@ export const UNDRAWN_DEFAULTS = {
   listDrawCommands: (): [] => [],
   getCoverage: () => 'sparse' as const,
 };
+
+/** A thinner line, such as a border or handwriting, hides no character. */
+export const MIN_COVER_THICKNESS_PT = 4;

@@ -16,7 +16,7 @@ import {
   type AnnotationDefinition,
 } from './AnnotationDefinition';
 import { getUnitSquareToPageMatrix } from './imageGeometry';
-import type { InferItem } from './ItemDefinition';
+import { MIN_COVER_THICKNESS_PT, type InferItem } from './ItemDefinition';
 import { getMatrixScale, verticesSchema } from './rectItem';
 
 /** See `ShapeGeometry`. */
@@ -157,5 +157,6 @@ export const shape = {
   },
   getLayer: () => 'markup',
   listDrawCommands: listShapeCommands,
-  getCoverage: ({ geometry }) => (geometry.fillColor ? 'opaque' : 'sparse'),
+  getCoverage: ({ geometry }) =>
+    geometry.fillColor || geometry.lineWidthPt >= MIN_COVER_THICKNESS_PT ? 'opaque' : 'sparse',
 } as const satisfies AnnotationDefinition<Shape>;

@@ -1,6 +1,6 @@
 import { findTargetRank } from '../comments/ranks';
 import type { Page } from '../entities';
-import { getPointBounds, intersectsRect, type Rect } from '../geometry/geometry';
+import { intersectsRect, type Rect } from '../geometry/geometry';
 import { splitSourceRect } from '../geometry/sourceMapping';
 import {
   filterItems,
@@ -13,7 +13,6 @@ import {
   isNoteItem,
   isOpaqueItem,
   isStroke,
-  listDrawCommands,
   listItemPartBounds,
   mapItemReferences,
 } from '../items/itemOperations';
@@ -38,8 +37,6 @@ const DEPENDENT_KINDS: readonly PageItem['kind'][] = [
 const MIN_REMAINDER_FRACTION = 0.5;
 /** With less of it under marks, the user may not expect an item to be removed. */
 const MIN_INTENDED_COVERAGE = 0.5;
-/** Text is illegible beneath a fill with this opacity. */
-const MIN_COVER_OPACITY = 0.875;
 
 /** Returns `value` itself if none of its text changes. */
 function redactFields(value: unknown, key: string, texts: TextRedactor): unknown {
@@ -136,22 +133,22 @@ export function listPartlyCoveredItems(items: readonly PageItem[]): PageItem[] {
   );
 }
 
-export function listOpaqueFillBounds(item: PageItem): Rect[] {
-  return listDrawCommands(item).flatMap((command) =>
-    command.kind === 'path' && !command.lineWidthPt && command.paint.opacity >= MIN_COVER_OPACITY
-      ? command.polylines.map(getPointBounds)
-      : [],
-  );
+/** Whether `item` can hide a part of the page. An icon lies on the text only by chance. */
+export function isCoverItem(item: PageItem): boolean {
+  return isOpaqueItem(item) && !(isAnnotation(item) && isIconAnnotation(item));
 }
 
-/** Returns the filled items of one page that `redactItems` removes, with the bounds of their fills. */
-export function listRemovedCovers(items: readonly PageItem[]): { item: PageItem; rects: Rect[] }[] {
+/** Returns the items of one page that can hide a part of it, and that `redactItems` removes whole. */
+export function listRemovedCovers(items: readonly PageItem[]): PageItem[] {
   const areas = listMarkedAreas(items);
   if (areas.length === 0) return [];
-  return items
-    .filter((item) => !isStroke(item) && !(isAnnotation(item) && isIconAnnotation(item)))
-    .filter((item) => isOpaqueItem(item) && isCovered(item, areas, {}))
-    .map((item) => ({ item, rects: listOpaqueFillBounds(item) }));
+  return items.filter(
+    (item) =>
+      !isStroke(item) &&
+      isCoverItem(item) &&
+      isCovered(item, areas, {}) &&
+      listPictureAreas(item, areas).length === 0,
+  );
 }
 
 /** Handwriting cannot be redacted, so an export then includes a linked notebook only on request. */

@@ -21,14 +21,17 @@ export interface FilePage {
   readonly pageIndex: number;
 }
 
-export interface HiddenWordRequest extends FilePage {
+export interface CoverRequest {
+  /** Of one page. */
+  readonly items: readonly PageItem[];
+  readonly imagePathsByFileId: Readonly<Record<string, string>>;
+}
+
+export interface HiddenWordRequest extends FilePage, CoverRequest {
   /** `layout` and `blocks` are in source points. */
   readonly layout: TextLayout;
   readonly blocks: readonly TextBlock[];
   readonly space: PageSpace | null;
-  /** Pen strokes and images. */
-  readonly items: readonly PageItem[];
-  readonly imagePathsByFileId: Readonly<Record<string, string>>;
   /** In page points. Redaction removes the words in them, so those are not reported. */
   readonly markedRects: readonly Rect[];
 }
@@ -54,6 +57,8 @@ export interface RasterMethods {
   renderPagePng(page: FilePage, callbacks: FileCallbacks): Promise<string>;
   /** Returns the base64 of the picture in its own format, with `unitRects` black. */
   redactPicture(request: PictureRedactionRequest, callbacks: FileCallbacks): Promise<string>;
+  /** Returns the opaque parts of `items`, in page points, without thin lines. */
+  findCovers(request: CoverRequest, callbacks: FileCallbacks): Promise<Rect[]>;
   /** Finds the text whose glyphs the opaque pixels of `items` cover. */
   findHiddenText(request: HiddenWordRequest, callbacks: FileCallbacks): Promise<HiddenText>;
 }

@@ -12,10 +12,12 @@ import type { PageText } from '../../domain/text/pageText';
 import type { TextLayout } from '../../domain/text/textLayout';
 import type { EncodedImage, FormInfo, RequestPriority, TileRequest } from './types';
 
-/** A comment that hides a part of the page. */
-export interface CommentCover {
-  /** For a stamp that only adds to the appearance of a mark, that of the mark. */
-  readonly rank: number;
+/** An annotation that hides a part of the page. */
+export interface AnnotationCover {
+  /** For a stamp that only adds to the appearance of a mark, that of the mark. Null without one. */
+  readonly rank: number | null;
+  /** Whether a copy without comments omits it. */
+  readonly isComment: boolean;
   /** Its opaque parts, in source points. */
   readonly rects: readonly Rect[];
 }
@@ -75,8 +77,11 @@ export interface ReadMethods {
     rank: number;
     maxSidePx: number;
   }): Promise<EncodedImage>;
-  /** Examines the comments with `ranks`, or all of the page's. */
-  getCovers(parameters: { pageIndex: number; ranks?: readonly number[] }): Promise<CommentCover[]>;
+  /** Examines the entries of /Annots at `annotationIndexes`, or all of the page's comments. */
+  getCovers(parameters: {
+    pageIndex: number;
+    annotationIndexes?: readonly number[];
+  }): Promise<AnnotationCover[]>;
   /** The base64 of the page's fingerprint, by which versions of a page without text are matched. */
   renderFingerprint(parameters: { pageIndex: number }): string;
   /** The text of a page that fails is `FAILED_PAGE_TEXT`. */

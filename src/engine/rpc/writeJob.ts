@@ -79,15 +79,16 @@ export interface RedactedPage {
   readonly unmarkedRects: readonly Rect[];
 }
 
-export type CommentRanks = readonly [pageIndex: number, ranks: readonly number[]];
+/** Some annotations of one page, by their ranks or by their indexes in /Annots. */
+export type PageIndexList = readonly [pageIndex: number, indexes: readonly number[]];
 
 /** A complete rewrite without the covered content. It keeps the password, and no digital signature. */
 export interface RedactionJob {
   readonly type: 'redaction';
   readonly source: PdfSource;
   readonly pages: readonly RedactedPage[];
-  /** Comments to remove wherever the file has them. */
-  readonly coveredComments: readonly CommentRanks[];
+  /** The ranks of comments to remove wherever the file has them. */
+  readonly coveredComments: readonly PageIndexList[];
   /** The deleted comments are removed, and the rewritten ones lose their old text. */
   readonly commentEdits: readonly (readonly [pageIndex: number, readonly EmbeddedEdit[]])[];
   readonly terms: RedactedTerms;
@@ -98,7 +99,7 @@ export interface RedactionReport {
   /** The pages that are replaced with images. */
   readonly rasterisedPageIndexes: readonly number[];
   /** By their ranks in the source. */
-  readonly removedComments: readonly CommentRanks[];
+  readonly removedComments: readonly PageIndexList[];
 }
 
 export interface WriteResult {

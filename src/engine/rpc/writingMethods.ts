@@ -2,7 +2,7 @@ import type { Form } from '../../domain/forms/formField';
 import type { DocumentDescriptor, FileLocation } from './protocol';
 import type { ItemRun } from './strokeRuns';
 import type { PdfSource } from './types';
-import type { RedactionJob, WriteJob, WriteResult } from './writeJob';
+import type { PageIndexList, RedactedPage, RedactionJob, WriteJob, WriteResult } from './writeJob';
 
 export interface FileCallbacks {
   /** The location stays readable until the call ends. */
@@ -41,6 +41,8 @@ export interface FileInspection {
   readonly attachments: readonly { readonly name: string; readonly pageIndex: number | null }[];
   /** One entry per comment. */
   readonly commentPageIndexes: readonly number[];
+  /** One entry per /Redact annotation, which another app has marked and not applied. */
+  readonly redactions: readonly Pick<RedactedPage, 'pageIndex' | 'rects'>[];
 }
 
 export interface WritingMethods {
@@ -49,6 +51,8 @@ export interface WritingMethods {
   inspectFile(source: PdfSource, callbacks: FileCallbacks): Promise<FileInspection>;
   /** Returns the index of the page with the most image data. */
   findImagePage(source: PdfSource, callbacks: FileCallbacks): Promise<number>;
+  /** Returns the indexes in /Annots of the annotations that `job` would remove. */
+  listRedactedAnnotations(job: RedactionJob, callbacks: FileCallbacks): Promise<PageIndexList[]>;
   writePdf(job: WriteJob | RedactionJob, callbacks: OutputCallbacks): Promise<WriteResult>;
   /** Rejects with `VERIFICATION_FAILED` if the pages of a pair differ. */
   comparePages(comparison: PageComparison): Promise<void>;

@@ -82,6 +82,7 @@ function listOtherFormats(
     isSingle &&
       !needsRewrite(store.request) &&
       store.options.content === 'notes' &&
+      !store.options.shouldApplyFileRedactions &&
       store.options.hiddenWords !== 'remove' && {
         label: 'Send editable copy',
         icon: 'duplicate',

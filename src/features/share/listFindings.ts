@@ -1,7 +1,7 @@
 /** Turns the results of the check into what the sheet lists, for the options as they are now. */
 import {
   needsRewrite,
-  resolveHiddenWords,
+  resolveShareOptions,
   type ShareOptions,
 } from '../../documents/export/shareOptions';
 import type { Document } from '../../domain/entities';
@@ -28,6 +28,7 @@ export interface FindingTarget extends DocumentTarget {
 export interface Finding {
   readonly type:
     | 'unmarkedHits'
+    | 'fileRedactions'
     | 'coveredItems'
     | 'hiddenWords'
     | 'emptyFields'
@@ -101,6 +102,19 @@ function findUnmarkedHits(state: CheckState): Finding | null {
   };
 }
 
+function findFileRedactions(state: CheckState): Finding | null {
+  const regions = collectEntries(state, (id) => state.inspections.get(id)?.redactions);
+  if (regions.length === 0) return null;
+  const isFixed = !!resolveShareOptions(state.options).shouldApplyFileRedactions;
+  const marks = `Another app marked ${formatCount(regions.length, 'area')} ${describeLocation(state, regions)} for redaction`;
+  const message = isFixed
+    ? `${marks}. What is there will be removed from the copy.`
+    : `${marks}, but what is there is still in the file.`;
+  return createRemovalFinding('fileRedactions', 'marked areas', isFixed, message, {
+    shouldApplyFileRedactions: !isFixed,
+  });
+}
+
 function findCoveredItems(state: CheckState): Finding | null {
   const items = collectEntries(state, (id) => state.inspections.get(id)?.partlyCoveredItems);
   if (items.length === 0 || state.options.content === 'original') return null;
@@ -122,7 +136,7 @@ function findCoveredWords(state: CheckState): Finding | null {
   const wordCount = pages.reduce((sum, page) => sum + page.wordCount, 0);
   if (wordCount === 0) return null;
   const { content, isClean } = state.options;
-  const hiddenWords = resolveHiddenWords(state.options);
+  const { hiddenWords } = resolveShareOptions(state.options);
   const words = `${formatCount(wordCount, 'word')} that you covered ${describeLocation(state, pages)}`;
   if (content === 'original' || (content === 'notes' && isClean && hiddenWords !== 'remove')) {
     return {
@@ -213,9 +227,10 @@ function findComments(state: CheckState): Finding | null {
   const originalMessage = state.documents.every(({ id }) => state.inspections.get(id)?.hasMarks)
     ? 'Comments that came with the PDF will be sent too. Only the redacted copy leaves out what you deleted or rewrote.'
     : `This is the original file: ${comments} will be sent too, even what you deleted or rewrote.`;
-  const replacedMessage = needsRewrite(state)
-    ? 'Comments that came with the PDF will be sent too, except what you deleted or rewrote.'
-    : originalMessage;
+  const replacedMessage =
+    needsRewrite(state) || state.options.shouldApplyFileRedactions
+      ? 'Comments that came with the PDF will be sent too, except what you deleted or rewrote.'
+      : originalMessage;
   const message =
     !isFixed && countComments('replacedCommentPageIndexes') > 0
       ? replacedMessage
@@ -229,6 +244,7 @@ function findComments(state: CheckState): Finding | null {
 export function listFindings(state: CheckState): Finding[] {
   return [
     findUnmarkedHits,
+    findFileRedactions,
     findCoveredItems,
     findCoveredWords,
     findEmptyFields,

@@ -1,18 +1,30 @@
-import { clampValue, getRectUnion, type Point, type Rect } from '../../../domain/geometry/geometry';
+import type { PathCommand } from '../../../domain/drawing/drawCommands';
+import { clampValue, getRectUnion, type Rect } from '../../../domain/geometry/geometry';
 import { listDrawCommands } from '../../../domain/items/itemOperations';
 import type { PageItem } from '../../../domain/items/pageItems';
 import { Canvas2dPainter } from '../ink/Canvas2dPainter';
-import { runWithCanvas, type CanvasRuntime } from './CanvasRuntime';
+import { listSolidRects } from '../rendering/findOpaqueRects';
+import { runWithCanvas, type CanvasContext, type CanvasRuntime } from './CanvasRuntime';
 
 const MAX_PIXELS_PER_POINT = 4;
 const MAX_PIXEL_COUNT = 4_000_000;
 /** Text still shows through a pixel with less alpha. */
 const MIN_OPAQUE_ALPHA = 224;
 
-/** The pixels of an area, in page points, that pen strokes and images make opaque. */
+function drawPath(context: CanvasContext, { polylines, paint, lineWidthPt }: PathCommand): void {
+  context.globalAlpha = paint.opacity;
+  context.beginPath();
+  for (const points of polylines)
+    points.forEach(({ x, y }, index) => (index > 0 ? context.lineTo(x, y) : context.moveTo(x, y)));
+  if (!lineWidthPt) return context.fill();
+  Object.assign(context, { lineWidth: lineWidthPt, lineCap: 'round', lineJoin: 'round' });
+  context.stroke();
+}
+
+/** The pixels of an area, in page points, that the strokes, paths and images of items make opaque. */
 export class CoverMask {
   private constructor(
-    private readonly origin: Point,
+    private readonly area: Rect,
     readonly pixelsPerPoint: number,
     private readonly image: ImageData,
   ) {}
@@ -22,10 +34,11 @@ export class CoverMask {
     rects: readonly Rect[],
     canvas: CanvasRuntime,
     readImage: (fileId: string) => Promise<Uint8Array>,
+    maxPixelsPerPoint = MAX_PIXELS_PER_POINT,
   ): Promise<CoverMask> {
     const area = getRectUnion(rects);
     const scale = Math.min(
-      MAX_PIXELS_PER_POINT,
+      maxPixelsPerPoint,
       Math.sqrt(MAX_PIXEL_COUNT / (area.width * area.height)),
     );
     const [width, height] = [area.width, area.height].map(
@@ -36,7 +49,9 @@ export class CoverMask {
       for (const command of items.flatMap(listDrawCommands)) {
         context.setTransform(scale, 0, 0, scale, -area.x * scale, -area.y * scale);
         if (command.kind === 'ink') painter.drawInk(command);
+        if (command.kind === 'path') drawPath(context, command);
         if (command.kind !== 'image') continue;
+        context.globalAlpha = 1;
         context.transform(...command.matrix);
         await canvas.drawEncodedImage(context, await readImage(command.fileId));
       }
@@ -45,10 +60,17 @@ export class CoverMask {
   }
 
   isCovered(xPt: number, yPt: number): boolean {
-    const { origin, pixelsPerPoint, image } = this;
-    const x = clampValue((xPt - origin.x) * pixelsPerPoint, 0, image.width - 1) | 0;
-    const y = clampValue((yPt - origin.y) * pixelsPerPoint, 0, image.height - 1) | 0;
-    return image.data[4 * (y * image.width + x) + 3] >= MIN_OPAQUE_ALPHA;
+    const { area, pixelsPerPoint, image } = this;
+    const x = clampValue((xPt - area.x) * pixelsPerPoint, 0, image.width - 1) | 0;
+    const y = clampValue((yPt - area.y) * pixelsPerPoint, 0, image.height - 1) | 0;
+    return this.isOpaque(y * image.width + x);
+  }
+
+  listSolidRects(minThicknessPt: number): Rect[] {
+    const { area, pixelsPerPoint, image } = this;
+    const [width, height] = [image.width / pixelsPerPoint, image.height / pixelsPerPoint];
+    const isOpaque = (index: number): boolean => this.isOpaque(index);
+    return listSolidRects({ ...area, width, height }, image, isOpaque, minThicknessPt);
   }
 
   /** Returns the covered fraction of `rect`. */
@@ -61,5 +83,9 @@ export class CoverMask {
       }
     }
     return coveredCount / sampleCount;
+  }
+
+  private isOpaque(pixelIndex: number): boolean {
+    return this.image.data[4 * pixelIndex + 3] >= MIN_OPAQUE_ALPHA;
   }
 }

@@ -1,6 +1,8 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import type { Rect } from '../../../domain/geometry/geometry';
 import { getFrameGeometry } from '../../../domain/geometry/pageGeometry';
 import type {
+  CoverRequest,
   FilePage,
   HiddenText,
   HiddenWordRequest,
@@ -18,6 +20,7 @@ import { encodePng } from '../rendering/encodePng';
 import { renderThumbnail } from '../rendering/renderPage';
 import { runWithCanvas, type CanvasContext, type CanvasRuntime } from './CanvasRuntime';
 import { findHiddenText } from './findHiddenText';
+import { findItemCovers } from './findItemCovers';
 import { redactPicture } from './redactPicture';
 
 const PNG_PIXELS_PER_POINT = 200 / 72;
@@ -68,6 +71,15 @@ export class RasterService implements RasterMethods {
   ): Promise<string> {
     return toBase64(
       await redactPicture(this.canvas, await this.readFile(path, callbacks), unitRects),
+    );
+  }
+
+  findCovers(
+    { items, imagePathsByFileId }: CoverRequest,
+    callbacks: FileCallbacks,
+  ): Promise<Rect[]> {
+    return findItemCovers(items, this.canvas, (fileId) =>
+      this.readFile(imagePathsByFileId[fileId], callbacks),
     );
   }
 

@@ -25,6 +25,9 @@ import type { PageLoader } from './PageLoader';
 import { readTextLayout } from './pageText';
 import { ANNOTATION_FLAGS } from '../writer/objects/annotationFlags';
 
+/** What locates and renders an annotation, also one without a rank. */
+export type MarkHandle = Pick<CommentNode, 'handle' | 'type' | 'flags'>;
+
 /** Returns the bounds of each quad, or else the annotation's rectangle, in user space. */
 function readRects(pdfium: Pdfium, annotation: number): Rect[] {
   const { api, scratch } = pdfium;
@@ -51,12 +54,12 @@ function counterRotateRect(rect: OrientedRect, rotation: Rotation): OrientedRect
   };
 }
 
-function isCounterRotated({ flags }: CommentNode): boolean {
+function isCounterRotated({ flags }: MarkHandle): boolean {
   return (flags & ANNOTATION_FLAGS.noRotate) !== 0;
 }
 
 /** Returns the rectangles in page points, before any counter-rotation. */
-function readOwnRects(pdfium: Pdfium, node: CommentNode, frame: PdfPageFrame): OrientedRect[] {
+function readOwnRects(pdfium: Pdfium, node: MarkHandle, frame: PdfPageFrame): OrientedRect[] {
   const defaultRotation = isCounterRotated(node) ? 0 : frame.rotation;
   const rotation =
     node.type === 'freeText'
@@ -72,7 +75,7 @@ function readOwnRects(pdfium: Pdfium, node: CommentNode, frame: PdfPageFrame): O
 /** Returns where the mark is drawn, in page points. */
 export function readMarkRects(
   pdfium: Pdfium,
-  node: CommentNode,
+  node: MarkHandle,
   frame: PdfPageFrame,
 ): OrientedRect[] {
   const rects = readOwnRects(pdfium, node, frame);

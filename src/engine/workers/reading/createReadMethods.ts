@@ -9,7 +9,8 @@ import type { PdfiumFile } from '../pdfium/PdfiumFile';
 import { renderWithFreeText, type TextLayoutProvider } from '../rendering/freeTextAppearances';
 import { encodeTransparentPng } from '../rendering/encodePng';
 import { encodeTile } from '../rendering/encodeTile';
-import { readCovers, renderComment } from '../rendering/renderComments';
+import { readCovers } from '../rendering/readCovers';
+import { renderComment } from '../rendering/renderComments';
 import { renderFingerprint } from '../rendering/renderFingerprint';
 import { readAnnotationText } from '../reader/annotationText';
 import { readEmbeddedAnnotations } from '../reader/embeddedAnnotations';
@@ -119,8 +120,8 @@ export function createReadMethods(
         mimeType: 'image/png',
         base64: toBase64(await encodeTransparentPng(renderComment(page, rank, maxSidePx))),
       })),
-    getCovers: ({ pageIndex, ranks }) =>
-      renderUncachedPage(pageIndex, (page) => readCovers(page, ranks)),
+    getCovers: ({ pageIndex, annotationIndexes }) =>
+      renderUncachedPage(pageIndex, (page) => readCovers(page, annotationIndexes)),
     renderFingerprint: ({ pageIndex }) => loader.visitPage(pageIndex, renderFingerprint),
     getDarkRegions: ({ pageIndex }) => renderUncachedPage(pageIndex, readDarkRegions),
     getContentBounds: ({ pageIndex }) => renderUncachedPage(pageIndex, readContentBounds),

@@ -1,27 +1,14 @@
-import { getPointBounds, type Rect } from '../../../domain/geometry/geometry';
+import type { Rect } from '../../../domain/geometry/geometry';
 import { overlapsObject } from '../../../domain/redaction/coverage';
-import { toPoints } from '../writer/content/operators';
+import { listAnnotationRects } from '../writer/content/annotationRects';
 import { findEntryOwner, readQualifiedName } from '../writer/objects/fieldEntries';
 import { isAbsent, type CosDict } from '../writer/objects/model';
-import { readNumbers } from '../writer/objects/pageFrame';
 import { listFields, pruneFields } from '../writer/pagePlan/formFields';
 import { listAnnotations, type PlanSource } from '../writer/pagePlan/planSource';
 
-const TEXT_MARKUP_SUBTYPE = /^\/(Highlight|Underline|Squiggly|StrikeOut|Link)$/;
-
 function isCovered(annotation: CosDict, areas: readonly Rect[]): boolean {
-  const subtype = String(annotation.get('Subtype'));
-  if (subtype === '/Popup') return false;
-  const corners = toPoints(
-    TEXT_MARKUP_SUBTYPE.test(subtype) ? readNumbers(annotation, 'QuadPoints') : [],
-  );
-  const quads = Array.from({ length: Math.floor(corners.length / 4) }, (_, index) =>
-    corners.slice(4 * index, 4 * index + 4),
-  );
-  const shapes = quads.length > 0 ? quads : [toPoints(readNumbers(annotation, 'Rect'))];
-  return shapes.some(
-    (points) => points.length > 0 && overlapsObject(areas, getPointBounds(points)),
-  );
+  if (annotation.get('Subtype') === '/Popup') return false;
+  return listAnnotationRects(annotation).some((rect) => overlapsObject(areas, rect));
 }
 
 function dropAbsentItems(dict: CosDict | null, key: string): void {

@@ -1,15 +1,11 @@
 import type { Rect } from '../../../domain/geometry/geometry';
-import { transformRect } from '../../../domain/geometry/matrix';
-import { getPageToUserMatrix } from '../../../domain/geometry/pageGeometry';
 import { TextRedactor } from '../../../domain/redaction/TextRedactor';
 import { PdfError } from '../../rpc/types';
-import type { CommentRanks, RedactedPage, RedactionJob } from '../../rpc/writeJob';
+import type { PageIndexList, RedactedPage, RedactionJob } from '../../rpc/writeJob';
 import { toByteSource } from '../pdfium/ByteSource';
 import { PageLoader } from '../reader/PageLoader';
 import { createContentStream } from '../writer/content/ContentStream';
 import { formatRect } from '../writer/content/operators';
-import { removeReplacedContent } from '../writer/export/editComments';
-import { listRankedComments } from '../writer/export/embeddedMarks';
 import { toBytes, toByteString } from '../writer/objects/byteStrings';
 import type { CosDict } from '../writer/objects/model';
 import { readPageFrame } from '../writer/objects/pageFrame';
@@ -18,7 +14,6 @@ import { runWithSourceFiles, type SourceFile } from '../writer/objects/sourceFil
 import { writeCompactFile } from '../writer/objects/writeCompactFile';
 import { removeAttachments } from '../writer/pagePlan/attachments';
 import { removeSignatureValues } from '../writer/pagePlan/formFields';
-import type { PlanSource } from '../writer/pagePlan/planSource';
 import { removeDerivedData } from '../writer/pagePlan/removePages';
 import { pruneResources } from '../writer/pagePlan/resources';
 import { FontSet } from '../writer/text/FontSet';
@@ -27,12 +22,11 @@ import { redactPageContent, type RedactedContent } from './ContentRedactor';
 import { drawPageImage, readPageImage } from './drawPageImage';
 import { FontUsageScanner } from './fonts/FontUsageScanner';
 import { redactFonts } from './fonts/redactFonts';
-import { readAppearanceText } from './readAppearanceText';
 import { isGlyphHidden, readPageGlyphs } from './readPageGlyphs';
-import { redactAnnotations } from './redactAnnotations';
 import type { ImageCodec } from './redactImage';
 import { redactObjects } from './redactObjects';
 import { redactStructure, type ChangedMcids } from './redactStructure';
+import { getPage, removeAnnotations, toUserRects } from './removeAnnotations';
 import { ResourceCache } from './ResourceCache';
 import { UnsupportedContentError } from './UnsupportedContentError';
 import { findPageFault } from './verifyPage';
@@ -49,17 +43,11 @@ interface RedactionState extends ImageCodec {
   readonly rasterisedIndexes: Set<number>;
 }
 
-function toUserRects(page: CosDict, rects: readonly Rect[]): Rect[] {
-  const pageToUser = getPageToUserMatrix(readPageFrame(page));
-  return rects.map((rect) => transformRect(pageToUser, rect));
-}
-
 /** One attempt at a job. It modifies the objects of `file`. */
 class FileRedactor {
   private readonly texts: TextRedactor;
   private readonly cache: ResourceCache;
   private readonly fonts: FontSet;
-  private readonly areasByPage = new Map<CosDict, Rect[]>();
   private readonly mcidsByPage = new Map<CosDict, ChangedMcids>();
 
   constructor(
@@ -98,14 +86,12 @@ class FileRedactor {
 
   private async redactPage({ pageIndex, rects, unmarkedRects }: RedactedPage): Promise<void> {
     const { sourceLoader, rasterisedIndexes, encodeImage } = this.state;
-    const page = this.file.pages.at(pageIndex);
-    if (!page) throw new PdfError('DAMAGED', `pageIndex ${pageIndex} is not in the page tree`);
+    const page = getPage(this.file, pageIndex);
     const allRects = [...rects, ...unmarkedRects];
     const areas = toUserRects(page, allRects);
     let content = rasterisedIndexes.has(pageIndex)
       ? null
       : await this.redactContent(pageIndex, areas);
-    this.areasByPage.set(page, areas);
     this.mcidsByPage.set(page, content?.changedMcids ?? null);
     if (!content) {
       rasterisedIndexes.add(pageIndex);
@@ -145,41 +131,17 @@ class FileRedactor {
     }
   }
 
-  private removeAnnotations(source: PlanSource): CommentRanks[] {
-    const { job, pdfium } = this.state;
-    const commentsByPage = source.pages.map(listRankedComments);
-    const coveredComments = new Set(
-      job.coveredComments.flatMap(([pageIndex, ranks]) =>
-        ranks.map((rank) => commentsByPage[pageIndex][rank]),
-      ),
-    );
-    removeReplacedContent(this.file, job.commentEdits);
-    redactAnnotations(
-      source,
-      this.areasByPage,
-      (annotation) =>
-        coveredComments.has(annotation) ||
-        (annotation.get('Subtype') === '/FileAttachment' && !job.shouldKeepAttachments) ||
-        this.texts.containsTerm(readAppearanceText(pdfium, annotation)),
-    );
-    return commentsByPage
-      .map((comments, pageIndex): CommentRanks => [
-        pageIndex,
-        comments.flatMap(({ isRemoved }, rank) => (isRemoved ? rank : [])),
-      ])
-      .filter(([, ranks]) => ranks.length > 0);
-  }
-
-  /** Returns the comments that it removes. */
-  private redactDocument(fontScanner: FontUsageScanner): CommentRanks[] {
+  /** Returns the ranks of the comments that it removes. */
+  private redactDocument(fontScanner: FontUsageScanner): PageIndexList[] {
     const { file } = this;
-    const { shouldKeepAttachments } = this.state.job;
+    const { job, pdfium } = this.state;
+    const { shouldKeepAttachments } = job;
     const source = { ...file, keptPages: new Set(file.pages), removedPages: [] };
     // The old nodes hold the resources that pages inherited.
     for (const node of file.pageTreeNodes) node.isRemoved = true;
     file.catalog.set('Pages', buildPageTree(file.pages));
     removeSignatureValues(source);
-    const removedComments = this.removeAnnotations(source);
+    const removedComments = removeAnnotations(file, job, pdfium).ranks;
     if (!shouldKeepAttachments) removeAttachments(source);
     redactStructure(file.catalog, this.mcidsByPage);
     removeDerivedData(source);

@@ -1,4 +1,5 @@
 import { getRectUnion, type Rect, type Size } from '../../../domain/geometry/geometry';
+import { MIN_COVER_THICKNESS_PT } from '../../../domain/items/ItemDefinition';
 import type { Bitmap } from '../pdfium/Bitmap';
 
 const PIXELS_PER_POINT = 1;
@@ -6,22 +7,18 @@ const MAX_SIDE_PX = 1024;
 const [BLACK, WHITE] = [0xff000000, 0xffffffff];
 /** Text is illegible beneath a pixel that transmits at most this much of its contrast. */
 const MAX_LEVEL_DIFFERENCE = 32;
-/** A thinner line, such as a border or handwriting, hides no character. */
-const MIN_THICKNESS_PT = 4;
 
 /** Returns 1 for each pixel that lies in a square of `sidePx` whose pixels are all opaque. */
 function buildMask(
-  { width, height, pixels }: Bitmap,
-  otherPixels: Uint8Array,
+  { width, height }: Size,
+  isOpaque: (index: number) => boolean,
   sidePx: number,
 ): Uint8Array {
   const mask = new Uint8Array(width * height);
   // The side of the largest opaque square whose bottom right corner is the pixel.
   const squareSides = new Uint16Array(width * height);
-  const isEqual = (offset: number): boolean =>
-    Math.abs(pixels[offset] - otherPixels[offset]) <= MAX_LEVEL_DIFFERENCE;
   for (let index = 0; index < mask.length; index++) {
-    if (!isEqual(4 * index) || !isEqual(4 * index + 1) || !isEqual(4 * index + 2)) continue;
+    if (!isOpaque(index)) continue;
     const above = index - width;
     const isAtEdge = above < 0 || index % width === 0;
     squareSides[index] =
@@ -51,6 +48,23 @@ function listMaskRects(mask: Uint8Array, { width, height }: Size): Rect[] {
   return rects;
 }
 
+/** Returns the opaque parts of an image that fills `bounds`. `isOpaque` receives a pixel's index. */
+export function listSolidRects(
+  bounds: Rect,
+  sizePx: Size,
+  isOpaque: (index: number) => boolean,
+  minThicknessPt: number,
+): Rect[] {
+  const [scaleX, scaleY] = [bounds.width / sizePx.width, bounds.height / sizePx.height];
+  const sidePx = Math.max(1, Math.round(minThicknessPt / Math.max(scaleX, scaleY)));
+  return listMaskRects(buildMask(sizePx, isOpaque, sidePx), sizePx).map((rect) => ({
+    x: bounds.x + scaleX * rect.x,
+    y: bounds.y + scaleY * rect.y,
+    width: scaleX * rect.width,
+    height: scaleY * rect.height,
+  }));
+}
+
 /**
  * Returns the parts of `bounds` in which an object hides what lies beneath it. It is rendered on
  * black and on white, because alpha alone does not distinguish a highlighter's blend mode.
@@ -59,17 +73,14 @@ export function findOpaqueRects(
   bounds: Rect,
   renderBounds: (maxSidePx: number, background: number) => Bitmap,
 ): Rect[] {
-  if (Math.min(bounds.width, bounds.height) < MIN_THICKNESS_PT) return [];
+  if (Math.min(bounds.width, bounds.height) < MIN_COVER_THICKNESS_PT) return [];
   const longerSidePt = Math.max(bounds.width, bounds.height);
   const maxSidePx = Math.min(MAX_SIDE_PX, Math.ceil(PIXELS_PER_POINT * longerSidePt));
   const pixelsOnBlack = renderBounds(maxSidePx, BLACK).pixels.slice();
   const bitmap = renderBounds(maxSidePx, WHITE);
-  const sidePx = Math.max(1, Math.round((MIN_THICKNESS_PT * maxSidePx) / longerSidePt));
-  const [scaleX, scaleY] = [bounds.width / bitmap.width, bounds.height / bitmap.height];
-  return listMaskRects(buildMask(bitmap, pixelsOnBlack, sidePx), bitmap).map((rect) => ({
-    x: bounds.x + scaleX * rect.x,
-    y: bounds.y + scaleY * rect.y,
-    width: scaleX * rect.width,
-    height: scaleY * rect.height,
-  }));
+  const isEqual = (offset: number): boolean =>
+    Math.abs(bitmap.pixels[offset] - pixelsOnBlack[offset]) <= MAX_LEVEL_DIFFERENCE;
+  const isOpaque = (index: number): boolean =>
+    isEqual(4 * index) && isEqual(4 * index + 1) && isEqual(4 * index + 2);
+  return listSolidRects(bounds, bitmap, isOpaque, MIN_COVER_THICKNESS_PT);
 }

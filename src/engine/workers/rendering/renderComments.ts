@@ -2,20 +2,16 @@
 import { getRectUnion, scalePixelSize, type Rect } from '../../../domain/geometry/geometry';
 import { invertMatrix, multiplyMatrices, type Matrix } from '../../../domain/geometry/matrix';
 import { getFrameGeometry, getPageToDisplayMatrix } from '../../../domain/geometry/pageGeometry';
-import type { CommentCover } from '../../rpc/readMethods';
 import { PdfError } from '../../rpc/types';
 import type { Bitmap } from '../pdfium/Bitmap';
 import { findOwner, visitPageComments, type CommentNode } from '../reader/commentNodes';
-import { readMarkRects } from '../reader/embeddedAnnotations';
+import { readMarkRects, type MarkHandle } from '../reader/embeddedAnnotations';
 import type { LoadedPage } from '../reader/PageLoader';
 import { ANNOTATION_FLAGS } from '../writer/objects/annotationFlags';
 import { drawBitmap, RENDER_FLAGS } from './drawBitmap';
-import { findOpaqueRects } from './findOpaqueRects';
 
 const NORMAL_APPEARANCE_MODE = 0;
 const TRANSPARENT = 0;
-/** An icon lies on the text only by chance. */
-const ICON_TYPES: readonly CommentNode['type'][] = ['sticky', 'caret', 'other'];
 
 interface DrawnComment {
   readonly index: number;
@@ -25,7 +21,7 @@ interface DrawnComment {
 
 const commentsByPage = new WeakMap<LoadedPage, DrawnComment[]>();
 
-function getOwnerRank(node: CommentNode): number {
+export function getOwnerRank(node: CommentNode): number {
   return (node.role === 'auxiliary' ? (findOwner(node) ?? node) : node).rank;
 }
 
@@ -71,14 +67,14 @@ export function runWithHiddenComments<Result>(
   }
 }
 
-function readBounds(page: LoadedPage, node: CommentNode): Rect {
+export function readBounds(page: LoadedPage, node: MarkHandle): Rect {
   return getRectUnion(readMarkRects(page.pdfium, node, page.getFrame()));
 }
 
 /** `background` is an ARGB value. */
-function renderNode(
+export function renderMark(
   page: LoadedPage,
-  node: CommentNode,
+  node: MarkHandle,
   maxSidePx: number,
   background: number,
 ): Bitmap {
@@ -112,23 +108,6 @@ export function renderComment(page: LoadedPage, rank: number, maxSidePx: number)
   return visitPageComments(page, (nodes) => {
     const node = nodes.at(rank);
     if (!node) throw new PdfError('PAGE_FAILED', `rank ${rank} is outside [0, ${nodes.length})`);
-    return renderNode(page, node, maxSidePx, TRANSPARENT);
+    return renderMark(page, node, maxSidePx, TRANSPARENT);
   });
-}
-
-export function readCovers(page: LoadedPage, ranks?: readonly number[]): CommentCover[] {
-  return visitPageComments(page, (nodes) =>
-    nodes
-      .filter(
-        ({ role, type }) => ['mark', 'auxiliary'].includes(role) && !ICON_TYPES.includes(type),
-      )
-      .filter(({ rank }) => ranks?.includes(rank) ?? true)
-      .map((node) => ({
-        rank: getOwnerRank(node),
-        rects: findOpaqueRects(readBounds(page, node), (...args) =>
-          renderNode(page, node, ...args),
-        ),
-      }))
-      .filter(({ rects }) => rects.length > 0),
-  );
 }

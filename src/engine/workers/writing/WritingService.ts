@@ -3,7 +3,7 @@ import type { Form } from '../../../domain/forms/formField';
 import { MAX_IMPORT_SIZE_BYTES } from '../../../domain/limits';
 import { expandStrokeRuns } from '../../rpc/strokeRuns';
 import { PdfError, type PdfSource } from '../../rpc/types';
-import type { RedactionJob, WriteJob, WriteResult } from '../../rpc/writeJob';
+import type { PageIndexList, RedactionJob, WriteJob, WriteResult } from '../../rpc/writeJob';
 import type {
   FileCallbacks,
   FileInspection,
@@ -15,6 +15,7 @@ import type {
 import { readAllBytes, type LazyBytes } from '../bytes/LazyBytes';
 import { toLazyBytes } from '../pdfium/ByteSource';
 import { PageLoader } from '../reader/PageLoader';
+import { removeAnnotations } from '../redaction/removeAnnotations';
 import { writeRedacted } from '../redaction/writeRedacted';
 import type { ServiceCaller } from '../serveMethods';
 import type { WorkerEnvironment } from '../pdfium/WorkerEnvironment';
@@ -95,6 +96,15 @@ export class WritingService implements WritingMethods {
 
   findImagePage(source: PdfSource, app: FileCallbacks): Promise<number> {
     return this.readSourceFile(source, app, findImagePageIndex);
+  }
+
+  async listRedactedAnnotations(job: RedactionJob, app: FileCallbacks): Promise<PageIndexList[]> {
+    const { pdfium } = await this.environment;
+    return this.readSourceFile(
+      job.source,
+      app,
+      (file) => removeAnnotations(file, job, pdfium).indexes,
+    );
   }
 
   async writePdf(job: WriteJob | RedactionJob, app: OutputCallbacks): Promise<WriteResult> {

@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 import { readDocument } from '../../../documents/DocumentSession';
 import { requirePdfSession, type ExportServices } from '../../../documents/export/exportServices';
-import { listErasedRegions } from '../../../documents/export/findHiddenWords';
+import { listErasedRegions } from '../../../documents/export/listErasedRegions';
 import type { ShareOptions } from '../../../documents/export/shareOptions';
 import type { PdfSession } from '../../../documents/PdfSessions';
 import type { FinishedClip } from '../../../documents/recording/ClipTimeline';

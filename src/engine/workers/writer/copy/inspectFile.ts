@@ -1,7 +1,11 @@
+import { transformRect } from '../../../../domain/geometry/matrix';
+import { getUserToPageMatrix } from '../../../../domain/geometry/pageGeometry';
 import type { FileInspection } from '../../../rpc/writingMethods';
+import { listAnnotationRects } from '../content/annotationRects';
 import { isComment } from '../export/embeddedMarks';
 import { readText } from '../objects/fieldEntries';
 import type { CosDict } from '../objects/model';
+import { readPageFrame } from '../objects/pageFrame';
 import type { SourceFile } from '../objects/sourceFile';
 import { listAttachments } from '../pagePlan/attachments';
 import { isFileAnnotation } from './cleanFile';
@@ -18,6 +22,7 @@ export function inspectFile({ catalog, pages }: SourceFile): FileInspection {
       attachments.push({ name: getAttachmentName(specification), pageIndex: null });
   }
   const commentPageIndexes: number[] = [];
+  const redactions: FileInspection['redactions'][number][] = [];
   for (const [pageIndex, page] of pages.entries()) {
     for (const annotation of page.getDicts('Annots')) {
       if (isFileAnnotation(annotation)) {
@@ -25,9 +30,13 @@ export function inspectFile({ catalog, pages }: SourceFile): FileInspection {
       } else if (isComment(annotation) && annotation.get('Subtype') !== '/Popup') {
         commentPageIndexes.push(pageIndex);
       }
+      if (annotation.get('Subtype') !== '/Redact') continue;
+      const userToPage = getUserToPageMatrix(readPageFrame(page));
+      const rects = listAnnotationRects(annotation).map((rect) => transformRect(userToPage, rect));
+      redactions.push({ pageIndex, rects });
     }
   }
-  return { attachments, commentPageIndexes };
+  return { attachments, commentPageIndexes, redactions };
 }
 
 /** Returns the first page whose resources hold the most image data. */

@@ -4,7 +4,7 @@ import { transformRect } from '../../../../domain/geometry/matrix';
 import { getUserToPageMatrix, type PdfPageFrame } from '../../../../domain/geometry/pageGeometry';
 import { groupBy } from '../../../../domain/groupBy';
 import type { ContentStream } from '../content/ContentStream';
-import { COMMENT_SUBTYPES } from '../objects/commentSubtypes';
+import { COMMENT_SUBTYPES, isCommentSubtype, isMarkSubtype } from '../objects/commentSubtypes';
 import { readText } from '../objects/fieldEntries';
 import { isAbsent, type CosDict } from '../objects/model';
 import type { SourceFile } from '../objects/sourceFile';
@@ -24,19 +24,16 @@ import { drawMissingAppearance, readCommentText } from './missingAppearances';
 import { formatThreadText, type PageNote } from './noteNumbers';
 import { readBox } from '../objects/pageFrame';
 
-const MARK_SUBTYPE =
-  /^\/(Text|FreeText|Line|Square|Circle|Poly(gon|Line)|Highlight|Underline|Squiggly|StrikeOut|Caret|Stamp|Ink|Redact|Sound)$/;
-const OTHER_COMMENT_SUBTYPE = /^\/(Popup|FileAttachment|Projection)$/;
 /** What a retained comment needs to be drawn and opened. Any other entry may hold text. */
 const RETAINED_KEY = /^(Type|Subtype|Rect|F|P|AP|AS|OC|C|CA|BM|Name|FS|StructParent)$/;
 const XMP_LIST_ITEM = /<rdf:li(?:\s[^<>]*)?>([^<]*)<\/rdf:li>/g;
 
 function isMark(annotation: CosDict): boolean {
-  return MARK_SUBTYPE.test(String(annotation.get('Subtype')));
+  return isMarkSubtype(String(annotation.get('Subtype')));
 }
 
 export function isComment(annotation: CosDict): boolean {
-  return isMark(annotation) || OTHER_COMMENT_SUBTYPE.test(String(annotation.get('Subtype')));
+  return isCommentSubtype(String(annotation.get('Subtype')));
 }
 
 export function listVisibleMarks(page: CosDict): CosDict[] {
