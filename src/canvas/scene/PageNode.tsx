@@ -98,8 +98,11 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
   const { pageId, geometry, paperStyle, background, ink } = view;
   const matrix = useDerivedValue(() => getPageDrawMatrix(sharedCamera, pageIndex));
 
-  // Skia draws a committed tree in the next animation frame.
-  useLayoutEffect(() => void requestAnimationFrame(() => view.markPresented()), [view]);
+  useLayoutEffect(() => {
+    view.setHidden(false);
+    // Skia draws a committed tree in the next animation frame.
+    requestAnimationFrame(() => view.markPresented());
+  }, [view]);
 
   const drawBackground = useCallback(
     (canvas: SkCanvas) => {

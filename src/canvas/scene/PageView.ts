@@ -23,6 +23,8 @@ export class PageView {
   ink: InkLayers | null = null;
   private loadFailure: DrawingFailure | null = null;
   private isPresented = false;
+  /** True from leaving a scene until a canvas has committed the view again. */
+  private isHidden = false;
   private isDraft = true;
   private tileView: TileView | null = null;
   private readonly releasePage: Unsubscribe;
@@ -68,7 +70,7 @@ export class PageView {
 
   get isDrawn(): boolean {
     const isBackgroundDrawn = !this.background || (this.background.isComplete && !this.isDraft);
-    return this.isPresented && this.isInkDrawn && isBackgroundDrawn;
+    return this.isPresented && !this.isHidden && this.isInkDrawn && isBackgroundDrawn;
   }
 
   /** Why the page's items are not all drawn. */
@@ -91,6 +93,10 @@ export class PageView {
 
   markPresented(): void {
     this.isPresented = true;
+  }
+
+  setHidden(isHidden: boolean): void {
+    this.isHidden = isHidden;
   }
 
   dispose(shouldKeepBackground = false): void {

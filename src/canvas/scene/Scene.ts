@@ -57,6 +57,8 @@ export class Scene {
       pageViews: observableRef,
       tileZoom: observable,
       isPrefetching: observable,
+      detachDrawnViews: action,
+      attachViews: action,
       updateViews: action,
       replaceViews: action,
     });
@@ -104,6 +106,20 @@ export class Scene {
     this.updateViews(false);
     this.source.model.contents.evictPages(0);
     clearImageCache();
+  }
+
+  /** Removes and returns the drawn views, without their prefetched tiles. The caller disposes them. */
+  detachDrawnViews(): PageView[] {
+    this.updateViews(false);
+    const drawnViews = this.pageViews.filter((view) => view.isDrawn);
+    this.pageViews = this.pageViews.filter((view) => !drawnViews.includes(view));
+    for (const view of drawnViews) view.setHidden(true);
+    return drawnViews;
+  }
+
+  /** Takes over the views that a scene of the same source has detached. Call it before `start`. */
+  attachViews(views: readonly PageView[]): void {
+    this.pageViews = views;
   }
 
   private updateViews(isPrefetching: boolean): void {

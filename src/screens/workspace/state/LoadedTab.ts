@@ -1,4 +1,5 @@
-import { action, makeObservable, observableRef } from 'mobx';
+import { action, makeObservable, observableRef, reaction } from 'mobx';
+import type { PageView } from '../../../canvas/scene/PageView';
 import type { DocumentSession, SessionState } from '../../../documents/DocumentSession';
 import { Editor } from '../../../editor/Editor';
 import type { AppServices } from '../../../services/AppServices';
@@ -10,6 +11,8 @@ export class LoadedTab {
   private failure: SessionState | null = null;
   /** Keeps the position, tool and selection while no pane shows the tab. It has no scene. */
   private hiddenEditor: Editor | null = null;
+  /** The pages that `hiddenEditor` last showed, with their tiles. */
+  private hiddenViews: readonly PageView[] = [];
   private readonly controller = new AbortController();
 
   constructor(
@@ -21,6 +24,12 @@ export class LoadedTab {
       failure: observableRef,
       loadContent: action,
     });
+    // The tiles must not outlive the file, which a page edit replaces and locking closes.
+    reaction(
+      () => this.readySession,
+      () => this.releaseTiles(),
+      { signal: this.controller.signal },
+    );
     this.loadContent();
   }
 
@@ -46,30 +55,39 @@ export class LoadedTab {
     );
   }
 
-  /** Creates a second editor for a document that both panes show. */
-  acquireEditor(session: DocumentSession): Editor {
-    const { hiddenEditor, services } = this;
+  /** Creates a second editor for a document that both panes show. The caller disposes `pageViews`. */
+  acquireEditor(session: DocumentSession): { editor: Editor; pageViews: readonly PageView[] } {
+    const { hiddenEditor, hiddenViews, services } = this;
     this.hiddenEditor = null;
-    return (
+    this.hiddenViews = [];
+    const editor =
       hiddenEditor ??
       new Editor({
         session,
         storage: services.storage,
         tileServices: services,
         reportError: (error) => showError(error, 'Couldn’t save'),
-      })
-    );
+      });
+    return { editor, pageViews: hiddenViews };
   }
 
-  releaseEditor(editor: Editor): void {
+  releaseEditor(editor: Editor, pageViews: readonly PageView[]): void {
     const { viewport } = editor;
     // A fling would continue on the UI thread, where nothing reports it any more.
     if (!viewport.isIdle) viewport.setPosition(viewport.position);
+    this.releaseTiles();
     this.hiddenEditor?.dispose();
     this.hiddenEditor = editor;
+    this.hiddenViews = pageViews;
+  }
+
+  releaseTiles(): void {
+    for (const view of this.hiddenViews) view.dispose();
+    this.hiddenViews = [];
   }
 
   dispose(): void {
+    this.releaseTiles();
     this.hiddenEditor?.dispose();
     this.controller.abort();
   }

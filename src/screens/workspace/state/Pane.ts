@@ -1,4 +1,5 @@
 import { action, makeObservable, observableRef, reaction, when } from 'mobx';
+import type { PageView } from '../../../canvas/scene/PageView';
 import type { DocumentSession } from '../../../documents/DocumentSession';
 import type { Size } from '../../../domain/geometry/geometry';
 import type { Unsubscribe } from '../../../domain/task';
@@ -44,8 +45,9 @@ export class Pane {
   setTab(tab: LoadedTab | null): void {
     if (tab === this.tab) return;
     this.tabController?.abort();
+    const drawnViews = this.canvasController?.scene.detachDrawnViews() ?? [];
     this.replaceCanvasController(null);
-    if (this.editor) this.tab?.releaseEditor(this.editor);
+    if (this.editor) this.tab?.releaseEditor(this.editor, drawnViews);
     this.editor = null;
     this.tab = tab;
     if (!tab) return;
@@ -57,8 +59,10 @@ export class Pane {
       { signal },
     );
     const showSession = (session: DocumentSession | null): void => {
-      if (session) this.editor ??= tab.acquireEditor(session);
-      this.replaceCanvasController(session && this.editor);
+      if (!session || this.editor) return this.replaceCanvasController(session && this.editor);
+      const { editor, pageViews } = tab.acquireEditor(session);
+      this.editor = editor;
+      this.replaceCanvasController(editor, pageViews);
     };
     reaction(() => tab.readySession, showSession, { fireImmediately: true, signal });
   }
@@ -71,9 +75,10 @@ export class Pane {
     this.canvasSize = size;
   }
 
-  private replaceCanvasController(editor: Editor | null): void {
+  private replaceCanvasController(editor: Editor | null, pageViews: readonly PageView[] = []): void {
     this.stopCanvas?.();
     this.canvasController = editor && new CanvasController(editor, editor.viewport);
+    this.canvasController?.scene.attachViews(pageViews);
     this.stopCanvas = this.canvasController?.startReactions();
   }
 }

@@ -8,7 +8,7 @@ import { LoadedTab } from './LoadedTab';
 import { Pane } from './Pane';
 import { canSplitWindow } from './splitWindow';
 
-/** Other hidden tabs close their PDF, which bounds the engine's memory, and keep only their undo history. */
+/** Other hidden tabs release their PDF and tiles, which bounds memory, and keep only their undo history. */
 const MAX_LOADED_HIDDEN_TAB_COUNT = 3;
 
 /** The workspace's panes and loaded tabs. `TabStore` holds what outlasts a visit. */
@@ -126,6 +126,7 @@ export class WorkspaceStore implements Workspace {
     const hiddenIds = recentIds.filter((id) => !shownIds.includes(id));
     for (const [id, tab] of this.loadedTabsById) {
       const hiddenIndex = hiddenIds.indexOf(id);
+      if (hiddenIndex >= maxHiddenCount) tab.releaseTiles();
       // Unloading would discard the password.
       const isKept = hiddenIndex < maxHiddenCount || tab.session?.document.encrypted;
       if (recentIds.includes(id) && isKept) continue;
