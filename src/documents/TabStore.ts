@@ -50,6 +50,7 @@ export class TabStore {
       panes: observableRef,
       activePaneKey: observable,
       documents: computed,
+      isSplit: computed,
       selectTab: action,
       showInPane: action,
       showBeside: action,

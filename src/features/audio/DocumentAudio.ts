@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, reaction } from 'mobx';
+import { compareShallow, makeAutoObservable, observableRef, reaction } from 'mobx';
 import { createAudioLinkRule } from '../../documents/recording/createAudioLinkRule';
 import type { PageRef, Review } from '../../documents/recording/Review';
 import type { AudioClip } from '../../domain/entities';
@@ -200,6 +200,7 @@ export class DocumentAudio {
   }
 
   private setClips(clips: readonly AudioClip[]): void {
-    this.clips = clips;
+    // A new array would render every feature again.
+    if (!compareShallow(clips, this.clips)) this.clips = clips;
   }
 }

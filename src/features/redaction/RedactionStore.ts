@@ -1,4 +1,4 @@
-import { action, makeObservable, observableRef } from 'mobx';
+import { action, compareShallow, makeObservable, observableRef } from 'mobx';
 import { observeItemsOfType } from '../../documents/observeItemsOfType';
 import { createId } from '../../domain/id';
 import type { RedactionMark } from '../../domain/items/pageItems';
@@ -70,7 +70,8 @@ export class RedactionStore {
   }
 
   private setMarks(marks: readonly RedactionMark[]): void {
-    this.marks = marks;
+    // A new array would render every feature again.
+    if (!compareShallow(marks, this.marks)) this.marks = marks;
     this.selectedMark = null;
   }
 }

@@ -1,4 +1,13 @@
-import { action, makeObservable, observable, observableRef, reaction, when } from 'mobx';
+import {
+  action,
+  compareShallow,
+  computed,
+  makeObservable,
+  observable,
+  observableRef,
+  reaction,
+  when,
+} from 'mobx';
 import { Dimensions } from 'react-native';
 import type { TabStore } from '../../../documents/TabStore';
 import type { Unsubscribe } from '../../../domain/task';
@@ -29,6 +38,7 @@ export class WorkspaceStore implements Workspace {
       target: observableRef,
       areBarsHidden: observable,
       hasShownDocument: observable,
+      panes: computed({ equals: compareShallow }),
       startVisit: action,
       endVisit: action,
       openTab: action,
