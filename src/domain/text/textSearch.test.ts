@@ -4,6 +4,7 @@ import { foldText, matchFoldedText } from './foldText';
 import {
   createSnippet,
   findMatches,
+  findSnippetMatch,
   foldQuery,
   listHyphenations,
   listQueryHyphenations,
@@ -75,6 +76,18 @@ describe('findMatches', () => {
 
   it('treats pattern characters in the query as text', () => {
     expect(findMatchedTexts('f(x[i].*) \\d 100%_', '(x[i].*) \\d')).toEqual(['(x[i].*) \\d']);
+  });
+});
+
+describe('findSnippetMatch', () => {
+  it.each([
+    ['İ ß a (B+) b', '(b+)', '(B+)'],
+    ['Café, then CAFE', 'cafe', 'CAFE'],
+    ['a Café', 'cafe', 'Café'],
+    ['two pack-\nages', 'packages', 'pack-\nages'],
+  ])('in %j, locates %j as %j', (text, query, expectedText) => {
+    const { start, end } = findSnippetMatch(text, foldQuery(query)!)!;
+    expect(text.slice(start, end)).toBe(expectedText);
   });
 });
 

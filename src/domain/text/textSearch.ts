@@ -72,6 +72,15 @@ export function findFirstMatch(text: string, foldedQuery: string): TextRange | u
   return iterateMatches(text, foldedQuery).next().value;
 }
 
+/**
+ * Returns one match of a `text` that is known to have some. It prefers the first occurrence that
+ * differs at most in case, which is found without folding `text`.
+ */
+export function findSnippetMatch(text: string, foldedQuery: string): TextRange | undefined {
+  const start = text.search(new RegExp(escapeRegExp(foldedQuery), 'i'));
+  return start < 0 ? findFirstMatch(text, foldedQuery) : { start, end: start + foldedQuery.length };
+}
+
 /** Also ignores hyphens within words, since a quote no longer shows which of them ended a line. */
 export function findNoteMatches(text: string, foldedQuery: string): TextRange[] {
   const characters = Array.from(foldedQuery.split(COMPOUND_HYPHEN).join(''));

@@ -1,6 +1,6 @@
 import {
   createSnippet,
-  findFirstMatch,
+  findSnippetMatch,
   findNoteMatches,
   foldQuery,
   omitContext,
@@ -99,7 +99,7 @@ async function loadPageTextGroups(
   return Array.from(pageCountsByDocumentId, ([documentId, pageCount]) => {
     const rows = hits
       .filter((hit) => hit.document.id === documentId)
-      .map((hit) => createPageHit(hit, findFirstMatch(hit.text, foldedQuery), { query }));
+      .map((hit) => createPageHit(hit, findSnippetMatch(hit.text, foldedQuery), { query }));
     const hiddenCount = pageCount - rows.length;
     if (hiddenCount === 0) return rows;
     const prefix = hiddenCount > HIT_LIMIT ? `Show ${HIT_LIMIT} of` : 'Show';
