@@ -111,7 +111,10 @@ export class Scene {
   /** Removes and returns the drawn views, without their prefetched tiles. The caller disposes them. */
   detachDrawnViews(): PageView[] {
     this.updateViews(false);
-    const drawnViews = this.pageViews.filter((view) => view.isDrawn);
+    // The next scene tries a failed page again.
+    const drawnViews = this.pageViews.filter(
+      (view) => view.isDrawn && !view.background?.failure && !view.itemFailure,
+    );
     this.pageViews = this.pageViews.filter((view) => !drawnViews.includes(view));
     for (const view of drawnViews) view.setHidden(true);
     return drawnViews;

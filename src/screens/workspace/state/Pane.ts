@@ -75,7 +75,10 @@ export class Pane {
     this.canvasSize = size;
   }
 
-  private replaceCanvasController(editor: Editor | null, pageViews: readonly PageView[] = []): void {
+  private replaceCanvasController(
+    editor: Editor | null,
+    pageViews: readonly PageView[] = [],
+  ): void {
     this.stopCanvas?.();
     this.canvasController = editor && new CanvasController(editor, editor.viewport);
     this.canvasController?.scene.attachViews(pageViews);
