@@ -41,6 +41,7 @@ export class TabStore {
   activePaneKey = 0;
   private readonly documentsById = observable.map<string, Document>([], { deep: false });
   private readonly releaseFunctionsById = new Map<string, Unsubscribe>();
+  private readonly reflowedIds = new Set<string>();
 
   constructor(
     private readonly storage: Pick<Storage, 'library' | 'settings' | 'subscribe'>,
@@ -93,6 +94,16 @@ export class TabStore {
   /** Whether selecting the document restores the split view. */
   isPaired(documentId: string): boolean {
     return this.state.pair.includes(documentId);
+  }
+
+  /** Whether the tab was hidden while it showed the text view. A restart resets it. */
+  isReflowed(documentId: string): boolean {
+    return this.reflowedIds.has(documentId);
+  }
+
+  setReflowed(documentId: string, isReflowed: boolean): void {
+    if (isReflowed && this.state.documentIds.includes(documentId)) this.reflowedIds.add(documentId);
+    else this.reflowedIds.delete(documentId);
   }
 
   /** Activates a pane that shows the document, or else shows it in the active pane. */
@@ -163,6 +174,7 @@ export class TabStore {
       this.releaseFunctionsById.get(id)?.();
       this.releaseFunctionsById.delete(id);
       this.documentsById.delete(id);
+      this.reflowedIds.delete(id);
     }
     if (this.panes.every(({ documentId }) => isRemaining(documentId))) return;
     this.panes = this.panes.filter(({ documentId }) => isRemaining(documentId));

@@ -9,6 +9,7 @@ import {
   waitForPage,
 } from '../support/canvas';
 import { pressAction } from '../support/editor';
+import { openLibraryItem } from '../support/library';
 import { openPdf, searchText } from '../support/reader';
 
 const TRANSPARENT = 'rgba(0, 0, 0, 0)';
@@ -69,6 +70,9 @@ test('reveals tape and highlights in the text view, and crops and pairs pages wi
   await expect(getButton(page, 'Highlight')).toBeVisible();
   await textView.getByText('survey', { exact: true }).first().click();
   await getButton(page, 'Highlight').click();
+  await getButton(page, 'Back').click();
+  await openLibraryItem(page, 'Paper.pdf');
+  await expect(tapedWord).toHaveCSS('color', TRANSPARENT);
   await getButton(page, 'Page view').click();
 
   await pressAction(page, 'Two pages');

@@ -56,6 +56,17 @@ it('keeps one tab per document, and shows the last used one when the active one 
   expect(listShownIds()).toEqual([]);
 });
 
+it('keeps isReflowed across hidePanes, and only while the tab is open', async () => {
+  const { tabs, ids } = await openNotebooks(['A', 'B']);
+  for (const id of ids) tabs.setReflowed(id, true);
+  tabs.hidePanes();
+  tabs.closeTabs([ids[1]]);
+  expect(ids.map((id) => tabs.isReflowed(id))).toEqual([true, false]);
+  // A pane releases its editor after the tab has closed.
+  tabs.setReflowed(ids[1], true);
+  expect(tabs.isReflowed(ids[1])).toBe(false);
+});
+
 it('closes the least recently used tab beyond MAX_TAB_COUNT', async () => {
   const names = Array.from({ length: MAX_TAB_COUNT + 1 }, (_, index) => `N${index}`);
   await (await openNotebooks(names)).expectNames(names.slice(1));

@@ -21,6 +21,8 @@ function usePageViewSwitching({ editor, panels, textSelection }: ReaderContext):
           viewport.setReflowed(!isSearching && (isSuspended || wasReflowed));
           isSuspended = isSearching && wasReflowed;
         },
+        // A document's target starts its search before this effect runs.
+        { fireImmediately: true },
       ),
       reaction(
         () => tools.isReading,

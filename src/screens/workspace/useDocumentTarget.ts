@@ -12,10 +12,12 @@ export function useDocumentTarget(
 ): void {
   useLayoutEffect(() => {
     if (!target) return;
-    const { pageId, rects, query } = target;
+    const { pageId, rects, query, fieldName } = target;
     const pageIndex = pageId ? editor.model.getPageIndex(pageId) : (target.pageIndex ?? -1);
     if (!(pageIndex in editor.model.pages)) return;
     const { viewport, session } = editor;
+    // The text view has no form fields.
+    if (fieldName !== undefined) viewport.setReflowed(false);
     // A view that has just opened has not moved to the reading position yet.
     navigation.showPage(
       pageIndex,

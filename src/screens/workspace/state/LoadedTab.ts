@@ -57,7 +57,7 @@ export class LoadedTab {
 
   /** Creates a second editor for a document that both panes show. The caller disposes `pageViews`. */
   acquireEditor(session: DocumentSession): { editor: Editor; pageViews: readonly PageView[] } {
-    const { hiddenEditor, hiddenViews, services } = this;
+    const { hiddenEditor, hiddenViews, services, documentId } = this;
     this.hiddenEditor = null;
     this.hiddenViews = [];
     const editor =
@@ -68,6 +68,9 @@ export class LoadedTab {
         tileServices: services,
         reportError: (error) => showError(error, 'Couldn’t save'),
       });
+    editor.viewport.setReflowed(services.tabs.isReflowed(documentId));
+    // A second pane starts with the pages.
+    services.tabs.setReflowed(documentId, false);
     return { editor, pageViews: hiddenViews };
   }
 
@@ -75,6 +78,7 @@ export class LoadedTab {
     const { viewport } = editor;
     // A fling would continue on the UI thread, where nothing reports it any more.
     if (!viewport.isIdle) viewport.setPosition(viewport.position);
+    this.services.tabs.setReflowed(this.documentId, viewport.isReflowed);
     this.releaseTiles();
     this.hiddenEditor?.dispose();
     this.hiddenEditor = editor;
