@@ -28,7 +28,8 @@ export class PageScorer {
   /** The caller fills in those of `listImagePages`. */
   readonly fingerprints: VersionPair<Map<number, Uint8Array>> = { old: new Map(), new: new Map() };
   private readonly pagesByBody: VersionPair<Map<string, number[]>>;
-  private readonly textCandidates: readonly (readonly number[])[];
+  /** By old page. New pages with an equal body come first, then those with the most shared text. */
+  readonly textCandidates: readonly (readonly number[])[];
 
   constructor(private readonly text: TextSimilarity) {
     this.pagesByBody = mapVersions(text.bodyKeys, (keys) =>

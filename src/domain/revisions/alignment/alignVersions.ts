@@ -123,10 +123,14 @@ function alignStep(aligner: WordAligner, bodies: VersionPair<WordRange>): void {
   oldIndexes.set(savedIndexes, bodies.new.start);
 }
 
-/** `loadFingerprint` is called only for the pages that their text does not identify. */
+/**
+ * `loadFingerprint` is called only for the pages that their text does not identify. About halfway,
+ * `onCandidatesFound` receives the new pages that share text with each old page.
+ */
 export async function alignVersions(
   texts: VersionPair<readonly string[]>,
   loadFingerprint: (version: VersionName, pageIndex: number) => Promise<Uint8Array>,
+  onCandidatesFound: (candidates: PageScorer['textCandidates']) => void,
 ): Promise<Alignment> {
   const vocabulary = new Vocabulary();
   const [oldBodies, newBodies] = findBodyRanges(texts.old, texts.new);
@@ -141,6 +145,7 @@ export async function alignVersions(
       scorer.fingerprints[version].set(pageIndex, await loadFingerprint(version, pageIndex)),
     );
   }
+  onCandidatesFound(scorer.textCandidates);
   const pageLinks = matchPages(scorer, words.old.pageCount, words.new.pageCount);
   const aligner = new WordAligner(words);
   alignBodies(aligner, text, pageLinks);
