@@ -11,7 +11,7 @@ import { createId } from '../../src/domain/id';
 import { decodePoints } from '../../src/domain/ink/pointCodec';
 import type { PageItem, Stroke } from '../../src/domain/items/pageItems';
 import { listFindings } from '../../src/features/share/listFindings';
-import { ShareStore } from '../../src/features/share/ShareStore';
+import { CheckStore, type CheckServices } from '../../src/features/share/CheckStore';
 import { createCommentedPdf } from '../fixtures/commentedPdf';
 import { createMark, createPolylineStroke } from '../fixtures/marks';
 import { createRawPdf } from '../fixtures/rawPdf';
@@ -170,17 +170,14 @@ describe('words under ink', () => {
 });
 
 describe('the findings of the share sheet', () => {
-  async function openStore(
-    { services }: { services: ConstructorParameters<typeof ShareStore>[0] },
-    document: Document,
-  ) {
-    const store = new ShareStore(services, [document]);
+  async function openStore({ services }: { services: CheckServices }, document: Document) {
+    const store = new CheckStore(services, [document]);
     const closeStore = store.open();
     await vi.waitFor(() => expect(store.inspections.size).toBe(1), { timeout: 20_000 });
     closeStore();
     return store;
   }
-  const listMessages = (store: ShareStore) => listFindings(store).map(({ message }) => message);
+  const listMessages = (store: CheckStore) => listFindings(store).map(({ message }) => message);
 
   it('are empty for a clean document', async () => {
     const harness = await createSendHarness();

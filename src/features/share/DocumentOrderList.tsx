@@ -117,7 +117,7 @@ export const DocumentOrderList = observer(function DocumentOrderList({
   const handleDrop = (dropped: Drag): void => {
     setDrag(null);
     const targetIndex = getTargetIndex(dropped);
-    if (targetIndex !== dropped.index) store.moveDocument(dropped.index, targetIndex);
+    if (targetIndex !== dropped.index) store.check.moveDocument(dropped.index, targetIndex);
   };
   return (
     <View style={styles.list}>

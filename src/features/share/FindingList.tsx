@@ -2,25 +2,29 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, createThemedStyles, Icon, radii, spacing, Text, useIsTextLarge } from '../../ui';
+import type { CheckStore } from './CheckStore';
 import { listFindings, type FindingTarget, type Finding } from './listFindings';
 import { applyOptions } from './shareCommands';
 import type { ShareStore } from './ShareStore';
 
 interface FindingListProps {
-  readonly store: ShareStore;
+  readonly check: CheckStore;
+  /** Omitted where the size has no limit. */
+  readonly size?: ShareStore['size'];
   readonly onOpenTarget: (target: FindingTarget) => void;
 }
 
 export const FindingList = observer(function FindingList({
-  store,
+  check,
+  size,
   onOpenTarget,
 }: FindingListProps): ReactNode {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
-  const findings = listFindings(store);
+  const findings = listFindings(check, size);
   if (findings.length === 0) return null;
   const runAction = ({ action }: Finding): void =>
-    'document' in action ? onOpenTarget(action) : void applyOptions(store, action);
+    'document' in action ? onOpenTarget(action) : void applyOptions(check, action);
   return (
     <View style={styles.list}>
       {findings.map((finding) => (

@@ -27,7 +27,7 @@ interface Option {
 function listOptions(store: ShareStore): Option[] {
   const { documents } = store;
   const { pageIndexes, maxSizeBytes, password, isClean } = store.options;
-  const keepPassword = (): void => store.updateOptions({ password: undefined });
+  const keepPassword = (): void => store.check.updateOptions({ password: undefined });
   const options: (Option | false)[] = [
     documents.length === 1 &&
       documents[0].pageCount !== 1 && {
@@ -41,7 +41,9 @@ function listOptions(store: ShareStore): Option[] {
       icon: 'shrink',
       isActive: !!maxSizeBytes,
       onPress: () =>
-        applyOptions(store, { maxSizeBytes: maxSizeBytes ? undefined : SMALL_SIZE_LIMIT_BYTES }),
+        applyOptions(store.check, {
+          maxSizeBytes: maxSizeBytes ? undefined : SMALL_SIZE_LIMIT_BYTES,
+        }),
     },
     documents.some(({ encrypted }) => !encrypted) && {
       label: 'Add password',
@@ -53,13 +55,14 @@ function listOptions(store: ShareStore): Option[] {
       label: 'Remove password',
       icon: 'unlock',
       isActive: password === null,
-      onPress: password === null ? keepPassword : () => applyOptions(store, { password: null }),
+      onPress:
+        password === null ? keepPassword : () => applyOptions(store.check, { password: null }),
     },
     documents.some(({ kind }) => kind === 'pdf') && {
       label: 'Clean copy',
       icon: 'clean',
       isActive: !!isClean,
-      onPress: () => store.updateOptions({ isClean: !isClean }),
+      onPress: () => store.check.updateOptions({ isClean: !isClean }),
     },
   ];
   return options.filter((option) => option !== false);

@@ -151,7 +151,7 @@ export const ReductionPanel = observer(function ReductionPanel({
         label="Size limit"
         options={LIMIT_OPTIONS}
         value={maxSizeBytes}
-        onChange={(value) => store.updateOptions({ maxSizeBytes: value })}
+        onChange={(value) => store.check.updateOptions({ maxSizeBytes: value })}
       />
       <Text variant="caption" color={hasProblem ? 'danger' : 'textMuted'} aria-live="polite">
         {describeResult(store, maxSizeBytes)}
@@ -159,7 +159,7 @@ export const ReductionPanel = observer(function ReductionPanel({
       {largestIndex >= 0 ? (
         <PagePreview
           path={files[largestIndex].path}
-          password={store.getOutputPassword(documents[largestIndex])}
+          password={store.check.getOutputPassword(documents[largestIndex])}
         />
       ) : (
         <View style={[styles.crop, styles.progress]}>

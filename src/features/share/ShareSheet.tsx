@@ -110,7 +110,7 @@ export const ShareSheet = observer(function ShareSheet(props: ShareSheetProps): 
   const context: SendContext = {
     services: {
       ...appServices,
-      ...store.services,
+      ...store.check.services,
       runTask: (task) => runWithProgress('Preparing the file…', task),
     },
     appServices,
@@ -133,12 +133,13 @@ export const ShareSheet = observer(function ShareSheet(props: ShareSheetProps): 
           label="Send as"
           options={GROUPING_OPTIONS}
           value={!!options.isCombined}
-          onChange={(isCombined) => store.updateOptions({ isCombined })}
+          onChange={(isCombined) => store.check.updateOptions({ isCombined })}
         />
       )}
       <FileRow store={store} />
       <FindingList
-        store={store}
+        check={store.check}
+        size={store.size}
         onOpenTarget={({ document, ...target }) => {
           onClose();
           onOpenDocument(document, target);
@@ -149,7 +150,7 @@ export const ShareSheet = observer(function ShareSheet(props: ShareSheetProps): 
         documents={documents}
         value={options}
         isClean={options.isClean}
-        onChange={(change) => store.updateOptions(change)}
+        onChange={(change) => store.check.updateOptions(change)}
       />
       <View onLayout={({ nativeEvent }) => (optionBarHeightDp.current = nativeEvent.layout.height)}>
         <OptionBar store={store} />

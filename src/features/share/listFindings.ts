@@ -9,6 +9,7 @@ import type { ItemType } from '../../domain/items/pageItems';
 import { formatPageRanges } from '../../domain/pages/pageRanges';
 import type { DocumentTarget } from '../../editor/reader/Workspace';
 import { formatCount, formatSize } from '../../ui/formatting/format';
+import type { CheckStore } from './CheckStore';
 import type { ShareStore } from './ShareStore';
 
 /** The limit of Gmail and Yahoo Mail. */
@@ -44,10 +45,7 @@ export interface Finding {
   readonly action: Partial<ShareOptions> | FindingTarget;
 }
 
-type CheckState = Pick<
-  ShareStore,
-  'documents' | 'options' | 'inspections' | 'hiddenWords' | 'size' | 'isUpload'
->;
+type CheckState = Pick<CheckStore, 'documents' | 'options' | 'inspections' | 'hiddenWords'>;
 
 /** Lists the entries of all documents that are on the pages to be sent. */
 function collectEntries<Entry extends { readonly pageIndex: number | null }>(
@@ -177,8 +175,10 @@ function findEmptyFields(state: CheckState): Finding | null {
   };
 }
 
-function findExcessSize({ size, options, documents, isUpload }: CheckState): Finding | null {
-  if (isUpload) return null;
+function findExcessSize(
+  { options, documents }: CheckState,
+  size: ShareStore['size'],
+): Finding | null {
   // The stored size of a notebook is mostly its recordings, which a PDF does not have.
   const isKnown = size && (size.isExact || documents.every(({ kind }) => kind === 'pdf'));
   if (!isKnown || size.sizeBytes <= EMAIL_SIZE_LIMIT_BYTES || options.maxSizeBytes) return null;
@@ -240,8 +240,8 @@ function findComments(state: CheckState): Finding | null {
   });
 }
 
-/** Empty for a clean document. */
-export function listFindings(state: CheckState): Finding[] {
+/** Empty for a clean document. Without `size`, the copy is not too large. */
+export function listFindings(state: CheckState, size: ShareStore['size'] = null): Finding[] {
   return [
     findUnmarkedHits,
     findFileRedactions,
@@ -251,5 +251,5 @@ export function listFindings(state: CheckState): Finding[] {
     findExcessSize,
     findAttachments,
     findComments,
-  ].flatMap((findProblem) => findProblem(state) ?? []);
+  ].flatMap((findProblem) => findProblem(state, size) ?? []);
 }

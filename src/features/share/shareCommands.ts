@@ -24,6 +24,7 @@ import {
   showToast,
   UserFacingError,
 } from '../../ui';
+import type { CheckStore } from './CheckStore';
 import { confirmEditableCopy, shareEditableCopy } from './editableCopy';
 import type { ShareStore } from './ShareStore';
 
@@ -37,11 +38,11 @@ export interface SendContext {
 
 /** An option that reads the file first prompts for the password of a locked PDF. */
 export async function applyOptions(
-  store: ShareStore,
+  check: CheckStore,
   change: Partial<ShareOptions>,
 ): Promise<void> {
   try {
-    if (await store.unlockDocuments()) store.updateOptions(change);
+    if (await check.unlockDocuments()) check.updateOptions(change);
   } catch (error) {
     showError(error, 'Couldn’t open the PDF');
   }
@@ -61,7 +62,7 @@ export async function promptForName(store: ShareStore): Promise<void> {
 }
 
 export async function promptForPages(store: ShareStore): Promise<void> {
-  if (!(await store.unlockDocuments())) return;
+  if (!(await store.check.unlockDocuments())) return;
   const [{ pageCount }] = store.documents;
   const text = await showTextDialog({
     title: 'Pages to send',
@@ -77,7 +78,7 @@ export async function promptForPages(store: ShareStore): Promise<void> {
   });
   if (text === null) return;
   const indexes = parsePageRanges(text, pageCount)?.sort((first, second) => first - second);
-  store.updateOptions({ pageIndexes: indexes?.length === pageCount ? undefined : indexes });
+  store.check.updateOptions({ pageIndexes: indexes?.length === pageCount ? undefined : indexes });
 }
 
 export async function promptForPassword(store: ShareStore): Promise<void> {
@@ -93,7 +94,7 @@ export async function promptForPassword(store: ShareStore): Promise<void> {
       return isTooLong ? 'This password is too long for a PDF. Choose a shorter one.' : null;
     },
   });
-  if (password !== null) await applyOptions(store, { password });
+  if (password !== null) await applyOptions(store.check, { password });
 }
 
 /** Offers sharing when the device has no mail account. Resolves to null if the user declines. */
@@ -151,9 +152,9 @@ export function saveFile(context: SendContext, onOpen: (document: Document) => v
   runSend(
     context,
     'Nothing was saved',
-    () => store.unlockDocuments(),
+    () => store.check.unlockDocuments(),
     async (_, preparation) => {
-      const password = store.getOutputPassword(store.documents[0]);
+      const password = store.check.getOutputPassword(store.documents[0]);
       const pdf = await saveToLibrary(services, store.request, password, preparation);
       const folderName = await services.storage.library.getFolderName(pdf.folderId);
       showToast(`Saved “${pdf.name}” (${formatSize(pdf.sizeBytes)}) in ${folderName}`, {
@@ -174,7 +175,7 @@ function confirmUnprotectedExport(message: string): Promise<boolean> {
 export function sendImages(context: SendContext): void {
   const { services, store } = context;
   const confirmSend = async (): Promise<boolean> => {
-    if (!(await store.unlockDocuments())) return false;
+    if (!(await store.check.unlockDocuments())) return false;
     const [document] = store.documents;
     if ((store.options.pageIndexes?.length ?? document.pageCount) > MAX_PAGE_IMAGE_COUNT) {
       const limit = formatCount(MAX_PAGE_IMAGE_COUNT, 'page');
@@ -183,7 +184,7 @@ export function sendImages(context: SendContext): void {
       );
     }
     return (
-      store.getOutputPassword(document) === null ||
+      store.check.getOutputPassword(document) === null ||
       confirmUnprotectedExport(
         'Images can’t have a password. Anyone who gets them can read the pages.',
       )

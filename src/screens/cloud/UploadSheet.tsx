@@ -8,7 +8,7 @@ import type { DocumentEntry } from '../../domain/library/libraryEntry';
 import type { ShareOptions } from '../../documents/export/shareOptions';
 import { openDocument } from '../../features/routing/documentRoutes';
 import { FindingList } from '../../features/share/FindingList';
-import { ShareStore } from '../../features/share/ShareStore';
+import { CheckStore } from '../../features/share/CheckStore';
 import { useServices } from '../../services/AppServices';
 import { ExportOptionsPicker } from '../../features/share/ExportOptionsPicker';
 import {
@@ -31,7 +31,7 @@ const UploadOptionsSheet = observer(function UploadOptionsSheet({
   onClose,
 }: Omit<UploadSheetProps, 'initialFolderId'> & { readonly document: DocumentEntry }): ReactNode {
   const services = useServices();
-  const [store] = useState(() => new ShareStore(services, [document], true));
+  const [store] = useState(() => new CheckStore(services, [document]));
   useEffect(() => store.open(), [store]);
   const { options } = store;
   return (
@@ -47,7 +47,7 @@ const UploadOptionsSheet = observer(function UploadOptionsSheet({
         leading={<EntryCover entry={document} size={COVER_SIZE_DP} />}
       />
       <FindingList
-        store={store}
+        check={store}
         onOpenTarget={({ document: source, ...target }) => {
           onClose();
           openDocument(source, target);
