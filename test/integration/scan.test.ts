@@ -1,8 +1,10 @@
+import { when } from 'mobx';
 import { describe, expect, it, vi } from 'vitest';
 import { saveScan } from '../../src/documents/scan/saveScan';
 import { ScanDraft } from '../../src/documents/scan/ScanDraft';
 import { MAX_IMAGE_SIZE_BYTES } from '../../src/domain/limits';
 import { isConvex, PHOTO_CORNERS } from '../../src/domain/scan/scanSettings';
+import { yieldToEventLoop } from '../../src/domain/timeSlices';
 import { streamText, writeFile } from '../../src/storage/fileContent';
 import { createJpegPhoto, LOCATION_TEXT, readHeicPhoto } from '../fixtures/photos';
 import type { Bitmap } from '../support/bitmap';
@@ -173,6 +175,24 @@ describe('a scan', { timeout: 60_000 }, () => {
     ]);
     expect(draft.pages).toMatchObject([{ fileName: 'good.jpg' }]);
     for (const file of files) expect(file.release).toHaveBeenCalledOnce();
+  });
+
+  it('leaves no file if it is discarded while a page’s image is being written', async () => {
+    const { services, draft, createFile } = await startScan();
+    const { fileSystem } = services;
+    const openWriter = fileSystem.openWriter.bind(fileSystem);
+    let discardPromise: Promise<void> | undefined;
+    vi.spyOn(fileSystem, 'openWriter').mockImplementation(async (path) => {
+      if (path.startsWith('scan/images/')) {
+        discardPromise ??= Promise.resolve().then(() => draft.discard());
+        await yieldToEventLoop();
+      }
+      return openWriter(path);
+    });
+    await draft.addFiles([await createFile('photo', createJpegPhoto())]);
+    await when(() => draft.images.size === 1);
+    await discardPromise;
+    expect(await fileSystem.listFiles('scan')).toEqual([]);
   });
 
   it('keeps its pages if saving fails', async () => {

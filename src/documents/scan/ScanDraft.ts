@@ -4,7 +4,7 @@ import { MAX_SCAN_PAGE_COUNT } from '../../domain/limits';
 import { PHOTO_CORNERS, type Corners, type ScanFilter } from '../../domain/scan/scanSettings';
 import { throwIfAborted, type TaskOptions } from '../../domain/task';
 import type { PdfEngine } from '../../engine/PdfEngine';
-import type { SheetDetection } from '../../engine/rpc/scanMethods';
+import type { ScannedPage, SheetDetection } from '../../engine/rpc/scanMethods';
 import { hasPdfErrorCode, PdfError } from '../../engine/rpc/types';
 import type { ImagePage, PageImageFormat } from '../../engine/rpc/writeJob';
 import type { ExternalFile } from '../../platform/DocumentInput';
@@ -35,6 +35,7 @@ export class ScanDraft {
   readonly errors = observable.map<string, unknown>({}, { deep: false });
   private readonly processingQueue = new PQueue({ concurrency: 1 });
   private readonly manifestQueue = new PQueue({ concurrency: 1 });
+  private latestImageWrite: Promise<void> | undefined;
   private isClosed = false;
 
   private constructor(
@@ -168,7 +169,7 @@ export class ScanDraft {
 
   async discard(): Promise<void> {
     this.close();
-    await this.manifestQueue.onIdle();
+    await Promise.allSettled([this.manifestQueue.onIdle(), this.latestImageWrite]);
     await this.files.deleteAllFiles();
   }
 
@@ -232,30 +233,31 @@ export class ScanDraft {
   }
 
   private async updateImage(photoPath: string): Promise<void> {
-    const { pdfEngine, fileSystem } = this.services;
+    const { pdfEngine } = this.services;
     const addedPage = this.getPage(photoPath);
     if (addedPage?.corners === null) await this.findCorners(addedPage);
     const page = this.getPage(photoPath);
     if (!page?.corners || this.getCurrentImage(page)) return;
     const { corners, filter } = page;
     const request = { path: photoPath, corners, filter };
-    const { base64, previewBase64, ...format } = await pdfEngine.serveFiles((callbacks) =>
+    const scannedPage = await pdfEngine.serveFiles((callbacks) =>
       pdfEngine.callService('scan', 'scanPage', request, { callbacks }),
     );
     if (this.isClosed || !this.getPage(photoPath)) return;
+    this.latestImageWrite = this.writeImage(photoPath, { ...scannedPage, corners, filter });
+    await this.latestImageWrite;
+  }
+
+  private async writeImage(
+    photoPath: string,
+    { base64, previewBase64, ...properties }: ScannedPage & Pick<PageImage, 'corners' | 'filter'>,
+  ): Promise<void> {
     const [path, previewPath] = await Promise.all([
       this.files.writeImage(base64, 'bin'),
       this.files.writeImage(previewBase64, 'jpg'),
     ]);
-    const previewUrl = await fileSystem.getFileUrl(previewPath);
-    await this.replaceImage(photoPath, {
-      ...format,
-      path,
-      previewPath,
-      previewUrl,
-      corners,
-      filter,
-    });
+    const previewUrl = await this.services.fileSystem.getFileUrl(previewPath);
+    await this.replaceImage(photoPath, { ...properties, path, previewPath, previewUrl });
   }
 
   private async replaceImage(photoPath: string, image: PageImage | null): Promise<void> {
