@@ -31,7 +31,13 @@ export { Menu, MenuButton, useAnchorRef } from './overlay/Menu';
 export type { GroupedMenuItem, MenuGroup, MenuItem } from './overlay/MenuItem';
 export { closeSheets } from './overlay/Overlay';
 export { Sheet } from './overlay/Sheet';
-export { hideToast, showError, showToast, useToastClearance } from './overlay/toasts';
+export {
+  hideToast,
+  showError,
+  showToast,
+  showToastAfterOverlays,
+  useToastClearance,
+} from './overlay/toasts';
 export { LoadingState, ProgressBar } from './components/Progress';
 export { PropertyList, type Property } from './components/PropertyList';
 export { Screen } from './components/Screen';

@@ -1,6 +1,6 @@
 import { isTransferActive } from '../../cloud/transfers/TransferQueue';
 import type { Document } from '../../domain/entities';
-import { showError, showToast } from '../../ui';
+import { showError, showToast, showToastAfterOverlays } from '../../ui';
 import { promptForDuplicates } from '../../features/import/promptForDuplicates';
 import { openDocument } from '../../features/routing/documentRoutes';
 import { EXPORT_PROMPTS } from '../../features/share/exportPrompts';
@@ -21,7 +21,7 @@ function announceTransfer({ job, state }: CloudTransfer, store: CloudStore): voi
   if (state.status !== 'completed' || store.queue.transfers.some(isTransferActive)) return;
   const { name, document, folderName } = state.result;
   if (document) {
-    showToast(`Downloaded “${name}” to ${folderName}`, {
+    showToastAfterOverlays(`Downloaded “${name}” to ${folderName}`, {
       action: { label: 'Open', onPress: () => openDocument(document) },
     });
   } else {

@@ -12,6 +12,11 @@ import { useBackHandler } from '../hooks/useBackHandler';
 /** In opening order; the last is on top. */
 const overlays = observable.map<string, ReactNode>([], { deep: false });
 
+/** Observable. */
+export function hasOverlay(): boolean {
+  return overlays.size > 0;
+}
+
 const sheetCloseHandlers = new Set<() => void>();
 
 /** Closes every sheet and menu. A dialog stays open, because it can contain typed text. */
@@ -88,7 +93,7 @@ export const OverlayHost = observer(function OverlayHost({
 }): ReactNode {
   return (
     <>
-      <Layer isInert={overlays.size > 0}>{children}</Layer>
+      <Layer isInert={hasOverlay()}>{children}</Layer>
       {[...overlays].map(([id, element], index) => (
         <Layer key={id} isInert={index < overlays.size - 1}>
           {element}

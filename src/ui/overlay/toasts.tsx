@@ -1,4 +1,4 @@
-import { observable, runInAction } from 'mobx';
+import { observable, runInAction, when } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useId, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type ViewProps } from 'react-native';
@@ -8,6 +8,7 @@ import { isAbortError } from '../../domain/task';
 import { Banner, type BannerProps } from '../components/Banner';
 import { describeError } from '../errorMessages/describeError';
 import { shadows, spacing } from '../theme/tokens';
+import { hasOverlay } from './Overlay';
 
 const DEFAULT_DURATION_MS = 3000;
 const EXTENDED_DURATION_MS = 8000;
@@ -36,6 +37,14 @@ export function showToast(
   latestMessage = message;
   Toast.show({ type: 'banner', props, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** For an offer from background work, whose button would cover a sheet or dialog that is in use. */
+export function showToastAfterOverlays(...args: Parameters<typeof showToast>): void {
+  when(
+    () => !hasOverlay(),
+    () => showToast(...args),
+  );
 }
 
 /** Does nothing if a later toast has replaced the one with `message`. */

@@ -4,6 +4,7 @@ import { globSync } from 'node:fs';
 import { AppState, Platform } from 'react-native';
 import { deviceInputModule } from '../../../src/platform/expo/deviceInputModule';
 import { getSyncController } from '../../../src/services/sync/loadSync';
+import { showToastAfterOverlays } from '../../../src/ui';
 import { CameraView } from '../../fakes/expoCamera';
 import { PHONE, TABLET } from '../../support/viewports';
 import {
@@ -89,6 +90,16 @@ describe.each([
     await fireEvent.changeText(await findElement('Find in this PDF'), 'page');
     await findElement('3 results');
   });
+});
+
+it('shows a toast of background work only after the open sheet has closed', async () => {
+  await openRoute('/');
+  await pressAction('Sort');
+  await findElement('Name, A to Z');
+  await act(() => showToastAfterOverlays('Downloaded'));
+  expect(screen.queryByText('Downloaded')).toBeNull();
+  await pressElement('Name, A to Z');
+  await findElement('Downloaded');
 });
 
 it('records, remuxes and reviews a clip', async () => {

@@ -11,7 +11,7 @@ import {
   type UpdateServices,
 } from '../../../documents/revisions/prepareUpdate';
 import type { Document } from '../../../domain/entities';
-import { runWithProgress, showError, showToast } from '../../../ui';
+import { runWithProgress, showError, showToastAfterOverlays } from '../../../ui';
 
 const OFFER_DURATION_MS = 20_000;
 /** A larger import is a collection, and checking each file would delay the indexing. */
@@ -59,7 +59,8 @@ export async function offerUpdate(
     if (!previousVersion) continue;
     const onPress = (): void =>
       void previewUpdate(services, previousVersion.id, { document, isImported: true });
-    return showToast(`“${document.name}” looks like a new version of “${previousVersion.name}”.`, {
+    const message = `“${document.name}” looks like a new version of “${previousVersion.name}”.`;
+    return showToastAfterOverlays(message, {
       action: { label: 'Update to new version', onPress },
       durationMs: OFFER_DURATION_MS,
     });
