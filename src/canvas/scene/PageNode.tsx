@@ -7,7 +7,7 @@ import type { Rect } from '../../domain/geometry/geometry';
 import { getItemKey } from '../../domain/changes/changeSet';
 import { ITEM_LAYERS, type ItemLayer } from '../../domain/items/ItemDefinition';
 import { getItemLayer, getNoteBadgeAnchor } from '../../domain/items/itemOperations';
-import { Drawing } from '../drawing/Drawing';
+import { LiveDrawing } from '../drawing/LiveDrawing';
 import { drawBlankPaper, drawPaper, drawPdfPage } from '../drawing/paperDrawing';
 import { drawTilePatches } from '../tiles/tileDrawing';
 import { getPageDrawMatrix, type SharedCamera } from '../viewport/sharedCamera';
@@ -141,7 +141,7 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
         {ITEM_LAYERS.map((layer) => (
           <Fragment key={layer}>
             {isOverlayLayer(layer) && renderOverlays(layer)}
-            {drawFunctionsByLayer[layer] && <Drawing draw={drawFunctionsByLayer[layer]} />}
+            {drawFunctionsByLayer[layer] && <LiveDrawing draw={drawFunctionsByLayer[layer]} />}
             <LayerNode layer={layer} page={page} sceneState={sceneState} />
           </Fragment>
         ))}
@@ -154,7 +154,7 @@ export const PageNode = observer(function PageNode(props: PageNodeProps): ReactN
   return (
     <Group matrix={matrix}>
       <Group clip={props.cropRect ?? undefined}>
-        <Drawing draw={drawBackground} />
+        <LiveDrawing draw={drawBackground} />
       </Group>
       {ink && renderContent(ink)}
     </Group>
