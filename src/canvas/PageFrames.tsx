@@ -12,6 +12,8 @@ interface PageFramesProps {
   readonly model: DocumentModel;
   readonly viewport: Viewport;
   readonly scene: Scene;
+  /** While true, pages are busy and have no stroke count, so an eraser's step renders no view. */
+  readonly isErasing: boolean;
 }
 
 function describeFailure(scene: Scene, pageId: string): string | null {
@@ -22,11 +24,18 @@ function describeFailure(scene: Scene, pageId: string): string | null {
   return `Couldn’t show your notes on this page. ${describeError(view.itemFailure.cause)}`;
 }
 
+function describeStrokes({ contents, embeddedMarks }: DocumentModel, pageId: string): string {
+  const count =
+    (contents.getContent(pageId)?.strokeCount ?? 0) + embeddedMarks.countStrokes(pageId);
+  return `${count} ${count === 1 ? 'stroke' : 'strokes'}`;
+}
+
 /** Overlays each visible page with an element for screen readers, and shows a page's error. */
 export const PageFrames = observer(function PageFrames({
   model,
   viewport,
   scene,
+  isErasing,
 }: PageFramesProps): ReactNode {
   if (!viewport.isMeasured || viewport.isReflowed) return null;
   const { idleCamera } = viewport;
@@ -35,9 +44,6 @@ export const PageFrames = observer(function PageFrames({
     const view = scene.getPageView(pageId);
     const errorMessage = describeFailure(scene, pageId);
     const hasFailed = errorMessage !== null;
-    const strokeCount =
-      (model.contents.getContent(pageId)?.strokeCount ?? 0) +
-      model.embeddedMarks.countStrokes(pageId);
     const pageCount = model.storedPages.length;
     const name = pageIndex < pageCount ? `Page ${pageIndex + 1} of ${pageCount}` : 'New page';
     const { x, y, width, height } = getPageScreenRect(viewport.layout, idleCamera, pageIndex);
@@ -47,8 +53,10 @@ export const PageFrames = observer(function PageFrames({
         testID={`page-${pageIndex}`}
         accessible={!hasFailed}
         role={hasFailed ? 'group' : 'img'}
-        aria-label={`${name}, ${strokeCount} ${strokeCount === 1 ? 'stroke' : 'strokes'}`}
-        aria-busy={!viewport.isIdle || isLoadingPictures() || !(hasFailed || view?.isDrawn)}
+        aria-label={isErasing ? name : `${name}, ${describeStrokes(model, pageId)}`}
+        aria-busy={
+          isErasing || !viewport.isIdle || isLoadingPictures() || !(hasFailed || view?.isDrawn)
+        }
         style={{ position: 'absolute', left: x, top: y, width, height, justifyContent: 'center' }}
       >
         {hasFailed && <Banner tone="error" message={errorMessage} style={{ margin: spacing.xl }} />}

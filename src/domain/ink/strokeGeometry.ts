@@ -60,3 +60,22 @@ export function getDistanceToStroke(path: InkPath, segment: Segment): number {
   });
   return distance - getDrawnWidthPt(path) / 2;
 }
+
+/** Whether `getDistanceToStroke` is at most `distancePt`. It measures only the nearby segments. */
+export function isStrokeNearSegment(path: InkPath, segment: Segment, distancePt: number): boolean {
+  const reachPt = distancePt + getDrawnWidthPt(path) / 2;
+  const { x, y, width, height } = inflateRect(
+    getPointBounds([segment.start, segment.end]),
+    reachPt,
+  );
+  const [right, bottom] = [x + width, y + height];
+  return decodePoints(path.encodedPoints).some((end, index, points) => {
+    const start = index === 0 ? end : points[index - 1];
+    const isOutside =
+      (start.x < x && end.x < x) ||
+      (start.x > right && end.x > right) ||
+      (start.y < y && end.y < y) ||
+      (start.y > bottom && end.y > bottom);
+    return !isOutside && getSegmentDistance(segment, { start, end }) <= reachPt;
+  });
+}

@@ -1,7 +1,7 @@
 import RBush, { type BBox } from 'rbush';
 import { getPointBounds, inflateRect, type Rect, type Segment } from '../geometry/geometry';
 import type { Stroke } from './pageItems';
-import { getDistanceToStroke, getStrokeBounds } from '../ink/strokeGeometry';
+import { getStrokeBounds, isStrokeNearSegment } from '../ink/strokeGeometry';
 
 interface IndexEntry extends BBox {
   readonly stroke: Stroke;
@@ -59,8 +59,8 @@ export class StrokeIndex {
   /** Returns the strokes whose ink is within `radiusPt` of `segment`. */
   findIntersectingStrokes(segment: Segment, radiusPt: number): Stroke[] {
     const bounds = inflateRect(getPointBounds([segment.start, segment.end]), radiusPt);
-    return this.findStrokesInRect(bounds).filter(
-      (stroke) => getDistanceToStroke(stroke, segment) <= radiusPt,
+    return this.findStrokesInRect(bounds).filter((stroke) =>
+      isStrokeNearSegment(stroke, segment, radiusPt),
     );
   }
 }

@@ -4,7 +4,7 @@ import type { Point } from '../geometry/geometry';
 import { multiplyMatrices, transformPoint, type Matrix } from '../geometry/matrix';
 import { inkPathSchema } from '../ink/inkSchemas';
 import { decodePoints, encodePoints } from '../ink/pointCodec';
-import { getDistanceToStroke, getStrokeBounds, listSegmentBounds } from '../ink/strokeGeometry';
+import { getStrokeBounds, isStrokeNearSegment, listSegmentBounds } from '../ink/strokeGeometry';
 import {
   itemSchema,
   type InferItem,
@@ -75,7 +75,7 @@ export const stroke = {
   getBounds: getStrokeBounds,
   listPartBounds: listSegmentBounds,
   isHit: (item, point, tolerancePt) =>
-    getDistanceToStroke(item, { start: point, end: point }) <= tolerancePt,
+    isStrokeNearSegment(item, { start: point, end: point }, tolerancePt),
   applyMatrix,
   getLayer: ({ tool }) => tool,
   listDrawCommands: (item) => [createInkCommand(item)],

@@ -1,4 +1,3 @@
-import { Circle, Group } from '@shopify/react-native-skia';
 import { action, makeObservable, observableRef } from 'mobx';
 import type { ReactNode } from 'react';
 import { makeMutable } from 'react-native-reanimated';
@@ -10,12 +9,10 @@ import type { Point } from '../../domain/geometry/geometry';
 import { TOOL_SETTINGS } from '../../domain/settings';
 import { eraseAlongSegment } from '../../domain/tools/eraser';
 import type { SettingsRepository } from '../../storage/api/records';
+import { EraserCursor } from './EraserCursor';
 import { EraserOptions } from './EraserOptions';
 import { INPUT_PRIORITY, type Drag } from './InputHandler';
 import type { ToolbarTool } from './Tool';
-
-const CURSOR_FILL_COLOR = '#ffffffb0';
-const CURSOR_LINE_COLOR = '#4c5d53';
 
 /** Erases along the pointer's path, and shows the eraser's size under it. */
 export class EraserTool implements ToolbarTool {
@@ -62,21 +59,10 @@ export class EraserTool implements ToolbarTool {
     };
   }
 
-  renderPageLayer(layer: PageLayerName, { pageId, scale }: RenderedPage): ReactNode {
-    if (layer !== 'selection' || pageId !== this.cursorPageId) return null;
-    const radiusPt = this.settings.getSetting(TOOL_SETTINGS.eraser).radiusDp / scale;
-    return (
-      <Group>
-        <Circle c={this.cursorCenter} r={radiusPt} color={CURSOR_FILL_COLOR} />
-        <Circle
-          c={this.cursorCenter}
-          r={radiusPt}
-          color={CURSOR_LINE_COLOR}
-          style="stroke"
-          strokeWidth={1 / scale}
-        />
-      </Group>
-    );
+  renderPageLayer(layer: PageLayerName, page: RenderedPage): ReactNode {
+    if (layer !== 'selection' || page.pageId !== this.cursorPageId) return null;
+    const { radiusDp } = this.settings.getSetting(TOOL_SETTINGS.eraser);
+    return <EraserCursor center={this.cursorCenter} radiusDp={radiusDp} page={page} />;
   }
 
   private eraseSegment(start: PagePointer, end: PagePointer): ChangeSet {

@@ -30,7 +30,8 @@ const PanePageFrames = observer(function PanePageFrames({
   readonly controller: CanvasController;
 }): ReactNode {
   const { isShown } = useWorkspaceLifecycle();
-  return isShown && <PageFrames model={editor.model} viewport={viewport} scene={scene} />;
+  const { isErasing } = editor.tools.eraser;
+  return isShown && <PageFrames model={editor.model} {...{ viewport, scene, isErasing }} />;
 });
 
 /** A pane's canvas, which is never mounted again, within the slots of its document's features. */
