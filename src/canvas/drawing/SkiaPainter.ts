@@ -18,6 +18,7 @@ import type {
   TextCommand,
 } from '../../domain/drawing/drawCommands';
 import { paintCommand, type Painter } from '../../domain/drawing/Painter';
+import { isSingleLine, listFilledRects } from './pathShapes';
 import { drawTransformedPicture, toSkiaMatrix } from './picture';
 import { clipToRects, createPolylinePath, getCachedOutline } from './skiaPaths';
 
@@ -80,11 +81,13 @@ export class SkiaPainter implements Painter {
       paint.setStrokeWidth(lineWidthPt);
       paint.setStrokeCap(canOmitCaps ? StrokeCap.Butt : StrokeCap.Round);
       paint.setStrokeJoin(StrokeJoin.Round);
-      if (polylines.length === 1 && polylines[0].length === 2) {
+      if (isSingleLine(command)) {
         const [start, end] = polylines[0];
         return this.canvas.drawLine(start.x, start.y, end.x, end.y, paint);
       }
     }
+    const rects = listFilledRects(command);
+    if (rects) return rects.forEach((rect) => this.canvas.drawRect(rect, paint));
     const path = createPolylinePath(polylines);
     this.canvas.drawPath(path, paint);
     path.dispose();

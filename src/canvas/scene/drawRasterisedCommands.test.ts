@@ -1,6 +1,9 @@
 import { AlphaType, ColorType, Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { expect, it, vi } from 'vitest';
 import { createMark } from '../../../test/fixtures/marks';
+import { getColorDistance, getPixel } from '../../../test/support/bitmap';
+import type { OrientedRect } from '../../domain/geometry/pageGeometry';
+import { highlight } from '../../domain/items/highlight';
 import { buildDisplayList } from '../../domain/rendering/displayList';
 import { renderImage } from '../drawing/imageCodec';
 import { drawCommands } from '../drawing/SkiaPainter';
@@ -13,6 +16,8 @@ vi.mock('@shopify/react-native-skia', async () =>
 const PIXELS_PER_POINT = 2.7;
 const size = { width: 300, height: 120 };
 const rect = { x: 10.3, y: 12.6, width: 80, height: 19, rotation: 0 } as const;
+
+const overlappingRects = [rect, { ...rect, y: rect.y + 2 }];
 
 function renderPixels(draw: (canvas: SkCanvas) => void) {
   const image = renderImage(size, (canvas) => {
@@ -38,8 +43,25 @@ it.each(['highlight', 'underline', 'squiggly', 'sticky'] as const)(
   },
 );
 
+it('draws the lines of a highlight as rectangles, unless they overlap and would blend twice', () => {
+  const renderHighlight = (rects: OrientedRect[]) => {
+    const commands = highlight.listDrawCommands({ rects, color: '#ffd60a' });
+    let rectCount = 0;
+    const pixels = renderPixels((canvas) => {
+      const rectSpy = vi.spyOn(canvas, 'drawRect');
+      drawRasterisedCommands(canvas, commands, PIXELS_PER_POINT);
+      rectCount = rectSpy.mock.calls.length;
+    });
+    return { rectCount, color: getPixel({ ...size, data: pixels }, { x: 100, y: 60 }) };
+  };
+  const separate = renderHighlight([rect, { ...rect, y: rect.y + 20 }]);
+  const overlapping = renderHighlight(overlappingRects);
+  expect([separate.rectCount, overlapping.rectCount]).toEqual([2, 0]);
+  expect(getColorDistance(separate.color, overlapping.color)).toBeLessThan(3);
+});
+
 it('rasterises a bounded number of pixels, and draws the other commands as paths', () => {
-  const [command] = buildDisplayList(createMark('highlight', rect));
+  const [command] = highlight.listDrawCommands({ rects: overlappingRects, color: '#ffd60a' });
   const canvas = {
     save: vi.fn(),
     restore: vi.fn(),

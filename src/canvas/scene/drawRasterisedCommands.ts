@@ -2,6 +2,7 @@ import { BlendMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
 import type { DrawCommand, PathCommand } from '../../domain/drawing/drawCommands';
 import { getPointBounds, inflateRect, scaleRect } from '../../domain/geometry/geometry';
 import { renderImage } from '../drawing/imageCodec';
+import { isRectangular } from '../drawing/pathShapes';
 import { drawCommands } from '../drawing/SkiaPainter';
 import { drawTilePatches } from '../tiles/tileDrawing';
 import { expandToPixelGrid, type TileFrame } from '../tiles/tileGrid';
@@ -35,6 +36,7 @@ function drawPathImage(canvas: SkCanvas, command: PathCommand, frame: TileFrame)
 /**
  * Like `drawCommands`, with small paths as images on the pixel grid of the page's tiles. A GPU
  * tessellates a path in every frame, compiles shaders for it, and may multisample the whole frame.
+ * Rectangles have none of these costs.
  */
 export function drawRasterisedCommands(
   canvas: SkCanvas,
@@ -43,7 +45,11 @@ export function drawRasterisedCommands(
 ): void {
   let remainingPixelCount = MAX_PIXEL_COUNTS.total;
   for (const command of commands) {
-    if (command.kind === 'path' && command.paint.blendMode !== 'screen') {
+    if (
+      command.kind === 'path' &&
+      command.paint.blendMode !== 'screen' &&
+      !isRectangular(command)
+    ) {
       const frame = createFrame(command, pixelsPerPoint);
       const pixelCount = frame.pixelRect.width * frame.pixelRect.height;
       if (pixelCount <= Math.min(remainingPixelCount, MAX_PIXEL_COUNTS.path)) {

@@ -1,5 +1,6 @@
 import { BlendMode, type SkCanvas } from '@shopify/react-native-skia';
 import { highlight } from '../../domain/items/highlight';
+import { underline } from '../../domain/items/underline';
 import { listNoteBadgeCommands } from '../../domain/rendering/noteBadges';
 import { Drawing } from '../drawing/Drawing';
 import { drawTilePatches } from '../tiles/tileDrawing';
@@ -13,6 +14,7 @@ const BOUNDS = { x: 0, y: 0, width: 2, height: 2 };
 const MARK_RECT = { x: 20, y: 20, width: 12, height: 12, rotation: 0 } as const;
 const MARK_COMMANDS = [
   ...highlight.listDrawCommands({ rects: [MARK_RECT], color: highlight.defaultColor }),
+  ...underline.listDrawCommands({ rects: [MARK_RECT], color: underline.defaultColor }),
   ...listNoteBadgeCommands(MARK_RECT),
 ];
 /** A greyscale and an indexed PNG with the size of `BOUNDS`. */

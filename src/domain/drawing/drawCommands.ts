@@ -24,7 +24,7 @@ export interface PathCommand {
   readonly paint: Paint;
   /** Strokes the path with round caps and joins. Without it, the path is filled. */
   readonly lineWidthPt?: number;
-  /** The lines end at the page's edges, so a painter may omit their caps. */
+  /** The lines are thin and their caps insignificant, so a painter may omit those. */
   readonly canOmitCaps?: boolean;
 }
 

@@ -44,6 +44,7 @@ export function listLineCommands(
         y: baseY - (index % 2) * amplitudePt,
       }),
     );
-    return { kind: 'path', polylines: [points], paint: createOpaquePaint(color), lineWidthPt };
+    const paint = createOpaquePaint(color);
+    return { kind: 'path', polylines: [points], paint, lineWidthPt, canOmitCaps: true };
   });
 }
