@@ -44,19 +44,27 @@ export function useAnnotationStore({ editor, textSelection }: ReaderContext): An
   return annotations;
 }
 
-/** Hit testing is synchronous, so the comments of the visible pages are prefetched. */
+/**
+ * Hit testing is synchronous, so the comments of the visible pages are prefetched. So are those of
+ * the adjacent pages, which then have their badges in their first frame.
+ */
 function useEmbeddedMarks({ editor, pdf }: ReaderContext): void {
   useEffect(() => {
     if (!editor.pdf) return undefined;
     const { model, viewport, sceneState } = editor;
     const loadPage = (pageIndex: number): Promise<void> =>
       model.embeddedMarks.loadPage(model.pages[pageIndex].id);
+    const loadNearbyPages = (visibleIndexes: readonly number[]): void => {
+      const adjacentIndexes = [Math.max(...visibleIndexes) + 1, Math.min(...visibleIndexes) - 1];
+      const pageIndexes = [...visibleIndexes, ...adjacentIndexes];
+      // A page that cannot be read shows its own error.
+      void Promise.allSettled(pageIndexes.filter((index) => index in model.pages).map(loadPage));
+    };
     const unsubscribers = [
       sceneState.addOverlay(createEmbeddedMarkOverlay(model.embeddedMarks)),
       reaction(
         () => editor.hasDrawnView && viewport.isIdle && viewport.listPageIndexes(),
-        // A page that cannot be read shows its own error.
-        (pageIndexes) => pageIndexes && void Promise.allSettled(pageIndexes.map(loadPage)),
+        (pageIndexes) => pageIndexes && loadNearbyPages(pageIndexes),
         { fireImmediately: true, equals: compareShallow },
       ),
     ];
