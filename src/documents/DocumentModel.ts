@@ -202,6 +202,7 @@ export class DocumentModel {
 
   beginEdit(): PendingEdit {
     const changes: ChangeSet[] = [];
+    const dragKey = {};
     this.pendingEditCount++;
     const finishEdit = (): ChangeSet => {
       this.pendingEditCount--;
@@ -212,7 +213,7 @@ export class DocumentModel {
         if (isEmptyChangeSet(requestedChange)) return;
         const change = this.embeddedMarks.translateChange(requestedChange);
         changes.push(change);
-        this.showChange(change);
+        this.showChange(change, dragKey);
       },
       commit: () => this.recordChange(finishEdit()),
       cancel: () => this.showChange(invertChangeSet(finishEdit())),
@@ -246,13 +247,13 @@ export class DocumentModel {
       : change;
   }
 
-  private showChange(change: ChangeSet): void {
+  private showChange(change: ChangeSet, dragKey?: object): void {
     if (hasPageChanges(change)) {
       this.pages = applyPageChanges(this.storedPages, change);
       this.provisionalPage = null;
     }
     this.unsavedItems.trackChange(change);
-    this.contents.applyChange(change);
+    this.contents.applyChange(change, dragKey);
   }
 
   private recordChange(shownChange: ChangeSet, mergeKey?: string): void {

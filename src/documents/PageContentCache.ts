@@ -40,8 +40,8 @@ export class PageContentCache {
     return () => addToCount(-1);
   }
 
-  applyChange(change: ChangeSet): void {
-    for (const content of this.contents.values()) content.applyChange(change);
+  applyChange(change: ChangeSet, dragKey?: object): void {
+    for (const content of this.contents.values()) content.applyChange(change, dragKey);
   }
 
   /** Drops all but the latest `keptCount` of the loaded pages that no view retains. */

@@ -1,6 +1,6 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { observable, runInAction, when } from 'mobx';
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { MemoryFileSystem } from '../../../test/fakes/MemoryFileSystem';
 import {
   buildPoints,
@@ -118,6 +118,85 @@ it.each([
       Math.abs(value - expectedData[index]),
     );
     expect(errors.reduce((maxError, error) => Math.max(maxError, error))).toBe(0);
+  },
+);
+
+describe('undoing a drag', () => {
+  const strokes = buildStrokeGrid(600);
+  const getBatch = (index: number) => strokes.slice(20 * index, 20 * (index + 1));
+
+  async function eraseBatches(layers: InkLayers, indexes: number[], dragKey = {}) {
+    for (const index of indexes) {
+      layers.content.applyChange({ added: [], removed: getBatch(index) }, dragKey);
+      await when(() => layers.isComplete);
+    }
+  }
+
+  async function restoreBatches(layers: InkLayers, indexes: number[]) {
+    layers.content.applyChange({ added: indexes.flatMap(getBatch), removed: [] });
+    await when(() => layers.isComplete);
+  }
+
+  async function expectStrokesDrawn(layers: InkLayers, expectedStrokes: Stroke[]) {
+    const expectedData = readBitmap(await drawPage(expectedStrokes, failingEngine)).data;
+    expect(Buffer.compare(readBitmap(layers).data, expectedData)).toBe(0);
+  }
+
+  it('restores the tiles of the latest drag without drawing a stroke, and redraws for an earlier one', async () => {
+    const layers = await drawPage(strokes, failingEngine);
+    await eraseBatches(layers, [0]);
+    await eraseBatches(layers, [1, 2, 3]);
+    const drawSpy = vi.spyOn(SkiaPainter.prototype, 'drawInk');
+    await restoreBatches(layers, [1, 2, 3]);
+    expect(drawSpy).not.toHaveBeenCalled();
+    drawSpy.mockRestore();
+    await expectStrokesDrawn(layers, strokes.slice(20));
+    await restoreBatches(layers, [0]);
+    await expectStrokesDrawn(layers, strokes);
+  });
+
+  it('keeps a stroke that another writer added during the drag', async () => {
+    const layers = await drawPage(strokes.slice(0, -1), failingEngine);
+    const dragKey = {};
+    await eraseBatches(layers, [0], dragKey);
+    layers.content.applyChange({ added: strokes.slice(-1), removed: [] });
+    await eraseBatches(layers, [1], dragKey);
+    await restoreBatches(layers, [0, 1]);
+    await expectStrokesDrawn(layers, strokes);
+  });
+
+  it('redraws the tiles when only part of the drag is reverted', async () => {
+    const layers = await drawPage(strokes, failingEngine);
+    await eraseBatches(layers, [0, 1]);
+    await restoreBatches(layers, [1]);
+    await expectStrokesDrawn(layers, strokes.slice(20));
+  });
+
+  it('redraws a tile that was first drawn during the drag', async () => {
+    const content = new PageContent('page');
+    const dragKey = {};
+    content.applyChange({ added: strokes, removed: [] });
+    content.applyChange({ added: [], removed: getBatch(0) }, dragKey);
+    const layers = new InkLayers({ pdfEngine: failingEngine, decodeBase64 }, geometry, content);
+    await renderInkTiles(layers, pageRect);
+    await eraseBatches(layers, [1], dragKey);
+    await restoreBatches(layers, [0, 1]);
+    await expectStrokesDrawn(layers, strokes);
+  });
+});
+
+it.each(['pen', 'marker'] as const)(
+  'draws a %s stroke outside the ink to which its tile was cropped',
+  async (tool) => {
+    const strokes = ['20,20 60,60', '50,30 400,400'].map((coordinates, zIndex) =>
+      buildStrokeFromCoordinates('page', coordinates, { tool, zIndex, widthPt: 6 }),
+    );
+    const layers = await drawPage(strokes.slice(0, 1));
+    layers.content.applyChange({ added: strokes.slice(1), removed: [] });
+    await when(() => layers.isComplete);
+    expect(Buffer.compare(readBitmap(layers).data, readBitmap(await drawPage(strokes)).data)).toBe(
+      0,
+    );
   },
 );
 

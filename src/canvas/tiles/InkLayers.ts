@@ -2,7 +2,7 @@ import { BlendMode, Skia, type SkCanvas, type SkImage } from '@shopify/react-nat
 import { reaction } from 'mobx';
 import type { InkUpdate, PageContent } from '../../documents/PageContent';
 import type { PaperStyle } from '../../domain/entities';
-import { getRectIntersection, inflateRect, type Rect } from '../../domain/geometry/geometry';
+import { inflateRect, type Rect } from '../../domain/geometry/geometry';
 import { getWritableRect, type PageGeometry } from '../../domain/geometry/pageGeometry';
 import { getStrokeBounds } from '../../domain/ink/strokeGeometry';
 import { ITEM_LAYERS, type ItemLayer } from '../../domain/items/ItemDefinition';
@@ -22,7 +22,8 @@ const TILE_STYLES: Partial<Record<ItemLayer, { backgroundColor: string; blendMod
   marker: { backgroundColor: 'white', blendMode: BlendMode.Modulate },
   pen: { backgroundColor: 'transparent', blendMode: BlendMode.SrcOver },
 };
-const ANTI_ALIASING_MARGIN_PX = 2;
+/** A page with at most this many strokes is cheap enough to draw further ahead. */
+const MAX_SPARSE_STROKE_COUNT = 32;
 
 interface InkLayer {
   readonly name: ItemLayer;
@@ -81,8 +82,12 @@ export class InkLayers {
     return this.layers.find(({ tiles }) => tiles.failure)?.tiles.failure ?? null;
   }
 
+  /** A sparse page's tiles arrive together, because each later arrival would cost a frame. */
   setView(view: TileView): void {
-    for (const { tiles } of this.layers) tiles.setView(view);
+    const isSparse = this.content.strokeIndex.size <= MAX_SPARSE_STROKE_COUNT;
+    const marginPt = isSparse && view.isBaseScale ? view.visibleRect.height : 0;
+    const prefetchRect = inflateRect(view.prefetchRect, marginPt);
+    for (const { tiles } of this.layers) tiles.setView({ ...view, prefetchRect });
   }
 
   readonly drawTiles = (canvas: SkCanvas): void => {
@@ -102,12 +107,7 @@ export class InkLayers {
   }
 
   private drawLayer(canvas: SkCanvas, { blendMode, source, tiles }: InkLayer): void {
-    const patches = tiles.getCoverage().patches.flatMap((patch) => {
-      const marginPt = ANTI_ALIASING_MARGIN_PX / patch.frame.pixelsPerPoint;
-      const inkRect = inflateRect(source.getInkBounds(patch.image), marginPt);
-      const rect = getRectIntersection(patch.rect, inkRect);
-      return rect ? { ...patch, rect } : [];
-    });
+    const patches = tiles.getCoverage().patches.flatMap((patch) => source.cropToInk(patch) ?? []);
     if (patches.length === 0) return;
     if (blendMode !== BlendMode.Modulate) return drawTilePatches(canvas, patches, blendMode);
     const colorFilter = this.getIsNightMode()

@@ -12,12 +12,14 @@ import { BYTES_PER_PIXEL } from '../../domain/items/imageGeometry';
 /** The next stroke or eraser step usually changes the same tiles, of which four meet at a corner. */
 const pixelsByImage = new LRUCache<SkImage, Uint8Array>({ max: 4 });
 
-function getPixelFormat(image: SkImage, alphaType: AlphaType): ImageInfo {
+/** Converting the alpha type would round the pixels. */
+function getPixelFormat(image: SkImage): ImageInfo {
+  const isUnpremultiplied = image.getImageInfo().alphaType === AlphaType.Unpremul;
   return {
     width: image.width(),
     height: image.height(),
     colorType: ColorType.RGBA_8888,
-    alphaType,
+    alphaType: isUnpremultiplied ? AlphaType.Unpremul : AlphaType.Premul,
   };
 }
 
@@ -25,6 +27,23 @@ function readPixels(image: SkImage, format: ImageInfo): Uint8Array {
   const pixels = image.readPixels(0, 0, format);
   if (!pixels) throw new Error(`readPixels failed for ${format.width} x ${format.height} px`);
   return pixels as Uint8Array;
+}
+
+function createImage(format: ImageInfo, pixels: Uint8Array): SkImage {
+  const data = Skia.Data.fromBytes(pixels);
+  const image = Skia.Image.MakeImage(format, data, BYTES_PER_PIXEL * format.width);
+  data.dispose();
+  if (!image) throw new Error(`MakeImage failed for ${format.width} x ${format.height} px`);
+  return image;
+}
+
+/** Returns a function that creates a copy of `image`, also after `image` is disposed. */
+export function saveImage(image: SkImage): () => SkImage {
+  const format = getPixelFormat(image);
+  const pixels = pixelsByImage.get(image) ?? readPixels(image, format);
+  // `patchImage` changes the cached pixels in place.
+  pixelsByImage.set(image, pixels.slice());
+  return () => createImage(format, pixels);
 }
 
 /**
@@ -37,10 +56,8 @@ export function patchImage(
   origin: Point,
   rects: readonly Rect[],
 ): SkImage {
-  // Converting the alpha type would round the pixels that are kept.
-  const isUnpremultiplied = image.getImageInfo().alphaType === AlphaType.Unpremul;
-  const format = getPixelFormat(image, isUnpremultiplied ? AlphaType.Unpremul : AlphaType.Premul);
-  const patchFormat = getPixelFormat(patch, format.alphaType);
+  const format = getPixelFormat(image);
+  const patchFormat = { ...format, width: patch.width(), height: patch.height() };
   const pixels = pixelsByImage.get(image) ?? readPixels(image, format);
   pixelsByImage.delete(image);
   const patchPixels = readPixels(patch, patchFormat);
@@ -53,10 +70,7 @@ export function patchImage(
       );
     }
   }
-  const data = Skia.Data.fromBytes(pixels);
-  const result = Skia.Image.MakeImage(format, data, BYTES_PER_PIXEL * format.width);
-  data.dispose();
-  if (!result) throw new Error(`MakeImage failed for ${format.width} x ${format.height} px`);
+  const result = createImage(format, pixels);
   pixelsByImage.set(result, pixels);
   return result;
 }
