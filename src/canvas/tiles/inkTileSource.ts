@@ -1,7 +1,6 @@
 import { BlendMode, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import {
   containsPoint,
-  containsRect,
   getRectCenter,
   getRectIntersection,
   getRectUnion,
@@ -25,7 +24,6 @@ import type { ReplayTime } from '../../domain/rendering/StrokeTimeline';
 import { throwIfAborted } from '../../domain/task';
 import { runInTimeSlice, visitInTimeSlices } from '../../domain/timeSlices';
 import type { InkRun } from '../../engine/rpc/inkMethods';
-import { renderImage } from '../drawing/imageCodec';
 import { SkiaPainter } from '../drawing/SkiaPainter';
 import { clipToRects } from '../drawing/skiaPaths';
 import type { InkUpdate, PageContent } from '../../documents/PageContent';
@@ -237,32 +235,22 @@ export class InkTileSource implements TileSource<SkImage, InkUpdate> {
       { strokes, pixelRect, isPatch: true, drawBackdrop: isAppended ? drawBackdrop : undefined },
       job,
     );
-    let tileImage = previousImage;
     try {
       // An abort has disposed `previousImage`.
       throwIfAborted(signal);
-      tileImage = this.expandToTile(previousImage, frame);
-      const imageRects = damageRects.map((rect) => mapRectToImage(rect, frame));
-      const image = patchImage(tileImage, patch, mapRectToImage(pixelRect, frame), imageRects);
+      const image = patchImage(
+        { rect: frame.pixelRect, backgroundColor: this.backgroundColor },
+        { image: previousImage, rect: previous.pixelRect },
+        { image: patch, rect: pixelRect },
+        damageRects,
+      );
       const inkPixelRect = getRectUnion(
         [previous.inkPixelRect, getInkPixelRect(strokes, frame) ?? []].flat(),
       );
       return this.recordImage(image, { pixelRect: frame.pixelRect, inkPixelRect, inkRevision });
     } finally {
       patch.dispose();
-      if (tileImage !== previousImage) tileImage.dispose();
     }
-  }
-
-  /** Returns `image` itself if it holds the entire tile. */
-  private expandToTile(image: SkImage, frame: TileFrame): SkImage {
-    const { pixelRect } = this.getRecord(image);
-    if (containsRect(pixelRect, frame.pixelRect)) return image;
-    return renderImage(frame.pixelRect, (canvas) => {
-      const imageRect = mapRectToImage(pixelRect, frame);
-      canvas.clear(Skia.Color(this.backgroundColor));
-      copyImageRects(canvas, image, imageRect, [imageRect]);
-    });
   }
 
   private renderPlan(plan: DrawingPlan, job: InkTileJob): Promise<SkImage> {
