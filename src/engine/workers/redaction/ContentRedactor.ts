@@ -30,7 +30,7 @@ import { isGlyphCovered, type CoveredRegion } from './isGlyphCovered';
 import { convertInlineImage } from './redactImage';
 import { redactPath } from './redactPath';
 import type { ResourceCache } from './ResourceCache';
-import { UnsupportedContentError } from './UnsupportedContentError';
+import { UnsupportedContentError } from './probes/UnsupportedContentError';
 
 const DESCRIPTION_KEYS = ['ActualText', 'Alt', 'E'];
 /** Bounds the work for forms that draw each other repeatedly. */

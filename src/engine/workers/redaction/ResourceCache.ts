@@ -1,5 +1,5 @@
 import type { CosDict, CosStream } from '../writer/objects/model';
-import { FontMetrics } from './FontMetrics';
+import { FontMetrics } from './probes/FontMetrics';
 import { redactImage, type ImageCodec, type ImagePlacement } from './redactImage';
 
 /** What the pages of one file share: font metrics, and images that they redact in the same way. */

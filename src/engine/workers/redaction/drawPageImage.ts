@@ -21,7 +21,7 @@ import { formatTransform } from '../writer/content/operators';
 import { drawInvisibleText } from '../writer/text/drawInvisibleText';
 import { getFallbackOrder, type FontSet } from '../writer/text/FontSet';
 import { createColorImage } from './imageStreams';
-import { readPageGlyphs, type PageGlyph } from './readPageGlyphs';
+import { readPageGlyphs, type PageGlyph } from './probes/readPageGlyphs';
 import { renderSourcePage, WHITE, type PageRaster } from './renderPixels';
 
 const IMAGE_SCALE = { pixelsPerPoint: 200 / 72, maxSidePx: 4000 };

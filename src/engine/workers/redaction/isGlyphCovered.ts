@@ -2,7 +2,7 @@ import { getDistance, type Point, type Rect } from '../../../domain/geometry/geo
 import { multiplyMatrices, transformPoint, type Matrix } from '../../../domain/geometry/matrix';
 import { coversGlyph } from '../../../domain/redaction/coverage';
 import type { GlyphSpan, TextState } from '../writer/content/TextLine';
-import type { FontMetrics } from './FontMetrics';
+import type { FontMetrics } from './probes/FontMetrics';
 
 /** Of a glyph's advance. PDFium rounds widths, so its origins drift along a line. */
 const ORIGIN_TOLERANCE_FRACTION = 0.15;

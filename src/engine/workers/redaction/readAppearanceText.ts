@@ -4,8 +4,8 @@ import { readContent } from '../writer/content/readContent';
 import { toByteString } from '../writer/objects/byteStrings';
 import { findEntryOwner } from '../writer/objects/fieldEntries';
 import { createDict, type CosDict } from '../writer/objects/model';
-import { visitProbePage } from './probePage';
-import { readPageGlyphs } from './readPageGlyphs';
+import { visitProbePage } from './probes/probePage';
+import { readPageGlyphs } from './probes/readPageGlyphs';
 
 /**
  * Returns the text that a stamp, a button or a digital signature shows. It is in no string of the

@@ -17,9 +17,9 @@ import {
   type CosValue,
 } from '../writer/objects/model';
 import { createBilevelImage, createColorImage, createGreyImage } from './imageStreams';
-import { visitProbePage } from './probePage';
+import { visitProbePage } from './probes/probePage';
 import { renderPixels, WHITE, type Raster } from './renderPixels';
-import { UnsupportedContentError } from './UnsupportedContentError';
+import { UnsupportedContentError } from './probes/UnsupportedContentError';
 
 /** An A4 page at 600 dpi in colour, plus memory for PDFium's own copy. */
 const MAX_RASTER_SIZE_BYTES = 150_000_000;

@@ -21,7 +21,7 @@ import { getPageToUserMatrix, getUserToPageMatrix } from '../../../domain/geomet
 import type { RedactedPage } from '../../rpc/writeJob';
 import type { LoadedPage } from '../reader/PageLoader';
 import { getScratchMatrix } from '../reader/TextPage';
-import { isGlyphHidden, readPageGlyphs, type PageGlyph } from './readPageGlyphs';
+import { isGlyphHidden, readPageGlyphs, type PageGlyph } from './probes/readPageGlyphs';
 import { renderSourcePage, type PageRaster } from './renderPixels';
 
 const OBJECT_TYPES = { path: 2, image: 3, form: 5 };

@@ -22,13 +22,13 @@ import { redactPageContent, type RedactedContent } from './ContentRedactor';
 import { drawPageImage, readPageImage } from './drawPageImage';
 import { FontUsageScanner } from './fonts/FontUsageScanner';
 import { redactFonts } from './fonts/redactFonts';
-import { isGlyphHidden, readPageGlyphs } from './readPageGlyphs';
+import { isGlyphHidden, readPageGlyphs } from './probes/readPageGlyphs';
 import type { ImageCodec } from './redactImage';
 import { redactObjects } from './redactObjects';
 import { redactStructure, type ChangedMcids } from './redactStructure';
 import { getPage, removeAnnotations, toUserRects } from './removeAnnotations';
 import { ResourceCache } from './ResourceCache';
-import { UnsupportedContentError } from './UnsupportedContentError';
+import { UnsupportedContentError } from './probes/UnsupportedContentError';
 import { findPageFault } from './verifyPage';
 import { writeRepairedSource } from './writeRepairedSource';
 
@@ -148,7 +148,7 @@ class FileRedactor {
     pruneResources(source);
     redactObjects(source, this.texts, shouldKeepAttachments);
     const fontUsages = fontScanner.listAffectedFonts(file.catalog, source.keptPages);
-    redactFonts(fontUsages);
+    redactFonts(fontUsages, pdfium);
     // The procedure of a removed Type 3 glyph may have drawn an XObject.
     if (fontUsages.some(({ font }) => font.get('CharProcs'))) pruneResources(source);
     return removedComments;

@@ -1,5 +1,7 @@
 import { CosStream, resolveNumber, resolveValue, type CosDict } from '../../writer/objects/model';
+import { decodeName } from '../../writer/objects/Parser';
 import { decodeStream } from '../../writer/objects/streamFilters';
+import { getBaseEncoding, STANDARD_ENCODING, type Encoding } from './glyphNames';
 
 const FONT_SUBTYPE = /^\/(Type[013]|MMType1|TrueType)$/;
 const SUBSET_NAME = /^\/[A-Z]{6}\+/;
@@ -18,11 +20,6 @@ export function isFontDict(dict: CosDict): boolean {
 
 export function findCidFont(font: CosDict): CosDict | null {
   return font.getDicts('DescendantFonts').at(0) ?? null;
-}
-
-/** Whether the codes of a composite font are its CIDs. */
-export function hasIdentityEncoding(font: CosDict): boolean {
-  return String(font.get('Encoding')).startsWith('/Identity-');
 }
 
 export function findFontProgram(font: CosDict): FontProgram | null {
@@ -57,4 +54,18 @@ export function readDifferences(font: CosDict): Map<number, string> {
     else code = resolveNumber(value) ?? code;
   }
   return namesByCode;
+}
+
+/** Returns a function that lists the names that a code of a simple font can have, in order of precedence. */
+export function createNameLister(
+  font: CosDict,
+  builtInEncoding: Encoding,
+): (code: number) => string[] {
+  const differences = readDifferences(font);
+  const encodings = [getBaseEncoding(font) ?? [], builtInEncoding, STANDARD_ENCODING];
+  return (code) =>
+    [
+      decodeName(differences.get(code) ?? '').slice(1),
+      ...encodings.map((encoding) => encoding[code]),
+    ].flatMap((name) => name || []);
 }

@@ -76,6 +76,34 @@ export const STANDARD_ENCODING: Encoding = STANDARD_ASCII_NAMES.concat(
   - - - - ae - - - dotlessi - - lslash oslash oe germandbls - - - -`),
 );
 
+export const MAC_ROMAN_ENCODING = ASCII_NAMES.concat(
+  splitNames(`
+  - Adieresis Aring Ccedilla Eacute Ntilde Odieresis Udieresis aacute agrave acircumflex adieresis
+  atilde aring ccedilla eacute egrave ecircumflex edieresis iacute igrave icircumflex idieresis
+  ntilde oacute ograve ocircumflex odieresis otilde uacute ugrave ucircumflex udieresis dagger
+  degree cent sterling section bullet paragraph germandbls registered copyright trademark acute
+  dieresis notequal AE Oslash infinity plusminus lessequal greaterequal yen mu partialdiff
+  summation product pi integral ordfeminine ordmasculine Omega ae oslash questiondown exclamdown
+  logicalnot radical florin approxequal Delta guillemotleft guillemotright ellipsis space Agrave
+  Atilde Otilde OE oe endash emdash quotedblleft quotedblright quoteleft quoteright divide lozenge
+  ydieresis Ydieresis fraction currency guilsinglleft guilsinglright fi fl daggerdbl
+  periodcentered quotesinglbase quotedblbase perthousand Acircumflex Ecircumflex Aacute Edieresis
+  Egrave Iacute Icircumflex Idieresis Igrave Oacute Ocircumflex apple Ograve Uacute Ucircumflex
+  Ugrave dotlessi circumflex tilde macron breve dotaccent ring cedilla hungarumlaut ogonek caron`),
+);
+
+/** The standard names of a `post` table. They follow Mac OS Roman, which has a no-break space. */
+export const MACINTOSH_GLYPH_NAMES = [
+  ...['.notdef', '.null', 'nonmarkingreturn'],
+  ...MAC_ROMAN_ENCODING.map((name, code) => (code === 0xca ? 'nonbreakingspace' : name)).filter(
+    Boolean,
+  ),
+  ...splitNames(`
+  Lslash lslash Scaron scaron Zcaron zcaron brokenbar Eth eth Yacute yacute Thorn thorn minus
+  multiply onesuperior twosuperior threesuperior onehalf onequarter threequarters franc Gbreve
+  gbreve Idotaccent Scedilla scedilla Cacute cacute Ccaron ccaron dcroat`),
+];
+
 const BASE_ENCODINGS: Partial<Record<string, Encoding>> = {
   '/WinAnsiEncoding': ASCII_NAMES.concat(
     splitNames(`
@@ -93,21 +121,7 @@ const BASE_ENCODINGS: Partial<Record<string, Encoding>> = {
   ograve oacute ocircumflex otilde odieresis divide oslash ugrave uacute ucircumflex udieresis
   yacute thorn ydieresis`),
   ),
-  '/MacRomanEncoding': ASCII_NAMES.concat(
-    splitNames(`
-  - Adieresis Aring Ccedilla Eacute Ntilde Odieresis Udieresis aacute agrave acircumflex adieresis
-  atilde aring ccedilla eacute egrave ecircumflex edieresis iacute igrave icircumflex idieresis
-  ntilde oacute ograve ocircumflex odieresis otilde uacute ugrave ucircumflex udieresis dagger
-  degree cent sterling section bullet paragraph germandbls registered copyright trademark acute
-  dieresis notequal AE Oslash infinity plusminus lessequal greaterequal yen mu partialdiff
-  summation product pi integral ordfeminine ordmasculine Omega ae oslash questiondown exclamdown
-  logicalnot radical florin approxequal Delta guillemotleft guillemotright ellipsis space Agrave
-  Atilde Otilde OE oe endash emdash quotedblleft quotedblright quoteleft quoteright divide lozenge
-  ydieresis Ydieresis fraction currency guilsinglleft guilsinglright fi fl daggerdbl
-  periodcentered quotesinglbase quotedblbase perthousand Acircumflex Ecircumflex Aacute Edieresis
-  Egrave Iacute Icircumflex Idieresis Igrave Oacute Ocircumflex apple Ograve Uacute Ucircumflex
-  Ugrave dotlessi circumflex tilde macron breve dotaccent ring cedilla hungarumlaut ogonek caron`),
-  ),
+  '/MacRomanEncoding': MAC_ROMAN_ENCODING,
 };
 
 /** Returns null if the font's /Differences apply to its built-in encoding. */

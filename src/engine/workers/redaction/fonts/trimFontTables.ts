@@ -6,8 +6,9 @@ import { createContentStream } from '../../writer/content/ContentStream';
 import { findCidWidth } from '../../writer/content/glyphAdvances';
 import { toNumberArray } from '../../writer/content/operators';
 import { toBytes, toByteString } from '../../writer/objects/byteStrings';
-import { CosDict } from '../../writer/objects/model';
-import { decodeEntry, findCidFont, hasIdentityEncoding, readDifferences } from './fontDicts';
+import { CosDict, resolveValue, type CosValue } from '../../writer/objects/model';
+import { CID_SECTION, type CidEntry } from './cidMapping';
+import { decodeEntry, findCidFont, readDifferences } from './fontDicts';
 import { getBaseEncoding, STANDARD_ENCODING } from './glyphNames';
 
 const MAX_SECTION_ENTRY_COUNT = 100;
@@ -44,11 +45,11 @@ function expandRanges(section: string, codes: readonly number[]): string[] {
   });
 }
 
-function formatCharacterSections(entries: readonly string[]): string {
+function formatCharacterSections(type: 'bf' | 'cid', entries: readonly string[]): string {
   let text = '';
   for (let index = 0; index < entries.length; index += MAX_SECTION_ENTRY_COUNT) {
     const lines = entries.slice(index, index + MAX_SECTION_ENTRY_COUNT);
-    text += `\n${lines.length} beginbfchar\n${lines.join('\n')}\nendbfchar`;
+    text += `\n${lines.length} begin${type}char\n${lines.join('\n')}\nend${type}char`;
   }
   return text;
 }
@@ -59,6 +60,7 @@ function trimUnicodeMap(font: CosDict, codes: readonly number[]): void {
   const codeSet = new Set(codes);
   const cmap = toByteString(data).replace(MAPPING_SECTION, (_, type: string, section: string) =>
     formatCharacterSections(
+      'bf',
       type === 'range'
         ? expandRanges(section, codes)
         : [...section.matchAll(CHARACTER_ENTRY)]
@@ -67,6 +69,39 @@ function trimUnicodeMap(font: CosDict, codes: readonly number[]): void {
     ),
   );
   font.set('ToUnicode', createContentStream(toBytes(cmap)).toReference());
+}
+
+/** An embedded CMap lists the codes of the subset. */
+function trimCharacterMap(font: CosDict, cidsByCode: ReadonlyMap<number, CidEntry>): void {
+  const data = decodeEntry(font, 'Encoding');
+  if (!data) return;
+  const entries = [...cidsByCode]
+    .sort(([first], [second]) => first - second)
+    .flatMap(([code, { cid, digitCount }]) =>
+      digitCount ? `<${formatHex(code, digitCount)}> ${cid}` : [],
+    );
+  const sections = [formatCharacterSections('cid', entries)];
+  const cmap = toByteString(data).replace(CID_SECTION, () => sections.pop() ?? '');
+  const dict = new CosDict(new Map(font.getDict('Encoding')?.entries));
+  dict.deleteKeys('Filter', 'DecodeParms', 'Length');
+  font.set('Encoding', createContentStream(toBytes(cmap), dict).toReference());
+}
+
+/** The entries of /W2 are either `first [w x y …]` or `first last w x y`. */
+function listVerticalMetrics(cidFont: CosDict, cids: readonly number[]): CosValue[] {
+  const entries = cidFont.getArray('W2').map(resolveValue);
+  const result: CosValue[] = [];
+  for (let index = 0; index + 1 < entries.length;) {
+    const [first, next] = [Number(entries[index]), entries[index + 1]];
+    const isList = Array.isArray(next);
+    const last = isList ? first + next.length / 3 - 1 : Number(next);
+    for (const cid of cids.filter((other) => other >= first && other <= last)) {
+      const offset = isList ? 3 * (cid - first) : index + 2;
+      result.push(String(cid), (isList ? next : entries).slice(offset, offset + 3));
+    }
+    index += isList ? 2 : 5;
+  }
+  return result;
 }
 
 function trimWidths(font: CosDict, codes: readonly number[]): void {
@@ -112,6 +147,7 @@ function trimCidFont(font: CosDict, original: CosDict, cids: readonly number[]):
       cids.flatMap((cid) => [String(cid), toNumberArray([findCidWidth(original, cid)], 6)]),
     );
   }
+  if (original.get('W2')) cidFont.set('W2', listVerticalMetrics(original, cids));
   const map = decodeEntry(original, 'CIDToGIDMap');
   if (!map) return;
   const trimmedMap = new Uint8Array(2 * ((cids.at(-1) ?? 0) + 1));
@@ -119,15 +155,25 @@ function trimCidFont(font: CosDict, original: CosDict, cids: readonly number[]):
   cidFont.set('CIDToGIDMap', createContentStream(trimmedMap).toReference());
 }
 
-export function trimFontTables(font: CosDict, shownCodes: ReadonlySet<number>): void {
-  const codes = [...shownCodes].sort((first, second) => first - second);
+function sortNumbers(values: Iterable<number>): number[] {
+  return [...new Set(values)].sort((first, second) => first - second);
+}
+
+/** `cidsByCode` is null for a simple font, and if the CID of a shown code is unknown. */
+export function trimFontTables(
+  font: CosDict,
+  shownCodes: ReadonlySet<number>,
+  cidsByCode: ReadonlyMap<number, CidEntry> | null,
+): void {
+  const codes = sortNumbers(shownCodes);
   const cidFont = findCidFont(font);
   trimUnicodeMap(font, codes);
   (cidFont ?? font).getDict('FontDescriptor')?.deleteKeys('CharSet', 'CIDSet');
   if (!cidFont) {
     trimWidths(font, codes);
     trimGlyphNames(font, codes);
-  } else if (hasIdentityEncoding(font)) {
-    trimCidFont(font, cidFont, codes);
+  } else if (cidsByCode) {
+    trimCharacterMap(font, cidsByCode);
+    trimCidFont(font, cidFont, sortNumbers(Array.from(cidsByCode.values(), ({ cid }) => cid)));
   }
 }

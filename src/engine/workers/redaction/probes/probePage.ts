@@ -1,14 +1,14 @@
 /** Lets PDFium interpret a font or an image of the object layer, on a page of a file of its own. */
-import type { Size } from '../../../domain/geometry/geometry';
-import { concatenateLazily, type LazyBytes } from '../bytes/LazyBytes';
-import { toByteSource } from '../pdfium/ByteSource';
-import type { Pdfium } from '../pdfium/Pdfium';
-import { PdfiumFile } from '../pdfium/PdfiumFile';
-import { toBoxArray } from '../writer/content/operators';
-import { toBytes } from '../writer/objects/byteStrings';
-import { CosStream, createDict, type CosDict, type CosReference } from '../writer/objects/model';
-import { buildPageTree } from '../writer/objects/pageTree';
-import { SectionWriter } from '../writer/objects/SectionWriter';
+import type { Size } from '../../../../domain/geometry/geometry';
+import { concatenateLazily, type LazyBytes } from '../../bytes/LazyBytes';
+import { toByteSource } from '../../pdfium/ByteSource';
+import type { Pdfium } from '../../pdfium/Pdfium';
+import { PdfiumFile } from '../../pdfium/PdfiumFile';
+import { toBoxArray } from '../../writer/content/operators';
+import { toBytes } from '../../writer/objects/byteStrings';
+import { CosStream, createDict, type CosDict, type CosReference } from '../../writer/objects/model';
+import { buildPageTree } from '../../writer/objects/pageTree';
+import { SectionWriter } from '../../writer/objects/SectionWriter';
 
 interface ProbePage extends Size {
   readonly operations: string;

@@ -1,10 +1,10 @@
 /** A page's glyphs as PDFium extracts them, independently of `ContentRedactor`. */
-import { getPointBounds, type Point, type Rect } from '../../../domain/geometry/geometry';
-import type { Rotation } from '../../../domain/geometry/pageGeometry';
-import { measureCoverage } from '../../../domain/redaction/coverage';
-import type { Pdfium } from '../pdfium/Pdfium';
-import type { LoadedPage } from '../reader/PageLoader';
-import { getScratchMatrix, getTextRotation } from '../reader/TextPage';
+import { getPointBounds, type Point, type Rect } from '../../../../domain/geometry/geometry';
+import type { Rotation } from '../../../../domain/geometry/pageGeometry';
+import { measureCoverage } from '../../../../domain/redaction/coverage';
+import type { Pdfium } from '../../pdfium/Pdfium';
+import type { LoadedPage } from '../../reader/PageLoader';
+import { getScratchMatrix, getTextRotation } from '../../reader/TextPage';
 
 const MIN_BOX_COVERAGE = 0.55;
 const MIN_OUTLINE_COVERAGE = 0.75;

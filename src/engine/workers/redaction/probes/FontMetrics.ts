@@ -1,12 +1,12 @@
 import { toHex } from '@exodus/bytes/hex.js';
-import { sumValues } from '../../../domain/sumValues';
-import type { Pdfium } from '../pdfium/Pdfium';
-import { getScratchMatrix } from '../reader/TextPage';
-import { getCodeSpace } from '../writer/content/codeSpace';
-import { readGlyphAdvances, type AdvanceGetter } from '../writer/content/glyphAdvances';
-import { toBytes } from '../writer/objects/byteStrings';
-import { createDict, type CosDict } from '../writer/objects/model';
-import { readBox, readNumbers } from '../writer/objects/pageFrame';
+import { sumValues } from '../../../../domain/sumValues';
+import type { Pdfium } from '../../pdfium/Pdfium';
+import { getScratchMatrix } from '../../reader/TextPage';
+import { getCodeSpace } from '../../writer/content/codeSpace';
+import { readGlyphAdvances, type AdvanceGetter } from '../../writer/content/glyphAdvances';
+import { toBytes } from '../../writer/objects/byteStrings';
+import { createDict, type CosDict } from '../../writer/objects/model';
+import { readBox, readNumbers } from '../../writer/objects/pageFrame';
 import { visitProbePage } from './probePage';
 import { UnsupportedContentError } from './UnsupportedContentError';
 
@@ -24,6 +24,26 @@ function readCapHeight(font: CosDict): number {
   const direction = Math.sign(scaleY) * (box && box.y + box.height / 2 < 0 ? -1 : 1);
   // An average glyph is half an em wide.
   return direction * CAP_HEIGHT_EM * 2 * meanWidth * Math.abs(scaleX);
+}
+
+/** Has PDFium show each of `codes` twice, and returns the distances at font size 1. */
+export function measureAdvances(pdfium: Pdfium, font: CosDict, codes: readonly string[]): number[] {
+  const { api } = pdfium;
+  const operations = codes
+    .map((code) => `BT /F ${PROBE_FONT_SIZE} Tf ${`<${toHex(toBytes(code))}> Tj `.repeat(2)}ET`)
+    .join('\n');
+  const fontCopy = createDict(Object.fromEntries(font.entries)).toReference();
+  const resources = createDict({ Font: createDict({ F: fontCopy }) });
+  return visitProbePage(pdfium, { width: 1, height: 1, operations, resources }, (page) => {
+    const objectCount = api.FPDFPage_CountObjects(page);
+    if (objectCount !== 2 * codes.length) {
+      throw new UnsupportedContentError(`objectCount ${objectCount} is not ${2 * codes.length}`);
+    }
+    return codes.map((_, index) => {
+      api.FPDFPageObj_GetMatrix(api.FPDFPage_GetObject(page, 2 * index + 1), pdfium.scratch);
+      return getScratchMatrix(pdfium)[getCodeSpace(font).isVertical ? 5 : 4] / PROBE_FONT_SIZE;
+    });
+  });
 }
 
 /** Measures a font's codes in text space at font size 1. */
@@ -49,34 +69,19 @@ export class FontMetrics {
     const { advancesByCode, getListedAdvance } = this;
     if (!advancesByCode.has(code)) {
       if (getListedAdvance) advancesByCode.set(code, getListedAdvance(code));
-      else this.measureAdvances(code.slice(0, -1));
+      else this.loadAdvances(code.slice(0, -1));
     }
     return advancesByCode.get(code) ?? 0;
   }
 
-  /** For widths that depend on a font program or a CMap. Shows each code twice, and subtracts. */
-  private measureAdvances(prefix: string): void {
-    const { pdfium } = this;
-    const { api } = pdfium;
+  /** For widths that depend on a font program or a CMap. Measures all codes with `prefix`. */
+  private loadAdvances(prefix: string): void {
     const codes = Array.from(
       { length: BYTE_VALUE_COUNT },
       (_, byte) => prefix + String.fromCharCode(byte),
     );
-    const operations = codes
-      .map((code) => `BT /F ${PROBE_FONT_SIZE} Tf ${`<${toHex(toBytes(code))}> Tj `.repeat(2)}ET`)
-      .join('\n');
-    const font = createDict(Object.fromEntries(this.font.entries)).toReference();
-    const resources = createDict({ Font: createDict({ F: font }) });
-    visitProbePage(pdfium, { width: 1, height: 1, operations, resources }, (page) => {
-      const objectCount = api.FPDFPage_CountObjects(page);
-      if (objectCount !== 2 * codes.length) {
-        throw new UnsupportedContentError(`objectCount ${objectCount} is not ${2 * codes.length}`);
-      }
-      codes.forEach((code, index) => {
-        api.FPDFPageObj_GetMatrix(api.FPDFPage_GetObject(page, 2 * index + 1), pdfium.scratch);
-        const offset = getScratchMatrix(pdfium)[this.isVertical ? 5 : 4];
-        this.advancesByCode.set(code, offset / PROBE_FONT_SIZE);
-      });
-    });
+    measureAdvances(this.pdfium, this.font, codes).forEach((advance, index) =>
+      this.advancesByCode.set(codes[index], advance),
+    );
   }
 }
