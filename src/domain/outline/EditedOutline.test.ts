@@ -131,6 +131,14 @@ describe('EditedOutline', () => {
     expect(formatOutline(entries)).toEqual(['X 0', 'Y 1', 'B! 1']);
   });
 
+  it('keeps the edit of a leading entry without a destination when paper is added before it', () => {
+    const outline = new EditedOutline(parseOutline(['Website -', 'A 0']), [], pages);
+    const items = applyChange([], outline.buildChange(renameEntry(outline.entries, 0)));
+    const newSource = parseOutline(['Website -', 'A 1']);
+    const { entries } = new EditedOutline(newSource, items, [{ id: 'paper' }, ...pages]);
+    expect(formatOutline(entries)).toEqual(['Website! -', 'A 1']);
+  });
+
   it('lists each entry once when placements form a cycle', () => {
     const outline = new EditedOutline([], [], pages);
     const [first, second] = ['A', 'B'].map(

@@ -67,7 +67,11 @@ export function listEditedEntries(
 ): number[] {
   if (sourceRank === null) return [];
   const rankedIndexes = pageEntries.slice(sourceRank, sourceRank + 1);
-  return quotedText === null
-    ? rankedIndexes
-    : [...rankedIndexes, ...pageEntries].filter((index) => source[index].title === quotedText);
+  if (quotedText === null) return rankedIndexes;
+  // These belong to the first page, which changes when paper is added before it.
+  const leadingCount = source.findIndex(({ destination }) => destination);
+  const leadingIndexes = source.slice(0, leadingCount < 0 ? undefined : leadingCount).keys();
+  return [...rankedIndexes, ...pageEntries, ...leadingIndexes].filter(
+    (index) => source[index].title === quotedText,
+  );
 }
