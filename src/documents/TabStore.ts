@@ -1,6 +1,7 @@
 import { action, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { z } from 'zod';
 import type { Document } from '../domain/entities';
+import type { Destination } from '../domain/pdfContent';
 import { defineSetting } from '../domain/settings';
 import type { Unsubscribe } from '../domain/task';
 import type { CommitEvent } from '../storage/api/commits';
@@ -41,7 +42,7 @@ export class TabStore {
   activePaneKey = 0;
   private readonly documentsById = observable.map<string, Document>([], { deep: false });
   private readonly releaseFunctionsById = new Map<string, Unsubscribe>();
-  private readonly reflowedIds = new Set<string>();
+  private readonly reflowTargetsById = new Map<string, Destination>();
 
   constructor(
     private readonly storage: Pick<Storage, 'library' | 'settings' | 'subscribe'>,
@@ -96,14 +97,15 @@ export class TabStore {
     return this.state.pair.includes(documentId);
   }
 
-  /** Whether the tab was hidden while it showed the text view. A restart resets it. */
-  isReflowed(documentId: string): boolean {
-    return this.reflowedIds.has(documentId);
+  /** The top of a hidden tab's text view, or null if it shows the pages. It is not stored. */
+  getReflowTarget(documentId: string): Destination | null {
+    return this.reflowTargetsById.get(documentId) ?? null;
   }
 
-  setReflowed(documentId: string, isReflowed: boolean): void {
-    if (isReflowed && this.state.documentIds.includes(documentId)) this.reflowedIds.add(documentId);
-    else this.reflowedIds.delete(documentId);
+  setReflowTarget(documentId: string, target: Destination | null): void {
+    if (target && this.state.documentIds.includes(documentId))
+      this.reflowTargetsById.set(documentId, target);
+    else this.reflowTargetsById.delete(documentId);
   }
 
   /** Activates a pane that shows the document, or else shows it in the active pane. */
@@ -174,7 +176,7 @@ export class TabStore {
       this.releaseFunctionsById.get(id)?.();
       this.releaseFunctionsById.delete(id);
       this.documentsById.delete(id);
-      this.reflowedIds.delete(id);
+      this.reflowTargetsById.delete(id);
     }
     if (this.panes.every(({ documentId }) => isRemaining(documentId))) return;
     this.panes = this.panes.filter(({ documentId }) => isRemaining(documentId));

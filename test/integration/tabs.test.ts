@@ -56,15 +56,16 @@ it('keeps one tab per document, and shows the last used one when the active one 
   expect(listShownIds()).toEqual([]);
 });
 
-it('keeps isReflowed across hidePanes, and only while the tab is open', async () => {
+it('keeps a reflow target across hidePanes, and only while the tab is open', async () => {
   const { tabs, ids } = await openNotebooks(['A', 'B']);
-  for (const id of ids) tabs.setReflowed(id, true);
+  const target = { pageIndex: 0, point: { x: 300, y: 200 } };
+  for (const id of ids) tabs.setReflowTarget(id, target);
   tabs.hidePanes();
   tabs.closeTabs([ids[1]]);
-  expect(ids.map((id) => tabs.isReflowed(id))).toEqual([true, false]);
+  expect(ids.map((id) => tabs.getReflowTarget(id))).toEqual([target, null]);
   // A pane releases its editor after the tab has closed.
-  tabs.setReflowed(ids[1], true);
-  expect(tabs.isReflowed(ids[1])).toBe(false);
+  tabs.setReflowTarget(ids[1], target);
+  expect(tabs.getReflowTarget(ids[1])).toBeNull();
 });
 
 it('closes the least recently used tab beyond MAX_TAB_COUNT', async () => {

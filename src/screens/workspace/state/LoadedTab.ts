@@ -57,28 +57,21 @@ export class LoadedTab {
 
   /** Creates a second editor for a document that both panes show. The caller disposes `pageViews`. */
   acquireEditor(session: DocumentSession): { editor: Editor; pageViews: readonly PageView[] } {
-    const { hiddenEditor, hiddenViews, services, documentId } = this;
+    const editor = this.hiddenEditor ?? this.createEditor(session);
+    const pageViews = this.hiddenViews;
     this.hiddenEditor = null;
     this.hiddenViews = [];
-    const editor =
-      hiddenEditor ??
-      new Editor({
-        session,
-        storage: services.storage,
-        tileServices: services,
-        reportError: (error) => showError(error, 'Couldn’t save'),
-      });
-    editor.viewport.setReflowed(services.tabs.isReflowed(documentId));
     // A second pane starts with the pages.
-    services.tabs.setReflowed(documentId, false);
-    return { editor, pageViews: hiddenViews };
+    this.services.tabs.setReflowTarget(this.documentId, null);
+    return { editor, pageViews };
   }
 
   releaseEditor(editor: Editor, pageViews: readonly PageView[]): void {
     const { viewport } = editor;
     // A fling would continue on the UI thread, where nothing reports it any more.
     if (!viewport.isIdle) viewport.setPosition(viewport.position);
-    this.services.tabs.setReflowed(this.documentId, viewport.isReflowed);
+    const target = viewport.jumpTarget ?? { pageIndex: viewport.currentPageIndex, point: null };
+    this.services.tabs.setReflowTarget(this.documentId, viewport.isReflowed ? target : null);
     this.releaseTiles();
     this.hiddenEditor?.dispose();
     this.hiddenEditor = editor;
@@ -94,5 +87,22 @@ export class LoadedTab {
     this.releaseTiles();
     this.hiddenEditor?.dispose();
     this.controller.abort();
+  }
+
+  private createEditor(session: DocumentSession): Editor {
+    const { services } = this;
+    const editor = new Editor({
+      session,
+      storage: services.storage,
+      tileServices: services,
+      reportError: (error) => showError(error, 'Couldn’t save'),
+    });
+    const { viewport } = editor;
+    const target = services.tabs.getReflowTarget(this.documentId);
+    viewport.setReflowed(target !== null);
+    // The reading position identifies no block or column. A page edit or sync may have moved it.
+    if (target?.point && target.pageIndex === viewport.currentPageIndex)
+      viewport.scrollToPage(target.pageIndex, target.point);
+    return editor;
   }
 }

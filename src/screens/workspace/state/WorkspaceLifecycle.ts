@@ -141,7 +141,7 @@ export class WorkspaceLifecycle {
   private canDrawFirst({ id, kind, encrypted }: Document): boolean {
     const { storage, tabs } = this.services;
     const isCropped = kind === 'pdf' && storage.settings.getSetting(SETTINGS.isCropEnabled);
-    return !encrypted && !isCropped && !tabs.isPaired(id) && !tabs.isReflowed(id);
+    return !encrypted && !isCropped && !tabs.isPaired(id) && !tabs.getReflowTarget(id);
   }
 
   private openWorkspace(documentId: string, target?: RouteTarget): void {
