@@ -14,10 +14,30 @@ const START_CAP_LENGTH = 14;
 /** `x, y` pairs, of which the last equals the first. */
 export type Polygon = readonly number[];
 
-/** By the nonzero rule. */
-function containsPoint(polygon: Polygon, x: number, y: number): boolean {
-  let windingNumber = 0;
+/** Returns the offsets of the edges that can contain, or be near, a point at the height of a sample. */
+function listLevelEdges(polygon: Polygon, samples: Float64Array): number[] {
+  let top = Infinity;
+  let bottom = -Infinity;
+  for (let offset = 1; offset < samples.length; offset += 2) {
+    if (samples[offset] < top) top = samples[offset];
+    if (samples[offset] > bottom) bottom = samples[offset];
+  }
+  top -= SIMPLIFICATION_TOLERANCE;
+  bottom += SIMPLIFICATION_TOLERANCE;
+  const offsets: number[] = [];
   for (let offset = 0; offset < polygon.length - 2; offset += 2) {
+    const startY = polygon[offset + 1];
+    const endY = polygon[offset + 3];
+    if ((startY >= top || endY >= top) && (startY <= bottom || endY <= bottom))
+      offsets.push(offset);
+  }
+  return offsets;
+}
+
+/** By the nonzero rule. */
+function containsPoint(polygon: Polygon, edges: readonly number[], x: number, y: number): boolean {
+  let windingNumber = 0;
+  for (const offset of edges) {
     const startY = polygon[offset + 1] - y;
     const endY = polygon[offset + 3] - y;
     if (startY > 0 === endY > 0) continue;
@@ -27,8 +47,8 @@ function containsPoint(polygon: Polygon, x: number, y: number): boolean {
   return windingNumber !== 0;
 }
 
-function isNearEdge(polygon: Polygon, x: number, y: number): boolean {
-  for (let offset = 0; offset < polygon.length - 2; offset += 2) {
+function isNearEdge(polygon: Polygon, edges: readonly number[], x: number, y: number): boolean {
+  for (const offset of edges) {
     const pointX = x - polygon[offset];
     const pointY = y - polygon[offset + 1];
     const edgeX = polygon[offset + 2] - polygon[offset];
@@ -43,10 +63,11 @@ function isNearEdge(polygon: Polygon, x: number, y: number): boolean {
 }
 
 function coversSamples(polygon: Polygon, samples: Float64Array): boolean {
+  const edges = listLevelEdges(polygon, samples);
   for (let offset = 0; offset < samples.length; offset += 2) {
     const x = samples[offset];
     const y = samples[offset + 1];
-    if (!containsPoint(polygon, x, y) && !isNearEdge(polygon, x, y)) return false;
+    if (!containsPoint(polygon, edges, x, y) && !isNearEdge(polygon, edges, x, y)) return false;
   }
   return true;
 }
