@@ -191,7 +191,8 @@ describe('an unapplied /Redact annotation', () => {
   it.each<Partial<ShareOptions>>([
     CLEAN,
     { content: 'original', shouldRemoveFileComments: true },
-    ...(['notes', 'flattened', 'original'] as const).map((content) => ({
+    { content: 'flattened' },
+    ...(['notes', 'original'] as const).map((content) => ({
       content,
       shouldApplyFileRedactions: true,
     })),

@@ -48,13 +48,15 @@ export function removesComments(options: ShareOptions): boolean {
 
 /**
  * Applies the defaults that depend on the options of the share sheet. A copy that omits the user's
- * ink, or another app's redaction marks, omits the words beneath them too.
+ * ink, or another app's redaction marks, omits the words beneath them too. So does one that flattens
+ * those marks, which no app could apply afterwards.
  */
 export function resolveShareOptions(options: ShareOptions): ShareOptions {
   const { hiddenWords, shouldApplyFileRedactions, content, isClean } = options;
   return {
     ...options,
     hiddenWords: hiddenWords ?? (content === 'notes' && isClean ? 'remove' : undefined),
-    shouldApplyFileRedactions: shouldApplyFileRedactions ?? removesComments(options),
+    shouldApplyFileRedactions:
+      shouldApplyFileRedactions ?? (removesComments(options) || content === 'flattened'),
   };
 }
