@@ -192,6 +192,7 @@ describe('an unapplied /Redact annotation', () => {
     CLEAN,
     { content: 'original', shouldRemoveFileComments: true },
     { content: 'flattened' },
+    { content: 'flattened', pageIndexes: [0] },
     ...(['notes', 'original'] as const).map((content) => ({
       content,
       shouldApplyFileRedactions: true,
@@ -203,10 +204,11 @@ describe('an unapplied /Redact annotation', () => {
     expect(getPixel(await renderWithPdfJs(bytes), { x: 220, y: 95 })).toEqual([0, 0, 0]);
   });
 
-  it.each([{}, { ...CLEAN, shouldApplyFileRedactions: false }])(
-    'is not applied to a copy with %o',
-    async (options) => {
-      expect((await sendCopy([annotation], options)).words).toBe('Secret words Public words');
-    },
-  );
+  it.each<Partial<ShareOptions>>([
+    {},
+    { ...CLEAN, shouldApplyFileRedactions: false },
+    { content: 'flattened', shouldApplyFileRedactions: false },
+  ])('is not applied to a copy with %o', async (options) => {
+    expect((await sendCopy([annotation], options)).words).toBe('Secret words Public words');
+  });
 });

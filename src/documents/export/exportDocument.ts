@@ -16,7 +16,7 @@ import {
   shouldSendRedactedCopy,
 } from '../redaction/runWithRedactions';
 import { buildAnnotatedJob, buildNotebookJob } from './exportJobs';
-import type { ExportOptions } from './exportOptions';
+import { appliesFileRedactions, type ExportOptions } from './exportOptions';
 import {
   getPdfName,
   reloadDocument,
@@ -206,7 +206,7 @@ export async function exportDocument(
   const mayEraseContent =
     document.kind === 'pdf' &&
     (erasesCoveredContent ||
-      request.shouldApplyFileRedactions ||
+      appliesFileRedactions(request) ||
       removesHiddenWords(document, request));
   if (!isCopyRequired && !mayEraseContent) return writeUnredacted();
   // One session spans the steps, so that a locked file prompts once.

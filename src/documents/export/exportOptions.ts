@@ -19,6 +19,11 @@ export interface ExportOptions {
 
 export const DEFAULT_EXPORT_OPTIONS: ExportOptions = { content: 'notes', notebookChoices: {} };
 
+/** By default only in a flattened copy, whose recipient could no longer apply them. */
+export function appliesFileRedactions(options: ExportOptions): boolean {
+  return options.shouldApplyFileRedactions ?? options.content === 'flattened';
+}
+
 export interface LinkedNotebook {
   readonly notebook: Document;
   /** False for a notebook that existed before its link, which may be private, and if `isSourceMarked`. */

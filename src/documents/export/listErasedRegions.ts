@@ -1,7 +1,7 @@
 import type { Document } from '../../domain/entities';
 import type { ErasedRegion } from '../redaction/buildRedactionJob';
 import { inspectFile, requirePdfSession, type ExportServices } from './exportServices';
-import type { ExportOptions } from './exportOptions';
+import { appliesFileRedactions, type ExportOptions } from './exportOptions';
 import { listHiddenWordRegions } from './findHiddenWords';
 import { resolveShareOptions, type ShareOptions } from './shareOptions';
 
@@ -9,10 +9,10 @@ import { resolveShareOptions, type ShareOptions } from './shareOptions';
 export async function listFileRedactions(
   services: ExportServices,
   document: Document,
-  { shouldApplyFileRedactions }: ExportOptions,
+  options: ExportOptions,
   signal: AbortSignal | undefined,
 ): Promise<ErasedRegion[]> {
-  if (document.kind !== 'pdf' || !shouldApplyFileRedactions) return [];
+  if (document.kind !== 'pdf' || !appliesFileRedactions(options)) return [];
   const session = await requirePdfSession(services, document);
   const { redactions } = await inspectFile(services, session, { signal }).finally(() =>
     session.release(),

@@ -243,7 +243,11 @@ function getPrintRequest(request: ShareRequest): ShareRequest {
   if (!needsRewrite({ ...request, options })) return { ...request, options };
   // The notes stay annotations until `writePrintCopy`.
   const keepsNotes = options.content === 'flattened' && !options.isClean;
-  const noteOptions = { content: 'notes', hiddenWords: options.hiddenWords ?? 'remove' } as const;
+  const noteOptions = {
+    ...resolveShareOptions(options),
+    content: 'notes',
+    hiddenWords: options.hiddenWords ?? 'remove',
+  } as const;
   return { ...request, options: { ...options, ...(keepsNotes && noteOptions), password: null } };
 }
 

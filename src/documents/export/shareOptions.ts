@@ -1,5 +1,5 @@
 import type { Document } from '../../domain/entities';
-import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from './exportOptions';
+import { appliesFileRedactions, DEFAULT_EXPORT_OPTIONS, type ExportOptions } from './exportOptions';
 
 /** What the share sheet does to an export. With the defaults, it does nothing. */
 export interface ShareOptions extends ExportOptions {
@@ -48,8 +48,7 @@ export function removesComments(options: ShareOptions): boolean {
 
 /**
  * Applies the defaults that depend on the options of the share sheet. A copy that omits the user's
- * ink, or another app's redaction marks, omits the words beneath them too. So does one that flattens
- * those marks, which no app could apply afterwards.
+ * ink, or another app's redaction marks, omits the words beneath them too.
  */
 export function resolveShareOptions(options: ShareOptions): ShareOptions {
   const { hiddenWords, shouldApplyFileRedactions, content, isClean } = options;
@@ -57,6 +56,6 @@ export function resolveShareOptions(options: ShareOptions): ShareOptions {
     ...options,
     hiddenWords: hiddenWords ?? (content === 'notes' && isClean ? 'remove' : undefined),
     shouldApplyFileRedactions:
-      shouldApplyFileRedactions ?? (removesComments(options) || content === 'flattened'),
+      shouldApplyFileRedactions ?? (removesComments(options) || appliesFileRedactions(options)),
   };
 }

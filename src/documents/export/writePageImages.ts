@@ -5,7 +5,7 @@ import type { PdfSource } from '../../engine/rpc/types';
 import type { StoredFile } from '../../storage/api/files';
 import { requirePdfSession, type ExportServices } from './exportServices';
 import { prepareFiles } from './prepareFiles';
-import type { ShareRequest } from './shareOptions';
+import { resolveShareOptions, type ShareRequest } from './shareOptions';
 import { discardInBackground } from './shareTemporaryFile';
 
 /** The fraction of the progress that writing the PDF takes. */
@@ -64,7 +64,7 @@ export async function writePageImages(
   const [document] = request.documents;
   const { content, isClean, pageIndexes, hiddenWords } = request.options;
   const options = {
-    ...request.options,
+    ...resolveShareOptions(request.options),
     // Flattening draws the comments that have no appearance of their own.
     content: content === 'notes' && !isClean ? 'flattened' : content,
     // A picture does not have the words that its ink hides.
