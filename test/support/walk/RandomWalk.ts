@@ -77,6 +77,8 @@ export class RandomWalk {
   async restartApp() {
     const { page, viewportSize } = this.context;
     await setDeviceSize(page, viewportSize);
+    // The router calls this after a Back. During `goto`, it would load the previous screen's URL.
+    await page.evaluate(() => void (history.go = () => {}));
     await page.goto('/');
     await getButton(page, 'Import').waitFor();
   }
